@@ -1,0 +1,591 @@
+salt:
+  contains: []
+  staple: true
+  en: salt | sea salt, coarse salt, table salt, kosher salt, fine salt, flaky salt, sea salt flakes, rock salt, iodised salt, Himalayan salt
+  es: sal f | sal marina, sal gruesa, sal gorda, sal fina, sal de mesa, sal en escamas, sal yodada, sal de grano, sal parrillera
+  pt: sal m | sal grosso, sal marinho, sal fino, sal refinado, flor de sal, sal rosa
+  fr: sel m | gros sel, sel fin, sel de mer, fleur de sel, sel de Guérande, sel de table
+  de: Salz n | Meersalz, grobes Salz, Jodsalz, Speisesalz, Kochsalz, Steinsalz, Salzflocken
+  it: sale m | sale grosso, sale fino, sale marino, sale iodato, sale rosa
+pepper:
+  contains: []
+  staple: true
+  en: black pepper > pepper | ground black pepper, ground pepper, cracked pepper
+  es: pimienta negra f > pimienta f | pimienta molida, pimienta negra molida
+  pt: pimenta-do-reino f | pimenta-do-reino preta, pimenta-do-reino moída, pimenta negra
+  pt-PT: pimenta preta f > pimenta f | pimenta moída
+  fr: poivre m | poivre noir, poivre moulu, poivre du moulin, poivre gris
+  de: Pfeffer m | schwarzer Pfeffer, gemahlener Pfeffer
+  it: pepe nero m > pepe m | pepe macinato, pepe nero macinato
+peppercorn:
+  contains: []
+  staple: true
+  en: black peppercorn/black peppercorns > peppercorn/peppercorns | whole black pepper, mixed peppercorns
+  es: grano de pimienta/granos de pimienta m | pimienta en grano, pimienta negra en grano, pimienta entera
+  pt: grão de pimenta-do-reino/grãos de pimenta-do-reino m | pimenta-do-reino em grão
+  pt-PT: grão de pimenta/grãos de pimenta m | pimenta em grão, pimenta preta em grão
+  fr: grain de poivre/grains de poivre m | poivre en grains, poivre noir en grains
+  de: Pfefferkorn/Pfefferkörner n | schwarze Pfefferkörner, bunter Pfeffer
+  it: grano di pepe/grani di pepe m | pepe in grani, pepe nero in grani
+white-pepper:
+  is: pepper
+  contains: []
+  en: white pepper | ground white pepper
+  es: pimienta blanca f
+  pt: pimenta-do-reino branca f | pimenta branca
+  pt-PT: pimenta branca f
+  fr: poivre blanc m
+  de: weißer Pfeffer m > Pfeffer m
+  it: pepe bianco m
+green-peppercorn:
+  contains: []
+  en: green peppercorns p | green peppercorns in brine
+  es: pimienta verde f | pimienta verde en grano
+  pt: pimenta verde em grão f
+  fr: poivre vert m
+  de: grüner Pfeffer m | grüne Pfefferkörner
+  it: pepe verde m | pepe verde in salamoia
+pink-peppercorn:
+  contains: []
+  en: pink peppercorns p | pink pepper
+  es: pimienta rosa f
+  pt: pimenta-rosa f
+  fr: baies roses fp | poivre rose
+  de: rosa Pfeffer m | rosa Beeren
+  it: pepe rosa m
+sichuan-pepper:
+  contains: []
+  en: Sichuan pepper | Sichuan peppercorns, Szechuan pepper, Szechuan peppercorns
+  es: pimienta de Sichuan f
+  pt: pimenta de Sichuan f
+  fr: poivre du Sichuan m | poivre de Sichuan
+  de: Szechuanpfeffer m | Sichuanpfeffer
+  it: pepe di Sichuan m
+seasoned-salt:
+  contains: []
+  en: seasoned salt | seasoning salt, garlic salt, celery salt, herb salt, all-purpose seasoning, adobo seasoning
+  es: sal con especias f | sal de ajo, sal de apio, sal de hierbas, sazonador completo
+  pt: sal temperado m | tempero completo, tempero pronto, sal de ervas, alho e sal
+  fr: sel aux herbes m | sel de céleri, sel aromatisé
+  de: Kräutersalz n | Gewürzsalz, Selleriesalz, Knoblauchsalz
+  it: sale aromatizzato m | sale alle erbe, insaporitore
+msg:
+  contains: []
+  en: MSG | monosodium glutamate
+  es: glutamato monosódico m | glutamato, ajinomoto
+  pt: glutamato monossódico m | ajinomoto, glutamato
+  fr: glutamate m | glutamate monosodique
+  de: Glutamat n | Natriumglutamat
+  it: glutammato m | glutammato monosodico
+paprika:
+  contains: []
+  alike: true
+  en: paprika | sweet paprika, hot paprika, mild paprika, Hungarian paprika, paprika powder
+  es: pimentón m | pimentón dulce, pimentón picante, paprika, pimentón molido
+  es-MX: paprika f | pimentón en polvo
+  es-CL: ají de color m | ají color
+  es-CO: paprika f | pimentón en polvo
+  es-PE: páprika f
+  pt: páprica f | páprica doce, páprica picante, paprika
+  pt-PT: colorau m | pimentão-doce, pimentão em pó
+  fr: paprika m | paprika doux, paprika fort, piment doux moulu
+  de: Paprikapulver n ^Paprika | edelsüßes Paprikapulver, Paprika edelsüß, Paprikapulver edelsüß, Rosenpaprika, Paprika rosenscharf, Paprikagewürz
+  it: paprika f | paprika dolce, paprika forte, paprica, paprika piccante
+smoked-paprika:
+  is: paprika
+  contains: []
+  en: smoked paprika > paprika | sweet smoked paprika, hot smoked paprika, Spanish paprika
+  es: pimentón ahumado m > pimentón m | pimentón de la Vera
+  es-MX: paprika ahumada f > paprika f
+  es-CO: paprika ahumada f > paprika f
+  es-PE: páprika ahumada f > páprika f
+  pt: páprica defumada f > páprica f
+  pt-PT: paprica fumada f > paprica f | pimentão fumado, colorau fumado
+  fr: paprika fumé m > paprika m
+  de: geräuchertes Paprikapulver n > Paprikapulver n ^Paprika | Räucherpaprika, Paprikapulver geräuchert
+  it: paprika affumicata f > paprika f
+cumin:
+  contains: []
+  covers: [cumin-seed]
+  en: ground cumin > cumin | cumin powder, jeera
+  es: comino molido m > comino m | comino en polvo
+  pt: cominho em pó m > cominho m | cominho moído
+  pt-PT: cominhos moídos mp > cominhos mp
+  fr: cumin moulu m > cumin m | cumin en poudre
+  de: gemahlener Kreuzkümmel m > Kreuzkümmel m | Kumin, Cumin
+  it: cumino in polvere m > cumino m | cumino macinato
+cumin-seed:
+  contains: []
+  en: cumin seeds p | whole cumin
+  es: comino en grano m | semillas de comino, comino entero
+  pt: sementes de cominho fp | cominho em grão
+  fr: graines de cumin fp | cumin en grains
+  de: Kreuzkümmelsamen p | ganzer Kreuzkümmel
+  it: semi di cumino mp
+ground-coriander:
+  contains: []
+  covers: [coriander-seed]
+  en: ground coriander | coriander powder, dhania powder
+  es: cilantro molido m | coriandro, cilantro en polvo
+  pt: coentro em pó m | coentro moído
+  pt-PT: coentros moídos mp | coentros em pó
+  fr: coriandre moulue f | coriandre en poudre
+  de: gemahlener Koriander m | Korianderpulver, Koriander gemahlen
+  it: coriandolo in polvere m | coriandolo macinato
+coriander-seed:
+  contains: []
+  en: coriander seeds p
+  es: semillas de cilantro fp | cilantro en grano
+  pt: sementes de coentro fp | coentro em grão
+  fr: graines de coriandre fp | coriandre en grains
+  de: Koriandersamen p | Korianderkörner, Koriandersaat
+  it: semi di coriandolo mp
+turmeric:
+  contains: []
+  en: ground turmeric > turmeric | turmeric powder, haldi
+  es: cúrcuma f | cúrcuma molida, cúrcuma en polvo
+  es-PE: palillo m
+  pt: cúrcuma f | açafrão-da-terra, cúrcuma em pó
+  pt-PT: curcuma f | açafrão-da-índia, açafrão-das-índias
+  fr: curcuma m | curcuma moulu, curcuma en poudre
+  de: Kurkuma f | Gelbwurz, Kurkumapulver, Curcuma
+  it: curcuma f | curcuma in polvere
+curry-powder:
+  contains: []
+  en: curry powder | mild curry powder, hot curry powder, Madras curry powder, curry
+  es: curry en polvo m > curry m | curri, polvo de curry
+  pt: curry em pó m > curry m
+  pt-PT: caril em pó m > caril m | pó de caril
+  fr: curry en poudre m > curry m | poudre de curry, curry Madras
+  fr-CA: poudre de cari f > cari m
+  de: Currypulver n ^Curry | Curry, Currygewürz
+  it: curry in polvere m > curry m
+garam-masala:
+  contains: []
+  en: garam masala
+  es: garam masala m
+  pt: garam masala m
+  fr: garam masala m
+  de: Garam Masala n
+  it: garam masala m
+tandoori-masala:
+  contains: []
+  en: tandoori masala | tandoori spice, tikka masala spice, tandoori seasoning
+  es: especias tandoori fp | tandoori masala
+  pt: tempero tandoori m | tandoori masala
+  fr: épices tandoori fp | tandoori masala
+  de: Tandoori-Gewürz n | Tandoori Masala
+  it: spezie tandoori fp | tandoori masala
+cinnamon:
+  contains: []
+  covers: [cinnamon-stick]
+  en: ground cinnamon > cinnamon | cinnamon powder
+  es: canela molida f > canela f | canela en polvo
+  pt: canela em pó f > canela f | canela moída
+  fr: cannelle moulue f > cannelle f | cannelle en poudre
+  de: Zimt m | Zimtpulver, gemahlener Zimt, Ceylon-Zimt
+  it: cannella in polvere f > cannella f | cannella macinata
+cinnamon-stick:
+  contains: []
+  pieceG: 3
+  en: cinnamon stick/cinnamon sticks | cinnamon quill, cassia bark
+  es: rama de canela/ramas de canela f | canela en rama, palo de canela, astilla de canela
+  es-MX: raja de canela/rajas de canela f | canela entera
+  pt: pau de canela/paus de canela m | canela em pau, canela em rama
+  fr: bâton de cannelle/bâtons de cannelle m | cannelle en bâton
+  de: Zimtstange/Zimtstangen f | Zimtrinde, Stangenzimt
+  it: stecca di cannella/stecche di cannella f | cannella in stecche, bastoncino di cannella
+nutmeg:
+  contains: []
+  en: nutmeg | ground nutmeg, whole nutmeg
+  es: nuez moscada f | nuez moscada molida
+  pt: noz-moscada f | noz-moscada em pó
+  fr: noix de muscade f > muscade f | muscade moulue, noix muscade
+  de: Muskatnuss f > Muskat m
+  it: noce moscata f
+mace:
+  contains: []
+  en: ground mace > mace
+  es: macis f
+  pt: macis m
+  fr: macis m
+  de: Muskatblüte f | Macis
+  it: macis m
+clove:
+  contains: []
+  en: clove/cloves | whole cloves, ground cloves
+  es: clavo/clavos m | clavo molido, clavo de especia
+  es-419: clavo de olor/clavos de olor m
+  pt: cravo-da-índia/cravos-da-índia m > cravo/cravos m | cravo em pó
+  pt-PT: cravinho/cravinhos m
+  fr: clou de girofle/clous de girofle m | girofle, girofle moulu
+  de: Gewürznelke/Gewürznelken f > Nelke/Nelken f | Nelkenpulver
+  it: chiodo di garofano/chiodi di garofano m
+allspice:
+  contains: []
+  en: ground allspice > allspice | allspice berries, Jamaica pepper
+  es: pimienta de Jamaica f | pimienta dulce, pimienta inglesa
+  es-MX: pimienta gorda f
+  pt: pimenta-da-jamaica f
+  fr: piment de la Jamaïque m | poivre de la Jamaïque, bois d'Inde
+  de: Piment m | Pimentkörner, Nelkenpfeffer
+  de-AT: Neugewürz n
+  it: pimento m | pepe della Giamaica, pepe garofanato
+cardamom:
+  contains: []
+  covers: [cardamom-pod]
+  en: ground cardamom > cardamom | cardamon
+  es: cardamomo molido m > cardamomo m
+  pt: cardamomo em pó m > cardamomo m
+  fr: cardamome moulue f > cardamome f
+  de: gemahlener Kardamom m > Kardamom m
+  it: cardamomo in polvere m > cardamomo m
+cardamom-pod:
+  contains: []
+  en: cardamom pod/cardamom pods | green cardamom, cardamom seeds
+  es: vaina de cardamomo/vainas de cardamomo f | cardamomo verde
+  pt: baga de cardamomo/bagas de cardamomo f | vagem de cardamomo
+  fr: capsule de cardamome/capsules de cardamome f | gousse de cardamome, cardamome verte
+  de: Kardamomkapsel/Kardamomkapseln f | grüner Kardamom
+  it: bacca di cardamomo/bacche di cardamomo f | baccello di cardamomo
+star-anise:
+  contains: []
+  en: star anise/star anise
+  es: anís estrellado/anises estrellados m | anís estrella
+  pt: anis-estrelado/anises-estrelados m
+  fr: étoile de badiane/étoiles de badiane f > badiane f | anis étoilé
+  de: Sternanis/Sternanis m
+  it: anice stellato/anici stellati m
+aniseed:
+  contains: []
+  en: aniseed | anise seeds, anise
+  en-US: anise seeds p
+  es: anís en grano m | matalahúva, anís verde, semillas de anís
+  pt: sementes de erva-doce fp | sementes de anis
+  fr: graines d'anis fp | anis vert
+  de: Anis m | Anissamen
+  it: semi di anice mp | anice verde
+fennel-seed:
+  contains: []
+  en: fennel seeds p | ground fennel
+  es: semillas de hinojo fp
+  pt: sementes de funcho fp
+  fr: graines de fenouil fp
+  de: Fenchelsamen p | Fenchelsaat
+  it: semi di finocchio mp | semi di finocchietto
+mustard-seed:
+  contains: []
+  en: mustard seeds p | black mustard seeds, yellow mustard seeds, brown mustard seeds
+  es: semillas de mostaza fp | granos de mostaza
+  pt: sementes de mostarda fp | mostarda em grão
+  fr: graines de moutarde fp
+  de: Senfkörner p | Senfsaat, Senfsamen
+  it: semi di senape mp
+mustard-powder:
+  contains: []
+  maybe: [gluten]
+  en: mustard powder | dry mustard, ground mustard, English mustard powder
+  es: mostaza en polvo f
+  pt: mostarda em pó f
+  fr: moutarde en poudre f | moutarde sèche
+  de: Senfpulver n | Senfmehl
+  it: senape in polvere f
+fenugreek:
+  contains: []
+  en: ground fenugreek > fenugreek | fenugreek seeds
+  es: fenogreco m | alholva
+  pt: feno-grego m
+  fr: fenugrec m
+  de: Bockshornklee m | Bockshornkleesamen
+  it: fieno greco m
+nigella-seed:
+  contains: []
+  en: nigella seeds p | kalonji, black onion seeds
+  es: semillas de nigella fp | ajenuz, comino negro
+  pt: sementes de nigela fp | cominho preto
+  fr: graines de nigelle fp | nigelle, cumin noir
+  de: Schwarzkümmel m
+  it: semi di nigella mp | cumino nero
+caraway:
+  contains: []
+  en: caraway seeds p > caraway | ground caraway
+  es: alcaravea f | semillas de alcaravea, kümmel
+  pt: alcaravia f | kümmel, cariz
+  fr: carvi m | graines de carvi, cumin des prés
+  de: Kümmel m | Kümmelsamen, gemahlener Kümmel
+  it: semi di carvi mp > carvi m | cumino dei prati, kümmel
+juniper-berry:
+  contains: []
+  en: juniper berry/juniper berries | juniper
+  es: baya de enebro/bayas de enebro f | enebro
+  pt: baga de zimbro/bagas de zimbro f | zimbro
+  fr: baie de genièvre/baies de genièvre f | genièvre
+  de: Wacholderbeere/Wacholderbeeren f | Wacholder
+  it: bacca di ginepro/bacche di ginepro f | ginepro
+asafoetida:
+  contains: []
+  maybe: [gluten]
+  en: asafoetida | hing, asafetida
+  es: asafétida f
+  pt: assa-fétida f
+  fr: ase fétide f | asafoetida
+  de: Asant m | Asafoetida
+  it: assafetida f
+saffron:
+  contains: []
+  en: saffron | saffron threads, saffron strands
+  es: azafrán m | hebras de azafrán, azafrán en hebras, azafrán molido
+  pt: açafrão em estigmas m > açafrão m | açafrão verdadeiro, pistilos de açafrão, fios de açafrão
+  fr: safran m | pistils de safran, filaments de safran, safran en poudre
+  de: Safran m | Safranfäden
+  it: zafferano m | pistilli di zafferano, zafferano in polvere
+sumac:
+  contains: []
+  en: sumac | sumach
+  es: zumaque m | sumac
+  pt: sumagre m | sumac
+  fr: sumac m
+  de: Sumach m | Sumak
+  it: sommacco m
+ground-ginger:
+  contains: []
+  en: ground ginger | ginger powder, dried ginger, powdered ginger
+  es: jengibre molido m | jengibre en polvo
+  pt: gengibre em pó m | gengibre moído
+  fr: gingembre moulu m | gingembre en poudre
+  de: gemahlener Ingwer m | Ingwerpulver, Ingwer gemahlen
+  it: zenzero in polvere m | zenzero macinato
+garlic-powder:
+  contains: []
+  en: garlic powder | garlic granules, granulated garlic, dried garlic
+  es: ajo en polvo m | ajo granulado, ajo molido, ajo deshidratado
+  pt: alho em pó m | alho granulado, alho desidratado
+  fr: ail en poudre m | ail semoule, ail moulu, ail déshydraté
+  fr-CA: poudre d'ail f
+  de: Knoblauchpulver n | Knoblauchgranulat
+  it: aglio in polvere m | aglio granulare, aglio disidratato
+onion-powder:
+  contains: []
+  en: onion powder | onion granules, dried onion, onion flakes
+  es: cebolla en polvo f | cebolla deshidratada
+  pt: cebola em pó f | cebola desidratada
+  fr: oignon en poudre m | oignon semoule, oignon déshydraté
+  fr-CA: poudre d'oignon f
+  de: Zwiebelpulver n | Zwiebelgranulat
+  it: cipolla in polvere f | cipolla disidratata
+chilli-flakes:
+  contains: []
+  en: chilli flakes p | chili flakes, dried chilli flakes, crushed chillies, Aleppo pepper, pul biber
+  en-US: red pepper flakes p | crushed red pepper, chile flakes
+  es: copos de guindilla mp | guindilla en copos, chile en copos, copos de chile
+  es-419: ají en hojuelas m | hojuelas de ají
+  es-MX: hojuelas de chile fp | chile quebrado, chile en hojuelas
+  es-AR: ají molido m | ají triturado
+  pt: pimenta-calabresa f | pimenta em flocos
+  pt-PT: malagueta em flocos f | flocos de malagueta
+  fr: flocons de piment mp | piment en flocons, piment concassé
+  fr-CA: flocons de piment fort mp | piment broyé
+  de: Chiliflocken p | Pul Biber, geschroteter Chili
+  it: peperoncino in fiocchi m | fiocchi di peperoncino, peperoncino frantumato
+chilli-powder:
+  contains: []
+  en: chilli powder | chili powder, chile powder, ground chilli, hot chilli powder, mild chilli powder, Kashmiri chilli powder
+  en-US: chili powder
+  es: chile en polvo m | guindilla molida, chile molido
+  es-419: ají en polvo m
+  es-MX: chile en polvo m | chile piquín en polvo
+  pt: pimenta vermelha em pó f | chili em pó
+  pt-PT: malagueta em pó f | piripíri em pó, piripíri moído
+  fr: piment en poudre m | piment moulu, chili en poudre
+  fr-CA: poudre de chili f | assaisonnement au chili
+  de: Chilipulver n ^Chili | Chiligewürz, gemahlener Chili
+  it: peperoncino in polvere m | peperoncino macinato
+cayenne:
+  is: chilli-powder
+  contains: []
+  en: cayenne pepper > cayenne | ground cayenne, ground red pepper
+  es: cayena molida f > cayena f | pimienta de cayena, pimienta cayena
+  es-419: pimienta de cayena f > cayena f
+  pt: pimenta-caiena f | pimenta-de-caiena, caiena
+  fr: piment de Cayenne m | poivre de Cayenne, cayenne
+  de: Cayennepfeffer m | Cayenne
+  it: pepe di Caienna m | pepe di Cayenna, peperoncino di Cayenna
+espelette-pepper:
+  is: chilli-powder
+  contains: []
+  sold: [FR, BE, CH, CA]
+  en: Espelette pepper | piment d'Espelette
+  es: pimiento de Espelette m
+  pt: pimenta de Espelette f
+  fr: piment d'Espelette m | Espelette
+  de: Piment d'Espelette m
+  it: peperoncino di Espelette m
+gochugaru:
+  contains: []
+  en: gochugaru | Korean chilli flakes, Korean chili flakes
+  es: gochugaru m | chile coreano en polvo
+  pt: gochugaru m | pimenta coreana em pó
+  fr: gochugaru m | piment coréen
+  de: Gochugaru n | koreanische Chiliflocken
+  it: gochugaru m | peperoncino coreano
+merken:
+  contains: []
+  sold: [CL]
+  en: merkén
+  es: merkén m | merquén
+  pt: merkén m
+  fr: merkén m
+  de: Merkén n
+  it: merkén m
+dried-chilli:
+  contains: []
+  pieceG: 1
+  en: dried chilli/dried chillies | dried red chillies, dried chili, arbol chillies
+  en-US: dried chile/dried chiles | dried red chiles, chile de arbol
+  es: guindilla seca/guindillas secas f | chile seco
+  es-419: ají seco/ajíes secos m
+  es-MX: chile de árbol seco/chiles de árbol secos m > chile de árbol/chiles de árbol m
+  pt: pimenta seca/pimentas secas f
+  pt-PT: malagueta seca/malaguetas secas f
+  fr: piment séché/piments séchés m | piment sec
+  de: getrocknete Chilischote/getrocknete Chilischoten f | getrocknete Chili
+  it: peperoncino secco/peperoncini secchi m | peperoncino essiccato
+ancho-chilli:
+  contains: []
+  pieceG: 15
+  sold: [MX, US]
+  en: ancho chilli/ancho chillies | ancho, mulato chilli
+  en-US: ancho chile/ancho chiles | ancho chili
+  es: chile ancho/chiles anchos m | chile mulato
+  pt: pimenta ancho/pimentas ancho f
+  fr: piment ancho/piments ancho m
+  de: Ancho-Chili/Ancho-Chilis f
+  it: peperoncino ancho/peperoncini ancho m
+guajillo-chilli:
+  contains: []
+  pieceG: 6
+  sold: [MX, US]
+  en: guajillo chilli/guajillo chillies | guajillo
+  en-US: guajillo chile/guajillo chiles | guajillo chili
+  es: chile guajillo/chiles guajillos m | guajillo
+  pt: pimenta guajillo/pimentas guajillo f
+  fr: piment guajillo/piments guajillo m
+  de: Guajillo-Chili/Guajillo-Chilis f
+  it: peperoncino guajillo/peperoncini guajillo m
+pasilla-chilli:
+  contains: []
+  pieceG: 8
+  sold: [MX, US]
+  en: pasilla chilli/pasilla chillies | pasilla
+  en-US: pasilla chile/pasilla chiles
+  es: chile pasilla/chiles pasilla m
+  pt: pimenta pasilla/pimentas pasilla f
+  fr: piment pasilla/piments pasilla m
+  de: Pasilla-Chili/Pasilla-Chilis f
+  it: peperoncino pasilla/peperoncini pasilla m
+dried-chipotle:
+  contains: []
+  pieceG: 4
+  en: dried chipotle/dried chipotles | chipotle powder, chipotle flakes, morita chilli
+  es: chile chipotle seco/chiles chipotles secos m | chile morita, chipotle seco, chipotle en polvo
+  pt: pimenta chipotle seca/pimentas chipotle secas f | chipotle em pó
+  fr: piment chipotle séché/piments chipotle séchés m | chipotle en poudre
+  de: getrocknete Chipotle-Chili/getrocknete Chipotle-Chilis f | Chipotlepulver
+  it: peperoncino chipotle secco/peperoncini chipotle secchi m | chipotle in polvere
+nora-pepper:
+  contains: []
+  pieceG: 7
+  sold: [ES]
+  en: ñora pepper/ñora peppers | choricero pepper
+  es: ñora/ñoras f | pimiento choricero, carne de pimiento choricero, pulpa de ñora
+  pt: pimentão ñora/pimentões ñora m
+  pt-PT: pimento ñora/pimentos ñora m
+  fr: piment ñora/piments ñora m | ñora
+  de: Ñora-Paprika/Ñora-Paprikas f
+  it: peperone ñora/peperoni ñora m
+ground-annatto:
+  contains: []
+  en: ground annatto > annatto | annatto powder, annatto seeds, achiote powder
+  es: achiote molido m | achiote en polvo, onoto, bija, semillas de achiote
+  pt: colorau m | urucum, colorífico
+  pt-PT: urucum em pó m > urucum m
+  fr: roucou en poudre m > roucou m | rocou
+  de: Annattopulver n | Annatto
+  it: annatto in polvere m > annatto m
+five-spice:
+  contains: []
+  en: five-spice powder > five-spice | Chinese five spice, 5 spice
+  es: cinco especias chinas fp | cinco especias, polvo de cinco especias
+  pt: cinco especiarias chinesas fp | cinco especiarias
+  fr: cinq-épices m | 5 épices, cinq parfums
+  de: Fünf-Gewürze-Pulver n | 5-Gewürze-Pulver
+  it: cinque spezie cinesi fp | cinque spezie
+mixed-spice:
+  contains: []
+  en: mixed spice | gingerbread spice, apple pie spice
+  en-US: pumpkin pie spice | pumpkin spice
+  es: especias para repostería fp | especias para pan de jengibre
+  pt: especiarias para bolo fp
+  fr: épices à pain d'épices fp | mélange pour pain d'épices, épices à spéculoos
+  de: Lebkuchengewürz n | Spekulatiusgewürz
+  it: spezie per dolci fp | spezie per pan di zenzero, pisto napoletano
+quatre-epices:
+  contains: []
+  en: quatre épices | four spice
+  es: cuatro especias fp
+  pt: quatro especiarias fp
+  fr: quatre-épices m | 4 épices
+  de: Quatre-épices n | Viergewürz
+  it: quattro spezie fp
+ras-el-hanout:
+  contains: []
+  en: ras el hanout | Moroccan seasoning, Moroccan spice mix
+  es: ras el hanout m | especias morunas
+  pt: ras el hanout m
+  fr: ras el-hanout m | épices à couscous, épices à tajine
+  de: Ras el-Hanout n
+  it: ras el hanout m
+baharat:
+  contains: []
+  en: baharat | Lebanese seven spice
+  es: baharat m | siete especias
+  pt: pimenta-síria f | baharat, tempero sírio
+  pt-PT: baharat m
+  fr: baharat m | sept épices
+  de: Baharat n
+  it: baharat m
+zaatar:
+  contains: []
+  maybe: [gluten]
+  en: za'atar | zaatar, zatar
+  es: zaatar m | za'atar
+  pt: zátar m | zaatar
+  fr: zaatar m | za'atar
+  de: Zatar n | Za'atar, Zaatar
+  it: za'atar m | zaatar
+cajun-seasoning:
+  contains: []
+  en: Cajun seasoning | Cajun spice, Creole seasoning
+  es: especias cajún fp | sazonador cajún
+  pt: tempero cajun m
+  fr: épices cajun fp | mélange cajun
+  de: Cajun-Gewürz n
+  it: spezie cajun fp
+taco-seasoning:
+  contains: []
+  maybe: [gluten, milk]
+  en: taco seasoning | fajita seasoning, Mexican seasoning, fajita spice mix
+  es: sazonador para tacos m | sazonador para fajitas, especias mexicanas
+  pt: tempero para tacos m | tempero mexicano
+  fr: épices mexicaines fp | épices pour fajitas, assaisonnement à tacos
+  de: Taco-Gewürz n | Fajita-Gewürz
+  it: spezie per tacos fp | spezie messicane
+jerk-seasoning:
+  contains: []
+  maybe: [gluten]
+  en: jerk seasoning | jerk spice, jerk paste
+  es: sazonador jerk m
+  pt: tempero jerk m
+  fr: épices jerk fp
+  de: Jerk-Gewürz n
+  it: spezie jerk fp
