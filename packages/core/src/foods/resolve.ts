@@ -1,0 +1,118 @@
+import { LANGUAGES, type Language, type Locale, languageOf } from "../locale";
+import type { Diet } from "../schema/diet";
+import { wordsOf } from "../text";
+import { breaks, type Food, type Product } from "./food";
+import { takeLabels } from "./labels";
+import type { Lexicon } from "./lexicon";
+import { isLink, looseKey, stem } from "./stem";
+
+// Bounds the readings of one entry at 2^5.
+const MOST_OPTIONAL_WORDS = 5;
+
+const isAmount = (word: string): boolean => /^x?\d+(?:k?g|gr|[mcd]?l|oz|lbs?|x|er)?$/.test(word);
+
+/** "Knoblauchzehen" and "Biotomaten" as a food and a neutral word. */
+function splitCompound(lexicon: Lexicon, word: string): string[] {
+  for (const part of lexicon.words("de").neutral) {
+    if (part.length < 3 || word.length - part.length < 3) continue;
+    const rest = word.endsWith(part)
+      ? word.slice(0, -part.length)
+      : word.startsWith(part) && word.slice(part.length);
+    if (rest && lexicon.loose("de").has(stem(rest, "de"))) return [rest];
+  }
+  return [word];
+}
+
+/** The entry with its neutral words left out, the fewest first: "ground beef" before "beef". */
+function readings(lexicon: Lexicon, words: string[], language: Language): string[][] {
+  const { neutralStems } = lexicon.words(language);
+  const optional = words.flatMap((word, at) =>
+    isAmount(word) || neutralStems.has(stem(word, language)) ? [at] : [],
+  );
+  const always = optional.slice(0, -MOST_OPTIONAL_WORDS);
+  let omissions = [always];
+  for (const at of optional.slice(always.length)) {
+    omissions = omissions.flatMap((omitted) => [omitted, [...omitted, at]]);
+  }
+  return omissions
+    .sort((a, b) => a.length - b.length)
+    .map((omitted) => words.filter((_, at) => !omitted.includes(at)));
+}
+
+function trimLinks(words: string[]): string[] {
+  const first = words.findIndex((word) => !isLink(word));
+  return first < 0 ? [] : words.slice(first);
+}
+
+function lookUp(lexicon: Lexicon, words: string[], locale: Locale): Food | undefined {
+  const language = languageOf(locale);
+  const find = (reading: string[]): Food | undefined =>
+    lexicon.exact(locale).get(reading.join(" ")) ??
+    lexicon.exact(locale).get(trimLinks(reading).join(" ")) ??
+    lexicon.loose(locale).get(looseKey(reading, language));
+  const all = readings(lexicon, words, language);
+  for (const reading of all) {
+    const food = reading.length > 0 && find(reading);
+    if (food) return food;
+  }
+  if (language !== "de") return undefined;
+  return find((all.at(-1) ?? []).flatMap((word) => splitCompound(lexicon, word)));
+}
+
+function correct(lexicon: Lexicon, words: string[], locale: Locale): Food | undefined {
+  const language = languageOf(locale);
+  const bare = trimLinks(readings(lexicon, words, language).at(-1) ?? []);
+  // A phrase of real food words is another food, not a slip: "duck sausage".
+  if (bare.every((word) => lexicon.vocabulary(language).has(word))) return undefined;
+  return lexicon.speller(locale)(words.join(" ")) ?? lexicon.speller(locale)(bare.join(" "));
+}
+
+/** A label is never ignored: "vegan chicken" is some other food, not chicken. */
+function labelled(lexicon: Lexicon, food: Food, labels: Diet[]): Product | undefined {
+  const unmet = labels.find(
+    (label) => breaks({ food, labels: [] }, label) && !food.soldAs?.includes(label),
+  );
+  if (!unmet) return { food, labels };
+  const twin = lexicon.food(food.twin?.[unmet] ?? "");
+  return twin && labelled(lexicon, twin, labels);
+}
+
+function read(
+  lexicon: Lexicon,
+  words: string[],
+  locale: Locale,
+  find: typeof lookUp,
+): Product | undefined {
+  const whole = find(lexicon, words, locale);
+  const { labels, rest } = takeLabels(lexicon, words, languageOf(locale));
+  const named = whole && labelled(lexicon, whole, labels);
+  if (named || labels.length === 0) return named;
+  const food = find(lexicon, rest, locale);
+  return food && labelled(lexicon, food, labels);
+}
+
+/** The product that a name means in one locale, however it is inflected or measured. */
+export const identify = (lexicon: Lexicon, name: string, locale: Locale): Product | undefined =>
+  read(lexicon, wordsOf(name), locale, lookUp);
+
+/** What a cook's entry means: in their own words, else in another language's, else misspelt. */
+export function resolveEntry(lexicon: Lexicon, entry: string, locale: Locale): Product | undefined {
+  const words = wordsOf(entry.replace(/[¼½¾⅓⅔]/g, " "));
+  const own = languageOf(locale);
+  const product = read(lexicon, words, locale, lookUp);
+  if (product || words.some((word) => lexicon.words(own).inedible.has(word))) return product;
+
+  const others = LANGUAGES.filter((language) => language !== own);
+  // Exact names first: stems of different languages collide.
+  for (const language of others) {
+    const food = lexicon.exact(language).get(words.join(" "));
+    if (food) return { food, labels: [] };
+  }
+  const corrected = read(lexicon, words, locale, correct);
+  if (corrected || words.length === 1) return corrected;
+  for (const language of others) {
+    const foreign = read(lexicon, words, language, lookUp);
+    if (foreign) return foreign;
+  }
+  return undefined;
+}

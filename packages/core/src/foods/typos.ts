@@ -1,0 +1,35 @@
+import { distance } from "fastest-levenshtein";
+
+const sorted = (text: string): string => [...text].sort().join("");
+
+/** Edits between two texts, where two letters in the wrong order count as one. */
+function slips(typed: string, known: string): number {
+  const edits = distance(typed, known);
+  if (edits !== 2 || typed.length !== known.length || sorted(typed) !== sorted(known)) return edits;
+  const first = [...typed].findIndex((letter, at) => letter !== known[at]);
+  return typed.slice(first + 2) === known.slice(first + 2) ? 1 : 2;
+}
+
+/** Finds what a misspelt key means, when it clearly means one thing. */
+export function createSpeller<T>(entries: Iterable<[string, T]>): (typed: string) => T | undefined {
+  const buckets = new Map<string, [string, T][]>();
+  for (const entry of entries) {
+    const bucket = `${entry[0][0]}${entry[0].length}`;
+    buckets.get(bucket)?.push(entry) ?? buckets.set(bucket, [entry]);
+  }
+  return (typed) => {
+    // Short words lie one letter from other real words: soap and soup.
+    if (typed.length < 5) return undefined;
+    let best = typed.length < 11 ? 1 : 2;
+    const meanings = new Set<T>();
+    for (let length = typed.length - best; length <= typed.length + best; length++) {
+      for (const [known, value] of buckets.get(`${typed[0]}${length}`) ?? []) {
+        const edits = slips(typed, known);
+        if (edits < best) meanings.clear();
+        if (edits <= best) meanings.add(value);
+        best = Math.min(best, edits);
+      }
+    }
+    return meanings.size === 1 ? [...meanings][0] : undefined;
+  };
+}

@@ -1,0 +1,19 @@
+const LIGATURES: Record<string, string> = { ß: "ss", œ: "oe", æ: "ae", ø: "o", ł: "l", ı: "i" };
+
+/** Text without case, accents or punctuation, for comparing what people type. */
+export const fold = (text: string): string =>
+  text
+    .toLowerCase()
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[ßœæøłı]/g, (letter) => LIGATURES[letter] ?? letter)
+    .replace(/[^\p{L}\d]+/gu, " ")
+    .trim();
+
+export const wordsOf = (text: string): string[] => fold(text).split(" ").filter(Boolean);
+
+export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Whether French drops the vowel of "le" or "de" before this word. Most food h's are aspirated. */
+export const elidesInFrench = (word: string): boolean =>
+  /^(?:[aeiou]|huil|huitr|herb|hibisc|yeu)/.test(fold(word.slice(0, 6)));
