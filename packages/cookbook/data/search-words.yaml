@@ -1,0 +1,92 @@
+# Words in a dish search, per language: `filler` is what people add to a name without changing
+# the dish, and `joiners` link a dish to its foods.
+
+en:
+  filler: >-
+    recipe, recipes, easy, easiest, homemade, home, classic, traditional, best, authentic, how, to,
+    make, cook, prepare, grandma's, grandmas, grandma, granny's, nan's, mum's, mom's, quick, fast,
+    simple, basic, perfect, ultimate, proper, real, original, delicious, tasty, yummy, good, great,
+    favourite, favorite, famous, style, healthy, cheap, weeknight, family, ever, super, very,
+    old-fashioned, a, an, the, my, some, i, want, do, for, please, idea, ideas, dish
+  joiners: >-
+    with, and, in, on, of, plus, n
+
+es:
+  filler: >-
+    receta, recetas, fácil, fáciles, caseroo, caseroa, caseroos, caseroas, clásicoo, clásicoa,
+    clásicoos, clásicoas, tradicional, tradicionales, mejor, mejores, auténticoo, auténticoa,
+    auténticoos, auténticoas, cómo, hacer, hace, se, preparar, cocinar, abuela, mamá, rápidoo,
+    rápidoa, rápidoos, rápidoas, sencilloo, sencilloa, sencilloos, sencilloas, simple, simples,
+    básicoo, básicoa, básicoos, básicoas, perfectoo, perfectoa, perfectoos, perfectoas, original,
+    verdaderoo, verdaderoa, verdaderoos, verdaderoas, típicoo, típicoa, típicoos, típicoas,
+    deliciosoo, deliciosoa, deliciosoos, deliciosoas, ricoo, ricoa, ricoos, ricoas, sabrosoo,
+    sabrosoa, sabrosoos, sabrosoas, buenoo, buenoa, buenoos, buenoas, favoritoo, favoritoa,
+    favoritoos, favoritoas, famosoo, famosoa, famosoos, famosoas, estilo, saludable, sanoo, sanoa,
+    sanoos, sanoas, económicoo, económicoa, económicoos, económicoas, exprés, súper, muy, un, una,
+    el, la, los, las, mi, quiero, para, paso, plato, idea, ideas
+  joiners: >-
+    con, y, e, de, del, al, a, en
+
+pt:
+  filler: >-
+    receita, receitas, fácil, fáceis, caseiroo, caseiroa, caseiroos, caseiroas, clássicoo,
+    clássicoa, clássicoos, clássicoas, tradicional, tradicionais, melhor, melhores, autênticoo,
+    autênticoa, autênticoos, autênticoas, como, fazer, faz, se, preparar, cozinhar, vovó, vó, avó,
+    mãe, rápidoo, rápidoa, rápidoos, rápidoas, simples, práticoo, práticoa, práticoos, práticoas,
+    básicoo, básicoa, básicoos, básicoas, perfeitoo, perfeitoa, perfeitoos, perfeitoas, original,
+    verdadeiroo, verdadeiroa, verdadeiroos, verdadeiroas, típicoo, típicoa, típicoos, típicoas,
+    deliciosoo, deliciosoa, deliciosoos, deliciosoas, gostosoo, gostosoa, gostosoos, gostosoas,
+    saborosoo, saborosoa, saborosoos, saborosoas, bom, boa, favoritoo, favoritoa, favoritoos,
+    favoritoas, famosoo, famosoa, famosoos, famosoas, estilo, moda, saudável, baratoo, baratoa,
+    baratoos, baratoas, super, muito, um, uma, o, a, os, as, meu, minha, quero, para, passo, prato,
+    ideia, ideias
+  joiners: >-
+    com, e, de, do, da, dos, das, ao, aos, à, às, em, no, na, nos, nas
+
+fr:
+  filler: >-
+    recette, recettes, facile, faciles, maison, classique, classiques, traditionnel, traditionnelle,
+    traditionnels, traditionnelles, meilleur, meilleure, meilleurs, meilleures, authentique,
+    authentiques, comment, faire, fait, faite, préparer, cuisiner, grand-mère, mamie, maman, rapide,
+    rapides, simple, simples, express, inratable, inratables, parfait, parfaite, original,
+    originale, vrai, vraie, véritable, typique, délicieux, délicieuse, savoureux, savoureuse, bon,
+    bonne, gourmand, gourmande, préféré, préférée, fameux, fameuse, façon, sain, saine, économique,
+    super, très, un, une, le, la, les, l, mon, ma, mes, je, veux, pour, plat, idée, idées
+  joiners: >-
+    avec, et, de, du, des, d, au, aux, à, en, sur
+
+de:
+  filler: >-
+    Rezept, Rezepte, Grundrezept, Originalrezept, einfach, einfache, einfacher, einfaches,
+    einfachen, einfachem, hausgemacht, hausgemachte, hausgemachter, hausgemachtes, hausgemachten,
+    hausgemachtem, selbstgemacht, selbstgemachte, selbstgemachter, selbstgemachtes, selbstgemachten,
+    selbstgemachtem, selbst, selber, klassisch, klassische, klassischer, klassisches, klassischen,
+    klassischem, traditionell, traditionelle, traditioneller, traditionelles, traditionellen,
+    traditionellem, beste, bester, bestes, besten, authentisch, authentische, authentischer,
+    authentisches, authentischen, authentischem, wie, man, macht, mache, machen, kochen, zubereiten,
+    Oma, Omas, Großmutters, Mamas, schnell, schnelle, schneller, schnelles, schnellen, schnellem,
+    perfekt, perfekte, perfekter, perfektes, perfekten, perfektem, original, originale, echt, echte,
+    echter, echtes, echten, echtem, typisch, typische, typischer, typisches, typischen, typischem,
+    lecker, leckere, leckerer, leckeres, leckeren, leckerem, gut, gute, guter, gutes, guten, gutem,
+    saftig, saftige, saftiger, saftiges, saftigen, saftigem, gesund, gesunde, gesunder, gesundes,
+    gesunden, gesundem, günstig, günstige, günstiger, günstiges, günstigen, günstigem, Art, super,
+    sehr, ganz, ein, eine, einen, der, die, das, mein, meine, ich, möchte, für, Gericht, Idee, Ideen
+  joiners: >-
+    mit, und, in, im, auf, an, aus, vom, von, nach, dazu
+
+it:
+  filler: >-
+    ricetta, ricette, facile, facili, casalingo, casalinga, casalinghi, casalinghe, casereccio,
+    casereccia, fattoo, fattoa, fattoi, fattoe, casa, classico, classica, classici, classiche,
+    tradizionale, tradizionali, migliore, migliori, autentico, autentica, autentici, autentiche,
+    come, fare, fa, si, preparare, cucinare, nonna, mamma, veloce, veloci, rapidoo, rapidoa,
+    rapidoi, rapidoe, semplice, semplici, base, perfettoo, perfettoa, perfettoi, perfettoe,
+    originale, originali, veroo, veroa, veroi, veroe, tipico, tipica, tipici, tipiche, deliziosoo,
+    deliziosoa, deliziosoi, deliziosoe, gustosoo, gustosoa, gustosoi, gustosoe, sfiziosoo,
+    sfiziosoa, sfiziosoi, sfiziosoe, buonoo, buonoa, buonoi, buonoe, preferitoo, preferitoa,
+    preferitoi, preferitoe, famosoo, famosoa, famosoi, famosoe, stile, sanoo, sanoa, sanoi, sanoe,
+    economico, economica, super, molto, un, uno, una, il, lo, la, i, gli, le, l, mio, mia, voglio,
+    per, piatto, idea, idee
+  joiners: >-
+    con, e, ed, a, ad, al, allo, alla, ai, agli, alle, all, di, d, del, dello, della, dei, degli,
+    delle, dell, col, coi, in, su, sul, sulla

@@ -1,0 +1,496 @@
+# Regional rewording of recipe sentences: whole words, longest phrase first, in one pass. A key that
+# ends in "-" starts a German compound; one that maps to itself is kept. es-MX, es-AR extend es-419.
+
+en-US:
+  frying pan: skillet
+  frying pans: skillets
+  griddle pan: grill pan
+  baking tray: baking sheet
+  baking trays: baking sheets
+  oven tray: baking sheet
+  an oven tray: a baking sheet
+  roasting tray: roasting pan
+  baking paper: parchment paper
+  baking parchment: parchment paper
+  greaseproof paper: parchment paper
+  cling film: plastic wrap
+  clingfilm: plastic wrap
+  kitchen paper: paper towels
+  kitchen roll: paper towels
+  kitchen foil: aluminum foil
+  tin foil: aluminum foil
+  aluminium: aluminum
+  tea towel: kitchen towel
+  tea towels: kitchen towels
+  cake tin: cake pan
+  loaf tin: loaf pan
+  roasting tin: roasting pan
+  baking tin: baking pan
+  tart tin: tart pan
+  muffin tin: muffin pan
+  sandwich tins: round cake pans
+  springform tin: springform pan
+  tin: pan
+  tins: pans
+  from the tin: from the can
+  tin of: can of
+  tins of: cans of
+  loose-bottomed: removable-bottom
+  ovenproof dish: baking dish
+  an ovenproof dish: a baking dish
+  casserole dish: Dutch oven
+  flameproof casserole: Dutch oven
+  heavy-based: heavy-bottomed
+  hob: stove
+  hobs: burners
+  under the grill: under the broiler
+  under a hot grill: under a hot broiler
+  oven grill: broiler
+  an oven grill: a broiler
+  fan oven: convection oven
+  oven shelf: oven rack
+  middle shelf: middle rack
+  top shelf: top rack
+  bottom shelf: bottom rack
+  oven gloves: oven mitts
+  barbecue coals: grill coals
+  a sieve: a strainer
+  the sieve: the strainer
+  fine sieve: fine-mesh strainer
+  fish slice: spatula
+  palette knife: offset spatula
+  stick blender: immersion blender
+  a stick blender: an immersion blender
+  hand blender: immersion blender
+  a hand blender: an immersion blender
+  electric whisk: electric mixer
+  pestle and mortar: mortar and pestle
+  chopping board: cutting board
+  cocktail stick: toothpick
+  cocktail sticks: toothpicks
+  jug: pitcher
+  measuring jug: measuring cup
+  piping bag: pastry bag
+  muslin: cheesecloth
+  paper cases: paper liners
+  muffin cases: muffin liners
+  baking beans: pie weights
+  pastry case: pie shell
+  worktop: counter
+  kitchen string: kitchen twine
+  cold tap: cold faucet
+  non-stick: nonstick
+  stir fry: stir-fry
+  deep fry: deep-fry
+  shallow-fry: pan-fry
+  knock back: punch down
+  leave to prove: let rise
+  proving: proofing
+  leave to cool: let cool
+  leave to rest: let rest
+  leave to stand: let stand
+  blitz: blend
+  lengthways: lengthwise
+  widthways: crosswise
+  crossways: crosswise
+  deseed: seed
+  a knob of: a pat of
+  anticlockwise: counterclockwise
+  colour: color
+  colours: colors
+  coloured: colored
+  colouring: coloring
+  discolour: discolor
+  flavour: flavor
+  flavours: flavors
+  flavoured: flavored
+  flavourful: flavorful
+  savoury: savory
+  mould: mold
+  moulds: molds
+  unmould: unmold
+  caramelise: caramelize
+  caramelises: caramelizes
+  caramelised: caramelized
+  caramelising: caramelizing
+  tenderise: tenderize
+  crystallise: crystallize
+  sterilise: sterilize
+  sterilised: sterilized
+  centre: center
+  centres: centers
+  litre: liter
+  litres: liters
+  fibres: fibers
+  grey: gray
+
+es-419:
+  la nevera: el refrigerador
+  una nevera: un refrigerador
+  a la nevera: al refrigerador
+  de la nevera: del refrigerador
+  en la nevera: en el refrigerador
+  frigorífico: refrigerador
+  cazuela: olla
+  cazuelas: ollas
+  cazuela de barro: cazuela de barro
+  un cazo pequeño: una olla pequeña
+  olla exprés: olla de presión
+  bol: tazón
+  boles: tazones
+  cuenco: tazón
+  cuencos: tazones
+  coge: toma
+  coger: tomar
+  cogiendo: tomando
+  coja: tome
+  cojan: tomen
+  escurridor: colador
+  film transparente: plástico de cocina
+  papel film: plástico de cocina
+  papel de horno: papel para hornear
+  papel vegetal: papel para hornear
+  papel de cocina: papel absorbente
+  papel de aluminio: papel aluminio
+  fuente de horno: fuente para horno
+  bandeja de horno: bandeja para hornear
+  batidora de vaso: licuadora
+  batidora de mano: licuadora de inmersión
+  batidora de varillas: batidora eléctrica
+  robot de cocina: procesador de alimentos
+  unas varillas: un batidor
+  las varillas: el batidor
+  encimera: mesa de trabajo
+  el grifo: la llave
+  del grifo: de la llave
+  zumo: jugo
+  zumos: jugos
+  aliña: adereza
+  aliñar: aderezar
+  aliño: aderezo
+  chafa: aplasta
+  chafar: aplastar
+  a fuego suave: a fuego bajo
+  a fuego fuerte: a fuego alto
+  a fuego vivo: a fuego alto
+  molde de tarta: molde para tarta
+
+es-MX:
+  bandeja de horno: charola para hornear
+  bandeja del horno: charola del horno
+  bandeja: charola
+  bandejas: charolas
+  film transparente: plástico adherente
+  papel film: plástico adherente
+  unas varillas: un batidor de globo
+  las varillas: el batidor de globo
+  paño de cocina: trapo de cocina
+  dale la vuelta: dale vuelta
+  dales la vuelta: dales vuelta
+
+es-AR:
+  la nevera: la heladera
+  una nevera: una heladera
+  a la nevera: a la heladera
+  de la nevera: de la heladera
+  en la nevera: en la heladera
+  el frigorífico: la heladera
+  al frigorífico: a la heladera
+  del frigorífico: de la heladera
+  congelador: freezer
+  bol: bol
+  boles: boles
+  cuenco: bol
+  cuencos: boles
+  papel de horno: papel manteca
+  papel vegetal: papel manteca
+  film transparente: papel film
+  papel film: papel film
+  bandeja de horno: placa para horno
+  encimera: mesada
+  paño de cocina: repasador
+  el grifo: la canilla
+  del grifo: de la canilla
+  rodillo: palo de amasar
+
+pt-PT:
+  fogo baixo: lume brando
+  fogo bem baixo: lume muito brando
+  fogo brando: lume brando
+  fogo médio: lume médio
+  fogo médio-baixo: lume médio-brando
+  fogo médio-alto: lume médio-forte
+  fogo alto: lume forte
+  fogo bem alto: lume bem forte
+  fogo: lume
+  pegar fogo: pegar fogo
+  abaixe: baixe
+  desligue o fogo: apague o lume
+  a geladeira: o frigorífico
+  à geladeira: ao frigorífico
+  na geladeira: no frigorífico
+  da geladeira: do frigorífico
+  freezer: congelador
+  o liquidificador: a liquidificadora
+  ao liquidificador: à liquidificadora
+  no liquidificador: na liquidificadora
+  do liquidificador: da liquidificadora
+  um liquidificador: uma liquidificadora
+  num liquidificador: numa liquidificadora
+  a assadeira: o tabuleiro
+  à assadeira: ao tabuleiro
+  na assadeira: no tabuleiro
+  da assadeira: do tabuleiro
+  uma assadeira: um tabuleiro
+  numa assadeira: num tabuleiro
+  outra assadeira: outro tabuleiro
+  a assadeira untada: o tabuleiro untado
+  na assadeira untada: no tabuleiro untado
+  uma assadeira untada: um tabuleiro untado
+  numa assadeira untada: num tabuleiro untado
+  a assadeira untada e enfarinhada: o tabuleiro untado e enfarinhado
+  na assadeira untada e enfarinhada: no tabuleiro untado e enfarinhado
+  uma assadeira untada e enfarinhada: um tabuleiro untado e enfarinhado
+  numa assadeira untada e enfarinhada: num tabuleiro untado e enfarinhado
+  a assadeira forrada: o tabuleiro forrado
+  na assadeira forrada: no tabuleiro forrado
+  uma assadeira forrada: um tabuleiro forrado
+  numa assadeira forrada: num tabuleiro forrado
+  a assadeira rasa: o tabuleiro raso
+  na assadeira rasa: no tabuleiro raso
+  uma assadeira rasa: um tabuleiro raso
+  numa assadeira rasa: num tabuleiro raso
+  a assadeira funda: o tabuleiro fundo
+  na assadeira funda: no tabuleiro fundo
+  uma assadeira funda: um tabuleiro fundo
+  numa assadeira funda: num tabuleiro fundo
+  a assadeira média: o tabuleiro médio
+  na assadeira média: no tabuleiro médio
+  uma assadeira média: um tabuleiro médio
+  numa assadeira média: num tabuleiro médio
+  a assadeira pequena: o tabuleiro pequeno
+  na assadeira pequena: no tabuleiro pequeno
+  uma assadeira pequena: um tabuleiro pequeno
+  numa assadeira pequena: num tabuleiro pequeno
+  a assadeira grande untada: o tabuleiro grande untado
+  na assadeira grande untada: no tabuleiro grande untado
+  uma assadeira grande untada: um tabuleiro grande untado
+  numa assadeira grande untada: num tabuleiro grande untado
+  a assadeira grande forrada: o tabuleiro grande forrado
+  na assadeira grande forrada: no tabuleiro grande forrado
+  uma assadeira grande forrada: um tabuleiro grande forrado
+  numa assadeira grande forrada: num tabuleiro grande forrado
+  duas assadeiras: dois tabuleiros
+  as assadeiras: os tabuleiros
+  nas assadeiras: nos tabuleiros
+  na mesma assadeira: no mesmo tabuleiro
+  xícara: chávena
+  xícaras: chávenas
+  papel-manteiga: papel vegetal
+  papel-toalha: papel de cozinha
+  papel-alumínio: papel de alumínio
+  filme plástico: película aderente
+  plástico-filme: película aderente
+  o filme plástico: a película aderente
+  do filme plástico: da película aderente
+  no filme plástico: na película aderente
+  um filme plástico: uma película aderente
+  o plástico-filme: a película aderente
+  pano de prato: pano de cozinha
+  suco: sumo
+  fouet: batedor de varas
+  batedor de arame: batedor de varas
+  um mixer: uma varinha mágica
+  o mixer: a varinha mágica
+  do mixer: da varinha mágica
+  um mixer de mão: uma varinha mágica
+  o mixer de mão: a varinha mágica
+  processador de alimentos: robô de cozinha
+  processador: robô de cozinha
+  escorredor de macarrão: escorredor
+  refratário: recipiente de forno
+  refratários: recipientes de forno
+  fôrma: forma
+  fôrmas: formas
+  forma com furo no meio: forma de chaminé
+  fundo removível: fundo amovível
+  saco de confeitar: saco de pasteleiro
+  rolo de massa: rolo da massa
+  tábua de corte: tábua de cozinha
+  palito de dente: palito
+  palitos de dente: palitos
+  barbante: fio de cozinha
+  grade do forno: grelha do forno
+  espremedor de batatas: esmagador de batatas
+  amassador de batatas: esmagador de batatas
+  preaqueça: pré-aqueça
+  preaquecer: pré-aquecer
+  preaquecido: pré-aquecido
+  preaquecida: pré-aquecida
+  úmido: húmido
+  úmida: húmida
+  úmidos: húmidos
+  úmidas: húmidas
+  umidade: humidade
+  umedeça: humedeça
+  umedecer: humedecer
+  umedecido: humedecido
+  umedecida: humedecida
+  umedecidos: humedecidos
+  umedecidas: humedecidas
+  homogêneo: homogéneo
+  homogênea: homogénea
+  homogêneos: homogéneos
+  homogêneas: homogéneas
+  purê: puré
+  café da manhã: pequeno-almoço
+  o sanduíche: a sanduíche
+  um sanduíche: uma sanduíche
+  do sanduíche: da sanduíche
+  os sanduíches: as sanduíches
+  dos sanduíches: das sanduíches
+  o cozimento: a cozedura
+  ao cozimento: à cozedura
+  no cozimento: na cozedura
+  do cozimento: da cozedura
+  de cozimento: de cozedura
+  pelo cozimento: pela cozedura
+  grudar: pegar
+  grudarem: pegarem
+  grude: pegue
+  grudem: peguem
+  gruda: pega
+  grudando: pegando
+  grudado: pegado
+  grudada: pegada
+  grudados: pegados
+  grudadas: pegadas
+  grudento: pegajoso
+  grudenta: pegajosa
+  desgrudar: descolar
+  desgrude: descole
+  sove: amasse
+  sovar: amassar
+  sovando: amassando
+  sove-a: amasse-a
+  esfriar: arrefecer
+  esfriarem: arrefecerem
+  esfrie: arrefeça
+  esfriem: arrefeçam
+  esfria: arrefece
+  esfriam: arrefecem
+  esfriando: arrefecendo
+  esfriado: arrefecido
+  esfriou: arrefeceu
+  resfrie: arrefeça
+  resfriar: arrefecer
+  esquente: aqueça
+  esquentar: aquecer
+  esquenta: aquece
+  esquentando: aquecendo
+  requente: reaqueça
+  empane: pane
+  empanar: panar
+  dessalgue: demolhe
+  dessalgar: demolhar
+  água fervente: água a ferver
+  água fervendo: água a ferver
+  em temperatura ambiente: à temperatura ambiente
+  fogo desligado: lume apagado
+  de um dia para outro: de um dia para o outro
+  cor marrom: cor castanha
+  ralo grosso: ralador grosso
+  ralo fino: ralador fino
+
+fr-CA:
+  papier sulfurisé: papier parchemin
+  papier cuisson: papier parchemin
+  papier de cuisson: papier parchemin
+  film alimentaire: pellicule plastique
+  un film alimentaire: une pellicule plastique
+  le film alimentaire: la pellicule plastique
+  du film alimentaire: de la pellicule plastique
+  papier absorbant: essuie-tout
+  du papier absorbant: un essuie-tout
+  de papier absorbant: d'essuie-tout
+  le papier absorbant: l'essuie-tout
+  torchon: linge
+  mixeur: mélangeur
+  mixeur plongeant: pied-mélangeur
+  blender: mélangeur
+  cuillère à café: cuillère à thé
+  cuillères à café: cuillères à thé
+  moule à cake: moule à pain
+  plaque de four: plaque à cuisson
+  saladier: bol
+  faitout: chaudron
+  petit-déjeuner: déjeuner
+
+de-AT:
+  den Backofen: das Backrohr
+  der Backofen: das Backrohr
+  im Backofen: im Backrohr
+  in den Backofen: ins Backrohr
+  dem Backofen: dem Backrohr
+  des Backofens: des Backrohrs
+  im vorgeheizten Backofen: im vorgeheizten Backrohr
+  im heißen Backofen: im heißen Backrohr
+  den Ofen: das Rohr
+  der Ofen: das Rohr
+  im Ofen: im Rohr
+  in den Ofen: ins Rohr
+  dem Ofen: dem Rohr
+  im vorgeheizten Ofen: im vorgeheizten Rohr
+  im heißen Ofen: im heißen Rohr
+  dem Nudelholz: dem Nudelwalker
+  einem Nudelholz: einem Nudelwalker
+  einer Schöpfkelle: einem Schöpfer
+  Eischnee: Schnee
+  Soße: Sauce
+  Soßen: Saucen
+  Kloß: Knödel
+  Klöße: Knödel
+  Klößen: Knödeln
+  Gefrierfach: Tiefkühlfach
+  Gefrierbeutel: Tiefkühlbeutel
+  Kartoffel-: Erdäpfel-
+  Quark-: Topfen-
+  Aprikosen-: Marillen-
+  Sahne-: Obers-
+  Blumenkohl-: Karfiol-
+  Meerrettich-: Kren-
+  Pflaumen-: Zwetschken-
+  Auberginen-: Melanzani-
+  Hefe-: Germ-
+  Puderzucker-: Staubzucker-
+
+de-CH:
+  Pfanne: Bratpfanne
+  Pfannen: Bratpfannen
+  grillen: grillieren
+  gegrillt: grilliert
+  gegrillte: grillierte
+  gegrillten: grillierten
+  gegrillter: grillierter
+  gegrilltes: grilliertes
+  Nudelholz: Wallholz
+  ausrollen: auswallen
+  ausgerollt: ausgewallt
+  ausgerollten: ausgewallten
+  Schneebesen: Schwingbesen
+  Pürierstab: Stabmixer
+  Frischhaltefolie: Klarsichtfolie
+  Küchenpapier: Haushaltpapier
+  Geschirrtuch: Küchentuch
+  Kastenform: Cakeform
+  Auflaufform: Gratinform
+  Spritzbeutel: Spritzsack
+  Gefrierfach: Tiefkühlfach
+  Soße: Sauce
+  Soßen: Saucen
+  Sahne-: Rahm-
+  Hähnchen-: Poulet-
+  Karotten-: Rüebli-
+  Möhren-: Rüebli-
+  Walnuss-: Baumnuss-
+  Zucchini-: Zucchetti-
