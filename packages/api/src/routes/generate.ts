@@ -1,0 +1,34 @@
+import { randomUUID } from "node:crypto";
+import { type Answer, generateRequestSchema, type Recipe } from "@finder/core";
+import { Hono } from "hono";
+import type { RateLimiterAbstract } from "rate-limiter-flexible";
+import type { Generate } from "../generator";
+import { ApiError } from "../http/errors";
+import { limitBody, readBody, readInstallId, readRequestId, readUtcOffset } from "../http/input";
+import { admit } from "../limit/daily-limit";
+
+export const generateRoute = (generate: Generate, counters: RateLimiterAbstract): Hono =>
+  new Hono().post("/generate", limitBody, async (c) => {
+    const installId = readInstallId(c);
+    const requestId = readRequestId(c);
+    const utcOffset = readUtcOffset(c);
+    const request = await readBody(c, generateRequestSchema);
+
+    const admission = await admit(counters, { installId, requestId, utcOffset });
+    if (!admission.allowed) {
+      throw new ApiError("rate_limited", "Daily limit reached, try tomorrow", {
+        "Retry-After": String(admission.retryAfterSeconds),
+      });
+    }
+
+    const { elapsedMs } = admission;
+    const answer = await generate(request, { signal: c.req.raw.signal, elapsedMs });
+    const createdAt = new Date().toISOString();
+    const recipes = answer.recipes.map((recipe) => ({
+      ...recipe,
+      id: randomUUID(),
+      requestId,
+      createdAt,
+    }));
+    return c.json({ ...answer, recipes } satisfies Answer<Recipe>);
+  });

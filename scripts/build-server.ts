@@ -1,0 +1,5 @@
+import { buildIfStale } from "@finder/cookbook";
+import { bundle } from "./bundle";
+
+buildIfStale();
+bundle("packages/api/src/bin.ts", "dist/server.js");
