@@ -1,0 +1,4 @@
+import { runCli } from "../../src/cli";
+import { stubGenerator } from "./stub";
+
+await runCli(() => stubGenerator);
