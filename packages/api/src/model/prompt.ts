@@ -31,7 +31,9 @@ const countryNames = new Intl.DisplayNames("en", { type: "region" });
 function replySchema(country: string): Prompt["schema"] {
   const foreign = usesImperial(country) ? METRIC : IMPERIAL;
   const unit = z.enum(UNITS.filter((code) => !foreign.includes(code))).nullable();
-  const ingredient = ingredientSchema.omit({ fromPantry: true }).extend({ unit });
+  const ingredient = ingredientSchema
+    .pick({ name: true, quantity: true, note: true })
+    .extend({ unit });
   const recipe = recipeContentSchema
     .omit({ baseServings: true, language: true, country: true, sourceRef: true })
     .extend({ ingredients: z.array(ingredient).min(1) });

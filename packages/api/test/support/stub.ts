@@ -11,10 +11,10 @@ import {
 import type { Generator } from "../../src/generator";
 
 const foods: Food[] = [
-  { id: "rice", contains: [], names: { en: "rice" } },
-  { id: "okra", contains: [], names: { en: "okra" } },
-  { id: "honey", contains: ["honey"], names: { en: "honey" } },
-  { id: "stock", contains: [], maybe: ["gluten"], names: { en: "stock" } },
+  { id: "rice", group: "test", contains: [], names: { en: "rice" } },
+  { id: "okra", group: "test", contains: [], names: { en: "okra" } },
+  { id: "honey", group: "test", contains: ["honey"], names: { en: "honey" } },
+  { id: "stock", group: "test", contains: [], maybe: ["gluten"], names: { en: "stock" } },
 ];
 const wordLists = {
   ...{ neutral: "", homonyms: "", inedible: "" },
