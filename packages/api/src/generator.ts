@@ -1,9 +1,10 @@
+import type { Writable } from "node:stream";
 import type { Answer, GenerateRequest, Lexicon } from "@finder/core";
 
 /** The first generator, which the engine makes from a cookbook. */
 export type Generator = { lexicon: Lexicon; answer(request: GenerateRequest): Answer };
 
-/** Whoever waits for an answer: `signal` fires when they leave, `elapsedMs` they have waited. */
-export type Caller = { signal: AbortSignal; elapsedMs: number };
+/** Whoever waits for an answer: `connection` closes when they leave. */
+export type Caller = { connection: Writable; elapsedMs: number };
 
 export type Generate = (request: GenerateRequest, caller: Caller) => Answer | Promise<Answer>;

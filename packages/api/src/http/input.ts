@@ -1,17 +1,13 @@
+import type { Readable } from "node:stream";
+import type { HttpBindings } from "@hono/node-server";
 import type { Context } from "hono";
-import { bodyLimit } from "hono/body-limit";
 import * as z from "zod";
 import { ApiError } from "./errors";
 
+export type NodeEnv = { Bindings: HttpBindings };
+
 const MAX_BODY_KB = 16;
 const MAX_OFFSET_MINUTES = 14 * 60;
-
-export const limitBody = bodyLimit({
-  maxSize: MAX_BODY_KB * 1024,
-  onError: () => {
-    throw new ApiError("too_large", `body: over ${MAX_BODY_KB} KB`);
-  },
-});
 
 function parse<T>(schema: z.ZodType<T>, value: unknown, name: string): T {
   const result = schema.safeParse(value);
@@ -20,9 +16,24 @@ function parse<T>(schema: z.ZodType<T>, value: unknown, name: string): T {
   throw new ApiError("invalid_request", `${issue?.path.join(".") || name}: ${issue?.message}`);
 }
 
-export async function readBody<T>(c: Context, schema: z.ZodType<T>): Promise<T> {
-  const body: unknown = await c.req.json().catch(() => {
-    throw new ApiError("invalid_request", "body: expected JSON");
+// Hono's bodyLimit and json() go through web streams, which cost more than the rest of a request.
+async function readJson(incoming: Readable): Promise<unknown> {
+  const chunks: Buffer[] = [];
+  let size = 0;
+  // Destroying the stream would close the socket before the 413 is sent.
+  for await (const chunk of incoming.iterator({ destroyOnReturn: false })) {
+    size += chunk.length;
+    if (size > MAX_BODY_KB * 1024) throw new ApiError("too_large", `body: over ${MAX_BODY_KB} KB`);
+    chunks.push(chunk);
+  }
+  return JSON.parse(Buffer.concat(chunks).toString());
+}
+
+export async function readBody<T>(c: Context<NodeEnv>, schema: z.ZodType<T>): Promise<T> {
+  const body = await readJson(c.env.incoming).catch((error: unknown) => {
+    throw error instanceof ApiError
+      ? error
+      : new ApiError("invalid_request", "body: expected JSON");
   });
   return parse(schema, body, "body");
 }

@@ -52,18 +52,18 @@ export function createModelClient(baseURL: string, model: string, apiKey?: strin
   }
 
   let calls = 0;
-  return async (prompt, { signal, elapsedMs }) => {
+  return async (prompt, { connection, elapsedMs }) => {
     const remainingMs = MODEL_DEADLINE_MS - elapsedMs;
-    if (calls >= MAX_MODEL_CALLS || remainingMs <= 0 || signal.aborted) return undefined;
+    if (calls >= MAX_MODEL_CALLS || remainingMs <= 0 || connection.destroyed) return undefined;
     calls++;
     // The client's own timeout stops at the reply's headers; this one covers its body too.
     const call = new AbortController();
     const deadline = setTimeout(() => call.abort(), remainingMs);
-    signal.addEventListener("abort", () => call.abort(), { once: true });
+    connection.once("close", () => call.abort());
     try {
       return await complete(prompt, call.signal);
     } catch (error) {
-      if (!signal.aborted) logFailure(call.signal.aborted ? "model late" : "model failed", error);
+      logFailure(call.signal.aborted ? "model call cancelled" : "model call failed", error);
       return undefined;
     } finally {
       clearTimeout(deadline);

@@ -4,11 +4,11 @@ import { Hono } from "hono";
 import type { RateLimiterAbstract } from "rate-limiter-flexible";
 import type { Generate } from "../generator";
 import { ApiError } from "../http/errors";
-import { limitBody, readBody, readInstallId, readRequestId, readUtcOffset } from "../http/input";
+import { type NodeEnv, readBody, readInstallId, readRequestId, readUtcOffset } from "../http/input";
 import { admit } from "../limit/daily-limit";
 
-export const generateRoute = (generate: Generate, counters: RateLimiterAbstract): Hono =>
-  new Hono().post("/generate", limitBody, async (c) => {
+export const generateRoute = (generate: Generate, counters: RateLimiterAbstract): Hono<NodeEnv> =>
+  new Hono<NodeEnv>().post("/generate", async (c) => {
     const installId = readInstallId(c);
     const requestId = readRequestId(c);
     const utcOffset = readUtcOffset(c);
@@ -21,8 +21,8 @@ export const generateRoute = (generate: Generate, counters: RateLimiterAbstract)
       });
     }
 
-    const { elapsedMs } = admission;
-    const answer = await generate(request, { signal: c.req.raw.signal, elapsedMs });
+    const caller = { connection: c.env.outgoing, elapsedMs: admission.elapsedMs };
+    const answer = await generate(request, caller);
     const createdAt = new Date().toISOString();
     const recipes = answer.recipes.map((recipe) => ({
       ...recipe,
