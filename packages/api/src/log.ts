@@ -8,7 +8,8 @@ export function kindOf(error: unknown): string {
 function originOf(error: unknown): string {
   if (!(error instanceof Error)) return "";
   const frames = error.stack?.slice(error.stack.indexOf(error.message) + error.message.length);
-  return /\n\s+(at .*)/.exec(frames ?? "")?.[1] ?? "";
+  // The first frame with a line number: built-ins have none.
+  return /\n\s+(at .*:\d+.*)/.exec(frames ?? "")?.[1] ?? "";
 }
 
 export function logFailure(what: string, error: unknown): void {
