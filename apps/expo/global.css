@@ -1,0 +1,4 @@
+/* biome-ignore-all lint/suspicious/noUnknownAtRules: Tailwind 3 directives */
+@tailwind base;
+@tailwind components;
+@tailwind utilities;

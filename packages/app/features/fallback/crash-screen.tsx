@@ -1,0 +1,29 @@
+import { Button, EmptyState, ScreenBody } from "@finder/ui";
+import type { ErrorBoundaryProps } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { openCook } from "../../components/navigation";
+
+/** Stands in for a screen that threw while rendering. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  const leave = (): void => {
+    openCook();
+    void retry();
+  };
+  return (
+    <View className="flex-1 bg-background">
+      <ScreenBody>
+        <EmptyState
+          failed
+          icon="circle-alert"
+          title={t("fallback.crashTitle")}
+          body={t("fallback.crashBody")}
+        >
+          <Button label={t("common.toCook")} onPress={leave} />
+        </EmptyState>
+      </ScreenBody>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { ingredientLine, type Recipe } from "@finder/core";
+import { lexicon } from "@finder/core/bundled";
+import { Icon, Text } from "@finder/ui";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+type IngredientListProps = { recipe: Recipe; servings: number };
+
+export function IngredientList({ recipe, servings }: IngredientListProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="list" className="gap-2.5 p-4">
+      {recipe.ingredients.map((ingredient, position) => {
+        const { amount, name, note } = ingredientLine(lexicon, ingredient, recipe, servings);
+        return (
+          <View key={position} role="listitem" className="flex-row gap-3">
+            <View className="h-6 w-5 items-center justify-center">
+              {ingredient.fromPantry ? (
+                <View accessible role="img" aria-label={t("recipe.have")}>
+                  <Icon name="circle-check" color="primary" />
+                </View>
+              ) : (
+                <View className="h-1.5 w-1.5 rounded-full bg-input" />
+              )}
+            </View>
+            <Text selectable language={recipe.language} className="flex-1">
+              {amount ? <Text className="font-semibold">{`${amount} `}</Text> : null}
+              {name}
+              {note ? <Text className="text-muted-foreground">{`, ${note}`}</Text> : null}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

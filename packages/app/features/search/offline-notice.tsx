@@ -1,0 +1,14 @@
+import { Icon, Status } from "@finder/ui";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+export function OfflineNotice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3 rounded-lg bg-secondary p-3">
+      <Icon name="wifi-off" color="foreground" />
+      <Status urgent className="flex-1 text-sm" text={t("errors.offline.title")} />
+    </View>
+  );
+}

@@ -1,0 +1,126 @@
+import { type Recipe, recipeSchema, type SearchRequest } from "@finder/core";
+import { INSTALL_KEY, idsIn, keyOf, USAGE_KEY } from "./keys";
+import { loadShelf, newestFirst, type Shelf } from "./load-shelf";
+import type { Records } from "./records";
+
+export const HISTORY_LIMIT = 200;
+export const UNDO_MS = 5000;
+
+/**
+ * Requests, recipes and favorites, and the rules that tie them. A recipe is always written before
+ * what points to it and removed after, so a kill leaves at worst an orphan for `loadShelf`.
+ */
+export function createLibrary(records: Records) {
+  let shelf = loadShelf(records);
+  const listeners = new Set<() => void>();
+  const recipes = new Map<string, Recipe | undefined>();
+  /** The timer of each removed favorite that Undo can still bring back. */
+  const undoable = new Map<string, ReturnType<typeof setTimeout>>();
+
+  function publish(change: Partial<Shelf>): void {
+    shelf = { ...shelf, ...change };
+    for (const listener of listeners) listener();
+  }
+
+  function recipe(id: string): Recipe | undefined {
+    if (!recipes.has(id)) recipes.set(id, records.read(keyOf("recipe", id), recipeSchema));
+    return recipes.get(id);
+  }
+
+  function putRecipe(value: Recipe): boolean {
+    recipes.set(value.id, value);
+    return records.write(keyOf("recipe", value.id), value);
+  }
+
+  const isKept = (id: string): boolean => undoable.has(id) || records.has(keyOf("favorite", id));
+
+  function dropUnlessHeld(id: string): void {
+    if (isKept(id) || shelf.requests.some(({ resultIds }) => resultIds.includes(id))) return;
+    records.remove(keyOf("recipe", id));
+    recipes.delete(id);
+  }
+
+  function removeRequests(ids: readonly string[]): void {
+    const gone = new Set(ids);
+    const results = shelf.requests.flatMap(({ id, resultIds }) => (gone.has(id) ? resultIds : []));
+    for (const kept of results.filter(isKept).flatMap((id) => recipe(id) ?? [])) {
+      putRecipe({ ...kept, requestId: null });
+    }
+    for (const id of ids) records.remove(keyOf("request", id));
+    publish({ requests: shelf.requests.filter(({ id }) => !gone.has(id)) });
+    for (const id of results) dropUnlessHeld(id);
+  }
+
+  function endUndo(id: string): void {
+    clearTimeout(undoable.get(id));
+    undoable.delete(id);
+  }
+
+  function addFavorite(saved: Recipe, savedAt = new Date().toISOString()): void {
+    const { id } = saved;
+    // The recipe can outlive its record on an open screen, or have failed to fit the store.
+    if (!records.has(keyOf("recipe", id)) && !putRecipe({ ...saved, requestId: null })) return;
+    const favorite = { recipeId: id, savedAt };
+    if (!records.write(keyOf("favorite", id), favorite)) return;
+    endUndo(id);
+    const others = shelf.favorites.filter(({ recipeId }) => recipeId !== id);
+    publish({ favorites: newestFirst([favorite, ...others], (entry) => entry.savedAt) });
+  }
+
+  return {
+    shelf: (): Shelf => shelf,
+    recipe,
+    removeRequests,
+    addFavorite,
+
+    subscribe(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    addRequest(request: SearchRequest): void {
+      const oldest = shelf.requests.slice(HISTORY_LIMIT - 1);
+      if (oldest.length > 0) removeRequests(oldest.map(({ id }) => id));
+      records.write(keyOf("request", request.id), request);
+      publish({ requests: [request, ...shelf.requests] });
+    },
+
+    /** Stores how a request ended. If the store is full, the results last until the app closes. */
+    settleRequest(request: SearchRequest, results: readonly Recipe[]): void {
+      if (!shelf.requests.some(({ id }) => id === request.id)) return;
+      if (results.map(putRecipe).every(Boolean)) {
+        records.write(keyOf("request", request.id), request);
+      }
+      publish({ requests: shelf.requests.map((old) => (old.id === request.id ? request : old)) });
+    },
+
+    /** Returns the way to undo it, which restores the favorite's place in the list. */
+    removeFavorite(id: string): () => void {
+      const favorite = shelf.favorites.find(({ recipeId }) => recipeId === id);
+      const saved = recipe(id);
+      const release = (): void => {
+        endUndo(id);
+        dropUnlessHeld(id);
+      };
+      endUndo(id);
+      undoable.set(id, setTimeout(release, UNDO_MS));
+      records.remove(keyOf("favorite", id));
+      publish({ favorites: shelf.favorites.filter((entry) => entry !== favorite) });
+      return () => favorite && saved && addFavorite(saved, favorite.savedAt);
+    },
+
+    /** Removes every record, damaged ones too, but the install id and today's count. */
+    erase(): void {
+      for (const id of [...undoable.keys()]) endUndo(id);
+      for (const id of idsIn("favorite", records.keys())) records.remove(keyOf("favorite", id));
+      removeRequests(idsIn("request", records.keys()));
+      for (const key of records.keys()) {
+        if (key !== INSTALL_KEY && key !== USAGE_KEY) records.remove(key);
+      }
+      recipes.clear();
+      publish({ favorites: [] });
+    },
+  };
+}
+
+export type Library = ReturnType<typeof createLibrary>;

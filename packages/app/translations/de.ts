@@ -1,0 +1,195 @@
+import { counted } from "./counted";
+import type { Messages } from "./en";
+
+export const de: Messages = {
+  common: {
+    done: "Fertig",
+    cancel: "Abbrechen",
+    back: "Zurück",
+    toCook: "Rezept finden",
+  },
+  tabs: {
+    cook: "Kochen",
+    favorites: "Favoriten",
+    history: "Verlauf",
+    settings: "Einstellungen",
+  },
+  onboarding: {
+    title: "Koch mit dem, was da ist",
+    body: "Dein Land bestimmt Gerichte, Zutatennamen und Einheiten. Du kannst es jederzeit ändern.",
+    continue: "Weiter",
+  },
+  place: {
+    title: "Sprache und Land",
+    language: "Sprache",
+    country: "Land",
+    languageIs: "Sprache: {{name}}",
+    countryIs: "Land: {{name}}",
+    search: "Land suchen",
+    noMatch: "Kein Land gefunden. Versuch eine andere Schreibweise.",
+  },
+  cook: {
+    title: "Was kochen wir?",
+    mode: "Art der Suche",
+    modes: {
+      ingredients: "Nach Zutaten",
+      dish: "Nach Gericht",
+    },
+    ingredientLabel: "Was hast du zu Hause?",
+    ingredientPlaceholder: "Zutat",
+    add: "Hinzufügen",
+    addNamed: "{{name}} hinzufügen",
+    removeNamed: "{{name}} entfernen",
+    refused: {
+      too_long: "Höchstens {{max}} Zeichen pro Zutat. Trenne Zutaten mit Kommas.",
+      too_many: "Mehr als {{max}} Zutaten gehen nicht. Entferne zuerst eine.",
+    },
+    starters: "Tippe an, was da ist",
+    suggestions: "Vorschläge",
+    dishLabel: "Worauf hast du Lust?",
+    dishPlaceholder: "Gericht",
+    dishTooLong: "Der Name darf höchstens {{max}} Zeichen haben.",
+    generate: "Rezepte erstellen",
+  },
+  options: {
+    servings: "Portionen",
+    fewer: "Weniger Portionen",
+    more: "Mehr Portionen",
+    diet: "Ernährung",
+    noDiet: "Kein Filter",
+    lockedByVegan: "In vegan enthalten",
+    maxTime: "Maximale Zeit",
+    anyTime: "Beliebig",
+  },
+  diets: {
+    vegan: "vegan",
+    vegetarian: "vegetarisch",
+    glutenFree: "glutenfrei",
+    lactoseFree: "laktosefrei",
+  },
+  counts: {
+    ...counted("ingredients", "{{count}} Zutat", "{{count}} Zutaten"),
+    ...counted("people", "{{count}} Person", "{{count}} Personen"),
+    ...counted("recipes", "{{count}} Rezept", "{{count}} Rezepte"),
+  },
+  time: {
+    minutes: "{{minutes}} Min.",
+    hours: "{{hours}} Std.",
+    unknown: "Dauer unbekannt",
+  },
+  difficulty: {
+    easy: "Einfach",
+    medium: "Mittel",
+    hard: "Schwer",
+  },
+  results: {
+    title: "Ideen für dich",
+    loading: "Rezepte werden gesucht …",
+    haveEverything: "Du hast alles da",
+    missing: "Dir fehlt: {{names}}",
+    unused: {
+      unknown: "Nicht als Lebensmittel erkannt und nicht verwendet: {{names}}",
+      diet: "Passt nicht zu deiner Ernährung: {{names}}",
+      spare: "In diesen Rezepten nicht verwendet: {{names}}",
+    },
+    tryAgain: "Andere Ideen",
+    retry: "Erneut versuchen",
+    otherPlace: "Diese Suche galt für {{place}}.",
+    searchHere: "Neu suchen für {{place}}",
+    suggestions: "Das würde passen:",
+    edit: "Suche ändern",
+  },
+  errors: {
+    offline: {
+      title: "Du bist offline – Favoriten und Verlauf funktionieren weiter",
+      body: "Stell eine Verbindung her und versuch es erneut.",
+    },
+    timeout: {
+      title: "Das hat zu lange gedauert",
+      body: "Die Antwort kam nicht rechtzeitig. Prüf deine Verbindung und versuch es erneut.",
+    },
+    rate_limited: {
+      title: "Tageslimit erreicht, versuch es morgen wieder",
+      body: "Du hast {{limit}} Suchen pro Tag. Favoriten und Verlauf funktionieren weiter.",
+    },
+    invalid_output: {
+      title: "Kein brauchbares Rezept erhalten",
+      body: "Die Antwort hat unsere Prüfung nicht bestanden. Versuch es erneut oder ändere die Suche.",
+    },
+    server: {
+      title: "Die Rezepte sind nicht erreichbar",
+      body: "Der Server antwortet nicht richtig. Versuch es gleich noch einmal.",
+    },
+    unknown_dish: {
+      title: "Dieses Gericht kennen wir nicht",
+      body: "Prüf die Schreibweise oder such nach den Zutaten.",
+    },
+    no_match: {
+      title: "Kein Rezept passt zu diesen Zutaten",
+      body: "Füg etwas Einfaches hinzu, etwa Reis, Nudeln oder ein Gemüse.",
+    },
+    diet: {
+      title: "Keine Variante für deine Ernährung",
+      body: "Mit deinen Filtern bleibt kein Rezept übrig: {{diets}}.",
+    },
+    time: {
+      title: "Das dauert länger als dein Limit",
+      body: "In {{minutes}} Minuten wird nichts davon fertig. Plan mehr Zeit ein.",
+    },
+  },
+  recipe: {
+    ingredients: "Zutaten",
+    steps: "Zubereitung",
+    tips: "Tipps",
+    substitutions: "Alternativen",
+    servingIdeas: "Zum Servieren",
+    have: "Hast du da",
+    save: "{{title}} als Favorit speichern",
+    unsave: "{{title}} aus den Favoriten entfernen",
+    share: "Teilen",
+    machineGenerated: "KI-generiert",
+    madeWith: "Erstellt mit {{app}}",
+  },
+  favorites: {
+    filter: "Nach Titel filtern",
+    empty: "Noch keine Favoriten",
+    emptyBody: "Tippe bei einem Rezept auf das Herz. Dann findest du es hier, auch offline.",
+    noMatch: "Kein Favorit hat diesen Titel",
+    showAll: "Alle anzeigen",
+    damaged: "Unlesbares Rezept",
+  },
+  history: {
+    empty: "Deine Suchen erscheinen hier",
+    runAgain: "Wiederholen",
+    delete: "Suche löschen: {{query}}",
+    clear: "Alle löschen",
+    clearTitle: "Verlauf löschen?",
+    clearBody: "Alle Suchen und ihre Ergebnisse werden gelöscht. Deine Favoriten bleiben.",
+  },
+  settings: {
+    defaults: "Vorgaben für die Suche",
+    privacy: "Datenschutz",
+    analytics: "Anonyme Statistik",
+    analyticsHint:
+      "Meldet mit einer zufälligen Kennung, welche Funktionen genutzt werden. Nie deine Eingaben.",
+    delete: "Alle Daten löschen",
+    deleteTitle: "Alle Daten löschen?",
+    deleteBody:
+      "Favoriten, Verlauf und Einstellungen werden endgültig gelöscht. Für das Tageslimit bleiben nur die zufällige Kennung und die Zahl der heutigen Suchen.",
+    deleteConfirm: "Löschen",
+  },
+  notices: {
+    favoriteRemoved: "Aus den Favoriten entfernt",
+    undo: "Rückgängig",
+    copied: "Rezept kopiert, bereit zum Einfügen",
+    shareFailed: "Das Rezept konnte nicht geteilt werden. Markiere den Text, um ihn zu kopieren.",
+    storageFull:
+      "Nicht gespeichert, der Speicher ist voll. Lösch den Verlauf, um Platz zu schaffen.",
+  },
+  fallback: {
+    missingTitle: "Hier ist nichts",
+    missingBody: "Es wurde gelöscht oder ist nicht auf diesem Gerät gespeichert.",
+    crashTitle: "Etwas ist schiefgelaufen",
+    crashBody: "Deine Favoriten und dein Verlauf sind sicher.",
+  },
+};

@@ -1,0 +1,195 @@
+import { counted } from "./counted";
+
+export const en = {
+  common: {
+    done: "Done",
+    cancel: "Cancel",
+    back: "Back",
+    toCook: "Find a recipe",
+  },
+  tabs: {
+    cook: "Cook",
+    favorites: "Favorites",
+    history: "History",
+    settings: "Settings",
+  },
+  onboarding: {
+    title: "Cook with what you have",
+    body: "Your country sets the dishes, food names and units. You can change it at any time.",
+    continue: "Continue",
+  },
+  place: {
+    title: "Language and country",
+    language: "Language",
+    country: "Country",
+    languageIs: "Language: {{name}}",
+    countryIs: "Country: {{name}}",
+    search: "Search countries",
+    noMatch: "No country matches. Try another spelling.",
+  },
+  cook: {
+    title: "What shall we cook?",
+    mode: "Kind of search",
+    modes: {
+      ingredients: "From ingredients",
+      dish: "By dish name",
+    },
+    ingredientLabel: "What do you have at home?",
+    ingredientPlaceholder: "Ingredient",
+    add: "Add",
+    addNamed: "Add {{name}}",
+    removeNamed: "Remove {{name}}",
+    refused: {
+      too_long: "Keep each ingredient to {{max}} characters, with commas between them.",
+      too_many: "The list is full at {{max}} ingredients. Remove one to add another.",
+    },
+    starters: "Tap what you have",
+    suggestions: "Suggestions",
+    dishLabel: "Which dish would you like?",
+    dishPlaceholder: "Dish name",
+    dishTooLong: "A dish name can have up to {{max}} characters.",
+    generate: "Generate",
+  },
+  options: {
+    servings: "Servings",
+    fewer: "Fewer servings",
+    more: "More servings",
+    diet: "Diet",
+    noDiet: "No filter",
+    lockedByVegan: "Always on with vegan",
+    maxTime: "Max time",
+    anyTime: "Any",
+  },
+  diets: {
+    vegan: "vegan",
+    vegetarian: "vegetarian",
+    glutenFree: "gluten-free",
+    lactoseFree: "lactose-free",
+  },
+  counts: {
+    ...counted("ingredients", "{{count}} ingredient", "{{count}} ingredients"),
+    ...counted("people", "{{count}} person", "{{count}} people"),
+    ...counted("recipes", "{{count}} recipe", "{{count}} recipes"),
+  },
+  time: {
+    minutes: "{{minutes}} min",
+    hours: "{{hours}} h",
+    unknown: "Time unknown",
+  },
+  difficulty: {
+    easy: "Easy",
+    medium: "Medium",
+    hard: "Hard",
+  },
+  results: {
+    title: "Ideas for you",
+    loading: "Looking for recipes…",
+    haveEverything: "You have everything",
+    missing: "You'll need: {{names}}",
+    unused: {
+      unknown: "Not used, as we don't know it as a food: {{names}}",
+      diet: "Left out for your diet: {{names}}",
+      spare: "Not needed in these recipes: {{names}}",
+    },
+    tryAgain: "Try again",
+    retry: "Retry",
+    otherPlace: "This search was made for {{place}}.",
+    searchHere: "Search again for {{place}}",
+    suggestions: "These would work:",
+    edit: "Change the search",
+  },
+  errors: {
+    offline: {
+      title: "You're offline — favorites and history still work",
+      body: "Connect to the internet, then retry.",
+    },
+    timeout: {
+      title: "That took too long",
+      body: "No answer came in time. Check your connection and retry.",
+    },
+    rate_limited: {
+      title: "Daily limit reached, try tomorrow",
+      body: "You have {{limit}} searches a day. Favorites and history still work.",
+    },
+    invalid_output: {
+      title: "No usable recipe came back",
+      body: "The answer didn't pass our checks. Retry, or change your search.",
+    },
+    server: {
+      title: "We can't reach the recipes",
+      body: "The server isn't answering properly. Retry in a moment.",
+    },
+    unknown_dish: {
+      title: "We don't know that dish",
+      body: "Check the spelling, or search by its ingredients.",
+    },
+    no_match: {
+      title: "No recipe fits these ingredients",
+      body: "Add something basic, such as rice, pasta or a vegetable.",
+    },
+    diet: {
+      title: "No version fits your diet",
+      body: "Your filters rule out every recipe: {{diets}}.",
+    },
+    time: {
+      title: "It takes longer than your limit",
+      body: "Nothing here is ready in {{minutes}} minutes. Allow more time.",
+    },
+  },
+  recipe: {
+    ingredients: "Ingredients",
+    steps: "Steps",
+    tips: "Tips",
+    substitutions: "Substitutions",
+    servingIdeas: "Serving ideas",
+    have: "You have this",
+    save: "Save {{title}} to favorites",
+    unsave: "Remove {{title}} from favorites",
+    share: "Share",
+    machineGenerated: "Machine-generated",
+    madeWith: "Made with {{app}}",
+  },
+  favorites: {
+    filter: "Filter by title",
+    empty: "No favorites yet",
+    emptyBody: "Tap the heart on a recipe to keep it here, offline too.",
+    noMatch: "No favorite has that title",
+    showAll: "Show all",
+    damaged: "Unreadable recipe",
+  },
+  history: {
+    empty: "Your searches will appear here",
+    runAgain: "Run again",
+    delete: "Delete search: {{query}}",
+    clear: "Clear all",
+    clearTitle: "Clear your history?",
+    clearBody: "Every search and its results will be deleted. Your favorites stay.",
+  },
+  settings: {
+    defaults: "Search defaults",
+    privacy: "Privacy",
+    analytics: "Anonymous usage analytics",
+    analyticsHint: "Sends which features are used, with a random id. Never what you type.",
+    delete: "Delete all data",
+    deleteTitle: "Delete all data?",
+    deleteBody:
+      "Favorites, history and settings will be deleted for good. Only the random install id and today's search count are kept, for the daily limit.",
+    deleteConfirm: "Delete",
+  },
+  notices: {
+    favoriteRemoved: "Removed from favorites",
+    undo: "Undo",
+    copied: "Recipe copied, ready to paste",
+    shareFailed: "The recipe couldn't be shared. Select its text to copy it.",
+    storageFull: "That wasn't saved, as storage is full. Clear your history to make room.",
+  },
+  fallback: {
+    missingTitle: "There's nothing here",
+    missingBody: "It was deleted, or isn't stored on this device.",
+    crashTitle: "Something went wrong",
+    crashBody: "Your favorites and history are safe.",
+  },
+};
+
+/** Every language has exactly the keys of English. */
+export type Messages = typeof en;

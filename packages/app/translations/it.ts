@@ -1,0 +1,195 @@
+import { counted } from "./counted";
+import type { Messages } from "./en";
+
+export const it: Messages = {
+  common: {
+    done: "Fatto",
+    cancel: "Annulla",
+    back: "Indietro",
+    toCook: "Trova una ricetta",
+  },
+  tabs: {
+    cook: "Cucina",
+    favorites: "Preferiti",
+    history: "Cronologia",
+    settings: "Impostazioni",
+  },
+  onboarding: {
+    title: "Cucina con quello che hai",
+    body: "Il tuo paese determina i piatti, i nomi degli alimenti e le unità. Puoi cambiarlo quando vuoi.",
+    continue: "Continua",
+  },
+  place: {
+    title: "Lingua e paese",
+    language: "Lingua",
+    country: "Paese",
+    languageIs: "Lingua: {{name}}",
+    countryIs: "Paese: {{name}}",
+    search: "Cerca un paese",
+    noMatch: "Nessun paese trovato. Prova a scriverlo in un altro modo.",
+  },
+  cook: {
+    title: "Cosa cuciniamo?",
+    mode: "Tipo di ricerca",
+    modes: {
+      ingredients: "Per ingredienti",
+      dish: "Per piatto",
+    },
+    ingredientLabel: "Che cosa hai in casa?",
+    ingredientPlaceholder: "Ingrediente",
+    add: "Aggiungi",
+    addNamed: "Aggiungi {{name}}",
+    removeNamed: "Rimuovi {{name}}",
+    refused: {
+      too_long: "Al massimo {{max}} caratteri per ingrediente. Separali con una virgola.",
+      too_many:
+        "Puoi inserire al massimo {{max}} ingredienti. Togline uno per aggiungerne un altro.",
+    },
+    starters: "Tocca quello che hai",
+    suggestions: "Suggerimenti",
+    dishLabel: "Che piatto ti va?",
+    dishPlaceholder: "Nome del piatto",
+    dishTooLong: "Il nome del piatto può avere al massimo {{max}} caratteri.",
+    generate: "Genera ricette",
+  },
+  options: {
+    servings: "Porzioni",
+    fewer: "Meno porzioni",
+    more: "Più porzioni",
+    diet: "Dieta",
+    noDiet: "Nessun filtro",
+    lockedByVegan: "Incluso in vegano",
+    maxTime: "Tempo massimo",
+    anyTime: "Senza limite",
+  },
+  diets: {
+    vegan: "vegano",
+    vegetarian: "vegetariano",
+    glutenFree: "senza glutine",
+    lactoseFree: "senza lattosio",
+  },
+  counts: {
+    ...counted("ingredients", "{{count}} ingrediente", "{{count}} ingredienti"),
+    ...counted("people", "{{count}} persona", "{{count}} persone"),
+    ...counted("recipes", "{{count}} ricetta", "{{count}} ricette"),
+  },
+  time: {
+    minutes: "{{minutes}} min",
+    hours: "{{hours}} h",
+    unknown: "Tempo non indicato",
+  },
+  difficulty: {
+    easy: "Facile",
+    medium: "Media",
+    hard: "Difficile",
+  },
+  results: {
+    title: "Idee per te",
+    loading: "Cerco le ricette…",
+    haveEverything: "Hai già tutto",
+    missing: "Ti manca: {{names}}",
+    unused: {
+      unknown: "Non usato, perché non lo riconosciamo come alimento: {{names}}",
+      diet: "Escluso per la tua dieta: {{names}}",
+      spare: "Non serve in queste ricette: {{names}}",
+    },
+    tryAgain: "Altre idee",
+    retry: "Riprova",
+    otherPlace: "Questa ricerca è stata fatta per {{place}}.",
+    searchHere: "Ripeti per {{place}}",
+    suggestions: "Questi piatti vanno bene:",
+    edit: "Modifica la ricerca",
+  },
+  errors: {
+    offline: {
+      title: "Sei offline: preferiti e cronologia funzionano comunque",
+      body: "Connettiti a internet e riprova.",
+    },
+    timeout: {
+      title: "Ci è voluto troppo tempo",
+      body: "La risposta non è arrivata in tempo. Controlla la connessione e riprova.",
+    },
+    rate_limited: {
+      title: "Limite giornaliero raggiunto, riprova domani",
+      body: "Hai {{limit}} ricerche al giorno. Preferiti e cronologia funzionano comunque.",
+    },
+    invalid_output: {
+      title: "Nessuna ricetta utilizzabile",
+      body: "La risposta non ha superato i nostri controlli. Riprova o modifica la ricerca.",
+    },
+    server: {
+      title: "Le ricette non sono raggiungibili",
+      body: "Il server non risponde come dovrebbe. Riprova tra poco.",
+    },
+    unknown_dish: {
+      title: "Non conosciamo questo piatto",
+      body: "Controlla come l’hai scritto o cerca per ingredienti.",
+    },
+    no_match: {
+      title: "Nessuna ricetta con questi ingredienti",
+      body: "Aggiungi un ingrediente di base, come riso, pasta o una verdura.",
+    },
+    diet: {
+      title: "Nessuna versione per la tua dieta",
+      body: "I tuoi filtri escludono tutte le ricette: {{diets}}.",
+    },
+    time: {
+      title: "Richiede più tempo del tuo limite",
+      body: "Niente è pronto in {{minutes}} minuti. Concedi più tempo.",
+    },
+  },
+  recipe: {
+    ingredients: "Ingredienti",
+    steps: "Preparazione",
+    tips: "Consigli",
+    substitutions: "Sostituzioni",
+    servingIdeas: "Come servire",
+    have: "Ce l’hai già",
+    save: "Salva {{title}} nei preferiti",
+    unsave: "Rimuovi {{title}} dai preferiti",
+    share: "Condividi",
+    machineGenerated: "Generata dall’IA",
+    madeWith: "Creato con {{app}}",
+  },
+  favorites: {
+    filter: "Filtra per titolo",
+    empty: "Ancora nessun preferito",
+    emptyBody: "Tocca il cuore di una ricetta per ritrovarla qui, anche offline.",
+    noMatch: "Nessun preferito con questo titolo",
+    showAll: "Mostra tutti",
+    damaged: "Ricetta illeggibile",
+  },
+  history: {
+    empty: "Le tue ricerche appariranno qui",
+    runAgain: "Ripeti",
+    delete: "Elimina la ricerca: {{query}}",
+    clear: "Cancella tutto",
+    clearTitle: "Cancellare la cronologia?",
+    clearBody: "Tutte le ricerche e i loro risultati saranno eliminati. I preferiti restano.",
+  },
+  settings: {
+    defaults: "Valori predefiniti",
+    privacy: "Privacy e dati",
+    analytics: "Statistiche d’uso anonime",
+    analyticsHint:
+      "Invia quali funzioni vengono usate, con un codice casuale. Mai quello che scrivi.",
+    delete: "Elimina tutti i dati",
+    deleteTitle: "Eliminare tutti i dati?",
+    deleteBody:
+      "Preferiti, cronologia e impostazioni saranno eliminati per sempre. Restano solo il codice casuale e il numero di ricerche di oggi, per il limite giornaliero.",
+    deleteConfirm: "Elimina",
+  },
+  notices: {
+    favoriteRemoved: "Rimossa dai preferiti",
+    undo: "Annulla",
+    copied: "Ricetta copiata, pronta da incollare",
+    shareFailed: "Impossibile condividere la ricetta. Seleziona il testo per copiarlo.",
+    storageFull: "Non salvato: lo spazio è esaurito. Cancella la cronologia per liberarne un po’.",
+  },
+  fallback: {
+    missingTitle: "Qui non c’è niente",
+    missingBody: "È stato eliminato o non è salvato su questo dispositivo.",
+    crashTitle: "Qualcosa è andato storto",
+    crashBody: "Preferiti e cronologia sono al sicuro.",
+  },
+};

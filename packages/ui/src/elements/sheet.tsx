@@ -1,0 +1,88 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { Modal, Pressable, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "./button";
+import { Text } from "./text";
+
+type SheetProps = {
+  title: string;
+  closeLabel: string;
+  /** Fills the screen, for content that brings its own scrolling list. */
+  tall?: boolean;
+  /** Called once the sheet has slid away; the owner then stops rendering it. */
+  onClosed: () => void;
+  children: (close: () => void) => ReactNode;
+};
+
+const TOP_GAP = 32;
+const FULL_HEIGHT = ["100%"];
+const SLIDE = { duration: 220 };
+
+// The library's own parts carry English labels for screen readers.
+const Handle = (): ReactElement => (
+  <View className="items-center rounded-t-2xl bg-card pt-2 pb-1">
+    <View className="h-1 w-10 rounded-full bg-input" />
+  </View>
+);
+
+/** A bottom sheet inside a modal, which traps focus and answers Escape and Android's Back. */
+export function Sheet({ title, closeLabel, tall, onClosed, children }: SheetProps): ReactElement {
+  const sheet = useRef<BottomSheet>(null);
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const close = (): void => sheet.current?.close();
+  const content = (
+    <View className="grow bg-card" style={{ paddingBottom: bottom + (tall ? 0 : 12) }}>
+      <View className="flex-row flex-wrap items-center justify-between pr-1 pb-1 pl-4">
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+        <Button variant="ghost" label={closeLabel} onPress={close} />
+      </View>
+      {children(close)}
+    </View>
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClosed}
+    >
+      <GestureHandlerRootView>
+        <View className="flex-1 items-center bg-black/50">
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            className="absolute top-0 right-0 bottom-0 left-0"
+            onPress={close}
+          />
+          <View className="w-full max-w-column flex-1" pointerEvents="box-none">
+            <BottomSheet
+              ref={sheet}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose
+              enableDynamicSizing={!tall}
+              enableContentPanningGesture={!tall}
+              snapPoints={tall ? FULL_HEIGHT : undefined}
+              topInset={top + TOP_GAP}
+              maxDynamicContentSize={height - top - TOP_GAP}
+              animationConfigs={SLIDE}
+              handleComponent={Handle}
+              backgroundComponent={null}
+              enableOverDrag={false}
+              onClose={onClosed}
+            >
+              {tall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
+            </BottomSheet>
+          </View>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
