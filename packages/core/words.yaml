@@ -26,9 +26,11 @@ en:
     fine, coarse, long, short, size, sized, young, red, green, yellow, white, black, brown, purple,
     pink, golden, dark
   homonyms: >-
-    toast, roll, rolls, wrap, wraps, mince, chop, chops, batter, crumble, skate, game, dough,
+    mash, toast, roll, rolls, wrap, wraps, mince, chop, chops, batter, crumble, skate, game, dough,
     pastry, heart, hearts, leg, legs, breast, crackling, ice, caramel, juice, seeds, savory, relish,
-    joint, rib, ribs, wings, shell, shells
+    joint, rib, ribs, wings, shell, shells, custard, meringue, sponge, dumpling, dumplings, biscuit,
+    biscuits, cookie, cookies, crisps, sweets, fries, chips, pancake, pancakes, bun, buns, loaf,
+    crust, tail, skin, fillet, fillets, patty, patties, syrup, cake, cakes, curd, curds
   inedible: >-
     soap, bleach, detergent, shampoo, conditioner, toothpaste, toothbrush, deodorant, lotion,
     perfume, razor, battery, batteries, paper, foil, towel, tissue, napkin, nappy, diaper, broom,
@@ -37,13 +39,14 @@ en:
     shoe, boot, shirt, plate, fork, knife, bowl, pen, pencil, book, beach, beard, lamp, silk,
     petrol, poison
   vegan: >-
-    vegan, plant-based, dairy-free, non-dairy, nondairy, suitable for vegans
+    vegan, plant-based, suitable for vegans
   vegetarian: >-
     vegetarian, veggie, meat-free, meatless, rennet-free, suitable for vegetarians
   glutenFree: >-
     gluten-free, glutenfree, gf, without gluten, no gluten, free from gluten
   lactoseFree: >-
-    lactose-free, lactosefree, lactofree, without lactose, no lactose, free from lactose
+    lactose-free, lactosefree, lactofree, without lactose, no lactose, free from lactose,
+    dairy-free, non-dairy, nondairy
 
 es:
   neutral: >-
@@ -77,7 +80,8 @@ es:
   homonyms: >-
     dorada, doradas, dorado, dorados, pasta, masa, crema, bonito, mero, tostada, tostadas, caramelo,
     jugo, zumo, hielo, corazón, pecho, lomo, paleta, aguja, falda, semillas, dulces, cocido, raya,
-    tapa
+    tapa, tortilla, tortillas, vainilla, galleta, galletas, bizcocho, bollo, bollos, filete,
+    filetes, panqueque, panqueques, tortita, tortitas, merengue, cola, morro, pella
   inedible: >-
     jabón, lejía, lavandina, cloro, detergente, suavizante, champú, dentífrico, desodorante,
     colonia, perfume, cepillo, esponja, escoba, fregona, trapo, toalla, pañal, papel, servilleta,
@@ -85,17 +89,17 @@ es:
     cemento, madera, arena, gato, gata, perro, perra, loro, caballo, ratón, pelo, polvo, plato,
     tenedor, cuchillo, mesa, silla, cama, casa, hueco, techo, gasolina, veneno
   vegan: >-
-    veganoo, veganoa, veganoos, veganoas, apto para veganos, apta para veganos, aptos para veganos,
-    aptas para veganos, de origen vegetal, sin lácteos, plant-based
+    vegano, vegana, veganos, veganas, apto para veganos, apta para veganos, aptos para veganos,
+    aptas para veganos, de origen vegetal, plant-based
   vegetarian: >-
-    vegetarianoo, vegetarianoa, vegetarianoos, vegetarianoas, veggie, sin carne,
-    apto para vegetarianos, apta para vegetarianos, aptos para vegetarianos, aptas para vegetarianos
+    vegetariano, vegetariana, vegetarianos, vegetarianas, veggie, sin carne, apto para vegetarianos,
+    apta para vegetarianos, aptos para vegetarianos, aptas para vegetarianos
   glutenFree: >-
-    sin gluten, sin tacc, libre de gluten, libres de gluten, para celíacos, apto para celíacos,
-    apta para celíacos, aptos para celíacos, aptas para celíacos, gluten free
+    sin gluten, sin tacc, libre de gluten, libres de gluten, para celíacos, apto para celíacos, apta
+    para celíacos, aptos para celíacos, aptas para celíacos, gluten free
   lactoseFree: >-
-    sin lactosa, deslactosadoo, deslactosadoa, deslactosadoos, deslactosadoas, libre de lactosa,
-    libres de lactosa, cero lactosa
+    sin lactosa, deslactosado, deslactosada, deslactosados, deslactosadas, libre de lactosa,
+    libres de lactosa, cero lactosa, sin lácteos
 
 pt:
   neutral: >-
@@ -127,7 +131,8 @@ pt:
   homonyms: >-
     massa, dourada, douradas, dourado, dourados, creme, pasta, torrada, torradas, caramelo, suco,
     sumo, gelo, coração, peito, coxa, lombo, pá, agulha, sementes, doces, clara, claras, gelado,
-    cozido, cravo
+    cozido, cravo, tortilha, biscoito, biscoitos, bolo, filé, filés, panqueca, panquecas, goma,
+    merengue
   inedible: >-
     sabão, sabonete, detergente, amaciante, alvejante, lixívia, desinfetante, xampu, champô,
     condicionador, desodorante, perfume, esmalte, escova, esponja, vassoura, rodo, pano, toalha,
@@ -135,17 +140,16 @@ pt:
     gato, gata, cachorro, cão, cavalo, rato, prato, garfo, faca, panela, mesa, cama, casa, olho,
     gasolina, veneno
   vegan: >-
-    veganoo, veganoa, veganoos, veganoas, vegan, vegans, de origem vegetal, plant-based,
-    sem laticínios, sem lacticínios
+    vegano, vegana, veganos, veganas, vegan, vegans, de origem vegetal, plant-based
   vegetarian: >-
-    vegetarianoo, vegetarianoa, vegetarianoos, vegetarianoas, veggie, sem carne
+    vegetariano, vegetariana, vegetarianos, vegetarianas, veggie, sem carne
   glutenFree: >-
     sem glúten, zero glúten, livre de glúten, livres de glúten, isento de glúten, isenta de glúten,
     isentos de glúten, isentas de glúten, não contém glúten, gluten free
   lactoseFree: >-
-    sem lactose, zero lactose, deslactosadoo, deslactosadoa, deslactosadoos, deslactosadoas,
-    livre de lactose, livres de lactose, isento de lactose, isenta de lactose, isentos de lactose,
-    isentas de lactose, lacfree
+    sem lactose, zero lactose, deslactosado, deslactosada, deslactosados, deslactosadas, livre
+    de lactose, livres de lactose, isento de lactose, isenta de lactose, isentos de lactose, isentas
+    de lactose, lacfree, sem laticínios, sem lacticínios
 
 fr:
   neutral: >-
@@ -175,7 +179,8 @@ fr:
     violet, violette, rose
   homonyms: >-
     moule, moules, pâte, lieu, bar, crème, glace, jus, caramel, blanc, blancs, cœur, côte, côtes,
-    noix, noisette, mûre, mûres, sole, farce, rôti, graines, fond, café, sucre, sale
+    noix, noisette, mûre, mûres, sole, farce, rôti, graines, fond, café, sucre, sale, biscuit,
+    biscuits, galette, galettes, filet, filets, pavé, pavés, meringue, tortilla, mou
   inedible: >-
     savon, lessive, javel, détergent, adoucissant, shampoing, shampooing, dentifrice, déodorant,
     parfum, vernis, rasoir, brosse, éponge, balai, serpillière, torchon, serviette, mouchoir,
@@ -183,16 +188,16 @@ fr:
     litière, chat, chien, chiot, souris, poubelle, assiette, fourchette, gomme, pompe, bain, laine,
     essence, poison, boulon
   vegan: >-
-    vegan, végane, véganes, vegans, végétalien, végétalienne, végétaliens, végétaliennes,
-    sans produits laitiers, sans produit laitier
+    vegan, végane, véganes, vegans, végétalien, végétalienne, végétaliens, végétaliennes
   vegetarian: >-
-    végétarien, végétarienne, végétariens, végétariennes, végé, végés, veggie, sans viande,
-    sans présure
+    végétarien, végétarienne, végétariens, végétariennes, végé, végés, veggie, sans viande, sans
+    présure
   glutenFree: >-
-    sans gluten, gluten free, exempt de gluten, exempte de gluten, exempts de gluten,
-    exemptes de gluten
+    sans gluten, gluten free, exempt de gluten, exempte de gluten, exempts de gluten, exemptes de
+    gluten
   lactoseFree: >-
-    sans lactose, délactosé, délactosée, délactosés, délactosées, zéro lactose
+    sans lactose, délactosé, délactosée, délactosés, délactosées, zéro lactose, sans produits
+    laitiers, sans produit laitier
 
 de:
   neutral: >-
@@ -219,8 +224,9 @@ de:
     verquirlt, gesiebt, stückig, klein, mittel, mittelgroß, groß, riesig, mini, baby, dünn, dick,
     fein, grob, lang, kurz, rot, grün, gelb, weiß, schwarz, braun, lila, violett, rosa, hell, dunkel
   homonyms: >-
-    braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast, kerne,
-    samen, pasta, masse, paste, kugeln, fond
+    brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast, kerne,
+    samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
+    laibchen, filet, filets, tortilla
   inedible: >-
     Seife, Spülmittel, Waschmittel, Weichspüler, Reiniger, Bleiche, Shampoo, Duschgel, Zahnpasta,
     Deo, Parfüm, Nagellack, Bürste, Schwamm, Besen, Lappen, Handtuch, Windel, Papier, Klopapier,
@@ -230,19 +236,19 @@ de:
   vegan: >-
     vegan, vegane, veganer, veganes, veganen, veganem, pflanzlich, pflanzliche, pflanzlicher,
     pflanzliches, pflanzlichen, pflanzlichem, rein pflanzlich, rein pflanzliche, rein pflanzlicher,
-    rein pflanzliches, rein pflanzlichen, rein pflanzlichem, milchfrei, milchfreie, milchfreier,
-    milchfreies, milchfreien, milchfreiem, ohne Milchprodukte
+    rein pflanzliches, rein pflanzlichen, rein pflanzlichem
   vegetarian: >-
     vegetarisch, vegetarische, vegetarischer, vegetarisches, vegetarischen, vegetarischem, veggie,
     vegi, fleischlos, fleischlose, fleischloser, fleischloses, fleischlosen, fleischlosem,
-    fleischfrei, fleischfreie, fleischfreier, fleischfreies, fleischfreien, fleischfreiem,
-    ohne Fleisch, ohne tierisches Lab
+    fleischfrei, fleischfreie, fleischfreier, fleischfreies, fleischfreien, fleischfreiem, ohne
+    Fleisch, ohne tierisches Lab
   glutenFree: >-
     glutenfrei, glutenfreie, glutenfreier, glutenfreies, glutenfreien, glutenfreiem, ohne Gluten
   lactoseFree: >-
     laktosefrei, laktosefreie, laktosefreier, laktosefreies, laktosefreien, laktosefreiem,
-    lactosefrei, lactosefreie, lactosefreier, lactosefreies, lactosefreien, lactosefreiem,
-    ohne Laktose, ohne Lactose, MinusL
+    lactosefrei, lactosefreie, lactosefreier, lactosefreies, lactosefreien, lactosefreiem, ohne
+    Laktose, ohne Lactose, MinusL, milchfrei, milchfreie, milchfreier, milchfreies, milchfreien,
+    milchfreiem, ohne Milchprodukte
 
 it:
   neutral: >-
@@ -275,8 +281,9 @@ it:
     sottile, spesso, spessa, lungo, lunga, corto, corta, rosso, rossa, verde, giallo, gialla,
     bianco, bianca, bianchi, bianche, nero, nera, viola, rosa, scuro, scura, chiaro, chiara
   homonyms: >-
-    pasta, impasto, crema, polpa, coppa, rombo, succo, ghiaccio, caramello, cuore, petto, coscia,
-    noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca, razza, dado
+    schiacciata, pasta, impasto, crema, polpa, coppa, rombo, succo, ghiaccio, caramello, cuore, petto, coscia,
+    noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca, razza, dado,
+    biscotto, biscotti, filetto, filetti, fettine, tortilla, spalla
   inedible: >-
     sapone, detersivo, candeggina, ammorbidente, sgrassatore, shampoo, bagnoschiuma, dentifricio,
     deodorante, profumo, smalto, rasoio, spazzola, spugna, scopa, straccio, asciugamano, pannolino,
@@ -284,14 +291,12 @@ it:
     cemento, legno, sabbia, gatto, cane, topo, criceto, piatto, forchetta, coltello, tavolo, letto,
     palla, panno, sole, vela, benzina, veleno
   vegan: >-
-    veganoo, veganoa, veganoi, veganoe, vegan, veg, plant-based, di origine vegetale,
-    senza latticini
+    vegano, vegana, vegani, vegane, vegan, veg, plant-based, di origine vegetale
   vegetarian: >-
-    vegetarianoo, vegetarianoa, vegetarianoi, vegetarianoe, veggie, senza carne,
-    senza caglio animale
+    vegetariano, vegetariana, vegetariani, vegetariane, veggie, senza carne, senza caglio animale
   glutenFree: >-
-    senza glutine, gluten free, privo di glutine, priva di glutine, privi di glutine,
-    prive di glutine, per celiaci
+    senza glutine, gluten free, privo di glutine, priva di glutine, privi di glutine, prive di
+    glutine, per celiaci
   lactoseFree: >-
-    senza lattosio, delattosatoo, delattosatoa, delattosatoi, delattosatoe, privo di lattosio,
-    priva di lattosio, privi di lattosio, prive di lattosio, zero lattosio
+    senza lattosio, delattosato, delattosata, delattosati, delattosate, privo di lattosio, priva
+    di lattosio, privi di lattosio, prive di lattosio, zero lattosio, senza latticini

@@ -74,7 +74,8 @@ north-african:
   starters: [tomato, onion, egg, potato, chicken, couscous, chickpea, carrot]
 
 west-african:
-  countries: [NG, GH, SN, GM, GN, GW, SL, LR, CI, ML, BF, NE, TG, BJ, CM, TD, CF, GQ, GA, CG, CD, ST, AO]
+  countries:
+    [NG, GH, SN, GM, GN, GW, SL, LR, CI, ML, BF, NE, TG, BJ, CM, TD, CF, GQ, GA, CG, CD, ST, AO]
   near: [east-african, north-african, caribbean]
   palette: west-african
   starters: [rice, tomato, onion, chicken, plantain, egg, yam, chilli]
@@ -128,7 +129,8 @@ southeast-asian:
   starters: [rice, egg, chicken, garlic, chilli, coconut-milk, soy-sauce, tomato]
 
 oceanian:
-  countries: [AU, NZ, PG, FJ, SB, VU, WS, AS, TO, TV, KI, NR, FM, MH, PW, GU, MP, CK, NU, TK, NF, PN, HM, AQ]
+  countries:
+    [AU, NZ, PG, FJ, SB, VU, WS, AS, TO, TV, KI, NR, FM, MH, PW, GU, MP, CK, NU, TK, NF, PN, HM, AQ]
   near: [british, southeast-asian, north-american]
   palette: british
   starters: [egg, chicken, potato, onion, rice, pasta, tomato, carrot]
@@ -152,7 +154,38 @@ central-american:
   starters: [rice, black-bean, egg, tomato, onion, chicken, plantain, corn-tortilla]
 
 caribbean:
-  countries: [CU, DO, PR, HT, JM, TT, BB, BS, AG, DM, GD, KN, LC, VC, AI, AW, BQ, CW, SX, MF, GP, MQ, KY, MS, TC, VG, VI, GY, SR]
+  countries:
+    [
+      CU,
+      DO,
+      PR,
+      HT,
+      JM,
+      TT,
+      BB,
+      BS,
+      AG,
+      DM,
+      GD,
+      KN,
+      LC,
+      VC,
+      AI,
+      AW,
+      BQ,
+      CW,
+      SX,
+      MF,
+      GP,
+      MQ,
+      KY,
+      MS,
+      TC,
+      VG,
+      VI,
+      GY,
+      SR,
+    ]
   near: [central-american, andean, west-african]
   palette: caribbean
   starters: [rice, chicken, plantain, onion, egg, tomato, kidney-bean, bell-pepper]

@@ -13,32 +13,32 @@ en:
 
 es:
   filler: >-
-    receta, recetas, fácil, fáciles, caseroo, caseroa, caseroos, caseroas, clásicoo, clásicoa,
-    clásicoos, clásicoas, tradicional, tradicionales, mejor, mejores, auténticoo, auténticoa,
-    auténticoos, auténticoas, cómo, hacer, hace, se, preparar, cocinar, abuela, mamá, rápidoo,
-    rápidoa, rápidoos, rápidoas, sencilloo, sencilloa, sencilloos, sencilloas, simple, simples,
-    básicoo, básicoa, básicoos, básicoas, perfectoo, perfectoa, perfectoos, perfectoas, original,
-    verdaderoo, verdaderoa, verdaderoos, verdaderoas, típicoo, típicoa, típicoos, típicoas,
-    deliciosoo, deliciosoa, deliciosoos, deliciosoas, ricoo, ricoa, ricoos, ricoas, sabrosoo,
-    sabrosoa, sabrosoos, sabrosoas, buenoo, buenoa, buenoos, buenoas, favoritoo, favoritoa,
-    favoritoos, favoritoas, famosoo, famosoa, famosoos, famosoas, estilo, saludable, sanoo, sanoa,
-    sanoos, sanoas, económicoo, económicoa, económicoos, económicoas, exprés, súper, muy, un, una,
+    receta, recetas, fácil, fáciles, casero, casera, caseros, caseras, clásico, clásica,
+    clásicos, clásicas, tradicional, tradicionales, mejor, mejores, auténtico, auténtica,
+    auténticos, auténticas, cómo, hacer, hace, se, preparar, cocinar, abuela, mamá, rápido,
+    rápida, rápidos, rápidas, sencillo, sencilla, sencillos, sencillas, simple, simples,
+    básico, básica, básicos, básicas, perfecto, perfecta, perfectos, perfectas, original,
+    verdadero, verdadera, verdaderos, verdaderas, típico, típica, típicos, típicas,
+    delicioso, deliciosa, deliciosos, deliciosas, rico, rica, ricos, ricas, sabroso,
+    sabrosa, sabrosos, sabrosas, bueno, buena, buenos, buenas, favorito, favorita,
+    favoritos, favoritas, famoso, famosa, famosos, famosas, estilo, saludable, sano, sana,
+    sanos, sanas, económico, económica, económicos, económicas, exprés, súper, muy, un, una,
     el, la, los, las, mi, quiero, para, paso, plato, idea, ideas
   joiners: >-
     con, y, e, de, del, al, a, en
 
 pt:
   filler: >-
-    receita, receitas, fácil, fáceis, caseiroo, caseiroa, caseiroos, caseiroas, clássicoo,
-    clássicoa, clássicoos, clássicoas, tradicional, tradicionais, melhor, melhores, autênticoo,
-    autênticoa, autênticoos, autênticoas, como, fazer, faz, se, preparar, cozinhar, vovó, vó, avó,
-    mãe, rápidoo, rápidoa, rápidoos, rápidoas, simples, práticoo, práticoa, práticoos, práticoas,
-    básicoo, básicoa, básicoos, básicoas, perfeitoo, perfeitoa, perfeitoos, perfeitoas, original,
-    verdadeiroo, verdadeiroa, verdadeiroos, verdadeiroas, típicoo, típicoa, típicoos, típicoas,
-    deliciosoo, deliciosoa, deliciosoos, deliciosoas, gostosoo, gostosoa, gostosoos, gostosoas,
-    saborosoo, saborosoa, saborosoos, saborosoas, bom, boa, favoritoo, favoritoa, favoritoos,
-    favoritoas, famosoo, famosoa, famosoos, famosoas, estilo, moda, saudável, baratoo, baratoa,
-    baratoos, baratoas, super, muito, um, uma, o, a, os, as, meu, minha, quero, para, passo, prato,
+    receita, receitas, fácil, fáceis, caseiro, caseira, caseiros, caseiras, clássico,
+    clássica, clássicos, clássicas, tradicional, tradicionais, melhor, melhores, autêntico,
+    autêntica, autênticos, autênticas, como, fazer, faz, se, preparar, cozinhar, vovó, vó, avó,
+    mãe, rápido, rápida, rápidos, rápidas, simples, prático, prática, práticos, práticas,
+    básico, básica, básicos, básicas, perfeito, perfeita, perfeitos, perfeitas, original,
+    verdadeiro, verdadeira, verdadeiros, verdadeiras, típico, típica, típicos, típicas,
+    delicioso, deliciosa, deliciosos, deliciosas, gostoso, gostosa, gostosos, gostosas,
+    saboroso, saborosa, saborosos, saborosas, bom, boa, favorito, favorita, favoritos,
+    favoritas, famoso, famosa, famosos, famosas, estilo, moda, saudável, barato, barata,
+    baratos, baratas, super, muito, um, uma, o, a, os, as, meu, minha, quero, para, passo, prato,
     ideia, ideias
   joiners: >-
     com, e, de, do, da, dos, das, ao, aos, à, às, em, no, na, nos, nas
@@ -77,14 +77,14 @@ de:
 it:
   filler: >-
     ricetta, ricette, facile, facili, casalingo, casalinga, casalinghi, casalinghe, casereccio,
-    casereccia, fattoo, fattoa, fattoi, fattoe, casa, classico, classica, classici, classiche,
+    casereccia, fatto, fatta, fatti, fatte, casa, classico, classica, classici, classiche,
     tradizionale, tradizionali, migliore, migliori, autentico, autentica, autentici, autentiche,
-    come, fare, fa, si, preparare, cucinare, nonna, mamma, veloce, veloci, rapidoo, rapidoa,
-    rapidoi, rapidoe, semplice, semplici, base, perfettoo, perfettoa, perfettoi, perfettoe,
-    originale, originali, veroo, veroa, veroi, veroe, tipico, tipica, tipici, tipiche, deliziosoo,
-    deliziosoa, deliziosoi, deliziosoe, gustosoo, gustosoa, gustosoi, gustosoe, sfiziosoo,
-    sfiziosoa, sfiziosoi, sfiziosoe, buonoo, buonoa, buonoi, buonoe, preferitoo, preferitoa,
-    preferitoi, preferitoe, famosoo, famosoa, famosoi, famosoe, stile, sanoo, sanoa, sanoi, sanoe,
+    come, fare, fa, si, preparare, cucinare, nonna, mamma, veloce, veloci, rapido, rapida,
+    rapidi, rapide, semplice, semplici, base, perfetto, perfetta, perfetti, perfette,
+    originale, originali, vero, vera, veri, vere, tipico, tipica, tipici, tipiche, delizioso,
+    deliziosa, deliziosi, deliziose, gustoso, gustosa, gustosi, gustose, sfizioso,
+    sfiziosa, sfiziosi, sfiziose, buono, buona, buoni, buone, preferito, preferita,
+    preferiti, preferite, famoso, famosa, famosi, famose, stile, sano, sana, sani, sane,
     economico, economica, super, molto, un, uno, una, il, lo, la, i, gli, le, l, mio, mia, voglio,
     per, piatto, idea, idee
   joiners: >-

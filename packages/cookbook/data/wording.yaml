@@ -214,6 +214,10 @@ es-AR:
   rodillo: palo de amasar
 
 pt-PT:
+  "em uma": "numa"
+  "em um": "num"
+  "por mais": "durante mais"
+  "a pia": "o lava-loiça"
   fogo baixo: lume brando
   fogo bem baixo: lume muito brando
   fogo brando: lume brando

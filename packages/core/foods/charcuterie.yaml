@@ -304,6 +304,7 @@ chorizo:
   pieceG: 200
   en: chorizo/chorizos | Spanish chorizo, cured chorizo, chorizo sausage, chorizo ring, chourico
   es: chorizo/chorizos m | chorizo curado, chorizo ibérico, chorizo dulce, chorizo picante, chorizo de sarta, chorizo asturiano
+  es-CO: chorizo español/chorizos españoles m > chorizo m
   es-MX: chorizo español/chorizos españoles m > chorizo/chorizos m
   es-AR: chorizo colorado/chorizos colorados m > chorizo/chorizos m
   pt: chorizo espanhol/chorizos espanhóis m > chorizo/chorizos m | chorizo, chouriço português, linguiça portuguesa

@@ -433,6 +433,7 @@ horse-mackerel:
   safety: cook
   en: horse mackerel/horse mackerel | scad
   es: jurel/jureles m | chicharro
+  es-CL: jurel fresco/jureles frescos m > jurel/jureles m
   pt: carapau/carapaus m | chicharro, xixarro
   fr: chinchard/chinchards m
   de: Stöcker/Stöcker m | Bastardmakrele

@@ -113,6 +113,8 @@ cornmeal:
   en: fine cornmeal > cornmeal | cornmeal, maize flour, maize meal, yellow cornmeal, corn meal
   en-US: cornmeal | corn flour
   es: harina de maíz f | harina de maíz amarillo, harina de maíz fina
+  es-MX: harina de maíz amarillo f
+  es-CO: harina de maíz amarillo f
   pt: fubá m | fubá mimoso, fubá de milho, farinha de milho fina
   pt-PT: farinha de milho f
   fr: farine de maïs f

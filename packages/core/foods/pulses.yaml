@@ -1,6 +1,18 @@
 beans:
   contains: []
-  covers: [white-bean, black-bean, kidney-bean, pinto-bean, borlotti-bean, butter-bean, dried-white-bean, dried-black-bean, dried-kidney-bean, dried-pinto-bean]
+  covers:
+    [
+      white-bean,
+      black-bean,
+      kidney-bean,
+      pinto-bean,
+      borlotti-bean,
+      butter-bean,
+      dried-white-bean,
+      dried-black-bean,
+      dried-kidney-bean,
+      dried-pinto-bean,
+    ]
   cupG: 175
   en: cooked beans p > beans p | beans, canned beans, tinned beans, mixed beans
   es: alubias cocidas fp > alubias fp | alubias, judías, judías cocidas, habichuelas, alubias de bote
@@ -147,7 +159,8 @@ dried-pinto-bean:
   it: fagiolo pinto secco/fagioli pinto secchi m > fagiolo/fagioli m
 dried-beans:
   contains: []
-  covers: [dried-white-bean, dried-black-bean, dried-kidney-bean, dried-pinto-bean, dried-borlotti-bean]
+  covers:
+    [dried-white-bean, dried-black-bean, dried-kidney-bean, dried-pinto-bean, dried-borlotti-bean]
   cupG: 195
   safety: boil
   en: dried beans p > beans p | dry beans

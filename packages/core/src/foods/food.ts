@@ -7,6 +7,8 @@ export type Fact = (typeof FACTS)[number];
 /** One record of `foods/*.yaml`; docs/foods.md explains the fields. */
 export type Food = {
   id: string;
+  /** The name of its file: "spices". */
+  group: string;
   contains: Fact[];
   maybe?: Fact[];
   soldAs?: Diet[];

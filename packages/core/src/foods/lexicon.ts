@@ -24,7 +24,9 @@ const phrasesIn = (list: string): string[] => list.split(",").map(fold).filter(B
 /** Own region first, and within a region printed names before aliases. */
 function* namesFor(foods: Food[], locale: Locale): Generator<[string, Food]> {
   const chain = localeChain(locale);
-  const others = LOCALES.filter((key) => key.startsWith(languageOf(locale)) && !chain.includes(key));
+  const others = LOCALES.filter(
+    (key) => key.startsWith(languageOf(locale)) && !chain.includes(key),
+  );
   for (const key of [...chain, ...others]) {
     const named = foods.flatMap((food) => {
       const line = food.names[key];
@@ -69,7 +71,8 @@ export function createLexicon({ foods, words }: FoodData) {
     speller: memo((locale: Locale) => createSpeller(exact(locale))),
     /** Every word that occurs in a name. */
     vocabulary: memo(
-      (language: Language) => new Set([...exact(language).keys()].flatMap((name) => name.split(" "))),
+      (language: Language) =>
+        new Set([...exact(language).keys()].flatMap((name) => name.split(" "))),
     ),
     /** The most words that a name has, by its first word. */
     reach: memo((language: Language) => {

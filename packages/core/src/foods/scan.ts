@@ -45,7 +45,12 @@ function compoundHead(lexicon: Lexicon, word: string, locale: Locale): Food | un
   return undefined;
 }
 
-function scanClause(lexicon: Lexicon, words: string[], locale: Locale, inProse: boolean): Mention[] {
+function scanClause(
+  lexicon: Lexicon,
+  words: string[],
+  locale: Locale,
+  inProse: boolean,
+): Mention[] {
   const language = languageOf(locale);
   const { homonyms } = lexicon.words(language);
   const mentions: Mention[] = [];

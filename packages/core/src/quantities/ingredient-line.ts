@@ -35,9 +35,9 @@ export function ingredientLine(
   recipe: Pick<RecipeContent, "baseServings" | "language" | "country">,
   servings: number,
 ): IngredientLine {
-  const { quantity, note } = ingredient;
+  const { quantity, noteForms } = ingredient;
   const { baseServings, language } = recipe;
-  let { name } = ingredient;
+  let { name, note } = ingredient;
   let amount = "";
   if (quantity !== null) {
     const [value, unit] = inHandyUnit(
@@ -49,6 +49,7 @@ export function ingredientLine(
       ? undefined
       : asFraction(value, (quantity * servings) / baseServings);
     amount = fraction ?? formatNumber(value, recipe);
+    note = noteForms?.[plural ? "many" : "one"] ?? note;
     if (unit === null) name = counted(lexicon, name, plural, recipe);
     else amount += ` ${unitName(unit, plural, language)}`;
     if (unit !== null && isUnit(unit)) name = linkTo(name, language) + name;

@@ -41,9 +41,15 @@ const UNIT_NAMES = {
   ),
   can: forms("can/cans, lata/latas, boîte/boîtes, lata/latas, Dose/Dosen, scatola/scatole"),
   bunch: forms("bunch/bunches, manojo/manojos, botte/bottes, maço/maços, Bund, mazzetto/mazzetti"),
-  sprig: forms("sprig/sprigs, ramita/ramitas, brin/brins, ramo/ramos, Zweig/Zweige, rametto/rametti"),
-  stalk: forms("stalk/stalks, tallo/tallos, branche/branches, talo/talos, Stange/Stangen, gambo/gambi"),
-  leaf: forms("leaf/leaves, hoja/hojas, feuille/feuilles, folha/folhas, Blatt/Blätter, foglia/foglie"),
+  sprig: forms(
+    "sprig/sprigs, ramita/ramitas, brin/brins, ramo/ramos, Zweig/Zweige, rametto/rametti",
+  ),
+  stalk: forms(
+    "stalk/stalks, tallo/tallos, branche/branches, talo/talos, Stange/Stangen, gambo/gambi",
+  ),
+  leaf: forms(
+    "leaf/leaves, hoja/hojas, feuille/feuilles, folha/folhas, Blatt/Blätter, foglia/foglie",
+  ),
   sheet: forms(
     "sheet/sheets, lámina/láminas, feuille/feuilles, folha/folhas, Blatt/Blätter, foglio/fogli",
   ),

@@ -15,6 +15,8 @@ export const ingredientSchema = z.object({
   unit: text.nullable(),
   note: text.nullable(),
   fromPantry: z.boolean(),
+  /** For a counted food whose note agrees with its number: "picada", "picadas". */
+  noteForms: z.object({ one: text, many: text }).optional(),
 });
 export type RecipeIngredient = z.infer<typeof ingredientSchema>;
 

@@ -1,10 +1,12 @@
-import { breaks, type Product } from "../foods/food";
+import { breaks, type Food, type Product } from "../foods/food";
 import type { Lexicon } from "../foods/lexicon";
+import { formsOf, nameOf } from "../foods/name";
 import { identify } from "../foods/resolve";
-import { scanFoods } from "../foods/scan";
+import { type Mention, scanFoods } from "../foods/scan";
 import type { Locale } from "../locale";
 import type { Diet } from "../schema/diet";
-import type { RecipeIngredient } from "../schema/recipe";
+import type { RecipeContent } from "../schema/recipe";
+import { fold } from "../text";
 
 /** The products that an ingredient's name stands for. */
 export function productsNamed(lexicon: Lexicon, name: string, locale: Locale): Product[] {
@@ -19,31 +21,40 @@ export type DietCheck = {
   inText: (text: string) => Product | undefined;
 };
 
+// Kinds of food that a recipe may itself be making: "turn the crêpes".
+const MADE_AT_HOME = ["prepared", "breads", "pasta", "sauces"];
+
+function isKindOf(lexicon: Lexicon, food: Food, general: Food): boolean {
+  const parent = lexicon.food(food.is ?? "");
+  if (food === general || general.covers?.includes(food.id)) return true;
+  return parent !== undefined && isKindOf(lexicon, parent, general);
+}
+
 /** Checks a recipe by the foods that it names, whatever flags it declares. */
 export function checkDiets(
   lexicon: Lexicon,
-  ingredients: readonly RecipeIngredient[],
+  { title, ingredients }: Pick<RecipeContent, "title" | "ingredients">,
   diets: readonly Diet[],
   locale: Locale,
 ): DietCheck {
   if (diets.length === 0) return { listed: undefined, inText: () => undefined };
   const products = ingredients.flatMap(({ name }) => productsNamed(lexicon, name, locale));
 
-  // Steps say "the pasta" for the gluten-free spaghetti of the list.
-  const isListedVersion = ({ food }: Product, diet: Diet): boolean =>
+  // Steps say "the pasta" for the gluten-free spaghetti of the list, "the tortillas" for corn ones.
+  const meansListed = ({ food, phrase }: Mention, diet: Diet): boolean =>
     products.some(
       (listed) =>
-        listed.food.id === food.twin?.[diet] ||
-        (breaks({ food: listed.food, labels: [] }, diet) && isKindOf(listed, food.id)),
+        formsOf(nameOf(listed.food, locale).short).some((form) => fold(form) === phrase) ||
+        (breaks({ food: listed.food, labels: [] }, diet) && isKindOf(lexicon, listed.food, food)),
     );
-  const isKindOf = ({ food }: Product, id: string): boolean => {
-    const parent = lexicon.food(food.is ?? "");
-    const covered = lexicon.food(id)?.covers?.includes(food.id) ?? false;
-    return food.id === id || covered || (!!parent && isKindOf({ food: parent, labels: [] }, id));
-  };
-  const inText = (text: string): Product | undefined =>
+  const meansDish = ({ food }: Mention): boolean =>
+    MADE_AT_HOME.includes(food.group) &&
+    scanFoods(lexicon, title, locale, "name").some((titled) => titled.food === food);
+  const inText: DietCheck["inText"] = (text) =>
     scanFoods(lexicon, text, locale, "prose").find((mention) =>
-      diets.some((diet) => breaks(mention, diet) && !isListedVersion(mention, diet)),
+      diets.some(
+        (diet) => breaks(mention, diet) && !meansListed(mention, diet) && !meansDish(mention),
+      ),
     );
 
   const listed =

@@ -41,6 +41,7 @@ const salvagedRecipe = z.object({
       unit: ingredientFields.unit.catch(null),
       note: ingredientFields.note.catch(null),
       fromPantry: ingredientFields.fromPantry.catch(false),
+      noteForms: ingredientFields.noteForms.catch(undefined),
     }),
   ),
   steps: sentences,
@@ -83,7 +84,7 @@ export function validateRecipe(
   if (diets.some((diet) => !recipe.diet[diet])) return undefined;
   const steps = recipe.steps.join(";");
   if (isInOtherLanguage(steps, language)) return undefined;
-  const { listed, inText } = checkDiets(lexicon, recipe.ingredients, diets, localeOf(wishes));
+  const { listed, inText } = checkDiets(lexicon, recipe, diets, localeOf(wishes));
   if (listed || inText(steps)) return undefined;
 
   return {

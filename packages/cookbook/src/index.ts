@@ -1,0 +1,2 @@
+export { buildIfStale } from "./build";
+export { COOKBOOK_FILE } from "./paths";

@@ -1,0 +1,46 @@
+import {
+  fold,
+  formsOf,
+  identify,
+  type Lexicon,
+  type Locale,
+  localeChain,
+  nameOf,
+  parseName,
+  type RecipeContent,
+  scanFoods,
+} from "@finder/core";
+import type { Report } from "../problems";
+
+/** Catches a food spelt out in the base language's word where the region has its own. */
+export function lintRegionalWords(
+  lexicon: Lexicon,
+  recipe: RecipeContent,
+  locale: Locale,
+  report: Report,
+): void {
+  const [, ...parents] = localeChain(locale);
+  if (parents.length === 0) return;
+  const text = [recipe.title, ...recipe.steps, ...recipe.tips, ...recipe.servingIdeas].join(";");
+  const listed = recipe.ingredients.flatMap(({ name }) => {
+    const food = identify(lexicon, name, locale)?.food;
+    return food ? [name, ...formsOf(nameOf(food, locale).short)] : [name];
+  });
+  const printed = fold(listed.join(" "));
+  for (const { food, phrase } of scanFoods(lexicon, text, locale, "prose")) {
+    const own = nameOf(food, locale);
+    const ours = [...formsOf(own.full), ...formsOf(own.short), ...own.aliases].map(fold);
+    const theirs = parents.flatMap((parent) => {
+      const line = food.names[parent];
+      return line ? formsOf(parseName(line).full).map(fold) : [];
+    });
+    const isOurs =
+      ours.some((form) => ` ${form} `.includes(` ${phrase} `)) || printed.includes(phrase);
+    if (theirs.includes(phrase) && !isOurs) {
+      report(
+        parents.at(-1) as string,
+        `"${phrase}" has regional names; write {${food.id}} or its item`,
+      );
+    }
+  }
+}

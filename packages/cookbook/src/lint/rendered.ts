@@ -1,0 +1,115 @@
+import { isDeepStrictEqual } from "node:util";
+import {
+  activeDiets,
+  checkDiets,
+  DIETS,
+  type Diet,
+  effectiveDiet,
+  LANGUAGES,
+  LOCALES,
+  type Locale,
+  MAX_SERVINGS,
+  MIN_SERVINGS,
+  NO_DIET,
+  type RecipeContent,
+  twoFigures,
+  validateRecipe,
+} from "@finder/core";
+import { type Formula, type Kitchen, writeRecipe } from "@finder/engine";
+import { placeOf } from "../places";
+import { attempt, type Report } from "../problems";
+import { lintCooking } from "./cooking";
+import { type Case, fillerCases, usualCases } from "./plans";
+import { lintRegionalWords } from "./regional";
+
+/** The phone must accept the recipe whole, also under every diet that it declares. */
+function lintAccepted(
+  { lexicon }: Kitchen,
+  recipe: RecipeContent,
+  locale: Locale,
+  report: Report,
+): void {
+  const { listed, inText } = checkDiets(lexicon, recipe, activeDiets(recipe.diet), locale);
+  const breach = listed ?? inText(recipe.steps.join(";"));
+  if (breach) {
+    const words = "phrase" in breach ? `"${breach.phrase}"` : "an ingredient's name";
+    report(
+      recipe.language,
+      `${words} reads as ${breach.food.id}, which breaks a diet that the recipe keeps; reword it`,
+    );
+  }
+  const wishes = {
+    ...placeOf(locale),
+    servings: recipe.baseServings,
+    diet: NO_DIET,
+    maxMinutes: null,
+  };
+  if (!isDeepStrictEqual(validateRecipe(lexicon, recipe, wishes), recipe)) {
+    report(recipe.language, "fails validation: an empty field, or steps in another language");
+  }
+}
+
+function lintProse(recipe: RecipeContent, report: Report): void {
+  for (const sentence of [recipe.title, ...recipe.steps, ...recipe.tips, ...recipe.servingIdeas]) {
+    const slip =
+      /(?:^|[^\p{L}'-])(?!vous|nous|die|das|der|sie|pil|piri|peri|gado|moi|dan|pan|agar|hai)(\p{L}+) \1(?![\p{L}'-])|[,:;] ?[.,]|^[.,]|\b0 (?:min|Min)/u.exec(
+        sentence,
+      );
+    if (slip) report(recipe.language, `"${slip[0].trim()}" in "${sentence.slice(0, 60)}"`);
+  }
+}
+
+function write({ situation, plan }: Case, locale: Locale, servings: number, report: Report) {
+  const field = locale.slice(0, 2);
+  return attempt(report, field, () => writeRecipe(situation, plan, placeOf(locale), servings));
+}
+
+function lintCase(
+  kitchen: Kitchen,
+  one: Case,
+  locale: Locale,
+  report: Report,
+): RecipeContent | undefined {
+  const recipe = write(one, locale, 4, report);
+  if (!recipe) return undefined;
+  lintAccepted(kitchen, recipe, locale, report);
+  lintProse(recipe, report);
+  if (locale === "en") lintCooking(kitchen, one.plan, recipe, report);
+  return recipe;
+}
+
+function lintAmounts(one: Case, locale: Locale, report: Report): void {
+  for (let servings = MIN_SERVINGS; servings <= MAX_SERVINGS; servings++) {
+    for (const { name, quantity } of write(one, locale, servings, report)?.ingredients ?? []) {
+      if (quantity !== null && !(quantity > 0 && twoFigures(quantity) === quantity)) {
+        report("items", `${quantity} of ${name} cannot be measured at ${servings} servings`);
+      }
+    }
+  }
+}
+
+const withImplied = (diet: Diet): Diet[] =>
+  activeDiets(effectiveDiet({ ...NO_DIET, [diet]: true }));
+
+/** Writes a formula in every locale, under every diet and with every filler, and reads the results. */
+export function lintRendered(kitchen: Kitchen, formula: Formula, report: Report): void {
+  for (const locale of LOCALES) {
+    const cases = usualCases(kitchen, formula, [], placeOf(locale).country);
+    if (cases.length === 0) report("slots", "cannot be filled");
+    for (const one of cases) {
+      const recipe = lintCase(kitchen, one, locale, report);
+      if (recipe) lintRegionalWords(kitchen.lexicon, recipe, locale, report);
+    }
+    if (cases[0] && (locale === "en" || locale === "en-US")) lintAmounts(cases[0], locale, report);
+  }
+  for (const language of LANGUAGES) {
+    const { country } = placeOf(language);
+    const cases = [
+      ...DIETS.flatMap((diet) =>
+        usualCases(kitchen, formula, withImplied(diet), country).slice(0, 1),
+      ),
+      ...fillerCases(kitchen, formula, country),
+    ];
+    for (const one of cases) lintCase(kitchen, one, language, report);
+  }
+}

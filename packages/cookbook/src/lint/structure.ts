@@ -1,0 +1,40 @@
+import { activeDiets, effectiveDiet, NO_DIET } from "@finder/core";
+import { EMPTY_PANTRY, type Formula, type Kitchen, keysOf, planItems } from "@finder/engine";
+import type { Report } from "../problems";
+
+// Words such as "chicken" stand for many cuts, and a recipe must say which.
+const TOO_GENERAL =
+  "meat chicken turkey beef veal pork lamb fish seafood vegetables fruit beans".split(" ");
+
+/** Checks the facts of a formula, apart from its sentences. */
+export function lintStructure(kitchen: Kitchen, formula: Formula, report: Report): void {
+  const { families, palettes } = kitchen.cookbook;
+  const fillers = formula.slots.flatMap((slot) => slot.fillers);
+  const keys = [...keysOf(formula), ...fillers.map(({ key }) => key)];
+  if (!families[formula.family]) report("family", `no family "${formula.family}"`);
+  if (formula.kind === "dish" && formula.home.length === 0) report("home", "is missing");
+  if (![...formula.items, ...fillers].some(({ role }) => role === "core"))
+    report("items", "none is core");
+  for (const { key, foods } of [...formula.items, ...fillers]) {
+    const general = foods.find((id) => TOO_GENERAL.includes(id));
+    if (general) report(`items.${key}`, `${general} is too general; name a cut or kind`);
+  }
+  for (const id of formula.palettes) if (!palettes[id]) report("palettes", `no palette "${id}"`);
+
+  const referred = formula.steps.flatMap(({ times, onlyWith = [], subject }) => [
+    ...times.filter((time) => typeof time === "string"),
+    ...onlyWith,
+    ...(subject ? [subject] : []),
+  ]);
+  for (const key of [...referred, ...formula.needs, ...formula.apart.flat()]) {
+    if (!keys.includes(key)) report("steps", `"${key}" is no item, slot or tag`);
+  }
+
+  const diet = formula.variant;
+  if (diet === "vegan" || diet === "vegetarian") {
+    const diets = activeDiets(effectiveDiet({ ...NO_DIET, [diet]: true }));
+    const plan = planItems({ kitchen, diets, country: "GB", pantry: EMPTY_PANTRY }, formula);
+    const usual = planItems({ kitchen, diets: [], country: "GB", pantry: EMPTY_PANTRY }, formula);
+    if (!plan || !usual) report("items", `an item is not ${diet}`);
+  }
+}

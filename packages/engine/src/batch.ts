@@ -1,0 +1,17 @@
+import type { Plan } from "./planning/plan";
+
+const SURFACE_PREPS = ["for-brushing", "for-coating"];
+
+/** How many times the written amounts to cook, for the servings asked for. */
+export function batchOf({ formula, choices }: Plan, servings: number): number {
+  const batch = Math.max(servings, formula.least) / formula.serves;
+  const eggs = choices.find(
+    ({ asked, item }) =>
+      /^egg(?:-yolk|-white)?$/.test(asked.id) &&
+      item.unit === null &&
+      !item.preps.some((prep) => SURFACE_PREPS.includes(prep)),
+  )?.item.quantity;
+  if (!eggs || !formula.exact) return batch;
+  // Rounding up early, because a little too much is better than a guest going short.
+  return Math.max(1, Math.ceil(eggs * batch - 0.25)) / eggs;
+}

@@ -1,0 +1,118 @@
+import { type Food, inHandyUnit, twoFigures, type Unit, usesImperial } from "@finder/core";
+import type { Choice } from "./planning/choose";
+
+export type Amount = { quantity: number | null; unit: string | null };
+
+const ML_PER = { tsp: 5, tbsp: 15, floz: 29.6, cup: 240 };
+const G_PER_OZ = 28.35;
+const PRODUCE = ["vegetables", "fruit"];
+
+const toStep = (value: number, step: number): number =>
+  twoFigures(Math.max(step, Math.round(value / step) * step));
+
+const isClose = (rounded: number, exact: number): boolean => Math.abs(rounded / exact - 1) <= 0.08;
+
+function spoons(ml: number, food: Food): Amount {
+  const tsp = ml / ML_PER.tsp;
+  if (tsp < 0.18 && food.group === "spices") return { quantity: 1, unit: "pinch" };
+  const tbsp = toStep(tsp / 3, tsp < 9 ? 0.5 : 1);
+  if (tsp >= 5.5 || (tbsp >= 1 && isClose(tbsp, tsp / 3))) return { quantity: tbsp, unit: "tbsp" };
+  return { quantity: toStep(tsp, tsp < 1 ? 0.25 : tsp < 3 ? 0.5 : 1), unit: "tsp" };
+}
+
+/** A measure that a set of cups and spoons can make within 8%, if there is one. */
+function cups(ml: number, food: Food): Amount | undefined {
+  const exact = ml / ML_PER.cup;
+  if (exact < 0.23) return spoons(ml, food);
+  const whole = Math.floor(exact);
+  // 1¼ and 1⅓ are the same at two figures, and are shown as 1⅓.
+  const parts = whole === 0 ? [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1] : [0, 1 / 3, 1 / 2, 3 / 4, 1];
+  const nearest = (whole >= 4 ? [0, 1 / 2, 1] : parts)
+    .map((part) => whole + part)
+    .reduce((a, b) => (Math.abs(b - exact) < Math.abs(a - exact) ? b : a));
+  if (isClose(nearest, exact)) return { quantity: twoFigures(nearest), unit: "cup" };
+  return exact < 0.5 ? spoons(ml, food) : undefined;
+}
+
+function ounces(grams: number): Amount {
+  const oz = grams / G_PER_OZ;
+  const lb = toStep(oz / 16, 0.5);
+  if (oz >= 28 || (lb >= 1 && Math.abs(lb * 16 - oz) / oz <= 0.11))
+    return { quantity: lb, unit: "lb" };
+  return { quantity: toStep(oz, oz < 0.4 ? 0.05 : oz < 1 ? 0.25 : oz < 4 ? 0.5 : 1), unit: "oz" };
+}
+
+function metric(value: number, unit: "g" | "ml"): Amount {
+  const step = value < 20 ? 1 : value < 100 ? 5 : value < 500 ? 10 : 50;
+  const [quantity, handy] = inHandyUnit(toStep(value, step), unit);
+  return { quantity, unit: handy };
+}
+
+function weight(grams: number, food: Food, country: string): Amount {
+  if (!usesImperial(country)) return metric(grams, "g");
+  return (food.cupG && cups((grams / food.cupG) * ML_PER.cup, food)) || ounces(grams);
+}
+
+function volume(ml: number, food: Food, country: string): Amount {
+  if (ml <= 30) return spoons(ml, food);
+  if (!usesImperial(country)) return metric(ml, "ml");
+  return cups(ml, food) ?? { quantity: toStep(ml / ML_PER.floz, 1), unit: "floz" };
+}
+
+function pieces(count: number, food: Food): Amount {
+  const cuttable = PRODUCE.includes(food.group) && (food.pieceG ?? 0) >= 60;
+  const step = cuttable && count < 1.75 ? (count < 0.4 ? 0.25 : 0.5) : 1;
+  return {
+    quantity: toStep(count, food.id.endsWith("chilli") && count < 0.75 ? 0.5 : step),
+    unit: null,
+  };
+}
+
+function measureIn(value: number, unit: Unit | null, food: Food, country: string): Amount {
+  switch (unit) {
+    case null:
+      return pieces(value, food);
+    case "g":
+    case "kg":
+      return weight(unit === "kg" ? value * 1000 : value, food, country);
+    case "ml":
+    case "l":
+      return volume(unit === "l" ? value * 1000 : value, food, country);
+    case "tsp":
+    case "tbsp": {
+      const ml = value * ML_PER[unit];
+      if (ml <= 8 * ML_PER.tbsp) return spoons(ml, food);
+      const isDry = food.cupG !== undefined && food.group !== "fats";
+      return isDry
+        ? weight((ml / ML_PER.cup) * (food.cupG as number), food, country)
+        : volume(ml, food, country);
+    }
+    default: {
+      const halves = (unit === "bunch" || unit === "can") && value < 1.75;
+      return { quantity: toStep(value, halves ? (value < 0.4 ? 0.25 : 0.5) : 1), unit };
+    }
+  }
+}
+
+/** A choice's amount as a cook in the country can measure it. */
+export function measure(
+  { item, product, asked, share, slot }: Choice,
+  batch: number,
+  country: string,
+): Amount {
+  if (item.quantity === null) return { quantity: null, unit: null };
+  const { food } = product;
+  const value = item.quantity * share * batch;
+  if (item.unit === null && food !== asked && asked.pieceG) {
+    // Two tomatoes are not two cherry tomatoes.
+    const grams = value * asked.pieceG;
+    const count = grams / (food.pieceG ?? Number.MIN_VALUE);
+    if (count > Math.max(3 * value, 8)) return weight(grams, food, country);
+    if (count > 1.4 * value || count < 0.7 * value) return pieces(count, food);
+  }
+  const { pieceG = 0 } = food;
+  if (slot && item.unit === "g" && PRODUCE.includes(food.group) && pieceG >= 60 && pieceG <= 320) {
+    if (value / pieceG <= 4.5) return pieces(value / pieceG, food);
+  }
+  return measureIn(value, item.unit, food, country);
+}

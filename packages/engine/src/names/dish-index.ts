@@ -1,0 +1,43 @@
+import { createSpeller, isLink, LANGUAGES, type Language, memo, stem, wordsOf } from "@finder/core";
+import type { Formula } from "../cookbook";
+import { append, type Kitchen } from "../kitchen";
+
+/** The names of dishes and families in one language, by keys that ignore how they are inflected. */
+function indexLanguage({ cookbook }: Kitchen, language: Language) {
+  const stems = (list: string): Set<string> =>
+    new Set(wordsOf(list).map((word) => stem(word, language)));
+  const filler = stems(cookbook.searchWords[language].filler);
+  const joiners = new Set(wordsOf(cookbook.searchWords[language].joiners));
+  const isGlue = (word: string): boolean => isLink(word) || joiners.has(word);
+  const stemsOf = (words: readonly string[]): string[] =>
+    words.filter((word) => !isGlue(word)).map((word) => stem(word, language));
+  const keyOf = (words: readonly string[]): string => stemsOf(words).join("");
+  const withoutFiller = (words: readonly string[]): string[] =>
+    words.filter((word) => !filler.has(stem(word, language)));
+
+  const dishes = new Map<string, Formula[]>();
+  /** What a general word leads to: "soup", "risotto". */
+  const heads = new Map<string, Formula[]>();
+  const byWord = new Map<string, { formula: Formula; stems: string[] }[]>();
+  for (const formula of cookbook.recipes) {
+    const family = (cookbook.families[formula.family]?.[language] ?? "").split(",");
+    const own = formula.names[language].map(wordsOf);
+    const general = [...family.map(wordsOf), ...(formula.kind === "technique" ? own : [])];
+    for (const key of new Set(general.map(keyOf))) if (key) append(heads, key, formula);
+    if (formula.kind === "technique") continue;
+    for (const key of new Set(own.map(keyOf))) append(dishes, key, formula);
+    for (const name of own.map(stemsOf)) {
+      for (const word of new Set(name)) append(byWord, word, { formula, stems: name });
+    }
+  }
+  const speller = createSpeller([...dishes.keys(), ...heads.keys()].map((key) => [key, key]));
+  return { language, dishes, heads, byWord, speller, isGlue, stemsOf, keyOf, withoutFiller };
+}
+
+export type NameIndex = ReturnType<typeof indexLanguage>;
+
+export function createDishIndex(kitchen: Kitchen): (language: Language) => NameIndex {
+  const indexFor = memo((language: Language) => indexLanguage(kitchen, language));
+  for (const language of LANGUAGES) indexFor(language);
+  return indexFor;
+}

@@ -1,0 +1,136 @@
+import {
+  identify,
+  LANGUAGES,
+  type Language,
+  type Locale,
+  languageOf,
+  type Product,
+  resolveEntry,
+} from "@finder/core";
+import type { Formula } from "../cookbook";
+import type { Kitchen } from "../kitchen";
+import type { NameIndex } from "./dish-index";
+
+/** One way to understand a dish name. */
+export type Reading = {
+  formulas: Formula[];
+  /** Foods that the name adds to a family or a dish. All must be in the result. */
+  foods: Product[];
+  /** The name is a dish's own, not a family's. */
+  specific: boolean;
+  /** The key of the words that named the dish or family, and their language. */
+  head: string;
+  index: NameIndex;
+};
+
+const LONGEST_HEAD = 4;
+const LONGEST_FOOD = 4;
+
+type Identify = (name: string) => Product | undefined;
+
+/** The foods that a run of words names, if every word belongs to one. */
+function foodsIn(words: string[], index: NameIndex, find: Identify): Product[] | undefined {
+  const [first] = words;
+  if (first === undefined) return [];
+  if (index.isGlue(first)) return foodsIn(words.slice(1), index, find);
+  for (let length = Math.min(LONGEST_FOOD, words.length); length > 0; length--) {
+    const product = find(words.slice(0, length).join(" "));
+    const rest = product && foodsIn(words.slice(length), index, find);
+    if (product && rest) return [product, ...rest];
+  }
+  return undefined;
+}
+
+function whole(key: string, index: NameIndex): Reading[] {
+  const reading = (formulas: Formula[] | undefined, specific: boolean): Reading[] =>
+    formulas ? [{ formulas, foods: [], specific, head: key, index }] : [];
+  return [...reading(index.dishes.get(key), true), ...reading(index.heads.get(key), false)];
+}
+
+/** "Zucchinisuppe" as "zucchini suppe". */
+function splitCompounds(words: string[], index: NameIndex): string[] {
+  return words.flatMap((word) => {
+    if (whole(index.keyOf([word]), index).length > 0) return [word];
+    for (let at = 2; at < word.length - 3; at++) {
+      if (index.heads.has(index.keyOf([word.slice(at)])))
+        return [word.slice(0, at), word.slice(at)];
+    }
+    return [word];
+  });
+}
+
+/** A dish or a family with foods around it: "leek soup", "risotto ai funghi". */
+function withFoods(typed: string[], index: NameIndex, find: Identify): Reading[] {
+  const words = index.language === "de" ? splitCompounds(typed, index) : typed;
+  const readings: Reading[] = [];
+  for (let length = Math.min(LONGEST_HEAD, words.length - 1); length > 0; length--) {
+    for (let at = 0; at + length <= words.length; at++) {
+      const heads = whole(index.keyOf(words.slice(at, at + length)), index);
+      if (heads.length === 0) continue;
+      const before = foodsIn(words.slice(0, at), index, find);
+      const after = before && foodsIn(words.slice(at + length), index, find);
+      if (before && after && before.length + after.length > 0) {
+        readings.push(...heads.map((head) => ({ ...head, foods: [...before, ...after] })));
+      }
+    }
+  }
+  return readings;
+}
+
+/** Dishes whose name is a longer form of the words: "fabada" for "fabada asturiana". */
+function shortened(words: string[], index: NameIndex, isFood: boolean): Reading[] {
+  const stems = index.stemsOf(words);
+  const head = stems.join("");
+  const holders = index.byWord.get(stems[0] ?? "") ?? [];
+  const isRare = new Set(holders.map(({ formula }) => formula.dish)).size <= 2 && head.length >= 6;
+  const headComesLast = index.language === "en" || index.language === "de";
+  const formulas = holders
+    .filter(({ stems: name }) => {
+      const part = headComesLast ? name.slice(-stems.length) : name.slice(0, stems.length);
+      const holdsAll = stems.every((word) => name.includes(word));
+      return (
+        (part.join("") === head && head.length >= 4) ||
+        (holdsAll && (isFood || (isRare && stems.length === 1)))
+      );
+    })
+    .map(({ formula }) => formula);
+  return formulas.length > 0
+    ? [{ formulas: [...new Set(formulas)], foods: [], specific: false, head, index }]
+    : [];
+}
+
+/** The ways to understand a dish name, the likeliest first. Each is worked out only if needed. */
+export function* readName(
+  { lexicon }: Kitchen,
+  indexFor: (language: Language) => NameIndex,
+  typed: string[],
+  locale: Locale,
+): Generator<Reading[]> {
+  const own = indexFor(languageOf(locale));
+  const others = LANGUAGES.filter((language) => language !== own.language).map(indexFor);
+  const plain = own.withoutFiller(typed);
+  const spellings = plain.length < typed.length ? [typed, plain] : [typed];
+  const findIn =
+    (key: Locale): Identify =>
+    (name) =>
+      identify(lexicon, name, key);
+
+  for (const words of spellings) yield whole(own.keyOf(words), own);
+  for (const words of spellings) {
+    yield others.flatMap((index) => whole(index.keyOf(words), index).filter((it) => it.specific));
+  }
+  yield withFoods(plain, own, findIn(locale));
+  const food = findIn(locale)(plain.join(" "));
+  yield shortened(plain, own, food !== undefined);
+  for (const index of others) {
+    const words = index.withoutFiller(plain);
+    yield whole(index.keyOf(words), index);
+    yield withFoods(words, index, findIn(index.language));
+  }
+  // A food is not a misspelt dish.
+  if (food) return;
+  for (const index of [own, ...others]) {
+    yield whole(index.speller(index.keyOf(plain)) ?? "", index);
+  }
+  yield withFoods(plain, own, (name) => resolveEntry(lexicon, name, locale));
+}

@@ -1,0 +1,78 @@
+import type { Duration, Formula, Item, Step } from "../cookbook";
+import { type Choice, chooseHeld, chooseToBuy, type Situation } from "./choose";
+import { isStaple } from "./pantry";
+
+/** A formula with every food decided: what is ranked, and then written out. */
+export type Plan = {
+  formula: Formula;
+  choices: Choice[];
+  /** Optional items that the cook lacks. */
+  extras: Choice[];
+  /** The palette that seasons a technique. */
+  palette?: string;
+};
+
+/** Without a pantry the cook is going shopping anyway, so optional items are kept. */
+export const isShopping = ({ pantry }: Situation): boolean => pantry.holdings.size === 0;
+
+/** Chooses a formula's fixed items. Nothing, when a diet rules one out. */
+export function planItems(
+  situation: Situation,
+  formula: Formula,
+  withOptional = isShopping(situation),
+): Plan | undefined {
+  const plan: Plan = { formula, choices: [], extras: [] };
+  for (const item of formula.items) {
+    const choice = chooseHeld(situation, item) ?? chooseToBuy(situation, item);
+    if (!choice) {
+      if (item.role === "optional") continue;
+      return undefined;
+    }
+    const leftOut = item.role === "optional" && !withOptional && isMissing(situation, choice);
+    (leftOut ? plan.extras : plan.choices).push(choice);
+  }
+  return plan;
+}
+
+export const isMissing = ({ kitchen }: Situation, choice: Choice): boolean =>
+  choice.entry === undefined && !isStaple(kitchen, choice.product.food);
+
+const keysOf = (item: Item, slot?: string): (string | undefined)[] => [item.key, item.tag, slot];
+
+/** The choices that a key names: an item, a slot, or a tag within a slot. */
+export const chosenFor = (choices: readonly Choice[], key: string): Choice[] =>
+  choices.filter(({ item, slot }) => keysOf(item, slot).includes(key));
+
+export const stepsOf = ({ formula, choices }: Plan): Step[] =>
+  formula.steps.filter(
+    ({ onlyWith }) => onlyWith?.some((key) => chosenFor(choices, key).length > 0) ?? true,
+  );
+
+export function rangeOf(duration: Duration, choices: readonly Choice[]): [number, number] {
+  if (typeof duration !== "string") return duration;
+  const slowest = Math.max(0, ...chosenFor(choices, duration).map(({ item }) => item.minutes ?? 0));
+  return [slowest, slowest];
+}
+
+const MINUTES_PER_FILLER = 1.5;
+
+/** All elapsed time, rounded up to five minutes. */
+export function minutesOf(plan: Plan): number {
+  const cut = plan.choices.filter(({ slot, item }) => slot && item.preps.length > 0).length;
+  let total = plan.formula.prepMinutes + cut * MINUTES_PER_FILLER;
+  let slack = 0;
+  for (const step of stepsOf(plan)) {
+    const minutes = step.times.reduce((sum, time) => sum + rangeOf(time, plan.choices)[1], 0);
+    const overlap = step.during ? Math.min(slack, minutes) : 0;
+    total += minutes - overlap;
+    slack = step.during ? slack - overlap : minutes;
+  }
+  return Math.max(5, Math.ceil(total / 5) * 5);
+}
+
+/** Names the dish or technique and its variant, the same in every language. */
+export function sourceRefOf({ formula, choices, palette }: Plan): string {
+  const stars = choices.filter(({ slot, item }) => slot && item.role === "core");
+  const variant = [stars.map(({ item }) => item.key).join("+"), palette].filter(Boolean);
+  return [`${formula.kind}:${formula.id}`, ...variant].join("/");
+}

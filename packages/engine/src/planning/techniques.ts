@@ -1,0 +1,156 @@
+import type { Formula, Item, Slot } from "../cookbook";
+import { type Choice, chooseHeld, chooseToBuy, isSoldIn, type Situation } from "./choose";
+import { chosenFor, minutesOf, type Plan, planItems } from "./plan";
+
+// A pantry with several meats gives a candidate for each, up to this many.
+const MOST_LEADS = 3;
+
+type Style = { palette?: string; withSignature: boolean };
+
+type Options = {
+  maxMinutes: number | null;
+  /** The foods come from a dish name, so the rest is bought as the recipe usually has it. */
+  shopping: boolean;
+};
+
+const inSlot = (choice: Choice, slot: Slot): Choice => ({ ...choice, slot: slot.key });
+
+/** The fillers of a slot that the cook has; an entry takes the filler that is closest to it. */
+function heldFillers(situation: Situation, slot: Slot): Choice[] {
+  const byEntry = new Map<string | undefined, Choice>();
+  const closeness = ({ product, asked, entry }: Choice): number =>
+    Number(product.food === asked) + Number(product.food.id === entry);
+  for (const filler of slot.fillers) {
+    const choice = chooseHeld(situation, filler);
+    const rival = choice && byEntry.get(choice.entry);
+    if (choice && (!rival || closeness(choice) > closeness(rival))) {
+      byEntry.set(choice.entry, inSlot(choice, slot));
+    }
+  }
+  return [...byEntry.values()];
+}
+
+function clashes(formula: Formula, chosen: readonly Choice[], choice: Choice): boolean {
+  const repeats = chosen.some(
+    (other) =>
+      other.product.food === choice.product.food ||
+      (other.entry !== undefined && other.entry === choice.entry),
+  );
+  const splits = (a: string, b: string): boolean =>
+    chosenFor([choice], a).length > 0 && chosenFor(chosen, b).length > 0;
+  return repeats || formula.apart.some(([a, b]) => splits(a, b) || splits(b, a));
+}
+
+function fillSlots(
+  situation: Situation,
+  base: Plan,
+  held: Choice[][],
+  style: Style,
+  shopping: boolean,
+): Plan | undefined {
+  const { formula } = base;
+  const palette = situation.kitchen.cookbook.palettes[style.palette ?? ""];
+  const choices = [...base.choices];
+  const count = (slot: Slot): number => chosenFor(choices, slot.key).length;
+  const suits = (slot: Slot, filler: Item): boolean =>
+    !slot.seasoning || !palette || palette.foods.includes(filler.key);
+  const add = (slot: Slot, choice: Choice | undefined, upTo: number): void => {
+    if (choice && count(slot) < upTo && !clashes(formula, choices, choice)) choices.push(choice);
+  };
+  const buy = (slot: Slot, fillers: Item[], upTo: number): void => {
+    for (const filler of fillers) {
+      if (count(slot) >= upTo) return;
+      const choice = chooseToBuy(situation, filler);
+      if (choice && isSoldIn(choice.product.food, situation.country)) {
+        add(slot, inSlot(choice, slot), upTo);
+      }
+    }
+  };
+
+  formula.slots.forEach((slot, at) => {
+    for (const choice of held[at] ?? []) if (suits(slot, choice.item)) add(slot, choice, slot.max);
+  });
+  const filled = (key: string): boolean => chosenFor(choices, key).length > 0;
+  if (formula.needs.length > 0 && !formula.needs.some(filled)) return undefined;
+
+  for (const slot of formula.slots) {
+    const suitable = slot.fillers.filter((filler) => suits(slot, filler));
+    if (slot.seasoning && style.withSignature) {
+      const signature = suitable.filter(({ key }) => palette?.signature.includes(key));
+      buy(slot, signature, slot.max);
+    }
+    buy(slot, suitable, shopping ? Math.max(slot.min, slot.usually) : slot.min);
+    if (count(slot) < slot.min) return undefined;
+  }
+
+  const slotOf = (choice: Choice): Slot | undefined =>
+    formula.slots.find(({ key }) => key === choice.slot);
+  const shared = choices.map((choice) => {
+    const slot = slotOf(choice);
+    return slot && !slot.seasoning ? { ...choice, share: 1 / count(slot) } : choice;
+  });
+  const styled = choices.some(
+    (choice) => slotOf(choice)?.seasoning && palette?.signature.includes(choice.item.key),
+  );
+  return { ...base, choices: shared, palette: styled ? style.palette : undefined };
+}
+
+/** The palette that uses most of the cook's seasonings as they are, and the country's own. */
+function stylesFor(situation: Situation, formula: Formula, held: Choice[][]): Style[] {
+  if (formula.palettes.length === 0) return [{ withSignature: false }];
+  const { kitchen, country } = situation;
+  const cuisine = kitchen.cuisineOf(country);
+  const nearby = (cuisine?.near ?? []).map((id) => kitchen.cookbook.cuisines[id]?.palette);
+  const local =
+    [cuisine?.palette, ...nearby].find((id) => formula.palettes.includes(id ?? "")) ??
+    formula.palettes[0];
+  const seasonings = formula.slots.flatMap((slot, at) => (slot.seasoning ? (held[at] ?? []) : []));
+  const uses = (id = ""): number =>
+    seasonings.filter(({ item }) => kitchen.cookbook.palettes[id]?.foods.includes(item.key)).length;
+  const handiest = formula.palettes.reduce<string | undefined>(
+    (best, id) => (uses(id) > uses(best) ? id : best),
+    local,
+  );
+  return [
+    { palette: handiest, withSignature: false },
+    { palette: local, withSignature: true },
+  ];
+}
+
+/** The same fillers with each candidate for the single star of the dish put first in turn. */
+function leads(formula: Formula, held: Choice[][]): Choice[][][] {
+  const at = formula.slots.findIndex(
+    (slot, index) => slot.max === 1 && slot.fillers[0]?.role === "core" && held[index]?.[1],
+  );
+  if (at < 0) return [held];
+  return (held[at] ?? [])
+    .slice(0, MOST_LEADS)
+    .map((lead) => held.map((fillers, index) => (index === at ? [lead] : fillers)));
+}
+
+/** Fills the slots, giving up the slowest fillers until the recipe fits the time. */
+function fillInTime(
+  situation: Situation,
+  base: Plan,
+  held: Choice[][],
+  style: Style,
+  { maxMinutes, shopping }: Options,
+): Plan | undefined {
+  const plan = fillSlots(situation, base, held, style, shopping);
+  if (!plan || maxMinutes === null || minutesOf(plan) <= maxMinutes) return plan;
+  const slowest = Math.max(0, ...held.flat().map(({ item }) => item.minutes ?? 0));
+  if (slowest === 0) return undefined;
+  const quicker = held.map((fillers) => fillers.filter(({ item }) => item.minutes !== slowest));
+  return fillInTime(situation, base, quicker, style, { maxMinutes, shopping });
+}
+
+/** The ways to cook a technique from a pantry: as it is, and in the style of the country. */
+export function planTechnique(situation: Situation, formula: Formula, options: Options): Plan[] {
+  const base = planItems(situation, formula, options.shopping);
+  if (!base) return [];
+  const held = formula.slots.map((slot) => heldFillers(situation, slot));
+  const styles = stylesFor(situation, formula, held);
+  return leads(formula, held).flatMap((fillers) =>
+    styles.flatMap((style) => fillInTime(situation, base, fillers, style, options) ?? []),
+  );
+}

@@ -1,0 +1,102 @@
+import {
+  asFraction,
+  formatNumber,
+  type Language,
+  type Place,
+  takesPlural,
+  twoFigures,
+  usesImperial,
+} from "@finder/core";
+
+type Word = "second" | "minute" | "hour" | "inch";
+
+const WORDS: Record<Language, Record<Word, string>> = {
+  en: {
+    second: "second/seconds",
+    minute: "minute/minutes",
+    hour: "hour/hours",
+    inch: "inch/inches",
+  },
+  es: {
+    second: "segundo/segundos",
+    minute: "minuto/minutos",
+    hour: "hora/horas",
+    inch: "pulgada/pulgadas",
+  },
+  fr: {
+    second: "seconde/secondes",
+    minute: "minute/minutes",
+    hour: "heure/heures",
+    inch: "pouce/pouces",
+  },
+  pt: {
+    second: "segundo/segundos",
+    minute: "minuto/minutos",
+    hour: "hora/horas",
+    inch: "polegada/polegadas",
+  },
+  de: {
+    second: "Sekunde/Sekunden",
+    minute: "Minute/Minuten",
+    hour: "Stunde/Stunden",
+    inch: "Zoll/Zoll",
+  },
+  it: {
+    second: "secondo/secondi",
+    minute: "minuto/minuti",
+    hour: "ora/ore",
+    inch: "pollice/pollici",
+  },
+};
+
+const word = (name: Word, value: number, language: Language): string =>
+  WORDS[language][name].split("/")[takesPlural(value, language) ? 1 : 0] as string;
+
+const figure = (value: number): string =>
+  (value < 10 ? asFraction(twoFigures(value), value) : undefined) ?? String(Math.round(value));
+
+export function formatDuration([from, to]: [number, number], language: Language): string {
+  const inHours = from >= 60 && from % 15 === 0 && to % 15 === 0 && (to >= 90 || to === 60);
+  const [unit, scale]: [Word, number] =
+    from < 1 ? ["second", 60] : inHours ? ["hour", 1 / 60] : ["minute", 1];
+  const range = from === to ? [to] : [from, to];
+  return `${range.map((minutes) => figure(minutes * scale)).join("–")} ${word(unit, to * scale, language)}`;
+}
+
+/** Ovens and frying oil go by the dial's steps of 25 °F; lower readings are a thermometer's. */
+function fahrenheit(celsius: number): number {
+  const step = celsius >= 140 ? 25 : 5;
+  return Math.round((celsius * 1.8 + 32) / step) * step;
+}
+
+export function formatTemperature(celsius: number, country: string): string {
+  const imperial = `${fahrenheit(celsius)} °F`;
+  if (usesImperial(country)) return imperial;
+  return country === "CA" ? `${celsius} °C (${imperial})` : `${celsius} °C`;
+}
+
+function inches(cm: number): number {
+  const exact = cm / 2.54;
+  if (exact < 0.19) return exact < 0.09 ? 1 / 16 : 1 / 8;
+  const step = exact < 1 ? 0.25 : exact < 3 ? 0.5 : 1;
+  return Math.round(exact / step) * step;
+}
+
+const inchFigure = (value: number): string =>
+  value < 0.25 ? (value < 0.1 ? "1/16" : "⅛") : figure(value);
+
+// After these, English says "2 inches thick"; before a noun, "2-inch pieces".
+const NOT_A_NOUN =
+  /^(?:$|[^ ]| (?:thick|thin|wide|long|deep|high|tall|apart|across|of|from|in|and|or|above|below|between|to|on|at|up|over|all|around|short|by|with|free)\b)/;
+
+/** A length, or the two sides of a pan. `after` is the text that follows it. */
+export function formatLength(sides: number[], place: Place, after: string): string {
+  const longest = Math.max(...sides);
+  if (!usesImperial(place.country)) {
+    const [scale, unit] = longest < 1 ? [10, "mm"] : [1, "cm"];
+    return `${sides.map((cm) => formatNumber(cm * scale, place)).join(" × ")} ${unit}`;
+  }
+  const size = sides.map((cm) => inchFigure(inches(cm))).join(" × ");
+  if (place.language === "en" && !NOT_A_NOUN.test(after)) return `${size}-inch`;
+  return `${size} ${word("inch", inches(longest), place.language)}`;
+}

@@ -1,0 +1,126 @@
+import type { Diet, Language } from "@finder/core";
+
+type Phrases = {
+  /** A diet in a product's name. `{x=…}` agrees with the product. */
+  label: Record<Diet, string>;
+  /** A diet in the title of an adapted dish. */
+  version: Record<Diet, string>;
+  /** Asks for the right brand; `%` stands for the labels. */
+  brand: string;
+  extras: string;
+  /** `%` stands for the servings of the smallest batch. */
+  smallestBatch: string;
+  otherPan: string;
+};
+
+/** The few sentences that the generator adds by itself. */
+export const PHRASES: Record<Language, Phrases> = {
+  en: {
+    label: {
+      vegan: "vegan",
+      vegetarian: "vegetarian",
+      glutenFree: "gluten-free",
+      lactoseFree: "lactose-free",
+    },
+    version: {
+      vegan: "vegan",
+      vegetarian: "vegetarian",
+      glutenFree: "gluten-free",
+      lactoseFree: "lactose-free",
+    },
+    brand: "check that the brand is %",
+    extras: "Even better with {x}, if you have some.",
+    smallestBatch: "This is the smallest batch that works well. It makes about % servings.",
+    otherPan: "The time can change with the size of the batch, so go by how it looks and feels.",
+  },
+  es: {
+    label: {
+      vegan: "{x=vegano}",
+      vegetarian: "{x=vegetariano}",
+      glutenFree: "sin gluten",
+      lactoseFree: "sin lactosa",
+    },
+    version: {
+      vegan: "versión vegana",
+      vegetarian: "versión vegetariana",
+      glutenFree: "sin gluten",
+      lactoseFree: "sin lactosa",
+    },
+    brand: "comprueba que sea %",
+    extras: "Queda aún mejor con {x}, si tienes.",
+    smallestBatch: "Es la cantidad mínima con la que sale bien. Rinde unas % porciones.",
+    otherPan: "El tiempo puede variar con la cantidad: guíate por el aspecto y la textura.",
+  },
+  fr: {
+    label: {
+      vegan: "{x=végane}",
+      vegetarian: "{x|végétarien|végétarienne|végétariens|végétariennes}",
+      glutenFree: "sans gluten",
+      lactoseFree: "sans lactose",
+    },
+    version: {
+      vegan: "version végane",
+      vegetarian: "version végétarienne",
+      glutenFree: "sans gluten",
+      lactoseFree: "sans lactose",
+    },
+    brand: "à choisir %",
+    extras: "C'est encore meilleur avec {du x}, si vous en avez.",
+    smallestBatch: "C'est la plus petite quantité qui réussit bien. Elle donne environ % parts.",
+    otherPan: "Le temps peut varier avec la quantité : fiez-vous à l'aspect et à la texture.",
+  },
+  pt: {
+    label: {
+      vegan: "{x=vegano}",
+      vegetarian: "{x=vegetariano}",
+      glutenFree: "sem glúten",
+      lactoseFree: "sem lactose",
+    },
+    version: {
+      vegan: "versão vegana",
+      vegetarian: "versão vegetariana",
+      glutenFree: "sem glúten",
+      lactoseFree: "sem lactose",
+    },
+    brand: "confirme que é %",
+    extras: "Fica ainda melhor com {x}, se tiver.",
+    smallestBatch: "Esta é a menor quantidade que funciona bem. Rende cerca de % porções.",
+    otherPan: "O tempo pode variar com a quantidade: guie-se pela aparência e pela textura.",
+  },
+  de: {
+    label: {
+      vegan: "vegan",
+      vegetarian: "vegetarisch",
+      glutenFree: "glutenfrei",
+      lactoseFree: "laktosefrei",
+    },
+    version: {
+      vegan: "vegan",
+      vegetarian: "vegetarisch",
+      glutenFree: "glutenfrei",
+      lactoseFree: "laktosefrei",
+    },
+    brand: "auf „%“ achten",
+    extras: "Schmeckt noch besser mit {x}, falls vorhanden.",
+    smallestBatch: "Das ist die kleinste Menge, die gut gelingt. Sie ergibt etwa % Portionen.",
+    otherPan: "Die Garzeit kann je nach Menge abweichen, deshalb auf Farbe und Konsistenz achten.",
+  },
+  it: {
+    label: {
+      vegan: "{x=vegano}",
+      vegetarian: "{x=vegetariano}",
+      glutenFree: "senza glutine",
+      lactoseFree: "senza lattosio",
+    },
+    version: {
+      vegan: "versione vegana",
+      vegetarian: "versione vegetariana",
+      glutenFree: "senza glutine",
+      lactoseFree: "senza lattosio",
+    },
+    brand: "da scegliere %",
+    extras: "Viene ancora meglio con {x}, se ne avete.",
+    smallestBatch: "È la dose minima per una buona riuscita. Basta per circa % porzioni.",
+    otherPan: "Il tempo può cambiare con la dose: regolatevi su aspetto e consistenza.",
+  },
+};

@@ -1,0 +1,111 @@
+import { capitalize, type FoodName, type Place } from "@finder/core";
+import { agree, jointFeatures, pickForm } from "./agreement";
+import { listTerms } from "./articles";
+import { formatDuration, formatLength, formatTemperature } from "./facts";
+import { compound, governsDative } from "./german";
+import { type Node, parseTemplate, type Reference } from "./template";
+import { type Term, termOf } from "./term";
+
+/** A food that a key stands for, and whether there is more than one of it. */
+export type Mentioned = { name: FoodName; plural: boolean };
+
+/** What the placeholders of one sentence mean. */
+export type Scope = {
+  place: Place;
+  foods: (key: string) => Mentioned[];
+  times: [number, number][];
+  temps: number[];
+  /** The size of the batch against the one that was written; pans grow with its root. */
+  batch: number;
+  reword: (text: string) => string;
+};
+
+function termsOf({ keys, number }: Reference, scope: Scope): Term[] {
+  const terms = keys
+    .flatMap((key) => scope.foods(key))
+    .map(({ name, plural }) => termOf(name.short, number ? number === "pl" : plural));
+  return terms.filter((term, at) => terms.findIndex(({ text }) => text === term.text) === at);
+}
+
+function fact<T>(values: T[], { type, index }: { type: string; index: number }): T {
+  const value = values[index];
+  if (value === undefined) throw new Error(`the step has no ${type} number ${index + 1}`);
+  return value;
+}
+
+const panSide = (cm: number, batch: number): number =>
+  batch === 1 ? cm : 2 * Math.round((cm * Math.sqrt(batch)) / 2);
+
+function writeNode(node: Node, scope: Scope, before: string, after: string): string | undefined {
+  const { place } = scope;
+  const { language } = place;
+  switch (node.type) {
+    case "text":
+      return scope.reword(node.text);
+    case "time":
+      return formatDuration(fact(scope.times, node), language);
+    case "temp":
+      return formatTemperature(fact(scope.temps, node), place.country);
+    case "length":
+      return formatLength([node.cm], place, after);
+    case "pan":
+      return formatLength(
+        node.cm.map((cm) => panSide(cm, scope.batch)),
+        place,
+        after,
+      );
+    case "options":
+      for (const option of node.options) {
+        const text = writeNodes(option, scope, before);
+        if (text !== undefined) return text;
+      }
+      return "";
+  }
+  const terms = termsOf(node.of, scope);
+  if (node.type === "guard") return terms.length > 0 === node.present ? "" : undefined;
+  if (terms.length === 0) return undefined;
+  switch (node.type) {
+    case "agree":
+      return agree(node.words, jointFeatures(terms), language);
+    case "pick":
+      return pickForm(node.forms, jointFeatures(terms), language);
+    case "compound":
+      return compound(
+        node.of.keys.flatMap((key) => scope.foods(key).map(({ name }) => name)),
+        node.ending,
+      );
+    case "foods": {
+      const opening = before === "" ? "nominative" : "accusative";
+      const bareCase = language === "de" && governsDative(before) ? "dative" : opening;
+      return listTerms(terms, language, node.article?.toLowerCase(), bareCase);
+    }
+  }
+}
+
+function writeNodes(nodes: Node[], scope: Scope, before: string): string | undefined {
+  let text = "";
+  for (const [at, node] of nodes.entries()) {
+    const next = nodes[at + 1];
+    const part = writeNode(node, scope, before + text, next?.type === "text" ? next.text : "");
+    if (part === undefined) return undefined;
+    text += part;
+  }
+  return text;
+}
+
+/** Fills a template. Nothing, when it names a food that is absent outside brackets. */
+export const writePhrase = (template: string, scope: Scope): string | undefined =>
+  writeNodes(parseTemplate(template), scope, "")
+    ?.replace(/ +([ ,.])/g, "$1")
+    .trim();
+
+/** A phrase with a capital wherever a sentence starts. */
+export function writeSentence(template: string, scope: Scope): string | undefined {
+  const text = writePhrase(template, scope);
+  return (
+    text &&
+    capitalize(text).replace(/(?<!\b(?:ca|bzw|evtl|ggf|z|B|env|aprox))[.!?] \p{Ll}/gu, (start) =>
+      start.toUpperCase(),
+    )
+  );
+}

@@ -1,0 +1,167 @@
+import {
+  breaks,
+  DIETS,
+  type Diet,
+  type DietFlags,
+  dependsOnBrand,
+  fits,
+  forLocale,
+  type Locale,
+  localeChain,
+  localeOf,
+  type Place,
+  type RecipeContent,
+  type Substitution,
+} from "@finder/core";
+import { batchOf } from "./batch";
+import type { Formula, Step, Text } from "./cookbook";
+import { isSeveral, productName, writeIngredient } from "./ingredient";
+import { measure } from "./measure";
+import { type Choice, isSoldIn, type Situation } from "./planning/choose";
+import { minutesOf, type Plan, rangeOf, sourceRefOf, stepsOf } from "./planning/plan";
+import { mention, scopeOf } from "./scope";
+import { PHRASES } from "./text/phrases";
+import { type Scope, writeSentence } from "./text/sentence";
+
+const MOST_EXTRAS = 3;
+const MOST_SUBSTITUTIONS = 4;
+
+/** A formula's sentences, with a region's own in place of the language's. */
+export function textOf(formula: Formula, locale: Locale): Text {
+  const layers = localeChain(locale)
+    .reverse()
+    .map((key) => formula.text[key]);
+  const steps = Object.assign({}, ...layers.map((layer) => layer?.steps));
+  return Object.assign({ tips: [], serve: [] }, ...layers, { steps });
+}
+
+function writeStep(
+  { kitchen }: Situation,
+  plan: Plan,
+  step: Step,
+  text: Text,
+  scope: Scope,
+): string {
+  const shared = kitchen.cookbook.sharedSteps[step.id] ?? {};
+  const template = text.steps[step.id] ?? forLocale(shared, localeOf(scope.place));
+  const sentence =
+    template &&
+    writeSentence(template, {
+      ...scope,
+      foods: (key) => scope.foods(key === "x" ? (step.subject ?? key) : key),
+      times: step.times.map((time) => rangeOf(time, plan.choices)),
+      temps: step.temps,
+    });
+  if (sentence === undefined) throw new Error(`step "${step.id}" names a food that is left out`);
+  return sentence;
+}
+
+/** The diets for which a food of the dish had to be changed, unless its own title says so. */
+function adaptedFor({ diets }: Situation, { formula, choices }: Plan): Diet[] {
+  const changed = diets.filter((diet) =>
+    choices.some(({ asked, slot }) => !slot && breaks({ food: asked, labels: [] }, diet)),
+  );
+  const vegan = changed.includes("vegan") || formula.variant === "vegan";
+  return changed.filter(
+    (diet) =>
+      diet !== formula.variant && !(vegan && (diet === "vegetarian" || diet === "lactoseFree")),
+  );
+}
+
+function substitutionsFor(situation: Situation, choices: Choice[], scope: Scope): Substitution[] {
+  const { kitchen, diets, country } = situation;
+  return choices.flatMap((choice) => {
+    const other = choice.item.foods
+      .map((id) => ({ food: kitchen.food(id), labels: [] }))
+      .find(
+        (product) =>
+          choices.every((chosen) => chosen.product.food !== product.food) &&
+          !kitchen.lineage(choice.product.food.id).includes(product.food) &&
+          choice.item.foods.length > 1 &&
+          fits(product, diets) &&
+          isSoldIn(product.food, country),
+      );
+    if (!other) return [];
+    const nameOf = (product: Choice["product"]): string =>
+      productName(product, isSeveral(measure({ ...choice, product }, 1, ""), product.food), scope);
+    return [{ from: nameOf(choice.product), to: nameOf(other), note: null }];
+  });
+}
+
+function flagsOf({ diets }: Situation, { choices }: Plan): DietFlags {
+  // Under a filter, the note says which brand to buy. Without one, "maybe" is no promise.
+  const holds = (diet: Diet): boolean =>
+    choices.every(
+      ({ product }) =>
+        !breaks(product, diet) && (diets.includes(diet) || !dependsOnBrand(product, diet)),
+    );
+  return Object.fromEntries(DIETS.map((diet) => [diet, holds(diet)])) as DietFlags;
+}
+
+function addedTips(plan: Plan, text: Text, scope: Scope, servings: number): string[] {
+  const phrases = PHRASES[scope.place.language];
+  const makes = Math.round(scope.batch * plan.formula.serves);
+  const extras = plan.extras.slice(0, MOST_EXTRAS).map((choice) => {
+    const { name, plural } = mention(choice, scope.place, 1);
+    return { name: { ...name, short: name.full }, plural };
+  });
+  const panChanged =
+    Math.abs(Math.log2(scope.batch)) > 0.5 &&
+    Object.values(text.steps).some((step) => step.includes("{pan "));
+  return [
+    makes >= servings * 1.3 && phrases.smallestBatch.replace("%", String(makes)),
+    panChanged && phrases.otherPan,
+    writeSentence(phrases.extras, { ...scope, foods: () => extras }),
+  ].flatMap((tip) => tip || []);
+}
+
+const ORDER = { core: 0, main: 1, minor: 2, optional: 2 };
+
+/** A dish lists its items as written. A technique's slots are sorted in among its items. */
+const listed = ({ formula, choices }: Plan): Choice[] =>
+  formula.kind === "dish"
+    ? choices
+    : [...choices].sort(
+        (a, b) =>
+          Number(a.product.food.staple ?? false) - Number(b.product.food.staple ?? false) ||
+          ORDER[a.item.role] - ORDER[b.item.role],
+      );
+
+export function writeTitle(situation: Situation, plan: Plan, place: Place): string {
+  const locale = localeOf(place);
+  const scope = scopeOf(situation, plan, place, 1);
+  const title = writeSentence(textOf(plan.formula, locale).title, scope);
+  if (!title) throw new Error("the title names a food that is left out");
+  const versions = adaptedFor(situation, plan).map((diet) => PHRASES[place.language].version[diet]);
+  return versions.length > 0 ? `${title} (${versions.join(", ")})` : title;
+}
+
+/** Writes a plan out as a recipe for a place and a number of servings. */
+export function writeRecipe(
+  situation: Situation,
+  plan: Plan,
+  place: Place,
+  servings: number,
+): RecipeContent {
+  const locale = localeOf(place);
+  const text = textOf(plan.formula, locale);
+  const scope = scopeOf(situation, plan, place, batchOf(plan, servings));
+  const sentences = (templates: string[]): string[] =>
+    templates.flatMap((template) => writeSentence(template, scope) || []);
+  const recipe: RecipeContent = {
+    title: writeTitle(situation, plan, place),
+    baseServings: servings,
+    totalMinutes: minutesOf(plan),
+    difficulty: plan.formula.difficulty,
+    ingredients: listed(plan).map((choice) => writeIngredient(situation, choice, scope)),
+    steps: stepsOf(plan).flatMap((step) => writeStep(situation, plan, step, text, scope) || []),
+    tips: [...sentences(text.tips), ...addedTips(plan, text, scope, servings)],
+    substitutions: substitutionsFor(situation, plan.choices, scope).slice(0, MOST_SUBSTITUTIONS),
+    servingIdeas: sentences(text.serve),
+    diet: flagsOf(situation, plan),
+    language: place.language,
+    country: place.country,
+    sourceRef: sourceRefOf(plan),
+  };
+  return locale === "de-CH" ? JSON.parse(JSON.stringify(recipe).replaceAll("ß", "ss")) : recipe;
+}
