@@ -31,7 +31,7 @@ const typed = fc
     { arbitrary: fc.string({ unit: "binary" }), weight: 1 },
   )
   .map((text) => text.slice(0, 40))
-  .filter((text) => text.trim().length >= 2);
+  .filter((text) => [...text.trim()].length >= 2);
 const flag = fc.boolean();
 const validRequest = fc.record({
   mode: fc.constantFrom("ingredients", "dish"),
