@@ -30,14 +30,16 @@ en:
     pastry, heart, hearts, leg, legs, breast, crackling, ice, caramel, juice, seeds, savory, relish,
     joint, rib, ribs, wings, shell, shells, custard, meringue, sponge, dumpling, dumplings, biscuit,
     biscuits, cookie, cookies, crisps, sweets, fries, chips, pancake, pancakes, bun, buns, loaf,
-    crust, tail, skin, fillet, fillets, patty, patties, syrup, cake, cakes, curd, curds
+    crust, tail, skin, fillet, fillets, patty, patties, syrup, cake, cakes, curd, curds, white
+    sauce, bechamel, bechamel sauce, starter, wrapper, wrappers, wing, nugget, nuggets, dripping,
+    drippings, greens, fondant, tortilla, tortillas
   inedible: >-
-    soap, bleach, detergent, shampoo, conditioner, toothpaste, toothbrush, deodorant, lotion,
-    perfume, razor, battery, batteries, paper, foil, towel, tissue, napkin, nappy, diaper, broom,
-    mop, bucket, polish, paint, glue, tape, nail, screw, bolt, hammer, cable, wire, brick, cement,
-    candle, litter, kitten, puppy, cat, dog, horse, mouse, hamster, parrot, money, phone, sock,
-    shoe, boot, shirt, plate, fork, knife, bowl, pen, pencil, book, beach, beard, lamp, silk,
-    petrol, poison
+    baby oil, baby milk, body butter, soap, bleach, detergent, shampoo, conditioner, toothpaste,
+    toothbrush, deodorant, lotion, perfume, razor, battery, batteries, paper, foil, towel, tissue,
+    napkin, nappy, diaper, broom, mop, bucket, polish, paint, glue, tape, nail, screw, bolt, hammer,
+    cable, wire, brick, cement, candle, litter, kitten, puppy, cat, dog, horse, mouse, hamster,
+    parrot, money, phone, sock, shoe, boot, shirt, plate, fork, knife, bowl, pen, pencil, book,
+    beach, beard, lamp, silk, petrol, poison
   vegan: >-
     vegan, plant-based, suitable for vegans
   vegetarian: >-
@@ -81,13 +83,16 @@ es:
     dorada, doradas, dorado, dorados, pasta, masa, crema, bonito, mero, tostada, tostadas, caramelo,
     jugo, zumo, hielo, corazón, pecho, lomo, paleta, aguja, falda, semillas, dulces, cocido, raya,
     tapa, tortilla, tortillas, vainilla, galleta, galletas, bizcocho, bollo, bollos, filete,
-    filetes, panqueque, panqueques, tortita, tortitas, merengue, cola, morro, pella
+    filetes, panqueque, panqueques, tortita, tortitas, merengue, cola, morro, pella, disco, discos,
+    oblea, obleas, tapas, bocadillo, bocadillos, bechamel, salsa bechamel, salsa blanca, puré,
+    espinas, lengua, tinta, galletita, galletitas, helado, oreja, cogollo, masas, papel manteca,
+    papel mantequilla, hueso, huesos
   inedible: >-
-    jabón, lejía, lavandina, cloro, detergente, suavizante, champú, dentífrico, desodorante,
-    colonia, perfume, cepillo, esponja, escoba, fregona, trapo, toalla, pañal, papel, servilleta,
-    pila, bombilla, vela, pintura, pegamento, cola blanca, tornillo, tuerca, martillo, cable,
-    cemento, madera, arena, gato, gata, perro, perra, loro, caballo, ratón, pelo, polvo, plato,
-    tenedor, cuchillo, mesa, silla, cama, casa, hueco, techo, gasolina, veneno
+    aceite de bebé, aceite baby, jabón, lejía, lavandina, cloro, detergente, suavizante, champú,
+    dentífrico, desodorante, colonia, perfume, cepillo, esponja, escoba, fregona, trapo, toalla,
+    pañal, papel, servilleta, pila, bombilla, vela, pintura, pegamento, cola blanca, tornillo,
+    tuerca, martillo, cable, cemento, madera, arena, gato, gata, perro, perra, loro, caballo, ratón,
+    pelo, polvo, plato, tenedor, cuchillo, mesa, silla, cama, casa, hueco, techo, gasolina, veneno
   vegan: >-
     vegano, vegana, veganos, veganas, apto para veganos, apta para veganos, aptos para veganos,
     aptas para veganos, de origen vegetal, plant-based
@@ -98,8 +103,8 @@ es:
     sin gluten, sin tacc, libre de gluten, libres de gluten, para celíacos, apto para celíacos, apta
     para celíacos, aptos para celíacos, aptas para celíacos, gluten free
   lactoseFree: >-
-    sin lactosa, deslactosado, deslactosada, deslactosados, deslactosadas, libre de lactosa,
-    libres de lactosa, cero lactosa, sin lácteos
+    sin lactosa, deslactosado, deslactosada, deslactosados, deslactosadas, libre de lactosa, libres
+    de lactosa, cero lactosa, sin lácteos
 
 pt:
   neutral: >-
@@ -132,13 +137,14 @@ pt:
     massa, dourada, douradas, dourado, dourados, creme, pasta, torrada, torradas, caramelo, suco,
     sumo, gelo, coração, peito, coxa, lombo, pá, agulha, sementes, doces, clara, claras, gelado,
     cozido, cravo, tortilha, biscoito, biscoitos, bolo, filé, filés, panqueca, panquecas, goma,
-    merengue
+    merengue, disco, discos, bechamel, molho branco, molho bechamel, purê, puré, espinhas, asa,
+    asas, tinta, língua, orelha, papel-manteiga, osso, ossos
   inedible: >-
-    sabão, sabonete, detergente, amaciante, alvejante, lixívia, desinfetante, xampu, champô,
-    condicionador, desodorante, perfume, esmalte, escova, esponja, vassoura, rodo, pano, toalha,
-    fralda, papel, guardanapo, pilha, lâmpada, vela, prego, martelo, cabo, cimento, madeira, areia,
-    gato, gata, cachorro, cão, cavalo, rato, prato, garfo, faca, panela, mesa, cama, casa, olho,
-    gasolina, veneno
+    óleo de bebê, óleo baby, sabão, sabonete, detergente, amaciante, alvejante, lixívia,
+    desinfetante, xampu, champô, condicionador, desodorante, perfume, esmalte, escova, esponja,
+    vassoura, rodo, pano, toalha, fralda, papel, guardanapo, pilha, lâmpada, vela, prego, martelo,
+    cabo, cimento, madeira, areia, gato, gata, cachorro, cão, cavalo, rato, prato, garfo, faca,
+    panela, mesa, cama, casa, olho, gasolina, veneno
   vegan: >-
     vegano, vegana, veganos, veganas, vegan, vegans, de origem vegetal, plant-based
   vegetarian: >-
@@ -147,9 +153,9 @@ pt:
     sem glúten, zero glúten, livre de glúten, livres de glúten, isento de glúten, isenta de glúten,
     isentos de glúten, isentas de glúten, não contém glúten, gluten free
   lactoseFree: >-
-    sem lactose, zero lactose, deslactosado, deslactosada, deslactosados, deslactosadas, livre
-    de lactose, livres de lactose, isento de lactose, isenta de lactose, isentos de lactose, isentas
-    de lactose, lacfree, sem laticínios, sem lacticínios
+    sem lactose, zero lactose, deslactosado, deslactosada, deslactosados, deslactosadas, livre de
+    lactose, livres de lactose, isento de lactose, isenta de lactose, isentos de lactose, isentas de
+    lactose, lacfree, sem laticínios, sem lacticínios
 
 fr:
   neutral: >-
@@ -180,13 +186,15 @@ fr:
   homonyms: >-
     moule, moules, pâte, lieu, bar, crème, glace, jus, caramel, blanc, blancs, cœur, côte, côtes,
     noix, noisette, mûre, mûres, sole, farce, rôti, graines, fond, café, sucre, sale, biscuit,
-    biscuits, galette, galettes, filet, filets, pavé, pavés, meringue, tortilla, mou
+    biscuits, galette, galettes, filet, filets, pavé, pavés, meringue, tortilla, mou, disque,
+    disques, bâtonnet, bâtonnets, doré, dorés, couteau, boulette, boulettes, béchamel, sauce
+    béchamel, purée, coulis, marron, arêtes, aile, ailes, joue, langue, rôtis, boudin, boudins, os
   inedible: >-
-    savon, lessive, javel, détergent, adoucissant, shampoing, shampooing, dentifrice, déodorant,
-    parfum, vernis, rasoir, brosse, éponge, balai, serpillière, torchon, serviette, mouchoir,
-    couche, papier, pile, ampoule, bougie, peinture, colle, vis, clou, marteau, câble, ciment, bois,
-    litière, chat, chien, chiot, souris, poubelle, assiette, fourchette, gomme, pompe, bain, laine,
-    essence, poison, boulon
+    huile bébé, huile de bébé, savon, lessive, javel, détergent, adoucissant, shampoing, shampooing,
+    dentifrice, déodorant, parfum, vernis, rasoir, brosse, éponge, balai, serpillière, torchon,
+    serviette, mouchoir, couche, papier, pile, ampoule, bougie, peinture, colle, vis, clou, marteau,
+    câble, ciment, bois, litière, chat, chien, chiot, souris, poubelle, assiette, fourchette, gomme,
+    pompe, bain, laine, essence, poison, boulon
   vegan: >-
     vegan, végane, véganes, vegans, végétalien, végétalienne, végétaliens, végétaliennes
   vegetarian: >-
@@ -224,15 +232,16 @@ de:
     verquirlt, gesiebt, stückig, klein, mittel, mittelgroß, groß, riesig, mini, baby, dünn, dick,
     fein, grob, lang, kurz, rot, grün, gelb, weiß, schwarz, braun, lila, violett, rosa, hell, dunkel
   homonyms: >-
-    brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast, kerne,
-    samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
-    laibchen, filet, filets, tortilla
+    brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast,
+    kerne, samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
+    laibchen, filet, filets, tortilla, suppe, suppen, püree, kloß, teigblatt, teigblätter, béchamel,
+    béchamelsauce, kraut, knochen
   inedible: >-
-    Seife, Spülmittel, Waschmittel, Weichspüler, Reiniger, Bleiche, Shampoo, Duschgel, Zahnpasta,
-    Deo, Parfüm, Nagellack, Bürste, Schwamm, Besen, Lappen, Handtuch, Windel, Papier, Klopapier,
-    Folie, Batterie, Kerze, Farbe, Leim, Kleber, Nagel, Schraube, Hammer, Kabel, Gabel, Messer,
-    Teller, Eimer, Tisch, Holz, Sand, Katze, Hund, Maus, Laus, Hose, Socke, Buch, Mutter, Futter,
-    Benzin, Gift
+    Babyöl, Babycreme, Seife, Spülmittel, Waschmittel, Weichspüler, Reiniger, Bleiche, Shampoo,
+    Duschgel, Zahnpasta, Deo, Parfüm, Nagellack, Bürste, Schwamm, Besen, Lappen, Handtuch, Windel,
+    Papier, Klopapier, Folie, Batterie, Kerze, Farbe, Leim, Kleber, Nagel, Schraube, Hammer, Kabel,
+    Gabel, Messer, Teller, Eimer, Tisch, Holz, Sand, Katze, Hund, Maus, Laus, Hose, Socke, Buch,
+    Mutter, Futter, Benzin, Gift
   vegan: >-
     vegan, vegane, veganer, veganes, veganen, veganem, pflanzlich, pflanzliche, pflanzlicher,
     pflanzliches, pflanzlichen, pflanzlichem, rein pflanzlich, rein pflanzliche, rein pflanzlicher,
@@ -281,15 +290,17 @@ it:
     sottile, spesso, spessa, lungo, lunga, corto, corta, rosso, rossa, verde, giallo, gialla,
     bianco, bianca, bianchi, bianche, nero, nera, viola, rosa, scuro, scura, chiaro, chiara
   homonyms: >-
-    schiacciata, pasta, impasto, crema, polpa, coppa, rombo, succo, ghiaccio, caramello, cuore, petto, coscia,
-    noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca, razza, dado,
-    biscotto, biscotti, filetto, filetti, fettine, tortilla, spalla
+    schiacciata, pasta, impasto, crema, polpa, coppa, rombo, succo, ghiaccio, caramello, cuore,
+    petto, coscia, noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca,
+    razza, dado, biscotto, biscotti, filetto, filetti, fettine, tortilla, spalla, disco, dischi,
+    base, basi, besciamella, fettina, sugo, erbe, lische, lingua, purè, purea, gelato, tagliata,
+    tagliate, osso, ossa
   inedible: >-
-    sapone, detersivo, candeggina, ammorbidente, sgrassatore, shampoo, bagnoschiuma, dentifricio,
-    deodorante, profumo, smalto, rasoio, spazzola, spugna, scopa, straccio, asciugamano, pannolino,
-    carta, tovagliolo, pila, lampadina, candela, vernice, colla, vite, chiodo, martello, cavo,
-    cemento, legno, sabbia, gatto, cane, topo, criceto, piatto, forchetta, coltello, tavolo, letto,
-    palla, panno, sole, vela, benzina, veleno
+    olio baby, olio da bagno, sapone, detersivo, candeggina, ammorbidente, sgrassatore, shampoo,
+    bagnoschiuma, dentifricio, deodorante, profumo, smalto, rasoio, spazzola, spugna, scopa,
+    straccio, asciugamano, pannolino, carta, tovagliolo, pila, lampadina, candela, vernice, colla,
+    vite, chiodo, martello, cavo, cemento, legno, sabbia, gatto, cane, topo, criceto, piatto,
+    forchetta, coltello, tavolo, letto, palla, panno, sole, vela, benzina, veleno
   vegan: >-
     vegano, vegana, vegani, vegane, vegan, veg, plant-based, di origine vegetale
   vegetarian: >-
@@ -298,5 +309,5 @@ it:
     senza glutine, gluten free, privo di glutine, priva di glutine, privi di glutine, prive di
     glutine, per celiaci
   lactoseFree: >-
-    senza lattosio, delattosato, delattosata, delattosati, delattosate, privo di lattosio, priva
-    di lattosio, privi di lattosio, prive di lattosio, zero lattosio, senza latticini
+    senza lattosio, delattosato, delattosata, delattosati, delattosate, privo di lattosio, priva di
+    lattosio, privi di lattosio, prive di lattosio, zero lattosio, senza latticini

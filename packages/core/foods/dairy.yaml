@@ -145,17 +145,17 @@ cream:
   en: double cream > cream | whipping cream, pouring cream, full-fat cream
   en-US: heavy cream > cream | heavy whipping cream
   en-AU: thickened cream > cream | pure cream
-  es: nata para montar f > nata f | nata líquida, nata de montar
+  es: nata para montar f > nata f | nata líquida, nata de montar, nata, crema, crema fresca
   es-419: crema de leche f > crema f | crema de batir, crema doble
   es-MX: crema para batir f > crema f
   pt: creme de leite fresco m > creme de leite m | nata, creme de leite para bater
   pt-PT: natas para bater fp > natas fp | natas frescas
   fr: crème liquide entière f > crème f | crème liquide, crème fleurette, crème entière, crème fraîche liquide
   fr-CA: crème à fouetter f > crème f
-  de: Sahne f ^Sahne | Schlagsahne, süße Sahne, H-Sahne, Konditorsahne
+  de: Sahne f ^Sahne | Rahm, Schlagsahne, süße Sahne, H-Sahne, Konditorsahne
   de-AT: Schlagobers n > Obers n | Schlagrahm
   de-CH: Vollrahm m > Rahm m
-  it: panna fresca f > panna f | panna da montare, panna liquida, panna fresca liquida, crema di latte
+  it: panna fresca f > panna f | panna da montare, panna liquida, panna fresca liquida, crema, crema di latte
 cooking-cream:
   contains: [milk]
   soldAs: [lactoseFree]

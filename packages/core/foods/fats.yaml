@@ -9,6 +9,7 @@ oil:
   it: olio di semi m > olio m | olio vegetale, olio per friggere, olio di semi vari
 sunflower-oil:
   is: oil
+  staple: true
   contains: []
   en: sunflower oil > oil
   es: aceite de girasol m > aceite m
@@ -19,6 +20,7 @@ sunflower-oil:
   it: olio di semi di girasole m > olio m | olio di girasole
 rapeseed-oil:
   is: oil
+  staple: true
   contains: []
   en: rapeseed oil > oil
   en-US: canola oil > oil
@@ -33,6 +35,7 @@ rapeseed-oil:
   it: olio di colza m > olio m
 corn-oil:
   is: oil
+  staple: true
   contains: []
   en: corn oil > oil
   es: aceite de maíz m > aceite m
@@ -42,6 +45,7 @@ corn-oil:
   it: olio di semi di mais m > olio m | olio di mais
 soybean-oil:
   is: oil
+  staple: true
   contains: []
   en: soybean oil > oil | soya oil
   es: aceite de soja m > aceite m | aceite de soya
@@ -64,6 +68,7 @@ peanut-oil:
   it: olio di semi di arachide m > olio m | olio di arachidi, olio di arachide
 grapeseed-oil:
   is: oil
+  staple: true
   contains: []
   en: grapeseed oil > oil
   es: aceite de pepita de uva m > aceite m | aceite de uva

@@ -74,6 +74,8 @@ export type Formula = {
   difficulty: Difficulty;
   prepMinutes: number;
   items: Item[];
+  /** Keys of the dish that this variant leaves out. */
+  dropped: string[];
   slots: Slot[];
   /** At least one of these slots must be filled. */
   needs: string[];

@@ -2,7 +2,7 @@ export * from "./cookbook";
 export * from "./generator";
 export * from "./kitchen";
 export type { Choice, Situation } from "./planning/choose";
-export { EMPTY_PANTRY, isStaple, stockPantry } from "./planning/pantry";
+export { EMPTY_PANTRY, stockPantry } from "./planning/pantry";
 export { chosenFor, minutesOf, type Plan, planItems } from "./planning/plan";
 export { planTechnique } from "./planning/techniques";
 export { keysOf } from "./scope";

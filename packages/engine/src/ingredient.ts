@@ -9,7 +9,7 @@ import {
   type RecipeIngredient,
   takesPlural,
 } from "@finder/core";
-import { type Amount, measure } from "./measure";
+import { type Amount, measure, weight } from "./measure";
 import type { Choice, Situation } from "./planning/choose";
 import { germanIndex } from "./text/german";
 import { PHRASES } from "./text/phrases";
@@ -48,6 +48,15 @@ export function productName({ food, labels }: Product, plural: boolean, scope: S
   return [...words.map((word) => word + ending), term.text].join(" ");
 }
 
+/** Some languages cannot count what others do: two leeks, but no "2 Lauch". */
+function amountOf(choice: Choice, { batch, place }: Scope): Amount {
+  const { food } = choice.product;
+  const amount = measure(choice, batch, place.country);
+  const { one, many } = nameOf(food, localeOf(place)).full;
+  if (amount.unit !== null || !amount.quantity || !food.pieceG || (one && many)) return amount;
+  return weight(amount.quantity * food.pieceG, food, place.country);
+}
+
 /** One line of the ingredient list. */
 export function writeIngredient(
   { kitchen, diets }: Situation,
@@ -56,7 +65,7 @@ export function writeIngredient(
 ): RecipeIngredient {
   const { place } = scope;
   const { product, item } = choice;
-  const amount = measure(choice, scope.batch, place.country);
+  const amount = amountOf(choice, scope);
   const count = amount.unit === null ? amount.quantity : null;
   const plural = count ? takesPlural(count, place.language) : isSeveral(amount, product.food);
   const uncertain = diets.filter(

@@ -24,6 +24,7 @@ function spoons(ml: number, food: Food): Amount {
 function cups(ml: number, food: Food): Amount | undefined {
   const exact = ml / ML_PER.cup;
   if (exact < 0.23) return spoons(ml, food);
+  if (exact > 6 && food.group === "vegetables") return undefined;
   const whole = Math.floor(exact);
   // 1¼ and 1⅓ are the same at two figures, and are shown as 1⅓.
   const parts = whole === 0 ? [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1] : [0, 1 / 3, 1 / 2, 3 / 4, 1];
@@ -48,7 +49,7 @@ function metric(value: number, unit: "g" | "ml"): Amount {
   return { quantity, unit: handy };
 }
 
-function weight(grams: number, food: Food, country: string): Amount {
+export function weight(grams: number, food: Food, country: string): Amount {
   if (!usesImperial(country)) return metric(grams, "g");
   return (food.cupG && cups((grams / food.cupG) * ML_PER.cup, food)) || ounces(grams);
 }

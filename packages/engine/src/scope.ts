@@ -7,7 +7,8 @@ import { chosenFor, type Plan } from "./planning/plan";
 import type { Mentioned, Scope } from "./text/sentence";
 
 /** Every key that a formula's sentences can use for its own foods. */
-export const keysOf = ({ items, slots }: Formula): string[] => [
+export const keysOf = ({ items, dropped, slots }: Formula): string[] => [
+  ...dropped,
   ...items.map(({ key }) => key),
   ...slots.flatMap(({ key, fillers }) => [key, ...fillers.flatMap(({ tag }) => tag ?? [])]),
 ];

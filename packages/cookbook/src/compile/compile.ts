@@ -29,9 +29,11 @@ function compileFile(file: string, context: Context, report: Report): Formula[] 
     const field = `variants.${variant}`;
     const merged = attempt(report, field, () => applyVariant(source, changes));
     const within: Report = (path, cause) => report(`${path}: ${field}`, cause);
-    return merged ? [compileFormula(merged, { dish, variant, kind }, context, within)] : [];
+    return merged
+      ? [compileFormula(merged, { dish, variant, kind, dropped: changes.drop }, context, within)]
+      : [];
   });
-  return [compileFormula(source, { dish, kind }, context, report), ...variants];
+  return [compileFormula(source, { dish, kind, dropped: [] }, context, report), ...variants];
 }
 
 export const recipeFiles = (): string[] => [...yamlUnder(DISHES_DIR), ...yamlUnder(TECHNIQUES_DIR)];

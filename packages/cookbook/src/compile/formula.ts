@@ -65,7 +65,7 @@ function akaOf(source: RecordSource, language: Language): string[] {
 /** Turns a record into a formula. Its titles join its names once they can be written. */
 export function compileFormula(
   source: RecordSource,
-  identity: Pick<Formula, "dish" | "variant" | "kind">,
+  identity: Pick<Formula, "dish" | "variant" | "kind" | "dropped">,
   context: Context,
   report: Report,
 ): Formula {

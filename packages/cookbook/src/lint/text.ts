@@ -54,7 +54,7 @@ function lintSteps(kitchen: Kitchen, formula: Formula, locale: Locale, report: R
     const nodes = readTemplate(template, field, report);
     for (const key of keysIn(nodes, step)) {
       used.add(key);
-      if (!known.includes(key) && !formula.variant) report(field, `{${key}} is no item`);
+      if (!known.includes(key)) report(field, `{${key}} is no item`);
     }
     const model = english[step.id] ?? shared(step.id, "en") ?? "";
     const modelNodes = readTemplate(model, `en.${step.id}`, report);
@@ -100,7 +100,7 @@ function lintExtras(kitchen: Kitchen, formula: Formula, locale: Locale, report: 
     const unknown = keysIn(nodes).find(
       (key) => !keysOf(formula).includes(key) && !kitchen.lexicon.food(key),
     );
-    if (unknown && !formula.variant) report(field, `{${unknown}} is no item or food`);
+    if (unknown) report(field, `{${unknown}} is no item or food`);
     if (nodes.some(({ type }) => type === "time" || type === "temp")) {
       report(field, "{time} and {temp} belong to steps");
     }

@@ -3,7 +3,7 @@ import { memo } from "../memo";
 import { DIETS, type Diet } from "../schema/diet";
 import { fold, wordsOf } from "../text";
 import type { Food } from "./food";
-import { formsOf, parseName } from "./name";
+import { type FoodName, formsOf, parseName } from "./name";
 import { looseKey, stem } from "./stem";
 import { createSpeller } from "./typos";
 
@@ -13,7 +13,7 @@ export type WordLists = {
   neutral: string;
   /** Food names that in a sentence usually mean something else: "moule", "dorada". */
   homonyms: string;
-  /** Things in a home that lie one typo from a food. */
+  /** Things in a home that would pass for a food, or for a typo of one. */
   inedible: string;
 } & Record<Diet, string>;
 
@@ -21,20 +21,18 @@ export type FoodData = { foods: Food[]; words: Record<Language, WordLists> };
 
 const phrasesIn = (list: string): string[] => list.split(",").map(fold).filter(Boolean);
 
-/** Own region first, and within a region printed names before aliases. */
-function* namesFor(foods: Food[], locale: Locale): Generator<[string, Food]> {
+/** The name lines of a language, by region, the reader's own first. */
+function linesFor(foods: Food[], locale: Locale): { food: Food; name: FoodName }[][] {
   const chain = localeChain(locale);
   const others = LOCALES.filter(
     (key) => key.startsWith(languageOf(locale)) && !chain.includes(key),
   );
-  for (const key of [...chain, ...others]) {
-    const named = foods.flatMap((food) => {
+  return [...chain, ...others].map((key) =>
+    foods.flatMap((food) => {
       const line = food.names[key];
       return line ? [{ food, name: parseName(line) }] : [];
-    });
-    for (const { food, name } of named) for (const form of formsOf(name.full)) yield [form, food];
-    for (const { food, name } of named) for (const alias of name.aliases) yield [alias, food];
-  }
+    }),
+  );
 }
 
 /** Food lookups. Every index is built on first use, so that an app can start without them. */
@@ -42,26 +40,34 @@ export function createLexicon({ foods, words }: FoodData) {
   const byId = new Map(foods.map((food) => [food.id, food]));
   const foldName = memo(fold);
 
-  /** Folded names and aliases. */
-  const exact = memo((locale: Locale) => {
-    const index = new Map<string, Food>();
-    for (const [name, food] of namesFor(foods, locale)) {
-      if (!index.has(foldName(name))) index.set(foldName(name), food);
-    }
-    return index;
-  });
-
   const looseKeyIn = memo((language: Language) =>
     memo((phrase: string) => looseKey(phrase.split(" "), language)),
   );
-  const loose = memo((locale: Locale) => {
-    const index = new Map<string, Food>();
+
+  const indexes = memo((locale: Locale) => {
     const keyOf = looseKeyIn(languageOf(locale));
-    for (const [phrase, food] of exact(locale)) {
-      if (!index.has(keyOf(phrase))) index.set(keyOf(phrase), food);
+    const exact = new Map<string, Food>();
+    const loose = new Map<string, Food>();
+    const add = (name: string, food: Food): void => {
+      const phrase = foldName(name);
+      if (!exact.has(phrase)) exact.set(phrase, food);
+      if (!loose.has(keyOf(phrase))) loose.set(keyOf(phrase), food);
+    };
+    const regions = linesFor(foods, locale);
+    for (const lines of regions) {
+      for (const { food, name } of lines) for (const form of formsOf(name.full)) add(form, food);
+      for (const { food, name } of lines) for (const alias of name.aliases) add(alias, food);
     }
-    return index;
+    // Last, what steps call a food: "yogurt". Many are "beans", but that word has its own meaning.
+    for (const { food, name } of regions.flat()) {
+      for (const form of formsOf(name.short)) add(form, loose.get(keyOf(foldName(form))) ?? food);
+    }
+    return { exact, loose };
   });
+  /** By folded name, alias or short form. */
+  const exact = (locale: Locale): ReadonlyMap<string, Food> => indexes(locale).exact;
+  /** By the loose key of the same. */
+  const loose = (locale: Locale): ReadonlyMap<string, Food> => indexes(locale).loose;
 
   return {
     foods,
@@ -85,10 +91,10 @@ export function createLexicon({ foods, words }: FoodData) {
     }),
     words: memo((language: Language) => {
       const lists = words[language];
-      const neutral = wordsOf(lists.neutral);
+      const neutral = new Set(wordsOf(lists.neutral));
       return {
         neutral,
-        neutralStems: new Set(neutral.map((word) => stem(word, language))),
+        neutralStems: new Set([...neutral].flatMap((word) => [word, stem(word, language)])),
         homonyms: new Set(phrasesIn(lists.homonyms)),
         inedible: new Set(phrasesIn(lists.inedible)),
         labels: new Map(

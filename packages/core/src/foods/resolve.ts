@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language, type Locale, languageOf } from "../locale";
 import type { Diet } from "../schema/diet";
 import { wordsOf } from "../text";
-import { breaks, type Food, type Product } from "./food";
+import { breaks, dependsOnBrand, type Food, type Product } from "./food";
 import { takeLabels } from "./labels";
 import type { Lexicon } from "./lexicon";
 import { isLink, looseKey, stem } from "./stem";
@@ -25,10 +25,12 @@ function splitCompound(lexicon: Lexicon, word: string): string[] {
 
 /** The entry with its neutral words left out, the fewest first: "ground beef" before "beef". */
 function readings(lexicon: Lexicon, words: string[], language: Language): string[][] {
-  const { neutralStems } = lexicon.words(language);
-  const optional = words.flatMap((word, at) =>
-    isAmount(word) || neutralStems.has(stem(word, language)) ? [at] : [],
-  );
+  const { neutral, neutralStems } = lexicon.words(language);
+  // Italian "latte" is milk before it is the plural of a tin.
+  const isNeutral = (word: string): boolean =>
+    neutral.has(word) ||
+    (neutralStems.has(stem(word, language)) && !lexicon.exact(language).get(word)?.contains[0]);
+  const optional = words.flatMap((word, at) => (isAmount(word) || isNeutral(word) ? [at] : []));
   const always = optional.slice(0, -MOST_OPTIONAL_WORDS);
   let omissions = [always];
   for (const at of optional.slice(always.length)) {
@@ -49,7 +51,8 @@ function lookUp(lexicon: Lexicon, words: string[], locale: Locale): Food | undef
   const find = (reading: string[]): Food | undefined =>
     lexicon.exact(locale).get(reading.join(" ")) ??
     lexicon.exact(locale).get(trimLinks(reading).join(" ")) ??
-    lexicon.loose(locale).get(looseKey(reading, language));
+    lexicon.loose(locale).get(looseKey(reading, language)) ??
+    lexicon.exact(locale).get(reading.join(""));
   const all = readings(lexicon, words, language);
   for (const reading of all) {
     const food = reading.length > 0 && find(reading);
@@ -72,7 +75,9 @@ function labelled(lexicon: Lexicon, food: Food, labels: Diet[]): Product | undef
   const unmet = labels.find(
     (label) => breaks({ food, labels: [] }, label) && !food.soldAs?.includes(label),
   );
-  if (!unmet) return { food, labels };
+  const matters = (label: Diet): boolean =>
+    breaks({ food, labels: [] }, label) || dependsOnBrand({ food, labels: [] }, label);
+  if (!unmet) return { food, labels: [...new Set(labels)].filter(matters) };
   const twin = lexicon.food(food.twin?.[unmet] ?? "");
   return twin && labelled(lexicon, twin, labels);
 }
@@ -99,8 +104,10 @@ export const identify = (lexicon: Lexicon, name: string, locale: Locale): Produc
 export function resolveEntry(lexicon: Lexicon, entry: string, locale: Locale): Product | undefined {
   const words = wordsOf(entry.replace(/[¼½¾⅓⅔]/g, " "));
   const own = languageOf(locale);
+  const { inedible } = lexicon.words(own);
+  if (inedible.has(words.join(" "))) return undefined;
   const product = read(lexicon, words, locale, lookUp);
-  if (product || words.some((word) => lexicon.words(own).inedible.has(word))) return product;
+  if (product || words.some((word) => inedible.has(word))) return product;
 
   const others = LANGUAGES.filter((language) => language !== own);
   // Exact names first: stems of different languages collide.

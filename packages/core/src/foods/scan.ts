@@ -60,6 +60,11 @@ function scanClause(
   for (let at = 0; at < words.length; ) {
     const word = words[at] as string;
     const match = phraseAt(lexicon, words, at, locale);
+    // "Papel-manteiga" is baking paper.
+    if (!match && homonyms.has(`${word} ${words[at + 1]}`)) {
+      at += 2;
+      continue;
+    }
     const label = match ? undefined : labelAt(lexicon, words, at, language);
     at += match?.length ?? label?.length ?? 1;
     if (label) {

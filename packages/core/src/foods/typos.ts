@@ -20,7 +20,7 @@ export function createSpeller<T>(entries: Iterable<[string, T]>): (typed: string
   return (typed) => {
     // Short words lie one letter from other real words: soap and soup.
     if (typed.length < 5) return undefined;
-    let best = typed.length < 11 ? 1 : 2;
+    let best = /\S{10}/.test(typed) ? 2 : 1;
     const meanings = new Set<T>();
     for (let length = typed.length - best; length <= typed.length + best; length++) {
       for (const [known, value] of buckets.get(`${typed[0]}${length}`) ?? []) {

@@ -2,7 +2,6 @@ import type { EmptyReason, GenerateRequest } from "@finder/core";
 import type { Formula } from "../cookbook";
 import { append, type Kitchen } from "../kitchen";
 import { chooseHeld, type Situation } from "./choose";
-import { isStaple } from "./pantry";
 import { type Plan, planItems } from "./plan";
 import { assess, type Candidate, pickCards } from "./rank";
 import { planTechnique } from "./techniques";
@@ -24,15 +23,14 @@ export function createPantryPlanner(kitchen: Kitchen) {
   for (const formula of kitchen.cookbook.recipes) {
     const items = [...formula.items, ...formula.slots.flatMap(({ fillers }) => fillers)];
     for (const id of new Set(items.flatMap(({ foods }) => foods))) {
-      if (!isStaple(kitchen, kitchen.food(id))) append(formulasByFood, id, formula);
+      if (!kitchen.food(id).staple) append(formulasByFood, id, formula);
     }
   }
   const toBuy = new Map(
     kitchen.cookbook.recipes.map((formula) => [
       formula,
       formula.items.filter(
-        ({ role, foods }) =>
-          role !== "optional" && !isStaple(kitchen, kitchen.food(foods[0] as string)),
+        ({ role, foods }) => role !== "optional" && !kitchen.food(foods[0] as string).staple,
       ),
     ]),
   );

@@ -50,9 +50,6 @@ export function stockPantry(
   for (const entered of products) {
     for (const used of [entered.food, ...covered(entered.food)]) holdAsSibling(used, entered);
   }
-  const entries = products.filter(({ food }) => !isStaple(kitchen, food));
+  const entries = products.filter(({ food }) => !food.staple);
   return { holdings, entries: new Set(entries.map(({ food }) => food.id)) };
 }
-
-export const isStaple = (kitchen: Kitchen, food: Food): boolean =>
-  kitchen.lineage(food.id).some(({ staple }) => staple);

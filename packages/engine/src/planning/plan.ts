@@ -1,6 +1,5 @@
 import type { Duration, Formula, Item, Step } from "../cookbook";
 import { type Choice, chooseHeld, chooseToBuy, type Situation } from "./choose";
-import { isStaple } from "./pantry";
 
 /** A formula with every food decided: what is ranked, and then written out. */
 export type Plan = {
@@ -28,14 +27,14 @@ export function planItems(
       if (item.role === "optional") continue;
       return undefined;
     }
-    const leftOut = item.role === "optional" && !withOptional && isMissing(situation, choice);
+    const leftOut = item.role === "optional" && !withOptional && isMissing(choice);
     (leftOut ? plan.extras : plan.choices).push(choice);
   }
   return plan;
 }
 
-export const isMissing = ({ kitchen }: Situation, choice: Choice): boolean =>
-  choice.entry === undefined && !isStaple(kitchen, choice.product.food);
+export const isMissing = ({ entry, product }: Choice): boolean =>
+  entry === undefined && !product.food.staple;
 
 const keysOf = (item: Item, slot?: string): (string | undefined)[] => [item.key, item.tag, slot];
 

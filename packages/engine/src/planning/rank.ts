@@ -1,7 +1,6 @@
 import { MAX_RECIPES } from "@finder/core";
 import type { Role } from "../cookbook";
 import { isSoldIn, type Situation } from "./choose";
-import { isStaple } from "./pantry";
 import { isMissing, minutesOf, type Plan, sourceRefOf } from "./plan";
 
 const WEIGHT: Record<Role, number> = { core: 3, main: 2, minor: 0.5, optional: 0.5 };
@@ -30,10 +29,10 @@ function localness({ kitchen, country }: Situation, { formula, palette }: Plan):
 }
 
 export function assess(situation: Situation, plan: Plan): Candidate {
-  const { kitchen, pantry, country } = situation;
+  const { pantry, country } = situation;
   const { formula } = plan;
-  const foods = plan.choices.filter(({ product }) => !isStaple(kitchen, product.food));
-  const lacking = foods.filter((choice) => isMissing(situation, choice));
+  const foods = plan.choices.filter(({ product }) => !product.food.staple);
+  const lacking = foods.filter(isMissing);
   const weigh = (choices: typeof foods): number =>
     choices.reduce((sum, { item }) => sum + WEIGHT[item.role], 0);
   const used = new Set(foods.flatMap(({ entry }) => entry ?? []));
