@@ -154,38 +154,7 @@ central-american:
   starters: [rice, black-bean, egg, tomato, onion, chicken, plantain, corn-tortilla]
 
 caribbean:
-  countries:
-    [
-      CU,
-      DO,
-      PR,
-      HT,
-      JM,
-      TT,
-      BB,
-      BS,
-      AG,
-      DM,
-      GD,
-      KN,
-      LC,
-      VC,
-      AI,
-      AW,
-      BQ,
-      CW,
-      SX,
-      MF,
-      GP,
-      MQ,
-      KY,
-      MS,
-      TC,
-      VG,
-      VI,
-      GY,
-      SR,
-    ]
+  countries: [CU, DO, PR, HT, JM, TT, BB, BS, AG, DM, GD, KN, LC, VC, AI, AW, BQ, CW, SX, MF, GP, MQ, KY, MS, TC, VG, VI, GY, SR]
   near: [central-american, andean, west-african]
   palette: caribbean
   starters: [rice, chicken, plantain, onion, egg, tomato, kidney-bean, bell-pepper]

@@ -2,40 +2,8 @@ family: soup
 serves: 4
 prep: 3
 needs: [veg]
-apart:
-  [
-    [tomato, broccoli],
-    [tomato, spinach],
-    [tomato, pea],
-    [tomato, mushroom],
-    [tomato, asparagus],
-    [beetroot, green],
-    [beetroot, quick],
-    [mushroom, pumpkin],
-  ]
-palettes:
-  [
-    french,
-    italian,
-    spanish,
-    portuguese,
-    german,
-    british,
-    nordic,
-    east-european,
-    greek,
-    levantine,
-    maghreb,
-    west-african,
-    indian,
-    thai,
-    american,
-    mexican,
-    caribbean,
-    andean,
-    argentine,
-    brazilian,
-  ]
+apart: [[tomato, broccoli], [tomato, spinach], [tomato, pea], [tomato, mushroom], [tomato, asparagus], [beetroot, green], [beetroot, quick], [mushroom, pumpkin]]
+palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, west-african, indian, thai, american, mexican, caribbean, andean, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 1 l, minor
@@ -81,26 +49,9 @@ slots:
   rich:
     pick: 0-1
     role: minor
-    from:
-      {
-        cream: 100 ml,
-        cooking-cream: 100 ml,
-        creme-fraiche: 100 g,
-        sour-cream: 100 g,
-        cream-cheese: 80 g,
-        coconut-milk: 200 ml,
-        milk: 150 ml,
-      }
+    from: { cream: 100 ml, cooking-cream: 100 ml, creme-fraiche: 100 g, sour-cream: 100 g, cream-cheese: 80 g, coconut-milk: 200 ml, milk: 150 ml }
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
-steps:
-  {
-    soften: "5, if base",
-    start: 3,
-    simmer: "firm, if firm",
-    greens: "green, if green",
-    last: "quick, if quick",
-    blend: 3,
-  }
+steps: { soften: "5, if base", start: 3, simmer: "firm, if firm", greens: "green, if green", last: "quick, if quick", blend: 3 }
 en:
   title: "{veg.sg} soup"
   soften: "Heat {the oil} in a large pan and soften {the base} for {time} over a medium heat."

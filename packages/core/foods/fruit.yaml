@@ -1,25 +1,6 @@
 fruit:
   contains: []
-  covers:
-    [
-      apple,
-      pear,
-      banana,
-      orange,
-      mandarin,
-      strawberry,
-      blueberry,
-      raspberry,
-      peach,
-      nectarine,
-      apricot,
-      plum,
-      grape,
-      kiwi,
-      melon,
-      mango,
-      pineapple,
-    ]
+  covers: [apple, pear, banana, orange, mandarin, strawberry, blueberry, raspberry, peach, nectarine, apricot, plum, grape, kiwi, melon, mango, pineapple]
   en: fruit | mixed fruit, seasonal fruit
   es: fruta f | fruta variada, fruta de temporada
   pt: fruta/frutas f | frutas variadas, frutas da estação

@@ -1,18 +1,6 @@
 beans:
   contains: []
-  covers:
-    [
-      white-bean,
-      black-bean,
-      kidney-bean,
-      pinto-bean,
-      borlotti-bean,
-      butter-bean,
-      dried-white-bean,
-      dried-black-bean,
-      dried-kidney-bean,
-      dried-pinto-bean,
-    ]
+  covers: [white-bean, black-bean, kidney-bean, pinto-bean, borlotti-bean, butter-bean, dried-white-bean, dried-black-bean, dried-kidney-bean, dried-pinto-bean]
   cupG: 175
   en: cooked beans p > beans p | beans, canned beans, tinned beans, mixed beans
   es: alubias cocidas fp > alubias fp | alubias, judías, judías cocidas, habichuelas, alubias de bote

@@ -1619,21 +1619,7 @@ pea-shoot:
   it: germogli di pisello mp
 vegetables:
   contains: []
-  covers:
-    [
-      carrot,
-      zucchini,
-      bell-pepper,
-      broccoli,
-      cauliflower,
-      green-bean,
-      pea,
-      spinach,
-      cabbage,
-      eggplant,
-      leek,
-      mixed-vegetables,
-    ]
+  covers: [carrot, zucchini, bell-pepper, broccoli, cauliflower, green-bean, pea, spinach, cabbage, eggplant, leek, mixed-vegetables]
   en: vegetables p | veg, veggies, vegetable, seasonal vegetables
   es: verduras fp | verdura, vegetales, hortalizas, verduras de temporada
   pt: legumes mp | verduras, vegetais, hortaliças
