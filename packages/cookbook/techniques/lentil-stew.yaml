@@ -1,0 +1,150 @@
+family: stew
+serves: 4
+prep: 2
+needs: [pulse]
+palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
+items:
+  oil: olive-oil or oil 2 tbsp, minor
+  liquid: water or stock 1.2 l, minor
+  salt: to-taste
+  pepper: to-taste
+slots:
+  pulse:
+    pick: 1
+    role: core
+    from:
+      lentil: 300 g, rinsed, 15 min
+      red-lentil: 300 g, rinsed, 8 min
+      split-pea: 300 g, rinsed, 45 min
+      chana-dal: 300 g, rinsed, 45 min
+      mung-bean: 300 g, rinsed, 25 min
+      toor-dal: 300 g, rinsed, 25 min
+  protein:
+    pick: 0-1
+    use: [simmer-sausage]
+    from:
+      smoked-tofu: 200 g, diced
+      veggie-sausage: 200 g, diced
+  veg:
+    pick: 0-1
+    usually: 1
+    use: [simmer-veg]
+    from:
+      carrot: 300 g, peeled-diced, 15 min, as firm
+      potato: 400 g, peeled-diced, 15 min, as firm
+      sweet-potato: 400 g, peeled-diced, 15 min, as firm
+      pumpkin: 400 g, peeled-diced, 15 min, as firm
+  more:
+    pick: 0-2
+    use: [simmer-extra]
+  tomatoes:
+    pick: 0-1
+    role: minor
+    from:
+      canned-tomato: 250 g
+      tomato: 2, chopped
+  base:
+    pick: 0-1
+    role: minor
+    usually: 1
+    use: [simmer-base]
+  aromatic:
+    pick: 0-2
+    seasoning: true
+    usually: 1
+    use: [aromatics]
+  spice:
+    pick: 0-2
+    seasoning: true
+    usually: 1
+    use: [spices]
+    from:
+      bay-leaf: 1
+  acid:
+    pick: 0-1
+    seasoning: true
+    from:
+      vinegar: 1 tbsp
+      lemon-juice: 1 tbsp
+      lime-juice: 1 tbsp
+  herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
+steps:
+  brown: 5, if protein
+  soften: 5, if base
+  start: pulse
+  simmer: 18
+  greens: green, if green
+  last: quick, if quick
+  finish: 1
+en:
+  aka: ["stew", "soup"]
+  title: "{pulse.sg} stew[ with {protein+veg}]"
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} on all sides for {time}, over a medium-high heat."
+  soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  start: "[{!protein+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the pulse} and {the liquid}. Bring to the boil, boil hard for a few minutes and simmer for {time}."
+  simmer: "[Add {the firm+tomatoes}. ]Simmer half covered for {time} more, until everything is tender and the stew has thickened. Add hot water if it gets dry."
+  greens: "Add {the green} and simmer for {time}, until just tender."
+  last: "Stir in {the quick} and cook for {time}."
+  finish: "Season with {salt+pepper+acid}.[ Scatter with {the herb}.]"
+  tips: "It tastes even better the next day, and keeps for three days in the fridge."
+  serve: "With {bread} to mop up the juices."
+es:
+  aka: ["guiso", "potaje", "sopa"]
+  title: "Guiso de {pulse}[ con {protein+veg}]"
+  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, por todos los lados."
+  soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  start: "[{!protein+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse} y {el liquid}. Lleva a ebullición, deja hervir con fuerza unos minutos y cuece {time} a fuego suave."
+  simmer: "[Incorpora {el firm+tomatoes}. ]Cuece {time} más a medio tapar, hasta que todo esté tierno y el guiso haya espesado. Añade agua caliente si se seca."
+  greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
+  last: "Incorpora {el quick} y cocina {time}."
+  finish: "Sazona con {salt+pepper+acid}.[ Termina con {el herb}.]"
+  tips: "Está aún mejor al día siguiente y aguanta tres días en la nevera."
+  serve: "Con {bread} para mojar."
+pt:
+  aka: ["ensopado", "estufado", "sopa"]
+  title: "Ensopado de {pulse}[ com {protein+veg}]"
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, de todos os lados."
+  soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  start: "[{!protein+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse} e {o liquid}. Deixe ferver bem por alguns minutos e cozinhe por {time} em fogo baixo."
+  simmer: "[Junte {o firm+tomatoes}. ]Cozinhe por mais {time} com a panela semitampada, até tudo ficar macio e encorpado. Junte água quente se secar."
+  greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
+  last: "Acrescente {o quick} e cozinhe por {time}."
+  finish: "Tempere com {salt+pepper+acid}.[ Finalize com {o herb}.]"
+  tips: "Fica ainda melhor no dia seguinte e dura três dias na geladeira."
+  serve: "Com {bread} para aproveitar o molho."
+fr:
+  aka: ["mijoté", "soupe"]
+  title: "Mijoté {de pulse}[ {au protein+veg}]"
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, sur toutes les faces."
+  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  start: "[{!protein+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse} et {le liquid}. Portez à franche ébullition, puis laissez frémir {time}."
+  simmer: "[Ajoutez {le firm+tomatoes}. ]Poursuivez la cuisson {time} à demi couvert, jusqu'à ce que tout soit tendre et bien lié. Ajoutez de l'eau chaude si nécessaire."
+  greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
+  last: "Incorporez {le quick} et laissez cuire {time}."
+  finish: "Assaisonnez {de salt+pepper+acid}.[ Parsemez {de herb}.]"
+  tips: "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."
+  serve: "Avec {du bread} pour saucer."
+de:
+  aka: ["Eintopf", "Suppe"]
+  title: "{pulse~eintopf}[ mit {protein+veg}]"
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
+  soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  start: "[{!protein+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse} und {den liquid} zugeben, sprudelnd aufkochen und {time} köcheln lassen."
+  simmer: "[{Den firm+tomatoes} zugeben. ]Halb zugedeckt {time} weiterköcheln lassen, bis alles weich und sämig ist. Bei Bedarf heißes Wasser nachgießen."
+  greens: "{Den green} zugeben und {time} mitköcheln lassen."
+  last: "{Den quick} untermischen und {time} garen."
+  finish: "Mit {salt+pepper+acid} abschmecken.[ Mit {herb} bestreuen.]"
+  tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
+  serve: "Mit {bread} zum Auftunken."
+it:
+  aka: ["in umido", "zuppa"]
+  title: "{pulse} in umido[ con {protein+veg}]"
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, su tutti i lati."
+  soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  start: "[{!protein+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse} e {il liquid}. Portate a pieno bollore e fate sobbollire per {time}."
+  simmer: "[Unite {il firm+tomatoes}. ]Cuocete ancora per {time} con il coperchio socchiuso, finché tutto è tenero e ben legato. Aggiungete acqua calda se si asciuga."
+  greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
+  last: "Aggiungete {il quick} e cuocete per {time}."
+  finish: "Insaporite con {salt+pepper+acid}.[ Completate con {il herb}.]"
+  tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
+  serve: "Con {bread} per fare la scarpetta."

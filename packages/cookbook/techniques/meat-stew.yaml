@@ -1,0 +1,203 @@
+family: stew
+serves: 4
+least: 2
+prep: 3
+needs: [protein]
+apart:
+  - [prune, olive]
+  - [prune, mushroom]
+  - [dried-apricot, olive]
+  - [dried-apricot, mushroom]
+palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
+items:
+  oil: oil or olive-oil or butter 2 tbsp, minor
+  liquid: water or stock 500 ml, minor
+  salt: to-taste
+  pepper: to-taste
+slots:
+  protein:
+    pick: 1
+    role: core
+    from:
+      stewing-beef: 700 g, cubed, 100 min
+      beef-brisket: 700 g, cubed, 100 min
+      beef-roast: 700 g, cubed, 100 min
+      venison: 700 g, cubed, 100 min
+      wild-boar: 700 g, cubed, 100 min
+      goat: 700 g, cubed, 100 min
+      chicken-pieces: 1000 g, 25 min
+      boneless-chicken: 600 g, chunks, 10 min
+      whole-chicken: 1400 g, jointed, 30 min
+      guinea-fowl: 1400 g, jointed, 30 min
+      chicken-wing: 1000 g, 20 min
+      pork-shoulder: 700 g, cubed, 60 min
+      pork-belly: 700 g, cubed, 60 min
+      stewing-veal: 700 g, cubed, 60 min
+      pork-loin: 650 g, cubed, 20 min
+      pork-rib: 1000 g, chunks, 60 min
+      pork-chop: 4, 25 min
+      lamb-shoulder: 700 g, cubed, 70 min
+      lamb-leg: 700 g, cubed, 70 min
+      lamb-shank: 1200 g, 100 min
+      veal-shank: 1200 g, 100 min
+      beef-short-rib: 1300 g, chunks, 160 min
+      oxtail: 1300 g, chunks, 160 min
+      rabbit: 1200 g, jointed, 50 min
+      turkey-leg: 1100 g, 70 min
+      duck-leg: 1100 g, 70 min
+      chicken-gizzard: 700 g, cleaned, 70 min
+      sausage: 500 g, chunks, 10 min
+      fresh-chorizo: 500 g, chunks, 10 min
+      meatball: 500 g, chunks, 10 min
+      smoked-sausage: 400 g, sliced-thick, 10 min
+      ground-meat: 500 g, 10 min
+      ground-lamb: 500 g, 10 min
+  veg:
+    pick: 0-2
+    usually: 2
+    use: [simmer-veg]
+    from:
+      potato: 600 g, peeled-chunks, 25 min, as firm
+      carrot: 400 g, peeled-sliced, 20 min, as firm
+      eggplant: 400 g, cubed, 20 min, as firm
+      okra: 300 g, trimmed, 15 min, as firm
+      green-plantain: 400 g, peeled-chunks, 25 min, as firm
+      sauerkraut: 500 g, drained, 25 min, as firm
+      pearl-onion: 250 g, peeled, 20 min, as firm
+      chickpea: 400 g, drained-rinsed, 10 min, as green
+      white-bean: 400 g, drained-rinsed, 10 min, as green
+      kidney-bean: 400 g, drained-rinsed, 10 min, as green
+      artichoke-heart: 250 g, quartered, 5 min, as green
+  more:
+    pick: 0-2
+    use: [simmer-extra]
+  tomatoes:
+    pick: 0-1
+    role: minor
+    use: [simmer-tomato]
+  base:
+    pick: 0-1
+    role: minor
+    usually: 1
+    use: [simmer-base]
+  aromatic:
+    pick: 0-2
+    seasoning: true
+    usually: 1
+    use: [aromatics]
+  spice:
+    pick: 0-2
+    seasoning: true
+    usually: 1
+    use: [spices]
+    from:
+      bay-leaf: 2
+  flour:
+    pick: 0-1
+    role: minor
+    from:
+      flour: 1 tbsp
+      gluten-free-flour: 1 tbsp
+  wine:
+    pick: 0-1
+    role: minor
+    from:
+      red-wine: 200 ml
+      white-wine: 200 ml
+      beer: 200 ml
+      cider: 200 ml
+  accent:
+    pick: 0-1
+    role: minor
+    from:
+      olive: 80 g, pitted
+      prune: 100 g
+      dried-apricot: 100 g
+  herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
+steps:
+  brown: 8
+  soften: 5, if base
+  start: 4
+  stew: protein
+  simmer: firm, if firm
+  greens: green, if green
+  last: quick, if quick
+  finish: 4
+en:
+  aka: ["stew", "casserole", "braised"]
+  title: "{protein.sg} stew[ with {veg}]"
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} on all sides for {time}, over a medium-high heat."
+  soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  start: "[Stir in {the aromatic+spice+flour} and cook for a minute. ][Pour in {the wine} and let it bubble for two minutes. ]Add {the liquid+tomatoes}, scrape the base of the pan and bring to the boil. Season with {salt+pepper}."
+  stew: "Cover and simmer over a low heat for {time}, topping up with water if it gets dry."
+  simmer: "Add {the firm}, cover and simmer for {time}, until tender."
+  greens: "Add {the green} and simmer for {time}, until just tender."
+  last: "Stir in {the quick} and cook for {time}."
+  finish: "[Stir in {the accent}. ]Simmer uncovered for {time} or a little longer, until the sauce thickens and {the protein} {protein=is/are} tender and cooked through.[ Scatter with {the herb}.]"
+  tips: "It tastes even better the next day, and keeps for three days in the fridge."
+  serve: "With {bread} to mop up the juices."
+es:
+  aka: ["estofado", "guiso", "guisado"]
+  title: "Guiso de {protein}[ con {veg}]"
+  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, por todos los lados."
+  soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  start: "[Añade {el aromatic+spice+flour} y remueve un minuto. ][Vierte {el wine} y deja hervir dos minutos. ]Agrega {el liquid+tomatoes}, raspa el fondo y lleva a ebullición. Sazona con {salt+pepper}."
+  stew: "Tapa y cuece {time} a fuego suave; añade agua si se queda seco."
+  simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
+  greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
+  last: "Incorpora {el quick} y cocina {time}."
+  finish: "[Añade {el accent}. ]Cuece sin tapa {time} o algo más, hasta que la salsa espese y {el protein} {protein=esté tierno} y bien {protein=hecho}.[ Termina con {el herb}.]"
+  tips: "Está aún mejor al día siguiente y aguanta tres días en la nevera."
+  serve: "Con {bread} para mojar."
+pt:
+  aka: ["ensopado", "de panela", "estufado"]
+  title: "Ensopado de {protein}[ com {veg}]"
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, de todos os lados."
+  soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  start: "[Junte {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe evaporar por dois minutos. ]Acrescente {o liquid+tomatoes}, raspe o fundo da panela e deixe ferver. Tempere com {salt+pepper}."
+  stew: "Tampe e cozinhe por {time} em fogo baixo, juntando água se secar."
+  simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
+  greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
+  last: "Acrescente {o quick} e cozinhe por {time}."
+  finish: "[Junte {o accent}. ]Deixe apurar sem tampa por {time} ou um pouco mais, até o molho encorpar e {o protein} {protein=ficar macio} e bem {protein=cozido}.[ Finalize com {o herb}.]"
+  tips: "Fica ainda melhor no dia seguinte e dura três dias na geladeira."
+  serve: "Com {bread} para aproveitar o molho."
+fr:
+  aka: ["mijoté", "ragoût"]
+  title: "Mijoté {de protein}[ {au veg}]"
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, sur toutes les faces."
+  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  start: "[Ajoutez {le aromatic+spice+flour} et remuez une minute. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid+tomatoes}, grattez le fond et portez à ébullition. Assaisonnez {de salt+pepper}."
+  stew: "Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire."
+  simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
+  greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
+  last: "Incorporez {le quick} et laissez cuire {time}."
+  finish: "[Ajoutez {le accent}. ]Laissez réduire à découvert {time} ou un peu plus : la sauce doit être nappante et {le protein} {protein=tendre} et bien {protein=cuit}.[ Parsemez {de herb}.]"
+  tips: "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."
+  serve: "Avec {du bread} pour saucer."
+de:
+  aka: ["Schmortopf", "Gulasch", "geschmort"]
+  title: "Schmortopf mit {protein+veg}"
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
+  soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  start: "[{Den aromatic+spice+flour} eine Minute mitrösten. ][Mit {dem wine} ablöschen und zwei Minuten einkochen. ]{Den liquid+tomatoes} zugeben, den Bratensatz lösen und aufkochen. Mit {salt+pepper} würzen."
+  stew: "Zugedeckt bei kleiner Hitze {time} schmoren, bei Bedarf Wasser nachgießen."
+  simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
+  greens: "{Den green} zugeben und {time} mitköcheln lassen."
+  last: "{Den quick} untermischen und {time} garen."
+  finish: "[{Den accent} zugeben. ]Offen {time} oder etwas länger einkochen, bis die Soße sämig und {der protein} zart und durchgegart ist.[ Mit {herb} bestreuen.]"
+  tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
+  serve: "Mit {bread} zum Auftunken."
+it:
+  aka: ["spezzatino", "in umido"]
+  title: "{protein} in umido[ con {veg}]"
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, su tutti i lati."
+  soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} per due minuti. ]Aggiungete {il liquid+tomatoes}, raschiate il fondo e portate a bollore. Regolate di {salt+pepper}."
+  stew: "Coprite e cuocete per {time} a fuoco basso, aggiungendo acqua se si asciuga."
+  simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
+  greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
+  last: "Aggiungete {il quick} e cuocete per {time}."
+  finish: "[Unite {il accent}. ]Fate restringere senza coperchio per {time} o poco più, finché il sugo è denso e {il protein} {protein=è tenero} e ben {protein=cotto}.[ Completate con {il herb}.]"
+  tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
+  serve: "Con {bread} per fare la scarpetta."

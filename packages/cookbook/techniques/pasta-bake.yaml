@@ -1,0 +1,159 @@
+family: baked-pasta
+serves: 4
+prep: 2
+needs: [shape]
+palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian, german, british]
+items:
+  oil: olive-oil or oil or butter 2 tbsp, minor
+  salt: to-taste
+  pepper: to-taste
+slots:
+  shape:
+    pick: 1
+    role: core
+    from:
+      short-pasta: 350 g
+      tortellini: 500 g
+      gnocchi: 700 g
+  sauce:
+    pick: 1-2
+    from:
+      canned-tomato: 700 g, as red
+      tomato: 800 g, chopped-rough, as red
+      cream: 300 ml, as white
+      cooking-cream: 300 ml, as white
+      white-sauce: 500 ml, as white
+      creme-fraiche: 250 g, as white
+      sour-cream: 250 g, as white
+      ricotta: 250 g, as white
+      cream-cheese: 200 g, as white
+      requeijao: 200 g, as white
+  protein:
+    pick: 0-1
+    from:
+      ground-meat: 400 g, 8 min, as raw
+      ground-chicken: 400 g, 8 min, as raw
+      boneless-chicken: 400 g, bite-size, 7 min, as raw
+      sausage: 350 g, sliced, 8 min, as raw
+      meatball: 400 g, 10 min, as raw
+      bacon: 150 g, diced, 4 min, as seared
+      chorizo: 150 g, diced, 4 min, as seared
+      salami: 150 g, diced, 4 min, as seared
+      smoked-sausage: 250 g, sliced, 4 min, as seared
+      frankfurter: 250 g, sliced, 4 min, as seared
+      plant-mince: 300 g, 5 min, as seared
+      salmon: 350 g, skinless, cubed, 3 min, as sea
+      ham: 200 g, diced, as ready
+      tuna: 240 g, drained, as ready
+      cooked-chicken: 300 g, pulled, as ready
+      cooked-lentil: 240 g, drained-rinsed, as ready
+  veg:
+    pick: 0-2
+    use: [saute-veg, saute-veg-pasta]
+    from:
+      sweetcorn: 200 g, drained, 2 min, as quick
+  topping:
+    pick: 1-2
+    from:
+      mozzarella: 200 g, torn
+      cheese: 150 g, grated
+      parmesan: 80 g, grated
+      hard-cheese: 80 g, grated
+      feta: 150 g, crumbled
+      goat-cheese: 150 g, crumbled
+      vegan-cheese: 150 g, grated
+      breadcrumbs: 50 g
+  base:
+    pick: 0-1
+    role: minor
+    usually: 1
+    use: [saute-base]
+  aromatic:
+    pick: 0-1
+    seasoning: true
+    usually: 1
+    from:
+      garlic: 2 clove, chopped-fine
+  spice: { pick: 0-2, seasoning: true, use: [spices] }
+steps:
+  heat-oven: 200C
+  boil: 12
+  sear: protein, during, if raw seared sea
+  fry: firm, during, if firm
+  warm: 2
+  simmer: 8, if red
+  fill: 3
+  bake: 20
+  stand: 5
+en:
+  title: "[{protein+veg.sg} //{?red}Tomato //Creamy ][{?short-pasta}pasta//{shape}] bake"
+  boil: "Boil {the shape} in salted water, stopping a little short of the time on the packet. Save a cup of the cooking water, then drain."
+  sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
+  warm: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ][Stir in {the quick} and cook for {time}.]"
+  simmer: "Add {the red} and simmer for {time}."
+  fill: "Stir in {the white+shape+protein} with the saved water. Season with {salt+pepper}. Tip into an ovenproof dish and top with {the topping}."
+  bake: "Bake for {time}, until golden and bubbling."
+  stand: "Leave to stand for {time} before serving."
+  tips: "If the top browns too fast, cover it loosely with foil."
+  serve: "With a crisp green salad."
+es:
+  title: "{shape} {shape=gratinado}[ con {protein+veg}]"
+  boil: "Cuece {el shape} en agua con sal algo menos de lo que indica el paquete. Reserva una taza del agua y escurre."
+  sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
+  fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
+  warm: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el quick} y cocina {time}.]"
+  simmer: "Agrega {el red} y cocina {time} a fuego suave."
+  fill: "Mezcla con {el white+shape+protein} y con el agua reservada. Sazona con {salt+pepper}. Pasa a una fuente de horno y cubre con {el topping}."
+  bake: "Hornea {time}, hasta que la superficie esté dorada y burbujee."
+  stand: "Deja reposar {time} antes de servir."
+  tips: "Si se dora demasiado rápido, cubre con papel de aluminio."
+  serve: "Con una ensalada verde."
+pt:
+  title: "{shape} de forno[ com {protein+veg}]"
+  boil: "Cozinhe {o shape} em água com sal por um pouco menos do tempo indicado na embalagem. Reserve uma concha da água e escorra."
+  sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
+  warm: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o quick} e cozinhe por {time}.]"
+  simmer: "Junte {o red} e deixe apurar por {time}."
+  fill: "Misture {o white+shape+protein} com a água reservada. Tempere com {salt+pepper}. Passe para um refratário e cubra com {o topping}."
+  bake: "Asse por {time}, até dourar e borbulhar."
+  stand: "Deixe descansar por {time} antes de servir."
+  tips: "Se dourar depressa demais, cubra com papel-alumínio."
+  serve: "Com uma salada verde."
+fr:
+  title: "Gratin {de shape}[ {au protein+veg}]"
+  boil: "Faites cuire {le shape} à l'eau salée, un peu moins longtemps qu'indiqué sur le paquet. Gardez une louche d'eau de cuisson et égouttez."
+  sear: "Pendant ce temps, faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
+  fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
+  warm: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ][Incorporez {le quick} et laissez cuire {time}.]"
+  simmer: "Versez {le red} et laissez mijoter {time}."
+  fill: "Incorporez {le white+shape+protein} avec l'eau réservée. Assaisonnez {de salt+pepper}. Versez dans un plat à gratin et couvrez {de topping}."
+  bake: "Enfournez {time}, jusqu'à ce que le dessus soit bien gratiné."
+  stand: "Laissez reposer {time} avant de servir."
+  tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
+  serve: "Avec une salade verte."
+de:
+  title: "[{?short-pasta}Nudelauflauf//{shape~auflauf}][ mit {protein+veg}]"
+  boil: "{Den shape} in Salzwasser etwas kürzer kochen, als auf der Packung steht. Eine Kelle Kochwasser abnehmen, dann abgießen."
+  sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
+  warm: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den quick} untermischen und {time} garen.]"
+  simmer: "{Den red} zugeben und {time} köcheln lassen."
+  fill: "{Den white+shape+protein} mit dem Kochwasser untermischen. Mit {salt+pepper} würzen. In eine Auflaufform füllen und {den topping} darauf verteilen."
+  bake: "{time} goldbraun überbacken."
+  stand: "Vor dem Servieren {time} ruhen lassen."
+  tips: "Bräunt die Oberfläche zu schnell, locker mit Alufolie abdecken."
+  serve: "Dazu passt ein grüner Salat."
+it:
+  title: "{shape} al forno[ con {protein+veg}]"
+  boil: "Lessate {il shape} in acqua salata un po' meno del tempo indicato sulla confezione. Tenete da parte un mestolo di acqua di cottura e scolate."
+  sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
+  fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
+  warm: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il quick} e cuocete per {time}.]"
+  simmer: "Versate {il red} e fate sobbollire per {time}."
+  fill: "Incorporate {il white+shape+protein} con l'acqua tenuta da parte. Regolate di {salt+pepper}. Trasferite in una pirofila e coprite con {il topping}."
+  bake: "Infornate per {time}, finché si forma una crosticina dorata."
+  stand: "Fate riposare per {time} prima di servire."
+  tips: "Se la superficie scurisce troppo in fretta, coprite con un foglio di alluminio."
+  serve: "Con un'insalata verde."

@@ -1,0 +1,194 @@
+family: rice
+serves: 4
+prep: 2
+needs: [grain, protein, veg]
+apart:
+  - [sea, pumpkin]
+  - [sea, cabbage]
+  - [sea, fruit]
+  - [tuna, pumpkin]
+  - [tuna, cabbage]
+  - [tuna, fruit]
+  - [tomatoes, fruit]
+palettes: [spanish, portuguese, french, italian, greek, east-european, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
+items:
+  oil: olive-oil or oil or butter 2 tbsp, minor
+  liquid: water or stock 600 ml, hot, minor
+  salt: 1 tsp
+  pepper: to-taste
+slots:
+  grain:
+    pick: 1
+    role: core
+    from:
+      rice: 300 g, rinsed, 18 min
+      paella-rice: 280 g, 18 min
+      short-grain-rice: 280 g, 18 min
+      brown-rice: 260 g, rinsed, 35 min
+      bulgur: 300 g, 12 min
+      quinoa: 280 g, rinsed, 15 min
+      millet: 280 g, rinsed, 15 min
+      buckwheat: 280 g, rinsed, 15 min
+  protein:
+    pick: 0-1
+    from:
+      boneless-chicken: 500 g, bite-size, 5 min, as meaty
+      chicken-pieces: 800 g, 20 min, as meaty
+      chicken-wing: 800 g, 20 min, as meaty
+      pork-loin: 450 g, diced, 6 min, as meaty
+      pork-tenderloin: 450 g, diced, 6 min, as meaty
+      ground-meat: 350 g, 7 min, as meaty
+      ground-lamb: 350 g, 7 min, as meaty
+      ground-chicken: 350 g, 7 min, as meaty
+      sausage: 350 g, sliced-thick, 6 min, as meaty
+      merguez: 350 g, sliced-thick, 6 min, as meaty
+      smoked-sausage: 250 g, sliced, 4 min, as meaty
+      chorizo: 150 g, diced, 4 min, as meaty
+      bacon: 150 g, diced, 4 min, as meaty
+      frankfurter: 250 g, sliced, 3 min, as meaty
+      shrimp: 350 g, deveined, as sea
+      seafood-mix: 400 g, thawed, as sea
+      white-fish: 450 g, skinless, bite-size, as sea
+      salmon: 450 g, skinless, bite-size, as sea
+      squid: 400 g, rings, as sea
+      chickpea: 240 g, drained-rinsed, as ready
+      black-bean: 240 g, drained-rinsed, as ready
+      kidney-bean: 240 g, drained-rinsed, as ready
+      pinto-bean: 240 g, drained-rinsed, as ready
+      black-eyed-pea: 240 g, drained-rinsed, as ready
+      pigeon-pea: 240 g, drained-rinsed, as ready
+      cooked-lentil: 240 g, drained-rinsed, as ready
+      cooked-chicken: 300 g, pulled, as ready
+      tuna: 240 g, drained, as ready
+  veg:
+    pick: 0-2
+    usually: 1
+    from:
+      bell-pepper: 300 g, diced, 5 min, as firm
+      carrot: 250 g, diced-small, 5 min, as firm
+      mushroom: 300 g, sliced, 6 min, as firm
+      zucchini: 350 g, diced, 6 min, as firm
+      eggplant: 350 g, diced, 6 min, as firm
+      leek: 300 g, shredded, 6 min, as firm
+      cabbage: 300 g, shredded, 6 min, as firm
+      pumpkin: 350 g, peeled-diced, 5 min, as firm
+      sweet-potato: 350 g, peeled-diced, 5 min, as firm
+      green-bean: 250 g, bite-size, 4 min, as firm
+      cauliflower: 300 g, florets, 4 min, as firm
+      kale: 150 g, shredded, 3 min, as firm
+      pea: 200 g, as quick
+      sweetcorn: 200 g, as quick
+      broad-bean: 200 g, as quick
+      mixed-vegetables: 300 g, as quick
+      broccoli: 250 g, chopped, as quick
+      spinach: 150 g, chopped-rough, as quick
+      artichoke-heart: 200 g, quartered, as quick
+      asparagus: 250 g, bite-size, as quick
+  more:
+    pick: 0-2
+    from:
+      carrot: 1, diced-small, 5 min, as firm
+      bell-pepper: 1, diced-small, 5 min, as firm
+      celery: 2 stalk, diced-small, 5 min, as firm
+      pea: 120 g, as quick
+      sweetcorn: 120 g, as quick
+  base:
+    pick: 0-1
+    role: minor
+    usually: 1
+    use: [saute-base]
+  tomatoes:
+    pick: 0-1
+    role: minor
+    from:
+      tomato: 2, chopped
+      canned-tomato: 200 g
+  fruit:
+    pick: 0-1
+    role: minor
+    from:
+      raisin: 40 g
+      dried-apricot: 50 g, chopped
+  aromatic: { pick: 0-2, seasoning: true, use: [aromatics] }
+  spice:
+    pick: 0-2
+    seasoning: true
+    use: [spices]
+    from:
+      saffron: 1 pinch
+  topping:
+    pick: 0-1
+    role: minor
+    from:
+      flaked-almond: 40 g, toasted
+      almond: 40 g, toasted
+      cashew: 40 g, toasted
+      pine-nut: 40 g, toasted
+      pistachio: 40 g, toasted
+  herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
+steps:
+  brown: meaty, if meaty
+  fry: firm, if firm
+  toast: 3
+  simmer: grain
+  rest: 5
+en:
+  aka: ["pilaf", "one-pot rice"]
+  title: "[{?protein+veg}One-pot {grain}[ with {protein+veg}]//{grain} pilaf]"
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} on all sides for {time}."
+  fry: "[{!meaty}Heat {the oil} in a large, heavy pan. ]Add {the firm} and fry for {time} over a medium heat."
+  toast: "[{!meaty+firm}Heat {the oil} in a large, heavy pan. ]Add {the grain+aromatic+spice} and stir for a minute. Add {the liquid+tomatoes+fruit}, season with {the salt+pepper} and bring to the boil."
+  simmer: "Cover and cook over a low heat for {time}, until the liquid is absorbed[ and {the meaty+sea} {meaty+sea=is/are} cooked through].[ Lay {the sea+ready+quick} on top for the last six minutes or so.]"
+  rest: "Leave covered off the heat for {time}, then fluff with a fork.[ Scatter with {the topping+herb}.]"
+  tips: "Don't stir once the lid is on, and the grains will stay separate."
+  serve: "With a crisp green salad."
+es:
+  aka: ["arroz", "pilaf"]
+  title: "{grain}[ con {protein+veg}// pilaf]"
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time} por todos los lados."
+  fry: "[{!meaty}Calienta {el oil} en una cazuela. ]Añade {el firm} y sofríe {time} a fuego medio."
+  toast: "[{!meaty+firm}Calienta {el oil} en una cazuela. ]Rehoga {el grain+aromatic+spice} un minuto. Agrega {el liquid+tomatoes+fruit}, sazona con {salt+pepper} y lleva a ebullición."
+  simmer: "Tapa y cocina {time} a fuego suave, hasta que se absorba el líquido[ y {el meaty+sea} {meaty+sea=esté} bien {meaty+sea=hecho}].[ Unos seis minutos antes del final, reparte por encima {el sea+ready+quick}.]"
+  rest: "Deja reposar {time} fuera del fuego, sin destapar, y suelta los granos con un tenedor.[ Termina con {el topping+herb}.]"
+  tips: "No remuevas después de tapar: así el grano queda suelto."
+  serve: "Con una ensalada verde."
+pt:
+  aka: ["arroz", "pilaf"]
+  title: "{grain}[ com {protein+veg}// {grain=refogado}]"
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time}, de todos os lados."
+  fry: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o firm} e refogue por {time} em fogo médio."
+  toast: "[{!meaty+firm}Aqueça {o oil} em uma panela grande. ]Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
+  simmer: "Tampe e cozinhe por {time} em fogo baixo, até o líquido secar[ e {o meaty+sea} {meaty+sea=estar} bem {meaty+sea=cozido}].[ Uns seis minutos antes do fim, espalhe por cima {o sea+ready+quick}.]"
+  rest: "Deixe descansar por {time} fora do fogo, sem abrir, e solte os grãos com um garfo.[ Finalize com {o topping+herb}.]"
+  tips: "Não mexa depois de tampar: assim os grãos ficam soltos."
+  serve: "Com uma salada verde."
+fr:
+  aka: ["pilaf"]
+  title: "Pilaf {de grain}[ {au protein+veg}]"
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} sur toutes les faces."
+  fry: "[{!meaty}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le firm} et faites revenir {time} à feu moyen."
+  toast: "[{!meaty+firm}Faites chauffer {le oil} dans une cocotte. ]Versez {le grain+aromatic+spice} et remuez une minute. Ajoutez {le liquid+tomatoes+fruit}, assaisonnez {de salt+pepper} et portez à ébullition."
+  simmer: "Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le liquide soit absorbé[ et {le meaty+sea} {meaty+sea=cuit} à cœur].[ Six minutes avant la fin, déposez {le sea+ready+quick} sur le dessus.]"
+  rest: "Laissez reposer {time} à couvert hors du feu, puis égrainez à la fourchette.[ Parsemez {de topping+herb}.]"
+  tips: "Ne remuez plus une fois le couvercle posé : les grains resteront bien détachés."
+  serve: "Avec une salade verte."
+de:
+  aka: ["Pilaw", "Reistopf"]
+  title: "{grain~pfanne}[ mit {protein+veg}]"
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin {time} rundum anbraten."
+  fry: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
+  toast: "[{!meaty+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
+  simmer: "Zugedeckt bei kleiner Hitze {time} garen, bis die Flüssigkeit aufgesogen[ und {der meaty+sea} durchgegart] ist.[ Etwa sechs Minuten vor Schluss {den sea+ready+quick} darauf verteilen.]"
+  rest: "Neben dem Herd zugedeckt {time} ruhen lassen, dann mit einer Gabel auflockern.[ Mit {topping+herb} bestreuen.]"
+  tips: "Nach dem Aufkochen nicht mehr rühren, dann bleibt alles schön körnig."
+  serve: "Dazu passt ein grüner Salat."
+it:
+  aka: ["pilaf"]
+  title: "{grain} pilaf[ con {protein+veg}]"
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time} su tutti i lati."
+  fry: "[{!meaty}Scaldate {il oil} in una casseruola. ]Unite {il firm} e fate insaporire per {time} a fuoco medio."
+  toast: "[{!meaty+firm}Scaldate {il oil} in una casseruola. ]Tostate {il grain+aromatic+spice} per un minuto. Aggiungete {il liquid+tomatoes+fruit}, condite con {salt+pepper} e portate a bollore."
+  simmer: "Coprite e cuocete per {time} a fuoco basso, finché il liquido è assorbito[ e {il meaty+sea} {meaty+sea=è} ben {meaty+sea=cotto}].[ A sei minuti dalla fine distribuite sopra {il sea+ready+quick}.]"
+  rest: "Fate riposare {time} a fuoco spento senza scoprire, poi sgranate con una forchetta.[ Completate con {il topping+herb}.]"
+  tips: "Non mescolate dopo aver coperto: i chicchi resteranno ben separati."
+  serve: "Con un'insalata verde."

@@ -1,0 +1,132 @@
+family: roast
+serves: 4
+prep: 2
+needs: [veg]
+apart:
+  - [beetroot, zucchini]
+  - [beetroot, tomato]
+  - [beetroot, broccoli]
+  - [beetroot, bell-pepper]
+  - [beetroot, eggplant]
+  - [beetroot, mushroom]
+  - [beetroot, asparagus]
+  - [beetroot, green-bean]
+  - [halloumi, topping]
+palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
+items:
+  oil: olive-oil or oil 3 tbsp, minor
+  salt: to-taste
+  pepper: to-taste
+slots:
+  veg:
+    pick: 1-3
+    role: core
+    use: [roast-veg]
+  more:
+    pick: 0-1
+    role: minor
+    from:
+      onion: 2, peeled-wedges, as tender
+  protein:
+    pick: 0-1
+    from:
+      chickpea: 400 g, drained-rinsed, as tender
+      halloumi: 225 g, cubed, as tender
+      tofu: 300 g, patted-dry, cubed, as tender
+      bacon: 120 g, diced, as tender
+      chorizo: 120 g, diced, as tender
+  aromatic:
+    pick: 0-1
+    seasoning: true
+    usually: 1
+    use: [roast-garlic]
+  spice:
+    pick: 0-2
+    seasoning: true
+    usually: 1
+    use: [spices]
+    from:
+      zaatar: 1 tbsp
+  drizzle:
+    pick: 0-1
+    role: minor
+    from:
+      balsamic-vinegar: 1 tbsp
+      honey: 1 tbsp
+      lemon-juice: 1 tbsp
+      tahini: 2 tbsp
+      pesto: 2 tbsp
+  topping:
+    pick: 0-1
+    role: minor
+    from:
+      feta: 120 g, crumbled
+      goat-cheese: 120 g, crumbled
+      parmesan: 40 g, grated
+      walnut: 40 g, toasted
+      hazelnut: 40 g, toasted
+      almond: 40 g, toasted
+      pine-nut: 40 g, toasted
+      pumpkin-seed: 40 g, toasted
+      sunflower-seed: 40 g, toasted
+  herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
+steps:
+  heat-oven: 210C
+  toss: 3
+  head: firm, if firm
+  roast: 20-25
+  finish: 1
+en:
+  aka: ["roasted", "roast", "baked"]
+  title: "Roasted {veg}"
+  toss: "Toss {the veg+more+protein} with {the oil+aromatic+spice}[{?firm}{?tender}, keeping {the firm} apart]. Season with {salt+pepper}."
+  head: "Spread {the firm} on a large baking tray and roast for {time}."
+  roast: "[{?firm}Turn[, add {the tender}] and roast for {time} more//Spread on a large baking tray and roast for {time}], until tender and browned at the edges."
+  finish: "[Drizzle with {the drizzle}.][ Scatter with {the topping+herb}.]"
+  tips: "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."
+  serve: "As a side dish, or over rice or {quinoa} for a main course."
+es:
+  aka: ["al horno", "asado", "asada"]
+  title: "{veg} al horno"
+  toss: "Mezcla {el veg+more+protein} con {el oil+aromatic+spice}[{?firm}{?tender}, dejando aparte {el firm}]. Sazona con {salt+pepper}."
+  head: "Extiende {el firm} en una bandeja de horno y hornea {time}."
+  roast: "[{?firm}Remueve[, añade {el tender}] y hornea {time} más//Extiende en una bandeja de horno y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
+  finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
+  tips: "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."
+  serve: "Como guarnición, o como plato principal sobre arroz o {quinoa}."
+pt:
+  aka: ["assado", "assada", "ao forno"]
+  title: "{veg} {veg=assado}"
+  toss: "Misture {o veg+more+protein} com {o oil+aromatic+spice}[{?firm}{?tender}, deixando {o firm} à parte]. Tempere com {salt+pepper}."
+  head: "Espalhe {o firm} em uma assadeira e asse por {time}."
+  roast: "[{?firm}Mexa[, junte {o tender}] e asse por mais {time}//Espalhe em uma assadeira e asse por {time}], até tudo ficar macio e dourado nas bordas."
+  finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
+  tips: "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."
+  serve: "Como acompanhamento, ou como prato principal com arroz ou {quinoa}."
+fr:
+  aka: ["rôti", "rôtie", "au four"]
+  title: "{veg} {veg=rôti} au four"
+  toss: "Mélangez {le veg+more+protein} avec {le oil+aromatic+spice}[{?firm}{?tender}, en gardant {le firm} à part]. Assaisonnez {de salt+pepper}."
+  head: "Étalez {le firm} sur une grande plaque et enfournez {time}."
+  roast: "[{?firm}Remuez[, ajoutez {le tender}] et poursuivez la cuisson {time}//Étalez sur une grande plaque et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
+  finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
+  tips: "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."
+  serve: "En accompagnement, ou en plat sur du riz ou {du quinoa}."
+de:
+  aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
+  title: "{veg} aus dem Ofen"
+  toss: "{Den veg+more+protein} mit {dem oil+aromatic+spice} mischen[{?firm}{?tender}, dabei {den firm} getrennt halten]. Mit {salt+pepper} würzen."
+  head: "{Den firm} auf einem Blech verteilen und {time} backen."
+  roast: "[{?firm}Wenden[, {den tender} zugeben] und {time} weiterbacken//Auf einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
+  finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
+  tips: "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."
+  serve: "Als Beilage oder mit Reis oder {quinoa} als Hauptgericht."
+it:
+  aka: ["al forno", "arrosto"]
+  title: "{veg} al forno"
+  toss: "Condite {il veg+more+protein} con {il oil+aromatic+spice}[{?firm}{?tender}, tenendo da parte {il firm}]. Regolate di {salt+pepper}."
+  head: "Allargate {il firm} su una teglia e infornate per {time}."
+  roast: "[{?firm}Mescolate[, unite {il tender}] e cuocete ancora per {time}//Allargate su una teglia e infornate per {time}], finché tutto è tenero e dorato ai bordi."
+  finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"
+  tips: "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."
+  serve: "Come contorno, o come piatto unico con riso o {quinoa}."
