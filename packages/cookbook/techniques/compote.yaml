@@ -1,0 +1,81 @@
+family: compote
+serves: 4
+prep: 3
+needs: [fruit]
+items:
+  water: 100 ml, minor
+slots:
+  fruit:
+    pick: 1-3
+    role: core
+    from:
+      pear: 800 g, peeled-diced, 15 min, as firm
+      apple: 800 g, peeled-diced, 15 min, as firm
+      quince: 700 g, peeled-diced, 40 min, as firm
+      pineapple: 700 g, peeled-diced, 15 min, as firm
+      guava: 700 g, peeled, seeded, 20 min, as firm
+      plum: 700 g, pitted, quartered, 10 min, as soft
+      peach: 700 g, wedges, 8 min, as soft
+      apricot: 700 g, pitted, halved, 8 min, as soft
+      rhubarb: 600 g, chunks, 8 min, as soft
+      cherry: or sour-cherry 600 g, pitted, 10 min, as soft
+      strawberry: 600 g, halved, 5 min, as soft
+      blueberry: 500 g, 6 min, as soft
+      blackberry: 500 g, 6 min, as soft
+      raspberry: 500 g, 4 min, as soft
+      gooseberry: or redcurrant or blackcurrant or cranberry 500 g, 8 min, as soft
+      fig: 600 g, quartered, 8 min, as soft
+      mango: 600 g, peeled-diced, 8 min, as soft
+  sweet: { pick: 1, role: minor, from: { sugar: or brown-sugar or panela 60 g, honey: 3 tbsp } }
+  dried: { pick: 0-1, role: minor, from: { raisin: 40 g, prune: 60 g, dried-apricot: "60 g, chopped" } }
+  splash: { pick: 0-1, usually: 1, role: minor, from: { lemon-juice: or lime-juice 1 tbsp, orange-juice: 4 tbsp, white-wine: or red-wine 5 tbsp, port: or marsala or rum or brandy 2 tbsp } }
+  spice: { pick: 0-2, seasoning: true, use: [dessert-spices], from: { ginger: "10 g, peeled-grated" } }
+steps: { syrup: 3, stew: "firm, if firm", poach: "soft, if soft", cool: 10 }
+en:
+  title: "{fruit.sg} compote"
+  syrup: "Bring {the water} to a simmer in a saucepan with {the sweet+splash+spice+dried}."
+  stew: "Add {the firm}, cover and cook gently for {time}, until tender, adding a splash of water if the pan gets dry."
+  poach: "Add {the soft} and simmer uncovered for {time}, until soft and juicy."
+  cool: "Taste and sweeten further if needed. Leave chunky or crush with a fork, and cool for {time}."
+  tips: "It keeps for four days in the fridge and freezes well."
+  serve: "Warm or cold, on its own or over {yogurt}."
+es:
+  title: "Compota de {fruit.sg}"
+  syrup: "Lleva a ebullición {el water} en una olla con {el sweet+splash+spice+dried}."
+  stew: "Añade {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}; agrega un chorrito de agua si se seca."
+  poach: "Agrega {el soft} y cuece {time} sin tapar, hasta que {soft=se ablande/ablanden}."
+  cool: "Prueba y endulza más si hace falta. Déjala con trozos o aplástala con un tenedor, y deja templar {time}."
+  tips: "Aguanta cuatro días en la nevera y se congela bien."
+  serve: "Tibia o fría, sola o con {yogurt}."
+pt:
+  title: "Compota de {fruit.sg}"
+  syrup: "Ferva {o water} em uma panela com {o sweet+splash+spice+dried}."
+  stew: "Junte {o firm}, tampe e cozinhe em fogo baixo por {time}, até {firm=ficar macio}; pingue mais água se secar."
+  poach: "Acrescente {o soft} e cozinhe sem tampa por {time}, até amaciar e formar calda."
+  cool: "Prove e adoce mais, se precisar. Deixe em pedaços ou amasse com um garfo e espere {time} para amornar."
+  tips: "Dura quatro dias na geladeira e pode ser congelada."
+  serve: "Morna ou fria, pura ou com {yogurt}."
+fr:
+  title: "Compote {de fruit}"
+  syrup: "Portez {le water} à frémissement dans une casserole avec {le sweet+splash+spice+dried}."
+  stew: "Ajoutez {le firm}, couvrez et laissez fondre {time} à feu doux, en ajoutant un peu d'eau si le fond attache."
+  poach: "Ajoutez {le soft} et laissez compoter {time} à découvert."
+  cool: "Goûtez et sucrez davantage si besoin. Gardez les morceaux ou écrasez à la fourchette, puis laissez tiédir {time}."
+  tips: "Elle se garde quatre jours au frais et se congèle bien."
+  serve: "Tiède ou froide, nature ou avec {du yogurt}."
+de:
+  title: "{fruit~kompott}"
+  syrup: "{Den water} mit {dem sweet+splash+spice+dried} in einem Topf aufkochen."
+  stew: "{Den firm} zugeben und zugedeckt bei kleiner Hitze {time} weich dünsten, bei Bedarf etwas Wasser nachgießen."
+  poach: "{Den soft} zugeben und offen {time} weich köcheln."
+  cool: "Probieren und bei Bedarf nachsüßen. Stückig lassen oder mit der Gabel zerdrücken und {time} abkühlen lassen."
+  tips: "Hält sich im Kühlschrank vier Tage und lässt sich gut einfrieren."
+  serve: "Warm oder kalt, pur oder zu {yogurt}."
+it:
+  title: "Composta di {fruit}"
+  syrup: "Portate a bollore {il water} in un pentolino con {il sweet+splash+spice+dried}."
+  stew: "Unite {il firm}, coprite e cuocete {time} a fuoco dolce, finché {firm=è tenero}; aggiungete poca acqua se asciuga."
+  poach: "Aggiungete {il soft} e fate sobbollire {time} senza coperchio."
+  cool: "Assaggiate e dolcificate ancora se serve. Lasciatela a pezzi o schiacciatela con la forchetta e fate intiepidire {time}."
+  tips: "Si conserva quattro giorni in frigorifero e si può congelare."
+  serve: "Tiepida o fredda, da sola o con {il yogurt}."

@@ -1,0 +1,98 @@
+family: fritter
+serves: 4
+prep: 3
+needs: [star]
+apart: [[fish, cheese], [fish, meat], [fish, beetroot]]
+palettes: [italian, french, spanish, portuguese, german, british, nordic, greek, levantine, indian, american, mexican, caribbean, argentine, brazilian]
+items:
+  egg: 2
+  flour: or chickpea-flour or gluten-free-flour or breadcrumbs or oats or cornmeal 80 g, minor
+  oil: 4 tbsp, for-frying
+  salt: 0.75 tsp
+  pepper: to-taste
+slots:
+  star:
+    pick: 1-2
+    role: core
+    from:
+      zucchini: 600 g, grated-coarse, as wrung
+      potato: 700 g, peeled-grated, as wrung
+      sweetcorn: 420 g, drained
+      carrot: 450 g, peeled-grated
+      sweet-potato: 500 g, peeled-grated
+      pumpkin: 500 g, peeled-grated
+      cauliflower: 500 g, florets, 6 min, as parboiled
+      broccoli: 500 g, florets, 5 min, as parboiled
+      spinach: or chard 500 g, washed, 2 min, as parboiled
+      leek: 500 g, sliced, 6 min, as parboiled
+      eggplant: 600 g, diced, 8 min, as parboiled
+      cabbage: 400 g, shredded, as wrung
+      kohlrabi: or turnip 550 g, peeled-grated, as wrung
+      parsnip: or celeriac 450 g, peeled-grated
+      beetroot: 450 g, peeled-grated, as wrung
+      chickpea: 480 g, drained-rinsed, as crushed
+      white-bean: or black-bean or kidney-bean or pinto-bean 480 g, drained-rinsed, as crushed
+      cooked-lentil: 450 g, drained-rinsed, as crushed
+      pea: 400 g, thawed, as crushed
+      tuna: 320 g, drained, as fish
+      sardine: 280 g, drained, as fish
+      white-fish: or salmon 400 g, skinless, chopped-fine, as fish
+      shrimp: or cooked-shrimp 350 g, peeled, chopped, as fish
+      crab-meat: or surimi 300 g, chopped, as fish
+      cooked-rice: or cooked-quinoa 400 g, cold
+      mashed-potato: 500 g, cold
+  cheese: { pick: 0-1, from: { feta: "100 g, crumbled", parmesan: "40 g, grated", cheese: "80 g, grated", halloumi: "or mozzarella 100 g, grated", fresh-cheese: "or goat-cheese or ricotta 100 g, crumbled" } }
+  meat: { pick: 0-1, role: minor, from: { ham: "80 g, diced-small", chorizo: "or cured-ham or salami 60 g, diced-small" } }
+  allium: { pick: 0-1, usually: 1, role: minor, from: { spring-onion: "3, sliced-thin", onion: "0.5, chopped-fine" } }
+  spice: { pick: 0-2, seasoning: true, use: [spices], from: { garlic: "1 clove, grated-fine", chilli: "1, seeded-chopped" } }
+  herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
+  dip: { pick: 0-1, role: minor, from: { yogurt: "150 g, to-serve", sour-cream: "or quark 150 g, to-serve", tzatziki: "150 g, to-serve", mayonnaise: "or aioli 4 tbsp, to-serve" } }
+steps: { wring: "10, if wrung", parboil: "parboiled + 5, if parboiled", mix: 3, fry: "3-4", repeat: 12 }
+en:
+  title: "{star.sg} fritters[ with {cheese}]"
+  wring: "Toss {the wrung} with {the salt} and leave for {time}. Wring out hard in a clean cloth."
+  parboil: "Boil {the parboiled} for {time}, until tender. Drain, cool for {time2}, press dry and chop."
+  mix: "[Roughly crush {the crushed} with a fork. ]Beat {the egg} with {the flour}, then stir in {the star+cheese+meat+allium+spice+herb}. Season with [{!wrung}{salt+pepper}//{pepper}]."
+  fry: "Heat half {the oil} in a frying pan over a medium heat. Add heaped spoonfuls, flatten to {1 cm} and fry for {time} on each side, until golden and cooked through."
+  repeat: "Drain on kitchen paper and fry the rest in the same way.[ Serve with {the dip}.]"
+  tips: "Fry a small one first. If it falls apart, stir in another spoonful of {flour}."
+es:
+  title: "Tortitas de {star.sg}[ con {cheese}]"
+  wring: "Mezcla {el wrung} con {el salt} y deja reposar {time}. Exprime con fuerza en un paño limpio."
+  parboil: "Cuece {el parboiled} {time} en agua hirviendo. Escurre, deja enfriar {time2}, presiona para quitar el agua y pica."
+  mix: "[Aplasta un poco {el crushed} con un tenedor. ]Bate {el egg} con {el flour} e incorpora {el star+cheese+meat+allium+spice+herb}. Sazona con [{!wrung}{salt+pepper}//{pepper}]."
+  fry: "Calienta la mitad {del oil} en una sartén a fuego medio. Pon cucharadas colmadas, aplánalas a {1 cm} y fríe {time} por lado, hasta que estén doradas y hechas por dentro."
+  repeat: "Escurre sobre papel de cocina y fríe el resto igual.[ Sirve con {el dip}.]"
+  tips: "Fríe primero una pequeña. Si se deshace, añade otra cucharada de {flour}."
+pt:
+  title: "Bolinhos de {star.sg}[ com {cheese}]"
+  wring: "Misture {o wrung} com {o salt} e espere {time}. Esprema com força em um pano limpo."
+  parboil: "Cozinhe {o parboiled} em água fervente por {time}. Escorra, deixe esfriar por {time2}, aperte para secar e pique."
+  mix: "[Amasse um pouco {o crushed} com um garfo. ]Bata {o egg} com {o flour} e junte {o star+cheese+meat+allium+spice+herb}. Tempere com [{!wrung}{salt+pepper}//{pepper}]."
+  fry: "Aqueça metade {do oil} em uma frigideira em fogo médio. Ponha colheradas cheias, achate até {1 cm} e frite por {time} de cada lado, até dourar e cozinhar por dentro."
+  repeat: "Escorra em papel-toalha e frite o restante do mesmo modo.[ Sirva com {o dip}.]"
+  tips: "Frite primeiro um pequeno. Se desmanchar, junte mais uma colher de {flour}."
+fr:
+  title: "Galettes {de star}[ {au cheese}]"
+  wring: "Mélangez {le wrung} avec {le salt} et laissez dégorger {time}. Essorez fermement dans un torchon."
+  parboil: "Faites cuire {le parboiled} {time} à l'eau bouillante. Égouttez, laissez tiédir {time2}, pressez et hachez."
+  mix: "[Écrasez grossièrement {le crushed} à la fourchette. ]Battez {le egg} avec {le flour}, puis ajoutez {le star+cheese+meat+allium+spice+herb}. Assaisonnez [{!wrung}{de salt+pepper}//{de pepper}]."
+  fry: "Faites chauffer la moitié {du oil} dans une poêle à feu moyen. Déposez de grosses cuillerées, aplatissez à {1 cm} et faites dorer {time} par face, jusqu'à cuisson à cœur."
+  repeat: "Égouttez sur du papier absorbant et faites cuire le reste de même.[ Servez avec {le dip}.]"
+  tips: "Faites d'abord un essai. Si la galette se défait, ajoutez une cuillerée {de flour}."
+de:
+  title: "{star~puffer}[ mit {cheese}]"
+  wring: "{Den wrung} mit {dem salt} mischen, {time} ziehen lassen und in einem Tuch kräftig ausdrücken."
+  parboil: "{Den parboiled} in kochendem Wasser {time} garen. Abgießen, {time2} abkühlen lassen, ausdrücken und hacken."
+  mix: "[{Den crushed} mit der Gabel grob zerdrücken. ]{Den egg} mit {dem flour} verquirlen, dann {den star+cheese+meat+allium+spice+herb} untermischen. Mit [{!wrung}{salt+pepper}//{pepper}] würzen."
+  fry: "Die Hälfte {vom oil} in einer Pfanne erhitzen. Gehäufte Löffel hineinsetzen, auf {1 cm} flach drücken und bei mittlerer Hitze je Seite {time} goldbraun und gar braten."
+  repeat: "Auf Küchenpapier abtropfen lassen und den Rest ebenso braten.[ Mit {dem dip} servieren.]"
+  tips: "Erst einen kleinen Probepuffer braten. Zerfällt er, noch einen Löffel {flour} unterrühren."
+it:
+  title: "Frittelle di {star}[ con {cheese}]"
+  wring: "Mescolate {il wrung} con {il salt} e lasciate riposare {time}. Strizzate con forza in un canovaccio."
+  parboil: "Lessate {il parboiled} per {time}. Scolate, fate intiepidire {time2}, strizzate e tritate."
+  mix: "[Schiacciate un po' {il crushed} con la forchetta. ]Sbattete {il egg} con {il flour}, poi unite {il star+cheese+meat+allium+spice+herb}. Insaporite con [{!wrung}{salt+pepper}//{pepper}]."
+  fry: "Scaldate metà {del oil} in padella a fuoco medio. Versate cucchiaiate colme, appiattite a {1 cm} e friggete {time} per lato, finché sono dorate e cotte all'interno."
+  repeat: "Scolate su carta da cucina e friggete il resto allo stesso modo.[ Servite con {il dip}.]"
+  tips: "Fate prima una piccola prova. Se si sfalda, aggiungete un cucchiaio di {flour}."

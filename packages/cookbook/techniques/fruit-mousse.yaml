@@ -1,0 +1,77 @@
+family: mousse
+serves: 4
+prep: 3
+needs: [fruit, flavour]
+apart: [[fruit, flavour], [dulce-de-leche, condensed-milk], [chocolate-spread, condensed-milk]]
+items:
+  cream: 250 ml, cold
+  sugar: or icing-sugar 40 g, minor
+slots:
+  fruit:
+    pick: 0-1
+    role: core
+    from:
+      strawberry: 300 g, hulled, as blended
+      raspberry: 250 g, as blended
+      mango: 300 g, peeled-diced, as blended
+      blackberry: or blueberry 250 g, as blended
+      peach: 300 g, peeled-diced, as blended
+      apricot: 300 g, very-ripe, pitted, as blended
+      canned-peach: 250 g, drained, as blended
+      banana: 2, ripe, as blended
+      passion-fruit: 6, halved, as strained
+      lemon: 1, zested-juiced, as citrus
+      lime: 2, zested-juiced, as citrus
+      orange: 1, zested-juiced, as citrus
+  flavour:
+    pick: 0-1
+    role: core
+    from: { cocoa: "25 g, sifted", instant-coffee: 2 tsp, dulce-de-leche: 120 g, chocolate-spread: 120 g, vanilla: 2 tsp, cinnamon: 1 tsp }
+  body:
+    pick: 0-1
+    usually: 1
+    from: { yogurt: greek-yogurt 200 g, quark: 200 g, condensed-milk: 120 g, mascarpone: 150 g, cream-cheese: "150 g, softened", ricotta: 200 g }
+  crunch: { pick: 0-1, role: minor, use: [dessert-nuts], from: { plain-biscuit: "or speculoos or amaretti 40 g, crushed", meringue: "30 g, crushed", dark-chocolate: "20 g, grated" } }
+steps: { prepare: "3, if fruit", whip: 4, fold: 2, chill: 2h, finish: "1, if crunch" }
+en:
+  title: "{fruit+flavour.sg} mousse"
+  prepare: "[Blend {the blended} until smooth.][Scoop out the pulp of {the strained} and press it through a sieve.][Mix the zest and juice of {the citrus} in a bowl.]"
+  whip: "Whip {the cream} with {the sugar} until it holds firm peaks."
+  fold: "[Beat {the body+flavour} smooth with a spoonful of the whipped mixture, then fold in the rest. ][{?fruit}Fold in the fruit a little at a time, keeping in the air. ]Spoon into glasses."
+  finish: "Scatter with {the crunch} just before serving."
+  tips: "Chill the bowl first, and stop whipping as soon as the peaks stand up, or it turns grainy."
+es:
+  title: "Mousse de {fruit+flavour.sg}"
+  prepare: "[Tritura {el blended} hasta que no queden trozos.][Saca la pulpa {del strained} y pásala por un colador.][Mezcla la ralladura y el zumo {del citrus} en un bol.]"
+  whip: "Bate {el cream} con {el sugar} hasta que forme picos firmes."
+  fold: "[Mezcla {el body+flavour} con una cucharada de lo batido hasta que no haya grumos e incorpora el resto. ][{?fruit}Añade la fruta poco a poco, con movimientos envolventes. ]Reparte en vasitos."
+  finish: "Decora con {el crunch} justo antes de servir."
+  tips: "Enfría antes el bol y deja de batir en cuanto se formen picos, para que no se corte."
+pt:
+  title: "Mousse de {fruit+flavour.sg}"
+  prepare: "[Triture {o blended} até ficar liso.][Retire a polpa {do strained} e passe por uma peneira.][Misture as raspas e o suco {do citrus} em uma tigela.]"
+  whip: "Bata {o cream} com {o sugar} até formar picos firmes."
+  fold: "[Misture {o body+flavour} com uma colherada do que bateu até ficar liso e incorpore o restante. ][{?fruit}Junte a fruta aos poucos, de baixo para cima. ]Distribua em taças."
+  finish: "Decore com {o crunch} na hora de servir."
+  tips: "Gele a tigela antes e pare de bater assim que formar picos, para não talhar."
+fr:
+  title: "Mousse {au fruit+flavour}"
+  prepare: "[Mixez finement {le blended}.][Prélevez la pulpe {du strained} et passez-la au tamis.][Mélangez le zeste et le jus {du citrus} dans un bol.]"
+  whip: "Fouettez {le cream} avec {le sugar} jusqu'à obtenir des pics fermes."
+  fold: "[Lissez {le body+flavour} avec une cuillerée de cette préparation, puis incorporez le reste. ][{?fruit}Ajoutez les fruits peu à peu, en soulevant la masse. ]Répartissez dans des verrines."
+  finish: "Parsemez {de crunch} au moment de servir."
+  tips: "Refroidissez le saladier et cessez de fouetter dès que les pics tiennent, sinon la mousse graine."
+de:
+  title: "{fruit+flavour~mousse}"
+  prepare: "[{Den blended} fein pürieren.][Das Mark aus {dem strained} löffeln und durch ein Sieb streichen.][Abgeriebene Schale und Saft {vom citrus} in einer Schüssel mischen.]"
+  whip: "{Den cream} mit {dem sugar} steif schlagen."
+  fold: "[{Den body+flavour} mit einem Löffel davon glatt rühren, dann den Rest unterheben. ][{?fruit}Die Frucht nach und nach locker unterziehen. ]In Gläser füllen."
+  finish: "Kurz vor dem Servieren mit {dem crunch} bestreuen."
+  tips: "Die Schüssel vorher kühlen und aufhören, sobald Spitzen stehen bleiben, sonst wird die Masse grießig."
+it:
+  title: "Mousse {al fruit+flavour}"
+  prepare: "[Frullate finemente {il blended}.][Prelevate la polpa {del strained} e passatela al setaccio.][Mescolate la scorza e il succo {del citrus} in una ciotola.]"
+  whip: "Montate {il cream} con {il sugar} finché il composto è ben fermo."
+  fold: "[Lavorate {il body+flavour} con un cucchiaio del composto, poi incorporate il resto. ][{?fruit}Unite la frutta poco alla volta, dal basso verso l'alto. ]Dividete in bicchierini."
+  finish: "Completate con {il crunch} al momento di servire."
+  tips: "Raffreddate prima la ciotola e fermatevi appena si formano le punte, altrimenti diventa granulosa."

@@ -1,0 +1,80 @@
+family: tart
+serves: 8
+prep: 5
+needs: [fruit]
+items:
+  pastry: shortcrust-pastry or sweet-pastry or puff-pastry 1 sheet
+  sugar: or brown-sugar 60 g, minor
+  butter: 25 g, optional, cold-cubed
+slots:
+  fruit:
+    pick: 1-2
+    role: core
+    from:
+      apple: 700 g, peeled-sliced-thin
+      pear: 700 g, peeled-sliced
+      plum: 700 g, pitted, halved
+      apricot: 700 g, pitted, halved
+      peach: 700 g, wedges
+      cherry: or sour-cherry 550 g, pitted
+      fig: 550 g, quartered
+      rhubarb: 550 g, chunks
+      blueberry: or blackberry 450 g
+      banana: 500 g, sliced-thick
+      pineapple: 550 g, peeled-sliced-thin
+      grape: 500 g, halved
+      canned-peach: or canned-pear or canned-apricot 500 g, drained, sliced
+  layer: { pick: 0-1, usually: 1, role: minor, from: { ground-almond: or ground-hazelnut or ground-walnut 50 g, semolina: 2 tbsp, plain-biscuit: "or speculoos or amaretti 50 g, crushed", desiccated-coconut: 3 tbsp } }
+  spice: { pick: 0-1, seasoning: true, from: { cinnamon: 0.5 tsp, vanilla-sugar: 2 tsp, cardamom: 0.25 tsp } }
+  glaze: { pick: 0-1, role: minor, from: { apricot-jam: 2 tbsp, honey: 2 tbsp } }
+steps: { heat-oven: 200C, line: 4, fill: 6, bake: 35-40, cool: 15 }
+en:
+  title: "{fruit.sg} tart"
+  line: "Line a {pan 26} tart tin with {the pastry} and prick the base with a fork.[ Scatter with {the layer} to soak up the juices.]"
+  fill: "Arrange {the fruit} on top in tight circles. Sprinkle with {the sugar+spice}[ and dot with {the butter}]."
+  bake: "Bake low in the oven for {time}, until the crust is deep golden and the fruit is tender."
+  cool: "[Warm {the glaze} and brush over the top. ]Leave to cool for {time} before slicing."
+  tips: "Stand the tin on a preheated baking tray for a crisp base."
+  serve: "Just warm, with {ice-cream}."
+es:
+  title: "Tarta de {fruit.sg}"
+  line: "Forra un molde de tarta de {pan 26} con {el pastry} y pincha el fondo con un tenedor.[ Reparte {el layer} para absorber la humedad.]"
+  fill: "Coloca {el fruit} en círculos apretados. Espolvorea con {el sugar+spice}[ y reparte {el butter} por encima]."
+  bake: "Hornea {time} en la parte baja del horno, hasta que el borde esté bien dorado y la fruta, tierna."
+  cool: "[Calienta {el glaze} y pinta la superficie. ]Deja templar {time} antes de cortar."
+  tips: "Apoya el molde en una bandeja ya caliente para que la base quede crujiente."
+  serve: "Tibia, con {ice-cream}."
+pt:
+  title: "Torta de {fruit.sg}"
+  line: "Forre uma forma baixa de {pan 26} com {o pastry} e fure o fundo com um garfo.[ Espalhe {o layer} para absorver o líquido da fruta.]"
+  fill: "Arrume {o fruit} em círculos bem juntos. Polvilhe com {o sugar+spice}[ e distribua {o butter} por cima]."
+  bake: "Asse na parte baixa do forno por {time}, até a borda dourar bem e a fruta ficar macia."
+  cool: "[Aqueça {o glaze} e pincele a superfície. ]Deixe amornar por {time} antes de cortar."
+  tips: "Apoie a forma em uma assadeira já quente para o fundo ficar crocante."
+  serve: "Morna, com {ice-cream}."
+pt-PT:
+  title: "Tarte de {fruit.sg}"
+fr:
+  title: "Tarte {au fruit}"
+  line: "Foncez un moule à tarte de {pan 26} avec {le pastry} et piquez le fond à la fourchette.[ Parsemez {de layer} pour absorber le jus.]"
+  fill: "Disposez {le fruit} en rosace serrée. Saupoudrez {de sugar+spice}[ et répartissez {le butter} par-dessus]."
+  bake: "Enfournez {time} dans le bas du four, jusqu'à ce que la pâte soit bien dorée et les fruits fondants."
+  cool: "[Faites tiédir {le glaze} et badigeonnez-en le dessus. ]Attendez {time} avant de découper."
+  tips: "Posez le moule sur une plaque déjà chaude pour un fond croustillant."
+  serve: "Tiède, avec {du ice-cream}."
+de:
+  title: "{fruit~tarte}"
+  line: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen und den Boden mehrmals einstechen.[ Mit {dem layer} bestreuen, damit er nicht durchweicht.]"
+  fill: "{Den fruit} dicht an dicht im Kreis darauflegen. Mit {dem sugar+spice} bestreuen[ und {den butter} darauf verteilen]."
+  bake: "Im unteren Ofendrittel {time} backen, bis der Rand goldbraun und das Obst weich ist."
+  cool: "[{Den glaze} erwärmen und die Tarte damit bestreichen. ]Vor dem Anschneiden {time} abkühlen lassen."
+  tips: "Auf einem vorgeheizten Blech wird der Boden besonders knusprig."
+  serve: "Lauwarm mit {ice-cream}."
+it:
+  title: "Crostata di {fruit}"
+  line: "Foderate uno stampo da crostata di {pan 26} con {il pastry} e bucherellate il fondo.[ Cospargete con {il layer} per assorbire il succo.]"
+  fill: "Disponete {il fruit} in cerchi fitti. Spolverizzate con {il sugar+spice}[ e distribuite sopra {il butter}]."
+  bake: "Cuocete {time} nella parte bassa del forno, finché il bordo è ben dorato e la frutta è tenera."
+  cool: "[Scaldate {il glaze} e spennellate la superficie. ]Lasciate intiepidire {time} prima di affettare."
+  tips: "Appoggiate lo stampo su una teglia già calda per un fondo croccante."
+  serve: "Tiepida, con {il ice-cream}."

@@ -1,0 +1,158 @@
+family: salad
+serves: 4
+prep: 2
+needs: [grain]
+apart: [[seafood, cheese], [shrimp, cheese]]
+palettes:
+  [
+    italian,
+    french,
+    spanish,
+    portuguese,
+    german,
+    british,
+    greek,
+    levantine,
+    maghreb,
+    american,
+    mexican,
+    andean,
+    argentine,
+    brazilian,
+  ]
+items:
+  oil: olive-oil or oil 4 tbsp, minor
+  acid: lemon-juice or vinegar or lime-juice or balsamic-vinegar 2 tbsp, optional
+  salt: to-taste
+  pepper: to-taste
+slots:
+  grain:
+    pick: 1
+    role: core
+    from:
+      short-pasta: 300 g, 10 min, as simmered
+      rice: 250 g, 14 min, as simmered
+      couscous: 250 g, 5 min, as steeped
+      quinoa: 220 g, rinsed, 14 min, as simmered
+      bulgur: 220 g, 12 min, as simmered
+      orzo: 280 g, 8 min, as simmered
+      pearl-couscous: 250 g, 9 min, as simmered
+      brown-rice: 250 g, 30 min, as simmered
+      wild-rice: or black-rice 220 g, 40 min, as simmered
+      farro: 250 g, 30 min, as simmered
+      pearl-barley: 250 g, 30 min, as simmered
+      freekeh: 220 g, 22 min, as simmered
+      buckwheat: 220 g, 12 min, as simmered
+      millet: 220 g, rinsed, 12 min, as simmered
+      cooked-pasta: 650 g, cold
+      cooked-rice: 600 g, cold
+      cooked-quinoa: 600 g, cold
+  protein: { pick: 0-1, use: [salad-proteins] }
+  cheese: { pick: 0-1, use: [salad-cheeses] }
+  veg:
+    pick: 1
+    use: [salad-extras]
+    from:
+      tomato: 400 g, diced
+      cucumber: 300 g, diced
+      bell-pepper: 240 g, seeded-chopped
+      pea: 200 g, 3 min, as blanched
+      broccoli: 300 g, florets, 4 min, as blanched
+      green-bean: 250 g, chunks, 7 min, as blanched
+      asparagus: 250 g, chunks, 4 min, as blanched
+      zucchini: 300 g, diced, 2 min, as blanched
+      mixed-vegetables: 300 g, 5 min, as blanched
+  extra:
+    {
+      pick: 0-3,
+      usually: 1,
+      use: [salad-extras],
+      from:
+        {
+          cucumber: "300 g, diced",
+          chickpea: "240 g, drained-rinsed",
+          black-bean: "or kidney-bean 240 g, drained-rinsed",
+          pomegranate-seed: 90 g,
+        },
+    }
+  allium: { pick: 0-1, usually: 1, role: minor, use: [salad-onions] }
+  nut: { pick: 0-1, role: minor, use: [salad-nuts] }
+  accent: { pick: 0-2, seasoning: true, use: [salad-accents] }
+  herb: { pick: 0-1, usually: 1, seasoning: true, use: [salad-herbs] }
+steps:
+  {
+    cook: "simmered + 5, if simmered",
+    steep: "steeped + 5, if steeped",
+    blanch: "blanched, if blanched",
+    hard-boil: "10, of boiled, if boiled, during",
+    sear: "seared, if seared",
+    dress: 2,
+    toss: 2,
+    top: 1,
+  }
+en:
+  title: "{grain.sg} salad with [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
+  blanch: "Boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
+  sear: "Fry {the seared} in a little of {the oil} over a medium-high heat for {time}, turning, until golden and cooked through. Leave to cool a little."
+  dress: "In a large bowl, whisk {the oil} with [{the acid+accent}, plus ]{salt+pepper}."
+  top: "[Arrange {the protein+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
+  cook: "Boil {the simmered} in plenty of salted water for about {time}, until just tender. Rinse under cold water and drain for {time2}."
+  steep: "Pour an equal volume of boiling salted water over {the steeped}, cover and leave for {time}. Fluff with a fork and spread out to cool for {time2}."
+  toss: "Add {the grain} and toss well, then fold in {the veg+extra+allium}.[ Quarter {the boiled}.]"
+  tips: "If you make it ahead, chill it straight away, eat it within a day and freshen it with a little more {oil}."
+  serve: "Cool, as a packed lunch or at a picnic."
+es:
+  title: "Ensalada de {grain} con [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
+  blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
+  sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
+  dress: "En un bol grande, bate {el oil} con [{el acid+accent}, además de ]{salt+pepper}."
+  top: "[Reparte por encima {el protein+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
+  cook: "Cuece {el simmered} en abundante agua con sal durante {time}, hasta que {simmered=esté} al dente. Enfría con agua y deja escurrir {time2}."
+  steep: "Cubre {el steeped} con su mismo volumen de agua hirviendo con sal, tapa y espera {time}. Suelta con un tenedor y deja enfriar {time2}."
+  toss: "Añade {el grain}, mezcla bien e incorpora {el veg+extra+allium}.[ Corta {el boiled} en cuartos.]"
+  tips: "Si la preparas con antelación, refrigérala enseguida, cómela en un día y reavívala con un poco más de {oil}."
+  serve: "Fresca, para llevar al trabajo o de excursión."
+pt:
+  title: "Salada de {grain} com [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
+  blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
+  sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
+  dress: "Em uma tigela grande, bata {o oil} com [{o acid+accent}, mais ]{salt+pepper}."
+  top: "[Distribua por cima {o protein+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
+  cook: "Cozinhe {o simmered} em bastante água com sal por cerca de {time}, até ficar al dente. Passe por água fria e deixe escorrer por {time2}."
+  steep: "Cubra {o steeped} com o mesmo volume de água fervente com sal, tampe e espere {time}. Solte com um garfo e deixe esfriar por {time2}."
+  toss: "Junte {o grain}, misture bem e acrescente {o veg+extra+allium}.[ Corte {o boiled} em quartos.]"
+  tips: "Se fizer com antecedência, leve logo à geladeira, consuma em um dia e regue com mais um fio de {oil}."
+  serve: "Fria, na marmita ou em um piquenique."
+fr:
+  title: "Salade {de grain} [{au protein+veg}{!cheese}//{au protein+cheese}{?protein}//{au veg+cheese}]"
+  blanch: "Faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
+  sear: "Faites dorer {le seared} {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à cuisson à cœur. Laissez tiédir."
+  dress: "Dans un saladier, fouettez {le oil} avec [{le acid+accent}, ainsi que ]{du salt+pepper}."
+  top: "[Répartissez {le protein+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
+  cook: "Faites cuire {le simmered} environ {time} dans beaucoup d'eau bouillante salée. Rincez à l'eau froide et laissez égoutter {time2}."
+  steep: "Arrosez {le steeped} du même volume d'eau bouillante salée, couvrez et laissez gonfler {time}. Égrainez à la fourchette et laissez refroidir {time2}."
+  toss: "Ajoutez {le grain}, mélangez bien, puis incorporez {le veg+extra+allium}.[ Coupez {le boiled} en quartiers.]"
+  tips: "Préparée à l'avance, elle va aussitôt au frais et se mange dans la journée, ravivée d'un filet {de oil}."
+  serve: "Bien fraîche, au bureau ou en pique-nique."
+de:
+  title: "{grain~salat} mit [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
+  blanch: "{Den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
+  sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
+  dress: "In einer großen Schüssel {den oil} mit [{dem acid+accent} sowie ]{salt+pepper} verquirlen."
+  top: "[{Den protein+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
+  cook: "{Den simmered} in reichlich Salzwasser etwa {time} bissfest kochen, kalt abspülen und {time2} abtropfen lassen."
+  steep: "{Den steeped} mit der gleichen Menge kochendem Salzwasser übergießen und zugedeckt {time} quellen lassen. Auflockern und {time2} abkühlen lassen."
+  toss: "{Den grain} gründlich untermischen, dann {den veg+extra+allium} unterheben.[ {Den boiled} vierteln.]"
+  tips: "Vorbereiteten Salat sofort kühlen, binnen eines Tages essen und mit etwas {oil} auffrischen."
+  serve: "Kalt, fürs Büro oder zum Picknick."
+it:
+  title: "Insalata di {grain} con [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
+  blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
+  sear: "Rosolate {il seared} con un filo di {oil} per {time} a fuoco vivace, girando, fino a cottura completa. Lasciate intiepidire."
+  dress: "In un'insalatiera sbattete {il oil} con [{il acid+accent}, più ]{salt+pepper}."
+  top: "[Distribuite sopra {il protein+cheese}. ][Completate con {il nut+herb}. ]Regolate il condimento e servite."
+  cook: "Lessate {il simmered} al dente in abbondante acqua salata per circa {time}. Passate sotto l'acqua fredda e lasciate scolare {time2}."
+  steep: "Coprite {il steeped} con pari volume di acqua bollente salata e lasciate gonfiare {time} con il coperchio. Sgranate e fate raffreddare {time2}."
+  toss: "Unite {il grain}, mescolate bene e aggiungete {il veg+extra+allium}.[ Dividete {il boiled} in spicchi.]"
+  tips: "Se la preparate in anticipo, mettetela subito in frigorifero, consumatela entro un giorno e ravvivatela con un filo di {oil}."
+  serve: "Fresca, in ufficio o per un picnic."

@@ -1,0 +1,92 @@
+family: meatball
+serves: 4
+prep: 3
+needs: [meat]
+apart: [[coconut-milk, boiled], [fish, cheese], [creamy, cheese]]
+palettes: [italian, french, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, indian, american, mexican, argentine, brazilian]
+items:
+  oil: olive-oil or oil 2 tbsp, minor
+  egg: 1, optional
+  salt: 0.75 tsp
+  pepper: to-taste
+slots:
+  meat:
+    pick: 1
+    role: core
+    from:
+      ground-meat: ground-beef 500 g, as plain
+      ground-chicken: 500 g, keep, as hen
+      ground-turkey: 500 g, keep, as bird
+      ground-lamb: 500 g, as mutton
+      sausage-meat: 500 g, as plain
+      plant-mince: 450 g, as meatless
+      white-fish: or salmon 500 g, skinless, chopped-fine, as fish
+  binder: { pick: 1, role: minor, from: { breadcrumbs: 50 g, bread: "60 g, crumbled", oats: 40 g, cracker: "or rusk 40 g, crushed", cooked-rice: 120 g, flour: 2 tbsp, cornmeal: or semolina 3 tbsp } }
+  sauce:
+    pick: 0-1
+    from:
+      canned-tomato: 600 g, 15 min, as red
+      tomato: 700 g, chopped-fine, 20 min, as red
+      cream: or cooking-cream or sour-cream 200 ml, 8 min, as creamy
+      coconut-milk: 300 ml, 10 min, as creamy
+  cheese: { pick: 0-1, role: minor, from: { parmesan: "40 g, grated", feta: "80 g, crumbled", cheese: "60 g, grated" } }
+  allium: { pick: 0-1, usually: 1, role: minor, from: { onion: "0.5, grated", spring-onion: "2, chopped-fine" } }
+  veg: { pick: 0-1, role: minor, from: { zucchini: "150 g, grated, squeezed-dry", carrot: "100 g, grated-fine", spinach: "60 g, chopped-fine" } }
+  spice: { pick: 0-3, seasoning: true, use: [spices], from: { garlic: "2 clove, grated-fine", mustard: 2 tsp, ginger: "15 g, peeled-grated", worcestershire-sauce: 2 tsp } }
+  herb: { pick: 0-1, usually: 1, seasoning: true, use: [salad-herbs] }
+  side: { pick: 0-1, from: { rice: "280 g, as steamed", pasta: "spaghetti 320 g, as boiled", potato: "800 g, peeled-chunks, as spuds" } }
+steps: { mix: 4, shape: 6, cook-rice: "12 + 5, of rice, if steamed", boil-until-tender: "20, of spuds, if spuds", brown: "8, during", finish: 6, simmer: "sauce, if sauce", boil-pasta: "12, of boiled, if boiled, during", plate: "1, if side" }
+en:
+  title: "[{fish.sg} balls//{?hen}Chicken meatballs//{?bird}Turkey meatballs//{?mutton}Lamb meatballs//{?meatless}Veggie balls//{?plain}Meatballs][{?red} in tomato sauce//{?creamy} in a creamy sauce][ with {side}]"
+  mix: "Moisten {the binder} with a few spoonfuls of water. Add {the meat+egg+cheese+allium+veg+spice+herb}, season with {salt+pepper} and mix just until it holds together."
+  shape: "With wet hands, roll into balls {4 cm} across."
+  brown: "Heat {the oil} in a large frying pan and brown the balls all over for {time} over a medium-high heat."
+  finish: "Lower the heat, add a splash of water, cover and cook for {time}[{!sauce}, until cooked through to the centre]."
+  simmer: "Add {the sauce} and simmer gently for {time}, until the sauce has thickened and the balls are cooked through. Taste for seasoning."
+  plate: "Serve with {the side}."
+  tips: "Fry a teaspoon of the mixture and taste it before you shape the rest."
+es:
+  title: "Albóndigas[ de {fish.sg}//{?hen} de pollo//{?bird} de pavo//{?mutton} de cordero//{?meatless} vegetales][{?red} en salsa de {tomato.sg}//{?creamy} en salsa cremosa][ con {side}]"
+  mix: "Humedece {el binder} con unas cucharadas de agua. Añade {el meat+egg+cheese+allium+veg+spice+herb}, sazona con {salt+pepper} y mezcla lo justo para que ligue."
+  shape: "Con las manos mojadas, forma bolas de {4 cm}."
+  brown: "Calienta {el oil} en una sartén grande y dóralas por todos lados {time} a fuego medio-alto."
+  finish: "Baja el fuego, añade un chorrito de agua, tapa y cocina {time}[{!sauce}, hasta que estén hechas por dentro]."
+  simmer: "Agrega {el sauce} y cuece {time} a fuego suave, hasta que la salsa espese y estén hechas por dentro. Rectifica la sazón."
+  plate: "Sirve con {el side}."
+  tips: "Fríe una cucharadita de la mezcla y pruébala antes de formar el resto."
+pt:
+  title: "Almôndegas[ de {fish.sg}//{?hen} de frango//{?bird} de peru//{?mutton} de {lamb}//{?meatless} vegetais][{?red} ao molho de tomate//{?creamy} ao molho cremoso][ com {side}]"
+  mix: "Molhe {o binder} com algumas colheres de água. Junte {o meat+egg+cheese+allium+veg+spice+herb}, tempere com {salt+pepper} e misture só até dar liga."
+  shape: "Com as mãos molhadas, faça bolas de {4 cm}."
+  brown: "Aqueça {o oil} em uma frigideira grande e doure-as de todos os lados por {time} em fogo médio-alto."
+  finish: "Abaixe o fogo, junte um pouco de água, tampe e cozinhe por {time}[{!sauce}, até ficarem cozidas por dentro]."
+  simmer: "Acrescente {o sauce} e cozinhe em fogo baixo por {time}, até o molho encorpar e ficarem cozidas por dentro. Acerte o tempero."
+  plate: "Sirva com {o side}."
+  tips: "Frite uma colherzinha da mistura e prove antes de moldar o restante."
+fr:
+  title: "Boulettes[ {de fish}//{?hen} de poulet//{?bird} de dinde//{?mutton} d'agneau//{?meatless} végétales// de viande][{?red} à la sauce tomate//{?creamy} en sauce crémeuse][ et {side}]"
+  mix: "Humectez {le binder} de quelques cuillerées d'eau. Ajoutez {le meat+egg+cheese+allium+veg+spice+herb}, assaisonnez {de salt+pepper} et mélangez sans trop travailler."
+  shape: "Avec les mains mouillées, façonnez des boules de {4 cm}."
+  brown: "Faites chauffer {le oil} dans une grande poêle et faites-les dorer {time} sur toutes les faces, à feu assez vif."
+  finish: "Baissez le feu, ajoutez un trait d'eau, couvrez et laissez cuire {time}[{!sauce}, jusqu'à cuisson à cœur]."
+  simmer: "Ajoutez {le sauce} et laissez mijoter {time}, jusqu'à ce que la sauce épaississe et qu'elles soient cuites à cœur. Rectifiez l'assaisonnement."
+  plate: "Servez avec {le side}."
+  tips: "Faites cuire une petite cuillerée de farce et goûtez-la avant de façonner le reste."
+de:
+  title: "[{fish~bällchen}//{?hen+bird}Geflügelbällchen//{?mutton}Lammbällchen//{?meatless}Veggiebällchen//Fleischbällchen][{?red} in Tomatensoße//{?creamy} in cremiger Soße][ mit {side}]"
+  mix: "{Den binder} mit ein paar Löffeln Wasser anfeuchten. {Den meat+egg+cheese+allium+veg+spice+herb} zugeben, mit {salt+pepper} würzen und nur kurz verkneten."
+  shape: "Mit nassen Händen Kugeln von {4 cm} formen."
+  brown: "{Den oil} in einer großen Pfanne erhitzen und die Bällchen bei kräftiger Hitze {time} rundum anbraten."
+  finish: "Die Hitze verringern, einen Schuss Wasser zugeben und zugedeckt {time} garen[{!sauce}, bis sie innen ganz durch sind]."
+  simmer: "{Den sauce} zugeben und {time} sanft köcheln lassen, bis die Soße sämig ist und die Bällchen durchgegart sind. Abschmecken."
+  plate: "Mit {dem side} servieren."
+  tips: "Vor dem Formen einen Teelöffel der Masse braten und probieren."
+it:
+  title: "Polpette[ di {fish}//{?hen} di pollo//{?bird} di tacchino//{?mutton} di agnello//{?meatless} vegetali][{?red} al sugo//{?creamy} in salsa cremosa// in padella][ con {side}]"
+  mix: "Inumidite {il binder} con qualche cucchiaio d'acqua. Unite {il meat+egg+cheese+allium+veg+spice+herb}, insaporite con {salt+pepper} e impastate quanto basta."
+  shape: "Con le mani bagnate formate palline di {4 cm}."
+  brown: "Scaldate {il oil} in una padella ampia e rosolatele su tutti i lati per {time} a fuoco vivace."
+  finish: "Abbassate il fuoco, unite un goccio d'acqua, coprite e cuocete {time}[{!sauce}, finché sono cotte al cuore]."
+  simmer: "Aggiungete {il sauce} e fate sobbollire {time}, finché la salsa si addensa e sono cotte al cuore. Regolate il condimento."
+  plate: "Servite con {il side}."
+  tips: "Cuocete un cucchiaino di impasto e assaggiatelo prima di formare il resto."

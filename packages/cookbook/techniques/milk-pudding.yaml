@@ -1,0 +1,80 @@
+family: pudding
+serves: 4
+prep: 2
+needs: [liquid, flavour, rich]
+apart: [[citrus, cocoa], [instant-coffee, fruit], [matcha, cinnamon]]
+items:
+  starch: cornstarch or potato-starch or custard-powder or flour 45 g
+  sugar: or brown-sugar 70 g, minor
+slots:
+  liquid: { pick: 1, role: core, from: { milk: 600 ml, coconut-milk: "600 ml, as tropical" } }
+  flavour:
+    pick: 0-1
+    from:
+      cocoa: 30 g, as powder
+      dark-chocolate: or milk-chocolate 80 g, chopped, as melts
+      white-chocolate: 70 g, chopped, as melts
+      instant-coffee: 1 tbsp, as powder
+      drinking-chocolate: 40 g, as powder
+      desiccated-coconut: 40 g, as powder
+      dulce-de-leche: 100 g, as melts
+      chocolate-spread: 80 g, as melts
+      lemon: 1, zested, as citrus
+      orange: 1, zested, as citrus
+      matcha: 2 tsp, as powder
+  spice: { pick: 0-2, usually: 1, seasoning: true, use: [dessert-spices] }
+  yolk: { pick: 0-1, role: minor, from: { egg-yolk: 2 } }
+  rich: { pick: 0-1, from: { cream: or cooking-cream 80 ml, butter: 20 g } }
+  fruit: { pick: 0-1, use: [dessert-toppings] }
+steps: { slake: 2, heat: 4, thicken: 2, pour: 1, chill: 2h, garnish: "1, if fruit" }
+en:
+  title: "[{flavour+tropical.sg}//{spice}//Creamy] pudding[ with {fruit}]"
+  slake: "Whisk {the starch+sugar+powder+yolk} with a small glassful of {the liquid} until free of lumps."
+  heat: "Bring the rest of {the liquid} just to a simmer in a saucepan[ with the zest of {the citrus}]."
+  thicken: "Pour in the cold mixture, whisking all the time. Once it bubbles, whisk over a low heat for {time}, until thick and glossy."
+  pour: "Take off the heat[, stir in {the melts+rich+spice}] and pour into small bowls."
+  garnish: "Top with {the fruit} just before serving."
+  tips: "Press cling film onto the surface to stop a skin forming. It is also good eaten warm."
+es:
+  title: "Crema dulce[ de {flavour+tropical.sg}// de {spice}][ con {fruit}]"
+  aka: [natillas, natilla, crema dulce, postre de maicena]
+  slake: "Disuelve {el starch+sugar+powder+yolk} en un vasito {del liquid}, sin dejar grumos."
+  heat: "Calienta el resto {del liquid} en una olla pequeña[ con la ralladura {del citrus}] hasta que empiece a hervir."
+  thicken: "Vierte la mezcla fría sin dejar de batir. Cuando burbujee, remueve {time} a fuego suave, hasta que espese y brille."
+  pour: "Retira del fuego[, incorpora {el melts+rich+spice}] y reparte en vasitos."
+  garnish: "Decora con {el fruit} justo antes de servir."
+  tips: "Pega film transparente a la superficie para que no se forme costra. Tibia también está muy rica."
+pt:
+  title: "Creme doce[ de {flavour+tropical.sg}// de {spice}][ com {fruit}]"
+  aka: [creme doce, creme de maisena]
+  slake: "Dissolva {o starch+sugar+powder+yolk} em um copinho {do liquid}, sem deixar grumos."
+  heat: "Aqueça o restante {do liquid} em uma panela[ com as raspas {do citrus}] até começar a ferver."
+  thicken: "Junte a mistura fria, mexendo sem parar. Quando borbulhar, mexa por {time} em fogo baixo, até engrossar e brilhar."
+  pour: "Tire do fogo[, misture {o melts+rich+spice}] e distribua em taças."
+  garnish: "Decore com {o fruit} na hora de servir."
+  tips: "Encoste filme plástico na superfície para não formar crosta. Morno também fica ótimo."
+fr:
+  title: "Crème dessert[ {au flavour+tropical}// {au spice}][ et {fruit}]"
+  aka: [crème dessert, crème]
+  slake: "Délayez {le starch+sugar+powder+yolk} avec un petit verre {de liquid}, sans laisser de grumeaux."
+  heat: "Portez le reste {de liquid} à frémissement dans une casserole[ avec le zeste {du citrus}]."
+  thicken: "Versez-y le mélange froid en fouettant. Dès les premiers bouillons, fouettez {time} à feu doux, jusqu'à épaississement."
+  pour: "Retirez du feu[, incorporez {le melts+rich+spice}] et répartissez dans des ramequins."
+  garnish: "Garnissez {de fruit} au moment de servir."
+  tips: "Filmez au contact pour éviter qu'une peau se forme. C'est aussi très bon tiède."
+de:
+  title: "[{flavour+tropical~pudding}//{spice~pudding}//Selbst gekochter Pudding][ mit {fruit}]"
+  slake: "{Den starch+sugar+powder+yolk} mit einem kleinen Glas {vom liquid} glatt rühren."
+  heat: "Den Rest {vom liquid} in einem Topf[ mit der abgeriebenen Schale {vom citrus}] aufkochen."
+  thicken: "Die kalte Mischung mit dem Schneebesen einrühren und bei kleiner Hitze {time} unter Rühren köcheln, bis sie dick ist und glänzt."
+  pour: "Vom Herd nehmen[, {den melts+rich+spice} einrühren] und in Schälchen füllen."
+  garnish: "Kurz vor dem Servieren mit {dem fruit} garnieren."
+  tips: "Folie direkt auf der Oberfläche verhindert eine Haut. Schmeckt auch warm."
+it:
+  title: "Budino[ {al flavour+tropical}// {al spice}// cremoso][ con {fruit}]"
+  slake: "Stemperate {il starch+sugar+powder+yolk} con un bicchierino di {liquid}, senza lasciare grumi."
+  heat: "Portate a leggero bollore il resto {del liquid} in un pentolino[ con la scorza {del citrus}]."
+  thicken: "Versate il composto freddo mescolando con la frusta. Al bollore cuocete {time} a fuoco basso, finché è denso e lucido."
+  pour: "Togliete dal fuoco[, incorporate {il melts+rich+spice}] e dividete in coppette."
+  garnish: "Guarnite con {il fruit} al momento di servire."
+  tips: "Con la pellicola a contatto non si forma la crosticina. È buono anche tiepido."

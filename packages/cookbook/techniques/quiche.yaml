@@ -1,0 +1,107 @@
+family: quiche
+serves: 6
+prep: 3
+needs: [veg, meat, cheese]
+apart: [[fish, strong], [fish, pumpkin], [fish, mushroom]]
+palettes: [french, italian, spanish, portuguese, german, british, nordic, greek, american, argentine, brazilian]
+items:
+  pastry: shortcrust-pastry or puff-pastry 1 sheet
+  egg: 3, core
+  dairy: cream or cooking-cream or creme-fraiche or sour-cream or milk or evaporated-milk or yogurt 250 ml
+  oil: olive-oil or oil or butter 1 tbsp, minor
+  salt: to-taste
+  pepper: to-taste
+slots:
+  veg:
+    pick: 0-2
+    role: core
+    from:
+      leek: 500 g, sliced-thin, 10 min, as cooked
+      spinach: or chard 400 g, washed, 4 min, as cooked
+      mushroom: 400 g, sliced, 9 min, as cooked
+      zucchini: 450 g, half-moons, 8 min, as cooked
+      broccoli: or cauliflower 350 g, chopped-rough, 8 min, as cooked
+      asparagus: 350 g, chunks, 5 min, as cooked
+      bell-pepper: 400 g, strips, 10 min, as cooked
+      tomato: 350 g, sliced, seeded, as raw
+      pumpkin: or sweet-potato 400 g, diced-small, 12 min, as cooked
+      eggplant: 400 g, diced-small, 12 min, as cooked
+      fennel: or belgian-endive 450 g, sliced-thin, 12 min, as cooked
+      kale: or cabbage 300 g, shredded, 10 min, as cooked
+      carrot: 350 g, peeled-grated, 6 min, as cooked
+      onion: 400 g, sliced-thin, 15 min, as cooked
+      pea: or sweetcorn 250 g, as raw
+      artichoke-heart: or palm-heart 250 g, sliced, as raw
+      sun-dried-tomato: 80 g, chopped, as raw
+  meat:
+    pick: 0-1
+    from:
+      bacon: 150 g, diced, 5 min, as fried
+      ham: 150 g, diced
+      smoked-salmon: 150 g, strips, as fish
+      salmon: 250 g, skinless, diced, as fish
+      tuna: 200 g, drained, as fish
+      cooked-chicken: 200 g, pulled
+      chorizo: or cured-ham or salami 100 g, diced-small
+      smoked-sausage: 150 g, diced, 4 min, as fried
+      shrimp: or cooked-shrimp 200 g, peeled, as fish
+  cheese:
+    pick: 0-1
+    usually: 1
+    from: { cheese: "100 g, grated", goat-cheese: "120 g, crumbled, as strong", feta: "120 g, crumbled", blue-cheese: "100 g, crumbled, as strong", brie: "or reblochon 125 g, sliced, as strong", parmesan: "50 g, grated", mozzarella: "125 g, diced, patted-dry", ricotta: or cottage-cheese or cream-cheese 150 g }
+  spice: { pick: 0-2, seasoning: true, from: { nutmeg: 1 pinch, mustard: 2 tsp, thyme: "1 tsp, leaves", chives: "2 tbsp, chopped-fine", parsley: "2 tbsp, chopped", dill: "1 tbsp, chopped", basil: "1 handful, torn", oregano: "1 tsp, dried", mixed-herbs: 1 tsp } }
+steps: { heat-oven: 190C, blind: "15 + 5", crisp: "fried, if fried, during", soften: "cooked, if cooked, during", fill: 4, bake: "30-35 + 10" }
+en:
+  title: "[{?veg}{veg+meat.sg}//{meat+cheese.sg}] quiche"
+  blind: "Grease a {pan 26} tart tin with a little of {the oil}, line with {the pastry} and prick the base. Cover with baking paper and baking beans and bake for {time}, then uncovered for {time2}."
+  crisp: "Meanwhile, fry {the fried} in a dry frying pan for {time}, until lightly crisp. Lift out."
+  soften: "Cook {the cooked} in the remaining {oil} over a medium heat for {time}, until tender and all the moisture has gone."
+  fill: "Whisk {the egg} with {the dairy} and season with {salt+pepper+spice}. Spread {the veg+meat+cheese} over the base and pour the mixture on top."
+  bake: "Bake for {time}, until golden, cooked through and just set in the centre. Rest for {time2} before slicing."
+  tips: "A wet filling makes a soggy base, so drain or squeeze it well first."
+  serve: "Warm or cold, with a green salad."
+es:
+  title: "Quiche de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
+  blind: "Engrasa un molde de tarta de {pan 26} con un poco {del oil}, fórralo con {el pastry} y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
+  crisp: "Mientras, dora {el fried} {time} en una sartén sin grasa. Retira."
+  soften: "Rehoga {el cooked} con el resto {del oil} {time} a fuego medio, hasta que {cooked=esté tierno} y no quede líquido."
+  fill: "Bate {el egg} con {el dairy} y sazona con {salt+pepper+spice}. Reparte {el veg+meat+cheese} sobre la base y vierte la mezcla encima."
+  bake: "Hornea {time}, hasta que se dore y el centro esté cuajado. Deja reposar {time2} antes de cortar."
+  tips: "Un relleno húmedo ablanda la base: escúrrelo bien antes."
+  serve: "Tibia o fría, con una ensalada verde."
+pt:
+  title: "Quiche de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
+  blind: "Unte uma forma baixa de {pan 26} com um pouco {do oil}, forre com {o pastry} e fure o fundo. Cubra com papel vegetal e um peso e asse por {time}; descubra e deixe mais {time2}."
+  crisp: "Enquanto isso, doure {o fried} por {time} em uma frigideira seca. Retire."
+  soften: "Refogue {o cooked} no restante {do oil} por {time} em fogo médio, até amaciar e secar todo o líquido."
+  fill: "Bata {o egg} com {o dairy} e tempere com {salt+pepper+spice}. Espalhe {o veg+meat+cheese} sobre a base e cubra com a mistura."
+  bake: "Asse por {time}, até dourar e o centro firmar. Espere {time2} antes de cortar."
+  tips: "Recheio molhado amolece a base: escorra bem antes de usar."
+  serve: "Morna ou fria, com uma salada verde."
+fr:
+  title: "Quiche [{?veg}{au veg+meat}//{au meat+cheese}]"
+  blind: "Graissez un moule à tarte de {pan 26} avec un peu {de oil}, foncez-le avec {le pastry} et piquez le fond. Couvrez de papier cuisson, lestez et enfournez {time}, puis {time2} à découvert."
+  crisp: "Pendant ce temps, faites dorer {le fried} {time} à sec dans une poêle. Réservez."
+  soften: "Faites fondre {le cooked} {time} à feu moyen avec le reste {de oil}, jusqu'à évaporation de toute l'eau."
+  fill: "Battez {le egg} avec {le dairy} et assaisonnez {de salt+pepper+spice}. Répartissez {le veg+meat+cheese} sur le fond et versez l'appareil."
+  bake: "Enfournez {time}, jusqu'à ce que le dessus soit doré et le centre pris. Attendez {time2} avant de découper."
+  tips: "Une garniture humide détrempe la pâte : égouttez-la bien."
+  serve: "Tiède ou froide, avec une salade verte."
+de:
+  title: "[{veg~quiche}[ mit {meat}]//Quiche mit {meat+cheese}]"
+  blind: "Eine Tarteform ({pan 26}) mit etwas {oil} fetten, mit {dem pastry} auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen noch {time2}."
+  crisp: "Inzwischen {den fried} in einer Pfanne ohne Fett {time} anbraten und herausnehmen."
+  soften: "{Den cooked} im Rest {vom oil} bei mittlerer Hitze {time} dünsten, bis alle Flüssigkeit verdampft ist."
+  fill: "{Den egg} mit {dem dairy} verquirlen und mit {salt+pepper+spice} würzen. {Den veg+meat+cheese} auf dem Boden verteilen und den Guss darübergießen."
+  bake: "{time} backen, bis die Quiche goldbraun und in der Mitte gestockt ist. Vor dem Anschneiden {time2} ruhen lassen."
+  tips: "Eine nasse Füllung weicht den Boden auf, deshalb gut abtropfen lassen."
+  serve: "Warm oder kalt, mit einem grünen Salat."
+it:
+  title: "Torta salata con [{?veg}{veg+meat}//{meat+cheese}]"
+  blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con {il pastry} e bucherellate il fondo. Coprite con carta forno e pesi e cuocete {time}, poi altri {time2} senza."
+  crisp: "Intanto rosolate {il fried} per {time} in una padella senza grassi. Tenete da parte."
+  soften: "Cuocete {il cooked} con il resto {del oil} per {time} a fuoco medio, finché tutta l'acqua è evaporata."
+  fill: "Sbattete {il egg} con {il dairy} e insaporite con {salt+pepper+spice}. Distribuite {il veg+meat+cheese} sul fondo e versate sopra il composto."
+  bake: "Cuocete {time}, finché è dorata e rappresa al centro. Lasciate riposare {time2} prima di affettare."
+  tips: "Un ripieno umido bagna il fondo: scolatelo bene."
+  serve: "Tiepida o fredda, con un'insalata verde."

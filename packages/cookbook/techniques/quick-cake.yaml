@@ -1,0 +1,107 @@
+family: cake
+serves: 8
+prep: 5
+apart:
+  [
+    [fruit, instant-coffee],
+    [fruit, matcha],
+    [carrot, cocoa],
+    [carrot, drinking-chocolate],
+    [rhubarb, cocoa],
+    [pineapple, cocoa],
+    [mango, cocoa],
+    [apple, cocoa],
+    [peach, cocoa],
+    [matcha, cinnamon],
+    [lime, cinnamon],
+  ]
+items:
+  flour: or spelt-flour or wholemeal-flour or self-raising-flour or gluten-free-flour 250 g, core
+  egg: 3
+  sugar: or brown-sugar 180 g
+  baking-powder: 2.5 tsp, minor
+  salt: 1 pinch
+slots:
+  fat:
+    {
+      pick: 1,
+      role: minor,
+      from: { oil: 120 ml, butter: "140 g, melted", coconut-oil: "120 g, melted" },
+    }
+  fruit: { pick: 0-1, use: [baking-fruit], from: { apple: "2, peeled-diced, as pieces" } }
+  liquid:
+    pick: 0-1
+    usually: 1
+    role: minor
+    from: { milk: 100 ml, yogurt: "125 g, as cultured", buttermilk: "or kefir 125 ml, as cultured", sour-cream: 125 g, cream: or cooking-cream 125 ml, ricotta: "or quark 150 g, as cultured", fruit-yogurt: 125 g, coconut-milk: 120 ml, orange-juice: 100 ml }
+  flavour: { pick: 0-1, use: [baking-flavours] }
+  nut: { pick: 0-1, use: [baking-nuts] }
+  spice: { pick: 0-2, usually: 1, seasoning: true, use: [baking-spices] }
+steps:
+  {
+    heat-oven: 180C,
+    beat: 4,
+    wet: 2,
+    dry: 2,
+    fold: "1, if pieces chips nut",
+    bake: 40-50,
+    cool-in-tin: 10,
+  }
+en:
+  title: "[{fruit+flavour.sg} cake//{nut.sg} cake//{cultured} cake//{spice} cake//Plain cake]"
+  beat: "Whisk {the egg} with {the sugar} for {time}, until pale and foamy."
+  wet: "Whisk in {the fat+liquid+pulp+spice}[ and the zest of {the citrus}]."
+  dry: "Mix {the flour+baking-powder+powder+salt} and stir in, just until no dry patches remain.[{!liquid}{!pulp} If the batter is too stiff to drop off a spoon, loosen it with a splash of water.]"
+  fold: "Fold in {the pieces+chips+nut}."
+  bake: "Spread in a lined {pan 22} round tin and bake for {time}, until a skewer pushed into the centre comes out clean."
+  tips: "Keep the oven door shut for the first half hour. If the top browns too fast, cover it loosely with foil."
+  serve: "Dusted with {icing-sugar}, with {coffee}."
+es:
+  title: "Bizcocho [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//casero]"
+  beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
+  wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
+  dry: "Mezcla {el flour+baking-powder+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos.[{!liquid}{!pulp} Si la masa no cae de la cuchara, aligérala con un chorrito de agua.]"
+  fold: "Incorpora {el pieces+chips+nut} con una espátula."
+  bake: "Vierte en un molde redondo de {pan 22} forrado con papel para hornear y hornea {time}, hasta que un palillo salga limpio del centro."
+  tips: "No abras el horno durante la primera media hora. Si se dora demasiado rápido, cúbrelo con papel de aluminio."
+  serve: "Con un poco de {icing-sugar} por encima y una taza de {coffee}."
+es-MX:
+  title: "Panqué [de {fruit+flavour.sg}//de {nut.sg}//de {cultured}//de {spice}//casero]"
+es-AR:
+  title: "Torta [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//casera]"
+pt:
+  title: "Bolo [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//simples]"
+  beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."
+  wet: "Junte {o fat+liquid+pulp+spice}[, mais as raspas {do citrus},] e misture bem."
+  dry: "Misture {o flour+baking-powder+powder+salt} e incorpore à massa, só até não restarem partes secas.[{!liquid}{!pulp} Se a massa não cair da colher, junte um pouco de água.]"
+  fold: "Incorpore {o pieces+chips+nut} com uma espátula."
+  bake: "Passe para uma forma redonda de {pan 22} forrada com papel vegetal e asse por {time}, até um palito sair limpo do centro."
+  tips: "Não abra o forno na primeira meia hora. Se dourar rápido demais, cubra com papel-alumínio."
+  serve: "Polvilhado com {icing-sugar}, na hora do {coffee}."
+fr:
+  title: "Gâteau [{au fruit+flavour}//{au nut}//{au cultured}//{au spice}//nature]"
+  beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
+  wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
+  dry: "Mélangez {le flour+baking-powder+powder+salt}, puis incorporez le tout sans trop travailler la pâte.[{!liquid}{!pulp} Si elle ne tombe pas de la cuillère, détendez-la d'un peu d'eau.]"
+  fold: "Ajoutez {le pieces+chips+nut} à la spatule."
+  bake: "Versez dans un moule rond de {pan 22} chemisé et enfournez {time}, jusqu'à ce qu'une lame plantée au centre ressorte sèche."
+  tips: "N'ouvrez pas le four pendant la première demi-heure. Si le dessus dore trop vite, couvrez-le de papier d'aluminium."
+  serve: "Saupoudré {de icing-sugar}, au goûter."
+de:
+  title: "[{fruit+flavour~kuchen}//{nut~kuchen}//{cultured~kuchen}//{spice~kuchen}//Einfacher Rührkuchen]"
+  beat: "{Den egg} mit {dem sugar} {time} hell und schaumig schlagen."
+  wet: "{Den fat+liquid+pulp+spice}[ sowie die abgeriebene Schale {vom citrus}] unterrühren."
+  dry: "{Den flour+baking-powder+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist.[{!liquid}{!pulp} Fällt der Teig nicht vom Löffel, einen Schuss Wasser zugeben.]"
+  fold: "{Den pieces+chips+nut} unterheben."
+  bake: "In eine mit Backpapier ausgelegte Springform ({pan 22}) füllen und {time} backen, bis an einem Holzstäbchen nichts mehr klebt."
+  tips: "Die Ofentür in der ersten halben Stunde geschlossen lassen. Bräunt der Kuchen zu schnell, locker mit Alufolie abdecken."
+  serve: "Mit {icing-sugar} bestäubt zum {coffee}."
+it:
+  title: "Torta soffice[ {al fruit+flavour}// {al nut}// {al cultured}// {al spice}]"
+  beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
+  wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
+  dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto.[{!liquid}{!pulp} Se non scende dal cucchiaio, ammorbiditelo con un goccio d'acqua.]"
+  fold: "Unite {il pieces+chips+nut} con una spatola."
+  bake: "Versate in uno stampo da {pan 22} foderato di carta forno e cuocete {time}, finché uno stecchino esce asciutto dal centro."
+  tips: "Non aprite il forno nella prima mezz'ora. Se la superficie scurisce in fretta, copritela con un foglio di alluminio."
+  serve: "Spolverata di {icing-sugar}, a colazione o a merenda."

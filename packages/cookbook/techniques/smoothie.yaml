@@ -1,0 +1,86 @@
+family: smoothie
+serves: 2
+prep: 1
+needs: [fruit]
+apart: [[sharp, milk], [watery, base], [sharp, flavour], [watery, flavour], [watery, body], [avocado, green], [flavour, green]]
+items:
+  water: 100 ml, ice-cold, minor
+slots:
+  fruit:
+    pick: 1-2
+    role: core
+    from:
+      banana: 2, ripe, sliced
+      strawberry: 300 g, hulled
+      mango: 350 g, peeled-diced
+      blueberry: 250 g
+      raspberry: 250 g
+      blackberry: 250 g
+      peach: or canned-peach 350 g, chunks
+      apricot: 300 g, pitted
+      papaya: 350 g, peeled-diced
+      pineapple: 350 g, peeled-diced, as sharp
+      kiwi: 4, peeled, as sharp
+      orange: 3, peeled, seeded, as sharp
+      mandarin: 5, peeled, seeded, as sharp
+      apple: 2, peeled-diced
+      pear: 2, peeled-diced
+      cherry: 300 g, pitted
+      avocado: 1, peeled-diced
+      melon: 500 g, peeled-diced, as watery
+      watermelon: 600 g, seeded-chopped, as watery
+      persimmon: 300 g, peeled-diced
+      acai: 200 g, frozen
+      dragon-fruit: or cherimoya or soursop 300 g, peeled, seeded
+  base:
+    pick: 0-2
+    usually: 1
+    from: { milk: 300 ml, yogurt: 250 g, kefir: or buttermilk 300 ml, fruit-yogurt: 250 g, coconut-milk: 200 ml, orange-juice: 250 ml, apple-juice: or pineapple-juice 250 ml, coconut-water: 250 ml }
+  flavour: { pick: 0-1, role: minor, from: { cocoa: 1 tbsp, peanut-butter: or almond-butter 2 tbsp } }
+  green: { pick: 0-1, from: { spinach: "40 g, washed", kale: "30 g, leaves" } }
+  body: { pick: 0-2, role: minor, from: { oats: 3 tbsp, chia-seed: 1 tbsp, flaxseed: or ground-flaxseed 1 tbsp, whey-protein: 30 g, date: "30 g, pitted" } }
+  spice: { pick: 0-1, seasoning: true, from: { vanilla: 0.5 tsp, cinnamon: 1 pinch, ginger: "5 g, peeled-grated", mint: 6 leaf } }
+  sweet: { pick: 0-1, role: minor, from: { honey: 1 tbsp, sugar: or brown-sugar 1 tbsp, condensed-milk: 2 tbsp } }
+steps: { load: 1, blend: 1, taste: "" }
+en:
+  title: "{fruit+flavour+green.sg} smoothie"
+  load: "Put {the water+base} in a blender, then add {the fruit+green+flavour+body+spice}."
+  blend: "Blend on high for {time}, until completely smooth."
+  taste: "[Sweeten to taste with {the sweet}. ]Thin with more cold water if you like, and drink straight away."
+  tips: "Freeze the fruit in pieces first for a thicker, colder drink."
+es:
+  title: "Batido de {fruit+flavour+green.sg}"
+  load: "Pon {el water+base} en la batidora de vaso y añade {el fruit+green+flavour+body+spice}."
+  blend: "Tritura {time} a máxima potencia, hasta que no queden trozos."
+  taste: "[Endulza al gusto con {el sweet}. ]Aligera con más agua fría si quieres y sirve enseguida."
+  tips: "Congela antes la fruta en trozos y quedará más espeso y frío."
+es-MX:
+  title: "Licuado de {fruit+flavour+green.sg}"
+es-AR:
+  title: "Licuado de {fruit+flavour+green.sg}"
+pt:
+  title: "[{?base}Vitamina//Smoothie] de {fruit+flavour+green.sg}"
+  load: "Coloque {o water+base} no liquidificador e junte {o fruit+green+flavour+body+spice}."
+  blend: "Bata na velocidade máxima por {time}, até ficar bem liso."
+  taste: "[Adoce a gosto com {o sweet}. ]Se quiser, junte mais água fria e sirva na hora."
+  tips: "Congele a fruta em pedaços para uma bebida mais cremosa e fresca."
+pt-PT:
+  title: "Batido de {fruit+flavour+green.sg}"
+fr:
+  title: "Smoothie {au fruit+flavour+green}"
+  load: "Versez {le water+base} dans le blender, puis ajoutez {le fruit+green+flavour+body+spice}."
+  blend: "Mixez {time} à pleine puissance, jusqu'à ce que tout soit bien lisse."
+  taste: "[Sucrez à votre goût avec {le sweet}. ]Allongez d'eau froide si besoin et servez aussitôt."
+  tips: "Congelez les fruits en morceaux pour une boisson plus épaisse et plus fraîche."
+de:
+  title: "{fruit+flavour+green~smoothie}"
+  load: "{Den water+base} in den Mixer füllen, dann {den fruit+green+flavour+body+spice} zugeben."
+  blend: "Auf höchster Stufe {time} ganz fein mixen."
+  taste: "[Nach Geschmack mit {dem sweet} süßen. ]Bei Bedarf mit kaltem Wasser verdünnen und sofort trinken."
+  tips: "Mit stückig eingefrorenem Obst wird er dicker und schön kalt."
+it:
+  title: "Frullato di {fruit+flavour+green}"
+  load: "Versate {il water+base} nel frullatore, poi unite {il fruit+green+flavour+body+spice}."
+  blend: "Frullate alla massima velocità per {time}, finché è ben liscio."
+  taste: "[Dolcificate a piacere con {il sweet}. ]Se volete, allungate con altra acqua fredda e servite subito."
+  tips: "Congelate prima la frutta a pezzi: verrà più denso e fresco."
