@@ -1,7 +1,6 @@
 family: beans
 serves: 4
 prep: 2
-needs: [pulse]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -20,7 +19,6 @@ slots:
       pinto-bean: 720 g, drained-rinsed, as tinned
       black-eyed-pea: 720 g, drained-rinsed, as tinned
       pigeon-pea: 720 g, drained-rinsed, as tinned
-      cooked-lentil: 720 g, drained-rinsed, as tinned
       dried-white-bean: 320 g, 75 min, as soaked
       dried-black-bean: 320 g, 75 min, as soaked
       dried-kidney-bean: 320 g, 75 min, as soaked
@@ -85,7 +83,7 @@ en:
   start: "[{!protein+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the pulse+tomatoes+liquid} and simmer for {time}[, until {the protein} {protein=is/are} cooked through]."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green} and simmer for {time}, until just tender."
-  last: "Stir in {the quick} and cook for {time}."
+  last: "Add {the quick} and cook for {time}."
   finish: "Crush a ladleful against the side of the pan and simmer for {time} to thicken. Season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: "It tastes even better the next day, and keeps for three days in the fridge."
   serve: "With rice or {bread}."
@@ -98,13 +96,13 @@ es:
   start: "[{!protein+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse+tomatoes+liquid} y cuece {time} a fuego suave[, hasta que {el protein} {protein=esté} bien {protein=hecho}]."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
-  last: "Incorpora {el quick} y cocina {time}."
+  last: "Añade {el quick} y cocina {time}."
   finish: "Aplasta un cucharón del guiso y cuece {time} más para que espese. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
   tips: "Está aún mejor al día siguiente y aguanta tres días en la nevera."
   serve: "Con arroz o {bread}."
 pt:
   aka: ["ensopado", "guisado", "estufado"]
-  title: "Ensopado de {pulse}[ com {protein+veg}]"
+  title: "{pulse} {pulse=ensopado}[ com {protein+veg.sg}]"
   boil: "Cubra {o soaked} com bastante água limpa e ferva em fogo alto por {time2}. Abaixe o fogo, cozinhe por cerca de {time}, até {soaked=ficar macio}, e escorra."
   brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, de todos os lados."
   soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
@@ -124,20 +122,20 @@ fr:
   start: "[{!protein+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse+tomatoes+liquid} et laissez mijoter {time}[, jusqu'à ce que {le protein} {protein=soit/soient} {protein=cuit} à cœur]."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
-  last: "Incorporez {le quick} et laissez cuire {time}."
+  last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "Écrasez-en une louche contre la paroi et laissez épaissir {time}. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."
   serve: "Avec du riz ou {du bread}."
 de:
   aka: ["Eintopf"]
-  title: "Eintopf mit {pulse+protein+veg}"
+  title: "{pulse~eintopf}[ mit {protein+veg}]"
   boil: "{Den soaked} mit reichlich frischem Wasser {time2} sprudelnd kochen. Dann bei kleiner Hitze etwa {time} weich garen und abgießen."
   brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{!protein+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse+tomatoes+liquid} zugeben und {time} köcheln lassen[, bis {der protein} durchgegart {protein=ist/sind}]."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
-  last: "{Den quick} untermischen und {time} garen."
+  last: "{Den quick} zugeben und {time} garen."
   finish: "Eine Kelle voll am Topfrand zerdrücken und {time} sämig einkochen. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
   tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
   serve: "Mit Reis oder {bread}."
@@ -154,3 +152,5 @@ it:
   finish: "Schiacciatene un mestolo contro il bordo e fate addensare per {time}. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
   tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
   serve: "Con riso o {bread}."
+pt-PT:
+  title: "Guisado de {pulse}[ com {protein+veg.sg}]"

@@ -31,9 +31,9 @@ slots:
       ground-chicken: 300 g, 5 min, as meaty
       sausage: 300 g, bite-size, 8 min, as meaty
       meatball: 300 g, bite-size, 8 min, as meaty
-      smoked-sausage: 250 g, sliced, 5 min, as meaty
-      chorizo: 150 g, diced, 5 min, as meaty
-      bacon: 150 g, diced, 5 min, as meaty
+      smoked-sausage: 250 g, sliced, as cured
+      chorizo: 150 g, diced, as cured
+      bacon: 150 g, diced, as cured
       white-fish: 450 g, skinless, bite-size, as sea
       salmon: 450 g, skinless, bite-size, as sea
       smoked-haddock: 450 g, skinless, bite-size, as sea
@@ -73,16 +73,16 @@ slots:
   starch:
     pick: 0-1
     from:
-      soup-pasta: 100 g, 9 min
-      short-pasta: 100 g, 9 min
-      egg-noodles: 100 g, 5 min
-      rice: 80 g, rinsed, 15 min
-      pearl-barley: 80 g, rinsed, 30 min
-      farro: 80 g, rinsed, 30 min
-      quinoa: 80 g, rinsed, 14 min
-      bulgur: 80 g, rinsed, 14 min
-      tortellini: 250 g, 4 min
-      cooked-rice: 200 g, 3 min
+      soup-pasta: 100 g, 9 min, as green
+      short-pasta: 100 g, 9 min, as green
+      egg-noodles: 100 g, 5 min, as green
+      tortellini: 250 g, 4 min, as green
+      rice: 80 g, rinsed, 15 min, as firm
+      quinoa: 80 g, rinsed, 15 min, as firm
+      bulgur: 80 g, rinsed, 15 min, as firm
+      pearl-barley: 80 g, rinsed, 30 min, as firm
+      farro: 80 g, rinsed, 30 min, as firm
+      cooked-rice: 200 g, 3 min, as quick
   tomatoes:
     pick: 0-1
     role: minor
@@ -108,88 +108,81 @@ slots:
       parmesan: 40 g, grated
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
-  brown: 5, if meaty
+  brown: 5, if meaty cured
   soften: 5, if base
-  start: 5
+  start: 8
   stew: meaty, if meaty
   simmer: firm, if firm
-  thicken: starch, during, if starch
-  greens: green, during, if green
+  greens: green, if green
   last: quick, if quick
   finish: 4
 en:
-  title: "[{?protein}{protein+veg.sg}//{?pulse}{veg+pulse.sg}//Chunky {veg.sg}] soup"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} on all sides for {time}, over a medium-high heat."
-  soften: "[{!meaty}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "[{!meaty+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil."
+  title: "[{?meaty+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//Chunky {veg.sg}] soup"
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+cured} on all sides for {time}, over a medium-high heat."
+  soften: "[{!meaty+cured}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  start: "[{!meaty+cured+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+firm} Simmer for {time}.]"
   stew: "Skim, cover and simmer for {time}, until {the meaty} {meaty=is/are} cooked through."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
-  thicken: "[{?firm}Add {the starch} along the way, allowing about {time} in the soup.//Add {the starch} and simmer for {time}, until tender.]"
   greens: "Add {the green} and simmer for {time}, until just tender."
-  last: "Stir in {the quick} and cook for {time}."
+  last: "Add {the quick} and cook for {time}."
   finish: "[Add {the sea+ready} and simmer very gently for {time}, until [{?sea}just cooked through//hot]. ]Thin with hot water if needed, and season with {salt+pepper}.[ Scatter with {the topping+herb}.]"
   tips: "For a thicker soup, crush a ladleful of the vegetables and stir it back in."
   serve: "With toasted {bread}."
 es:
-  title: "Sopa de [{protein} con {veg}//{veg}[ con {pulse}]]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time} a fuego medio-alto, por todos los lados."
-  soften: "[{!meaty}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "[{!meaty+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición."
+  title: "Sopa de [{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time} a fuego medio-alto, por todos los lados."
+  soften: "[{!meaty+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  start: "[{!meaty+cured+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
   stew: "Retira la espuma, tapa y cuece {time} a fuego suave, hasta que {el meaty} {meaty=esté} bien {meaty=hecho}."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
-  thicken: "[{?firm}Echa también {el starch}, calculando unos {time} de cocción.//Echa {el starch} y cuece {time}, hasta que {starch=esté} en su punto.]"
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
-  last: "Incorpora {el quick} y cocina {time}."
+  last: "Añade {el quick} y cocina {time}."
   finish: "[Añade {el sea+ready} y cuece {time} a fuego muy suave[{?sea}, hasta que {sea=esté} en su punto]. ]Aligera con agua caliente si hace falta y rectifica de {salt+pepper}.[ Termina con {el topping+herb}.]"
   tips: "Para una sopa más espesa, aplasta un cucharón de verduras y devuélvelo a la olla."
   serve: "Con {bread} tostado."
 pt:
-  title: "Sopa de [{protein} com {veg}//{veg}[ com {pulse}]]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time} em fogo médio-alto, de todos os lados."
-  soften: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "[{!meaty+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver."
+  title: "Sopa de [{meaty+sea.sg} com {veg.sg}//{veg}[ com {protein.sg}// com {pulse}]]"
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+cured} por {time} em fogo médio-alto, de todos os lados."
+  soften: "[{!meaty+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  start: "[{!meaty+cured+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+firm} por {time}]."
   stew: "Retire a espuma, tampe e cozinhe por {time} em fogo baixo, até {o meaty} {meaty=estar} bem {meaty=cozido}."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
-  thicken: "[{?firm}Junte também {o starch}, contando cerca de {time} de cozimento.//Junte {o starch} e cozinhe por {time}, até {starch=ficar macio}.]"
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
   finish: "[Junte {o sea+ready} e cozinhe por {time} em fogo bem baixo[{?sea}, até perder a transparência]. ]Acrescente água quente se for preciso e ajuste {o salt+pepper}.[ Finalize com {o topping+herb}.]"
   tips: "Para uma sopa mais encorpada, amasse uma concha dos legumes e devolva à panela."
   serve: "Com {bread} torrado."
 fr:
-  title: "Soupe [{de protein} {au veg}//{de veg}[ {au pulse}]]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} à feu assez vif, sur toutes les faces."
-  soften: "[{!meaty}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "[{!meaty+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition."
+  title: "Soupe [{de meaty+sea} {au veg}//{de veg}[ {au protein}// {au pulse}]]"
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} à feu assez vif, sur toutes les faces."
+  soften: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  start: "[{!meaty+cured+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+firm} Laissez frémir {time}.]"
   stew: "Écumez, couvrez et laissez frémir {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=cuit} à cœur."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
-  thicken: "[{?firm}Versez aussi {le starch} en cours de route, en comptant environ {time} de cuisson.//Versez {le starch} et laissez cuire {time}.]"
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
-  last: "Incorporez {le quick} et laissez cuire {time}."
+  last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ]Allongez d'eau chaude si besoin et rectifiez en {salt+pepper}.[ Parsemez {de topping+herb}.]"
   tips: "Pour une soupe plus épaisse, écrasez une louche de légumes et remettez-la dans la cocotte."
   serve: "Avec {du bread} grillé."
 de:
-  title: "[{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//Klare {veg~suppe}]"
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin bei kräftiger Hitze {time} rundum anbraten."
-  soften: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "[{!meaty+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen."
+  title: "[{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//Gemüsesuppe mit {veg}]"
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+cured} darin bei kräftiger Hitze {time} rundum anbraten."
+  soften: "[{!meaty+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  start: "[{!meaty+cured+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+firm} {time} köcheln lassen.]"
   stew: "Abschäumen und zugedeckt {time} köcheln lassen, bis {der meaty} durchgegart {meaty=ist/sind}."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
-  thicken: "[{?firm}{Den starch} so zugeben, dass etwa {time} Garzeit bleiben.//{Den starch} zugeben und {time} garen.]"
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
-  last: "{Den quick} untermischen und {time} garen."
+  last: "{Den quick} zugeben und {time} garen."
   finish: "[{Den sea+ready} zugeben und {time} [{?sea}gar ]ziehen lassen. ]Bei Bedarf mit heißem Wasser verdünnen und mit {salt+pepper} abschmecken.[ Mit {topping+herb} bestreuen.]"
   tips: "Für eine sämigere Suppe eine Kelle Gemüse zerdrücken und wieder einrühren."
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Zuppa di [{protein} con {veg}//{veg}[ con {pulse}]]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time} a fuoco vivace, su tutti i lati."
-  soften: "[{!meaty}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[{!meaty+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il liquid+tomatoes+pulse}, insaporite con {salt} e portate a bollore."
+  title: "Zuppa di [{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time} a fuoco vivace, su tutti i lati."
+  soften: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  start: "[{!meaty+cured+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il liquid+tomatoes+pulse}, insaporite con {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"
   stew: "Schiumate, coprite e fate sobbollire per {time}, finché {il meaty} {meaty=è} ben {meaty=cotto}."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
-  thicken: "[{?firm}Versate anche {il starch}, calcolando circa {time} di cottura.//Versate {il starch} e cuocete per {time}.]"
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
   finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ]Allungate con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"

@@ -77,25 +77,28 @@ steps:
   sauce: 3, during
   toss: 2
 en:
-  title: "Creamy {shape}[ with {protein+veg}]"
+  aka: ["creamy pasta"]
+  title: "{?rich}Creamy {shape}[ with {protein+veg}]"
   sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
-  last: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ]Stir in {the quick} and cook for {time}."
+  last: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ]Add {the quick} and cook for {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ]Lower the heat, stir in {the rich} with a splash of the cooking water and warm for {time}, without boiling.[ Stir in {the topping}.]"
   toss: "[Add {the protein} and heat through. ]Toss {the shape} in the pan for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: "Leave the sauce a little runny: it thickens quickly on the plate."
   serve: "Straight away, in warm bowls."
 es:
+  aka: ["pasta cremosa", "pasta con nata", "pasta a la crema"]
   title: "{shape} en salsa cremosa[ con {protein+veg}]"
   sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
-  last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ]Incorpora {el quick} y cocina {time}."
+  last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ]Añade {el quick} y cocina {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ]Baja el fuego, incorpora {el rich} con un poco del agua de cocción y calienta {time} sin que hierva.[ Añade {el topping} y remueve.]"
   toss: "[Agrega {el protein} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con el agua de cocción necesaria para que todo quede bien ligado. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
   tips: "Deja la salsa algo ligera: espesa enseguida en el plato."
   serve: "Al momento, en platos calientes."
 pt:
-  title: "{shape} ao molho cremoso[ com {protein+veg}]"
+  aka: ["macarrão cremoso"]
+  title: "{shape} ao molho cremoso[ com {protein+veg.sg}]"
   sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
   last: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
@@ -104,24 +107,27 @@ pt:
   tips: "Deixe o molho um pouco mais líquido: ele engrossa depressa no prato."
   serve: "Na hora, em pratos aquecidos."
 fr:
-  title: "{shape} à la crème[ avec {protein+veg}]"
+  aka: ["pâtes à la crème"]
+  title: "{shape} [{shape|crémeux|crémeuse|crémeux|crémeuses} {au protein+veg}//à la crème]"
   sear: "Pendant ce temps, faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
-  last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Incorporez {le quick} et laissez cuire {time}."
+  last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Baissez le feu, ajoutez {le rich} avec un peu d'eau de cuisson et chauffez {time} sans faire bouillir.[ Incorporez {le topping}.]"
   toss: "[Ajoutez {le protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: "Gardez la sauce un peu fluide : elle épaissit vite dans l'assiette."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
+  aka: ["Sahnenudeln", "Rahmnudeln"]
   title: "{shape} in cremiger Soße[ mit {protein+veg}]"
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
-  last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den quick} untermischen und {time} garen."
+  last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen."
   sauce: "[{!raw+seared+sea+firm+quick}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]Die Hitze reduzieren, {den rich} mit etwas Kochwasser einrühren und {time} erwärmen, nicht kochen.[ {Den topping} unterrühren.]"
   toss: "[{Den protein} zugeben und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und so viel Kochwasser zugeben, dass alles sämig überzogen ist. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
   tips: "Die Soße eher flüssig lassen, sie dickt auf dem Teller schnell nach."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
+  aka: ["pasta cremosa", "pasta alla panna"]
   title: "{shape} {shape=cremoso}[ con {protein+veg}]"
   sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
@@ -130,3 +136,5 @@ it:
   toss: "[Unite {il protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
   tips: "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."
   serve: "Subito, in piatti caldi."
+pt-PT:
+  title: "{shape} em molho cremoso[ com {protein+veg.sg}]"

@@ -1,5 +1,5 @@
 family: curry
-home: [IN, GB]
+home: [IN, GB, IE, AU, NZ, US, CA, DE, AT, CH, FR, PT]
 serves: 4
 prep: 2
 needs: [protein, veg]
@@ -152,7 +152,7 @@ en:
   stew: "Cover and cook gently for {time}, until {the meaty} {meaty=is/are} tender and cooked through. Add water if it gets dry."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   add: "Add {the sea+ready} and simmer gently for {time}, until [{?sea}just cooked through//hot right through]."
-  last: "Stir in {the quick} and cook for {time}."
+  last: "Add {the quick} and cook for {time}."
   finish: "[Off the heat, stir in {the rich}. ]Season with {salt+acid}.[ Scatter with {the herb}.]"
   tips: "Blends and pastes vary in heat, so start with a little less if you like it mild."
   serve: "With steamed rice."
@@ -164,12 +164,12 @@ es:
   stew: "Tapa y cocina {time}, hasta que {el meaty} {meaty=esté tierno} y bien {meaty=hecho}. Añade agua si se seca."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   add: "Añade {el sea+ready} y cuece {time} a fuego suave[{?sea}, hasta que {sea=esté} en su punto]."
-  last: "Incorpora {el quick} y cocina {time}."
+  last: "Añade {el quick} y cocina {time}."
   finish: "[Fuera del fuego, incorpora {el rich}. ]Sazona con {salt+acid}.[ Termina con {el herb}.]"
   tips: "No todas las mezclas pican igual: si lo prefieres suave, empieza con algo menos."
   serve: "Con arroz blanco."
 pt:
-  title: "Curry de [{protein}[ com {veg}]//{veg}]"
+  title: "Curry de [{protein.sg}[ com {veg.sg}]//{veg}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time} em fogo médio-alto, de todos os lados."
   soften: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
   start: "[{!meaty+base}Aqueça {o oil} em uma panela grande. ]Refogue {o blend+aromatic+spice} por um minuto, até perfumar. Acrescente {o body+liquid} e cozinhe por {time} em fogo baixo."
@@ -188,7 +188,7 @@ fr:
   stew: "Couvrez et laissez mijoter {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=tendre} et {meaty=cuit} à cœur. Ajoutez de l'eau si nécessaire."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   add: "Ajoutez {le sea+ready} et laissez frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]."
-  last: "Incorporez {le quick} et laissez cuire {time}."
+  last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "[Hors du feu, incorporez {le rich}. ]Assaisonnez {de salt+acid}.[ Parsemez {de herb}.]"
   tips: "Les mélanges d'épices piquent plus ou moins : commencez par un peu moins si vous l'aimez doux."
   serve: "Avec du riz nature."
@@ -200,7 +200,7 @@ de:
   stew: "Zugedeckt {time} schmoren, bis {der meaty} zart und durchgegart {meaty=ist/sind}. Bei Bedarf Wasser nachgießen."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   add: "{Den sea+ready} zugeben und {time} sanft [{?sea}gar ]ziehen lassen."
-  last: "{Den quick} untermischen und {time} garen."
+  last: "{Den quick} zugeben und {time} garen."
   finish: "[Vom Herd nehmen und {den rich} einrühren. ]Mit {salt+acid} abschmecken.[ Mit {herb} bestreuen.]"
   tips: "Würzmischungen sind unterschiedlich scharf: Wer es mild mag, nimmt zunächst etwas weniger."
   serve: "Dazu passt Reis."
@@ -216,3 +216,5 @@ it:
   finish: "[Fuori dal fuoco incorporate {il rich}. ]Insaporite con {salt+acid}.[ Completate con {il herb}.]"
   tips: "Le miscele di spezie sono più o meno piccanti: se lo preferite delicato, usatene un po' meno."
   serve: "Con riso bianco."
+pt-PT:
+  title: "Caril de [{protein}[ com {veg.sg}]//{veg}]"

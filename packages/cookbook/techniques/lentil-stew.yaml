@@ -1,11 +1,12 @@
-family: stew
+family: beans
 serves: 4
 prep: 2
-needs: [pulse]
+apart:
+  - [cooked-lentil, plenty]
+  - [dry, little]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil 2 tbsp, minor
-  liquid: water or stock 1.2 l, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -13,12 +14,19 @@ slots:
     pick: 1
     role: core
     from:
-      lentil: 300 g, rinsed, 15 min
-      red-lentil: 300 g, rinsed, 8 min
-      split-pea: 300 g, rinsed, 45 min
-      chana-dal: 300 g, rinsed, 45 min
-      mung-bean: 300 g, rinsed, 25 min
-      toor-dal: 300 g, rinsed, 25 min
+      lentil: 300 g, rinsed, 15 min, as dry
+      red-lentil: 300 g, rinsed, 8 min, as dry
+      split-pea: 300 g, rinsed, 45 min, as dry
+      chana-dal: 300 g, rinsed, 45 min, as dry
+      mung-bean: 300 g, rinsed, 25 min, as dry
+      toor-dal: 300 g, rinsed, 25 min, as dry
+      cooked-lentil: 700 g, drained-rinsed, 3 min
+  liquid:
+    pick: 1
+    role: minor
+    from:
+      plenty: water or stock 1.2 l
+      little: water or stock 500 ml
   protein:
     pick: 0-1
     use: [simmer-sausage]
@@ -77,35 +85,35 @@ steps:
   last: quick, if quick
   finish: 1
 en:
-  aka: ["stew", "soup"]
+  aka: ["stew"]
   title: "{pulse.sg} stew[ with {protein+veg}]"
   brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} on all sides for {time}, over a medium-high heat."
   soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "[{!protein+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the pulse} and {the liquid}. Bring to the boil, boil hard for a few minutes and simmer for {time}."
+  start: "[{!protein+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the pulse} and {the liquid}. Bring to the boil[{?dry}, boil hard for a few minutes] and simmer for {time}."
   simmer: "[Add {the firm+tomatoes}. ]Simmer half covered for {time} more, until everything is tender and the stew has thickened. Add hot water if it gets dry."
   greens: "Add {the green} and simmer for {time}, until just tender."
-  last: "Stir in {the quick} and cook for {time}."
+  last: "Add {the quick} and cook for {time}."
   finish: "Season with {salt+pepper+acid}.[ Scatter with {the herb}.]"
   tips: "It tastes even better the next day, and keeps for three days in the fridge."
   serve: "With {bread} to mop up the juices."
 es:
-  aka: ["guiso", "potaje", "sopa"]
+  aka: ["guiso", "potaje"]
   title: "Guiso de {pulse}[ con {protein+veg}]"
   brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, por todos los lados."
   soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "[{!protein+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse} y {el liquid}. Lleva a ebullición, deja hervir con fuerza unos minutos y cuece {time} a fuego suave."
+  start: "[{!protein+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse} y {el liquid}. Lleva a ebullición[{?dry}, deja hervir con fuerza unos minutos] y cuece {time} a fuego suave."
   simmer: "[Incorpora {el firm+tomatoes}. ]Cuece {time} más a medio tapar, hasta que todo esté tierno y el guiso haya espesado. Añade agua caliente si se seca."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
-  last: "Incorpora {el quick} y cocina {time}."
+  last: "Añade {el quick} y cocina {time}."
   finish: "Sazona con {salt+pepper+acid}.[ Termina con {el herb}.]"
   tips: "Está aún mejor al día siguiente y aguanta tres días en la nevera."
   serve: "Con {bread} para mojar."
 pt:
-  aka: ["ensopado", "estufado", "sopa"]
-  title: "Ensopado de {pulse}[ com {protein+veg}]"
+  aka: ["ensopado", "estufado"]
+  title: "{pulse} {pulse=ensopado}[ com {protein+veg.sg}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, de todos os lados."
   soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "[{!protein+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse} e {o liquid}. Deixe ferver bem por alguns minutos e cozinhe por {time} em fogo baixo."
+  start: "[{!protein+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse} e {o liquid}. Deixe ferver[{?dry} bem por alguns minutos] e cozinhe por {time} em fogo baixo."
   simmer: "[Junte {o firm+tomatoes}. ]Cozinhe por mais {time} com a panela semitampada, até tudo ficar macio e encorpado. Junte água quente se secar."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
@@ -113,31 +121,31 @@ pt:
   tips: "Fica ainda melhor no dia seguinte e dura três dias na geladeira."
   serve: "Com {bread} para aproveitar o molho."
 fr:
-  aka: ["mijoté", "soupe"]
+  aka: ["mijoté"]
   title: "Mijoté {de pulse}[ {au protein+veg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, sur toutes les faces."
   soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
   start: "[{!protein+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse} et {le liquid}. Portez à franche ébullition, puis laissez frémir {time}."
   simmer: "[Ajoutez {le firm+tomatoes}. ]Poursuivez la cuisson {time} à demi couvert, jusqu'à ce que tout soit tendre et bien lié. Ajoutez de l'eau chaude si nécessaire."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
-  last: "Incorporez {le quick} et laissez cuire {time}."
+  last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "Assaisonnez {de salt+pepper+acid}.[ Parsemez {de herb}.]"
   tips: "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."
   serve: "Avec {du bread} pour saucer."
 de:
-  aka: ["Eintopf", "Suppe"]
+  aka: ["Eintopf"]
   title: "{pulse~eintopf}[ mit {protein+veg}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{!protein+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse} und {den liquid} zugeben, sprudelnd aufkochen und {time} köcheln lassen."
   simmer: "[{Den firm+tomatoes} zugeben. ]Halb zugedeckt {time} weiterköcheln lassen, bis alles weich und sämig ist. Bei Bedarf heißes Wasser nachgießen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
-  last: "{Den quick} untermischen und {time} garen."
+  last: "{Den quick} zugeben und {time} garen."
   finish: "Mit {salt+pepper+acid} abschmecken.[ Mit {herb} bestreuen.]"
   tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
   serve: "Mit {bread} zum Auftunken."
 it:
-  aka: ["in umido", "zuppa"]
+  aka: ["in umido"]
   title: "{pulse} in umido[ con {protein+veg}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, su tutti i lati."
   soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
@@ -148,3 +156,5 @@ it:
   finish: "Insaporite con {salt+pepper+acid}.[ Completate con {il herb}.]"
   tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
   serve: "Con {bread} per fare la scarpetta."
+pt-PT:
+  title: "Estufado de {pulse}[ com {protein+veg.sg}]"

@@ -25,7 +25,8 @@ slots:
       venison: 700 g, cubed, 100 min
       wild-boar: 700 g, cubed, 100 min
       goat: 700 g, cubed, 100 min
-      chicken-pieces: 1000 g, 25 min
+      chicken-leg: 1000 g, 20 min
+      chicken-pieces: 1000 g, 20 min
       boneless-chicken: 600 g, chunks, 10 min
       whole-chicken: 1400 g, jointed, 30 min
       guinea-fowl: 1400 g, jointed, 30 min
@@ -35,7 +36,6 @@ slots:
       stewing-veal: 700 g, cubed, 60 min
       pork-loin: 650 g, cubed, 20 min
       pork-rib: 1000 g, chunks, 60 min
-      pork-chop: 4, 25 min
       lamb-shoulder: 700 g, cubed, 70 min
       lamb-leg: 700 g, cubed, 70 min
       lamb-shank: 1200 g, 100 min
@@ -132,7 +132,7 @@ en:
   stew: "Cover and simmer over a low heat for {time}, topping up with water if it gets dry."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green} and simmer for {time}, until just tender."
-  last: "Stir in {the quick} and cook for {time}."
+  last: "Add {the quick} and cook for {time}."
   finish: "[Stir in {the accent}. ]Simmer uncovered for {time} or a little longer, until the sauce thickens and {the protein} {protein=is/are} tender and cooked through.[ Scatter with {the herb}.]"
   tips: "It tastes even better the next day, and keeps for three days in the fridge."
   serve: "With {bread} to mop up the juices."
@@ -145,13 +145,13 @@ es:
   stew: "Tapa y cuece {time} a fuego suave; añade agua si se queda seco."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
-  last: "Incorpora {el quick} y cocina {time}."
+  last: "Añade {el quick} y cocina {time}."
   finish: "[Añade {el accent}. ]Cuece sin tapa {time} o algo más, hasta que la salsa espese y {el protein} {protein=esté tierno} y bien {protein=hecho}.[ Termina con {el herb}.]"
   tips: "Está aún mejor al día siguiente y aguanta tres días en la nevera."
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "de panela", "estufado"]
-  title: "Ensopado de {protein}[ com {veg}]"
+  title: "Ensopado de {protein.sg}[ com {veg.sg}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, de todos os lados."
   soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
   start: "[Junte {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe evaporar por dois minutos. ]Acrescente {o liquid+tomatoes}, raspe o fundo da panela e deixe ferver. Tempere com {salt+pepper}."
@@ -171,7 +171,7 @@ fr:
   stew: "Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
-  last: "Incorporez {le quick} et laissez cuire {time}."
+  last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "[Ajoutez {le accent}. ]Laissez réduire à découvert {time} ou un peu plus : la sauce doit être nappante et {le protein} {protein=tendre} et bien {protein=cuit}.[ Parsemez {de herb}.]"
   tips: "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."
   serve: "Avec {du bread} pour saucer."
@@ -184,7 +184,7 @@ de:
   stew: "Zugedeckt bei kleiner Hitze {time} schmoren, bei Bedarf Wasser nachgießen."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
-  last: "{Den quick} untermischen und {time} garen."
+  last: "{Den quick} zugeben und {time} garen."
   finish: "[{Den accent} zugeben. ]Offen {time} oder etwas länger einkochen, bis die Soße sämig und {der protein} zart und durchgegart ist.[ Mit {herb} bestreuen.]"
   tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
   serve: "Mit {bread} zum Auftunken."
@@ -201,3 +201,5 @@ it:
   finish: "[Unite {il accent}. ]Fate restringere senza coperchio per {time} o poco più, finché il sugo è denso e {il protein} {protein=è tenero} e ben {protein=cotto}.[ Completate con {il herb}.]"
   tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
   serve: "Con {bread} per fare la scarpetta."
+pt-PT:
+  title: "Estufado de {protein}[ com {veg.sg}]"

@@ -56,7 +56,7 @@ slots:
     seasoning: true
     usually: 1
     from:
-      garlic: 4 clove, sliced-thin
+      garlic: 4 clove, sliced-thin, as cloves
       chilli-flakes: 0.5 tsp
       chilli: 1, seeded-chopped
       sage: 6 leaf
@@ -84,25 +84,25 @@ steps:
   last: quick, during, if quick
   toss: 2
 en:
-  title: "{shape} with [{protein+veg}//{?garlic}{garlic+oil}//{topping+pepper}]"
+  title: "{shape} with [{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
   scent: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+briny} and stir over a low heat for a minute, until fragrant.]"
-  last: "Stir in {the quick} and cook for {time}."
+  last: "Add {the quick} and cook for {time}."
   toss: "[Add {the protein} and heat through. ]Toss {the shape} in the pan for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper+acid}.[ Scatter with {the topping+herb}.]"
   tips: "Toss hard: the starch in the cooking water is what binds the sauce."
   serve: "Straight away, in warm bowls."
 es:
-  title: "{shape} con [{protein+veg}//{?garlic}{garlic.sg} y {oil}//{topping+pepper}]"
+  title: "{shape} con [{protein+veg}//{?cloves}{garlic.sg} y {oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
   scent: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+briny} y remueve un minuto a fuego suave, sin que nada se queme.]"
-  last: "Incorpora {el quick} y cocina {time}."
+  last: "Añade {el quick} y cocina {time}."
   toss: "[Agrega {el protein} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con el agua de cocción necesaria para que todo quede bien ligado. Sazona con {salt+pepper+acid}.[ Termina con {el topping+herb}.]"
   tips: "Remueve con energía: el almidón del agua de cocción es lo que liga la salsa."
   serve: "Al momento, en platos calientes."
 pt:
-  title: "{shape} com [{protein+veg}//{?garlic}{garlic+oil}//{topping+pepper}]"
+  title: "{shape} com [{protein+veg.sg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
   scent: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+briny} e mexa por um minuto em fogo baixo, sem deixar queimar.]"
@@ -111,25 +111,25 @@ pt:
   tips: "Mexa com vigor: é o amido da água que dá liga ao molho."
   serve: "Na hora, em pratos aquecidos."
 fr:
-  title: "{shape} [{au protein+veg}//{?garlic}{au garlic+oil}//{au topping+pepper}]"
+  title: "{shape} [{au protein+veg}//{?cloves}{au garlic+oil}//{?topping}{au topping+pepper}//{au oil+pepper}]"
   sear: "Pendant ce temps, faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
   scent: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+briny} et remuez une minute à feu doux, sans laisser brunir.]"
-  last: "Incorporez {le quick} et laissez cuire {time}."
+  last: "Ajoutez {le quick} et laissez cuire {time}."
   toss: "[Ajoutez {le protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
   tips: "Remuez vivement : c'est l'amidon de l'eau de cuisson qui lie la sauce."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
-  title: "{shape} mit [{protein+veg}//{?garlic}{garlic+oil}//{topping+pepper}]"
+  title: "{shape} mit [{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
   scent: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+briny} zugeben und bei kleiner Hitze eine Minute ziehen lassen.]"
-  last: "{Den quick} untermischen und {time} garen."
+  last: "{Den quick} zugeben und {time} garen."
   toss: "[{Den protein} zugeben und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und so viel Kochwasser zugeben, dass alles sämig überzogen ist. Mit {salt+pepper+acid} abschmecken.[ Mit {topping+herb} bestreuen.]"
   tips: "Kräftig schwenken: Erst das Kochwasser verbindet alles zu einer Soße."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "{shape} con [{protein+veg}//{?garlic}{garlic+oil}//{topping+pepper}]"
+  title: "{shape} con [{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
   scent: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+briny} e fate insaporire un minuto a fuoco dolce.]"

@@ -124,7 +124,7 @@ en:
   sauce: "[{?wine+rich+tang}[Add {the aromatic} and stir for a minute. ]Add [{the wine}//a small glass of water] to the pan and boil for {time}, scraping the base.[ Lower the heat and stir in {the rich+tang}.]//Stir {the aromatic} in the pan juices over a low heat for a minute, then loosen with a splash of water.]"
   plate: "Spoon the pan juices over {the protein}[ and sprinkle with {the acid+herb}].[ Serve with {the veg+base}.]"
   tips: "Leave space between the pieces and don't move them until a crust forms. Cook in batches if needed."
-  serve: "With rice or {potato.pl}, and a green salad."
+  serve: "With rice or {bread}, and a green salad."
 es:
   aka: ["a la plancha", "a la sartén", "filete", "bistec"]
   title: "{protein} a la plancha[ con {veg}//{?rich} con salsa cremosa// con {base.sg}// con {aromatic.sg}]"
@@ -136,10 +136,10 @@ es:
   sauce: "[{?wine+rich+tang}[Añade {el aromatic} y remueve un minuto. ]Vierte [{el wine}//un vasito de agua] en la sartén y deja reducir {time}, raspando el fondo.[ Baja el fuego e incorpora {el rich+tang}.]//Rehoga {el aromatic} un minuto en la misma sartén, a fuego suave, y añade un chorrito de agua.]"
   plate: "Riega {el protein} con el fondo de la sartén[ y termina con {el acid+herb}].[ Sirve con {el veg+base}.]"
   tips: "Deja espacio entre las piezas y no las muevas hasta que se doren. Si no caben, hazlas por tandas."
-  serve: "Con arroz o {potato.pl} y una ensalada verde."
+  serve: "Con arroz o {bread} y una ensalada verde."
 pt:
   aka: ["na frigideira", "grelhado", "bife", "filé"]
-  title: "{protein} na frigideira[ com {veg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"
+  title: "{protein} na frigideira[ com {veg.sg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"
   season: "[{!links}Seque {o protein} com papel-toalha e tempere com {salt+pepper+spice}.//Seque {o protein} e tempere levemente com {pepper+spice}.]"
   side: "Aqueça {o oil} em uma frigideira grande. Refogue {o veg+base} por {time} em fogo médio, até {veg+base=ficar macio}, pingando água se secar. Tempere e reserve em local quente."
   onions: "[{!veg}Aqueça {o oil} em uma frigideira grande. Refogue {o veg+base} por {time} em fogo médio, até {veg+base=ficar macio}, pingando água se secar. Tempere e reserve em local quente.]"
@@ -148,7 +148,7 @@ pt:
   sauce: "[{?wine+rich+tang}[Junte {o aromatic} e mexa por um minuto. ]Despeje [{o wine}//meio copo de água] na frigideira e deixe reduzir por {time}, raspando o fundo.[ Abaixe o fogo e misture {o rich+tang}.]//Refogue {o aromatic} por um minuto na mesma frigideira, em fogo baixo, e junte um pouco de água.]"
   plate: "Regue {o protein} com o molho da frigideira[ e finalize com {o acid+herb}].[ Sirva com {o veg+base}.]"
   tips: "Deixe espaço entre os pedaços e não mexa até formar uma crosta. Se não couberem, frite aos poucos."
-  serve: "Com arroz ou {potato.pl} e uma salada verde."
+  serve: "Com arroz ou {bread} e uma salada verde."
 fr:
   aka: ["poêlé", "à la poêle", "escalope", "pavé"]
   title: "{protein} {protein=poêlé}[ {au veg}//{?rich} à la crème// {au base.pl}// {au aromatic}]"
@@ -160,7 +160,7 @@ fr:
   sauce: "[{?wine+rich+tang}[Ajoutez {le aromatic} et remuez une minute. ]Déglacez la poêle avec [{le wine}//un petit verre d'eau] et laissez réduire {time}.[ Baissez le feu et incorporez {le rich+tang}.]//Faites revenir {le aromatic} une minute dans la poêle, à feu doux, puis déglacez d'un filet d'eau.]"
   plate: "Arrosez {le protein} du jus de la poêle[ et terminez par {le acid+herb}].[ Servez avec {le veg+base}.]"
   tips: "Espacez les morceaux et n'y touchez pas avant qu'ils soient dorés. Procédez en deux fois si besoin."
-  serve: "Avec du riz ou {du potato.pl}, et une salade verte."
+  serve: "Avec du riz ou {du bread}, et une salade verte."
 de:
   aka: ["gebraten", "Steak", "Schnitzel natur"]
   title: "{protein} aus der Pfanne[ mit {veg}//{?rich} mit cremiger Soße// mit {base.pl}// mit {aromatic}]"
@@ -172,7 +172,7 @@ de:
   sauce: "[{?wine+rich+tang}[{Den aromatic} zugeben und eine Minute rühren. ]Den Bratensatz mit [{dem wine}//einem kleinen Glas Wasser] ablöschen und {time} einkochen.[ Bei kleiner Hitze {den rich+tang} einrühren.]//{Den aromatic} bei kleiner Hitze eine Minute im Bratfett schwenken und mit einem Schuss Wasser ablöschen.]"
   plate: "{Den protein} mit dem Bratensaft beträufeln[ und mit {acid+herb} vollenden].[ Mit {dem veg+base} anrichten.]"
   tips: "Die Stücke mit Abstand einlegen und erst wenden, wenn sie eine Kruste haben. Notfalls portionsweise braten."
-  serve: "Mit Reis oder {potato.pl} und grünem Salat."
+  serve: "Mit Reis oder {bread} und grünem Salat."
 it:
   aka: ["in padella", "alla piastra", "scaloppina", "bistecca"]
   title: "{protein} in padella[ con {veg}//{?rich} con salsa cremosa// con {base.pl}// con {aromatic}]"
@@ -184,4 +184,4 @@ it:
   sauce: "[{?wine+rich+tang}[Unite {il aromatic} e mescolate per un minuto. ]Sfumate il fondo con [{il wine}//mezzo bicchiere d'acqua] e fate ridurre per {time}.[ Abbassate la fiamma e incorporate {il rich+tang}.]//Fate insaporire {il aromatic} un minuto nel fondo di cottura, a fuoco dolce, e allungate con un goccio d'acqua.]"
   plate: "Irrorate {il protein} con il fondo di cottura[ e completate con {il acid+herb}].[ Servite con {il veg+base}.]"
   tips: "Distanziate i pezzi e non muoveteli finché non si forma la crosticina. Se serve, cuoceteli in più riprese."
-  serve: "Con riso o {potato.pl} e un'insalata verde."
+  serve: "Con riso o {bread} e un'insalata verde."

@@ -1,7 +1,11 @@
 family: baked-pasta
 serves: 4
 prep: 2
-needs: [shape]
+apart:
+  - [red, milk]
+  - [cream, milk]
+  - [cooking-cream, milk]
+  - [white-sauce, milk]
 palettes: [italian, french, spanish, portuguese, greek, american, argentine, brazilian, german, british]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -12,7 +16,7 @@ slots:
     pick: 1
     role: core
     from:
-      short-pasta: 350 g
+      short-pasta: 350 g, as plain
       tortellini: 500 g
       gnocchi: 700 g
   sauce:
@@ -28,6 +32,7 @@ slots:
       ricotta: 250 g, as white
       cream-cheese: 200 g, as white
       requeijao: 200 g, as white
+      milk: 300 ml, as white
   protein:
     pick: 0-1
     from:
@@ -86,7 +91,7 @@ steps:
   bake: 20
   stand: 5
 en:
-  title: "[{protein+veg.sg} //{?red}Tomato //Creamy ][{?short-pasta}pasta//{shape}] bake"
+  title: "[{protein+veg.sg} //{?red}Tomato //Creamy ][{?plain}pasta//{shape}] bake"
   boil: "Boil {the shape} in salted water, stopping a little short of the time on the packet. Save a cup of the cooking water, then drain."
   sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
@@ -110,7 +115,7 @@ es:
   tips: "Si se dora demasiado rápido, cubre con papel de aluminio."
   serve: "Con una ensalada verde."
 pt:
-  title: "{shape} de forno[ com {protein+veg}]"
+  title: "{shape} de forno[ com {protein+veg.sg}]"
   boil: "Cozinhe {o shape} em água com sal por um pouco menos do tempo indicado na embalagem. Reserve uma concha da água e escorra."
   sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
@@ -134,7 +139,7 @@ fr:
   tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
   serve: "Avec une salade verte."
 de:
-  title: "[{?short-pasta}Nudelauflauf//{shape~auflauf}][ mit {protein+veg}]"
+  title: "[{?plain}Nudelauflauf//{shape~auflauf}][ mit {protein+veg}]"
   boil: "{Den shape} in Salzwasser etwas kürzer kochen, als auf der Packung steht. Eine Kelle Kochwasser abnehmen, dann abgießen."
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."

@@ -1,7 +1,6 @@
 family: rice
 serves: 4
 prep: 2
-needs: [grain, protein, veg]
 apart:
   - [sea, pumpkin]
   - [sea, cabbage]
@@ -13,8 +12,8 @@ apart:
 palettes: [spanish, portuguese, french, italian, greek, east-european, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
-  liquid: water or stock 600 ml, hot, minor
-  salt: 1 tsp
+  liquid: water or stock 550 ml, hot, minor
+  salt: 0.75 tsp
   pepper: to-taste
 slots:
   grain:
@@ -154,7 +153,7 @@ es:
   serve: "Con una ensalada verde."
 pt:
   aka: ["arroz", "pilaf"]
-  title: "{grain}[ com {protein+veg}// {grain=refogado}]"
+  title: "{grain}[ com {protein+veg.sg}// {grain=refogado}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time}, de todos os lados."
   fry: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o firm} e refogue por {time} em fogo médio."
   toast: "[{!meaty+firm}Aqueça {o oil} em uma panela grande. ]Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
@@ -192,3 +191,5 @@ it:
   rest: "Fate riposare {time} a fuoco spento senza scoprire, poi sgranate con una forchetta.[ Completate con {il topping+herb}.]"
   tips: "Non mescolate dopo aver coperto: i chicchi resteranno ben separati."
   serve: "Con un'insalata verde."
+pt-PT:
+  title: "{grain}[ de {protein+veg}// {grain=solto}]"

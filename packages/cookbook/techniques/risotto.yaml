@@ -2,7 +2,6 @@ family: risotto
 serves: 4
 difficulty: medium
 prep: 2
-needs: [grain, veg, protein]
 apart:
   - [sea, topping]
   - [sea, beetroot]
@@ -35,8 +34,8 @@ slots:
       risotto-rice: 320 g, 17 min
       paella-rice: 320 g, 17 min
       short-grain-rice: 320 g, 17 min
-      pearl-barley: 300 g, 30 min
-      farro: 300 g, 30 min
+      pearl-barley: 300 g, 30 min, as chewy
+      farro: 300 g, 30 min, as chewy
   protein:
     pick: 0-1
     from:
@@ -119,7 +118,6 @@ slots:
       brie: 100 g, diced
       cheese: 80 g, grated
       mascarpone: 80 g
-      cream-cheese: 80 g
   herb:
     pick: 0-1
     seasoning: true
@@ -135,7 +133,7 @@ steps:
   ladle: grain
   finish: 2
 en:
-  title: "[{?pearl-barley+farro}{grain} risotto[ with {protein+veg}]//{protein+veg.sg} risotto//{topping} risotto//Simple risotto]"
+  title: "[{?chewy}{grain} risotto[ with {protein+veg}]//{protein+veg.sg} risotto//{topping} risotto//Simple risotto]"
   sear: "Heat {the oil} in a large, heavy pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a large, heavy pan. ]Soften {the firm} over a medium heat for {time}."
   toast: "[{!raw+seared+sea+firm}Heat {the oil} in a large, heavy pan. ]Add {the grain+aromatic+spice} and stir for two minutes.[ Pour in {the wine} and let it evaporate.]"
@@ -144,7 +142,7 @@ en:
   tips: "It should flow slowly on the plate. If it stands up, loosen it with a little hot water."
   serve: "Straight away, in warm bowls."
 es:
-  title: "Risotto[{?pearl-barley+farro} de {grain}[ con {protein+veg}]// de {protein+veg}// de {topping}// blanco]"
+  title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {protein+veg}// de {topping}// blanco]"
   sear: "Calienta {el oil} en una cazuela. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela. ]Sofríe {el firm} {time} a fuego medio."
   toast: "[{!raw+seared+sea+firm}Calienta {el oil} en una cazuela. ]Añade {el grain+aromatic+spice} y remueve dos minutos.[ Vierte {el wine} y deja que se evapore.]"
@@ -153,7 +151,7 @@ es:
   tips: "Debe extenderse despacio en el plato. Si queda compacto, aligéralo con un poco de agua caliente."
   serve: "Al momento, en platos calientes."
 pt:
-  title: "Risoto[{?pearl-barley+farro} de {grain}[ com {protein+veg}]// de {protein+veg}// de {topping}// simples]"
+  title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg.sg}]// de {protein+veg.sg}// de {topping.sg}// simples]"
   sear: "Aqueça {o oil} em uma panela grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela grande. ]Refogue {o firm} por {time} em fogo médio."
   toast: "[{!raw+seared+sea+firm}Aqueça {o oil} em uma panela grande. ]Junte {o grain+aromatic+spice} e mexa por dois minutos.[ Regue com {o wine} e deixe evaporar.]"
@@ -162,7 +160,7 @@ pt:
   tips: "Ele deve se espalhar devagar no prato. Se ficar firme, solte com um pouco de água quente."
   serve: "Na hora, em pratos aquecidos."
 fr:
-  title: "Risotto[{?pearl-barley+farro} {de grain}[ {au protein+veg}]// {au protein+veg}// {au topping}// nature]"
+  title: "Risotto[{?chewy} {de grain}[ {au protein+veg}]// {au protein+veg}// {au topping}// nature]"
   sear: "Faites chauffer {le oil} dans une cocotte. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le firm} {time} à feu moyen."
   toast: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le grain+aromatic+spice} et remuez deux minutes.[ Versez {le wine} et laissez évaporer.]"
@@ -171,7 +169,7 @@ fr:
   tips: "Il doit s'étaler doucement dans l'assiette. S'il est compact, détendez-le avec un peu d'eau chaude."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
-  title: "[{?pearl-barley+farro}{grain~risotto}[ mit {protein+veg}]//{!protein}{veg~risotto}//Risotto mit {protein+veg}//Risotto mit {topping}//Einfaches Risotto]"
+  title: "[{?chewy}{grain~risotto}[ mit {protein+veg}]//{!protein}{veg~risotto}//Risotto mit {protein+veg}//Risotto mit {topping}//Einfaches Risotto]"
   sear: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} in einem großen Topf erhitzen. ]{Den firm} bei mittlerer Hitze {time} andünsten."
   toast: "[{!raw+seared+sea+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} zugeben und zwei Minuten anschwitzen.[ Mit {dem wine} ablöschen und einkochen lassen.]"
@@ -180,7 +178,7 @@ de:
   tips: "Es soll auf dem Teller langsam zerfließen. Ist es zu fest, etwas heißes Wasser unterrühren."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "[{?pearl-barley+farro}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {protein} e {veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto in bianco]"
+  title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto in bianco]"
   sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola. ]Fate appassire {il firm} per {time} a fuoco medio."
   toast: "[{!raw+seared+sea+firm}Scaldate {il oil} in una casseruola. ]Unite {il grain+aromatic+spice} e tostate per due minuti.[ Sfumate con {il wine}.]"

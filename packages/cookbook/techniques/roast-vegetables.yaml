@@ -1,7 +1,6 @@
 family: roast
 serves: 4
 prep: 2
-needs: [veg]
 apart:
   - [beetroot, zucchini]
   - [beetroot, tomato]

@@ -1,7 +1,6 @@
 family: scrambled-eggs
 serves: 4
 prep: 1
-needs: [eggs, protein, veg]
 apart:
   - [sea, topping]
   - [cooked-shrimp, topping]
@@ -68,7 +67,7 @@ en:
   beat: "Beat {the eggs+dairy} with {salt+pepper+spice}."
   sear: "Heat {the oil} in a non-stick frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a non-stick frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
-  last: "[{!raw+seared+sea+firm}Heat {the oil} in a non-stick frying pan. ]Stir in {the quick} and cook for {time}."
+  last: "[{!raw+seared+sea+firm}Heat {the oil} in a non-stick frying pan. ]Add {the quick} and cook for {time}."
   stir: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a non-stick frying pan. ][Add {the aromatic} and stir for a minute. ]Pour in the egg mixture and stir slowly over a low heat for {time}, until softly set.[ Fold in {the protein+topping}.][ Scatter with {the herb}.]"
   tips: "Take the pan off the heat a moment early, as the eggs keep cooking."
   serve: "With toasted {bread}."
@@ -77,12 +76,12 @@ es:
   beat: "Bate {el eggs+dairy} con {salt+pepper+spice}."
   sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
-  last: "[{!raw+seared+sea+firm}Calienta {el oil} en una sartén antiadherente. ]Incorpora {el quick} y cocina {time}."
+  last: "[{!raw+seared+sea+firm}Calienta {el oil} en una sartén antiadherente. ]Añade {el quick} y cocina {time}."
   stir: "[{!raw+seared+sea+firm+quick}Calienta {el oil} en una sartén antiadherente. ][Añade {el aromatic} y remueve un minuto. ]Vierte el huevo batido y remueve despacio {time} a fuego suave, hasta que cuaje sin secarse.[ Incorpora {el protein+topping}.][ Termina con {el herb}.]"
   tips: "Aparta la sartén un momento antes: el huevo sigue cuajando con el calor."
   serve: "Con {bread} tostado."
 pt:
-  title: "Ovos mexidos[ com {protein+veg}// com {topping+base}]"
+  title: "Ovos mexidos[ com {protein+veg.sg}// com {topping+base.sg}]"
   beat: "Bata {o eggs+dairy} com {salt+pepper+spice}."
   sear: "Aqueça {o oil} em uma frigideira antiaderente. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira antiaderente. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
@@ -95,7 +94,7 @@ fr:
   beat: "Battez {le eggs+dairy} avec {du salt+pepper+spice}."
   sear: "Faites chauffer {le oil} dans une poêle antiadhésive. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une poêle antiadhésive. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
-  last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une poêle antiadhésive. ]Incorporez {le quick} et laissez cuire {time}."
+  last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une poêle antiadhésive. ]Ajoutez {le quick} et laissez cuire {time}."
   stir: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} dans une poêle antiadhésive. ][Ajoutez {le aromatic} et remuez une minute. ]Versez les œufs battus et remuez doucement {time} à feu doux, jusqu'à ce qu'ils soient pris mais moelleux.[ Incorporez {le protein+topping}.][ Parsemez {de herb}.]"
   tips: "Retirez la poêle du feu un peu tôt : les œufs continuent de cuire."
   serve: "Avec {du bread} grillé."
@@ -104,7 +103,7 @@ de:
   beat: "{Den eggs+dairy} mit {salt+pepper+spice} verquirlen."
   sear: "{Den oil} in einer beschichteten Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
-  last: "[{!raw+seared+sea+firm}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} untermischen und {time} garen."
+  last: "[{!raw+seared+sea+firm}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den quick} zugeben und {time} garen."
   stir: "[{!raw+seared+sea+firm+quick}{Den oil} in einer beschichteten Pfanne erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]Die Eimasse hineingießen und bei kleiner Hitze {time} langsam zusammenschieben, bis sie cremig gestockt ist.[ {Den protein+topping} unterheben.][ Mit {herb} bestreuen.]"
   tips: "Die Pfanne etwas früher vom Herd ziehen, denn die Eier garen nach."
   serve: "Mit geröstetem {bread}."

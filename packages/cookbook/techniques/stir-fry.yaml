@@ -1,8 +1,7 @@
 family: stir-fry
-home: [CN, TH, VN]
+home: [CN, TH, VN, US, CA, GB, AU, PE, DE]
 serves: 4
 prep: 2
-needs: [protein, veg]
 palettes: [chinese, japanese, korean, thai]
 items:
   oil: 2 tbsp, minor
@@ -52,8 +51,8 @@ en:
   title: "{protein+veg.sg} stir-fry"
   mix: "Stir {the soy+sauce+starch+sweet} with {the water} in a cup."
   sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender, slowest to cook first. Add a splash of water if anything catches."
-  last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Stir in {the quick} and cook for {time}."
+  fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender. Add a splash of water if anything catches."
+  last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
   toss: "[Add {the aromatic} and stir for a minute. ][Add {the protein}. ]Pour in the sauce and toss for {time}, until everything is hot and glossy.[ Scatter with {the herb}.]"
   tips: "Cut everything before you heat the pan: once you start, there is no time."
   serve: "With steamed rice."
@@ -61,16 +60,16 @@ es:
   title: "Wok de [{protein}[ con {veg}]//{veg}]"
   mix: "Mezcla en una taza {el soy+sauce+starch+sweet} con {el water}."
   sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, empezando por lo más duro, hasta que {firm=esté} al dente. Si se pega, añade un chorrito de agua."
-  last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Incorpora {el quick} y cocina {time}."
+  fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} al dente. Si se pega, añade un chorrito de agua."
+  last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
   toss: "[Añade {el aromatic} y remueve un minuto. ][Agrega {el protein}. ]Vierte la salsa y saltea {time}, hasta que todo quede caliente y brillante.[ Termina con {el herb}.]"
   tips: "Ten todo cortado antes de encender el fuego: después no da tiempo."
   serve: "Con arroz blanco."
 pt:
-  title: "[{protein} {protein=salteado}[ com {veg}]//{veg} {veg=salteado}] no wok"
+  title: "[{protein} {protein=salteado}[ com {veg.sg}]//{veg} {veg=salteado}] no wok"
   mix: "Misture em uma tigela {o soy+sauce+starch+sweet} com {o water}."
   sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, começando pelo que for mais duro, até {firm=ficar} al dente. Se pegar no fundo, junte um pouco de água."
+  fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} al dente. Se pegar no fundo, junte um pouco de água."
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
   toss: "[Junte {o aromatic} e mexa por um minuto. ][Acrescente {o protein}. ]Regue com o molho e salteie por {time}, até ficar tudo quente e brilhante.[ Finalize com {o herb}.]"
   tips: "Deixe tudo cortado antes de acender o fogo: depois não dá tempo."
@@ -79,8 +78,8 @@ fr:
   title: "Wok [{de protein}[ {au veg}]//{de veg}]"
   mix: "Dans un bol, délayez {le soy+sauce+starch+sweet} avec {le water}."
   sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, en commençant par le plus ferme et en gardant un peu de croquant. Ajoutez un filet d'eau si cela attache."
-  last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Incorporez {le quick} et laissez cuire {time}."
+  fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, en gardant un peu de croquant. Ajoutez un filet d'eau si cela attache."
+  last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   toss: "[Ajoutez {le aromatic} et remuez une minute. ][Incorporez {le protein}. ]Versez la sauce et faites sauter {time}, jusqu'à ce que tout soit chaud et bien enrobé.[ Parsemez {de herb}.]"
   tips: "Découpez tout avant d'allumer le feu : ensuite, tout va très vite."
   serve: "Avec du riz nature."
@@ -88,8 +87,8 @@ de:
   title: "[{protein}[ mit {veg}]//{veg}] aus dem Wok"
   mix: "{Den soy+sauce+starch+sweet} mit {dem water} verrühren."
   sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren bissfest braten, das Festeste zuerst. Setzt etwas an, einen Schuss Wasser zugeben."
-  last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} untermischen und {time} garen."
+  fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren bissfest braten. Setzt etwas an, einen Schuss Wasser zugeben."
+  last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
   toss: "[{Den aromatic} zugeben und eine Minute rühren. ][{Den protein} untermischen. ]Die Soße angießen und {time} schwenken, bis alles heiß ist und glänzt.[ Mit {herb} bestreuen.]"
   tips: "Alles fertig schneiden, bevor der Wok heiß wird: Danach geht es sehr schnell."
   serve: "Dazu passt Reis."
@@ -97,7 +96,7 @@ it:
   title: "[{protein} {protein=saltato}[ con {veg}]//{veg} {veg=saltato}] al wok"
   mix: "In una ciotolina mescolate {il soy+sauce+starch+sweet} con {il water}."
   sear: "Scaldate bene {il oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, partendo da ciò che è più duro e senza cuocere troppo. Se attacca, unite un goccio d'acqua."
+  fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
   toss: "[Unite {il aromatic} e mescolate per un minuto. ][Aggiungete {il protein}. ]Versate la salsa e saltate per {time}, finché tutto è caldo e lucido.[ Completate con {il herb}.]"
   tips: "Tagliate tutto prima di accendere il fuoco: dopo non ce n'è il tempo."

@@ -80,7 +80,7 @@ steps:
   last: quick, if quick
   toss: 2
 en:
-  title: "{shape}[ with {protein+veg}] in tomato sauce"
+  title: "{?tomatoes}{shape}[ with {protein+veg}] in tomato sauce"
   sear: "Heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
   sauce: "[{!raw+seared+sea+firm}Heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the tomatoes+briny} and simmer gently for {time}, stirring now and then, until thick. Season with {salt+pepper}."
@@ -98,7 +98,7 @@ es:
   tips: "Si la salsa queda ácida, añade una pizca de azúcar y cocínala un poco más."
   serve: "Con una ensalada verde."
 pt:
-  title: "{shape} ao molho de tomate[ com {protein+veg}]"
+  title: "{shape} ao molho de tomate[ com {protein+veg.sg}]"
   sear: "Aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
   sauce: "[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o tomatoes+briny} e cozinhe por {time} em fogo baixo, mexendo de vez em quando, até encorpar. Tempere com {salt+pepper}."
@@ -107,7 +107,7 @@ pt:
   tips: "Se o molho ficar ácido, junte uma pitada de açúcar e deixe apurar mais um pouco."
   serve: "Com uma salada verde."
 fr:
-  title: "{shape} à la tomate[ avec {protein+veg}]"
+  title: "{shape}[ {au protein+veg}, sauce tomate// à la tomate]"
   sear: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
   sauce: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Incorporez {le tomatoes+briny} et laissez mijoter {time} en remuant de temps en temps, jusqu'à épaississement. Assaisonnez {de salt+pepper}."
@@ -116,7 +116,7 @@ fr:
   tips: "Si la sauce est acide, ajoutez une pincée de sucre et prolongez un peu la cuisson."
   serve: "Avec une salade verte."
 de:
-  title: "{shape} in {tomato~sugo}[ mit {protein+veg}]"
+  title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {protein+veg}]"
   sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
   sauce: "[{!raw+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den tomatoes+briny} einrühren und {time} sanft einkochen lassen, dabei ab und zu umrühren. Mit {salt+pepper} würzen."
@@ -133,3 +133,5 @@ it:
   toss: "[Unite {il protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento.[ Completate con {il topping+herb}.]"
   tips: "Se il sugo è acido, aggiungete un pizzico di zucchero e cuocete ancora un po'."
   serve: "Con un'insalata verde."
+pt-PT:
+  title: "{shape} em molho de tomate[ com {protein+veg.sg}]"

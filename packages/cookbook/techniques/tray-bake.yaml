@@ -1,7 +1,6 @@
 family: roast
 serves: 4
 prep: 3
-needs: [protein]
 apart:
   - [beetroot, zucchini]
   - [beetroot, tomato]
@@ -17,6 +16,7 @@ slots:
     pick: 1
     role: core
     from:
+      chicken-leg: 1100 g, 45 min, as slow
       chicken-pieces: 1100 g, 45 min, as slow
       whole-chicken: 1500 g, jointed, 50 min, as slow
       chicken-wing: 1100 g, 40 min, as slow
@@ -93,7 +93,7 @@ slots:
 steps:
   heat-oven: 200C
   toss: 3
-  head: 20, if firm
+  head: 20, if fast
   roast: protein
   finish: 3
 en:
@@ -116,7 +116,7 @@ es:
   serve: "Con una ensalada verde."
 pt:
   aka: ["assado", "ao forno"]
-  title: "{protein} {protein=assado}[ com {veg}]"
+  title: "{protein} {protein=assado}[ com {veg.sg}]"
   toss: "Misture {o oil+aromatic+spice} com {o salt+pepper}. Envolva {o veg+more} em metade do tempero e passe o restante {no protein}[, junto com {o glaze}]."
   head: "[{?fast}Espalhe {o firm} em uma assadeira e asse por {time}.]"
   roast: "[{?fast}{?firm}Junte {o protein+tender}//{?fast}Distribua {o protein+tender} em uma assadeira//Distribua {o protein+firm} em uma assadeira] e asse por {time}, até tudo dourar e cozinhar por dentro. Na metade do tempo, vire os pedaços[{?slow} e junte {o tender}]."
@@ -125,7 +125,7 @@ pt:
   serve: "Com uma salada verde."
 fr:
   aka: ["au four", "rôti"]
-  title: "{protein} au four[ avec {veg}]"
+  title: "{protein+veg} au four"
   toss: "Mélangez {le oil+aromatic+spice} avec {le salt+pepper}. Enrobez {le veg+more} de la moitié, et badigeonnez {le protein} avec le reste[ et {le glaze}]."
   head: "[{?fast}Étalez {le firm} dans un grand plat et enfournez {time}.]"
   roast: "[{?fast}{?firm}Ajoutez {le protein+tender}//{?fast}Répartissez {le protein+tender} dans un grand plat//Répartissez {le protein+firm} dans un grand plat] et faites rôtir {time}, jusqu'à ce que tout soit doré et cuit à cœur. À mi-cuisson, retournez les morceaux[{?slow} et ajoutez {le tender}]."

@@ -100,6 +100,9 @@ slots:
       bell-pepper: 1, strips, 8 min, as firm
       carrot: 1, peeled-sliced-thin, 10 min, as firm
       zucchini: 1, half-moons, 7 min, as firm
+      eggplant: 1, diced, 14 min, as firm
+      broccoli: 200 g, chopped, 10 min, as firm
+      cabbage: 200 g, chopped, 10 min, as firm
       mushroom: 150 g, sliced, 7 min, as firm
       leek: 1, sliced-thin, 8 min, as firm
       tomato: 2, diced, 3 min, as quick
@@ -153,7 +156,7 @@ en:
   sear: "Heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   crisp: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the starchy} over a medium-high heat for {time}, turning only now and then, until golden."
   fry: "[{!starchy}[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]]Add {the firm} and fry over a medium heat for {time}, until tender. Add a splash of water if anything catches."
-  last: "[{!starchy}[{!raw+seared+sea+firm}Heat {the oil} in a large frying pan. ]]Stir in {the quick} and cook for {time}."
+  last: "[{!starchy}[{!raw+seared+sea+firm}Heat {the oil} in a large frying pan. ]]Add {the quick} and cook for {time}."
   finish: "[Add {the aromatic+spice} and stir for a minute. ][Add {the protein} and heat through. ]Season with {salt+pepper+acid}.[{!eggs}[ Scatter with {the topping+herb}.]]"
   nest: "Make hollows and crack in {the eggs}. Cover and cook over a low heat for {time}, until the whites are set.[ Scatter with {the topping+herb}.]"
   tips: "Use your widest pan: crowded vegetables steam instead of browning."
@@ -165,14 +168,14 @@ es:
   sear: "Calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   crisp: "[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]Dora {el starchy} {time} a fuego medio-alto, removiendo solo de vez en cuando."
   fry: "[{!starchy}[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]]Añade {el firm} y saltea {time} a fuego medio, hasta que {firm=esté tierno}. Si se pega, añade un chorrito de agua."
-  last: "[{!starchy}[{!raw+seared+sea+firm}Calienta {el oil} en una sartén grande. ]]Incorpora {el quick} y cocina {time}."
+  last: "[{!starchy}[{!raw+seared+sea+firm}Calienta {el oil} en una sartén grande. ]]Añade {el quick} y cocina {time}."
   finish: "[Añade {el aromatic+spice} y remueve un minuto. ][Agrega {el protein} y calienta bien. ]Sazona con {salt+pepper+acid}.[{!eggs}[ Termina con {el topping+herb}.]]"
   nest: "Haz unos huecos y casca dentro {el eggs}. Tapa y cocina {time} a fuego suave, hasta que cuaje la clara.[ Termina con {el topping+herb}.]"
   tips: "Usa la sartén más ancha que tengas: amontonadas, las verduras se cuecen en vez de dorarse."
   serve: "Como guarnición o como plato ligero, con {bread}."
 pt:
   aka: ["refogado", "refogada"]
-  title: "Refogado de {veg}[ com {protein}// com {eggs}]"
+  title: "Refogado de {veg.sg}[ com {protein.sg}// com {eggs}]"
   parboil: "Cozinhe {o starchy} por {time} em água fervente com sal, até {starchy=ficar} quase {starchy=macio}. Escorra bem."
   sear: "Aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   crisp: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]Doure {o starchy} por {time} em fogo médio-alto, mexendo só de vez em quando."
@@ -189,7 +192,7 @@ fr:
   sear: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   crisp: "[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]Faites dorer {le starchy} {time} à feu assez vif, sans trop remuer."
   fry: "[{!starchy}[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]]Ajoutez {le firm} et faites revenir {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}. Versez un filet d'eau si cela attache."
-  last: "[{!starchy}[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une grande poêle. ]]Incorporez {le quick} et laissez cuire {time}."
+  last: "[{!starchy}[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une grande poêle. ]]Ajoutez {le quick} et laissez cuire {time}."
   finish: "[Ajoutez {le aromatic+spice} et remuez une minute. ][Ajoutez {le protein} et réchauffez bien. ]Assaisonnez {de salt+pepper+acid}.[{!eggs}[ Parsemez {de topping+herb}.]]"
   nest: "Creusez des puits et cassez-y {le eggs}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le blanc soit pris.[ Parsemez {de topping+herb}.]"
   tips: "Prenez votre plus grande poêle : entassés, les légumes rendent de l'eau au lieu de dorer."
@@ -201,7 +204,7 @@ de:
   sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   crisp: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze {time} goldbraun braten, nur ab und zu wenden."
   fry: "[{!starchy}[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]]{Den firm} zugeben und bei mittlerer Hitze {time} gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
-  last: "[{!starchy}[{!raw+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ]]{Den quick} untermischen und {time} garen."
+  last: "[{!starchy}[{!raw+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ]]{Den quick} zugeben und {time} garen."
   finish: "[{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den protein} zugeben und heiß werden lassen. ]Mit {salt+pepper+acid} abschmecken.[{!eggs}[ Mit {topping+herb} bestreuen.]]"
   nest: "Mulden formen und {den eggs} hineinschlagen. Zugedeckt bei kleiner Hitze {time} stocken lassen.[ Mit {topping+herb} bestreuen.]"
   tips: "Die größte Pfanne nehmen: Liegt das Gemüse zu dicht, dünstet es, statt zu bräunen."
@@ -218,3 +221,5 @@ it:
   nest: "Formate degli incavi e rompetevi {il eggs}. Coprite e cuocete per {time} a fuoco basso, finché l'albume è rappreso.[ Completate con {il topping+herb}.]"
   tips: "Usate la padella più larga che avete: ammassate, le verdure si lessano invece di dorarsi."
   serve: "Come contorno o come piatto leggero, con {bread}."
+pt-PT:
+  title: "Salteado de {veg}[ com {protein}// com {eggs}]"

@@ -126,7 +126,6 @@ stir-fry-protein:
   pork-loin: 450 g, strips, 5 min, as raw
   pork-escalope: 450 g, strips, 5 min, as raw
   pork-shoulder: 450 g, strips, 5 min, as raw
-  pork-chop: 450 g, boneless, strips, 5 min, as raw
   pork-belly: 350 g, sliced-thin, 8 min, as raw
   ground-meat: 400 g, 7 min, as raw
   ground-chicken: 400 g, 7 min, as raw
