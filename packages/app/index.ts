@@ -1,3 +1,5 @@
+import "./platform/configure-zod";
+
 export { CookScreen } from "./features/cook/screen";
 export { CrashScreen } from "./features/fallback/crash-screen";
 export { NotFoundScreen } from "./features/fallback/not-found-screen";

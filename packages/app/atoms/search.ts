@@ -19,7 +19,7 @@ export type Query = SearchOptions &
   Pick<SearchRequest, "mode" | "ingredients" | "dishName" | "exclude">;
 
 /** The same query, for recipes not shown yet. Once the generator repeats itself, it starts over. */
-export function queryForMore(query: Query, shown: readonly Recipe[]): Query {
+export function queryForMore(query: Query, shown: readonly Pick<Recipe, "sourceRef">[]): Query {
   const refs = shown.flatMap(({ sourceRef }) => sourceRef ?? []);
   const earlier = refs.every((ref) => query.exclude.includes(ref)) ? [] : query.exclude;
   return { ...query, exclude: [...new Set([...earlier, ...refs])].slice(-MAX_EXCLUDED) };

@@ -84,6 +84,7 @@ export const de: Messages = {
   },
   results: {
     title: "Ideen für dich",
+    failedTitle: "Deine Suche",
     loading: "Rezepte werden gesucht …",
     haveEverything: "Du hast alles da",
     missing: "Dir fehlt: {{names}}",

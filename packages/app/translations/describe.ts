@@ -8,6 +8,7 @@ import {
   type SearchRequest,
 } from "@finder/core";
 import type { TFunction } from "i18next";
+import type { SearchOptions } from "../atoms/search-options";
 
 /** "vegan, gluten-free". Vegan says vegetarian already. */
 export const describeDiet = (t: TFunction, diet: DietFlags): string =>
@@ -26,7 +27,7 @@ export function describeDuration(t: TFunction, total: number | null): string {
 }
 
 /** "4 people · vegan · ≤30 min" */
-export const describeOptions = (t: TFunction, request: SearchRequest): string =>
+export const describeOptions = (t: TFunction, request: SearchOptions): string =>
   [
     t("counts.people", { count: request.servings }),
     describeDiet(t, request.diet),

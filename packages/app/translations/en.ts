@@ -83,6 +83,7 @@ export const en = {
   },
   results: {
     title: "Ideas for you",
+    failedTitle: "Your search",
     loading: "Looking for recipes…",
     haveEverything: "You have everything",
     missing: "You'll need: {{names}}",

@@ -84,6 +84,7 @@ export const es: Messages = {
   },
   results: {
     title: "Ideas para ti",
+    failedTitle: "Tu búsqueda",
     loading: "Buscando recetas…",
     haveEverything: "Lo tienes todo",
     missing: "Te falta: {{names}}",

@@ -85,6 +85,7 @@ export const fr: Messages = {
   },
   results: {
     title: "Des idées pour vous",
+    failedTitle: "Votre recherche",
     loading: "Recherche de recettes…",
     haveEverything: "Vous avez tout",
     missing: "Il vous manque\u00a0: {{names}}",

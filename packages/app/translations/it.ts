@@ -85,6 +85,7 @@ export const it: Messages = {
   },
   results: {
     title: "Idee per te",
+    failedTitle: "La tua ricerca",
     loading: "Cerco le ricette…",
     haveEverything: "Hai già tutto",
     missing: "Ti manca: {{names}}",

@@ -18,6 +18,7 @@ export const ptPT: Overlay = {
 
   results: {
     title: "Ideias para si",
+    failedTitle: "A sua pesquisa",
     loading: "A procurar receitas…",
     haveEverything: "Tem tudo",
     retry: "Tentar novamente",

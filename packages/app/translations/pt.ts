@@ -84,6 +84,7 @@ export const pt: Messages = {
   },
   results: {
     title: "Ideias para você",
+    failedTitle: "Sua busca",
     loading: "Buscando receitas…",
     haveEverything: "Você tem tudo",
     missing: "Falta: {{names}}",

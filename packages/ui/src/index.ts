@@ -1,4 +1,5 @@
 export * from "./cn";
+export * from "./elements/appear";
 export * from "./elements/button";
 export * from "./elements/card";
 export * from "./elements/chip";

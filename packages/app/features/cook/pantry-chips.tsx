@@ -1,4 +1,4 @@
-import { addEntries } from "@finder/core";
+import { activeDiets, addEntries } from "@finder/core";
 import { starterFoods } from "@finder/core/bundled";
 import { Chip, ChipGroup, Text } from "@finder/ui";
 import { useAtom, useAtomValue } from "jotai";
@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ingredientsAtom, withoutEntered } from "../../atoms/cook-form";
 import { placeAtom } from "../../atoms/preferences";
+import { cookOptionsAtom } from "../../atoms/search-options";
 
 // Past this many entries the cook has got going, and the room is better left to the options.
 const STARTERS_UNTIL = 5;
@@ -16,8 +17,11 @@ export function PantryChips(): ReactElement {
   const { t } = useTranslation();
   const [ingredients, setIngredients] = useAtom(ingredientsAtom);
   const place = useAtomValue(placeAtom);
+  const diets = activeDiets(useAtomValue(cookOptionsAtom).diet);
   const starters =
-    ingredients.length < STARTERS_UNTIL ? withoutEntered(starterFoods(place), ingredients) : [];
+    ingredients.length < STARTERS_UNTIL
+      ? withoutEntered(starterFoods(place, diets), ingredients)
+      : [];
   return (
     <>
       {ingredients.length > 0 && (

@@ -1,7 +1,9 @@
-import { TabBar } from "@finder/ui";
+import { cn, TabBar } from "@finder/ui";
+import { useIsFocused } from "expo-router";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 const TABS = [
   { route: "index", label: "tabs.cook", icon: "cooking-pot" },
@@ -21,11 +23,15 @@ function MainTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return <TabBar tabs={tabs} />;
 }
 
+/** A browser stacks the tabs, so the Tab key would wander into the ones behind. */
+function TabScene({ children }: { children: ReactElement }): ReactElement {
+  return <View className={cn("flex-1", !useIsFocused() && "web:invisible")}>{children}</View>;
+}
+
 export function MainTabs(): ReactElement {
   return (
     <Tabs
-      // Takes the other tabs out of a browser's tab order too.
-      detachInactiveScreens
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <MainTabBar {...props} />}
     >

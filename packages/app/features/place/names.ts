@@ -39,7 +39,7 @@ const EVERYDAY_NAMES: Record<Language, Record<string, string>> = {
     US: "United States",
   },
   fr: { SZ: "Eswatini", TZ: "Tanzanie" },
-  pt: { CD: "República Democrática do Congo", CG: "República do Congo" },
+  pt: { CD: "República Democrática do Congo", CG: "República do Congo", SX: "Sint Maarten" },
   de: {
     CD: "Demokratische Republik Kongo",
     CZ: "Tschechien",

@@ -42,7 +42,9 @@ function RecipeDetail({ recipe }: { recipe: Recipe }): ReactElement {
             <IngredientList recipe={recipe} servings={servings} />
           </RowGroup>
           {recipe.ingredients.some(({ fromPantry }) => fromPantry) && (
-            <Fact icon="circle-check">{t("recipe.have")}</Fact>
+            <Fact icon="circle-check" tone="accent-foreground">
+              {t("recipe.have")}
+            </Fact>
           )}
         </Section>
         <TextSection numbered title={t("recipe.steps")} lines={recipe.steps} language={language} />

@@ -39,17 +39,19 @@ export function ErrorCard({ request, onSearch }: ErrorCardProps): ReactElement {
     openCook();
   };
   // Where the generator gave a reason, the same search would only fail again.
-  const [retryLook, editLook] = request.reason
-    ? (["ghost", "primary"] as const)
-    : (["primary", "ghost"] as const);
+  const retry = { label: t("results.retry"), onPress: () => onSearch(request) };
+  const change = { label: t("results.edit"), onPress: edit };
+  const [main, other] = request.reason ? [change, retry] : [retry, change];
 
   return (
     <Card>
       <EmptyState failed icon={ICONS[failure]} title={t(`errors.${failure}.title`)} body={body}>
         {request.suggestions.length > 0 && (
           <View className="w-full gap-2">
-            <Text variant="caption">{t("results.suggestions")}</Text>
-            <ChipGroup>
+            <Text variant="caption" className="text-center">
+              {t("results.suggestions")}
+            </Text>
+            <ChipGroup className="justify-center">
               {request.suggestions.map((name) => (
                 <Chip key={name} icon="book-open" label={name} onPress={() => searchDish(name)} />
               ))}
@@ -57,12 +59,8 @@ export function ErrorCard({ request, onSearch }: ErrorCardProps): ReactElement {
           </View>
         )}
         <View className="w-full gap-1">
-          <Button
-            variant={retryLook}
-            label={t("results.retry")}
-            onPress={() => onSearch(request)}
-          />
-          <Button variant={editLook} label={t("results.edit")} onPress={edit} />
+          <Button {...main} />
+          <Button variant="ghost" {...other} />
         </View>
       </EmptyState>
     </Card>

@@ -1,4 +1,4 @@
-import { Button, Screen, ScreenBody, ScreenTitle, Status, Text } from "@finder/ui";
+import { Appear, Button, Screen, ScreenBody, ScreenTitle, Status, Text } from "@finder/ui";
 import { router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
@@ -54,7 +54,7 @@ export function ResultsScreen({ requestId }: { requestId: string }): ReactElemen
       </TopBar>
       <ScreenBody key={request.id}>
         <View className="-mt-3">
-          <ScreenTitle title={t("results.title")} />
+          <ScreenTitle title={t(status === "failed" ? "results.failedTitle" : "results.title")} />
           <Text className="text-muted-foreground">{`${subject} · ${describeOptions(t, request)}`}</Text>
         </View>
         <View className="gap-3">
@@ -64,11 +64,13 @@ export function ResultsScreen({ requestId }: { requestId: string }): ReactElemen
           {status === "failed" ? (
             <ErrorCard request={request} onSearch={start} />
           ) : (
-            <Status variant="caption" className="font-medium" text={progress} />
+            <Status variant="caption" text={progress} />
           )}
           {status === "pending" && <LoadingCards />}
-          {recipes.map((recipe) => (
-            <ResultCard key={recipe.id} recipe={recipe} fromPantry={mode === "ingredients"} />
+          {recipes.map((recipe, position) => (
+            <Appear key={recipe.id} position={position}>
+              <ResultCard recipe={recipe} fromPantry={mode === "ingredients"} />
+            </Appear>
           ))}
           <UnusedNote pantry={request.pantry} recipes={recipes} />
         </View>

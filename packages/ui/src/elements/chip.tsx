@@ -34,6 +34,6 @@ export function Chip({ label, icon, removable, quiet, ...props }: ChipProps): Re
   );
 }
 
-export function ChipGroup(props: ViewProps): ReactElement {
-  return <View className="flex-row flex-wrap gap-2" {...props} />;
+export function ChipGroup({ className, ...props }: ViewProps): ReactElement {
+  return <View className={cn("flex-row flex-wrap gap-2", className)} {...props} />;
 }

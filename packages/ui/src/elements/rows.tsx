@@ -77,12 +77,17 @@ export function SwitchRow({
       </View>
       <View
         className={cn(
-          "h-7 w-12 rounded-full p-0.5",
-          checked ? "items-end bg-primary" : "items-start bg-input",
+          "h-7 w-12 justify-center rounded-full border-2",
+          checked ? "items-end border-primary bg-primary" : "border-input bg-secondary",
           locked && "opacity-40",
         )}
       >
-        <View className="h-6 w-6 rounded-full bg-white" />
+        <View
+          className={cn(
+            "rounded-full",
+            checked ? "h-6 w-6 bg-primary-foreground" : "ml-1 h-4 w-4 bg-input",
+          )}
+        />
       </View>
     </Touchable>
   );

@@ -43,7 +43,7 @@ type ScreenTitleProps = { title: string; language?: string; action?: ReactNode }
 
 export function ScreenTitle({ title, language, action }: ScreenTitleProps): ReactElement {
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Text variant="title" level={1} language={language}>
         {title}
       </Text>

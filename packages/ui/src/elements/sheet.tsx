@@ -23,7 +23,7 @@ const SLIDE = { duration: 220 };
 // The library's own parts carry English labels for screen readers.
 const Handle = (): ReactElement => (
   <View className="items-center rounded-t-2xl bg-card pt-2 pb-1">
-    <View className="h-1 w-10 rounded-full bg-input" />
+    <View className="h-1 w-10 rounded-full bg-border" />
   </View>
 );
 
@@ -53,7 +53,7 @@ export function Sheet({ title, closeLabel, tall, onClosed, children }: SheetProp
       onRequestClose={onClosed}
     >
       <GestureHandlerRootView>
-        <View className="flex-1 items-center bg-black/50">
+        <View className="flex-1 items-center bg-black/50 web:overflow-clip">
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -63,6 +63,8 @@ export function Sheet({ title, closeLabel, tall, onClosed, children }: SheetProp
           <View className="w-full max-w-column flex-1" pointerEvents="box-none">
             <BottomSheet
               ref={sheet}
+              // Otherwise its container can scroll, and a browser does so to reach a focused control.
+              detached
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { cn } from "../cn";
 
-const textClasses = cva("shrink font-normal text-base text-foreground", {
+const textClasses = cva("min-w-0 shrink font-normal text-base text-foreground", {
   variants: {
     variant: {
       // Capped, since a title is large already and its words must fit a small phone.
