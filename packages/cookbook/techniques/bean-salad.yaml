@@ -42,6 +42,7 @@ slots:
       broad-bean: 500 g, shelled, 6 min, as blanched
       edamame: 400 g, shelled, 5 min, as blanched
   protein: { pick: 0-1, use: [salad-proteins] }
+  second: { pick: 0-1, from: { egg: "3, 10 min, as boiled" } }
   cheese: { pick: 0-1, use: [salad-cheeses] }
   veg: { pick: 0-1, usually: 1, use: [salad-extras] }
   extra: { pick: 0-3, use: [salad-extras] }
@@ -64,27 +65,27 @@ en:
   blanch: "Boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
   sear: "Fry {the seared} in a little of {the oil} over a medium-high heat for {time}, turning, until golden and cooked through. Leave to cool a little."
   dress: "In a large bowl, whisk {the oil} with [{the acid+accent}, plus ]{salt+pepper}."
-  top: "[Arrange {the protein+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
+  top: "[Arrange {the protein+boiled+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
   steep: "Stir in {the pulse+allium} and leave for {time} to soak up the flavour."
   toss: "[Fold in {the veg+extra}. ][Quarter {the boiled}.]"
   tips: "It keeps for two days in the fridge. Take it out a little early, as cold dulls the flavour."
   serve: "With toasted {bread}, or packed for lunch."
 es:
-  title: "Ensalada de {pulse}[ con {protein}// con {cheese}// con {veg}]"
+  title: "Ensalada de {pulse}[ con {protein}// con {cheese}// con {veg.sg}]"
   blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
   sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
   dress: "En un bol grande, bate {el oil} con [{el acid+accent}, además de ]{salt+pepper}."
-  top: "[Reparte por encima {el protein+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
+  top: "[Reparte por encima {el protein+boiled+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
   steep: "Añade {el pulse+allium}, mezcla y deja reposar {time} para que todo tome sabor."
   toss: "[Incorpora {el veg+extra}. ][Corta {el boiled} en cuartos.]"
   tips: "Aguanta dos días en la nevera. Sácala un rato antes, porque el frío apaga el sabor."
   serve: "Con {bread}, o para llevar al trabajo."
 pt:
-  title: "Salada de {pulse}[ com {protein}// com {cheese}// com {veg}]"
+  title: "Salada de {pulse}[ com {protein}// com {cheese}// com {veg.sg}]"
   blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
   sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
   dress: "Em uma tigela grande, bata {o oil} com [{o acid+accent}, mais ]{salt+pepper}."
-  top: "[Distribua por cima {o protein+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
+  top: "[Distribua por cima {o protein+boiled+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
   steep: "Junte {o pulse+allium}, misture e deixe descansar por {time} para tomar gosto."
   toss: "[Acrescente {o veg+extra}. ][Corte {o boiled} em quartos.]"
   tips: "Dura dois dias na geladeira. Retire um pouco antes de servir, porque o frio apaga o sabor."
@@ -94,7 +95,7 @@ fr:
   blanch: "Faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
   sear: "Faites dorer {le seared} {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à cuisson à cœur. Laissez tiédir."
   dress: "Dans un saladier, fouettez {le oil} avec [{le acid+accent}, ainsi que ]{du salt+pepper}."
-  top: "[Répartissez {le protein+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
+  top: "[Répartissez {le protein+boiled+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
   steep: "Ajoutez {le pulse+allium}, mélangez et laissez mariner {time}."
   toss: "[Incorporez {le veg+extra}. ][Coupez {le boiled} en quartiers.]"
   tips: "Elle se garde deux jours au frais. Sortez-la un peu à l'avance, car le froid éteint les saveurs."
@@ -104,7 +105,7 @@ de:
   blanch: "{Den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
   sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
   dress: "In einer großen Schüssel {den oil} mit [{dem acid+accent} sowie ]{salt+pepper} verquirlen."
-  top: "[{Den protein+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
+  top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
   steep: "{Den pulse+allium} untermischen und {time} durchziehen lassen."
   toss: "[{Den veg+extra} unterheben. ][{Den boiled} vierteln.]"
   tips: "Hält sich im Kühlschrank zwei Tage. Rechtzeitig herausnehmen, denn Kälte dämpft den Geschmack."
@@ -114,7 +115,7 @@ it:
   blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
   sear: "Rosolate {il seared} con un filo di {oil} per {time} a fuoco vivace, girando, fino a cottura completa. Lasciate intiepidire."
   dress: "In un'insalatiera sbattete {il oil} con [{il acid+accent}, più ]{salt+pepper}."
-  top: "[Distribuite sopra {il protein+cheese}. ][Completate con {il nut+herb}. ]Regolate il condimento e servite."
+  top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Regolate il condimento e servite."
   steep: "Unite {il pulse+allium}, mescolate e lasciate insaporire {time}."
   toss: "[Aggiungete {il veg+extra}. ][Dividete {il boiled} in spicchi.]"
   tips: "Si conserva due giorni in frigorifero. Tiratela fuori un po' prima, perché il freddo spegne i sapori."

@@ -9,12 +9,12 @@ items:
   salt: 1 pinch
 slots:
   flavour: { pick: 0-1, use: [baking-flavours], from: { dark-chocolate: "or milk-chocolate 100 g, chopped, as chips", cocoa: "20 g, as powder", desiccated-coconut: "35 g, as powder", drinking-chocolate: "25 g, as powder", peanut-butter: "60 g, as paste", tahini: "50 g, as paste" } }
-  nut: { pick: 0-1, use: [baking-nuts], from: { oats: 50 g, raisin: 70 g, dried-cranberry: 70 g, sesame-seed: 3 tbsp } }
+  nut: { pick: 0-1, use: [baking-nuts], from: { oats: "50 g, as oaty", raisin: 70 g, dried-cranberry: 70 g, sesame-seed: 3 tbsp } }
   bind: { pick: 0-1, role: minor, from: { egg-yolk: 1, milk: 1 tbsp, cream: 1 tbsp } }
   spice: { pick: 0-2, usually: 1, seasoning: true, use: [baking-spices] }
 steps: { whip: 3, dough: 4, roll: 30, heat-oven: "180C, during", bake: 12-15, cool: 10 }
 en:
-  title: "[{flavour+nut.sg} biscuits//{spice} shortbread//Simple shortbread]"
+  title: "[{?chips}Chocolate chip biscuits[ with {nut}]//{?oaty}Oat biscuits[ with {flavour}]//{flavour+nut.sg} biscuits//{spice} shortbread//Simple shortbread]"
   whip: "Beat {the butter} with {the sugar+salt} for {time}, until smooth.[ Beat in {the bind+paste+spice}.][ Add the zest of {the citrus}.]"
   dough: "Work in {the flour+powder}[, then {the chips+nut},] just until a dough forms. If it stays crumbly, add a spoonful of cold water."
   roll: "Shape into a log {5 cm} thick, wrap and chill for {time}."
@@ -23,7 +23,7 @@ en:
   tips: "The log freezes well. Slice and bake from frozen, allowing a couple of minutes more."
   serve: "With {coffee}. They keep for a week in an airtight box."
 en-US:
-  title: "[{flavour+nut.sg} cookies//{spice} shortbread//Simple shortbread]"
+  title: "[{?chips}Chocolate chip cookies[ with {nut}]//{?oaty}Oatmeal cookies[ with {flavour}]//{flavour+nut.sg} cookies//{spice} shortbread//Simple shortbread]"
 es:
   title: "Galletas [de {flavour+nut.sg}//de {spice}//de {butter}]"
   whip: "Bate {el butter} con {el sugar+salt} {time}, hasta obtener una crema.[ Añade {el bind+paste+spice}.][ Agrega la ralladura {del citrus}.]"

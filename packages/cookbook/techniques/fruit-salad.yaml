@@ -1,7 +1,6 @@
 family: fruit-salad
 serves: 4
 prep: 2
-needs: [fruit]
 slots:
   fruit: { pick: 2-3, role: core, use: [fruit-salad-fruit] }
   more: { pick: 0-3, use: [fruit-salad-more] }

@@ -78,3 +78,50 @@ it:
   cool: "[Scaldate {il glaze} e spennellate la superficie. ]Lasciate intiepidire {time} prima di affettare."
   tips: "Appoggiate lo stampo su una teglia già calda per un fondo croccante."
   serve: "Tiepida, con {il ice-cream}."
+variants:
+  homemade:
+    drop: [pastry]
+    items:
+      flour: or spelt-flour or wholemeal-flour 220 g
+      butter: 110 g, cold-cubed
+      water: 4 tbsp, minor, ice-cold
+      salt: 1 pinch
+    steps:
+      dough: 30 + 8
+      heat-oven: 200C
+      line: 4
+      fill: 6
+      bake: 35-40
+      cool: 15
+    en:
+      title: "Homemade {fruit.sg} tart"
+      dough: "Rub {the butter} into {the flour} with a pinch of {salt} until sandy. Bind with {the water} without kneading, wrap and chill for {time}, then roll out to {3 mm} thick."
+      line: "Line a {pan 26} tart tin with the dough and prick the base with a fork.[ Scatter with {the layer} to soak up the juices.]"
+      fill: "Arrange {the fruit} on top in tight circles. Sprinkle with {the sugar+spice}."
+    es:
+      title: "Tarta casera de {fruit.sg}"
+      dough: "Frota {el butter} con {el flour} y una pizca de {salt} hasta que parezca arena. Une con {el water} sin amasar, envuelve y refrigera {time}; después estira hasta {3 mm} de grosor."
+      line: "Forra un molde de tarta de {pan 26} con la masa y pincha el fondo con un tenedor.[ Reparte {el layer} para absorber la humedad.]"
+      fill: "Coloca {el fruit} en círculos apretados. Espolvorea con {el sugar+spice}."
+    pt:
+      title: "Torta caseira de {fruit.sg}"
+      dough: "Esfregue {o butter} com {o flour} e uma pitada de {salt} até parecer areia. Ligue com {o water} sem sovar, embrulhe e leve à geladeira por {time}; depois abra até {3 mm} de espessura."
+      line: "Forre uma forma baixa de {pan 26} com a massa e fure o fundo com um garfo.[ Espalhe {o layer} para absorver o líquido da fruta.]"
+      fill: "Arrume {o fruit} em círculos bem juntos. Polvilhe com {o sugar+spice}."
+    fr:
+      title: "Tarte maison {au fruit}"
+      dough: "Sablez {le butter} avec {le flour} et une pincée {de salt}. Liez avec {le water} sans pétrir, emballez et réservez {time} au frais, puis étalez à {3 mm} d'épaisseur."
+      line: "Foncez un moule à tarte de {pan 26} avec la pâte et piquez le fond à la fourchette.[ Parsemez {de layer} pour absorber le jus.]"
+      fill: "Disposez {le fruit} en rosace serrée. Saupoudrez {de sugar+spice}."
+    de:
+      title: "Hausgemachte {fruit~tarte}"
+      dough: "{Den butter} mit {dem flour} und einer Prise {salt} krümelig reiben. Mit {dem water} rasch zusammenfügen, eingewickelt {time} kalt stellen und {3 mm} dünn ausrollen."
+      line: "Eine Tarteform ({pan 26}) mit dem Teig auslegen und den Boden mehrmals einstechen.[ Mit {dem layer} bestreuen, damit er nicht durchweicht.]"
+      fill: "{Den fruit} dicht an dicht im Kreis darauflegen. Mit {dem sugar+spice} bestreuen."
+    it:
+      title: "Crostata rustica di {fruit}"
+      dough: "Sabbiate {il butter} con {il flour} e un pizzico di {salt}. Legate con {il water} senza impastare, avvolgete e mettete in frigorifero per {time}, poi stendete a {3 mm} di spessore."
+      line: "Foderate uno stampo da crostata di {pan 26} con l'impasto e bucherellate il fondo.[ Cospargete con {il layer} per assorbire il succo.]"
+      fill: "Disponete {il fruit} in cerchi fitti. Spolverizzate con {il sugar+spice}."
+    pt-PT:
+      title: "Tarte caseira de {fruit.sg}"

@@ -17,6 +17,7 @@ slots:
       ground-meat: ground-beef 500 g, as plain
       ground-chicken: 500 g, keep, as hen
       ground-turkey: 500 g, keep, as bird
+      chicken-thigh: or chicken-breast 500 g, chopped-fine, keep, as hen
       ground-lamb: 500 g, as mutton
       sausage-meat: 500 g, as plain
       plant-mince: 450 g, as meatless

@@ -105,3 +105,42 @@ it:
   bake: "Cuocete {time}, finché è dorata e rappresa al centro. Lasciate riposare {time2} prima di affettare."
   tips: "Un ripieno umido bagna il fondo: scolatelo bene."
   serve: "Tiepida o fredda, con un'insalata verde."
+variants:
+  homemade:
+    drop: [pastry]
+    items:
+      flour: or spelt-flour or wholemeal-flour 220 g
+      butter: 110 g, cold-cubed
+      water: 4 tbsp, minor, ice-cold
+    steps:
+      dough: 30 + 8
+      heat-oven: 190C
+      blind: 15 + 5
+      crisp: fried, if fried, during
+      soften: cooked, if cooked, during
+      fill: 4
+      bake: 30-35 + 10
+    en:
+      title: "Homemade [{?veg}{veg+meat.sg}//{meat+cheese.sg}] quiche"
+      dough: "Rub {the butter} into {the flour} with a pinch of {salt} until sandy. Bind with {the water} without kneading, wrap and chill for {time}, then roll out to {3 mm} thick."
+      blind: "Grease a {pan 26} tart tin with a little of {the oil}, line with the dough and prick the base. Cover with baking paper and baking beans and bake for {time}, then uncovered for {time2}."
+    es:
+      title: "Quiche casera de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
+      dough: "Frota {el butter} con {el flour} y una pizca de {salt} hasta que parezca arena. Une con {el water} sin amasar, envuelve y refrigera {time}; después estira hasta {3 mm} de grosor."
+      blind: "Engrasa un molde de tarta de {pan 26} con un poco {del oil}, fórralo con la masa y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
+    pt:
+      title: "Quiche caseira de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
+      dough: "Esfregue {o butter} com {o flour} e uma pitada de {salt} até parecer areia. Ligue com {o water} sem sovar, embrulhe e leve à geladeira por {time}; depois abra até {3 mm} de espessura."
+      blind: "Unte uma forma baixa de {pan 26} com um pouco {do oil}, forre com a massa e fure o fundo. Cubra com papel vegetal e um peso e asse por {time}; descubra e deixe mais {time2}."
+    fr:
+      title: "Quiche maison [{?veg}{au veg+meat}//{au meat+cheese}]"
+      dough: "Sablez {le butter} avec {le flour} et une pincée {de salt}. Liez avec {le water} sans pétrir, emballez et réservez {time} au frais, puis étalez à {3 mm} d'épaisseur."
+      blind: "Graissez un moule à tarte de {pan 26} avec un peu {de oil}, foncez-le avec la pâte et piquez le fond. Couvrez de papier cuisson, lestez et enfournez {time}, puis {time2} à découvert."
+    de:
+      title: "Hausgemachte [{veg~quiche}[ mit {meat}]//Quiche mit {meat+cheese}]"
+      dough: "{Den butter} mit {dem flour} und einer Prise {salt} krümelig reiben. Mit {dem water} rasch zusammenfügen, eingewickelt {time} kalt stellen und {3 mm} dünn ausrollen."
+      blind: "Eine Tarteform ({pan 26}) mit etwas {oil} fetten, mit dem Teig auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen noch {time2}."
+    it:
+      title: "Torta rustica con [{?veg}{veg+meat}//{meat+cheese}]"
+      dough: "Sabbiate {il butter} con {il flour} e un pizzico di {salt}. Legate con {il water} senza impastare, avvolgete e mettete in frigorifero per {time}, poi stendete a {3 mm} di spessore."
+      blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con l'impasto e bucherellate il fondo. Coprite con carta forno e pesi e cuocete {time}, poi altri {time2} senza."

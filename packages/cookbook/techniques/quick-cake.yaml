@@ -1,4 +1,5 @@
 family: cake
+classic: true
 serves: 8
 prep: 5
 apart:
@@ -49,6 +50,7 @@ steps:
   }
 en:
   title: "[{fruit+flavour.sg} cake//{nut.sg} cake//{cultured} cake//{spice} cake//Plain cake]"
+  aka: [cake]
   beat: "Whisk {the egg} with {the sugar} for {time}, until pale and foamy."
   wet: "Whisk in {the fat+liquid+pulp+spice}[ and the zest of {the citrus}]."
   dry: "Mix {the flour+baking-powder+powder+salt} and stir in, just until no dry patches remain.[{!liquid}{!pulp} If the batter is too stiff to drop off a spoon, loosen it with a splash of water.]"
@@ -58,6 +60,7 @@ en:
   serve: "Dusted with {icing-sugar}, with {coffee}."
 es:
   title: "Bizcocho [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//casero]"
+  aka: [bizcocho, torta, pastel, queque]
   beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
   wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
   dry: "Mezcla {el flour+baking-powder+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos.[{!liquid}{!pulp} Si la masa no cae de la cuchara, aligérala con un chorrito de agua.]"
@@ -71,6 +74,7 @@ es-AR:
   title: "Torta [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//casera]"
 pt:
   title: "Bolo [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//simples]"
+  aka: [bolo]
   beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."
   wet: "Junte {o fat+liquid+pulp+spice}[, mais as raspas {do citrus},] e misture bem."
   dry: "Misture {o flour+baking-powder+powder+salt} e incorpore à massa, só até não restarem partes secas.[{!liquid}{!pulp} Se a massa não cair da colher, junte um pouco de água.]"
@@ -80,6 +84,7 @@ pt:
   serve: "Polvilhado com {icing-sugar}, na hora do {coffee}."
 fr:
   title: "Gâteau [{au fruit+flavour}//{au nut}//{au cultured}//{au spice}//nature]"
+  aka: [gâteau]
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
   dry: "Mélangez {le flour+baking-powder+powder+salt}, puis incorporez le tout sans trop travailler la pâte.[{!liquid}{!pulp} Si elle ne tombe pas de la cuillère, détendez-la d'un peu d'eau.]"
@@ -89,6 +94,7 @@ fr:
   serve: "Saupoudré {de icing-sugar}, au goûter."
 de:
   title: "[{fruit+flavour~kuchen}//{nut~kuchen}//{cultured~kuchen}//{spice~kuchen}//Einfacher Rührkuchen]"
+  aka: [Kuchen, Rührkuchen]
   beat: "{Den egg} mit {dem sugar} {time} hell und schaumig schlagen."
   wet: "{Den fat+liquid+pulp+spice}[ sowie die abgeriebene Schale {vom citrus}] unterrühren."
   dry: "{Den flour+baking-powder+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist.[{!liquid}{!pulp} Fällt der Teig nicht vom Löffel, einen Schuss Wasser zugeben.]"
@@ -98,6 +104,7 @@ de:
   serve: "Mit {icing-sugar} bestäubt zum {coffee}."
 it:
   title: "Torta soffice[ {al fruit+flavour}// {al nut}// {al cultured}// {al spice}]"
+  aka: [torta]
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
   dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto.[{!liquid}{!pulp} Se non scende dal cucchiaio, ammorbiditelo con un goccio d'acqua.]"

@@ -116,8 +116,8 @@ baking-flavours:
   cocoa: 35 g, as powder
   dark-chocolate: or milk-chocolate 100 g, chopped, as chips
   white-chocolate: 100 g, chopped, as chips
-  lemon: 1, zested, as citrus
-  orange: 1, zested, as citrus
+  lemon: 2, zested, as citrus
+  orange: 2, zested, as citrus
   lime: 2, zested, as citrus
   mandarin: 2, zested, as citrus
   desiccated-coconut: 50 g, as powder

@@ -1,0 +1,64 @@
+family: pastry
+serves: 6
+prep: 3
+items:
+  flour: or spelt-flour 250 g
+  cream: 240 ml, core, cold
+  baking-powder: 3 tsp, minor
+  sugar: or brown-sugar 3 tbsp, optional
+  salt: 0.25 tsp
+slots:
+  bits:
+    pick: 0-1
+    from: { raisin: 80 g, blueberry: 120 g, dried-cranberry: 80 g, dark-chocolate: "or milk-chocolate or white-chocolate 80 g, chopped", date: "or dried-apricot 80 g, chopped", walnut: "or almond or hazelnut 60 g, chopped" }
+  spice: { pick: 0-2, seasoning: true, use: [dessert-spices], from: { lemon-zest: or orange-zest 2 tsp } }
+  spread: { pick: 0-2, usually: 1, role: minor, from: { jam: "6 tbsp, to-serve", clotted-cream: "120 g, to-serve", butter: "50 g, to-serve" } }
+steps: { heat-oven: 220C, mix: 3, shape: 4, bake: 13-16, cool: 5 }
+en:
+  title: "[{bits.sg} scones//Quick scones]"
+  aka: [scone]
+  mix: "Mix {the flour+baking-powder+sugar+salt+bits}. Stir in {the cream+spice} with a fork, just until a shaggy dough forms."
+  shape: "Press together without kneading and pat into a round {3 cm} thick. Cut into wedges and space out on a lined baking tray."
+  bake: "Bake for {time}, until well risen and golden."
+  cool: "Cool on a rack for {time} and serve warm[ with {the spread}]."
+  tips: "The less you handle the dough, the lighter they are. Eat them on the day."
+es:
+  title: "Scones [de {bits}//rápidos]"
+  aka: [scone, scon]
+  mix: "Mezcla {el flour+baking-powder+sugar+salt+bits}. Incorpora {el cream+spice} con un tenedor, solo hasta formar una masa irregular."
+  shape: "Une sin amasar y forma un disco de {3 cm} de grosor. Corta en triángulos y colócalos separados sobre papel para hornear."
+  bake: "Hornea {time}, hasta que suban y se doren."
+  cool: "Deja templar {time} en una rejilla y sirve[ con {el spread}]."
+  tips: "Cuanto menos toques la masa, más ligeros salen. Cómelos el mismo día."
+pt:
+  title: "Scones [de {bits}//rápidos]"
+  aka: [scone]
+  mix: "Misture {o flour+baking-powder+sugar+salt+bits}. Incorpore {o cream+spice} com um garfo, só até formar uma massa irregular."
+  shape: "Una sem sovar e forme um disco de {3 cm} de espessura. Corte em triângulos e disponha, afastados, em uma assadeira forrada."
+  bake: "Asse por {time}, até crescerem e dourarem."
+  cool: "Deixe amornar por {time} e sirva[ com {o spread}]."
+  tips: "Quanto menos mexer na massa, mais leves ficam. Coma no mesmo dia."
+fr:
+  title: "Scones [{au bits}//express]"
+  aka: [scone]
+  mix: "Mélangez {le flour+baking-powder+sugar+salt+bits}. Incorporez {le cream+spice} à la fourchette, juste assez pour former une pâte grossière."
+  shape: "Rassemblez sans pétrir en un disque de {3 cm} d'épaisseur. Coupez en triangles et espacez-les sur une plaque chemisée."
+  bake: "Enfournez {time}, jusqu'à ce qu'ils soient gonflés et dorés."
+  cool: "Laissez tiédir {time} sur une grille et servez[ avec {le spread}]."
+  tips: "Moins la pâte est travaillée, plus ils sont légers. Mangez-les le jour même."
+de:
+  title: "[Scones mit {bits}//Schnelle Scones]"
+  aka: [Scone, Scones]
+  mix: "{Den flour+baking-powder+sugar+salt+bits} mischen. {Den cream+spice} mit der Gabel nur so lange einrühren, bis ein grober Teig entsteht."
+  shape: "Ohne Kneten zu einer {3 cm} dicken Scheibe drücken. In Dreiecke schneiden und mit Abstand auf ein Blech mit Backpapier setzen."
+  bake: "{time} backen, bis sie aufgegangen und goldbraun sind."
+  cool: "Auf einem Gitter {time} abkühlen lassen und lauwarm[ mit {dem spread}] servieren."
+  tips: "Je weniger der Teig bearbeitet wird, desto lockerer werden sie. Am besten am selben Tag essen."
+it:
+  title: "Scones [con {bits}//veloci]"
+  aka: [scone, scones]
+  mix: "Mescolate {il flour+baking-powder+sugar+salt+bits}. Incorporate {il cream+spice} con una forchetta, quanto basta per un impasto grossolano."
+  shape: "Compattate senza impastare in un disco spesso {3 cm}. Dividete in spicchi e distanziateli su una teglia con carta forno."
+  bake: "Cuocete {time}, finché sono gonfi e dorati."
+  cool: "Fate intiepidire {time} su una gratella e servite[ con {il spread}]."
+  tips: "Meno lavorate l'impasto, più vengono leggeri. Mangiateli in giornata."
