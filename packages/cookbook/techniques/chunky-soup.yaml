@@ -1,7 +1,7 @@
 family: soup
 serves: 4
 prep: 2
-needs: [veg, protein]
+needs: [veg, protein, pulse]
 apart:
   - [sea, topping]
   - [sea, pulse]
@@ -117,7 +117,7 @@ steps:
   last: quick, if quick
   finish: 4
 en:
-  title: "[{?meaty+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//Chunky {veg.sg}] soup"
+  title: "[{?protein}{?pulse}{pulse+protein.sg}//{?meaty+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//Chunky {veg.sg}] soup"
   brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+cured} on all sides for {time}, over a medium-high heat."
   soften: "[{!meaty+cured}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
   start: "[{!meaty+cured+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+firm} Simmer for {time}.]"
@@ -129,7 +129,7 @@ en:
   tips: "For a thicker soup, crush a ladleful of the vegetables and stir it back in."
   serve: "With toasted {bread}."
 es:
-  title: "Sopa de [{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
+  title: "Sopa de [{pulse} con {protein}//{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time} a fuego medio-alto, por todos los lados."
   soften: "[{!meaty+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[{!meaty+cured+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
@@ -141,7 +141,7 @@ es:
   tips: "Para una sopa más espesa, aplasta un cucharón de verduras y devuélvelo a la olla."
   serve: "Con {bread} tostado."
 pt:
-  title: "Sopa de [{meaty+sea.sg} com {veg.sg}//{veg}[ com {protein.sg}// com {pulse}]]"
+  title: "Sopa de [{pulse} com {protein.sg}//{meaty+sea.sg} com {veg.sg}//{veg}[ com {protein.sg}// com {pulse}]]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+cured} por {time} em fogo médio-alto, de todos os lados."
   soften: "[{!meaty+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
   start: "[{!meaty+cured+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+firm} por {time}]."
@@ -153,7 +153,7 @@ pt:
   tips: "Para uma sopa mais encorpada, amasse uma concha dos legumes e devolva à panela."
   serve: "Com {bread} torrado."
 fr:
-  title: "Soupe [{de meaty+sea} {au veg}//{de veg}[ {au protein}// {au pulse}]]"
+  title: "Soupe [{de pulse} {au protein}//{de meaty+sea} {au veg}//{de veg}[ {au protein}// {au pulse}]]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} à feu assez vif, sur toutes les faces."
   soften: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
   start: "[{!meaty+cured+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+firm} Laissez frémir {time}.]"
@@ -165,7 +165,7 @@ fr:
   tips: "Pour une soupe plus épaisse, écrasez une louche de légumes et remettez-la dans la cocotte."
   serve: "Avec {du bread} grillé."
 de:
-  title: "[{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//Gemüsesuppe mit {veg}]"
+  title: "[{pulse~suppe} mit {protein}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//Gemüsesuppe mit {veg}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+cured} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!meaty+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{!meaty+cured+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+firm} {time} köcheln lassen.]"
@@ -177,7 +177,7 @@ de:
   tips: "Für eine sämigere Suppe eine Kelle Gemüse zerdrücken und wieder einrühren."
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Zuppa di [{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
+  title: "Zuppa di [{pulse} con {protein}//{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time} a fuoco vivace, su tutti i lati."
   soften: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
   start: "[{!meaty+cured+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il liquid+tomatoes+pulse}, insaporite con {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"

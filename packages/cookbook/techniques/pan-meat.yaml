@@ -7,7 +7,6 @@ apart:
   - [rich, orange-juice]
   - [rich, balsamic-vinegar]
   - [pink, orchard]
-  - [links, orchard]
   - [orchard, tomato]
   - [orchard, eggplant]
   - [orchard, zucchini]

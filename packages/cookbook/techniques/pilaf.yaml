@@ -12,7 +12,7 @@ apart:
 palettes: [spanish, portuguese, french, italian, greek, east-european, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
-  liquid: water or stock 550 ml, hot, minor
+  liquid: water or stock 600 ml, hot, minor
   salt: 0.75 tsp
   pepper: to-taste
 slots:

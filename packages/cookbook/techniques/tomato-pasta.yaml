@@ -1,7 +1,7 @@
 family: pasta
 serves: 4
 prep: 2
-needs: [shape, protein, veg]
+needs: [shape, tomatoes, protein, veg]
 apart:
   - [sea, topping]
   - [sea, pumpkin]
