@@ -1,6 +1,7 @@
 export * from "./countries";
 export * from "./day";
 export * from "./foods/food";
+export * from "./foods/kind";
 export * from "./foods/labels";
 export * from "./foods/lexicon";
 export * from "./foods/missing";

@@ -1,4 +1,5 @@
-import { breaks, type Food, type Product } from "../foods/food";
+import { breaks, type Product } from "../foods/food";
+import { isKindOf } from "../foods/kind";
 import type { Lexicon } from "../foods/lexicon";
 import { formsOf, nameOf } from "../foods/name";
 import { identify } from "../foods/resolve";
@@ -23,12 +24,6 @@ export type DietCheck = {
 
 // Kinds of food that a recipe may itself be making: "turn the crêpes".
 const MADE_AT_HOME = ["prepared", "breads", "pasta", "sauces"];
-
-function isKindOf(lexicon: Lexicon, food: Food, general: Food): boolean {
-  const parent = lexicon.food(food.is ?? "");
-  if (food === general || general.covers?.includes(food.id)) return true;
-  return parent !== undefined && isKindOf(lexicon, parent, general);
-}
 
 /** Checks a recipe by the foods that it names, whatever flags it declares. */
 export function checkDiets(
