@@ -1,0 +1,44 @@
+home: [NZ]
+family: cookie
+serves: 10
+prep: 5
+aka: [Afghan biscuits, Afghans]
+items:
+  butter: 200 g, core, softened
+  sugar: 100 g
+  flour: or gluten-free-flour 180 g
+  cocoa: 30 g, core
+  cornflakes: 60 g, core
+  chocolate: dark-chocolate 100 g, optional, melted
+  walnut: 50 g, optional, halved
+steps: { heat-oven: 180C, mix: 7, bake: 15-17 + 20 }
+en:
+  title: New Zealand Afghan biscuits
+  mix: "Beat {the butter+sugar} until pale, stir in {the flour+cocoa} and fold in {the cornflakes}. Squeeze spoonfuls into mounds on a lined tray and flatten slightly."
+  bake: "Bake for {time}, until set, and cool on the tray for {time2}.[ Spoon {the chocolate} on top[ and crown with {the walnut}].]"
+  tips: "They are fragile while warm, so do not move them early."
+es:
+  title: Galletas Afghan de Nueva Zelanda
+  mix: "Bate {el butter+sugar}, añade {el flour+cocoa} e incorpora {el cornflakes}. Forma montoncitos apretados sobre papel de horno y aplánalos un poco."
+  bake: "Hornea {time}, hasta que estén firmes, y deja enfriar {time2} en la bandeja.[ Cubre con {el chocolate}[ y corona con {el walnut}].]"
+  tips: "En caliente son frágiles: no las muevas antes de tiempo."
+pt:
+  title: Biscoitos Afghan da Nova Zelândia
+  mix: "Bata {o butter+sugar}, junte {o flour+cocoa} e incorpore {o cornflakes}. Aperte montinhos em uma assadeira forrada e achate um pouco."
+  bake: "Asse por {time}, até firmar, e deixe esfriar na assadeira por {time2}.[ Cubra com {o chocolate}[ e enfeite com {o walnut}].]"
+  tips: "Quentes, são frágeis: não mexa antes da hora."
+fr:
+  title: Biscuits Afghan de Nouvelle-Zélande
+  mix: "Battez {le butter+sugar}, ajoutez {le flour+cocoa}, puis {le cornflakes}. Formez de petits tas serrés sur une plaque chemisée et aplatissez un peu."
+  bake: "Enfournez {time} et laissez refroidir {time2} sur la plaque.[ Nappez {de chocolate}[ et décorez {de walnut}].]"
+  tips: "Tièdes, ils sont fragiles : ne les déplacez pas trop tôt."
+de:
+  title: Neuseeländische Afghan-Kekse
+  mix: "{Den butter+sugar} hell schlagen, {den flour+cocoa} einrühren und {den cornflakes} unterheben. Feste Häufchen auf Backpapier setzen und etwas flach drücken."
+  bake: "{time} backen und {time2} auf dem Blech abkühlen lassen.[ {Den chocolate} daraufgeben[ und mit {dem walnut} verzieren].]"
+  tips: "Warm sind sie zerbrechlich, also nicht zu früh bewegen."
+it:
+  title: Biscotti Afghan neozelandesi
+  mix: "Montate {il butter+sugar}, unite {il flour+cocoa} e incorporate {il cornflakes}. Formate mucchietti compatti su una teglia foderata e appiattite un poco."
+  bake: "Infornate per {time} e fate raffreddare {time2} sulla teglia.[ Coprite con {il chocolate}[ e decorate con {il walnut}].]"
+  tips: "Da caldi sono fragili: non spostateli troppo presto."

@@ -1,0 +1,52 @@
+home: [AU, NZ]
+family: meatball
+serves: 4
+prep: 8
+items:
+  meat: ground-beef or ground-meat 500 g, core
+  onion: 1, grated
+  carrot: 1, optional, grated-fine
+  breadcrumbs: 60 g
+  egg: 1
+  ketchup: or barbecue-sauce 2 tbsp, minor
+  worcester: worcestershire-sauce 2 tsp, optional
+  salt: 0.5 tsp
+  oil: 2 tbsp
+steps: { shape: 7, fry: 6 + 6 }
+en:
+  title: Aussie beef rissoles
+  aka: [rissoles]
+  shape: "Mix {the onion+carrot+breadcrumbs}, then work in {the meat+egg+ketchup+worcester+salt}. Shape into small patties {2 cm} thick."
+  fry: "Fry in {the oil} over a medium heat for {time} a side, until well browned and cooked through."
+  tips: "Dent the centres, so that they stay flat."
+  serve: "With {mashed-potato} and {pea}."
+es:
+  title: Rissoles australianos de carne
+  shape: "Mezcla {el onion+carrot+breadcrumbs} y añade {el meat+egg+ketchup+worcester+salt}. Forma discos pequeños de {2 cm} de grosor."
+  fry: "Fríelos en {el oil} a fuego medio {time} por lado, hasta que estén dorados y bien cocidos."
+  tips: "Hunde un poco el centro para que no se abomben."
+  serve: "Con {mashed-potato} y {pea}."
+pt:
+  title: Bolinhos de carne australianos
+  shape: "Misture {o onion+carrot+breadcrumbs} e junte {o meat+egg+ketchup+worcester+salt}. Molde discos pequenos de {2 cm} de altura."
+  fry: "Frite {no oil} em fogo médio por {time} de cada lado, até ficarem dourados e bem cozidos."
+  tips: "Afunde o centro para não estufarem."
+  serve: "Com {mashed-potato} e {pea}."
+fr:
+  title: Galettes de bœuf australiennes
+  shape: "Mélangez {le onion+carrot+breadcrumbs}, puis incorporez {le meat+egg+ketchup+worcester+salt}. Façonnez des palets de {2 cm} d'épaisseur."
+  fry: "Faites-les dorer dans {le oil} à feu moyen, {time} par face, jusqu'à ce qu'ils soient cuits à cœur."
+  tips: "Creusez un peu le centre pour qu'ils restent plats."
+  serve: "Avec {du mashed-potato} et {du pea}."
+de:
+  title: Australische Rissoles
+  shape: "{Den onion+carrot+breadcrumbs} mischen und {den meat+egg+ketchup+worcester+salt} unterkneten. Kleine, {2 cm} dicke Taler formen."
+  fry: "{Im oil} bei mittlerer Hitze pro Seite {time} braten, bis sie gebräunt und durchgegart sind."
+  tips: "Die Mitte eindrücken, dann bleiben sie flach."
+  serve: "Mit {mashed-potato} und {pea}."
+it:
+  title: Rissoles australiane di manzo
+  shape: "Mescolate {il onion+carrot+breadcrumbs} e incorporate {il meat+egg+ketchup+worcester+salt}. Formate dischetti spessi {2 cm}."
+  fry: "Rosolateli {nel oil} a fuoco medio {time} per lato, finché sono dorati e ben cotti."
+  tips: "Incavate il centro perché restino piatti."
+  serve: "Con {mashed-potato} e {pea}."

@@ -1,0 +1,50 @@
+home: [NZ, AU]
+family: pie
+serves: 6
+prep: 10
+aka: [bacon and egg pie]
+items:
+  pastry: puff-pastry 450 g, core
+  bacon: 250 g, core, chopped
+  egg: 8, core
+  onion: 1, optional, chopped-fine
+  pea: 100 g, optional
+  milk: 1 tbsp, minor, for-brushing
+  pepper: to-taste
+steps: { heat-oven: 200C, fill: 8, close: 4, bake: 35-40 + 10 }
+en:
+  title: Kiwi bacon and egg pie
+  fill: "Line a {pan 20x30} tin with just over half of {the pastry} and scatter in {the bacon+onion+pea}. Crack in {the egg}, prick each yolk without stirring and season with {pepper}."
+  close: "Cover with the remaining {pastry}, seal, slit and brush with {the milk}."
+  bake: "Bake low in the oven for {time}, until deep golden and set. Rest for {time2}."
+  tips: "It travels well, and is traditionally eaten cold at picnics."
+es:
+  title: "Pastel neozelandés de huevo y {bacon}"
+  fill: "Forra un molde de {pan 20x30} con algo más de la mitad {del pastry} y reparte {el bacon+onion+pea}. Casca encima {el egg}, pincha las yemas sin batir y sazona con {pepper}."
+  close: "Cubre con el resto {del pastry}, sella, haz unos cortes y pinta con {el milk}."
+  bake: "Hornea abajo {time}, hasta que esté dorado y cuajado. Deja reposar {time2}."
+  tips: "Se transporta bien y suele comerse frío."
+pt:
+  title: Torta neozelandesa de bacon e ovos
+  fill: "Forre uma forma de {pan 20x30} com pouco mais da metade {do pastry} e espalhe {o bacon+onion+pea}. Quebre {o egg} por cima, fure as gemas sem mexer e tempere com {pepper}."
+  close: "Cubra com o restante {do pastry}, feche, faça uns cortes e pincele {o milk}."
+  bake: "Asse na parte baixa do forno por {time}, até dourar e firmar. Espere {time2}."
+  tips: "É fácil de levar e costuma ser comida fria, em piqueniques."
+fr:
+  title: "Tourte néo-zélandaise aux œufs et {au bacon}"
+  fill: "Foncez un moule de {pan 20x30} avec une bonne moitié {du pastry} et répartissez {le bacon+onion+pea}. Cassez {le egg} dessus, percez les jaunes sans mélanger et relevez {de pepper}."
+  close: "Couvrez du reste {du pastry}, soudez, entaillez et badigeonnez {de milk}."
+  bake: "Faites cuire {time} en bas du four, jusqu'à ce qu'elle soit dorée et prise. Laissez reposer {time2}."
+  tips: "Elle se transporte bien et se mange volontiers froide."
+de:
+  title: Neuseeländischer Bacon and Egg Pie
+  fill: "Eine Form ({pan 20x30}) mit gut der Hälfte {vom pastry} auslegen und {den bacon+onion+pea} darin verteilen. {Den egg} hineinschlagen, nur anstechen und mit {pepper} würzen."
+  close: "Mit dem Rest {vom pastry} bedecken, andrücken, einschneiden und mit {dem milk} bestreichen."
+  bake: "Unten im Ofen {time} backen, bis er goldbraun und gestockt ist. {time2} ruhen lassen."
+  tips: "Er wird gern kalt beim Picknick gegessen."
+it:
+  title: Torta neozelandese di uova e bacon
+  fill: "Foderate una teglia da {pan 20x30} con poco più di metà {del pastry} e distribuite {il bacon+onion+pea}. Rompetevi {il egg}, bucate i tuorli senza mescolare e condite con {pepper}."
+  close: "Coprite con il resto {del pastry}, sigillate, incidete e spennellate con {il milk}."
+  bake: "Cuocete in basso per {time}, finché è dorata e rappresa. Fate riposare {time2}."
+  tips: "Si trasporta bene e di solito si mangia fredda."

@@ -1,0 +1,64 @@
+home: [NZ, AU, US]
+family: fritter
+serves: 4
+prep: 6
+aka: [corn fritters]
+items:
+  corn: sweetcorn 400 g, core
+  flour: or gluten-free-flour 130 g
+  baking-powder: 1.5 tsp, minor
+  egg: 2
+  milk: 80 ml, minor
+  spring-onion: 3, optional, sliced-thin
+  cilantro: or parsley 3 tbsp, optional, chopped
+  salt: 0.5 tsp
+  oil: 4 tbsp
+steps: { mix: 4, fry: 3 + 12 }
+en:
+  title: "Café-style {sweetcorn} fritters"
+  aka: [sweetcorn fritters]
+  mix: "Whisk {the flour+baking-powder+salt+egg+milk} to a thick batter and fold in {the corn+spring-onion+cilantro}."
+  fry: "Heat {the oil} over a medium heat, drop in heaped spoonfuls and flatten a little. Fry in batches for {time} a side, until golden and firm."
+  tips: "Dry the kernels well, or they spit."
+  serve: "With {avocado} and {sweet-chilli-sauce}."
+es:
+  title: "Tortitas australianas de {sweetcorn}"
+  mix: "Bate {el flour+baking-powder+salt+egg+milk} hasta tener una masa espesa e incorpora {el corn+spring-onion+cilantro}."
+  fry: "Calienta {el oil} a fuego medio, pon cucharadas colmadas y aplánalas un poco. Fríe por tandas {time} por lado, hasta que se doren."
+  tips: "Seca bien los granos para que no salten."
+  serve: "Con {avocado} y {sweet-chilli-sauce}."
+pt:
+  title: Panquequinhas australianas de milho
+  mix: "Bata {o flour+baking-powder+salt+egg+milk} até formar uma massa grossa e junte {o corn+spring-onion+cilantro}."
+  fry: "Aqueça {o oil} em fogo médio, ponha colheradas cheias e achate um pouco. Frite aos poucos, {time} de cada lado, até dourar."
+  tips: "Seque bem os grãos para não espirrar."
+  serve: "Com {avocado} e {sweet-chilli-sauce}."
+fr:
+  title: Galettes de maïs australiennes
+  aka: [beignets de maïs]
+  mix: "Fouettez {le flour+baking-powder+salt+egg+milk} en pâte épaisse et incorporez {le corn+spring-onion+cilantro}."
+  fry: "Chauffez {le oil} à feu moyen, déposez de grosses cuillerées et aplatissez un peu. Faites dorer par fournées, {time} par face."
+  tips: "Séchez bien les grains pour éviter les projections."
+  serve: "Avec {du avocado} et {du sweet-chilli-sauce}."
+de:
+  title: "Australische {sweetcorn~puffer}"
+  aka: [Maispuffer]
+  mix: "{Den flour+baking-powder+salt+egg+milk} zu einem dicken Teig rühren und {den corn+spring-onion+cilantro} unterheben."
+  fry: "{Den oil} mittelstark erhitzen, gehäufte Löffel hineinsetzen und etwas flach drücken. Portionsweise pro Seite {time} goldbraun braten."
+  tips: "Die Körner gut abtrocknen, sonst spritzt es."
+  serve: "Dazu {avocado} und {sweet-chilli-sauce}."
+it:
+  title: Frittelle australiane di mais
+  mix: "Sbattete {il flour+baking-powder+salt+egg+milk} in una pastella densa e incorporate {il corn+spring-onion+cilantro}."
+  fry: "Scaldate {il oil} a fuoco medio, versate cucchiaiate colme e appiattite un poco. Dorate a più riprese, {time} per lato."
+  tips: "Asciugate bene i chicchi per evitare schizzi."
+  serve: "Con {avocado} e {sweet-chilli-sauce}."
+variants:
+  vegan:
+    items: { egg: chickpea-flour 40 g, milk: plant-milk 180 ml }
+    en: { title: "Vegan {sweetcorn} fritters" }
+    es: { title: "Tortitas veganas de {sweetcorn}" }
+    pt: { title: Panquequinhas veganas de milho }
+    fr: { title: Galettes de maïs véganes }
+    de: { title: "Vegane {sweetcorn~puffer}" }
+    it: { title: Frittelle vegane di mais }

@@ -1,0 +1,48 @@
+home: [AU]
+family: bread
+serves: 6
+prep: 5
+aka: [damper]
+items:
+  flour: 450 g, core
+  baking-powder: 5 tsp, core
+  salt: 1 tsp
+  butter: 60 g, cold-cubed
+  milk: or water 280 ml
+steps: { heat-oven: 200C, mix: 6, bake: 30-35 }
+en:
+  title: Australian damper
+  mix: "Mix {the flour+baking-powder+salt}, rub in {the butter} and stir in {the milk} with a knife. Knead briefly and pat into a round {5 cm} high on a lined tray."
+  bake: "Score into wedges and bake for {time}, until golden and hollow-sounding underneath."
+  tips: "Eat it warm, on the day it is baked."
+  serve: "With {golden-syrup}."
+es:
+  title: Damper (pan australiano)
+  mix: "Mezcla {el flour+baking-powder+salt}, frota con {el butter} y añade {el milk}. Amasa apenas y forma una hogaza de {5 cm} de alto sobre papel de horno."
+  bake: "Marca las porciones y hornea {time}, hasta que se dore y suene hueca."
+  tips: "Cómelo tibio y en el día."
+  serve: "Con {golden-syrup}."
+pt:
+  title: Damper (pão australiano do campo)
+  mix: "Misture {o flour+baking-powder+salt}, esfregue com {o butter} e junte {o milk}. Amasse rapidamente e forme um disco de {5 cm} de altura em uma assadeira forrada."
+  bake: "Marque as fatias e asse por {time}, até dourar e soar oco."
+  tips: "Coma morno, no mesmo dia."
+  serve: "Com {golden-syrup}."
+fr:
+  title: Damper (pain du bush australien)
+  mix: "Mélangez {le flour+baking-powder+salt}, sablez avec {le butter} et ajoutez {le milk}. Pétrissez à peine et formez une miche de {5 cm} de haut sur une plaque chemisée."
+  bake: "Entaillez en étoile et enfournez {time}, jusqu'à ce qu'elle soit dorée et sonne creux."
+  tips: "Mangez-le tiède, le jour même."
+  serve: "Avec {du golden-syrup}."
+de:
+  title: Damper (australisches Buschbrot)
+  mix: "{Den flour+baking-powder+salt} mischen, mit {dem butter} verreiben und {den milk} einrühren. Kurz kneten und auf Backpapier einen {5 cm} hohen Laib formen."
+  bake: "Sternförmig einschneiden und {time} backen, bis er goldbraun ist und hohl klingt."
+  tips: "Am besten warm und am selben Tag essen."
+  serve: "Mit {golden-syrup}."
+it:
+  title: Damper (pane australiano)
+  mix: "Mescolate {il flour+baking-powder+salt}, sabbiate con {il butter} e unite {il milk}. Impastate appena e formate una pagnotta alta {5 cm} su una teglia foderata."
+  bake: "Incidete a spicchi e infornate per {time}, finché è dorata e suona vuota."
+  tips: "Mangiatelo tiepido, in giornata."
+  serve: "Con {golden-syrup}."

@@ -1,0 +1,50 @@
+home: [AU, NZ, US, GB]
+family: toast
+classic: true
+serves: 2
+prep: 4
+aka: [smashed avo, avocado toast]
+items:
+  avocado: 2, core, ripe
+  bread: sourdough-bread or bread 4 slice, core
+  lemon: lemon-juice or lime-juice 1 tbsp, minor
+  oil: olive-oil 1 tbsp
+  feta: 50 g, optional, crumbled
+  chilli-flakes: 1 pinch, optional
+  salt: to-taste
+  pepper: to-taste
+steps: { toast: 3, smash: 3 }
+en:
+  title: Smashed avocado on toast
+  toast: "Toast {the bread} until crisp and drizzle with {the oil}."
+  smash: "Roughly crush the flesh of {the avocado} with {the lemon+salt}, pile on top and finish with {the feta+chilli-flakes+pepper}."
+  tips: "Keep it chunky, and make it at the last moment so that it stays green."
+es:
+  title: "Tostada de {avocado.sg}"
+  aka: [tostada de aguacate, tostada con palta]
+  toast: "Tuesta {el bread} y rocía con {el oil}."
+  smash: "Aplasta la pulpa {del avocado} con {el lemon+salt}, reparte por encima y termina con {el feta+chilli-flakes+pepper}."
+  tips: "Deja trozos y prepárala al momento para que no se oscurezca."
+pt:
+  title: Torrada com abacate
+  aka: [tosta de abacate]
+  toast: "Toste {o bread} e regue com {o oil}."
+  smash: "Amasse a polpa {do avocado} com {o lemon+salt}, espalhe por cima e finalize com {o feta+chilli-flakes+pepper}."
+  tips: "Deixe pedaços e prepare na hora, para não escurecer."
+fr:
+  title: Avocado toast
+  aka: [tartine à l'avocat, toast à l'avocat]
+  toast: "Faites griller {le bread} et arrosez {de oil}."
+  smash: "Écrasez grossièrement la chair {du avocado} avec {le lemon+salt}, répartissez dessus et terminez par {le feta+chilli-flakes+pepper}."
+  tips: "Gardez des morceaux et préparez-le au dernier moment, pour qu'il reste vert."
+de:
+  title: Avocado-Toast
+  aka: [Avocadobrot]
+  toast: "{Den bread} knusprig rösten und mit {dem oil} beträufeln."
+  smash: "Das Fruchtfleisch {vom avocado} mit {dem lemon+salt} grob zerdrücken, daraufhäufen und mit {dem feta+chilli-flakes+pepper} bestreuen."
+  tips: "Stückig lassen und erst kurz vorher zubereiten, damit es grün bleibt."
+it:
+  title: Avocado toast
+  toast: "Tostate {il bread} e irrorate con {il oil}."
+  smash: "Schiacciate grossolanamente la polpa {del avocado} con {il lemon+salt}, distribuite sopra e completate con {il feta+chilli-flakes+pepper}."
+  tips: "Lasciate qualche pezzo e preparatelo all'ultimo, perché resti verde."

@@ -1,0 +1,52 @@
+home: [CA]
+family: tart
+classic: true
+serves: 12
+prep: 5
+aka: [butter tarts]
+items:
+  pastry: shortcrust-pastry 400 g, core
+  sugar: brown-sugar 150 g, core
+  butter: 60 g, core, melted, keep
+  syrup: maple-syrup or golden-syrup 120 ml
+  egg: 2
+  vinegar: 1 tsp, minor
+  salt: 0.25 tsp
+  raisin: or pecan 70 g, optional
+steps: { line: 10 + 20, heat-oven: "200C, during", fill: 5, bake: 15-18 + 20 }
+en:
+  title: Canadian butter tarts
+  line: "Cut {10 cm} rounds from {the pastry}, press into a greased muffin tin and chill for {time2}."
+  fill: "Stir {the sugar+butter+syrup+egg+vinegar+salt} until smooth. [Divide {the raisin} among the cases. ]Fill each to a little over halfway."
+  bake: "Bake low in the oven for {time}, until domed and bubbling. Loosen the edges and cool in the tin for {time2}."
+  tips: "The shorter time gives a runny centre, the longer a set one."
+es:
+  title: Butter tarts canadienses
+  line: "Corta discos de {10 cm} {del pastry}, forra un molde de muffins engrasado y refrigera {time2}."
+  fill: "Mezcla {el sugar+butter+syrup+egg+vinegar+salt}. [Reparte {el raisin} en las bases. ]Llénalas un poco más de la mitad."
+  bake: "Hornea abajo {time}, hasta que se inflen y burbujeen. Despega los bordes y deja enfriar {time2} en el molde."
+  tips: "Con menos horno el centro queda fluido; con más, cuajado."
+pt:
+  title: Butter tarts do Canadá
+  line: "Corte discos de {10 cm} {do pastry}, forre uma forma de muffins untada e leve à geladeira por {time2}."
+  fill: "Misture {o sugar+butter+syrup+egg+vinegar+salt}. [Distribua {o raisin} nas bases. ]Encha até pouco mais da metade."
+  bake: "Asse na parte baixa do forno por {time}, até estufar e borbulhar. Solte as bordas e deixe esfriar na forma por {time2}."
+  tips: "Com menos forno o centro fica cremoso; com mais, firme."
+fr:
+  title: Tartelettes au beurre
+  line: "Découpez des disques de {10 cm} dans {le pastry}, foncez un moule à muffins graissé et réfrigérez {time2}."
+  fill: "Mélangez {le sugar+butter+syrup+egg+vinegar+salt}. [Répartissez {le raisin} dans les fonds. ]Remplissez un peu plus qu'à moitié."
+  bake: "Faites cuire {time} en bas du four, jusqu'à ce que la garniture gonfle. Décollez les bords et laissez tiédir {time2} dans le moule."
+  tips: "Moins cuites, elles restent coulantes ; plus cuites, elles se tiennent."
+de:
+  title: Kanadische Butter Tarts
+  line: "Aus {dem pastry} Kreise von {10 cm} ausstechen, in ein gefettetes Muffinblech drücken und {time2} kühlen."
+  fill: "{Den sugar+butter+syrup+egg+vinegar+salt} glatt rühren. [{Den raisin} auf die Mulden verteilen. ]Gut zur Hälfte füllen."
+  bake: "Unten im Ofen {time} backen, bis sich die Füllung wölbt. Die Ränder lösen und {time2} im Blech abkühlen lassen."
+  tips: "Kürzer gebacken bleibt der Kern flüssig, länger wird er fest."
+it:
+  title: Butter tarts canadesi
+  line: "Ricavate {dal pastry} dischi di {10 cm}, foderate uno stampo da muffin unto e tenete in frigorifero {time2}."
+  fill: "Mescolate {il sugar+butter+syrup+egg+vinegar+salt}. [Distribuite {il raisin} nei gusci. ]Riempite poco oltre la metà."
+  bake: "Cuocete in basso per {time}, finché il ripieno si gonfia. Staccate i bordi e fate intiepidire {time2} nello stampo."
+  tips: "Con meno cottura il cuore resta fluido, con più si rassoda."

@@ -1,0 +1,52 @@
+home: [CA]
+family: cookie
+serves: 12
+prep: 8
+aka: [date squares, carrés aux dattes]
+items:
+  date: 400 g, core, pitted
+  water: 300 ml
+  lemon: lemon-juice 1 tbsp, optional
+  oats: 170 g, core
+  flour: or gluten-free-flour 140 g
+  sugar: brown-sugar 130 g
+  soda: baking-soda 0.5 tsp, minor
+  butter: 170 g, softened
+steps: { heat-oven: 180C, stew: 8, layer: 7, bake: 40-45 + 2h }
+en:
+  title: Date squares
+  aka: [matrimonial cake]
+  stew: "Simmer {the date+water+lemon} for {time}, mashing to a thick paste."
+  layer: "Rub {the butter} into {the oats+flour+sugar+soda}. Press just over half into a lined {pan 20x20} tin, spread with the paste and crumble the rest on top."
+  bake: "Bake for {time}, until golden. Cool for {time2} and cut into squares."
+  tips: "They cut most cleanly when chilled."
+es:
+  title: Cuadrados de dátil y avena
+  stew: "Cuece {el date+water+lemon} {time}, aplastando hasta formar un puré espeso."
+  layer: "Frota {el butter} con {el oats+flour+sugar+soda}. Presiona algo más de la mitad en un molde forrado de {pan 20x20}, cubre con el puré y desmiga el resto encima."
+  bake: "Hornea {time}, hasta que se dore. Deja enfriar {time2} y corta en cuadrados."
+  tips: "Bien fríos se cortan mejor."
+pt:
+  title: Quadrados de tâmara e aveia
+  stew: "Cozinhe {o date+water+lemon} por {time}, amassando até formar uma pasta."
+  layer: "Esfregue {o butter} com {o oats+flour+sugar+soda}. Aperte pouco mais da metade em uma forma forrada de {pan 20x20}, cubra com a pasta e esfarele o restante por cima."
+  bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} e corte em quadrados."
+  tips: "Gelados, ficam mais fáceis de cortar."
+fr:
+  title: Carrés aux dattes
+  stew: "Faites compoter {le date+water+lemon} {time}, en écrasant en purée épaisse."
+  layer: "Sablez {le butter} avec {le oats+flour+sugar+soda}. Tassez-en une bonne moitié dans un moule chemisé de {pan 20x20}, étalez la purée et émiettez le reste dessus."
+  bake: "Faites dorer {time} au four. Laissez refroidir {time2} et coupez en carrés."
+  tips: "Bien froids, ils se coupent plus nettement."
+de:
+  title: Kanadische Dattelschnitten
+  stew: "{Den date+water+lemon} {time} köcheln und zu einem dicken Mus zerdrücken."
+  layer: "{Den butter} mit {dem oats+flour+sugar+soda} verreiben. Gut die Hälfte in eine ausgelegte Form ({pan 20x20}) drücken, das Mus daraufstreichen und den Rest darüberstreuen."
+  bake: "{time} goldbraun backen. {time2} auskühlen lassen und in Quadrate schneiden."
+  tips: "Gekühlt lassen sie sich am saubersten schneiden."
+it:
+  title: Quadrotti ai datteri
+  stew: "Cuocete {il date+water+lemon} per {time}, schiacciando fino a una purea densa."
+  layer: "Sabbiate {il butter} con {il oats+flour+sugar+soda}. Pressatene poco più di metà in uno stampo foderato da {pan 20x20}, spalmate la purea e sbriciolate sopra il resto."
+  bake: "Fate dorare in forno per {time}. Lasciate raffreddare {time2} e tagliate a quadrotti."
+  tips: "Ben freddi si tagliano meglio."

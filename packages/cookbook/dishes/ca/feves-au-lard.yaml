@@ -1,0 +1,47 @@
+home: [CA, US]
+family: beans
+serves: 6
+prep: 10
+aka: [fèves au lard]
+items:
+  beans: dried-white-bean 450 g, core
+  pork: salt-pork or bacon 150 g, optional, diced
+  onion: 1, chopped
+  syrup: maple-syrup or molasses 150 ml, core
+  mustard: mustard-powder or mustard 2 tsp, minor
+  water: 1200 ml
+  salt: 1 tsp
+  pepper: to-taste
+steps: { soak: "8h, of beans", boil: 10 + 35, heat-oven: "140C, during", bake: 4h + 45 }
+en:
+  title: Maple baked beans
+  aka: [Boston baked beans, homemade baked beans]
+  boil: "Put {the beans+water} in an ovenproof pot and boil hard for {time}, then simmer covered for {time2}, until nearly tender."
+  bake: "Stir in {the pork+onion+syrup+mustard+salt+pepper}. Cover and bake for {time}, adding hot water to keep everything just submerged, then uncovered for {time2}, until dark and thick."
+  tips: "Sweeten only once they are nearly tender, or they stay firm."
+es:
+  title: "{white-bean} al horno con arce"
+  boil: "Hierve {el beans} a fuego fuerte en {el water} {time}, en una olla para horno. Tapa y cuece {time2} a fuego suave."
+  bake: "Añade {el pork+onion+syrup+mustard+salt+pepper}. Hornea {time} con tapa, reponiendo agua caliente para que no se seque, y {time2} sin ella, hasta que espese."
+  tips: "Endulza solo cuando la legumbre esté casi tierna, o quedará dura."
+pt:
+  title: Feijão assado do Quebec
+  boil: "Ferva {o beans} {no water} em fogo alto por {time}, em uma panela que vá ao forno. Tampe e cozinhe em fogo baixo por {time2}."
+  bake: "Junte {o pork+onion+syrup+mustard+salt+pepper}. Asse com tampa por {time}, repondo água quente para não secar, e sem tampa por {time2}, até engrossar."
+  tips: "Só adoce quando os grãos estiverem quase macios, senão ficam duros."
+fr:
+  title: Bines québécoises à l'érable
+  aka: [bines, fèves au lard à l'érable]
+  boil: "Faites bouillir {le beans} {time} à gros bouillons dans {le water}, en cocotte, puis laissez mijoter {time2} à couvert."
+  bake: "Ajoutez {le pork+onion+syrup+mustard+salt+pepper}. Enfournez {time} à couvert, en gardant de l'eau chaude à hauteur, puis {time2} à découvert pour épaissir."
+  tips: "Ne sucrez qu'une fois les grains presque tendres, sinon ils restent fermes."
+de:
+  title: Gebackene Bohnen mit Ahornsirup
+  boil: "{Den beans} in einem Bräter {im water} {time} sprudelnd kochen, dann zugedeckt {time2} fast weich köcheln."
+  bake: "{Den pork+onion+syrup+mustard+salt+pepper} einrühren. Zugedeckt {time} backen und mit heißem Wasser knapp bedeckt halten, dann offen {time2} eindicken lassen."
+  tips: "Erst süßen, wenn sie fast weich sind, sonst bleiben sie hart."
+it:
+  title: Fagioli al forno all'acero
+  boil: "Fate bollire {il beans} a fuoco vivo {nel water} per {time}, in una casseruola da forno, poi sobbollire {time2} con il coperchio."
+  bake: "Unite {il pork+onion+syrup+mustard+salt+pepper}. Infornate coperto per {time}, tenendo acqua calda a filo, poi scoperto per {time2}, finché si addensa."
+  tips: "Dolcificate solo quando sono quasi teneri, o restano duri."

@@ -1,0 +1,56 @@
+home: [CA]
+family: sweets
+serves: 16
+prep: 10
+aka: [Nanaimo bars, Nanaimo]
+items:
+  butter: 115 g, for-dough
+  cocoa: 30 g
+  sugar: 50 g, minor
+  egg: 1, beaten
+  biscuit: plain-biscuit 200 g, core, crushed
+  coconut: desiccated-coconut 80 g
+  soft: butter 110 g, softened, for-filling
+  icing: icing-sugar 250 g, core
+  custard: custard-powder 2 tbsp
+  milk: 3 tbsp, minor
+  chocolate: dark-chocolate 150 g, core, chopped
+  oil: 1 tbsp
+steps: { base: 4 + 20, fill: 6 + 30, top: 5, chill: 60 }
+en:
+  title: Nanaimo bars
+  base: "Melt {the butter+cocoa+sugar} over a low heat. Whisk in {the egg} and cook until thickened. Mix in {the biscuit+coconut}, press into a lined {pan 20x20} tin and chill for {time2}."
+  fill: "Beat {the soft+icing+custard+milk} until fluffy, spread over the base and chill for {time2}."
+  top: "Melt {the chocolate} with {the oil}, let cool until barely warm and spread quickly on top."
+  tips: "Cut with a hot, dry knife, so that the top does not crack."
+es:
+  title: Barritas de Nanaimo
+  base: "Derrite {el butter+cocoa+sugar} a fuego suave. Añade {el egg} batiendo y cocina hasta que espese. Mezcla con {el biscuit+coconut}, presiona en un molde forrado de {pan 20x20} y refrigera {time2}."
+  fill: "Bate {el soft+icing+custard+milk} hasta que esponje, extiende sobre la base y refrigera {time2}."
+  top: "Funde {el chocolate} con {el oil}, deja templar y extiende rápido por encima."
+  tips: "Corta con un cuchillo caliente y seco para no romper la cobertura."
+pt:
+  title: Barras de Nanaimo
+  base: "Derreta {o butter+cocoa+sugar} em fogo baixo. Junte {o egg}, mexendo, e cozinhe até engrossar. Misture {o biscuit+coconut}, aperte em uma forma forrada de {pan 20x20} e leve à geladeira por {time2}."
+  fill: "Bata {o soft+icing+custard+milk} até ficar fofo, espalhe sobre a base e gele por {time2}."
+  top: "Derreta {o chocolate} com {o oil}, deixe amornar e espalhe depressa por cima."
+  tips: "Corte com faca quente e seca para não rachar a cobertura."
+fr:
+  title: Barres Nanaimo
+  aka: [carrés Nanaimo]
+  base: "Faites fondre {le butter+cocoa+sugar} à feu doux. Ajoutez {le egg} en fouettant et faites épaissir. Incorporez {le biscuit+coconut}, tassez dans un moule chemisé de {pan 20x20} et réfrigérez {time2}."
+  fill: "Battez {le soft+icing+custard+milk} en mousse, étalez sur le fond et réfrigérez {time2}."
+  top: "Faites fondre {le chocolate} avec {le oil}, laissez tiédir et étalez vite sur le dessus."
+  tips: "Coupez avec une lame chaude et sèche pour ne pas fendre le dessus."
+de:
+  title: Nanaimo Bars
+  base: "{Den butter+cocoa+sugar} sanft schmelzen. {Den egg} einrühren und erhitzen, bis es bindet. {Den biscuit+coconut} untermischen, in eine ausgelegte Form ({pan 20x20}) drücken und {time2} kühlen."
+  fill: "{Den soft+icing+custard+milk} luftig schlagen, auf den Boden streichen und {time2} kühlen."
+  top: "{Den chocolate} mit {dem oil} schmelzen, lauwarm werden lassen und zügig daraufstreichen."
+  tips: "Mit einem heißen, trockenen Messer schneiden, dann bricht der Guss nicht."
+it:
+  title: Barrette Nanaimo
+  base: "Sciogliete {il butter+cocoa+sugar} a fuoco dolce. Unite {il egg} e cuocete finché si addensa. Incorporate {il biscuit+coconut}, pressate in uno stampo foderato da {pan 20x20} e raffreddate {time2}."
+  fill: "Montate {il soft+icing+custard+milk}, spalmate sulla base e tenete in frigorifero {time2}."
+  top: "Fondete {il chocolate} con {il oil}, fate intiepidire e stendete rapidamente in superficie."
+  tips: "Tagliate con una lama calda e asciutta per non crepare la copertura."

@@ -1,0 +1,68 @@
+home: [CA]
+family: casserole
+classic: true
+serves: 6
+prep: 15
+aka: [pâté chinois]
+items:
+  potato: 1200 g, core, peeled-chunks
+  meat: ground-beef 700 g, core
+  corn: sweetcorn 600 g, core
+  onion: 1, chopped-fine
+  butter: 60 g
+  milk: 250 ml
+  salt: 1.5 tsp
+  pepper: to-taste
+  paprika: 0.5 tsp, optional
+steps: { boil-until-tender: "20, of potato", brown: "10, during", heat-oven: 190C, mash: 7, bake: 30 + 10 }
+en:
+  title: Pâté chinois (Quebec shepherd's pie)
+  brown: "Fry {the onion+meat} in a third of {the butter} over a high heat for {time}, until browned and cooked through. Season with {pepper} and half of {the salt} and press into a {pan 20x30} dish."
+  mash: "Blend half of {the corn} with half of {the milk}, stir in the whole kernels and spread on top. Mash {the potato} with the remaining {milk+butter+salt} and cover."
+  bake: "[Dust with {the paprika}. ]Bake for {time}, until golden and bubbling, and rest for {time2}."
+  tips: "Resting keeps the layers distinct when you cut it."
+  serve: "With {ketchup}."
+es:
+  title: Pâté chinois de Quebec
+  brown: "Dora {el onion+meat} {time} a fuego fuerte en un tercio {del butter}, hasta que todo esté bien cocido. Sazona con {pepper} y la mitad {del salt} y extiende en una fuente de {pan 20x30}."
+  mash: "Tritura la mitad {del corn} con la mitad {del milk}, mezcla con los granos enteros y reparte encima. Aplasta {el potato} con lo que queda de {milk+butter+salt} y cubre."
+  bake: "[Espolvorea con {el paprika}. ]Hornea {time}, hasta que se dore, y deja reposar {time2}."
+  tips: "El reposo mantiene las capas separadas al cortar."
+  serve: "Con {ketchup}."
+pt:
+  title: Pâté chinois do Quebec
+  brown: "Doure {o onion+meat} em um terço {do butter} por {time}, em fogo alto, até estar tudo bem cozido. Tempere com {pepper} e metade {do salt} e espalhe em uma travessa de {pan 20x30}."
+  mash: "Bata metade {do corn} com metade {do milk}, junte os grãos inteiros e espalhe por cima. Amasse {o potato} com o que resta de {milk+butter+salt} e cubra."
+  bake: "[Polvilhe {o paprika}. ]Asse por {time}, até dourar, e deixe descansar por {time2}."
+  tips: "O descanso mantém as camadas no lugar ao cortar."
+  serve: "Com {ketchup}."
+fr:
+  title: Pâté chinois
+  brown: "Faites revenir {le onion+meat} {time} à feu vif dans le tiers {du butter}, jusqu'à ce que tout soit bien cuit. Ajoutez {du pepper} et la moitié {du salt}, et tassez dans un plat de {pan 20x30}."
+  mash: "Mixez la moitié {du corn} avec la moitié {du milk}, ajoutez les grains entiers et étalez dans le plat. Écrasez {le potato} avec le reste {de milk+butter+salt} et couvrez."
+  bake: "[Saupoudrez {de paprika}. ]Faites dorer {time} au four et laissez reposer {time2}."
+  tips: "Le repos garde les étages bien nets à la découpe."
+  serve: "Avec {du ketchup}."
+de:
+  title: Pâté chinois aus Québec
+  brown: "{Den onion+meat} in einem Drittel {vom butter} {time} kräftig braten, bis alles durchgegart ist. Mit {pepper} und der Hälfte {vom salt} würzen und in eine Form ({pan 20x30}) drücken."
+  mash: "Je die Hälfte von {corn+milk} pürieren, mit den ganzen Körnern mischen und daraufgeben. {Den potato} mit dem Rest von {milk+butter+salt} stampfen und darüberstreichen."
+  bake: "[Mit {dem paprika} bestäuben. ]{time} goldbraun backen und {time2} ruhen lassen."
+  tips: "Nach dem Ruhen halten die Schichten beim Schneiden."
+  serve: "Mit {ketchup}."
+it:
+  title: Pâté chinois del Québec
+  brown: "Rosolate {il onion+meat} in un terzo {del butter} per {time} a fuoco vivo, finché tutto è ben cotto. Condite con {pepper} e metà {del salt} e pressate in una pirofila da {pan 20x30}."
+  mash: "Frullate metà {del corn} con metà {del milk}, unite i chicchi interi e distribuite sopra. Schiacciate {il potato} con quel che resta di {milk+butter+salt} e coprite."
+  bake: "[Spolverate con {il paprika}. ]Fate dorare in forno {time} e lasciate riposare {time2}."
+  tips: "Il riposo mantiene netti gli strati al taglio."
+  serve: "Con {ketchup}."
+variants:
+  vegan:
+    items: { meat: "cooked-lentil 650 g, core, drained" }
+    en: { title: Lentil pâté chinois }
+    es: { title: Pâté chinois de lentejas }
+    pt: { title: Pâté chinois de lentilha }
+    fr: { title: Pâté chinois aux lentilles }
+    de: { title: Pâté chinois mit Linsen }
+    it: { title: Pâté chinois di lenticchie }

@@ -1,0 +1,54 @@
+home: [CA]
+family: pudding
+classic: true
+serves: 8
+prep: 5
+aka: [pouding chômeur, pudding chômeur]
+items:
+  syrup: maple-syrup 375 ml, core
+  cream: 300 ml
+  butter: 80 g, softened
+  sugar: 100 g
+  egg: 1
+  flour: or gluten-free-flour 200 g, core
+  baking-powder: 2 tsp, minor
+  salt: 1 pinch
+  milk: 160 ml
+steps: { heat-oven: 180C, boil: 5, batter: 6, bake: 35-40 + 15 }
+en:
+  title: Pouding chômeur (maple pudding)
+  aka: [poor man's pudding]
+  boil: "Bring {the syrup+cream} just to the boil and set aside."
+  batter: "Beat {the butter+sugar}, beat in {the egg}, then add {the flour+baking-powder+salt} alternately with {the milk}. Spread in a deep, greased {pan 23x23} dish."
+  bake: "Gently pour the hot sauce over, without stirring. Bake for {time}, until golden and springy, and rest for {time2}."
+  tips: "Put a tray underneath, as the sauce bubbles up."
+es:
+  title: Pouding chômeur (pudin de arce)
+  boil: "Lleva {el syrup+cream} a ebullición y aparta."
+  batter: "Bate {el butter+sugar}, añade {el egg} y luego {el flour+baking-powder+salt}, alternando con {el milk}. Extiende en una fuente honda de {pan 23x23} engrasada."
+  bake: "Vierte encima la salsa caliente, sin remover. Hornea {time}, hasta que esté dorado y firme, y deja reposar {time2}."
+  tips: "Pon una bandeja debajo: la salsa puede desbordarse."
+pt:
+  title: Pouding chômeur do Quebec
+  boil: "Aqueça {o syrup+cream} até ferver e reserve."
+  batter: "Bata {o butter+sugar}, junte {o egg} e depois {o flour+baking-powder+salt}, alternando com {o milk}. Espalhe em uma travessa funda de {pan 23x23} untada."
+  bake: "Despeje a calda quente por cima, sem mexer. Asse por {time}, até dourar e firmar, e espere {time2}."
+  tips: "Ponha uma assadeira por baixo: a calda pode transbordar."
+fr:
+  title: Pouding chômeur à l'érable
+  boil: "Portez {le syrup+cream} à ébullition et réservez."
+  batter: "Battez {le butter+sugar}, ajoutez {le egg}, puis {le flour+baking-powder+salt} en alternant avec {le milk}. Étalez dans un plat profond graissé de {pan 23x23}."
+  bake: "Versez doucement la sauce chaude dessus, sans remuer. Enfournez {time}, jusqu'à ce que le gâteau soit doré et ferme, et laissez tiédir {time2}."
+  tips: "Glissez une plaque dessous : la sauce peut déborder."
+de:
+  title: Pouding chômeur mit Ahornsirup
+  boil: "{Den syrup+cream} einmal aufkochen und beiseitestellen."
+  batter: "{Den butter+sugar} cremig schlagen, {den egg} zugeben, dann {den flour+baking-powder+salt} abwechselnd mit {dem milk}. In eine hohe gefettete Form ({pan 23x23}) streichen."
+  bake: "Die heiße Sauce vorsichtig darübergießen, nicht rühren. {time} goldbraun backen und {time2} ruhen lassen."
+  tips: "Ein Blech unterschieben, die Sauce kann überkochen."
+it:
+  title: Pouding chômeur all'acero
+  boil: "Portate a bollore {il syrup+cream} e tenete da parte."
+  batter: "Montate {il butter+sugar}, unite {il egg}, poi {il flour+baking-powder+salt} alternando con {il milk}. Stendete in una pirofila alta e unta da {pan 23x23}."
+  bake: "Versate sopra la salsa calda senza mescolare. Infornate per {time}, finché è dorato e sodo, e fate riposare {time2}."
+  tips: "Mettete sotto una teglia: la salsa può traboccare."

@@ -1,0 +1,69 @@
+home: [CA]
+family: potatoes
+classic: true
+serves: 4
+difficulty: medium
+prep: 15
+aka: [poutine]
+items:
+  potato: 1000 g, core, sticks
+  curd: cheese-curd or mozzarella 300 g, core, room-temperature
+  butter: 45 g
+  flour: or gluten-free-flour 40 g, minor
+  stock: beef-stock or stock 600 ml
+  soy: soy-sauce 2 tsp, optional
+  oil: for-frying
+  salt: to-taste
+  pepper: to-taste
+steps:
+  {
+    rinse: 30,
+    gravy: "5 + 12, during",
+    heat-frying-oil: "8, 150C, of oil",
+    fry: "7 + 3 + 15, 190C",
+    build: 2,
+  }
+en:
+  title: Poutine
+  rinse: "Soak {the potato} in cold water for {time}, then dry thoroughly."
+  gravy: "Cook {the butter+flour} over a medium heat for {time}, stirring, until nut-brown. Whisk in {the stock+soy}, simmer for {time2} and season with {pepper}."
+  fry: "Fry {the potato} in batches for {time}, until soft but pale. Raise the oil to {temp}, fry again for {time2}, until crisp, and sprinkle with {salt}."
+  build: "Pile into bowls, scatter with {the curd} in rough pieces and ladle the boiling-hot sauce over."
+  tips: "The cheese should soften but keep its shape, so never grate it."
+es:
+  title: Poutine canadiense
+  rinse: "Remoja {el potato} {time} en agua fría y seca muy bien."
+  gravy: "Tuesta {el butter+flour} {time} a fuego medio, removiendo, hasta que tome color marrón. Añade {el stock+soy} batiendo, cuece {time2} y sazona con {pepper}."
+  fry: "Fríe {el potato} por tandas de {time}, sin dorar. Sube el aceite a {temp}, fríe de nuevo {time2}, hasta que {potato=cruja/crujan}, y añade {salt}."
+  build: "Reparte en platos hondos, cubre con {el curd} en trozos y baña con la salsa hirviendo."
+  tips: "El queso debe ablandarse sin perder la forma: no lo ralles."
+pt:
+  title: Poutine canadense
+  rinse: "Deixe {o potato} de molho em água fria por {time} e seque muito bem."
+  gravy: "Toste {o butter+flour} em fogo médio por {time}, mexendo, até escurecer. Junte {o stock+soy} aos poucos, ferva por {time2} e tempere com {pepper}."
+  fry: "Frite {o potato} aos poucos, {time} por vez, sem dourar. Aqueça o óleo a {temp}, frite de novo por {time2}, até dourar, e polvilhe {salt}."
+  build: "Distribua em pratos fundos, espalhe {o curd} em pedaços e regue com o molho fervente."
+  tips: "O queijo deve amolecer sem perder a forma: não rale."
+pt-PT: { title: Poutine canadiana }
+fr:
+  title: Poutine québécoise
+  aka: [poutine maison]
+  rinse: "Faites tremper {le potato} {time} dans l'eau froide, puis séchez soigneusement."
+  gravy: "Faites brunir {le butter+flour} {time} à feu moyen en remuant. Versez {le stock+soy} en fouettant, laissez mijoter {time2} et relevez {de pepper}."
+  fry: "Faites frire {le potato} par fournées de {time}, sans coloration. Montez l'huile à {temp}, faites dorer {time2} et saupoudrez {de salt}."
+  build: "Répartissez dans des bols, parsemez {de curd} en morceaux et nappez de sauce brune bouillante."
+  tips: "Le fromage doit ramollir en gardant sa forme : ne le râpez jamais."
+de:
+  title: Kanadische Poutine
+  rinse: "{Den potato} {time} in kaltes Wasser legen und gründlich abtrocknen."
+  gravy: "{Den butter+flour} bei mittlerer Hitze unter Rühren {time} nussbraun rösten. {Den stock+soy} einrühren, {time2} köcheln und mit {pepper} würzen."
+  fry: "{Den potato} portionsweise {time} hell vorfrittieren. Das Öl auf {temp} erhitzen, nochmals {time2} knusprig frittieren und mit {salt} bestreuen."
+  build: "In Schalen häufen, {den curd} in groben Stücken darauf verteilen und die kochend heiße Sauce darübergießen."
+  tips: "Der Käse soll weich werden, aber stückig bleiben, also nicht reiben."
+it:
+  title: Poutine canadese
+  rinse: "Lasciate {il potato} in acqua fredda per {time} e asciugate con cura."
+  gravy: "Tostate {il butter+flour} a fuoco medio per {time}, mescolando, fino a un colore bruno. Versate {il stock+soy}, fate sobbollire {time2} e insaporite con {pepper}."
+  fry: "Friggete {il potato} a più riprese per {time}, senza dorare. Portate l'olio a {temp}, friggete ancora {time2} e cospargete di {salt}."
+  build: "Distribuite nelle ciotole, unite {il curd} a pezzetti e irrorate con la salsa bollente."
+  tips: "Il formaggio deve ammorbidirsi restando a pezzi: non grattugiatelo."

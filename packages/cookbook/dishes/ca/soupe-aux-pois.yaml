@@ -1,0 +1,55 @@
+home: [CA]
+family: soup
+serves: 6
+prep: 10
+aka: [soupe aux pois]
+items:
+  peas: split-pea 450 g, core, rinsed
+  pork: salt-pork or bacon 150 g, optional, diced
+  butter: 30 g
+  onion: 1, chopped-fine
+  carrot: 2, diced-small
+  celery: 2 stalk, optional, diced-small
+  savory: or thyme 1 tsp, minor
+  bay: bay-leaf 1, optional
+  water: 2000 ml
+  salt: to-taste
+  pepper: to-taste
+steps: { soften: 8, simmer: 10 + 80, finish: 3 }
+en:
+  title: Quebec split pea soup
+  aka: [French Canadian pea soup, split pea soup]
+  soften: "Soften {the pork+onion+carrot+celery} in {the butter} over a medium heat for {time}."
+  simmer: "Add {the peas+savory+bay+water}. Boil hard for {time}, skim, then half cover and simmer for {time2}, stirring now and then, until falling apart."
+  finish: "[Remove {the bay}. ]Stir vigorously to thicken and season with {salt+pepper}."
+  tips: "It sets firm overnight: thin it with water to reheat."
+es:
+  title: "Sopa quebequense de {split-pea}"
+  soften: "Sofríe {el pork+onion+carrot+celery} en {el butter} {time} a fuego medio."
+  simmer: "Añade {el peas+savory+bay+water}. Hierve {time} a fuego fuerte, espuma y cuece {time2} a fuego suave, removiendo a ratos, hasta que la legumbre se deshaga."
+  finish: "[Retira {el bay}. ]Remueve con energía para espesar y sazona con {salt+pepper}."
+  tips: "Al enfriarse espesa mucho: recaliéntala con agua."
+pt:
+  title: Sopa de ervilha do Quebec
+  soften: "Refogue {o pork+onion+carrot+celery} {no butter} por {time}, em fogo médio."
+  simmer: "Junte {o peas+savory+bay+water}. Ferva em fogo alto por {time}, retire a espuma e cozinhe em fogo baixo por {time2}, mexendo às vezes, até os grãos desmancharem."
+  finish: "[Retire {o bay}. ]Mexa com vigor para engrossar e tempere com {salt+pepper}."
+  tips: "Ela engrossa muito ao esfriar: reaqueça com água."
+fr:
+  title: Soupe aux pois québécoise
+  soften: "Faites suer {le pork+onion+carrot+celery} {time} dans {le butter}, à feu moyen."
+  simmer: "Ajoutez {le peas+savory+bay+water}. Faites bouillir {time}, écumez et laissez mijoter {time2} à demi couvert, en remuant parfois, jusqu'à ce que tout se défasse."
+  finish: "[Retirez {le bay}. ]Remuez vivement pour lier et assaisonnez {de salt+pepper}."
+  tips: "Elle fige en refroidissant : réchauffez-la avec un peu d'eau."
+de:
+  title: Erbsensuppe aus Québec
+  soften: "{Den pork+onion+carrot+celery} {im butter} bei mittlerer Hitze {time} andünsten."
+  simmer: "{Den peas+savory+bay+water} zugeben. {time} sprudelnd kochen, abschäumen und halb zugedeckt {time2} köcheln, bis alles zerfällt. Ab und zu umrühren."
+  finish: "[{Den bay} entfernen. ]Kräftig sämig rühren und mit {salt+pepper} abschmecken."
+  tips: "Über Nacht wird sie fest, also mit etwas Wasser aufwärmen."
+it:
+  title: Zuppa di piselli del Québec
+  soften: "Fate appassire {il pork+onion+carrot+celery} {nel butter} per {time} a fuoco medio."
+  simmer: "Unite {il peas+savory+bay+water}. Fate bollire {time}, schiumate e lasciate sobbollire {time2}, mescolando ogni tanto, finché tutto si disfa."
+  finish: "[Togliete {il bay}. ]Mescolate con energia per addensare e regolate di {salt+pepper}."
+  tips: "Raffreddandosi si rassoda: scaldatela con un po' d'acqua."

@@ -1,0 +1,70 @@
+home: [CA]
+family: pie
+classic: true
+serves: 6
+prep: 10
+aka: [tourtière]
+items:
+  meat: ground-pork or ground-meat 750 g, core
+  pastry: shortcrust-pastry 460 g, core
+  onion: 1, chopped-fine
+  oil: 1 tbsp
+  potato: 1, peeled-grated
+  stock: or water 200 ml
+  cinnamon: 0.5 tsp, minor
+  clove: or allspice 0.25 tsp, minor, ground
+  salt: 1 tsp
+  pepper: to-taste
+  egg: 1, optional, for-brushing
+steps: { brown: 8, simmer: 30 + 60, heat-oven: 190C, fill: 10, bake: 45-50 }
+en:
+  title: Tourtière (Quebec meat pie)
+  brown: "Fry {the onion+meat} in {the oil} over a medium-high heat for {time}, breaking up the lumps."
+  simmer: "Add {the potato+stock+cinnamon+clove+salt+pepper}. Simmer for {time}, until cooked through and almost dry, then cool for {time2}."
+  fill: "Line a {pan 23} pie dish with half of {the pastry}, fill and cover with the rest. Crimp the edge and cut a vent[, then brush with {the egg}]."
+  bake: "Bake on the bottom shelf for {time}, until deep golden."
+  tips: "It freezes well unbaked."
+  serve: "With {ketchup} and {pickled-beetroot}."
+es:
+  title: Tourtière (pastel de carne de Quebec)
+  brown: "Sofríe {el onion+meat} en {el oil} {time} a fuego medio-alto, deshaciendo los grumos."
+  simmer: "Añade {el potato+stock+cinnamon+clove+salt+pepper}. Cuece {time}, hasta que esté bien cocido y casi seco, y deja enfriar {time2}."
+  fill: "Forra un molde de {pan 23} con la mitad {del pastry}, rellena y cubre con el resto. Sella el borde y abre un agujero[; pinta con {el egg}]."
+  bake: "Hornea abajo {time}, hasta que se dore bien."
+  tips: "Se congela bien antes de hornear."
+  serve: "Con {ketchup} y {pickled-beetroot}."
+pt:
+  title: Tourtière do Quebec
+  aka: [torta de carne canadense]
+  brown: "Refogue {o onion+meat} {no oil} por {time}, em fogo alto, desfazendo os grumos."
+  simmer: "Junte {o potato+stock+cinnamon+clove+salt+pepper}. Deixe em fogo baixo por {time}, até estar bem cozido e quase seco, e espere esfriar por {time2}."
+  fill: "Forre uma forma de {pan 23} com metade {do pastry}, recheie e cubra com o restante. Aperte a borda e faça um furo[; pincele {o egg}]."
+  bake: "Asse na parte baixa do forno por {time}, até dourar bem."
+  tips: "Congela bem antes de assar."
+  serve: "Com {ketchup} e {pickled-beetroot}."
+fr:
+  title: Tourtière québécoise
+  aka: [pâté à la viande]
+  brown: "Faites revenir {le onion+meat} {time} dans {le oil} à feu assez vif, en égrenant."
+  simmer: "Ajoutez {le potato+stock+cinnamon+clove+salt+pepper}. Laissez mijoter {time}, jusqu'à ce que tout soit bien cuit et presque sec, puis refroidir {time2}."
+  fill: "Foncez un moule de {pan 23} avec la moitié {du pastry}, garnissez et couvrez du reste. Pincez le bord et percez une cheminée[, puis dorez avec {le egg}]."
+  bake: "Faites cuire {time} en bas du four, jusqu'à belle coloration."
+  tips: "Elle se congèle très bien avant cuisson."
+  serve: "Avec {du ketchup} et {du pickled-beetroot}."
+de:
+  title: Tourtière aus Québec
+  aka: [kanadische Fleischpastete]
+  brown: "{Den onion+meat} {im oil} bei kräftiger Hitze {time} krümelig braten."
+  simmer: "{Den potato+stock+cinnamon+clove+salt+pepper} zugeben. {time} köcheln, bis alles durchgegart und fast trocken ist, und {time2} abkühlen lassen."
+  fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen, füllen und mit dem Rest bedecken. Den Rand andrücken und ein Loch einschneiden[, dann mit {dem egg} bestreichen]."
+  bake: "Unten im Ofen {time} goldbraun backen."
+  tips: "Ungebacken lässt sie sich gut einfrieren."
+  serve: "Dazu {ketchup} und {pickled-beetroot}."
+it:
+  title: Tourtière del Québec
+  brown: "Rosolate {il onion+meat} {nel oil} per {time} a fuoco medio-alto, sgranando."
+  simmer: "Unite {il potato+stock+cinnamon+clove+salt+pepper}. Fate sobbollire {time}, finché è ben cotto e quasi asciutto, e lasciate raffreddare {time2}."
+  fill: "Foderate uno stampo da {pan 23} con metà {del pastry}, farcite e coprite con il resto. Sigillate e praticate un foro[, poi spennellate con {il egg}]."
+  bake: "Fate dorare nella parte bassa del forno per {time}."
+  tips: "Si congela bene da cruda."
+  serve: "Con {ketchup} e {pickled-beetroot}."

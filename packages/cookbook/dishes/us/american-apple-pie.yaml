@@ -1,0 +1,72 @@
+home: [US, CA]
+family: tart
+classic: true
+serves: 8
+difficulty: medium
+prep: 20
+aka: [apple pie]
+items:
+  flour: 320 g, core
+  salt: 0.5 tsp
+  butter: 225 g, core, cold-cubed
+  water: 90 ml, ice-cold
+  apple: 1100 g, core, peeled-sliced
+  sugar: 140 g
+  cornstarch: 3 tbsp, minor
+  cinnamon: 1.5 tsp, minor
+  lemon: lemon-juice 1 tbsp, optional
+steps:
+  { dough: 10 + 60, heat-oven: "200C, during", fill: 10, close: 5, bake: "20 + 40, 180C", rest: 2h }
+en:
+  title: American apple pie
+  dough: "Rub {the butter} into {the flour+salt}, leaving coarse flakes. Bind with {the water}, pat into a pair of discs and chill for {time2}."
+  fill: "Roll out one disc and line a {pan 23} pie dish. Toss {the apple} with {the sugar+cornstarch+cinnamon+lemon} and pack in tightly."
+  close: "Roll out the other disc, lay it on top, crimp the edge and cut a few steam vents."
+  bake: "Bake on the bottom shelf for {time}, then at {temp} for {time2}, until golden with the juices bubbling through the vents."
+  rest: "Cool for {time}, so that the filling sets."
+  tips: "Mix tart and sweet varieties, and put a tray underneath for the drips."
+es:
+  title: Apple pie (pastel de manzana americano)
+  aka: [tarta de manzana americana, pay de manzana, pie de manzana]
+  dough: "Frota {el butter} con {el flour+salt}, dejando trocitos visibles. Une con {el water}, forma un par de discos y refrigera {time2}."
+  fill: "Estira un disco y forra un molde de {pan 23}. Mezcla {el apple} con {el sugar+cornstarch+cinnamon+lemon} y rellena sin dejar huecos."
+  close: "Estira el otro disco, cubre, sella el borde y haz unos cortes para el vapor."
+  bake: "Hornea abajo {time} y luego {time2} a {temp}, hasta que se dore y el relleno burbujee por los cortes."
+  rest: "Deja enfriar {time} para que el relleno se asiente."
+  tips: "Combina variedades ácidas y dulces, y pon una bandeja debajo por si gotea."
+pt:
+  title: Torta de maçã americana
+  dough: "Esfregue {o butter} com {o flour+salt}, deixando pedacinhos visíveis. Dê liga com {o water}, divida em um par de discos e leve à geladeira por {time2}."
+  fill: "Abra um disco e forre uma forma de {pan 23}. Misture {o apple} com {o sugar+cornstarch+cinnamon+lemon} e recheie sem deixar espaços."
+  close: "Abra o outro disco, cubra, aperte a borda e faça alguns cortes para o vapor."
+  bake: "Asse na parte baixa do forno por {time} e depois a {temp} por {time2}, até dourar e o recheio borbulhar."
+  rest: "Deixe esfriar por {time} para o recheio firmar."
+  tips: "Misture variedades ácidas e doces, e ponha uma assadeira por baixo."
+pt-PT: { title: Tarte de maçã americana }
+fr:
+  title: Apple pie américaine
+  aka: [tourte aux pommes, tarte aux pommes américaine]
+  dough: "Sablez {le butter} avec {le flour+salt} en gardant de petits morceaux. Liez avec {le water}, partagez en disques égaux, fond et couvercle, et réfrigérez {time2}."
+  fill: "Étalez le fond et foncez un moule de {pan 23}. Mélangez {le apple} avec {le sugar+cornstarch+cinnamon+lemon} et garnissez en serrant bien."
+  close: "Étalez le couvercle, posez-le, pincez le bord et entaillez le dessus."
+  bake: "Faites cuire {time} en bas du four, puis {time2} à {temp}, jusqu'à ce que la pâte soit dorée et que le jus bouillonne."
+  rest: "Laissez refroidir {time} pour que la garniture se tienne."
+  tips: "Mélangez variétés acidulées et douces, et glissez une plaque sous le moule."
+de:
+  title: Amerikanischer Apple Pie
+  aka: [amerikanischer Apfelkuchen]
+  dough: "{Den butter} mit {dem flour+salt} grob verreiben. Mit {dem water} zusammenfügen, halbieren, flach drücken und {time2} kühlen."
+  fill: "Eine Hälfte ausrollen und eine Pieform ({pan 23}) damit auslegen. {Den apple} mit {dem sugar+cornstarch+cinnamon+lemon} mischen und dicht einschichten."
+  close: "Den übrigen Teig ausrollen, auflegen, den Rand zusammendrücken und den Deckel einschneiden."
+  bake: "Unten im Ofen {time} backen, dann {time2} bei {temp}, bis der Teig goldbraun ist und der Saft blubbert."
+  rest: "{time} abkühlen lassen, damit die Füllung fest wird."
+  tips: "Säuerliche und süße Sorten mischen und ein Blech unter die Form schieben."
+it:
+  title: Apple pie americana
+  aka: [torta di mele americana]
+  dough: "Sabbiate {il butter} con {il flour+salt}, lasciando dei pezzetti. Legate con {il water}, dividete a metà, appiattite e tenete in frigorifero {time2}."
+  fill: "Stendete un disco e foderate uno stampo da {pan 23}. Mescolate {il apple} con {il sugar+cornstarch+cinnamon+lemon} e riempite senza lasciare vuoti."
+  close: "Stendete l'altro disco, coprite, pizzicate il bordo e incidete la superficie."
+  bake: "Cuocete in basso per {time}, poi {time2} a {temp}, finché è dorata e il succo sobbolle dai tagli."
+  rest: "Fate raffreddare {time}, perché il ripieno si rassodi."
+  tips: "Mescolate varietà aspre e dolci e mettete una teglia sotto lo stampo."

@@ -1,0 +1,76 @@
+home: [US, CA]
+family: sweet-bread
+classic: true
+serves: 12
+difficulty: medium
+prep: 5
+aka: [cinnamon rolls, cinnamon buns]
+items:
+  flour: 500 g, core
+  yeast: 7 g, core
+  milk: 240 ml, lukewarm
+  eggs: egg 1
+  salt: 1 tsp
+  sugar: brown-sugar or sugar 200 g
+  butter: 150 g, softened
+  cinnamon: 2 tbsp, core
+  icing: icing-sugar 120 g, minor
+  frosting: cream-cheese 100 g, optional
+steps: { knead: 12, rise: 75, roll: 12 + 40, heat-oven: "180C, during", bake: 22-25, ice: 10 }
+en:
+  title: American cinnamon rolls
+  knead: "Mix {the flour+yeast+milk+eggs+salt} with a quarter of {the sugar}. Work in half of {the butter} and knead for {time}, until soft and elastic."
+  roll: "Roll into a rectangle {5 mm} thick, spread with the remaining {butter+sugar} and dust with {the cinnamon}. Roll up, cut into {4 cm} slices and leave, covered, in a greased {pan 23x33} tin for {time2}."
+  bake: "Bake for {time}, until lightly golden."
+  ice: "Beat {the icing} with [{the frosting}//a few drops of water] until smooth and spread over the warm rolls."
+  tips: "Slice with a loop of thread, which does not squash the spiral."
+es:
+  title: Rollos de canela americanos
+  aka: [rollos de canela, roles de canela]
+  knead: "Mezcla {el flour+yeast+milk+eggs+salt} con un cuarto {del sugar}. Añade la mitad {del butter} y amasa {time}, hasta que la masa esté elástica."
+  roll: "Estira un rectángulo de {5 mm} y cubre con lo que queda de {butter+sugar} y con {el cinnamon}. Enrolla, corta trozos de {4 cm} y deja crecer {time2}, tapados, en un molde engrasado de {pan 23x33}."
+  bake: "Hornea {time}, hasta que estén apenas dorados."
+  ice: "Bate {el icing} con [{el frosting}//unas gotas de agua] y extiende sobre los rollos tibios."
+  tips: "Córtalos con un hilo para no aplastar la espiral."
+pt:
+  title: Cinnamon rolls (rolinhos de canela)
+  aka: [rolinhos de canela, rolos de canela]
+  knead: "Misture {o flour+yeast+milk+eggs+salt} com um quarto {do sugar}. Junte metade {do butter} e sove por {time}, até a massa ficar elástica."
+  roll: "Abra um retângulo de {5 mm} e cubra com o que resta de {butter+sugar} e com {o cinnamon}. Enrole, corte fatias de {4 cm} e deixe crescer por {time2}, cobertas, em uma forma untada de {pan 23x33}."
+  bake: "Asse por {time}, até dourar de leve."
+  ice: "Bata {o icing} com [{o frosting}//umas gotas de água] e espalhe sobre os rolinhos mornos."
+  tips: "Corte com uma linha para não amassar a espiral."
+fr:
+  title: Cinnamon rolls
+  aka: [roulés à la cannelle, brioches à la cannelle]
+  knead: "Mélangez {le flour+yeast+milk+eggs+salt} et le quart {du sugar}. Ajoutez la moitié {du butter} et pétrissez {time}, jusqu'à obtenir une pâte souple."
+  roll: "Étalez en rectangle de {5 mm}, couvrez du reste {de butter+sugar} et saupoudrez {de cinnamon}. Roulez, coupez en tronçons de {4 cm} et laissez lever {time2} à couvert dans un moule graissé de {pan 23x33}."
+  bake: "Enfournez {time}, jusqu'à légère coloration."
+  ice: "Battez {le icing} avec [{le frosting}//quelques gouttes d'eau] et nappez les roulés tièdes."
+  tips: "Tranchez avec un fil pour ne pas écraser la spirale."
+de:
+  title: Cinnamon Rolls
+  aka: [amerikanische Zimtschnecken]
+  knead: "{Den flour+yeast+milk+eggs+salt} mit einem Viertel {vom sugar} mischen. Die Hälfte {vom butter} zugeben und {time} geschmeidig kneten."
+  roll: "{5 mm} dick zum Rechteck ausrollen, den Rest von {butter+sugar} sowie {den cinnamon} darauf verteilen. Aufrollen, in {4 cm} dicke Scheiben schneiden und in einer gefetteten Form ({pan 23x33}) abgedeckt {time2} gehen lassen."
+  bake: "{time} hell goldbraun backen."
+  ice: "{Den icing} mit [{dem frosting}//wenigen Tropfen Wasser] glatt rühren und auf die warmen Rollen streichen."
+  tips: "Mit einem Faden geschnitten bleibt die Spirale rund."
+it:
+  title: Cinnamon rolls
+  aka: [girelle alla cannella]
+  knead: "Mescolate {il flour+yeast+milk+eggs+salt} con un quarto {del sugar}. Unite metà {del butter} e impastate {time}, finché la massa è elastica."
+  roll: "Stendete un rettangolo di {5 mm} e coprite con quel che resta di {butter+sugar} e con {il cinnamon}. Arrotolate, tagliate fette di {4 cm} e fate lievitare {time2}, coperte, in una teglia unta da {pan 23x33}."
+  bake: "Infornate per {time}, fino a leggera doratura."
+  ice: "Lavorate {il icing} con [{il frosting}//poche gocce d'acqua] e spalmate sulle girelle tiepide."
+  tips: "Tagliate con un filo per non schiacciare la spirale."
+variants:
+  vegan:
+    drop: [eggs, frosting]
+    items: { milk: "plant-milk 290 ml, lukewarm" }
+    en: { title: Vegan cinnamon rolls }
+    es: { title: Rollos de canela veganos }
+    pt: { title: Cinnamon rolls veganos }
+    fr: { title: Cinnamon rolls végans }
+    de: { title: Vegane Cinnamon Rolls }
+    it: { title: Cinnamon rolls vegani }

@@ -1,0 +1,64 @@
+home: [US, CA, GB, AU]
+family: pancake
+classic: true
+serves: 4
+prep: 5
+aka: [pancakes, buttermilk pancakes]
+items:
+  flour: or gluten-free-flour 250 g, core
+  sugar: 2 tbsp, minor
+  baking-powder: 3 tsp
+  salt: 0.5 tsp
+  milk: or buttermilk 330 ml, core
+  eggs: egg 2
+  butter: 50 g, melted
+  maple-syrup: or honey 4 tbsp, optional, to-serve
+steps: { mix: 3 + 5, fry: 15 }
+en:
+  title: American pancakes
+  aka: [fluffy pancakes, hotcakes]
+  mix: "Whisk {the flour+sugar+baking-powder+salt}. Add {the milk+eggs} and most of {the butter}, stir just until no dry patches remain and rest for {time2}."
+  fry: "Grease a frying pan over a medium heat with the rest of {the butter} and drop in small ladlefuls. Flip when bubbles burst on top and cook until golden.[ Stack and drizzle with {the maple-syrup}.]"
+  tips: "Leave the lumps: a smooth batter makes flat, rubbery pancakes."
+es:
+  title: Tortitas americanas
+  aka: [tortitas, hot cakes, panqueques americanos, panquecas]
+  mix: "Mezcla {el flour+sugar+baking-powder+salt}. Añade {el milk+eggs} y casi {butter=todo} {el butter}, remueve lo justo para unir y deja reposar {time2}."
+  fry: "Engrasa una sartén a fuego medio con el resto {del butter} y vierte porciones pequeñas. Dales la vuelta cuando revienten las burbujas y dora el otro lado.[ Sirve con {el maple-syrup}.]"
+  tips: "No deshagas los grumos: si bates de más, no suben."
+es-419: { title: Hot cakes (pancakes americanos) }
+pt:
+  title: Panqueca americana
+  aka: [panquecas americanas, panquecas fofas]
+  mix: "Misture {o flour+sugar+baking-powder+salt}. Junte {o milk+eggs} e a maior parte {do butter}, mexa só até incorporar e deixe descansar por {time2}."
+  fry: "Unte uma frigideira em fogo médio com o restante {do butter} e despeje pequenas conchas de massa. Vire quando as bolhas estourarem e doure o outro lado.[ Empilhe e regue com {o maple-syrup}.]"
+  tips: "Deixe os grumos: massa muito batida não cresce."
+fr:
+  title: Pancakes américains
+  aka: [pancakes moelleux, crêpes américaines]
+  mix: "Mélangez {le flour+sugar+baking-powder+salt}. Ajoutez {le milk+eggs} et les trois quarts {du butter}, remuez à peine et laissez reposer {time2}."
+  fry: "Graissez une poêle à feu moyen avec le reste {du butter} et versez de petites louches de pâte. Retournez quand les bulles éclatent et dorez l'autre face.[ Empilez et arrosez {de maple-syrup}.]"
+  tips: "Laissez les grumeaux : une pâte trop travaillée ne gonfle pas."
+de:
+  title: Amerikanische Pancakes
+  aka: [fluffige Pancakes, amerikanische Pfannkuchen]
+  mix: "{Den flour+sugar+baking-powder+salt} mischen. {Den milk+eggs} sowie den Großteil {vom butter} nur kurz unterrühren und {time2} ruhen lassen."
+  fry: "Eine Pfanne bei mittlerer Hitze mit dem Rest {vom butter} fetten und kleine Kellen Teig hineingeben. Wenden, sobald oben Bläschen platzen, und goldbraun backen.[ Stapeln und mit {dem maple-syrup} beträufeln.]"
+  tips: "Klümpchen dürfen bleiben: Glatt gerührter Teig wird zäh."
+it:
+  title: Pancake americani
+  aka: [pancake, pancake soffici]
+  mix: "Mescolate {il flour+sugar+baking-powder+salt}. Unite {il milk+eggs} e gran parte {del butter}, amalgamate appena e lasciate riposare {time2}."
+  fry: "Ungete una padella a fuoco medio con il resto {del butter} e versatevi dei mestolini di pastella. Girate quando scoppiano le bolle e dorate l'altro lato.[ Impilate e servite con {il maple-syrup}.]"
+  tips: "Lasciate i grumi: una pastella troppo lavorata non si gonfia."
+variants:
+  vegan:
+    drop: [eggs]
+    items: { milk: plant-milk 380 ml, baking-powder: 4 tsp }
+    en: { title: Vegan American pancakes }
+    es: { title: Tortitas americanas veganas }
+    es-419: { title: Hot cakes veganos }
+    pt: { title: Panqueca americana vegana }
+    fr: { title: Pancakes végans }
+    de: { title: Vegane Pancakes }
+    it: { title: Pancake vegani }

@@ -1,0 +1,48 @@
+home: [US, CA, AU]
+family: salad
+classic: true
+serves: 6
+prep: 10
+items:
+  potato: 1000 g, core, peeled-chunks
+  egg: 3, optional
+  vinegar: cider-vinegar or vinegar 2 tbsp, minor
+  mayonnaise: 200 g, core
+  mustard: 1 tbsp, minor
+  celery: 2 stalk, optional, diced-small
+  onion: red-onion 0.5, minor, chopped-fine
+  gherkin: 3, optional, chopped-fine
+  salt: to-taste
+  pepper: to-taste
+steps: { boil-until-tender: "15, of potato", cool: 20, mix: 4, chill: 60 }
+en:
+  title: American potato salad
+  cool: "Sprinkle {the potato} with {the vinegar} while hot and cool for {time}.[ Meanwhile, hard-boil, peel and chop {the egg}.]"
+  mix: "Mix {the mayonnaise+mustard+celery+onion+gherkin}, fold in {the potato+egg} and season well with {salt+pepper}."
+  tips: "Crush a few pieces into the dressing to make it cling."
+es:
+  title: "Ensalada de {potato} americana"
+  cool: "Rocía {el potato} en caliente con {el vinegar} y deja enfriar {time}.[ Mientras, cuece {el egg} hasta que {egg=esté duro}, pela y pica.]"
+  mix: "Mezcla {el mayonnaise+mustard+celery+onion+gherkin}, incorpora {el potato+egg} y sazona bien con {salt+pepper}."
+  tips: "Aplasta algunos trozos con la salsa para que ligue mejor."
+pt:
+  title: Salada de batata americana
+  cool: "Regue {o potato} ainda {potato=quente} com {o vinegar} e deixe esfriar por {time}.[ Enquanto isso, cozinhe bem {o egg}, descasque e pique.]"
+  mix: "Misture {o mayonnaise+mustard+celery+onion+gherkin}, envolva {o potato+egg} e tempere bem com {salt+pepper}."
+  tips: "Amasse alguns pedaços no molho para dar liga."
+fr:
+  title: Salade de pommes de terre américaine
+  cool: "Arrosez aussitôt {le potato} {de vinegar} et laissez refroidir {time}.[ Pendant ce temps, faites durcir {le egg}, écalez et hachez.]"
+  mix: "Mélangez {le mayonnaise+mustard+celery+onion+gherkin}, incorporez {le potato+egg} et assaisonnez bien {de salt+pepper}."
+  tips: "Écrasez quelques morceaux dans la sauce pour la lier."
+de:
+  title: "{potato~salat} auf amerikanische Art"
+  aka: [amerikanischer Kartoffelsalat]
+  cool: "{Den potato} noch heiß mit {dem vinegar} beträufeln und {time} abkühlen lassen.[ Inzwischen {den egg} hart kochen, schälen und hacken.]"
+  mix: "{Den mayonnaise+mustard+celery+onion+gherkin} verrühren, {den potato+egg} unterheben und kräftig mit {salt+pepper} würzen."
+  tips: "Einige Stücke im Dressing zerdrücken, dann bindet es besser."
+it:
+  title: Insalata di patate americana
+  cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare {time}.[ Intanto rassodate {il egg}, sgusciate e tritate.]"
+  mix: "Mescolate {il mayonnaise+mustard+celery+onion+gherkin}, incorporate {il potato+egg} e regolate di {salt+pepper}."
+  tips: "Schiacciate qualche pezzo nella salsa per legarla meglio."

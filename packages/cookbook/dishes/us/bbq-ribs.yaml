@@ -1,0 +1,59 @@
+home: [US, CA, AU, BR, MX, DE]
+family: roast
+classic: true
+serves: 4
+prep: 5
+aka: [BBQ ribs, barbecue ribs, spare ribs, baby back ribs]
+items:
+  rib: pork-rib 1600 g, core
+  sugar: brown-sugar or sugar 2 tbsp, minor
+  paprika: smoked-paprika or paprika 1 tbsp, minor
+  garlic-powder: 2 tsp, optional
+  salt: 1.5 tsp
+  pepper: 1 tsp
+  sauce: barbecue-sauce 250 g, core
+steps: { heat-oven: 150C, rub: 8, bake: 150, glaze: "15, 230C" }
+en:
+  title: Oven-baked BBQ ribs
+  aka: [sticky ribs]
+  rub: "Pull the thin membrane off the bone side of {the rib}. Mix {the sugar+paprika+garlic-powder+salt+pepper} and rub all over."
+  bake: "Wrap tightly in foil and bake on a tray for {time}, until cooked through and the meat shrinks back from the bones."
+  glaze: "Turn the oven up to {temp}. Unwrap, brush with {the sauce} and bake for {time}, brushing again halfway, until sticky."
+  tips: "Grip the membrane with kitchen paper and it comes off in one piece."
+es:
+  title: Costillas a la barbacoa
+  aka: [costillas BBQ, costillar barbacoa, ribs de cerdo]
+  rub: "Retira la membrana del lado del hueso {del rib}. Mezcla {el sugar+paprika+garlic-powder+salt+pepper} y frota toda la carne."
+  bake: "Envuelve bien en papel de aluminio y hornea {time}, hasta que la carne esté bien cocida y se separe del hueso."
+  glaze: "Sube el horno a {temp}. Destapa, pinta con {el sauce} y hornea {time}, pintando otra vez a la mitad, hasta que caramelice."
+  tips: "Sujeta la membrana con papel de cocina y saldrá entera."
+es-419: { title: Costillas BBQ }
+pt:
+  title: Costelinha ao molho barbecue
+  aka: [costelinha barbecue, costela barbecue, entrecosto barbecue]
+  rub: "Retire a membrana do lado do osso {do rib}. Misture {o sugar+paprika+garlic-powder+salt+pepper} e esfregue na carne."
+  bake: "Embrulhe bem em papel-alumínio e asse por {time}, até a carne estar bem cozida e soltando do osso."
+  glaze: "Aumente o forno para {temp}. Abra, pincele {o sauce} e asse por {time}, pincelando de novo na metade, até caramelizar."
+  tips: "Segure a membrana com papel de cozinha e ela sai inteira."
+pt-PT: { title: Entrecosto com molho barbecue }
+fr:
+  title: Ribs de porc sauce barbecue
+  aka: [ribs, travers de porc sauce barbecue, côtes levées]
+  rub: "Retirez la membrane côté os {du rib}. Mélangez {le sugar+paprika+garlic-powder+salt+pepper} et frottez-en la viande."
+  bake: "Enveloppez hermétiquement d'aluminium et enfournez {time}, jusqu'à ce que la viande soit cuite à cœur et se détache des os."
+  glaze: "Montez le four à {temp}. Ouvrez, badigeonnez {de sauce} et laissez caraméliser {time}, en badigeonnant encore à mi-cuisson."
+  tips: "Saisissez la membrane avec du papier absorbant : elle vient d'un seul tenant."
+de:
+  title: Spareribs aus dem Ofen
+  aka: [Spareribs, BBQ-Rippchen]
+  rub: "Die Silberhaut auf der Knochenseite {vom rib} abziehen. {Den sugar+paprika+garlic-powder+salt+pepper} mischen und das Fleisch damit einreiben."
+  bake: "Fest in Alufolie wickeln und auf einem Blech {time} garen, bis das Fleisch durchgegart ist und sich von den Knochen zurückzieht."
+  glaze: "Den Ofen auf {temp} stellen. Auspacken, mit {dem sauce} bestreichen und {time} karamellisieren lassen, zwischendurch nochmals bestreichen."
+  tips: "Mit Küchenpapier gegriffen löst sich die Silberhaut am Stück."
+it:
+  title: Costine in salsa barbecue
+  aka: [costine BBQ, costine all'americana]
+  rub: "Togliete la membrana dal lato dell'osso {del rib}. Mescolate {il sugar+paprika+garlic-powder+salt+pepper} e massaggiate la carne."
+  bake: "Avvolgete bene nell'alluminio e infornate per {time}, finché la carne è ben cotta e si stacca dall'osso."
+  glaze: "Portate il forno a {temp}. Aprite, spennellate con {il sauce} e fate caramellare {time}, spennellando ancora a metà."
+  tips: "Afferrate la membrana con carta da cucina: verrà via intera."

@@ -1,0 +1,64 @@
+home: [US, CA, GB, AU, DE]
+family: muffin
+classic: true
+serves: 12
+prep: 5
+aka: [blueberry muffins]
+items:
+  flour: or gluten-free-flour 280 g, core
+  sugar: 160 g
+  baking-powder: 2.5 tsp, minor
+  salt: 0.5 tsp
+  milk: or buttermilk 180 ml
+  butter: 110 g, melted
+  egg: 2
+  vanilla: 1 tsp, optional
+  blueberry: 250 g, core
+steps: { heat-oven: 200C, mix: 4, fill: 4, bake: 20-22 }
+en:
+  title: Blueberry muffins
+  mix: "Mix {the flour+baking-powder+salt} with all but a spoonful of {the sugar}. Add {the milk+butter+egg+vanilla} and stir just until moistened."
+  fill: "Fold in {the blueberry}. Fill paper cases in a muffin tin almost to the top and sprinkle with the remaining {sugar}."
+  bake: "Bake for {time}, until domed, golden and springy."
+  tips: "Add frozen fruit straight from the freezer, so that it does not stain the batter."
+es:
+  title: "Muffins de {blueberry.pl}"
+  mix: "Mezcla {el flour+baking-powder+salt} con {el sugar}, salvo una cucharada. Añade {el milk+butter+egg+vanilla} y remueve lo justo."
+  fill: "Incorpora {el blueberry}. Llena casi hasta arriba las cápsulas de un molde para muffins y espolvorea con el resto {del sugar}."
+  bake: "Hornea {time}, hasta que suban y se doren."
+  tips: "Si la fruta es congelada, añádela sin descongelar para que no tiña la masa."
+pt:
+  title: "Muffins de {blueberry.sg}"
+  aka: [muffin de blueberry]
+  mix: "Misture {o flour+baking-powder+salt} com {o sugar}, reservando uma colherada. Junte {o milk+butter+egg+vanilla} e mexa só até ligar."
+  fill: "Incorpore {o blueberry}. Encha forminhas de muffin quase até a borda e polvilhe o restante {do sugar}."
+  bake: "Asse por {time}, até crescerem e dourarem."
+  tips: "Use a fruta congelada sem descongelar, para não tingir a massa."
+fr:
+  title: "Muffins {au blueberry.pl}"
+  mix: "Mélangez {le flour+baking-powder+salt} et {le sugar}, moins une cuillerée. Ajoutez {le milk+butter+egg+vanilla} et remuez à peine."
+  fill: "Incorporez {le blueberry}. Remplissez presque à ras les caissettes d'un moule à muffins et saupoudrez du reste {de sugar}."
+  bake: "Enfournez {time}, jusqu'à ce qu'ils soient bombés et dorés."
+  tips: "Ajoutez les fruits surgelés sans les décongeler, pour ne pas teinter la pâte."
+de:
+  title: "{blueberry~muffins}"
+  aka: [Blaubeermuffins, Heidelbeermuffins]
+  mix: "{Den flour+baking-powder+salt} und bis auf einen Löffel {den sugar} mischen. {Den milk+butter+egg+vanilla} nur kurz unterrühren."
+  fill: "{Den blueberry} unterheben. Papierförmchen in einem Muffinblech fast voll füllen und mit dem Rest {vom sugar} bestreuen."
+  bake: "{time} backen, bis sie gewölbt und goldbraun sind."
+  tips: "Tiefgekühlte Früchte gefroren unterheben, dann färben sie den Teig nicht."
+it:
+  title: Muffin ai mirtilli
+  mix: "Mescolate {il flour+baking-powder+salt} con {il sugar}, tranne un cucchiaio. Unite {il milk+butter+egg+vanilla} e amalgamate appena."
+  fill: "Incorporate {il blueberry}. Riempite quasi fino all'orlo i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}."
+  bake: "Infornate per {time}, finché sono gonfi e dorati."
+  tips: "Unite la frutta surgelata senza scongelarla, così non tinge l'impasto."
+variants:
+  vegan:
+    items: { egg: plant-yogurt or apple-sauce 120 g }
+    en: { title: Vegan blueberry muffins }
+    es: { title: "Muffins veganos de {blueberry.pl}" }
+    pt: { title: "Muffins veganos de {blueberry.sg}" }
+    fr: { title: "Muffins végans {au blueberry.pl}" }
+    de: { title: "Vegane {blueberry~muffins}" }
+    it: { title: Muffin vegani ai mirtilli }

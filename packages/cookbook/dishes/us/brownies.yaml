@@ -1,0 +1,60 @@
+home: [US, CA, GB, AU, BR, FR, ES, DE, MX, AR]
+family: brownie
+classic: true
+serves: 9
+prep: 5
+aka: [brownies, brownie]
+items:
+  chocolate: dark-chocolate 200 g, core, chopped
+  butter: 150 g
+  egg: 3, core
+  sugar: 220 g
+  flour: or gluten-free-flour 90 g
+  cocoa: 2 tbsp, optional
+  salt: 0.25 tsp
+  walnut: or pecan 80 g, optional, chopped
+steps: { heat-oven: 175C, melt: 5, whisk: 4, fold: 2, bake: 25-30 + 45 }
+en:
+  title: Chocolate brownies
+  aka: [fudgy brownies]
+  melt: "Melt {the chocolate+butter} over a very low heat and let cool a little. Line a {pan 20x20} tin."
+  whisk: "Whisk {the egg+sugar} for {time}, until pale and thick, then stir in the melted mixture."
+  fold: "Fold in {the flour+cocoa+salt+walnut} and scrape into the tin."
+  bake: "Bake for {time}, until the top cracks and a skewer comes out with moist crumbs. Cool for {time2} before cutting."
+  tips: "Whisking until the sugar dissolves is what gives the shiny, crackly top."
+es:
+  title: Brownie de chocolate
+  melt: "Funde {el chocolate+butter} a fuego muy suave y deja templar. Forra un molde de {pan 20x20}."
+  whisk: "Bate {el egg+sugar} {time}, hasta que la mezcla blanquee, y añade lo fundido."
+  fold: "Incorpora {el flour+cocoa+salt+walnut} con una espátula y vierte en el molde."
+  bake: "Hornea {time}, hasta que se agriete y un palillo salga con migas húmedas. Deja enfriar {time2} antes de cortar."
+  tips: "Batir hasta disolver el azúcar es lo que da la costra brillante."
+pt:
+  title: Brownie de chocolate
+  melt: "Derreta {o chocolate+butter} em fogo bem baixo e deixe amornar. Forre uma forma de {pan 20x20}."
+  whisk: "Bata {o egg+sugar} por {time}, até clarear, e junte a mistura derretida."
+  fold: "Incorpore {o flour+cocoa+salt+walnut} com uma espátula e despeje na forma."
+  bake: "Asse por {time}, até a superfície rachar e um palito sair com migalhas úmidas. Deixe esfriar por {time2} antes de cortar."
+  tips: "Bater até dissolver o açúcar é o que forma a casquinha brilhante."
+fr:
+  title: Brownie au chocolat
+  melt: "Faites fondre {le chocolate+butter} à feu très doux et laissez tiédir. Chemisez un moule de {pan 20x20}."
+  whisk: "Fouettez {le egg+sugar} {time} pour les blanchir, puis ajoutez le mélange fondu."
+  fold: "Incorporez {le flour+cocoa+salt+walnut} à la spatule et versez dans le moule."
+  bake: "Enfournez {time} : le dessus doit craqueler et une lame ressortir avec des miettes humides. Laissez refroidir {time2} avant de couper."
+  tips: "C'est le sucre bien dissous au fouet qui donne la fine croûte brillante."
+de:
+  title: Schoko-Brownies
+  aka: [saftige Brownies]
+  melt: "{Den chocolate+butter} bei sehr milder Hitze schmelzen und etwas abkühlen lassen. Eine Form ({pan 20x20}) mit Backpapier auslegen."
+  whisk: "{Den egg+sugar} {time} hellcremig schlagen und die geschmolzene Masse einrühren."
+  fold: "{Den flour+cocoa+salt+walnut} unterheben und den Teig in die Form streichen."
+  bake: "{time} backen, bis die Oberfläche reißt und an einem Stäbchen feuchte Krümel haften. Vor dem Schneiden {time2} abkühlen lassen."
+  tips: "Die glänzende Kruste entsteht, wenn sich der Zucker beim Schlagen ganz löst."
+it:
+  title: Brownies al cioccolato
+  melt: "Sciogliete {il chocolate+butter} a fuoco dolcissimo e fate intiepidire. Foderate uno stampo da {pan 20x20}."
+  whisk: "Montate {il egg+sugar} per {time}, poi unite il composto fuso."
+  fold: "Incorporate {il flour+cocoa+salt+walnut} con una spatola e versate nello stampo."
+  bake: "Infornate per {time}, finché la superficie si crepa e uno stecchino esce con briciole umide. Fate raffreddare {time2} prima di tagliare."
+  tips: "La crosticina lucida si forma se lo zucchero è ben sciolto."

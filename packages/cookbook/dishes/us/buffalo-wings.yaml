@@ -1,0 +1,96 @@
+home: [US, CA, MX]
+family: snack
+classic: true
+serves: 4
+prep: 5
+aka: [buffalo wings, hot wings]
+items:
+  wing: chicken-wing 1200 g, core, jointed
+  baking-powder: 1 tbsp, optional
+  salt: 0.75 tsp
+  butter: 60 g
+  hot: hot-sauce 100 ml, core
+  honey: 1 tbsp, optional
+  celery: 3 stalk, optional, sticks
+steps: { heat-oven: 220C, dry: 4, bake: 45, sauce: "3, during", toss: 1 }
+en:
+  title: Buffalo wings
+  aka: [buffalo chicken wings, chicken wings]
+  dry: "Pat {the wing} very dry, toss with {the baking-powder+salt} and spread on a rack over a lined tray."
+  bake: "Bake for {time}, turning halfway, until crisp and cooked through."
+  sauce: "Melt {the butter} over a low heat and whisk in {the hot+honey}."
+  toss: "Toss everything together in a large bowl and serve at once[, with {the celery}]."
+  tips: "A mild, vinegary sauce is the one to use; cut the amount if yours is fiery."
+es:
+  title: Alitas búfalo
+  aka: [alitas buffalo, alitas picantes, alitas de pollo picantes]
+  dry: "Seca muy bien {el wing}, mezcla con {el baking-powder+salt} y reparte en una rejilla sobre una bandeja."
+  bake: "Hornea {time}, girando a la mitad, hasta que la piel cruja y la carne esté bien cocida."
+  sauce: "Derrite {el butter} a fuego suave y bate con {el hot+honey}."
+  toss: "Mezcla todo en un bol grande y sirve enseguida[, con {el celery}]."
+  tips: "Va mejor una salsa suave y avinagrada; si la tuya pica mucho, usa menos."
+pt:
+  title: Buffalo wings (asinhas picantes)
+  aka: [asinhas de frango picantes, asinha apimentada]
+  dry: "Seque muito bem {o wing}, misture com {o baking-powder+salt} e espalhe em uma grade sobre a assadeira."
+  bake: "Asse por {time}, virando na metade, até a pele ficar crocante e a carne bem cozida."
+  sauce: "Derreta {o butter} em fogo baixo e misture {o hot+honey}."
+  toss: "Envolva tudo em uma tigela grande e sirva na hora[, com {o celery}]."
+  tips: "Prefira um molho suave e avinagrado; se o seu for muito forte, use menos."
+fr:
+  title: Ailes de poulet Buffalo
+  aka: [chicken wings, ailes de poulet épicées]
+  dry: "Séchez bien {le wing}, mélangez avec {le baking-powder+salt} et étalez sur une grille posée sur une plaque."
+  bake: "Enfournez {time} en retournant à mi-cuisson, jusqu'à ce que la peau croustille et que la chair soit cuite à cœur."
+  sauce: "Faites fondre {le butter} à feu doux et fouettez avec {le hot+honey}."
+  toss: "Mélangez le tout dans un saladier et servez aussitôt[, avec {le celery}]."
+  tips: "Choisissez une sauce vinaigrée et pas trop forte, ou réduisez la dose."
+de:
+  title: Buffalo Wings
+  aka: [Chicken Wings, scharfe Hähnchenflügel]
+  dry: "{Den wing} gut trocken tupfen, mit {dem baking-powder+salt} mischen und auf einem Rost über einem Blech verteilen."
+  bake: "{time} backen und einmal wenden, bis die Haut knusprig und das Fleisch durchgegart ist."
+  sauce: "{Den butter} bei milder Hitze zerlassen und {den hot+honey} einrühren."
+  toss: "Alles in einer großen Schüssel schwenken und sofort[ mit {dem celery}] servieren."
+  tips: "Am besten passt eine milde, säuerliche Sauce. Von sehr scharfer weniger nehmen."
+it:
+  title: Alette di pollo Buffalo
+  aka: [alette di pollo piccanti]
+  dry: "Asciugate bene {il wing}, mescolate con {il baking-powder+salt} e disponete su una griglia sopra una teglia."
+  bake: "Infornate per {time}, girando a metà, finché la pelle è croccante e la carne ben cotta."
+  sauce: "Sciogliete {il butter} a fuoco dolce ed emulsionate con {il hot+honey}."
+  toss: "Mescolate tutto in una ciotola capiente e servite subito[, con {il celery}]."
+  tips: "Scegliete una salsa acidula e non troppo forte, o riducete la dose."
+variants:
+  vegan:
+    aka: [buffalo cauliflower, cauliflower wings]
+    drop: [baking-powder]
+    items:
+      wing: cauliflower 800 g, core, florets
+      flour: or gluten-free-flour 120 g
+      water: 180 ml
+    steps: { heat-oven: 220C, dip: 5, roast: 30, sauce: "3, during", toss: 1 }
+    en:
+      title: Buffalo cauliflower
+      dip: "Whisk {the flour+salt+water} to a batter, coat {the wing} and space out on a lined tray."
+      roast: "Bake for {time}, turning halfway, until crisp and browned."
+    es:
+      title: Coliflor búfalo
+      dip: "Bate {el flour+salt+water}, baña {el wing} en esa masa y reparte en una bandeja con papel de horno."
+      roast: "Hornea {time}, girando a la mitad, hasta que el rebozado se dore."
+    pt:
+      title: Couve-flor buffalo
+      dip: "Misture {o flour+salt+water}, passe {o wing} nessa massa e espalhe em uma assadeira forrada."
+      roast: "Asse por {time}, virando na metade, até dourar."
+    fr:
+      title: Chou-fleur Buffalo
+      dip: "Fouettez {le flour+salt+water}, enrobez-en {le wing} et étalez sur une plaque chemisée."
+      roast: "Faites dorer {time} au four, en retournant à mi-cuisson."
+    de:
+      title: "Buffalo Wings aus {cauliflower}"
+      dip: "{Den flour+salt+water} glatt rühren, {den wing} darin wenden und auf ein Blech mit Backpapier setzen."
+      roast: "{time} knusprig backen und einmal wenden."
+    it:
+      title: Cavolfiore Buffalo
+      dip: "Mescolate {il flour+salt+water}, passate {il wing} nella pastella e disponete su una teglia foderata."
+      roast: "Fate dorare in forno per {time}, girando a metà."

@@ -1,0 +1,52 @@
+home: [US]
+family: bread
+classic: true
+serves: 8
+prep: 3
+aka: [buttermilk biscuits, American biscuits]
+items:
+  flour: 300 g, core
+  baking-powder: 1 tbsp
+  sugar: 2 tsp, optional
+  salt: 0.75 tsp
+  butter: 115 g, core, cold-cubed
+  milk: buttermilk or milk 200 ml, cold
+steps: { heat-oven: 220C, rub: 4, fold: 5, bake: 13-15 }
+en:
+  title: Southern buttermilk biscuits
+  rub: "Mix {the flour+baking-powder+sugar+salt} and rub in {the butter}, leaving coarse flakes. Stir in {the milk} to make a shaggy dough."
+  fold: "Pat out, fold in half and repeat a few times. Pat to {25 mm} thick and cut {6 cm} rounds."
+  bake: "Set close together on a lined tray and bake for {time}, until tall and golden."
+  tips: "Push the cutter straight down: twisting seals the layers."
+es:
+  title: Biscuits americanos
+  aka: [bísquets, panecillos americanos]
+  rub: "Mezcla {el flour+baking-powder+sugar+salt} y frota con {el butter}, dejando trocitos. Añade {el milk} y une sin amasar."
+  fold: "Aplana, dobla por la mitad y repite varias veces. Deja la masa de {25 mm} de grosor y corta discos de {6 cm}."
+  bake: "Ponlos juntos en una bandeja con papel de horno y hornea {time}, hasta que suban y se doren."
+  tips: "Corta sin girar el cortador, para no sellar las capas."
+pt:
+  title: Biscuits americanos
+  aka: [pãezinhos americanos]
+  rub: "Misture {o flour+baking-powder+sugar+salt} e esfregue com {o butter}, deixando pedacinhos. Junte {o milk} sem sovar."
+  fold: "Achate, dobre ao meio e repita algumas vezes. Deixe com {25 mm} de altura e corte discos de {6 cm}."
+  bake: "Arrume-os juntos em uma assadeira forrada e asse por {time}, até crescerem e dourarem."
+  tips: "Corte sem girar o cortador, para não selar as camadas."
+fr:
+  title: Petits pains américains au babeurre
+  rub: "Mélangez {le flour+baking-powder+sugar+salt} et sablez grossièrement avec {le butter}. Ajoutez {le milk} sans pétrir."
+  fold: "Aplatissez, pliez et recommencez plusieurs fois. Abaissez à {25 mm} et découpez des disques de {6 cm}."
+  bake: "Serrez-les sur une plaque chemisée et enfournez {time}, jusqu'à ce qu'ils soient levés et dorés."
+  tips: "Enfoncez l'emporte-pièce sans le tourner, pour ne pas souder les couches."
+de:
+  title: Amerikanische Buttermilch-Biscuits
+  rub: "{Den flour+baking-powder+sugar+salt} mischen und mit {dem butter} grob verreiben. {Den milk} nur kurz einrühren."
+  fold: "Den Teig mehrmals flach drücken und zusammenklappen. Auf {25 mm} Dicke bringen und Kreise von {6 cm} ausstechen."
+  bake: "Dicht an dicht auf ein Blech mit Backpapier setzen und {time} goldbraun backen."
+  tips: "Den Ausstecher nicht drehen, sonst verkleben die Schichten."
+it:
+  title: Biscuits americani al latticello
+  rub: "Mescolate {il flour+baking-powder+sugar+salt} e sabbiate grossolanamente con {il butter}. Unite {il milk} senza impastare."
+  fold: "Appiattite, piegate a metà e ripetete più volte. Stendete a {25 mm} e ricavate dischi di {6 cm}."
+  bake: "Disponeteli vicini su una teglia foderata e infornate per {time}, finché sono alti e dorati."
+  tips: "Affondate il coppapasta senza ruotarlo, per non sigillare gli strati."

@@ -1,0 +1,66 @@
+home: [US, CA, GB, AU, BR, MX, FR, DE, ES, AR, IT]
+family: burger
+classic: true
+serves: 4
+prep: 10
+aka: [cheeseburger, burger, hamburger]
+items:
+  beef: ground-beef 600 g, core
+  bun: burger-bun or bread-roll 4, core, halved
+  cheese: cheddar or processed-cheese or cheese 4 slice
+  lettuce: 4 leaf, optional
+  tomato: 1, optional, sliced
+  gherkin: 2, optional, sliced
+  ketchup: or mayonnaise 4 tbsp, minor
+  oil: 1 tbsp
+  salt: 0.75 tsp
+  pepper: to-taste
+steps: { shape: 4, toast: 2, fry: 4 + 4, build: 2 }
+en:
+  title: Classic cheeseburger
+  aka: [beef burger, homemade burgers]
+  shape: "Without kneading, shape {the beef} into one patty per person, {15 mm} thick, and dent the centre. Season the outside with {the salt+pepper}."
+  toast: "Toast the cut sides of {the bun} in a heavy frying pan and set aside."
+  fry: "Heat {the oil} over a high heat and sear the patties for {time}. Flip, top with {the cheese}, cover and cook over a medium heat for {time2}, until cooked through with no pink inside."
+  build: "Spread {the bun} with {the ketchup} and fill with the patties[, adding {the lettuce+tomato+gherkin}]."
+  tips: "Choose meat with a fifth fat, and never press the patties as they cook."
+es:
+  title: Hamburguesa clásica con queso
+  aka: [hamburguesa, hamburguesa con queso, hamburguesas caseras]
+  shape: "Sin amasar, forma con {el beef} una hamburguesa de {15 mm} por persona y hunde un poco el centro. Sazona por fuera con {el salt+pepper}."
+  toast: "Tuesta {el bun} por el lado del corte en una sartén gruesa y reserva."
+  fry: "Calienta {el oil} a fuego fuerte y dora la carne {time}. Dale la vuelta, cubre con {el cheese}, tapa y cocina {time2} a fuego medio, hasta que no quede rosada por dentro."
+  build: "Unta {el bun} con {el ketchup} y rellena con la carne[, y añade {el lettuce+tomato+gherkin}]."
+  tips: "Elige carne con algo de grasa y no la aplastes mientras se hace."
+pt:
+  title: Cheeseburger clássico
+  aka: [hambúrguer caseiro, x-burguer, x-salada]
+  shape: "Sem amassar, molde com {o beef} um hambúrguer de {15 mm} por pessoa e afunde o centro. Tempere por fora com {o salt+pepper}."
+  toast: "Toste {o bun} do lado do corte em uma frigideira grossa e reserve."
+  fry: "Aqueça {o oil} em fogo alto e sele a carne por {time}. Vire, cubra com {o cheese}, tampe e deixe {time2} em fogo médio, até não estar mais rosada por dentro."
+  build: "Passe {o ketchup} {no bun} e monte com a carne[, juntando {o lettuce+tomato+gherkin}]."
+  tips: "Escolha carne com alguma gordura e não a aperte na frigideira."
+fr:
+  title: Cheeseburger maison
+  aka: [burger maison, hamburger maison]
+  shape: "Sans pétrir, façonnez {le beef} en un steak de {15 mm} par personne et creusez un peu le centre. Assaisonnez avec {le salt+pepper}."
+  toast: "Faites griller {le bun} côté mie dans une poêle épaisse et réservez."
+  fry: "Chauffez {le oil} à feu vif et saisissez les steaks {time}. Retournez, posez {le cheese}, couvrez et laissez {time2} à feu moyen, jusqu'à ce qu'ils soient cuits à cœur."
+  build: "Tartinez {le bun} {de ketchup} et garnissez avec les steaks[, puis {le lettuce+tomato+gherkin}]."
+  tips: "Prenez une viande assez grasse et ne l'écrasez pas pendant la cuisson."
+de:
+  title: Klassischer Cheeseburger
+  aka: [selbstgemachte Burger]
+  shape: "Aus {dem beef} ohne Kneten pro Person ein {15 mm} dickes Patty formen und die Mitte eindrücken. Außen mit {dem salt+pepper} würzen."
+  toast: "{Den bun} auf den Schnittflächen in einer schweren Pfanne rösten und herausnehmen."
+  fry: "{Den oil} stark erhitzen und die Pattys {time} anbraten. Wenden, mit {dem cheese} belegen und zugedeckt bei mittlerer Hitze {time2} braten, bis sie durchgegart sind."
+  build: "{Den bun} mit {dem ketchup} bestreichen und mit den Pattys[ sowie {dem lettuce+tomato+gherkin}] belegen."
+  tips: "Nicht zu mageres Fleisch nehmen und beim Braten nie flach drücken."
+it:
+  title: Cheeseburger classico
+  aka: [hamburger fatto in casa]
+  shape: "Senza impastare, formate con {il beef} un hamburger a testa, spesso {15 mm}, e incavate il centro. Condite l'esterno con {il salt+pepper}."
+  toast: "Tostate {il bun} dal lato del taglio in una padella pesante e tenete da parte."
+  fry: "Scaldate {il oil} a fuoco vivo e rosolate la carne {time}. Girate, adagiatevi {il cheese}, coprite e cuocete {time2} a fuoco medio, finché non è più rosa all'interno."
+  build: "Spalmate {il ketchup} {sul bun} e farcite con la carne[, aggiungendo {il lettuce+tomato+gherkin}]."
+  tips: "Scegliete carne un po' grassa e non schiacciatela in cottura."

@@ -1,0 +1,62 @@
+home: [US, CA, AU, GB]
+family: soup
+classic: true
+serves: 4
+prep: 10
+aka: [chicken noodle soup]
+items:
+  chicken: chicken-thigh or chicken-breast 450 g, core
+  butter: or oil 2 tbsp
+  onion: 1, chopped
+  carrot: 2, sliced
+  celery: 2 stalk, optional, sliced
+  stock: chicken-stock 1600 ml
+  thyme: 2 sprig, optional
+  noodles: egg-noodles or short-pasta 150 g, core
+  parsley: 2 tbsp, optional, chopped
+  salt: to-taste
+  pepper: to-taste
+steps: { soften: 5, poach: 20, noodles: 8, finish: 2 }
+en:
+  title: American chicken noodle soup
+  soften: "Soften {the onion+carrot+celery} in {the butter} over a medium heat for {time}."
+  poach: "Add {the stock+chicken+thyme} and simmer gently for {time}, until the meat is cooked through. Lift it out."
+  noodles: "Add {the noodles} and simmer for about {time}, while you shred the meat."
+  finish: "Return the meat to the pot and season with {salt+pepper+parsley}."
+  tips: "If making it ahead, cook {the noodles} separately to prevent swelling."
+es:
+  title: Sopa americana de pollo y fideos
+  soften: "Sofríe {el onion+carrot+celery} en {el butter} {time} a fuego medio."
+  poach: "Añade {el stock+chicken+thyme} y cuece {time} a fuego suave, hasta que la carne esté bien cocida. Sácala."
+  noodles: "Agrega {el noodles} y cuece unos {time}, mientras desmenuzas la carne."
+  finish: "Devuelve la carne a la olla y sazona con {salt+pepper+parsley}."
+  tips: "Si la haces con antelación, cuece {el noodles} aparte."
+pt:
+  title: Sopa americana de frango com massa
+  aka: [sopa de frango com macarrão]
+  soften: "Refogue {o onion+carrot+celery} {no butter} por {time}, em fogo médio."
+  poach: "Junte {o stock+chicken+thyme} e deixe em fogo baixo por {time}, até a carne estar bem cozida. Retire-a."
+  noodles: "Acrescente {o noodles} e cozinhe por cerca de {time}, enquanto desfia a carne."
+  finish: "Devolva a carne à panela e tempere com {salt+pepper+parsley}."
+  tips: "Se fizer com antecedência, cozinhe {o noodles} à parte."
+fr:
+  title: Soupe poulet et nouilles
+  soften: "Faites suer {le onion+carrot+celery} {time} dans {le butter}, à feu moyen."
+  poach: "Ajoutez {le stock+chicken+thyme} et laissez frémir {time}, jusqu'à ce que la viande soit cuite à cœur. Retirez-la."
+  noodles: "Ajoutez {le noodles} et faites cuire environ {time}, le temps d'effilocher la viande."
+  finish: "Remettez la viande et assaisonnez avec {le salt+pepper+parsley}."
+  tips: "Si vous la préparez à l'avance, faites cuire {le noodles} à part."
+de:
+  title: Amerikanische Hühner-Nudelsuppe
+  soften: "{Den onion+carrot+celery} {im butter} bei mittlerer Hitze {time} andünsten."
+  poach: "{Den stock+chicken+thyme} zugeben und {time} sanft köcheln, bis das Fleisch durchgegart ist. Das Fleisch herausheben."
+  noodles: "{Den noodles} etwa {time} in der Suppe garen und inzwischen das Fleisch zerzupfen."
+  finish: "Das Fleisch zurückgeben und mit {salt+pepper+parsley} abschmecken."
+  tips: "Zum Vorkochen {den noodles} getrennt garen."
+it:
+  title: Zuppa americana di pollo e noodles
+  soften: "Fate appassire {il onion+carrot+celery} {nel butter} per {time} a fuoco medio."
+  poach: "Unite {il stock+chicken+thyme} e fate sobbollire {time}, finché la carne è ben cotta. Toglietela."
+  noodles: "Buttate {il noodles} e cuocete circa {time}; intanto sfilacciate la carne."
+  finish: "Rimettete la carne in pentola e completate con {salt+pepper+parsley}."
+  tips: "Se la preparate in anticipo, cuocete {il noodles} a parte."

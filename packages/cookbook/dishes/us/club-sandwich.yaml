@@ -1,0 +1,51 @@
+home: [US, CA, GB, MX, FR, IT]
+family: sandwich
+serves: 2
+prep: 5
+aka: [club sandwich]
+items:
+  bread: sandwich-bread 6 slice, core
+  bacon: 4 slice
+  poultry: cooked-chicken or cooked-turkey or turkey-ham 160 g, core, sliced-thin
+  mayonnaise: 3 tbsp
+  lettuce: 4 leaf
+  tomato: 1, sliced
+  pepper: to-taste
+steps: { crisp: 7, toast: "4, during", stack: 4 }
+en:
+  title: Club sandwich
+  crisp: "Fry {the bacon} over a medium heat for {time}, until crisp."
+  toast: "Toast {the bread} and spread with {the mayonnaise}."
+  stack: "For each sandwich, layer a slice with {the lettuce+poultry}, add another slice, then {the tomato+bacon} and a little {pepper}, and close. Pin with cocktail sticks and cut into triangles."
+  tips: "Cut with a serrated knife, without pressing."
+es:
+  title: Sándwich club
+  crisp: "Fríe {el bacon} {time} a fuego medio, hasta que cruja."
+  toast: "Tuesta {el bread} y unta con {el mayonnaise}."
+  stack: "Monta cada sándwich: una rebanada, {el lettuce+poultry}, otra rebanada, {el tomato+bacon}, algo de {pepper} y la tapa. Sujeta con palillos y corta en triángulos."
+  tips: "Corta con cuchillo de sierra y sin apretar."
+pt:
+  title: Club sandwich
+  aka: [sanduíche club]
+  crisp: "Frite {o bacon} em fogo médio por {time}, até ficar crocante."
+  toast: "Toste {o bread} e passe {o mayonnaise}."
+  stack: "Monte em camadas: uma fatia, {o lettuce+poultry}, outra fatia, {o tomato+bacon}, um pouco de {pepper} e a última fatia. Prenda com palitos e corte em triângulos."
+  tips: "Corte com faca de serra, sem apertar."
+fr:
+  title: Club sandwich
+  crisp: "Faites griller {le bacon} {time} à la poêle, à feu moyen."
+  toast: "Faites dorer {le bread} et tartinez {de mayonnaise}."
+  stack: "Superposez une tranche, {le lettuce+poultry}, une autre tranche, {le tomato+bacon} et un peu {de pepper}, puis refermez. Fixez avec des piques et coupez en triangles."
+  tips: "Coupez au couteau-scie, sans appuyer."
+de:
+  title: Clubsandwich
+  crisp: "{Den bacon} bei mittlerer Hitze {time} knusprig braten."
+  toast: "{Den bread} rösten und mit {dem mayonnaise} bestreichen."
+  stack: "Je eine Scheibe mit {dem lettuce+poultry} belegen, eine weitere auflegen, {den tomato+bacon} und etwas {pepper} daraufgeben und schließen. Feststecken und in Dreiecke schneiden."
+  tips: "Mit einem Sägemesser ohne Druck schneiden."
+it:
+  title: Club sandwich
+  crisp: "Rosolate {il bacon} a fuoco medio per {time}."
+  toast: "Tostate {il bread} e spalmate {il mayonnaise}."
+  stack: "Sovrapponete una fetta, {il lettuce+poultry}, un'altra fetta, {il tomato+bacon} e un po' di {pepper}, poi chiudete. Fermate con stecchini e tagliate a triangoli."
+  tips: "Tagliate con un coltello seghettato, senza premere."

@@ -1,0 +1,54 @@
+home: [US, CA]
+family: soup
+serves: 4
+prep: 7
+aka: [corn chowder]
+items:
+  corn: sweetcorn 500 g, core
+  potato: 400 g, core, peeled-diced
+  bacon: 100 g, optional, diced
+  butter: 30 g
+  onion: 1, chopped-fine
+  stock: chicken-stock 750 ml
+  thyme: 0.5 tsp, optional
+  cream: or milk 200 ml
+  salt: to-taste
+  pepper: to-taste
+steps: { soften: 5, simmer: 15, blend: 3 }
+en:
+  title: "{sweetcorn} chowder"
+  soften: "Cook {the bacon+onion} in {the butter} over a medium heat for {time}."
+  simmer: "Add {the potato+corn+stock+thyme} and simmer for {time}, until tender."
+  blend: "Blend about a third of the soup and stir it back with {the cream}. Heat through and season with {salt+pepper}."
+  tips: "If you cut the kernels fresh, simmer the bare cobs in the soup too."
+es:
+  title: "Chowder de {sweetcorn}"
+  soften: "Sofríe {el bacon+onion} en {el butter} {time} a fuego medio."
+  simmer: "Añade {el potato+corn+stock+thyme} y cuece {time}, hasta que todo esté tierno."
+  blend: "Tritura un tercio de la sopa y devuélvelo a la olla con {el cream}. Calienta y sazona con {salt+pepper}."
+  tips: "No la tritures entera: debe quedar con trozos."
+pt:
+  title: Chowder de milho
+  soften: "Refogue {o bacon+onion} {no butter} por {time}, em fogo médio."
+  simmer: "Junte {o potato+corn+stock+thyme} e cozinhe por {time}, até amaciar."
+  blend: "Bata um terço da sopa e devolva à panela com {o cream}. Aqueça e tempere com {salt+pepper}."
+  tips: "Se debulhar as espigas, cozinhe os sabugos junto para dar sabor."
+fr:
+  title: Chaudrée de maïs
+  soften: "Faites revenir {le bacon+onion} {time} dans {le butter}, à feu moyen."
+  simmer: "Ajoutez {le potato+corn+stock+thyme} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
+  blend: "Mixez le tiers de la soupe et reversez-le avec {le cream}. Réchauffez et assaisonnez {de salt+pepper}."
+  tips: "Si vous égrenez des épis frais, faites infuser les rafles dans la soupe."
+de:
+  title: Corn Chowder
+  aka: [amerikanische Maissuppe]
+  soften: "{Den bacon+onion} {im butter} bei mittlerer Hitze {time} andünsten."
+  simmer: "{Den potato+corn+stock+thyme} zugeben und {time} weich köcheln."
+  blend: "Ein Drittel der Suppe pürieren und mit {dem cream} wieder einrühren. Erhitzen und mit {salt+pepper} abschmecken."
+  tips: "Bei frischen Körnern die leeren Kolben mitkochen."
+it:
+  title: Chowder di mais
+  soften: "Fate appassire {il bacon+onion} {nel butter} per {time} a fuoco medio."
+  simmer: "Unite {il potato+corn+stock+thyme} e fate sobbollire {time}, finché tutto è tenero."
+  blend: "Frullate un terzo della zuppa e riunitelo al resto con {il cream}. Scaldate e regolate di {salt+pepper}."
+  tips: "Se sgranate pannocchie fresche, cuocete nella zuppa anche i tutoli."

@@ -1,0 +1,50 @@
+home: [US, CA, GB]
+family: sauce
+serves: 8
+prep: 3
+aka: [cranberry sauce]
+items:
+  cranberry: 340 g, core
+  sugar: 170 g
+  orange: 1, optional, zested-juiced
+  water: 150 ml
+  cinnamon: cinnamon-stick 1, optional
+steps: { syrup: 3, simmer: 10-12, cool: 10 }
+en:
+  title: Cranberry sauce
+  syrup: "Bring {the sugar+water+cinnamon} to the boil[ with the zest and juice of {the orange}]."
+  simmer: "Add {the cranberry} and simmer for {time}, stirring now and then, until burst and jammy."
+  cool: "Pour into a bowl and cool for at least {time}: it thickens as it stands."
+  tips: "It keeps for a week in the fridge."
+es:
+  title: "Salsa de {cranberry.pl}"
+  aka: [salsa de arándanos]
+  syrup: "Lleva a ebullición {el sugar+water+cinnamon}[ con {el orange}]."
+  simmer: "Añade {el cranberry} y cuece {time} a fuego suave, hasta que la fruta reviente y espese."
+  cool: "Pasa a un bol y deja templar al menos {time}: espesa al reposar."
+  tips: "Dura una semana en frío."
+pt:
+  title: "Molho de {cranberry.sg}"
+  syrup: "Ferva {o sugar+water+cinnamon}[ com {o orange}]."
+  simmer: "Junte {o cranberry} e cozinhe em fogo baixo por {time}, até a fruta estourar e engrossar."
+  cool: "Passe para uma tigela e deixe amornar por pelo menos {time}: engrossa ao descansar."
+  tips: "Dura uma semana na geladeira."
+fr:
+  title: "Sauce {au cranberry.pl}"
+  aka: [sauce aux canneberges, sauce aux atocas]
+  syrup: "Portez {le sugar+water+cinnamon} à ébullition[ avec le zeste et le jus {du orange}]."
+  simmer: "Ajoutez {le cranberry} et laissez compoter {time}, jusqu'à ce que les fruits éclatent."
+  cool: "Versez dans un bol et laissez tiédir au moins {time} : la sauce épaissit en reposant."
+  tips: "Elle se garde une semaine au réfrigérateur."
+de:
+  title: Cranberrysauce
+  syrup: "{Den sugar+water+cinnamon}[ mit Schale und Saft {vom orange}] aufkochen."
+  simmer: "{Den cranberry} zugeben und {time} köcheln, bis die Früchte platzen."
+  cool: "In einer Schüssel mindestens {time} abkühlen lassen, dabei dickt die Sauce nach."
+  tips: "Im Kühlschrank hält sie eine Woche."
+it:
+  title: Salsa di mirtilli rossi
+  syrup: "Portate a bollore {il sugar+water+cinnamon}[ con scorza e succo {del orange}]."
+  simmer: "Unite {il cranberry} e fate sobbollire {time}, finché i frutti scoppiano."
+  cool: "Versate in una ciotola e fate intiepidire almeno {time}: riposando si addensa."
+  tips: "Si conserva una settimana in frigorifero."

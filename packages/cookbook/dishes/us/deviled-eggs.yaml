@@ -1,0 +1,48 @@
+home: [US, CA]
+family: eggs
+serves: 4
+prep: 5
+aka: [deviled eggs, devilled eggs]
+items:
+  egg: 6, core
+  mayonnaise: 3 tbsp, core
+  mustard: 2 tsp, minor
+  vinegar: 1 tsp, minor
+  salt: to-taste
+  paprika: 0.25 tsp, optional
+steps: { hard-boil: "11, of egg", mash: 5, fill: 5 }
+en:
+  title: Devilled eggs
+  mash: "Halve {the egg} lengthwise. Scoop out the yellow centres and mash until smooth with {the mayonnaise+mustard+vinegar+salt}."
+  fill: "Pipe or spoon the mixture back into the hollows[ and dust with {the paprika}]. Keep cold."
+  tips: "Push the filling through a sieve to make it silky."
+en-US: { title: Deviled eggs }
+es:
+  title: Huevos a la diabla
+  aka: [huevos endiablados]
+  mash: "Parte {el egg} a lo largo. Saca el centro y aplástalo con {el mayonnaise+mustard+vinegar+salt} hasta que quede liso."
+  fill: "Rellena los huecos con una manga o una cuchara[ y espolvorea con {el paprika}]. Guarda en frío."
+  tips: "Pasa el relleno por un colador para que quede sedoso."
+pt:
+  title: Ovos recheados à americana
+  aka: [ovos à diabo]
+  mash: "Corte {o egg} ao comprido. Retire as gemas e amasse com {o mayonnaise+mustard+vinegar+salt} até ficar liso."
+  fill: "Recheie as cavidades com uma colher[ e polvilhe {o paprika}]. Mantenha na geladeira."
+  tips: "Passe o recheio na peneira para ficar sedoso."
+fr:
+  title: Œufs à la diable
+  aka: [œufs farcis]
+  mash: "Coupez {le egg} dans la longueur. Retirez les jaunes et écrasez-les finement avec {le mayonnaise+mustard+vinegar+salt}."
+  fill: "Garnissez les creux à la poche ou à la cuillère[ et saupoudrez {de paprika}]. Gardez au frais."
+  tips: "Passez la farce au tamis pour la rendre soyeuse."
+de:
+  title: Deviled Eggs (Teufelseier)
+  aka: [Teufelseier]
+  mash: "{Den egg} längs halbieren. Das Gelbe herauslösen und mit {dem mayonnaise+mustard+vinegar+salt} fein zerdrücken."
+  fill: "Die Masse in die Mulden spritzen oder löffeln[ und mit {dem paprika} bestäuben]. Kalt stellen."
+  tips: "Durch ein Sieb gestrichen wird die Füllung besonders fein."
+it:
+  title: Uova alla diavola
+  mash: "Tagliate {il egg} per il lungo. Prelevate i tuorli e schiacciateli finemente con {il mayonnaise+mustard+vinegar+salt}."
+  fill: "Riempite gli incavi con una tasca o un cucchiaino[ e spolverate con {il paprika}]. Tenete in fresco."
+  tips: "Passate il ripieno al setaccio per renderlo vellutato."

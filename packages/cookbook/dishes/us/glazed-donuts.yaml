@@ -1,0 +1,65 @@
+home: [US, CA, MX, ES]
+family: doughnut
+serves: 12
+difficulty: medium
+prep: 5
+aka: [donuts, doughnuts, glazed donuts]
+items:
+  flour: 450 g, core
+  yeast: 7 g, core
+  sugar: 50 g, minor
+  salt: 1 tsp
+  milk: 220 ml, lukewarm
+  egg: 1
+  butter: 60 g, softened
+  oil: for-frying
+  icing: icing-sugar 250 g
+  water: 4 tbsp, hot
+steps: { knead: 12, rise: 75, cut: 10 + 35, heat-frying-oil: "8, 175C, during, of oil", fry: 1-2 + 12, glaze: 5 + 15 }
+en:
+  title: Glazed doughnuts
+  knead: "Mix {the flour+yeast+sugar+salt+milk+egg}, work in {the butter} and knead for {time}, until smooth and elastic."
+  cut: "Roll out {12 mm} thick and cut {8 cm} rings. Set each on a square of baking paper, cover and leave for {time2}, until puffy."
+  fry: "Slide in a few at a time and fry for {time} a side, until golden. Drain on a rack."
+  glaze: "Whisk {the icing+water}, dip the warm rings and let set for {time2}."
+  tips: "A pale band round the middle shows that they rose enough."
+en-US: { title: Glazed donuts }
+es:
+  title: Donuts glaseados
+  aka: [donas, donas glaseadas, donuts caseros]
+  knead: "Mezcla {el flour+yeast+sugar+salt+milk+egg}, añade {el butter} y amasa {time}, hasta que la masa esté lisa y elástica."
+  cut: "Estira a {12 mm} y corta aros de {8 cm}. Pon cada uno sobre un trozo de papel de horno, tapa y deja crecer {time2}."
+  fry: "Fríelos en tandas pequeñas {time} por lado, hasta que se doren, y escurre sobre una rejilla."
+  glaze: "Mezcla {el icing+water}, baña los aros tibios y deja secar {time2}."
+  tips: "Una franja pálida alrededor indica que han crecido bien."
+es-419: { title: Donas glaseadas }
+pt:
+  title: Donuts americanos
+  knead: "Misture {o flour+yeast+sugar+salt+milk+egg}, junte {o butter} e sove por {time}, até ficar lisa e elástica."
+  cut: "Abra com {12 mm} e corte argolas de {8 cm}. Ponha cada uma sobre um pedaço de papel-manteiga, cubra e deixe crescer por {time2}."
+  fry: "Frite poucas por vez, {time} de cada lado, até dourar, e escorra sobre uma grade."
+  glaze: "Misture {o icing+water}, banhe as argolas mornas e deixe secar por {time2}."
+  tips: "Uma faixa pálida em volta mostra que cresceram bem."
+fr:
+  title: Donuts glacés
+  aka: [beignes]
+  knead: "Mélangez {le flour+yeast+sugar+salt+milk+egg}, incorporez {le butter} et pétrissez {time}, jusqu'à obtenir une pâte lisse."
+  cut: "Étalez sur {12 mm} et découpez des anneaux de {8 cm}. Posez chacun sur un carré de papier cuisson, couvrez et laissez lever {time2}."
+  fry: "Faites-les dorer {time} par face, par petites quantités, et égouttez sur une grille."
+  glaze: "Fouettez {le icing+water}, trempez-y les anneaux tièdes et laissez sécher {time2}."
+  tips: "Une ceinture pâle montre qu'ils ont assez levé."
+de:
+  title: Glasierte Donuts
+  knead: "{Den flour+yeast+sugar+salt+milk+egg} mischen, {den butter} einarbeiten und {time} geschmeidig kneten."
+  cut: "{12 mm} dick ausrollen und Ringe von {8 cm} ausstechen. Einzeln auf Backpapierstücke setzen und abgedeckt {time2} gehen lassen."
+  fry: "Portionsweise pro Seite {time} goldbraun ausbacken und auf einem Gitter abtropfen lassen."
+  glaze: "{Den icing+water} glatt rühren, die warmen Ringe eintauchen und {time2} trocknen lassen."
+  tips: "Ein heller Kragen zeigt, dass sie lange genug gegangen sind."
+it:
+  title: Donuts glassati
+  aka: [ciambelle americane]
+  knead: "Mescolate {il flour+yeast+sugar+salt+milk+egg}, incorporate {il butter} e impastate {time}, finché la massa è liscia."
+  cut: "Stendete a {12 mm} e ricavate anelli di {8 cm}. Posateli su quadrati di carta forno, coprite e fate lievitare {time2}."
+  fry: "Friggetene pochi alla volta, {time} per lato, e scolateli su una griglia."
+  glaze: "Mescolate {il icing+water}, immergetevi gli anelli tiepidi e fate asciugare {time2}."
+  tips: "Una fascia pallida tutto intorno indica una buona lievitazione."

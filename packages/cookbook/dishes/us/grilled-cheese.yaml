@@ -1,0 +1,47 @@
+home: [US, CA]
+family: sandwich
+classic: true
+serves: 2
+prep: 2
+aka: [grilled cheese, grilled cheese sandwich]
+items:
+  bread: sandwich-bread or bread 4 slice, core
+  cheese: cheddar or cheese 120 g, core, grated
+  butter: or mayonnaise 25 g
+steps: { build: 2, fry: 3-4 + 3 }
+en:
+  title: Grilled cheese sandwich
+  build: "Spread {the butter} on one side of {the bread}, right to the edges. Sandwich {the cheese} between the bare sides."
+  fry: "Cook in a frying pan over a medium-low heat for {time}, pressing lightly. Flip and cook for {time2}, until deep golden and melted inside."
+  tips: "Cover the pan for a moment if the outside browns before the middle melts."
+es:
+  title: Sándwich de queso a la plancha
+  aka: [sándwich de queso fundido, sándwich de queso]
+  build: "Unta {el butter} en una cara {del bread}, hasta el borde. Cierra los sándwiches con {el cheese} dentro y la cara untada hacia fuera."
+  fry: "Dóralos en una sartén a fuego medio-bajo {time}, presionando un poco, y {time2} por el otro lado, hasta que el interior se funda."
+  tips: "Tapa la sartén un momento si se doran antes de fundirse."
+pt:
+  title: Queijo quente americano
+  aka: [queijo quente, tosta de queijo]
+  build: "Passe {o butter} em um lado {do bread}, até a borda. Recheie com {o cheese}, deixando o lado untado para fora."
+  fry: "Doure em uma frigideira em fogo baixo por {time}, apertando de leve, e por {time2} do outro lado, até o recheio derreter."
+  tips: "Tampe a frigideira um instante se dourar antes de derreter."
+pt-PT: { title: Tosta de queijo americana }
+fr:
+  title: Grilled cheese
+  aka: [sandwich au fromage fondu]
+  build: "Étalez {le butter} sur une face {du bread}, jusqu'aux bords. Refermez sur {le cheese}, face tartinée à l'extérieur."
+  fry: "Faites dorer à la poêle {time} à feu moyen-doux en pressant un peu, puis {time2} de l'autre côté, jusqu'à ce que le cœur soit fondu."
+  tips: "Couvrez un instant si l'extérieur dore avant que le cœur ne fonde."
+de:
+  title: Grilled Cheese Sandwich
+  aka: [Käsetoast aus der Pfanne, Käsesandwich]
+  build: "{Den bread} auf einer Seite bis zum Rand mit {dem butter} bestreichen. Mit {dem cheese} füllen, die bestrichenen Seiten zeigen nach außen."
+  fry: "In einer Pfanne bei mäßiger Hitze {time} braten und leicht andrücken. Wenden und {time2} braten, bis die Füllung geschmolzen ist."
+  tips: "Kurz den Deckel auflegen, wenn es außen bräunt, bevor es innen schmilzt."
+it:
+  title: Grilled cheese (toast al formaggio)
+  aka: [toast al formaggio]
+  build: "Spalmate {il butter} su un lato {del bread}, fino ai bordi. Farcite con {il cheese}, tenendo il lato unto all'esterno."
+  fry: "Dorate in padella a fuoco medio-basso per {time}, premendo un poco, e {time2} dall'altro lato, finché l'interno fila."
+  tips: "Coprite un momento se l'esterno dora prima che l'interno si sciolga."

@@ -1,0 +1,45 @@
+home: [US, CA, GB, AU]
+family: potatoes
+serves: 2
+prep: 7
+aka: [hash browns, hashbrowns]
+items:
+  potato: 500 g, core, peeled-grated
+  onion: 0.5, optional, grated
+  salt: 0.5 tsp
+  pepper: to-taste
+  oil: 3 tbsp
+steps: { wring: 5, fry: 7 + 6 }
+en:
+  title: Diner hash browns
+  wring: "Rinse {the potato} until the water runs clear, wring hard in a tea towel and toss with {the onion+salt+pepper}."
+  fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Press in a layer {1 cm} thick and leave untouched for {time}, then flip in sections and fry for {time2}, until crisp."
+  tips: "The drier the shreds, the crisper the crust."
+es:
+  title: Hash browns
+  aka: [papas hash brown, patatas hash brown]
+  wring: "Lava {el potato} hasta que el agua salga limpia, exprime con fuerza en un paño y mezcla con {el onion+salt+pepper}."
+  fry: "Calienta {el oil} en una sartén amplia a fuego medio-alto. Extiende una capa de {1 cm} y dora {time} sin tocar. Gira por partes y dora {time2} más."
+  tips: "Cuanto más seca esté la ralladura, más crujiente queda."
+pt:
+  title: Hash browns
+  aka: [batata hash brown]
+  wring: "Lave {o potato} até a água sair limpa, torça com força em um pano e misture com {o onion+salt+pepper}."
+  fry: "Aqueça bem {o oil} em uma frigideira larga. Aperte uma camada de {1 cm} e deixe {time} em fogo médio, sem mexer. Vire em partes e doure por mais {time2}."
+  tips: "Quanto mais secos os fios, mais crocante fica."
+fr:
+  title: Hash browns
+  aka: [pommes de terre rissolées à l'américaine]
+  wring: "Rincez {le potato} jusqu'à ce que l'eau soit claire, essorez fortement dans un torchon et mélangez avec {le onion+salt+pepper}."
+  fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Tassez une couche de {1 cm} et laissez dorer {time} sans y toucher. Retournez par portions et poursuivez {time2}."
+  tips: "Plus vous essorez, plus la croûte croustille."
+de:
+  title: Hash Browns
+  wring: "{Den potato} spülen, bis das Wasser klar bleibt, in einem Tuch kräftig auswringen und mit {dem onion+salt+pepper} mischen."
+  fry: "{Den oil} in einer großen Pfanne gut erhitzen. Die Masse {1 cm} dick hineindrücken und {time} ungestört braten. Stückweise wenden und {time2} knusprig braten."
+  tips: "Je trockener die Raspel, desto knuspriger die Kruste."
+it:
+  title: Hash browns
+  wring: "Sciacquate {il potato} finché l'acqua è limpida, strizzate con forza in un canovaccio e mescolate con {il onion+salt+pepper}."
+  fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressate uno strato di {1 cm} e dorate {time} senza toccare. Girate a pezzi e cuocete altri {time2}."
+  tips: "Più strizzate, più la crosta sarà croccante."

@@ -1,0 +1,51 @@
+home: [US, CA, AU, BR]
+family: sauce
+serves: 8
+prep: 3
+aka: [BBQ sauce, barbecue sauce]
+items:
+  ketchup: 300 g, core
+  sugar: brown-sugar or sugar 70 g
+  vinegar: cider-vinegar or vinegar 4 tbsp
+  worcester: worcestershire-sauce or soy-sauce 1 tbsp, minor
+  paprika: smoked-paprika 2 tsp, minor
+  mustard: 2 tsp, optional
+  garlic-powder: 1 tsp, optional
+  water: 80 ml
+  pepper: 0.5 tsp
+steps: { mix: 3, simmer: 15 }
+en:
+  title: Homemade barbecue sauce
+  mix: "Whisk {the ketchup+sugar+vinegar+worcester+water} in a saucepan, add {the paprika+mustard+garlic-powder+pepper} and bring to a simmer."
+  simmer: "Cook over a low heat for {time}, stirring often, until dark and glossy."
+  tips: "Brush it on only near the end of cooking, as it burns easily."
+es:
+  title: "{barbecue-sauce} casera"
+  aka: [salsa barbacoa, salsa BBQ]
+  mix: "Mezcla {el ketchup+sugar+vinegar+worcester+water} en una olla pequeña, añade {el paprika+mustard+garlic-powder+pepper} y lleva a ebullición."
+  simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que esté oscura y brillante."
+  tips: "Úsala solo al final de la cocción: se quema con facilidad."
+pt:
+  title: Molho barbecue caseiro
+  aka: [molho barbecue]
+  mix: "Misture {o ketchup+sugar+vinegar+worcester+water} em uma panela, junte {o paprika+mustard+garlic-powder+pepper} e deixe ferver."
+  simmer: "Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar escuro e brilhante."
+  tips: "Pincele só no final do preparo, pois queima com facilidade."
+fr:
+  title: Sauce barbecue maison
+  aka: [sauce barbecue, sauce BBQ]
+  mix: "Fouettez {le ketchup+sugar+vinegar+worcester+water} dans une casserole, ajoutez {le paprika+mustard+garlic-powder+pepper} et portez à frémissement."
+  simmer: "Laissez réduire {time} à feu doux en remuant souvent, jusqu'à ce qu'elle soit sombre et brillante."
+  tips: "Ne l'appliquez qu'en fin de cuisson : elle brûle vite."
+de:
+  title: Selbstgemachte BBQ-Sauce
+  aka: [Barbecuesauce]
+  mix: "{Den ketchup+sugar+vinegar+worcester+water} in einem Topf verrühren, {den paprika+mustard+garlic-powder+pepper} zugeben und aufkochen."
+  simmer: "Bei kleiner Hitze unter häufigem Rühren {time} dunkel und glänzend einkochen."
+  tips: "Erst gegen Ende der Garzeit aufstreichen, sie verbrennt leicht."
+it:
+  title: Salsa barbecue fatta in casa
+  aka: [salsa barbecue, salsa BBQ]
+  mix: "Mescolate {il ketchup+sugar+vinegar+worcester+water} in un pentolino, unite {il paprika+mustard+garlic-powder+pepper} e portate a bollore."
+  simmer: "Cuocete {time} a fuoco basso, mescolando spesso, finché è scura e lucida."
+  tips: "Spennellatela solo a fine cottura: brucia facilmente."

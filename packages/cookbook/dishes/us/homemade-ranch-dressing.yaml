@@ -1,0 +1,51 @@
+home: [US, CA]
+family: dressing
+serves: 8
+prep: 5
+aka: [ranch dressing, ranch]
+items:
+  mayonnaise: 120 g, core
+  cream: sour-cream or yogurt 120 g, core
+  milk: buttermilk or milk 80 ml, minor
+  lemon: lemon-juice or vinegar 2 tsp, minor
+  garlic-powder: 0.5 tsp, minor
+  onion-powder: 0.5 tsp, optional
+  dill: or parsley 1 tbsp, minor, chopped-fine
+  chives: 1 tbsp, optional, chopped-fine
+  salt: 0.25 tsp
+  pepper: to-taste
+steps: { mix: 2, herbs: 1, chill: 20 }
+en:
+  title: Homemade ranch dressing
+  mix: "Whisk {the mayonnaise+cream+lemon} until smooth and thin with {the milk}."
+  herbs: "Stir in {the garlic-powder+onion-powder+dill+chives+salt+pepper}."
+  tips: "For a dip, use only a splash of the liquid."
+es:
+  title: Aderezo ranch casero
+  aka: [salsa ranch, aderezo ranch]
+  mix: "Bate {el mayonnaise+cream+lemon} y aligera con {el milk}."
+  herbs: "Incorpora {el garlic-powder+onion-powder+dill+chives+salt+pepper}."
+  tips: "Si es para mojar, usa solo un chorrito de líquido."
+pt:
+  title: Molho ranch caseiro
+  aka: [molho ranch]
+  mix: "Bata {o mayonnaise+cream+lemon} e dilua com {o milk}."
+  herbs: "Misture {o garlic-powder+onion-powder+dill+chives+salt+pepper}."
+  tips: "Para servir com petiscos, use só um pouco do líquido."
+fr:
+  title: Sauce ranch maison
+  aka: [sauce ranch, vinaigrette ranch]
+  mix: "Fouettez {le mayonnaise+cream+lemon} et détendez avec {le milk}."
+  herbs: "Incorporez {le garlic-powder+onion-powder+dill+chives+salt+pepper}."
+  tips: "Pour y tremper des crudités, ne mettez qu'un trait de liquide."
+de:
+  title: Selbstgemachtes Ranch-Dressing
+  mix: "{Den mayonnaise+cream+lemon} glatt rühren und mit {dem milk} verdünnen."
+  herbs: "{Den garlic-powder+onion-powder+dill+chives+salt+pepper} einrühren."
+  tips: "Für einen Dip nur einen Schuss Flüssigkeit nehmen."
+it:
+  title: Salsa ranch fatta in casa
+  aka: [salsa ranch]
+  mix: "Mescolate {il mayonnaise+cream+lemon} con la frusta e diluite con {il milk}."
+  herbs: "Incorporate {il garlic-powder+onion-powder+dill+chives+salt+pepper}."
+  tips: "Per intingere, usate solo un goccio di liquido."

@@ -1,0 +1,60 @@
+home: [US, GB]
+family: tart
+serves: 8
+prep: 12
+aka: [key lime pie]
+items:
+  biscuit: plain-biscuit 200 g, core, crushed
+  butter: 90 g, melted
+  yolk: egg-yolk 4
+  milk: condensed-milk 400 g, core
+  lime: 5, core, zested-juiced
+  cream: 200 ml, optional, cold
+steps: { heat-oven: 175C, base: 10, fill: 5, bake: 15 + 30, cool: 3h }
+en:
+  title: Key lime pie
+  base: "Mix {the biscuit+butter}, press over the base and sides of a {pan 23} pie dish and bake for {time}."
+  fill: "Whisk {the yolk} with a spoonful of the zest until thick. Add {the milk}, then the juice of {the lime}, and pour into the case."
+  bake: "Bake for {time}, until just set, and cool for {time2}."
+  cool: "Chill for at least {time}.[ Whip {the cream} and spoon on top.]"
+  tips: "Grate only the green skin: the white pith is bitter."
+es:
+  title: Key lime pie
+  aka: [tarta de lima]
+  base: "Mezcla {el biscuit+butter}, presiona en el fondo y las paredes de un molde de {pan 23} y hornea {time}."
+  fill: "Bate {el yolk} con una cucharada de ralladura. Añade {el milk} y el zumo {del lime} y vierte en la base."
+  bake: "Hornea {time}, hasta que apenas cuaje, y deja enfriar {time2}."
+  cool: "Refrigera al menos {time}.[ Bate {el cream} hasta que espese y decora.]"
+  tips: "Ralla solo la parte verde: la blanca amarga."
+pt:
+  title: Key lime pie
+  aka: [torta de limão americana, tarte de lima]
+  base: "Misture {o biscuit+butter}, aperte no fundo e nas laterais de uma forma de {pan 23} e asse por {time}."
+  fill: "Bata {o yolk} com uma colherada das raspas. Junte {o milk} e o suco {do lime} e despeje na base."
+  bake: "Asse por {time}, só até firmar, e deixe esfriar por {time2}."
+  cool: "Leve à geladeira por pelo menos {time}.[ Bata {o cream} em picos macios e decore.]"
+  tips: "Rale só a parte verde: a branca amarga."
+fr:
+  title: Key lime pie
+  aka: [tarte au citron vert, tarte à la lime]
+  base: "Mélangez {le biscuit+butter}, tassez sur le fond et les bords d'un moule de {pan 23} et enfournez {time}."
+  fill: "Fouettez {le yolk} avec une cuillerée de zeste. Ajoutez {le milk}, puis le jus {du lime}, et versez sur le fond."
+  bake: "Faites cuire {time}, jusqu'à ce que ce soit juste pris, et laissez refroidir {time2}."
+  cool: "Réfrigérez au moins {time}.[ Fouettez {le cream} pour décorer.]"
+  tips: "Ne râpez que la peau verte : le blanc est amer."
+de:
+  title: Key Lime Pie
+  aka: [Limettentarte]
+  base: "{Den biscuit+butter} mischen, an Boden und Rand einer Pieform ({pan 23}) drücken und {time} backen."
+  fill: "{Den yolk} mit einem Löffel Abrieb dick schlagen. {Den milk} und den Saft {vom lime} einrühren und einfüllen."
+  bake: "{time} backen, bis die Füllung gerade fest ist, und {time2} abkühlen lassen."
+  cool: "Mindestens {time} kalt stellen.[ {Den cream} steif schlagen und daraufgeben.]"
+  tips: "Nur die grüne Schale abreiben, die weiße ist bitter."
+it:
+  title: Key lime pie
+  aka: [torta al lime]
+  base: "Mescolate {il biscuit+butter}, pressate su fondo e bordi di uno stampo da {pan 23} e infornate per {time}."
+  fill: "Montate {il yolk} con un cucchiaio di scorza. Unite {il milk} e il succo {del lime} e versate nel guscio."
+  bake: "Cuocete {time}, finché è appena rappresa, e fate raffreddare {time2}."
+  cool: "Tenete in frigorifero almeno {time}.[ Montate {il cream} e decorate.]"
+  tips: "Grattugiate solo la parte verde: quella bianca è amara."

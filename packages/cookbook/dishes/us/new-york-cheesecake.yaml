@@ -1,0 +1,61 @@
+home: [US, CA, GB, AU, FR]
+family: cheesecake
+classic: true
+serves: 12
+difficulty: medium
+prep: 10
+aka: [New York cheesecake, cheesecake, NY cheesecake]
+items:
+  biscuit: plain-biscuit 200 g, core, crushed
+  butter: 90 g, melted
+  cheese: cream-cheese 900 g, core, room-temperature
+  sugar: 220 g
+  starch: cornstarch or flour 2 tbsp, minor
+  cream: sour-cream or creme-fraiche or greek-yogurt 200 g
+  vanilla: 2 tsp, optional
+  zest: lemon-zest 2 tsp, optional
+  egg: 4, core
+steps: { heat-oven: 175C, base: 10, fill: 8, bake: "65-75 + 60, 140C", chill: 6h }
+en:
+  title: New York cheesecake
+  aka: [baked cheesecake]
+  base: "Mix {the biscuit+butter}, press into a greased {pan 24} springform tin and bake for {time}."
+  fill: "Beat {the cheese+sugar+starch} on low speed until smooth. Add {the cream+vanilla+zest}, then gradually {the egg}, and pour over the base."
+  bake: "Lower the oven to {temp} and bake for {time}, until only the centre wobbles. Leave in the switched-off oven, door ajar, for {time2}, then run a knife round the edge."
+  tips: "Beat in as little air as you can: it is what makes the top crack."
+es:
+  title: Cheesecake estilo Nueva York
+  aka: [tarta de queso americana, tarta de queso New York]
+  base: "Mezcla {el biscuit+butter}, presiona en un molde desmontable de {pan 24} engrasado y hornea {time}."
+  fill: "Bate {el cheese+sugar+starch} a velocidad baja. Añade {el cream+vanilla+zest} y, poco a poco, {el egg}. Vierte sobre la base."
+  bake: "Baja el horno a {temp} y hornea {time}, hasta que solo tiemble el centro. Deja {time2} en el horno apagado y entreabierto y pasa un cuchillo por el borde."
+  tips: "Bate lo mínimo: el aire es lo que agrieta la superficie."
+pt:
+  title: Cheesecake de Nova York
+  aka: [cheesecake assado, cheesecake de forno]
+  base: "Misture {o biscuit+butter}, aperte no fundo de uma forma de aro removível de {pan 24} untada e asse por {time}."
+  fill: "Bata {o cheese+sugar+starch} em velocidade baixa. Junte {o cream+vanilla+zest} e, aos poucos, {o egg}. Despeje sobre a base."
+  bake: "Baixe o forno para {temp} e asse por {time}, até só o centro tremer. Deixe {time2} no forno desligado e entreaberto e passe uma faca na borda."
+  tips: "Bata o mínimo possível: é o ar que racha a superfície."
+pt-PT: { title: Cheesecake de Nova Iorque }
+fr:
+  title: Cheesecake new-yorkais
+  aka: [gâteau au fromage]
+  base: "Mélangez {le biscuit+butter}, tassez dans un moule à charnière graissé de {pan 24} et enfournez {time}."
+  fill: "Lissez {le cheese+sugar+starch} à petite vitesse. Ajoutez {le cream+vanilla+zest}, puis peu à peu {le egg}, et versez sur le fond."
+  bake: "Baissez le four à {temp} et faites cuire {time} : seul le centre doit trembloter. Laissez {time2} dans le four éteint entrouvert, puis décollez le bord au couteau."
+  tips: "Fouettez le moins possible : c'est l'air qui fait craquer le dessus."
+de:
+  title: New York Cheesecake
+  aka: [amerikanischer Käsekuchen]
+  base: "{Den biscuit+butter} mischen, in eine gefettete Springform ({pan 24}) drücken und {time} backen."
+  fill: "{Den cheese+sugar+starch} auf kleiner Stufe glatt rühren. {Den cream+vanilla+zest}, dann nach und nach {den egg} einrühren und auf den Boden gießen."
+  bake: "Auf {temp} herunterschalten und {time} backen, bis nur noch die Mitte wackelt. Im ausgeschalteten Ofen bei leicht geöffneter Tür {time2} stehen lassen, dann den Rand lösen."
+  tips: "Möglichst wenig Luft einschlagen, sonst reißt die Oberfläche."
+it:
+  title: New York cheesecake
+  aka: [cheesecake cotta, cheesecake al forno]
+  base: "Mescolate {il biscuit+butter}, pressate in uno stampo a cerniera unto da {pan 24} e infornate per {time}."
+  fill: "Lavorate {il cheese+sugar+starch} a bassa velocità. Unite {il cream+vanilla+zest} e, poco alla volta, {il egg}. Versate sulla base."
+  bake: "Abbassate a {temp} e cuocete {time}, finché trema solo il centro. Lasciate {time2} nel forno spento e socchiuso, poi staccate il bordo con un coltello."
+  tips: "Montate il meno possibile: è l'aria a far crepare la superficie."

@@ -1,0 +1,51 @@
+home: [US, CA]
+family: cookie
+serves: 10
+prep: 5
+aka: [oatmeal raisin cookies, oatmeal cookies]
+items:
+  butter: 115 g, softened
+  sugar: brown-sugar or sugar 150 g
+  egg: 1
+  flour: or gluten-free-flour 100 g
+  soda: baking-soda 0.5 tsp, minor
+  cinnamon: 1 tsp, optional
+  salt: 0.25 tsp
+  oats: 140 g, core
+  raisin: or dried-cranberry 120 g, core
+steps: { heat-oven: 180C, mix: 6, bake: 11-13 + 5 }
+en:
+  title: Oatmeal raisin cookies
+  mix: "Beat {the butter+sugar} until fluffy and add {the egg}. Stir in {the flour+soda+cinnamon+salt}, then {the oats+raisin}."
+  bake: "Space spoonfuls {5 cm} apart on lined trays and bake for {time}, until golden at the edges but soft inside. Leave on the tray for {time2}."
+  tips: "Plump the fruit in hot water first, then dry it well."
+es:
+  title: "Galletas de avena y {raisin.pl}"
+  aka: [galletas de avena]
+  mix: "Bate {el butter+sugar} hasta que esponje y añade {el egg}. Incorpora {el flour+soda+cinnamon+salt} y luego {el oats+raisin}."
+  bake: "Pon cucharadas a {5 cm} de distancia sobre papel de horno y hornea {time}, hasta que se dore el borde. Deja {time2} en la bandeja."
+  tips: "Hidrata antes la fruta en agua caliente y sécala bien."
+pt:
+  title: Cookies de aveia e passas
+  aka: [cookies de aveia, bolachas de aveia]
+  mix: "Bata {o butter+sugar} até ficar fofo e junte {o egg}. Misture {o flour+soda+cinnamon+salt} e depois {o oats+raisin}."
+  bake: "Disponha colheradas a {5 cm} de distância em assadeiras forradas e asse por {time}, até a borda dourar. Deixe {time2} na assadeira."
+  tips: "Hidrate antes a fruta em água quente e seque bem."
+fr:
+  title: Cookies à l'avoine et aux raisins secs
+  aka: [biscuits à l'avoine, galettes à l'avoine]
+  mix: "Battez {le butter+sugar} en mousse et ajoutez {le egg}. Incorporez {le flour+soda+cinnamon+salt}, puis {le oats+raisin}."
+  bake: "Déposez des cuillerées à {5 cm} d'écart sur des plaques chemisées et enfournez {time}, jusqu'à ce que les bords dorent. Laissez {time2} sur la plaque."
+  tips: "Faites d'abord gonfler les fruits dans l'eau chaude, puis séchez-les."
+de:
+  title: Hafer-Rosinen-Cookies
+  aka: [Hafercookies]
+  mix: "{Den butter+sugar} luftig schlagen und {den egg} zugeben. {Den flour+soda+cinnamon+salt}, dann {den oats+raisin} unterrühren."
+  bake: "Löffelweise mit {5 cm} Abstand auf Backpapier setzen und {time} backen, bis der Rand goldbraun ist. {time2} auf dem Blech lassen."
+  tips: "Die Früchte vorher in heißem Wasser quellen lassen und abtrocknen."
+it:
+  title: Cookies con avena e uvetta
+  aka: [biscotti d'avena e uvetta]
+  mix: "Montate {il butter+sugar} e unite {il egg}. Incorporate {il flour+soda+cinnamon+salt}, poi {il oats+raisin}."
+  bake: "Disponete cucchiaiate a {5 cm} di distanza su teglie foderate e infornate per {time}, finché i bordi sono dorati. Lasciate {time2} sulla teglia."
+  tips: "Fate prima rinvenire la frutta in acqua calda e asciugatela."

@@ -1,0 +1,49 @@
+home: [US, CA, GB, AU]
+family: fried
+serves: 4
+prep: 5
+aka: [onion rings]
+items:
+  onion: 3, core, rings
+  flour: or gluten-free-flour 180 g, core
+  cornstarch: 40 g, optional
+  baking-powder: 1 tsp, minor
+  paprika: 1 tsp, optional
+  salt: 0.75 tsp
+  fizz: sparkling-water or beer 280 ml, ice-cold
+  oil: for-frying
+steps: { heat-frying-oil: "8, 180C, of oil", batter: "5, during", fry: 3 + 9 }
+en:
+  title: Crispy onion rings
+  batter: "Toss {the onion} with a few spoonfuls of {the flour}. Mix the rest with {the cornstarch+baking-powder+paprika+salt} and briefly whisk in {the fizz}."
+  fry: "Dip the rings, let them drip and fry a few at a time for {time}, turning once, until golden. Drain on a rack."
+  tips: "The colder the batter, the crisper the coating."
+es:
+  title: Aros de cebolla
+  batter: "Enharina {el onion} con unas cucharadas {del flour}. Mezcla el resto con {el cornstarch+baking-powder+paprika+salt} y añade {el fizz}, batiendo lo justo."
+  fry: "Baña los aros y fríelos en tandas pequeñas {time}, girando una vez, hasta que se doren. Escurre sobre una rejilla."
+  tips: "Cuanto más fría la masa, más crujientes quedan."
+pt:
+  title: Anéis de cebola empanados
+  aka: [anéis de cebola, aros de cebola, cebola empanada]
+  batter: "Passe {o onion} em umas colheradas {do flour}. Misture o restante com {o cornstarch+baking-powder+paprika+salt} e junte {o fizz}, mexendo pouco."
+  fry: "Mergulhe os anéis na massa e frite aos poucos por {time}, virando uma vez, até dourar. Escorra sobre uma grade."
+  tips: "Quanto mais gelada a massa, mais crocantes ficam."
+fr:
+  title: Onion rings
+  aka: [rondelles d'oignon frites, beignets d'oignon]
+  batter: "Poudrez {le onion} de quelques cuillerées {de flour}. Mélangez le reste avec {le cornstarch+baking-powder+paprika+salt} et délayez rapidement avec {le fizz}."
+  fry: "Trempez les anneaux et faites-les dorer {time} par petites quantités, en les retournant. Égouttez sur une grille."
+  tips: "Plus la pâte est froide, plus ils croustillent."
+de:
+  title: Frittierte Zwiebelringe
+  aka: [Zwiebelringe]
+  batter: "{Den onion} in einigen Löffeln {vom flour} wenden. Den Rest mit {dem cornstarch+baking-powder+paprika+salt} mischen und {den fizz} kurz einrühren."
+  fry: "Die Ringe eintauchen und portionsweise {time} goldbraun frittieren, einmal wenden. Auf einem Gitter abtropfen lassen."
+  tips: "Je kälter der Teig, desto knuspriger die Hülle."
+it:
+  title: Anelli di cipolla fritti
+  aka: [anelli di cipolla]
+  batter: "Infarinate {il onion} con qualche cucchiaio {del flour}. Mescolate il resto con {il cornstarch+baking-powder+paprika+salt} e stemperate in fretta con {il fizz}."
+  fry: "Immergete gli anelli e friggetene pochi alla volta per {time}, girandoli, finché sono dorati. Scolate su una griglia."
+  tips: "Più la pastella è fredda, più vengono croccanti."

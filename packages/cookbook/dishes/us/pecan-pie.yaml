@@ -1,0 +1,55 @@
+home: [US, CA]
+family: tart
+serves: 8
+prep: 5
+aka: [pecan pie]
+items:
+  pastry: shortcrust-pastry 250 g, core
+  pecan: or walnut 220 g, core
+  egg: 3, core
+  syrup: golden-syrup or maple-syrup 240 ml
+  sugar: brown-sugar 120 g
+  butter: 60 g, melted
+  vanilla: 2 tsp, optional
+  salt: 0.5 tsp
+steps: { heat-oven: 175C, line: 5 + 20, fill: 5, bake: 50-55 + 3h }
+en:
+  title: Pecan pie
+  line: "Line a {pan 23} pie dish with {the pastry}, crimp the edge and chill for {time2}."
+  fill: "Whisk {the egg+syrup+sugar+butter+vanilla+salt} without making foam. Scatter {the pecan} in the case and pour the mixture over."
+  bake: "Bake on the bottom shelf for {time}, until puffed with only a slight wobble. Cool for {time2} before slicing."
+  tips: "Cover loosely with foil halfway if the top is darkening."
+es:
+  title: "Pecan pie (pastel de {pecan.pl})"
+  aka: [pay de nuez, tarta de nueces pecanas]
+  line: "Forra un molde de {pan 23} con {el pastry}, pellizca el borde y refrigera {time2}."
+  fill: "Mezcla {el egg+syrup+sugar+butter+vanilla+salt} sin hacer espuma. Reparte {el pecan} en la base y vierte la mezcla."
+  bake: "Hornea abajo {time}, hasta que se infle y apenas tiemble. Deja enfriar {time2} antes de cortar."
+  tips: "Cubre con papel de aluminio a media cocción si se oscurece."
+pt:
+  title: "Pecan pie (torta de {pecan.sg})"
+  line: "Forre uma forma de {pan 23} com {o pastry}, belisque a borda e leve à geladeira por {time2}."
+  fill: "Misture {o egg+syrup+sugar+butter+vanilla+salt} sem fazer espuma. Espalhe {o pecan} na base e despeje a mistura."
+  bake: "Asse na parte baixa do forno por {time}, até estufar e quase não tremer. Deixe esfriar por {time2} antes de cortar."
+  tips: "Cubra com papel-alumínio na metade se escurecer."
+pt-PT: { title: "Tarte de {pecan.sg}" }
+fr:
+  title: "Tarte {au pecan.pl}"
+  line: "Foncez un moule de {pan 23} avec {le pastry}, pincez le bord et réfrigérez {time2}."
+  fill: "Mélangez {le egg+syrup+sugar+butter+vanilla+salt} sans faire mousser. Répartissez {le pecan} sur le fond et versez l'appareil."
+  bake: "Faites cuire {time} en bas du four, jusqu'à ce que la garniture gonfle et tremble à peine. Laissez refroidir {time2}."
+  tips: "Couvrez d'aluminium à mi-cuisson si le dessus fonce."
+de:
+  title: Pecan Pie
+  aka: [Pekannusskuchen]
+  line: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen, den Rand wellen und {time2} kühlen."
+  fill: "{Den egg+syrup+sugar+butter+vanilla+salt} verrühren, ohne Schaum zu schlagen. {Den pecan} auf dem Boden verteilen und übergießen."
+  bake: "Unten im Ofen {time} backen, bis sich die Füllung wölbt und kaum noch wackelt. {time2} auskühlen lassen."
+  tips: "Nach der Hälfte der Zeit abdecken, falls es zu dunkel wird."
+it:
+  title: Pecan pie
+  aka: [crostata di noci pecan]
+  line: "Foderate uno stampo da {pan 23} con {il pastry}, pizzicate il bordo e tenete in frigorifero {time2}."
+  fill: "Mescolate {il egg+syrup+sugar+butter+vanilla+salt} senza fare schiuma. Distribuite {il pecan} nel guscio e versate il composto."
+  bake: "Cuocete in basso per {time}, finché il ripieno è gonfio e trema appena. Fate raffreddare {time2}."
+  tips: "Coprite con alluminio a metà cottura se scurisce."

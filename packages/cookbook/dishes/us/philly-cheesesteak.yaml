@@ -1,0 +1,51 @@
+home: [US]
+family: sandwich
+serves: 4
+prep: 10
+aka: [Philly cheesesteak, cheesesteak, Philly cheese steak]
+items:
+  steak: ribeye-steak or beef-steak 550 g, core, sliced-thin
+  roll: bread-roll or hot-dog-bun 4, core
+  cheese: provolone or processed-cheese or cheese 8 slice, core
+  onion: 2, sliced-thin
+  oil: 2 tbsp
+  salt: 0.75 tsp
+  pepper: to-taste
+steps: { soften: 10, sear: 3, melt: 2 }
+en:
+  title: Philly cheesesteak
+  soften: "Fry {the onion} in half of {the oil} over a medium heat for {time}, until golden, and push aside."
+  sear: "Turn the heat to high, add the remaining {oil} and sear {the steak} for {time}, chopping with a spatula. Season with {the salt+pepper} and mix everything."
+  melt: "Divide into piles, cover with {the cheese} and let melt for {time}. Split {the roll} and scoop a pile into each."
+  tips: "Half-freeze the meat and it slices paper-thin."
+es:
+  title: Philly cheesesteak
+  aka: [sándwich de carne y queso estilo Filadelfia]
+  soften: "Dora {el onion} en la mitad {del oil} {time} a fuego medio y aparta a un lado."
+  sear: "Sube el fuego, añade el resto {del oil} y saltea {el steak} {time}, troceando con la espátula. Sazona con {el salt+pepper} y mézclalo todo."
+  melt: "Divide en montones, cubre con {el cheese} y deja fundir {time}. Abre {el roll} y rellena."
+  tips: "Con la carne medio congelada es fácil cortarla finísima."
+pt:
+  title: Philly cheesesteak
+  soften: "Doure {o onion} em metade {do oil} por {time}, em fogo médio, e afaste para o lado."
+  sear: "Aumente o fogo, junte o restante {do oil} e sele {o steak} por {time}, picando com a espátula. Tempere com {o salt+pepper} e misture tudo."
+  melt: "Divida em montinhos, cubra com {o cheese} e deixe derreter por {time}. Abra {o roll} e recheie."
+  tips: "Com a carne meio congelada é fácil cortar bem fino."
+fr:
+  title: Philly cheesesteak
+  soften: "Faites dorer {le onion} {time} à feu moyen dans la moitié {du oil}, puis poussez sur le côté."
+  sear: "Montez le feu, ajoutez le reste {du oil} et saisissez {le steak} {time} en hachant à la spatule. Assaisonnez avec {le salt+pepper} et mélangez."
+  melt: "Formez des tas, couvrez avec {le cheese} et laissez fondre {time}. Fendez {le roll} et garnissez."
+  tips: "À demi congelée, la viande se tranche très finement."
+de:
+  title: Philly Cheesesteak
+  soften: "{Den onion} in der Hälfte {vom oil} bei mittlerer Hitze {time} goldbraun braten und an den Rand schieben."
+  sear: "Die Hitze erhöhen, den Rest {vom oil} zugeben und {den steak} {time} scharf braten, dabei zerteilen. Mit {dem salt+pepper} würzen und alles mischen."
+  melt: "In Häufchen teilen, mit {dem cheese} belegen und {time} schmelzen lassen. {Den roll} aufschneiden und füllen."
+  tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden."
+it:
+  title: Philly cheesesteak
+  soften: "Dorate {il onion} in metà {del oil} per {time} a fuoco medio e spostate di lato."
+  sear: "Alzate la fiamma, unite il resto {del oil} e scottate {il steak} per {time}, spezzettando con la paletta. Condite con {il salt+pepper} e mescolate."
+  melt: "Dividete in mucchietti, coprite con {il cheese} e fate fondere {time}. Aprite {il roll} e farcite."
+  tips: "Semicongelata, la carne si affetta sottilissima."

@@ -1,0 +1,65 @@
+home: [US, CA, GB, AU, DE]
+family: braise
+classic: true
+serves: 8
+least: 4
+prep: 10
+aka: [pulled pork]
+items:
+  pork: pork-shoulder or pork-neck 1800 g, core
+  sugar: brown-sugar or sugar 3 tbsp, minor
+  paprika: smoked-paprika or paprika 2 tbsp, minor
+  cumin: 2 tsp, optional
+  salt: 2.5 tsp
+  pepper: 1 tsp
+  onion: 2, sliced
+  juice: apple-juice or water 250 ml, minor
+  vinegar: cider-vinegar or vinegar 3 tbsp, minor
+  sauce: barbecue-sauce 250 g
+steps: { heat-oven: 150C, rub: 5, braise: 4h + 45, pull: 20 + 10 }
+en:
+  title: Pulled pork
+  rub: "Rub {the pork} with {the sugar+paprika+cumin+salt+pepper}. Set on {the onion} in a heavy ovenproof pot and pour {the juice+vinegar} around."
+  braise: "Cover and cook in the oven for {time}, then uncovered for {time2}, until dark, cooked through and falling apart."
+  pull: "Rest for {time} and shred with forks. Skim the fat off the juices and moisten the meat with some of them and {the sauce}."
+  tips: "If it resists the fork, it simply needs longer."
+  serve: "In {burger-bun}, with coleslaw."
+es:
+  title: Pulled pork (cerdo desmenuzado)
+  aka: [cerdo desmechado, cerdo deshebrado BBQ, bondiola desmenuzada]
+  rub: "Frota {el pork} con {el sugar+paprika+cumin+salt+pepper}. Coloca sobre {el onion} en una olla para horno y vierte alrededor {el juice+vinegar}."
+  braise: "Hornea {time} con tapa y {time2} sin ella, hasta que la carne esté oscura, bien cocida y se deshaga."
+  pull: "Deja reposar {time} y desmenuza con tenedores. Desgrasa el líquido de cocción y mezcla una parte con la carne y {el sauce}."
+  tips: "Si se resiste al tenedor, solo le falta tiempo."
+  serve: "En {burger-bun}, con coleslaw."
+pt:
+  title: Pulled pork (porco desfiado)
+  aka: [porco desfiado com barbecue]
+  rub: "Esfregue {o pork} com {o sugar+paprika+cumin+salt+pepper}. Ponha sobre {o onion} em uma panela que vá ao forno e despeje {o juice+vinegar} em volta."
+  braise: "Asse por {time} com tampa e por {time2} sem, até a carne estar escura, bem cozida e desmanchando."
+  pull: "Espere {time} e desfie com garfos. Tire a gordura do líquido e misture parte dele à carne, com {o sauce}."
+  tips: "Se resistir ao garfo, só precisa de mais tempo."
+  serve: "Em {burger-bun}, com coleslaw."
+fr:
+  title: Pulled pork (porc effiloché)
+  aka: [porc effiloché, effiloché de porc]
+  rub: "Frottez {le pork} avec {le sugar+paprika+cumin+salt+pepper}. Posez sur {le onion} dans une cocotte et versez {le juice+vinegar} autour."
+  braise: "Enfournez {time} à couvert, puis {time2} à découvert, jusqu'à ce que la viande soit cuite à cœur et se défasse."
+  pull: "Laissez reposer {time} et effilochez à la fourchette. Dégraissez le jus et mêlez-en une partie à la viande, avec {le sauce}."
+  tips: "Si la viande résiste à la fourchette, prolongez simplement la cuisson."
+  serve: "Dans {du burger-bun}, avec du coleslaw."
+de:
+  title: Pulled Pork aus dem Ofen
+  rub: "{Den pork} mit {dem sugar+paprika+cumin+salt+pepper} einreiben. In einem Bräter auf {den onion} setzen und {den juice+vinegar} angießen."
+  braise: "Zugedeckt {time} im Ofen garen, dann offen {time2}, bis das Fleisch dunkel und durchgegart ist und zerfällt."
+  pull: "{time} ruhen lassen und mit Gabeln zerzupfen. Den Sud entfetten und einen Teil davon mit {dem sauce} untermischen."
+  tips: "Lässt es sich schwer zupfen, braucht es einfach noch Zeit."
+  serve: "In {burger-bun} mit Coleslaw."
+it:
+  title: Pulled pork
+  aka: [maiale sfilacciato]
+  rub: "Massaggiate {il pork} con {il sugar+paprika+cumin+salt+pepper}. Adagiate {sul onion} in una casseruola da forno e versate intorno {il juice+vinegar}."
+  braise: "Infornate per {time} con il coperchio e {time2} senza, finché la carne è scura, ben cotta e si sfalda."
+  pull: "Fate riposare {time} e sfilacciate con le forchette. Sgrassate il fondo e unitene una parte alla carne, con {il sauce}."
+  tips: "Se resiste alla forchetta, ha solo bisogno di altro tempo."
+  serve: "In {burger-bun}, con la coleslaw."

@@ -1,0 +1,61 @@
+home: [US, CA]
+family: fried
+classic: true
+serves: 4
+difficulty: medium
+prep: 5
+aka: [fried chicken, southern fried chicken]
+items:
+  chicken: chicken-pieces or chicken-drumstick 1200 g, core
+  buttermilk: or yogurt or milk 400 ml
+  salt: 2 tsp
+  flour: or gluten-free-flour 250 g, core
+  cornstarch: 50 g, optional
+  paprika: 1 tbsp, minor
+  garlic-powder: 2 tsp, optional
+  cayenne: 0.5 tsp, optional
+  pepper: 1 tsp
+  oil: for-frying
+steps: { marinate: 4h, coat: 10, heat-frying-oil: "8, 170C, of oil", fry: 14-16 + 15 }
+en:
+  title: Southern fried chicken
+  aka: [buttermilk fried chicken, crispy fried chicken]
+  marinate: "Cover {the chicken} with {the buttermilk} and half of {the salt} and refrigerate for at least {time}."
+  coat: "Mix {the flour+cornstarch+paprika+garlic-powder+cayenne+pepper} with the remaining {salt} and rub in a few spoonfuls of marinade. Press each piece firmly into this shaggy coating."
+  fry: "Fry in batches for {time} each, turning once, until deep golden and cooked through, with no pink at the bone. Drain on a rack."
+  tips: "Let the oil come back up to heat between batches."
+es:
+  title: Pollo frito americano
+  aka: [pollo frito crujiente, pollo frito estilo sureño, pollo estilo Kentucky]
+  marinate: "Cubre {el chicken} con {el buttermilk} y la mitad {del salt} y refrigera al menos {time}."
+  coat: "Mezcla {el flour+cornstarch+paprika+garlic-powder+cayenne+pepper} con el resto {del salt} y unas cucharadas de marinada, para que se formen grumos. Reboza cada pieza apretando bien."
+  fry: "Fríe por tandas de {time}, girando una vez, hasta que las piezas estén doradas y bien cocidas junto al hueso. Escurre sobre una rejilla."
+  tips: "Deja que el aceite recupere el calor entre tandas."
+pt:
+  title: Frango frito americano
+  aka: [frango frito crocante]
+  marinate: "Cubra {o chicken} com {o buttermilk} e metade {do salt} e deixe na geladeira por pelo menos {time}."
+  coat: "Misture {o flour+cornstarch+paprika+garlic-powder+cayenne+pepper} com o restante {do salt} e umas colheradas da marinada, formando grumos. Passe cada pedaço na mistura, apertando bem."
+  fry: "Frite aos poucos, {time} por vez, virando na metade, até dourar e estar bem cozido junto ao osso. Escorra sobre uma grade."
+  tips: "Espere o óleo recuperar o calor entre uma fritura e outra."
+fr:
+  title: Poulet frit à l'américaine
+  aka: [poulet frit, poulet frit croustillant]
+  marinate: "Couvrez {le chicken} avec {le buttermilk} et la moitié {du salt}, et laissez au moins {time} au réfrigérateur."
+  coat: "Mélangez {le flour+cornstarch+paprika+garlic-powder+cayenne+pepper}, le reste {du salt} et quelques cuillerées de marinade pour former des grumeaux. Enrobez-en chaque morceau en pressant."
+  fry: "Faites frire par fournées de {time}, en retournant une fois, jusqu'à ce que les morceaux soient dorés et cuits à cœur. Égouttez sur une grille."
+  tips: "Laissez l'huile remonter en température entre les fournées."
+de:
+  title: Southern Fried Chicken
+  aka: [frittiertes Hähnchen, amerikanisches Backhähnchen]
+  marinate: "{Den chicken} mit {dem buttermilk} und der Hälfte {vom salt} mischen und mindestens {time} kalt stellen."
+  coat: "{Den flour+cornstarch+paprika+garlic-powder+cayenne+pepper} mit dem Rest {vom salt} und einigen Löffeln Marinade krümelig reiben. Jedes Stück fest hineindrücken."
+  fry: "Portionsweise je {time} frittieren und einmal wenden, bis die Stücke goldbraun und bis zum Knochen durchgegart sind. Auf einem Gitter abtropfen lassen."
+  tips: "Das Öl zwischen den Portionen wieder heiß werden lassen."
+it:
+  title: Pollo fritto all'americana
+  aka: [pollo fritto americano, pollo fritto croccante]
+  marinate: "Coprite {il chicken} con {il buttermilk} e metà {del salt} e lasciate in frigorifero almeno {time}."
+  coat: "Mescolate {il flour+cornstarch+paprika+garlic-powder+cayenne+pepper} con il resto {del salt} e qualche cucchiaio di marinata, formando dei grumi. Passatevi ogni pezzo premendo bene."
+  fry: "Friggete pochi pezzi alla volta per {time}, girandoli a metà, finché sono dorati e ben cotti fino all'osso. Scolate su una griglia."
+  tips: "Tra una frittura e l'altra riportate l'olio in temperatura."

@@ -1,0 +1,62 @@
+home: [US, CA]
+family: casserole
+serves: 8
+prep: 15
+aka: [Thanksgiving stuffing, stuffing]
+items:
+  bread: 500 g, core, cubed
+  butter: 115 g
+  onion: 2, core, chopped
+  celery: 4 stalk, diced
+  sage: or thyme 2 tbsp, minor, chopped
+  parsley: 4 tbsp, optional, chopped
+  stock: chicken-stock 600 ml
+  egg: 2, optional, beaten
+  salt: 0.5 tsp
+  pepper: 0.5 tsp
+steps: { heat-oven: 180C, dry: 15, soften: "10, during", mix: 5, bake: 30 + 20 }
+en:
+  title: Thanksgiving stuffing
+  aka: [bread stuffing]
+  dry: "Dry {the bread} on trays in the oven for {time}."
+  soften: "Soften {the onion+celery} in {the butter} over a medium heat for {time}, then add {the sage+parsley+salt+pepper}."
+  mix: "Toss everything together, gradually adding {the stock+egg}, until moist but not mushy. Spread in a greased {pan 23x33} dish."
+  bake: "Bake under foil for {time}, then uncovered for {time2}, until crisp on top."
+  tips: "Assemble it the day before and keep it in the fridge."
+es:
+  title: Relleno de Acción de Gracias
+  dry: "Seca {el bread} en el horno {time}."
+  soften: "Sofríe {el onion+celery} en {el butter} {time} a fuego medio y añade {el sage+parsley+salt+pepper}."
+  mix: "Mézclalo todo y agrega {el stock+egg} poco a poco, hasta que quede húmedo sin deshacerse. Extiende en una fuente engrasada de {pan 23x33}."
+  bake: "Hornea {time} con papel de aluminio y {time2} sin él, hasta que se tueste."
+  tips: "Puedes montarlo la víspera y refrigerarlo."
+pt:
+  title: Recheio de Ação de Graças
+  dry: "Seque {o bread} no forno por {time}."
+  soften: "Refogue {o onion+celery} {no butter} por {time}, em fogo médio, e junte {o sage+parsley+salt+pepper}."
+  mix: "Misture tudo e acrescente {o stock+egg} aos poucos, sem encharcar. Espalhe em uma travessa untada de {pan 23x33}."
+  bake: "Asse por {time} com papel-alumínio e por {time2} sem, até tostar."
+  tips: "Pode ser montado na véspera e guardado na geladeira."
+fr:
+  title: Farce de Thanksgiving
+  aka: [farce au pain]
+  dry: "Faites sécher {le bread} {time} au four."
+  soften: "Faites fondre {le onion+celery} {time} dans {le butter} à feu moyen, puis ajoutez {le sage+parsley+salt+pepper}."
+  mix: "Mélangez le tout en versant peu à peu {le stock+egg}, sans réduire en bouillie. Étalez dans un plat graissé de {pan 23x33}."
+  bake: "Enfournez {time} sous aluminium, puis {time2} à découvert pour faire dorer."
+  tips: "Assemblez-la la veille et gardez-la au réfrigérateur."
+de:
+  title: Thanksgiving-Stuffing
+  aka: [Brotfüllung]
+  dry: "{Den bread} im Ofen {time} trocknen."
+  soften: "{Den onion+celery} {im butter} bei mittlerer Hitze {time} dünsten und {den sage+parsley+salt+pepper} zugeben."
+  mix: "Alles mischen und nach und nach {den stock+egg} zugeben, bis es feucht, aber nicht breiig ist. In eine gefettete Form ({pan 23x33}) füllen."
+  bake: "{time} unter Alufolie backen, dann offen {time2} knusprig bräunen."
+  tips: "Lässt sich am Vortag vorbereiten und kalt stellen."
+it:
+  title: Ripieno del Ringraziamento
+  dry: "Fate asciugare {il bread} in forno per {time}."
+  soften: "Fate appassire {il onion+celery} {nel butter} per {time} a fuoco medio e unite {il sage+parsley+salt+pepper}."
+  mix: "Mescolate tutto versando a poco a poco {il stock+egg}, senza ridurre in poltiglia. Distribuite in una pirofila unta da {pan 23x33}."
+  bake: "Infornate {time} sotto alluminio e {time2} senza, finché fa la crosta."
+  tips: "Potete prepararlo il giorno prima e tenerlo in frigorifero."

@@ -1,0 +1,63 @@
+home: [US, CA]
+family: roast
+classic: true
+serves: 10
+least: 8
+difficulty: medium
+prep: 15
+aka: [Thanksgiving turkey]
+items:
+  turkey: whole-turkey 5 kg, core, patted-dry
+  salt: 4 tsp
+  butter: 100 g, softened
+  sage: or thyme 2 tbsp, optional, chopped
+  pepper: 1 tsp
+  onion: 2, quartered
+  stock: chicken-stock 800 ml
+  flour: or gluten-free-flour 50 g, minor
+steps: { cure: 12h, heat-oven: 220C, dress: 10, roast: "30 + 135, 165C", gravy: 30 }
+en:
+  title: Thanksgiving turkey with gravy
+  aka: [roast turkey]
+  cure: "Rub {the turkey} with {the salt} and refrigerate uncovered for at least {time}."
+  dress: "Mash {the butter+sage+pepper} and spread under and over the breast skin. Put {the onion} inside, tie the legs and set on a rack in a roasting tin with a third of {the stock}."
+  roast: "Roast for {time}, then at {temp} for about {time2}, until cooked through and the juices at the thigh joint run clear."
+  gravy: "Rest the bird for {time}. Meanwhile, brown {the flour} in a few spoonfuls of its fat, whisk in the skimmed juices and the remaining {stock} and simmer until thick."
+  tips: "A frozen bird needs several days to thaw in the fridge."
+es:
+  title: Pavo de Acción de Gracias
+  aka: [pavo de Thanksgiving]
+  cure: "Frota {el turkey} con {el salt} y refrigera sin tapar al menos {time}."
+  dress: "Mezcla {el butter+sage+pepper} y unta por debajo y por encima de la piel. Mete {el onion} dentro, ata las patas y coloca en una rejilla, sobre una fuente con un tercio {del stock}."
+  roast: "Asa {time} y luego unas {time2} a {temp}, hasta que esté bien cocido y el muslo suelte un líquido transparente."
+  gravy: "Deja reposar {time}. Mientras, tuesta {el flour} en unas cucharadas de su grasa, añade el fondo desgrasado y el resto {del stock} y deja espesar."
+  tips: "Si es congelado, necesita varios días de descongelación en frío."
+pt:
+  title: Peru de Ação de Graças
+  cure: "Esfregue {o turkey} com {o salt} e deixe na geladeira, sem cobrir, por pelo menos {time}."
+  dress: "Misture {o butter+sage+pepper} e passe por baixo e por cima da pele. Ponha {o onion} dentro, amarre as coxas e apoie em uma grade, sobre a assadeira com um terço {do stock}."
+  roast: "Asse por {time} e depois a {temp} por cerca de {time2}, até estar bem cozido e a coxa soltar um líquido claro."
+  gravy: "Deixe descansar por {time}. Enquanto isso, doure {o flour} em um pouco da gordura, junte o líquido da assadeira e o restante {do stock} e deixe engrossar."
+  tips: "A ave congelada leva vários dias para descongelar na geladeira."
+fr:
+  title: Dinde de Thanksgiving
+  aka: [dinde de l'Action de grâce]
+  cure: "Frottez {le turkey} avec {le salt} et laissez au moins {time} au réfrigérateur, à découvert."
+  dress: "Mélangez {le butter+sage+pepper} et étalez sous et sur la peau. Glissez {le onion} à l'intérieur, ficelez les pattes et posez sur une grille, dans un plat, avec un tiers {du stock}."
+  roast: "Faites rôtir {time}, puis environ {time2} à {temp}, jusqu'à ce qu'elle soit cuite à cœur et que le jus de la cuisse soit clair."
+  gravy: "Laissez reposer {time}. Pendant ce temps, faites blondir {le flour} dans un peu de graisse de cuisson, ajoutez le jus dégraissé et le reste {du stock}, et laissez épaissir."
+  tips: "Une volaille surgelée demande plusieurs jours de décongélation au réfrigérateur."
+de:
+  title: Thanksgiving-Truthahn
+  cure: "{Den turkey} mit {dem salt} einreiben und offen mindestens {time} kalt stellen."
+  dress: "{Den butter+sage+pepper} mischen und unter und auf die Brusthaut streichen. {Den onion} hineingeben, die Keulen binden und auf einen Rost über einen Bräter mit einem Drittel {vom stock} setzen."
+  roast: "{time} braten, dann bei {temp} etwa {time2}, bis das Fleisch durchgegart ist und an der Keule klarer Saft austritt."
+  gravy: "{time} ruhen lassen. Inzwischen {den flour} in etwas Bratfett bräunen, den entfetteten Sud und den Rest {vom stock} einrühren und sämig kochen."
+  tips: "Ein tiefgekühlter Vogel braucht im Kühlschrank mehrere Tage zum Auftauen."
+it:
+  title: Tacchino del Ringraziamento
+  cure: "Strofinate {il turkey} con {il salt} e lasciate in frigorifero, senza coprire, almeno {time}."
+  dress: "Mescolate {il butter+sage+pepper} e spalmate sotto e sopra la pelle. Inserite {il onion}, legate le cosce e adagiate su una griglia, in una teglia con un terzo {del stock}."
+  roast: "Arrostite {time}, poi circa {time2} a {temp}, finché è ben cotto e dalla coscia esce un liquido limpido."
+  gravy: "Fate riposare {time}. Intanto tostate {il flour} in un po' del grasso, unite il fondo sgrassato e il resto {del stock} e fate addensare."
+  tips: "Se è surgelato, servono alcuni giorni per scongelarlo in frigorifero."
