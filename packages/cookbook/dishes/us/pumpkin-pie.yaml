@@ -17,49 +17,49 @@ items:
 steps: { heat-oven: 200C, roast: 35, blind: "15 + 5, during", blend: 10, bake: "45-50 + 2h, 175C" }
 en:
   title: Pumpkin pie
-  roast: "Roast {the pumpkin} under foil for {time}, until very soft."
+  roast: "Roast {the pumpkin.sg} under foil for {time}, until very soft."
   blind: "Line a {pan 23} pie dish with {the pastry}. Bake for {time} with paper and weights, then for {time2} without."
-  blend: "Let {the pumpkin} cool a little, blend until smooth with {the egg+sugar+milk+cinnamon+ginger+nutmeg+salt} and pour into the case."
+  blend: "Let {the pumpkin.sg} cool a little, blend until smooth with {the egg+sugar+milk+cinnamon+ginger+nutmeg+salt} and pour into the case."
   bake: "Bake at {temp} for {time}, until the edge is set and the centre just wobbles. Cool for {time2}, then keep in the fridge."
   tips: "Cracks mean overbaking: it goes on setting as it cools."
 es:
-  title: "Pumpkin pie (pastel de {pumpkin})"
+  title: "Pumpkin pie (pastel de {pumpkin.sg})"
   aka: [tarta de calabaza, pay de calabaza, pie de zapallo]
-  roast: "Asa {el pumpkin} bajo papel de aluminio {time}, hasta que se deshaga."
+  roast: "Asa {el pumpkin.sg} bajo papel de aluminio {time}, hasta que se deshaga."
   blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
-  blend: "Deja templar {el pumpkin}, tritura con {el egg+sugar+milk+cinnamon+ginger+nutmeg+salt} y vierte en la base."
+  blend: "Deja templar {el pumpkin.sg}, tritura con {el egg+sugar+milk+cinnamon+ginger+nutmeg+salt} y vierte en la base."
   bake: "Hornea {time} a {temp}, hasta que solo tiemble el centro. Deja enfriar {time2} y refrigera."
   tips: "Si se agrieta, le ha sobrado horno: termina de cuajar al enfriarse."
 pt:
   title: Torta de abóbora americana
   aka: [tarte de abóbora]
-  roast: "Asse {o pumpkin} sob papel-alumínio por {time}, até amaciar bem."
+  roast: "Asse {o pumpkin.sg} sob papel-alumínio por {time}, até amaciar bem."
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
-  blend: "Deixe {o pumpkin} amornar, bata com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e despeje na base."
+  blend: "Deixe {o pumpkin.sg} amornar, bata com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e despeje na base."
   bake: "Asse a {temp} por {time}, até só o centro tremer. Deixe esfriar por {time2} e guarde na geladeira."
   tips: "Se rachar, passou do ponto: o recheio termina de firmar ao esfriar."
 pt-PT: { title: Tarte de abóbora americana }
 fr:
   title: Pumpkin pie
   aka: [tarte à la citrouille, tarte au potiron sucrée]
-  roast: "Faites rôtir {le pumpkin} {time} sous aluminium, jusqu'à ce que la chair s'écrase."
+  roast: "Faites rôtir {le pumpkin.sg} {time} sous aluminium, jusqu'à ce que la chair s'écrase."
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Faites cuire à blanc {time} avec papier et poids, puis {time2} sans."
-  blend: "Laissez tiédir {le pumpkin}, mixez avec {le egg+sugar+milk+cinnamon+ginger+nutmeg+salt} et versez sur le fond."
+  blend: "Laissez tiédir {le pumpkin.sg}, mixez avec {le egg+sugar+milk+cinnamon+ginger+nutmeg+salt} et versez sur le fond."
   bake: "Enfournez {time} à {temp} : seul le centre doit trembloter. Laissez refroidir {time2}, puis gardez au frais."
   tips: "Des fissures trahissent une cuisson trop longue : elle finit de prendre en refroidissant."
 de:
   title: Pumpkin Pie
   aka: [amerikanischer Kürbiskuchen]
-  roast: "{Den pumpkin} unter Alufolie {time} sehr weich backen."
+  roast: "{Den pumpkin.sg} unter Alufolie {time} sehr weich backen."
   blind: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen. {time} mit Papier und Gewichten blindbacken, dann {time2} ohne."
-  blend: "{Den pumpkin} etwas abkühlen lassen, mit {dem egg+sugar+milk+cinnamon+ginger+nutmeg+salt} fein pürieren und einfüllen."
+  blend: "{Den pumpkin.sg} etwas abkühlen lassen, mit {dem egg+sugar+milk+cinnamon+ginger+nutmeg+salt} fein pürieren und einfüllen."
   bake: "Bei {temp} {time} backen, bis nur noch die Mitte wackelt. {time2} abkühlen lassen und kalt stellen."
   tips: "Risse entstehen durch zu langes Backen. Die Füllung zieht beim Abkühlen nach."
 it:
   title: Pumpkin pie
   aka: [torta di zucca americana]
-  roast: "Cuocete {il pumpkin} in forno sotto alluminio per {time}, finché la polpa si disfa."
+  roast: "Cuocete {il pumpkin.sg} in forno sotto alluminio per {time}, finché la polpa si disfa."
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco {time} con carta e pesi, poi {time2} senza."
-  blend: "Fate intiepidire {il pumpkin}, frullate con {il egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e versate nel guscio."
+  blend: "Fate intiepidire {il pumpkin.sg}, frullate con {il egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e versate nel guscio."
   bake: "Infornate a {temp} per {time}, finché trema solo il centro. Fate raffreddare {time2} e conservate in frigorifero."
   tips: "Le crepe indicano troppa cottura: finisce di rassodarsi raffreddandosi."
