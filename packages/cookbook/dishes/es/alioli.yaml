@@ -1,0 +1,55 @@
+home: [ES]
+family: sauce
+serves: 6
+least: 6
+prep: 3
+aka: [alioli, allioli, ajoaceite]
+items:
+  garlic: 2 clove, core, chopped
+  egg: 1, core, room-temperature
+  oil: 200 ml
+  lemon: lemon-juice or vinegar 2 tsp, minor
+  salt: 0.5 tsp
+steps: { load: 1, blend: 20s, lift: 1 }
+en:
+  title: Spanish alioli
+  aka: [garlic mayonnaise]
+  load: "Put {the egg+garlic+lemon+salt} in a tall, narrow beaker and pour {the oil} on top."
+  blend: "Stand a hand blender on the bottom and run it without moving for {time}, until the base turns white."
+  lift: "Raise it slowly to draw in the rest of the oil. Keep chilled and use within a day."
+  tips: "It is not cooked, so use pasteurised {egg.pl} for children and anyone pregnant or frail."
+es:
+  title: "{aioli} casero"
+  aka: [mayonesa de ajo]
+  load: "Pon {el egg+garlic+lemon+salt} en un vaso alto y estrecho y vierte encima {el oil}."
+  blend: "Apoya la batidora de mano en el fondo y bate {time} sin moverla, hasta que emulsione."
+  lift: "Súbela despacio para ligar el resto del aceite. Guarda en frío y consume en el día."
+  tips: "No se cocina: usa {egg.pl} pasteurizados para niños, embarazadas y personas delicadas."
+pt:
+  title: Alioli espanhol
+  aka: [maionese de alho]
+  load: "Ponha {o egg+garlic+lemon+salt} em um copo alto e estreito e despeje {o oil} por cima."
+  blend: "Apoie o mixer no fundo e bata por {time} sem mexer, até emulsionar."
+  lift: "Suba devagar para ligar o restante do óleo. Guarde na geladeira e use no mesmo dia."
+  tips: "Não vai ao fogo: use {egg.pl} pasteurizados para crianças, grávidas e pessoas frágeis."
+fr:
+  title: Allioli espagnol
+  aka: [mayonnaise à l'ail]
+  load: "Mettez {le egg+garlic+lemon+salt} dans un récipient haut et étroit, puis versez {le oil}."
+  blend: "Posez le mixeur plongeant au fond et mixez {time} sans bouger, jusqu'à ce que la sauce prenne."
+  lift: "Remontez lentement pour incorporer le reste d'huile. Gardez au frais et consommez dans la journée."
+  tips: "Rien n'est cuit : prenez {du egg.pl} pasteurisés pour les enfants, les femmes enceintes et les personnes fragiles."
+de:
+  title: Spanische Alioli
+  aka: [Knoblauchmayonnaise]
+  load: "{Den egg+garlic+lemon+salt} in einen hohen, schmalen Becher geben und {den oil} daraufgießen."
+  blend: "Den Stabmixer auf den Boden stellen und {time} laufen lassen, ohne ihn zu bewegen."
+  lift: "Langsam hochziehen, bis alles Öl gebunden ist. Kalt stellen und am selben Tag verbrauchen."
+  tips: "Die Sauce bleibt roh: Für Kinder, Schwangere und Geschwächte pasteurisierte {egg.pl} nehmen."
+it:
+  title: Alioli spagnola
+  aka: [maionese all'aglio]
+  load: "Mettete {il egg+garlic+lemon+salt} in un bicchiere alto e stretto e versate sopra {il oil}."
+  blend: "Appoggiate il frullatore a immersione sul fondo e azionatelo {time} senza muoverlo."
+  lift: "Sollevatelo piano per legare il resto dell'olio. Tenete in frigo e consumate in giornata."
+  tips: "Non si cuoce: usate {egg.pl} pastorizzate per bambini, donne incinte e persone fragili."

@@ -1,0 +1,56 @@
+home: [ES, AR]
+family: fried
+serves: 4
+prep: 8
+aka: [calamares a la romana, calamares fritos, rabas]
+items:
+  squid: 600 g, core, rings, patted-dry
+  flour: 150 g, core
+  powder: baking-powder 1 tsp, minor
+  fizz: sparkling-water or beer 180 ml, ice-cold
+  lemon: 1, optional, wedges
+  oil: for-frying
+  salt: 1 tsp
+steps: { batter: 3, heat-frying-oil: "5, 185C, of oil", fry: 2 + 7, drain: 1 }
+en:
+  title: Calamares a la romana
+  aka: [fried calamari, battered squid rings, calamari]
+  batter: "Toss {the squid} in a spoonful of {the flour}. Whisk the rest with {the powder+salt+fizz} to a coating batter."
+  fry: "Dip the rings in the batter and fry a few at a time for {time}, until puffed and golden."
+  drain: "Drain on a rack and serve at once[, with {the lemon}]."
+  tips: "Dry the rings very well, or they spit and shed their coating."
+es:
+  title: Calamares a la romana
+  aka: [calamares rebozados]
+  batter: "Pasa {el squid} por una cucharada {del flour}. Bate el resto con {el powder+salt+fizz} hasta tener una pasta espesa."
+  fry: "Baña los aros en la pasta y fríelos por tandas {time}, hasta que se inflen y se doren."
+  drain: "Escurre sobre una rejilla y sirve enseguida[, con {el lemon}]."
+  tips: "Seca muy bien los aros, o saltarán y perderán el rebozado."
+pt:
+  title: Lulas à romana
+  aka: [lula à dorê, anéis de lula empanados]
+  batter: "Passe {o squid} em uma colher {do flour}. Bata o restante com {o powder+salt+fizz} até ter uma massa espessa."
+  fry: "Mergulhe os anéis na massa e frite aos poucos por {time}, até dourar."
+  drain: "Escorra sobre uma grade e sirva logo[, com {o lemon}]."
+  tips: "Seque muito bem os anéis, senão espirram e soltam a massa."
+fr:
+  title: Calamars à la romaine
+  aka: [beignets de calamars, calamars frits]
+  batter: "Roulez {le squid} dans une cuillerée {de flour}. Fouettez le reste avec {le powder+salt+fizz} en une pâte nappante."
+  fry: "Trempez-y les anneaux et faites-les frire {time} par fournées, jusqu'à ce qu'ils soient gonflés et dorés."
+  drain: "Égouttez sur une grille et servez aussitôt[, avec {le lemon}]."
+  tips: "Séchez très bien les anneaux, sinon l'huile gicle et la pâte se détache."
+de:
+  title: Calamares a la romana
+  aka: [frittierte Tintenfischringe, Calamari]
+  batter: "{Den squid} in einem Löffel {vom flour} wenden. Den Rest mit {dem powder+salt+fizz} zu einem dicklichen Teig verrühren."
+  fry: "Die Ringe durch den Teig ziehen und portionsweise {time} goldgelb frittieren."
+  drain: "Auf einem Gitter abtropfen lassen und sofort[ mit {dem lemon}] servieren."
+  tips: "Die Ringe gut trocknen, sonst spritzt es und der Teig hält nicht."
+it:
+  title: Calamari in pastella alla spagnola
+  aka: [anelli di calamaro in pastella]
+  batter: "Passate {il squid} in un cucchiaio di {flour}. Sbattete il resto con {il powder+salt+fizz} fino a una pastella densa."
+  fry: "Immergetevi gli anelli e friggeteli pochi alla volta per {time}, finché sono gonfi e dorati."
+  drain: "Scolate su una gratella e servite subito[, con {il lemon}]."
+  tips: "Asciugate benissimo gli anelli, o schizzano e perdono la pastella."

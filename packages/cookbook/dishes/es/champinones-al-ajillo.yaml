@@ -1,0 +1,53 @@
+home: [ES, MX]
+family: saute
+serves: 4
+prep: 7
+aka: [champiñones al ajillo]
+items:
+  mushroom: 500 g, core, quartered
+  garlic: 5 clove, core, sliced-thin
+  chilli: chilli-flakes 0.5 tsp, optional
+  wine: white-wine or sherry 60 ml, optional
+  parsley: 2 tbsp, minor, chopped
+  oil: olive-oil 4 tbsp
+  salt: 0.5 tsp
+steps: { fry: 2, brown: 8, finish: 2 }
+en:
+  title: Spanish garlic mushrooms
+  aka: [garlic mushrooms]
+  fry: "Fry {the garlic} gently in {the oil} for {time}, until pale gold, and lift out."
+  brown: "Fry {the mushroom} over a high heat for {time}, until the juices have gone and the edges brown."
+  finish: "Add {the garlic+chilli+wine+salt}, toss for {time} and scatter with {the parsley}."
+  tips: "Salt only at the end, or they stew."
+es:
+  title: "{mushroom} al ajillo"
+  fry: "Dora ligeramente {el garlic} {time} en {el oil} y reserva."
+  brown: "Saltea {el mushroom} {time} a fuego fuerte, hasta que se evapore el agua y tomen color."
+  finish: "Añade {el garlic+chilli+wine+salt}, saltea {time} y espolvorea con {el parsley}."
+  tips: "Sala al final, o se cocerán en su agua."
+pt:
+  title: Cogumelos al ajillo
+  aka: [cogumelos ao alho]
+  fry: "Doure de leve {o garlic} {no oil} por {time} e reserve."
+  brown: "Salteie {o mushroom} em fogo alto por {time}, até a água secar e dourarem."
+  finish: "Junte {o garlic+chilli+wine+salt}, mexa por {time} e salpique {o parsley}."
+  tips: "Salgue só no fim, senão cozinham na própria água."
+fr:
+  title: Champignons à l'ail à l'espagnole
+  fry: "Faites blondir {le garlic} {time} dans {le oil} et réservez."
+  brown: "Faites sauter {le mushroom} {time} à feu vif, jusqu'à ce que l'eau s'évapore et qu'ils dorent."
+  finish: "Ajoutez {le garlic+chilli+wine+salt}, remuez {time} et parsemez {de parsley}."
+  tips: "Ne salez qu'à la fin, sinon ils bouillent dans leur eau."
+de:
+  title: Spanische Knoblauchchampignons
+  aka: [Knoblauchchampignons]
+  fry: "{Den garlic} {im oil} in {time} hellgelb braten und herausnehmen."
+  brown: "{Den mushroom} bei starker Hitze {time} braten, bis der Saft verdampft ist und sie bräunen."
+  finish: "{Den garlic+chilli+wine+salt} zugeben, {time} schwenken und mit {dem parsley} bestreuen."
+  tips: "Erst am Ende salzen, sonst ziehen sie Wasser."
+it:
+  title: Funghi al ajillo
+  fry: "Fate imbiondire {il garlic} {nel oil} per {time} e tenete da parte."
+  brown: "Saltate {il mushroom} a fuoco vivo per {time}, finché l'acqua evapora e prendono colore."
+  finish: "Unite {il garlic+chilli+wine+salt}, saltate {time} e cospargete con {il parsley}."
+  tips: "Salate solo alla fine, o si lessano nella loro acqua."

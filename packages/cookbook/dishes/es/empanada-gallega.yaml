@@ -1,0 +1,62 @@
+home: [ES, AR]
+family: empanada
+serves: 6
+difficulty: medium
+prep: 15
+aka: [empanada gallega, empanada de atún]
+items:
+  flour: 450 g, core
+  yeast: 1 tsp
+  water: 200 ml, lukewarm
+  tuna: 300 g, core, drained
+  onion: 3, chopped
+  red-pepper: 2, diced
+  passata: 150 g
+  paprika: 1 tsp, minor
+  oil: olive-oil 150 ml
+  egg: 1, optional, beaten, for-brushing
+  salt: 1.5 tsp
+steps: { fry: 20 + 5, knead: 15, rise: 60, heat-oven: "190C, during", fill: 10, bake: 35-40 }
+en:
+  title: Galician tuna empanada
+  aka: [Spanish tuna pie]
+  fry: "Soften {the onion+red-pepper} in {the oil} for {time}. Drain, saving the oil, then cook with {the passata} for {time2}. Stir in {the tuna} and cool."
+  knead: "Knead {the flour+yeast+paprika+salt+water} with two thirds of the cooled oil until smooth."
+  fill: "Roll into two thin {pan 30x35} sheets. Lay one on a lined baking tray, spread with the filling, cover with the other and twist the edges shut."
+  bake: "Cut a hole in the centre[, brush with {the egg}] and bake for {time}, until golden. Serve warm or cold."
+  tips: "A hot filling makes the base soggy."
+es:
+  title: Empanada gallega de atún
+  fry: "Pocha {el onion+red-pepper} {time} en {el oil}. Escurre, guarda el aceite y cocina {time2} con {el passata}. Añade {el tuna} y deja enfriar."
+  knead: "Amasa {el flour+yeast+paprika+salt+water} con dos tercios del aceite ya tibio, hasta tener una masa lisa."
+  fill: "Estira dos láminas finas de {pan 30x35}. Pon una en una bandeja con papel, reparte el relleno, cubre con la otra y cierra con un repulgo."
+  bake: "Abre un agujero en el centro[, pinta con {el egg}] y hornea {time}, hasta que se dore. Sírvela tibia o fría."
+  tips: "Con el relleno caliente, la base queda húmeda."
+pt:
+  title: Empanada galega de atum
+  fry: "Refogue {o onion+red-pepper} {no oil} por {time}. Escorra, guarde o azeite e cozinhe com {o passata} por {time2}. Junte {o tuna} e deixe esfriar."
+  knead: "Sove {o flour+yeast+paprika+salt+water} com dois terços do azeite já morno, até a massa ficar lisa."
+  fill: "Abra duas placas finas de {pan 30x35}. Ponha uma na assadeira forrada, espalhe o recheio, cubra com a outra e feche torcendo a borda."
+  bake: "Faça um furo no centro[, pincele com {o egg}] e asse por {time}, até dourar. Sirva morna ou fria."
+  tips: "Recheio quente deixa a base encharcada."
+fr:
+  title: Empanada galicienne au thon
+  fry: "Faites fondre {le onion+red-pepper} {time} dans {le oil}. Égouttez en gardant l'huile et cuisez {time2} avec {le passata}. Ajoutez {le tuna} et laissez refroidir."
+  knead: "Pétrissez {le flour+yeast+paprika+salt+water} avec les deux tiers de l'huile tiédie, jusqu'à obtenir une pâte lisse."
+  fill: "Étalez deux fines abaisses de {pan 30x35}. Posez-en une sur une plaque chemisée, garnissez, couvrez de l'autre et roulez les bords."
+  bake: "Percez une cheminée[, dorez avec {le egg}] et enfournez {time}. Servez tiède ou froid."
+  tips: "Une farce chaude détrempe le fond."
+de:
+  title: Galicische Thunfisch-Empanada
+  fry: "{Den onion+red-pepper} {im oil} {time} dünsten. Abgießen, das Öl auffangen und das Gemüse mit {dem passata} {time2} einkochen. {Den tuna} untermischen, abkühlen lassen."
+  knead: "{Den flour+yeast+paprika+salt+water} mit zwei Dritteln des lauwarmen Öls glatt kneten."
+  fill: "Zwei dünne Platten ({pan 30x35}) ausrollen. Eine auf Backpapier legen, die Füllung verteilen, die zweite auflegen und den Rand einrollen."
+  bake: "Mittig ein Loch stechen[, mit {dem egg} bestreichen] und {time} goldbraun backen. Lauwarm oder kalt servieren."
+  tips: "Heiße Füllung weicht den Boden auf."
+it:
+  title: Empanada galiziana al tonno
+  fry: "Stufate {il onion+red-pepper} {nel oil} per {time}. Scolate tenendo l'olio e cuocete {time2} con {il passata}. Unite {il tuna} e fate raffreddare."
+  knead: "Impastate {il flour+yeast+paprika+salt+water} con due terzi dell'olio intiepidito, fino a una pasta liscia."
+  fill: "Stendete due sfoglie sottili di {pan 30x35}. Mettetene una su una teglia foderata, farcite, coprite con l'altra e arrotolate i bordi."
+  bake: "Fate un foro al centro[, spennellate con {il egg}] e infornate {time}, fino a doratura. Servite tiepida o fredda."
+  tips: "Il ripieno caldo inumidisce il fondo."

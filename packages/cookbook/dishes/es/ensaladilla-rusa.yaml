@@ -1,0 +1,57 @@
+home: [ES]
+family: salad
+classic: true
+serves: 4
+prep: 10
+aka: [ensaladilla rusa, ensaladilla]
+items:
+  potato: 600 g, core, unpeeled
+  carrot: 2, peeled
+  pea: 100 g, optional
+  egg: 2, optional, hard-boiled, chopped
+  tuna: 150 g, optional, drained
+  green-olive: 50 g, optional, sliced
+  mayonnaise: 200 g, core
+  salt: to-taste
+steps: { boil: 25 + 4, dice: 20, mix: 3, chill: 1h }
+en:
+  title: Ensaladilla rusa
+  aka: [Spanish potato salad]
+  boil: "Simmer {the potato+carrot} whole in water for {time}, until tender[, adding {the pea} for the last {time2}]."
+  dice: "Drain and cool, then peel and dice small, crushing a little with a fork."
+  mix: "Fold in {the egg+tuna+green-olive+mayonnaise} and season with {salt}."
+  tips: "Dress the vegetables only when cold, or the sauce will split."
+es:
+  title: Ensaladilla rusa
+  boil: "Cuece {el potato+carrot} en agua, sin trocear, durante {time}, hasta que todo esté tierno[; añade {el pea} cuando falten {time2}]."
+  dice: "Escurre, deja enfriar, pela y corta en dados pequeños, aplastando un poco con el tenedor."
+  mix: "Incorpora {el egg+tuna+green-olive+mayonnaise} y ajusta de {salt}."
+  tips: "Mezcla solo cuando la verdura esté fría, o la salsa se cortará."
+pt:
+  title: Ensaladilla espanhola
+  aka: [salada russa espanhola]
+  boil: "Cozinhe {o potato+carrot} em água, sem cortar, por {time}, até amaciar[; junte {o pea} nos últimos {time2}]."
+  dice: "Escorra, deixe esfriar, descasque e corte em cubinhos, amassando um pouco com o garfo."
+  mix: "Misture {o egg+tuna+green-olive+mayonnaise} e acerte {o salt}."
+  tips: "Só misture com os legumes frios, senão o molho talha."
+fr:
+  title: Ensaladilla rusa
+  aka: [salade russe espagnole]
+  boil: "Cuisez {le potato+carrot} à l'eau {time}, sans les couper, jusqu'à ce qu'une lame y entre sans résistance[ ; ajoutez {le pea} {time2} avant la fin]."
+  dice: "Égouttez, laissez refroidir, pelez et taillez en petits dés, en écrasant un peu à la fourchette."
+  mix: "Incorporez {le egg+tuna+green-olive+mayonnaise} et rectifiez en {salt}."
+  tips: "Attendez que les légumes soient froids, sinon la sauce tourne."
+de:
+  title: Ensaladilla rusa
+  aka: [spanischer Kartoffelsalat]
+  boil: "{Den potato+carrot} im Ganzen in Wasser {time} weich kochen[, {den pea} die letzten {time2} mitgaren]."
+  dice: "Abgießen, auskühlen lassen, pellen und klein würfeln. Mit der Gabel leicht andrücken."
+  mix: "{Den egg+tuna+green-olive+mayonnaise} unterheben und mit {salt} abschmecken."
+  tips: "Das Gemüse muss kalt sein, sonst gerinnt die Sauce."
+it:
+  title: Ensaladilla spagnola
+  aka: [insalata russa spagnola]
+  boil: "Lessate {il potato+carrot} senza tagliare per {time}, finché tutto è tenero[; unite {il pea} negli ultimi {time2}]."
+  dice: "Scolate, fate raffreddare, pelate e tagliate a dadini, schiacciando un poco con la forchetta."
+  mix: "Incorporate {il egg+tuna+green-olive+mayonnaise} e regolate di {salt}."
+  tips: "Condite solo a verdure fredde, o la salsa si separa."

@@ -1,0 +1,54 @@
+home: [ES]
+family: beans
+classic: true
+serves: 6
+prep: 5
+aka: [fabada, fabada asturiana]
+items:
+  beans: dried-white-bean 500 g, core
+  chorizo: 250 g, core, whole
+  black-pudding: 200 g, whole
+  pork: pancetta or salt-pork 200 g, whole
+  saffron: 1 pinch, optional
+  water: 2 l
+  salt: to-taste
+steps: { soak: "12h, of beans", boil: 10, simmer: 2h, rest: 20 }
+en:
+  title: Fabada asturiana
+  aka: [Asturian bean stew]
+  boil: "Put {the beans} in a wide pot with {the water}. Boil hard for {time} and skim."
+  simmer: "Add {the chorizo+black-pudding+pork+saffron} and barely simmer for {time}, until the beans are creamy and the meat is tender. Add a splash of cold water two or three times to keep them covered."
+  rest: "Season with {salt} and rest for {time}. Slice the meats and serve on top."
+  tips: "Shake the pot instead of stirring, so that nothing breaks."
+es:
+  title: Fabada asturiana
+  aka: [fabes, alubias con chorizo]
+  boil: "Pon {el beans} en una olla ancha con {el water}. Hierve {time} a fuego fuerte y retira la espuma."
+  simmer: "Añade {el chorizo+black-pudding+pork+saffron} y cuece {time} a fuego mínimo, hasta que todo esté tierno. Corta el hervor dos o tres veces con un chorrito de agua fría."
+  rest: "Ajusta de {salt} y deja reposar {time}. Trocea el compango y sírvelo encima."
+  tips: "Mueve la olla en vaivén en lugar de remover, para que nada se rompa."
+pt:
+  title: Fabada asturiana
+  boil: "Ponha {o beans} em uma panela larga com {o water}. Ferva em fogo alto por {time} e retire a espuma."
+  simmer: "Junte {o chorizo+black-pudding+pork+saffron} e cozinhe em fogo baixo por {time}, até tudo ficar macio. Acrescente um pouco de água fria duas ou três vezes."
+  rest: "Acerte {o salt} e deixe descansar por {time}. Corte as carnes e sirva por cima."
+  tips: "Balance a panela em vez de mexer, para os grãos não se desfazerem."
+fr:
+  title: Fabada asturienne
+  boil: "Mettez {le beans} dans une cocotte avec {le water}. Faites bouillir {time} à gros bouillons et écumez."
+  simmer: "Ajoutez {le chorizo+black-pudding+pork+saffron} et laissez à peine frémir {time}, jusqu'à ce que tout soit tendre. Mouillez deux ou trois fois d'un peu d'eau froide."
+  rest: "Rectifiez en {salt} et laissez reposer {time}. Tranchez les viandes et servez-les dessus."
+  tips: "Secouez la cocotte au lieu de remuer, pour ne rien écraser."
+de:
+  title: Fabada asturiana
+  aka: [asturischer Bohneneintopf]
+  boil: "{Den beans} mit {dem water} in einem weiten Topf {time} sprudelnd kochen und abschäumen."
+  simmer: "{Den chorizo+black-pudding+pork+saffron} zugeben und {time} ganz leise köcheln lassen, bis alles weich ist. Ab und zu einen Schuss kaltes Wasser zugießen."
+  rest: "Mit {salt} abschmecken und {time} ruhen lassen. Fleisch und Wurst aufschneiden und darauf anrichten."
+  tips: "Den Topf rütteln statt rühren, dann zerfällt nichts."
+it:
+  title: Fabada asturiana
+  boil: "Mettete {il beans} in una pentola larga con {il water}. Fate bollire {time} a fuoco vivo e schiumate."
+  simmer: "Unite {il chorizo+black-pudding+pork+saffron} e fate appena fremere {time}, finché tutto è tenero. Aggiungete due o tre volte un goccio di acqua fredda."
+  rest: "Regolate di {salt} e fate riposare {time}. Affettate le carni e servitele sopra."
+  tips: "Scuotete la pentola invece di mescolare, così non si rompe nulla."

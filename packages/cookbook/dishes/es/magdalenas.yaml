@@ -1,0 +1,53 @@
+home: [ES]
+family: muffin
+serves: 6
+prep: 5
+aka: [magdalenas, magdalenas caseras]
+items:
+  flour: 210 g, core
+  egg: 2, core
+  sugar: 170 g
+  oil: 150 ml
+  milk: 80 ml
+  powder: baking-powder 2 tsp
+  zest: lemon-zest or orange-zest 2 tsp, minor
+steps: { whisk: 6, mix: 3, chill: 1h, heat-oven: "210C, during", bake: 14-16 }
+en:
+  title: Magdalenas
+  aka: [Spanish muffins]
+  whisk: "Set aside a spoonful of {the sugar}. Whisk the rest with {the egg} for {time}, until pale and tripled in volume."
+  mix: "Whisk in {the oil+milk+zest}, then sift in {the flour+powder} and fold until smooth."
+  bake: "Fill paper cases in a muffin tin three quarters full and sprinkle with the reserved {sugar}. Bake for {time}, until domed and golden."
+  tips: "Cold batter in a hot oven is what makes the peak."
+es:
+  title: Magdalenas caseras
+  whisk: "Aparta una cucharada {del sugar}. Bate el resto con {el egg} {time}, hasta que blanquee y triplique su volumen."
+  mix: "Añade {el oil+milk+zest}, tamiza encima {el flour+powder} y mezcla con suavidad."
+  bake: "Llena tres cuartos de cada cápsula, dentro de un molde rígido, y espolvorea {el sugar} que apartaste. Hornea {time}, hasta que suban y se doren."
+  tips: "El copete sale del contraste entre masa fría y horno fuerte."
+pt:
+  title: Magdalenas espanholas
+  whisk: "Reserve uma colher {do sugar}. Bata o restante com {o egg} por {time}, até clarear e triplicar de volume."
+  mix: "Junte {o oil+milk+zest}, peneire {o flour+powder} por cima e misture com delicadeza."
+  bake: "Encha três quartos de cada forminha e polvilhe {o sugar} que reservou. Asse por {time}, até crescerem e dourarem."
+  tips: "Massa gelada em forno quente é o que forma o topete."
+fr:
+  title: Magdalenas espagnoles
+  aka: [madeleines espagnoles]
+  whisk: "Réservez une cuillerée {de sugar}. Fouettez le reste avec {le egg} {time}, jusqu'à ce que le mélange triple de volume."
+  mix: "Ajoutez {le oil+milk+zest}, tamisez {le flour+powder} dessus et mélangez délicatement."
+  bake: "Remplissez aux trois quarts des caissettes posées dans un moule à muffins et saupoudrez du reste {de sugar}. Enfournez {time}, jusqu'à ce qu'elles soient bombées et dorées."
+  tips: "C'est le choc entre pâte froide et four chaud qui fait la bosse."
+de:
+  title: Magdalenas
+  aka: [spanische Muffins]
+  whisk: "Einen Löffel {vom sugar} beiseitestellen. Den Rest mit {dem egg} {time} hell und dickschaumig schlagen."
+  mix: "{Den oil+milk+zest} einrühren, {den flour+powder} darübersieben und unterheben."
+  bake: "Papierförmchen im Muffinblech zu drei Vierteln füllen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen."
+  tips: "Kalter Teig im heißen Ofen ergibt die typische Kuppe."
+it:
+  title: Magdalenas spagnole
+  whisk: "Tenete da parte un cucchiaio di {sugar}. Montate il resto con {il egg} per {time}, finché triplica di volume."
+  mix: "Unite {il oil+milk+zest}, setacciate sopra {il flour+powder} e amalgamate con delicatezza."
+  bake: "Riempite per tre quarti i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}. Infornate {time}, finché sono gonfie e dorate."
+  tips: "La cupola nasce dall'impasto freddo nel forno ben caldo."

@@ -1,0 +1,65 @@
+home: [ES]
+family: stew
+serves: 4
+prep: 12
+aka: [marmitako, marmitako de bonito]
+items:
+  fish: tuna-steak 500 g, core, cubed
+  potato: 800 g, core, peeled
+  onion: 1, chopped-fine
+  green-pepper: 2, diced
+  tomato: 2, grated
+  garlic: 2 clove, minor, chopped
+  paprika: 2 tsp, minor
+  stock: fish-stock 900 ml
+  oil: olive-oil 4 tbsp
+  salt: 1 tsp
+steps: { fry: 10 + 5, crack: 3, simmer: 25, finish: 5 }
+en:
+  title: Marmitako
+  aka: [Basque tuna stew]
+  fry: "Soften {the onion+green-pepper+garlic} in {the oil} for {time}. Add {the paprika+tomato} and cook for {time2}."
+  crack: "Cut partway into {the potato}, snap off chunks and stir them in."
+  simmer: "Add {the stock} and simmer for {time}, until tender. Crush a few chunks to thicken the broth."
+  finish: "Stir in {the fish+salt}, cover and turn off the heat. Leave for {time}, until just opaque."
+  tips: "When reheating, stop short of a boil or the fish dries out."
+es:
+  title: Marmitako
+  aka: [marmitako de atún]
+  fry: "Pocha {el onion+green-pepper+garlic} {time} en {el oil}. Añade {el paprika+tomato} y cocina {time2}."
+  crack: "Chasca {el potato} en trozos, para que suelten almidón, y rehoga."
+  simmer: "Cubre con {el stock} y cuece {time}, hasta que todo esté tierno. Aplasta unos trozos para espesar."
+  finish: "Incorpora {el fish+salt}, tapa y apaga el fuego. Deja reposar {time}: se hace con el calor del guiso."
+  tips: "Al recalentarlo, que no hierva, o el pescado quedará seco."
+pt:
+  title: Marmitako
+  aka: [ensopado basco de atum]
+  fry: "Refogue {o onion+green-pepper+garlic} {no oil} por {time}. Junte {o paprika+tomato} e cozinhe por {time2}."
+  crack: "Lasque {o potato} em pedaços, para soltar amido, e misture."
+  simmer: "Cubra com {o stock} e cozinhe por {time}, até amaciar. Amasse alguns pedaços para engrossar."
+  finish: "Junte {o fish+salt}, tampe e desligue o fogo. Espere {time}: o calor da panela basta."
+  tips: "Ao requentar, não deixe ferver, senão o peixe resseca."
+fr:
+  title: Marmitako
+  aka: [ragoût de thon basque]
+  fry: "Faites fondre {le onion+green-pepper+garlic} {time} dans {le oil}. Ajoutez {le paprika+tomato} et cuisez {time2}."
+  crack: "Entaillez {le potato}, cassez-en des morceaux et ajoutez-les."
+  simmer: "Mouillez avec {le stock} et laissez mijoter {time}, jusqu'à ce que tout soit tendre. Écrasez quelques morceaux pour lier."
+  finish: "Ajoutez {le fish+salt}, couvrez et coupez le feu. Laissez pocher {time}."
+  tips: "Réchauffez sans faire bouillir, sinon le poisson sèche."
+de:
+  title: Marmitako
+  aka: [baskischer Thunfischeintopf]
+  fry: "{Den onion+green-pepper+garlic} {im oil} {time} dünsten. {Den paprika+tomato} zugeben und {time2} einkochen."
+  crack: "{Den potato} einschneiden, in Stücke brechen und unterrühren."
+  simmer: "{Den stock} zugießen und {time} weich köcheln. Einige Stücke zum Binden zerdrücken."
+  finish: "{Den fish+salt} zugeben, den Herd ausschalten und zugedeckt {time} gar ziehen lassen."
+  tips: "Beim Aufwärmen nicht kochen, sonst wird der Fisch trocken."
+it:
+  title: Marmitako
+  aka: [stufato basco di tonno]
+  fry: "Fate appassire {il onion+green-pepper+garlic} {nel oil} per {time}. Unite {il paprika+tomato} e cuocete {time2}."
+  crack: "Incidete {il potato}, staccate dei pezzi facendo leva e uniteli."
+  simmer: "Coprite con {il stock} e cuocete {time}, finché tutto è tenero. Schiacciate qualche pezzo per addensare."
+  finish: "Aggiungete {il fish+salt}, coprite e spegnete. Lasciate {time}: basta il calore della pentola."
+  tips: "Riscaldatelo senza far bollire, o il pesce si asciuga."

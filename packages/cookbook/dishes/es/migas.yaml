@@ -1,0 +1,61 @@
+home: [ES]
+family: saute
+classic: true
+serves: 4
+prep: 12
+aka: [migas, migas de pan, migas extremeñas, migas manchegas]
+items:
+  bread: 400 g, core, stale, diced-small
+  garlic: 6 clove, bruised
+  chorizo: 150 g, optional, diced
+  pancetta: or bacon 120 g, optional, diced
+  paprika: smoked-paprika or paprika 1 tsp, minor
+  grape: 150 g, optional
+  oil: olive-oil 6 tbsp
+  water: 150 ml
+  salt: 0.5 tsp
+steps: { damp: 60, fry: 7, stir: 20, finish: 2 }
+en:
+  title: Migas
+  aka: [Spanish fried breadcrumbs]
+  damp: "Dissolve {the salt} in {the water} and sprinkle over {the bread}, which should be damp, never wet. Leave under a cloth for {time}."
+  fry: "Brown {the garlic+pancetta+chorizo} in {the oil} in a deep frying pan for {time}. Lift out, leaving the fat."
+  stir: "Off the heat add {the paprika}, then {the bread}. Turn and chop over a medium-low heat for {time}, until the crumbs are loose and golden."
+  finish: "Stir {the garlic+pancetta+chorizo} back in and serve hot[, with {the grape}]."
+  tips: "Use a dense country loaf, two or three days old."
+es:
+  title: Migas de pastor
+  aka: [migas del pastor, migas con chorizo]
+  damp: "Disuelve {el salt} en {el water} y salpica {el bread}: debe quedar húmedo, no empapado. Deja reposar {time} bajo un paño."
+  fry: "Dora {el garlic+pancetta+chorizo} {time} en una sartén honda con {el oil}. Reserva y deja la grasa."
+  stir: "Fuera del fuego, añade {el paprika} y luego {el bread}. Remueve y pica con la espumadera {time} a fuego medio-bajo, hasta que las migas estén sueltas y doradas."
+  finish: "Incorpora de nuevo {el garlic+pancetta+chorizo} y sirve bien caliente[, con {el grape}]."
+  tips: "Lo mejor es una hogaza de miga prieta, de dos o tres días."
+pt:
+  title: Migas espanholas
+  damp: "Dissolva {o salt} {no water} e salpique {o bread}, só para umedecer. Deixe sob um pano por {time}."
+  fry: "Doure {o garlic+pancetta+chorizo} {no oil} por {time}, em uma frigideira funda. Retire, deixando a gordura."
+  stir: "Fora do fogo, junte {o paprika} e depois {o bread}. Mexa e pique em fogo baixo por {time}, até as migas ficarem soltas e douradas."
+  finish: "Misture de novo {o garlic+pancetta+chorizo} e sirva bem quente[, com {o grape}]."
+  tips: "Prefira um pão rústico de miolo denso, de dois ou três dias."
+fr:
+  title: Migas espagnoles
+  damp: "Dissolvez {le salt} dans {le water} et aspergez-en {le bread}, sans détremper. Laissez {time} sous un linge."
+  fry: "Faites dorer {le garlic+pancetta+chorizo} {time} dans {le oil}, en sauteuse. Réservez en laissant le gras."
+  stir: "Hors du feu, ajoutez {le paprika}, puis {le bread}. Remuez et émiettez {time} à feu moyen-doux, jusqu'à ce que les miettes se détachent et dorent."
+  finish: "Remettez {le garlic+pancetta+chorizo} et servez bien chaud[, avec {le grape}]."
+  tips: "Prenez une miche à mie serrée, de deux ou trois jours."
+de:
+  title: Spanische Migas
+  damp: "{Den salt} {im water} auflösen und {den bread} damit nur anfeuchten. Unter einem Tuch {time} ziehen lassen."
+  fry: "{Den garlic+pancetta+chorizo} in einer tiefen Pfanne {im oil} {time} bräunen. Herausheben, das Fett bleibt in der Pfanne."
+  stir: "Neben dem Herd {den paprika}, dann {den bread} zugeben. Bei mäßiger Hitze {time} wenden und zerstoßen, bis die Krumen locker und goldbraun sind."
+  finish: "{Den garlic+pancetta+chorizo} wieder untermischen und heiß[ mit {dem grape}] servieren."
+  tips: "Am besten eignet sich ein festes Landbrot, zwei bis drei Tage alt."
+it:
+  title: Migas spagnole
+  damp: "Sciogliete {il salt} {nel water} e spruzzate {il bread}, senza inzuppare. Lasciate {time} sotto un telo."
+  fry: "Rosolate {il garlic+pancetta+chorizo} {nel oil} per {time}, in una padella alta. Togliete lasciando il grasso."
+  stir: "Fuori dal fuoco unite {il paprika}, poi {il bread}. Girate e sminuzzate {time} a fuoco medio-basso, finché le briciole sono sgranate e dorate."
+  finish: "Rimettete {il garlic+pancetta+chorizo} e servite ben caldo[, con {il grape}]."
+  tips: "Usate una pagnotta a mollica fitta, di due o tre giorni."

@@ -1,0 +1,58 @@
+home: [ES, MX]
+family: custard
+serves: 4
+prep: 3
+aka: [natillas, natillas caseras]
+items:
+  milk: 600 ml, core
+  yolk: egg-yolk 4, core
+  sugar: 70 g
+  cornstarch: 15 g
+  vanilla: 1 tsp, minor
+  biscuit: plain-biscuit 4, optional
+  cinnamon: 0.5 tsp, minor
+steps: { warm: 5, whisk: 3, thicken: 8, top: 2, chill: 2h }
+en:
+  title: Natillas
+  aka: [Spanish custard]
+  warm: "Heat {the milk+vanilla} until steaming."
+  whisk: "Whisk {the yolk+sugar+cornstarch} until smooth, then whisk in the hot liquid little by little."
+  thicken: "Stir over a low heat for {time}, without boiling, until it coats the spoon thickly."
+  top: "Pour into bowls[, lay {the biscuit} on top] and dust with {the cinnamon}."
+  tips: "If lumps form, a quick blitz with a hand blender saves it."
+es:
+  title: Natillas caseras
+  warm: "Calienta {el milk+vanilla} hasta que humee."
+  whisk: "Bate {el yolk+sugar+cornstarch} y añade el líquido caliente poco a poco, sin dejar de batir."
+  thicken: "Remueve {time} a fuego suave, sin que hierva, hasta que cubra bien la cuchara."
+  top: "Reparte en cuencos[, pon encima {el biscuit}] y espolvorea con {el cinnamon}."
+  tips: "Si salen grumos, se arreglan con un golpe de batidora."
+pt:
+  title: Natillas
+  warm: "Aqueça {o milk+vanilla} até soltar vapor."
+  whisk: "Bata {o yolk+sugar+cornstarch} e junte o líquido quente aos poucos, sem parar de mexer."
+  thicken: "Mexa em fogo baixo por {time}, sem ferver, até cobrir bem a colher."
+  top: "Distribua em tigelas[, ponha {o biscuit} por cima] e polvilhe {o cinnamon}."
+  tips: "Se formar grumos, passe por uma peneira."
+fr:
+  title: Natillas
+  warm: "Chauffez {le milk+vanilla} sans faire bouillir."
+  whisk: "Fouettez {le yolk+sugar+cornstarch}, puis versez peu à peu le liquide chaud en fouettant."
+  thicken: "Remuez {time} à feu doux, sans bouillir, jusqu'à ce que le mélange nappe bien la cuillère."
+  top: "Répartissez dans des coupelles[, posez {le biscuit} dessus] et saupoudrez {de cinnamon}."
+  tips: "En cas de grumeaux, donnez un coup de mixeur."
+de:
+  title: Natillas
+  aka: [spanische Vanillecreme]
+  warm: "{Den milk+vanilla} bis kurz vor dem Kochen erhitzen."
+  whisk: "{Den yolk+sugar+cornstarch} glatt rühren und die heiße Flüssigkeit nach und nach unterschlagen."
+  thicken: "Bei schwacher Hitze {time} rühren, bis die Creme den Löffel dick überzieht. Nicht kochen."
+  top: "In Schälchen füllen[, {den biscuit} auflegen] und mit {dem cinnamon} bestäuben."
+  tips: "Klümpchen verschwinden mit dem Stabmixer."
+it:
+  title: Natillas
+  warm: "Scaldate {il milk+vanilla} senza far bollire."
+  whisk: "Sbattete {il yolk+sugar+cornstarch} e versate a poco a poco il liquido caldo, mescolando."
+  thicken: "Mescolate {time} a fuoco dolce, senza bollire, finché la crema vela bene il cucchiaio."
+  top: "Dividete in coppette[, appoggiate sopra {il biscuit}] e spolverate con {il cinnamon}."
+  tips: "Se si formano grumi, basta un colpo di frullatore."

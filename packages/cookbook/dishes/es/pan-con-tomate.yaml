@@ -1,0 +1,53 @@
+home: [ES]
+family: toast
+serves: 2
+prep: 2
+aka: [pan con tomate, pa amb tomàquet, pan tumaca]
+items:
+  bread: 4 slice, core
+  tomato: 2, core, very-ripe, halved
+  garlic: 1 clove, optional, halved
+  oil: olive-oil 2 tbsp
+  salt: 1 pinch
+steps: { toast: 3, rub: 2, dress: 1 }
+en:
+  title: Pan con tomate
+  aka: [Catalan tomato bread]
+  toast: "Toast {the bread} until crisp on the outside[, then rub lightly with {the garlic}]."
+  rub: "Rub with the cut side of {the tomato}, squeezing until only the skin is left."
+  dress: "Sprinkle with {the salt}, pour {the oil} over and eat at once."
+  serve: "As it is, or with {serrano-ham}."
+es:
+  title: "Pan con {tomato.sg}"
+  aka: [tostada con tomate, pantumaca]
+  toast: "Tuesta {el bread} hasta que cruja por fuera[ y frota ligeramente con {el garlic}]."
+  rub: "Restriega {el tomato} por el lado del corte, apretando hasta que solo quede la piel."
+  dress: "Reparte {el salt}, riega con {el oil} y sirve enseguida."
+  serve: "Tal cual o con {serrano-ham}."
+pt:
+  title: Pão com tomate à catalã
+  toast: "Toste {o bread} até ficar crocante por fora[ e esfregue de leve {o garlic}]."
+  rub: "Esfregue {o tomato} pelo lado cortado, apertando até sobrar só a pele."
+  dress: "Salpique {o salt}, regue com {o oil} e sirva em seguida."
+  serve: "Puro ou com {serrano-ham}."
+fr:
+  title: Pan con tomate
+  aka: [pain à la tomate]
+  toast: "Faites griller {le bread}[, puis frottez légèrement avec {le garlic}]."
+  rub: "Frottez avec {le tomato}, côté chair, en pressant jusqu'à ce qu'il ne reste que la peau."
+  dress: "Saupoudrez {de salt}, arrosez avec {le oil} et servez aussitôt."
+  serve: "Nature ou avec {du serrano-ham}."
+de:
+  title: Pa amb tomàquet
+  aka: [katalanisches Tomatenbrot]
+  toast: "{Den bread} knusprig rösten[ und leicht mit {dem garlic} einreiben]."
+  rub: "{Den tomato} mit der Schnittfläche darüberreiben, bis nur die Haut übrig ist."
+  dress: "Mit {dem salt} bestreuen, mit {dem oil} beträufeln und sofort essen."
+  serve: "Pur oder mit {serrano-ham}."
+it:
+  title: Pan con tomate
+  aka: [pane e pomodoro alla catalana]
+  toast: "Tostate {il bread} finché è croccante fuori[ e strofinate appena con {il garlic}]."
+  rub: "Sfregate {il tomato} dal lato del taglio, premendo finché resta solo la buccia."
+  dress: "Condite con {il salt+oil} e servite subito."
+  serve: "Così com'è o con {serrano-ham}."

@@ -1,0 +1,56 @@
+home: [ES]
+family: potatoes
+serves: 4
+prep: 4
+aka: [papas arrugadas, papas con mojo, mojo picón]
+items:
+  potato: new-potato or potato 800 g, core, scrubbed
+  garlic: 4 clove
+  chilli: dried-chilli 1, minor
+  paprika: 1 tbsp
+  cumin: 1 tsp, minor
+  vinegar: 2 tbsp, minor
+  oil: olive-oil 100 ml
+  salt: to-taste
+steps: { boil: 20, mojo: "6, during", dry: 5 }
+en:
+  title: Papas arrugadas with mojo picón
+  aka: [Canarian potatoes, wrinkly potatoes]
+  boil: "Barely cover {the potato} with water, add a big handful of {salt} and boil for {time}, until tender."
+  mojo: "Pound {the garlic+chilli+cumin} with a pinch of {salt}. Work in {the paprika+vinegar}, then {the oil}."
+  dry: "Drain the pan and shake it over a low heat for {time}, until the skins wrinkle and turn white. Serve with the sauce."
+  tips: "Choose small ones of equal size, with unbroken skins."
+es:
+  title: "{potato} arrugadas con mojo picón"
+  boil: "Cubre apenas {el potato} con agua, añade un buen puñado de {salt} y cuece {time}, hasta que estén tiernas."
+  mojo: "Machaca {el garlic+chilli+cumin} con una pizca de {salt}. Añade {el paprika+vinegar} y liga con {el oil}."
+  dry: "Escurre y sacude la olla {time} a fuego suave, hasta que la piel se arrugue y blanquee. Sirve con el mojo."
+  tips: "Elígelas pequeñas, parejas y con la piel intacta."
+pt:
+  title: Papas arrugadas com mojo picón
+  aka: [batatas das Canárias]
+  boil: "Mal cubra {o potato} com água, junte um bom punhado de {salt} e cozinhe por {time}, até amaciar."
+  mojo: "Soque {o garlic+chilli+cumin} com uma pitada de {salt}. Junte {o paprika+vinegar} e ligue com {o oil}."
+  dry: "Escorra e sacuda a panela em fogo baixo por {time}, até a casca enrugar e ficar branca. Sirva com o molho."
+  tips: "Escolha as pequenas, do mesmo tamanho e com a casca inteira."
+fr:
+  title: Papas arrugadas au mojo picón
+  aka: [pommes de terre canariennes]
+  boil: "Couvrez {le potato} d'eau à hauteur, ajoutez une bonne poignée {de salt} et cuisez {time}, jusqu'à ce qu'elles soient tendres."
+  mojo: "Pilez {le garlic+chilli+cumin} avec une pincée {de salt}. Ajoutez {le paprika+vinegar} et montez avec {le oil}."
+  dry: "Égouttez et secouez la casserole {time} à feu doux, jusqu'à ce que la peau se ride et blanchisse. Servez avec la sauce."
+  tips: "Choisissez-les petites, de même taille, à la peau intacte."
+de:
+  title: Papas arrugadas mit Mojo picón
+  aka: [Runzelkartoffeln, kanarische Kartoffeln]
+  boil: "{Den potato} knapp mit Wasser bedecken, eine gute Handvoll {salt} zugeben und {time} weich kochen."
+  mojo: "{Den garlic+chilli+cumin} mit einer Prise {salt} zerstoßen. {Den paprika+vinegar}, dann {den oil} einarbeiten."
+  dry: "Abgießen und den Topf bei schwacher Hitze {time} rütteln, bis die Schale runzlig und weiß wird. Mit der Sauce servieren."
+  tips: "Kleine, gleich große Knollen mit unverletzter Schale wählen."
+it:
+  title: Papas arrugadas con mojo picón
+  aka: [patate delle Canarie]
+  boil: "Coprite a filo d'acqua {il potato}, unite una bella manciata di {salt} e lessate {time}, finché sono tenere."
+  mojo: "Pestate {il garlic+chilli+cumin} con un pizzico di {salt}. Unite {il paprika+vinegar} e legate con {il oil}."
+  dry: "Scolate e scuotete la pentola {time} a fuoco basso, finché la buccia raggrinzisce e imbianca. Servite con la salsa."
+  tips: "Sceglietele piccole, uguali e con la buccia intatta."

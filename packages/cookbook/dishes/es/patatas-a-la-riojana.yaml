@@ -1,0 +1,60 @@
+home: [ES]
+family: stew
+serves: 4
+prep: 10
+aka: [patatas a la riojana, patatas con chorizo]
+items:
+  potato: 1 kg, core, peeled
+  chorizo: 200 g, core, sliced-thick
+  onion: 1, chopped-fine
+  green-pepper: 1, optional, diced
+  garlic: 2 clove, minor, chopped
+  paprika: smoked-paprika or paprika 2 tsp, minor
+  bay: bay-leaf 1, optional
+  oil: olive-oil 3 tbsp
+  water: 900 ml
+  salt: 1 tsp
+steps: { fry: 8 + 2, crack: 4, simmer: 30, rest: 10 }
+en:
+  title: Rioja potato and chorizo stew
+  fry: "Soften {the onion+green-pepper+garlic} in {the oil} for {time}. Add {the chorizo} and fry for {time2}."
+  crack: "Cut partway into {the potato} and snap off chunks: the rough edges thicken the stew. Stir in with {the paprika}."
+  simmer: "Add {the water+bay+salt} and simmer, half covered, for {time}, until very tender."
+  rest: "Crush a few pieces into the broth and rest for {time}."
+  serve: "With {pickled-chilli}."
+es:
+  title: "{potato} a la riojana"
+  fry: "Pocha {el onion+green-pepper+garlic} {time} en {el oil}. Añade {el chorizo} y rehoga {time2}."
+  crack: "Chasca {el potato}: mete el cuchillo y arranca cada trozo, para que suelte almidón. Rehoga con {el paprika}."
+  simmer: "Agrega {el water+bay+salt} y cuece {time} a medio tapar, hasta que todo esté muy tierno."
+  rest: "Aplasta unos trozos en el caldo y deja reposar {time}."
+  serve: "Con {pickled-chilli}."
+pt:
+  title: Batatas à riojana
+  fry: "Refogue {o onion+green-pepper+garlic} {no oil} por {time}. Junte {o chorizo} e frite por {time2}."
+  crack: "Lasque {o potato}: enfie a faca e quebre cada pedaço, para soltar amido. Misture na panela com {o paprika}."
+  simmer: "Acrescente {o water+bay+salt} e cozinhe com a tampa entreaberta por {time}, até ficar bem macio."
+  rest: "Amasse alguns pedaços no caldo e deixe descansar por {time}."
+  serve: "Com {pickled-chilli}."
+fr:
+  title: Pommes de terre à la riojana
+  aka: [ragoût de pommes de terre au chorizo]
+  fry: "Faites fondre {le onion+green-pepper+garlic} {time} dans {le oil}. Ajoutez {le chorizo} et faites revenir {time2}."
+  crack: "Entaillez {le potato} et cassez-en des morceaux : leur amidon liera la sauce. Ajoutez-les avec {le paprika}."
+  simmer: "Ajoutez {le water+bay+salt} et laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit fondant."
+  rest: "Écrasez quelques morceaux dans le jus et laissez reposer {time}."
+  serve: "Avec {du pickled-chilli}."
+de:
+  title: "Rioja-Eintopf mit {potato} und Chorizo"
+  fry: "{Den onion+green-pepper+garlic} {im oil} {time} dünsten. {Den chorizo} {time2} mitbraten."
+  crack: "{Den potato} nur einschneiden und Stücke abbrechen, so bindet der Eintopf besser. Mit {dem paprika} unterrühren."
+  simmer: "{Den water+bay+salt} zugeben und halb zugedeckt {time} ganz weich köcheln."
+  rest: "Einige Stücke im Sud zerdrücken und {time} ziehen lassen."
+  serve: "Dazu {pickled-chilli} reichen."
+it:
+  title: Patate alla riojana
+  fry: "Fate appassire {il onion+green-pepper+garlic} {nel oil} per {time}. Unite {il chorizo} e rosolate {time2}."
+  crack: "Incidete {il potato} e staccate i pezzi facendo leva, così rilasciano amido. Uniteli con {il paprika}."
+  simmer: "Aggiungete {il water+bay+salt} e cuocete {time} con il coperchio socchiuso, finché tutto è tenerissimo."
+  rest: "Schiacciate qualche pezzo nel sugo e fate riposare {time}."
+  serve: "Con {pickled-chilli}."

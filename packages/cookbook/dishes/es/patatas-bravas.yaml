@@ -1,0 +1,61 @@
+home: [ES]
+family: potatoes
+classic: true
+serves: 4
+prep: 10
+aka: [patatas bravas, bravas, papas bravas]
+items:
+  potato: 800 g, core, peeled-chunks, patted-dry
+  paprika: smoked-paprika or paprika 1 tbsp
+  cayenne: 0.5 tsp, minor
+  onion: 0.5, chopped-fine
+  flour: or gluten-free-flour 1 tbsp, minor
+  stock: 250 ml
+  olive: olive-oil 3 tbsp
+  oil: for-frying
+  salt: to-taste
+steps: { heat-frying-oil: "5, 140C, of oil", poach: 12, sauce: "5 + 6, during", crisp: "4, 190C", dress: 1 }
+en:
+  title: Patatas bravas
+  poach: "Fry {the potato} gently for {time}, until tender but pale. Lift out."
+  sauce: "Meanwhile, soften {the onion} in {the olive} for {time}. Stir in {the flour+paprika+cayenne}, then {the stock}, simmer for {time2} and blend."
+  crisp: "Raise the frying oil to {temp} and fry {the potato} again for {time}, until crisp and golden."
+  dress: "Drain, sprinkle with {salt} and spoon the sauce over."
+  tips: "Add the spices off the heat, as they turn bitter in seconds."
+es:
+  title: "{potato} bravas"
+  aka: [salsa brava]
+  poach: "Confita {el potato} {time}, hasta que se ablanden sin tomar color, y sácalas."
+  sauce: "Mientras, pocha {el onion} {time} en {el olive}. Añade {el flour+paprika+cayenne}, luego {el stock}, cuece {time2} y tritura."
+  crisp: "Sube el aceite de freír a {temp} y fríe de nuevo {el potato} {time}, hasta que estén crujientes."
+  dress: "Escurre, sazona con {salt} y reparte la salsa por encima."
+  tips: "Añade las especias fuera del fuego: se queman y amargan en segundos."
+pt:
+  title: Batatas bravas
+  poach: "Frite {o potato} devagar por {time}, até amaciar sem dourar, e retire."
+  sauce: "Enquanto isso, refogue {o onion} {no olive} por {time}. Junte {o flour+paprika+cayenne}, depois {o stock}, cozinhe por {time2} e bata."
+  crisp: "Aqueça o óleo da fritura a {temp} e frite de novo {o potato} por {time}, até dourar bem."
+  dress: "Escorra, tempere com {salt} e cubra com o molho."
+  tips: "Junte as especiarias fora do fogo: elas amargam em segundos."
+fr:
+  title: Patatas bravas
+  poach: "Faites frire doucement {le potato} {time}, pour les attendrir sans colorer, puis égouttez."
+  sauce: "Pendant ce temps, faites suer {le onion} {time} dans {le olive}. Ajoutez {le flour+paprika+cayenne}, puis {le stock}, laissez frémir {time2} et mixez."
+  crisp: "Montez la friture à {temp} et replongez-y {le potato} {time}, jusqu'à ce qu'elles croustillent."
+  dress: "Égouttez, saupoudrez {de salt} et nappez de sauce."
+  tips: "Ajoutez les épices hors du feu : elles deviennent vite amères."
+de:
+  title: Patatas bravas
+  poach: "{Den potato} darin {time} weich garen, ohne sie zu bräunen, und herausheben."
+  sauce: "Inzwischen {den onion} {im olive} {time} dünsten. {Den flour+paprika+cayenne}, dann {den stock} einrühren, {time2} köcheln lassen und pürieren."
+  crisp: "Das Frittieröl auf {temp} erhitzen und {den potato} in {time} knusprig frittieren."
+  dress: "Abtropfen lassen, mit {salt} bestreuen und die Sauce darübergeben."
+  tips: "Die Gewürze neben dem Herd einrühren, sie werden schnell bitter."
+it:
+  title: Patatas bravas
+  aka: [patate bravas]
+  poach: "Friggete dolcemente {il potato} per {time}, finché sono tenere ma chiare, e scolatele."
+  sauce: "Intanto fate appassire {il onion} {nel olive} per {time}. Unite {il flour+paprika+cayenne}, poi {il stock}, cuocete {time2} e frullate."
+  crisp: "Portate l'olio di frittura a {temp} e friggete di nuovo {il potato} per {time}, finché sono croccanti."
+  dress: "Scolate, cospargete di {salt} e versate sopra la salsa."
+  tips: "Unite le spezie fuori dal fuoco: diventano amare in un attimo."

@@ -1,0 +1,46 @@
+home: [ES, PT]
+family: vegetables
+serves: 4
+prep: 3
+aka: [pimientos de Padrón]
+items:
+  padron: padron-pepper 400 g, core, washed, patted-dry
+  oil: olive-oil 4 tbsp
+  salt: 0.5 tsp
+steps: { heat: 2, fry: 4-5, finish: 1 }
+en:
+  title: Blistered Padrón peppers
+  heat: "Heat {the oil} in a wide frying pan until it shimmers."
+  fry: "Fry {the padron} whole for {time}, tossing, until blistered and starting to collapse."
+  finish: "Drain, sprinkle with {the salt} and eat hot, holding them by the stalk."
+  tips: "Most are mild, but the odd one is fiery."
+es:
+  title: "{padron} fritos"
+  heat: "Calienta bien {el oil} en una sartén amplia."
+  fry: "Fríe {el padron} {time}, moviéndolos, hasta que la piel se ampolle y se ablanden."
+  finish: "Escurre, reparte {el salt} y sírvelos calientes."
+  tips: "Ve con cuidado: unos pican y otros no."
+pt:
+  title: "{padron} na frigideira"
+  heat: "Aqueça bem {o oil} em uma frigideira larga."
+  fry: "Frite {o padron} por {time}, mexendo, até a pele formar bolhas e murchar."
+  finish: "Escorra, salpique {o salt} e sirva quente."
+  tips: "Quase todos são suaves, mas um ou outro arde."
+fr:
+  title: Piments de Padrón poêlés
+  heat: "Chauffez bien {le oil} dans une grande poêle."
+  fry: "Faites sauter {le padron} {time}, jusqu'à ce que la peau cloque et s'affaisse."
+  finish: "Égouttez, parsemez {de salt} et servez chaud."
+  tips: "Presque tous sont doux, mais l'un d'eux peut piquer fort."
+de:
+  title: Gebratene Pimientos de Padrón
+  heat: "{Den oil} in einer großen Pfanne stark erhitzen."
+  fry: "{Den padron} im Ganzen {time} braten und schwenken, bis die Haut Blasen wirft."
+  finish: "Abtropfen lassen, mit {dem salt} bestreuen und heiß servieren."
+  tips: "Die meisten sind mild, einzelne aber feurig."
+it:
+  title: Peperoncini di Padrón fritti
+  heat: "Scaldate bene {il oil} in una padella ampia."
+  fry: "Saltate {il padron} per {time}, finché la pelle fa le bolle e si affloscia."
+  finish: "Scolate, cospargete con {il salt} e servite subito."
+  tips: "Quasi tutti sono dolci, ma qualcuno è molto piccante."

@@ -1,0 +1,51 @@
+home: [ES]
+family: soup
+classic: true
+serves: 4
+prep: 8
+aka: [salmorejo, salmorejo cordobés]
+items:
+  tomato: 1 kg, core, very-ripe, chunks
+  bread: 200 g, core, stale, torn
+  garlic: 1 clove, minor
+  oil: olive-oil 100 ml
+  salt: 1 tsp
+  egg: 2, optional, hard-boiled, chopped
+  ham: serrano-ham or cured-ham 60 g, optional, diced-small
+steps: { puree: 4 + 10, blend: 4, cool: 2h }
+en:
+  title: Salmorejo
+  puree: "Blend {the tomato}, sieve over {the bread} and leave to soak for {time2}."
+  blend: "Blend again with {the garlic+salt} for {time}, trickling in {the oil}, until silky and thick enough to hold a spoon trail."
+  cool: "Chill for {time} and serve in bowls[, topped with {the egg+ham}]."
+  tips: "Add no water: if it is too thick, blend in more {tomato}."
+es:
+  title: Salmorejo cordobés
+  puree: "Tritura {el tomato}, cuela sobre {el bread} y deja que se empape {time2}."
+  blend: "Tritura de nuevo {time} con {el garlic+salt}, añadiendo {el oil} en un hilo, hasta tener una crema fina y espesa."
+  cool: "Refrigera {time} y sirve en cuencos[, con {el egg+ham} por encima]."
+  tips: "No lleva agua: si queda muy espeso, añade más {tomato.sg}."
+pt:
+  title: Salmorejo
+  puree: "Bata {o tomato}, coe sobre {o bread} e deixe amolecer por {time2}."
+  blend: "Bata de novo com {o garlic+salt} por {time}, juntando {o oil} em fio, até ter um creme liso e espesso."
+  cool: "Leve à geladeira por {time} e sirva em tigelas[, com {o egg+ham} por cima]."
+  tips: "Não leva água: se ficar muito grosso, junte mais {tomato.sg}."
+fr:
+  title: Salmorejo
+  puree: "Mixez {le tomato}, passez au tamis sur {le bread} et laissez tremper {time2}."
+  blend: "Mixez de nouveau {time} avec {le garlic+salt}, en versant {le oil} en filet, pour obtenir une crème lisse et épaisse."
+  cool: "Réfrigérez {time} et servez dans des bols[, avec {le egg+ham} en garniture]."
+  tips: "Pas d'eau : s'il est trop épais, ajoutez un peu {de tomato.sg}."
+de:
+  title: Salmorejo
+  puree: "{Den tomato} pürieren, durch ein Sieb über {den bread} streichen und {time2} einweichen lassen."
+  blend: "Mit {dem garlic+salt} erneut {time} mixen und dabei {den oil} einlaufen lassen, bis eine dicke, seidige Creme entsteht."
+  cool: "{time} kalt stellen und in Schalen anrichten[, mit {dem egg+ham} bestreuen]."
+  tips: "Kein Wasser zugeben: Ist die Creme zu dick, mehr {tomato} untermixen."
+it:
+  title: Salmorejo
+  puree: "Frullate {il tomato}, setacciate {sul bread} e lasciate ammorbidire {time2}."
+  blend: "Frullate di nuovo {time} con {il garlic+salt}, versando {il oil} a filo, fino a una crema liscia e densa."
+  cool: "Tenete in frigo {time} e servite in ciotole[, guarnendo con {il egg+ham}]."
+  tips: "Niente acqua: se è troppo denso, aggiungete altro {tomato.sg}."

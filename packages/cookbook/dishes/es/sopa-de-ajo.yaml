@@ -1,0 +1,59 @@
+home: [ES]
+family: soup
+serves: 4
+prep: 5
+aka: [sopa de ajo, sopa castellana, sopas de ajo]
+items:
+  bread: 150 g, core, stale, sliced-thin
+  garlic: 8 clove, core, sliced-thin
+  ham: serrano-ham or cured-ham 80 g, optional, diced-small
+  paprika: smoked-paprika or paprika 2 tsp
+  stock: 1.3 l
+  egg: 3, optional, beaten
+  oil: olive-oil 4 tbsp
+  salt: to-taste
+steps: { fry: 3, toast: 3, simmer: 15, finish: 2 }
+en:
+  title: Castilian garlic soup
+  aka: [Spanish garlic soup]
+  fry: "Fry {the garlic+ham} gently in {the oil} for {time}, until pale gold."
+  toast: "Add {the bread} and turn for {time} to soak up the oil. Stir in {the paprika} off the heat."
+  simmer: "Pour in {the stock} and simmer for {time}, breaking up the slices with a spoon."
+  finish: "[Trickle in {the egg}, stirring until set in threads. ]Season with {salt} and serve very hot."
+  tips: "A dense loaf turns silky, where a soft one dissolves."
+es:
+  title: Sopa de ajo castellana
+  fry: "Dora ligeramente {el garlic+ham} {time} en {el oil}, a fuego suave."
+  toast: "Añade {el bread} y rehoga {time}. Incorpora {el paprika} fuera del fuego."
+  simmer: "Vierte {el stock} y cuece {time} a fuego suave, rompiendo las rebanadas con la cuchara."
+  finish: "[Añade {el egg} en un hilo y remueve hasta que cuaje en hebras. ]Ajusta de {salt} y sirve muy caliente."
+  tips: "Una hogaza de miga densa queda melosa; una tierna se deshace."
+pt:
+  title: Sopa de alho castelhana
+  fry: "Doure de leve {o garlic+ham} {no oil} por {time}, em fogo baixo."
+  toast: "Junte {o bread} e mexa por {time}. Acrescente {o paprika} fora do fogo."
+  simmer: "Despeje {o stock} e cozinhe por {time}, partindo as fatias com a colher."
+  finish: "[Junte {o egg} em fio, mexendo até formar fiapos. ]Acerte {o salt} e sirva bem quente."
+  tips: "Um miolo denso fica aveludado; um muito fofo se desfaz."
+fr:
+  title: Soupe à l'ail castillane
+  fry: "Faites blondir {le garlic+ham} {time} dans {le oil}, à feu doux."
+  toast: "Ajoutez {le bread} et remuez {time}. Incorporez {le paprika} hors du feu."
+  simmer: "Versez {le stock} et laissez frémir {time}, en brisant les tranches à la cuillère."
+  finish: "[Versez {le egg} en filet et remuez pour former des filaments. ]Rectifiez en {salt} et servez brûlant."
+  tips: "Une mie dense devient fondante, une mie légère se délite."
+de:
+  title: Kastilische Knoblauchsuppe
+  aka: [spanische Knoblauchsuppe]
+  fry: "{Den garlic+ham} {im oil} bei milder Hitze {time} hell anbraten."
+  toast: "{Den bread} {time} mitrösten. {Den paprika} neben dem Herd einrühren."
+  simmer: "{Den stock} zugießen und {time} köcheln lassen, dabei die Scheiben zerteilen."
+  finish: "[{Den egg} einlaufen und unter Rühren stocken lassen. ]Mit {salt} abschmecken und sehr heiß servieren."
+  tips: "Eine feste Krume wird seidig, eine lockere zerfällt."
+it:
+  title: Zuppa d'aglio castigliana
+  fry: "Fate imbiondire {il garlic+ham} {nel oil} per {time}, a fuoco dolce."
+  toast: "Unite {il bread} e mescolate {time}. Aggiungete {il paprika} fuori dal fuoco."
+  simmer: "Versate {il stock} e fate sobbollire {time}, spezzando le fette con il cucchiaio."
+  finish: "[Versate {il egg} a filo e mescolate finché si formano dei fili. ]Regolate di {salt} e servite bollente."
+  tips: "Una mollica fitta diventa vellutata, una soffice si disfa."

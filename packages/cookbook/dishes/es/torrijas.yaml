@@ -1,0 +1,63 @@
+home: [ES]
+family: dessert
+classic: true
+serves: 4
+prep: 5
+aka: [torrijas, torrejas]
+items:
+  bread: 300 g, core, stale, sliced-thick
+  milk: 700 ml, core
+  egg: 3, core, beaten
+  sugar: 120 g
+  stick: cinnamon-stick 1, optional
+  lemon: 1, optional
+  cinnamon: 2 tsp, minor
+  oil: 250 ml
+steps: { infuse: 5 + 15, steep: 20, fry: 2 + 8, coat: 2 }
+en:
+  title: Torrijas
+  aka: [Spanish French toast]
+  infuse: "Heat {the milk+stick} with half of {the sugar}[ and strips of peel from {the lemon}]. Leave to cool for {time2}."
+  steep: "Strain over {the bread} in a deep dish and soak for {time}, turning once."
+  fry: "Heat {the oil} over a medium-high heat. Dip each slice in {the egg} and fry for {time} a side, until golden."
+  coat: "Drain, then turn in the rest of {the sugar} mixed with {the cinnamon}."
+  tips: "They are even creamier after a night in the fridge."
+es:
+  title: Torrijas
+  aka: [torrijas de leche]
+  infuse: "Calienta {el milk+stick} con la mitad {del sugar}[ y unas tiras de piel {del lemon}]. Deja entibiar {time2}."
+  steep: "Cuela sobre {el bread} en una fuente honda y deja que se empape {time}, girando una vez."
+  fry: "Calienta {el oil} a fuego medio-alto. Pasa cada rebanada por {el egg} y fríe {time} por lado, hasta dorar."
+  coat: "Escurre y reboza en el resto {del sugar} con {el cinnamon}."
+  tips: "Tras una noche en frío están aún más jugosas."
+pt:
+  title: Torrijas
+  aka: [rabanada espanhola]
+  infuse: "Aqueça {o milk+stick} com metade {do sugar}[ e tiras da casca {do lemon}]. Deixe amornar por {time2}."
+  steep: "Coe sobre {o bread} em uma travessa funda e deixe embeber por {time}, virando uma vez."
+  fry: "Aqueça bem {o oil}. Passe cada fatia {no egg} e frite por {time} de cada lado, até dourar."
+  coat: "Escorra e passe no restante {do sugar} com {o cinnamon}."
+  tips: "Depois de uma noite na geladeira, ficam ainda mais cremosas."
+fr:
+  title: Torrijas
+  aka: [pain perdu espagnol]
+  infuse: "Chauffez {le milk+stick} avec la moitié {du sugar}[ et des rubans de zeste {de lemon.sg}]. Laissez tiédir {time2}."
+  steep: "Filtrez sur {le bread}, dans un plat creux, et laissez tremper {time} en retournant une fois."
+  fry: "Chauffez {le oil} à feu assez vif. Passez chaque tranche dans {le egg} et faites dorer {time} par face."
+  coat: "Égouttez et roulez dans le reste {du sugar} avec {le cinnamon}."
+  tips: "Elles sont encore plus fondantes après une nuit au frais."
+de:
+  title: Torrijas
+  aka: [spanische Arme Ritter]
+  infuse: "{Den milk+stick} mit der Hälfte {vom sugar}[ und Schalenstreifen {vom lemon}] erhitzen. {time2} abkühlen lassen."
+  steep: "In einer Form über {den bread} seihen und {time} einweichen, einmal wenden."
+  fry: "{Den oil} gut erhitzen. Die Scheiben durch {den egg} ziehen und je Seite {time} goldbraun ausbacken."
+  coat: "Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und die Scheiben darin wenden."
+  tips: "Nach einer Nacht im Kühlschrank sind sie noch saftiger."
+it:
+  title: Torrijas
+  infuse: "Scaldate {il milk+stick} con metà {del sugar}[ e qualche striscia di scorza {del lemon}]. Fate intiepidire {time2}."
+  steep: "Filtrate {sul bread} in una pirofila e lasciate inzuppare {time}, girando una volta."
+  fry: "Scaldate bene {il oil}. Passate ogni fetta {nel egg} e friggete {time} per lato, fino a doratura."
+  coat: "Scolate e passate nel resto {del sugar} con {il cinnamon}."
+  tips: "Dopo una notte in frigo sono ancora più cremose."

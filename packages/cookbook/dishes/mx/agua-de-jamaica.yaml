@@ -1,0 +1,52 @@
+home: [MX, US]
+family: drink
+serves: 6
+prep: 2
+aka: [agua de jamaica]
+items:
+  hibiscus: 40 g, core, rinsed
+  sugar: 100 g
+  water: 1.6 l
+  ice: 300 g, minor
+steps: { boil: 5 + 5, steep: 15, dilute: 3 }
+en:
+  title: Agua de jamaica
+  aka: [hibiscus iced tea]
+  boil: "Bring {the hibiscus} to the boil in a third of {the water} and simmer for {time2}."
+  steep: "Off the heat, stir in {the sugar}, cover and steep for {time}."
+  dilute: "Strain into a jug and add the remaining water, cold, with {the ice}."
+  tips: "Boiling for longer makes it bitter."
+es:
+  title: Agua fresca de jamaica
+  boil: "Lleva a ebullición {el hibiscus} con un tercio {del water} y cuece {time2} a fuego suave."
+  steep: "Fuera del fuego, disuelve {el sugar}, tapa y deja reposar {time}."
+  dilute: "Cuela sobre una jarra y añade el resto del agua, bien fría, con {el ice}."
+  tips: "Si hierve más tiempo, amarga."
+pt:
+  title: Refresco mexicano de hibisco
+  aka: [chá gelado de hibisco]
+  boil: "Ferva {o hibiscus} com um terço {do water} e cozinhe em fogo baixo por {time2}."
+  steep: "Fora do fogo, dissolva {o sugar}, tampe e deixe em infusão por {time}."
+  dilute: "Coe em uma jarra e junte o restante da água, bem fria, com {o ice}."
+  tips: "Se ferver por mais tempo, amarga."
+fr:
+  title: Agua de jamaica
+  aka: [infusion glacée d'hibiscus]
+  boil: "Portez à ébullition {le hibiscus} dans un tiers {du water} et laissez frémir {time2}."
+  steep: "Hors du feu, ajoutez {le sugar}, couvrez et laissez infuser {time}."
+  dilute: "Filtrez dans un pichet et ajoutez le reste d'eau, bien froide, avec {le ice}."
+  tips: "Une ébullition plus longue la rend amère."
+de:
+  title: Agua de Jamaica
+  aka: [Hibiskus-Eistee]
+  boil: "{Den hibiscus} mit einem Drittel {vom water} aufkochen und {time2} köcheln lassen."
+  steep: "Neben dem Herd {den sugar} einrühren und zugedeckt {time} ziehen lassen."
+  dilute: "In einen Krug seihen, das übrige Wasser kalt zugießen und {den ice} zugeben."
+  tips: "Längeres Kochen macht das Getränk bitter."
+it:
+  title: Agua de jamaica
+  aka: [karkadè freddo]
+  boil: "Portate a bollore {il hibiscus} con un terzo {del water} e fate sobbollire {time2}."
+  steep: "Fuori dal fuoco sciogliete {il sugar}, coprite e lasciate in infusione {time}."
+  dilute: "Filtrate in una caraffa e unite l'acqua rimasta, ben fredda, con {il ice}."
+  tips: "Se bolle più a lungo diventa amara."

@@ -1,0 +1,65 @@
+home: [MX, US]
+family: rice
+classic: true
+serves: 4
+prep: 5
+aka: [arroz rojo, arroz a la mexicana]
+items:
+  rice: 250 g, core, rinsed
+  tomato: 2, core, chunks
+  onion: 0.5, minor
+  garlic: 1 clove, minor
+  carrot: 1, optional, diced-small
+  pea: 70 g, optional
+  stock: 450 ml, hot
+  oil: 3 tbsp
+  salt: 0.5 tsp
+steps: { toast: 6, blend: "2, during", fry: 3, steam: 18 + 5 }
+en:
+  title: Mexican red rice
+  aka: [Mexican rice, Spanish rice]
+  toast: "Drain {the rice} well and fry in {the oil} for {time}, stirring, until pale gold."
+  blend: "Blend {the tomato+onion+garlic+salt} until smooth."
+  fry: "Pour the purée into the pan and cook for {time}, until absorbed."
+  steam: "Add {the stock+carrot+pea}, cover and cook over a very low heat for {time}. Rest for {time2}, then fluff with a fork."
+  tips: "Do not stir once the lid is on, or it will turn sticky."
+es:
+  title: Arroz rojo a la mexicana
+  aka: [arroz mexicano, sopa de arroz]
+  toast: "Escurre bien {el rice} y fríelo {time} en {el oil}, removiendo, hasta que esté apenas dorado."
+  blend: "Licúa {el tomato+onion+garlic+salt}."
+  fry: "Vierte el caldillo en la cazuela y cocina {time}, hasta que se absorba."
+  steam: "Añade {el stock+carrot+pea}, tapa y cuece {time} a fuego mínimo. Deja reposar {time2} y esponja con un tenedor."
+  tips: "Una vez tapado no lo muevas, o se bate."
+pt:
+  title: Arroz vermelho mexicano
+  aka: [arroz mexicano]
+  toast: "Escorra bem {o rice} e frite {no oil} por {time}, mexendo, até dourar de leve."
+  blend: "Bata {o tomato+onion+garlic+salt} no liquidificador."
+  fry: "Despeje na panela e cozinhe por {time}, até secar."
+  steam: "Junte {o stock+carrot+pea}, tampe e cozinhe em fogo baixo por {time}. Deixe descansar por {time2} e solte com um garfo."
+  tips: "Não mexa depois de tampar, senão empapa."
+fr:
+  title: Riz rouge à la mexicaine
+  aka: [riz mexicain]
+  toast: "Égouttez bien {le rice} et faites blondir {time} dans {le oil}, en remuant."
+  blend: "Mixez finement {le tomato+onion+garlic+salt}."
+  fry: "Versez le coulis dans la casserole et cuisez {time}, jusqu'à absorption."
+  steam: "Ajoutez {le stock+carrot+pea}, couvrez et cuisez {time} à feu très doux. Laissez reposer {time2} et égrainez."
+  tips: "Ne remuez plus une fois couvert, sinon il colle."
+de:
+  title: Mexikanischer roter Reis
+  aka: [mexikanischer Reis]
+  toast: "{Den rice} gut abtropfen lassen und {im oil} unter Rühren in {time} hellgelb rösten."
+  blend: "{Den tomato+onion+garlic+salt} fein pürieren."
+  fry: "Das Püree in den Topf gießen und {time} einkochen."
+  steam: "{Den stock+carrot+pea} zugeben und zugedeckt bei kleinster Hitze {time} garen. {time2} ruhen lassen und auflockern."
+  tips: "Nach dem Zudecken nicht mehr rühren, sonst wird er klebrig."
+it:
+  title: Riso rosso alla messicana
+  aka: [riso messicano]
+  toast: "Scolate bene {il rice} e tostatelo {nel oil} per {time}, finché è appena dorato."
+  blend: "Frullate {il tomato+onion+garlic+salt}."
+  fry: "Versate il frullato nel tegame e fate assorbire {time}."
+  steam: "Unite {il stock+carrot+pea}, coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
+  tips: "Una volta coperto non mescolate, o diventa colloso."

@@ -1,0 +1,71 @@
+home: [MX, US]
+family: stew
+serves: 6
+prep: 15
+aka: [birria, birria de res, tacos de birria]
+items:
+  meat: beef-chuck or goat or lamb-shoulder 1.4 kg, core, chunks
+  guajillo: guajillo-chilli 6, core, seeded
+  ancho: ancho-chilli 2, seeded
+  tomato: 3
+  onion: 1, halved
+  garlic: 5 clove, minor
+  cumin: 1 tsp, minor
+  oregano: 2 tsp, minor
+  cinnamon: 0.5 tsp, optional
+  vinegar: 3 tbsp, minor
+  oil: 2 tbsp
+  water: 1.5 l
+  salt: 2 tsp
+steps: { toast: 10 + 15, blend: 4, brown: 10, simmer: 3h, finish: 5 }
+en:
+  title: Birria
+  aka: [beef birria, birria tacos]
+  toast: "Char {the tomato+onion+garlic} in a dry pan for {time}. Toast {the guajillo+ancho} for a few seconds and soak in hot water for {time2}."
+  blend: "Drain and blend them all with {the cumin+oregano+cinnamon+vinegar} and a third of {the water}. Sieve."
+  brown: "Season {the meat} with {the salt} and brown in {the oil} in a large pot for {time}."
+  simmer: "Add the sauce and remaining water. Cover and simmer for {time}, until falling apart."
+  finish: "Shred and serve in bowls of the broth."
+  tips: "For tacos, dip {corn-tortilla} in the red fat on top, fill and fry until crisp."
+es:
+  title: Birria estilo Jalisco
+  aka: [birria de chivo]
+  toast: "Asa {el tomato+onion+garlic} {time} en un comal o sartén. Tuesta {el guajillo+ancho} unos segundos y remoja {time2} en agua caliente."
+  blend: "Escurre y licúa todo con {el cumin+oregano+cinnamon+vinegar} y un tercio {del water}. Cuela."
+  brown: "Sazona {el meat} con {el salt} y dora {time} en una olla con {el oil}."
+  simmer: "Añade el adobo y el resto del agua. Tapa y cuece {time} a fuego suave, hasta que la carne se deshaga."
+  finish: "Deshébrala y sírvela en su caldo."
+  tips: "Para tacos, moja {el corn-tortilla} en la grasa roja, rellena y dora en el comal."
+pt:
+  title: Birria
+  toast: "Toste {o tomato+onion+garlic} em frigideira seca por {time}. Toste {o guajillo+ancho} por uns segundos e deixe em água quente por {time2}."
+  blend: "Escorra e bata tudo com {o cumin+oregano+cinnamon+vinegar} e um terço {do water}. Coe."
+  brown: "Tempere {o meat} com {o salt} e doure {no oil} por {time}, em uma panela grande."
+  simmer: "Junte o molho e o restante da água. Tampe e cozinhe em fogo baixo por {time}, até desmanchar."
+  finish: "Desfie e sirva no próprio caldo."
+  tips: "Para tacos, molhe {o corn-tortilla} na gordura vermelha, recheie e doure na frigideira."
+fr:
+  title: Birria
+  toast: "Grillez {le tomato+onion+garlic} à sec {time}. Grillez {le guajillo+ancho} quelques secondes et faites tremper {time2} dans l'eau chaude."
+  blend: "Égouttez et mixez le tout avec {le cumin+oregano+cinnamon+vinegar} et un tiers {du water}. Tamisez."
+  brown: "Assaisonnez {le meat} avec {le salt} et faites dorer {time} dans {le oil}, en cocotte."
+  simmer: "Ajoutez la sauce et le reste d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande se défasse."
+  finish: "Effilochez-la et servez-la dans son bouillon."
+  tips: "Pour des tacos, trempez {du corn-tortilla} dans le gras rouge, garnissez et faites croustiller."
+de:
+  title: Birria
+  aka: [Birria-Tacos]
+  toast: "{Den tomato+onion+garlic} {time} trocken rösten. {Den guajillo+ancho} wenige Sekunden rösten und {time2} in heißem Wasser einweichen."
+  blend: "Abgießen, alles mit {dem cumin+oregano+cinnamon+vinegar} und einem Drittel {vom water} pürieren und passieren."
+  brown: "{Den meat} mit {dem salt} würzen und in einem Topf {im oil} {time} anbraten."
+  simmer: "Die Sauce und das übrige Wasser zugeben. Zugedeckt {time} schmoren, bis das Fleisch zerfällt."
+  finish: "Zerzupfen und im Sud servieren."
+  tips: "Für Tacos {corn-tortilla} ins rote Fett tauchen, füllen und knusprig braten."
+it:
+  title: Birria
+  toast: "Abbrustolite {il tomato+onion+garlic} in padella per {time}. Tostate {il guajillo+ancho} per pochi secondi e ammollate {time2} in acqua calda."
+  blend: "Scolate e frullate tutto con {il cumin+oregano+cinnamon+vinegar} e un terzo {del water}. Setacciate."
+  brown: "Condite {il meat} con {il salt} e rosolate {nel oil} per {time}, in una pentola."
+  simmer: "Unite la salsa e l'acqua rimasta. Coprite e cuocete {time} a fuoco basso, finché la carne si sfalda."
+  finish: "Sfilacciatela e servitela nel suo brodo."
+  tips: "Per i tacos, intingete {il corn-tortilla} nel grasso rosso, farcite e dorate in padella."

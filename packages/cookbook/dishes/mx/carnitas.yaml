@@ -1,0 +1,60 @@
+home: [MX, US]
+family: braise
+serves: 6
+prep: 8
+aka: [carnitas, tacos de carnitas]
+items:
+  pork: pork-shoulder 1.4 kg, core, chunks
+  fat: lard or oil 250 g
+  orange: 1, halved
+  onion: 1, minor, halved
+  garlic: 5 clove, minor
+  bay: bay-leaf 2, optional
+  water: 300 ml
+  salt: 2 tsp
+steps: { brown: 12, simmer: 100, crisp: 15, chop: 3 }
+en:
+  title: Carnitas
+  aka: [pork carnitas, Mexican pulled pork]
+  brown: "Heat {the fat} in a heavy pot. Rub {the pork} with {the salt} and brown lightly for {time}."
+  simmer: "Cool a little off the heat, then carefully add {the water+onion+garlic+bay} and the juice of {the orange}. Simmer, half covered, for {time}, until cooked through and very tender."
+  crisp: "Discard the aromatics and raise the heat. Once the water has gone, let the meat fry for {time}, turning, until deep gold."
+  chop: "Drain and chop roughly."
+  serve: "In {corn-tortilla}, with {onion.sg}, {cilantro} and {salsa-verde}."
+es:
+  title: Carnitas estilo Michoacán
+  aka: [carnitas de puerco]
+  brown: "Calienta {el fat} en una olla gruesa. Frota {el pork} con {el salt} y dora ligeramente {time}."
+  simmer: "Deja que baje el calor y añade con cuidado {el water+onion+garlic+bay}; exprime {el orange}. Cuece {time} a fuego suave, a medio tapar, hasta que la carne esté muy tierna."
+  crisp: "Retira los aromas y sube el fuego. Cuando se evapore el agua, deja freír {time}, girando, hasta que se dore bien."
+  chop: "Escurre y pica la carne."
+  serve: "En {corn-tortilla}, con {onion.sg}, {cilantro} y {salsa-verde}."
+pt:
+  title: Carnitas
+  brown: "Aqueça {o fat} em uma panela grossa. Esfregue {o pork} com {o salt} e doure de leve por {time}."
+  simmer: "Deixe o calor baixar, junte com cuidado {o water+onion+garlic+bay} e esprema {o orange}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a carne ficar bem macia."
+  crisp: "Retire os temperos e aumente o fogo. Quando a água secar, deixe fritar por {time}, virando, até dourar bem."
+  chop: "Escorra e pique a carne."
+  serve: "Em {corn-tortilla}, com {onion.sg}, {cilantro} e {salsa-verde}."
+fr:
+  title: Carnitas
+  aka: [porc confit mexicain]
+  brown: "Chauffez {le fat} en cocotte. Frottez {le pork} avec {le salt} et faites colorer {time}."
+  simmer: "Laissez retomber la chaleur, ajoutez prudemment {le water+onion+garlic+bay} et pressez {le orange}. Laissez confire {time} à demi couvert, jusqu'à ce que la viande soit très tendre."
+  crisp: "Retirez les aromates et montez le feu. Une fois l'eau évaporée, laissez rissoler {time} en retournant."
+  chop: "Égouttez et hachez grossièrement."
+  serve: "Dans {du corn-tortilla}, avec {du onion.sg}, {du cilantro} et {du salsa-verde}."
+de:
+  title: Carnitas
+  brown: "{Den fat} in einem schweren Topf erhitzen. {Den pork} mit {dem salt} einreiben und {time} hell anbraten."
+  simmer: "Etwas abkühlen lassen, vorsichtig {den water+onion+garlic+bay} zugeben und {den orange} hineinpressen. Halb zugedeckt {time} köcheln, bis das Fleisch durchgegart und ganz weich ist."
+  crisp: "Die Würzzutaten entfernen und die Hitze erhöhen. Ist das Wasser verdampft, das Fleisch {time} rundum goldbraun braten."
+  chop: "Abtropfen lassen und grob hacken."
+  serve: "In {corn-tortilla}, mit {onion}, {cilantro} und {salsa-verde}."
+it:
+  title: Carnitas
+  brown: "Scaldate {il fat} in una casseruola pesante. Strofinate {il pork} con {il salt} e rosolate {time}."
+  simmer: "Fate calare il calore, unite con cautela {il water+onion+garlic+bay} e spremete {il orange}. Cuocete {time} con il coperchio socchiuso, finché la carne è molto tenera."
+  crisp: "Togliete gli aromi e alzate la fiamma. Evaporata l'acqua, lasciate friggere {time}, girando, fino a doratura."
+  chop: "Scolate e tritate grossolanamente."
+  serve: "In {corn-tortilla}, con {onion.sg}, {cilantro} e {salsa-verde}."

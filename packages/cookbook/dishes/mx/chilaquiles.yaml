@@ -1,0 +1,59 @@
+home: [MX, US]
+family: saute
+classic: true
+serves: 4
+prep: 7
+aka: [chilaquiles, chilaquiles verdes, chilaquiles rojos]
+items:
+  tortilla: corn-tortilla 12, core, stale, wedges
+  tomatillo: or tomato 600 g, core
+  chilli: serrano-chilli or chilli 2
+  garlic: 2 clove, minor
+  onion: 0.5, minor, sliced-thin
+  cheese: fresh-cheese or feta 100 g, optional, crumbled
+  cream: sour-cream or creme-fraiche 100 g, optional
+  oil: 150 ml
+  salt: 1 tsp
+steps: { boil: 10, fry: "10, during", sauce: 2 + 6, toss: 1 }
+en:
+  title: Chilaquiles
+  boil: "Simmer {the tomatillo+chilli+garlic} in water for {time}, until soft."
+  fry: "Meanwhile, fry {the tortilla} in {the oil} in batches until crisp. Drain, leaving a spoonful of oil in the pan."
+  sauce: "Blend the boiled vegetables with {the salt} and a ladle of their water. Pour carefully into the pan and simmer for {time2}."
+  toss: "Toss the chips in the sauce for {time} and serve at once, topped with {the cream+cheese+onion}."
+  serve: "With a fried {egg.sg} or {refried-beans}."
+es:
+  title: Chilaquiles
+  boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}, hasta que se ablanden."
+  fry: "Mientras, fríe {el tortilla} por tandas en {el oil} hasta que crujan. Escurre y deja una cucharada de aceite en la sartén."
+  sauce: "Licúa lo cocido con {el salt} y un cucharón de su agua. Vierte con cuidado en la sartén y deja sazonar {time2}."
+  toss: "Revuelve los totopos {time} en la salsa y sirve enseguida con {el cream+cheese+onion}."
+  serve: "Con un {egg.sg} estrellado o {refried-beans}."
+pt:
+  title: Chilaquiles
+  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}, até amaciar."
+  fry: "Enquanto isso, frite {o tortilla} aos poucos {no oil}, até ficarem crocantes. Escorra e deixe uma colher de óleo na frigideira."
+  sauce: "Bata os legumes com {o salt} e uma concha da água. Despeje com cuidado na frigideira e apure por {time2}."
+  toss: "Envolva os triângulos no molho por {time} e sirva logo, com {o cream+cheese+onion}."
+  serve: "Com um {egg.sg} frito ou {refried-beans}."
+fr:
+  title: Chilaquiles
+  boil: "Faites pocher {le tomatillo+chilli+garlic} {time} dans de l'eau frémissante."
+  fry: "Pendant ce temps, faites frire {le tortilla} dans {le oil}, par fournées, jusqu'à ce qu'elles croustillent. Égouttez et gardez une cuillerée d'huile dans la poêle."
+  sauce: "Mixez les légumes avec {le salt} et une louche de leur eau. Versez prudemment dans la poêle et laissez mijoter {time2}."
+  toss: "Enrobez les triangles de sauce pendant {time} et servez aussitôt avec {le cream+cheese+onion}."
+  serve: "Avec un {egg.sg} au plat ou {du refried-beans}."
+de:
+  title: Chilaquiles
+  boil: "{Den tomatillo+chilli+garlic} in Wasser {time} weich köcheln."
+  fry: "Inzwischen {den tortilla} portionsweise {im oil} knusprig braten. Abtropfen lassen, einen Löffel Öl in der Pfanne behalten."
+  sauce: "Das Gemüse mit {dem salt} und einer Kelle Kochwasser pürieren. Vorsichtig in die Pfanne gießen und {time2} köcheln lassen."
+  toss: "Die Chips {time} in der Sauce wenden und sofort anrichten. {Den cream+cheese+onion} daraufgeben."
+  serve: "Mit einem gebratenen {egg.sg}."
+it:
+  title: Chilaquiles
+  boil: "Lessate {il tomatillo+chilli+garlic} per {time}, finché si ammorbidiscono."
+  fry: "Intanto friggete {il tortilla} {nel oil}, poche alla volta, finché sono croccanti. Scolate e lasciate un cucchiaio d'olio in padella."
+  sauce: "Frullate le verdure con {il salt} e un mestolo della loro acqua. Versate con cautela in padella e cuocete {time2}."
+  toss: "Girate i triangoli nella salsa per {time} e servite subito con {il cream+cheese+onion}."
+  serve: "Con un {egg.sg} fritto o {refried-beans}."

@@ -1,0 +1,67 @@
+home: [MX, US]
+family: stuffed
+classic: true
+serves: 4
+difficulty: medium
+prep: 8
+aka: [chiles rellenos, chile relleno]
+items:
+  poblano: or green-pepper 4, core
+  cheese: oaxaca-cheese or mozzarella 280 g, core, strips
+  egg: 3, core, separated
+  flour: or cornstarch 4 tbsp, minor
+  tomato: 500 g, chunks
+  onion: 0.5, minor
+  garlic: 1 clove, minor
+  oil: 250 ml
+  salt: 1 tsp
+steps: { char: 8 + 15, sauce: "12, during", stuff: 12, whip: 5, fry: 2 + 8 }
+en:
+  title: Chiles rellenos
+  char: "Blacken {the poblano} over a flame or under the grill, then cover and leave for {time2}."
+  sauce: "Blend {the tomato+onion+garlic+salt} with a glass of water and simmer in a spoonful of {the oil} for {time}."
+  stuff: "Peel {the poblano}, slit one side and remove the seeds. Fill with {the cheese}, close and dust with {the flour}."
+  whip: "Whisk the whites of {the egg} to stiff peaks and fold in the yolks."
+  fry: "Coat in the batter and fry in the remaining hot oil for {time} a side, until golden. Drain and serve in the sauce."
+  tips: "Dry them well, or the batter slides off."
+es:
+  title: Chiles rellenos de queso
+  char: "Asa {el poblano} sobre la llama hasta que la piel se queme y deja sudar {time2} en un recipiente tapado."
+  sauce: "Licúa {el tomato+onion+garlic+salt} con un vaso de agua y cocina el caldillo {time} en una cucharada {del oil}."
+  stuff: "Pela {el poblano}, abre por un lado y quita las semillas. Rellena con {el cheese}, cierra y pasa por {el flour}."
+  whip: "Bate las claras {del egg} a punto de nieve e incorpora las yemas."
+  fry: "Capéalos y fríelos en el resto del aceite caliente {time} por lado, hasta dorar. Escurre y sirve con el caldillo."
+  tips: "Sécalos bien, o el capeado se resbala."
+pt:
+  title: Chiles rellenos
+  char: "Queime a pele {do poblano} na chama e abafe em uma tigela tampada por {time2}."
+  sauce: "Bata {o tomato+onion+garlic+salt} com um copo de água e cozinhe em uma colher {do oil} por {time}."
+  stuff: "Pele {o poblano}, abra de um lado e tire as sementes. Recheie com {o cheese}, feche e passe {no flour}."
+  whip: "Bata as claras {do egg} em neve e envolva as gemas."
+  fry: "Passe nessa massa e frite no restante do óleo quente por {time} de cada lado, até dourar. Escorra e sirva com o molho."
+  tips: "Seque bem antes de empanar, senão a massa escorrega."
+fr:
+  title: Chiles rellenos
+  aka: [piments farcis mexicains]
+  char: "Noircissez {le poblano} à la flamme ou sous le gril, puis laissez {time2} à couvert."
+  sauce: "Mixez {le tomato+onion+garlic+salt} avec un verre d'eau et laissez mijoter {time} dans une cuillerée {de oil}."
+  stuff: "Pelez {le poblano}, fendez un côté et épépinez. Farcissez avec {le cheese}, refermez et passez dans {le flour}."
+  whip: "Montez les blancs {du egg} en neige ferme et incorporez les jaunes."
+  fry: "Enrobez-les de cette pâte et dorez-les {time} par face dans le reste d'huile chaude. Égouttez et servez dans la sauce."
+  tips: "Séchez-les bien, sinon la pâte glisse."
+de:
+  title: Chiles rellenos
+  char: "{Den poblano} über der Flamme oder unter dem Grill schwärzen und zugedeckt {time2} schwitzen lassen."
+  sauce: "{Den tomato+onion+garlic+salt} mit einem Glas Wasser pürieren und in einem Löffel {vom oil} {time} köcheln."
+  stuff: "Die Schoten häuten, seitlich aufschlitzen und entkernen. Mit {dem cheese} füllen, schließen und {im flour} wenden."
+  whip: "Das Weiße {vom egg} steif schlagen und das Gelbe unterheben."
+  fry: "Die Schoten durch die Masse ziehen und im übrigen heißen Öl je Seite {time} goldbraun ausbacken. In der Sauce servieren."
+  tips: "Die Schoten gut trocknen, sonst rutscht der Teig ab."
+it:
+  title: Chiles rellenos
+  char: "Annerite {il poblano} sulla fiamma o sotto il grill e lasciate {time2} in una ciotola coperta."
+  sauce: "Frullate {il tomato+onion+garlic+salt} con un bicchiere d'acqua e cuocete {time} in un cucchiaio di {oil}."
+  stuff: "Spellate {il poblano}, incidete un lato e togliete i semi. Farcite con {il cheese}, chiudete e passate {nel flour}."
+  whip: "Montate a neve gli albumi {del egg} e incorporate i tuorli."
+  fry: "Passateli nella pastella e friggeteli nel resto dell'olio caldo {time} per lato. Scolate e servite con il sugo."
+  tips: "Asciugateli bene, o la pastella scivola via."

@@ -1,0 +1,61 @@
+home: [MX]
+family: braise
+classic: true
+serves: 6
+prep: 12
+aka: [cochinita pibil, cochinita]
+items:
+  pork: pork-shoulder 1.4 kg, core, chunks
+  achiote: achiote-paste 80 g, core
+  orange: orange-juice 250 ml
+  vinegar: 120 ml
+  garlic: 4 clove, minor
+  oregano: 1 tsp, minor
+  leaf: banana-leaf 2, optional
+  onion: red-onion 1, sliced-thin
+  chilli: habanero or chilli 1, optional, sliced-thin
+  salt: 2 tsp
+steps: { marinate: 4h, heat-oven: "160C, during", bake: 3h, pickle: "30, during", shred: 5 }
+en:
+  title: Cochinita pibil
+  aka: [Yucatan pulled pork]
+  marinate: "Blend {the achiote+orange+garlic+oregano+salt} with half of {the vinegar}. Coat {the pork} and refrigerate for {time}."
+  bake: "Put in a heavy pot with the marinade[, wrapped in {the leaf}]. Cover tightly and bake for {time}, until cooked through and falling apart."
+  pickle: "Steep {the onion+chilli} in the rest of {the vinegar} for {time}."
+  shred: "Shred the meat into its juices and top with the pickle."
+  serve: "In warm {corn-tortilla}."
+es:
+  title: Cochinita pibil
+  marinate: "Licúa {el achiote+orange+garlic+oregano+salt} con la mitad {del vinegar}. Baña {el pork} y refrigera {time}."
+  bake: "Pasa la carne con su adobo a una olla[ y envuélvela en {el leaf}]. Tapa muy bien y hornea {time}, hasta que esté tierna y se deshaga."
+  pickle: "Deja encurtir {el onion+chilli} {time} en el resto {del vinegar}."
+  shred: "Deshebra la carne en su jugo y sirve con el encurtido."
+  serve: "En tacos, con {corn-tortilla} calientes."
+pt:
+  title: Cochinita pibil
+  marinate: "Bata {o achiote+orange+garlic+oregano+salt} com metade {do vinegar}. Cubra {o pork} e leve à geladeira por {time}."
+  bake: "Ponha a carne e a marinada em uma panela de forno[ e envolva {no leaf}]. Tampe bem e asse por {time}, até ficar macia e desmanchar."
+  pickle: "Deixe {o onion+chilli} no restante {do vinegar} por {time}."
+  shred: "Desfie a carne no próprio molho e sirva com a conserva."
+  serve: "Em {corn-tortilla} quentes."
+fr:
+  title: Cochinita pibil
+  marinate: "Mixez {le achiote+orange+garlic+oregano+salt} avec la moitié {du vinegar}. Enrobez-en {le pork} et réfrigérez {time}."
+  bake: "Mettez viande et marinade en cocotte[, dans {le leaf}]. Fermez bien et enfournez {time}, jusqu'à ce que la viande soit tendre et se défasse."
+  pickle: "Faites mariner {le onion+chilli} {time} dans le reste {du vinegar}."
+  shred: "Effilochez la viande dans son jus et servez avec ce condiment."
+  serve: "Dans {du corn-tortilla} chaudes."
+de:
+  title: Cochinita pibil
+  marinate: "{Den achiote+orange+garlic+oregano+salt} mit der Hälfte {vom vinegar} pürieren. {Den pork} darin {time} kalt marinieren."
+  bake: "Samt Marinade in einen Bräter geben[ und in {den leaf} einschlagen]. Dicht verschlossen {time} im Ofen garen, bis das Fleisch durchgegart ist und zerfällt."
+  pickle: "{Den onion+chilli} im Rest {vom vinegar} {time} ziehen lassen."
+  shred: "Das Fleisch im Saft zerzupfen und mit dem Eingelegten servieren."
+  serve: "In warmen {corn-tortilla}."
+it:
+  title: Cochinita pibil
+  marinate: "Frullate {il achiote+orange+garlic+oregano+salt} con metà {del vinegar}. Cospargete {il pork} e tenete in frigo {time}."
+  bake: "Mettete carne e marinata in una casseruola[, avvolgendo {nel leaf}]. Chiudete bene e infornate {time}, finché la carne è tenera e si sfalda."
+  pickle: "Marinate {il onion+chilli} per {time} nel resto {del vinegar}."
+  shred: "Sfilacciate la carne nel suo sugo e servite con la verdura marinata."
+  serve: "In {corn-tortilla} calde."

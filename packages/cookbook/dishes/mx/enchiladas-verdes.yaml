@@ -1,0 +1,77 @@
+home: [MX, US]
+family: wrap
+classic: true
+serves: 4
+prep: 10
+aka: [enchiladas, enchiladas verdes]
+items:
+  tortilla: corn-tortilla 12, core
+  filling: cooked-chicken 400 g, core, pulled
+  tomatillo: or green-tomato 600 g, core
+  chilli: serrano-chilli or chilli 2
+  garlic: 2 clove, minor
+  onion: 1, minor, sliced-thin
+  cilantro: 1 handful, optional
+  cream: sour-cream or creme-fraiche 120 g, optional
+  cheese: fresh-cheese or feta 100 g, optional, crumbled
+  oil: 5 tbsp
+  salt: 1 tsp
+steps: { boil: 8, sauce: 8, soften: "5, during", roll: 4 }
+en:
+  title: Enchiladas verdes
+  aka: [chicken enchiladas, green enchiladas]
+  boil: "Simmer {the tomatillo+chilli+garlic} in water for {time}. Blend with {the cilantro+salt}, half of {the onion} and a ladle of the water."
+  sauce: "Fry the sauce in a spoonful of {the oil} for {time}. Heat {the filling} through in a little of it."
+  soften: "Pass {the tortilla} through the remaining hot oil for a few seconds a side, so that they bend without tearing."
+  roll: "Fill, roll up and cover with the hot sauce. Top with[ {the cream+cheese}, then] the rest of {the onion}."
+  tips: "Keep the water at a simmer: fruit that bursts makes the sauce bitter."
+es:
+  title: Enchiladas verdes
+  aka: [enchiladas de pollo]
+  boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}. Licúa con {el cilantro+salt}, la mitad {del onion} y un cucharón del agua."
+  sauce: "Fríe la salsa {time} en una cucharada {del oil}. Calienta bien {el filling} con un poco de ella."
+  soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, para que no se rompan."
+  roll: "Rellena, enrolla y baña con la salsa caliente. Termina con[ {el cream+cheese}, y] el resto {del onion}."
+  tips: "Cuece a fuego suave: si la verdura revienta, la salsa amarga."
+pt:
+  title: Enchiladas verdes
+  aka: [enchiladas de frango]
+  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}. Bata com {o cilantro+salt}, metade {do onion} e uma concha da água."
+  sauce: "Refogue o molho em uma colher {do oil} por {time}. Aqueça bem {o filling} com um pouco dele."
+  soften: "Passe {o tortilla} no restante do óleo quente, uns segundos de cada lado, para não quebrarem."
+  roll: "Recheie, enrole e cubra com o molho quente. Finalize com[ {o cream+cheese}, mais] o restante {do onion}."
+  tips: "Cozinhe em fogo baixo: se os frutos estourarem, o molho amarga."
+fr:
+  title: Enchiladas verdes
+  aka: [enchiladas au poulet]
+  boil: "Pochez {le tomatillo+chilli+garlic} {time} dans l'eau. Mixez avec {le cilantro+salt}, la moitié {du onion} et une louche d'eau de cuisson."
+  sauce: "Faites revenir la sauce {time} dans une cuillerée {de oil}. Réchauffez bien {le filling} dans un peu de sauce."
+  soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude, pour les assouplir."
+  roll: "Garnissez, roulez et nappez de sauce chaude. Terminez par[ {le cream+cheese}, puis] le reste {du onion}."
+  tips: "Gardez l'eau frémissante : des fruits éclatés rendent la sauce amère."
+de:
+  title: Enchiladas verdes
+  aka: [Hähnchen-Enchiladas]
+  boil: "{Den tomatillo+chilli+garlic} {time} in Wasser köcheln. Mit {dem cilantro+salt}, der Hälfte {vom onion} und einer Kelle Kochwasser pürieren."
+  sauce: "Die Sauce in einem Löffel {vom oil} {time} einkochen. {Den filling} in etwas Sauce gut erhitzen."
+  soften: "{Den tortilla} je Seite wenige Sekunden durch das übrige heiße Öl ziehen, damit sie nicht brechen."
+  roll: "Füllen, aufrollen und mit der heißen Sauce übergießen. Zuletzt[ {den cream+cheese} sowie] den Rest {vom onion} daraufgeben."
+  tips: "Nur leise köcheln lassen: Geplatzte Früchte machen die Sauce bitter."
+it:
+  title: Enchiladas verdes
+  aka: [enchiladas di pollo]
+  boil: "Lessate {il tomatillo+chilli+garlic} per {time}. Frullate con {il cilantro+salt}, metà {del onion} e un mestolo dell'acqua."
+  sauce: "Cuocete la salsa {time} in un cucchiaio di {oil}. Scaldate bene {il filling} in un po' di salsa."
+  soften: "Passate {il tortilla} nel resto dell'olio caldo, pochi secondi per lato, perché non si spezzino."
+  roll: "Farcite, arrotolate e coprite di salsa calda. Completate con[ {il cream+cheese}, poi] il resto {del onion}."
+  tips: "Fate solo sobbollire: se i frutti scoppiano, la salsa diventa amara."
+variants:
+  vegan:
+    drop: [cheese, cream]
+    items: { filling: "boiled-potato 500 g, core, diced" }
+    en: { title: Potato enchiladas verdes }
+    es: { title: "Enchiladas verdes de {potato.sg}" }
+    pt: { title: Enchiladas verdes de batata }
+    fr: { title: Enchiladas verdes aux pommes de terre }
+    de: { title: "Enchiladas verdes mit {potato}" }
+    it: { title: Enchiladas verdes di patate }

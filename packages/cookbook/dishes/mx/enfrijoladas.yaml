@@ -1,0 +1,59 @@
+home: [MX]
+family: wrap
+serves: 4
+prep: 6
+aka: [enfrijoladas]
+items:
+  tortilla: corn-tortilla 12, core
+  beans: black-bean or pinto-bean 500 g, core, drained
+  onion: 1, minor, sliced-thin
+  garlic: 1 clove, minor
+  chipotle: chipotle-in-adobo 15 g, optional
+  cheese: fresh-cheese or feta 150 g, optional, crumbled
+  avocado: 1, optional, sliced
+  oil: 5 tbsp
+  water: 450 ml
+  salt: 0.5 tsp
+steps: { blend: 4 + 2, simmer: 6, soften: "5, during", fold: 5 }
+en:
+  title: Enfrijoladas
+  blend: "Brown {the garlic} and half of {the onion} in a spoonful of {the oil} for {time}. Blend with {the beans+chipotle+water+salt}."
+  simmer: "Return to the pan and simmer for {time}, until it coats a spoon."
+  soften: "Pass {the tortilla} through the remaining hot oil for a few seconds a side."
+  fold: "Dip each in the sauce, fold onto plates and spoon more over. Top with[ {the cheese+avocado}, then] the rest of {the onion}."
+  tips: "The sauce thickens fast, so keep hot water at hand."
+es:
+  title: Enfrijoladas
+  blend: "Dora {el garlic} y la mitad {del onion} {time} en una cucharada {del oil}. Licúa con {el beans+chipotle+water+salt}."
+  simmer: "Devuelve a la sartén y cocina {time}, hasta que cubra la cuchara."
+  soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado."
+  fold: "Sumérgelas en la salsa, dóblalas en el plato y báñalas con más. Termina con[ {el cheese+avocado}, más] el resto {del onion}."
+  tips: "La salsa espesa rápido: ten agua caliente a mano."
+pt:
+  title: Enfrijoladas
+  blend: "Doure {o garlic} e metade {do onion} em uma colher {do oil} por {time}. Bata com {o beans+chipotle+water+salt}."
+  simmer: "Devolva à panela e cozinhe por {time}, até cobrir a colher."
+  soften: "Passe {o tortilla} no restante do óleo quente, uns segundos de cada lado."
+  fold: "Mergulhe no molho, dobre no prato e regue com mais. Finalize com[ {o cheese+avocado}, mais] o restante {do onion}."
+  tips: "O molho engrossa rápido: tenha água quente à mão."
+fr:
+  title: Enfrijoladas
+  blend: "Dorez {le garlic} et la moitié {du onion} {time} dans une cuillerée {de oil}. Mixez avec {le beans+chipotle+water+salt}."
+  simmer: "Reversez dans la poêle et laissez mijoter {time}, jusqu'à ce que la sauce nappe."
+  soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude."
+  fold: "Trempez-les dans la sauce, pliez-les sur les assiettes et nappez. Terminez par[ {le cheese+avocado}, puis] le reste {du onion}."
+  tips: "La sauce épaissit vite : gardez de l'eau chaude à portée de main."
+de:
+  title: Enfrijoladas
+  blend: "{Den garlic} und die Hälfte {vom onion} in einem Löffel {vom oil} {time} bräunen. Mit {dem beans+chipotle+water+salt} pürieren."
+  simmer: "Zurück in die Pfanne geben und {time} sämig köcheln."
+  soften: "{Den tortilla} je Seite wenige Sekunden durch das übrige heiße Öl ziehen."
+  fold: "In die Sauce tauchen, auf Tellern falten und mit mehr Sauce übergießen. Mit[ {dem cheese+avocado} sowie] dem Rest {vom onion} garnieren."
+  tips: "Die Sauce dickt schnell nach, also heißes Wasser bereithalten."
+it:
+  title: Enfrijoladas
+  blend: "Dorate {il garlic} e metà {del onion} per {time} in un cucchiaio di {oil}. Frullate con {il beans+chipotle+water+salt}."
+  simmer: "Rimettete in padella e cuocete {time}, finché vela il cucchiaio."
+  soften: "Passate {il tortilla} nel resto dell'olio caldo, pochi secondi per lato."
+  fold: "Immergetele nella salsa, piegatele nei piatti e coprite con altra salsa. Completate con[ {il cheese+avocado}, poi] il resto {del onion}."
+  tips: "La salsa si addensa in fretta: tenete pronta dell'acqua calda."

@@ -1,0 +1,54 @@
+home: [MX]
+family: beans
+serves: 6
+prep: 5
+aka: [frijoles de la olla, frijoles de olla]
+items:
+  beans: dried-pinto-bean or dried-black-bean 500 g, core
+  onion: 0.5, minor
+  garlic: 2 clove, minor
+  epazote: 1 sprig, optional
+  oil: 1 tbsp
+  water: 2 l
+  salt: 2 tsp
+steps: { soak: "8h, of beans", boil: 10, simmer: 75, season: 20 }
+en:
+  title: Frijoles de la olla
+  aka: [Mexican pot beans]
+  boil: "Put {the beans+onion+garlic+oil} in a pot with {the water} and boil hard for {time}."
+  simmer: "Simmer, half covered, for {time}, until soft, adding hot water to keep everything covered."
+  season: "Add {the salt+epazote} and simmer for {time}, until the broth has some body. Remove the aromatics."
+  tips: "Freeze some with their broth, ready to mash and fry."
+es:
+  title: Frijoles de la olla
+  boil: "Pon {el beans+onion+garlic+oil} en una olla con {el water} y hierve {time} a fuego fuerte."
+  simmer: "Cuece {time} a fuego suave, a medio tapar, hasta que el grano esté blando. Añade agua caliente si asoma."
+  season: "Agrega {el salt+epazote} y cuece {time}, hasta que el caldo tome cuerpo. Retira los aromas."
+  tips: "Congela una parte con su caldo, para refreír otro día."
+pt:
+  title: Feijão de panela mexicano
+  boil: "Ponha {o beans+onion+garlic+oil} em uma panela com {o water} e ferva em fogo alto por {time}."
+  simmer: "Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até amaciar. Complete com água quente se precisar."
+  season: "Junte {o salt+epazote} e cozinhe por {time}, até o caldo encorpar. Retire os temperos."
+  tips: "Congele uma parte com o caldo, para amassar e refogar outro dia."
+fr:
+  title: Frijoles de la olla
+  aka: [haricots mijotés à la mexicaine]
+  boil: "Mettez {le beans+onion+garlic+oil} dans une marmite avec {le water} et faites bouillir {time} à gros bouillons."
+  simmer: "Laissez mijoter {time} à demi couvert, jusqu'à ce que les grains soient tendres. Gardez-les couverts d'eau chaude."
+  season: "Ajoutez {le salt+epazote} et poursuivez {time}, pour lier le jus. Retirez les aromates."
+  tips: "Congelez-en une partie dans le jus, pour une purée un autre jour."
+de:
+  title: Frijoles de la olla
+  aka: [mexikanische Bohnen]
+  boil: "{Den beans+onion+garlic+oil} mit {dem water} in einem Topf {time} sprudelnd kochen."
+  simmer: "Halb zugedeckt {time} weich köcheln. Heißes Wasser nachgießen, damit alles bedeckt bleibt."
+  season: "{Den salt+epazote} zugeben und {time} köcheln, bis der Sud sämig ist. Die Würzzutaten entfernen."
+  tips: "Einen Teil mit Sud einfrieren und später zu Mus braten."
+it:
+  title: Frijoles de la olla
+  aka: [fagioli in pentola alla messicana]
+  boil: "Mettete {il beans+onion+garlic+oil} in pentola con {il water} e fate bollire {time} a fuoco vivo."
+  simmer: "Fate sobbollire {time} con il coperchio socchiuso, finché sono teneri. Teneteli coperti di acqua calda."
+  season: "Unite {il salt+epazote} e cuocete {time}, finché il brodo prende corpo. Togliete gli aromi."
+  tips: "Congelatene una parte nel brodo, da schiacciare e ripassare."

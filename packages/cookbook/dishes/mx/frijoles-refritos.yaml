@@ -1,0 +1,54 @@
+home: [MX, US]
+family: beans
+classic: true
+serves: 4
+prep: 4
+aka: [frijoles refritos, refritos]
+items:
+  beans: pinto-bean or black-bean 600 g, core, drained
+  onion: 0.5, minor, chopped-fine
+  fat: lard or oil 3 tbsp
+  water: 200 ml
+  cheese: fresh-cheese or cotija 40 g, optional, crumbled
+  salt: to-taste
+steps: { fry: 5, mash: 5, thicken: 5 }
+en:
+  title: Refried beans
+  fry: "Fry {the onion} in {the fat} over a medium heat for {time}, until golden."
+  mash: "Add {the beans+water} and mash as they heat, as smooth as you like."
+  thicken: "Stir for {time}, until the paste comes away from the pan. Season with {salt}[ and top with {the cheese}]."
+  tips: "If you boiled them yourself, use their broth in place of the water."
+es:
+  title: Frijoles refritos caseros
+  fry: "Fríe {el onion} {time} en {el fat}, a fuego medio, hasta que se dore."
+  mash: "Añade {el beans+water} y machaca mientras se calienta, hasta la textura que te guste."
+  thicken: "Remueve {time}, hasta que la pasta se despegue de la sartén. Ajusta de {salt}[ y sirve con {el cheese}]."
+  tips: "Si tienes su caldo de cocción, úsalo en lugar del agua."
+pt:
+  title: Feijão refrito mexicano
+  aka: [feijão refrito]
+  fry: "Doure {o onion} {no fat} em fogo médio por {time}."
+  mash: "Junte {o beans+water} e amasse enquanto aquece, até a textura que preferir."
+  thicken: "Mexa por {time}, até a pasta soltar da frigideira. Acerte {o salt}[ e sirva com {o cheese}]."
+  tips: "Se tiver o caldo do cozimento, use no lugar da água."
+fr:
+  title: Frijoles refritos
+  aka: [haricots frits mexicains, purée de haricots mexicaine]
+  fry: "Faites dorer {le onion} {time} dans {le fat}, à feu moyen."
+  mash: "Ajoutez {le beans+water} et écrasez sur le feu, plus ou moins finement."
+  thicken: "Remuez {time}, jusqu'à ce que la purée se détache de la poêle. Rectifiez en {salt}[ et parsemez {de cheese}]."
+  tips: "Si vous avez leur jus de cuisson, utilisez-le à la place de l'eau."
+de:
+  title: Frijoles refritos
+  aka: [mexikanisches Bohnenmus, Refried Beans]
+  fry: "{Den onion} {im fat} bei mittlerer Hitze in {time} goldgelb braten."
+  mash: "{Den beans+water} zugeben und beim Erhitzen nach Belieben fein zerstampfen."
+  thicken: "{time} rühren, bis sich das Mus von der Pfanne löst. Mit {salt} abschmecken[ und mit {dem cheese} bestreuen]."
+  tips: "Wer sie selbst gekocht hat, nimmt den Sud statt Wasser."
+it:
+  title: Frijoles refritos
+  aka: [fagioli rifritti]
+  fry: "Dorate {il onion} {nel fat} per {time} a fuoco medio."
+  mash: "Unite {il beans+water} e schiacciate sul fuoco, più o meno finemente."
+  thicken: "Mescolate {time}, finché la purea si stacca dalla padella. Regolate di {salt}[ e completate con {il cheese}]."
+  tips: "Se avete il loro brodo di cottura, usatelo al posto dell'acqua."

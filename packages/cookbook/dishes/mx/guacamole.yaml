@@ -1,0 +1,53 @@
+home: [MX, US, ES, GB, FR, DE, CO, BR]
+family: dip
+classic: true
+serves: 4
+prep: 8
+aka: [guacamole, guac]
+items:
+  avocado: 3, core, ripe
+  onion: 0.5, minor, chopped-fine
+  chilli: serrano-chilli or chilli 1, optional, chopped-fine
+  cilantro: 1 handful, optional, chopped
+  tomato: 1, optional, seeded-chopped
+  lime: or lemon 1, minor
+  salt: 0.5 tsp
+steps: { pound: 2, mash: 2, finish: 1 }
+en:
+  title: Guacamole
+  pound: "Pound {the onion+chilli} with {the salt} in a mortar until juicy."
+  mash: "Scoop in the flesh of {the avocado} and mash roughly, leaving some chunks."
+  finish: "[Fold in {the tomato+cilantro}. ]Squeeze in {the lime} little by little, tasting as you go, and serve at once."
+  tips: "If it has to wait, press cling film onto the surface to keep it green."
+es:
+  title: Guacamole
+  pound: "Machaca {el onion+chilli} con {el salt} en un molcajete o mortero hasta sacar el jugo."
+  mash: "Añade la pulpa {del avocado} y aplástala dejando algunos trozos."
+  finish: "[Incorpora {el tomato+cilantro}. ]Exprime {el lime} poco a poco, probando, y sirve enseguida."
+  tips: "Si tiene que esperar, cúbrelo con film pegado a la superficie para que no se oscurezca."
+pt:
+  title: Guacamole
+  pound: "Soque {o onion+chilli} com {o salt} em um pilão até soltar líquido."
+  mash: "Junte a polpa {do avocado} e amasse, deixando alguns pedaços."
+  finish: "[Misture {o tomato+cilantro}. ]Esprema {o lime} aos poucos, provando, e sirva em seguida."
+  tips: "Se não for servir logo, cubra com filme plástico rente à superfície para não escurecer."
+fr:
+  title: Guacamole
+  pound: "Pilez {le onion+chilli} avec {le salt} au mortier pour en faire sortir le jus."
+  mash: "Ajoutez la chair {du avocado} et écrasez-la en laissant des morceaux."
+  finish: "[Incorporez {le tomato+cilantro}. ]Pressez {le lime} peu à peu, en goûtant, et servez aussitôt."
+  tips: "S'il doit attendre, filmez-le au contact pour qu'il reste vert."
+de:
+  title: Guacamole
+  aka: [Avocadodip, Avocadocreme]
+  pound: "{Den onion+chilli} mit {dem salt} im Mörser zerstoßen, bis Saft austritt."
+  mash: "{Den avocado} aus der Schale lösen, zugeben und stückig zerdrücken."
+  finish: "[{Den tomato+cilantro} unterheben. ]{Den lime} auspressen, mit dem Saft abschmecken und sofort servieren."
+  tips: "Frischhaltefolie direkt auf der Oberfläche hält sie grün."
+it:
+  title: Guacamole
+  aka: [salsa guacamole]
+  pound: "Pestate {il onion+chilli} con {il salt} in un mortaio finché esce il succo."
+  mash: "Unite la polpa {del avocado} e schiacciatela lasciando qualche pezzetto."
+  finish: "[Incorporate {il tomato+cilantro}. ]Spremete {il lime} poco alla volta, assaggiando, e servite subito."
+  tips: "Se deve aspettare, copritelo con pellicola a contatto perché resti verde."

@@ -1,0 +1,61 @@
+home: [MX, US]
+family: eggs
+classic: true
+serves: 2
+prep: 5
+aka: [huevos rancheros]
+items:
+  egg: 4, core
+  tortilla: corn-tortilla 4, core
+  tomato: 3, core
+  chilli: serrano-chilli or chilli 1
+  onion: 0.5, minor
+  garlic: 1 clove, minor
+  oil: 3 tbsp
+  salt: 0.5 tsp
+steps: { char: 10, sauce: 6, soften: "2, during", fry: 3 }
+en:
+  title: Huevos rancheros
+  char: "Char {the tomato+chilli} in a dry pan for {time}, then blend roughly with {the onion+garlic+salt}."
+  sauce: "Fry the sauce in a third of {the oil} for {time}, until darker and thick."
+  soften: "In another pan, pass {the tortilla} through the remaining hot oil for a few seconds a side. Lay them on plates."
+  fry: "Fry {the egg} in that pan for {time}, until the whites set. Put on top and spoon the sauce over."
+  serve: "With {refried-beans}."
+es:
+  title: Huevos rancheros
+  char: "Asa {el tomato+chilli} {time} en un comal o sartén y licúa brevemente con {el onion+garlic+salt}."
+  sauce: "Fríe la salsa {time} en un tercio {del oil}, hasta que oscurezca y espese."
+  soften: "En otra sartén, pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, y ponlas en los platos."
+  fry: "Fríe ahí {el egg} {time}, hasta que cuaje la clara. Coloca encima y baña con la salsa."
+  serve: "Con {refried-beans}."
+pt:
+  title: Huevos rancheros
+  aka: [ovos rancheiros]
+  char: "Toste {o tomato+chilli} em uma frigideira seca por {time} e bata rapidamente com {o onion+garlic+salt}."
+  sauce: "Refogue o molho em um terço {do oil} por {time}, até escurecer e engrossar."
+  soften: "Em outra frigideira, passe {o tortilla} no restante do óleo quente por uns segundos e ponha nos pratos."
+  fry: "Frite ali {o egg} por {time}, até a clara firmar. Ponha por cima e cubra com o molho."
+  serve: "Com {refried-beans}."
+fr:
+  title: Huevos rancheros
+  aka: [œufs rancheros]
+  char: "Grillez {le tomato+chilli} à sec {time}, puis mixez grossièrement avec {le onion+garlic+salt}."
+  sauce: "Faites épaissir la sauce {time} dans un tiers {du oil}."
+  soften: "Dans une autre poêle, passez {le tortilla} quelques secondes dans le reste d'huile chaude et posez-les sur les assiettes."
+  fry: "Cuisez-y {le egg} au plat {time}, jusqu'à ce que le blanc soit pris. Déposez dessus et nappez de sauce."
+  serve: "Avec {du refried-beans}."
+de:
+  title: Huevos rancheros
+  char: "{Den tomato+chilli} {time} trocken rösten und mit {dem onion+garlic+salt} grob pürieren."
+  sauce: "Die Sauce in einem Drittel {vom oil} {time} dick einkochen."
+  soften: "{Den tortilla} in einer zweiten Pfanne wenige Sekunden durch das übrige heiße Öl ziehen und auf Teller legen."
+  fry: "{Den egg} darin {time} braten, bis das Weiße fest ist. Daraufsetzen und die Sauce darübergeben."
+  serve: "Dazu passt {guacamole}."
+it:
+  title: Huevos rancheros
+  aka: [uova alla ranchera]
+  char: "Abbrustolite {il tomato+chilli} in padella per {time} e frullate grossolanamente con {il onion+garlic+salt}."
+  sauce: "Fate addensare la salsa {time} in un terzo {del oil}."
+  soften: "In un'altra padella passate {il tortilla} per pochi secondi nel resto dell'olio caldo e mettetele nei piatti."
+  fry: "Friggetevi {il egg} per {time}, finché l'albume è rappreso. Adagiate sopra e coprite di salsa."
+  serve: "Con {refried-beans}."

@@ -1,0 +1,64 @@
+home: [MX]
+family: sweet-bread
+serves: 8
+difficulty: medium
+prep: 8
+aka: [pan de muerto]
+items:
+  flour: 500 g, core
+  yeast: 9 g, core
+  egg: 3, core
+  milk: 120 ml, lukewarm
+  butter: 150 g, softened
+  sugar: 160 g
+  zest: orange-zest 1 tbsp, minor
+  blossom: orange-blossom-water 2 tsp, optional
+  salt: 1 tsp
+steps: { knead: 10 + 12, rise: 2h, shape: 15 + 60, heat-oven: "180C, during", bake: 22-25, coat: 15 }
+en:
+  title: Pan de muerto
+  aka: [Day of the Dead bread]
+  knead: "Knead {the flour+yeast+egg+milk+zest+blossom+salt} with two thirds of {the sugar} for {time}. Work in three quarters of {the butter} for {time2}, until silky."
+  shape: "Set aside a quarter and shape the rest into two rounds on a lined baking tray. Roll the reserve into knobbly ropes and two balls; cross the ropes over each loaf and top with a ball. Prove for {time2}."
+  bake: "Bake for {time}, until golden and hollow-sounding underneath."
+  coat: "Cool for {time}. Melt the rest of {the butter}, brush it on and cover with the rest of {the sugar}."
+  tips: "The dough starts sticky: keep kneading rather than adding more to it."
+es:
+  title: Pan de muerto
+  knead: "Amasa {el flour+yeast+egg+milk+zest+blossom+salt} con dos tercios {del sugar} durante {time}. Añade tres cuartos {del butter} y sigue {time2}, hasta que la masa esté lisa y elástica."
+  shape: "Aparta un cuarto y forma dos bolas con el resto, en una bandeja con papel. Con lo apartado haz huesitos y dos bolitas; crúzalos encima y corona con la bolita. Deja crecer {time2}."
+  bake: "Hornea {time}, hasta que estén dorados y suenen huecos por abajo."
+  coat: "Deja entibiar {time}. Derrite el resto {del butter}, barniza y cubre con el resto {del sugar}."
+  tips: "Al principio la masa se pega: sigue amasando sin añadirle nada."
+pt:
+  title: Pan de muerto
+  aka: [pão dos mortos]
+  knead: "Sove {o flour+yeast+egg+milk+zest+blossom+salt} com dois terços {do sugar} por {time}. Junte três quartos {do butter} e sove por {time2}, até ficar lisa."
+  shape: "Separe um quarto e faça duas bolas com o restante, na assadeira forrada. Com a parte separada, molde ossinhos e duas bolinhas; cruze-os por cima e ponha a bolinha no topo. Deixe crescer por {time2}."
+  bake: "Asse por {time}, até dourar e soar oco por baixo."
+  coat: "Deixe amornar por {time}. Derreta o restante {do butter}, pincele e cubra com o restante {do sugar}."
+  tips: "No começo a massa gruda: continue sovando, sem acrescentar nada."
+fr:
+  title: Pan de muerto
+  aka: [pain des morts]
+  knead: "Pétrissez {le flour+yeast+egg+milk+zest+blossom+salt} {time} avec les deux tiers {du sugar}, puis {time2} avec les trois quarts {du butter}."
+  shape: "Réservez un quart de la pâte et formez deux boules sur une plaque chemisée. Avec la réserve, façonnez des boudins noueux à croiser dessus, et une bille pour chaque sommet. Laissez lever {time2}."
+  bake: "Enfournez {time}, jusqu'à ce que les pains soient dorés et sonnent creux."
+  coat: "Laissez tiédir {time}. Faites fondre le reste {du butter}, badigeonnez et couvrez du reste {de sugar}."
+  tips: "La pâte colle au début : continuez de pétrir sans rien ajouter."
+de:
+  title: Pan de muerto
+  aka: [mexikanisches Totenbrot]
+  knead: "{Den flour+yeast+egg+milk+zest+blossom+salt} mit zwei Dritteln {vom sugar} {time} kneten. Drei Viertel {vom butter} {time2} einarbeiten."
+  shape: "Ein Viertel abnehmen, den Rest auf Backpapier zu zwei Laiben formen. Aus dem Viertel knotige Stränge und zwei Kugeln rollen, die Stränge über Kreuz auflegen, die Kugel obenauf. {time2} gehen lassen."
+  bake: "{time} goldbraun backen, bis die Unterseite hohl klingt."
+  coat: "{time} abkühlen lassen. Den Rest {vom butter} zerlassen, aufpinseln und mit dem Rest {vom sugar} bestreuen."
+  tips: "Der Teig klebt anfangs: einfach weiterkneten und nichts zugeben."
+it:
+  title: Pan de muerto
+  aka: [pane dei morti messicano]
+  knead: "Impastate {il flour+yeast+egg+milk+zest+blossom+salt} con due terzi {del sugar} per {time}, poi con tre quarti {del butter} per {time2}."
+  shape: "Tenete da parte un quarto e formate due pagnotte su una teglia foderata. Con il resto modellate cordoni nodosi da incrociare sopra e una pallina per ogni cima. Fate lievitare {time2}."
+  bake: "Infornate {time}, finché sono dorate e suonano vuote sul fondo."
+  coat: "Fate intiepidire {time}. Sciogliete il resto {del butter}, spennellate e coprite con il resto {del sugar}."
+  tips: "All'inizio la pasta appiccica: continuate a lavorarla senza aggiungere nulla."

@@ -1,0 +1,62 @@
+home: [MX, US, CO, PE, CL]
+family: cake
+classic: true
+serves: 12
+difficulty: medium
+prep: 8
+aka: [tres leches, pastel de tres leches, torta tres leches]
+items:
+  egg: 5, core, separated
+  sugar: 170 g
+  flour: or gluten-free-flour 160 g
+  powder: baking-powder 1.5 tsp, minor
+  vanilla: 1 tsp, minor
+  condensed: condensed-milk 395 g, core
+  evaporated: evaporated-milk 350 ml, core
+  cream: 500 ml, cold
+  cinnamon: 0.5 tsp, optional
+steps: { heat-oven: 180C, whisk: 8, bake: 25 + 20, drench: 5, chill: 6h, top: 5 }
+en:
+  title: Tres leches cake
+  whisk: "Whisk the whites of {the egg} to soft peaks, then whisk in {the sugar} until glossy. Add the yolks and {the vanilla}, and fold in {the flour+powder}."
+  bake: "Bake in a lined {pan 23x33} tin for {time}, until springy. Cool for {time2} and prick all over."
+  drench: "Mix {the condensed+evaporated} with a third of {the cream} and pour over slowly, edges included."
+  top: "Whip the rest of {the cream} and spread on top[, then dust with {the cinnamon}]."
+  tips: "Fold gently: it is the air in the cake that holds the liquid."
+es:
+  title: Pastel de tres leches
+  aka: [tarta tres leches]
+  whisk: "Bate las claras {del egg} a punto de nieve y añade {el sugar} poco a poco. Agrega las yemas y {el vanilla}, y envuelve {el flour+powder}."
+  bake: "Hornea {time} en un molde forrado de {pan 23x33}, hasta que esté esponjoso. Deja entibiar {time2} y pincha toda la superficie."
+  drench: "Mezcla {el condensed+evaporated} con un tercio {del cream} y vierte despacio, también por las orillas."
+  top: "Bate el resto {del cream} hasta que forme picos y cubre el pastel[; espolvorea con {el cinnamon}]."
+  tips: "Mezcla con suavidad: el aire de la masa es lo que retiene el líquido."
+pt:
+  title: Bolo três leites
+  whisk: "Bata as claras {do egg} em neve e junte {o sugar} aos poucos. Acrescente as gemas e {o vanilla} e envolva {o flour+powder}."
+  bake: "Asse em uma forma forrada de {pan 23x33} por {time}, até ficar fofo. Deixe amornar por {time2} e fure tudo."
+  drench: "Misture {o condensed+evaporated} com um terço {do cream} e regue devagar, inclusive as bordas."
+  top: "Bata o restante {do cream} até formar picos e cubra o bolo[; polvilhe {o cinnamon}]."
+  tips: "Misture com delicadeza: é o ar da massa que segura a calda."
+fr:
+  title: Gâteau tres leches
+  aka: [gâteau aux trois laits]
+  whisk: "Montez les blancs {du egg} en neige et serrez-les avec {le sugar}. Ajoutez les jaunes et {le vanilla}, puis incorporez {le flour+powder}."
+  bake: "Enfournez {time} dans un moule chemisé de {pan 23x33}, jusqu'à ce que le gâteau soit souple. Laissez tiédir {time2} et piquez partout."
+  drench: "Mélangez {le condensed+evaporated} avec un tiers {du cream} et versez lentement, bords compris."
+  top: "Fouettez le reste {du cream} et étalez dessus[, puis saupoudrez {de cinnamon}]."
+  tips: "Mélangez délicatement : c'est l'air de la pâte qui retient le liquide."
+de:
+  title: Tres-Leches-Kuchen
+  whisk: "Das Weiße {vom egg} steif schlagen und {den sugar} einrieseln lassen. Das Gelbe und {den vanilla} einrühren, {den flour+powder} unterheben."
+  bake: "In einer ausgelegten Form ({pan 23x33}) {time} backen, bis der Teig federt. {time2} abkühlen lassen und dicht einstechen."
+  drench: "{Den condensed+evaporated} mit einem Drittel {vom cream} mischen und langsam darübergießen, auch am Rand."
+  top: "Den Rest {vom cream} steif schlagen und aufstreichen[, mit {dem cinnamon} bestäuben]."
+  tips: "Behutsam unterheben: Nur ein luftiger Teig saugt alles auf."
+it:
+  title: Torta tres leches
+  whisk: "Montate gli albumi {del egg} unendo {il sugar} poco alla volta. Aggiungete i tuorli e {il vanilla}, poi incorporate {il flour+powder}."
+  bake: "Infornate {time} in una teglia foderata di {pan 23x33}, finché è elastica al tatto. Fate intiepidire {time2} e bucherellate."
+  drench: "Mescolate {il condensed+evaporated} con un terzo {del cream} e versate lentamente, anche sui bordi."
+  top: "Montate il resto {del cream} e spalmate sulla torta[, poi spolverate con {il cinnamon}]."
+  tips: "Mescolate con delicatezza: è l'aria dell'impasto a trattenere la bagna."

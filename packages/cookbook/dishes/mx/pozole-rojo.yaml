@@ -1,0 +1,74 @@
+home: [MX, US]
+family: soup
+classic: true
+serves: 6
+prep: 15
+aka: [pozole, pozole rojo, posole]
+items:
+  meat: pork-shoulder 900 g, core, chunks
+  hominy: 900 g, core, drained-rinsed
+  guajillo: guajillo-chilli or ancho-chilli 6, core, seeded
+  onion: 1, halved
+  garlic: 4 clove, minor
+  oregano: 2 tsp, minor
+  lettuce: 200 g, optional, shredded
+  radish: 6, optional, sliced-thin
+  lime: 3, optional, halved
+  water: 2.5 l
+  salt: 3 tsp
+steps: { broth: 80, paste: "20, during", simmer: 35, finish: 3 }
+en:
+  title: Pozole rojo
+  aka: [red pozole, hominy soup]
+  broth: "Simmer {the meat+onion+garlic+salt} in {the water} for {time}, skimming the foam."
+  paste: "Soak {the guajillo} in hot water for {time}. Blend with {the onion+garlic} from the pot and a ladle of broth."
+  simmer: "Sieve the purée into the pot, add {the hominy} and simmer for {time}, until everything is very tender."
+  finish: "Pull the pieces into shreds and ladle into bowls. Rub {the oregano} over[ and serve with {the lettuce+radish+lime}]."
+  tips: "Make it a day ahead: the broth deepens overnight in the fridge."
+es:
+  title: Pozole rojo
+  aka: [pozole de puerco]
+  broth: "Cuece {el meat+onion+garlic+salt} en {el water} durante {time}, retirando la espuma."
+  paste: "Remoja {el guajillo} {time} en agua caliente. Licúa con {el onion+garlic} de la olla y un cucharón de caldo."
+  simmer: "Cuela la salsa sobre la olla, añade {el hominy} y cuece {time}, hasta que todo esté muy tierno."
+  finish: "Deshebra los trozos y sirve en platos hondos. Frota {el oregano} por encima[ y acompaña con {el lettuce+radish+lime}]."
+  tips: "Recalentado al día siguiente sabe aún mejor."
+pt:
+  title: Pozole vermelho
+  broth: "Cozinhe {o meat+onion+garlic+salt} {no water} por {time}, retirando a espuma."
+  paste: "Deixe {o guajillo} em água quente por {time}. Bata com {o onion+garlic} da panela e uma concha de caldo."
+  simmer: "Coe o molho sobre a panela, junte {o hominy} e cozinhe por {time}, até tudo ficar bem macio."
+  finish: "Desfie os pedaços e sirva em tigelas. Esfregue {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
+  tips: "Requentado no dia seguinte, fica ainda melhor."
+fr:
+  title: Pozole rouge
+  broth: "Faites frémir {le meat+onion+garlic+salt} {time} dans {le water}, en écumant."
+  paste: "Faites tremper {le guajillo} {time} dans l'eau chaude. Mixez avec {le onion+garlic} de la marmite et une louche de bouillon."
+  simmer: "Tamisez la purée dans la marmite, ajoutez {le hominy} et laissez mijoter {time}, jusqu'à ce que tout soit très tendre."
+  finish: "Effilochez les morceaux et servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]."
+  tips: "Il est encore meilleur réchauffé le lendemain."
+de:
+  title: Pozole rojo
+  aka: [mexikanischer Maiseintopf]
+  broth: "{Den meat+onion+garlic+salt} {im water} {time} köcheln lassen, dabei abschäumen."
+  paste: "{Den guajillo} {time} in heißem Wasser einweichen. Mit {dem onion+garlic} aus dem Topf und einer Kelle Sud pürieren."
+  simmer: "Das Püree in den Topf passieren, {den hominy} zugeben und {time} köcheln lassen, bis alles ganz weich ist."
+  finish: "Die Stücke zerzupfen und die Suppe in Schalen füllen. {Den oregano} darüberreiben[ und {den lettuce+radish+lime} dazu reichen]."
+  tips: "Aufgewärmt schmeckt der Eintopf noch besser."
+it:
+  title: Pozole rosso
+  broth: "Fate sobbollire {il meat+onion+garlic+salt} {nel water} per {time}, schiumando."
+  paste: "Ammollate {il guajillo} in acqua calda per {time}. Frullate con {il onion+garlic} della pentola e un mestolo di brodo."
+  simmer: "Setacciate la salsa nella pentola, unite {il hominy} e cuocete {time}, finché tutto è tenerissimo."
+  finish: "Sfilacciate i pezzi e servite in ciotole. Sbriciolate sopra {il oregano}[ e accompagnate con {il lettuce+radish+lime}]."
+  tips: "Riscaldato il giorno dopo è ancora più buono."
+variants:
+  vegan:
+    items: { meat: "oyster-mushroom or mushroom 700 g, core, torn", water: 2 l, salt: 2 tsp }
+    steps: { broth: 20, paste: "20, during", simmer: 25, finish: 3 }
+    en: { title: Mushroom pozole }
+    es: { title: "Pozole de {meat}" }
+    pt: { title: Pozole de cogumelos }
+    fr: { title: Pozole aux champignons }
+    de: { title: Pozole mit Pilzen }
+    it: { title: Pozole ai funghi }

@@ -1,0 +1,53 @@
+home: [MX, US, GB, ES]
+family: quesadilla
+classic: true
+serves: 4
+prep: 4
+aka: [quesadillas, quesadilla]
+items:
+  tortilla: corn-tortilla or flour-tortilla 8, core
+  cheese: oaxaca-cheese or mozzarella or cheese 280 g, core, shredded
+  epazote: 8 leaf, optional
+steps: { warm: 2, fill: 2, melt: 2 + 6 }
+en:
+  title: Quesadillas
+  aka: [cheese quesadillas]
+  warm: "Warm {the tortilla} in a dry pan over a medium heat, until pliable."
+  fill: "Put {the cheese+epazote} on one half of each and fold over."
+  melt: "Cook in batches for {time} a side, pressing lightly, until spotted brown and melted inside."
+  serve: "With {salsa} or {guacamole}."
+es:
+  title: Quesadillas
+  aka: [quesadillas de queso]
+  warm: "Calienta {el tortilla} en un comal o sartén a fuego medio, hasta que estén flexibles."
+  fill: "Reparte {el cheese+epazote} sobre una mitad de cada una y dóblalas."
+  melt: "Cocínalas por tandas {time} por lado, presionando un poco, hasta que se doren y el relleno se funda."
+  serve: "Con {salsa} o {guacamole}."
+pt:
+  title: Quesadillas
+  aka: [quesadilha]
+  warm: "Aqueça {o tortilla} em uma frigideira seca, em fogo médio, até ficarem maleáveis."
+  fill: "Ponha {o cheese+epazote} sobre metade de cada uma e dobre."
+  melt: "Doure aos poucos por {time} de cada lado, apertando de leve, até o recheio derreter."
+  serve: "Com {salsa} ou {guacamole}."
+fr:
+  title: Quesadillas
+  aka: [quesadillas au fromage]
+  warm: "Chauffez {le tortilla} dans une poêle sèche, à feu moyen, pour les assouplir."
+  fill: "Répartissez {le cheese+epazote} sur une moitié de chacune et pliez."
+  melt: "Dorez-les par fournées {time} par face, en appuyant un peu, jusqu'à ce que l'intérieur soit fondu."
+  serve: "Avec {du salsa} ou {du guacamole}."
+de:
+  title: Quesadillas
+  aka: [Käse-Quesadillas]
+  warm: "{Den tortilla} in einer trockenen Pfanne bei mittlerer Hitze erwärmen, bis sie biegsam sind."
+  fill: "{Den cheese+epazote} jeweils auf einer Hälfte verteilen und zuklappen."
+  melt: "Portionsweise je Seite {time} rösten und leicht andrücken, bis die Füllung geschmolzen ist."
+  serve: "Mit {salsa} oder {guacamole}."
+it:
+  title: Quesadillas
+  aka: [quesadillas al formaggio]
+  warm: "Scaldate {il tortilla} in una padella asciutta a fuoco medio, finché sono flessibili."
+  fill: "Distribuite {il cheese+epazote} su metà di ognuna e piegatele."
+  melt: "Doratele poche alla volta {time} per lato, premendo appena, finché il ripieno fonde."
+  serve: "Con {salsa} o {guacamole}."

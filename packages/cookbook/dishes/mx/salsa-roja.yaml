@@ -1,0 +1,55 @@
+home: [MX, US]
+family: sauce
+serves: 6
+prep: 3
+aka: [salsa roja, salsa de molcajete, salsa]
+items:
+  tomato: 4, core
+  chilli: serrano-chilli or chilli 3, core
+  garlic: 2 clove, minor, unpeeled
+  onion: 0.5, minor
+  cilantro: 1 handful, optional, chopped
+  salt: 1 tsp
+steps: { char: 15, grind: 3, finish: 3 }
+en:
+  title: Salsa roja
+  aka: [Mexican salsa, roasted tomato salsa]
+  char: "Char {the tomato+chilli+onion+garlic} in a dry pan over a medium-high heat for {time}, turning. Take each out once soft and blackened in patches."
+  grind: "Peel {the garlic} and grind with {the chilli+onion+salt} in a mortar, or pulse in a blender."
+  finish: "Crush in {the tomato}, skin and all, keeping it chunky.[ Stir in {the cilantro}.]"
+  tips: "It keeps for three days in the fridge."
+es:
+  title: Salsa roja molcajeteada
+  aka: [salsa mexicana, salsa tatemada, salsa para tacos]
+  char: "Asa {el tomato+chilli+onion+garlic} en un comal o sartén sin grasa {time}, girando. Retira cada pieza cuando esté blanda y con manchas negras."
+  grind: "Pela {el garlic} y muele con {el chilli+onion+salt} en el molcajete, o a pulsos en la licuadora."
+  finish: "Añade {el tomato} con su piel y machaca dejando trocitos.[ Incorpora {el cilantro}.]"
+  tips: "Aguanta tres días en frío."
+pt:
+  title: Salsa roja mexicana
+  aka: [molho mexicano]
+  char: "Toste {o tomato+chilli+onion+garlic} em uma frigideira seca por {time}, virando. Retire cada um quando estiver macio e chamuscado."
+  grind: "Descasque {o garlic} e soque com {o chilli+onion+salt} no pilão, ou pulse no liquidificador."
+  finish: "Junte {o tomato} com a pele e amasse, deixando pedacinhos.[ Misture {o cilantro}.]"
+  tips: "Dura três dias na geladeira."
+fr:
+  title: Salsa roja
+  aka: [sauce salsa, salsa mexicaine]
+  char: "Grillez {le tomato+chilli+onion+garlic} à sec {time}, en retournant. Retirez chaque légume dès qu'il est tendre et noirci par endroits."
+  grind: "Pelez {le garlic} et pilez avec {le chilli+onion+salt} au mortier, ou mixez par à-coups."
+  finish: "Écrasez-y {le tomato} avec la peau, en gardant des morceaux.[ Ajoutez {le cilantro}.]"
+  tips: "Elle se garde trois jours au frais."
+de:
+  title: Salsa roja
+  aka: [mexikanische Salsa, Tomatensalsa]
+  char: "{Den tomato+chilli+onion+garlic} in einer trockenen Pfanne {time} rösten und wenden. Herausnehmen, was weich und schwarz gefleckt ist."
+  grind: "{Den garlic} schälen und mit {dem chilli+onion+salt} im Mörser zerreiben oder kurz mixen."
+  finish: "{Den tomato} samt Haut zugeben und stückig zerdrücken.[ {Den cilantro} unterrühren.]"
+  tips: "Im Kühlschrank hält sie drei Tage."
+it:
+  title: Salsa roja
+  aka: [salsa messicana]
+  char: "Abbrustolite {il tomato+chilli+onion+garlic} in una padella asciutta per {time}, girando. Togliete ogni pezzo quando è morbido e annerito a chiazze."
+  grind: "Sbucciate {il garlic} e pestate con {il chilli+onion+salt} nel mortaio, o frullate a impulsi."
+  finish: "Unite {il tomato} con la buccia e schiacciate grossolanamente.[ Aggiungete {il cilantro}.]"
+  tips: "Si conserva tre giorni in frigo."

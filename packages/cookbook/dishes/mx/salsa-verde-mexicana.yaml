@@ -1,0 +1,53 @@
+home: [MX, US]
+family: sauce
+classic: true
+serves: 6
+prep: 5
+aka: [salsa verde, salsa verde mexicana]
+items:
+  tomatillo: 450 g, core, washed
+  chilli: serrano-chilli or chilli 3
+  garlic: 1 clove, minor
+  onion: 0.5, minor
+  cilantro: 1 handful, optional
+  salt: 1 tsp
+steps: { boil: 8, cool: 5, blend: 2 }
+en:
+  title: Mexican salsa verde
+  aka: [tomatillo salsa, green salsa]
+  boil: "Simmer {the tomatillo+chilli} in water for {time}, until olive green but not split."
+  cool: "Lift out and cool for {time}, keeping the water."
+  blend: "Pulse with {the garlic+onion+cilantro+salt}, adding a little of the water for a spoonable sauce."
+  tips: "For a smoky version, char them in a dry pan instead of boiling."
+es:
+  title: Salsa verde taquera
+  aka: [salsa verde para tacos]
+  boil: "Cuece {el tomatillo+chilli} en agua {time} a fuego suave, hasta que cambien de color sin reventar."
+  cool: "Sácalos y deja entibiar {time}; guarda el agua."
+  blend: "Licúa brevemente con {el garlic+onion+cilantro+salt}, aligerando con un poco del agua."
+  tips: "Para un sabor ahumado, ásalos en el comal en lugar de hervirlos."
+pt:
+  title: Molho verde mexicano
+  boil: "Cozinhe {o tomatillo+chilli} em água por {time}, em fogo baixo, até mudarem de cor sem estourar."
+  cool: "Retire e deixe amornar por {time}; guarde a água."
+  blend: "Bata rapidamente com {o garlic+onion+cilantro+salt}, diluindo com um pouco da água."
+  tips: "Para um sabor defumado, toste em frigideira seca em vez de ferver."
+fr:
+  title: Salsa verde mexicaine
+  boil: "Pochez {le tomatillo+chilli} {time} dans l'eau frémissante, jusqu'à une teinte vert olive, sans les faire éclater."
+  cool: "Égouttez en gardant l'eau et laissez tiédir {time}."
+  blend: "Mixez par à-coups avec {le garlic+onion+cilantro+salt}, en détendant d'un peu d'eau de cuisson."
+  tips: "Pour un goût fumé, grillez-les à sec au lieu de les pocher."
+de:
+  title: Mexikanische Salsa verde
+  aka: [grüne Salsa]
+  boil: "{Den tomatillo+chilli} {time} in Wasser köcheln, bis sie olivgrün, aber nicht geplatzt sind."
+  cool: "Herausheben und {time} abkühlen lassen, das Wasser aufheben."
+  blend: "Mit {dem garlic+onion+cilantro+salt} kurz mixen und mit etwas Kochwasser verdünnen."
+  tips: "Rauchiger wird die Salsa, wenn man das Gemüse trocken röstet."
+it:
+  title: Salsa verde messicana
+  boil: "Fate sobbollire {il tomatillo+chilli} in acqua per {time}, finché cambiano colore senza spaccarsi."
+  cool: "Scolate tenendo l'acqua e fate intiepidire {time}."
+  blend: "Frullate a impulsi con {il garlic+onion+cilantro+salt}, allungando con poca acqua di cottura."
+  tips: "Per un gusto affumicato, abbrustoliteli in padella invece di lessarli."

@@ -1,0 +1,59 @@
+home: [MX]
+family: soup
+serves: 4
+prep: 4
+aka: [sopa de fideo, sopa aguada]
+items:
+  pasta: vermicelli or soup-pasta 180 g, core
+  tomato: 3, core, chunks
+  onion: 0.5, minor
+  garlic: 1 clove, minor
+  stock: 1.3 l
+  oil: 2 tbsp
+  salt: to-taste
+steps: { blend: 2, toast: 3, fry: 4, simmer: 10 }
+en:
+  title: Sopa de fideo
+  aka: [Mexican noodle soup]
+  blend: "Blend {the tomato+onion+garlic} with a ladle of {the stock}."
+  toast: "Fry {the pasta} in {the oil} over a medium heat for {time}, stirring, until golden."
+  fry: "Sieve in the purée and cook for {time}, until it darkens."
+  simmer: "Add the rest of {the stock} and simmer for {time}, until tender. Season with {salt}."
+  serve: "With {avocado.sg} and a squeeze of {lime.sg}."
+es:
+  title: Sopa de fideo mexicana
+  aka: [sopa de pasta]
+  blend: "Licúa {el tomato+onion+garlic} con un cucharón {del stock}."
+  toast: "Fríe {el pasta} {time} en {el oil}, a fuego medio y sin dejar de mover, hasta dorar."
+  fry: "Cuela encima el caldillo y deja sazonar {time}, hasta que cambie de color."
+  simmer: "Añade el resto {del stock} y cuece {time}, hasta que la pasta esté suave. Ajusta de {salt}."
+  serve: "Con {avocado.sg} y unas gotas de {lime.sg}."
+pt:
+  title: Sopa de fideo
+  aka: [sopa mexicana de macarrão]
+  blend: "Bata {o tomato+onion+garlic} com uma concha {do stock}."
+  toast: "Frite {o pasta} {no oil} em fogo médio por {time}, mexendo, até dourar."
+  fry: "Coe o molho sobre a panela e apure por {time}."
+  simmer: "Junte o restante {do stock} e cozinhe por {time}, até amaciar. Acerte {o salt}."
+  serve: "Com {avocado.sg} e umas gotas de {lime.sg}."
+fr:
+  title: Soupe mexicaine aux vermicelles
+  blend: "Mixez {le tomato+onion+garlic} avec une louche {de stock}."
+  toast: "Faites dorer {le pasta} {time} dans {le oil}, à feu moyen, en remuant."
+  fry: "Tamisez le coulis par-dessus et laissez réduire {time}."
+  simmer: "Ajoutez le reste {du stock} et laissez frémir {time}. Rectifiez en {salt}."
+  serve: "Avec {du avocado.sg} et un filet {de lime.sg}."
+de:
+  title: Mexikanische Nudelsuppe
+  blend: "{Den tomato+onion+garlic} mit einer Kelle {stock} pürieren."
+  toast: "{Den pasta} {im oil} bei mittlerer Hitze unter Rühren in {time} goldbraun rösten."
+  fry: "Das Püree dazupassieren und {time} einkochen."
+  simmer: "Den Rest {vom stock} zugießen und {time} köcheln lassen. Mit {salt} abschmecken."
+  serve: "Mit {avocado.sg} und einem Spritzer {lime.sg}."
+it:
+  title: Minestrina messicana
+  blend: "Frullate {il tomato+onion+garlic} con un mestolo di {stock}."
+  toast: "Dorate {il pasta} {nel oil} per {time} a fuoco medio, mescolando."
+  fry: "Setacciate sopra il frullato e fate restringere {time}."
+  simmer: "Unite il resto {del stock} e cuocete {time}. Regolate di {salt}."
+  serve: "Con {avocado.sg} e qualche goccia di {lime.sg}."

@@ -1,0 +1,65 @@
+home: [MX, US]
+family: soup
+classic: true
+serves: 4
+prep: 8
+aka: [sopa de tortilla, sopa azteca]
+items:
+  tortilla: corn-tortilla 8, core, strips
+  tomato: 4, core, chunks
+  chilli: pasilla-chilli or ancho-chilli 2, minor, seeded
+  onion: 0.5, minor
+  garlic: 2 clove, minor
+  stock: 1.2 l
+  avocado: 1, optional, diced
+  cheese: fresh-cheese or feta 100 g, optional, diced
+  oil: 120 ml
+  salt: to-taste
+steps: { fry: 6, base: 5, simmer: 10, assemble: 1 }
+en:
+  title: Tortilla soup
+  aka: [Aztec soup]
+  fry: "Fry {the tortilla} in {the oil} in batches until crisp, then {the chilli} for a few seconds. Drain."
+  base: "Blend {the tomato+onion+garlic} with half of {the chilli}. Fry in a spoonful of the oil for {time}, until darker."
+  simmer: "Add {the stock}, simmer for {time} and season with {salt}."
+  assemble: "Ladle over the strips[, add {the avocado+cheese}] and crumble the rest of {the chilli} on top."
+  tips: "Day-old ones fry crisper and take up less oil."
+es:
+  title: Sopa de tortilla
+  fry: "Fríe {el tortilla} por tandas en {el oil} hasta que crujan, y luego {el chilli} unos segundos. Escurre."
+  base: "Licúa {el tomato+onion+garlic} con la mitad {del chilli}. Fríe {time} en una cucharada del aceite, hasta que oscurezca."
+  simmer: "Añade {el stock}, cuece {time} y ajusta de {salt}."
+  assemble: "Sirve sobre las tiras[, añade {el avocado+cheese}] y desmorona encima el resto {del chilli}."
+  tips: "Las del día anterior quedan más crujientes y absorben menos aceite."
+pt:
+  title: Sopa de tortilha
+  aka: [sopa asteca]
+  fry: "Frite {o tortilla} aos poucos {no oil}, até ficarem crocantes, e depois {o chilli} por uns segundos. Escorra."
+  base: "Bata {o tomato+onion+garlic} com metade {do chilli}. Refogue em uma colher do óleo por {time}, até escurecer."
+  simmer: "Junte {o stock}, cozinhe por {time} e acerte {o salt}."
+  assemble: "Sirva sobre as tiras[, junte {o avocado+cheese}] e esfarele por cima o restante {do chilli}."
+  tips: "As de véspera ficam mais crocantes e absorvem menos óleo."
+fr:
+  title: Soupe aztèque
+  aka: [soupe de tortillas]
+  fry: "Faites frire {le tortilla} dans {le oil} jusqu'à ce qu'elles croustillent, puis {le chilli} quelques secondes. Égouttez."
+  base: "Mixez {le tomato+onion+garlic} avec la moitié {du chilli}. Faites revenir {time} dans une cuillerée de l'huile."
+  simmer: "Ajoutez {le stock}, laissez frémir {time} et rectifiez en {salt}."
+  assemble: "Versez sur les lanières[, ajoutez {le avocado+cheese}] et émiettez dessus le reste {du chilli}."
+  tips: "Celles de la veille croustillent mieux et boivent moins d'huile."
+de:
+  title: Tortillasuppe
+  aka: [Aztekensuppe]
+  fry: "{Den tortilla} portionsweise {im oil} knusprig braten, dann wenige Sekunden {den chilli}. Abtropfen lassen."
+  base: "{Den tomato+onion+garlic} mit der Hälfte {vom chilli} pürieren und in einem Löffel Öl {time} einkochen."
+  simmer: "{Den stock} zugießen, {time} köcheln lassen und mit {salt} abschmecken."
+  assemble: "Über die Streifen schöpfen[, {den avocado+cheese} zugeben] und den Rest {vom chilli} darüberbröseln."
+  tips: "Fladen vom Vortag werden knuspriger und saugen weniger Öl auf."
+it:
+  title: Zuppa di tortillas
+  aka: [zuppa azteca]
+  fry: "Friggete {il tortilla} {nel oil} finché sono croccanti, poi {il chilli} per pochi secondi. Scolate."
+  base: "Frullate {il tomato+onion+garlic} con metà {del chilli}. Soffriggete {time} in un cucchiaio dell'olio."
+  simmer: "Unite {il stock}, fate sobbollire {time} e regolate di {salt}."
+  assemble: "Versate sulle striscioline[, aggiungete {il avocado+cheese}] e sbriciolate sopra il resto {del chilli}."
+  tips: "Quelle del giorno prima vengono più croccanti e assorbono meno olio."

@@ -1,0 +1,65 @@
+home: [MX, US]
+family: taco
+classic: true
+serves: 4
+prep: 7
+aka: [tacos de carne asada, tacos, tacos de bistec]
+items:
+  steak: skirt-steak or flank-steak or beef-steak 600 g, core
+  tortilla: corn-tortilla or flour-tortilla 12, core
+  lime: 3, halved
+  garlic: 2 clove, minor, crushed
+  onion: 1, minor, chopped-fine
+  cilantro: 1 handful, optional, chopped
+  sauce: salsa or salsa-verde 120 g, optional
+  oil: 1 tbsp
+  salt: 1 tsp
+steps: { season: 10, sear: 3 + 3, rest: 5, fill: 2 }
+en:
+  title: Carne asada tacos
+  aka: [steak tacos, carne asada]
+  season: "Rub {the steak} with {the garlic+oil+salt} and a third of the juice from {the lime}. Leave for {time}."
+  sear: "Pat dry and sear over hot coals or in a very hot pan for {time} a side, until well browned."
+  rest: "Rest for {time} while you warm {the tortilla}, then slice across the grain and chop."
+  fill: "Fill, top with {the onion+cilantro+sauce} and squeeze over the rest of {the lime}."
+  serve: "With {guacamole} and charred {spring-onion}."
+es:
+  title: Tacos de carne asada
+  aka: [tacos de asada, tacos de arrachera]
+  season: "Frota {el steak} con {el garlic+oil+salt} y exprime encima un tercio {del lime}. Deja reposar {time}."
+  sear: "Seca la carne y ásala a las brasas o en una sartén muy caliente {time} por lado, hasta que se dore bien."
+  rest: "Déjala reposar {time} mientras calientas {el tortilla}; córtala contra la fibra y pícala."
+  fill: "Arma los tacos con {el onion+cilantro+sauce} y exprime el resto {del lime}."
+  serve: "Con {guacamole} y {spring-onion} a la parrilla."
+pt:
+  title: Tacos de carne asada
+  aka: [tacos de carne]
+  season: "Esfregue {o steak} com {o garlic+oil+salt} e esprema um terço {do lime}. Deixe por {time}."
+  sear: "Seque a carne e grelhe na brasa ou em frigideira bem quente por {time} de cada lado."
+  rest: "Deixe descansar por {time} enquanto aquece {o tortilla}; fatie contra a fibra e pique."
+  fill: "Monte os tacos com {o onion+cilantro+sauce} e esprema o restante {do lime}."
+  serve: "Com {guacamole} e {spring-onion} na brasa."
+fr:
+  title: Tacos de carne asada
+  aka: [tacos au bœuf grillé, tacos mexicains]
+  season: "Frottez {le steak} avec {le garlic+oil+salt} et pressez dessus un tiers {du lime}. Laissez {time}."
+  sear: "Épongez et saisissez {time} par face, sur la braise ou dans une poêle brûlante."
+  rest: "Laissez reposer {time} en chauffant {le tortilla}, puis tranchez contre les fibres et hachez."
+  fill: "Garnissez, ajoutez {le onion+cilantro+sauce} et pressez le reste {du lime}."
+  serve: "Avec {du guacamole} et {du spring-onion} à la braise."
+de:
+  title: Tacos de carne asada
+  aka: [Steak-Tacos]
+  season: "{Den steak} mit {dem garlic+oil+salt} einreiben und ein Drittel {vom lime} darüber auspressen. {time} ziehen lassen."
+  sear: "Trocken tupfen und über der Glut oder in einer sehr heißen Pfanne je Seite {time} braten."
+  rest: "{time} ruhen lassen und dabei {den tortilla} erwärmen. Das Fleisch quer zur Faser klein schneiden."
+  fill: "Füllen, mit {dem onion+cilantro+sauce} belegen und den Rest {vom lime} darüber auspressen."
+  serve: "Mit {guacamole} und {spring-onion} vom Rost."
+it:
+  title: Tacos di carne asada
+  aka: [tacos di manzo]
+  season: "Strofinate {il steak} con {il garlic+oil+salt} e spremete sopra un terzo {del lime}. Lasciate {time}."
+  sear: "Asciugate e scottate sulla brace o in una padella rovente {time} per lato."
+  rest: "Fate riposare {time} mentre scaldate {il tortilla}, poi affettate controfibra e sminuzzate."
+  fill: "Farcite, completate con {il onion+cilantro+sauce} e spremete il resto {del lime}."
+  serve: "Con {guacamole} e {spring-onion} alla brace."

@@ -1,0 +1,67 @@
+home: [MX, US]
+family: taco
+serves: 4
+prep: 8
+aka: [tacos dorados, flautas, taquitos]
+items:
+  tortilla: corn-tortilla 12, core
+  filling: cooked-chicken 400 g, core, pulled
+  lettuce: 120 g, optional, shredded
+  cheese: fresh-cheese or feta 80 g, optional, crumbled
+  sauce: salsa-verde or salsa 150 g, minor
+  oil: 250 ml
+  salt: 0.5 tsp
+steps: { warm: 4, roll: 5, fry: 4 + 6, top: 2 }
+en:
+  title: Chicken flautas
+  warm: "Warm {the tortilla} in a dry pan and keep in a cloth, so that they roll without cracking."
+  roll: "Season {the filling} with {the salt}. Roll a little tightly in each and pin with a cocktail stick."
+  fry: "Heat {the oil} well and fry in batches, seam down first, for {time}, turning, until golden and crisp."
+  top: "Drain, pull out the sticks and top with {the lettuce+cheese+sauce}."
+  tips: "Stand them upright to drain, so that the oil runs out."
+es:
+  title: Tacos dorados de pollo
+  aka: [flautas de pollo]
+  warm: "Calienta {el tortilla} en un comal o sartén y guárdalas en un paño, para que no se quiebren."
+  roll: "Sazona {el filling} con {el salt}. Rellena, enrolla apretando y sujeta con un palillo."
+  fry: "Calienta bien {el oil} y fríe por tandas {time}, primero con el cierre hacia abajo, hasta que estén dorados y crujientes."
+  top: "Escurre, quita los palillos y sirve con {el lettuce+cheese+sauce}."
+  tips: "Escúrrelos de pie para que salga el aceite."
+pt:
+  title: Flautas de frango
+  warm: "Aqueça {o tortilla} em frigideira seca e guarde em um pano, para não quebrarem."
+  roll: "Tempere {o filling} com {o salt}. Recheie, enrole bem apertado e prenda com um palito."
+  fry: "Aqueça bem {o oil} e frite aos poucos por {time}, começando pela emenda, até dourar."
+  top: "Escorra, tire os palitos e sirva com {o lettuce+cheese+sauce}."
+  tips: "Escorra em pé, para o óleo sair."
+fr:
+  title: Flautas au poulet
+  warm: "Chauffez {le tortilla} à sec et gardez-les dans un linge, pour qu'elles ne cassent pas."
+  roll: "Assaisonnez {le filling} avec {le salt}. Garnissez, roulez serré et fixez d'une pique."
+  fry: "Chauffez bien {le oil} et faites frire {time} par fournées, jointure dessous d'abord, jusqu'à ce que les rouleaux soient dorés."
+  top: "Égouttez, ôtez les piques et servez avec {le lettuce+cheese+sauce}."
+  tips: "Égouttez-les debout pour que l'huile s'écoule."
+de:
+  title: "Flautas mit {chicken}"
+  warm: "{Den tortilla} in einer trockenen Pfanne erwärmen und in ein Tuch legen, damit sie nicht brechen."
+  roll: "{Den filling} mit {dem salt} würzen, darauf verteilen, fest aufrollen und mit Zahnstochern feststecken."
+  fry: "{Den oil} gut erhitzen und die Rollen portionsweise {time} knusprig ausbacken, die Naht zuerst."
+  top: "Abtropfen lassen, die Zahnstocher entfernen und mit {dem lettuce+cheese+sauce} servieren."
+  tips: "Aufrecht abtropfen lassen, dann läuft das Öl heraus."
+it:
+  title: Flautas di pollo
+  warm: "Scaldate {il tortilla} in padella e tenetele in un telo, perché non si spezzino."
+  roll: "Condite {il filling} con {il salt}. Farcite, arrotolate stretto e fermate con uno stecchino."
+  fry: "Scaldate bene {il oil} e friggete pochi rotoli alla volta per {time}, prima dal lato della chiusura, fino a doratura."
+  top: "Scolate, togliete gli stecchini e servite con {il lettuce+cheese+sauce}."
+  tips: "Scolateli in piedi, così l'olio esce."
+variants:
+  vegan:
+    drop: [cheese]
+    items: { filling: "boiled-potato 500 g, core, mashed" }
+    en: { title: Potato flautas }
+    es: { title: "Tacos dorados de {filling.sg}", aka: [tacos de papa] }
+    pt: { title: Flautas de batata }
+    fr: { title: Flautas aux pommes de terre }
+    de: { title: "Flautas mit {filling}" }
+    it: { title: Flautas di patate }

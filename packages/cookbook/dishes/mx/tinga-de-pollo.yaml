@@ -1,0 +1,69 @@
+home: [MX, US]
+family: braise
+classic: true
+serves: 4
+prep: 8
+aka: [tinga, tinga de pollo]
+items:
+  base: chicken-breast or chicken-thigh 600 g, core
+  onion: 2, sliced-thin
+  tomato: 500 g, core, chunks
+  chipotle: chipotle-in-adobo 40 g
+  garlic: 2 clove, minor
+  oil: 2 tbsp
+  salt: 1 tsp
+steps: { poach: 20, fry: "8, during", blend: 2, simmer: 12 }
+en:
+  title: Chicken tinga
+  poach: "Simmer {the base} in water for {time}, until cooked through. Shred, keeping the broth."
+  fry: "Soften {the onion} in {the oil} for {time}, until translucent."
+  blend: "Blend {the tomato+chipotle+garlic+salt} with a ladle of the broth."
+  simmer: "Add the sauce and {the base} to the pan and simmer for {time}, until juicy but no longer soupy."
+  serve: "On crisp-fried {corn-tortilla}, with {lettuce} and {avocado.sg}."
+es:
+  title: Tinga de pollo
+  aka: [tostadas de tinga, tinga poblana]
+  poach: "Cuece {el base} en agua {time}, hasta que la carne esté bien cocida. Deshébrala y guarda el caldo."
+  fry: "Sofríe {el onion} {time} en {el oil}, hasta que se transparente."
+  blend: "Licúa {el tomato+chipotle+garlic+salt} con un cucharón del caldo."
+  simmer: "Añade la salsa y {el base} a la sartén y cocina {time}, hasta que el guiso quede jugoso pero no caldoso."
+  serve: "Sobre {corn-tortilla} tostadas, con {lettuce} y {avocado.sg}."
+pt:
+  title: Tinga de frango
+  poach: "Cozinhe {o base} em água por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."
+  fry: "Refogue {o onion} {no oil} por {time}, até murchar."
+  blend: "Bata {o tomato+chipotle+garlic+salt} com uma concha do caldo."
+  simmer: "Junte o molho e {o base} à panela e cozinhe por {time}, até ficar suculento, sem sobrar líquido."
+  serve: "Sobre {corn-tortilla} fritas, com {lettuce} e {avocado.sg}."
+fr:
+  title: Tinga de poulet
+  poach: "Pochez {le base} {time} dans l'eau, jusqu'à ce que la chair soit cuite à cœur. Effilochez et gardez le bouillon."
+  fry: "Faites fondre {le onion} {time} dans {le oil}, sans colorer."
+  blend: "Mixez {le tomato+chipotle+garlic+salt} avec une louche de bouillon."
+  simmer: "Ajoutez la sauce et {le base} dans la poêle et laissez réduire {time}, jusqu'à ce que tout soit bien enrobé."
+  serve: "Sur {du corn-tortilla} frites, avec {du lettuce} et {du avocado.sg}."
+de:
+  title: Tinga de pollo
+  aka: [Hähnchen-Tinga]
+  poach: "{Den base} {time} in Wasser köcheln, bis das Fleisch durchgegart ist. Zerzupfen und den Sud aufheben."
+  fry: "{Den onion} {im oil} {time} glasig dünsten."
+  blend: "{Den tomato+chipotle+garlic+salt} mit einer Kelle Sud pürieren."
+  simmer: "Die Sauce und {den base} in die Pfanne geben und {time} einkochen, bis alles saftig, aber nicht mehr flüssig ist."
+  serve: "Auf knusprigen {corn-tortilla}, mit {lettuce} und {avocado.sg}."
+it:
+  title: Tinga di pollo
+  poach: "Lessate {il base} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete il brodo."
+  fry: "Fate appassire {il onion} {nel oil} per {time}."
+  blend: "Frullate {il tomato+chipotle+garlic+salt} con un mestolo di brodo."
+  simmer: "Unite in padella la salsa e {il base} e fate restringere {time}, finché tutto è sugoso ma non brodoso."
+  serve: "Su {corn-tortilla} fritte, con {lettuce} e {avocado.sg}."
+variants:
+  vegan:
+    items: { base: "carrot 600 g, core, grated-coarse" }
+    steps: { fry: 8, blend: "2, during", simmer: 12 }
+    en: { title: Carrot tinga, blend: "Blend {the tomato+chipotle+garlic+salt} with a splash of water." }
+    es: { title: Tinga de zanahoria, blend: "Licúa {el tomato+chipotle+garlic+salt} con un chorrito de agua." }
+    pt: { title: Tinga de cenoura, blend: "Bata {o tomato+chipotle+garlic+salt} com um pouco de água." }
+    fr: { title: Tinga de carottes, blend: "Mixez {le tomato+chipotle+garlic+salt} avec un peu d'eau." }
+    de: { title: "Tinga mit {base}", blend: "{Den tomato+chipotle+garlic+salt} mit einem Schuss Wasser pürieren." }
+    it: { title: Tinga di carote, blend: "Frullate {il tomato+chipotle+garlic+salt} con un goccio d'acqua." }

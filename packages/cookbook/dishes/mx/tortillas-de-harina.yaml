@@ -1,0 +1,57 @@
+home: [MX, US]
+family: flatbread
+serves: 4
+prep: 3
+aka: [tortillas de harina]
+items:
+  flour: 300 g, core
+  fat: lard or shortening or oil 60 g
+  powder: baking-powder 0.5 tsp, optional
+  water: 170 ml, hot
+  salt: 1 tsp
+steps: { knead: 8, rest: 30, roll: 8, cook: 30s + 12 }
+en:
+  title: Flour tortillas
+  aka: [wheat tortillas, tortilla wraps]
+  knead: "Rub {the fat} into {the flour+powder+salt}. Add {the water} and knead for {time}, until smooth."
+  rest: "Shape into balls the size of a golf ball, cover and rest for {time}."
+  roll: "Roll each into a {20 cm} round, almost thin enough to see through."
+  cook: "Cook in a hot, dry pan for about {time} a side, until blistered and spotted. Stack in a cloth."
+  tips: "If the dough springs back, let it rest longer."
+es:
+  title: Tortillas de harina caseras
+  aka: [tortillas de trigo]
+  knead: "Frota {el fat} con {el flour+powder+salt}. Añade {el water} y amasa {time}, hasta que la masa esté lisa."
+  rest: "Forma bolitas como pelotas de golf, tapa y deja reposar {time}."
+  roll: "Estira cada una en un círculo de {20 cm}, casi transparente."
+  cook: "Cuécelas en un comal o sartén caliente {time} por lado, hasta que hagan burbujas y manchitas. Apílalas en un paño."
+  tips: "Si la masa se encoge al estirarla, le falta reposo."
+pt:
+  title: Tortilhas de trigo caseiras
+  knead: "Esfregue {o fat} com {o flour+powder+salt}. Junte {o water} e sove por {time}, até ficar lisa."
+  rest: "Faça bolinhas do tamanho de uma bola de golfe, cubra e deixe descansar por {time}."
+  roll: "Abra cada uma em um disco de {20 cm}, quase transparente."
+  cook: "Cozinhe em frigideira seca e quente por {time} de cada lado, até formar bolhas e pintas. Empilhe em um pano."
+  tips: "Se a massa encolher ao abrir, deixe descansar mais."
+fr:
+  title: Tortillas de blé maison
+  knead: "Sablez {le fat} avec {le flour+powder+salt}. Ajoutez {le water} et pétrissez {time}, jusqu'à obtenir une pâte lisse."
+  rest: "Formez des boules grosses comme une balle de golf, couvrez et laissez reposer {time}."
+  roll: "Étalez chacune en un disque de {20 cm}, presque translucide."
+  cook: "Cuisez {time} par face dans une poêle sèche bien chaude, jusqu'à ce qu'elles cloquent. Empilez-les dans un linge."
+  tips: "Si la pâte se rétracte, laissez-la reposer davantage."
+de:
+  title: Selbst gemachte Weizentortillas
+  aka: [Weizentortillas]
+  knead: "{Den fat} mit {dem flour+powder+salt} verreiben. {Den water} zugeben und {time} glatt kneten."
+  rest: "Golfballgroße Kugeln formen und zugedeckt {time} ruhen lassen."
+  roll: "Jede hauchdünn zu einem Kreis von {20 cm} ausrollen."
+  cook: "In einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen und braune Flecken zeigen. In einem Tuch stapeln."
+  tips: "Zieht sich der Teig zusammen, braucht er mehr Ruhe."
+it:
+  title: Tortillas di farina fatte in casa
+  knead: "Sfregate {il fat} con {il flour+powder+salt}. Unite {il water} e impastate {time}, fino a una pasta liscia."
+  rest: "Formate palline grandi come una palla da golf, coprite e fate riposare {time}."
+  roll: "Stendete ognuna in un disco di {20 cm}, quasi trasparente."
+  cook: "Cuocete in una padella asciutta e calda {time} per lato, finché fanno bolle e macchie. Impilatele in un telo."
+  tips: "Se la pasta si ritira, fatela riposare ancora."

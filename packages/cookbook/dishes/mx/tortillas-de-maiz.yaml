@@ -1,0 +1,57 @@
+home: [MX, US]
+family: flatbread
+classic: true
+serves: 4
+prep: 2
+aka: [tortilla, tortillas, tortillas de maíz]
+items:
+  masa: masa-harina 250 g, core
+  water: 350 ml, lukewarm
+  salt: 0.5 tsp
+steps: { knead: 3 + 5, press: 5, cook: 14, wrap: 1 }
+en:
+  title: Corn tortillas
+  knead: "Knead {the masa+salt} with {the water} for {time}, until soft but not sticky. Cover and rest for {time2}."
+  press: "Roll into balls the size of a golf ball. Press each between sheets of plastic, in a tortilla press or under a pan, to {2 mm} thick."
+  cook: "Lay on a hot, dry griddle and turn as soon as the edges dry. Turn again when brown spots show underneath, and press lightly so that it puffs."
+  wrap: "Stack in a cloth, where the steam keeps them supple."
+  tips: "If the edges crack as you press, knead in a little more water."
+es:
+  title: Tortillas de maíz
+  aka: [tortillas mexicanas, tortillas hechas a mano]
+  knead: "Amasa {el masa+salt} con {el water} durante {time}, hasta que la masa esté suave y no se pegue. Tapa y deja reposar {time2}."
+  press: "Forma bolitas como pelotas de golf. Aplánalas entre dos plásticos, con una prensa o una olla, hasta que tengan {2 mm} de grosor."
+  cook: "Ponlas en un comal o sartén bien caliente, sin grasa, y gíralas en cuanto se seque la orilla. Gíralas otra vez cuando tengan manchitas y presiona un poco para que se inflen."
+  wrap: "Apílalas dentro de una servilleta de tela para que sigan flexibles."
+  tips: "Si las orillas se agrietan al prensar, a la masa le falta agua."
+pt:
+  title: Tortilhas de milho
+  aka: [tortilha mexicana]
+  knead: "Amasse {o masa+salt} com {o water} por {time}, até a massa ficar macia e soltar das mãos. Cubra e deixe descansar por {time2}."
+  press: "Faça bolinhas do tamanho de uma bola de golfe. Achate entre dois plásticos, com uma prensa ou panela, até {2 mm} de espessura."
+  cook: "Ponha em uma frigideira seca e bem quente e vire assim que a borda secar. Vire de novo quando surgirem pintas e aperte de leve para inflar."
+  wrap: "Empilhe dentro de um pano, para ficarem maleáveis."
+  tips: "Se a borda rachar ao prensar, falta água na massa."
+fr:
+  title: Tortillas de maïs
+  aka: [galettes de maïs mexicaines]
+  knead: "Pétrissez {le masa+salt} avec {le water} pendant {time} : la pâte doit être souple sans coller. Couvrez et laissez reposer {time2}."
+  press: "Formez des boules grosses comme une balle de golf. Aplatissez-les à {2 mm} entre deux feuilles de plastique, à la presse ou sous une casserole."
+  cook: "Posez-les dans une poêle sèche bien chaude et retournez dès que le bord sèche. Retournez encore quand le dessous se tache, et appuyez un peu pour les faire gonfler."
+  wrap: "Empilez-les dans un linge pour qu'elles restent souples."
+  tips: "Si le bord se fendille, ajoutez un peu d'eau à la pâte."
+de:
+  title: Maistortillas
+  knead: "{Den masa+salt} mit {dem water} {time} zu einem weichen, nicht klebrigen Teig kneten. Zugedeckt {time2} ruhen lassen."
+  press: "Golfballgroße Kugeln formen und zwischen Folie mit einer Presse oder einem Topf {2 mm} dünn drücken."
+  cook: "In eine heiße, trockene Pfanne legen und wenden, sobald der Rand antrocknet. Bei braunen Flecken erneut wenden und leicht andrücken, damit sie sich aufblähen."
+  wrap: "In einem Tuch stapeln, so bleiben sie biegsam."
+  tips: "Reißt der Rand beim Pressen ein, braucht der Teig mehr Wasser."
+it:
+  title: Tortillas di mais
+  aka: [tortillas messicane]
+  knead: "Impastate {il masa+salt} con {il water} per {time}, finché la pasta è morbida e non appiccica. Coprite e fate riposare {time2}."
+  press: "Formate palline grandi come una palla da golf. Schiacciatele a {2 mm} tra due fogli di plastica, con una pressa o una pentola."
+  cook: "Mettetele in una padella asciutta e ben calda e giratele appena il bordo si asciuga. Giratele ancora quando si macchiano e premete piano perché si gonfino."
+  wrap: "Impilatele in un canovaccio, così restano morbide."
+  tips: "Se il bordo si crepa, all'impasto manca acqua."
