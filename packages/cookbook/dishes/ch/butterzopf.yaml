@@ -1,0 +1,63 @@
+home: [CH, LI]
+family: bread
+serves: 10
+prep: 5
+difficulty: medium
+aka: [Zopf, Butterzopf, Züpfe]
+items:
+  flour: bread-flour or flour 500 g, core
+  milk: 300 ml, core, lukewarm
+  butter: 70 g, softened
+  yeast: 2 tsp, core
+  sugar: 1 tsp, minor
+  salt: 1.5 tsp
+  egg: 1, optional, beaten
+steps: { knead: 12, rise: 90, plait: 10, prove: 25, heat-oven: 200C, bake: 35-40 }
+en:
+  title: "Swiss Zopf"
+  aka: [Swiss braided bread, Swiss plaited loaf]
+  knead: "Mix {the flour+yeast+sugar+salt} with {the milk}. Work in {the butter} and knead for {time}, until soft and smooth."
+  plait: "Roll into two long ropes, thinner at the ends, and lay them in a cross. Swap the ends of the lower rope over, then those of the other, and repeat to the tip. Tuck the ends under."
+  prove: "Set on a lined baking tray, cover and leave for {time}.[ Brush twice with {the egg}.]"
+  bake: "Bake low in the oven for {time}, until golden and hollow-sounding when tapped underneath. Cool on a rack."
+  tips: "For Sunday breakfast, let the dough rise overnight in the fridge."
+es:
+  title: "Trenza suiza Zopf"
+  aka: [pan trenzado suizo]
+  knead: "Mezcla {el flour+yeast+sugar+salt} con {el milk}. Incorpora {el butter} y amasa {time}, hasta que la masa esté suave y lisa."
+  plait: "Forma dos tiras largas, más finas en las puntas, y ponlas en cruz. Cruza los extremos de la de abajo, luego los de la otra, y repite hasta el final. Esconde las puntas."
+  prove: "Pasa a una bandeja forrada, tapa y deja reposar {time}.[ Pinta dos veces con {el egg}.]"
+  bake: "Hornea {time} en la parte baja, hasta que se dore y suene hueca al golpear la base. Enfría sobre una rejilla."
+  tips: "Para el desayuno del domingo, deja levar la masa toda la noche en la nevera."
+pt:
+  title: "Trança suíça Zopf"
+  aka: [pão trançado suíço]
+  knead: "Misture {o flour+yeast+sugar+salt} com {o milk}. Incorpore {o butter} e amasse por {time}, até a massa ficar macia e lisa."
+  plait: "Faça dois rolos compridos, mais finos nas pontas, e ponha-os em cruz. Cruze as pontas do rolo de baixo, depois as do outro, e repita até o fim. Esconda as pontas."
+  prove: "Passe para uma assadeira forrada, cubra e espere {time}.[ Pincele duas vezes com {o egg}.]"
+  bake: "Asse na parte baixa do forno por {time}, até dourar e soar oco ao bater na base. Passe para uma grade."
+  tips: "Para a manhã de domingo, deixe a massa crescer durante a noite na geladeira."
+fr:
+  title: "Tresse suisse"
+  aka: [tresse au beurre, tresse du dimanche]
+  knead: "Mélangez {le flour+yeast+sugar+salt} avec {le milk}. Incorporez {le butter} et pétrissez {time}, jusqu'à ce que la pâte soit souple et lisse."
+  plait: "Roulez deux longs boudins effilés et posez-les en croix. Croisez les bouts de celui du dessous, puis ceux de l'autre, et continuez jusqu'à la pointe. Repliez-la dessous."
+  prove: "Posez sur une plaque chemisée, couvrez et laissez lever {time}.[ Dorez deux fois avec {le egg}.]"
+  bake: "Enfournez {time} en bas du four, jusqu'à ce qu'elle soit dorée et sonne creux. Laissez refroidir sur une grille."
+  tips: "Pour le dimanche matin, faites lever la pâte une nuit au réfrigérateur."
+de:
+  title: "Schweizer Zopf"
+  aka: [Sonntagszopf, Berner Züpfe]
+  knead: "{Den flour+yeast+sugar+salt} mit {dem milk} mischen. {Den butter} einarbeiten und {time} zu einem weichen, glatten Teig kneten."
+  plait: "Zwei lange, an den Enden dünnere Stränge rollen und über Kreuz legen. Abwechselnd die Enden des unteren und des oberen Strangs übereinanderschlagen. Die Spitze unterschieben."
+  prove: "Auf ein Blech mit Backpapier legen und zugedeckt {time} gehen lassen.[ Zweimal mit {dem egg} bestreichen.]"
+  bake: "Unten im Ofen {time} backen, bis er goldbraun ist und beim Klopfen hohl klingt. Auf einem Gitter auskühlen lassen."
+  tips: "Für den Sonntagmorgen den Teig über Nacht im Kühlschrank gehen lassen."
+it:
+  title: "Treccia svizzera"
+  aka: [treccia al burro, treccia della domenica]
+  knead: "Mescolate {il flour+yeast+sugar+salt} con {il milk}. Incorporate {il butter} e lavorate {time}, finché l'impasto è morbido e liscio."
+  plait: "Formate due lunghi filoni, più sottili alle estremità, e disponeteli a croce. Incrociate i capi di quello sotto, poi quelli dell'altro, fino in fondo. Ripiegate sotto la punta."
+  prove: "Trasferite su una teglia foderata, coprite e fate riposare {time}.[ Spennellate due volte con {il egg}.]"
+  bake: "Cuocete {time} nella parte bassa del forno, finché è dorata e suona vuota battendo sul fondo. Fate raffreddare su una gratella."
+  tips: "Per la domenica mattina, fate lievitare l'impasto tutta la notte in frigorifero."

@@ -1,0 +1,51 @@
+home: [CH, FR, DE, LI, BE, AT]
+family: grill
+classic: true
+serves: 4
+prep: 5
+aka: [raclette, raclette valaisanne]
+items:
+  cheese: raclette 800 g, core, sliced
+  potato: waxy-potato or potato 1 kg, core, scrubbed
+  gherkin: 120 g, optional
+  onion: pickled-onion 100 g, optional
+  ham: cured-ham or bresaola 150 g, optional
+  paprika: 1 pinch, optional
+  pepper: to-taste
+steps: { boil-until-tender: "20, of potato", table: "10, during", melt: 3-5 }
+en:
+  title: "Raclette"
+  aka: [Swiss raclette]
+  table: "Heat the raclette machine at the table and set out {the cheese+gherkin+onion+ham}. Keep {the potato} hot in a basket lined with a cloth."
+  melt: "Melt a slice at a time in the little pans for {time}, until bubbling. Scrape over {the potato} and season with {pepper+paprika}."
+  tips: "With no machine, melt the slices in a small ovenproof dish under a hot grill."
+es:
+  title: "Raclette"
+  aka: [raclette suiza]
+  table: "Calienta el aparato de raclette en la mesa y dispón {el cheese+gherkin+onion+ham}. Guarda {el potato} en una cesta con un paño para conservar el calor."
+  melt: "Funde el queso por porciones en las sartencitas {time}, hasta que burbujee. Deslízalo sobre {el potato} y sazona con {pepper+paprika}."
+  tips: "Si no tienes aparato, fúndelo en una fuente pequeña con el gratinador del horno."
+pt:
+  title: "Raclette"
+  aka: [raclete]
+  table: "Aqueça o aparelho de raclette na mesa e disponha {o cheese+gherkin+onion+ham}. Guarde {o potato} em um cesto com um pano, para manter o calor."
+  melt: "Derreta uma fatia de cada vez nas pazinhas por {time}, até borbulhar. Raspe sobre {o potato} e tempere com {pepper+paprika}."
+  tips: "Sem o aparelho, derreta as fatias em uma travessa pequena no alto do forno bem quente."
+fr:
+  title: "Raclette"
+  aka: [raclette suisse, raclette savoyarde]
+  table: "Faites chauffer l'appareil à table et disposez {le cheese+gherkin+onion+ham}. Gardez {le potato} au chaud dans un panier garni d'un linge."
+  melt: "Faites fondre une tranche à la fois dans les poêlons, {time}, jusqu'à ce qu'elle bouillonne. Raclez sur {le potato} et relevez avec {le pepper+paprika}."
+  tips: "Sans appareil, faites fondre les tranches dans un petit plat sous le gril du four."
+de:
+  title: "Raclette"
+  aka: [Schweizer Raclette]
+  table: "Das Raclettegerät auf dem Tisch aufheizen und {den cheese+gherkin+onion+ham} bereitstellen. {Den potato} in einem Korb mit Tuch warm halten."
+  melt: "Je eine Scheibe im Pfännchen {time} schmelzen, bis sie Blasen wirft. Über {den potato} schieben und mit {pepper+paprika} würzen."
+  tips: "Ohne Gerät die Scheiben in einer kleinen Form unter dem Backofengrill schmelzen."
+it:
+  title: "Raclette"
+  aka: [raclette svizzera]
+  table: "Scaldate l'apparecchio in tavola e disponete {il cheese+gherkin+onion+ham}. Tenete {il potato} in caldo in un cestino foderato con un panno."
+  melt: "Fate fondere una fetta alla volta nei tegamini per {time}, finché fa le bolle. Fatela scivolare {sul potato} e insaporite con {pepper+paprika}."
+  tips: "Senza apparecchio, fondete le fette in una pirofila sotto il grill del forno."

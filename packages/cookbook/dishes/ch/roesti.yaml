@@ -1,0 +1,83 @@
+home: [CH, LI, DE, AT]
+family: potatoes
+classic: true
+serves: 4
+prep: 5
+aka: [rösti, roesti, rosti, röschti]
+items:
+  potato: waxy-potato or potato 1 kg, core, unpeeled
+  butter: or ghee 60 g
+  salt: 1 tsp
+steps: { boil: 15 + 2h, grate: 8, fry: 5 + 12, flip: 12 }
+en:
+  title: "Swiss rösti"
+  aka: [potato rösti]
+  boil: "Boil {the potato} for {time}, so that the centres stay firm. Drain and chill for at least {time2}, or overnight."
+  grate: "Peel, grate coarsely and toss lightly with {the salt}."
+  fry: "Heat half of {the butter} in a {pan 28} non-stick frying pan. Fry the shreds for {time}, turning, then pat into a cake and leave over a medium heat for {time2}, until golden underneath."
+  flip: "Turn out onto a plate, melt the rest of {the butter} and slide the rösti back in. Fry for {time}, until crisp."
+  tips: "Once it is shaped, do not stir: that is how the crust forms."
+es:
+  title: "Rösti suizo"
+  aka: [rosti de patata, papas rosti]
+  boil: "Hierve {el potato} {time}, de modo que el centro siga firme. Escurre y refrigera al menos {time2}, o toda la noche."
+  grate: "Pela, ralla grueso y mezcla suavemente con {el salt}."
+  fry: "Calienta la mitad {del butter} en una sartén antiadherente de {pan 28}. Saltea lo rallado {time}, dale forma de disco y deja {time2} a fuego medio, hasta que la base se dore."
+  flip: "Dale la vuelta con un plato, derrite el resto {del butter} y deslízalo de nuevo en la sartén. Dora {time}, hasta que cruja."
+  tips: "Una vez formado, no lo remuevas: así se hace la costra."
+pt:
+  title: "Batata rösti"
+  aka: [batata suíça, batata rosti]
+  boil: "Cozinhe {o potato} por {time}, deixando o centro firme. Escorra e leve à geladeira por pelo menos {time2}, ou de um dia para o outro."
+  grate: "Descasque, rale grosso e misture de leve com {o salt}."
+  fry: "Aqueça metade {do butter} em uma frigideira antiaderente de {pan 28}. Salteie a batata por {time}, forme um disco e deixe em fogo médio por {time2}, até dourar por baixo."
+  flip: "Vire com um prato, derreta o resto {do butter} e deslize o disco para a frigideira. Doure por {time}, até ficar crocante."
+  tips: "Depois de formar o disco, não mexa mais: é assim que nasce a crosta."
+fr:
+  title: "Rösti suisse"
+  aka: [röstis, rösti de pommes de terre]
+  boil: "Faites bouillir {le potato} {time}, en gardant le cœur ferme. Égouttez et placez au frais au moins {time2}, ou toute la nuit."
+  grate: "Pelez, râpez à la grosse grille et mélangez délicatement avec {le salt}."
+  fry: "Chauffez la moitié {du butter} dans une poêle antiadhésive de {pan 28}. Faites sauter le tout {time}, tassez en galette et laissez dorer {time2} à feu moyen."
+  flip: "Retournez sur une assiette, faites fondre le reste {du butter} et glissez la galette dans la poêle. Laissez croustiller {time}."
+  tips: "Une fois la galette formée, n'y touchez plus : c'est ainsi que vient la croûte."
+de:
+  title: "Schweizer Rösti"
+  aka: [Kartoffelrösti, Berner Rösti]
+  boil: "{Den potato} {time} kochen, der Kern soll fest bleiben. Abgießen und mindestens {time2} kalt stellen, besser über Nacht."
+  grate: "Schälen, grob raffeln und locker mit {dem salt} mischen."
+  fry: "Die Hälfte {vom butter} in einer beschichteten Pfanne ({pan 28}) erhitzen. Die Raspel {time} unter Wenden anbraten, zu einem Kuchen formen und bei mittlerer Hitze in {time2} goldbraun braten."
+  flip: "Auf einen Teller stürzen, den Rest {vom butter} schmelzen und die Rösti zurückgleiten lassen. In {time} knusprig braten."
+  tips: "Nach dem Formen nicht mehr rühren, nur so entsteht die Kruste."
+it:
+  title: "Rösti svizzero"
+  aka: [rösti di patate]
+  boil: "Lessate {il potato} per {time}, lasciando sodo il cuore. Scolate e tenete in frigorifero almeno {time2}, o tutta la notte."
+  grate: "Pelate, grattugiate a fori larghi e mescolate delicatamente con {il salt}."
+  fry: "Scaldate metà {del butter} in una padella antiaderente da {pan 28}. Rosolate il tutto {time}, compattate a tortino e fate dorare {time2} a fuoco medio."
+  flip: "Capovolgete su un piatto, sciogliete il resto {del butter} e fate scivolare il rösti in padella. Cuocete {time}, finché è croccante."
+  tips: "Una volta formato, non mescolatelo più: così nasce la crosta."
+variants:
+  quick:
+    prep: 5
+    items:
+      potato: waxy-potato or potato 800 g, core, peeled-grated
+    steps: { grate: 2, fry: 3 + 10, flip: 10 }
+    en:
+      title: "Rösti from raw potatoes"
+      grate: "Wring {the potato} dry in a tea towel and toss with {the salt}."
+    es:
+      title: "Rösti en crudo"
+      grate: "Exprime bien {el potato} en un paño y mezcla con {el salt}."
+    pt:
+      title: "Rösti de batata crua"
+      grate: "Esprema bem {o potato} em um pano e misture com {o salt}."
+    fr:
+      title: "Rösti de pommes de terre crues"
+      grate: "Pressez bien {le potato} dans un torchon et mélangez avec {le salt}."
+    de:
+      title: "Rösti aus rohen {potato.pl}"
+      grate: "{Den potato} in einem Küchentuch gut ausdrücken und mit {dem salt} mischen."
+    it:
+      title: "Rösti di patate crude"
+      grate: "Strizzate bene {il potato} in un canovaccio e mescolate con {il salt}."

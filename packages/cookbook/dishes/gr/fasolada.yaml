@@ -1,0 +1,91 @@
+home: [GR, CY]
+family: soup
+serves: 4
+prep: 10
+aka: [fasolada, fassolada, fasolatha]
+items:
+  beans: dried-white-bean 350 g, core
+  carrot: 3, rounds
+  celery: 2 stalk, sliced
+  onion: 1, chopped
+  paste: tomato-paste 3 tbsp
+  oil: olive-oil 100 ml
+  water: 1.6 l
+  chilli: chilli-flakes 1 pinch, optional
+  salt: 1.25 tsp
+steps: { soak: "10h, of beans", boil: 10, simmer: 60, thicken: 20 }
+en:
+  title: "Fasolada"
+  aka: [Greek bean soup, Greek white bean soup]
+  boil: "Cover {the beans} with fresh water, boil hard for {time} and drain."
+  simmer: "Return to the pan with {the water+carrot+celery+onion}. Simmer half covered for {time}, until soft."
+  thicken: "Add {the paste+oil+salt+chilli}. Let it bubble uncovered over a medium heat for {time}, stirring now and then, until the soup turns creamy."
+  tips: "Add {tomato-paste} only once everything is soft, as acid slows the cooking."
+  serve: "With {olive}, {feta} and {bread}."
+es:
+  title: "Fasolada"
+  aka: [sopa griega de alubias, sopa griega de frijoles]
+  boil: "Cubre {el beans} con agua limpia, hierve {time} a fuego fuerte y escurre."
+  simmer: "Devuelve a la olla con {el water+carrot+celery+onion}. Cuece {time} a fuego suave y a medio tapar, hasta que todo esté tierno."
+  thicken: "Añade {el paste+oil+salt+chilli}. Cuece {time} a fuego medio sin tapar, removiendo de vez en cuando, hasta que el caldo ligue."
+  tips: "Añade {el tomato-paste} solo al final: la acidez retrasa la cocción."
+  serve: "Con {olive}, {feta} y {bread}."
+pt:
+  title: "Fasolada"
+  aka: [sopa grega de feijão branco]
+  boil: "Cubra {o beans} com água limpa, ferva em fogo alto por {time} e escorra."
+  simmer: "Leve de novo à panela com {o water+carrot+celery+onion}. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até amaciar."
+  thicken: "Junte {o paste+oil+salt+chilli}. Deixe ferver sem tampa por {time} em fogo médio, mexendo de vez em quando, até a sopa ficar cremosa."
+  tips: "Só junte {o tomato-paste} no fim: com a acidez, os grãos demoram a amaciar."
+  serve: "Com {olive}, {feta} e {bread}."
+fr:
+  title: "Fasolada"
+  aka: [soupe grecque aux haricots blancs]
+  boil: "Couvrez {le beans} d'eau fraîche, faites bouillir {time} à gros bouillons et égouttez."
+  simmer: "Remettez dans la casserole avec {le water+carrot+celery+onion}. Laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit tendre."
+  thicken: "Ajoutez {le paste+oil+salt+chilli}. Laissez bouillonner {time} à découvert, en remuant de temps en temps, jusqu'à ce que la soupe soit liée."
+  tips: "N'ajoutez {le tomato-paste} qu'à la fin : l'acidité ralentit la cuisson."
+  serve: "Avec {du olive}, {du feta} et {du bread}."
+de:
+  title: "Fasolada"
+  aka: [griechische Bohnensuppe]
+  boil: "{Den beans} mit frischem Wasser bedecken, {time} sprudelnd kochen und abgießen."
+  simmer: "Mit {dem water+carrot+celery+onion} zurück in den Topf geben und halb zugedeckt in {time} weich köcheln."
+  thicken: "{Den paste+oil+salt+chilli} zugeben. Offen bei mittlerer Hitze {time} sämig kochen, ab und zu umrühren."
+  tips: "{Den tomato-paste} erst zugeben, wenn alles weich ist, denn Säure bremst das Garen."
+  serve: "Mit {olive}, {feta} und {bread}."
+it:
+  title: "Fasolada"
+  aka: [zuppa greca di fagioli]
+  boil: "Coprite {il beans} di acqua pulita, fate bollire {time} a fuoco vivo e scolate."
+  simmer: "Rimettete in pentola con {il water+carrot+celery+onion}. Fate sobbollire {time} con il coperchio socchiuso, finché tutto è tenero."
+  thicken: "Unite {il paste+oil+salt+chilli}. Cuocete {time} a fuoco medio senza coperchio, mescolando ogni tanto, finché la zuppa è cremosa."
+  tips: "Unite {il tomato-paste} solo alla fine: l'acidità rallenta la cottura."
+  serve: "Con {olive}, {feta} e {bread}."
+variants:
+  quick:
+    prep: 5
+    items:
+      beans: white-bean 750 g, core, drained
+      water: 800 ml
+      carrot: 3, sliced-thin
+      salt: 0.5 tsp
+    steps: { simmer: 12, thicken: 12 }
+    en:
+      title: "Quick fasolada"
+      simmer: "Bring {the water+carrot+celery+onion} to the boil and cook covered for {time}. Add {the beans}, mashing a few."
+    es:
+      title: "Fasolada rápida"
+      simmer: "Hierve {el water} con {el carrot+celery+onion} {time} con la olla tapada. Añade {el beans} y aplasta una parte."
+    pt:
+      title: "Fasolada rápida"
+      simmer: "Ferva {o water} com {o carrot+celery+onion} por {time}, com tampa. Junte {o beans} e esmague uma parte."
+    fr:
+      title: "Fasolada express"
+      simmer: "Faites bouillir {le water} avec {le carrot+celery+onion} {time} à couvert. Ajoutez {le beans} et écrasez-en une partie."
+    de:
+      title: "Schnelle Fasolada"
+      simmer: "{Den carrot+celery+onion} {im water} zugedeckt {time} kochen. {Den beans} zugeben und einen Teil zerdrücken."
+    it:
+      title: "Fasolada veloce"
+      simmer: "Fate bollire {il water} con {il carrot+celery+onion} per {time}, con il coperchio. Unite {il beans} e schiacciatene una parte."

@@ -1,0 +1,66 @@
+home: [GR, CY]
+family: stuffed
+serves: 4
+prep: 15
+aka: [gemista, yemista]
+items:
+  tomato: 1 kg, core
+  sweet: bell-pepper 4
+  rice: short-grain-rice or rice 250 g, core
+  onion: 2, chopped-fine
+  garlic: 2 clove, minor, chopped-fine
+  potato: 400 g, optional, peeled-wedges
+  parsley: 0.5 bunch, minor, chopped
+  mint: 4 sprig, optional, chopped
+  oil: olive-oil 120 ml
+  water: 400 ml
+  salt: 1.5 tsp
+steps: { hollow: 15, filling: 6 + 5, heat-oven: 180C, stuff: 8, bake: 50 + 30 }
+en:
+  title: "Gemista"
+  aka: [Greek stuffed tomatoes and peppers, Greek stuffed peppers, Greek stuffed tomatoes]
+  hollow: "Cut lids from {the tomato+sweet} and hollow out. Discard the dry cores and seeds, and blend the juicy pulp."
+  filling: "Soften {the onion+garlic} in half of {the oil} for {time}. Add {the rice}, most of the pulp, half of {the water} and most of {the salt}. Simmer for {time2} and stir in {the parsley+mint}."
+  stuff: "Fill the vegetables three-quarters full, replace the lids and stand in a roasting tin[ with {the potato} in the gaps]. Pour over the remaining pulp, water and oil, and sprinkle with the last of the salt."
+  bake: "Cover with foil and bake for {time}. Uncover and bake for {time2}, until the filling is tender and the tops are browned."
+  tips: "They taste best at room temperature, or the next day."
+es:
+  title: "Gemista"
+  aka: [verduras rellenas a la griega, tomates rellenos griegos]
+  hollow: "Corta una tapa {al tomato+sweet} y vacía el interior. Desecha las semillas secas y tritura la pulpa jugosa."
+  filling: "Sofríe {el onion+garlic} en la mitad {del oil} {time}. Añade {el rice}, casi toda la pulpa, la mitad {del water} y casi toda {el salt}. Cuece {time2} e incorpora {el parsley+mint}."
+  stuff: "Rellena las verduras hasta tres cuartos, tápalas y colócalas en una fuente[ con {el potato} en los huecos]. Reparte por encima la pulpa, el agua, el aceite y la sal restantes."
+  bake: "Cubre con papel de aluminio y hornea {time}. Destapa y hornea {time2} más, hasta que el relleno esté tierno y la superficie dorada."
+  tips: "Están mejor a temperatura ambiente o al día siguiente."
+pt:
+  title: "Gemista"
+  aka: [legumes recheados à grega, tomates recheados à grega]
+  hollow: "Corte uma tampa {do tomato+sweet} e retire o miolo. Descarte as sementes secas e triture a polpa."
+  filling: "Refogue {o onion+garlic} em metade {do oil} por {time}. Junte {o rice}, quase toda a polpa, metade {do water} e quase todo {o salt}. Cozinhe por {time2} e misture {o parsley+mint}."
+  stuff: "Recheie os legumes até três quartos, recoloque as tampas e arrume em uma assadeira[, com {o potato} nos espaços]. Espalhe por cima o resto da polpa, da água, do azeite e do sal."
+  bake: "Cubra com papel-alumínio e asse por {time}. Descubra e asse por mais {time2}, até o recheio amaciar e o topo dourar."
+  tips: "Ficam melhores em temperatura ambiente ou no dia seguinte."
+fr:
+  title: "Gemista"
+  aka: [légumes farcis à la grecque, tomates farcies au riz]
+  hollow: "Découpez un chapeau sur {le tomato+sweet} et évidez. Jetez les graines sèches et mixez la pulpe."
+  filling: "Faites fondre {le onion+garlic} {time} dans la moitié {du oil}. Ajoutez {le rice}, presque toute la pulpe, la moitié {du water} et presque tout {le salt}. Laissez mijoter {time2} et incorporez {le parsley+mint}."
+  stuff: "Farcissez les légumes aux trois quarts, remettez les chapeaux et rangez dans un plat[ avec {le potato} dans les creux]. Répartissez dessus le reste de pulpe, d'eau, d'huile et de sel."
+  bake: "Couvrez d'aluminium et enfournez {time}. Découvrez et poursuivez {time2}, jusqu'à ce que la farce soit tendre et le dessus doré."
+  tips: "Ils sont meilleurs à température ambiante, ou le lendemain."
+de:
+  title: "Gemista"
+  aka: [griechisches gefülltes Gemüse, gefüllte Tomaten mit Reis]
+  hollow: "{Vom tomato+sweet} Deckel abschneiden und das Gemüse aushöhlen. Trockene Kerne wegwerfen, das saftige Fruchtfleisch pürieren."
+  filling: "{Den onion+garlic} in der Hälfte {vom oil} {time} dünsten. {Den rice}, fast das ganze Püree, die Hälfte {vom water} und den Großteil {vom salt} zugeben. {time2} köcheln lassen und {den parsley+mint} einrühren."
+  stuff: "Das Gemüse zu drei Vierteln füllen, die Deckel auflegen und in eine Form setzen[, {den potato} dazwischen verteilen]. Den Rest von Püree, Wasser, Öl und Salz darübergeben."
+  bake: "Mit Alufolie bedeckt {time} backen, dann offen weitere {time2}, bis die Füllung weich und die Deckel gebräunt sind."
+  tips: "Am besten schmecken sie zimmerwarm oder am nächsten Tag."
+it:
+  title: "Gemista"
+  aka: [verdure ripiene alla greca, ghemistà]
+  hollow: "Tagliate la calotta {al tomato+sweet} e svuotate. Eliminate i semi asciutti e frullate la polpa."
+  filling: "Fate appassire {il onion+garlic} in metà {del oil} per {time}. Unite {il rice}, quasi tutta la polpa, metà {del water} e quasi tutto {il salt}. Cuocete {time2} e aggiungete {il parsley+mint}."
+  stuff: "Riempite le verdure per tre quarti, richiudetele e sistematele in teglia[ con {il potato} negli spazi]. Distribuite sopra la polpa, l'acqua, l'olio e il sale rimasti."
+  bake: "Coprite con alluminio e infornate per {time}. Scoprite e proseguite {time2}, finché il ripieno è tenero e la superficie colorita."
+  tips: "Sono più buone a temperatura ambiente, o il giorno dopo."

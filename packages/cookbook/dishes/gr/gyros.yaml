@@ -1,0 +1,68 @@
+home: [GR, CY, DE, US, AU, AT]
+family: wrap
+classic: true
+serves: 4
+prep: 15
+aka: [gyros, gyro, pita gyros, yiros, giros]
+items:
+  meat: pork-neck or pork-shoulder or chicken-thigh 600 g, core, sliced-thin
+  pitta: 4, core
+  tzatziki: or greek-yogurt 200 g
+  tomato: 2, sliced
+  onion: red-onion 1, sliced-thin
+  garlic: 2 clove, minor, crushed
+  oregano: 2 tsp, minor, dried
+  paprika: 2 tsp, minor
+  cumin: 0.5 tsp, optional
+  vinegar: 1 tbsp, minor
+  oil: olive-oil 3 tbsp
+  salt: 1 tsp
+steps: { marinate: 60, fry: 8 + 8, warm: 3, wrap: 4 }
+en:
+  title: "Gyros"
+  aka: [pork gyros, chicken gyros, gyro wrap]
+  marinate: "Mix {the meat} with {the garlic+oregano+paprika+cumin+vinegar+oil+salt}. Cover and chill for {time}."
+  fry: "Fry in two batches in a very hot pan, {time} each, until crisp at the edges and cooked through. Cut into thin shreds."
+  warm: "Warm {the pitta} on both sides in the fat left in the pan."
+  wrap: "Spread with {the tzatziki}, fill with the meat and {the tomato+onion}, and roll up tightly in paper."
+  tips: "Half-frozen meat is much easier to slice thinly."
+es:
+  title: "Gyros griego"
+  aka: [gyros de cerdo, gyros de pollo]
+  marinate: "Mezcla {el meat} con {el garlic+oregano+paprika+cumin+vinegar+oil+salt}. Tapa y refrigera {time}."
+  fry: "Dora en dos tandas en una sartén muy caliente, {time} cada una, hasta que los bordes crujan y no queden partes rosadas. Corta en tiras finas."
+  warm: "Calienta {el pitta} por ambos lados en la grasa de la sartén."
+  wrap: "Unta con {el tzatziki}, rellena con la carne, {el tomato+onion} y enrolla bien apretado en papel."
+  tips: "La carne a medio congelar se corta fina con más facilidad."
+pt:
+  title: "Gyros grego"
+  aka: [churrasco grego, gyros de frango]
+  marinate: "Misture {o meat} com {o garlic+oregano+paprika+cumin+vinegar+oil+salt}. Cubra e leve à geladeira por {time}."
+  fry: "Frite em duas levas em uma frigideira bem quente, {time} cada, até tostar as bordas e não restar parte rosada. Corte em tiras finas."
+  warm: "Aqueça {o pitta} dos dois lados na gordura da frigideira."
+  wrap: "Espalhe {o tzatziki}, recheie com a carne, {o tomato+onion} e enrole bem apertado em papel."
+  tips: "A carne meio congelada é mais fácil de cortar fino."
+fr:
+  title: "Gyros grec"
+  aka: [gyros de porc, gyros de poulet]
+  marinate: "Mélangez {le meat} avec {le garlic+oregano+paprika+cumin+vinegar+oil+salt}. Couvrez et laissez mariner {time} au frais."
+  fry: "Saisissez en deux fournées de {time} dans une poêle très chaude, jusqu'à ce que la viande soit croustillante et cuite à cœur. Émincez finement."
+  warm: "Réchauffez {le pitta} des deux côtés dans le gras de la poêle."
+  wrap: "Tartinez avec {le tzatziki}, garnissez avec la viande, {le tomato+onion}, puis roulez serré dans du papier."
+  tips: "Une viande à demi congelée se tranche plus finement."
+de:
+  title: "Gyros im Pitabrot"
+  aka: [Gyros Pita, Pfannengyros, Hähnchengyros]
+  marinate: "{Den meat} mit {dem garlic+oregano+paprika+cumin+vinegar+oil+salt} mischen und abgedeckt {time} kalt stellen."
+  fry: "In zwei Portionen in einer sehr heißen Pfanne je {time} braten, bis das Fleisch knusprig und durchgegart ist. In feine Streifen schneiden."
+  warm: "{Den pitta} im Bratfett von beiden Seiten erwärmen."
+  wrap: "Mit {dem tzatziki} bestreichen, mit dem Fleisch, {dem tomato+onion} füllen und fest in Papier rollen."
+  tips: "Leicht angefrorenes Fleisch lässt sich besonders dünn schneiden."
+it:
+  title: "Pita gyros"
+  aka: [gyros di pollo, gyros di maiale]
+  marinate: "Mescolate {il meat} con {il garlic+oregano+paprika+cumin+vinegar+oil+salt}. Coprite e lasciate {time} in frigorifero."
+  fry: "Rosolate in due riprese in una padella rovente, {time} per volta, finché la carne è croccante ai bordi e ben cotta. Tagliate a striscioline."
+  warm: "Scaldate {il pitta} sui due lati nel grasso della padella."
+  wrap: "Spalmate {il tzatziki}, farcite con la carne, {il tomato+onion} e arrotolate stretto nella carta."
+  tips: "La carne semicongelata si affetta sottile più facilmente."

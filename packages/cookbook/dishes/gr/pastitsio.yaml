@@ -1,0 +1,70 @@
+home: [GR, CY]
+family: baked-pasta
+serves: 6
+least: 3
+prep: 10
+difficulty: medium
+aka: [pastitsio, pastichio, pastizio]
+items:
+  pasta: macaroni or penne 400 g, core
+  mince: ground-beef or ground-meat 600 g, core
+  onion: 1, chopped-fine
+  tomato: canned-tomato 400 g
+  cinnamon: 0.5 tsp, minor
+  allspice: 1 pinch, optional
+  oil: olive-oil 2 tbsp
+  butter: 90 g
+  flour: or gluten-free-flour 90 g
+  milk: 1 l, core
+  egg: 2, beaten
+  cheese: hard-cheese or cheese 120 g, grated
+  salt: 1.5 tsp
+steps: { sauce: 10 + 25, boil-pasta: "15, of pasta, during", heat-oven: 180C, white: 12, layer: 5, bake: 40 + 20 }
+en:
+  title: "Pastitsio"
+  aka: [Greek lasagne, Greek pasta bake]
+  sauce: "Fry {the onion+mince} in {the oil} for {time}, until browned with no pink left. Add {the tomato+cinnamon+allspice}, plus half of {the salt} and simmer for {time2}, until thick."
+  white: "Melt {the butter}, stir in {the flour} and gradually whisk in {the milk}. Simmer until thick, cool a little and whisk in {the egg}, the remaining salt and half of {the cheese}."
+  layer: "Mix {the pasta} with a ladleful of this sauce. In a {pan 23x33} dish, layer half of it, the meat and the other half. Cover with the rest of the sauce and cheese."
+  bake: "Bake for {time}, until set and browned. Rest for {time2} before cutting into squares."
+  tips: "Cook the meat sauce until nearly dry, and the layers will hold."
+es:
+  title: "Pastitsio"
+  aka: [pasticho griego, lasaña griega]
+  sauce: "Sofríe {el onion+mince} en {el oil} {time}, hasta que no queden partes rosadas. Añade {el tomato+cinnamon+allspice}, más la mitad {del salt} y cuece {time2}, hasta que espese."
+  white: "Derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuando espese, deja templar y añade {el egg}, la sal restante y la mitad {del cheese}."
+  layer: "Mezcla {el pasta} con un cucharón de esta salsa. En una fuente de {pan 23x33}, pon la mitad, luego la carne y encima la otra mitad. Cubre con el resto de la salsa y del queso."
+  bake: "Hornea {time}, hasta que cuaje y se dore. Deja reposar {time2} antes de cortar."
+  tips: "Reduce la carne hasta que quede casi seca y las capas se mantendrán."
+pt:
+  title: "Pastitsio"
+  aka: [lasanha grega, macarrão de forno grego]
+  sauce: "Refogue {o onion+mince} {no oil} por {time}, até não restar parte rosada. Junte {o tomato+cinnamon+allspice}, mais metade {do salt} e cozinhe por {time2}, até encorpar."
+  white: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Quando engrossar, deixe amornar e acrescente {o egg}, o sal restante e metade {do cheese}."
+  layer: "Misture {o pasta} com uma concha desse molho. Em uma travessa de {pan 23x33}, ponha metade, depois a carne e a outra metade. Cubra com o resto do molho e do queijo."
+  bake: "Asse por {time}, até firmar e dourar. Espere {time2} antes de cortar."
+  tips: "Deixe a carne quase seca, para as camadas não se desfazerem."
+fr:
+  title: "Pastitsio"
+  aka: [gratin de pâtes grec, lasagnes grecques]
+  sauce: "Faites revenir {le onion+mince} {time} dans {le oil}, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato+cinnamon+allspice}, ainsi que la moitié {du salt}, et laissez réduire {time2}."
+  white: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Faites épaissir, laissez tiédir et incorporez {le egg}, le sel restant et la moitié {du cheese}."
+  layer: "Mélangez {le pasta} avec une louche de cette sauce. Dans un plat de {pan 23x33}, étalez-en la moitié, puis la viande et l'autre moitié. Couvrez du reste de sauce et de fromage."
+  bake: "Enfournez {time}, jusqu'à ce que le dessus soit pris et doré. Laissez reposer {time2} avant de couper."
+  tips: "Faites réduire la viande presque à sec : les couches se tiendront."
+de:
+  title: "Pastitsio"
+  aka: [griechischer Nudelauflauf]
+  sauce: "{Den onion+mince} {im oil} {time} braten, bis nichts mehr rosa ist. {Den tomato+cinnamon+allspice} sowie die Hälfte {vom salt} zugeben und {time2} dick einkochen."
+  white: "{Den butter} zerlassen, {den flour} anschwitzen und {den milk} nach und nach einrühren. Dick kochen, etwas abkühlen lassen und {den egg}, das übrige Salz und die Hälfte {vom cheese} unterrühren."
+  layer: "{Den pasta} mit einer Kelle dieser Sauce mischen. Die Hälfte in eine Form ({pan 23x33}) geben, darauf das Fleisch und die zweite Hälfte. Mit der restlichen Sauce und dem Rest {vom cheese} bedecken."
+  bake: "In {time} fest und goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
+  tips: "Die Fleischsauce fast trocken einkochen, dann halten die Schichten."
+it:
+  title: "Pastitsio"
+  aka: [pasticcio greco, pasta al forno greca]
+  sauce: "Rosolate {il onion+mince} {nel oil} per {time}, finché non restano parti rosa. Unite {il tomato+cinnamon+allspice}, più metà {del salt} e fate restringere {time2}."
+  white: "Sciogliete {il butter}, tostatevi {il flour} e versate {il milk} a filo. Fate addensare, lasciate intiepidire e incorporate {il egg}, il sale rimasto e metà {del cheese}."
+  layer: "Condite {il pasta} con un mestolo di questa salsa. In una pirofila da {pan 23x33} stendetene metà, poi il ragù e l'altra metà. Coprite con la salsa e il formaggio rimasti."
+  bake: "Infornate per {time}, finché la superficie è soda e dorata. Fate riposare {time2} prima di tagliare."
+  tips: "Se il ragù è ben asciutto, gli strati restano compatti."

@@ -1,0 +1,57 @@
+home: [GR, CY]
+family: potatoes
+serves: 4
+prep: 10
+aka: [patates lemonates, patates sto fourno]
+items:
+  potato: 1 kg, core, peeled-wedges
+  lemon: lemon-juice 80 ml, core
+  oil: olive-oil 80 ml
+  garlic: 4 clove, minor, crushed
+  oregano: 1 tbsp, minor, dried
+  mustard: 1 tbsp, optional
+  water: 300 ml
+  salt: 1.25 tsp
+steps: { heat-oven: 200C, dress: 3, cover: 35, brown: 30-35 }
+en:
+  title: "Greek lemon potatoes"
+  aka: [lemon potatoes, Greek potatoes, Greek roast potatoes]
+  dress: "Lay {the potato} in a single layer in a roasting tin. Whisk {the lemon+oil+garlic+oregano+mustard+water+salt} and pour over."
+  cover: "Cover with foil and bake for {time}, until almost tender."
+  brown: "Uncover, turn and roast for {time}, basting once, until only oil is left and the edges are golden."
+  tips: "A metal tin browns better than a ceramic dish."
+es:
+  title: "{potato.pl} griegas al limón"
+  aka: [patatas al limón, papas al limón]
+  dress: "Coloca {el potato} en una sola capa en una fuente de horno. Bate {el lemon+oil+garlic+oregano+mustard+water+salt} y vierte por encima."
+  cover: "Cubre con papel de aluminio y hornea {time}, hasta que un cuchillo entre casi sin resistencia."
+  brown: "Destapa, da la vuelta y asa {time}, regando una vez, hasta que solo quede aceite y los bordes se doren."
+  tips: "En una fuente de metal se doran mejor que en una de cerámica."
+pt:
+  title: "Batatas gregas com limão"
+  aka: [batata grega assada, batatas assadas com limão]
+  dress: "Arrume {o potato} em uma só camada em uma assadeira. Bata {o lemon+oil+garlic+oregano+mustard+water+salt} e despeje por cima."
+  cover: "Cubra com papel-alumínio e asse por {time}, até quase amaciar."
+  brown: "Descubra, vire e asse por {time}, regando uma vez, até só restar azeite e as bordas dourarem."
+  tips: "Em metal douram melhor do que em cerâmica."
+fr:
+  title: "Pommes de terre au citron à la grecque"
+  aka: [pommes de terre grecques, patates grecques]
+  dress: "Rangez {le potato} en une seule couche dans un plat à rôtir. Fouettez {le lemon+oil+garlic+oregano+mustard+water+salt} et versez dessus."
+  cover: "Couvrez d'aluminium et enfournez {time}, jusqu'à ce que la chair soit presque tendre."
+  brown: "Découvrez, retournez et faites rôtir {time} en arrosant une fois, jusqu'à ce qu'il ne reste que l'huile et que les bords soient dorés."
+  tips: "Un plat en métal dore mieux qu'un plat en céramique."
+de:
+  title: "Griechische {potato.pl} mit Zitrone"
+  aka: [Zitronenkartoffeln, griechische Ofenkartoffeln]
+  dress: "{Den potato} nebeneinander in eine Form legen. {Den lemon+oil+garlic+oregano+mustard+water+salt} verrühren und darübergießen."
+  cover: "Mit Alufolie bedeckt in {time} fast weich backen."
+  brown: "Aufdecken, wenden und {time} weiterbacken, bis nur noch Öl übrig ist und die Kanten bräunen. Zwischendurch einmal begießen."
+  tips: "In einer Metallform bräunen sie besser als in Keramik."
+it:
+  title: "Patate al limone alla greca"
+  aka: [patate greche]
+  dress: "Disponete {il potato} in un solo strato in una teglia. Emulsionate {il lemon+oil+garlic+oregano+mustard+water+salt} e versate sopra."
+  cover: "Coprite con alluminio e infornate per {time}, finché gli spicchi sono quasi teneri."
+  brown: "Scoprite, girate e cuocete altri {time}, bagnando una volta con il fondo, finché resta solo olio e i bordi sono dorati."
+  tips: "In una teglia di metallo dorano meglio che in ceramica."

@@ -1,0 +1,91 @@
+home: [GR, CY, AU, US]
+family: pie
+classic: true
+serves: 6
+prep: 15
+difficulty: medium
+aka: [spanakopita, spanakotiropita]
+items:
+  spinach: 800 g, core, chopped-rough
+  filo: filo-pastry 350 g, core
+  cheese: feta 300 g, core, crumbled
+  binder: egg 3, beaten
+  onion: spring-onion 6, sliced
+  dill: 1 bunch, minor, chopped
+  oil: olive-oil 150 ml
+  pepper: 0.5 tsp
+steps: { wilt: 4 + 10, heat-oven: 180C, fill: 3, layer: 15, bake: 50-55 + 15 }
+en:
+  title: "Spanakopita"
+  aka: [Greek spinach pie, spinach and feta pie, spinach and feta filo pie]
+  wilt: "Soften {the onion} in a little of {the oil} for {time}. Wilt {the spinach} in the same pan, cool in a colander and squeeze dry."
+  fill: "Mix the greens with {the cheese+binder+dill+pepper}."
+  layer: "Line an oiled {pan 23x33} tin with half of {the filo}, oiling each sheet and letting the edges overhang. Add the filling, fold in the edges and cover with the other sheets, oiling each."
+  bake: "Score the top into squares and sprinkle with water. Bake low in the oven for {time}, until deep gold, and rest uncovered for {time2}."
+  tips: "Keep the waiting sheets under a damp cloth, as they dry out in moments."
+es:
+  title: "Spanakopita"
+  aka: [pastel griego de espinacas, empanada griega de espinacas y feta]
+  wilt: "Sofríe {el onion} en un poco {del oil} {time}. Añade {el spinach} hasta que {spinach=pierda/pierdan} volumen, deja enfriar en un colador y exprime bien."
+  fill: "Mezcla la verdura con {el cheese+binder+dill+pepper}."
+  layer: "Forra un molde aceitado de {pan 23x33} con la mitad {del filo}, pintando cada hoja con aceite y dejando que sobresalga. Rellena, dobla los bordes y cubre con las demás hojas, también aceitadas."
+  bake: "Marca cuadrados en la superficie y salpica con agua. Hornea {time} en la parte baja, hasta que se dore bien, y deja reposar {time2} sin tapar."
+  tips: "Guarda las hojas bajo un paño húmedo: se secan enseguida."
+pt:
+  title: "Spanakopita"
+  aka: [torta grega de espinafre, folhado grego de espinafres]
+  wilt: "Refogue {o onion} em um pouco {do oil} por {time}. Junte {o spinach} até murchar, deixe amornar em um escorredor e esprema bem."
+  fill: "Misture a verdura com {o cheese+binder+dill+pepper}."
+  layer: "Forre uma forma untada de {pan 23x33} com metade {do filo}, pincelando cada folha com azeite e deixando sobrar nas bordas. Recheie, dobre as sobras e cubra com as outras folhas, também pinceladas."
+  bake: "Risque quadrados na superfície e borrife com água. Asse na parte baixa do forno por {time}, até dourar bem, e espere {time2} sem cobrir."
+  tips: "Mantenha as folhas sob um pano molhado e torcido, porque secam depressa."
+fr:
+  title: "Spanakopita"
+  aka: [feuilleté grec aux épinards, tourte épinards feta]
+  wilt: "Faites fondre {le onion} {time} dans un peu {de oil}. Faites-y tomber {le spinach}, laissez tiédir dans une passoire et pressez bien."
+  fill: "Mélangez les légumes avec {le cheese+binder+dill+pepper}."
+  layer: "Tapissez un moule huilé de {pan 23x33} avec la moitié {du filo}, en huilant chaque feuille et en laissant déborder. Garnissez, rabattez les bords et couvrez des autres feuilles, huilées aussi."
+  bake: "Entaillez le dessus en carrés et aspergez d'eau. Faites bien dorer {time} en bas du four et laissez reposer {time2} sans couvrir."
+  tips: "Gardez les feuilles sous un linge humide : elles sèchent très vite."
+de:
+  title: "Spanakopita"
+  aka: [griechischer Spinatkuchen, Spinat-Feta-Pita]
+  wilt: "{Den onion} in etwas {oil} {time} dünsten. {Den spinach} darin zusammenfallen lassen, im Sieb abkühlen lassen und gut ausdrücken."
+  fill: "Das Gemüse mit {dem cheese+binder+dill+pepper} mischen."
+  layer: "Eine geölte Form ({pan 23x33}) mit der Hälfte {vom filo} überhängend auslegen, jedes Blatt ölen. Die Füllung verteilen, die Ränder einschlagen und mit den übrigen geölten Blättern bedecken."
+  bake: "Oben Quadrate einritzen und mit Wasser besprenkeln. Unten im Ofen in {time} goldbraun backen und offen {time2} ruhen lassen."
+  tips: "Die Teigblätter unter einem feuchten Tuch bereithalten, sie trocknen schnell aus."
+it:
+  title: "Spanakopita"
+  aka: [torta greca di spinaci e feta]
+  wilt: "Fate appassire {il onion} in un filo {del oil} per {time}. Unite {il spinach}, fate perdere volume, lasciate intiepidire in un colino e strizzate bene."
+  fill: "Mescolate le verdure con {il cheese+binder+dill+pepper}."
+  layer: "Foderate una teglia unta da {pan 23x33} con metà {del filo}, ungendo ogni foglio e lasciandolo sbordare. Farcite, ripiegate i bordi e coprite con gli altri fogli, sempre unti."
+  bake: "Incidete la superficie a quadrati e spruzzate d'acqua. Cuocete {time} nella parte bassa del forno, fino a doratura, e fate riposare {time2} senza coprire."
+  tips: "Tenete i fogli sotto un panno umido: seccano in un attimo."
+variants:
+  vegan:
+    drop: [cheese, binder]
+    aka: [spanakopita nistisimi]
+    items:
+      leek: 2, sliced-thin
+      semolina: 3 tbsp, minor
+      salt: 1 tsp
+    en:
+      title: "Lenten spanakopita"
+      fill: "Rub {the leek} with {the salt} until limp. Mix with the greens and {the semolina+dill+pepper}."
+    es:
+      title: "Spanakopita de Cuaresma"
+      fill: "Frota {el leek} con {el salt} para ablandar. Mezcla con la verdura, {el semolina+dill+pepper}."
+    pt:
+      title: "Spanakopita da Quaresma"
+      fill: "Esfregue {o leek} com {o salt} até murchar. Misture com a verdura, {o semolina+dill+pepper}."
+    fr:
+      title: "Spanakopita de carême"
+      fill: "Malaxez {le leek} avec {le salt} pour attendrir. Mélangez avec les légumes, {le semolina+dill+pepper}."
+    de:
+      title: "Fasten-Spanakopita"
+      fill: "{Den leek} mit {dem salt} weich kneten. Mit dem Gemüse, {dem semolina+dill+pepper} mischen."
+    it:
+      title: "Spanakopita di Quaresima"
+      fill: "Strofinate {il leek} con {il salt} per ammorbidire. Mescolate con le verdure, {il semolina+dill+pepper}."

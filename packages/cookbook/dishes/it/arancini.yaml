@@ -1,0 +1,78 @@
+home: [IT]
+family: fried
+classic: true
+serves: 6
+least: 3
+prep: 10
+difficulty: hard
+aka: [arancini, arancine, arancini di riso, arancini siciliani]
+items:
+  rice: risotto-rice 400 g, core
+  stock: 950 ml
+  saffron: 1 pinch, optional
+  butter: 30 g
+  mince: ground-beef or ground-meat 200 g
+  onion: 0.5, chopped-fine
+  tomato: passata 200 g
+  pea: 80 g, optional
+  cheese: caciocavallo or mozzarella 120 g, diced-small
+  flour: or gluten-free-flour 120 g
+  water: 200 ml
+  crumbs: breadcrumbs 200 g, core
+  oil: for-frying
+  salt: 0.75 tsp
+steps: { boil: 18 + 60, filling: "6 + 20, during", shape: 25, coat: 10, heat-frying-oil: "5, 175C, of oil", fry: 5 + 10 }
+en:
+  title: "Sicilian arancini"
+  aka: [Sicilian rice balls, risotto balls]
+  boil: "Simmer {the rice} in {the stock}[ with {the saffron}] for {time}, until the liquid is absorbed. Stir in {the butter}, spread on a tray and cool in the fridge for {time2}."
+  filling: "Meanwhile, fry {the onion+mince} in a spoonful of {the oil} until no pink is left. Add {the tomato+pea+salt}, simmer for {time2}, until very thick, and cool."
+  shape: "With wet hands, hollow a handful of {the rice} in your palm. Fill with a spoonful of sauce and a little of {the cheese}, close and press into a firm ball."
+  coat: "Whisk {the flour+water} to a smooth batter. Dip each ball in it, then roll in {the crumbs}."
+  fry: "Fry a few at a time for {time}, until deep gold and hot right through. Drain on kitchen paper."
+  tips: "Seal every crack with batter, or they will burst in the oil."
+es:
+  title: "Arancini sicilianos"
+  aka: [bolas de arroz sicilianas]
+  boil: "Cuece {el rice} en {el stock}[ con {el saffron}] {time}, hasta que absorba el líquido. Añade {el butter}, extiende en una bandeja y enfría {time2} en la nevera."
+  filling: "Mientras, sofríe {el onion+mince} en una cucharada {del oil} hasta que no queden partes rosadas. Agrega {el tomato+pea+salt}, cuece {time2}, hasta que espese mucho, y deja enfriar."
+  shape: "Con las manos mojadas, ahueca un puñado {del rice} en la palma. Rellena con una cucharada de salsa y un poco {del cheese}, cierra y aprieta en una bola."
+  coat: "Bate {el flour+water} hasta que no haya grumos. Baña cada bola y pásala por {el crumbs}."
+  fry: "Fríe por tandas {time}, hasta que estén doradas y calientes por dentro. Escurre sobre papel de cocina."
+  tips: "Sella bien todas las grietas, o se abrirán al freír."
+pt:
+  title: "Arancini sicilianos"
+  aka: [bolinho de risoto]
+  boil: "Cozinhe {o rice} {no stock}[ com {o saffron}] por {time}, até secar. Misture {o butter}, espalhe em uma travessa e leve à geladeira por {time2}."
+  filling: "Enquanto isso, refogue {o onion+mince} em uma colher {do oil} até não restar parte rosada. Junte {o tomato+pea+salt}, cozinhe por {time2}, até ficar bem espesso, e deixe amornar."
+  shape: "Com as mãos molhadas, abra um punhado {do rice} na palma. Recheie com uma colher de molho e um pouco {do cheese}, feche e aperte em uma bola."
+  coat: "Bata {o flour+water} até ficar liso. Mergulhe cada bola e passe {no crumbs}."
+  fry: "Frite aos poucos por {time}, até dourar bem e aquecer por dentro. Escorra."
+  tips: "Feche bem todas as fendas, senão abrem na fritura."
+fr:
+  title: "Arancini siciliens"
+  aka: [boulettes de riz siciliennes]
+  boil: "Faites cuire {le rice} {time} dans {le stock}[ avec {le saffron}], jusqu'à absorption. Incorporez {le butter}, étalez sur un plateau et laissez refroidir {time2} au frais."
+  filling: "Pendant ce temps, faites revenir {le onion+mince} dans une cuillerée {de oil}, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato+pea+salt}, faites bien réduire {time2} et laissez refroidir."
+  shape: "Les mains mouillées, creusez une poignée {de rice} dans la paume. Garnissez d'une cuillerée de sauce et d'un peu {de cheese}, refermez et serrez en boule."
+  coat: "Fouettez {le flour+water} en une pâte lisse. Trempez-y chaque boule, puis roulez-la dans {le crumbs}."
+  fry: "Faites frire {time} en plusieurs fois, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez sur du papier absorbant."
+  tips: "Colmatez la moindre fissure, sinon elles éclatent dans l'huile."
+de:
+  title: "Sizilianische Arancini"
+  aka: [sizilianische Reisbällchen]
+  boil: "{Den rice} {im stock}[ mit {dem saffron}] {time} köcheln lassen, bis alles aufgesogen ist. {Den butter} einrühren, flach ausbreiten und {time2} kalt stellen."
+  filling: "Inzwischen {den onion+mince} in einem Löffel {oil} braten, bis nichts mehr rosa ist. {Den tomato+pea+salt} zugeben, {time2} sehr dick einkochen und abkühlen lassen."
+  shape: "Mit nassen Händen je eine Handvoll {rice} zur Mulde formen. Mit einem Löffel Sauce und etwas {cheese} füllen, schließen und zur festen Kugel drücken."
+  coat: "{Den flour+water} glatt rühren. Jede Kugel eintauchen und {im crumbs} wälzen."
+  fry: "Portionsweise {time} frittieren, bis sie goldbraun und innen heiß sind. Auf Küchenpapier abtropfen lassen."
+  tips: "Jeden Riss gut verschließen, sonst platzen sie im Öl."
+it:
+  title: "Arancini siciliani"
+  aka: [arancini al ragù]
+  boil: "Cuocete {il rice} {nel stock}[ con {il saffron}] per {time}, fino ad assorbimento. Mantecate con {il butter}, allargate su un vassoio e fate raffreddare {time2} in frigorifero."
+  filling: "Intanto rosolate {il onion+mince} in un cucchiaio {del oil}, finché non restano parti rosa. Unite {il tomato+pea+salt}, fate restringere bene per {time2} e lasciate raffreddare."
+  shape: "Con le mani bagnate formate nel palmo una conca di {rice}. Farcite con un cucchiaio di ragù e un po' di {cheese}, chiudete e compattate a palla."
+  coat: "Sbattete {il flour+water} in una pastella liscia. Tuffatevi gli arancini e passateli {nel crumbs}."
+  fry: "Friggetene pochi alla volta per {time}, finché sono dorati e caldi al cuore. Scolate su carta da cucina."
+  tips: "Sigillate ogni crepa con la pastella, o si apriranno nell'olio."

@@ -1,0 +1,55 @@
+home: [IT, DE, GB, US, FR, BR, AU]
+family: toast
+classic: true
+serves: 4
+prep: 8
+aka: [bruschetta, bruschette, bruschetta al pomodoro]
+items:
+  bread: 8 slice, core
+  tomato: 450 g, core, diced-small
+  garlic: 1 clove, minor, halved
+  oil: olive-oil 4 tbsp
+  basil: 10 leaf, optional, torn
+  salt: 0.5 tsp
+steps: { dress: 10, toast: "4, during", top: 3 }
+en:
+  title: "Tomato bruschetta"
+  aka: [classic bruschetta]
+  dress: "Mix {the tomato+basil} with {the salt} and half of {the oil}. Leave for {time}."
+  toast: "Toast {the bread} on a hot griddle pan until crisp and lightly charred, and rub with {the garlic} while hot."
+  top: "Spoon on the topping, leaving most of the juice behind. Drizzle with the remaining oil and eat at once."
+  tips: "Cut the slices thick, so that they stay soft in the middle."
+es:
+  title: "Bruschetta de {tomato.sg}"
+  aka: [brusqueta, bruschettas]
+  dress: "Mezcla {el tomato+basil} con {el salt} y la mitad {del oil}. Deja reposar {time}."
+  toast: "Tuesta {el bread} en una plancha caliente hasta que cruja y frota enseguida con {el garlic}."
+  top: "Reparte la mezcla encima, sin el exceso de jugo. Riega con el resto del aceite y sirve al momento."
+  tips: "Corta rebanadas gruesas para que el centro quede tierno."
+pt:
+  title: "Bruschetta de tomate"
+  aka: [brusqueta, bruschettas]
+  dress: "Misture {o tomato+basil} com {o salt} e metade {do oil}. Deixe por {time}."
+  toast: "Toste {o bread} em uma grelha quente até ficar crocante e esfregue logo com {o garlic}."
+  top: "Distribua a mistura por cima, sem o excesso de líquido. Regue com o azeite restante e sirva na hora."
+  tips: "Corte fatias grossas, para o miolo continuar macio."
+fr:
+  title: "Bruschetta à la tomate"
+  aka: [bruschettas]
+  dress: "Mélangez {le tomato+basil} avec {le salt} et la moitié {du oil}. Laissez reposer {time}."
+  toast: "Faites griller {le bread} sur un gril bien chaud et frottez aussitôt avec {le garlic}."
+  top: "Répartissez la garniture dessus, sans l'excès de jus. Arrosez du reste d'huile et servez tout de suite."
+  tips: "Coupez des tranches épaisses pour garder un cœur moelleux."
+de:
+  title: "Bruschetta mit {tomato.pl}"
+  aka: [Tomatenbruschetta]
+  dress: "{Den tomato+basil} mit {dem salt} und der Hälfte {vom oil} mischen und {time} ziehen lassen."
+  toast: "{Den bread} in einer heißen Grillpfanne knusprig rösten und sofort mit {dem garlic} einreiben."
+  top: "Den Belag etwas abgetropft darauf verteilen, mit dem übrigen Öl beträufeln und gleich servieren."
+  tips: "Dicke Scheiben bleiben innen weich."
+it:
+  title: "Bruschetta al pomodoro"
+  dress: "Condite {il tomato+basil} con {il salt} e metà {del oil}. Lasciate insaporire {time}."
+  toast: "Abbrustolite {il bread} su una griglia ben calda e strofinate subito con {il garlic}."
+  top: "Distribuite sopra il condimento, senza troppo liquido. Completate con l'olio rimasto e servite subito."
+  tips: "Tagliate fette spesse, così restano morbide al centro."

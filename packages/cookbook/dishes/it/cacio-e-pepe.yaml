@@ -1,0 +1,57 @@
+home: [IT, US]
+family: pasta
+classic: true
+serves: 4
+prep: 5
+difficulty: medium
+aka: [cacio e pepe, spaghetti cacio e pepe, tonnarelli cacio e pepe, pasta cacio e pepe]
+items:
+  pasta: spaghetti or long-pasta 360 g, core
+  cheese: pecorino 180 g, core, grated-fine
+  pepper: peppercorn or pepper 2 tsp, minor, crushed
+steps: { boil: 13, toast: "2, during", paste: "2, during", toss: 4 }
+en:
+  title: "Cacio e pepe"
+  aka: [cheese and pepper pasta]
+  boil: "Boil {the pasta} in half the usual amount of barely salted water, so that it turns starchy. Stop just short of al dente and keep the water."
+  toast: "Toast {the pepper} in a large dry frying pan over a medium heat for {time}, then add a ladleful of the cooking water."
+  paste: "Let another ladleful cool until just warm, and stir enough into {the cheese} to make a thick paste."
+  toss: "Finish cooking {the pasta} in the frying pan. Take off the heat, wait for the sizzling to stop, then toss hard with the paste, adding cooking water until creamy."
+  tips: "If the pan is too hot the sauce will clump, so give it a good moment to cool."
+es:
+  title: "Pasta cacio e pepe"
+  aka: [pasta con queso y pimienta]
+  boil: "Cuece {el pasta} en la mitad del agua habitual, con muy poca sal, para concentrar el almidón. Detén la cocción algo antes del punto y guarda el agua."
+  toast: "Tuesta {el pepper} en una sartén grande {time} a fuego medio y añade un cucharón del agua de cocción."
+  paste: "Deja templar otro cucharón y mezcla con {el cheese} lo justo para formar una crema espesa."
+  toss: "Termina de cocer {el pasta} en la sartén. Aparta del fuego, espera a que deje de hervir y remueve enérgicamente con la crema, añadiendo agua hasta que ligue."
+  tips: "Si la sartén está demasiado caliente se forman grumos: déjala enfriar un momento."
+pt:
+  title: "Massa cacio e pepe"
+  aka: [macarrão cacio e pepe]
+  boil: "Cozinhe {o pasta} em metade da água habitual, com pouco sal, para concentrar o amido. Retire pouco antes do ponto e guarde a água."
+  toast: "Toste {o pepper} em uma frigideira grande por {time}, em fogo médio, e junte uma concha da água do cozimento."
+  paste: "Deixe amornar outra concha e misture {ao cheese} o suficiente para formar uma pasta."
+  toss: "Termine de cozinhar {o pasta} na frigideira. Tire do fogo, espere parar de chiar e mexa com vigor com a pasta, juntando água até ficar cremoso."
+  tips: "Se a frigideira estiver quente demais, o molho empelota: espere um pouco."
+fr:
+  title: "Pâtes cacio e pepe"
+  boil: "Faites cuire {le pasta} dans moitié moins d'eau que d'habitude, à peine salée, pour concentrer l'amidon. Arrêtez juste avant la cuisson al dente et gardez l'eau."
+  toast: "Torréfiez {le pepper} {time} à feu moyen dans une grande poêle, puis ajoutez une louche d'eau de cuisson."
+  paste: "Laissez tiédir une autre louche et versez-en juste assez sur {le cheese} pour former une crème épaisse."
+  toss: "Finissez de cuire {le pasta} dans la poêle. Hors du feu, attendez que le grésillement cesse, puis mélangez vivement avec la crème en détendant à l'eau de cuisson."
+  tips: "Dans une poêle trop chaude, la sauce fait des grumeaux : laissez-la tiédir un instant."
+de:
+  title: "Cacio e pepe"
+  boil: "{Den pasta} in halb so viel Wasser wie sonst und mit wenig Salz knapp bissfest kochen. Das stärkehaltige Wasser aufheben."
+  toast: "{Den pepper} in einer großen Pfanne bei mittlerer Hitze {time} rösten und mit einer Kelle Kochwasser ablöschen."
+  paste: "Eine weitere Kelle lauwarm abkühlen lassen und so viel unter {den cheese} rühren, dass eine dicke Paste entsteht."
+  toss: "{Den pasta} in der Pfanne fertig garen. Vom Herd ziehen, kurz abkühlen lassen und kräftig mit der Paste schwenken. Kochwasser zugeben, bis die Sauce cremig ist."
+  tips: "In einer zu heißen Pfanne klumpt die Sauce, also lieber etwas länger warten."
+it:
+  title: "Spaghetti cacio e pepe"
+  boil: "Lessate {il pasta} in metà della solita acqua, poco salata, perché sia ricca di amido. Scolate molto al dente, conservando l'acqua."
+  toast: "Tostate {il pepper} in una padella larga per {time} a fuoco medio e bagnate con un mestolo di acqua di cottura."
+  paste: "Fatene intiepidire un altro mestolo e unitene {al cheese} quanto basta per una crema densa."
+  toss: "Finite di cuocere {il pasta} in padella. Spegnete, aspettate che smetta di sfrigolare e mantecate energicamente con la crema, aggiungendo acqua se serve."
+  tips: "Se la padella è troppo calda il formaggio fila: aspettate qualche istante."

@@ -1,0 +1,65 @@
+home: [IT, DE, GB, FR, CH, AU]
+family: baked-pasta
+serves: 4
+prep: 5
+aka: [cannelloni, cannelloni ricotta e spinaci]
+items:
+  tubes: cannelloni 200 g, core
+  ricotta: 400 g, core
+  spinach: 500 g, core, washed
+  egg: 1, optional
+  cheese: parmesan or cheese 90 g, grated
+  nutmeg: 1 pinch, optional
+  tomato: passata 600 g
+  garlic: 1 clove, minor, chopped-fine
+  oil: olive-oil 2 tbsp
+  salt: 1 tsp
+steps: { sauce: 10, filling: "12, during", heat-oven: 190C, fill: 12, bake: 25 + 15 }
+en:
+  title: "Spinach and ricotta cannelloni"
+  aka: [spinach cannelloni, manicotti]
+  sauce: "Sizzle {the garlic} in {the oil}. Add {the tomato}, half of {the salt} and a glass of water, and simmer for {time}."
+  filling: "Wilt {the spinach} in a covered pan, cool, squeeze dry and chop. Mix with {the ricotta+egg+nutmeg}, half of {the cheese} and the remaining salt."
+  fill: "Pipe the filling into {the tubes}, uncooked. Lay in one layer on a third of the sauce in a {pan 20x30} dish, and cover with the rest of the sauce and {the cheese}."
+  bake: "Bake under foil for {time}, then uncovered for {time2}, until browned and tender to a knife."
+  tips: "Cover the ends well with sauce, or they will stay hard."
+es:
+  title: "Canelones de {ricotta} y {spinach}"
+  aka: [canelones de espinacas, canelones de ricota]
+  sauce: "Sofríe {el garlic} en {el oil}. Añade {el tomato}, la mitad {del salt} y un vaso de agua, y cuece {time}."
+  filling: "Cocina {el spinach} en una olla tapada, deja enfriar, exprime y pica. Mezcla con {el ricotta+egg+nutmeg}, la mitad {del cheese} y la sal restante."
+  fill: "Rellena {el tubes} sin cocer con una manga. Coloca en una capa sobre un tercio de la salsa, en una fuente de {pan 20x30}, y cubre con el resto de la salsa y {del cheese}."
+  bake: "Hornea {time} con papel de aluminio y {time2} sin tapar, hasta que la superficie se dore y un cuchillo entre con facilidad."
+  tips: "Cubre bien los extremos con salsa, o quedarán duros."
+pt:
+  title: "Canelone de {ricotta} e espinafre"
+  aka: [canelone de ricota, canelones de espinafres]
+  sauce: "Refogue {o garlic} {no oil}. Junte {o tomato}, metade {do salt} e um copo de água e cozinhe por {time}."
+  filling: "Murche {o spinach} em uma panela tampada, deixe amornar, esprema e pique. Misture com {o ricotta+egg+nutmeg}, metade {do cheese} e o sal restante."
+  fill: "Recheie {o tubes} sem cozinhar antes. Arrume sobre um terço do molho em uma travessa de {pan 20x30} e cubra com o resto do molho e {do cheese}."
+  bake: "Asse por {time} com papel-alumínio e por {time2} sem cobrir, até dourar e a massa amaciar."
+  tips: "Cubra bem as pontas com molho, senão ficam duras."
+fr:
+  title: "Cannellonis ricotta-épinards"
+  aka: [cannellonis aux épinards]
+  sauce: "Faites revenir {le garlic} dans {le oil}. Ajoutez {le tomato}, la moitié {du salt} et un verre d'eau, et laissez mijoter {time}."
+  filling: "Faites tomber {le spinach} à couvert, laissez tiédir, pressez et hachez. Mélangez avec {le ricotta+egg+nutmeg}, la moitié {du cheese} et le sel restant."
+  fill: "Garnissez {le tubes} à la poche, sans précuisson. Rangez sur un tiers de la sauce dans un plat de {pan 20x30} et couvrez du reste de sauce et {de cheese}."
+  bake: "Enfournez {time} sous une feuille d'aluminium, puis {time2} à découvert, jusqu'à ce que le dessus soit gratiné et la pâte tendre."
+  tips: "Nappez bien les extrémités, sinon elles resteront dures."
+de:
+  title: "Cannelloni mit Ricotta und Spinat"
+  aka: [Spinat-Cannelloni]
+  sauce: "{Den garlic} {im oil} andünsten. {Den tomato}, die Hälfte {vom salt} und ein Glas Wasser zugeben und {time} köcheln lassen."
+  filling: "{Den spinach} zugedeckt zusammenfallen lassen, abkühlen lassen, ausdrücken und hacken. Mit {dem ricotta+egg+nutmeg}, der Hälfte {vom cheese} und dem übrigen Salz mischen."
+  fill: "{Den tubes} ungekocht mit dem Spritzbeutel füllen. In einer Form ({pan 20x30}) auf ein Drittel der Sauce legen, mit der übrigen Sauce und dem Rest {vom cheese} bedecken."
+  bake: "Mit Alufolie {time} backen, dann offen {time2}, bis die Oberfläche bräunt und die Rollen weich sind."
+  tips: "Die Enden gut mit Sauce bedecken, sonst bleiben sie hart."
+it:
+  title: "Cannelloni ricotta e spinaci"
+  aka: [cannelloni di magro]
+  sauce: "Soffriggete {il garlic} {nel oil}. Unite {il tomato}, metà {del salt} e un bicchiere d'acqua e cuocete {time}."
+  filling: "Fate appassire {il spinach} in un tegame coperto, lasciate intiepidire, strizzate e tritate. Mescolate con {il ricotta+egg+nutmeg}, metà {del cheese} e il sale rimasto."
+  fill: "Farcite {il tubes} a crudo con una tasca da pasticciere. Allineate su un terzo del sugo in una pirofila da {pan 20x30} e coprite con il resto del sugo e {del cheese}."
+  bake: "Infornate {time} con un foglio di alluminio e {time2} senza, finché sono gratinati e teneri."
+  tips: "Coprite bene di sugo le estremità, o resteranno dure."

@@ -1,0 +1,61 @@
+home: [IT]
+family: cutlet
+serves: 4
+prep: 5
+aka: [cotoletta, cotoletta alla milanese, costoletta alla milanese]
+items:
+  veal: veal-chop 4, core
+  egg: 2, beaten
+  crumbs: breadcrumbs 180 g, core
+  butter: ghee or butter 180 g
+  salt: to-taste
+  lemon: 1, optional, wedges
+steps: { flatten: 5, coat: 5, fry: 4 + 10, finish: 2 }
+en:
+  title: "Cotoletta alla milanese"
+  aka: [veal Milanese, Milanese veal cutlet]
+  flatten: "Snip the edges of {the veal}, leaving the bone in, and pound to {15 mm} thick."
+  coat: "Dip in {the egg}, then in {the crumbs}, pressing firmly with your palm."
+  fry: "Heat {the butter} in a wide pan over a medium heat. Fry in batches for {time} a side, spooning the fat over the bone, until deep gold and just cooked through."
+  finish: "Drain on a rack and sprinkle with {salt}.[ Serve with {the lemon}.]"
+  tips: "Salt only after frying, or the crust will come away."
+es:
+  title: "Cotoletta a la milanesa"
+  aka: [chuleta a la milanesa]
+  flatten: "Haz unos cortes en el borde {del veal}, sin quitar el hueso, y aplana hasta {15 mm}."
+  coat: "Pasa por {el egg} y después por {el crumbs}, presionando bien con la palma."
+  fry: "Calienta {el butter} en una sartén amplia a fuego medio. Fríe por tandas {time} por lado, regando la zona del hueso, hasta que la carne esté dorada y hecha por dentro."
+  finish: "Escurre sobre una rejilla y sazona con {salt}.[ Sirve con {el lemon}.]"
+  tips: "Sala solo después de freír, o se despegará la costra."
+pt:
+  title: "Cotoletta à milanesa"
+  aka: [costeleta de vitela à milanesa]
+  flatten: "Dê pequenos cortes na borda {do veal}, sem tirar o osso, e bata até {15 mm} de espessura."
+  coat: "Passe {no egg} e depois {no crumbs}, apertando bem com a palma da mão."
+  fry: "Aqueça {o butter} em uma frigideira larga, em fogo médio. Frite aos poucos por {time} de cada lado, regando junto ao osso, até dourar e cozinhar por dentro."
+  finish: "Escorra sobre uma grade e tempere com {salt}.[ Sirva com {o lemon}.]"
+  tips: "Só salgue depois de fritar, senão a crosta se solta."
+fr:
+  title: "Côte de veau à la milanaise"
+  aka: [côtelette milanaise, escalope milanaise]
+  flatten: "Entaillez le bord {du veal} en gardant l'os, et aplatissez à {15 mm}."
+  coat: "Passez dans {le egg}, puis dans {le crumbs}, en appuyant bien avec la paume."
+  fry: "Chauffez {le butter} à feu moyen dans une grande poêle. Faites dorer en plusieurs fois, {time} par face, en arrosant près de l'os, jusqu'à cuisson à cœur."
+  finish: "Égouttez sur une grille et saupoudrez {de salt}.[ Servez avec {le lemon}.]"
+  tips: "Ne salez qu'après la cuisson, sinon la croûte se décolle."
+de:
+  title: "Cotoletta alla milanese"
+  aka: [Mailänder Kotelett, Mailänder Schnitzel]
+  flatten: "{Den veal} am Rand einschneiden und mit Knochen auf {15 mm} flach klopfen."
+  coat: "Erst durch {den egg} ziehen, dann {im crumbs} wenden und die Panade fest andrücken."
+  fry: "{Den butter} in einer weiten Pfanne mittelstark erhitzen. Das Fleisch portionsweise je Seite {time} goldbraun und gar braten, dabei am Knochen mit Fett begießen."
+  finish: "Auf einem Gitter abtropfen lassen und mit {salt} bestreuen.[ Mit {dem lemon} servieren.]"
+  tips: "Erst nach dem Braten salzen, sonst löst sich die Kruste."
+it:
+  title: "Cotoletta alla milanese"
+  aka: [orecchia d'elefante]
+  flatten: "Incidete i bordi {del veal}, lasciando l'osso, e battete a {15 mm} di spessore."
+  coat: "Passate {nel egg} e poi {nel crumbs}, premendo bene con il palmo."
+  fry: "Scaldate {il butter} in una padella larga a fuoco medio. Friggete in più riprese, {time} per lato, irrorando vicino all'osso, finché la carne è dorata e cotta al cuore."
+  finish: "Scolate su una gratella e cospargete di {salt}.[ Servite con {il lemon}.]"
+  tips: "Salate solo alla fine, o la panatura si stacca."

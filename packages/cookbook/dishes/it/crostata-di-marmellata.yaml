@@ -1,0 +1,64 @@
+home: [IT]
+family: tart
+classic: true
+serves: 8
+prep: 5
+aka: [crostata, crostata di marmellata, crostata alla marmellata]
+items:
+  flour: 300 g, core
+  butter: 150 g, core, cold-cubed
+  sugar: 110 g
+  egg: 1
+  yolk: egg-yolk 1
+  zest: lemon-zest 1 tsp, optional
+  jam: apricot-jam or jam 350 g, core
+  salt: 1 pinch
+steps: { dough: 8, chill: 1h, heat-oven: 180C, line: 8, lattice: 7, bake: 35-40 + 60 }
+en:
+  title: "Italian jam crostata"
+  aka: [jam crostata, Italian jam tart]
+  dough: "Rub {the butter} into {the flour+salt} until sandy. Add {the sugar+egg+yolk+zest} and press together quickly into a disc."
+  line: "Roll two-thirds of the dough to {5 mm} thick and line a greased {pan 24} tart tin. Prick the base and spread with {the jam}."
+  lattice: "Roll out the rest, cut into strips and lay on top in a diamond lattice, pressing the ends to the rim."
+  bake: "Bake low in the oven for {time}, until golden. Cool for {time2} before lifting out."
+  tips: "If the strips go soft, chill them briefly before moving them."
+es:
+  title: "Crostata de mermelada"
+  aka: [tarta italiana de mermelada]
+  dough: "Frota {el butter} con {el flour+salt} hasta lograr un arenado. Añade {el sugar+egg+yolk+zest} y une deprisa en un disco."
+  line: "Estira dos tercios de la masa a {5 mm} y forra un molde engrasado de {pan 24}. Pincha el fondo y extiende {el jam}."
+  lattice: "Estira el resto, corta tiras y colócalas en forma de rejilla, pegando los extremos al borde."
+  bake: "Hornea {time} en la parte baja, hasta que se dore. Deja enfriar {time2} antes de desmoldar."
+  tips: "Si las tiras se ablandan, enfríalas un poco antes de moverlas."
+pt:
+  title: "Crostata de {jam}"
+  aka: [torta italiana de geleia, tarte de compota]
+  dough: "Esfregue {o butter} com {o flour+salt} até ficar como areia. Junte {o sugar+egg+yolk+zest} e una depressa em um disco."
+  line: "Abra dois terços da massa com {5 mm} e forre uma forma baixa untada de {pan 24}. Fure o fundo e espalhe {o jam}."
+  lattice: "Abra o resto, corte em tiras e disponha em grade, apertando as pontas na borda."
+  bake: "Asse na parte baixa do forno por {time}, até dourar. Espere {time2} antes de desenformar."
+  tips: "Se as tiras amolecerem, leve-as um pouco à geladeira."
+fr:
+  title: "Crostata à la confiture"
+  aka: [tarte italienne à la confiture, tarte à la confiture]
+  dough: "Sablez {le butter} avec {le flour+salt}. Ajoutez {le sugar+egg+yolk+zest} et rassemblez vite en un disque."
+  line: "Abaissez les deux tiers de la pâte à {5 mm} et foncez un moule graissé de {pan 24}. Piquez le fond et étalez {le jam}."
+  lattice: "Abaissez le reste, coupez des bandes et disposez-les en croisillons, en les soudant au bord."
+  bake: "Faites dorer {time} en bas du four. Laissez refroidir {time2} avant de démouler."
+  tips: "Si les bandes ramollissent, passez-les un instant au froid."
+de:
+  title: "Crostata mit {jam}"
+  aka: [italienischer Marmeladenkuchen]
+  dough: "{Den butter} mit {dem flour+salt} sandig reiben. {Den sugar+egg+yolk+zest} zugeben und rasch zu einer Scheibe zusammendrücken."
+  line: "Zwei Drittel des Teigs {5 mm} dick ausrollen und eine gefettete Tarteform ({pan 24}) damit auslegen. Den Boden einstechen und mit {dem jam} bestreichen."
+  lattice: "Den Rest ausrollen, in Streifen schneiden und als Rautengitter auflegen. Die Enden am Rand andrücken."
+  bake: "Unten im Ofen in {time} goldgelb backen. {time2} in der Form abkühlen lassen."
+  tips: "Weich gewordene Streifen vor dem Auflegen kurz kühlen."
+it:
+  title: "Crostata alla marmellata"
+  aka: [crostata di albicocche, crostata alla confettura]
+  dough: "Sabbiate {il butter} con {il flour+salt}. Unite {il sugar+egg+yolk+zest} e compattate in fretta in un panetto piatto."
+  line: "Stendete due terzi dell'impasto a {5 mm} e foderate uno stampo unto da {pan 24}. Bucherellate il fondo e spalmate {il jam}."
+  lattice: "Stendete il resto, tagliate delle strisce e incrociatele a losanghe, saldandole al bordo."
+  bake: "Cuocete {time} nella parte bassa del forno, fino a doratura. Fate raffreddare {time2} prima di sformare."
+  tips: "Se le strisce si ammorbidiscono, passatele un momento in frigorifero."

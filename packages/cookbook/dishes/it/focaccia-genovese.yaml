@@ -1,0 +1,62 @@
+home: [IT, GB, US, FR, DE, AR]
+family: bread
+classic: true
+serves: 8
+prep: 5
+aka: [focaccia, fugassa]
+items:
+  flour: bread-flour or flour 500 g, core
+  water: 350 ml, lukewarm
+  yeast: 1.5 tsp, core
+  oil: olive-oil 80 ml
+  salt: 2.5 tsp
+  rosemary: 2 sprig, optional, leaves
+steps: { knead: 10, rise: 90, spread: 30, dimple: 45, heat-oven: 230C, bake: 18-20 }
+en:
+  title: "Focaccia"
+  aka: [rosemary focaccia, focaccia bread]
+  knead: "Mix {the flour+yeast+water}, then work in a third of {the oil} and most of {the salt}. Knead the soft dough for {time}, until elastic."
+  spread: "Oil a {pan 30x40} tin generously and press the dough towards the corners. Cover for {time}, then stretch to fill the tin."
+  dimple: "Dissolve the remaining salt in half a small glass of water and pour over with the remaining oil. Press deep dimples all over with your fingers[, scatter with {the rosemary}] and leave for {time}."
+  bake: "Bake low in the oven for {time}, until golden. Move to a rack so that the base stays crisp."
+  tips: "The pools of brine look like too much, but they keep the dimples soft."
+es:
+  title: "Focaccia"
+  aka: [focaccia de romero, pan focaccia]
+  knead: "Mezcla {el flour+yeast+water} e incorpora un tercio {del oil} y casi toda {el salt}. Amasa {time}, hasta tener una masa blanda y elástica."
+  spread: "Aceita bien un molde de {pan 30x40} y extiende la masa. Tapa, espera {time} y estírala hasta las esquinas."
+  dimple: "Disuelve la sal restante en medio vasito de agua y viértela encima con el resto del aceite. Hunde los dedos por toda la superficie[, reparte {el rosemary}] y deja levar {time}."
+  bake: "Hornea {time} en la parte baja, hasta que se dore. Pásala a una rejilla para que la base siga crujiente."
+  tips: "Parece demasiada salmuera, pero es lo que deja tiernos los hoyuelos."
+pt:
+  title: "Focaccia"
+  aka: [focaccia de alecrim]
+  knead: "Misture {o flour+yeast+water} e incorpore um terço {do oil} e quase todo {o salt}. Amasse por {time}, até a massa ficar macia e elástica."
+  spread: "Unte bem uma assadeira de {pan 30x40} e espalhe a massa. Cubra, espere {time} e estique até os cantos."
+  dimple: "Dissolva o sal restante em meio copo pequeno de água e regue a massa, com o resto do azeite. Afunde os dedos por toda a superfície[, espalhe {o rosemary}] e deixe crescer por {time}."
+  bake: "Asse na parte baixa do forno por {time}, até dourar. Passe para uma grade, para a base continuar crocante."
+  tips: "Parece salmoura demais, mas é ela que deixa as covinhas macias."
+fr:
+  title: "Focaccia"
+  aka: [focaccia au romarin]
+  knead: "Mélangez {le flour+yeast+water}, puis incorporez un tiers {du oil} et presque tout {le salt}. Pétrissez {time}, jusqu'à obtenir une pâte souple et élastique."
+  spread: "Huilez bien une plaque à rebords de {pan 30x40} et étalez-y la pâte. Couvrez {time}, puis étirez-la jusqu'aux coins."
+  dimple: "Dissolvez le sel restant dans un demi-verre d'eau et versez sur la pâte avec le reste d'huile. Creusez toute la surface du bout des doigts[, répartissez {le rosemary}] et laissez lever {time}."
+  bake: "Faites dorer {time} en bas du four. Glissez sur une grille pour que le dessous reste croustillant."
+  tips: "La saumure semble trop abondante, mais c'est elle qui garde les creux moelleux."
+de:
+  title: "Focaccia"
+  aka: [Rosmarin-Focaccia]
+  knead: "{Den flour+yeast+water} mischen, dann ein Drittel {vom oil} und den Großteil {vom salt} einarbeiten. {time} zu einem weichen, elastischen Teig kneten."
+  spread: "Ein Blech ({pan 30x40}) gut ölen und den Teig darauf flach drücken. Zugedeckt {time} ruhen lassen, dann bis in die Ecken ziehen."
+  dimple: "Das übrige Salz in einem halben kleinen Glas Wasser lösen und mit dem restlichen Öl darübergießen. Mit den Fingern tiefe Mulden eindrücken[, {den rosemary} aufstreuen] und {time} gehen lassen."
+  bake: "Unten im Ofen in {time} goldgelb backen. Auf ein Gitter ziehen, damit der Boden knusprig bleibt."
+  tips: "Die Salzlake wirkt zu reichlich, hält aber die Mulden saftig."
+it:
+  title: "Focaccia genovese"
+  aka: [focaccia ligure, focaccia al rosmarino]
+  knead: "Mescolate {il flour+yeast+water}, poi incorporate un terzo {del oil} e quasi tutto {il salt}. Lavorate {time}, finché l'impasto è morbido ed elastico."
+  spread: "Ungete bene una teglia da {pan 30x40} e allargatevi l'impasto. Coprite per {time}, poi stendetelo fino agli angoli."
+  dimple: "Sciogliete il sale rimasto in mezzo bicchiere scarso d'acqua e versatelo sopra con il resto dell'olio. Affondate i polpastrelli su tutta la superficie[, spargete {il rosemary}] e fate lievitare {time}."
+  bake: "Cuocete nella parte bassa del forno per {time}, fino a doratura. Trasferite su una gratella, così il fondo resta croccante."
+  tips: "La salamoia sembra troppa, ma è quella che lascia morbidi i buchi."

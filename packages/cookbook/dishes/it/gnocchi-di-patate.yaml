@@ -1,0 +1,68 @@
+home: [IT, AR, UY, BR]
+family: gnocchi
+classic: true
+serves: 4
+prep: 5
+difficulty: medium
+aka: [gnocchi, gnocchi di patate]
+items:
+  potato: 1 kg, core, unpeeled
+  flour: or gluten-free-flour 250 g, core
+  egg: 1, optional
+  salt: 1 tsp
+  nutmeg: 1 pinch, optional
+steps: { boil-until-tender: "40, of potato", rice: 10, dough: 5, shape: 20, cook: 10 }
+en:
+  title: "Potato gnocchi"
+  aka: [homemade gnocchi]
+  rice: "Peel {the potato} while hot and press through a ricer onto the worktop. Spread out and let the steam escape for {time}."
+  dough: "Add {the egg+salt+nutmeg}, plus most of {the flour}. Bring together quickly into a soft dough, without kneading."
+  shape: "Using the rest of {the flour}, roll into ropes {2 cm} thick and cut into short pieces. Roll each down the back of a fork."
+  cook: "Drop in batches into gently boiling salted water, and lift out shortly after they float."
+  tips: "Old, floury {potato.pl} make the lightest dough."
+  serve: "With {butter} and {sage}, or {tomato-sauce}."
+es:
+  title: "Ñoquis de {potato.sg}"
+  aka: [ñoquis, ñoquis caseros, ñoquis de papa]
+  rice: "Pela {el potato} en caliente y pasa por el pasapurés sobre la mesa. Extiende y deja que salga el vapor {time}."
+  dough: "Añade {el egg+salt+nutmeg}, más casi toda {el flour}. Une deprisa, sin amasar, hasta tener una masa blanda."
+  shape: "Con el resto {del flour}, forma rollos de {2 cm} de grosor y córtalos en trocitos. Márcalos con un tenedor."
+  cook: "Cuécelos por tandas en agua con sal que hierva suavemente y sácalos poco después de que floten."
+  tips: "Con {potato.pl} viejas y harinosas quedan más ligeros."
+  serve: "Con {butter} y {sage}, o con {tomato-sauce}."
+pt:
+  title: "Nhoque de batata"
+  aka: [nhoque, nhoque caseiro]
+  rice: "Descasque {o potato} ainda {potato=quente} e passe pelo espremedor. Espalhe e deixe o vapor sair por {time}."
+  dough: "Junte {o egg+salt+nutmeg}, mais quase toda {o flour}. Misture depressa, sem sovar, até obter uma massa macia."
+  shape: "Com o resto {do flour}, faça rolos de {2 cm} de espessura e corte em pedacinhos. Marque cada um com um garfo."
+  cook: "Cozinhe aos poucos em água com sal, em fervura branda, e retire logo depois que subirem."
+  tips: "Batatas mais secas deixam a massa mais leve."
+  serve: "Com {butter} e {sage}, ou com {tomato-sauce}."
+fr:
+  title: "Gnocchis de pommes de terre"
+  aka: [gnocchis, gnocchis maison]
+  rice: "Pelez {le potato} à chaud et passez au presse-purée sur le plan de travail. Étalez et laissez la vapeur s'échapper {time}."
+  dough: "Ajoutez {le egg+salt+nutmeg}, ainsi que presque toute {le flour}. Rassemblez vite en une pâte souple, sans pétrir."
+  shape: "Avec le reste {du flour}, roulez des boudins de {2 cm} d'épaisseur et coupez-les en tronçons. Striez-les sur le dos d'une fourchette."
+  cook: "Pochez-les en plusieurs fois dans de l'eau salée frémissante et retirez-les peu après qu'ils remontent."
+  tips: "Une variété farineuse donne une pâte plus légère."
+  serve: "Avec {du butter} et {du sage}, ou {du tomato-sauce}."
+de:
+  title: "{potato~gnocchi}"
+  aka: [selbstgemachte Gnocchi]
+  rice: "{Den potato} heiß pellen und durch die Presse auf die Arbeitsfläche drücken. Ausbreiten und {time} ausdampfen lassen."
+  dough: "{Den egg+salt+nutmeg} sowie den Großteil {vom flour} zugeben. Rasch zu einem weichen Teig zusammenfügen, nicht kneten."
+  shape: "Auf dem Rest {vom flour} {2 cm} dicke Rollen formen und in kurze Stücke schneiden. Jedes über einen Gabelrücken rollen."
+  cook: "Portionsweise in siedendes Salzwasser geben und kurz nach dem Aufsteigen herausheben."
+  tips: "Eine mehligkochende Sorte macht den Teig locker."
+  serve: "Mit {butter} und {sage} oder mit {tomato-sauce}."
+it:
+  title: "Gnocchi di patate"
+  aka: [gnocchi fatti in casa]
+  rice: "Pelate {il potato} ancora {potato=caldo} e passate allo schiacciapatate sulla spianatoia. Allargate e fate uscire il vapore per {time}."
+  dough: "Unite {il egg+salt+nutmeg}, più quasi tutta {il flour}. Impastate in fretta, solo finché il composto sta insieme."
+  shape: "Con il resto {del flour} formate dei filoncini spessi {2 cm} e tagliateli a tocchetti. Rigateli sui rebbi di una forchetta."
+  cook: "Tuffateli pochi alla volta in acqua salata che sobbolle e scolateli poco dopo che vengono a galla."
+  tips: "Le patate vecchie e farinose danno un impasto più leggero."
+  serve: "Con {butter} e {sage}, o con {tomato-sauce}."

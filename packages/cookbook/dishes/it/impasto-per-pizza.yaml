@@ -1,0 +1,61 @@
+home: [IT, US, GB, FR, DE, ES, BR, AR, PT, MX, AT, CH]
+family: pizza
+classic: true
+serves: 4
+prep: 3
+aka: [impasto pizza, impasto per pizza]
+items:
+  flour: bread-flour or flour 500 g, core
+  water: 325 ml, lukewarm
+  yeast: 1 tsp, core
+  salt: 2 tsp
+  oil: olive-oil 1 tbsp
+steps: { mix: 15, knead: 10, rise: 2h, ball: 45, bake: "8-10, 250C" }
+en:
+  title: "Homemade pizza dough"
+  aka: [pizza dough, pizza base, pizza crust]
+  mix: "Stir {the yeast} into {the water} and mix in {the flour} until no dry patches remain. Cover for {time}."
+  knead: "Add {the salt+oil} and knead for {time}, until the dough is smooth and stretches without tearing."
+  ball: "Divide into one tight ball per person, cover and rest for {time}."
+  bake: "Stretch by hand from the centre outwards and add your toppings. Bake on a preheated tray at {temp} for {time}, until the rim is brown."
+  tips: "For more flavour, let the dough rise overnight in the fridge."
+es:
+  title: "Masa de pizza casera"
+  aka: [masa de pizza, masa para pizza, prepizza]
+  mix: "Disuelve {el yeast} en {el water} y mezcla con {el flour} hasta que no quede nada seco. Tapa y espera {time}."
+  knead: "Añade {el salt+oil} y amasa {time}, hasta que la masa esté lisa y se estire sin romperse."
+  ball: "Forma una bola bien tensa por persona, tapa y deja reposar {time}."
+  bake: "Estira con las manos del centro hacia fuera y cubre a tu gusto. Hornea {time} a {temp} sobre una bandeja precalentada, hasta que el borde se dore."
+  tips: "Tendrá más sabor si leva toda la noche en la nevera."
+pt:
+  title: "Massa de pizza caseira"
+  aka: [massa de pizza, massa para pizza]
+  mix: "Dissolva {o yeast} {no water} e misture {o flour} até não restar parte seca. Cubra e espere {time}."
+  knead: "Junte {o salt+oil} e amasse por {time}, até a massa ficar lisa e esticar sem rasgar."
+  ball: "Forme uma bola bem firme por pessoa, cubra e deixe descansar por {time}."
+  bake: "Abra com as mãos do centro para fora e cubra a gosto. Asse a {temp} por {time}, em uma assadeira já quente, até a borda dourar."
+  tips: "Fica mais saborosa se crescer de um dia para o outro na geladeira."
+fr:
+  title: "Pâte à pizza maison"
+  aka: [pâte à pizza, pâte à pizza italienne]
+  mix: "Délayez {le yeast} dans {le water} et mélangez avec {le flour} jusqu'à ce qu'il ne reste rien de sec. Couvrez {time}."
+  knead: "Ajoutez {le salt+oil} et pétrissez {time}, jusqu'à ce que la pâte soit lisse et s'étire sans se déchirer."
+  ball: "Façonnez une boule bien serrée par personne, couvrez et laissez reposer {time}."
+  bake: "Étirez à la main du centre vers le bord et garnissez. Faites cuire {time} à {temp} sur une plaque préchauffée, jusqu'à ce que le bord soit doré."
+  tips: "Elle aura plus de goût si elle lève une nuit au réfrigérateur."
+de:
+  title: "Italienischer Pizzateig"
+  aka: [Pizzateig, Pizzaboden]
+  mix: "{Den yeast} {im water} auflösen und {den flour} untermischen, bis nichts mehr trocken ist. Zugedeckt {time} stehen lassen."
+  knead: "{Den salt+oil} zugeben und {time} kneten, bis der Teig glatt ist und sich dehnen lässt, ohne zu reißen."
+  ball: "Pro Person eine straffe Kugel formen und zugedeckt {time} ruhen lassen."
+  bake: "Mit den Händen von innen nach außen ausziehen und belegen. Auf einem vorgeheizten Blech bei {temp} {time} backen, bis der Rand bräunt."
+  tips: "Noch aromatischer wird der Teig, wenn er über Nacht im Kühlschrank geht."
+it:
+  title: "Impasto per la pizza"
+  aka: [pasta per pizza]
+  mix: "Sciogliete {il yeast} {nel water} e unite {il flour}, mescolando finché non restano parti asciutte. Coprite per {time}."
+  knead: "Aggiungete {il salt+oil} e impastate {time}, finché l'impasto è liscio e si allunga senza strapparsi."
+  ball: "Formate un panetto ben teso a testa, coprite e lasciate riposare {time}."
+  bake: "Stendete con le mani dal centro verso il bordo e condite a piacere. Cuocete {time} a {temp} su una teglia già calda, finché il cornicione è dorato."
+  tips: "Sarà più saporito se lievita tutta la notte in frigorifero."

@@ -1,0 +1,50 @@
+home: [IT, DE, AT, CH, FR, US, AR]
+family: salad
+classic: true
+serves: 4
+prep: 5
+aka: [caprese, insalata caprese]
+items:
+  tomato: 600 g, core, sliced
+  mozzarella: buffalo-mozzarella or mozzarella 375 g, core
+  basil: 1 handful, minor, leaves
+  oil: olive-oil 4 tbsp
+  oregano: 1 pinch, optional, dried
+  salt: 0.5 tsp
+steps: { drain: 10, plate: 4 }
+en:
+  title: "Caprese salad"
+  aka: [tomato and mozzarella salad]
+  drain: "Slice {the mozzarella.sg} and drain on kitchen paper for {time}. Meanwhile, sprinkle {the tomato} with {the salt}."
+  plate: "Overlap the slices alternately on a plate and tuck in {the basil}. Finish with {the oil+oregano}."
+  tips: "Serve at room temperature, as cold dulls the flavour."
+es:
+  title: "Ensalada caprese"
+  aka: [ensalada de tomate y mozzarella, ensalada capresse]
+  drain: "Corta {el mozzarella.sg} en rodajas y deja escurrir {time} sobre papel de cocina. Mientras, sazona {el tomato} con {el salt}."
+  plate: "Alterna las rodajas en un plato e intercala {el basil}. Termina con {el oil+oregano}."
+  tips: "Sírvela a temperatura ambiente: el frío apaga el sabor."
+pt:
+  title: "Salada caprese"
+  aka: [salada de tomate com muçarela]
+  drain: "Fatie {o mozzarella.sg} e deixe escorrer por {time}. Enquanto isso, tempere {o tomato} com {o salt}."
+  plate: "Alterne as fatias em um prato e intercale {o basil}. Finalize com {o oil+oregano}."
+  tips: "Sirva em temperatura ambiente, porque o frio apaga o sabor."
+fr:
+  title: "Salade caprese"
+  aka: [tomates mozzarella, salade tomate mozzarella, tomate mozza]
+  drain: "Tranchez {le mozzarella.sg} et laissez égoutter {time} sur du papier absorbant. Pendant ce temps, assaisonnez {le tomato} avec {le salt}."
+  plate: "Alternez les tranches sur un plat en glissant {le basil} entre elles. Terminez avec {le oil+oregano}."
+  tips: "Servez à température ambiante : le froid éteint les saveurs."
+de:
+  title: "Insalata caprese"
+  aka: [Tomate-Mozzarella, Tomaten-Mozzarella-Salat, Caprese-Salat]
+  drain: "{Den mozzarella.sg} in Scheiben schneiden und {time} auf Küchenpapier abtropfen lassen. Inzwischen {den tomato} mit {dem salt} bestreuen."
+  plate: "Die Scheiben abwechselnd auf eine Platte legen und {den basil} dazwischenstecken. {Den oil+oregano} darübergeben."
+  tips: "Zimmerwarm servieren, denn Kälte nimmt das Aroma."
+it:
+  title: "Insalata caprese"
+  aka: [pomodoro e mozzarella]
+  drain: "Affettate {il mozzarella.sg} e fate scolare {time} su carta da cucina. Intanto condite {il tomato} con {il salt}."
+  plate: "Alternate le fette su un piatto, inframmezzando {il basil}. Completate con {il oil+oregano}."
+  tips: "Servitela a temperatura ambiente: il freddo spegne i sapori."

@@ -1,0 +1,75 @@
+home: [IT, CH, FR]
+family: braise
+classic: true
+serves: 4
+prep: 12
+difficulty: medium
+aka: [ossobuco, osso buco, osso bucco, ossobuco alla milanese]
+items:
+  veal: veal-shank or beef-shin 1.2 kg, core
+  flour: or gluten-free-flour 3 tbsp, minor
+  butter: 50 g
+  onion: 1, chopped-fine
+  carrot: 1, optional, chopped-fine
+  wine: white-wine 150 ml
+  stock: beef-stock 400 ml
+  tomato: canned-tomato 200 g, optional
+  lemon: 1, minor, zested
+  parsley: 5 sprig, minor
+  garlic: 1 clove, minor
+  salt: 1 tsp
+steps: { brown: 12, soften: 7, braise: 100, gremolata: 4 }
+en:
+  title: "Ossobuco alla milanese"
+  aka: [braised veal shanks]
+  brown: "Snip the membrane around each slice of {the veal} to stop it curling. Season with {the salt}, dust with {the flour} and brown on both sides in {the butter} over a medium-high heat. Lift out."
+  soften: "Soften {the onion+carrot} in the same pan for {time}. Return the meat in one layer, add {the wine} and let it boil down."
+  braise: "Add {the stock+tomato}. Cover and braise over a low heat for {time}, turning once, until the meat parts from the bone."
+  gremolata: "Finely chop {the parsley+garlic} with the zest of {the lemon}. Scatter this gremolata over the meat just before serving."
+  tips: "Turn the slices with a wide spatula, so that the marrow stays in the bone."
+  serve: "With saffron risotto or {polenta}."
+es:
+  title: "Osobuco a la milanesa"
+  aka: [osobuco]
+  brown: "Haz unos cortes en el borde {del veal} para que no se curve. Sazona con {el salt}, pasa por {el flour} y dora por ambos lados en {el butter} a fuego medio-alto. Retira."
+  soften: "Sofríe {el onion+carrot} en la misma cazuela {time}. Coloca la carne en una capa, vierte {el wine} y deja reducir."
+  braise: "Añade {el stock+tomato}. Tapa y guisa {time} a fuego suave, dando la vuelta una vez, hasta que la carne se separe del hueso."
+  gremolata: "Pica fino {el parsley+garlic} con la ralladura {del lemon}. Esparce esta gremolata justo antes de servir."
+  tips: "Gira las piezas con una espátula ancha para no perder el tuétano."
+  serve: "Con risotto de azafrán o {polenta}."
+pt:
+  title: "Ossobuco à milanesa"
+  aka: [ossobuco com gremolata]
+  brown: "Dê pequenos cortes na borda {do veal}, para não enrolar. Tempere com {o salt}, passe {no flour} e doure dos dois lados {no butter}, em fogo médio-alto. Retire."
+  soften: "Refogue {o onion+carrot} na mesma panela por {time}. Arrume a carne em uma camada, regue com {o wine} e deixe reduzir."
+  braise: "Junte {o stock+tomato}. Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até a carne soltar do osso."
+  gremolata: "Pique bem {o parsley+garlic} com as raspas {do lemon}. Espalhe essa gremolata na hora de servir."
+  tips: "Vire as peças com uma espátula larga, para não perder o tutano."
+  serve: "Com risoto de açafrão ou {polenta}."
+fr:
+  title: "Osso buco à la milanaise"
+  aka: [osso buco de veau]
+  brown: "Entaillez le pourtour {du veal} pour que les tranches restent plates. Assaisonnez avec {le salt}, passez dans {le flour} et dorez des deux côtés dans {le butter} à feu assez vif. Réservez."
+  soften: "Faites fondre {le onion+carrot} {time} dans la même cocotte. Remettez la viande à plat, versez {le wine} et laissez réduire."
+  braise: "Ajoutez {le stock+tomato}. Couvrez et laissez mijoter {time} en retournant une fois, jusqu'à ce que la viande se détache de l'os."
+  gremolata: "Hachez finement {le parsley+garlic} avec le zeste {du lemon}. Parsemez de cette gremolata au moment de servir."
+  tips: "Retournez les tranches à la spatule large pour garder la moelle."
+  serve: "Avec un risotto au safran ou {du polenta}."
+de:
+  title: "Ossobuco alla milanese"
+  aka: [geschmorte Kalbsbeinscheiben]
+  brown: "{Den veal} am Rand mehrmals einschneiden, damit sich nichts wölbt. Mit {dem salt} würzen, {im flour} wenden und {im butter} beidseitig kräftig anbraten. Herausnehmen."
+  soften: "{Den onion+carrot} im Bratfett {time} dünsten. Die Scheiben nebeneinander einlegen, mit {dem wine} ablöschen und einkochen lassen."
+  braise: "{Den stock+tomato} zugeben. Zugedeckt bei kleiner Hitze {time} schmoren, bis sich das Fleisch vom Knochen löst. Einmal wenden."
+  gremolata: "{Den parsley+garlic} mit der Schale {vom lemon} fein hacken. Diese Gremolata kurz vor dem Servieren aufstreuen."
+  tips: "Mit einem breiten Pfannenwender drehen, damit das Mark im Knochen bleibt."
+  serve: "Mit Safranrisotto oder {polenta}."
+it:
+  title: "Ossobuco alla milanese"
+  aka: [ossibuchi, ossibuchi in gremolada]
+  brown: "Incidete la pellicina intorno {al veal}, perché la carne non si arricci. Condite con {il salt}, passate {nel flour} e rosolate sui due lati {nel butter} a fuoco vivace. Togliete dal tegame."
+  soften: "Fate appassire {il onion+carrot} nel fondo per {time}. Rimettete la carne in un solo strato e sfumate con {il wine}."
+  braise: "Unite {il stock+tomato}. Coprite e cuocete {time} a fuoco dolce, girando una volta, finché la carne si stacca dall'osso."
+  gremolata: "Tritate finemente {il parsley+garlic} con la scorza {del lemon}. Distribuite la gremolada appena prima di servire."
+  tips: "Girate la carne con una paletta larga, per non perdere il midollo."
+  serve: "Con risotto giallo o {polenta}."

@@ -1,0 +1,56 @@
+home: [IT]
+family: salad
+serves: 4
+prep: 10
+aka: [panzanella]
+items:
+  bread: 300 g, core, stale
+  tomato: 600 g, core, chunks
+  cucumber: 1, optional, half-moons
+  onion: red-onion 1, sliced-thin
+  basil: 1 handful, optional, torn
+  vinegar: red-wine-vinegar 3 tbsp, minor
+  oil: olive-oil 6 tbsp
+  salt: 0.75 tsp
+steps: { steep: 8, wet: "5, during", toss: 10 }
+en:
+  title: "Panzanella"
+  aka: [Tuscan bread salad, tomato and bread salad]
+  steep: "Steep {the onion} in {the vinegar} for {time}. Toss {the tomato} with {the salt} in a large bowl."
+  wet: "Dampen {the bread} with cold water until just soft, squeeze well and crumble coarsely into the bowl."
+  toss: "Add {the onion} with its liquid and {the cucumber+basil+oil}. Toss and leave for at least {time}."
+  tips: "Use a firm country loaf, as a soft one turns to paste."
+es:
+  title: "Panzanella"
+  aka: [ensalada toscana de pan]
+  steep: "Macera {el onion} en {el vinegar} {time}. Mezcla {el tomato} con {el salt} en un bol grande."
+  wet: "Humedece {el bread} con agua fría, exprime bien y desmenuza en trozos sobre el bol."
+  toss: "Añade {el onion} con su líquido, {el cucumber+basil+oil}. Mezcla y deja reposar al menos {time}."
+  tips: "Usa una hogaza de miga firme; si es blanda, se deshace."
+pt:
+  title: "Panzanella"
+  aka: [salada toscana de pão]
+  steep: "Deixe {o onion} {no vinegar} por {time}. Misture {o tomato} com {o salt} em uma tigela grande."
+  wet: "Molhe {o bread} com água fria só até amaciar, esprema bem e desfaça em pedaços na tigela."
+  toss: "Junte {o onion} com o líquido, {o cucumber+basil+oil}. Misture e espere pelo menos {time}."
+  tips: "Prefira um miolo firme e rústico; o macio vira papa."
+fr:
+  title: "Panzanella"
+  aka: [salade de pain toscane]
+  steep: "Faites mariner {le onion} {time} dans {le vinegar}. Mélangez {le tomato} avec {le salt} dans un saladier."
+  wet: "Humectez {le bread} d'eau froide, pressez bien et émiettez grossièrement dans le saladier."
+  toss: "Ajoutez {le onion} avec sa marinade, {le cucumber+basil+oil}. Mélangez et laissez reposer au moins {time}."
+  tips: "Prenez une miche à mie dense : une mie tendre tourne en bouillie."
+de:
+  title: "Panzanella"
+  aka: [toskanischer Brotsalat, italienischer Brotsalat, Brotsalat]
+  steep: "{Den onion} {time} {im vinegar} ziehen lassen. {Den tomato} in einer großen Schüssel mit {dem salt} mischen."
+  wet: "{Den bread} mit kaltem Wasser knapp weich werden lassen, gut ausdrücken und grob in die Schüssel zupfen."
+  toss: "{Den onion} samt Sud, {den cucumber+basil+oil} untermischen und mindestens {time} durchziehen lassen."
+  tips: "Ein fester Laib eignet sich am besten, weiche Krume wird breiig."
+it:
+  title: "Panzanella toscana"
+  steep: "Lasciate {il onion} {nel vinegar} per {time}. Condite {il tomato} con {il salt} in un'insalatiera."
+  wet: "Bagnate {il bread} con acqua fredda, strizzate bene e sbriciolate grossolanamente nell'insalatiera."
+  toss: "Unite {il onion} con il suo liquido, {il cucumber+basil+oil}. Mescolate e fate riposare almeno {time}."
+  tips: "Serve una pagnotta dalla mollica compatta: quella soffice diventa una pappa."

@@ -1,0 +1,55 @@
+home: [IT]
+family: soup
+serves: 4
+prep: 4
+aka: [pappa al pomodoro, pappa col pomodoro]
+items:
+  bread: 280 g, core, stale
+  tomato: canned-tomato or tomato 800 g, core
+  garlic: 3 clove, minor, sliced-thin
+  basil: 1 handful, minor, torn
+  stock: vegetable-stock or water 600 ml, hot
+  oil: olive-oil 6 tbsp
+  salt: 0.5 tsp
+steps: { sauce: 12, pap: 10, finish: 4 }
+en:
+  title: "Pappa al pomodoro"
+  aka: [Tuscan tomato and bread soup]
+  sauce: "Sizzle {the garlic} in half of {the oil} without browning. Add {the tomato+salt}, crush and simmer for {time}."
+  pap: "Add {the bread} in thin slices and {the stock}. Cook over a low heat for {time}, beating with a whisk until it is a thick, soft mush."
+  finish: "Stir in {the basil}, cover and rest for {time}. Serve warm with the remaining oil."
+  tips: "It needs a dense country loaf, a few days old."
+es:
+  title: "Pappa al pomodoro"
+  aka: [sopa toscana de tomate y pan]
+  sauce: "Sofríe {el garlic} en la mitad {del oil} sin que se dore. Añade {el tomato+salt}, aplasta y cuece {time}."
+  pap: "Agrega {el bread} en rebanadas finas y {el stock}. Cuece {time} a fuego suave, batiendo hasta obtener una papilla espesa."
+  finish: "Incorpora {el basil}, tapa y deja reposar {time}. Sirve templada con el resto del aceite."
+  tips: "Hace falta una hogaza de miga densa, de hace unos días."
+pt:
+  title: "Pappa al pomodoro"
+  aka: [sopa toscana de tomate e pão]
+  sauce: "Refogue {o garlic} em metade {do oil}, sem dourar. Junte {o tomato+salt}, esmague e cozinhe por {time}."
+  pap: "Acrescente {o bread} em fatias finas e {o stock}. Cozinhe em fogo baixo por {time}, batendo até virar um creme grosso."
+  finish: "Misture {o basil}, tampe e espere {time}. Sirva morna, com o azeite restante."
+  tips: "O miolo deve ser denso e rústico, já com alguns dias."
+fr:
+  title: "Pappa al pomodoro"
+  aka: [soupe toscane à la tomate et au pain]
+  sauce: "Faites revenir {le garlic} sans coloration dans la moitié {du oil}. Ajoutez {le tomato+salt}, écrasez et laissez mijoter {time}."
+  pap: "Ajoutez {le bread} en fines tranches et {le stock}. Faites cuire {time} à feu doux, en fouettant jusqu'à obtenir une bouillie épaisse."
+  finish: "Incorporez {le basil}, couvrez et laissez reposer {time}. Servez tiède avec le reste d'huile."
+  tips: "Il faut une miche à mie dense, vieille de quelques jours."
+de:
+  title: "Pappa al pomodoro"
+  aka: [toskanische Tomaten-Brot-Suppe]
+  sauce: "{Den garlic} in der Hälfte {vom oil} hell andünsten. {Den tomato+salt} zugeben, zerdrücken und {time} köcheln lassen."
+  pap: "{Den bread} in dünnen Scheiben und {den stock} zugeben. Bei kleiner Hitze {time} garen und mit dem Schneebesen zu einem dicken Brei schlagen."
+  finish: "{Den basil} einrühren und zugedeckt {time} ruhen lassen. Lauwarm mit dem übrigen Öl servieren."
+  tips: "Am besten gelingt sie mit einem festen, einige Tage alten Laib."
+it:
+  title: "Pappa al pomodoro"
+  sauce: "Soffriggete {il garlic} in metà {del oil} senza far colorire. Unite {il tomato+salt}, schiacciate e cuocete {time}."
+  pap: "Aggiungete {il bread} a fette sottili e {il stock}. Cuocete {time} a fuoco dolce, lavorando con la frusta fino a ottenere una pappa densa."
+  finish: "Unite {il basil}, coprite e fate riposare {time}. Servite tiepida con l'olio rimasto."
+  tips: "Ci vuole una pagnotta toscana di qualche giorno."

@@ -1,0 +1,65 @@
+home: [IT, US]
+family: baked-pasta
+serves: 6
+least: 3
+prep: 10
+aka: [pasta al forno, pasta pasticciata]
+items:
+  pasta: rigatoni or short-pasta 500 g, core
+  mince: ground-meat or sausage-meat 400 g
+  tomato: passata 900 g, core
+  onion: 1, chopped-fine
+  mozzarella: or scamorza 300 g, core, diced
+  cheese: parmesan or hard-cheese 80 g, grated
+  egg: 2, optional, hard-boiled
+  oil: olive-oil 3 tbsp
+  salt: 1 tsp
+steps: { sauce: 10 + 30, heat-oven: 200C, boil: "12, during", layer: 6, bake: 25 + 10 }
+en:
+  title: "Pasta al forno"
+  aka: [baked ziti, Italian pasta bake, baked rigatoni]
+  sauce: "Fry {the onion+mince} in {the oil} for {time}, until browned with no pink left. Add {the tomato+salt} and simmer for {time2}."
+  boil: "Boil {the pasta} in salted water for two-thirds of the time on the packet. Drain and mix with most of the sauce."
+  layer: "Spread half in a {pan 23x33} dish and scatter with {the mozzarella.sg}[ and {the egg}, sliced]. Cover with the other half, the remaining sauce and {the cheese}."
+  bake: "Bake for {time}, until the top is crisp at the tips. Rest for {time2}."
+  tips: "You can assemble it the day before and bake it a little longer from the fridge."
+es:
+  title: "Pasta al horno a la italiana"
+  aka: [pasta al horno, ziti al horno]
+  sauce: "Sofríe {el onion+mince} en {el oil} {time}, hasta que no queden partes rosadas. Añade {el tomato+salt} y cuece {time2}."
+  boil: "Hierve {el pasta} en agua con sal dos tercios del tiempo del paquete. Escurre y mezcla con casi toda la salsa."
+  layer: "Extiende la mitad en una fuente de {pan 23x33} y reparte {el mozzarella.sg}[ y {el egg} en rodajas]. Cubre con la otra mitad, la salsa restante y {el cheese}."
+  bake: "Hornea {time}, hasta que las puntas estén crujientes. Deja reposar {time2}."
+  tips: "Puedes dejarla montada la víspera en la nevera y hornearla algo más."
+pt:
+  title: "Massa ao forno à italiana"
+  aka: [macarrão de forno, massa no forno]
+  sauce: "Refogue {o onion+mince} {no oil} por {time}, até não restar parte rosada. Junte {o tomato+salt} e cozinhe por {time2}."
+  boil: "Cozinhe {o pasta} em água com sal por dois terços do tempo da embalagem. Escorra e misture com quase todo o molho."
+  layer: "Espalhe metade em uma travessa de {pan 23x33} e distribua {o mozzarella.sg}[ e {o egg} em rodelas]. Cubra com a outra metade, o molho restante e {o cheese}."
+  bake: "Asse por {time}, até as pontas ficarem crocantes. Espere {time2}."
+  tips: "Pode montar na véspera, guardar na geladeira e assar por mais tempo."
+fr:
+  title: "Pâtes au four à l'italienne"
+  aka: [pâtes au four, gratin de pâtes à l'italienne]
+  sauce: "Faites revenir {le onion+mince} {time} dans {le oil}, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato+salt} et laissez mijoter {time2}."
+  boil: "Faites cuire {le pasta} à l'eau salée les deux tiers du temps indiqué. Égouttez et mélangez avec presque toute la sauce."
+  layer: "Étalez-en la moitié dans un plat de {pan 23x33} et répartissez {le mozzarella.sg}[ et {le egg} en rondelles]. Couvrez avec l'autre moitié, la sauce restante et {le cheese}."
+  bake: "Enfournez {time}, jusqu'à ce que le dessus croustille. Laissez reposer {time2}."
+  tips: "Vous pouvez monter le plat la veille, le garder au frais et le cuire un peu plus longtemps."
+de:
+  title: "Pasta al forno"
+  aka: [italienischer Nudelauflauf, Rigatoni al forno]
+  sauce: "{Den onion+mince} {im oil} {time} braten, bis nichts mehr rosa ist. {Den tomato+salt} zugeben und {time2} köcheln lassen."
+  boil: "{Den pasta} in Salzwasser zwei Drittel der Packungszeit kochen. Abgießen und mit dem Großteil der Sauce mischen."
+  layer: "Die Hälfte in eine Form ({pan 23x33}) geben, {den mozzarella.sg}[ und {den egg} in Scheiben] darauf verteilen. Mit der zweiten Hälfte, der übrigen Sauce und {dem cheese} bedecken."
+  bake: "{time} backen, bis die Spitzen knusprig sind. {time2} ruhen lassen."
+  tips: "Der Auflauf lässt sich am Vortag schichten und kühlen, dann etwas länger backen."
+it:
+  title: "Pasta al forno"
+  aka: [rigatoni al forno, ziti al forno]
+  sauce: "Rosolate {il onion+mince} {nel oil} per {time}, finché non restano parti rosa. Unite {il tomato+salt} e cuocete {time2}."
+  boil: "Lessate {il pasta} in acqua salata per due terzi del tempo indicato. Scolate e condite con quasi tutto il sugo."
+  layer: "Stendetene metà in una teglia da {pan 23x33} e distribuite {il mozzarella.sg}[ e {il egg} a fette]. Coprite con l'altra metà, il sugo rimasto e {il cheese}."
+  bake: "Infornate per {time}, finché la superficie è croccante. Fate riposare {time2}."
+  tips: "Potete comporla il giorno prima, tenerla in frigorifero e cuocerla un po' più a lungo."

@@ -1,0 +1,54 @@
+home: [IT, DE, FR, GB, AR, CH]
+family: pasta
+serves: 4
+prep: 5
+aka: [pasta al pesto, trofie al pesto, trenette al pesto, pasta pesto]
+items:
+  pasta: linguine or pasta 360 g, core
+  pesto: 160 g, core
+  potato: 200 g, optional, peeled-diced
+  beans: green-bean 150 g, optional, trimmed
+  cheese: parmesan 30 g, optional, grated
+steps: { boil: 17, loosen: "1, during", toss: 2 }
+en:
+  title: "Pesto pasta"
+  aka: [pasta with pesto, Genoese pesto pasta]
+  boil: "Bring a large pan of salted water to the boil.[ Add {the potato+beans} and give the vegetables a few minutes' start.] Add {the pasta} and cook until al dente."
+  loosen: "In a serving bowl, loosen {the pesto} with a few spoonfuls of the cooking water."
+  toss: "Drain, saving a little more water, and toss everything in the bowl until glossy.[ Serve with {the cheese}.]"
+  tips: "Dress the pasta off the heat, so that the sauce stays green and fragrant."
+es:
+  title: "Pasta al pesto"
+  aka: [espaguetis al pesto, fideos con pesto, macarrones al pesto]
+  boil: "Pon a hervir abundante agua con sal.[ Echa {el potato+beans} y cuece unos minutos.] Añade {el pasta} y cuece al dente."
+  loosen: "En una fuente, aligera {el pesto} con unas cucharadas del agua de cocción."
+  toss: "Escurre, guardando algo más de agua, y mezcla todo en la fuente hasta que quede cremoso.[ Sirve con {el cheese}.]"
+  tips: "Mezcla fuera del fuego para conservar el color y el aroma."
+pt:
+  title: "Massa ao pesto"
+  aka: [macarrão ao pesto, massa com pesto, espaguete ao pesto]
+  boil: "Ferva bastante água com sal.[ Junte {o potato+beans} e cozinhe por alguns minutos.] Acrescente {o pasta} e cozinhe até ficar al dente."
+  loosen: "Em uma travessa, dilua {o pesto} com algumas colheres da água do cozimento."
+  toss: "Escorra, guardando mais um pouco de água, e misture tudo na travessa até ficar cremoso.[ Sirva com {o cheese}.]"
+  tips: "Misture fora do fogo, para manter a cor e o perfume."
+fr:
+  title: "Pâtes au pesto"
+  aka: [spaghettis au pesto]
+  boil: "Portez à ébullition un grand volume d'eau salée.[ Plongez-y {le potato+beans} quelques minutes.] Ajoutez {le pasta} et faites cuire al dente."
+  loosen: "Dans un saladier, détendez {le pesto} avec quelques cuillerées d'eau de cuisson."
+  toss: "Égouttez en gardant encore un peu d'eau et mélangez le tout dans le saladier pour bien enrober.[ Servez avec {le cheese}.]"
+  tips: "Mélangez hors du feu pour garder la couleur et le parfum."
+de:
+  title: "Pasta mit Pesto"
+  aka: [Nudeln mit Pesto, Pestonudeln, Spaghetti mit Pesto]
+  boil: "Reichlich Salzwasser aufkochen.[ {Den potato+beans} darin einige Minuten vorgaren.] {Den pasta} zugeben und bissfest kochen."
+  loosen: "{Den pesto} in einer Schüssel mit ein paar Löffeln Kochwasser cremig rühren."
+  toss: "Abgießen, noch etwas Wasser auffangen und alles in der Schüssel mischen, bis es glänzt.[ Mit {dem cheese} servieren.]"
+  tips: "Nicht auf dem Herd mischen, so bleiben Farbe und Duft erhalten."
+it:
+  title: "Pasta al pesto"
+  aka: [pasta con pesto patate e fagiolini, linguine al pesto]
+  boil: "Portate a bollore abbondante acqua salata.[ Tuffatevi {il potato+beans} per qualche minuto.] Buttate {il pasta} e cuocete al dente."
+  loosen: "In una zuppiera stemperate {il pesto} con qualche cucchiaio di acqua di cottura."
+  toss: "Scolate, tenendo ancora un po' d'acqua, e mescolate tutto nella zuppiera.[ Servite con {il cheese}.]"
+  tips: "Condite lontano dal fuoco, per non perdere colore e profumo."

@@ -1,0 +1,67 @@
+home: [IT, US]
+family: soup
+classic: true
+serves: 4
+prep: 6
+aka: [pasta e fagioli, pasta fagioli, pasta fazool, pasta e fasoi]
+items:
+  beans: borlotti-bean or white-bean 500 g, core, drained
+  pasta: soup-pasta or short-pasta 200 g, core
+  pork: pancetta or bacon 70 g, optional, diced
+  onion: 1, chopped-fine
+  carrot: 1, optional, chopped-fine
+  celery: 1 stalk, optional, chopped-fine
+  tomato: passata or canned-tomato 150 g
+  rosemary: 1 sprig, optional
+  oil: olive-oil 4 tbsp
+  water: 1 l, boiling
+  salt: 1 tsp
+  pepper: to-taste
+steps: { soften: 5, simmer: 8, cook: 10, finish: 1 }
+en:
+  title: "Pasta e fagioli"
+  aka: [pasta and bean soup]
+  soften: "Fry {the pork+onion+carrot+celery} in half of {the oil} over a medium heat for {time}, until soft."
+  simmer: "Add {the beans+tomato+rosemary+water+salt} and simmer for {time}. [Remove {the rosemary}. ]Blend or mash about a third of the soup and stir it back in."
+  cook: "Add {the pasta} and cook for about {time}, stirring often, until al dente. Add hot water if it gets too thick."
+  finish: "Serve with the remaining oil and plenty of {pepper}."
+  tips: "Stop while it is still a little soupy, as it thickens fast in the bowl."
+es:
+  title: "Pasta e fagioli"
+  aka: [pasta con alubias, sopa de pasta y frijoles]
+  soften: "Sofríe {el pork+onion+carrot+celery} en la mitad {del oil} {time} a fuego medio."
+  simmer: "Añade {el beans+tomato+rosemary+water+salt} y cuece {time}. [Retira {el rosemary}. ]Tritura un tercio de la sopa y devuélvelo a la olla."
+  cook: "Agrega {el pasta} y cuece unos {time}, removiendo a menudo, hasta el punto al dente. Añade agua caliente si espesa demasiado."
+  finish: "Sirve con el resto del aceite y bastante {pepper}."
+  tips: "Déjala algo caldosa: espesa enseguida en el plato."
+pt:
+  title: "Pasta e fagioli"
+  aka: [sopa italiana de feijão com macarrão]
+  soften: "Refogue {o pork+onion+carrot+celery} em metade {do oil} por {time}, em fogo médio."
+  simmer: "Junte {o beans+tomato+rosemary+water+salt} e cozinhe por {time}. [Retire {o rosemary}. ]Triture um terço da sopa e devolva à panela."
+  cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até ficar al dente. Junte água quente se engrossar demais."
+  finish: "Sirva com o azeite restante e bastante {pepper}."
+  tips: "Deixe um pouco mais líquida, porque engrossa depressa no prato."
+fr:
+  title: "Pasta e fagioli"
+  aka: [soupe de pâtes aux haricots]
+  soften: "Faites revenir {le pork+onion+carrot+celery} dans la moitié {du oil}, {time} à feu moyen."
+  simmer: "Ajoutez {le beans+tomato+rosemary+water+salt} et laissez mijoter {time}. [Retirez {le rosemary}. ]Mixez un tiers de la soupe et reversez-le."
+  cook: "Ajoutez {le pasta} et faites cuire al dente, environ {time}, en remuant souvent. Allongez d'eau chaude si nécessaire."
+  finish: "Servez avec le reste d'huile et beaucoup {de pepper}."
+  tips: "Gardez-la un peu liquide : elle épaissit vite dans l'assiette."
+de:
+  title: "Pasta e fagioli"
+  aka: [italienische Bohnensuppe mit Nudeln]
+  soften: "{Den pork+onion+carrot+celery} in der Hälfte {vom oil} bei mittlerer Hitze {time} andünsten."
+  simmer: "{Den beans+tomato+rosemary+water+salt} zugeben und {time} köcheln lassen. [{Den rosemary} entfernen. ]Ein Drittel der Suppe pürieren und wieder einrühren."
+  cook: "{Den pasta} zugeben und unter häufigem Rühren in etwa {time} bissfest garen. Bei Bedarf heißes Wasser nachgießen."
+  finish: "Mit dem übrigen Öl und reichlich {pepper} servieren."
+  tips: "Etwas suppig lassen, denn im Teller dickt sie schnell nach."
+it:
+  title: "Pasta e fagioli"
+  soften: "Soffriggete {il pork+onion+carrot+celery} in metà {del oil} per {time} a fuoco medio."
+  simmer: "Unite {il beans+tomato+rosemary+water+salt} e fate sobbollire {time}. [Eliminate {il rosemary}. ]Frullate un terzo della minestra e rimettetelo in pentola."
+  cook: "Buttate {il pasta} e cuocete al dente, circa {time}, mescolando spesso. Se si asciuga troppo, allungate con acqua calda."
+  finish: "Servite con l'olio rimasto e abbondante {pepper}."
+  tips: "Spegnete quando è ancora un po' brodosa: nel piatto si addensa subito."

@@ -1,0 +1,65 @@
+home: [IT]
+family: pasta
+serves: 4
+prep: 10
+aka: [pasta e patate, pasta patate e provola]
+items:
+  pasta: short-pasta or soup-pasta 280 g, core
+  potato: 600 g, core, peeled-diced
+  onion: 1, chopped-fine
+  carrot: 1, optional, chopped-fine
+  celery: 1 stalk, optional, chopped-fine
+  pork: pancetta 70 g, optional, diced
+  paste: tomato-paste 1 tbsp, minor
+  cheese: scamorza or provolone 150 g, optional, diced
+  oil: olive-oil 4 tbsp
+  water: 1.1 l, hot
+  salt: 1.25 tsp
+steps: { soften: 6, simmer: 20, cook: 12, finish: 3 }
+en:
+  title: "Neapolitan pasta e patate"
+  aka: [pasta and potatoes]
+  soften: "Soften {the onion+carrot+celery+pork} in {the oil} over a medium heat for {time}."
+  simmer: "Stir in {the potato+paste+salt}, then half of {the water}. Cover and simmer for {time}, and crush some of the pieces."
+  cook: "Add the remaining water, bring to the boil and add {the pasta}. Cook for about {time}, stirring often, until al dente and creamy rather than soupy."
+  finish: "Take off the heat[, stir in {the cheese}] and rest covered for {time}."
+  tips: "Simmer a rind of {parmesan} in the pot, as they do in Naples."
+es:
+  title: "Pasta e patate napolitana"
+  aka: [pasta con patatas, pasta con papas]
+  soften: "Sofríe {el onion+carrot+celery+pork} en {el oil} {time} a fuego medio."
+  simmer: "Añade {el potato+paste+salt}, más la mitad {del water}. Tapa, cuece {time} y aplasta algunos trozos."
+  cook: "Vierte el resto del agua y, cuando hierva, echa {el pasta}. Cuece unos {time}, removiendo a menudo, hasta que el conjunto quede cremoso y al dente."
+  finish: "Aparta del fuego[, incorpora {el cheese}] y deja reposar {time} con la tapa puesta."
+  tips: "Añade a la olla una corteza de {parmesan}, como en Nápoles."
+pt:
+  title: "Pasta e patate napolitana"
+  aka: [macarrão com batata]
+  soften: "Refogue {o onion+carrot+celery+pork} {no oil} por {time}, em fogo médio."
+  simmer: "Junte {o potato+paste+salt}, mais metade {do water}. Tampe, cozinhe por {time} e esmague alguns pedaços."
+  cook: "Acrescente o resto da água e, quando ferver, {o pasta}. Cozinhe por cerca de {time}, mexendo, até ficar al dente e cremoso."
+  finish: "Tire do fogo[, misture {o cheese}] e deixe tampado por {time}."
+  tips: "Ponha na panela uma casca de {parmesan}, como em Nápoles."
+fr:
+  title: "Pasta e patate napolitaine"
+  aka: [pâtes aux pommes de terre]
+  soften: "Faites fondre {le onion+carrot+celery+pork} {time} dans {le oil} à feu moyen."
+  simmer: "Ajoutez {le potato+paste+salt}, ainsi que la moitié {du water}. Couvrez, laissez mijoter {time} et écrasez quelques morceaux."
+  cook: "Versez le reste d'eau, portez à ébullition et ajoutez {le pasta}. Faites cuire environ {time} en remuant souvent, jusqu'à ce que le tout soit crémeux et al dente."
+  finish: "Retirez du feu[, incorporez {le cheese}] et laissez reposer {time} à couvert."
+  tips: "Glissez une croûte {de parmesan} dans la casserole, comme à Naples."
+de:
+  title: "Neapolitanische Pasta e patate"
+  aka: [Nudeln mit Kartoffeln]
+  soften: "{Den onion+carrot+celery+pork} {im oil} bei mittlerer Hitze {time} dünsten."
+  simmer: "{Den potato+paste+salt} sowie die Hälfte {vom water} zugeben. Zugedeckt {time} köcheln lassen und einige Stücke zerdrücken."
+  cook: "Das übrige Wasser zugießen, aufkochen und {den pasta} zugeben. Unter häufigem Rühren in etwa {time} bissfest und cremig kochen."
+  finish: "Vom Herd nehmen[, {den cheese} unterrühren] und zugedeckt {time} ruhen lassen."
+  tips: "Wie in Neapel ein Stück Rinde {vom parmesan} mitkochen."
+it:
+  title: "Pasta e patate alla napoletana"
+  soften: "Fate appassire {il onion+carrot+celery+pork} {nel oil} per {time} a fuoco medio."
+  simmer: "Unite {il potato+paste+salt}, più metà {del water}. Coprite, cuocete {time} e schiacciate qualche pezzo."
+  cook: "Versate il resto dell'acqua e al bollore buttate {il pasta}. Cuocete circa {time} mescolando spesso, finché il tutto è al dente e ben legato."
+  finish: "Spegnete[, mantecate con {il cheese}] e fate riposare {time} con il coperchio."
+  tips: "Mettete in pentola una crosta di {parmesan}, come si fa a Napoli."

@@ -1,0 +1,66 @@
+home: [IT, AR]
+family: pasta
+classic: true
+serves: 4
+prep: 2
+difficulty: medium
+aka: [pasta fresca, pasta all'uovo]
+items:
+  flour: 300 g, core
+  egg: 3, core
+  semolina: 2 tbsp, optional, for-dusting
+steps: { knead: 12, rest: 30, roll: 20, cut: 10 + 5, boil: 2-3 }
+en:
+  title: "Fresh egg pasta"
+  aka: [homemade pasta, pasta dough, fresh pasta, homemade tagliatelle]
+  knead: "Heap {the flour} on the worktop, make a well and crack in {the egg}. Draw in the flour with a fork, then knead for {time}, until smooth and firm."
+  rest: "Wrap and rest at room temperature for {time}."
+  roll: "Roll out a piece at a time, by machine or with a rolling pin, to {1 mm} thick. Keep the rest covered."
+  cut: "Let the sheets dry for {time}[ and dust with {the semolina}]. Roll up loosely, cut into ribbons {7 mm} wide and shake into nests."
+  boil: "Cook in plenty of boiling salted water for {time}, and toss straight away with your sauce."
+  tips: "If the dough crumbles, wet your hands and keep kneading; it softens as it rests."
+es:
+  title: "Pasta fresca al huevo"
+  aka: [pasta casera, masa para pasta, tallarines caseros, fideos caseros]
+  knead: "Forma un volcán con {el flour} y pon {el egg} en el centro. Mezcla con un tenedor y amasa {time}, hasta que la masa esté lisa y firme."
+  rest: "Envuélvela y deja reposar {time} a temperatura ambiente."
+  roll: "Estírala por porciones, con máquina o rodillo, hasta {1 mm} de grosor. Mantén tapado el resto."
+  cut: "Deja orear las láminas {time}[ y espolvorea con {el semolina}]. Enróllalas sin apretar, corta cintas de {7 mm} y forma nidos."
+  boil: "Cuece {time} en abundante agua hirviendo con sal y mezcla enseguida con la salsa."
+  tips: "Si la masa se desmiga, mójate las manos y sigue amasando; con el reposo se ablanda."
+pt:
+  title: "Massa fresca com ovos"
+  aka: [massa caseira, macarrão caseiro, massa de macarrão, talharim caseiro]
+  knead: "Faça um monte com {o flour}, abra uma cova e junte {o egg}. Misture com um garfo e amasse por {time}, até a massa ficar lisa e firme."
+  rest: "Embrulhe e deixe descansar por {time} em temperatura ambiente."
+  roll: "Abra um pedaço de cada vez, na máquina ou com o rolo, até {1 mm} de espessura. Mantenha o resto coberto."
+  cut: "Deixe as folhas secarem por {time}[ e polvilhe com {o semolina}]. Enrole sem apertar, corte tiras de {7 mm} e forme ninhos."
+  boil: "Cozinhe por {time} em bastante água fervente com sal e misture logo ao molho."
+  tips: "Se a massa esfarelar, molhe as mãos e continue; ela amacia com o descanso."
+fr:
+  title: "Pâtes fraîches aux œufs"
+  aka: [pâtes maison, pâte à pâtes, tagliatelles maison]
+  knead: "Versez {le flour} en fontaine et cassez-y {le egg}. Mélangez à la fourchette, puis pétrissez {time}, jusqu'à ce que la pâte soit lisse et ferme."
+  rest: "Emballez et laissez reposer {time} à température ambiante."
+  roll: "Abaissez un morceau à la fois, au laminoir ou au rouleau, à {1 mm} d'épaisseur. Gardez le reste couvert."
+  cut: "Laissez sécher les feuilles {time}[ et saupoudrez {de semolina}]. Roulez-les sans serrer, coupez des rubans de {7 mm} et formez des nids."
+  boil: "Faites cuire {time} dans beaucoup d'eau bouillante salée et mélangez aussitôt à votre sauce."
+  tips: "Si la pâte s'effrite, mouillez vos mains et continuez : elle s'assouplit au repos."
+de:
+  title: "Frische Eierpasta"
+  aka: [Nudelteig, Pastateig, selbstgemachte Nudeln, frische Pasta]
+  knead: "{Den flour} aufhäufen, eine Mulde formen und {den egg} hineinschlagen. Mit der Gabel verrühren, dann {time} zu einem glatten, festen Teig kneten."
+  rest: "Einwickeln und {time} bei Zimmertemperatur ruhen lassen."
+  roll: "Portionsweise mit Maschine oder Nudelholz {1 mm} dünn ausrollen. Den Rest abgedeckt lassen."
+  cut: "Die Bahnen {time} antrocknen lassen[ und mit {dem semolina} bestreuen]. Locker aufrollen, in {7 mm} breite Streifen schneiden und zu Nestern legen."
+  boil: "In reichlich kochendem Salzwasser {time} garen und sofort mit der Sauce mischen."
+  tips: "Bröselt der Teig, mit nassen Händen weiterkneten; beim Ruhen wird er weicher."
+it:
+  title: "Pasta fresca all'uovo"
+  aka: [pasta fatta in casa, sfoglia all'uovo, tagliatelle fatte in casa]
+  knead: "Disponete {il flour} a fontana e rompete al centro {il egg}. Amalgamate con la forchetta, poi impastate {time}, finché il panetto è liscio e sodo."
+  rest: "Avvolgetelo e lasciatelo riposare {time} a temperatura ambiente."
+  roll: "Tirate un pezzo alla volta, con la macchina o il matterello, a {1 mm} di spessore. Tenete coperto il resto."
+  cut: "Fate asciugare le sfoglie {time}[ e spolverate con {il semolina}]. Arrotolatele senza stringere, tagliate strisce di {7 mm} e formate dei nidi."
+  boil: "Cuocete {time} in abbondante acqua bollente salata e condite subito."
+  tips: "Se l'impasto si sbriciola, bagnatevi le mani e continuate: con il riposo si ammorbidisce."

@@ -1,0 +1,63 @@
+home: [IT]
+family: flatbread
+serves: 4
+prep: 3
+aka: [piadina, piada, piadina romagnola]
+items:
+  flour: 350 g, core
+  fat: lard or olive-oil 55 g
+  water: 170 ml, lukewarm
+  soda: baking-soda 0.25 tsp, optional
+  salt: 1 tsp
+  ham: parma-ham 120 g, optional
+  cheese: stracchino 160 g, optional
+  rocket: 50 g, optional
+steps: { knead: 6, rest: 30, roll: 6, cook: 2 + 12 }
+en:
+  title: "Piadina romagnola"
+  aka: [Italian flatbread]
+  knead: "Rub {the fat} into {the flour+salt+soda}, add {the water} and knead for {time}, until smooth."
+  rest: "Shape one ball per person, cover and rest for {time}."
+  roll: "Roll each into a round {2 mm} thick. Heat a wide dry pan over a medium-high heat."
+  cook: "Cook for about {time} a side, pricking the bubbles, until spotted brown but still pliable.[ Fill with {the ham+cheese+rocket} and fold in half.]"
+  tips: "Stack them under a cloth as you go, to keep them soft."
+es:
+  title: "Piadina romañola"
+  aka: [piadinas]
+  knead: "Frota {el fat} con {el flour+salt+soda}, añade {el water} y amasa {time}, hasta que la masa esté lisa."
+  rest: "Forma una bola por persona, tapa y deja reposar {time}."
+  roll: "Estira cada una en un disco de {2 mm} de grosor. Calienta una sartén amplia sin aceite a fuego medio-alto."
+  cook: "Cocina unos {time} por lado, pinchando las burbujas, hasta que tenga manchas doradas y siga flexible.[ Rellena con {el ham+cheese+rocket} y dobla.]"
+  tips: "Apílalas bajo un paño para que no se endurezcan."
+pt:
+  title: "Piadina romanhola"
+  aka: [massa de piadina]
+  knead: "Esfregue {o fat} com {o flour+salt+soda}, junte {o water} e amasse por {time}, até a massa ficar lisa."
+  rest: "Forme uma bola por pessoa, cubra e deixe descansar por {time}."
+  roll: "Abra cada uma em um disco de {2 mm} de espessura. Aqueça uma frigideira larga, sem untar, em fogo médio-alto."
+  cook: "Cozinhe por cerca de {time} de cada lado, furando as bolhas, até ganhar manchas douradas sem endurecer.[ Recheie com {o ham+cheese+rocket} e dobre.]"
+  tips: "Empilhe sob um pano, para continuarem macias."
+fr:
+  title: "Piadina romagnole"
+  aka: [piadine]
+  knead: "Sablez {le fat} avec {le flour+salt+soda}, ajoutez {le water} et pétrissez {time}, jusqu'à ce que la pâte soit lisse."
+  rest: "Formez une boule par personne, couvrez et laissez reposer {time}."
+  roll: "Abaissez chacune en un disque de {2 mm} d'épaisseur. Chauffez une grande poêle à sec, à feu assez vif."
+  cook: "Faites cuire environ {time} par face en piquant les bulles, jusqu'à ce qu'elle soit tachetée mais souple.[ Garnissez avec {le ham+cheese+rocket} et pliez.]"
+  tips: "Empilez-les sous un linge pour qu'elles restent souples."
+de:
+  title: "Piadina romagnola"
+  aka: [italienisches Fladenbrot]
+  knead: "{Den fat} mit {dem flour+salt+soda} verreiben, {den water} zugeben und {time} glatt kneten."
+  rest: "Pro Person eine Kugel formen und zugedeckt {time} ruhen lassen."
+  roll: "Jede zu einem {2 mm} dünnen Fladen ausrollen. Eine weite Pfanne ohne Fett kräftig erhitzen."
+  cook: "Je Seite etwa {time} backen und Blasen einstechen, bis der Fladen braun gefleckt, aber noch biegsam ist.[ Mit {dem ham+cheese+rocket} füllen und zuklappen.]"
+  tips: "Unter einem Tuch gestapelt bleiben sie weich."
+it:
+  title: "Piadina romagnola"
+  aka: [piadine, impasto piadina]
+  knead: "Lavorate {il fat} con {il flour+salt+soda}, unite {il water} e impastate {time}, finché il panetto è liscio."
+  rest: "Formate una pallina a testa, coprite e fate riposare {time}."
+  roll: "Stendetele in dischi spessi {2 mm}. Scaldate un testo o una padella larga a fuoco medio-alto, senza ungere."
+  cook: "Cuocete circa {time} per lato, bucando le bolle, finché è macchiettata ma ancora morbida.[ Farcite con {il ham+cheese+rocket} e piegate a metà.]"
+  tips: "Impilatele sotto un canovaccio, così restano morbide."

@@ -1,0 +1,55 @@
+home: [IT, CH, AR, BR]
+family: polenta
+classic: true
+serves: 4
+prep: 1
+aka: [polenta]
+items:
+  polenta: or cornmeal 250 g, core
+  water: 1.25 l
+  salt: 1.5 tsp
+  butter: 30 g, optional
+  cheese: parmesan or fontina 60 g, optional, grated
+steps: { whisk: 10, cook: 45, finish: 2 }
+en:
+  title: "Italian polenta"
+  aka: [creamy polenta, soft polenta]
+  whisk: "Bring {the water+salt} to the boil in a heavy pan. Pour in {the polenta} in a thin stream, whisking until it thickens."
+  cook: "Cook over a very low heat for {time}, stirring well every few minutes, until it pulls from the sides and is no longer gritty. Add boiling water if it gets too stiff."
+  finish: "[Beat in {the butter+cheese}. ]Serve soft straight away, or turn out onto a board to set and slice."
+  tips: "Slice what is left the next day and grill or fry it."
+es:
+  title: "Polenta italiana"
+  aka: [polenta cremosa]
+  whisk: "Hierve {el water} con {el salt} en una olla de fondo grueso. Añade {el polenta} en lluvia, batiendo hasta que espese."
+  cook: "Cuece {time} a fuego mínimo, removiendo bien cada pocos minutos, hasta que se despegue de las paredes y no esté arenosa. Añade agua hirviendo si se endurece."
+  finish: "[Incorpora {el butter+cheese}. ]Sirve enseguida, o vuelca sobre una tabla y corta cuando esté firme."
+  tips: "Lo que sobre se corta al día siguiente y se dora a la plancha."
+pt:
+  title: "Polenta italiana"
+  aka: [polenta cremosa, polenta mole]
+  whisk: "Ferva {o water} com {o salt} em uma panela de fundo grosso. Junte {o polenta} em chuva, batendo até engrossar."
+  cook: "Cozinhe em fogo bem baixo por {time}, mexendo bem a cada poucos minutos, até soltar das laterais e não estar arenosa. Junte água fervente se endurecer."
+  finish: "[Misture {o butter+cheese}. ]Sirva na hora, ou vire sobre uma tábua e corte quando firmar."
+  tips: "No dia seguinte, fatie o que sobrar e grelhe ou frite."
+fr:
+  title: "Polenta à l'italienne"
+  aka: [polenta crémeuse]
+  whisk: "Portez {le water} à ébullition avec {le salt} dans une casserole à fond épais. Versez {le polenta} en pluie en fouettant jusqu'à épaississement."
+  cook: "Laissez cuire {time} à feu très doux en remuant souvent, jusqu'à ce qu'elle se détache des parois et ne soit plus sableuse. Détendez à l'eau bouillante au besoin."
+  finish: "[Incorporez {le butter+cheese}. ]Servez aussitôt, ou renversez sur une planche et tranchez une fois ferme."
+  tips: "Le lendemain, tranchez les restes et faites-les griller."
+de:
+  title: "Italienische Polenta"
+  aka: [cremige Polenta, Maisbrei]
+  whisk: "{Den water} mit {dem salt} in einem schweren Topf aufkochen. {Den polenta} einrieseln lassen und mit dem Schneebesen rühren, bis es andickt."
+  cook: "Bei kleinster Hitze {time} garen und alle paar Minuten kräftig rühren, bis sich der Brei vom Rand löst und nicht mehr sandig ist. Bei Bedarf kochendes Wasser zugeben."
+  finish: "[{Den butter+cheese} unterrühren. ]Sofort servieren oder auf ein Brett stürzen, fest werden lassen und schneiden."
+  tips: "Reste am nächsten Tag in Scheiben grillen oder braten."
+it:
+  title: "Polenta"
+  aka: [polenta morbida, polenta gialla]
+  whisk: "Portate a bollore {il water} con {il salt} in un paiolo o in una pentola dal fondo spesso. Versate {il polenta} a pioggia, mescolando con la frusta."
+  cook: "Cuocete {time} a fuoco bassissimo, rimestando spesso, finché si stacca dalle pareti e non è più granulosa. Se indurisce troppo, unite acqua bollente."
+  finish: "[Mantecate con {il butter+cheese}. ]Servite subito, oppure rovesciate su un tagliere e affettate quando è soda."
+  tips: "Il giorno dopo affettate quella che avanza e abbrustolitela."

@@ -1,0 +1,61 @@
+home: [IT, US]
+family: meatball
+classic: true
+serves: 4
+prep: 8
+aka: [polpette, polpette al sugo]
+items:
+  mince: ground-beef or ground-meat 500 g, core
+  bread: 70 g, stale
+  milk: 100 ml
+  egg: 1
+  cheese: parmesan 50 g, optional, grated
+  parsley: 4 sprig, optional, chopped-fine
+  garlic: 2 clove, minor, chopped-fine
+  tomato: passata or canned-tomato 700 g, core
+  oil: olive-oil 3 tbsp
+  salt: 1.25 tsp
+  basil: 6 leaf, optional
+steps: { shape: 10 + 10, brown: 7, simmer: 25 }
+en:
+  title: "Italian meatballs in tomato sauce"
+  aka: [Italian meatballs, meatballs in tomato sauce]
+  shape: "Soak {the bread} in {the milk} for {time} and squeeze. Mix with {the mince+egg+cheese+parsley}, plus half of {the garlic+salt}, and roll into balls {4 cm} across."
+  brown: "Brown all over in {the oil} in a wide pan over a medium-high heat, then add the rest of {the garlic}."
+  simmer: "Add {the tomato}, the remaining salt and half a glass of water. Simmer half covered for {time}, until the sauce is thick and no pink is left inside.[ Finish with {the basil}.]"
+  tips: "Shape with wet hands and a light touch, and they will stay tender."
+es:
+  title: "Albóndigas italianas en salsa"
+  aka: [albóndigas a la italiana]
+  shape: "Remoja {el bread} en {el milk} {time} y escurre. Mezcla con {el mince+egg+cheese+parsley}, más la mitad {del garlic+salt}, y forma bolas de {4 cm}."
+  brown: "Dóralas en {el oil} en una sartén amplia a fuego medio-alto y añade el resto {del garlic}."
+  simmer: "Agrega {el tomato}, la sal restante y medio vaso de agua. Cuece {time} a fuego suave y a medio tapar, hasta que la salsa espese y el interior no esté rosado.[ Termina con {el basil}.]"
+  tips: "Fórmalas con las manos mojadas y sin apretar para que queden tiernas."
+pt:
+  title: "Almôndegas italianas ao sugo"
+  aka: [almôndegas ao sugo, porpeta, polpetas]
+  shape: "Deixe {o bread} {no milk} por {time} e esprema. Misture com {o mince+egg+cheese+parsley}, mais metade {do garlic+salt}, e forme bolas de {4 cm}."
+  brown: "Doure-as {no oil} em uma frigideira larga, em fogo médio-alto, e junte o resto {do garlic}."
+  simmer: "Acrescente {o tomato}, o sal restante e meio copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar e o centro não estar rosado.[ Finalize com {o basil}.]"
+  tips: "Molde com as mãos molhadas e sem apertar, para ficarem macias."
+fr:
+  title: "Boulettes italiennes à la sauce tomate"
+  aka: [boulettes à l'italienne]
+  shape: "Faites tremper {le bread} {time} dans {le milk} et pressez. Mélangez avec {le mince+egg+cheese+parsley}, ainsi que la moitié {du garlic+salt}, puis roulez des boules de {4 cm}."
+  brown: "Dorez-les dans {le oil} dans une sauteuse à feu assez vif, puis ajoutez le reste {du garlic}."
+  simmer: "Ajoutez {le tomato}, le sel restant et un demi-verre d'eau. Laissez mijoter {time} à demi couvert, jusqu'à ce que la sauce épaississe et que le cœur ne soit plus rosé.[ Terminez avec {le basil}.]"
+  tips: "Façonnez-les les mains mouillées, sans serrer : elles resteront moelleuses."
+de:
+  title: "Polpette al sugo"
+  aka: [italienische Hackbällchen, Hackbällchen in Tomatensauce]
+  shape: "{Den bread} {time} {im milk} einweichen und ausdrücken. Mit {dem mince+egg+cheese+parsley} sowie der Hälfte {vom garlic+salt} mischen und zu {4 cm} großen Kugeln formen."
+  brown: "In einer weiten Pfanne {im oil} rundum kräftig anbraten, dann den Rest {vom garlic} zugeben."
+  simmer: "{Den tomato}, das übrige Salz und ein halbes Glas Wasser zugeben. Halb zugedeckt {time} köcheln lassen, bis die Sauce dick und innen nichts mehr rosa ist.[ Mit {dem basil} bestreuen.]"
+  tips: "Mit nassen Händen und ohne Druck formen, dann bleiben sie locker."
+it:
+  title: "Polpette al sugo"
+  aka: [polpette al pomodoro, polpette di carne]
+  shape: "Ammollate {il bread} {nel milk} per {time} e strizzate. Impastate con {il mince+egg+cheese+parsley}, più metà {del garlic+salt}, poi formate delle palline di {4 cm}."
+  brown: "Rosolatele {nel oil} in un tegame largo a fuoco vivace, poi unite il resto {del garlic}."
+  simmer: "Aggiungete {il tomato}, il sale rimasto e mezzo bicchiere d'acqua. Fate sobbollire {time} con il coperchio socchiuso, finché il sugo è denso e l'interno non è più rosa.[ Completate con {il basil}.]"
+  tips: "Formatele con le mani bagnate e senza stringere: resteranno morbide."

@@ -1,0 +1,72 @@
+home: [IT, AR]
+family: filled-pasta
+classic: true
+serves: 4
+prep: 5
+difficulty: hard
+aka: [ravioli ricotta e spinaci, ravioli, tortelli ricotta e spinaci]
+items:
+  flour: 300 g, core
+  egg: 3
+  ricotta: 250 g, core, drained
+  spinach: 400 g, core, washed
+  cheese: parmesan or hard-cheese 80 g, grated
+  nutmeg: 1 pinch, optional
+  salt: 0.5 tsp
+  butter: 70 g
+  sage: 8 leaf, optional
+steps: { dough: 10 + 30, filling: "15, during", roll: 20, seal: 15, cook: 4 + 4 }
+en:
+  title: "Spinach and ricotta ravioli"
+  aka: [homemade ravioli]
+  dough: "Knead {the flour} with {the egg} for {time}, until smooth and firm. Wrap and rest for {time2}."
+  filling: "Meanwhile, wilt {the spinach} in a covered pan, cool, squeeze very dry and chop. Mix with {the ricotta+nutmeg+salt}, plus half of {the cheese}."
+  roll: "Roll the dough into long sheets {1 mm} thick. Set teaspoons of filling {4 cm} apart on half of them."
+  seal: "Dampen the gaps and cover with the other sheets. Press out the air around each mound and cut into squares."
+  cook: "Simmer in salted water for {time}. Melt {the butter}[ with {the sage}], turn the parcels in it and serve with the rest of {the cheese}."
+  tips: "Roll and fill one sheet at a time: once dry, the dough will not seal."
+es:
+  title: "Ravioli de {ricotta} y {spinach}"
+  aka: [raviolis caseros, ravioles de ricota y espinaca, ravioles caseros]
+  dough: "Amasa {el flour} con {el egg} {time}, hasta que la masa esté lisa y firme. Envuelve y deja reposar {time2}."
+  filling: "Mientras, cocina {el spinach} en una olla tapada, deja enfriar, exprime bien y pica. Mezcla con {el ricotta+nutmeg+salt}, más la mitad {del cheese}."
+  roll: "Estira la masa en láminas largas de {1 mm}. Sobre la mitad, pon cucharaditas de relleno cada {4 cm}."
+  seal: "Humedece los huecos y cubre con las otras láminas. Saca el aire alrededor del relleno y corta cuadrados."
+  cook: "Cuece {time} en agua con sal a hervor suave. Derrite {el butter}[ con {el sage}], mezcla con cuidado y sirve con el resto {del cheese}."
+  tips: "Estira y rellena las láminas de una en una: si se secan, no se pegan."
+pt:
+  title: "Ravióli de {ricotta} e espinafre"
+  aka: [ravióli caseiro]
+  dough: "Amasse {o flour} com {o egg} por {time}, até a massa ficar lisa e firme. Embrulhe e deixe descansar por {time2}."
+  filling: "Enquanto isso, murche {o spinach} em uma panela tampada, deixe amornar, esprema bem e pique. Misture com {o ricotta+nutmeg+salt}, mais metade {do cheese}."
+  roll: "Abra a massa em folhas compridas de {1 mm}. Sobre metade delas, ponha montinhos de recheio a cada {4 cm}."
+  seal: "Molhe os intervalos e cubra com as outras folhas. Aperte em volta do recheio para tirar o ar e corte em quadrados."
+  cook: "Cozinhe por {time} em água com sal, em fervura branda. Derreta {o butter}[ com {o sage}], envolva a massa e sirva com o resto {do cheese}."
+  tips: "Abra e recheie uma folha de cada vez: depois de seca, a massa não cola."
+fr:
+  title: "Raviolis ricotta-épinards"
+  aka: [raviolis maison]
+  dough: "Pétrissez {le flour} avec {le egg} {time}, jusqu'à ce que la pâte soit lisse et ferme. Emballez et laissez reposer {time2}."
+  filling: "Pendant ce temps, faites tomber {le spinach} à couvert, laissez tiédir, pressez bien et hachez. Mélangez avec {le ricotta+nutmeg+salt}, ainsi que la moitié {du cheese}."
+  roll: "Abaissez la pâte en longues bandes de {1 mm} d'épaisseur. Sur la moitié, déposez de petits tas de farce tous les {4 cm}."
+  seal: "Humectez les intervalles et couvrez des autres bandes. Chassez l'air autour de la farce et découpez en carrés."
+  cook: "Pochez {time} à l'eau salée frémissante. Faites fondre {le butter}[ avec {le sage}], enrobez-les et servez avec le reste {du cheese}."
+  tips: "Abaissez et garnissez une bande à la fois : sèche, la pâte ne se soude plus."
+de:
+  title: "Ravioli mit Ricotta und Spinat"
+  aka: [selbstgemachte Ravioli, Spinat-Ricotta-Ravioli]
+  dough: "{Den flour} mit {dem egg} {time} zu einem glatten, festen Teig kneten. Eingewickelt {time2} ruhen lassen."
+  filling: "Inzwischen {den spinach} zugedeckt zusammenfallen lassen, abkühlen lassen, gut ausdrücken und hacken. Mit {dem ricotta+nutmeg+salt} sowie der Hälfte {vom cheese} mischen."
+  roll: "Den Teig zu {1 mm} dünnen Bahnen ausrollen. Auf die Hälfte im Abstand von {4 cm} kleine Häufchen Füllung setzen."
+  seal: "Die Zwischenräume befeuchten und die übrigen Bahnen auflegen. Die Luft herausdrücken und Quadrate ausschneiden."
+  cook: "In siedendem Salzwasser {time} garen. {Den butter}[ mit {dem sage}] zerlassen, die Täschchen darin schwenken und mit dem Rest {vom cheese} servieren."
+  tips: "Bahn für Bahn ausrollen und füllen, denn trockener Teig klebt nicht mehr."
+it:
+  title: "Ravioli ricotta e spinaci"
+  aka: [ravioli di magro, ravioli burro e salvia]
+  dough: "Impastate {il flour} con {il egg} per {time}, finché il panetto è liscio e sodo. Avvolgete e fate riposare {time2}."
+  filling: "Intanto fate appassire {il spinach} in un tegame coperto, lasciate intiepidire, strizzate bene e tritate. Mescolate con {il ricotta+nutmeg+salt}, più metà {del cheese}."
+  roll: "Tirate delle sfoglie lunghe, spesse {1 mm}. Su metà disponete mucchietti di ripieno a {4 cm} di distanza."
+  seal: "Inumidite gli spazi e coprite con le altre sfoglie. Fate uscire l'aria intorno al ripieno e ritagliate dei quadrati."
+  cook: "Lessate {time} in acqua salata a bollore leggero. Sciogliete {il butter}[ con {il sage}], condite e servite con il resto {del cheese}."
+  tips: "Tirate e farcite una sfoglia alla volta: se si secca non si sigilla più."

@@ -1,0 +1,68 @@
+home: [IT]
+family: soup
+serves: 6
+prep: 20
+aka: [ribollita, ribollita toscana]
+items:
+  beans: white-bean 600 g, core, drained
+  kale: cavolo-nero or kale 350 g, core, shredded
+  bread: 300 g, core, stale
+  cabbage: savoy-cabbage or chard 250 g, optional, shredded
+  onion: 1, chopped
+  carrot: 2, diced
+  celery: 2 stalk, optional, diced
+  potato: 1, optional, peeled-diced
+  paste: tomato-paste 2 tbsp, minor
+  oil: olive-oil 6 tbsp
+  water: 1.8 l
+  salt: 2 tsp
+  pepper: to-taste
+steps: { soften: 10, simmer: 60, steep: 60, reboil: 10 }
+en:
+  title: "Ribollita"
+  aka: [Tuscan bean and bread soup, Tuscan bean soup]
+  soften: "Soften {the onion+carrot+celery} in half of {the oil} over a medium-low heat for {time}. Stir in {the paste}."
+  simmer: "Blend half of {the beans} with {the water} and add with {the kale+cabbage+potato+salt}. Simmer covered for {time}."
+  steep: "Add the rest of {the beans}, then {the bread} in thin slices. Leave off the heat for {time}."
+  reboil: "Bring back to a simmer for {time}, stirring until thick enough to hold a spoon. Serve with the remaining oil and {pepper}."
+  tips: "The name means reboiled: it is best chilled overnight and reheated."
+es:
+  title: "Ribollita"
+  aka: [sopa toscana de pan y verduras]
+  soften: "Sofríe {el onion+carrot+celery} en la mitad {del oil} {time} a fuego medio-bajo. Incorpora {el paste}."
+  simmer: "Tritura la mitad {del beans} con {el water} y añade con {el kale+cabbage+potato+salt}. Tapa y cuece {time} a fuego suave."
+  steep: "Agrega el resto {del beans} y {el bread} en rebanadas finas. Deja reposar {time} fuera del fuego."
+  reboil: "Vuelve a hervir {time}, removiendo, hasta que quede muy espesa. Sirve con el resto del aceite y {pepper}."
+  tips: "Su nombre significa rehervida: está mejor al día siguiente."
+pt:
+  title: "Ribollita"
+  aka: [sopa toscana de feijão e pão]
+  soften: "Refogue {o onion+carrot+celery} em metade {do oil} por {time}, em fogo médio-baixo. Misture {o paste}."
+  simmer: "Triture metade {do beans} com {o water} e junte com {o kale+cabbage+potato+salt}. Tampe e cozinhe em fogo baixo por {time}."
+  steep: "Acrescente o resto {do beans} e {o bread} em fatias finas. Deixe fora do fogo por {time}."
+  reboil: "Ferva de novo por {time}, mexendo, até ficar bem espessa. Sirva com o azeite restante e {pepper}."
+  tips: "O nome quer dizer refervida: fica melhor no dia seguinte."
+fr:
+  title: "Ribollita"
+  aka: [soupe toscane]
+  soften: "Faites fondre {le onion+carrot+celery} {time} à feu moyen-doux dans la moitié {du oil}. Incorporez {le paste}."
+  simmer: "Mixez la moitié {du beans} avec {le water} et versez avec {le kale+cabbage+potato+salt}. Laissez mijoter {time} à couvert."
+  steep: "Ajoutez le reste {du beans}, puis {le bread} en fines tranches. Laissez reposer {time} hors du feu."
+  reboil: "Refaites bouillir {time} en remuant, jusqu'à ce que la cuillère tienne debout. Servez avec le reste d'huile et {du pepper}."
+  tips: "Son nom signifie rebouillie : elle est meilleure le lendemain."
+de:
+  title: "Ribollita"
+  aka: [toskanische Bohnensuppe]
+  soften: "{Den onion+carrot+celery} in der Hälfte {vom oil} bei mäßiger Hitze {time} dünsten. {Den paste} einrühren."
+  simmer: "Die Hälfte {vom beans} mit {dem water} pürieren und mit {dem kale+cabbage+potato+salt} zugeben. Zugedeckt {time} köcheln lassen."
+  steep: "Den Rest {vom beans} und {den bread} in dünnen Scheiben zugeben. Neben dem Herd {time} ziehen lassen."
+  reboil: "Erneut {time} unter Rühren köcheln, bis der Löffel darin steht. Mit dem übrigen Öl und {pepper} servieren."
+  tips: "Der Name heißt „wieder gekocht“: Am nächsten Tag ist sie am besten."
+it:
+  title: "Ribollita toscana"
+  aka: [zuppa di pane toscana]
+  soften: "Fate appassire {il onion+carrot+celery} in metà {del oil} per {time} a fuoco medio-basso. Stemperatevi {il paste}."
+  simmer: "Frullate metà {del beans} con {il water} e unite con {il kale+cabbage+potato+salt}. Coprite e fate sobbollire {time}."
+  steep: "Aggiungete il resto {del beans} e {il bread} a fette sottili. Fate riposare {time} a fuoco spento."
+  reboil: "Fate ribollire {time} mescolando, finché il cucchiaio sta in piedi. Servite con l'olio rimasto e {pepper}."
+  tips: "Dà il meglio il giorno dopo, ribollita ancora una volta."

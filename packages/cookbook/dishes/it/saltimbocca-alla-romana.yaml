@@ -1,0 +1,56 @@
+home: [IT, CH]
+family: cutlet
+classic: true
+serves: 4
+prep: 5
+aka: [saltimbocca, saltimbocca alla romana]
+items:
+  meat: veal-escalope or turkey-breast or chicken-breast 500 g, core, sliced-thin
+  ham: parma-ham or cured-ham 100 g, core
+  sage: 8 leaf
+  flour: or cornstarch 2 tbsp, minor
+  butter: 50 g
+  wine: white-wine 100 ml
+  pepper: to-taste
+steps: { pin: 8, fry: 2 + 1, sauce: 3 }
+en:
+  title: "Saltimbocca alla romana"
+  aka: [veal saltimbocca, chicken saltimbocca]
+  pin: "Pound {the meat} to {4 mm} thick and season with {pepper}. Lay {the ham} and {the sage} on the slices, pin with cocktail sticks and dust the underside with {the flour}."
+  fry: "Fry in half of {the butter} over a medium-high heat, floured side down, for {time}. Turn for {time2}, until just cooked through, and move to a warm plate."
+  sauce: "Pour {the wine} into the pan and boil down by half. Swirl in the rest of {the butter} and spoon over."
+  tips: "Add no salt: the topping has enough."
+es:
+  title: "Saltimbocca a la romana"
+  aka: [saltimbocca de ternera, saltimbocca de pollo]
+  pin: "Aplana {el meat} hasta {4 mm} y sazona con {pepper}. Pon {el ham} y {el sage} sobre cada pieza, sujeta con un palillo y pasa la base por {el flour}."
+  fry: "Dora en la mitad {del butter} a fuego medio-alto, {time} por el lado enharinado. Da la vuelta, cocina {time2}, hasta que no quede rosado, y pasa a un plato caliente."
+  sauce: "Vierte {el wine} en la sartén y reduce a la mitad. Liga con el resto {del butter} y riega la carne."
+  tips: "No añadas sal: la cobertura ya aporta suficiente."
+pt:
+  title: "Saltimbocca à romana"
+  aka: [saltimboca]
+  pin: "Bata {o meat} até {4 mm} de espessura e tempere com {pepper}. Ponha {o ham} e {o sage} sobre cada fatia, prenda com um palito e passe a base {no flour}."
+  fry: "Doure em metade {do butter}, em fogo médio-alto, por {time} do lado enfarinhado. Vire, deixe por {time2}, até cozinhar por dentro, e passe para um prato quente."
+  sauce: "Despeje {o wine} na frigideira e reduza à metade. Incorpore o resto {do butter} e regue a carne."
+  tips: "Não ponha sal: a cobertura já tem o suficiente."
+fr:
+  title: "Saltimbocca à la romaine"
+  aka: [saltimbocca de veau]
+  pin: "Aplatissez {le meat} à {4 mm} et relevez {de pepper}. Posez {le ham} et {le sage} sur chaque tranche, fixez avec un pique et passez le dessous dans {le flour}."
+  fry: "Dorez {time} sur cette face dans la moitié {du butter}, à feu assez vif. Retournez {time2}, jusqu'à cuisson à cœur, et réservez au chaud."
+  sauce: "Déglacez avec {le wine} et réduisez de moitié. Montez avec le reste {du butter} et nappez la viande."
+  tips: "Ne salez pas : la garniture s'en charge."
+de:
+  title: "Saltimbocca alla romana"
+  aka: [Kalbsschnitzel mit Salbei und Schinken]
+  pin: "{Den meat} {4 mm} dünn klopfen und mit {pepper} würzen. {Den ham} und {den sage} mit Zahnstochern darauf feststecken und die Unterseite mit {dem flour} bestäuben."
+  fry: "In der Hälfte {vom butter} auf der bemehlten Seite {time} kräftig anbraten. Wenden, in {time2} durchgaren und warm stellen."
+  sauce: "Den Bratsatz mit {dem wine} ablöschen und auf die Hälfte einkochen. Den Rest {vom butter} einschwenken und über das Fleisch geben."
+  tips: "Nicht salzen, der Belag ist würzig genug."
+it:
+  title: "Saltimbocca alla romana"
+  pin: "Battete {il meat} a {4 mm} di spessore e insaporite con {pepper}. Fermate su ogni fetta {il ham} e {il sage} con uno stecchino e passate il lato di sotto {nel flour}."
+  fry: "Rosolate in metà {del butter} a fuoco vivace, {time} dal lato infarinato. Girate per {time2}, finché la carne è cotta, e tenete in caldo."
+  sauce: "Sfumate il fondo con {il wine} e riducete della metà. Legate con il resto {del butter} e versate sulla carne."
+  tips: "Non salate: sono già saporiti."

@@ -1,0 +1,57 @@
+home: [IT, US]
+family: cutlet
+serves: 4
+prep: 5
+aka: [scaloppine, scaloppine al limone, piccata al limone]
+items:
+  meat: veal-escalope or chicken-breast or pork-escalope 500 g, core, sliced-thin
+  lemon: lemon-juice 60 ml, core
+  flour: or rice-flour 40 g
+  butter: 40 g
+  oil: olive-oil 1 tbsp
+  water: 100 ml
+  parsley: 3 sprig, optional, chopped-fine
+  salt: 0.75 tsp
+steps: { dust: 5, fry: 2 + 5, sauce: 3 }
+en:
+  title: "Scaloppine al limone"
+  aka: [lemon veal escalopes, veal piccata, veal scallopini]
+  dust: "Pound {the meat} to {5 mm} thick, season with {the salt} and coat in {the flour}, shaking off the excess."
+  fry: "Fry in batches in {the oil} and half of {the butter} over a medium-high heat, {time} a side, until golden and cooked through. Lift out."
+  sauce: "Add {the lemon+water}, scrape the pan and swirl in the rest of {the butter}. Turn the slices in the sauce until it thickens[, and scatter with {the parsley}]."
+  tips: "Flour the slices at the last moment, or they turn gluey."
+es:
+  title: "Escalopines al limón"
+  aka: [escalopes al limón]
+  dust: "Aplana {el meat} hasta {5 mm}, sazona con {el salt} y pasa por {el flour}, sacudiendo el exceso."
+  fry: "Dora por tandas en {el oil} y la mitad {del butter} a fuego medio-alto, {time} por lado, hasta que no quede rosado. Retira."
+  sauce: "Vierte {el lemon+water}, raspa el fondo y añade el resto {del butter}. Calienta la carne en la salsa hasta que ligue[ y espolvorea con {el parsley}]."
+  tips: "Enharina en el último momento para que no quede pegajoso."
+pt:
+  title: "Escalopes ao limão"
+  aka: [escalopinho ao limão, escalopes com molho de limão]
+  dust: "Bata {o meat} até {5 mm} de espessura, tempere com {o salt} e passe {no flour}, sacudindo o excesso."
+  fry: "Doure aos poucos {no oil} com metade {do butter}, em fogo médio-alto, por {time} de cada lado, até cozinhar por dentro. Retire."
+  sauce: "Junte {o lemon+water}, raspe o fundo e incorpore o resto {do butter}. Aqueça a carne no molho até engrossar[ e polvilhe com {o parsley}]."
+  tips: "Enfarinhe só na hora, para não ficar pegajoso."
+fr:
+  title: "Escalopes au citron à l'italienne"
+  aka: [escalopes de veau au citron, piccata au citron]
+  dust: "Aplatissez {le meat} à {5 mm}, assaisonnez avec {le salt} et passez dans {le flour} en secouant l'excédent."
+  fry: "Dorez en plusieurs fois dans {le oil} et la moitié {du butter}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Réservez."
+  sauce: "Déglacez avec {le lemon+water} et ajoutez le reste {du butter}. Retournez la viande dans la sauce jusqu'à ce qu'elle nappe[, et parsemez {de parsley}]."
+  tips: "Farinez au dernier moment, sinon l'enrobage devient collant."
+de:
+  title: "Scaloppine al limone"
+  aka: [Zitronenschnitzel, Kalbsschnitzel in Zitronensauce]
+  dust: "{Den meat} {5 mm} dünn klopfen, mit {dem salt} würzen, {im flour} wenden und abklopfen."
+  fry: "Portionsweise {im oil} und der Hälfte {vom butter} je Seite {time} kräftig braten, bis das Fleisch goldgelb und durchgegart ist. Herausnehmen."
+  sauce: "Den Bratsatz mit {dem lemon+water} lösen und den Rest {vom butter} einschwenken. Das Fleisch darin wenden, bis die Sauce bindet.[ Mit {dem parsley} bestreuen.]"
+  tips: "Erst im letzten Moment mehlieren, sonst wird die Hülle klebrig."
+it:
+  title: "Scaloppine al limone"
+  aka: [scaloppine di pollo al limone, scaloppine di vitello]
+  dust: "Battete {il meat} a {5 mm} di spessore, condite con {il salt} e passate {nel flour}, scuotendo l'eccesso."
+  fry: "Rosolate in più riprese {nel oil} con metà {del butter} a fuoco vivace, {time} per lato, finché la carne è dorata e cotta. Tenete da parte."
+  sauce: "Deglassate con {il lemon+water} e unite il resto {del butter}. Rigirate la carne nella salsa finché si addensa[ e cospargete con {il parsley}]."
+  tips: "Infarinate all'ultimo momento, o la superficie diventa collosa."

@@ -1,0 +1,64 @@
+home: [IT]
+family: pasta
+classic: true
+serves: 4
+prep: 5
+difficulty: medium
+aka: [spaghetti vongole, vongole, linguine alle vongole, pasta alle vongole]
+items:
+  pasta: spaghetti or linguine 360 g, core
+  clam: or cockle 1 kg, core
+  garlic: 3 clove, minor, sliced-thin
+  oil: olive-oil 5 tbsp
+  wine: white-wine 100 ml, optional
+  chilli: chilli-flakes 1 pinch, optional
+  parsley: 6 sprig, minor, chopped-fine
+steps: { purge: 60, boil: 13, open: "2 + 4, during", toss: 3 }
+en:
+  title: "Spaghetti alle vongole"
+  aka: [spaghetti with clams, linguine with clams, clam pasta]
+  purge: "Soak {the clam} in cold, well-salted water for {time} to release the sand, then rinse. Discard any that are broken or stay open when tapped."
+  boil: "Boil {the pasta} in lightly salted water until just short of al dente. Drain, saving a cup of the water."
+  open: "Meanwhile, sizzle {the garlic+chilli} in {the oil} for {time}. Add {the clam+wine}, cover and cook over a high heat for {time2}, until the shells open. Lift them out, discarding any that stay shut."
+  toss: "Finish {the pasta} in the pan juices, tossing with a little cooking water until creamy. Return {the clam} and add {the parsley}."
+  tips: "If the juices look gritty, pour them through a fine sieve first."
+es:
+  title: "{pasta} alle vongole"
+  aka: [espaguetis con almejas, pasta con almejas]
+  purge: "Deja {el clam} {time} en agua fría bien salada para quitar la arena y enjuaga. Desecha las piezas rotas y las que no se cierren al golpearlas."
+  boil: "Cuece {el pasta} en agua con poca sal hasta algo antes del punto. Escurre y guarda una taza del agua."
+  open: "Mientras, sofríe {el garlic+chilli} en {el oil} {time}. Añade {el clam+wine}, tapa y cocina {time2} a fuego fuerte, hasta que se abran. Sácalas y desecha las cerradas."
+  toss: "Termina {el pasta} en el jugo de la sartén, salteando con algo del agua reservada hasta que ligue. Incorpora {el clam+parsley}."
+  tips: "Si ves arena en el jugo, pásalo antes por un colador fino."
+pt:
+  title: "{pasta} com {clam}"
+  aka: [espaguete ao vôngole, macarrão com vôngole, esparguete com amêijoas]
+  purge: "Deixe {o clam} em água fria bem salgada por {time}, para soltar a areia, e lave. Descarte as conchas partidas e as que não fecharem ao toque."
+  boil: "Cozinhe {o pasta} em água com pouco sal até pouco antes do ponto. Escorra e guarde uma concha da água."
+  open: "Enquanto isso, refogue {o garlic+chilli} {no oil} por {time}. Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time2}, até as conchas abrirem. Retire-as e descarte as fechadas."
+  toss: "Termine {o pasta} no líquido da frigideira, salteando com um pouco da água reservada até ficar cremoso. Junte {o clam+parsley}."
+  tips: "Se houver areia no líquido, passe-o antes por uma peneira fina."
+fr:
+  title: "Spaghettis alle vongole"
+  aka: [spaghettis aux palourdes, pâtes aux palourdes, linguine aux coques]
+  purge: "Faites dégorger {le clam} {time} dans de l'eau froide bien salée, puis rincez. Jetez les coquillages cassés ou qui ne se referment pas."
+  boil: "Faites cuire {le pasta} dans une eau peu salée, en arrêtant juste avant la cuisson al dente. Égouttez en gardant une louche d'eau."
+  open: "Pendant ce temps, faites revenir {le garlic+chilli} {time} dans {le oil}. Ajoutez {le clam+wine}, couvrez et faites ouvrir {time2} à feu vif. Retirez les coquillages et jetez ceux qui restent fermés."
+  toss: "Finissez de cuire {le pasta} dans le jus, en remuant avec un peu d'eau de cuisson pour lier. Ajoutez {le clam+parsley}."
+  tips: "Si le jus est sableux, filtrez-le d'abord."
+de:
+  title: "Spaghetti alle vongole"
+  aka: [Spaghetti mit Venusmuscheln, Spaghetti mit Muscheln]
+  purge: "{Den clam} {time} in kaltem, kräftig gesalzenem Wasser entsanden und abspülen. Beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
+  boil: "{Den pasta} in leicht gesalzenem Wasser knapp bissfest kochen. Abgießen und eine Kelle Wasser aufheben."
+  open: "Inzwischen {den garlic+chilli} {time} {im oil} dünsten. {Den clam+wine} zugeben und zugedeckt bei starker Hitze {time2} garen, bis sich die Schalen öffnen. Herausheben und geschlossene wegwerfen."
+  toss: "{Den pasta} im Sud fertig garen und mit etwas Kochwasser cremig schwenken. {Den clam+parsley} untermischen."
+  tips: "Sandigen Sud vorher durch ein feines Sieb gießen."
+it:
+  title: "Spaghetti alle vongole"
+  aka: [spaghetti con le vongole]
+  purge: "Fate spurgare {il clam} per {time} in acqua fredda ben salata e sciacquate. Scartate i gusci rotti e quelli che non si chiudono se li battete."
+  boil: "Lessate {il pasta} in acqua poco salata e scolate molto al dente, tenendo un mestolo d'acqua."
+  open: "Intanto soffriggete {il garlic+chilli} {nel oil} per {time}. Unite {il clam+wine}, coprite e cuocete {time2} a fuoco vivo, finché i gusci si aprono. Prelevateli e scartate quelli chiusi."
+  toss: "Risottate {il pasta} nel fondo con poca acqua di cottura, finché si forma una cremina. Unite {il clam+parsley}."
+  tips: "Se il fondo è sabbioso, filtratelo prima con un colino fitto."

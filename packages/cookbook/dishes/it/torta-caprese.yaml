@@ -1,0 +1,62 @@
+home: [IT]
+family: cake
+serves: 10
+prep: 5
+aka: [torta caprese]
+items:
+  chocolate: dark-chocolate 200 g, core, chopped
+  almond: ground-almond 220 g, core
+  egg: 4, core
+  butter: 160 g
+  sugar: 160 g
+  salt: 1 pinch
+  icing: icing-sugar 1 tbsp, optional
+steps: { heat-oven: 170C, melt: 10, whisk: 8, fold: 3, bake: 40 + 90 }
+en:
+  title: "Torta caprese"
+  aka: [flourless chocolate almond cake, Capri chocolate cake]
+  melt: "Melt {the chocolate+butter} in a bowl over barely simmering water, and let it cool a little."
+  whisk: "Separate {the egg}. Whisk the whites with {the salt} and half of {the sugar} to soft peaks, then the yolks with the rest until pale."
+  fold: "Stir the melted mixture and {the almond} into the yolks, and fold in the whites. Spread in a lined {pan 24} springform tin."
+  bake: "Bake for {time}, until the top has a thin crust and a skewer brings out moist crumbs. Cool in the tin for {time2} and turn out upside down.[ Dust with {the icing}.]"
+  tips: "It is fragile while warm, so do not hurry it out of the tin."
+es:
+  title: "Torta caprese"
+  aka: [tarta caprese, pastel de chocolate y almendra sin harina]
+  melt: "Derrite {el chocolate+butter} al baño maría y deja templar."
+  whisk: "Separa {el egg}. Bate las claras con {el salt} y la mitad {del sugar} hasta formar picos suaves, y las yemas con el resto hasta que blanqueen."
+  fold: "Añade a las yemas la mezcla derretida y {el almond}, e incorpora las claras con suavidad. Vierte en un molde desmontable forrado de {pan 24}."
+  bake: "Hornea {time}, hasta que tenga una costra fina y un palillo salga con migas húmedas. Deja enfriar {time2} y desmolda boca abajo.[ Espolvorea con {el icing}.]"
+  tips: "En caliente es frágil: no tengas prisa por desmoldar."
+pt:
+  title: "Torta caprese"
+  aka: [bolo caprese, bolo de chocolate e amêndoa sem farinha]
+  melt: "Derreta {o chocolate+butter} em banho-maria e deixe amornar."
+  whisk: "Separe {o egg}. Bata as claras com {o salt} e metade {do sugar} até formar picos moles, e as gemas com o resto até clarear."
+  fold: "Junte às gemas a mistura derretida e {o almond} e envolva as claras. Espalhe em uma forma de aro removível de {pan 24}, forrada."
+  bake: "Asse por {time}, até criar uma casquinha e o palito sair com algumas migalhas. Espere {time2} e desenforme ao contrário.[ Polvilhe com {o icing}.]"
+  tips: "Quente, ela é frágil: não tenha pressa de desenformar."
+fr:
+  title: "Torta caprese"
+  aka: [gâteau caprese, gâteau chocolat amandes sans farine]
+  melt: "Faites fondre {le chocolate+butter} au bain-marie et laissez tiédir."
+  whisk: "Séparez {le egg}. Montez les blancs en neige souple avec {le salt} et la moitié {du sugar}, puis blanchissez les jaunes avec le reste."
+  fold: "Ajoutez aux jaunes le mélange fondu et {le almond}, puis incorporez les blancs. Versez dans un moule à charnière chemisé de {pan 24}."
+  bake: "Enfournez {time}, jusqu'à ce qu'une fine croûte se forme et qu'une lame ressorte un peu humide. Laissez refroidir {time2} et démoulez à l'envers.[ Saupoudrez {de icing}.]"
+  tips: "Tiède, elle est fragile : ne la démoulez pas trop tôt."
+de:
+  title: "Torta caprese"
+  aka: [Schoko-Mandel-Kuchen ohne Mehl]
+  melt: "{Den chocolate+butter} über dem Wasserbad schmelzen und etwas abkühlen lassen."
+  whisk: "{Den egg} trennen. Das Weiße mit {dem salt} und der Hälfte {vom sugar} cremig steif schlagen, die Dotter mit dem Rest hell aufschlagen."
+  fold: "Die geschmolzene Masse und {den almond} unter die Dotter rühren, den Eischnee unterheben. In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen."
+  bake: "{time} backen, bis sich eine dünne Kruste bildet und am Stäbchen feuchte Krümel hängen. {time2} abkühlen lassen und stürzen.[ Mit {dem icing} bestäuben.]"
+  tips: "Warm bricht sie leicht, deshalb nicht zu früh aus der Form nehmen."
+it:
+  title: "Torta caprese"
+  aka: [caprese al cioccolato]
+  melt: "Sciogliete {il chocolate+butter} a bagnomaria e fate intiepidire."
+  whisk: "Separate {il egg}. Montate gli albumi a neve morbida con {il salt} e metà {del sugar}, poi i tuorli con il resto finché sono chiari."
+  fold: "Unite ai tuorli il composto fuso e {il almond}, poi incorporate gli albumi. Versate in uno stampo a cerniera foderato da {pan 24}."
+  bake: "Infornate per {time}, finché si forma una crosticina e lo stecchino esce con briciole umide. Fate raffreddare {time2} e sformate capovolgendo.[ Spolverate con {il icing}.]"
+  tips: "Da calda è fragile: non abbiate fretta di sformarla."

@@ -1,0 +1,68 @@
+home: [IT, CH, DE]
+family: roast
+serves: 6
+least: 4
+prep: 10
+difficulty: medium
+aka: [vitello tonnato, vitel tonnè]
+items:
+  veal: veal-roast 800 g, core
+  tuna: 160 g, core, drained
+  mayonnaise: 200 g
+  anchovy: 15 g, optional
+  caper: 3 tbsp, minor, rinsed
+  onion: 1, halved
+  carrot: 1, optional, chunks
+  celery: 1 stalk, optional, chunks
+  wine: white-wine 200 ml, optional
+  lemon: lemon-juice 1 tbsp, minor
+  salt: 1 tsp
+steps: { poach: 10 + 45, cool: 30 + 3h, sauce: 5, plate: 10 }
+en:
+  title: "Vitello tonnato"
+  aka: [veal with tuna sauce]
+  poach: "Boil {the onion+carrot+celery+wine+salt} with enough water to cover the joint. Add {the veal} and poach at a bare simmer for {time2}, until firm and barely pink in the centre."
+  cool: "Cool in the liquid for {time}, then lift out and chill for {time2}. Keep a cup of the liquid."
+  sauce: "Blend {the tuna+anchovy+lemon} with half of {the caper} and a few spoonfuls of the liquid until smooth. Fold in {the mayonnaise}."
+  plate: "Slice the meat as thinly as you can and lay on a platter. Cover with the sauce and the rest of {the caper}."
+  tips: "It improves after a few hours in the fridge under its sauce."
+es:
+  title: "Vitello tonnato"
+  aka: [ternera con salsa de atún]
+  poach: "Hierve {el onion+carrot+celery+wine+salt} con agua suficiente para cubrir la pieza. Añade {el veal} y cuece {time2} a fuego mínimo, hasta que esté firme y el centro apenas rosado."
+  cool: "Deja templar {time} en el líquido, saca y refrigera {time2}. Guarda una taza del líquido."
+  sauce: "Tritura {el tuna+anchovy+lemon} con la mitad {del caper} y unas cucharadas del líquido. Incorpora {el mayonnaise}."
+  plate: "Corta la carne lo más fina posible y extiéndela en una fuente. Cubre con la salsa y el resto {del caper}."
+  tips: "Mejora tras unas horas en la nevera con su salsa."
+pt:
+  title: "Vitello tonnato"
+  aka: [vitela com molho de atum]
+  poach: "Ferva {o onion+carrot+celery+wine+salt} com água suficiente para cobrir a peça. Junte {o veal} e cozinhe em fogo bem baixo por {time2}, até ficar firme e só levemente rosado no centro."
+  cool: "Deixe amornar no líquido por {time}, retire e leve à geladeira por {time2}. Guarde uma concha do líquido."
+  sauce: "Triture {o tuna+anchovy+lemon} com metade {do caper} e algumas colheres do líquido. Envolva {o mayonnaise}."
+  plate: "Fatie a carne o mais fino possível e disponha em uma travessa. Cubra com o molho e o resto {do caper}."
+  tips: "Fica melhor depois de algumas horas na geladeira, já com o molho."
+fr:
+  title: "Vitello tonnato"
+  aka: [veau à la sauce au thon]
+  poach: "Faites bouillir {le onion+carrot+celery+wine+salt} avec assez d'eau pour couvrir la pièce. Plongez-y {le veal} et pochez {time2} à tout petits frémissements, jusqu'à ce que le cœur soit à peine rosé."
+  cool: "Laissez tiédir {time} dans le liquide, égouttez et placez {time2} au frais. Gardez une louche de liquide."
+  sauce: "Mixez {le tuna+anchovy+lemon} avec la moitié {du caper} et quelques cuillerées de liquide. Incorporez {le mayonnaise}."
+  plate: "Tranchez la viande le plus finement possible et étalez-la sur un plat. Nappez de sauce et parsemez du reste {du caper}."
+  tips: "Il gagne à passer quelques heures au frais sous sa sauce."
+de:
+  title: "Vitello tonnato"
+  aka: [Kalbfleisch mit Thunfischsauce]
+  poach: "{Den onion+carrot+celery+wine+salt} mit so viel Wasser aufkochen, dass das Fleisch bedeckt sein wird. {Den veal} darin {time2} knapp unter dem Siedepunkt garen, bis der Kern nur noch zartrosa ist."
+  cool: "Im Sud {time} abkühlen lassen, herausheben und {time2} kalt stellen. Eine Kelle Sud aufheben."
+  sauce: "{Den tuna+anchovy+lemon} mit der Hälfte {vom caper} und ein paar Löffeln Sud fein pürieren. {Den mayonnaise} unterziehen."
+  plate: "Das Fleisch hauchdünn aufschneiden und auf eine Platte legen. Die Sauce und den Rest {vom caper} daraufgeben."
+  tips: "Nach ein paar Stunden unter der Sauce im Kühlschrank schmeckt es noch besser."
+it:
+  title: "Vitello tonnato"
+  aka: [vitello in salsa tonnata]
+  poach: "Portate a bollore {il onion+carrot+celery+wine+salt} con acqua sufficiente a coprire la carne. Immergete {il veal} e fate fremere {time2}, finché il cuore è appena rosato."
+  cool: "Lasciate intiepidire {time} nel liquido, scolate e tenete {time2} in frigorifero. Conservate un mestolo di liquido."
+  sauce: "Frullate {il tuna+anchovy+lemon} con metà {del caper} e qualche cucchiaio di liquido. Incorporate {il mayonnaise}."
+  plate: "Affettate la carne sottilissima e disponetela su un vassoio. Coprite con la salsa e il resto {del caper}."
+  tips: "Migliora dopo qualche ora in frigorifero sotto la sua salsa."

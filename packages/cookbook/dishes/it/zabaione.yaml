@@ -1,0 +1,53 @@
+home: [IT, AR]
+family: custard
+serves: 4
+prep: 2
+aka: [zabaione, zabaglione, zabajone]
+items:
+  yolk: egg-yolk 4, core
+  sugar: 70 g, core
+  marsala: or dessert-wine 90 ml, core
+  biscuits: ladyfinger 8, optional, to-serve
+steps: { whisk: 3, cook: 8-10, pour: 1 }
+en:
+  title: "Zabaglione"
+  aka: [zabaglione with Marsala]
+  whisk: "Whisk {the yolk+sugar} in a heatproof bowl for {time}, until pale, then whisk in {the marsala}."
+  cook: "Set over barely simmering water, without touching it. Whisk constantly for {time}, until hot, tripled in volume and thick enough to hold a trail."
+  pour: "Spoon into glasses and serve warm[, with {the biscuits}]."
+  tips: "If it starts to set at the edge, lift the bowl off and keep whisking."
+es:
+  title: "Zabaione"
+  aka: [sabayón, sambayón]
+  whisk: "Bate {el yolk+sugar} en un bol resistente al calor {time}, hasta que la mezcla blanquee, y añade {el marsala}."
+  cook: "Pon al baño maría suave, sin que el bol toque el agua. Bate sin parar {time}, hasta que esté caliente, triplique su volumen y deje rastro."
+  pour: "Reparte en copas y sirve tibio[, con {el biscuits}]."
+  tips: "Si empieza a cuajarse en el borde, retira el bol y sigue batiendo."
+pt:
+  title: "Zabaione"
+  aka: [creme zabaione]
+  whisk: "Bata {o yolk+sugar} em uma tigela resistente ao calor por {time}, até clarear, e junte {o marsala}."
+  cook: "Leve ao banho-maria brando, sem encostar na água. Bata sem parar por {time}, até aquecer, triplicar de volume e formar fita."
+  pour: "Distribua em taças e sirva morno[, com {o biscuits}]."
+  tips: "Se começar a talhar na borda, retire a tigela e continue a bater."
+fr:
+  title: "Sabayon italien"
+  aka: [sabayon, sabayon au marsala]
+  whisk: "Fouettez {le yolk+sugar} {time} dans un bol résistant à la chaleur, jusqu'à ce que le mélange blanchisse, puis ajoutez {le marsala}."
+  cook: "Posez sur un bain-marie frémissant, sans toucher l'eau. Fouettez sans arrêt {time}, jusqu'à ce qu'il soit chaud, triple de volume et fasse le ruban."
+  pour: "Versez dans des coupes et servez tiède[, avec {le biscuits}]."
+  tips: "S'il prend sur les bords, retirez du bain-marie et continuez de fouetter."
+de:
+  title: "Zabaione"
+  aka: [italienische Weinschaumcreme, Weinschaumcreme]
+  whisk: "{Den yolk+sugar} in einer Metallschüssel {time} hell aufschlagen, dann {den marsala} unterrühren."
+  cook: "Über ein leicht siedendes Wasserbad setzen, ohne das Wasser zu berühren. {time} ständig schlagen, bis der Schaum heiß, dick und verdreifacht ist."
+  pour: "In Gläser füllen und warm servieren.[ {Den biscuits} dazu reichen.]"
+  tips: "Stockt die Masse am Rand, die Schüssel herunternehmen und weiterschlagen."
+it:
+  title: "Zabaione"
+  aka: [zabaione al marsala, crema allo zabaione]
+  whisk: "Montate {il yolk+sugar} in una bastardella per {time}, finché il composto è chiaro, poi unite {il marsala}."
+  cook: "Mettete su un bagnomaria appena fremente, senza toccare l'acqua. Montate senza fermarvi per {time}, finché è caldo, triplicato e scrive."
+  pour: "Versate nelle coppette e servite tiepido[, con {il biscuits}]."
+  tips: "Se si rapprende ai bordi, togliete dal bagnomaria e continuate a montare."
