@@ -1,0 +1,45 @@
+home: [BR, US, AU, PT]
+family: smoothie
+serves: 2
+prep: 3
+aka: [açaí na tigela, açaí bowl]
+items:
+  acai: 400 g, core, frozen
+  banana: 2, core, ripe
+  honey: 2 tbsp, minor
+  granola: 60 g, optional
+  strawberry: 100 g, optional, sliced
+steps: { blend: 3, top: 2 }
+en:
+  title: Açaí bowl
+  blend: "Break up {the acai} and blend, still frozen, with {the honey} and half of {the banana}, pushing it down between pulses, until as thick as sorbet."
+  top: "Spoon into cold bowls. Slice the rest of {the banana} on top[, add {the granola+strawberry}] and eat at once."
+  tips: "If the blades stick, add water by the spoonful, and no more than you must."
+es:
+  title: Bol de açaí
+  aka: [tazón de açaí]
+  blend: "Trocea {el acai} y tritura, sin descongelar, con {el honey} y la mitad {del banana}, hasta lograr la textura de un sorbete."
+  top: "Reparte en cuencos fríos. Cubre con el resto {del banana} en rodajas[ y {el granola+strawberry}] y sirve enseguida."
+  tips: "Si las cuchillas se atascan, añade agua a cucharadas, solo la justa."
+pt:
+  title: Açaí na tigela
+  aka: [creme de açaí, açaí com banana]
+  blend: "Quebre {o acai} em pedaços e bata, sem descongelar, com {o honey} e metade {do banana}, até ficar bem espesso e cremoso."
+  top: "Passe para tigelas geladas. Cubra com o resto {do banana} em rodelas[ e {o granola+strawberry}] e sirva na hora."
+  tips: "Se as lâminas travarem, junte água às colheradas, o mínimo possível."
+fr:
+  title: Bol d'açaï
+  blend: "Cassez {le acai} en morceaux et mixez, sans décongeler, avec {le honey} et la moitié {du banana}, jusqu'à une texture de sorbet."
+  top: "Répartissez dans des bols froids. Garnissez du reste {du banana} en rondelles[, ajoutez {le granola+strawberry}] et servez aussitôt."
+  tips: "Si les lames bloquent, ajoutez de l'eau à la cuillère, le moins possible."
+de:
+  title: Açaí-Bowl
+  blend: "{Den acai} in Stücke brechen und gefroren mit {dem honey} und der Hälfte {vom banana} so dick wie Sorbet mixen."
+  top: "In kalte Schalen füllen. Mit dem Rest {vom banana} in Scheiben[ und {dem granola+strawberry}] belegen und sofort essen."
+  tips: "Stockt der Mixer, löffelweise so wenig Wasser wie möglich zugeben."
+it:
+  title: Açaí bowl
+  aka: [ciotola di açaí]
+  blend: "Spezzate {il acai} e frullate, senza scongelare, con {il honey} e metà {del banana}, fino alla densità di un sorbetto."
+  top: "Dividete in ciotole fredde. Guarnite con il resto {del banana} a rondelle[ e {il granola+strawberry}] e servite subito."
+  tips: "Se le lame si bloccano, unite acqua a cucchiaiate, il meno possibile."

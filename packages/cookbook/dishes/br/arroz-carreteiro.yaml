@@ -1,0 +1,59 @@
+home: [BR]
+family: rice
+serves: 4
+prep: 10
+aka: [arroz carreteiro, arroz de carreteiro, carreteiro]
+items:
+  meat: cooked-beef 400 g, core, diced-small
+  rice: 300 g, core
+  sausage: calabresa or bacon 150 g, optional, diced
+  onion: 1, chopped
+  garlic: 3 clove, minor, chopped-fine
+  tomato: 2, chopped
+  parsley: 3 tbsp, optional, chopped
+  oil: 2 tbsp
+  water: 700 ml, boiling
+  salt: to-taste
+steps: { brown: 6, soften: 5, cook: 18 + 5 }
+en:
+  title: Arroz carreteiro
+  aka: [Brazilian wagoner's rice, Brazilian beef and rice]
+  brown: "Brown {the meat+sausage} in {the oil} in a heavy pot over a high heat for {time}."
+  soften: "Add {the onion+garlic+tomato} and cook for {time}, scraping the base, then stir in {the rice}."
+  cook: "Add {the water}, taste and season with {salt}. Cover and cook over a low heat for {time}, until tender and still moist, then rest for {time2}.[ Stir in {the parsley}.]"
+  tips: "Barbecue leftovers are ideal, and so is {carne-seca}, soaked overnight and boiled until tender."
+es:
+  title: Arroz carreteiro
+  aka: [arroz carretero]
+  brown: "Dora {el meat+sausage} en {el oil} {time} a fuego fuerte, en una olla gruesa."
+  soften: "Sofríe {el onion+garlic+tomato} {time}, raspando el fondo, y rehoga {el rice}."
+  cook: "Añade {el water}, prueba y ajusta de {salt}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y húmedo. Deja reposar {time2}.[ Añade {el parsley}.]"
+  tips: "Son ideales las sobras de un asado, o {el carne-seca} tras una noche de remojo y un buen hervor."
+pt:
+  title: Arroz carreteiro
+  aka: [carreteiro gaúcho, carreteiro de churrasco, carreteiro de charque]
+  brown: "Doure {o meat+sausage} {no oil} em fogo alto por {time}, em uma panela pesada."
+  soften: "Junte {o onion+garlic+tomato} e refogue por {time}, raspando o fundo. Misture {o rice}."
+  cook: "Acrescente {o water}, prove e acerte {o salt}. Tampe e cozinhe em fogo baixo por {time}, até ficar macio e molhadinho. Abafe por {time2}.[ Misture {o parsley}.]"
+  tips: "Use as sobras do churrasco ou {carne-seca}, depois de dessalgar de véspera e cozinhar até amaciar."
+fr:
+  title: Arroz carreteiro
+  aka: [riz du charretier]
+  brown: "Faites dorer {le meat+sausage} {time} dans {le oil} à feu vif, dans une cocotte."
+  soften: "Faites revenir {le onion+garlic+tomato} {time} en grattant les sucs, puis ajoutez {le rice}."
+  cook: "Versez {le water}, goûtez et rectifiez en {salt}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient moelleux. Laissez reposer {time2}.[ Ajoutez {le parsley}.]"
+  tips: "Les restes de grillades sont parfaits, tout comme {le carne-seca}, après une nuit de dessalage et une longue cuisson à l'eau."
+de:
+  title: Arroz carreteiro
+  aka: [brasilianischer Fuhrmannsreis]
+  brown: "{Den meat+sausage} in einem schweren Topf {im oil} {time} scharf anbraten."
+  soften: "{Den onion+garlic+tomato} {time} mitbraten und den Bratensatz lösen, dann {den rice} einrühren."
+  cook: "{Den water} angießen und mit {salt} abschmecken. Zugedeckt bei kleiner Hitze {time} weich und saftig garen, dann {time2} ruhen lassen.[ {Den parsley} untermischen.]"
+  tips: "Ideal sind Reste vom Grillen oder {carne-seca}, über Nacht gewässert und weich gekocht."
+it:
+  title: Arroz carreteiro
+  aka: [riso del carrettiere]
+  brown: "Rosolate {il meat+sausage} {nel oil} {time} a fuoco vivo, in una pentola pesante."
+  soften: "Soffriggete {il onion+garlic+tomato} per {time}, staccando il fondo, poi unite {il rice}."
+  cook: "Versate {il water}, assaggiate e regolate di {salt}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e umidi. Fate riposare {time2}.[ Unite {il parsley}.]"
+  tips: "Sono ideali gli avanzi di grigliata, o {il carne-seca} dopo una notte di ammollo e una lunga bollitura."

@@ -1,0 +1,60 @@
+home: [BR]
+family: rice
+serves: 4
+prep: 10
+aka: [baião de dois]
+items:
+  beans: black-eyed-pea 400 g, core, drained
+  rice: 250 g, core
+  sausage: calabresa or smoked-sausage 200 g, optional, diced
+  cheese: coalho-cheese or halloumi 150 g, optional, diced
+  butter: 40 g
+  onion: red-onion 1, chopped
+  garlic: 3 clove, minor, chopped-fine
+  pepper: green-pepper 0.5, optional, diced
+  cilantro: 1 handful, optional, chopped
+  water: 550 ml, hot
+  salt: 0.75 tsp
+steps: { fry: 8, cook: 18, rest: 5 }
+en:
+  title: Baião de dois
+  aka: [Brazilian rice and black-eyed peas]
+  fry: "Melt {the butter} in a pot over a medium heat[ and brown {the sausage}]. Add {the onion+garlic+pepper} and cook until soft."
+  cook: "Stir in {the rice}, then {the beans+water+salt}. Cover and cook over a low heat for {time}, until the grains are tender and still moist."
+  rest: "[Fold in {the cheese}. ]Leave covered off the heat for {time}, then loosen with a fork.[ Scatter with {the cilantro}.]"
+  tips: "If you cook the pulses yourself, use their broth in place of the water."
+es:
+  title: Baião de dois
+  aka: [arroz con frijoles del nordeste de Brasil]
+  fry: "Derrite {el butter} en una olla a fuego medio[ y dora {el sausage}]. Sofríe {el onion+garlic+pepper}."
+  cook: "Rehoga {el rice} y añade {el beans+water+salt}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y húmedo."
+  rest: "[Incorpora {el cheese}. ]Deja reposar {time} con tapa y suelta con un tenedor.[ Termina con {el cilantro}.]"
+  tips: "Si cueces tú las legumbres, usa su líquido en lugar del agua."
+pt:
+  title: Baião de dois
+  aka: [baião, baião de dois nordestino]
+  fry: "Derreta {o butter} em fogo médio[ e doure {o sausage}]. Junte {o onion+garlic+pepper} e refogue até murchar."
+  cook: "Misture {o rice} e depois {o beans+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios e ainda úmidos."
+  rest: "[Misture {o cheese}. ]Abafe por {time} fora do fogo e solte com um garfo.[ Finalize com {o cilantro}.]"
+  tips: "Se cozinhar o feijão em casa, use o caldo dele no lugar da água."
+fr:
+  title: Baião de dois
+  aka: [riz aux haricots du Nordeste]
+  fry: "Faites fondre {le butter} à feu moyen dans une cocotte[ et dorer {le sausage}]. Faites-y revenir {le onion+garlic+pepper}."
+  cook: "Ajoutez {le rice}, remuez, puis ajoutez {le beans+water+salt}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient tendres."
+  rest: "[Incorporez {le cheese}. ]Laissez reposer {time} à couvert et égrainez.[ Parsemez {de cilantro}.]"
+  tips: "Si vous cuisez vous-même les légumes secs, leur jus remplace l'eau."
+de:
+  title: Baião de dois
+  aka: [brasilianischer Bohnenreis]
+  fry: "{Den butter} bei mittlerer Hitze zerlassen[ und {den sausage} anbraten]. {Den onion+garlic+pepper} darin weich dünsten."
+  cook: "{Den rice} einrühren, dann {den beans+water+salt} zugeben. Zugedeckt bei kleiner Hitze {time} garen, bis die Körner weich und noch saftig sind."
+  rest: "[{Den cheese} unterheben. ]Zugedeckt {time} ruhen lassen und auflockern.[ Mit {dem cilantro} bestreuen.]"
+  tips: "Wer die Hülsenfrüchte selbst kocht, nimmt ihren Sud statt Wasser."
+it:
+  title: Baião de dois
+  aka: [riso e fagioli del Nordeste]
+  fry: "Sciogliete {il butter} a fuoco medio[ e rosolate {il sausage}]. Fate appassire {il onion+garlic+pepper}."
+  cook: "Tostate {il rice} e unite {il beans+water+salt}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e ancora umidi."
+  rest: "[Incorporate {il cheese}. ]Fate riposare {time} con il coperchio e sgranate.[ Completate con {il cilantro}.]"
+  tips: "Se lessate voi i legumi, usate il loro liquido al posto dell'acqua."

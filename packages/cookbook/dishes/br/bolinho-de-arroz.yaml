@@ -1,0 +1,48 @@
+home: [BR]
+family: fritter
+serves: 4
+prep: 5
+aka: [bolinho de arroz, bolinhos de arroz]
+items:
+  rice: cooked-rice 350 g, core
+  egg: 2, core
+  flour: or cornstarch 60 g
+  cheese: parmesan or mozzarella 50 g, optional, grated
+  parsley: 3 tbsp, optional, chopped
+  powder: baking-powder 1 tsp, optional
+  oil: for-frying
+  salt: 0.25 tsp
+steps: { mix: 5, heat-frying-oil: "5, 180C, of oil", fry: 4 + 6 }
+en:
+  title: Brazilian rice fritters
+  aka: [leftover rice fritters]
+  mix: "Roughly mash {the rice} with {the egg}. Stir in {the flour+salt+cheese+parsley+powder}, to a mixture that holds on a spoon."
+  fry: "Shape with two spoons and fry a few at a time for {time}, turning, until golden and hot right through. Drain on kitchen paper."
+  tips: "Fry one as a test: if it breaks up, add another spoonful of {flour}."
+es:
+  title: Buñuelos de arroz brasileños
+  aka: [bolitas de arroz fritas]
+  mix: "Aplasta un poco {el rice} con {el egg}. Añade {el flour+salt+cheese+parsley+powder}, hasta que la mezcla se sostenga en la cuchara."
+  fry: "Forma porciones con dos cucharas y fríe por tandas {time}, hasta que estén doradas y calientes por dentro. Escurre sobre papel de cocina."
+  tips: "Fríe uno de prueba: si se deshace, añade otra cucharada de {flour}."
+pt:
+  title: Bolinho de arroz
+  aka: [bolinho de arroz frito, bolinho de sobra de arroz]
+  mix: "Amasse de leve {o rice} com {o egg}. Misture {o flour+salt+cheese+parsley+powder}, até a massa ficar firme na colher."
+  fry: "Modele com duas colheres e frite poucos de cada vez por {time}, virando, até dourarem e aquecerem por dentro. Escorra em papel-toalha."
+  tips: "Frite um para testar: se desmanchar, junte mais uma colher de {flour}."
+fr:
+  title: Beignets de riz brésiliens
+  mix: "Écrasez grossièrement {le rice} avec {le egg}. Ajoutez {le flour+salt+cheese+parsley+powder} : la pâte doit tenir sur la cuillère."
+  fry: "Formez des quenelles et faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez."
+  tips: "Faites un essai : s'il se défait, ajoutez une cuillerée {de flour}."
+de:
+  title: Brasilianische Reisbällchen
+  mix: "{Den rice} mit {dem egg} grob zerdrücken. {Den flour+salt+cheese+parsley+powder} unterrühren, bis die Masse auf dem Löffel hält."
+  fry: "Mit zwei Löffeln Nocken abstechen und portionsweise {time} frittieren, bis sie goldbraun und innen heiß sind. Abtropfen lassen."
+  tips: "Zerfällt das Probebällchen, noch einen Löffel {flour} zugeben."
+it:
+  title: Frittelle di riso salate brasiliane
+  mix: "Schiacciate un po' {il rice} con {il egg}. Unite {il flour+salt+cheese+parsley+powder}: il composto deve reggersi sul cucchiaio."
+  fry: "Formate quenelle e friggetene poche alla volta per {time}, finché sono dorate e calde al centro. Scolate su carta da cucina."
+  tips: "Friggetene una di prova: se si sfalda, unite un altro cucchiaio di {flour}."

@@ -1,0 +1,66 @@
+home: [BR]
+family: cake
+classic: true
+serves: 12
+prep: 10
+aka: [bolo de cenoura]
+items:
+  carrot: 270 g, core, peeled-chunks
+  egg: 3, core
+  oil: 180 ml
+  sugar: 300 g
+  flour: or gluten-free-flour 260 g, core
+  powder: baking-powder 1 tbsp, minor
+  chocolate: dark-chocolate 150 g, optional, chopped
+  cream: cooking-cream 120 ml, optional
+steps: { heat-oven: 180C, blend: 3, mix: 3, bake: 40, top: 20 }
+en:
+  title: Brazilian carrot cake
+  blend: "Blend {the carrot+egg+oil+sugar} for {time}, until perfectly smooth."
+  mix: "Pour into a bowl, whisk in {the flour} just until combined, then fold in {the powder}."
+  bake: "Bake in a greased {pan 20x30} tin for {time}, until a skewer comes out clean."
+  top: "Leave to cool for {time}.[ Melt {the chocolate+cream} over a very low heat and spread over the top.]"
+  tips: "Weigh {the carrot}: too much makes the cake sink."
+es:
+  title: Bizcocho de zanahoria brasileño
+  aka: [pastel de zanahoria brasileño, torta de zanahoria brasileña]
+  blend: "Tritura {el carrot+egg+oil+sugar} {time}, hasta obtener una crema muy fina."
+  mix: "Pasa a un bol, incorpora {el flour} sin batir de más y, por último, {el powder}."
+  bake: "Hornea {time} en un molde engrasado de {pan 20x30}, hasta que un palillo salga limpio."
+  top: "Deja templar {time}.[ Funde {el chocolate+cream} a fuego muy bajo y extiende por encima.]"
+  tips: "Pesa {el carrot}: con demasiada cantidad, la masa se hunde."
+pt:
+  title: Bolo de cenoura com cobertura
+  aka:
+    [
+      bolo de cenoura com chocolate,
+      bolo de cenoura de liquidificador,
+      bolo de cenoura com cobertura de chocolate,
+    ]
+  blend: "Bata {o carrot+egg+oil+sugar} no liquidificador por {time}, até ficar bem liso."
+  mix: "Passe para uma tigela, misture {o flour} à mão, sem bater demais, e por último {o powder}."
+  bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
+  top: "Deixe amornar por {time}.[ Derreta {o chocolate+cream} em fogo bem baixo e espalhe sobre o bolo.]"
+  tips: "Pese {o carrot}: com excesso, o bolo fica solado."
+fr:
+  title: Gâteau à la carotte brésilien
+  blend: "Mixez {le carrot+egg+oil+sugar} {time}, jusqu'à obtenir une crème bien lisse."
+  mix: "Versez dans un saladier, incorporez {le flour} sans trop travailler, puis {le powder}."
+  bake: "Enfournez {time} dans un moule graissé de {pan 20x30} : une lame doit ressortir sèche."
+  top: "Laissez tiédir {time}.[ Faites fondre {le chocolate+cream} à feu très doux et nappez le gâteau.]"
+  tips: "Pesez {le carrot} : un excès fait retomber le gâteau."
+de:
+  title: Brasilianischer Karottenkuchen
+  aka: [brasilianischer Möhrenkuchen]
+  blend: "{Den carrot+egg+oil+sugar} im Mixer {time} ganz glatt pürieren."
+  mix: "In eine Schüssel gießen, {den flour} nur kurz unterrühren und zuletzt {den powder} unterziehen."
+  bake: "In einer gefetteten Form ({pan 20x30}) {time} backen, bis ein Holzstäbchen sauber bleibt."
+  top: "{time} abkühlen lassen.[ {Den chocolate+cream} bei kleinster Hitze schmelzen und auf den Kuchen streichen.]"
+  tips: "{Den carrot} abwiegen: Zu viel davon macht den Kuchen speckig."
+it:
+  title: Torta di carote brasiliana
+  blend: "Frullate {il carrot+egg+oil+sugar} per {time}, fino ad avere una crema liscissima."
+  mix: "Versate in una ciotola, incorporate {il flour} senza lavorare troppo e infine {il powder}."
+  bake: "Infornate {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
+  top: "Fate intiepidire {time}.[ Sciogliete {il chocolate+cream} a fuoco bassissimo e spalmate sulla torta.]"
+  tips: "Pesate {il carrot}: un eccesso fa afflosciare la torta."

@@ -1,0 +1,59 @@
+home: [BR]
+family: cake
+classic: true
+serves: 12
+prep: 5
+aka: [bolo de fubá]
+items:
+  cornmeal: 200 g, core
+  flour: or gluten-free-flour 130 g
+  egg: 3, core
+  sugar: 250 g
+  milk: 240 ml
+  oil: 150 ml
+  powder: baking-powder 1 tbsp, minor
+  aniseed: or fennel-seed 1 tsp, optional
+  salt: 1 pinch
+steps: { heat-oven: 180C, blend: 3, mix: 3, bake: 40, cool-in-tin: 15 }
+en:
+  title: Bolo de fubá
+  aka: [Brazilian cornmeal cake]
+  blend: "Blend {the egg+sugar+milk+oil+cornmeal+salt} for {time}, until smooth."
+  mix: "Pour into a bowl, whisk in {the flour}, then fold in {the powder+aniseed}. The batter will be runny."
+  bake: "Bake in a well-greased {pan 24} ring tin for {time}, until golden and a skewer comes out clean."
+  tips: "Drop floured cubes of {guava-paste} into the batter just before baking."
+es:
+  title: Bolo de fubá
+  aka: [bizcocho de harina de maíz brasileño]
+  blend: "Tritura {el egg+sugar+milk+oil+cornmeal+salt} {time}, hasta que no queden grumos."
+  mix: "Pasa a un bol, mezcla con {el flour} y añade {el powder+aniseed}. La masa queda líquida."
+  bake: "Hornea {time} en un molde de corona de {pan 24} bien engrasado, hasta que se dore y un palillo salga limpio."
+  tips: "Reparte cubitos de {guava-paste} enharinados sobre la masa antes de hornear."
+pt:
+  title: "Bolo de {cornmeal}"
+  aka: [bolo de fubá fofinho, bolo de fubá com erva-doce, bolo de fubá simples]
+  blend: "Bata {o egg+sugar+milk+oil+cornmeal+salt} no liquidificador por {time}, até ficar liso."
+  mix: "Passe para uma tigela, misture {o flour} e, por último, {o powder+aniseed}. A massa é bem líquida."
+  bake: "Asse em uma forma com furo no meio de {pan 24}, bem untada, por {time}, até dourar e o palito sair limpo."
+  tips: "Espalhe cubinhos de {guava-paste} enfarinhados sobre a massa antes de assar."
+fr:
+  title: Bolo de fubá
+  aka: [gâteau brésilien à la farine de maïs]
+  blend: "Mixez {le egg+sugar+milk+oil+cornmeal+salt} {time}, jusqu'à ce que tout soit lisse."
+  mix: "Versez dans un saladier, incorporez {le flour}, puis {le powder+aniseed}. La pâte est liquide."
+  bake: "Enfournez {time} dans un moule à couronne de {pan 24} bien graissé : une lame doit ressortir sèche."
+  tips: "Parsemez la pâte de dés {de guava-paste} farinés avant d'enfourner."
+de:
+  title: Bolo de fubá
+  aka: [brasilianischer Maismehlkuchen]
+  blend: "{Den egg+sugar+milk+oil+cornmeal+salt} im Mixer {time} glatt mixen."
+  mix: "In eine Schüssel gießen, {den flour} und zuletzt {den powder+aniseed} unterrühren. Der Teig ist dünnflüssig."
+  bake: "In einer gut gefetteten Kranzform ({pan 24}) {time} goldbraun backen, bis ein Holzstäbchen sauber bleibt."
+  tips: "Vor dem Backen bemehlte Würfel {guava-paste} auf den Teig streuen."
+it:
+  title: Bolo de fubá
+  aka: [ciambella di mais brasiliana]
+  blend: "Frullate {il egg+sugar+milk+oil+cornmeal+salt} per {time}, finché il composto è liscio."
+  mix: "Versate in una ciotola, incorporate {il flour} e infine {il powder+aniseed}. L'impasto resta liquido."
+  bake: "Infornate {time} in uno stampo a ciambella da {pan 24} ben unto, finché uno stecchino esce asciutto."
+  tips: "Prima di infornare distribuite cubetti infarinati di {guava-paste}."

@@ -1,0 +1,57 @@
+home: [BR]
+family: cake
+serves: 12
+prep: 5
+aka: [bolo de milho, bolo de milho verde, bolo de milho de liquidificador]
+items:
+  corn: sweetcorn 300 g, core, drained
+  cornmeal: or flaked-cornmeal 150 g, core
+  egg: 3, core
+  milk: or coconut-milk 250 ml
+  sugar: 220 g
+  oil: 100 ml
+  coconut: desiccated-coconut 50 g, optional
+  powder: baking-powder 1 tbsp, minor
+steps: { heat-oven: 180C, blend: 4, mix: 2, bake: 45, cool-in-tin: 20 }
+en:
+  title: Bolo de milho
+  aka: [Brazilian corn cake, sweetcorn cake]
+  blend: "Blend {the corn+egg+milk+oil+sugar} for {time}, until no skins show."
+  mix: "Blend in {the cornmeal}, then stir in {the powder+coconut}. The batter will be very thin."
+  bake: "Bake in a well-greased {pan 22} ring tin for {time}, until golden and a skewer comes out moist but clean."
+  tips: "It is fragile while hot, so do not rush to turn it out."
+es:
+  title: Bolo de milho
+  aka: [pastel de maíz brasileño]
+  blend: "Tritura {el corn+egg+milk+oil+sugar} {time}, hasta que no se vean pieles."
+  mix: "Añade {el cornmeal}, tritura de nuevo y mezcla con {el powder+coconut}. La masa queda muy líquida."
+  bake: "Hornea {time} en un molde de corona de {pan 22} bien engrasado, hasta que se dore y un palillo salga húmedo pero limpio."
+  tips: "En caliente es frágil: no te apresures a desmoldar."
+pt:
+  title: Bolo de milho
+  aka: [bolo de milho cremoso, bolo de milho de lata]
+  blend: "Bata {o corn+egg+milk+oil+sugar} no liquidificador por {time}, até sumirem as casquinhas."
+  mix: "Junte {o cornmeal}, bata de novo e misture {o powder+coconut} com uma colher. A massa fica bem líquida."
+  bake: "Asse em uma forma com furo no meio de {pan 22}, bem untada, por {time}, até dourar e o palito sair úmido, mas limpo."
+  tips: "Quente, ele quebra: não tenha pressa de desenformar."
+fr:
+  title: Bolo de milho
+  aka: [gâteau de maïs brésilien]
+  blend: "Mixez {le corn+egg+milk+oil+sugar} {time}, jusqu'à ce qu'on ne voie plus de peaux."
+  mix: "Ajoutez {le cornmeal}, mixez encore, puis incorporez {le powder+coconut}. La pâte est très liquide."
+  bake: "Enfournez {time} dans un moule à couronne de {pan 22} bien graissé : une lame doit ressortir humide mais propre."
+  tips: "Chaud, il est fragile : ne le démoulez pas trop tôt."
+de:
+  title: Bolo de milho
+  aka: [brasilianischer Maiskuchen]
+  blend: "{Den corn+egg+milk+oil+sugar} {time} mixen, bis keine Schalen mehr zu sehen sind."
+  mix: "{Den cornmeal} untermixen, dann {den powder+coconut} einrühren. Der Teig ist sehr flüssig."
+  bake: "In einer gut gefetteten Kranzform ({pan 22}) {time} goldbraun backen, bis ein Holzstäbchen feucht, aber sauber bleibt."
+  tips: "Heiß bricht der Kuchen leicht, also nicht zu früh stürzen."
+it:
+  title: Bolo de milho
+  aka: [torta di mais brasiliana]
+  blend: "Frullate {il corn+egg+milk+oil+sugar} per {time}, finché non si vedono più bucce."
+  mix: "Unite {il cornmeal}, frullate ancora e incorporate {il powder+coconut}. L'impasto è molto liquido."
+  bake: "Infornate {time} in uno stampo a ciambella da {pan 22} ben unto, finché uno stecchino esce umido ma pulito."
+  tips: "Da calda è fragile: non sformatela troppo presto."

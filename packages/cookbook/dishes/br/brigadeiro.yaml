@@ -1,0 +1,55 @@
+home: [BR, PT]
+family: sweets
+classic: true
+serves: 8
+least: 4
+prep: 2
+aka: [brigadeiro, brigadeiros]
+items:
+  milk: condensed-milk 395 g, core
+  cocoa: or drinking-chocolate 3 tbsp, core
+  butter: 15 g
+  sprinkles: 80 g, optional
+steps: { cook: 12, cool: 60, roll: 15 }
+en:
+  title: Brigadeiros
+  aka: [Brazilian chocolate truffles, Brazilian fudge balls]
+  cook: "Stir {the milk+cocoa+butter} in a heavy pan over a medium-low heat for about {time}, scraping the base, until the mixture slides away in one piece when you tilt the pan."
+  cool: "Spread on a greased plate, press cling film onto the surface and leave to cool for {time}."
+  roll: "With greased hands, roll into {3 cm} balls[, coat in {the sprinkles}] and set in paper cases."
+  tips: "To eat it with a spoon, stop cooking as soon as the spatula leaves a trail."
+es:
+  title: Brigadeiros
+  aka: [trufas brasileñas, brigadeiro de chocolate]
+  cook: "Cuece {el milk+cocoa+butter} {time} a fuego medio-bajo en una olla de fondo grueso, sin dejar de remover, hasta que la mezcla se despegue en bloque al inclinarla."
+  cool: "Extiende en un plato engrasado, cubre con film transparente y deja enfriar {time}."
+  roll: "Con las manos engrasadas, forma bolitas de {3 cm}[, pásalas por {el sprinkles}] y ponlas en cápsulas de papel."
+  tips: "Para comerlo con cuchara, apaga en cuanto la espátula deje un surco."
+pt:
+  title: Brigadeiro
+  aka: [negrinho, brigadeiro de panela, brigadeiro de colher]
+  cook: "Leve {o milk+cocoa+butter} ao fogo médio-baixo em uma panela de fundo grosso. Mexa sem parar por cerca de {time}, até a massa desgrudar do fundo ao inclinar a panela."
+  cool: "Espalhe em um prato untado, cubra com filme plástico rente ao doce e deixe esfriar por {time}."
+  roll: "Com as mãos untadas, enrole bolinhas de {3 cm}[, passe {no sprinkles}] e coloque em forminhas."
+  tips: "Para comer de colher, desligue assim que a espátula abrir um caminho no fundo."
+fr:
+  title: Brigadeiros
+  aka: [truffes brésiliennes]
+  cook: "Faites cuire {le milk+cocoa+butter} environ {time} à feu moyen-doux dans une casserole épaisse, en remuant sans cesse, jusqu'à ce que la masse se détache d'un bloc."
+  cool: "Étalez sur une assiette graissée, filmez au contact et laissez refroidir {time}."
+  roll: "Les mains graissées, formez des boules de {3 cm}[, roulez-les dans {le sprinkles}] et posez-les dans des caissettes."
+  tips: "Pour une version à la cuillère, arrêtez dès que la spatule laisse un sillon."
+de:
+  title: Brigadeiros
+  aka: [brasilianische Schokokugeln, brasilianische Pralinen]
+  cook: "{Den milk+cocoa+butter} in einem schweren Topf bei mäßiger Hitze etwa {time} ständig rühren, bis sich die Masse beim Kippen am Stück vom Boden löst."
+  cool: "Auf einen gefetteten Teller streichen, Folie direkt auflegen und {time} abkühlen lassen."
+  roll: "Mit gefetteten Händen Kugeln von {3 cm} rollen[, in {dem sprinkles} wälzen] und in Papierförmchen setzen."
+  tips: "Zum Löffeln schon vom Herd nehmen, sobald der Spatel eine Spur zieht."
+it:
+  title: Brigadeiros
+  aka: [tartufini brasiliani]
+  cook: "Cuocete {il milk+cocoa+butter} circa {time} a fuoco medio-basso in un pentolino spesso, mescolando sempre, finché il composto si stacca in blocco dal fondo."
+  cool: "Stendete su un piatto unto, coprite con pellicola a contatto e fate raffreddare {time}."
+  roll: "Con le mani unte formate palline di {3 cm}[, passatele {nel sprinkles}] e mettetele nei pirottini."
+  tips: "Per gustarlo al cucchiaio, spegnete appena la spatola lascia un solco."

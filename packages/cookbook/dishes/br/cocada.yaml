@@ -1,0 +1,52 @@
+home: [BR]
+family: sweets
+serves: 10
+least: 5
+prep: 5
+aka: [cocada branca, cocada baiana]
+items:
+  coconut: 300 g, core, grated-coarse
+  sugar: 350 g, core
+  water: 180 ml
+  clove: 3, optional
+  oil: 1 tsp, for-greasing
+steps: { syrup: 10, cook: 12, set: 45 }
+en:
+  title: Brazilian cocada
+  aka: [Brazilian coconut candy, cocada]
+  syrup: "Dissolve {the sugar} in {the water}[ with {the clove}], then boil without stirring for {time}, until the syrup falls from the spoon in a thread."
+  cook: "Add {the coconut} and stir over a medium heat for {time}, until the base of the pan shows and the edges turn white."
+  set: "Off the heat, beat for a minute until it loses its shine. Drop spoonfuls onto a tray greased with {the oil} and leave to harden for {time}."
+  tips: "The syrup is scalding and sets fast: have the tray ready, and use two spoons."
+es:
+  title: Cocada brasileña
+  syrup: "Disuelve {el sugar} en {el water}[ con {el clove}] y hierve {time} sin remover, hasta que el almíbar forme un hilo."
+  cook: "Añade {el coconut} y remueve {time} a fuego medio, hasta que se vea el fondo y los bordes se blanqueen."
+  set: "Fuera del fuego, bate un minuto hasta que pierda el brillo. Pon cucharadas en una bandeja untada con {el oil} y deja endurecer {time}."
+  tips: "El almíbar quema y endurece rápido: ten la bandeja lista y usa dos cucharas."
+pt:
+  title: Cocada branca
+  aka: [cocada, cocada caseira, cocada de corte]
+  syrup: "Dissolva {o sugar} {no water}[, com {o clove},] e ferva sem mexer por {time}, até o ponto de fio."
+  cook: "Junte {o coconut} e mexa em fogo médio por {time}, até aparecer o fundo da panela e as bordas açucararem."
+  set: "Fora do fogo, bata por um minuto, até perder o brilho. Ponha colheradas em uma assadeira untada com {o oil} e deixe endurecer por {time}."
+  tips: "A calda queima e endurece depressa: deixe tudo pronto e use duas colheres."
+fr:
+  title: Cocada brésilienne
+  syrup: "Dissolvez {le sugar} dans {le water}[ avec {le clove}] et faites bouillir {time} sans remuer, jusqu'à ce que le sirop file."
+  cook: "Ajoutez {le coconut} et remuez {time} à feu moyen, jusqu'à voir le fond et que les bords blanchissent."
+  set: "Hors du feu, battez une minute pour ternir la masse. Déposez des cuillerées sur une plaque graissée avec {le oil} et laissez durcir {time}."
+  tips: "Le sirop brûle et fige vite : préparez la plaque et prenez deux cuillères."
+de:
+  title: Brasilianische Cocada
+  aka: [brasilianisches Kokoskonfekt]
+  syrup: "{Den sugar} {im water} auflösen[, {den clove} zugeben] und ohne Rühren {time} kochen, bis der Sirup Fäden zieht."
+  cook: "{Den coconut} zugeben und bei mittlerer Hitze {time} rühren, bis der Topfboden sichtbar und der Rand weiß wird."
+  set: "Neben dem Herd eine Minute schlagen, bis die Masse matt ist. Häufchen auf ein mit {dem oil} gefettetes Blech setzen und {time} fest werden lassen."
+  tips: "Der Sirup ist sehr heiß und erstarrt schnell: Blech und zwei Löffel bereitlegen."
+it:
+  title: Cocada brasiliana
+  syrup: "Sciogliete {il sugar} {nel water}[ con {il clove}] e bollite {time} senza mescolare, finché lo sciroppo fa il filo."
+  cook: "Unite {il coconut} e mescolate {time} a fuoco medio, finché si vede il fondo e i bordi sbiancano."
+  set: "Fuori dal fuoco sbattete un minuto, finché diventa opaco. Mettete a cucchiaiate su una teglia unta con {il oil} e fate indurire {time}."
+  tips: "Lo sciroppo scotta e indurisce in fretta: tenete pronti teglia e due cucchiai."

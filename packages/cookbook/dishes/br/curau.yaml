@@ -1,0 +1,55 @@
+home: [BR]
+family: pudding
+serves: 6
+prep: 3
+aka: [curau, curau de milho, curau de milho verde]
+items:
+  corn: sweetcorn 650 g, core, fresh
+  milk: or coconut-milk 650 ml, core
+  sugar: 130 g
+  butter: 15 g, optional
+  cinnamon: 1 tsp, optional
+  salt: 1 pinch
+steps: { blend: 7, cook: 18, pour: 2 }
+en:
+  title: Curau
+  aka: [Brazilian sweetcorn pudding]
+  blend: "Blend {the corn} with {the milk} until very fine. Press hard through a sieve into a pan."
+  cook: "Add {the sugar+salt+butter} and stir over a medium-low heat for {time}, until thick and no longer raw-tasting."
+  pour: "Pour into bowls[ and dust with {the cinnamon}]. Eat warm, or chill until set."
+  tips: "Very sweet or canned kernels have little starch: help them along with two spoonfuls of {cornstarch}, slaked in cold water."
+es:
+  title: Curau
+  aka: [crema dulce de maíz brasileña]
+  blend: "Tritura muy bien {el corn} con {el milk}. Cuela sobre una olla, apretando con fuerza."
+  cook: "Añade {el sugar+salt+butter} y remueve {time} a fuego medio-bajo, hasta que espese y no sepa a crudo."
+  pour: "Reparte en cuencos[ y espolvorea {el cinnamon}]. Sirve tibio o deja cuajar en frío."
+  tips: "Los granos muy dulces o de lata espesan poco: añade dos cucharadas de {cornstarch} con un poco de agua fría."
+pt:
+  title: Curau de milho
+  aka: [mingau de milho verde, canjica nordestina]
+  blend: "Bata muito bem {o corn} com {o milk} no liquidificador. Passe pela peneira para uma panela, apertando o bagaço."
+  cook: "Junte {o sugar+salt+butter} e mexa em fogo médio-baixo por {time}, até engrossar e perder o gosto de cru."
+  pour: "Distribua em tigelinhas[ e polvilhe {o cinnamon}]. Sirva morno ou gelado."
+  tips: "Grãos muito novos ou de lata engrossam pouco: ajude com duas colheres de {cornstarch} em um pouco de água fria."
+fr:
+  title: Curau
+  aka: [entremets au maïs brésilien]
+  blend: "Mixez très finement {le corn} avec {le milk}. Filtrez au-dessus d'une casserole en pressant bien."
+  cook: "Ajoutez {le sugar+salt+butter} et remuez {time} à feu moyen-doux, jusqu'à ce que le mélange épaississe et perde son goût cru."
+  pour: "Versez dans des coupelles[ et saupoudrez {de cinnamon}]. Servez tiède ou bien froid."
+  tips: "Les grains très sucrés ou en conserve lient peu : ajoutez deux cuillerées {de cornstarch} dans un peu d'eau froide."
+de:
+  title: Curau
+  aka: [brasilianischer Maispudding]
+  blend: "{Den corn} mit {dem milk} sehr fein pürieren und kräftig durch ein Sieb in einen Topf drücken."
+  cook: "{Den sugar+salt+butter} zugeben und bei mäßiger Hitze {time} rühren, bis die Masse dick ist und nicht mehr roh schmeckt."
+  pour: "In Schälchen füllen[ und mit {dem cinnamon} bestäuben]. Warm essen oder kalt fest werden lassen."
+  tips: "Sehr süße Körner und Dosenware binden kaum: Dann zwei Löffel {cornstarch} kalt anrühren und zugeben."
+it:
+  title: Curau
+  aka: [budino di mais brasiliano]
+  blend: "Frullate finemente {il corn} con {il milk}. Filtrate in una pentola, premendo bene."
+  cook: "Unite {il sugar+salt+butter} e mescolate {time} a fuoco medio-basso, finché si addensa e non sa più di crudo."
+  pour: "Versate in coppette[ e spolverate con {il cinnamon}]. Servite tiepido o freddo."
+  tips: "I chicchi molto dolci o in scatola legano poco: aggiungete due cucchiai di {cornstarch} in poca acqua fredda."

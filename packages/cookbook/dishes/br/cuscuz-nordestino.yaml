@@ -1,0 +1,54 @@
+home: [BR]
+family: grain
+classic: true
+serves: 2
+prep: 2
+aka: [cuscuz nordestino, cuscuz de milho]
+items:
+  corn: flaked-cornmeal 160 g, core
+  water: 140 ml
+  salt: 0.25 tsp
+  butter: 20 g
+steps: { wet: 10, steam: 12, finish: 1 }
+en:
+  title: Cuscuz nordestino
+  aka: [Brazilian corn couscous, Brazilian couscous]
+  wet: "Mix {the corn+salt} with {the water} until it feels like damp sand. Leave for {time} to swell."
+  steam: "Spoon it loosely into a steamer, or a cloth-lined sieve over boiling water, without pressing. Cover and steam for {time}, until soft and fragrant."
+  finish: "Turn out and top with {the butter} while hot."
+  serve: "For breakfast, with {egg} or fried {coalho-cheese}."
+es:
+  title: Cuscuz nordestino
+  aka: [cuscús de maíz brasileño]
+  wet: "Mezcla {el corn+salt} con {el water} hasta que parezca arena húmeda. Deja hidratar {time}."
+  steam: "Pon la mezcla, sin apretar, en una vaporera o en un colador con un paño sobre agua hirviendo. Tapa y cuece al vapor {time}, hasta que esté tierna."
+  finish: "Desmolda y reparte {el butter} en caliente."
+  serve: "En el desayuno, con {egg} o {coalho-cheese} a la plancha."
+pt:
+  title: Cuscuz nordestino
+  aka: [cuscuz, cuscuz de flocão, cuscuz na cuscuzeira]
+  wet: "Misture {o corn+salt} com {o water} até parecer areia molhada. Deixe hidratar por {time}."
+  steam: "Ponha na cuscuzeira, com água no fundo, sem apertar. Tampe e cozinhe no vapor por {time}, até ficar macio e perfumado."
+  finish: "Desenforme e espalhe {o butter} enquanto está quente."
+  serve: "De manhã, com {egg.sg} ou {coalho-cheese} na chapa."
+fr:
+  title: Cuscuz nordestino
+  aka: [couscous de maïs brésilien]
+  wet: "Mélangez {le corn+salt} et {le water} pour obtenir un sable humide. Laissez gonfler {time}."
+  steam: "Versez sans tasser dans un couscoussier, ou une passoire garnie d'un linge au-dessus d'eau bouillante. Couvrez et laissez cuire {time} à la vapeur, jusqu'à ce que ce soit moelleux."
+  finish: "Démoulez et ajoutez {le butter} aussitôt."
+  serve: "Le matin, avec {du egg} ou {du coalho-cheese} à la poêle."
+de:
+  title: Cuscuz nordestino
+  aka: [brasilianischer Maiscouscous]
+  wet: "{Den corn+salt} mit {dem water} mischen, bis sich alles wie feuchter Sand anfühlt. {time} quellen lassen."
+  steam: "Locker in einen Dämpfeinsatz oder ein mit einem Tuch ausgelegtes Sieb füllen. Zugedeckt über kochendem Wasser {time} weich dämpfen."
+  finish: "Stürzen und {den butter} darauf schmelzen lassen."
+  serve: "Zum Frühstück, mit {egg} oder {coalho-cheese} aus der Pfanne."
+it:
+  title: Cuscuz nordestino
+  aka: [cuscus di mais brasiliano]
+  wet: "Mescolate {il corn+salt} con {il water} fino ad avere una sabbia umida. Fate gonfiare {time}."
+  steam: "Versate senza premere in una couscoussiera, o in un colino foderato con un telo sopra acqua bollente. Coprite e cuocete a vapore {time}, finché è soffice."
+  finish: "Sformate e condite subito con {il butter}."
+  serve: "A colazione, con {egg} o {coalho-cheese} alla piastra."

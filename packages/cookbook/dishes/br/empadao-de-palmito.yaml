@@ -1,0 +1,83 @@
+home: [BR]
+family: pie
+serves: 8
+difficulty: medium
+prep: 12
+aka: [empadão de palmito, torta de palmito]
+items:
+  flour: 450 g, core
+  butter: 225 g, core, cold-cubed
+  egg: 2
+  filling: palm-heart 500 g, core, chopped
+  onion: 1, chopped-fine
+  tomato: 2, chopped
+  olive: green-olive 60 g, optional, sliced
+  starch: cornstarch 2 tbsp, minor
+  milk: 250 ml
+  oil: 2 tbsp
+  salt: 1.5 tsp
+steps: { dough: 8 + 30, fry: "12 + 25, during", heat-oven: 180C, line: 12, bake: 45 + 15 }
+en:
+  title: Empadão de palmito
+  aka: [Brazilian heart of palm pie]
+  dough: "Rub {the butter} into {the flour} with two thirds of {the salt}. Beat {the egg}, save a spoonful for glazing and press the rest in to make a dough, without kneading. Chill for {time2}."
+  fry: "Soften {the onion+tomato} in {the oil} and add {the filling+olive}. Stir {the starch} into {the milk}, pour in and simmer until thick. Add the rest of {the salt} and cool."
+  line: "Press two thirds of the dough over the base and sides of a {pan 24} springform tin, and fill. Roll the rest between sheets of cling film, lay on top, seal and glaze."
+  bake: "Bake for {time}, until deep golden. Wait {time2} before removing the tin."
+  tips: "The dough should be crumbly: patch any cracks with your fingers."
+es:
+  title: Empadão de palmito
+  aka: [pastel de palmitos brasileño]
+  dough: "Frota {el butter} con {el flour} y dos tercios {del salt}. Bate {el egg}, guarda una cucharada para pintar y une la masa con el resto, sin amasar. Refrigera {time2}."
+  fry: "Sofríe {el onion+tomato} en {el oil} y añade {el filling+olive}. Disuelve {el starch} en {el milk}, vierte y deja espesar. Agrega el resto {del salt} y deja enfriar."
+  line: "Forra con dos tercios de la masa un molde desmontable de {pan 24} y rellena. Estira el resto entre dos plásticos, tapa, sella y pinta."
+  bake: "Hornea {time}, hasta que esté bien dorado. Espera {time2} antes de desmoldar."
+  tips: "La masa debe ser quebradiza: repara las grietas con los dedos."
+pt:
+  title: Empadão de palmito
+  dough: "Esfarele {o butter} com {o flour} e dois terços {do salt}. Bata {o egg}, guarde uma colherada para pincelar e una a massa com o restante, sem sovar. Leve à geladeira por {time2}."
+  fry: "Refogue {o onion+tomato} {no oil} e junte {o filling+olive}. Dissolva {o starch} {no milk}, acrescente e mexa até engrossar. Ponha o resto {do salt} e deixe esfriar."
+  line: "Forre com dois terços da massa uma forma de fundo removível de {pan 24} e recheie. Abra o restante entre dois plásticos, cubra, feche as bordas e pincele."
+  bake: "Asse por {time}, até dourar bem. Espere {time2} para desenformar."
+  tips: "Esta massa quebra mesmo: remende com os dedos."
+fr:
+  title: Empadão de palmito
+  aka: [tourte aux cœurs de palmier]
+  dough: "Sablez {le butter} avec {le flour} et les deux tiers {du salt}. Battez {le egg}, gardez-en une cuillerée pour dorer et liez la pâte avec le reste, sans pétrir. Réfrigérez {time2}."
+  fry: "Faites fondre {le onion+tomato} dans {le oil} et ajoutez {le filling+olive}. Délayez {le starch} dans {le milk}, versez et laissez épaissir. Ajoutez le reste {du salt} et laissez refroidir."
+  line: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte et garnissez. Étalez le reste entre deux films, couvrez, soudez et dorez."
+  bake: "Enfournez {time}, jusqu'à belle coloration. Attendez {time2} avant de démouler."
+  tips: "La pâte est friable : réparez les fissures du bout des doigts."
+de:
+  title: Empadão de palmito
+  aka: [brasilianische Palmherzenpastete]
+  dough: "{Den butter} mit {dem flour} und zwei Dritteln {vom salt} verreiben. {Den egg} verquirlen, einen Löffel zum Bestreichen aufheben und den Teig mit dem Rest nur zusammendrücken. {time2} kalt stellen."
+  fry: "{Den onion+tomato} {im oil} dünsten, {den filling+olive} zugeben. {Den starch} mit {dem milk} anrühren, zugießen und dick einkochen. Den Rest {vom salt} zugeben und abkühlen lassen."
+  line: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auskleiden und füllen. Den Rest zwischen Folie ausrollen, auflegen, andrücken und bestreichen."
+  bake: "{time} goldbraun backen und erst nach {time2} aus der Form lösen."
+  tips: "Der Teig ist brüchig, Risse einfach mit den Fingern flicken."
+it:
+  title: Empadão de palmito
+  aka: [torta salata ai cuori di palma]
+  dough: "Sabbiate {il butter} con {il flour} e due terzi {del salt}. Sbattete {il egg}, tenetene un cucchiaio per spennellare e legate l'impasto con il resto, senza lavorarlo. Tenete in frigorifero {time2}."
+  fry: "Fate appassire {il onion+tomato} {nel oil} e unite {il filling+olive}. Stemperate {il starch} {nel milk}, versate e addensate. Unite il resto {del salt} e fate raffreddare."
+  line: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto e farcite. Stendete il resto tra due pellicole, coprite, sigillate e spennellate."
+  bake: "Infornate {time}, finché è ben dorato. Aspettate {time2} prima di sformare."
+  tips: "L'impasto è friabile: chiudete le crepe con le dita."
+variants:
+  chicken:
+    aka: [empadão de frango]
+    items:
+      filling: cooked-chicken 500 g, core, pulled
+    en:
+      title: Empadão de frango
+    es:
+      title: Empadão de frango
+    pt:
+      title: Empadão de frango
+    fr:
+      title: Empadão de frango
+    de:
+      title: Empadão de frango
+    it:
+      title: Empadão de frango

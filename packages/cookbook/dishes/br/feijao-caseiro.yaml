@@ -1,0 +1,89 @@
+home: [BR]
+family: beans
+classic: true
+serves: 6
+prep: 5
+aka: [feijão, feijão caseiro, feijão carioca, feijão temperado]
+items:
+  beans: dried-pinto-bean or dried-black-bean 400 g, core
+  water: 1.8 l
+  bay: bay-leaf 2, optional
+  oil: 2 tbsp
+  onion: 1, chopped-fine
+  garlic: 4 clove, chopped-fine
+  salt: 1.5 tsp
+steps: { soak: "8h, of beans", boil: 10 + 60, fry: 6, finish: 10 }
+en:
+  title: Brazilian everyday beans
+  aka: [Brazilian beans, Brazilian rice and beans]
+  boil: "Put {the beans+bay} in a pot with {the water}. Boil hard for {time}, then simmer half covered for about {time2}, until soft enough to crush between two fingers."
+  fry: "Fry {the onion} in {the oil} over a medium heat for {time}, until golden, adding {the garlic} for the last minute."
+  finish: "Mash a ladleful of {the beans} into the frying pan, then add it all to the pot with {the salt}. Simmer uncovered for {time}, until the broth is creamy."
+  tips: "A pressure cooker cuts the simmering to a third."
+  serve: "Ladled over {rice}."
+es:
+  title: "{beans} a la brasileña"
+  aka: [frijoles brasileños, feijão brasileño]
+  boil: "Pon {el beans+bay} en una olla con {el water}. Hierve {time} a fuego fuerte y cuece {time2} a fuego suave, hasta poder aplastar un grano con los dedos."
+  fry: "Dora {el onion} en {el oil} {time} a fuego medio y añade {el garlic} en el último minuto."
+  finish: "Aplasta un cucharón de {beans} en el sofrito y pásalo a la olla con {el salt}. Cuece {time} sin tapar, hasta que el caldo esté cremoso."
+  tips: "En olla a presión basta un tercio del tiempo."
+  serve: "Sobre {rice}."
+pt:
+  title: Feijão caseiro
+  aka: [arroz e feijão, arroz com feijão, feijão simples, feijão preto, feijão de panela de pressão]
+  boil: "Coloque {o beans+bay} na panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por cerca de {time2}, até o grão amassar entre os dedos."
+  fry: "Doure {o onion} {no oil} em fogo médio por {time}, juntando {o garlic} no último minuto."
+  finish: "Amasse uma concha de grãos no refogado e passe tudo para a panela, com {o salt}. Ferva sem tampa por {time}, até o caldo encorpar."
+  tips: "Na panela de pressão, basta um terço do tempo."
+  serve: "Com {rice} soltinho."
+fr:
+  title: Haricots à la brésilienne
+  aka: [haricots brésiliens]
+  boil: "Mettez {le beans+bay} dans un faitout avec {le water}. Faites bouillir {time} à gros bouillons, puis mijoter {time2}, jusqu'à ce qu'un grain s'écrase entre les doigts."
+  fry: "Faites dorer {le onion} {time} dans {le oil} à feu moyen, en ajoutant {le garlic} à la dernière minute."
+  finish: "Écrasez une louche {de beans} dans la poêle et reversez dans le faitout avec {le salt}. Laissez mijoter {time} à découvert, jusqu'à ce que le jus soit crémeux."
+  tips: "À l'autocuiseur, un tiers du temps suffit."
+  serve: "Sur {du rice}."
+de:
+  title: Brasilianische Bohnen
+  aka: [brasilianischer Reis mit Bohnen]
+  boil: "{Den beans+bay} mit {dem water} {time} sprudelnd kochen, dann halb zugedeckt etwa {time2} köcheln lassen, bis sich die Kerne leicht zerdrücken lassen."
+  fry: "{Den onion} {im oil} bei mittlerer Hitze {time} goldgelb braten, {den garlic} in der letzten Minute zugeben."
+  finish: "Eine Kelle {beans} in der Pfanne zerdrücken und alles mit {dem salt} in den Topf geben. Offen {time} sämig einkochen."
+  tips: "Im Schnellkochtopf genügt ein Drittel der Zeit."
+  serve: "Auf {rice}."
+it:
+  title: Fagioli alla brasiliana
+  aka: [riso e fagioli brasiliano]
+  boil: "Mettete {il beans+bay} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2}, finché un chicco si schiaccia tra le dita."
+  fry: "Dorate {il onion} {nel oil} {time} a fuoco medio, unendo {il garlic} all'ultimo minuto."
+  finish: "Schiacciate un mestolo di {beans} nel soffritto e versate in pentola con {il salt}. Cuocete {time} senza coperchio, finché il brodo è cremoso."
+  tips: "In pentola a pressione basta un terzo del tempo."
+  serve: "Con {rice}."
+variants:
+  quick:
+    least: 1
+    items:
+      beans: pinto-bean or black-bean 950 g, core, drained
+      water: 500 ml
+      salt: 0.5 tsp
+    steps: { fry: 6, finish: 12 }
+    en:
+      title: Quick Brazilian beans
+      finish: "Add {the beans+bay+water+salt} and simmer for {time}, mashing a ladleful to make the broth creamy."
+    es:
+      title: "{beans} a la brasileña en versión rápida"
+      finish: "Añade {el beans+bay+water+salt} y cuece {time}, aplastando una parte para espesar el caldo."
+    pt:
+      title: Feijão rápido
+      finish: "Junte {o beans+bay+water+salt} e ferva por {time}, amassando uma concha de grãos para encorpar o caldo."
+    fr:
+      title: Haricots à la brésilienne express
+      finish: "Ajoutez {le beans+bay+water+salt} et laissez mijoter {time}, en écrasant une louche pour lier le jus."
+    de:
+      title: Schnelle brasilianische Bohnen
+      finish: "{Den beans+bay+water+salt} zugeben und {time} köcheln lassen, dabei einen Teil zum Binden zerdrücken."
+    it:
+      title: Fagioli alla brasiliana veloci
+      finish: "Unite {il beans+bay+water+salt} e cuocete {time}, schiacciandone un mestolo per addensare."

@@ -1,0 +1,96 @@
+home: [BR]
+family: beans
+classic: true
+serves: 4
+prep: 10
+aka: [feijão tropeiro, tropeiro]
+items:
+  beans: pinto-bean 500 g, core, drained-rinsed
+  flour: cassava-flour 100 g, core
+  bacon: 120 g, diced
+  sausage: calabresa or smoked-sausage 200 g, diced
+  egg: 3
+  onion: 1, chopped-fine
+  garlic: 3 clove, minor, chopped-fine
+  greens: collard-greens 100 g, optional, shredded
+  oil: 1 tbsp
+  salt: to-taste
+steps: { meats: 6, soften: 6, beans: 3, finish: 3 }
+en:
+  title: Feijão tropeiro
+  aka: [Brazilian cattle drover's beans]
+  meats: "Fry {the bacon+sausage} in {the oil} in a wide pan for {time}, until well browned."
+  soften: "Add {the onion+garlic} and cook until golden. Push aside, crack in {the egg} and scramble into large, firm curds."
+  beans: "Fold in {the beans+greens} and heat for {time}, keeping the grains whole."
+  finish: "Rain in {the flour}, tossing over a low heat for {time}, until loose but still moist. Season with {salt}."
+  serve: "With {rice} and {pork-crackling}."
+es:
+  title: Feijão tropeiro
+  aka: [frijol tropeiro]
+  meats: "Dora {el bacon+sausage} en {el oil} {time}, en una sartén amplia."
+  soften: "Sofríe ahí {el onion+garlic}. Aparta a un lado, añade {el egg} y remueve hasta que cuaje en trozos grandes."
+  beans: "Incorpora {el beans+greens} y calienta {time}, sin romper los granos."
+  finish: "Echa {el flour} en forma de lluvia y mezcla {time} a fuego suave, hasta que quede suelto pero húmedo. Ajusta de {salt}."
+  serve: "Con {rice} y {pork-crackling}."
+pt:
+  title: Feijão tropeiro
+  aka: [feijão tropeiro mineiro]
+  meats: "Frite {o bacon+sausage} {no oil} por {time}, em uma panela larga, até dourar bem."
+  soften: "Refogue ali {o onion+garlic}. Afaste para o lado, quebre {o egg} e mexa até firmar em pedaços grandes."
+  beans: "Junte {o beans+greens} e aqueça por {time}, sem amassar os grãos."
+  finish: "Acrescente {o flour} aos poucos e misture em fogo baixo por {time}, até ficar solto, mas ainda úmido. Acerte {o salt}."
+  serve: "Com {rice} e {pork-crackling}."
+fr:
+  title: Feijão tropeiro
+  aka: [haricots des muletiers]
+  meats: "Faites rissoler {le bacon+sausage} {time} dans {le oil}, dans une grande sauteuse."
+  soften: "Faites-y dorer {le onion+garlic}. Poussez sur le côté, cassez {le egg} et brouillez en gros morceaux bien pris."
+  beans: "Ajoutez {le beans+greens} et chauffez {time}, sans écraser les grains."
+  finish: "Versez {le flour} en pluie et mélangez {time} à feu doux : le tout doit rester moelleux. Rectifiez en {salt}."
+  serve: "Avec {du rice} et {du pork-crackling}."
+de:
+  title: Feijão tropeiro
+  aka: [brasilianische Bohnenpfanne]
+  meats: "{Den bacon+sausage} in einer großen Pfanne {im oil} {time} kräftig anbraten."
+  soften: "{Den onion+garlic} goldgelb mitbraten. Zur Seite schieben, {den egg} hineinschlagen und in großen Stücken stocken lassen."
+  beans: "{Den beans+greens} vorsichtig unterheben und {time} erhitzen."
+  finish: "{Den flour} einrieseln lassen und bei kleiner Hitze {time} wenden, bis alles locker, aber noch saftig ist. Mit {salt} abschmecken."
+  serve: "Mit {rice} und {pork-crackling}."
+it:
+  title: Feijão tropeiro
+  aka: [fagioli tropeiro]
+  meats: "Rosolate {il bacon+sausage} {nel oil} per {time}, in una padella larga."
+  soften: "Fatevi dorare {il onion+garlic}. Spostate di lato, rompete {il egg} e strapazzate a pezzi grossi e sodi."
+  beans: "Unite {il beans+greens} e scaldate {time}, senza rompere i chicchi."
+  finish: "Versate {il flour} a pioggia e mescolate {time} a fuoco basso: il tutto deve restare sgranato ma umido. Regolate di {salt}."
+  serve: "Con {rice} e {pork-crackling}."
+variants:
+  vegan:
+    drop: [bacon, egg]
+    items:
+      sausage: smoked-tofu 250 g, diced
+      oil: 5 tbsp
+    en:
+      title: Vegan feijão tropeiro
+      meats: "Fry {the sausage} in {the oil} in a wide pan for {time}, until well browned."
+      soften: "Add {the onion+garlic} and cook for {time}, until golden."
+    es:
+      title: Feijão tropeiro vegano
+      meats: "Dora {el sausage} en {el oil} {time}, en una sartén amplia."
+      soften: "Añade {el onion+garlic} y sofríe {time}."
+    pt:
+      title: Feijão tropeiro vegano
+      meats: "Doure bem {o sausage} {no oil} por {time}, em uma panela larga."
+      soften: "Junte {o onion+garlic} e refogue por {time}."
+    fr:
+      title: Feijão tropeiro végan
+      meats: "Faites rissoler {le sausage} {time} dans {le oil}, dans une grande sauteuse."
+      soften: "Ajoutez {le onion+garlic} et laissez dorer {time}."
+    de:
+      title: Veganer Feijão tropeiro
+      meats: "{Den sausage} in einer großen Pfanne {im oil} {time} kräftig anbraten."
+      soften: "{Den onion+garlic} {time} goldgelb mitbraten."
+    it:
+      title: Feijão tropeiro vegano
+      meats: "Rosolate {il sausage} {nel oil} per {time}, in una padella larga."
+      soften: "Unite {il onion+garlic} e fate dorare {time}."

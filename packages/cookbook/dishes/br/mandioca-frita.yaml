@@ -1,0 +1,44 @@
+home: [BR]
+family: fried
+serves: 4
+prep: 10
+aka: [mandioca frita, aipim frito, macaxeira frita]
+items:
+  cassava: 800 g, core, peeled-chunks
+  oil: for-frying
+  salt: 0.75 tsp
+steps: { boil-until-tender: "25, of cassava", cut: 10, heat-frying-oil: "5, 180C, of oil, during", fry: 5 + 5 }
+en:
+  title: "Brazilian fried {cassava}"
+  aka: [cassava fries, fried cassava]
+  cut: "Let the pieces steam dry for {time}. Split them lengthways, pull out the woody core and cut into thick sticks."
+  fry: "Fry in batches for {time}, until golden with crisp, ragged edges. Drain on kitchen paper and sprinkle with {the salt}."
+  tips: "Boil until the pieces start to split: the cracks become the crunchiest part."
+es:
+  title: "{cassava} frita a la brasileña"
+  cut: "Deja que los trozos se sequen {time}. Ábrelos a lo largo, quita la fibra central y corta bastones gruesos."
+  fry: "Fríe por tandas {time}, hasta que estén dorados y crujientes. Escurre sobre papel de cocina y añade {el salt}."
+  tips: "Cuece hasta que los trozos empiecen a abrirse: las grietas quedan más crujientes."
+pt:
+  title: Mandioca frita
+  aka: [mandioca frita crocante]
+  cut: "Deixe os pedaços secarem por {time}. Abra ao comprido, retire o fio central e corte em palitos grossos."
+  fry: "Frite aos poucos por {time}, até ficarem dourados e crocantes. Escorra em papel-toalha e salpique {o salt}."
+  tips: "Cozinhe até os pedaços começarem a rachar: as fendas são a parte mais crocante."
+fr:
+  title: Manioc frit à la brésilienne
+  aka: [frites de manioc]
+  cut: "Laissez sécher les morceaux {time}. Fendez-les, ôtez la fibre centrale et coupez de gros bâtonnets."
+  fry: "Faites-les frire {time} en plusieurs fois, jusqu'à ce qu'ils soient dorés et croustillants. Égouttez et ajoutez {le salt}."
+  tips: "Attendez que les morceaux se fendent dans l'eau : les fissures croustillent le mieux."
+de:
+  title: Frittierter Maniok auf brasilianische Art
+  aka: [Maniok-Pommes]
+  cut: "Die Stücke {time} ausdampfen lassen. Längs teilen, den holzigen Kern entfernen und in dicke Stifte schneiden."
+  fry: "Portionsweise {time} goldgelb und knusprig frittieren. Auf Küchenpapier abtropfen lassen und mit {dem salt} bestreuen."
+  tips: "So lange kochen, bis die Stücke aufplatzen: Die Risse werden am knusprigsten."
+it:
+  title: Manioca fritta alla brasiliana
+  cut: "Fate asciugare i pezzi {time}. Apriteli per il lungo, togliete la fibra centrale e tagliate grossi bastoncini."
+  fry: "Friggeteli in più riprese per {time}, finché sono dorati e croccanti. Scolate su carta da cucina e cospargete con {il salt}."
+  tips: "Lessate finché i pezzi iniziano ad aprirsi: le crepe diventano la parte più croccante."

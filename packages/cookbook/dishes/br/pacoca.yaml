@@ -1,0 +1,48 @@
+home: [BR]
+family: sweets
+serves: 8
+least: 4
+prep: 2
+aka: [paçoca, paçoquinha, paçoca de amendoim]
+items:
+  peanut: 250 g, core, toasted
+  sugar: 100 g
+  flour: cassava-flour 40 g, optional
+  salt: 0.25 tsp
+steps: { grind: 5, press: 12 }
+en:
+  title: Paçoca
+  aka: [Brazilian peanut candy]
+  grind: "Grind {the peanut+sugar+salt+flour} in a food processor for about {time}, scraping down, until the oil starts to come out and a pinch holds together."
+  press: "Press very firmly into a small cutter to make corks, or into a lined tin, {2 cm} deep, and cut into squares."
+  tips: "If it crumbles, grind a little longer, but stop before it turns into a paste."
+es:
+  title: Paçoca
+  aka: [dulce de maní brasileño, dulce de cacahuete brasileño]
+  grind: "Muele {el peanut+sugar+salt+flour} en el robot de cocina unos {time}, hasta que empiece a salir la grasa y la mezcla se compacte al apretarla."
+  press: "Prénsala con fuerza en un aro pequeño, o en un molde forrado con {2 cm} de altura, y corta en cuadrados."
+  tips: "Si se desmorona, muele un poco más, sin llegar a hacer una crema."
+pt:
+  title: Paçoca de amendoim
+  aka: [paçoca caseira, paçoca rolha]
+  grind: "Triture {o peanut+sugar+salt+flour} no processador por cerca de {time}, raspando as laterais, até começar a soltar óleo e dar liga ao apertar."
+  press: "Aperte com força em um aro pequeno, para fazer rolhas, ou em uma forma forrada, com {2 cm} de altura, e corte em quadrados."
+  tips: "Se esfarelar, triture um pouco mais, mas pare antes de virar pasta."
+fr:
+  title: Paçoca
+  aka: [confiserie brésilienne aux cacahuètes]
+  grind: "Broyez {le peanut+sugar+salt+flour} au robot environ {time}, jusqu'à ce que l'huile commence à sortir et qu'une pincée se tienne."
+  press: "Tassez fortement dans un petit emporte-pièce, ou sur {2 cm} dans un moule chemisé, puis coupez en carrés."
+  tips: "Si tout s'effrite, mixez encore un peu, sans aller jusqu'à la purée."
+de:
+  title: Paçoca
+  aka: [brasilianisches Erdnusskonfekt]
+  grind: "{Den peanut+sugar+salt+flour} im Blitzhacker etwa {time} mahlen, bis Öl austritt und die Masse beim Drücken zusammenhält."
+  press: "Sehr fest in einen kleinen Ausstecher pressen oder {2 cm} hoch in eine ausgelegte Form drücken und in Würfel schneiden."
+  tips: "Bröselt es, etwas länger mahlen, aber nicht bis zum Mus."
+it:
+  title: Paçoca
+  aka: [dolcetti di arachidi brasiliani]
+  grind: "Tritate {il peanut+sugar+salt+flour} nel mixer per circa {time}, finché inizia a uscire l'olio e il composto si compatta tra le dita."
+  press: "Pressate con forza in un piccolo coppapasta, o in uno stampo foderato a {2 cm} di altezza, e tagliate a quadretti."
+  tips: "Se si sbriciola, tritate ancora un po', senza arrivare a una crema."

@@ -1,0 +1,65 @@
+home: [BR]
+family: pancake
+serves: 4
+prep: 10
+aka: [panqueca de carne moída, panqueca de carne]
+items:
+  flour: or gluten-free-flour 150 g, core
+  milk: 320 ml
+  egg: 2
+  meat: ground-beef 400 g, core
+  onion: 1, chopped-fine
+  garlic: 2 clove, minor, chopped-fine
+  sauce: tomato-sauce or passata 450 ml
+  cheese: parmesan or mozzarella 50 g, optional, grated
+  oil: 3 tbsp
+  salt: 1 tsp
+steps: { batter: 3, filling: 12, heat-oven: 200C, fry: 18, bake: 15 }
+en:
+  title: Brazilian meat pancakes
+  aka: [panquecas, Brazilian savoury pancakes]
+  batter: "Blend {the milk+egg+flour} with a third each of {the oil+salt}, until smooth."
+  filling: "Brown {the meat} in a spoonful of {the oil}. Add {the onion+garlic}, the rest of {the salt} and a quarter of {the sauce}, and simmer until thick and cooked through."
+  fry: "Grease a {20 cm} frying pan and swirl in a small ladleful of batter. Cook over a medium heat for a minute a side, and repeat."
+  bake: "Fill, roll up and line up in an ovenproof dish. Cover with the rest of {the sauce}[ and {the cheese}] and bake for {time}, until bubbling."
+  serve: "With {rice}."
+es:
+  title: Panqueques de carne brasileños
+  aka: [panquecas de carne]
+  batter: "Tritura {el milk+egg+flour} con un tercio {del oil+salt}."
+  filling: "Dora {el meat} en una cucharada {del oil}. Añade {el onion+garlic}, el resto {del salt} y un cuarto {del sauce}, y cuece hasta que el relleno esté espeso y bien hecho."
+  fry: "Engrasa una sartén de {20 cm} y extiende un cucharón pequeño de masa. Cocina un minuto por lado a fuego medio y repite."
+  bake: "Rellena, enrolla y coloca en una fuente de horno. Cubre con el resto {del sauce}[ y {el cheese}] y hornea {time}."
+  serve: "Con {rice}."
+pt:
+  title: Panqueca de carne
+  aka: [panqueca, panqueca de liquidificador, panqueca salgada]
+  batter: "Bata no liquidificador {o milk+egg+flour} com um terço {do oil+salt}."
+  filling: "Doure {o meat} em uma colher {do oil}. Junte {o onion+garlic}, o resto {do salt} e um quarto {do sauce} e refogue até o recheio ficar bem cozido e sequinho."
+  fry: "Unte uma frigideira de {20 cm} e espalhe uma concha pequena de massa. Doure em fogo médio, um minuto de cada lado, e repita."
+  bake: "Recheie, enrole e arrume em um refratário. Cubra com o resto {do sauce}[ e {o cheese}] e asse por {time}, até borbulhar."
+  serve: "Com {rice}."
+fr:
+  title: Panquecas à la viande
+  aka: [crêpes brésiliennes à la viande]
+  batter: "Mixez {le milk+egg+flour} avec un tiers {du oil+salt}."
+  filling: "Faites dorer {le meat} dans une cuillerée {du oil}. Ajoutez {le onion+garlic}, le reste {du salt} et un quart {du sauce}, et laissez réduire jusqu'à cuisson complète."
+  fry: "Graissez une poêle de {20 cm} et étalez une petite louche de pâte. Faites cuire une minute par face à feu moyen et recommencez."
+  bake: "Garnissez, roulez et rangez dans un plat. Nappez du reste {du sauce}[, parsemez {de cheese}] et enfournez {time}."
+  serve: "Avec {du rice}."
+de:
+  title: Panquecas mit Fleischfüllung
+  aka: [brasilianische Hackpfannkuchen]
+  batter: "{Den milk+egg+flour} mit je einem Drittel {vom oil+salt} glatt mixen."
+  filling: "{Den meat} in einem Löffel {vom oil} anbraten. {Den onion+garlic}, den Rest {vom salt} und ein Viertel {vom sauce} zugeben und einkochen, bis alles durchgegart ist."
+  fry: "Eine Pfanne ({20 cm}) fetten und eine kleine Kelle Teig darin verteilen. Bei mittlerer Hitze pro Seite eine Minute backen, den Rest ebenso."
+  bake: "Füllen, aufrollen und in eine Auflaufform legen. Mit dem Rest {vom sauce}[ und {dem cheese}] bedecken und {time} überbacken."
+  serve: "Mit {rice}."
+it:
+  title: Panquecas di carne
+  aka: [crespelle di carne brasiliane]
+  batter: "Frullate {il milk+egg+flour} con un terzo {del oil+salt}."
+  filling: "Rosolate {il meat} in un cucchiaio {del oil}. Unite {il onion+garlic}, il resto {del salt} e un quarto {del sauce} e fate restringere fino a completa cottura."
+  fry: "Ungete una padella da {20 cm} e stendete un mestolino di pastella. Cuocete un minuto per lato a fuoco medio e ripetete."
+  bake: "Farcite, arrotolate e allineate in una pirofila. Coprite con il resto {del sauce}[ e {il cheese}] e infornate {time}."
+  serve: "Con {rice}."

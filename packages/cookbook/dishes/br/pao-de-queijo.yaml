@@ -1,0 +1,56 @@
+home: [BR, PT]
+family: bread
+classic: true
+serves: 6
+prep: 10
+aka: [pão de queijo, pão de queijo mineiro, pães de queijo]
+items:
+  starch: sour-tapioca-starch or tapioca-starch 250 g, core
+  cheese: meia-cura-cheese or parmesan or cheddar 180 g, core, grated
+  milk: 150 ml
+  oil: 60 ml
+  egg: 2
+  salt: 0.5 tsp
+steps: { scald: 5 + 10, heat-oven: 200C, knead: 5, bake: 25 }
+en:
+  title: Pão de queijo
+  aka: [Brazilian cheese bread, Brazilian cheese balls, cheese bread]
+  scald: "Bring {the milk+oil+salt} to the boil, pour over {the starch} and stir until damp and lumpy. Leave to cool for {time2}."
+  knead: "Beat {the egg} and knead in a little at a time, stopping when the dough is soft and slightly sticky. Work in {the cheese}."
+  bake: "With oiled hands, roll {4 cm} balls and space them out on a baking tray. Bake for {time}, until puffed and speckled with gold."
+  tips: "Freeze the balls raw and bake them straight from the freezer, for a few minutes longer."
+es:
+  title: Pão de queijo
+  aka: [pan de queso brasileño, panecillos de queso, pan de queso]
+  scald: "Hierve {el milk+oil+salt}, vierte sobre {el starch} y remueve hasta formar grumos húmedos. Deja templar {time2}."
+  knead: "Bate {el egg} e incorpora poco a poco, amasando, solo hasta tener una masa blanda y algo pegajosa. Añade {el cheese}."
+  bake: "Con las manos aceitadas, forma bolas de {4 cm} y ponlas separadas en una bandeja de horno. Hornea {time}, hasta que se inflen y tengan motas doradas."
+  tips: "Congela las bolas crudas y hornéalas sin descongelar, unos minutos más."
+pt:
+  title: Pão de queijo
+  aka: [pãozinho de queijo, pão de queijo caseiro]
+  scald: "Ferva {o milk+oil+salt}, despeje sobre {o starch} para escaldar e mexa até virar uma farofa úmida. Deixe amornar por {time2}."
+  knead: "Bata {o egg} e junte aos poucos, sovando, só até a massa ficar macia e um pouco pegajosa. Incorpore {o cheese}."
+  bake: "Com as mãos untadas, faça bolinhas de {4 cm} e disponha em uma assadeira, com espaço entre elas. Asse por {time}, até crescerem e ganharem pintinhas douradas."
+  tips: "Congele as bolinhas cruas e asse sem descongelar, por alguns minutos a mais."
+fr:
+  title: Pão de queijo
+  aka: [petits pains au fromage brésiliens, pain au fromage brésilien]
+  scald: "Portez à ébullition {le milk+oil+salt}, versez sur {le starch} et remuez pour former des grumeaux humides. Laissez tiédir {time2}."
+  knead: "Battez {le egg} et incorporez peu à peu en pétrissant, juste assez pour une pâte souple et un peu collante. Ajoutez {le cheese}."
+  bake: "Les mains huilées, roulez des boules de {4 cm} et espacez-les sur une plaque. Enfournez {time}, jusqu'à ce qu'elles soient gonflées et tachetées d'or."
+  tips: "Congelez les boules crues et enfournez-les telles quelles, quelques minutes de plus."
+de:
+  title: Pão de queijo
+  aka: [brasilianische Käsebällchen, brasilianische Käsebrötchen]
+  scald: "{Den milk+oil+salt} aufkochen, über {den starch} gießen und zu feuchten Krümeln verrühren. {time2} abkühlen lassen."
+  knead: "{Den egg} verquirlen und nach und nach nur so viel unterkneten, dass der Teig weich und leicht klebrig ist. {Den cheese} einarbeiten."
+  bake: "Mit geölten Händen Kugeln von {4 cm} rollen und mit Abstand auf ein Blech setzen. {time} backen, bis sie aufgegangen und goldgelb gesprenkelt sind."
+  tips: "Die Kugeln roh einfrieren und gefroren ein paar Minuten länger backen."
+it:
+  title: Pão de queijo
+  aka: [panini al formaggio brasiliani, pane al formaggio brasiliano]
+  scald: "Portate a bollore {il milk+oil+salt}, versate {sul starch} e mescolate fino ad avere grumi umidi. Fate intiepidire {time2}."
+  knead: "Sbattete {il egg} e incorporate poco alla volta, quanto basta per un impasto morbido e un po' appiccicoso. Unite {il cheese}."
+  bake: "Con le mani unte formate palline di {4 cm} e distanziatele su una teglia. Infornate {time}, finché sono gonfie e punteggiate d'oro."
+  tips: "Congelate le palline crude e infornatele senza scongelarle, qualche minuto in più."

@@ -1,0 +1,55 @@
+home: [BR]
+family: dessert
+classic: true
+serves: 8
+prep: 5
+aka: [pavê, pavê de chocolate, pavê de biscoito]
+items:
+  biscuit: ladyfinger or plain-biscuit 250 g, core
+  condensed: condensed-milk 395 g, core
+  milk: 700 ml
+  yolk: egg-yolk 2, optional
+  starch: cornstarch 3 tbsp, minor
+  chocolate: dark-chocolate 170 g, chopped
+  cream: cooking-cream or cream 200 ml
+steps: { thicken: 10 + 10, layer: 10, top: 5, chill: 5h }
+en:
+  title: Pavê
+  aka: [Brazilian layered dessert, Brazilian trifle]
+  thicken: "Whisk {the starch} into two thirds of {the milk}, add {the condensed+yolk} and stir over a medium heat for {time}, until thick and bubbling. Cool for {time2}."
+  layer: "Dip {the biscuit} briefly in the rest of {the milk} and layer with the filling in a {pan 20x20} dish, ending with filling."
+  top: "Heat {the cream} until steaming, pour over {the chocolate} and stir until glossy. Spread on top."
+  tips: "It slices best after a night in the fridge."
+es:
+  title: Pavê
+  aka: [pavé brasileño, postre de galletas brasileño]
+  thicken: "Disuelve {el starch} en dos tercios {del milk}, añade {el condensed+yolk} y remueve {time} a fuego medio, hasta que espese y hierva. Deja templar {time2}."
+  layer: "Moja un instante {el biscuit} en el resto {del milk} y alterna capas con el relleno en una fuente de {pan 20x20}, terminando con relleno."
+  top: "Calienta {el cream}, vierte sobre {el chocolate} y remueve hasta que brille. Extiende por encima."
+  tips: "Se corta mejor tras una noche en la nevera."
+pt:
+  title: Pavê
+  aka: [pavê tradicional, pavê de bolacha, pavê simples]
+  thicken: "Dissolva {o starch} em dois terços {do milk}, junte {o condensed+yolk} e mexa em fogo médio por {time}, até engrossar e ferver. Deixe amornar por {time2}."
+  layer: "Molhe rapidamente {o biscuit} no resto {do milk} e alterne camadas com o creme em uma travessa de {pan 20x20}, terminando com creme."
+  top: "Aqueça {o cream}, despeje sobre {o chocolate} e mexa até ficar brilhante. Espalhe por cima."
+  tips: "Corta melhor depois de uma noite na geladeira."
+fr:
+  title: Pavê brésilien
+  thicken: "Délayez {le starch} dans les deux tiers {du milk}, ajoutez {le condensed+yolk} et faites épaissir {time} à feu moyen en remuant. Laissez tiédir {time2}."
+  layer: "Trempez vite {le biscuit} dans le reste {du milk} et alternez les couches avec la crème dans un plat de {pan 20x20}, en finissant par la crème."
+  top: "Chauffez {le cream}, versez sur {le chocolate} et lissez. Étalez sur le dessus."
+  tips: "Il se coupe mieux après une nuit au frais."
+de:
+  title: Pavê
+  aka: [brasilianisches Schichtdessert]
+  thicken: "{Den starch} mit zwei Dritteln {vom milk} anrühren, {den condensed+yolk} zugeben und bei mittlerer Hitze {time} unter Rühren dick kochen. {time2} abkühlen lassen."
+  layer: "{Den biscuit} kurz in den Rest {vom milk} tauchen und abwechselnd mit der Creme in eine Form ({pan 20x20}) schichten, mit Creme abschließen."
+  top: "{Den cream} erhitzen, über {den chocolate} gießen und glatt rühren. Obenauf verstreichen."
+  tips: "Nach einer Nacht im Kühlschrank lässt es sich am besten schneiden."
+it:
+  title: Pavê brasiliano
+  thicken: "Stemperate {il starch} in due terzi {del milk}, unite {il condensed+yolk} e addensate {time} a fuoco medio, mescolando. Fate intiepidire {time2}."
+  layer: "Bagnate appena {il biscuit} nel resto {del milk} e alternate a strati con la crema in una pirofila da {pan 20x20}, finendo con la crema."
+  top: "Scaldate {il cream}, versate {sul chocolate} e mescolate finché la glassa è lucida. Stendetela in superficie."
+  tips: "Si taglia meglio dopo una notte in frigorifero."

@@ -1,0 +1,65 @@
+home: [BR, PT]
+family: grill
+classic: true
+serves: 6
+least: 4
+prep: 5
+aka: [picanha, picanha na brasa, churrasco brasileiro]
+items:
+  meat: picanha 1.2 kg, core
+  salt: 1 tbsp
+steps: { fire: 30, cut: "5, during", grill: 3 + 4, rest: 5 }
+en:
+  title: Barbecued picanha
+  aka: [Brazilian barbecue, grilled picanha, picanha steak]
+  fire: "Light the barbecue and wait about {time}, until the coals are white with ash. Keep one side cooler."
+  cut: "Score the fat of {the meat} without cutting the flesh. Cut into {4 cm} steaks, along the grain, and sprinkle with {the salt}, coarse if you have it."
+  grill: "Brown the fat edge for {time} on the cooler side. Then grill over the coals for {time2} a side, for a dark crust and a rosy centre."
+  rest: "Rest for {time}, knock off any excess salt and slice thinly across the grain, with a rim of fat on every slice."
+  tips: "Dripping fat flares up: move the steaks aside until the flames die down."
+  serve: "With {farofa} and {rice}."
+es:
+  title: "{picanha} a la parrilla"
+  aka: [picaña, picanha a la brasa, asado brasileño]
+  fire: "Enciende la parrilla y espera unos {time}, hasta que las brasas se cubran de ceniza. Deja una zona con menos calor."
+  cut: "Marca la grasa {del meat} sin llegar a la carne. Corta piezas de {4 cm} siguiendo la fibra y reparte {el salt}, mejor gruesa."
+  grill: "Dora el borde de grasa {time} en la zona suave. Asa después sobre las brasas {time2} por lado, hasta tener costra y el centro rosado."
+  rest: "Deja reposar {time}, sacude el exceso de sal y corta fino, contra la fibra."
+  tips: "La grasa aviva las llamas: aparta la carne hasta que bajen."
+  serve: "Con {farofa} y {rice}."
+pt:
+  title: Picanha na brasa
+  aka: [churrasco, picanha na churrasqueira, picanha grelhada, picanha assada]
+  fire: "Acenda a churrasqueira e espere cerca de {time}, até a brasa se cobrir de cinza. Deixe um lado com menos calor."
+  cut: "Risque a gordura {do meat} sem atingir a carne. Corte postas de {4 cm} no sentido da fibra e tempere com {o salt}, de preferência grosso."
+  grill: "Doure a borda de gordura por {time} no lado mais fraco. Depois grelhe sobre a brasa por {time2} de cada lado, até formar crosta, com o centro rosado."
+  rest: "Deixe descansar por {time}, bata o excesso de sal e fatie fino, contra a fibra."
+  tips: "A gordura levanta labaredas: afaste a carne até baixarem."
+  serve: "Com {farofa} e {rice}."
+fr:
+  title: Picanha au barbecue
+  aka: [picanha grillée, barbecue brésilien]
+  fire: "Allumez le barbecue et attendez environ {time} que les braises blanchissent. Gardez une zone moins chaude."
+  cut: "Quadrillez le gras {du meat} sans entamer la chair. Coupez des pavés de {4 cm} dans le sens des fibres et ajoutez {le salt}, gros de préférence."
+  grill: "Dorez le côté gras {time} sur la zone douce, puis grillez {time2} par face sur les braises, pour un cœur rosé."
+  rest: "Laissez reposer {time}, ôtez l'excès de sel et tranchez finement en travers des fibres."
+  tips: "Le gras ravive les flammes : écartez la viande le temps qu'elles retombent."
+  serve: "Avec {du farofa} et {du rice}."
+de:
+  title: Picanha vom Grill
+  aka: [brasilianisches Churrasco, gegrillte Picanha]
+  fire: "Den Grill anzünden und etwa {time} warten, bis die Glut weiß ist. Eine kühlere Zone frei lassen."
+  cut: "Die Fettschicht {vom meat} einritzen. Längs zur Faser in Stücke von {4 cm} schneiden und mit {dem salt} bestreuen, am besten grobem."
+  grill: "Den Fettrand in der kühleren Zone {time} bräunen. Dann über der Glut pro Seite {time2} grillen, innen soll das Fleisch rosa bleiben."
+  rest: "{time} ruhen lassen, überschüssiges Salz abklopfen und quer zur Faser dünn aufschneiden."
+  tips: "Tropfendes Fett flammt auf: Das Fleisch dann kurz zur Seite ziehen."
+  serve: "Mit {farofa} und {rice}."
+it:
+  title: Picanha alla brace
+  aka: [picanha alla griglia, churrasco]
+  fire: "Accendete il barbecue e aspettate circa {time}, finché la brace si vela di cenere. Lasciate una zona meno calda."
+  cut: "Incidete il grasso {del meat} senza toccare la polpa. Tagliate tranci di {4 cm} lungo la fibra e cospargete con {il salt}, meglio se grosso."
+  grill: "Dorate il bordo di grasso {time} nella zona dolce, poi grigliate sulla brace {time2} per lato, lasciando il cuore rosato."
+  rest: "Fate riposare {time}, scuotete il sale in eccesso e affettate sottile, contro fibra."
+  tips: "Il grasso che cola alza la fiamma: spostate la carne finché si calma."
+  serve: "Con {farofa} e {rice}."

@@ -1,0 +1,61 @@
+home: [BR]
+family: custard
+serves: 10
+difficulty: medium
+prep: 10
+aka: [quindim, quindins, quindão]
+items:
+  yolk: egg-yolk 12, core
+  sugar: 250 g, core
+  coconut: desiccated-coconut 80 g, core
+  liquid: coconut-milk 150 ml
+  butter: 40 g, melted
+steps: { mix: 5 + 30, heat-oven: 170C, fill: 5, bake: 40, turn: 2h }
+en:
+  title: Quindim
+  aka: [Brazilian coconut custard]
+  mix: "Pass {the yolk} through a sieve without scraping. Stir in {the coconut+liquid}, nearly all of {the sugar} and half of {the butter}, and rest for {time2}."
+  fill: "Brush small moulds thickly with the rest of {the butter} and coat with the rest of {the sugar}. Stir the mixture and fill them."
+  bake: "Bake in a roasting tin half full of hot water for {time}, until firm and golden on top."
+  turn: "Cool until just warm, loosen the edges and turn out. Chill for {time}."
+  tips: "Stir rather than whisk: air bubbles spoil the shine."
+es:
+  title: Quindim
+  aka: [flan de coco y yemas brasileño]
+  mix: "Pasa {el yolk} por un colador sin raspar. Mezcla con {el coconut+liquid}, casi todo {el sugar} y la mitad {del butter}, y deja reposar {time2}."
+  fill: "Unta moldes pequeños con el resto {del butter} y espolvorea el resto {del sugar}. Remueve la mezcla y llénalos."
+  bake: "Hornea al baño maría {time}, hasta que estén firmes y dorados."
+  turn: "Deja templar, despega los bordes y desmolda. Refrigera {time}."
+  tips: "Mezcla sin batir: las burbujas quitan el brillo."
+pt:
+  title: Quindim
+  aka: [quindim de coco]
+  mix: "Passe {o yolk} pela peneira, sem raspar. Misture {o coconut+liquid}, quase todo {o sugar} e metade {do butter} e deixe descansar por {time2}."
+  fill: "Unte bem as forminhas com o resto {do butter} e polvilhe o resto {do sugar}. Mexa a mistura e distribua."
+  bake: "Asse em banho-maria por {time}, até firmar e dourar por cima."
+  turn: "Deixe amornar, solte as bordas e desenforme. Leve à geladeira por {time}."
+  tips: "Misture sem bater: as bolhas de ar tiram o brilho."
+fr:
+  title: Quindim
+  aka: [flan coco brésilien]
+  mix: "Passez {le yolk} au tamis sans racler. Ajoutez {le coconut+liquid}, presque tout {le sugar} et la moitié {du butter}, puis laissez reposer {time2}."
+  fill: "Enduisez de petits moules du reste {du butter} et chemisez-les du reste {du sugar}. Remuez l'appareil et remplissez-les."
+  bake: "Enfournez {time} au bain-marie, jusqu'à ce qu'ils soient fermes et dorés."
+  turn: "Laissez tiédir, décollez les bords et démoulez. Réfrigérez {time}."
+  tips: "Mélangez sans fouetter : les bulles ternissent le brillant."
+de:
+  title: Quindim
+  aka: [brasilianische Kokostörtchen]
+  mix: "{Den yolk} durch ein Sieb laufen lassen. {Den coconut+liquid}, den Großteil {vom sugar} und die Hälfte {vom butter} einrühren und {time2} ruhen lassen."
+  fill: "Förmchen dick mit dem Rest {vom butter} fetten und mit dem Rest {vom sugar} ausstreuen. Die Masse umrühren und einfüllen."
+  bake: "Im Wasserbad {time} backen, bis sie fest und oben goldbraun ist."
+  turn: "Lauwarm vom Rand lösen, stürzen und {time} kalt stellen."
+  tips: "Nur rühren, nicht schlagen: Luftblasen nehmen den Glanz."
+it:
+  title: Quindim
+  aka: [budino al cocco brasiliano]
+  mix: "Passate {il yolk} al colino senza raschiare. Unite {il coconut+liquid}, quasi tutto {il sugar} e metà {del butter} e fate riposare {time2}."
+  fill: "Ungete degli stampini con il resto {del butter} e spolverateli con il resto {del sugar}. Mescolate il composto e riempiteli."
+  bake: "Infornate a bagnomaria {time}, finché sono sodi e dorati."
+  turn: "Fate intiepidire, staccate i bordi e sformate. Tenete in frigorifero {time}."
+  tips: "Mescolate senza montare: le bolle tolgono lucentezza."

@@ -1,0 +1,56 @@
+home: [BR]
+family: pancake
+classic: true
+serves: 2
+prep: 3
+aka: [tapioca recheada, beiju, tapioca de frigideira]
+items:
+  starch: tapioca-starch 120 g, core
+  water: 70 ml
+  salt: 1 pinch
+  cheese: coalho-cheese or mozzarella 80 g, optional, grated
+  coconut: or desiccated-coconut 40 g, optional, grated
+  butter: 10 g, minor
+steps: { wet: 5, set: 2, fill: 1 + 3 }
+en:
+  title: Brazilian tapioca crêpes
+  aka: [tapioca crepes, tapioca pancakes, Brazilian tapioca]
+  wet: "Rub {the water} into {the starch+salt} a little at a time, until it clumps when squeezed but crumbles at a touch."
+  set: "Heat a dry non-stick frying pan over a medium heat. Sift in an even {4 mm} layer and leave for {time}, until it holds together and the edge lifts."
+  fill: "Flip[, scatter with {the cheese+coconut}] and fold in half. Warm for {time}, brush with {the butter} and repeat with the rest."
+  tips: "It should stay white: browning makes it hard. With {hydrated-tapioca}, skip the water."
+es:
+  title: Tapioca brasileña
+  aka: [crepe de tapioca, tortilla de tapioca]
+  wet: "Frota {el starch+salt} con {el water}, añadiéndola poco a poco, hasta que se compacte al apretar y se desmigue al tocar."
+  set: "Calienta una sartén antiadherente sin grasa a fuego medio. Tamiza encima una capa de {4 mm} y espera {time}, hasta que se una y el borde se levante."
+  fill: "Dale la vuelta[, reparte {el cheese+coconut}] y dóblala. Calienta {time}, unta con {el butter} y repite con el resto."
+  tips: "Debe quedar blanca: si se dora, se endurece. Con {hydrated-tapioca} no hace falta el agua."
+pt:
+  title: Tapioca recheada
+  aka: [tapioca, tapioca de queijo, tapioca de coco]
+  wet: "Junte {o water} aos poucos {ao starch+salt}, esfregando com os dedos, até formar um torrão quando apertado e esfarelar ao toque."
+  set: "Aqueça uma frigideira antiaderente, sem untar, em fogo médio. Peneire uma camada de {4 mm} e espere {time}, até os grãos se unirem e a borda soltar."
+  fill: "Vire[, recheie com {o cheese+coconut}] e dobre ao meio. Aqueça por {time}, passe {o butter} e repita com o restante."
+  tips: "Ela deve ficar branquinha: se dourar, endurece. Com {hydrated-tapioca} pronta, dispense a água."
+fr:
+  title: Crêpes de tapioca brésiliennes
+  aka: [crêpe de tapioca]
+  wet: "Sablez {le starch+salt} avec {le water}, versée peu à peu : le mélange doit s'agglomérer dans le poing et s'émietter au toucher."
+  set: "Chauffez une poêle antiadhésive à sec, à feu moyen. Tamisez-y une couche de {4 mm} et attendez {time} qu'elle se tienne et que le bord se soulève."
+  fill: "Retournez[, garnissez {de cheese+coconut}] et pliez en deux. Chauffez {time}, badigeonnez {de butter} et recommencez."
+  tips: "Elle doit rester blanche : dorée, elle durcit. Avec {du hydrated-tapioca}, l'eau est inutile."
+de:
+  title: Brasilianische Tapioka-Crêpes
+  aka: [Tapioka-Fladen]
+  wet: "{Den starch+salt} nach und nach mit {dem water} verreiben, bis die Masse in der Faust klumpt, aber leicht zerkrümelt."
+  set: "Eine beschichtete Pfanne ohne Fett mittelstark erhitzen. Eine Schicht von {4 mm} hineinsieben und {time} warten, bis sie zusammenhält und sich der Rand hebt."
+  fill: "Wenden[, mit {dem cheese+coconut} bestreuen] und zusammenklappen. {time} erwärmen, mit {dem butter} bestreichen und den Rest ebenso backen."
+  tips: "Der Fladen soll weiß bleiben, sonst wird er hart. Mit {hydrated-tapioca} entfällt das Wasser."
+it:
+  title: Crêpe di tapioca brasiliane
+  aka: [tapioca brasiliana]
+  wet: "Sfregate {il starch+salt} con {il water}, versandola poco alla volta, finché il composto si compatta nel pugno ma si sbriciola al tocco."
+  set: "Scaldate una padella antiaderente asciutta a fuoco medio. Setacciatevi uno strato di {4 mm} e aspettate {time}, finché si lega e il bordo si alza."
+  fill: "Girate[, farcite con {il cheese+coconut}] e piegate a metà. Scaldate {time}, spennellate con {il butter} e ripetete."
+  tips: "Deve restare bianca: se colorisce, indurisce. Con {il hydrated-tapioca} l'acqua non serve."

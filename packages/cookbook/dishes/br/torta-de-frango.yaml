@@ -1,0 +1,61 @@
+home: [BR]
+family: pie
+classic: true
+serves: 8
+prep: 12
+aka: [torta de frango, torta de liquidificador, torta de frango de liquidificador]
+items:
+  filling: cooked-chicken 450 g, core
+  flour: 280 g, core
+  egg: 3, core
+  milk: 450 ml
+  oil: 130 ml
+  onion: 1, chopped-fine
+  tomato: 2, chopped
+  corn: sweetcorn or pea 150 g, optional
+  cheese: parmesan 40 g, optional, grated
+  powder: baking-powder 1 tbsp, minor
+  salt: 1.5 tsp
+steps: { heat-oven: 180C, fry: 10, batter: 3, bake: 40 + 10 }
+en:
+  title: Brazilian blender pie
+  aka: [Brazilian chicken pie, blender chicken pie]
+  fry: "Soften {the onion+tomato} in a spoonful of {the oil}. Shred in {the filling}, add a pinch of {the salt}[ and {the corn}] and cook until almost dry."
+  batter: "Blend {the egg+milk+flour} with the rest of {the oil+salt} until smooth, then pulse in {the powder}."
+  bake: "Pour half into a greased {pan 20x30} tin, spread with the filling and cover with the rest[ and {the cheese}]. Bake for {time}, until golden and set, and wait {time2} before cutting."
+  tips: "A wet filling leaves the middle doughy."
+es:
+  title: Torta de frango
+  aka: [pastel de pollo de licuadora, pastel salado brasileño]
+  fry: "Sofríe {el onion+tomato} en una cucharada {del oil}. Desmenuza {el filling}, añade a la sartén con una pizca {del salt}[ y {el corn}] y cocina hasta que esté casi seco."
+  batter: "Tritura {el egg+milk+flour} con el resto {del oil+salt} y añade al final {el powder}."
+  bake: "Vierte la mitad en un molde engrasado de {pan 20x30}, reparte el relleno y cubre con el resto[ y {el cheese}]. Hornea {time}, hasta que se dore y cuaje, y espera {time2} antes de cortar."
+  tips: "Un relleno húmedo deja el centro crudo."
+pt:
+  title: Torta de frango de liquidificador
+  aka: [torta salgada, torta salgada de liquidificador]
+  fry: "Refogue {o onion+tomato} em uma colher {do oil}. Desfie {o filling}, junte com uma pitada {do salt}[ e {o corn}] e cozinhe até quase secar."
+  batter: "Bata no liquidificador {o egg+milk+flour} com o resto {do oil+salt}. Por último, misture {o powder}."
+  bake: "Despeje metade em uma forma untada de {pan 20x30}, espalhe o recheio e cubra com o restante[ e {o cheese}]. Asse por {time}, até dourar e firmar, e espere {time2} para cortar."
+  tips: "Recheio com muito caldo deixa o meio cru."
+fr:
+  title: Torta de frango
+  aka: [tourte brésilienne au poulet]
+  fry: "Faites fondre {le onion+tomato} dans une cuillerée {du oil}. Émiettez-y {le filling}, ajoutez une pincée {du salt}[ et {le corn}] et laissez presque sécher."
+  batter: "Mixez {le egg+milk+flour} avec le reste {du oil+salt}, puis ajoutez {le powder}."
+  bake: "Versez-en la moitié dans un moule graissé de {pan 20x30}, étalez la garniture et couvrez du reste[ et {de cheese}]. Faites dorer {time} au four et attendez {time2} avant de couper."
+  tips: "Une garniture trop humide laisse le centre pâteux."
+de:
+  title: Torta de frango
+  aka: [brasilianischer Hähnchenkuchen]
+  fry: "{Den onion+tomato} in einem Löffel {vom oil} dünsten. {Den filling} hineinzupfen, eine Prise {vom salt}[ und {den corn}] zugeben und fast trocken einkochen."
+  batter: "{Den egg+milk+flour} mit dem Rest {vom oil+salt} glatt mixen, zuletzt {den powder} untermischen."
+  bake: "Die Hälfte in eine gefettete Form ({pan 20x30}) gießen, die Füllung verteilen und mit dem Rest[ und {dem cheese}] bedecken. {time} goldbraun backen und vor dem Anschneiden {time2} warten."
+  tips: "Mit nasser Füllung bleibt die Mitte teigig."
+it:
+  title: Torta de frango
+  aka: [torta salata di pollo brasiliana]
+  fry: "Fate appassire {il onion+tomato} in un cucchiaio {del oil}. Sfilacciatevi {il filling}, unite un pizzico {del salt}[ e {il corn}] e fate quasi asciugare."
+  batter: "Frullate {il egg+milk+flour} con il resto {del oil+salt}, poi unite {il powder}."
+  bake: "Versatene metà in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto[ e {il cheese}]. Infornate {time}, fino a doratura, e aspettate {time2} prima di tagliare."
+  tips: "Un ripieno umido lascia il centro crudo."

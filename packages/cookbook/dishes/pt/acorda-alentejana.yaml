@@ -1,0 +1,56 @@
+home: [PT]
+family: soup
+serves: 4
+prep: 8
+aka: [açorda alentejana, açorda à alentejana, sopa alentejana, açorda de alho]
+items:
+  bread: 350 g, core, stale
+  garlic: 4 clove, core
+  cilantro: 1 bunch, core
+  oil: olive-oil 6 tbsp
+  egg: 4, optional
+  water: 1.4 l
+  salt: 1.5 tsp
+steps: { pound: 5, boil: 8, pour: 3 }
+en:
+  title: Açorda alentejana
+  aka: [Portuguese bread and garlic soup]
+  pound: "Pound {the garlic+cilantro+salt} to a paste. Scrape into a large serving bowl and stir in {the oil}."
+  boil: "Bring {the water} to the boil.[ Lower the heat, poach {the egg} until the whites are set and lift out.]"
+  pour: "Pour the boiling liquid over the paste and stir. Slice {the bread}, push it under, cover and leave for {time}.[ Serve with {the egg} on top.]"
+  tips: "Use a dense country loaf: a soft one dissolves."
+es:
+  title: Açorda alentejana
+  aka: [sopa de ajo y cilantro portuguesa]
+  pound: "Machaca {el garlic+cilantro+salt} en el mortero. Pasa a una sopera y mezcla con {el oil}."
+  boil: "Lleva {el water} a ebullición.[ Baja el fuego, escalfa {el egg} hasta que cuaje la clara y reserva.]"
+  pour: "Vierte el líquido hirviendo en la sopera y remueve. Rebana {el bread}, sumerge, tapa y espera {time}.[ Sirve con {el egg} encima.]"
+  tips: "Usa una hogaza de miga densa: la blanda se deshace."
+pt:
+  title: Açorda à alentejana
+  aka: [açorda, açorda de coentros]
+  pound: "Pise {o garlic+cilantro+salt} no almofariz até obter uma pasta. Passe para uma terrina e misture {o oil}."
+  boil: "Ferva {o water}.[ Abaixe o fogo, escalfe {o egg} até a clara prender e retire.]"
+  pour: "Verta o líquido a ferver na terrina e mexa. Corte {o bread} em fatias, mergulhe-as no caldo, tape e espere {time}.[ Sirva com {o egg} por cima.]"
+  tips: "Prefira um miolo denso, à moda do Alentejo, que não se desfaz."
+fr:
+  title: Açorda alentejana
+  aka: [soupe au pain portugaise]
+  pound: "Pilez {le garlic+cilantro+salt} au mortier. Mettez dans une soupière et ajoutez {le oil}."
+  boil: "Portez {le water} à ébullition.[ Baissez le feu, pochez {le egg} jusqu'à ce que le blanc soit pris et réservez.]"
+  pour: "Versez le liquide bouillant dans la soupière et remuez. Tranchez {le bread}, immergez, couvrez et attendez {time}.[ Servez avec {le egg}.]"
+  tips: "Choisissez une miche à mie dense, qui ne se délite pas."
+de:
+  title: Açorda alentejana
+  aka: [portugiesische Brotsuppe]
+  pound: "{Den garlic+cilantro+salt} im Mörser zerstoßen. In einer Terrine mit {dem oil} verrühren."
+  boil: "{Den water} aufkochen.[ Die Hitze reduzieren, {den egg} darin pochieren, bis das Weiße fest ist, und herausheben.]"
+  pour: "Die kochende Flüssigkeit in die Terrine gießen und umrühren. {Den bread} in Scheiben hineindrücken und zugedeckt {time} ziehen lassen.[ Mit {dem egg} servieren.]"
+  tips: "Ein Laib mit dichter Krume zerfällt nicht."
+it:
+  title: Açorda alentejana
+  aka: [zuppa di pane portoghese]
+  pound: "Pestate {il garlic+cilantro+salt} nel mortaio. Trasferite in una zuppiera e unite {il oil}."
+  boil: "Portate a bollore {il water}.[ Abbassate la fiamma, cuocete {il egg} in camicia finché il bianco è sodo e prelevate.]"
+  pour: "Versate il liquido bollente nella zuppiera e mescolate. Affettate {il bread}, immergete, coprite e aspettate {time}.[ Servite con {il egg}.]"
+  tips: "Scegliete una pagnotta dalla mollica fitta, che non si disfa."

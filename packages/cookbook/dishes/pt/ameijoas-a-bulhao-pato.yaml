@@ -1,0 +1,62 @@
+home: [PT]
+family: seafood
+serves: 4
+prep: 5
+aka: [amêijoas à Bulhão Pato, Bulhão Pato]
+items:
+  clam: 1 kg, core, scrubbed
+  garlic: 5 clove, sliced
+  oil: olive-oil 5 tbsp
+  cilantro: 1 bunch, chopped
+  wine: white-wine 80 ml, optional
+  lemon: 0.5, minor
+  pepper: to-taste
+steps: { check: 4, fry: 2, steam: 5 }
+en:
+  title: Clams à Bulhão Pato
+  aka: [Portuguese clams with garlic]
+  check: "Rinse {the clam} in several changes of cold water. Discard any that are cracked or do not close when tapped."
+  fry: "Warm {the garlic} in {the oil} in a wide pan for {time}, without browning."
+  steam: "Add {the clam+wine}, cover and cook over a high heat for {time}, shaking, until open; discard any that stay shut. Add {the cilantro+pepper} and squeeze in {the lemon}."
+  tips: "Unless they were sold purged, soak them first in cold salted water for a couple of hours."
+  serve: "With {bread} for the juices."
+es:
+  title: Almejas a la Bulhão Pato
+  aka: [almejas a la portuguesa]
+  check: "Lava {el clam} en varias aguas. Desecha las conchas rotas y las que no se cierren al golpearlas."
+  fry: "Calienta {el garlic} en {el oil} {time} en una sartén amplia, sin dorar."
+  steam: "Añade {el clam+wine}, tapa y cuece {time} a fuego fuerte; desecha las conchas que no se abran. Agrega {el cilantro+pepper} y exprime {el lemon}."
+  tips: "Si no vienen depuradas, déjalas antes un par de horas en agua fría con sal."
+  serve: "Con {bread} para mojar."
+pt:
+  title: Amêijoas à Bulhão Pato
+  aka: [vôngole à Bulhão Pato]
+  check: "Lave {o clam} em várias águas. Rejeite as conchas partidas e as que não fecharem ao toque."
+  fry: "Aqueça {o garlic} {no oil} por {time}, em uma frigideira larga, sem deixar alourar."
+  steam: "Junte {o clam+wine}, tape e cozinhe em fogo alto por {time}, agitando; rejeite as conchas que não abrirem. Adicione {o cilantro+pepper} e esprema {o lemon}."
+  tips: "Se as conchas tiverem areia, deixe-as antes umas duas horas em água fria com sal."
+  serve: "Com {bread} para o molho."
+fr:
+  title: Palourdes à la Bulhão Pato
+  aka: [palourdes à la portugaise]
+  check: "Lavez {le clam} dans plusieurs eaux. Jetez les coquilles cassées et celles qui ne se referment pas."
+  fry: "Chauffez {le garlic} {time} dans {le oil}, dans une sauteuse, sans colorer."
+  steam: "Ajoutez {le clam+wine}, couvrez et faites ouvrir {time} à feu vif ; jetez les coquilles restées fermées. Ajoutez {le cilantro+pepper} et pressez {le lemon}."
+  tips: "Si elles sont sableuses, faites-les d'abord dégorger deux heures dans l'eau froide salée."
+  serve: "Avec {du bread} pour saucer."
+de:
+  title: Venusmuscheln à Bulhão Pato
+  aka: [portugiesische Venusmuscheln]
+  check: "{Den clam} mehrmals kalt waschen. Beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
+  fry: "{Den garlic} in einer weiten Pfanne {im oil} {time} erwärmen, ohne zu bräunen."
+  steam: "{Den clam+wine} zugeben und zugedeckt bei starker Hitze {time} garen, geschlossene wegwerfen. {Den cilantro+pepper} zugeben und {den lemon} darüber auspressen."
+  tips: "Sandige Muscheln vorher etwa zwei Stunden in kaltes Salzwasser legen."
+  serve: "Mit {bread} zum Tunken."
+it:
+  title: Vongole alla Bulhão Pato
+  aka: [vongole alla portoghese]
+  check: "Lavate {il clam} in più acque. Scartate i gusci rotti e quelli che non si chiudono al tocco."
+  fry: "Scaldate {il garlic} {nel oil} per {time} in una padella larga, senza colorire."
+  steam: "Unite {il clam+wine}, coprite e fate aprire {time} a fuoco vivo; scartate i gusci rimasti chiusi. Aggiungete {il cilantro+pepper} e spremete {il lemon}."
+  tips: "Se non sono già spurgate, tenetele prima un paio d'ore in acqua fredda salata."
+  serve: "Con {bread} per la scarpetta."

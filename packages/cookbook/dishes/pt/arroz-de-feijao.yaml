@@ -1,0 +1,53 @@
+home: [PT]
+family: rice
+serves: 4
+prep: 6
+aka: [arroz de feijão, arroz de feijão malandrinho]
+items:
+  rice: paella-rice or rice 220 g, core
+  beans: kidney-bean 400 g, core, drained
+  onion: 1, chopped-fine
+  garlic: 2 clove, minor, chopped-fine
+  tomato: passata 4 tbsp, minor
+  bay: bay-leaf 1, optional
+  chorizo: 60 g, optional, diced
+  oil: olive-oil 3 tbsp
+  water: 850 ml, boiling
+  salt: 1 tsp
+steps: { soften: 5, beans: 3, cook: 14 }
+en:
+  title: Portuguese bean rice
+  soften: "Fry {the onion+garlic+bay+chorizo} in {the oil} over a medium heat for {time}, until pale gold."
+  beans: "Add {the beans+tomato}, crush a few spoonfuls to thicken the broth, and bring to the boil with {the water+salt}."
+  cook: "Stir in {the rice} and simmer half covered for {time}, stirring now and then, until tender and still loose. Serve at once."
+  tips: "If it dries out, stir in a ladleful of boiling water."
+es:
+  title: "Arroz con {beans} a la portuguesa"
+  soften: "Sofríe {el onion+garlic+bay+chorizo} en {el oil} {time} a fuego medio."
+  beans: "Añade {el beans+tomato}, aplasta unas cucharadas para espesar y lleva a ebullición con {el water+salt}."
+  cook: "Agrega {el rice} y cuece {time} medio tapado, removiendo a ratos, hasta que esté a punto y caldoso. Sirve enseguida."
+  tips: "Si se seca, añade un cucharón de agua hirviendo."
+pt:
+  title: Arroz de feijão malandrinho
+  soften: "Refogue {o onion+garlic+bay+chorizo} {no oil} em fogo médio por {time}, até começar a alourar."
+  beans: "Junte {o beans+tomato}, esmague umas colheradas para engrossar e deixe levantar fervura com {o water+salt}."
+  cook: "Adicione {o rice} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até ficar no ponto e ainda com caldo. Sirva logo."
+  tips: "Se secar, junte uma concha de água bem quente."
+fr:
+  title: Riz aux haricots à la portugaise
+  soften: "Faites blondir {le onion+garlic+bay+chorizo} {time} dans {le oil} à feu moyen."
+  beans: "Ajoutez {le beans+tomato}, écrasez-en quelques cuillerées pour lier et portez à ébullition avec {le water+salt}."
+  cook: "Versez {le rice} et laissez mijoter {time} à demi couvert, en remuant parfois : il doit rester du jus. Servez aussitôt."
+  tips: "S'il sèche, ajoutez une louche d'eau bouillante."
+de:
+  title: Portugiesischer Bohnenreis
+  soften: "{Den onion+garlic+bay+chorizo} {im oil} bei mittlerer Hitze {time} hellgelb braten."
+  beans: "{Den beans+tomato} zugeben, einige Löffel zum Binden zerdrücken und mit {dem water+salt} aufkochen."
+  cook: "{Den rice} einrühren und halb zugedeckt {time} köcheln lassen, bis er gar und noch suppig ist. Sofort servieren."
+  tips: "Wird er zu trocken, eine Kelle kochendes Wasser einrühren."
+it:
+  title: Riso e fagioli alla portoghese
+  soften: "Soffriggete {il onion+garlic+bay+chorizo} {nel oil} per {time} a fuoco medio."
+  beans: "Unite {il beans+tomato}, schiacciatene qualche cucchiaiata per legare e portate a bollore con {il water+salt}."
+  cook: "Versate {il rice} e fate sobbollire {time}, mescolando ogni tanto, finché è cotto e ancora brodoso. Servite subito."
+  tips: "Se si asciuga, unite un mestolo di acqua bollente."

@@ -1,0 +1,65 @@
+home: [PT, BR]
+family: rice
+classic: true
+serves: 6
+least: 4
+difficulty: medium
+prep: 15
+aka: [arroz de pato, arroz de pato à antiga]
+items:
+  duck: duck-leg 1.2 kg, core
+  rice: 450 g, core
+  chorizo: 150 g
+  onion: 2
+  garlic: 3 clove, minor, chopped-fine
+  bay: bay-leaf 2, optional
+  water: 1.6 l
+  salt: 1.5 tsp
+steps: { simmer: 75, shred: 15, heat-oven: 220C, rice: 5 + 12, bake: 15 }
+en:
+  title: Arroz de pato
+  aka: [Portuguese duck rice, duck rice]
+  simmer: "Simmer {the duck+chorizo+bay} with half of {the onion}, {the water+salt}, covered, for {time}, until the meat comes away from the bone."
+  shred: "Strain the broth and spoon off the fat, keeping both. Shred the meat and slice {the chorizo}."
+  rice: "Chop the rest of {the onion} and soften with {the garlic} in a few spoonfuls of the fat. Stir in {the rice}, add twice its volume of broth, cover and cook gently for {time2}."
+  bake: "Layer the meat between two layers of {rice} in an ovenproof dish. Top with {the chorizo} and bake for {time}, until the top is crisp."
+  serve: "With slices of {orange.sg}."
+es:
+  title: Arroz de pato portugués
+  simmer: "Cuece {el duck+chorizo+bay} con la mitad {del onion}, {el water+salt} {time}, con tapa, hasta que la carne se separe del hueso."
+  shred: "Cuela el caldo y separa la grasa; guarda ambos. Desmenuza la carne y corta {el chorizo} en rodajas."
+  rice: "Pica el resto {del onion} y sofríe con {el garlic} en un poco de la grasa. Rehoga {el rice}, añade el doble de su volumen de caldo, tapa y cuece {time2} a fuego suave."
+  bake: "En una fuente de horno, pon la carne entre dos capas de {rice}. Cubre con {el chorizo} y hornea {time}, hasta que se tueste."
+  serve: "Con rodajas de {orange.sg}."
+pt:
+  title: Arroz de pato
+  aka: [arroz de pato no forno, arroz de pato à portuguesa]
+  simmer: "Cozinhe {o duck+chorizo+bay} com metade {do onion}, {o water+salt} por {time}, com tampa, até a carne se soltar dos ossos."
+  shred: "Coe o caldo e separe a gordura, guardando ambos. Desfie a carne e corte {o chorizo} em rodelas."
+  rice: "Pique o resto {do onion} e refogue com {o garlic} num pouco da gordura. Envolva {o rice}, junte o dobro do volume de caldo, tape e cozinhe em fogo baixo por {time2}."
+  bake: "Em um refratário, disponha a carne entre duas camadas de {rice}. Cubra com {o chorizo} e leve ao forno por {time}, até tostar."
+  serve: "Com rodelas de {orange.sg}."
+fr:
+  title: Riz au canard à la portugaise
+  aka: [riz au canard]
+  simmer: "Faites mijoter {le duck+chorizo+bay} {time} à couvert avec la moitié {du onion}, {le water+salt}, jusqu'à ce que la chair se détache."
+  shred: "Filtrez et dégraissez le bouillon, en gardant la graisse. Effilochez la viande et tranchez {le chorizo}."
+  rice: "Hachez le reste {du onion} et faites revenir avec {le garlic} dans un peu de graisse. Ajoutez {le rice} et deux fois son volume de bouillon, couvrez et laissez cuire {time2} à feu doux."
+  bake: "Dans un plat, étalez la viande entre deux couches {de rice}. Couvrez avec {le chorizo} et enfournez {time}, jusqu'à ce que le dessus croustille."
+  serve: "Avec des tranches {de orange.sg}."
+de:
+  title: Portugiesischer Entenreis
+  aka: [Entenreis]
+  simmer: "{Den duck+chorizo+bay} mit der Hälfte {vom onion}, {dem water+salt} zugedeckt {time} köcheln lassen, bis sich das Fleisch vom Knochen löst."
+  shred: "Den Sud durchsieben und das Fett abschöpfen, beides aufheben. Das Fleisch zerzupfen, {den chorizo} in Scheiben schneiden."
+  rice: "Den Rest {vom onion} hacken und mit {dem garlic} in etwas Fett dünsten. {Den rice} und das doppelte Volumen Sud zugeben und zugedeckt {time2} sanft garen."
+  bake: "Das Fleisch in einer Auflaufform zwischen zwei Lagen {rice} schichten. Mit {dem chorizo} belegen und {time} knusprig backen."
+  serve: "Mit {orange~scheiben}."
+it:
+  title: Riso all'anatra portoghese
+  aka: [riso all'anatra]
+  simmer: "Lessate {il duck+chorizo+bay} con metà {del onion}, {il water+salt} per {time}, con il coperchio, finché la carne si stacca dall'osso."
+  shred: "Filtrate e sgrassate il brodo, tenendo il grasso. Sfilacciate la carne e affettate {il chorizo}."
+  rice: "Tritate il resto {del onion} e soffriggete con {il garlic} in poco grasso. Unite {il rice} e il doppio del suo volume di brodo, coprite e cuocete {time2} a fuoco basso."
+  bake: "In una pirofila stendete la carne tra due strati di {rice}. Coprite con {il chorizo} e infornate {time}, finché si forma la crosticina."
+  serve: "Con fette di {orange.sg}."

@@ -1,0 +1,58 @@
+home: [PT]
+family: rice
+classic: true
+serves: 4
+prep: 6
+aka: [arroz de tomate malandrinho, arroz malandrinho]
+items:
+  rice: paella-rice or rice 250 g, core
+  tomato: or canned-tomato 450 g, core, chopped
+  onion: 1, chopped-fine
+  garlic: 2 clove, minor, chopped-fine
+  bay: bay-leaf 1, optional
+  oil: olive-oil 3 tbsp
+  water: 800 ml, boiling
+  salt: 1 tsp
+steps: { soften: 4, sauce: 5, cook: 14 }
+en:
+  title: Portuguese tomato rice
+  aka: [arroz de tomate]
+  soften: "Soften {the onion+garlic+bay} in {the oil} over a medium heat for {time}."
+  sauce: "Add {the tomato+salt} and cook for {time}, crushing with the spoon, until saucy."
+  cook: "Stir in {the rice+water}. Simmer half covered for {time}, stirring now and then, until just tender and still runny. Serve at once."
+  tips: "Do not rinse the grains: their starch thickens the broth."
+es:
+  title: "Arroz con {tomato.sg} a la portuguesa"
+  aka: [arroz de tomate]
+  soften: "Pocha {el onion+garlic+bay} en {el oil} {time} a fuego medio."
+  sauce: "Añade {el tomato+salt} y cocina {time}, aplastando con la cuchara, hasta tener una salsa."
+  cook: "Agrega {el rice+water}. Cuece {time} medio tapado, removiendo a ratos, hasta que el grano esté a punto y quede caldoso. Sirve enseguida."
+  tips: "No laves el grano: su almidón liga el caldo."
+pt:
+  title: Arroz de tomate
+  aka: [arroz de tomate à portuguesa]
+  soften: "Refogue {o onion+garlic+bay} {no oil} em fogo médio por {time}."
+  sauce: "Junte {o tomato+salt} e deixe apurar por {time}, esmagando com a colher."
+  cook: "Adicione {o rice+water}. Cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o grão estar no ponto e ainda com caldo. Sirva logo."
+  tips: "Não lave o arroz: é a goma que torna o caldo cremoso."
+fr:
+  title: Riz à la tomate à la portugaise
+  aka: [arroz de tomate]
+  soften: "Faites fondre {le onion+garlic+bay} {time} dans {le oil} à feu moyen."
+  sauce: "Ajoutez {le tomato+salt} et laissez compoter {time} en écrasant à la cuillère."
+  cook: "Ajoutez {le rice+water}. Laissez mijoter {time} à demi couvert, en remuant parfois : les grains doivent être tendres et baigner encore. Servez aussitôt."
+  tips: "Ne rincez pas les grains, leur amidon lie le jus."
+de:
+  title: "Portugiesischer {tomato~reis}"
+  aka: [arroz de tomate]
+  soften: "{Den onion+garlic+bay} {im oil} bei mittlerer Hitze {time} dünsten."
+  sauce: "{Den tomato+salt} zugeben, zerdrücken und {time} einkochen."
+  cook: "{Den rice+water} einrühren. Halb zugedeckt {time} köcheln lassen und ab und zu rühren, bis die Körner gar sind und noch in Sauce schwimmen. Sofort servieren."
+  tips: "Die Körner nicht waschen, ihre Stärke bindet den Sud."
+it:
+  title: Riso al pomodoro alla portoghese
+  aka: [arroz de tomate]
+  soften: "Fate appassire {il onion+garlic+bay} {nel oil} per {time} a fuoco medio."
+  sauce: "Unite {il tomato+salt} e cuocete {time}, schiacciando con il cucchiaio."
+  cook: "Aggiungete {il rice+water}. Fate sobbollire {time}, mescolando ogni tanto, finché i chicchi sono cotti e il tutto è ancora brodoso. Servite subito."
+  tips: "Non sciacquate i chicchi: l'amido lega il sugo."

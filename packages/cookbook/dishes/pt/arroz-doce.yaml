@@ -1,0 +1,62 @@
+home: [PT, BR]
+family: pudding
+classic: true
+serves: 6
+prep: 3
+aka: [arroz doce, arroz-doce]
+items:
+  rice: short-grain-rice or rice 180 g, core
+  water: 400 ml
+  milk: 1 l, core, hot
+  sugar: 150 g
+  lemon: 1, minor
+  stick: cinnamon-stick 1, optional
+  yolk: egg-yolk 3, optional
+  cinnamon: 1 tsp, minor
+  salt: 1 pinch
+steps: { open: 8, simmer: 25, sweeten: 5, cool: 30 }
+en:
+  title: Arroz doce
+  aka: [Portuguese rice pudding, Brazilian rice pudding]
+  open: "Pare two strips of peel from {the lemon}. Simmer them with {the rice+water+salt+stick} for {time}, until almost dry."
+  simmer: "Add {the milk} a ladleful at a time and cook over a low heat for {time}, stirring often, until soft and creamy."
+  sweeten: "Stir in {the sugar}, cook for {time} and remove the aromatics.[ Beat {the yolk} with a spoonful of the pudding, stir in and thicken for a minute without boiling.]"
+  cool: "Pour into shallow dishes while still runny and cool for {time}. Draw a pattern on top with pinches of {the cinnamon}."
+  tips: "Sweeten only once the grains are soft."
+es:
+  title: Arroz doce portugués
+  aka: [arroz con leche portugués]
+  open: "Corta dos tiras de piel {del lemon}. Cuécelas con {el rice+water+salt+stick} {time}, hasta que casi no quede líquido."
+  simmer: "Añade {el milk} poco a poco y cuece {time} a fuego suave, removiendo a menudo, hasta que esté cremoso."
+  sweeten: "Agrega {el sugar}, cuece {time} y retira los aromas.[ Bate {el yolk} con una cucharada de la mezcla, incorpora y espesa un minuto sin hervir.]"
+  cool: "Reparte en platos mientras sigue fluido y deja enfriar {time}. Dibuja encima con pellizcos de {cinnamon}."
+  tips: "Endulza solo cuando el grano esté tierno."
+pt:
+  title: Arroz-doce
+  aka: [arroz doce cremoso, arroz doce à portuguesa]
+  open: "Corte duas tiras de casca {do lemon}. Ferva-as com {o rice+water+salt+stick} por {time}, até quase secar."
+  simmer: "Junte {o milk} aos poucos e cozinhe em fogo baixo por {time}, mexendo com frequência, até ficar cremoso."
+  sweeten: "Adicione {o sugar}, cozinhe por {time} e retire os aromáticos.[ Bata {o yolk} com uma colherada do doce, misture e deixe engrossar um minuto, sem ferver.]"
+  cool: "Distribua por pratinhos ainda bem fluido e deixe repousar por {time}. Faça desenhos por cima com {o cinnamon}."
+  tips: "Só adoce quando o grão já estiver macio."
+fr:
+  title: Riz au lait portugais
+  open: "Prélevez deux rubans de zeste {du lemon}. Faites-les frémir {time} avec {le rice+water+salt+stick}, presque à sec."
+  simmer: "Versez {le milk} louche par louche et laissez cuire {time} à feu doux, en remuant souvent, jusqu'à consistance crémeuse."
+  sweeten: "Ajoutez {le sugar}, laissez cuire {time} et ôtez les aromates.[ Battez {le yolk} avec une cuillerée de la préparation, incorporez et laissez épaissir une minute sans bouillir.]"
+  cool: "Versez encore coulant dans des assiettes et laissez refroidir {time}. Dessinez un motif avec {le cinnamon}."
+  tips: "Ne sucrez que lorsque les grains sont tendres."
+de:
+  title: Portugiesischer Milchreis
+  open: "Zwei Streifen Schale {vom lemon} abschälen. Mit {dem rice+water+salt+stick} {time} köcheln lassen, bis fast alles aufgesogen ist."
+  simmer: "{Den milk} kellenweise zugeben und bei kleiner Hitze {time} unter häufigem Rühren cremig kochen."
+  sweeten: "{Den sugar} einrühren, {time} kochen und die Gewürze entfernen.[ {Den yolk} mit einem Löffel der Masse verquirlen, einrühren und eine Minute binden, nicht kochen.]"
+  cool: "Noch flüssig in flache Schalen füllen und {time} abkühlen lassen. Mit {dem cinnamon} ein Muster daraufstreuen."
+  tips: "Erst süßen, wenn die Körner weich sind."
+it:
+  title: Riso al latte portoghese
+  open: "Prelevate due strisce di scorza {dal lemon}. Fatele sobbollire con {il rice+water+salt+stick} per {time}, finché è quasi asciutto."
+  simmer: "Unite {il milk} un mestolo alla volta e cuocete {time} a fuoco basso, mescolando spesso, finché è cremoso."
+  sweeten: "Aggiungete {il sugar}, cuocete {time} e togliete gli aromi.[ Sbattete {il yolk} con un cucchiaio del composto, incorporate e addensate un minuto senza bollire.]"
+  cool: "Versate ancora fluido in piattini e fate raffreddare {time}. Disegnate un motivo con {il cinnamon}."
+  tips: "Zuccherate solo quando i chicchi sono teneri."

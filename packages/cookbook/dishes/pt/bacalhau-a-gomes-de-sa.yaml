@@ -1,0 +1,55 @@
+home: [PT, BR]
+family: casserole
+serves: 4
+prep: 10
+aka: [bacalhau à Gomes de Sá, Gomes de Sá]
+items:
+  cod: salt-cod 500 g, core, desalted
+  potato: 800 g, core, unpeeled
+  onion: 2, rings
+  garlic: 3 clove, minor, sliced
+  oil: olive-oil 120 ml
+  milk: 300 ml, optional, hot
+  egg: 3
+  olive: black-olive 60 g, optional
+  parsley: 2 tbsp, optional, chopped
+  pepper: to-taste
+steps: { scald: 20 + 30, boil-until-tender: "25, of potato, during", hard-boil: "10, of egg, during", heat-oven: 200C, onions: 10, bake: 15 }
+en:
+  title: Bacalhau à Gomes de Sá
+  aka: [Portuguese salt cod and potato bake]
+  scald: "Cover {the cod} with boiling water and leave off the heat, lid on, for {time}. Skin, bone and flake.[ Steep in {the milk} for {time2} and drain.]"
+  onions: "Cook {the onion+garlic} gently in {the oil} for {time}, until pale gold. Peel and slice {the potato} and fold in with {the cod} and some {pepper}."
+  bake: "Bake in an ovenproof dish for {time}, until sizzling. Slice {the egg} and arrange on top[ with {the olive+parsley}]."
+  tips: "Never let the fish boil, or the flakes turn dry and stringy."
+es:
+  title: Bacalao a la Gomes de Sá
+  scald: "Cubre {el cod} con agua hirviendo y deja {time} con tapa, fuera del fuego. Separa en lascas, sin piel ni espinas.[ Déjalas {time2} en {el milk} y escurre.]"
+  onions: "Pocha {el onion+garlic} en {el oil} {time}. Pela y corta en rodajas {el potato} y añade con {el cod} y algo de {pepper}."
+  bake: "Hornea {time} en una fuente, hasta que chisporrotee. Decora con {el egg} en rodajas[ y {el olive+parsley}]."
+  tips: "No dejes hervir el pescado, o quedará seco."
+pt:
+  title: Bacalhau à Gomes de Sá
+  scald: "Cubra {o cod} com água a ferver e deixe tapado, fora do fogo, por {time}. Separe em lascas, sem pele nem espinhas.[ Deixe-as {no milk} por {time2} e escorra.]"
+  onions: "Aloure de leve {o onion+garlic} {no oil} por {time}. Descasque {o potato}, corte em rodelas e envolva, com {o cod} e um pouco de {pepper}."
+  bake: "Leve ao forno em um refratário por {time}, até borbulhar. Decore com {o egg} em rodelas[ e {o olive+parsley}]."
+  tips: "Não deixe o peixe ferver, ou as lascas ficam secas."
+fr:
+  title: Morue à la Gomes de Sá
+  scald: "Couvrez {le cod} d'eau bouillante et laissez {time} à couvert, hors du feu. Effeuillez sans peau ni arêtes.[ Laissez tremper {time2} dans {le milk} et égouttez.]"
+  onions: "Faites blondir {le onion+garlic} {time} dans {le oil}. Pelez et tranchez {le potato}, puis ajoutez avec {le cod} et un peu {de pepper}."
+  bake: "Enfournez {time} dans un plat, jusqu'à ce que tout grésille. Garnissez avec {le egg} en rondelles[ et {le olive+parsley}]."
+  tips: "Ne faites jamais bouillir le poisson, il deviendrait sec."
+de:
+  title: Bacalhau à Gomes de Sá
+  aka: [Stockfisch mit Kartoffeln]
+  scald: "{Den cod} mit kochendem Wasser übergießen und zugedeckt {time} ziehen lassen. Ohne Haut und Gräten zerpflücken.[ {time2} {im milk} ziehen lassen und abgießen.]"
+  onions: "{Den onion+garlic} {im oil} {time} hellgelb dünsten. {Den potato} pellen, in Scheiben schneiden und mit {dem cod} und etwas {pepper} unterheben."
+  bake: "In einer Auflaufform {time} backen, bis es brutzelt. {Den egg} in Scheiben[ mit {dem olive+parsley}] darauf verteilen."
+  tips: "Den Fisch nie kochen lassen, sonst wird er trocken."
+it:
+  title: Baccalà alla Gomes de Sá
+  scald: "Coprite {il cod} di acqua bollente e lasciate {time} con il coperchio, a fuoco spento. Sfaldate senza pelle né lische.[ Lasciate {time2} {nel milk} e scolate.]"
+  onions: "Fate imbiondire {il onion+garlic} {nel oil} per {time}. Pelate e affettate {il potato} e unite con {il cod} e poco {pepper}."
+  bake: "Infornate {time} in una pirofila, finché sfrigola. Guarnite con {il egg} a fette[ e {il olive+parsley}]."
+  tips: "Non fate bollire il pesce, o diventa stopposo."

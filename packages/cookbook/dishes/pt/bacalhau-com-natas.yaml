@@ -1,0 +1,73 @@
+home: [PT, BR]
+family: gratin
+classic: true
+serves: 6
+prep: 20
+aka: [bacalhau com natas]
+items:
+  cod: salt-cod 600 g, core, desalted
+  potato: 900 g, core, peeled-diced
+  onion: 2, sliced-thin
+  oil: olive-oil 6 tbsp
+  butter: 40 g
+  flour: or cornstarch 40 g, minor
+  milk: 600 ml
+  cream: cooking-cream or cream 250 ml, core
+  nutmeg: 1 pinch, optional
+  cheese: 60 g, optional, grated
+  salt: to-taste
+steps: { heat-oven: 200C, potatoes: 20, poach: "8, during", onions: 10, sauce: 7, bake: 20 }
+en:
+  title: Bacalhau com natas
+  aka: [Portuguese creamy salt cod gratin, salt cod with cream]
+  potatoes: "Fry {the potato} in two thirds of {the oil} over a medium heat for {time}, until tender and pale gold."
+  poach: "Poach {the cod} gently in {the milk} for {time}. Strain, keeping the liquid, then skin, bone and flake."
+  onions: "Soften {the onion} in the rest of {the oil} for {time}, then fold in {the cod+potato}."
+  sauce: "Melt {the butter}, stir in {the flour} and whisk in the poaching liquid. Simmer until thick, add {the cream+nutmeg} and taste before adding {salt}."
+  bake: "Mix in two thirds of the sauce, spread in an ovenproof dish and cover with the rest[ and {the cheese}]. Bake for {time}, until browned."
+  serve: "With a salad of {lettuce}."
+es:
+  title: Bacalhau com natas
+  aka: [bacalao con nata, bacalao con crema, bacalao gratinado portugués]
+  potatoes: "Fríe {el potato} en dos tercios {del oil} {time} a fuego medio, sin dorar demasiado."
+  poach: "Cuece {el cod} en {el milk} {time} a fuego suave. Cuela, guarda el líquido y desmiga sin piel ni espinas."
+  onions: "Pocha {el onion} {time} en el resto {del oil} y añade {el cod+potato}."
+  sauce: "Derrite {el butter}, añade {el flour} y, batiendo, el líquido reservado. Deja espesar, agrega {el cream+nutmeg} y ajusta de {salt}."
+  bake: "Mezcla con dos tercios de la salsa, pasa a una fuente de horno y cubre con el resto[ y {el cheese}]. Gratina {time}."
+  serve: "Con una ensalada de {lettuce.sg}."
+pt:
+  title: Bacalhau com natas
+  aka: [bacalhau cremoso, bacalhau gratinado, bacalhau com creme de leite]
+  potatoes: "Frite {o potato} em dois terços {do oil}, em fogo médio, por {time}, sem deixar alourar muito."
+  poach: "Escalfe {o cod} {no milk} em fogo baixo por {time}. Coe, guarde o líquido e desfaça em lascas, sem pele nem espinhas."
+  onions: "Refogue {o onion} no resto {do oil} por {time} e envolva {o cod+potato}."
+  sauce: "Derreta {o butter}, junte {o flour} e, aos poucos, o líquido reservado. Mexa até engrossar, adicione {o cream+nutmeg} e acerte {o salt}."
+  bake: "Misture dois terços do molho, passe para um refratário e cubra com o restante[ e {o cheese}]. Leve ao forno por {time}, até gratinar."
+  serve: "Com salada de {lettuce.sg}."
+fr:
+  title: Bacalhau com natas
+  aka: [morue à la crème, gratin de morue portugais]
+  potatoes: "Faites rissoler {le potato} {time} à feu moyen dans les deux tiers {du oil}, sans trop colorer."
+  poach: "Pochez {le cod} {time} dans {le milk}. Filtrez, gardez le liquide et effeuillez sans peau ni arêtes."
+  onions: "Faites fondre {le onion} {time} dans le reste {du oil}, puis ajoutez {le cod+potato}."
+  sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis le liquide réservé en fouettant. Laissez épaissir, ajoutez {le cream+nutmeg} et rectifiez en {salt}."
+  bake: "Incorporez les deux tiers de la sauce, étalez dans un plat et couvrez du reste[ et {de cheese}]. Faites gratiner {time}."
+  serve: "Avec {du lettuce}."
+de:
+  title: Bacalhau com natas
+  aka: [portugiesischer Stockfischauflauf]
+  potatoes: "{Den potato} in zwei Dritteln {vom oil} bei mittlerer Hitze {time} hell und weich braten."
+  poach: "{Den cod} {im milk} {time} ziehen lassen. Abgießen, den Sud auffangen und ohne Haut und Gräten zerpflücken."
+  onions: "{Den onion} im Rest {vom oil} {time} dünsten, dann {den cod+potato} unterheben."
+  sauce: "{Den butter} zerlassen, {den flour} und nach und nach den Sud einrühren. Dicklich kochen, {den cream+nutmeg} zugeben und mit {salt} abschmecken."
+  bake: "Zwei Drittel der Sauce untermischen, in eine Auflaufform füllen und mit dem Rest[ und {dem cheese}] bedecken. {time} goldbraun backen."
+  serve: "Mit {lettuce}."
+it:
+  title: Bacalhau com natas
+  aka: [baccalà alla panna, baccalà gratinato portoghese]
+  potatoes: "Rosolate {il potato} in due terzi {del oil} per {time} a fuoco medio, senza colorire troppo."
+  poach: "Fate sobbollire {il cod} {nel milk} per {time}. Filtrate, tenete il liquido e sfaldate senza pelle né lische."
+  onions: "Stufate {il onion} nel resto {del oil} per {time}, poi unite {il cod+potato}."
+  sauce: "Sciogliete {il butter}, unite {il flour} e, con la frusta, il liquido tenuto da parte. Addensate, aggiungete {il cream+nutmeg} e regolate di {salt}."
+  bake: "Incorporate due terzi della salsa, versate in una pirofila e coprite con il resto[ e {il cheese}]. Gratinate {time}."
+  serve: "Con {lettuce}."

@@ -1,0 +1,54 @@
+home: [PT, BR]
+family: potatoes
+serves: 4
+prep: 5
+aka: [batatas a murro, batata ao murro, batatas ao murro]
+items:
+  potato: new-potato or potato 900 g, core, scrubbed
+  garlic: 5 clove, crushed
+  oil: olive-oil 6 tbsp
+  bay: bay-leaf 2, optional
+  salt: 2 tsp
+steps: { heat-oven: 200C, roast: 40, punch: 4, finish: 10 }
+en:
+  title: Batatas a murro
+  aka: [Portuguese punched potatoes]
+  roast: "Toss {the potato}, whole and still wet, with {the salt}. Roast for {time}, until a knife slides in easily."
+  punch: "Shake off the loose salt. Cover with a folded tea towel and give each one a light punch, just to split it."
+  finish: "Add {the garlic+bay}, pour over {the oil} and roast for {time} more, until the edges are crisp."
+  tips: "Choose small ones of one size, so that they cook together."
+es:
+  title: Batatas a murro
+  aka: [patatas al puñetazo, papas aplastadas portuguesas]
+  roast: "Mezcla {el potato}, sin cortar ni secar, con {el salt}. Hornea {time}, hasta que un cuchillo entre con facilidad."
+  punch: "Sacude la sal suelta. Cubre con un paño doblado y da un golpe suave a cada pieza, solo para abrirla."
+  finish: "Añade {el garlic+bay}, riega con {el oil} y hornea {time} más, hasta que los bordes estén crujientes."
+  tips: "Elige piezas pequeñas y parejas, para que se hagan a la vez."
+pt:
+  title: Batatas a murro
+  aka: [batatas a murro no forno]
+  roast: "Envolva {o potato}, sem cortar nem secar, {no salt}. Asse por {time}, até uma faca entrar sem esforço."
+  punch: "Sacuda o sal solto. Cubra com um pano dobrado e dê um murro leve em cada uma, só para abrir."
+  finish: "Junte {o garlic+bay}, regue com {o oil} e leve ao forno por mais {time}, até tostar nas pontas."
+  tips: "Escolha-as pequenas e do mesmo tamanho, para assarem por igual."
+fr:
+  title: Batatas a murro
+  aka: [pommes de terre au coup de poing]
+  roast: "Roulez {le potato}, sans couper ni sécher, dans {le salt}. Enfournez {time}, jusqu'à ce qu'une lame entre facilement."
+  punch: "Secouez l'excès de sel. Couvrez d'un torchon épais et donnez un léger coup de poing sur chacune, pour la fendre."
+  finish: "Ajoutez {le garlic+bay}, arrosez {de oil} et enfournez encore {time}, jusqu'à ce que les bords croustillent."
+  tips: "Choisissez-les petites et de même taille."
+de:
+  title: Batatas a murro
+  aka: [portugiesische Quetschkartoffeln]
+  roast: "{Den potato} ganz und noch nass mit {dem salt} mischen. {time} backen, bis ein Messer leicht hineingleitet."
+  punch: "Loses Salz abschütteln. Ein gefaltetes Tuch auflegen und jede Knolle mit der Faust leicht aufdrücken."
+  finish: "{Den garlic+bay} zugeben, {den oil} darübergießen und weitere {time} knusprig backen."
+  tips: "Kleine, gleich große Knollen garen gleichmäßig."
+it:
+  title: Batatas a murro
+  aka: [patate schiacciate alla portoghese]
+  roast: "Mescolate {il potato}, senza tagliare né asciugare, con {il salt}. Infornate {time}, finché un coltello entra facilmente."
+  punch: "Scuotete il sale in eccesso. Coprite con un telo piegato e date a ciascuna un leggero pugno, per aprirla."
+  finish: "Unite {il garlic+bay}, irrorate con {il oil} e infornate altri {time}, finché i bordi sono croccanti."
+  tips: "Sceglietele piccole e della stessa misura."

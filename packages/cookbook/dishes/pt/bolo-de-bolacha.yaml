@@ -1,0 +1,54 @@
+home: [PT]
+family: cake
+classic: true
+serves: 10
+prep: 5
+aka: [bolo de bolacha, bolo de bolacha Maria]
+items:
+  biscuit: plain-biscuit 400 g, core
+  butter: 225 g, core, softened
+  sugar: icing-sugar 200 g
+  coffee: 350 ml, core, cold
+steps: { beat: 8, layer: 18, cover: 6, chill: 4h }
+en:
+  title: Bolo de bolacha
+  aka: [Portuguese biscuit cake]
+  beat: "Beat {the butter+sugar} for {time}, until very pale and fluffy, then beat in two spoonfuls of {the coffee}, drop by drop."
+  layer: "Set a few of {the biscuit} aside. Dip the rest, one at a time, in {the coffee} and lay seven in a flower shape on a plate. Spread thinly with the filling and repeat."
+  cover: "Coat the top and sides with the remaining filling, and crumble the reserved pieces over it."
+  tips: "Dip for barely a second, or the layers will slump."
+es:
+  title: Bolo de bolacha
+  aka: [tarta de galletas portuguesa]
+  beat: "Bate {el butter+sugar} {time}, hasta que blanquee, y añade gota a gota dos cucharadas {del coffee}."
+  layer: "Reserva una parte pequeña {del biscuit}. Moja el resto en {el coffee}, pieza a pieza, y coloca siete en forma de flor en un plato. Unta una capa fina de relleno y repite."
+  cover: "Cubre con el relleno restante y desmenuza por encima lo reservado."
+  tips: "Moja apenas un segundo, o las capas se hunden."
+pt:
+  title: Bolo de bolacha
+  aka: [bolo de bolacha tradicional]
+  beat: "Bata {o butter+sugar} por {time}, até obter um creme claro e fofo, e junte gota a gota duas colheres {do coffee}."
+  layer: "Reserve uma pequena parte {do biscuit}. Passe o resto {pelo coffee}, aos poucos, e disponha sete unidades em flor num prato. Cubra com uma camada fina de creme e repita."
+  cover: "Revista o bolo com o creme restante e esfarele por cima o que reservou."
+  tips: "Molhe só por um segundo, ou as camadas abatem."
+fr:
+  title: Bolo de bolacha
+  aka: [gâteau de biscuits portugais]
+  beat: "Fouettez {le butter+sugar} {time}, jusqu'à ce que le mélange blanchisse, puis ajoutez goutte à goutte deux cuillerées {du coffee}."
+  layer: "Réservez une petite partie {du biscuit}. Trempez le reste dans {le coffee}, pièce par pièce, et disposez-en sept en fleur sur un plat. Étalez une fine couche de garniture et recommencez."
+  cover: "Masquez le gâteau du reste de garniture et émiettez dessus ce que vous avez réservé."
+  tips: "Trempez à peine une seconde, sinon les étages s'affaissent."
+de:
+  title: Bolo de bolacha
+  aka: [portugiesische Kekstorte]
+  beat: "{Den butter+sugar} {time} hell und luftig schlagen, dann zwei Löffel {vom coffee} tropfenweise unterrühren."
+  layer: "Einen kleinen Teil {vom biscuit} beiseitelegen. Den Rest einzeln in {den coffee} tauchen und je sieben als Blüte auf eine Platte legen. Dünn mit Creme bestreichen und so weiterschichten."
+  cover: "Die Torte mit der übrigen Creme einstreichen und die beiseitegelegten Stücke darüberbröseln."
+  tips: "Nur eine Sekunde eintauchen, sonst sacken die Schichten zusammen."
+it:
+  title: Bolo de bolacha
+  aka: [torta di biscotti portoghese]
+  beat: "Montate {il butter+sugar} per {time}, finché la crema è chiara e soffice, poi unite a gocce due cucchiai {del coffee}."
+  layer: "Tenete da parte una piccola parte {del biscuit}. Bagnate il resto {nel coffee}, un pezzo alla volta, e disponetene sette a fiore su un piatto. Spalmate un velo di crema e ripetete."
+  cover: "Rivestite con la crema rimasta e sbriciolate sopra i pezzi tenuti da parte."
+  tips: "Bagnate solo un secondo, o gli strati cedono."

@@ -1,0 +1,63 @@
+home: [PT, BR]
+family: soup
+classic: true
+serves: 4
+prep: 8
+aka: [canja, canja de galinha]
+items:
+  chicken: chicken-leg or chicken-pieces 600 g, core
+  rice: or soup-pasta 100 g
+  onion: 1, halved
+  carrot: 1, optional, diced-small
+  mint: or parsley 4 sprig, optional
+  water: 1.8 l
+  salt: 1.5 tsp
+steps: { simmer: 40, shred: 5, cook: 14, finish: 2 }
+en:
+  title: Canja
+  aka: [Portuguese chicken soup, Brazilian chicken and rice soup]
+  simmer: "Bring {the chicken+onion} slowly to the boil in {the water} with {the salt}. Skim and simmer half covered for {time}, until the meat comes away from the bone."
+  shred: "Strain the broth back into the pot. Shred the meat, discarding skin and bones."
+  cook: "Add {the rice+carrot} and simmer for up to {time}, until tender."
+  finish: "Return the meat and heat through.[ Put {the mint} in the bowls and ladle the soup over.]"
+  tips: "It thickens overnight, so loosen leftovers with water."
+es:
+  title: Canja
+  aka: [sopa de pollo portuguesa]
+  simmer: "Lleva despacio a ebullición {el chicken+onion} en {el water} con {el salt}. Espuma y cuece {time}, hasta que la carne se separe del hueso."
+  shred: "Cuela el caldo y devuélvelo a la olla. Desmenuza la carne, sin piel ni huesos."
+  cook: "Añade {el rice+carrot} y cuece hasta {time}, lo justo para que todo esté tierno."
+  finish: "Incorpora la carne y calienta.[ Pon {el mint} en los platos y sirve la sopa encima.]"
+  tips: "Espesa de un día para otro: aligérala con agua."
+pt:
+  title: Canja de galinha
+  aka: [canja de frango, sopa de galinha]
+  simmer: "Leve {o chicken+onion} a ferver devagar {no water}, com {o salt}. Retire a espuma e cozinhe em fogo baixo por {time}, até a carne se soltar dos ossos."
+  shred: "Coe o caldo de volta para a panela. Desfie a carne, sem pele nem ossos."
+  cook: "Junte {o rice+carrot} e cozinhe no máximo {time}, até tudo ficar macio."
+  finish: "Adicione a carne e deixe aquecer.[ Ponha {o mint} nos pratos e sirva a canja por cima.]"
+  tips: "Engrossa de um dia para o outro: acrescente água ao aquecer."
+fr:
+  title: Canja
+  aka: [soupe de poule portugaise]
+  simmer: "Portez doucement {le chicken+onion} à ébullition dans {le water} avec {le salt}. Écumez et laissez frémir {time}, jusqu'à ce que la chair se détache."
+  shred: "Filtrez le bouillon et remettez-le sur le feu. Effilochez la viande, sans peau ni os."
+  cook: "Ajoutez {le rice+carrot} et laissez cuire {time} au plus, jusqu'à ce que tout soit tendre."
+  finish: "Remettez la viande et réchauffez.[ Déposez {le mint} dans les assiettes et versez la soupe dessus.]"
+  tips: "Elle épaissit en une nuit : allongez-la d'eau."
+de:
+  title: Canja
+  aka: [portugiesische Hühnersuppe]
+  simmer: "{Den chicken+onion} {im water} mit {dem salt} langsam aufkochen. Abschäumen und {time} köcheln lassen, bis sich das Fleisch vom Knochen löst."
+  shred: "Den Sud durchsieben und zurück in den Topf gießen. Das Fleisch ohne Haut und Knochen zerzupfen."
+  cook: "{Den rice+carrot} darin höchstens {time} weich kochen."
+  finish: "Das Fleisch wieder erhitzen.[ {Den mint} in die Teller legen und die Suppe darüberschöpfen.]"
+  tips: "Über Nacht dickt die Suppe nach, dann mit Wasser verdünnen."
+it:
+  title: Canja
+  aka: [minestra di pollo portoghese]
+  simmer: "Portate piano a bollore {il chicken+onion} {nel water} con {il salt}. Schiumate e fate sobbollire {time}, finché la carne si stacca dall'osso."
+  shred: "Filtrate il brodo e rimettetelo in pentola. Sfilacciate la carne, senza pelle né ossa."
+  cook: "Unite {il rice+carrot} e cuocete al massimo {time}, finché tutto è tenero."
+  finish: "Rimettete la carne e scaldate.[ Mettete {il mint} nei piatti e versatevi la minestra.]"
+  tips: "In una notte si addensa: allungatela con acqua."

@@ -1,0 +1,70 @@
+home: [PT]
+family: stew
+classic: true
+serves: 8
+least: 4
+difficulty: medium
+prep: 25
+aka: [cozido à portuguesa, cozido português]
+items:
+  beef: beef-shin 800 g, core
+  pork: pork-rib or pork-belly 800 g, core
+  chorizo: 250 g
+  blood: black-pudding 200 g, optional
+  farinheira: 1, optional
+  cabbage: savoy-cabbage or cabbage 1 kg, core, wedges
+  potato: 900 g, peeled-halved
+  carrot: 4, peeled-halved
+  turnip: 2, optional, peeled-halved
+  rice: 300 g, optional
+  water: 3.5 l
+  salt: 3 tsp
+steps: { meats: 90, links: 20, veg: 30, finish: 15 }
+en:
+  title: Cozido à portuguesa
+  aka: [Portuguese boiled dinner]
+  meats: "Bring {the beef+pork} to the boil in {the water} with {the salt}. Skim, cover and simmer for {time}."
+  links: "Prick {the chorizo+blood+farinheira} and simmer in the pot for {time}. Lift out each meat as it becomes tender, and keep covered with a little broth."
+  veg: "Cook {the carrot+turnip+potato} in the broth for {time}, adding {the cabbage} halfway, until tender."
+  finish: "[Simmer {the rice}, covered, in twice its volume of the broth for {time}. ]Slice all the meats, warm them in the pot and arrange everything on a platter, moistened with broth."
+  tips: "Keep the leftover broth for the next day's soup."
+es:
+  title: Cocido portugués
+  aka: [cocido a la portuguesa]
+  meats: "Lleva a ebullición {el beef+pork} en {el water} con {el salt}. Espuma, tapa y cuece {time} a fuego suave."
+  links: "Pincha {el chorizo+blood+farinheira} y cuece {time} en la olla. Saca cada carne cuando esté tierna y reserva con un poco de caldo."
+  veg: "Cuece {el carrot+turnip+potato} en el caldo {time} y añade {el cabbage} a media cocción."
+  finish: "[Cuece {el rice} {time}, con tapa, en el doble de su volumen de caldo. ]Corta las carnes, caliéntalas en la olla y sirve todo en una fuente, con algo de caldo."
+  tips: "Guarda el caldo que sobre para la sopa del día siguiente."
+pt:
+  title: Cozido à portuguesa
+  aka: [cozido]
+  meats: "Leve {o beef+pork} a ferver {no water}, com {o salt}. Retire a espuma, tape e cozinhe em fogo baixo por {time}."
+  links: "Pique {o chorizo+blood+farinheira} com um palito e cozinhe na panela por {time}. Retire as carnes à medida que ficarem tenras e reserve com um pouco de caldo."
+  veg: "Cozinhe {o carrot+turnip+potato} no caldo por {time}, juntando {o cabbage} a meio do tempo."
+  finish: "[Cozinhe {o rice} por {time}, com tampa, no dobro do volume de caldo. ]Corte as carnes, aqueça-as na panela e disponha tudo numa travessa, regado com caldo."
+  tips: "Guarde o caldo que sobrar para a sopa do dia seguinte."
+fr:
+  title: Cozido à portuguesa
+  aka: [pot-au-feu portugais]
+  meats: "Portez {le beef+pork} à ébullition dans {le water} avec {le salt}. Écumez, couvrez et laissez frémir {time}."
+  links: "Piquez {le chorizo+blood+farinheira} et pochez {time} dans la marmite. Retirez chaque viande dès qu'elle est tendre et réservez avec un peu de bouillon."
+  veg: "Faites cuire {le carrot+turnip+potato} {time} dans le bouillon, en ajoutant {le cabbage} à mi-cuisson."
+  finish: "[Faites cuire {le rice} {time} à couvert dans deux fois son volume de bouillon. ]Tranchez les viandes, réchauffez-les et dressez le tout sur un plat, arrosé de bouillon."
+  tips: "Gardez le reste du bouillon pour la soupe du lendemain."
+de:
+  title: Cozido à portuguesa
+  aka: [portugiesischer Fleischeintopf]
+  meats: "{Den beef+pork} {im water} mit {dem salt} aufkochen, abschäumen und zugedeckt {time} köcheln lassen."
+  links: "{Den chorizo+blood+farinheira} einstechen und {time} mitziehen lassen. Jedes Stück herausnehmen, sobald es weich ist, und mit etwas Sud warm halten."
+  veg: "{Den carrot+turnip+potato} {time} im Sud garen, {den cabbage} nach der halben Zeit zugeben."
+  finish: "[{Den rice} zugedeckt im doppelten Volumen Sud {time} garen. ]Das Fleisch aufschneiden, im Topf erwärmen und alles mit etwas Sud auf einer Platte anrichten."
+  tips: "Der übrige Sud ergibt die Suppe für den nächsten Tag."
+it:
+  title: Cozido à portuguesa
+  aka: [bollito portoghese]
+  meats: "Portate a bollore {il beef+pork} {nel water} con {il salt}. Schiumate, coprite e fate sobbollire {time}."
+  links: "Bucherellate {il chorizo+blood+farinheira} e cuocete {time} nella pentola. Prelevate ogni carne quando è tenera e tenetela con poco brodo."
+  veg: "Lessate {il carrot+turnip+potato} nel brodo per {time}, unendo {il cabbage} a metà cottura."
+  finish: "[Cuocete {il rice} per {time}, con il coperchio, nel doppio del suo volume di brodo. ]Affettate le carni, scaldatele e disponete tutto su un vassoio, bagnando con il brodo."
+  tips: "Tenete il brodo avanzato per la minestra del giorno dopo."

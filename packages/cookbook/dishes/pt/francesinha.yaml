@@ -1,0 +1,70 @@
+home: [PT]
+family: sandwich
+classic: true
+serves: 2
+difficulty: medium
+prep: 10
+aka: [francesinha, francesinha à moda do Porto]
+items:
+  bread: sandwich-bread 4 slice, core
+  steak: thin-beef-steak 200 g, core
+  sausage: smoked-sausage or chorizo 100 g, halved-lengthwise
+  ham: 60 g
+  cheese: edam or gouda 200 g, core, sliced
+  beer: 330 ml
+  tomato: passata 100 ml, minor
+  stock: beef-stock 200 ml, minor
+  port: 2 tbsp, optional
+  onion: 0.5, minor, chopped
+  starch: cornstarch 1 tbsp, minor
+  hot: hot-sauce 1 tsp, optional
+  oil: 2 tbsp
+steps: { sauce: 4 + 20, thicken: 3, heat-oven: 220C, meats: 6, bake: 6 }
+en:
+  title: Francesinha
+  aka: [Porto sandwich]
+  sauce: "Brown {the onion} in half of {the oil} for {time}. Add {the tomato+beer+stock+port+hot} and simmer for {time2}."
+  thicken: "Blend smooth. Stir in {the starch}, slaked in cold water, and boil until it lightly coats a spoon."
+  meats: "Toast {the bread}. Brown {the sausage} in the rest of {the oil}, then sear {the steak} for a minute a side."
+  bake: "Make the sandwiches with {the ham+steak+sausage} in deep ovenproof plates and drape completely with {the cheese}. Bake for {time}, until melted, and flood with the boiling sauce."
+  serve: "With {fries}, and a fried {egg.sg} on top if you like."
+es:
+  title: Francesinha
+  aka: [sándwich de Oporto]
+  sauce: "Dora {el onion} en la mitad {del oil} {time}. Añade {el tomato+beer+stock+port+hot} y cuece {time2}."
+  thicken: "Tritura. Agrega {el starch}, tras diluir en agua fría, y hierve hasta que la salsa cubra apenas la cuchara."
+  meats: "Tuesta {el bread}. Dora {el sausage} en el resto {del oil} y marca {el steak} un minuto por lado."
+  bake: "Arma los sándwiches con {el ham+steak+sausage} en platos hondos de horno y cúbrelos del todo con {el cheese}. Hornea {time} y baña con la salsa hirviendo."
+  serve: "Con {fries} y, si quieres, un {egg.sg} frito encima."
+pt:
+  title: Francesinha
+  aka: [molho de francesinha, francesinha especial]
+  sauce: "Aloure {o onion} em metade {do oil} por {time}. Junte {o tomato+beer+stock+port+hot} e deixe apurar por {time2}."
+  thicken: "Triture o molho. Dissolva {o starch} em água fria, junte e ferva até cobrir de leve a colher."
+  meats: "Torre {o bread}. Aloure {o sausage} no resto {do oil} e passe {o steak} um minuto de cada lado."
+  bake: "Monte as francesinhas com {o ham+steak+sausage} em pratos fundos de forno e cubra-as por completo com {o cheese}. Leve ao forno por {time}, até derreter, e regue com o molho bem quente."
+  serve: "Com {fries} e, se quiser, um {egg.sg} estrelado por cima."
+fr:
+  title: Francesinha
+  aka: [croque-monsieur portugais]
+  sauce: "Faites dorer {le onion} {time} dans la moitié {du oil}. Ajoutez {le tomato+beer+stock+port+hot} et laissez mijoter {time2}."
+  thicken: "Mixez. Délayez {le starch} dans de l'eau froide, versez et faites bouillir jusqu'à ce que la sauce nappe à peine."
+  meats: "Toastez {le bread}. Dorez {le sausage} dans le reste {du oil}, puis saisissez {le steak} une minute par face."
+  bake: "Montez les sandwichs avec {le ham+steak+sausage} dans des assiettes creuses allant au four et enveloppez-les {de cheese}. Enfournez {time} et arrosez de sauce bouillante."
+  serve: "Avec {du fries} et, au choix, un {egg.sg} au plat."
+de:
+  title: Francesinha
+  aka: [Sandwich aus Porto]
+  sauce: "{Den onion} in der Hälfte {vom oil} {time} bräunen. {Den tomato+beer+stock+port+hot} zugeben und {time2} köcheln lassen."
+  thicken: "Pürieren. {Den starch} kalt anrühren, zugeben und kochen, bis die Sauce leicht bindet."
+  meats: "{Den bread} rösten. {Den sausage} im Rest {vom oil} bräunen, dann {den steak} pro Seite eine Minute braten."
+  bake: "Die Sandwiches mit {dem ham+steak+sausage} in tiefen ofenfesten Tellern stapeln und ganz mit {dem cheese} einhüllen. {time} überbacken und mit der kochend heißen Sauce übergießen."
+  serve: "Mit {fries} und nach Belieben einem gebratenen {egg.sg}."
+it:
+  title: Francesinha
+  aka: [panino di Porto]
+  sauce: "Dorate {il onion} in metà {del oil} per {time}. Unite {il tomato+beer+stock+port+hot} e fate sobbollire {time2}."
+  thicken: "Frullate. Stemperate {il starch} in acqua fredda, unite e bollite finché la salsa vela il cucchiaio."
+  meats: "Tostate {il bread}. Rosolate {il sausage} nel resto {del oil} e scottate {il steak} un minuto per lato."
+  bake: "Componete i sandwich con {il ham+steak+sausage} in piatti fondi da forno e avvolgeteli con {il cheese}. Infornate {time} e coprite di salsa bollente."
+  serve: "Con {fries} e, a piacere, un {egg.sg} al tegamino."

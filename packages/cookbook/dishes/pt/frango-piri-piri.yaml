@@ -1,0 +1,71 @@
+home: [PT, GB]
+family: grill
+classic: true
+serves: 4
+least: 4
+prep: 15
+aka: [frango piri-piri, frango de churrasco, frango da Guia, piri piri, peri peri]
+items:
+  chicken: whole-chicken 1.3 kg, core
+  chilli: birds-eye-chilli or red-chilli 4, core
+  garlic: 6 clove
+  lemon: 1, juiced
+  paprika: 1 tbsp, minor
+  bay: bay-leaf 2, optional
+  oil: olive-oil 6 tbsp
+  salt: 2 tsp
+steps: { paste: 5, marinate: 4h, grill: 40-45, brush: 5 }
+en:
+  title: Piri-piri chicken
+  aka: [peri-peri chicken, Portuguese chicken]
+  paste: "Blend {the chilli+garlic+paprika+salt+oil} with the juice of {the lemon}. Put a third aside in the fridge for the end."
+  marinate: "Cut {the chicken} along the backbone, press flat and slash the legs. Rub with the larger share of the paste[, add {the bay}] and chill for {time}."
+  grill: "Barbecue over medium coals for {time}, bone side down first and turning often, until the skin is charred in spots and the juices run clear at the thigh."
+  brush: "Simmer the reserved paste for a minute and brush it on with a clean brush. Rest for {time} and chop into pieces."
+  tips: "Without a barbecue, roast skin side up in a hot oven for about as long."
+  serve: "With {fries} and a salad of {tomato}."
+es:
+  title: Pollo piri-piri
+  aka: [pollo peri peri, pollo a la brasa portugués]
+  paste: "Tritura {el chilli+garlic+paprika+salt+oil} con el zumo {del lemon}. Guarda un tercio en la nevera para el final."
+  marinate: "Abre {el chicken} por el espinazo, aplana y haz cortes en los muslos. Unta con el resto del adobo[, añade {el bay}] y refrigera {time}."
+  grill: "Asa a brasa media {time}, primero por el lado del hueso y girando a menudo, hasta que la piel se tueste y el jugo del muslo salga transparente."
+  brush: "Hierve un minuto el adobo reservado y úntalo con un pincel limpio. Deja reposar {time} y trocea."
+  tips: "Sin parrilla, asa con la piel hacia arriba en horno fuerte, un tiempo parecido."
+  serve: "Con {fries} y ensalada de {tomato.sg}."
+pt:
+  title: Frango de churrasco com piri-piri
+  aka: [frango no churrasco, frango assado na brasa]
+  paste: "Triture {o chilli+garlic+paprika+salt+oil} com o suco {do lemon}. Guarde um terço na geladeira para o fim."
+  marinate: "Abra {o chicken} pelas costas, espalme e dê uns golpes nas coxas. Esfregue com o resto do tempero[, junte {o bay}] e deixe na geladeira por {time}."
+  grill: "Asse em brasas médias por {time}, primeiro do lado dos ossos e virando várias vezes, até a pele tostar e o líquido da coxa sair transparente."
+  brush: "Ferva um minuto o molho reservado e aplique com um pincel limpo. Deixe repousar por {time} e corte em pedaços."
+  tips: "Sem brasas, asse em forno bem quente, com a pele para cima, mais ou menos o mesmo tempo."
+  serve: "Com {fries} e salada de {tomato.sg}."
+fr:
+  title: Poulet piri-piri
+  aka: [poulet grillé à la portugaise, poulet portugais]
+  paste: "Mixez {le chilli+garlic+paprika+salt+oil} avec le jus {du lemon}. Réservez-en un tiers au frais pour la fin."
+  marinate: "Fendez {le chicken} par le dos, aplatissez et entaillez les cuisses. Enduisez du reste de marinade[, ajoutez {le bay}] et réfrigérez {time}."
+  grill: "Grillez {time} sur des braises modérées, côté os d'abord, en retournant souvent, jusqu'à ce que le jus de la cuisse soit clair."
+  brush: "Faites bouillir une minute la marinade réservée et appliquez-la avec un pinceau propre. Laissez reposer {time} et découpez."
+  tips: "Sans barbecue, faites rôtir à four chaud, peau dessus, à peu près aussi longtemps."
+  serve: "Avec {du fries} et une salade {de tomato}."
+de:
+  title: "Piri-Piri-{chicken}"
+  aka: [Piri-Piri-Hähnchen, Peri-Peri-Hähnchen]
+  paste: "{Den chilli+garlic+paprika+salt+oil} mit dem Saft {vom lemon} pürieren. Ein Drittel für den Schluss kalt stellen."
+  marinate: "{Den chicken} am Rückgrat aufschneiden, flach drücken und die Keulen einritzen. Mit der übrigen Paste einreiben[, {den bay} zugeben] und {time} kalt stellen."
+  grill: "Über mittlerer Glut {time} grillen, zuerst auf der Knochenseite, und oft wenden, bis an der Keule klarer Saft austritt."
+  brush: "Die beiseitegestellte Paste eine Minute kochen und mit einem sauberen Pinsel auftragen. {time} ruhen lassen und zerteilen."
+  tips: "Ohne Grill mit der Haut nach oben etwa ebenso lange im heißen Ofen braten."
+  serve: "Mit {fries} und {tomato~salat}."
+it:
+  title: Pollo piri-piri
+  aka: [pollo alla portoghese]
+  paste: "Frullate {il chilli+garlic+paprika+salt+oil} con il succo {del lemon}. Tenetene un terzo in frigorifero per la fine."
+  marinate: "Aprite {il chicken} lungo la schiena, appiattite e incidete le cosce. Spalmate con il resto della marinata[, unite {il bay}] e tenete al fresco {time}."
+  grill: "Grigliate {time} su brace media, prima dal lato delle ossa e girando spesso, finché dalla coscia esce un succo limpido."
+  brush: "Bollite un minuto la marinata tenuta da parte e stendetela con un pennello pulito. Fate riposare {time} e tagliate a pezzi."
+  tips: "Senza brace, arrostite in forno caldo con la pelle in alto, all'incirca per lo stesso tempo."
+  serve: "Con {fries} e insalata di {tomato}."

@@ -1,0 +1,61 @@
+home: [PT]
+family: custard
+serves: 6
+prep: 5
+aka: [leite-creme, leite-creme queimado]
+items:
+  milk: 1 l, core
+  yolk: egg-yolk 6, core
+  sugar: 200 g
+  starch: cornstarch 40 g
+  lemon: 1, minor
+  stick: cinnamon-stick 1, optional
+steps: { infuse: 8, mix: 3, thicken: 7 + 60, burn: 4 }
+en:
+  title: Leite-creme
+  aka: [Portuguese crème brûlée, Portuguese burnt custard]
+  infuse: "Heat {the milk+stick} with two strips of peel from {the lemon} until steaming, then strain."
+  mix: "Whisk {the yolk+starch} with two thirds of {the sugar}, and slowly whisk in the hot liquid."
+  thicken: "Stir over a low heat for {time}, until thick and just starting to bubble. Pour into shallow dishes and cool for {time2}."
+  burn: "Sprinkle with the rest of {the sugar} and caramelise with a blowtorch or a hot iron."
+  tips: "Burn the top just before serving, as it softens within the hour."
+es:
+  title: Leite-creme
+  aka: [crema quemada portuguesa]
+  infuse: "Calienta {el milk+stick} con dos tiras de piel {del lemon} hasta que humee, y cuela."
+  mix: "Bate {el yolk+starch} con dos tercios {del sugar} y añade poco a poco el líquido caliente."
+  thicken: "Remueve {time} a fuego suave, hasta que espese y asome el hervor. Reparte en platos bajos y deja enfriar {time2}."
+  burn: "Espolvorea el resto {del sugar} y quema con un soplete o una pala."
+  tips: "Quémala justo al servir, porque la costra se ablanda pronto."
+pt:
+  title: Leite-creme
+  aka: [leite creme caseiro]
+  infuse: "Aqueça {o milk+stick} com duas tiras de casca {do lemon} até fumegar, e coe."
+  mix: "Bata {o yolk+starch} com dois terços {do sugar} e junte o líquido quente em fio, mexendo sempre."
+  thicken: "Mexa em fogo baixo por {time}, até engrossar e começar a borbulhar. Distribua por taças baixas e deixe repousar por {time2}."
+  burn: "Polvilhe com o resto {do sugar} e queime com um ferro quente ou um maçarico."
+  tips: "Queime só na hora de servir, porque a crosta amolece depressa."
+fr:
+  title: Leite-creme
+  aka: [crème brûlée portugaise]
+  infuse: "Chauffez {le milk+stick} avec deux rubans de zeste {du lemon} jusqu'au frémissement, puis filtrez."
+  mix: "Fouettez {le yolk+starch} avec les deux tiers {du sugar} et versez le liquide chaud en filet."
+  thicken: "Faites épaissir {time} à feu doux en remuant, jusqu'au premier bouillon. Versez dans des coupelles et laissez refroidir {time2}."
+  burn: "Saupoudrez du reste {du sugar} et caramélisez au chalumeau ou au fer."
+  tips: "Caramélisez au dernier moment, la croûte ramollit vite."
+de:
+  title: Leite-creme
+  aka: [portugiesische Crème brûlée]
+  infuse: "{Den milk+stick} mit zwei Streifen Schale {vom lemon} erhitzen, bis es dampft, und durchsieben."
+  mix: "{Den yolk+starch} mit zwei Dritteln {vom sugar} verrühren und die heiße Flüssigkeit langsam unterschlagen."
+  thicken: "Bei kleiner Hitze {time} rühren, bis die Creme dick ist und gerade aufpufft. In flache Schalen füllen und {time2} abkühlen lassen."
+  burn: "Mit dem Rest {vom sugar} bestreuen und mit dem Brenner karamellisieren."
+  tips: "Erst kurz vor dem Servieren abflämmen, die Kruste weicht schnell auf."
+it:
+  title: Leite-creme
+  aka: [crema bruciata portoghese]
+  infuse: "Scaldate {il milk+stick} con due strisce di scorza {del lemon} finché fuma, poi filtrate."
+  mix: "Sbattete {il yolk+starch} con due terzi {del sugar} e unite a filo il liquido caldo."
+  thicken: "Addensate {time} a fuoco basso, mescolando, fino al primo bollore. Versate in cocotte basse e fate raffreddare {time2}."
+  burn: "Cospargete con il resto {del sugar} e caramellate con il cannello."
+  tips: "Caramellate all'ultimo, perché la crosta si ammorbidisce presto."

@@ -1,0 +1,50 @@
+home: [PT]
+family: vegetables
+serves: 4
+prep: 8
+aka: [migas de couve, migas de broa, migas à beirã, migas com feijão-frade]
+items:
+  greens: collard-greens or kale 300 g, core, shredded
+  bread: 250 g, core, stale
+  beans: black-eyed-pea 300 g, drained
+  garlic: 4 clove, minor, chopped-fine
+  oil: olive-oil 7 tbsp
+  salt: 0.75 tsp
+steps: { blanch: 5, fry: 5, toss: 4 }
+en:
+  title: Portuguese migas with greens
+  blanch: "Boil {the greens} for {time}, until just tender, and drain. Crumble {the bread} coarsely."
+  fry: "Warm {the garlic} in {the oil} in a wide pan, add the crumbs and stir over a medium heat for {time}, until lightly toasted."
+  toss: "Add {the greens+beans+salt} and toss for {time}, until hot, moist and loose."
+  tips: "Broa, the dense Portuguese maize loaf, is the one to use if you can find it."
+es:
+  title: Migas portuguesas con verdura
+  blanch: "Hierve {el greens} {time} y escurre. Desmenuza {el bread} en migas gruesas."
+  fry: "Calienta {el garlic} en {el oil} en una sartén amplia, añade las migas y remueve {time} a fuego medio, hasta tostarlas un poco."
+  toss: "Agrega {el greens+beans+salt} y saltea {time}, hasta que todo esté caliente, jugoso y suelto."
+  tips: "Si la encuentras, usa broa, la hogaza densa portuguesa."
+pt:
+  title: Migas de couve com broa
+  aka: [migas, migas de couve e feijão]
+  blanch: "Escalde {o greens} por {time} e escorra. Esfarele {o bread} grosseiramente."
+  fry: "Aqueça {o garlic} {no oil} em uma frigideira larga, junte as migalhas e mexa em fogo médio por {time}, até tostarem de leve."
+  toss: "Envolva {o greens+beans+salt} e salteie por {time}, até as migas ficarem quentes, úmidas e soltas."
+  tips: "O ideal é broa de milho da véspera, sem a côdea."
+fr:
+  title: Migas portugaises au chou
+  blanch: "Faites bouillir {le greens} {time} et égouttez. Émiettez grossièrement {le bread}."
+  fry: "Chauffez {le garlic} dans {le oil}, dans une sauteuse, ajoutez les miettes et faites-les blondir {time} à feu moyen."
+  toss: "Ajoutez {le greens+beans+salt} et faites sauter {time}, jusqu'à ce que tout soit chaud et moelleux."
+  tips: "Si vous en trouvez, prenez de la broa, la miche dense du Portugal."
+de:
+  title: Portugiesische Migas
+  blanch: "{Den greens} {time} knapp gar kochen und abgießen. {Den bread} grob zerbröseln."
+  fry: "{Den garlic} in einer großen Pfanne {im oil} erwärmen und die Krümel darin bei mittlerer Hitze {time} leicht rösten."
+  toss: "{Den greens+beans+salt} zugeben und {time} schwenken, bis alles heiß, saftig und locker ist."
+  tips: "Am besten passt Broa, der dichte portugiesische Maislaib."
+it:
+  title: Migas portoghesi al cavolo
+  blanch: "Lessate {il greens} per {time} e scolate. Sbriciolate grossolanamente {il bread}."
+  fry: "Scaldate {il garlic} {nel oil} in una padella larga, unite le briciole e tostatele {time} a fuoco medio."
+  toss: "Aggiungete {il greens+beans+salt} e saltate {time}, finché tutto è caldo, umido e sgranato."
+  tips: "Se la trovate, usate la broa, la compatta pagnotta portoghese."

@@ -1,0 +1,60 @@
+home: [PT, BR]
+family: fritter
+classic: true
+serves: 6
+difficulty: medium
+prep: 10
+aka: [pastéis de bacalhau, bolinhos de bacalhau, bolinho de bacalhau]
+items:
+  cod: salt-cod 350 g, core, desalted
+  potato: 450 g, core, unpeeled
+  egg: 3
+  onion: 0.5, chopped-fine
+  parsley: 3 tbsp, minor, chopped-fine
+  pepper: to-taste
+  oil: for-frying
+steps: { boil-until-tender: "25, of potato", poach: "8, during", mix: 15, heat-frying-oil: "5, 180C, of oil", fry: 4 + 8 }
+en:
+  title: Portuguese salt cod fritters
+  aka: [salt cod cakes, cod croquettes]
+  poach: "Simmer {the cod} for {time}. Skin and bone it, then rub hard inside a tea towel until it falls into fine threads."
+  mix: "Peel and mash {the potato}. Mix with {the cod+onion+parsley+pepper}, then beat in {the egg} gradually, keeping the mixture firm. Shape into ovals between two spoons."
+  fry: "Fry a few at a time for {time}, turning, until deep golden. Drain on kitchen paper."
+  tips: "A wet mixture bursts in the pan, so let everything steam dry before mixing."
+es:
+  title: Buñuelos de bacalao portugueses
+  aka: [bolitas de bacalao]
+  poach: "Cuece {el cod} {time}. Quita piel y espinas y frota dentro de un paño hasta obtener hebras finas."
+  mix: "Pela y aplasta {el potato}. Mezcla con {el cod+onion+parsley+pepper} y añade {el egg} poco a poco, sin que la masa pierda firmeza. Forma óvalos con dos cucharas."
+  fry: "Fríe por tandas {time}, girándolos, hasta que estén bien dorados. Escurre sobre papel de cocina."
+  tips: "Una masa húmeda revienta al freír: deja que todo pierda el vapor antes de mezclar."
+pt:
+  title: Bolinhos de bacalhau
+  aka: [pastel de bacalhau]
+  poach: "Cozinhe {o cod} em água por {time}. Retire a pele e as espinhas e esfregue dentro de um pano até ficar em fios."
+  mix: "Descasque e esmague {o potato}. Misture com {o cod+onion+parsley+pepper} e junte {o egg} aos poucos, mantendo a massa firme. Molde com duas colheres."
+  fry: "Frite poucos de cada vez por {time}, virando, até ficarem bem dourados. Escorra em papel-toalha."
+  tips: "Massa úmida abre na fritura: deixe sair todo o vapor antes de misturar."
+pt-PT:
+  title: Pastéis de bacalhau
+fr:
+  title: Beignets de morue portugais
+  aka: [croquettes de morue]
+  poach: "Pochez {le cod} {time}. Ôtez peau et arêtes, puis frottez dans un torchon pour obtenir de fins filaments."
+  mix: "Pelez et écrasez {le potato}. Mélangez avec {le cod+onion+parsley+pepper} et ajoutez {le egg} peu à peu, en gardant une pâte ferme. Formez des quenelles à deux cuillères."
+  fry: "Faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient bien dorées. Égouttez."
+  tips: "Une pâte humide éclate à la friture : laissez la vapeur s'échapper avant de mélanger."
+de:
+  title: Portugiesische Stockfischbällchen
+  aka: [Stockfischkroketten]
+  poach: "{Den cod} {time} sanft kochen. Haut und Gräten entfernen und in einem Küchentuch zu feinen Fasern reiben."
+  mix: "{Den potato} pellen und zerdrücken. Mit {dem cod+onion+parsley+pepper} mischen und {den egg} nach und nach einarbeiten, die Masse soll fest bleiben. Mit zwei Löffeln Nocken formen."
+  fry: "Portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
+  tips: "Feuchte Masse platzt beim Frittieren, deshalb alles gut ausdampfen lassen."
+it:
+  title: Crocchette di baccalà portoghesi
+  aka: [polpette di baccalà portoghesi]
+  poach: "Lessate {il cod} per {time}. Togliete pelle e lische e strofinate in un canovaccio fino ad avere fili sottili."
+  mix: "Pelate e schiacciate {il potato}. Mescolate con {il cod+onion+parsley+pepper} e unite {il egg} poco alla volta, mantenendo il composto sodo. Formate quenelle con due cucchiai."
+  fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e scolate su carta da cucina."
+  tips: "Un impasto umido si apre in frittura: fate evaporare bene tutto prima di mescolare."

@@ -1,0 +1,55 @@
+home: [PT]
+family: fritter
+serves: 4
+prep: 6
+aka: [peixinhos da horta]
+items:
+  beans: green-bean or runner-bean 400 g, core, trimmed
+  flour: or gluten-free-flour 150 g, core
+  egg: 1, optional
+  water: sparkling-water or water 180 ml, ice-cold
+  oil: for-frying
+  salt: 0.75 tsp
+steps: { blanch: 6, batter: 3, heat-frying-oil: "5, 180C, of oil, during", fry: 3 + 6 }
+en:
+  title: Peixinhos da horta
+  aka: [Portuguese green bean fritters, Portuguese tempura green beans]
+  blanch: "Boil {the beans} for {time}, until barely tender. Cool in cold water and dry well."
+  batter: "Whisk {the flour+salt+egg} with enough of {the water} to make a batter that coats a spoon."
+  fry: "Dip the pods, singly or in pairs, and fry in batches for {time}, until golden and crisp. Drain on kitchen paper."
+  tips: "Batter slides off damp pods, so dry them in a cloth."
+es:
+  title: Peixinhos da horta
+  aka: [judías verdes rebozadas, ejotes rebozados]
+  blanch: "Hierve {el beans} {time}, dejando un punto firme. Enfría en agua y seca bien."
+  batter: "Bate {el flour+salt+egg} con la cantidad {del water} necesaria para que la masa cubra la cuchara."
+  fry: "Reboza las vainas, de una en una o por pares, y fríe por tandas {time}, hasta que estén doradas. Escurre sobre papel de cocina."
+  tips: "Si están húmedas, la masa resbala: sécalas con un paño."
+pt:
+  title: Peixinhos da horta
+  aka: [feijão-verde frito, vagem empanada]
+  blanch: "Cozinhe {o beans} em água por {time}, sem deixar amolecer demais. Passe por água fria e seque bem."
+  batter: "Bata {o flour+salt+egg}, juntando {o water} aos poucos, até obter um polme que cubra a colher."
+  fry: "Passe as tiras pelo polme, uma a uma ou aos pares, e frite poucas de cada vez por {time}, até dourarem. Escorra em papel-toalha."
+  tips: "O polme não agarra se houver umidade: seque tudo num pano."
+fr:
+  title: Peixinhos da horta
+  aka: [beignets de haricots verts]
+  blanch: "Faites bouillir {le beans} {time}, en gardant du croquant. Rafraîchissez et séchez bien."
+  batter: "Fouettez {le flour+salt+egg} en versant {le water} peu à peu, jusqu'à ce que la pâte nappe la cuillère."
+  fry: "Trempez-y les gousses, seules ou par deux, et faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient dorées. Égouttez."
+  tips: "La pâte glisse sur des gousses humides : séchez-les dans un torchon."
+de:
+  title: Peixinhos da horta
+  aka: [grüne Bohnen im Backteig]
+  blanch: "{Den beans} {time} knapp gar kochen, kalt abschrecken und gut trocknen."
+  batter: "{Den flour+salt+egg} mit so viel {vom water} verrühren, dass der Teig einen Löffel überzieht."
+  fry: "Die Schoten einzeln oder paarweise eintauchen und portionsweise {time} goldgelb frittieren. Auf Küchenpapier abtropfen lassen."
+  tips: "An feuchten Schoten haftet der Teig nicht."
+it:
+  title: Peixinhos da horta
+  aka: [fagiolini in pastella]
+  blanch: "Lessate {il beans} per {time}, al dente. Raffreddate in acqua e asciugate bene."
+  batter: "Sbattete {il flour+salt+egg} versando {il water} poco alla volta, finché la pastella vela il cucchiaio."
+  fry: "Immergete i baccelli, singoli o in coppia, e friggetene pochi alla volta per {time}, fino a doratura. Scolate su carta da cucina."
+  tips: "Sui baccelli umidi la pastella scivola: asciugateli con un telo."

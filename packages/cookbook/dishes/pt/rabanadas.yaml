@@ -1,0 +1,63 @@
+home: [PT, BR]
+family: toast
+classic: true
+serves: 4
+prep: 4
+aka: [rabanadas, rabanada, fatias douradas]
+items:
+  bread: baguette or bread 250 g, core, stale
+  milk: 450 ml, core
+  egg: 3, core, beaten
+  sugar: 120 g
+  lemon: 1, optional
+  cinnamon: 2 tsp, minor
+  oil: 250 ml
+steps: { warm: 4, dip: 6, fry: 2 + 10, coat: 2 }
+en:
+  title: Rabanadas
+  aka: [Portuguese French toast, Brazilian French toast]
+  warm: "Warm {the milk} with a third of {the sugar}[ and a strip of peel from {the lemon}], without boiling, and pour into a wide dish."
+  dip: "Cut {the bread} into {2 cm} slices. Soak each briefly, let it drip, then turn it in {the egg}."
+  fry: "Fry in batches in {the oil} over a medium heat for {time} a side, until golden. Drain on kitchen paper."
+  coat: "Turn in the rest of {the sugar} mixed with {the cinnamon}."
+  tips: "A loaf two days old soaks through without falling apart."
+es:
+  title: Rabanadas portuguesas
+  aka: [torrijas portuguesas]
+  warm: "Calienta {el milk} con un tercio {del sugar}[ y una tira de piel {del lemon}], sin hervir, y pasa a una fuente."
+  dip: "Corta {el bread} en rebanadas de {2 cm}. Empápalas un momento, escúrrelas y pásalas por {el egg}."
+  fry: "Fríelas por tandas en {el oil} a fuego medio, {time} por lado, hasta que se doren. Escurre sobre papel de cocina."
+  coat: "Pásalas por el resto {del sugar} con {el cinnamon}."
+  tips: "Con una pieza de hace dos días se empapan sin romperse."
+pt:
+  title: Rabanadas
+  aka: [rabanadas de Natal, rabanadas de leite, fatias paridas]
+  warm: "Aqueça {o milk} com um terço {do sugar}[ e uma tira de casca {do lemon}], sem ferver, e passe para um prato fundo."
+  dip: "Corte {o bread} em fatias de {2 cm}. Embeba-as por instantes, deixe escorrer e passe-as {pelo egg}."
+  fry: "Frite poucas de cada vez {no oil}, em fogo médio, por {time} de cada lado, até dourarem. Escorra em papel-toalha."
+  coat: "Passe-as pelo resto {do sugar} com {o cinnamon}."
+  tips: "Com pão de dois dias, as fatias ensopam sem se desfazer."
+fr:
+  title: Rabanadas
+  aka: [pain perdu portugais]
+  warm: "Chauffez {le milk} avec un tiers {du sugar}[ et un ruban de zeste {du lemon}], sans bouillir, et versez dans un plat."
+  dip: "Coupez {le bread} en tranches de {2 cm}. Imbibez-les un instant, égouttez-les et passez-les dans {le egg}."
+  fry: "Faites-les frire en plusieurs fois dans {le oil} à feu moyen, {time} par face. Égouttez."
+  coat: "Roulez-les dans le reste {du sugar} avec {le cinnamon}."
+  tips: "Des tranches de l'avant-veille s'imbibent sans se défaire."
+de:
+  title: Rabanadas
+  aka: [portugiesische Arme Ritter]
+  warm: "{Den milk} mit einem Drittel {vom sugar}[ und einem Streifen Schale {vom lemon}] erwärmen und in eine flache Schale gießen."
+  dip: "{Den bread} in Scheiben von {2 cm} schneiden. Kurz einweichen, abtropfen lassen und in {dem egg} wenden."
+  fry: "Portionsweise {im oil} bei mittlerer Hitze pro Seite {time} goldbraun ausbacken. Auf Küchenpapier abtropfen lassen."
+  coat: "Im Rest {vom sugar} mit {dem cinnamon} wenden."
+  tips: "Zwei Tage alte Scheiben saugen sich voll, ohne zu zerfallen."
+it:
+  title: Rabanadas
+  aka: [pane fritto dolce portoghese]
+  warm: "Scaldate {il milk} con un terzo {del sugar}[ e una striscia di scorza {del lemon}], senza bollire, e versate in un piatto fondo."
+  dip: "Tagliate {il bread} a fette di {2 cm}. Inzuppatele un attimo, sgocciolatele e passatele {nel egg}."
+  fry: "Friggetene poche alla volta {nel oil} a fuoco medio, {time} per lato. Scolate su carta da cucina."
+  coat: "Passatele nel resto {del sugar} con {il cinnamon}."
+  tips: "Le fette di due giorni si inzuppano senza rompersi."

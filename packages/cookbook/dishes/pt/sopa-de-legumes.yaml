@@ -1,0 +1,54 @@
+home: [PT]
+family: soup
+classic: true
+serves: 6
+prep: 15
+aka: [sopa de legumes à portuguesa]
+items:
+  potato: 350 g, core, peeled-chunks
+  carrot: 3, core, peeled-chunks
+  pumpkin: or zucchini 350 g, peeled-chunks
+  onion: 1, quartered
+  turnip: 1, optional, peeled-chunks
+  greens: cabbage or spinach 200 g, shredded
+  water: 1.6 l
+  oil: olive-oil 3 tbsp
+  salt: 1.5 tsp
+steps: { boil: 25, blend: 3, finish: 8 }
+en:
+  title: Portuguese vegetable soup
+  boil: "Simmer {the potato+carrot+pumpkin+onion+turnip} in {the water} with {the salt}, covered, for {time}, until very soft."
+  blend: "Blend until silky, thinning with hot water if needed, and bring back to the boil."
+  finish: "Add {the greens} and cook for up to {time}, until tender. Stir in {the oil} off the heat."
+  tips: "The oil goes in raw, at the end, so that you can taste it."
+es:
+  title: Sopa de verduras portuguesa
+  boil: "Cuece {el potato+carrot+pumpkin+onion+turnip} en {el water} con {el salt} {time}, con tapa, hasta que todo esté muy tierno."
+  blend: "Tritura bien, aligera con agua caliente si hace falta y lleva de nuevo a ebullición."
+  finish: "Añade {el greens} y cuece hasta {time}, lo justo para ablandar las hojas. Agrega {el oil} fuera del fuego."
+  tips: "El aceite va en crudo, al final, para que se note."
+pt:
+  title: Sopa de legumes à portuguesa
+  aka: [sopa de legumes, sopa de hortaliça, sopa de couve]
+  boil: "Cozinhe {o potato+carrot+pumpkin+onion+turnip} {no water}, com {o salt}, por {time}, com tampa, até tudo ficar bem macio."
+  blend: "Triture até ficar aveludado, junte água quente se for preciso e deixe levantar fervura."
+  finish: "Adicione {o greens} e cozinhe no máximo {time}, até as folhas ficarem tenras. Regue com {o oil} fora do fogo."
+  tips: "O azeite entra cru, no fim, para se sentir o sabor."
+fr:
+  title: Soupe de légumes portugaise
+  boil: "Faites cuire {le potato+carrot+pumpkin+onion+turnip} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que tout soit très tendre."
+  blend: "Mixez finement, allongez d'eau chaude au besoin et ramenez à ébullition."
+  finish: "Ajoutez {le greens} et laissez cuire {time} au plus, pour attendrir les feuilles. Versez {le oil} hors du feu."
+  tips: "L'huile s'ajoute crue, à la fin, pour qu'on la sente."
+de:
+  title: Portugiesische Gemüsesuppe
+  boil: "{Den potato+carrot+pumpkin+onion+turnip} {im water} mit {dem salt} zugedeckt {time} sehr weich kochen."
+  blend: "Samtig pürieren, bei Bedarf mit heißem Wasser verdünnen und wieder aufkochen."
+  finish: "{Den greens} darin höchstens {time} weich garen. Neben dem Herd {den oil} einrühren."
+  tips: "Das Öl kommt erst zum Schluss dazu, damit man es schmeckt."
+it:
+  title: Zuppa di verdure portoghese
+  boil: "Lessate {il potato+carrot+pumpkin+onion+turnip} {nel water} con {il salt} per {time}, con il coperchio, finché tutto è tenerissimo."
+  blend: "Frullate finemente, allungate con acqua calda se serve e riportate a bollore."
+  finish: "Unite {il greens} e cuocete al massimo {time}, finché le foglie sono tenere. Aggiungete {il oil} a fuoco spento."
+  tips: "L'olio va a crudo, alla fine, perché si senta."
