@@ -1,6 +1,5 @@
 home: [ES]
 family: custard
-classic: true
 serves: 4
 prep: 5
 aka: [crema catalana, crema cremada]

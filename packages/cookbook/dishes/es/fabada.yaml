@@ -1,6 +1,5 @@
 home: [ES]
 family: beans
-classic: true
 serves: 6
 prep: 5
 aka: [fabada, fabada asturiana]

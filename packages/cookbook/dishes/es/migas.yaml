@@ -1,6 +1,5 @@
 home: [ES]
 family: saute
-classic: true
 serves: 4
 prep: 12
 aka: [migas, migas de pan, migas extremeñas, migas manchegas]

@@ -1,6 +1,5 @@
 home: [ES]
 family: vegetables
-classic: true
 serves: 4
 prep: 15
 aka: [pisto, pisto manchego]

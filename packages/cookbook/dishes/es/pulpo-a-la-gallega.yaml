@@ -1,6 +1,5 @@
 home: [ES]
 family: seafood
-classic: true
 serves: 4
 least: 2
 prep: 5

@@ -1,6 +1,5 @@
 home: [ES]
 family: soup
-classic: true
 serves: 4
 prep: 8
 aka: [salmorejo, salmorejo cordobés]

@@ -1,6 +1,5 @@
 home: [ES]
 family: cheesecake
-classic: true
 serves: 8
 prep: 5
 aka: [tarta de queso vasca, San Sebastián cheesecake]

@@ -1,6 +1,5 @@
 home: [ES]
 family: dessert
-classic: true
 serves: 4
 prep: 5
 aka: [torrijas, torrejas]

@@ -1,6 +1,5 @@
 home: [MX]
 family: braise
-classic: true
 serves: 6
 prep: 12
 aka: [cochinita pibil, cochinita]

@@ -1,6 +1,5 @@
 home: [MX, US]
 family: eggs
-classic: true
 serves: 2
 prep: 5
 aka: [huevos rancheros]

@@ -1,6 +1,5 @@
 home: [MX, US]
 family: soup
-classic: true
 serves: 4
 prep: 8
 aka: [sopa de tortilla, sopa azteca]

@@ -1,6 +1,5 @@
 home: [MX, US]
 family: braise
-classic: true
 serves: 4
 prep: 8
 aka: [tinga, tinga de pollo]
