@@ -1,6 +1,5 @@
 home: [BR]
 family: cutlet
-classic: true
 serves: 4
 prep: 10
 aka: [bife à parmegiana, filé à parmegiana]

@@ -1,6 +1,5 @@
 home: [BR]
 family: steak
-classic: true
 serves: 4
 prep: 8
 aka: [bife acebolado]
@@ -19,27 +18,27 @@ en:
   aka: [Brazilian steak and onions, steak with onions]
   season: "Pat {the steak} dry and rub with {the garlic+salt+pepper}."
   sear: "Heat {the oil} in a heavy frying pan until very hot. Fry the meat in batches, without moving it, for {time} a side. Keep on a warm plate."
-  onions: "Add {the onion+butter+vinegar} and a splash of water. Stir for {time}, scraping up the browned bits, until golden. Add the resting juices and spoon over the meat."
+  onions: "Add {the onion+butter+vinegar}, plus a splash of water. Stir for {time}, scraping up the browned bits, until golden. Add the resting juices and spoon over the meat."
   serve: "With {rice}, {beans} and {fries}."
 es:
   title: Bife acebolado
   aka: [bistec encebollado brasileño]
   season: "Seca {el steak} y frota con {el garlic+salt+pepper}."
   sear: "Calienta mucho {el oil} en una sartén gruesa. Dora la carne por tandas, sin moverla, {time} por lado. Reserva en un plato caliente."
-  onions: "Añade {el onion+butter+vinegar} y un chorrito de agua. Remueve {time}, raspando el fondo, hasta que tome color. Agrega el jugo del plato y reparte sobre la carne."
+  onions: "Añade {el onion+butter+vinegar}, más un chorrito de agua. Remueve {time}, raspando el fondo, hasta que tome color. Agrega el jugo del plato y reparte sobre la carne."
   serve: "Con {rice}, {beans} y {fries}."
 pt:
   title: Bife acebolado
   aka: [bife com cebola, contrafilé acebolado]
   season: "Seque {o steak} e tempere com {o garlic+salt+pepper}."
   sear: "Aqueça bem {o oil} em uma frigideira pesada. Frite a carne aos poucos, sem mexer, por {time} de cada lado. Reserve em um prato quente."
-  onions: "Junte {o onion+butter+vinegar} e um pouco de água. Mexa por {time}, raspando o fundo, até dourar. Acrescente o caldinho do prato e espalhe sobre a carne."
+  onions: "Junte {o onion+butter+vinegar}, mais um pouco de água. Mexa por {time}, raspando o fundo, até dourar. Acrescente o caldinho do prato e espalhe sobre a carne."
   serve: "Com {rice}, {beans} e {fries}."
 fr:
   title: Steak aux oignons à la brésilienne
   season: "Épongez {le steak} et frottez avec {le garlic+salt+pepper}."
   sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez la viande en plusieurs fois, {time} par face, sans la bouger. Réservez au chaud."
-  onions: "Ajoutez {le onion+butter+vinegar} et un filet d'eau. Faites dorer {time} en grattant les sucs. Ajoutez le jus de repos et versez sur la viande."
+  onions: "Ajoutez {le onion+butter+vinegar} ainsi qu'un filet d'eau. Faites dorer {time} en grattant les sucs. Ajoutez le jus de repos et versez sur la viande."
   serve: "Avec {du rice}, {du beans} et {du fries}."
 de:
   title: Brasilianisches Zwiebelsteak
@@ -51,5 +50,5 @@ it:
   title: Bistecca con cipolle alla brasiliana
   season: "Asciugate {il steak} e condite con {il garlic+salt+pepper}."
   sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate la carne in più riprese, {time} per lato, senza muoverla. Tenete in caldo."
-  onions: "Unite {il onion+butter+vinegar} e un goccio d'acqua. Fate dorare {time}, staccando il fondo. Aggiungete il succo del piatto e versate sulla carne."
+  onions: "Unite {il onion+butter+vinegar}, più un goccio d'acqua. Fate dorare {time}, staccando il fondo. Aggiungete il succo del piatto e versate sulla carne."
   serve: "Con {rice}, {beans} e {fries}."

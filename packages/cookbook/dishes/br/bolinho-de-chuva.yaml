@@ -1,6 +1,5 @@
 home: [BR]
 family: doughnut
-classic: true
 serves: 6
 prep: 3
 aka: [bolinho de chuva, bolinhos de chuva]

@@ -1,6 +1,5 @@
 home: [BR]
 family: braise
-classic: true
 serves: 4
 prep: 15
 aka: [carne de panela, carne de panela com batata]

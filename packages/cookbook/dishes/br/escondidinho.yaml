@@ -1,6 +1,5 @@
 home: [BR]
 family: casserole
-classic: true
 serves: 6
 prep: 20
 aka: [escondidinho, escondidinho de carne moída, escondidinho de mandioca]
@@ -19,43 +18,43 @@ steps: { boil-until-tender: "30, of root", filling: "15, during", heat-oven: 200
 en:
   title: Escondidinho
   aka: [Brazilian shepherd's pie, cassava shepherd's pie]
-  filling: "Brown {the meat} in {the oil} over a high heat. Add {the onion+garlic+tomato} and half of {the salt}, and cook until thick and cooked through."
-  mash: "Mash {the root} while hot, removing any tough fibres. Beat in {the butter+milk} and the rest of {the salt}."
+  filling: "Brown {the meat} in {the oil} over a high heat. Add {the onion+garlic+tomato}, plus half of {the salt}, and cook until thick and cooked through."
+  mash: "Mash {the root} while hot, removing any tough fibres. Beat in {the butter+milk}, plus the rest of {the salt}."
   bake: "Spread half of the mash in an ovenproof dish, add the filling and hide it under the rest.[ Scatter with {the cheese}.] Bake for {time}, until golden."
   tips: "Keep the mash soft, as it firms up in the oven."
 es:
   title: Escondidinho
   aka: [pastel de yuca brasileño]
-  filling: "Dora {el meat} en {el oil} a fuego fuerte. Añade {el onion+garlic+tomato} y la mitad {del salt}, y cocina hasta que el relleno esté espeso y bien hecho."
-  mash: "Aplasta {el root} en caliente, retirando las fibras duras. Mezcla con {el butter+milk} y el resto {del salt}."
+  filling: "Dora {el meat} en {el oil} a fuego fuerte. Añade {el onion+garlic+tomato}, más la mitad {del salt}, y cocina hasta que el relleno esté espeso y bien hecho."
+  mash: "Aplasta {el root} en caliente, retirando las fibras duras. Mezcla con {el butter+milk}, más el resto {del salt}."
   bake: "Extiende la mitad del puré en una fuente de horno, añade el relleno y cubre con el resto.[ Reparte {el cheese}.] Hornea {time}, hasta que se dore."
   tips: "Deja el puré blando, porque se endurece en el horno."
 pt:
   title: Escondidinho de carne
   aka: [escondidinho de macaxeira, escondidinho de aipim, escondidinho de batata]
-  filling: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+tomato} e metade {do salt} e refogue até o recheio ficar bem cozido e sem caldo."
-  mash: "Amasse {o root} ainda quente, retirando as fibras duras. Misture {o butter+milk} e o resto {do salt}."
+  filling: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+tomato}, mais metade {do salt} e refogue até o recheio ficar bem cozido e sem caldo."
+  mash: "Amasse {o root} ainda quente, retirando as fibras duras. Misture {o butter+milk}, mais o resto {do salt}."
   bake: "Espalhe metade do purê em um refratário, ponha o recheio e esconda com o restante.[ Cubra com {o cheese}.] Asse por {time}, até dourar."
   tips: "Deixe o purê bem cremoso, pois ele firma no forno."
 fr:
   title: Escondidinho
   aka: [parmentier brésilien, parmentier de manioc]
-  filling: "Faites dorer {le meat} dans {le oil} à feu vif. Ajoutez {le onion+garlic+tomato} et la moitié {du salt}, et laissez réduire jusqu'à cuisson complète."
-  mash: "Écrasez {le root} à chaud en ôtant les fibres dures. Incorporez {le butter+milk} et le reste {du salt}."
+  filling: "Faites dorer {le meat} dans {le oil} à feu vif. Ajoutez {le onion+garlic+tomato} ainsi que la moitié {du salt}, et laissez réduire jusqu'à cuisson complète."
+  mash: "Écrasez {le root} à chaud en ôtant les fibres dures. Incorporez {le butter+milk} ainsi que le reste {du salt}."
   bake: "Étalez la moitié de la purée dans un plat, ajoutez la garniture et cachez-la sous le reste.[ Parsemez {de cheese}.] Faites dorer {time} au four."
   tips: "Gardez la purée souple, elle se raffermit au four."
 de:
   title: Escondidinho
   aka: [brasilianischer Maniokauflauf]
-  filling: "{Den meat} {im oil} scharf anbraten. {Den onion+garlic+tomato} und die Hälfte {vom salt} zugeben und einkochen, bis alles durchgegart ist."
-  mash: "{Den root} heiß zerstampfen und harte Fasern entfernen. {Den butter+milk} und den Rest {vom salt} unterrühren."
+  filling: "{Den meat} {im oil} scharf anbraten. {Den onion+garlic+tomato} sowie die Hälfte {vom salt} zugeben und einkochen, bis alles durchgegart ist."
+  mash: "{Den root} heiß zerstampfen und harte Fasern entfernen. {Den butter+milk} sowie den Rest {vom salt} unterrühren."
   bake: "Die Hälfte des Pürees in eine Auflaufform streichen, die Füllung daraufgeben und mit dem Rest bedecken.[ Mit {dem cheese} bestreuen.] {time} goldbraun backen."
   tips: "Das Püree weich halten, es wird im Ofen fester."
 it:
   title: Escondidinho
   aka: [sformato di manioca brasiliano]
-  filling: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+tomato} e metà {del salt} e fate restringere fino a completa cottura."
-  mash: "Schiacciate {il root} a caldo, togliendo le fibre dure. Incorporate {il butter+milk} e il resto {del salt}."
+  filling: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+tomato}, più metà {del salt} e fate restringere fino a completa cottura."
+  mash: "Schiacciate {il root} a caldo, togliendo le fibre dure. Incorporate {il butter+milk}, più il resto {del salt}."
   bake: "Stendete metà del purè in una pirofila, aggiungete il ripieno e nascondetelo con il resto.[ Cospargete con {il cheese}.] Infornate {time}, fino a doratura."
   tips: "Tenete il purè morbido, perché in forno si rassoda."
 variants:

@@ -1,6 +1,5 @@
 home: [BR]
 family: beans
-classic: true
 serves: 4
 prep: 10
 aka: [feijão tropeiro, tropeiro]

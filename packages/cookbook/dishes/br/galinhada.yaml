@@ -21,40 +21,40 @@ en:
   aka: [Brazilian chicken and rice]
   brown: "Season {the chicken} with {the salt} and brown deeply in {the oil} over a medium-high heat for {time}."
   braise: "Stir in {the onion+garlic+turmeric+tomato} for {time}. Add a quarter of {the water}, scrape the base, cover and simmer for {time2}."
-  rice: "Stir in {the rice+corn} and the rest of {the water}. Cover and cook over a low heat for {time}, until the grains are tender and the meat is cooked through. Rest for {time2}.[ Scatter with {the parsley}.]"
+  rice: "Stir in {the rice+corn}, plus the rest of {the water}. Cover and cook over a low heat for {time}, until the grains are tender and the meat is cooked through. Rest for {time2}.[ Scatter with {the parsley}.]"
   tips: "The brown crust on the base of the pot is where the flavour comes from."
 es:
   title: Galinhada
   aka: [arroz con pollo brasileño]
   brown: "Sazona {el chicken} con {el salt} y dora a fondo en {el oil} {time} a fuego medio-alto."
   braise: "Sofríe {el onion+garlic+turmeric+tomato} {time}. Añade un cuarto {del water}, raspa el fondo, tapa y cuece {time2}."
-  rice: "Agrega {el rice+corn} y el resto {del water}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y la carne bien hecha. Deja reposar {time2}.[ Termina con {el parsley}.]"
+  rice: "Agrega {el rice+corn}, más el resto {del water}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y la carne bien hecha. Deja reposar {time2}.[ Termina con {el parsley}.]"
   tips: "El sabor sale del tostado que queda en el fondo de la olla."
 pt:
   title: Galinhada
   aka: [arroz com galinha, galinhada caipira]
   brown: "Tempere {o chicken} com {o salt} e doure muito bem {no oil}, em fogo médio-alto, por {time}."
   braise: "Refogue junto {o onion+garlic+turmeric+tomato} por {time}. Regue com um quarto {do water}, raspe o fundo, tampe e cozinhe por {time2}."
-  rice: "Junte {o rice+corn} e o resto {do water}. Tampe e cozinhe em fogo baixo por {time}, até o grão amaciar e a carne estar bem cozida. Abafe por {time2}.[ Finalize com {o parsley}.]"
+  rice: "Junte {o rice+corn}, mais o resto {do water}. Tampe e cozinhe em fogo baixo por {time}, até o grão amaciar e a carne estar bem cozida. Abafe por {time2}.[ Finalize com {o parsley}.]"
   tips: "É a crostinha do fundo da panela que dá cor e sabor."
 fr:
   title: Galinhada
   aka: [riz au poulet brésilien]
   brown: "Assaisonnez {le chicken} avec {le salt} et faites bien dorer {time} dans {le oil} à feu assez vif."
   braise: "Faites revenir {le onion+garlic+turmeric+tomato} {time}. Versez un quart {du water}, grattez les sucs, couvrez et laissez mijoter {time2}."
-  rice: "Ajoutez {le rice+corn} et le reste {du water}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient tendres et la viande cuite à cœur. Laissez reposer {time2}.[ Parsemez {de parsley}.]"
+  rice: "Ajoutez {le rice+corn} ainsi que le reste {du water}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient tendres et la viande cuite à cœur. Laissez reposer {time2}.[ Parsemez {de parsley}.]"
   tips: "Tout le goût vient des sucs bien bruns au fond de la cocotte."
 de:
   title: Galinhada
   aka: [brasilianischer Hähnchenreis]
   brown: "{Den chicken} mit {dem salt} würzen und {im oil} {time} rundum kräftig anbraten."
   braise: "{Den onion+garlic+turmeric+tomato} {time} mitbraten. Mit einem Viertel {vom water} ablöschen und zugedeckt {time2} schmoren."
-  rice: "{Den rice+corn} und den Rest {vom water} einrühren. Zugedeckt bei kleiner Hitze {time} garen, bis die Körner weich sind und das Fleisch durchgegart ist. {time2} ruhen lassen.[ Mit {dem parsley} bestreuen.]"
+  rice: "{Den rice+corn} sowie den Rest {vom water} einrühren. Zugedeckt bei kleiner Hitze {time} garen, bis die Körner weich sind und das Fleisch durchgegart ist. {time2} ruhen lassen.[ Mit {dem parsley} bestreuen.]"
   tips: "Der dunkle Bratensatz gibt Farbe und Geschmack."
 it:
   title: Galinhada
   aka: [riso con pollo brasiliano]
   brown: "Condite {il chicken} con {il salt} e rosolate a fondo {nel oil} per {time} a fuoco medio-alto."
   braise: "Fate insaporire {il onion+garlic+turmeric+tomato} per {time}. Versate un quarto {del water}, staccate il fondo, coprite e cuocete {time2}."
-  rice: "Unite {il rice+corn} e il resto {del water}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e la carne ben cotta. Fate riposare {time2}.[ Completate con {il parsley}.]"
+  rice: "Unite {il rice+corn}, più il resto {del water}. Coprite e cuocete {time} a fuoco basso, finché i chicchi sono teneri e la carne ben cotta. Fate riposare {time2}.[ Completate con {il parsley}.]"
   tips: "Il sapore viene dalla crosticina sul fondo della pentola."

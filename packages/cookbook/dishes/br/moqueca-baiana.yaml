@@ -19,7 +19,7 @@ steps: { season: 15, layer: 3, simmer: 18, finish: 2 }
 en:
   title: Moqueca baiana
   aka: [Brazilian fish stew, Bahian fish stew]
-  season: "Rub {the fish} with {the garlic+salt} and the juice of {the lime}. Leave for {time}."
+  season: "Rub {the fish} with {the garlic+salt}, plus the juice of {the lime}. Leave for {time}."
   layer: "Put half of {the oil} in a wide pot and layer in half of {the onion+pepper+tomato}. Lay {the fish} on top and cover with the other half."
   simmer: "Pour in {the coconut}, cover and simmer over a medium-low heat for {time}, until everything is tender. Shake the pot instead of stirring, to keep the pieces whole."
   finish: "Add the rest of {the oil} and let it bubble for {time}.[ Scatter with {the cilantro}.]"
@@ -27,7 +27,7 @@ en:
 es:
   title: Moqueca de pescado
   aka: [moqueca bahiana, guiso de pescado brasileño]
-  season: "Adoba {el fish} con {el garlic+salt} y el zumo {del lime}. Deja reposar {time}."
+  season: "Adoba {el fish} con {el garlic+salt}, más el zumo {del lime}. Deja reposar {time}."
   layer: "Pon la mitad {del oil} en una cazuela ancha y haz una cama con la mitad de las verduras: {onion+pepper+tomato}. Coloca {el fish} y cubre con el resto."
   simmer: "Vierte {el coconut}, tapa y cuece {time} a fuego medio-bajo, hasta que todo esté tierno. Mueve la cazuela en vez de remover, para no romper los trozos."
   finish: "Añade el resto {del oil} y deja hervir {time}.[ Termina con {el cilantro}.]"
@@ -35,7 +35,7 @@ es:
 pt:
   title: Moqueca baiana
   aka: [peixada baiana, muqueca]
-  season: "Tempere {o fish} com {o garlic+salt} e o suco {do lime}. Deixe pegar gosto por {time}."
+  season: "Tempere {o fish} com {o garlic+salt}, mais o suco {do lime}. Deixe pegar gosto por {time}."
   layer: "Ponha metade {do oil} em uma panela larga e faça camadas com metade {do onion+pepper+tomato}. Acomode {o fish} e cubra com o restante."
   simmer: "Regue com {o coconut}, tampe e cozinhe em fogo médio-baixo por {time}, até tudo ficar macio. Balance a panela em vez de mexer, para os pedaços não desmancharem."
   finish: "Junte o resto {do oil} e deixe ferver por {time}.[ Finalize com {o cilantro}.]"
@@ -43,7 +43,7 @@ pt:
 fr:
   title: Moqueca de poisson
   aka: [ragoût de poisson brésilien, moqueca de Bahia]
-  season: "Frottez {le fish} avec {le garlic+salt} et le jus {du lime}. Laissez mariner {time}."
+  season: "Frottez {le fish} avec {le garlic+salt} ainsi que le jus {du lime}. Laissez mariner {time}."
   layer: "Versez la moitié {du oil} dans une cocotte et étalez la moitié des légumes : {onion+pepper+tomato}. Posez {le fish} et couvrez du reste."
   simmer: "Versez {le coconut}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre. Secouez la cocotte sans remuer, pour garder les morceaux entiers."
   finish: "Ajoutez le reste {du oil} et laissez frémir {time}.[ Parsemez {de cilantro}.]"
@@ -51,7 +51,7 @@ fr:
 de:
   title: Moqueca baiana
   aka: [brasilianischer Fischeintopf]
-  season: "{Den fish} mit {dem garlic+salt} und dem Saft {vom lime} einreiben und {time} ziehen lassen."
+  season: "{Den fish} mit {dem garlic+salt} sowie dem Saft {vom lime} einreiben und {time} ziehen lassen."
   layer: "Die Hälfte {vom oil} in einen weiten Topf geben und {den onion+pepper+tomato} zur Hälfte einschichten. {Den fish} darauflegen und mit dem Rest bedecken."
   simmer: "{Den coconut} angießen und zugedeckt {time} sanft köcheln lassen, bis alles gar ist. Den Topf nur rütteln, damit die Stücke ganz bleiben."
   finish: "Den Rest {vom oil} zugeben und {time} köcheln lassen.[ Mit {dem cilantro} bestreuen.]"
@@ -59,7 +59,7 @@ de:
 it:
   title: Moqueca di pesce
   aka: [zuppa di pesce brasiliana]
-  season: "Condite {il fish} con {il garlic+salt} e il succo {del lime}. Fate insaporire {time}."
+  season: "Condite {il fish} con {il garlic+salt}, più il succo {del lime}. Fate insaporire {time}."
   layer: "Versate metà {del oil} in un tegame largo e stendete metà delle verdure: {onion+pepper+tomato}. Adagiate {il fish} e coprite con il resto."
   simmer: "Versate {il coconut}, coprite e fate sobbollire {time}, finché tutto è tenero. Scuotete il tegame senza mescolare, per non rompere i pezzi."
   finish: "Unite il resto {del oil} e cuocete {time}.[ Completate con {il cilantro}.]"

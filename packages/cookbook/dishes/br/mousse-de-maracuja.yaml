@@ -1,6 +1,5 @@
 home: [BR, PT]
 family: mousse
-classic: true
 serves: 6
 prep: 5
 aka: [mousse de maracujá, musse de maracujá]

@@ -1,6 +1,5 @@
 home: [BR]
 family: empanada
-classic: true
 serves: 4
 difficulty: medium
 prep: 5

@@ -1,6 +1,5 @@
 home: [BR]
 family: dessert
-classic: true
 serves: 8
 prep: 5
 aka: [pavê, pavê de chocolate, pavê de biscoito]

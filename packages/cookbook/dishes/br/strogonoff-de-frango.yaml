@@ -21,7 +21,7 @@ en:
   aka: [chicken stroganoff, Brazilian stroganoff]
   brown: "Season {the meat} with {the salt} and brown in {the oil} over a high heat for {time}, in two batches. Set aside."
   soften: "In the same pan, fry {the onion+garlic+mushroom} over a medium heat for {time}, until soft."
-  simmer: "Return {the meat} to the pan with {the ketchup+mustard} and a splash of water. Simmer for {time}, until cooked through."
+  simmer: "Return {the meat} to the pan with {the ketchup+mustard}, plus a splash of water. Simmer for {time}, until cooked through."
   finish: "Lower the heat, stir in {the cream} and warm for {time} without boiling.[ Serve with {the sticks}.]"
   tips: "A crowded pan stews instead of browning, and leaves the sauce watery."
   serve: "With {rice}."
@@ -30,7 +30,7 @@ es:
   aka: [stroganoff de pollo, pollo strogonoff]
   brown: "Sazona {el meat} con {el salt} y dora en {el oil} {time} a fuego fuerte, en dos tandas. Reserva."
   soften: "En la misma sartén, sofríe {el onion+garlic+mushroom} {time} a fuego medio."
-  simmer: "Añade {el meat+ketchup+mustard} y un chorrito de agua. Cuece {time}, hasta que la carne esté hecha por dentro."
+  simmer: "Añade {el meat+ketchup+mustard}, más un chorrito de agua. Cuece {time}, hasta que la carne esté hecha por dentro."
   finish: "Baja el fuego, incorpora {el cream} y calienta {time} sin que hierva.[ Sirve con {el sticks}.]"
   tips: "Si llenas demasiado la sartén, nada se dora y la salsa queda aguada."
   serve: "Con {rice}."
@@ -39,7 +39,7 @@ pt:
   aka: [estrogonofe de frango cremoso, strogonoff brasileiro, strogonofe de frango]
   brown: "Tempere {o meat} com {o salt} e doure {no oil} em fogo alto por {time}, em duas levas. Reserve."
   soften: "Na mesma panela, refogue {o onion+garlic+mushroom} em fogo médio por {time}, até murchar."
-  simmer: "Junte {o meat+ketchup+mustard} e um pouco de água. Cozinhe por {time}, até a carne estar cozida por dentro."
+  simmer: "Junte {o meat+ketchup+mustard}, mais um pouco de água. Cozinhe por {time}, até a carne estar cozida por dentro."
   finish: "Abaixe o fogo, misture {o cream} e aqueça por {time}, sem deixar ferver.[ Sirva com {o sticks}.]"
   tips: "Panela cheia demais junta água: nada doura e o molho fica ralo."
   serve: "Com {rice} bem soltinho."
@@ -48,16 +48,16 @@ fr:
   aka: [poulet stroganoff, stroganoff brésilien]
   brown: "Assaisonnez {le meat} avec {le salt} et faites dorer {time} à feu vif dans {le oil}, en deux fois. Réservez."
   soften: "Dans la même sauteuse, faites revenir {le onion+garlic+mushroom} {time} à feu moyen."
-  simmer: "Ajoutez {le meat+ketchup+mustard} et un filet d'eau. Laissez mijoter {time}, jusqu'à cuisson à cœur."
+  simmer: "Ajoutez {le meat+ketchup+mustard} ainsi qu'un filet d'eau. Laissez mijoter {time}, jusqu'à cuisson à cœur."
   finish: "Baissez le feu, incorporez {le cream} et chauffez {time} sans faire bouillir.[ Servez avec {le sticks}.]"
   tips: "Dans une sauteuse trop pleine, rien ne dore et la sauce reste liquide."
   serve: "Avec {du rice}."
 de:
-  title: "Brasilianisches {chicken}-Stroganoff"
+  title: "Brasilianisches Stroganoff mit {chicken}"
   aka: [Hähnchen-Stroganoff, brasilianisches Stroganoff]
   brown: "{Den meat} mit {dem salt} würzen und in zwei Portionen {im oil} {time} scharf anbraten. Herausnehmen."
   soften: "{Den onion+garlic+mushroom} in derselben Pfanne bei mittlerer Hitze {time} dünsten."
-  simmer: "{Den meat+ketchup+mustard} und einen Schuss Wasser zugeben. {time} köcheln lassen, bis das Fleisch durchgegart ist."
+  simmer: "{Den meat+ketchup+mustard} sowie einen Schuss Wasser zugeben. {time} köcheln lassen, bis das Fleisch durchgegart ist."
   finish: "Die Hitze reduzieren, {den cream} einrühren und {time} erwärmen, nicht kochen.[ Mit {dem sticks} servieren.]"
   tips: "In einer zu vollen Pfanne bräunt nichts, und die Sauce wird wässrig."
   serve: "Mit {rice}."
@@ -66,7 +66,7 @@ it:
   aka: [pollo alla Stroganoff, stroganoff brasiliano]
   brown: "Condite {il meat} con {il salt} e rosolate {nel oil} {time} a fuoco vivo, in due riprese. Tenete da parte."
   soften: "Nella stessa padella fate appassire {il onion+garlic+mushroom} {time} a fuoco medio."
-  simmer: "Unite {il meat+ketchup+mustard} e un goccio d'acqua. Cuocete {time}, finché la carne è cotta all'interno."
+  simmer: "Unite {il meat+ketchup+mustard}, più un goccio d'acqua. Cuocete {time}, finché la carne è cotta all'interno."
   finish: "Abbassate la fiamma, incorporate {il cream} e scaldate {time} senza far bollire.[ Servite con {il sticks}.]"
   tips: "In una padella troppo piena niente rosola e la salsa resta acquosa."
   serve: "Con {rice}."
@@ -93,19 +93,19 @@ variants:
       mushroom: 300 g, sliced
     en:
       title: Brazilian chickpea stroganoff
-      simmer: "Return {the meat} to the pan with {the ketchup+mustard} and a glass of water. Simmer for {time}."
+      simmer: "Return {the meat} to the pan with {the ketchup+mustard}, plus a glass of water. Simmer for {time}."
     es:
       title: Strogonoff de garbanzos
-      simmer: "Añade {el meat+ketchup+mustard} y un vaso de agua. Cuece {time}."
+      simmer: "Añade {el meat+ketchup+mustard}, más un vaso de agua. Cuece {time}."
     pt:
       title: Strogonoff de grão-de-bico
-      simmer: "Junte {o meat+ketchup+mustard} e um copo de água. Cozinhe por {time}."
+      simmer: "Junte {o meat+ketchup+mustard}, mais um copo de água. Cozinhe por {time}."
     fr:
       title: Stroganoff de pois chiches
-      simmer: "Ajoutez {le meat+ketchup+mustard} et un verre d'eau. Laissez mijoter {time}."
+      simmer: "Ajoutez {le meat+ketchup+mustard} ainsi qu'un verre d'eau. Laissez mijoter {time}."
     de:
       title: Kichererbsen-Stroganoff
-      simmer: "{Den meat+ketchup+mustard} und ein Glas Wasser zugeben und {time} köcheln lassen."
+      simmer: "{Den meat+ketchup+mustard} sowie ein Glas Wasser zugeben und {time} köcheln lassen."
     it:
       title: Stroganoff di ceci
-      simmer: "Unite {il meat+ketchup+mustard} e un bicchiere d'acqua. Cuocete {time}."
+      simmer: "Unite {il meat+ketchup+mustard}, più un bicchiere d'acqua. Cuocete {time}."

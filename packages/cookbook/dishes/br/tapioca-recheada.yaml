@@ -1,6 +1,5 @@
 home: [BR]
 family: pancake
-classic: true
 serves: 2
 prep: 3
 aka: [tapioca recheada, beiju, tapioca de frigideira]

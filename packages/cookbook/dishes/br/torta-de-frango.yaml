@@ -1,6 +1,5 @@
 home: [BR]
 family: pie
-classic: true
 serves: 8
 prep: 12
 aka: [torta de frango, torta de liquidificador, torta de frango de liquidificador]

@@ -1,6 +1,5 @@
 home: [BR]
 family: sauce
-classic: true
 serves: 6
 prep: 12
 aka: [molho à campanha, vinagrete brasileiro]

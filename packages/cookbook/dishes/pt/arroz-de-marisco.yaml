@@ -1,6 +1,5 @@
 home: [PT]
 family: rice
-classic: true
 serves: 4
 prep: 15
 aka: [arroz de marisco]

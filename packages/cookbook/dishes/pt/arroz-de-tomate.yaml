@@ -1,6 +1,5 @@
 home: [PT]
 family: rice
-classic: true
 serves: 4
 prep: 6
 aka: [arroz de tomate malandrinho, arroz malandrinho]

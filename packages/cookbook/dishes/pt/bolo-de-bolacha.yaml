@@ -1,6 +1,5 @@
 home: [PT]
 family: cake
-classic: true
 serves: 10
 prep: 5
 aka: [bolo de bolacha, bolo de bolacha Maria]

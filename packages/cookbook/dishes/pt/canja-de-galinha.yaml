@@ -1,6 +1,5 @@
 home: [PT, BR]
 family: soup
-classic: true
 serves: 4
 prep: 8
 aka: [canja, canja de galinha]

@@ -1,6 +1,5 @@
 home: [PT]
 family: sandwich
-classic: true
 serves: 2
 difficulty: medium
 prep: 10

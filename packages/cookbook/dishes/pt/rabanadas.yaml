@@ -1,6 +1,5 @@
 home: [PT, BR]
 family: toast
-classic: true
 serves: 4
 prep: 4
 aka: [rabanadas, rabanada, fatias douradas]
