@@ -121,6 +121,7 @@ chicken-thigh:
   de-CH: Pouletschenkelsteak/Pouletschenkelsteaks n > Poulet n
   it: sovracoscia di pollo disossata/sovracosce di pollo disossate f > pollo m | sovracosce di pollo, sovracoscia di pollo, sovracosce
 turkey-breast:
+  pieceG: 600
   is: boneless-chicken
   contains: [meat]
   safety: done
@@ -631,6 +632,7 @@ rump-steak:
   de: Hüftsteak/Hüftsteaks n > Fleisch n ^Rindfleisch | Rinderhüfte, Rinderhüftsteak, Huftsteak
   it: bistecca di scamone/bistecche di scamone f > carne f | scamone
 flank-steak:
+  pieceG: 700
   is: beef-steak
   contains: [meat]
   safety: cook
@@ -644,6 +646,7 @@ flank-steak:
   de: Flanksteak/Flanksteaks n > Fleisch n ^Rindfleisch | Flank Steak
   it: bavetta di manzo f > carne f
 skirt-steak:
+  pieceG: 600
   is: beef-steak
   contains: [meat]
   safety: cook
@@ -703,6 +706,7 @@ beef-fillet:
   de-CH: Rindsfilet n > Fleisch n ^Rindfleisch
   it: filetto di manzo m > filetto m
 beef-roast:
+  pieceG: 1200
   contains: [meat]
   safety: cook
   en: beef roasting joint/beef roasting joints > beef | beef joint, topside, silverside, rib of beef, roasting beef, joint of beef
@@ -764,6 +768,7 @@ stewing-veal:
   de: Kalbsgulasch n > Fleisch n ^Kalbs | Kalbsschulter, Kalbsragout, Kalbsvoressen
   it: vitello per spezzatino m > vitello m | spezzatino di vitello, bocconcini di vitello, spalla di vitello
 veal-roast:
+  pieceG: 1000
   contains: [meat]
   safety: cook
   en: veal roasting joint/veal roasting joints > veal | veal joint, veal loin

@@ -784,6 +784,7 @@ cucumber:
   de: Gurke/Gurken f | Salatgurke, Schlangengurke, Minigurke, Snackgurke, Landgurke
   it: cetriolo/cetrioli m
 pumpkin:
+  pieceG: 2000
   contains: []
   alike: true
   cupG: 120
@@ -1618,6 +1619,7 @@ pea-shoot:
   de: Erbsensprossen p
   it: germogli di pisello mp
 vegetables:
+  is: mixed-vegetables
   contains: []
   covers: [carrot, zucchini, bell-pepper, broccoli, cauliflower, green-bean, pea, spinach, cabbage, eggplant, leek, mixed-vegetables]
   en: vegetables p | veg, veggies, vegetable, seasonal vegetables

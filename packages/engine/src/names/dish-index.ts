@@ -18,10 +18,12 @@ function indexLanguage({ cookbook }: Kitchen, language: Language) {
   const dishes = new Map<string, Formula[]>();
   /** What a general word leads to: "soup", "risotto". */
   const heads = new Map<string, Formula[]>();
+  const keysOf = new Map<Formula, string[]>();
   const byWord = new Map<string, { formula: Formula; stems: string[] }[]>();
   for (const formula of cookbook.recipes) {
     const family = (cookbook.families[formula.family]?.[language] ?? "").split(",");
     const own = formula.names[language].map(wordsOf);
+    keysOf.set(formula, own.map(keyOf));
     const general = [...family.map(wordsOf), ...(formula.kind === "technique" ? own : [])];
     for (const key of new Set(general.map(keyOf))) if (key) append(heads, key, formula);
     if (formula.kind === "technique") continue;
@@ -31,7 +33,20 @@ function indexLanguage({ cookbook }: Kitchen, language: Language) {
     }
   }
   const speller = createSpeller([...dishes.keys(), ...heads.keys()].map((key) => [key, key]));
-  return { language, dishes, heads, byWord, speller, isGlue, stemsOf, keyOf, withoutFiller };
+  const techniques = cookbook.recipes.filter(({ kind }) => kind === "technique");
+  return {
+    language,
+    techniques,
+    dishes,
+    heads,
+    keysOf,
+    byWord,
+    speller,
+    isGlue,
+    stemsOf,
+    keyOf,
+    withoutFiller,
+  };
 }
 
 export type NameIndex = ReturnType<typeof indexLanguage>;

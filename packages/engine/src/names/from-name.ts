@@ -4,83 +4,34 @@ import {
   type GenerateRequest,
   localeOf,
   MAX_RECIPES,
-  type Product,
+  type Place,
   takeLabels,
   wordsOf,
 } from "@finder/core";
 import type { Formula } from "../cookbook";
 import { append, type Kitchen } from "../kitchen";
-import { isSoldIn, type Situation } from "../planning/choose";
 import type { Outcome } from "../planning/from-pantry";
 import { stockPantry } from "../planning/pantry";
-import { chosenFor, minutesOf, type Plan, planItems, sourceRefOf } from "../planning/plan";
-import { planTechnique } from "../planning/techniques";
-import { allNodes, parseTemplate } from "../text/template";
+import { minutesOf, type Plan, sourceRefOf } from "../planning/plan";
 import { createDishIndex } from "./dish-index";
+import { echoes, type Option, optionsFor } from "./options";
 import { type Reading, readName } from "./read-name";
 
 type Request = Pick<GenerateRequest, "language" | "country" | "maxMinutes" | "exclude">;
 
-/** Whether the named foods are what the recipe is about. A technique must have them in its title. */
-function features({ formula, choices }: Plan, foods: Product[], specific: boolean): boolean {
-  const titled = (): Plan["choices"] =>
-    allNodes(parseTemplate(formula.text.en?.title ?? "")).flatMap((node) =>
-      "of" in node ? node.of.keys.flatMap((key) => chosenFor(choices, key)) : [],
-    );
-  const stars =
-    formula.kind === "technique"
-      ? titled()
-      : choices.filter(({ item }) => specific || item.role === "core");
-  return foods.every(({ food }) => stars.some(({ entry }) => entry === food.id));
-}
-
-function plansFor(situation: Situation, formula: Formula, reading: Reading): Plan[] {
-  const plans =
-    formula.kind === "technique"
-      ? planTechnique(situation, formula, { maxMinutes: null, shopping: true }).slice(-1)
-      : [planItems(situation, formula, true) ?? []].flat();
-  return plans.filter((plan) => features(plan, reading.foods, reading.specific));
-}
-
-function merit({ kitchen, country }: Situation, plan: Plan, reading: Reading): number {
-  const { formula, choices } = plan;
-  const { index, head, foods, specific } = reading;
-  const unsold = choices.filter(({ product }) => !isSoldIn(product.food, country)).length;
-  const adapted = choices.filter(
-    ({ product, asked }) => product.food !== asked || product.labels[0],
-  );
-  const echoes =
-    specific ||
-    formula.names[index.language].some((name) => index.keyOf(wordsOf(name)).includes(head));
-  const askedFor = specific && reading.formulas.includes(formula);
-  // "Leek soup" is the technique's plain one; "soup" is best answered with named dishes.
-  const kindFits = (formula.kind === "technique") === foods.length > 0;
-  return (
-    (specific ? 8 : 0) +
-    (askedFor && formula.variant ? 1 : 0) +
-    (echoes ? 1.5 : 0) +
-    (kindFits ? 1 : 0) +
-    2 * kitchen.closeness(formula.home, country) +
-    (formula.classic ? 0.4 : 0) -
-    (formula.variant && !askedFor ? 0.5 : 0) -
-    (formula.variant === "abroad" || unsold === 0 ? 0 : 0.6) -
-    0.01 * adapted.length
-  );
-}
-
-/** The best, then its own variants; for a general name, different dishes. */
-function deal(ranked: { plan: Plan; reading: Reading }[]): Plan[] {
-  const cards: typeof ranked = [];
-  for (const option of ranked) {
-    const { formula } = option.plan;
-    const siblings = cards.filter(({ plan }) => plan.formula.dish === formula.dish);
-    const repeats = option.reading.specific
-      ? siblings.some(({ plan }) => plan.formula === formula)
-      : siblings.length > 0;
-    if (!repeats) cards.push(option);
-    if (cards.length === MAX_RECIPES) break;
-  }
-  return cards.map(({ plan }) => plan);
+/** Different dishes first, which a general name has; then the variants of a named one. */
+function deal(ranked: Option[]): Plan[] {
+  const firstOf = (same: (a: Formula, b: Formula) => boolean) => (option: Option) =>
+    ranked.find(({ plan }) => same(plan.formula, option.plan.formula)) === option;
+  const isGeneral = ranked.some(({ reading }) => !reading.specific && reading.foods.length === 0);
+  const named = ranked.filter(({ reading }) => reading.specific).filter(firstOf((a, b) => a === b));
+  const dishes = ranked.filter(firstOf((a, b) => a.dish === b.dish));
+  const [best] = ranked;
+  const cards = new Set(isGeneral ? [...dishes, ...named] : [...named, ...dishes]);
+  // A far weaker match would be padding.
+  for (const card of cards)
+    if (!isGeneral && best && card.merit < best.merit - 3) cards.delete(card);
+  return [...cards].slice(0, MAX_RECIPES).map(({ plan }) => plan);
 }
 
 export function createNamePlanner(kitchen: Kitchen) {
@@ -97,15 +48,17 @@ export function createNamePlanner(kitchen: Kitchen) {
     return [...new Set(dishes.flatMap(({ dish }) => versions.get(dish) ?? []))];
   }
 
-  function options(readings: Reading[], diets: readonly Diet[], country: string) {
+  function options(readings: Reading[], diets: readonly Diet[], place: Place): Option[] {
+    const { country } = place;
+    const namesADish = readings.some(({ specific, foods }) => specific && foods.length === 0);
     return readings
       .filter(({ foods }) => foods.every((product) => fits(product, diets)))
       .flatMap((reading) => {
         const pantry = stockPantry(kitchen, reading.foods, diets);
         const situation = { kitchen, diets, country, pantry };
         return meant(reading, country)
-          .flatMap((formula) => plansFor(situation, formula, reading))
-          .map((plan) => ({ plan, reading, merit: merit(situation, plan, reading) }));
+          .filter((formula) => !namesADish || echoes(formula, reading))
+          .flatMap((formula) => optionsFor(situation, formula, reading, place));
       })
       .sort((a, b) => b.merit - a.merit);
   }
@@ -116,15 +69,15 @@ export function createNamePlanner(kitchen: Kitchen) {
     asked: readonly Diet[],
     request: Request,
   ): Outcome & { diets: Diet[] } => {
-    const { country, maxMinutes, exclude } = request;
+    const { maxMinutes, exclude } = request;
     const { labels, rest } = takeLabels(kitchen.lexicon, wordsOf(dishName), request.language);
     const implied: Diet[] = labels.includes("vegan") ? ["vegetarian"] : [];
     const diets = [...new Set([...labels, ...asked, ...implied])];
 
     for (const readings of readName(kitchen, indexFor, rest, localeOf(request))) {
-      const suitable = options(readings, diets, country);
+      const suitable = options(readings, diets, request);
       if (suitable.length === 0) {
-        const known = diets.length > 0 && options(readings, [], country).length > 0;
+        const known = diets.length > 0 && options(readings, [], request).length > 0;
         if (known) return { plans: [], reason: "diet", diets };
         continue;
       }

@@ -21,6 +21,7 @@ export type Reading = {
   /** The key of the words that named the dish or family, and their language. */
   head: string;
   index: NameIndex;
+  typed: string[];
 };
 
 const LONGEST_HEAD = 4;
@@ -41,16 +42,16 @@ function foodsIn(words: string[], index: NameIndex, find: Identify): Product[] |
   return undefined;
 }
 
-function whole(key: string, index: NameIndex): Reading[] {
+function whole(typed: string[], index: NameIndex, key = index.keyOf(typed)): Reading[] {
   const reading = (formulas: Formula[] | undefined, specific: boolean): Reading[] =>
-    formulas ? [{ formulas, foods: [], specific, head: key, index }] : [];
+    formulas ? [{ formulas, foods: [], specific, head: key, index, typed }] : [];
   return [...reading(index.dishes.get(key), true), ...reading(index.heads.get(key), false)];
 }
 
 /** "Zucchinisuppe" as "zucchini suppe". */
 function splitCompounds(words: string[], index: NameIndex): string[] {
   return words.flatMap((word) => {
-    if (whole(index.keyOf([word]), index).length > 0) return [word];
+    if (whole([word], index).length > 0) return [word];
     for (let at = 2; at < word.length - 3; at++) {
       if (index.heads.has(index.keyOf([word.slice(at)])))
         return [word.slice(0, at), word.slice(at)];
@@ -65,12 +66,12 @@ function withFoods(typed: string[], index: NameIndex, find: Identify): Reading[]
   const readings: Reading[] = [];
   for (let length = Math.min(LONGEST_HEAD, words.length - 1); length > 0; length--) {
     for (let at = 0; at + length <= words.length; at++) {
-      const heads = whole(index.keyOf(words.slice(at, at + length)), index);
+      const heads = whole(words.slice(at, at + length), index);
       if (heads.length === 0) continue;
       const before = foodsIn(words.slice(0, at), index, find);
       const after = before && foodsIn(words.slice(at + length), index, find);
       if (before && after && before.length + after.length > 0) {
-        readings.push(...heads.map((head) => ({ ...head, foods: [...before, ...after] })));
+        readings.push(...heads.map((head) => ({ ...head, typed, foods: [...before, ...after] })));
       }
     }
   }
@@ -95,8 +96,15 @@ function shortened(words: string[], index: NameIndex, isFood: boolean): Reading[
     })
     .map(({ formula }) => formula);
   return formulas.length > 0
-    ? [{ formulas: [...new Set(formulas)], foods: [], specific: false, head, index }]
+    ? [{ formulas: [...new Set(formulas)], foods: [], specific: false, head, index, typed: words }]
     : [];
+}
+
+/** Foods with no word for the dish: "salmon with asparagus". Any technique may answer. */
+function foodsAlone(typed: string[], index: NameIndex, find: Identify): Reading[] {
+  const foods = foodsIn(typed, index, find);
+  if (!foods?.length) return [];
+  return [{ formulas: index.techniques, foods, specific: false, head: "", index, typed }];
 }
 
 /** The ways to understand a dish name, the likeliest first. Each is worked out only if needed. */
@@ -115,22 +123,23 @@ export function* readName(
     (name) =>
       identify(lexicon, name, key);
 
-  for (const words of spellings) yield whole(own.keyOf(words), own);
+  for (const words of spellings) yield whole(words, own);
   for (const words of spellings) {
-    yield others.flatMap((index) => whole(index.keyOf(words), index).filter((it) => it.specific));
+    yield others.flatMap((index) => whole(words, index).filter((it) => it.specific));
   }
   yield withFoods(plain, own, findIn(locale));
   const food = findIn(locale)(plain.join(" "));
   yield shortened(plain, own, food !== undefined);
   for (const index of others) {
     const words = index.withoutFiller(plain);
-    yield whole(index.keyOf(words), index);
+    yield whole(words, index);
     yield withFoods(words, index, findIn(index.language));
   }
+  yield foodsAlone(plain, own, findIn(locale));
   // A food is not a misspelt dish.
   if (food) return;
   for (const index of [own, ...others]) {
-    yield whole(index.speller(index.keyOf(plain)) ?? "", index);
+    yield whole(plain, index, index.speller(index.keyOf(plain)) ?? "");
   }
   yield withFoods(plain, own, (name) => resolveEntry(lexicon, name, locale));
 }

@@ -7,11 +7,11 @@ export type Holding = { product: Product; entry: string; swapped: boolean };
 export type Pantry = {
   /** By the id of the food that a recipe asks for. */
   holdings: ReadonlyMap<string, Holding>;
-  /** The distinct foods entered, apart from staples. */
-  entries: ReadonlySet<string>;
+  /** The distinct foods entered, apart from staples, each with a bit of its own. */
+  entries: ReadonlyMap<string, number>;
 };
 
-export const EMPTY_PANTRY: Pantry = { holdings: new Map(), entries: new Set() };
+export const EMPTY_PANTRY: Pantry = { holdings: new Map(), entries: new Map() };
 
 /** Works out everything that the entered products can serve as. The closest match wins. */
 export function stockPantry(
@@ -50,6 +50,6 @@ export function stockPantry(
   for (const entered of products) {
     for (const used of [entered.food, ...covered(entered.food)]) holdAsSibling(used, entered);
   }
-  const entries = products.filter(({ food }) => !food.staple);
-  return { holdings, entries: new Set(entries.map(({ food }) => food.id)) };
+  const ids = new Set(products.flatMap(({ food }) => (food.staple ? [] : [food.id])));
+  return { holdings, entries: new Map([...ids].map((id, at) => [id, 1 << at])) };
 }

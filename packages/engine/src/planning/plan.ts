@@ -1,4 +1,4 @@
-import type { Duration, Formula, Item, Step } from "../cookbook";
+import type { Duration, Formula, Step } from "../cookbook";
 import { type Choice, chooseHeld, chooseToBuy, type Situation } from "./choose";
 
 /** A formula with every food decided: what is ranked, and then written out. */
@@ -36,16 +36,18 @@ export function planItems(
 export const isMissing = ({ entry, product }: Choice): boolean =>
   entry === undefined && !product.food.staple;
 
-const keysOf = (item: Item, slot?: string): (string | undefined)[] => [item.key, item.tag, slot];
+/** Whether a key names a choice: as its item, its slot, or its tag within the slot. */
+export const isNamed = ({ item, slot }: Choice, key: string): boolean =>
+  item.key === key || slot === key || item.tag === key;
 
-/** The choices that a key names: an item, a slot, or a tag within a slot. */
 export const chosenFor = (choices: readonly Choice[], key: string): Choice[] =>
-  choices.filter(({ item, slot }) => keysOf(item, slot).includes(key));
+  choices.filter((choice) => isNamed(choice, key));
+
+export const isChosen = (choices: readonly Choice[], key: string): boolean =>
+  choices.some((choice) => isNamed(choice, key));
 
 export const stepsOf = ({ formula, choices }: Plan): Step[] =>
-  formula.steps.filter(
-    ({ onlyWith }) => onlyWith?.some((key) => chosenFor(choices, key).length > 0) ?? true,
-  );
+  formula.steps.filter(({ onlyWith }) => onlyWith?.some((key) => isChosen(choices, key)) ?? true);
 
 export function rangeOf(duration: Duration, choices: readonly Choice[]): [number, number] {
   if (typeof duration !== "string") return duration;

@@ -1,6 +1,6 @@
 import type { Formula, Item, Slot } from "../cookbook";
 import { type Choice, chooseHeld, chooseToBuy, isSoldIn, type Situation } from "./choose";
-import { chosenFor, minutesOf, type Plan, planItems } from "./plan";
+import { isChosen, isNamed, isShopping, minutesOf, type Plan, planItems } from "./plan";
 
 // A pantry with several meats gives a candidate for each, up to this many.
 const MOST_LEADS = 3;
@@ -19,7 +19,7 @@ const inSlot = (choice: Choice, slot: Slot): Choice => ({ ...choice, slot: slot.
 function heldFillers(situation: Situation, slot: Slot): Choice[] {
   const byEntry = new Map<string | undefined, Choice>();
   const closeness = ({ product, asked, entry }: Choice): number =>
-    Number(product.food === asked) + Number(product.food.id === entry);
+    Number(product.food === asked) + 2 * Number(product.food.id === entry);
   for (const filler of slot.fillers) {
     const choice = chooseHeld(situation, filler);
     const rival = choice && byEntry.get(choice.entry);
@@ -36,8 +36,7 @@ function clashes(formula: Formula, chosen: readonly Choice[], choice: Choice): b
       other.product.food === choice.product.food ||
       (other.entry !== undefined && other.entry === choice.entry),
   );
-  const splits = (a: string, b: string): boolean =>
-    chosenFor([choice], a).length > 0 && chosenFor(chosen, b).length > 0;
+  const splits = (a: string, b: string): boolean => isNamed(choice, a) && isChosen(chosen, b);
   return repeats || formula.apart.some(([a, b]) => splits(a, b) || splits(b, a));
 }
 
@@ -51,16 +50,19 @@ function fillSlots(
   const { formula } = base;
   const palette = situation.kitchen.cookbook.palettes[style.palette ?? ""];
   const choices = [...base.choices];
-  const count = (slot: Slot): number => chosenFor(choices, slot.key).length;
+  const counts = new Map<Slot, number>();
+  const count = (slot: Slot): number => counts.get(slot) ?? 0;
   const suits = (slot: Slot, filler: Item): boolean =>
     !slot.seasoning || !palette || palette.foods.includes(filler.key);
-  const add = (slot: Slot, choice: Choice | undefined, upTo: number): void => {
-    if (choice && count(slot) < upTo && !clashes(formula, choices, choice)) choices.push(choice);
+  const add = (slot: Slot, choice: Choice, upTo: number): void => {
+    if (count(slot) >= upTo || clashes(formula, choices, choice)) return;
+    choices.push(choice);
+    counts.set(slot, count(slot) + 1);
   };
   const buy = (slot: Slot, fillers: Item[], upTo: number): void => {
     for (const filler of fillers) {
       if (count(slot) >= upTo) return;
-      const choice = chooseToBuy(situation, filler);
+      const choice = suits(slot, filler) && chooseToBuy(situation, filler);
       if (choice && isSoldIn(choice.product.food, situation.country)) {
         add(slot, inSlot(choice, slot), upTo);
       }
@@ -70,16 +72,19 @@ function fillSlots(
   formula.slots.forEach((slot, at) => {
     for (const choice of held[at] ?? []) if (suits(slot, choice.item)) add(slot, choice, slot.max);
   });
-  const filled = (key: string): boolean => chosenFor(choices, key).length > 0;
-  if (formula.needs.length > 0 && !formula.needs.some(filled)) return undefined;
+  const filled = (key: string): boolean => isChosen(choices, key);
+  const needed = formula.slots.find(({ key }) => formula.needs.includes(key));
+  if (needed && !formula.needs.some(filled)) {
+    if (!isShopping(situation)) return undefined;
+    buy(needed, needed.fillers, 1);
+  }
 
   for (const slot of formula.slots) {
-    const suitable = slot.fillers.filter((filler) => suits(slot, filler));
     if (slot.seasoning && style.withSignature) {
-      const signature = suitable.filter(({ key }) => palette?.signature.includes(key));
+      const signature = slot.fillers.filter(({ key }) => palette?.signature.includes(key));
       buy(slot, signature, slot.max);
     }
-    buy(slot, suitable, shopping ? Math.max(slot.min, slot.usually) : slot.min);
+    buy(slot, slot.fillers, shopping ? Math.max(slot.min, slot.usually) : slot.min);
     if (count(slot) < slot.min) return undefined;
   }
 

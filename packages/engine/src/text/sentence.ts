@@ -77,7 +77,7 @@ function writeNode(node: Node, scope: Scope, before: string, after: string): str
     case "foods": {
       const opening = before === "" ? "nominative" : "accusative";
       const bareCase = language === "de" && governsDative(before) ? "dative" : opening;
-      return listTerms(terms, language, node.article?.toLowerCase(), bareCase);
+      return listTerms(terms, language, node.article, bareCase);
     }
   }
 }

@@ -1,3 +1,5 @@
+import { memo } from "@finder/core";
+
 /** A reference to foods: `{el onion+garlic}`, `{lemon.sg}`. */
 export type Reference = { keys: string[]; number?: "sg" | "pl" };
 
@@ -24,7 +26,9 @@ function parsePlaceholder(source: string): Node {
   const pan = /^pan (\d+(?:x\d+)?)$/.exec(source)?.[1];
   if (pan) return { type: "pan", cm: pan.split("x").map(Number) };
 
-  const [, article, guard, keys, number, operator, rest = ""] = FOODS.exec(source) ?? [];
+  // A placeholder that opens a sentence may be written with a capital.
+  const [, article, guard, keys, number, operator, rest = ""] =
+    FOODS.exec(source.charAt(0).toLowerCase() + source.slice(1)) ?? [];
   if (!keys || (operator && (article || guard))) throw new Error(`cannot read {${source}}`);
   const of = { keys: keys.split("+"), number: number as Reference["number"] };
   if (guard) return { type: "guard", of, present: guard === "?" };
@@ -35,7 +39,7 @@ function parsePlaceholder(source: string): Node {
 }
 
 /** Reads a sentence of the cookbook; docs/cookbook.md gives the syntax. */
-export function parseTemplate(template: string): Node[] {
+export const parseTemplate = memo((template: string): Node[] => {
   const root: Node[] = [];
   const open: Node[][][] = [];
   for (const token of template.split(/(\{[^{}]*\}|\[|\]|\/\/)/)) {
@@ -55,7 +59,7 @@ export function parseTemplate(template: string): Node[] {
   }
   if (open.length > 0) throw new Error("a bracket is not closed");
   return root;
-}
+});
 
 /** Every node of a template, those inside brackets included. */
 export const allNodes = (nodes: Node[]): Node[] =>

@@ -1,0 +1,87 @@
+import { type Place, wordsOf } from "@finder/core";
+import { distance } from "fastest-levenshtein";
+import type { Formula } from "../cookbook";
+import { type Choice, isSoldIn, type Situation } from "../planning/choose";
+import { chosenFor, type Plan, planItems } from "../planning/plan";
+import { planTechnique } from "../planning/techniques";
+import { allNodes, parseTemplate } from "../text/template";
+import { writeTitle } from "../write";
+import type { Reading } from "./read-name";
+
+/** A recipe that could answer a name, and how well. */
+export type Option = { plan: Plan; reading: Reading; merit: number };
+
+/** Whether the dish goes by the very word that was asked for, and not only by its family's. */
+export const echoes = (formula: Formula, { index, head, specific }: Reading): boolean =>
+  specific || (index.keysOf.get(formula) ?? []).some((key) => key.includes(head));
+
+const inTitle = ({ formula, choices }: Plan): Choice[] =>
+  allNodes(parseTemplate(formula.text.en?.title ?? "")).flatMap((node) =>
+    "of" in node ? node.of.keys.flatMap((key) => chosenFor(choices, key)) : [],
+  );
+
+/** Whether the named foods are what the recipe is about, so that garlic soup is not any soup. */
+function features(plan: Plan, { foods, specific }: Reading): boolean {
+  const isAmong = (choices: Choice[], id: string): boolean =>
+    choices.some(({ entry }) => entry === id);
+  const stars = plan.choices.filter(({ item }) => specific || item.role === "core");
+  return foods.every(({ food }) => isAmong(stars, food.id) || isAmong(inTitle(plan), food.id));
+}
+
+/** From 0 to 1: how much the recipe's title reads like the name, in the name's language. */
+function likeness(
+  situation: Situation,
+  plan: Plan,
+  { index, typed }: Reading,
+  place: Place,
+): number {
+  const where = { language: index.language, country: place.country };
+  const title = index.stemsOf(wordsOf(writeTitle(situation, plan, where)));
+  const name = index.stemsOf(typed);
+  const compare = (a: string, b: string): number =>
+    1 - distance(a, b) / Math.max(a.length, b.length);
+  return Math.max(
+    compare(title.join(""), name.join("")),
+    compare(title.sort().join(""), name.sort().join("")),
+  );
+}
+
+function merit(situation: Situation, plan: Plan, reading: Reading, place: Place): number {
+  const { kitchen, country } = situation;
+  const { formula, choices } = plan;
+  const closeness = kitchen.closeness(formula.home, country);
+  const askedFor = reading.specific && reading.formulas.includes(formula);
+  const variant = askedFor ? 1 : formula.variant === "abroad" ? -0.45 : -0.5;
+  const unsold = choices.some(({ product }) => !isSoldIn(product.food, country));
+  const adapted = choices.filter(
+    ({ product, asked }) => product.food !== asked || product.labels[0],
+  );
+  const fit =
+    reading.foods.length > 0 && !reading.specific
+      ? 6 * likeness(situation, plan, reading, place) + closeness
+      : (echoes(formula, reading) ? 1.5 : 0) + (formula.kind === "dish" ? 1 : 0) + 2 * closeness;
+  return (
+    (reading.specific ? 8 : 0) +
+    fit +
+    (formula.classic ? 0.4 : 0) +
+    (formula.variant ? variant : 0) -
+    (unsold ? 0.48 : 0) -
+    0.001 * adapted.length
+  );
+}
+
+/** A formula as an answer to one reading of a name, if it is one. */
+export function optionsFor(
+  situation: Situation,
+  formula: Formula,
+  reading: Reading,
+  place: Place,
+): Option[] {
+  const plans =
+    formula.kind === "technique"
+      ? planTechnique(situation, formula, { maxMinutes: null, shopping: true }).slice(-1)
+      : [planItems(situation, formula, true) ?? []].flat();
+  return plans
+    .filter((plan) => features(plan, reading))
+    .map((plan) => ({ plan, reading, merit: merit(situation, plan, reading, place) }));
+}
