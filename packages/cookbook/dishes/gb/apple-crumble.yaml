@@ -1,0 +1,67 @@
+home: [GB, IE, FR, AU, NZ, DE]
+family: crumble
+classic: true
+serves: 6
+prep: 12
+aka: [apple crumble]
+items:
+  apple: 900 g, core, peeled-chunks
+  flour: or gluten-free-flour 200 g, core
+  butter: 120 g, cold-cubed
+  sugar: 130 g
+  cinnamon: 1 tsp, optional
+  salt: 1 pinch
+steps: { heat-oven: 190C, fruit: 3, rub: 5, bake: 35-40 }
+en:
+  title: Apple crumble
+  fruit: "Toss {the apple+cinnamon} with a quarter of {the sugar} in a {pan 20x25} baking dish."
+  rub: "Rub {the butter} into {the flour+salt} to make rough crumbs, then stir in the remaining sugar."
+  bake: "Scatter over the fruit without pressing and bake for {time}, until golden and bubbling at the edges."
+  tips: "Sharp cooking varieties collapse into the softest filling."
+  serve: "Hot, with {custard}."
+es:
+  title: Crumble de manzana
+  fruit: "Mezcla {el apple+cinnamon} con una cuarta parte {del sugar} en una fuente de {pan 20x25}."
+  rub: "Frota {el butter} con {el flour+salt} hasta formar migas gruesas y añade el resto del azúcar."
+  bake: "Repártelas sobre la fruta sin apretar y hornea {time}, hasta que se doren y los bordes burbujeen."
+  tips: "Las variedades ácidas dan el relleno más tierno."
+  serve: "Caliente, con {custard}."
+pt:
+  title: Crumble de maçã
+  fruit: "Misture {o apple+cinnamon} com um quarto {do sugar} em um refratário de {pan 20x25}."
+  rub: "Esfregue {o butter} com {o flour+salt} até formar grumos e junte o resto do açúcar."
+  bake: "Espalhe sobre a fruta sem apertar e asse por {time}, até dourar e borbulhar nas bordas."
+  tips: "As variedades ácidas dão o recheio mais macio."
+  serve: "Quente, com {custard}."
+fr:
+  title: Crumble aux pommes
+  fruit: "Mélangez {le apple+cinnamon} avec un quart {du sugar} dans un plat de {pan 20x25}."
+  rub: "Sablez {le butter} avec {le flour+salt} en grosses miettes, puis ajoutez le reste du sucre."
+  bake: "Répartissez sur les fruits sans tasser et enfournez {time}, jusqu'à ce que le dessus soit doré."
+  tips: "Les variétés acidulées fondent le mieux."
+  serve: "Chaud, avec {du custard}."
+de:
+  title: Apple Crumble
+  aka: [Apfel-Crumble, Apfelcrumble]
+  fruit: "{Den apple+cinnamon} in einer Auflaufform ({pan 20x25}) mit einem Viertel {vom sugar} mischen."
+  rub: "{Den butter} mit {dem flour+salt} und dem übrigen Zucker zu Streuseln reiben."
+  bake: "Locker auf dem Obst verteilen und {time} backen, bis die Streusel goldbraun sind und der Rand blubbert."
+  tips: "Säuerliche Sorten wie Boskoop werden besonders weich."
+  serve: "Heiß mit {custard}."
+it:
+  title: Crumble di mele
+  fruit: "Mescolate {il apple+cinnamon} con un quarto {del sugar} in una pirofila da {pan 20x25}."
+  rub: "Sfregate {il butter} con {il flour+salt} fino a ottenere grosse briciole, poi unite lo zucchero rimasto."
+  bake: "Distribuitele sulla frutta senza premere e infornate {time}, finché sono dorate."
+  tips: "Le varietà acidule danno il ripieno più morbido."
+  serve: "Caldo, con {custard}."
+variants:
+  rhubarb:
+    drop: [cinnamon]
+    items: { apple: "rhubarb 750 g, core, chunks", sugar: 200 g }
+    en: { title: Rhubarb crumble, fruit: "Toss {the apple} with half of {the sugar} in a {pan 20x25} baking dish.", tips: "Use only the stalks: the leaves are poisonous." }
+    es: { title: Crumble de ruibarbo, fruit: "Mezcla {el apple} con la mitad {del sugar} en una fuente de {pan 20x25}.", tips: "Usa solo los tallos: las hojas son tóxicas." }
+    pt: { title: Crumble de ruibarbo, fruit: "Misture {o apple} com metade {do sugar} em um refratário de {pan 20x25}.", tips: "Use só os talos: as folhas são tóxicas." }
+    fr: { title: Crumble à la rhubarbe, fruit: "Mélangez {le apple} avec la moitié {du sugar} dans un plat de {pan 20x25}.", tips: "N'utilisez que les tiges : les feuilles sont toxiques." }
+    de: { title: Rhabarber-Crumble, fruit: "{Den apple} in einer Auflaufform ({pan 20x25}) mit der Hälfte {vom sugar} mischen.", tips: "Nur die Stangen verwenden, die Blätter sind giftig." }
+    it: { title: Crumble al rabarbaro, fruit: "Mescolate {il apple} con metà {del sugar} in una pirofila da {pan 20x25}.", tips: "Usate solo le coste: le foglie sono tossiche." }

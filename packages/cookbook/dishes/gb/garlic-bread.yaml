@@ -1,0 +1,54 @@
+home: [GB, US, AU, IE, CA, NZ]
+family: bread
+classic: true
+serves: 4
+prep: 5
+aka: [garlic bread]
+items:
+  bread: baguette or ciabatta 250 g, core
+  garlic: 4 clove, core, crushed
+  butter: 80 g, softened
+  parsley: 2 tbsp, optional, chopped-fine
+  salt: 1 pinch
+steps: { heat-oven: 200C, mix: 2, fill: 3, bake: 10 + 5 }
+en:
+  title: Garlic bread
+  aka: [garlic baguette]
+  mix: "Mash {the butter} with {the garlic+parsley+salt}."
+  fill: "Slash {the bread} every {2 cm}, without cutting right through, and spread the mixture into the cuts."
+  bake: "Wrap in foil and bake for {time}. Open the foil and bake for {time2} more, until crisp and golden."
+  tips: "Freeze it filled and wrapped, and bake it from frozen for a little longer."
+es:
+  title: Pan de ajo
+  aka: [pan con ajo, pan al ajo]
+  mix: "Mezcla {el butter} con {el garlic+parsley+salt} usando un tenedor."
+  fill: "Haz cortes en {el bread} cada {2 cm}, sin llegar a la base, y úntalos con la mezcla."
+  bake: "Envuelve en papel de aluminio y hornea {time}. Abre el papel y hornea {time2} más, hasta que se dore."
+  tips: "Puedes congelarlo ya relleno y hornearlo sin descongelar, un poco más de tiempo."
+pt:
+  title: Pão de alho de forno
+  aka: [pão de alho]
+  mix: "Amasse {o butter} com {o garlic+parsley+salt}."
+  fill: "Faça cortes {no bread} a cada {2 cm}, sem chegar à base, e recheie com a pasta."
+  bake: "Embrulhe em papel-alumínio e asse por {time}. Abra o papel e asse por mais {time2}, até dourar."
+  tips: "Congele já recheado e leve direto ao forno, por um pouco mais de tempo."
+fr:
+  title: Pain à l'ail
+  aka: [baguette à l'ail]
+  mix: "Écrasez {le butter} avec {le garlic+parsley+salt}."
+  fill: "Entaillez {le bread} tous les {2 cm} sans aller jusqu'au fond et garnissez les fentes du mélange."
+  bake: "Emballez dans du papier d'aluminium et enfournez {time}. Ouvrez le papier et laissez dorer {time2}."
+  tips: "Congelez-le garni et emballé : il suffira de le cuire un peu plus longtemps."
+de:
+  title: Knoblauchbrot
+  aka: [Knoblauchbaguette]
+  mix: "{Den butter} mit {dem garlic+parsley+salt} verkneten."
+  fill: "{Den bread} alle {2 cm} tief einschneiden und die Mischung in die Schnitte streichen."
+  bake: "In Alufolie {time} backen. Die Folie öffnen und weitere {time2} knusprig backen."
+  tips: "Gefüllt einfrieren und später gefroren etwas länger backen."
+it:
+  title: Pane all'aglio
+  mix: "Lavorate {il butter} con {il garlic+parsley+salt}."
+  fill: "Incidete {il bread} ogni {2 cm} senza arrivare in fondo e spalmate il composto nei tagli."
+  bake: "Avvolgete nell'alluminio e infornate per {time}. Aprite il cartoccio e fate dorare altri {time2}."
+  tips: "Congelatelo già farcito e infornatelo senza scongelare, un po' più a lungo."

@@ -1,0 +1,61 @@
+home: [GB, IE, US, AU, CA, DE]
+family: potatoes
+classic: true
+serves: 4
+prep: 3
+aka: [jacket potatoes, baked potatoes]
+items:
+  potato: 1200 g, core, scrubbed
+  oil: 1 tbsp
+  salt: 1 tsp
+  butter: 40 g, minor
+  cheese: cheddar or cheese 120 g, optional, grated
+steps: { heat-oven: 200C, rub: 3, bake: 60-75, fill: 2 }
+en:
+  title: Jacket potatoes
+  aka: [jacket potato, baked potato]
+  rub: "Dry {the potato}, prick all over with a fork and rub with {the oil+salt}."
+  bake: "Bake directly on the oven shelf for {time}, until the skin is crisp and a knife slides to the centre."
+  fill: "Cut a deep cross in the top at once, squeeze open and fill with {the butter+cheese}."
+  tips: "Choose large, floury ones, and do not wrap them: foil makes the skin soft."
+  serve: "With {baked-beans} or {tuna}."
+es:
+  title: "{Potato.pl} asadas con piel"
+  aka: [patatas asadas, papas asadas, patata asada rellena]
+  rub: "Seca {el potato}, pincha la piel con un tenedor y frótala con {el oil+salt}."
+  bake: "Hornea sobre la rejilla {time}, hasta que la piel cruja y un cuchillo entre sin resistencia."
+  fill: "Haz enseguida un corte en cruz, aprieta para abrir y rellena con {el butter+cheese}."
+  tips: "Elígelas grandes y harinosas, y no las envuelvas: el aluminio ablanda la piel."
+  serve: "Con {baked-beans} o {tuna}."
+pt:
+  title: Batata assada com casca
+  aka: [batata recheada, batata assada recheada]
+  rub: "Seque {o potato}, fure a casca com um garfo e esfregue com {o oil+salt}."
+  bake: "Asse direto na grade por {time}, até a casca ficar crocante e a faca entrar com facilidade."
+  fill: "Faça logo um corte em cruz, aperte para abrir e recheie com {o butter+cheese}."
+  tips: "Escolha as maiores e não as embrulhe: o alumínio amolece a casca."
+  serve: "Com {baked-beans} ou {tuna}."
+fr:
+  title: Pommes de terre au four en robe des champs
+  aka: [pomme de terre au four, pommes de terre en robe des champs]
+  rub: "Séchez {le potato}, piquez la peau à la fourchette et frottez-la avec {le oil+salt}."
+  bake: "Enfournez {time} à même la grille, jusqu'à ce que la peau croustille et qu'une lame s'enfonce sans résister."
+  fill: "Fendez aussitôt en croix, pressez pour ouvrir et garnissez avec {le butter+cheese}."
+  tips: "Choisissez-les grosses et farineuses, et ne les emballez pas : l'aluminium ramollit la peau."
+  serve: "Avec {du baked-beans} ou {du tuna}."
+de:
+  title: "Ofen-{potato.pl} (Jacket Potatoes)"
+  aka: [Ofenkartoffel, Backkartoffeln, Folienkartoffeln]
+  rub: "{Den potato} abtrocknen, rundum einstechen und mit {dem oil+salt} einreiben."
+  bake: "Direkt auf dem Rost {time} backen, bis die Schale knusprig ist und ein Messer leicht hineingleitet."
+  fill: "Sofort kreuzweise einschneiden, aufdrücken und mit {dem butter+cheese} füllen."
+  tips: "Große, mehligkochende Knollen nehmen und nicht einwickeln: In Folie wird die Schale weich."
+  serve: "Mit {baked-beans} oder {tuna}."
+it:
+  title: Jacket potatoes (patate al forno con la buccia)
+  aka: [patate al cartoccio]
+  rub: "Asciugate {il potato}, bucherellate la buccia e strofinatela con {il oil+salt}."
+  bake: "Infornate sulla griglia per {time}, finché la buccia è croccante e la lama entra senza sforzo."
+  fill: "Incidete subito a croce, premete per aprire e farcite con {il butter+cheese}."
+  tips: "Sceglietele grandi e farinose e non avvolgetele: l'alluminio ammorbidisce la buccia."
+  serve: "Con {baked-beans} o {tuna}."

@@ -1,0 +1,50 @@
+home: [GB, IE, AU, NZ]
+family: potatoes
+classic: true
+serves: 4
+prep: 10
+aka: [roasties]
+items:
+  potato: 1 kg, core, peeled-chunks
+  fat: oil or goose-fat 5 tbsp
+  rosemary: 2 sprig, optional
+  salt: 1 tsp
+steps: { heat-oven: 210C, parboil: 8 + 3, coat: 8, roast: 45-50 }
+en:
+  title: Crispy roast potatoes
+  aka: [roast potatoes]
+  parboil: "Boil {the potato} in salted water for {time}, until the edges soften. Drain, leave to steam dry for {time2} and shake hard to roughen the surfaces."
+  coat: "Heat {the fat} in a large roasting tin in the oven until shimmering. Carefully add the pieces and turn to coat, leaving space between them."
+  roast: "Roast for {time}, turning twice, until deep golden and crunchy.[ Add {the rosemary} at the last turn.] Sprinkle with {the salt}."
+  tips: "Floury varieties give the thickest crust."
+es:
+  title: "{Potato.pl} asadas crujientes a la inglesa"
+  parboil: "Hierve {el potato} en agua con sal {time}. Escurre, deja evaporar {time2} y sacude con fuerza para que la superficie quede rugosa."
+  coat: "Calienta bien {el fat} en una bandeja dentro del horno. Añade los trozos con cuidado, gíralos para engrasarlos y sepáralos."
+  roast: "Hornea {time}, girándolos un par de veces, hasta que estén dorados y crujientes.[ Añade {el rosemary} en la última vuelta.] Sazona con {el salt}."
+  tips: "Las variedades harinosas dan la mejor costra."
+pt:
+  title: Batatas assadas crocantes à inglesa
+  parboil: "Ferva {o potato} em água com sal por {time}. Escorra, deixe secar por {time2} e sacuda bem para a superfície ficar áspera."
+  coat: "Aqueça bem {o fat} em uma assadeira no forno. Junte os pedaços com cuidado, envolva-os na gordura e deixe espaço entre eles."
+  roast: "Asse por {time}, virando de vez em quando, até dourar bem.[ Junte {o rosemary} perto do fim.] Tempere com {o salt}."
+  tips: "As variedades mais farinhentas dão a melhor crosta."
+fr:
+  title: Pommes de terre rôties à l'anglaise
+  parboil: "Faites bouillir {le potato} {time} à l'eau salée. Égouttez, laissez sécher {time2} et secouez vivement pour effriter la surface."
+  coat: "Faites bien chauffer {le fat} au four dans un grand plat. Déposez-y les morceaux avec précaution, enrobez-les et espacez-les."
+  roast: "Faites rôtir {time} en retournant de temps en temps, jusqu'à obtenir une croûte dorée.[ Ajoutez {le rosemary} vers la fin.] Saupoudrez {de salt}."
+  tips: "Les variétés farineuses donnent la plus belle croûte."
+de:
+  title: "Englische Röst-{potato.pl} aus dem Ofen"
+  aka: [Röstkartoffeln, Roast Potatoes]
+  parboil: "{Den potato} {time} in Salzwasser vorkochen. Abgießen, {time2} ausdampfen lassen und kräftig schütteln, bis die Oberfläche rau ist."
+  coat: "{Den fat} auf einem tiefen Blech im Ofen sehr heiß werden lassen. Die Stücke vorsichtig darin wenden und mit Abstand verteilen."
+  roast: "{time} goldbraun und knusprig rösten, ab und zu wenden.[ Gegen Ende {den rosemary} zugeben.] Mit {dem salt} bestreuen."
+  tips: "Mehligkochende Sorten bekommen die dickste Kruste."
+it:
+  title: Patate arrosto croccanti all'inglese
+  parboil: "Sbollentate {il potato} in acqua salata per {time}. Scolate, fate asciugare {time2} e scuotete con forza per irruvidire la superficie."
+  coat: "Scaldate bene {il fat} in una teglia nel forno. Unite i pezzi con cautela, rigirateli e distanziateli."
+  roast: "Arrostite {time}, girando ogni tanto, finché sono dorati e croccanti.[ Verso la fine unite {il rosemary}.] Cospargete con {il salt}."
+  tips: "Le varietà farinose fanno la crosta migliore."

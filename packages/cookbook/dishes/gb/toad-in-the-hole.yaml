@@ -1,0 +1,51 @@
+home: [GB]
+family: sausage
+classic: true
+serves: 4
+prep: 2
+aka: [toad in the hole]
+items:
+  sausage: 500 g, core
+  flour: 140 g, core
+  egg: 3, core
+  milk: 250 ml
+  mustard: 1 tsp, optional
+  oil: 2 tbsp
+  salt: 0.5 tsp
+steps: { heat-oven: 220C, brown: 15, batter: "5, during", bake: 25-30 }
+en:
+  title: Toad in the hole
+  brown: "Roast {the sausage} with {the oil} in a {pan 20x30} metal tin for {time}, until starting to brown."
+  batter: "Meanwhile, whisk {the flour+salt+egg+mustard}, adding {the milk} gradually, until smooth."
+  bake: "Pour the batter into the sizzling tin and bake for {time} without opening the door, until risen, golden and cooked through."
+  serve: "With {onion.sg} gravy and {pea.pl}."
+es:
+  title: Toad in the hole
+  brown: "Asa {el sausage} con {el oil} en un molde metálico de {pan 20x30} durante {time}, hasta que empiecen a dorarse."
+  batter: "Mientras, bate {el flour+salt+egg+mustard} añadiendo {el milk} poco a poco, hasta que no haya grumos."
+  bake: "Vierte la masa en el molde muy caliente y hornea {time} sin abrir, hasta que suba, se dore y todo esté bien cocido."
+  serve: "Con salsa de {onion.sg} y {pea.pl}."
+pt:
+  title: Toad in the hole
+  brown: "Asse {o sausage} com {o oil} em uma forma de metal de {pan 20x30} por {time}, até começar a dourar."
+  batter: "Enquanto isso, bata {o flour+salt+egg+mustard}, juntando {o milk} aos poucos, até ficar liso."
+  bake: "Despeje a massa na forma bem quente e asse por {time} sem abrir o forno, até crescer, dourar e cozinhar por completo."
+  serve: "Com molho de {onion.sg} e {pea.pl}."
+fr:
+  title: Toad in the hole
+  brown: "Faites rôtir {le sausage} {time} avec {le oil} dans un moule en métal de {pan 20x30}."
+  batter: "Pendant ce temps, fouettez {le flour+salt+egg+mustard} en versant peu à peu {le milk}."
+  bake: "Versez la pâte dans le moule brûlant et enfournez {time} sans ouvrir, jusqu'à ce que tout soit gonflé, doré et cuit à cœur."
+  serve: "Avec une sauce {au onion.pl} et {du pea.pl}."
+de:
+  title: Toad in the Hole
+  brown: "{Den sausage} mit {dem oil} in einer Metallform ({pan 20x30}) {time} im Ofen anbräunen."
+  batter: "Inzwischen {den flour+salt+egg+mustard} verquirlen und nach und nach mit {dem milk} glatt rühren."
+  bake: "Den Teig in die heiße Form gießen und {time} backen, ohne die Tür zu öffnen, bis alles aufgegangen, goldbraun und durchgegart ist."
+  serve: "Mit {onion~sauce} und {pea.pl}."
+it:
+  title: Toad in the hole
+  brown: "Rosolate in forno {il sausage} con {il oil} in una teglia di metallo da {pan 20x30} per {time}."
+  batter: "Intanto sbattete {il flour+salt+egg+mustard}, versando {il milk} a filo."
+  bake: "Versate la pastella nella teglia rovente e infornate {time} senza aprire, finché tutto è gonfio, dorato e ben cotto."
+  serve: "Con salsa di {onion.pl} e {pea.pl}."

@@ -1,0 +1,51 @@
+home: [GB, IE, CA]
+family: bread
+classic: true
+serves: 6
+prep: 2
+aka: [Yorkshire pudding, Yorkshire puddings, yorkies]
+items:
+  flour: 140 g, core
+  egg: 4, core
+  milk: 200 ml, core
+  fat: oil or beef-dripping 4 tbsp
+  salt: 0.5 tsp
+steps: { batter: 3 + 30, heat-oven: 230C, heat: 10, bake: 20-25 }
+en:
+  title: Yorkshire puddings
+  batter: "Whisk {the egg} into {the flour+salt} until smooth, then whisk in {the milk} little by little. Rest in a jug for {time2}."
+  heat: "Divide {the fat} between the holes of a muffin tin and heat in the oven for {time}, until smoking hot."
+  bake: "Quickly and carefully fill each hole halfway. Bake for {time} without opening the door, until tall and deep golden."
+  tips: "The batter must sizzle as it goes in, or it will not rise."
+es:
+  title: Yorkshire pudding
+  aka: [pudin de Yorkshire]
+  batter: "Bate {el egg} con {el flour+salt} hasta que no haya grumos y añade {el milk} poco a poco. Deja reposar {time2} en una jarra."
+  heat: "Reparte {el fat} en los huecos de un molde para muffins y caliéntalo {time} en el horno."
+  bake: "Con rapidez y cuidado, llena cada hueco hasta la mitad. Hornea {time} sin abrir, hasta que suban y se doren bien."
+  tips: "La masa debe chisporrotear al caer en el molde, o no subirá."
+pt:
+  title: Yorkshire pudding
+  aka: [pudim de Yorkshire]
+  batter: "Bata {o egg} com {o flour+salt} até ficar liso e junte {o milk} aos poucos. Deixe descansar por {time2}."
+  heat: "Distribua {o fat} pelas cavidades de uma forma de muffins e aqueça no forno por {time}."
+  bake: "Com rapidez e cuidado, encha cada cavidade até a metade. Asse por {time} sem abrir o forno, até crescer e dourar bem."
+  tips: "A massa tem de chiar ao cair na forma, senão não cresce."
+fr:
+  title: Yorkshire puddings
+  batter: "Fouettez {le egg} avec {le flour+salt}, puis délayez peu à peu avec {le milk}. Laissez reposer {time2} dans un pichet."
+  heat: "Répartissez {le fat} dans un moule à muffins et faites-le chauffer {time} au four."
+  bake: "Vite et avec précaution, remplissez les alvéoles à moitié. Enfournez {time} sans ouvrir la porte, jusqu'à ce qu'ils soient gonflés et bien dorés."
+  tips: "La pâte doit grésiller dans le moule, sinon elle ne montera pas."
+de:
+  title: Yorkshire Pudding
+  batter: "{Den egg} mit {dem flour+salt} glatt rühren und nach und nach {den milk} einrühren. In einem Krug {time2} ruhen lassen."
+  heat: "{Den fat} in die Mulden eines Muffinblechs verteilen und {time} im Ofen erhitzen."
+  bake: "Die Mulden zügig und vorsichtig halb füllen. {time} hoch und goldbraun backen, ohne die Tür zu öffnen."
+  tips: "Der Teig muss beim Eingießen zischen, sonst geht er nicht auf."
+it:
+  title: Yorkshire pudding
+  batter: "Sbattete {il egg} con {il flour+salt} e unite {il milk} a filo. Fate riposare {time2} in una caraffa."
+  heat: "Distribuite {il fat} in uno stampo da muffin e scaldatelo in forno per {time}."
+  bake: "In fretta e con cautela riempite le cavità a metà. Infornate {time} senza aprire, finché sono gonfi e ben dorati."
+  tips: "La pastella deve sfrigolare nello stampo, altrimenti non si gonfia."
