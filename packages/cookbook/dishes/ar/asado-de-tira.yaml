@@ -1,0 +1,54 @@
+home: [AR, UY, PY, CL]
+family: grill
+classic: true
+serves: 4
+least: 2
+difficulty: medium
+prep: 5
+aka: [asado, asado de tira, tira de asado, asado argentino]
+items:
+  ribs: beef-short-rib 1.6 kg, core
+  salt: 3 tsp
+  chimichurri: 80 g, optional
+steps: { fire: 35, bone: 40-45, turn: 15-20 + 5 }
+en:
+  title: Argentine asado
+  aka: [Argentine barbecue]
+  fire: "Burn wood or charcoal down to grey embers and spread a thin layer {15 cm} under the grate, keeping the rest alight to one side. Rub {the ribs}, cut across the bone in strips, with {the salt}."
+  bone: "Cook bone side down for {time}, adding embers to keep up a gentle sizzle, until juices bead on top."
+  turn: "Turn once and brown for {time}. Rest for {time2} and cut between the bones.[ Serve with {the chimichurri}.]"
+  tips: "The heat is right when you can hold your hand just above the grate for a slow count of ten."
+es:
+  title: Asado de tira a la parrilla
+  aka: [asado a la parrilla]
+  fire: "Prende leña o carbón y espera a tener brasas grises. Extiende una capa fina a {15 cm} de la parrilla y guarda el resto a un lado. Frota {el ribs}, en tiras, con {el salt}."
+  bone: "Asa {time} del lado del hueso, reponiendo brasas para mantener un chirrido suave, hasta que asome jugo por arriba."
+  turn: "Da vuelta la carne una sola vez y dórala {time}. Deja reposar {time2} y corta entre los huesos.[ Sirve con {el chimichurri}.]"
+  tips: "El calor es el justo si aguantas la mano sobre la parrilla mientras cuentas hasta diez."
+pt:
+  title: Assado de tira argentino
+  aka: [churrasco argentino]
+  fire: "Queime lenha ou carvão até formar brasas. Espalhe uma camada fina a {15 cm} da grelha e reserve o resto ao lado. Esfregue {o ribs}, em tiras, com {o salt}."
+  bone: "Asse com o osso para baixo por {time}, repondo as brasas, até brotar líquido na superfície."
+  turn: "Vire uma só vez e doure por {time}. Deixe descansar {time2} e corte entre os ossos.[ Sirva com {o chimichurri}.]"
+  tips: "O calor está certo se você aguenta a mão sobre a grelha contando até dez."
+fr:
+  title: Asado argentin
+  aka: [barbecue argentin]
+  fire: "Préparez des braises bien grises. Étalez-en une fine couche à {15 cm} sous la grille et gardez le reste à côté. Frottez {le ribs}, en bandes, avec {le salt}."
+  bone: "Faites griller {time} côté os, en rajoutant des braises, jusqu'à ce que le jus perle en surface."
+  turn: "Retournez une seule fois et dorez {time}. Laissez reposer {time2} et coupez entre les os.[ Servez avec {le chimichurri}.]"
+  tips: "La chaleur est bonne si vous tenez la main au-dessus de la grille en comptant jusqu'à dix."
+de:
+  title: Argentinisches Asado
+  fire: "Holz oder Kohle durchglühen lassen. Eine dünne Schicht Glut {15 cm} unter dem Rost verteilen, den Rest daneben halten. {Den ribs}, quer zum Knochen in Streifen gesägt, mit {dem salt} einreiben."
+  bone: "Auf der Knochenseite {time} sanft grillen und Glut nachlegen, bis oben Saft austritt."
+  turn: "Einmal wenden und {time} bräunen. {time2} ruhen lassen und zwischen den Knochen teilen.[ Mit {dem chimichurri} servieren.]"
+  tips: "Die Hitze stimmt, wenn man die Hand über den Rost halten und bis zehn zählen kann."
+it:
+  title: Asado argentino
+  aka: [grigliata argentina]
+  fire: "Preparate una brace ben grigia. Stendetene uno strato sottile a {15 cm} dalla griglia e tenete il resto da un lato. Strofinate {il ribs}, a strisce, con {il salt}."
+  bone: "Cuocete {time} dalla parte dell'osso, aggiungendo brace, finché in superficie affiora il succo."
+  turn: "Girate una sola volta e dorate {time}. Fate riposare {time2} e tagliate tra le ossa.[ Servite con {il chimichurri}.]"
+  tips: "Il calore è giusto se resistete con la mano sopra la griglia contando fino a dieci."

@@ -1,0 +1,67 @@
+home: [AR, UY, PY]
+family: cutlet
+classic: true
+serves: 4
+prep: 10
+aka: [milanesa napolitana, milanesa a la napolitana, milanesa, milanesas]
+items:
+  beef: thin-beef-steak or veal-escalope 600 g, core, pounded
+  egg: 2
+  garlic: 2 clove, minor, crushed
+  parsley: 4 sprig, optional, chopped-fine
+  breadcrumbs: 200 g, core
+  oil: for-frying
+  sauce: tomato-sauce 200 g
+  ham: 120 g, optional, sliced-thin
+  mozzarella: 250 g, core, sliced
+  oregano: 1 tsp, optional, dried
+  salt: 0.75 tsp
+steps: { marinate: 30, coat: 5, heat-oven: 220C, fry: 2, top: 6-8 }
+en:
+  title: Milanesa napolitana
+  aka: [Argentine milanesa]
+  marinate: "Beat {the egg} with {the garlic+parsley+salt}. Turn {the beef} in the mixture and refrigerate for {time}."
+  coat: "Coat each slice in {the breadcrumbs}, pressing hard with your palm."
+  fry: "Heat {1 cm} of {oil} in a frying pan over a medium-high heat. Fry for {time} a side, until golden, and drain."
+  top: "Lay on a baking tray and top with {the sauce+ham+mozzarella+oregano}, in that order. Bake for {time}, until bubbling."
+  tips: "For a plain milanesa, stop after frying and serve with {lemon}."
+es:
+  title: Milanesa a la napolitana
+  aka: [milanesas de carne, milanga]
+  marinate: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} y refrigera {time}."
+  coat: "Pasa cada pieza por {el breadcrumbs}, apretando fuerte con la palma."
+  fry: "Calienta {1 cm} de {oil} en una sartén a fuego medio-alto. Fríe las milanesas {time} por lado, hasta que estén doradas, y escúrrelas."
+  top: "Ponlas en una bandeja y cubre con {el sauce+ham+mozzarella+oregano}, en ese orden. Gratina {time}, hasta que burbujeen."
+  tips: "Para una milanesa clásica, sírvela recién frita, con {lemon.sg}."
+pt:
+  title: Milanesa à napolitana
+  aka: [milanesa argentina]
+  marinate: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} e leve à geladeira por {time}."
+  coat: "Empane {no breadcrumbs}, apertando bem com a palma da mão."
+  fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Frite por {time} de cada lado, até dourar, e escorra."
+  top: "Passe para uma assadeira e cubra com {o sauce+ham+mozzarella+oregano}, nessa ordem. Gratine por {time}, até borbulhar."
+  tips: "Para a milanesa simples, sirva logo depois de fritar, com {lemon.sg}."
+fr:
+  title: Milanesa napolitana
+  aka: [milanaise argentine]
+  marinate: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et réfrigérez {time}."
+  coat: "Passez chaque tranche dans {le breadcrumbs} en appuyant fort avec la paume."
+  fry: "Chauffez {1 cm} {de oil} dans une poêle à feu assez vif. Faites dorer {time} par face et égouttez."
+  top: "Posez sur une plaque et couvrez avec {le sauce+ham+mozzarella+oregano}, dans cet ordre. Gratinez {time}."
+  tips: "Pour une milanesa nature, servez dès la sortie de la poêle, avec {du lemon.sg}."
+de:
+  title: Milanesa napolitana
+  aka: [argentinisches Schnitzel]
+  marinate: "{Den egg} mit {dem garlic+parsley+salt} verquirlen. {Den beef} darin {time} im Kühlschrank ziehen lassen."
+  coat: "Jede Scheibe {im breadcrumbs} wenden und die Panade fest andrücken."
+  fry: "{Den oil} {1 cm} hoch in einer Pfanne erhitzen. Das Fleisch je Seite {time} goldbraun ausbacken und abtropfen lassen."
+  top: "Auf einem Blech nacheinander mit {dem sauce+ham+mozzarella+oregano} belegen und {time} überbacken."
+  tips: "Die schlichte Milanesa kommt direkt aus der Pfanne mit {lemon.sg} auf den Tisch."
+it:
+  title: Milanesa napolitana
+  aka: [cotoletta argentina]
+  marinate: "Sbattete {il egg} con {il garlic+parsley+salt}. Immergetevi {il beef} e tenete in frigorifero {time}."
+  coat: "Passate ogni fetta {nel breadcrumbs}, premendo forte con il palmo."
+  fry: "Scaldate {1 cm} di {oil} in padella a fuoco medio-alto. Dorate {time} per lato e scolate."
+  top: "Disponete su una teglia e coprite con {il sauce+ham+mozzarella+oregano}, in quest'ordine. Gratinate {time}."
+  tips: "Per la milanesa semplice, servitela appena fritta con {lemon.sg}."

@@ -1,0 +1,47 @@
+home: [CL]
+family: sauce
+classic: true
+serves: 6
+prep: 15
+aka: [pebre]
+items:
+  tomato: 3, core, diced-small
+  onion: 1, core, chopped-fine
+  cilantro: 1 bunch, core, chopped-fine
+  chilli: green-chilli 1, seeded-chopped
+  garlic: 1 clove, optional, crushed
+  vinegar: red-wine-vinegar or lemon-juice 2 tbsp, minor
+  oil: 3 tbsp
+  salt: 0.75 tsp
+steps: { rinse: 5, mix: 10 }
+en:
+  title: Chilean pebre
+  aka: [Chilean salsa]
+  rinse: "Cover {the onion} with hot water for {time} to take away the sting, then rinse cold and drain well."
+  mix: "Mix with {the tomato+cilantro+chilli+garlic}, dress with {the salt+vinegar+oil} and leave for {time}."
+  serve: "With warm {bread}, or over sopaipillas."
+es:
+  title: Pebre chileno
+  rinse: "Cubre {el onion} con agua caliente {time} para suavizar su sabor, enjuaga con agua fría y escurre bien."
+  mix: "Mezcla con {el tomato+cilantro+chilli+garlic}, condimenta con {el salt+vinegar+oil} y deja reposar {time}."
+  serve: "Con {bread} o sobre unas sopaipillas."
+pt:
+  title: Pebre chileno
+  rinse: "Cubra {o onion} com água quente por {time} para tirar o ardor, passe em água fria e escorra bem."
+  mix: "Misture com {o tomato+cilantro+chilli+garlic}, tempere com {o salt+vinegar+oil} e deixe descansar por {time}."
+  serve: "Com {bread} ou sobre sopaipillas."
+fr:
+  title: Pebre chilien
+  rinse: "Couvrez {le onion} d'eau chaude {time} pour en ôter le piquant, rincez à froid et égouttez bien."
+  mix: "Mélangez avec {le tomato+cilantro+chilli+garlic}, assaisonnez avec {le salt+vinegar+oil} et laissez reposer {time}."
+  serve: "Avec {du bread} ou sur des sopaipillas."
+de:
+  title: Chilenisches Pebre
+  rinse: "{Den onion} {time} in heißes Wasser legen, um die Schärfe zu mildern. Kalt abspülen und abtropfen lassen."
+  mix: "Mit {dem tomato+cilantro+chilli+garlic} mischen, mit {dem salt+vinegar+oil} anmachen und {time} ziehen lassen."
+  serve: "Zu {bread} oder Sopaipillas."
+it:
+  title: Pebre cileno
+  rinse: "Coprite {il onion} di acqua calda per {time} per addolcirne il sapore, sciacquate e scolate bene."
+  mix: "Mescolate con {il tomato+cilantro+chilli+garlic}, condite con {il salt+vinegar+oil} e fate riposare {time}."
+  serve: "Con {bread} o sulle sopaipillas."

@@ -1,0 +1,44 @@
+home: [CL]
+family: fried
+classic: true
+serves: 6
+prep: 10
+aka: [sopaipillas, sopaipilla, sopaipillas chilenas]
+items:
+  pumpkin: or butternut-squash 300 g, core, peeled-chunks
+  flour: 400 g, core
+  fat: butter or lard 50 g, melted
+  baking-powder: 2 tsp, minor
+  salt: 1.25 tsp
+  oil: for-frying
+steps: { boil-until-tender: "18, of pumpkin", dough: 12, heat-frying-oil: "5, 180C, of oil", fry: 1-2 + 10 }
+en:
+  title: Chilean sopaipillas
+  dough: "Mash {the pumpkin} and work in {the fat+flour+baking-powder+salt} to a soft dough, adding warm water only if it is dry. Roll out {5 mm} thick, cut {9 cm} rounds and prick with a fork."
+  fry: "Fry a few at a time for {time} a side, until puffed and golden. Drain on kitchen paper."
+  serve: "Hot, with pebre or {mustard}."
+es:
+  title: Sopaipillas chilenas
+  dough: "Haz puré {el pumpkin} y une con {el fat+flour+baking-powder+salt} hasta tener una masa suave; agrega agua tibia solo si está seca. Estira a {5 mm}, corta discos de {9 cm} y pínchalos con un tenedor."
+  fry: "Fríe en tandas, {time} por lado, hasta que se inflen y se doren. Escurre sobre papel absorbente."
+  serve: "Calientes, con pebre o {mustard}."
+pt:
+  title: Sopaipillas chilenas
+  dough: "Amasse {o pumpkin} e misture {o fat+flour+baking-powder+salt} até obter uma massa macia; junte água morna só se estiver seca. Abra com {5 mm}, corte discos de {9 cm} e fure com um garfo."
+  fry: "Frite aos poucos, {time} de cada lado, até estufar e dourar. Escorra em papel-toalha."
+  serve: "Quentes, com pebre ou {mustard}."
+fr:
+  title: Sopaipillas chiliennes
+  dough: "Écrasez {le pumpkin} et incorporez {le fat+flour+baking-powder+salt} pour obtenir une pâte souple, avec un peu d'eau tiède si elle est sèche. Étalez sur {5 mm}, découpez des disques de {9 cm} et piquez-les."
+  fry: "Faites-les frire par petites quantités, {time} par face, jusqu'à ce qu'ils gonflent et dorent. Égouttez."
+  serve: "Bien chaudes, avec du pebre ou {du mustard}."
+de:
+  title: Chilenische Sopaipillas
+  dough: "{Den pumpkin} zerstampfen und mit {dem fat+flour+baking-powder+salt} zu einem weichen Teig kneten, bei Bedarf mit etwas warmem Wasser. {5 mm} dick ausrollen, Kreise von {9 cm} ausstechen und mit der Gabel einstechen."
+  fry: "Portionsweise je Seite {time} goldgelb frittieren und auf Küchenpapier abtropfen lassen."
+  serve: "Heiß, mit Pebre oder {mustard}."
+it:
+  title: Sopaipillas cilene
+  dough: "Schiacciate {il pumpkin} e impastate con {il fat+flour+baking-powder+salt}, unendo acqua tiepida solo se serve. Stendete a {5 mm}, ritagliate dischi di {9 cm} e bucherellateli."
+  fry: "Friggetene pochi alla volta, {time} per lato, finché sono gonfi e dorati. Scolate su carta da cucina."
+  serve: "Calde, con pebre o {mustard}."

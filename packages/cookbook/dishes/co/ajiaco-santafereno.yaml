@@ -1,0 +1,58 @@
+home: [CO]
+family: soup
+classic: true
+serves: 6
+prep: 20
+aka: [ajiaco, ajiaco santafereño, ajiaco bogotano]
+items:
+  chicken: chicken-breast 700 g, core
+  potato: 1 kg, core, peeled-sliced
+  criolla: andean-yellow-potato or new-potato 500 g, halved
+  corn: corn-cob 3, halved
+  scallion: spring-onion 3, whole
+  garlic: 2 clove, minor, crushed
+  guascas: or oregano 2 tbsp, minor
+  water: 2.5 l
+  salt: 2.5 tsp
+  cream: 120 ml, optional
+  caper: 3 tbsp, optional
+  avocado: 2, optional, sliced
+steps: { poach: 25, thicken: 45, finish: 5 }
+en:
+  title: Ajiaco santafereño
+  aka: [Colombian chicken and potato soup]
+  poach: "Simmer {the chicken+corn+scallion+garlic+salt} in {the water} for {time}, until the meat is cooked through. Lift it out and shred it; discard {the scallion}."
+  thicken: "Add {the potato+criolla} and simmer uncovered for {time}, stirring often, until many of the pieces have melted and thickened the soup."
+  finish: "Add {the guascas} for the last {time}. Ladle into bowls and top with the meat.[ Pass {the cream+caper+avocado} at the table.]"
+  tips: "If the soup stays thin, mash a ladleful and stir it back in."
+es:
+  title: Ajiaco santafereño
+  aka: [ajiaco colombiano, ajiaco de pollo]
+  poach: "Cocina {el chicken+corn+scallion+garlic+salt} en {el water} {time}, hasta que la carne esté bien cocida. Sácala y desmenúzala; desecha {el scallion}."
+  thicken: "Agrega {el potato+criolla} y cocina {time} sin tapar, removiendo seguido, hasta que buena parte se deshaga y espese la sopa."
+  finish: "Añade {el guascas} y hierve {time} más. Sirve con la carne encima.[ Lleva a la mesa {el cream+caper+avocado}.]"
+  tips: "Si queda claro, aplasta un cucharón de la sopa y devuélvelo a la olla."
+pt:
+  title: Ajiaco colombiano
+  poach: "Cozinhe {o chicken+corn+scallion+garlic+salt} {no water} por {time}, até a carne estar bem cozida. Retire-a e desfie; descarte {o scallion}."
+  thicken: "Junte {o potato+criolla} e cozinhe sem tampa por {time}, mexendo sempre, até boa parte desmanchar e engrossar a sopa."
+  finish: "Acrescente {o guascas} e ferva mais {time}. Sirva com a carne por cima.[ Leve à mesa {o cream+caper+avocado}.]"
+  tips: "Se ficar rala, amasse uma concha da sopa e devolva à panela."
+fr:
+  title: Ajiaco de Bogota
+  poach: "Faites frémir {le chicken+corn+scallion+garlic+salt} dans {le water} {time}, jusqu'à ce que la viande soit cuite à cœur. Sortez-la et effilochez-la ; jetez {le scallion}."
+  thicken: "Ajoutez {le potato+criolla} et cuisez {time} à découvert en remuant souvent : une bonne partie doit se défaire et lier la soupe."
+  finish: "Ajoutez {le guascas} et poursuivez {time}. Servez avec la viande par-dessus.[ Proposez à table {le cream+caper+avocado}.]"
+  tips: "Si la soupe reste claire, écrasez-en une louche et reversez-la."
+de:
+  title: Kolumbianischer Ajiaco
+  poach: "{Den chicken+corn+scallion+garlic+salt} {im water} {time} köcheln lassen, bis das Fleisch durchgegart ist. Herausnehmen und zerzupfen, {den scallion} entfernen."
+  thicken: "{Den potato+criolla} zugeben und offen {time} kochen, dabei oft rühren, bis ein guter Teil zerfällt und die Suppe bindet."
+  finish: "{Den guascas} noch {time} mitkochen. Mit dem Fleisch anrichten.[ {Den cream+caper+avocado} dazu reichen.]"
+  tips: "Bleibt die Suppe dünn, eine Kelle davon zerstampfen und zurückgeben."
+it:
+  title: Ajiaco colombiano
+  poach: "Fate sobbollire {il chicken+corn+scallion+garlic+salt} {nel water} per {time}, finché la carne è ben cotta. Toglietela e sfilacciatela; eliminate {il scallion}."
+  thicken: "Unite {il potato+criolla} e cuocete {time} senza coperchio, mescolando spesso, finché buona parte si disfa e addensa la zuppa."
+  finish: "Aggiungete {il guascas} e cuocete altri {time}. Servite con la carne sopra.[ Portate in tavola {il cream+caper+avocado}.]"
+  tips: "Se resta liquida, schiacciatene un mestolo e rimettetelo in pentola."

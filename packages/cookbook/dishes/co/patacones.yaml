@@ -1,0 +1,53 @@
+home: [CO, VE, EC, PA, CR]
+family: fried
+classic: true
+serves: 4
+prep: 5
+aka: [patacones, patacón, tostones]
+items:
+  plantain: green-plantain 3, core, peeled
+  oil: for-frying
+  garlic: 1 clove, optional, crushed
+  salt: 0.75 tsp
+steps: { heat-frying-oil: "5, 160C, of oil", soften: 6, smash: 4, crisp: "3, 185C" }
+en:
+  title: Patacones
+  aka: [twice-fried plantains, fried green plantains]
+  soften: "Cut {the plantain} into {4 cm} lengths and fry for {time}, until tender and yellow but not browned. Drain."
+  smash: "While hot, flatten each piece to {5 mm} between two oiled boards.[ Rub with {the garlic}.]"
+  crisp: "Raise the oil to {temp} and fry again for {time}, until crisp and golden. Drain and sprinkle with {the salt}."
+  tips: "To peel, cut off the ends, score the skin lengthways and prise it off with a spoon."
+es:
+  title: Patacones
+  aka: [plátano verde frito, tostón]
+  soften: "Corta {el plantain} en trozos de {4 cm} y fríelos {time}, hasta que estén blandos y amarillos, sin dorarse. Escurre."
+  smash: "Aún calientes, aplástalos a {5 mm} entre dos tablas aceitadas.[ Frótalos con {el garlic}.]"
+  crisp: "Sube el aceite a {temp} y fríelos de nuevo {time}, hasta que estén crujientes. Escurre y espolvorea con {el salt}."
+  tips: "Para pelar, corta las puntas, raja la cáscara a lo largo y levántala con una cuchara."
+pt:
+  title: Patacones
+  soften: "Corte {o plantain} em pedaços de {4 cm} e frite por {time}, até amaciar sem dourar. Escorra."
+  smash: "Ainda quentes, achate-os até {5 mm} entre duas tábuas untadas.[ Esfregue {o garlic}.]"
+  crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até ficarem crocantes. Escorra e polvilhe {o salt}."
+  tips: "Para descascar, corte as pontas, risque a casca ao comprido e solte-a com uma colher."
+fr:
+  title: Patacones
+  aka: [bananes pesées]
+  soften: "Coupez {le plantain} en tronçons de {4 cm} et faites-les frire {time}, sans coloration, pour les attendrir. Égouttez."
+  smash: "Écrasez-les encore chauds à {5 mm} entre deux planches huilées.[ Frottez-les avec {le garlic}.]"
+  crisp: "Montez l'huile à {temp} et replongez-les {time}, jusqu'à ce qu'ils croustillent. Égouttez et saupoudrez avec {le salt}."
+  tips: "Pour peler, ôtez les bouts, fendez la peau et soulevez-la à la cuillère."
+de:
+  title: Patacones
+  aka: [frittierte Kochbananen]
+  soften: "{Den plantain} in Stücke von {4 cm} schneiden und {time} weich frittieren, ohne sie zu bräunen. Abtropfen lassen."
+  smash: "Noch heiß zwischen zwei geölten Brettern auf {5 mm} flach drücken.[ Mit {dem garlic} einreiben.]"
+  crisp: "Das Öl auf {temp} erhitzen und die Scheiben in {time} knusprig frittieren. Abtropfen lassen und mit {dem salt} bestreuen."
+  tips: "Zum Schälen die Enden kappen, die Schale längs einritzen und mit einem Löffel abhebeln."
+it:
+  title: Patacones
+  aka: [platano fritto]
+  soften: "Tagliate {il plantain} a tronchetti di {4 cm} e friggeteli {time}, finché sono teneri ma non dorati. Scolate."
+  smash: "Ancora caldi, schiacciateli a {5 mm} tra due taglieri unti.[ Strofinateli con {il garlic}.]"
+  crisp: "Portate l'olio a {temp} e friggeteli di nuovo {time}, finché sono croccanti. Scolate e cospargete con {il salt}."
+  tips: "Per sbucciare, togliete le punte, incidete la buccia e sollevatela con un cucchiaio."

@@ -1,0 +1,50 @@
+home: [PE, BO]
+family: potatoes
+classic: true
+serves: 4
+prep: 5
+aka: [papa a la huancaína, huancaína, salsa huancaína]
+items:
+  potato: 700 g, core, peeled-halved
+  aji: aji-amarillo 4, core, seeded-chopped
+  cheese: fresh-cheese or feta 200 g, core
+  milk: evaporated-milk or milk 150 ml
+  cracker: 25 g
+  garlic: 1 clove, optional
+  oil: 3 tbsp
+  egg: 2, optional
+  olive: black-olive 8, optional
+  lettuce: 4 leaf, optional
+  salt: to-taste
+steps: { boil-until-tender: "20, of potato", hard-boil: "10, of egg, if egg, during", blend: "5, during", plate: 5 }
+en:
+  title: Papa a la huancaína
+  blend: "Fry {the aji+garlic} in {the oil} over a medium heat for {time}. Blend with {the cheese+milk+cracker} to a smooth sauce that coats a spoon, and season with {salt}."
+  plate: "Cool {the potato} a little, slice thickly and arrange on plates[ over {the lettuce}]. Cover with the sauce.[ Garnish with {the egg+olive}.]"
+  tips: "For a milder sauce, scrape out every white vein along with the seeds."
+es:
+  title: Papa a la huancaína
+  blend: "Saltea {el aji+garlic} en {el oil} {time} a fuego medio. Licúa con {el cheese+milk+cracker} hasta tener una salsa lisa que cubra la cuchara, y ajusta de {salt}."
+  plate: "Deja entibiar {el potato}, corta en rodajas gruesas y reparte en los platos[ sobre {el lettuce}]. Baña con la salsa.[ Decora con {el egg+olive}.]"
+  tips: "Para que pique menos, quita bien las venas junto con las semillas."
+pt:
+  title: Papa a la huancaína
+  aka: [batata à huancaína]
+  blend: "Refogue {o aji+garlic} {no oil} em fogo médio por {time}. Bata com {o cheese+milk+cracker} até obter um molho liso e espesso e acerte {o salt}."
+  plate: "Deixe {o potato} amornar, corte em rodelas grossas e arrume nos pratos[ sobre {o lettuce}]. Cubra com o molho.[ Decore com {o egg+olive}.]"
+  tips: "Para arder menos, retire bem as nervuras junto com as sementes."
+fr:
+  title: Papa a la huancaína
+  blend: "Faites revenir {le aji+garlic} dans {le oil} {time} à feu moyen. Mixez avec {le cheese+milk+cracker} en une sauce lisse et nappante, et rectifiez en {salt}."
+  plate: "Laissez tiédir {le potato}, coupez en rondelles épaisses et dressez[ sur {le lettuce}]. Nappez de sauce.[ Décorez avec {le egg+olive}.]"
+  tips: "Pour une sauce plus douce, ôtez bien les membranes blanches."
+de:
+  title: Papa a la huancaína
+  blend: "{Den aji+garlic} {im oil} bei mittlerer Hitze {time} anbraten. Mit {dem cheese+milk+cracker} zu einer dicklichen Sauce pürieren und mit {salt} abschmecken."
+  plate: "{Den potato} etwas abkühlen lassen, in dicke Scheiben schneiden und[ auf {dem lettuce}] anrichten. Mit der Sauce überziehen.[ Mit {dem egg+olive} garnieren.]"
+  tips: "Ohne die weißen Trennwände der Schoten wird die Sauce milder."
+it:
+  title: Papa a la huancaína
+  blend: "Rosolate {il aji+garlic} {nel oil} per {time} a fuoco medio. Frullate con {il cheese+milk+cracker} in una salsa liscia che veli il cucchiaio e regolate di {salt}."
+  plate: "Fate intiepidire {il potato}, tagliate a fette spesse e disponete nei piatti[ {sul lettuce}]. Coprite con la salsa.[ Decorate con {il egg+olive}.]"
+  tips: "Per una salsa più delicata eliminate bene i filamenti bianchi."

@@ -1,0 +1,53 @@
+home: [UY, AR]
+family: doughnut
+classic: true
+serves: 6
+prep: 0
+aka: [tortas fritas, torta frita]
+items:
+  flour: 500 g, core
+  baking-powder: 2 tsp, minor
+  fat: beef-dripping or lard or butter 50 g, melted
+  water: 260 ml, lukewarm
+  salt: 1.5 tsp
+  oil: for-frying
+  sugar: 3 tbsp, optional
+steps: { dough: 8 + 20, shape: 8, heat-frying-oil: "5, 180C, of oil", fry: 1-2 + 12 }
+en:
+  title: Tortas fritas
+  aka: [Uruguayan fried dough]
+  dough: "Mix {the flour+baking-powder+salt}, add {the fat+water} and knead for {time}, until smooth. Cover and rest for {time2}."
+  shape: "Roll pieces into {14 cm} rounds, {4 mm} thick, and cut a slit in the middle of each."
+  fry: "Fry one at a time for {time} a side, until puffed and golden, and drain.[ Sprinkle with {the sugar} while hot.]"
+  tips: "The slit stops them ballooning, so they cook evenly."
+es:
+  title: Tortas fritas
+  dough: "Mezcla {el flour+baking-powder+salt}, agrega {el fat+water} y amasa {time}, hasta que la masa esté lisa. Tapa y deja reposar {time2}."
+  shape: "Estira discos de {14 cm} y {4 mm} de grosor, y hazles un tajo en el centro."
+  fry: "Fríelas una por una, {time} por lado, hasta que se inflen y se doren, y escúrrelas.[ Espolvorea con {el sugar} en caliente.]"
+  tips: "El tajo evita que se hagan un globo y queden crudas."
+pt:
+  title: Tortas fritas
+  aka: [bolo frito gaúcho]
+  dough: "Misture {o flour+baking-powder+salt}, junte {o fat+water} e sove por {time}, até ficar liso. Cubra e deixe descansar por {time2}."
+  shape: "Abra discos de {14 cm}, com {4 mm} de espessura, e faça um corte no centro."
+  fry: "Frite um por vez, {time} de cada lado, até estufar e dourar, e escorra.[ Polvilhe {o sugar} em seguida.]"
+  tips: "O corte evita que inchem demais e fiquem cruas."
+fr:
+  title: Tortas fritas
+  dough: "Mélangez {le flour+baking-powder+salt}, ajoutez {le fat+water} et pétrissez {time}. Couvrez et laissez reposer {time2}."
+  shape: "Étalez des disques de {14 cm}, épais de {4 mm}, et fendez-les au centre."
+  fry: "Faites-les dorer un par un, {time} par face, et égouttez.[ Saupoudrez aussitôt {de sugar}.]"
+  tips: "La fente les empêche de gonfler en ballon."
+de:
+  title: Tortas fritas
+  dough: "{Den flour+baking-powder+salt} mischen, {den fat+water} zugeben und {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
+  shape: "Zu Fladen von {14 cm} ausrollen, {4 mm} dick, und in der Mitte einschneiden."
+  fry: "Einzeln je Seite {time} goldbraun ausbacken und abtropfen lassen.[ Heiß mit {dem sugar} bestreuen.]"
+  tips: "Durch den Schlitz blähen sie sich nicht auf und garen gleichmäßig."
+it:
+  title: Tortas fritas
+  dough: "Mescolate {il flour+baking-powder+salt}, unite {il fat+water} e impastate {time}. Coprite e fate riposare {time2}."
+  shape: "Stendete dischi di {14 cm}, spessi {4 mm}, e incideteli al centro."
+  fry: "Friggeteli uno alla volta, {time} per lato, finché sono gonfi e dorati, e scolateli.[ Cospargete subito con {il sugar}.]"
+  tips: "Il taglio evita che si gonfino a palloncino."
