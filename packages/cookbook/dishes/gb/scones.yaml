@@ -1,0 +1,59 @@
+home: [GB, IE, AU, NZ, AR]
+family: sweet-bread
+classic: true
+serves: 8
+prep: 3
+aka: [scones, scone]
+items:
+  flour: 350 g, core
+  powder: baking-powder 4 tsp
+  butter: 85 g, core, cold-cubed
+  sugar: 40 g, minor
+  milk: 190 ml, core
+  sultana: or raisin 75 g, optional
+  salt: 1 pinch
+steps: { heat-oven: 220C, rub: 4, cut: 5, bake: 12 }
+en:
+  title: Scones
+  aka: [plain scones, fruit scones]
+  rub: "Mix {the flour+powder+salt} and rub in {the butter} until it looks like fine crumbs. Stir in {the sugar+sultana}."
+  cut: "Mix in all but a spoonful of {the milk} with a knife. Pat the dough out {3 cm} thick, without kneading, and stamp out {6 cm} rounds."
+  bake: "Set on a lined tray, brush the tops with the last spoonful and bake for {time}, until risen and golden."
+  tips: "Press the cutter straight down: twisting makes them rise crooked."
+  serve: "Warm, with {jam} and {clotted-cream}."
+es:
+  title: Scones ingleses
+  aka: [escones, scons]
+  rub: "Mezcla {el flour+powder+salt} y frota con {el butter} hasta obtener migas finas. Añade {el sugar+sultana}."
+  cut: "Incorpora {el milk} con un cuchillo, reservando una cucharada. Aplana la masa a {3 cm} sin amasar y corta discos de {6 cm}."
+  bake: "Ponlos en una bandeja con papel, píntalos con la cucharada reservada y hornea {time}, hasta que suban y se doren."
+  tips: "Hunde el cortador sin girarlo para que suban rectos."
+  serve: "Tibios, con {jam} y {clotted-cream}."
+pt:
+  title: Scones
+  rub: "Misture {o flour+powder+salt} e esfregue com {o butter} até obter uma areia fina. Junte {o sugar+sultana}."
+  cut: "Incorpore {o milk} com uma faca, reservando uma colher. Achate a massa com {3 cm} de altura, sem sovar, e corte discos de {6 cm}."
+  bake: "Ponha em uma assadeira forrada, pincele com a colher reservada e asse por {time}, até crescer e dourar."
+  tips: "Não gire o cortador, para crescerem por igual."
+  serve: "Mornos, com {jam} e {clotted-cream}."
+fr:
+  title: Scones
+  rub: "Mélangez {le flour+powder+salt} et sablez du bout des doigts avec {le butter}. Ajoutez {le sugar+sultana}."
+  cut: "Incorporez {le milk} au couteau, sauf une cuillerée. Aplatissez la pâte sur {3 cm} sans la pétrir et découpez des disques de {6 cm}."
+  bake: "Posez-les sur une plaque chemisée, badigeonnez avec la cuillerée réservée et faites dorer {time} au four."
+  tips: "Enfoncez l'emporte-pièce sans le tourner : ils lèveront droit."
+  serve: "Tièdes, avec {du jam} et {du clotted-cream}."
+de:
+  title: Scones
+  rub: "{Den flour+powder+salt} mischen und mit {dem butter} zu feinen Krümeln reiben. {Den sugar+sultana} untermischen."
+  cut: "{Den milk} bis auf einen Löffel mit einem Messer einarbeiten. Den Teig ohne Kneten {3 cm} dick flach drücken und Kreise von {6 cm} ausstechen."
+  bake: "Auf ein Blech mit Backpapier setzen, mit dem Rest bestreichen und {time} goldgelb backen."
+  tips: "Den Ausstecher nicht drehen, sonst gehen sie schief auf."
+  serve: "Lauwarm mit {jam} und {clotted-cream}."
+it:
+  title: Scones
+  rub: "Mescolate {il flour+powder+salt} e sabbiate con {il butter}. Unite {il sugar+sultana}."
+  cut: "Incorporate {il milk} con un coltello, tenendone un cucchiaio. Appiattite l'impasto a {3 cm} senza lavorarlo e ricavate dischi da {6 cm}."
+  bake: "Disponeteli su una teglia foderata, spennellate con il cucchiaio tenuto da parte e infornate {time}, finché sono gonfi e dorati."
+  tips: "Affondate il coppapasta senza ruotarlo: cresceranno dritti."
+  serve: "Tiepidi, con {jam} e {clotted-cream}."

@@ -1,0 +1,56 @@
+home: [IE, GB, US]
+family: stew
+serves: 6
+prep: 15
+aka: [Guinness stew, beef and Guinness stew]
+items:
+  beef: stewing-beef 1 kg, core, chunks
+  stout: dark-beer 440 ml, core
+  onion: 2, chopped
+  carrot: 4, chunks
+  flour: 3 tbsp, minor
+  paste: tomato-paste 2 tbsp, minor
+  stock: beef-stock 400 ml, minor
+  thyme: 4 sprig, optional
+  oil: 3 tbsp
+  salt: 1 tsp
+steps: { brown: 12, base: 6, simmer: 2h + 20 }
+en:
+  title: Irish beef and stout stew
+  brown: "Season {the beef} with {the salt} and brown in batches in {the oil} in a heavy pot, about {time} in all. Lift out."
+  base: "Soften {the onion} in the pot for {time}. Stir in {the flour+paste}, then {the stout}, scraping the bottom clean."
+  simmer: "Return the meat with {the carrot+stock+thyme}. Cover and simmer very gently for {time}, until tender, then uncovered for {time2} to thicken."
+  tips: "If it tastes too bitter, add a pinch of {brown-sugar}."
+es:
+  title: "Estofado irlandés de {beef} con {stout}"
+  brown: "Sazona {el beef} con {el salt} y dora por tandas en una olla con {el oil}, {time} en total. Retira."
+  base: "Sofríe {el onion} {time} en la olla. Añade {el flour+paste} y luego {el stout}, raspando el fondo."
+  simmer: "Devuelve la carne con {el carrot+stock+thyme}. Tapa y cuece {time} a fuego muy suave, hasta que esté tierna, y {time2} más sin tapa."
+  tips: "Si amarga demasiado, añade una pizca de {brown-sugar}."
+pt:
+  title: Ensopado irlandês de carne com cerveja preta
+  brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, {time} ao todo. Retire."
+  base: "Refogue {o onion} na mesma panela por {time}. Junte {o flour+paste} e depois {o stout}, raspando o fundo."
+  simmer: "Junte a carne, {o carrot+stock+thyme}. Cozinhe com tampa, em fogo baixo, por {time}, até ficar macia, e mais {time2} sem tampa."
+  tips: "Se amargar demais, junte uma pitada de {brown-sugar}."
+fr:
+  title: Ragoût de bœuf irlandais à la stout
+  aka: [bœuf à la Guinness]
+  brown: "Assaisonnez {le beef} avec {le salt} et faites dorer par fournées dans une cocotte avec {le oil}, {time} en tout. Réservez."
+  base: "Faites fondre {le onion} {time} dans la cocotte. Ajoutez {le flour+paste}, puis {le stout}, en grattant les sucs."
+  simmer: "Remettez la viande avec {le carrot+stock+thyme}. Laissez frémir {time} à couvert, jusqu'à ce qu'elle soit tendre, puis {time2} à découvert."
+  tips: "Si c'est trop amer, ajoutez une pincée {de brown-sugar}."
+de:
+  title: Irischer Rindereintopf mit Stout
+  aka: [Guinness-Gulasch]
+  brown: "{Den beef} mit {dem salt} würzen und portionsweise {im oil} anbraten, insgesamt {time}. Herausnehmen."
+  base: "{Den onion} im Topf {time} andünsten. {Den flour+paste} einrühren, mit {dem stout} ablöschen und den Bratensatz lösen."
+  simmer: "Das Fleisch mit {dem carrot+stock+thyme} zugeben. Zugedeckt {time} sanft weich schmoren, dann offen {time2} einkochen."
+  tips: "Schmeckt es zu bitter, hilft eine Prise {sugar}."
+it:
+  title: Spezzatino irlandese alla birra scura
+  aka: [stufato alla Guinness]
+  brown: "Condite {il beef} con {il salt} e rosolate in più riprese {nel oil}, {time} in tutto. Mettete da parte."
+  base: "Fate appassire {il onion} nella pentola per {time}. Unite {il flour+paste}, poi {il stout}, raschiando il fondo."
+  simmer: "Rimettete la carne con {il carrot+stock+thyme}. Fate sobbollire {time} con il coperchio, finché è tenera, e altri {time2} senza."
+  tips: "Se è troppo amaro, aggiungete un pizzico di {brown-sugar}."

@@ -1,0 +1,42 @@
+home: [IE, GB]
+family: mash
+serves: 4
+prep: 6
+aka: [Irish champ, poundies]
+items:
+  potato: 1 kg, core, peeled-chunks
+  spring-onion: 8, core, sliced-thin
+  milk: 250 ml
+  butter: 70 g
+  salt: to-taste
+steps: { boil-until-tender: "20, of potato", infuse: "4, during", mash: 4 }
+en:
+  title: Champ
+  infuse: "Meanwhile, simmer {the spring-onion} gently in {the milk} for {time} and leave to infuse."
+  mash: "Mash {the potato} until smooth, beat in the hot mixture and season with {salt}. Serve with {the butter} melting in a hollow in the middle."
+  tips: "Eat from the outside in, dipping each forkful in the pool."
+es:
+  title: Champ irlandés
+  infuse: "Mientras, cuece {el spring-onion} en {el milk} {time} a fuego suave y deja infusionar."
+  mash: "Aplasta bien {el potato}, incorpora la mezcla caliente y ajusta de {salt}. Sirve con {el butter} en un hueco en el centro."
+  tips: "Se come de fuera hacia dentro, mojando cada bocado en el centro."
+pt:
+  title: Champ irlandês
+  infuse: "Enquanto isso, cozinhe {o spring-onion} {no milk} em fogo baixo por {time} e deixe em infusão."
+  mash: "Amasse bem {o potato}, incorpore a mistura quente e acerte {o salt}. Sirva com {o butter} em uma cova no centro."
+  tips: "Coma de fora para dentro, molhando cada garfada no centro."
+fr:
+  title: Champ irlandais
+  infuse: "Pendant ce temps, faites frémir {le spring-onion} {time} dans {le milk} et laissez infuser."
+  mash: "Écrasez finement {le potato}, incorporez le mélange chaud et rectifiez en {salt}. Servez avec {le butter} au creux d'un puits."
+  tips: "On le mange du bord vers le centre, en trempant chaque bouchée dans le puits."
+de:
+  title: Irisches Champ
+  infuse: "Inzwischen {den spring-onion} {time} {im milk} sanft köcheln und ziehen lassen."
+  mash: "{Den potato} fein stampfen, die heiße Mischung unterrühren und mit {salt} abschmecken. {Den butter} in einer Mulde in der Mitte schmelzen lassen."
+  tips: "Von außen nach innen essen und jeden Bissen in die Mulde tunken."
+it:
+  title: Champ irlandese
+  infuse: "Intanto fate sobbollire {il spring-onion} {nel milk} per {time} e lasciate in infusione."
+  mash: "Schiacciate bene {il potato}, incorporate il composto caldo e regolate di {salt}. Servite con {il butter} in un incavo al centro."
+  tips: "Si mangia dal bordo verso il centro, intingendo ogni boccone."

@@ -1,0 +1,42 @@
+home: [IE, GB]
+family: flatbread
+serves: 4
+prep: 4
+aka: [potato farls, fadge, tattie scones]
+items:
+  potato: 500 g, core, peeled-diced
+  flour: 110 g, core
+  butter: 30 g, minor
+  salt: 0.5 tsp
+steps: { boil-until-tender: "12, of potato", dough: 5, cook: 8 }
+en:
+  title: Potato farls
+  aka: [Irish potato bread, potato scones]
+  dough: "Mash {the potato} with {the butter+salt} and work in {the flour} while still warm. Roll into rounds {8 mm} thick and cut into quarters."
+  cook: "Cook in a dry heavy frying pan over a medium heat for {time}, turning once, until patched with brown."
+  tips: "They are even better fried the next morning."
+es:
+  title: Farls irlandeses
+  dough: "Aplasta {el potato} con {el butter+salt} e incorpora {el flour} en caliente. Estira discos de {8 mm} de grosor y córtalos en cuartos."
+  cook: "Cocina {time} en una sartén gruesa sin grasa, a fuego medio, girándolos una vez, hasta que se tuesten."
+  tips: "Están aún mejor fritos a la mañana siguiente."
+pt:
+  title: Farls irlandeses de batata
+  dough: "Amasse {o potato} com {o butter+salt} e incorpore {o flour} com a massa ainda morna. Abra discos de {8 mm} de espessura e corte em quartos."
+  cook: "Doure em uma frigideira grossa e seca, em fogo médio, por {time}, virando uma vez."
+  tips: "Ficam ainda melhores fritos na manhã seguinte."
+fr:
+  title: Farls irlandais à la pomme de terre
+  dough: "Écrasez {le potato} avec {le butter+salt} et incorporez {le flour} à chaud. Étalez en disques de {8 mm} d'épaisseur et coupez-les en quartiers."
+  cook: "Faites dorer {time} à sec dans une poêle épaisse, à feu moyen, en retournant une fois."
+  tips: "Ils sont encore meilleurs poêlés le lendemain matin."
+de:
+  title: Irische Potato Farls
+  dough: "{Den potato} mit {dem butter+salt} stampfen und noch warm {den flour} einarbeiten. Zu {8 mm} dicken Fladen ausrollen und vierteln."
+  cook: "In einer schweren Pfanne ohne Fett bei mittlerer Hitze {time} backen und einmal wenden, bis sie braune Flecken haben."
+  tips: "Am nächsten Morgen aufgebraten schmecken sie noch besser."
+it:
+  title: Farls irlandesi di patate
+  dough: "Schiacciate {il potato} con {il butter+salt} e incorporate {il flour} a caldo. Stendete dei dischi spessi {8 mm} e tagliateli in quarti."
+  cook: "Dorateli in una padella pesante senza grassi per {time} a fuoco medio, girando una volta."
+  tips: "Sono ancora più buoni ripassati in padella il mattino dopo."

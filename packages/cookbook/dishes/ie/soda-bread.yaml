@@ -1,0 +1,53 @@
+home: [IE, GB, US]
+family: bread
+classic: true
+serves: 8
+prep: 2
+aka: [soda bread, Irish soda bread, wheaten bread]
+items:
+  flour: or wholemeal-flour 450 g, core
+  soda: baking-soda 1 tsp, core
+  buttermilk: or kefir 375 ml, core
+  salt: 1 tsp
+steps: { heat-oven: 210C, mix: 3, shape: 2, bake: 35-40 + 30 }
+en:
+  title: Irish soda bread
+  mix: "Stir {the flour+soda+salt} together. Add {the buttermilk} and mix with one hand just until a soft dough forms."
+  shape: "Without kneading, pat into a round {4 cm} high on a dusted tray and cut a deep cross in the top."
+  bake: "Bake for {time}, until the base sounds hollow when tapped. Cool on a rack for {time2}."
+  tips: "Wrap it in a cloth as it cools for a softer crust."
+es:
+  title: Pan de soda irlandés
+  aka: [pan de soda]
+  mix: "Mezcla {el flour+soda+salt}. Añade {el buttermilk} y une con la mano, lo justo para formar una masa blanda."
+  shape: "Sin amasar, forma una hogaza de {4 cm} de alto en una bandeja enharinada y hazle una cruz profunda."
+  bake: "Hornea {time}, hasta que la base suene hueca. Deja enfriar {time2} sobre una rejilla."
+  tips: "Si lo envuelves en un paño al enfriar, la corteza queda más blanda."
+pt:
+  title: Pão de soda irlandês
+  aka: [pão irlandês]
+  mix: "Misture {o flour+soda+salt}. Junte {o buttermilk} e mexa com a mão só até formar uma massa macia."
+  shape: "Sem sovar, molde um disco de {4 cm} de altura em uma assadeira enfarinhada e corte uma cruz funda."
+  bake: "Asse por {time}, até a base soar oca. Deixe esfriar em uma grade por {time2}."
+  tips: "Embrulhe em um pano ainda quente para a casca ficar mais macia."
+fr:
+  title: Soda bread irlandais
+  aka: [pain irlandais]
+  mix: "Mélangez {le flour+soda+salt}. Ajoutez {le buttermilk} et amalgamez à la main, juste assez pour former une pâte souple."
+  shape: "Sans pétrir, façonnez une miche de {4 cm} de haut sur une plaque farinée et entaillez-la profondément en croix."
+  bake: "Enfournez {time}, jusqu'à ce que le dessous sonne creux. Laissez refroidir {time2} sur une grille."
+  tips: "Enveloppé chaud dans un linge, il garde une croûte plus tendre."
+de:
+  title: Irisches Sodabrot
+  aka: [Sodabrot]
+  mix: "{Den flour+soda+salt} mischen. {Den buttermilk} mit der Hand nur so lange einarbeiten, bis ein weicher Teig entsteht."
+  shape: "Ohne Kneten auf einem bemehlten Blech zu einem {4 cm} hohen Laib formen und tief über Kreuz einschneiden."
+  bake: "{time} backen, bis der Boden beim Klopfen hohl klingt. Auf einem Gitter {time2} abkühlen lassen."
+  tips: "In ein Tuch gewickelt bleibt die Kruste weicher."
+it:
+  title: Soda bread irlandese
+  aka: [pane irlandese]
+  mix: "Mescolate {il flour+soda+salt}. Unite {il buttermilk} e amalgamate con la mano quanto basta per un impasto morbido."
+  shape: "Senza lavorarlo, formate una pagnotta alta {4 cm} su una teglia infarinata e incidete una croce profonda."
+  bake: "Infornate {time}, finché il fondo suona vuoto. Fate raffreddare {time2} su una griglia."
+  tips: "Avvolto caldo in un telo, avrà la crosta più morbida."

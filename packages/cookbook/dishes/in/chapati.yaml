@@ -1,0 +1,49 @@
+home: [IN, PK, BD, NP, KE, GB]
+family: flatbread
+classic: true
+serves: 4
+prep: 0
+aka: [chapati, chapatti, phulka, Indian roti]
+items:
+  flour: wholemeal-flour 250 g, core
+  water: 165 ml, lukewarm
+  salt: 0.5 tsp
+  ghee: or butter 1 tbsp, optional
+steps: { knead: 5 + 15, roll: 5, cook: "10, during" }
+en:
+  title: Chapati
+  aka: [roti]
+  knead: "Knead {the flour+salt} with {the water} for {time} to a soft dough. Cover and rest for {time2}."
+  roll: "Divide into balls the size of a golf ball and roll out {2 mm} thick on a lightly dusted surface."
+  cook: "Lay each on a very hot dry pan and turn when small bubbles appear. Once spotted, turn again and press with a cloth until it puffs.[ Brush with {the ghee}.]"
+  tips: "Finely milled atta makes the softest ones."
+es:
+  title: Chapati
+  knead: "Amasa {el flour+salt} con {el water} {time}, hasta tener una masa blanda. Tapa y deja reposar {time2}."
+  roll: "Forma bolas como pelotas de golf y estíralas a {2 mm} sobre la mesa enharinada."
+  cook: "Pon cada disco en una sartén seca muy caliente y gíralo cuando salgan burbujas. Al mancharse, gíralo de nuevo y presiona con un paño hasta que se infle.[ Pinta con {el ghee}.]"
+  tips: "Con atta, de molienda muy fina, quedan más tiernos."
+pt:
+  title: Chapati
+  knead: "Sove {o flour+salt} com {o water} por {time}, até obter uma massa macia. Cubra e deixe descansar por {time2}."
+  roll: "Faça bolinhas do tamanho de uma bola de golfe e abra com {2 mm} em uma superfície enfarinhada."
+  cook: "Ponha cada disco em uma frigideira seca bem quente e vire quando surgirem bolhas. Quando manchar, vire de novo e pressione com um pano até inchar.[ Pincele com {o ghee}.]"
+  tips: "Com atta, de moagem bem fina, ficam mais macios."
+fr:
+  title: Chapatis
+  knead: "Pétrissez {le flour+salt} {time} avec {le water} en une pâte souple. Couvrez et laissez reposer {time2}."
+  roll: "Formez des boules grosses comme des balles de golf et étalez-les sur {2 mm} sur un plan fariné."
+  cook: "Posez chaque galette dans une poêle sèche très chaude et retournez-la aux premières bulles. Une fois tachetée, retournez-la encore et pressez avec un linge pour qu'elle gonfle.[ Badigeonnez {de ghee}.]"
+  tips: "L'atta, moulue très fin, donne les plus souples."
+de:
+  title: Chapati
+  knead: "{Den flour+salt} mit {dem water} {time} weich kneten und zugedeckt {time2} ruhen lassen."
+  roll: "Golfballgroße Kugeln formen und auf bemehlter Fläche {2 mm} dünn ausrollen."
+  cook: "Einzeln in eine sehr heiße, trockene Pfanne legen und bei den ersten Bläschen wenden. Sobald braune Flecken entstehen, erneut wenden und mit einem Tuch andrücken, bis sich der Fladen aufbläht.[ Mit {dem ghee} bestreichen.]"
+  tips: "Mit fein gemahlenem Atta werden sie am weichsten."
+it:
+  title: Chapati
+  knead: "Impastate {il flour+salt} con {il water} per {time}. Coprite e fate riposare {time2}."
+  roll: "Formate palline grandi come quelle da golf e stendetele a {2 mm} sul piano infarinato."
+  cook: "Mettete ogni disco in una padella rovente e giratelo alle prime bolle. Quando è macchiettato giratelo ancora e premete con un telo finché si gonfia.[ Spennellate con {il ghee}.]"
+  tips: "Con l'atta, macinata finissima, vengono più morbidi."

@@ -1,0 +1,55 @@
+home: [IN, PK, GB, US, FR]
+family: flatbread
+classic: true
+serves: 6
+prep: 3
+aka: [naan, nan, garlic naan]
+items:
+  flour: 375 g, core
+  yeast: 1.5 tsp, core
+  yogurt: 120 g
+  water: 150 ml, lukewarm
+  sugar: 1 tsp, minor
+  butter: 40 g, minor, melted
+  garlic: 2 clove, optional, chopped-fine
+  salt: 1 tsp
+steps: { knead: 10, rise: 75, shape: 8, cook: 18 }
+en:
+  title: Naan bread
+  knead: "Mix {the flour+yeast+sugar+salt} with {the yogurt+water} and knead for {time}, until soft and smooth."
+  shape: "Divide into a ball per person and roll each into a teardrop {5 mm} thick."
+  cook: "Cook one at a time in a very hot, dry, heavy frying pan, turning when big bubbles rise and the underside is spotted brown. Brush with {the butter}[, mixed with {the garlic}]."
+  tips: "Stack them in a cloth to keep them soft."
+es:
+  title: Pan naan
+  knead: "Mezcla {el flour+yeast+sugar+salt} con {el yogurt+water} y amasa {time}, hasta tener una masa suave."
+  shape: "Forma una bola por persona y estírala en forma de lágrima de {5 mm} de grosor."
+  cook: "Cocina los panes de uno en uno en una sartén gruesa, seca y muy caliente, girándolos cuando salgan burbujas y la base se tueste. Píntalos con {el butter+garlic}."
+  tips: "Apílalos dentro de un paño para que sigan tiernos."
+pt:
+  title: Pão naan
+  aka: [pão indiano]
+  knead: "Misture {o flour+yeast+sugar+salt} com {o yogurt+water} e sove por {time}, até a massa ficar macia e lisa."
+  shape: "Faça uma bola por pessoa e abra em forma de gota, com {5 mm} de espessura."
+  cook: "Doure um de cada vez em uma frigideira grossa, seca e bem quente, virando quando surgirem bolhas grandes. Pincele com {o butter+garlic}."
+  tips: "Empilhe dentro de um pano para continuarem macios."
+fr:
+  title: Naans
+  aka: [pain naan, pain indien]
+  knead: "Mélangez {le flour+yeast+sugar+salt} avec {le yogurt+water} et pétrissez {time}, jusqu'à obtenir une pâte souple."
+  shape: "Formez une boule par personne et étalez-la en goutte de {5 mm} d'épaisseur."
+  cook: "Faites-les cuire un par un à sec dans une poêle épaisse très chaude, en les retournant quand de grosses bulles se forment. Badigeonnez avec {le butter+garlic}."
+  tips: "Empilez-les dans un linge pour les garder moelleux."
+de:
+  title: Naan-Brot
+  knead: "{Den flour+yeast+sugar+salt} mit {dem yogurt+water} {time} zu einem weichen, glatten Teig kneten."
+  shape: "Pro Person eine Kugel formen und tropfenförmig {5 mm} dick ausrollen."
+  cook: "Einzeln in einer sehr heißen, schweren Pfanne ohne Fett backen und wenden, sobald sich große Blasen bilden. Mit {dem butter+garlic} bestreichen."
+  tips: "In einem Tuch gestapelt bleiben sie weich."
+it:
+  title: Pane naan
+  aka: [pane indiano]
+  knead: "Impastate {il flour+yeast+sugar+salt} con {il yogurt+water} per {time}, finché l'impasto è morbido e liscio."
+  shape: "Formate una pallina a testa e stendetela a goccia, spessa {5 mm}."
+  cook: "Cuoceteli uno alla volta in una padella pesante rovente, senza grassi, girandoli quando si formano grosse bolle. Spennellate con {il butter+garlic}."
+  tips: "Impilateli in un telo perché restino morbidi."
