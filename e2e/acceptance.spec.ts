@@ -33,7 +33,7 @@ test("2. Ingredient generation", async ({ app }) => {
   await app.back();
   await app.goTo("history");
   await expect(app.rows).toHaveText([/rice, eggs, onion.*\d recipes?/]);
-  expect(await app.storedRequests()).toMatchObject([
+  expect(await app.stored("request.")).toMatchObject([
     { status: "done", ingredients: ["rice", "eggs", "onion"], servings: 2 },
   ]);
 });
@@ -66,7 +66,8 @@ test("4. Dish search localized", async ({ app, page }) => {
   await app.openCard(app.cards.first());
 
   await expect(app.title).toContainText(/feijoada/i);
-  const [ingredients, steps] = [0, 1].map((nth) => page.getByRole("list").nth(nth));
+  const ingredients = page.getByRole("list").nth(0);
+  const steps = page.getByRole("list").nth(1);
   await expect(ingredients).toContainText(/\d k?g de feijão/);
   await expect(ingredients).not.toContainText(/\b(oz|lb|cups?)\b|xícara/);
   await expect(steps).toContainText(/fogo/);
@@ -170,7 +171,7 @@ test("12. Generator failure", async ({ app, page }) => {
 
   await expect(page.getByRole("alert")).toHaveText("No usable recipe came back");
   await expect(app.button("Retry")).toBeVisible();
-  expect(await app.storedRequests()).toMatchObject([
+  expect(await app.stored("request.")).toMatchObject([
     { status: "failed", errorCode: "invalid_output" },
   ]);
   await app.back();

@@ -36,7 +36,8 @@ test("suggests dishes", async ({ app, page }) => {
 test("vegan locks vegetarian, and gives the earlier setting back", async ({ app, page }) => {
   await app.open(seed());
   await app.openSheet("Diet");
-  const [vegan, vegetarian] = [0, 1].map((nth) => page.getByRole("switch").nth(nth));
+  const vegan = page.getByRole("switch", { name: /^Vegan/ });
+  const vegetarian = page.getByRole("switch", { name: /^Vegetarian/ });
   await vegan.click();
   await expect(vegetarian).toBeChecked();
   await expect(vegetarian).toBeDisabled();

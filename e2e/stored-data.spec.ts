@@ -57,7 +57,7 @@ test("Delete all data asks first, then starts afresh", async ({ app }) => {
   await app.button("Delete all data").click();
   await app.button("Delete").click();
   await expect(app.title).toHaveText("Cook with what you have");
-  expect(await app.storedKeys()).toEqual([]);
+  expect(await app.stored()).toEqual([]);
   await app.button("Continue").click();
   await expect(app.button("Generate")).toBeDisabled();
 });

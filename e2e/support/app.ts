@@ -1,4 +1,4 @@
-import type { Language, SearchRequest } from "@finder/core";
+import type { Language } from "@finder/core";
 import { expect, type Locator, type Page } from "@playwright/test";
 import type { Seed } from "../../packages/app/test/support/seed";
 import { StandInGenerator } from "../../packages/app/test/support/stand-in-generator";
@@ -36,11 +36,9 @@ export class App {
   /** Opens the app on this stored data. A reload keeps what the app has stored since. */
   async open(stored: Seed = {}): Promise<void> {
     await this.page.goto("/health");
+    const entries = Object.entries(stored).map(([key, value]) => [PREFIX + key, value]);
     await this.page.evaluate(
-      ([prefix, entries]) => {
-        for (const [key, value] of entries) localStorage.setItem(prefix + key, value);
-      },
-      [PREFIX, Object.entries(stored)] as const,
+      `for (const item of ${JSON.stringify(entries)}) localStorage.setItem(...item)`,
     );
     const language: Language = JSON.parse(stored.preferences ?? "null")?.data.language ?? "en";
     this.text = TEXTS[language];
@@ -178,18 +176,12 @@ export class App {
     await this.page.mouse.up();
   }
 
-  storedKeys(): Promise<string[]> {
-    return this.page.evaluate(
-      (prefix) => Object.keys(localStorage).map((key) => key.replace(prefix, "")),
-      PREFIX,
-    );
-  }
-
-  async storedRequests(): Promise<SearchRequest[]> {
-    const keys = (await this.storedKeys()).filter((key) => key.startsWith("request."));
-    return this.page.evaluate(
-      (names) => names.map((name) => JSON.parse(localStorage.getItem(name) ?? "").data),
-      keys.map((key) => PREFIX + key),
-    );
+  /** The stored records whose keys start with this. */
+  async stored(start = ""): Promise<unknown[]> {
+    const { origins } = await this.page.context().storageState();
+    return origins
+      .flatMap(({ localStorage }) => localStorage)
+      .filter(({ name }) => name.startsWith(PREFIX + start))
+      .map(({ value }) => JSON.parse(value).data);
   }
 }

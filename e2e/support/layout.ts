@@ -49,6 +49,15 @@ export function findLayoutFaults(): string[] {
     }
   }
 
+  const ruler = document.createElement("canvas").getContext("2d") as CanvasRenderingContext2D;
+  for (const field of [...root.querySelectorAll("input")].filter(isShown)) {
+    const { font, paddingLeft } = getComputedStyle(field);
+    ruler.font = font;
+    const room = field.clientWidth - 2 * Number.parseFloat(paddingLeft);
+    if (ruler.measureText(field.placeholder).width > room)
+      faults.push(`clipped: ${field.placeholder}`);
+  }
+
   const controls = "button, input, textarea, [role=radio], [role=switch], [role=tab]";
   for (const control of [...root.querySelectorAll(controls)].filter(isShown)) {
     const { width, height } = control.getBoundingClientRect();

@@ -13,6 +13,7 @@ export const entryAtom = atomWithReset<{ text: string; refusal?: Refusal["reason
 
 /** Turns text into chips. What is refused stays in the field; returns whether all was taken. */
 export const addEntriesAtom = atom(null, (get, set, text: string = get(entryAtom).text) => {
+  if (text === "") return true;
   const { ingredients, refused } = addEntries(get(ingredientsAtom), text);
   set(ingredientsAtom, ingredients);
   set(entryAtom, {

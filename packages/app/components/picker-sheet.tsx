@@ -1,5 +1,11 @@
 import { Sheet } from "@finder/ui";
-import { type ComponentProps, type ReactElement, type ReactNode, useState } from "react";
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -11,6 +17,7 @@ type PickerSheetProps = Pick<ComponentProps<typeof Sheet>, "title" | "tall" | "c
 export function PickerSheet({ trigger, ...sheet }: PickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  const onClosed = useCallback(() => setOpen(false), []);
   const open = (): void => {
     Keyboard.dismiss();
     setOpen(true);
@@ -18,7 +25,7 @@ export function PickerSheet({ trigger, ...sheet }: PickerSheetProps): ReactEleme
   return (
     <>
       {trigger(open)}
-      {isOpen && <Sheet closeLabel={t("common.done")} onClosed={() => setOpen(false)} {...sheet} />}
+      {isOpen && <Sheet closeLabel={t("common.done")} onClosed={onClosed} {...sheet} />}
     </>
   );
 }

@@ -3,9 +3,9 @@ import axios from "axios";
 import { Platform } from "react-native";
 import { TIMEOUT_MS } from "../generator/recipe-generator";
 
-// The backend serves the web build itself, so only phones and Metro's web page need its address.
-const sameOrigin = Platform.OS === "web" && !__DEV__;
-const baseURL = sameOrigin ? "" : (process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8787");
+// The backend serves the web build itself, so only phones need its address.
+const baseURL =
+  Platform.OS === "web" ? "" : (process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8787");
 
 export const backend = axios.create({
   baseURL,

@@ -1,3 +1,4 @@
+import { afterPaint } from "@finder/ui";
 import { Platform } from "react-native";
 import { localeAtom } from "../atoms/preferences";
 import type { AppStore } from "../atoms/services";
@@ -8,7 +9,9 @@ export function followLocale(store: AppStore): void {
   const apply = (): void => {
     const locale = store.get(localeAtom);
     void i18n.changeLanguage(locale);
-    if (Platform.OS === "web") document.documentElement.lang = locale;
+    // This restyles the whole page, and changes nothing that is seen.
+    if (Platform.OS === "web")
+      afterPaint(() => document.documentElement.setAttribute("lang", locale));
   };
   apply();
   store.sub(localeAtom, apply);

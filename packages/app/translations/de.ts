@@ -6,6 +6,7 @@ export const de: Messages = {
     done: "Fertig",
     cancel: "Abbrechen",
     back: "Zurück",
+    search: "Suchen",
     toCook: "Rezept finden",
   },
   tabs: {

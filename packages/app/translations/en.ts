@@ -5,6 +5,7 @@ export const en = {
     done: "Done",
     cancel: "Cancel",
     back: "Back",
+    search: "Search",
     toCook: "Find a recipe",
   },
   tabs: {

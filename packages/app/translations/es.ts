@@ -6,6 +6,7 @@ export const es: Messages = {
     done: "Listo",
     cancel: "Cancelar",
     back: "Atrás",
+    search: "Buscar",
     toCook: "Buscar una receta",
   },
   tabs: {

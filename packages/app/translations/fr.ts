@@ -6,6 +6,7 @@ export const fr: Messages = {
     done: "Terminé",
     cancel: "Annuler",
     back: "Retour",
+    search: "Rechercher",
     toCook: "Trouver une recette",
   },
   tabs: {

@@ -6,6 +6,7 @@ export const it: Messages = {
     done: "Fatto",
     cancel: "Annulla",
     back: "Indietro",
+    search: "Cerca",
     toCook: "Trova una ricetta",
   },
   tabs: {

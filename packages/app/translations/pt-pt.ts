@@ -1,7 +1,7 @@
 import type { Overlay } from "./overlay";
 
 export const ptPT: Overlay = {
-  common: { done: "Concluído", toCook: "Procurar uma receita" },
+  common: { done: "Concluído", search: "Pesquisar", toCook: "Procurar uma receita" },
   tabs: { settings: "Definições" },
   onboarding: {
     title: "Cozinhe com o que tem",

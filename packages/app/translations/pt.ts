@@ -6,6 +6,7 @@ export const pt: Messages = {
     done: "Pronto",
     cancel: "Cancelar",
     back: "Voltar",
+    search: "Buscar",
     toCook: "Buscar uma receita",
   },
   tabs: {

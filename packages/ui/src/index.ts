@@ -1,3 +1,4 @@
+export * from "./after-paint";
 export * from "./cn";
 export * from "./elements/appear";
 export * from "./elements/button";

@@ -29,11 +29,7 @@ export function DishField({ onSubmit }: { onSubmit: () => void }): ReactElement 
         onChangeText={setName}
         onSubmitEditing={onSubmit}
       />
-      <Suggestions
-        icon="book-open"
-        names={matches.includes(name) ? [] : matches}
-        onPick={setName}
-      />
+      <Suggestions names={matches.includes(name) ? [] : matches} onPick={setName} />
     </View>
   );
 }

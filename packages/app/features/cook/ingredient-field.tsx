@@ -53,7 +53,6 @@ export function IngredientField(): ReactElement {
         action={<Button variant="outline" label={t("cook.add")} onPress={() => addAndStay()} />}
       />
       <Suggestions
-        icon="plus"
         names={suggestions}
         onPick={(name) => addAndStay([...earlier, name].join("\n"))}
       />

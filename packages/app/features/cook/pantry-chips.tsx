@@ -41,9 +41,10 @@ export function PantryChips(): ReactElement {
         <View className="gap-2">
           <Text variant="caption">{t("cook.starters")}</Text>
           <ChipGroup>
-            {starters.map((name) => (
+            {starters.map((name, position) => (
               <Chip
-                key={name}
+                // By place, so that a change of language relabels the chips and keeps the focus.
+                key={position}
                 icon="plus"
                 label={name}
                 aria-label={t("cook.addNamed", { name })}

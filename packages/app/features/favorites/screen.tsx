@@ -33,7 +33,7 @@ export function FavoritesScreen(): ReactElement {
           <TextField
             icon="search"
             label={t("favorites.filter")}
-            placeholder={t("favorites.filter")}
+            placeholder={t("common.search")}
             autoCorrect={false}
             value={filter}
             onChangeText={setFilter}

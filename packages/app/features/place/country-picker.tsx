@@ -1,17 +1,19 @@
 import { RadioRow, Status, TextField } from "@finder/ui";
 import { FlashList } from "@shopify/flash-list";
-import { useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { changePlaceAtom } from "../../atoms/change-place";
+import { placeAtom } from "../../atoms/preferences";
 import { servicesAtom } from "../../atoms/services";
 import { LIST_PROPS } from "../../components/list-props";
 import { countryName, findCountries, flagOf } from "./names";
-import { usePlace } from "./use-place";
 
 export function CountryPicker({ onPicked }: { onPicked: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [{ language, country }, changePlace] = usePlace();
+  const { language, country } = useAtomValue(placeAtom);
+  const changePlace = useSetAtom(changePlaceAtom);
   const { devicePlace } = useAtomValue(servicesAtom);
   const [query, setQuery] = useState("");
   // The current country and the device's lead the list. Fixed, so that a pick does not reorder it.
@@ -32,7 +34,7 @@ export function CountryPicker({ onPicked }: { onPicked: () => void }): ReactElem
         <TextField
           icon="search"
           label={t("place.search")}
-          placeholder={t("place.search")}
+          placeholder={t("common.search")}
           autoCorrect={false}
           value={query}
           onChangeText={setQuery}

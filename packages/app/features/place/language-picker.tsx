@@ -1,26 +1,44 @@
-import { LANGUAGES } from "@finder/core";
+import { LANGUAGES, type Language } from "@finder/core";
 import { RadioRow, RowGroup } from "@finder/ui";
-import type { ReactElement } from "react";
+import { useAtomValue, useSetAtom } from "jotai";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { changePlaceAtom } from "../../atoms/change-place";
+import { placeAtom } from "../../atoms/preferences";
 import { LANGUAGE_NAMES } from "./names";
-import { usePlace } from "./use-place";
+
+type LanguagePickerProps = { onPicked?: () => void };
+type OptionProps = LanguagePickerProps & { language: Language; checked: boolean };
+
+// A language's own name never changes, so a switch redraws only two of these.
+const Option = memo(function Option({ language, checked, onPicked }: OptionProps) {
+  const changePlace = useSetAtom(changePlaceAtom);
+  const pick = (): void => {
+    changePlace({ language });
+    onPicked?.();
+  };
+  return (
+    <RadioRow
+      label={LANGUAGE_NAMES[language]}
+      language={language}
+      checked={checked}
+      onPress={pick}
+    />
+  );
+});
 
 /** The interface changes language at the tap. */
-export function LanguagePicker({ onPicked }: { onPicked?: () => void }): ReactElement {
+export function LanguagePicker({ onPicked }: LanguagePickerProps): ReactElement {
   const { t } = useTranslation();
-  const [place, changePlace] = usePlace();
+  const current = useAtomValue(placeAtom).language;
   return (
     <RowGroup role="radiogroup" aria-label={t("place.language")}>
       {LANGUAGES.map((language) => (
-        <RadioRow
+        <Option
           key={language}
-          label={LANGUAGE_NAMES[language]}
           language={language}
-          checked={language === place.language}
-          onPress={() => {
-            changePlace({ language });
-            onPicked?.();
-          }}
+          checked={language === current}
+          onPicked={onPicked}
         />
       ))}
     </RowGroup>

@@ -15,7 +15,7 @@ export function IngredientList({ recipe, servings }: IngredientListProps): React
         const { amount, name, note } = ingredientLine(lexicon, ingredient, recipe, servings);
         return (
           <View key={position} role="listitem" className="flex-row gap-3">
-            <View className="h-6 w-5 items-center justify-center">
+            <View className="h-[1.5rem] w-5 items-center justify-center">
               {ingredient.fromPantry ? (
                 <View accessible role="img" aria-label={t("recipe.have")}>
                   <Icon name="circle-check" color="primary" />

@@ -18,6 +18,14 @@ import { PlaceOffer } from "./place-offer";
 import { ResultCard } from "./result-card";
 import { UnusedNote } from "./unused-note";
 
+// One element, so that React skips it when the answer arrives.
+const TOP_BAR = (
+  <TopBar>
+    <LanguageControl look="chip" />
+    <CountryControl look="chip" />
+  </TopBar>
+);
+
 export function ResultsScreen({ requestId }: { requestId: string }): ReactElement {
   const { t } = useTranslation();
   const library = useAtomValue(libraryAtom);
@@ -32,7 +40,7 @@ export function ResultsScreen({ requestId }: { requestId: string }): ReactElemen
   const progress =
     status === "pending" ? t("results.loading") : t("counts.recipes", { count: recipes.length });
 
-  const footer = (
+  const footer = (refusedOffline || status === "done") && (
     <>
       {refusedOffline && <OfflineNotice />}
       {status === "done" && (
@@ -48,10 +56,7 @@ export function ResultsScreen({ requestId }: { requestId: string }): ReactElemen
 
   return (
     <Screen footer={footer}>
-      <TopBar>
-        <LanguageControl look="chip" />
-        <CountryControl look="chip" />
-      </TopBar>
+      {TOP_BAR}
       <ScreenBody key={request.id}>
         <View className="-mt-3">
           <ScreenTitle title={t(status === "failed" ? "results.failedTitle" : "results.title")} />

@@ -1,6 +1,7 @@
 import {
   type Food,
   identify,
+  isKindOf,
   type Lexicon,
   localeOf,
   type PantryEntry,
@@ -10,21 +11,13 @@ import {
 export const UNUSED_REASONS = ["unknown", "diet", "spare"] as const;
 type UnusedReason = (typeof UNUSED_REASONS)[number];
 
-/** A food and the kinds above it: hake, white fish, fish. */
-function lineage(lexicon: Lexicon, food: Food | undefined): Food[] {
-  return food ? [food, ...lineage(lexicon, lexicon.food(food.is ?? ""))] : [];
-}
-
 /** Whether a recipe may have written `listed` for what the cook entered. */
-function standsFor(lexicon: Lexicon, entered: Food, listed: Food): boolean {
-  const isKindOf = (food: Food, kind: Food): boolean =>
-    lineage(lexicon, food).some(({ id }) => id === kind.id || kind.covers?.includes(id));
-  return (
-    isKindOf(entered, listed) ||
-    isKindOf(listed, entered) ||
-    Object.values(entered.twin ?? {}).includes(listed.id)
-  );
-}
+const standsFor = (lexicon: Lexicon, entered: Food, listed: Food): boolean =>
+  isKindOf(lexicon, entered, listed) ||
+  isKindOf(lexicon, listed, entered) ||
+  Object.values(entered.twin ?? {}).includes(listed.id) ||
+  // "Meat" covers chicken, which in turn covers its cuts.
+  (entered.covers ?? []).some((id) => isKindOf(lexicon, listed, lexicon.food(id) ?? entered));
 
 /** The cook's entries that no recipe uses, by why. With no recipes, nothing is merely spare. */
 export function unusedEntries(

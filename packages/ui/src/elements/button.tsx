@@ -16,6 +16,7 @@ const buttonClasses = cva(
         destructive: "bg-destructive active:opacity-80",
         outline: "border border-input bg-card active:bg-secondary",
         ghost: "min-h-11 px-3 active:bg-secondary",
+        disabled: "bg-secondary",
       },
     },
   },
@@ -26,13 +27,14 @@ const CONTENT = {
   destructive: ["destructive-foreground", "text-destructive-foreground"],
   outline: ["foreground", "text-foreground"],
   ghost: ["primary", "text-primary"],
+  disabled: ["muted-foreground", "text-muted-foreground"],
 } satisfies Record<string, [ColorName, string]>;
 
 type ButtonProps = TouchableProps & {
   label: string;
   icon?: IconName;
   small?: boolean;
-  variant?: keyof typeof CONTENT;
+  variant?: Exclude<keyof typeof CONTENT, "disabled">;
 };
 
 export function Button({
@@ -43,12 +45,10 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactElement {
-  const [iconColor, textClass] = CONTENT[variant];
+  const look = props.disabled ? "disabled" : variant;
+  const [iconColor, textClass] = CONTENT[look];
   return (
-    <Touchable
-      className={cn(buttonClasses({ variant }), props.disabled && "opacity-40", className)}
-      {...props}
-    >
+    <Touchable className={cn(buttonClasses({ variant: look }), className)} {...props}>
       {icon && <Icon name={icon} color={iconColor} size={18} />}
       <Text className={cn("text-center font-semibold", small && "text-sm", textClass)}>
         {label}

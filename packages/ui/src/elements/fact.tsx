@@ -17,7 +17,7 @@ type FactProps = { icon: IconName; tone?: keyof typeof TONES; children: ReactNod
 export function Fact({ icon, tone = "muted-foreground", children }: FactProps): ReactElement {
   return (
     <View className="max-w-full flex-row gap-1.5">
-      <View className="pt-0.5">
+      <View className="h-[1.25rem] justify-center">
         <Icon name={icon} color={tone} size={16} />
       </View>
       <Text className={cn("text-sm", TONES[tone])}>{children}</Text>

@@ -117,7 +117,7 @@ export function RadioRow({
       onPress={onPress}
     >
       {emblem ? (
-        <Text aria-hidden className="shrink-0 text-xl">
+        <Text aria-hidden allowFontScaling={false} className="shrink-0 text-[20px] leading-[28px]">
           {emblem}
         </Text>
       ) : null}

@@ -20,7 +20,7 @@ export function Screen({ inTabs, footer, children }: ScreenProps): ReactElement 
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor }}>
       <View className="flex-1" style={{ ...clear, marginBottom: inTabs ? 0 : bottom }}>
         {children}
-        {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
+        {footer ? <View className="gap-2 border-border border-t px-4 py-3">{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -2,17 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "./text";
 
-type SectionProps = { title: string; hint?: string; children: ReactNode };
+type SectionProps = { title: string; children: ReactNode };
 
-export function Section({ title, hint, children }: SectionProps): ReactElement {
+export function Section({ title, children }: SectionProps): ReactElement {
   return (
     <View className="gap-3">
-      <View>
-        <Text variant="heading" level={2}>
-          {title}
-        </Text>
-        {hint ? <Text variant="caption">{hint}</Text> : null}
-      </View>
+      <Text variant="heading" level={2}>
+        {title}
+      </Text>
       {children}
     </View>
   );

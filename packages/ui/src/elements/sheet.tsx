@@ -1,8 +1,18 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useRef } from "react";
+import {
+  createContext,
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  use,
+  useCallback,
+  useRef,
+} from "react";
 import { Modal, Pressable, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { afterPaint } from "../after-paint";
 import { Button } from "./button";
 import { Text } from "./text";
 
@@ -27,12 +37,64 @@ const Handle = (): ReactElement => (
   </View>
 );
 
+// The frame is costly to render, so the content goes around it and changes on its own.
+const ContentContext = createContext<ReactNode>(null);
+const Content = (): ReactNode => use(ContentContext);
+
+type FrameProps = Pick<SheetProps, "tall" | "onClosed"> & { sheet: RefObject<BottomSheet | null> };
+
+const Frame = memo(function Frame({ sheet, tall, onClosed }: FrameProps) {
+  const topInset = useSafeAreaInsets().top + TOP_GAP;
+  const { height } = useWindowDimensions();
+  return (
+    <GestureHandlerRootView>
+      <View className="flex-1 items-center bg-black/50 web:overflow-clip">
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="absolute top-0 right-0 bottom-0 left-0"
+          onPress={() => sheet.current?.close()}
+        />
+        <View className="w-full max-w-column flex-1" pointerEvents="box-none">
+          <BottomSheet
+            ref={sheet}
+            // Otherwise its container can scroll, and a browser does so to reach a focused control.
+            detached
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableOverDrag={false}
+            enableDynamicSizing={!tall}
+            enableContentPanningGesture={!tall}
+            snapPoints={tall ? FULL_HEIGHT : undefined}
+            topInset={topInset}
+            maxDynamicContentSize={height - topInset}
+            animationConfigs={SLIDE}
+            handleComponent={Handle}
+            backgroundComponent={null}
+            onClose={onClosed}
+          >
+            {tall ? (
+              <Content />
+            ) : (
+              <BottomSheetScrollView>
+                <Content />
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </View>
+      </View>
+    </GestureHandlerRootView>
+  );
+});
+
 /** A bottom sheet inside a modal, which traps focus and answers Escape and Android's Back. */
 export function Sheet({ title, closeLabel, tall, onClosed, children }: SheetProps): ReactElement {
   const sheet = useRef<BottomSheet>(null);
-  const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const close = (): void => sheet.current?.close();
+  const { bottom } = useSafeAreaInsets();
+  // The choice is seen before the sheet leaves.
+  const close = useCallback(() => afterPaint(() => sheet.current?.close()), []);
   const content = (
     <View className="grow bg-card" style={{ paddingBottom: bottom + (tall ? 0 : 12) }}>
       <View className="flex-row flex-wrap items-center justify-between pr-1 pb-1 pl-4">
@@ -52,39 +114,9 @@ export function Sheet({ title, closeLabel, tall, onClosed, children }: SheetProp
       aria-label={title}
       onRequestClose={onClosed}
     >
-      <GestureHandlerRootView>
-        <View className="flex-1 items-center bg-black/50 web:overflow-clip">
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            className="absolute top-0 right-0 bottom-0 left-0"
-            onPress={close}
-          />
-          <View className="w-full max-w-column flex-1" pointerEvents="box-none">
-            <BottomSheet
-              ref={sheet}
-              // Otherwise its container can scroll, and a browser does so to reach a focused control.
-              detached
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              enablePanDownToClose
-              enableDynamicSizing={!tall}
-              enableContentPanningGesture={!tall}
-              snapPoints={tall ? FULL_HEIGHT : undefined}
-              topInset={top + TOP_GAP}
-              maxDynamicContentSize={height - top - TOP_GAP}
-              animationConfigs={SLIDE}
-              handleComponent={Handle}
-              backgroundComponent={null}
-              enableOverDrag={false}
-              onClose={onClosed}
-            >
-              {tall ? content : <BottomSheetScrollView>{content}</BottomSheetScrollView>}
-            </BottomSheet>
-          </View>
-        </View>
-      </GestureHandlerRootView>
+      <ContentContext value={content}>
+        <Frame sheet={sheet} tall={tall} onClosed={onClosed} />
+      </ContentContext>
     </Modal>
   );
 }
