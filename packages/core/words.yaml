@@ -32,7 +32,7 @@ en:
     biscuits, cookie, cookies, crisps, sweets, fries, chips, pancake, pancakes, bun, buns, loaf,
     crust, tail, skin, fillet, fillets, patty, patties, syrup, cake, cakes, curd, curds, white
     sauce, bechamel, bechamel sauce, starter, wrapper, wrappers, wing, nugget, nuggets, dripping,
-    drippings, greens, fondant, tortilla, tortillas
+    drippings, greens, fondant, tortilla, tortillas, crusts
   inedible: >-
     baby oil, baby milk, body butter, soap, bleach, detergent, shampoo, conditioner, toothpaste,
     toothbrush, deodorant, lotion, perfume, razor, battery, batteries, paper, foil, towel, tissue,
@@ -86,7 +86,7 @@ es:
     filetes, panqueque, panqueques, tortita, tortitas, merengue, cola, morro, pella, disco, discos,
     oblea, obleas, tapas, bocadillo, bocadillos, bechamel, salsa bechamel, salsa blanca, puré,
     espinas, lengua, tinta, galletita, galletitas, helado, oreja, cogollo, masas, papel manteca,
-    papel mantequilla, hueso, huesos
+    papel mantequilla, hueso, huesos, clara, claras
   inedible: >-
     aceite de bebé, aceite baby, jabón, lejía, lavandina, cloro, detergente, suavizante, champú,
     dentífrico, desodorante, colonia, perfume, cepillo, esponja, escoba, fregona, trapo, toalla,
@@ -188,7 +188,8 @@ fr:
     noix, noisette, mûre, mûres, sole, farce, rôti, graines, fond, café, sucre, sale, biscuit,
     biscuits, galette, galettes, filet, filets, pavé, pavés, meringue, tortilla, mou, disque,
     disques, bâtonnet, bâtonnets, doré, dorés, couteau, boulette, boulettes, béchamel, sauce
-    béchamel, purée, coulis, marron, arêtes, aile, ailes, joue, langue, rôtis, boudin, boudins, os
+    béchamel, purée, coulis, marron, arêtes, aile, ailes, joue, langue, rôtis, boudin, boudins, os,
+    travers, plie, plies, cul de poule
   inedible: >-
     huile bébé, huile de bébé, savon, lessive, javel, détergent, adoucissant, shampoing, shampooing,
     dentifrice, déodorant, parfum, vernis, rasoir, brosse, éponge, balai, serpillière, torchon,
@@ -294,7 +295,7 @@ it:
     petto, coscia, noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca,
     razza, dado, biscotto, biscotti, filetto, filetti, fettine, tortilla, spalla, disco, dischi,
     base, basi, besciamella, fettina, sugo, erbe, lische, lingua, purè, purea, gelato, tagliata,
-    tagliate, osso, ossa
+    tagliate, osso, ossa, girandole, pasta frolla, frolla
   inedible: >-
     olio baby, olio da bagno, sapone, detersivo, candeggina, ammorbidente, sgrassatore, shampoo,
     bagnoschiuma, dentifricio, deodorante, profumo, smalto, rasoio, spazzola, spugna, scopa,

@@ -1,3 +1,5 @@
+import { memo } from "./memo";
+
 export const LANGUAGES = ["es", "en", "fr", "pt", "de", "it"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -39,14 +41,19 @@ const REGIONAL_COUNTRIES: Record<keyof typeof REGIONAL_PARENTS, string> = {
   "de-CH": "CH LI",
 };
 
-const LOCALE_BY_PLACE = new Map(
-  Object.entries(REGIONAL_COUNTRIES).flatMap(([locale, countries]) =>
-    countries.split(" ").map((country) => [`${locale.slice(0, 2)}-${country}`, locale as Locale]),
-  ),
+const localesOf = memo(
+  (language: Language) =>
+    new Map(
+      Object.entries(REGIONAL_COUNTRIES)
+        .filter(([locale]) => locale.startsWith(language))
+        .flatMap(([locale, countries]) =>
+          countries.split(" ").map((code) => [code, locale as Locale]),
+        ),
+    ),
 );
 
 export const localeOf = ({ language, country }: Place): Locale =>
-  LOCALE_BY_PLACE.get(`${language}-${country}`) ?? language;
+  localesOf(language).get(country) ?? language;
 
 export const languageOf = (locale: Locale): Language => locale.slice(0, 2) as Language;
 

@@ -1,16 +1,17 @@
 const LIGATURES: Record<string, string> = { ß: "ss", œ: "oe", æ: "ae", ø: "o", ł: "l", ı: "i" };
 
-/** Text without case, accents or punctuation, for comparing what people type. */
-export const fold = (text: string): string =>
+/** Text without case or accents. */
+export const foldLetters = (text: string): string =>
   text
     .toLowerCase()
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
-    .replace(/[ßœæøłı]/g, (letter) => LIGATURES[letter] ?? letter)
-    .replace(/[^\p{L}\d]+/gu, " ")
-    .trim();
+    .replace(/[ßœæøłı]/g, (letter) => LIGATURES[letter] ?? letter);
 
-export const wordsOf = (text: string): string[] => fold(text).split(" ").filter(Boolean);
+/** The words of a text, without case, accents or punctuation, for comparing what people type. */
+export const wordsOf = (text: string): string[] => foldLetters(text).match(/[\p{L}\d]+/gu) ?? [];
+
+export const fold = (text: string): string => wordsOf(text).join(" ");
 
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 

@@ -1,4 +1,4 @@
-import type { Difficulty, FoodData, Language, Locale, Unit } from "@finder/core";
+import type { Diet, Difficulty, FoodData, Language, Locale, Unit } from "@finder/core";
 
 export const ROLES = ["core", "main", "minor", "optional"] as const;
 export type Role = (typeof ROLES)[number];
@@ -62,6 +62,8 @@ export type Formula = {
   id: string;
   dish: string;
   variant?: string;
+  /** The diets that its title promises, which hold whether or not a filter is on. */
+  diets: Diet[];
   kind: "dish" | "technique";
   home: string[];
   family: string;

@@ -3,7 +3,10 @@ import {
   dependsOnBrand,
   type Food,
   forLocale,
+  type Gender,
+  type Language,
   localeOf,
+  type Noun,
   nameOf,
   type Product,
   type RecipeIngredient,
@@ -28,11 +31,17 @@ export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
   return ["tsp", "tbsp", "cup", "ml", "l", "can", "handful", "bunch"].includes(unit) && pieceG < 60;
 }
 
-/** A scope in which `{x}` is one food under its full name. */
-function about(food: Food, plural: boolean, scope: Scope): Scope {
-  const name = nameOf(food, localeOf(scope.place));
-  return { ...scope, foods: () => [{ name: { ...name, short: name.full }, plural }] };
-}
+// A note agrees with these units, not with the food: "2 dientes de ajo, picados".
+const PIECE_GENDERS: Record<string, Partial<Record<Language, Gender>>> = {
+  clove: { es: "m", pt: "m", fr: "f", it: "m" },
+  stalk: { es: "m", pt: "m", fr: "f", it: "m" },
+};
+
+/** A scope in which `{x}` is one noun. */
+const about = (noun: Noun, plural: boolean, scope: Scope): Scope => ({
+  ...scope,
+  foods: () => [{ name: { full: noun, short: noun, aliases: [] }, plural }],
+});
 
 const labelsOf = (diets: readonly Diet[], scope: Scope): string[] =>
   diets.map((diet) => writePhrase(PHRASES[scope.place.language].label[diet], scope) ?? "");
@@ -40,8 +49,10 @@ const labelsOf = (diets: readonly Diet[], scope: Scope): string[] =>
 /** A product's name with its labels: "glutenfreies Mehl", "leche sin lactosa". */
 export function productName({ food, labels }: Product, plural: boolean, scope: Scope): string {
   const { language } = scope.place;
-  const term = termOf(nameOf(food, localeOf(scope.place)).full, plural);
-  const words = labelsOf(labels, about(food, plural, scope));
+  const noun = nameOf(food, localeOf(scope.place)).full;
+  const term = termOf(noun, plural);
+  if (labels.length === 0) return term.text;
+  const words = labelsOf(labels, about(noun, plural, scope));
   if (language === "en") return [...words, term.text].join(" ");
   if (language !== "de") return [term.text, ...words].join(" ");
   const ending = ["er", "e", "es", "e"][germanIndex(term)];
@@ -66,14 +77,17 @@ export function writeIngredient(
   const { place } = scope;
   const { product, item } = choice;
   const amount = amountOf(choice, scope);
-  const count = amount.unit === null ? amount.quantity : null;
-  const plural = count ? takesPlural(count, place.language) : isSeveral(amount, product.food);
+  const piece = PIECE_GENDERS[amount.unit ?? ""]?.[place.language];
+  const count = amount.unit === null || piece ? amount.quantity : null;
+  const several = count ? takesPlural(count, place.language) : isSeveral(amount, product.food);
+  const noun = nameOf(product.food, localeOf(place)).full;
   const uncertain = diets.filter(
     (diet) => dependsOnBrand(product, diet) && !(diet === "vegetarian" && diets.includes("vegan")),
   );
 
-  const noteFor = (several: boolean): string | null => {
-    const subject = about(product.food, several, scope);
+  const noteFor = (plural: boolean): string | null => {
+    if (item.preps.length + uncertain.length === 0) return null;
+    const subject = about(piece ? { one: "", many: "", gender: piece } : noun, plural, scope);
     const preps = item.preps.map((id) =>
       writePhrase(forLocale(kitchen.cookbook.preps[id] ?? {}, localeOf(place)) ?? "", subject),
     );
@@ -81,15 +95,15 @@ export function writeIngredient(
     const brand = labels && PHRASES[place.language].brand.replace("%", labels);
     return [...preps, brand].filter(Boolean).join(", ") || null;
   };
-  const note = noteFor(plural);
-  const other = count && note ? noteFor(!plural) : null;
+  const note = noteFor(several);
+  const other = count && note ? noteFor(!several) : null;
   return {
-    name: productName(product, plural, scope),
+    name: productName(product, several && !piece, scope),
     ...amount,
     note,
     fromPantry: choice.entry !== undefined,
     ...(note && other && other !== note
-      ? { noteForms: plural ? { one: other, many: note } : { one: note, many: other } }
+      ? { noteForms: several ? { one: other, many: note } : { one: note, many: other } }
       : {}),
   };
 }

@@ -5,6 +5,7 @@ export type Amount = { quantity: number | null; unit: string | null };
 
 const ML_PER = { tsp: 5, tbsp: 15, floz: 29.6, cup: 240 };
 const G_PER_OZ = 28.35;
+const POWDERS = ["baking", "spices"];
 const PRODUCE = ["vegetables", "fruit"];
 
 const toStep = (value: number, step: number): number =>
@@ -51,7 +52,9 @@ function metric(value: number, unit: "g" | "ml"): Amount {
 
 export function weight(grams: number, food: Food, country: string): Amount {
   if (!usesImperial(country)) return metric(grams, "g");
-  return (food.cupG && cups((grams / food.cupG) * ML_PER.cup, food)) || ounces(grams);
+  // Yeast and the like are spooned, at about the density of flour.
+  const cupG = food.cupG ?? (grams < 15 && POWDERS.includes(food.group) ? 150 : undefined);
+  return (cupG && cups((grams / cupG) * ML_PER.cup, food)) || ounces(grams);
 }
 
 function volume(ml: number, food: Food, country: string): Amount {

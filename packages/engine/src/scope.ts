@@ -1,4 +1,4 @@
-import { fits, localeOf, nameOf, type Place } from "@finder/core";
+import { fits, localeOf, memo, nameOf, type Place } from "@finder/core";
 import type { Formula } from "./cookbook";
 import { isSeveral } from "./ingredient";
 import { measure } from "./measure";
@@ -7,39 +7,49 @@ import { chosenFor, type Plan } from "./planning/plan";
 import type { Mentioned, Scope } from "./text/sentence";
 
 /** Every key that a formula's sentences can use for its own foods. */
-export const keysOf = ({ items, dropped, slots }: Formula): string[] => [
-  ...dropped,
-  ...items.map(({ key }) => key),
-  ...slots.flatMap(({ key, fillers }) => [key, ...fillers.flatMap(({ tag }) => tag ?? [])]),
-];
+export const keysOf = memo(({ items, dropped, slots }: Formula): string[] => [
+  ...new Set([
+    ...dropped,
+    ...items.map(({ key }) => key),
+    ...slots.flatMap(({ key, fillers }) => [key, ...fillers.flatMap(({ tag }) => tag ?? [])]),
+  ]),
+]);
 
 /** A core food keeps the number that it was written in, because the sentences are built on it. */
 export function mention(choice: Choice, place: Place, batch: number): Mentioned {
   const { food } = choice.product;
-  const amount = measure(choice, choice.item.role === "core" ? 1 : batch, "");
-  const written = amount.unit === null ? amount : measure(choice, 1, "");
-  return { name: nameOf(food, localeOf(place)), plural: isSeveral(written, food) };
+  const followsBatch = choice.item.role !== "core" && (choice.item.unit === null || choice.slot);
+  const amount = measure(choice, followsBatch ? batch : 1, "");
+  return { name: nameOf(food, localeOf(place)), plural: isSeveral(amount, food) };
 }
 
-/** What the placeholders of a plan's sentences mean. */
-export function scopeOf(situation: Situation, plan: Plan, place: Place, batch: number): Scope {
-  const { kitchen, diets } = situation;
-  const locale = localeOf(place);
-  const { items, slots } = plan.formula;
-  const isOwn = (key: string): boolean =>
-    items.some((item) => item.key === key) || slots.some((slot) => slot.key === key);
+/** What the placeholders of a plan's steps mean. */
+export const scopeOf = (
+  { kitchen }: Situation,
+  plan: Plan,
+  place: Place,
+  batch: number,
+): Scope => ({
+  place,
+  foods: memo((key: string) =>
+    chosenFor(plan.choices, key).map((choice) => mention(choice, place, batch)),
+  ),
+  times: [],
+  temps: [],
+  batch,
+  reword: kitchen.rewording(localeOf(place)),
+});
 
+/** Titles and tips may also name foods that are not in the recipe, unless a diet rules them out. */
+export function withAnyFood({ kitchen, diets }: Situation, { formula }: Plan, scope: Scope): Scope {
   function foods(key: string): Mentioned[] {
-    const chosen = chosenFor(plan.choices, key);
-    if (chosen.length > 0 || isOwn(key))
-      return chosen.map((choice) => mention(choice, place, batch));
-    // A tip may name any food, unless a diet rules it out.
+    const own = scope.foods(key);
     const food = kitchen.lexicon.food(key);
-    if (!food || keysOf(plan.formula).includes(key) || !fits({ food, labels: [] }, diets))
-      return [];
-    const name = nameOf(food, locale);
+    if (own.length > 0 || !food || keysOf(formula).includes(key)) return own;
+    if (!fits({ food, labels: [] }, diets)) return [];
+    const name = nameOf(food, localeOf(scope.place));
     const plural = isSeveral({ quantity: null, unit: null }, food);
     return [{ name: food.covers ? name : { ...name, short: name.full }, plural }];
   }
-  return { place, foods, times: [], temps: [], batch, reword: kitchen.rewording(locale) };
+  return { ...scope, foods };
 }

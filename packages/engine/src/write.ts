@@ -9,6 +9,7 @@ import {
   type Locale,
   localeChain,
   localeOf,
+  memo,
   type Place,
   type RecipeContent,
   type Substitution,
@@ -18,22 +19,27 @@ import type { Formula, Step, Text } from "./cookbook";
 import { isSeveral, productName, writeIngredient } from "./ingredient";
 import { measure } from "./measure";
 import { type Choice, isSoldIn, type Situation } from "./planning/choose";
-import { minutesOf, type Plan, rangeOf, sourceRefOf, stepsOf } from "./planning/plan";
-import { mention, scopeOf } from "./scope";
+import { forFormula, minutesOf, type Plan, rangeOf, sourceRefOf, stepsOf } from "./planning/plan";
+import { mention, scopeOf, withAnyFood } from "./scope";
 import { PHRASES } from "./text/phrases";
 import { type Scope, writeSentence } from "./text/sentence";
 
 const MOST_EXTRAS = 3;
 const MOST_SUBSTITUTIONS = 4;
 
+const textsOf = memo((formula: Formula) =>
+  memo((locale: Locale): Text => {
+    const layers = localeChain(locale)
+      .reverse()
+      .flatMap((key) => formula.text[key] ?? []);
+    const steps =
+      layers.length > 1 ? Object.assign({}, ...layers.map((it) => it.steps)) : layers[0]?.steps;
+    return Object.assign({ tips: [], serve: [] }, ...layers, { steps });
+  }),
+);
+
 /** A formula's sentences, with a region's own in place of the language's. */
-export function textOf(formula: Formula, locale: Locale): Text {
-  const layers = localeChain(locale)
-    .reverse()
-    .map((key) => formula.text[key]);
-  const steps = Object.assign({}, ...layers.map((layer) => layer?.steps));
-  return Object.assign({ tips: [], serve: [] }, ...layers, { steps });
-}
+export const textOf = (formula: Formula, locale: Locale): Text => textsOf(formula)(locale);
 
 function writeStep(
   { kitchen }: Situation,
@@ -61,10 +67,11 @@ function adaptedFor({ diets }: Situation, { formula, choices }: Plan): Diet[] {
   const changed = diets.filter((diet) =>
     choices.some(({ asked, slot }) => !slot && breaks({ food: asked, labels: [] }, diet)),
   );
-  const vegan = changed.includes("vegan") || formula.variant === "vegan";
+  const vegan = changed.includes("vegan") || formula.diets.includes("vegan");
   return changed.filter(
     (diet) =>
-      diet !== formula.variant && !(vegan && (diet === "vegetarian" || diet === "lactoseFree")),
+      !formula.diets.includes(diet) &&
+      !(vegan && (diet === "vegetarian" || diet === "lactoseFree")),
   );
 }
 
@@ -128,9 +135,9 @@ const listed = ({ formula, choices }: Plan): Choice[] =>
       );
 
 export function writeTitle(situation: Situation, plan: Plan, place: Place): string {
-  const locale = localeOf(place);
-  const scope = scopeOf(situation, plan, place, 1);
-  const title = writeSentence(textOf(plan.formula, locale).title, scope);
+  const own = scopeOf(situation, plan, place, 1);
+  const scope = withAnyFood({ ...situation, diets: [] }, plan, own);
+  const title = writeSentence(textOf(plan.formula, localeOf(place)).title, scope);
   if (!title) throw new Error("the title names a food that is left out");
   const versions = adaptedFor(situation, plan).map((diet) => PHRASES[place.language].version[diet]);
   return versions.length > 0 ? `${title} (${versions.join(", ")})` : title;
@@ -138,16 +145,18 @@ export function writeTitle(situation: Situation, plan: Plan, place: Place): stri
 
 /** Writes a plan out as a recipe for a place and a number of servings. */
 export function writeRecipe(
-  situation: Situation,
+  asked: Situation,
   plan: Plan,
   place: Place,
   servings: number,
 ): RecipeContent {
+  const situation = forFormula(asked, plan.formula);
   const locale = localeOf(place);
   const text = textOf(plan.formula, locale);
   const scope = scopeOf(situation, plan, place, batchOf(plan, servings));
+  const extraScope = withAnyFood(situation, plan, scope);
   const sentences = (templates: string[]): string[] =>
-    templates.flatMap((template) => writeSentence(template, scope) || []);
+    templates.flatMap((template) => writeSentence(template, extraScope) || []);
   const recipe: RecipeContent = {
     title: writeTitle(situation, plan, place),
     baseServings: servings,

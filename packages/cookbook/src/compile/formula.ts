@@ -1,4 +1,4 @@
-import { formsOf, LANGUAGES, type Language, nameOf, wordsOf } from "@finder/core";
+import { type Diet, formsOf, LANGUAGES, type Language, nameOf, wordsOf } from "@finder/core";
 import { type Formula, type Item, minutesOf, type Slot } from "@finder/engine";
 import { attempt, type Report } from "../problems";
 import { parseItem, type Vocabulary } from "./item-line";
@@ -56,6 +56,11 @@ function compileText({ title, aka: _aka, tips, serve, ...steps }: TextSource) {
   return Object.fromEntries(Object.entries(text).filter(([, value]) => value !== undefined));
 }
 
+function promisedBy(title: string): Diet[] {
+  if (/\bvegan\b/i.test(title)) return ["vegan", "vegetarian"];
+  return /\b(?:vegetarian|veggie|meat-free|meatless)\b/i.test(title) ? ["vegetarian"] : [];
+}
+
 function akaOf(source: RecordSource, language: Language): string[] {
   const texts = Object.entries(splitLocales(source).localized) as [string, TextSource][];
   const own = texts.filter(([locale]) => locale.startsWith(language));
@@ -74,6 +79,7 @@ export function compileFormula(
   const formula: Formula = {
     id: [identity.dish, identity.variant].filter(Boolean).join("/"),
     ...identity,
+    diets: promisedBy(source.en?.title ?? ""),
     family,
     classic,
     serves,

@@ -8,7 +8,7 @@ const SAFETY: Record<NonNullable<Food["safety"]>, { cue: RegExp; advice: string 
     advice: 'needs a doneness cue such as "cooked through", "no longer pink" or "tender"',
   },
   boil: {
-    cue: /boil(?:ing)? (?:\w+ )?hard|hard boil|rolling boil|pressure/i,
+    cue: /boil[^.]{0,40} hard|hard boil|rolling boil|pressure/i,
     advice: 'needs a hard boil: say "boil hard"',
   },
   cook: {
@@ -26,6 +26,7 @@ const GRAMS: Record<string, number> = {
   tbsp: 15,
   can: 400,
   slice: 30,
+  pinch: 0.4,
 };
 
 function gramsOf({ item, asked, share }: Choice): number {

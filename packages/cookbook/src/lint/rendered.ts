@@ -98,7 +98,7 @@ export function lintRendered(kitchen: Kitchen, formula: Formula, report: Report)
     if (cases.length === 0) report("slots", "cannot be filled");
     for (const one of cases) {
       const recipe = lintCase(kitchen, one, locale, report);
-      if (recipe) lintRegionalWords(kitchen.lexicon, recipe, locale, report);
+      if (recipe) lintRegionalWords(kitchen.lexicon, formula, recipe, locale, report);
     }
     if (cases[0] && (locale === "en" || locale === "en-US")) lintAmounts(cases[0], locale, report);
   }

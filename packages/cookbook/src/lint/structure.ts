@@ -1,4 +1,3 @@
-import { activeDiets, effectiveDiet, NO_DIET } from "@finder/core";
 import { EMPTY_PANTRY, type Formula, type Kitchen, keysOf, planItems } from "@finder/engine";
 import type { Report } from "../problems";
 
@@ -30,11 +29,6 @@ export function lintStructure(kitchen: Kitchen, formula: Formula, report: Report
     if (!keys.includes(key)) report("steps", `"${key}" is no item, slot or tag`);
   }
 
-  const diet = formula.variant;
-  if (diet === "vegan" || diet === "vegetarian") {
-    const diets = activeDiets(effectiveDiet({ ...NO_DIET, [diet]: true }));
-    const plan = planItems({ kitchen, diets, country: "GB", pantry: EMPTY_PANTRY }, formula);
-    const usual = planItems({ kitchen, diets: [], country: "GB", pantry: EMPTY_PANTRY }, formula);
-    if (!plan || !usual) report("items", `an item is not ${diet}`);
-  }
+  const unfiltered = { kitchen, diets: [], country: "GB", pantry: EMPTY_PANTRY };
+  if (!planItems(unfiltered, formula)) report("items", `an item is not ${formula.diets[0]}`);
 }

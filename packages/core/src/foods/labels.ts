@@ -11,7 +11,8 @@ export function labelAt(
   at: number,
   language: Language,
 ): { diet: Diet; length: number } | undefined {
-  const { labels } = lexicon.words(language);
+  const { labels, labelStarts } = lexicon.words(language);
+  if (!labelStarts.has(words[at])) return undefined;
   let phrase = "";
   for (let length = 1; length <= LONGEST_LABEL && at + length <= words.length; length++) {
     phrase += `${length > 1 ? " " : ""}${words[at + length - 1]}`;

@@ -80,10 +80,10 @@ export function createLexicon({ foods, words }: FoodData) {
       (language: Language) =>
         new Set([...exact(language).keys()].flatMap((name) => name.split(" "))),
     ),
-    /** The most words that a name has, by its first word. */
+    /** The most words that a name or a homonym has, by its first word. */
     reach: memo((language: Language) => {
       const index = new Map<string, number>();
-      for (const name of exact(language).keys()) {
+      for (const name of [...exact(language).keys(), ...phrasesIn(words[language].homonyms)]) {
         const [first = "", ...rest] = name.split(" ");
         index.set(first, Math.max(index.get(first) ?? 0, rest.length + 1));
       }
@@ -92,14 +92,16 @@ export function createLexicon({ foods, words }: FoodData) {
     words: memo((language: Language) => {
       const lists = words[language];
       const neutral = new Set(wordsOf(lists.neutral));
+      const labels = DIETS.flatMap((diet) =>
+        phrasesIn(lists[diet]).map((it) => [it, diet] as const),
+      );
       return {
         neutral,
         neutralStems: new Set([...neutral].flatMap((word) => [word, stem(word, language)])),
         homonyms: new Set(phrasesIn(lists.homonyms)),
         inedible: new Set(phrasesIn(lists.inedible)),
-        labels: new Map(
-          DIETS.flatMap((diet) => phrasesIn(lists[diet]).map((phrase) => [phrase, diet] as const)),
-        ),
+        labels: new Map(labels),
+        labelStarts: new Set(labels.map(([phrase]) => phrase.split(" ")[0])),
       };
     }),
   };

@@ -53,6 +53,8 @@ function lookUp(lexicon: Lexicon, words: string[], locale: Locale): Food | undef
     lexicon.exact(locale).get(trimLinks(reading).join(" ")) ??
     lexicon.loose(locale).get(looseKey(reading, language)) ??
     lexicon.exact(locale).get(reading.join(""));
+  const verbatim = lexicon.exact(locale).get(words.join(" "));
+  if (verbatim) return verbatim;
   const all = readings(lexicon, words, language);
   for (const reading of all) {
     const food = reading.length > 0 && find(reading);

@@ -1,18 +1,57 @@
 import { fold, type Language, memo } from "@finder/core";
 import { distance } from "fastest-levenshtein";
 import type { Formula } from "../cookbook";
-import type { Kitchen } from "../kitchen";
+import { append, type Kitchen } from "../kitchen";
 import type { Situation } from "../planning/choose";
 import { minutesOf, type Plan, planItems } from "../planning/plan";
 
 const MOST_SUGGESTIONS = 3;
+const SHORTEST_WORD = 4;
 
 /** Finds dishes that would work: those spelt like the name, else their kin, else local classics. */
 export function createSuggester({ cookbook, closeness }: Kitchen) {
   const dishes = cookbook.recipes.filter(({ kind }) => kind === "dish");
-  const titles = memo((language: Language) =>
-    dishes.map((formula) => ({ formula, title: fold(formula.names[language][0] ?? "") })),
+  const shortest = new Map(
+    dishes.map((formula) => [formula, minutesOf({ formula, choices: [], extras: [] })]),
   );
+  /** Titles by the first letters of each of their words. */
+  const titles = memo((language: Language) => {
+    const index = new Map<string, { formula: Formula; title: string }[]>();
+    for (const formula of dishes) {
+      const title = fold(formula.names[language][0] ?? "");
+      for (const start of new Set(title.split(" ").map((word) => word.slice(0, 2)))) {
+        append(index, start, { formula, title });
+      }
+    }
+    return index;
+  });
+  const localFirst = memo((country: string) => {
+    const worth = ({ home, classic, variant }: Formula): number =>
+      closeness(home, country) + (classic ? 0.2 : 0) - (variant ? 0.3 : 0);
+    const ranked = dishes.map((formula) => ({ formula, worth: worth(formula) }));
+    return ranked.sort((a, b) => b.worth - a.worth).map(({ formula }) => formula);
+  });
+
+  function speltLike(name: string, language: Language): Formula[] {
+    const words = name.split(" ").filter((word) => word.length >= SHORTEST_WORD);
+    const likeness = (title: string): number => {
+      const spelling = 1 - distance(name, title) / Math.max(name.length, title.length);
+      return spelling + (words.some((word) => title.includes(word)) ? 0.6 : 0);
+    };
+    return words
+      .flatMap((word) => titles(language).get(word.slice(0, 2)) ?? [])
+      .map(({ formula, title }) => ({ formula, like: likeness(title) }))
+      .filter(({ like }) => like > 0.55)
+      .sort((a, b) => b.like - a.like)
+      .map(({ formula }) => formula);
+  }
+
+  function* ideas(name: string, language: Language, country: string): Generator<Formula> {
+    const alike = speltLike(name, language);
+    yield* alike;
+    if (alike[0]) yield* localFirst(country).filter(({ family }) => family === alike[0]?.family);
+    yield* localFirst(country);
+  }
 
   return (
     situation: Situation,
@@ -20,37 +59,12 @@ export function createSuggester({ cookbook, closeness }: Kitchen) {
     language: Language,
     maxMinutes: number | null,
   ): Plan[] => {
-    const name = fold(typed);
-    const words = name.split(" ").filter((word) => word.length >= 4);
-    const likeness = (title: string): number => {
-      const longest = Math.max(name.length, title.length);
-      const comparable = Math.abs(name.length - title.length) < longest / 2;
-      const spelling = comparable ? 1 - distance(name, title) / longest : 0;
-      return (
-        (spelling > 0.55 ? spelling : 0) + (words.some((word) => title.includes(word)) ? 0.6 : 0)
-      );
-    };
-    const scored = titles(language).map(({ formula, title }) => ({
-      formula,
-      like: likeness(title),
-    }));
-    const nearest = scored.reduce((a, b) => (b.like > a.like ? b : a));
-    const worth = (formula: Formula, like: number): number =>
-      3 * like +
-      (nearest.like > 0 && formula.family === nearest.formula.family ? 1.5 : 0) +
-      closeness(formula.home, situation.country) +
-      (formula.classic ? 0.2 : 0) -
-      (formula.variant ? 0.3 : 0);
-
     const plans: Plan[] = [];
-    const ranked = scored
-      .map(({ formula, like }) => ({ formula, worth: worth(formula, like) }))
-      .sort((a, b) => b.worth - a.worth);
-    for (const { formula } of ranked) {
+    for (const formula of ideas(fold(typed), language, situation.country)) {
+      if ((shortest.get(formula) ?? 0) > (maxMinutes ?? Infinity)) continue;
       if (plans.some((plan) => plan.formula.dish === formula.dish)) continue;
       const plan = planItems(situation, formula, true);
-      if (plan && minutesOf(plan) <= (maxMinutes ?? Infinity)) plans.push(plan);
-      if (plans.length === MOST_SUGGESTIONS) break;
+      if (plan && plans.push(plan) === MOST_SUGGESTIONS) break;
     }
     return plans;
   };

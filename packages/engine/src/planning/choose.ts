@@ -28,7 +28,8 @@ export const isSoldIn = (food: Food, country: string): boolean =>
   food.sold?.includes(country) ?? true;
 
 /** The food, or the labelled version or twin of it that fits the diets. */
-export function adapt({ kitchen, diets }: Situation, food: Food, depth = 2): Product | undefined {
+function adapt(situation: Situation, food: Food, depth = 2): Product | undefined {
+  const { kitchen, diets } = situation;
   const labels: Diet[] = [];
   for (const diet of diets) {
     const product = { food, labels };
@@ -39,7 +40,7 @@ export function adapt({ kitchen, diets }: Situation, food: Food, depth = 2): Pro
     const broken = breaks(product, diet);
     if (!broken && !(twin && dependsOnBrand(product, diet))) continue;
     if (twin && depth > 0) {
-      return adapt({ kitchen, diets } as Situation, kitchen.food(twin), depth - 1);
+      return adapt(situation, kitchen.food(twin), depth - 1);
     }
     if (!label) return undefined;
     labels.push(label);
@@ -47,16 +48,18 @@ export function adapt({ kitchen, diets }: Situation, food: Food, depth = 2): Pro
   return { food, labels };
 }
 
-function mayStandIn(item: Item, { product, swapped }: Holding): boolean {
+function mayStandIn({ diets }: Situation, item: Item, { product, swapped }: Holding): boolean {
+  if (!fits(product, diets)) return false;
   if (!swapped) return true;
   return !item.keep && (!item.titled || (product.food.names.en ?? "").includes(item.titled));
 }
 
 /** What the cook has for an item, if anything. */
-export function chooseHeld({ kitchen, pantry }: Situation, item: Item): Choice | undefined {
+export function chooseHeld(situation: Situation, item: Item): Choice | undefined {
+  const { kitchen, pantry } = situation;
   for (const id of item.foods) {
     const holding = pantry.holdings.get(id);
-    if (holding && mayStandIn(item, holding)) {
+    if (holding && mayStandIn(situation, item, holding)) {
       const asked = kitchen.food(item.foods[0] as string);
       return { item, product: holding.product, asked, entry: holding.entry, share: 1 };
     }
@@ -69,14 +72,17 @@ export function chooseToBuy(situation: Situation, item: Item): Choice | undefine
   const { kitchen, diets, country, pantry } = situation;
   const foods = item.foods.map(kitchen.food);
   const suits = (food: Food): boolean => fits({ food, labels: [] }, diets);
-  const products = [...foods.filter(suits), ...(item.keep ? [] : foods)].flatMap(
-    (food) => adapt(situation, food) ?? [],
-  );
-  const product = products.find(({ food }) => isSoldIn(food, country)) ?? products[0];
+  let product: Product | undefined;
+  for (const food of [...foods.filter(suits), ...(item.keep ? [] : foods)]) {
+    const adapted = adapt(situation, food);
+    const isLocal = adapted && isSoldIn(adapted.food, country);
+    product = isLocal ? adapted : (product ?? adapted);
+    if (isLocal) break;
+  }
   if (!product) return undefined;
   // The twin that a diet calls for may itself be at home.
   const holding = pantry.holdings.get(product.food.id);
-  const held = holding && mayStandIn(item, holding) ? holding : undefined;
+  const held = holding && mayStandIn(situation, item, holding) ? holding : undefined;
   return {
     item,
     product: held?.product ?? product,

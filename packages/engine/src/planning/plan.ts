@@ -14,12 +14,19 @@ export type Plan = {
 /** Without a pantry the cook is going shopping anyway, so optional items are kept. */
 export const isShopping = ({ pantry }: Situation): boolean => pantry.holdings.size === 0;
 
+/** A vegan variant is vegan for everyone. */
+export const forFormula = (situation: Situation, { diets }: Formula): Situation =>
+  diets.length === 0
+    ? situation
+    : { ...situation, diets: [...new Set([...diets, ...situation.diets])] };
+
 /** Chooses a formula's fixed items. Nothing, when a diet rules one out. */
 export function planItems(
-  situation: Situation,
+  asked: Situation,
   formula: Formula,
-  withOptional = isShopping(situation),
+  withOptional = isShopping(asked),
 ): Plan | undefined {
+  const situation = forFormula(asked, formula);
   const plan: Plan = { formula, choices: [], extras: [] };
   for (const item of formula.items) {
     const choice = chooseHeld(situation, item) ?? chooseToBuy(situation, item);

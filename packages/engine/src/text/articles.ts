@@ -1,4 +1,4 @@
-import { elidesInFrench, fold, type Language } from "@finder/core";
+import { elidesInFrench, fold, type Language, memo } from "@finder/core";
 import { type Case, decline, germanIndex } from "./german";
 import { formIndex, type Term } from "./term";
 
@@ -45,17 +45,25 @@ const ARTICLES: Record<Language, Map<string, string[]>> = {
     "zum zur zum zu_den",
     "im in_der im in_den",
     "vom von_der vom von_den",
-  ]),
+    // Then the genitive of a part, where "vom" spares a noun the ending that it would need.
+  ]).set("des", ["vom", "der", "vom", "der"]),
 };
 
-export const articlesOf = (language: Language): string[] => [...ARTICLES[language].keys()];
+const articlesOf = (language: Language): string[] => [...ARTICLES[language].keys()];
 
-const germanCase = (article: string): Case =>
-  article === "der" ? "nominative" : article === "den" ? "accusative" : "dative";
+const GERMAN_CASES: Record<string, Case> = {
+  der: "nominative",
+  den: "accusative",
+  des: "genitive",
+};
+
+// Foods are a fixed set, and articles ask about each many times.
+const foldTerm = memo(fold);
+const elides = memo(elidesInFrench);
 
 function formFor(term: Term, language: Language): number {
-  const start = fold(term.text);
   if (language === "de") return germanIndex(term);
+  const start = foldTerm(term.text);
   if (language === "es" && !term.plural && /^(?:agua|haba|alga|ala|ave)\b/.test(start)) return 0;
   if (language === "it") {
     const vowel = /^h?[aeiou]/.test(start);
@@ -70,16 +78,19 @@ function formFor(term: Term, language: Language): number {
 function withArticle(term: Term, article: string, language: Language): string {
   const forms = ARTICLES[language].get(article);
   if (!forms) throw new Error(`"${article}" is not one of ${articlesOf(language).join(", ")}`);
-  const elides =
-    language === "fr" && (!term.plural || article === "de") && elidesInFrench(term.text);
-  const form = forms[elides ? 4 : formFor(term, language)] as string;
-  const noun = language === "de" ? decline(term, germanCase(article), true) : term.text;
+  const elided = language === "fr" && (!term.plural || article === "de") && elides(term.text);
+  const form = forms[elided ? 4 : formFor(term, language)] as string;
+  const noun =
+    language === "de" ? decline(term, GERMAN_CASES[article] ?? "dative", true) : term.text;
   return form.endsWith("'") ? form + noun : `${form} ${noun}`;
 }
 
 const AND: Record<Language, string> = { en: "and", es: "y", fr: "et", pt: "e", de: "und", it: "e" };
 
-export function joinList(parts: string[], language: Language): string {
+/** Whether a text is just the "and" that leads to one more food. */
+export const isAnd = (text: string, language: Language): boolean => text === ` ${AND[language]} `;
+
+function joinList(parts: string[], language: Language): string {
   const last = parts.at(-1) ?? "";
   if (parts.length < 2) return last;
   let and = AND[language];
@@ -94,10 +105,11 @@ export function listTerms(
   language: Language,
   article: string | undefined,
   bareCase: Case,
+  continues: boolean,
 ): string {
   const parts = terms.map((term, at) => {
     if (article && (language !== "en" || at === 0)) return withArticle(term, article, language);
     return language === "de" ? decline(term, bareCase, false) : term.text;
   });
-  return joinList(parts, language);
+  return continues ? parts.join(", ") : joinList(parts, language);
 }

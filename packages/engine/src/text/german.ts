@@ -1,18 +1,20 @@
 import { type FoodName, formOf } from "@finder/core";
 import type { Term } from "./term";
 
-export type Case = "nominative" | "accusative" | "dative";
+export type Case = "nominative" | "accusative" | "dative" | "genitive";
 
 // Masculine, feminine, neuter, plural.
 const STRONG: Record<Case, string[]> = {
   nominative: ["er", "e", "es", "e"],
   accusative: ["en", "e", "es", "e"],
   dative: ["em", "er", "em", "en"],
+  genitive: ["en", "er", "en", "er"],
 };
 const WEAK: Record<Case, string[]> = {
   nominative: ["e", "e", "e", "en"],
   accusative: ["en", "e", "e", "en"],
   dative: ["en", "en", "en", "en"],
+  genitive: ["en", "en", "en", "en"],
 };
 
 export const germanIndex = ({ gender, plural }: Pick<Term, "gender" | "plural">): number =>
@@ -39,6 +41,10 @@ export function decline(term: Term, inCase: Case, afterArticle: boolean): string
 
 export const governsDative = (before: string): boolean =>
   /(?:^|\s)(?:mit|aus|von|zu|nach|bei|in|auf|samt)(?: etwas| wenig| reichlich)? $/i.test(before);
+
+/** After these, "der Butter" reads better than "von der Butter". */
+export const governsGenitive = (before: string): boolean =>
+  /(?:Hälfte|Rest|Drittel|Viertel|Teil|Großteil|Wasser|Saft) $/.test(before);
 
 function stemOf({ short, stem }: FoodName): string {
   return stem ?? formOf(short, short.gender === "f" && /e$/.test(short.one ?? ""));

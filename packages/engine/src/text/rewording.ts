@@ -1,4 +1,4 @@
-import { capitalize, type Locale, localeChain } from "@finder/core";
+import { capitalize, type Locale, localeChain, memo } from "@finder/core";
 import type { Cookbook } from "../cookbook";
 
 const escapeRegExp = (text: string): string => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
@@ -22,11 +22,13 @@ export function createRewording(
       (from) => escapeRegExp(bare(from)) + (from.endsWith("-") ? "(?=[\\p{L}-])" : "(?!\\p{L})"),
     );
   const pattern = new RegExp(`(?<!\\p{L})(?:${alternatives.join("|")})`, "giu");
-  return (text) =>
+  // The cookbook's phrases are a fixed set.
+  return memo((text: string) =>
     text.replace(pattern, (found: string, at: number) => {
       const inCompound = /[\p{L}-]/u.test(text.charAt(at + found.length));
       const swap =
         (inCompound && swaps.get(`${keyOf(found)}-`)) || swaps.get(keyOf(found)) || found;
       return found === capitalize(found) ? capitalize(swap) : swap;
-    });
+    }),
+  );
 }

@@ -1,8 +1,8 @@
 import { capitalize, type FoodName, type Place } from "@finder/core";
 import { agree, jointFeatures, pickForm } from "./agreement";
-import { listTerms } from "./articles";
+import { isAnd, listTerms } from "./articles";
 import { formatDuration, formatLength, formatTemperature } from "./facts";
-import { compound, governsDative } from "./german";
+import { compound, governsDative, governsGenitive } from "./german";
 import { type Node, parseTemplate, type Reference } from "./template";
 import { type Term, termOf } from "./term";
 
@@ -21,10 +21,14 @@ export type Scope = {
 };
 
 function termsOf({ keys, number }: Reference, scope: Scope): Term[] {
-  const terms = keys
-    .flatMap((key) => scope.foods(key))
-    .map(({ name, plural }) => termOf(name.short, number ? number === "pl" : plural));
-  return terms.filter((term, at) => terms.findIndex(({ text }) => text === term.text) === at);
+  const terms: Term[] = [];
+  for (const key of keys) {
+    for (const { name, plural } of scope.foods(key)) {
+      const term = termOf(name.short, number ? number === "pl" : plural);
+      if (!terms.some(({ text }) => text === term.text)) terms.push(term);
+    }
+  }
+  return terms;
 }
 
 function fact<T>(values: T[], { type, index }: { type: string; index: number }): T {
@@ -36,7 +40,8 @@ function fact<T>(values: T[], { type, index }: { type: string; index: number }):
 const panSide = (cm: number, batch: number): number =>
   batch === 1 ? cm : 2 * Math.round((cm * Math.sqrt(batch)) / 2);
 
-function writeNode(node: Node, scope: Scope, before: string, after: string): string | undefined {
+function writeNode(node: Node, scope: Scope, before: string, rest: Node[]): string | undefined {
+  const after = rest[0]?.type === "text" ? rest[0].text : "";
   const { place } = scope;
   const { language } = place;
   switch (node.type) {
@@ -75,9 +80,12 @@ function writeNode(node: Node, scope: Scope, before: string, after: string): str
         node.ending,
       );
     case "foods": {
+      const german = language === "de";
       const opening = before === "" ? "nominative" : "accusative";
-      const bareCase = language === "de" && governsDative(before) ? "dative" : opening;
-      return listTerms(terms, language, node.article, bareCase);
+      const bareCase = german && governsDative(before) ? "dative" : opening;
+      const article = node.article === "vom" && governsGenitive(before) ? "des" : node.article;
+      const continues = isAnd(after, language) && rest[1]?.type === "foods";
+      return listTerms(terms, language, article, bareCase, continues);
     }
   }
 }
@@ -85,8 +93,7 @@ function writeNode(node: Node, scope: Scope, before: string, after: string): str
 function writeNodes(nodes: Node[], scope: Scope, before: string): string | undefined {
   let text = "";
   for (const [at, node] of nodes.entries()) {
-    const next = nodes[at + 1];
-    const part = writeNode(node, scope, before + text, next?.type === "text" ? next.text : "");
+    const part = writeNode(node, scope, before + text, nodes.slice(at + 1, at + 3));
     if (part === undefined) return undefined;
     text += part;
   }
@@ -97,6 +104,7 @@ function writeNodes(nodes: Node[], scope: Scope, before: string): string | undef
 export const writePhrase = (template: string, scope: Scope): string | undefined =>
   writeNodes(parseTemplate(template), scope, "")
     ?.replace(/ +([ ,.])/g, "$1")
+    .replace(/\ba (?=(?:8|11|18)(?:-inch| cm| ×))/g, scope.place.language === "en" ? "an " : "a ")
     .trim();
 
 /** A phrase with a capital wherever a sentence starts. */
