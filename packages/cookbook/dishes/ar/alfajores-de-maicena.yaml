@@ -1,0 +1,56 @@
+home: [AR, UY, PE, CL, PY]
+family: cookie
+classic: true
+serves: 8
+prep: 5
+aka: [alfajores, alfajor, alfajores de maicena]
+items:
+  starch: cornstarch 200 g, core
+  flour: or gluten-free-flour 130 g
+  butter: 130 g, softened
+  sugar: icing-sugar or sugar 100 g
+  yolk: egg-yolk 2
+  baking-powder: 1.5 tsp, minor
+  zest: lemon-zest 1 tsp, optional
+  dulce: dulce-de-leche 400 g, core
+  coconut: desiccated-coconut 40 g, optional
+steps: { dough: 8, chill: 30, heat-oven: 170C, bake: 10 + 10-12, fill: 30 }
+en:
+  title: Alfajores
+  aka: [dulce de leche sandwich biscuits]
+  dough: "Cream {the butter} with {the sugar} and beat in {the yolk+zest}. Sift in {the starch+flour+baking-powder} and press together without kneading."
+  bake: "Roll out {6 mm} thick and cut {5 cm} rounds. Bake on a lined tray for {time2}, until dry on top but still pale."
+  fill: "Cool completely, then sandwich in pairs with {the dulce}.[ Roll the sides in {the coconut}.]"
+  tips: "They are more tender after a night in an airtight box."
+es:
+  title: "Alfajores de {cornstarch}"
+  aka: [alfajorcitos]
+  dough: "Bate {el butter} con {el sugar} y agrega {el yolk+zest}. Tamiza encima {el starch+flour+baking-powder} y une sin amasar."
+  bake: "Estira a {6 mm} y corta discos de {5 cm}. Hornea {time2} en una bandeja forrada: deben quedar secos pero blancos."
+  fill: "Deja enfriar por completo y une las tapas de dos en dos con {el dulce}.[ Pasa los bordes por {el coconut}.]"
+  tips: "Quedan más tiernos tras una noche en un recipiente cerrado."
+pt:
+  title: Alfajores argentinos
+  aka: [alfajor de maisena]
+  dough: "Bata {o butter} com {o sugar} e junte {o yolk+zest}. Peneire {o starch+flour+baking-powder} por cima e una sem sovar."
+  bake: "Abra com {6 mm} e corte discos de {5 cm}. Asse em assadeira forrada por {time2}: devem ficar secos, mas claros."
+  fill: "Deixe esfriar e una os discos dois a dois com {o dulce}.[ Passe as laterais {no coconut}.]"
+  tips: "Ficam mais macios depois de uma noite em pote fechado."
+fr:
+  title: Alfajores
+  dough: "Crémez {le butter} avec {le sugar} et ajoutez {le yolk+zest}. Tamisez dessus {le starch+flour+baking-powder} et rassemblez sans pétrir."
+  bake: "Étalez sur {6 mm} et découpez des disques de {5 cm}. Enfournez {time2} sur une plaque chemisée : ils doivent rester pâles."
+  fill: "Laissez refroidir, puis assemblez deux par deux avec {le dulce}.[ Roulez la tranche dans {le coconut}.]"
+  tips: "Ils sont plus fondants après une nuit en boîte hermétique."
+de:
+  title: Alfajores
+  dough: "{Den butter} mit {dem sugar} cremig schlagen, {den yolk+zest} einrühren. {Den starch+flour+baking-powder} darübersieben und nur kurz zusammendrücken."
+  bake: "{6 mm} dick ausrollen und Kreise von {5 cm} ausstechen. Auf Backpapier {time2} backen; sie sollen hell bleiben."
+  fill: "Auskühlen lassen und je zwei mit {dem dulce} zusammensetzen.[ Die Ränder {im coconut} rollen.]"
+  tips: "Nach einer Nacht in der Dose sind sie noch zarter."
+it:
+  title: Alfajores
+  dough: "Montate {il butter} con {il sugar} e unite {il yolk+zest}. Setacciate sopra {il starch+flour+baking-powder} e compattate senza impastare."
+  bake: "Stendete a {6 mm} e ritagliate dischi di {5 cm}. Infornate su carta forno per {time2}: devono restare chiari."
+  fill: "Fate raffreddare e accoppiateli con {il dulce}.[ Rotolate i bordi {nel coconut}.]"
+  tips: "Dopo una notte in una scatola chiusa sono più teneri."

@@ -1,0 +1,52 @@
+home: [AR, UY]
+family: pickle
+serves: 8
+prep: 10
+aka: [berenjenas en escabeche, berenjenas al escabeche]
+items:
+  eggplant: 900 g, core, sliced-thick
+  vinegar: 400 ml, core
+  water: 400 ml
+  garlic: 4 clove, sliced-thin
+  oregano: 1 tbsp, minor, dried
+  chilli-flakes: 1 tsp, optional
+  bay-leaf: 2, optional
+  oil: 250 ml
+  salt: 2 tsp
+steps: { drain: 60, simmer: 5-7, pack: 12h }
+en:
+  title: "Argentine pickled {eggplant.pl}"
+  drain: "Layer {the eggplant} with {the salt} in a colander, weigh down and leave for {time}. Rinse and squeeze."
+  simmer: "Boil {the vinegar+water+bay-leaf} and simmer the slices in batches for {time}, until translucent but still firm. Drain and cool."
+  pack: "Layer in a clean jar with {the garlic+oregano+chilli-flakes}, cover with {the oil} and refrigerate for {time}."
+  tips: "This is not a store-cupboard preserve: keep it in the fridge and eat within four days."
+es:
+  title: Berenjenas en escabeche
+  drain: "Pon {el eggplant} con {el salt} en un colador, con peso encima, durante {time}. Enjuaga y exprime."
+  simmer: "Hierve {el vinegar+water+bay-leaf} y cocina las rodajas en tandas de {time}, hasta que estén translúcidas pero firmes. Escurre y deja enfriar."
+  pack: "Acomódalas en un frasco limpio con {el garlic+oregano+chilli-flakes}, cubre con {el oil} y refrigera {time}."
+  tips: "No es una conserva de despensa: mantenlas refrigeradas y cómelas en cuatro días."
+pt:
+  title: "Escabeche argentino de {eggplant.sg}"
+  drain: "Ponha {o eggplant} com {o salt} em um escorredor, com um peso por cima, por {time}. Enxágue e esprema."
+  simmer: "Ferva {o vinegar+water+bay-leaf} e cozinhe as fatias aos poucos por {time}, até ficarem translúcidas, mas firmes. Escorra e deixe esfriar."
+  pack: "Arrume em um pote limpo com {o garlic+oregano+chilli-flakes}, cubra com {o oil} e leve à geladeira por {time}."
+  tips: "Não é conserva de despensa: mantenha na geladeira e consuma em quatro dias."
+fr:
+  title: Aubergines en escabèche
+  drain: "Faites dégorger {le eggplant} {time} avec {le salt} dans une passoire, sous un poids. Rincez et pressez."
+  simmer: "Faites bouillir {le vinegar+water+bay-leaf} et pochez-y les tranches {time}, en plusieurs fois : elles doivent être translucides mais fermes. Égouttez et laissez refroidir."
+  pack: "Rangez dans un bocal propre avec {le garlic+oregano+chilli-flakes}, couvrez avec {le oil} et réfrigérez {time}."
+  tips: "Ce n'est pas une conserve : gardez-les au frais, quatre jours au plus."
+de:
+  title: "Argentinisch eingelegte {eggplant.pl}"
+  drain: "{Den eggplant} mit {dem salt} in ein Sieb schichten und {time} beschweren. Abspülen und ausdrücken."
+  simmer: "{Den vinegar+water+bay-leaf} aufkochen und die Scheiben portionsweise {time} glasig, aber noch fest garen. Abtropfen und abkühlen lassen."
+  pack: "Mit {dem garlic+oregano+chilli-flakes} in ein sauberes Glas schichten, mit {dem oil} bedecken und {time} kalt stellen."
+  tips: "Keine Vorratskonserve: gekühlt lagern und binnen vier Tagen essen."
+it:
+  title: Melanzane in escabeche
+  drain: "Fate spurgare {il eggplant} con {il salt} in uno scolapasta, sotto un peso, per {time}. Sciacquate e strizzate."
+  simmer: "Portate a bollore {il vinegar+water+bay-leaf} e scottatevi le fette poche alla volta per {time}, finché sono traslucide ma sode. Scolate e fate raffreddare."
+  pack: "Sistematele in un vaso pulito con {il garlic+oregano+chilli-flakes}, coprite con {il oil} e tenete in frigorifero {time}."
+  tips: "Non è una conserva da dispensa: va tenuta al freddo e consumata entro quattro giorni."

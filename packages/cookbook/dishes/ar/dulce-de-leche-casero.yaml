@@ -1,0 +1,51 @@
+home: [AR, UY, CL, CO, PE, BR]
+family: jam
+serves: 12
+least: 6
+prep: 0
+aka: [dulce de leche, manjar, arequipe, manjar blanco]
+items:
+  milk: 2 l, core, keep
+  sugar: 500 g, core
+  soda: baking-soda 0.5 tsp
+  vanilla: 1 tsp, optional
+steps: { dissolve: 10, reduce: 90-120, cool: 20 }
+en:
+  title: Homemade dulce de leche
+  dissolve: "Heat {the milk+sugar} in a tall, heavy pot, stirring to dissolve. Just before it boils, add {the soda}; it will foam."
+  reduce: "Simmer uncovered for {time}, stirring now and then at first and constantly once it thickens. It is ready when it is toffee brown and a drop on a cold saucer does not run."
+  cool: "Off the heat,[ add {the vanilla} and] stir until lukewarm. Keep in a clean jar in the fridge for up to two weeks."
+  tips: "Stop while it still pours: it thickens a lot as it cools."
+es:
+  title: "{Dulce-de-leche} casero"
+  dissolve: "Calienta {el milk+sugar} en una olla alta y gruesa, removiendo para disolver. Justo antes del hervor agrega {el soda}; hará espuma."
+  reduce: "Cocina {time} a fuego bajo y sin tapar; remueve cada tanto al principio y sin parar cuando espese. Está listo cuando es marrón y una gota no corre en un plato frío."
+  cool: "Fuera del fuego,[ agrega {el vanilla} y] remueve hasta que se entibie. Refrigerado en un frasco limpio dura dos semanas."
+  tips: "Retíralo cuando aún fluya: espesa mucho al enfriarse."
+pt:
+  title: Doce de leite argentino
+  aka: [doce de leite caseiro]
+  dissolve: "Aqueça {o milk+sugar} em panela alta e grossa, mexendo para dissolver. Pouco antes de ferver, junte {o soda}; vai espumar."
+  reduce: "Cozinhe sem tampa em fogo baixo por {time}, mexendo de vez em quando e, ao engrossar, sem parar. Está pronto quando fica castanho e uma gota não escorre em um pires frio."
+  cool: "Fora do fogo,[ junte {o vanilla} e] mexa até amornar. Dura duas semanas na geladeira, em pote limpo."
+  tips: "Desligue ainda fluido: engrossa muito ao esfriar."
+fr:
+  title: Dulce de leche maison
+  aka: [confiture de lait]
+  dissolve: "Chauffez {le milk+sugar} dans une haute casserole épaisse en remuant. Juste avant l'ébullition, ajoutez {le soda} : cela mousse."
+  reduce: "Laissez frémir {time} à découvert en remuant de temps en temps, puis sans cesse dès que cela épaissit. C'est prêt quand une goutte bien brune fige sur une soucoupe froide."
+  cool: "Hors du feu,[ ajoutez {le vanilla} et] remuez jusqu'à tiédissement. Gardez deux semaines au frais dans un bocal propre."
+  tips: "Arrêtez quand il coule encore : il épaissit beaucoup en refroidissant."
+de:
+  title: Selbst gemachtes Dulce de leche
+  aka: [Milchkaramell]
+  dissolve: "{Den milk+sugar} in einem hohen, schweren Topf unter Rühren erhitzen. Kurz vor dem Kochen {den soda} zugeben; es schäumt auf."
+  reduce: "Offen {time} köcheln lassen, anfangs gelegentlich, später ständig rühren, bis die Masse braun ist und ein Tropfen auf einem kalten Teller nicht verläuft."
+  cool: "Vom Herd nehmen[, {den vanilla} zugeben] und lauwarm rühren. Im sauberen Glas gekühlt zwei Wochen haltbar."
+  tips: "Noch fließend vom Herd nehmen, es dickt stark nach."
+it:
+  title: Dulce de leche fatto in casa
+  dissolve: "Scaldate {il milk+sugar} in una pentola alta e pesante, mescolando. Poco prima del bollore unite {il soda}: farà schiuma."
+  reduce: "Fate sobbollire {time} senza coperchio, mescolando ogni tanto e poi di continuo quando si addensa. È pronto quando è bruno e una goccia non cola su un piattino freddo."
+  cool: "Fuori dal fuoco[ unite {il vanilla} e] mescolate finché intiepidisce. In un vasetto pulito dura due settimane in frigorifero."
+  tips: "Spegnete quando è ancora fluido: raffreddandosi si addensa molto."

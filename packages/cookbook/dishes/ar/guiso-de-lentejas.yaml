@@ -1,0 +1,57 @@
+home: [AR, UY]
+family: stew
+serves: 6
+prep: 15
+aka: [guiso de lentejas]
+items:
+  lentil: 400 g, core, rinsed
+  bacon: 120 g, optional, diced
+  chorizo: 150 g, optional, sliced
+  onion: 1, chopped
+  bell: red-pepper 1, diced
+  carrot: 2, diced
+  potato: 2, peeled-diced
+  pumpkin: or sweet-potato 300 g, optional, peeled-diced
+  passata: 350 g
+  paprika: 2 tsp, minor
+  bay-leaf: 1, optional
+  stock: 1.4 l
+  oil: 2 tbsp
+  salt: to-taste
+steps: { fry: 10, simmer: 15, finish: 25 + 10 }
+en:
+  title: Argentine lentil stew
+  fry: "Heat {the oil} in a large pot and fry {the bacon+chorizo+onion+bell+carrot} over a medium heat for {time}, until lightly browned."
+  simmer: "Stir in {the paprika}, then {the passata+lentil+bay-leaf+stock}. Simmer half covered for {time}."
+  finish: "Add {the potato+pumpkin} and cook for {time}, until everything is tender and the stew is thick. Season with {salt} and rest for {time2}."
+  tips: "It thickens overnight, so add water when reheating."
+es:
+  title: Guiso de lentejas argentino
+  fry: "Calienta {el oil} en una olla grande y rehoga {el bacon+chorizo+onion+bell+carrot} {time} a fuego medio, hasta que todo tome color."
+  simmer: "Agrega {el paprika} y enseguida {el passata+lentil+bay-leaf+stock}. Cocina {time} a fuego bajo, con la olla medio tapada."
+  finish: "Suma {el potato+pumpkin} y cocina {time}, hasta que todo esté tierno y el guiso espese. Ajusta de {salt} y deja reposar {time2}."
+  tips: "Espesa de un día para otro: agrega agua al recalentarlo."
+pt:
+  title: Guisado de lentilha argentino
+  fry: "Aqueça {o oil} em uma panela grande e refogue {o bacon+chorizo+onion+bell+carrot} em fogo médio por {time}, até dourar de leve."
+  simmer: "Junte {o paprika} e, em seguida, {o passata+lentil+bay-leaf+stock}. Cozinhe com a panela meio tampada por {time}."
+  finish: "Acrescente {o potato+pumpkin} e cozinhe por {time}, até tudo amaciar e o caldo engrossar. Acerte {o salt} e espere {time2}."
+  tips: "Engrossa de um dia para o outro: junte água ao reaquecer."
+fr:
+  title: Ragoût de lentilles argentin
+  fry: "Chauffez {le oil} dans une cocotte et faites revenir {le bacon+chorizo+onion+bell+carrot} {time} à feu moyen."
+  simmer: "Ajoutez {le paprika}, puis {le passata+lentil+bay-leaf+stock}. Laissez mijoter {time} à demi couvert."
+  finish: "Ajoutez {le potato+pumpkin} et poursuivez {time}, jusqu'à ce que tout soit tendre et lié. Rectifiez en {salt} et laissez reposer {time2}."
+  tips: "Il épaissit pendant la nuit : allongez-le d'eau en le réchauffant."
+de:
+  title: Argentinischer Linseneintopf
+  fry: "{Den oil} in einem großen Topf erhitzen und {den bacon+chorizo+onion+bell+carrot} bei mittlerer Hitze {time} anbraten."
+  simmer: "{Den paprika} einrühren, dann {den passata+lentil+bay-leaf+stock}. Halb zugedeckt {time} köcheln lassen."
+  finish: "{Den potato+pumpkin} {time} mitkochen, bis alles weich und sämig ist. Mit {salt} abschmecken und {time2} ruhen lassen."
+  tips: "Er dickt über Nacht nach; beim Aufwärmen Wasser zugeben."
+it:
+  title: Stufato di lenticchie argentino
+  fry: "Scaldate {il oil} in una pentola e rosolate {il bacon+chorizo+onion+bell+carrot} per {time} a fuoco medio."
+  simmer: "Unite {il paprika}, poi {il passata+lentil+bay-leaf+stock}. Fate sobbollire {time} con il coperchio socchiuso."
+  finish: "Aggiungete {il potato+pumpkin} e cuocete {time}, finché tutto è tenero e denso. Regolate di {salt} e fate riposare {time2}."
+  tips: "Di notte si addensa: allungatelo con acqua quando lo scaldate."

@@ -1,0 +1,49 @@
+home: [AR, UY]
+family: grill
+serves: 4
+prep: 2
+aka: [provoleta, provolone a la parrilla]
+items:
+  provolone: 350 g, core, sliced-thick
+  flour: or cornstarch 1 tbsp, minor
+  oregano: 1 tsp, minor, dried
+  chilli-flakes: 0.5 tsp, optional
+  oil: olive-oil 1 tbsp
+steps: { dust: 3, sear: 3 + 2 }
+en:
+  title: Provoleta
+  aka: [grilled provolone]
+  dust: "Pat {the provolone} dry and dust both sides with {the flour}. Get a cast-iron pan very hot."
+  sear: "Sear without moving for {time}, until a brown crust forms. Turn, sprinkle with {the oregano+chilli-flakes+oil} and cook for {time2}, until soft inside."
+  tips: "Slices {2 cm} thick, left uncovered in the fridge overnight, hold their shape best."
+  serve: "Straight from the pan, with {bread}."
+es:
+  title: Provoleta
+  dust: "Seca {el provolone} y espolvorea ambas caras con {el flour}. Calienta muy bien una sartén de hierro."
+  sear: "Dora {time} sin mover, hasta que se forme costra. Da vuelta, condimenta con {el oregano+chilli-flakes+oil} y cocina {time2}, hasta que el centro esté blando."
+  tips: "Las rodajas de {2 cm}, oreadas una noche en la nevera, no se desarman."
+  serve: "En la misma sartén, con {bread}."
+pt:
+  title: Provoleta
+  dust: "Seque {o provolone} e polvilhe os dois lados com {o flour}. Aqueça bem uma frigideira de ferro."
+  sear: "Doure sem mexer por {time}, até formar crosta. Vire, tempere com {o oregano+chilli-flakes+oil} e deixe mais {time2}, até amolecer por dentro."
+  tips: "Fatias de {2 cm}, deixadas descobertas na geladeira de véspera, não desmancham."
+  serve: "Na própria frigideira, com {bread}."
+fr:
+  title: Provoleta
+  dust: "Épongez {le provolone} et poudrez les deux faces avec {le flour}. Chauffez fortement une poêle en fonte."
+  sear: "Saisissez {time} sans y toucher, jusqu'à formation d'une croûte. Retournez, ajoutez {le oregano+chilli-flakes+oil} et laissez fondre le cœur {time2}."
+  tips: "Des tranches de {2 cm}, séchées une nuit au réfrigérateur, se tiennent mieux."
+  serve: "Dans la poêle, avec {du bread}."
+de:
+  title: Provoleta
+  dust: "{Den provolone} trocken tupfen und beidseitig mit {dem flour} bestäuben. Eine Eisenpfanne stark erhitzen."
+  sear: "{time} unbewegt braten, bis sich eine Kruste bildet. Wenden, mit {dem oregano+chilli-flakes+oil} würzen und in {time2} innen weich werden lassen."
+  tips: "Scheiben von {2 cm}, über Nacht offen gekühlt, halten die Form am besten."
+  serve: "Direkt aus der Pfanne, mit {bread}."
+it:
+  title: Provoleta
+  dust: "Asciugate {il provolone} e spolverate i due lati con {il flour}. Scaldate molto bene una padella di ghisa."
+  sear: "Rosolate {time} senza toccare, finché si forma la crosta. Girate, condite con {il oregano+chilli-flakes+oil} e cuocete {time2}, finché il cuore è morbido."
+  tips: "Fette di {2 cm}, lasciate scoperte una notte in frigorifero, tengono meglio la forma."
+  serve: "Nella padella stessa, con {bread}."

@@ -1,0 +1,63 @@
+home: [CO, CR, PA, VE]
+family: rice
+serves: 6
+prep: 15
+aka: [arroz con pollo colombiano, arroz con pollo]
+items:
+  chicken: chicken-breast 600 g, core
+  rice: 400 g, core, rinsed
+  onion: 1, chopped-fine
+  bell: red-pepper 1, diced-small
+  garlic: 3 clove, minor, crushed
+  carrot: 1, diced-small
+  pea: 150 g
+  green: green-bean 100 g, optional, chopped
+  paste: tomato-paste 1 tbsp, minor
+  annatto: ground-annatto or turmeric 1 tsp, minor
+  oil: 3 tbsp
+  water: 1 l
+  salt: 2 tsp
+steps: { poach: 20, base: "6, during", boil: 8, steam: 15 + 5 }
+en:
+  title: Colombian arroz con pollo
+  aka: [Colombian chicken and rice]
+  poach: "Simmer {the chicken} in {the water} with {the salt} for {time}, until cooked through. Shred, keeping the broth."
+  base: "Soften {the onion+bell+garlic} in {the oil} for {time} and stir in {the paste+annatto}."
+  boil: "Add {the rice+carrot+green} and twice as much broth as rice by volume. Boil uncovered for {time}, until the surface is dry."
+  steam: "Add {the pea}, cover and cook over the lowest heat for {time}. Fork in the meat and leave covered for {time2}."
+  serve: "With {crisps} and {ketchup}, as at every birthday party."
+es:
+  title: Arroz con pollo colombiano
+  poach: "Cocina {el chicken} en {el water} con {el salt} {time}, hasta que la carne esté bien cocida. Desmenúzala y guarda el caldo."
+  base: "Sofríe {el onion+bell+garlic} en {el oil} {time} y agrega {el paste+annatto}."
+  boil: "Añade {el rice+carrot+green} y dos medidas de caldo por cada una de arroz. Hierve {time} sin tapar, hasta que seque la superficie."
+  steam: "Agrega {el pea}, tapa y cocina {time} a fuego mínimo. Mezcla la carne con un tenedor y deja tapado {time2}."
+  serve: "Con {crisps} y {ketchup}, como en todo cumpleaños."
+pt:
+  title: Arroz com frango colombiano
+  poach: "Cozinhe {o chicken} {no water} com {o salt} por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."
+  base: "Refogue {o onion+bell+garlic} {no oil} por {time} e junte {o paste+annatto}."
+  boil: "Acrescente {o rice+carrot+green} e duas medidas de caldo para cada uma de arroz. Ferva sem tampa por {time}, até a superfície secar."
+  steam: "Junte {o pea}, tampe e cozinhe em fogo mínimo por {time}. Misture a carne com um garfo e deixe tampado por {time2}."
+  serve: "Com {crisps} e {ketchup}, como em todo aniversário."
+fr:
+  title: Riz au poulet colombien
+  poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à cuisson à cœur. Effilochez et gardez le bouillon."
+  base: "Faites fondre {le onion+bell+garlic} dans {le oil} {time} et ajoutez {le paste+annatto}."
+  boil: "Ajoutez {le rice+carrot+green} et deux volumes de bouillon pour un de riz. Laissez bouillir {time} à découvert, jusqu'à ce que la surface soit sèche."
+  steam: "Ajoutez {le pea}, couvrez et cuisez {time} à feu minimal. Incorporez la viande et laissez {time2} à couvert."
+  serve: "Avec {du crisps} et {du ketchup}, comme à tous les anniversaires."
+de:
+  title: Kolumbianisches Arroz con pollo
+  poach: "{Den chicken} {im water} mit {dem salt} {time} köcheln lassen, bis das Fleisch durchgegart ist. Zerzupfen, den Sud aufheben."
+  base: "{Den onion+bell+garlic} {im oil} {time} dünsten und {den paste+annatto} einrühren."
+  boil: "{Den rice+carrot+green} und doppelt so viel Sud wie Reis zugeben. Offen {time} kochen, bis die Oberfläche trocken ist."
+  steam: "{Den pea} zufügen und zugedeckt bei kleinster Hitze {time} garen. Das Fleisch unterheben und {time2} ziehen lassen."
+  serve: "Mit {crisps} und {ketchup}, wie auf jedem Geburtstag."
+it:
+  title: Riso con pollo colombiano
+  poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete il brodo."
+  base: "Fate appassire {il onion+bell+garlic} {nel oil} per {time} e unite {il paste+annatto}."
+  boil: "Aggiungete {il rice+carrot+green} e due volumi di brodo per uno di riso. Fate bollire {time} senza coperchio, finché la superficie è asciutta."
+  steam: "Unite {il pea}, coprite e cuocete {time} al minimo. Incorporate la carne e lasciate coperto {time2}."
+  serve: "Con {crisps} e {ketchup}, come a ogni compleanno."

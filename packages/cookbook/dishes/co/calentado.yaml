@@ -1,0 +1,46 @@
+home: [CO]
+family: rice
+serves: 2
+prep: 5
+aka: [calentado, calentao, calentado paisa]
+items:
+  rice: cooked-rice 300 g, core
+  beans: kidney-bean or pinto-bean 300 g, core
+  tomato: 2, chopped-fine
+  scallion: spring-onion 2, chopped-fine
+  cumin: 0.5 tsp, minor
+  egg: 2, optional
+  oil: 2 tbsp
+  salt: to-taste
+steps: { hogao: 7, heat: 6 + 3 }
+en:
+  title: Calentado
+  aka: [Colombian breakfast rice and beans]
+  hogao: "Fry {the scallion+tomato+cumin} in {the oil} over a medium heat for {time}, until saucy."
+  heat: "Add {the beans} with a little of the cooking liquid, then {the rice}. Stir for {time}, until piping hot and still moist, and season with {salt}.[ Fry {the egg} separately and serve on top.]"
+  tips: "Use leftovers that were chilled promptly and are no more than a day old."
+es:
+  title: Calentado paisa
+  hogao: "Sofríe {el scallion+tomato+cumin} en {el oil} {time} a fuego medio, hasta formar un hogao."
+  heat: "Agrega {el beans} con un poco de su líquido y luego {el rice}. Revuelve {time}, hasta que esté muy caliente y aún húmedo, y ajusta de {salt}.[ Fríe aparte {el egg} y sirve encima.]"
+  tips: "Usa sobras refrigeradas enseguida y de no más de un día."
+pt:
+  title: Calentado colombiano
+  hogao: "Refogue {o scallion+tomato+cumin} {no oil} em fogo médio por {time}, até virar molho."
+  heat: "Junte {o beans} com um pouco do líquido e depois {o rice}. Mexa por {time}, até ficar bem quente e ainda úmido, e acerte {o salt}.[ Frite {o egg} à parte e sirva por cima.]"
+  tips: "Use sobras refrigeradas logo, de no máximo um dia."
+fr:
+  title: Calentado colombien
+  hogao: "Faites compoter {le scallion+tomato+cumin} dans {le oil} {time} à feu moyen."
+  heat: "Ajoutez {le beans} avec un peu de jus, puis {le rice}. Remuez {time}, jusqu'à ce que tout soit brûlant et encore moelleux, et rectifiez en {salt}.[ Cuisez {le egg} au plat et posez par-dessus.]"
+  tips: "Utilisez des restes de la veille, vite mis au frais."
+de:
+  title: Kolumbianischer Calentado
+  hogao: "{Den scallion+tomato+cumin} {im oil} bei mittlerer Hitze {time} schmoren."
+  heat: "{Den beans} mit etwas Kochflüssigkeit zugeben, dann {den rice}. {time} rühren, bis alles dampfend heiß und noch saftig ist, und mit {salt} abschmecken.[ {Den egg} separat braten und daraufsetzen.]"
+  tips: "Nur rasch gekühlte Reste vom Vortag verwenden."
+it:
+  title: Calentado colombiano
+  hogao: "Stufate {il scallion+tomato+cumin} {nel oil} per {time} a fuoco medio."
+  heat: "Unite {il beans} con un po' del liquido, poi {il rice}. Mescolate {time}, finché tutto è bollente e ancora umido, e regolate di {salt}.[ Friggete a parte {il egg} e servite sopra.]"
+  tips: "Usate avanzi del giorno prima, messi subito in frigorifero."

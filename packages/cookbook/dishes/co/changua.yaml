@@ -1,0 +1,46 @@
+home: [CO]
+family: soup
+serves: 2
+prep: 5
+aka: [changua, changua bogotana]
+items:
+  milk: 400 ml, core
+  water: 300 ml
+  egg: 2, core
+  scallion: spring-onion 2, chopped-fine
+  cilantro: 4 sprig, minor, chopped
+  bread: 2 slice, optional, stale
+  salt: 0.5 tsp
+steps: { simmer: 7, poach: 4 }
+en:
+  title: Changua
+  aka: [Colombian milk and egg soup]
+  simmer: "Bring {the milk+water+scallion+salt} to a simmer and cook gently for {time}, watching that it does not boil over."
+  poach: "Crack in {the egg} and poach without stirring for {time}, until the whites are set. Ladle into bowls[ over {the bread}] and scatter with {the cilantro}."
+  tips: "Cubes of {fresh-cheese} in the bowl soften in the hot soup."
+es:
+  title: Changua
+  aka: [changua con huevo]
+  simmer: "Calienta {el milk+water+scallion+salt} y cocina {time} a fuego bajo, cuidando que no se derrame."
+  poach: "Casca dentro {el egg} y cocina {time} sin revolver, hasta que cuaje la clara. Sirve[ sobre {el bread}] con {el cilantro} por encima."
+  tips: "Unos cubos de {fresh-cheese} en el plato se ablandan con el calor."
+pt:
+  title: Changua
+  simmer: "Aqueça {o milk+water+scallion+salt} e cozinhe em fogo baixo por {time}, sem deixar transbordar."
+  poach: "Quebre {o egg} na panela e cozinhe sem mexer por {time}, até a clara firmar. Sirva[ sobre {o bread}] com {o cilantro} por cima."
+  tips: "Cubos de {fresh-cheese} no prato amolecem com o calor."
+fr:
+  title: Changua
+  simmer: "Faites frémir {le milk+water+scallion+salt} {time}, sans laisser déborder."
+  poach: "Cassez-y {le egg} et pochez {time} sans remuer, jusqu'à ce que le blanc soit pris. Servez[ sur {le bread}] et parsemez {de cilantro}."
+  tips: "Des dés {de fresh-cheese} s'attendrissent dans le bol."
+de:
+  title: Changua
+  simmer: "{Den milk+water+scallion+salt} erhitzen und {time} leise köcheln lassen, ohne dass es überkocht."
+  poach: "{Den egg} hineinschlagen und ohne Rühren {time} stocken lassen. In Schalen[ über {den bread}] schöpfen und mit {dem cilantro} bestreuen."
+  tips: "Ein paar Würfel {fresh-cheese} werden in der heißen Suppe schön weich."
+it:
+  title: Changua
+  simmer: "Fate sobbollire {il milk+water+scallion+salt} per {time}, senza far traboccare."
+  poach: "Rompetevi {il egg} e cuocete {time} senza mescolare, finché l'albume si rapprende. Servite[ {sul bread}] e cospargete con {il cilantro}."
+  tips: "Qualche cubetto di {fresh-cheese} si ammorbidisce nella ciotola."

@@ -1,0 +1,48 @@
+home: [CO, VE]
+family: scrambled-eggs
+classic: true
+serves: 2
+prep: 5
+aka: [huevos pericos, perico, perico venezolano]
+items:
+  egg: 4, core
+  tomato: 1, core, diced-small
+  scallion: spring-onion or onion 2, chopped-fine
+  butter: 15 g
+  salt: 0.25 tsp
+steps: { soften: 5, scramble: 2-3 }
+en:
+  title: Huevos pericos
+  aka: [Colombian scrambled eggs]
+  soften: "Melt {the butter} over a medium heat and cook {the scallion+tomato} for {time}, until soft and no longer watery."
+  scramble: "Beat {the egg} lightly with {the salt}, pour in and stir over a low heat for {time}, until just set."
+  serve: "With a hot arepa."
+es:
+  title: Huevos pericos
+  soften: "Derrite {el butter} a fuego medio y sofríe {el scallion+tomato} {time}, hasta que se seque el jugo."
+  scramble: "Bate un poco {el egg} con {el salt}, vierte y revuelve {time} a fuego bajo, hasta que cuaje sin secarse."
+  serve: "Con una arepa caliente."
+pt:
+  title: Huevos pericos
+  aka: [ovos mexidos colombianos]
+  soften: "Derreta {o butter} em fogo médio e refogue {o scallion+tomato} por {time}, até o líquido secar."
+  scramble: "Bata de leve {o egg} com {o salt}, despeje e mexa em fogo baixo por {time}, só até firmar."
+  serve: "Com uma arepa quente."
+fr:
+  title: Huevos pericos
+  aka: [œufs brouillés colombiens]
+  soften: "Faites fondre {le butter} à feu moyen et cuisez {le scallion+tomato} {time}, jusqu'à évaporation du jus."
+  scramble: "Battez légèrement {le egg} avec {le salt}, versez et remuez {time} à feu doux, jusqu'à ce que ce soit juste pris."
+  serve: "Avec une arepa chaude."
+de:
+  title: Huevos pericos
+  aka: [kolumbianisches Rührei]
+  soften: "{Den butter} bei mittlerer Hitze zerlassen und {den scallion+tomato} {time} dünsten, bis der Saft verdampft ist."
+  scramble: "{Den egg} mit {dem salt} leicht verquirlen, zugießen und bei milder Hitze {time} unter Rühren stocken lassen."
+  serve: "Mit einer heißen Arepa."
+it:
+  title: Huevos pericos
+  aka: [uova strapazzate colombiane]
+  soften: "Sciogliete {il butter} a fuoco medio e cuocete {il scallion+tomato} per {time}, finché il liquido si asciuga."
+  scramble: "Sbattete appena {il egg} con {il salt}, versate e mescolate {time} a fuoco basso, finché si rapprende."
+  serve: "Con un'arepa calda."

@@ -1,0 +1,52 @@
+home: [CO]
+family: pudding
+serves: 8
+prep: 5
+aka: [natilla colombiana, natilla, natilla navideña]
+items:
+  milk: 1 l, core
+  panela: or brown-sugar 220 g, core
+  cornstarch: 120 g, core
+  stick: cinnamon-stick 2, minor
+  coconut: desiccated-coconut 40 g, optional
+  butter: 30 g
+  cinnamon: 1 tsp, optional
+steps: { infuse: 10, thicken: 12-15, set: 3h }
+en:
+  title: Colombian natilla
+  aka: [Colombian Christmas custard]
+  infuse: "Stir {the cornstarch} into a quarter of {the milk}. Heat the rest gently with {the panela+stick} for {time}, until dissolved, and remove the spice."
+  thicken: "Pour in the cold mixture and stir over a medium-low heat for {time}, until very thick and the spoon shows the bottom of the pan. Beat in {the butter+coconut}."
+  set: "Pour into a wetted dish, cool and refrigerate for {time}.[ Dust with {the cinnamon}.]"
+  serve: "In squares, with buñuelos."
+es:
+  title: Natilla colombiana
+  aka: [natilla paisa, natilla de panela]
+  infuse: "Disuelve {el cornstarch} en un cuarto {del milk}. Calienta el resto con {el panela+stick} {time} a fuego bajo, hasta disolver, y retira las astillas."
+  thicken: "Vierte la mezcla fría y revuelve {time} a fuego medio-bajo, hasta que espese y se vea el fondo de la olla. Incorpora {el butter+coconut}."
+  set: "Pasa a un molde humedecido, deja enfriar y refrigera {time}.[ Espolvorea con {el cinnamon}.]"
+  serve: "En cuadros, con buñuelos."
+pt:
+  title: Natilla colombiana
+  infuse: "Dissolva {o cornstarch} em um quarto {do milk}. Aqueça o resto com {o panela+stick} por {time}, até dissolver, e retire a especiaria."
+  thicken: "Despeje a mistura fria e mexa em fogo baixo por {time}, até engrossar e aparecer o fundo da panela. Junte {o butter+coconut}."
+  set: "Passe para uma travessa molhada, deixe esfriar e leve à geladeira por {time}.[ Polvilhe {o cinnamon}.]"
+  serve: "Em quadrados, com buñuelos."
+fr:
+  title: Natilla colombienne
+  infuse: "Délayez {le cornstarch} dans un quart {du milk}. Chauffez le reste {time} à feu doux avec {le panela+stick}, puis retirez l'épice."
+  thicken: "Versez le mélange froid et remuez {time} à feu modéré, jusqu'à voir le fond de la casserole. Incorporez {le butter+coconut}."
+  set: "Coulez dans un plat humidifié, laissez tiédir et réfrigérez {time}.[ Saupoudrez {de cinnamon}.]"
+  serve: "En carrés, avec des buñuelos."
+de:
+  title: Kolumbianische Natilla
+  infuse: "{Den milk} zu einem Viertel mit {dem cornstarch} glatt rühren. Den Rest mit {dem panela+stick} {time} sanft erhitzen und das Gewürz entfernen."
+  thicken: "Die kalte Mischung zugießen und bei mäßiger Hitze {time} rühren, bis der Topfboden sichtbar wird. {Den butter+coconut} unterrühren."
+  set: "In eine kalt ausgespülte Form gießen, abkühlen lassen und {time} kalt stellen.[ Mit {dem cinnamon} bestäuben.]"
+  serve: "In Würfeln, mit Buñuelos."
+it:
+  title: Natilla colombiana
+  infuse: "Stemperate {il cornstarch} in un quarto {del milk}. Scaldate il resto con {il panela+stick} per {time} a fuoco dolce, poi togliete la spezia."
+  thicken: "Versate il composto freddo e mescolate {time} a fuoco medio-basso, finché si vede il fondo della pentola. Incorporate {il butter+coconut}."
+  set: "Versate in uno stampo inumidito, fate intiepidire e tenete in frigorifero {time}.[ Spolverate con {il cinnamon}.]"
+  serve: "A quadrotti, con i buñuelos."

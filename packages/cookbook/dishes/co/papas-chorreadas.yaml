@@ -1,0 +1,45 @@
+home: [CO]
+family: potatoes
+serves: 4
+prep: 8
+aka: [papas chorreadas, papa chorreada]
+items:
+  potato: waxy-potato or potato 800 g, core, halved
+  tomato: 3, core, chopped-fine
+  scallion: spring-onion 4, sliced
+  cream: 150 ml
+  cheese: fresh-cheese or mozzarella 120 g, core, grated
+  cumin: 0.5 tsp, minor
+  butter: 20 g
+  salt: 0.5 tsp
+steps: { boil-until-tender: "20, of potato", base: "10, during", sauce: 2 }
+en:
+  title: Papas chorreadas
+  base: "Meanwhile, cook {the scallion+tomato+cumin+salt} gently in {the butter} for {time}, until soft."
+  sauce: "Add {the cream+cheese} and stir for {time} without boiling, until half melted. Pour over {the potato}."
+  tips: "In Bogotá the skins are only partly peeled, in stripes."
+es:
+  title: Papas chorreadas
+  base: "Mientras tanto, sofríe {el scallion+tomato+cumin+salt} en {el butter} {time} a fuego bajo."
+  sauce: "Agrega {el cream+cheese} y revuelve {time} sin que hierva, hasta que empiece a fundirse. Vierte sobre {el potato}."
+  tips: "En Bogotá se pelan solo a medias, a franjas."
+pt:
+  title: Papas chorreadas
+  base: "Enquanto isso, refogue {o scallion+tomato+cumin+salt} {no butter} em fogo baixo por {time}."
+  sauce: "Junte {o cream+cheese} e mexa por {time} sem ferver, até começar a derreter. Despeje sobre {o potato}."
+  tips: "Em Bogotá, tira-se só parte da casca, em listras."
+fr:
+  title: Papas chorreadas
+  base: "Pendant ce temps, faites fondre {le scallion+tomato+cumin+salt} dans {le butter} {time} à feu doux."
+  sauce: "Ajoutez {le cream+cheese} et remuez {time} sans laisser bouillir. Versez sur {le potato}."
+  tips: "À Bogota, on ne les pèle qu'à moitié, en bandes."
+de:
+  title: Papas chorreadas
+  base: "Inzwischen {den scallion+tomato+cumin+salt} {im butter} {time} sanft dünsten."
+  sauce: "{Den cream+cheese} zugeben und {time} rühren, ohne dass es kocht. Über {den potato} gießen."
+  tips: "In Bogotá schält man sie nur streifenweise."
+it:
+  title: Papas chorreadas
+  base: "Intanto stufate {il scallion+tomato+cumin+salt} {nel butter} per {time} a fuoco dolce."
+  sauce: "Unite {il cream+cheese} e mescolate {time} senza far bollire. Versate {sul potato}."
+  tips: "A Bogotà si sbucciano solo in parte, a strisce."

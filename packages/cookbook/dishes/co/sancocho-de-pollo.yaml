@@ -1,0 +1,63 @@
+home: [CO, VE, PA, EC]
+family: soup
+classic: true
+serves: 6
+prep: 20
+aka: [sancocho, sancocho de pollo, sancocho de gallina, sancocho colombiano]
+items:
+  chicken: chicken-pieces 1.3 kg, core
+  plantain: green-plantain 2, core, peeled-chunks
+  cassava: 500 g, core, peeled-chunks
+  potato: 500 g, peeled-halved
+  corn: corn-cob 3, halved
+  scallion: spring-onion 4, chopped
+  garlic: 3 clove, minor, crushed
+  cumin: 1 tsp, minor
+  annatto: ground-annatto 1 tsp, optional
+  cilantro: or culantro 0.5 bunch, minor, chopped
+  water: 3 l
+  salt: 3 tsp
+steps: { broth: 10 + 25, roots: 30, finish: 5 }
+en:
+  title: Colombian sancocho
+  broth: "Bring {the water} to the boil with {the chicken+scallion+garlic+cumin+annatto+salt} and skim. Add {the plantain+corn} and simmer for {time2}."
+  roots: "Add {the cassava+potato} and simmer half covered for {time}, until the meat is cooked through and the roots are soft and starting to thicken the broth."
+  finish: "Stir in {the cilantro}, cover and leave off the heat for {time}."
+  tips: "Cut the woody core out of the {cassava} before it goes in."
+  serve: "With {rice} and {avocado.sg}."
+es:
+  title: Sancocho de pollo
+  aka: [sancocho valluno]
+  broth: "Pon a hervir {el water} con {el chicken+scallion+garlic+cumin+annatto+salt} y retira la espuma. Agrega {el plantain+corn} y cocina {time2} a fuego medio."
+  roots: "Añade {el cassava+potato} y cocina {time} con la olla medio tapada, hasta que la carne esté bien cocida, todo esté blando y el caldo tome cuerpo."
+  finish: "Agrega {el cilantro}, tapa y deja reposar {time} fuera del fuego."
+  tips: "Quita la vena dura {del cassava} antes de cocinar."
+  serve: "Con {rice} y {avocado.sg}."
+pt:
+  title: Sancocho colombiano
+  broth: "Ferva {o water} com {o chicken+scallion+garlic+cumin+annatto+salt} e retire a espuma. Junte {o plantain+corn} e cozinhe por {time2}."
+  roots: "Acrescente {o cassava+potato} e cozinhe com a panela meio tampada por {time}, até a carne estar bem cozida, tudo macio e o caldo encorpado."
+  finish: "Junte {o cilantro}, tampe e espere {time} fora do fogo."
+  tips: "Retire o fio duro do centro {do cassava} antes de cozinhar."
+  serve: "Com {rice} e {avocado.sg}."
+fr:
+  title: Sancocho colombien
+  broth: "Portez {le water} à ébullition avec {le chicken+scallion+garlic+cumin+annatto+salt} et écumez. Ajoutez {le plantain+corn} et laissez frémir {time2}."
+  roots: "Ajoutez {le cassava+potato} et poursuivez {time} à demi couvert, jusqu'à ce que la viande soit cuite à cœur et les racines fondantes."
+  finish: "Ajoutez {le cilantro}, couvrez et laissez reposer {time} hors du feu."
+  tips: "Ôtez la fibre centrale {du cassava} avant cuisson."
+  serve: "Avec {du rice} et {du avocado.sg}."
+de:
+  title: Kolumbianischer Sancocho
+  broth: "{Den water} mit {dem chicken+scallion+garlic+cumin+annatto+salt} aufkochen und abschäumen. {Den plantain+corn} zugeben und {time2} köcheln lassen."
+  roots: "{Den cassava+potato} halb zugedeckt {time} mitkochen, bis das Fleisch durchgegart und das Gemüse weich ist."
+  finish: "{Den cilantro} einrühren und zugedeckt {time} neben dem Herd ziehen lassen."
+  tips: "Den holzigen Strang vorher aus {dem cassava} schneiden."
+  serve: "Mit {rice} und {avocado.sg}."
+it:
+  title: Sancocho colombiano
+  broth: "Portate a bollore {il water} con {il chicken+scallion+garlic+cumin+annatto+salt} e schiumate. Unite {il plantain+corn} e fate sobbollire {time2}."
+  roots: "Aggiungete {il cassava+potato} e cuocete {time} con il coperchio socchiuso, finché la carne è ben cotta e i tuberi sono morbidi."
+  finish: "Unite {il cilantro}, coprite e fate riposare {time} a fuoco spento."
+  tips: "Eliminate prima il filamento legnoso {del cassava}."
+  serve: "Con {rice} e {avocado.sg}."
