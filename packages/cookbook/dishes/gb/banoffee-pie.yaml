@@ -1,0 +1,53 @@
+home: [GB, BR, IE]
+family: tart
+serves: 10
+prep: 8
+aka: [banoffee, banoffee pie, banoffi]
+items:
+  biscuit: plain-biscuit 250 g, core, crushed
+  butter: 110 g, melted
+  toffee: dulce-de-leche or caramel 400 g, core
+  banana: 3, core, sliced
+  cream: 300 ml, keep, cold
+  chocolate: dark-chocolate 20 g, optional, grated
+steps: { base: 5 + 30, fill: 3 + 60, top: 8 }
+en:
+  title: Banoffee pie
+  base: "Mix {the biscuit} with {the butter}, press over the base and sides of a {pan 23} loose-bottomed tin and chill for {time2}."
+  fill: "Spread with {the toffee} and chill for {time2} more."
+  top: "Cover with {the banana}. Whip {the cream} to soft peaks and pile on top.[ Finish with {the chocolate}.]"
+  tips: "Cover the fruit completely and it will not turn brown."
+es:
+  title: Banoffee pie
+  aka: [tarta banoffee]
+  base: "Mezcla {el biscuit} con {el butter}, forra el fondo y las paredes de un molde desmontable de {pan 23} y refrigera {time2}."
+  fill: "Extiende {el toffee} y refrigera {time2} más."
+  top: "Cubre con {el banana}. Bate {el cream} a picos suaves y reparte por encima.[ Termina con {el chocolate}.]"
+  tips: "Tapa bien la fruta y no se oscurecerá."
+pt:
+  title: Banoffee
+  aka: [torta banoffee]
+  base: "Misture {o biscuit} com {o butter}, forre o fundo e as laterais de uma forma de fundo removível de {pan 23} e leve à geladeira por {time2}."
+  fill: "Espalhe {o toffee} e refrigere por mais {time2}."
+  top: "Cubra com {o banana}. Bata {o cream} em picos moles e espalhe por cima.[ Finalize com {o chocolate}.]"
+  tips: "Cubra bem a fruta para ela não escurecer."
+fr:
+  title: Banoffee pie
+  aka: [tarte banoffee]
+  base: "Mélangez {le biscuit} avec {le butter}, tassez sur le fond et les bords d'un moule à fond amovible de {pan 23} et réservez {time2} au frais."
+  fill: "Étalez {le toffee} et remettez {time2} au frais."
+  top: "Couvrez avec {le banana}. Fouettez {le cream} en pics souples et déposez dessus.[ Parsemez {de chocolate}.]"
+  tips: "Bien recouverts, les fruits ne noircissent pas."
+de:
+  title: Banoffee Pie
+  base: "{Den biscuit} mit {dem butter} mischen, als Boden und Rand in eine Tarteform ({pan 23}) drücken und {time2} kalt stellen."
+  fill: "Mit {dem toffee} bestreichen und weitere {time2} kühlen."
+  top: "Mit {dem banana} belegen. {Den cream} halbsteif schlagen und darauf verteilen.[ Mit {dem chocolate} bestreuen.]"
+  tips: "Ganz bedeckt werden die Früchte nicht braun."
+it:
+  title: Banoffee pie
+  aka: [torta banoffee]
+  base: "Mescolate {il biscuit} con {il butter}, pressate su fondo e bordi di uno stampo apribile da {pan 23} e lasciate in frigorifero {time2}."
+  fill: "Spalmate {il toffee} e raffreddate altri {time2}."
+  top: "Coprite con {il banana}. Montate {il cream} a picchi morbidi e distribuite sopra.[ Completate con {il chocolate}.]"
+  tips: "Se è ben coperta, la frutta non annerisce."

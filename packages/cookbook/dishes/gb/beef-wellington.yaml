@@ -1,0 +1,71 @@
+home: [GB, US, IE, ES]
+family: roast
+serves: 6
+least: 4
+difficulty: hard
+prep: 15
+aka: [beef Wellington, Wellington]
+items:
+  beef: beef-fillet 900 g, core, whole
+  pastry: puff-pastry 400 g, core
+  mushroom: 400 g, core, chopped-fine
+  ham: cured-ham 100 g
+  mustard: 1 tbsp, minor
+  egg: 1, minor, beaten
+  oil: 2 tbsp
+  salt: 0.75 tsp
+steps: { sear: 5, paste: 15 + 20, roll: 8 + 30, heat-oven: 210C, wrap: 10, bake: "35-40 + 10" }
+en:
+  title: Beef Wellington
+  sear: "Season {the beef} with {the salt} and sear all over in {the oil} over a high heat for {time}. Brush with {the mustard}."
+  paste: "Fry {the mushroom} in the same pan for {time}, until quite dry. Cool for {time2}."
+  roll: "Overlap {the ham} on cling film and spread with the paste. Roll tightly around the meat and chill for {time2}."
+  wrap: "Remove the film and wrap in {the pastry}, sealing well. Set seam down on a lined tray, brush with {the egg} and score lightly."
+  bake: "Bake for {time}, until deep golden, for a pink centre. Rest for {time2} and slice thickly."
+  tips: "Any moisture left in the paste makes the base soggy."
+es:
+  title: Solomillo Wellington
+  aka: [filete Wellington, lomo Wellington]
+  sear: "Sazona {el beef} con {el salt} y sella por todos lados en {el oil} {time} a fuego fuerte. Pinta con {el mustard}."
+  paste: "Saltea {el mushroom} {time} en la misma sartén, hasta que no quede líquido. Deja enfriar {time2}."
+  roll: "Extiende {el ham} sobre film y cubre con el salteado. Enrolla la carne bien apretada y refrigera {time2}."
+  wrap: "Quita el film y envuelve en {el pastry}, sellando bien. Pon en una bandeja con la unión hacia abajo y pinta con {el egg}."
+  bake: "Hornea {time}, hasta que esté bien dorado, con el centro rosado. Deja reposar {time2} antes de cortar."
+  tips: "Si queda humedad en el relleno, la base se ablanda."
+es-419: { title: Filete Wellington }
+pt:
+  title: Bife Wellington
+  aka: [filé Wellington]
+  sear: "Tempere {o beef} com {o salt} e sele de todos os lados {no oil}, em fogo alto, por {time}. Pincele com {o mustard}."
+  paste: "Refogue {o mushroom} na mesma frigideira por {time}, até secar bem. Deixe esfriar por {time2}."
+  roll: "Estenda {o ham} sobre filme plástico e cubra com o refogado. Enrole a carne bem apertada e leve à geladeira por {time2}."
+  wrap: "Tire o filme e embrulhe {no pastry}, fechando bem. Ponha em uma assadeira com a emenda para baixo e pincele com {o egg}."
+  bake: "Asse por {time}, até dourar bem, com o centro rosado. Espere {time2} antes de cortar."
+  tips: "Qualquer líquido que sobre no recheio amolece a base."
+fr:
+  title: Bœuf Wellington
+  aka: [filet de bœuf en croûte]
+  sear: "Assaisonnez {le beef} avec {le salt} et saisissez {time} sur toutes les faces dans {le oil}. Badigeonnez {de mustard}."
+  paste: "Faites dessécher {le mushroom} {time} dans la même poêle. Laissez refroidir {time2}."
+  roll: "Étalez {le ham} sur du film alimentaire et couvrez de cette duxelles. Roulez bien serré autour de la viande et réservez {time2} au frais."
+  wrap: "Ôtez le film et enveloppez dans {le pastry} en soudant bien. Posez sur une plaque, soudure dessous, et dorez avec {le egg}."
+  bake: "Enfournez {time} pour une croûte dorée et un cœur rosé. Laissez reposer {time2} avant de trancher."
+  tips: "La moindre humidité dans la duxelles détrempe le dessous."
+de:
+  title: Beef Wellington
+  aka: [Filet Wellington]
+  sear: "{Den beef} mit {dem salt} würzen und {im oil} {time} rundum scharf anbraten. Mit {dem mustard} bestreichen."
+  paste: "{Den mushroom} in derselben Pfanne {time} ganz trocken braten und {time2} abkühlen lassen."
+  roll: "{Den ham} überlappend auf Frischhaltefolie legen und mit der Masse bestreichen. Das Fleisch straff einrollen und {time2} kalt stellen."
+  wrap: "Ohne Folie in {den pastry} einschlagen und gut verschließen. Mit der Naht nach unten auf ein Blech legen und mit {dem egg} bestreichen."
+  bake: "{time} goldbraun backen, der Kern bleibt rosa. Vor dem Anschneiden {time2} ruhen lassen."
+  tips: "Restfeuchte in der Füllung weicht den Boden auf."
+it:
+  title: Filetto alla Wellington
+  aka: [filetto in crosta]
+  sear: "Condite {il beef} con {il salt} e rosolate su ogni lato {nel oil} per {time} a fuoco vivo. Spennellate con {il mustard}."
+  paste: "Saltate {il mushroom} nella stessa padella per {time}, finché non resta liquido. Fate raffreddare {time2}."
+  roll: "Stendete {il ham} sulla pellicola e coprite con il trito. Avvolgete stretta la carne e lasciate in frigorifero {time2}."
+  wrap: "Togliete la pellicola e chiudete bene {nel pastry}. Mettete su una teglia con la giuntura sotto e spennellate con {il egg}."
+  bake: "Infornate {time}, per una crosta dorata e un cuore rosa. Fate riposare {time2} prima di affettare."
+  tips: "Se il trito è umido, il fondo si inzuppa."

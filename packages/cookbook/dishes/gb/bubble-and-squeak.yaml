@@ -1,0 +1,43 @@
+home: [GB, IE, AU]
+family: potatoes
+serves: 4
+prep: 5
+aka: [bubble and squeak]
+items:
+  potato: boiled-potato or mashed-potato 600 g, core, cold
+  cabbage: or brussels-sprout 300 g, core, shredded
+  onion: 1, sliced-thin
+  butter: 30 g, minor
+  oil: 2 tbsp
+  salt: to-taste
+steps: { soften: 8, fry: 7 + 6 }
+en:
+  title: Bubble and squeak
+  soften: "Fry {the onion+cabbage} in {the butter} in a non-stick frying pan for {time}, until soft. Crush with {the potato} in a bowl and season with {salt}."
+  fry: "Heat {the oil} in the pan, press in the mixture and fry undisturbed for {time}, until crusty. Turn with the help of a plate and fry for {time2} more."
+  tips: "Any vegetables left from a roast can go in."
+es:
+  title: Bubble and squeak
+  soften: "Sofríe {el onion+cabbage} en {el butter} {time} en una sartén antiadherente. Aplasta con {el potato} en un bol y ajusta de {salt}."
+  fry: "Calienta {el oil}, presiona la mezcla en la sartén y cocina {time} sin tocarla, hasta que haga costra. Gírala con un plato y dora {time2} más."
+  tips: "Admite cualquier verdura que haya sobrado de un asado."
+pt:
+  title: Bubble and squeak
+  soften: "Refogue {o onion+cabbage} {no butter} por {time} em uma frigideira antiaderente. Amasse com {o potato} em uma tigela e acerte {o salt}."
+  fry: "Aqueça {o oil}, aperte a mistura na frigideira e deixe por {time} sem mexer, até criar crosta. Vire com um prato e doure por mais {time2}."
+  tips: "Aceita qualquer legume que tenha sobrado do assado."
+fr:
+  title: Bubble and squeak
+  soften: "Faites fondre {le onion+cabbage} {time} dans une poêle antiadhésive avec {le butter}. Écrasez avec {le potato} et rectifiez en {salt}."
+  fry: "Chauffez {le oil}, tassez le mélange dans la poêle et laissez croûter {time} sans remuer. Retournez avec une assiette et faites dorer encore {time2}."
+  tips: "Tous les restes de légumes d'un rôti y trouvent leur place."
+de:
+  title: Bubble and Squeak
+  soften: "{Den onion+cabbage} in einer beschichteten Pfanne {time} {im butter} weich braten. In einer Schüssel mit {dem potato} zerdrücken und mit {salt} abschmecken."
+  fry: "{Den oil} erhitzen, die Masse in die Pfanne drücken und {time} ungestört knusprig braten. Mit einem Teller wenden und weitere {time2} braten."
+  tips: "Jedes Gemüse vom Sonntagsessen darf mit hinein."
+it:
+  title: Bubble and squeak
+  soften: "Fate appassire {il onion+cabbage} {nel butter} per {time} in una padella antiaderente. Schiacciate con {il potato} in una ciotola e regolate di {salt}."
+  fry: "Scaldate {il oil}, pressate il composto in padella e cuocete {time} senza toccarlo, finché fa la crosta. Giratelo con un piatto e dorate altri {time2}."
+  tips: "Va bene qualsiasi verdura avanzata da un arrosto."

@@ -1,0 +1,41 @@
+home: [GB, IE]
+family: dessert
+serves: 4
+prep: 8
+aka: [Eton mess]
+items:
+  strawberry: or raspberry 400 g, core
+  meringue: 70 g, core
+  cream: 300 ml, core, keep, cold
+  sugar: 1 tbsp, minor
+steps: { crush: 4, fold: 5 }
+en:
+  title: Eton mess
+  crush: "Crush half of {the strawberry} with {the sugar} and halve the rest."
+  fold: "Whip {the cream} to soft peaks. Break in {the meringue}, ripple through the fruit and its juice and spoon into glasses."
+  tips: "Put it together at the last minute, so that it keeps its crunch."
+es:
+  title: Eton mess
+  crush: "Aplasta la mitad {del strawberry} con {el sugar} y trocea el resto."
+  fold: "Bate {el cream} a picos suaves. Desmenuza encima {el meringue}, añade la fruta sin mezclar del todo y reparte en copas."
+  tips: "Prepáralo en el último momento para que siga crujiente."
+pt:
+  title: Eton mess
+  crush: "Amasse metade {do strawberry} com {o sugar} e corte o resto em pedaços."
+  fold: "Bata {o cream} em picos moles. Esfarele {o meringue} por cima, junte a fruta sem misturar muito e distribua em taças."
+  tips: "Monte na última hora para continuar crocante."
+fr:
+  title: Eton mess
+  crush: "Écrasez la moitié {du strawberry} avec {le sugar} et coupez le reste en morceaux."
+  fold: "Fouettez {le cream} en pics souples. Émiettez-y {le meringue}, marbrez avec les fruits et répartissez dans des verres."
+  tips: "Assemblez à la dernière minute pour garder le croquant."
+de:
+  title: Eton Mess
+  crush: "{Den strawberry} zur Hälfte mit {dem sugar} zerdrücken, den Rest halbieren."
+  fold: "{Den cream} halbsteif schlagen. {Den meringue} hineinbröckeln, die Früchte locker unterziehen und in Gläser füllen."
+  tips: "Erst kurz vor dem Essen mischen, damit es knusprig bleibt."
+it:
+  title: Eton mess
+  crush: "Schiacciate metà {del strawberry} con {il sugar} e tagliate il resto a pezzi."
+  fold: "Montate {il cream} a picchi morbidi. Sbriciolate dentro {il meringue}, variegate con la frutta e distribuite nei bicchieri."
+  tips: "Componetelo all'ultimo, perché resti croccante."

@@ -1,0 +1,54 @@
+home: [GB, IE, NZ]
+family: casserole
+classic: true
+serves: 4
+prep: 12
+aka: [fish pie, fisherman's pie]
+items:
+  fish: white-fish or salmon 400 g, core, chunks
+  smoked: smoked-haddock 200 g, optional, chunks
+  shrimp: 150 g, optional
+  potato: 900 g, core, peeled-chunks
+  milk: 550 ml
+  butter: 80 g, minor
+  flour: or gluten-free-flour 40 g, minor
+  parsley: 2 tbsp, optional, chopped
+  cheese: cheddar 50 g, optional, grated
+  salt: to-taste
+steps: { heat-oven: 200C, boil-until-tender: "20, of potato", sauce: "2 + 5, during", top: 6, bake: 30-35 }
+en:
+  title: British fish pie
+  sauce: "Melt half of {the butter} and stir in {the flour} for {time}. Whisk in {the milk}, keeping back a splash, and simmer for {time2}. Season with {salt}."
+  top: "Fold {the fish+smoked+shrimp+parsley} into the sauce and spread in a {pan 20x25} dish. Mash {the potato} with the rest of {the butter+milk} and spoon on top.[ Scatter with {the cheese}.]"
+  bake: "Bake for {time}, until golden, bubbling and cooked through."
+  serve: "With {pea.pl}."
+es:
+  title: Fish pie (gratinado inglés de pescado)
+  sauce: "Derrite la mitad {del butter} y cocina {el flour} {time}. Añade {el milk} batiendo, salvo un chorrito, y cuece {time2}. Ajusta de {salt}."
+  top: "Mezcla {el fish+smoked+shrimp+parsley} con la salsa en una fuente de {pan 20x25}. Aplasta {el potato} con el resto {del butter+milk} y extiende encima.[ Reparte {el cheese}.]"
+  bake: "Hornea {time}, hasta que se dore y burbujee."
+  serve: "Con {pea.pl}."
+pt:
+  title: Fish pie (gratinado inglês de peixe)
+  sauce: "Derreta metade {do butter} e cozinhe {o flour} por {time}. Junte {o milk} batendo, reservando um pouco, e deixe engrossar por {time2}. Acerte {o salt}."
+  top: "Misture {o fish+smoked+shrimp+parsley} com o molho em um refratário de {pan 20x25}. Amasse {o potato} com o resto {do butter+milk} e espalhe por cima.[ Polvilhe com {o cheese}.]"
+  bake: "Asse por {time}, até dourar e borbulhar."
+  serve: "Com {pea.pl}."
+fr:
+  title: Fish pie (parmentier de poisson à l'anglaise)
+  sauce: "Faites fondre la moitié {du butter} et cuire {le flour} {time}. Versez {le milk} en fouettant, sauf un fond, et laissez épaissir {time2}. Rectifiez en {salt}."
+  top: "Mêlez {le fish+smoked+shrimp+parsley} à la sauce dans un plat de {pan 20x25}. Écrasez {le potato} avec le reste {du butter+milk} et étalez dessus.[ Parsemez {de cheese}.]"
+  bake: "Enfournez {time}, jusqu'à ce que le gratin soit doré et bouillonnant."
+  serve: "Avec {du pea.pl}."
+de:
+  title: Fish Pie (englischer Fischauflauf)
+  sauce: "{Den butter} zur Hälfte schmelzen und {den flour} darin {time} anschwitzen. {Den milk} bis auf einen Schuss einrühren, {time2} köcheln lassen und mit {salt} abschmecken."
+  top: "{Den fish+smoked+shrimp+parsley} mit der Sauce in eine Auflaufform ({pan 20x25}) geben. {Den potato} mit dem Rest von {butter+milk} stampfen und daraufstreichen.[ Mit {dem cheese} bestreuen.]"
+  bake: "{time} backen, bis der Auflauf goldbraun ist und blubbert."
+  serve: "Mit {pea.pl}."
+it:
+  title: Fish pie (pasticcio inglese di pesce)
+  sauce: "Sciogliete metà {del butter} e tostate {il flour} per {time}. Versate {il milk} mescolando, tenendone un goccio, e fate addensare {time2}. Regolate di {salt}."
+  top: "Unite {il fish+smoked+shrimp+parsley} alla salsa in una pirofila da {pan 20x25}. Schiacciate {il potato} con il resto {del butter+milk} e coprite.[ Cospargete con {il cheese}.]"
+  bake: "Infornate {time}, finché è dorato e sobbolle."
+  serve: "Con {pea.pl}."

@@ -1,0 +1,55 @@
+home: [GB, IE]
+family: cookie
+serves: 12
+prep: 2
+aka: [flapjacks, flapjack]
+items:
+  oats: 350 g, core
+  butter: 200 g, core
+  sugar: brown-sugar 120 g
+  syrup: golden-syrup or honey 120 g
+  raisin: 75 g, optional
+  salt: 1 pinch
+steps: { heat-oven: 170C, melt: 5, bake: 22-25, cool: 45 }
+en:
+  title: Flapjacks
+  aka: [oat bars]
+  melt: "Melt {the butter+sugar+syrup} over a low heat, then stir in {the oats+raisin+salt}."
+  bake: "Press firmly into a lined {pan 20x30} tin and bake for {time}, until golden at the edges and still soft in the middle."
+  cool: "Mark into squares while warm and leave in the tin for {time} to set."
+  tips: "For crunchy rather than chewy, bake a few minutes longer."
+es:
+  title: Flapjacks de avena
+  aka: [barritas de avena]
+  melt: "Derrite {el butter+sugar+syrup} a fuego suave y añade {el oats+raisin+salt}."
+  bake: "Presiona bien en un molde forrado de {pan 20x30} y hornea {time}, hasta que los bordes se doren y el centro siga blando."
+  cool: "Marca cuadrados en tibio y deja endurecer {time} en el molde."
+  tips: "Si los prefieres crujientes, hornea unos minutos más."
+pt:
+  title: Flapjacks de aveia
+  aka: [barrinhas de aveia]
+  melt: "Derreta {o butter+sugar+syrup} em fogo baixo e junte {o oats+raisin+salt}."
+  bake: "Aperte bem em uma forma forrada de {pan 20x30} e asse por {time}, até as bordas dourarem, com o centro ainda macio."
+  cool: "Marque quadrados ainda morno e deixe firmar na forma por {time}."
+  tips: "Para ficarem crocantes, asse mais alguns minutos."
+fr:
+  title: Flapjacks à l'avoine
+  aka: [barres à l'avoine]
+  melt: "Faites fondre {le butter+sugar+syrup} à feu doux, puis ajoutez {le oats+raisin+salt}."
+  bake: "Tassez bien dans un moule chemisé de {pan 20x30} et enfournez {time} : les bords doivent dorer et le centre rester tendre."
+  cool: "Prédécoupez en carrés à tiède et laissez durcir {time} dans le moule."
+  tips: "Pour plus de croquant, prolongez la cuisson de quelques minutes."
+de:
+  title: Flapjacks
+  aka: [Haferriegel]
+  melt: "{Den butter+sugar+syrup} bei kleiner Hitze schmelzen und {den oats+raisin+salt} unterrühren."
+  bake: "Fest in eine ausgelegte Form ({pan 20x30}) drücken und {time} backen, bis der Rand goldbraun und die Mitte noch weich ist."
+  cool: "Warm in Quadrate schneiden und {time} in der Form fest werden lassen."
+  tips: "Wer sie knusprig mag, bäckt sie ein paar Minuten länger."
+it:
+  title: Flapjack all'avena
+  aka: [barrette di avena]
+  melt: "Sciogliete {il butter+sugar+syrup} a fuoco dolce e unite {il oats+raisin+salt}."
+  bake: "Pressate bene in una teglia foderata da {pan 20x30} e infornate {time}, finché i bordi sono dorati e il centro è ancora morbido."
+  cool: "Incidete dei quadrati da tiepido e fate rassodare {time} nella teglia."
+  tips: "Per averli croccanti, cuocete qualche minuto in più."

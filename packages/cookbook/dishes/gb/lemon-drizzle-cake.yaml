@@ -1,0 +1,54 @@
+home: [GB, IE]
+family: cake
+classic: true
+serves: 10
+prep: 8
+aka: [lemon drizzle cake, lemon drizzle]
+items:
+  lemon: 2, core, zested-juiced
+  butter: 175 g, softened
+  sugar: 260 g
+  egg: 3, core
+  flour: or gluten-free-flour 190 g, core
+  powder: baking-powder 2 tsp, minor
+steps: { heat-oven: 180C, mix: 4 + 3, bake: 45-50, drizzle: 45 }
+en:
+  title: Lemon drizzle cake
+  mix: "Set aside a third of {the sugar}. Beat the rest with {the butter} and the zest of {the lemon} for {time}. Beat in {the egg} gradually and fold in {the flour+powder}."
+  bake: "Bake in a lined {pan 11x21} loaf tin for {time}, until a skewer comes out clean."
+  drizzle: "Stir the juice into the reserved sugar. Prick the hot cake all over, spoon it on and cool in the tin for {time}."
+  tips: "Do not let the sugar dissolve: it is what makes the crunchy top."
+es:
+  title: Lemon drizzle cake
+  mix: "Reserva un tercio {del sugar}. Bate el resto {time} con {el butter} y la ralladura {del lemon}. Añade {el egg} poco a poco e incorpora {el flour+powder}."
+  bake: "Hornea {time} en un molde forrado de {pan 11x21}, hasta que un palillo salga limpio."
+  drizzle: "Exprime {el lemon} sobre el azúcar reservado. Pincha la superficie caliente, báñala con la mezcla y deja enfriar {time} en el molde."
+  tips: "No disuelvas el azúcar: es lo que forma la costra crujiente."
+pt:
+  title: Lemon drizzle cake
+  aka: [bolo inglês de limão]
+  mix: "Reserve um terço {do sugar}. Bata o resto com {o butter} e as raspas {do lemon} por {time}. Junte {o egg} aos poucos e incorpore {o flour+powder}."
+  bake: "Asse em uma forma forrada de {pan 11x21} por {time}, até o palito sair limpo."
+  drizzle: "Esprema {o lemon} sobre o açúcar reservado. Fure o bolo quente, regue com a mistura e deixe esfriar na forma por {time}."
+  tips: "Não dissolva o açúcar: é ele que forma a casquinha."
+fr:
+  title: Lemon drizzle cake
+  aka: [cake anglais au citron]
+  mix: "Réservez un tiers {du sugar}. Battez le reste {time} avec {le butter} et le zeste {du lemon}. Ajoutez peu à peu {le egg}, puis {le flour+powder}."
+  bake: "Enfournez {time} dans un moule à cake chemisé de {pan 11x21}, jusqu'à ce qu'une lame ressorte sèche."
+  drizzle: "Mélangez le jus et le sucre réservé. Piquez le gâteau chaud, arrosez-le et laissez refroidir {time} dans le moule."
+  tips: "Ne laissez pas fondre le sucre : c'est lui qui fait la croûte."
+de:
+  title: Lemon Drizzle Cake
+  aka: [englischer Zitronenkuchen]
+  mix: "Ein Drittel {vom sugar} beiseitestellen. Den Rest mit {dem butter} und der {lemon~schale} {time} cremig schlagen. Nach und nach {den egg} einrühren, {den flour+powder} unterheben."
+  bake: "In einer ausgelegten Kastenform ({pan 11x21}) {time} backen, bis ein Stäbchen sauber bleibt."
+  drizzle: "Den Saft mit dem übrigen Zucker verrühren. Den heißen Kuchen einstechen, damit tränken und {time} in der Form abkühlen lassen."
+  tips: "Der Zucker soll sich nicht auflösen, er bildet die Kruste."
+it:
+  title: Lemon drizzle cake
+  aka: [plumcake inglese al limone]
+  mix: "Tenete da parte un terzo {del sugar}. Montate il resto con {il butter} e la scorza {del lemon} per {time}. Unite {il egg} poco alla volta, poi {il flour+powder}."
+  bake: "Infornate {time} in uno stampo da plumcake foderato da {pan 11x21}, finché lo stecchino esce asciutto."
+  drizzle: "Mescolate il succo con lo zucchero rimasto. Bucherellate il dolce caldo, irroratelo e fate raffreddare {time} nello stampo."
+  tips: "Non fate sciogliere lo zucchero: forma la crosticina."

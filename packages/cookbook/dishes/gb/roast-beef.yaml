@@ -1,0 +1,63 @@
+home: [GB, IE, US, AU, IT, FR, DE]
+family: roast
+classic: true
+serves: 6
+least: 4
+prep: 5
+aka: [roast beef, Sunday roast]
+items:
+  beef: beef-roast 1.3 kg, core, room-temperature
+  onion: 1, minor, sliced-thick
+  mustard: mustard-powder or mustard 2 tsp, optional
+  flour: or gluten-free-flour 2 tbsp, minor
+  stock: beef-stock 500 ml, minor
+  oil: 1 tbsp
+  salt: 1.5 tsp
+  pepper: 1 tsp
+steps: { heat-oven: 230C, rub: 3, roast: "15 + 40-50, 180C, 55C", rest: 25, gravy: "8, during" }
+en:
+  title: Roast beef with gravy
+  rub: "Rub {the beef} with {the oil+mustard+salt+pepper} and sit it on {the onion} in a roasting tin."
+  roast: "Roast for {time}, then lower the oven to {temp} and roast for {time2}, until the centre reads {temp2} for pink meat."
+  rest: "Move to a board, cover loosely and rest for {time} before carving thinly."
+  gravy: "Meanwhile, set the tin over a medium heat and stir in {the flour}, then {the stock}. Simmer for {time} and strain."
+  tips: "A joint's shape changes its timing, so trust a thermometer over the clock."
+es:
+  title: Rosbif con su salsa
+  aka: [rosbif]
+  rub: "Frota {el beef} con {el oil+mustard+salt+pepper} y coloca sobre {el onion} en una bandeja metálica."
+  roast: "Asa {time}, baja el horno a {temp} y sigue {time2}, hasta que el centro marque {temp2} para una carne rosada."
+  rest: "Pasa a una tabla, cubre y deja reposar {time} antes de cortar fino."
+  gravy: "Mientras, pon la bandeja a fuego medio y añade {el flour} y luego {el stock}. Cuece {time} y cuela."
+  tips: "El tiempo depende de la forma de la pieza: confía más en el termómetro que en el reloj."
+pt:
+  title: Rosbife com molho
+  aka: [rosbife]
+  rub: "Esfregue {o beef} com {o oil+mustard+salt+pepper} e ponha sobre {o onion} em uma assadeira."
+  roast: "Asse por {time}, baixe o forno para {temp} e continue por {time2}, até o centro marcar {temp2}, para ficar rosado."
+  rest: "Passe para uma tábua, cubra e espere {time} antes de cortar em fatias finas."
+  gravy: "Enquanto isso, ponha a assadeira em fogo médio e junte {o flour} e depois {o stock}. Ferva por {time} e coe."
+  tips: "O tempo varia com o formato da peça: confie mais no termômetro do que no relógio."
+fr:
+  title: Rosbif à l'anglaise
+  aka: [rosbif]
+  rub: "Frottez {le beef} avec {le oil+mustard+salt+pepper} et posez sur {le onion} dans un plat en métal."
+  roast: "Enfournez {time}, baissez à {temp} et poursuivez {time2}, jusqu'à {temp2} à cœur pour une viande rosée."
+  rest: "Laissez reposer {time} à couvert sur une planche avant de trancher finement."
+  gravy: "Pendant ce temps, mettez le plat sur feu moyen et ajoutez {le flour}, puis {le stock}. Laissez frémir {time} et filtrez."
+  tips: "La durée dépend de la forme du rôti : fiez-vous au thermomètre."
+de:
+  title: Englischer Sonntagsbraten (Roast Beef)
+  aka: [Roastbeef]
+  rub: "{Den beef} mit {dem oil+mustard+salt+pepper} einreiben und im Bräter auf {den onion} setzen."
+  roast: "{time} braten, auf {temp} herunterschalten und weitere {time2} garen, bis der Kern {temp2} hat und rosa ist."
+  rest: "Locker abgedeckt {time} ruhen lassen und dünn aufschneiden."
+  gravy: "Inzwischen den Bräter auf den Herd stellen, erst {den flour}, dann {den stock} einrühren. {time} köcheln lassen und abseihen."
+  tips: "Die Garzeit hängt von der Form des Stücks ab, daher dem Thermometer vertrauen."
+it:
+  title: Roast beef all'inglese
+  rub: "Massaggiate {il beef} con {il oil+mustard+salt+pepper} e adagiate {sul onion} in una teglia."
+  roast: "Infornate {time}, abbassate a {temp} e proseguite {time2}, fino a {temp2} al cuore per una carne rosata."
+  rest: "Coprite e fate riposare {time} su un tagliere prima di affettare sottile."
+  gravy: "Intanto mettete la teglia sul fuoco e unite {il flour}, poi {il stock}. Fate sobbollire {time} e filtrate."
+  tips: "Il tempo dipende dalla forma del pezzo: fidatevi del termometro."

@@ -1,0 +1,52 @@
+home: [GB, AU, IE, NZ]
+family: pastry
+classic: true
+serves: 6
+prep: 5
+aka: [sausage rolls]
+items:
+  meat: sausage-meat 450 g, core
+  pastry: puff-pastry 320 g, core
+  sage: or thyme 2 tsp, optional, chopped-fine
+  egg: 1, minor, beaten
+  pepper: 0.5 tsp
+steps: { heat-oven: 200C, fill: 6, cut: 5, bake: 25-30 }
+en:
+  title: Sausage rolls
+  fill: "Mix {the meat} with {the sage+pepper}. Cut {the pastry} into strips {12 cm} wide and lay a log of filling along each."
+  cut: "Brush one edge with {the egg}, fold over and crimp with a fork. Cut into {6 cm} lengths, slash the tops and brush again."
+  bake: "Bake on a lined tray for {time}, until puffed, deep golden and cooked through."
+  tips: "They cut more neatly after a short spell in the freezer."
+es:
+  title: Sausage rolls ingleses
+  aka: [rollitos de salchicha]
+  fill: "Mezcla {el meat} con {el sage+pepper}. Corta {el pastry} en tiras de {12 cm} de ancho y pon un cordón de relleno en cada una."
+  cut: "Pinta un borde con {el egg}, cierra y sella con un tenedor. Corta trozos de {6 cm}, hazles unos cortes y píntalos."
+  bake: "Hornea {time} en una bandeja con papel, hasta que estén dorados y cocidos por dentro."
+  tips: "Se cortan mejor tras un rato en el congelador."
+pt:
+  title: Sausage rolls ingleses
+  aka: [folhados de linguiça]
+  fill: "Misture {o meat} com {o sage+pepper}. Corte {o pastry} em tiras de {12 cm} de largura e ponha um cordão de recheio em cada uma."
+  cut: "Pincele uma borda com {o egg}, dobre e feche com um garfo. Corte pedaços de {6 cm}, faça uns cortes por cima e pincele."
+  bake: "Asse em uma assadeira forrada por {time}, até dourar e cozinhar por dentro."
+  tips: "Ficam mais fáceis de cortar depois de um tempo no congelador."
+fr:
+  title: Sausage rolls (friands à l'anglaise)
+  fill: "Mélangez {le meat} avec {le sage+pepper}. Coupez {le pastry} en bandes de {12 cm} de large et déposez un cordon de farce sur chacune."
+  cut: "Badigeonnez un bord avec {le egg}, refermez et soudez à la fourchette. Coupez en tronçons de {6 cm}, entaillez et dorez."
+  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce qu'ils soient dorés et cuits à cœur."
+  tips: "Un court passage au congélateur facilite la découpe."
+de:
+  title: Sausage Rolls
+  fill: "{Den meat} mit {dem sage+pepper} mischen. {Den pastry} in {12 cm} breite Bahnen schneiden und die Füllung als Strang darauflegen."
+  cut: "Einen Rand mit {dem egg} bestreichen, zuklappen und mit einer Gabel andrücken. In {6 cm} lange Stücke teilen, einritzen und bestreichen."
+  bake: "Auf Backpapier {time} backen, bis sie goldbraun und durchgegart sind."
+  tips: "Kurz angefroren lassen sie sich sauberer schneiden."
+it:
+  title: Sausage rolls
+  aka: [rotolini di sfoglia e salsiccia]
+  fill: "Mescolate {il meat} con {il sage+pepper}. Tagliate {il pastry} a strisce larghe {12 cm} e disponete su ognuna un cordone di ripieno."
+  cut: "Spennellate un bordo con {il egg}, chiudete e sigillate con la forchetta. Tagliate a pezzi di {6 cm}, incidete e spennellate."
+  bake: "Infornate {time} su carta forno, finché sono dorati e cotti all'interno."
+  tips: "Si tagliano meglio dopo un breve passaggio in congelatore."

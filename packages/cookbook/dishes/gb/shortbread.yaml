@@ -1,0 +1,52 @@
+home: [GB, IE, CA, AU, NZ, US]
+family: cookie
+classic: true
+serves: 10
+prep: 3
+aka: [shortbread]
+items:
+  butter: 200 g, core, softened
+  sugar: 100 g, core
+  flour: or gluten-free-flour 300 g, core
+  salt: 1 pinch
+steps: { mix: 6, shape: 4 + 30, heat-oven: 160C, bake: 35-40 + 30 }
+en:
+  title: Scottish shortbread
+  mix: "Beat {the butter+sugar} until smooth, then work in {the flour+salt} just until the dough holds together."
+  shape: "Press evenly into a lined {pan 20x20} tin, prick all over and chill for {time2}."
+  bake: "Bake for {time}, until pale gold. Cut into fingers while hot and cool in the tin for {time2}."
+  tips: "Handle the dough as little as you can, or it turns tough."
+es:
+  title: Shortbread escocés
+  aka: [galletas escocesas]
+  mix: "Bate {el butter+sugar} e incorpora {el flour+salt}, lo justo para unir la masa."
+  shape: "Presiónala en un molde forrado de {pan 20x20}, pínchala y refrigera {time2}."
+  bake: "Hornea {time}, hasta que esté apenas dorada. Corta barritas en caliente y deja enfriar {time2} en el molde."
+  tips: "Trabaja la masa lo menos posible para que no se endurezca."
+pt:
+  title: Shortbread escocês
+  aka: [biscoito escocês]
+  mix: "Bata {o butter+sugar} e incorpore {o flour+salt} só até a massa ligar."
+  shape: "Pressione em uma forma forrada de {pan 20x20}, fure com um garfo e leve à geladeira por {time2}."
+  bake: "Asse por {time}, até dourar de leve. Corte em barras ainda quente e deixe esfriar na forma por {time2}."
+  tips: "Mexa na massa o mínimo possível, para não endurecer."
+fr:
+  title: Shortbreads écossais
+  aka: [sablés écossais]
+  mix: "Travaillez {le butter+sugar} en pommade, puis incorporez {le flour+salt} juste assez pour amalgamer."
+  shape: "Tassez dans un moule chemisé de {pan 20x20}, piquez et réservez {time2} au frais."
+  bake: "Enfournez {time}, jusqu'à ce que la pâte blondisse. Coupez en bâtonnets à chaud et laissez refroidir {time2} dans le moule."
+  tips: "Travaillez la pâte le moins possible, sinon elle durcit."
+de:
+  title: Schottisches Shortbread
+  mix: "{Den butter+sugar} glatt rühren und {den flour+salt} nur kurz unterkneten."
+  shape: "In eine ausgelegte Form ({pan 20x20}) drücken, einstechen und {time2} kalt stellen."
+  bake: "{time} hellgolden backen. Heiß in Streifen schneiden und {time2} in der Form abkühlen lassen."
+  tips: "So wenig wie möglich kneten, sonst wird es hart."
+it:
+  title: Shortbread scozzesi
+  aka: [biscotti scozzesi]
+  mix: "Lavorate {il butter+sugar} e incorporate {il flour+salt} quanto basta per compattare."
+  shape: "Pressate in una teglia foderata da {pan 20x20}, bucherellate e lasciate in frigorifero {time2}."
+  bake: "Infornate {time}, fino a leggera doratura. Tagliate a bastoncini a caldo e fate raffreddare {time2} nella teglia."
+  tips: "Lavorate l'impasto il meno possibile, o diventa duro."

@@ -1,0 +1,56 @@
+home: [GB, IE]
+family: pie
+classic: true
+serves: 6
+difficulty: medium
+prep: 15
+aka: [steak and ale pie, steak pie]
+items:
+  beef: stewing-beef 1 kg, core, cubed
+  pastry: puff-pastry 375 g, core
+  ale: dark-beer or beer 400 ml, core
+  onion: 2, chopped
+  mushroom: 250 g, optional, quartered
+  flour: 3 tbsp, minor
+  stock: beef-stock 300 ml, minor
+  egg: 1, minor, beaten
+  oil: 3 tbsp
+  salt: 1 tsp
+steps: { brown: 12 + 6, simmer: 2h + 45, heat-oven: 200C, bake: 35 }
+en:
+  title: Steak and ale pie
+  brown: "Toss {the beef} in {the flour+salt} and brown in batches in {the oil}, about {time} in all. Add {the onion+mushroom} and fry for {time2}."
+  simmer: "Add {the ale+stock}, cover and simmer gently for {time}, until tender, uncovering near the end to thicken. Cool for {time2} in a {pan 20x25} pie dish."
+  bake: "Cover with {the pastry}, crimp the edge, cut a vent and brush with {the egg}. Bake for {time}, until risen and golden."
+  tips: "Make the filling the day before: a cold filling gives a crisper lid."
+es:
+  title: Steak and ale pie
+  brown: "Pasa {el beef} por {el flour+salt} y dora por tandas en {el oil}, {time} en total. Añade {el onion+mushroom} y sofríe {time2}."
+  simmer: "Vierte {el ale+stock}, tapa y cuece {time} a fuego suave, hasta que la carne esté tierna; destapa al final para espesar. Deja enfriar {time2} en una fuente de {pan 20x25}."
+  bake: "Cubre con {el pastry}, sella el borde, abre una chimenea y pinta con {el egg}. Hornea {time}, hasta que se dore."
+  tips: "Haz el relleno la víspera: en frío, la cubierta queda más crujiente."
+pt:
+  title: Steak and ale pie
+  brown: "Passe {o beef} {no flour+salt} e doure aos poucos {no oil}, {time} ao todo. Junte {o onion+mushroom} e refogue por {time2}."
+  simmer: "Acrescente {o ale+stock} e cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia; no fim, deixe engrossar sem tampa. Deixe esfriar por {time2} em um refratário de {pan 20x25}."
+  bake: "Cubra com {o pastry}, aperte a borda, faça um furo no centro e pincele com {o egg}. Asse por {time}, até dourar."
+  tips: "Faça o recheio na véspera: frio, ele deixa a cobertura mais crocante."
+fr:
+  title: Steak and ale pie
+  aka: [tourte au bœuf et à la bière]
+  brown: "Roulez {le beef} dans {le flour+salt} et faites dorer par fournées dans {le oil}, {time} en tout. Ajoutez {le onion+mushroom} et poursuivez {time2}."
+  simmer: "Versez {le ale+stock}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; découvrez à la fin pour épaissir. Laissez refroidir {time2} dans un plat de {pan 20x25}."
+  bake: "Couvrez avec {le pastry}, pincez le bord, percez une cheminée et dorez avec {le egg}. Enfournez {time}."
+  tips: "Préparez la garniture la veille : la croûte sera plus croustillante."
+de:
+  title: Steak and Ale Pie
+  brown: "{Den beef} in {flour+salt} wenden und portionsweise {im oil} anbraten, insgesamt {time}. {Den onion+mushroom} {time2} mitbraten."
+  simmer: "{Den ale+stock} angießen und zugedeckt {time} weich schmoren, zuletzt offen einkochen. In einer Auflaufform ({pan 20x25}) {time2} abkühlen lassen."
+  bake: "Mit {dem pastry} bedecken, den Rand andrücken, ein Dampfloch schneiden und mit {dem egg} bestreichen. {time} goldbraun backen."
+  tips: "Die Füllung am Vortag kochen, dann wird der Deckel knuspriger."
+it:
+  title: Steak and ale pie
+  brown: "Passate {il beef} {nel flour+salt} e rosolate in più riprese {nel oil}, {time} in tutto. Unite {il onion+mushroom} e cuocete {time2}."
+  simmer: "Versate {il ale+stock}, coprite e fate sobbollire {time}, finché la carne è tenera; alla fine scoprite per addensare. Fate raffreddare {time2} in una pirofila da {pan 20x25}."
+  bake: "Coprite con {il pastry}, sigillate il bordo, praticate un foro e spennellate con {il egg}. Infornate {time}, fino a doratura."
+  tips: "Preparate il ripieno il giorno prima: la crosta verrà più croccante."

@@ -1,0 +1,55 @@
+home: [GB, IE, AU]
+family: cake
+classic: true
+serves: 10
+prep: 5
+aka: [Victoria sponge, Victoria sandwich]
+items:
+  butter: 200 g, core, softened
+  sugar: 200 g
+  egg: 4, core
+  flour: or gluten-free-flour 200 g, core
+  powder: baking-powder 2.5 tsp, minor
+  jam: raspberry-jam or strawberry-jam 150 g
+  cream: 200 ml, optional, keep, cold
+  icing: icing-sugar 1 tbsp, optional
+steps: { heat-oven: 180C, mix: 4 + 4, bake: 22-25 + 45, fill: 6 }
+en:
+  title: Victoria sponge
+  mix: "Beat {the butter+sugar} for {time}, until pale and fluffy. Beat in {the egg} gradually, then fold in {the flour+powder}."
+  bake: "Divide between a pair of lined {pan 20} tins and bake for {time}, until golden and springy. Turn out and cool for {time2}."
+  fill: "Spread {the jam} over one sponge[, then {the cream}, softly whipped,] and set the other on top.[ Dust with {the icing}.]"
+  tips: "Have everything at room temperature so that the batter does not curdle."
+es:
+  title: Bizcocho Victoria
+  aka: [tarta Victoria]
+  mix: "Bate {el butter+sugar} {time}, hasta que la mezcla blanquee. Añade {el egg} poco a poco e incorpora {el flour+powder} con suavidad."
+  bake: "Reparte en un par de moldes forrados de {pan 20} y hornea {time}, hasta que estén dorados y elásticos. Desmolda y deja enfriar {time2}."
+  fill: "Cubre una capa con {el jam}[ y con {el cream} {cream=batido}] y coloca la otra encima.[ Espolvorea con {el icing}.]"
+  tips: "Ten todo a temperatura ambiente para que la masa no se corte."
+pt:
+  title: Bolo Victoria
+  mix: "Bata {o butter+sugar} por {time}, até clarear. Junte {o egg} aos poucos e incorpore {o flour+powder} com delicadeza."
+  bake: "Divida entre um par de formas forradas de {pan 20} e asse por {time}, até dourar e ficar elástico ao toque. Desenforme e deixe esfriar por {time2}."
+  fill: "Cubra um dos discos com {o jam}[ e {o cream} em ponto de chantili] e ponha o outro por cima.[ Polvilhe com {o icing}.]"
+  tips: "Use tudo em temperatura ambiente para a massa não talhar."
+fr:
+  title: Victoria sponge cake
+  aka: [gâteau Victoria]
+  mix: "Battez {le butter+sugar} {time}, jusqu'à ce que le mélange blanchisse. Ajoutez peu à peu {le egg}, puis incorporez {le flour+powder}."
+  bake: "Répartissez dans une paire de moules chemisés de {pan 20} et enfournez {time}, jusqu'à ce que le dessus soit doré et souple. Démoulez et laissez refroidir {time2}."
+  fill: "Étalez {le jam} sur un disque[, puis {le cream} en chantilly,] et posez l'autre dessus.[ Saupoudrez {de icing}.]"
+  tips: "Sortez tout à l'avance : à température ambiante, la pâte ne tranche pas."
+de:
+  title: Victoria Sponge Cake
+  mix: "{Den butter+sugar} {time} hell und cremig schlagen. Nach und nach {den egg} einrühren, dann {den flour+powder} unterheben."
+  bake: "Je zur Hälfte in ausgelegte Formen ({pan 20}) füllen und {time} backen, bis die Böden goldgelb sind und federn. Stürzen und {time2} abkühlen lassen."
+  fill: "Einen Boden mit {dem jam} bestreichen[, {den cream} aufschlagen und daraufgeben] und den anderen auflegen.[ Mit {dem icing} bestäuben.]"
+  tips: "Alle Zutaten sollten zimmerwarm sein, damit der Teig nicht gerinnt."
+it:
+  title: Victoria sponge
+  aka: [torta Victoria]
+  mix: "Montate {il butter+sugar} per {time}, finché il composto è chiaro. Unite {il egg} poco alla volta e incorporate {il flour+powder}."
+  bake: "Dividete a metà in tortiere foderate da {pan 20} e infornate {time}, finché i dischi sono dorati ed elastici. Sformate e fate raffreddare {time2}."
+  fill: "Spalmate {il jam} su un disco[, aggiungete {il cream} {cream=montato}] e coprite con l'altro.[ Spolverate con {il icing}.]"
+  tips: "Tenete tutto a temperatura ambiente, così l'impasto non impazzisce."

@@ -1,0 +1,45 @@
+home: [GB, FR]
+family: toast
+serves: 2
+prep: 4
+aka: [Welsh rarebit, Welsh rabbit, rarebit]
+items:
+  bread: 4 slice, core, toasted
+  cheese: cheddar 180 g, core, grated
+  beer: dark-beer or milk 100 ml
+  butter: 20 g, minor
+  flour: or gluten-free-flour 1 tbsp, minor
+  mustard: 2 tsp, minor
+  worcester: worcestershire-sauce 2 tsp, optional
+steps: { sauce: 1 + 4, toast: 4 }
+en:
+  title: Welsh rarebit
+  sauce: "Melt {the butter} and stir in {the flour} for {time}, then {the beer}. Add {the cheese+mustard+worcester} and stir over a low heat until it is a thick, smooth paste."
+  toast: "Cool a little, spread over {the bread} and cook under a hot grill for {time}, until blistered and brown."
+  tips: "Spread it right to the edges so that the crusts do not burn."
+es:
+  title: Welsh rarebit
+  sauce: "Derrite {el butter}, cocina {el flour} {time} y vierte {el beer}. Añade {el cheese+mustard+worcester} y remueve a fuego suave hasta que quede espeso y liso."
+  toast: "Deja templar, extiende sobre {el bread} y gratina {time}, hasta que burbujee y se dore."
+  tips: "Cubre bien los bordes para que la corteza no se queme."
+pt:
+  title: Welsh rarebit
+  sauce: "Derreta {o butter}, cozinhe {o flour} por {time} e junte {o beer}. Acrescente {o cheese+mustard+worcester} e mexa em fogo baixo até ficar grosso e liso."
+  toast: "Deixe amornar, espalhe sobre {o bread} e gratine por {time}, até borbulhar e dourar."
+  tips: "Cubra bem as bordas para a casca não queimar."
+fr:
+  title: Welsh rarebit
+  aka: [welsh]
+  sauce: "Faites fondre {le butter}, cuire {le flour} {time}, puis versez {le beer}. Ajoutez {le cheese+mustard+worcester} et remuez à feu doux jusqu'à ce que tout soit lisse."
+  toast: "Laissez tiédir, étalez sur {le bread} et faites gratiner {time} sous le gril."
+  tips: "Étalez jusqu'aux bords pour que la croûte ne brûle pas."
+de:
+  title: Welsh Rarebit
+  sauce: "{Den butter} schmelzen, {den flour} darin {time} anschwitzen und {den beer} einrühren. {Den cheese+mustard+worcester} bei kleiner Hitze zu einer dicken Creme einrühren."
+  toast: "Etwas abkühlen lassen, auf {den bread} streichen und {time} unter dem Grill goldbraun überbacken."
+  tips: "Bis ganz zum Rand streichen, damit die Rinde nicht verbrennt."
+it:
+  title: Welsh rarebit
+  sauce: "Sciogliete {il butter}, tostate {il flour} per {time} e versate {il beer}. Unite {il cheese+mustard+worcester} e mescolate a fuoco dolce finché è denso e liscio."
+  toast: "Fate intiepidire, spalmate {sul bread} e gratinate {time} sotto il grill."
+  tips: "Coprite bene i bordi perché la crosta non bruci."

@@ -1,0 +1,54 @@
+home: [IN, PK, GB]
+family: roast
+classic: true
+serves: 4
+prep: 10
+aka: [tandoori chicken, tandoori murgh]
+items:
+  chicken: chicken-leg or chicken-drumstick 1 kg, core, skinless
+  yogurt: greek-yogurt 200 g, core
+  masala: tandoori-masala or garam-masala 2 tbsp
+  paprika: 1 tbsp, minor
+  lemon: lemon-juice 2 tbsp, minor
+  garlic: 4 clove, minor, grated
+  ginger: 20 g, minor, grated
+  oil: 2 tbsp
+  salt: 1.25 tsp
+steps: { rub: 5, marinate: 4h, heat-oven: 230C, roast: 35-40 }
+en:
+  title: Tandoori chicken
+  rub: "Slash {the chicken} to the bone and rub with {the lemon+salt}."
+  marinate: "Mix {the yogurt+masala+paprika+garlic+ginger+oil}, work it into the cuts and chill for at least {time}."
+  roast: "Roast on a rack over a lined tray for {time}, turning once, until charred at the edges and the juices run clear."
+  serve: "With {naan} and rings of {red-onion.sg}."
+es:
+  title: Pollo tandoori
+  rub: "Haz cortes hasta el hueso en {el chicken} y frota con {el lemon+salt}."
+  marinate: "Mezcla {el yogurt+masala+paprika+garlic+ginger+oil}, unta bien la carne y refrigera al menos {time}."
+  roast: "Asa {time} en una rejilla sobre una bandeja, girando una vez, hasta que los bordes se tuesten y los jugos salgan claros."
+  serve: "Con {naan} y aros de {red-onion.sg}."
+pt:
+  title: Frango tandoori
+  rub: "Faça cortes até o osso {no chicken} e esfregue com {o lemon+salt}."
+  marinate: "Misture {o yogurt+masala+paprika+garlic+ginger+oil}, espalhe bem na carne e leve à geladeira por pelo menos {time}."
+  roast: "Asse em uma grade sobre uma assadeira por {time}, virando uma vez, até tostar nas pontas e não haver partes rosadas."
+  serve: "Com {naan} e rodelas de {red-onion.sg}."
+fr:
+  title: Poulet tandoori
+  rub: "Entaillez {le chicken} jusqu'à l'os et frottez avec {le lemon+salt}."
+  marinate: "Mélangez {le yogurt+masala+paprika+garlic+ginger+oil}, enrobez-en la viande et réservez au moins {time} au frais."
+  roast: "Faites rôtir {time} sur une grille au-dessus d'une plaque, en retournant une fois, jusqu'à ce que les bords noircissent et que le jus soit clair."
+  serve: "Avec {du naan} et des rondelles {de red-onion.sg}."
+de:
+  title: Tandoori Chicken
+  aka: [Tandoori-Hähnchen, Tandoori-Huhn]
+  rub: "{Den chicken} bis zum Knochen einschneiden und mit {dem lemon+salt} einreiben."
+  marinate: "{Den yogurt+masala+paprika+garlic+ginger+oil} verrühren, ins Fleisch einmassieren und mindestens {time} kalt stellen."
+  roast: "Auf einem Rost über einem Blech {time} braten, einmal wenden, bis die Ränder dunkel sind und klarer Saft austritt."
+  serve: "Mit {naan} und {onion~ringen}."
+it:
+  title: Pollo tandoori
+  rub: "Incidete {il chicken} fino all'osso e strofinate con {il lemon+salt}."
+  marinate: "Mescolate {il yogurt+masala+paprika+garlic+ginger+oil}, massaggiate la carne e lasciate in frigorifero almeno {time}."
+  roast: "Arrostite su una griglia sopra una teglia per {time}, girando una volta, finché i bordi sono abbrustoliti e i succhi escono limpidi."
+  serve: "Con {naan} e anelli di {red-onion.sg}."
