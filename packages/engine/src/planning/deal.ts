@@ -33,11 +33,14 @@ export function deal(
   /** The best candidate that passes. Estimates are planned out until a real one leads. */
   function best(passes: Gate["passes"]): Candidate | undefined {
     for (;;) {
-      let [topAt, topWorth] = [-1, -Infinity];
+      let topAt = -1;
+      let topWorth = -Infinity;
       for (let at = 0; at < pool.length; at++) {
         const candidate = pool[at] as Candidate;
         const value = worth(candidate);
-        if (value > topWorth && passes(candidate)) [topAt, topWorth] = [at, value];
+        if (value <= topWorth || !passes(candidate)) continue;
+        topAt = at;
+        topWorth = value;
       }
       const top = pool[topAt];
       if (!top || top.plan) return top;
@@ -45,12 +48,11 @@ export function deal(
     }
   }
 
-  /** A recipe that needs no shopping leads, unless it leaves out most of what the best one uses. */
+  /** A recipe that needs no shopping leads, unless it leaves out much of what the best one uses. */
   function first(passes: Gate["passes"]): Candidate | undefined {
     const top = best(passes);
     if (!top || top.missing === 0) return top;
-    const uses = countBits(top.used);
-    const enough = Math.max(Math.min(2, uses), uses / 2);
+    const enough = 0.7 * countBits(top.used);
     return best((it) => it.missing === 0 && countBits(it.used) >= enough && passes(it)) ?? top;
   }
 

@@ -61,7 +61,12 @@ export function createEstimator(kitchen: Kitchen) {
     const local = localIn(country);
     const estimates: Candidate[] = [];
     outlines.forEach(({ formula, parts, minutes }, index) => {
-      let [used, has, lacks, missing, missingCore, heaviest] = [0, 0, 0, 0, 0, 0];
+      let used = 0;
+      let has = 0;
+      let lacks = 0;
+      let missing = 0;
+      let missingCore = 0;
+      let heaviest = 0;
       let applies = formula.needs.length === 0;
       for (const { at, least, most, weight, needed } of parts) {
         const bits = offered[at] as number;

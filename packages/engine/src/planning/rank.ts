@@ -43,7 +43,7 @@ export function scoreOf(fit: Fit, entries: number): number {
     0.3 * (has / (has + lacks || 1)) +
     0.45 * (countBits(fit.used) / Math.min(entries || 1, FULL_USE)) +
     0.2 * fit.local +
-    0.1 * named +
+    0.14 * named * (0.2 + 0.8 * fit.local) +
     0.05 * Math.max(-2, 1 - fit.minutes / 60) -
     0.07 * fit.missing -
     (formula.variant ? 0.03 : 0) -
@@ -59,7 +59,8 @@ export function localness(formula: Formula, closeness: number, inLocalStyle: boo
 
 export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Candidate {
   const { formula, palette } = plan;
-  const inLocalStyle = palette !== undefined && palette === kitchen.cuisineOf(country)?.palette;
+  const cuisine = kitchen.cuisineOf(country);
+  const inLocalStyle = palette !== undefined && palette === cuisine?.palette;
   const fit: Candidate = {
     formula,
     used: 0,
@@ -74,7 +75,7 @@ export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Can
     plan,
   };
   const toBuy = new Set<string>();
-  let unsold = 0;
+  let hardToGet = 0;
   for (const choice of plan.choices) {
     const { item, product, entry = "" } = choice;
     if (product.food.staple) continue;
@@ -82,7 +83,8 @@ export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Can
       toBuy.add(product.food.id);
       fit.lacks += WEIGHT[item.role];
       if (item.role === "core") fit.missingCore++;
-      if (!isSoldIn(product.food, country)) unsold++;
+      if (item.role === "core" && !cuisine?.starters.includes(product.food.id)) hardToGet++;
+      if (!isSoldIn(product.food, country)) hardToGet++;
     } else {
       fit.used |= pantry.entries.get(entry) ?? 0;
       fit.has += WEIGHT[item.role];
@@ -90,6 +92,6 @@ export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Can
     }
   }
   fit.missing = toBuy.size;
-  fit.score = scoreOf(fit, pantry.entries.size) - 0.15 * unsold;
+  fit.score = scoreOf(fit, pantry.entries.size) - 0.15 * hardToGet;
   return fit;
 }

@@ -18,7 +18,8 @@ export type Node =
 const REFERENCE = "([a-z][a-z0-9-]*(?:\\+[a-z][a-z0-9-]*)*)(?:\\.(sg|pl))?";
 const FOODS = new RegExp(`^(?:([\\p{L}]+) |([?!]))?${REFERENCE}(?:([=|~])(.+))?$`, "u");
 
-function parsePlaceholder(source: string): Node {
+const parsePlaceholder = memo((token: string): Node => {
+  const source = token.slice(1, -1);
   const fact = /^(time|temp)(\d?)$/.exec(source);
   if (fact) return { type: fact[1] as "time" | "temp", index: Number(fact[2] || 1) - 1 };
   const length = /^([\d.]+) (cm|mm)$/.exec(source);
@@ -36,10 +37,10 @@ function parsePlaceholder(source: string): Node {
   if (operator === "|") return { type: "pick", of, forms: rest.split("|") };
   if (operator === "~") return { type: "compound", of, ending: rest };
   return { type: "foods", of, article };
-}
+});
 
 /** Reads a sentence of the cookbook; docs/cookbook.md gives the syntax. */
-export const parseTemplate = memo((template: string): Node[] => {
+export function parseTemplate(template: string): Node[] {
   const root: Node[] = [];
   const open: Node[][][] = [];
   for (const token of template.split(/(\{[^{}]*\}|\[|\]|\/\/)/)) {
@@ -53,13 +54,13 @@ export const parseTemplate = memo((template: string): Node[] => {
       if (!options) throw new Error(`"${token}" stands outside brackets`);
       if (token === "]") open.pop();
       else options.push([]);
-    } else if (/^\{.*\}$/.test(token)) nodes.push(parsePlaceholder(token.slice(1, -1)));
+    } else if (token.startsWith("{") && token.endsWith("}")) nodes.push(parsePlaceholder(token));
     else if (/[{}]/.test(token)) throw new Error("a brace is not closed");
     else if (token) nodes.push({ type: "text", text: token });
   }
   if (open.length > 0) throw new Error("a bracket is not closed");
   return root;
-});
+}
 
 /** Every node of a template, those inside brackets included. */
 export const allNodes = (nodes: Node[]): Node[] =>
