@@ -1,0 +1,49 @@
+home: [CL]
+family: potatoes
+serves: 4
+prep: 10
+aka: [chorrillana, chorrillana porteña]
+items:
+  fries: 800 g, core
+  beef: beef-steak 450 g, core, strips
+  onion: 2, core, sliced-thin
+  egg: 4
+  oil: 3 tbsp
+  salt: 1 tsp
+steps: { heat-oven: 220C, crisp: 25, soften: "15 + 4, during", pile: 4 }
+en:
+  title: Chorrillana
+  crisp: "Bake {the fries} in a single layer for {time}, until crisp."
+  soften: "Meanwhile, cook {the onion} in half {the oil} over a medium heat for {time}, until golden, and set aside. Sear {the beef} in the rest over a high heat for {time2}. Season both with {the salt}."
+  pile: "Fry {the egg}. Heap {the fries} on one platter and top with {the onion}, the meat and finally {the egg}."
+  tips: "In Valparaíso {the egg.pl} are scrambled into {the onion} instead."
+es:
+  title: Chorrillana
+  crisp: "Hornea {el fries} {time} en una sola capa, hasta que {fries=esté crujiente}."
+  soften: "Mientras tanto, dora {el onion} en la mitad {del oil} {time} a fuego medio y reserva. Saltea {el beef} en el resto {time2} a fuego fuerte. Sazona todo con {el salt}."
+  pile: "Fríe {el egg}. Amontona {el fries} en una fuente y cubre con {el onion}, la carne y, al final, {el egg}."
+  tips: "En Valparaíso, {el egg.pl} se revuelven con {el onion.sg}."
+pt:
+  title: Chorrillana
+  crisp: "Asse {o fries} em uma só camada por {time}, até dourar."
+  soften: "Enquanto isso, doure {o onion} em metade {do oil} por {time} e reserve. Sele {o beef} no restante, em fogo alto, por {time2}. Tempere tudo com {o salt}."
+  pile: "Frite {o egg}. Empilhe {o fries} em uma travessa e cubra com {o onion}, a carne e, por fim, {o egg}."
+  tips: "Em Valparaíso, {o egg.pl} são mexidos com {o onion.sg}."
+fr:
+  title: Chorrillana
+  crisp: "Faites dorer {le fries} {time} au four, en une seule couche."
+  soften: "Pendant ce temps, faites blondir {le onion} {time} dans la moitié {du oil} et réservez. Saisissez {le beef} {time2} à feu vif dans le reste. Assaisonnez avec {le salt}."
+  pile: "Cuisez {le egg} au plat. Entassez {le fries} sur un plat et couvrez avec {le onion}, la viande et enfin {le egg}."
+  tips: "À Valparaíso, on brouille {le egg.pl} avec {le onion}."
+de:
+  title: Chorrillana
+  crisp: "{Den fries} nebeneinander in {time} knusprig backen."
+  soften: "Inzwischen {den onion} in der Hälfte {vom oil} {time} goldbraun braten und herausnehmen. {Den beef} im Rest {time2} scharf anbraten. Beides mit {dem salt} würzen."
+  pile: "{Den egg} in die Pfanne schlagen und braten. {Den fries} auf eine Platte häufen, darauf {den onion}, das Fleisch und zuletzt {den egg} geben."
+  tips: "In Valparaíso werden {der egg.pl} mit {dem onion} verrührt."
+it:
+  title: Chorrillana
+  crisp: "Fate dorare {il fries} in forno per {time}, in un solo strato."
+  soften: "Intanto rosolate {il onion} in metà {del oil} per {time} e mettete da parte. Scottate {il beef} nel resto per {time2} a fuoco vivo. Condite con {il salt}."
+  pile: "Friggete {il egg}. Ammucchiate {il fries} su un vassoio e coprite con {il onion}, la carne e infine {il egg}."
+  tips: "A Valparaíso {il egg.pl} si strapazzano con {il onion}."

@@ -1,0 +1,55 @@
+home: [CL]
+family: sandwich
+classic: true
+serves: 4
+prep: 8
+aka: [completo italiano, completo, completos, completo chileno]
+items:
+  sausage: frankfurter or veggie-sausage 4, core
+  bun: hot-dog-bun 4, core
+  avocado: 2, core, ripe
+  tomato: 2, diced-small
+  mayonnaise: 4 tbsp
+  salt: 0.5 tsp
+steps: { heat: 5, mash: "3, during", build: 3 }
+en:
+  title: Completo italiano
+  aka: [Chilean hot dog]
+  heat: "Heat {the sausage} in barely simmering water for {time}, until piping hot, and warm {the bun}."
+  mash: "Mash {the avocado} smooth with half {the salt}. Season {the tomato} with the rest and drain."
+  build: "Fill each bun with {the sausage.sg}, then {the tomato}, a thick layer of {avocado.sg} and a stripe of {mayonnaise}."
+  tips: "For the classic completo, swap the green layer for {sauerkraut}."
+es:
+  title: Completo italiano
+  heat: "Calienta {el sausage} {time} en agua a punto de hervir y entibia {el bun}."
+  mash: "Muele {el avocado} con la mitad {del salt}. Sazona {el tomato} con el resto y escurre."
+  build: "Rellena cada pan con {el sausage.sg}, luego {el tomato}, una buena capa de {avocado.sg} y una franja de {mayonnaise}."
+  tips: "Para el completo clásico, cambia la capa verde por {sauerkraut}."
+pt:
+  title: Completo italiano
+  aka: [cachorro-quente chileno]
+  heat: "Aqueça {o sausage} em água quase fervente por {time} e amorne {o bun}."
+  mash: "Amasse {o avocado} com metade {do salt}. Tempere {o tomato} com o resto e escorra."
+  build: "Recheie cada pão com {o sausage.sg}, depois {o tomato}, uma camada farta de {avocado.sg} e uma faixa de {mayonnaise}."
+  tips: "No completo clássico, a camada verde dá lugar a {sauerkraut}."
+fr:
+  title: Completo italiano
+  aka: [hot-dog chilien]
+  heat: "Pochez {le sausage} {time} dans l'eau frémissante et tiédissez {le bun}."
+  mash: "Écrasez {le avocado} avec la moitié {du salt}. Assaisonnez {le tomato} avec le reste et égouttez."
+  build: "Garnissez chaque pain avec {le sausage.sg}, puis {le tomato}, une couche épaisse {de avocado.sg} et un trait {de mayonnaise}."
+  tips: "Pour le completo classique, remplacez la couche verte par {du sauerkraut}."
+de:
+  title: Completo italiano
+  aka: [chilenischer Hotdog]
+  heat: "{Den sausage} {time} in siedendem Wasser erhitzen und {den bun} anwärmen."
+  mash: "{Den avocado} mit der Hälfte {vom salt} zerdrücken. {Den tomato} mit dem Rest würzen und abtropfen lassen."
+  build: "Jedes Brötchen mit {dem sausage.sg} füllen, darauf {den tomato}, reichlich {avocado.sg} und einen Streifen {mayonnaise} geben."
+  tips: "Beim klassischen Completo ersetzt {sauerkraut} die grüne Schicht."
+it:
+  title: Completo italiano
+  aka: [hot dog cileno]
+  heat: "Scaldate {il sausage} per {time} in acqua che freme e intiepidite {il bun}."
+  mash: "Schiacciate {il avocado} con metà {del salt}. Condite {il tomato} con il resto e scolate."
+  build: "Farcite ogni panino con {il sausage.sg}, poi {il tomato}, uno strato generoso di {avocado.sg} e una striscia di {mayonnaise}."
+  tips: "Nel completo classico lo strato verde lascia il posto a {sauerkraut}."

@@ -1,0 +1,61 @@
+home: [CL]
+family: beans
+serves: 6
+prep: 12
+aka: [porotos con riendas, porotos con rienda]
+items:
+  beans: dried-white-bean or dried-pinto-bean 450 g, core
+  pasta: spaghetti 150 g, core
+  pumpkin: 400 g, core, peeled-diced
+  onion: 1, chopped-fine
+  garlic: 2 clove, minor, crushed
+  sausage: chorizo 200 g, optional, sliced
+  paprika: 1 tbsp, minor
+  oregano: 1 tsp, optional, dried
+  water: 2.2 l
+  oil: 3 tbsp
+  salt: 2 tsp
+steps: { soak: "8h, of beans", boil: 10 + 50, fry: "8, during", stew: 20, finish: 10 }
+en:
+  title: Porotos con riendas
+  aka: [Chilean beans with spaghetti]
+  boil: "Put {the beans} in a pot with {the water}. Boil hard for {time}, then simmer for {time2}, until nearly tender."
+  fry: "Meanwhile, fry {the onion+garlic+sausage} in {the oil} for {time} and stir in {the paprika+oregano}."
+  stew: "Add to the pot with {the pumpkin+salt}. Simmer for {time}, crushing some of {the pumpkin} to thicken the broth."
+  finish: "Break {the pasta} in half, add and cook for {time}, stirring and adding hot water if it sticks."
+  serve: "With pebre."
+es:
+  title: Porotos con riendas
+  boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que el grano ablande."
+  fry: "Mientras tanto, sofríe {el onion+garlic+sausage} en {el oil} {time} y agrega {el paprika+oregano}."
+  stew: "Pasa el sofrito a la olla con {el pumpkin+salt}. Cocina {time} y aplasta parte {del pumpkin} para espesar."
+  finish: "Parte {el pasta} por la mitad, agrega y cocina {time}, revolviendo; añade agua caliente si se pega."
+  serve: "Con pebre."
+pt:
+  title: Porotos con riendas
+  boil: "Ponha {o beans} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}."
+  fry: "Enquanto isso, refogue {o onion+garlic+sausage} {no oil} por {time} e junte {o paprika+oregano}."
+  stew: "Passe para a panela com {o pumpkin+salt}. Cozinhe por {time}, amassando parte {do pumpkin} para engrossar."
+  finish: "Quebre {o pasta} ao meio, junte e cozinhe por {time}, mexendo; ponha água quente se grudar."
+  serve: "Com pebre."
+fr:
+  title: Porotos con riendas
+  boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis mijoter {time2}."
+  fry: "Pendant ce temps, faites revenir {le onion+garlic+sausage} dans {le oil} {time} et ajoutez {le paprika+oregano}."
+  stew: "Versez dans la marmite avec {le pumpkin+salt}. Cuisez {time} en écrasant une partie {du pumpkin} pour lier."
+  finish: "Cassez {le pasta} en deux, ajoutez et cuisez {time} en remuant ; allongez d'eau chaude si cela attache."
+  serve: "Avec du pebre."
+de:
+  title: Porotos con riendas
+  boil: "{Den beans} mit {dem water} {time} sprudelnd kochen, dann {time2} köcheln lassen."
+  fry: "Inzwischen {den onion+garlic+sausage} {im oil} {time} braten und {den paprika+oregano} einrühren."
+  stew: "Mit {dem pumpkin+salt} in den Topf geben. {time} köcheln und einen Teil {vom pumpkin} zum Binden zerdrücken."
+  finish: "{Den pasta} halbieren und unter Rühren {time} mitkochen; bei Bedarf heißes Wasser zugießen."
+  serve: "Mit Pebre."
+it:
+  title: Porotos con riendas
+  boil: "Mettete {il beans} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2}."
+  fry: "Intanto rosolate {il onion+garlic+sausage} {nel oil} per {time} e unite {il paprika+oregano}."
+  stew: "Versate in pentola con {il pumpkin+salt}. Cuocete {time}, schiacciando parte {del pumpkin} per addensare."
+  finish: "Spezzate {il pasta} a metà, unite e cuocete {time} mescolando; allungate con acqua calda se si attacca."
+  serve: "Con pebre."

@@ -1,0 +1,49 @@
+home: [CO]
+family: fritter
+classic: true
+serves: 6
+difficulty: medium
+prep: 5
+aka: [buñuelos colombianos, buñuelos, buñuelos de queso]
+items:
+  cheese: fresh-cheese or feta 250 g, core, grated-fine
+  cornstarch: 150 g, core
+  tapioca: tapioca-starch 50 g
+  egg: 1
+  sugar: 2 tbsp, minor
+  baking-powder: 0.5 tsp, minor
+  milk: 4 tbsp
+  oil: for-frying
+steps: { dough: 10, heat-frying-oil: "5, 160C, of oil", fry: 8-10 + 10 }
+en:
+  title: Colombian buñuelos
+  aka: [Colombian cheese fritters]
+  dough: "Mix {the cheese+cornstarch+tapioca+sugar+baking-powder} with {the egg}. Add {the milk} by the spoonful, just until the dough is soft and free of cracks, and roll into {3 cm} balls."
+  fry: "Fry a few at a time for {time}, until round and golden; they turn over by themselves. Drain."
+  tips: "Hold the temperature and stand back: in oil that is too hot they burst. A test ball should sink and rise after a slow count of ten."
+es:
+  title: Buñuelos colombianos
+  aka: [buñuelos navideños]
+  dough: "Mezcla {el cheese+cornstarch+tapioca+sugar+baking-powder} con {el egg}. Agrega {el milk} a cucharadas, solo hasta tener una masa suave y sin grietas, y forma bolas de {3 cm}."
+  fry: "Fríe pocos a la vez {time}, hasta que estén redondos y dorados; se voltean solos. Escurre."
+  tips: "Cuida la temperatura y no te acerques: con el aceite muy caliente estallan. Una bolita de prueba debe hundirse y subir al contar diez."
+pt:
+  title: Buñuelos colombianos
+  dough: "Misture {o cheese+cornstarch+tapioca+sugar+baking-powder} com {o egg}. Junte {o milk} às colheradas, só até a massa ficar macia e sem rachaduras, e faça bolas de {3 cm}."
+  fry: "Frite poucos por vez por {time}, até dourarem; eles viram sozinhos. Escorra."
+  tips: "Controle a temperatura e mantenha distância: em óleo muito quente eles estouram. Uma bolinha de teste deve afundar e subir ao contar dez."
+fr:
+  title: Buñuelos colombiens
+  dough: "Mélangez {le cheese+cornstarch+tapioca+sugar+baking-powder} avec {le egg}. Ajoutez {le milk} par cuillerées, juste pour obtenir une pâte souple et sans fissure, et roulez des boules de {3 cm}."
+  fry: "Faites-les dorer {time} par petites quantités ; elles se retournent seules. Égouttez."
+  tips: "Surveillez la température et gardez vos distances : dans une huile trop chaude, ils éclatent. Une boule test doit couler, puis remonter quand vous avez compté jusqu'à dix."
+de:
+  title: Kolumbianische Buñuelos
+  dough: "{Den cheese+cornstarch+tapioca+sugar+baking-powder} mit {dem egg} mischen. {Den milk} löffelweise zugeben, bis der Teig weich und rissfrei ist, und Kugeln von {3 cm} rollen."
+  fry: "Portionsweise {time} goldbraun frittieren; sie drehen sich von selbst. Abtropfen lassen."
+  tips: "Temperatur halten und Abstand wahren: In zu heißem Öl platzen sie. Eine Probekugel soll sinken und aufsteigen, wenn man bis zehn gezählt hat."
+it:
+  title: Buñuelos colombiani
+  dough: "Mescolate {il cheese+cornstarch+tapioca+sugar+baking-powder} con {il egg}. Unite {il milk} a cucchiaiate, finché l'impasto è morbido e liscio, e formate palline di {3 cm}."
+  fry: "Friggetene poche alla volta per {time}, finché sono dorate; si girano da sole. Scolate."
+  tips: "Controllate la temperatura e state a distanza: nell'olio troppo caldo scoppiano. Una pallina di prova deve affondare e risalire contando fino a dieci."

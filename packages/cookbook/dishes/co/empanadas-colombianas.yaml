@@ -1,0 +1,73 @@
+home: [CO]
+family: empanada
+classic: true
+serves: 6
+difficulty: medium
+prep: 15
+aka: [empanadas colombianas, empanadas vallunas, empanadas paisas]
+items:
+  meal: arepa-flour 300 g, core
+  water: 480 ml, lukewarm
+  annatto: ground-annatto or turmeric 0.5 tsp, optional
+  potato: 400 g, core, peeled-diced
+  beef: ground-beef 250 g
+  scallion: spring-onion 4, chopped-fine
+  tomato: 2, chopped-fine
+  cumin: 1 tsp, minor
+  fat: oil 1 tbsp
+  oil: for-frying
+  salt: 2 tsp
+steps: { boil-until-tender: "15, of potato", filling: "14, during", dough: 10, shape: 20, heat-frying-oil: "5, 180C, of oil", fry: 4-5 + 10 }
+en:
+  title: Colombian empanadas
+  filling: "Soften {the scallion+tomato} in {the fat} with {the cumin} and half {the salt}.[ Add {the beef} and fry until cooked through.] Mash in {the potato} roughly and cool."
+  dough: "Knead {the meal+water+annatto} with the remaining salt and rest for {time}."
+  shape: "Press small balls of dough to {3 mm} between sheets of plastic. Fill, fold over using the plastic, and trim and seal with the rim of a cup."
+  fry: "Fry in batches for {time}, until crisp and golden, and drain."
+  serve: "With Colombian ají and wedges of {lime.sg}."
+es:
+  title: Empanadas colombianas
+  filling: "Haz un hogao con {el scallion+tomato+fat+cumin} y la mitad {del salt}.[ Agrega {el beef} y sofríe hasta que la carne esté bien cocida.] Incorpora {el potato}, aplastando un poco, y deja enfriar."
+  dough: "Amasa {el meal+water+annatto} con el resto de la sal y deja reposar {time}."
+  shape: "Aplana bolitas de masa a {3 mm} entre dos plásticos. Rellena, dobla con ayuda del plástico y corta y sella con el borde de una taza."
+  fry: "Fríe en tandas {time}, hasta que estén doradas y crujientes, y escurre."
+  serve: "Con {chilli.sg} casero y {lime.sg}."
+pt:
+  title: Empanadas colombianas
+  filling: "Refogue {o scallion+tomato} {no fat} com {o cumin} e metade {do salt}.[ Junte {o beef} e frite até cozinhar por completo.] Misture {o potato}, amassando um pouco, e deixe esfriar."
+  dough: "Amasse {o meal+water+annatto} com o resto do sal e deixe descansar por {time}."
+  shape: "Achate bolinhas de massa até {3 mm} entre dois plásticos. Recheie, dobre com o plástico e corte e feche com a borda de uma xícara."
+  fry: "Frite aos poucos por {time}, até ficarem douradas e crocantes, e escorra."
+  serve: "Com ají colombiano e {lime.sg}."
+fr:
+  title: Empanadas colombiennes
+  filling: "Faites fondre {le scallion+tomato} dans {le fat} avec {le cumin} et la moitié {du salt}.[ Ajoutez {le beef} et cuisez à cœur.] Écrasez-y grossièrement {le potato} et laissez refroidir."
+  dough: "Pétrissez {le meal+water+annatto} avec le reste du sel et laissez reposer {time}."
+  shape: "Aplatissez des boulettes de pâte à {3 mm} entre deux films. Garnissez, repliez à l'aide du film et soudez avec le bord d'une tasse."
+  fry: "Faites frire {time} par petites quantités, jusqu'à ce qu'elles soient dorées, et égouttez."
+  serve: "Avec de l'ají colombien et {du lime.sg}."
+de:
+  title: Kolumbianische Empanadas
+  filling: "{Den scallion+tomato} mit {dem cumin} und der Hälfte {vom salt} {im fat} weich dünsten.[ {Den beef} mitbraten, bis alles durchgegart ist.] {Den potato} grob hineindrücken und abkühlen lassen."
+  dough: "{Den meal+water+annatto} mit dem übrigen Salz verkneten und {time} ruhen lassen."
+  shape: "Kleine Teigkugeln zwischen Folie auf {3 mm} flach drücken. Füllen, mit der Folie zuklappen und mit einem Tassenrand abstechen."
+  fry: "Portionsweise {time} knusprig frittieren und abtropfen lassen."
+  serve: "Mit kolumbianischem Ají und {lime.sg}."
+it:
+  title: Empanadas colombiane
+  filling: "Stufate {il scallion+tomato} {nel fat} con {il cumin} e metà {del salt}.[ Unite {il beef} e portate a completa cottura.] Schiacciatevi grossolanamente {il potato} e fate raffreddare."
+  dough: "Impastate {il meal+water+annatto} con il sale rimasto e fate riposare {time}."
+  shape: "Appiattite palline di impasto a {3 mm} tra due fogli di pellicola. Farcite, ripiegate e sigillate con il bordo di una tazza."
+  fry: "Friggetene poche alla volta per {time}, finché sono dorate, e scolate."
+  serve: "Con ají colombiano e {lime.sg}."
+variants:
+  vegan:
+    drop: [beef]
+    items:
+      potato: 650 g, core, peeled-diced
+    en: { title: "Colombian {potato.sg} empanadas" }
+    es: { title: "Empanadas colombianas de {potato.sg}" }
+    pt: { title: "Empanadas colombianas de {potato.sg}" }
+    fr: { title: "Empanadas colombiennes {au potato}" }
+    de: { title: "Kolumbianische Empanadas mit {potato}" }
+    it: { title: "Empanadas colombiane di {potato}" }

@@ -1,0 +1,42 @@
+home: [CO]
+family: drink
+serves: 2
+prep: 3
+aka: [limonada de coco]
+items:
+  coconut: coconut-cream or coconut-milk 250 ml, core, cold
+  lime: 3, core
+  sugar: 3 tbsp
+  ice: 300 g
+steps: { squeeze: 2, blend: 1 }
+en:
+  title: Colombian coconut limeade
+  aka: [coconut lemonade]
+  squeeze: "Squeeze {the lime} into a blender and add {the coconut+sugar+ice}."
+  blend: "Blend for {time}, until smooth and frothy, and serve at once."
+  tips: "Squeeze at the last moment, as the juice turns bitter on standing."
+es:
+  title: Limonada de coco
+  squeeze: "Exprime {el lime} en la licuadora y agrega {el coconut+sugar+ice}."
+  blend: "Licúa {time}, hasta que quede cremosa y espumosa, y sirve enseguida."
+  tips: "Exprime a último momento: con el reposo se pone amarga."
+pt:
+  title: Limonada de coco
+  squeeze: "Esprema {o lime} no liquidificador e junte {o coconut+sugar+ice}."
+  blend: "Bata por {time}, até ficar cremosa e espumante, e sirva na hora."
+  tips: "Esprema no último momento: parada, ela amarga."
+fr:
+  title: Limonada de coco
+  squeeze: "Pressez {le lime} dans un blender et ajoutez {le coconut+sugar+ice}."
+  blend: "Mixez {time}, jusqu'à obtenir une boisson mousseuse, et servez aussitôt."
+  tips: "Pressez au dernier moment : le jus devient amer en attendant."
+de:
+  title: Kolumbianische Kokoslimonade
+  squeeze: "{Den lime} in den Mixer pressen und {den coconut+sugar+ice} zugeben."
+  blend: "{time} schaumig mixen und sofort servieren."
+  tips: "Erst im letzten Moment auspressen, sonst wird der Saft bitter."
+it:
+  title: Limonata al cocco colombiana
+  squeeze: "Spremete {il lime} nel frullatore e unite {il coconut+sugar+ice}."
+  blend: "Frullate {time}, finché è cremosa e spumosa, e servite subito."
+  tips: "Spremete all'ultimo: riposando il succo diventa amaro."

@@ -1,0 +1,52 @@
+home: [PE, BO]
+family: skewer
+serves: 4
+prep: 20
+aka: [anticuchos, anticuchos de corazón, anticucho]
+items:
+  heart: beef-heart or rump-steak 800 g, core, trimmed
+  panca: aji-panca-paste 5 tbsp, core
+  vinegar: red-wine-vinegar 5 tbsp
+  garlic: 4 clove, crushed
+  cumin: 1.5 tsp, minor
+  oregano: 2 tsp, minor, dried
+  oil: 4 tbsp
+  salt: 1.5 tsp
+steps: { marinate: 4h, thread: 10, grill: 2-3 + 3 }
+en:
+  title: Anticuchos
+  aka: [Peruvian beef heart skewers]
+  marinate: "Mix {the panca+vinegar+garlic+cumin+oregano+oil+salt} and set a quarter aside. Cut {the heart} into {4 cm} pieces, {1 cm} thick, and refrigerate in the rest for {time}."
+  thread: "Thread three or four pieces flat on each soaked wooden skewer."
+  grill: "Grill over a fierce heat for {time} a side, brushing with the reserved marinade, until charred at the edges but still juicy."
+  serve: "With browned slices of {potato.sg} and {corn-cob}."
+es:
+  title: Anticuchos
+  marinate: "Mezcla {el panca+vinegar+garlic+cumin+oregano+oil+salt} y aparta un cuarto. Corta {el heart} en trozos de {4 cm} y {1 cm} de grosor, y refrigera {time} en el resto del adobo."
+  thread: "Ensarta tres o cuatro trozos, bien extendidos, en cada palito remojado."
+  grill: "Asa a fuego muy fuerte {time} por lado, pintando con el adobo reservado, hasta que se tuesten los bordes sin secarse."
+  serve: "Con rodajas doradas de {potato.sg} y {corn-cob}."
+pt:
+  title: Anticuchos
+  marinate: "Misture {o panca+vinegar+garlic+cumin+oregano+oil+salt} e separe um quarto. Corte {o heart} em pedaços de {4 cm}, com {1 cm} de espessura, e deixe no resto do tempero por {time}, na geladeira."
+  thread: "Enfie três ou quatro pedaços em cada espeto umedecido."
+  grill: "Grelhe em fogo bem alto por {time} de cada lado, pincelando o tempero reservado, até tostar as bordas sem ressecar."
+  serve: "Com rodelas douradas de {potato.sg} e {corn-cob}."
+fr:
+  title: Anticuchos
+  marinate: "Mélangez {le panca+vinegar+garlic+cumin+oregano+oil+salt} et réservez-en un quart. Taillez {le heart} en morceaux de {4 cm}, épais de {1 cm}, et faites mariner {time} au frais dans le reste."
+  thread: "Enfilez trois ou quatre morceaux à plat sur chaque pique trempée."
+  grill: "Grillez à feu très vif {time} par face, en badigeonnant de marinade réservée : les bords doivent griller sans sécher."
+  serve: "Avec des rondelles dorées {de potato} et {du corn-cob}."
+de:
+  title: Anticuchos
+  marinate: "{Den panca+vinegar+garlic+cumin+oregano+oil+salt} verrühren und ein Viertel beiseitestellen. {Den heart} in Stücke von {4 cm} schneiden, {1 cm} dick, und im Rest {time} gekühlt marinieren."
+  thread: "Je drei bis vier Stücke flach auf gewässerte Holzspieße stecken."
+  grill: "Bei starker Hitze je Seite {time} grillen und mit der übrigen Marinade bestreichen, bis die Ränder rösten."
+  serve: "Mit gebratenen {potato~scheiben} und {corn-cob}."
+it:
+  title: Anticuchos
+  marinate: "Mescolate {il panca+vinegar+garlic+cumin+oregano+oil+salt} e tenetene da parte un quarto. Tagliate {il heart} a pezzi di {4 cm}, spessi {1 cm}, e marinate nel resto per {time} in frigorifero."
+  thread: "Infilate tre o quattro pezzi ben distesi su ogni stecco bagnato."
+  grill: "Grigliate a fuoco molto vivo {time} per lato, spennellando con la marinata tenuta da parte, finché i bordi sono abbrustoliti."
+  serve: "Con fette dorate di {potato} e {corn-cob}."

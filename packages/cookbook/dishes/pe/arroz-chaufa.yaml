@@ -1,0 +1,70 @@
+home: [PE]
+family: fried-rice
+classic: true
+serves: 4
+prep: 12
+aka: [arroz chaufa, chaufa, chaufa de pollo]
+items:
+  rice: cooked-rice 750 g, core, cold
+  chicken: boneless-chicken 400 g, diced
+  egg: 3, beaten
+  scallion: spring-onion 6, sliced-thin
+  bell: red-pepper 0.5, optional, diced-small
+  ginger: 15 g, minor, grated
+  garlic: 2 clove, minor, crushed
+  soy-sauce: 4 tbsp, core
+  sesame-oil: 2 tsp, optional
+  oil: 3 tbsp
+steps: { first: 3 + 6, fry: 1 + 4, finish: 1 }
+en:
+  title: Arroz chaufa
+  aka: [Peruvian fried rice]
+  first: "Heat {the oil} in a wok.[ Set {the egg} as a thin sheet, lift out and chop.] Stir-fry {the chicken} over a high heat for {time2}, until browned and cooked through."
+  fry: "Add {the ginger+garlic+bell} for {time}, then {the rice}. Toss for {time2}, pressing out lumps, until piping hot."
+  finish: "Pour {the soy-sauce} down the side of the wok and toss with {the egg+scallion+sesame-oil}."
+  tips: "Let the grains sit against the hot metal between tosses, for the smoky taste of a chifa."
+es:
+  title: Arroz chaufa
+  aka: [arroz frito peruano]
+  first: "Calienta {el oil} en un wok.[ Cuaja {el egg} en una capa fina, retira y pica.] Saltea {el chicken} {time2} a fuego fuerte, hasta que todo esté dorado y bien cocido."
+  fry: "Agrega {el ginger+garlic+bell} y, tras {time}, {el rice}. Saltea {time2}, deshaciendo los grumos, hasta que esté muy caliente."
+  finish: "Vierte {el soy-sauce} por el borde del wok y mezcla con {el egg+scallion+sesame-oil}."
+  tips: "Deja que el grano toque el metal caliente entre vuelta y vuelta: así sabe a chifa."
+pt:
+  title: Arroz chaufa
+  first: "Aqueça {o oil} em uma wok.[ Frite {o egg} em camada fina, retire e pique.] Salteie {o chicken} em fogo alto por {time2}, até dourar e cozinhar por completo."
+  fry: "Junte {o ginger+garlic+bell} e, após {time}, {o rice}. Salteie por {time2}, desfazendo os grumos, até ficar bem quente."
+  finish: "Despeje {o soy-sauce} pela borda da wok e misture {o egg+scallion+sesame-oil}."
+  tips: "Deixe os grãos tocarem o metal quente entre as mexidas, para o sabor defumado."
+fr:
+  title: Arroz chaufa
+  aka: [riz sauté péruvien]
+  first: "Chauffez {le oil} dans un wok.[ Faites prendre {le egg} en couche fine, retirez et hachez.] Saisissez {le chicken} {time2} à feu vif, jusqu'à cuisson à cœur."
+  fry: "Ajoutez {le ginger+garlic+bell} puis, après {time}, {le rice}. Faites sauter {time2} en égrainant, jusqu'à ce que tout soit brûlant."
+  finish: "Versez {le soy-sauce} le long de la paroi et mélangez avec {le egg+scallion+sesame-oil}."
+  tips: "Laissez les grains griller un instant contre le métal, pour le goût fumé."
+de:
+  title: Arroz chaufa
+  aka: [peruanischer Bratreis]
+  first: "{Den oil} im Wok erhitzen.[ {Den egg} dünn stocken lassen, herausnehmen und hacken.] {Den chicken} {time2} scharf braten, bis alles gebräunt und durchgegart ist."
+  fry: "{Den ginger+garlic+bell} {time} mitbraten, dann {den rice} zugeben. {time2} schwenken, bis alles locker und dampfend heiß ist."
+  finish: "{Den soy-sauce} am Rand angießen und {den egg+scallion+sesame-oil} untermischen."
+  tips: "Die Körner zwischendurch am heißen Metall rösten lassen."
+it:
+  title: Arroz chaufa
+  aka: [riso saltato peruviano]
+  first: "Scaldate {il oil} nel wok.[ Fate rapprendere {il egg} in uno strato sottile, togliete e tritate.] Saltate {il chicken} per {time2} a fuoco vivo, fino a completa cottura."
+  fry: "Unite {il ginger+garlic+bell} e, dopo {time}, {il rice}. Saltate {time2} sgranando, finché tutto è bollente."
+  finish: "Versate {il soy-sauce} lungo il bordo e mescolate con {il egg+scallion+sesame-oil}."
+  tips: "Lasciate tostare i chicchi contro il metallo caldo, per il sapore affumicato."
+variants:
+  vegan:
+    drop: [egg]
+    items:
+      chicken: mushroom 400 g, core, quartered
+    en: { title: "Chaufa with {mushroom.pl}" }
+    es: { title: "Chaufa de {mushroom.pl}" }
+    pt: { title: "Chaufa de {mushroom.pl}" }
+    fr: { title: "Chaufa {au mushroom.pl}" }
+    de: { title: "Chaufa mit {mushroom.pl}" }
+    it: { title: "Chaufa {al mushroom.pl}" }

@@ -1,0 +1,65 @@
+home: [PE]
+family: rice
+classic: true
+serves: 4
+prep: 15
+aka: [arroz con pollo peruano, arroz con pollo]
+items:
+  chicken: chicken-pieces 900 g, core
+  rice: 350 g, core, rinsed
+  cilantro: 2 bunch, core
+  onion: red-onion 1, chopped-fine
+  garlic: 3 clove, minor, crushed
+  paste: aji-amarillo-paste 2 tbsp, minor
+  beer: dark-beer or beer 150 ml, optional
+  water: 600 ml
+  pea: 120 g
+  carrot: 1, diced-small
+  bell: red-pepper 0.5, optional, strips
+  oil: 3 tbsp
+  salt: 2 tsp
+steps: { brown: 8, base: 7, simmer: 25, steam: 20 + 5 }
+en:
+  title: Peruvian arroz con pollo
+  aka: [Peruvian green rice with chicken]
+  brown: "Season {the chicken} with half {the salt}, brown in {the oil} for {time} and lift out. Blend {the cilantro} with a little of {the water}."
+  base: "Fry {the onion+garlic+paste} in the same pot for {time}, then add the green purée and let it darken."
+  simmer: "Return the meat with the remaining water and salt.[ Add {the beer}.] Cover and simmer for {time}, until cooked through, then lift the meat out."
+  steam: "Add {the rice+carrot+pea+bell}; the liquid should just cover them. Cook covered over a low heat for {time}, lay the meat on top and rest for {time2}."
+  serve: "With sarza criolla."
+es:
+  title: Arroz con pollo peruano
+  aka: [arroz verde con pollo]
+  brown: "Sazona {el chicken} con la mitad {del salt}, dora en {el oil} {time} y retira. Licúa {el cilantro} con un poco {del water}."
+  base: "Haz un aderezo en la misma olla con {el onion+garlic+paste} durante {time}. Agrega lo licuado y deja que oscurezca."
+  simmer: "Devuelve las presas con el resto del agua y de la sal.[ Vierte {el beer}.] Tapa, cocina {time}, hasta que estén bien cocidas, y sácalas."
+  steam: "Agrega {el rice+carrot+pea+bell}; el líquido debe cubrir apenas. Tapa y cocina {time} a fuego bajo. Pon las presas encima y deja reposar {time2}."
+  serve: "Con sarza criolla."
+pt:
+  title: Arroz com frango peruano
+  brown: "Tempere {o chicken} com metade {do salt}, doure {no oil} por {time} e retire. Bata {o cilantro} com um pouco {do water}."
+  base: "Refogue {o onion+garlic+paste} na mesma panela por {time}, junte o purê verde e deixe escurecer."
+  simmer: "Volte a carne com o resto da água e do sal.[ Junte {o beer}.] Tampe, cozinhe por {time}, até estar bem cozida, e retire-a."
+  steam: "Acrescente {o rice+carrot+pea+bell}; o líquido deve apenas cobrir. Tampe e cozinhe em fogo baixo por {time}. Ponha a carne por cima e espere {time2}."
+  serve: "Com sarza criolla."
+fr:
+  title: Riz au poulet péruvien
+  brown: "Assaisonnez {le chicken} avec la moitié {du salt}, dorez {time} dans {le oil} et réservez. Mixez {le cilantro} avec un peu {de water}."
+  base: "Faites revenir {le onion+garlic+paste} {time} dans la cocotte, ajoutez la purée verte et laissez-la foncer."
+  simmer: "Remettez la viande avec le reste de l'eau et du sel.[ Versez {le beer}.] Couvrez, laissez mijoter {time}, jusqu'à cuisson à cœur, puis sortez-la."
+  steam: "Ajoutez {le rice+carrot+pea+bell} : le liquide doit juste couvrir. Cuisez {time} à couvert et à feu doux, posez la viande dessus et attendez {time2}."
+  serve: "Avec de la sarza criolla."
+de:
+  title: Peruanisches Arroz con pollo
+  brown: "{Den chicken} mit der Hälfte {vom salt} würzen, {im oil} {time} anbraten und herausnehmen. {Den cilantro} mit etwas {vom water} pürieren."
+  base: "{Den onion+garlic+paste} im selben Topf {time} braten, das grüne Püree zugeben und dunkler werden lassen."
+  simmer: "Das Fleisch mit dem übrigen Wasser und Salz zufügen.[ {Den beer} angießen.] Zugedeckt {time} köcheln, bis es durchgegart ist, dann herausheben."
+  steam: "{Den rice+carrot+pea+bell} zugeben; alles soll knapp bedeckt sein. Zugedeckt {time} sanft garen, das Fleisch auflegen und {time2} ruhen lassen."
+  serve: "Mit Sarza criolla."
+it:
+  title: Riso con pollo peruviano
+  brown: "Condite {il chicken} con metà {del salt}, rosolate {nel oil} per {time} e togliete. Frullate {il cilantro} con un po' {del water}."
+  base: "Soffriggete {il onion+garlic+paste} nella stessa pentola per {time}, unite la purea verde e fatela scurire."
+  simmer: "Rimettete la carne con l'acqua e il sale rimasti.[ Versate {il beer}.] Coprite, cuocete {time}, finché è ben cotta, e toglietela."
+  steam: "Unite {il rice+carrot+pea+bell}: il liquido deve coprire a filo. Cuocete coperto {time} a fuoco basso, adagiate sopra la carne e attendete {time2}."
+  serve: "Con sarza criolla."

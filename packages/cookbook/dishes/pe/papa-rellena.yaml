@@ -1,0 +1,57 @@
+home: [PE, CL, CO]
+family: fritter
+serves: 4
+difficulty: medium
+prep: 15
+aka: [papa rellena, papas rellenas]
+items:
+  potato: 1 kg, core, scrubbed
+  beef: ground-beef or plant-mince 300 g, core
+  onion: red-onion 1, chopped-fine
+  garlic: 2 clove, minor, crushed
+  panca: aji-panca-paste or paprika 1 tbsp, minor
+  raisin: 30 g, optional
+  olive: black-olive 6, optional, chopped
+  flour: or cornstarch 50 g, for-coating
+  fat: oil 1 tbsp
+  oil: for-frying
+  salt: 1.5 tsp
+steps: { boil-until-tender: "30, of potato", filling: "6 + 8, during", shape: 25, fry: 6 + 6 }
+en:
+  title: Papa rellena
+  aka: [Peruvian stuffed potatoes]
+  filling: "Soften {the onion+garlic+panca} in {the fat} for {time}. Add {the beef} and half {the salt} and fry for {time2}, until cooked through.[ Stir in {the raisin+olive}.]"
+  shape: "Peel and rice {the potato}, cool and knead smooth with the remaining salt. Flatten handfuls on your palm, fill, close into ovals and roll in {the flour}."
+  fry: "Heat {2 cm} of {oil} over a medium-high heat. Fry two at a time for {time}, turning gently, until crusted and golden."
+  tips: "Shape them just before frying, as the mash softens while it waits."
+es:
+  title: Papa rellena
+  filling: "Sofríe {el onion+garlic+panca} en {el fat} {time}. Agrega {el beef} y la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido.[ Añade {el raisin+olive}.]"
+  shape: "Pela y prensa {el potato}, deja enfriar y amasa con el resto de la sal. Aplana porciones en la palma, rellena, cierra en forma de óvalo y pasa por {el flour}."
+  fry: "Calienta {2 cm} de {oil} a fuego medio-alto. Fríe de dos en dos {time}, girando con cuidado, hasta formar una costra dorada."
+  tips: "Ármalas justo antes de freír: la masa se ablanda con la espera."
+pt:
+  title: Papa rellena
+  aka: [batata recheada peruana]
+  filling: "Refogue {o onion+garlic+panca} {no fat} por {time}. Junte {o beef} e metade {do salt} e frite por {time2}, até cozinhar por completo.[ Misture {o raisin+olive}.]"
+  shape: "Descasque e esprema {o potato}, deixe esfriar e amasse com o resto do sal. Abra porções na mão, recheie, feche em forma oval e passe {no flour}."
+  fry: "Aqueça {2 cm} de {oil} em fogo médio-alto. Frite de duas em duas por {time}, virando com cuidado, até dourar."
+  tips: "Modele só na hora de fritar: a massa amolece com a espera."
+fr:
+  title: Papa rellena
+  filling: "Faites fondre {le onion+garlic+panca} dans {le fat} {time}. Ajoutez {le beef} et la moitié {du salt} et faites revenir {time2}, jusqu'à cuisson à cœur.[ Ajoutez {le raisin+olive}.]"
+  shape: "Pelez et écrasez {le potato}, laissez refroidir et pétrissez avec le reste du sel. Aplatissez des portions dans la main, garnissez, refermez en ovales et roulez dans {le flour}."
+  fry: "Chauffez {2 cm} {de oil} à feu assez vif. Faites dorer deux par deux pendant {time}, en retournant délicatement."
+  tips: "Façonnez au dernier moment : la purée ramollit en attendant."
+de:
+  title: Papa rellena
+  filling: "{Den onion+garlic+panca} {im fat} {time} dünsten. {Den beef} mit der Hälfte {vom salt} {time2} mitbraten, bis alles durchgegart ist.[ {Den raisin+olive} untermischen.]"
+  shape: "{Den potato} pellen, durchpressen und abgekühlt mit dem übrigen Salz verkneten. Portionen in der Hand flach drücken, füllen, oval verschließen und {im flour} wenden."
+  fry: "{Den oil} {2 cm} hoch erhitzen. Je zwei Stück {time} goldbraun ausbacken und dabei behutsam wenden."
+  tips: "Erst kurz vor dem Ausbacken formen, die Masse wird beim Stehen weich."
+it:
+  title: Papa rellena
+  filling: "Fate appassire {il onion+garlic+panca} {nel fat} per {time}. Unite {il beef} e metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il raisin+olive}.]"
+  shape: "Pelate e schiacciate {il potato}, fate raffreddare e impastate con il sale rimasto. Appiattite delle porzioni sul palmo, farcite, chiudete a ovale e passate {nel flour}."
+  fry: "Scaldate {2 cm} di {oil} a fuoco medio-alto. Friggetene due alla volta per {time}, girando con delicatezza, fino a doratura."
+  tips: "Formatele all'ultimo: aspettando, l'impasto si ammorbidisce."

@@ -1,0 +1,62 @@
+home: [PE, CL]
+family: doughnut
+serves: 6
+difficulty: medium
+prep: 15
+aka: [picarones]
+items:
+  pumpkin: 250 g, core, peeled-chunks
+  sweet: sweet-potato 250 g, core, peeled-chunks
+  flour: 350 g, core
+  yeast: 7 g
+  aniseed: 1 tsp, optional
+  panela: or brown-sugar 300 g
+  stick: cinnamon-stick 1, minor
+  clove: 3, optional
+  water: 300 ml
+  oil: for-frying
+  salt: 0.5 tsp
+steps: { boil: 20 + 15, dough: 8, rise: 90, syrup: "20, during", heat-frying-oil: "5, 175C, of oil", fry: 2 + 15 }
+en:
+  title: Picarones
+  aka: [Peruvian pumpkin doughnuts]
+  boil: "Boil {the pumpkin+sweet+aniseed} for {time}, until soft. Drain, keeping the liquid, mash and cool to lukewarm."
+  dough: "Beat in {the yeast+flour+salt} by hand, with enough of the lukewarm liquid to make a sticky, stretchy dough."
+  syrup: "Simmer {the panela+stick+clove} in {the water} for {time}, until syrupy, and strain."
+  fry: "With wet fingers, take a lump of dough, open a hole with your thumb and lower it gently into the oil. Fry for {time} a side, until golden, and serve drenched in syrup."
+  tips: "Twirl the handle of a wooden spoon in the hole to keep it open."
+es:
+  title: Picarones
+  boil: "Hierve {el pumpkin+sweet+aniseed} {time}, hasta que todo esté blando. Escurre, guarda el líquido, haz un puré y deja entibiar."
+  dough: "Agrega {el yeast+flour+salt} y bate a mano, con el líquido tibio necesario para una masa pegajosa y elástica."
+  syrup: "Hierve {el panela+stick+clove} en {el water} {time}, hasta tener un almíbar espeso, y cuela."
+  fry: "Con los dedos húmedos, toma un poco de masa, abre un hueco con el pulgar y suéltala con cuidado en el aceite. Dora {time} por lado y sirve con el almíbar."
+  tips: "Gira un palito dentro del hueco para que no se cierre."
+pt:
+  title: Picarones
+  boil: "Cozinhe {o pumpkin+sweet+aniseed} em água por {time}, até amaciar. Escorra, guarde o líquido, amasse e deixe amornar."
+  dough: "Junte {o yeast+flour+salt} e bata à mão, com líquido morno suficiente para uma massa pegajosa e elástica."
+  syrup: "Ferva {o panela+stick+clove} {no water} por {time}, até virar calda, e coe."
+  fry: "Com os dedos úmidos, pegue um pouco de massa, abra um furo e solte com cuidado no óleo. Doure por {time} de cada lado e sirva com a calda."
+  tips: "Gire o cabo de uma colher no furo para ele não fechar."
+fr:
+  title: Picarones
+  boil: "Faites cuire {le pumpkin+sweet+aniseed} {time} à l'eau. Égouttez en gardant le liquide, écrasez et laissez tiédir."
+  dough: "Incorporez {le yeast+flour+salt} en battant à la main, avec assez de liquide tiède pour obtenir une pâte collante et élastique."
+  syrup: "Faites frémir {le panela+stick+clove} dans {le water} {time}, jusqu'à obtenir un sirop, et filtrez."
+  fry: "Les doigts humides, prenez un peu de pâte, percez-la du pouce et déposez-la doucement dans l'huile. Dorez {time} par face et nappez de sirop."
+  tips: "Tournez un manche de cuillère dans le trou pour le garder ouvert."
+de:
+  title: Picarones
+  boil: "{Den pumpkin+sweet+aniseed} in {time} weich kochen. Abgießen, das Kochwasser auffangen, stampfen und lauwarm abkühlen lassen."
+  dough: "{Den yeast+flour+salt} mit so viel lauwarmem Kochwasser unterschlagen, dass ein klebriger, elastischer Teig entsteht."
+  syrup: "{Den panela+stick+clove} {im water} {time} zu Sirup kochen und durchsieben."
+  fry: "Mit feuchten Fingern etwas Teig abnehmen, ein Loch hineindrücken und vorsichtig ins Öl gleiten lassen. Je Seite {time} ausbacken und mit Sirup übergießen."
+  tips: "Einen Kochlöffelstiel im Loch kreisen lassen, damit es offen bleibt."
+it:
+  title: Picarones
+  boil: "Lessate {il pumpkin+sweet+aniseed} per {time}. Scolate tenendo il liquido, schiacciate e fate intiepidire."
+  dough: "Incorporate {il yeast+flour+salt} battendo a mano, con il liquido tiepido che serve per un impasto appiccicoso ed elastico."
+  syrup: "Fate sobbollire {il panela+stick+clove} {nel water} per {time}, fino a ottenere uno sciroppo, e filtrate."
+  fry: "Con le dita umide prendete un po' di impasto, bucatelo con il pollice e calatelo piano nell'olio. Dorate {time} per lato e irrorate di sciroppo."
+  tips: "Ruotate il manico di un cucchiaio nel foro per tenerlo aperto."

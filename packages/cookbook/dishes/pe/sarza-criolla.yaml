@@ -1,0 +1,44 @@
+home: [PE]
+family: sauce
+serves: 4
+prep: 8
+aka: [sarza criolla, salsa criolla peruana, zarza criolla, salsa criolla]
+items:
+  onion: red-onion 2, core, sliced-thin
+  lime: 3, core
+  chilli: aji-limo or chilli 1, minor, strips
+  cilantro: 4 sprig, minor, chopped
+  oil: 1 tbsp
+  salt: 0.5 tsp
+steps: { crisp: 5, dress: 2 }
+en:
+  title: Sarza criolla
+  aka: [Peruvian onion relish]
+  crisp: "Cover {the onion} with very cold water for {time}, then drain and dry well."
+  dress: "Toss with {the salt+chilli+cilantro+oil}, squeeze {the lime} over the top and serve while crunchy."
+  tips: "Slice from root to tip, so that the slivers stay crisp."
+es:
+  title: Sarza criolla
+  crisp: "Deja {el onion} {time} en agua muy fría, escurre y seca bien."
+  dress: "Mezcla con {el salt+chilli+cilantro+oil}, exprime encima {el lime} y sirve enseguida."
+  tips: "Corta a la pluma, de la raíz a la punta, para que quede crujiente."
+pt:
+  title: Sarza criolla
+  crisp: "Deixe {o onion} em água bem gelada por {time}, escorra e seque."
+  dress: "Misture com {o salt+chilli+cilantro+oil}, esprema {o lime} por cima e sirva em seguida."
+  tips: "Fatie da raiz para a ponta, para ficar crocante."
+fr:
+  title: Sarza criolla
+  crisp: "Plongez {le onion} {time} dans de l'eau très froide, égouttez et séchez."
+  dress: "Mélangez avec {le salt+chilli+cilantro+oil}, pressez {le lime} par-dessus et servez aussitôt."
+  tips: "Émincez de la racine à la pointe pour garder du croquant."
+de:
+  title: Sarza criolla
+  crisp: "{Den onion} {time} in sehr kaltes Wasser legen, abgießen und trocken tupfen."
+  dress: "Mit {dem salt+chilli+cilantro+oil} mischen, {den lime} darüber auspressen und gleich servieren."
+  tips: "Von der Wurzel zur Spitze geschnitten bleiben die Streifen knackig."
+it:
+  title: Sarza criolla
+  crisp: "Lasciate {il onion} in acqua molto fredda per {time}, scolate e asciugate."
+  dress: "Mescolate con {il salt+chilli+cilantro+oil}, spremete sopra {il lime} e servite subito."
+  tips: "Affettate dalla radice alla punta, per mantenere la croccantezza."

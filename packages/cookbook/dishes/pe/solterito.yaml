@@ -1,0 +1,48 @@
+home: [PE]
+family: salad
+serves: 4
+prep: 12
+aka: [solterito, solterito arequipeño, soltero de queso]
+items:
+  beans: broad-bean or edamame 300 g, core, shelled
+  corn: sweetcorn 200 g, core
+  cheese: fresh-cheese or feta 200 g, optional, diced
+  tomato: 2, diced
+  onion: red-onion 1, diced-small
+  rocoto: 0.5, optional, seeded-chopped
+  olive: black-olive 50 g, optional
+  parsley: 4 sprig, minor, chopped
+  vinegar: red-wine-vinegar 3 tbsp
+  oil: olive-oil 3 tbsp
+  salt: 0.75 tsp
+steps: { boil: 5 + 5, toss: 5 }
+en:
+  title: Solterito
+  boil: "Boil {the beans+corn} for {time}, until tender. Cool under running water and slip off any tough skins."
+  toss: "Toss with {the tomato+onion+rocoto+cheese+olive+parsley}, dress with {the vinegar+oil+salt} and leave for {time}."
+  serve: "With boiled {potato.pl}."
+es:
+  title: Solterito arequipeño
+  boil: "Hierve {el beans+corn} {time}, hasta que todo esté tierno. Enfría con agua y quita las pieles duras."
+  toss: "Mezcla con {el tomato+onion+rocoto+cheese+olive+parsley}, condimenta con {el vinegar+oil+salt} y deja reposar {time}."
+  serve: "Con {potato.pl} cocidas."
+pt:
+  title: Solterito
+  boil: "Ferva {o beans+corn} por {time}, até amaciar. Esfrie em água corrente e tire as peles duras."
+  toss: "Misture com {o tomato+onion+rocoto+cheese+olive+parsley}, tempere com {o vinegar+oil+salt} e espere {time}."
+  serve: "Com {potato.pl} cozidas."
+fr:
+  title: Solterito
+  boil: "Faites cuire {le beans+corn} {time} à l'eau bouillante. Rafraîchissez et ôtez les peaux épaisses."
+  toss: "Mélangez avec {le tomato+onion+rocoto+cheese+olive+parsley}, assaisonnez avec {le vinegar+oil+salt} et laissez reposer {time}."
+  serve: "Avec {du potato.pl} à l'eau."
+de:
+  title: Solterito
+  boil: "{Den beans+corn} in {time} weich kochen, abschrecken und harte Häute abziehen."
+  toss: "Mit {dem tomato+onion+rocoto+cheese+olive+parsley} mischen, mit {dem vinegar+oil+salt} anmachen und {time} ziehen lassen."
+  serve: "Mit gekochten {potato.pl}."
+it:
+  title: Solterito
+  boil: "Lessate {il beans+corn} per {time}. Raffreddate sotto l'acqua e togliete le bucce dure."
+  toss: "Mescolate con {il tomato+onion+rocoto+cheese+olive+parsley}, condite con {il vinegar+oil+salt} e fate riposare {time}."
+  serve: "Con {potato.pl} lesse."

@@ -1,0 +1,52 @@
+home: [PE, CL]
+family: dessert
+serves: 6
+difficulty: medium
+prep: 5
+aka: [suspiro a la limeña, suspiro limeño, suspiro de limeña]
+items:
+  condensed: condensed-milk 395 g, core
+  evaporated: evaporated-milk 400 ml, core, keep
+  egg: 4, core, separated
+  sugar: 180 g
+  port: or water 70 ml
+  vanilla: 1 tsp, optional
+  cinnamon: 0.5 tsp, optional
+steps: { reduce: 30, yolks: 2, top: "6 + 8, 118C", chill: 2h }
+en:
+  title: Suspiro a la limeña
+  reduce: "Stir {the condensed+evaporated} over a low heat for {time}, until pale gold and the spoon shows the bottom of the pan."
+  yolks: "Beat the yolks of {the egg} with a spoonful of it, return to the pan and stir for {time} without boiling.[ Add {the vanilla}.] Divide among small glasses."
+  top: "Boil {the sugar+port} for {time}, to {temp}. Whip half of the whites to soft peaks, pour in the syrup in a thin stream and whisk until cool. Pipe on top.[ Dust with {the cinnamon}.]"
+  tips: "It is very sweet, so keep the glasses small."
+es:
+  title: Suspiro a la limeña
+  reduce: "Cocina {el condensed+evaporated} {time} a fuego bajo, sin dejar de mover, hasta que tome color y se vea el fondo de la olla."
+  yolks: "Bate las yemas {del egg} con una cucharada de la mezcla, viértelas en la olla y mueve {time} sin que hierva.[ Agrega {el vanilla}.] Reparte en copas."
+  top: "Hierve {el sugar+port} {time}, hasta los {temp}. Bate la mitad de las claras a punto de nieve, agrega el almíbar en hilo y sigue hasta que enfríe. Corona las copas.[ Espolvorea con {el cinnamon}.]"
+  tips: "Es muy dulce: sírvelo en copas pequeñas."
+pt:
+  title: Suspiro limenho
+  reduce: "Mexa {o condensed+evaporated} em fogo baixo por {time}, até dourar de leve e aparecer o fundo da panela."
+  yolks: "Bata as gemas {do egg} com uma colherada da mistura, volte à panela e mexa por {time} sem ferver.[ Junte {o vanilla}.] Distribua em taças."
+  top: "Ferva {o sugar+port} por {time}, até {temp}. Bata metade das claras em neve, despeje a calda em fio e bata até esfriar. Cubra as taças.[ Polvilhe {o cinnamon}.]"
+  tips: "É bem doce: use taças pequenas."
+fr:
+  title: Suspiro a la limeña
+  aka: [soupir de Lima]
+  reduce: "Remuez {le condensed+evaporated} {time} à feu doux, jusqu'à ce que le mélange blondisse et découvre le fond de la casserole."
+  yolks: "Battez les jaunes {du egg} avec une cuillerée du mélange, reversez et remuez {time} sans bouillir.[ Ajoutez {le vanilla}.] Répartissez en verrines."
+  top: "Faites bouillir {le sugar+port} {time}, jusqu'à {temp}. Montez la moitié des blancs, versez le sirop en filet et fouettez jusqu'à refroidissement. Pochez sur les verrines.[ Saupoudrez {de cinnamon}.]"
+  tips: "C'est très sucré : choisissez de petits verres."
+de:
+  title: Suspiro a la limeña
+  reduce: "{Den condensed+evaporated} bei milder Hitze {time} rühren, bis die Masse hellgolden ist und der Topfboden sichtbar wird."
+  yolks: "{Den egg} trennen. Die Eigelbe mit einem Löffel der Masse verquirlen, in den Topf geben und {time} rühren, nicht kochen.[ {Den vanilla} zufügen.] In Gläser füllen."
+  top: "{Den sugar+port} etwa {time} auf {temp} kochen. Die Hälfte der Eiweiße steif schlagen, den Sirup dünn einlaufen lassen, kalt schlagen und aufspritzen.[ Mit {dem cinnamon} bestäuben.]"
+  tips: "Das Dessert ist sehr süß, kleine Gläser genügen."
+it:
+  title: Suspiro a la limeña
+  reduce: "Mescolate {il condensed+evaporated} a fuoco basso per {time}, finché il composto imbiondisce e si vede il fondo della pentola."
+  yolks: "Sbattete i tuorli {del egg} con un cucchiaio del composto, versateli in pentola e mescolate {time} senza far bollire.[ Unite {il vanilla}.] Dividete in bicchierini."
+  top: "Fate bollire {il sugar+port} per {time}, fino a {temp}. Montate metà degli albumi, versate lo sciroppo a filo e montate finché è freddo. Decorate i bicchieri.[ Spolverate con {il cinnamon}.]"
+  tips: "È molto dolce: bastano porzioni piccole."

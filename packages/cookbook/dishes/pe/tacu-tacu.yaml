@@ -1,0 +1,51 @@
+home: [PE]
+family: beans
+serves: 2
+prep: 6
+aka: [tacu tacu, tacutacu]
+items:
+  beans: white-bean or pinto-bean 300 g, core, drained
+  rice: cooked-rice 300 g, core
+  onion: red-onion 0.5, chopped-fine
+  garlic: 2 clove, minor, crushed
+  paste: aji-amarillo-paste 1 tbsp, minor
+  egg: 2, optional
+  oil: 3 tbsp
+  salt: 0.5 tsp
+steps: { base: 5, mix: 3, crust: 6 + 8 }
+en:
+  title: Tacu tacu
+  base: "Soften {the onion+garlic+paste} in a third of {the oil} for {time}."
+  mix: "Add {the beans}, mash roughly with a splash of water and mix in {the rice+salt} to make a stiff mass."
+  crust: "Fry one portion at a time in the remaining oil over a medium-high heat for {time}, pushing it into an oval and turning once, until crusty and piping hot.[ Fry {the egg} and serve on top.]"
+  serve: "With sarza criolla and fried {plantain.sg}."
+es:
+  title: Tacu tacu
+  base: "Sofríe {el onion+garlic+paste} en un tercio {del oil} {time}."
+  mix: "Agrega {el beans}, aplasta con un chorrito de agua y mezcla con {el rice+salt} hasta tener una masa firme."
+  crust: "Dora cada porción en el aceite restante {time} a fuego medio-alto, dándole forma ovalada y volteando una vez, hasta que tenga costra y esté muy caliente.[ Fríe {el egg} y sirve encima.]"
+  serve: "Con sarza criolla y {plantain.sg} frito."
+pt:
+  title: Tacu tacu
+  base: "Refogue {o onion+garlic+paste} em um terço {do oil} por {time}."
+  mix: "Junte {o beans}, amasse com um pouco de água e misture {o rice+salt} até formar uma massa firme."
+  crust: "Doure cada porção no óleo restante por {time}, em fogo médio-alto, dando forma oval e virando uma vez, até criar crosta e ficar bem quente.[ Frite {o egg} e sirva por cima.]"
+  serve: "Com sarza criolla e {plantain.sg} frita."
+fr:
+  title: Tacu tacu
+  base: "Faites fondre {le onion+garlic+paste} {time} dans un tiers {du oil}."
+  mix: "Ajoutez {le beans}, écrasez avec un filet d'eau et incorporez {le rice+salt} pour obtenir une masse ferme."
+  crust: "Dorez chaque portion {time} à feu assez vif dans le reste d'huile, en formant un ovale et en retournant une fois : il doit être croustillant et brûlant.[ Cuisez {le egg} au plat et posez par-dessus.]"
+  serve: "Avec de la sarza criolla et {du plantain.sg} frite."
+de:
+  title: Tacu tacu
+  base: "{Den onion+garlic+paste} in einem Drittel {vom oil} {time} dünsten."
+  mix: "{Den beans} mit einem Schuss Wasser darin zerdrücken und mit {dem rice+salt} zu einer festen Masse mischen."
+  crust: "Jede Portion im übrigen Öl oval formen und {time} kräftig braten, einmal wenden, bis sie knusprig und dampfend heiß ist.[ {Den egg} braten und daraufsetzen.]"
+  serve: "Mit Sarza criolla und gebratener {plantain.sg}."
+it:
+  title: Tacu tacu
+  base: "Fate appassire {il onion+garlic+paste} in un terzo {del oil} per {time}."
+  mix: "Unite {il beans}, schiacciate con un goccio d'acqua e incorporate {il rice+salt} fino ad avere un composto sodo."
+  crust: "Rosolate ogni porzione nell'olio rimasto per {time}, dandole forma ovale e girandola una volta, finché è croccante e bollente.[ Friggete {il egg} e servite sopra.]"
+  serve: "Con sarza criolla e {plantain.sg} fritto."

@@ -1,0 +1,61 @@
+home: [PE]
+family: pasta
+serves: 4
+prep: 12
+aka: [tallarines rojos, tallarines rojos con pollo, tallarines con tuco]
+items:
+  pasta: spaghetti 400 g, core
+  chicken: chicken-pieces 800 g, core
+  tomato: 6, core, chopped
+  carrot: 1, grated
+  onion: red-onion 1, chopped-fine
+  garlic: 3 clove, minor, crushed
+  panca: aji-panca-paste or tomato-paste 1 tbsp, minor
+  porcini: dried-porcini 5 g, optional
+  bay-leaf: 2, minor
+  oil: 2 tbsp
+  salt: 1.5 tsp
+steps: { brown: 8, base: 6, simmer: 35, boil-pasta: "15, of pasta, during", toss: 2 }
+en:
+  title: Tallarines rojos
+  aka: [Peruvian red spaghetti]
+  brown: "Season {the chicken} with {the salt}, brown in {the oil} for {time} and lift out."
+  base: "Soften {the onion+garlic+panca} in the same pot for {time}. Blend {the tomato+carrot} with a splash of water and pour in."
+  simmer: "Add the meat and {the bay-leaf+porcini}. Simmer half covered for {time}, until the meat is cooked through and the sauce thick."
+  toss: "Toss {the pasta} in the sauce and serve with the meat on top."
+  serve: "With papa a la huancaína on the same plate."
+es:
+  title: Tallarines rojos
+  brown: "Sazona {el chicken} con {el salt}, dora en {el oil} {time} y retira."
+  base: "Sofríe {el onion+garlic+panca} en la misma olla {time}. Licúa {el tomato+carrot} con un chorro de agua y agrega."
+  simmer: "Devuelve las presas con {el bay-leaf+porcini}. Cocina {time} con la olla medio tapada, hasta que estén bien cocidas y la salsa espese."
+  toss: "Mezcla {el pasta} con la salsa y sirve con las presas encima."
+  serve: "Con salsa huancaína en el mismo plato."
+pt:
+  title: Tallarines rojos
+  brown: "Tempere {o chicken} com {o salt}, doure {no oil} por {time} e retire."
+  base: "Refogue {o onion+garlic+panca} na mesma panela por {time}. Bata {o tomato+carrot} com um pouco de água e junte."
+  simmer: "Volte a carne com {o bay-leaf+porcini}. Cozinhe com a panela meio tampada por {time}, até ela estar bem cozida e o molho, espesso."
+  toss: "Envolva {o pasta} no molho e sirva com a carne por cima."
+  serve: "Com papa a la huancaína no mesmo prato."
+fr:
+  title: Tallarines rojos
+  brown: "Assaisonnez {le chicken} avec {le salt}, dorez {time} dans {le oil} et réservez."
+  base: "Faites fondre {le onion+garlic+panca} {time} dans la cocotte. Mixez {le tomato+carrot} avec un filet d'eau et versez."
+  simmer: "Remettez la viande avec {le bay-leaf+porcini}. Laissez mijoter {time} à demi couvert, jusqu'à cuisson à cœur."
+  toss: "Enrobez {le pasta} de sauce et servez avec la viande par-dessus."
+  serve: "Avec de la papa a la huancaína dans la même assiette."
+de:
+  title: Tallarines rojos
+  brown: "{Den chicken} mit {dem salt} würzen, {im oil} {time} anbraten und herausnehmen."
+  base: "{Den onion+garlic+panca} im selben Topf {time} dünsten. {Den tomato+carrot} mit einem Schuss Wasser pürieren und zugießen."
+  simmer: "Das Fleisch mit {dem bay-leaf+porcini} zugeben. Halb zugedeckt {time} köcheln, bis es durchgegart und die Sauce dick ist."
+  toss: "{Den pasta} in der Sauce schwenken und mit dem Fleisch anrichten."
+  serve: "Mit Papa a la huancaína auf demselben Teller."
+it:
+  title: Tallarines rojos
+  brown: "Condite {il chicken} con {il salt}, rosolate {nel oil} per {time} e togliete."
+  base: "Fate appassire {il onion+garlic+panca} nella stessa pentola per {time}. Frullate {il tomato+carrot} con un goccio d'acqua e versate."
+  simmer: "Rimettete la carne con {il bay-leaf+porcini}. Cuocete {time} con il coperchio socchiuso, finché è ben cotta e il sugo è denso."
+  toss: "Condite {il pasta} con il sugo e servite con la carne sopra."
+  serve: "Con papa a la huancaína nello stesso piatto."

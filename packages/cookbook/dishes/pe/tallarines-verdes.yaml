@@ -1,0 +1,55 @@
+home: [PE]
+family: pasta
+serves: 4
+prep: 8
+aka: [tallarines verdes]
+items:
+  pasta: spaghetti 400 g, core
+  spinach: 250 g, core, washed
+  basil: 1 bunch, core, leaves
+  onion: red-onion 0.5, chopped
+  garlic: 2 clove, minor
+  cheese: fresh-cheese or feta 150 g
+  milk: evaporated-milk or milk 200 ml
+  nuts: pecan or walnut 30 g, optional
+  oil: 3 tbsp
+  salt: to-taste
+steps: { boil-pasta: "15, of pasta", wilt: "5 + 1, during", blend: 2, toss: 1 }
+en:
+  title: Tallarines verdes
+  aka: [Peruvian green spaghetti]
+  wilt: "Meanwhile, soften {the onion+garlic} in {the oil} for {time}. Add {the spinach+basil} and wilt for {time2}."
+  blend: "Blend with {the cheese+milk+nuts} until smooth and season with {salt}."
+  toss: "Toss with {the pasta} over a low heat for {time}, without letting the sauce boil."
+  serve: "On its own, or under a thin fried {beef-steak.sg}."
+es:
+  title: Tallarines verdes
+  wilt: "Mientras tanto, sofríe {el onion+garlic} en {el oil} {time}. Agrega {el spinach+basil} y saltea {time2}."
+  blend: "Licúa con {el cheese+milk+nuts} hasta que no queden grumos y ajusta de {salt}."
+  toss: "Mezcla con {el pasta} {time} a fuego bajo, sin que la salsa hierva."
+  serve: "Solos o con {beef-steak.sg} a la sartén."
+pt:
+  title: Tallarines verdes
+  aka: [macarrão verde peruano]
+  wilt: "Enquanto isso, refogue {o onion+garlic} {no oil} por {time}. Junte {o spinach+basil} e deixe murchar por {time2}."
+  blend: "Bata com {o cheese+milk+nuts} até ficar liso e acerte {o salt}."
+  toss: "Misture com {o pasta} em fogo baixo por {time}, sem deixar ferver."
+  serve: "Puro ou com {beef-steak.sg} na frigideira."
+fr:
+  title: Tallarines verdes
+  wilt: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le spinach+basil} et laissez tomber {time2}."
+  blend: "Mixez finement avec {le cheese+milk+nuts} et rectifiez en {salt}."
+  toss: "Mélangez avec {le pasta} {time} à feu doux, sans faire bouillir."
+  serve: "Tels quels, ou avec {du beef-steak.sg} à la poêle."
+de:
+  title: Tallarines verdes
+  wilt: "Inzwischen {den onion+garlic} {im oil} {time} dünsten. {Den spinach+basil} {time2} darin zusammenfallen lassen."
+  blend: "Mit {dem cheese+milk+nuts} fein pürieren und mit {salt} abschmecken."
+  toss: "Mit {dem pasta} bei milder Hitze {time} schwenken, ohne dass die Sauce kocht."
+  serve: "Pur oder mit {beef-steak.sg} aus der Pfanne."
+it:
+  title: Tallarines verdes
+  wilt: "Intanto fate appassire {il onion+garlic} {nel oil} per {time}. Unite {il spinach+basil} e saltate {time2}."
+  blend: "Frullate con {il cheese+milk+nuts} e regolate di {salt}."
+  toss: "Mantecate con {il pasta} per {time} a fuoco basso, senza far bollire."
+  serve: "Da soli o con {beef-steak.sg} in padella."
