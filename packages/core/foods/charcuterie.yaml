@@ -60,14 +60,13 @@ salt-pork:
 ham:
   contains: [meat]
   pieceG: 25
-  cupG: 140
   en: ham | cooked ham, deli ham, smoked ham, honey roast ham, leg ham, boiled ham, leftover ham, ham steak
   es: jamón cocido m > jamón m | jamón york, jamón de york, jamón dulce, lacón, paleta cocida
   es-419: jamón m | jamón de pierna
   es-AR: jamón cocido m > jamón m | jamón
   pt: presunto m | presunto cozido, apresuntado
   pt-PT: fiambre m | fiambre da perna, fiambre da pá
-  fr: jambon blanc m > jambon m | jambon, jambon cuit, jambon de Paris, dés de jambon, talon de jambon
+  fr: jambon blanc m > jambon m | jambon, jambon cuit, jambon de Paris, dés de jambon, talon de jambon, jambon fumé, jambon à l'os, jambon supérieur
   fr-CA: jambon cuit m > jambon m
   de: Kochschinken m > Schinken m | Schinken, gekochter Schinken, Hinterschinken, Vorderschinken, Beinschinken, Toastschinken
   it: prosciutto cotto m > prosciutto m | prosciutto, cubetti di prosciutto cotto, spalla cotta
@@ -80,15 +79,15 @@ cured-ham:
   es-419: jamón crudo m > jamón m
   pt: presunto cru m > presunto m | presunto curado
   pt-PT: presunto m
-  fr: jambon cru m > jambon m | jambon sec, jambon de Bayonne, jambon de pays
+  fr: jambon cru m > jambon m | jambon sec, jambon de Bayonne, jambon de pays, jambon fumé cru
   de: Rohschinken m > Schinken m | roher Schinken, luftgetrockneter Schinken, Landschinken, Lachsschinken
-  it: prosciutto crudo m > prosciutto m
+  it: prosciutto crudo m > prosciutto m | culatello
 serrano-ham:
   is: cured-ham
   contains: [meat]
   pieceG: 15
   en: Serrano ham > ham | jamón, jamón serrano, Iberico ham, jamón ibérico
-  es: jamón serrano m > jamón m | jamón, jamón ibérico, taquitos de jamón, paleta ibérica, jamón de bellota
+  es: jamón serrano m > jamón m | jamón, jamón ibérico, taquitos de jamón, paleta ibérica, jamón de bellota, jamón en tacos, tacos de jamón, virutas de jamón
   pt: presunto serrano m > presunto m | jamón, presunto ibérico, pata negra
   fr: jambon serrano m > jambon m | jambon ibérique
   de: Serranoschinken m > Schinken m | Serrano, Ibérico-Schinken
@@ -163,25 +162,25 @@ smoked-pork-loin:
 smoked-pork-rib:
   contains: [meat]
   safety: cook
-  en: smoked pork rib/smoked pork ribs > rib/ribs
-  es: costilla ahumada/costillas ahumadas f > costilla/costillas f
-  pt: costelinha defumada/costelinhas defumadas f > costelinha/costelinhas f | costela defumada
-  pt-PT: entrecosto fumado m > entrecosto m
-  fr: travers de porc fumé/travers de porc fumés m > travers/travers m
-  de: geräuchertes Rippchen/geräucherte Rippchen n > Rippchen/Rippchen n | Selchripperl
-  it: costina affumicata/costine affumicate f > costina/costine f
+  en: smoked pork rib/smoked pork ribs
+  es: costilla ahumada/costillas ahumadas f
+  pt: costelinha defumada/costelinhas defumadas f | costela defumada
+  pt-PT: entrecosto fumado m
+  fr: travers de porc fumé/travers de porc fumés m
+  de: geräuchertes Rippchen/geräucherte Rippchen n | Selchripperl
+  it: costina affumicata/costine affumicate f
 turkey-ham:
   is: ham
   contains: [meat]
   pieceG: 20
-  en: turkey ham | deli turkey, turkey slices, smoked turkey, deli chicken, chicken slices
+  en: turkey ham | deli turkey, turkey slices, smoked turkey, deli chicken, chicken slices, turkey bacon
   en-US: deli turkey > turkey
   es: fiambre de pavo m > pavo m | pavo en lonchas, fiambre de pollo, pechuga de pavo en lonchas
   es-419: jamón de pavo m > jamón m
   pt: peito de peru defumado m > peito de peru m | peito de peru, blanquet de peru, presunto de peru
   pt-PT: fiambre de peru m > fiambre m | fiambre de frango
   fr: blanc de dinde m | jambon de dinde, jambon de poulet, jambon de volaille
-  de: Putenschinken m > Schinken m | Putenaufschnitt, Geflügelaufschnitt, Hähnchenaufschnitt, geräucherte Putenbrust
+  de: Putenschinken m > Schinken m | Putenaufschnitt, Geflügelaufschnitt, Hähnchenaufschnitt, geräucherte Putenbrust, Putenbrustaufschnitt, Hähnchenbrustaufschnitt
   it: affettato di tacchino m > tacchino m | fesa di tacchino arrosto, affettato di pollo
 sausage:
   contains: [meat]
@@ -193,9 +192,9 @@ sausage:
   es: salchicha fresca/salchichas frescas f > salchicha/salchichas f | longaniza, longaniza fresca, butifarra, salchichas de cerdo
   es-AR: salchicha parrillera/salchichas parrilleras f > salchicha/salchichas f
   es-CL: longaniza/longanizas f
-  pt: linguiça fresca/linguiças frescas f > linguiça/linguiças f | linguiça, linguiça de porco, linguiça de pernil, linguiça suína
+  pt: linguiça fresca/linguiças frescas f > linguiça/linguiças f | linguiça, linguiça de porco, linguiça de pernil, linguiça suína, linguiça fininha
   pt-PT: salsicha fresca/salsichas frescas f > salsicha/salsichas f
-  fr: saucisse/saucisses f | saucisse de Toulouse, saucisses de Toulouse, chipolata, saucisse fraîche, saucisse de porc
+  fr: saucisse/saucisses f | saucisse de Toulouse, saucisses de Toulouse, chipolata, saucisse fraîche, saucisse de porc, diots, crépinettes
   de: Bratwurst/Bratwürste f | Bratwürstchen, Rostbratwurst, Nürnberger, Nürnberger Rostbratwürstchen, Thüringer Rostbratwurst, Grillwurst, grobe Bratwurst, Bratwürstel, Wurst
   it: salsiccia/salsicce f | salsiccia fresca, luganega, salamella, salsiccia di maiale
 italian-sausage:
@@ -237,6 +236,7 @@ sausage-meat:
   it: pasta di salsiccia f > salsiccia f | impasto di salsiccia, tastasal
 merguez:
   contains: [meat]
+  maybe: [gluten]
   pieceG: 60
   safety: done
   en: merguez sausage/merguez sausages > merguez | merguez, lamb sausage
@@ -247,6 +247,7 @@ merguez:
   it: salsiccia merguez/salsicce merguez f > merguez/merguez f | merguez
 smoked-sausage:
   contains: [meat]
+  maybe: [gluten, milk]
   alike: true
   pieceG: 150
   safety: cook
@@ -277,7 +278,7 @@ paio:
   sold: [BR, PT]
   en: paio sausage/paio sausages > sausage/sausages | paio
   es: embutido paio/embutidos paio m > paio/paios m
-  pt: paio/paios m | linguiça paio, salpicão fumado
+  pt: paio/paios m | linguiça paio, salpicão fumado, salpicão
   fr: saucisse paio/saucisses paio f > saucisse/saucisses f
   de: Paio-Wurst/Paio-Würste f > Wurst/Würste f
   it: salsiccia paio/salsicce paio f > salsiccia/salsicce f
@@ -300,7 +301,7 @@ frankfurter:
   it: würstel/würstel m | wuerstel, würstel di pollo
 chorizo:
   contains: [meat]
-  maybe: [milk]
+  maybe: [milk, gluten]
   pieceG: 200
   en: chorizo/chorizos | Spanish chorizo, cured chorizo, chorizo sausage, chorizo ring, chourico
   es: chorizo/chorizos m | chorizo curado, chorizo ibérico, chorizo dulce, chorizo picante, chorizo de sarta, chorizo asturiano
@@ -314,6 +315,7 @@ chorizo:
   it: chorizo/chorizo m
 fresh-chorizo:
   contains: [meat]
+  maybe: [gluten]
   pieceG: 90
   safety: done
   en: cooking chorizo > chorizo | fresh chorizo, raw chorizo
@@ -342,12 +344,12 @@ black-pudding:
   maybe: [gluten, milk]
   pieceG: 150
   safety: cook
-  en: black pudding/black puddings | morcilla, boudin noir
+  en: black pudding | morcilla, boudin noir
   en-US: blood sausage/blood sausages
   es: morcilla/morcillas f | morcilla de Burgos, morcilla de arroz, morcilla de cebolla, morcilla asturiana
   es-MX: moronga/morongas f
   es-CL: prieta/prietas f
-  pt: morcela/morcelas f | chouriço de sangue, morcilha
+  pt: morcela/morcelas f | chouriço de sangue, morcilha, chouriço mouro
   fr: boudin noir/boudins noirs m > boudin/boudins m | boudin
   de: Blutwurst/Blutwürste f | Rotwurst, Flönz
   de-AT: Blunze/Blunzen f
@@ -563,11 +565,11 @@ carne-de-sol:
 pate:
   contains: [meat]
   maybe: [gluten, milk, egg]
-  en: pâté | liver pâté, chicken liver pâté, liverwurst, liver sausage
+  en: pâté | liver pâté, chicken liver pâté, liverwurst, liver sausage, rillettes
   es: paté m | paté de hígado, paté de campaña, leberwurst
   pt: patê de fígado m > patê m | patê
-  fr: pâté m | pâté de campagne, pâté de foie, terrine de campagne, mousse de foie
-  de: Leberwurst f | Leberpastete, Kalbsleberwurst, Leberstreichwurst
+  fr: pâté m | pâté de campagne, pâté de foie, terrine de campagne, mousse de foie, rillettes, rillettes de porc
+  de: Leberwurst f | Leberpastete, Kalbsleberwurst, Leberstreichwurst, Teewurst, Streichwurst
   it: pâté di fegato m > pâté m | pâté
 foie-gras:
   contains: [meat]
@@ -616,3 +618,43 @@ sucuk:
   fr: soudjouk m | sucuk
   de: Sucuk f | türkische Knoblauchwurst
   it: sucuk m
+cured-meat:
+  contains: [meat]
+  maybe: [gluten, milk]
+  covers: [ham, cured-ham, salami, mortadella]
+  en: cured meats p | cured meat, cold cuts, deli meat, charcuterie, lunch meat
+  es: embutidos mp | embutido, fiambres, fiambre, carnes frías, charcutería
+  pt: embutidos mp | frios sortidos, tábua de frios, enchidos, charcutaria
+  fr: charcuterie f | charcuteries
+  de: Aufschnitt m | Wurstaufschnitt, Wurstwaren
+  it: salumi mp | affettati misti, insaccati
+lardo:
+  contains: [meat]
+  en: lardo | cured pork fat, fatback, back fat
+  es: lardo m | grasa de jamón
+  pt: lardo m
+  fr: lard gras m | lard de Colonnata, barde de lard
+  de: fetter Speck m | Lardo, Rückenspeck, grüner Speck
+  it: lardo m | lardo di Colonnata
+andouillette:
+  contains: [meat]
+  pieceG: 150
+  safety: done
+  sold: [FR, BE]
+  en: andouillette/andouillettes
+  es: andouillette/andouillettes f
+  pt: andouillette/andouillettes f
+  fr: andouillette/andouillettes f | andouille
+  de: Andouillette/Andouillettes f
+  it: andouillette/andouillette f
+haggis:
+  contains: [meat, gluten]
+  soldAs: [vegetarian]
+  safety: cook
+  sold: [GB, IE]
+  en: haggis
+  es: haggis m
+  pt: haggis m
+  fr: haggis m
+  de: Haggis m
+  it: haggis m

@@ -1,18 +1,20 @@
 cheese:
   contains: [milk]
+  maybe: [rennet]
   alike: true
   covers: [parmesan, mozzarella]
   soldAs: [lactoseFree]
   cupG: 113
-  en: cheese | grated cheese, shredded cheese, melting cheese, cheese blend, Mexican cheese blend, semi-hard cheese
-  es: queso m | queso rallado, queso para fundir, queso para gratinar, queso semicurado, queso tierno, mezcla de quesos, queso de barra
-  pt: queijo m | queijo ralado, queijo amarelo, queijo para gratinar, mistura de queijos
-  fr: fromage m | fromage râpé, fromage à gratiner
-  de: Käse m | geriebener Käse, Reibekäse, Streukäse, Gratinkäse, Schnittkäse, Pizzakäse, Raspelkäse
-  it: formaggio/formaggi m | formaggio grattugiato, formaggio filante, formaggio semistagionato, formaggio a pasta filata
+  en: cheese | grated cheese, shredded cheese, melting cheese, cheese blend, Mexican cheese blend, semi-hard cheese, hard cheese, Wensleydale, Double Gloucester, Cheshire cheese, Lancashire cheese, Muenster, string cheese, Babybel
+  es: queso m | queso rallado, queso para fundir, queso para gratinar, queso semicurado, queso tierno, mezcla de quesos, queso de barra, queso duro, queso tetilla, queso Mahón, queso de vaca, queso mezcla, queso en hebras
+  pt: queijo m | queijo ralado, queijo amarelo, queijo para gratinar, mistura de queijos, queijo duro, queijo curado, queijo de vaca
+  fr: fromage m | fromage râpé, fromage à gratiner, fromage à pâte dure, Babybel, fromage de vache
+  de: Käse m | geriebener Käse, Reibekäse, Streukäse, Gratinkäse, Schnittkäse, Pizzakäse, Raspelkäse, Hartkäse, Babybel, Käsescheiben
+  it: formaggio m | formaggio grattugiato, formaggio filante, formaggio semistagionato, formaggio a pasta filata, formaggio stagionato, formaggio a pasta dura, Galbanino
 cheddar:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 113
   en: cheddar | cheddar cheese, mature cheddar, sharp cheddar, mild cheddar, white cheddar, tasty cheese, extra mature cheddar
@@ -24,6 +26,7 @@ cheddar:
 red-leicester:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   cupG: 113
   en: Red Leicester | Red Leicester cheese
   es: queso red leicester m > queso m
@@ -34,6 +37,7 @@ red-leicester:
 gouda:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 113
   en: gouda | gouda cheese, smoked gouda
@@ -45,6 +49,7 @@ gouda:
 edam:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 113
   en: edam | edam cheese
@@ -70,6 +75,7 @@ emmental:
 maasdam:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 108
   en: maasdam | Leerdammer, Jarlsberg
@@ -129,7 +135,7 @@ tomme:
   en: tomme | tomme cheese
   es: queso tomme m > queso m
   pt: queijo tomme m > queijo m
-  fr: tomme f | tomme de Savoie, tomme de montagne
+  fr: tomme f | tomme de Savoie, tomme de montagne, saint-nectaire, tome des Bauges
   de: Tomme m
   it: toma f | toma piemontese
 morbier:
@@ -161,9 +167,9 @@ alpine-cheese:
   en: Alpine cheese > cheese | mountain cheese, Bergkäse, Appenzeller
   es: queso alpino m > queso m | appenzeller
   pt: queijo alpino m > queijo m | appenzeller
-  fr: fromage d'alpage m > fromage m | appenzeller, appenzell
+  fr: fromage d'alpage m > fromage m | appenzeller, appenzell, fromage d'Abondance
   de: Bergkäse m | Alpkäse, Almkäse, Appenzeller, Allgäuer Bergkäse
-  it: formaggio di malga m > formaggio m | formaggio d'alpeggio, appenzeller
+  it: formaggio di malga m > formaggio m | formaggio d'alpeggio, appenzeller, montasio, bitto, casera, castelmagno
 raclette:
   is: cheese
   contains: [milk]
@@ -178,6 +184,7 @@ raclette:
 tilsit:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   en: Tilsit | Tilsit cheese
   es: queso tilsit m > queso m | tilsit
@@ -188,6 +195,7 @@ tilsit:
 havarti:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 113
   en: havarti | havarti cheese, butterkäse
@@ -200,6 +208,7 @@ havarti:
 monterey-jack:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   cupG: 113
   en: Monterey Jack | Monterey Jack cheese, jack cheese, pepper jack, Colby, Colby Jack
   es: queso monterey jack m > queso m | monterey jack
@@ -210,6 +219,7 @@ monterey-jack:
 prato-cheese:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   sold: [BR]
   en: prato cheese > cheese
@@ -243,6 +253,7 @@ sao-jorge-cheese:
 oaxaca-cheese:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   cupG: 113
   sold: [MX, US]
   en: Oaxaca cheese > cheese | queso Oaxaca, asadero
@@ -255,10 +266,12 @@ oaxaca-cheese:
 chihuahua-cheese:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   cupG: 113
   sold: [MX, US]
   en: Chihuahua cheese > cheese | queso Chihuahua, quesadilla cheese
   es: queso Chihuahua m > queso m | queso menonita, queso tipo manchego
+  es-MX: queso Chihuahua m > queso m | queso manchego, manchego
   pt: queijo chihuahua m > queijo m
   fr: fromage de Chihuahua m > fromage m
   de: Chihuahua-Käse m > Käse m
@@ -266,6 +279,7 @@ chihuahua-cheese:
 cremoso-cheese:
   is: cheese
   contains: [milk]
+  maybe: [rennet]
   sold: [AR, UY]
   en: cremoso cheese > cheese
   es: queso cuartirolo m > queso m | cuartirolo, queso port salut
@@ -376,23 +390,23 @@ hard-cheese:
   contains: [milk]
   soldAs: [lactoseFree]
   cupG: 90
-  en: vegetarian hard cheese > cheese | hard cheese, Italian-style hard cheese, vegetarian parmesan
-  es: queso duro vegetariano m > queso m | queso duro, queso curado vegetariano, parmesano vegetariano
-  pt: queijo duro vegetariano m > queijo m | queijo duro, parmesão vegetariano
-  fr: fromage à pâte dure végétarien m > fromage m | fromage à pâte dure, parmesan végétarien
-  de: vegetarischer Hartkäse m > Hartkäse m | vegetarischer Parmesan, Montello
-  it: formaggio stagionato a caglio vegetale m > formaggio m | formaggio stagionato, formaggio a pasta dura, parmigiano vegetariano
+  en: vegetarian hard cheese > cheese | Italian-style hard cheese, vegetarian parmesan, lactose-free vegetarian hard cheese
+  es: queso duro vegetariano m > queso m | queso curado vegetariano, parmesano vegetariano, queso duro vegetariano sin lactosa
+  pt: queijo duro vegetariano m > queijo m | parmesão vegetariano, queijo duro vegetariano sem lactose
+  fr: fromage à pâte dure végétarien m > fromage m | parmesan végétarien, fromage à pâte dure végétarien sans lactose
+  de: vegetarischer Hartkäse m > Hartkäse m | vegetarischer Parmesan, Montello, laktosefreier vegetarischer Hartkäse
+  it: formaggio stagionato a caglio vegetale m > formaggio m | parmigiano vegetariano
 parmesan:
   contains: [milk, rennet]
   soldAs: [lactoseFree]
   twin: { vegetarian: hard-cheese }
   cupG: 90
-  en: parmesan | parmesan cheese, Parmigiano Reggiano, parmigiano, parm
-  es: queso parmesano m > parmesano m | parmigiano, parmigiano reggiano, reggianito, queso reggianito
+  en: parmesan | parmesan cheese, Parmigiano Reggiano, parmigiano, parm, parmesan rind
+  es: queso parmesano m > parmesano m | parmigiano, parmigiano reggiano, reggianito, queso reggianito, queso sardo
   pt: queijo parmesão m > parmesão m | parmesão ralado, parmigiano reggiano
-  fr: parmesan m | parmigiano reggiano, parmigiano, copeaux de parmesan, fromage parmesan
-  de: Parmesan m | Parmesankäse, Parmigiano Reggiano, Parmigiano
-  it: parmigiano m | parmigiano reggiano, formaggio parmigiano, scaglie di parmigiano
+  fr: parmesan m | parmigiano reggiano, parmigiano, copeaux de parmesan, fromage parmesan, croûte de parmesan
+  de: Parmesan m | Parmesankäse, Parmigiano Reggiano, Parmigiano, Sbrinz, Parmesanrinde
+  it: parmigiano m | parmigiano reggiano, formaggio parmigiano, scaglie di parmigiano, croste di parmigiano, crosta di parmigiano
 grana-padano:
   is: parmesan
   contains: [milk, rennet, egg]
@@ -404,7 +418,7 @@ grana-padano:
   pt: grana padano m | queijo grana padano
   fr: grana padano m | grana
   de: Grana Padano m | Grana
-  it: grana padano m > grana m | formaggio grana, scaglie di grana
+  it: grana padano m > grana m | formaggio grana, scaglie di grana, grana
 pecorino:
   is: parmesan
   contains: [milk, rennet]
@@ -429,16 +443,16 @@ cotija:
   it: cotija m
 mozzarella:
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   pieceG: 125
-  cupG: 113
   en: mozzarella | mozzarella cheese, mozzarella ball, bocconcini, mini mozzarella, low-moisture mozzarella, fior di latte
   es: mozzarella f | queso mozzarella, mozarela, mozzarela, muzzarella, muzarela, bola de mozzarella
   pt: muçarela f | mussarela, mozarela, mozzarella, queijo muçarela, queijo mussarela
   pt-PT: mozarela f | queijo mozzarella
   fr: mozzarella f | mozza, boule de mozzarella, billes de mozzarella, bocconcini
   de: Mozzarella m | Mozzarellakugeln, Mini-Mozzarella, Mozzarellakäse
-  it: mozzarella/mozzarelle f | fior di latte, fiordilatte, mozzarelline, mozzarella per pizza, ciliegine di mozzarella
+  it: mozzarella f | fior di latte, fiordilatte, mozzarelline, mozzarella per pizza, ciliegine di mozzarella, mozzarelle, mozzarella fiordilatte, mozzarella fior di latte
 buffalo-mozzarella:
   is: mozzarella
   contains: [milk, rennet]
@@ -451,17 +465,17 @@ buffalo-mozzarella:
   pt-PT: mozarela de búfala f > mozarela f
   fr: mozzarella di bufala f > mozzarella f | mozzarella de bufflonne
   de: Büffelmozzarella m > Mozzarella m
-  it: mozzarella di bufala/mozzarelle di bufala f > mozzarella f | mozzarella di bufala campana
+  it: mozzarella di bufala f > mozzarella f | mozzarella di bufala campana
 burrata:
   contains: [milk]
   maybe: [rennet]
   pieceG: 125
   en: burrata | burrata cheese
-  es: burrata/burratas f | queso burrata
-  pt: burrata/burratas f
-  fr: burrata/burratas f
+  es: burrata f | queso burrata
+  pt: burrata f
+  fr: burrata f
   de: Burrata f
-  it: burrata/burrate f | burratina, stracciatella di burrata
+  it: burrata f | burratina, stracciatella di burrata
 feta:
   contains: [milk]
   maybe: [rennet]
@@ -476,7 +490,6 @@ feta:
 goat-cheese:
   contains: [milk]
   maybe: [rennet]
-  cupG: 120
   en: goat's cheese | chèvre, soft goat's cheese, goat's cheese log
   en-US: goat cheese
   es: queso de cabra m | rulo de cabra, queso de rulo
@@ -548,9 +561,9 @@ brie:
   en: brie | brie cheese
   es: queso brie m > brie m
   pt: queijo brie m > brie m
-  fr: brie m | brie de Meaux, coulommiers
+  fr: brie m | brie de Meaux, coulommiers, saint-marcellin, saint-félicien, chaource, Caprice des Dieux
   de: Brie m | Briekäse, Weichkäse
-  it: brie m
+  it: brie m | tomino, tomini
 camembert:
   is: brie
   contains: [milk]
@@ -560,7 +573,7 @@ camembert:
   en: camembert | camembert cheese
   es: queso camembert m > camembert m
   pt: queijo camembert m > camembert m
-  fr: camembert/camemberts m
+  fr: camembert m
   de: Camembert m
   it: camembert m
 reblochon:
@@ -570,7 +583,7 @@ reblochon:
   en: Reblochon | Reblochon cheese
   es: queso reblochon m > reblochon m
   pt: queijo reblochon m > reblochon m
-  fr: reblochon/reblochons m | fromage à tartiflette
+  fr: reblochon m | fromage à tartiflette, mont d'or, vacherin
   de: Reblochon m
   it: reblochon m
 taleggio:
@@ -589,8 +602,8 @@ maroilles:
   en: Maroilles
   es: queso maroilles m > maroilles m
   pt: queijo maroilles m > maroilles m
-  fr: maroilles m
-  de: Maroilles m
+  fr: maroilles m | munster, époisses, livarot, pont-l'évêque
+  de: Maroilles m | Limburger, Romadur
   it: maroilles m
 stracchino:
   contains: [milk]
@@ -602,23 +615,21 @@ stracchino:
   pt: queijo stracchino m > stracchino m
   fr: stracchino m
   de: Stracchino m
-  it: stracchino m | crescenza, squacquerone
+  it: stracchino m | crescenza, squacquerone, robiola
 cream-cheese:
   contains: [milk]
   soldAs: [lactoseFree, vegan]
-  cupG: 230
   en: cream cheese | soft cheese, full-fat soft cheese, Philadelphia, light cream cheese
   es: queso crema m | queso de untar, queso para untar, queso untable, queso Philadelphia, Philadelphia, crema de queso
   pt: cream cheese m | Philadelphia, queijo cremoso
   pt-PT: queijo-creme m | queijo para barrar
-  fr: fromage frais à tartiner m > fromage frais m | cream cheese, Philadelphia, St Môret, fromage à tartiner
+  fr: fromage frais à tartiner m > fromage frais m | cream cheese, Philadelphia, St Môret, fromage à tartiner, Kiri, Carré Frais
   fr-CA: fromage à la crème m
-  de: Frischkäse m | Doppelrahmfrischkäse, Philadelphia, Rahmfrischkäse, Frischkäse natur
-  it: formaggio spalmabile m | Philadelphia, formaggio fresco spalmabile, formaggio cremoso, robiola
+  de: Frischkäse m | Doppelrahmfrischkäse, Philadelphia, Rahmfrischkäse, Frischkäse natur, Exquisa, Almette
+  it: formaggio spalmabile m | Philadelphia, formaggio fresco spalmabile, formaggio cremoso
 herb-cream-cheese:
   contains: [milk]
   soldAs: [lactoseFree]
-  cupG: 230
   en: garlic and herb cream cheese > cream cheese | Boursin, herb cream cheese
   es: queso crema a las finas hierbas m > queso crema m | queso a las finas hierbas
   pt: cream cheese com ervas m > cream cheese m
@@ -648,7 +659,7 @@ ricotta:
   pt-PT: requeijão m
   fr: ricotta f | brousse, brocciu
   de: Ricotta m
-  it: ricotta f | ricotta vaccina, ricotta di pecora, ricotta romana
+  it: ricotta f | ricotta vaccina, ricotta di pecora, ricotta romana, ricotta di mucca, ricotta di bufala
 ricotta-salata:
   contains: [milk]
   maybe: [rennet]
@@ -657,11 +668,10 @@ ricotta-salata:
   pt: ricota salgada f | ricotta salata
   fr: ricotta salata f | ricotta salée
   de: Ricotta salata m
-  it: ricotta salata f | ricotta stagionata, ricotta dura
+  it: ricotta salata f | ricotta stagionata, ricotta dura, cacioricotta
 mascarpone:
   contains: [milk]
   soldAs: [lactoseFree]
-  cupG: 230
   en: mascarpone | mascarpone cheese
   es: mascarpone m | queso mascarpone
   pt: mascarpone m | queijo mascarpone
@@ -676,7 +686,7 @@ quark:
   es: queso fresco batido m > queso batido m | quark, queso quark
   pt: queijo quark m > quark m | queijo fresco batido
   fr: fromage blanc m | quark, faisselle, séré, petit-suisse
-  de: Quark m | Magerquark, Speisequark, Sahnequark, Halbfettquark
+  de: Quark m | Magerquark, Speisequark, Sahnequark, Halbfettquark, Kräuterquark
   de-AT: Topfen m | Magertopfen
   it: quark m | formaggio quark
 cottage-cheese:
@@ -692,10 +702,11 @@ cottage-cheese:
   it: fiocchi di latte mp | cottage cheese, Jocca
 fresh-cheese:
   contains: [milk]
+  maybe: [rennet]
   soldAs: [lactoseFree]
   cupG: 122
   en: queso fresco | fresh cheese, queso blanco, panela cheese
-  es: queso fresco m | queso de Burgos, queso blanco, queso panela, queso ranchero, queso campesino
+  es: queso fresco m | queso de Burgos, queso blanco, queso panela, queso ranchero, queso campesino, queso costeño, queso doble crema, queso de mano
   es-AR: queso blanco fresco m
   es-CL: quesillo m
   pt: queijo minas frescal m > queijo minas m | queijo branco, queijo frescal
@@ -734,6 +745,7 @@ coalho-cheese:
   it: formaggio coalho m > formaggio m
 cheese-curd:
   contains: [milk]
+  maybe: [rennet]
   sold: [CA, US]
   en: cheese curds p | squeaky cheese
   es: queso en grano m
@@ -741,3 +753,32 @@ cheese-curd:
   fr: fromage en grains m | fromage à poutine
   de: Käsebruch m | Cheese Curds
   it: cagliata in pezzi f
+sheep-cheese:
+  is: cheese
+  contains: [milk, rennet]
+  twin: { vegetarian: cheese }
+  en: sheep's cheese > cheese | sheep cheese, ewe's milk cheese, Ossau-Iraty
+  es: queso de oveja m > queso m | queso de Roncal, queso zamorano
+  pt: queijo de ovelha m > queijo m | queijo de Nisa
+  fr: fromage de brebis m > fromage m | ossau-iraty, tomme de brebis, Etorki
+  de: Schafhartkäse m > Käse m
+  it: formaggio di pecora m > formaggio m | caciotta
+serra-cheese:
+  contains: [milk]
+  maybe: [rennet]
+  sold: [PT, ES]
+  en: Serra da Estrela cheese > cheese
+  es: queso de la Serra da Estrela m > queso m | torta del Casar
+  pt: queijo da Serra m > queijo m | queijo Serra da Estrela, queijo de Azeitão, queijo amanteigado
+  fr: fromage Serra da Estrela m > fromage m
+  de: Serra-da-Estrela-Käse m > Käse m
+  it: formaggio Serra da Estrela m > formaggio m
+harzer-cheese:
+  contains: [milk]
+  sold: [DE, AT]
+  en: Harzer cheese > cheese
+  es: queso harzer m > queso m
+  pt: queijo harzer m > queijo m
+  fr: fromage du Harz m > fromage m
+  de: Harzer Käse m > Käse m | Handkäse, Harzer Roller, Sauermilchkäse
+  it: formaggio Harzer m > formaggio m

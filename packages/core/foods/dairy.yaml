@@ -3,10 +3,10 @@ egg:
   covers: [egg-yolk, egg-white]
   pieceG: 55
   en: egg/eggs | hen's eggs, chicken eggs, free-range eggs, whole eggs, brown eggs, white eggs, boiled eggs, hard-boiled eggs
-  es: huevo/huevos m | huevos de gallina, huevos camperos, huevos enteros, huevo duro, huevos duros, huevos cocidos, blanquillos
+  es: huevo/huevos m | huevos de gallina, huevos camperos, huevos enteros, huevo duro, huevos duros, huevos cocidos, blanquillos, huevos M, huevos XL, huevos de corral
   pt: ovo/ovos m | ovos de galinha, ovo caipira, ovos caipiras, ovos inteiros, ovos brancos, ovos vermelhos, ovos cozidos
   fr: œuf/œufs m | oeuf, oeufs, œufs de poule, œufs entiers, œufs de plein air, œufs durs
-  de: Ei/Eier n ^Eier | Hühnerei, Hühnereier, Freilandeier, Vollei, gekochte Eier, hartgekochte Eier
+  de: Ei/Eier n ^Eier | Hühnerei, Hühnereier, Freilandeier, Vollei, gekochte Eier, hartgekochte Eier, Eier Größe M, Eier Größe L, Eier aus Bodenhaltung, Eier aus Freilandhaltung
   it: uovo/uova m | uova di gallina, uova intere, uovo intero, uova sode, uovo sodo
 egg-yolk:
   contains: [egg]
@@ -52,12 +52,12 @@ milk:
   contains: [milk]
   soldAs: [lactoseFree]
   twin: { vegan: plant-milk }
-  en: milk | whole milk, full-fat milk, full cream milk, semi-skimmed milk, skimmed milk, skim milk, low-fat milk, nonfat milk, cow's milk, UHT milk, long-life milk
-  es: leche f | leche entera, leche semidesnatada, leche desnatada, leche descremada, leche semidescremada, leche de vaca, leche UHT
+  en: milk | whole milk, full-fat milk, full cream milk, semi-skimmed milk, skimmed milk, skim milk, low-fat milk, nonfat milk, cow's milk, UHT milk, long-life milk, dairy milk, 2% milk
+  es: leche f | leche entera, leche semidesnatada, leche desnatada, leche descremada, leche semidescremada, leche de vaca, leche UHT, leche de caja
   pt: leite m | leite integral, leite desnatado, leite semidesnatado, leite de vaca, leite meio-gordo, leite magro, leite gordo, leite UHT, leite longa vida
-  fr: lait m | lait entier, lait demi-écrémé, lait écrémé, lait de vache, lait UHT
-  de: Milch f | Vollmilch, fettarme Milch, Magermilch, H-Milch, Frischmilch, Kuhmilch, entrahmte Milch, Halbfettmilch, Heumilch
-  it: latte m | latte intero, latte parzialmente scremato, latte scremato, latte vaccino, latte UHT, latte a lunga conservazione
+  fr: lait m | lait entier, lait demi-écrémé, lait écrémé, lait de vache, lait UHT, lait de ferme
+  de: Milch f | Vollmilch, fettarme Milch, Magermilch, H-Milch, Frischmilch, Kuhmilch, entrahmte Milch, Halbfettmilch, Heumilch, Weidemilch
+  it: latte m | latte intero, latte parzialmente scremato, latte scremato, latte vaccino, latte UHT, latte a lunga conservazione, latte di mucca
 goat-milk:
   is: milk
   contains: [milk]
@@ -92,7 +92,7 @@ soured-milk:
   es: leche fermentada f | kumis
   pt: coalhada f | coalhada fresca
   fr: lait caillé m
-  de: Dickmilch f | Setzmilch
+  de: Dickmilch f | Setzmilch, Ayran
   de-AT: Sauermilch f
   it: latte fermentato m | latte acido
 milk-powder:
@@ -152,7 +152,7 @@ cream:
   pt-PT: natas para bater fp > natas fp | natas frescas
   fr: crème liquide entière f > crème f | crème liquide, crème fleurette, crème entière, crème fraîche liquide
   fr-CA: crème à fouetter f > crème f
-  de: Sahne f ^Sahne | Rahm, Schlagsahne, süße Sahne, H-Sahne, Konditorsahne
+  de: Sahne f ^Sahne | Rahm, Schlagsahne, süße Sahne, H-Sahne, Konditorsahne, Crème double
   de-AT: Schlagobers n > Obers n | Schlagrahm
   de-CH: Vollrahm m > Rahm m
   it: panna fresca f > panna f | panna da montare, panna liquida, panna fresca liquida, crema, crema di latte
@@ -181,7 +181,7 @@ sour-cream:
   en: soured cream
   en-US: sour cream
   en-AU: sour cream
-  es: nata agria f
+  es: nata agria f | suero costeño
   es-419: crema agria f
   es-MX: crema ácida f | crema mexicana, crema de rancho
   es-CL: crema ácida f
@@ -233,11 +233,11 @@ yogurt:
   en: natural yogurt > yogurt | yoghurt, plain yoghurt, natural yoghurt, low-fat yogurt, whole milk yogurt, live yogurt, dahi
   en-US: plain yogurt > yogurt
   en-AU: natural yoghurt > yoghurt
-  es: yogur natural m > yogur m | yogures, yogures naturales, yogurt, yoghurt, yogur desnatado, yogurt natural, yogur descremado
-  pt: iogurte natural m > iogurte m | iogurte integral, iogurte desnatado, iogurte natural integral, iogurte magro
-  fr: yaourt nature m > yaourt m | yaourt brassé, yoghourt, yaourt au lait entier
+  es: yogur natural m > yogur m | yogures, yogures naturales, yogurt, yoghurt, yogur desnatado, yogurt natural, yogur descremado, yogur natural azucarado, yogur de oveja, yogur de cabra
+  pt: iogurte natural m > iogurte m | iogurte integral, iogurte desnatado, iogurte natural integral, iogurte magro, iogurte natural açucarado
+  fr: yaourt nature m > yaourt m | yaourt brassé, yoghourt, yaourt au lait entier, yaourt de brebis, yaourt de chèvre
   fr-CA: yogourt nature m > yogourt m
-  de: Naturjoghurt m > Joghurt m | Jogurt, Joghurt natur, Vollmilchjoghurt, Magerjoghurt, fettarmer Joghurt
+  de: Naturjoghurt m > Joghurt m | Jogurt, Joghurt natur, Vollmilchjoghurt, Magerjoghurt, fettarmer Joghurt, Schafjoghurt
   de-AT: Naturjoghurt n > Joghurt n
   de-CH: Joghurt nature n > Joghurt n
   it: yogurt bianco m > yogurt m | yogurt naturale, yogurt intero, yogurt magro, yogurt bianco naturale, iogurt
@@ -325,5 +325,15 @@ custard:
   es: natillas fp | crema inglesa
   pt: creme inglês m | creme de baunilha
   fr: crème anglaise f
-  de: Vanillesoße f | Vanillesauce
+  de: Vanillesoße f | Vanillesauce, Vanillepudding
   it: crema inglese f | salsa alla vaniglia
+sheep-milk:
+  is: milk
+  contains: [milk]
+  twin: { vegan: plant-milk }
+  en: sheep's milk | sheep milk
+  es: leche de oveja f
+  pt: leite de ovelha m
+  fr: lait de brebis m
+  de: Schafmilch f | Schafsmilch
+  it: latte di pecora m

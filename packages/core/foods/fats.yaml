@@ -1,11 +1,11 @@
 oil:
   contains: []
   staple: true
-  en: vegetable oil > oil | cooking oil, neutral oil, frying oil, salad oil, oil for frying, cooking spray
-  es: aceite vegetal m > aceite m | aceite neutro, aceite de semillas, aceite para freír, aceite de cocina
+  en: vegetable oil > oil | cooking oil, neutral oil, frying oil, salad oil, oil for frying, cooking spray, oil
+  es: aceite vegetal m > aceite m | aceite neutro, aceite de semillas, aceite para freír, aceite de cocina, aceite
   pt: óleo m | óleo vegetal, óleo de cozinha, óleo alimentar, óleo para fritar
-  fr: huile neutre f > huile f | huile végétale, huile de friture, huile de cuisson
-  de: Pflanzenöl n > Öl n | Speiseöl, neutrales Öl, Bratöl, Frittieröl
+  fr: huile neutre f > huile f | huile végétale, huile de friture, huile de cuisson, huile
+  de: Pflanzenöl n > Öl n | Speiseöl, neutrales Öl, Bratöl, Frittieröl, Distelöl, Öl zum Braten
   it: olio di semi m > olio m | olio vegetale, olio per friggere, olio di semi vari
 sunflower-oil:
   is: oil
@@ -89,7 +89,7 @@ olive-oil:
   contains: []
   staple: true
   en: olive oil > oil | extra virgin olive oil, virgin olive oil, EVOO, light olive oil
-  es: aceite de oliva m > aceite m | aceite de oliva virgen extra, aceite de oliva extra virgen, aceite de oliva virgen, AOVE, aceite de oliva suave
+  es: aceite de oliva m > aceite m | aceite de oliva virgen extra, aceite de oliva extra virgen, aceite de oliva virgen, AOVE, aceite de oliva suave, aceite de orujo, aceite de orujo de oliva
   pt: azeite m | azeite de oliva, azeite extravirgem, azeite extra virgem, azeite de oliva extravirgem, azeite virgem extra, óleo de oliva
   fr: huile d'olive f > huile f | huile d'olive vierge extra, huile d'olive extra vierge
   de: Olivenöl n > Öl n | natives Olivenöl extra, natives Olivenöl, Olivenöl extra vergine
@@ -161,11 +161,11 @@ butter:
   contains: [milk]
   soldAs: [lactoseFree, vegan]
   cupG: 227
-  en: butter | unsalted butter, salted butter, sweet cream butter, slightly salted butter
+  en: butter | unsalted butter, salted butter, sweet cream butter, slightly salted butter, Lurpak, Kerrygold, dairy butter
   es: mantequilla f | mantequilla sin sal, mantequilla con sal
   es-AR: manteca f | manteca sin sal
-  pt: manteiga f | manteiga sem sal, manteiga com sal
-  fr: beurre m | beurre doux, beurre demi-sel, beurre salé, beurre non salé, beurre pommade
+  pt: manteiga f | manteiga sem sal, manteiga com sal, manteiga dos Açores
+  fr: beurre m | beurre doux, beurre demi-sel, beurre salé, beurre non salé, beurre pommade, beurre de baratte
   de: Butter f | Süßrahmbutter, Sauerrahmbutter, Markenbutter, Teebutter, gesalzene Butter, ungesalzene Butter, Anke, Kochbutter
   it: burro m | burro salato, burro non salato
 margarine:
@@ -173,11 +173,11 @@ margarine:
   contains: []
   maybe: [milk]
   cupG: 227
-  en: margarine | marge, baking spread, vegetable spread, sunflower spread
-  es: margarina f | margarina vegetal
-  pt: margarina f | margarina sem sal, margarina culinária
+  en: margarine | marge, baking spread, vegetable spread, sunflower spread, Flora, Stork
+  es: margarina f | margarina vegetal, Tulipán
+  pt: margarina f | margarina sem sal, margarina culinária, Qualy, Doriana, Becel, Vaqueiro, creme vegetal para barrar
   fr: margarine f | margarine végétale
-  de: Margarine f ^Margarine | Pflanzenmargarine, Backmargarine
+  de: Margarine f ^Margarine | Pflanzenmargarine, Backmargarine, Rama, Sanella, Lätta, Alsan
   it: margarina f | margarina vegetale
 ghee:
   contains: [milk]
@@ -213,17 +213,18 @@ lard:
   contains: [meat]
   twin: { vegetarian: shortening }
   cupG: 205
-  en: lard | pork lard, rendered pork fat
-  es: manteca de cerdo f > manteca f | manteca de puerco, manteca de chancho
+  en: lard | pork lard, rendered pork fat, pork fat, bacon fat, bacon grease, bacon drippings
+  es: manteca de cerdo f > manteca f | manteca de puerco, manteca de chancho, manteca
   es-AR: grasa de cerdo f
-  pt: banha f | banha de porco
-  fr: saindoux m | graisse de porc
-  de: Schweineschmalz n > Schmalz n
+  pt: banha f | banha de porco, gordura de porco
+  fr: saindoux m | graisse de porc, gras de porc
+  de: Schweineschmalz n > Schmalz n | Griebenschmalz, Schweinefett
   it: strutto m | sugna
 suet:
   contains: [meat]
   maybe: [gluten]
   cupG: 120
+  soldAs: [vegetarian]
   en: suet | beef suet, shredded suet
   es: sebo de vaca m > sebo m
   pt: sebo bovino m > sebo m
@@ -260,3 +261,28 @@ goose-fat:
   fr: graisse d'oie f
   de: Gänseschmalz n | Gänsefett
   it: grasso d'oca m
+chicken-fat:
+  contains: [meat]
+  twin: { vegetarian: oil }
+  en: chicken fat | schmaltz
+  es: grasa de pollo f
+  pt: gordura de frango f | gordura de galinha
+  fr: graisse de poulet f | graisse de volaille
+  de: Hühnerfett n | Hühnerschmalz
+  it: grasso di pollo m
+chilli-oil:
+  contains: []
+  en: chilli oil | chili oil
+  es: aceite de chile m | aceite picante, aceite de guindilla
+  pt: óleo de pimenta m | azeite picante
+  fr: huile pimentée f | huile piquante
+  de: Chiliöl n
+  it: olio al peperoncino m | olio piccante
+hazelnut-oil:
+  contains: []
+  en: hazelnut oil
+  es: aceite de avellana m
+  pt: óleo de avelã m
+  fr: huile de noisette f
+  de: Haselnussöl n
+  it: olio di nocciola m

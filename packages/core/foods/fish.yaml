@@ -13,13 +13,13 @@ white-fish:
   alike: true
   pieceG: 150
   safety: cook
-  en: white fish fillet/white fish fillets > fish | white fish, fish fillet, firm white fish, whitefish
-  es: filete de pescado blanco/filetes de pescado blanco m > pescado m | pescado blanco, filete de pescado, filetes de pescado
-  pt: filé de peixe branco/filés de peixe branco m > peixe m | peixe branco, filé de peixe, filés de peixe, posta de peixe, postas de peixe
+  en: white fish fillet/white fish fillets > fish | white fish, fish fillet, firm white fish, whitefish, ling, John Dory, gurnard, flathead
+  es: filete de pescado blanco/filetes de pescado blanco m > pescado m | pescado blanco, filete de pescado, filetes de pescado, filete de rosada, pez limón
+  pt: filé de peixe branco/filés de peixe branco m > peixe m | peixe branco, filé de peixe, filés de peixe, posta de peixe, postas de peixe, maruca, peixe-espada, peixe-espada preto, namorado, tambaqui, pirarucu
   pt-PT: filete de peixe branco/filetes de peixe branco m > peixe m | filetes de peixe
-  fr: filet de poisson blanc/filets de poisson blanc m > poisson m | poisson blanc, filet de poisson, filets de poisson
-  de: weißes Fischfilet/weiße Fischfilets n > Fisch m | Fischfilet, Weißfisch, weißer Fisch, Weißfischfilet
-  it: filetto di pesce bianco/filetti di pesce bianco m > pesce m | pesce bianco, filetto di pesce, filetti di pesce
+  fr: filet de poisson blanc/filets de poisson blanc m > poisson m | poisson blanc, filet de poisson, filets de poisson, lieu, dos de lieu, lingue, julienne de poisson, saint-pierre
+  de: weißes Fischfilet/weiße Fischfilets n > Fisch m | Fischfilet, Weißfisch, weißer Fisch, Weißfischfilet, Hecht, Felchen, Lengfisch
+  it: filetto di pesce bianco/filetti di pesce bianco m > pesce m | pesce bianco, filetto di pesce, filetti di pesce, gallinella, ricciola, cefalo, pesce San Pietro
 cod:
   is: white-fish
   contains: [fish]
@@ -344,7 +344,8 @@ skate:
 carp:
   contains: [fish]
   safety: cook
-  en: carp/carp | carp fillet
+  pieceG: 1500
+  en: carp | carp fillet
   es: carpa/carpas f
   pt: carpa/carpas f
   fr: carpe/carpes f
@@ -353,6 +354,7 @@ carp:
 eel:
   contains: [fish]
   safety: cook
+  pieceG: 800
   en: eel/eels
   es: anguila/anguilas f
   pt: enguia/enguias f
@@ -363,7 +365,7 @@ salmon:
   contains: [fish]
   pieceG: 140
   safety: cook
-  en: salmon fillet/salmon fillets > salmon | salmon, salmon steak, side of salmon, wild salmon, sockeye salmon, Atlantic salmon
+  en: salmon fillet/salmon fillets > salmon | salmon, salmon steak, side of salmon, wild salmon, sockeye salmon, Atlantic salmon, salmon fillets skin on, skin-on salmon fillets
   es: lomo de salmón/lomos de salmón m > salmón m | salmón, rodajas de salmón, suprema de salmón
   es-419: filete de salmón/filetes de salmón m > salmón m
   pt: filé de salmão/filés de salmão m > salmão m | salmão, posta de salmão, postas de salmão
@@ -481,12 +483,12 @@ whitebait:
 fish-bone:
   contains: [fish]
   safety: cook
-  en: fish bones p > bones p | fish heads, fish trimmings, fish frames
-  es: espinas de pescado fp > espinas fp | cabeza de pescado, morralla, pescado de roca
-  pt: espinhas de peixe fp > espinhas fp | cabeça de peixe, carcaça de peixe
-  fr: arêtes de poisson fp > arêtes fp | parures de poisson, têtes de poisson
-  de: Fischkarkasse/Fischkarkassen f > Karkasse/Karkassen f | Fischgräten, Fischabschnitte
-  it: lische di pesce fp > lische fp | teste di pesce, scarti di pesce
+  en: fish bones p | fish heads, fish trimmings, fish frames
+  es: espinas de pescado fp | cabeza de pescado, morralla, pescado de roca
+  pt: espinhas de peixe fp | cabeça de peixe, carcaça de peixe
+  fr: arêtes de poisson fp | parures de poisson, têtes de poisson
+  de: Fischkarkasse/Fischkarkassen f | Fischgräten, Fischabschnitte
+  it: lische di pesce fp | teste di pesce, scarti di pesce
 smoked-salmon:
   contains: [fish]
   pieceG: 25
@@ -523,7 +525,7 @@ smoked-haddock:
   pieceG: 150
   safety: cook
   en: smoked haddock > haddock | smoked haddock fillet, finnan haddie, smoked cod
-  es: eglefino ahumado m > pescado m
+  es: eglefino ahumado m > pescado m | bacalao ahumado
   pt: hadoque defumado m > hadoque m | haddock defumado
   pt-PT: arinca fumada f > arinca f
   fr: haddock m | églefin fumé
@@ -546,7 +548,7 @@ pickled-herring:
   es: arenque marinado/arenques marinados m > arenque/arenques m | arenques en vinagre
   pt: arenque em conserva/arenques em conserva m > arenque/arenques m | rollmops
   fr: hareng mariné/harengs marinés m > hareng/harengs m | rollmops, maatjes
-  de: Matjesfilet/Matjesfilets n > Matjes m | Matjes, Bismarckhering, Rollmops, Heringsfilet, Salzhering, eingelegter Hering
+  de: Matjesfilet/Matjesfilets n > Matjes m | Matjes, Bismarckhering, Rollmops, Heringsfilet, Salzhering, eingelegter Hering, Brathering
   it: aringa marinata/aringhe marinate f > aringa/aringhe f
 salt-cod:
   contains: [fish]
@@ -559,17 +561,16 @@ salt-cod:
   it: baccalà m | baccalà dissalato, baccalà ammollato, stoccafisso, merluzzo salato
 tuna:
   contains: [fish]
-  cupG: 155
-  en: tinned tuna > tuna | tuna, tuna fish, tuna in oil, tuna in brine, tuna in water, tuna chunks, tuna in olive oil, albacore tuna
+  en: tinned tuna > tuna | tuna, tuna fish, tuna in oil, tuna in brine, tuna in water, tuna chunks, tuna in olive oil, albacore tuna, tuna in spring water, tuna in sunflower oil
   en-US: canned tuna > tuna
   en-AU: canned tuna > tuna
-  es: atún en lata m > atún m | atún, atún en conserva, atún en aceite, atún al natural, atún claro, bonito del norte, bonito, atún en agua, atún enlatado, ventresca
-  pt: atum em lata m > atum m | atum, atum em conserva, atum sólido, atum ralado, atum em óleo, atum ao natural, atum enlatado
-  fr: thon en boîte m > thon m | thon, thon au naturel, thon à l'huile, miettes de thon
+  es: atún en lata m > atún m | atún, atún en conserva, atún en aceite, atún al natural, atún claro, bonito del norte, bonito, atún en agua, atún enlatado, ventresca, atún en aceite de oliva, atún en aceite de girasol, atún en escabeche
+  pt: atum em lata m > atum m | atum, atum em conserva, atum sólido, atum ralado, atum em óleo, atum ao natural, atum enlatado, atum em azeite
+  fr: thon en boîte m > thon m | thon, thon au naturel, thon à l'huile, miettes de thon, thon albacore
   fr-CA: thon en conserve m > thon m
   de: Thunfisch aus der Dose m > Thunfisch m | Thunfisch, Dosenthunfisch, Thunfisch in Öl, Thunfisch im eigenen Saft, Tunfisch
   de-CH: Thon aus der Dose m > Thon m | Thon
-  it: tonno in scatola m > tonno m | tonno, tonno sott'olio, tonno al naturale, tonno all'olio d'oliva
+  it: tonno in scatola m > tonno m | tonno, tonno sott'olio, tonno al naturale, tonno all'olio d'oliva, tonno in olio d'oliva, tonno in olio di oliva
 canned-salmon:
   is: tuna
   contains: [fish]
@@ -608,13 +609,13 @@ sardine:
 anchovy:
   contains: [fish]
   pieceG: 4
-  en: anchovy fillet/anchovy fillets > anchovy/anchovies | anchovy, anchovies, anchovies in oil, salted anchovies, tinned anchovies, canned anchovies
+  en: anchovy fillet/anchovy fillets > anchovy/anchovies | anchovy, anchovies, anchovies in oil, salted anchovies, tinned anchovies, canned anchovies, anchovy paste
   es: filete de anchoa/filetes de anchoa m > anchoa/anchoas f | anchoas, anchoas en aceite, anchoas en salazón, anchoas en lata
   pt: filé de anchova/filés de anchova m > anchova/anchovas f | anchovas, aliche, anchovas em conserva
   pt-PT: filete de anchova/filetes de anchova m > anchova/anchovas f
-  fr: filet d'anchois/filets d'anchois m > anchois/anchois m | anchois, anchois à l'huile, anchois au sel
-  de: Sardellenfilet/Sardellenfilets n > Sardelle/Sardellen f | Sardellen, Anchovis, Sardellen in Öl
-  it: filetto di acciuga/filetti di acciuga m > acciuga/acciughe f | acciuga, acciughe, acciughe sott'olio, alici sott'olio, filetti di alici, acciughe sotto sale, filetti d'acciuga
+  fr: filet d'anchois/filets d'anchois m > anchois/anchois m | anchois, anchois à l'huile, anchois au sel, crème d'anchois
+  de: Sardellenfilet/Sardellenfilets n > Sardelle/Sardellen f | Sardellen, Anchovis, Sardellen in Öl, Sardellenpaste
+  it: filetto di acciuga/filetti di acciuga m > acciuga/acciughe f | acciuga, acciughe, acciughe sott'olio, alici sott'olio, filetti di alici, acciughe sotto sale, filetti d'acciuga, pasta d'acciughe, pasta di acciughe
 marinated-anchovy:
   contains: [fish]
   pieceG: 6
@@ -650,3 +651,20 @@ bottarga:
   fr: poutargue f | boutargue
   de: Bottarga f
   it: bottarga f | bottarga di muggine, bottarga di tonno
+bonito-flakes:
+  contains: [fish]
+  en: bonito flakes p | katsuobushi, dried bonito
+  es: copos de bonito seco mp | katsuobushi, copos de bonito, hojuelas de bonito
+  pt: flocos de bonito mp | katsuobushi
+  fr: bonite séchée f | katsuobushi, flocons de bonite
+  de: Bonitoflocken p | Katsuobushi
+  it: katsuobushi m | fiocchi di bonito, scaglie di tonnetto
+mojama:
+  contains: [fish]
+  sold: [ES, PT]
+  en: mojama
+  es: mojama f | mojama de atún
+  pt: muxama f
+  fr: mojama f
+  de: Mojama f
+  it: mosciame m

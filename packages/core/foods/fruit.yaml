@@ -166,7 +166,6 @@ kumquat:
 apple:
   contains: []
   pieceG: 170
-  cupG: 120
   en: apple/apples | eating apples, dessert apples, red apples, Gala apples, Braeburn, Golden Delicious, Pink Lady, Fuji apples, Honeycrisp, Cox apples
   es: manzana/manzanas f | manzana golden, manzana roja, manzana fuji, manzana gala
   pt: maçã/maçãs f | maçã gala, maçã fuji, maçã vermelha
@@ -177,7 +176,6 @@ tart-apple:
   is: apple
   contains: []
   pieceG: 190
-  cupG: 120
   en: tart apple/tart apples > apple/apples | cooking apples, Bramley apples, Granny Smith, Granny Smith apples, green apples, baking apples
   es: manzana ácida/manzanas ácidas f > manzana/manzanas f | manzana reineta, manzana granny smith
   es-419: manzana verde/manzanas verdes f > manzana/manzanas f
@@ -337,7 +335,7 @@ sour-cherry:
   pt: cereja ácida/cerejas ácidas f
   pt-PT: ginja/ginjas f
   fr: griotte/griottes f | cerises griottes
-  de: Sauerkirsche/Sauerkirschen f ^Sauerkirsch | Schattenmorellen
+  de: Sauerkirsche/Sauerkirschen f ^Sauerkirsch | Schattenmorellen, Sauerkirschen aus dem Glas
   de-AT: Weichsel/Weichseln f
   it: amarena/amarene f | visciole, marasche
 grape:
@@ -352,7 +350,6 @@ grape:
 peach:
   contains: []
   pieceG: 150
-  cupG: 155
   en: peach/peaches | white peaches, yellow peaches, flat peaches
   es: melocotón/melocotones m | paraguayo
   es-419: durazno/duraznos m
@@ -409,7 +406,6 @@ fig:
 rhubarb:
   contains: []
   pieceG: 70
-  cupG: 120
   en: rhubarb | rhubarb stalks, forced rhubarb
   es: ruibarbo m
   pt: ruibarbo m
@@ -419,7 +415,6 @@ rhubarb:
 melon:
   contains: []
   pieceG: 1200
-  cupG: 160
   en: melon/melons | cantaloupe, honeydew, honeydew melon, galia melon, rockmelon, cantaloupe melon
   es: melón/melones m | melón piel de sapo, melón cantalupo, melón galia
   pt: melão/melões m | melão amarelo, meloa, melão cantalupo
@@ -429,7 +424,6 @@ melon:
 watermelon:
   contains: []
   pieceG: 3000
-  cupG: 150
   en: watermelon/watermelons
   es: sandía/sandías f | patilla
   pt: melancia/melancias f
@@ -591,6 +585,7 @@ cherimoya:
 soursop:
   contains: []
   sold: [BR, MX, CO, PE]
+  pieceG: 1000
   en: soursop/soursops
   es: guanábana/guanábanas f | pulpa de guanábana
   pt: graviola/graviolas f | polpa de graviola
@@ -840,3 +835,59 @@ apple-sauce:
   fr: compote de pommes f | compote, compote de pomme, purée de pommes
   de: Apfelmus n | Apfelmark, Apfelkompott, Apfelbrei
   it: purea di mele f | composta di mele, mousse di mela
+prickly-pear:
+  contains: []
+  pieceG: 100
+  en: prickly pear/prickly pears | cactus fruit
+  es: higo chumbo/higos chumbos m
+  es-419: tuna/tunas f
+  pt: figo-da-índia/figos-da-índia m
+  fr: figue de Barbarie/figues de Barbarie f
+  de: Kaktusfeige/Kaktusfeigen f
+  it: fico d'India/fichi d'India m
+loquat:
+  contains: []
+  pieceG: 40
+  en: loquat/loquats
+  es: níspero/nísperos m
+  pt: nêspera/nêsperas f
+  fr: nèfle/nèfles f
+  de: Mispel/Mispeln f
+  it: nespola/nespole f
+star-fruit:
+  contains: []
+  pieceG: 100
+  en: star fruit/star fruits | carambola
+  es: carambola/carambolas f
+  pt: carambola/carambolas f
+  fr: carambole/caramboles f
+  de: Sternfrucht/Sternfrüchte f
+  it: carambola/carambole f
+tamarillo:
+  contains: []
+  pieceG: 80
+  en: tamarillo/tamarillos
+  es: tomate de árbol/tomates de árbol m | tamarillo
+  pt: tamarilho/tamarilhos m
+  fr: tamarillo/tamarillos m
+  de: Tamarillo/Tamarillos f
+  it: tamarillo/tamarillo m
+lulo:
+  contains: []
+  pieceG: 80
+  sold: [CO, EC]
+  en: lulo/lulos
+  es: lulo/lulos m | naranjilla
+  pt: lulo/lulos m
+  fr: narangille/narangilles f
+  de: Lulo/Lulos f
+  it: lulo/lulo m
+acerola:
+  contains: []
+  sold: [BR]
+  en: acerola/acerolas
+  es: acerola/acerolas f
+  pt: acerola/acerolas f | polpa de acerola
+  fr: acérola/acérolas f
+  de: Acerola/Acerolas f
+  it: acerola/acerole f

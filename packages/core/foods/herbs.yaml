@@ -48,7 +48,7 @@ mint:
   es-MX: hierbabuena f
   es-CO: hierbabuena f
   es-PE: hierbabuena f
-  pt: hortelã f | folhas de hortelã, menta, hortelã seca
+  pt: hortelã f | folhas de hortelã, menta, hortelã seca, poejo
   fr: menthe f | feuilles de menthe, menthe séchée, menthe verte
   de: Minze f ^Minz | Pfefferminze, Minzblätter, getrocknete Minze
   it: menta f | foglie di menta, mentuccia, menta secca
@@ -112,11 +112,11 @@ sage:
 oregano:
   contains: []
   en: oregano | dried oregano, Mexican oregano, oregano leaves
-  es: orégano m | orégano seco, orégano molido
+  es: orégano m | orégano seco, orégano molido, orégano en polvo
   pt: orégano m | orégano seco
   pt-PT: orégãos mp | orégão
   fr: origan m | origan séché
-  de: Oregano m | getrockneter Oregano, gerebelter Oregano
+  de: Oregano m | getrockneter Oregano, gerebelter Oregano, Pizzagewürz
   it: origano m | origano secco
 marjoram:
   contains: []
@@ -130,8 +130,8 @@ bay-leaf:
   contains: []
   pieceG: 0.2
   en: bay leaf/bay leaves | bay, dried bay leaves, laurel leaves
-  es: hoja de laurel/hojas de laurel f > laurel m | laurel, laurel seco
-  pt: folha de louro/folhas de louro f > louro m | louro, louro seco
+  es: hoja de laurel/hojas de laurel f > laurel m | laurel, laurel seco, laurel en polvo
+  pt: folha de louro/folhas de louro f > louro m | louro, louro seco, louro em pó
   fr: feuille de laurier/feuilles de laurier f > laurier m | laurier, laurier-sauce, laurier séché
   de: Lorbeerblatt/Lorbeerblätter n ^Lorbeer | Lorbeer, getrocknete Lorbeerblätter
   it: foglia di alloro/foglie di alloro f > alloro m | alloro, foglie d'alloro, lauro, alloro secco

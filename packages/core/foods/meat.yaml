@@ -95,8 +95,8 @@ chicken-breast:
   pieceG: 180
   safety: done
   en: chicken breast/chicken breasts > chicken | chicken fillet, chicken breast fillet, boneless chicken breast, skinless chicken breast, boneless skinless chicken breast, chicken tenders, chicken tenderloins, chicken cutlets, chicken mini fillets, chicken escalope
-  es: pechuga de pollo/pechugas de pollo f > pollo m | pechuga, filete de pollo, filetes de pollo, filetes de pechuga de pollo, solomillos de pollo, suprema de pollo
-  pt: filé de peito de frango/filés de peito de frango m > frango m | peito de frango, peitos de frango, filé de frango, filés de frango, sassami, filezinho de frango
+  es: pechuga de pollo/pechugas de pollo f > pollo m | pechuga, filete de pollo, filetes de pollo, filetes de pechuga de pollo, solomillos de pollo, suprema de pollo, milanesa de pollo, pechuga de pollo sin hueso
+  pt: filé de peito de frango/filés de peito de frango m > frango m | peito de frango, peitos de frango, filé de frango, filés de frango, sassami, filezinho de frango, peito de frango sem osso, bifinhos de frango
   pt-PT: peito de frango/peitos de frango m > frango m | bifes de frango
   fr: blanc de poulet/blancs de poulet m > poulet m | filet de poulet, filets de poulet, escalope de poulet, escalopes de poulet, aiguillettes de poulet, suprême de poulet, blanc de volaille
   fr-CA: poitrine de poulet/poitrines de poulet f > poulet m
@@ -139,14 +139,14 @@ chicken-pieces:
   alike: true
   pieceG: 180
   safety: done
-  en: bone-in chicken piece/bone-in chicken pieces > chicken | chicken pieces, chicken portions, chicken on the bone, bone-in chicken, bone-in chicken thighs, chicken parts
+  en: bone-in chicken piece/bone-in chicken pieces > chicken | chicken pieces, chicken portions, chicken on the bone, bone-in chicken, bone-in chicken thighs, chicken parts, chicken breasts bone-in, bone-in chicken breasts
   es: trozo de pollo con hueso/trozos de pollo con hueso m > pollo m | pollo troceado, pollo con hueso, pollo en trozos
   es-419: presa de pollo/presas de pollo f > pollo m
   es-MX: pieza de pollo/piezas de pollo f > pollo m
   pt: pedaço de frango com osso/pedaços de frango com osso m > frango m | frango em pedaços, frango a passarinho, frango com osso
   fr: morceau de poulet avec os/morceaux de poulet avec os m > poulet m | morceaux de poulet, poulet découpé
   de: Hähnchenteil/Hähnchenteile n > Hähnchen n | Hähnchen mit Knochen
-  de-AT: Hühnerteil/Hühnerteile m > Huhn n ^Hühner
+  de-AT: Hühnerteil/Hühnerteile n > Huhn n ^Hühner
   de-CH: Pouletstück/Pouletstücke n > Poulet n
   it: pezzo di pollo con osso/pezzi di pollo con osso m > pollo m | pollo a pezzi, pollo in pezzi
 chicken-leg:
@@ -156,7 +156,7 @@ chicken-leg:
   safety: done
   en: chicken leg/chicken legs > chicken | chicken leg quarters, chicken quarters
   en-AU: chicken maryland/chicken marylands > chicken
-  es: muslo de pollo/muslos de pollo m > pollo m | cuartos traseros de pollo, cuartos de pollo, traseros de pollo
+  es: muslo de pollo/muslos de pollo m > pollo m | cuartos traseros de pollo, cuartos de pollo, traseros de pollo, muslos
   es-419: pierna de pollo con muslo/piernas de pollo con muslo f > pollo m | pierna y muslo, pernil de pollo
   es-AR: pata muslo/patas muslo f > pollo m
   es-CL: trutro entero/trutros enteros m > pollo m | trutro, trutro de pollo, tuto de pollo
@@ -166,7 +166,7 @@ chicken-leg:
   de: Hähnchenschenkel/Hähnchenschenkel m > Hähnchen n | Hähnchenkeule, Hühnerschenkel, Hühnerbein
   de-AT: Hühnerkeule/Hühnerkeulen f > Huhn n ^Hühner | Hendlhaxerl, Hendlkeule
   de-CH: Pouletschenkel/Pouletschenkel m > Poulet n
-  it: coscia di pollo/cosce di pollo f > pollo m | cosciotti di pollo
+  it: coscia di pollo/cosce di pollo f > pollo m | cosciotti di pollo, cosce
 chicken-drumstick:
   is: chicken-pieces
   contains: [meat]
@@ -177,7 +177,7 @@ chicken-drumstick:
   es-419: pierna de pollo/piernas de pollo f > pollo m
   es-AR: pata de pollo/patas de pollo f > pollo m
   es-CL: trutro largo/trutros largos m > pollo m
-  pt: coxa de frango/coxas de frango f > frango m
+  pt: coxa de frango/coxas de frango f > frango m | coxa
   pt-PT: perninha de frango/perninhas de frango f > frango m
   fr: pilon de poulet/pilons de poulet m > poulet m | pilons
   de: Hähnchenunterkeule/Hähnchenunterkeulen f > Hähnchen n | Hähnchenunterschenkel, Drumsticks
@@ -188,25 +188,25 @@ chicken-wing:
   contains: [meat]
   pieceG: 85
   safety: done
-  en: chicken wing/chicken wings > wing/wings | drumettes, wingettes
-  es: alita de pollo/alitas de pollo f > alita/alitas f | alitas, alas de pollo
-  pt: asa de frango/asas de frango f > asa/asas f | asinha de frango, coxinha da asa, meio da asa, tulipa de frango, drumet
-  fr: aile de poulet/ailes de poulet f > aile/ailes f | ailerons de poulet, manchons de poulet
+  en: chicken wing/chicken wings | drumettes, wingettes, wings
+  es: alita de pollo/alitas de pollo f | alitas, alas de pollo
+  pt: asa de frango/asas de frango f | asinha de frango, coxinha da asa, meio da asa, tulipa de frango, drumet
+  fr: aile de poulet/ailes de poulet f | ailerons de poulet, manchons de poulet
   de: Hähnchenflügel/Hähnchenflügel m | Chicken Wings, Hühnerflügel
   de-CH: Pouletflügeli/Pouletflügeli n
-  it: aletta di pollo/alette di pollo f > aletta/alette f | ali di pollo
+  it: aletta di pollo/alette di pollo f | ali di pollo
 whole-chicken:
   contains: [meat]
   pieceG: 1600
   safety: done
-  en: whole chicken/whole chickens > chicken | roasting chicken, fryer chicken, spatchcock chicken
-  es: pollo entero/pollos enteros m > pollo m | pollo de corral, pollo campero
-  pt: frango inteiro/frangos inteiros m > frango m | frango caipira, frango do campo
-  fr: poulet entier/poulets entiers m > poulet m | poulet fermier, poulet à rôtir
-  de: ganzes Hähnchen/ganze Hähnchen n > Hähnchen n | ganzes Huhn, Poularde, Maishähnchen
+  en: whole chicken/whole chickens > chicken | roasting chicken, fryer chicken, spatchcock chicken, capon
+  es: pollo entero/pollos enteros m > pollo m | pollo de corral, pollo campero, capón
+  pt: frango inteiro/frangos inteiros m > frango m | frango caipira, frango do campo, capão
+  fr: poulet entier/poulets entiers m > poulet m | poulet fermier, poulet à rôtir, chapon
+  de: ganzes Hähnchen/ganze Hähnchen n > Hähnchen n | ganzes Huhn, Poularde, Maishähnchen, Kapaun
   de-AT: ganzes Huhn/ganze Hühner n > Huhn n ^Hühner
   de-CH: ganzes Poulet/ganze Poulets n > Poulet n
-  it: pollo intero/polli interi m > pollo m | pollo ruspante
+  it: pollo intero/polli interi m > pollo m | pollo ruspante, cappone
 stewing-hen:
   contains: [meat]
   pieceG: 1800
@@ -235,7 +235,7 @@ poussin:
 cooked-chicken:
   contains: [meat]
   cupG: 140
-  en: cooked chicken > chicken | leftover chicken, roast chicken, rotisserie chicken, shredded chicken, pulled chicken, leftover roast chicken, cooked chicken breast
+  en: cooked chicken > chicken | leftover chicken, roast chicken, rotisserie chicken, shredded chicken, pulled chicken, leftover roast chicken, cooked chicken breast, smoked chicken
   es: pollo cocido m > pollo m | pollo asado, sobras de pollo, restos de pollo, pollo desmenuzado, pollo deshebrado, pollo rostizado
   pt: frango cozido m > frango m | frango desfiado, frango assado, sobras de frango
   fr: poulet cuit m > poulet m | poulet rôti, restes de poulet, reste de poulet, poulet effiloché
@@ -362,47 +362,47 @@ ground-meat:
   safety: done
   en: mince | minced meat
   en-US: ground meat > meat
-  es: carne picada f > carne f
+  es: carne picada f > carne f | carne para hamburguesa, carne de hamburguesa
   es-419: carne molida f > carne f
   es-AR: carne picada f > carne f
-  pt: carne moída f > carne f
+  pt: carne moída f > carne f | carne de hambúrguer
   pt-PT: carne picada f > carne f
   fr: viande hachée f > viande f
   de: Hackfleisch n | Hack, Gehacktes
   de-AT: Faschiertes n
-  it: carne macinata f > carne f | macinato, carne trita, carne tritata
+  it: carne macinata f > carne f | macinato, carne trita, carne tritata, macinato di carne, trito di carne
 ground-beef:
   is: ground-meat
   contains: [meat]
   safety: done
   en: beef mince > mince | minced beef, lean beef mince, steak mince, lean mince
   en-US: ground beef > beef | hamburger meat, ground chuck, lean ground beef, ground sirloin
-  es: carne picada de ternera f > carne f | ternera picada, carne picada de vacuno
+  es: carne picada de ternera f > carne f | ternera picada, carne picada de vacuno, carne de ternera picada, carne de vacuno picada, carne de res molida, carne de vaca picada, carne de vacuno molida, picadillo de res
   es-419: carne molida de res f > carne f | molida de res, res molida
   es-AR: carne picada de vaca f > carne f | picada especial
   es-CL: carne molida de vacuno f > carne f
-  pt: carne bovina moída f > carne f | patinho moído, acém moído, carne moída bovina
+  pt: carne bovina moída f > carne f | patinho moído, acém moído, carne moída bovina, carne de boi moída, carne moída de boi, carne moída de patinho, carne de vaca moída
   pt-PT: carne de vaca picada f > carne f | carne picada de vaca, carne picada de novilho
-  fr: bœuf haché m > viande f | viande hachée de bœuf, steak haché, steaks hachés, haché de bœuf
-  de: Rinderhackfleisch n > Hackfleisch n | Rinderhack, Rindergehacktes, Hackfleisch vom Rind
+  fr: bœuf haché m > viande f | viande hachée de bœuf, steak haché, steaks hachés, haché de bœuf, viande de bœuf hachée
+  de: Rinderhackfleisch n > Hackfleisch n | Rinderhack, Rindergehacktes, Hackfleisch vom Rind, Rindertatar, Beefhack, gehacktes Rindfleisch, Rindfleisch gehackt
   de-AT: Rinderfaschiertes n > Faschiertes n
   de-CH: Rindshackfleisch n > Hackfleisch n
-  it: macinato di manzo m > carne f | carne macinata di manzo, manzo macinato, macinato di bovino, trita di manzo
+  it: macinato di manzo m > carne f | carne macinata di manzo, manzo macinato, macinato di bovino, trita di manzo, carne di manzo macinata, carne di manzo tritata, carne bovina macinata, carne trita di manzo, macinato scelto, manzo tritato
 ground-pork:
   is: ground-meat
   contains: [meat]
   safety: done
   en: pork mince > mince | minced pork
   en-US: ground pork > pork
-  es: carne picada de cerdo f > carne f | cerdo picado
+  es: carne picada de cerdo f > carne f | cerdo picado, carne de cerdo picada, carne de cerdo molida, carne de puerco molida
   es-419: carne molida de cerdo f > carne f | cerdo molido, molida de cerdo, carne molida de puerco
   es-AR: carne picada de cerdo f > carne f
-  pt: carne de porco moída f > carne f | carne suína moída, pernil moído
+  pt: carne de porco moída f > carne f | carne suína moída, pernil moído, carne moída de porco, carne moída suína, porco moído
   pt-PT: carne de porco picada f > carne f | carne picada de porco
-  fr: porc haché m > viande f | viande hachée de porc, haché de porc
-  de: Schweinehackfleisch n > Hackfleisch n | Schweinehack, Mett, Schweinemett, Hackepeter
+  fr: porc haché m > viande f | viande hachée de porc, haché de porc, viande de porc hachée
+  de: Schweinehackfleisch n > Hackfleisch n | Schweinehack, Mett, Schweinemett, Hackepeter, Hackfleisch vom Schwein, gehacktes Schweinefleisch, Schweinegehacktes
   de-AT: Schweinsfaschiertes n > Faschiertes n
-  it: macinato di maiale m > carne f | carne macinata di maiale, maiale macinato, macinato di suino
+  it: macinato di maiale m > carne f | carne macinata di maiale, maiale macinato, macinato di suino, carne di maiale macinata, carne di maiale tritata, carne di suino macinata, carne trita di maiale, maiale tritato
 ground-mixed:
   is: ground-meat
   contains: [meat]
@@ -426,56 +426,56 @@ ground-veal:
   en-US: ground veal > veal
   es: carne picada de ternera blanca f > carne f
   es-419: carne molida de ternera f > carne f
-  pt: vitela moída f > carne f
+  pt: vitela moída f > carne f | carne de vitela picada, carne de vitela moída
   pt-PT: vitela picada f > carne f
-  fr: veau haché m > viande f | haché de veau, viande hachée de veau
-  de: Kalbshackfleisch n > Hackfleisch n | Kalbshack
+  fr: veau haché m > viande f | haché de veau, viande hachée de veau, viande de veau hachée
+  de: Kalbshackfleisch n > Hackfleisch n | Kalbshack, Hackfleisch vom Kalb
   de-AT: Kalbsfaschiertes n > Faschiertes n
-  it: macinato di vitello m > carne f | carne macinata di vitello, vitello macinato
+  it: macinato di vitello m > carne f | carne macinata di vitello, vitello macinato, carne di vitello macinata
 ground-lamb:
   contains: [meat]
   safety: done
   en: lamb mince > lamb | minced lamb, mutton mince
   en-US: ground lamb > lamb
-  es: carne picada de cordero f > carne f | cordero picado
+  es: carne picada de cordero f > carne f | cordero picado, carne de cordero picada, carne de cordero molida
   es-419: carne molida de cordero f > carne f | cordero molido
   es-AR: carne picada de cordero f > carne f
-  pt: carne de cordeiro moída f > carne f | cordeiro moído
+  pt: carne de cordeiro moída f > carne f | cordeiro moído, carne moída de cordeiro
   pt-PT: carne de borrego picada f > carne f | borrego picado
-  fr: agneau haché m > viande f | viande hachée d'agneau, haché d'agneau
-  de: Lammhackfleisch n > Hackfleisch n | Lammhack
+  fr: agneau haché m > viande f | viande hachée d'agneau, haché d'agneau, viande d'agneau hachée
+  de: Lammhackfleisch n > Hackfleisch n | Lammhack, Hackfleisch vom Lamm
   de-AT: Lammfaschiertes n > Faschiertes n
-  it: macinato di agnello m > carne f | agnello macinato, carne macinata di agnello
+  it: macinato di agnello m > carne f | agnello macinato, carne macinata di agnello, carne di agnello macinata
 ground-chicken:
   contains: [meat]
   alike: true
   safety: done
   en: chicken mince > chicken | minced chicken
   en-US: ground chicken > chicken
-  es: carne picada de pollo f > pollo m | pollo picado
+  es: carne picada de pollo f > pollo m | pollo picado, carne de pollo picada, carne de pollo molida
   es-419: carne molida de pollo f > pollo m | pollo molido
   es-AR: carne picada de pollo f > pollo m
-  pt: frango moído m > frango m | carne moída de frango
+  pt: frango moído m > frango m | carne moída de frango, carne de frango moída
   pt-PT: carne de frango picada f > frango m | frango picado
-  fr: poulet haché m > poulet m | haché de poulet, haché de volaille
+  fr: poulet haché m > poulet m | haché de poulet, haché de volaille, viande de poulet hachée, viande hachée de poulet
   de: Hähnchenhackfleisch n > Hackfleisch n | Hähnchenhack, Geflügelhack, Geflügelhackfleisch
   de-AT: Hühnerfaschiertes n > Faschiertes n
   de-CH: Poulethackfleisch n > Hackfleisch n
-  it: macinato di pollo m > pollo m | pollo macinato, carne macinata di pollo
+  it: macinato di pollo m > pollo m | pollo macinato, carne macinata di pollo, carne di pollo macinata
 ground-turkey:
   is: ground-chicken
   contains: [meat]
   safety: done
   en: turkey mince > turkey | minced turkey
   en-US: ground turkey > turkey
-  es: carne picada de pavo f > pavo m | pavo picado
+  es: carne picada de pavo f > pavo m | pavo picado, carne de pavo picada, carne de pavo molida
   es-419: carne molida de pavo f > pavo m | pavo molido
-  pt: peru moído m > peru m
+  pt: peru moído m > peru m | carne de peru moída
   pt-PT: carne de peru picada f > peru m | peru picado
-  fr: dinde hachée f > dinde f | haché de dinde
+  fr: dinde hachée f > dinde f | haché de dinde, viande de dinde hachée
   de: Putenhackfleisch n > Hackfleisch n | Putenhack
   de-AT: Putenfaschiertes n > Faschiertes n
-  it: macinato di tacchino m > tacchino m | tacchino macinato
+  it: macinato di tacchino m > tacchino m | tacchino macinato, carne di tacchino macinata
 stewing-beef:
   contains: [meat]
   alike: true
@@ -486,10 +486,10 @@ stewing-beef:
   es-419: carne de res para guisar f > carne f | carne para guiso
   es-AR: carne para guiso f > carne f
   es-CL: carne de vacuno para guisar f > carne f
-  pt: carne bovina para ensopado f > carne f | carne para panela, carne em cubos, carne de segunda, carne para cozinhar
+  pt: carne bovina para ensopado f > carne f | carne para panela, carne em cubos, carne de segunda, carne para cozinhar, cupim
   pt-PT: carne de vaca para estufar f > carne f | carne para guisar, carne para estufar
-  fr: bœuf à braiser m > bœuf m | bœuf à mijoter, bœuf à bourguignon, viande à bourguignon, viande à pot-au-feu, cubes de bœuf, bœuf à ragoût
-  de: Rindergulasch n > Fleisch n ^Rindfleisch | Gulaschfleisch, Gulasch, Schmorfleisch, Suppenfleisch
+  fr: bœuf à braiser m > bœuf m | bœuf à mijoter, bœuf à bourguignon, viande à bourguignon, viande à pot-au-feu, cubes de bœuf, bœuf à ragoût, pot-au-feu de bœuf
+  de: Rindergulasch n > Fleisch n ^Rindfleisch | Gulaschfleisch, Gulasch, Schmorfleisch, Suppenfleisch, Gulasch halb und halb, gemischtes Gulasch
   de-AT: Gulaschfleisch vom Rind n > Fleisch n ^Rindfleisch
   de-CH: Rindsragout n > Fleisch n ^Rindfleisch | Rindsvoressen, Siedfleisch
   it: manzo per spezzatino m > manzo m | spezzatino di manzo, spezzatino, bocconcini di manzo, carne per spezzatino, polpa di manzo
@@ -550,12 +550,12 @@ beef-brisket:
 beef-short-rib:
   contains: [meat]
   safety: cook
-  en: beef short rib/beef short ribs > rib/ribs | short ribs, beef ribs, flanken
+  en: beef short rib/beef short ribs | short ribs, beef ribs, flanken
   es: costilla de ternera/costillas de ternera f > costilla/costillas f | churrasco de ternera
   es-419: costilla de res/costillas de res f > costilla/costillas f
   es-AR: tira de asado/tiras de asado f > carne f | asado de tira
   es-CL: asado de tira m > carne f
-  pt: costela bovina/costelas bovinas f > costela/costelas f | costela, costela de boi, costela ripa, costela minga
+  pt: costela bovina f > costela f | costela, costela de boi, costela ripa, costela minga
   fr: plat de côtes m > bœuf m | plat de côtes de bœuf, bouts de côtes de bœuf
   de: Querrippe/Querrippen f > Fleisch n ^Rindfleisch | Rinderrippen, Short Ribs, Beinfleisch
   it: biancostato di manzo m > manzo m | biancostato, costine di manzo
@@ -577,7 +577,7 @@ beef-steak:
   pieceG: 220
   safety: cook
   en: beef steak/beef steaks > steak/steaks | steak, frying steak, beef strips, stir-fry beef
-  es: filete de ternera/filetes de ternera m > carne f | bistec de ternera, bistec, tiras de ternera
+  es: filete de ternera/filetes de ternera m > carne f | bistec de ternera, bistec, tiras de ternera, carne para asar
   es-419: bistec de res/bistecs de res m > carne f | bisteces, bisté
   es-AR: bife/bifes m | churrasco
   es-CL: bistec de vacuno/bistecs de vacuno m > carne f
@@ -637,7 +637,7 @@ flank-steak:
   contains: [meat]
   safety: cook
   en: flank steak/flank steaks > steak/steaks | bavette, bavette steak, beef flank
-  es: falda de ternera f > carne f | vacío de ternera
+  es: falda de ternera f > carne f | vacío de ternera, carne para deshebrar, matambre
   es-419: falda de res f > carne f | falda
   es-AR: vacío m > carne f
   es-CO: sobrebarriga f > carne f
@@ -675,7 +675,8 @@ thin-beef-steak:
   safety: cook
   en: thin beef steak/thin beef steaks > steak/steaks | minute steak, sandwich steak, sizzle steak
   en-US: thin round steak/thin round steaks > steak/steaks | round steak, cube steak, top round steak
-  es: filete fino de ternera/filetes finos de ternera m > filete/filetes m | babilla, tapa de ternera
+  es: filete fino de ternera/filetes finos de ternera m > filete/filetes m | babilla, tapa de ternera, milanesa de res
+  es-MX: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m | cecina
   es-419: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m | carne para milanesa, pulpa de res, posta negra, posta rosada
   es-AR: bife de nalga/bifes de nalga m > bife/bifes m | nalga, bola de lomo, cuadrada
   pt: bife de coxão mole/bifes de coxão mole m > bife/bifes m | coxão mole, patinho, bife de patinho, chã de dentro
@@ -704,7 +705,7 @@ beef-fillet:
   de: Rinderfilet n > Fleisch n ^Rindfleisch | Filetsteak, Rinderlende
   de-AT: Rindslungenbraten m > Fleisch n ^Rindfleisch | Lungenbraten
   de-CH: Rindsfilet n > Fleisch n ^Rindfleisch
-  it: filetto di manzo m > filetto m
+  it: filetto di manzo m | filetto
 beef-roast:
   pieceG: 1200
   contains: [meat]
@@ -720,7 +721,7 @@ beef-roast:
   pt: carne bovina para assar f > carne f | lagarto, maminha, coxão duro, carne para assar
   pt-PT: carne de vaca para assar f > carne f | rabadilha
   fr: rôti de bœuf/rôtis de bœuf m > rôti/rôtis m | rosbif, bœuf à rôtir
-  de: Rinderbraten/Rinderbraten m > Fleisch n ^Rindfleisch | Roastbeef, Tafelspitz, Rinderschmorbraten, Rinderkeule, Rindsbraten
+  de: Rinderbraten/Rinderbraten m > Fleisch n ^Rindfleisch | Roastbeef, Tafelspitz, Rinderschmorbraten, Rinderkeule, Rindsbraten, Sauerbraten
   it: manzo per arrosto m > carne f | arrosto di manzo, girello di manzo, girello, magatello, noce di manzo
 picanha:
   is: beef-steak
@@ -738,7 +739,7 @@ picanha:
 cooked-beef:
   contains: [meat]
   cupG: 140
-  en: cooked beef > beef | leftover beef, roast beef, leftover roast beef, shredded beef
+  en: cooked beef > beef | leftover beef, roast beef, leftover roast beef, shredded beef, leftover steak
   es: ternera cocida f > carne f | sobras de carne, carne del cocido, carne mechada, rosbif
   es-419: carne de res cocida f > carne f | carne deshebrada, carne desmechada
   pt: carne cozida f > carne f | sobras de carne, carne desfiada, carne assada, rosbife
@@ -751,11 +752,11 @@ veal-escalope:
   safety: cook
   en: veal escalope/veal escalopes > veal | veal schnitzel, veal steak
   en-US: veal cutlet/veal cutlets > veal | veal scallopini
-  es: escalope de ternera/escalopes de ternera m > escalope/escalopes m | escalopines de ternera, escalopines
-  pt: escalope de vitela/escalopes de vitela m > escalope/escalopes m | bife de vitela, bifes de vitela
-  fr: escalope de veau/escalopes de veau f > escalope/escalopes f | émincé de veau
-  de: Kalbsschnitzel/Kalbsschnitzel n > Schnitzel/Schnitzel n | Kalbsgeschnetzeltes, Kalbsplätzli
-  it: fettina di vitello/fettine di vitello f > fettina/fettine f | scaloppine di vitello, scaloppine, fesa di vitello
+  es: escalope de ternera/escalopes de ternera m | escalopines de ternera, escalopines
+  pt: escalope de vitela/escalopes de vitela m | bife de vitela, bifes de vitela
+  fr: escalope de veau/escalopes de veau f | émincé de veau
+  de: Kalbsschnitzel/Kalbsschnitzel n | Kalbsgeschnetzeltes, Kalbsplätzli
+  it: fettina di vitello/fettine di vitello f | scaloppine di vitello, scaloppine, fesa di vitello
 stewing-veal:
   contains: [meat]
   safety: cook
@@ -764,7 +765,7 @@ stewing-veal:
   es: ternera blanca para guisar f > ternera f
   pt: vitela para ensopado f > vitela f | vitela em cubos
   pt-PT: vitela para estufar f > vitela f
-  fr: sauté de veau m > veau m | épaule de veau, veau pour blanquette, tendron de veau, collier de veau
+  fr: sauté de veau m > veau m | épaule de veau, veau pour blanquette, tendron de veau, collier de veau, poitrine de veau
   de: Kalbsgulasch n > Fleisch n ^Kalbs | Kalbsschulter, Kalbsragout, Kalbsvoressen
   it: vitello per spezzatino m > vitello m | spezzatino di vitello, bocconcini di vitello, spalla di vitello
 veal-roast:
@@ -782,12 +783,12 @@ veal-chop:
   contains: [meat]
   pieceG: 250
   safety: cook
-  en: veal chop/veal chops > chop/chops
-  es: chuleta de ternera blanca/chuletas de ternera blanca f > chuleta/chuletas f
-  pt: costeleta de vitela/costeletas de vitela f > costeleta/costeletas f
+  en: veal chop/veal chops
+  es: chuleta de ternera blanca/chuletas de ternera blanca f
+  pt: costeleta de vitela/costeletas de vitela f
   fr: côte de veau/côtes de veau f
-  de: Kalbskotelett/Kalbskoteletts n > Kotelett/Koteletts n
-  it: costoletta di vitello/costolette di vitello f > costoletta/costolette f | nodino di vitello, nodini di vitello
+  de: Kalbskotelett/Kalbskoteletts n
+  it: costoletta di vitello/costolette di vitello f | nodino di vitello, nodini di vitello, lombata di vitello
 veal-shank:
   contains: [meat]
   pieceG: 300
@@ -803,20 +804,20 @@ pork-chop:
   contains: [meat]
   pieceG: 200
   safety: done
-  en: pork chop/pork chops > chop/chops | pork loin chop, bone-in pork chop, boneless pork chop
-  es: chuleta de cerdo/chuletas de cerdo f > chuleta/chuletas f | chuletas, chuletas de lomo, chuleta de puerco, chuleta de chancho
-  es-AR: costeleta de cerdo/costeletas de cerdo f > costeleta/costeletas f | costillitas de cerdo
-  pt: bisteca de porco/bistecas de porco f > bisteca/bistecas f | bisteca, bisteca suína, carré suíno
-  pt-PT: costeleta de porco/costeletas de porco f > costeleta/costeletas f | costeletas
+  en: pork chop/pork chops | pork loin chop, bone-in pork chop, boneless pork chop, chops
+  es: chuleta de cerdo/chuletas de cerdo f | chuletas, chuletas de lomo, chuleta de puerco, chuleta de chancho
+  es-AR: costeleta de cerdo/costeletas de cerdo f | costillitas de cerdo
+  pt: bisteca de porco/bistecas de porco f | bisteca, bisteca suína, carré suíno
+  pt-PT: costeleta de porco/costeletas de porco f | costeletas
   fr: côte de porc/côtes de porc f
-  fr-CA: côtelette de porc/côtelettes de porc f > côtelette/côtelettes f
-  de: Schweinekotelett/Schweinekoteletts n > Kotelett/Koteletts n | Kotelett, Stielkotelett, Schweinskotelett
-  it: braciola di maiale/braciole di maiale f > braciola/braciole f | braciole, costolette di maiale
+  fr-CA: côtelette de porc/côtelettes de porc f
+  de: Schweinekotelett/Schweinekoteletts n | Kotelett, Stielkotelett, Schweinskotelett, Koteletts vom Schwein
+  it: braciola di maiale/braciole di maiale f | braciole, costolette di maiale
 pork-loin:
   contains: [meat]
   safety: done
   en: pork loin > pork | pork loin joint, pork roast, pork loin roast, pork joint, loin of pork
-  es: lomo de cerdo m > lomo m | cinta de lomo, lomo, lomo de puerco, lomo de chancho
+  es: lomo de cerdo m > lomo m | cinta de lomo, lomo, lomo de puerco, lomo de chancho, lomo adobado, cinta de lomo adobada
   es-AR: carré de cerdo m > cerdo m
   pt: lombo de porco m > lombo m | lombo, lombo suíno
   fr: rôti de porc m > porc m | filet de porc, carré de porc
@@ -831,15 +832,15 @@ pork-escalope:
   safety: done
   en: pork escalope/pork escalopes > pork | pork steak, pork loin steak, pork strips
   en-US: pork cutlet/pork cutlets > pork
-  es: filete de cerdo/filetes de cerdo m > filete/filetes m | filetes de lomo, escalope de cerdo
-  es-419: bistec de cerdo/bistecs de cerdo m > bistec/bistecs m
-  pt: bife de porco/bifes de porco m > bife/bifes m | bife de lombo, bife de pernil
-  pt-PT: febra de porco/febras de porco f > febra/febras f | febras, bifanas, fêveras
-  fr: escalope de porc/escalopes de porc f > escalope/escalopes f | émincé de porc, grillade de porc
-  de: Schweineschnitzel/Schweineschnitzel n > Schnitzel/Schnitzel n | Schnitzel, Schnitzelfleisch, Minutensteak, Schweinesteak, Schweinegeschnetzeltes
-  de-AT: Schweinsschnitzel/Schweinsschnitzel n > Schnitzel/Schnitzel n
-  de-CH: Schweinsplätzli/Schweinsplätzli n > Plätzli/Plätzli n
-  it: fettina di maiale/fettine di maiale f > fettina/fettine f | fettine di lonza, straccetti di maiale
+  es: filete de cerdo/filetes de cerdo m | filetes de lomo, escalope de cerdo
+  es-419: bistec de cerdo/bistecs de cerdo m
+  pt: bife de porco/bifes de porco m | bife de lombo, bife de pernil
+  pt-PT: febra de porco/febras de porco f | febras, bifanas, fêveras
+  fr: escalope de porc/escalopes de porc f | émincé de porc, grillade de porc
+  de: Schweineschnitzel/Schweineschnitzel n | Schnitzel, Schnitzelfleisch, Minutensteak, Schweinesteak, Schweinegeschnetzeltes, Gyrosfleisch
+  de-AT: Schweinsschnitzel/Schweinsschnitzel n
+  de-CH: Schweinsplätzli/Schweinsplätzli n
+  it: fettina di maiale/fettine di maiale f | fettine di lonza, straccetti di maiale
 pork-tenderloin:
   contains: [meat]
   pieceG: 450
@@ -856,7 +857,7 @@ pork-tenderloin:
   de: Schweinefilet/Schweinefilets n > Fleisch n ^Schweine | Schweinelende, Schweinemedaillons, Schweinelendchen
   de-AT: Schweinslungenbraten/Schweinslungenbraten m > Fleisch n ^Schweins
   de-CH: Schweinsfilet/Schweinsfilets n > Fleisch n ^Schweins
-  it: filetto di maiale/filetti di maiale m > filetto m | filetto di suino
+  it: filetto di maiale/filetti di maiale m | filetto di suino
 pork-shoulder:
   contains: [meat]
   alike: true
@@ -874,9 +875,9 @@ pork-neck:
   contains: [meat]
   safety: done
   en: pork neck > pork | pork collar, pork shoulder steak, pork scotch fillet
-  es: aguja de cerdo f > cerdo m | cabecero de lomo, presa ibérica
+  es: aguja de cerdo f > cerdo m | cabecero de lomo, presa ibérica, secreto ibérico, pluma ibérica, secreto de cerdo, chuletas de aguja
   es-AR: bondiola de cerdo f > bondiola f | bondiola
-  pt: copa-lombo f > carne f | sobrepaleta
+  pt: copa-lombo f > carne f | sobrepaleta, secretos de porco
   pt-PT: cachaço de porco m > carne f | cachaço
   fr: échine de porc f > porc m | échine
   de: Schweinenacken m > Fleisch n ^Schweine | Schweinekamm, Nackensteak, Nackenbraten, Schweinehals
@@ -889,7 +890,7 @@ pork-leg:
   safety: done
   en: pork leg > pork | leg of pork, pork leg joint
   es: pierna de cerdo f > cerdo m | pernil, pernil de cerdo, pulpa de cerdo, pierna de puerco
-  pt: pernil de porco m > pernil m | pernil, pernil suíno
+  pt: pernil de porco m > pernil m | pernil, pernil suíno, carne de leitão
   pt-PT: perna de porco f > carne f
   fr: rouelle de porc f > porc m | cuisse de porc
   de: Schweinekeule f > Fleisch n ^Schweine | Schinkenbraten, Schweinsschlögel
@@ -909,15 +910,15 @@ pork-belly:
 pork-rib:
   contains: [meat]
   safety: done
-  en: pork rib/pork ribs > rib/ribs | ribs, spare ribs, spareribs, baby back ribs, rack of ribs
-  es: costilla de cerdo/costillas de cerdo f > costilla/costillas f | costillas, costillar de cerdo, costillas de puerco
-  es-AR: pechito de cerdo m > cerdo m
-  pt: costelinha de porco/costelinhas de porco f > costelinha/costelinhas f | costelinha, costela suína, costela de porco, costelinha suína
+  en: pork rib/pork ribs | ribs, spare ribs, spareribs, baby back ribs, rack of ribs
+  es: costilla de cerdo/costillas de cerdo f | costillas, costillar de cerdo, costillas de puerco
+  es-AR: pechito de cerdo m
+  pt: costelinha de porco/costelinhas de porco f | costelinha, costela suína, costela de porco, costelinha suína
   pt-PT: entrecosto m | piano de porco
-  fr: travers de porc/travers de porc m > travers/travers m | ribs de porc, coustellous
+  fr: travers de porc/travers de porc m | ribs de porc, coustellous
   fr-CA: côte levée/côtes levées f
-  de: Schweinerippchen/Schweinerippchen n > Rippchen/Rippchen n | Rippchen, Spareribs, Schälrippchen, Ripperl
-  it: costina di maiale/costine di maiale f > costina/costine f | costine, puntine di maiale, spuntature, costolette di suino
+  de: Schweinerippchen/Schweinerippchen n | Rippchen, Spareribs, Schälrippchen, Ripperl
+  it: costina di maiale/costine di maiale f | costine, puntine di maiale, spuntature, costolette di suino
 pork-knuckle:
   contains: [meat]
   pieceG: 900
@@ -1000,13 +1001,13 @@ lamb-chop:
   contains: [meat]
   pieceG: 90
   safety: cook
-  en: lamb chop/lamb chops > chop/chops | lamb cutlets, lamb loin chops, rack of lamb, lamb rack
-  es: chuleta de cordero/chuletas de cordero f > chuleta/chuletas f | chuletillas de cordero, chuletillas, costillas de cordero, carré de cordero
-  pt: costeleta de cordeiro/costeletas de cordeiro f > costeleta/costeletas f | carré de cordeiro
-  pt-PT: costeleta de borrego/costeletas de borrego f > costeleta/costeletas f
-  fr: côtelette d'agneau/côtelettes d'agneau f > côtelette/côtelettes f | côtes d'agneau, côte d'agneau, carré d'agneau
-  de: Lammkotelett/Lammkoteletts n > Kotelett/Koteletts n | Lammkarree, Lammrack
-  it: costoletta di agnello/costolette di agnello f > costoletta/costolette f | costolette d'agnello, carré di agnello
+  en: lamb chop/lamb chops | lamb cutlets, lamb loin chops, rack of lamb, lamb rack
+  es: chuleta de cordero/chuletas de cordero f | chuletillas de cordero, chuletillas, costillas de cordero, carré de cordero
+  pt: costeleta de cordeiro/costeletas de cordeiro f | carré de cordeiro
+  pt-PT: costeleta de borrego/costeletas de borrego f
+  fr: côtelette d'agneau/côtelettes d'agneau f | côtes d'agneau, côte d'agneau, carré d'agneau, côtelettes
+  de: Lammkotelett/Lammkoteletts n | Lammkarree, Lammrack
+  it: costoletta di agnello/costolette di agnello f | costolette d'agnello, carré di agnello
 lamb-leg:
   contains: [meat]
   pieceG: 2000
@@ -1032,6 +1033,7 @@ lamb-shank:
 lamb-fillet:
   contains: [meat]
   safety: cook
+  pieceG: 250
   en: lamb loin fillet/lamb loin fillets > lamb | lamb fillet, lamb loin, lamb steak
   en-AU: lamb backstrap/lamb backstraps > lamb
   es: lomo de cordero/lomos de cordero m > cordero m
@@ -1081,12 +1083,12 @@ chicken-liver:
   contains: [meat]
   pieceG: 40
   safety: done
-  en: chicken liver/chicken livers > liver/livers
-  es: higadito de pollo/higaditos de pollo m > higadito/higaditos m | hígado de pollo, hígados de pollo, higaditos
-  pt: fígado de frango/fígados de frango m > fígado/fígados m | fígado de galinha
-  fr: foie de volaille/foies de volaille m > foie/foies m | foies de poulet
-  de: Hähnchenleber/Hähnchenlebern f > Leber f | Hühnerleber, Geflügelleber, Pouletleber
-  it: fegatino di pollo/fegatini di pollo m > fegatino/fegatini m | fegatini
+  en: chicken liver/chicken livers
+  es: higadito de pollo/higaditos de pollo m | hígado de pollo, hígados de pollo, higaditos
+  pt: fígado de frango/fígados de frango m | fígado de galinha
+  fr: foie de volaille/foies de volaille m | foies de poulet
+  de: Hähnchenleber/Hähnchenlebern f | Hühnerleber, Geflügelleber, Pouletleber
+  it: fegatino di pollo/fegatini di pollo m | fegatini
 liver:
   contains: [meat]
   alike: true
@@ -1144,23 +1146,23 @@ beef-tongue:
 beef-heart:
   contains: [meat]
   safety: cook
-  en: ox heart > heart
-  en-US: beef heart > heart
-  es: corazón de ternera m > corazón m
-  es-419: corazón de res m > corazón m
-  pt: coração bovino m > coração m | coração de boi
-  fr: cœur de génisse m > cœur m
-  de: Rinderherz n > Herz n
-  it: cuore di manzo m > cuore m
+  en: ox heart
+  en-US: beef heart
+  es: corazón de ternera m
+  es-419: corazón de res m
+  pt: coração bovino m | coração de boi
+  fr: cœur de génisse m
+  de: Rinderherz n
+  it: cuore di manzo m
 chicken-heart:
   contains: [meat]
   safety: done
-  en: chicken heart/chicken hearts > heart/hearts
-  es: corazón de pollo/corazones de pollo m > corazón/corazones m
-  pt: coração de frango/corações de frango m > coração/corações m | coração de galinha, coraçãozinho
-  fr: cœur de poulet/cœurs de poulet m > cœur/cœurs m | cœurs de volaille
-  de: Hühnerherz/Hühnerherzen n > Herz/Herzen n | Hähnchenherzen
-  it: cuore di pollo/cuori di pollo m > cuore/cuori m
+  en: chicken heart/chicken hearts
+  es: corazón de pollo/corazones de pollo m
+  pt: coração de frango/corações de frango m | coração de galinha, coraçãozinho
+  fr: cœur de poulet/cœurs de poulet m | cœurs de volaille
+  de: Hühnerherz/Hühnerherzen n | Hähnchenherzen
+  it: cuore di pollo/cuori di pollo m
 chicken-gizzard:
   contains: [meat]
   safety: done
@@ -1182,13 +1184,13 @@ sweetbread:
 beef-bone:
   contains: [meat]
   safety: cook
-  en: beef bone/beef bones > bone/bones | marrow bones, bone marrow, soup bones, veal bones
-  es: hueso de ternera/huesos de ternera m > hueso/huesos m | hueso de caña, tuétano, hueso de rodilla, huesos para caldo
-  es-419: hueso de res/huesos de res m > hueso/huesos m | caracú
-  pt: osso bovino/ossos bovinos m > osso/ossos m | osso com tutano, tutano, ossos de boi
-  fr: os à moelle/os à moelle m > os/os m | os de bœuf, os de veau
-  de: Rinderknochen/Rinderknochen m > Knochen/Knochen m | Markknochen, Suppenknochen, Kalbsknochen, Markbein
-  it: osso di manzo/ossi di manzo m > osso/ossi m | ossa di manzo, midollo, midollo di bue
+  en: beef bone/beef bones | marrow bones, bone marrow, soup bones, veal bones, bones
+  es: hueso de ternera/huesos de ternera m | hueso de caña, tuétano, hueso de rodilla, huesos para caldo, huesos
+  es-419: hueso de res/huesos de res m | caracú
+  pt: osso bovino/ossos bovinos m | osso com tutano, tutano, ossos de boi, ossos
+  fr: os à moelle/os à moelle m | os de bœuf, os de veau
+  de: Rinderknochen/Rinderknochen m | Markknochen, Suppenknochen, Kalbsknochen, Markbein, Knochen
+  it: osso di manzo/ossi di manzo m | ossa di manzo, midollo, midollo di bue
 chicken-carcass:
   contains: [meat]
   pieceG: 400
@@ -1202,9 +1204,47 @@ chicken-carcass:
 pork-bone:
   contains: [meat]
   safety: done
-  en: pork bone/pork bones > bone/bones | pork neck bones
-  es: hueso de cerdo/huesos de cerdo m > hueso/huesos m | espinazo de cerdo, espinazo
-  pt: osso de porco/ossos de porco m > osso/ossos m | suã
-  fr: os de porc/os de porc m > os/os m
-  de: Schweineknochen/Schweineknochen m > Knochen/Knochen m
-  it: osso di maiale/ossi di maiale m > osso/ossi m | ossa di maiale
+  en: pork bone/pork bones | pork neck bones
+  es: hueso de cerdo/huesos de cerdo m | espinazo de cerdo, espinazo
+  pt: osso de porco/ossos de porco m | suã
+  fr: os de porc/os de porc m
+  de: Schweineknochen/Schweineknochen m
+  it: osso di maiale/ossi di maiale m | ossa di maiale
+burger-patty:
+  contains: [meat]
+  maybe: [gluten, egg, milk]
+  pieceG: 115
+  safety: done
+  en: beef patty/beef patties | beef burgers, beefburgers, beef burger patties, hamburger patties
+  es: hamburguesa de ternera/hamburguesas de ternera f | hamburguesas de res, hamburguesas de vacuno
+  pt: hambúrguer bovino/hambúrgueres bovinos m | hambúrguer de carne, hambúrguer de vaca
+  fr: galette de bœuf/galettes de bœuf f | steak à burger
+  de: Rinderpatty/Rinderpattys n | Rindfleischpatty
+  it: hamburger di manzo/hamburger di manzo m | svizzere
+cooked-pork:
+  contains: [meat]
+  en: cooked pork > pork | roast pork, pulled pork, leftover pork, carnitas
+  es: cerdo asado m > cerdo m | carnitas, cerdo cocido, cerdo desmenuzado
+  pt: carne de porco assada f > carne f | pernil assado, pernil desfiado
+  fr: porc cuit m > porc m | porc effiloché, rôti de porc cuit
+  de: gegartes Schweinefleisch n > Fleisch n ^Schweine | Pulled Pork
+  it: maiale cotto m > maiale m | porchetta
+pigeon:
+  contains: [meat]
+  pieceG: 350
+  safety: done
+  en: pigeon/pigeons | squab, wood pigeon
+  es: pichón/pichones m
+  pt: pombo/pombos m
+  fr: pigeon/pigeons m | pigeonneau
+  de: Taube/Tauben f
+  it: piccione/piccioni m
+snail:
+  contains: [meat]
+  safety: cook
+  en: land snail/land snails | escargots
+  es: caracol de tierra/caracoles de tierra m | caracoles terrestres
+  pt: escargot/escargots m | caracoletas
+  fr: escargot/escargots m
+  de: Weinbergschnecke/Weinbergschnecken f
+  it: lumaca di terra/lumache di terra f | lumache di vigna

@@ -2,18 +2,16 @@ mushroom:
   contains: []
   alike: true
   pieceG: 20
-  cupG: 75
   en: mushroom/mushrooms | button mushrooms, white mushrooms, closed cup mushrooms
   es: champiñón/champiñones m | setas, hongos, champiñón blanco, champis, champiñones de París
   pt: cogumelo/cogumelos m | champignon, cogumelo paris, cogumelos de Paris, cogumelos brancos
   fr: champignon de Paris/champignons de Paris m > champignon/champignons m | champignons, champignons blancs
-  de: Champignon/Champignons m | Pilze, Pilz, weiße Champignons, Schwammerl
-  it: fungo champignon/funghi champignon m > fungo/funghi m | funghi, champignon, prataioli
+  de: Champignon/Champignons m | Pilze, Pilz, weiße Champignons, Schwammerl, Champignons aus der Dose, Champignons aus dem Glas
+  it: fungo champignon/funghi champignon m > fungo/funghi m | funghi, champignon, prataioli, funghi sott'olio
 chestnut-mushroom:
   is: mushroom
   contains: []
   pieceG: 20
-  cupG: 75
   en: chestnut mushroom/chestnut mushrooms > mushroom/mushrooms | brown mushrooms
   en-US: cremini mushroom/cremini mushrooms > mushroom/mushrooms | cremini, baby bella mushrooms, crimini
   en-AU: Swiss brown mushroom/Swiss brown mushrooms > mushroom/mushrooms
@@ -35,7 +33,6 @@ portobello:
 oyster-mushroom:
   is: mushroom
   contains: []
-  cupG: 85
   safety: cook
   en: oyster mushroom/oyster mushrooms > mushroom/mushrooms
   es: seta de ostra/setas de ostra f > seta/setas f | pleurotus
@@ -62,7 +59,6 @@ shiitake:
   is: mushroom
   contains: []
   pieceG: 18
-  cupG: 70
   safety: cook
   en: shiitake mushroom/shiitake mushrooms > mushroom/mushrooms | shiitake, shitake
   es: seta shiitake/setas shiitake f > seta/setas f | shiitake, hongos shiitake
@@ -92,14 +88,13 @@ enoki:
 wild-mushroom:
   is: mushroom
   contains: []
-  cupG: 75
   safety: cook
   en: mixed wild mushrooms p > mushrooms p | wild mushrooms, mixed mushrooms, exotic mushrooms
   es: setas variadas fp > setas fp | setas silvestres, mezcla de setas
   pt: cogumelos variados mp > cogumelos mp | mix de cogumelos, cogumelos silvestres
-  fr: champignons des bois mp > champignons mp | mélange forestier, champignons sauvages
+  fr: champignons des bois mp > champignons mp | mélange forestier, champignons sauvages, trompettes de la mort, pieds de mouton
   de: Waldpilz/Waldpilze m > Pilz/Pilze m | Mischpilze, gemischte Pilze
-  it: funghi misti mp > funghi mp | misto funghi, funghi di bosco
+  it: funghi misti mp > funghi mp | misto funghi, funghi di bosco, chiodini
 porcini:
   is: mushroom
   contains: []

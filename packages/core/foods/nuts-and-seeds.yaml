@@ -8,7 +8,7 @@ nuts:
   pt-PT: frutos secos mp
   fr: fruits à coque mp | mélange de noix, oléagineux
   fr-CA: noix mélangées fp
-  de: gemischte Nüsse p > Nüsse p ^Nuss | Nuss, Nussmischung, Nusskerne, Nussmix
+  de: gemischte Nüsse p > Nüsse p ^Nuss | Nuss, Nussmischung, Nusskerne, Nussmix, Studentenfutter
   it: frutta secca f | frutta a guscio, frutta secca mista
 almond:
   contains: []
@@ -204,10 +204,10 @@ desiccated-coconut:
   en-US: unsweetened shredded coconut > coconut | shredded coconut
   es: coco rallado m > coco m | coco deshidratado
   pt: coco ralado m > coco m | coco ralado seco
-  fr: noix de coco râpée f > noix de coco f | coco râpée, coco râpé, poudre de coco
-  de: Kokosraspel p ^Kokos | Kokosraspeln, Kokosflocken
+  fr: noix de coco râpée f > noix de coco f | coco râpée, coco râpé, poudre de coco, noix de coco en poudre, coco en poudre
+  de: Kokosraspel p ^Kokos | Kokosraspeln, Kokosflocken, Kokos
   de-AT: Kokosette n ^Kokos
-  it: cocco rapè m > cocco m | cocco grattugiato, cocco disidratato, farina di cocco
+  it: cocco rapè m > cocco m | cocco grattugiato, cocco disidratato, farina di cocco, cocco in polvere
 coconut-flake:
   contains: []
   cupG: 60
@@ -220,7 +220,7 @@ coconut-flake:
 peanut-butter:
   contains: []
   cupG: 255
-  en: peanut butter | smooth peanut butter, crunchy peanut butter, creamy peanut butter, natural peanut butter, groundnut paste, peanut paste
+  en: peanut butter | smooth peanut butter, crunchy peanut butter, creamy peanut butter, natural peanut butter, groundnut paste, peanut paste, nut butter
   es: crema de cacahuete f | mantequilla de cacahuete, pasta de cacahuete
   es-419: mantequilla de maní f | crema de maní, pasta de maní
   es-MX: crema de cacahuate f | mantequilla de cacahuate

@@ -88,23 +88,23 @@ plant-yogurt:
   contains: []
   maybe: [gluten]
   cupG: 245
-  en: plant yogurt | plant-based yogurt, vegan yogurt, dairy-free yogurt, soya yogurt, soy yogurt, soya yoghurt, coconut yogurt, oat yogurt
-  es: yogur vegetal m | yogur de soja, yogur de soya, yogur vegano
+  en: plant yogurt | plant-based yogurt, vegan yogurt, dairy-free yogurt, soya yogurt, soy yogurt, soya yoghurt, coconut yogurt, oat yogurt, coconut yoghurt, almond yogurt, almond yoghurt, oat yoghurt, soy yoghurt
+  es: yogur vegetal m | yogur de soja, yogur de soya, yogur vegano, yogur de coco vegetal
   pt: iogurte vegetal m | iogurte de soja, iogurte vegano
   fr: yaourt végétal m | yaourt de soja, yaourt au soja, yaourt au lait de coco
   fr-CA: yogourt végétal m | yogourt de soya
-  de: pflanzlicher Joghurt m | Sojajoghurt, veganer Joghurt, Haferjoghurt, Pflanzenjoghurt, Joghurtalternative
+  de: pflanzlicher Joghurt m | Sojajoghurt, veganer Joghurt, Haferjoghurt, Pflanzenjoghurt, Joghurtalternative, Sojaquark, Kokosjoghurt
   it: yogurt vegetale m | yogurt di soia, yogurt vegano
 vegan-cheese:
   contains: []
   maybe: [gluten]
   cupG: 113
-  en: vegan cheese | dairy-free cheese, plant-based cheese, vegan cheddar, vegan mozzarella
-  es: queso vegano m | queso vegetal
-  pt: queijo vegano m | queijo vegetal
+  en: vegan cheese | dairy-free cheese, plant-based cheese, vegan cheddar, vegan mozzarella, gluten-free vegan cheese
+  es: queso vegano m | queso vegetal, queso vegano sin gluten
+  pt: queijo vegano m | queijo vegetal, queijo vegano sem glúten
   fr: fromage végétal m | fromage vegan, fauxmage, râpé végétal
-  de: veganer Käse m | Käsealternative, veganer Reibekäse
-  it: formaggio vegano m | formaggio vegetale
+  de: veganer Käse m | Käsealternative, veganer Reibekäse, glutenfreier veganer Käse
+  it: formaggio vegano m | formaggio vegetale, formaggio vegano senza glutine
 coconut-milk:
   contains: []
   en: coconut milk | tinned coconut milk, canned coconut milk, full-fat coconut milk, light coconut milk
@@ -115,18 +115,17 @@ coconut-milk:
   it: latte di cocco m
 coconut-cream:
   contains: []
-  en: coconut cream
+  en: coconut cream | creamed coconut
   es: crema de coco f | nata de coco
   pt: creme de coco m
-  fr: crème de coco f
+  fr: crème de coco f | crème de noix de coco
   de: Kokoscreme f ^Kokoscreme | Kokossahne
   it: crema di cocco f | panna di cocco
 tofu:
   contains: []
-  cupG: 250
   en: firm tofu > tofu | extra-firm tofu, bean curd, plain tofu
   es: tofu firme m > tofu m | tofu natural, tofu duro, queso de soja
-  pt: tofu firme m > tofu m | queijo de soja
+  pt: tofu firme m > tofu m | queijo de soja, tofu
   fr: tofu ferme m > tofu m | tofu nature
   de: Tofu m | Naturtofu, fester Tofu, Tofu natur
   it: tofu m | tofu al naturale, tofu compatto
@@ -143,7 +142,6 @@ smoked-tofu:
   it: tofu affumicato m > tofu m
 silken-tofu:
   contains: []
-  cupG: 250
   en: silken tofu > tofu | soft tofu
   es: tofu sedoso m > tofu m | tofu blando, tofu suave
   pt: tofu macio m > tofu m | tofu sedoso, tofu soft
@@ -187,36 +185,36 @@ plant-mince:
   contains: []
   maybe: [gluten, egg]
   safety: cook
-  en: plant-based mince | vegan mince, veggie mince, meat-free mince, vegetarian mince
-  en-US: plant-based ground meat | veggie crumbles, meatless crumbles
+  en: plant mince | vegan mince, veggie mince, meat-free mince, vegetarian mince, plant-based mince
+  en-US: plant protein crumbles p | veggie crumbles, meatless crumbles, plant-based ground meat
   es: picada vegetal f | carne picada vegetal, carne vegetal
   es-419: carne molida vegetal f
   pt: carne moída vegetal f | carne vegetal
   pt-PT: picado vegetal m
   fr: haché végétal m | haché vegan
-  de: pflanzliches Hack n | veganes Hack, Veggie-Hack, vegetarisches Hack
+  de: Pflanzenhack n | veganes Hack, Veggie-Hack, vegetarisches Hack, pflanzliches Hack
   it: macinato vegetale m | macinato vegano
 veggie-burger:
   contains: []
   maybe: [gluten, egg, milk]
   pieceG: 100
   safety: cook
-  en: veggie burger/veggie burgers | vegan burger, plant-based burger, veggie patty
+  en: veggie burger/veggie burgers | vegan burger, plant-based burger, veggie patty, vegan veggie burger, gluten-free veggie burger, lactose-free veggie burger
   es: hamburguesa vegetal/hamburguesas vegetales f | hamburguesa vegana, hamburguesa vegetariana
   pt: hambúrguer vegetal/hambúrgueres vegetais m | hambúrguer vegano, hambúrguer de soja
   fr: steak végétal/steaks végétaux m | galette végétale, steak de soja
-  de: Veggie-Bratling/Veggie-Bratlinge m | Bratling, Gemüsebratling, Veggie-Burger
+  de: Gemüsebratling/Gemüsebratlinge m | Bratling, Veggie-Burger, Veggie-Bratling
   it: burger vegetale/burger vegetali m | hamburger vegetale, burger di soia
 veggie-sausage:
   contains: []
   maybe: [gluten, egg, milk]
   pieceG: 50
   safety: cook
-  en: veggie sausage/veggie sausages | vegan sausages, vegetarian sausages, meat-free sausages
+  en: veggie sausage/veggie sausages | vegan sausages, vegetarian sausages, meat-free sausages, vegan veggie sausage, gluten-free veggie sausage, lactose-free veggie sausage
   es: salchicha vegetal/salchichas vegetales f | salchichas veganas, salchichas de tofu
   pt: salsicha vegetal/salsichas vegetais f | linguiça vegetal, salsicha de soja
   fr: saucisse végétale/saucisses végétales f | saucisse végétarienne
-  de: Veggie-Würstchen/Veggie-Würstchen n | vegane Würstchen, Tofuwürstchen, vegane Bratwurst
+  de: Veggie-Würstchen/Veggie-Würstchen n | vegane Würstchen, Tofuwürstchen, vegane Bratwurst, vegane Veggie-Würstchen, glutenfreie Veggie-Würstchen, laktosefreie Veggie-Würstchen
   it: salsiccia vegetale/salsicce vegetali f | würstel vegetali, würstel di soia
 nutritional-yeast:
   contains: []
@@ -235,3 +233,13 @@ aquafaba:
   fr: aquafaba f | jus de pois chiches
   de: Aquafaba n | Kichererbsenwasser
   it: aquafaba f | acquafaba
+mycoprotein:
+  contains: []
+  maybe: [egg, milk, gluten]
+  safety: cook
+  en: mycoprotein pieces p | Quorn, Quorn pieces
+  es: micoproteína f | Quorn
+  pt: micoproteína f | Quorn
+  fr: mycoprotéine f | Quorn
+  de: Mykoprotein n | Quorn
+  it: micoproteine fp | Quorn

@@ -85,7 +85,7 @@ hash-brown:
   es: rösti/röstis m | hash browns
   pt: batata rösti/batatas rösti f | hash browns
   fr: galette de pommes de terre/galettes de pommes de terre f | rösti
-  de: Rösti/Rösti f | Rösti-Ecken, Röstitaler
+  de: Rösti/Rösti f | Rösti-Ecken, Röstitaler, Kartoffelpuffer, Reibekuchen
   it: rösti/rösti m
 potato-dumpling:
   contains: []
@@ -219,7 +219,7 @@ falafel:
   pieceG: 20
   en: falafel/falafels | felafel
   es: falafel/falafels m
-  pt: falafel/faláfeis m
+  pt: falafel/falafels m
   fr: falafel/falafels m
   de: Falafel/Falafeln f | Falafelbällchen
   it: falafel/falafel m
@@ -265,7 +265,25 @@ farofa:
   sold: [BR, PT]
   en: farofa
   es: farofa f
-  pt: farofa pronta f > farofa f | farofa, farofa temperada
+  pt: farofa f | farofa temperada, farofa pronta
   fr: farofa f
   de: Farofa f
   it: farofa f
+crispy-onion:
+  contains: []
+  maybe: [gluten]
+  en: crispy fried onions p | crispy onions, French fried onions
+  es: cebolla frita crujiente f | cebolla crujiente
+  pt: cebola crispy f | cebola frita crocante
+  fr: oignons frits mp
+  de: Röstzwiebeln p
+  it: cipolle fritte croccanti fp | cipolla croccante
+creamed-spinach:
+  contains: [milk]
+  maybe: [gluten]
+  en: creamed spinach
+  es: espinacas a la crema fp
+  pt: creme de espinafre m
+  fr: épinards à la crème mp
+  de: Rahmspinat m
+  it: spinaci alla panna mp

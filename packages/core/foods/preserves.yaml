@@ -1,7 +1,6 @@
 canned-tomato:
   contains: []
   alike: true
-  cupG: 240
   en: tinned tomatoes p > tomatoes p | tinned chopped tomatoes, chopped tomatoes, tinned plum tomatoes, peeled tomatoes, crushed tomatoes, whole peeled tomatoes, San Marzano tomatoes
   en-US: canned tomatoes p > tomatoes p | diced tomatoes, canned diced tomatoes, fire-roasted tomatoes, stewed tomatoes
   en-AU: canned tomatoes p > tomatoes p
@@ -35,7 +34,7 @@ tomato-sauce:
   en: tomato pasta sauce > tomato sauce | pasta sauce, marinara sauce, marinara, pizza sauce, spaghetti sauce, arrabbiata sauce
   en-US: tomato sauce
   en-AU: tomato pasta sauce > pasta sauce | napoletana sauce
-  es: tomate frito m | salsa de tomate, salsa para pasta, salsa para pizza
+  es: tomate frito m | salsa de tomate, salsa para pasta, salsa para pizza, sofrito de tomate, hogao
   es-419: salsa de tomate f | salsa pomarola, salsa fileto
   es-CO: salsa de tomate para pasta f | salsa napolitana
   pt: molho de tomate m | molho de tomate pronto, molho ao sugo, molho para pizza, pomarola
@@ -57,7 +56,7 @@ tomato-paste:
   pt-PT: concentrado de tomate m
   fr: concentré de tomate m | double concentré de tomate
   fr-CA: pâte de tomate f
-  de: Tomatenmark n | Tomatenkonzentrat
+  de: Tomatenmark n | Tomatenkonzentrat, Tomatenmark 3-fach konzentriert, Tomatenmark dreifach konzentriert
   de-AT: Tomatenmark n | Paradeismark
   de-CH: Tomatenpüree n
   it: concentrato di pomodoro m | doppio concentrato di pomodoro, triplo concentrato di pomodoro
@@ -65,12 +64,12 @@ sun-dried-tomato:
   contains: []
   pieceG: 6
   cupG: 110
-  en: sun-dried tomato/sun-dried tomatoes | sundried tomatoes, dried tomatoes, semi-dried tomatoes
+  en: sun-dried tomato/sun-dried tomatoes | sundried tomatoes, dried tomatoes, semi-dried tomatoes, sun-dried tomatoes in oil
   es: tomate seco/tomates secos m | tomates deshidratados, tomates secos en aceite
   es-MX: jitomate deshidratado/jitomates deshidratados m
   pt: tomate seco/tomates secos m
-  fr: tomate séchée/tomates séchées f | tomates confites
-  de: getrocknete Tomate/getrocknete Tomaten f | Softtomaten, Dörrtomaten
+  fr: tomate séchée/tomates séchées f | tomates confites, tomates séchées à l'huile
+  de: getrocknete Tomate/getrocknete Tomaten f | Softtomaten, Dörrtomaten, sonnengetrocknete Tomaten, getrocknete Tomaten in Öl
   it: pomodoro secco/pomodori secchi m | pomodori secchi sott'olio, pomodorini secchi
 olive:
   contains: []
@@ -200,7 +199,7 @@ roasted-pepper:
   contains: []
   pieceG: 70
   en: roasted red pepper/roasted red peppers > roasted pepper/roasted peppers | jarred peppers, piquillo peppers, pimientos
-  es: pimiento asado/pimientos asados m | pimientos del piquillo, piquillos, pimientos en conserva
+  es: pimiento asado/pimientos asados m | pimientos del piquillo, piquillos, pimientos en conserva, pimientos rojos asados
   es-AR: morrón en conserva/morrones en conserva m | morrones asados
   pt: pimentão assado/pimentões assados m | pimentão em conserva
   pt-PT: pimento assado/pimentos assados m | pimentos em conserva
@@ -277,3 +276,12 @@ vine-leaf:
   fr: feuille de vigne/feuilles de vigne f
   de: Weinblatt/Weinblätter n
   it: foglia di vite/foglie di vite f
+stuffed-olive:
+  contains: []
+  maybe: [fish, milk]
+  en: stuffed olive/stuffed olives > olive/olives
+  es: aceituna rellena/aceitunas rellenas f > aceituna/aceitunas f
+  pt: azeitona recheada/azeitonas recheadas f > azeitona/azeitonas f
+  fr: olive farcie/olives farcies f > olive/olives f
+  de: gefüllte Olive/gefüllte Oliven f > Olive/Oliven f
+  it: oliva farcita/olive farcite f > oliva/olive f

@@ -45,7 +45,7 @@ white-bean:
   es-PE: frejol blanco cocido/frejoles blancos cocidos m > frejol/frejoles m | frejol blanco, frejol panamito, frejol canario
   pt: feijão-branco cozido m > feijão m | feijão-branco, feijão-branco em lata
   fr: haricot blanc cuit/haricots blancs cuits m > haricot blanc/haricots blancs m | haricots blancs, lingots, mogettes, cocos de Paimpol, haricots cannellini, haricots tarbais
-  de: gekochte weiße Bohne/gekochte weiße Bohnen f > Bohne/Bohnen f | weiße Bohnen, Cannellini-Bohnen, Cannellini
+  de: gekochte weiße Bohne/gekochte weiße Bohnen f > Bohne/Bohnen f | weiße Bohnen, Cannellini-Bohnen, Cannellini, weiße Bohnen aus der Dose
   it: fagiolo cannellino lessato/fagioli cannellini lessati m > cannellino/cannellini m | cannellini, fagioli cannellini, fagioli bianchi, cannellini in scatola
 dried-white-bean:
   contains: []
@@ -102,7 +102,7 @@ kidney-bean:
   pt: feijão-vermelho cozido m > feijão m | feijão-vermelho, feijão-roxo
   pt-PT: feijão-encarnado cozido m > feijão m | feijão-encarnado
   fr: haricot rouge cuit/haricots rouges cuits m > haricot rouge/haricots rouges m | haricots rouges, haricots rouges en conserve
-  de: gekochte Kidneybohne/gekochte Kidneybohnen f > Kidneybohne/Kidneybohnen f | Kidneybohnen, Kidney Bohnen, rote Bohnen, Indianerbohnen
+  de: gekochte Kidneybohne/gekochte Kidneybohnen f > Kidneybohne/Kidneybohnen f | Kidneybohnen, Kidney Bohnen, rote Bohnen, Indianerbohnen, Kidneybohnen aus der Dose
   it: fagiolo rosso lessato/fagioli rossi lessati m > fagiolo/fagioli m | fagioli rossi, fagioli red kidney
 dried-kidney-bean:
   contains: []

@@ -116,7 +116,6 @@ crab:
   it: granchio/granchi m | granseola, granchio blu
 crab-meat:
   contains: [fish]
-  cupG: 135
   en: crab meat > crab | crabmeat, white crab meat, lump crab meat, tinned crab, canned crab
   es: carne de cangrejo f > cangrejo m | carne de jaiba, pulpa de cangrejo, pulpa de jaiba
   pt: carne de siri f > siri m | carne de caranguejo
@@ -194,7 +193,7 @@ mussel:
   es: mejillón/mejillones m | clóchinas
   es-CL: chorito/choritos m | cholgas
   es-PE: choro/choros m
-  pt: mexilhão/mexilhões m | sururu
+  pt: mexilhão/mexilhões m | sururu, miolo de mexilhão
   fr: moule/moules f | moules de bouchot
   de: Miesmuschel/Miesmuscheln f > Muschel/Muscheln f | Muscheln, Grünschalmuscheln
   it: cozza/cozze f | mitili
@@ -214,7 +213,7 @@ clam:
   safety: cook
   en: clam/clams | littleneck clams, Manila clams, vongole, pipis
   es: almeja/almejas f | chirlas, coquinas, machas
-  pt: vôngole/vôngoles m | lambreta
+  pt: vôngole/vôngoles m | lambreta, miolo de amêijoa
   pt-PT: amêijoa/amêijoas f | conquilhas
   fr: palourde/palourdes f | praires, tellines, clams
   de: Venusmuschel/Venusmuscheln f > Muschel/Muscheln f | Vongole
@@ -283,3 +282,12 @@ whelk:
   fr: bulot/bulots m | bigorneaux, buccins
   de: Wellhornschnecke/Wellhornschnecken f | Meeresschnecken
   it: lumaca di mare/lumache di mare f
+sea-urchin:
+  contains: [fish]
+  pieceG: 100
+  en: sea urchin/sea urchins
+  es: erizo de mar/erizos de mar m
+  pt: ouriço-do-mar/ouriços-do-mar m
+  fr: oursin/oursins m
+  de: Seeigel/Seeigel m
+  it: riccio di mare/ricci di mare m

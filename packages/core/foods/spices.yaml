@@ -1,21 +1,21 @@
 salt:
   contains: []
   staple: true
-  en: salt | sea salt, coarse salt, table salt, kosher salt, fine salt, flaky salt, sea salt flakes, rock salt, iodised salt, Himalayan salt
-  es: sal f | sal marina, sal gruesa, sal gorda, sal fina, sal de mesa, sal en escamas, sal yodada, sal de grano, sal parrillera
-  pt: sal m | sal grosso, sal marinho, sal fino, sal refinado, flor de sal, sal rosa
-  fr: sel m | gros sel, sel fin, sel de mer, fleur de sel, sel de Guérande, sel de table
-  de: Salz n | Meersalz, grobes Salz, Jodsalz, Speisesalz, Kochsalz, Steinsalz, Salzflocken
-  it: sale m | sale grosso, sale fino, sale marino, sale iodato, sale rosa
+  en: salt | sea salt, coarse salt, table salt, kosher salt, fine salt, flaky salt, sea salt flakes, rock salt, iodised salt, Himalayan salt, Maldon salt, cooking salt
+  es: sal f | sal marina, sal gruesa, sal gorda, sal fina, sal de mesa, sal en escamas, sal yodada, sal de grano, sal parrillera, sal de cocina, sal de mar, sal kosher, flor de sal
+  pt: sal m | sal grosso, sal marinho, sal fino, sal refinado, flor de sal, sal rosa, sal refinado iodado, sal iodado, sal de cozinha
+  fr: sel m | gros sel, sel fin, sel de mer, fleur de sel, sel de Guérande, sel de table, sel marin, sel marin fin, sel gris, sel iodé, sel rose
+  de: Salz n | Meersalz, grobes Salz, Jodsalz, Speisesalz, Kochsalz, Steinsalz, Salzflocken, Fleur de Sel, Tafelsalz
+  it: sale m | sale grosso, sale fino, sale marino, sale iodato, sale rosa, sale marino integrale, sale marino iodato, sale da cucina
 pepper:
   contains: []
   staple: true
-  en: black pepper > pepper | ground black pepper, ground pepper, cracked pepper
-  es: pimienta negra f > pimienta f | pimienta molida, pimienta negra molida
-  pt: pimenta-do-reino f | pimenta-do-reino preta, pimenta-do-reino moída, pimenta negra
+  en: black pepper > pepper | ground black pepper, ground pepper, cracked pepper, pepper, cracked black pepper
+  es: pimienta negra f > pimienta f | pimienta molida, pimienta negra molida, pimienta en polvo
+  pt: pimenta-do-reino f | pimenta-do-reino preta, pimenta-do-reino moída, pimenta negra, pimenta-do-reino em pó
   pt-PT: pimenta preta f > pimenta f | pimenta moída
-  fr: poivre m | poivre noir, poivre moulu, poivre du moulin, poivre gris
-  de: Pfeffer m | schwarzer Pfeffer, gemahlener Pfeffer
+  fr: poivre m | poivre noir, poivre moulu, poivre du moulin, poivre gris, poivre 5 baies, poivre cinq baies
+  de: Pfeffer m | schwarzer Pfeffer, gemahlener Pfeffer, Pfeffer aus der Mühle
   it: pepe nero m > pepe m | pepe macinato, pepe nero macinato
 peppercorn:
   contains: []
@@ -63,11 +63,12 @@ sichuan-pepper:
   it: pepe di Sichuan m
 seasoned-salt:
   contains: []
-  en: seasoned salt | seasoning salt, garlic salt, celery salt, herb salt, all-purpose seasoning, adobo seasoning
-  es: sal con especias f | sal de ajo, sal de apio, sal de hierbas, sazonador completo
-  pt: sal temperado m | tempero completo, tempero pronto, sal de ervas, alho e sal
+  maybe: [gluten]
+  en: seasoned salt | seasoning salt, garlic salt, celery salt, herb salt, all-purpose seasoning, adobo seasoning, lemon pepper, steak seasoning, Old Bay, Old Bay seasoning, chicken seasoning, Tajín
+  es: sal con especias f | sal de ajo, sal de apio, sal de hierbas, sazonador completo, sazón, aliño completo, Tajín
+  pt: sal temperado m | tempero completo, tempero pronto, sal de ervas, alho e sal, Sazón, lemon pepper, tempero baiano
   fr: sel aux herbes m | sel de céleri, sel aromatisé
-  de: Kräutersalz n | Gewürzsalz, Selleriesalz, Knoblauchsalz
+  de: Kräutersalz n | Gewürzsalz, Selleriesalz, Knoblauchsalz, Brathähnchengewürz, Gyrosgewürz, Steakgewürz, Pommesgewürz
   it: sale aromatizzato m | sale alle erbe, insaporitore
 msg:
   contains: []
@@ -81,16 +82,16 @@ paprika:
   contains: []
   alike: true
   en: paprika | sweet paprika, hot paprika, mild paprika, Hungarian paprika, paprika powder
-  es: pimentón m | pimentón dulce, pimentón picante, paprika, pimentón molido
+  es: pimentón m | pimentón dulce, pimentón picante, paprika, pimentón molido, pimentón agridulce
   es-MX: paprika f | pimentón en polvo
   es-CL: ají de color m | ají color
   es-CO: paprika f | pimentón en polvo
   es-PE: páprika f
-  pt: páprica f | páprica doce, páprica picante, paprika
+  pt: páprica f | páprica doce, páprica picante, paprika, páprica em pó
   pt-PT: colorau m | pimentão-doce, pimentão em pó
-  fr: paprika m | paprika doux, paprika fort, piment doux moulu
-  de: Paprikapulver n ^Paprika | edelsüßes Paprikapulver, Paprika edelsüß, Paprikapulver edelsüß, Rosenpaprika, Paprika rosenscharf, Paprikagewürz
-  it: paprika f | paprika dolce, paprika forte, paprica, paprika piccante
+  fr: paprika m | paprika doux, paprika fort, piment doux moulu, paprika en poudre
+  de: Paprikapulver n ^Paprika | edelsüßes Paprikapulver, Paprika edelsüß, Paprikapulver edelsüß, Rosenpaprika, Paprika rosenscharf, Paprikagewürz, Paprikapulver rosenscharf
+  it: paprika f | paprika dolce, paprika forte, paprica, paprika piccante, paprika in polvere
 smoked-paprika:
   is: paprika
   contains: []
@@ -102,7 +103,7 @@ smoked-paprika:
   pt: páprica defumada f > páprica f
   pt-PT: paprica fumada f > paprica f | pimentão fumado, colorau fumado
   fr: paprika fumé m > paprika m
-  de: geräuchertes Paprikapulver n > Paprikapulver n ^Paprika | Räucherpaprika, Paprikapulver geräuchert
+  de: geräuchertes Paprikapulver n > Paprikapulver n ^Paprika | Räucherpaprika, Paprikapulver geräuchert, Paprika geräuchert
   it: paprika affumicata f > paprika f
 cumin:
   contains: []
@@ -112,7 +113,7 @@ cumin:
   pt: cominho em pó m > cominho m | cominho moído
   pt-PT: cominhos moídos mp > cominhos mp
   fr: cumin moulu m > cumin m | cumin en poudre
-  de: gemahlener Kreuzkümmel m > Kreuzkümmel m | Kumin, Cumin
+  de: gemahlener Kreuzkümmel m > Kreuzkümmel m | Kumin, Cumin, Kreuzkümmelpulver
   it: cumino in polvere m > cumino m | cumino macinato
 cumin-seed:
   contains: []
@@ -197,12 +198,12 @@ cinnamon-stick:
   it: stecca di cannella/stecche di cannella f | cannella in stecche, bastoncino di cannella
 nutmeg:
   contains: []
-  en: nutmeg | ground nutmeg, whole nutmeg
-  es: nuez moscada f | nuez moscada molida
+  en: nutmeg | ground nutmeg, whole nutmeg, nutmeg powder
+  es: nuez moscada f | nuez moscada molida, nuez moscada en polvo
   pt: noz-moscada f | noz-moscada em pó
-  fr: noix de muscade f > muscade f | muscade moulue, noix muscade
-  de: Muskatnuss f > Muskat m
-  it: noce moscata f
+  fr: noix de muscade f > muscade f | muscade moulue, noix muscade, muscade en poudre, noix de muscade en poudre
+  de: Muskatnuss f > Muskat m | Muskatpulver
+  it: noce moscata f | noce moscata in polvere
 mace:
   contains: []
   en: ground mace > mace
@@ -214,13 +215,13 @@ mace:
 clove:
   contains: []
   en: clove/cloves | whole cloves, ground cloves
-  es: clavo/clavos m | clavo molido, clavo de especia
+  es: clavo/clavos m | clavo molido, clavo de especia, clavo en polvo
   es-419: clavo de olor/clavos de olor m
   pt: cravo-da-índia/cravos-da-índia m > cravo/cravos m | cravo em pó
   pt-PT: cravinho/cravinhos m
-  fr: clou de girofle/clous de girofle m | girofle, girofle moulu
+  fr: clou de girofle/clous de girofle m | girofle, girofle moulu, girofle en poudre
   de: Gewürznelke/Gewürznelken f > Nelke/Nelken f | Nelkenpulver
-  it: chiodo di garofano/chiodi di garofano m
+  it: chiodo di garofano/chiodi di garofano m | chiodi di garofano in polvere
 allspice:
   contains: []
   en: ground allspice > allspice | allspice berries, Jamaica pepper
@@ -235,10 +236,10 @@ cardamom:
   contains: []
   covers: [cardamom-pod]
   en: ground cardamom > cardamom | cardamon
-  es: cardamomo molido m > cardamomo m
+  es: cardamomo molido m > cardamomo m | cardamomo en polvo
   pt: cardamomo em pó m > cardamomo m
-  fr: cardamome moulue f > cardamome f
-  de: gemahlener Kardamom m > Kardamom m
+  fr: cardamome moulue f > cardamome f | cardamome en poudre
+  de: gemahlener Kardamom m > Kardamom m | Kardamompulver
   it: cardamomo in polvere m > cardamomo m
 cardamom-pod:
   contains: []
@@ -261,7 +262,7 @@ aniseed:
   en: aniseed | anise seeds, anise
   en-US: anise seeds p
   es: anís en grano m | matalahúva, anís verde, semillas de anís
-  pt: sementes de erva-doce fp | sementes de anis
+  pt: sementes de erva-doce fp | sementes de anis, erva-doce
   fr: graines d'anis fp | anis vert
   de: Anis m | Anissamen
   it: semi di anice mp | anice verde
@@ -401,7 +402,6 @@ chilli-powder:
   de: Chilipulver n ^Chili | Chiligewürz, gemahlener Chili
   it: peperoncino in polvere m | peperoncino macinato
 cayenne:
-  is: chilli-powder
   contains: []
   en: cayenne pepper > cayenne | ground cayenne, ground red pepper
   es: cayena molida f > cayena f | pimienta de cayena, pimienta cayena
@@ -442,7 +442,7 @@ dried-chilli:
   pieceG: 1
   en: dried chilli/dried chillies | dried red chillies, dried chili, arbol chillies
   en-US: dried chile/dried chiles | dried red chiles, chile de arbol
-  es: guindilla seca/guindillas secas f | chile seco
+  es: guindilla seca/guindillas secas f | chile seco, chile cascabel, ají mirasol
   es-419: ají seco/ajíes secos m
   es-MX: chile de árbol seco/chiles de árbol secos m > chile de árbol/chiles de árbol m
   pt: pimenta seca/pimentas secas f

@@ -8,9 +8,9 @@ stock:
   es: caldo m | pastilla de caldo, cubito de caldo, cubo de caldo, caldo en polvo, caldo concentrado, consomé, avecrem, caldito
   pt: caldo m | tablete de caldo, cubo de caldo, caldo em pó, caldo em cubo, caldo knorr
   fr: bouillon m | cube de bouillon, bouillon cube, bouillon en poudre, kub or
-  de: Brühe f ^Brühe | Brühwürfel, Brühpulver, gekörnte Brühe, Instantbrühe, Suppenwürfel, Fond
+  de: Brühe f ^Brühe | Brühwürfel, Brühpulver, gekörnte Brühe, Instantbrühe, Suppenwürfel, Fond, Vegeta, Fondor
   de-CH: Bouillon f | Bouillonwürfel
-  it: brodo m | dado, dado da brodo, brodo granulare, brodo in polvere
+  it: brodo m | dado, dado da brodo, brodo granulare, brodo in polvere, dado Star
 chicken-stock:
   is: stock
   contains: [meat]
@@ -18,11 +18,11 @@ chicken-stock:
   twin: { vegetarian: vegetable-stock }
   en: chicken stock > stock | chicken stock cube, chicken stock powder, chicken stock pot, chicken bouillon, chicken bouillon cube, chicken bouillon powder, turkey stock
   en-US: chicken broth > broth
-  es: caldo de pollo m > caldo m | caldo de ave, caldo de gallina, pastilla de caldo de pollo, cubito de caldo de pollo, cubo de caldo de pollo, caldo de pollo en polvo, consomé de pollo, fondo de pollo
+  es: caldo de pollo m > caldo m | caldo de ave, caldo de gallina, pastilla de caldo de pollo, cubito de caldo de pollo, cubo de caldo de pollo, caldo de pollo en polvo, consomé de pollo, fondo de pollo, Knorr Suiza
   pt: caldo de galinha m > caldo m | caldo de frango, tablete de caldo de galinha, cubo de caldo de galinha, caldo de galinha em pó
   fr: bouillon de volaille m > bouillon m | bouillon de poule, fond de volaille, cube de bouillon de volaille, cube de volaille, bouillon de volaille en poudre
   fr-CA: bouillon de poulet m > bouillon m
-  de: Hühnerbrühe f > Brühe f ^Brühe | Geflügelbrühe, Hühnerfond, Geflügelfond, Hühnerbrühwürfel, Hühnerbrühepulver
+  de: Hühnerbrühe f > Brühe f ^Brühe | Geflügelbrühe, Hühnerfond, Geflügelfond, Hühnerbrühwürfel, Hühnerbrühepulver, Entenfond
   de-AT: Hühnersuppe f > Suppe f
   de-CH: Hühnerbouillon f > Bouillon f | Geflügelbouillon
   it: brodo di pollo m > brodo m | brodo di gallina, brodo di cappone, dado di pollo, brodo di pollo granulare
@@ -31,13 +31,13 @@ beef-stock:
   contains: [meat]
   maybe: [gluten]
   twin: { vegetarian: vegetable-stock }
-  en: beef stock > stock | beef stock cube, beef stock powder, beef stock pot, beef bouillon, beef bouillon cube, bone broth, veal stock, meat stock
+  en: beef stock > stock | beef stock cube, beef stock powder, beef stock pot, beef bouillon, beef bouillon cube, bone broth, veal stock, meat stock, Oxo cubes, beef Oxo, lamb stock, ham stock, pork stock
   en-US: beef broth > broth
-  es: caldo de carne m > caldo m | caldo de ternera, pastilla de caldo de carne, cubito de caldo de carne, caldo de carne en polvo, fondo de carne, caldo de huesos, caldo de cocido
+  es: caldo de carne m > caldo m | caldo de ternera, pastilla de caldo de carne, cubito de caldo de carne, caldo de carne en polvo, fondo de carne, caldo de huesos, caldo de cocido, caldo de jamón, caldo de cerdo
   es-MX: caldo de res m > caldo m | consomé de res
-  pt: caldo de carne m > caldo m | tablete de caldo de carne, cubo de caldo de carne, caldo de carne em pó, caldo de costela
-  fr: bouillon de bœuf m > bouillon m | cube de bouillon de bœuf, cube de bœuf, fond de veau, fond de bœuf, fond brun, bouillon de viande, bouillon de bœuf en poudre
-  de: Rinderbrühe f > Brühe f ^Brühe | Fleischbrühe, Rinderfond, Kalbsfond, Rinderbrühwürfel, Fleischbrühwürfel, Knochenbrühe
+  pt: caldo de carne m > caldo m | tablete de caldo de carne, cubo de caldo de carne, caldo de carne em pó, caldo de costela, caldo de bacon, caldo de picanha
+  fr: bouillon de bœuf m > bouillon m | cube de bouillon de bœuf, cube de bœuf, fond de veau, fond de bœuf, fond brun, bouillon de viande, bouillon de bœuf en poudre, Viandox, fond d'agneau
+  de: Rinderbrühe f > Brühe f ^Brühe | Fleischbrühe, Rinderfond, Kalbsfond, Rinderbrühwürfel, Fleischbrühwürfel, Knochenbrühe, Wildfond, Lammfond, Bratenfond
   de-AT: Rindsuppe f > Suppe f | Rindsuppenwürfel
   de-CH: Rindsbouillon f > Bouillon f | Fleischbouillon
   it: brodo di carne m > brodo m | brodo di manzo, dado di carne, dado classico, fondo bruno, brodo di carne granulare
@@ -94,3 +94,11 @@ onion-soup-mix:
   fr: soupe à l'oignon déshydratée f | soupe à l'oignon en sachet
   de: Zwiebelsuppenpulver n
   it: preparato per zuppa di cipolle m
+canned-mushroom-soup:
+  contains: [milk, gluten]
+  en: condensed mushroom soup | condensed cream of mushroom soup, canned mushroom soup
+  es: crema de champiñones en lata f
+  pt: creme de cogumelos em lata m
+  fr: velouté de champignons en conserve m
+  de: Champignoncremesuppe aus der Dose f
+  it: vellutata di funghi in scatola f

@@ -2,7 +2,6 @@ onion:
   contains: []
   alike: true
   pieceG: 150
-  cupG: 160
   en: onion/onions | yellow onion, brown onion, white onion, sweet onion, Spanish onion, cooking onion, Vidalia onion
   es: cebolla/cebollas f | cebolla blanca, cebolla amarilla, cebolla dulce, cebolla cabezona, cebolla de huevo
   pt: cebola/cebolas f | cebola branca, cebola amarela, cebola doce
@@ -13,7 +12,6 @@ red-onion:
   is: onion
   contains: []
   pieceG: 130
-  cupG: 160
   en: red onion/red onions > onion/onions | purple onion
   es: cebolla morada/cebollas moradas f > cebolla/cebollas f | cebolla roja, cebolla colorada
   es-PE: cebolla roja/cebollas rojas f > cebolla/cebollas f
@@ -85,7 +83,6 @@ green-garlic:
 leek:
   contains: []
   pieceG: 200
-  cupG: 90
   en: leek/leeks | baby leeks
   es: puerro/puerros m | ajo porro
   es-MX: poro/poros m
@@ -98,7 +95,6 @@ leek:
 tomato:
   contains: []
   pieceG: 120
-  cupG: 180
   en: tomato/tomatoes | vine tomatoes, plum tomatoes, Roma tomatoes, beef tomatoes, beefsteak tomatoes, salad tomatoes, heirloom tomatoes
   es: tomate/tomates m | tomate pera, tomate de rama, tomate en rama, tomate de ensalada, tomate perita, tomate chonto, tomate raf, tomate rojo
   es-MX: jitomate/jitomates m | jitomate saladet, jitomate bola, jitomate guaje
@@ -150,7 +146,7 @@ potato:
   es-419: papa/papas f | papa blanca, papa negra, papa pastusa, papa sabanera
   pt: batata/batatas f | batata inglesa, batata asterix, batata branca
   fr: pomme de terre/pommes de terre f | patate, pdt, pommes de terre farineuses, bintje
-  de: Kartoffel/Kartoffeln f | mehligkochende Kartoffeln, Speisekartoffeln, Grumbeeren, Ofenkartoffeln
+  de: Kartoffel/Kartoffeln f | mehligkochende Kartoffeln, Speisekartoffeln, Grumbeeren, Ofenkartoffeln, Kartoffeln mehligkochend
   de-AT: Erdapfel/Erdäpfel m ^Erdäpfel
   it: patata/patate f | patate a pasta bianca, patate farinose
 waxy-potato:
@@ -164,7 +160,7 @@ waxy-potato:
   pt: batata para cozinhar/batatas para cozinhar f > batata/batatas f | batata monalisa, batata ágata
   pt-PT: batata para cozer/batatas para cozer f > batata/batatas f
   fr: pomme de terre à chair ferme/pommes de terre à chair ferme f > pomme de terre/pommes de terre f | pommes de terre charlotte, pommes de terre amandine, ratte
-  de: festkochende Kartoffel/festkochende Kartoffeln f > Kartoffel/Kartoffeln f | vorwiegend festkochende Kartoffeln, Salatkartoffeln
+  de: festkochende Kartoffel/festkochende Kartoffeln f > Kartoffel/Kartoffeln f | vorwiegend festkochende Kartoffeln, Salatkartoffeln, Kartoffeln festkochend, Kartoffeln vorwiegend festkochend
   de-AT: festkochender Erdapfel/festkochende Erdäpfel m > Erdapfel/Erdäpfel m ^Erdäpfel | speckige Erdäpfel, Kipfler
   it: patata a pasta gialla/patate a pasta gialla f > patata/patate f | patate rosse
 new-potato:
@@ -271,12 +267,11 @@ ulluco:
 carrot:
   contains: []
   pieceG: 80
-  cupG: 130
   en: carrot/carrots | baby carrots, Chantenay carrots
   es: zanahoria/zanahorias f | zanahorias baby
   pt: cenoura/cenouras f | cenoura baby, minicenoura
   fr: carotte/carottes f | carottes fanes, carottes nouvelles
-  de: Karotte/Karotten f | Möhre, Möhren, Mohrrübe, gelbe Rübe, Bundmöhren, Babykarotten
+  de: Karotte/Karotten f | Möhre, Möhren, Mohrrübe, gelbe Rübe, Bundmöhren, Babykarotten, Möhrchen
   de-CH: Rüebli/Rüebli n
   it: carota/carote f | carotine
 parsnip:
@@ -321,7 +316,7 @@ swede:
 beetroot:
   contains: []
   pieceG: 130
-  en: beetroot/beetroots | cooked beetroot, red beets, golden beets
+  en: beetroot/beetroot | cooked beetroot, red beets, golden beets
   en-US: beet/beets
   es: remolacha/remolachas f | remolacha cocida
   es-MX: betabel/betabeles m
@@ -329,7 +324,7 @@ beetroot:
   es-PE: beterraga/beterragas f
   pt: beterraba/beterrabas f | beterraba cozida
   fr: betterave/betteraves f | betterave rouge, betterave cuite
-  de: Rote Bete/Rote Beten f ^Rote-Bete- | Rote Beete
+  de: Rote Bete/Rote Bete f ^Rote-Bete- | Rote Beete
   de-AT: Rote Rübe/Rote Rüben f ^Rote-Rüben- | Rohnen
   de-CH: Rande/Randen f
   it: barbabietola/barbabietole f | rapa rossa, rape rosse
@@ -346,7 +341,6 @@ celeriac:
 celery:
   contains: []
   pieceG: 50
-  cupG: 110
   en: celery | celery stick, celery stalk, celery rib, celery heart, celery leaves
   es: apio m | rama de apio, ramas de apio, tallo de apio, apio verde
   pt: salsão m | talo de salsão, talo de aipo
@@ -439,7 +433,7 @@ lotus-root:
   es: raíz de loto f
   pt: raiz de lótus f
   fr: racine de lotus f
-  de: Lotuswurzel/Lotuswurzeln f
+  de: Lotuswurzel f
   it: radice di loto f
 ginger:
   contains: []
@@ -485,8 +479,7 @@ bell-pepper:
   contains: []
   alike: true
   pieceG: 160
-  cupG: 150
-  en: bell pepper/bell peppers | peppers, sweet pepper, mixed peppers, orange pepper, mini peppers
+  en: bell pepper/bell peppers | peppers, sweet pepper, mixed peppers, orange pepper, mini peppers, orange bell pepper
   en-AU: capsicum/capsicums
   es: pimiento/pimientos m | pimiento morrón, pimiento dulce, pimientos tricolor
   es-MX: pimiento morrón/pimientos morrones m > pimiento/pimientos m | chile morrón
@@ -504,7 +497,6 @@ red-pepper:
   is: bell-pepper
   contains: []
   pieceG: 160
-  cupG: 150
   en: red pepper/red peppers | romano pepper, sweet red pepper, pointed pepper
   en-US: red bell pepper/red bell peppers > bell pepper/bell peppers
   en-AU: red capsicum/red capsicums > capsicum/capsicums
@@ -523,7 +515,6 @@ green-pepper:
   is: bell-pepper
   contains: []
   pieceG: 160
-  cupG: 150
   en: green pepper/green peppers | cubanelle pepper
   en-US: green bell pepper/green bell peppers > bell pepper/bell peppers
   en-AU: green capsicum/green capsicums > capsicum/capsicums
@@ -542,7 +533,6 @@ yellow-pepper:
   is: bell-pepper
   contains: []
   pieceG: 160
-  cupG: 150
   en: yellow pepper/yellow peppers
   en-US: yellow bell pepper/yellow bell peppers > bell pepper/bell peppers
   en-AU: yellow capsicum/yellow capsicums > capsicum/capsicums
@@ -582,10 +572,10 @@ chilli:
   pieceG: 15
   en: chilli/chillies | chilli pepper, chili pepper, chile pepper, hot pepper, fresh chilli
   en-US: chile/chiles | chili, chilies
-  es: guindilla/guindillas f | guindilla fresca, pimiento picante
+  es: guindilla/guindillas f | guindilla fresca, pimiento picante, chile güero
   es-419: ají/ajíes m | ají picante
   es-MX: chile/chiles m
-  pt: pimenta fresca/pimentas frescas f | pimenta ardida, chili
+  pt: pimenta fresca/pimentas frescas f | pimenta ardida, chili, pimenta biquinho
   pt-PT: malagueta/malaguetas f
   fr: piment/piments m | piment frais, piment fort
   de: Chilischote/Chilischoten f > Chili/Chilis f ^Chili | Chili, Peperoni, Pfefferschote, Chilli
@@ -708,7 +698,6 @@ rocoto:
 zucchini:
   contains: []
   pieceG: 220
-  cupG: 125
   en: courgette/courgettes | summer squash, yellow squash, baby marrow
   en-US: zucchini/zucchini | zucchinis
   en-AU: zucchini/zucchini | zucchinis
@@ -776,7 +765,6 @@ scarlet-eggplant:
 cucumber:
   contains: []
   pieceG: 300
-  cupG: 130
   en: cucumber/cucumbers | English cucumber, Persian cucumber, Lebanese cucumber, mini cucumber
   es: pepino/pepinos m | pepino holandés, pepino cohombro
   pt: pepino/pepinos m | pepino japonês, pepino caipira
@@ -787,7 +775,6 @@ pumpkin:
   pieceG: 2000
   contains: []
   alike: true
-  cupG: 120
   en: pumpkin/pumpkins | squash, winter squash, sugar pumpkin, pie pumpkin
   es: calabaza/calabazas f
   es-AR: zapallo/zapallos m | zapallo macre, zapallo camote
@@ -804,7 +791,6 @@ butternut-squash:
   is: pumpkin
   contains: []
   pieceG: 1000
-  cupG: 140
   en: butternut squash/butternut squashes > squash/squashes | butternut
   en-AU: butternut pumpkin/butternut pumpkins > pumpkin/pumpkins
   es: calabaza cacahuete/calabazas cacahuete f > calabaza/calabazas f | calabaza violín, calabaza butternut
@@ -888,7 +874,6 @@ west-indian-gherkin:
 okra:
   contains: []
   pieceG: 12
-  cupG: 100
   en: okra | bhindi, okro
   es: okra/okras f | quimbombó, ocra, molondrón
   pt: quiabo/quiabos m
@@ -945,7 +930,6 @@ cabbage:
   contains: []
   alike: true
   pieceG: 1000
-  cupG: 90
   en: cabbage/cabbages | white cabbage, green cabbage
   es: repollo/repollos m | col, col blanca, repollo blanco
   es-MX: col/coles f
@@ -961,7 +945,6 @@ savoy-cabbage:
   is: cabbage
   contains: []
   pieceG: 800
-  cupG: 70
   en: Savoy cabbage/Savoy cabbages > cabbage/cabbages
   es: col rizada/coles rizadas f > col/coles f | col de Milán, repollo rizado
   pt: repolho crespo/repolhos crespos m > repolho/repolhos m
@@ -975,7 +958,6 @@ pointed-cabbage:
   is: cabbage
   contains: []
   pieceG: 700
-  cupG: 80
   en: pointed cabbage/pointed cabbages > cabbage/cabbages | sweetheart cabbage, hispi cabbage
   es: col picuda/coles picudas f > col/coles f
   pt: repolho coração-de-boi/repolhos coração-de-boi m > repolho/repolhos m
@@ -986,7 +968,6 @@ pointed-cabbage:
 red-cabbage:
   contains: []
   pieceG: 1000
-  cupG: 90
   en: red cabbage/red cabbages > cabbage/cabbages | purple cabbage
   es: lombarda/lombardas f | col lombarda
   es-419: repollo morado/repollos morados m > repollo/repollos m
@@ -996,7 +977,7 @@ red-cabbage:
   pt: repolho roxo/repolhos roxos m > repolho/repolhos m
   pt-PT: couve-roxa/couves-roxas f > couve/couves f
   fr: chou rouge/choux rouges m > chou/choux m
-  de: Rotkohl m | Blaukraut
+  de: Rotkohl m | Blaukraut, Apfelrotkohl
   de-AT: Rotkraut n
   de-CH: Rotkabis m
   it: cavolo rosso/cavoli rossi m > cavolo/cavoli m | cavolo viola, cavolo cappuccio viola, cavolo cappuccio rosso
@@ -1004,7 +985,6 @@ napa-cabbage:
   is: cabbage
   contains: []
   pieceG: 800
-  cupG: 75
   en: Chinese cabbage/Chinese cabbages > cabbage/cabbages | Chinese leaf
   en-US: napa cabbage/napa cabbages > cabbage/cabbages
   en-AU: wombok/womboks
@@ -1028,7 +1008,6 @@ pak-choi:
 brussels-sprout:
   contains: []
   pieceG: 18
-  cupG: 90
   en: Brussels sprout/Brussels sprouts > sprout/sprouts | brussel sprouts, sprouts
   es: col de Bruselas/coles de Bruselas f
   es-AR: repollito de Bruselas/repollitos de Bruselas m
@@ -1041,7 +1020,6 @@ brussels-sprout:
 kale:
   contains: []
   alike: true
-  cupG: 30
   en: kale | curly kale, baby kale
   es: kale m | col kale, col crespa
   pt: couve kale f | kale, couve crespa, couve frisada
@@ -1052,7 +1030,6 @@ kale:
 cavolo-nero:
   is: kale
   contains: []
-  cupG: 30
   en: cavolo nero | black kale, dinosaur kale
   en-US: lacinato kale > kale | Tuscan kale
   es: col negra toscana f | cavolo nero, col toscana
@@ -1063,7 +1040,6 @@ cavolo-nero:
 collard-greens:
   is: kale
   contains: []
-  cupG: 40
   en: spring greens p > greens p | sukuma wiki
   en-US: collard greens p > collards p
   es: berza/berzas f | col gallega
@@ -1074,8 +1050,7 @@ collard-greens:
   it: cavolo da foglia m
 broccoli:
   contains: []
-  pieceG: 350
-  cupG: 90
+  pieceG: 400
   en: broccoli | broccoli florets, calabrese, broccoli crown
   es: brócoli/brócolis m | brécol, bróculi
   pt: brócolis m | brócolis ninja, brócolis japonês
@@ -1099,7 +1074,6 @@ broccolini:
 cauliflower:
   contains: []
   pieceG: 700
-  cupG: 105
   en: cauliflower/cauliflowers | cauliflower florets, cauli
   es: coliflor/coliflores f
   pt: couve-flor/couves-flores f
@@ -1138,7 +1112,6 @@ mustard-greens:
   it: foglie di senape fp
 spinach:
   contains: []
-  cupG: 30
   en: spinach | baby spinach, spinach leaves, leaf spinach, frozen spinach, English spinach, palak
   es: espinacas fp | espinaca, espinacas baby, brotes de espinaca, hojas de espinaca
   es-AR: espinaca f
@@ -1152,7 +1125,6 @@ spinach:
   it: spinaci mp | spinacio, spinacini, spinacino, spinaci novelli
 chard:
   contains: []
-  cupG: 40
   en: chard | Swiss chard, rainbow chard, beet greens
   en-US: Swiss chard > chard
   en-AU: silverbeet
@@ -1228,7 +1200,7 @@ dandelion-greens:
 lettuce:
   contains: []
   alike: true
-  pieceG: 350
+  pieceG: 400
   cupG: 50
   en: lettuce/lettuces | lettuce leaves, green lettuce, leaf lettuce, oak leaf lettuce, lollo rosso, batavia
   es: lechuga/lechugas f | hojas de lechuga, lechuga batavia, lechuga hoja de roble, lechuga crespa, lechuga criolla
@@ -1291,7 +1263,7 @@ salad-leaves:
   es: mezcla de lechugas f | mézclum, brotes tiernos, ensalada de bolsa, hojas verdes
   pt: mix de folhas m | folhas verdes, salada verde
   fr: mesclun m | jeunes pousses, salade mélangée, salade en sachet
-  de: Salatmischung/Salatmischungen f > Salat m | Pflücksalat, Salatmix, gemischter Salat
+  de: Salatmischung f > Salat m | Pflücksalat, Salatmix, gemischter Salat
   it: misticanza f | insalata mista, insalata in busta, lattughino
 rocket:
   contains: []
@@ -1363,7 +1335,7 @@ radicchio:
   fr: trévise f | radicchio, chicorée rouge
   de: Radicchio m
   de-CH: Cicorino rosso m
-  it: radicchio/radicchi m | radicchio rosso, radicchio trevigiano
+  it: radicchio m | radicchio rosso, radicchio trevigiano
 leaf-chicory:
   contains: []
   en: catalogna chicory | puntarelle
@@ -1417,8 +1389,9 @@ artichoke:
 cardoon:
   contains: []
   safety: cook
+  pieceG: 1000
   en: cardoon/cardoons
-  es: cardo/cardos m
+  es: cardo m
   pt: cardo/cardos m
   fr: cardon/cardons m
   de: Kardone/Kardonen f | Kardy
@@ -1450,12 +1423,11 @@ pea:
   es-419: arveja/arvejas f | alverjas, arvejitas
   es-MX: chícharo/chícharos m
   pt: ervilha/ervilhas f | ervilha congelada, ervilha fresca
-  fr: petit pois/petits pois m | petits pois surgelés, pois verts
-  de: Erbse/Erbsen f | TK-Erbsen, grüne Erbsen, junge Erbsen, Tiefkühlerbsen
+  fr: petit pois/petits pois m | petits pois surgelés, pois verts, pois
+  de: Erbse/Erbsen f | TK-Erbsen, grüne Erbsen, junge Erbsen, Tiefkühlerbsen, Erbsen aus der Dose
   it: pisello/piselli m | pisellini, piselli surgelati
 snow-pea:
   contains: []
-  cupG: 65
   en: mangetout | mange tout
   en-US: snow pea/snow peas
   en-AU: snow pea/snow peas
@@ -1471,7 +1443,6 @@ snow-pea:
 sugar-snap-pea:
   is: snow-pea
   contains: []
-  cupG: 90
   en: sugar snap pea/sugar snap peas > sugar snap/sugar snaps | snap peas
   es: guisante dulce en vaina/guisantes dulces en vaina m
   pt: ervilha-de-quebrar/ervilhas-de-quebrar f
@@ -1480,7 +1451,6 @@ sugar-snap-pea:
   it: pisello mangiatutto/piselli mangiatutto m
 green-bean:
   contains: []
-  cupG: 110
   safety: cook
   en: green bean/green beans | French beans, string beans, fine beans, haricots verts, wax beans
   es: judía verde/judías verdes f | vainas, judías verdes redondas, habichuelas verdes
@@ -1489,7 +1459,7 @@ green-bean:
   es-CL: poroto verde/porotos verdes m
   es-CO: habichuela/habichuelas f
   es-PE: vainita/vainitas f
-  pt: vagem/vagens f | vagem macarrão
+  pt: vagem f | vagem macarrão, vagens
   pt-PT: feijão-verde m
   fr: haricot vert/haricots verts m | haricots beurre, haricots verts extra-fins
   de: grüne Bohne/grüne Bohnen f > Bohne/Bohnen f | Brechbohnen, Prinzessbohnen, Buschbohnen, Keniabohnen, Wachsbohnen
@@ -1553,7 +1523,7 @@ sweetcorn:
   pt: milho-verde m > milho m | milho, milho em lata, milho em conserva
   pt-PT: milho doce m > milho m
   fr: maïs doux m > maïs m | maïs, maïs en grains, maïs en boîte
-  de: Mais m | Zuckermais, Maiskörner, Dosenmais, Gemüsemais
+  de: Mais m | Zuckermais, Maiskörner, Dosenmais, Gemüsemais, Mais aus der Dose
   de-AT: Mais m | Kukuruz
   it: mais m | mais dolce, mais in scatola, chicchi di mais
 corn-cob:
@@ -1637,7 +1607,7 @@ mixed-vegetables:
   es-419: verduras mixtas congeladas fp > verduras fp | verduras mixtas
   pt: seleta de legumes f > legumes mp | seleta, legumes congelados, mix de legumes, jardineira de legumes
   pt-PT: macedónia de legumes f > legumes mp
-  fr: mélange de légumes surgelés m > légumes mp | légumes surgelés, mélange de légumes, macédoine de légumes, jardinière de légumes, poêlée de légumes
+  fr: mélange de légumes surgelés m > légumes mp | légumes surgelés, mélange de légumes, macédoine de légumes, jardinière de légumes, poêlée de légumes, petits pois carottes
   de: TK-Gemüsemischung f > Gemüse n | Mischgemüse, TK-Gemüse, Tiefkühlgemüse, Gemüsemischung, Kaisergemüse, Erbsen und Möhren
   it: verdure miste surgelate fp > verdure fp | verdure miste, verdure surgelate, minestrone surgelato
 stir-fry-vegetables:
@@ -1727,3 +1697,12 @@ banana-leaf:
   fr: feuille de bananier/feuilles de bananier f
   de: Bananenblatt/Bananenblätter n
   it: foglia di banano/foglie di banano f
+corn-husk:
+  contains: []
+  pieceG: 3
+  en: dried corn husk/dried corn husks > corn husk/corn husks | tamale husks
+  es: hoja de maíz/hojas de maíz f | hojas de tamal, hojas para tamal, totomoxtle, hojas de choclo
+  pt: palha de milho/palhas de milho f
+  fr: feuille de maïs/feuilles de maïs f
+  de: Maisblatt/Maisblätter n
+  it: foglia di mais/foglie di mais f
