@@ -7,18 +7,10 @@ import { en, type Messages } from "../../packages/app/translations/en";
 import { es } from "../../packages/app/translations/es";
 import { fr } from "../../packages/app/translations/fr";
 import { it } from "../../packages/app/translations/it";
+import { LANGUAGE_NAMES } from "../../packages/app/translations/language-names";
 import { pt } from "../../packages/app/translations/pt";
 
 export const TEXTS: Record<Language, Messages> = { es, en, fr, pt, de, it };
-
-export const OWN_NAMES: Record<Language, string> = {
-  es: "Español",
-  en: "English",
-  fr: "Français",
-  pt: "Português",
-  de: "Deutsch",
-  it: "Italiano",
-};
 
 // How MMKV names its keys in localStorage.
 const PREFIX = "finder\\";
@@ -154,7 +146,7 @@ export class App {
   }
 
   async switchLanguage(language: Language): Promise<void> {
-    await this.pick(this.text.place.language, OWN_NAMES[language]);
+    await this.pick(this.text.place.language, LANGUAGE_NAMES[language]);
     this.text = TEXTS[language];
   }
 

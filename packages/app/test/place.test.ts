@@ -1,5 +1,5 @@
 import { COUNTRIES, LANGUAGES } from "@finder/core";
-import { countryName, findCountries, flagOf } from "../features/place/names";
+import { countryName, findCountries, flagOf } from "../features/place/countries";
 import { placeFromLocales } from "../platform/device-place";
 
 it.each([

@@ -96,7 +96,7 @@ export const de: Messages = {
     },
     tryAgain: "Andere Ideen",
     retry: "Erneut versuchen",
-    otherPlace: "Diese Suche galt für {{place}}.",
+    otherPlace: "Sprache und Land dieser Suche: {{place}}",
     searchHere: "Neu suchen für {{place}}",
     suggestions: "Das würde passen:",
     edit: "Suche ändern",

@@ -95,7 +95,7 @@ export const en = {
     },
     tryAgain: "Try again",
     retry: "Retry",
-    otherPlace: "This search was made for {{place}}.",
+    otherPlace: "Language and country of this search: {{place}}",
     searchHere: "Search again for {{place}}",
     suggestions: "These would work:",
     edit: "Change the search",

@@ -96,7 +96,7 @@ export const es: Messages = {
     },
     tryAgain: "Otras ideas",
     retry: "Reintentar",
-    otherPlace: "Esta búsqueda se hizo para {{place}}.",
+    otherPlace: "Idioma y país de esta búsqueda: {{place}}",
     searchHere: "Repetir para {{place}}",
     suggestions: "Estos platos sí encajan:",
     edit: "Cambiar la búsqueda",

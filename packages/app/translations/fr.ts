@@ -97,7 +97,7 @@ export const fr: Messages = {
     },
     tryAgain: "D’autres idées",
     retry: "Réessayer",
-    otherPlace: "Cette recherche a été faite pour {{place}}.",
+    otherPlace: "Langue et pays de cette recherche\u00a0: {{place}}",
     searchHere: "Relancer pour {{place}}",
     suggestions: "Ces plats conviendraient\u00a0:",
     edit: "Modifier la recherche",

@@ -97,7 +97,7 @@ export const it: Messages = {
     },
     tryAgain: "Altre idee",
     retry: "Riprova",
-    otherPlace: "Questa ricerca è stata fatta per {{place}}.",
+    otherPlace: "Lingua e paese di questa ricerca: {{place}}",
     searchHere: "Ripeti per {{place}}",
     suggestions: "Questi piatti vanno bene:",
     edit: "Modifica la ricerca",

@@ -22,7 +22,7 @@ export const ptPT: Overlay = {
     loading: "A procurar receitas…",
     haveEverything: "Tem tudo",
     retry: "Tentar novamente",
-    otherPlace: "Esta pesquisa foi feita para {{place}}.",
+    otherPlace: "Idioma e país desta pesquisa: {{place}}",
     suggestions: "Estes pratos resultam:",
     edit: "Alterar a pesquisa",
   },
@@ -53,7 +53,6 @@ export const ptPT: Overlay = {
     save: "Guardar {{title}} nos favoritos",
     share: "Partilhar",
   },
-  favorites: { emptyBody: "Toque no coração de uma receita para a ter aqui, mesmo sem internet." },
   history: {
     empty: "As suas pesquisas vão aparecer aqui",
     delete: "Eliminar a pesquisa: {{query}}",

@@ -96,7 +96,7 @@ export const pt: Messages = {
     },
     tryAgain: "Outras ideias",
     retry: "Tentar de novo",
-    otherPlace: "Esta busca foi feita para {{place}}.",
+    otherPlace: "Idioma e país desta busca: {{place}}",
     searchHere: "Repetir para {{place}}",
     suggestions: "Estes pratos funcionam:",
     edit: "Mudar a busca",
@@ -155,7 +155,7 @@ export const pt: Messages = {
   favorites: {
     filter: "Filtrar por título",
     empty: "Ainda não há favoritos",
-    emptyBody: "Toque no coração de uma receita para tê-la aqui, mesmo sem internet.",
+    emptyBody: "Toque no coração de uma receita e ela fica aqui, mesmo sem internet.",
     noMatch: "Nenhum favorito tem esse título",
     showAll: "Ver todos",
     damaged: "Receita ilegível",

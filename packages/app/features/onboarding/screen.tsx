@@ -3,7 +3,6 @@ import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { trackAtom } from "../../atoms/analytics";
 import { changePreferencesAtom } from "../../atoms/preferences";
 import { LanguagePicker } from "../place/language-picker";
 import { CountryControl } from "../place/place-controls";
@@ -11,11 +10,7 @@ import { CountryControl } from "../place/place-controls";
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const changePreferences = useSetAtom(changePreferencesAtom);
-  const track = useSetAtom(trackAtom);
-  const finish = (): void => {
-    changePreferences({ onboarded: true });
-    track("onboarding_completed");
-  };
+  const finish = (): void => changePreferences({ onboarded: true });
   return (
     <Screen footer={<Button label={t("onboarding.continue")} onPress={finish} />}>
       <ScreenBody>

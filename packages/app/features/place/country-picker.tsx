@@ -8,7 +8,7 @@ import { changePlaceAtom } from "../../atoms/change-place";
 import { placeAtom } from "../../atoms/preferences";
 import { servicesAtom } from "../../atoms/services";
 import { LIST_PROPS } from "../../components/list-props";
-import { countryName, findCountries, flagOf } from "./names";
+import { countryName, findCountries, flagOf } from "./countries";
 
 export function CountryPicker({ onPicked }: { onPicked: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { changePlaceAtom } from "../../atoms/change-place";
 import { placeAtom } from "../../atoms/preferences";
-import { LANGUAGE_NAMES } from "./names";
+import { LANGUAGE_NAMES } from "../../translations/language-names";
 
 type LanguagePickerProps = { onPicked?: () => void };
 type OptionProps = LanguagePickerProps & { language: Language; checked: boolean };

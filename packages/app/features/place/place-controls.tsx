@@ -5,9 +5,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { placeAtom } from "../../atoms/preferences";
 import { PickerSheet } from "../../components/picker-sheet";
+import { LANGUAGE_NAMES } from "../../translations/language-names";
+import { countryName } from "./countries";
 import { CountryPicker } from "./country-picker";
 import { LanguagePicker } from "./language-picker";
-import { countryName, LANGUAGE_NAMES } from "./names";
 
 /** A row in a form, or a chip in a header. Both open the same picker. */
 type ControlProps = { look: "row" | "chip" };

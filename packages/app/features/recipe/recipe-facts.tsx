@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { placeAtom } from "../../atoms/preferences";
 import { describeDuration } from "../../translations/describe";
-import { LANGUAGE_NAMES } from "../place/names";
+import { LANGUAGE_NAMES } from "../../translations/language-names";
 
 /** Time and difficulty, and a tag if the recipe is in another language or a model's work. */
 export function RecipeFacts({ recipe }: { recipe: Recipe }): ReactElement {

@@ -5,7 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { placeAtom } from "../../atoms/preferences";
-import { countryName, LANGUAGE_NAMES } from "../place/names";
+import { LANGUAGE_NAMES } from "../../translations/language-names";
+import { countryName } from "../place/countries";
 
 type PlaceOfferProps = { searched: Place; onAccept: () => void };
 

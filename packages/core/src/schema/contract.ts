@@ -48,7 +48,6 @@ export type Answer<R = RecipeContent> = {
 
 export const EVENT_NAMES = [
   "app_opened",
-  "onboarding_completed",
   "search_done",
   "search_failed",
   "recipe_opened",

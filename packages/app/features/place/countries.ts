@@ -6,15 +6,6 @@ import fr from "i18n-iso-countries/langs/fr.json";
 import it from "i18n-iso-countries/langs/it.json";
 import pt from "i18n-iso-countries/langs/pt.json";
 
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  es: "Español",
-  en: "English",
-  fr: "Français",
-  pt: "Português",
-  de: "Deutsch",
-  it: "Italiano",
-};
-
 type CountryNames = Record<string, string | string[]>;
 
 const ISO_NAMES: Record<Language, { countries: CountryNames }> = { es, en, fr, pt, de, it };
