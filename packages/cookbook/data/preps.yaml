@@ -10,7 +10,7 @@ cubed: { en: cubed, es: en cubos, pt: em cubos, fr: en cubes, de: in Würfeln, i
 chunks: { en: cut into chunks, es: en trozos, pt: em pedaços, fr: en morceaux, de: in groben Stücken, it: a pezzi }
 bite-size: { en: cut into bite-size pieces, es: en trozos pequeños, pt: em pedaços pequenos, fr: en petits morceaux, de: in mundgerechten Stücken, it: a bocconcini }
 sliced:
-  { en: sliced, es: en láminas, pt: "{x=fatiado}", fr: en tranches, de: in Scheiben, it: a fette }
+  { en: sliced, es: en rodajas, pt: "{x=fatiado}", fr: en tranches, de: in Scheiben, it: a fette }
 sliced-thin: { en: thinly sliced, es: en láminas finas, pt: em fatias finas, fr: en fines tranches, de: in dünnen Scheiben, it: a fette sottili }
 sliced-thick: { en: thickly sliced, es: en rodajas gruesas, pt: em fatias grossas, fr: en tranches épaisses, de: in dicken Scheiben, it: a fette spesse }
 rings: { en: cut into rings, es: en aros, pt: em anéis, fr: en anneaux, de: in Ringen, it: ad anelli, pt-PT: em argolas }

@@ -144,14 +144,14 @@ de:
   onions: "[{!veg}{Den veg+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen und {time} vorbacken.]"
   season: "{Den protein} trocken tupfen und mit {salt+pepper+spice} würzen. Mit [{?veg+base}dem Rest {vom oil}//{dem oil}][ und {dem aromatic}] einreiben."
   bake: "{Den protein} [{?veg+base}darauflegen//in eine Auflaufform legen][, {den wine+briny} zugeben] und {time} backen, bis das Innere nicht mehr glasig ist[{!shell} und leicht zerfällt]."
-  finish: "Mit dem Sud beträufeln[ und mit {acid+herb} vollenden]."
+  finish: "Mit dem Sud beträufeln[ und mit {acid+herb} verfeinern]."
   tips: "Die Garzeit hängt von der Dicke ab: Dünne Stücke ein paar Minuten früher prüfen."
   serve: "Mit {bread} zum Auftunken."
 it:
   aka: ["al forno"]
   title: "{protein} al forno[ con {veg}]"
-  bed: "Condite {il veg+base} con metà {del oil} in una pirofila ampia, insaporite e infornate per {time}."
-  onions: "[{!veg}Condite {il veg+base} con metà {del oil} in una pirofila ampia, insaporite e infornate per {time}.]"
+  bed: "Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}."
+  onions: "[{!veg}Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}.]"
   season: "Tamponate {il protein} e insaporite con {salt+pepper+spice}. Ungete con [{?veg+base}il resto {del oil}//{il oil}][ e {il aromatic}]."
   bake: "Adagiate {il protein} [{?veg+base}sopra//in una pirofila][, unite {il wine+briny}] e infornate per {time}, finché la polpa è opaca[{!shell} e si sfalda facilmente]."
   finish: "Irrorate con il fondo di cottura[ e completate con {il acid+herb}]."

@@ -21,7 +21,7 @@ palettes:
     brazilian,
   ]
 items:
-  oil: olive-oil or oil 4 tbsp, minor
+  oil: olive-oil or oil 3 tbsp, minor
   acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar 2 tbsp, optional
   salt: to-taste
   pepper: to-taste
@@ -71,7 +71,7 @@ en:
   tips: "It keeps for two days in the fridge. Take it out a little early, as cold dulls the flavour."
   serve: "With toasted {bread}, or packed for lunch."
 es:
-  title: "Ensalada de {pulse}[ con {protein}// con {cheese}// con {veg.sg}]"
+  title: "Ensalada de {pulse}[ con {seafood+seared}// con {protein.sg}// con {cheese}// con {veg.sg}]"
   blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
   sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
   dress: "En un bol grande, bate {el oil} con [{el acid+accent}, además de ]{salt+pepper}."
@@ -81,7 +81,7 @@ es:
   tips: "Aguanta dos días en la nevera. Sácala un rato antes, porque el frío apaga el sabor."
   serve: "Con {bread}, o para llevar al trabajo."
 pt:
-  title: "Salada de {pulse}[ com {protein}// com {cheese}// com {veg.sg}]"
+  title: "Salada de {pulse}[ com {protein.sg}// com {cheese}// com {veg.sg}]"
   blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
   sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
   dress: "Em uma tigela grande, bata {o oil} com [{o acid+accent}, mais ]{salt+pepper}."
@@ -115,8 +115,8 @@ it:
   blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
   sear: "Rosolate {il seared} con un filo di {oil} per {time} a fuoco vivace, girando, fino a cottura completa. Lasciate intiepidire."
   dress: "In un'insalatiera sbattete {il oil} con [{il acid+accent}, più ]{salt+pepper}."
-  top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Regolate il condimento e servite."
-  steep: "Unite {il pulse+allium}, mescolate e lasciate insaporire {time}."
+  top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Assaggiate, regolate di sale e servite."
+  steep: "Unite {il pulse+allium}, mescolate e lasciate insaporire per {time}."
   toss: "[Aggiungete {il veg+extra}. ][Dividete {il boiled} in spicchi.]"
   tips: "Si conserva due giorni in frigorifero. Tiratela fuori un po' prima, perché il freddo spegne i sapori."
   serve: "Con {bread}, o da portare al lavoro."

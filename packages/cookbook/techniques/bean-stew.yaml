@@ -5,6 +5,7 @@ palettes: [french, italian, spanish, portuguese, german, british, nordic, east-e
 items:
   oil: olive-oil or oil 3 tbsp, minor
   liquid: water or stock 500 ml, minor
+  base: onion or shallot 1, optional, chopped
   salt: to-taste
   pepper: to-taste
 slots:
@@ -46,11 +47,6 @@ slots:
     role: minor
     usually: 1
     use: [simmer-tomato]
-  base:
-    pick: 0-1
-    role: minor
-    usually: 1
-    use: [simmer-base]
   aromatic:
     pick: 0-2
     seasoning: true
@@ -78,7 +74,7 @@ en:
   aka: ["stew", "stewed"]
   title: "{pulse.sg} stew[ with {protein+veg}]"
   boil: "Cover {the soaked} with plenty of fresh water and boil hard for {time2}. Lower the heat, simmer for about {time}, until soft, and drain."
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} on all sides for {time}, over a medium-high heat."
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then."
   soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
   start: "[{!protein+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the pulse+tomatoes+liquid} and simmer for {time}[, until {the protein} {protein=is/are} cooked through]."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
@@ -91,7 +87,7 @@ es:
   aka: ["guiso", "potaje", "guisado"]
   title: "Guiso de {pulse}[ con {protein+veg}]"
   boil: "Cubre {el soaked} con abundante agua limpia y hierve a borbotones {time2}. Baja el fuego, cuece unos {time}, hasta que {soaked=esté tierno}, y escurre."
-  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, por todos los lados."
+  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
   soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[{!protein+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse+tomatoes+liquid} y cuece {time} a fuego suave[, hasta que {el protein} {protein=esté} bien {protein=hecho}]."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
@@ -104,7 +100,7 @@ pt:
   aka: ["ensopado", "guisado", "estufado"]
   title: "{pulse} {pulse=ensopado}[ com {protein+veg.sg}]"
   boil: "Cubra {o soaked} com bastante água limpa e ferva em fogo alto por {time2}. Abaixe o fogo, cozinhe por cerca de {time}, até {soaked=ficar macio}, e escorra."
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, de todos os lados."
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo."
   soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
   start: "[{!protein+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse+tomatoes+liquid} e cozinhe por {time} em fogo baixo[, até {o protein} {protein=estar} bem {protein=cozido}]."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
@@ -117,7 +113,7 @@ fr:
   aka: ["mijoté", "ragoût"]
   title: "Mijoté {de pulse}[ {au protein+veg}]"
   boil: "Couvrez largement {le soaked} d'eau fraîche et faites bouillir {time2} à gros bouillons. Baissez le feu, laissez frémir environ {time}, jusqu'à ce {soaked=qu'il soit tendre}, puis égouttez."
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, sur toutes les faces."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant."
   soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
   start: "[{!protein+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse+tomatoes+liquid} et laissez mijoter {time}[, jusqu'à ce que {le protein} {protein=soit/soient} {protein=cuit} à cœur]."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
@@ -143,7 +139,7 @@ it:
   aka: ["in umido", "stufato"]
   title: "{pulse} in umido[ con {protein+veg}]"
   boil: "Coprite {il soaked} con abbondante acqua pulita e fate bollire forte per {time2}. Abbassate la fiamma, cuocete per circa {time}, finché {soaked=è tenero}, e scolate."
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, su tutti i lati."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
   soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
   start: "[{!protein+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse+tomatoes+liquid} e fate sobbollire per {time}[, finché {il protein} {protein=è} ben {protein=cotto}]."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."

@@ -12,7 +12,7 @@ apart:
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
-  liquid: water or stock 1.5 l, minor
+  liquid: water or stock 1.3 l, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -51,11 +51,12 @@ slots:
     use: [simmer-veg]
     from:
       carrot: 400 g, peeled-sliced, 15 min, as firm
-      potato: 500 g, peeled-diced, 15 min, as firm
+      potato: 700 g, peeled-diced, 15 min, as firm
       beetroot: 400 g, peeled-diced, 30 min, as firm
       celery: 250 g, sliced, 15 min, as firm
       corn-cob: 2, sliced-thick, 15 min, as firm
-      broccoli: 350 g, florets, 6 min, as green
+      zucchini: 600 g, diced, 8 min, as green
+      broccoli: 450 g, florets, 6 min, as green
       sweetcorn: 300 g, drained, 3 min, as quick
   more:
     pick: 0-3
@@ -90,10 +91,13 @@ slots:
       canned-tomato: 250 g
       tomato: 2, chopped
   base:
-    pick: 0-1
+    pick: 1
     role: minor
-    usually: 1
-    use: [simmer-base]
+    from:
+      onion: 1, chopped
+      shallot: 2, chopped
+      spring-onion: 4, sliced
+      leek: 1, sliced-thin
   aromatic: { pick: 0-2, seasoning: true, use: [aromatics] }
   spice:
     pick: 0-2
@@ -109,7 +113,7 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
   brown: 5, if meaty cured
-  soften: 5, if base
+  soften: 5
   start: 8
   stew: meaty, if meaty
   simmer: firm, if firm
@@ -118,10 +122,10 @@ steps:
   finish: 4
 en:
   title: "[{?protein}{?pulse}{pulse+protein.sg}//{?meaty+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//Chunky {veg.sg}] soup"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+cured} on all sides for {time}, over a medium-high heat."
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+cured} over a medium-high heat for {time}, stirring now and then."
   soften: "[{!meaty+cured}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "[{!meaty+cured+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+firm} Simmer for {time}.]"
-  stew: "Skim, cover and simmer for {time}, until {the meaty} {meaty=is/are} cooked through."
+  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+firm} Simmer for {time}.]"
+  stew: "Cover and simmer for {time}, until {the meaty} {meaty=is/are} cooked through."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
@@ -130,10 +134,10 @@ en:
   serve: "With toasted {bread}."
 es:
   title: "Sopa de [{pulse} con {protein}//{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time} a fuego medio-alto, por todos los lados."
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time} a fuego medio-alto, removiendo."
   soften: "[{!meaty+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "[{!meaty+cured+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
-  stew: "Retira la espuma, tapa y cuece {time} a fuego suave, hasta que {el meaty} {meaty=esté} bien {meaty=hecho}."
+  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
+  stew: "Tapa y cuece {time} a fuego suave, hasta que {el meaty} {meaty=esté} bien {meaty=hecho}."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
@@ -142,10 +146,10 @@ es:
   serve: "Con {bread} tostado."
 pt:
   title: "Sopa de [{pulse} com {protein.sg}//{meaty+sea.sg} com {veg.sg}//{veg}[ com {protein.sg}// com {pulse}]]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+cured} por {time} em fogo médio-alto, de todos os lados."
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+cured} por {time} em fogo médio-alto, mexendo."
   soften: "[{!meaty+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "[{!meaty+cured+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+firm} por {time}]."
-  stew: "Retire a espuma, tampe e cozinhe por {time} em fogo baixo, até {o meaty} {meaty=estar} bem {meaty=cozido}."
+  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+firm} por {time}]."
+  stew: "Tampe e cozinhe por {time} em fogo baixo, até {o meaty} {meaty=estar} bem {meaty=cozido}."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
@@ -154,22 +158,23 @@ pt:
   serve: "Com {bread} torrado."
 fr:
   title: "Soupe [{de pulse} {au protein}//{de meaty+sea} {au veg}//{de veg}[ {au protein}// {au pulse}]]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} à feu assez vif, sur toutes les faces."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} à feu assez vif, en remuant."
   soften: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "[{!meaty+cured+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+firm} Laissez frémir {time}.]"
-  stew: "Écumez, couvrez et laissez frémir {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=cuit} à cœur."
+  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+firm} Laissez frémir {time}.]"
+  stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=cuit} à cœur."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ]Allongez d'eau chaude si besoin et rectifiez en {salt+pepper}.[ Parsemez {de topping+herb}.]"
+  finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ]Allongez d'eau chaude si besoin et assaisonnez {de salt+pepper}.[ Parsemez {de topping+herb}.]"
   tips: "Pour une soupe plus épaisse, écrasez une louche de légumes et remettez-la dans la cocotte."
   serve: "Avec {du bread} grillé."
 de:
-  title: "[{pulse~suppe} mit {protein}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//Gemüsesuppe mit {veg}]"
+  title: "[{pulse~suppe} mit {protein}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//Klare {veg~suppe}]"
+  aka: [Gemüsesuppe]
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+cured} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!meaty+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "[{!meaty+cured+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+firm} {time} köcheln lassen.]"
-  stew: "Abschäumen und zugedeckt {time} köcheln lassen, bis {der meaty} durchgegart {meaty=ist/sind}."
+  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+firm} {time} köcheln lassen.]"
+  stew: "Zugedeckt {time} köcheln lassen, bis {der meaty} durchgegart {meaty=ist/sind}."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
@@ -177,11 +182,11 @@ de:
   tips: "Für eine sämigere Suppe eine Kelle Gemüse zerdrücken und wieder einrühren."
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Zuppa di [{pulse} con {protein}//{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time} a fuoco vivace, su tutti i lati."
+  title: "Zuppa di [{pulse} con {protein}//{sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time} a fuoco vivace, mescolando."
   soften: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[{!meaty+cured+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il liquid+tomatoes+pulse}, insaporite con {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"
-  stew: "Schiumate, coprite e fate sobbollire per {time}, finché {il meaty} {meaty=è} ben {meaty=cotto}."
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il liquid+tomatoes+pulse}, unite un pizzico di {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"
+  stew: "Coprite e fate sobbollire per {time}, finché {il meaty} {meaty=è} ben {meaty=cotto}."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."

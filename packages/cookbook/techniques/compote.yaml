@@ -74,8 +74,8 @@ de:
 it:
   title: "Composta di {fruit}"
   syrup: "Portate a bollore {il water} in un pentolino con {il sweet+splash+spice+dried}."
-  stew: "Unite {il firm}, coprite e cuocete {time} a fuoco dolce, finché {firm=è tenero}; aggiungete poca acqua se asciuga."
-  poach: "Aggiungete {il soft} e fate sobbollire {time} senza coperchio."
-  cool: "Assaggiate e dolcificate ancora se serve. Lasciatela a pezzi o schiacciatela con la forchetta e fate intiepidire {time}."
+  stew: "Unite {il firm}, coprite e cuocete per {time} a fuoco dolce, finché {firm=è tenero}; aggiungete poca acqua se asciuga."
+  poach: "Aggiungete {il soft} e fate sobbollire per {time} senza coperchio."
+  cool: "Assaggiate e dolcificate ancora se serve. Lasciatela a pezzi o schiacciatela con la forchetta e fate intiepidire per {time}."
   tips: "Si conserva quattro giorni in frigorifero e si può congelare."
   serve: "Tiepida o fredda, da sola o con {il yogurt}."

@@ -5,7 +5,7 @@ apart: [[matcha, cinnamon], [lime, cinnamon]]
 items:
   flour: or spelt-flour or wholemeal-flour or gluten-free-flour 220 g
   butter: 150 g, core, softened
-  sugar: or brown-sugar or icing-sugar 90 g
+  sugar: or brown-sugar or icing-sugar 90 g, minor
   salt: 1 pinch
 slots:
   flavour: { pick: 0-1, use: [baking-flavours], from: { dark-chocolate: "or milk-chocolate 100 g, chopped, as chips", cocoa: "20 g, as powder", desiccated-coconut: "35 g, as powder", drinking-chocolate: "25 g, as powder", peanut-butter: "60 g, as paste", tahini: "50 g, as paste" } }
@@ -65,7 +65,7 @@ it:
   whip: "Lavorate {il butter} con {il sugar+salt} per {time}, fino a ottenere una crema.[ Unite {il bind+paste+spice}.][ Aggiungete la scorza {del citrus}.]"
   dough: "Incorporate {il flour+powder}[, poi {il chips+nut},] impastando il meno possibile. Se si sbriciola, unite un cucchiaio di acqua fredda."
   roll: "Formate un cilindro spesso {5 cm}, avvolgetelo e mettetelo in frigorifero per {time}."
-  bake: "Ricavate fette di {1 cm} e distanziatele su una teglia con carta forno. Cuocete {time}, finché i bordi prendono appena colore."
-  cool: "Lasciateli {time} sulla teglia: si rassodano raffreddandosi."
+  bake: "Ricavate fette di {1 cm} e distanziatele su una teglia con carta forno. Cuocete per {time}, finché i bordi prendono appena colore."
+  cool: "Lasciateli per {time} sulla teglia: si rassodano raffreddandosi."
   tips: "L'impasto si congela bene. Affettatelo e infornatelo ancora gelato, con un paio di minuti in più."
   serve: "Con il {coffee}. Si conservano una settimana in una scatola di latta."

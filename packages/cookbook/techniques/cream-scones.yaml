@@ -59,6 +59,6 @@ it:
   aka: [scone, scones]
   mix: "Mescolate {il flour+baking-powder+sugar+salt+bits}. Incorporate {il cream+spice} con una forchetta, quanto basta per un impasto grossolano."
   shape: "Compattate senza impastare in un disco spesso {3 cm}. Dividete in spicchi e distanziateli su una teglia con carta forno."
-  bake: "Cuocete {time}, finché sono gonfi e dorati."
-  cool: "Fate intiepidire {time} su una gratella e servite[ con {il spread}]."
+  bake: "Cuocete per {time}, finché sono gonfi e dorati."
+  cool: "Fate intiepidire per {time} su una gratella e servite[ con {il spread}]."
   tips: "Meno lavorate l'impasto, più vengono leggeri. Mangiateli in giornata."

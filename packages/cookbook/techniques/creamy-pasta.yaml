@@ -88,7 +88,7 @@ en:
   serve: "Straight away, in warm bowls."
 es:
   aka: ["pasta cremosa", "pasta con nata", "pasta a la crema"]
-  title: "{shape} en salsa cremosa[ con {protein+veg}]"
+  title: "{shape} en salsa cremosa[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}]"
   sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
   last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ]Añade {el quick} y cocina {time}."
@@ -113,7 +113,7 @@ fr:
   fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
   last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Baissez le feu, ajoutez {le rich} avec un peu d'eau de cuisson et chauffez {time} sans faire bouillir.[ Incorporez {le topping}.]"
-  toss: "[Ajoutez {le protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
+  toss: "[Incorporez {le protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: "Gardez la sauce un peu fluide : elle épaissit vite dans l'assiette."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
@@ -128,7 +128,7 @@ de:
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   aka: ["pasta cremosa", "pasta alla panna"]
-  title: "{shape} {shape=cremoso}[ con {protein+veg}]"
+  title: "{shape} {shape=cremoso}[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}]"
   sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
   last: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."

@@ -72,6 +72,6 @@ it:
   title: "Crumble di {fruit}"
   toss: "Mescolate {il fruit} con un quarto {del sugar}[, più {il spice},] in una pirofila di {pan 20x26}."
   rub: "Lavorate {il butter} con {il flour+salt} con la punta delle dita fino a ottenere grosse briciole. Unite il resto {del sugar}[, poi {il crunch}]."
-  bake: "Distribuite sopra senza premere. Cuocete circa {time}, finché la superficie è dorata e i bordi sobbollono."
-  rest: "Lasciate riposare {time} e servite tiepido[ con {il side}]."
+  bake: "Distribuite sopra senza premere. Cuocete per circa {time}, finché la superficie è dorata e i bordi sobbollono."
+  rest: "Lasciate riposare per {time} e servite tiepido[ con {il side}]."
   tips: "Assaggiate prima la frutta: se è molto aspra, aggiungete un cucchiaio di {sugar}."

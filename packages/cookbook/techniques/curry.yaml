@@ -12,6 +12,7 @@ apart:
 items:
   oil: oil or ghee or coconut-oil or butter 2 tbsp, minor
   liquid: water or stock 250 ml, minor
+  base: onion or shallot 1, optional, chopped
   salt: to-taste
 slots:
   protein:
@@ -98,11 +99,6 @@ slots:
       yogurt: 120 g
       cream: 100 ml
       cooking-cream: 100 ml
-  base:
-    pick: 0-1
-    role: minor
-    usually: 1
-    use: [simmer-base]
   aromatic:
     pick: 0-3
     seasoning: true
@@ -146,7 +142,7 @@ steps:
   finish: 1
 en:
   title: "{protein+veg.sg} curry"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} on all sides for {time}, over a medium-high heat."
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} over a medium-high heat for {time}, stirring now and then."
   soften: "[{!meaty}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
   start: "[{!meaty+base}Heat {the oil} in a large, heavy pan. ]Fry {the blend+aromatic+spice} for a minute, until fragrant. Add {the body+liquid} and simmer for {time}."
   stew: "Cover and cook gently for {time}, until {the meaty} {meaty=is/are} tender and cooked through. Add water if it gets dry."
@@ -158,7 +154,7 @@ en:
   serve: "With steamed rice."
 es:
   title: "Curry de [{protein}[ con {veg}]//{veg}]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time} a fuego medio-alto, por todos los lados."
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time} a fuego medio-alto, removiendo."
   soften: "[{!meaty}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[{!meaty+base}Calienta {el oil} en una cazuela. ]Rehoga {el blend+aromatic+spice} un minuto, hasta que huela bien. Agrega {el body+liquid} y cuece {time} a fuego suave."
   stew: "Tapa y cocina {time}, hasta que {el meaty} {meaty=esté tierno} y bien {meaty=hecho}. Añade agua si se seca."
@@ -170,7 +166,7 @@ es:
   serve: "Con arroz blanco."
 pt:
   title: "Curry de [{protein.sg}[ com {veg.sg}]//{veg}]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time} em fogo médio-alto, de todos os lados."
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time} em fogo médio-alto, mexendo."
   soften: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
   start: "[{!meaty+base}Aqueça {o oil} em uma panela grande. ]Refogue {o blend+aromatic+spice} por um minuto, até perfumar. Acrescente {o body+liquid} e cozinhe por {time} em fogo baixo."
   stew: "Tampe e cozinhe por {time}, até {o meaty} {meaty=ficar macio} e bem {meaty=cozido}. Junte água se secar."
@@ -182,14 +178,14 @@ pt:
   serve: "Com arroz soltinho."
 fr:
   title: "Curry [{de protein}[ {au veg}]//{de veg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} à feu assez vif, sur toutes les faces."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} à feu assez vif, en remuant."
   soften: "[{!meaty}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
   start: "[{!meaty+base}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le blend+aromatic+spice} une minute pour libérer les parfums. Versez {le body+liquid} et laissez frémir {time}."
   stew: "Couvrez et laissez mijoter {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=tendre} et {meaty=cuit} à cœur. Ajoutez de l'eau si nécessaire."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   add: "Ajoutez {le sea+ready} et laissez frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]."
   last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "[Hors du feu, incorporez {le rich}. ]Assaisonnez {de salt+acid}.[ Parsemez {de herb}.]"
+  finish: "[Hors du feu, incorporez {le rich}. ]Goûtez et assaisonnez {de salt+acid}.[ Parsemez {de herb}.]"
   tips: "Les mélanges d'épices piquent plus ou moins : commencez par un peu moins si vous l'aimez doux."
   serve: "Avec du riz nature."
 de:
@@ -206,14 +202,14 @@ de:
   serve: "Dazu passt Reis."
 it:
   title: "Curry di [{protein}[ con {veg}]//{veg}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time} a fuoco vivace, su tutti i lati."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time} a fuoco vivace, mescolando."
   soften: "[{!meaty}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
   start: "[{!meaty+base}Scaldate {il oil} in una casseruola. ]Tostate {il blend+aromatic+spice} per un minuto, finché si sente il profumo. Aggiungete {il body+liquid} e fate sobbollire per {time}."
   stew: "Coprite e cuocete per {time}, finché {il meaty} {meaty=è tenero} e ben {meaty=cotto}. Aggiungete acqua se si asciuga."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   add: "Unite {il sea+ready} e fate sobbollire per {time}[{?sea}, finché la polpa è opaca]."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "[Fuori dal fuoco incorporate {il rich}. ]Insaporite con {salt+acid}.[ Completate con {il herb}.]"
+  finish: "[Fuori dal fuoco incorporate {il rich}. ]Regolate di {salt}[ e profumate con {il acid}].[ Completate con {il herb}.]"
   tips: "Le miscele di spezie sono più o meno piccanti: se lo preferite delicato, usatene un po' meno."
   serve: "Con riso bianco."
 pt-PT:

@@ -1,8 +1,7 @@
 family: dip
 serves: 4
 prep: 2
-needs: [star, creamy]
-apart: [[fish, tahini], [fish, feta], [fish, nut]]
+needs: [star]
 palettes: [levantine, greek, french, italian, spanish, portuguese, german, british, nordic, maghreb, american, mexican, brazilian]
 items:
   oil: olive-oil or oil 2 tbsp, minor
@@ -11,7 +10,7 @@ items:
   pepper: to-taste
 slots:
   star:
-    pick: 0-1
+    pick: 1
     role: core
     from:
       chickpea: 250 g, drained-rinsed, as blended
@@ -29,8 +28,6 @@ slots:
       roasted-pepper: 250 g, drained, as blended
       artichoke-heart: 250 g, drained, as blended
       sun-dried-tomato: or olive 140 g, drained, chopped, as blended
-      tuna: 160 g, drained, as fish
-      sardine: or smoked-mackerel or smoked-salmon 160 g, boneless, as fish
   creamy:
     pick: 0-2
     usually: 1
@@ -40,50 +37,50 @@ slots:
   herb: { pick: 0-2, usually: 1, seasoning: true, use: [salad-herbs] }
 steps: { heat-oven: "220C, if roasted", roast: "roasted + 10, if roasted", blanch: "blanched, if blanched", blend: 3, finish: 2 }
 en:
-  title: "[{star.sg} dip[ with {creamy}]//{creamy} dip]"
+  title: "{star.sg} dip[ with {creamy}]"
   roast: "Toss {the roasted} with half {the oil} on a baking tray. Roast for {time}, until soft and browned, and cool for {time2}."
   blanch: "Boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
-  blend: "[Blend {the star+creamy+acid+spice} until smooth, adding cold water by the spoonful if it is too thick.{?star}//Beat {the creamy+acid+spice} with a fork until smooth.]"
+  blend: "Blend {the star+creamy+acid+spice} until smooth, adding cold water by the spoonful if it is too thick."
   finish: "Season with {salt+pepper} and spread in a shallow bowl. Drizzle with [{?roasted}the rest of ]{the oil}[ and scatter with {the herb+nut}]."
   tips: "Half an hour in the fridge, well covered, rounds out the flavour."
   serve: "With toasted {bread} or sticks of {carrot.sg}."
 es:
-  title: "Dip de [{star.sg}[ con {creamy}]//{creamy}]"
+  title: "Dip de {star.sg}[ con {creamy}]"
   roast: "Mezcla {el roasted} con la mitad {del oil} en una bandeja de horno. Asa {time}, hasta que {roasted=esté tierno}, y deja templar {time2}."
   blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
-  blend: "[Tritura {el star+creamy+acid+spice} hasta que quede fino, con unas cucharadas de agua fría si está muy espeso.{?star}//Bate {el creamy+acid+spice} con un tenedor hasta que no queden grumos.]"
+  blend: "Tritura {el star+creamy+acid+spice} hasta que quede fino, con unas cucharadas de agua fría si está muy espeso."
   finish: "Sazona con {salt+pepper} y extiende en un plato hondo. Riega con [{?roasted}el resto {del oil}//{el oil}][ y termina con {el herb+nut}]."
   tips: "Media hora en la nevera, bien tapado, redondea el sabor."
   serve: "Con {bread} o bastones de {carrot.sg}."
 pt:
-  title: "Patê de [{star.sg}[ com {creamy}]//{creamy}]"
+  title: "Patê de {star.sg}[ com {creamy}]"
   roast: "Misture {o roasted} com metade {do oil} em uma assadeira. Asse por {time}, até amaciar e dourar, e deixe amornar por {time2}."
   blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
-  blend: "[Triture {o star+creamy+acid+spice} até ficar liso, juntando colheradas de água fria se ficar espesso.{?star}//Bata {o creamy+acid+spice} com um garfo até ficar liso.]"
+  blend: "Triture {o star+creamy+acid+spice} até ficar liso, juntando colheradas de água fria se ficar espesso."
   finish: "Tempere com {salt+pepper} e espalhe em um prato fundo. Regue com [{?roasted}o restante {do oil}//{o oil}][ e finalize com {o herb+nut}]."
   tips: "Meia hora na geladeira, bem tampado, apura o sabor."
   serve: "Com {bread} ou palitos de {carrot.sg}."
 fr:
-  title: "Tartinade [{de star}[ {au creamy}]//{au creamy}]"
+  title: "Tartinade {de star}[ {au creamy}]"
   roast: "Mélangez {le roasted} avec la moitié {du oil} sur une plaque. Faites rôtir {time}, jusqu'à ce que la chair soit fondante, et laissez tiédir {time2}."
   blanch: "Faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
-  blend: "[Mixez finement {le star+creamy+acid+spice}, avec quelques cuillerées d'eau froide si c'est trop épais.{?star}//Lissez {le creamy+acid+spice} à la fourchette.]"
+  blend: "Mixez finement {le star+creamy+acid+spice}, avec quelques cuillerées d'eau froide si c'est trop épais."
   finish: "Assaisonnez {de salt+pepper} et étalez dans une assiette creuse. Arrosez avec [{?roasted}le reste {de oil}//{le oil}][ et parsemez {de herb+nut}]."
   tips: "Une demi-heure au frais, bien couverte, arrondit les saveurs."
   serve: "Avec {du bread} ou des bâtonnets {de carrot}."
 de:
-  title: "[{star~dip}[ mit {creamy}]//{creamy~dip}]"
+  title: "{star~dip}[ mit {creamy}]"
   roast: "{Den roasted} auf einem Blech mit der Hälfte {vom oil} mischen, {time} weich rösten und {time2} abkühlen lassen."
   blanch: "{Den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
-  blend: "[{Den star+creamy+acid+spice} fein pürieren, bei Bedarf löffelweise kaltes Wasser zugeben.{?star}//{Den creamy+acid+spice} mit der Gabel glatt rühren.]"
+  blend: "{Den star+creamy+acid+spice} fein pürieren, bei Bedarf löffelweise kaltes Wasser zugeben."
   finish: "Mit {salt+pepper} abschmecken und in eine flache Schale streichen. Mit [{?roasted}dem Rest {vom oil}//{dem oil}] beträufeln[ und mit {herb+nut} bestreuen]."
   tips: "Eine halbe Stunde gut abgedeckt im Kühlschrank rundet den Geschmack ab."
   serve: "Mit {bread} oder Gemüsesticks."
 it:
-  title: "[Crema spalmabile di {star}[ con {creamy}]//Salsa {al creamy}]"
-  roast: "Condite {il roasted} con metà {del oil} su una teglia. Infornate per {time}, finché {roasted=è tenero}, e fate intiepidire {time2}."
+  title: "Crema spalmabile di {star}[ con {creamy}]"
+  roast: "Condite {il roasted} con metà {del oil} su una teglia. Infornate per {time}, finché {roasted=è tenero}, e fate intiepidire per {time2}."
   blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
-  blend: "[Frullate finemente {il star+creamy+acid+spice}, con qualche cucchiaio di acqua fredda se è troppo denso.{?star}//Lavorate {il creamy+acid+spice} con una forchetta finché il composto è liscio.]"
+  blend: "Frullate finemente {il star+creamy+acid+spice}, con qualche cucchiaio di acqua fredda se è troppo denso."
   finish: "Regolate di {salt+pepper} e stendete in un piatto fondo. Irrorate con [{?roasted}il resto {del oil}//{il oil}][ e completate con {il herb+nut}]."
   tips: "Mezz'ora in frigorifero, ben coperta, ne arrotonda il sapore."
   serve: "Con {bread} o bastoncini di {carrot.sg}."

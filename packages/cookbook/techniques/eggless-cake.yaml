@@ -1,6 +1,7 @@
 family: cake
 serves: 8
 prep: 5
+needs: [flour, fruit, flavour, nut, spice]
 apart:
   [
     [fruit, instant-coffee],
@@ -16,13 +17,17 @@ apart:
     [lime, cinnamon],
   ]
 items:
-  flour: or spelt-flour or wholemeal-flour or self-raising-flour 280 g, core
   sugar: or brown-sugar 170 g
   fat: oil 90 ml, minor
   baking-powder: 3 tsp, minor
   liquid: water or milk or orange-juice or apple-juice or coconut-milk 240 ml, minor
   salt: 1 pinch
 slots:
+  flour:
+    pick: 1
+    role: core
+    from:
+      flour: or spelt-flour or wholemeal-flour or self-raising-flour 280 g
   fruit:
     {
       pick: 0-1,
@@ -92,6 +97,6 @@ it:
   whisk: "Sbattete {il sugar} con {il liquid+fat+pulp+spice}[, più la scorza {del citrus},] finché è quasi sciolto."
   dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."
   fold: "Unite {il pieces+chips+nut} con una spatola."
-  bake: "Versate in uno stampo da {pan 22} foderato di carta forno e cuocete {time}, finché uno stecchino esce asciutto dal centro."
+  bake: "Versate in uno stampo da {pan 22} foderato di carta forno e cuocete per {time}, finché uno stecchino esce asciutto dal centro."
   tips: "Infornate appena l'impasto è pronto e tagliate la torta solo da fredda: calda è fragile."
   serve: "Spolverata di {icing-sugar} o con un cucchiaio di {jam}."

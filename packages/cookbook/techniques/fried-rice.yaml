@@ -122,7 +122,7 @@ en:
   tips: "Yesterday's rice fries best. Chill it within an hour of cooking, and reheat it only once."
   serve: "With sliced {cucumber.sg} and something spicy on the side."
 es:
-  title: "Arroz frito[ con {protein+veg}// con {eggs.sg}]"
+  title: "Arroz frito[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
   boil: "Lava {el uncooked} y cuécelo en abundante agua con sal unos {time}, hasta que esté en su punto. Escúrrelo, extiéndelo en una bandeja y déjalo secar {time2}."
   sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} al dente. Si se pega, añade un chorrito de agua."
@@ -162,8 +162,8 @@ de:
   tips: "Reis vom Vortag brät am besten. Innerhalb einer Stunde kalt stellen und nur einmal aufwärmen."
   serve: "Mit {cucumber.sg} in Scheiben und etwas Scharfem."
 it:
-  title: "Riso saltato[ con {protein+veg}// con {eggs}]"
-  boil: "Sciacquate {il uncooked} e lessatelo al dente in abbondante acqua salata per circa {time}. Scolatelo, allargatelo su un vassoio e fatelo asciugare {time2}."
+  title: "Riso saltato[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
+  boil: "Sciacquate {il uncooked} e lessatelo al dente in abbondante acqua salata per circa {time}. Scolatelo, allargatelo su un vassoio e fatelo asciugare per {time2}."
   sear: "Scaldate bene {il oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."

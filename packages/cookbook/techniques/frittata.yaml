@@ -140,7 +140,7 @@ de:
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["frittata"]
-  title: "Frittata di {veg+protein}"
+  title: "Frittata di {veg}[ con {raw.sg}// con {protein}]"
   sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
   last: "[{!raw+seared+sea+firm}Scaldate {il oil} in una padella antiaderente. ]Aggiungete {il quick} e cuocete per {time}."
@@ -154,4 +154,4 @@ es-419:
 es-AR:
   title: "Tortilla de {veg+protein}"
 pt-PT:
-  title: "Frittata de {veg+protein}"
+  title: "Frittata de {veg+protein.sg}"

@@ -90,8 +90,8 @@ de:
   tips: "Erst einen kleinen Probepuffer braten. Zerfällt er, noch einen Löffel {flour} unterrühren."
 it:
   title: "Frittelle di {star}[ con {cheese}]"
-  wring: "Mescolate {il wrung} con {il salt} e lasciate riposare {time}. Strizzate con forza in un canovaccio."
-  parboil: "Lessate {il parboiled} per {time}. Scolate, fate intiepidire {time2}, strizzate e tritate."
+  wring: "Mescolate {il wrung} con {il salt} e lasciate riposare per {time}. Strizzate con forza in un canovaccio."
+  parboil: "Lessate {il parboiled} per {time}. Scolate, fate intiepidire per {time2}, strizzate e tritate."
   mix: "[Schiacciate un po' {il crushed} con la forchetta. ]Sbattete {il egg} con {il flour}, poi unite {il star+cheese+meat+allium+spice+herb}. Insaporite con [{!wrung}{salt+pepper}//{pepper}]."
   fry: "Scaldate metà {del oil} in padella a fuoco medio. Versate cucchiaiate colme, appiattite a {1 cm} e friggete {time} per lato, finché sono dorate e cotte all'interno."
   repeat: "Scolate su carta da cucina e friggete il resto allo stesso modo.[ Servite con {il dip}.]"

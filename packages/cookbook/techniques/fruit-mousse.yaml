@@ -4,7 +4,7 @@ prep: 3
 needs: [fruit, flavour]
 apart: [[fruit, flavour], [dulce-de-leche, condensed-milk], [chocolate-spread, condensed-milk]]
 items:
-  cream: 250 ml, cold
+  cream: 250 ml, core, cold
   sugar: or icing-sugar 40 g, minor
 slots:
   fruit:

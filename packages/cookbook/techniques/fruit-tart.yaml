@@ -74,8 +74,8 @@ it:
   title: "Crostata di {fruit}"
   line: "Foderate uno stampo da crostata di {pan 26} con {il pastry} e bucherellate il fondo.[ Cospargete con {il layer} per assorbire il succo.]"
   fill: "Disponete {il fruit} in cerchi fitti. Spolverizzate con {il sugar+spice}[ e distribuite sopra {il butter}]."
-  bake: "Cuocete {time} nella parte bassa del forno, finché il bordo è ben dorato e la frutta è tenera."
-  cool: "[Scaldate {il glaze} e spennellate la superficie. ]Lasciate intiepidire {time} prima di affettare."
+  bake: "Cuocete per {time} nella parte bassa del forno, finché il bordo è ben dorato e la frutta è tenera."
+  cool: "[Scaldate {il glaze} e spennellate la superficie. ]Lasciate intiepidire per {time} prima di affettare."
   tips: "Appoggiate lo stampo su una teglia già calda per un fondo croccante."
   serve: "Tiepida, con {il ice-cream}."
 variants:

@@ -11,6 +11,7 @@ apart:
   - [thick, flour]
   - [thick, cornstarch]
   - [white-sauce, egg]
+  - [thin, water]
   - [sea, pumpkin]
   - [sea, sweet-potato]
   - [sea, brussels-sprout]
@@ -83,9 +84,10 @@ slots:
       requeijao: 200 g, as thick
       milk: 300 ml, as thin
   binder:
-    pick: 0-1
+    pick: 1
     role: minor
     from:
+      water: 4 tbsp
       egg: 2
       flour: 2 tbsp
       cornstarch: 1 tbsp
@@ -137,7 +139,7 @@ en:
   blanch: "Cook {the boiled} in boiling salted water for {time}, until almost tender. Drain very well."
   brown: "Heat {the oil} in a large frying pan. Fry {the meaty} for {time}, until browned and cooked through."
   fry: "[{!meaty}Heat {the oil} in a large frying pan. ]Add {the fried} and fry for {time}, until soft and any liquid has gone."
-  mix: "Whisk {the sauce+binder}[{?thick}, loosened with a small glass of water,] with {salt+pepper+aromatic+spice}. [{!meaty+fried}Grease an ovenproof dish with {the oil} and fill with {the veg+protein}//Spread {the veg+protein+base} in an ovenproof dish]. Pour the mixture over and top with {the topping}."
+  mix: "Whisk {the sauce+binder} with {salt+pepper+aromatic+spice}. [{!meaty+fried}Grease an ovenproof dish with {the oil} and fill with {the veg+protein}//Spread {the veg+protein+base} in an ovenproof dish]. Pour the mixture over and top with {the topping}."
   bake: "Bake for {time}, until golden, bubbling and tender all the way through."
   stand: "Leave to stand for {time} before serving."
   tips: "If the top browns too fast, cover it loosely with foil."
@@ -147,7 +149,7 @@ es:
   blanch: "Cuece {el boiled} {time} en agua hirviendo con sal, hasta que {boiled=esté} casi {boiled=tierno}. Escurre muy bien."
   brown: "Calienta {el oil} en una sartén grande. Saltea {el meaty} {time}, hasta que {meaty=esté dorado} y bien {meaty=hecho}."
   fry: "[{!meaty}Calienta {el oil} en una sartén grande. ]Añade {el fried} y saltea {time}, hasta que no quede líquido."
-  mix: "Bate {el sauce+binder} con[{?thick} un vasito de agua,] {salt+pepper+aromatic+spice}. [{!meaty+fried}Engrasa una fuente de horno con {el oil} y reparte {el veg+protein}//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la mezcla encima y cubre con {el topping}."
+  mix: "Bate {el sauce+binder} con {salt+pepper+aromatic+spice}. [{!meaty+fried}Engrasa una fuente de horno con {el oil} y reparte {el veg+protein}//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la mezcla encima y cubre con {el topping}."
   bake: "Hornea {time}, hasta que esté dorado, burbujee y el interior esté tierno."
   stand: "Deja reposar {time} antes de servir."
   tips: "Si se dora demasiado rápido, cubre con papel de aluminio."
@@ -157,7 +159,7 @@ pt:
   blanch: "Cozinhe {o boiled} por {time} em água fervente com sal, até {boiled=ficar} quase {boiled=macio}. Escorra muito bem."
   brown: "Aqueça {o oil} em uma frigideira grande. Frite {o meaty} por {time}, até dourar e cozinhar por dentro."
   fry: "[{!meaty}Aqueça {o oil} em uma frigideira grande. ]Junte {o fried} e refogue por {time}, até não sobrar líquido."
-  mix: "Bata {o sauce+binder} com[{?thick} meio copo de água,] {salt+pepper+aromatic+spice}. [{!meaty+fried}Unte um refratário com {o oil} e distribua {o veg+protein}//Distribua {o veg+protein+base} em um refratário]. Regue com a mistura e cubra com {o topping}."
+  mix: "Bata {o sauce+binder} com {salt+pepper+aromatic+spice}. [{!meaty+fried}Unte um refratário com {o oil} e distribua {o veg+protein}//Distribua {o veg+protein+base} em um refratário]. Regue com a mistura e cubra com {o topping}."
   bake: "Asse por {time}, até dourar, borbulhar e ficar macio por dentro."
   stand: "Deixe descansar por {time} antes de servir."
   tips: "Se dourar depressa demais, cubra com papel-alumínio."
@@ -167,7 +169,7 @@ fr:
   blanch: "Faites cuire {le boiled} {time} à l'eau bouillante salée, jusqu'à ce {boiled=qu'il soit} presque {boiled=tendre}. Égouttez soigneusement."
   brown: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le meaty} {time}, jusqu'à ce {meaty=qu'il soit doré} et {meaty=cuit} à cœur."
   fry: "[{!meaty}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le fried} et faites revenir {time}, jusqu'à ce qu'il ne reste plus de liquide."
-  mix: "Fouettez {le sauce+binder} avec[{?thick} un petit verre d'eau,] {du salt+pepper+aromatic+spice}. [{!meaty+fried}Graissez un plat à gratin avec {le oil} et disposez-y {le veg+protein}//Disposez {le veg+protein+base} dans un plat à gratin]. Nappez du mélange et couvrez {de topping}."
+  mix: "Fouettez {le sauce+binder} avec {du salt+pepper+aromatic+spice}. [{!meaty+fried}Graissez un plat à gratin avec {le oil} et disposez-y {le veg+protein}//Disposez {le veg+protein+base} dans un plat à gratin]. Nappez du mélange et couvrez {de topping}."
   bake: "Enfournez {time}, jusqu'à ce que le gratin soit doré, bouillonnant et fondant à cœur."
   stand: "Laissez reposer {time} avant de servir."
   tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
@@ -177,7 +179,7 @@ de:
   blanch: "{Den boiled} in kochendem Salzwasser {time} vorgaren und sehr gut abtropfen lassen."
   brown: "{Den oil} in einer großen Pfanne erhitzen. {Den meaty} darin {time} goldbraun braten und durchgaren."
   fry: "[{!meaty}{Den oil} in einer großen Pfanne erhitzen. ]{Den fried} zugeben und {time} braten, bis keine Flüssigkeit mehr übrig ist."
-  mix: "{Den sauce+binder}[{?thick} mit einem kleinen Glas Wasser] glatt rühren und mit {salt+pepper+aromatic+spice} würzen. [{!meaty+fried}Eine Auflaufform mit {dem oil} fetten und {den veg+protein} einschichten//{Den veg+protein+base} in eine Auflaufform schichten]. Den Guss darübergeben und {den topping} darauf verteilen."
+  mix: "{Den sauce+binder} glatt rühren und mit {salt+pepper+aromatic+spice} würzen. [{!meaty+fried}Eine Auflaufform mit {dem oil} fetten und {den veg+protein} einschichten//{Den veg+protein+base} in eine Auflaufform schichten]. Den Guss darübergeben und {den topping} darauf verteilen."
   bake: "{time} backen, bis die Oberfläche goldbraun und alles weich ist."
   stand: "Vor dem Servieren {time} ruhen lassen."
   tips: "Bräunt die Oberfläche zu schnell, locker mit Alufolie abdecken."
@@ -187,7 +189,7 @@ it:
   blanch: "Sbollentate {il boiled} per {time} in acqua salata, finché {boiled=è} quasi {boiled=tenero}. Scolate molto bene."
   brown: "Scaldate {il oil} in una padella ampia. Rosolate {il meaty} per {time}, finché {meaty=è dorato} e ben {meaty=cotto}."
   fry: "[{!meaty}Scaldate {il oil} in una padella ampia. ]Unite {il fried} e cuocete per {time}, finché non resta più liquido."
-  mix: "Sbattete {il sauce+binder} con[{?thick} mezzo bicchiere d'acqua,] {salt+pepper+aromatic+spice}. [{!meaty+fried}Ungete una pirofila con {il oil} e disponetevi {il veg+protein}//Disponete {il veg+protein+base} in una pirofila]. Versate sopra il composto e coprite con {il topping}."
+  mix: "Sbattete {il sauce+binder} con {salt+pepper+aromatic+spice}. [{!meaty+fried}Ungete una pirofila con {il oil} e disponetevi {il veg+protein}//Disponete {il veg+protein+base} in una pirofila]. Versate sopra il composto e coprite con {il topping}."
   bake: "Infornate per {time}, finché la superficie è dorata e l'interno è tenero."
   stand: "Fate riposare per {time} prima di servire."
   tips: "Se la superficie scurisce troppo in fretta, coprite con un foglio di alluminio."

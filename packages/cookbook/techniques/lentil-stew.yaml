@@ -7,6 +7,7 @@ apart:
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil 2 tbsp, minor
+  base: onion or shallot 1, optional, chopped
   salt: to-taste
   pepper: to-taste
 slots:
@@ -51,11 +52,7 @@ slots:
     from:
       canned-tomato: 250 g
       tomato: 2, chopped
-  base:
-    pick: 0-1
-    role: minor
-    usually: 1
-    use: [simmer-base]
+      coconut-milk: 250 ml
   aromatic:
     pick: 0-2
     seasoning: true
@@ -87,7 +84,7 @@ steps:
 en:
   aka: ["stew"]
   title: "{pulse.sg} stew[ with {protein+veg}]"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} on all sides for {time}, over a medium-high heat."
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then."
   soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
   start: "[{!protein+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the pulse} and {the liquid}. Bring to the boil[{?dry}, boil hard for a few minutes] and simmer for {time}."
   simmer: "[Add {the firm+tomatoes}. ]Simmer half covered for {time} more, until everything is tender and the stew has thickened. Add hot water if it gets dry."
@@ -99,7 +96,7 @@ en:
 es:
   aka: ["guiso", "potaje"]
   title: "Guiso de {pulse}[ con {protein+veg}]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, por todos los lados."
+  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
   soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[{!protein+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse} y {el liquid}. Lleva a ebullición[{?dry}, deja hervir con fuerza unos minutos] y cuece {time} a fuego suave."
   simmer: "[Incorpora {el firm+tomatoes}. ]Cuece {time} más a medio tapar, hasta que todo esté tierno y el guiso haya espesado. Añade agua caliente si se seca."
@@ -111,7 +108,7 @@ es:
 pt:
   aka: ["ensopado", "estufado"]
   title: "{pulse} {pulse=ensopado}[ com {protein+veg.sg}]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, de todos os lados."
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo."
   soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
   start: "[{!protein+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse} e {o liquid}. Deixe ferver[{?dry} bem por alguns minutos] e cozinhe por {time} em fogo baixo."
   simmer: "[Junte {o firm+tomatoes}. ]Cozinhe por mais {time} com a panela semitampada, até tudo ficar macio e encorpado. Junte água quente se secar."
@@ -123,7 +120,7 @@ pt:
 fr:
   aka: ["mijoté"]
   title: "Mijoté {de pulse}[ {au protein+veg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, sur toutes les faces."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant."
   soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
   start: "[{!protein+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse} et {le liquid}. Portez à franche ébullition, puis laissez frémir {time}."
   simmer: "[Ajoutez {le firm+tomatoes}. ]Poursuivez la cuisson {time} à demi couvert, jusqu'à ce que tout soit tendre et bien lié. Ajoutez de l'eau chaude si nécessaire."
@@ -147,13 +144,13 @@ de:
 it:
   aka: ["in umido"]
   title: "{pulse} in umido[ con {protein+veg}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, su tutti i lati."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
   soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
   start: "[{!protein+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse} e {il liquid}. Portate a pieno bollore e fate sobbollire per {time}."
   simmer: "[Unite {il firm+tomatoes}. ]Cuocete ancora per {time} con il coperchio socchiuso, finché tutto è tenero e ben legato. Aggiungete acqua calda se si asciuga."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "Insaporite con {salt+pepper+acid}.[ Completate con {il herb}.]"
+  finish: "Regolate di {salt+pepper}[ e profumate con {il acid}].[ Completate con {il herb}.]"
   tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
   serve: "Con {bread} per fare la scarpetta."
 pt-PT:

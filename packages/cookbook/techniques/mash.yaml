@@ -84,7 +84,7 @@ de:
   serve: "Zu Geschmortem und allem, was Soße hat."
 it:
   title: "Purè di {veg}[ con {cheese}]"
-  boil: "Coprite {il firm} di acqua fredda salata, portate a bollore e cuocete {time}, finché {firm=è tenero}."
+  boil: "Coprite {il firm} di acqua fredda salata, portate a bollore e cuocete per {time}, finché {firm=è tenero}."
   add: "[{?firm}Unite {il quick} nella stessa pentola e cuocete//Lessate {il quick} in acqua bollente salata] per {time}."
   fry: "Intanto rosolate {il crisp} con un po' di {fat} per {time}."
   mash: "Scolate tenendo una tazza di acqua di cottura e lasciate uscire il vapore. Schiacciate con {il fat}[, poi incorporate {il dairy+cheese} a fuoco basso]. Ammorbidite con l'acqua tenuta da parte, se serve."

@@ -12,6 +12,7 @@ palettes: [french, italian, spanish, portuguese, german, british, nordic, east-e
 items:
   oil: oil or olive-oil or butter 2 tbsp, minor
   liquid: water or stock 500 ml, minor
+  base: onion or shallot 1, optional, chopped
   salt: to-taste
   pepper: to-taste
 slots:
@@ -75,11 +76,6 @@ slots:
     pick: 0-1
     role: minor
     use: [simmer-tomato]
-  base:
-    pick: 0-1
-    role: minor
-    usually: 1
-    use: [simmer-base]
   aromatic:
     pick: 0-2
     seasoning: true
@@ -126,7 +122,7 @@ steps:
 en:
   aka: ["stew", "casserole", "braised"]
   title: "{protein.sg} stew[ with {veg}]"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} on all sides for {time}, over a medium-high heat."
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then."
   soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
   start: "[Stir in {the aromatic+spice+flour} and cook for a minute. ][Pour in {the wine} and let it bubble for two minutes. ]Add {the liquid+tomatoes}, scrape the base of the pan and bring to the boil. Season with {salt+pepper}."
   stew: "Cover and simmer over a low heat for {time}, topping up with water if it gets dry."
@@ -139,7 +135,7 @@ en:
 es:
   aka: ["estofado", "guiso", "guisado"]
   title: "Guiso de {protein}[ con {veg}]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, por todos los lados."
+  brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
   soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[Añade {el aromatic+spice+flour} y remueve un minuto. ][Vierte {el wine} y deja hervir dos minutos. ]Agrega {el liquid+tomatoes}, raspa el fondo y lleva a ebullición. Sazona con {salt+pepper}."
   stew: "Tapa y cuece {time} a fuego suave; añade agua si se queda seco."
@@ -152,7 +148,7 @@ es:
 pt:
   aka: ["ensopado", "de panela", "estufado"]
   title: "Ensopado de {protein.sg}[ com {veg.sg}]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, de todos os lados."
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo."
   soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
   start: "[Junte {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe evaporar por dois minutos. ]Acrescente {o liquid+tomatoes}, raspe o fundo da panela e deixe ferver. Tempere com {salt+pepper}."
   stew: "Tampe e cozinhe por {time} em fogo baixo, juntando água se secar."
@@ -165,7 +161,7 @@ pt:
 fr:
   aka: ["mijoté", "ragoût"]
   title: "Mijoté {de protein}[ {au veg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, sur toutes les faces."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant."
   soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
   start: "[Ajoutez {le aromatic+spice+flour} et remuez une minute. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid+tomatoes}, grattez le fond et portez à ébullition. Assaisonnez {de salt+pepper}."
   stew: "Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire."
@@ -191,7 +187,7 @@ de:
 it:
   aka: ["spezzatino", "in umido"]
   title: "{protein} in umido[ con {veg}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, su tutti i lati."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
   soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
   start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} per due minuti. ]Aggiungete {il liquid+tomatoes}, raschiate il fondo e portate a bollore. Regolate di {salt+pepper}."
   stew: "Coprite e cuocete per {time} a fuoco basso, aggiungendo acqua se si asciuga."

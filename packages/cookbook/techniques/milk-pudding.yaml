@@ -29,25 +29,25 @@ slots:
 steps: { slake: 2, heat: 4, thicken: 2, pour: 1, chill: 2h, garnish: "1, if fruit" }
 en:
   title: "[{flavour+tropical.sg}//{spice}//Creamy] pudding[ with {fruit}]"
-  slake: "Whisk {the starch+sugar+powder+yolk} with a small glassful of {the liquid} until free of lumps."
+  slake: "Whisk {the starch+sugar+powder+yolk} with a little of {the liquid} until free of lumps."
   heat: "Bring the rest of {the liquid} just to a simmer in a saucepan[ with the zest of {the citrus}]."
   thicken: "Pour in the cold mixture, whisking all the time. Once it bubbles, whisk over a low heat for {time}, until thick and glossy."
   pour: "Take off the heat[, stir in {the melts+rich+spice}] and pour into small bowls."
   garnish: "Top with {the fruit} just before serving."
   tips: "Press cling film onto the surface to stop a skin forming. It is also good eaten warm."
 es:
-  title: "Crema dulce[ de {flavour+tropical.sg}// de {spice}][ con {fruit}]"
+  title: "Crema dulce[ de {flavour+tropical.sg}// de {spice}][ con {fruit.sg}]"
   aka: [natillas, natilla, crema dulce, postre de maicena]
-  slake: "Disuelve {el starch+sugar+powder+yolk} en un vasito {del liquid}, sin dejar grumos."
+  slake: "Disuelve {el starch+sugar+powder+yolk} en un poco {del liquid}, sin dejar grumos."
   heat: "Calienta el resto {del liquid} en una olla pequeña[ con la ralladura {del citrus}] hasta que empiece a hervir."
   thicken: "Vierte la mezcla fría sin dejar de batir. Cuando burbujee, remueve {time} a fuego suave, hasta que espese y brille."
   pour: "Retira del fuego[, incorpora {el melts+rich+spice}] y reparte en vasitos."
   garnish: "Decora con {el fruit} justo antes de servir."
   tips: "Pega film transparente a la superficie para que no se forme costra. Tibia también está muy rica."
 pt:
-  title: "Creme doce[ de {flavour+tropical.sg}// de {spice}][ com {fruit}]"
+  title: "Creme doce[ de {flavour+tropical.sg}// de {spice}][ com {fruit.sg}]"
   aka: [creme doce, creme de maisena]
-  slake: "Dissolva {o starch+sugar+powder+yolk} em um copinho {do liquid}, sem deixar grumos."
+  slake: "Dissolva {o starch+sugar+powder+yolk} em um pouco {do liquid}, sem deixar grumos."
   heat: "Aqueça o restante {do liquid} em uma panela[ com as raspas {do citrus}] até começar a ferver."
   thicken: "Junte a mistura fria, mexendo sem parar. Quando borbulhar, mexa por {time} em fogo baixo, até engrossar e brilhar."
   pour: "Tire do fogo[, misture {o melts+rich+spice}] e distribua em taças."
@@ -74,7 +74,7 @@ it:
   title: "Budino[ {al flavour+tropical}// {al spice}// cremoso][ con {fruit}]"
   slake: "Stemperate {il starch+sugar+powder+yolk} con un bicchierino di {liquid}, senza lasciare grumi."
   heat: "Portate a leggero bollore il resto {del liquid} in un pentolino[ con la scorza {del citrus}]."
-  thicken: "Versate il composto freddo mescolando con la frusta. Al bollore cuocete {time} a fuoco basso, finché è denso e lucido."
+  thicken: "Versate il composto freddo mescolando con la frusta. Al bollore cuocete per {time} a fuoco basso, finché è denso e lucido."
   pour: "Togliete dal fuoco[, incorporate {il melts+rich+spice}] e dividete in coppette."
   garnish: "Guarnite con {il fruit} al momento di servire."
   tips: "Con la pellicola a contatto non si forma la crosticina. È buono anche tiepido."

@@ -1,6 +1,7 @@
 family: muffin
 serves: 12
 prep: 5
+needs: [flour, fruit, flavour, nut, spice]
 apart:
   [
     [fruit, instant-coffee],
@@ -16,7 +17,6 @@ apart:
     [lime, cinnamon],
   ]
 items:
-  flour: or spelt-flour or wholemeal-flour or self-raising-flour or gluten-free-flour 260 g, core
   egg: 2
   sugar: or brown-sugar 140 g
   fat: oil 100 ml, minor
@@ -24,6 +24,11 @@ items:
   liquid: milk or yogurt or buttermilk or kefir or sour-cream or cream or orange-juice 150 ml
   salt: 1 pinch
 slots:
+  flour:
+    pick: 1
+    role: core
+    from:
+      flour: or spelt-flour or wholemeal-flour or self-raising-flour or gluten-free-flour 260 g
   fruit: { pick: 0-1, use: [baking-fruit], from: { blueberry: "180 g, as pieces" } }
   flavour: { pick: 0-1, use: [baking-flavours] }
   nut: { pick: 0-1, use: [baking-nuts] }
@@ -89,6 +94,6 @@ it:
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
   dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."
   fold: "Unite {il pieces+chips+nut} con una spatola."
-  bake: "Riempite per tre quarti i pirottini in uno stampo da muffin. Cuocete {time}, finché sono gonfi e uno stecchino esce asciutto."
+  bake: "Riempite per tre quarti i pirottini in uno stampo da muffin. Cuocete per {time}, finché sono gonfi e uno stecchino esce asciutto."
   tips: "Qualche grumo non è un problema: mescolando troppo i muffin diventano gommosi."
   serve: "Tiepidi, a colazione o a merenda."

@@ -93,7 +93,7 @@ en:
   tips: "Toss hard: the starch in the cooking water is what binds the sauce."
   serve: "Straight away, in warm bowls."
 es:
-  title: "{shape} con [{protein+veg}//{?cloves}{garlic.sg} y {oil}//{?topping}{topping+pepper}//{oil+pepper}]"
+  title: "{shape} con [{raw.sg} y {veg}//{raw.sg}//{protein+veg}//{?cloves}{garlic.sg} y {oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
   scent: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+briny} y remueve un minuto a fuego suave, sin que nada se queme.]"
@@ -116,7 +116,7 @@ fr:
   fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
   scent: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+briny} et remuez une minute à feu doux, sans laisser brunir.]"
   last: "Ajoutez {le quick} et laissez cuire {time}."
-  toss: "[Ajoutez {le protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
+  toss: "[Incorporez {le protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper+acid}.[ Parsemez {de topping+herb}.]"
   tips: "Remuez vivement : c'est l'amidon de l'eau de cuisson qui lie la sauce."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
@@ -129,11 +129,11 @@ de:
   tips: "Kräftig schwenken: Erst das Kochwasser verbindet alles zu einer Soße."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "{shape} con [{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
+  title: "{shape} con [{raw.sg} e {veg}//{raw.sg}//{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
   scent: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+briny} e fate insaporire un minuto a fuoco dolce.]"
   last: "Aggiungete {il quick} e cuocete per {time}."
-  toss: "[Unite {il protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Insaporite con {salt+pepper+acid}.[ Completate con {il topping+herb}.]"
+  toss: "[Unite {il protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Regolate di {salt+pepper}[ e profumate con {il acid}].[ Completate con {il topping+herb}.]"
   tips: "Saltate con energia: è l'amido dell'acqua di cottura a legare il condimento."
   serve: "Subito, in piatti caldi."

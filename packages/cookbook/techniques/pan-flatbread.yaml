@@ -63,8 +63,8 @@ de:
 it:
   title: "Focaccine in padella[ con {cheese+herb}// con {seed}]"
   aka: [pane in padella, focaccina]
-  knead: "Mescolate {il flour+baking-powder+salt+herb+seed}. Unite {il liquid} e metà {del fat} e impastate {time}, fino a ottenere un panetto morbido e liscio."
-  rest: "Coprite con la ciotola e lasciate riposare {time}."
+  knead: "Mescolate {il flour+baking-powder+salt+herb+seed}. Unite {il liquid} e metà {del fat} e impastate per {time}, fino a ottenere un panetto morbido e liscio."
+  rest: "Coprite con la ciotola e lasciate riposare per {time}."
   roll: "Formate una pallina a persona[, farcitela con {il cheese} e sigillate]. Stendete sul piano infarinato a {3 mm} di spessore."
   cook: "Scaldate una padella asciutta a fuoco vivace. Cuocete un disco alla volta, circa {time} per lato, finché si gonfia e si macchia di bruno."
   repeat: "Spennellate con il resto {del fat} e impilate sotto un canovaccio man mano."

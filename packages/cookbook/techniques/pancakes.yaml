@@ -74,7 +74,7 @@ de:
 it:
   title: "Pancake [{al fruit+flavour}//soffici]"
   batter: "Mescolate in una ciotola {il flour+baking-powder+sugar+powder+salt}. Unite {il egg+milk+curd+spice} e lavorate con la frusta fino a ottenere una pastella densa."
-  rest: "[Incorporate {il fruit+chips}. ]Lasciate riposare {time}."
-  fry: "Scaldate un po' di {fat} in padella a fuoco medio. Versate dischi di {10 cm} e cuocete {time}, finché compaiono le bolle; girate e cuocete ancora {time2}."
+  rest: "[Incorporate {il fruit+chips}. ]Lasciate riposare per {time}."
+  fry: "Scaldate un po' di {fat} in padella a fuoco medio. Versate dischi di {10 cm} e cuocete per {time}, finché compaiono le bolle; girate e cuocete ancora {time2}."
   repeat: "Continuate con il resto della pastella, tenendo la pila in caldo sotto un canovaccio.[ Servite con {il topping}.]"
   tips: "Se scuriscono prima di cuocere all'interno, abbassate il fuoco."

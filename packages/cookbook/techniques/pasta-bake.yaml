@@ -32,7 +32,7 @@ slots:
       ricotta: 250 g, as white
       cream-cheese: 200 g, as white
       requeijao: 200 g, as white
-      milk: 300 ml, as white
+      milk: 200 ml, as white
   protein:
     pick: 0-1
     from:
@@ -40,7 +40,7 @@ slots:
       ground-chicken: 400 g, 8 min, as raw
       boneless-chicken: 400 g, bite-size, 7 min, as raw
       sausage: 350 g, sliced, 8 min, as raw
-      meatball: 400 g, 10 min, as raw
+      meatball: 400 g, 10 min, as balls
       bacon: 150 g, diced, 4 min, as seared
       chorizo: 150 g, diced, 4 min, as seared
       salami: 150 g, diced, 4 min, as seared
@@ -83,7 +83,7 @@ slots:
 steps:
   heat-oven: 200C
   boil: 12
-  sear: protein, during, if raw seared sea
+  sear: protein, during, if raw balls seared sea
   fry: firm, during, if firm
   warm: 2
   simmer: 8, if red
@@ -93,9 +93,9 @@ steps:
 en:
   title: "[{protein+veg.sg} //{?red}Tomato //Creamy ][{?plain}pasta//{shape}] bake"
   boil: "Boil {the shape} in salted water, stopping a little short of the time on the packet. Save a cup of the cooking water, then drain."
-  sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
-  warm: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ][Stir in {the quick} and cook for {time}.]"
+  sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw+balls}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
+  fry: "[{!raw+balls+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
+  warm: "[{!raw+balls+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ][Stir in {the quick} and cook for {time}.]"
   simmer: "Add {the red} and simmer for {time}."
   fill: "Stir in {the white+shape+protein} with the saved water. Season with {salt+pepper}. Tip into an ovenproof dish and top with {the topping}."
   bake: "Bake for {time}, until golden and bubbling."
@@ -103,11 +103,11 @@ en:
   tips: "If the top browns too fast, cover it loosely with foil."
   serve: "With a crisp green salad."
 es:
-  title: "{shape} {shape=gratinado}[ con {protein+veg}]"
+  title: "{shape} {shape=gratinado}[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}]"
   boil: "Cuece {el shape} en agua con sal algo menos de lo que indica el paquete. Reserva una taza del agua y escurre."
-  sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
-  warm: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el quick} y cocina {time}.]"
+  sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw+balls}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
+  fry: "[{!raw+balls+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
+  warm: "[{!raw+balls+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el quick} y cocina {time}.]"
   simmer: "Agrega {el red} y cocina {time} a fuego suave."
   fill: "Mezcla con {el white+shape+protein} y con el agua reservada. Sazona con {salt+pepper}. Pasa a una fuente de horno y cubre con {el topping}."
   bake: "Hornea {time}, hasta que la superficie esté dorada y burbujee."
@@ -117,9 +117,9 @@ es:
 pt:
   title: "{shape} de forno[ com {protein+veg.sg}]"
   boil: "Cozinhe {o shape} em água com sal por um pouco menos do tempo indicado na embalagem. Reserve uma concha da água e escorra."
-  sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
-  warm: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o quick} e cozinhe por {time}.]"
+  sear: "Enquanto isso, aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw+balls}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
+  fry: "[{!raw+balls+seared+sea}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Refogue {o firm} por {time} em fogo médio, até {firm=ficar macio}[{?veg}, pingando um pouco de água se secar]."
+  warm: "[{!raw+balls+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o quick} e cozinhe por {time}.]"
   simmer: "Junte {o red} e deixe apurar por {time}."
   fill: "Misture {o white+shape+protein} com a água reservada. Tempere com {salt+pepper}. Passe para um refratário e cubra com {o topping}."
   bake: "Asse por {time}, até dourar e borbulhar."
@@ -129,9 +129,9 @@ pt:
 fr:
   title: "Gratin {de shape}[ {au protein+veg}]"
   boil: "Faites cuire {le shape} à l'eau salée, un peu moins longtemps qu'indiqué sur le paquet. Gardez une louche d'eau de cuisson et égouttez."
-  sear: "Pendant ce temps, faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
-  warm: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ][Incorporez {le quick} et laissez cuire {time}.]"
+  sear: "Pendant ce temps, faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw+balls}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
+  fry: "[{!raw+balls+seared+sea}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Faites revenir {le firm} {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}[{?veg}, avec un filet d'eau si cela attache]."
+  warm: "[{!raw+balls+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ][Incorporez {le quick} et laissez cuire {time}.]"
   simmer: "Versez {le red} et laissez mijoter {time}."
   fill: "Incorporez {le white+shape+protein} avec l'eau réservée. Assaisonnez {de salt+pepper}. Versez dans un plat à gratin et couvrez {de topping}."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit bien gratiné."
@@ -141,9 +141,9 @@ fr:
 de:
   title: "[{?plain}Nudelauflauf//{shape~auflauf}][ mit {protein+veg}]"
   boil: "{Den shape} in Salzwasser etwas kürzer kochen, als auf der Packung steht. Eine Kelle Kochwasser abnehmen, dann abgießen."
-  sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
-  warm: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den quick} untermischen und {time} garen.]"
+  sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+balls}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
+  fry: "[{!raw+balls+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
+  warm: "[{!raw+balls+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den quick} untermischen und {time} garen.]"
   simmer: "{Den red} zugeben und {time} köcheln lassen."
   fill: "{Den white+shape+protein} mit dem Kochwasser untermischen. Mit {salt+pepper} würzen. In eine Auflaufform füllen und {den topping} darauf verteilen."
   bake: "{time} goldbraun überbacken."
@@ -151,11 +151,11 @@ de:
   tips: "Bräunt die Oberfläche zu schnell, locker mit Alufolie abdecken."
   serve: "Dazu passt ein grüner Salat."
 it:
-  title: "{shape} al forno[ con {protein+veg}]"
+  title: "{shape} al forno[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}]"
   boil: "Lessate {il shape} in acqua salata un po' meno del tempo indicato sulla confezione. Tenete da parte un mestolo di acqua di cottura e scolate."
-  sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
-  fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
-  warm: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il quick} e cuocete per {time}.]"
+  sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+balls}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
+  fry: "[{!raw+balls+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
+  warm: "[{!raw+balls+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il quick} e cuocete per {time}.]"
   simmer: "Versate {il red} e fate sobbollire per {time}."
   fill: "Incorporate {il white+shape+protein} con l'acqua tenuta da parte. Regolate di {salt+pepper}. Trasferite in una pirofila e coprite con {il topping}."
   bake: "Infornate per {time}, finché si forma una crosticina dorata."

@@ -33,7 +33,6 @@ slots:
     from:
       boneless-chicken: 500 g, bite-size, 5 min, as meaty
       chicken-pieces: 800 g, 20 min, as meaty
-      chicken-wing: 800 g, 20 min, as meaty
       pork-loin: 450 g, diced, 6 min, as meaty
       pork-tenderloin: 450 g, diced, 6 min, as meaty
       ground-meat: 350 g, 7 min, as meaty
@@ -133,8 +132,8 @@ steps:
   rest: 5
 en:
   aka: ["pilaf", "one-pot rice"]
-  title: "[{?protein+veg}One-pot {grain}[ with {protein+veg}]//{grain} pilaf]"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} on all sides for {time}."
+  title: "[{?protein+veg}One-pot {grain}[ with {protein+veg}]//{tomatoes.sg} {grain}//{aromatic+spice.sg} {grain}//{grain} pilaf]"
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} for {time}, turning."
   fry: "[{!meaty}Heat {the oil} in a large, heavy pan. ]Add {the firm} and fry for {time} over a medium heat."
   toast: "[{!meaty+firm}Heat {the oil} in a large, heavy pan. ]Add {the grain+aromatic+spice} and stir for a minute. Add {the liquid+tomatoes+fruit}, season with {the salt+pepper} and bring to the boil."
   simmer: "Cover and cook over a low heat for {time}, until the liquid is absorbed[ and {the meaty+sea} {meaty+sea=is/are} cooked through].[ Lay {the sea+ready+quick} on top for the last six minutes or so.]"
@@ -143,8 +142,8 @@ en:
   serve: "With a crisp green salad."
 es:
   aka: ["arroz", "pilaf"]
-  title: "{grain}[ con {protein+veg}// pilaf]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time} por todos los lados."
+  title: "{grain}[ con {protein+veg}// con {tomatoes.sg}// con {aromatic+spice.sg}// pilaf]"
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time}, removiendo."
   fry: "[{!meaty}Calienta {el oil} en una cazuela. ]Añade {el firm} y sofríe {time} a fuego medio."
   toast: "[{!meaty+firm}Calienta {el oil} en una cazuela. ]Rehoga {el grain+aromatic+spice} un minuto. Agrega {el liquid+tomatoes+fruit}, sazona con {salt+pepper} y lleva a ebullición."
   simmer: "Tapa y cocina {time} a fuego suave, hasta que se absorba el líquido[ y {el meaty+sea} {meaty+sea=esté} bien {meaty+sea=hecho}].[ Unos seis minutos antes del final, reparte por encima {el sea+ready+quick}.]"
@@ -153,8 +152,8 @@ es:
   serve: "Con una ensalada verde."
 pt:
   aka: ["arroz", "pilaf"]
-  title: "{grain}[ com {protein+veg.sg}// {grain=refogado}]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time}, de todos os lados."
+  title: "{grain}[ com {protein+veg.sg}// com {tomatoes.sg}// com {aromatic+spice.sg}// {grain=refogado}]"
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time}, mexendo."
   fry: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o firm} e refogue por {time} em fogo médio."
   toast: "[{!meaty+firm}Aqueça {o oil} em uma panela grande. ]Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
   simmer: "Tampe e cozinhe por {time} em fogo baixo, até o líquido secar[ e {o meaty+sea} {meaty+sea=estar} bem {meaty+sea=cozido}].[ Uns seis minutos antes do fim, espalhe por cima {o sea+ready+quick}.]"
@@ -163,8 +162,8 @@ pt:
   serve: "Com uma salada verde."
 fr:
   aka: ["pilaf"]
-  title: "Pilaf {de grain}[ {au protein+veg}]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} sur toutes les faces."
+  title: "Pilaf {de grain}[ {au protein+veg}// {au tomatoes.sg}// {au aromatic+spice.sg}]"
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} en remuant."
   fry: "[{!meaty}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le firm} et faites revenir {time} à feu moyen."
   toast: "[{!meaty+firm}Faites chauffer {le oil} dans une cocotte. ]Versez {le grain+aromatic+spice} et remuez une minute. Ajoutez {le liquid+tomatoes+fruit}, assaisonnez {de salt+pepper} et portez à ébullition."
   simmer: "Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le liquide soit absorbé[ et {le meaty+sea} {meaty+sea=cuit} à cœur].[ Six minutes avant la fin, déposez {le sea+ready+quick} sur le dessus.]"
@@ -173,7 +172,7 @@ fr:
   serve: "Avec une salade verte."
 de:
   aka: ["Pilaw", "Reistopf"]
-  title: "{grain~pfanne}[ mit {protein+veg}]"
+  title: "{grain~pfanne}[ mit {protein+veg}// mit {tomatoes}// mit {aromatic+spice}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin {time} rundum anbraten."
   fry: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
   toast: "[{!meaty+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
@@ -183,13 +182,13 @@ de:
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["pilaf"]
-  title: "{grain} pilaf[ con {protein+veg}]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time} su tutti i lati."
+  title: "{grain} pilaf[ con {meaty.sg} e {veg}// con {meaty.sg}// con {protein+veg}// {al tomatoes.sg}// con {aromatic+spice}]"
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time}, mescolando."
   fry: "[{!meaty}Scaldate {il oil} in una casseruola. ]Unite {il firm} e fate insaporire per {time} a fuoco medio."
   toast: "[{!meaty+firm}Scaldate {il oil} in una casseruola. ]Tostate {il grain+aromatic+spice} per un minuto. Aggiungete {il liquid+tomatoes+fruit}, condite con {salt+pepper} e portate a bollore."
   simmer: "Coprite e cuocete per {time} a fuoco basso, finché il liquido è assorbito[ e {il meaty+sea} {meaty+sea=è} ben {meaty+sea=cotto}].[ A sei minuti dalla fine distribuite sopra {il sea+ready+quick}.]"
-  rest: "Fate riposare {time} a fuoco spento senza scoprire, poi sgranate con una forchetta.[ Completate con {il topping+herb}.]"
+  rest: "Fate riposare per {time} a fuoco spento senza scoprire, poi sgranate con una forchetta.[ Completate con {il topping+herb}.]"
   tips: "Non mescolate dopo aver coperto: i chicchi resteranno ben separati."
   serve: "Con un'insalata verde."
 pt-PT:
-  title: "{grain}[ de {protein+veg}// {grain=solto}]"
+  title: "{grain}[ de {protein+veg}// de {tomatoes.sg}// de {aromatic+spice.sg}// {grain=solto}]"

@@ -71,6 +71,6 @@ de:
 it:
   title: "Porridge[{!oaty} di {grain}][ con {flavour+fruit}// {al spice}// semplice]"
   start: "Stemperate {il grain+salt} {nel liquid} in un pentolino e portate a bollore mescolando."
-  simmer: "Cuocete {time} a fuoco basso, mescolando spesso, finché è cremoso. Se si addensa troppo, unite un goccio d'acqua."
+  simmer: "Cuocete per {time} a fuoco basso, mescolando spesso, finché è cremoso. Se si addensa troppo, unite un goccio d'acqua."
   finish: "[Incorporate {il flavour+spice+sweet+rich}. ]Versate nelle ciotole[ e completate con {il fruit+nut}]."
   tips: "Riposando si addensa: toglietelo dal fuoco quando è ancora un po' fluido."

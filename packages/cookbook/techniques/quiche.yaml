@@ -5,8 +5,8 @@ needs: [veg, meat, cheese]
 apart: [[fish, strong], [fish, pumpkin], [fish, mushroom]]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, greek, american, argentine, brazilian]
 items:
-  pastry: shortcrust-pastry or puff-pastry 1 sheet
-  egg: 3, core
+  pastry: shortcrust-pastry or puff-pastry 1 sheet, core
+  egg: 3
   dairy: cream or cooking-cream or creme-fraiche or sour-cream or milk or evaporated-milk or yogurt 250 ml
   oil: olive-oil or oil or butter 1 tbsp, minor
   salt: to-taste
@@ -98,18 +98,19 @@ de:
   serve: "Warm oder kalt, mit einem grünen Salat."
 it:
   title: "Torta salata con [{?veg}{veg+meat}//{meat+cheese}]"
-  blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con {il pastry} e bucherellate il fondo. Coprite con carta forno e pesi e cuocete {time}, poi altri {time2} senza."
+  blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con {il pastry} e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi altri {time2} senza."
   crisp: "Intanto rosolate {il fried} per {time} in una padella senza grassi. Tenete da parte."
   soften: "Cuocete {il cooked} con il resto {del oil} per {time} a fuoco medio, finché tutta l'acqua è evaporata."
   fill: "Sbattete {il egg} con {il dairy} e insaporite con {salt+pepper+spice}. Distribuite {il veg+meat+cheese} sul fondo e versate sopra il composto."
-  bake: "Cuocete {time}, finché è dorata e rappresa al centro. Lasciate riposare {time2} prima di affettare."
+  bake: "Cuocete per {time}, finché è dorata e rappresa al centro. Lasciate riposare per {time2} prima di affettare."
   tips: "Un ripieno umido bagna il fondo: scolatelo bene."
   serve: "Tiepida o fredda, con un'insalata verde."
 variants:
   homemade:
     drop: [pastry]
     items:
-      flour: or spelt-flour or wholemeal-flour 220 g
+      flour: or spelt-flour or wholemeal-flour 220 g, core
+      egg: 3, core
       butter: 110 g, cold-cubed
       water: 4 tbsp, minor, ice-cold
     steps:
@@ -143,4 +144,4 @@ variants:
     it:
       title: "Torta rustica con [{?veg}{veg+meat}//{meat+cheese}]"
       dough: "Sabbiate {il butter} con {il flour} e un pizzico di {salt}. Legate con {il water} senza impastare, avvolgete e mettete in frigorifero per {time}, poi stendete a {3 mm} di spessore."
-      blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con l'impasto e bucherellate il fondo. Coprite con carta forno e pesi e cuocete {time}, poi altri {time2} senza."
+      blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con l'impasto e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi altri {time2} senza."

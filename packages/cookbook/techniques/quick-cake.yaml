@@ -2,6 +2,7 @@ family: cake
 classic: true
 serves: 8
 prep: 5
+needs: [flour, fruit, flavour, nut, cultured, spice]
 apart:
   [
     [fruit, instant-coffee],
@@ -17,12 +18,16 @@ apart:
     [lime, cinnamon],
   ]
 items:
-  flour: or spelt-flour or wholemeal-flour or self-raising-flour or gluten-free-flour 250 g, core
   egg: 3
   sugar: or brown-sugar 180 g
   baking-powder: 2.5 tsp, minor
   salt: 1 pinch
 slots:
+  flour:
+    pick: 1
+    role: core
+    from:
+      flour: or spelt-flour or wholemeal-flour or self-raising-flour or gluten-free-flour 250 g
   fat:
     {
       pick: 1,
@@ -109,6 +114,6 @@ it:
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
   dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto.[{!liquid}{!pulp} Se non scende dal cucchiaio, ammorbiditelo con un goccio d'acqua.]"
   fold: "Unite {il pieces+chips+nut} con una spatola."
-  bake: "Versate in uno stampo da {pan 22} foderato di carta forno e cuocete {time}, finché uno stecchino esce asciutto dal centro."
+  bake: "Versate in uno stampo da {pan 22} foderato di carta forno e cuocete per {time}, finché uno stecchino esce asciutto dal centro."
   tips: "Non aprite il forno nella prima mezz'ora. Se la superficie scurisce in fretta, copritela con un foglio di alluminio."
   serve: "Spolverata di {icing-sugar}, a colazione o a merenda."

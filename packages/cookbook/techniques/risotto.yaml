@@ -165,7 +165,7 @@ fr:
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le firm} {time} à feu moyen."
   toast: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le grain+aromatic+spice} et remuez deux minutes.[ Versez {le wine} et laissez évaporer.]"
   ladle: "Versez {le liquid} louche par louche, en remuant souvent, pendant environ {time}, jusqu'à ce que les grains soient al dente.[ Ajoutez {le quick} six minutes avant la fin.]"
-  finish: "[Ajoutez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le butter+topping}. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
+  finish: "[Incorporez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le butter+topping}. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
   tips: "Il doit s'étaler doucement dans l'assiette. S'il est compact, détendez-le avec un peu d'eau chaude."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
@@ -178,7 +178,7 @@ de:
   tips: "Es soll auf dem Teller langsam zerfließen. Ist es zu fest, etwas heißes Wasser unterrühren."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto in bianco]"
+  title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {raw.sg} e {veg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto in bianco]"
   sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola. ]Fate appassire {il firm} per {time} a fuoco medio."
   toast: "[{!raw+seared+sea+firm}Scaldate {il oil} in una casseruola. ]Unite {il grain+aromatic+spice} e tostate per due minuti.[ Sfumate con {il wine}.]"

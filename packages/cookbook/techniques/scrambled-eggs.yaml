@@ -72,7 +72,7 @@ en:
   tips: "Take the pan off the heat a moment early, as the eggs keep cooking."
   serve: "With toasted {bread}."
 es:
-  title: "Huevos revueltos[ con {protein+veg}// con {topping+base}]"
+  title: "Huevos revueltos[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}// con {topping+base}]"
   beat: "Bate {el eggs+dairy} con {salt+pepper+spice}."
   sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
@@ -108,7 +108,7 @@ de:
   tips: "Die Pfanne etwas früher vom Herd ziehen, denn die Eier garen nach."
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Uova strapazzate[ con {protein+veg}// con {topping+base}]"
+  title: "Uova strapazzate[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}// con {topping+base}]"
   beat: "Sbattete {il eggs+dairy} con {salt+pepper+spice}."
   sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."

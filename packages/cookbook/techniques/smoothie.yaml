@@ -2,7 +2,7 @@ family: smoothie
 serves: 2
 prep: 1
 needs: [fruit]
-apart: [[sharp, milk], [watery, base], [sharp, flavour], [watery, flavour], [watery, body], [avocado, green], [flavour, green]]
+apart: [[sharp, milk], [watery, creamy], [sharp, flavour], [watery, flavour], [watery, body], [avocado, green], [flavour, green]]
 items:
   water: 100 ml, ice-cold, minor
 slots:
@@ -33,9 +33,8 @@ slots:
       acai: 200 g, frozen
       dragon-fruit: or cherimoya or soursop 300 g, peeled, seeded
   base:
-    pick: 0-2
-    usually: 1
-    from: { milk: 300 ml, yogurt: 250 g, kefir: or buttermilk 300 ml, fruit-yogurt: 250 g, coconut-milk: 200 ml, orange-juice: 250 ml, apple-juice: or pineapple-juice 250 ml, coconut-water: 250 ml }
+    pick: 1-2
+    from: { milk: "300 ml, as creamy", yogurt: "250 g, as creamy", kefir: "or buttermilk 300 ml, as creamy", fruit-yogurt: "250 g, as creamy", coconut-milk: "200 ml, as creamy", orange-juice: 250 ml, apple-juice: or pineapple-juice 250 ml, coconut-water: 250 ml }
   flavour: { pick: 0-1, role: minor, from: { cocoa: 1 tbsp, peanut-butter: or almond-butter 2 tbsp } }
   green: { pick: 0-1, from: { spinach: "40 g, washed", kale: "30 g, leaves" } }
   body: { pick: 0-2, role: minor, from: { oats: 3 tbsp, chia-seed: 1 tbsp, flaxseed: or ground-flaxseed 1 tbsp, whey-protein: 30 g, date: "30 g, pitted" } }
@@ -59,7 +58,7 @@ es-MX:
 es-AR:
   title: "Licuado de {fruit+flavour+green.sg}"
 pt:
-  title: "[{?base}Vitamina//Smoothie] de {fruit+flavour+green.sg}"
+  title: "[{?creamy}Vitamina//Smoothie] de {fruit+flavour+green.sg}"
   load: "Coloque {o water+base} no liquidificador e junte {o fruit+green+flavour+body+spice}."
   blend: "Bata na velocidade máxima por {time}, até ficar bem liso."
   taste: "[Adoce a gosto com {o sweet}. ]Se quiser, junte mais água fria e sirva na hora."

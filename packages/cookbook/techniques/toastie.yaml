@@ -103,6 +103,6 @@ it:
   aka: [toast, panino caldo]
   fry: "Rosolate {il fried} con un po' di {fat} per {time} a fuoco vivace. Tenete da parte e pulite la padella."
   build: "Disponete {il bread} sul tagliere[ e spalmate con {il spread}]. Farcite metà delle fette con {il cheese}[, poi con {il meat+veg+fruit+herb}]. Insaporite con {pepper} e chiudete."
-  toast: "Scaldate {il fat} in padella a fuoco medio-basso. Tostate {time} premendo con una paletta, girate e proseguite per {time2}, finché è croccante fuori e filante dentro."
+  toast: "Scaldate {il fat} in padella a fuoco medio-basso. Tostate per {time} premendo con una paletta, girate e proseguite per {time2}, finché è croccante fuori e filante dentro."
   tips: "Tenete il fuoco basso e coprite se l'esterno si colora prima che il ripieno fonda."
   serve: "Diviso a metà, con un'insalata o una zuppa."

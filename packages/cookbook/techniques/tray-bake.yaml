@@ -1,6 +1,7 @@
 family: roast
 serves: 4
 prep: 3
+needs: [protein]
 apart:
   - [beetroot, zucchini]
   - [beetroot, tomato]
@@ -34,8 +35,9 @@ slots:
       lamb-chop: 8, 18 min, as fast
       meatball: 500 g, 22 min, as fast
   veg:
-    pick: 1-2
+    pick: 0-2
     role: core
+    usually: 1
     from:
       potato: 800 g, wedges, as firm
       sweet-potato: 800 g, peeled-chunks, as firm
@@ -98,8 +100,8 @@ steps:
   finish: 3
 en:
   aka: ["traybake", "tray bake", "sheet pan", "roast", "baked"]
-  title: "{protein+veg.sg} traybake"
-  toss: "Mix {the oil+aromatic+spice} with {salt+pepper}. Toss {the veg+more} with half of it, and coat {the protein} with the rest[ and {the glaze}]."
+  title: "[{?veg}{protein+veg.sg} traybake//Baked {protein}]"
+  toss: "Mix {the oil+aromatic+spice} with {salt+pepper}. [Toss {the veg+more} with half of it, and coat {the protein} with the rest//Rub all over {the protein}][, along with {the glaze}]."
   head: "[{?fast}Spread {the firm} in a large roasting tin and roast for {time}.]"
   roast: "[{?fast}{?firm}Add {the protein+tender} to the tin//{?fast}Spread {the protein+tender} in a large roasting tin//Spread {the protein+firm} in a large roasting tin] and roast for {time}, turning [{?slow}and adding {the tender} halfway//halfway], until golden and cooked through."
   finish: "Rest for {time}, then spoon the juices over the top.[ Sprinkle with {the acid+herb}.]"
@@ -108,7 +110,7 @@ en:
 es:
   aka: ["al horno", "asado"]
   title: "{protein} al horno[ con {veg}]"
-  toss: "Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el veg+more} con la mitad y unta {el protein} con el resto[ y con {el glaze}]."
+  toss: "Mezcla {el oil+aromatic+spice} con {salt+pepper}. [Aliña {el veg+more} con la mitad y unta {el protein} con el resto//Unta bien {el protein} con la mezcla][, junto con {el glaze}]."
   head: "[{?fast}Extiende {el firm} en una bandeja de horno y hornea {time}.]"
   roast: "[{?fast}{?firm}Añade {el protein+tender}//{?fast}Reparte {el protein+tender} en una bandeja de horno//Reparte {el protein+firm} en una bandeja de horno] y hornea {time}, hasta que todo esté dorado y bien hecho por dentro. A media cocción, voltea las piezas[{?slow} y añade {el tender}]."
   finish: "Deja reposar {time} y riega con el fondo del asado.[ Termina con {el acid+herb}.]"
@@ -117,7 +119,7 @@ es:
 pt:
   aka: ["assado", "ao forno"]
   title: "{protein} {protein=assado}[ com {veg.sg}]"
-  toss: "Misture {o oil+aromatic+spice} com {salt+pepper}. Envolva {o veg+more} em metade do tempero e passe o restante {no protein}[, junto com {o glaze}]."
+  toss: "Misture {o oil+aromatic+spice} com {salt+pepper}. [Envolva {o veg+more} em metade do tempero e passe o restante {no protein}//Passe o tempero {no protein}][, junto com {o glaze}]."
   head: "[{?fast}Espalhe {o firm} em uma assadeira e asse por {time}.]"
   roast: "[{?fast}{?firm}Junte {o protein+tender}//{?fast}Distribua {o protein+tender} em uma assadeira//Distribua {o protein+firm} em uma assadeira] e asse por {time}, até tudo dourar e cozinhar por dentro. Na metade do tempo, vire os pedaços[{?slow} e junte {o tender}]."
   finish: "Deixe descansar por {time} e regue com o molho que se formou.[ Finalize com {o acid+herb}.]"
@@ -126,7 +128,7 @@ pt:
 fr:
   aka: ["au four", "rôti"]
   title: "{protein+veg} au four"
-  toss: "Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le veg+more} de la moitié, et badigeonnez {le protein} avec le reste[ et {le glaze}]."
+  toss: "Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. [Enrobez {le veg+more} de la moitié, et badigeonnez {le protein} avec le reste[ et {le glaze}]//Badigeonnez {le protein} avec ce mélange[ et {le glaze}]]."
   head: "[{?fast}Étalez {le firm} dans un grand plat et enfournez {time}.]"
   roast: "[{?fast}{?firm}Ajoutez {le protein+tender}//{?fast}Répartissez {le protein+tender} dans un grand plat//Répartissez {le protein+firm} dans un grand plat] et faites rôtir {time}, jusqu'à ce que tout soit doré et cuit à cœur. À mi-cuisson, retournez les morceaux[{?slow} et ajoutez {le tender}]."
   finish: "Laissez reposer {time}, puis arrosez du jus de cuisson.[ Terminez par {le acid+herb}.]"
@@ -135,18 +137,20 @@ fr:
 de:
   aka: ["vom Blech", "aus dem Ofen"]
   title: "{protein}[ mit {veg}] vom Blech"
-  toss: "{Den oil+aromatic+spice} mit {salt+pepper} verrühren. {Den veg+more} mit der Hälfte mischen, {den protein} mit dem Rest[ und {dem glaze}] einreiben."
+  toss: "{Den oil+aromatic+spice} mit {salt+pepper} verrühren. [{Den veg+more} mit der Hälfte mischen, {den protein} mit dem Rest//{Den protein} mit der Mischung][ und {dem glaze}] einreiben."
   head: "[{?fast}{Den firm} auf einem Blech verteilen und {time} vorbacken.]"
   roast: "[{?fast}{?firm}{Den protein+tender} dazulegen//{?fast}{Den protein+tender} auf einem Blech verteilen//{Den protein+firm} auf einem Blech verteilen] und {time} backen, bis alles goldbraun und durchgegart ist. Nach der Hälfte der Zeit wenden[{?slow} und {den tender} zugeben]."
-  finish: "{time} ruhen lassen und mit dem Bratensaft beträufeln.[ Mit {acid+herb} vollenden.]"
+  finish: "{time} ruhen lassen und mit dem Bratensaft beträufeln.[ Mit {acid+herb} verfeinern.]"
   tips: "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["al forno"]
   title: "{protein} al forno[ con {veg}]"
-  toss: "Mescolate {il oil+aromatic+spice} con {salt+pepper}. Condite {il veg+more} con metà del composto e massaggiate {il protein} con il resto[ e con {il glaze}]."
+  toss: "Mescolate {il oil+aromatic+spice} con {salt+pepper}. [Condite {il veg+more} con metà del composto e massaggiate {il protein} con il resto//Massaggiate {il protein} con il composto][ e con {il glaze}]."
   head: "[{?fast}Allargate {il firm} in una teglia e infornate per {time}.]"
   roast: "[{?fast}{?firm}Aggiungete {il protein+tender}//{?fast}Disponete {il protein+tender} in una teglia//Disponete {il protein+firm} in una teglia] e cuocete per {time}, finché tutto è dorato e ben cotto all'interno. A metà cottura girate i pezzi[{?slow} e unite {il tender}]."
   finish: "Fate riposare per {time} e irrorate con il fondo di cottura.[ Completate con {il acid+herb}.]"
   tips: "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."
   serve: "Con un'insalata verde."
+en-US:
+  title: "[{?veg}Sheet-pan {protein} with {veg}//Baked {protein}]"

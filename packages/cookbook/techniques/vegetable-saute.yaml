@@ -80,11 +80,6 @@ slots:
     pick: 0-1
     use: [saute-protein]
     from:
-      chickpea: 400 g, drained-rinsed, as ready
-      white-bean: 400 g, drained-rinsed, as ready
-      black-bean: 400 g, drained-rinsed, as ready
-      kidney-bean: 400 g, drained-rinsed, as ready
-      cooked-lentil: 400 g, drained-rinsed, as ready
       cooked-beef: 300 g, diced, as ready
       corned-beef: 300 g, diced, as ready
       cured-ham: 100 g, strips, as ready
@@ -94,6 +89,14 @@ slots:
       black-pudding: 250 g, sliced, 5 min, as seared
       leberkaese: 250 g, sliced, 5 min, as seared
       luncheon-meat: 250 g, sliced, 5 min, as seared
+  pulse:
+    pick: 0-1
+    from:
+      chickpea: 400 g, drained-rinsed
+      white-bean: 400 g, drained-rinsed
+      black-bean: 400 g, drained-rinsed
+      kidney-bean: 400 g, drained-rinsed
+      cooked-lentil: 400 g, drained-rinsed
   more:
     pick: 0-2
     from:
@@ -151,75 +154,75 @@ steps:
   nest: 5, if eggs
 en:
   aka: ["hash", "sautéed", "skillet"]
-  title: "[{?starchy}{veg+protein.sg} hash//Sautéed {veg}[ with {protein}// with {eggs}]]"
+  title: "[{?starchy}{veg+pulse+protein.sg} hash//Sautéed {veg}[ with {pulse+protein}// with {eggs}]]"
   parboil: "Bring a pan of salted water to the boil and cook {the starchy} for {time}, until almost tender. Drain and leave to steam dry."
   sear: "Heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   crisp: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the starchy} over a medium-high heat for {time}, turning only now and then, until golden."
   fry: "[{!starchy}[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]]Add {the firm} and fry over a medium heat for {time}, until tender. Add a splash of water if anything catches."
   last: "[{!starchy}[{!raw+seared+sea+firm}Heat {the oil} in a large frying pan. ]]Add {the quick} and cook for {time}."
-  finish: "[Add {the aromatic+spice} and stir for a minute. ][Add {the protein} and heat through. ]Season with {salt+pepper+acid}.[{!eggs}[ Scatter with {the topping+herb}.]]"
+  finish: "[Add {the aromatic+spice} and stir for a minute. ][Add {the protein+pulse} and heat through. ]Season with {salt+pepper+acid}.[{!eggs}[ Scatter with {the topping+herb}.]]"
   nest: "Make hollows and crack in {the eggs}. Cover and cook over a low heat for {time}, until the whites are set.[ Scatter with {the topping+herb}.]"
   tips: "Use your widest pan: crowded vegetables steam instead of browning."
-  serve: "As a side dish, or as a light meal with {bread}."
+  serve: "[{?protein+eggs}With {bread} and a green salad.//As a side dish, or as a light meal with {bread}.]"
 es:
   aka: ["salteado", "rehogado"]
-  title: "Salteado de {veg}[ con {protein}// con {eggs.sg}]"
+  title: "Salteado de {veg}[ con {pulse+protein}// con {eggs.sg}]"
   parboil: "Cuece {el starchy} {time} en agua hirviendo con sal, hasta que {starchy=esté} casi {starchy=tierno}. Escurre bien."
   sear: "Calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   crisp: "[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]Dora {el starchy} {time} a fuego medio-alto, removiendo solo de vez en cuando."
   fry: "[{!starchy}[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]]Añade {el firm} y saltea {time} a fuego medio, hasta que {firm=esté tierno}. Si se pega, añade un chorrito de agua."
   last: "[{!starchy}[{!raw+seared+sea+firm}Calienta {el oil} en una sartén grande. ]]Añade {el quick} y cocina {time}."
-  finish: "[Añade {el aromatic+spice} y remueve un minuto. ][Agrega {el protein} y calienta bien. ]Sazona con {salt+pepper+acid}.[{!eggs}[ Termina con {el topping+herb}.]]"
+  finish: "[Añade {el aromatic+spice} y remueve un minuto. ][Agrega {el protein+pulse} y calienta bien. ]Sazona con {salt+pepper+acid}.[{!eggs}[ Termina con {el topping+herb}.]]"
   nest: "Haz unos huecos y casca dentro {el eggs}. Tapa y cocina {time} a fuego suave, hasta que cuaje la clara.[ Termina con {el topping+herb}.]"
   tips: "Usa la sartén más ancha que tengas: amontonadas, las verduras se cuecen en vez de dorarse."
-  serve: "Como guarnición o como plato ligero, con {bread}."
+  serve: "[{?protein+eggs}Con {bread} y una ensalada verde.//Como guarnición o como plato ligero, con {bread}.]"
 pt:
   aka: ["refogado", "refogada"]
-  title: "Refogado de {veg.sg}[ com {protein.sg}// com {eggs}]"
+  title: "Refogado de {veg.sg}[ com {pulse+protein.sg}// com {eggs}]"
   parboil: "Cozinhe {o starchy} por {time} em água fervente com sal, até {starchy=ficar} quase {starchy=macio}. Escorra bem."
   sear: "Aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   crisp: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]Doure {o starchy} por {time} em fogo médio-alto, mexendo só de vez em quando."
   fry: "[{!starchy}[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]]Junte {o firm} e refogue por {time} em fogo médio, até {firm=ficar macio}. Se pegar no fundo, pingue um pouco de água."
   last: "[{!starchy}[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira grande. ]]Acrescente {o quick} e cozinhe por {time}."
-  finish: "[Junte {o aromatic+spice} e mexa por um minuto. ][Junte {o protein} e deixe aquecer bem. ]Tempere com {salt+pepper+acid}.[{!eggs}[ Finalize com {o topping+herb}.]]"
+  finish: "[Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o protein+pulse} e deixe aquecer bem. ]Tempere com {salt+pepper+acid}.[{!eggs}[ Finalize com {o topping+herb}.]]"
   nest: "Abra cavidades e quebre nelas {o eggs}. Tampe e cozinhe por {time} em fogo baixo, até a clara firmar.[ Finalize com {o topping+herb}.]"
   tips: "Use a frigideira mais larga que tiver: amontoados, os legumes soltam água em vez de dourar."
-  serve: "Como acompanhamento ou como refeição leve, com {bread}."
+  serve: "[{?protein+eggs}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 fr:
   aka: ["poêlée"]
-  title: "Poêlée {de veg}[ {au protein}// {au eggs}]"
+  title: "Poêlée {de veg}[ {au pulse+protein}// {au eggs}]"
   parboil: "Faites cuire {le starchy} {time} à l'eau bouillante salée, jusqu'à ce {starchy=qu'il soit} presque {starchy=tendre}. Égouttez bien."
   sear: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   crisp: "[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]Faites dorer {le starchy} {time} à feu assez vif, sans trop remuer."
   fry: "[{!starchy}[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]]Ajoutez {le firm} et faites revenir {time} à feu moyen, jusqu'à ce {firm=qu'il soit tendre}. Versez un filet d'eau si cela attache."
   last: "[{!starchy}[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une grande poêle. ]]Ajoutez {le quick} et laissez cuire {time}."
-  finish: "[Ajoutez {le aromatic+spice} et remuez une minute. ][Ajoutez {le protein} et réchauffez bien. ]Assaisonnez {de salt+pepper+acid}.[{!eggs}[ Parsemez {de topping+herb}.]]"
+  finish: "[Ajoutez {le aromatic+spice} et remuez une minute. ][Incorporez {le protein+pulse} et réchauffez bien. ]Assaisonnez {de salt+pepper+acid}.[{!eggs}[ Parsemez {de topping+herb}.]]"
   nest: "Creusez des puits et cassez-y {le eggs}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le blanc soit pris.[ Parsemez {de topping+herb}.]"
   tips: "Prenez votre plus grande poêle : entassés, les légumes rendent de l'eau au lieu de dorer."
-  serve: "En accompagnement, ou en plat léger avec {du bread}."
+  serve: "[{?protein+eggs}Avec {du bread} et une salade verte.//En accompagnement, ou en plat léger avec {du bread}.]"
 de:
   aka: ["Pfanne"]
-  title: "{veg~pfanne}[ mit {protein}// mit {eggs.sg}]"
+  title: "{veg~pfanne}[ mit {pulse+protein}// mit {eggs.sg}]"
   parboil: "{Den starchy} in kochendem Salzwasser {time} vorgaren, abgießen und ausdampfen lassen."
   sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   crisp: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze {time} goldbraun braten, nur ab und zu wenden."
   fry: "[{!starchy}[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]]{Den firm} zugeben und bei mittlerer Hitze {time} gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!starchy}[{!raw+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ]]{Den quick} zugeben und {time} garen."
-  finish: "[{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den protein} zugeben und heiß werden lassen. ]Mit {salt+pepper+acid} abschmecken.[{!eggs}[ Mit {topping+herb} bestreuen.]]"
+  finish: "[{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den protein+pulse} zugeben und heiß werden lassen. ]Mit {salt+pepper+acid} abschmecken.[{!eggs}[ Mit {topping+herb} bestreuen.]]"
   nest: "Mulden formen und {den eggs} hineinschlagen. Zugedeckt bei kleiner Hitze {time} stocken lassen.[ Mit {topping+herb} bestreuen.]"
   tips: "Die größte Pfanne nehmen: Liegt das Gemüse zu dicht, dünstet es, statt zu bräunen."
-  serve: "Als Beilage oder mit {bread} als leichtes Hauptgericht."
+  serve: "[{?protein+eggs}Mit {bread} oder einem grünen Salat.//Als Beilage oder mit {bread} als leichtes Hauptgericht.]"
 it:
   aka: ["in padella"]
-  title: "{veg} in padella[ con {protein}// con {eggs}]"
+  title: "{veg} in padella[ con {pulse+protein}// con {eggs}]"
   parboil: "Lessate {il starchy} per {time} in acqua bollente salata, finché {starchy=è} quasi {starchy=tenero}. Scolate bene."
   sear: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   crisp: "[{!raw+seared+sea}Scaldate {il oil} in una padella ampia. ]Fate dorare {il starchy} per {time} a fuoco vivace, mescolando solo ogni tanto."
   fry: "[{!starchy}[{!raw+seared+sea}Scaldate {il oil} in una padella ampia. ]]Unite {il firm} e cuocete per {time} a fuoco medio, finché {firm=è tenero}. Se attacca, versate un goccio d'acqua."
   last: "[{!starchy}[{!raw+seared+sea+firm}Scaldate {il oil} in una padella ampia. ]]Aggiungete {il quick} e cuocete per {time}."
-  finish: "[Unite {il aromatic+spice} e mescolate per un minuto. ][Unite {il protein} e fate scaldare bene. ]Insaporite con {salt+pepper+acid}.[{!eggs}[ Completate con {il topping+herb}.]]"
+  finish: "[Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il protein+pulse} e fate scaldare bene. ]Regolate di {salt+pepper}[ e profumate con {il acid}].[{!eggs}[ Completate con {il topping+herb}.]]"
   nest: "Formate degli incavi e rompetevi {il eggs}. Coprite e cuocete per {time} a fuoco basso, finché l'albume è rappreso.[ Completate con {il topping+herb}.]"
   tips: "Usate la padella più larga che avete: ammassate, le verdure si lessano invece di dorarsi."
-  serve: "Come contorno o come piatto leggero, con {bread}."
+  serve: "[{?protein+eggs}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
 pt-PT:
-  title: "Salteado de {veg}[ com {protein}// com {eggs}]"
+  title: "Salteado de {veg}[ com {pulse+protein}// com {eggs}]"

@@ -331,7 +331,7 @@ saute-side:
   mushroom: 400 g, sliced, 8 min
   bell-pepper: 450 g, strips, 10 min
   zucchini: 500 g, half-moons, 8 min
-  potato: 700 g, peeled, diced-small, 20 min
+  potato: 850 g, peeled, diced-small, 20 min
   boiled-potato: 600 g, sliced, 10 min
   green-bean: 400 g, trimmed, 12 min
   broccoli: 450 g, florets, 10 min

@@ -1,0 +1,86 @@
+family: grill
+serves: 4
+prep: 3
+needs: [protein]
+palettes: [french, italian, spanish, portuguese, german, british, greek, levantine, maghreb, american, mexican, caribbean, andean, argentine, brazilian, indian]
+items:
+  oil: olive-oil or oil 3 tbsp, minor
+  salt: to-taste
+  pepper: to-taste
+slots:
+  protein:
+    pick: 1
+    role: core
+    from:
+      chicken-breast: 600 g, pounded, 5 min
+      chicken-thigh: 650 g, 7 min
+      pork-chop: 4, 5 min
+      pork-neck: 650 g, sliced, 6 min
+      pork-loin: 600 g, sliced, 4 min
+      beef-steak: 700 g, 3 min, as pink
+      lamb-chop: 8, 3 min, as pink
+      salmon: 600 g, 4 min
+      tuna-steak: 600 g, 2 min, as pink
+      shrimp: 600 g, deveined, 2 min
+  veg:
+    pick: 0-2
+    from:
+      zucchini: 600 g, sliced-thick, 8 min
+      bell-pepper: 600 g, seeded, quartered, 12 min
+      eggplant: 600 g, sliced-thick, 12 min
+      asparagus: 500 g, trimmed, 7 min
+      mushroom: 400 g, halved, 8 min
+  acid: { pick: 0-1, usually: 1, role: minor, from: { lemon-juice: 2 tbsp, lime-juice: 2 tbsp } }
+  aromatic: { pick: 0-1, usually: 1, seasoning: true, from: { garlic: "2 clove, grated-fine" } }
+  spice: { pick: 0-2, usually: 1, seasoning: true, use: [spices] }
+  sauce: { pick: 0-1, role: minor, from: { chimichurri: "4 tbsp, to-serve", barbecue-sauce: "4 tbsp, to-serve", tzatziki: "150 g, to-serve", herb-butter: "40 g, to-serve" } }
+  herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
+steps: { marinate: 15, side: "veg, during, if veg", grill: protein + protein, rest: 4 }
+en:
+  title: "Grilled {protein}[ with {veg}]"
+  marinate: "Mix [{?veg}half ]{the oil} with {salt+pepper+aromatic+spice+acid}. Rub over {the protein} and leave for {time}."
+  side: "Heat a griddle pan or barbecue. Toss {the veg} with the rest of {the oil}, season lightly and grill for {time}, turning, until tender. Keep warm."
+  grill: "[{!veg}Heat a griddle pan or barbecue until hot. ]Grill {the protein} for about {time} on each side, until well marked and [{?pink}still pink inside, or longer if you prefer//cooked through]."
+  rest: "Rest on a warm plate for {time}.[ Scatter with {the herb}.][ Serve with {the veg+sauce}.]"
+  tips: "Wait until the pieces come away by themselves before you turn them."
+  serve: "With rice or {bread}, and a green salad."
+es:
+  title: "{protein} a la parrilla[ con {veg}]"
+  marinate: "Mezcla [{?veg}la mitad {del oil}//{el oil}] con {salt+pepper+aromatic+spice+acid}. Unta {el protein} y deja reposar {time}."
+  side: "Calienta una plancha o la parrilla. Mezcla {el veg} con el resto {del oil}, sazona y asa {time}, volteando, hasta que {veg=esté tierno}. Reserva al calor."
+  grill: "[{!veg}Calienta bien una plancha o la parrilla. ]Asa {el protein} más o menos {time} por cada lado, hasta que {protein=esté dorado} [{?pink}por fuera y a tu punto por dentro//y bien {protein=hecho} por dentro]."
+  rest: "Deja reposar {time} en un plato caliente.[ Termina con {el herb}.][ Sirve con {el veg+sauce}.]"
+  tips: "No voltees las piezas hasta que se despeguen solas."
+  serve: "Con arroz o {bread} y una ensalada verde."
+pt:
+  title: "{protein} {protein=grelhado}[ com {veg.sg}]"
+  marinate: "Misture [{?veg}metade {do oil}//{o oil}] com {salt+pepper+aromatic+spice+acid}. Passe {no protein} e deixe tomar gosto por {time}."
+  side: "Aqueça uma grelha ou chapa. Envolva {o veg} no restante {do oil}, tempere e grelhe por {time}, virando, até {veg=ficar macio}. Reserve em local quente."
+  grill: "[{!veg}Aqueça bem uma grelha ou chapa. ]Grelhe {o protein} por cerca de {time} de cada lado, até dourar [{?pink}por fora e chegar ao ponto desejado//e cozinhar bem por dentro]."
+  rest: "Deixe descansar por {time} em um prato aquecido.[ Finalize com {o herb}.][ Sirva com {o veg+sauce}.]"
+  tips: "Só vire os pedaços quando se soltarem sozinhos da grelha."
+  serve: "Com arroz ou {bread} e uma salada verde."
+fr:
+  title: "{protein} {protein=grillé}[ {au veg}]"
+  marinate: "Mélangez [{?veg}la moitié {du oil}//{le oil}] avec {du salt+pepper+aromatic+spice+acid}. Enduisez-en {le protein} et laissez mariner {time}."
+  side: "Faites chauffer un gril ou le barbecue. Enrobez {le veg} du reste {de oil}, assaisonnez et faites griller {time} en retournant, jusqu'à ce {veg=qu'il soit tendre}. Gardez au chaud."
+  grill: "[{!veg}Faites bien chauffer un gril ou le barbecue. ]Faites griller {le protein} environ {time} par face, jusqu'à ce {protein=qu'il soit doré} [{?pink}mais encore {protein=rosé} à cœur, ou plus selon votre goût//et {protein=cuit} à cœur]."
+  rest: "Laissez reposer {time} sur une assiette chaude.[ Parsemez {de herb}.][ Servez avec {le veg+sauce}.]"
+  tips: "Attendez que les morceaux se détachent tout seuls avant de les retourner."
+  serve: "Avec du riz ou {du bread}, et une salade verte."
+de:
+  title: "{protein} vom Grill[ mit {veg}]"
+  marinate: "[{?veg}Die Hälfte {vom oil}//{Den oil}] mit {salt+pepper+aromatic+spice+acid} verrühren. {Den protein} damit einreiben und {time} ziehen lassen."
+  side: "Eine Grillpfanne oder den Grill erhitzen. {Den veg} mit dem Rest {vom oil} mischen, leicht würzen und {time} unter Wenden weich grillen. Warm halten."
+  grill: "[{!veg}Eine Grillpfanne oder den Grill stark erhitzen. ]{Den protein} pro Seite etwa {time} grillen[{?pink}, bis der Kern noch rosa ist, nach Wunsch auch länger// und ganz durchgaren]."
+  rest: "Auf einem warmen Teller {time} ruhen lassen.[ Mit {herb} bestreuen.][ Mit {dem veg+sauce} servieren.]"
+  tips: "Die Stücke erst wenden, wenn sie sich von selbst lösen."
+  serve: "Mit Reis oder {bread} und grünem Salat."
+it:
+  title: "{protein} alla griglia[ con {veg}]"
+  marinate: "Mescolate [{?veg}metà {del oil}//{il oil}] con {salt+pepper+aromatic+spice+acid}. Condite {il protein} e lasciate marinare per {time}."
+  side: "Scaldate una bistecchiera o la griglia. Condite {il veg} con il resto {del oil}, salate e grigliate per {time}, girando, finché {veg=è tenero}. Tenete in caldo."
+  grill: "[{!veg}Scaldate bene una bistecchiera o la griglia. ]Grigliate {il protein} per circa {time} per lato, finché {protein=è dorato} [{?pink}fuori e ancora {protein=rosato} dentro, o di più se preferite//e ben {protein=cotto} all'interno]."
+  rest: "Fate riposare per {time} su un piatto caldo.[ Completate con {il herb}.][ Servite con {il veg+sauce}.]"
+  tips: "Girate i pezzi solo quando si staccano da soli."
+  serve: "Con riso o {bread} e un'insalata verde."

@@ -1,0 +1,94 @@
+family: saute
+serves: 4
+prep: 3
+needs: [accent]
+apart: [[citrus, rich], [red, rich]]
+items:
+  oil: olive-oil or oil or butter 2 tbsp, minor
+  liquid: water or stock 150 ml, minor
+  flour: or cornstarch or gluten-free-flour 2 tbsp, optional
+  salt: to-taste
+  pepper: to-taste
+slots:
+  protein:
+    pick: 1
+    role: core
+    from:
+      chicken-breast: 600 g, sliced, 3 min
+      chicken-thigh: 600 g, 5 min
+      pork-escalope: 600 g, pounded, 2 min
+      pork-loin: 600 g, sliced, 3 min
+      pork-tenderloin: 600 g, sliced-thick, 3 min
+      pork-chop: 4, 4 min
+      veal-escalope: 600 g, pounded, 2 min
+      white-fish: 600 g, 2 min
+  accent:
+    pick: 1
+    role: core
+    from:
+      lemon: 1, zested-juiced, 4 min, as citrus
+      canned-tomato: 500 g, 12 min, as red
+      tomato: 600 g, chopped, 15 min, as red
+      mustard: 2 tbsp, 4 min, as stirred
+      orange: 2, zested-juiced, 5 min, as citrus
+      lime: 2, zested-juiced, 4 min, as citrus
+  rich: { pick: 0-1, usually: 1, role: minor, from: { cream: or cooking-cream 150 ml, creme-fraiche: or sour-cream 120 g } }
+  extra: { pick: 0-2, role: minor, from: { butter: 25 g, caper: "1 tbsp, drained", olive: "60 g, pitted" } }
+  base: { pick: 0-1, role: minor, use: [simmer-base] }
+  aromatic: { pick: 0-2, usually: 1, seasoning: true, from: { garlic: "2 clove, chopped-fine", thyme: "1 tsp, leaves", rosemary: "1 tsp, chopped-fine", oregano: "1 tsp, dried" } }
+  herb: { pick: 0-1, usually: 1, seasoning: true, from: { parsley: "2 tbsp, chopped", basil: "1 handful, torn", chives: "2 tbsp, chopped-fine" } }
+steps: { season: 2, brown: protein + protein, soften: "5, if base", sauce: accent, finish: 4 }
+en:
+  title: "[{citrus.sg} {protein}//{protein} in {stirred} sauce//{protein} in tomato sauce{?accent}]"
+  season: "Pat {the protein} dry and season with {salt+pepper}.[ Dust with {the flour} and shake off the excess.]"
+  brown: "Heat {the oil} in a large frying pan. Brown {the protein} over a medium-high heat for {time} on each side, then transfer to a plate."
+  soften: "Soften {the base} in the same pan for {time} over a medium heat."
+  sauce: "[Add {the aromatic} and stir for a minute. ]Pour in {the liquid}, scraping the base of the pan, and add [the zest and juice of {the citrus}//{the red+stirred}]. Simmer for {time}, until slightly thickened."
+  finish: "[Stir in {the rich+extra}. ]Return {the protein} to the pan and simmer gently for {time}, spooning the sauce over, until cooked through. Taste for seasoning.[ Scatter with {the herb}.]"
+  tips: "Keep the sauce at a bare simmer at the end, so that nothing dries out."
+  serve: "With rice or {bread} to mop up the sauce."
+es:
+  title: "{protein} [{al citrus+stirred.sg}//en salsa de {tomato.sg}{?accent}]"
+  season: "Seca {el protein} con papel de cocina y sazona con {salt+pepper}.[ Pasa por {el flour} y sacude el exceso.]"
+  brown: "Calienta {el oil} en una sartén grande. Dora {el protein} a fuego medio-alto, {time} por cada lado, y reserva en un plato."
+  soften: "Sofríe {el base} {time} a fuego medio en la misma sartén."
+  sauce: "[Añade {el aromatic} y remueve un minuto. ]Vierte {el liquid}, raspa el fondo y agrega [la ralladura y el zumo {del citrus}//{el red+stirred}]. Deja reducir {time}."
+  finish: "[Incorpora {el rich+extra}. ]Devuelve {el protein} a la sartén y cocina {time} a fuego suave, bañando con la salsa, hasta que {protein=esté} bien {protein=hecho}. Rectifica la sazón.[ Termina con {el herb}.]"
+  tips: "Al final la salsa apenas debe hervir, para que nada se reseque."
+  serve: "Con arroz, o con {bread} para mojar."
+pt:
+  title: "{protein} com molho de [{citrus+stirred.sg}//tomate{?accent}]"
+  season: "Seque {o protein} com papel-toalha e tempere com {salt+pepper}.[ Passe {no flour} e retire o excesso.]"
+  brown: "Aqueça {o oil} em uma frigideira grande. Doure {o protein} em fogo médio-alto por {time} de cada lado e reserve em um prato."
+  soften: "Refogue {o base} na mesma frigideira por {time} em fogo médio."
+  sauce: "[Junte {o aromatic} e mexa por um minuto. ]Regue com {o liquid}, raspe o fundo e acrescente [as raspas e o suco {do citrus}//{o red+stirred}]. Deixe apurar por {time}."
+  finish: "[Misture {o rich+extra}. ]Devolva {o protein} à frigideira e cozinhe por {time} em fogo baixo, regando com o molho, até cozinhar por dentro. Acerte o tempero.[ Finalize com {o herb}.]"
+  tips: "No fim, o molho mal deve ferver, para nada ficar seco."
+  serve: "Com arroz, ou com {bread} para aproveitar o molho."
+fr:
+  title: "{protein} [{au citrus+stirred.sg}//à la tomate{?accent}]"
+  season: "Épongez {le protein} et assaisonnez {de salt+pepper}.[ Passez dans {le flour} et tapotez pour ôter l'excédent.]"
+  brown: "Faites chauffer {le oil} dans une grande poêle. Faites-y dorer {le protein} à feu assez vif, {time} par face, puis réservez sur une assiette."
+  soften: "Faites fondre {le base} {time} à feu moyen dans la même poêle."
+  sauce: "[Faites revenir {le aromatic} une minute. ]Déglacez avec {le liquid} et ajoutez [le zeste et le jus {du citrus}//{le red+stirred}]. Laissez réduire {time}."
+  finish: "[Incorporez {le rich+extra}. ]Remettez {le protein} dans la poêle et laissez frémir {time} en arrosant de sauce, jusqu'à cuisson à cœur. Rectifiez l'assaisonnement.[ Parsemez {de herb}.]"
+  tips: "En fin de cuisson, la sauce doit à peine frémir pour que rien ne se dessèche."
+  serve: "Avec du riz, ou {du bread} pour saucer."
+de:
+  title: "{protein} in [{citrus+stirred~soße}//Tomatensoße{?accent}]"
+  season: "{Den protein} trocken tupfen und mit {salt+pepper} würzen.[ In {dem flour} wenden und leicht abklopfen.]"
+  brown: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze pro Seite {time} anbraten und herausnehmen."
+  soften: "{Den base} im Bratfett bei mittlerer Hitze {time} dünsten."
+  sauce: "[{Den aromatic} eine Minute anschwitzen. ]Mit {dem liquid} ablöschen und [abgeriebene Schale und Saft {vom citrus}//{den red+stirred}] zugeben. {time} einkochen lassen."
+  finish: "[{Den rich+extra} einrühren. ]{Den protein} in die Soße legen und bei kleiner Hitze in {time} ganz durchgaren. Abschmecken.[ Mit {herb} bestreuen.]"
+  tips: "Zum Schluss darf die Soße nur noch leise köcheln, dann bleibt alles saftig."
+  serve: "Mit Reis oder mit {bread} zum Auftunken."
+it:
+  title: "{protein} [{al citrus+stirred.sg}//al pomodoro{?accent}]"
+  season: "Tamponate {il protein} e condite con {salt+pepper}.[ Passate {nel flour} e scuotete l'eccesso.]"
+  brown: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} a fuoco vivace per {time} per lato, poi tenete da parte in un piatto."
+  soften: "Nella stessa padella fate appassire {il base} per {time} a fuoco medio."
+  sauce: "[Unite {il aromatic} e fate insaporire per un minuto. ]Bagnate con {il liquid}, staccando il fondo, e aggiungete [la scorza e il succo {del citrus}//{il red+stirred}]. Fate restringere per {time}."
+  finish: "[Incorporate {il rich+extra}. ]Rimettete {il protein} in padella e portate a cottura completa per {time} a fuoco dolce, irrorando con il sugo. Assaggiate e regolate di sale.[ Completate con {il herb}.]"
+  tips: "Alla fine il sugo deve sobbollire appena, così nulla si asciuga."
+  serve: "Con riso, o con {bread} per fare la scarpetta."
