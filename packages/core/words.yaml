@@ -24,7 +24,8 @@ en:
     shelled, deveined, crumbled, shaved, beaten, sifted, squeezed, cut, finely, roughly, thinly,
     thickly, coarsely, small, medium, large, big, huge, jumbo, giant, mini, baby, tiny, thin, thick,
     fine, coarse, long, short, size, sized, young, red, green, yellow, white, black, brown, purple,
-    pink, golden, dark
+    pink, golden, dark, skin-on, bone-in, sustainable, wild, premium, homegrown, creamy, crunchy,
+    smooth, iodised, refined, unrefined, pasteurised, sweetened, flaked
   homonyms: >-
     mash, toast, roll, rolls, wrap, wraps, mince, chop, chops, batter, crumble, skate, game, dough,
     pastry, heart, hearts, leg, legs, breast, crackling, ice, caramel, juice, seeds, savory, relish,
@@ -78,7 +79,9 @@ es:
     batido, batida, exprimido, exprimida, tamizado, tamizada, juliana, finamente, pequeño, pequeña,
     chico, chica, mediano, mediana, grande, gordo, gorda, mini, baby, fino, fina, grueso, gruesa,
     largo, larga, corto, corta, rojo, roja, verde, amarillo, amarilla, blanco, blanca, negro, negra,
-    morado, morada, rosado, rosada, oscuro, oscura
+    morado, morada, rosado, rosada, oscuro, oscura, marino, marina, refinado, refinada, yodada,
+    pasteurizado, pasteurizada, azucarado, ibérico, ibérica, artesano, selecto, desgranado,
+    remojado, salvaje, temporada, tipo
   homonyms: >-
     dorada, doradas, dorado, dorados, pasta, masa, crema, bonito, mero, tostada, tostadas, caramelo,
     jugo, zumo, hielo, corazón, pecho, lomo, paleta, aguja, falda, semillas, dulces, cocido, raya,
@@ -132,7 +135,9 @@ pt:
     espremido, espremida, peneirado, peneirada, descaroçado, descaroçada, finamente, grosseiramente,
     pequeno, pequena, médio, média, grande, graúdo, graúda, miúdo, miúda, mini, baby, fino, fina,
     grosso, grossa, comprido, comprida, curto, curta, vermelho, vermelha, verde, amarelo, amarela,
-    branco, branca, preto, preta, roxo, roxa, escuro, escura, claro
+    branco, branca, preto, preta, roxo, roxa, escuro, escura, claro, refinado, refinada, iodado,
+    pasteurizado, açucarado, tradicional, artesanal, nacional, demolhado, debulhado, higienizado,
+    selvagem, bebé, tipo
   homonyms: >-
     massa, dourada, douradas, dourado, dourados, creme, pasta, torrada, torradas, caramelo, suco,
     sumo, gelo, coração, peito, coxa, lombo, pá, agulha, sementes, doces, clara, claras, gelado,
@@ -182,7 +187,8 @@ fr:
     équeutée, battu, battue, pressé, pressée, tamisé, tamisée, finement, grossièrement, petit,
     petite, moyen, moyenne, grand, grande, gros, grosse, mini, fin, fine, épais, épaisse, long,
     longue, court, courte, rouge, vert, verte, jaune, blanc, blanche, noir, noire, brun, brune,
-    violet, violette, rose
+    violet, violette, rose, marin, iodé, raffiné, pasteurisé, artisanal, sauvage, supérieur, émondé,
+    mondé, écossé, dessalé, type
   homonyms: >-
     moule, moules, pâte, lieu, bar, crème, glace, jus, caramel, blanc, blancs, cœur, côte, côtes,
     noix, noisette, mûre, mûres, sole, farce, rôti, graines, fond, café, sucre, sale, biscuit,
@@ -231,7 +237,9 @@ de:
     gehackt, geschnitten, gewürfelt, gerieben, geraspelt, gehobelt, geschält, zerdrückt, gepresst,
     zerkleinert, zerbröselt, gezupft, gerebelt, halbiert, geviertelt, entkernt, entsteint,
     verquirlt, gesiebt, stückig, klein, mittel, mittelgroß, groß, riesig, mini, baby, dünn, dick,
-    fein, grob, lang, kurz, rot, grün, gelb, weiß, schwarz, braun, lila, violett, rosa, hell, dunkel
+    fein, grob, lang, kurz, rot, grün, gelb, weiß, schwarz, braun, lila, violett, rosa, hell,
+    dunkel, sonnengetrocknet, sonnengereift, naturtrüb, pasteurisiert, haltbar, jodiert, raffiniert,
+    blanchiert, eingeweicht, konzentriert, Größe, Type, gestückelt
   homonyms: >-
     brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast,
     kerne, samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
@@ -289,7 +297,9 @@ it:
     sgusciata, sbattuto, sbattuta, spremuto, spremuta, setacciato, setacciata, finemente,
     grossolanamente, piccolo, piccola, medio, media, grande, grosso, grossa, mini, baby, fine, fino,
     sottile, spesso, spessa, lungo, lunga, corto, corta, rosso, rossa, verde, giallo, gialla,
-    bianco, bianca, bianchi, bianche, nero, nera, viola, rosa, scuro, scura, chiaro, chiara
+    bianco, bianca, bianchi, bianche, nero, nera, viola, rosa, scuro, scura, chiaro, chiara, marino,
+    iodato, raffinato, pastorizzato, nostrano, scelto, artigianale, sgranato, ammollato, novello,
+    tipo, dop, igp, spellato
   homonyms: >-
     schiacciata, pasta, impasto, crema, polpa, coppa, rombo, succo, ghiaccio, caramello, cuore,
     petto, coscia, noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca,

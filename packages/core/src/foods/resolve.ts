@@ -2,7 +2,7 @@ import { LANGUAGES, type Language, type Locale, languageOf } from "../locale";
 import type { Diet } from "../schema/diet";
 import { wordsOf } from "../text";
 import { breaks, dependsOnBrand, type Food, type Product } from "./food";
-import { takeLabels } from "./labels";
+import { labelAt, takeLabels } from "./labels";
 import type { Lexicon } from "./lexicon";
 import { isLink, looseKey, stem } from "./stem";
 
@@ -94,7 +94,10 @@ function read(
   const { labels, rest } = takeLabels(lexicon, words, languageOf(locale));
   const named = whole && labelled(lexicon, whole, labels);
   if (named || labels.length === 0) return named;
-  const food = find(lexicon, rest, locale);
+  // The label that is nearest to the food may be part of its name: "gluten-free vegan cheese".
+  const outer = labelAt(lexicon, words, 0, languageOf(locale))?.length;
+  const inner = outer ? find(lexicon, words.slice(outer), locale) : undefined;
+  const food = inner ?? find(lexicon, rest, locale);
   return food && labelled(lexicon, food, labels);
 }
 
