@@ -1,0 +1,66 @@
+home: [BE, FR, NL]
+family: stew
+classic: true
+serves: 4
+prep: 10
+aka: [carbonade flamande, carbonnade, stoofvlees, stoverij]
+items:
+  beef: stewing-beef 900 g, core, chunks
+  beer: dark-beer or beer 600 ml, core
+  onion: 3, sliced
+  bread: gingerbread or bread 2 slice, minor
+  mustard: 2 tbsp, minor
+  sugar: brown-sugar or sugar 1 tbsp, minor
+  herbs: bouquet-garni 1, optional
+  vinegar: 1 tbsp, optional
+  butter: 40 g, minor
+  salt: 1 tsp
+steps: { brown: 12, onions: 10, stew: 150, finish: 15 }
+en:
+  title: Carbonnade flamande
+  aka: [Flemish beef stew, Belgian beef and beer stew]
+  brown: "Brown {the beef} in batches in {the butter} in a heavy pot, then lift out."
+  onions: "Cook {the onion} with {the sugar} in the pot for {time}, until golden. Return the meat with {the beer+herbs+salt}."
+  stew: "Spread {the bread} with {the mustard} and lay on top. Cover and simmer very gently for {time}, stirring now and then, until the meat is tender."
+  finish: "Simmer uncovered for {time}, until thick.[ Sharpen with {the vinegar}.]"
+  tips: "Choose a malty Belgian brown ale: hoppy ones turn bitter."
+es:
+  title: Carbonada flamenca
+  aka: [estofado a la cerveza, estofado belga]
+  brown: "Dora {el beef} por tandas con {el butter} en una olla y reserva."
+  onions: "Rehoga ahí {el onion} con {el sugar} {time}, hasta que tome color. Devuelve la carne con {el beer+herbs+salt}."
+  stew: "Unta {el bread} con {el mustard} y pon encima. Tapa y cuece {time} a fuego mínimo, removiendo a ratos, hasta que la carne esté tierna."
+  finish: "Cuece {time} sin tapa, hasta que espese.[ Aviva con {el vinegar}.]"
+  tips: "Elige una tostada belga: las muy lupuladas amargan."
+pt:
+  title: Carbonnade flamande
+  aka: [carne na cerveja belga]
+  brown: "Doure {o beef} aos poucos {no butter}, em uma panela grossa, e reserve."
+  onions: "Refogue ali {o onion} com {o sugar} por {time}, até dourar. Volte a carne à panela com {o beer+herbs+salt}."
+  stew: "Passe {o mustard} {no bread} e coloque por cima. Tampe e cozinhe em fogo baixo por {time}, mexendo às vezes, até a carne amaciar."
+  finish: "Cozinhe sem tampa por {time}, até engrossar.[ Finalize com {o vinegar}.]"
+  tips: "Prefira uma belga maltada: as muito lupuladas amargam."
+fr:
+  title: Carbonade flamande
+  aka: [carbonnades à la flamande, bœuf à la bière]
+  brown: "Dans une cocotte, saisissez {le beef} dans {le butter}, en plusieurs fois, puis réservez."
+  onions: "Faites-y blondir {le onion} {time} avec {le sugar}. Remettez la viande avec {le beer+herbs+salt}."
+  stew: "Tartinez {le bread} avec {le mustard} et posez dessus. Couvrez et laissez mijoter {time} à tout petit feu en remuant parfois, jusqu'à ce que la viande soit fondante."
+  finish: "Laissez épaissir {time} à découvert.[ Relevez avec {le vinegar}.]"
+  tips: "Choisissez une brune d'abbaye : trop de houblon rend la sauce amère."
+de:
+  title: Flämische Karbonade
+  aka: [belgisches Biergulasch]
+  brown: "{Den beef} im Schmortopf portionsweise {im butter} anbraten und herausnehmen."
+  onions: "{Den onion} mit {dem sugar} darin {time} bräunen. Das Fleisch mit {dem beer+herbs+salt} zugeben."
+  stew: "{Den bread} mit {dem mustard} bestreichen und obenauf legen. Zugedeckt bei kleinster Hitze {time} weich schmoren, ab und zu rühren."
+  finish: "Offen {time} sämig einkochen.[ Mit {dem vinegar} abschmecken.]"
+  tips: "Eine malzige Sorte wählen, viel Hopfen macht die Sauce bitter."
+it:
+  title: Carbonade fiamminga
+  aka: [spezzatino alla birra]
+  brown: "In una casseruola rosolate {il beef} {nel butter}, in più riprese, e tenete da parte."
+  onions: "Doratevi {il onion} con {il sugar} per {time}. Rimettete la carne con {il beer+herbs+salt}."
+  stew: "Spalmate {il bread} con {il mustard} e adagiate sopra. Coprite e cuocete {time} al minimo, mescolando ogni tanto, finché la carne è tenera."
+  finish: "Fate addensare {time} senza coperchio.[ Ravvivate con {il vinegar}.]"
+  tips: "Scegliete una bruna d'abbazia: troppo luppolo rende amaro il sugo."

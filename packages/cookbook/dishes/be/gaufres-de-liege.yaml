@@ -1,0 +1,59 @@
+home: [BE, FR]
+family: waffle
+classic: true
+serves: 10
+prep: 5
+aka: [gaufres de Liège, Luikse wafels]
+items:
+  flour: 400 g, core
+  yeast: 7 g
+  milk: 140 ml, lukewarm
+  egg: 2
+  butter: 180 g, core, softened
+  pearl: pearl-sugar 200 g, core
+  vanilla: 2 tsp, optional
+  salt: 0.75 tsp
+steps: { knead: 12, rise: 75, shape: 15, cook: 25 }
+en:
+  title: Liège waffles
+  aka: [Belgian waffles, Belgian sugar waffles]
+  knead: "Knead {the flour+yeast+milk+egg+vanilla+salt} until smooth, then work in {the butter} bit by bit to make a sticky, elastic dough."
+  shape: "Fold in {the pearl}, divide into one ball per serving and rest for {time}."
+  cook: "Cook in a waffle iron at medium heat for a few minutes each, until caramelised. Lift out with a fork and cool a little: the coating is scalding."
+  tips: "Lower the heat as you go, or the syrup left on the plates will burn."
+es:
+  title: Gofres de Lieja
+  aka: [gofres belgas, gofres, waffles belgas]
+  knead: "Amasa {el flour+yeast+milk+egg+vanilla+salt} e incorpora poco a poco {el butter}, hasta obtener una masa pegajosa y elástica."
+  shape: "Incorpora {el pearl}, forma una bola por ración y deja reposar {time}."
+  cook: "Cocina cada bola unos minutos en la gofrera a temperatura media, hasta que caramelice. Saca con un tenedor y deja entibiar: la superficie quema."
+  tips: "Baja la temperatura según avanzas, para que no se queme el almíbar de las placas."
+es-419: { title: Waffles de Lieja, cook: "Cocina cada bola unos minutos en la wafflera a temperatura media, hasta que caramelice. Saca con un tenedor y deja entibiar: la superficie quema." }
+pt:
+  title: Waffles de Liège
+  aka: [waffle belga, gofres]
+  knead: "Sove {o flour+yeast+milk+egg+vanilla+salt} e incorpore {o butter} aos poucos, até obter uma massa pegajosa e elástica."
+  shape: "Misture {o pearl}, forme uma bola por porção e deixe descansar por {time}."
+  cook: "Asse cada bola por alguns minutos na máquina de waffle, em temperatura média, até caramelizar. Retire com um garfo e deixe amornar: a superfície queima."
+  tips: "Baixe a temperatura aos poucos, para não queimar a calda que fica nas placas."
+fr:
+  title: Gaufres de Liège
+  aka: [gaufres liégeoises, gaufres au sucre]
+  knead: "Pétrissez {le flour+yeast+milk+egg+vanilla+salt}, puis incorporez {le butter} peu à peu, jusqu'à obtenir une pâte collante et élastique."
+  shape: "Incorporez {le pearl}, formez un pâton par personne et laissez reposer {time}."
+  cook: "Faites cuire chaque pâton quelques minutes au gaufrier à chaleur moyenne, jusqu'à caramélisation. Sortez à la fourchette et laissez tiédir : la surface est brûlante."
+  tips: "Baissez le thermostat au fil des fournées, sinon le sirop brûle sur les plaques."
+de:
+  title: Lütticher Waffeln
+  aka: [belgische Waffeln]
+  knead: "{Den flour+yeast+milk+egg+vanilla+salt} glatt kneten, dann {den butter} stückweise einarbeiten, bis der Teig klebrig und elastisch ist."
+  shape: "{Den pearl} unterkneten, pro Portion eine Kugel formen und {time} ruhen lassen."
+  cook: "Im Waffeleisen bei mittlerer Hitze je einige Minuten backen, bis sie karamellisieren. Mit einer Gabel herausheben und kurz abkühlen lassen: Die Kruste ist sehr heiß."
+  tips: "Die Hitze nach und nach senken, sonst verbrennt der Sirup im Eisen."
+it:
+  title: Gaufre di Liegi
+  aka: [waffle belgi, gaufre]
+  knead: "Impastate {il flour+yeast+milk+egg+vanilla+salt}, poi incorporate {il butter} poco alla volta, fino a un impasto appiccicoso ed elastico."
+  shape: "Incorporate {il pearl}, formate una pallina a porzione e fate riposare {time}."
+  cook: "Cuocete ogni pallina qualche minuto nella piastra a calore medio, finché caramella. Prelevate con una forchetta e fate intiepidire: la superficie scotta."
+  tips: "Abbassate man mano la temperatura, o lo sciroppo sulle piastre brucia."

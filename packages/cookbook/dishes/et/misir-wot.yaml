@@ -1,0 +1,59 @@
+home: [ET, ER]
+family: dal
+classic: true
+serves: 4
+prep: 10
+aka: [misir wot, misir wat, mesir wat]
+items:
+  lentil: red-lentil 250 g, core, rinsed
+  onion: 2, core, chopped-fine
+  spice: berbere or paprika 2 tbsp
+  garlic: 4 clove, minor, crushed
+  ginger: 15 g, optional, grated
+  paste: tomato-paste 1 tbsp, optional
+  oil: 5 tbsp
+  water: 800 ml
+  salt: 1 tsp
+steps: { sweat: 12, fry: 5, simmer: 30 }
+en:
+  title: Misir wot
+  aka: [Ethiopian lentils, Ethiopian lentil stew]
+  sweat: "Cook {the onion} in a dry pot over a medium-low heat, stirring, until the moisture has gone. Add {the oil} and fry until golden."
+  fry: "Add {the garlic+ginger+spice+paste} and fry gently for {time}, with a splash of water if it sticks."
+  simmer: "Add {the lentil+water+salt} and simmer for {time}, stirring often, until soft and thick enough to scoop."
+  serve: "On injera, or with {rice}."
+es:
+  title: Misir wot
+  aka: [lentejas etíopes]
+  sweat: "Cocina {el onion} sin grasa a fuego medio-bajo, removiendo, hasta que se evapore el agua. Añade {el oil} y deja que tome color."
+  fry: "Agrega {el garlic+ginger+spice+paste} y sofríe {time} a fuego suave, con un chorrito de agua si se pega."
+  simmer: "Añade {el lentil+water+salt} y cuece {time}, removiendo a menudo, hasta obtener un guiso tierno y espeso."
+  serve: "Sobre injera o con {rice}."
+pt:
+  title: Misir wot
+  aka: [lentilha etíope]
+  sweat: "Cozinhe {o onion} sem gordura em fogo baixo, mexendo, até secar. Junte {o oil} e deixe dourar."
+  fry: "Acrescente {o garlic+ginger+spice+paste} e refogue por {time}, com um pouco de água se pegar no fundo."
+  simmer: "Junte {o lentil+water+salt} e cozinhe por {time}, mexendo com frequência, até amaciar e engrossar bem."
+  serve: "Sobre injera ou com {rice}."
+fr:
+  title: Misir wot
+  aka: [lentilles à l'éthiopienne]
+  sweat: "Faites suer {le onion} à sec à feu moyen-doux en remuant, jusqu'à évaporation de l'eau. Ajoutez {le oil} et laissez dorer."
+  fry: "Ajoutez {le garlic+ginger+spice+paste} et faites revenir {time} à feu doux, avec un trait d'eau si cela attache."
+  simmer: "Ajoutez {le lentil+water+salt} et laissez mijoter {time} en remuant souvent, jusqu'à obtenir un ragoût fondant et épais."
+  serve: "Sur une injera ou avec {du rice}."
+de:
+  title: Misir Wot
+  aka: [äthiopischer Linseneintopf]
+  sweat: "{Den onion} ohne Fett bei mäßiger Hitze rühren, bis die Feuchtigkeit verdampft ist. {Den oil} zugeben und goldgelb braten."
+  fry: "{Den garlic+ginger+spice+paste} {time} sanft mitrösten, bei Bedarf mit einem Schuss Wasser."
+  simmer: "{Den lentil+water+salt} zugeben und {time} weich und dick köcheln, dabei oft rühren."
+  serve: "Auf Injera oder mit {rice}."
+it:
+  title: Misir wot
+  aka: [lenticchie all'etiope]
+  sweat: "Fate asciugare {il onion} senza grassi a fuoco medio-basso, mescolando. Unite {il oil} e fate dorare."
+  fry: "Aggiungete {il garlic+ginger+spice+paste} e soffriggete piano per {time}, con un goccio d'acqua se attacca."
+  simmer: "Unite {il lentil+water+salt} e cuocete {time}, mescolando spesso, fino a uno stufato morbido e denso."
+  serve: "Su injera o con {rice}."

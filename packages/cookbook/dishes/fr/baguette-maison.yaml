@@ -1,0 +1,54 @@
+home: [FR, BE]
+family: bread
+serves: 6
+difficulty: medium
+prep: 3
+aka: [baguette, baguettes]
+items:
+  flour: bread-flour or flour 500 g, core
+  yeast: 4 g, core
+  water: 350 ml, lukewarm
+  salt: 1.5 tsp
+steps: { mix: 5 + 60, rise: 90, shape: 20 + 45, heat-oven: 250C, bake: 20-24 }
+en:
+  title: Homemade baguettes
+  aka: [French bread, French stick]
+  mix: "Mix {the flour+yeast+salt+water} to a sticky dough and cover. Over the next {time2}, stretch and fold it over itself three times."
+  shape: "Divide into one piece for every two servings and rest for {time}. Flatten, roll up tightly and roll out to the length of your tray. Prove in the folds of a floured cloth for {time2}."
+  bake: "Move to a hot baking tray and slash. Pour a cup of hot water into a metal tin on the oven floor, minding the steam, and bake for {time}, until deep golden. Cool on a rack."
+  tips: "For more flavour, let the first rise happen overnight in the fridge."
+es:
+  title: Baguette casera
+  aka: [pan francés, barra de pan]
+  mix: "Mezcla {el flour+yeast+salt+water} y tapa. Durante {time2}, estira y pliega la masa sobre sí misma tres veces."
+  shape: "Divide en una pieza por cada dos raciones y deja reposar {time}. Aplana, enrolla apretando y alarga al tamaño de la bandeja. Deja crecer {time2} entre los pliegues de un paño enharinado."
+  bake: "Pasa a una bandeja caliente y haz unos cortes. Echa una taza de agua caliente en un molde metálico en la base del horno, con cuidado del vapor, y hornea {time}, hasta que se doren bien."
+  tips: "Gana sabor si la primera fermentación dura toda la noche en frío."
+pt:
+  title: Baguete caseira
+  aka: [baguete]
+  mix: "Misture {o flour+yeast+salt+water} e cubra. Ao longo de {time2}, estique e dobre a massa sobre si mesma três vezes."
+  shape: "Divida em um pedaço para cada duas porções e espere {time}. Achate, enrole apertando e alongue até o tamanho da assadeira. Deixe crescer por {time2} nas dobras de um pano enfarinhado."
+  bake: "Passe para uma assadeira quente e faça cortes. Despeje uma xícara de água quente em uma forma de metal no fundo do forno, com cuidado com o vapor, e asse por {time}, até dourar bem."
+  tips: "Ganha sabor se a primeira fermentação durar a noite toda na geladeira."
+fr:
+  title: Baguettes maison
+  aka: [baguette tradition, pain français]
+  mix: "Mélangez {le flour+yeast+salt+water} et couvrez. En {time2}, étirez et rabattez la pâte sur elle-même à trois reprises."
+  shape: "Divisez en un pâton pour deux personnes et laissez détendre {time}. Aplatissez, roulez serré et allongez à la taille de la plaque. Laissez pousser {time2} dans les plis d'un linge fariné."
+  bake: "Déposez sur une plaque chaude et grignez. Versez une tasse d'eau chaude dans un plat en métal au bas du four, en prenant garde à la vapeur, et faites cuire {time}, jusqu'à une croûte bien dorée."
+  tips: "Pour plus de goût, faites la première pousse une nuit au réfrigérateur."
+de:
+  title: Selbst gebackenes Baguette
+  aka: [Stangenbrot]
+  mix: "{Den flour+yeast+salt+water} zu einem klebrigen Teig mischen und abdecken. Im Lauf von {time2} dreimal dehnen und falten."
+  shape: "Für je zwei Portionen ein Stück abstechen und {time} ruhen lassen. Flach drücken, straff aufrollen und auf Blechlänge rollen. In den Falten eines bemehlten Tuchs {time2} gehen lassen."
+  bake: "Auf ein heißes Blech setzen und einschneiden. Eine Tasse heißes Wasser in eine Metallform am Ofenboden gießen, Vorsicht vor dem Dampf, und {time} goldbraun backen."
+  tips: "Mehr Aroma gibt es, wenn der Teig über Nacht im Kühlschrank geht."
+it:
+  title: Baguette fatte in casa
+  aka: [pane francese]
+  mix: "Mescolate {il flour+yeast+salt+water} e coprite. Nell'arco di {time2} fate tre giri di pieghe."
+  shape: "Dividete in un pezzo ogni due porzioni e fate riposare {time}. Appiattite, arrotolate stretto e allungate quanto la teglia. Fate lievitare {time2} tra le pieghe di un telo infarinato."
+  bake: "Trasferite su una teglia calda e incidete. Versate una tazza di acqua calda in un recipiente di metallo sul fondo del forno, attenti al vapore, e cuocete {time}, fino a piena doratura."
+  tips: "Per più sapore fate la prima lievitazione in frigo, tutta la notte."

@@ -1,0 +1,49 @@
+home: [FR, BE]
+family: vegetables
+serves: 4
+prep: 8
+aka: [carottes Vichy]
+items:
+  carrot: 800 g, core, peeled-sliced-thin
+  butter: 40 g, minor
+  sugar: 2 tsp, minor
+  parsley: 10 g, optional, chopped
+  water: 300 ml
+  salt: 0.5 tsp
+steps: { simmer: 12, glaze: 8 }
+en:
+  title: Vichy carrots
+  aka: [glazed carrots]
+  simmer: "Put {the carrot} in a wide pan with {the water+butter+sugar+salt}. Simmer, half covered, for {time}, until almost tender."
+  glaze: "Uncover and boil for {time}, shaking the pan, until the liquid is a shiny glaze.[ Toss with {the parsley}.]"
+  tips: "Watch the last minutes closely: the glaze should shine, not brown."
+es:
+  title: Zanahorias Vichy
+  aka: [zanahorias glaseadas]
+  simmer: "Pon {el carrot} en una sartén honda con {el water+butter+sugar+salt}. Cuece {time} a medio tapar."
+  glaze: "Destapa y hierve {time}, moviendo la sartén, hasta que solo quede un glaseado brillante.[ Añade {el parsley}.]"
+  tips: "Vigila el final: el glaseado debe brillar sin dorarse."
+pt:
+  title: Cenouras Vichy
+  aka: [cenoura glaceada]
+  simmer: "Coloque {o carrot} em uma panela larga com {o water+butter+sugar+salt}. Cozinhe por {time} com a tampa entreaberta."
+  glaze: "Tire a tampa e ferva por {time}, sacudindo a panela, até restar uma calda brilhante.[ Junte {o parsley}.]"
+  tips: "Vigie o final: a calda deve brilhar sem dourar."
+fr:
+  title: Carottes Vichy
+  aka: [carottes glacées]
+  simmer: "Mettez {le carrot} dans une sauteuse avec {le water+butter+sugar+salt}. Laissez frémir {time} à demi couvert."
+  glaze: "Découvrez et faites réduire {time} en secouant, jusqu'à ce que le jus enrobe les rondelles.[ Ajoutez {le parsley}.]"
+  tips: "Surveillez la fin : le glaçage doit briller sans colorer."
+de:
+  title: "Glasierte {carrot.pl} nach Vichy-Art"
+  aka: [Vichy-Karotten, glasierte Möhren]
+  simmer: "{Den carrot} mit {dem water+butter+sugar+salt} in einem weiten Topf halb zugedeckt {time} fast weich köcheln."
+  glaze: "Offen {time} einkochen und schwenken, bis die Scheiben glänzend überzogen sind.[ {Den parsley} untermischen.]"
+  tips: "Zum Schluss aufpassen: Die Glasur soll glänzen, nicht bräunen."
+it:
+  title: Carote alla Vichy
+  aka: [carote glassate]
+  simmer: "Mettete {il carrot} in un tegame con {il water+butter+sugar+salt}. Cuocete {time} a tegame semicoperto."
+  glaze: "Scoprite e fate restringere {time}, scuotendo, finché resta una glassa lucida.[ Unite {il parsley}.]"
+  tips: "Attenzione alla fine: la glassa deve brillare senza scurire."

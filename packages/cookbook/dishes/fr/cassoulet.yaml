@@ -1,0 +1,64 @@
+home: [FR]
+family: beans
+classic: true
+serves: 6
+difficulty: medium
+prep: 15
+aka: [cassoulet]
+items:
+  beans: dried-white-bean 500 g, core
+  duck: duck-confit 800 g
+  sausage: 500 g, core
+  pork: pork-belly or pork-shoulder 400 g, chunks
+  onion: 2, chopped
+  carrot: 1, minor, sliced
+  garlic: 5 clove, minor, crushed
+  paste: tomato-paste 1 tbsp, optional
+  herbs: bouquet-garni 1, optional
+  water: 2 l
+  salt: 1 tsp
+steps: { soak: "12h, of beans", simmer: 10 + 60, brown: "20, during", heat-oven: 150C, layer: 5, bake: 150 }
+en:
+  title: Cassoulet
+  simmer: "Boil {the beans} hard in {the water} for {time}. Add {the carrot+herbs} and simmer for {time2}, until almost tender. Drain, keeping the liquid."
+  brown: "Warm {the duck} in a frying pan to release the fat and lift out. Brown {the pork+sausage} in the fat, set aside, then soften {the onion+garlic+paste}."
+  layer: "Mix {the beans} with the contents of the pan and {the salt}. Layer with the meats in a deep dish and barely cover with the liquid."
+  bake: "Bake uncovered for {time}, until the meats are tender. Push the crust under each time it forms, adding liquid if it looks dry."
+  tips: "It improves when reheated the next day with a little more liquid."
+es:
+  title: Cassoulet
+  simmer: "Hierve {el beans} a fuego fuerte {time} en {el water}. Añade {el carrot+herbs} y cuece {time2} a fuego suave. Escurre y guarda el caldo."
+  brown: "Calienta {el duck} en una sartén para que suelte la grasa y reserva. Dora en ella {el pork+sausage}, retira y sofríe {el onion+garlic+paste}."
+  layer: "Mezcla {el beans} con el sofrito y {el salt}. Alterna con las carnes en una fuente honda y cubre apenas con caldo."
+  bake: "Hornea {time} sin tapar, hasta que las carnes estén tiernas. Hunde la costra cada vez que se forme y añade caldo si se seca."
+  tips: "Mejora al día siguiente, recalentado con un poco más de caldo."
+pt:
+  title: Cassoulet
+  aka: [feijoada francesa]
+  simmer: "Ferva {o beans} {no water} em fogo alto por {time}. Junte {o carrot+herbs} e cozinhe em fogo baixo por {time2}. Escorra e guarde o caldo."
+  brown: "Aqueça {o duck} em uma frigideira para soltar a gordura e reserve. Doure nela {o pork+sausage}, retire e refogue {o onion+garlic+paste}."
+  layer: "Misture {o beans} com o refogado e {o salt}. Alterne com as carnes em uma travessa funda e cubra rente com o caldo."
+  bake: "Asse sem cobrir por {time}, até as carnes amaciarem. Afunde a crosta sempre que se formar e junte caldo se secar."
+  tips: "Fica melhor no dia seguinte, aquecido com mais um pouco de caldo."
+fr:
+  title: Cassoulet
+  aka: [cassoulet toulousain, cassoulet de Castelnaudary]
+  simmer: "Faites bouillir {le beans} {time} à gros bouillons dans {le water}. Ajoutez {le carrot+herbs} et laissez frémir {time2}. Égouttez en gardant le jus."
+  brown: "Chauffez {le duck} à la poêle pour en fondre la graisse et réservez. Faites-y dorer {le pork+sausage}, retirez, puis faites revenir {le onion+garlic+paste}."
+  layer: "Mélangez {le beans} avec le contenu de la poêle et {le salt}. Alternez avec les viandes dans une cassole et mouillez à hauteur avec le jus."
+  bake: "Enfournez {time} à découvert, jusqu'à ce que les viandes soient fondantes. Enfoncez la croûte dès qu'elle se forme et rajoutez du jus au besoin."
+  tips: "Il est meilleur le lendemain, réchauffé avec un peu de jus."
+de:
+  title: Cassoulet
+  simmer: "{Den beans} {im water} {time} sprudelnd kochen. {Den carrot+herbs} zugeben und {time2} köcheln lassen. Abgießen und den Sud auffangen."
+  brown: "{Den duck} in einer Pfanne erwärmen, bis das Fett austritt, und herausnehmen. {Den pork+sausage} darin bräunen, herausnehmen und {den onion+garlic+paste} andünsten."
+  layer: "{Den beans} mit dem Pfanneninhalt und {salt} mischen. Mit dem Fleisch in eine tiefe Form schichten und knapp mit Sud bedecken."
+  bake: "Offen {time} backen, bis das Fleisch weich ist. Die Kruste immer wieder unterdrücken und bei Bedarf Sud nachgießen."
+  tips: "Am nächsten Tag mit etwas Sud aufgewärmt schmeckt es noch besser."
+it:
+  title: Cassoulet
+  simmer: "Fate bollire forte {il beans} {nel water} per {time}. Unite {il carrot+herbs} e fate sobbollire {time2}. Scolate conservando il brodo."
+  brown: "Scaldate {il duck} in padella per scioglierne il grasso e tenete da parte. Rosolatevi {il pork+sausage}, togliete e soffriggete {il onion+garlic+paste}."
+  layer: "Mescolate {il beans} con il soffritto e {il salt}. Alternate con le carni in una pirofila alta e coprite a filo di brodo."
+  bake: "Infornate per {time} senza coprire, finché le carni sono tenere. Affondate la crosta ogni volta che si forma e aggiungete brodo se asciuga."
+  tips: "Il giorno dopo, scaldato con poco brodo, è ancora meglio."

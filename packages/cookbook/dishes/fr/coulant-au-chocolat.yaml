@@ -1,0 +1,56 @@
+home: [FR, ES, BR, IT, BE, GB, US, DE, PT]
+family: cake
+classic: true
+serves: 4
+prep: 3
+aka: [coulant au chocolat, fondant au chocolat]
+items:
+  chocolate: dark-chocolate 120 g, core, chopped
+  butter: 100 g
+  egg: 3, core
+  sugar: 70 g
+  flour: or gluten-free-flour 40 g, minor
+steps: { heat-oven: 200C, melt: 4, mix: 4, bake: 9-11 + 1 }
+en:
+  title: Chocolate fondant
+  aka: [lava cake, chocolate lava cake, molten chocolate cake]
+  melt: "Grease one ramekin per person with a little of {the butter}. Gently melt the rest with {the chocolate}."
+  mix: "Whisk {the egg} with {the sugar} until frothy. Fold in the melted mixture and {the flour}, and fill the ramekins three quarters full."
+  bake: "Bake for {time}, until the edges are set and the centre still wobbles. Wait {time2}, loosen and turn out."
+  tips: "Ovens vary and a minute matters, so bake one as a test if you can."
+es:
+  title: Coulant de chocolate
+  aka: [volcán de chocolate, coulant]
+  melt: "Engrasa un molde individual por persona con un poco {del butter}. Funde el resto con {el chocolate} a fuego suave."
+  mix: "Bate {el egg} con {el sugar} hasta que espume. Incorpora la mezcla fundida y {el flour} y llena tres cuartos de cada molde."
+  bake: "Hornea {time}, hasta que el borde cuaje y el centro aún tiemble. Espera {time2} y desmolda."
+  tips: "Un minuto lo cambia todo: si puedes, hornea primero uno de prueba."
+es-419: { title: Volcán de chocolate }
+pt:
+  title: Petit gâteau
+  aka: [petit gateau de chocolate, fondant de chocolate]
+  melt: "Unte uma forminha por pessoa com um pouco {do butter}. Derreta o restante com {o chocolate} em fogo baixo."
+  mix: "Bata {o egg} com {o sugar} até espumar. Envolva a mistura derretida e {o flour} e encha três quartos das forminhas."
+  bake: "Asse por {time}, até a borda firmar e o centro ainda tremer. Espere {time2} e desenforme."
+  tips: "Um minuto faz diferença: se puder, asse um de teste."
+fr:
+  title: Fondant au chocolat, cœur coulant
+  aka: [moelleux au chocolat, mi-cuit au chocolat]
+  melt: "Graissez un ramequin par personne avec un peu {de butter}. Faites fondre le reste à feu doux avec {le chocolate}."
+  mix: "Fouettez {le egg} avec {le sugar}. Incorporez le mélange fondu et {le flour}, puis remplissez les ramequins aux trois quarts."
+  bake: "Enfournez {time} : le bord doit être pris et le centre tremblotant. Attendez {time2} et démoulez."
+  tips: "Tout se joue à une minute près : faites-en cuire un d'essai si possible."
+de:
+  title: Schokoküchlein mit flüssigem Kern
+  aka: [Lava Cake, Lavakuchen, Schokofondant]
+  melt: "Pro Person ein Förmchen mit etwas {butter} fetten. Den Rest mit {dem chocolate} sanft schmelzen."
+  mix: "{Den egg} mit {dem sugar} schaumig schlagen. Die geschmolzene Masse und {den flour} unterheben und die Förmchen zu drei Vierteln füllen."
+  bake: "{time} backen, bis der Rand fest ist und die Mitte noch wackelt. {time2} warten und stürzen."
+  tips: "Es kommt auf die Minute an, am besten eines zur Probe backen."
+it:
+  title: Tortino al cioccolato dal cuore morbido
+  aka: [tortino al cioccolato, tortino cuore fondente]
+  melt: "Ungete uno stampino a testa con un po' {del butter}. Fondete il resto con {il chocolate} a fuoco dolce."
+  mix: "Sbattete {il egg} con {il sugar}. Incorporate il composto fuso e {il flour} e riempite gli stampini per tre quarti."
+  bake: "Infornate per {time}, finché il bordo è sodo e il centro trema ancora. Aspettate {time2} e sformate."
+  tips: "Un minuto fa la differenza: se potete, cuocetene uno di prova."

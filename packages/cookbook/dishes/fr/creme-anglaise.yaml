@@ -1,0 +1,58 @@
+home: [FR, BE, GB, IT]
+family: custard
+serves: 4
+prep: 2
+aka: [crème anglaise]
+items:
+  milk: 500 ml, core
+  yolk: egg-yolk 5, core
+  sugar: 70 g
+  vanilla: vanilla-paste or vanilla 2 tsp, minor
+steps: { warm: 5, whisk: "2, during", cook: 7, cool: 15 }
+en:
+  title: Crème anglaise
+  aka: [pouring custard, vanilla sauce]
+  warm: "Bring {the milk+vanilla} just to a simmer."
+  whisk: "Whisk {the yolk} with {the sugar} until pale."
+  cook: "Stir in the hot liquid, return to the pan and stir over a low heat, without boiling, until a finger drawn across the spoon leaves a clear line."
+  cool: "Strain at once into a bowl set in iced water and stir now and then until cool."
+  tips: "If it turns grainy, blend it straight away."
+es:
+  title: Crema inglesa
+  aka: [salsa de vainilla]
+  warm: "Calienta {el milk+vanilla} hasta que empiece a hervir."
+  whisk: "Bate {el yolk} con {el sugar} hasta blanquear."
+  cook: "Añade el líquido caliente y remueve a fuego suave, sin hervir, hasta que al pasar el dedo por la cuchara quede un surco."
+  cool: "Cuela enseguida en un bol sobre agua helada y remueve a ratos hasta que se enfríe."
+  tips: "Si se corta un poco, tritúrala de inmediato."
+pt:
+  title: Creme inglês
+  aka: [molho de baunilha]
+  warm: "Aqueça {o milk+vanilla} até começar a ferver."
+  whisk: "Bata {o yolk} com {o sugar} até clarear."
+  cook: "Junte o líquido quente e mexa em fogo baixo, sem ferver, até o dedo deixar um risco nas costas da colher."
+  cool: "Coe logo em uma tigela sobre água gelada e mexa de vez em quando até esfriar."
+  tips: "Se começar a talhar, bata imediatamente no liquidificador."
+fr:
+  title: Crème anglaise
+  warm: "Portez {le milk+vanilla} à frémissement."
+  whisk: "Blanchissez {le yolk} avec {le sugar} au fouet."
+  cook: "Délayez avec le liquide chaud, puis remuez à feu doux, sans bouillir, jusqu'à ce que le doigt laisse une trace nette sur la spatule."
+  cool: "Filtrez aussitôt dans un bol posé sur de l'eau glacée et laissez refroidir en remuant de temps en temps."
+  tips: "Si elle graine, mixez-la tout de suite."
+de:
+  title: Crème anglaise
+  aka: [englische Creme, echte Vanillesauce]
+  warm: "{Den milk+vanilla} bis kurz vor den Siedepunkt erhitzen."
+  whisk: "{Den yolk} mit {dem sugar} hell aufschlagen."
+  cook: "Die heiße Flüssigkeit einrühren und bei kleiner Hitze rühren, ohne zu kochen, bis ein Finger auf dem Löffelrücken eine Spur hinterlässt."
+  cool: "Sofort durch ein Sieb in eine Schüssel im Eiswasser gießen und kalt rühren."
+  tips: "Wird sie grießig, sofort kurz pürieren."
+it:
+  title: Crema inglese
+  aka: [salsa alla vaniglia]
+  warm: "Portate {il milk+vanilla} a sfiorare il bollore."
+  whisk: "Sbattete {il yolk} con {il sugar} finché il composto schiarisce."
+  cook: "Unite il liquido caldo e mescolate a fuoco basso, senza bollire, finché un dito lascia una traccia netta sul cucchiaio."
+  cool: "Filtrate subito in una ciotola immersa in acqua ghiacciata e fate raffreddare mescolando ogni tanto."
+  tips: "Se straccia, frullatela immediatamente."

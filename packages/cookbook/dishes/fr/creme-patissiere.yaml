@@ -1,0 +1,59 @@
+home: [FR, IT, ES, BE, AR, BR, GB]
+family: custard
+serves: 6
+prep: 2
+aka: [crème pâtissière]
+items:
+  milk: 500 ml, core
+  yolk: egg-yolk 4, core
+  sugar: 100 g
+  starch: cornstarch or flour 45 g
+  vanilla: 2 tsp, optional
+steps: { warm: 4, whisk: "2, during", cook: 3 + 2, cool: 1h }
+en:
+  title: Pastry cream
+  aka: [creme pat, confectioner's custard]
+  warm: "Bring {the milk+vanilla} just to a simmer."
+  whisk: "Whisk {the yolk} with {the sugar} until pale, then whisk in {the starch}."
+  cook: "Whisk in the hot liquid, return to the pan and bring to the boil over a medium heat, whisking hard. Let it bubble for {time2}, until thick and glossy."
+  cool: "Spread in a dish, press cling film onto the surface and chill for {time}. Whisk smooth before using."
+  tips: "It must really boil, or it will turn runny as it cools."
+es:
+  title: Crema pastelera
+  warm: "Calienta {el milk+vanilla} hasta que empiece a hervir."
+  whisk: "Bate {el yolk} con {el sugar} hasta que la mezcla blanquee e incorpora {el starch}."
+  cook: "Vierte el líquido caliente batiendo, devuelve al fuego medio y lleva a ebullición sin dejar de batir. Deja hervir {time2}, hasta que espese y brille."
+  cool: "Pásala a una fuente, cubre con film pegado a la superficie y enfría {time}. Bátela antes de usarla."
+  tips: "Tiene que hervir de verdad; si no, se afloja al enfriarse."
+pt:
+  title: Creme de confeiteiro
+  aka: [creme pasteleiro, creme de pasteleiro]
+  warm: "Aqueça {o milk+vanilla} até começar a ferver."
+  whisk: "Bata {o yolk} com {o sugar} até clarear e misture {o starch}."
+  cook: "Junte o líquido quente, batendo, volte ao fogo médio e deixe ferver sem parar de bater. Cozinhe por {time2}, até engrossar e brilhar."
+  cool: "Passe para uma travessa, cubra com filme plástico em contato e leve à geladeira por {time}. Bata antes de usar."
+  tips: "Precisa mesmo ferver, senão amolece depois de frio."
+pt-PT: { title: Creme de pasteleiro }
+fr:
+  title: Crème pâtissière
+  warm: "Portez {le milk+vanilla} à frémissement."
+  whisk: "Blanchissez {le yolk} avec {le sugar} au fouet, puis incorporez {le starch}."
+  cook: "Versez le liquide chaud en fouettant, remettez sur feu moyen et portez à ébullition sans cesser de fouetter. Laissez bouillir {time2}, jusqu'à ce que le mélange soit épais et brillant."
+  cool: "Étalez dans un plat, filmez au contact et réfrigérez {time}. Lissez au fouet avant emploi."
+  tips: "Elle doit vraiment bouillir, sinon elle se relâche en refroidissant."
+de:
+  title: Konditorcreme
+  aka: [Vanillecreme, Patisseriecreme]
+  warm: "{Den milk+vanilla} bis kurz vor den Siedepunkt erhitzen."
+  whisk: "{Den yolk} mit {dem sugar} hell aufschlagen und {den starch} unterrühren."
+  cook: "Die heiße Flüssigkeit einrühren, zurück in den Topf geben und bei mittlerer Hitze unter kräftigem Rühren aufkochen. {time2} kochen, bis die Creme dick ist und glänzt."
+  cool: "In eine flache Form füllen, Folie direkt auflegen und {time} kühlen. Vor Gebrauch glatt rühren."
+  tips: "Die Creme muss richtig kochen, sonst wird sie wieder flüssig."
+it:
+  title: Crema pasticcera
+  aka: [crema pasticciera]
+  warm: "Portate {il milk+vanilla} a sfiorare il bollore."
+  whisk: "Sbattete {il yolk} con {il sugar} finché il composto schiarisce e incorporate {il starch}."
+  cook: "Versate il liquido caldo mescolando, rimettete su fuoco medio e portate a bollore lavorando con la frusta. Cuocete {time2}, finché è densa e lucida."
+  cool: "Stendete in una pirofila, coprite con pellicola a contatto e tenete in frigo {time}. Lisciate con la frusta prima dell'uso."
+  tips: "Deve bollire davvero, altrimenti raffreddandosi si smolla."

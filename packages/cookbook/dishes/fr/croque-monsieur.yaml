@@ -1,0 +1,64 @@
+home: [FR, BE, CH]
+family: sandwich
+classic: true
+serves: 2
+prep: 3
+aka: [croque-monsieur, croque]
+items:
+  bread: sandwich-bread 4 slice, core
+  ham: 2 slice, core
+  cheese: emmental or cheese 100 g, core, grated
+  butter: 15 g, minor
+  flour: or gluten-free-flour 15 g, minor
+  milk: 150 ml
+  pepper: to-taste
+steps: { heat-oven: 220C, sauce: 5, build: 3, bake: 10 }
+en:
+  title: Croque monsieur
+  sauce: "Melt {the butter}, stir in {the flour} and gradually whisk in {the milk}. Simmer until thick and season with {pepper}."
+  build: "Spread {the bread} with half of the sauce and make sandwiches with {the ham} and half of {the cheese}. Cover the tops with the remaining sauce and cheese."
+  bake: "Bake on a lined tray for {time}, until bubbling and golden."
+  tips: "Top with a fried {egg.sg} for a croque madame."
+es:
+  title: Croque monsieur
+  sauce: "Derrite {el butter}, incorpora {el flour} y vierte {el milk} poco a poco, batiendo. Cuece hasta que espese y sazona con {pepper}."
+  build: "Unta {el bread} con la mitad de la salsa y forma sándwiches con {el ham} y la mitad {del cheese}. Cubre con el resto de la salsa y del queso."
+  bake: "Hornea {time} en una bandeja con papel, hasta gratinar."
+  tips: "Con un {egg.sg} frito encima es un croque madame."
+pt:
+  title: Croque monsieur
+  sauce: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Cozinhe até engrossar e tempere com {pepper}."
+  build: "Passe metade do molho {no bread} e monte sanduíches com {o ham} e metade {do cheese}. Cubra com o restante do molho e do queijo."
+  bake: "Asse por {time} em uma assadeira forrada, até gratinar."
+  tips: "Com um {egg.sg} frito por cima, é um croque madame."
+fr:
+  title: Croque-monsieur
+  sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Laissez épaissir et ajoutez {du pepper}."
+  build: "Tartinez {le bread} avec la moitié de la sauce. Garnissez avec {le ham} et la moitié {du cheese}, refermez, puis couvrez du reste de sauce et de fromage."
+  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que le dessus soit gratiné."
+  tips: "Avec un {egg.sg} au plat dessus, c'est un croque-madame."
+de:
+  title: Croque Monsieur
+  sauce: "{Den butter} zerlassen, {den flour} anschwitzen und {den milk} nach und nach einrühren. Dick einkochen und mit {pepper} würzen."
+  build: "{Den bread} mit der Hälfte der Sauce bestreichen, mit {dem ham} und der Hälfte {vom cheese} füllen und zusammenklappen. Übrige Sauce und übrigen Käse daraufgeben."
+  bake: "Auf einem Blech mit Backpapier {time} goldbraun überbacken."
+  tips: "Mit einem gebratenen {egg.sg} obendrauf wird daraus ein Croque Madame."
+it:
+  title: Croque monsieur
+  sauce: "Sciogliete {il butter}, unite {il flour} e poi {il milk} a filo, mescolando con la frusta. Fate addensare e condite con {pepper}."
+  build: "Spalmate {il bread} con metà della salsa, farcite con {il ham} e metà {del cheese} e chiudete. Coprite con la salsa e il formaggio rimasti."
+  bake: "Infornate per {time} su una teglia foderata, fino a gratinatura."
+  tips: "Con sopra un {egg.sg} al tegamino diventa un croque madame."
+variants:
+  madame:
+    aka: [croque-madame]
+    items:
+      egg: 2, core
+      oil: 2 tsp
+    steps: { heat-oven: 220C, sauce: 5, build: 3, bake: 10, top: "4, during" }
+    en: { title: Croque madame, top: "Fry {the egg} in {the oil} until the white is set, and lay on top of the sandwiches.", tips: "Keep the centre runny: it makes a second sauce." }
+    es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y corona los sándwiches.", tips: "Deja el centro líquido: hace de segunda salsa." }
+    pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe o centro mole: serve de segundo molho." }
+    fr: { title: Croque-madame, top: "Faites cuire {le egg} au plat dans {le oil} et coiffez-en les croques.", tips: "Gardez le jaune coulant : il sert de seconde sauce." }
+    de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Weiße fest ist, und auf die Brote setzen.", tips: "Die Mitte flüssig lassen, sie ist die zweite Sauce." }
+    it: { title: Croque madame, top: "Cuocete {il egg} al tegamino {nel oil} e completate i toast.", tips: "Lasciate il centro fondente: fa da seconda salsa." }

@@ -1,0 +1,64 @@
+home: [FR, BE]
+family: pastry
+classic: true
+serves: 8
+least: 8
+prep: 5
+aka: [galette des rois]
+items:
+  pastry: puff-pastry 500 g, core
+  almond: ground-almond 140 g, core
+  butter: 100 g, softened
+  sugar: 100 g
+  egg: 2
+  rum: 1 tbsp, optional
+  yolk: egg-yolk 1, minor, for-brushing
+steps: { beat: 5, fill: 10, score: 5 + 30, heat-oven: 190C, bake: 35-40 }
+en:
+  title: Galette des rois
+  aka: [French king cake, Epiphany cake]
+  beat: "Beat {the butter} with {the sugar}, then mix in {the almond+egg+rum}."
+  fill: "Cut two {pan 28} rounds from {the pastry}. Spread the filling over one on a lined tray, leaving a {2 cm} border. Wet the border, cover with the other and seal."
+  score: "Brush with {the yolk}, avoiding the cut edge, and chill for {time2}. Score a pattern and pierce a few vents."
+  bake: "Bake for {time}, until well risen and deep golden. Serve warm."
+  tips: "If you hide a charm inside, warn everyone and check small children's slices."
+es:
+  title: Galette des rois
+  aka: [galette de reyes, roscón francés]
+  beat: "Bate {el butter} con {el sugar} e incorpora {el almond+egg+rum}."
+  fill: "Corta dos discos de {pan 28} {del pastry}. Extiende el relleno sobre uno, en una bandeja con papel, dejando {2 cm} de borde. Moja el borde, cubre con el otro y sella."
+  score: "Pinta con {el yolk}, sin tocar el canto, y enfría {time2}. Marca un dibujo con un cuchillo y pincha unas veces."
+  bake: "Hornea {time}, hasta que suba y se dore bien. Sirve tibia."
+  tips: "Si escondes una figurita, avisa a todos y revisa las porciones de los niños."
+pt:
+  title: Galette des rois
+  aka: [galette de reis]
+  beat: "Bata {o butter} com {o sugar} e misture {o almond+egg+rum}."
+  fill: "Corte dois discos de {pan 28} {do pastry}. Espalhe o recheio sobre um deles, em uma assadeira forrada, deixando {2 cm} de borda. Molhe a borda, cubra com o outro e feche."
+  score: "Pincele {o yolk}, sem tocar na lateral, e leve à geladeira por {time2}. Risque um desenho e faça alguns furos."
+  bake: "Asse por {time}, até crescer e dourar bem. Sirva morna."
+  tips: "Se esconder uma prenda, avise a todos e confira as fatias das crianças."
+fr:
+  title: Galette des rois
+  aka: [galette à la frangipane, galette frangipane]
+  beat: "Travaillez {le butter} avec {le sugar}, puis incorporez {le almond+egg+rum}."
+  fill: "Découpez deux disques de {pan 28} dans {le pastry}. Sur une plaque chemisée, garnissez-en un en laissant {2 cm} de bord. Mouillez ce bord, couvrez du second et soudez."
+  score: "Dorez avec {le yolk} sans toucher la tranche et réfrigérez {time2}. Rayez au couteau et percez quelques trous."
+  bake: "Enfournez {time}, jusqu'à ce que la galette soit gonflée et bien dorée. Servez tiède."
+  tips: "Si vous y cachez un sujet, prévenez les convives et vérifiez la part des petits."
+de:
+  title: Galette des Rois
+  aka: [französischer Dreikönigskuchen]
+  beat: "{Den butter} mit {dem sugar} cremig rühren, dann {den almond+egg+rum} untermischen."
+  fill: "Aus {dem pastry} zwei Kreise ({pan 28}) schneiden. Einen auf Backpapier mit der Füllung bestreichen, {2 cm} Rand frei lassen und anfeuchten. Den anderen auflegen und andrücken."
+  score: "Mit {dem yolk} bestreichen, die Schnittkante aussparen, und {time2} kühlen. Ein Muster einritzen und einige Male einstechen."
+  bake: "{time} goldbraun backen und lauwarm servieren."
+  tips: "Wer eine Figur versteckt, warnt alle und prüft die Stücke kleiner Kinder."
+it:
+  title: Galette des rois
+  aka: [torta dei re magi]
+  beat: "Lavorate {il butter} con {il sugar}, poi incorporate {il almond+egg+rum}."
+  fill: "Ricavate {dal pastry} due dischi da {pan 28}. Su una teglia foderata farcitene uno lasciando {2 cm} di bordo. Inumidite il bordo, coprite con l'altro e sigillate."
+  score: "Spennellate con {il yolk} senza toccare il taglio e tenete in frigo {time2}. Incidete un disegno e fate qualche foro."
+  bake: "Infornate per {time}, finché è gonfia e ben dorata. Servite tiepida."
+  tips: "Se nascondete una statuina, avvisate tutti e controllate le fette dei bambini."

@@ -1,0 +1,52 @@
+home: [FR, BE]
+family: cake
+classic: true
+serves: 8
+prep: 3
+aka: [gâteau au yaourt]
+items:
+  yogurt: 125 g, core
+  egg: 3, core
+  flour: or gluten-free-flour 220 g, core
+  sugar: 180 g
+  oil: 80 ml
+  baking-powder: 2.5 tsp, minor
+  zest: lemon-zest or vanilla 1 tsp, optional
+steps: { heat-oven: 180C, whisk: 3, fold: 3, bake: 30-35, cool-in-tin: 10 }
+en:
+  title: French yogurt cake
+  whisk: "Whisk {the egg} with {the sugar} until frothy, then whisk in {the yogurt+zest}."
+  fold: "Stir in {the flour+baking-powder}, then {the oil}, just until smooth."
+  bake: "Pour into a greased {pan 22} cake tin and bake for {time}, until a knife comes out dry."
+  tips: "Fold in diced {apple} for a moister cake."
+es:
+  title: Bizcocho de yogur francés
+  whisk: "Bate {el egg} con {el sugar} hasta que espume y añade {el yogurt+zest}."
+  fold: "Incorpora {el flour+baking-powder} y después {el oil}, mezclando lo justo."
+  bake: "Vierte en un molde engrasado de {pan 22} y hornea {time}, hasta que un cuchillo salga seco."
+  tips: "Queda más húmedo con unos cubos de {apple.sg}."
+pt:
+  title: Bolo de iogurte francês
+  whisk: "Bata {o egg} com {o sugar} até espumar e junte {o yogurt+zest}."
+  fold: "Misture {o flour+baking-powder} e depois {o oil}, só até ficar liso."
+  bake: "Despeje em uma forma untada de {pan 22} e asse por {time}, até uma faca sair seca."
+  tips: "Fica mais úmido com cubos de {apple.sg}."
+fr:
+  title: "Gâteau {au yogurt} classique"
+  whisk: "Fouettez {le egg} avec {le sugar} jusqu'à ce que le mélange mousse, puis ajoutez {le yogurt+zest}."
+  fold: "Incorporez {le flour+baking-powder}, puis {le oil}, sans trop travailler la pâte."
+  bake: "Versez dans un moule graissé de {pan 22} et enfournez {time} : la lame d'un couteau doit ressortir sèche."
+  tips: "Quelques dés {de apple.sg} le rendent encore plus moelleux."
+de:
+  title: Französischer Joghurtkuchen
+  whisk: "{Den egg} mit {dem sugar} schaumig schlagen und {den yogurt+zest} einrühren."
+  fold: "Erst {den flour+baking-powder}, dann {den oil} kurz unterrühren."
+  bake: "In eine gefettete Form ({pan 22}) füllen und {time} backen, bis an einem Stäbchen nichts mehr klebt."
+  tips: "Mit gewürfeltem {apple.sg} wird er noch saftiger."
+it:
+  title: Torta allo yogurt francese
+  aka: [torta 7 vasetti, torta dei sette vasetti]
+  whisk: "Sbattete {il egg} con {il sugar} fino a un composto spumoso e unite {il yogurt+zest}."
+  fold: "Incorporate {il flour+baking-powder} e poi {il oil}, mescolando il minimo."
+  bake: "Versate in uno stampo unto da {pan 22} e infornate per {time}, finché uno stecchino esce asciutto."
+  tips: "Con qualche dadino di {apple.sg} resta più umida."

@@ -1,0 +1,51 @@
+home: [FR, BE, CH, GB]
+family: gratin
+classic: true
+serves: 6
+prep: 20
+aka: [gratin dauphinois, dauphinoise]
+items:
+  potato: 1200 g, core, peeled-sliced-thin
+  cream: 400 ml, core
+  milk: 400 ml
+  garlic: 2 clove, minor, crushed
+  nutmeg: 1 pinch, optional
+  butter: 15 g, minor
+  salt: 1.5 tsp
+steps: { heat-oven: 160C, simmer: 10, bake: 60 + 10 }
+en:
+  title: Dauphinoise potatoes
+  aka: [potatoes dauphinoise, potatoes au gratin]
+  simmer: "Bring {the milk+cream+garlic+nutmeg+salt} to a simmer. Add {the potato} and cook gently for {time}, stirring so that nothing catches."
+  bake: "Grease a {pan 20x30} dish with {the butter}, tip everything in and level. Bake for {time}, until golden and a knife meets no resistance. Rest for {time2}."
+  tips: "Do not rinse the slices: their starch thickens the sauce."
+es:
+  title: Gratin dauphinois
+  aka: [gratén delfinés, patatas a la crema, papas a la crema]
+  simmer: "Calienta {el milk+cream+garlic+nutmeg+salt} hasta que hierva. Añade {el potato} y cuece {time} a fuego suave, removiendo para que no se pegue."
+  bake: "Unta una fuente de {pan 20x30} con {el butter}, vierte todo y nivela. Hornea {time}, hasta que se dore y el cuchillo entre sin resistencia. Deja reposar {time2}."
+  tips: "No laves las rodajas: su almidón espesa la salsa."
+pt:
+  title: Gratin dauphinois
+  aka: [batata dauphinoise, batata gratinada francesa]
+  simmer: "Aqueça {o milk+cream+garlic+nutmeg+salt} até ferver. Junte {o potato} e cozinhe em fogo baixo por {time}, mexendo para não pegar no fundo."
+  bake: "Unte uma travessa de {pan 20x30} com {o butter}, despeje tudo e nivele. Asse por {time}, até dourar e a faca entrar sem resistência. Espere {time2} para servir."
+  tips: "Não lave as fatias: o amido engrossa o molho."
+fr:
+  title: Gratin dauphinois
+  aka: [pommes de terre dauphinoises]
+  simmer: "Faites frémir {le milk+cream+garlic+nutmeg+salt}. Ajoutez {le potato} et laissez cuire {time} à feu doux, en remuant pour que rien n'attache."
+  bake: "Graissez un plat de {pan 20x30} avec {le butter}, versez-y le tout et égalisez. Enfournez {time} : le dessus doit être doré et un couteau s'enfoncer sans résistance. Laissez reposer {time2}."
+  tips: "Ne rincez pas les rondelles : leur amidon lie le gratin."
+de:
+  title: Gratin dauphinois
+  aka: [französisches Kartoffelgratin]
+  simmer: "{Den milk+cream+garlic+nutmeg+salt} aufkochen. {Den potato} darin {time} sanft köcheln lassen und rühren, damit nichts ansetzt."
+  bake: "Eine Form ({pan 20x30}) mit {dem butter} fetten, alles einfüllen und glatt streichen. {time} backen, bis das Gratin goldbraun und weich ist. {time2} ruhen lassen."
+  tips: "Die Scheiben nicht abspülen: Ihre Stärke bindet die Sauce."
+it:
+  title: Gratin dauphinois
+  aka: [patate alla delfinese, patate dauphinoise]
+  simmer: "Portate a leggero bollore {il milk+cream+garlic+nutmeg+salt}. Unite {il potato} e cuocete {time} a fuoco dolce, mescolando perché non attacchi."
+  bake: "Ungete una pirofila da {pan 20x30} con {il butter}, versate tutto e livellate. Infornate per {time}, finché è dorato e il coltello entra senza fatica. Fate riposare {time2}."
+  tips: "Non sciacquate le fette: l'amido addensa la salsa."

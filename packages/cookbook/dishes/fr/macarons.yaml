@@ -1,0 +1,75 @@
+home: [FR, BE, CH]
+family: cookie
+serves: 10
+least: 10
+difficulty: hard
+prep: 10
+aka: [macarons, macaron]
+items:
+  almond: ground-almond 125 g, core
+  icing: icing-sugar 125 g, core
+  white: egg-white 100 g, core, room-temperature
+  sugar: 90 g
+  chocolate: dark-chocolate 120 g, chopped
+  cream: 120 ml
+steps: { sift: 4, whip: 8, fold: 4, pipe: 10 + 40, heat-oven: 150C, bake: 15-17 + 20, fill: 45, chill: 12h }
+en:
+  title: French macarons
+  aka: [chocolate macarons]
+  sift: "Blitz {the almond+icing} briefly and sift."
+  whip: "Whisk {the white} until foamy, then gradually add {the sugar} and whisk to a stiff, glossy meringue."
+  fold: "Fold in the dry mixture, pressing it against the bowl, just until the batter falls in a slow, unbroken ribbon."
+  pipe: "Pipe {3 cm} rounds on lined trays, rap the trays and leave for {time2}, until dry to the touch."
+  bake: "Bake for {time}, until the tops no longer shift when nudged. Cool on the paper."
+  fill: "Heat {the cream}, stir in {the chocolate} and cool until thick. Sandwich the shells in pairs."
+  tips: "Weigh everything: small errors show here."
+es:
+  title: Macarons franceses
+  aka: [macarons de chocolate]
+  sift: "Tritura un momento {el almond+icing} y tamiza."
+  whip: "Bate {el white} hasta que espume, añade {el sugar} poco a poco y sigue hasta lograr picos firmes y brillantes."
+  fold: "Incorpora los secos con una espátula, aplastando contra el bol, solo hasta que la masa caiga en una cinta lenta y continua."
+  pipe: "Forma discos de {3 cm} con la manga en bandejas con papel, golpéalas y espera {time2}, hasta que no se peguen al dedo."
+  bake: "Hornea {time}, hasta que no se muevan al tocarlos. Deja enfriar sobre el papel."
+  fill: "Calienta {el cream}, funde dentro {el chocolate} y deja espesar. Une las tapas de dos en dos con el relleno."
+  tips: "Pésalo todo: aquí se nota cualquier error."
+pt:
+  title: Macarons franceses
+  aka: [macaron de chocolate]
+  sift: "Triture rapidamente {o almond+icing} e peneire."
+  whip: "Bata {o white} até espumar, junte {o sugar} aos poucos e continue até formar picos firmes e brilhantes."
+  fold: "Envolva os secos, pressionando contra a tigela, só até a massa cair em uma fita lenta e contínua."
+  pipe: "Faça discos de {3 cm} em assadeiras forradas, bata-as na bancada e espere {time2}, até secarem ao toque."
+  bake: "Asse por {time}, até não se mexerem ao toque. Deixe esfriar no papel."
+  fill: "Aqueça {o cream}, derreta ali {o chocolate} e deixe engrossar. Una os discos aos pares com o recheio."
+  tips: "Pese tudo: aqui qualquer erro aparece."
+fr:
+  title: Macarons parisiens
+  aka: [macarons au chocolat]
+  sift: "Mixez brièvement {le almond+icing} et tamisez."
+  whip: "Faites mousser {le white}, ajoutez {le sugar} peu à peu et fouettez jusqu'à un bec ferme et brillant."
+  fold: "Incorporez les poudres et macaronnez à la maryse, juste jusqu'à ce que la pâte retombe en ruban continu."
+  pipe: "Pochez des ronds de {3 cm} sur des plaques chemisées, tapez-les et laissez croûter {time2}."
+  bake: "Enfournez {time} : les macarons ne doivent plus bouger sous le doigt. Laissez refroidir sur le papier."
+  fill: "Chauffez {le cream}, faites-y fondre {le chocolate} et laissez épaissir. Garnissez et assemblez les macarons par deux."
+  tips: "Pesez tout : ici, le moindre écart se voit."
+de:
+  title: Französische Macarons
+  aka: [Schoko-Macarons]
+  sift: "{Den almond+icing} kurz fein mixen und sieben."
+  whip: "{Den white} schaumig schlagen, {den sugar} einrieseln lassen und steif und glänzend schlagen."
+  fold: "Die trockene Mischung unterheben und am Schüsselrand ausstreichen, bis die Masse gerade als zähes Band fließt."
+  pipe: "{3 cm} große Tupfen auf Backpapier spritzen, das Blech aufklopfen und {time2} antrocknen lassen."
+  bake: "{time} backen, bis die Schalen beim Antippen nicht mehr wackeln. Auf dem Papier abkühlen lassen."
+  fill: "{Den cream} erhitzen, {den chocolate} darin schmelzen und dicklich abkühlen lassen. Je zwei Schalen damit zusammensetzen."
+  tips: "Alles genau abwiegen, hier zählt jedes Gramm."
+it:
+  title: Macaron francesi
+  aka: [macarons al cioccolato]
+  sift: "Frullate brevemente {il almond+icing} e setacciate."
+  whip: "Fate schiumare {il white}, unite {il sugar} poco alla volta e montate a neve ferma e lucida."
+  fold: "Incorporate le polveri con la spatola, schiacciando contro la ciotola, solo finché l'impasto scende a nastro."
+  pipe: "Formate dischi di {3 cm} su teglie foderate, battetele sul piano e fate asciugare {time2}."
+  bake: "Infornate per {time}, finché i gusci non si muovono più al tocco. Fate raffreddare sulla carta."
+  fill: "Scaldate {il cream}, scioglietevi {il chocolate} e fate rassodare. Farcite e accoppiate i gusci."
+  tips: "Pesate tutto: qui ogni errore si vede."

@@ -1,0 +1,54 @@
+home: [FR, BE]
+family: cake
+classic: true
+serves: 8
+prep: 5
+aka: [madeleines, madeleine]
+items:
+  egg: 3, core
+  sugar: 120 g
+  flour: 150 g, core
+  butter: 140 g, core, melted
+  honey: 1 tbsp, optional
+  baking-powder: 1.5 tsp, minor
+  zest: lemon-zest 2 tsp, optional
+steps: { mix: 6, chill: 2h, heat-oven: 210C, fill: 5, bake: 9-11 }
+en:
+  title: Madeleines
+  mix: "Whisk {the egg} with {the sugar+honey+zest} until pale. Fold in {the flour+baking-powder}, then all but a spoonful of {the butter}."
+  fill: "Brush madeleine moulds with the rest of {the butter} and fill three quarters full, without spreading the batter."
+  bake: "Bake for {time}, until humped and brown at the edges. Turn out at once."
+  tips: "The hump comes from cold batter meeting a hot oven."
+es:
+  title: Madeleines francesas
+  aka: [magdalenas francesas]
+  mix: "Bate {el egg} con {el sugar+honey+zest} hasta blanquear. Incorpora {el flour+baking-powder} y luego {el butter}, menos una cucharada."
+  fill: "Unta moldes de concha con el resto {del butter} y llena tres cuartos, sin extender la masa."
+  bake: "Hornea {time}, hasta que salga el copete y se doren los bordes. Desmolda enseguida."
+  tips: "El copete sale del choque entre la masa fría y el horno caliente."
+pt:
+  title: Madeleines
+  aka: [madalenas francesas]
+  mix: "Bata {o egg} com {o sugar+honey+zest} até clarear. Envolva {o flour+baking-powder} e depois {o butter}, menos uma colherada."
+  fill: "Unte formas de concha com o restante {do butter} e encha três quartos, sem espalhar a massa."
+  bake: "Asse por {time}, até formar a barriguinha e dourar as bordas. Desenforme logo."
+  tips: "A barriguinha vem do choque da massa fria com o forno quente."
+fr:
+  title: Madeleines
+  aka: [madeleines de Commercy]
+  mix: "Blanchissez {le egg} avec {le sugar+honey+zest}. Incorporez {le flour+baking-powder}, puis {le butter}, sauf une cuillerée."
+  fill: "Badigeonnez les empreintes avec le reste {du butter} et remplissez-les aux trois quarts, sans étaler la pâte."
+  bake: "Enfournez {time}, jusqu'à ce que la bosse soit formée et les bords dorés. Démoulez aussitôt."
+  tips: "La bosse naît du choc entre la pâte froide et le four chaud."
+de:
+  title: Madeleines
+  mix: "{Den egg} mit {dem sugar+honey+zest} hell aufschlagen. {Den flour+baking-powder} und dann {den butter} bis auf einen Löffel unterheben."
+  fill: "Eine Madeleineform mit dem Rest {vom butter} auspinseln und die Mulden zu drei Vierteln füllen."
+  bake: "{time} backen, bis sich ein Buckel wölbt und die Ränder bräunen. Sofort aus der Form lösen."
+  tips: "Der Buckel entsteht, wenn kalter Teig in den heißen Ofen kommt."
+it:
+  title: Madeleine
+  mix: "Montate {il egg} con {il sugar+honey+zest}. Incorporate {il flour+baking-powder} e poi {il butter}, tranne un cucchiaio."
+  fill: "Spennellate gli stampi a conchiglia con il resto {del butter} e riempiteli per tre quarti, senza livellare."
+  bake: "Infornate per {time}, finché si forma la gobba e i bordi dorano. Sformate subito."
+  tips: "La gobba nasce dal contrasto tra impasto freddo e forno caldo."

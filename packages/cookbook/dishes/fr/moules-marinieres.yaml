@@ -1,0 +1,56 @@
+home: [FR, BE, GB]
+family: seafood
+classic: true
+serves: 2
+prep: 15
+aka: [moules marinières, moules marinière, moules-frites]
+items:
+  mussel: 1500 g, core
+  shallot: or onion 100 g, chopped-fine
+  wine: white-wine 150 ml
+  butter: 30 g, minor
+  parsley: 15 g, optional, chopped
+  pepper: to-taste
+steps: { clean: 3, sweat: 4, steam: 5-6 }
+en:
+  title: Moules marinières
+  aka: [mussels in white wine, steamed mussels]
+  clean: "Scrub and debeard {the mussel}. Throw away any that are broken or stay open when tapped."
+  sweat: "Soften {the shallot} in {the butter} in a large pot, add {the wine} and bring to the boil."
+  steam: "Add {the mussel}, cover and cook over a high heat for {time}, shaking the pot, until open. Discard any that stay shut and add {the parsley+pepper}."
+  serve: "In the cooking juices, with {fries}."
+es:
+  title: "{mussel} a la marinera francesa"
+  aka: [mejillones al vino blanco]
+  clean: "Limpia {el mussel} y quita las barbas. Desecha las piezas rotas o que no se cierren al golpearlas."
+  sweat: "Rehoga {el shallot} con {el butter} en una olla grande, vierte {el wine} y lleva a ebullición."
+  steam: "Añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo la olla, hasta que se abran. Desecha las piezas cerradas y añade {el parsley+pepper}."
+  serve: "Con su caldo y {fries}."
+pt:
+  title: Mexilhões à marinière
+  aka: [mexilhões ao vinho branco]
+  clean: "Raspe {o mussel} e tire as barbas. Descarte as conchas quebradas ou que não fechem com uma batida."
+  sweat: "Refogue {o shallot} {no butter} em uma panela grande, junte {o wine} e deixe ferver."
+  steam: "Junte {o mussel}, tampe e cozinhe em fogo alto por {time}, sacudindo, até abrirem. Descarte as conchas fechadas e acrescente {o parsley+pepper}."
+  serve: "No próprio caldo, com {fries}."
+fr:
+  title: Moules marinières
+  aka: [moules au vin blanc]
+  clean: "Grattez et ébarbez {le mussel}. Jetez les coquilles cassées ou qui ne se referment pas quand on les tapote."
+  sweat: "Dans un faitout, faites suer {le shallot} dans {le butter}, versez {le wine} et portez à ébullition."
+  steam: "Ajoutez {le mussel}, couvrez et faites ouvrir {time} à feu vif en secouant. Jetez les coquilles restées fermées et ajoutez {le parsley+pepper}."
+  serve: "Dans leur jus, avec {du fries}."
+de:
+  title: Miesmuscheln in Weißwein
+  aka: [Muscheln in Weißweinsud]
+  clean: "{Den mussel} abbürsten und entbarten. Beschädigte und solche, die sich beim Klopfen nicht schließen, wegwerfen."
+  sweat: "{Den shallot} in einem großen Topf {im butter} glasig dünsten, {den wine} angießen und aufkochen."
+  steam: "{Den mussel} zugeben und zugedeckt bei starker Hitze {time} garen, dabei rütteln. Geschlossene wegwerfen und {den parsley+pepper} zugeben."
+  serve: "Im Sud, mit {fries}."
+it:
+  title: Cozze alla marinara francese
+  aka: [cozze al vino bianco]
+  clean: "Raschiate {il mussel} e togliete il bisso. Scartate i gusci rotti o che non si chiudono con un colpetto."
+  sweat: "In una pentola fate appassire {il shallot} {nel butter}, versate {il wine} e portate a bollore."
+  steam: "Unite {il mussel}, coprite e fate aprire {time} a fuoco vivo, scuotendo. Scartate i gusci chiusi e aggiungete {il parsley+pepper}."
+  serve: "Nel loro sugo, con {fries}."

@@ -1,0 +1,61 @@
+home: [FR, BE, PT, ES, DE, CH, GB, BR, IT]
+family: mousse
+classic: true
+serves: 6
+prep: 5
+aka: [mousse au chocolat]
+items:
+  chocolate: dark-chocolate 200 g, core, chopped
+  egg: 6, core, separated
+  sugar: 2 tbsp, optional
+  salt: 1 pinch
+steps: { melt: 8, whip: 4, fold: 3, chill: 4h }
+en:
+  title: Chocolate mousse
+  melt: "Melt {the chocolate} over barely simmering water and cool until just warm. Beat in the yolks of {the egg}."
+  whip: "Whisk the whites with {the salt+sugar} to soft, glossy peaks."
+  fold: "Beat a third of the foam into the chocolate to loosen it, then gently fold in the rest. Spoon into glasses."
+  tips: "It is not cooked: eat it within a day, and use pasteurised {egg.pl} for young children and anyone pregnant or frail."
+es:
+  title: Mousse de chocolate
+  melt: "Funde {el chocolate} a baño maría y deja entibiar. Incorpora las yemas {del egg}."
+  whip: "Bate las claras con {el salt+sugar} hasta que formen picos suaves y brillantes."
+  fold: "Mezcla un tercio de la espuma con el chocolate para aligerarlo y añade el resto con movimientos envolventes. Reparte en vasos."
+  tips: "No se cocina: consúmela en un día y usa {egg.pl} pasteurizados para niños, embarazadas y personas delicadas."
+pt:
+  title: Mousse de chocolate
+  aka: [musse de chocolate]
+  melt: "Derreta {o chocolate} em banho-maria e deixe amornar. Misture as gemas {do egg}."
+  whip: "Bata as claras com {o salt+sugar} até formar picos macios e brilhantes."
+  fold: "Misture um terço da espuma ao chocolate e envolva o restante com delicadeza. Distribua em taças."
+  tips: "Não vai ao fogo: consuma em um dia e use {egg.pl} pasteurizados para crianças, grávidas e pessoas frágeis."
+fr:
+  title: Mousse au chocolat
+  melt: "Faites fondre {le chocolate} au bain-marie et laissez tiédir. Incorporez les jaunes {du egg}."
+  whip: "Montez les blancs en neige souple avec {le salt+sugar}."
+  fold: "Détendez le chocolat avec un tiers de la neige, puis incorporez le reste délicatement à la maryse. Répartissez dans des ramequins."
+  tips: "Elle est crue : mangez-la sous un jour, et prenez des {egg.pl} pasteurisés pour les jeunes enfants, les femmes enceintes et les personnes fragiles."
+de:
+  title: Mousse au Chocolat
+  aka: [Schokoladenmousse, Schokomousse]
+  melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen. Die Dotter {vom egg} unterrühren."
+  whip: "Das Eiweiß mit {salt+sugar} cremig-steif schlagen."
+  fold: "Ein Drittel des Schnees unter die Schokolade rühren, den Rest behutsam unterheben. In Gläser füllen."
+  tips: "Die Mousse ist roh: binnen eines Tages essen und für Kleinkinder, Schwangere und Geschwächte pasteurisierte {egg.pl} nehmen."
+it:
+  title: Mousse al cioccolato
+  melt: "Fondete {il chocolate} a bagnomaria e fate intiepidire. Incorporate i tuorli {del egg}."
+  whip: "Montate gli albumi a neve morbida con {il salt+sugar}."
+  fold: "Ammorbidite il cioccolato con un terzo della spuma, poi incorporate il resto dal basso verso l'alto. Dividete in coppette."
+  tips: "È cruda: consumatela entro un giorno e usate {egg.pl} pastorizzate per bambini, donne incinte e persone fragili."
+variants:
+  vegan:
+    drop: [egg]
+    items:
+      aquafaba: 200 ml, core
+    en: { title: Vegan chocolate mousse, melt: "Melt {the chocolate} over barely simmering water and cool until just warm.", whip: "Whip {the aquafaba} with {the salt+sugar} in a mixer until very stiff.", tips: "Have the foam at room temperature, or the chocolate sets in flecks." }
+    es: { title: Mousse de chocolate vegana, melt: "Funde {el chocolate} a baño maría y deja entibiar.", whip: "Bate {el aquafaba} con {el salt+sugar} a máquina hasta obtener una espuma muy firme.", tips: "La espuma debe estar a temperatura ambiente para que no salgan grumos." }
+    pt: { title: Mousse de chocolate vegana, melt: "Derreta {o chocolate} em banho-maria e deixe amornar.", whip: "Bata {o aquafaba} com {o salt+sugar} na batedeira até ficar bem firme.", tips: "A espuma deve estar em temperatura ambiente para não formar grumos." }
+    fr: { title: Mousse au chocolat végane, melt: "Faites fondre {le chocolate} au bain-marie et laissez tiédir.", whip: "Au batteur, montez {le aquafaba} en neige très ferme avec {le salt+sugar}.", tips: "La neige doit être à température ambiante, sinon le mélange graine." }
+    de: { title: Vegane Mousse au Chocolat, melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen.", whip: "{Den aquafaba} mit {salt+sugar} mit dem Mixer zu sehr steifem Schnee schlagen.", tips: "Der Schnee soll zimmerwarm sein, sonst wird die Masse grießig." }
+    it: { title: Mousse al cioccolato vegana, melt: "Fondete {il chocolate} a bagnomaria e fate intiepidire.", whip: "Con le fruste elettriche montate {il aquafaba} a neve fermissima con {il salt+sugar}.", tips: "La spuma deve essere a temperatura ambiente, altrimenti si formano grumi." }

@@ -1,0 +1,76 @@
+home: [FR, BE]
+family: pastry
+serves: 6
+difficulty: medium
+prep: 3
+aka: [pâte à choux, chouquettes, choux]
+items:
+  water: 250 ml
+  butter: 100 g, core, cubed
+  flour: 150 g, core
+  egg: 4, core, beaten
+  salt: 0.5 tsp
+  pearl: pearl-sugar 60 g, optional
+steps: { heat-oven: 190C, panade: 5 + 2, beat: 8, pipe: 5, bake: 25-30 }
+en:
+  title: Choux buns
+  aka: [choux pastry, cream puffs]
+  panade: "Bring {the water+butter+salt} to the boil. Off the heat, tip in {the flour} all at once, then beat over a medium heat for {time2}, until the paste forms a ball."
+  beat: "Cool a little, then gradually beat in {the egg}, stopping when the paste is glossy and hangs from the spoon in a point."
+  pipe: "Pipe {3 cm} mounds well apart on lined trays.[ For chouquettes, sprinkle with {the pearl}.]"
+  bake: "Bake for {time}, until puffed, browned and firm. Cool on a rack."
+  tips: "Keep the oven shut until they have coloured, or they collapse."
+es:
+  title: Pasta choux
+  aka: [masa choux, masa bomba, petisús]
+  panade: "Hierve {el water+butter+salt}. Fuera del fuego, echa {el flour} de golpe y remueve {time2} a fuego medio, hasta formar una bola."
+  beat: "Deja entibiar e incorpora {el egg} poco a poco, hasta que la masa brille y caiga de la cuchara formando un pico."
+  pipe: "Forma con la manga montoncitos de {3 cm}, bien separados, en bandejas con papel.[ Para hacer chouquettes, reparte {el pearl}.]"
+  bake: "Hornea {time}, hasta que estén inflados, dorados y firmes. Enfría sobre una rejilla."
+  tips: "No abras el horno hasta que tomen color, o se bajan."
+pt:
+  title: Massa choux
+  aka: [carolinas, massa de carolina]
+  panade: "Ferva {o water+butter+salt}. Fora do fogo, junte {o flour} de uma vez e mexa em fogo médio por {time2}, até formar uma bola."
+  beat: "Deixe amornar e incorpore {o egg} aos poucos, até a massa brilhar e cair da colher formando um bico."
+  pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.[ Para chouquettes, polvilhe {o pearl}.]"
+  bake: "Asse por {time}, até crescerem, dourarem e firmarem. Deixe esfriar sobre uma grade."
+  tips: "Não abra o forno antes de dourarem, senão murcham."
+fr:
+  title: Pâte à choux et chouquettes
+  panade: "Portez {le water+butter+salt} à ébullition. Hors du feu, jetez-y {le flour} d'un coup, puis desséchez {time2} à feu moyen, jusqu'à former une boule."
+  beat: "Laissez tiédir et incorporez {le egg} peu à peu, jusqu'à ce que la pâte soit brillante et forme un bec en tombant de la spatule."
+  pipe: "Pochez des choux de {3 cm}, bien espacés, sur des plaques chemisées.[ Pour des chouquettes, parsemez avec {le pearl}.]"
+  bake: "Enfournez {time}, jusqu'à ce qu'ils soient gonflés, dorés et fermes. Laissez refroidir sur une grille."
+  tips: "N'ouvrez pas le four avant qu'ils soient colorés : ils retomberaient."
+de:
+  title: Windbeutel aus Brandteig
+  aka: [Brandteig, Windbeutel]
+  panade: "{Den water+butter+salt} aufkochen. Abseits vom Herd {den flour} auf einmal einrühren, dann bei mittlerer Hitze {time2} zu einem Kloß abbrennen."
+  beat: "Etwas abkühlen lassen und {den egg} nach und nach einrühren, bis der Teig glänzt und in Spitzen vom Löffel hängt."
+  pipe: "Mit Abstand {3 cm} große Tupfen auf Backpapier spritzen.[ Für Chouquettes mit {dem pearl} bestreuen.]"
+  bake: "{time} backen, bis sie aufgegangen, gebräunt und fest sind. Auf einem Gitter abkühlen lassen."
+  tips: "Den Ofen erst öffnen, wenn sie Farbe haben, sonst fallen sie zusammen."
+it:
+  title: Bignè di pasta choux
+  aka: [pasta choux, bignè]
+  panade: "Portate a bollore {il water+butter+salt}. Fuori dal fuoco versate {il flour} in un colpo, poi mescolate {time2} a fuoco medio, finché si forma una palla."
+  beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché l'impasto è lucido e scende dal cucchiaio a punta."
+  pipe: "Formate ciuffi di {3 cm}, ben distanziati, su teglie foderate.[ Per le chouquettes cospargete con {il pearl}.]"
+  bake: "Infornate per {time}, finché sono gonfi, dorati e sodi. Fate raffreddare su una griglia."
+  tips: "Non aprite il forno prima che siano coloriti, o si sgonfiano."
+variants:
+  profiteroles:
+    aka: [profiteroles]
+    drop: [pearl]
+    items:
+      ice: ice-cream 400 g, core
+      chocolate: dark-chocolate 150 g, chopped
+      cream: 200 ml
+    steps: { heat-oven: 190C, panade: 5 + 2, beat: 8, pipe: 5, bake: 25-30 + 20, fill: 10 }
+    en: { title: Profiteroles, pipe: "Pipe {3 cm} mounds well apart on lined trays.", fill: "Heat {the cream} and stir in {the chocolate} until smooth. Split the buns, fill with {the ice} and pour over the hot sauce." }
+    es: { title: Profiteroles, pipe: "Forma con la manga montoncitos de {3 cm}, bien separados, en bandejas con papel.", fill: "Calienta {el cream} y funde dentro {el chocolate}. Abre los profiteroles, rellena con {el ice} y baña con la salsa caliente." }
+    pt: { title: Profiteroles, pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.", fill: "Aqueça {o cream} e derreta ali {o chocolate}. Abra os profiteroles, recheie com {o ice} e regue com a calda quente." }
+    fr: { title: Profiteroles, pipe: "Pochez des choux de {3 cm}, bien espacés, sur des plaques chemisées.", fill: "Chauffez {le cream} et faites-y fondre {le chocolate}. Ouvrez les choux, garnissez avec {le ice} et nappez de sauce chaude." }
+    de: { title: Profiteroles, pipe: "Mit Abstand {3 cm} große Tupfen auf Backpapier spritzen.", fill: "{Den cream} erhitzen und {den chocolate} darin schmelzen. Die Windbeutel aufschneiden, mit {dem ice} füllen und mit der heißen Sauce übergießen." }
+    it: { title: Profiteroles, pipe: "Formate ciuffi di {3 cm}, ben distanziati, su teglie foderate.", fill: "Scaldate {il cream} e scioglietevi {il chocolate}. Aprite i bignè, farcite con {il ice} e nappate con la salsa calda." }

@@ -1,0 +1,53 @@
+home: [FR, BE, IT, ES, GB, DE, BR]
+family: pastry
+serves: 6
+prep: 3
+aka: [pâte brisée]
+items:
+  flour: 250 g, core
+  butter: 125 g, core, cold-cubed
+  water: 60 ml, ice-cold
+  salt: 0.5 tsp
+steps: { rub: 4, bind: 2, chill: 30, roll: 5 }
+en:
+  title: Homemade shortcrust pastry
+  aka: [shortcrust pastry, pie crust, pie dough, quiche pastry]
+  rub: "Rub {the butter} into {the flour+salt} with your fingertips, until the mixture looks like coarse sand."
+  bind: "Add {the water} and bring together without kneading. Smear the dough once with the heel of your hand and shape into a disc."
+  roll: "Roll out {3 mm} thick, line a {pan 26} tart tin and prick the base. Fill and bake as your recipe says."
+  tips: "The less you work the dough, the less it shrinks in the oven."
+es:
+  title: Masa quebrada casera
+  aka: [masa quebrada, masa brisa, pasta brisa, masa para quiche]
+  rub: "Frota {el butter} con {el flour+salt} entre los dedos hasta obtener una arena gruesa."
+  bind: "Añade {el water} y une sin amasar. Aplasta la masa una vez con la palma y forma un disco."
+  roll: "Estira a {3 mm}, forra un molde de {pan 26} y pincha el fondo. Rellena y hornea según tu receta."
+  tips: "Cuanto menos la trabajes, menos encoge en el horno."
+pt:
+  title: Massa brisée
+  aka: [massa podre, massa quebrada, massa para quiche]
+  rub: "Esfregue {o butter} com {o flour+salt} na ponta dos dedos até obter uma areia grossa."
+  bind: "Junte {o water} e una sem sovar. Esmague a massa uma vez com a palma da mão e forme um disco."
+  roll: "Abra com {3 mm}, forre uma forma de {pan 26} e fure o fundo. Recheie e asse conforme a receita."
+  tips: "Quanto menos trabalhar a massa, menos ela encolhe no forno."
+fr:
+  title: Pâte brisée maison
+  aka: [pâte à tarte, pâte à quiche]
+  rub: "Sablez {le butter} avec {le flour+salt} du bout des doigts."
+  bind: "Ajoutez {le water} et rassemblez sans pétrir. Fraisez une fois avec la paume et formez un disque."
+  roll: "Étalez sur {3 mm}, foncez un moule de {pan 26} et piquez le fond. Garnissez et faites cuire selon votre recette."
+  tips: "Moins la pâte est travaillée, moins elle se rétracte à la cuisson."
+de:
+  title: Herzhafter Mürbeteig
+  aka: [Quicheteig, Tarteteig]
+  rub: "{Den butter} mit {dem flour+salt} zwischen den Fingern zu groben Bröseln verreiben."
+  bind: "{Den water} zugeben und ohne Kneten zusammenfügen. Einmal mit dem Handballen ausstreichen und zu einer Scheibe formen."
+  roll: "{3 mm} dick ausrollen, eine Tarteform ({pan 26}) auslegen und den Boden einstechen. Nach Rezept belegen und backen."
+  tips: "Je weniger der Teig bearbeitet wird, desto weniger schrumpft er."
+it:
+  title: Pasta brisée fatta in casa
+  aka: [pasta brisée, pasta brisè]
+  rub: "Lavorate {il butter} con {il flour+salt} con la punta delle dita, fino a un composto sabbioso."
+  bind: "Unite {il water} e compattate senza impastare. Schiacciate una volta con il palmo e formate un disco."
+  roll: "Stendete a {3 mm}, foderate uno stampo da {pan 26} e bucherellate il fondo. Farcite e cuocete secondo la ricetta."
+  tips: "Meno la lavorate, meno si ritira in forno."

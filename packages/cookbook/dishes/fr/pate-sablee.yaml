@@ -1,0 +1,55 @@
+home: [FR, BE]
+family: pastry
+serves: 8
+least: 8
+prep: 3
+aka: [pâte sablée, pâte sucrée]
+items:
+  flour: 250 g, core
+  butter: 125 g, core, cold-cubed
+  sugar: icing-sugar or sugar 90 g, core
+  egg: 1
+  salt: 1 pinch
+steps: { rub: 4, bind: 2, chill: 1h, heat-oven: 175C, bake: 15 + 10 }
+en:
+  title: French sweet tart pastry
+  aka: [sweet shortcrust pastry, sweet pastry, tart shell]
+  rub: "Rub {the butter} into {the flour+sugar+salt} until the mixture looks like fine sand."
+  bind: "Add {the egg}, mix just until the dough holds together and flatten into a disc."
+  bake: "Roll out {3 mm} thick, line a {pan 26} tart tin and prick. Bake under baking paper and weights for {time}, then uncovered for {time2}, until golden."
+  tips: "The dough is fragile: roll it between sheets of baking paper, and patch cracks with your fingers."
+es:
+  title: Masa sablé
+  aka: [masa sablée, masa dulce para tartas]
+  rub: "Frota {el butter} con {el flour+sugar+salt} hasta obtener una arena fina."
+  bind: "Añade {el egg}, mezcla lo justo para unir y forma un disco."
+  bake: "Estira a {3 mm}, forra un molde de {pan 26} y pincha. Hornea {time} con papel y un peso, y {time2} más sin ellos, hasta que se dore."
+  tips: "Es frágil: estírala entre hojas de papel de horno y repara las grietas con los dedos."
+pt:
+  title: Massa sablée
+  aka: [massa areada, massa para torta doce]
+  rub: "Esfregue {o butter} com {o flour+sugar+salt} até obter uma areia fina."
+  bind: "Junte {o egg}, misture só até unir e forme um disco."
+  bake: "Abra com {3 mm}, forre uma forma de {pan 26} e fure. Asse por {time} com papel e um peso, e mais {time2} sem eles, até dourar."
+  tips: "A massa é frágil: abra entre folhas de papel-manteiga e remende com os dedos."
+fr:
+  title: Pâte sablée maison
+  aka: [fond de tarte sucré]
+  rub: "Sablez finement {le butter} avec {le flour+sugar+salt} du bout des doigts."
+  bind: "Ajoutez {le egg}, mélangez juste assez pour amalgamer et aplatissez en disque."
+  bake: "Étalez sur {3 mm}, foncez un moule de {pan 26} et piquez. Faites cuire {time} sous un papier lesté, puis {time2} à découvert, jusqu'à ce que la pâte soit dorée."
+  tips: "Elle est fragile : étalez-la entre des feuilles de papier cuisson et ressoudez les fissures au doigt."
+de:
+  title: Französischer süßer Mürbeteig
+  aka: [süßer Tarteteig, Tarteboden]
+  rub: "{Den butter} mit {dem flour+sugar+salt} zu feinen Bröseln verreiben."
+  bind: "{Den egg} zugeben, nur kurz zusammenkneten und flach drücken."
+  bake: "{3 mm} dick ausrollen, eine Tarteform ({pan 26}) auslegen und einstechen. Mit Backpapier und Gewicht {time} blindbacken, dann offen {time2} goldgelb backen."
+  tips: "Den zarten Teig zwischen Backpapier ausrollen und Risse mit den Fingern schließen."
+it:
+  title: Pasta sablée
+  aka: [frolla sablé]
+  rub: "Lavorate {il butter} con {il flour+sugar+salt} fino a ottenere una sabbia fine."
+  bind: "Unite {il egg}, impastate il minimo indispensabile e formate un disco."
+  bake: "Stendete a {3 mm}, foderate uno stampo da {pan 26} e bucherellate. Cuocete {time} con carta e pesi, poi {time2} senza, fino a doratura."
+  tips: "È fragile: stendetela tra fogli di carta forno e chiudete le crepe con le dita."

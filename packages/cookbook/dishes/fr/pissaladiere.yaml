@@ -1,0 +1,53 @@
+home: [FR, MC]
+family: pizza
+serves: 6
+prep: 15
+aka: [pissaladière]
+items:
+  dough: pizza-dough 450 g, core
+  onion: 1300 g, core, sliced-thin
+  anchovy: 50 g, optional
+  olive: black-olive 60 g
+  thyme: 1 tsp, optional
+  oil: olive-oil 5 tbsp
+  salt: 0.5 tsp
+steps: { stew: 40 + 15, spread: 15, heat-oven: 220C, bake: 20-25 }
+en:
+  title: Pissaladière
+  aka: [Provençal onion tart]
+  stew: "Cook {the onion} with {the oil+thyme+salt}, covered, over a low heat for {time}, then uncovered for {time2}, until soft, pale gold and dry."
+  spread: "Press {the dough} out {5 mm} thick on an oiled baking tray, leave for {time} and cover with the topping."
+  bake: "Arrange {the anchovy+olive} on top and bake for {time}, until the crust is golden underneath."
+  tips: "The topping should melt rather than brown, and be as thick as the base."
+es:
+  title: Pissaladière
+  aka: [coca de cebolla de Niza]
+  stew: "Cocina {el onion} con {el oil+thyme+salt} a fuego suave, {time} con tapa y {time2} sin ella, hasta que no quede líquido."
+  spread: "Extiende {el dough} a {5 mm} en una bandeja aceitada, espera {time} y cubre con el sofrito."
+  bake: "Reparte {el anchovy+olive} y hornea {time}, hasta que la base esté dorada por debajo."
+  tips: "La cobertura debe confitarse sin tostarse y ser tan gruesa como la base."
+pt:
+  title: Pissaladière
+  stew: "Cozinhe {o onion} com {o oil+thyme+salt} em fogo baixo, por {time} com tampa e {time2} sem, até amaciar e secar."
+  spread: "Abra {o dough} com {5 mm} em uma assadeira untada, espere {time} e cubra com o refogado."
+  bake: "Distribua {o anchovy+olive} e asse por {time}, até a base dourar por baixo."
+  tips: "A cobertura deve amaciar sem tostar e ficar tão alta quanto a base."
+fr:
+  title: Pissaladière
+  stew: "Faites compoter {le onion} à feu doux avec {le oil+thyme+salt}, {time} à couvert puis {time2} à découvert, jusqu'à évaporation du jus."
+  spread: "Étalez {le dough} sur {5 mm} sur une plaque huilée, laissez reposer {time} et couvrez de la compotée."
+  bake: "Disposez {le anchovy+olive} et enfournez {time}, jusqu'à ce que le dessous soit doré."
+  tips: "La compotée doit blondir sans brunir, et être aussi épaisse que la pâte."
+de:
+  title: Pissaladière
+  aka: [provenzalischer Zwiebelkuchen]
+  stew: "{Den onion} mit {dem oil+thyme+salt} bei kleiner Hitze zugedeckt {time} schmoren, dann offen {time2}, bis der Saft verdampft ist."
+  spread: "{Den dough} auf einem geölten Blech {5 mm} dick ausziehen, {time} ruhen lassen und den Belag darauf verteilen."
+  bake: "Mit {dem anchovy+olive} belegen und {time} backen, bis der Boden unten goldbraun ist."
+  tips: "Der Belag soll schmelzen, nicht bräunen, und so dick sein wie der Boden."
+it:
+  title: Pissaladière
+  stew: "Stufate {il onion} con {il oil+thyme+salt} a fuoco basso, {time} con il coperchio e {time2} senza, finché il fondo è asciutto."
+  spread: "Stendete {il dough} a {5 mm} in una teglia unta, fate riposare {time} e coprite con il condimento."
+  bake: "Distribuite {il anchovy+olive} e infornate per {time}, finché la base è dorata sotto."
+  tips: "Il condimento deve imbiondire senza scurire ed essere alto quanto la base."

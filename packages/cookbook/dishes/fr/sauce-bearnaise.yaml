@@ -1,0 +1,56 @@
+home: [FR, BE, SE, DK]
+family: sauce
+serves: 4
+least: 2
+difficulty: medium
+prep: 5
+aka: [béarnaise, sauce béarnaise]
+items:
+  yolk: egg-yolk 3, core
+  butter: 160 g, core, melted
+  tarragon: 10 g, core, chopped
+  shallot: 2, chopped-fine
+  vinegar: white-wine-vinegar 4 tbsp
+  water: 2 tbsp
+  salt: to-taste
+  pepper: to-taste
+steps: { reduce: 5, whisk: 5, mount: 5 }
+en:
+  title: Béarnaise sauce
+  reduce: "Simmer {the shallot+vinegar} with half of {the tarragon} until a spoonful of liquid is left. Strain into a bowl."
+  whisk: "Add {the yolk+water} and whisk over barely simmering water until thick and the whisk leaves trails."
+  mount: "Off the heat, whisk in {the butter} in a thin stream. Add the rest of {the tarragon}, season with {salt+pepper} and serve warm."
+  tips: "If it starts to split, whisk in a spoonful of cold water."
+es:
+  title: Salsa bearnesa
+  aka: [bearnesa]
+  reduce: "Cuece {el shallot+vinegar} con la mitad {del tarragon} hasta que quede una cucharada de líquido. Cuela en un bol."
+  whisk: "Añade {el yolk+water} y bate a baño maría suave hasta que espese y las varillas dejen surco."
+  mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Añade el resto {del tarragon}, sazona con {salt+pepper} y sirve tibia."
+  tips: "Si empieza a cortarse, bate con una cucharada de agua fría."
+pt:
+  title: Molho béarnaise
+  aka: [molho bearnês]
+  reduce: "Ferva {o shallot+vinegar} com metade {do tarragon} até restar uma colher de líquido. Coe em uma tigela."
+  whisk: "Junte {o yolk+water} e bata em banho-maria brando até engrossar e o batedor deixar marcas."
+  mount: "Fora do fogo, junte {o butter} em fio, batendo. Misture o restante {do tarragon}, tempere com {salt+pepper} e sirva morno."
+  tips: "Se começar a talhar, bata com uma colher de água fria."
+fr:
+  title: Sauce béarnaise
+  reduce: "Faites réduire {le shallot+vinegar} avec la moitié {du tarragon}, jusqu'à ce qu'il reste une cuillerée de liquide. Filtrez dans un bol."
+  whisk: "Ajoutez {le yolk+water} et fouettez au bain-marie doux, jusqu'à ce que le fouet laisse des traces."
+  mount: "Hors du feu, versez {le butter} en filet en fouettant. Ajoutez le reste {du tarragon}, rectifiez en {salt+pepper} et servez tiède."
+  tips: "Si elle commence à trancher, fouettez avec une cuillerée d'eau froide."
+de:
+  title: Sauce béarnaise
+  reduce: "{Den shallot+vinegar} mit der Hälfte {vom tarragon} bis auf einen Löffel Flüssigkeit einkochen. In eine Schüssel abseihen."
+  whisk: "{Den yolk+water} zugeben und über dem sanften Wasserbad dickschaumig aufschlagen."
+  mount: "Abseits vom Herd {den butter} in dünnem Strahl unterschlagen. Den Rest {vom tarragon} zugeben, mit {salt+pepper} würzen und warm servieren."
+  tips: "Droht sie zu gerinnen, einen Löffel kaltes Wasser unterschlagen."
+it:
+  title: Salsa bernese
+  aka: [bernese]
+  reduce: "Fate ridurre {il shallot+vinegar} con metà {del tarragon} finché resta un cucchiaio di liquido. Filtrate in una ciotola."
+  whisk: "Unite {il yolk+water} e montate a bagnomaria dolce finché la frusta lascia il segno."
+  mount: "Fuori dal fuoco versate {il butter} a filo, sbattendo. Unite il resto {del tarragon}, regolate di {salt+pepper} e servite tiepida."
+  tips: "Se accenna a separarsi, sbattete con un cucchiaio di acqua fredda."

@@ -1,0 +1,57 @@
+home: [FR, DE, BE, GB, US, AT, CH]
+family: sauce
+serves: 4
+least: 2
+difficulty: medium
+prep: 2
+aka: [hollandaise, sauce hollandaise]
+items:
+  butter: 180 g, core
+  yolk: egg-yolk 3, core
+  water: 3 tbsp
+  lemon: lemon-juice 1 tbsp
+  salt: to-taste
+steps: { melt: 3, whisk: 5, mount: 5 }
+en:
+  title: Hollandaise sauce
+  melt: "Melt {the butter} gently and skim off the foam."
+  whisk: "Whisk {the yolk+water} in a bowl over barely simmering water, until thick and the whisk leaves trails."
+  mount: "Off the heat, whisk in {the butter} in a thin stream. Season with {the lemon+salt} and serve warm."
+  tips: "If it splits, whisk it slowly into a spoonful of warm water in a clean bowl."
+  serve: "With {asparagus}."
+es:
+  title: Salsa holandesa
+  melt: "Derrite {el butter} a fuego suave y retira la espuma."
+  whisk: "Bate {el yolk+water} a baño maría suave hasta que la mezcla espese y haga surcos."
+  mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Sazona con {el lemon+salt} y sirve tibia."
+  tips: "Si se corta, bátela poco a poco sobre una cucharada de agua tibia."
+  serve: "Con {asparagus}."
+pt:
+  title: Molho holandês
+  melt: "Derreta {o butter} em fogo baixo e retire a espuma."
+  whisk: "Bata {o yolk+water} em banho-maria brando até engrossar e o batedor deixar marcas."
+  mount: "Fora do fogo, junte {o butter} em fio, batendo. Tempere com {o lemon+salt} e sirva morno."
+  tips: "Se talhar, bata-o aos poucos sobre uma colher de água morna."
+  serve: "Com {asparagus}."
+fr:
+  title: Sauce hollandaise
+  melt: "Faites fondre {le butter} à feu doux et écumez."
+  whisk: "Fouettez {le yolk+water} au bain-marie doux, jusqu'à obtenir un sabayon où le fouet laisse des traces."
+  mount: "Hors du feu, versez {le butter} en filet en fouettant. Ajoutez {le lemon+salt} et servez tiède."
+  tips: "Si elle tranche, remontez-la peu à peu sur une cuillerée d'eau tiède."
+  serve: "Avec {du asparagus}."
+de:
+  title: Sauce hollandaise
+  aka: [holländische Soße]
+  melt: "{Den butter} sanft zerlassen und abschäumen."
+  whisk: "{Den yolk+water} über dem sanften Wasserbad dickschaumig aufschlagen."
+  mount: "Abseits vom Herd {den butter} in dünnem Strahl unterschlagen. Mit {lemon+salt} abschmecken und warm servieren."
+  tips: "Gerinnt sie, langsam in einen Löffel warmes Wasser schlagen."
+  serve: "Zu {asparagus}."
+it:
+  title: Salsa olandese
+  melt: "Sciogliete {il butter} a fuoco dolce e schiumate."
+  whisk: "Montate {il yolk+water} a bagnomaria dolce finché la frusta lascia il segno."
+  mount: "Fuori dal fuoco versate {il butter} a filo, sbattendo. Condite con {lemon+salt} e servite tiepida."
+  tips: "Se impazzisce, montatela poco alla volta su un cucchiaio di acqua tiepida."
+  serve: "Con {asparagus}."

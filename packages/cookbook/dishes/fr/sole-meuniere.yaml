@@ -1,0 +1,54 @@
+home: [FR, BE, IT, ES]
+family: fish
+serves: 2
+prep: 5
+aka: [sole meunière]
+items:
+  fish: sole or plaice or white-fish 400 g, core, skinless
+  flour: or gluten-free-flour 3 tbsp, minor
+  butter: 60 g, core
+  lemon: lemon-juice 2 tbsp
+  parsley: 5 g, optional, chopped
+  oil: 1 tbsp
+  salt: 0.5 tsp
+steps: { coat: 2, fry: 6, sauce: 2 }
+en:
+  title: Sole meunière
+  coat: "Dry {the fish}, season with {the salt} and coat in {the flour}, shaking off the excess."
+  fry: "Heat {the oil} with a third of {the butter} over a medium-high heat. Fry, basting and turning once, until golden and opaque right through. Move to warm plates."
+  sauce: "Wipe the pan and cook the rest of {the butter} until nut brown. Off the heat, add {the lemon+parsley} and pour over."
+  tips: "Coat only at the last moment, or the crust turns pasty."
+es:
+  title: Lenguado meunière
+  aka: [lenguado a la menier, pescado a la molinera]
+  coat: "Seca {el fish}, sazona con {el salt} y pasa por {el flour}, sacudiendo el exceso."
+  fry: "Calienta {el oil} con un tercio {del butter} a fuego medio-alto. Dora por ambos lados, regando con la grasa, hasta que el centro esté opaco. Pasa a platos calientes."
+  sauce: "Limpia la sartén y calienta el resto {del butter} hasta que se tueste. Fuera del fuego, añade {el lemon+parsley} y vierte por encima."
+  tips: "Enharina en el último momento para que la costra no quede pastosa."
+pt:
+  title: Linguado à meunière
+  aka: [peixe à meunière]
+  coat: "Seque {o fish}, tempere com {o salt} e passe {no flour}, sacudindo o excesso."
+  fry: "Aqueça bem {o oil} com um terço {do butter}. Doure dos dois lados, regando, até o centro ficar opaco. Passe para pratos quentes."
+  sauce: "Limpe a frigideira e aqueça o restante {do butter} até dourar. Fora do fogo, junte {o lemon+parsley} e despeje por cima."
+  tips: "Enfarinhe só na hora, para a crosta não ficar pastosa."
+fr:
+  title: Sole meunière
+  aka: [poisson meunière]
+  coat: "Épongez {le fish}, assaisonnez avec {le salt}, passez dans {le flour} et tapotez."
+  fry: "Chauffez {le oil} avec un tiers {du butter} à feu assez vif. Faites dorer des deux côtés en arrosant, jusqu'à ce que la chair soit opaque. Dressez sur assiettes chaudes."
+  sauce: "Essuyez la poêle et faites-y blondir le reste {du butter}. Hors du feu, ajoutez {le lemon+parsley} et nappez."
+  tips: "Farinez au dernier moment, sinon la croûte sera pâteuse."
+de:
+  title: Seezunge Müllerin
+  aka: [Seezunge nach Müllerinart]
+  coat: "{Den fish} trocken tupfen, mit {salt} würzen, {im flour} wenden und abklopfen."
+  fry: "{Den oil} mit einem Drittel {vom butter} gut erhitzen. Den Fisch beidseitig goldbraun und gar braten, dabei begießen. Auf warme Teller legen."
+  sauce: "Die Pfanne auswischen und den Rest {vom butter} darin bräunen. Abseits vom Herd {den lemon+parsley} zugeben und darübergießen."
+  tips: "Erst direkt vor dem Braten mehlieren, sonst wird die Kruste pappig."
+it:
+  title: Sogliola alla mugnaia
+  coat: "Asciugate {il fish}, condite con {il salt} e passate {nel flour}, scuotendo l'eccesso."
+  fry: "Scaldate bene {il oil} con un terzo {del butter}. Dorate sui due lati, irrorando, finché la polpa è opaca. Trasferite in piatti caldi."
+  sauce: "Pulite la padella e fatevi imbiondire il resto {del butter}. Fuori dal fuoco unite {il lemon+parsley} e versate sopra."
+  tips: "Infarinate all'ultimo, o la crosticina risulterà collosa."

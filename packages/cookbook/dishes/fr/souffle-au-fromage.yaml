@@ -1,0 +1,61 @@
+home: [FR, BE, CH]
+family: eggs
+serves: 4
+least: 2
+difficulty: medium
+prep: 5
+aka: [soufflé au fromage, soufflé]
+items:
+  egg: 4, core, separated
+  cheese: comte or cheese 130 g, core, grated
+  milk: 300 ml
+  butter: 50 g, minor
+  flour: or gluten-free-flour 40 g, minor
+  nutmeg: 1 pinch, optional
+  salt: 0.25 tsp
+steps: { heat-oven: 190C, base: 8, enrich: 5, fold: 5, bake: 28-32 }
+en:
+  title: Cheese soufflé
+  base: "Grease a {pan 18} soufflé dish with a little of {the butter}. Melt the rest, stir in {the flour}, whisk in {the milk} and boil until very thick."
+  enrich: "Off the heat, beat in the yolks of {the egg}, then {the cheese+nutmeg}. Cool until warm."
+  fold: "Whisk the whites with {the salt} to firm peaks. Stir in a third, fold in the rest and fill the dish three quarters full."
+  bake: "Bake low in the oven for {time}, without opening the door, until tall and browned. Serve at once."
+  tips: "Grease the sides in upward strokes to help it climb."
+es:
+  title: Suflé de queso
+  aka: [soufflé de queso]
+  base: "Unta un molde alto de {pan 18} con un poco {del butter}. Derrite el resto, añade {el flour}, vierte {el milk} batiendo y cuece hasta que espese mucho."
+  enrich: "Fuera del fuego, incorpora las yemas {del egg} y {el cheese+nutmeg}. Deja entibiar."
+  fold: "Bate las claras a punto de nieve con {el salt}. Mezcla un tercio, envuelve el resto y llena tres cuartos del molde."
+  bake: "Hornea {time} en la parte baja, sin abrir la puerta, hasta que suba y se dore. Sirve al momento."
+  tips: "Engrasa las paredes de abajo arriba para ayudarlo a subir."
+pt:
+  title: Suflê de queijo
+  aka: [soufflé de queijo]
+  base: "Unte uma forma alta de {pan 18} com um pouco {do butter}. Derreta o restante, misture {o flour}, junte {o milk} batendo e cozinhe até engrossar bem."
+  enrich: "Fora do fogo, misture as gemas {do egg} e {o cheese+nutmeg}. Deixe amornar."
+  fold: "Bata as claras com {o salt} até ficarem firmes. Misture um terço, envolva o restante e encha três quartos da forma."
+  bake: "Asse na parte baixa do forno por {time}, sem abrir a porta, até crescer e dourar. Sirva logo."
+  tips: "Unte as laterais de baixo para cima, para ajudar a crescer."
+pt-PT: { title: Soufflé de queijo }
+fr:
+  title: Soufflé au fromage
+  base: "Graissez un moule à soufflé de {pan 18} avec un peu {de butter}. Faites un roux avec le reste et {le flour}, versez {le milk} en fouettant et laissez bien épaissir."
+  enrich: "Hors du feu, incorporez les jaunes {du egg}, puis {le cheese+nutmeg}. Laissez tiédir."
+  fold: "Montez les blancs en neige ferme avec {le salt}. Mélangez-en un tiers, incorporez délicatement le reste et remplissez le moule aux trois quarts."
+  bake: "Faites cuire {time} dans le bas du four, sans ouvrir, jusqu'à ce qu'il soit gonflé et doré. Servez aussitôt."
+  tips: "Graissez les parois de bas en haut pour l'aider à monter."
+de:
+  title: Käsesoufflé
+  base: "Eine Souffléform ({pan 18}) mit etwas {butter} fetten. Im Rest {den flour} anschwitzen, {den milk} einrühren und sehr dick kochen."
+  enrich: "Abseits vom Herd die Dotter {vom egg} und {den cheese+nutmeg} einrühren. Lauwarm abkühlen lassen."
+  fold: "Das Eiweiß mit {salt} steif schlagen. Ein Drittel einrühren, den Rest unterheben und die Form zu drei Vierteln füllen."
+  bake: "Unten im Ofen {time} goldbraun backen, ohne die Tür zu öffnen. Sofort servieren."
+  tips: "Den Rand von unten nach oben fetten, dann steigt es besser."
+it:
+  title: Soufflé al formaggio
+  base: "Ungete uno stampo alto da {pan 18} con un po' {del butter}. Sciogliete il resto, unite {il flour}, versate {il milk} mescolando e fate addensare bene."
+  enrich: "Fuori dal fuoco incorporate i tuorli {del egg} e {il cheese+nutmeg}. Fate intiepidire."
+  fold: "Montate gli albumi a neve con {il salt}. Mescolatene un terzo, incorporate il resto con delicatezza e riempite lo stampo per tre quarti."
+  bake: "Cuocete {time} nella parte bassa del forno, senza aprire, finché è gonfio e dorato. Servite subito."
+  tips: "Ungete le pareti dal basso verso l'alto per aiutarlo a salire."

@@ -1,0 +1,64 @@
+home: [FR, BE, CH]
+family: steak
+serves: 2
+prep: 5
+aka: [steak au poivre]
+items:
+  steak: beef-steak or beef-fillet 360 g, core
+  corns: peppercorn 1 tbsp, minor, crushed
+  cream: 120 ml, core
+  brandy: 3 tbsp, optional
+  stock: beef-stock 100 ml, minor
+  butter: 20 g, minor
+  oil: 1 tbsp
+  salt: 0.5 tsp
+steps: { coat: 2, sear: 3, rest: 4, sauce: 5 }
+en:
+  title: Steak au poivre
+  aka: [pepper steak, steak with peppercorn sauce, peppercorn sauce]
+  coat: "Dry {the steak}, season with {the salt} and press {the corns} into both sides."
+  sear: "Heat {the oil+butter} in a heavy frying pan until foaming. Sear for about {time} a side for medium-rare."
+  rest: "Rest the meat on a warm plate and pour off the fat.[ Off the heat, add {the brandy}, standing back as it may flare.]"
+  sauce: "Add {the stock} and boil down by half, scraping the pan. Add {the cream} and the resting juices, simmer until thick and spoon over."
+  serve: "With {fries}."
+es:
+  title: Filete a la pimienta
+  aka: [solomillo a la pimienta, lomo a la pimienta, salsa de pimienta]
+  coat: "Seca {el steak}, sazona con {el salt} y pega {el corns} por ambas caras, presionando."
+  sear: "Calienta bien {el oil+butter} en una sartén gruesa. Marca la carne {time} por lado para que quede rosada."
+  rest: "Pásala a un plato caliente y retira la grasa.[ Fuera del fuego, añade {el brandy}; apártate, porque puede prender.]"
+  sauce: "Vierte {el stock} y reduce a la mitad, raspando el fondo. Añade {el cream} y el líquido del plato, deja espesar y cubre la carne."
+  serve: "Con {fries}."
+pt:
+  title: Filé au poivre
+  aka: [bife pimenta, filé ao molho de pimenta]
+  coat: "Seque {o steak}, tempere com {o salt} e pressione {o corns} dos dois lados."
+  sear: "Aqueça bem {o oil+butter} em uma frigideira grossa. Sele a carne por {time} de cada lado, para ficar rosada."
+  rest: "Passe para um prato quente e descarte a gordura.[ Fora do fogo, junte {o brandy}; afaste-se, pois pode inflamar.]"
+  sauce: "Junte {o stock} e reduza à metade, raspando o fundo. Acrescente {o cream} e o líquido do prato, deixe engrossar e cubra a carne."
+  serve: "Com {fries}."
+pt-PT: { title: Bife pimenta }
+fr:
+  title: Steak au poivre
+  aka: [pavé au poivre, sauce au poivre]
+  coat: "Épongez {le steak}, assaisonnez avec {le salt} et faites adhérer {le corns} sur les deux faces."
+  sear: "Faites mousser {le oil+butter} dans une poêle épaisse. Saisissez la viande environ {time} par face pour une cuisson saignante."
+  rest: "Réservez-la sur une assiette chaude et jetez le gras.[ Hors du feu, déglacez avec {le brandy} en vous écartant : il peut s'enflammer.]"
+  sauce: "Versez {le stock} et réduisez de moitié en grattant les sucs. Ajoutez {le cream} et le jus de repos, laissez épaissir et nappez."
+  serve: "Avec {du fries}."
+de:
+  title: Pfeffersteak
+  aka: [Steak mit Pfeffersauce, Pfeffersauce]
+  coat: "{Den steak} trocken tupfen, mit {salt} würzen und {den corns} auf beiden Seiten andrücken."
+  sear: "{Den oil+butter} in einer schweren Pfanne aufschäumen lassen. Das Fleisch je Seite etwa {time} rosa braten."
+  rest: "Auf einem warmen Teller ruhen lassen und das Fett abgießen.[ Abseits vom Herd mit {dem brandy} ablöschen, Abstand halten: Es kann aufflammen.]"
+  sauce: "{Den stock} angießen und auf die Hälfte einkochen. {Den cream} und den Fleischsaft zugeben, sämig kochen und darübergeben."
+  serve: "Mit {fries}."
+it:
+  title: Bistecca al pepe
+  aka: [filetto al pepe]
+  coat: "Asciugate {il steak}, condite con {il salt} e fate aderire {il corns} sui due lati."
+  sear: "Fate spumeggiare {il oil+butter} in una padella pesante. Rosolate la carne circa {time} per lato, per averla al sangue."
+  rest: "Tenetela su un piatto caldo ed eliminate il grasso.[ Fuori dal fuoco unite {il brandy}, stando lontani: può infiammarsi.]"
+  sauce: "Versate {il stock} e riducete della metà raschiando il fondo. Unite {il cream} e i succhi del riposo, fate addensare e nappate."
+  serve: "Con {fries}."

@@ -1,0 +1,54 @@
+home: [FR, BE, CH]
+family: tart
+classic: true
+serves: 6
+prep: 15
+aka: [tarte aux pommes]
+items:
+  pastry: shortcrust-pastry or puff-pastry 250 g, core
+  apple: 900 g, core, peeled
+  sugar: 50 g, minor
+  butter: 30 g, minor, cold-cubed
+  water: 3 tbsp
+  jam: apricot-jam 2 tbsp, optional
+steps: { stew: 15, heat-oven: 200C, fill: 10, bake: 35-40 }
+en:
+  title: French apple tart
+  stew: "Core {the apple}. Dice a third and cook, covered, with {the water} and half of {the sugar} for {time}. Mash and let cool."
+  fill: "Line a {pan 26} tart tin with {the pastry}, prick and spread with the purée. Thinly slice the remaining fruit and arrange in tight, overlapping circles."
+  bake: "Scatter with {the butter} and the rest of {the sugar}. Bake low in the oven for {time}, until the edges brown.[ Warm {the jam} and brush over the top.]"
+  tips: "Overlap the slices more than seems needed, as they shrink."
+es:
+  title: "Tarta francesa de {apple.sg}"
+  aka: [tarta de manzana, tarta fina de manzana]
+  stew: "Descorazona {el apple}. Trocea un tercio y cuece {time} con tapa, con {el water} y la mitad {del sugar}. Aplasta y deja enfriar."
+  fill: "Forra un molde de {pan 26} con {el pastry}, pincha y extiende el puré. Corta el resto de la fruta en láminas finas y colócalas en círculos apretados."
+  bake: "Reparte {el butter} y el resto {del sugar}. Hornea {time} en la parte baja, hasta que los bordes se doren.[ Calienta {el jam} y pinta la superficie.]"
+  tips: "Solapa bien las láminas, porque encogen."
+pt:
+  title: Torta francesa de maçã
+  aka: [tarte de maçã]
+  stew: "Tire o miolo {do apple}. Pique um terço e cozinhe com tampa por {time}, com {o water} e metade {do sugar}. Amasse e deixe esfriar."
+  fill: "Forre uma forma de {pan 26} com {o pastry}, fure e espalhe o purê. Corte o restante da fruta em fatias finas e arrume em círculos sobrepostos."
+  bake: "Espalhe {o butter} e o restante {do sugar}. Asse na parte baixa do forno por {time}, até as bordas dourarem.[ Aqueça {o jam} e pincele por cima.]"
+  tips: "Sobreponha bem as fatias, pois elas encolhem."
+pt-PT: { title: Tarte de maçã francesa }
+fr:
+  title: Tarte aux pommes classique
+  stew: "Épépinez {le apple}. Coupez-en un tiers en dés et faites compoter {time} à couvert avec {le water} et la moitié {du sugar}. Écrasez et laissez tiédir."
+  fill: "Foncez un moule de {pan 26} avec {le pastry}, piquez et étalez la compote. Émincez le reste des fruits et disposez-les en rosace serrée."
+  bake: "Répartissez {le butter} et le reste {du sugar}. Faites cuire {time} dans le bas du four, jusqu'à ce que les bords colorent.[ Tiédissez {le jam} et lustrez la tarte au pinceau.]"
+  tips: "Faites bien se chevaucher les lamelles : elles réduisent à la cuisson."
+de:
+  title: Französische Apfeltarte
+  aka: [französischer Apfelkuchen]
+  stew: "{Den apple} entkernen. Ein Drittel würfeln und mit {dem water} und der Hälfte {vom sugar} zugedeckt {time} dünsten. Zerdrücken und abkühlen lassen."
+  fill: "Eine Tarteform ({pan 26}) mit {dem pastry} auslegen, einstechen und mit dem Mus bestreichen. Das übrige Obst in dünnen Spalten dicht als Rosette auflegen."
+  bake: "{Den butter} und den Rest {vom sugar} darauf verteilen. Unten im Ofen {time} backen, bis die Ränder bräunen.[ {Den jam} erwärmen und die Tarte damit bestreichen.]"
+  tips: "Die Spalten weit überlappen lassen, sie schrumpfen."
+it:
+  title: Crostata di mele alla francese
+  stew: "Togliete il torsolo {al apple}. Tagliatene un terzo a dadini e cuocete {time} con il coperchio, con {il water} e metà {del sugar}. Schiacciate e fate intiepidire."
+  fill: "Foderate uno stampo da {pan 26} con {il pastry}, bucherellate e stendete la purea. Affettate sottile la frutta rimasta e disponetela a raggiera."
+  bake: "Distribuite {il butter} e il resto {del sugar}. Cuocete {time} nella parte bassa del forno, finché i bordi dorano.[ Scaldate {il jam} e spennellate.]"
+  tips: "Sovrapponete bene le fettine, perché si ritirano."

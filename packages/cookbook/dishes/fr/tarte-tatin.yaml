@@ -1,0 +1,61 @@
+home: [FR, BE, GB]
+family: tart
+classic: true
+serves: 6
+difficulty: medium
+prep: 15
+aka: [tarte Tatin, tatin]
+items:
+  apple: 1200 g, core, peeled-wedges
+  pastry: puff-pastry or shortcrust-pastry 250 g, core
+  sugar: 130 g
+  butter: 70 g
+steps: { caramel: 7, stew: 15, heat-oven: 190C, bake: 35, turn: 10 }
+en:
+  title: Tarte Tatin
+  aka: [upside-down apple tart]
+  caramel: "Melt {the sugar} in a {pan 24} ovenproof frying pan over a medium heat, without stirring, until amber. Off the heat, stir in {the butter}."
+  stew: "Pack in {the apple} very tightly and cook over a medium-low heat for {time}, until the juices are syrupy."
+  bake: "Cover with a round of {the pastry}, tuck in the edge and prick. Bake for {time}, until deep golden."
+  turn: "Wait for {time}, then cover with a rimmed plate and turn over, wearing oven gloves: the syrup is scalding."
+  tips: "Choose a firm variety that keeps its shape, such as Golden Delicious."
+es:
+  title: Tarta Tatin
+  aka: [tatin de manzana, tarta invertida de manzana]
+  caramel: "Funde {el sugar} a fuego medio y sin remover en una sartén de {pan 24} apta para horno, hasta que tome color ámbar. Fuera del fuego, incorpora {el butter}."
+  stew: "Coloca {el apple} sin dejar huecos y cocina {time} a fuego medio-bajo, hasta que el líquido parezca almíbar."
+  bake: "Cubre con un disco {del pastry}, mete el borde hacia dentro y pincha. Hornea {time}, hasta que se dore bien."
+  turn: "Espera {time}, tapa con un plato y voltea con guantes: el almíbar quema."
+  tips: "Elige una variedad firme que no se deshaga, como la golden."
+pt:
+  title: Tarte Tatin
+  aka: [torta tatin, torta invertida de maçã]
+  caramel: "Derreta {o sugar} em fogo médio, sem mexer, em uma frigideira de {pan 24} que possa ir ao forno, até ficar âmbar. Fora do fogo, misture {o butter}."
+  stew: "Arrume {o apple} sem deixar espaços e cozinhe em fogo baixo por {time}, até a calda engrossar."
+  bake: "Cubra com um disco {do pastry}, dobre a borda para dentro e fure. Asse por {time}, até dourar bem."
+  turn: "Espere {time}, cubra com um prato e vire usando luvas: a calda queima."
+  tips: "Escolha uma variedade firme, que não se desmanche."
+fr:
+  title: Tarte Tatin
+  aka: [tatin de pommes, tarte renversée aux pommes]
+  caramel: "Dans une poêle de {pan 24} allant au four, faites fondre {le sugar} à feu moyen sans remuer, jusqu'à une couleur ambrée. Hors du feu, incorporez {le butter}."
+  stew: "Rangez {le apple} en serrant bien et laissez cuire {time} à feu moyen-doux, jusqu'à ce que le jus soit sirupeux."
+  bake: "Couvrez d'un disque {de pastry}, rentrez le bord et piquez. Enfournez {time}, jusqu'à ce que la pâte soit bien dorée."
+  turn: "Attendez {time}, couvrez d'un plat et retournez avec des gants : le jus est brûlant."
+  tips: "Choisissez une variété qui se tient à la cuisson, reine des reinettes ou golden."
+de:
+  title: Tarte Tatin
+  aka: [gestürzter Apfelkuchen]
+  caramel: "{Den sugar} in einer ofenfesten Pfanne ({pan 24}) bei mittlerer Hitze ohne Rühren bernsteinfarben schmelzen. Vom Herd nehmen und {den butter} einrühren."
+  stew: "{Den apple} dicht an dicht einschichten und bei mäßiger Hitze {time} garen, bis der Saft sirupartig ist."
+  bake: "{Den pastry} rund zuschneiden, auflegen, den Rand nach innen drücken und einstechen. {time} goldbraun backen."
+  turn: "{time} warten und mit Ofenhandschuhen auf eine Platte stürzen: Der Sirup ist sehr heiß."
+  tips: "Eine feste Sorte nehmen, die nicht zerfällt, etwa Braeburn."
+it:
+  title: Tarte Tatin
+  aka: [tatin di mele, torta di mele rovesciata]
+  caramel: "In una padella da {pan 24} adatta al forno sciogliete {il sugar} a fuoco medio, senza mescolare, fino a un colore ambrato. Fuori dal fuoco unite {il butter}."
+  stew: "Disponete {il apple} senza lasciare spazi e cuocete {time} a fuoco medio-basso, finché il succo è sciropposo."
+  bake: "Coprite con un disco di {pastry}, rimboccate il bordo e bucherellate. Infornate per {time}, fino a piena doratura."
+  turn: "Aspettate {time}, coprite con un piatto e capovolgete con i guanti: lo sciroppo scotta."
+  tips: "Scegliete una varietà soda che tenga la cottura, come la golden."

@@ -1,0 +1,53 @@
+home: [FR, BE, CH]
+family: gratin
+classic: true
+serves: 4
+prep: 15
+aka: [tartiflette]
+items:
+  potato: waxy-potato or potato 1 kg, core, peeled-chunks
+  cheese: reblochon or raclette or camembert 450 g, core
+  lardons: or bacon 200 g, optional
+  onion: 2, sliced-thin
+  wine: white-wine 100 ml, optional
+  cream: creme-fraiche or cream 100 ml, optional
+  oil: 1 tbsp
+  pepper: to-taste
+steps: { boil-until-tender: "18, of potato", fry: "10, during", heat-oven: 200C, layer: 4, bake: 25 }
+en:
+  title: Tartiflette
+  fry: "Fry {the onion+lardons} in {the oil} over a medium heat for {time}, until golden and cooked through.[ Add {the wine} and boil it away.]"
+  layer: "Mix with {the potato+cream+pepper} in an ovenproof dish. Split {the cheese} into thick slabs and lay on top, rind up."
+  bake: "Bake for {time}, until bubbling and browned."
+  tips: "Leave the rind on: it turns crisp while the inside melts down."
+es:
+  title: Tartiflette
+  fry: "Sofríe {el onion+lardons} en {el oil} {time} a fuego medio, hasta que todo se dore.[ Vierte {el wine} y deja que se evapore.]"
+  layer: "Mezcla con {el potato+cream+pepper} en una fuente. Corta {el cheese} en láminas gruesas y ponlas encima, con la corteza hacia arriba."
+  bake: "Hornea {time}, hasta que burbujee y se dore."
+  tips: "No quites la corteza: queda crujiente mientras el interior se funde."
+pt:
+  title: Tartiflette
+  fry: "Refogue {o onion+lardons} {no oil} por {time}, em fogo médio, até dourar.[ Junte {o wine} e deixe evaporar.]"
+  layer: "Misture com {o potato+cream+pepper} em uma travessa. Corte {o cheese} em fatias grossas e coloque por cima, com a casca para cima."
+  bake: "Asse por {time}, até borbulhar e dourar."
+  tips: "Não tire a casca: ela fica crocante enquanto o interior derrete."
+fr:
+  title: Tartiflette
+  aka: [tartiflette savoyarde, tartiflette au reblochon]
+  fry: "Faites dorer {le onion+lardons} {time} à feu moyen dans {le oil}.[ Déglacez avec {le wine} et laissez évaporer.]"
+  layer: "Mélangez avec {le potato+cream+pepper} dans un plat à gratin. Fendez {le cheese} dans l'épaisseur et posez les morceaux dessus, croûte vers le haut."
+  bake: "Enfournez {time}, jusqu'à ce que le dessus soit bien gratiné."
+  tips: "Gardez la croûte : elle croustille pendant que la pâte fond."
+de:
+  title: Tartiflette
+  fry: "{Den onion+lardons} {im oil} bei mittlerer Hitze {time} goldbraun braten.[ Mit {dem wine} ablöschen und einkochen.]"
+  layer: "Mit {dem potato+cream+pepper} in einer Auflaufform mischen. {Den cheese} in dicke Scheiben teilen und mit der Rinde nach oben darauflegen."
+  bake: "{time} backen, bis alles blubbert und gebräunt ist."
+  tips: "Die Rinde dranlassen: Sie wird knusprig, während das Innere schmilzt."
+it:
+  title: Tartiflette
+  fry: "Dorate {il onion+lardons} {nel oil} per {time} a fuoco medio.[ Sfumate con {il wine}.]"
+  layer: "Mescolate con {il potato+cream+pepper} in una pirofila. Tagliate {il cheese} a fette spesse e adagiatele sopra, con la crosta in alto."
+  bake: "Infornate per {time}, finché è ben gratinata."
+  tips: "Lasciate la crosta: diventa croccante mentre l'interno fonde."

@@ -1,0 +1,57 @@
+home: [FR, BE]
+family: stuffed
+classic: true
+serves: 4
+prep: 10
+aka: [tomates farcies]
+items:
+  tomato: 8, core
+  meat: sausage-meat or ground-meat 500 g, core
+  bread: 50 g, minor, stale
+  milk: 80 ml, minor
+  onion: 1, chopped-fine
+  garlic: 2 clove, minor, chopped
+  parsley: 15 g, optional, chopped
+  oil: olive-oil 2 tbsp
+  salt: to-taste
+steps: { hollow: 15, mix: "8, during", heat-oven: 180C, bake: 50-55 }
+en:
+  title: French stuffed tomatoes
+  hollow: "Cut lids from {the tomato} and scoop out the pulp, keeping it. Sprinkle inside with {salt} and drain upside down."
+  mix: "Soak {the bread} in {the milk}. Soften {the onion+garlic} in half of {the oil}, then mix everything with {the meat+parsley} and season."
+  bake: "Stuff, replace the lids and set on the chopped pulp in a dish. Drizzle with the remaining oil and bake for {time}, until browned and cooked through."
+  serve: "With {rice} to soak up the juices."
+es:
+  title: "{tomato.pl} rellenos a la francesa"
+  aka: [tomates rellenos de carne]
+  hollow: "Corta una tapa {al tomato} y vacía el interior; guarda la pulpa. Pon {salt} dentro y deja escurrir boca abajo."
+  mix: "Remoja {el bread} en {el milk}. Sofríe {el onion+garlic} con la mitad {del oil}, mezcla todo con {el meat+parsley} y sazona."
+  bake: "Rellena, pon las tapas y coloca en una fuente sobre la pulpa picada. Riega con el resto del aceite y hornea {time}, hasta que la carne esté bien hecha."
+  serve: "Con {rice}, para aprovechar la salsa."
+pt:
+  title: Tomates recheados à francesa
+  aka: [tomate recheado com carne]
+  hollow: "Corte uma tampa {do tomato} e retire a polpa, reservando-a. Polvilhe {salt} por dentro e deixe escorrer de cabeça para baixo."
+  mix: "Molhe {o bread} {no milk}. Refogue {o onion+garlic} em metade {do oil}, misture tudo com {o meat+parsley} e tempere."
+  bake: "Recheie, tampe e arrume em uma travessa sobre a polpa picada. Regue com o azeite restante e asse por {time}, até a carne cozinhar por dentro."
+  serve: "Com {rice}, para aproveitar o molho."
+fr:
+  title: Tomates farcies
+  hollow: "Coupez un chapeau {au tomato} et évidez en gardant la pulpe. Mettez {du salt} à l'intérieur et laissez dégorger à l'envers."
+  mix: "Faites tremper {le bread} dans {le milk}. Faites fondre {le onion+garlic} dans la moitié {du oil}, mélangez le tout avec {le meat+parsley} et assaisonnez."
+  bake: "Farcissez, remettez les chapeaux et rangez dans un plat sur la pulpe hachée. Arrosez du reste d'huile et enfournez {time}, jusqu'à ce que la farce soit cuite à cœur."
+  serve: "Avec {du rice} pour boire le jus."
+de:
+  title: "Gefüllte {tomato.pl} auf französische Art"
+  aka: [gefüllte Tomaten mit Hackfleisch]
+  hollow: "{Vom tomato} Deckel abschneiden und das Innere herauslöffeln. Innen mit {salt} bestreuen und kopfüber abtropfen lassen."
+  mix: "{Den bread} {im milk} einweichen. {Den onion+garlic} in der Hälfte {vom oil} dünsten, alles mit {dem meat+parsley} verkneten und würzen."
+  bake: "Füllen, die Deckel aufsetzen und auf das gehackte Innere in eine Form stellen. Mit dem übrigen Öl beträufeln und {time} backen, bis die Füllung durchgegart ist."
+  serve: "Mit {rice} für den Saft."
+it:
+  title: Pomodori ripieni alla francese
+  aka: [pomodori ripieni di carne]
+  hollow: "Tagliate la calotta {al tomato} e svuotate, conservando la polpa. Cospargete l'interno di {salt} e fate scolare a testa in giù."
+  mix: "Ammollate {il bread} {nel milk}. Fate appassire {il onion+garlic} in metà {del oil}, mescolate tutto con {il meat+parsley} e condite."
+  bake: "Farcite, rimettete le calotte e disponete in pirofila sulla polpa tritata. Irrorate con l'olio rimasto e infornate per {time}, finché il ripieno è ben cotto."
+  serve: "Con {rice}, per raccogliere il sugo."

@@ -1,0 +1,56 @@
+home: [GH]
+family: fried
+serves: 4
+prep: 7
+aka: [kelewele]
+items:
+  plantain: 3, core, ripe, peeled-diced
+  ginger: 30 g, core, grated
+  onion: 0.5, minor, grated
+  cayenne: or chilli-flakes 1 tsp, minor
+  nutmeg: 1 pinch, optional
+  oil: for-frying
+  salt: 0.5 tsp
+steps: { coat: 12, heat-frying-oil: "5, 175C, during, of oil", fry: 10 }
+en:
+  title: Kelewele
+  aka: [spicy fried plantain]
+  coat: "Pound {the ginger+onion+cayenne+nutmeg+salt} to a paste, toss with {the plantain} and leave for {time}."
+  fry: "Fry in batches, turning, until deep brown and caramelised at the edges. Drain on kitchen paper."
+  tips: "The skins should be yellow and heavily spotted with black."
+  serve: "Hot, with a handful of {peanut}."
+es:
+  title: Kelewele
+  aka: [plátano frito picante]
+  coat: "Maja {el ginger+onion+cayenne+nutmeg+salt}, mezcla con {el plantain} y deja reposar {time}."
+  fry: "Fríe por tandas, volteando, hasta que los bordes estén oscuros y caramelizados. Escurre sobre papel."
+  tips: "La piel debe estar amarilla y con muchas manchas negras."
+  serve: "Caliente, con un puñado de {peanut}."
+pt:
+  title: Kelewele
+  aka: [banana frita picante]
+  coat: "Soque {o ginger+onion+cayenne+nutmeg+salt}, misture com {o plantain} e deixe por {time}."
+  fry: "Frite aos poucos, virando, até as bordas escurecerem e caramelizarem. Escorra sobre papel."
+  tips: "A casca deve estar amarela e com muitas manchas pretas."
+  serve: "Quente, com um punhado de {peanut}."
+fr:
+  title: Kelewele
+  aka: [alloco épicé, bananes plantains frites épicées]
+  coat: "Pilez {le ginger+onion+cayenne+nutmeg+salt}, mélangez avec {le plantain} et laissez reposer {time}."
+  fry: "Faites frire en plusieurs fois, en retournant, jusqu'à ce que les bords soient bruns et caramélisés. Égouttez sur du papier."
+  tips: "La peau doit être jaune et bien tachée de noir."
+  serve: "Bien chaud, avec une poignée {de peanut}."
+de:
+  title: Kelewele
+  aka: [scharfe frittierte Kochbananen]
+  coat: "{Den ginger+onion+cayenne+nutmeg+salt} zu einer Paste zerstoßen, mit {dem plantain} mischen und {time} ziehen lassen."
+  fry: "Portionsweise frittieren und wenden, bis die Ränder dunkel karamellisiert sind. Auf Küchenpapier abtropfen lassen."
+  tips: "Die Schale soll gelb und stark schwarz gefleckt sein."
+  serve: "Heiß, mit einer Handvoll {peanut}."
+it:
+  title: Kelewele
+  aka: [platano fritto piccante]
+  coat: "Pestate {il ginger+onion+cayenne+nutmeg+salt}, mescolate con {il plantain} e fate riposare {time}."
+  fry: "Friggete in più riprese, girando, finché i bordi sono scuri e caramellati. Scolate su carta."
+  tips: "La buccia deve essere gialla con molte macchie nere."
+  serve: "Caldo, con una manciata di {peanut}."

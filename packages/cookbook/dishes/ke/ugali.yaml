@@ -1,0 +1,49 @@
+home: [KE, TZ, UG, ZA, ZW, ZM, MW, MZ]
+family: polenta
+classic: true
+serves: 4
+prep: 0
+aka: [ugali, sadza, nshima, posho, xima, mieliepap]
+items:
+  meal: cornmeal 400 g, core
+  water: 1 l
+steps: { start: 6 + 3, beat: 6, steam: 8 }
+en:
+  title: Ugali
+  aka: [pap, stiff maize porridge]
+  start: "Bring {the water} to the boil, whisk in a quarter of {the meal} and let it bubble for {time2}."
+  beat: "Over a medium heat, add the rest by handfuls, pressing out lumps against the pot with a wooden spoon, until very stiff."
+  steam: "Cover and cook over a low heat for {time}, turning once, until it smells toasted. Turn out and shape into a dome."
+  serve: "Pinch off pieces to scoop up greens or stew."
+es:
+  title: Ugali
+  start: "Hierve {el water}, añade un cuarto {del meal} batiendo y deja burbujear {time2}."
+  beat: "A fuego medio, agrega el resto a puñados, aplastando los grumos con una cuchara de madera, hasta que la masa esté muy firme."
+  steam: "Tapa y cocina {time} a fuego suave, volteando una vez, hasta que huela a tostado. Vuelca en un plato y da forma de cúpula."
+  serve: "Se toman pellizcos con la mano para acompañar verduras o guisos."
+pt:
+  title: Ugali
+  start: "Ferva {o water}, junte um quarto {do meal}, batendo, e deixe borbulhar por {time2}."
+  beat: "Em fogo médio, acrescente o restante aos punhados, desfazendo os grumos com uma colher de pau, até ficar bem firme."
+  steam: "Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até cheirar a tostado. Vire em um prato e molde uma cúpula."
+  serve: "Aos bocados, com a mão, acompanhando verduras ou guisados."
+fr:
+  title: Ugali
+  aka: [ougali]
+  start: "Faites bouillir {le water}, versez-y un quart {du meal} en fouettant et laissez cuire {time2}."
+  beat: "À feu moyen, ajoutez le reste par poignées en écrasant les grumeaux à la cuillère en bois, jusqu'à obtenir une pâte très ferme."
+  steam: "Couvrez et laissez cuire {time} à feu doux en retournant une fois, jusqu'à une odeur de grillé. Renversez et formez un dôme."
+  serve: "À la main, par bouchées, avec des légumes ou un ragoût."
+de:
+  title: Ugali
+  aka: [afrikanischer Maisbrei]
+  start: "{Den water} aufkochen, ein Viertel {vom meal} einrühren und {time2} blubbern lassen."
+  beat: "Bei mittlerer Hitze den Rest nach und nach zugeben und Klümpchen mit dem Holzlöffel zerdrücken, bis der Brei sehr fest ist."
+  steam: "Zugedeckt bei kleiner Hitze {time} garen und einmal wenden, bis es geröstet duftet. Stürzen und zur Kuppel formen."
+  serve: "Stücke abzupfen und damit Gemüse oder Eintopf aufnehmen."
+it:
+  title: Ugali
+  start: "Portate a bollore {il water}, versate un quarto {del meal} mescolando e fate sobbollire {time2}."
+  beat: "A fuoco medio unite il resto a manciate, schiacciando i grumi con un cucchiaio di legno, finché l'impasto è molto sodo."
+  steam: "Coprite e cuocete {time} a fuoco basso, girando una volta, finché profuma di tostato. Rovesciate e formate una cupola."
+  serve: "A bocconi, con le mani, insieme a verdure o stufati."

@@ -1,0 +1,62 @@
+home: [MA, DZ, TN, FR]
+family: flatbread
+serves: 4
+difficulty: medium
+prep: 5
+aka: [msemen, msemmen, rghaif, mlawi]
+items:
+  flour: 250 g, core
+  semolina: 130 g, core
+  water: 220 ml, lukewarm
+  butter: 40 g, minor, melted
+  oil: 4 tbsp
+  salt: 1 tsp
+steps: { knead: 12, rest: 25, fold: 15, cook: 20 }
+en:
+  title: Msemen
+  aka: [Moroccan square flatbread, Moroccan pancakes]
+  knead: "Knead {the flour}, three quarters of {the semolina}, {the salt} and {the water} for {time}, until very soft and elastic."
+  rest: "Shape into golf-sized balls, coat with some of {the oil}, cover and rest for {time}."
+  fold: "On an oiled surface, press each ball out until you can see through it. Dab with {the butter}, sprinkle with the rest of {the semolina} and fold in thirds both ways to make a square."
+  cook: "Flatten each square to twice its width and cook in a frying pan over a medium heat, turning several times, until golden and flaky."
+  serve: "Hot, with {honey} or {jam}."
+es:
+  title: Msemen
+  aka: [pan marroquí hojaldrado]
+  knead: "Amasa {el flour}, tres cuartos {del semolina}, {el salt} y {el water} {time}, hasta que la masa esté muy blanda y elástica."
+  rest: "Forma bolas como pelotas de golf, úntalas con parte {del oil}, tapa y deja reposar {time}."
+  fold: "Sobre la mesa aceitada, estira cada bola hasta que se transparente. Unta con {el butter}, espolvorea el resto {del semolina} y pliega en tres en ambos sentidos para formar un cuadrado."
+  cook: "Aplana cada cuadrado al doble de su ancho y cocina en una sartén a fuego medio, volteando varias veces, hasta que se dore."
+  serve: "Caliente, con {honey} o {jam}."
+pt:
+  title: Msemen
+  aka: [pão folhado marroquino]
+  knead: "Sove {o flour}, três quartos {do semolina}, {o salt} e {o water} por {time}, até a massa ficar bem macia e elástica."
+  rest: "Forme bolas do tamanho das de golfe, unte com parte {do oil}, cubra e deixe descansar por {time}."
+  fold: "Na bancada untada, abra cada bola até ficar transparente. Pincele {o butter}, polvilhe o restante {do semolina} e dobre em três nos dois sentidos, formando um quadrado."
+  cook: "Achate cada quadrado até dobrar de largura e doure em uma frigideira, em fogo médio, virando várias vezes."
+  serve: "Quente, com {honey} ou {jam}."
+fr:
+  title: Msemen
+  aka: [crêpes feuilletées marocaines, crêpe marocaine]
+  knead: "Pétrissez {le flour}, les trois quarts {du semolina}, {le salt} et {le water} {time}, jusqu'à ce que la pâte soit très souple et élastique."
+  rest: "Formez des boules grosses comme des balles de golf, enduisez-les d'une partie {du oil}, couvrez et laissez reposer {time}."
+  fold: "Sur le plan huilé, étirez chaque boule jusqu'à voir au travers. Badigeonnez avec {le butter}, saupoudrez du reste {du semolina} et pliez en trois dans les deux sens pour former un carré."
+  cook: "Aplatissez chaque carré au double de sa largeur et faites dorer à la poêle à feu moyen, en retournant plusieurs fois."
+  serve: "Bien chauds, avec {du honey} ou {du jam}."
+de:
+  title: Msemen
+  aka: [marokkanische Blätterfladen]
+  knead: "{Den flour}, drei Viertel {vom semolina}, {den salt} und {den water} {time} zu einem sehr weichen, elastischen Teig kneten."
+  rest: "Golfballgroße Kugeln formen, mit etwas {vom oil} einreiben und zugedeckt {time} ruhen lassen."
+  fold: "Jede Kugel auf geölter Fläche hauchdünn ausziehen. Mit {dem butter} betupfen, mit dem Rest {vom semolina} bestreuen und von allen Seiten zu einem Quadrat falten."
+  cook: "Die Quadrate auf doppelte Breite drücken und in der Pfanne bei mittlerer Hitze unter mehrmaligem Wenden goldbraun backen."
+  serve: "Heiß mit {honey} oder {jam}."
+it:
+  title: Msemen
+  aka: [pane sfogliato marocchino]
+  knead: "Impastate {il flour}, tre quarti {del semolina}, {il salt} e {il water} per {time}, finché l'impasto è molto morbido ed elastico."
+  rest: "Formate sfere grandi come palline da golf, ungetele con parte {del oil}, coprite e fate riposare {time}."
+  fold: "Sul piano unto allargate ogni pallina fino a renderla trasparente. Spennellate con {il butter}, spolverate con il resto {del semolina} e piegate in tre nei due sensi, a quadrato."
+  cook: "Appiattite ogni quadrato al doppio della larghezza e doratelo in padella a fuoco medio, girando più volte."
+  serve: "Caldi, con {honey} o {jam}."

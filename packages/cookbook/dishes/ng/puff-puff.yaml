@@ -1,0 +1,51 @@
+home: [NG, GH, CM, CI, CD]
+family: doughnut
+classic: true
+serves: 6
+prep: 3
+aka: [puff-puff, bofrot, mikate]
+items:
+  flour: 350 g, core
+  sugar: 90 g
+  yeast: 7 g, core
+  nutmeg: 0.5 tsp, optional
+  water: 320 ml, lukewarm
+  salt: 0.5 tsp
+  oil: for-frying
+steps: { mix: 4, rise: 60, heat-frying-oil: "6, 170C, of oil", fry: 20 }
+en:
+  title: Puff-puff
+  aka: [Nigerian doughnuts]
+  mix: "Beat {the flour+sugar+yeast+nutmeg+salt} with {the water} to a thick, smooth, stretchy batter."
+  fry: "With a wet spoon, drop in small balls close to the surface. Fry in batches, turning often, until golden brown and cooked in the centre. Drain."
+  tips: "Use enough depth of oil for them to float, or they come out flat."
+es:
+  title: Puff-puff
+  aka: [buñuelos africanos]
+  mix: "Bate {el flour+sugar+yeast+nutmeg+salt} con {el water} hasta obtener una masa espesa, lisa y elástica."
+  fry: "Con una cuchara húmeda, suelta bolitas cerca de la superficie. Fríe por tandas, girándolas, hasta que estén doradas y hechas por dentro. Escurre."
+  tips: "Deben flotar en el aceite; si no, salen planas."
+pt:
+  title: Puff-puff
+  aka: [micates, bolinho frito africano]
+  mix: "Bata {o flour+sugar+yeast+nutmeg+salt} com {o water} até obter uma massa grossa, lisa e elástica."
+  fry: "Com uma colher úmida, solte bolinhas perto da superfície. Frite aos poucos, virando sempre, até dourarem e cozinharem por dentro. Escorra."
+  tips: "Precisam flutuar no óleo, senão ficam achatadas."
+fr:
+  title: Puff-puff
+  aka: [beignets africains, gbofloto]
+  mix: "Battez {le flour+sugar+yeast+nutmeg+salt} avec {le water} en une pâte épaisse, lisse et élastique."
+  fry: "Avec une cuillère humide, déposez de petites boules au ras de l'huile. Faites frire en plusieurs fois en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur. Égouttez."
+  tips: "Elles doivent flotter dans l'huile, sinon elles s'aplatissent."
+de:
+  title: Puff-Puff
+  aka: [afrikanische Teigbällchen]
+  mix: "{Den flour+sugar+yeast+nutmeg+salt} mit {dem water} zu einem dicken, glatten, zähen Teig schlagen."
+  fry: "Mit einem feuchten Löffel kleine Kugeln dicht über dem Öl hineingleiten lassen. Portionsweise unter Wenden goldbraun und gar ausbacken. Abtropfen lassen."
+  tips: "Sie müssen im Öl schwimmen, sonst werden sie flach."
+it:
+  title: Puff-puff
+  aka: [frittelle africane]
+  mix: "Sbattete {il flour+sugar+yeast+nutmeg+salt} con {il water} fino a una pastella densa, liscia ed elastica."
+  fry: "Con un cucchiaio umido fate scivolare delle palline a filo dell'olio. Friggetene poche alla volta, girandole, finché sono dorate e cotte al centro. Scolate."
+  tips: "Devono galleggiare nell'olio, altrimenti restano piatte."

@@ -1,0 +1,64 @@
+home: [TN, DZ, FR]
+family: fried
+classic: true
+serves: 4
+prep: 10
+aka: [brik, brick, brik à l'œuf]
+items:
+  wrapper: filo-pastry or spring-roll-wrapper 4 sheet, core
+  egg: 4, core
+  tuna: 120 g, optional, drained
+  onion: 0.5, minor, chopped-fine
+  parsley: 20 g, minor, chopped
+  caper: 1 tbsp, optional
+  oil: 200 ml, for-frying
+  salt: to-taste
+steps: { mix: 2, heat: 4, fill: 4, fry: 10 }
+en:
+  title: Tunisian brik
+  aka: [egg brik, tuna brik]
+  mix: "Mix {the tuna+onion+parsley+caper} and season with {salt}."
+  heat: "Heat {the oil} in a wide frying pan over a medium-high heat."
+  fill: "Working one at a time, lay {the wrapper} in a soup plate. Make a ring of filling on one half, crack {the egg} into the rings, one each, and fold into a triangle."
+  fry: "Slide straight into the oil, press the edges shut and fry, basting and turning once, until golden and the white is set. Drain."
+  tips: "Use round brik sheets (malsouka) if you can find them, and fill each just before frying."
+es:
+  title: Brik tunecino
+  aka: [brik de huevo, brik de atún]
+  mix: "Mezcla {el tuna+onion+parsley+caper} y sazona con {salt}."
+  heat: "Calienta {el oil} en una sartén ancha a fuego medio-alto."
+  fill: "Trabaja de uno en uno: extiende {el wrapper} en un plato hondo, forma un aro de relleno en una mitad, casca dentro {el egg.sg} y dobla en triángulo."
+  fry: "Desliza enseguida en el aceite, presiona los bordes y fríe por ambos lados hasta que se dore y cuaje la clara. Escurre."
+  tips: "Usa hojas de brik (malsuka) si las encuentras, y rellena cada una justo antes de freír."
+pt:
+  title: Brik tunisiano
+  aka: [brik de ovo, brik de atum]
+  mix: "Misture {o tuna+onion+parsley+caper} e tempere com {salt}."
+  heat: "Aqueça bem {o oil} em uma frigideira larga."
+  fill: "Faça um de cada vez: abra {o wrapper} em um prato fundo, forme um anel de recheio em uma metade, quebre {o egg.sg} no meio e dobre em triângulo."
+  fry: "Deslize logo para o óleo, aperte as bordas e frite dos dois lados até dourar e a clara firmar. Escorra."
+  tips: "Use folhas de brik (malsouka), se encontrar, e recheie só na hora de fritar."
+fr:
+  title: Brick à l'œuf
+  aka: [brick au thon, brick tunisienne, bricks]
+  mix: "Mélangez {le tuna+onion+parsley+caper} et ajoutez {du salt}."
+  heat: "Chauffez {le oil} dans une grande poêle à feu assez vif."
+  fill: "Procédez brick par brick : étalez {le wrapper} dans une assiette creuse, formez un anneau de farce sur une moitié, cassez-y {le egg.sg} et pliez en triangle."
+  fry: "Glissez aussitôt dans l'huile, pressez les bords et faites dorer des deux côtés en arrosant, jusqu'à ce que le blanc soit pris. Égouttez."
+  tips: "Prenez de préférence des feuilles rondes à brick (malsouka), et ne les garnissez que juste avant de les frire."
+de:
+  title: Tunesisches Brik
+  aka: [Brik mit Ei, Brik mit Thunfisch]
+  mix: "{Den tuna+onion+parsley+caper} mischen und mit {salt} würzen."
+  heat: "{Den oil} in einer weiten Pfanne gut erhitzen."
+  fill: "Einzeln arbeiten: {den wrapper} in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, {den egg.sg} hineinschlagen und zum Dreieck falten."
+  fry: "Sofort ins Öl gleiten lassen, die Ränder andrücken und beidseitig goldbraun braten, bis das Weiße fest ist. Abtropfen lassen."
+  tips: "Wenn erhältlich, Brikblätter (Malsouka) nehmen und jedes erst direkt vor dem Braten füllen."
+it:
+  title: Brik tunisino
+  aka: [brik all'uovo, brik al tonno]
+  mix: "Mescolate {il tuna+onion+parsley+caper} e regolate di {salt}."
+  heat: "Scaldate bene {il oil} in una padella larga."
+  fill: "Preparatene uno alla volta: stendete {il wrapper} in un piatto fondo, formate un anello di ripieno su una metà, rompetevi {il egg.sg} e piegate a triangolo."
+  fry: "Fate scivolare subito nell'olio, premete i bordi e dorate sui due lati, finché il bianco è rappreso. Scolate."
+  tips: "Se li trovate usate i fogli di brik (malsouka), e farciteli solo al momento di friggere."

@@ -1,0 +1,54 @@
+home: [TN, DZ, LY, MA, IL, EG, FR]
+family: eggs
+classic: true
+serves: 2
+prep: 6
+aka: [shakshuka, chakchouka, shakshouka, tchoutchouka]
+items:
+  egg: 4, core
+  tomato: canned-tomato or tomato 400 g, core, chopped
+  bell: bell-pepper 1, strips
+  onion: 1, minor, sliced-thin
+  garlic: 2 clove, minor, crushed
+  cumin: 1 tsp, minor
+  harissa: or paprika 2 tsp, minor
+  oil: olive-oil 3 tbsp
+  salt: 0.5 tsp
+steps: { soften: 8, simmer: 10, poach: 5-6 }
+en:
+  title: Shakshuka
+  soften: "Soften {the onion+bell} in {the oil} in a frying pan over a medium heat for {time}, then stir in {the garlic+cumin+harissa}."
+  simmer: "Add {the tomato+salt} and simmer for {time}, until a spoon leaves a trail."
+  poach: "Make hollows and crack in {the egg}. Cover and cook gently for {time}, until the whites are set."
+  serve: "From the pan, with {bread}."
+es:
+  title: Shakshuka
+  soften: "Sofríe {el onion+bell} en {el oil} {time} a fuego medio e incorpora {el garlic+cumin+harissa}."
+  simmer: "Añade {el tomato+salt} y cuece {time}, hasta que la cuchara deje un surco."
+  poach: "Haz unos huecos y casca dentro {el egg}. Tapa y cocina {time} a fuego suave, hasta que cuajen las claras."
+  serve: "En la sartén, con {bread}."
+pt:
+  title: Shakshuka
+  soften: "Refogue {o onion+bell} {no oil} por {time}, em fogo médio, e misture {o garlic+cumin+harissa}."
+  simmer: "Junte {o tomato+salt} e cozinhe por {time}, até a colher deixar um rastro."
+  poach: "Abra cavidades e quebre nelas {o egg}. Tampe e cozinhe em fogo baixo por {time}, até as claras firmarem."
+  serve: "Na própria frigideira, com {bread}."
+fr:
+  title: Chakchouka
+  soften: "Faites fondre {le onion+bell} {time} à feu moyen dans {le oil}, puis ajoutez {le garlic+cumin+harissa}."
+  simmer: "Ajoutez {le tomato+salt} et laissez réduire {time}, jusqu'à ce que la cuillère laisse un sillon."
+  poach: "Creusez des puits et cassez-y {le egg}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les blancs soient pris."
+  serve: "Dans la poêle, avec {du bread}."
+de:
+  title: Shakshuka
+  aka: [Schakschuka]
+  soften: "{Den onion+bell} {im oil} bei mittlerer Hitze {time} dünsten, dann {den garlic+cumin+harissa} einrühren."
+  simmer: "{Den tomato+salt} zugeben und {time} einkochen, bis der Löffel eine Spur hinterlässt."
+  poach: "Mulden formen und {den egg} hineinschlagen. Zugedeckt bei kleiner Hitze {time} garen, bis das Weiße fest ist."
+  serve: "Aus der Pfanne, mit {bread}."
+it:
+  title: Shakshuka
+  soften: "Fate appassire {il onion+bell} {nel oil} per {time} a fuoco medio, poi unite {il garlic+cumin+harissa}."
+  simmer: "Aggiungete {il tomato+salt} e fate restringere {time}, finché il cucchiaio lascia un solco."
+  poach: "Formate degli incavi e rompetevi {il egg}. Coprite e cuocete {time} a fuoco dolce, finché gli albumi sono rappresi."
+  serve: "In padella, con {bread}."

@@ -1,0 +1,65 @@
+home: [ZA, NA]
+family: casserole
+classic: true
+serves: 6
+prep: 10
+aka: [bobotie]
+items:
+  meat: ground-beef or ground-lamb 800 g, core
+  onion: 2, chopped
+  bread: sandwich-bread 2 slice, minor
+  milk: 300 ml
+  egg: 3, core
+  curry: curry-powder 2 tbsp, core
+  chutney: mango-chutney or apricot-jam 3 tbsp
+  raisin: 60 g, optional
+  vinegar: 1 tbsp, minor
+  bay: bay-leaf 4, optional
+  oil: 2 tbsp
+  salt: 1.5 tsp
+steps: { heat-oven: 180C, soften: 3, fry: 15, fill: 3, bake: 35 }
+en:
+  title: Bobotie
+  soften: "Soak {the bread} in {the milk}, then squeeze out, keeping the liquid."
+  fry: "Soften {the onion} in {the oil} and stir in {the curry}. Add {the meat} and fry until no longer pink."
+  fill: "Mix in {the bread+chutney+raisin+vinegar+salt} and press into an ovenproof dish."
+  bake: "Beat {the egg} with the saved liquid and pour over.[ Lay {the bay} on top.] Bake for {time}, until set and golden."
+  serve: "With {rice} cooked with {turmeric}."
+es:
+  title: Bobotie
+  aka: [pastel de carne sudafricano]
+  soften: "Remoja {el bread} en {el milk} y escurre apretando; guarda el líquido."
+  fry: "Sofríe {el onion} en {el oil} e incorpora {el curry}. Añade {el meat} y cocina hasta que pierda el color rosado."
+  fill: "Mezcla con {el bread+chutney+raisin+vinegar+salt} y compacta en una fuente."
+  bake: "Bate {el egg} con el líquido reservado y vierte encima.[ Decora con {el bay}.] Hornea {time}, hasta que cuaje y se dore."
+  serve: "Con {rice} teñido con {turmeric}."
+pt:
+  title: Bobotie
+  aka: [bolo de carne sul-africano]
+  soften: "Molhe {o bread} {no milk} e esprema, guardando o líquido."
+  fry: "Refogue {o onion} {no oil} e misture {o curry}. Junte {o meat} e frite até perder o tom rosado."
+  fill: "Misture {o bread+chutney+raisin+vinegar+salt} e aperte em uma travessa."
+  bake: "Bata {o egg} com o líquido reservado e despeje por cima.[ Decore com {o bay}.] Asse por {time}, até firmar e dourar."
+  serve: "Com {rice} cozido com {turmeric}."
+fr:
+  title: Bobotie
+  soften: "Faites tremper {le bread} dans {le milk}, puis pressez en gardant le liquide."
+  fry: "Faites fondre {le onion} dans {le oil} et ajoutez {le curry}. Ajoutez {le meat} et faites cuire à cœur."
+  fill: "Incorporez {le bread+chutney+raisin+vinegar+salt} et tassez dans un plat à gratin."
+  bake: "Battez {le egg} avec le liquide réservé et versez dessus.[ Décorez avec {le bay}.] Enfournez {time}, jusqu'à ce que le dessus soit pris et doré."
+  serve: "Avec {du rice} {au turmeric}."
+de:
+  title: Bobotie
+  aka: [südafrikanischer Hackauflauf]
+  soften: "{Den bread} {im milk} einweichen und ausdrücken, die Flüssigkeit aufheben."
+  fry: "{Den onion} {im oil} dünsten und {den curry} mitrösten. {Den meat} zugeben und krümelig durchbraten."
+  fill: "{Den bread+chutney+raisin+vinegar+salt} untermischen und in eine Auflaufform drücken."
+  bake: "{Den egg} mit der Flüssigkeit verquirlen und darübergießen.[ {Den bay} auflegen.] {time} backen, bis der Guss fest und goldbraun ist."
+  serve: "Mit {rice}, mit {turmeric} gelb gekocht."
+it:
+  title: Bobotie
+  soften: "Ammollate {il bread} {nel milk} e strizzate, conservando il liquido."
+  fry: "Soffriggete {il onion} {nel oil} e unite {il curry}. Aggiungete {il meat} e rosolate finché perde il colore rosa."
+  fill: "Incorporate {il bread+chutney+raisin+vinegar+salt} e pressate in una pirofila."
+  bake: "Sbattete {il egg} con il liquido tenuto da parte e versate sopra.[ Decorate con {il bay}.] Infornate per {time}, finché è rappreso e dorato."
+  serve: "Con {rice} {al turmeric}."
