@@ -17,38 +17,38 @@ en:
   title: "{endive} and ham gratin"
   aka: [chicory gratin, endives with ham]
   braise: "Brown {the endive} in a third of {the butter}, add a splash of water, cover and braise for {time}, until tender. Drain and press out the liquid."
-  sauce: "Cook {the flour} in the rest of {the butter}, whisk in {the milk} and simmer until thick. Add {the nutmeg+salt} and half of {the cheese}."
+  sauce: "Cook {the flour} in the rest of {the butter}, whisk in {the milk} and simmer until thick. Add {the salt}[, {the nutmeg}] and half of {the cheese}."
   bake: "Roll each head in a slice of {ham}, lay in a dish and cover with the sauce and the remaining cheese. Bake for {time}, until browned."
   tips: "Drain the heads thoroughly, or the sauce turns watery."
 es:
   title: "{endive} gratinadas con jamón"
   braise: "Dora {el endive} con un tercio {del butter}, añade un chorrito de agua, tapa y cocina {time}. Escurre presionando bien."
-  sauce: "Rehoga {el flour} en el resto {del butter}, vierte {el milk} batiendo y cuece hasta que espese. Añade {el nutmeg+salt} y la mitad {del cheese}."
+  sauce: "Rehoga {el flour} en el resto {del butter}, vierte {el milk} batiendo y cuece hasta que espese. Añade {el salt}[, {el nutmeg}] y la mitad {del cheese}."
   bake: "Envuelve cada pieza con {ham}, coloca en una fuente y cubre con la salsa y el resto del queso. Hornea {time}, hasta gratinar."
   tips: "Escurre a conciencia, o la salsa quedará aguada."
 pt:
   title: "{endive} gratinadas com {ham}"
   braise: "Doure {o endive} em um terço {do butter}, junte um pouco de água, tampe e cozinhe por {time}. Escorra, apertando bem."
-  sauce: "Cozinhe {o flour} no restante {do butter}, junte {o milk} batendo e deixe engrossar. Misture {o nutmeg+salt} e metade {do cheese}."
+  sauce: "Cozinhe {o flour} no restante {do butter}, junte {o milk} batendo e deixe engrossar. Misture {o salt}[, {o nutmeg}] e metade {do cheese}."
   bake: "Enrole cada unidade em uma fatia de {ham}, arrume em uma travessa e cubra com o molho e o queijo restante. Asse por {time}, até gratinar."
   tips: "Escorra muito bem, senão o molho fica aguado."
 fr:
   title: Endives au jambon
   aka: [gratin d'endives, gratin de chicons]
   braise: "Faites dorer {le endive} dans un tiers {du butter}, ajoutez un fond d'eau, couvrez et braisez {time}. Égouttez en pressant bien."
-  sauce: "Faites un roux avec {le flour} et le reste {du butter}, versez {le milk} en fouettant et laissez épaissir. Ajoutez {le nutmeg+salt} et la moitié {du cheese}."
+  sauce: "Faites un roux avec {le flour} et le reste {du butter}, versez {le milk} en fouettant et laissez épaissir. Ajoutez {le salt}[, {le nutmeg}] et la moitié {du cheese}."
   bake: "Roulez chaque pièce dans une tranche {de ham}, rangez dans un plat, nappez de sauce et couvrez du reste de fromage. Faites gratiner {time}."
   tips: "Égouttez longuement, sinon la sauce sera noyée."
 de:
   title: Überbackener Chicorée im Schinkenmantel
   aka: [Chicorée mit Schinken]
   braise: "{Den endive} in einem Drittel {vom butter} anbraten und mit einem Schuss Wasser zugedeckt {time} weich schmoren. Gut ausdrücken."
-  sauce: "{Den flour} im Rest {vom butter} anschwitzen, {den milk} einrühren und dick kochen. {Den nutmeg+salt} und die Hälfte {vom cheese} zugeben."
+  sauce: "{Den flour} im Rest {vom butter} anschwitzen, {den milk} einrühren und dick kochen. {Den salt}[, {den nutmeg}] und die Hälfte {vom cheese} zugeben."
   bake: "Jede Staude in eine Scheibe {ham} wickeln, in eine Form legen und mit Sauce und übrigem Käse bedecken. {time} überbacken."
   tips: "Die Stauden gründlich abtropfen lassen, sonst wird die Sauce wässrig."
 it:
   title: Indivia belga gratinata al prosciutto
   braise: "Dorate {il endive} in un terzo {del butter}, unite un goccio d'acqua, coprite e stufate {time}. Scolate premendo bene."
-  sauce: "Tostate {il flour} nel resto {del butter}, versate {il milk} mescolando e fate addensare. Unite {nutmeg+salt} e metà {del cheese}."
+  sauce: "Tostate {il flour} nel resto {del butter}, versate {il milk} mescolando e fate addensare. Unite {salt}[, {nutmeg}] e metà {del cheese}."
   bake: "Avvolgete ogni cespo in una fetta di {ham}, disponete in pirofila e coprite con la salsa e il formaggio rimasto. Gratinate {time}."
   tips: "Scolate i cespi a fondo, o la salsa risulterà acquosa."

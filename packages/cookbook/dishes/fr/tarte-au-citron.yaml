@@ -7,7 +7,8 @@ prep: 10
 aka: [tarte au citron]
 items:
   pastry: sweet-pastry or shortcrust-pastry 250 g, core
-  lemon: 4, core, zested-juiced
+  lemon: lemon-juice 160 ml, core
+  zest: lemon-zest 1 tbsp, minor
   egg: 4, core
   sugar: 160 g
   starch: cornstarch 1 tbsp, minor
@@ -17,41 +18,41 @@ en:
   title: French lemon tart
   aka: [lemon tart]
   blind: "Line a {pan 24} tart tin with {the pastry} and prick. Bake under baking paper and weights for {time}, then uncovered for {time2}, until golden."
-  curd: "Whisk {the egg+sugar+starch} with the juice and zest of {the lemon}. Cook over a medium-low heat, whisking, until thick and just bubbling."
+  curd: "Whisk {the egg+sugar+starch} with {the lemon+zest}. Cook over a medium-low heat, whisking, until thick and just bubbling."
   fill: "Strain, cool a little and whisk in {the butter} until glossy. Pour into the case, level and let cool."
   tips: "A minute with a stick blender makes the filling silkier."
 es:
   title: Tarta de limón francesa
   aka: [tarta de limón]
   blind: "Forra un molde de {pan 24} con {el pastry} y pincha. Hornea {time} con papel y un peso, y {time2} sin ellos, hasta que se dore."
-  curd: "Bate {el egg+sugar+starch} con {el lemon} (ralladura incluida). Cuece a fuego medio-bajo, batiendo, hasta que espese y asome el hervor."
+  curd: "Bate {el egg+sugar+starch} con {el lemon+zest}. Cuece a fuego medio-bajo, batiendo, hasta que espese y asome el hervor."
   fill: "Cuela, deja entibiar e incorpora {el butter} batiendo. Vierte en la base, alisa y deja enfriar."
   tips: "Un minuto de batidora deja el relleno más sedoso."
 pt:
   title: Torta de limão francesa
   aka: [tarte de limão]
   blind: "Forre uma forma de {pan 24} com {o pastry} e fure. Asse por {time} com papel e um peso, e mais {time2} sem eles, até dourar."
-  curd: "Bata {o egg+sugar+starch} com o suco e as raspas {do lemon}. Cozinhe em fogo baixo, batendo, até engrossar e começar a borbulhar."
+  curd: "Bata {o egg+sugar+starch} com {o lemon+zest}. Cozinhe em fogo baixo, batendo, até engrossar e começar a borbulhar."
   fill: "Coe, deixe amornar e incorpore {o butter}, batendo. Despeje na base, alise e deixe esfriar."
   tips: "Um minuto de mixer deixa o recheio mais sedoso."
 pt-PT: { title: Tarte de limão francesa }
 fr:
   title: Tarte au citron
   blind: "Foncez un moule de {pan 24} avec {le pastry} et piquez. Faites cuire {time} sous un papier lesté, puis {time2} à découvert, jusqu'à ce que le fond soit doré."
-  curd: "Fouettez {le egg+sugar+starch} avec le jus et le zeste {du lemon}. Faites épaissir à feu moyen-doux sans cesser de fouetter, jusqu'au premier bouillon."
+  curd: "Fouettez {le egg+sugar+starch} avec {le lemon+zest}. Faites épaissir à feu moyen-doux sans cesser de fouetter, jusqu'au premier bouillon."
   fill: "Filtrez, laissez tiédir et incorporez {le butter} au fouet. Versez sur le fond, lissez et laissez refroidir."
   tips: "Une minute de mixeur plongeant rend la garniture plus soyeuse."
 de:
   title: Tarte au citron
   aka: [Zitronentarte]
   blind: "Eine Tarteform ({pan 24}) mit {dem pastry} auslegen und einstechen. Mit Backpapier und Gewicht {time} blindbacken, dann offen {time2} goldgelb backen."
-  curd: "{Den egg+sugar+starch} mit Saft und Schale {vom lemon} verquirlen. Bei mäßiger Hitze rühren, bis die Creme dick wird und einmal aufwallt."
+  curd: "{Den egg+sugar+starch} mit {dem lemon+zest} verquirlen. Bei mäßiger Hitze rühren, bis die Creme dick wird und einmal aufwallt."
   fill: "Durch ein Sieb streichen, etwas abkühlen lassen und {den butter} einrühren. Auf dem Boden glatt streichen und auskühlen lassen."
   tips: "Kurz mit dem Stabmixer bearbeitet wird die Creme seidiger."
 it:
   title: Crostata al limone francese
   aka: [crostata al limone]
   blind: "Foderate uno stampo da {pan 24} con {il pastry} e bucherellate. Cuocete {time} con carta e pesi, poi {time2} senza, fino a doratura."
-  curd: "Sbattete {il egg+sugar+starch} con succo e scorza {del lemon}. Fate addensare a fuoco medio-basso, mescolando, fino al primo bollore."
+  curd: "Sbattete {il egg+sugar+starch} con {il lemon+zest}. Fate addensare a fuoco medio-basso, mescolando, fino al primo bollore."
   fill: "Filtrate, fate intiepidire e incorporate {il butter} con la frusta. Versate nel guscio, livellate e fate raffreddare."
   tips: "Un minuto di frullatore a immersione rende la crema più setosa."

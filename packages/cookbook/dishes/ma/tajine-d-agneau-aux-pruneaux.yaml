@@ -25,7 +25,7 @@ en:
   finish: "Boil the sauce around the meat until thick, then spoon the fruit on top.[ Scatter with {the almond}.]"
   tips: "Glazing the fruit separately keeps it whole and stops the sauce becoming too sweet."
 es:
-  title: "Tajín de cordero con {prune}"
+  title: "Tajine de cordero con {prune}"
   aka: [tajín de cordero, tajine de cordero]
   brown: "Dora {el lamb} con {el oil} en una olla, a fuego medio. Incorpora {el onion+ginger+turmeric+salt}."
   braise: "Añade {el water}, tapa y cuece {time} a fuego suave, hasta que la carne esté muy tierna."

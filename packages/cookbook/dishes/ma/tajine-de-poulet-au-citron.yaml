@@ -27,10 +27,10 @@ en:
   finish: "Add {the lemon+olive} and simmer uncovered for {time}, until the sauce is thick and the oil separates."
   serve: "Straight from the pot, with {bread} for the sauce."
 es:
-  title: "Tajín de pollo con {lemon.sg} y {olive}"
+  title: "Tajine de pollo con {lemon.sg} y {olive}"
   aka: [tajín de pollo, tajine de pollo, pollo marroquí]
   rub: "Frota {el chicken} con {el garlic+ginger+turmeric+saffron+cilantro+salt} y deja reposar {time}."
-  brown: "Calienta {el oil} en un tajín o una olla, añade {el onion} y la carne y rehoga {time} a fuego medio."
+  brown: "Calienta {el oil} en un tajine o una olla, añade {el onion} y la carne y rehoga {time} a fuego medio."
   braise: "Vierte {el water}, tapa y cuece {time} a fuego suave, hasta que la carne esté tierna."
   finish: "Añade {el lemon+olive} y cuece {time} sin tapa, hasta que la salsa espese y suelte el aceite."
   serve: "En el mismo recipiente, con {bread} para la salsa."
