@@ -1,6 +1,5 @@
 home: [ET, ER]
 family: dal
-classic: true
 serves: 4
 prep: 10
 aka: [misir wot, misir wat, mesir wat]

@@ -1,6 +1,5 @@
 home: [FR]
 family: beans
-classic: true
 serves: 6
 difficulty: medium
 prep: 15

@@ -1,6 +1,5 @@
 home: [FR, BE]
 family: pudding
-classic: true
 serves: 6
 prep: 10
 aka: [clafoutis]

@@ -1,6 +1,5 @@
 home: [FR, BE]
 family: braise
-classic: true
 serves: 4
 prep: 15
 aka: [coq au vin]

@@ -1,6 +1,5 @@
 home: [FR, ES, BR, IT, BE, GB, US, DE, PT]
 family: cake
-classic: true
 serves: 4
 prep: 3
 aka: [coulant au chocolat, fondant au chocolat]

@@ -1,6 +1,5 @@
 home: [FR, BE]
 family: pastry
-classic: true
 serves: 8
 least: 8
 prep: 5

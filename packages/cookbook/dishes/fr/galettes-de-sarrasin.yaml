@@ -1,6 +1,5 @@
 home: [FR]
 family: pancake
-classic: true
 serves: 4
 difficulty: medium
 prep: 2

@@ -1,6 +1,5 @@
 home: [FR, BE]
 family: cake
-classic: true
 serves: 8
 prep: 5
 aka: [madeleines, madeleine]

@@ -1,6 +1,5 @@
 home: [FR, BE, GB]
 family: seafood
-classic: true
 serves: 2
 prep: 15
 aka: [moules marinières, moules marinière, moules-frites]

@@ -1,6 +1,5 @@
 home: [FR, BE, CA, US, GB]
 family: toast
-classic: true
 serves: 4
 prep: 2
 aka: [pain perdu]

@@ -1,6 +1,5 @@
 home: [FR, BE]
 family: roast
-classic: true
 serves: 4
 least: 4
 prep: 10

@@ -1,6 +1,5 @@
 home: [FR, MC, IT, GB]
 family: salad
-classic: true
 serves: 4
 prep: 12
 aka: [salade niçoise, niçoise]

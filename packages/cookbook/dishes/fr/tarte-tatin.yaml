@@ -1,6 +1,5 @@
 home: [FR, BE, GB]
 family: tart
-classic: true
 serves: 6
 difficulty: medium
 prep: 15

@@ -1,6 +1,5 @@
 home: [FR, BE, CH]
 family: gratin
-classic: true
 serves: 4
 prep: 15
 aka: [tartiflette]

@@ -1,6 +1,5 @@
 home: [FR, BE]
 family: stuffed
-classic: true
 serves: 4
 prep: 10
 aka: [tomates farcies]

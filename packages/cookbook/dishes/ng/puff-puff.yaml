@@ -1,6 +1,5 @@
 home: [NG, GH, CM, CI, CD]
 family: doughnut
-classic: true
 serves: 6
 prep: 3
 aka: [puff-puff, bofrot, mikate]

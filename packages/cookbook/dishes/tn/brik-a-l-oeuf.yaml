@@ -1,6 +1,5 @@
 home: [TN, DZ, FR]
 family: fried
-classic: true
 serves: 4
 prep: 10
 aka: [brik, brick, brik à l'œuf]
