@@ -1,0 +1,58 @@
+home: [IN, PK, BD]
+family: curry
+serves: 4
+prep: 8
+aka: [baingan bharta, baingan ka bharta]
+items:
+  eggplant: 800 g, core, whole
+  onion: 2, chopped-fine
+  tomato: 3, core, chopped
+  garlic: 4 clove, minor, chopped-fine
+  hot: chilli 1, optional, chopped-fine
+  cumin: cumin-seed 1 tsp, minor
+  masala: garam-masala 1 tsp, optional
+  oil: 3 tbsp
+  salt: 1 tsp
+steps: { char: 20 + 8, fry: 6 + 6, finish: 8 }
+en:
+  title: Baingan bharta
+  aka: [aubergine curry, eggplant curry]
+  char: "Prick {the eggplant} and char over a flame or under a hot grill for {time}, turning, until black and collapsed. Cool a little, peel and chop the flesh."
+  fry: "Fry {the cumin+onion+garlic+hot} in {the oil} for {time}. Add {the tomato+salt} and cook for {time2}, until pulpy."
+  finish: "Add the flesh[ and {the masala}] and fry for {time}, mashing as you stir."
+  tips: "The blacker the skin, the smokier the dish."
+es:
+  title: Baingan bharta
+  aka: [curry de berenjena]
+  char: "Pincha {el eggplant} y asa {time} sobre la llama o bajo el grill, girando, hasta que la piel esté negra. Deja templar, pela y pica la pulpa."
+  fry: "Sofríe {el cumin+onion+garlic+hot} en {el oil} {time}. Añade {el tomato+salt} y cocina {time2}."
+  finish: "Agrega la pulpa[ y {el masala}] y cocina {time}, aplastando al remover."
+  tips: "Cuanto más negra la piel, más sabor ahumado."
+pt:
+  title: Baingan bharta
+  aka: [curry de berinjela]
+  char: "Fure {o eggplant} e toste na chama ou no grill por {time}, virando, até a casca ficar preta. Deixe amornar, descasque e pique a polpa."
+  fry: "Refogue {o cumin+onion+garlic+hot} {no oil} por {time}. Junte {o tomato+salt} e cozinhe por {time2}."
+  finish: "Acrescente a polpa[ e {o masala}] e refogue por {time}, amassando enquanto mexe."
+  tips: "Quanto mais preta a casca, mais gosto de brasa."
+fr:
+  title: Baingan bharta
+  aka: [curry d'aubergines]
+  char: "Piquez {le eggplant} et faites griller {time} sur la flamme ou sous le gril, en tournant, jusqu'à ce que la peau soit noire. Laissez tiédir, pelez et hachez la chair."
+  fry: "Faites revenir {le cumin+onion+garlic+hot} {time} dans {le oil}. Ajoutez {le tomato+salt} et laissez compoter {time2}."
+  finish: "Ajoutez la chair[ et {le masala}] et faites cuire {time} en écrasant."
+  tips: "Plus la peau noircit, plus le plat est fumé."
+de:
+  title: Baingan Bharta
+  aka: [Auberginencurry]
+  char: "{Den eggplant} einstechen und über der Flamme oder unter dem Grill {time} rundum schwarz rösten. Etwas abkühlen lassen, häuten und das Innere hacken."
+  fry: "{Den cumin+onion+garlic+hot} {time} {im oil} braten. {Den tomato+salt} zugeben und {time2} einkochen."
+  finish: "Das Mus[ und {den masala}] zugeben und {time} unter Rühren und Zerdrücken braten."
+  tips: "Je schwärzer die Haut, desto rauchiger der Geschmack."
+it:
+  title: Baingan bharta
+  aka: [curry di melanzane]
+  char: "Bucherellate {il eggplant} e arrostite sulla fiamma o sotto il grill per {time}, girando, finché la buccia è nera. Fate intiepidire, spellate e tritate la polpa."
+  fry: "Soffriggete {il cumin+onion+garlic+hot} {nel oil} per {time}. Unite {il tomato+salt} e cuocete {time2}."
+  finish: "Aggiungete la polpa[ e {il masala}] e cuocete {time}, schiacciando."
+  tips: "Più la buccia è nera, più il sapore è affumicato."

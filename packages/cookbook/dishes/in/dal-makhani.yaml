@@ -1,0 +1,53 @@
+home: [IN, PK, GB]
+family: dal
+serves: 4
+prep: 10
+aka: [dal makhani, daal makhani, black dal]
+items:
+  dal: urad-dal or lentil 200 g, core, whole
+  beans: kidney-bean 150 g, optional, drained
+  water: 1 l
+  butter: 60 g
+  garlic: 5 clove, minor, grated
+  ginger: 20 g, minor, grated
+  tomato: passata 250 g, core
+  masala: garam-masala 1.5 tsp, minor
+  cream: 100 ml
+  salt: 1 tsp
+steps: { soak: "8h, of dal", boil: 10 + 60, base: "2 + 8, during", simmer: 45 }
+en:
+  title: Dal makhani
+  boil: "Boil {the dal} hard in {the water} for {time}, then simmer, covered, for {time2}, until very soft."
+  base: "Fry {the garlic+ginger} in {the butter} for {time}. Add {the tomato+masala+salt} and reduce for {time2}."
+  simmer: "Stir this into the pot[ with {the beans}]. Simmer very gently for {time}, stirring and mashing often and adding hot water as needed. Stir in {the cream}."
+  tips: "The creaminess comes from the long simmer; it is better still the next day."
+es:
+  title: Dal makhani
+  boil: "Hierve {el dal} en {el water} {time} a fuego fuerte, tapa y cuece {time2} a fuego suave, hasta que se aplaste con los dedos."
+  base: "Sofríe {el garlic+ginger} en {el butter} {time}. Añade {el tomato+masala+salt} y reduce {time2}."
+  simmer: "Pásalo a la olla[ con {el beans}]. Cuece {time} a fuego mínimo, removiendo y aplastando a menudo, con más agua caliente si hace falta. Incorpora {el cream}."
+  tips: "La cremosidad viene de la cocción lenta; al día siguiente está aún mejor."
+pt:
+  title: Dal makhani
+  boil: "Ferva {o dal} {no water} em fogo alto por {time} e cozinhe com tampa, em fogo baixo, por {time2}, até amaciar bem."
+  base: "Refogue {o garlic+ginger} {no butter} por {time}. Junte {o tomato+masala+salt} e reduza por {time2}."
+  simmer: "Passe para a panela[ com {o beans}]. Cozinhe em fogo baixo por {time}, mexendo e amassando sempre, com mais água quente se precisar. Incorpore {o cream}."
+  tips: "A cremosidade vem das horas de panela; no dia seguinte fica ainda melhor."
+fr:
+  title: Dal makhani
+  boil: "Faites bouillir {le dal} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à couvert, jusqu'à ce que tout soit fondant."
+  base: "Faites revenir {le garlic+ginger} {time} dans {le butter}. Ajoutez {le tomato+masala+salt} et laissez réduire {time2}."
+  simmer: "Versez dans la casserole[ avec {le beans}]. Laissez frémir {time} en remuant et en écrasant souvent, avec un peu d'eau chaude au besoin. Incorporez {le cream}."
+  tips: "Son onctuosité vient de la cuisson lente ; il est encore meilleur le lendemain."
+de:
+  title: Dal Makhani
+  boil: "{Den dal} {im water} {time} sprudelnd kochen, dann zugedeckt {time2} sehr weich köcheln."
+  base: "{Den garlic+ginger} {time} {im butter} anbraten. {Den tomato+masala+salt} zugeben und {time2} einkochen."
+  simmer: "Die Mischung[ mit {dem beans}] in den Topf geben. {time} ganz sanft köcheln, oft rühren und zerdrücken, bei Bedarf heißes Wasser nachgießen. {Den cream} einrühren."
+  tips: "Cremig wird es durch das lange Köcheln, am nächsten Tag schmeckt es noch besser."
+it:
+  title: Dal makhani
+  boil: "Fate bollire {il dal} {nel water} a fuoco vivo per {time}, poi coprite e fate sobbollire {time2}, finché tutto è tenerissimo."
+  base: "Soffriggete {il garlic+ginger} {nel butter} per {time}. Unite {il tomato+masala+salt} e fate restringere {time2}."
+  simmer: "Versate nella pentola[ con {il beans}]. Cuocete {time} al minimo, mescolando e schiacciando spesso, con altra acqua calda se serve. Incorporate {il cream}."
+  tips: "La cremosità viene dalla cottura lenta; il giorno dopo è ancora più buono."

@@ -1,0 +1,67 @@
+home: [IN, PK, NP, BD, GB]
+family: dal
+classic: true
+serves: 4
+prep: 3
+aka: [dal tadka, tarka dal, dal, dhal, daal, dahl, masoor dal, dal fry]
+items:
+  lentil: red-lentil 250 g, core, rinsed
+  water: 900 ml
+  turmeric: 1 tsp, minor
+  ghee: or oil 3 tbsp
+  cumin: cumin-seed or cumin 2 tsp, minor
+  onion: 1, chopped-fine
+  garlic: 4 clove, minor, sliced-thin
+  hot: chilli-flakes 0.5 tsp, optional
+  tomato: 2, chopped
+  cilantro: 1 handful, optional, chopped
+  salt: 1 tsp
+steps: { simmer: 22, tadka: "7 + 4, during", finish: 2 }
+en:
+  title: Dal tadka
+  aka: [red lentil dal, lentil dal, lentil curry]
+  simmer: "Bring {the lentil+turmeric} to the boil in {the water}. Skim, then simmer, half covered, for {time}, until collapsed. Whisk in {the salt}."
+  tadka: "Meanwhile, let {the cumin+hot} sizzle in {the ghee}. Add {the onion+garlic} and fry for {time}, until golden, then {the tomato} for {time2}."
+  finish: "Tip the sizzling mixture into the dal and cover for {time}.[ Finish with {the cilantro}.]"
+  tips: "It thickens as it stands: loosen it with hot water."
+  serve: "With {basmati-rice} or {chapati}."
+es:
+  title: Dal tadka de lentejas rojas
+  aka: [dal de lentejas, curry de lentejas]
+  simmer: "Lleva a ebullición {el lentil+turmeric} con {el water}. Espuma y cuece {time} a medio tapar, hasta que se deshaga todo. Añade {el salt} y bate."
+  tadka: "Mientras, deja chisporrotear {el cumin+hot} en {el ghee}. Dora {el onion+garlic} {time}, añade {el tomato} y cocina {time2}."
+  finish: "Vierte el sofrito bien caliente sobre el dal y tapa {time}.[ Termina con {el cilantro}.]"
+  tips: "Espesa al reposar: aligéralo con agua caliente."
+  serve: "Con {basmati-rice} o {chapati}."
+pt:
+  title: Dal tadka de lentilha vermelha
+  aka: [dal de lentilha, curry de lentilha]
+  simmer: "Ferva {o lentil+turmeric} com {o water}. Retire a espuma e cozinhe em fogo baixo por {time}, até desmanchar. Junte {o salt} e bata."
+  tadka: "Enquanto isso, deixe chiar {o cumin+hot} {no ghee}. Doure {o onion+garlic} por {time}, junte {o tomato} e cozinhe por {time2}."
+  finish: "Despeje o refogado bem quente no dal e abafe por {time}.[ Finalize com {o cilantro}.]"
+  tips: "Ele engrossa ao descansar: dilua com água quente."
+  serve: "Com {basmati-rice} ou {chapati}."
+fr:
+  title: "Dal tadka de {lentil.pl}"
+  aka: [dahl de lentilles corail, dahl de lentilles, curry de lentilles]
+  simmer: "Portez à ébullition {le lentil+turmeric} avec {le water}. Écumez et laissez fondre {time} à demi couvert. Ajoutez {le salt} et fouettez."
+  tadka: "Pendant ce temps, faites grésiller {le cumin+hot} dans {le ghee}. Faites-y dorer {le onion+garlic} {time}, puis fondre {le tomato} {time2}."
+  finish: "Versez ce mélange brûlant sur le dal et couvrez {time}.[ Parsemez {de cilantro}.]"
+  tips: "Il épaissit en reposant : détendez-le à l'eau chaude."
+  serve: "Avec {du basmati-rice} ou {du chapati}."
+de:
+  title: Dal Tadka aus roten Linsen
+  aka: [Linsen-Dal, Rote-Linsen-Dal, Linsencurry]
+  simmer: "{Den lentil+turmeric} mit {dem water} aufkochen, abschäumen und halb zugedeckt {time} köcheln lassen, bis alles zerfällt. {Den salt} kräftig einrühren."
+  tadka: "Inzwischen {den cumin+hot} {im ghee} anrösten. {Den onion+garlic} darin {time} goldbraun braten, dann {den tomato} {time2} mitschmoren."
+  finish: "Die heiße Mischung ins Dal geben und zugedeckt {time} ziehen lassen.[ Mit {dem cilantro} bestreuen.]"
+  tips: "Es dickt nach: einfach mit heißem Wasser verdünnen."
+  serve: "Mit {basmati-rice} oder {chapati}."
+it:
+  title: Dal tadka di lenticchie rosse
+  aka: [dahl di lenticchie, curry di lenticchie]
+  simmer: "Portate a bollore {il lentil+turmeric} con {il water}. Schiumate e cuocete {time} a fuoco basso, finché tutto si disfa. Unite {il salt} e sbattete."
+  tadka: "Intanto fate sfrigolare {il cumin+hot} {nel ghee}. Dorate {il onion+garlic} per {time}, unite {il tomato} e cuocete {time2}."
+  finish: "Versate il soffritto bollente sul dal e coprite per {time}.[ Completate con {il cilantro}.]"
+  tips: "Riposando si addensa: allungatelo con acqua calda."
+  serve: "Con {basmati-rice} o {chapati}."

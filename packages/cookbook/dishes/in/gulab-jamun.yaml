@@ -1,0 +1,61 @@
+home: [IN, PK, BD, NP]
+family: sweets
+classic: true
+serves: 6
+difficulty: medium
+prep: 3
+aka: [gulab jamun]
+items:
+  powder: milk-powder 120 g, core, keep
+  flour: 35 g
+  raising: baking-powder 0.5 tsp, minor
+  ghee: or butter 1 tbsp, minor
+  milk: 70 ml, minor
+  sugar: 300 g, core
+  water: 350 ml
+  cardamom: cardamom-pod 4, minor, crushed
+  rose: rose-water 1 tsp, optional
+  oil: for-frying
+steps: { syrup: 6, shape: 10, heat-frying-oil: "5, 145C, of oil", fry: 7, steep: 2h }
+en:
+  title: Gulab jamun
+  syrup: "Boil {the sugar+cardamom} in {the water} for {time}, until slightly sticky.[ Add {the rose}.] Keep warm."
+  shape: "Rub {the ghee} into {the powder+flour+raising} and bind with just enough of {the milk} for a soft dough. Roll into {25 mm} balls with no cracks."
+  fry: "Fry for {time}, keeping them turning, until evenly deep brown."
+  steep: "Drop into the warm syrup and leave for {time} to swell."
+  tips: "If they brown quickly, the heat is too high and the centres will be raw."
+es:
+  title: Gulab jamun
+  syrup: "Hierve {el sugar+cardamom} en {el water} {time}, hasta tener un almíbar ligero.[ Añade {el rose}.] Mantenlo caliente."
+  shape: "Frota {el ghee} con {el powder+flour+raising} y añade {el milk} poco a poco, hasta tener una masa blanda. Forma bolas de {25 mm} sin grietas."
+  fry: "Fríelas {time} sin dejar de girarlas, hasta que estén bien doradas."
+  steep: "Pásalas al almíbar tibio y déjalas {time} para que se hinchen."
+  tips: "Si se doran enseguida, el fuego está muy alto y quedarán crudas."
+pt:
+  title: Gulab jamun
+  syrup: "Ferva {o sugar+cardamom} {no water} por {time}, até obter uma calda rala.[ Junte {o rose}.] Mantenha morna."
+  shape: "Esfregue {o ghee} com {o powder+flour+raising} e junte {o milk} aos poucos, até a massa ficar macia. Faça bolinhas de {25 mm} bem lisas."
+  fry: "Frite por {time}, virando sempre, até dourarem bem por igual."
+  steep: "Passe para a calda morna e deixe por {time}, para incharem."
+  tips: "Se dourarem depressa, o calor está forte demais e ficarão cruas."
+fr:
+  title: Gulab jamun
+  syrup: "Faites bouillir {le sugar+cardamom} {time} dans {le water}.[ Ajoutez {le rose}.] Gardez ce sirop au chaud."
+  shape: "Sablez {le powder+flour+raising} avec {le ghee} et liez peu à peu avec {le milk} en pâte souple. Roulez des boules de {25 mm} sans fissure."
+  fry: "Faites-les frire {time} en les tournant sans cesse, jusqu'à ce qu'elles soient bien brunes."
+  steep: "Plongez-les dans le sirop tiède et laissez gonfler {time}."
+  tips: "Si elles brunissent vite, le feu est trop fort et le cœur restera cru."
+de:
+  title: Gulab Jamun
+  syrup: "{Den sugar+cardamom} {time} {im water} zu einem leichten Sirup kochen.[ {Den rose} zugeben.] Warm halten."
+  shape: "{Den powder+flour+raising} mit {dem ghee} verreiben und nach und nach mit {dem milk} zu einem weichen Teig binden. Rissfreie Kugeln von {25 mm} rollen."
+  fry: "Unter ständigem Wenden {time} tiefbraun frittieren."
+  steep: "In den warmen Sirup legen und {time} quellen lassen."
+  tips: "Bräunen sie schnell, ist die Hitze zu hoch und der Kern bleibt roh."
+it:
+  title: Gulab jamun
+  syrup: "Fate bollire {il sugar+cardamom} {nel water} per {time}.[ Unite {il rose}.] Tenete in caldo lo sciroppo."
+  shape: "Sfregate {il ghee} con {il powder+flour+raising} e unite {il milk} poco alla volta, fino a un impasto morbido. Formate palline di {25 mm} senza crepe."
+  fry: "Friggetele {time} girandole di continuo, finché sono ben brunite."
+  steep: "Immergetele nello sciroppo tiepido e lasciatele gonfiare {time}."
+  tips: "Se scuriscono subito, il fuoco è troppo alto e resteranno crude."

@@ -1,0 +1,45 @@
+home: [IN, PK, BD, NP]
+family: pudding
+classic: true
+serves: 4
+prep: 3
+aka: [kheer, chawal ki kheer, payasam, payesh]
+items:
+  rice: basmati-rice or rice 60 g, core, rinsed
+  milk: 1 l, core
+  sugar: 80 g
+  cardamom: 0.5 tsp, minor
+  saffron: 1 pinch, optional
+  nuts: pistachio or almond 30 g, optional, chopped
+steps: { simmer: 35-40, sweeten: 5 }
+en:
+  title: Kheer
+  aka: [Indian rice pudding]
+  simmer: "Bring {the milk} to the boil in a heavy pan and add {the rice}. Simmer gently for {time}, scraping the base and sides often, until the grains are very soft."
+  sweeten: "Add {the sugar+cardamom+saffron} and cook for {time}. Serve warm or chilled[, topped with {the nuts}]."
+  tips: "Stop while it still pours: it thickens as it cools."
+es:
+  title: Kheer (arroz con leche indio)
+  simmer: "Lleva {el milk} a ebullición en una olla gruesa y añade {el rice}. Cuece {time} a fuego suave, raspando a menudo fondo y paredes, hasta que el grano esté muy tierno."
+  sweeten: "Agrega {el sugar+cardamom+saffron} y cuece {time}. Sirve tibio o frío[, con {el nuts} por encima]."
+  tips: "Retíralo aún fluido: espesa al enfriarse."
+pt:
+  title: Kheer (arroz-doce indiano)
+  simmer: "Ferva {o milk} em uma panela grossa e junte {o rice}. Cozinhe em fogo baixo por {time}, raspando sempre o fundo e as laterais, até o grão ficar bem macio."
+  sweeten: "Acrescente {o sugar+cardamom+saffron} e cozinhe por {time}. Sirva morno ou frio[, com {o nuts} por cima]."
+  tips: "Desligue ainda ralo: ele engrossa depois."
+fr:
+  title: Kheer (riz au lait indien)
+  simmer: "Portez {le milk} à ébullition et ajoutez {le rice}. Laissez frémir {time} en raclant souvent le fond et les parois, jusqu'à ce que les grains soient fondants."
+  sweeten: "Ajoutez {le sugar+cardamom+saffron} et poursuivez {time}. Servez tiède ou froid[, parsemé {de nuts}]."
+  tips: "Arrêtez quand il est encore coulant : il épaissit en refroidissant."
+de:
+  title: Kheer (indischer Milchreis)
+  simmer: "{Den milk} aufkochen und {den rice} zugeben. {time} sanft köcheln lassen und oft Boden und Rand abschaben, bis die Körner sehr weich sind."
+  sweeten: "{Den sugar+cardamom+saffron} {time} mitkochen. Warm oder kalt[ mit {dem nuts}] servieren."
+  tips: "Noch flüssig vom Herd nehmen, beim Abkühlen dickt es nach."
+it:
+  title: Kheer (budino di riso indiano)
+  simmer: "Portate a bollore {il milk} e unite {il rice}. Fate sobbollire {time}, raschiando spesso fondo e pareti, finché i chicchi sono tenerissimi."
+  sweeten: "Aggiungete {il sugar+cardamom+saffron} e cuocete {time}. Servite tiepido o freddo[, con {il nuts}]."
+  tips: "Spegnete quando è ancora fluido: raffreddandosi si addensa."

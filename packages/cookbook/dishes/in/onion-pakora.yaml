@@ -1,0 +1,54 @@
+home: [IN, PK, GB, BD]
+family: fritter
+classic: true
+serves: 4
+prep: 5
+aka: [pakora, pakoras, pakoda, onion bhaji, onion bhajis, kanda bhaji]
+items:
+  onion: 3, core, sliced-thin
+  flour: chickpea-flour 150 g, core
+  cumin: cumin-seed 1 tsp, minor
+  turmeric: 0.5 tsp, optional
+  hot: chilli 1, optional, chopped-fine
+  cilantro: 1 handful, optional, chopped
+  water: 70 ml
+  oil: for-frying
+  salt: 1 tsp
+steps: { draw: 10, heat-frying-oil: "5, 175C, during, of oil", batter: 3, fry: 12 }
+en:
+  title: Onion pakoras (bhajis)
+  draw: "Scrunch {the onion} with {the salt} and leave for {time} to draw out the juice."
+  batter: "Mix in {the flour+cumin+turmeric+hot+cilantro} and just enough of {the water} to make a thick coating."
+  fry: "Drop in loose spoonfuls and fry in batches, turning once, until deep golden, about {time} in all. Drain on a rack."
+  tips: "Keep them ragged: tight balls stay doughy inside."
+es:
+  title: Pakoras de cebolla
+  draw: "Estruja {el onion} con {el salt} y deja {time} para que salga el líquido."
+  batter: "Añade {el flour+cumin+turmeric+hot+cilantro} y, poco a poco, {el water}, hasta tener una masa espesa."
+  fry: "Fríe cucharadas sueltas por tandas, girándolas una vez, hasta que estén bien doradas, {time} en total. Escurre en una rejilla."
+  tips: "No las aprietes o quedarán crudas por dentro."
+pt:
+  title: Pakoras de cebola
+  draw: "Aperte {o onion} com {o salt} e espere {time}, para soltar líquido."
+  batter: "Junte {o flour+cumin+turmeric+hot+cilantro} e, aos poucos, {o water}, até obter uma massa grossa."
+  fry: "Frite colheradas soltas, poucas de cada vez, até dourar bem, {time} ao todo. Escorra em uma grade."
+  tips: "Não as aperte, ou ficam cruas por dentro."
+fr:
+  title: Pakoras aux oignons
+  aka: [beignets d'oignon indiens]
+  draw: "Malaxez {le onion} avec {le salt} et laissez dégorger {time}."
+  batter: "Ajoutez {le flour+cumin+turmeric+hot+cilantro}, puis {le water} peu à peu, pour obtenir un enrobage épais."
+  fry: "Faites frire des cuillerées peu tassées par fournées, jusqu'à ce qu'elles soient bien dorées, {time} en tout. Égouttez sur une grille."
+  tips: "Trop serrés, ils restent pâteux à l'intérieur."
+de:
+  title: Zwiebel-Pakoras
+  draw: "{Den onion} mit {dem salt} durchkneten und {time} Saft ziehen lassen."
+  batter: "{Den flour+cumin+turmeric+hot+cilantro} untermischen und nur so viel {water} zugeben, dass ein dicker Teig haftet."
+  fry: "Lockere Häufchen portionsweise goldbraun frittieren, insgesamt {time}. Auf einem Gitter abtropfen lassen."
+  tips: "Nicht zusammendrücken, sonst bleiben sie innen teigig."
+it:
+  title: Pakora di cipolle
+  draw: "Strizzate {il onion} con {il salt} e lasciate spurgare {time}."
+  batter: "Unite {il flour+cumin+turmeric+hot+cilantro} e, poco alla volta, {il water}, fino a una pastella densa."
+  fry: "Friggete a cucchiaiate, poche per volta, finché sono ben dorate, {time} in tutto. Scolate su una griglia."
+  tips: "Non compattatele, o restano crude dentro."

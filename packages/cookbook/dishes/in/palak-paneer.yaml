@@ -1,0 +1,64 @@
+home: [IN, PK, GB]
+family: curry
+classic: true
+serves: 4
+prep: 7
+aka: [palak paneer, saag paneer]
+items:
+  spinach: 500 g, core, washed
+  main: paneer 300 g, core, cubed
+  onion: 1, chopped-fine
+  garlic: 4 clove, minor, chopped-fine
+  ginger: 15 g, optional, grated
+  hot: chilli 1, optional
+  cumin: cumin-seed 1 tsp, minor
+  masala: garam-masala 1 tsp, minor
+  cream: 3 tbsp, optional
+  ghee: or oil 2 tbsp
+  salt: 1 tsp
+steps: { blanch: 2 + 5, fry: 7 + 1, simmer: 5 }
+en:
+  title: Palak paneer
+  blanch: "Drop {the spinach} into boiling water for {time} and cool in cold water. Blend[ with {the hot}] to a purée, adding a splash of water."
+  fry: "Let {the cumin} sizzle in {the ghee}, add {the onion} and fry for {time}, until golden. Stir in {the garlic+ginger} for {time2}."
+  simmer: "Add the purée and {the main+masala+salt}, and simmer gently for {time}.[ Swirl in {the cream}.]"
+  tips: "Leave the pan uncovered and the sauce stays bright green."
+es:
+  title: Palak paneer
+  blanch: "Escalda {el spinach} {time} y enfría en agua fría. Tritura[ con {el hot}] hasta obtener un puré, añadiendo un chorrito de agua."
+  fry: "Deja chisporrotear {el cumin} en {el ghee} y dora {el onion} {time}. Añade {el garlic+ginger} y remueve {time2}."
+  simmer: "Agrega el puré, {el main+masala+salt}, y cuece {time} a fuego suave.[ Termina con {el cream}.]"
+  tips: "Cocina sin tapar y la salsa seguirá bien verde."
+pt:
+  title: Palak paneer
+  blanch: "Escalde {o spinach} por {time} e passe por água fria. Triture[ com {o hot}] até virar um purê, juntando um pouco de água."
+  fry: "Deixe chiar {o cumin} {no ghee} e doure {o onion} por {time}. Junte {o garlic+ginger} e mexa por {time2}."
+  simmer: "Acrescente o purê, {o main+masala+salt}, e cozinhe em fogo baixo por {time}.[ Finalize com {o cream}.]"
+  tips: "Cozinhe sem tampa para o molho continuar bem verde."
+fr:
+  title: Palak paneer
+  blanch: "Blanchissez {le spinach} {time} et rafraîchissez à l'eau froide. Mixez[ avec {le hot}] en purée, en ajoutant un peu d'eau."
+  fry: "Faites grésiller {le cumin} dans {le ghee} et faites-y dorer {le onion} {time}. Ajoutez {le garlic+ginger} et remuez {time2}."
+  simmer: "Ajoutez la purée, {le main+masala+salt}, et laissez frémir {time}.[ Terminez par {le cream}.]"
+  tips: "Ne couvrez pas : la sauce restera bien verte."
+de:
+  title: Palak Paneer
+  blanch: "{Den spinach} {time} blanchieren und kalt abschrecken. Mit[ {dem hot} und] einem Schuss Wasser pürieren."
+  fry: "{Den cumin} {im ghee} anrösten und {den onion} darin {time} goldgelb braten. {Den garlic+ginger} {time2} mitbraten."
+  simmer: "Das Püree mit {dem main+masala+salt} zugeben und {time} sanft köcheln lassen.[ {Den cream} unterziehen.]"
+  tips: "Ohne Deckel bleibt die Sauce leuchtend grün."
+it:
+  title: Palak paneer
+  blanch: "Sbollentate {il spinach} per {time} e raffreddate in acqua fredda. Frullate con[ {il hot} e] un goccio d'acqua."
+  fry: "Fate sfrigolare {il cumin} {nel ghee} e dorate {il onion} per {time}. Unite {il garlic+ginger} e mescolate {time2}."
+  simmer: "Aggiungete la purea, {il main+masala+salt}, e fate sobbollire {time}.[ Completate con {il cream}.]"
+  tips: "Cuocete senza coperchio e la salsa resterà verde brillante."
+variants:
+  vegan:
+    items: { main: "tofu 400 g, core, cubed" }
+    en: { title: Palak tofu }
+    es: { title: Palak tofu }
+    pt: { title: Palak tofu }
+    fr: { title: Palak tofu }
+    de: { title: Palak Tofu }
+    it: { title: Palak tofu }

@@ -1,0 +1,53 @@
+home: [IN]
+family: rice
+serves: 2
+prep: 6
+aka: [kanda poha, poha, pohe]
+items:
+  poha: flattened-rice 150 g, core
+  onion: 1, core, chopped-fine
+  peanut: 30 g, optional
+  mustard: mustard-seed 1 tsp, minor
+  leaf: curry-leaf 8 leaf, optional
+  hot: chilli 1, optional, chopped-fine
+  turmeric: 0.5 tsp, minor
+  lemon: lemon-juice 1 tbsp, minor
+  oil: 2 tbsp
+  salt: 0.5 tsp
+steps: { rinse: 5, fry: 2 + 4, steam: 3 }
+en:
+  title: Kanda poha
+  rinse: "Rinse {the poha} briefly in a sieve, sprinkle with {the salt} and leave for {time} to soften."
+  fry: "Fry {the mustard+peanut} in {the oil} until the seeds pop. Add {the onion+leaf+hot} and soften for {time2}."
+  steam: "Stir in {the turmeric}, fold in the flakes, cover and steam over a low heat for {time}. Finish with {the lemon}."
+  tips: "Buy thick flakes: thin ones turn to paste."
+es:
+  title: Kanda poha
+  rinse: "Enjuaga {el poha} en un colador, añade {el salt} y deja ablandar {time}."
+  fry: "Fríe {el mustard+peanut} en {el oil} hasta que las semillas salten. Añade {el onion+leaf+hot} y sofríe {time2}."
+  steam: "Agrega {el turmeric} y los copos, tapa y cocina {time} a fuego suave. Termina con {el lemon}."
+  tips: "Compra copos gruesos: los finos se deshacen."
+pt:
+  title: Kanda poha
+  rinse: "Passe {o poha} por água em uma peneira, junte {o salt} e deixe amaciar por {time}."
+  fry: "Frite {o mustard+peanut} {no oil} até as sementes estalarem. Junte {o onion+leaf+hot} e refogue por {time2}."
+  steam: "Acrescente {o turmeric} e os flocos e abafe em fogo baixo por {time}. Finalize com {o lemon}."
+  tips: "Compre flocos grossos: os finos desmancham."
+fr:
+  title: Kanda poha
+  rinse: "Rincez brièvement {le poha} dans une passoire, ajoutez {le salt} et laissez ramollir {time}."
+  fry: "Faites revenir {le mustard+peanut} dans {le oil} jusqu'à ce que les graines éclatent. Ajoutez {le onion+leaf+hot} et laissez fondre {time2}."
+  steam: "Ajoutez {le turmeric} et les flocons, couvrez et laissez {time} à feu doux. Terminez par {le lemon}."
+  tips: "Prenez des flocons épais : les fins se délitent."
+de:
+  title: Kanda Poha
+  rinse: "{Den poha} im Sieb kurz abspülen, mit {dem salt} bestreuen und {time} quellen lassen."
+  fry: "{Den mustard+peanut} {im oil} rösten, bis die Samen springen. {Den onion+leaf+hot} {time2} mitdünsten."
+  steam: "{Den turmeric} und die Flocken unterheben und zugedeckt bei kleiner Hitze {time} dämpfen. Mit {dem lemon} beträufeln."
+  tips: "Dicke Flocken kaufen, dünne werden breiig."
+it:
+  title: Kanda poha
+  rinse: "Sciacquate {il poha} in un colino, unite {il salt} e lasciate ammorbidire {time}."
+  fry: "Soffriggete {il mustard+peanut} {nel oil} finché i semi scoppiettano. Unite {il onion+leaf+hot} e fate appassire {time2}."
+  steam: "Aggiungete {il turmeric} e i fiocchi, coprite e cuocete {time} a fuoco basso. Completate con {il lemon}."
+  tips: "Scegliete fiocchi spessi: quelli sottili si disfano."

@@ -1,0 +1,43 @@
+home: [IN, PK, GB, BD]
+family: dip
+classic: true
+serves: 4
+prep: 5
+aka: [raita, kheera raita]
+items:
+  yogurt: 400 g, core
+  cucumber: 200 g, core, grated-coarse
+  cumin: 1 tsp, minor
+  mint: or cilantro 2 tbsp, optional, chopped
+  salt: 0.5 tsp
+steps: { toast: 1, mix: 3 }
+en:
+  title: Cucumber raita
+  toast: "Toast {the cumin} in a dry pan over a low heat for {time}, until fragrant."
+  mix: "Whisk {the yogurt} with {the salt} and most of {the cumin}. Squeeze {the cucumber} lightly, stir in[ with {the mint}] and sprinkle with the rest of the spice."
+  serve: "Cold, with biryani or any hot dish."
+es:
+  title: Raita de pepino
+  toast: "Tuesta {el cumin} {time} en una sartén seca a fuego suave."
+  mix: "Bate {el yogurt} con {el salt} y la mayor parte {del cumin}. Escurre {el cucumber}, incorpora[ con {el mint}] y espolvorea con el resto de la especia."
+  serve: "Fría, con biryani o cualquier plato picante."
+pt:
+  title: Raita de pepino
+  toast: "Toste {o cumin} em uma frigideira seca, em fogo baixo, por {time}."
+  mix: "Bata {o yogurt} com {o salt} e a maior parte {do cumin}. Esprema de leve {o cucumber}, misture[ com {o mint}] e polvilhe com o resto da especiaria."
+  serve: "Bem fria, com biryani ou qualquer prato picante."
+fr:
+  title: Raïta de concombre
+  toast: "Faites griller {le cumin} {time} à sec, à feu doux."
+  mix: "Fouettez {le yogurt} avec {le salt} et l'essentiel {du cumin}. Pressez un peu {le cucumber}, incorporez[ avec {le mint}] et saupoudrez du reste d'épice."
+  serve: "Bien frais, avec un biryani ou un plat relevé."
+de:
+  title: Gurken-Raita
+  toast: "{Den cumin} ohne Fett bei kleiner Hitze {time} anrösten."
+  mix: "{Den yogurt} mit {dem salt} und dem größten Teil {vom cumin} glatt rühren. {Den cucumber} leicht ausdrücken,[ mit {dem mint}] unterheben und mit dem übrigen Gewürz bestreuen."
+  serve: "Kalt zu Biryani oder scharfen Gerichten."
+it:
+  title: Raita di cetrioli
+  toast: "Tostate {il cumin} a secco per {time} a fuoco basso."
+  mix: "Sbattete {il yogurt} con {il salt} e gran parte {del cumin}. Strizzate {il cucumber}, incorporate[ con {il mint}] e spolverate con la spezia rimasta."
+  serve: "Fredda, con biryani o piatti piccanti."

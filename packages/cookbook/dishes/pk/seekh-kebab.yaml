@@ -1,0 +1,52 @@
+home: [PK, IN, GB]
+family: skewer
+serves: 4
+prep: 10
+aka: [seekh kebab, seekh kabab, sheekh kebab]
+items:
+  meat: ground-lamb or ground-beef 600 g, core
+  onion: 1, grated, squeezed-dry
+  garlic: 3 clove, minor, grated
+  ginger: 20 g, minor, grated
+  hot: chilli 2, optional, chopped-fine
+  cilantro: 1 handful, optional, chopped-fine
+  masala: garam-masala 1 tbsp
+  oil: 1 tbsp
+  salt: 1 tsp
+steps: { knead: 5 + 30, shape: 8, cook: 10-12 }
+en:
+  title: Seekh kebabs
+  knead: "Knead {the meat} with {the onion+garlic+ginger+hot+cilantro+masala+salt} for {time}, until sticky. Chill for {time2}."
+  shape: "With wet hands, squeeze onto skewers in logs {25 mm} thick and brush with {the oil}."
+  cook: "Cook over coals or under a hot grill for {time}, turning, until charred and cooked through."
+  tips: "Fatty meat and a dry mixture keep them on the skewer."
+es:
+  title: Seekh kebab
+  knead: "Amasa {el meat} con {el onion+garlic+ginger+hot+cilantro+masala+salt} {time}, hasta que la mezcla se pegue. Refrigera {time2}."
+  shape: "Con las manos mojadas, forma cilindros de {25 mm} de grosor sobre brochetas y pinta con {el oil}."
+  cook: "Asa {time} a la brasa o bajo el grill, girándolos, hasta que estén tostados y cocidos por dentro."
+  tips: "Con carne grasa y una mezcla seca no se caen de la brocheta."
+pt:
+  title: Seekh kebab
+  knead: "Amasse {o meat} com {o onion+garlic+ginger+hot+cilantro+masala+salt} por {time}, até dar liga. Leve à geladeira por {time2}."
+  shape: "Com as mãos molhadas, molde rolos de {25 mm} de espessura em espetos e pincele com {o oil}."
+  cook: "Asse na brasa ou no grill por {time}, virando, até tostar e cozinhar por dentro."
+  tips: "Carne gorda e mistura seca não caem do espeto."
+fr:
+  title: Seekh kebab
+  knead: "Malaxez {le meat} {time} avec {le onion+garlic+ginger+hot+cilantro+masala+salt}, jusqu'à ce que la farce colle. Réservez {time2} au frais."
+  shape: "Les mains mouillées, façonnez des cylindres de {25 mm} d'épaisseur sur des brochettes et badigeonnez {de oil}."
+  cook: "Faites griller {time} sur la braise ou sous le gril, en tournant, jusqu'à cuisson à cœur."
+  tips: "Une viande grasse et une farce sèche tiennent mieux sur la brochette."
+de:
+  title: Seekh Kebab
+  knead: "{Den meat} mit {dem onion+garlic+ginger+hot+cilantro+masala+salt} {time} kneten, bis die Masse klebt. {time2} kalt stellen."
+  shape: "Mit nassen Händen {25 mm} dick um Spieße drücken und mit {dem oil} bestreichen."
+  cook: "Über Glut oder unter dem Backofengrill {time} rundum bräunen und durchgaren."
+  tips: "Mit fettem Fleisch und trockener Masse halten sie am Spieß."
+it:
+  title: Seekh kebab
+  knead: "Impastate {il meat} con {il onion+garlic+ginger+hot+cilantro+masala+salt} per {time}, finché il composto lega. Lasciate in frigorifero {time2}."
+  shape: "Con le mani bagnate formate sugli spiedi dei cilindri spessi {25 mm} e spennellate con {il oil}."
+  cook: "Cuocete sulla brace o sotto il grill per {time}, girando, finché sono abbrustoliti e ben cotti."
+  tips: "Carne grassa e composto asciutto restano meglio sullo spiedo."
