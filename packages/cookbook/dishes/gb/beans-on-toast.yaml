@@ -1,0 +1,43 @@
+home: [GB, IE, AU]
+family: toast
+classic: true
+serves: 2
+prep: 1
+aka: [beans on toast]
+items:
+  beans: baked-beans 400 g, core
+  bread: sandwich-bread or bread 4 slice, core
+  butter: 20 g, minor
+  cheese: cheddar 40 g, optional, grated
+  pepper: to-taste
+steps: { warm: 6, toast: 3 }
+en:
+  title: Beans on toast
+  warm: "Simmer {the beans} gently in a small pan for {time}, stirring, until the sauce thickens."
+  toast: "Toast {the bread} well and spread with {the butter}. Spoon the contents of the pan on top and finish with {the cheese+pepper}."
+  tips: "A reduced sauce keeps the base from going soggy."
+es:
+  title: Beans on toast
+  warm: "Calienta {el beans} {time} a fuego suave, removiendo, hasta que la salsa espese."
+  toast: "Tuesta bien {el bread} y unta con {el butter}. Reparte el guiso encima y termina con {el cheese+pepper}."
+  tips: "Con la salsa reducida, la base no se empapa."
+pt:
+  title: Beans on toast
+  warm: "Aqueça {o beans} em fogo baixo por {time}, mexendo, até o molho engrossar."
+  toast: "Toste bem {o bread} e passe {o butter}. Cubra com {o beans} e finalize com {o cheese+pepper}."
+  tips: "Com o molho apurado, a base não encharca."
+fr:
+  title: Beans on toast
+  warm: "Faites frémir {le beans} {time} en remuant, jusqu'à ce que la sauce épaississe."
+  toast: "Faites bien griller {le bread} et tartinez avec {le butter}. Couvrez avec {le beans} et terminez par {le cheese+pepper}."
+  tips: "Une sauce réduite ne détrempe pas les tartines."
+de:
+  title: Beans on Toast
+  warm: "{Den beans} unter Rühren {time} sanft köcheln lassen, bis die Sauce dicklich ist."
+  toast: "{Den bread} kräftig rösten und mit {dem butter} bestreichen. {Den beans} daraufgeben und mit {dem cheese+pepper} bestreuen."
+  tips: "Ist die Sauce eingekocht, weicht nichts durch."
+it:
+  title: Beans on toast
+  warm: "Fate sobbollire {il beans} per {time}, mescolando, finché la salsa si addensa."
+  toast: "Tostate bene {il bread} e spalmate con {il butter}. Coprite con {il beans} e completate con {il cheese+pepper}."
+  tips: "Con la salsa ristretta la base non si inzuppa."

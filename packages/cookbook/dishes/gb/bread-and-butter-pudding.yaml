@@ -1,0 +1,53 @@
+home: [GB, IE, AU, NZ]
+family: pudding
+classic: true
+serves: 6
+prep: 5
+aka: [bread and butter pudding]
+items:
+  bread: sandwich-bread or brioche 8 slice, core, stale
+  butter: 50 g, softened
+  sultana: or raisin 75 g, optional
+  egg: 3, core
+  milk: 550 ml, core
+  sugar: 70 g
+  nutmeg: 1 pinch, optional
+steps: { layer: 5, steep: 3 + 30, heat-oven: 170C, bake: 35-40 }
+en:
+  title: Bread and butter pudding
+  layer: "Spread {the bread} with {the butter}, cut into triangles and overlap in a {pan 20x25} dish[, tucking {the sultana} between]."
+  steep: "Whisk {the egg+milk+nutmeg} with most of {the sugar}, pour over and leave for {time2}."
+  bake: "Sprinkle with the remaining sugar and bake for {time}, until golden on top and just set."
+  tips: "Leave the points sticking up so that they turn crisp."
+es:
+  title: Bread and butter pudding
+  aka: [pudin inglés de pan]
+  layer: "Unta {el bread} con {el butter}, corta triángulos y solápalos en una fuente de {pan 20x25}[, con {el sultana} entre ellos]."
+  steep: "Bate {el egg+milk+nutmeg} con la mayor parte {del sugar}, vierte encima y deja {time2}."
+  bake: "Espolvorea con el resto del azúcar y hornea {time}, hasta que esté dorado y apenas cuajado."
+  tips: "Deja las puntas hacia arriba para que queden crujientes."
+pt:
+  title: Bread and butter pudding
+  aka: [pudim de pão inglês]
+  layer: "Passe {o butter} {no bread}, corte em triângulos e sobreponha em um refratário de {pan 20x25}[, com {o sultana} entre eles]."
+  steep: "Bata {o egg+milk+nutmeg} com a maior parte {do sugar}, despeje por cima e espere {time2}."
+  bake: "Polvilhe com o resto do açúcar e asse por {time}, até dourar e firmar."
+  tips: "Deixe as pontas para cima, para ficarem crocantes."
+fr:
+  title: Bread and butter pudding
+  layer: "Tartinez {le bread} avec {le butter}, coupez en triangles et faites-les se chevaucher dans un plat de {pan 20x25}[, en intercalant {le sultana}]."
+  steep: "Fouettez {le egg+milk+nutmeg} avec l'essentiel {du sugar}, versez et laissez imbiber {time2}."
+  bake: "Saupoudrez du reste de sucre et enfournez {time}, jusqu'à ce que ce soit doré et juste pris."
+  tips: "Laissez dépasser les pointes : elles croustilleront."
+de:
+  title: Bread and Butter Pudding
+  layer: "{Den bread} mit {dem butter} bestreichen, in Dreiecke schneiden und[ mit {dem sultana}] überlappend in eine Form ({pan 20x25}) schichten."
+  steep: "{Den egg+milk+nutmeg} mit dem größten Teil {vom sugar} verquirlen, darübergießen und {time2} ziehen lassen."
+  bake: "Mit dem übrigen Zucker bestreuen und {time} backen, bis alles goldbraun und gerade gestockt ist."
+  tips: "Die Spitzen herausstehen lassen, dann werden sie knusprig."
+it:
+  title: Bread and butter pudding
+  layer: "Spalmate {il butter} {sul bread}, tagliate a triangoli e sovrapponeteli in una pirofila da {pan 20x25}[, alternando con {il sultana}]."
+  steep: "Sbattete {il egg+milk+nutmeg} con gran parte {del sugar}, versate sopra e attendete {time2}."
+  bake: "Cospargete con lo zucchero rimasto e infornate {time}, finché è dorato e appena rappreso."
+  tips: "Lasciate le punte in su: diventeranno croccanti."

@@ -1,0 +1,54 @@
+home: [GB, IE]
+family: salad
+serves: 4
+prep: 8
+aka: [coronation chicken]
+items:
+  main: cooked-chicken 450 g, core, pulled
+  mayonnaise: 100 g, core
+  yogurt: 80 g, minor
+  curry: curry-powder 1 tbsp, core
+  chutney: mango-chutney or apricot-jam 2 tbsp
+  sultana: 40 g, optional
+  almond: flaked-almond 20 g, optional, toasted
+  salt: to-taste
+steps: { toast: 1, mix: 4 }
+en:
+  title: Coronation chicken
+  toast: "Warm {the curry} in a dry pan for {time}, until fragrant, then whisk with {the mayonnaise+yogurt+chutney}."
+  mix: "Fold in {the main+sultana} and season with {salt}.[ Scatter with {the almond}.]"
+  serve: "In sandwiches, or on a baked {potato.sg}."
+es:
+  title: Pollo coronación
+  toast: "Tuesta {el curry} {time} en una sartén seca y bate con {el mayonnaise+yogurt+chutney}."
+  mix: "Incorpora {el main+sultana} y ajusta de {salt}.[ Termina con {el almond}.]"
+  serve: "En sándwiches o sobre una {potato.sg} asada."
+pt:
+  title: Frango da coroação
+  toast: "Toste {o curry} em uma frigideira seca por {time} e bata com {o mayonnaise+yogurt+chutney}."
+  mix: "Misture {o main+sultana} e acerte {o salt}.[ Finalize com {o almond}.]"
+  serve: "Em sanduíches ou sobre uma {potato.sg} assada."
+fr:
+  title: Poulet du couronnement
+  toast: "Chauffez {le curry} {time} à sec, puis fouettez avec {le mayonnaise+yogurt+chutney}."
+  mix: "Incorporez {le main+sultana} et rectifiez en {salt}.[ Parsemez {de almond}.]"
+  serve: "En sandwich ou sur une {potato.sg} au four."
+de:
+  title: Coronation Chicken
+  toast: "{Den curry} ohne Fett {time} anrösten und mit {dem mayonnaise+yogurt+chutney} verrühren."
+  mix: "{Den main+sultana} unterheben und mit {salt} abschmecken.[ Mit {dem almond} bestreuen.]"
+  serve: "Im Sandwich oder auf gebackenen {potato.pl}."
+it:
+  title: Coronation chicken
+  toast: "Tostate {il curry} a secco per {time} e mescolate con {il mayonnaise+yogurt+chutney}."
+  mix: "Incorporate {il main+sultana} e regolate di {salt}.[ Completate con {il almond}.]"
+  serve: "Nei tramezzini o su una {potato.sg} al forno."
+variants:
+  vegan:
+    items: { main: "chickpea 480 g, core, drained-rinsed" }
+    en: { title: Coronation chickpeas }
+    es: { title: Garbanzos coronación }
+    pt: { title: Grão-de-bico da coroação }
+    fr: { title: Pois chiches du couronnement }
+    de: { title: Coronation-Kichererbsen }
+    it: { title: Insalata di ceci coronation }

@@ -1,0 +1,44 @@
+home: [GB, IE, AU, US, FR]
+family: jam
+serves: 10
+prep: 8
+aka: [lemon curd]
+items:
+  lemon: 4, core, zested-juiced
+  sugar: 200 g, core
+  egg: 4, core, beaten
+  butter: 100 g, cubed
+steps: { melt: 5, thicken: 10-12, chill: 2h }
+en:
+  title: Lemon curd
+  melt: "Stir the zest and juice of {the lemon} with {the sugar+butter} in a bowl over simmering water until melted."
+  thicken: "Whisk in {the egg} and stir for {time}, without boiling, until it thickly coats the spoon. Sieve into clean jars and cool."
+  tips: "Keep it in the fridge and use it within a week."
+es:
+  title: Lemon curd
+  aka: [crema de limón inglesa]
+  melt: "Derrite al baño maría {el sugar+butter} con la ralladura y el zumo {del lemon}."
+  thicken: "Añade {el egg} batiendo y remueve {time}, sin que hierva, hasta que cubra bien la cuchara. Cuela en frascos limpios y deja enfriar."
+  tips: "Guárdalo en frío y consúmelo en una semana."
+pt:
+  title: Lemon curd
+  aka: [curd de limão]
+  melt: "Derreta em banho-maria {o sugar+butter} com as raspas e o suco {do lemon}."
+  thicken: "Junte {o egg} batendo e mexa por {time}, sem ferver, até cobrir bem a colher. Coe para frascos limpos e deixe esfriar."
+  tips: "Guarde na geladeira e consuma em uma semana."
+fr:
+  title: Lemon curd
+  aka: [crème au citron]
+  melt: "Faites fondre {le sugar+butter} au bain-marie avec le zeste et le jus {du lemon}."
+  thicken: "Ajoutez {le egg} en fouettant et remuez {time} sans bouillir, jusqu'à ce que la préparation nappe bien. Filtrez dans des pots propres et laissez refroidir."
+  tips: "Gardez-le au frais et consommez-le dans la semaine."
+de:
+  title: Lemon Curd
+  melt: "{Den sugar+butter} mit {lemon~schale} und Saft über dem Wasserbad schmelzen."
+  thicken: "{Den egg} einrühren und {time} weiterrühren, ohne zu kochen, bis die Masse den Löffel dick überzieht. In saubere Gläser passieren und abkühlen lassen."
+  tips: "Im Kühlschrank lagern und innerhalb einer Woche aufbrauchen."
+it:
+  title: Lemon curd
+  melt: "Sciogliete a bagnomaria {il sugar+butter} con la scorza e il succo {del lemon}."
+  thicken: "Unite {il egg} con la frusta e mescolate {time} senza far bollire, finché vela bene il cucchiaio. Filtrate in vasetti puliti e fate raffreddare."
+  tips: "Conservatelo in frigorifero e consumatelo entro una settimana."

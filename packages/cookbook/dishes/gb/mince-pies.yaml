@@ -1,0 +1,51 @@
+home: [GB, IE, AU, NZ]
+family: pastry
+serves: 12
+prep: 10
+aka: [mince pies, mince pie]
+items:
+  pastry: sweet-pastry or shortcrust-pastry 400 g, core
+  fruit: raisin or sultana 220 g, core
+  apple: 1, peeled-grated
+  orange: 1, minor, zested-juiced
+  sugar: brown-sugar 70 g
+  butter: 40 g, minor
+  spice: mixed-spice or cinnamon 1.5 tsp, minor
+  brandy: 2 tbsp, optional
+steps: { simmer: 10 + 40, heat-oven: 200C, fill: 15, bake: 18-20, cool-in-tin: 10 }
+en:
+  title: Mince pies
+  simmer: "Simmer {the fruit+apple+sugar+butter+spice} with the zest and juice of {the orange} for {time}, until sticky.[ Stir in {the brandy}.] Cool for {time2}."
+  fill: "Roll {the pastry} {3 mm} thick and line a shallow bun tin with {8 cm} rounds. Fill, and top with stars cut from the trimmings."
+  bake: "Bake for {time}, until golden."
+  tips: "Do not overfill them, or they will stick to the tin."
+es:
+  title: Mince pies navideños
+  simmer: "Cuece {el fruit+apple+sugar+butter+spice} {time} con la ralladura y el zumo {del orange}, hasta que espese.[ Añade {el brandy}.] Deja enfriar {time2}."
+  fill: "Estira {el pastry} a {3 mm} y forra moldes de tartaleta con discos de {8 cm}. Rellena y cubre con estrellas hechas con los recortes."
+  bake: "Hornea {time}, hasta que se doren."
+  tips: "No los llenes demasiado o se pegarán al molde."
+pt:
+  title: Mince pies de Natal
+  simmer: "Cozinhe {o fruit+apple+sugar+butter+spice} com as raspas e o suco {do orange} por {time}, até apurar.[ Junte {o brandy}.] Deixe esfriar por {time2}."
+  fill: "Abra {o pastry} com {3 mm} e forre forminhas com discos de {8 cm}. Recheie e cubra com estrelas feitas das aparas."
+  bake: "Asse por {time}, até dourar."
+  tips: "Não encha demais, ou ficam presas nas forminhas."
+fr:
+  title: Mince pies de Noël
+  simmer: "Faites compoter {le fruit+apple+sugar+butter+spice} {time} avec le zeste et le jus {du orange}.[ Ajoutez {le brandy}.] Laissez refroidir {time2}."
+  fill: "Étalez {le pastry} sur {3 mm} et foncez des moules à tartelettes de disques de {8 cm}. Garnissez et couvrez d'étoiles découpées dans les chutes."
+  bake: "Enfournez {time}, jusqu'à ce qu'elles soient dorées."
+  tips: "Ne les remplissez pas trop, elles colleraient au moule."
+de:
+  title: Mince Pies
+  simmer: "{Den fruit+apple+sugar+butter+spice} mit {orange~schale} und Saft {time} dicklich einköcheln.[ {Den brandy} einrühren.] {time2} abkühlen lassen."
+  fill: "{Den pastry} {3 mm} dick ausrollen und ein Muffinblech mit Kreisen von {8 cm} auslegen. Füllen und mit Sternen aus den Resten belegen."
+  bake: "{time} goldbraun backen."
+  tips: "Nicht zu voll füllen, sonst kleben sie in der Form."
+it:
+  title: Mince pies di Natale
+  simmer: "Cuocete {il fruit+apple+sugar+butter+spice} con scorza e succo {del orange} per {time}, finché si addensa.[ Unite {il brandy}.] Fate raffreddare {time2}."
+  fill: "Stendete {il pastry} a {3 mm} e foderate degli stampini con dischi da {8 cm}. Farcite e coprite con stelle ricavate dai ritagli."
+  bake: "Infornate {time}, fino a doratura."
+  tips: "Non riempitele troppo, o si attaccano allo stampo."

@@ -1,0 +1,47 @@
+home: [GB, IE]
+family: mash
+serves: 4
+prep: 2
+aka: [mushy peas]
+items:
+  pea: 500 g, core, frozen
+  butter: 30 g, minor
+  mint: 2 tbsp, optional, chopped
+  lemon: lemon-juice 2 tsp, optional
+  salt: 0.5 tsp
+steps: { boil: 6, mash: 3 }
+en:
+  title: Quick mushy peas
+  boil: "Boil {the pea} for {time}, until soft. Drain, keeping a cup of the water."
+  mash: "Mash roughly with {the butter+mint+lemon+salt}, loosening with the water until it drops from a spoon."
+  tips: "Blend half and stir it back in for a creamier texture."
+es:
+  title: Mushy peas
+  aka: [puré de guisantes]
+  boil: "Hierve {el pea} {time}. Escurre y guarda una taza del agua."
+  mash: "Aplasta con {el butter+mint+lemon+salt}, añadiendo agua hasta tener un puré rústico."
+  tips: "Tritura la mitad si lo quieres más cremoso."
+pt:
+  title: Mushy peas
+  aka: [purê de ervilha]
+  boil: "Ferva {o pea} por {time}. Escorra e guarde um pouco da água."
+  mash: "Amasse com {o butter+mint+lemon+salt}, juntando a água até obter um purê rústico."
+  tips: "Triture metade se quiser mais cremoso."
+fr:
+  title: Mushy peas
+  aka: [écrasée de petits pois]
+  boil: "Faites bouillir {le pea} {time}. Égouttez en gardant une tasse d'eau."
+  mash: "Écrasez grossièrement avec {le butter+mint+lemon+salt}, en détendant avec l'eau."
+  tips: "Mixez-en la moitié pour plus d'onctuosité."
+de:
+  title: Mushy Peas
+  aka: [englisches Erbsenpüree]
+  boil: "{Den pea} {time} weich kochen. Abgießen und eine Tasse Kochwasser auffangen."
+  mash: "Mit {dem butter+mint+lemon+salt} grob stampfen und mit Kochwasser geschmeidig rühren."
+  tips: "Cremiger wird es, wenn man die Hälfte püriert."
+it:
+  title: Mushy peas
+  aka: [purè di piselli]
+  boil: "Lessate {il pea} per {time}. Scolate tenendo una tazza d'acqua."
+  mash: "Schiacciate grossolanamente con {il butter+mint+lemon+salt}, allungando con l'acqua."
+  tips: "Frullatene metà per un risultato più cremoso."

@@ -1,0 +1,51 @@
+home: [GB, IE, AU, NZ]
+family: dessert
+classic: true
+serves: 8
+prep: 5
+aka: [trifle, sherry trifle]
+items:
+  sponge: sponge-cake or ladyfinger 250 g, core
+  jam: raspberry-jam 100 g, minor
+  sherry: or orange-juice 90 ml
+  raspberry: or strawberry 350 g
+  custard: 600 g, core, cold
+  cream: 350 ml, core, keep, cold
+  almond: flaked-almond 25 g, optional, toasted
+steps: { base: 6, layer: 3 + 4h, top: 6 }
+en:
+  title: English trifle
+  base: "Spread {the sponge} with {the jam}, break into a glass bowl and sprinkle with {the sherry}."
+  layer: "Scatter with {the raspberry}, cover with {the custard} and chill for {time2}."
+  top: "Whip {the cream} to soft peaks and spoon on top.[ Finish with {the almond}.]"
+  tips: "Build it the day before and add the top layer just before serving."
+es:
+  title: Trifle inglés
+  base: "Unta {el sponge} con {el jam}, trocea en un bol de cristal y rocía con {el sherry}."
+  layer: "Reparte {el raspberry}, cubre con {el custard} y refrigera {time2}."
+  top: "Bate {el cream} a picos suaves y extiende por encima.[ Termina con {el almond}.]"
+  tips: "Prepáralo la víspera y añade la última capa justo antes de servir."
+pt:
+  title: Trifle inglês
+  base: "Passe {o jam} {no sponge}, parta em pedaços em uma taça de vidro e regue com {o sherry}."
+  layer: "Espalhe {o raspberry}, cubra com {o custard} e leve à geladeira por {time2}."
+  top: "Bata {o cream} em picos moles e ponha por cima.[ Finalize com {o almond}.]"
+  tips: "Monte na véspera e ponha a última camada só antes de servir."
+fr:
+  title: Trifle anglais
+  base: "Tartinez {le sponge} avec {le jam}, disposez en morceaux dans une coupe en verre et arrosez avec {le sherry}."
+  layer: "Répartissez {le raspberry}, couvrez avec {le custard} et réservez {time2} au frais."
+  top: "Fouettez {le cream} en pics souples et déposez dessus.[ Parsemez {de almond}.]"
+  tips: "Montez-le la veille et ajoutez la dernière couche au moment de servir."
+de:
+  title: Englisches Trifle
+  base: "{Den sponge} mit {dem jam} bestreichen, in Stücken in eine Glasschüssel legen und mit {dem sherry} tränken."
+  layer: "{Den raspberry} darauf verteilen, mit {dem custard} bedecken und {time2} kalt stellen."
+  top: "{Den cream} halbsteif schlagen und daraufgeben.[ Mit {dem almond} bestreuen.]"
+  tips: "Am Vortag schichten und die oberste Lage erst vor dem Servieren zugeben."
+it:
+  title: Trifle inglese
+  base: "Spalmate {il jam} {sul sponge}, spezzettate in una coppa di vetro e bagnate con {il sherry}."
+  layer: "Distribuite {il raspberry}, coprite con {il custard} e lasciate in frigorifero {time2}."
+  top: "Montate {il cream} a picchi morbidi e distribuite sopra.[ Completate con {il almond}.]"
+  tips: "Preparatelo il giorno prima e aggiungete l'ultimo strato prima di servire."

@@ -1,0 +1,52 @@
+home: [IN]
+family: rice
+serves: 4
+prep: 4
+aka: [chitranna, elumichai sadam]
+items:
+  rice: cooked-rice 700 g, core, cold
+  lemon: lemon-juice 4 tbsp, core
+  peanut: or cashew 50 g, optional
+  mustard: mustard-seed 1 tsp, minor
+  leaf: curry-leaf 12 leaf, optional
+  hot: chilli 2, optional, halved-lengthwise
+  turmeric: 0.5 tsp, minor
+  oil: 3 tbsp
+  salt: 1 tsp
+steps: { temper: 3, toss: 5 }
+en:
+  title: South Indian lemon rice
+  aka: [lemon rice]
+  temper: "Heat {the oil} and let {the mustard} pop.[ Fry {the peanut+leaf+hot} until fragrant.] Stir in {the turmeric}."
+  toss: "Add {the rice+salt} and toss for {time}, until evenly yellow and steaming hot. Off the heat, stir in {the lemon}."
+  tips: "The juice turns bitter if it cooks, so add it last."
+es:
+  title: Arroz al limón del sur de la India
+  aka: [arroz al limón]
+  temper: "Calienta {el oil} y deja saltar {el mustard}.[ Fríe {el peanut+leaf+hot} un momento.] Añade {el turmeric}."
+  toss: "Agrega {el rice+salt} y saltea {time}, hasta que esté amarillo y muy caliente. Fuera del fuego, incorpora {el lemon}."
+  tips: "El cítrico amarga si se cocina: añádelo al final."
+pt:
+  title: Arroz de limão do sul da Índia
+  aka: [arroz de limão]
+  temper: "Aqueça {o oil} e deixe estalar {o mustard}.[ Frite {o peanut+leaf+hot} até perfumar.] Junte {o turmeric}."
+  toss: "Acrescente {o rice+salt} e mexa por {time}, até ficar amarelo e bem quente. Desligue e misture {o lemon}."
+  tips: "O cítrico amarga se cozinhar: junte só no fim."
+fr:
+  title: Riz au citron de l'Inde du Sud
+  aka: [riz au citron]
+  temper: "Chauffez {le oil} et faites éclater {le mustard}.[ Faites revenir {le peanut+leaf+hot} un instant.] Ajoutez {le turmeric}."
+  toss: "Ajoutez {le rice+salt} et faites sauter {time}, jusqu'à ce que tout soit jaune et bien chaud. Hors du feu, incorporez {le lemon}."
+  tips: "Le jus devient amer à la cuisson : ajoutez-le en dernier."
+de:
+  title: Südindischer Zitronenreis
+  aka: [Zitronenreis]
+  temper: "{Den oil} erhitzen und {den mustard} darin springen lassen.[ {Den peanut+leaf+hot} kurz mitrösten.] {Den turmeric} einrühren."
+  toss: "{Den rice+salt} zugeben und {time} wenden, bis alles gelb und dampfend heiß ist. Ohne Hitze {den lemon} untermischen."
+  tips: "Mitgekocht wird der Saft bitter, daher kommt er zuletzt dazu."
+it:
+  title: Riso al limone dell'India del Sud
+  aka: [riso al limone]
+  temper: "Scaldate {il oil} e fate scoppiettare {il mustard}.[ Tostate un attimo {il peanut+leaf+hot}.] Unite {il turmeric}."
+  toss: "Aggiungete {il rice+salt} e saltate {time}, finché è giallo e ben caldo. A fuoco spento incorporate {il lemon}."
+  tips: "Cuocendo il succo diventa amaro: unitelo per ultimo."
