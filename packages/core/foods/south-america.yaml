@@ -1,0 +1,11 @@
+dried-peach:
+  contains: []
+  pieceG: 22
+  en: dried peach/dried peaches
+  es: melocotón seco/melocotones secos m | orejones de melocotón
+  es-419: durazno seco/duraznos secos m | duraznos deshidratados, mocochinchi
+  es-CL: huesillo/huesillos m | descarozados
+  pt: pêssego seco/pêssegos secos m
+  fr: pêche séchée/pêches séchées f
+  de: getrockneter Pfirsich/getrocknete Pfirsiche m
+  it: pesca secca/pesche secche f
