@@ -1,0 +1,66 @@
+home: [BO]
+family: soup
+classic: true
+serves: 6
+prep: 15
+aka: [sopa de maní]
+items:
+  peanut: 180 g, core, skinless
+  beef: beef-short-rib or chicken-pieces 700 g, optional, chunks
+  potato: 600 g, core, peeled
+  pasta: macaroni or rice 100 g
+  onion: 1, chopped-fine
+  carrot: 2, sticks
+  pea: 100 g, optional
+  garlic: 2 clove, minor, crushed
+  cumin: 0.5 tsp, minor
+  parsley: 4 sprig, optional, chopped
+  water: 2.6 l
+  oil: 6 tbsp
+  salt: 2.5 tsp
+steps: { base: 8, simmer: 60, finish: 18, straws: "8, during" }
+en:
+  title: Sopa de maní
+  aka: [Bolivian peanut soup]
+  base: "Fry {the beef+onion+carrot+garlic+cumin} in a third of {the oil} for {time}. Blend {the peanut}, raw and unsalted, with a little of {the water} until milky."
+  simmer: "Add the purée, the remaining water and {the salt}. Simmer for {time}, stirring often, as it foams and catches."
+  finish: "Cut two thirds of {the potato} into wedges and add with {the pasta+pea}. Cook for {time}, until everything is tender."
+  straws: "Cut the rest into matchsticks and fry in the remaining oil until crisp. Scatter over each bowl[ with {the parsley}]."
+  tips: "Toast {the macaroni} in a little oil first, as in Cochabamba."
+es:
+  title: Sopa de maní
+  aka: [sopa de maní boliviana]
+  base: "Sofríe {el beef+onion+carrot+garlic+cumin} en un tercio {del oil} {time}. Licúa {el peanut}, sin tostar ni salar, con un poco {del water}."
+  simmer: "Agrega lo licuado, el resto del agua y {el salt}. Cocina {time} a fuego bajo, removiendo seguido, porque sube y se pega."
+  finish: "Corta dos tercios {del potato} en gajos y agrega con {el pasta+pea}. Cocina {time}, hasta que todo esté tierno."
+  straws: "Corta el resto en hilos y fríelos en el aceite restante hasta que estén crujientes. Repártelos sobre cada plato[ con {el parsley}]."
+  tips: "Dora antes {el macaroni} en un poco de aceite, como en Cochabamba."
+pt:
+  title: Sopa de amendoim boliviana
+  base: "Refogue {o beef+onion+carrot+garlic+cumin} em um terço {do oil} por {time}. Bata {o peanut}, sem torrar nem salgar, com um pouco {do water}."
+  simmer: "Junte o purê, o resto da água e {o salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, pois sobe e gruda."
+  finish: "Corte dois terços {do potato} em gomos e junte com {o pasta+pea}. Cozinhe por {time}, até tudo amaciar."
+  straws: "Corte o resto em palitos finos e frite no óleo restante até ficarem crocantes. Espalhe sobre cada prato[ com {o parsley}]."
+  tips: "Doure antes {o macaroni} em um pouco de óleo, como em Cochabamba."
+fr:
+  title: Sopa de maní
+  base: "Faites revenir {le beef+onion+carrot+garlic+cumin} {time} dans un tiers {du oil}. Mixez {le peanut}, nature, avec un peu {de water}."
+  simmer: "Ajoutez cette purée, le reste de l'eau et {le salt}. Laissez mijoter {time} en remuant souvent, car cela mousse et attache."
+  finish: "Coupez les deux tiers {du potato} en quartiers et ajoutez-les avec {le pasta+pea}. Cuisez {time}, jusqu'à ce que tout soit tendre."
+  straws: "Taillez le reste en allumettes et faites-les frire dans l'huile restante. Parsemez-en chaque bol[ avec {le parsley}]."
+  tips: "Faites d'abord dorer {le macaroni} dans un peu d'huile, comme à Cochabamba."
+de:
+  title: Sopa de maní
+  aka: [bolivianische Erdnusssuppe]
+  base: "{Den beef+onion+carrot+garlic+cumin} in einem Drittel {vom oil} {time} anbraten. {Den peanut} ungeröstet und ungesalzen mit etwas {water} fein pürieren."
+  simmer: "Das Püree, das übrige Wasser und {den salt} zugeben. {time} köcheln lassen und oft rühren, da es schäumt und ansetzt."
+  finish: "{Den potato} zu zwei Dritteln in Spalten schneiden und mit {dem pasta+pea} {time} mitkochen, bis alles weich ist."
+  straws: "Den Rest in feine Stifte schneiden und im übrigen Öl knusprig braten.[ Mit {dem parsley} mischen.] Über die Suppe streuen."
+  tips: "In Cochabamba röstet man {den macaroni} vorher in etwas Öl."
+it:
+  title: Sopa de maní
+  base: "Rosolate {il beef+onion+carrot+garlic+cumin} in un terzo {del oil} per {time}. Frullate {il peanut}, al naturale, con un po' {del water}."
+  simmer: "Unite la purea, l'acqua rimasta e {il salt}. Fate sobbollire {time} mescolando spesso, perché schiuma e si attacca."
+  finish: "Tagliate a spicchi due terzi {del potato} e uniteli con {il pasta+pea}. Cuocete {time}, finché tutto è tenero."
+  straws: "Tagliate il resto a fiammifero e friggetelo nell'olio rimasto. Distribuite su ogni piatto[ con {il parsley}]."
+  tips: "Tostate prima {il macaroni} in poco olio, come a Cochabamba."

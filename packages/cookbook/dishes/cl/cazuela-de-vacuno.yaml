@@ -1,0 +1,65 @@
+home: [CL]
+family: soup
+classic: true
+serves: 4
+prep: 15
+aka: [cazuela de vacuno, cazuela chilena, cazuela, cazuela de carne]
+items:
+  beef: beef-shin or beef-short-rib 800 g, core, chunks
+  potato: 4, core, peeled
+  pumpkin: 400 g, core, chunks
+  corn: corn-cob 2, halved
+  carrot: 1, sticks
+  onion: 1, quartered
+  green: green-bean 120 g, optional, strips
+  rice: 50 g
+  oregano: 1 tsp, minor, dried
+  cilantro: 4 sprig, optional, chopped
+  oil: 1 tbsp
+  water: 2 l
+  salt: 2 tsp
+steps: { brown: 6, simmer: 75, veg: 15, finish: 15 }
+en:
+  title: Chilean cazuela
+  aka: [Chilean beef soup]
+  brown: "Brown {the beef} in {the oil} in a large pot for {time}, then stir in {the onion+carrot+oregano}."
+  simmer: "Add {the water+salt}, bring to the boil and skim. Cover and simmer for {time}, until nearly tender."
+  veg: "Add {the potato+pumpkin+corn} and simmer for {time}."
+  finish: "Add {the rice+green} and cook for {time}, until everything is tender. Give each bowl a piece of everything and plenty of broth.[ Scatter with {the cilantro}.]"
+  tips: "Keep to a gentle simmer so that the broth stays clear."
+es:
+  title: Cazuela de vacuno
+  brown: "Dora {el beef} en {el oil} {time} en una olla grande y agrega {el onion+carrot+oregano}."
+  simmer: "Añade {el water+salt}, deja que hierva y espuma. Tapa y cocina {time} a fuego bajo, hasta que la carne esté casi blanda."
+  veg: "Agrega {el potato+pumpkin+corn} y cocina {time}."
+  finish: "Suma {el rice+green} y cocina {time} más, hasta que todo esté blando. Sirve un trozo de cada cosa por plato, con bastante caldo.[ Termina con {el cilantro}.]"
+  tips: "Mantén un hervor suave para que el caldo quede claro."
+pt:
+  title: Cazuela chilena
+  brown: "Doure {o beef} {no oil} por {time} em uma panela grande e junte {o onion+carrot+oregano}."
+  simmer: "Acrescente {o water+salt}, deixe ferver e retire a espuma. Tampe e cozinhe em fogo baixo por {time}."
+  veg: "Junte {o potato+pumpkin+corn} e cozinhe por {time}."
+  finish: "Adicione {o rice+green} e cozinhe mais {time}, até tudo amaciar. Sirva um pedaço de cada coisa por prato, com bastante caldo.[ Finalize com {o cilantro}.]"
+  tips: "Mantenha a fervura branda para o caldo ficar claro."
+fr:
+  title: Cazuela chilienne
+  aka: [pot-au-feu chilien]
+  brown: "Dorez {le beef} {time} dans {le oil}, dans une marmite, puis ajoutez {le onion+carrot+oregano}."
+  simmer: "Ajoutez {le water+salt}, portez à ébullition et écumez. Couvrez et laissez frémir {time}."
+  veg: "Ajoutez {le potato+pumpkin+corn} et cuisez {time}."
+  finish: "Ajoutez {le rice+green} et poursuivez {time}, jusqu'à ce que tout soit tendre. Servez un morceau de chaque par assiette, avec beaucoup de bouillon.[ Parsemez {de cilantro}.]"
+  tips: "Un simple frémissement garde le bouillon clair."
+de:
+  title: Chilenische Cazuela
+  brown: "{Den beef} in einem großen Topf {im oil} {time} anbraten, dann {den onion+carrot+oregano} zugeben."
+  simmer: "Mit {dem water+salt} aufkochen und abschäumen. Zugedeckt {time} köcheln lassen."
+  veg: "{Den potato+pumpkin+corn} {time} mitkochen."
+  finish: "{Den rice+green} zufügen und in {time} alles weich garen. In jeden Teller von allem ein Stück und reichlich Sud geben.[ Mit {dem cilantro} bestreuen.]"
+  tips: "Nur leise köcheln lassen, dann bleibt die Suppe klar."
+it:
+  title: Cazuela cilena
+  brown: "Rosolate {il beef} {nel oil} per {time} in una pentola capiente, poi unite {il onion+carrot+oregano}."
+  simmer: "Aggiungete {il water+salt}, portate a bollore e schiumate. Coprite e fate sobbollire {time}."
+  veg: "Unite {il potato+pumpkin+corn} e cuocete {time}."
+  finish: "Aggiungete {il rice+green} e proseguite {time}, finché tutto è tenero. Servite un pezzo di ogni cosa per piatto, con molto brodo.[ Completate con {il cilantro}.]"
+  tips: "Un bollore leggero mantiene limpido il brodo."

@@ -1,0 +1,54 @@
+home: [CL]
+family: drink
+serves: 6
+prep: 2
+aka: [mote con huesillo, mote con huesillos]
+items:
+  peach: dried-peach or dried-apricot 250 g, core
+  wheat: wheat-berries or pearl-barley 200 g, core, rinsed
+  panela: or brown-sugar 150 g
+  stick: cinnamon-stick 1, minor
+  water: 1.8 l
+steps: { steep: 8h, simmer: 35, grain: "45, during", cool: 3h }
+en:
+  title: Mote con huesillo
+  steep: "Rinse {the peach} and soak in {the water} in the fridge for {time}."
+  simmer: "Simmer in the soaking water with {the panela+stick} for {time}, until plump and soft."
+  grain: "Separately, boil {the wheat} in plenty of water for about {time}, until tender. Drain and rinse cold."
+  cool: "Refrigerate both for {time}. Spoon the grains into tall glasses, add the fruit and fill with the cold syrup."
+  tips: "Serve with a spoon: it is half drink, half dessert."
+es:
+  title: Mote con huesillo
+  steep: "Lava {el peach} y remoja en {el water} {time}, en la nevera."
+  simmer: "Cocina en esa misma agua con {el panela+stick} {time} a fuego bajo, hasta que la fruta esté hinchada y blanda."
+  grain: "Aparte, hierve {el wheat} en abundante agua unos {time}, hasta que el grano esté tierno. Escurre y enjuaga con agua fría."
+  cool: "Refrigera todo {time}. Reparte el mote en vasos altos, agrega la fruta y llena con el almíbar bien frío."
+  tips: "Sírvelo con cuchara: es mitad bebida, mitad postre."
+pt:
+  title: Mote con huesillo
+  steep: "Lave {o peach} e deixe de molho {no water} por {time}, na geladeira."
+  simmer: "Cozinhe nessa mesma água com {o panela+stick} por {time}, até a fruta inchar e amaciar."
+  grain: "À parte, ferva {o wheat} em bastante água por cerca de {time}, até amaciar. Escorra e passe em água fria."
+  cool: "Leve tudo à geladeira por {time}. Ponha os grãos em copos altos, junte a fruta e complete com a calda gelada."
+  tips: "Sirva com colher: é meio bebida, meio sobremesa."
+fr:
+  title: Mote con huesillo
+  steep: "Rincez {le peach} et faites tremper {time} au frais dans {le water}."
+  simmer: "Faites frémir {time} dans cette eau avec {le panela+stick}, jusqu'à ce que les fruits soient gonflés et tendres."
+  grain: "À part, cuisez {le wheat} environ {time} à grande eau. Égouttez et rincez à froid."
+  cool: "Réfrigérez le tout {time}. Répartissez les grains dans de grands verres, ajoutez les fruits et complétez de sirop froid."
+  tips: "Servez avec une cuillère : c'est à la fois une boisson et un dessert."
+de:
+  title: Mote con huesillo
+  steep: "{Den peach} abspülen und {im water} {time} gekühlt einweichen."
+  simmer: "Im Einweichwasser mit {dem panela+stick} {time} köcheln lassen, bis die Früchte prall und weich sind."
+  grain: "{Den wheat} separat in reichlich Wasser etwa {time} weich kochen. Abgießen und kalt abspülen."
+  cool: "Beides {time} kalt stellen. Körner und Früchte in hohe Gläser geben und mit dem kalten Sirup auffüllen."
+  tips: "Mit Löffel servieren: halb Getränk, halb Dessert."
+it:
+  title: Mote con huesillo
+  steep: "Sciacquate {il peach} e lasciate in ammollo {nel water} per {time} in frigorifero."
+  simmer: "Fate sobbollire nella stessa acqua con {il panela+stick} per {time}, finché la frutta è gonfia e tenera."
+  grain: "A parte lessate {il wheat} in abbondante acqua per circa {time}. Scolate e sciacquate."
+  cool: "Tenete tutto in frigorifero {time}. Mettete i chicchi in bicchieri alti, unite la frutta e riempite con lo sciroppo freddo."
+  tips: "Servite con il cucchiaio: è metà bibita e metà dolce."

@@ -1,0 +1,55 @@
+home: [CR, NI]
+family: rice
+classic: true
+serves: 4
+prep: 8
+aka: [gallo pinto, gallopinto]
+items:
+  rice: cooked-rice 550 g, core, cold
+  beans: black-bean or kidney-bean 450 g, core
+  onion: 1, chopped-fine
+  bell: red-pepper 0.5, diced-small
+  garlic: 2 clove, optional, crushed
+  sauce: worcestershire-sauce 2 tbsp, optional
+  cilantro: 6 sprig, minor, chopped
+  oil: 2 tbsp
+  salt: to-taste
+steps: { base: 5, warm: 4, toss: 5 }
+en:
+  title: Gallo pinto
+  aka: [Costa Rican rice and beans]
+  base: "Soften {the onion+bell+garlic} in {the oil} over a medium heat for {time}."
+  warm: "Add {the beans+sauce} with a ladleful of the cooking liquid and simmer for {time}, until nearly dry."
+  toss: "Fold in {the rice} and fry for {time}, until evenly stained and piping hot. Season with {salt} and stir in {the cilantro}."
+  serve: "For breakfast, with fried {plantain.sg} and {egg.pl}."
+es:
+  title: Gallo pinto
+  aka: [pinto tico]
+  base: "Sofríe {el onion+bell+garlic} en {el oil} {time} a fuego medio."
+  warm: "Agrega {el beans+sauce} con un cucharón del líquido de cocción y cocina {time}, hasta que casi se seque."
+  toss: "Incorpora {el rice} y sofríe {time}, hasta que tome un color parejo y esté muy caliente. Ajusta de {salt} y agrega {el cilantro}."
+  serve: "En el desayuno, con {plantain.sg} frito y {egg.pl}."
+pt:
+  title: Gallo pinto
+  base: "Refogue {o onion+bell+garlic} {no oil} em fogo médio por {time}."
+  warm: "Junte {o beans+sauce} com uma concha do líquido do cozimento e deixe por {time}, até quase secar."
+  toss: "Misture {o rice} e frite por {time}, até ficar com cor uniforme e bem quente. Acerte {o salt} e junte {o cilantro}."
+  serve: "De manhã, com {plantain.sg} frita e {egg.pl}."
+fr:
+  title: Gallo pinto
+  base: "Faites fondre {le onion+bell+garlic} dans {le oil} {time} à feu moyen."
+  warm: "Ajoutez {le beans+sauce} avec une louche du jus de cuisson et laissez réduire {time}, presque à sec."
+  toss: "Incorporez {le rice} et faites sauter {time}, jusqu'à ce que tout soit teinté et brûlant. Rectifiez en {salt} et ajoutez {le cilantro}."
+  serve: "Le matin, avec {du plantain.sg} frite et {du egg.pl}."
+de:
+  title: Gallo pinto
+  base: "{Den onion+bell+garlic} {im oil} bei mittlerer Hitze {time} dünsten."
+  warm: "{Den beans+sauce} mit einer Kelle Kochflüssigkeit zugeben und {time} fast trocken köcheln."
+  toss: "{Den rice} {time} mitbraten, bis alles gleichmäßig gefärbt und dampfend heiß ist. Mit {salt} abschmecken und {den cilantro} unterheben."
+  serve: "Zum Frühstück, mit gebratener {plantain.sg} und {egg.sg}."
+it:
+  title: Gallo pinto
+  base: "Fate appassire {il onion+bell+garlic} {nel oil} per {time} a fuoco medio."
+  warm: "Unite {il beans+sauce} con un mestolo del liquido di cottura e fate quasi asciugare per {time}."
+  toss: "Incorporate {il rice} e saltate {time}, finché il colore è uniforme e tutto è bollente. Regolate di {salt} e unite {il cilantro}."
+  serve: "A colazione, con {plantain.sg} fritto e {egg.pl}."

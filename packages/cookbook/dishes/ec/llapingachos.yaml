@@ -1,0 +1,59 @@
+home: [EC]
+family: potatoes
+classic: true
+serves: 4
+prep: 12
+aka: [llapingachos, llapingacho]
+items:
+  potato: 1 kg, core, peeled-chunks
+  cheese: fresh-cheese or mozzarella 150 g, core, grated
+  scallion: spring-onion 4, chopped-fine
+  annatto: ground-annatto or paprika 1 tsp, minor
+  peanut: peanut-butter 80 g
+  milk: 220 ml
+  oil: 4 tbsp
+  salt: 1.25 tsp
+steps: { boil-until-tender: "20, of potato", base: "5 + 5, during", shape: 30 + 8, cook: 5 + 5 }
+en:
+  title: Llapingachos
+  aka: [Ecuadorian potato cakes]
+  base: "Soften {the scallion+annatto} in half {the oil} for {time} and set half aside. Add {the peanut+milk} to the pan and stir for {time2}, to a pouring sauce."
+  shape: "Mash {the potato} with the reserved mixture and {the salt}, and cool for {time}. Shape into balls, stuff with {the cheese} and flatten."
+  cook: "Cook in the remaining oil over a medium-high heat for {time} a side, until crusty. Serve with the warm sauce."
+  tips: "They are fragile: turn them only once."
+  serve: "With a fried {egg.sg} and {avocado.sg}."
+es:
+  title: Llapingachos
+  base: "Haz un refrito con {el scallion+annatto} en la mitad {del oil}, {time}, y aparta la mitad. Agrega a la sartén {el peanut+milk} y remueve {time2}, hasta tener una salsa fluida."
+  shape: "Haz un puré con {el potato}, el refrito reservado y {el salt}, y deja enfriar {time}. Forma bolas, rellénalas con {el cheese} y aplánalas."
+  cook: "Dóralas en el aceite restante, {time} por lado a fuego medio-alto. Sirve con la salsa tibia."
+  tips: "Son frágiles: voltéalos una sola vez."
+  serve: "Con {egg.sg} frito y {avocado.sg}."
+pt:
+  title: Llapingachos
+  base: "Refogue {o scallion+annatto} em metade {do oil} por {time} e separe metade. Junte à frigideira {o peanut+milk} e mexa por {time2}, até virar molho."
+  shape: "Amasse {o potato} com o refogado reservado e {o salt} e deixe esfriar por {time}. Faça bolas, recheie com {o cheese} e achate."
+  cook: "Doure no óleo restante, em fogo médio-alto, por {time} de cada lado. Sirva com o molho morno."
+  tips: "São frágeis: vire uma só vez."
+  serve: "Com {egg.sg} frito e {avocado.sg}."
+fr:
+  title: Llapingachos
+  base: "Faites fondre {le scallion+annatto} {time} dans la moitié {du oil} et réservez-en la moitié. Ajoutez dans la poêle {le peanut+milk} et remuez {time2} pour obtenir une sauce."
+  shape: "Écrasez {le potato} avec la part réservée et {le salt}, puis laissez refroidir {time}. Formez des boules, fourrez-les avec {le cheese} et aplatissez."
+  cook: "Dorez {time} par face à feu assez vif dans le reste d'huile. Servez avec la sauce tiède."
+  tips: "Ils sont fragiles : ne les retournez qu'une fois."
+  serve: "Avec un {egg.sg} au plat et {du avocado.sg}."
+de:
+  title: Llapingachos
+  base: "{Den scallion+annatto} in der Hälfte {vom oil} {time} dünsten und die Hälfte abnehmen. {Den peanut+milk} in die Pfanne geben und {time2} zu einer Sauce rühren."
+  shape: "{Den potato} mit der abgenommenen Mischung und {dem salt} stampfen und {time} abkühlen lassen. Kugeln formen, mit {dem cheese} füllen und flach drücken."
+  cook: "Im übrigen Öl je Seite {time} knusprig braten. Mit der warmen Sauce servieren."
+  tips: "Sie zerbrechen leicht, daher nur einmal wenden."
+  serve: "Mit gebratenem {egg.sg} und {avocado.sg}."
+it:
+  title: Llapingachos
+  base: "Fate appassire {il scallion+annatto} in metà {del oil} per {time} e toglietene metà. Unite in padella {il peanut+milk} e mescolate {time2}, fino ad avere una salsa."
+  shape: "Schiacciate {il potato} con il soffritto tenuto da parte e {il salt} e fate raffreddare {time}. Formate delle palline, farcitele con {il cheese} e appiattitele."
+  cook: "Dorate nell'olio rimasto {time} per lato, a fuoco medio-alto. Servite con la salsa tiepida."
+  tips: "Sono fragili: girateli una volta sola."
+  serve: "Con un {egg.sg} fritto e {avocado.sg}."

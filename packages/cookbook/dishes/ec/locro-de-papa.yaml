@@ -1,0 +1,56 @@
+home: [EC]
+family: soup
+serves: 4
+prep: 12
+aka: [locro de papa, locro quiteño, locro de papas, locro]
+items:
+  potato: 1 kg, core, peeled-chunks
+  onion: 1, chopped-fine
+  garlic: 2 clove, minor, crushed
+  annatto: ground-annatto or paprika 1 tsp, minor
+  cumin: 0.5 tsp, minor
+  milk: 250 ml
+  cheese: fresh-cheese 150 g, optional, crumbled
+  avocado: 1, optional, sliced
+  water: 1.1 l
+  oil: 2 tbsp
+  salt: 1.5 tsp
+steps: { base: 5 + 3, simmer: 30, finish: 5 }
+en:
+  title: Locro de papa
+  aka: [Ecuadorian potato soup]
+  base: "Soften {the onion+garlic+annatto+cumin} in {the oil} for {time}. Add {the potato} and stir for {time2}."
+  simmer: "Add {the water+salt} and simmer for {time}, until falling apart. Mash about half in the pot."
+  finish: "Stir in {the milk+cheese} and heat gently for {time}.[ Serve topped with {the avocado}.]"
+  tips: "Cut some pieces small to melt into the soup, and some large to stay whole."
+es:
+  title: Locro de papa
+  aka: [locro ecuatoriano]
+  base: "Haz un refrito con {el onion+garlic+annatto+cumin} en {el oil}, {time}. Agrega {el potato} y remueve {time2}."
+  simmer: "Añade {el water+salt} y cocina {time}, hasta que los trozos se deshagan. Aplasta la mitad en la olla."
+  finish: "Incorpora {el milk+cheese} y calienta {time} a fuego bajo.[ Sirve con {el avocado} encima.]"
+  tips: "Corta unos trozos pequeños, para que espesen, y otros grandes, para que queden enteros."
+pt:
+  title: Locro de papa
+  base: "Refogue {o onion+garlic+annatto+cumin} {no oil} por {time}. Junte {o potato} e mexa por {time2}."
+  simmer: "Acrescente {o water+salt} e cozinhe por {time}, até desmanchar. Amasse metade na panela."
+  finish: "Misture {o milk+cheese} e aqueça em fogo baixo por {time}.[ Sirva com {o avocado} por cima.]"
+  tips: "Corte pedaços pequenos, para engrossar, e outros grandes, para ficarem inteiros."
+fr:
+  title: Locro de papa
+  base: "Faites fondre {le onion+garlic+annatto+cumin} dans {le oil} {time}. Ajoutez {le potato} et remuez {time2}."
+  simmer: "Ajoutez {le water+salt} et laissez mijoter {time}, jusqu'à ce que les morceaux se défassent. Écrasez-en la moitié."
+  finish: "Incorporez {le milk+cheese} et chauffez {time} à feu doux.[ Servez avec {le avocado}.]"
+  tips: "Taillez de petits morceaux pour lier, et de gros qui resteront entiers."
+de:
+  title: Locro de papa
+  base: "{Den onion+garlic+annatto+cumin} {im oil} {time} dünsten. {Den potato} {time2} mitrühren."
+  simmer: "{Den water+salt} zugeben und {time} köcheln lassen, bis die Stücke zerfallen. Etwa die Hälfte zerstampfen."
+  finish: "{Den milk+cheese} einrühren und {time} sanft erhitzen.[ Mit {dem avocado} servieren.]"
+  tips: "Kleine Stücke binden die Suppe, große bleiben ganz: am besten beides schneiden."
+it:
+  title: Locro de papa
+  base: "Fate appassire {il onion+garlic+annatto+cumin} {nel oil} per {time}. Unite {il potato} e mescolate {time2}."
+  simmer: "Aggiungete {il water+salt} e cuocete {time}, finché i pezzi si disfano. Schiacciatene metà."
+  finish: "Incorporate {il milk+cheese} e scaldate {time} a fuoco dolce.[ Servite con {il avocado}.]"
+  tips: "Tagliate alcuni pezzi piccoli, che addensano, e altri grandi, che restano interi."

@@ -1,0 +1,54 @@
+home: [HN]
+family: wrap
+classic: true
+serves: 4
+prep: 5
+aka: [baleadas, baleada]
+items:
+  flour: 300 g, core
+  baking-powder: 1 tsp, minor
+  water: 175 ml, lukewarm
+  oil: 3 tbsp
+  beans: refried-beans 350 g, core
+  cheese: cotija or feta 80 g, optional, crumbled
+  cream: sour-cream 100 g
+  avocado: 1, optional, sliced
+  salt: 0.75 tsp
+steps: { dough: 8 + 30, cook: 1 + 14, fill: 5 }
+en:
+  title: Baleadas
+  dough: "Knead {the flour+baking-powder+salt+water+oil} for {time}, until soft. Shape two balls per person, cover and rest for {time2}."
+  cook: "Stretch each to {20 cm} and cook on a hot, dry griddle for {time} a side, until blistered. Stack in a cloth."
+  fill: "Heat {the beans} and spread over one half of each. Add {the cream+cheese+avocado} and fold."
+  tips: "Add scrambled {egg.pl} for breakfast."
+es:
+  title: Baleadas
+  aka: [baleadas hondureñas]
+  dough: "Amasa {el flour+baking-powder+salt+water+oil} {time}, hasta que la masa esté suave. Forma dos bolas por persona, tapa y deja reposar {time2}."
+  cook: "Estira cada una a {20 cm} y cocina en un comal caliente, {time} por lado, hasta que se ampolle. Guárdalas en un paño."
+  fill: "Calienta {el beans} y unta en una mitad de cada una. Agrega {el cream+cheese+avocado} y dobla."
+  tips: "Para el desayuno, agrega {egg.pl} revueltos."
+pt:
+  title: Baleadas
+  dough: "Sove {o flour+baking-powder+salt+water+oil} por {time}, até ficar macio. Faça duas bolas por pessoa, cubra e espere {time2}."
+  cook: "Abra cada uma com {20 cm} e asse em chapa quente por {time} de cada lado, até formar bolhas. Guarde em um pano."
+  fill: "Aqueça {o beans} e espalhe em metade de cada disco. Junte {o cream+cheese+avocado} e dobre."
+  tips: "De manhã, acrescente {egg.pl} mexidos."
+fr:
+  title: Baleadas
+  dough: "Pétrissez {le flour+baking-powder+salt+water+oil} {time}. Formez deux boules par personne, couvrez et laissez reposer {time2}."
+  cook: "Étirez-les à {20 cm} et cuisez à sec dans une poêle chaude, {time} par face, jusqu'à ce qu'elles cloquent. Gardez dans un linge."
+  fill: "Réchauffez {le beans} et tartinez une moitié de chaque galette. Ajoutez {le cream+cheese+avocado} et repliez."
+  tips: "Le matin, ajoutez {du egg.pl} brouillés."
+de:
+  title: Baleadas
+  dough: "{Den flour+baking-powder+salt+water+oil} {time} weich kneten. Pro Person zwei Kugeln formen und zugedeckt {time2} ruhen lassen."
+  cook: "Auf {20 cm} ausziehen und in einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen bilden. In ein Tuch legen."
+  fill: "{Den beans} erhitzen und je eine Fladenhälfte damit bestreichen. {Den cream+cheese+avocado} daraufgeben und zuklappen."
+  tips: "Zum Frühstück kommt gestocktes {egg.sg} mit hinein."
+it:
+  title: Baleadas
+  dough: "Impastate {il flour+baking-powder+salt+water+oil} per {time}. Formate due palline a testa, coprite e fate riposare {time2}."
+  cook: "Stendetele a {20 cm} e cuocetele su una piastra calda, {time} per lato, finché fanno le bolle. Tenetele in un telo."
+  fill: "Scaldate {il beans} e spalmate su metà di ogni disco. Aggiungete {il cream+cheese+avocado} e ripiegate."
+  tips: "A colazione aggiungete {egg.pl} strapazzate."

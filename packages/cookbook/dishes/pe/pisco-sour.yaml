@@ -1,0 +1,45 @@
+home: [PE, CL]
+family: drink
+classic: true
+serves: 2
+prep: 3
+aka: [pisco sour]
+items:
+  pisco: 180 ml, core
+  lime: lime-juice 60 ml, core
+  sugar: 3 tbsp
+  water: 2 tbsp, hot
+  white: egg-white 1
+  ice: 150 g
+  cinnamon: 1 pinch, optional
+steps: { syrup: 3, shake: 1 }
+en:
+  title: Pisco sour
+  syrup: "Dissolve {the sugar} in {the water} and cool."
+  shake: "Shake hard with {the pisco+lime+white} until frothy. Add {the ice}, shake again until the shaker frosts and strain into cold glasses.[ Dust with {the cinnamon}.]"
+  tips: "The white stays raw, so use a pasteurised one. In Lima the foam gets a few drops of aromatic bitters."
+es:
+  title: Pisco sour
+  syrup: "Disuelve {el sugar} en {el water} y deja enfriar."
+  shake: "Agita fuerte en una coctelera con {el pisco+lime+white} hasta que espume. Agrega {el ice}, agita de nuevo y cuela en vasos fríos.[ Espolvorea con {el cinnamon}.]"
+  tips: "La clara queda cruda: úsala pasteurizada. En Perú se termina con unas gotas de amargo de angostura."
+pt:
+  title: Pisco sour
+  syrup: "Dissolva {o sugar} {no water} e deixe esfriar."
+  shake: "Bata forte na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, bata de novo e coe em copos frios.[ Polvilhe {o cinnamon}.]"
+  tips: "A clara fica crua: use a pasteurizada. Em Lima, finaliza-se com gotas de angostura."
+fr:
+  title: Pisco sour
+  syrup: "Dissolvez {le sugar} dans {le water} et laissez refroidir."
+  shake: "Secouez fort au shaker avec {le pisco+lime+white} pour faire mousser. Ajoutez {le ice}, secouez de nouveau et filtrez dans des verres froids.[ Saupoudrez {de cinnamon}.]"
+  tips: "Le blanc reste cru : prenez-le pasteurisé. À Lima, on termine par quelques gouttes d'angostura."
+de:
+  title: Pisco Sour
+  syrup: "{Den sugar} {im water} auflösen und abkühlen lassen."
+  shake: "Mit {dem pisco+lime+white} im Shaker schaumig schütteln. {Den ice} zugeben, erneut schütteln und in kalte Gläser abseihen.[ Mit {dem cinnamon} bestäuben.]"
+  tips: "Das Eiweiß bleibt roh, daher pasteurisiertes nehmen. In Lima kommen ein paar Tropfen Angostura auf den Schaum."
+it:
+  title: Pisco sour
+  syrup: "Sciogliete {il sugar} {nel water} e fate raffreddare."
+  shake: "Agitate con forza nello shaker con {il pisco+lime+white} finché fa schiuma. Unite {il ice}, agitate ancora e filtrate in bicchieri freddi.[ Spolverate con {il cinnamon}.]"
+  tips: "L'albume resta crudo: usatelo pastorizzato. A Lima si completa con qualche goccia di angostura."

@@ -1,0 +1,52 @@
+home: [PY, AR]
+family: bread
+classic: true
+serves: 8
+prep: 10
+aka: [sopa paraguaya]
+items:
+  cornmeal: 350 g, core
+  onion: 3, core, sliced-thin
+  cheese: fresh-cheese or cremoso-cheese or mozzarella 350 g, core, crumbled
+  egg: 4
+  milk: 550 ml
+  fat: butter or lard 90 g
+  salt: 1.5 tsp
+steps: { soften: 12 + 10, heat-oven: 200C, mix: 6, bake: 40-45 + 10 }
+en:
+  title: Sopa paraguaya
+  aka: [Paraguayan cornbread]
+  soften: "Cook {the onion} gently in {the fat} with {the salt} for {time}, until soft but pale. Cool for {time2}."
+  mix: "Whisk {the egg} until foamy and stir in {the onion+cheese}. Add {the cornmeal+milk} in turns, to make a loose batter."
+  bake: "Pour into a greased {pan 20x30} tin and bake for {time}, until golden and just firm. Rest for {time2} and cut into squares."
+  tips: "The batter should look too runny: that is what keeps it moist."
+es:
+  title: Sopa paraguaya
+  soften: "Rehoga {el onion} en {el fat} con {el salt} {time} a fuego bajo, sin dorar. Deja entibiar {time2}."
+  mix: "Bate {el egg} hasta que espume y agrega {el onion+cheese}. Incorpora {el cornmeal+milk}, alternando, hasta tener una mezcla fluida."
+  bake: "Vierte en una asadera engrasada de {pan 20x30} y hornea {time}, hasta que esté dorada y apenas firme. Espera {time2} y corta en cuadrados."
+  tips: "La mezcla debe parecer demasiado líquida: así queda húmeda."
+pt:
+  title: Sopa paraguaia
+  soften: "Refogue {o onion} {no fat} com {o salt} em fogo baixo por {time}, sem dourar. Deixe amornar por {time2}."
+  mix: "Bata {o egg} até espumar e junte {o onion+cheese}. Acrescente {o cornmeal+milk}, alternando, até obter uma massa mole."
+  bake: "Despeje em assadeira untada de {pan 20x30} e asse por {time}, até dourar e firmar. Espere {time2} e corte em quadrados."
+  tips: "A massa deve parecer líquida demais: é o que a deixa úmida."
+fr:
+  title: Sopa paraguaya
+  soften: "Faites fondre {le onion} dans {le fat} avec {le salt} {time}, sans coloration. Laissez tiédir {time2}."
+  mix: "Fouettez {le egg} en mousse et ajoutez {le onion+cheese}. Incorporez {le cornmeal+milk} en alternant."
+  bake: "Versez dans un moule graissé de {pan 20x30} et enfournez {time}, jusqu'à ce que ce soit doré et juste pris. Attendez {time2} et coupez en carrés."
+  tips: "La pâte doit sembler trop liquide : c'est le secret du moelleux."
+de:
+  title: Sopa paraguaya
+  soften: "{Den onion} mit {dem salt} {im fat} {time} farblos dünsten. {time2} abkühlen lassen."
+  mix: "{Den egg} schaumig schlagen und {den onion+cheese} einrühren. Abwechselnd {den cornmeal+milk} zugeben."
+  bake: "In einer gefetteten Form ({pan 20x30}) {time} goldbraun backen. {time2} ruhen lassen und in Stücke schneiden."
+  tips: "Der Teig soll zu flüssig wirken, dann bleibt sie saftig."
+it:
+  title: Sopa paraguaya
+  soften: "Stufate {il onion} {nel fat} con {il salt} per {time}, senza far colorire. Fate intiepidire {time2}."
+  mix: "Montate {il egg} e unite {il onion+cheese}. Incorporate {il cornmeal+milk}, alternando."
+  bake: "Versate in una teglia unta da {pan 20x30} e infornate {time}, finché è dorata e appena soda. Attendete {time2} e tagliate a quadrotti."
+  tips: "La pastella deve sembrare troppo liquida: così resta umida."

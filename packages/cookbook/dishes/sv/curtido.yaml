@@ -1,0 +1,46 @@
+home: [SV, HN]
+family: pickle
+serves: 6
+prep: 12
+aka: [curtido, curtido salvadoreño, curtido para pupusas]
+items:
+  cabbage: 450 g, core, shredded
+  carrot: 1, grated-coarse
+  onion: 0.5, sliced-thin
+  jalapeno: 1, optional, sliced-thin
+  vinegar: cider-vinegar or vinegar 120 ml, core
+  water: 80 ml
+  oregano: 2 tsp, minor, dried
+  salt: 1.25 tsp
+steps: { scald: 2, steep: 2h }
+en:
+  title: Curtido
+  aka: [Salvadoran slaw]
+  scald: "Cover {the cabbage} with boiling water for {time}, then drain well."
+  steep: "Toss with {the carrot+onion+jalapeno+oregano+salt+vinegar+water}. Press into a jar and refrigerate for at least {time}."
+  tips: "It is best the next day, and keeps for five days in the fridge."
+es:
+  title: Curtido salvadoreño
+  scald: "Cubre {el cabbage} con agua hirviendo {time} y escurre bien."
+  steep: "Mezcla con {el carrot+onion+jalapeno+oregano+salt+vinegar+water}. Aprieta en un frasco y refrigera al menos {time}."
+  tips: "Sabe mejor al día siguiente y, refrigerado, dura cinco días."
+pt:
+  title: Curtido salvadorenho
+  scald: "Cubra {o cabbage} com água fervente por {time} e escorra bem."
+  steep: "Misture com {o carrot+onion+jalapeno+oregano+salt+vinegar+water}. Aperte em um pote e leve à geladeira por ao menos {time}."
+  tips: "Fica melhor no dia seguinte e dura cinco dias na geladeira."
+fr:
+  title: Curtido salvadorien
+  scald: "Couvrez {le cabbage} d'eau bouillante {time}, puis égouttez bien."
+  steep: "Mélangez avec {le carrot+onion+jalapeno+oregano+salt+vinegar+water}. Tassez dans un bocal et réfrigérez au moins {time}."
+  tips: "Meilleur le lendemain, il se garde cinq jours au frais."
+de:
+  title: Curtido
+  scald: "{Den cabbage} mit kochendem Wasser übergießen, nach {time} gut abtropfen lassen."
+  steep: "Mit {dem carrot+onion+jalapeno+oregano+salt+vinegar+water} mischen. In ein Glas drücken und mindestens {time} kalt stellen."
+  tips: "Am nächsten Tag schmeckt es am besten; gekühlt hält es fünf Tage."
+it:
+  title: Curtido salvadoregno
+  scald: "Coprite {il cabbage} di acqua bollente per {time} e scolate bene."
+  steep: "Mescolate con {il carrot+onion+jalapeno+oregano+salt+vinegar+water}. Pressate in un vaso e tenete in frigorifero almeno {time}."
+  tips: "È migliore il giorno dopo e al freddo dura cinque giorni."

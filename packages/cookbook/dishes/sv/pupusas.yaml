@@ -1,0 +1,51 @@
+home: [SV, HN, GT]
+family: flatbread
+classic: true
+serves: 4
+prep: 5
+aka: [pupusas, pupusa, pupusas de frijol con queso]
+items:
+  masa: masa-harina 300 g, core
+  water: 450 ml, lukewarm
+  beans: refried-beans 220 g, core
+  cheese: mozzarella or oaxaca-cheese 220 g, optional, grated
+  oil: 1 tbsp
+  salt: 0.75 tsp
+steps: { dough: 5, shape: 10, cook: 4-5 }
+en:
+  title: Pupusas
+  dough: "Knead {the masa+salt} with {the water} to a very soft dough that does not crack. Rest for {time}."
+  shape: "Wet your hands with water and {the oil}. Make two balls per person, hollow each into a cup and fill with {the beans+cheese}. Pinch shut and pat out {1 cm} thick."
+  cook: "Cook on a griddle over a medium-high heat for {time} a side, until spotted brown and slightly puffed."
+  serve: "With curtido and a thin {tomato-sauce}."
+es:
+  title: Pupusas
+  aka: [pupusas salvadoreñas]
+  dough: "Amasa {el masa+salt} con {el water} hasta tener una masa muy suave que no se agriete. Deja reposar {time}."
+  shape: "Mójate las manos con agua y {el oil}. Forma dos bolas por persona, ahuécalas y rellena con {el beans+cheese}. Cierra y palmea hasta dejarlas de {1 cm}."
+  cook: "Cocina en un comal a fuego medio-alto, {time} por lado, hasta que tengan manchas doradas y se inflen un poco."
+  serve: "Con curtido y {tomato-sauce}."
+pt:
+  title: Pupusas
+  dough: "Amasse {o masa+salt} com {o water} até obter uma massa bem macia, que não rache. Espere {time}."
+  shape: "Molhe as mãos com água e {o oil}. Faça duas bolas por pessoa, abra uma cova e recheie com {o beans+cheese}. Feche e achate até {1 cm}."
+  cook: "Doure na chapa em fogo médio-alto por {time} de cada lado, até estufarem um pouco."
+  serve: "Com curtido e {tomato-sauce}."
+fr:
+  title: Pupusas
+  dough: "Pétrissez {le masa+salt} avec {le water} en une pâte très souple qui ne se fend pas. Laissez reposer {time}."
+  shape: "Humectez vos mains avec de l'eau et {le oil}. Formez deux boules par personne, creusez-les et garnissez avec {le beans+cheese}. Refermez et aplatissez à {1 cm}."
+  cook: "Cuisez à la poêle à feu assez vif, {time} par face, jusqu'à ce qu'elles soient tachetées et un peu gonflées."
+  serve: "Avec du curtido et {du tomato-sauce}."
+de:
+  title: Pupusas
+  dough: "{Den masa+salt} mit {dem water} zu einem sehr weichen, rissfreien Teig kneten. {time} ruhen lassen."
+  shape: "Die Hände mit Wasser und {dem oil} benetzen. Pro Person zwei Kugeln formen, eindrücken und mit {dem beans+cheese} füllen. Verschließen und auf {1 cm} flach klopfen."
+  cook: "In einer heißen Pfanne je Seite {time} backen, bis sie braune Flecken haben und sich leicht wölben."
+  serve: "Mit Curtido und {tomato-sauce}."
+it:
+  title: Pupusas
+  dough: "Lavorate {il masa+salt} con {il water} in un impasto molto morbido e liscio. Fate riposare {time}."
+  shape: "Bagnate le mani con acqua e {il oil}. Formate due palline a testa, incavatele e farcite con {il beans+cheese}. Chiudete e appiattite a {1 cm}."
+  cook: "Cuocete sulla piastra a fuoco medio-alto, {time} per lato, finché sono maculate e un po' gonfie."
+  serve: "Con curtido e {tomato-sauce}."

@@ -1,0 +1,53 @@
+home: [VE]
+family: pancake
+classic: true
+serves: 4
+prep: 3
+aka: [cachapas, cachapa, cachapas con queso]
+items:
+  corn: sweetcorn 700 g, core
+  meal: arepa-flour or flour 70 g
+  egg: 1
+  milk: 80 ml
+  sugar: 1 tbsp, minor
+  cheese: mozzarella or fresh-cheese 300 g, core, sliced
+  butter: 40 g
+  salt: 0.75 tsp
+steps: { batter: 5, cook: 4-5 + 10, fill: 2 }
+en:
+  title: Cachapas
+  aka: [Venezuelan corn pancakes]
+  batter: "Blend {the corn+meal+egg+milk+sugar+salt} briefly to a thick, coarse batter. Rest for {time}."
+  cook: "Grease a pan with a little of {the butter} over a medium heat. Spread a large ladleful {1 cm} thick and cook for {time} a side, until patched with brown."
+  fill: "Spread with the remaining butter, lay {the cheese} on one half and fold over."
+  tips: "Turn only once the top looks dry, or it will break."
+es:
+  title: Cachapas
+  batter: "Licúa brevemente {el corn+meal+egg+milk+sugar+salt}: la mezcla debe quedar espesa y con trocitos. Deja reposar {time}."
+  cook: "Engrasa una sartén con un poco {del butter} a fuego medio. Extiende un cucharón grande a {1 cm} de grosor y cocina {time} por lado, hasta que tenga manchas doradas."
+  fill: "Unta con lo que queda {del butter}, pon {el cheese} en una mitad y dobla."
+  tips: "Voltéala solo cuando la superficie se vea seca, o se romperá."
+pt:
+  title: Cachapas
+  batter: "Bata rapidamente {o corn+meal+egg+milk+sugar+salt}, deixando a massa grossa e com pedacinhos. Espere {time}."
+  cook: "Unte uma frigideira com um pouco {do butter} em fogo médio. Espalhe uma concha grande com {1 cm} de espessura e doure por {time} de cada lado."
+  fill: "Passe o resto {do butter}, ponha {o cheese} em uma metade e dobre."
+  tips: "Só vire quando a superfície estiver seca, ou ela quebra."
+fr:
+  title: Cachapas
+  batter: "Mixez brièvement {le corn+meal+egg+milk+sugar+salt} en une pâte épaisse et granuleuse. Laissez reposer {time}."
+  cook: "Graissez une poêle avec un peu {de butter} à feu moyen. Étalez une grosse louche sur {1 cm} et dorez {time} par face."
+  fill: "Tartinez avec le reste {du butter}, posez {le cheese} sur une moitié et repliez."
+  tips: "Attendez que le dessus soit sec pour retourner, sinon elle casse."
+de:
+  title: Cachapas
+  batter: "{Den corn+meal+egg+milk+sugar+salt} kurz zu einem dicken, groben Teig mixen. {time} ruhen lassen."
+  cook: "Eine Pfanne mit etwas {butter} fetten. Je eine große Kelle {1 cm} dick verstreichen und bei mittlerer Hitze pro Seite {time} backen."
+  fill: "Mit dem übrigen Fett bestreichen, eine Hälfte mit {dem cheese} belegen und zusammenklappen."
+  tips: "Erst wenden, wenn die Oberfläche trocken ist, sonst brechen sie."
+it:
+  title: Cachapas
+  batter: "Frullate brevemente {il corn+meal+egg+milk+sugar+salt} in una pastella densa e grossolana. Fate riposare {time}."
+  cook: "Ungete una padella con un po' {del butter} a fuoco medio. Stendete un mestolo abbondante a {1 cm} e dorate {time} per lato."
+  fill: "Spalmate il resto {del butter}, mettete {il cheese} su una metà e ripiegate."
+  tips: "Giratela solo quando la superficie è asciutta, o si rompe."

@@ -1,0 +1,64 @@
+home: [VE]
+family: braise
+classic: true
+serves: 4
+difficulty: medium
+prep: 15
+aka: [pabellón criollo, pabellón, carne mechada venezolana]
+items:
+  beef: flank-steak or beef-brisket 600 g, core
+  beans: black-bean 480 g, core, drained
+  rice: 280 g, core
+  plantain: 2, ripe, sliced
+  onion: 2, chopped-fine
+  bell: red-pepper 1, diced-small
+  garlic: 4 clove, minor, crushed
+  tomato: 3, chopped
+  cumin: 1 tsp, minor
+  oil: 5 tbsp
+  salt: 2 tsp
+steps: { boil: 120, base: 8, stew: 20, cook-rice: "15 + 5, of rice, during", plate: 2 + 4 }
+en:
+  title: Pabellón criollo
+  aka: [Venezuelan shredded beef]
+  boil: "Cover {the beef} with water, add half {the salt} and simmer for {time}, until it pulls apart. Shred, keeping the broth."
+  base: "Soften {the onion+bell+garlic+cumin} with the remaining salt in half {the oil} for {time}. Move a third to a small pan."
+  stew: "Add the meat, {the tomato} and two ladles of broth to the larger share, and {the beans} and one ladle to the smaller. Simmer both for {time}, until thick."
+  plate: "Fry {the plantain} in the remaining oil for {time} a side, until caramelised. Serve everything side by side."
+  tips: "With a fried {egg.sg} on top it is called a caballo."
+es:
+  title: Pabellón criollo
+  aka: [pabellón venezolano]
+  boil: "Cubre {el beef} con agua, agrega la mitad {del salt} y cocina {time} a fuego bajo, hasta que se deshaga. Desmecha y guarda el caldo."
+  base: "Sofríe {el onion+bell+garlic+cumin} con el resto de la sal en la mitad {del oil} {time}. Pasa un tercio a una olla pequeña."
+  stew: "Agrega a la parte mayor la carne, {el tomato} y dos cucharones de caldo; a la menor, {el beans} y un cucharón. Cocina ambas {time}, hasta que espesen."
+  plate: "Fríe las tajadas {del plantain} en el aceite restante, {time} por lado. Sirve todo junto, sin mezclar."
+  tips: "Con un {egg.sg} frito encima se llama «a caballo»."
+pt:
+  title: Pabellón criollo
+  boil: "Cubra {o beef} com água, junte metade {do salt} e cozinhe por {time}, até desmanchar. Desfie e guarde o caldo."
+  base: "Refogue {o onion+bell+garlic+cumin} com o resto do sal em metade {do oil} por {time}. Passe um terço para uma panela pequena."
+  stew: "Junte à parte maior a carne, {o tomato} e duas conchas de caldo; à menor, {o beans} e uma concha. Cozinhe ambas por {time}, até engrossar."
+  plate: "Doure {o plantain} no óleo restante por {time} de cada lado. Sirva tudo lado a lado."
+  tips: "Com um {egg.sg} frito por cima, chama-se a caballo."
+fr:
+  title: Pabellón criollo
+  boil: "Couvrez {le beef} d'eau, ajoutez la moitié {du salt} et laissez frémir {time}. Effilochez et gardez le bouillon."
+  base: "Faites fondre {le onion+bell+garlic+cumin} {time} avec le reste du sel dans la moitié {du oil}. Mettez-en un tiers dans une petite casserole."
+  stew: "Ajoutez à la grande part la viande, {le tomato} et deux louches de bouillon ; à la petite, {le beans} et une louche. Laissez mijoter les deux {time}."
+  plate: "Dorez {le plantain} dans le reste d'huile, {time} par face. Servez le tout côte à côte."
+  tips: "Avec un {egg.sg} au plat, on le dit « a caballo »."
+de:
+  title: Pabellón criollo
+  boil: "{Den beef} mit Wasser bedecken und mit der Hälfte {vom salt} {time} köcheln lassen, bis das Fleisch zerfällt. Zerzupfen, den Sud aufheben."
+  base: "{Den onion+bell+garlic+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} dünsten. Ein Drittel in einen kleinen Topf geben."
+  stew: "Zum größeren Teil das Fleisch, {den tomato} und zwei Kellen Sud geben, zum kleineren {den beans} und eine Kelle. Beides {time} einköcheln."
+  plate: "{Den plantain} im restlichen Öl je Seite {time} braun braten. Alles nebeneinander anrichten."
+  tips: "Mit einem gebratenen {egg.sg} obenauf heißt es a caballo."
+it:
+  title: Pabellón criollo
+  boil: "Coprite {il beef} d'acqua, unite metà {del salt} e fate sobbollire {time}. Sfilacciate e tenete il brodo."
+  base: "Fate appassire {il onion+bell+garlic+cumin} con il sale rimasto in metà {del oil} per {time}. Spostatene un terzo in un pentolino."
+  stew: "Unite alla parte maggiore la carne, {il tomato} e due mestoli di brodo; alla minore {il beans} e un mestolo. Fate restringere entrambe per {time}."
+  plate: "Dorate {il plantain} nell'olio rimasto, {time} per lato. Servite tutto nello stesso piatto."
+  tips: "Con un {egg.sg} fritto sopra si chiama a caballo."

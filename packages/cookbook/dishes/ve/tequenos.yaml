@@ -1,0 +1,59 @@
+home: [VE, PE]
+family: snack
+classic: true
+serves: 6
+prep: 5
+aka: [tequeños, tequeño, deditos de queso]
+items:
+  flour: 300 g, core
+  cheese: fresh-cheese or halloumi 400 g, core, sticks
+  butter: 60 g, softened
+  egg: 1
+  water: 80 ml, cold
+  sugar: 1 tbsp, minor
+  salt: 0.75 tsp
+  oil: for-frying
+steps: { dough: 8 + 30, wind: 20, heat-frying-oil: "5, 180C, of oil", fry: 3-4 + 8 }
+en:
+  title: Tequeños
+  aka: [Venezuelan cheese sticks]
+  dough: "Knead {the flour+sugar+salt+butter+egg+water} for {time}, until smooth. Cover and rest for {time2}."
+  wind: "Roll out {2 mm} thick and cut strips {2 cm} wide. Wind them around {the cheese}, one per stick, in overlapping spirals, and seal both ends."
+  fry: "Fry a few at a time for {time}, until golden and blistered, and drain."
+  tips: "Leave no gaps, or the filling leaks into the oil."
+  serve: "With guasacaca."
+es:
+  title: Tequeños
+  dough: "Amasa {el flour+sugar+salt+butter+egg+water} {time}, hasta que la masa esté lisa. Tapa y deja reposar {time2}."
+  wind: "Estira a {2 mm} y corta tiras de {2 cm} de ancho. Envuelve cada bastón de {cheese} en espiral, montando los bordes, y sella las puntas."
+  fry: "Fríe pocos a la vez {time}, hasta que estén dorados, y escurre."
+  tips: "No dejes rendijas, o el relleno se escapa al aceite."
+  serve: "Con guasacaca."
+pt:
+  title: Tequeños
+  dough: "Sove {o flour+sugar+salt+butter+egg+water} por {time}, até ficar liso. Cubra e espere {time2}."
+  wind: "Abra com {2 mm} e corte tiras de {2 cm}. Enrole cada palito de {cheese} em espiral, sobrepondo as bordas, e feche as pontas."
+  fry: "Frite poucos por vez por {time}, até dourar, e escorra."
+  tips: "Não deixe frestas, ou o recheio vaza no óleo."
+  serve: "Com guasacaca."
+fr:
+  title: Tequeños
+  dough: "Pétrissez {le flour+sugar+salt+butter+egg+water} {time}. Couvrez et laissez reposer {time2}."
+  wind: "Étalez sur {2 mm} et taillez des bandes de {2 cm}. Enroulez-les en spirale autour de chaque bâtonnet {de cheese}, en les chevauchant, et soudez les bouts."
+  fry: "Faites dorer {time} par petites quantités et égouttez."
+  tips: "Ne laissez aucun jour, sinon la garniture coule dans l'huile."
+  serve: "Avec de la guasacaca."
+de:
+  title: Tequeños
+  dough: "{Den flour+sugar+salt+butter+egg+water} {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
+  wind: "{2 mm} dünn ausrollen und {2 cm} breite Streifen schneiden. {Den cheese} Stück für Stück überlappend damit umwickeln und die Enden verschließen."
+  fry: "Portionsweise {time} goldbraun frittieren und abtropfen lassen."
+  tips: "Keine Lücken lassen, sonst läuft die Füllung ins Öl."
+  serve: "Mit Guasacaca."
+it:
+  title: Tequeños
+  dough: "Impastate {il flour+sugar+salt+butter+egg+water} per {time}. Coprite e fate riposare {time2}."
+  wind: "Stendete a {2 mm} e tagliate strisce larghe {2 cm}. Avvolgetele a spirale su ogni bastoncino di {cheese}, sovrapponendo i bordi, e sigillate le punte."
+  fry: "Friggetene pochi alla volta per {time}, fino a doratura, e scolate."
+  tips: "Non lasciate fessure, o il ripieno cola nell'olio."
+  serve: "Con guasacaca."
