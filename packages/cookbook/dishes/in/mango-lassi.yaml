@@ -1,0 +1,43 @@
+home: [IN, PK, GB, US, DE]
+family: drink
+classic: true
+serves: 2
+prep: 5
+aka: [mango lassi, lassi]
+items:
+  mango: 300 g, core, peeled-chunks
+  yogurt: 250 g, core, cold
+  milk: 120 ml, minor, cold
+  sugar: or honey 1 tbsp, minor
+  cardamom: 1 pinch, optional
+steps: { blend: 1, pour: 1 }
+en:
+  title: Mango lassi
+  blend: "Blend {the mango+yogurt+sugar+cardamom} for {time}, until completely smooth."
+  pour: "Thin with {the milk}, blend again until frothy and pour into cold glasses."
+  tips: "Out of season, frozen or tinned fruit has more flavour than hard fresh fruit."
+es:
+  title: Lassi de mango
+  blend: "Tritura {el mango+yogurt+sugar+cardamom} {time}, hasta que quede muy fino."
+  pour: "Aligera con {el milk}, bate hasta que haga espuma y sirve en vasos fríos."
+  tips: "Fuera de temporada, la pulpa congelada tiene más sabor que la fruta dura."
+pt:
+  title: Lassi de manga
+  blend: "Bata {o mango+yogurt+sugar+cardamom} no liquidificador por {time}, até ficar bem liso."
+  pour: "Dilua com {o milk}, bata até espumar e sirva em copos frios."
+  tips: "Fora de época, a polpa congelada tem mais sabor do que a fruta dura."
+fr:
+  title: Lassi à la mangue
+  blend: "Mixez {le mango+yogurt+sugar+cardamom} {time}, jusqu'à ce que ce soit bien lisse."
+  pour: "Allongez avec {le milk}, mixez pour faire mousser et versez dans des verres froids."
+  tips: "Hors saison, la pulpe surgelée a plus de goût qu'un fruit dur."
+de:
+  title: Mango-Lassi
+  blend: "{Den mango+yogurt+sugar+cardamom} {time} ganz fein pürieren."
+  pour: "Mit {dem milk} schaumig aufmixen und in kalte Gläser füllen."
+  tips: "Außerhalb der Saison ist tiefgekühltes Fruchtfleisch aromatischer als harte Früchte."
+it:
+  title: Lassi al mango
+  blend: "Frullate {il mango+yogurt+sugar+cardamom} per {time}, finché è ben liscio."
+  pour: "Allungate con {il milk}, frullate fino a fare schiuma e versate in bicchieri freddi."
+  tips: "Fuori stagione, la polpa surgelata è più saporita di un frutto duro."
