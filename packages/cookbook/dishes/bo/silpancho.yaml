@@ -1,0 +1,54 @@
+home: [BO]
+family: cutlet
+classic: true
+serves: 4
+prep: 15
+aka: [silpancho, silpancho cochabambino, sillpancho]
+items:
+  beef: thin-beef-steak 450 g, core
+  breadcrumbs: 120 g, core
+  rice: 250 g, core
+  potato: 500 g, peeled-halved
+  egg: 4
+  tomato: 2, diced-small
+  onion: red-onion 1, diced-small
+  rocoto: or chilli 0.5, optional, seeded-chopped
+  oil: 8 tbsp
+  salt: 1.25 tsp
+steps: { boil-until-tender: "15, of potato", cook-rice: "15 + 5, of rice, during", pound: 10, fry: 1-2 + 18, plate: 3 }
+en:
+  title: Silpancho
+  pound: "Season {the beef} with most of {the salt}. Pound on a bed of {the breadcrumbs}, turning often, until very thin and nearly as wide as a plate."
+  fry: "Slice {the potato} and brown in some of {the oil}. Fry the meat in more of it over a high heat for {time} a side, then fry {the egg}."
+  plate: "Mix {the tomato+onion+rocoto} with the remaining salt. Lay the meat over {the rice+potato} and top with {the egg} and the relish."
+  tips: "Stuffed into a roll, it becomes a trancapecho."
+es:
+  title: Silpancho
+  pound: "Sazona {el beef} con casi toda {el salt}. Golpea sobre {el breadcrumbs}, volteando seguido, hasta que la carne quede muy fina y casi del tamaño del plato."
+  fry: "Corta {el potato} en rodajas y dóralas en parte {del oil}. Fríe la carne con otro poco, {time} por lado a fuego fuerte, y después {el egg}."
+  plate: "Mezcla {el tomato+onion+rocoto} con la sal restante. Pon la carne sobre {el rice+potato} y corona con {el egg} y la ensalada."
+  tips: "Metido en un pan se convierte en trancapecho."
+pt:
+  title: Silpancho
+  pound: "Tempere {o beef} com quase todo {o salt}. Bata sobre {o breadcrumbs}, virando sempre, até a carne ficar bem fina e quase do tamanho do prato."
+  fry: "Fatie {o potato} e doure em parte {do oil}. Frite a carne em fogo alto por {time} de cada lado e, depois, {o egg}."
+  plate: "Misture {o tomato+onion+rocoto} com o resto do sal. Ponha a carne sobre {o rice+potato} e cubra com {o egg} e a salada."
+  tips: "Dentro de um pão, vira trancapecho."
+fr:
+  title: Silpancho
+  pound: "Assaisonnez {le beef} avec presque tout {le salt}. Aplatissez sur {le breadcrumbs} en retournant souvent, jusqu'à obtenir des tranches très fines, larges comme l'assiette."
+  fry: "Tranchez {le potato} et dorez dans une partie {du oil}. Saisissez la viande {time} par face à feu vif, puis cuisez {le egg} au plat."
+  plate: "Mélangez {le tomato+onion+rocoto} avec le reste du sel. Posez la viande sur {le rice+potato}, puis {le egg} et les crudités."
+  tips: "Glissé dans un pain, il devient un trancapecho."
+de:
+  title: Silpancho
+  pound: "{Den beef} mit dem Großteil {vom salt} würzen. Auf {dem breadcrumbs} unter häufigem Wenden hauchdünn und fast tellergroß klopfen."
+  fry: "{Den potato} in Scheiben in einem Teil {vom oil} bräunen. Im Rest das Fleisch je Seite {time} scharf braten, danach {den egg}."
+  plate: "{Den tomato+onion+rocoto} mit dem übrigen Salz mischen. Das Fleisch auf {den rice+potato} legen, darauf {den egg} und den Salat geben."
+  tips: "In Brot gepackt heißt es Trancapecho."
+it:
+  title: Silpancho
+  pound: "Condite {il beef} con quasi tutto {il salt}. Battete {sul breadcrumbs}, girando spesso, finché la carne è sottilissima e larga quasi come il piatto."
+  fry: "Affettate {il potato} e dorate in parte {del oil}. Friggete la carne {time} per lato a fuoco vivo, poi {il egg}."
+  plate: "Mescolate {il tomato+onion+rocoto} con il sale rimasto. Adagiate la carne sopra {il rice+potato} e completate con {il egg} e l'insalata."
+  tips: "Dentro un panino diventa un trancapecho."
