@@ -44,7 +44,7 @@ fr:
   tips: "Choisissez-les grosses et farineuses, et ne les emballez pas : l'aluminium ramollit la peau."
   serve: "Avec {du baked-beans} ou {du tuna}."
 de:
-  title: "Ofen-{potato.pl} (Jacket Potatoes)"
+  title: "Jacket Potatoes ({potato.pl} aus dem Ofen)"
   aka: [Ofenkartoffel, Backkartoffeln, Folienkartoffeln]
   rub: "{Den potato} abtrocknen, rundum einstechen und mit {dem oil+salt} einreiben."
   bake: "Direkt auf dem Rost {time} backen, bis die Schale knusprig ist und ein Messer leicht hineingleitet."

@@ -36,7 +36,7 @@ fr:
   roast: "Faites rôtir {time} en retournant de temps en temps, jusqu'à obtenir une croûte dorée.[ Ajoutez {le rosemary} vers la fin.] Saupoudrez {de salt}."
   tips: "Les variétés farineuses donnent la plus belle croûte."
 de:
-  title: "Englische Röst-{potato.pl} aus dem Ofen"
+  title: "Knusprige {potato.pl} auf englische Art"
   aka: [Röstkartoffeln, Roast Potatoes]
   parboil: "{Den potato} {time} in Salzwasser vorkochen. Abgießen, {time2} ausdampfen lassen und kräftig schütteln, bis die Oberfläche rau ist."
   coat: "{Den fat} auf einem tiefen Blech im Ofen sehr heiß werden lassen. Die Stücke vorsichtig darin wenden und mit Abstand verteilen."
