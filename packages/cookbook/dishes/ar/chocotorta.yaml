@@ -1,6 +1,5 @@
 home: [AR, UY]
 family: cake
-classic: true
 serves: 10
 prep: 5
 aka: [chocotorta]

@@ -1,6 +1,5 @@
 home: [AR]
 family: stew
-classic: true
 serves: 8
 prep: 20
 aka: [locro, locro criollo, locro argentino]

@@ -1,6 +1,5 @@
 home: [BO]
 family: cutlet
-classic: true
 serves: 4
 prep: 15
 aka: [silpancho, silpancho cochabambino, sillpancho]

@@ -1,6 +1,5 @@
 home: [CL]
 family: sandwich
-classic: true
 serves: 4
 prep: 8
 aka: [completo italiano, completo, completos, completo chileno]

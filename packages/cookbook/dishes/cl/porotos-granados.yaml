@@ -1,6 +1,5 @@
 home: [CL]
 family: beans
-classic: true
 serves: 4
 prep: 12
 aka: [porotos granados, porotos con mazamorra]

@@ -1,6 +1,5 @@
 home: [CO]
 family: fritter
-classic: true
 serves: 6
 difficulty: medium
 prep: 5

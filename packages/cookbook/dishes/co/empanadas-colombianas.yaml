@@ -1,6 +1,5 @@
 home: [CO]
 family: empanada
-classic: true
 serves: 6
 difficulty: medium
 prep: 15

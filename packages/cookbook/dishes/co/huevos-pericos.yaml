@@ -1,6 +1,5 @@
 home: [CO, VE]
 family: scrambled-eggs
-classic: true
 serves: 2
 prep: 5
 aka: [huevos pericos, perico, perico venezolano]

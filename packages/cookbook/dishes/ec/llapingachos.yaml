@@ -1,6 +1,5 @@
 home: [EC]
 family: potatoes
-classic: true
 serves: 4
 prep: 12
 aka: [llapingachos, llapingacho]

@@ -1,6 +1,5 @@
 home: [PE]
 family: rice
-classic: true
 serves: 4
 prep: 15
 aka: [arroz con pollo peruano, arroz con pollo]

@@ -1,6 +1,5 @@
 home: [PE, CL]
 family: drink
-classic: true
 serves: 2
 prep: 3
 aka: [pisco sour]

@@ -33,7 +33,7 @@ es:
   roast: "Hornea {time} en una rejilla sobre una bandeja con agua; a la mitad, voltea y baña con su jugo. Está listo cuando la piel es oscura y el jugo del muslo sale transparente."
   rest: "Deja reposar {time} y corta en cuartos."
   tips: "Si la piel se oscurece muy rápido, cúbrela con papel de aluminio."
-  serve: "Con {fries} y ensalada."
+  serve: "Con {potato.pl} fritas y ensalada."
 pt:
   title: Pollo a la brasa
   aka: [frango assado peruano]
@@ -41,7 +41,7 @@ pt:
   roast: "Asse em uma grade sobre assadeira com água por {time}, virando e regando na metade, até dourar bem e o líquido da coxa sair transparente."
   rest: "Deixe descansar por {time} e corte em quartos."
   tips: "Se a pele escurecer rápido demais, cubra com papel-alumínio."
-  serve: "Com {fries} e salada."
+  serve: "Com {potato.pl} fritas e salada."
 fr:
   title: Pollo a la brasa
   aka: [poulet rôti péruvien]
@@ -49,7 +49,7 @@ fr:
   roast: "Faites rôtir {time} sur une grille, au-dessus d'un plat d'eau, en retournant et en arrosant à mi-cuisson. Le jus de la cuisse doit être clair."
   rest: "Laissez reposer {time} et coupez en quartiers."
   tips: "Si la peau fonce trop vite, couvrez-la d'aluminium."
-  serve: "Avec {du fries} et une salade."
+  serve: "Avec {du potato.pl} frites et une salade."
 de:
   title: Pollo a la brasa
   aka: [peruanisches Brathähnchen]
@@ -65,4 +65,4 @@ it:
   roast: "Arrostite {time} su una griglia sopra una teglia con acqua, girando e bagnando a metà cottura, finché dalla coscia esce un succo limpido."
   rest: "Fate riposare {time} e tagliate in quarti."
   tips: "Se la pelle scurisce troppo in fretta, copritela con alluminio."
-  serve: "Con {fries} e insalata."
+  serve: "Con {potato.pl} fritte e insalata."

@@ -29,19 +29,19 @@ es:
   fry: "Calienta {el oil} en una sartén grande.[ Dora {el bacon} y retira.] Fríe {el egg} hasta que cuaje la clara y reserva al calor."
   sear: "Sazona {el beef} con {salt} y sella {time} a fuego fuerte. Da vuelta, cubre con {el ham+mozzarella} y tapa {time2}, hasta que se funda."
   build: "Abre y tuesta {el roll} y unta con {el mayonnaise}. Arma con {el lettuce+tomato}, luego la carne y, encima, {el bacon+egg}."
-  serve: "Con {fries} y {olive.pl}."
+  serve: "Con {potato.pl} fritas y {olive.pl}."
 pt:
   title: Chivito uruguaio
   fry: "Aqueça {o oil} em uma frigideira grande.[ Doure {o bacon} e retire.] Frite {o egg} até a clara firmar e reserve."
   sear: "Tempere {o beef} com {salt} e sele em fogo alto por {time}. Vire, cubra com {o ham+mozzarella} e tampe por {time2}, até derreter."
   build: "Abra e toste {o roll} e passe {o mayonnaise}. Monte com {o lettuce+tomato}, depois a carne e, por cima, {o bacon+egg}."
-  serve: "Com {fries} e {olive.pl}."
+  serve: "Com {potato.pl} fritas e {olive.pl}."
 fr:
   title: Chivito uruguayen
   fry: "Chauffez {le oil} dans une grande poêle.[ Faites dorer {le bacon} et réservez.] Cuisez {le egg} au plat et gardez au chaud."
   sear: "Assaisonnez {le beef} {de salt} et saisissez {time} à feu vif. Retournez, posez dessus {le ham+mozzarella} et laissez fondre {time2} à couvert."
   build: "Ouvrez et toastez {le roll}, puis tartinez avec {le mayonnaise}. Empilez {le lettuce+tomato}, puis la viande, et enfin {le bacon+egg}."
-  serve: "Avec {du fries} et {du olive.pl}."
+  serve: "Avec {du potato.pl} frites et {du olive.pl}."
 de:
   title: Chivito aus Uruguay
   fry: "{Den oil} in einer großen Pfanne erhitzen.[ {Den bacon} knusprig braten und herausnehmen.] {Den egg} hineinschlagen, stocken lassen und warm halten."
@@ -53,4 +53,4 @@ it:
   fry: "Scaldate {il oil} in una padella ampia.[ Rosolate {il bacon} e mettete da parte.] Cuocete {il egg} all'occhio di bue e tenete in caldo."
   sear: "Condite {il beef} con {salt} e scottate {time} a fuoco vivo. Girate, adagiate sopra {il ham+mozzarella} e fate fondere {time2} con il coperchio."
   build: "Aprite e tostate {il roll} e spalmate {il mayonnaise}. Farcite con {il lettuce+tomato}, poi la carne e infine {il bacon+egg}."
-  serve: "Con {fries} e {olive.pl}."
+  serve: "Con {potato.pl} fritte e {olive.pl}."

@@ -1,6 +1,5 @@
 home: [UY, AR]
 family: doughnut
-classic: true
 serves: 6
 prep: 0
 aka: [tortas fritas, torta frita]

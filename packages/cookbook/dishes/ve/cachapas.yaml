@@ -1,6 +1,5 @@
 home: [VE]
 family: pancake
-classic: true
 serves: 4
 prep: 3
 aka: [cachapas, cachapa, cachapas con queso]

@@ -1,6 +1,5 @@
 home: [VE, PE]
 family: snack
-classic: true
 serves: 6
 prep: 5
 aka: [tequeños, tequeño, deditos de queso]
