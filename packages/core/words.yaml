@@ -33,7 +33,8 @@ en:
     biscuits, cookie, cookies, crisps, sweets, fries, chips, pancake, pancakes, bun, buns, loaf,
     crust, tail, skin, fillet, fillets, patty, patties, syrup, cake, cakes, curd, curds, white
     sauce, bechamel, bechamel sauce, starter, wrapper, wrappers, wing, nugget, nuggets, dripping,
-    drippings, greens, fondant, tortilla, tortillas, crusts
+    drippings, greens, fondant, tortilla, tortillas, crusts, pizza tin, pizza pan, pizza stone,
+    snail
   inedible: >-
     baby oil, baby milk, body butter, soap, bleach, detergent, shampoo, conditioner, toothpaste,
     toothbrush, deodorant, lotion, perfume, razor, battery, batteries, paper, foil, towel, tissue,
@@ -89,7 +90,7 @@ es:
     filetes, panqueque, panqueques, tortita, tortitas, merengue, cola, morro, pella, disco, discos,
     oblea, obleas, tapas, bocadillo, bocadillos, bechamel, salsa bechamel, salsa blanca, puré,
     espinas, lengua, tinta, galletita, galletitas, helado, oreja, cogollo, masas, papel manteca,
-    papel mantequilla, hueso, huesos, clara, claras
+    papel mantequilla, hueso, huesos, clara, claras, caracol
   inedible: >-
     aceite de bebé, aceite baby, jabón, lejía, lavandina, cloro, detergente, suavizante, champú,
     dentífrico, desodorante, colonia, perfume, cepillo, esponja, escoba, fregona, trapo, toalla,
@@ -143,7 +144,8 @@ pt:
     sumo, gelo, coração, peito, coxa, lombo, pá, agulha, sementes, doces, clara, claras, gelado,
     cozido, cravo, tortilha, biscoito, biscoitos, bolo, filé, filés, panqueca, panquecas, goma,
     merengue, disco, discos, bechamel, molho branco, molho bechamel, purê, puré, espinhas, asa,
-    asas, tinta, língua, orelha, papel-manteiga, osso, ossos
+    asas, tinta, língua, orelha, papel-manteiga, osso, ossos, gelados, gelada, geladas, frios,
+    caracol
   inedible: >-
     óleo de bebê, óleo baby, sabão, sabonete, detergente, amaciante, alvejante, lixívia,
     desinfetante, xampu, champô, condicionador, desodorante, perfume, esmalte, escova, esponja,
@@ -195,7 +197,7 @@ fr:
     biscuits, galette, galettes, filet, filets, pavé, pavés, meringue, tortilla, mou, disque,
     disques, bâtonnet, bâtonnets, doré, dorés, couteau, boulette, boulettes, béchamel, sauce
     béchamel, purée, coulis, marron, arêtes, aile, ailes, joue, langue, rôtis, boudin, boudins, os,
-    travers, plie, plies, cul de poule
+    travers, plie, plies, cul de poule, chips, coque, coques
   inedible: >-
     huile bébé, huile de bébé, savon, lessive, javel, détergent, adoucissant, shampoing, shampooing,
     dentifrice, déodorant, parfum, vernis, rasoir, brosse, éponge, balai, serpillière, torchon,
@@ -244,7 +246,7 @@ de:
     brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast,
     kerne, samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
     laibchen, filet, filets, tortilla, suppe, suppen, püree, kloß, teigblatt, teigblätter, béchamel,
-    béchamelsauce, kraut, knochen
+    béchamelsauce, kraut, knochen, butterweich
   inedible: >-
     Babyöl, Babycreme, Seife, Spülmittel, Waschmittel, Weichspüler, Reiniger, Bleiche, Shampoo,
     Duschgel, Zahnpasta, Deo, Parfüm, Nagellack, Bürste, Schwamm, Besen, Lappen, Handtuch, Windel,
@@ -305,7 +307,7 @@ it:
     petto, coscia, noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca,
     razza, dado, biscotto, biscotti, filetto, filetti, fettine, tortilla, spalla, disco, dischi,
     base, basi, besciamella, fettina, sugo, erbe, lische, lingua, purè, purea, gelato, tagliata,
-    tagliate, osso, ossa, girandole, pasta frolla, frolla
+    tagliate, osso, ossa, girandole, pasta frolla, frolla, crepe, affettati, crespella, crespelle
   inedible: >-
     olio baby, olio da bagno, sapone, detersivo, candeggina, ammorbidente, sgrassatore, shampoo,
     bagnoschiuma, dentifricio, deodorante, profumo, smalto, rasoio, spazzola, spugna, scopa,

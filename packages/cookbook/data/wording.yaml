@@ -214,6 +214,20 @@ es-AR:
   rodillo: palo de amasar
 
 pt-PT:
+  "por {time}": "durante {time}"
+  "por cerca de": "durante cerca de"
+  "por pelo menos": "durante pelo menos"
+  "por um minuto": "durante um minuto"
+  "tampe": "tape"
+  "tampado": "tapado"
+  "tampada": "tapada"
+  "semitampada": "semitapada"
+  "destampe": "destape"
+  "destampar": "destapar"
+  "tampar": "tapar"
+  "despeje": "deite"
+  "salpique": "polvilhe"
+  "amornar": "arrefecer um pouco"
   "em uma": "numa"
   "em um": "num"
   "por mais": "durante mais"

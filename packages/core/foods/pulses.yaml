@@ -223,7 +223,7 @@ black-eyed-pea:
 dried-black-eyed-pea:
   contains: []
   cupG: 170
-  safety: boil
+  safety: cook
   en: dried black-eyed bean/dried black-eyed beans > bean/beans | dried cowpeas
   en-US: dried black-eyed pea/dried black-eyed peas > black-eyed pea/black-eyed peas
   es: alubia carilla seca/alubias carillas secas f > carilla/carillas f | carillas secas

@@ -449,6 +449,7 @@ dried-chilli:
   pt-PT: malagueta seca/malaguetas secas f
   fr: piment séché/piments séchés m | piment sec
   de: getrocknete Chilischote/getrocknete Chilischoten f | getrocknete Chili
+  de-CH: getrockneter Peperoncino/getrocknete Peperoncini m > Peperoncino/Peperoncini m
   it: peperoncino secco/peperoncini secchi m | peperoncino essiccato
 ancho-chilli:
   contains: []

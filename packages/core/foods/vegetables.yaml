@@ -436,6 +436,7 @@ lotus-root:
   de: Lotuswurzel f
   it: radice di loto f
 ginger:
+  cupG: 150
   contains: []
   pieceG: 30
   en: ginger | fresh ginger, root ginger, ginger root, ginger paste
@@ -595,6 +596,7 @@ green-chilli:
   pt-PT: malagueta verde/malaguetas verdes f > malagueta/malaguetas f
   fr: piment vert/piments verts m > piment/piments m
   de: grüne Chilischote/grüne Chilischoten f > Chili/Chilis f ^Chili | grüne Chili, grüne Peperoni
+  de-CH: grüner Peperoncino/grüne Peperoncini m > Peperoncino/Peperoncini m
   it: peperoncino verde/peperoncini verdi m > peperoncino/peperoncini m
 red-chilli:
   is: chilli
@@ -609,6 +611,7 @@ red-chilli:
   pt-PT: malagueta vermelha/malaguetas vermelhas f > malagueta/malaguetas f
   fr: piment rouge/piments rouges m > piment/piments m
   de: rote Chilischote/rote Chilischoten f > Chili/Chilis f ^Chili | rote Chili, rote Peperoni
+  de-CH: roter Peperoncino/rote Peperoncini m > Peperoncino/Peperoncini m
   it: peperoncino rosso/peperoncini rossi m > peperoncino/peperoncini m
 jalapeno:
   is: chilli

@@ -17,6 +17,8 @@ const SAFETY: Record<NonNullable<Food["safety"]>, { cue: RegExp; advice: string 
   },
 };
 
+const RAW_FISH_ADVICE = /(?:been|previously) frozen|su(?:shi|itable for eating raw)|sashimi/i;
+
 const GRAMS: Record<string, number> = {
   g: 1,
   kg: 1000,
@@ -87,9 +89,12 @@ export function lintCooking(
   report: Report,
 ): void {
   const steps = english.steps.join(" ");
+  const prose = [steps, ...english.tips].join(" ");
   for (const { product, item } of plan.choices) {
     const { safety, id, pieceG } = product.food;
-    if (safety && !SAFETY[safety].cue.test(steps))
+    // Fish may be cured or raw where the recipe says how to make that safe.
+    const isCured = product.food.contains.includes("fish") && RAW_FISH_ADVICE.test(prose);
+    if (safety && !isCured && !SAFETY[safety].cue.test(steps))
       report(`items.${item.key}`, `${id} ${SAFETY[safety].advice}`);
     if (
       item.quantity !== null &&

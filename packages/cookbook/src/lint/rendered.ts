@@ -52,7 +52,7 @@ function lintAccepted(
 function lintProse(recipe: RecipeContent, report: Report): void {
   for (const sentence of [recipe.title, ...recipe.steps, ...recipe.tips, ...recipe.servingIdeas]) {
     const slip =
-      /(?:^|[^\p{L}'-])(?!vous|nous|die|das|der|sie|pil|cous|piri|peri|gado|moi|dan|pan|agar|hai)(\p{L}+) \1(?![\p{L}'-])|[,:;] ?[.,]|^[.,]|\b0 (?:min|Min)/u.exec(
+      /(?:^|[^\p{L}'-])(?!vous|nous|die|das|der|sie|en |via|pil|cous|piri|peri|gado|moi|dan|pan|agar|hai)(\p{L}+) \1(?![\p{L}'-])|[,:;] ?[.,]|^[.,]|\b0 (?:min|Min)/u.exec(
         sentence,
       );
     if (slip) report(recipe.language, `"${slip[0].trim()}" in "${sentence.slice(0, 60)}"`);

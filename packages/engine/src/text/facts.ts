@@ -87,7 +87,7 @@ const inchFigure = (value: number): string =>
 
 // After these, English says "2 inches thick"; before a noun, "2-inch pieces".
 const NOT_A_NOUN =
-  /^(?:$|[^ ]| (?:thick|thin|wide|long|deep|high|tall|apart|across|of|from|in|and|or|above|below|between|to|on|at|up|over|all|around|short|by|with|free)\b)/;
+  /^(?:$|[^ ]| (?:thick|thin|wide|long|deep|high|tall|apart|across|of|from|in|and|or|above|below|under|beneath|beyond|larger|wider|clear|off|per|so|then|each|square|round\b(?! )|between|to|on|at|up|over|all|around|short|by|with|free)\b)/;
 
 /** A length, or the two sides of a pan. `after` is the text that follows it. */
 export function formatLength(sides: number[], place: Place, after: string): string {

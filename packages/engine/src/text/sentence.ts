@@ -20,6 +20,8 @@ export type Scope = {
   reword: (text: string) => string;
 };
 
+const TIME = "{time}";
+
 function termsOf({ keys, number }: Reference, scope: Scope): Term[] {
   const terms: Term[] = [];
   for (const key of keys) {
@@ -46,7 +48,10 @@ function writeNode(node: Node, scope: Scope, before: string, rest: Node[]): stri
   const { language } = place;
   switch (node.type) {
     case "text":
-      return scope.reword(node.text);
+      // A rewording may depend on what follows: Portugal says "durante {time}".
+      return rest[0]?.type === "time"
+        ? scope.reword(node.text + TIME).slice(0, -TIME.length)
+        : scope.reword(node.text);
     case "time":
       return formatDuration(fact(scope.times, node), language);
     case "temp":
