@@ -102,6 +102,8 @@ type Localized = Partial<Record<Locale, string>>;
 export type Cookbook = FoodData & {
   recipes: Formula[];
   preps: Record<string, Localized>;
+  /** For a prep, the foods or groups of foods that some languages word differently. */
+  prepWording: Record<string, (Localized & { for: string[] })[]>;
   sharedSteps: Record<string, Localized>;
   families: Record<string, Record<Language, string>>;
   searchWords: Record<Language, { filler: string; joiners: string }>;

@@ -2,16 +2,22 @@ import {
   type Diet,
   dependsOnBrand,
   type Food,
+  fold,
   forLocale,
+  formOf,
   type Gender,
   type Language,
+  type Locale,
   localeOf,
   type Noun,
   nameOf,
+  type Place,
   type Product,
   type RecipeIngredient,
   takesPlural,
+  unitName,
 } from "@finder/core";
+import type { Kitchen } from "./kitchen";
 import { type Amount, measure, weight } from "./measure";
 import type { Choice, Situation } from "./planning/choose";
 import { germanIndex } from "./text/german";
@@ -27,7 +33,7 @@ export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
   if (quantity === null) return pieceG < 400;
   if (unit === null) return quantity > 1;
   const grams = GRAMS_PER[unit];
-  if (grams) return pieceG < 400 && quantity * grams > 1.4 * pieceG;
+  if (grams) return pieceG < 400 && quantity * grams > 0.9 * pieceG;
   return ["tsp", "tbsp", "cup", "ml", "l", "can", "handful", "bunch"].includes(unit) && pieceG < 60;
 }
 
@@ -68,6 +74,24 @@ function amountOf(choice: Choice, { batch, place }: Scope): Amount {
   return weight(amount.quantity * food.pieceG, food, place.country);
 }
 
+/** A prep's wording, which may depend on the food: French onions are "émincés", not "en tranches". */
+function prepFor({ cookbook, lineage }: Kitchen, id: string, food: Food, locale: Locale): string {
+  const isFor = (kind: string): boolean =>
+    kind === food.group || lineage(food.id).some((it) => it.id === kind);
+  const special = cookbook.prepWording[id]?.find(
+    (wording) => forLocale(wording, locale) && wording.for.some(isFor),
+  );
+  return forLocale(special ?? cookbook.preps[id] ?? {}, locale) ?? "";
+}
+
+/** "3 branches de céleri", not "de céleri branche". */
+function withoutUnitWord(name: string, { unit }: Amount, food: Food, place: Place): string {
+  if (unit !== "stalk" && unit !== "slice" && unit !== "leaf" && unit !== "sheet") return name;
+  const { full, short } = nameOf(food, localeOf(place));
+  const repeats = fold(name).includes(fold(unitName(unit, false, place)).slice(0, 5));
+  return repeats ? name.replace(formOf(full, false), formOf(short, false)) : name;
+}
+
 /** One line of the ingredient list. */
 export function writeIngredient(
   { kitchen, diets }: Situation,
@@ -89,7 +113,7 @@ export function writeIngredient(
     if (item.preps.length + uncertain.length === 0) return null;
     const subject = about(piece ? { one: "", many: "", gender: piece } : noun, plural, scope);
     const preps = item.preps.map((id) =>
-      writePhrase(forLocale(kitchen.cookbook.preps[id] ?? {}, localeOf(place)) ?? "", subject),
+      writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject),
     );
     const labels = labelsOf(uncertain, subject).join(", ");
     const brand = labels && PHRASES[place.language].brand.replace("%", labels);
@@ -98,7 +122,12 @@ export function writeIngredient(
   const note = noteFor(several);
   const other = count && note ? noteFor(!several) : null;
   return {
-    name: productName(product, several && !piece, scope),
+    name: withoutUnitWord(
+      productName(product, several && !piece, scope),
+      amount,
+      product.food,
+      place,
+    ),
     ...amount,
     note,
     fromPantry: choice.entry !== undefined,

@@ -5,7 +5,9 @@ export type Amount = { quantity: number | null; unit: string | null };
 
 const ML_PER = { tsp: 5, tbsp: 15, floz: 29.6, cup: 240 };
 const G_PER_OZ = 28.35;
-const POWDERS = ["baking", "spices"];
+// Grams in a cup of what is spooned in small amounts, such as yeast and chopped herbs.
+const SPOONED_CUP_G: Record<string, number> = { baking: 150, spices: 120, herbs: 50 };
+const COLD_CUTS = ["charcuterie", "cheeses"];
 const PRODUCE = ["vegetables", "fruit"];
 
 const toStep = (value: number, step: number): number =>
@@ -52,8 +54,7 @@ function metric(value: number, unit: "g" | "ml"): Amount {
 
 export function weight(grams: number, food: Food, country: string): Amount {
   if (!usesImperial(country)) return metric(grams, "g");
-  // Yeast and the like are spooned, at about the density of flour.
-  const cupG = food.cupG ?? (grams < 15 && POWDERS.includes(food.group) ? 150 : undefined);
+  const cupG = food.cupG ?? (grams < 15 ? SPOONED_CUP_G[food.group] : undefined);
   return (cupG && cups((grams / cupG) * ML_PER.cup, food)) || ounces(grams);
 }
 
@@ -85,12 +86,14 @@ function measureIn(value: number, unit: Unit | null, food: Food, country: string
     case "tsp":
     case "tbsp": {
       const ml = value * ML_PER[unit];
-      if (ml <= 8 * ML_PER.tbsp) return spoons(ml, food);
+      if (ml <= (usesImperial(country) ? 3 : 8) * ML_PER.tbsp) return spoons(ml, food);
       const isDry = food.cupG !== undefined && food.group !== "fats";
       return isDry
         ? weight((ml / ML_PER.cup) * (food.cupG as number), food, country)
         : volume(ml, food, country);
     }
+    case "slice":
+      return { quantity: toStep(value, 1), unit: COLD_CUTS.includes(food.group) ? "rasher" : unit };
     default: {
       const halves = (unit === "bunch" || unit === "can") && value < 1.75;
       return { quantity: toStep(value, halves ? (value < 0.4 ? 0.25 : 0.5) : 1), unit };
@@ -114,6 +117,10 @@ export function measure(
     if (count > Math.max(3 * value, 8)) return weight(grams, food, country);
     if (count > 1.4 * value || count < 0.7 * value) return pieces(count, food);
   }
+  // A piece of cheese fills no cup.
+  const isLoose = item.preps.some((prep) => /^(?:grated|crumbled)/.test(prep));
+  if (item.unit === "g" && food.group === "cheeses" && !isLoose && usesImperial(country))
+    return ounces(value);
   const { pieceG = 0 } = food;
   if (slot && item.unit === "g" && PRODUCE.includes(food.group) && pieceG >= 60 && pieceG <= 320) {
     if (value / pieceG <= 4.5) return pieces(value / pieceG, food);

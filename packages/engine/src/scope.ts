@@ -1,4 +1,4 @@
-import { fits, localeOf, memo, nameOf, type Place } from "@finder/core";
+import { fits, formOf, localeOf, memo, nameOf, type Place } from "@finder/core";
 import type { Formula } from "./cookbook";
 import { isSeveral } from "./ingredient";
 import { measure } from "./measure";
@@ -15,30 +15,37 @@ export const keysOf = memo(({ items, dropped, slots }: Formula): string[] => [
   ]),
 ]);
 
-/** A core food keeps the number that it was written in, because the sentences are built on it. */
+/** A food in the number that the list gives it. A core plural stays one: sentences rest on it. */
 export function mention(choice: Choice, place: Place, batch: number): Mentioned {
   const { food } = choice.product;
-  const followsBatch = choice.item.role !== "core" && (choice.item.unit === null || choice.slot);
-  const amount = measure(choice, followsBatch ? batch : 1, "");
-  return { name: nameOf(food, localeOf(place)), plural: isSeveral(amount, food) };
+  const isSeveralAt = (size: number): boolean => isSeveral(measure(choice, size, ""), food);
+  const plural = isSeveralAt(batch) || (choice.item.role === "core" && batch < 1 && isSeveralAt(1));
+  return { name: nameOf(food, localeOf(place)), plural };
 }
 
-/** What the placeholders of a plan's steps mean. */
-export const scopeOf = (
-  { kitchen }: Situation,
-  plan: Plan,
-  place: Place,
-  batch: number,
-): Scope => ({
-  place,
-  foods: memo((key: string) =>
-    chosenFor(plan.choices, key).map((choice) => mention(choice, place, batch)),
-  ),
-  times: [],
-  temps: [],
-  batch,
-  reword: kitchen.rewording(localeOf(place)),
+export const inFull = ({ name, plural }: Mentioned): Mentioned => ({
+  name: { ...name, short: name.full },
+  plural,
 });
+
+/** What the placeholders of a plan's steps mean. */
+export function scopeOf({ kitchen }: Situation, plan: Plan, place: Place, batch: number): Scope {
+  const locale = localeOf(place);
+  const shortOf = ({ product }: Choice): string => formOf(nameOf(product.food, locale).short, true);
+  // Two kinds of beans cannot both be "the beans".
+  const isAmbiguous = (choice: Choice): boolean =>
+    plan.choices.some(
+      (other) => other.product.food !== choice.product.food && shortOf(other) === shortOf(choice),
+    );
+  const foods = memo((key: string) =>
+    chosenFor(plan.choices, key).map((choice) => {
+      const mentioned = mention(choice, place, batch);
+      const { full, short } = mentioned.name;
+      return full.one !== short.one && isAmbiguous(choice) ? inFull(mentioned) : mentioned;
+    }),
+  );
+  return { place, foods, times: [], temps: [], batch, reword: kitchen.rewording(locale) };
+}
 
 /** Titles and tips may also name foods that are not in the recipe, unless a diet rules them out. */
 export function withAnyFood({ kitchen, diets }: Situation, { formula }: Plan, scope: Scope): Scope {
@@ -49,7 +56,7 @@ export function withAnyFood({ kitchen, diets }: Situation, { formula }: Plan, sc
     if (!fits({ food, labels: [] }, diets)) return [];
     const name = nameOf(food, localeOf(scope.place));
     const plural = isSeveral({ quantity: null, unit: null }, food);
-    return [{ name: food.covers ? name : { ...name, short: name.full }, plural }];
+    return [food.covers ? { name, plural } : inFull({ name, plural })];
   }
   return { ...scope, foods };
 }

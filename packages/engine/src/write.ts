@@ -20,7 +20,7 @@ import { isSeveral, productName, writeIngredient } from "./ingredient";
 import { measure } from "./measure";
 import { type Choice, isSoldIn, type Situation } from "./planning/choose";
 import { forFormula, minutesOf, type Plan, rangeOf, sourceRefOf, stepsOf } from "./planning/plan";
-import { mention, scopeOf, withAnyFood } from "./scope";
+import { inFull, mention, scopeOf, withAnyFood } from "./scope";
 import { PHRASES } from "./text/phrases";
 import { type Scope, writeSentence } from "./text/sentence";
 
@@ -108,12 +108,12 @@ function flagsOf({ diets }: Situation, { choices }: Plan): DietFlags {
 function addedTips(plan: Plan, text: Text, scope: Scope, servings: number): string[] {
   const phrases = PHRASES[scope.place.language];
   const makes = Math.round(scope.batch * plan.formula.serves);
-  const extras = plan.extras.slice(0, MOST_EXTRAS).map((choice) => {
-    const { name, plural } = mention(choice, scope.place, 1);
-    return { name: { ...name, short: name.full }, plural };
-  });
+  const extras = plan.extras
+    .slice(0, MOST_EXTRAS)
+    .map((choice) => inFull(mention(choice, scope.place, 1)));
   const panChanged =
     Math.abs(Math.log2(scope.batch)) > 0.5 &&
+    plan.formula.steps.some(({ temps }) => temps.length > 0) &&
     Object.values(text.steps).some((step) => step.includes("{pan "));
   return [
     makes >= servings * 1.3 && phrases.smallestBatch.replace("%", String(makes)),

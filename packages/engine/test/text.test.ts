@@ -125,6 +125,7 @@ describe("facts", () => {
     [[1, 1], "es", "1 minuto"],
     [[20, 25], "en", "20–25 minutes"],
     [[90, 120], "en", "1½–2 hours"],
+    [[90, 90], "fr", "1 h 30"],
     [[480, 480], "it", "8 ore"],
   ])("%j minutes in %s", (range, language, expected) => {
     expect(formatDuration(range, language)).toBe(expected);

@@ -6,7 +6,7 @@ import { DATA_DIR, WORDS_FILE } from "../paths";
 import { attempt, type Problem, reporter } from "../problems";
 import { readYaml, yamlUnder } from "./files";
 import { type FillerLists, fillerListsSchema } from "./record-schema";
-import { idSchema, localizedSchema, perLanguage } from "./schemas";
+import { idSchema, localeFields, localizedSchema, perLanguage } from "./schemas";
 
 const text = z.string();
 const ids = z.array(idSchema);
@@ -41,6 +41,10 @@ export function compileTables(problems: Problem[]): { tables: Tables; fillerList
   const tables = {
     words: read(WORDS_FILE, wordsSchema),
     preps: read(tableFile("preps"), byId(localizedSchema)),
+    prepWording: read(
+      tableFile("prep-wording"),
+      byId(z.array(z.strictObject({ for: ids, ...localeFields(text, false) }))),
+    ),
     sharedSteps: read(tableFile("steps"), byId(localizedSchema)),
     families: read(tableFile("families"), byId(perLanguage(text))),
     searchWords: read(

@@ -51,7 +51,7 @@ export function ingredientLine(
     amount = fraction ?? formatNumber(value, recipe);
     note = noteForms?.[plural ? "many" : "one"] ?? note;
     if (unit === null) name = counted(lexicon, name, plural, recipe);
-    else amount += ` ${unitName(unit, plural, language)}`;
+    else amount += ` ${unitName(unit, plural, recipe)}`;
     if (unit !== null && isUnit(unit)) name = linkTo(name, language) + name;
   }
   const text = `${amount} ${name}`.trim() + (note ? `, ${note}` : "");

@@ -1,4 +1,4 @@
-import type { Language } from "../locale";
+import { forLocale, type Language, type Locale, localeOf, type Place } from "../locale";
 
 const everywhere = (symbol: string): Record<Language, string> => ({
   en: symbol,
@@ -39,6 +39,10 @@ const UNIT_NAMES = {
   slice: forms(
     "slice/slices, rebanada/rebanadas, tranche/tranches, fatia/fatias, Scheibe/Scheiben, fetta/fette",
   ),
+  // A slice of ham or cheese, which Spanish tells from a slice of bread.
+  rasher: forms(
+    "slice/slices, loncha/lonchas, tranche/tranches, fatia/fatias, Scheibe/Scheiben, fetta/fette",
+  ),
   can: forms("can/cans, lata/latas, boîte/boîtes, lata/latas, Dose/Dosen, scatola/scatole"),
   bunch: forms("bunch/bunches, manojo/manojos, botte/bottes, maço/maços, Bund, mazzetto/mazzetti"),
   sprig: forms(
@@ -66,9 +70,15 @@ export const isUnit = (unit: string): unit is Unit => (UNITS as string[]).includ
 /** Whether the country cooks in cups, ounces, inches and °F. */
 export const usesImperial = (country: string): boolean => country === "US";
 
-/** A unit code in a language. Any other string is shown as it is. */
-export function unitName(unit: string, plural: boolean, language: Language): string {
+const REGIONAL_NAMES: Partial<Record<Unit, Partial<Record<Locale, string>>>> = {
+  tsp: { "fr-CA": "c. à thé" },
+  rasher: { "es-419": "rebanada/rebanadas", "es-AR": "feta/fetas" },
+};
+
+/** A unit code in the reader's words. Any other string is shown as it is. */
+export function unitName(unit: string, plural: boolean, place: Place): string {
   if (!isUnit(unit)) return unit;
-  const [one = unit, many = one] = UNIT_NAMES[unit][language].split("/");
+  const regional = forLocale(REGIONAL_NAMES[unit] ?? {}, localeOf(place));
+  const [one = unit, many = one] = (regional ?? UNIT_NAMES[unit][place.language]).split("/");
   return plural ? many : one;
 }

@@ -45,8 +45,8 @@ const ARTICLES: Record<Language, Map<string, string[]>> = {
     "zum zur zum zu_den",
     "im in_der im in_den",
     "vom von_der vom von_den",
-    // Then the genitive of a part, where "vom" spares a noun the ending that it would need.
-  ]).set("des", ["vom", "der", "vom", "der"]),
+    "des der des der",
+  ]),
 };
 
 const articlesOf = (language: Language): string[] => [...ARTICLES[language].keys()];
@@ -67,7 +67,7 @@ function formFor(term: Term, language: Language): number {
   if (language === "es" && !term.plural && /^(?:agua|haba|alga|ala|ave)\b/.test(start)) return 0;
   if (language === "it") {
     const vowel = /^h?[aeiou]/.test(start);
-    const impure = term.gender !== "f" && /^(?:s[^aeiou]|[zxy]|gn|ps)/.test(start);
+    const impure = term.gender !== "f" && /^(?:s[^aeiou]|[zxy]|tz|gn|ps)/.test(start);
     if (!term.plural && vowel) return 4;
     if (impure && !term.plural) return 5;
     if (term.plural && term.gender !== "f" && (impure || vowel)) return 6;

@@ -20,21 +20,29 @@ const WEAK: Record<Case, string[]> = {
 export const germanIndex = ({ gender, plural }: Pick<Term, "gender" | "plural">): number =>
   plural ? 3 : "mfn".indexOf(gender);
 
-/** Declines the adjectives of a name, and gives a dative plural its -n. */
+// Nouns made from adjectives, which decline as adjectives: "das Faschierte".
+const ADJECTIVAL = /^(?:Faschiert|Gehackt|Geschnetzelt|Geselcht)es$/;
+
+// Italian plurals such as Penne and Tagliatelle take no dative -n.
+const TAKES_DATIVE_N = /(?:(?<!ell|all|enn|uin|ett|cin)e|el|er)$/;
+
+function nounIn(word: string, { gender, plural }: Term, inCase: Case): string {
+  if (plural) return inCase === "dative" && TAKES_DATIVE_N.test(word) ? `${word}n` : word;
+  if (inCase !== "genitive" || gender === "f") return word;
+  return word + (/(?:[sßxz]|sch)$/.test(word) ? "es" : "s");
+}
+
+/** Declines the adjectives of a name, and gives its noun the ending of the case. */
 export function decline(term: Term, inCase: Case, afterArticle: boolean): string {
   const ending = (afterArticle ? WEAK : STRONG)[inCase][germanIndex(term)] as string;
   const words = term.text.split(" ");
-  const nounAt = words.findIndex((word) => /^\p{Lu}/u.test(word));
+  const isNoun = (word = ""): boolean => /^\p{Lu}/u.test(word);
+  const firstNoun = words.findIndex((word) => isNoun(word));
+  const head = words.findIndex((word, at) => isNoun(word) && !isNoun(words[at + 1]));
   return words
     .map((word, at) => {
-      if (at < nounAt) return word.replace(/e[rs]?$/, ending);
-      const isHead = at === nounAt && !/^\p{Lu}/u.test(words[at + 1] ?? "");
-      const isLast =
-        at === words.length - 1 && words.slice(nounAt).every((w) => /^\p{Lu}/u.test(w));
-      // Italian plurals such as Penne and Tagliatelle keep their form.
-      const takesN =
-        term.plural && inCase === "dative" && /(?:(?<!ell|all|enn|uin|ett|cin)e|el|er)$/.test(word);
-      return (isHead || isLast) && takesN ? `${word}n` : word;
+      if (at < firstNoun || ADJECTIVAL.test(word)) return word.replace(/e[rs]?$/, ending);
+      return at === head ? nounIn(word, term, inCase) : word;
     })
     .join(" ");
 }
@@ -44,7 +52,7 @@ export const governsDative = (before: string): boolean =>
 
 /** After these, "der Butter" reads better than "von der Butter". */
 export const governsGenitive = (before: string): boolean =>
-  /(?:Hälfte|Rest|Drittel|Viertel|Teil|Großteil|Wasser|Saft) $/.test(before);
+  /(?:Hälfte|Rest|Dritteln?|Vierteln?|Teil|Großteil|Wasser|Saft) $/.test(before);
 
 function stemOf({ short, stem }: FoodName): string {
   return stem ?? formOf(short, short.gender === "f" && /e$/.test(short.one ?? ""));
