@@ -1,0 +1,62 @@
+home: [CN, GB, US]
+family: noodles
+classic: true
+serves: 4
+prep: 12
+aka: [chow mein, chao mian, lo mein]
+items:
+  noodles: egg-noodles or ramen-noodles 300 g, core
+  chicken: boneless-chicken 300 g, optional, strips
+  cabbage: or pak-choi 200 g, shredded
+  carrot: 1, matchsticks
+  sprout: bean-sprout 150 g, optional
+  green: spring-onion 4, chunks
+  garlic: 2 clove, minor, chopped-fine
+  soy: soy-sauce 4 tbsp, core
+  oyster: oyster-sauce 1 tbsp, optional
+  sugar: 1 tsp, minor
+  sesame: sesame-oil 2 tsp, optional
+  oil: 3 tbsp
+steps: { boil-noodles: "6, of noodles", fry: 7, crisp: 3, toss: 2 }
+en:
+  title: "Chow mein"
+  aka: [chicken chow mein, vegetable chow mein, Chinese fried noodles]
+  fry: "Heat half of {the oil} in a wok over a high heat.[ Stir-fry {the chicken} until cooked through.] Add {the garlic+carrot+cabbage}, toss until just wilted and tip everything out."
+  crisp: "Add the remaining oil, spread {the noodles} over the wok and fry for {time}, turning once, until crisp in places."
+  toss: "Return everything with {the sprout+green+soy+oyster+sugar+sesame} and toss for {time}, until evenly coloured and piping hot."
+  tips: "Let the noodles steam dry before frying, so that they do not clump."
+es:
+  title: "Chow mein"
+  aka: [fideos chinos salteados, tallarines chinos]
+  fry: "Calienta la mitad {del oil} en un wok a fuego fuerte.[ Saltea {el chicken} hasta que se haga por dentro.] Añade {el garlic+carrot+cabbage}, saltea sin que se ablanden del todo y retira."
+  crisp: "Agrega el resto del aceite, extiende {el noodles} y fríe {time}, dando una vuelta, hasta ver partes tostadas."
+  toss: "Devuelve todo al wok con {el sprout+green+soy+oyster+sugar+sesame} y saltea {time}, hasta que el color sea uniforme."
+  tips: "Deja secar la pasta antes de saltearla para que no se apelmace."
+pt:
+  title: "Chow mein"
+  aka: [macarrão chinês, massa chinesa]
+  fry: "Aqueça metade {do oil} em uma wok em fogo alto.[ Salteie {o chicken} até cozinhar por completo.] Junte {o garlic+carrot+cabbage}, mexa só até murchar e retire tudo."
+  crisp: "Ponha o resto do óleo, espalhe {o noodles} e frite por {time}, virando uma vez, até tostar em alguns pontos."
+  toss: "Volte tudo à panela com {o sprout+green+soy+oyster+sugar+sesame} e salteie por {time}, até a cor ficar uniforme."
+  tips: "Deixe a massa secar antes de fritar, para não embolar."
+fr:
+  title: "Chow mein"
+  aka: [nouilles sautées chinoises, nouilles chinoises]
+  fry: "Chauffez la moitié {du oil} au wok, à feu vif.[ Faites sauter {le chicken} jusqu'à cuisson complète.] Ajoutez {le garlic+carrot+cabbage}, saisissez en gardant du croquant et réservez le tout."
+  crisp: "Versez le reste d'huile, étalez {le noodles} et laissez griller {time} en retournant une fois."
+  toss: "Remettez le tout avec {le sprout+green+soy+oyster+sugar+sesame} et faites sauter {time}, jusqu'à ce que la couleur soit uniforme."
+  tips: "Laissez sécher les nouilles avant de les sauter : elles ne colleront pas."
+de:
+  title: "Chow Mein"
+  aka: [chinesische Bratnudeln, gebratene Nudeln, Chinanudeln]
+  fry: "{Den oil} zur Hälfte im Wok stark erhitzen.[ {Den chicken} darin unter Rühren durchgaren.] {Den garlic+carrot+cabbage} knackig anbraten und alles herausnehmen."
+  crisp: "Das übrige Öl zugeben, {den noodles} im Wok verteilen und {time} stellenweise knusprig braten, einmal wenden."
+  toss: "Alles mit {dem sprout+green+soy+oyster+sugar+sesame} zurückgeben und {time} schwenken, bis es gleichmäßig gefärbt ist."
+  tips: "Die Nudeln vor dem Braten ausdampfen lassen, dann klumpen sie nicht."
+it:
+  title: "Chow mein"
+  aka: [spaghetti cinesi saltati, noodles cinesi]
+  fry: "Scaldate metà {del oil} nel wok a fuoco vivo.[ Saltate {il chicken} fino a cottura completa.] Unite {il garlic+carrot+cabbage}, fate appena appassire e togliete tutto."
+  crisp: "Versate l'olio rimasto, allargate {il noodles} nel wok e fate tostare {time}, girando una volta."
+  toss: "Rimettete tutto con {il sprout+green+soy+oyster+sugar+sesame} e saltate {time}, finché il colore è uniforme."
+  tips: "Fate asciugare la pasta prima di saltarla, così non si ammassa."

@@ -1,0 +1,64 @@
+home: [CN, GB, US, ES, DE, IT, BR]
+family: fried
+classic: true
+serves: 4
+difficulty: medium
+prep: 15
+aka: [chun juan, chunjuan]
+items:
+  wrapper: spring-roll-wrapper 12, core
+  cabbage: or napa-cabbage 350 g, core, shredded
+  carrot: 2, matchsticks
+  mushroom: shiitake or mushroom 100 g, sliced-thin
+  pork: ground-pork 150 g, optional
+  ginger: 10 g, optional, grated
+  soy: soy-sauce 2 tbsp, minor
+  starch: cornstarch 1 tbsp, minor
+  oil: for-frying
+steps: { fill: 8 + 15, roll: 15, heat-frying-oil: "5, 175C, of oil, during", fry: 4-5 }
+en:
+  title: "Spring rolls"
+  aka: [vegetable spring rolls, egg rolls]
+  fill: "Stir-fry {the pork+mushroom+ginger} in a spoonful of {the oil} over a high heat, then add {the cabbage+carrot+soy}. Allow {time} in all, until cooked through and dry. Cool in a colander for {time2}."
+  roll: "Mix {the starch} with a little water. Put a line of filling near one corner of each of {the wrapper}, roll halfway, fold in the sides and roll up tightly, sealing with the paste."
+  fry: "Fry in batches for {time}, turning, until golden and crisp. Drain upright."
+  tips: "A warm or wet filling makes the rolls burst."
+  serve: "With {sweet-and-sour-sauce}."
+es:
+  title: "Rollitos de primavera"
+  aka: [rollos primavera, arrollados primavera]
+  fill: "Saltea {el pork+mushroom+ginger} a fuego fuerte con una cucharada {del oil} y añade {el cabbage+carrot+soy}. Cocina {time} en total, hasta que todo esté hecho y seco. Enfría {time2} en un colador."
+  roll: "Disuelve {el starch} en un poco de agua. Reparte el relleno sobre {el wrapper}, cerca de una esquina; enrolla hasta la mitad, dobla los lados, termina de enrollar y sella con esa mezcla."
+  fry: "Fríe por tandas {time}, girándolos, hasta que estén dorados y crujientes. Escurre de pie."
+  tips: "Un relleno caliente o húmedo los hace reventar."
+  serve: "Con {sweet-and-sour-sauce}."
+pt:
+  title: "Rolinho primavera"
+  aka: [rolinhos primavera, harumaki, crepes chineses]
+  fill: "Salteie {o pork+mushroom+ginger} em fogo alto com uma colher {do oil} e junte {o cabbage+carrot+soy}. Deixe por {time} ao todo, até cozinhar e secar. Espere {time2}, em um escorredor."
+  roll: "Dissolva {o starch} em um pouco de água. Distribua o recheio sobre {o wrapper}, perto de uma ponta; enrole até o meio, dobre os lados, termine de enrolar e cole com essa mistura."
+  fry: "Frite aos poucos por {time}, virando, até dourar. Escorra em pé."
+  tips: "Recheio quente ou molhado faz os rolinhos estourarem."
+  serve: "Com {sweet-and-sour-sauce}."
+fr:
+  title: "Pâtés impériaux chinois"
+  aka: [rouleaux de printemps frits, rouleaux impériaux]
+  fill: "Faites sauter {le pork+mushroom+ginger} à feu vif dans une cuillerée {de oil}, puis ajoutez {le cabbage+carrot+soy}. Comptez {time} en tout, jusqu'à ce que la farce soit cuite et sèche. Laissez refroidir {time2} dans une passoire."
+  roll: "Délayez {le starch} dans un peu d'eau. Répartissez la farce sur {le wrapper}, près d'un coin ; roulez à moitié, rabattez les côtés, finissez de rouler serré et collez avec ce mélange."
+  fry: "Faites frire {time} par fournées, jusqu'à ce qu'ils soient dorés. Égouttez debout."
+  tips: "Une farce chaude ou humide les fait éclater."
+  serve: "Avec {du sweet-and-sour-sauce}."
+de:
+  title: "Frühlingsrollen"
+  fill: "{Den pork+mushroom+ginger} in einem Löffel {oil} scharf anbraten, dann {den cabbage+carrot+soy} zugeben. Insgesamt {time} braten, bis alles durchgegart und trocken ist. {time2} im Sieb abkühlen lassen."
+  roll: "{Den starch} mit wenig Wasser anrühren. Die Füllung nahe einer Ecke auf {den wrapper} setzen, halb aufrollen, die Seiten einschlagen, fest zu Ende rollen und damit zukleben."
+  fry: "Portionsweise {time} goldbraun frittieren und aufrecht abtropfen lassen."
+  tips: "Eine warme oder nasse Füllung lässt die Rollen platzen."
+  serve: "Dazu passt {sweet-and-sour-sauce}."
+it:
+  title: "Involtini primavera"
+  fill: "Saltate {il pork+mushroom+ginger} a fuoco vivo in un cucchiaio di {oil}, poi unite {il cabbage+carrot+soy}. Calcolate {time} in tutto, finché il ripieno è cotto e asciutto. Fate raffreddare {time2} in un colino."
+  roll: "Stemperate {il starch} in poca acqua. Distribuite il ripieno {sul wrapper}, vicino a un angolo; arrotolate a metà, ripiegate i lati, finite di arrotolare e sigillate con la pastella."
+  fry: "Friggete pochi alla volta per {time}, finché sono dorati. Scolateli in piedi."
+  tips: "Un ripieno caldo o umido li fa scoppiare."
+  serve: "Con {sweet-and-sour-sauce}."

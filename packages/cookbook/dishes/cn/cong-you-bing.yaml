@@ -1,0 +1,61 @@
+home: [CN, TW]
+family: flatbread
+serves: 4
+difficulty: medium
+prep: 5
+aka: [cong you bing]
+items:
+  flour: 300 g, core
+  water: 180 ml, hot
+  green: spring-onion 6, core, sliced-thin
+  oil: 6 tbsp
+  salt: 1 tsp
+steps: { dough: 6 + 30, coil: 12, flatten: 10, fry: 5 + 15 }
+en:
+  title: "Chinese {green.sg} pancakes"
+  aka: [scallion pancakes, spring onion pancakes]
+  dough: "Stir {the water} into {the flour}. When cool enough to touch, knead for {time}, until smooth, then cover and rest for {time2}."
+  coil: "Divide into a piece for each person and roll very thin. Brush with half of {the oil}, scatter with {the salt+green}, roll up into a rope and coil it into a spiral."
+  flatten: "Rest the coils for {time}, then roll out to {5 mm} thick."
+  fry: "Fry one at a time in the remaining oil over a medium heat for {time} each, turning once, until crisp and golden."
+  tips: "Scrunch each one between your hands, in a cloth, to loosen the layers."
+es:
+  title: "Tortas chinas de {green.sg}"
+  aka: [panqueques chinos de cebollín]
+  dough: "Mezcla {el water} con {el flour}. Cuando no queme, amasa {time}, tapa y deja reposar {time2}."
+  coil: "Haz una porción por persona y estírala muy fina. Pinta con la mitad {del oil}, reparte {el salt+green}, enrolla y enrosca en espiral."
+  flatten: "Deja reposar {time} y estira hasta {5 mm} de grosor."
+  fry: "Fríelas de una en una en el resto del aceite, {time} a fuego medio y dándoles una vuelta, hasta que estén doradas y crujientes."
+  tips: "Estrújalas dentro de un paño para separar las capas."
+pt:
+  title: "Panqueca chinesa de {green.sg}"
+  aka: [pão chinês de cebolinha]
+  dough: "Misture {o water} com {o flour}. Quando amornar, sove por {time}, cubra e deixe descansar por {time2}."
+  coil: "Faça uma porção por pessoa e abra bem fino. Pincele com metade {do oil}, espalhe {o salt+green}, enrole e feche em espiral."
+  flatten: "Deixe descansar por {time} e abra com {5 mm} de espessura."
+  fry: "Frite uma por vez no resto do óleo por {time} em fogo médio, virando uma vez, até dourar."
+  tips: "Amasse de leve dentro de um pano para soltar as camadas."
+fr:
+  title: "Galettes chinoises à la ciboule"
+  aka: [crêpes chinoises aux oignons verts]
+  dough: "Mélangez {le water} et {le flour}. Laissez tiédir, pétrissez {time}, couvrez et laissez reposer {time2}."
+  coil: "Faites un pâton par personne et étalez-le très finement. Badigeonnez de la moitié {du oil}, répartissez {le salt+green}, roulez en boudin puis en spirale."
+  flatten: "Laissez reposer {time} et étalez sur {5 mm} d'épaisseur."
+  fry: "Dorez-les une à une dans le reste d'huile, {time} à feu moyen, en les retournant une fois."
+  tips: "Froissez-les dans un linge pour détacher les feuillets."
+de:
+  title: "Chinesische {green~fladen}"
+  aka: [Frühlingszwiebelpfannkuchen]
+  dough: "{Den water} unter {den flour} rühren. Etwas abgekühlt {time} glatt kneten und zugedeckt {time2} ruhen lassen."
+  coil: "Pro Person ein Stück sehr dünn ausrollen. Mit der Hälfte {vom oil} bestreichen, mit {dem salt+green} bestreuen, aufrollen und zur Spirale legen."
+  flatten: "{time} ruhen lassen, dann {5 mm} dick ausrollen."
+  fry: "Nacheinander im übrigen Öl bei mittlerer Hitze je {time} goldbraun braten, einmal wenden."
+  tips: "In einem Tuch kurz zusammenknautschen, damit sich die Schichten lösen."
+it:
+  title: "Focaccine cinesi al cipollotto"
+  aka: [pancake cinesi al cipollotto]
+  dough: "Mescolate {il water} con {il flour}. Fate intiepidire, impastate {time}, coprite e lasciate riposare {time2}."
+  coil: "Ricavate un pezzo a testa e stendetelo sottilissimo. Spennellate con metà {del oil}, distribuite {il salt+green}, arrotolate e avvolgete a spirale."
+  flatten: "Fate riposare {time} e stendete a {5 mm} di spessore."
+  fry: "Friggetele una alla volta nell'olio rimasto per {time} a fuoco medio, girando una volta, finché sono dorate."
+  tips: "Stropicciatele in un telo per separare gli strati."

@@ -1,0 +1,58 @@
+home: [CN, GB, US, FR, ES, IT, DE]
+family: fried-rice
+classic: true
+serves: 4
+prep: 7
+aka: [dan chao fan, chao fan, chaofan]
+items:
+  rice: cooked-rice 700 g, core, cold
+  egg: 4, core, beaten
+  green: spring-onion 3, sliced-thin
+  pea: 120 g, optional
+  ham: 100 g, optional, diced-small
+  soy: soy-sauce 1.5 tbsp, minor
+  oil: 3 tbsp
+  salt: 0.5 tsp
+steps: { scramble: 1, fry: 4, finish: 1 }
+en:
+  title: "Egg fried rice"
+  aka: [Chinese fried rice, Cantonese rice, Yangzhou fried rice]
+  scramble: "Heat half of {the oil} in a wok over a high heat. Scramble {the egg} for {time}, until barely set, and lift out."
+  fry: "Add the remaining oil and {the rice+pea+ham}. Stir-fry for {time}, pressing out lumps, until the grains are separate and piping hot."
+  finish: "Return {the egg}, add {the salt} and pour {the soy} around the side of the wok. Toss with {the green} for {time}."
+  tips: "Rice that was cooled quickly and chilled overnight fries best."
+es:
+  title: "Arroz frito tres delicias"
+  aka: [arroz tres delicias, arroz chino, arroz frito con huevo, arroz cantonés]
+  scramble: "Calienta la mitad {del oil} en un wok a fuego fuerte. Revuelve {el egg} {time}, sin que llegue a secarse la mezcla, y retira."
+  fry: "Añade el resto del aceite y {el rice+pea+ham}. Saltea {time}, deshaciendo los grumos, hasta que los granos estén sueltos y muy calientes."
+  finish: "Devuelve {el egg}, añade {el salt} y vierte {el soy} por la pared del wok. Saltea {time} con {el green}."
+  tips: "Sale mejor con arroz de la víspera, enfriado enseguida y guardado en la nevera."
+pt:
+  title: "Arroz chau-chau"
+  aka: [arroz chop suey, arroz frito chinês, arroz chinês, yakimeshi]
+  scramble: "Aqueça metade {do oil} em uma wok em fogo alto. Mexa {o egg} por {time}, só até firmar, e retire."
+  fry: "Junte o resto do óleo e {o rice+pea+ham}. Salteie por {time}, desfazendo os grumos, até os grãos ficarem soltos e bem quentes."
+  finish: "Volte {o egg}, junte {o salt} e despeje {o soy} pela lateral da panela. Mexa com {o green} por {time}."
+  tips: "Fica melhor com arroz da véspera, guardado logo na geladeira."
+fr:
+  title: "Riz cantonais"
+  aka: [riz sauté aux œufs, riz frit chinois]
+  scramble: "Chauffez la moitié {du oil} au wok, à feu vif. Brouillez-y {le egg} {time}, sans dessécher, et réservez."
+  fry: "Ajoutez le reste d'huile, puis {le rice+pea+ham}. Faites sauter {time} en écrasant les blocs, jusqu'à ce que les grains soient détachés et brûlants."
+  finish: "Remettez {le egg}, ajoutez {le salt} et versez {le soy} sur la paroi du wok. Remuez {time} avec {le green}."
+  tips: "Le riz de la veille, vite refroidi et gardé au frais, saute le mieux."
+de:
+  title: "Gebratener Eierreis"
+  aka: [Eierreis, gebratener Reis mit Ei, chinesischer Bratreis]
+  scramble: "{Den oil} zur Hälfte im Wok stark erhitzen. {Den egg} darin {time} unter Rühren knapp stocken lassen und herausnehmen."
+  fry: "Das übrige Öl und {den rice+pea+ham} zugeben. {time} pfannenrühren und Klumpen zerdrücken, bis die Körner locker und sehr heiß sind."
+  finish: "{Den egg+salt} zufügen und {den soy} am Wokrand angießen. {time} mit {dem green} schwenken."
+  tips: "Am besten gelingt es mit rasch gekühltem Reis vom Vortag."
+it:
+  title: "Riso alla cantonese"
+  aka: [riso cantonese, riso saltato con uova]
+  scramble: "Scaldate metà {del oil} nel wok a fuoco vivo. Strapazzate {il egg} per {time}, senza far asciugare, e togliete."
+  fry: "Unite l'olio rimasto e {il rice+pea+ham}. Saltate {time}, rompendo i grumi, finché i chicchi sono sgranati e bollenti."
+  finish: "Rimettete {il egg}, unite {il salt} e versate {il soy} lungo la parete del wok. Saltate {time} con {il green}."
+  tips: "Riesce meglio con riso del giorno prima, raffreddato subito e tenuto in frigorifero."

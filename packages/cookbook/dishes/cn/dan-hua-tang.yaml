@@ -1,0 +1,56 @@
+home: [CN, US]
+family: soup
+serves: 4
+prep: 3
+aka: [dan hua tang]
+items:
+  stock: chicken-stock 1 l, core
+  egg: 3, core, beaten
+  starch: cornstarch 2 tbsp, minor
+  green: spring-onion 2, optional, sliced-thin
+  sesame: sesame-oil 1 tsp, optional
+  white: white-pepper or pepper 1 pinch, minor
+  salt: to-taste
+steps: { thicken: 7, drop: 1, finish: 1 }
+en:
+  title: "Egg drop soup"
+  aka: [egg flower soup]
+  thicken: "Bring {the stock} to a simmer. Mix {the starch} with a little cold water and stir it in until slightly thickened."
+  drop: "Lower the heat, stir the soup in a slow circle and pour in {the egg} in a thin stream. Leave for {time} to set into ribbons."
+  finish: "Season with {the salt+white+sesame}.[ Scatter with {the green}.]"
+  tips: "Stir slowly for wide ribbons and quickly for fine threads."
+es:
+  title: "Sopa china de huevo"
+  aka: [sopa de flor de huevo]
+  thicken: "Lleva {el stock} a un hervor suave. Disuelve {el starch} en un poco de agua fría e incorpora, removiendo hasta que espese un poco."
+  drop: "Baja el fuego, remueve en círculo y vierte {el egg} en un hilo fino. Deja cuajar {time}."
+  finish: "Sazona con {el salt+white+sesame}.[ Reparte {el green} por encima.]"
+  tips: "Remueve despacio para obtener hebras anchas, y deprisa para hilos finos."
+pt:
+  title: "Sopa chinesa de ovo"
+  aka: [sopa de flor de ovo]
+  thicken: "Aqueça {o stock} até ferver de leve. Dissolva {o starch} em um pouco de água fria e junte, mexendo até encorpar."
+  drop: "Abaixe o fogo, mexa em círculo e despeje {o egg} em fio. Deixe firmar por {time}."
+  finish: "Tempere com {o salt+white+sesame}.[ Finalize com {o green}.]"
+  tips: "Mexa devagar para ter fitas largas, e depressa para fios finos."
+fr:
+  title: "Soupe chinoise aux œufs"
+  aka: [soupe aux fleurs d'œuf]
+  thicken: "Portez {le stock} à frémissement. Délayez {le starch} dans un peu d'eau froide et versez en remuant, pour lier légèrement."
+  drop: "Baissez le feu, tournez lentement et versez {le egg} en mince filet. Laissez prendre {time}."
+  finish: "Assaisonnez avec {le salt+white+sesame}.[ Parsemez {de green}.]"
+  tips: "Tournez lentement pour de larges rubans, vite pour de fins filaments."
+de:
+  title: "Eierblumensuppe"
+  aka: [chinesische Eiersuppe]
+  thicken: "{Den stock} zum Sieden bringen. {Den starch} kalt anrühren und die Suppe damit leicht binden."
+  drop: "Die Hitze senken, langsam im Kreis rühren und {den egg} in dünnem Strahl einlaufen lassen. {time} stocken lassen."
+  finish: "Mit {dem salt+white+sesame} abschmecken.[ Mit {dem green} bestreuen.]"
+  tips: "Langsames Rühren ergibt breite Bänder, schnelles feine Fäden."
+it:
+  title: "Zuppa cinese all'uovo"
+  aka: [zuppa di fiori d'uovo]
+  thicken: "Portate {il stock} a leggero bollore. Stemperate {il starch} in poca acqua fredda e versate mescolando, finché si addensa appena."
+  drop: "Abbassate il fuoco, girate in tondo e versate {il egg} a filo. Lasciate rapprendere {time}."
+  finish: "Condite con {il salt+white+sesame}.[ Completate con {il green}.]"
+  tips: "Girate piano per avere nastri larghi, in fretta per fili sottili."

@@ -1,0 +1,62 @@
+home: [CN]
+family: scrambled-eggs
+classic: true
+serves: 2
+prep: 5
+aka: [fanqie chao dan, xihongshi chao jidan]
+items:
+  egg: 4, core
+  tomato: 3, core, wedges
+  green: spring-onion 1, optional, sliced-thin
+  sugar: 1 tsp, minor
+  salt: 0.5 tsp
+  oil: 2 tbsp
+steps: { scramble: 1, soften: 4, finish: 1 }
+en:
+  title: "Chinese {tomato.sg} and egg stir-fry"
+  aka: [tomato egg stir-fry, tomato and egg]
+  scramble: "Beat {the egg} with half of {the salt}. Heat most of {the oil} in a wok until shimmering, pour in the mixture and push it into large, soft curds for {time}. Lift out."
+  soften: "Fry {the tomato} in the remaining oil with {the sugar} and the rest of the salt for {time}, until slumped and juicy."
+  finish: "Fold {the egg} through the sauce for {time}.[ Scatter with {the green}.]"
+  tips: "Add a splash of water if the pan looks dry: the juices are the best part."
+  serve: "Over {rice}."
+es:
+  title: "Huevos con {tomato.sg} al estilo chino"
+  aka: [huevo con tomate chino]
+  scramble: "Bate {el egg} con la mitad {del salt}. Calienta bien casi todo {el oil} en un wok, vierte la mezcla y cuájala {time} en trozos grandes y tiernos. Retira."
+  soften: "Saltea {el tomato} {time} en el aceite restante con {el sugar} y el resto de la sal, hasta que se forme una salsa."
+  finish: "Incorpora {el egg} y mezcla {time}.[ Reparte {el green} por encima.]"
+  tips: "Si queda seco, añade un chorrito de agua: la salsa es lo mejor."
+  serve: "Sobre {rice}."
+pt:
+  title: "Ovos com tomate à chinesa"
+  aka: [ovo com tomate chinês]
+  scramble: "Bata {o egg} com metade {do salt}. Aqueça bem a maior parte {do oil} em uma wok, despeje a mistura e mexa por {time}, formando pedaços grandes e macios. Retire."
+  soften: "Refogue {o tomato} no óleo restante com {o sugar} e o resto do sal por {time}, até formar um molho."
+  finish: "Volte {o egg} e envolva por {time}.[ Finalize com {o green}.]"
+  tips: "Se secar, junte um pouco de água: o molho é a melhor parte."
+  serve: "Sobre {rice}."
+fr:
+  title: "Œufs sautés à la tomate à la chinoise"
+  aka: [œufs à la tomate chinois]
+  scramble: "Battez {le egg} avec la moitié {du salt}. Chauffez fortement l'essentiel {du oil} au wok, versez le mélange et laissez prendre {time} en gros morceaux moelleux. Réservez."
+  soften: "Faites compoter {le tomato} {time} dans l'huile restante avec {le sugar} et le reste du sel."
+  finish: "Remettez {le egg} et mélangez {time}.[ Parsemez {de green}.]"
+  tips: "Ajoutez un filet d'eau si le wok est sec : le jus fait tout le plat."
+  serve: "Sur {du rice}."
+de:
+  title: "Chinesisches Rührei mit {tomato.pl}"
+  aka: [Tomaten mit Ei chinesisch]
+  scramble: "{Den egg} mit der Hälfte {vom salt} verquirlen. Den Großteil {vom oil} im Wok stark erhitzen und die Masse {time} zu großen, weichen Stücken stocken lassen. Herausnehmen."
+  soften: "{Den tomato} im übrigen Öl mit {dem sugar} und dem restlichen Salz {time} weich und saftig braten."
+  finish: "{Den egg} zurückgeben und {time} unterheben.[ Mit {dem green} bestreuen.]"
+  tips: "Wirkt es trocken, einen Schuss Wasser zugeben: Der Saft ist das Beste."
+  serve: "Auf {rice}."
+it:
+  title: "Uova e pomodoro alla cinese"
+  aka: [uova saltate con pomodoro]
+  scramble: "Sbattete {il egg} con metà {del salt}. Scaldate bene gran parte {del oil} nel wok, versate il composto e rapprendetelo {time} in fiocchi grandi e morbidi. Togliete."
+  soften: "Saltate {il tomato} per {time} nell'olio rimasto con {il sugar} e il resto del sale, finché si forma un sughetto."
+  finish: "Rimettete {il egg} e mescolate {time}.[ Completate con {il green}.]"
+  tips: "Se asciuga, unite un goccio d'acqua: il sughetto è la parte migliore."
+  serve: "Con {rice}."

@@ -1,0 +1,74 @@
+home: [CN, US]
+family: stir-fry
+classic: true
+serves: 3
+prep: 10
+aka: [gong bao ji ding, kung pao, gong bao, kung po]
+items:
+  chicken: boneless-chicken 450 g, core, diced
+  peanut: or cashew 70 g, core, toasted
+  chilli: dried-chilli 8, minor, halved
+  sichuan: sichuan-pepper 1 tsp, optional
+  green: spring-onion 4, chunks
+  garlic: 3 clove, minor, sliced
+  ginger: 15 g, minor, sliced-thin
+  soy: soy-sauce 3 tbsp
+  vinegar: black-vinegar or vinegar 1.5 tbsp, minor
+  sugar: 1.5 tbsp, minor
+  starch: cornstarch 1 tbsp, minor
+  water: 3 tbsp
+  oil: 3 tbsp
+steps: { marinate: 10, sizzle: 20s, fry: 5, finish: 1 }
+en:
+  title: "Kung pao chicken"
+  marinate: "Mix {the chicken} with half of {the soy+starch} and leave for {time}. Stir the other half with {the vinegar+sugar+water} for the sauce."
+  sizzle: "Sizzle {the chilli+sichuan} in {the oil} in a hot wok for {time}, without burning."
+  fry: "Add {the chicken} and stir-fry over a high heat for {time}, until cooked through, adding {the garlic+ginger+green} halfway."
+  finish: "Pour in the sauce, toss until glossy and stir in {the peanut}."
+  tips: "Have everything beside the wok before you heat it."
+  serve: "With {rice}."
+es:
+  title: "Pollo kung pao"
+  aka: [pollo gong bao]
+  marinate: "Mezcla {el chicken} con la mitad {del soy+starch} y deja {time}. Une la otra mitad con {el vinegar+sugar+water} para la salsa."
+  sizzle: "Fríe {el chilli+sichuan} con {el oil} {time} en un wok caliente, sin quemar."
+  fry: "Añade {el chicken} y saltea {time} a fuego fuerte, hasta que se haga por dentro; a media cocción, agrega {el garlic+ginger+green}."
+  finish: "Vierte la salsa, saltea hasta que brille e incorpora {el peanut}."
+  tips: "Ten todo a mano antes de calentar el wok."
+  serve: "Con {rice}."
+pt:
+  title: "Frango kung pao"
+  aka: [frango apimentado com amendoim]
+  marinate: "Misture {o chicken} com metade {do soy+starch} e deixe por {time}. Junte a outra metade com {o vinegar+sugar+water} para o molho."
+  sizzle: "Frite {o chilli+sichuan} {no oil} por {time} em uma wok quente, sem queimar."
+  fry: "Junte {o chicken} e salteie por {time} em fogo alto, até cozinhar por completo; na metade do tempo, acrescente {o garlic+ginger+green}."
+  finish: "Despeje o molho, mexa até brilhar e misture {o peanut}."
+  tips: "Deixe tudo à mão antes de aquecer a panela."
+  serve: "Com {rice}."
+fr:
+  title: "Poulet kung pao"
+  aka: [poulet impérial]
+  marinate: "Mélangez {le chicken} avec la moitié {du soy+starch} et laissez {time}. Délayez le reste avec {le vinegar+sugar+water} pour la sauce."
+  sizzle: "Faites grésiller {le chilli+sichuan} {time} au wok dans {le oil}, sans brûler."
+  fry: "Ajoutez {le chicken} et faites sauter {time} à feu vif, jusqu'à cuisson complète, en ajoutant {le garlic+ginger+green} à mi-cuisson."
+  finish: "Versez la sauce, remuez jusqu'à ce qu'elle brille et ajoutez {le peanut}."
+  tips: "Ayez tout sous la main avant de chauffer le wok."
+  serve: "Avec {du rice}."
+de:
+  title: "Kung-Pao-Huhn"
+  aka: [Kung Pao Hähnchen, Hühnchen Gong Bao]
+  marinate: "{Den chicken} mit jeweils der Hälfte von {soy+starch} mischen und {time} ziehen lassen. Den Rest mit {dem vinegar+sugar+water} zur Sauce verrühren."
+  sizzle: "{Den chilli+sichuan} im heißen Wok {time} {im oil} anrösten, nicht verbrennen lassen."
+  fry: "{Den chicken} zugeben und bei starker Hitze {time} unter Rühren durchgaren. Nach der halben Zeit {den garlic+ginger+green} zufügen."
+  finish: "Die Sauce angießen, schwenken, bis sie glänzt, und {den peanut} untermischen."
+  tips: "Alles bereitstellen, bevor der Wok heiß wird."
+  serve: "Mit {rice}."
+it:
+  title: "Pollo kung pao"
+  aka: [pollo gong bao]
+  marinate: "Mescolate {il chicken} con metà {del soy+starch} e lasciate {time}. Stemperate il resto con {il vinegar+sugar+water} per la salsa."
+  sizzle: "Fate sfrigolare {il chilli+sichuan} {nel oil} per {time} nel wok caldo, senza bruciare."
+  fry: "Unite {il chicken} e saltate {time} a fuoco vivo, fino a cottura completa; a metà aggiungete {il garlic+ginger+green}."
+  finish: "Versate la salsa, saltate finché è lucida e unite {il peanut}."
+  tips: "Tenete tutto a portata di mano prima di scaldare il wok."
+  serve: "Con {rice}."

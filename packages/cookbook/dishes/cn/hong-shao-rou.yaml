@@ -1,0 +1,71 @@
+home: [CN]
+family: braise
+classic: true
+serves: 4
+prep: 8
+aka: [hong shao rou, hongshaorou]
+items:
+  pork: pork-belly 700 g, core, cubed
+  sugar: 3 tbsp
+  soy: soy-sauce 4 tbsp, core
+  wine: rice-wine or sherry 4 tbsp, minor
+  ginger: 20 g, minor, sliced
+  anise: star-anise 2, optional
+  green: spring-onion 2, optional, chunks
+  oil: 1 tbsp
+  water: 500 ml, hot
+steps: { blanch: 8, caramel: 3 + 4, braise: 70, reduce: 10 }
+en:
+  title: "Red-braised pork belly"
+  aka: [Chinese braised pork belly]
+  blanch: "Cover {the pork} with cold water, bring to the boil and skim. Drain, rinse and pat dry."
+  caramel: "Melt {the sugar} in {the oil} over a low heat for {time}, until amber. Add the meat, standing back as it spits, and turn for {time2}, until browned."
+  braise: "Add {the wine+soy+ginger+anise+green+water}. Cover and simmer very gently for {time}, until a chopstick slides through the tender meat."
+  reduce: "Remove the aromatics and boil uncovered for {time}, turning the pieces, until the sauce is a sticky glaze."
+  tips: "Leave the skin on: it gives the sauce its body."
+  serve: "With {rice} and {pak-choi}."
+es:
+  title: "Cerdo estofado en rojo"
+  aka: [panceta estofada china]
+  blanch: "Cubre {el pork} con agua fría, lleva a ebullición y espuma. Escurre, enjuaga y seca."
+  caramel: "Funde {el sugar} en {el oil} {time} a fuego suave, hasta lograr un color ámbar. Añade la carne, con cuidado porque salpica, y dórala {time2}."
+  braise: "Agrega {el wine+soy+ginger+anise+green+water}. Tapa y cuece {time} muy despacio, hasta que la carne esté tierna."
+  reduce: "Retira los aromáticos y reduce {time} sin tapa, girando los trozos, hasta obtener un glaseado pegajoso."
+  tips: "No quites la piel: da cuerpo a la salsa."
+  serve: "Con {rice} y {pak-choi}."
+pt:
+  title: "Porco caramelizado à chinesa"
+  aka: [porco vermelho chinês]
+  blanch: "Cubra {o pork} com água fria, ferva e retire a espuma. Escorra, lave e seque."
+  caramel: "Derreta {o sugar} {no oil} por {time} em fogo baixo, até ficar âmbar. Junte a carne, com cuidado porque espirra, e doure por {time2}."
+  braise: "Acrescente {o wine+soy+ginger+anise+green+water}. Tampe e cozinhe em fogo bem baixo por {time}, até a carne ficar macia."
+  reduce: "Retire os aromáticos e reduza sem tampa por {time}, virando os pedaços, até o molho virar uma calda."
+  tips: "Mantenha a pele: ela dá corpo ao molho."
+  serve: "Com {rice} e {pak-choi}."
+fr:
+  title: "Porc braisé au rouge"
+  aka: [poitrine de porc braisée à la chinoise]
+  blanch: "Couvrez {le pork} d'eau froide, portez à ébullition et écumez. Égouttez, rincez et séchez."
+  caramel: "Faites fondre {le sugar} dans {le oil} {time} à feu doux, jusqu'à une couleur ambrée. Ajoutez la viande, gare aux projections, et dorez-la {time2}."
+  braise: "Ajoutez {le wine+soy+ginger+anise+green+water}. Couvrez et laissez mijoter {time} tout doucement, jusqu'à ce que la viande soit fondante."
+  reduce: "Retirez les aromates et faites réduire {time} à découvert, en retournant les morceaux pour les laquer."
+  tips: "Gardez la couenne : elle donne du corps à la sauce."
+  serve: "Avec {du rice} et {du pak-choi}."
+de:
+  title: "Rotgeschmorter Schweinebauch"
+  aka: [chinesischer Schweinebauch]
+  blanch: "{Den pork} mit kaltem Wasser aufkochen und abschäumen. Abgießen, abspülen und trocken tupfen."
+  caramel: "{Den sugar} {im oil} bei milder Hitze {time} bernsteinfarben schmelzen. Das Fleisch zugeben (Vorsicht, es spritzt) und {time2} bräunen."
+  braise: "{Den wine+soy+ginger+anise+green+water} zufügen. Zugedeckt {time} ganz sanft schmoren, bis das Fleisch weich ist."
+  reduce: "Die Gewürze entfernen und die Sauce offen {time} zu einer klebrigen Glasur einkochen, dabei die Stücke wenden."
+  tips: "Die Schwarte dranlassen, sie macht die Sauce sämig."
+  serve: "Mit {rice} und {pak-choi}."
+it:
+  title: "Maiale brasato rosso"
+  aka: [pancetta brasata alla cinese]
+  blanch: "Coprite {il pork} di acqua fredda, portate a bollore e schiumate. Scolate, sciacquate e asciugate."
+  caramel: "Sciogliete {il sugar} {nel oil} per {time} a fuoco dolce, fino a un colore ambrato. Unite la carne, attenti agli schizzi, e rosolatela {time2}."
+  braise: "Aggiungete {il wine+soy+ginger+anise+green+water}. Coprite e cuocete pianissimo per {time}, finché la carne è tenera."
+  reduce: "Togliete gli aromi e fate ridurre {time} senza coperchio, rigirando i pezzi per glassarli."
+  tips: "Lasciate la cotenna: dà corpo alla salsa."
+  serve: "Con {rice} e {pak-choi}."

@@ -1,0 +1,81 @@
+home: [CN, JP]
+family: braise
+classic: true
+serves: 3
+prep: 7
+aka: [mapo tofu, mapo doufu, mabo tofu]
+items:
+  tofu: silken-tofu or tofu 500 g, core, cubed
+  meat: ground-pork or ground-beef 120 g
+  paste: doubanjiang 2 tbsp, core
+  garlic: 3 clove, minor, chopped-fine
+  ginger: 10 g, minor, chopped-fine
+  sichuan: sichuan-pepper 1 tsp, minor, ground
+  soy: soy-sauce 2 tsp, minor
+  starch: cornstarch 1 tbsp, minor
+  green: spring-onion 2, optional, sliced-thin
+  stock: or water 250 ml
+  oil: 3 tbsp
+steps: { steep: 5, fry: "4 + 2, during", simmer: 6, thicken: 2 }
+en:
+  title: "Mapo tofu"
+  steep: "Steep {the tofu} in very hot water for {time}, then drain gently."
+  fry: "Fry {the meat} in {the oil} over a high heat for {time}, until browned and cooked through. Lower the heat, add {the paste+garlic+ginger} and stir for {time2}, until the oil is red."
+  simmer: "Add {the stock+soy}, slide in {the tofu} and simmer for {time}, nudging rather than stirring."
+  thicken: "Mix {the starch} with a little cold water and add gradually, until the sauce clings. Sprinkle with {the sichuan+green}."
+  tips: "The hot-water soak helps the cubes to stay whole."
+  serve: "With {rice}."
+es:
+  title: "Mapo tofu"
+  aka: [tofu mapo]
+  steep: "Deja {el tofu} {time} en agua muy caliente y escurre con cuidado."
+  fry: "Dora {el meat} en {el oil} {time} a fuego fuerte, hasta que se haga del todo. Baja el fuego, añade {el paste+garlic+ginger} y remueve {time2}, hasta que el aceite se tiña de rojo."
+  simmer: "Agrega {el stock+soy+tofu} y cuece {time}, moviendo la sartén sin remover."
+  thicken: "Disuelve {el starch} en un poco de agua fría y añade poco a poco, hasta que la salsa espese. Espolvorea con {el sichuan+green}."
+  tips: "El baño caliente ayuda a que los dados no se rompan."
+  serve: "Con {rice}."
+pt:
+  title: "Mapo tofu"
+  aka: [tofu mapo]
+  steep: "Deixe {o tofu} em água bem quente por {time} e escorra com cuidado."
+  fry: "Doure {o meat} {no oil} por {time} em fogo alto, até cozinhar por completo. Abaixe o fogo, junte {o paste+garlic+ginger} e mexa por {time2}, até o óleo ficar vermelho."
+  simmer: "Acrescente {o stock+soy+tofu} e cozinhe por {time}, mexendo o mínimo."
+  thicken: "Dissolva {o starch} em um pouco de água fria e junte aos poucos, até engrossar. Polvilhe com {o sichuan+green}."
+  tips: "O banho quente ajuda os cubos a ficarem inteiros."
+  serve: "Com {rice}."
+fr:
+  title: "Mapo tofu"
+  aka: [tofu mapo]
+  steep: "Plongez {le tofu} {time} dans de l'eau très chaude, puis égouttez délicatement."
+  fry: "Dorez {le meat} dans {le oil} {time} à feu vif, jusqu'à cuisson complète. Baissez le feu, ajoutez {le paste+garlic+ginger} et remuez {time2}, jusqu'à ce que l'huile rougisse."
+  simmer: "Ajoutez {le stock+soy+tofu} et laissez frémir {time} en remuant le moins possible."
+  thicken: "Délayez {le starch} dans un peu d'eau froide et versez peu à peu, jusqu'à ce que la sauce nappe. Parsemez {de sichuan+green}."
+  tips: "Le bain chaud aide les cubes à rester entiers."
+  serve: "Avec {du rice}."
+de:
+  title: "Mapo-Tofu"
+  steep: "{Den tofu} {time} in sehr heißem Wasser ziehen lassen und vorsichtig abgießen."
+  fry: "{Den meat} {im oil} bei starker Hitze {time} bräunen und durchgaren. Bei milder Hitze {den paste+garlic+ginger} {time2} mitbraten, bis das Öl rot ist."
+  simmer: "{Den stock+soy+tofu} zugeben und {time} köcheln lassen, dabei kaum rühren."
+  thicken: "{Den starch} kalt anrühren und nach und nach zugeben, bis die Sauce bindet. Mit {dem sichuan+green} bestreuen."
+  tips: "Durch das heiße Bad bleiben die Würfel ganz."
+  serve: "Mit {rice}."
+it:
+  title: "Mapo tofu"
+  aka: [tofu piccante del Sichuan]
+  steep: "Lasciate {il tofu} per {time} in acqua molto calda e scolate con delicatezza."
+  fry: "Rosolate {il meat} {nel oil} per {time} a fuoco vivo, fino a cottura completa. Abbassate, unite {il paste+garlic+ginger} e mescolate {time2}, finché l'olio è rosso."
+  simmer: "Aggiungete {il stock+soy+tofu} e fate sobbollire {time}, mescolando il meno possibile."
+  thicken: "Stemperate {il starch} in poca acqua fredda e versate poco a poco, finché la salsa vela. Cospargete con {il sichuan+green}."
+  tips: "Il bagno caldo aiuta i cubetti a restare interi."
+  serve: "Con {rice}."
+variants:
+  vegan:
+    items:
+      meat: shiitake or mushroom 150 g, chopped-fine
+    en: { title: "Vegan mapo tofu" }
+    es: { title: "Mapo tofu vegano" }
+    pt: { title: "Mapo tofu vegano" }
+    fr: { title: "Mapo tofu végétal" }
+    de: { title: "Veganer Mapo-Tofu" }
+    it: { title: "Mapo tofu vegano" }

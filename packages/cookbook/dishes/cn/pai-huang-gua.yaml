@@ -1,0 +1,57 @@
+home: [CN]
+family: salad
+serves: 2
+prep: 4
+aka: [pai huang gua, pai huanggua]
+items:
+  cucumber: 400 g, core
+  garlic: 3 clove, chopped-fine
+  vinegar: black-vinegar or rice-vinegar or vinegar 1.5 tbsp
+  soy: soy-sauce 1 tbsp
+  sugar: 1 tsp, minor
+  sesame: sesame-oil 2 tsp, minor
+  chilli: chilli-crisp or chilli-flakes 1 tsp, optional
+  salt: 0.25 tsp
+steps: { smash: 2, drain: 15, dress: 2 }
+en:
+  title: "Smashed cucumber salad"
+  aka: [Chinese cucumber salad]
+  smash: "Hit {the cucumber} with a rolling pin until split along the length, then cut into rough pieces."
+  drain: "Toss with {the salt}, leave for {time} and pour off the liquid."
+  dress: "Stir together {the garlic+vinegar+soy+sugar+sesame+chilli} and toss through just before serving."
+  tips: "The ragged edges hold far more dressing than neat slices would."
+es:
+  title: "Ensalada china de pepino"
+  aka: [pepino machacado]
+  smash: "Golpea {el cucumber} con un rodillo hasta abrir la pulpa y corta en trozos irregulares."
+  drain: "Mezcla con {el salt}, deja {time} y tira el líquido."
+  dress: "Une {el garlic+vinegar+soy+sugar+sesame+chilli} y adereza justo antes de servir."
+  tips: "Los bordes rotos retienen mucho más sabor que las rodajas."
+pt:
+  title: "Salada chinesa de pepino"
+  aka: [pepino esmagado]
+  smash: "Bata {no cucumber} com um rolo até rachar e corte em pedaços irregulares."
+  drain: "Misture com {o salt}, deixe por {time} e descarte o líquido."
+  dress: "Junte {o garlic+vinegar+soy+sugar+sesame+chilli} e tempere na hora de servir."
+  tips: "As bordas quebradas seguram muito mais molho que as rodelas."
+fr:
+  title: "Salade chinoise de concombre"
+  aka: [concombre écrasé, concombre frappé]
+  smash: "Frappez {le cucumber} au rouleau pour faire éclater la chair, puis coupez en morceaux irréguliers."
+  drain: "Mélangez avec {le salt}, laissez dégorger {time} et jetez l'eau."
+  dress: "Réunissez {le garlic+vinegar+soy+sugar+sesame+chilli} et assaisonnez au moment de servir."
+  tips: "La chair éclatée retient bien mieux la sauce que des rondelles."
+de:
+  title: "Chinesischer Gurkensalat"
+  aka: [geschlagene Gurken]
+  smash: "{Den cucumber} mit einem Teigroller der Länge nach aufplatzen lassen und in grobe Stücke schneiden."
+  drain: "Mit {dem salt} mischen, {time} ziehen lassen und die Flüssigkeit abgießen."
+  dress: "{Den garlic+vinegar+soy+sugar+sesame+chilli} verrühren und erst vor dem Servieren untermischen."
+  tips: "An den Bruchkanten haftet die Sauce viel besser als an Scheiben."
+it:
+  title: "Insalata cinese di cetrioli"
+  aka: [cetrioli schiacciati]
+  smash: "Battete {il cucumber} con un matterello fino a spaccare la polpa, poi tagliate a pezzi irregolari."
+  drain: "Mescolate con {il salt}, lasciate {time} ed eliminate il liquido."
+  dress: "Riunite {il garlic+vinegar+soy+sugar+sesame+chilli} e condite al momento di servire."
+  tips: "I bordi spezzati trattengono il condimento meglio delle fette."

@@ -1,0 +1,72 @@
+home: [CN]
+family: stir-fry
+serves: 3
+prep: 10
+aka: [yu xiang qiezi, yuxiang qiezi]
+items:
+  eggplant: 600 g, core, sticks
+  paste: doubanjiang or chilli-paste 1.5 tbsp
+  garlic: 4 clove, chopped-fine
+  ginger: 15 g, minor, chopped-fine
+  green: spring-onion 3, optional, sliced-thin
+  soy: soy-sauce 1 tbsp, minor
+  vinegar: black-vinegar or vinegar 1.5 tbsp, minor
+  sugar: 1 tbsp, minor
+  starch: cornstarch 2 tsp, minor
+  water: 150 ml
+  oil: 6 tbsp
+steps: { mix: 1, fry: 12, base: 1, simmer: 3 }
+en:
+  title: "Sichuan {eggplant.sg} in garlic sauce"
+  aka: [yu xiang eggplant, Sichuan aubergine, Chinese eggplant]
+  mix: "Stir together {the soy+vinegar+sugar+starch+water}."
+  fry: "Fry {the eggplant} in batches in most of {the oil} over a medium-high heat, until golden and soft right through. Lift out."
+  base: "Add the remaining oil and stir {the paste+garlic+ginger} over a medium heat for {time}, until the oil is red."
+  simmer: "Pour in the sauce, return {the eggplant} and simmer for {time}, until glossy.[ Fold in {the green}.]"
+  tips: "Get the oil properly hot first, so that less is soaked up."
+  serve: "With {rice}."
+es:
+  title: "Berenjenas al estilo de Sichuan"
+  aka: [berenjenas yu xiang, berenjena china]
+  mix: "Mezcla {el soy+vinegar+sugar+starch+water}."
+  fry: "Fríe {el eggplant} por tandas en casi todo {el oil}, a fuego medio-alto, hasta que los trozos estén dorados y tiernos. Retira."
+  base: "Añade el resto del aceite y sofríe {el paste+garlic+ginger} {time} a fuego medio, hasta que se tiña de rojo."
+  simmer: "Vierte la salsa, devuelve {el eggplant} y cuece {time}, hasta que brille.[ Incorpora {el green}.]"
+  tips: "Calienta bien el aceite para que absorban menos."
+  serve: "Con {rice}."
+pt:
+  title: "{Eggplant.sg} à moda de Sichuan"
+  aka: [berinjela chinesa, berinjela yu xiang]
+  mix: "Misture {o soy+vinegar+sugar+starch+water}."
+  fry: "Frite {o eggplant} aos poucos na maior parte {do oil}, em fogo médio-alto, até dourar e amaciar. Retire."
+  base: "Junte o resto do óleo e refogue {o paste+garlic+ginger} por {time} em fogo médio, até avermelhar."
+  simmer: "Despeje o molho, volte {o eggplant} e cozinhe por {time}, até brilhar.[ Misture {o green}.]"
+  tips: "Aqueça bem o óleo, para os pedaços não encharcarem."
+  serve: "Com {rice}."
+fr:
+  title: "Aubergines à la sichuanaise"
+  aka: [aubergines yu xiang, aubergines à la chinoise]
+  mix: "Mélangez {le soy+vinegar+sugar+starch+water}."
+  fry: "Faites frire {le eggplant} par fournées dans l'essentiel {du oil}, à feu assez vif, jusqu'à ce que les morceaux soient dorés et fondants. Réservez."
+  base: "Ajoutez le reste d'huile et faites revenir {le paste+garlic+ginger} {time} à feu moyen, jusqu'à ce qu'elle rougisse."
+  simmer: "Versez la sauce, remettez {le eggplant} et laissez frémir {time}.[ Incorporez {le green}.]"
+  tips: "Chauffez bien l'huile : elles en boiront moins."
+  serve: "Avec {du rice}."
+de:
+  title: "{Eggplant.pl} nach Sichuan-Art"
+  aka: [Yu Xiang Aubergine, chinesische Auberginen]
+  mix: "{Den soy+vinegar+sugar+starch+water} verrühren."
+  fry: "{Den eggplant} portionsweise im Großteil {vom oil} bei kräftiger Hitze goldbraun und ganz weich braten. Herausnehmen."
+  base: "{Den paste+garlic+ginger} im übrigen Öl bei mittlerer Hitze {time} anbraten, bis es rot ist."
+  simmer: "Die Sauce angießen, {den eggplant} zurückgeben und {time} köcheln, bis alles glänzt.[ {Den green} unterheben.]"
+  tips: "Das Öl gut vorheizen, dann wird weniger aufgesogen."
+  serve: "Mit {rice}."
+it:
+  title: "Melanzane alla sichuanese"
+  aka: [melanzane yu xiang, melanzane alla cinese]
+  mix: "Mescolate {il soy+vinegar+sugar+starch+water}."
+  fry: "Friggete {il eggplant} poco per volta in gran parte {del oil}, a fuoco vivace, finché i pezzi sono dorati e morbidi. Togliete."
+  base: "Unite l'olio rimasto e soffriggete {il paste+garlic+ginger} per {time} a fuoco medio, finché si tinge di rosso."
+  simmer: "Versate la salsa, rimettete {il eggplant} e fate sobbollire {time}.[ Incorporate {il green}.]"
+  tips: "Scaldate bene l'olio: ne assorbiranno meno."
+  serve: "Con {rice}."

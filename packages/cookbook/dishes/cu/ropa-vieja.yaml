@@ -1,0 +1,73 @@
+home: [CU, PR, PA]
+family: braise
+classic: true
+serves: 4
+prep: 15
+aka: [ropa vieja]
+items:
+  beef: flank-steak or beef-brisket 750 g, core
+  onion: 2, sliced
+  bell: bell-pepper 2, core, strips
+  garlic: 4 clove, minor, crushed
+  tomato: passata or canned-tomato 300 g
+  wine: white-wine 100 ml, optional
+  cumin: 1 tsp, minor
+  oregano: 1 tsp, minor, dried
+  bay: bay-leaf 2, minor
+  olive: green-olive 50 g, optional
+  oil: olive-oil 3 tbsp
+  salt: 1.25 tsp
+steps: { boil: 2h, shred: 15, sofrito: "10, during", simmer: 20 }
+en:
+  title: "Cuban ropa vieja"
+  aka: [Cuban shredded beef]
+  boil: "Cover {the beef} with water, add {the bay} and half of {the salt+onion}, and simmer, covered, for {time}, until tender enough to pull apart."
+  shred: "Cool a little and shred along the grain. Keep the broth."
+  sofrito: "Soften {the bell} and the remaining {onion} in {the oil} over a medium heat for {time}. Stir in {the garlic+cumin+oregano}."
+  simmer: "Add the meat, {the tomato+wine+olive}, the remaining salt and a ladleful or so of broth. Simmer for {time}, until juicy but not soupy."
+  tips: "The leftover broth makes a good soup."
+  serve: "With {rice} and {black-bean}."
+es:
+  title: "Ropa vieja cubana"
+  boil: "Cubre {el beef} con agua, añade {el bay} y la mitad {del salt+onion} y cuece {time} con tapa, hasta que la carne se deshaga."
+  shred: "Deja templar y deshébrala. Guarda el caldo."
+  sofrito: "Sofríe {el bell} y el resto {del onion} en {el oil} {time} a fuego medio. Añade {el garlic+cumin+oregano}."
+  simmer: "Agrega la carne, {el tomato+wine+olive}, el resto de la sal y un buen cucharón de caldo. Cuece {time}, hasta que quede jugosa pero no caldosa."
+  tips: "Aprovecha el caldo que sobre para una sopa."
+  serve: "Con {rice} y {black-bean}."
+pt:
+  title: "Ropa vieja cubana"
+  aka: [carne desfiada cubana]
+  boil: "Cubra {o beef} com água, junte {o bay} e metade {do salt+onion} e cozinhe com tampa por {time}, até a carne se desfazer."
+  shred: "Deixe amornar e desfie. Guarde o caldo."
+  sofrito: "Refogue {o bell} e o resto {do onion} {no oil} por {time} em fogo médio. Junte {o garlic+cumin+oregano}."
+  simmer: "Acrescente a carne, {o tomato+wine+olive}, o resto do sal e uma boa concha do caldo. Cozinhe por {time}, até ficar suculenta, sem sobrar líquido."
+  tips: "Aproveite o resto do caldo em uma sopa."
+  serve: "Com {rice} e {black-bean}."
+fr:
+  title: "Ropa vieja cubaine"
+  aka: [bœuf effiloché à la cubaine]
+  boil: "Couvrez {le beef} d'eau, ajoutez {le bay} et la moitié {du salt+onion}, et laissez frémir {time} à couvert, jusqu'à ce que la viande se défasse."
+  shred: "Laissez tiédir et effilochez. Gardez le bouillon."
+  sofrito: "Faites fondre {le bell} et le reste {du onion} dans {le oil}, {time} à feu moyen. Ajoutez {le garlic+cumin+oregano}."
+  simmer: "Ajoutez la viande, {le tomato+wine+olive}, le reste du sel et une bonne louche de bouillon. Laissez mijoter {time}, jusqu'à ce que la sauce soit courte."
+  tips: "Le reste du bouillon fera une bonne soupe."
+  serve: "Avec {du rice} et {du black-bean}."
+de:
+  title: "Kubanische Ropa Vieja"
+  aka: [kubanisches Rindfleisch]
+  boil: "{Den beef} mit Wasser bedecken, {den bay} und jeweils die Hälfte von {salt+onion} zugeben. Zugedeckt {time} köcheln, bis das Fleisch zerfällt."
+  shred: "Etwas abkühlen lassen und in Fasern zupfen. Den Sud aufheben."
+  sofrito: "{Den bell} und den Rest {onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den garlic+cumin+oregano} einrühren."
+  simmer: "Das Fleisch, {den tomato+wine+olive}, das übrige Salz und eine große Kelle Sud zugeben. {time} saftig einköcheln lassen."
+  tips: "Der übrige Sud ergibt eine gute Suppe."
+  serve: "Dazu passen {rice} und {black-bean}."
+it:
+  title: "Ropa vieja cubana"
+  aka: [manzo sfilacciato alla cubana]
+  boil: "Coprite {il beef} d'acqua, unite {il bay} e metà {del salt+onion} e fate sobbollire {time} con il coperchio, finché la carne si sfalda."
+  shred: "Fate intiepidire e sfilacciate. Conservate il brodo."
+  sofrito: "Fate appassire {il bell} e il resto {del onion} {nel oil} per {time} a fuoco medio. Unite {il garlic+cumin+oregano}."
+  simmer: "Aggiungete la carne, {il tomato+wine+olive}, il sale rimasto e un bel mestolo di brodo. Cuocete {time}, finché il sugo è ristretto."
+  tips: "Il brodo avanzato è ottimo per una minestra."
+  serve: "Con {rice} e {black-bean}."

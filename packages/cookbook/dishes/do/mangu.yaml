@@ -1,0 +1,57 @@
+home: [DO]
+family: mash
+classic: true
+serves: 4
+prep: 6
+aka: [mangú, mangu]
+items:
+  plantain: green-plantain 4, core, peeled-chunks
+  onion: red-onion 1, rings
+  vinegar: 2 tbsp, minor
+  butter: or olive-oil 50 g
+  oil: 2 tbsp
+  water: 150 ml, cold
+  salt: to-taste
+steps: { boil-until-tender: "20, of plantain", onions: "10, during", mash: 4 }
+en:
+  title: "Mangú"
+  aka: [Dominican mashed plantains]
+  onions: "Steep {the onion} in {the vinegar} with a pinch of {salt}, then soften in {the oil} over a low heat, adding the liquid at the end."
+  mash: "Mash {the plantain} while hot with {the butter}, working in {the water} gradually until very smooth. Season and top with {the onion} and the pan juices."
+  tips: "Cold water keeps the mash soft as it cools."
+  serve: "For breakfast, with fried {egg} and {salami}."
+es:
+  title: "Mangú"
+  aka: [mangú dominicano]
+  onions: "Macera {el onion} en {el vinegar} con una pizca de {salt} y sofríe en {el oil} a fuego suave, añadiendo el líquido al final."
+  mash: "Maja {el plantain} en caliente con {el butter} y agrega poco a poco {el water}, hasta que no queden grumos. Sazona y corona con {el onion} y su aceite."
+  tips: "El agua fría lo mantiene suave al enfriarse."
+  serve: "De desayuno, con {egg.sg} frito y {salami}."
+pt:
+  title: "Mangú"
+  aka: [purê de banana verde dominicano]
+  onions: "Deixe {o onion} {no vinegar} com uma pitada de {salt} e refogue {no oil} em fogo baixo, juntando o líquido no fim."
+  mash: "Amasse {o plantain} ainda quente com {o butter} e junte {o water} aos poucos, até ficar bem liso. Tempere e cubra com {o onion} e o molho da frigideira."
+  tips: "A água fria mantém a massa macia ao esfriar."
+  serve: "De manhã, com {egg.sg} frito e {salami}."
+fr:
+  title: "Mangú"
+  aka: [purée de plantain dominicaine]
+  onions: "Faites macérer {le onion} dans {le vinegar} avec une pincée {de salt}, puis faites fondre dans {le oil} à feu doux, en ajoutant le liquide à la fin."
+  mash: "Écrasez {le plantain} à chaud avec {le butter}, en versant peu à peu {le water}, jusqu'à une texture bien lisse. Salez et garnissez avec {le onion} et le jus de la poêle."
+  tips: "L'eau froide garde la purée souple quand elle tiédit."
+  serve: "Le matin, avec {du egg} au plat et {du salami}."
+de:
+  title: "Mangú"
+  aka: [dominikanisches Kochbananenpüree]
+  onions: "{Den onion} mit einer Prise {salt} {im vinegar} ziehen lassen, dann {im oil} bei milder Hitze weich dünsten und mit dem Sud ablöschen."
+  mash: "{Den plantain} heiß mit {dem butter} stampfen und nach und nach {den water} einarbeiten, bis alles glatt ist. Abschmecken und {den onion} samt Sud daraufgeben."
+  tips: "Kaltes Wasser hält die Masse beim Abkühlen weich."
+  serve: "Zum Frühstück, mit {egg} und {salami} aus der Pfanne."
+it:
+  title: "Mangú"
+  aka: [purè di platano dominicano]
+  onions: "Fate macerare {il onion} {nel vinegar} con un pizzico di {salt}, poi stufate {nel oil} a fuoco dolce, unendo il liquido alla fine."
+  mash: "Schiacciate {il plantain} a caldo con {il butter}, versando poco a poco {il water}, finché il composto è liscio. Salate e completate con {il onion} e il fondo."
+  tips: "L'acqua fredda lo mantiene morbido mentre si raffredda."
+  serve: "A colazione, con {egg} al tegamino e {salami}."

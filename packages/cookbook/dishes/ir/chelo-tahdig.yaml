@@ -1,0 +1,68 @@
+home: [IR]
+family: rice
+classic: true
+serves: 4
+difficulty: medium
+prep: 5
+aka: [tahdig, chelo, chelow]
+items:
+  rice: basmati-rice 350 g, core
+  saffron: 1 pinch, ground
+  butter: 40 g, melted
+  oil: 3 tbsp
+  salt: to-taste
+steps: { steep: 30, parboil: 5-6, mound: 3, steam: 8 + 35, turn: 3 }
+en:
+  title: "Persian rice with tahdig"
+  aka: [Persian rice, Persian saffron rice]
+  steep: "Wash {the rice} until the water runs clear and soak for {time}. Steep {the saffron} in a few spoonfuls of hot water."
+  parboil: "Boil the rice in plenty of water with {salt} for {time}, until soft outside but firm in the centre. Drain and rinse."
+  mound: "Put {the oil} and half of the golden infusion in a non-stick pot. Press in a layer of rice, heap the rest loosely on top and poke a few steam holes."
+  steam: "Cover and cook over a medium heat for {time}, until steaming. Pour on {the butter} and the remaining infusion, wrap the lid in a cloth, tied up clear of the flame, and cook on low for {time2}."
+  turn: "Stand the pot in cold water for a moment and turn out, crust up."
+  tips: "Turn the pot now and then, so that the crust browns evenly."
+es:
+  title: "Arroz persa con tahdig"
+  aka: [arroz persa]
+  steep: "Lava {el rice} hasta que el agua salga limpia y remoja {time}. Infusiona {el saffron} en unas cucharadas de agua caliente."
+  parboil: "Hierve el arroz {time} en abundante agua con {salt}, hasta que esté blando por fuera y firme por dentro. Escurre y enjuaga."
+  mound: "Pon {el oil} y la mitad de la infusión en una olla antiadherente. Aprieta una capa de arroz, amontona el resto encima y haz unos agujeros."
+  steam: "Tapa y cocina {time} a fuego medio. Riega con {el butter} y el resto de la infusión, envuelve la tapa en un paño, atado lejos de la llama, y deja {time2} al mínimo."
+  turn: "Apoya la olla un momento en agua fría y desmolda con la costra hacia arriba."
+  tips: "Gira la olla de vez en cuando para que la costra se dore por igual."
+pt:
+  title: "Arroz persa com tahdig"
+  aka: [arroz persa]
+  steep: "Lave {o rice} até a água sair limpa e deixe de molho por {time}. Ponha {o saffron} em algumas colheres de água quente."
+  parboil: "Ferva o arroz por {time} em bastante água com {salt}, até ficar macio por fora e firme no centro. Escorra e lave."
+  mound: "Ponha {o oil} e metade da infusão em uma panela antiaderente. Aperte uma camada de arroz, amontoe o resto por cima e faça alguns furos."
+  steam: "Tampe e cozinhe por {time} em fogo médio. Regue com {o butter} e o resto da infusão, embrulhe a tampa em um pano, preso longe da chama, e deixe por {time2} em fogo mínimo."
+  turn: "Apoie a panela um instante em água fria e desenforme com a crosta para cima."
+  tips: "Gire a panela de vez em quando, para a crosta dourar por igual."
+fr:
+  title: "Riz iranien au tahdig"
+  aka: [riz iranien, riz persan]
+  steep: "Lavez {le rice} jusqu'à ce que l'eau soit claire et laissez tremper {time}. Infusez {le saffron} dans quelques cuillerées d'eau chaude."
+  parboil: "Faites bouillir le riz {time} dans beaucoup d'eau avec {du salt} : le cœur doit rester ferme. Égouttez et rincez."
+  mound: "Versez {le oil} et la moitié de l'infusion dans une casserole antiadhésive. Tassez une couche de riz, montez le reste en dôme et percez quelques cheminées."
+  steam: "Couvrez et cuisez {time} à feu moyen. Arrosez avec {le butter} et le reste d'infusion, nouez un linge autour du couvercle, loin de la flamme, et laissez {time2} à feu très doux."
+  turn: "Posez la casserole un instant dans l'eau froide et démoulez, croûte dessus."
+  tips: "Tournez parfois la casserole pour une croûte uniforme."
+de:
+  title: "Persischer Reis mit Tahdig"
+  aka: [persischer Reis, persischer Safranreis]
+  steep: "{Den rice} klar waschen und {time} einweichen. {Den saffron} in einigen Löffeln heißem Wasser ziehen lassen."
+  parboil: "Den Reis in reichlich Wasser mit {salt} {time} kochen, der Kern soll fest bleiben. Abgießen und abspülen."
+  mound: "{Den oil} und den halben Aufguss in einen beschichteten Topf geben. Eine Schicht Reis andrücken, den Rest locker aufhäufen und einige Löcher hineinstechen."
+  steam: "Zugedeckt bei mittlerer Hitze {time} garen. {Den butter} und den übrigen Aufguss darübergießen, ein Tuch um den Deckel knoten, fern der Flamme, und bei kleiner Hitze {time2} dämpfen."
+  turn: "Den Topf kurz in kaltes Wasser stellen und den Reis stürzen."
+  tips: "Den Topf ab und zu drehen, damit die Kruste gleichmäßig bräunt."
+it:
+  title: "Riso persiano con tahdig"
+  aka: [riso persiano]
+  steep: "Lavate {il rice} finché l'acqua è limpida e ammollate {time}. Mettete {il saffron} in infusione in poca acqua calda."
+  parboil: "Lessate il riso per {time} in abbondante acqua con {salt}: il cuore deve restare sodo. Scolate e sciacquate."
+  mound: "Versate {il oil} e metà dell'infuso in una pentola antiaderente. Pressate uno strato di riso, ammucchiate sopra il resto e fate qualche foro."
+  steam: "Coprite e cuocete {time} a fuoco medio. Irrorate con {il butter} e l'infuso rimasto, annodate un telo sul coperchio, lontano dalla fiamma, e lasciate {time2} al minimo."
+  turn: "Posate la pentola un attimo in acqua fredda e capovolgete."
+  tips: "Ruotate ogni tanto la pentola per una crosta uniforme."

@@ -1,0 +1,67 @@
+home: [JM, GB]
+family: grill
+classic: true
+serves: 4
+prep: 15
+aka: [jerk chicken, jerk]
+items:
+  chicken: chicken-leg or chicken-pieces 1.2 kg, core
+  chilli: habanero or chilli 2, core, seeded
+  allspice: 1 tbsp, core
+  green: spring-onion 6, chopped
+  garlic: 4 clove, minor
+  ginger: 20 g, minor, chopped
+  thyme: 6 sprig, minor, leaves
+  soy: soy-sauce 2 tbsp, minor
+  lime: lime-juice 3 tbsp, minor
+  sugar: brown-sugar 1.5 tbsp, minor
+  oil: 2 tbsp
+  salt: 1 tsp
+steps: { marinate: 8h, heat-oven: 190C, roast: 40, char: 6 + 5 }
+en:
+  title: "Jamaican jerk chicken"
+  marinate: "Blend {the chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} to a paste. Slash {the chicken}, rub the paste in, wearing gloves, and chill for at least {time}."
+  roast: "Roast skin side up for {time}, basting once, until cooked through at the bone."
+  char: "Finish over hot coals or under a hot grill for {time}, until blackened in places. Rest for {time2}."
+  tips: "Leave the seeds in for the full Jamaican heat."
+  serve: "With {rice} and fried {plantain.sg}."
+es:
+  title: "Pollo jerk jamaicano"
+  aka: [pollo jerk, pollo jamaicano]
+  marinate: "Tritura {el chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Haz unos cortes en {el chicken}, unta con la pasta, usando guantes, y refrigera al menos {time}."
+  roast: "Asa {time} con la piel hacia arriba, regando una vez, hasta que la carne esté bien hecha junto al hueso."
+  char: "Termina {time} a la brasa o bajo el gratinador, hasta ver zonas muy tostadas. Deja reposar {time2}."
+  tips: "Deja las semillas si lo quieres tan picante como en Jamaica."
+  serve: "Con {rice} y {plantain.sg} frito."
+pt:
+  title: "Frango jerk jamaicano"
+  aka: [frango jerk, frango jamaicano]
+  marinate: "Triture {o chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Faça cortes {no chicken}, esfregue a pasta, de luvas, e leve à geladeira por pelo menos {time}."
+  roast: "Asse com a pele para cima por {time}, regando uma vez, até cozinhar por completo junto ao osso."
+  char: "Termine na brasa ou sob o grill por {time}, até chamuscar em alguns pontos. Deixe descansar por {time2}."
+  tips: "Mantenha as sementes para ter o ardor da Jamaica."
+  serve: "Com {rice} e {plantain.sg} frita."
+fr:
+  title: "Poulet jerk"
+  aka: [poulet jamaïcain]
+  marinate: "Mixez {le chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Entaillez {le chicken}, frottez de cette pâte avec des gants et laissez au moins {time} au frais."
+  roast: "Rôtissez {time}, peau dessus, en arrosant une fois, jusqu'à ce que la viande soit cuite à l'os."
+  char: "Terminez {time} sur la braise ou sous le gril, jusqu'à noircir par endroits. Laissez reposer {time2}."
+  tips: "Gardez les graines pour retrouver tout le feu jamaïcain."
+  serve: "Avec {du rice} et {du plantain}."
+de:
+  title: "Jamaikanisches Jerk Chicken"
+  aka: [Jerk-Hähnchen]
+  marinate: "{Den chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} zur Paste mixen. {Den chicken} einschneiden, mit Handschuhen damit einreiben und mindestens {time} kalt stellen."
+  roast: "Mit der Haut nach oben {time} braten und einmal begießen, bis das Fleisch am Knochen durchgegart ist."
+  char: "Über der Glut oder unter dem heißen Grill {time} stellenweise dunkel rösten. {time2} ruhen lassen."
+  tips: "Für die volle jamaikanische Schärfe die Kerne mitmixen."
+  serve: "Mit {rice} und {plantain}."
+it:
+  title: "Pollo jerk giamaicano"
+  aka: [pollo jerk]
+  marinate: "Frullate {il chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Incidete {il chicken}, massaggiate con il composto usando i guanti e lasciate almeno {time} in frigorifero."
+  roast: "Arrostite {time} con la pelle in su, irrorando una volta, finché la carne è cotta fino all'osso."
+  char: "Finite sulla brace o sotto il grill per {time}, finché è abbrustolita a tratti. Fate riposare {time2}."
+  tips: "Lasciate i semi per tutta la piccantezza giamaicana."
+  serve: "Con {rice} e {plantain}."

@@ -1,0 +1,59 @@
+home: [JM, GB]
+family: rice
+classic: true
+serves: 6
+prep: 4
+aka: [rice and peas]
+items:
+  rice: 400 g, core, rinsed
+  beans: kidney-bean 240 g, core, drained
+  coconut: coconut-milk 400 ml, core
+  green: spring-onion 3, bruised
+  garlic: 3 clove, minor, crushed
+  thyme: 4 sprig, minor
+  allspice: 0.5 tsp, minor
+  chilli: habanero 1, optional, whole
+  water: 400 ml
+  salt: 1.25 tsp
+steps: { infuse: 5, cook: 18, rest: 8 }
+en:
+  title: "Jamaican rice and peas"
+  infuse: "Simmer {the beans+coconut+water+green+garlic+thyme+allspice+salt} for {time}."
+  cook: "Stir in {the rice}[ and sit {the chilli} on top, unbroken]. Cover tightly and cook on the lowest heat for {time}, until the liquid is absorbed."
+  rest: "Rest off the heat for {time}. Remove the aromatics and fluff with a fork."
+  tips: "Use the liquid from the tin as part of the water for a deeper colour."
+es:
+  title: "Arroz jamaicano con {beans}"
+  aka: [arroz jamaicano]
+  infuse: "Cuece {el beans+coconut+water+green+garlic+thyme+allspice+salt} {time} a fuego suave."
+  cook: "Añade {el rice}[ y coloca encima {el chilli}, sin romper]. Tapa bien y cuece {time} al mínimo, hasta que se absorba el líquido."
+  rest: "Deja reposar {time} fuera del fuego. Retira los aromáticos y suelta con un tenedor."
+  tips: "Cambia parte del agua por el líquido de la conserva para dar más color."
+pt:
+  title: "Arroz jamaicano com feijão e coco"
+  aka: [arroz jamaicano]
+  infuse: "Ferva {o beans+coconut+water+green+garlic+thyme+allspice+salt} por {time} em fogo baixo."
+  cook: "Junte {o rice}[ e ponha {o chilli} por cima, sem furar]. Tampe bem e cozinhe em fogo mínimo por {time}, até secar."
+  rest: "Deixe descansar por {time} fora do fogo. Retire os aromáticos e solte com um garfo."
+  tips: "Troque parte da água pelo líquido da conserva, para dar mais cor."
+fr:
+  title: "Riz jamaïcain aux haricots rouges"
+  aka: [riz jamaïcain]
+  infuse: "Faites frémir {le beans+coconut+water+green+garlic+thyme+allspice+salt} pendant {time}."
+  cook: "Ajoutez {le rice}[ et posez {le chilli} dessus, sans percer]. Couvrez bien et cuisez {time} à feu minimal, jusqu'à absorption."
+  rest: "Laissez reposer {time} hors du feu. Retirez les aromates et égrenez."
+  tips: "Remplacez une partie de l'eau par le jus de la conserve, pour la couleur."
+de:
+  title: "Jamaikanischer Reis mit Bohnen"
+  aka: [jamaikanischer Reis]
+  infuse: "{Den beans+coconut+water+green+garlic+thyme+allspice+salt} {time} köcheln lassen."
+  cook: "{Den rice} einrühren[ und {den chilli} unversehrt darauflegen]. Gut zugedeckt bei kleinster Hitze {time} garen, bis die Flüssigkeit aufgesogen ist."
+  rest: "{time} neben dem Herd ruhen lassen. Die Würzzutaten entfernen und auflockern."
+  tips: "Für mehr Farbe einen Teil des Wassers durch den Sud aus der Dose ersetzen."
+it:
+  title: "Riso e fagioli alla giamaicana"
+  aka: [riso giamaicano]
+  infuse: "Fate sobbollire {il beans+coconut+water+green+garlic+thyme+allspice+salt} per {time}."
+  cook: "Unite {il rice}[ e posate sopra {il chilli}, senza rompere]. Coprite bene e cuocete {time} al minimo, finché il liquido è assorbito."
+  rest: "Fate riposare {time} a fuoco spento. Togliete gli aromi e sgranate."
+  tips: "Sostituite parte dell'acqua con il liquido di conserva, per dare colore."

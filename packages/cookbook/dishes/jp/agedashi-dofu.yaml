@@ -1,0 +1,63 @@
+home: [JP]
+family: fried
+serves: 2
+prep: 3
+aka: [agedashi dofu, agedashi tofu, agedashi]
+items:
+  tofu: silken-tofu or tofu 350 g, core
+  starch: potato-starch or cornstarch 4 tbsp, core
+  dashi: or vegetable-stock 150 ml
+  soy: soy-sauce 1.5 tbsp
+  mirin: 1.5 tbsp, minor
+  daikon: 60 g, optional, grated
+  green: spring-onion 1, optional, sliced-thin
+  oil: for-frying
+steps: { drain: 15, sauce: "3, during", heat-frying-oil: "5, 175C, of oil, during", fry: 4, bowl: 1 }
+en:
+  title: "Agedashi tofu"
+  aka: [Japanese fried tofu]
+  drain: "Wrap {the tofu} in kitchen paper, set a plate on top and drain for {time}. Cut into large cubes."
+  sauce: "Bring {the dashi+soy+mirin} to a simmer and keep hot."
+  fry: "Coat the cubes in {the starch} and fry at once for {time}, turning gently, until crisp and barely coloured."
+  bowl: "Put in bowls and pour the broth around them.[ Top with {the daikon+green}.]"
+  tips: "Keep the pieces apart in the oil, or they stick together."
+es:
+  title: "Tofu agedashi"
+  aka: [tofu frito japonés]
+  drain: "Envuelve {el tofu} en papel de cocina, pon un plato encima y deja escurrir {time}. Corta en dados grandes."
+  sauce: "Da un hervor {al dashi+soy+mirin} y mantén caliente."
+  fry: "Pasa los dados por {el starch} y fríelos enseguida {time}, girándolos con cuidado, hasta que estén crujientes y apenas dorados."
+  bowl: "Ponlos en cuencos y vierte el caldo alrededor.[ Corona con {el daikon+green}.]"
+  tips: "Mantén los dados separados en el aceite para que no se peguen."
+pt:
+  title: "Tofu agedashi"
+  aka: [tofu frito japonês]
+  drain: "Embrulhe {o tofu} em papel absorvente, ponha um prato por cima e deixe escorrer por {time}. Corte em cubos grandes."
+  sauce: "Ferva {o dashi+soy+mirin} e mantenha quente."
+  fry: "Passe os cubos {no starch} e frite logo por {time}, virando com cuidado, até ficarem crocantes e claros."
+  bowl: "Ponha em tigelas e despeje o caldo em volta.[ Finalize com {o daikon+green}.]"
+  tips: "Mantenha os cubos afastados no óleo, para não colarem."
+fr:
+  title: "Tofu agedashi"
+  aka: [tofu frit japonais]
+  drain: "Enveloppez {le tofu} de papier absorbant et laissez égoutter {time} sous une assiette. Coupez en gros cubes."
+  sauce: "Faites frémir {le dashi+soy+mirin} et gardez au chaud."
+  fry: "Roulez les cubes dans {le starch} et faites-les frire aussitôt {time}, en les tournant délicatement, jusqu'à ce qu'ils croustillent."
+  bowl: "Dressez en bols et versez le bouillon autour.[ Garnissez {de daikon+green}.]"
+  tips: "Espacez les cubes dans l'huile pour qu'ils ne collent pas."
+de:
+  title: "Agedashi-Tofu"
+  aka: [frittierter Tofu]
+  drain: "{Den tofu} in Küchenpapier wickeln, mit einem Teller beschweren und {time} abtropfen lassen. Groß würfeln."
+  sauce: "{Den dashi+soy+mirin} aufkochen und heiß halten."
+  fry: "Die Würfel in {dem starch} wenden und sofort {time} hell und knusprig frittieren, dabei vorsichtig drehen."
+  bowl: "In Schalen setzen und mit dem Sud umgießen.[ Mit {dem daikon+green} garnieren.]"
+  tips: "Die Würfel im Öl auf Abstand halten, sonst kleben sie zusammen."
+it:
+  title: "Tofu agedashi"
+  aka: [tofu fritto giapponese]
+  drain: "Avvolgete {il tofu} in carta da cucina e fate sgocciolare {time} sotto un piatto. Tagliate a cubi grandi."
+  sauce: "Portate a bollore {il dashi+soy+mirin} e tenete in caldo."
+  fry: "Passate i cubi {nel starch} e friggeteli subito per {time}, girandoli piano, finché sono croccanti e chiari."
+  bowl: "Metteteli nelle ciotole e versate il brodo intorno.[ Completate con {il daikon+green}.]"
+  tips: "Tenete i cubi distanti nell'olio, perché non si attacchino."

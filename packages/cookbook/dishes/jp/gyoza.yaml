@@ -1,0 +1,84 @@
+home: [JP]
+family: dumpling
+classic: true
+serves: 4
+difficulty: medium
+prep: 15
+aka: [gyoza, gyōza, gyozas, yaki gyoza]
+items:
+  wrapper: dumpling-wrapper 28, core
+  meat: ground-pork or ground-chicken 250 g, core
+  cabbage: or napa-cabbage 200 g, chopped-fine
+  green: garlic-chives or spring-onion 40 g, optional, chopped-fine
+  garlic: 2 clove, minor, grated
+  ginger: 15 g, minor, grated
+  soy: soy-sauce 1 tbsp, minor
+  sesame: sesame-oil 2 tsp, optional
+  salt: 0.5 tsp
+  oil: 2 tbsp
+  water: 120 ml
+steps: { fill: 10, fold: 20, fry: 3 + 6, crisp: 2 }
+en:
+  title: "Gyoza"
+  aka: [potstickers, Japanese dumplings]
+  fill: "Toss {the cabbage} with {the salt}, leave for {time} and squeeze dry. Knead with {the meat+green+garlic+ginger+soy+sesame} until the filling holds together."
+  fold: "Put a teaspoon of filling on each of {the wrapper}. Wet the rim, fold in half and pleat one side to seal."
+  fry: "Fry flat side down in {the oil} in a large non-stick pan for {time}, until golden. Add {the water}, cover and steam over a medium heat for {time2}, until cooked through."
+  crisp: "Uncover and cook for {time}, until the pan is dry and the bases are crisp."
+  tips: "They freeze well uncooked and can go straight into the pan."
+  serve: "With a dip of equal parts {soy-sauce} and {rice-vinegar}."
+es:
+  title: "Gyozas"
+  aka: [empanadillas japonesas]
+  fill: "Mezcla {el cabbage} con {el salt}, espera {time} y exprime bien. Amasa con {el meat+green+garlic+ginger+soy+sesame} hasta que el relleno ligue."
+  fold: "Pon una cucharadita de relleno en cada una de las obleas y humedece el borde. Dobla {el wrapper} por la mitad y cierra formando pliegues."
+  fry: "Dora la base {time} con {el oil} en una sartén antiadherente grande. Añade {el water}, tapa y cocina {time2} a fuego medio, hasta que el relleno esté bien hecho."
+  crisp: "Destapa y deja {time}, hasta que la sartén quede seca y la base, crujiente."
+  tips: "Se congelan bien en crudo y van directas a la sartén."
+  serve: "Con {soy-sauce} y {rice-vinegar} a partes iguales para mojar."
+pt:
+  title: "Guioza"
+  aka: [guiozas]
+  fill: "Misture {o cabbage} com {o salt}, espere {time} e esprema bem. Amasse com {o meat+green+garlic+ginger+soy+sesame} até dar liga."
+  fold: "Distribua o recheio sobre {o wrapper}, uma colherinha em cada. Umedeça a borda, dobre ao meio e feche com pregas."
+  fry: "Doure a base {no oil} por {time} em uma frigideira antiaderente grande. Junte {o water}, tampe e deixe por {time2} em fogo médio, até o recheio cozinhar por completo."
+  crisp: "Destampe e deixe por {time}, até secar e a base ficar crocante."
+  tips: "Podem ser congelados crus e ir direto para a frigideira."
+  serve: "Com {soy-sauce} e {rice-vinegar} em partes iguais."
+fr:
+  title: "Gyozas"
+  aka: [raviolis japonais]
+  fill: "Mélangez {le cabbage} et {le salt}, laissez dégorger {time} et pressez. Malaxez avec {le meat+green+garlic+ginger+soy+sesame} jusqu'à ce que la farce se tienne."
+  fold: "Répartissez la farce sur {le wrapper}, une petite cuillerée à la fois. Mouillez le bord, pliez en deux et fermez en plissant."
+  fry: "Dorez la base {time} dans {le oil}, dans une grande poêle antiadhésive. Versez {le water}, couvrez et comptez {time2} à feu moyen, jusqu'à ce que la farce soit cuite à cœur."
+  crisp: "Découvrez et laissez {time}, jusqu'à ce que la poêle soit sèche et le dessous croustillant."
+  tips: "Ils se congèlent crus et se cuisent sans décongélation."
+  serve: "Avec {du soy-sauce} et {du rice-vinegar} à parts égales."
+de:
+  title: "Gyoza"
+  aka: [japanische Teigtaschen]
+  fill: "{Den cabbage} mit {dem salt} mischen, {time} ziehen lassen und ausdrücken. Mit {dem meat+green+garlic+ginger+soy+sesame} verkneten, bis die Masse bindet."
+  fold: "Je einen Teelöffel Füllung auf {den wrapper} setzen. Den Rand befeuchten, zusammenklappen und in Falten verschließen."
+  fry: "In einer großen beschichteten Pfanne {im oil} {time} von unten bräunen. {Den water} angießen und zugedeckt bei mittlerer Hitze {time2} durchgaren."
+  crisp: "Offen noch {time} braten, bis die Pfanne trocken und der Boden knusprig ist."
+  tips: "Sie lassen sich roh einfrieren und gefroren braten."
+  serve: "Mit einem Dip aus {soy-sauce} und {rice-vinegar} zu gleichen Teilen."
+it:
+  title: "Gyoza"
+  aka: [ravioli giapponesi]
+  fill: "Mescolate {il cabbage} con {il salt}, attendete {time} e strizzate. Impastate con {il meat+green+garlic+ginger+soy+sesame} finché il ripieno lega."
+  fold: "Distribuite il ripieno {sul wrapper}, un cucchiaino alla volta. Inumidite il bordo, piegate a metà e chiudete a pieghe."
+  fry: "Dorate la base {nel oil} per {time} in un'ampia padella antiaderente. Versate {il water}, coprite e lasciate {time2} a fuoco medio, finché il ripieno è ben cotto."
+  crisp: "Scoprite e proseguite {time}, finché la padella è asciutta e la base croccante."
+  tips: "Si congelano crudi e si cuociono senza scongelarli."
+  serve: "Con {soy-sauce} e {rice-vinegar} in parti uguali."
+variants:
+  vegan:
+    items:
+      meat: tofu 300 g, core, crumbled
+    en: { title: "Tofu gyoza" }
+    es: { title: "Gyozas de tofu" }
+    pt: { title: "Guioza de tofu" }
+    fr: { title: "Gyozas au tofu" }
+    de: { title: "Gyoza mit Tofu" }
+    it: { title: "Gyoza al tofu" }

@@ -1,0 +1,68 @@
+home: [JP]
+family: curry
+classic: true
+serves: 4
+prep: 12
+aka: [kare raisu, karē raisu]
+items:
+  meat: boneless-chicken or pork-shoulder 450 g, bite-size
+  roux: japanese-curry-roux 100 g, core
+  onion: 2, wedges
+  potato: 350 g, peeled-chunks
+  carrot: 2, chunks
+  rice: short-grain-rice or rice 320 g, rinsed
+  oil: 1 tbsp
+  water: 750 ml
+steps: { fry: 8 + 4, simmer: 20, cook-rice: "12 + 8, of rice, during", thicken: 6 }
+en:
+  title: "Japanese curry"
+  aka: [Japanese curry rice]
+  fry: "Soften {the onion} in {the oil} over a medium heat for {time}. Add {the meat} and brown for {time2}."
+  simmer: "Add {the potato+carrot+water}. Bring to the boil, skim and simmer, partly covered, for {time}, until everything is tender and cooked through."
+  thicken: "Off the heat, dissolve {the roux} in the pot. Simmer gently for {time}, stirring, until thick, and ladle beside {the rice}."
+  tips: "A little grated {apple.sg} gives the mellow sweetness of a home curry."
+es:
+  title: "Curry japonés"
+  aka: [arroz con curry japonés]
+  fry: "Sofríe {el onion} en {el oil} {time} a fuego medio. Añade {el meat} y dora {time2}."
+  simmer: "Agrega {el potato+carrot+water}. Lleva a ebullición, espuma y cuece {time} a medio tapar, hasta que todo esté tierno y bien hecho."
+  thicken: "Fuera del fuego, disuelve {el roux} en la olla. Espesa {time} a fuego suave, removiendo, y sirve junto {al rice}."
+  tips: "Ralla un poco de {apple.sg} en la salsa para darle su dulzor casero."
+pt:
+  title: "Karê japonês"
+  aka: [karê, curry japonês]
+  fry: "Refogue {o onion} {no oil} por {time} em fogo médio. Junte {o meat} e doure por {time2}."
+  simmer: "Acrescente {o potato+carrot+water}. Ferva, retire a espuma e deixe por {time} com a panela semitampada, até amaciar e cozinhar por completo."
+  thicken: "Fora do fogo, dissolva {o roux} na panela. Engrosse por {time} em fogo baixo, mexendo, e sirva ao lado {do rice}."
+  tips: "Rale um pouco de {apple.sg} no molho para dar a doçura do karê caseiro."
+fr:
+  title: "Curry japonais"
+  aka: [riz au curry japonais]
+  fry: "Faites fondre {le onion} dans {le oil} {time} à feu moyen. Ajoutez {le meat} et faites dorer {time2}."
+  simmer: "Ajoutez {le potato+carrot+water}. Portez à ébullition, écumez et laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit tendre et cuit à cœur."
+  thicken: "Hors du feu, faites fondre {le roux} dans la cocotte. Laissez épaissir {time} à feu doux en remuant et servez avec {le rice}."
+  tips: "Râpez un peu {de apple.sg} dans la sauce pour l'adoucir."
+de:
+  title: "Japanisches Curry"
+  aka: [japanischer Curryreis]
+  fry: "{Den onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den meat} zugeben und {time2} anbraten."
+  simmer: "{Den potato+carrot+water} zufügen. Aufkochen, abschäumen und halb zugedeckt {time} köcheln, bis alles weich und durchgegart ist."
+  thicken: "Vom Herd nehmen und {den roux} darin auflösen. Unter Rühren {time} sanft eindicken lassen und neben {dem rice} anrichten."
+  tips: "Etwas {apple.sg} hineinreiben, das gibt die typische milde Süße."
+it:
+  title: "Curry giapponese"
+  aka: [riso al curry giapponese]
+  fry: "Fate appassire {il onion} {nel oil} per {time} a fuoco medio. Unite {il meat} e rosolate {time2}."
+  simmer: "Aggiungete {il potato+carrot+water}. Portate a bollore, schiumate e cuocete {time} semicoperto, finché tutto è tenero e ben cotto."
+  thicken: "Fuori dal fuoco sciogliete {il roux} nella pentola. Fate addensare {time} a fuoco dolce, mescolando, e servite accanto {al rice}."
+  tips: "Grattugiate un po' di {apple.sg} nella salsa per addolcirla."
+variants:
+  vegan:
+    items:
+      meat: mushroom 400 g, halved
+    en: { title: "Japanese vegetable curry" }
+    es: { title: "Curry japonés de verduras" }
+    pt: { title: "Karê de legumes" }
+    fr: { title: "Curry japonais aux légumes" }
+    de: { title: "Japanisches Gemüsecurry" }
+    it: { title: "Curry giapponese di verdure" }

@@ -1,0 +1,72 @@
+home: [JP, US, BR]
+family: rice
+classic: true
+serves: 4
+difficulty: medium
+prep: 15
+aka: [makizushi, sushi, maki, maki sushi, hosomaki]
+items:
+  rice: sushi-rice or short-grain-rice 350 g, core
+  nori: 6 sheet, core
+  fish: smoked-salmon or surimi 150 g, optional, strips
+  cucumber: 0.5, sticks
+  avocado: 1, strips
+  vinegar: rice-vinegar or cider-vinegar 4 tbsp
+  sugar: 1.5 tbsp, minor
+  salt: 1 tsp
+  water: 420 ml
+steps: { cook: 12 + 10, season: 20, roll: 18, cut: 4 }
+en:
+  title: "Maki sushi"
+  aka: [sushi rolls, homemade sushi]
+  cook: "Wash {the rice} until the water runs clear. Bring to the boil with {the water}, cover and cook on the lowest heat for {time}, then rest off the heat for {time2}."
+  season: "Dissolve {the sugar+salt} in {the vinegar}. Fold through the hot rice in a wide dish and cool for {time} under a damp cloth."
+  roll: "Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving {2 cm} bare at the far edge. Line up {the fish+cucumber+avocado} across it and roll firmly."
+  cut: "Rest seam side down, then slice with a sharp, wet knife."
+  tips: "Eat them straight away: chilling hardens the rice."
+  serve: "With {soy-sauce}, {wasabi} and {pickled-ginger}."
+es:
+  title: "Sushi maki"
+  aka: [sushi casero, makis, rollos de sushi]
+  cook: "Lava {el rice} hasta que el agua salga limpia. Hierve con {el water}, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego."
+  season: "Disuelve {el sugar+salt} en {el vinegar}. Mezcla con el arroz caliente en una fuente y deja templar {time} bajo un paño húmedo."
+  roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {fish+cucumber+avocado}, enrolla apretando y repite."
+  cut: "Deja asentar con el cierre abajo y corta con un cuchillo afilado y húmedo."
+  tips: "Cómelos recién hechos: el frío endurece el arroz."
+  serve: "Con {soy-sauce}, {wasabi} y {pickled-ginger}."
+pt:
+  title: "Sushi maki"
+  aka: [sushi caseiro, hossomaki]
+  cook: "Lave {o rice} até a água sair limpa. Ferva com {o water}, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2}."
+  season: "Dissolva {o sugar+salt} {no vinegar}. Envolva no arroz quente em uma travessa e deixe amornar por {time} sob um pano úmido."
+  roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {fish+cucumber+avocado}, enrole firme e repita."
+  cut: "Deixe assentar com a emenda para baixo e fatie com uma faca afiada e molhada."
+  tips: "Coma logo: o frio endurece o arroz."
+  serve: "Com {soy-sauce}, {wasabi} e {pickled-ginger}."
+fr:
+  title: "Makis"
+  aka: [sushis, sushis maison]
+  cook: "Lavez {le rice} jusqu'à ce que l'eau soit claire. Portez à ébullition avec {le water}, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2}."
+  season: "Dissolvez {le sugar+salt} dans {le vinegar}. Incorporez au riz chaud dans un grand plat et laissez tiédir {time} sous un linge humide."
+  roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de fish+cucumber+avocado}, roulez serré et recommencez."
+  cut: "Laissez reposer soudure dessous, puis tranchez avec une lame mouillée."
+  tips: "Dégustez sans attendre : le froid durcit le riz."
+  serve: "Avec {du soy-sauce}, {du wasabi} et {du pickled-ginger}."
+de:
+  title: "Maki-Sushi"
+  aka: [Sushirollen]
+  cook: "{Den rice} waschen, bis das Wasser klar bleibt. Mit {dem water} aufkochen, zugedeckt bei kleinster Hitze {time} garen und {time2} ruhen lassen."
+  season: "{Den sugar+salt} {im vinegar} auflösen. In einer flachen Schale unter den heißen Reis heben und {time} unter einem feuchten Tuch abkühlen lassen."
+  roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {fish+cucumber+avocado} auflegen und fest aufrollen."
+  cut: "Kurz auf der Naht ruhen lassen und mit einem nassen, scharfen Messer schneiden."
+  tips: "Gleich essen: Kälte macht den Reis hart."
+  serve: "Mit {soy-sauce}, {wasabi} und {pickled-ginger}."
+it:
+  title: "Sushi maki"
+  aka: [sushi fatto in casa]
+  cook: "Lavate {il rice} finché l'acqua è limpida. Portate a bollore con {il water}, coprite e cuocete {time} al minimo, poi fate riposare {time2}."
+  season: "Sciogliete {il sugar+salt} {nel vinegar}. Incorporate al riso caldo in un piatto largo e fate intiepidire {time} sotto un telo umido."
+  roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {fish+cucumber+avocado}, arrotolate stretto e ripetete."
+  cut: "Fate assestare con la chiusura sotto e affettate con una lama bagnata."
+  tips: "Mangiateli subito: il freddo indurisce il riso."
+  serve: "Con {soy-sauce}, {wasabi} e {pickled-ginger}."

@@ -1,0 +1,63 @@
+home: [JP]
+family: rice
+classic: true
+serves: 4
+prep: 3
+aka: [onigiri, omusubi]
+items:
+  rice: sushi-rice or short-grain-rice 300 g, core
+  nori: 2 sheet, strips
+  tuna: 120 g, optional, drained
+  mayo: mayonnaise 2 tbsp, optional
+  sesame: sesame-seed 1 tbsp, optional, toasted
+  salt: 0.75 tsp
+  water: 380 ml
+steps: { cook: 12 + 10, cool: 5, shape: 10, wrap: 1 }
+en:
+  title: "Onigiri"
+  aka: [Japanese rice balls]
+  cook: "Wash {the rice} well and bring to the boil with {the water}. Cover and cook on the lowest heat for {time}, then rest off the heat for {time2}."
+  cool: "Fluff the grains[, fold in {the sesame}] and leave until just cool enough to handle.[ Mash {the tuna}[ with {the mayo}].]"
+  shape: "Wet your hands and rub them with a little of {the salt}. Take a handful of rice[, bury a spoonful of {tuna} in the middle] and press gently into a triangle, turning it in your cupped hands."
+  wrap: "Wrap each in a band of {nori} just before eating."
+  tips: "Shape the rice while it is warm, as cold grains will not stick."
+es:
+  title: "Onigiri"
+  aka: [bolas de arroz japonesas]
+  cook: "Lava bien {el rice} y llévalo a ebullición con {el water}. Tapa, cuece {time} al mínimo y deja reposar {time2} fuera del fuego."
+  cool: "Suelta los granos[, añade {el sesame}] y espera hasta poder tocarlos.[ Desmenuza {el tuna}[ con {el mayo}].]"
+  shape: "Mójate las manos y frótalas con un poco de {salt}. Toma un puñado de arroz[, esconde en el centro una cucharadita de {tuna}] y presiona con suavidad, girándolo, hasta formar un triángulo."
+  wrap: "Envuelve cada uno con una tira de {nori} justo antes de comer."
+  tips: "Dales forma en caliente: el arroz frío no se pega."
+pt:
+  title: "Onigiri"
+  aka: [oniguiri, bolinho de arroz japonês]
+  cook: "Lave bem {o rice} e ferva com {o water}. Tampe, cozinhe por {time} em fogo mínimo e deixe descansar por {time2}."
+  cool: "Solte os grãos[, junte {o sesame}] e espere até conseguir tocar.[ Amasse {o tuna}[ com {o mayo}].]"
+  shape: "Molhe as mãos e esfregue nelas um pouco de {salt}. Pegue um punhado de arroz[, ponha no centro uma colherinha de {tuna}] e aperte de leve, girando, até formar um triângulo."
+  wrap: "Envolva cada um em uma tira de {nori} na hora de comer."
+  tips: "Modele ainda morno: o arroz frio não dá liga."
+fr:
+  title: "Onigiri"
+  aka: [boulettes de riz japonaises]
+  cook: "Lavez bien {le rice} et portez à ébullition avec {le water}. Couvrez, cuisez {time} à feu minimal et laissez reposer {time2}."
+  cool: "Aérez les grains[, ajoutez {le sesame}] et laissez à peine tiédir.[ Écrasez {le tuna}[ avec {le mayo}].]"
+  shape: "Mouillez vos mains et frottez-les d'un peu {de salt}. Prenez une poignée de riz[, glissez au centre une cuillerée {de tuna}] et pressez doucement en tournant pour former un triangle."
+  wrap: "Entourez chacun d'une bande {de nori} au dernier moment."
+  tips: "Façonnez le riz encore chaud : froid, il ne colle plus."
+de:
+  title: "Onigiri"
+  aka: [japanische Reisbällchen]
+  cook: "{Den rice} gründlich waschen und mit {dem water} aufkochen. Zugedeckt bei kleinster Hitze {time} garen und {time2} ruhen lassen."
+  cool: "Auflockern[, {den sesame} unterheben] und handwarm abkühlen lassen.[ {Den tuna}[ mit {dem mayo}] zerdrücken.]"
+  shape: "Die Hände befeuchten und mit etwas {salt} einreiben. Eine Handvoll Reis nehmen[, einen Löffel {tuna} in die Mitte geben] und unter Drehen sanft zum Dreieck drücken."
+  wrap: "Erst vor dem Essen mit je einem Streifen {nori} umwickeln."
+  tips: "Warm formen, denn kalter Reis klebt nicht mehr."
+it:
+  title: "Onigiri"
+  aka: [polpette di riso giapponesi]
+  cook: "Lavate bene {il rice} e portate a bollore con {il water}. Coprite, cuocete {time} al minimo e fate riposare {time2}."
+  cool: "Sgranate[, unite {il sesame}] e fate appena intiepidire.[ Schiacciate {il tuna}[ con {il mayo}].]"
+  shape: "Bagnate le mani e strofinatele con poco {salt}. Prendete una manciata di riso[, nascondete al centro un cucchiaino di {tuna}] e premete piano, ruotando, fino a formare un triangolo."
+  wrap: "Avvolgete ciascuno in una striscia di {nori} all'ultimo momento."
+  tips: "Modellate il riso ancora caldo: da freddo non si compatta."

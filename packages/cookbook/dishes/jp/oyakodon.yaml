@@ -1,0 +1,57 @@
+home: [JP]
+family: rice
+serves: 2
+prep: 5
+aka: [oyakodon, oyako donburi]
+items:
+  rice: short-grain-rice or rice 160 g, core, rinsed
+  chicken: boneless-chicken 220 g, core, bite-size
+  egg: 4, core
+  onion: 1, sliced-thin
+  dashi: or stock 150 ml
+  soy: soy-sauce 2 tbsp
+  mirin: 2 tbsp, optional
+  sugar: 2 tsp, minor
+steps: { cook-rice: "12 + 8, of rice", simmer: "4 + 6, during", set: 2 + 1, bowl: 1 }
+en:
+  title: "Oyakodon"
+  aka: [Japanese chicken and egg rice bowl]
+  simmer: "Simmer {the onion} with {the dashi+soy+mirin+sugar} in a small frying pan for {time}. Add {the chicken} and simmer for {time2}, until cooked through."
+  set: "Beat {the egg} very lightly. Pour most of it over the simmering pan and cook for {time}, then add the rest, cover and leave for {time2}, until softly set."
+  bowl: "Divide {the rice} between bowls and slide the topping over with its broth."
+  tips: "Leave streaks of white and yolk: they give the topping its silky texture."
+es:
+  title: "Oyakodon"
+  aka: [arroz japonés con pollo y huevo]
+  simmer: "Cuece {el onion} con {el dashi+soy+mirin+sugar} {time} en una sartén pequeña. Añade {el chicken} y cuece {time2}, hasta que la carne esté bien hecha."
+  set: "Bate apenas {el egg}. Vierte casi todo en la sartén y cuaja {time}; añade el resto, tapa y deja {time2} más."
+  bowl: "Reparte {el rice} en cuencos y desliza encima el guiso con su caldo."
+  tips: "Deja vetas de clara y yema al batir: la textura queda más sedosa."
+pt:
+  title: "Oyakodon"
+  aka: [oyako don]
+  simmer: "Cozinhe {o onion} com {o dashi+soy+mirin+sugar} por {time} em uma frigideira pequena. Junte {o chicken} e deixe por {time2}, até cozinhar por completo."
+  set: "Bata de leve {o egg}. Despeje quase tudo na frigideira e cozinhe por {time}; junte o resto, tampe e deixe firmar por {time2}."
+  bowl: "Divida {o rice} em tigelas e deslize a cobertura por cima, com o caldo."
+  tips: "Bata pouco, deixando fios de clara e gema: a textura fica mais sedosa."
+fr:
+  title: "Oyakodon"
+  aka: [donburi au poulet]
+  simmer: "Faites frémir {le onion} {time} dans une petite poêle avec {le dashi+soy+mirin+sugar}. Ajoutez {le chicken} et comptez {time2}, jusqu'à ce que la viande soit cuite à cœur."
+  set: "Battez à peine {le egg}. Versez-en la plus grande partie, laissez prendre {time}, puis ajoutez le reste et couvrez {time2}."
+  bowl: "Répartissez {le rice} dans des bols et faites glisser la garniture dessus avec son jus."
+  tips: "Laissez des traînées de blanc et de jaune : la texture sera plus soyeuse."
+de:
+  title: "Oyakodon"
+  aka: [japanische Reisschale mit Huhn und Ei]
+  simmer: "{Den onion} mit {dem dashi+soy+mirin+sugar} in einer kleinen Pfanne {time} köcheln. {Den chicken} zugeben und {time2} durchgaren."
+  set: "{Den egg} nur leicht verquirlen. Den Großteil angießen und {time} stocken lassen, dann den Rest zugeben und zugedeckt {time2} ziehen lassen."
+  bowl: "{Den rice} auf Schalen verteilen und den Pfanneninhalt samt Sud daraufgleiten lassen."
+  tips: "Beim Verquirlen Schlieren lassen, so wird der Belag seidig."
+it:
+  title: "Oyakodon"
+  aka: [riso giapponese con pollo e uova]
+  simmer: "Fate sobbollire {il onion} con {il dashi+soy+mirin+sugar} per {time} in un padellino. Unite {il chicken} e proseguite {time2}, finché la carne è ben cotta."
+  set: "Sbattete appena {il egg}. Versatene la maggior parte e cuocete {time}, poi unite il resto e coprite per {time2}."
+  bowl: "Dividete {il rice} nelle ciotole e fatevi scivolare sopra il tutto con il suo brodo."
+  tips: "Sbattete poco, lasciando delle striature: la consistenza sarà più setosa."

@@ -1,0 +1,66 @@
+home: [JP, BR]
+family: fried
+serves: 4
+difficulty: medium
+prep: 15
+aka: [tempura, tenpura]
+items:
+  shrimp: king-prawn or shrimp 300 g, optional, peeled, deveined
+  sweet: sweet-potato or kabocha 250 g, sliced-thin
+  eggplant: or zucchini 1, sliced-thin
+  bell: green-pepper or bell-pepper 1, strips
+  flour: 150 g, core
+  starch: cornstarch 40 g, minor
+  yolk: egg-yolk 1, optional
+  water: 240 ml, ice-cold
+  oil: for-frying
+  salt: to-taste
+steps: { heat-frying-oil: "5, 175C, of oil", batter: "2, during", dust: "2, during", fry: 15 }
+en:
+  title: "Tempura"
+  aka: [vegetable tempura, prawn tempura]
+  batter: "Stir {the water+yolk} into {the flour} with a few strokes of chopsticks, leaving lumps."
+  dust: "Pat {the sweet+eggplant+bell+shrimp} very dry and dust with {the starch}."
+  fry: "Dip a few pieces at a time in the batter and fry until crisp, pale and cooked through. Drain on a rack and sprinkle with {salt}."
+  tips: "Keep the batter cold and barely mixed, or the coating turns heavy."
+  serve: "At once, with a dip of {dashi}, {soy-sauce} and {mirin}."
+es:
+  title: "Tempura"
+  aka: [tempura de verduras, tempura de langostinos]
+  batter: "Mezcla {el water+yolk} con {el flour} dando unas pocas vueltas con palillos; deben quedar grumos."
+  dust: "Seca muy bien {el sweet+eggplant+bell+shrimp} y espolvorea con {el starch}."
+  fry: "Baña pocas piezas cada vez en la masa y fríelas hasta que estén crujientes, pálidas y hechas por dentro. Escurre en una rejilla y sazona con {salt}."
+  tips: "Mantén la masa fría y casi sin batir, o quedará pesada."
+  serve: "Al momento, con una salsa de {dashi}, {soy-sauce} y {mirin}."
+pt:
+  title: "Tempurá"
+  aka: [tempurá de legumes, tempurá de camarão]
+  batter: "Misture {o water+yolk} com {o flour} em poucas voltas, deixando grumos."
+  dust: "Seque muito bem {o sweet+eggplant+bell+shrimp} e polvilhe com {o starch}."
+  fry: "Passe poucos pedaços por vez na massa e frite até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
+  tips: "Mantenha a massa gelada e mexa o mínimo, ou ela fica pesada."
+  serve: "Na hora, com molho de {dashi}, {soy-sauce} e {mirin}."
+fr:
+  title: "Tempura"
+  aka: [tempura de légumes, tempura de crevettes]
+  batter: "Mélangez {le water+yolk} et {le flour} en quelques coups de baguettes, en laissant des grumeaux."
+  dust: "Séchez bien {le sweet+eggplant+bell+shrimp} et poudrez {de starch}."
+  fry: "Trempez quelques morceaux à la fois dans la pâte et faites-les frire jusqu'à ce qu'ils soient croustillants, pâles et cuits. Égouttez sur une grille et parsemez {de salt}."
+  tips: "Gardez la pâte glacée et à peine mélangée, sinon elle s'alourdit."
+  serve: "Aussitôt, avec une sauce à base {de dashi}, {de soy-sauce} et {de mirin}."
+de:
+  title: "Tempura"
+  aka: [Gemüsetempura, Garnelen-Tempura]
+  batter: "{Den water+yolk} mit wenigen Stäbchenschlägen unter {den flour} rühren, Klümpchen dürfen bleiben."
+  dust: "{Den sweet+eggplant+bell+shrimp} gut trocken tupfen und mit {dem starch} bestäuben."
+  fry: "Jeweils wenige Stücke durch den Teig ziehen und hell, knusprig und gar frittieren. Auf einem Gitter abtropfen lassen und mit {salt} bestreuen."
+  tips: "Den Teig kalt halten und kaum rühren, sonst wird die Hülle schwer."
+  serve: "Sofort, mit einem Dip aus {dashi}, {soy-sauce} und {mirin}."
+it:
+  title: "Tempura"
+  aka: [tempura di verdure, tempura di gamberi]
+  batter: "Mescolate {il water+yolk} con {il flour} in pochi colpi di bacchette, lasciando i grumi."
+  dust: "Asciugate bene {il sweet+eggplant+bell+shrimp} e spolverate con {il starch}."
+  fry: "Immergete pochi pezzi alla volta nella pastella e friggeteli finché sono croccanti, chiari e cotti. Scolate su una griglia e cospargete di {salt}."
+  tips: "Tenete la pastella fredda e mescolatela appena, o diventa pesante."
+  serve: "Subito, con una salsa di {dashi}, {soy-sauce} e {mirin}."

@@ -1,0 +1,63 @@
+home: [JP]
+family: cutlet
+serves: 4
+prep: 10
+aka: [tonkatsu, katsu]
+items:
+  pork: pork-loin or pork-chop 600 g, core, boneless, sliced-thick
+  panko: or breadcrumbs 120 g, core
+  egg: 2, beaten
+  flour: or cornstarch 4 tbsp, minor
+  ketchup: 4 tbsp, minor
+  worcester: worcestershire-sauce or soy-sauce 2 tbsp, minor
+  salt: 0.5 tsp
+  oil: for-frying
+steps: { coat: 8, heat-frying-oil: "5, 170C, of oil, during", fry: 6-7, rest: 4 }
+en:
+  title: "Tonkatsu"
+  aka: [pork katsu, Japanese pork cutlet]
+  coat: "Snip the fatty edge of {the pork}, pound lightly and season with {the salt}. Coat in {the flour}, then {the egg}, then {the panko}, pressing firmly."
+  fry: "Fry for {time}, turning once, until golden and cooked through."
+  rest: "Rest on a rack for {time}, then cut into strips. Mix {the ketchup+worcester} for the sauce."
+  tips: "Stand the cutlets on edge to drain and they stay crisp underneath."
+  serve: "With {rice} and finely shredded {cabbage}."
+es:
+  title: "Tonkatsu"
+  aka: [cerdo empanado japonés]
+  coat: "Haz unos cortes en el borde graso {del pork}, aplana un poco y sazona con {el salt}. Pasa por {flour}, luego por {egg.sg} y por último por {panko}, apretando bien."
+  fry: "Fríe {time}, dando una vuelta, hasta que la carne esté dorada y bien hecha."
+  rest: "Deja reposar {time} en una rejilla y corta en tiras. Mezcla {el ketchup+worcester} para la salsa."
+  tips: "Escurre las piezas de canto y no se ablandarán por debajo."
+  serve: "Con {rice} y {cabbage} en juliana fina."
+pt:
+  title: "Tonkatsu"
+  aka: [porco empanado japonês]
+  coat: "Faça cortes na gordura {do pork}, bata de leve e tempere com {o salt}. Passe {no flour}, {no egg} e por fim {no panko}, apertando bem."
+  fry: "Frite por {time}, virando uma vez, até dourar e cozinhar por completo."
+  rest: "Deixe descansar por {time} em uma grade e corte em tiras. Misture {o ketchup+worcester} para o molho."
+  tips: "Escorra as peças em pé, para não amolecerem por baixo."
+  serve: "Com {rice} e {cabbage} em tiras bem finas."
+fr:
+  title: "Tonkatsu"
+  aka: [porc pané japonais]
+  coat: "Entaillez le bord gras {du pork}, aplatissez un peu et assaisonnez avec {le salt}. Passez dans {le flour}, {le egg} puis {le panko}, en pressant bien."
+  fry: "Faites frire {time} en retournant une fois, jusqu'à ce que la viande soit dorée et cuite à cœur."
+  rest: "Laissez reposer {time} sur une grille et coupez en lanières. Mélangez {le ketchup+worcester} pour la sauce."
+  tips: "Égouttez les pièces sur la tranche : le dessous restera croustillant."
+  serve: "Avec {du rice} et {du cabbage} en fines lanières."
+de:
+  title: "Tonkatsu"
+  aka: [japanisches Schnitzel]
+  coat: "{Den pork} am Fettrand einschneiden, leicht klopfen und mit {dem salt} würzen. Nacheinander in {flour}, {egg.sg} und {panko} wenden und gut andrücken."
+  fry: "{time} goldbraun frittieren und einmal wenden, bis das Fleisch durchgegart ist."
+  rest: "{time} auf einem Gitter ruhen lassen und in Streifen schneiden. {Den ketchup+worcester} zur Sauce verrühren."
+  tips: "Hochkant abtropfen lassen, dann bleibt auch die Unterseite knusprig."
+  serve: "Mit {rice} und {cabbage} in feinen Streifen."
+it:
+  title: "Tonkatsu"
+  aka: [cotoletta giapponese]
+  coat: "Incidete il bordo grasso {del pork}, battete leggermente e insaporite con {il salt}. Passate {nel flour}, {nel egg} e infine {nel panko}, premendo bene."
+  fry: "Friggete {time}, girando una volta, finché la carne è dorata e ben cotta."
+  rest: "Fate riposare {time} su una griglia e tagliate a strisce. Mescolate {il ketchup+worcester} per la salsa."
+  tips: "Scolate le cotolette in verticale: restano croccanti anche sotto."
+  serve: "Con {rice} e {cabbage} a julienne."

@@ -1,0 +1,58 @@
+home: [JP, US]
+family: saute
+classic: true
+serves: 4
+prep: 5
+aka: [tori no teriyaki, teriyaki chicken, teriyaki]
+items:
+  chicken: chicken-thigh or chicken-breast 600 g, core, patted-dry
+  soy: soy-sauce 4 tbsp, core
+  mirin: or sake or white-wine 4 tbsp
+  sugar: 1.5 tbsp, minor
+  ginger: 10 g, optional, grated
+  oil: 1 tbsp
+steps: { mix: 2, fry: 6 + 4, glaze: 4 }
+en:
+  title: "Teriyaki chicken"
+  aka: [chicken teriyaki]
+  mix: "Stir together {the soy+mirin+sugar+ginger}. Slash the thick parts of {the chicken} so that the meat lies flat."
+  fry: "Fry the meat in {the oil} over a medium-high heat for {time}, until well browned. Turn, cover and cook for {time2} more, until no longer pink inside."
+  glaze: "Wipe out the fat, add the sauce and let it bubble for {time}, basting, until thick and glossy. Slice and spoon the glaze on top."
+  tips: "Watch the last minute: the glaze burns quickly."
+  serve: "With {rice} and shredded {cabbage}."
+es:
+  title: "Pollo teriyaki"
+  mix: "Mezcla {el soy+mirin+sugar+ginger}. Haz unos cortes en las partes gruesas {del chicken} para igualar el grosor."
+  fry: "Dora la carne en {el oil} {time} a fuego medio-alto. Dale la vuelta, tapa y cocina {time2} más, hasta que no quede rosada por dentro."
+  glaze: "Retira la grasa, vierte la salsa y redúcela {time}, bañando la carne, hasta que espese y brille. Corta en tiras y riega con el glaseado."
+  tips: "Vigila el último minuto: el glaseado se quema enseguida."
+  serve: "Con {rice} y {cabbage} en juliana."
+pt:
+  title: "Frango teriyaki"
+  mix: "Misture {o soy+mirin+sugar+ginger}. Faça cortes nas partes grossas {do chicken} para igualar a espessura."
+  fry: "Doure a carne {no oil} por {time} em fogo médio-alto. Vire, tampe e cozinhe por mais {time2}, até não estar mais rosada por dentro."
+  glaze: "Retire a gordura, junte o molho e reduza por {time}, regando a carne, até engrossar e brilhar. Fatie e cubra com o molho."
+  tips: "Atenção ao último minuto: o molho queima depressa."
+  serve: "Com {rice} e {cabbage} em tiras finas."
+fr:
+  title: "Poulet teriyaki"
+  mix: "Mélangez {le soy+mirin+sugar+ginger}. Entaillez les parties épaisses {du chicken} pour égaliser l'épaisseur."
+  fry: "Dorez la viande dans {le oil} {time} à feu assez vif. Retournez, couvrez et poursuivez {time2}, jusqu'à ce qu'elle ne soit plus rosée à cœur."
+  glaze: "Épongez le gras, versez la sauce et faites réduire {time} en arrosant, jusqu'à ce qu'elle nappe et brille. Tranchez et nappez."
+  tips: "Surveillez la dernière minute : la laque brûle vite."
+  serve: "Avec {du rice} et {du cabbage} en fines lanières."
+de:
+  title: "Teriyaki-{chicken}"
+  aka: [Teriyaki-Hähnchen, Hähnchen Teriyaki]
+  mix: "{Den soy+mirin+sugar+ginger} verrühren. {Den chicken} an den dicken Stellen einschneiden und flach drücken."
+  fry: "Das Fleisch {im oil} bei kräftiger Hitze {time} bräunen. Wenden und zugedeckt {time2} durchgaren, bis es innen nicht mehr rosa ist."
+  glaze: "Das Fett abtupfen, die Sauce angießen und {time} dick und glänzend einkochen, dabei das Fleisch begießen. In Streifen schneiden."
+  tips: "In der letzten Minute aufpassen: Die Glasur brennt schnell an."
+  serve: "Mit {rice} und {cabbage} in feinen Streifen."
+it:
+  title: "Pollo teriyaki"
+  mix: "Mescolate {il soy+mirin+sugar+ginger}. Incidete le parti più spesse {del chicken} per pareggiare lo spessore."
+  fry: "Rosolate la carne {nel oil} per {time} a fuoco vivace. Girate, coprite e cuocete altri {time2}, finché non è più rosa all'interno."
+  glaze: "Asciugate il grasso, versate la salsa e fatela ridurre {time}, irrorando, finché è densa e lucida. Affettate e nappate."
+  tips: "Attenzione all'ultimo minuto: la glassa brucia in fretta."
+  serve: "Con {rice} e {cabbage} a julienne."

@@ -1,0 +1,78 @@
+home: [JP, BR]
+family: noodles
+classic: true
+serves: 4
+prep: 10
+aka: [yakisoba]
+items:
+  noodles: ramen-noodles or egg-noodles 300 g, core
+  meat: pork-belly or boneless-chicken 250 g, sliced-thin
+  cabbage: 300 g, core, chopped-rough
+  carrot: 1, matchsticks
+  onion: 1, sliced
+  worcester: worcestershire-sauce 4 tbsp, minor
+  soy: soy-sauce 2 tbsp
+  ketchup: 2 tbsp, minor
+  sugar: 2 tsp, minor
+  oil: 2 tbsp
+steps: { boil-noodles: "6, of noodles", mix: "1, during", fry: 4 + 4, toss: 2 + 1 }
+en:
+  title: "Yakisoba"
+  aka: [Japanese fried noodles]
+  mix: "Stir together {the worcester+soy+ketchup+sugar}."
+  fry: "Fry {the meat} in {the oil} in a wok over a high heat for {time}, until browned and cooked through. Add {the onion+carrot+cabbage} and stir-fry for {time2}."
+  toss: "Add {the noodles} and leave to catch a little for {time}. Pour in the sauce and toss for {time2}, until absorbed."
+  tips: "Drain everything well: a wet pan steams instead of frying."
+  serve: "With {pickled-ginger}."
+es:
+  title: "Yakisoba"
+  aka: [fideos fritos japoneses]
+  mix: "Mezcla {el worcester+soy+ketchup+sugar}."
+  fry: "Dora {el meat} con {el oil} en un wok {time} a fuego fuerte, hasta que se haga por dentro. Añade {el onion+carrot+cabbage} y saltea {time2}."
+  toss: "Agrega {el noodles} y deja tostar un poco {time}. Vierte la salsa y saltea {time2}, hasta que se absorba."
+  tips: "Escurre todo muy bien: con humedad se cuece en vez de saltearse."
+  serve: "Con {pickled-ginger}."
+pt:
+  title: "Yakisoba"
+  aka: [yakissoba]
+  mix: "Misture {o worcester+soy+ketchup+sugar}."
+  fry: "Doure {o meat} {no oil} em uma wok por {time} em fogo alto, até cozinhar por completo. Junte {o onion+carrot+cabbage} e salteie por {time2}."
+  toss: "Acrescente {o noodles} e deixe tostar um pouco por {time}. Regue com o molho e mexa por {time2}, até absorver."
+  tips: "Escorra tudo muito bem: com água na panela, nada doura."
+  serve: "Com {pickled-ginger}."
+fr:
+  title: "Yakisoba"
+  aka: [nouilles sautées japonaises]
+  mix: "Mélangez {le worcester+soy+ketchup+sugar}."
+  fry: "Dorez {le meat} au wok dans {le oil} {time} à feu vif, jusqu'à cuisson complète. Ajoutez {le onion+carrot+cabbage} et faites sauter {time2}."
+  toss: "Ajoutez {le noodles} et laissez griller un peu {time}. Versez la sauce et remuez {time2}, jusqu'à absorption."
+  tips: "Égouttez tout avec soin : l'humidité empêche de saisir."
+  serve: "Avec {du pickled-ginger}."
+de:
+  title: "Yakisoba"
+  aka: [japanische Bratnudeln]
+  mix: "{Den worcester+soy+ketchup+sugar} verrühren."
+  fry: "{Den meat} im Wok {im oil} bei starker Hitze {time} bräunen und durchgaren. {Den onion+carrot+cabbage} zugeben und {time2} pfannenrühren."
+  toss: "{Den noodles} zufügen und {time} leicht anrösten. Die Sauce angießen und {time2} schwenken, bis sie aufgesogen ist."
+  tips: "Alles gut abtropfen lassen, sonst dämpft es nur."
+  serve: "Mit {pickled-ginger}."
+it:
+  title: "Yakisoba"
+  aka: [noodles saltati giapponesi]
+  mix: "Mescolate {il worcester+soy+ketchup+sugar}."
+  fry: "Rosolate {il meat} nel wok con {il oil} per {time} a fuoco vivo, fino a cottura completa. Unite {il onion+carrot+cabbage} e saltate {time2}."
+  toss: "Aggiungete {il noodles} e lasciate tostare {time}. Versate la salsa e saltate {time2}, finché è assorbita."
+  tips: "Scolate tutto con cura: l'umidità impedisce di rosolare."
+  serve: "Con {pickled-ginger}."
+variants:
+  vegan:
+    items:
+      meat: shiitake or mushroom 250 g, sliced
+      worcester: rice-vinegar 1 tbsp, minor
+      soy: soy-sauce 4 tbsp
+    en: { title: "Vegetable yakisoba" }
+    es: { title: "Yakisoba de verduras" }
+    pt: { title: "Yakisoba de legumes" }
+    fr: { title: "Yakisoba aux légumes" }
+    de: { title: "Gemüse-Yakisoba" }
+    it: { title: "Yakisoba di verdure" }

@@ -1,0 +1,63 @@
+home: [KR]
+family: rice
+classic: true
+serves: 4
+prep: 15
+aka: [bibimbap, bibimbab]
+items:
+  rice: short-grain-rice or rice 320 g, core, rinsed
+  paste: gochujang 4 tbsp, core
+  spinach: 250 g
+  sprout: bean-sprout 200 g, optional
+  carrot: 2, matchsticks
+  mushroom: shiitake or mushroom or zucchini 200 g, sliced-thin
+  beef: ground-beef 200 g, optional
+  egg: 4, optional
+  garlic: 2 clove, minor, grated
+  soy: soy-sauce 2 tbsp, minor
+  sesame: sesame-oil 3 tbsp, minor
+  sugar: 1 tbsp, minor
+  oil: 2 tbsp
+steps: { cook-rice: "12 + 8, of rice", blanch: "8, during", fry: 12, bowl: 3 }
+en:
+  title: "Bibimbap"
+  aka: [Korean rice bowl]
+  blanch: "Blanch {the spinach+sprout} in boiling water until just tender. Cool, squeeze dry and dress with half of {the garlic+soy+sesame}."
+  fry: "In {the oil}, over a high heat, stir-fry {the carrot}, then {the mushroom+beef} with the remaining {garlic+soy}, until cooked through. Keep them apart.[ Fry {the egg} sunny side up.]"
+  bowl: "Loosen {the paste} with {the sugar}, the remaining {sesame} and a splash of water. Arrange the toppings in separate heaps on {the rice} and add a spoonful of sauce."
+  tips: "Mix everything thoroughly at the table before the first bite."
+es:
+  title: "Bibimbap"
+  aka: [bol de arroz coreano]
+  blanch: "Escalda {el spinach+sprout} en agua hirviendo. Enfría, exprime y adereza con la mitad {del garlic+soy+sesame}."
+  fry: "Saltea en {el oil}, a fuego fuerte, primero {el carrot} y después {el mushroom+beef} con el resto {del garlic+soy}, hasta que todo esté bien hecho. Reserva por separado.[ Fríe {el egg}.]"
+  bowl: "Aligera {el paste} con {el sugar}, el resto {del sesame} y un chorrito de agua. Dispón todo en montoncitos sobre {el rice} y añade una cucharada de salsa."
+  tips: "Mézclalo todo bien en la mesa antes del primer bocado."
+pt:
+  title: "Bibimbap"
+  aka: [arroz coreano misturado]
+  blanch: "Escalde {o spinach+sprout} em água fervente. Passe por água fria, esprema e tempere com metade {do garlic+soy+sesame}."
+  fry: "Salteie {no oil}, em fogo alto, primeiro {o carrot} e depois {o mushroom+beef} com o resto {do garlic+soy}, até cozinhar por completo. Reserve separadamente.[ Frite {o egg}.]"
+  bowl: "Dilua {o paste} com {o sugar}, o resto {do sesame} e um pouco de água. Arrume tudo em montinhos sobre {o rice} e junte uma colher do molho."
+  tips: "Misture tudo muito bem à mesa antes de comer."
+fr:
+  title: "Bibimbap"
+  aka: [bol de riz coréen]
+  blanch: "Blanchissez {le spinach+sprout} à l'eau bouillante. Rafraîchissez, pressez et assaisonnez avec la moitié {du garlic+soy+sesame}."
+  fry: "Dans {le oil}, à feu vif, faites sauter {le carrot}, puis {le mushroom+beef} avec le reste {du garlic+soy}, jusqu'à cuisson complète. Réservez séparément.[ Cuisez {le egg} au plat.]"
+  bowl: "Détendez {le paste} avec {le sugar}, le reste {du sesame} et un filet d'eau. Disposez les garnitures en petits tas sur {le rice} et ajoutez une cuillerée de sauce."
+  tips: "Mélangez bien le tout à table avant de goûter."
+de:
+  title: "Bibimbap"
+  aka: [koreanische Reisschale]
+  blanch: "{Den spinach+sprout} kurz blanchieren, abschrecken und ausdrücken. Mit jeweils der Hälfte von {garlic+soy+sesame} würzen."
+  fry: "{Im oil} bei starker Hitze erst {den carrot} anbraten, dann {den mushroom+beef} mit dem Rest {garlic+soy} durchgaren. Getrennt beiseitestellen.[ {Den egg} in die Pfanne schlagen und braten.]"
+  bowl: "{Den paste} mit {dem sugar}, dem Rest {sesame} und etwas Wasser glatt rühren. Alles in Häufchen auf {dem rice} anrichten und einen Löffel Sauce daraufgeben."
+  tips: "Am Tisch alles gründlich vermischen."
+it:
+  title: "Bibimbap"
+  aka: [ciotola di riso coreana]
+  blanch: "Sbollentate {il spinach+sprout}. Raffreddate, strizzate e condite con metà {del garlic+soy+sesame}."
+  fry: "Saltate {nel oil}, a fuoco vivo, prima {il carrot} e poi {il mushroom+beef} con il resto {del garlic+soy}, fino a cottura completa. Tenete tutto separato.[ Cuocete {il egg} al tegamino.]"
+  bowl: "Diluite {il paste} con {il sugar}, il resto {del sesame} e un goccio d'acqua. Disponete tutto a mucchietti {sul rice} e aggiungete un cucchiaio di salsa."
+  tips: "Mescolate bene a tavola prima di assaggiare."

@@ -1,0 +1,67 @@
+home: [KR]
+family: stir-fry
+classic: true
+serves: 4
+prep: 12
+aka: [bulgogi]
+items:
+  beef: ribeye-steak or beef-steak 600 g, core, sliced-thin
+  soy: soy-sauce 5 tbsp, core
+  pear: asian-pear or pear or apple 0.5, grated
+  sugar: brown-sugar or sugar 2 tbsp, minor
+  garlic: 4 clove, minor, grated
+  sesame: sesame-oil 1.5 tbsp, minor
+  onion: 1, sliced-thin
+  green: spring-onion 3, optional, chunks
+  seeds: sesame-seed 2 tsp, optional
+  pepper: 0.25 tsp
+  oil: 1 tbsp
+steps: { marinate: 30, sear: 3 + 6, finish: 1 }
+en:
+  title: "Beef bulgogi"
+  aka: [Korean barbecue beef, Korean BBQ beef]
+  marinate: "Mix {the soy+pear+sugar+garlic+sesame+pepper}. Massage into {the beef} with {the onion} and chill for at least {time}."
+  sear: "Heat {the oil} in a heavy pan until very hot. Sear in small batches for {time} each, until the juices evaporate and the edges caramelise."
+  finish: "Return everything to the pan[ with {the green}] and toss once.[ Sprinkle with {the seeds}.]"
+  tips: "Half-freeze the meat to slice it very thinly."
+  serve: "Wrapped in leaves of {lettuce}, with {rice} and {kimchi}."
+es:
+  title: "Bulgogi"
+  aka: [carne marinada coreana]
+  marinate: "Mezcla {el soy+pear+sugar+garlic+sesame+pepper}. Masajea con ello {el beef+onion} y refrigera al menos {time}."
+  sear: "Calienta mucho {el oil} en una sartén gruesa. Dora en tandas pequeñas de {time}, hasta que el líquido se evapore y los bordes se caramelicen."
+  finish: "Devuelve todo a la sartén[ con {el green}] y saltea un instante.[ Espolvorea con {el seeds}.]"
+  tips: "Congela la carne a medias para cortarla muy fina."
+  serve: "En hojas de {lettuce}, con {rice} y {kimchi}."
+pt:
+  title: "Bulgogi"
+  aka: [churrasco coreano]
+  marinate: "Misture {o soy+pear+sugar+garlic+sesame+pepper}. Massageie {o beef+onion} com a marinada e leve à geladeira por pelo menos {time}."
+  sear: "Aqueça muito bem {o oil} em uma frigideira pesada. Doure em pequenas porções, por {time} cada, até o líquido secar e as bordas caramelizarem."
+  finish: "Volte tudo à frigideira[ com {o green}] e mexa rapidamente.[ Polvilhe com {o seeds}.]"
+  tips: "Deixe a carne meio congelada para fatiar bem fino."
+  serve: "Em folhas de {lettuce}, com {rice} e {kimchi}."
+fr:
+  title: "Bœuf bulgogi"
+  aka: [barbecue coréen, bœuf coréen]
+  marinate: "Mélangez {le soy+pear+sugar+garlic+sesame+pepper}. Massez-en {le beef+onion} et laissez au moins {time} au frais."
+  sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez par petites fournées de {time}, jusqu'à ce que le jus s'évapore et que les bords caramélisent."
+  finish: "Remettez le tout dans la poêle[ avec {le green}] et remuez un instant.[ Parsemez {de seeds}.]"
+  tips: "Congelez la viande à demi pour la trancher très fin."
+  serve: "Dans des feuilles {de lettuce}, avec {du rice} et {du kimchi}."
+de:
+  title: "Bulgogi"
+  aka: [koreanisches Feuerfleisch]
+  marinate: "{Den soy+pear+sugar+garlic+sesame+pepper} verrühren. Mit {dem beef+onion} verkneten und mindestens {time} kalt stellen."
+  sear: "{Den oil} in einer schweren Pfanne sehr stark erhitzen. In kleinen Portionen je {time} braten, bis der Saft verdampft ist und die Ränder karamellisieren."
+  finish: "Alles[ mit {dem green}] zurück in die Pfanne geben und kurz schwenken.[ Mit {dem seeds} bestreuen.]"
+  tips: "Angefroren lässt sich das Fleisch sehr dünn schneiden."
+  serve: "In Blätter von {lettuce} gewickelt, mit {rice} und {kimchi}."
+it:
+  title: "Bulgogi"
+  aka: [manzo marinato coreano]
+  marinate: "Mescolate {il soy+pear+sugar+garlic+sesame+pepper}. Massaggiatevi {il beef+onion} e lasciate almeno {time} in frigorifero."
+  sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate poco per volta per {time}, finché il liquido evapora e i bordi caramellano."
+  finish: "Rimettete tutto in padella[ con {il green}] e saltate un istante.[ Cospargete con {il seeds}.]"
+  tips: "Congelate a metà la carne per affettarla sottilissima."
+  serve: "In foglie di {lettuce}, con {rice} e {kimchi}."

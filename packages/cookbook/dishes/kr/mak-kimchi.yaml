@@ -1,0 +1,66 @@
+home: [KR]
+family: pickle
+classic: true
+serves: 12
+least: 6
+prep: 20
+aka: [kimchi, mak kimchi, baechu kimchi]
+items:
+  cabbage: napa-cabbage 1 kg, core, chunks
+  salt: 60 g, rinsed
+  chilli: gochugaru 40 g, core
+  daikon: or carrot 150 g, matchsticks
+  green: spring-onion 4, chunks
+  garlic: 6 clove, grated
+  ginger: 15 g, minor, grated
+  fish: fish-sauce or soy-sauce 2 tbsp, minor
+  sugar: 2 tsp, minor
+steps: { brine: 2h, rinse: 20, pack: 10, ferment: 48h }
+en:
+  title: "Homemade kimchi"
+  aka: [cabbage kimchi]
+  brine: "Wet {the cabbage}, toss with {the salt} and leave under a weighted plate for {time}, turning now and then, until the ribs bend without snapping."
+  rinse: "Rinse in several changes of water and drain for {time}."
+  pack: "Mix {the chilli+garlic+ginger+fish+sugar} to a paste. Wearing gloves, rub it through {the cabbage+daikon+green}. Pack into a very clean jar, pressing until juice covers it and leaving room at the top."
+  ferment: "Leave loosely covered at cool room temperature for {time}, pressing down daily, until bubbly and tangy. Then refrigerate."
+  tips: "It keeps for a month in the fridge, under its juice. Throw it away if mould appears."
+es:
+  title: "Kimchi casero"
+  aka: [kimchi coreano]
+  brine: "Moja {el cabbage}, mezcla con {el salt} y deja {time} bajo un plato con peso, removiendo a ratos, hasta que los tallos se doblen sin partirse."
+  rinse: "Enjuaga en varias aguas y deja escurrir {time}."
+  pack: "Haz una pasta con {el chilli+garlic+ginger+fish+sugar}. Con guantes, unta {el cabbage+daikon+green}. Aprieta en un frasco muy limpio hasta que el líquido lo cubra, dejando espacio arriba."
+  ferment: "Deja {time} en un lugar fresco, sin cerrar del todo y presionando a diario, hasta que burbujee y sepa ácido. Después, refrigera."
+  tips: "Dura un mes en la nevera, cubierto por su líquido. Deséchalo si aparece moho."
+pt:
+  title: "Kimchi caseiro"
+  aka: [kimchi coreano]
+  brine: "Molhe {o cabbage}, misture com {o salt} e deixe por {time} sob um prato com peso, virando às vezes, até os talos dobrarem sem quebrar."
+  rinse: "Lave em várias águas e escorra por {time}."
+  pack: "Faça uma pasta com {o chilli+garlic+ginger+fish+sugar}. De luvas, envolva {o cabbage+daikon+green}. Aperte em um pote bem limpo até o líquido cobrir, deixando espaço no topo."
+  ferment: "Deixe por {time} em lugar fresco, sem fechar de todo e apertando todo dia, até borbulhar e azedar. Depois, leve à geladeira."
+  tips: "Dura um mês na geladeira, coberto pelo líquido. Descarte se aparecer mofo."
+fr:
+  title: "Kimchi maison"
+  aka: [kimchi coréen]
+  brine: "Mouillez {le cabbage}, mélangez avec {le salt} et laissez {time} sous une assiette lestée, en remuant parfois, jusqu'à ce que les côtes plient sans casser."
+  rinse: "Rincez dans plusieurs eaux et égouttez {time}."
+  pack: "Mélangez {le chilli+garlic+ginger+fish+sugar}. Avec des gants, enduisez-en {le cabbage+daikon+green}. Tassez dans un bocal très propre jusqu'à ce que le jus recouvre, sans remplir à ras bord."
+  ferment: "Laissez {time} dans une pièce fraîche, couvercle posé, en tassant chaque jour, jusqu'à ce qu'il pétille. Réfrigérez ensuite."
+  tips: "Il se garde un mois au frais, sous son jus. Jetez-le s'il moisit."
+de:
+  title: "Selbst gemachtes Kimchi"
+  aka: [Kimchi selber machen]
+  brine: "{Den cabbage} anfeuchten, mit {dem salt} mischen und beschwert {time} ziehen lassen. Ab und zu wenden, bis sich die Rippen biegen, ohne zu brechen."
+  rinse: "Mehrmals in frischem Wasser spülen und {time} abtropfen lassen."
+  pack: "{Den chilli+garlic+ginger+fish+sugar} zur Paste rühren. Mit Handschuhen unter {den cabbage+daikon+green} kneten. In ein sehr sauberes Glas drücken, bis Saft darübersteht, und oben Platz lassen."
+  ferment: "Locker verschlossen {time} in einem kühlen Raum gären lassen und täglich nachdrücken, bis es perlt und säuerlich schmeckt. Dann kalt stellen."
+  tips: "Mit Saft bedeckt hält es gekühlt einen Monat. Bei Schimmel wegwerfen."
+it:
+  title: "Kimchi fatto in casa"
+  aka: [kimchi coreano]
+  brine: "Bagnate {il cabbage}, mescolate con {il salt} e lasciate {time} sotto un peso, rigirando ogni tanto, finché le coste si piegano senza spezzarsi."
+  rinse: "Sciacquate più volte e fate sgocciolare {time}."
+  pack: "Amalgamate {il chilli+garlic+ginger+fish+sugar}. Con i guanti, massaggiatevi {il cabbage+daikon+green}. Pressate in un barattolo pulitissimo finché il liquido copre tutto, lasciando spazio in alto."
+  ferment: "Lasciate {time} in un luogo fresco, senza chiudere del tutto e pressando ogni giorno, finché frizza ed è acidulo. Poi mettete in frigorifero."
+  tips: "Dura un mese in frigorifero, coperto dal suo liquido. Buttatelo se compare muffa."

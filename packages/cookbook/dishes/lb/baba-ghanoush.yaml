@@ -1,0 +1,63 @@
+home: [LB, SY, JO, IL]
+family: dip
+classic: true
+serves: 4
+prep: 3
+aka: [baba ghanoush, baba ganoush, mutabbal, moutabal, babaganush]
+items:
+  eggplant: 700 g, core
+  tahini: 3 tbsp, core
+  lemon: lemon-juice 2 tbsp
+  garlic: 1 clove, minor, grated
+  oil: olive-oil 2 tbsp
+  seeds: pomegranate-seed 2 tbsp, optional
+  salt: 0.5 tsp
+steps: { char: 20-25, drain: 15, mash: 3 }
+en:
+  title: "Baba ghanoush"
+  aka: [smoky aubergine dip, eggplant dip]
+  char: "Prick {the eggplant} and roast over a gas flame or under a very hot grill for {time}, turning, until black outside and collapsed."
+  drain: "Split open, scoop the flesh into a sieve and drain for {time}."
+  mash: "Mash with a fork and beat in {the tahini+lemon+garlic+salt}. Spread on a plate and top with {the oil+seeds}."
+  tips: "Burn the skin properly: all the smoky flavour comes from it."
+  serve: "With {pitta}."
+es:
+  title: "Baba ganush"
+  aka: [paté de berenjena, hummus de berenjena]
+  char: "Pincha {el eggplant} y asa {time} sobre la llama o bajo el gratinador, girando, hasta que la piel esté negra y la pulpa se hunda."
+  drain: "Abre, pasa la pulpa a un colador y deja escurrir {time}."
+  mash: "Aplasta con un tenedor y mezcla con {el tahini+lemon+garlic+salt}. Extiende en un plato y termina con {el oil+seeds}."
+  tips: "Quema bien la piel: de ahí sale el sabor ahumado."
+  serve: "Con {pitta}."
+pt:
+  title: "Babaganuche"
+  aka: [pasta de berinjela]
+  char: "Fure {o eggplant} e asse por {time} na chama do fogão, virando, até a casca queimar e a polpa murchar."
+  drain: "Abra, passe a polpa para uma peneira e deixe escorrer por {time}."
+  mash: "Amasse com um garfo e misture {o tahini+lemon+garlic+salt}. Espalhe em um prato e finalize com {o oil+seeds}."
+  tips: "Queime bem a casca: é dela que vem o sabor defumado."
+  serve: "Com {pitta}."
+fr:
+  title: "Baba ganoush"
+  aka: [caviar d'aubergine libanais]
+  char: "Piquez {le eggplant} et grillez {time} sur la flamme ou sous le gril, en retournant, jusqu'à ce que la peau noircisse et que la chair s'affaisse."
+  drain: "Ouvrez, recueillez la chair dans une passoire et laissez égoutter {time}."
+  mash: "Écrasez à la fourchette avec {le tahini+lemon+garlic+salt}. Étalez sur une assiette et terminez par {le oil+seeds}."
+  tips: "Brûlez franchement la peau : tout le goût fumé vient de là."
+  serve: "Avec {du pitta}."
+de:
+  title: "Baba Ganoush"
+  aka: [Auberginencreme, Auberginendip]
+  char: "{Den eggplant} einstechen und über der Gasflamme oder unter dem heißen Grill {time} rösten und wenden, bis die Haut schwarz und das Innere ganz weich ist."
+  drain: "Aufschneiden, das Innere in ein Sieb löffeln und {time} abtropfen lassen."
+  mash: "Mit der Gabel zerdrücken und {den tahini+lemon+garlic+salt} unterrühren. Auf einen Teller streichen und {den oil+seeds} daraufgeben."
+  tips: "Die Haut muss richtig verkohlen, daher kommt das Raucharoma."
+  serve: "Mit {pitta}."
+it:
+  title: "Baba ganoush"
+  aka: [crema di melanzane libanese]
+  char: "Bucherellate {il eggplant} e arrostite {time} sulla fiamma o sotto il grill, rigirando, finché la buccia è nera e la polpa cede."
+  drain: "Aprite, raccogliete la polpa in un colino e fate sgocciolare {time}."
+  mash: "Schiacciate con una forchetta e unite {il tahini+lemon+garlic+salt}. Stendete su un piatto e completate con {il oil+seeds}."
+  tips: "Bruciate bene la buccia: l'affumicato viene tutto da lì."
+  serve: "Con {pitta}."

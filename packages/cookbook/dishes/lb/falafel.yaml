@@ -1,0 +1,65 @@
+home: [LB, IL, PS, JO, SY, DE, GB, FR]
+family: fritter
+classic: true
+serves: 4
+difficulty: medium
+prep: 10
+aka: [falafel, falafels, felafel]
+items:
+  chickpea: dried-chickpea 250 g, core
+  onion: 1, chopped-rough
+  garlic: 4 clove, minor
+  parsley: or cilantro 1 bunch
+  cumin: 2 tsp, minor
+  coriander: ground-coriander 2 tsp, minor
+  powder: baking-powder 1 tsp, optional
+  salt: 1.25 tsp
+  oil: for-frying
+steps: { soak: "18h, of chickpea", grind: 5 + 30, shape: 10, heat-frying-oil: "5, 175C, of oil, during", fry: 5 + 8 }
+en:
+  title: "Homemade falafel"
+  grind: "Dry {the chickpea} well. Grind in a food processor with {the onion+garlic+parsley+cumin+coriander+salt} until like coarse sand that holds when squeezed. Chill for {time2}."
+  shape: "[Mix in {the powder}. ]Shape into small patties {2 cm} thick, without packing them hard."
+  fry: "Fry in batches for {time}, turning, until deep brown and cooked through. Drain on a rack."
+  tips: "Use them soaked but not boiled: tinned ones fall apart in the oil."
+  serve: "In {pitta}, with {tomato} and {tahini}."
+es:
+  title: "Falafel casero"
+  aka: [falafel de garbanzos]
+  grind: "Seca bien {el chickpea}. Pica en un procesador con {el onion+garlic+parsley+cumin+coriander+salt} hasta lograr una arena gruesa que ligue al apretarla. Refrigera {time2}."
+  shape: "[Añade {el powder}. ]Forma discos pequeños de {2 cm} de grosor, sin apretar mucho."
+  fry: "Fríe por tandas {time}, girándolos, hasta que estén bien dorados y hechos por dentro. Escurre en una rejilla."
+  tips: "Se usan remojados, sin cocer: los de conserva se deshacen en el aceite."
+  serve: "En {pitta}, con {tomato.sg} y {tahini}."
+pt:
+  title: "Falafel caseiro"
+  aka: [bolinho de grão-de-bico]
+  grind: "Seque bem {o chickpea}. Triture no processador com {o onion+garlic+parsley+cumin+coriander+salt} até virar uma areia grossa que dê liga ao apertar. Leve à geladeira por {time2}."
+  shape: "[Misture {o powder}. ]Modele discos pequenos de {2 cm} de altura, sem apertar muito."
+  fry: "Frite aos poucos por {time}, virando, até dourar bem e cozinhar por dentro. Escorra em uma grade."
+  tips: "Use o grão só demolhado: o de conserva desmancha no óleo."
+  serve: "Em {pitta}, com {tomato.sg} e {tahini}."
+fr:
+  title: "Falafels maison"
+  aka: [boulettes de pois chiches]
+  grind: "Séchez bien {le chickpea}. Hachez au robot avec {le onion+garlic+parsley+cumin+coriander+salt} en un gros sable qui se tient quand on le presse. Laissez {time2} au frais."
+  shape: "[Incorporez {le powder}. ]Formez de petits palets de {2 cm} d'épaisseur, sans trop tasser."
+  fry: "Faites frire {time} par fournées, en les retournant, jusqu'à ce qu'ils soient bruns et cuits à cœur. Égouttez sur une grille."
+  tips: "Utilisez-les trempés mais non cuits : ceux en conserve se défont dans l'huile."
+  serve: "Dans {du pitta}, avec {du tomato} et {du tahini}."
+de:
+  title: "Selbst gemachte Falafel"
+  aka: [Kichererbsenbällchen]
+  grind: "{Den chickpea} gut abtrocknen. Mit {dem onion+garlic+parsley+cumin+coriander+salt} im Mixer körnig zerkleinern, bis die Masse beim Drücken hält. {time2} kalt stellen."
+  shape: "[{Den powder} untermischen. ]Locker zu kleinen, {2 cm} dicken Talern formen."
+  fry: "Portionsweise {time} frittieren und wenden, bis sie tiefbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
+  tips: "Nur einweichen, nicht kochen: Dosenware zerfällt im Öl."
+  serve: "In {pitta}, mit {tomato} und {tahini}."
+it:
+  title: "Falafel di ceci"
+  aka: [polpette di ceci]
+  grind: "Asciugate bene {il chickpea}. Tritate nel mixer con {il onion+garlic+parsley+cumin+coriander+salt} fino a una sabbia grossa che si compatta se stretta. Lasciate {time2} in frigorifero."
+  shape: "[Unite {il powder}. ]Formate dei dischetti spessi {2 cm}, senza premere troppo."
+  fry: "Friggete pochi alla volta per {time}, girandoli, finché sono bruni e cotti dentro. Scolate su una griglia."
+  tips: "Si usano ammollati ma non lessati: quelli in scatola si sfaldano nell'olio."
+  serve: "In {pitta}, con {tomato} e {tahini}."

@@ -1,0 +1,61 @@
+home: [LB, SY]
+family: salad
+serves: 4
+prep: 12
+aka: [fattoush, fattush, fatuche]
+items:
+  bread: pitta 2, core, torn
+  lettuce: romaine or lettuce 250 g, chopped-rough
+  tomato: 3, core, chunks
+  cucumber: 1, half-moons
+  radish: 6, optional, sliced-thin
+  mint: or parsley 1 handful, minor, leaves
+  sumac: 1 tbsp, minor
+  lemon: lemon-juice 3 tbsp, minor
+  molasses: pomegranate-molasses 1 tbsp, optional
+  garlic: 1 clove, minor, grated
+  oil: olive-oil 6 tbsp
+  salt: 0.5 tsp
+steps: { crisp: 5, dress: 2, toss: 2 }
+en:
+  title: "Fattoush"
+  aka: [Lebanese bread salad]
+  crisp: "Fry {the bread} in half of {the oil} over a medium heat for {time}, turning, until golden and brittle."
+  dress: "Whisk the remaining oil with {the lemon+molasses+garlic+sumac+salt}."
+  toss: "Toss {the lettuce+tomato+cucumber+radish+mint} with the dressing and add the crisp pieces at the last moment."
+  tips: "Split the bread into its thin layers first and it fries crisper."
+es:
+  title: "Fattoush"
+  aka: [ensalada libanesa]
+  crisp: "Dora {el bread} {time} en la mitad {del oil}, a fuego medio, hasta que cruja."
+  dress: "Bate el resto del aceite con {el lemon+molasses+garlic+sumac+salt}."
+  toss: "Adereza {el lettuce+tomato+cucumber+radish+mint} y añade los trozos crujientes en el último momento."
+  tips: "Separa antes las capas del pan y quedará más crujiente."
+pt:
+  title: "Fattoush"
+  aka: [salada fatuche, salada libanesa]
+  crisp: "Doure {o bread} em metade {do oil} por {time}, em fogo médio, até ficar crocante."
+  dress: "Bata o resto do azeite com {o lemon+molasses+garlic+sumac+salt}."
+  toss: "Tempere {o lettuce+tomato+cucumber+radish+mint} com o molho e junte os pedaços crocantes só na hora de servir."
+  tips: "Separe antes as camadas do pão, para ficar mais crocante."
+fr:
+  title: "Fattouche"
+  aka: [salade libanaise]
+  crisp: "Dorez {le bread} {time} dans la moitié {du oil}, à feu moyen, jusqu'à ce que les morceaux croustillent."
+  dress: "Fouettez le reste d'huile avec {le lemon+molasses+garlic+sumac+salt}."
+  toss: "Assaisonnez-en {le lettuce+tomato+cucumber+radish+mint} et ajoutez les morceaux dorés au dernier moment."
+  tips: "Dédoublez d'abord le pain : il sera plus croustillant."
+de:
+  title: "Fattoush"
+  aka: [libanesischer Brotsalat, Fattusch]
+  crisp: "{Den bread} in der Hälfte {vom oil} bei mittlerer Hitze {time} goldbraun und kross braten."
+  dress: "Das übrige Öl mit {dem lemon+molasses+garlic+sumac+salt} verrühren."
+  toss: "{Den lettuce+tomato+cucumber+radish+mint} damit anmachen und die krossen Stücke erst zuletzt zugeben."
+  tips: "In seine dünnen Lagen geteilt wird das Brot knuspriger."
+it:
+  title: "Fattoush"
+  aka: [insalata libanese]
+  crisp: "Dorate {il bread} per {time} in metà {del oil}, a fuoco medio, finché i pezzi sono croccanti."
+  dress: "Sbattete l'olio rimasto con {il lemon+molasses+garlic+sumac+salt}."
+  toss: "Condite {il lettuce+tomato+cucumber+radish+mint} e unite i pezzi croccanti all'ultimo momento."
+  tips: "Separate prima gli strati del pane: verrà più croccante."

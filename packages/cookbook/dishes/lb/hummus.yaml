@@ -1,0 +1,68 @@
+home: [LB, SY, JO, IL, PS, GB, US, FR, DE, ES]
+family: dip
+classic: true
+serves: 6
+prep: 4
+aka: [hummus, houmous, hummus bi tahini, humus]
+items:
+  chickpea: 480 g, core, drained
+  tahini: 90 g, core
+  lemon: lemon-juice 4 tbsp
+  garlic: 1 clove, minor
+  cumin: 0.5 tsp, optional
+  water: 80 ml, ice-cold
+  oil: olive-oil 2 tbsp
+  salt: 0.5 tsp
+steps: { simmer: 15, cream: "2, during", blend: 4, plate: 1 }
+en:
+  title: "Homemade hummus"
+  simmer: "Simmer {the chickpea} in fresh water for {time}, until very soft. Drain and discard any loose skins."
+  cream: "Blend {the garlic+lemon+tahini+salt+cumin} with half of {the water}, until pale and creamy."
+  blend: "Add {the chickpea} and blend for {time}, trickling in the remaining water, until silky."
+  plate: "Spread in a shallow bowl, make a hollow with a spoon and pour in {the oil}."
+  tips: "Leave it a little loose, as it firms up when it cools."
+  serve: "With warm {pitta}."
+es:
+  title: "Hummus casero"
+  aka: [hummus de garbanzos]
+  simmer: "Cuece {el chickpea} {time} en agua limpia, hasta que se aplasten con facilidad. Escurre y retira las pieles sueltas."
+  cream: "Tritura {el garlic+lemon+tahini+salt+cumin} con la mitad {del water}, hasta obtener una crema pálida."
+  blend: "Añade {el chickpea} y tritura {time}, agregando el resto del agua, hasta que quede sedoso."
+  plate: "Extiende en un plato hondo, haz un surco con la cuchara y riega con {el oil}."
+  tips: "Déjalo algo fluido: espesa al enfriarse."
+  serve: "Con {pitta} caliente."
+pt:
+  title: "Homus caseiro"
+  aka: [homus, húmus, pasta de grão-de-bico]
+  simmer: "Cozinhe {o chickpea} em água limpa por {time}, até amaciar bem. Escorra e descarte as peles soltas."
+  cream: "Bata {o garlic+lemon+tahini+salt+cumin} com metade {do water}, até clarear."
+  blend: "Junte {o chickpea} e bata por {time}, acrescentando o resto da água, até ficar bem liso."
+  plate: "Espalhe em um prato fundo, faça um sulco com a colher e regue com {o oil}."
+  tips: "Deixe um pouco mole: ele firma ao esfriar."
+  serve: "Com {pitta} quente."
+fr:
+  title: "Houmous maison"
+  aka: [hoummous]
+  simmer: "Faites frémir {le chickpea} {time} dans de l'eau, pour bien attendrir. Égouttez et ôtez les peaux détachées."
+  cream: "Mixez {le garlic+lemon+tahini+salt+cumin} avec la moitié {du water}, jusqu'à ce que le mélange pâlisse."
+  blend: "Ajoutez {le chickpea} et mixez {time} en versant le reste d'eau, jusqu'à une texture soyeuse."
+  plate: "Étalez dans une assiette creuse, tracez un sillon et versez-y {le oil}."
+  tips: "Gardez-le un peu souple : il raffermit en refroidissant."
+  serve: "Avec {du pitta} tiède."
+de:
+  title: "Selbst gemachter Hummus"
+  aka: [Kichererbsenpüree]
+  simmer: "{Den chickpea} in frischem Wasser {time} sehr weich köcheln. Abgießen und lose Häutchen entfernen."
+  cream: "{Den garlic+lemon+tahini+salt+cumin} mit der Hälfte {vom water} hell und cremig mixen."
+  blend: "{Den chickpea} zugeben und {time} seidig pürieren, dabei das übrige Wasser einlaufen lassen."
+  plate: "In eine flache Schale streichen, eine Mulde ziehen und {den oil} hineingießen."
+  tips: "Eher weich lassen, denn beim Abkühlen wird er fester."
+  serve: "Mit {pitta}."
+it:
+  title: "Hummus di ceci"
+  simmer: "Fate sobbollire {il chickpea} per {time} in acqua pulita, per ammorbidire bene. Scolate ed eliminate le pellicine."
+  cream: "Frullate {il garlic+lemon+tahini+salt+cumin} con metà {del water}, finché il composto schiarisce."
+  blend: "Unite {il chickpea} e frullate {time}, versando l'acqua rimasta, finché è vellutato."
+  plate: "Stendete in un piatto fondo, tracciate un solco e versatevi {il oil}."
+  tips: "Lasciatelo un po' morbido: raffreddandosi si rassoda."
+  serve: "Con {pitta}."

@@ -1,0 +1,55 @@
+home: [LB, SY, JO, IL, GR]
+family: flatbread
+serves: 8
+prep: 5
+aka: [khubz, khubz arabi, pita, pitta]
+items:
+  flour: bread-flour or flour 500 g, core
+  yeast: 7 g, core
+  water: 320 ml, lukewarm
+  sugar: 1 tsp, minor
+  oil: olive-oil 1 tbsp
+  salt: 1.5 tsp
+steps: { knead: 10, rise: 60, heat-oven: 250C, shape: 10 + 15, bake: 4 + 10 }
+en:
+  title: "Homemade pitta bread"
+  aka: [pita bread, Arabic bread]
+  knead: "Mix {the flour+yeast+sugar+salt+water+oil} and knead for {time}, until smooth and elastic."
+  shape: "Heat an upturned baking tray in the oven. Shape a ball for each person and roll out evenly to {5 mm} thick. Cover and rest for {time2}."
+  bake: "Flip a few at a time onto the hot tray and bake for {time}, until ballooned and barely coloured. Wrap in a cloth to keep soft."
+  tips: "A crease or a thin spot stops the pocket from forming."
+es:
+  title: "Pan de pita casero"
+  aka: [pan de pita, pan árabe]
+  knead: "Mezcla {el flour+yeast+sugar+salt+water+oil} y amasa {time}, hasta tener una masa lisa y elástica."
+  shape: "Calienta en el horno una bandeja boca abajo. Forma una bola por persona y estírala de manera uniforme hasta {5 mm}. Tapa y deja reposar {time2}."
+  bake: "Pon pocos cada vez en la bandeja caliente y hornea {time}, hasta que se inflen sin apenas dorarse. Envuélvelos en un paño."
+  tips: "Un pliegue o una zona fina impiden que se forme el bolsillo."
+pt:
+  title: "{Pitta.sg} caseiro"
+  aka: [pão sírio, pão árabe, pão pita]
+  knead: "Misture {o flour+yeast+sugar+salt+water+oil} e sove por {time}, até a massa ficar lisa e elástica."
+  shape: "Aqueça no forno uma assadeira virada. Faça uma bola por pessoa e abra por igual, com {5 mm}. Cubra e deixe descansar por {time2}."
+  bake: "Ponha poucos por vez na assadeira quente e asse por {time}, até estufarem sem quase dourar. Embrulhe em um pano."
+  tips: "Uma dobra ou um ponto fino impede o pão de estufar."
+fr:
+  title: "Pain pita maison"
+  aka: [pain pita, pain libanais]
+  knead: "Mélangez {le flour+yeast+sugar+salt+water+oil} et pétrissez {time}, jusqu'à obtenir une pâte lisse et élastique."
+  shape: "Chauffez au four une plaque retournée. Formez une boule par personne et étalez-la régulièrement sur {5 mm}. Couvrez et laissez reposer {time2}."
+  bake: "Déposez-en quelques-uns sur la plaque brûlante et cuisez {time}, jusqu'à ce qu'ils gonflent sans presque colorer. Enveloppez-les d'un linge."
+  tips: "Un pli ou un endroit trop fin empêche la poche de se former."
+de:
+  title: "Selbst gebackenes Pitabrot"
+  aka: [Pitabrot, arabisches Fladenbrot]
+  knead: "{Den flour+yeast+sugar+salt+water+oil} mischen und {time} glatt und elastisch kneten."
+  shape: "Ein umgedrehtes Blech im Ofen erhitzen. Pro Person eine Kugel formen und gleichmäßig {5 mm} dick ausrollen. Zugedeckt {time2} ruhen lassen."
+  bake: "Jeweils wenige auf dem heißen Blech {time} backen, bis sie aufgebläht und kaum gebräunt sind. In ein Tuch wickeln."
+  tips: "Bei Falten oder dünnen Stellen bildet sich keine Tasche."
+it:
+  title: "Pane pita fatto in casa"
+  aka: [pane pita, pane arabo]
+  knead: "Mescolate {il flour+yeast+sugar+salt+water+oil} e impastate {time}, fino a una pasta liscia ed elastica."
+  shape: "Scaldate in forno una teglia capovolta. Formate una pallina a testa e stendetela in modo uniforme a {5 mm}. Coprite e fate riposare {time2}."
+  bake: "Posate pochi dischi alla volta sulla teglia rovente e cuocete {time}, finché si gonfiano senza quasi colorire. Avvolgeteli in un telo."
+  tips: "Una piega o un punto sottile impediscono alla tasca di formarsi."

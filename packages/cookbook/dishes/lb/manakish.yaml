@@ -1,0 +1,62 @@
+home: [LB, SY, JO, PS]
+family: flatbread
+serves: 6
+prep: 5
+aka: [manakish, manakeesh, manoushe, man'ouché]
+items:
+  flour: 400 g, core
+  yeast: 5 g
+  water: 250 ml, lukewarm
+  zaatar: 6 tbsp, core
+  oil: olive-oil 120 ml
+  sugar: 1 tsp, minor
+  salt: 1 tsp
+steps: { knead: 8, rise: 60, heat-oven: 250C, top: 12, bake: 6 + 8 }
+en:
+  title: "Za'atar manakish"
+  aka: [za'atar flatbread, zaatar bread]
+  knead: "Knead {the flour+yeast+sugar+salt+water} with a spoonful of {the oil} for {time}, until soft and elastic."
+  top: "Heat a baking tray in the oven. Roll the dough into rounds {5 mm} thick, a round for each person, and dimple with your fingertips. Mix {the zaatar} with the remaining oil and spread it on."
+  bake: "Bake in batches on the hot tray for {time}, until the rim is pale gold and the bread still folds."
+  tips: "The dimples stop the rounds from ballooning and shedding their topping."
+  serve: "Folded around {tomato}, {cucumber.sg} and {mint}."
+es:
+  title: "Manakish de zaatar"
+  aka: [pan con zaatar]
+  knead: "Amasa {el flour+yeast+sugar+salt+water} con una cucharada {del oil} {time}, hasta tener una masa suave y elástica."
+  top: "Calienta una bandeja en el horno. Estira un disco de {5 mm} de grosor por persona y húndelo con los dedos. Mezcla {el zaatar} con el resto del aceite y úntalo."
+  bake: "Hornea por tandas de {time} en la bandeja caliente, hasta que el borde se dore y aún se puedan doblar."
+  tips: "Los hoyuelos evitan que se inflen y pierdan la cobertura."
+  serve: "Doblado, con {tomato.sg}, {cucumber.sg} y {mint}."
+pt:
+  title: "Manakish de zátar"
+  aka: [esfiha de zátar, pão com zátar]
+  knead: "Sove {o flour+yeast+sugar+salt+water} com uma colher {do oil} por {time}, até a massa ficar macia e elástica."
+  top: "Aqueça uma assadeira no forno. Abra um disco de {5 mm} por pessoa e marque com a ponta dos dedos. Misture {o zaatar} com o resto do azeite e espalhe."
+  bake: "Asse em levas de {time} na assadeira quente, até a borda dourar de leve e a massa ainda dobrar."
+  tips: "As marcas dos dedos impedem que a massa estufe."
+  serve: "Dobrado, com {tomato.sg}, {cucumber.sg} e {mint}."
+fr:
+  title: "Manouché au zaatar"
+  aka: [galette au zaatar]
+  knead: "Pétrissez {le flour+yeast+sugar+salt+water} avec une cuillerée {de oil} pendant {time}, jusqu'à obtenir une pâte souple."
+  top: "Chauffez une plaque au four. Étalez un disque de {5 mm} par personne et creusez-le du bout des doigts. Mélangez {le zaatar} au reste d'huile et tartinez."
+  bake: "Enfournez par fournées de {time} sur la plaque chaude : le bord doit blondir et la galette rester souple."
+  tips: "Les creux empêchent la pâte de gonfler en ballon."
+  serve: "Pliée, avec {du tomato}, {du cucumber.sg} et {du mint}."
+de:
+  title: "Manakisch mit Zatar"
+  aka: [Zatar-Fladen]
+  knead: "{Den flour+yeast+sugar+salt+water} mit einem Löffel {oil} {time} weich und elastisch kneten."
+  top: "Ein Blech im Ofen erhitzen. Pro Person einen {5 mm} dicken Fladen ausrollen und mit den Fingerspitzen eindellen. {Den zaatar} mit dem übrigen Öl verrühren und aufstreichen."
+  bake: "Nacheinander auf dem heißen Blech je {time} backen, bis der Rand goldgelb und der Fladen noch biegsam ist."
+  tips: "Die Dellen verhindern, dass sich die Fladen aufblähen."
+  serve: "Zusammengeklappt mit {tomato}, {cucumber.sg} und {mint}."
+it:
+  title: "Manakish allo zaatar"
+  aka: [focaccia libanese]
+  knead: "Impastate {il flour+yeast+sugar+salt+water} con un cucchiaio di {oil} per {time}, fino a una pasta morbida ed elastica."
+  top: "Scaldate una teglia in forno. Stendete un disco di {5 mm} a testa e affondatevi i polpastrelli. Mescolate {il zaatar} con l'olio rimasto e spalmate."
+  bake: "Infornate in più riprese per {time} sulla teglia rovente, finché il bordo è appena dorato."
+  tips: "Le fossette impediscono ai dischi di gonfiarsi."
+  serve: "Piegato, con {tomato}, {cucumber.sg} e {mint}."

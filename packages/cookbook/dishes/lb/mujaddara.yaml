@@ -1,0 +1,68 @@
+home: [LB, SY, JO, PS, BR]
+family: rice
+serves: 4
+prep: 8
+aka: [mujaddara, mujadara, mejadra, mjadra, mdardara]
+items:
+  lentil: 200 g, core, rinsed
+  rice: 150 g, core, rinsed
+  onion: 4, core, sliced-thin
+  cumin: 1.5 tsp, minor
+  oil: olive-oil 90 ml
+  water: 900 ml
+  salt: 1.25 tsp
+steps: { simmer: 15, fry: "25, during", cook: 18, rest: 10 }
+en:
+  title: "Mujaddara"
+  aka: [lentils and rice, Lebanese lentils and rice]
+  simmer: "Simmer {the lentil} in {the water}, covered, for {time}, until half cooked."
+  fry: "Meanwhile, fry {the onion} in {the oil} over a medium heat for {time}, stirring often, until deep brown. Drain half on kitchen paper."
+  cook: "Add the other half and its oil to the pot with {the rice+cumin+salt}. Cover and cook on a low heat for {time}, until tender and dry."
+  rest: "Rest, covered, for {time}. Fluff and top with the reserved {onion}."
+  tips: "Go darker than golden when frying: that is where the flavour comes from."
+  serve: "With {yogurt} and {cucumber.sg}."
+es:
+  title: "Mujaddara"
+  aka: [arroz con lentejas libanés]
+  simmer: "Cuece {el lentil} en {el water} {time} con tapa, hasta media cocción."
+  fry: "Mientras, fríe {el onion} en {el oil} {time} a fuego medio, removiendo, hasta un dorado oscuro. Escurre la mitad sobre papel."
+  cook: "Añade a la olla la otra mitad con su aceite, y luego {el rice+cumin+salt}. Tapa y cuece {time} a fuego suave, hasta que todo esté tierno y seco."
+  rest: "Deja reposar {time}, suelta con un tenedor y corona con el resto {del onion}."
+  tips: "No temas tostar bien el sofrito: de ahí sale todo el sabor."
+  serve: "Con {yogurt} y {cucumber.sg}."
+pt:
+  title: "Mjadra"
+  aka: [arroz com lentilha, arroz com lentilha e cebola]
+  simmer: "Cozinhe {o lentil} {no water} por {time}, com tampa, até meio cozimento."
+  fry: "Enquanto isso, frite {o onion} {no oil} por {time} em fogo médio, mexendo, até dourar bem. Escorra metade em papel."
+  cook: "Junte à panela a outra metade, com o azeite, e depois {o rice+cumin+salt}. Tampe e cozinhe em fogo baixo por {time}, até amaciar e secar."
+  rest: "Deixe descansar por {time}, solte com um garfo e cubra com o resto {do onion}."
+  tips: "Deixe o refogado escurecer bem: é dele que vem o sabor."
+  serve: "Com {yogurt} e {cucumber.sg}."
+fr:
+  title: "Moujaddara"
+  aka: [riz aux lentilles libanais]
+  simmer: "Faites frémir {le lentil} {time} à couvert dans {le water}, jusqu'à mi-cuisson."
+  fry: "Pendant ce temps, faites brunir {le onion} {time} dans {le oil}, à feu moyen, en remuant. Égouttez-en la moitié sur du papier."
+  cook: "Versez l'autre moitié et son huile dans la casserole, avec {le rice+cumin+salt}. Couvrez et cuisez {time} à feu doux, jusqu'à absorption."
+  rest: "Laissez reposer {time}, égrenez et couvrez du reste {du onion}."
+  tips: "Poussez la coloration au-delà du doré : tout le goût vient de là."
+  serve: "Avec {du yogurt} et {du cucumber.sg}."
+de:
+  title: "Mudschaddara"
+  aka: [Linsenreis, Linsen mit Reis]
+  simmer: "{Den lentil} {im water} zugedeckt {time} halb gar köcheln."
+  fry: "Inzwischen {den onion} {im oil} bei mittlerer Hitze unter Rühren {time} tiefbraun braten. Die Hälfte auf Küchenpapier abtropfen lassen."
+  cook: "Den Rest samt Öl mit {dem rice+cumin+salt} in den Topf geben. Zugedeckt bei milder Hitze {time} garen, bis alles weich und trocken ist."
+  rest: "{time} ruhen lassen, auflockern und mit {dem onion} vom Küchenpapier bestreuen."
+  tips: "Dunkler als goldgelb braten, daher kommt der ganze Geschmack."
+  serve: "Mit {yogurt} und {cucumber.sg}."
+it:
+  title: "Mujaddara"
+  aka: [riso e lenticchie alla libanese]
+  simmer: "Fate sobbollire {il lentil} {nel water} per {time} con il coperchio, fino a metà cottura."
+  fry: "Intanto friggete {il onion} {nel oil} per {time} a fuoco medio, mescolando, fino a un bruno intenso. Scolatene metà su carta."
+  cook: "Versate in pentola l'altra metà con il suo olio, poi {il rice+cumin+salt}. Coprite e cuocete {time} a fuoco dolce, finché tutto è tenero e asciutto."
+  rest: "Fate riposare {time}, sgranate e completate con il resto {del onion}."
+  tips: "Andate oltre la doratura: il sapore viene tutto da lì."
+  serve: "Con {yogurt} e {cucumber.sg}."

@@ -1,0 +1,82 @@
+home: [MY, SG, AU]
+family: soup
+classic: true
+serves: 4
+prep: 15
+aka: [laksa, curry laksa, laksa lemak]
+items:
+  noodles: rice-noodles 300 g, core
+  coconut: coconut-milk 400 ml, core
+  stock: chicken-stock 900 ml
+  shrimp: or boneless-chicken 300 g, peeled
+  shallot: 5, chopped
+  garlic: 3 clove, minor
+  chilli: red-chilli or chilli 4, chopped
+  grass: lemongrass 2 stalk, chopped-fine
+  ginger: galangal or ginger 25 g, minor, chopped
+  paste: shrimp-paste 1 tsp, optional
+  curry: curry-powder 1.5 tbsp, minor
+  sprout: bean-sprout 150 g, optional
+  sugar: 2 tsp, minor
+  oil: 4 tbsp
+  salt: 1 tsp
+steps: { fry: 10, simmer: 10 + 5, boil-noodles: "6, of noodles, during", bowl: 2 }
+en:
+  title: "Curry laksa"
+  aka: [prawn laksa, laksa soup]
+  fry: "Blend {the shallot+garlic+chilli+grass+ginger+paste+curry} with a splash of water until smooth. Fry in {the oil} over a medium-low heat for {time}, until the oil separates."
+  simmer: "Add {the stock} and simmer for {time}. Add {the coconut+sugar+salt+shrimp+sprout} and simmer gently for {time2}, until cooked through."
+  bowl: "Divide {the noodles} between deep bowls and ladle the soup over."
+  tips: "Do not hurry the paste: until it splits it tastes raw."
+  serve: "With {lime.sg} and {mint}."
+es:
+  title: "Laksa"
+  aka: [sopa laksa]
+  fry: "Tritura {el shallot+garlic+chilli+grass+ginger+paste+curry} con un chorrito de agua. Sofríe en {el oil} {time} a fuego medio-bajo, hasta que el aceite se separe."
+  simmer: "Añade {el stock} y cuece {time}. Agrega {el coconut+sugar+salt+shrimp+sprout} y deja {time2} a fuego suave, hasta que todo esté hecho."
+  bowl: "Reparte {el noodles} en cuencos hondos y cubre con la sopa."
+  tips: "No apures el sofrito: hasta que suelta el aceite sabe a crudo."
+  serve: "Con {lime.sg} y {mint}."
+pt:
+  title: "Laksa"
+  aka: [sopa laksa]
+  fry: "Triture {o shallot+garlic+chilli+grass+ginger+paste+curry} com um pouco de água. Frite {no oil} por {time} em fogo baixo, até o óleo se separar."
+  simmer: "Junte {o stock} e cozinhe por {time}. Acrescente {o coconut+sugar+salt+shrimp+sprout} e deixe por {time2} em fogo baixo, até cozinhar por completo."
+  bowl: "Divida {o noodles} em tigelas fundas e cubra com a sopa."
+  tips: "Não apresse o refogado: antes de soltar o óleo, ele tem gosto de cru."
+  serve: "Com {lime.sg} e {mint}."
+fr:
+  title: "Laksa"
+  aka: [soupe laksa]
+  fry: "Mixez {le shallot+garlic+chilli+grass+ginger+paste+curry} avec un filet d'eau. Faites revenir dans {le oil} {time} à feu moyen-doux, jusqu'à ce que l'huile se sépare."
+  simmer: "Versez {le stock} et laissez frémir {time}. Ajoutez {le coconut+sugar+salt+shrimp+sprout} et comptez {time2} à feu doux, jusqu'à cuisson complète."
+  bowl: "Répartissez {le noodles} dans de grands bols et versez la soupe."
+  tips: "Laissez bien revenir la pâte, sinon elle garde un goût de cru."
+  serve: "Avec {du lime.sg} et {du mint}."
+de:
+  title: "Laksa"
+  aka: [Laksa-Suppe]
+  fry: "{Den shallot+garlic+chilli+grass+ginger+paste+curry} mit etwas Wasser fein mixen. {Im oil} bei mäßiger Hitze {time} braten, bis sich das Öl absetzt."
+  simmer: "{Den stock} angießen und {time} köcheln. {Den coconut+sugar+salt+shrimp+sprout} zugeben und {time2} sanft durchgaren."
+  bowl: "{Den noodles} auf tiefe Schalen verteilen und die Suppe darüberschöpfen."
+  tips: "Der Paste Zeit lassen, sonst schmeckt sie roh."
+  serve: "Mit {lime.sg} und {mint}."
+it:
+  title: "Laksa"
+  aka: [zuppa laksa]
+  fry: "Frullate {il shallot+garlic+chilli+grass+ginger+paste+curry} con un goccio d'acqua. Soffriggete {nel oil} per {time} a fuoco medio-basso, finché l'olio si separa."
+  simmer: "Versate {il stock} e fate sobbollire {time}. Unite {il coconut+sugar+salt+shrimp+sprout} e lasciate {time2} a fuoco dolce, fino a cottura completa."
+  bowl: "Dividete {il noodles} in ciotole fonde e versate la zuppa."
+  tips: "Non affrettate il soffritto, o saprà di crudo."
+  serve: "Con {lime.sg} e {mint}."
+variants:
+  vegan:
+    drop: [paste]
+    items:
+      shrimp: tofu 350 g, cubed
+    en: { title: "Tofu laksa" }
+    es: { title: "Laksa de tofu" }
+    pt: { title: "Laksa de tofu" }
+    fr: { title: "Laksa au tofu" }
+    de: { title: "Laksa mit Tofu" }
+    it: { title: "Laksa al tofu" }

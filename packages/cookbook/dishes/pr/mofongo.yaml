@@ -1,0 +1,57 @@
+home: [PR, DO]
+family: mash
+classic: true
+serves: 4
+prep: 8
+aka: [mofongo]
+items:
+  plantain: green-plantain 4, core, peeled-chunks
+  garlic: 5 clove, core
+  crackling: pork-crackling 80 g, optional, crumbled
+  olive: olive-oil 3 tbsp
+  stock: chicken-stock 200 ml, hot
+  salt: 0.75 tsp
+  oil: for-frying
+steps: { heat-frying-oil: "5, 160C, of oil", fry: 10-12, pound: "2, during", mash: 5 }
+en:
+  title: "Mofongo"
+  aka: [Puerto Rican mashed plantains]
+  fry: "Fry {the plantain} for {time}, until golden and tender but not browned. Drain."
+  pound: "Pound {the garlic+salt} to a paste in a large mortar and stir in {the olive}."
+  mash: "Pound the hot pieces into it in batches[ with {the crackling}], adding spoonfuls of {stock} until the mash holds together. Pack into cups, turn out and serve the remaining broth alongside."
+  tips: "Mash while hot and eat at once, because it hardens as it cools."
+es:
+  title: "Mofongo"
+  aka: [mofongo puertorriqueño]
+  fry: "Fríe {el plantain} {time}, hasta que los trozos estén tiernos y apenas dorados. Escurre."
+  pound: "Maja {el garlic+salt} en un pilón o mortero grande y añade {el olive}."
+  mash: "Maja ahí los trozos calientes por tandas[ con {el crackling}], añadiendo cucharadas de {stock} hasta que liguen. Moldea en tazas, desmolda y sirve con el caldo restante."
+  tips: "Májalo en caliente y cómelo enseguida: se endurece al enfriarse."
+pt:
+  title: "Mofongo"
+  aka: [mofongo porto-riquenho]
+  fry: "Frite {o plantain} por {time}, até os pedaços ficarem macios e só um pouco dourados. Escorra."
+  pound: "Soque {o garlic+salt} em um pilão grande e junte {o olive}."
+  mash: "Soque ali os pedaços quentes, aos poucos[, com {o crackling}], juntando colheradas de {stock} até dar liga. Aperte em tigelinhas, desenforme e sirva com o caldo restante."
+  tips: "Soque ainda quente e coma logo: endurece ao esfriar."
+fr:
+  title: "Mofongo"
+  aka: [purée de plantain portoricaine]
+  fry: "Faites frire {le plantain} {time}, jusqu'à ce que les morceaux soient tendres et blonds. Égouttez."
+  pound: "Pilez {le garlic+salt} dans un grand mortier et ajoutez {le olive}."
+  mash: "Pilez-y les morceaux chauds, par fournées[, avec {le crackling}], en mouillant de cuillerées {de stock} pour lier. Tassez dans des tasses, démoulez et servez avec le reste du bouillon."
+  tips: "Pilez à chaud et mangez aussitôt : il durcit en refroidissant."
+de:
+  title: "Mofongo"
+  aka: [Kochbananenstampf]
+  fry: "{Den plantain} {time} frittieren, bis die Stücke weich und goldgelb sind. Abtropfen lassen."
+  pound: "{Den garlic+salt} in einem großen Mörser zerreiben und {den olive} einrühren."
+  mash: "Die heißen Stücke portionsweise[ mit {dem crackling}] darin stampfen und löffelweise {stock} zugeben, bis die Masse hält. In Tassen drücken, stürzen und den Rest {stock} dazu reichen."
+  tips: "Heiß stampfen und sofort essen, denn kalt wird es hart."
+it:
+  title: "Mofongo"
+  aka: [purè di platano portoricano]
+  fry: "Friggete {il plantain} per {time}, finché i pezzi sono teneri e appena dorati. Scolate."
+  pound: "Pestate {il garlic+salt} in un grande mortaio e unite {il olive}."
+  mash: "Pestatevi i pezzi caldi, poco per volta[, con {il crackling}], bagnando con cucchiaiate di {stock} finché lega. Pressate in tazze, sformate e servite con il brodo rimasto."
+  tips: "Pestate a caldo e mangiate subito: raffreddandosi indurisce."

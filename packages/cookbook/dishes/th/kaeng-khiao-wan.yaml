@@ -1,0 +1,83 @@
+home: [TH, GB, AU]
+family: curry
+classic: true
+serves: 4
+prep: 10
+aka: [kaeng khiao wan, gaeng keow wan]
+items:
+  chicken: boneless-chicken 500 g, core, sliced
+  paste: green-curry-paste 3 tbsp, core
+  coconut: coconut-milk 400 ml, core
+  eggplant: or zucchini 250 g, bite-size
+  fish: fish-sauce 1.5 tbsp, minor
+  sugar: palm-sugar or sugar 2 tsp, minor
+  leaf: makrut-lime-leaf 4, optional, torn
+  basil: thai-basil or basil 1 handful, optional
+  oil: 1 tbsp
+  water: 200 ml
+steps: { fry: 4, coat: 2, simmer: 12, finish: 1 }
+en:
+  title: "Thai green curry"
+  aka: [green curry, Thai green chicken curry, Thai curry]
+  fry: "Boil a ladleful of {the coconut} with {the oil} until thick. Add {the paste} and fry over a medium heat until fragrant and the fat separates, about {time} in all."
+  coat: "Add {the chicken} and turn for {time} to coat."
+  simmer: "Add the remaining {coconut}, then {the water+eggplant+leaf}. Simmer gently for {time}, until tender and cooked through."
+  finish: "Season with {the fish+sugar}.[ Stir in {the basil} off the heat.]"
+  tips: "Pastes vary in heat and saltiness, so taste before seasoning."
+  serve: "With {jasmine-rice}."
+es:
+  title: "Curry verde tailandés"
+  aka: [curry verde, curry tailandés]
+  fry: "Reduce un cucharón de {coconut} con {el oil}. Añade {el paste} y sofríe a fuego medio hasta que se separe la grasa, {time} en total."
+  coat: "Agrega {el chicken} y rehoga {time}."
+  simmer: "Vierte el resto {del coconut} y añade {el water+eggplant+leaf}. Cuece {time} a fuego suave, hasta que todo esté tierno y bien hecho."
+  finish: "Sazona con {el fish+sugar}.[ Incorpora {el basil} fuera del fuego.]"
+  tips: "Cada marca pica y sala distinto: prueba antes de sazonar."
+  serve: "Con {jasmine-rice}."
+pt:
+  title: "Curry verde tailandês"
+  aka: [curry verde, caril verde, curry tailandês]
+  fry: "Reduza uma concha de {coconut} com {o oil}. Junte {o paste} e frite em fogo médio até a gordura se separar, por {time} ao todo."
+  coat: "Acrescente {o chicken} e envolva por {time}."
+  simmer: "Despeje o resto {do coconut} e junte {o water+eggplant+leaf}. Deixe em fogo baixo por {time}, até amaciar e cozinhar por completo."
+  finish: "Tempere com {o fish+sugar}.[ Misture {o basil} fora do fogo.]"
+  tips: "O ardor e o sal variam com a marca: prove antes de temperar."
+  serve: "Com {jasmine-rice}."
+fr:
+  title: "Curry vert thaï"
+  aka: [curry vert, poulet au curry vert, curry thaï]
+  fry: "Faites réduire une louche {de coconut} avec {le oil}. Ajoutez {le paste} et faites revenir à feu moyen jusqu'à ce que le gras se sépare, {time} en tout."
+  coat: "Ajoutez {le chicken} et enrobez {time}."
+  simmer: "Versez le reste {du coconut}, puis ajoutez {le water+eggplant+leaf}. Laissez frémir {time}, jusqu'à ce que tout soit tendre et cuit à cœur."
+  finish: "Assaisonnez avec {le fish+sugar}.[ Ajoutez {le basil} hors du feu.]"
+  tips: "La force varie selon les marques : goûtez avant d'assaisonner."
+  serve: "Avec {du jasmine-rice}."
+de:
+  title: "Grünes Thai-Curry"
+  aka: [grünes Curry, Thai-Curry]
+  fry: "Eine Kelle {coconut} mit {dem oil} einkochen. {Den paste} darin bei mittlerer Hitze braten, bis sich das Fett absetzt, insgesamt {time}."
+  coat: "{Den chicken} zugeben und {time} darin wenden."
+  simmer: "Den Rest {coconut} sowie {den water+eggplant+leaf} zufügen. {time} sanft köcheln, bis alles weich und durchgegart ist."
+  finish: "Mit {dem fish+sugar} abschmecken.[ Neben dem Herd {den basil} unterrühren.]"
+  tips: "Pasten sind unterschiedlich scharf und salzig, also vor dem Würzen probieren."
+  serve: "Mit {jasmine-rice}."
+it:
+  title: "Curry verde thailandese"
+  aka: [curry verde, curry thai]
+  fry: "Fate ridurre un mestolo di {coconut} con {il oil}. Unite {il paste} e soffriggete a fuoco medio finché il grasso si separa, {time} in tutto."
+  coat: "Aggiungete {il chicken} e fate insaporire {time}."
+  simmer: "Versate il resto {del coconut} e unite {il water+eggplant+leaf}. Fate sobbollire {time}, finché tutto è tenero e ben cotto."
+  finish: "Condite con {il fish+sugar}.[ Unite {il basil} a fuoco spento.]"
+  tips: "Piccantezza e sapidità cambiano con la marca: assaggiate prima di condire."
+  serve: "Con {jasmine-rice}."
+variants:
+  vegan:
+    items:
+      chicken: tofu 400 g, core, cubed
+      fish: soy-sauce 2 tbsp, minor
+    en: { title: "Thai green curry with tofu" }
+    es: { title: "Curry verde con tofu" }
+    pt: { title: "Curry verde com tofu" }
+    fr: { title: "Curry vert au tofu" }
+    de: { title: "Grünes Thai-Curry mit Tofu" }
+    it: { title: "Curry verde con tofu" }

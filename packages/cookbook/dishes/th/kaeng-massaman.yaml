@@ -1,0 +1,70 @@
+home: [TH]
+family: curry
+serves: 4
+prep: 12
+aka: [massaman, massaman curry, kaeng matsaman]
+items:
+  beef: stewing-beef 700 g, core, cubed
+  coconut: coconut-milk 600 ml, core
+  paste: red-curry-paste 3 tbsp, core
+  potato: 400 g, peeled-chunks
+  onion: 1, wedges
+  peanut: 50 g, optional, toasted
+  cinnamon: cinnamon-stick 1, minor
+  cardamom: cardamom-pod 5, optional
+  cumin: 1 tsp, minor
+  tamarind: tamarind-paste or lime-juice 1.5 tbsp, minor
+  fish: fish-sauce 2 tbsp, minor
+  sugar: palm-sugar or sugar 2 tbsp, minor
+  water: 300 ml
+steps: { fry: 6, braise: 90, simmer: 25, finish: 2 }
+en:
+  title: "Beef massaman curry"
+  fry: "Boil a ladleful of {the coconut} until thick. Add {the paste+cumin+cinnamon+cardamom} and fry over a medium heat until the oil separates."
+  braise: "Turn {the beef} in the paste, add {the water} and the remaining {coconut}, and simmer, partly covered, for {time}."
+  simmer: "Add {the potato+onion+peanut+fish+sugar} and simmer for {time}, until everything is tender."
+  finish: "Stir in {the tamarind} and taste: it should be rich, sweet and gently sour."
+  tips: "If you find a ready-made massaman paste, use it and leave out the dry spices."
+  serve: "With {jasmine-rice}."
+es:
+  title: "Curry massaman"
+  fry: "Reduce un cucharón de {coconut}. Añade {el paste+cumin+cinnamon+cardamom} y sofríe a fuego medio hasta que se separe la grasa."
+  braise: "Rehoga {el beef}, agrega {el water} y el resto {del coconut} y cuece {time} a fuego suave, a medio tapar."
+  simmer: "Añade {el potato+onion+peanut+fish+sugar} y cuece {time}, hasta que todo esté tierno."
+  finish: "Incorpora {el tamarind} y prueba: debe quedar untuoso, dulce y algo ácido."
+  tips: "Si encuentras pasta massaman, úsala y omite las especias secas."
+  serve: "Con {jasmine-rice}."
+pt:
+  title: "Curry massaman"
+  aka: [caril massaman]
+  fry: "Reduza uma concha de {coconut}. Junte {o paste+cumin+cinnamon+cardamom} e frite em fogo médio até a gordura se separar."
+  braise: "Envolva {o beef}, acrescente {o water} e o resto {do coconut} e cozinhe em fogo baixo por {time}, com a panela semitampada."
+  simmer: "Junte {o potato+onion+peanut+fish+sugar} e cozinhe por {time}, até tudo ficar macio."
+  finish: "Misture {o tamarind} e prove: deve ficar encorpado, doce e levemente ácido."
+  tips: "Se encontrar pasta massaman pronta, use-a e dispense as especiarias."
+  serve: "Com {jasmine-rice}."
+fr:
+  title: "Curry massaman"
+  aka: [bœuf massaman]
+  fry: "Faites réduire une louche {de coconut}. Ajoutez {le paste+cumin+cinnamon+cardamom} et faites revenir à feu moyen jusqu'à ce que le gras se sépare."
+  braise: "Enrobez-y {le beef}, versez {le water} et le reste {du coconut} et laissez mijoter {time} à demi couvert."
+  simmer: "Ajoutez {le potato+onion+peanut+fish+sugar} et poursuivez {time}, jusqu'à ce que tout soit tendre."
+  finish: "Incorporez {le tamarind} et goûtez : la sauce doit être riche, douce et un peu acidulée."
+  tips: "Avec une pâte massaman toute prête, omettez les épices sèches."
+  serve: "Avec {du jasmine-rice}."
+de:
+  title: "Massaman-Curry"
+  fry: "Eine Kelle {coconut} einkochen. {Den paste+cumin+cinnamon+cardamom} darin bei mittlerer Hitze braten, bis sich das Fett absetzt."
+  braise: "{Den beef} darin wenden, {den water} und den Rest {coconut} angießen und halb zugedeckt {time} schmoren."
+  simmer: "{Den potato+onion+peanut+fish+sugar} zugeben und {time} köcheln, bis alles weich ist."
+  finish: "Mit {dem tamarind} abschmecken: Die Sauce soll vollmundig, süß und leicht säuerlich sein."
+  tips: "Mit fertiger Massaman-Paste entfallen die trockenen Gewürze."
+  serve: "Mit {jasmine-rice}."
+it:
+  title: "Curry massaman"
+  fry: "Fate ridurre un mestolo di {coconut}. Unite {il paste+cumin+cinnamon+cardamom} e soffriggete a fuoco medio finché il grasso si separa."
+  braise: "Insaporitevi {il beef}, versate {il water} e il resto {del coconut} e fate sobbollire {time} semicoperto."
+  simmer: "Aggiungete {il potato+onion+peanut+fish+sugar} e cuocete {time}, finché tutto è tenero."
+  finish: "Unite {il tamarind} e assaggiate: deve essere ricco, dolce e appena acidulo."
+  tips: "Se trovate la pasta massaman pronta, usatela e omettete le spezie."
+  serve: "Con {jasmine-rice}."

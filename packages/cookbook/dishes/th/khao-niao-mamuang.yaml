@@ -1,0 +1,62 @@
+home: [TH]
+family: dessert
+serves: 4
+prep: 5
+aka: [khao niao mamuang, mango sticky rice]
+items:
+  rice: glutinous-rice 250 g, core
+  coconut: coconut-milk 400 ml, core
+  mango: 2, core, ripe, peeled-sliced
+  sugar: 80 g
+  salt: 0.5 tsp
+  starch: cornstarch 1 tsp, optional
+  seeds: sesame-seed 2 tsp, optional, toasted
+steps: { soak: "4h, of rice", steam: 25, warm: "4, during", absorb: 20, plate: 4 }
+en:
+  title: "Mango sticky rice"
+  aka: [sticky rice with mango]
+  steam: "Steam {the rice} in a cloth-lined steamer for {time}, until translucent and tender."
+  warm: "Warm {the coconut} with {the sugar+salt} until dissolved, without boiling. Keep a ladleful back for the sauce."
+  absorb: "Stir the rest into the hot rice, cover and leave for {time} to absorb."
+  plate: "[Simmer the sauce with {the starch}, mixed with a little water, until it thickens. ]Serve the rice with {the mango} and spoon the sauce over.[ Sprinkle with {the seeds}.]"
+  tips: "Serve it just warm: chilling turns the grains hard."
+es:
+  title: "Arroz glutinoso con mango"
+  aka: [arroz pegajoso con mango]
+  steam: "Cuece {el rice} al vapor sobre un paño {time}, hasta que esté translúcido y tierno."
+  warm: "Calienta {el coconut} con {el sugar+salt} sin que hierva. Reserva un cucharón para la salsa."
+  absorb: "Mezcla el resto con el arroz caliente, tapa y deja {time} para que lo absorba."
+  plate: "[Disuelve {el starch} en un poco de agua y espesa con ello la salsa al fuego. ]Sirve el arroz con {el mango} y riega con la salsa.[ Espolvorea con {el seeds}.]"
+  tips: "Sírvelo tibio: el frío endurece los granos."
+pt:
+  title: "Arroz glutinoso com manga"
+  aka: [arroz doce tailandês com manga]
+  steam: "Cozinhe {o rice} no vapor, sobre um pano, por {time}, até ficar translúcido e macio."
+  warm: "Aqueça {o coconut} com {o sugar+salt} sem ferver. Reserve uma concha para a calda."
+  absorb: "Misture o resto ao arroz quente, tampe e deixe absorver por {time}."
+  plate: "[Dissolva {o starch} em um pouco de água e engrosse a calda no fogo. ]Sirva o arroz com {o mango} e regue com a calda.[ Polvilhe com {o seeds}.]"
+  tips: "Sirva morno: o frio endurece os grãos."
+fr:
+  title: "Riz gluant à la mangue"
+  aka: [riz gluant mangue coco]
+  steam: "Cuisez {le rice} {time} à la vapeur dans un linge, jusqu'à ce qu'il soit translucide et tendre."
+  warm: "Chauffez {le coconut} avec {le sugar+salt} sans faire bouillir. Réservez-en une louche pour la sauce."
+  absorb: "Mélangez le reste au riz chaud, couvrez et laissez absorber {time}."
+  plate: "[Délayez {le starch} dans un peu d'eau et liez-en la sauce sur le feu. ]Servez le riz avec {le mango} et nappez de sauce.[ Parsemez {de seeds}.]"
+  tips: "Servez tiède : le froid durcit les grains."
+de:
+  title: "Klebreis mit Mango"
+  aka: [Mango-Klebreis]
+  steam: "{Den rice} in einem Tuch {time} dämpfen, bis er glasig und weich ist."
+  warm: "{Den coconut} mit {dem sugar+salt} erwärmen, nicht kochen. Eine Kelle davon für die Sauce abnehmen."
+  absorb: "Den Rest unter den heißen Reis rühren und zugedeckt {time} einziehen lassen."
+  plate: "[{Den starch} kalt anrühren und die Sauce damit aufkochen. ]Den Reis mit {dem mango} anrichten und mit der Sauce übergießen.[ Mit {dem seeds} bestreuen.]"
+  tips: "Lauwarm servieren, denn Kälte macht die Körner hart."
+it:
+  title: "Riso glutinoso al mango"
+  aka: [riso al cocco e mango]
+  steam: "Cuocete {il rice} a vapore in un telo per {time}, finché è traslucido e tenero."
+  warm: "Scaldate {il coconut} con {il sugar+salt} senza far bollire. Tenetene da parte un mestolo per la salsa."
+  absorb: "Mescolate il resto al riso caldo, coprite e fate assorbire {time}."
+  plate: "[Stemperate {il starch} in poca acqua e addensate la salsa sul fuoco. ]Servite il riso con {il mango} e nappate con la salsa.[ Cospargete con {il seeds}.]"
+  tips: "Servite tiepido: il freddo indurisce i chicchi."

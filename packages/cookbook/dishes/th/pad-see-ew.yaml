@@ -1,0 +1,58 @@
+home: [TH]
+family: noodles
+serves: 2
+prep: 8
+aka: [pad see ew, phat si io, pad siew]
+items:
+  noodles: rice-noodles 180 g, core
+  meat: boneless-chicken or tofu 200 g, sliced-thin
+  greens: broccolini or broccoli or pak-choi 200 g, core, sliced
+  egg: 2, optional
+  garlic: 3 clove, minor, chopped
+  soy: soy-sauce 2 tbsp
+  sweet: sweet-soy-sauce or oyster-sauce 1.5 tbsp
+  vinegar: 1 tsp, optional
+  oil: 3 tbsp
+steps: { boil-noodles: "8, of noodles", fry: 4 + 3, char: 2, toss: 1 }
+en:
+  title: "Pad see ew"
+  aka: [Thai soy sauce noodles]
+  fry: "Heat half of {the oil} in a wok over a high heat. Fry {the meat+garlic} for {time}, until cooked through, then {the greens} for {time2}.[ Scramble in {the egg}.] Tip out."
+  char: "Get the wok very hot with the remaining oil. Add {the noodles+soy+sweet}, toss once and leave for {time} to char in places."
+  toss: "Return everything to the wok and toss[ with {the vinegar}]."
+  tips: "Buy the widest noodles that you can find, and stir them as little as possible."
+es:
+  title: "Pad see ew"
+  aka: [fideos tailandeses con soja]
+  fry: "Calienta la mitad {del oil} en un wok a fuego fuerte. Saltea {el meat+garlic} {time}, hasta que todo esté bien hecho, y luego {el greens} {time2}.[ Revuelve dentro {el egg}.] Retira."
+  char: "Calienta al máximo el resto del aceite. Añade {el noodles+soy+sweet}, mezcla y deja tostar {time} sin tocar."
+  toss: "Devuelve todo al wok y saltea[ con {el vinegar}]."
+  tips: "Compra los fideos más anchos que encuentres y remuévelos lo mínimo."
+pt:
+  title: "Pad see ew"
+  aka: [macarrão tailandês com shoyu]
+  fry: "Aqueça metade {do oil} em uma wok em fogo alto. Salteie {o meat+garlic} por {time}, até cozinhar por completo, e depois {o greens} por {time2}.[ Mexa ali {o egg}.] Retire."
+  char: "Aqueça ao máximo o resto do óleo. Junte {o noodles+soy+sweet}, misture e deixe tostar por {time} sem mexer."
+  toss: "Volte tudo à panela e salteie[ com {o vinegar}]."
+  tips: "Compre a massa mais larga que encontrar e mexa o mínimo."
+fr:
+  title: "Pad see ew"
+  aka: [nouilles thaïes à la sauce soja]
+  fry: "Chauffez la moitié {du oil} au wok, à feu vif. Faites sauter {le meat+garlic} {time}, jusqu'à cuisson complète, puis {le greens} {time2}.[ Brouillez-y {le egg}.] Réservez."
+  char: "Chauffez le reste d'huile au maximum. Ajoutez {le noodles+soy+sweet}, mélangez et laissez griller {time} sans toucher."
+  toss: "Remettez le tout dans le wok et faites sauter[ avec {le vinegar}]."
+  tips: "Choisissez les nouilles les plus larges et remuez-les le moins possible."
+de:
+  title: "Pad See Ew"
+  aka: [breite Thai-Nudeln]
+  fry: "{Den oil} zur Hälfte im Wok stark erhitzen. {Den meat+garlic} {time} durchgaren, dann {den greens} {time2} mitbraten.[ {Den egg} darin stocken lassen.] Herausnehmen."
+  char: "Das übrige Öl sehr stark erhitzen. {Den noodles+soy+sweet} zugeben, einmal schwenken und {time} ungestört anrösten."
+  toss: "Alles zurück in den Wok geben und[ mit {dem vinegar}] durchschwenken."
+  tips: "Möglichst breite Nudeln kaufen und wenig rühren."
+it:
+  title: "Pad see ew"
+  aka: [noodles thai alla soia]
+  fry: "Scaldate metà {del oil} nel wok a fuoco vivo. Saltate {il meat+garlic} per {time}, fino a cottura completa, poi {il greens} per {time2}.[ Strapazzatevi {il egg}.] Togliete."
+  char: "Scaldate al massimo l'olio rimasto. Unite {il noodles+soy+sweet}, mescolate e lasciate tostare {time} senza toccare."
+  toss: "Rimettete tutto nel wok e saltate[ con {il vinegar}]."
+  tips: "Scegliete il formato più largo che trovate e mescolate il meno possibile."

@@ -1,0 +1,86 @@
+home: [TH, US, GB, AU]
+family: noodles
+classic: true
+serves: 2
+prep: 10
+aka: [pad thai, phat thai, padthai]
+items:
+  noodles: rice-noodles 160 g, core
+  shrimp: or boneless-chicken 180 g, peeled
+  tofu: 100 g, optional, diced
+  egg: 2
+  tamarind: tamarind-paste or lime-juice 2 tbsp
+  fish: fish-sauce 2 tbsp
+  sugar: palm-sugar or sugar 2 tbsp, minor
+  shallot: or onion 1, minor, chopped-fine
+  sprout: bean-sprout 120 g, optional
+  green: garlic-chives or spring-onion 30 g, optional, chunks
+  peanut: 30 g, optional, chopped
+  oil: 3 tbsp
+steps: { steep: 10, fry: "4, during", toss: 3, finish: 3 }
+en:
+  title: "Pad thai"
+  aka: [Thai fried noodles]
+  steep: "Soak {the noodles} in hot water for {time}, until pliable but still firm, and drain. Stir {the tamarind+fish+sugar} with a few spoonfuls of water."
+  fry: "Heat {the oil} in a wok over a high heat. Fry {the shallot+tofu+shrimp} for {time}, until cooked through."
+  toss: "Add {the noodles} and the sauce and toss for {time}, until absorbed, adding a splash of water if still firm."
+  finish: "[Push aside, scramble {the egg} in the gap and fold in. ]Toss once more[ with {the sprout+green}] until piping hot.[ Top with {the peanut}.]"
+  tips: "Cook for more people in batches: a crowded wok turns it sticky."
+  serve: "With wedges of {lime.sg} and {chilli-flakes}."
+es:
+  title: "Pad thai"
+  aka: [fideos tailandeses]
+  steep: "Remoja {el noodles} {time} en agua caliente, sin ablandar del todo, y escurre. Mezcla {el tamarind+fish+sugar} con unas cucharadas de agua."
+  fry: "Calienta {el oil} en un wok a fuego fuerte. Saltea {el shallot+tofu+shrimp} {time}, hasta que todo esté hecho."
+  toss: "Añade {el noodles} y la salsa y saltea {time}, hasta que se absorba; agrega un chorrito de agua si hace falta."
+  finish: "[Haz un hueco, revuelve en él {el egg} y mezcla. ]Da un último salteado[ con {el sprout+green}].[ Reparte {el peanut} por encima.]"
+  tips: "Para más gente, cocina por tandas: con el wok lleno se apelmaza."
+  serve: "Con gajos de {lime.sg} y {chilli-flakes}."
+pt:
+  title: "Pad thai"
+  aka: [macarrão tailandês]
+  steep: "Deixe {o noodles} em água quente por {time}, sem amolecer de todo, e escorra. Misture {o tamarind+fish+sugar} com algumas colheres de água."
+  fry: "Aqueça {o oil} em uma wok em fogo alto. Salteie {o shallot+tofu+shrimp} por {time}, até cozinhar por completo."
+  toss: "Junte {o noodles} e o molho e mexa por {time}, até absorver; pingue água se precisar."
+  finish: "[Abra um espaço, mexa ali {o egg} e misture. ]Salteie mais um instante[ com {o sprout+green}].[ Finalize com {o peanut}.]"
+  tips: "Para mais gente, faça em levas: com a panela cheia, a massa empapa."
+  serve: "Com gomos de {lime.sg} e {chilli-flakes}."
+fr:
+  title: "Pad thaï"
+  aka: [nouilles sautées thaïes]
+  steep: "Faites tremper {le noodles} {time} dans de l'eau chaude, juste pour assouplir, et égouttez. Mélangez {le tamarind+fish+sugar} avec quelques cuillerées d'eau."
+  fry: "Chauffez {le oil} au wok, à feu vif. Faites sauter {le shallot+tofu+shrimp} {time}, jusqu'à cuisson complète."
+  toss: "Ajoutez {le noodles} et la sauce et remuez {time}, jusqu'à absorption, avec un filet d'eau au besoin."
+  finish: "[Dégagez un côté, brouillez-y {le egg} et mélangez. ]Faites sauter un dernier instant[ avec {le sprout+green}].[ Parsemez {de peanut}.]"
+  tips: "Pour plus de convives, procédez par fournées : un wok trop plein fait coller."
+  serve: "Avec des quartiers {de lime.sg} et {du chilli-flakes}."
+de:
+  title: "Pad Thai"
+  aka: [thailändische Bratnudeln]
+  steep: "{Den noodles} {time} in heißem Wasser biegsam werden lassen und abgießen. {Den tamarind+fish+sugar} mit einigen Löffeln Wasser verrühren."
+  fry: "{Den oil} im Wok stark erhitzen. {Den shallot+tofu+shrimp} darin {time} durchgaren."
+  toss: "{Den noodles} und die Sauce zugeben und {time} schwenken, bis sie aufgesogen ist. Bei Bedarf etwas Wasser zufügen."
+  finish: "[Zur Seite schieben, {den egg} in der Lücke stocken lassen und untermischen. ]Noch einmal[ mit {dem sprout+green}] heiß durchschwenken.[ Mit {dem peanut} bestreuen.]"
+  tips: "Größere Mengen portionsweise braten, sonst klebt alles."
+  serve: "Mit {lime~spalten} und {chilli-flakes}."
+it:
+  title: "Pad thai"
+  aka: [noodles thailandesi]
+  steep: "Ammollate {il noodles} per {time} in acqua calda, senza ammorbidire del tutto, e scolate. Mescolate {il tamarind+fish+sugar} con qualche cucchiaio d'acqua."
+  fry: "Scaldate {il oil} nel wok a fuoco vivo. Saltate {il shallot+tofu+shrimp} per {time}, fino a cottura completa."
+  toss: "Unite {il noodles} e la salsa e saltate {time}, finché è assorbita; se serve, aggiungete un goccio d'acqua."
+  finish: "[Fate spazio, strapazzate {il egg} e mescolate. ]Saltate ancora un istante[ con {il sprout+green}].[ Completate con {il peanut}.]"
+  tips: "Per più persone procedete in più riprese: nel wok pieno si incolla."
+  serve: "Con spicchi di {lime.sg} e {chilli-flakes}."
+variants:
+  vegan:
+    drop: [shrimp, egg]
+    items:
+      tofu: 250 g, core, diced
+      fish: soy-sauce 3 tbsp
+    en: { title: "Tofu pad thai" }
+    es: { title: "Pad thai de tofu" }
+    pt: { title: "Pad thai de tofu" }
+    fr: { title: "Pad thaï au tofu" }
+    de: { title: "Pad Thai mit Tofu" }
+    it: { title: "Pad thai al tofu" }

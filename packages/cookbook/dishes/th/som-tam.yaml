@@ -1,0 +1,64 @@
+home: [TH, LA]
+family: salad
+serves: 2
+prep: 12
+aka: [som tam, som tum]
+items:
+  papaya: green-papaya or kohlrabi 300 g, core, matchsticks
+  garlic: 2 clove, minor
+  chilli: birds-eye-chilli or chilli 2
+  bean: yardlong-bean or green-bean 50 g, optional, chunks
+  tomato: cherry-tomato 100 g, halved
+  lime: lime-juice 3 tbsp, core
+  fish: fish-sauce or soy-sauce 1.5 tbsp
+  sugar: palm-sugar or sugar 1.5 tbsp, minor
+  peanut: 30 g, optional, toasted
+steps: { pound: 4, dress: 1, toss: 2 }
+en:
+  title: "Som tam"
+  aka: [green papaya salad, Thai papaya salad]
+  pound: "Pound {the garlic+chilli} roughly in a large mortar.[ Blanch {the bean} briefly, add and bruise.]"
+  dress: "Work in {the sugar+fish+lime} until dissolved, then lightly crush {the tomato}."
+  toss: "Add {the papaya}, pounding lightly and turning with a spoon until coated but still crunchy.[ Scatter with {the peanut}.]"
+  tips: "A bowl and the end of a rolling pin do the job of a mortar."
+  serve: "With {glutinous-rice}."
+es:
+  title: "Som tam"
+  aka: [ensalada de papaya verde]
+  pound: "Machaca {el garlic+chilli} en un mortero grande.[ Escalda {el bean}, añade y golpea un poco.]"
+  dress: "Incorpora {el sugar+fish+lime} hasta disolver y aplasta ligeramente {el tomato}."
+  toss: "Agrega {el papaya} y golpea con suavidad, volteando con una cuchara, sin que pierda el crujiente.[ Reparte {el peanut}.]"
+  tips: "Un bol y la punta de un rodillo sirven de mortero."
+  serve: "Con {glutinous-rice}."
+pt:
+  title: "Som tam"
+  aka: [salada de mamão verde, salada de papaia verde]
+  pound: "Soque {o garlic+chilli} em um pilão grande.[ Escalde {o bean}, junte e amasse de leve.]"
+  dress: "Misture {o sugar+fish+lime} até dissolver e amasse um pouco {o tomato}."
+  toss: "Junte {o papaya} e soque de leve, virando com uma colher, sem perder a crocância.[ Salpique {o peanut}.]"
+  tips: "Uma tigela e a ponta de um rolo substituem o pilão."
+  serve: "Com {glutinous-rice}."
+fr:
+  title: "Som tam"
+  aka: [salade de papaye verte]
+  pound: "Pilez {le garlic+chilli} dans un grand mortier.[ Blanchissez {le bean}, ajoutez et écrasez un peu.]"
+  dress: "Incorporez {le sugar+fish+lime}, puis écrasez légèrement {le tomato}."
+  toss: "Ajoutez {le papaya} et pilez doucement en retournant à la cuillère, pour garder du croquant.[ Parsemez {de peanut}.]"
+  tips: "Un saladier et le bout d'un rouleau remplacent le mortier."
+  serve: "Avec {du glutinous-rice}."
+de:
+  title: "Som Tam"
+  aka: [Papayasalat, grüner Papayasalat]
+  pound: "{Den garlic+chilli} in einem großen Mörser grob zerstoßen.[ {Den bean} einige Minuten kochen, zugeben und andrücken.]"
+  dress: "{Den sugar+fish+lime} einarbeiten und {den tomato} leicht zerdrücken."
+  toss: "{Den papaya} zugeben, sanft stampfen und mit einem Löffel wenden, sodass alles knackig bleibt.[ Mit {dem peanut} bestreuen.]"
+  tips: "Eine Schüssel und ein Holzstößel ersetzen den Mörser."
+  serve: "Mit {glutinous-rice}."
+it:
+  title: "Som tam"
+  aka: [insalata di papaya verde]
+  pound: "Pestate {il garlic+chilli} in un grande mortaio.[ Sbollentate {il bean}, unite e schiacciate appena.]"
+  dress: "Incorporate {il sugar+fish+lime}, poi schiacciate leggermente {il tomato}."
+  toss: "Aggiungete {il papaya} e pestate piano, rigirando con un cucchiaio, senza perdere la croccantezza.[ Cospargete con {il peanut}.]"
+  tips: "Una ciotola e la punta di un matterello sostituiscono il mortaio."
+  serve: "Con {glutinous-rice}."

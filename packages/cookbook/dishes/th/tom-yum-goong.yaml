@@ -1,0 +1,62 @@
+home: [TH]
+family: soup
+classic: true
+serves: 4
+prep: 10
+aka: [tom yum, tom yum goong, tom yam, tom yam kung]
+items:
+  shrimp: king-prawn or shrimp 400 g, core, peeled
+  grass: lemongrass 3 stalk, core, bruised
+  galangal: or ginger 30 g, sliced
+  leaf: makrut-lime-leaf 5, optional, torn
+  chilli: birds-eye-chilli or chilli 3, minor, bruised
+  mushroom: oyster-mushroom or mushroom 200 g, bite-size
+  tomato: 2, optional, wedges
+  fish: fish-sauce 3 tbsp
+  lime: lime-juice 4 tbsp
+  sugar: 1 tsp, minor
+  cilantro: 1 handful, optional
+  stock: or water 1.1 l
+steps: { infuse: 10, simmer: 3 + 2, finish: 1 }
+en:
+  title: "Tom yum soup"
+  aka: [Thai hot and sour soup]
+  infuse: "Simmer {the stock} with {the grass+galangal+leaf+chilli} for {time}, until fragrant."
+  simmer: "Add {the mushroom+tomato} and simmer for {time}. Add {the shrimp} and cook for {time2}, until just opaque."
+  finish: "Off the heat, season with {the fish+sugar+lime}, until boldly sour and salty.[ Add {the cilantro}.] The woody aromatics are not eaten."
+  tips: "If you have the heads and shells, simmer them in the broth first and strain."
+es:
+  title: "Sopa tom yum"
+  aka: [sopa tailandesa picante]
+  infuse: "Cuece {el stock} {time} con {el grass+galangal+leaf+chilli}."
+  simmer: "Añade {el mushroom+tomato} y cuece {time}. Agrega {el shrimp} y deja {time2}, solo hasta que cambien de color."
+  finish: "Fuera del fuego, sazona con {el fish+sugar+lime}, hasta que quede bien ácida y sabrosa.[ Añade {el cilantro}.] Los aromáticos leñosos no se comen."
+  tips: "Si tienes las cabezas y las cáscaras, cuécelas antes en el caldo y cuela."
+pt:
+  title: "Sopa tom yum"
+  aka: [sopa tailandesa picante]
+  infuse: "Ferva {o stock} com {o grass+galangal+leaf+chilli} por {time} em fogo baixo."
+  simmer: "Junte {o mushroom+tomato} e cozinhe por {time}. Acrescente {o shrimp} e deixe por {time2}, só até mudar de cor."
+  finish: "Fora do fogo, tempere com {o fish+sugar+lime}, até ficar bem ácida e saborosa.[ Junte {o cilantro}.] Os aromáticos fibrosos não se comem."
+  tips: "Se tiver as cabeças e as cascas, ferva-as antes no caldo e coe."
+fr:
+  title: "Soupe tom yum"
+  aka: [soupe thaïe aux crevettes, soupe de crevettes à la citronnelle]
+  infuse: "Faites frémir {le stock} {time} avec {le grass+galangal+leaf+chilli}."
+  simmer: "Ajoutez {le mushroom+tomato} et comptez {time}. Ajoutez {le shrimp} et laissez {time2}, le temps que la chair devienne opaque."
+  finish: "Hors du feu, assaisonnez avec {le fish+sugar+lime} : la soupe doit être franchement acidulée.[ Ajoutez {le cilantro}.] Les aromates fibreux ne se mangent pas."
+  tips: "Si vous avez têtes et carapaces, faites-les d'abord infuser dans le bouillon."
+de:
+  title: "Tom-Yum-Suppe"
+  aka: [scharfe Thai-Suppe]
+  infuse: "{Den stock} mit {dem grass+galangal+leaf+chilli} {time} köcheln lassen."
+  simmer: "{Den mushroom+tomato} {time} mitköcheln. {Den shrimp} zugeben und {time2} gar ziehen lassen."
+  finish: "Neben dem Herd mit {dem fish+sugar+lime} kräftig sauer und salzig abschmecken.[ {Den cilantro} zugeben.] Die holzigen Gewürze isst man nicht mit."
+  tips: "Köpfe und Schalen, falls vorhanden, zuerst im Sud auskochen und abseihen."
+it:
+  title: "Zuppa tom yum"
+  aka: [zuppa thailandese piccante]
+  infuse: "Fate sobbollire {il stock} per {time} con {il grass+galangal+leaf+chilli}."
+  simmer: "Unite {il mushroom+tomato} e cuocete {time}. Aggiungete {il shrimp} e lasciate {time2}, finché la polpa è opaca."
+  finish: "A fuoco spento condite con {il fish+sugar+lime}: deve essere decisamente acidula.[ Unite {il cilantro}.] Gli aromi legnosi non si mangiano."
+  tips: "Se avete teste e gusci, fateli prima bollire nel brodo e filtrate."

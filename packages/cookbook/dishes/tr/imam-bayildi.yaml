@@ -1,0 +1,64 @@
+home: [TR, GR]
+family: stuffed
+serves: 4
+prep: 15
+aka: [imam bayıldı, imam bayildi]
+items:
+  eggplant: 4, core
+  onion: 3, core, sliced-thin
+  tomato: 4, core, peeled-diced
+  garlic: 5 clove, sliced
+  parsley: 1 handful, optional, chopped
+  oil: olive-oil 120 ml
+  sugar: 1 tsp, minor
+  salt: 1 tsp
+  water: 150 ml
+steps: { fry: 12, filling: 12 + 5, simmer: 35, cool: 60 }
+en:
+  title: "İmam bayıldı"
+  aka: [Turkish stuffed aubergines, Turkish stuffed eggplant]
+  fry: "Peel {the eggplant} in lengthwise stripes. Fry whole in half of {the oil} over a medium heat for {time}, turning, until golden and softening."
+  filling: "Cook {the onion+garlic} gently in the remaining oil for {time}, without browning. Add {the tomato+sugar+salt} and cook for {time2}."
+  simmer: "Slit {the eggplant} lengthwise, ease open and fill. Set in a wide pan with {the water}, cover and simmer gently for {time}, until completely soft."
+  cool: "Leave to cool in the pan and serve at room temperature[, with {the parsley}]."
+  tips: "Choose small, slim ones, and make the dish a day ahead if you can."
+es:
+  title: "İmam bayıldı"
+  aka: [berenjenas rellenas turcas]
+  fry: "Pela {el eggplant} a franjas. Fríe sin cortar {time} en la mitad {del oil}, a fuego medio y girando, hasta dorar."
+  filling: "Sofríe {el onion+garlic} {time} en el resto del aceite, sin que tomen color. Añade {el tomato+sugar+salt} y cocina {time2}."
+  simmer: "Haz un corte a lo largo en {el eggplant}, abre y rellena. Coloca en una olla ancha con {el water}, tapa y cuece {time} a fuego suave, hasta que todo esté muy tierno."
+  cool: "Deja enfriar en la olla y sirve a temperatura ambiente[, con {el parsley}]."
+  tips: "Elige piezas pequeñas y alargadas y, si puedes, hazlo la víspera."
+pt:
+  title: "İmam bayıldı"
+  aka: [berinjela recheada turca]
+  fry: "Descasque {o eggplant} em listras. Frite sem cortar em metade {do oil} por {time}, em fogo médio e virando, até dourar."
+  filling: "Refogue {o onion+garlic} no resto do azeite por {time}, sem dourar. Junte {o tomato+sugar+salt} e cozinhe por {time2}."
+  simmer: "Faça um corte ao comprido {no eggplant}, abra e recheie. Arrume em uma panela larga com {o water}, tampe e cozinhe em fogo baixo por {time}, até ficar bem macio."
+  cool: "Deixe esfriar na panela e sirva em temperatura ambiente[, com {o parsley}]."
+  tips: "Escolha as pequenas e finas e, se puder, faça na véspera."
+fr:
+  title: "İmam bayıldı"
+  aka: [aubergines farcies à la turque]
+  fry: "Pelez {le eggplant} une bande sur deux. Dorez sans couper {time} dans la moitié {du oil}, à feu moyen, en retournant."
+  filling: "Faites fondre {le onion+garlic} {time} dans le reste d'huile, sans colorer. Ajoutez {le tomato+sugar+salt} et cuisez {time2}."
+  simmer: "Fendez {le eggplant} en long, écartez et farcissez. Rangez dans une sauteuse avec {le water}, couvrez et laissez confire {time} à feu doux."
+  cool: "Laissez refroidir dans la sauteuse et servez à température ambiante[, avec {le parsley}]."
+  tips: "Choisissez-les petites et fines, et préparez le plat la veille si possible."
+de:
+  title: "İmam bayıldı"
+  aka: [türkische gefüllte Auberginen]
+  fry: "{Den eggplant} längs in Streifen schälen und im Ganzen in der Hälfte {vom oil} bei mittlerer Hitze {time} rundum anbraten."
+  filling: "{Den onion+garlic} im übrigen Öl {time} ohne Farbe dünsten. {Den tomato+sugar+salt} zugeben und {time2} schmoren."
+  simmer: "{Den eggplant} längs einschneiden, aufdrücken und füllen. Mit {dem water} in einem weiten Topf zugedeckt {time} sanft ganz weich schmoren."
+  cool: "Im Topf abkühlen lassen und zimmerwarm[ mit {dem parsley}] servieren."
+  tips: "Kleine, schlanke Früchte wählen und möglichst am Vortag kochen."
+it:
+  title: "İmam bayıldı"
+  aka: [melanzane ripiene alla turca]
+  fry: "Sbucciate {il eggplant} a strisce. Rosolate senza tagliare in metà {del oil} per {time} a fuoco medio, rigirando."
+  filling: "Stufate {il onion+garlic} nell'olio rimasto per {time}, senza far colorire. Unite {il tomato+sugar+salt} e cuocete {time2}."
+  simmer: "Incidete {il eggplant} per il lungo, allargate e farcite. Disponete in un tegame con {il water}, coprite e cuocete {time} a fuoco dolce, finché tutto è morbidissimo."
+  cool: "Fate raffreddare nel tegame e servite a temperatura ambiente[, con {il parsley}]."
+  tips: "Sceglietele piccole e affusolate e, se potete, preparatele il giorno prima."

@@ -1,0 +1,66 @@
+home: [TR, DE, GB]
+family: meatball
+classic: true
+serves: 4
+prep: 10
+aka: [köfte, kofte, kofta, izgara köfte, kafta]
+items:
+  meat: ground-beef or ground-lamb 500 g, core
+  onion: 1, grated
+  crumbs: breadcrumbs 40 g, minor
+  egg: 1, optional
+  garlic: 2 clove, minor, grated
+  parsley: 1 handful, minor, chopped-fine
+  cumin: 1.5 tsp, minor
+  flakes: chilli-flakes 1 tsp, optional
+  salt: 1 tsp
+  oil: 1 tbsp
+steps: { knead: 5, shape: 5 + 30, grill: 8-10 }
+en:
+  title: "Turkish köfte"
+  aka: [Turkish meatballs, lamb kofta, koftas]
+  knead: "Squeeze the juice out of {the onion}. Knead with {the meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} for {time}, until sticky."
+  shape: "With wet hands, shape into small, flat ovals {1.5 cm} thick. Chill for {time2}."
+  grill: "Brush with {the oil} and cook on a hot griddle or barbecue for {time}, turning once, until well browned and cooked through."
+  tips: "Long kneading makes them springy and stops them cracking."
+  serve: "With {bulgur}, {tomato} and {yogurt}."
+es:
+  title: "Köfte turco"
+  aka: [albóndigas turcas]
+  knead: "Exprime bien {el onion}. Amasa {time} con {el meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, hasta que la mezcla se pegue."
+  shape: "Con las manos mojadas, forma óvalos planos de {1.5 cm} de grosor. Refrigera {time2}."
+  grill: "Pinta con {el oil} y asa {time} en una plancha caliente, dando una vuelta, hasta que estén dorados y bien hechos."
+  tips: "Un buen amasado los deja elásticos y evita que se agrieten."
+  serve: "Con {bulgur}, {tomato.sg} y {yogurt}."
+pt:
+  title: "Köfte turco"
+  aka: [kafta turca, cafta, almôndegas turcas]
+  knead: "Esprema bem {o onion}. Sove com {o meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} por {time}, até dar liga."
+  shape: "Com as mãos molhadas, modele ovais achatados de {1.5 cm}. Leve à geladeira por {time2}."
+  grill: "Pincele com {o oil} e grelhe em chapa quente por {time}, virando uma vez, até dourar e cozinhar por completo."
+  tips: "Sovar bem deixa a carne firme e evita rachaduras."
+  serve: "Com {bulgur}, {tomato.sg} e {yogurt}."
+fr:
+  title: "Köfte"
+  aka: [boulettes turques]
+  knead: "Pressez bien {le onion}. Pétrissez {time} avec {le meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, jusqu'à ce que la farce colle."
+  shape: "Les mains mouillées, formez de petits ovales plats de {1.5 cm} d'épaisseur. Laissez {time2} au frais."
+  grill: "Badigeonnez {de oil} et grillez {time} à feu vif, en retournant une fois, jusqu'à ce qu'ils soient dorés et cuits à cœur."
+  tips: "Un long pétrissage les empêche de se fendre."
+  serve: "Avec {du bulgur}, {du tomato} et {du yogurt}."
+de:
+  title: "Köfte"
+  aka: [türkische Frikadellen, türkische Hackbällchen]
+  knead: "{Den onion} gut ausdrücken. Mit {dem meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} {time} kneten, bis die Masse klebt."
+  shape: "Mit nassen Händen zu flachen, {1.5 cm} dicken Ovalen formen und {time2} kalt stellen."
+  grill: "Mit {dem oil} bestreichen und bei starker Hitze {time} grillen, einmal wenden, bis sie gebräunt und durchgegart sind."
+  tips: "Langes Kneten macht sie elastisch und verhindert Risse."
+  serve: "Mit {bulgur}, {tomato} und {yogurt}."
+it:
+  title: "Köfte"
+  aka: [polpette turche]
+  knead: "Strizzate bene {il onion}. Impastate {time} con {il meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, finché il composto lega."
+  shape: "Con le mani bagnate formate piccoli ovali piatti, spessi {1.5 cm}. Lasciate {time2} in frigorifero."
+  grill: "Spennellate con {il oil} e grigliate {time} a fuoco vivo, girando una volta, finché sono dorati e ben cotti."
+  tips: "Impastare a lungo li rende elastici ed evita le crepe."
+  serve: "Con {bulgur}, {tomato} e {yogurt}."

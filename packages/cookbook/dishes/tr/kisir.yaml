@@ -1,0 +1,67 @@
+home: [TR, DE]
+family: salad
+serves: 4
+prep: 10
+aka: [kısır, kisir]
+items:
+  bulgur: 200 g, core
+  water: 250 ml, boiling
+  paste: tomato-paste 2 tbsp
+  red: red-pepper-paste 1 tbsp, optional
+  green: spring-onion 4, sliced-thin
+  parsley: 1 bunch, chopped-fine
+  cucumber: 0.5, optional, diced-small
+  molasses: pomegranate-molasses 2 tbsp, optional
+  lemon: lemon-juice 3 tbsp, minor
+  oil: olive-oil 5 tbsp
+  cumin: 1 tsp, minor
+  salt: 1 tsp
+steps: { swell: 12, knead: 3, fold: 2 }
+en:
+  title: "Kısır"
+  aka: [Turkish bulgur salad]
+  swell: "Pour {the water} over {the bulgur+salt}, cover and leave for {time}, until tender."
+  knead: "Add {the paste+red+cumin+oil} and rub through with your hands until every grain is red."
+  fold: "Once cooled a little, fold in {the green+parsley+cucumber+lemon+molasses}."
+  tips: "Buy the fine grade, sold as köftelik: coarse grains need boiling."
+  serve: "Scooped up in leaves of {lettuce}."
+es:
+  title: "Kısır"
+  aka: [ensalada turca de bulgur]
+  swell: "Vierte {el water} sobre {el bulgur+salt}, tapa y deja {time}, hasta que se ablande."
+  knead: "Añade {el paste+red+cumin+oil} y frota con las manos hasta que todos los granos queden rojos."
+  fold: "Deja templar e incorpora {el green+parsley+cucumber+lemon+molasses}."
+  tips: "Compra el de grano fino: el grueso hay que hervirlo."
+  serve: "Sobre hojas de {lettuce}."
+pt:
+  title: "Kısır"
+  aka: [salada turca de bulgur]
+  swell: "Despeje {o water} sobre {o bulgur+salt}, tampe e deixe por {time}, até amaciar."
+  knead: "Junte {o paste+red+cumin+oil} e esfregue com as mãos até todos os grãos ficarem vermelhos."
+  fold: "Deixe amornar e misture {o green+parsley+cucumber+lemon+molasses}."
+  tips: "Compre o de grão fino: o grosso precisa ser fervido."
+  serve: "Em folhas de {lettuce}."
+fr:
+  title: "Kısır"
+  aka: [salade turque de boulgour, taboulé turc]
+  swell: "Versez {le water} sur {le bulgur+salt}, couvrez et laissez gonfler {time}."
+  knead: "Ajoutez {le paste+red+cumin+oil} et frottez à la main jusqu'à ce que chaque grain soit rouge."
+  fold: "Laissez tiédir et incorporez {le green+parsley+cucumber+lemon+molasses}."
+  tips: "Choisissez le grain fin : le gros doit bouillir."
+  serve: "Dans des feuilles {de lettuce}."
+de:
+  title: "Kısır"
+  aka: [türkischer Bulgursalat]
+  swell: "{Den bulgur+salt} mit {dem water} übergießen und zugedeckt {time} quellen lassen."
+  knead: "{Den paste+red+cumin+oil} mit den Händen einarbeiten, bis jedes Korn rot ist."
+  fold: "Etwas abkühlen lassen und {den green+parsley+cucumber+lemon+molasses} untermischen."
+  tips: "Die feine Sorte (Köftelik) kaufen, die grobe muss gekocht werden."
+  serve: "In Blättern von {lettuce}."
+it:
+  title: "Kısır"
+  aka: [insalata turca di bulgur]
+  swell: "Versate {il water} {sul bulgur+salt}, coprite e fate gonfiare {time}."
+  knead: "Unite {il paste+red+cumin+oil} e sfregate con le mani finché ogni chicco è rosso."
+  fold: "Fate intiepidire e incorporate {il green+parsley+cucumber+lemon+molasses}."
+  tips: "Scegliete la grana fine: quella grossa va lessata."
+  serve: "In foglie di {lettuce}."

@@ -1,0 +1,63 @@
+home: [TR, DE]
+family: scrambled-eggs
+classic: true
+serves: 2
+prep: 7
+aka: [menemen]
+items:
+  egg: 4, core
+  tomato: 3, core, peeled-diced
+  bell: green-pepper or bell-pepper 1, diced-small
+  onion: 0.5, optional, chopped-fine
+  oil: olive-oil or butter 2 tbsp
+  flakes: chilli-flakes 0.5 tsp, optional
+  salt: 0.5 tsp
+steps: { soften: 5, simmer: 8, set: 3 }
+en:
+  title: "Menemen"
+  aka: [Turkish scrambled eggs]
+  soften: "Soften {the bell+onion} in {the oil} over a medium heat for {time}."
+  simmer: "Add {the tomato+salt} and cook for {time}, until collapsed but still juicy."
+  set: "Break in {the egg} and stir slowly over a low heat for {time}, until softly set.[ Sprinkle with {the flakes}.]"
+  tips: "Take it off the heat a little early: the pan finishes the job."
+  serve: "From the pan, with {bread}."
+es:
+  title: "Menemen"
+  aka: [huevos revueltos turcos]
+  soften: "Sofríe {el bell+onion} en {el oil} {time} a fuego medio."
+  simmer: "Añade {el tomato+salt} y cocina {time}, hasta obtener un sofrito jugoso."
+  set: "Casca dentro {el egg} y remueve despacio {time} a fuego suave, hasta que cuaje sin secarse.[ Espolvorea con {el flakes}.]"
+  tips: "Retíralo un poco antes: el calor de la sartén hace el resto."
+  serve: "En la sartén, con {bread}."
+pt:
+  title: "Menemen"
+  aka: [ovos mexidos turcos]
+  soften: "Refogue {o bell+onion} {no oil} por {time} em fogo médio."
+  simmer: "Junte {o tomato+salt} e cozinhe por {time}, até desmanchar sem secar."
+  set: "Quebre ali {o egg} e mexa devagar por {time} em fogo baixo, até firmar de leve.[ Polvilhe com {o flakes}.]"
+  tips: "Tire do fogo um pouco antes: o calor da frigideira faz o resto."
+  serve: "Na frigideira, com {bread}."
+fr:
+  title: "Menemen"
+  aka: [œufs brouillés à la turque]
+  soften: "Faites fondre {le bell+onion} dans {le oil} {time} à feu moyen."
+  simmer: "Ajoutez {le tomato+salt} et laissez compoter {time} sans dessécher."
+  set: "Cassez-y {le egg} et remuez lentement {time} à feu doux, jusqu'à ce que le mélange soit juste pris.[ Parsemez {de flakes}.]"
+  tips: "Retirez du feu un peu tôt : la poêle finit la cuisson."
+  serve: "Dans la poêle, avec {du bread}."
+de:
+  title: "Menemen"
+  aka: [türkisches Rührei]
+  soften: "{Den bell+onion} {im oil} bei mittlerer Hitze {time} dünsten."
+  simmer: "{Den tomato+salt} zugeben und {time} weich, aber noch saftig schmoren."
+  set: "{Den egg} hineinschlagen und bei milder Hitze unter langsamem Rühren {time} cremig stocken lassen.[ Mit {dem flakes} bestreuen.]"
+  tips: "Etwas früher vom Herd nehmen, die Pfanne gart nach."
+  serve: "Aus der Pfanne, mit {bread}."
+it:
+  title: "Menemen"
+  aka: [uova strapazzate alla turca]
+  soften: "Fate appassire {il bell+onion} {nel oil} per {time} a fuoco medio."
+  simmer: "Unite {il tomato+salt} e cuocete {time}, fino ad avere un sugo morbido."
+  set: "Rompetevi {il egg} e mescolate piano per {time} a fuoco dolce, finché il composto è appena rappreso.[ Cospargete con {il flakes}.]"
+  tips: "Togliete dal fuoco un po' prima: la padella finisce la cottura."
+  serve: "In padella, con {bread}."

@@ -1,0 +1,66 @@
+home: [TR, DE]
+family: soup
+classic: true
+serves: 4
+prep: 6
+aka: [mercimek çorbası, mercimek corbasi, mercimek]
+items:
+  lentil: red-lentil 250 g, core, rinsed
+  onion: 1, chopped
+  carrot: 1, grated
+  paste: tomato-paste 1 tbsp, minor
+  cumin: 0.5 tsp, minor
+  stock: vegetable-stock or water 1.4 l
+  butter: or olive-oil 40 g
+  flakes: chilli-flakes or paprika 1 tsp, minor
+  lemon: 1, optional, wedges
+  salt: to-taste
+steps: { soften: 4, simmer: 18, blend: 2, sizzle: "1, during" }
+en:
+  title: "Turkish red lentil soup"
+  aka: [Turkish lentil soup]
+  soften: "Soften {the onion+carrot} in half of {the butter} for {time}, then stir in {the paste+cumin}."
+  simmer: "Add {the lentil+stock}. Bring to the boil, skim and simmer for {time}, until falling apart."
+  blend: "Blend until velvety, thin with hot water if needed and season with {salt}."
+  sizzle: "Heat the remaining {butter}, stir in {the flakes} off the heat and drizzle over each bowl.[ Serve with {the lemon}.]"
+  tips: "A pinch of dried {mint} in the sizzling fat is traditional too."
+es:
+  title: "Sopa turca de lentejas rojas"
+  aka: [sopa de lentejas turca]
+  soften: "Sofríe {el onion+carrot} {time} con la mitad {del butter} e incorpora {el paste+cumin}."
+  simmer: "Añade {el lentil+stock}. Lleva a ebullición, espuma y cuece {time}, hasta que todo se deshaga."
+  blend: "Tritura muy fino, aligera con agua caliente si hace falta y ajusta de {salt}."
+  sizzle: "Calienta el resto {del butter}, añade {el flakes} fuera del fuego y rocía cada plato.[ Sirve con {el lemon}.]"
+  tips: "También es típico añadir {mint} seca a la grasa caliente."
+pt:
+  title: "Sopa turca de lentilha vermelha"
+  aka: [sopa de lentilha turca]
+  soften: "Refogue {o onion+carrot} em metade {do butter} por {time} e misture {o paste+cumin}."
+  simmer: "Junte {o lentil+stock}. Ferva, retire a espuma e cozinhe por {time}, até desmanchar."
+  blend: "Bata até ficar aveludada, afine com água quente se precisar e acerte {o salt}."
+  sizzle: "Aqueça o resto {do butter}, junte {o flakes} fora do fogo e regue cada prato.[ Sirva com {o lemon}.]"
+  tips: "Também é tradicional juntar {mint} seca à gordura quente."
+fr:
+  title: "Soupe turque aux {lentil}"
+  aka: [soupe de lentilles turque]
+  soften: "Faites fondre {le onion+carrot} {time} dans la moitié {du butter}, puis ajoutez {le paste+cumin}."
+  simmer: "Ajoutez {le lentil+stock}. Portez à ébullition, écumez et laissez frémir {time}, jusqu'à ce que tout se défasse."
+  blend: "Mixez finement, allongez d'eau chaude au besoin et rectifiez en {salt}."
+  sizzle: "Chauffez le reste {du butter}, ajoutez {le flakes} hors du feu et arrosez chaque bol.[ Servez avec {le lemon}.]"
+  tips: "On y fait aussi grésiller une pincée {de mint} séchée."
+de:
+  title: "Türkische Linsensuppe"
+  aka: [türkische rote Linsensuppe]
+  soften: "{Den onion+carrot} in der Hälfte {vom butter} {time} dünsten, dann {den paste+cumin} einrühren."
+  simmer: "{Den lentil+stock} zugeben. Aufkochen, abschäumen und {time} köcheln, bis alles zerfällt."
+  blend: "Samtig pürieren, bei Bedarf mit heißem Wasser verdünnen und mit {salt} abschmecken."
+  sizzle: "Den Rest {butter} erhitzen, neben dem Herd {den flakes} einrühren und über die Suppe träufeln.[ Mit {dem lemon} servieren.]"
+  tips: "Traditionell kommt auch getrocknete {mint} ins heiße Fett."
+it:
+  title: "Zuppa turca di lenticchie rosse"
+  aka: [zuppa di lenticchie turca]
+  soften: "Fate appassire {il onion+carrot} per {time} in metà {del butter}, poi unite {il paste+cumin}."
+  simmer: "Aggiungete {il lentil+stock}. Portate a bollore, schiumate e cuocete {time}, finché tutto si disfa."
+  blend: "Frullate finemente, allungate con acqua calda se serve e regolate di {salt}."
+  sizzle: "Scaldate il resto {del butter}, unite {il flakes} fuori dal fuoco e versate a filo nei piatti.[ Servite con {il lemon}.]"
+  tips: "È tradizione far sfrigolare anche un pizzico di {mint} secca."

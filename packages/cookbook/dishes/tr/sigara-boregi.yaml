@@ -1,0 +1,54 @@
+home: [TR, DE]
+family: pastry
+serves: 4
+prep: 5
+aka: [sigara böreği, sigara borek, börek, borek]
+items:
+  filo: filo-pastry 200 g, core
+  feta: 200 g, core, crumbled
+  parsley: or dill 0.5 bunch, chopped-fine
+  pepper: 1 pinch
+  oil: for-frying
+steps: { mix: 2, roll: 15, fry: 3 + 4 }
+en:
+  title: "Sigara böreği"
+  aka: [Turkish cheese rolls, cheese börek]
+  mix: "Mash {the feta} with {the parsley+pepper}."
+  roll: "Cut {the filo} into long triangles, doubled if very thin. Put a little filling along each wide end, fold in the sides, roll up tightly and seal the tip with water."
+  fry: "Heat {1 cm} of {the oil} over a medium heat and fry in batches for {time}, turning, until golden. Drain on kitchen paper."
+  tips: "Keep the waiting sheets under a damp cloth. Turkish yufka is the easiest to roll."
+es:
+  title: "Sigara böreği"
+  aka: [rollitos turcos de queso]
+  mix: "Aplasta {el feta} con {el parsley+pepper}."
+  roll: "Corta {el filo} en triángulos largos, dobles si las hojas son muy finas. Pon un poco de relleno en la base, dobla los lados, enrolla y pega la punta con agua."
+  fry: "Calienta {1 cm} de {oil} a fuego medio y fríe por tandas {time}, girándolos, hasta que se doren. Escurre sobre papel."
+  tips: "Cubre las hojas con un paño húmedo. La yufka turca es la más fácil de enrollar."
+pt:
+  title: "Sigara böreği"
+  aka: [rolinhos turcos de queijo]
+  mix: "Amasse {o feta} com {o parsley+pepper}."
+  roll: "Corte {o filo} em triângulos longos, duplos se as folhas forem muito finas. Ponha um pouco de recheio na base, dobre os lados, enrole e cole a ponta com água."
+  fry: "Aqueça {1 cm} de {oil} em fogo médio e frite aos poucos por {time}, virando, até dourar. Escorra em papel absorvente."
+  tips: "Cubra as folhas com um pano úmido. A yufka turca é a mais fácil de enrolar."
+fr:
+  title: "Böreks au fromage"
+  aka: [cigares turcs au fromage]
+  mix: "Écrasez {le feta} avec {le parsley+pepper}."
+  roll: "Coupez {le filo} en longs triangles, doublés si les feuilles sont très fines. Déposez un peu de farce à la base, repliez les côtés, roulez serré et collez la pointe à l'eau."
+  fry: "Chauffez {1 cm} {de oil} à feu moyen et dorez-les {time} par fournées, en les tournant. Égouttez sur du papier absorbant."
+  tips: "Gardez les feuilles sous un linge humide. La yufka turque est la plus facile à rouler."
+de:
+  title: "Sigara Böreği"
+  aka: [Zigarrenbörek, Börek mit Schafskäse]
+  mix: "{Den feta} mit {dem parsley+pepper} zerdrücken."
+  roll: "{Den filo} in lange Dreiecke schneiden, sehr dünne Blätter doppelt legen. Etwas Füllung auf die breite Seite geben, die Ränder einschlagen, aufrollen und die Spitze mit Wasser ankleben."
+  fry: "{Den oil} {1 cm} hoch auf mittlerer Stufe erhitzen und die Röllchen portionsweise {time} goldbraun braten. Auf Küchenpapier abtropfen lassen."
+  tips: "Den Teig mit einem feuchten Tuch abdecken. Türkische Yufka lässt sich am besten rollen."
+it:
+  title: "Sigara böreği"
+  aka: [sigari turchi al formaggio]
+  mix: "Schiacciate {il feta} con {il parsley+pepper}."
+  roll: "Tagliate {il filo} a lunghi triangoli, doppi se i fogli sono sottilissimi. Mettete poco ripieno alla base, ripiegate i lati, arrotolate e sigillate la punta con acqua."
+  fry: "Scaldate {1 cm} di {oil} a fuoco medio e friggete pochi alla volta per {time}, finché sono dorati. Scolate su carta da cucina."
+  tips: "Tenete i fogli sotto un telo umido. La yufka turca è la più facile da arrotolare."

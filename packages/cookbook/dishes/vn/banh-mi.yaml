@@ -1,0 +1,69 @@
+home: [VN]
+family: sandwich
+classic: true
+serves: 4
+prep: 12
+aka: [banh mi, bánh mì]
+items:
+  bread: baguette 400 g, core
+  meat: pork-shoulder or chicken-thigh or tofu 400 g, core, sliced-thin
+  carrot: 2, matchsticks
+  daikon: 150 g, optional, matchsticks
+  cucumber: 0.5, sticks
+  cilantro: 1 handful, minor
+  chilli: 1, optional, sliced-thin
+  mayo: mayonnaise 4 tbsp, minor
+  soy: soy-sauce or fish-sauce 2 tbsp, minor
+  garlic: 2 clove, minor, grated
+  vinegar: rice-vinegar or vinegar 5 tbsp, minor
+  sugar: 3 tbsp, minor
+  oil: 1 tbsp
+steps: { pickle: 20, marinate: "12, during", fry: "7, during", build: 5 }
+en:
+  title: "Bánh mì"
+  aka: [Vietnamese sandwich]
+  pickle: "Dissolve most of {the sugar} in {the vinegar}. Toss with {the carrot+daikon}, leave for {time} and drain."
+  marinate: "Meanwhile, marinate {the meat} with {the soy+garlic} and the remaining sugar."
+  fry: "Fry the slices in {the oil} over a high heat for {time}, until caramelised and cooked through."
+  build: "Warm {the bread} until crisp, cut into lengths and split. Spread with {the mayo} and fill with the hot slices, the pickles and {the cucumber+cilantro+chilli}."
+  tips: "Choose a light, thin-crusted loaf, and pull out some crumb to make room."
+es:
+  title: "Bánh mì"
+  aka: [bocadillo vietnamita, sándwich vietnamita]
+  pickle: "Disuelve la mayor parte {del sugar} en {el vinegar}. Mezcla con {el carrot+daikon}, deja {time} y escurre."
+  marinate: "Mientras, marina {el meat} con {el soy+garlic} y el resto {del sugar}."
+  fry: "Dora las láminas en {el oil} {time} a fuego fuerte, hasta que se caramelicen y estén bien hechas."
+  build: "Calienta {el bread}, corta en porciones y abre. Unta con {el mayo} y rellena con las láminas, el encurtido y {el cucumber+cilantro+chilli}."
+  tips: "Elige un pan ligero, de corteza fina, y quita algo de miga."
+pt:
+  title: "Bánh mì"
+  aka: [sanduíche vietnamita]
+  pickle: "Dissolva a maior parte {do sugar} {no vinegar}. Misture com {o carrot+daikon}, deixe por {time} e escorra."
+  marinate: "Enquanto isso, marine {o meat} com {o soy+garlic} e o resto do açúcar."
+  fry: "Doure as fatias {no oil} por {time} em fogo alto, até caramelizar e cozinhar por completo."
+  build: "Aqueça {o bread}, corte em porções e abra. Passe {o mayo} e recheie com as fatias, a conserva e {o cucumber+cilantro+chilli}."
+  tips: "Escolha um pão leve, de casca fina, e retire um pouco do miolo."
+fr:
+  title: "Bánh mì"
+  aka: [sandwich vietnamien]
+  pickle: "Dissolvez l'essentiel {du sugar} dans {le vinegar}. Mélangez avec {le carrot+daikon}, laissez {time} et égouttez."
+  marinate: "Pendant ce temps, faites mariner {le meat} avec {le soy+garlic} et le reste du sucre."
+  fry: "Saisissez les tranches dans {le oil} {time} à feu vif, jusqu'à ce qu'elles soient caramélisées et cuites à cœur."
+  build: "Réchauffez {le bread}, coupez en tronçons et ouvrez. Tartinez {de mayo} et garnissez avec les tranches, les légumes marinés et {le cucumber+cilantro+chilli}."
+  tips: "Choisissez un pain léger, à croûte fine, et ôtez un peu de mie."
+de:
+  title: "Bánh mì"
+  aka: [vietnamesisches Sandwich]
+  pickle: "Den Großteil {vom sugar} {im vinegar} auflösen. Mit {dem carrot+daikon} mischen, {time} ziehen und abtropfen lassen."
+  marinate: "Inzwischen {den meat} mit {dem soy+garlic} und dem übrigen Zucker marinieren."
+  fry: "Die Scheiben {im oil} bei starker Hitze {time} braten, bis sie karamellisiert und durchgegart sind."
+  build: "{Den bread} aufbacken, teilen und aufschneiden. Mit {dem mayo} bestreichen und mit dem Gebratenen, dem eingelegten Gemüse sowie {dem cucumber+cilantro+chilli} füllen."
+  tips: "Ein luftiges Brot mit dünner Kruste wählen und etwas Krume herauszupfen."
+it:
+  title: "Bánh mì"
+  aka: [panino vietnamita]
+  pickle: "Sciogliete gran parte {del sugar} {nel vinegar}. Mescolate con {il carrot+daikon}, lasciate {time} e scolate."
+  marinate: "Intanto marinate {il meat} con {il soy+garlic} e lo zucchero rimasto."
+  fry: "Rosolate le fettine {nel oil} per {time} a fuoco vivo, finché sono caramellate e ben cotte."
+  build: "Scaldate {il bread}, dividete in porzioni e aprite. Spalmate {il mayo} e farcite con le fettine, le verdure marinate e {il cucumber+cilantro+chilli}."
+  tips: "Scegliete un pane leggero, dalla crosta sottile, e togliete un po' di mollica."

@@ -1,0 +1,63 @@
+home: [VN, FR]
+family: noodles
+serves: 4
+prep: 15
+aka: [bo bun, bò bún, bun bo nam bo, bun bo xao]
+items:
+  beef: beef-steak 450 g, core, sliced-thin
+  noodles: rice-noodles 300 g, core
+  grass: lemongrass 2 stalk, minor, chopped-fine
+  garlic: 3 clove, minor, chopped-fine
+  onion: 1, sliced-thin
+  lettuce: 8 leaf, shredded
+  carrot: or cucumber 2, matchsticks
+  mint: or cilantro 1 bunch, minor, leaves
+  peanut: 50 g, optional, chopped
+  fish: fish-sauce 5 tbsp, core
+  lime: lime-juice 4 tbsp, minor
+  sugar: 3 tbsp, minor
+  water: 150 ml, lukewarm
+  oil: 2 tbsp
+steps: { marinate: 10, boil-noodles: "5, of noodles, during", sear: 3, bowl: 2 }
+en:
+  title: "Bò bún"
+  aka: [Vietnamese beef noodle salad]
+  marinate: "Mix {the beef} with {the grass}, most of {the garlic} and a spoonful of {the fish}, and leave for {time}. Stir the rest of both with {the sugar+water+lime} for the dressing."
+  sear: "Stir-fry {the onion} and the meat in {the oil} over a very high heat for {time}, until just browned."
+  bowl: "Arrange {the lettuce+noodles+carrot+mint} in bowls. Add the hot meat[ and {the peanut}], and pour the dressing over."
+  tips: "Sear the meat in batches, so that it browns instead of stewing."
+es:
+  title: "Bò bún"
+  aka: [ensalada vietnamita de fideos]
+  marinate: "Mezcla {el beef} con {el grass}, la mayor parte {del garlic} y una cucharada {del fish}, y deja {time}. Une lo que sobra con {el sugar+water+lime} para la salsa."
+  sear: "Saltea {el onion} y la carne en {el oil} {time} a fuego muy fuerte, solo hasta dorar."
+  bowl: "Reparte {el lettuce+noodles+carrot+mint} en cuencos. Añade la carne caliente[ y {el peanut}] y riega con la salsa."
+  tips: "Saltea la carne por tandas para que se dore en vez de cocerse."
+pt:
+  title: "Bò bún"
+  aka: [salada vietnamita de macarrão de arroz]
+  marinate: "Misture {o beef} com {o grass}, a maior parte {do garlic} e uma colher {do fish}, e deixe por {time}. Junte o que sobrou com {o sugar+water+lime} para o molho."
+  sear: "Salteie {o onion} e a carne {no oil} por {time} em fogo bem alto, só até dourar."
+  bowl: "Arrume {o lettuce+noodles+carrot+mint} em tigelas. Junte a carne quente[ e {o peanut}] e regue com o molho."
+  tips: "Salteie a carne aos poucos, para dourar sem juntar água."
+fr:
+  title: "Bò bún"
+  aka: [bobun, bo bun au bœuf]
+  marinate: "Mélangez {le beef} avec {le grass}, l'essentiel {du garlic} et une cuillerée {de fish}, et laissez {time}. Réunissez le reste avec {le sugar+water+lime} pour la sauce."
+  sear: "Faites sauter {le onion} et la viande dans {le oil} {time} à feu très vif, juste pour colorer."
+  bowl: "Répartissez {le lettuce+noodles+carrot+mint} dans des bols. Ajoutez la viande chaude[ et {le peanut}], puis arrosez de sauce."
+  tips: "Saisissez la viande en plusieurs fois pour qu'elle dore sans bouillir."
+de:
+  title: "Bún bò Nam Bộ"
+  aka: [vietnamesischer Reisnudelsalat]
+  marinate: "{Den beef} mit {dem grass}, dem Großteil {vom garlic} und einem Löffel {fish} mischen und {time} ziehen lassen. Den Rest mit {dem sugar+water+lime} zur Sauce verrühren."
+  sear: "{Den onion} und das Fleisch {im oil} bei sehr starker Hitze {time} anbraten."
+  bowl: "{Den lettuce+noodles+carrot+mint} auf Schalen verteilen. Das heiße Fleisch[ und {den peanut}] daraufgeben und mit der Sauce übergießen."
+  tips: "Das Fleisch portionsweise braten, damit es bräunt und kein Wasser zieht."
+it:
+  title: "Bò bún"
+  aka: [insalata vietnamita di noodles]
+  marinate: "Mescolate {il beef} con {il grass}, gran parte {del garlic} e un cucchiaio di {fish}, e lasciate {time}. Unite il resto con {il sugar+water+lime} per la salsa."
+  sear: "Saltate {il onion} e la carne {nel oil} per {time} a fuoco molto vivo, giusto per rosolare."
+  bowl: "Dividete {il lettuce+noodles+carrot+mint} nelle ciotole. Aggiungete la carne calda[ e {il peanut}] e irrorate con la salsa."
+  tips: "Saltate la carne poco per volta, così rosola senza lessarsi."

@@ -1,0 +1,83 @@
+home: [VN, FR, US]
+family: soup
+classic: true
+serves: 6
+difficulty: medium
+prep: 15
+aka: [pho, phở, pho bo, phở bò]
+items:
+  bones: beef-bone 1.5 kg, core
+  brisket: beef-brisket or beef-shin 500 g, core
+  steak: sirloin-steak 250 g, optional, sliced-thin
+  noodles: rice-noodles 500 g, core
+  onion: 2, halved
+  ginger: 60 g, halved-lengthwise
+  anise: star-anise 4
+  cinnamon: cinnamon-stick 1, minor
+  fish: fish-sauce 5 tbsp
+  sugar: 1 tbsp, minor
+  green: spring-onion 4, sliced-thin
+  cilantro: 1 bunch, optional
+  water: 3.5 l
+  salt: to-taste
+steps: { blanch: 15, char: "10, during", simmer: 2h + 2h, strain: 10, boil-noodles: "8, of noodles, during", bowl: 5 }
+en:
+  title: "Beef pho"
+  aka: [Vietnamese beef noodle soup]
+  blanch: "Cover {the bones+brisket} with cold water, bring to the boil and boil briefly. Drain and rinse well."
+  char: "Char {the onion+ginger} in a dry pan until blackened in patches, then toast {the anise+cinnamon}."
+  simmer: "Put it all in a clean pot with {the water} and simmer very gently, skimming, for {time}. Lift out the tender meat and chill it. Simmer the broth for {time2} more."
+  strain: "Strain, season with {the fish+sugar+salt} and bring back to the boil. Slice the meat thinly."
+  bowl: "Fill warm bowls with {the noodles}, the sliced meat and {the green+cilantro}.[ Lay {the steak} on top.] Ladle over the boiling broth."
+  tips: "Never let the pot boil hard, or the broth turns cloudy."
+  serve: "With {lime.sg}, {thai-basil} and {chilli.sg}."
+es:
+  title: "Pho bo"
+  aka: [sopa pho, sopa vietnamita]
+  blanch: "Cubre {el bones+brisket} con agua fría y dales un hervor. Escurre y enjuaga bien."
+  char: "Tuesta {el onion+ginger} en una sartén seca hasta ver manchas negras; después, tuesta un momento {el anise+cinnamon}."
+  simmer: "Pon todo en una olla limpia con {el water} y cuece {time} muy despacio, espumando. Saca la carne, ya tierna, y refrigérala. Cuece el caldo {time2} más."
+  strain: "Cuela, sazona con {el fish+sugar+salt} y vuelve a hervir. Corta la carne en láminas."
+  bowl: "Reparte en cuencos {el noodles}, la carne y {el green+cilantro}.[ Coloca encima {el steak}.] Cubre con el caldo hirviendo."
+  tips: "No dejes que hierva fuerte o el caldo se enturbiará."
+  serve: "Con {lime.sg}, {thai-basil} y {chilli.sg}."
+pt:
+  title: "Pho bo"
+  aka: [sopa pho, sopa vietnamita]
+  blanch: "Cubra {o bones+brisket} com água fria e dê uma fervura. Escorra e lave bem."
+  char: "Toste {o onion+ginger} em uma frigideira seca até chamuscar; depois toste rapidamente {o anise+cinnamon}."
+  simmer: "Ponha tudo em uma panela limpa com {o water} e cozinhe em fogo mínimo por {time}, tirando a espuma. Retire a carne, já macia, e leve à geladeira. Cozinhe o caldo por mais {time2}."
+  strain: "Coe, tempere com {o fish+sugar+salt} e ferva de novo. Fatie a carne bem fino."
+  bowl: "Distribua em tigelas {o noodles}, a carne e {o green+cilantro}.[ Ponha {o steak} por cima.] Cubra com o caldo fervente."
+  tips: "Não deixe ferver forte, ou o caldo fica turvo."
+  serve: "Com {lime.sg}, {thai-basil} e {chilli.sg}."
+fr:
+  title: "Phở au bœuf"
+  aka: [soupe pho, soupe tonkinoise]
+  blanch: "Couvrez {le bones+brisket} d'eau froide et donnez un bouillon. Égouttez et rincez bien."
+  char: "Faites noircir {le onion+ginger} par endroits dans une poêle sèche, puis torréfiez {le anise+cinnamon}."
+  simmer: "Réunissez le tout dans une marmite avec {le water} et laissez frémir {time} en écumant. Retirez la viande, une fois tendre, et gardez-la au frais. Poursuivez {time2}."
+  strain: "Filtrez, assaisonnez avec {le fish+sugar+salt} et refaites bouillir. Émincez la viande."
+  bowl: "Garnissez des bols avec {le noodles}, la viande et {le green+cilantro}.[ Posez {le steak} dessus.] Couvrez de bouillon brûlant."
+  tips: "Évitez la forte ébullition, qui trouble le bouillon."
+  serve: "Avec {du lime.sg}, {du thai-basil} et {du chilli.sg}."
+de:
+  title: "Pho Bo"
+  aka: [Pho-Suppe, vietnamesische Nudelsuppe]
+  blanch: "{Den bones+brisket} mit kaltem Wasser aufsetzen und kurz aufkochen. Abgießen und gut abspülen."
+  char: "{Den onion+ginger} in einer trockenen Pfanne dunkel rösten, danach kurz {den anise+cinnamon}."
+  simmer: "Alles mit {dem water} in einem sauberen Topf {time} leise sieden lassen und abschäumen. Das weiche Fleisch herausnehmen und kalt stellen, den Rest noch {time2} sieden lassen."
+  strain: "Abseihen, mit {dem fish+sugar+salt} würzen und wieder aufkochen. Das Fleisch dünn aufschneiden."
+  bowl: "{Den noodles}, das Fleisch und {den green+cilantro} auf Schalen verteilen.[ {Den steak} darauflegen.] Mit der kochenden Suppe übergießen."
+  tips: "Nie sprudelnd kochen, sonst wird die Suppe trüb."
+  serve: "Mit {lime.sg}, {thai-basil} und {chilli.sg}."
+it:
+  title: "Pho di manzo"
+  aka: [zuppa pho, zuppa vietnamita]
+  blanch: "Coprite {il bones+brisket} di acqua fredda e date un bollore. Scolate e sciacquate bene."
+  char: "Abbrustolite {il onion+ginger} in una padella asciutta, poi tostate brevemente {il anise+cinnamon}."
+  simmer: "Mettete tutto in una pentola pulita con {il water} e fate fremere {time}, schiumando. Togliete la carne, ormai tenera, e tenetela al fresco. Proseguite {time2}."
+  strain: "Filtrate, condite con {il fish+sugar+salt} e riportate a bollore. Affettate sottile la carne."
+  bowl: "Dividete nelle ciotole {il noodles}, la carne e {il green+cilantro}.[ Adagiate sopra {il steak}.] Coprite di brodo bollente."
+  tips: "Evitate il bollore forte, che intorbidisce il brodo."
+  serve: "Con {lime.sg}, {thai-basil} e {chilli.sg}."
