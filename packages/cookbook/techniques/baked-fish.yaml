@@ -152,7 +152,7 @@ it:
   title: "{protein} al forno[ con {veg}]"
   bed: "Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}."
   onions: "[{!veg}Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}.]"
-  season: "Tamponate {il protein} e insaporite con {salt+pepper+spice}. Ungete con [{?veg+base}il resto {del oil}//{il oil}][ e {il aromatic}]."
+  season: "Tamponate {il protein} e condite con {salt+pepper+spice}. Ungete con [{?veg+base}il resto {del oil}//{il oil}][ e {il aromatic}]."
   bake: "Adagiate {il protein} [{?veg+base}sopra//in una pirofila][, unite {il wine+briny}] e infornate per {time}, finché la polpa è opaca[{!shell} e si sfalda facilmente]."
   finish: "Irrorate con il fondo di cottura[ e completate con {il acid+herb}]."
   tips: "Il tempo dipende dallo spessore: controllate i pezzi sottili qualche minuto prima."

@@ -22,7 +22,7 @@ palettes:
   ]
 items:
   oil: olive-oil or oil 3 tbsp, minor
-  acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar 2 tbsp, optional
+  acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -41,6 +41,8 @@ slots:
       green-bean: 600 g, trimmed, 8 min, as blanched
       broad-bean: 500 g, shelled, 6 min, as blanched
       edamame: 400 g, shelled, 5 min, as blanched
+      potato: 800 g, peeled-diced, 12 min, as blanched
+      boiled-potato: 750 g, sliced
   protein: { pick: 0-1, use: [salad-proteins] }
   second: { pick: 0-1, from: { egg: "3, 10 min, as boiled" } }
   cheese: { pick: 0-1, use: [salad-cheeses] }
@@ -64,7 +66,7 @@ en:
   title: "{pulse.sg} salad[ with {protein}// with {cheese}// with {veg}]"
   blanch: "Boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
   sear: "Fry {the seared} in a little of {the oil} over a medium-high heat for {time}, turning, until golden and cooked through. Leave to cool a little."
-  dress: "In a large bowl, whisk {the oil} with [{the acid+accent}, plus ]{salt+pepper}."
+  dress: "In a large bowl, whisk {the oil} with {the acid+accent+salt+pepper}."
   top: "[Arrange {the protein+boiled+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
   steep: "Stir in {the pulse+allium} and leave for {time} to soak up the flavour."
   toss: "[Fold in {the veg+extra}. ][Quarter {the boiled}.]"
@@ -74,7 +76,7 @@ es:
   title: "Ensalada de {pulse}[ con {seafood+seared}// con {protein.sg}// con {cheese}// con {veg.sg}]"
   blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
   sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
-  dress: "En un bol grande, bate {el oil} con [{el acid+accent}, además de ]{salt+pepper}."
+  dress: "En un bol grande, bate {el oil} con {el acid+accent+salt+pepper}."
   top: "[Reparte por encima {el protein+boiled+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
   steep: "Añade {el pulse+allium}, mezcla y deja reposar {time} para que todo tome sabor."
   toss: "[Incorpora {el veg+extra}. ][Corta {el boiled} en cuartos.]"
@@ -84,7 +86,7 @@ pt:
   title: "Salada de {pulse}[ com {protein.sg}// com {cheese}// com {veg.sg}]"
   blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
   sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
-  dress: "Em uma tigela grande, bata {o oil} com [{o acid+accent}, mais ]{salt+pepper}."
+  dress: "Em uma tigela grande, bata {o oil} com {o acid+accent+salt+pepper}."
   top: "[Distribua por cima {o protein+boiled+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
   steep: "Junte {o pulse+allium}, misture e deixe descansar por {time} para tomar gosto."
   toss: "[Acrescente {o veg+extra}. ][Corte {o boiled} em quartos.]"
@@ -94,7 +96,7 @@ fr:
   title: "Salade {de pulse}[ {au protein}// {au cheese}// {au veg}]"
   blanch: "Faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
   sear: "Faites dorer {le seared} {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à cuisson à cœur. Laissez tiédir."
-  dress: "Dans un saladier, fouettez {le oil} avec [{le acid+accent}, ainsi que ]{du salt+pepper}."
+  dress: "Dans un saladier, fouettez {le oil} avec {le acid+accent+salt+pepper}."
   top: "[Répartissez {le protein+boiled+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
   steep: "Ajoutez {le pulse+allium}, mélangez et laissez mariner {time}."
   toss: "[Incorporez {le veg+extra}. ][Coupez {le boiled} en quartiers.]"
@@ -102,9 +104,9 @@ fr:
   serve: "Avec {du bread}, ou à emporter pour midi."
 de:
   title: "{pulse~salat}[ mit {protein}// mit {cheese}// mit {veg}]"
-  blanch: "{Den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
+  blanch: "{Den blanched} in kochendem Salzwasser {time} gerade gar kochen, abschrecken und gut abtropfen lassen."
   sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel {den oil} mit [{dem acid+accent} sowie ]{salt+pepper} verquirlen."
+  dress: "In einer großen Schüssel {den oil} mit {dem acid+accent+salt+pepper} verquirlen."
   top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
   steep: "{Den pulse+allium} untermischen und {time} durchziehen lassen."
   toss: "[{Den veg+extra} unterheben. ][{Den boiled} vierteln.]"
@@ -114,7 +116,7 @@ it:
   title: "Insalata di {pulse}[ con {protein}// con {cheese}// con {veg}]"
   blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
   sear: "Rosolate {il seared} con un filo di {oil} per {time} a fuoco vivace, girando, fino a cottura completa. Lasciate intiepidire."
-  dress: "In un'insalatiera sbattete {il oil} con [{il acid+accent}, più ]{salt+pepper}."
+  dress: "In un'insalatiera sbattete {il oil} con {il acid+accent+salt+pepper}."
   top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Assaggiate, regolate di sale e servite."
   steep: "Unite {il pulse+allium}, mescolate e lasciate insaporire per {time}."
   toss: "[Aggiungete {il veg+extra}. ][Dividete {il boiled} in spicchi.]"

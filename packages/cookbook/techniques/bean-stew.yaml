@@ -5,7 +5,7 @@ palettes: [french, italian, spanish, portuguese, german, british, nordic, east-e
 items:
   oil: olive-oil or oil 3 tbsp, minor
   liquid: water or stock 500 ml, minor
-  base: onion or shallot 1, optional, chopped
+  base: onion or shallot 1, minor, chopped
   salt: to-taste
   pepper: to-taste
 slots:
@@ -64,7 +64,7 @@ steps:
   soak: 8h, of soaked, if soaked
   boil: soaked + 10, if soaked
   brown: 5, if protein
-  soften: 5, if base
+  soften: 5
   start: 10
   simmer: firm, if firm
   greens: green, if green
@@ -76,7 +76,7 @@ en:
   boil: "Cover {the soaked} with plenty of fresh water and boil hard for {time2}. Lower the heat, simmer for about {time}, until soft, and drain."
   brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then."
   soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "[{!protein+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the pulse+tomatoes+liquid} and simmer for {time}[, until {the protein} {protein=is/are} cooked through]."
+  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the pulse+tomatoes+liquid} and simmer for {time}[, until {the protein} {protein=is/are} cooked through]."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
@@ -89,7 +89,7 @@ es:
   boil: "Cubre {el soaked} con abundante agua limpia y hierve a borbotones {time2}. Baja el fuego, cuece unos {time}, hasta que {soaked=esté tierno}, y escurre."
   brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
   soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "[{!protein+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse+tomatoes+liquid} y cuece {time} a fuego suave[, hasta que {el protein} {protein=esté} bien {protein=hecho}]."
+  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse+tomatoes+liquid} y cuece {time} a fuego suave[, hasta que {el protein} {protein=esté} bien {protein=hecho}]."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
@@ -102,7 +102,7 @@ pt:
   boil: "Cubra {o soaked} com bastante água limpa e ferva em fogo alto por {time2}. Abaixe o fogo, cozinhe por cerca de {time}, até {soaked=ficar macio}, e escorra."
   brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo."
   soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "[{!protein+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse+tomatoes+liquid} e cozinhe por {time} em fogo baixo[, até {o protein} {protein=estar} bem {protein=cozido}]."
+  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse+tomatoes+liquid} e cozinhe por {time} em fogo baixo[, até {o protein} {protein=estar} bem {protein=cozido}]."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
@@ -115,7 +115,7 @@ fr:
   boil: "Couvrez largement {le soaked} d'eau fraîche et faites bouillir {time2} à gros bouillons. Baissez le feu, laissez frémir environ {time}, jusqu'à ce {soaked=qu'il soit tendre}, puis égouttez."
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant."
   soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "[{!protein+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse+tomatoes+liquid} et laissez mijoter {time}[, jusqu'à ce que {le protein} {protein=soit/soient} {protein=cuit} à cœur]."
+  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse+tomatoes+liquid} et laissez mijoter {time}[, jusqu'à ce que {le protein} {protein=soit/soient} {protein=cuit} à cœur]."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
@@ -128,7 +128,7 @@ de:
   boil: "{Den soaked} mit reichlich frischem Wasser {time2} sprudelnd kochen. Dann bei kleiner Hitze etwa {time} weich garen und abgießen."
   brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "[{!protein+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse+tomatoes+liquid} zugeben und {time} köcheln lassen[, bis {der protein} durchgegart {protein=ist/sind}]."
+  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse+tomatoes+liquid} zugeben und {time} köcheln lassen[, bis {der protein} durchgegart {protein=ist/sind}]."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
@@ -141,7 +141,7 @@ it:
   boil: "Coprite {il soaked} con abbondante acqua pulita e fate bollire forte per {time2}. Abbassate la fiamma, cuocete per circa {time}, finché {soaked=è tenero}, e scolate."
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
   soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[{!protein+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse+tomatoes+liquid} e fate sobbollire per {time}[, finché {il protein} {protein=è} ben {protein=cotto}]."
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse+tomatoes+liquid} e fate sobbollire per {time}[, finché {il protein} {protein=è} ben {protein=cotto}]."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."

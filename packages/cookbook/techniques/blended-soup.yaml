@@ -40,10 +40,9 @@ slots:
       pea: 600 g, 5 min, as quick
       spinach: 600 g, washed, 3 min, as quick
   base:
-    pick: 0-1
-    usually: 1
+    pick: 1
     role: minor
-    from: { onion: "1, chopped", shallot: "2, chopped", celery: "2 stalk, chopped" }
+    from: { onion: "1, chopped", shallot: "2, chopped", spring-onion: "4, sliced", celery: "2 stalk, chopped" }
   aromatic: { pick: 0-2, seasoning: true, use: [aromatics] }
   spice: { pick: 0-2, seasoning: true, use: [spices] }
   rich:
@@ -51,11 +50,11 @@ slots:
     role: minor
     from: { cream: 100 ml, cooking-cream: 100 ml, creme-fraiche: 100 g, sour-cream: 100 g, cream-cheese: 80 g, coconut-milk: 200 ml, milk: 150 ml }
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
-steps: { soften: "5, if base", start: 3, simmer: "firm, if firm", greens: "green, if green", last: "quick, if quick", blend: 3 }
+steps: { soften: 5, start: 6, simmer: "firm, if firm", greens: "green, if green", last: "quick, if quick", blend: 3 }
 en:
   title: "{veg.sg} soup"
   soften: "Heat {the oil} in a large pan and soften {the base} for {time} over a medium heat."
-  start: "[{!base}Heat {the oil} in a large pan. ][Stir in {the aromatic+spice} and cook for a minute. ][Add {the firm} and stir to coat. ]Pour in {the liquid} and bring to the boil."
+  start: "[Stir in {the aromatic+spice} and cook for a minute. ][Add {the firm} and stir for a few minutes. ]Pour in {the liquid} and bring to the boil."
   simmer: "Cover and simmer for {time}, until tender."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
@@ -65,7 +64,7 @@ en:
 es:
   title: "Crema de {veg.sg}"
   soften: "Calienta {el oil} en una olla y sofríe {el base} {time} a fuego medio."
-  start: "[{!base}Calienta {el oil} en una olla. ][Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el firm} y rehoga un momento. ]Vierte {el liquid} y lleva a ebullición."
+  start: "[Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el firm} y rehoga unos minutos. ]Vierte {el liquid} y lleva a ebullición."
   simmer: "Tapa y cuece {time} a fuego suave, hasta que todo esté tierno."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cuece {time}."
@@ -75,7 +74,7 @@ es:
 pt:
   title: "Creme de {veg.sg}"
   soften: "Aqueça {o oil} em uma panela grande e refogue {o base} por {time} em fogo médio."
-  start: "[{!base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o firm} e misture bem. ]Cubra com {o liquid} e deixe ferver."
+  start: "[Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o firm} e refogue por alguns minutos. ]Cubra com {o liquid} e deixe ferver."
   simmer: "Tampe e cozinhe em fogo baixo por {time}, até tudo ficar macio."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Adicione {o quick} e cozinhe por {time}."
@@ -85,7 +84,7 @@ pt:
 fr:
   title: "Velouté {de veg}"
   soften: "Faites chauffer {le oil} dans un faitout et faites-y revenir {le base} {time} à feu moyen."
-  start: "[{!base}Faites chauffer {le oil} dans un faitout. ][Ajoutez {le aromatic+spice} et remuez une minute. ][Ajoutez {le firm} et mélangez. ]Versez {le liquid} et portez à ébullition."
+  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ][Faites-y suer {le firm} quelques minutes. ]Versez {le liquid} et portez à ébullition."
   simmer: "Couvrez et laissez frémir {time}, jusqu'à ce que tout soit tendre."
   greens: "Ajoutez {le green} et laissez cuire {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et comptez {time} de cuisson."
@@ -95,7 +94,7 @@ fr:
 de:
   title: "{veg~suppe}"
   soften: "{Den oil} in einem großen Topf erhitzen und {den base} darin bei mittlerer Hitze {time} dünsten."
-  start: "[{!base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den firm} kurz andünsten. ]{Den liquid} angießen und aufkochen."
+  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den firm} einige Minuten mitdünsten. ]{Den liquid} angießen und aufkochen."
   simmer: "Zugedeckt {time} köcheln lassen, bis alles weich ist."
   greens: "{Den green} zugeben und {time} weich garen."
   last: "{Den quick} zugeben und {time} garen."
@@ -105,7 +104,7 @@ de:
 it:
   title: "Vellutata di {veg}"
   soften: "Scaldate {il oil} in una pentola e fate appassire {il base} per {time} a fuoco medio."
-  start: "[{!base}Scaldate {il oil} in una pentola. ][Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il firm} e fate insaporire. ]Versate {il liquid} e portate a bollore."
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il firm} e fate insaporire per qualche minuto. ]Versate {il liquid} e portate a bollore."
   simmer: "Coprite e lasciate sobbollire per {time}, finché tutto è tenero."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."

@@ -94,7 +94,7 @@ de:
 it:
   title: "[{?fish}{star} {star=impanato}//Cotolette di {star}][ con {side}]"
   aka: [impanato, impanata, impanate, cotoletta]
-  prepare: "[Affettate {il meat} se serve e battete fino a {1 cm} di spessore.//Ricavate {dal slab+root} fette di {1 cm} e asciugatele.//Asciugate {il star}.] Insaporite con {salt+pepper}."
+  prepare: "[Affettate {il meat} se serve e battete fino a {1 cm} di spessore.//Ricavate {dal slab+root} fette di {1 cm} e asciugatele.//Asciugate {il star}.] Condite con {salt+pepper}."
   parboil: "Sbollentate le fette per {time} e asciugatele bene."
   coat: "Sbattete {il egg}[ con {il spice}] in un piatto fondo e mettete {il crumbs+cheese} in un altro. Passate ogni pezzo [{nel flour}, poi ]nel primo piatto e infine nel secondo, premendo bene."
   fry: "Scaldate {il oil} in una padella ampia finché una briciola sfrigola. Friggete pochi pezzi alla volta a fuoco medio, circa {time} per lato, finché sono dorati e ben cotti."

@@ -16,6 +16,21 @@ items:
   salt: to-taste
   pepper: to-taste
 slots:
+  veg:
+    pick: 1-2
+    role: core
+    usually: 2
+    use: [simmer-veg]
+    from:
+      carrot: 400 g, peeled-sliced, 15 min, as firm
+      potato: 700 g, peeled-diced, 15 min, as firm
+      beetroot: 400 g, peeled-diced, 30 min, as firm
+      celery: 250 g, sliced, 15 min, as firm
+      corn-cob: 2, sliced-thick, 15 min, as firm
+      zucchini: 600 g, diced, 8 min, as green
+      broccoli: 450 g, florets, 6 min, as green
+      mixed-vegetables: 500 g, 8 min, as medley
+      sweetcorn: 300 g, drained, 3 min, as quick
   protein:
     pick: 0-1
     from:
@@ -44,20 +59,6 @@ slots:
       frankfurter: 250 g, sliced, as ready
       ham: 150 g, diced, as ready
       smoked-tofu: 150 g, diced, as ready
-  veg:
-    pick: 1-2
-    role: core
-    usually: 2
-    use: [simmer-veg]
-    from:
-      carrot: 400 g, peeled-sliced, 15 min, as firm
-      potato: 700 g, peeled-diced, 15 min, as firm
-      beetroot: 400 g, peeled-diced, 30 min, as firm
-      celery: 250 g, sliced, 15 min, as firm
-      corn-cob: 2, sliced-thick, 15 min, as firm
-      zucchini: 600 g, diced, 8 min, as green
-      broccoli: 450 g, florets, 6 min, as green
-      sweetcorn: 300 g, drained, 3 min, as quick
   more:
     pick: 0-3
     use: [simmer-extra]
@@ -117,7 +118,7 @@ steps:
   start: 8
   stew: meaty, if meaty
   simmer: firm, if firm
-  greens: green, if green
+  greens: 9, if green medley
   last: quick, if quick
   finish: 4
 en:
@@ -127,7 +128,7 @@ en:
   start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+firm} Simmer for {time}.]"
   stew: "Cover and simmer for {time}, until {the meaty} {meaty=is/are} cooked through."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
-  greens: "Add {the green} and simmer for {time}, until just tender."
+  greens: "Add {the green+medley} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
   finish: "[Add {the sea+ready} and simmer very gently for {time}, until [{?sea}just cooked through//hot]. ]Thin with hot water if needed, and season with {salt+pepper}.[ Scatter with {the topping+herb}.]"
   tips: "For a thicker soup, crush a ladleful of the vegetables and stir it back in."
@@ -139,7 +140,7 @@ es:
   start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
   stew: "Tapa y cuece {time} a fuego suave, hasta que {el meaty} {meaty=esté} bien {meaty=hecho}."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
-  greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
+  greens: "Agrega {el green+medley} y cuece {time}, hasta que {green+medley=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
   finish: "[Añade {el sea+ready} y cuece {time} a fuego muy suave[{?sea}, hasta que {sea=esté} en su punto]. ]Aligera con agua caliente si hace falta y rectifica de {salt+pepper}.[ Termina con {el topping+herb}.]"
   tips: "Para una sopa más espesa, aplasta un cucharón de verduras y devuélvelo a la olla."
@@ -151,7 +152,7 @@ pt:
   start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+firm} por {time}]."
   stew: "Tampe e cozinhe por {time} em fogo baixo, até {o meaty} {meaty=estar} bem {meaty=cozido}."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
-  greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
+  greens: "Junte {o green+medley} e cozinhe por {time}, até {green+medley=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
   finish: "[Junte {o sea+ready} e cozinhe por {time} em fogo bem baixo[{?sea}, até perder a transparência]. ]Acrescente água quente se for preciso e ajuste {o salt+pepper}.[ Finalize com {o topping+herb}.]"
   tips: "Para uma sopa mais encorpada, amasse uma concha dos legumes e devolva à panela."
@@ -163,20 +164,20 @@ fr:
   start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+firm} Laissez frémir {time}.]"
   stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=cuit} à cœur."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
-  greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
+  greens: "Ajoutez {le green+medley} et laissez frémir {time}, jusqu'à ce {green+medley=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ]Allongez d'eau chaude si besoin et assaisonnez {de salt+pepper}.[ Parsemez {de topping+herb}.]"
   tips: "Pour une soupe plus épaisse, écrasez une louche de légumes et remettez-la dans la cocotte."
   serve: "Avec {du bread} grillé."
 de:
-  title: "[{pulse~suppe} mit {protein}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//Klare {veg~suppe}]"
+  title: "[{pulse~suppe} mit {protein}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//{?medley}Bunte Gemüsesuppe//Gemüsesuppe mit {veg}]"
   aka: [Gemüsesuppe]
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+cured} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!meaty+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+firm} {time} köcheln lassen.]"
   stew: "Zugedeckt {time} köcheln lassen, bis {der meaty} durchgegart {meaty=ist/sind}."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
-  greens: "{Den green} zugeben und {time} mitköcheln lassen."
+  greens: "{Den green+medley} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
   finish: "[{Den sea+ready} zugeben und {time} [{?sea}gar ]ziehen lassen. ]Bei Bedarf mit heißem Wasser verdünnen und mit {salt+pepper} abschmecken.[ Mit {topping+herb} bestreuen.]"
   tips: "Für eine sämigere Suppe eine Kelle Gemüse zerdrücken und wieder einrühren."
@@ -185,10 +186,10 @@ it:
   title: "Zuppa di [{pulse} con {protein}//{sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time} a fuoco vivace, mescolando."
   soften: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il liquid+tomatoes+pulse}, unite un pizzico di {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Versate {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"
   stew: "Coprite e fate sobbollire per {time}, finché {il meaty} {meaty=è} ben {meaty=cotto}."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
-  greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
+  greens: "Unite {il green+medley} e cuocete per {time}, finché {green+medley=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
   finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ]Allungate con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
   tips: "Per una zuppa più densa, schiacciate un mestolo di verdure e rimettetelo in pentola."

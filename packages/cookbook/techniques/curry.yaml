@@ -131,15 +131,17 @@ slots:
       spring-onion: 2, sliced-thin
       cashew: 40 g, toasted
       peanut: 40 g, toasted
+  grain: { pick: 0-1, role: minor, from: { rice: 280 g } }
 steps:
-  brown: 5, if meaty
-  soften: 6, if base
-  start: 6
-  stew: meaty, if meaty
-  simmer: firm, if firm
-  add: 5, if sea ready
-  last: quick, if quick
-  finish: 1
+  cook-rice: 12 + 5, of rice, if grain
+  brown: 5, if meaty, during
+  soften: 6, if base, during
+  start: 6, during
+  stew: meaty, if meaty, during
+  simmer: firm, if firm, during
+  add: 5, if sea ready, during
+  last: quick, if quick, during
+  finish: 1, during
 en:
   title: "{protein+veg.sg} curry"
   brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} over a medium-high heat for {time}, stirring now and then."
@@ -149,9 +151,9 @@ en:
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   add: "Add {the sea+ready} and simmer gently for {time}, until [{?sea}just cooked through//hot right through]."
   last: "Add {the quick} and cook for {time}."
-  finish: "[Off the heat, stir in {the rich}. ]Season with {salt+acid}.[ Scatter with {the herb}.]"
+  finish: "[Off the heat, stir in {the rich}. ]Season with {salt+acid}.[ Scatter with {the herb}.][ Serve with {the grain}.]"
   tips: "Blends and pastes vary in heat, so start with a little less if you like it mild."
-  serve: "With steamed rice."
+  serve: "{!grain}With steamed rice."
 es:
   title: "Curry de [{protein}[ con {veg}]//{veg}]"
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time} a fuego medio-alto, removiendo."
@@ -161,9 +163,9 @@ es:
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   add: "Añade {el sea+ready} y cuece {time} a fuego suave[{?sea}, hasta que {sea=esté} en su punto]."
   last: "Añade {el quick} y cocina {time}."
-  finish: "[Fuera del fuego, incorpora {el rich}. ]Sazona con {salt+acid}.[ Termina con {el herb}.]"
+  finish: "[Fuera del fuego, incorpora {el rich}. ]Sazona con {salt+acid}.[ Termina con {el herb}.][ Sirve con {el grain}.]"
   tips: "No todas las mezclas pican igual: si lo prefieres suave, empieza con algo menos."
-  serve: "Con arroz blanco."
+  serve: "{!grain}Con arroz blanco."
 pt:
   title: "Curry de [{protein.sg}[ com {veg.sg}]//{veg}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time} em fogo médio-alto, mexendo."
@@ -173,9 +175,9 @@ pt:
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   add: "Junte {o sea+ready} e cozinhe por {time} em fogo baixo[{?sea}, até perder a transparência]."
   last: "Acrescente {o quick} e cozinhe por {time}."
-  finish: "[Fora do fogo, misture {o rich}. ]Tempere com {salt+acid}.[ Finalize com {o herb}.]"
+  finish: "[Fora do fogo, misture {o rich}. ]Tempere com {salt+acid}.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
   tips: "Algumas misturas são mais picantes do que outras: se preferir suave, comece com um pouco menos."
-  serve: "Com arroz soltinho."
+  serve: "{!grain}Com arroz soltinho."
 fr:
   title: "Curry [{de protein}[ {au veg}]//{de veg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} à feu assez vif, en remuant."
@@ -185,9 +187,9 @@ fr:
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   add: "Ajoutez {le sea+ready} et laissez frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]."
   last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "[Hors du feu, incorporez {le rich}. ]Goûtez et assaisonnez {de salt+acid}.[ Parsemez {de herb}.]"
+  finish: "[Hors du feu, incorporez {le rich}. ]Goûtez et assaisonnez {de salt+acid}.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
   tips: "Les mélanges d'épices piquent plus ou moins : commencez par un peu moins si vous l'aimez doux."
-  serve: "Avec du riz nature."
+  serve: "{!grain}Avec du riz nature."
 de:
   title: "[{?protein}{?veg}Curry mit {protein+veg}//{protein+veg~curry}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin bei kräftiger Hitze {time} rundum anbraten."
@@ -197,9 +199,9 @@ de:
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   add: "{Den sea+ready} zugeben und {time} sanft [{?sea}gar ]ziehen lassen."
   last: "{Den quick} zugeben und {time} garen."
-  finish: "[Vom Herd nehmen und {den rich} einrühren. ]Mit {salt+acid} abschmecken.[ Mit {herb} bestreuen.]"
+  finish: "[Vom Herd nehmen und {den rich} einrühren. ]Mit {salt+acid} abschmecken.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"
   tips: "Würzmischungen sind unterschiedlich scharf: Wer es mild mag, nimmt zunächst etwas weniger."
-  serve: "Dazu passt Reis."
+  serve: "{!grain}Dazu passt Reis."
 it:
   title: "Curry di [{protein}[ con {veg}]//{veg}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time} a fuoco vivace, mescolando."
@@ -209,8 +211,8 @@ it:
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   add: "Unite {il sea+ready} e fate sobbollire per {time}[{?sea}, finché la polpa è opaca]."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "[Fuori dal fuoco incorporate {il rich}. ]Regolate di {salt}[ e profumate con {il acid}].[ Completate con {il herb}.]"
+  finish: "[Fuori dal fuoco incorporate {il rich}. ]Regolate di {salt}[ e profumate con {il acid}].[ Completate con {il herb}.][ Servite con {il grain}.]"
   tips: "Le miscele di spezie sono più o meno piccanti: se lo preferite delicato, usatene un po' meno."
-  serve: "Con riso bianco."
+  serve: "{!grain}Con riso bianco."
 pt-PT:
   title: "Caril de [{protein}[ com {veg.sg}]//{veg}]"

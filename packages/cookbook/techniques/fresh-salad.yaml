@@ -43,7 +43,7 @@ palettes:
   ]
 items:
   oil: olive-oil or oil 3 tbsp, minor
-  acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar or rice-vinegar 2 tbsp, optional
+  acid: vinegar or lemon-juice or lime-juice or balsamic-vinegar or rice-vinegar 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -132,7 +132,7 @@ steps:
 en:
   title: "{veg.sg} salad[ with {protein}// with {cheese}// with {fruit}]"
   sear: "Fry {the seared} in a little of {the oil} over a medium-high heat for {time}, turning, until golden and cooked through. Leave to cool a little."
-  dress: "In a large bowl, whisk {the oil} with [{the acid+creamy+accent}, plus ]{salt+pepper}."
+  dress: "In a large bowl, whisk {the oil} with {the acid+creamy+accent+salt+pepper}."
   top: "[Arrange {the protein+boiled+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
   soften: "Scrunch {the sturdy} with a pinch of {salt} and leave for {time} to soften."
   toss: "Add {the veg+extra+fruit+allium} and toss gently until everything is coated.[ Quarter {the boiled}.]"
@@ -141,7 +141,7 @@ en:
 es:
   title: "Ensalada de {veg.sg}[ con {seafood+seared}// con {protein.sg}// con {cheese}// con {fruit.sg}]"
   sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
-  dress: "En un bol grande, bate {el oil} con [{el acid+creamy+accent}, además de ]{salt+pepper}."
+  dress: "En un bol grande, bate {el oil} con {el acid+creamy+accent+salt+pepper}."
   top: "[Reparte por encima {el protein+boiled+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
   soften: "Masajea {el sturdy} con una pizca de {salt} y deja reposar {time} para que {sturdy=se ablande/ablanden}."
   toss: "Añade {el veg+extra+fruit+allium} y mezcla con suavidad.[ Corta {el boiled} en cuartos.]"
@@ -150,7 +150,7 @@ es:
 pt:
   title: "Salada de {veg.sg}[ com {protein.sg}// com {cheese}// com {fruit.sg}]"
   sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
-  dress: "Em uma tigela grande, bata {o oil} com [{o acid+creamy+accent}, mais ]{salt+pepper}."
+  dress: "Em uma tigela grande, bata {o oil} com {o acid+creamy+accent+salt+pepper}."
   top: "[Distribua por cima {o protein+boiled+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
   soften: "Aperte {o sturdy} com uma pitada de {salt} e deixe descansar por {time} para amaciar."
   toss: "Junte {o veg+extra+fruit+allium} e misture com delicadeza.[ Corte {o boiled} em quartos.]"
@@ -159,7 +159,7 @@ pt:
 fr:
   title: "Salade {de veg}[ {au protein}// {au cheese}// {au fruit}]"
   sear: "Faites dorer {le seared} {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à cuisson à cœur. Laissez tiédir."
-  dress: "Dans un saladier, fouettez {le oil} avec [{le acid+creamy+accent}, ainsi que ]{du salt+pepper}."
+  dress: "Dans un saladier, fouettez {le oil} avec {le acid+creamy+accent+salt+pepper}."
   top: "[Répartissez {le protein+boiled+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
   soften: "Malaxez {le sturdy} avec une pincée {de salt} et laissez attendrir {time}."
   toss: "Ajoutez {le veg+extra+fruit+allium} et mélangez délicatement.[ Coupez {le boiled} en quartiers.]"
@@ -168,7 +168,7 @@ fr:
 de:
   title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}]//{veg~salat}[ mit {protein}// mit {cheese}// mit {fruit}]]"
   sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel {den oil} mit [{dem acid+creamy+accent} sowie ]{salt+pepper} verquirlen."
+  dress: "In einer großen Schüssel {den oil} mit {dem acid+creamy+accent+salt+pepper} verquirlen."
   top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
   soften: "{Den sturdy} mit einer Prise {salt} kräftig durchkneten und {time} ziehen lassen."
   toss: "{Den veg+extra+fruit+allium} zugeben und locker mischen.[ {Den boiled} vierteln.]"
@@ -177,7 +177,7 @@ de:
 it:
   title: "Insalata di {veg}[ con {protein}// con {cheese}// con {fruit}]"
   sear: "Rosolate {il seared} con un filo di {oil} per {time} a fuoco vivace, girando, fino a cottura completa. Lasciate intiepidire."
-  dress: "In un'insalatiera sbattete {il oil} con [{il acid+creamy+accent}, più ]{salt+pepper}."
+  dress: "In un'insalatiera sbattete {il oil} con {il acid+creamy+accent+salt+pepper}."
   top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Assaggiate, regolate di sale e servite."
   soften: "Massaggiate {il sturdy} con un pizzico di {salt} e lasciate ammorbidire per {time}."
   toss: "Unite {il veg+extra+fruit+allium} e mescolate con delicatezza.[ Dividete {il boiled} in spicchi.]"

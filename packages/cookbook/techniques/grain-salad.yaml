@@ -22,7 +22,7 @@ palettes:
   ]
 items:
   oil: olive-oil or oil 3 tbsp, minor
-  acid: lemon-juice or vinegar or lime-juice or balsamic-vinegar 2 tbsp, optional
+  acid: lemon-juice or vinegar or lime-juice or balsamic-vinegar 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -96,7 +96,7 @@ en:
   title: "{grain.sg} salad with [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
   blanch: "Boil {the blanched} in salted water for {time}, until just tender. Cool under cold water and drain well."
   sear: "Fry {the seared} in a little of {the oil} over a medium-high heat for {time}, turning, until golden and cooked through. Leave to cool a little."
-  dress: "In a large bowl, whisk {the oil} with [{the acid+creamy+accent}, plus ]{salt+pepper}."
+  dress: "In a large bowl, whisk {the oil} with {the acid+creamy+accent+salt+pepper}."
   top: "[Arrange {the protein+boiled+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
   cook: "Boil {the simmered} in plenty of salted water for about {time}, until just tender. Rinse under cold water and drain for {time2}."
   steep: "Pour an equal volume of boiling salted water over {the steeped}, cover and leave for {time}. Fluff with a fork and spread out to cool for {time2}."
@@ -107,7 +107,7 @@ es:
   title: "Ensalada de {grain} con [{protein+veg.sg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese.sg}]"
   blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
   sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
-  dress: "En un bol grande, bate {el oil} con [{el acid+creamy+accent}, además de ]{salt+pepper}."
+  dress: "En un bol grande, bate {el oil} con {el acid+creamy+accent+salt+pepper}."
   top: "[Reparte por encima {el protein+boiled+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
   cook: "Cuece {el simmered} en abundante agua con sal durante {time}, hasta que {simmered=esté} al dente. Enfría con agua y deja escurrir {time2}."
   steep: "Cubre {el steeped} con su mismo volumen de agua hirviendo con sal, tapa y espera {time}. Suelta con un tenedor y deja enfriar {time2}."
@@ -118,7 +118,7 @@ pt:
   title: "Salada de {grain} com [{protein+veg.sg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese.sg}]"
   blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
   sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
-  dress: "Em uma tigela grande, bata {o oil} com [{o acid+creamy+accent}, mais ]{salt+pepper}."
+  dress: "Em uma tigela grande, bata {o oil} com {o acid+creamy+accent+salt+pepper}."
   top: "[Distribua por cima {o protein+boiled+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
   cook: "Cozinhe {o simmered} em bastante água com sal por cerca de {time}, até ficar al dente. Passe por água fria e deixe escorrer por {time2}."
   steep: "Cubra {o steeped} com o mesmo volume de água fervente com sal, tampe e espere {time}. Solte com um garfo e deixe esfriar por {time2}."
@@ -129,7 +129,7 @@ fr:
   title: "Salade {de grain} [{au protein+veg}{!cheese}//{au protein+cheese}{?protein}//{au veg+cheese}]"
   blanch: "Faites cuire {le blanched} {time} à l'eau bouillante salée. Rafraîchissez à l'eau froide et égouttez bien."
   sear: "Faites dorer {le seared} {time} à feu assez vif avec un peu {de oil}, en remuant, jusqu'à cuisson à cœur. Laissez tiédir."
-  dress: "Dans un saladier, fouettez {le oil} avec [{le acid+creamy+accent}, ainsi que ]{du salt+pepper}."
+  dress: "Dans un saladier, fouettez {le oil} avec {le acid+creamy+accent+salt+pepper}."
   top: "[Répartissez {le protein+boiled+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
   cook: "Faites cuire {le simmered} environ {time} dans beaucoup d'eau bouillante salée. Rincez à l'eau froide et laissez égoutter {time2}."
   steep: "Arrosez {le steeped} du même volume d'eau bouillante salée, couvrez et laissez gonfler {time}. Égrainez à la fourchette et laissez refroidir {time2}."
@@ -140,7 +140,7 @@ de:
   title: "{grain~salat} mit [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
   blanch: "{Den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
   sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel {den oil} mit [{dem acid+creamy+accent} sowie ]{salt+pepper} verquirlen."
+  dress: "In einer großen Schüssel {den oil} mit {dem acid+creamy+accent+salt+pepper} verquirlen."
   top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
   cook: "{Den simmered} in reichlich Salzwasser etwa {time} bissfest kochen, kalt abspülen und {time2} abtropfen lassen."
   steep: "{Den steeped} mit der gleichen Menge kochendem Salzwasser übergießen und zugedeckt {time} quellen lassen. Auflockern und {time2} abkühlen lassen."
@@ -151,7 +151,7 @@ it:
   title: "Insalata di {grain} con [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
   blanch: "Lessate {il blanched} per {time} in acqua bollente salata, passate sotto l'acqua fredda e scolate bene."
   sear: "Rosolate {il seared} con un filo di {oil} per {time} a fuoco vivace, girando, fino a cottura completa. Lasciate intiepidire."
-  dress: "In un'insalatiera sbattete {il oil} con [{il acid+creamy+accent}, più ]{salt+pepper}."
+  dress: "In un'insalatiera sbattete {il oil} con {il acid+creamy+accent+salt+pepper}."
   top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Assaggiate, regolate di sale e servite."
   cook: "Lessate {il simmered} al dente in abbondante acqua salata per circa {time}. Passate sotto l'acqua fredda e lasciate scolare per {time2}."
   steep: "Coprite {il steeped} con pari volume di acqua bollente salata e lasciate gonfiare per {time} con il coperchio. Sgranate e fate raffreddare per {time2}."

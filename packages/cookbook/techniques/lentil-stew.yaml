@@ -7,7 +7,7 @@ apart:
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil 2 tbsp, minor
-  base: onion or shallot 1, optional, chopped
+  base: onion or shallot 1, minor, chopped
   salt: to-taste
   pepper: to-taste
 slots:
@@ -75,7 +75,7 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
   brown: 5, if protein
-  soften: 5, if base
+  soften: 5
   start: pulse
   simmer: 18
   greens: green, if green
@@ -86,7 +86,7 @@ en:
   title: "{pulse.sg} stew[ with {protein+veg}]"
   brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then."
   soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "[{!protein+base}Heat {the oil} in a large, heavy pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the pulse} and {the liquid}. Bring to the boil[{?dry}, boil hard for a few minutes] and simmer for {time}."
+  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the pulse} and {the liquid}. Bring to the boil[{?dry}, boil hard for a few minutes] and simmer for {time}."
   simmer: "[Add {the firm+tomatoes}. ]Simmer half covered for {time} more, until everything is tender and the stew has thickened. Add hot water if it gets dry."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
@@ -98,7 +98,7 @@ es:
   title: "Guiso de {pulse}[ con {protein+veg}]"
   brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
   soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "[{!protein+base}Calienta {el oil} en una cazuela. ][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse} y {el liquid}. Lleva a ebullición[{?dry}, deja hervir con fuerza unos minutos] y cuece {time} a fuego suave."
+  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse} y {el liquid}. Lleva a ebullición[{?dry}, deja hervir con fuerza unos minutos] y cuece {time} a fuego suave."
   simmer: "[Incorpora {el firm+tomatoes}. ]Cuece {time} más a medio tapar, hasta que todo esté tierno y el guiso haya espesado. Añade agua caliente si se seca."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
@@ -110,7 +110,7 @@ pt:
   title: "{pulse} {pulse=ensopado}[ com {protein+veg.sg}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo."
   soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "[{!protein+base}Aqueça {o oil} em uma panela grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse} e {o liquid}. Deixe ferver[{?dry} bem por alguns minutos] e cozinhe por {time} em fogo baixo."
+  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o pulse} e {o liquid}. Deixe ferver[{?dry} bem por alguns minutos] e cozinhe por {time} em fogo baixo."
   simmer: "[Junte {o firm+tomatoes}. ]Cozinhe por mais {time} com a panela semitampada, até tudo ficar macio e encorpado. Junte água quente se secar."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
@@ -122,7 +122,7 @@ fr:
   title: "Mijoté {de pulse}[ {au protein+veg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant."
   soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "[{!protein+base}Faites chauffer {le oil} dans une cocotte. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse} et {le liquid}. Portez à franche ébullition, puis laissez frémir {time}."
+  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le pulse} et {le liquid}. Portez à franche ébullition, puis laissez frémir {time}."
   simmer: "[Ajoutez {le firm+tomatoes}. ]Poursuivez la cuisson {time} à demi couvert, jusqu'à ce que tout soit tendre et bien lié. Ajoutez de l'eau chaude si nécessaire."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
@@ -134,7 +134,7 @@ de:
   title: "{pulse~eintopf}[ mit {protein+veg}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "[{!protein+base}{Den oil} in einem großen Topf erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse} und {den liquid} zugeben, sprudelnd aufkochen und {time} köcheln lassen."
+  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse} und {den liquid} zugeben, sprudelnd aufkochen und {time} köcheln lassen."
   simmer: "[{Den firm+tomatoes} zugeben. ]Halb zugedeckt {time} weiterköcheln lassen, bis alles weich und sämig ist. Bei Bedarf heißes Wasser nachgießen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
@@ -146,7 +146,7 @@ it:
   title: "{pulse} in umido[ con {protein+veg}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
   soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[{!protein+base}Scaldate {il oil} in una casseruola. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse} e {il liquid}. Portate a pieno bollore e fate sobbollire per {time}."
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse} e {il liquid}. Portate a pieno bollore e fate sobbollire per {time}."
   simmer: "[Unite {il firm+tomatoes}. ]Cuocete ancora per {time} con il coperchio socchiuso, finché tutto è tenero e ben legato. Aggiungete acqua calda se si asciuga."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."

@@ -13,6 +13,7 @@ slots:
     from:
       ground-almond: 200 g, as almonds
       desiccated-coconut: 160 g
+      coconut: 180 g, grated-fine
       ground-hazelnut: 200 g, as hazelnuts
       almond: 200 g, ground, as almonds
       hazelnut: 200 g, ground, as hazelnuts

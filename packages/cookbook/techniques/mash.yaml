@@ -29,7 +29,7 @@ slots:
       broccoli: 750 g, florets, 9 min, as quick
       pea: or broad-bean 600 g, 6 min, as quick
       white-bean: 720 g, drained-rinsed, 4 min, as quick
-  dairy: { pick: 0-1, usually: 1, role: minor, from: { milk: 120 ml, cream: or cooking-cream 100 ml, sour-cream: 100 g, cream-cheese: or requeijao 80 g, coconut-milk: 100 ml } }
+  dairy: { pick: 0-1, usually: 1, role: minor, from: { milk: 120 ml, cream: or cooking-cream 100 ml, sour-cream: or quark 100 g, cream-cheese: or requeijao 80 g, coconut-milk: 100 ml } }
   cheese: { pick: 0-1, from: { parmesan: "40 g, grated", cheese: "80 g, grated" } }
   crisp: { pick: 0-2, role: minor, from: { bacon: "120 g, diced, 6 min", onion: "2, sliced-thin, 12 min" } }
   spice: { pick: 0-1, seasoning: true, from: { nutmeg: 1 pinch, mustard: 2 tsp, garlic-powder: 0.5 tsp, garlic: "1 clove, grated-fine", paprika: 0.5 tsp, cumin: 0.5 tsp } }
@@ -40,7 +40,7 @@ en:
   boil: "Cover {the firm} with cold salted water, bring to the boil and simmer for {time}, until completely tender."
   add: "[{?firm}Add {the quick} to the same pan and cook//Cook {the quick} in boiling salted water] for {time}, until soft."
   fry: "Meanwhile, fry {the crisp} in a little of {the fat} for {time}, until golden and crisp at the edges."
-  mash: "Drain, saving a cup of the water, and leave to steam dry for a minute. Mash with {the fat}[, then beat in {the dairy+cheese} over a low heat]. Loosen with the saved water as needed."
+  mash: "Drain {the veg}, saving a cup of the water, and leave to steam dry for a minute. Mash with {the fat}[, then beat in {the dairy+cheese} over a low heat]. Loosen with the saved water as needed."
   finish: "Season with {salt+pepper+spice}.[ Top with {the crisp+herb}.]"
   tips: "Mash while everything is hot. Use a masher rather than a blender, which makes starchy vegetables gluey."
   serve: "Beside a roast, a stew or anything with a sauce."
@@ -49,7 +49,7 @@ es:
   boil: "Cubre {el firm} con agua fría con sal, lleva a ebullición y cuece {time}, hasta que {firm=esté tierno}."
   add: "[{?firm}Añade {el quick} a la misma olla y cuece//Cuece {el quick} en agua hirviendo con sal] {time}."
   fry: "Mientras, fríe {el crisp} con un poco {del fat} {time}, hasta que {crisp=esté dorado}."
-  mash: "Escurre, reservando una taza del agua, y deja que suelte el vapor. Aplasta con {el fat}[ e incorpora {el dairy+cheese} a fuego suave]. Aligera con el agua reservada si hace falta."
+  mash: "Escurre {el veg}, reservando una taza del agua, y deja salir el vapor. Aplasta con {el fat}[ e incorpora {el dairy+cheese} a fuego suave]. Aligera con el agua reservada si hace falta."
   finish: "Sazona con {salt+pepper+spice}.[ Termina con {el crisp+herb}.]"
   tips: "Aplasta en caliente y a mano: con la batidora, las verduras harinosas quedan gomosas."
   serve: "Con un asado, un guiso o cualquier plato con salsa."
@@ -58,7 +58,7 @@ pt:
   boil: "Cubra {o firm} com água fria e sal, deixe ferver e cozinhe por {time}, até {firm=ficar macio}."
   add: "[{?firm}Junte {o quick} à mesma panela e cozinhe//Cozinhe {o quick} em água fervente com sal] por {time}."
   fry: "Enquanto isso, frite {o crisp} em um pouco {do fat} por {time}, até dourar."
-  mash: "Escorra, guardando uma xícara da água, e deixe sair o vapor. Amasse com {o fat}[ e misture {o dairy+cheese} em fogo baixo]. Ajuste o ponto com a água reservada."
+  mash: "Escorra {o veg}, guardando uma xícara da água, e deixe sair o vapor. Amasse com {o fat}[ e misture {o dairy+cheese} em fogo baixo]. Ajuste o ponto com a água reservada."
   finish: "Tempere com {salt+pepper+spice}.[ Finalize com {o crisp+herb}.]"
   tips: "Amasse ainda quente e à mão: no liquidificador, legumes ricos em amido viram cola."
   serve: "Com um assado, um ensopado ou qualquer prato com molho."
@@ -69,7 +69,7 @@ fr:
   boil: "Couvrez {le firm} d'eau froide salée, portez à ébullition et laissez cuire {time}, jusqu'à ce {firm=qu'il soit tendre}."
   add: "[{?firm}Ajoutez {le quick} dans la casserole et laissez cuire//Faites cuire {le quick} à l'eau bouillante salée] {time}."
   fry: "Pendant ce temps, faites dorer {le crisp} {time} avec un peu {de fat}."
-  mash: "Égouttez en gardant une tasse d'eau de cuisson et laissez la vapeur s'échapper. Écrasez avec {le fat}[, puis incorporez {le dairy+cheese} à feu doux]. Détendez avec l'eau réservée si besoin."
+  mash: "Égouttez {le veg} en gardant une tasse d'eau de cuisson et laissez la vapeur s'échapper. Écrasez avec {le fat}[, puis incorporez {le dairy+cheese} à feu doux]. Détendez avec l'eau réservée si besoin."
   finish: "Assaisonnez {de salt+pepper+spice}.[ Parsemez {de crisp+herb}.]"
   tips: "Écrasez à chaud et à la main : le mixeur rend les légumes farineux collants."
   serve: "Avec un plat mijoté ou tout ce qui a de la sauce."
@@ -78,7 +78,7 @@ de:
   boil: "{Den firm} mit kaltem Salzwasser bedecken, aufkochen und {time} ganz weich garen."
   add: "[{?firm}{Den quick} mit in den Topf geben und//{Den quick} in kochendem Salzwasser] {time} weich garen."
   fry: "Inzwischen {den crisp} in etwas {fat} {time} goldbraun braten."
-  mash: "Abgießen, dabei eine Tasse Kochwasser auffangen, und kurz ausdampfen lassen. Mit {dem fat} zerstampfen[ und bei kleiner Hitze {den dairy+cheese} unterrühren]. Nach Bedarf mit Kochwasser lockern."
+  mash: "{Den veg} abgießen, dabei eine Tasse Kochwasser auffangen, und kurz ausdampfen lassen. Mit {dem fat} zerstampfen[ und bei kleiner Hitze {den dairy+cheese} unterrühren]. Nach Bedarf mit Kochwasser lockern."
   finish: "Mit {salt+pepper+spice} abschmecken.[ {Den crisp+herb} darübergeben.]"
   tips: "Heiß und von Hand stampfen: Im Mixer wird stärkereiches Gemüse zu Kleister."
   serve: "Zu Geschmortem und allem, was Soße hat."
@@ -87,7 +87,7 @@ it:
   boil: "Coprite {il firm} di acqua fredda salata, portate a bollore e cuocete per {time}, finché {firm=è tenero}."
   add: "[{?firm}Unite {il quick} nella stessa pentola e cuocete//Lessate {il quick} in acqua bollente salata] per {time}."
   fry: "Intanto rosolate {il crisp} con un po' di {fat} per {time}."
-  mash: "Scolate tenendo una tazza di acqua di cottura e lasciate uscire il vapore. Schiacciate con {il fat}[, poi incorporate {il dairy+cheese} a fuoco basso]. Ammorbidite con l'acqua tenuta da parte, se serve."
-  finish: "Insaporite con {salt+pepper+spice}.[ Completate con {il crisp+herb}.]"
+  mash: "Scolate {il veg} tenendo una tazza di acqua di cottura e lasciate uscire il vapore. Schiacciate con {il fat}[, poi incorporate {il dairy+cheese} a fuoco basso]. Ammorbidite con l'acqua tenuta da parte, se serve."
+  finish: "Condite con {salt+pepper+spice}.[ Completate con {il crisp+herb}.]"
   tips: "Schiacciate a caldo e a mano: il frullatore rende collose le verdure ricche di amido."
   serve: "Con un arrosto, uno stufato o qualsiasi piatto con del sugo."

@@ -11,8 +11,8 @@ apart:
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: oil or olive-oil or butter 2 tbsp, minor
-  liquid: water or stock 500 ml, minor
-  base: onion or shallot 1, optional, chopped
+  liquid: water or stock 400 ml, minor
+  base: onion or shallot 1, minor, chopped
   salt: to-taste
   pepper: to-taste
 slots:
@@ -112,18 +112,18 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
   brown: 8
-  soften: 5, if base
+  soften: 5
   start: 4
   stew: protein
   simmer: firm, if firm
   greens: green, if green
   last: quick, if quick
-  finish: 4
+  finish: 8
 en:
   aka: ["stew", "casserole", "braised"]
   title: "{protein.sg} stew[ with {veg}]"
   brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then."
-  soften: "[{!protein}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  soften: "Add {the base} and soften for {time} over a medium heat."
   start: "[Stir in {the aromatic+spice+flour} and cook for a minute. ][Pour in {the wine} and let it bubble for two minutes. ]Add {the liquid+tomatoes}, scrape the base of the pan and bring to the boil. Season with {salt+pepper}."
   stew: "Cover and simmer over a low heat for {time}, topping up with water if it gets dry."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
@@ -136,7 +136,7 @@ es:
   aka: ["estofado", "guiso", "guisado"]
   title: "Guiso de {protein}[ con {veg}]"
   brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
-  soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  soften: "Añade {el base} y sofríe {time} a fuego medio."
   start: "[Añade {el aromatic+spice+flour} y remueve un minuto. ][Vierte {el wine} y deja hervir dos minutos. ]Agrega {el liquid+tomatoes}, raspa el fondo y lleva a ebullición. Sazona con {salt+pepper}."
   stew: "Tapa y cuece {time} a fuego suave; añade agua si se queda seco."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
@@ -149,7 +149,7 @@ pt:
   aka: ["ensopado", "de panela", "estufado"]
   title: "Ensopado de {protein.sg}[ com {veg.sg}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo."
-  soften: "[{!protein}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  soften: "Junte {o base} e refogue por {time} em fogo médio."
   start: "[Junte {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe evaporar por dois minutos. ]Acrescente {o liquid+tomatoes}, raspe o fundo da panela e deixe ferver. Tempere com {salt+pepper}."
   stew: "Tampe e cozinhe por {time} em fogo baixo, juntando água se secar."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
@@ -162,7 +162,7 @@ fr:
   aka: ["mijoté", "ragoût"]
   title: "Mijoté {de protein}[ {au veg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant."
-  soften: "[{!protein}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  soften: "Ajoutez {le base} et faites fondre {time} à feu moyen."
   start: "[Ajoutez {le aromatic+spice+flour} et remuez une minute. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid+tomatoes}, grattez le fond et portez à ébullition. Assaisonnez {de salt+pepper}."
   stew: "Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
@@ -175,7 +175,7 @@ de:
   aka: ["Schmortopf", "Gulasch", "geschmort"]
   title: "Schmortopf mit {protein+veg}"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
-  soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  soften: "{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{Den aromatic+spice+flour} eine Minute mitrösten. ][Mit {dem wine} ablöschen und zwei Minuten einkochen. ]{Den liquid+tomatoes} zugeben, den Bratensatz lösen und aufkochen. Mit {salt+pepper} würzen."
   stew: "Zugedeckt bei kleiner Hitze {time} schmoren, bei Bedarf Wasser nachgießen."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
@@ -188,7 +188,7 @@ it:
   aka: ["spezzatino", "in umido"]
   title: "{protein} in umido[ con {veg}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
-  soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  soften: "Unite {il base} e fate appassire per {time} a fuoco medio."
   start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} per due minuti. ]Aggiungete {il liquid+tomatoes}, raschiate il fondo e portate a bollore. Regolate di {salt+pepper}."
   stew: "Coprite e cuocete per {time} a fuoco basso, aggiungendo acqua se si asciuga."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."

@@ -44,7 +44,7 @@ steps:
     cool-in-tin: 5,
   }
 en:
-  title: "[{fruit+flavour.sg} muffins//{nut.sg} muffins//{spice} muffins//Plain muffins]"
+  title: "[{?chips}{!fruit}Chocolate chip muffins//{fruit+flavour.sg} muffins//{?almondy}{almond.sg} muffins//{?hazel}{hazelnut.sg} muffins//{nut.sg} muffins//{spice} muffins//Plain muffins]"
   beat: "Whisk {the egg} with {the sugar} for {time}, until pale and foamy."
   wet: "Whisk in {the fat+liquid+pulp+spice}[ and the zest of {the citrus}]."
   dry: "Mix {the flour+baking-powder+powder+salt} and stir in, just until no dry patches remain."
@@ -53,7 +53,7 @@ en:
   tips: "A few lumps do no harm: too much stirring makes muffins tough."
   serve: "Just warm, or frozen one by one for lunchboxes."
 es:
-  title: "Muffins [de {fruit+flavour.sg}//de {nut}//de {spice}//caseros]"
+  title: "Muffins [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {spice}//caseros]"
   beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
   wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
   dry: "Mezcla {el flour+baking-powder+powder+salt} e incorpora a lo anterior, solo hasta que no queden restos secos."
@@ -62,7 +62,7 @@ es:
   tips: "No importa que quede algún grumo: si bates de más, salen duros."
   serve: "Tibios, para el desayuno o la merienda."
 pt:
-  title: "Muffins [de {fruit+flavour.sg}//de {nut}//de {spice}//simples]"
+  title: "Muffins [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {spice}//simples]"
   beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."
   wet: "Junte {o fat+liquid+pulp+spice}[, mais as raspas {do citrus},] e misture bem."
   dry: "Misture {o flour+baking-powder+powder+salt} e incorpore à massa, só até não restarem partes secas."
@@ -71,7 +71,7 @@ pt:
   tips: "Alguns grumos não fazem mal: mexer demais deixa a massa pesada."
   serve: "Mornos, na hora do lanche."
 fr:
-  title: "Muffins [{au fruit+flavour}//{au nut}//{au spice}//nature]"
+  title: "Muffins [{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au spice}//nature]"
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
   dry: "Mélangez {le flour+baking-powder+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
@@ -80,7 +80,7 @@ fr:
   tips: "Quelques grumeaux ne gênent pas : une pâte trop travaillée donne des muffins compacts."
   serve: "Encore tièdes, au goûter."
 de:
-  title: "[{fruit+flavour~muffins}//{nut~muffins}//{spice~muffins}//Einfache Muffins]"
+  title: "[{?chips}{!fruit}Muffins mit Schokostückchen//{fruit+flavour~muffins}//{?almondy}{almond~muffins}//{?hazel}{hazelnut~muffins}//{nut~muffins}//{spice~muffins}//Einfache Muffins]"
   beat: "{Den egg} mit {dem sugar} {time} hell und schaumig schlagen."
   wet: "{Den fat+liquid+pulp+spice}[ sowie die abgeriebene Schale {vom citrus}] unterrühren."
   dry: "{Den flour+baking-powder+powder+salt} mischen und nur kurz unterrühren, bis nichts Trockenes mehr zu sehen ist."
@@ -89,7 +89,7 @@ de:
   tips: "Ein paar Klümpchen schaden nicht: Zu langes Rühren macht Muffins zäh."
   serve: "Lauwarm oder einzeln eingefroren für die Pause."
 it:
-  title: "Muffin [{al fruit+flavour}//{al nut}//{al spice}//semplici]"
+  title: "Muffin [{?chips}{!fruit}con gocce di cioccolato//{al fruit+flavour}//{?almondy}{al almond}//{?hazel}{al hazelnut}//{al nut}//{al spice}//semplici]"
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
   dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."

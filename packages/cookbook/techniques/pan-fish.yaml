@@ -166,7 +166,7 @@ it:
   title: "{protein} in padella[ con {veg}//{?rich} con salsa cremosa// con {aromatic}]"
   side: "Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve. Regolate di sale e tenete in caldo."
   onions: "[{!veg}Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve. Regolate di sale e tenete in caldo.]"
-  season: "Tamponate {il protein} e insaporite con {salt+pepper+spice}.[ Passate {nel flour} e scuotete l'eccesso.]"
+  season: "Tamponate {il protein} e condite con {salt+pepper+spice}.[ Passate {nel flour} e scuotete l'eccesso.]"
   fry: "[{!veg+base}Scaldate {il oil} in una padella ampia. //Rimettete la padella sul fuoco, ungendola ancora se è asciutta. ]Cuocete {il protein} a fuoco vivace per circa {time} per lato, finché {protein=è dorato} e [{?shell}appena {protein=cotto}//la polpa si sfalda facilmente]. Trasferite su un piatto caldo."
   sauce: "[{?wine+rich+tang}[Unite {il aromatic} e mescolate per un minuto. ]Sfumate il fondo con [{il wine}//poca acqua] e fate ridurre per {time}.[ Abbassate la fiamma e incorporate {il rich+tang}.]//Fate insaporire {il aromatic} un minuto nel fondo di cottura, a fuoco dolce, e allungate con un goccio d'acqua.]"
   plate: "Irrorate {il protein} con [{?rich}la salsa//il fondo di cottura][ e completate con {il acid+herb}].[ Servite con {il veg+base}.]"

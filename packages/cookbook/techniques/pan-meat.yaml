@@ -175,7 +175,7 @@ de:
 it:
   aka: ["in padella", "alla piastra", "scaloppina", "bistecca"]
   title: "{protein} in padella[ con {veg}//{?rich} con salsa cremosa// con {base.pl}// con {aromatic}]"
-  season: "[{!links}Tamponate {il protein} e insaporite con {salt+pepper+spice}.//Tamponate {il protein} e insaporite leggermente con {pepper+spice}.]"
+  season: "[{!links}Tamponate {il protein} e condite con {salt+pepper+spice}.//Tamponate {il protein} e insaporite leggermente con {pepper+spice}.]"
   side: "Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve. Regolate di sale e tenete in caldo."
   onions: "[{!veg}Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve. Regolate di sale e tenete in caldo.]"
   fry: "[{!veg+base}Scaldate {il oil} in una padella ampia. //Rimettete la padella sul fuoco, ungendola ancora se è asciutta. ]Cuocete {il protein} a fuoco [{?links}medio//vivace] per circa {time} per lato, finché {protein=è dorato} [{?pink}fuori e ancora {protein=rosato} dentro, o di più se preferite//e ben {protein=cotto} all'interno]."

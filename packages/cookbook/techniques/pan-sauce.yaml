@@ -37,58 +37,67 @@ slots:
   base: { pick: 0-1, role: minor, use: [simmer-base] }
   aromatic: { pick: 0-2, usually: 1, seasoning: true, from: { garlic: "2 clove, chopped-fine", thyme: "1 tsp, leaves", rosemary: "1 tsp, chopped-fine", oregano: "1 tsp, dried" } }
   herb: { pick: 0-1, usually: 1, seasoning: true, from: { parsley: "2 tbsp, chopped", basil: "1 handful, torn", chives: "2 tbsp, chopped-fine" } }
-steps: { season: 2, brown: protein + protein, soften: "5, if base", sauce: accent, finish: 4 }
+  grain: { pick: 0-1, role: minor, from: { rice: 280 g } }
+steps:
+  cook-rice: 12 + 5, of rice, if grain
+  season: 2, during
+  brown: protein + protein, during
+  soften: 5, if base, during
+  sauce: accent, during
+  finish: 4, during
 en:
   title: "[{citrus.sg} {protein}//{protein} in {stirred} sauce//{protein} in tomato sauce{?accent}]"
+  aka: [lemon chicken]
   season: "Pat {the protein} dry and season with {salt+pepper}.[ Dust with {the flour} and shake off the excess.]"
   brown: "Heat {the oil} in a large frying pan. Brown {the protein} over a medium-high heat for {time} on each side, then transfer to a plate."
   soften: "Soften {the base} in the same pan for {time} over a medium heat."
   sauce: "[Add {the aromatic} and stir for a minute. ]Pour in {the liquid}, scraping the base of the pan, and add [the zest and juice of {the citrus}//{the red+stirred}]. Simmer for {time}, until slightly thickened."
-  finish: "[Stir in {the rich+extra}. ]Return {the protein} to the pan and simmer gently for {time}, spooning the sauce over, until cooked through. Taste for seasoning.[ Scatter with {the herb}.]"
+  finish: "[Stir in {the rich+extra}. ]Return {the protein} to the pan and simmer gently for {time}, spooning the sauce over, until cooked through. Taste for seasoning.[ Scatter with {the herb}.][ Serve with {the grain}.]"
   tips: "Keep the sauce at a bare simmer at the end, so that nothing dries out."
-  serve: "With rice or {bread} to mop up the sauce."
+  serve: "{!grain}With rice or {bread} to mop up the sauce."
 es:
   title: "{protein} [{al citrus+stirred.sg}//en salsa de {tomato.sg}{?accent}]"
   season: "Seca {el protein} con papel de cocina y sazona con {salt+pepper}.[ Pasa por {el flour} y sacude el exceso.]"
   brown: "Calienta {el oil} en una sartén grande. Dora {el protein} a fuego medio-alto, {time} por cada lado, y reserva en un plato."
   soften: "Sofríe {el base} {time} a fuego medio en la misma sartén."
   sauce: "[Añade {el aromatic} y remueve un minuto. ]Vierte {el liquid}, raspa el fondo y agrega [la ralladura y el zumo {del citrus}//{el red+stirred}]. Deja reducir {time}."
-  finish: "[Incorpora {el rich+extra}. ]Devuelve {el protein} a la sartén y cocina {time} a fuego suave, bañando con la salsa, hasta que {protein=esté} bien {protein=hecho}. Rectifica la sazón.[ Termina con {el herb}.]"
+  finish: "[Incorpora {el rich+extra}. ]Devuelve {el protein} a la sartén y cocina {time} a fuego suave, bañando con la salsa, hasta que {protein=esté} bien {protein=hecho}. Rectifica la sazón.[ Termina con {el herb}.][ Sirve con {el grain}.]"
   tips: "Al final la salsa apenas debe hervir, para que nada se reseque."
-  serve: "Con arroz, o con {bread} para mojar."
+  serve: "{!grain}Con arroz, o con {bread} para mojar."
 pt:
   title: "{protein} com molho de [{citrus+stirred.sg}//tomate{?accent}]"
   season: "Seque {o protein} com papel-toalha e tempere com {salt+pepper}.[ Passe {no flour} e retire o excesso.]"
   brown: "Aqueça {o oil} em uma frigideira grande. Doure {o protein} em fogo médio-alto por {time} de cada lado e reserve em um prato."
   soften: "Refogue {o base} na mesma frigideira por {time} em fogo médio."
   sauce: "[Junte {o aromatic} e mexa por um minuto. ]Regue com {o liquid}, raspe o fundo e acrescente [as raspas e o suco {do citrus}//{o red+stirred}]. Deixe apurar por {time}."
-  finish: "[Misture {o rich+extra}. ]Devolva {o protein} à frigideira e cozinhe por {time} em fogo baixo, regando com o molho, até cozinhar por dentro. Acerte o tempero.[ Finalize com {o herb}.]"
+  finish: "[Misture {o rich+extra}. ]Devolva {o protein} à frigideira e cozinhe por {time} em fogo baixo, regando com o molho, até cozinhar por dentro. Acerte o tempero.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
   tips: "No fim, o molho mal deve ferver, para nada ficar seco."
-  serve: "Com arroz, ou com {bread} para aproveitar o molho."
+  serve: "{!grain}Com arroz, ou com {bread} para aproveitar o molho."
 fr:
   title: "{protein} [{au citrus+stirred.sg}//à la tomate{?accent}]"
   season: "Épongez {le protein} et assaisonnez {de salt+pepper}.[ Passez dans {le flour} et tapotez pour ôter l'excédent.]"
   brown: "Faites chauffer {le oil} dans une grande poêle. Faites-y dorer {le protein} à feu assez vif, {time} par face, puis réservez sur une assiette."
   soften: "Faites fondre {le base} {time} à feu moyen dans la même poêle."
   sauce: "[Faites revenir {le aromatic} une minute. ]Déglacez avec {le liquid} et ajoutez [le zeste et le jus {du citrus}//{le red+stirred}]. Laissez réduire {time}."
-  finish: "[Incorporez {le rich+extra}. ]Remettez {le protein} dans la poêle et laissez frémir {time} en arrosant de sauce, jusqu'à cuisson à cœur. Rectifiez l'assaisonnement.[ Parsemez {de herb}.]"
+  finish: "[Incorporez {le rich+extra}. ]Remettez {le protein} dans la poêle et laissez frémir {time} en arrosant de sauce, jusqu'à cuisson à cœur. Rectifiez l'assaisonnement.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
   tips: "En fin de cuisson, la sauce doit à peine frémir pour que rien ne se dessèche."
-  serve: "Avec du riz, ou {du bread} pour saucer."
+  serve: "{!grain}Avec du riz, ou {du bread} pour saucer."
 de:
   title: "{protein} in [{citrus+stirred~soße}//Tomatensoße{?accent}]"
+  aka: [Zitronenhähnchen, Zitronenhuhn]
   season: "{Den protein} trocken tupfen und mit {salt+pepper} würzen.[ In {dem flour} wenden und leicht abklopfen.]"
   brown: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze pro Seite {time} anbraten und herausnehmen."
   soften: "{Den base} im Bratfett bei mittlerer Hitze {time} dünsten."
   sauce: "[{Den aromatic} eine Minute anschwitzen. ]Mit {dem liquid} ablöschen und [abgeriebene Schale und Saft {vom citrus}//{den red+stirred}] zugeben. {time} einkochen lassen."
-  finish: "[{Den rich+extra} einrühren. ]{Den protein} in die Soße legen und bei kleiner Hitze in {time} ganz durchgaren. Abschmecken.[ Mit {herb} bestreuen.]"
+  finish: "[{Den rich+extra} einrühren. ]{Den protein} in die Soße legen und bei kleiner Hitze in {time} ganz durchgaren. Abschmecken.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"
   tips: "Zum Schluss darf die Soße nur noch leise köcheln, dann bleibt alles saftig."
-  serve: "Mit Reis oder mit {bread} zum Auftunken."
+  serve: "{!grain}Mit Reis oder mit {bread} zum Auftunken."
 it:
   title: "{protein} [{al citrus+stirred.sg}//al pomodoro{?accent}]"
   season: "Tamponate {il protein} e condite con {salt+pepper}.[ Passate {nel flour} e scuotete l'eccesso.]"
   brown: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} a fuoco vivace per {time} per lato, poi tenete da parte in un piatto."
   soften: "Nella stessa padella fate appassire {il base} per {time} a fuoco medio."
   sauce: "[Unite {il aromatic} e fate insaporire per un minuto. ]Bagnate con {il liquid}, staccando il fondo, e aggiungete [la scorza e il succo {del citrus}//{il red+stirred}]. Fate restringere per {time}."
-  finish: "[Incorporate {il rich+extra}. ]Rimettete {il protein} in padella e portate a cottura completa per {time} a fuoco dolce, irrorando con il sugo. Assaggiate e regolate di sale.[ Completate con {il herb}.]"
+  finish: "[Incorporate {il rich+extra}. ]Rimettete {il protein} in padella e portate a cottura completa per {time} a fuoco dolce, irrorando con il sugo. Assaggiate e regolate di sale.[ Completate con {il herb}.][ Servite con {il grain}.]"
   tips: "Alla fine il sugo deve sobbollire appena, così nulla si asciuga."
-  serve: "Con riso, o con {bread} per fare la scarpetta."
+  serve: "{!grain}Con riso, o con {bread} per fare la scarpetta."

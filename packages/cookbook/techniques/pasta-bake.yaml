@@ -19,6 +19,7 @@ slots:
       short-pasta: 350 g, as plain
       tortellini: 500 g
       gnocchi: 700 g
+      spaetzle: 600 g
   sauce:
     pick: 1-2
     from:

@@ -17,7 +17,7 @@ slots:
     role: core
     from:
       leek: 500 g, sliced-thin, 10 min, as cooked
-      spinach: or chard 400 g, washed, 4 min, as cooked
+      spinach: or chard 400 g, washed, chopped-rough, 4 min, as cooked
       mushroom: 400 g, sliced, 9 min, as cooked
       zucchini: 450 g, half-moons, 8 min, as cooked
       broccoli: or cauliflower 350 g, chopped-rough, 8 min, as cooked
@@ -101,7 +101,7 @@ it:
   blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con {il pastry} e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi altri {time2} senza."
   crisp: "Intanto rosolate {il fried} per {time} in una padella senza grassi. Tenete da parte."
   soften: "Cuocete {il cooked} con il resto {del oil} per {time} a fuoco medio, finché tutta l'acqua è evaporata."
-  fill: "Sbattete {il egg} con {il dairy} e insaporite con {salt+pepper+spice}. Distribuite {il veg+meat+cheese} sul fondo e versate sopra il composto."
+  fill: "Sbattete {il egg} con {il dairy} e condite con {salt+pepper+spice}. Distribuite {il veg+meat+cheese} sul fondo e versate sopra il composto."
   bake: "Cuocete per {time}, finché è dorata e rappresa al centro. Lasciate riposare per {time2} prima di affettare."
   tips: "Un ripieno umido bagna il fondo: scolatelo bene."
   serve: "Tiepida o fredda, con un'insalata verde."

@@ -54,7 +54,7 @@ steps:
     cool-in-tin: 10,
   }
 en:
-  title: "[{fruit+flavour.sg} cake//{nut.sg} cake//{cultured} cake//{spice} cake//Plain cake]"
+  title: "[{?chips}{!fruit}Chocolate chip cake//{fruit+flavour.sg} cake//{?almondy}{almond.sg} cake//{?hazel}{hazelnut.sg} cake//{nut.sg} cake//{cultured} cake//{spice} cake//Plain cake]"
   aka: [cake]
   beat: "Whisk {the egg} with {the sugar} for {time}, until pale and foamy."
   wet: "Whisk in {the fat+liquid+pulp+spice}[ and the zest of {the citrus}]."
@@ -64,7 +64,7 @@ en:
   tips: "Keep the oven door shut for the first half hour. If the top browns too fast, cover it loosely with foil."
   serve: "Dusted with {icing-sugar}, with {coffee}."
 es:
-  title: "Bizcocho [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//casero]"
+  title: "Bizcocho [{?chips}{!fruit}con trocitos de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spice}//casero]"
   aka: [bizcocho, torta, pastel, queque]
   beat: "Bate {el egg} con {el sugar} {time}, hasta que la mezcla esté pálida y espumosa."
   wet: "Añade {el fat+liquid+pulp+spice}[, además de la ralladura {del citrus},] y mezcla bien."
@@ -74,11 +74,11 @@ es:
   tips: "No abras el horno durante la primera media hora. Si se dora demasiado rápido, cúbrelo con papel de aluminio."
   serve: "Con un poco de {icing-sugar} por encima y una taza de {coffee}."
 es-MX:
-  title: "Panqué [de {fruit+flavour.sg}//de {nut.sg}//de {cultured}//de {spice}//casero]"
+  title: "Panqué [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond.sg}//{?hazel}de {hazelnut.sg}//de {nut.sg}//de {cultured}//de {spice}//casero]"
 es-AR:
-  title: "Torta [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//casera]"
+  title: "Torta [{?chips}{!fruit}con chispas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spice}//casera]"
 pt:
-  title: "Bolo [de {fruit+flavour.sg}//de {nut}//de {cultured}//de {spice}//simples]"
+  title: "Bolo [{?chips}{!fruit}com gotas de chocolate//de {fruit+flavour.sg}//{?almondy}de {almond}//{?hazel}de {hazelnut}//de {nut}//de {cultured}//de {spice}//simples]"
   aka: [bolo]
   beat: "Bata {o egg} com {o sugar} por {time}, até a mistura ficar clara e fofa."
   wet: "Junte {o fat+liquid+pulp+spice}[, mais as raspas {do citrus},] e misture bem."
@@ -88,7 +88,7 @@ pt:
   tips: "Não abra o forno na primeira meia hora. Se dourar rápido demais, cubra com papel-alumínio."
   serve: "Polvilhado com {icing-sugar}, na hora do {coffee}."
 fr:
-  title: "Gâteau [{au fruit+flavour}//{au nut}//{au cultured}//{au spice}//nature]"
+  title: "Gâteau [{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au cultured}//{au spice}//nature]"
   aka: [gâteau]
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
@@ -98,7 +98,7 @@ fr:
   tips: "N'ouvrez pas le four pendant la première demi-heure. Si le dessus dore trop vite, couvrez-le de papier d'aluminium."
   serve: "Saupoudré {de icing-sugar}, au goûter."
 de:
-  title: "[{fruit+flavour~kuchen}//{nut~kuchen}//{cultured~kuchen}//{spice~kuchen}//Einfacher Rührkuchen]"
+  title: "[{?chips}{!fruit}Rührkuchen mit Schokostückchen//{fruit+flavour~kuchen}//{?almondy}{almond~kuchen}//{?hazel}{hazelnut~kuchen}//{nut~kuchen}//{cultured~kuchen}//{spice~kuchen}//Einfacher Rührkuchen]"
   aka: [Kuchen, Rührkuchen]
   beat: "{Den egg} mit {dem sugar} {time} hell und schaumig schlagen."
   wet: "{Den fat+liquid+pulp+spice}[ sowie die abgeriebene Schale {vom citrus}] unterrühren."
@@ -108,7 +108,7 @@ de:
   tips: "Die Ofentür in der ersten halben Stunde geschlossen lassen. Bräunt der Kuchen zu schnell, locker mit Alufolie abdecken."
   serve: "Mit {icing-sugar} bestäubt zum {coffee}."
 it:
-  title: "Torta soffice[ {al fruit+flavour}// {al nut}// {al cultured}// {al spice}]"
+  title: "Torta soffice[{?chips}{!fruit} con gocce di cioccolato// {al fruit+flavour}//{?almondy} {al almond}//{?hazel} {al hazelnut}// {al nut}// {al cultured}// {al spice}]"
   aka: [torta]
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."

@@ -79,9 +79,8 @@ slots:
       palm-heart: 200 g, sliced, as quick
       sun-dried-tomato: 80 g, strips, as quick
   base:
-    pick: 0-1
+    pick: 1
     role: minor
-    usually: 1
     from:
       onion: 1, chopped-fine, 5 min, as firm
       shallot: 2, chopped-fine, 4 min, as firm
@@ -136,53 +135,53 @@ en:
   title: "[{?chewy}{grain} risotto[ with {protein+veg}]//{protein+veg.sg} risotto//{topping} risotto//Simple risotto]"
   sear: "Heat {the oil} in a large, heavy pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a large, heavy pan. ]Soften {the firm} over a medium heat for {time}."
-  toast: "[{!raw+seared+sea+firm}Heat {the oil} in a large, heavy pan. ]Add {the grain+aromatic+spice} and stir for two minutes.[ Pour in {the wine} and let it evaporate.]"
+  toast: "Add {the grain+aromatic+spice} and stir for two minutes.[ Pour in {the wine} and let it evaporate.]"
   ladle: "Add {the liquid} a ladle at a time, stirring often, for about {time}, until the grains are tender with a little bite.[ Stir in {the quick} for the last six minutes.]"
-  finish: "[Add {the protein} and heat through. ][Off the heat, beat in {the butter+topping}. ]Season with {salt+pepper}. Cover and rest for {time}.[ Scatter with {the herb}.]"
+  finish: "[Add {the protein} and heat through. ][Off the heat, beat in {the butter+topping}. //Off the heat, beat in a little more {oil}. ]Season with {salt+pepper}. Cover and rest for {time}.[ Scatter with {the herb}.]"
   tips: "It should flow slowly on the plate. If it stands up, loosen it with a little hot water."
   serve: "Straight away, in warm bowls."
 es:
   title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {protein+veg}// de {topping}// blanco]"
   sear: "Calienta {el oil} en una cazuela. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela. ]Sofríe {el firm} {time} a fuego medio."
-  toast: "[{!raw+seared+sea+firm}Calienta {el oil} en una cazuela. ]Añade {el grain+aromatic+spice} y remueve dos minutos.[ Vierte {el wine} y deja que se evapore.]"
+  toast: "Añade {el grain+aromatic+spice} y remueve dos minutos.[ Vierte {el wine} y deja que se evapore.]"
   ladle: "Ve añadiendo {el liquid} cucharón a cucharón, removiendo a menudo, durante unos {time}, hasta que el grano esté al dente.[ Incorpora {el quick} seis minutos antes del final.]"
-  finish: "[Agrega {el protein} y calienta bien. ][Fuera del fuego, incorpora {el butter+topping} removiendo con energía. ]Sazona con {salt+pepper}. Tapa y deja reposar {time}.[ Termina con {el herb}.]"
+  finish: "[Agrega {el protein} y calienta bien. ][Fuera del fuego, incorpora {el butter+topping} removiendo con energía. //Fuera del fuego, liga con un hilo de {oil}. ]Sazona con {salt+pepper}. Tapa y deja reposar {time}.[ Termina con {el herb}.]"
   tips: "Debe extenderse despacio en el plato. Si queda compacto, aligéralo con un poco de agua caliente."
   serve: "Al momento, en platos calientes."
 pt:
   title: "Risoto[{?chewy} de {grain.sg}[ com {protein+veg.sg}]// de {protein+veg.sg}// de {topping.sg}// simples]"
   sear: "Aqueça {o oil} em uma panela grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça {o oil} em uma panela grande. ]Refogue {o firm} por {time} em fogo médio."
-  toast: "[{!raw+seared+sea+firm}Aqueça {o oil} em uma panela grande. ]Junte {o grain+aromatic+spice} e mexa por dois minutos.[ Regue com {o wine} e deixe evaporar.]"
+  toast: "Junte {o grain+aromatic+spice} e mexa por dois minutos.[ Regue com {o wine} e deixe evaporar.]"
   ladle: "Vá juntando {o liquid}, uma concha de cada vez, mexendo sempre, por cerca de {time}, até o grão ficar al dente.[ Acrescente {o quick} seis minutos antes do fim.]"
-  finish: "[Junte {o protein} e deixe aquecer bem. ][Fora do fogo, misture vigorosamente {o butter+topping}. ]Tempere com {salt+pepper}. Tampe e deixe descansar por {time}.[ Finalize com {o herb}.]"
+  finish: "[Junte {o protein} e deixe aquecer bem. ][Fora do fogo, misture vigorosamente {o butter+topping}. //Fora do fogo, misture um fio de {oil}. ]Tempere com {salt+pepper}. Tampe e deixe descansar por {time}.[ Finalize com {o herb}.]"
   tips: "Ele deve se espalhar devagar no prato. Se ficar firme, solte com um pouco de água quente."
   serve: "Na hora, em pratos aquecidos."
 fr:
   title: "Risotto[{?chewy} {de grain}[ {au protein+veg}]// {au protein+veg}// {au topping}// nature]"
   sear: "Faites chauffer {le oil} dans une cocotte. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le firm} {time} à feu moyen."
-  toast: "[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le grain+aromatic+spice} et remuez deux minutes.[ Versez {le wine} et laissez évaporer.]"
+  toast: "Ajoutez {le grain+aromatic+spice} et remuez deux minutes.[ Versez {le wine} et laissez évaporer.]"
   ladle: "Versez {le liquid} louche par louche, en remuant souvent, pendant environ {time}, jusqu'à ce que les grains soient al dente.[ Ajoutez {le quick} six minutes avant la fin.]"
-  finish: "[Incorporez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le butter+topping}. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
+  finish: "[Incorporez {le protein} et réchauffez bien. ][Hors du feu, incorporez vivement {le butter+topping}. //Hors du feu, liez avec un filet {de oil}. ]Assaisonnez {de salt+pepper}. Couvrez et laissez reposer {time}.[ Parsemez {de herb}.]"
   tips: "Il doit s'étaler doucement dans l'assiette. S'il est compact, détendez-le avec un peu d'eau chaude."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   title: "[{?chewy}{grain~risotto}[ mit {protein+veg}]//{!protein}{veg~risotto}//Risotto mit {protein+veg}//Risotto mit {topping}//Einfaches Risotto]"
   sear: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} in einem großen Topf erhitzen. ]{Den firm} bei mittlerer Hitze {time} andünsten."
-  toast: "[{!raw+seared+sea+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} zugeben und zwei Minuten anschwitzen.[ Mit {dem wine} ablöschen und einkochen lassen.]"
+  toast: "{Den grain+aromatic+spice} zugeben und zwei Minuten anschwitzen.[ Mit {dem wine} ablöschen und einkochen lassen.]"
   ladle: "{Den liquid} kellenweise zugeben und unter häufigem Rühren etwa {time} garen, bis die Körner nur noch leichten Biss haben.[ Sechs Minuten vor Schluss {den quick} unterrühren.]"
-  finish: "[{Den protein} zugeben und heiß werden lassen. ][Vom Herd nehmen und {den butter+topping} kräftig unterrühren. ]Mit {salt+pepper} würzen. Zugedeckt {time} ruhen lassen.[ Mit {herb} bestreuen.]"
+  finish: "[{Den protein} zugeben und heiß werden lassen. ][Vom Herd nehmen und {den butter+topping} kräftig unterrühren. //Vom Herd nehmen und noch etwas {oil} unterrühren. ]Mit {salt+pepper} würzen. Zugedeckt {time} ruhen lassen.[ Mit {herb} bestreuen.]"
   tips: "Es soll auf dem Teller langsam zerfließen. Ist es zu fest, etwas heißes Wasser unterrühren."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {raw.sg} e {veg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto in bianco]"
   sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola. ]Fate appassire {il firm} per {time} a fuoco medio."
-  toast: "[{!raw+seared+sea+firm}Scaldate {il oil} in una casseruola. ]Unite {il grain+aromatic+spice} e tostate per due minuti.[ Sfumate con {il wine}.]"
+  toast: "Unite {il grain+aromatic+spice} e tostate per due minuti.[ Sfumate con {il wine}.]"
   ladle: "Versate {il liquid} un mestolo alla volta, mescolando spesso, per circa {time}, finché i chicchi sono al dente.[ A sei minuti dalla fine aggiungete {il quick}.]"
-  finish: "[Unite {il protein} e fate scaldare bene. ][Fuori dal fuoco mantecate con {il butter+topping}. ]Regolate di {salt+pepper}. Coprite e fate riposare per {time}.[ Completate con {il herb}.]"
+  finish: "[Unite {il protein} e fate scaldare bene. ][Fuori dal fuoco mantecate con {il butter+topping}. //Fuori dal fuoco mantecate con un filo di {oil}. ]Regolate di {salt+pepper}. Coprite e fate riposare per {time}.[ Completate con {il herb}.]"
   tips: "Deve essere all'onda: se è troppo compatto, allentatelo con poca acqua calda."
   serve: "Subito, in piatti caldi."

@@ -2,6 +2,7 @@ family: noodles
 home: [CN, TH, JP, US, GB, AU, PE, BR, DE]
 serves: 4
 prep: 2
+needs: [strands, protein, veg]
 palettes: [chinese, japanese, korean, thai]
 items:
   oil: 3 tbsp, minor

@@ -2,6 +2,7 @@ family: stir-fry
 home: [CN, TH, VN, US, CA, GB, AU, PE, DE]
 serves: 4
 prep: 2
+needs: [veg, protein]
 palettes: [chinese, japanese, korean, thai]
 items:
   oil: 2 tbsp, minor
@@ -41,63 +42,65 @@ slots:
     role: minor
     usually: 1
     use: [stir-fry-garnish]
+  grain: { pick: 0-1, role: minor, from: { rice: 280 g } }
 steps:
-  mix: 1
-  sear: protein + 1, if raw seared sea
-  fry: firm, if firm
-  last: quick, if quick
-  toss: 2
+  cook-rice: 12 + 5, of rice, if grain
+  mix: 1, during
+  sear: protein + 1, if raw seared sea, during
+  fry: firm, if firm, during
+  last: quick, if quick, during
+  toss: 2, during
 en:
   title: "{protein+veg.sg} stir-fry"
   mix: "Stir {the soy+sauce+starch+sweet} with {the water} in a cup."
   sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender. Add a splash of water if anything catches."
   last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
-  toss: "[Add {the aromatic} and stir for a minute. ][Add {the protein}. ]Pour in the sauce and toss for {time}, until everything is hot and glossy.[ Scatter with {the herb}.]"
+  toss: "[Add {the aromatic} and stir for a minute. ][Add {the protein}. ]Pour in the sauce and toss for {time}, until everything is hot and glossy.[ Scatter with {the herb}.][ Serve with {the grain}.]"
   tips: "Cut everything before you heat the pan: once you start, there is no time."
-  serve: "With steamed rice."
+  serve: "{!grain}With steamed rice."
 es:
   title: "Wok de [{protein}[ con {veg}]//{veg}]"
   mix: "Mezcla en una taza {el soy+sauce+starch+sweet} con {el water}."
   sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} al dente. Si se pega, añade un chorrito de agua."
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
-  toss: "[Añade {el aromatic} y remueve un minuto. ][Agrega {el protein}. ]Vierte la salsa y saltea {time}, hasta que todo quede caliente y brillante.[ Termina con {el herb}.]"
+  toss: "[Añade {el aromatic} y remueve un minuto. ][Agrega {el protein}. ]Vierte la salsa y saltea {time}, hasta que todo quede caliente y brillante.[ Termina con {el herb}.][ Sirve con {el grain}.]"
   tips: "Ten todo cortado antes de encender el fuego: después no da tiempo."
-  serve: "Con arroz blanco."
+  serve: "{!grain}Con arroz blanco."
 pt:
   title: "[{protein} {protein=salteado}[ com {veg.sg}]//{veg} {veg=salteado}] no wok"
   mix: "Misture em uma tigela {o soy+sauce+starch+sweet} com {o water}."
   sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} al dente. Se pegar no fundo, junte um pouco de água."
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
-  toss: "[Junte {o aromatic} e mexa por um minuto. ][Acrescente {o protein}. ]Regue com o molho e salteie por {time}, até ficar tudo quente e brilhante.[ Finalize com {o herb}.]"
+  toss: "[Junte {o aromatic} e mexa por um minuto. ][Acrescente {o protein}. ]Regue com o molho e salteie por {time}, até ficar tudo quente e brilhante.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
   tips: "Deixe tudo cortado antes de acender o fogo: depois não dá tempo."
-  serve: "Com arroz soltinho."
+  serve: "{!grain}Com arroz soltinho."
 fr:
   title: "Wok [{de protein}[ {au veg}]//{de veg}]"
   mix: "Dans un bol, délayez {le soy+sauce+starch+sweet} avec {le water}."
   sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, en gardant un peu de croquant. Ajoutez un filet d'eau si cela attache."
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
-  toss: "[Ajoutez {le aromatic} et remuez une minute. ][Incorporez {le protein}. ]Versez la sauce et faites sauter {time}, jusqu'à ce que tout soit chaud et bien enrobé.[ Parsemez {de herb}.]"
+  toss: "[Ajoutez {le aromatic} et remuez une minute. ][Incorporez {le protein}. ]Versez la sauce et faites sauter {time}, jusqu'à ce que tout soit chaud et bien enrobé.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
   tips: "Découpez tout avant d'allumer le feu : ensuite, tout va très vite."
-  serve: "Avec du riz nature."
+  serve: "{!grain}Avec du riz nature."
 de:
   title: "[{protein}[ mit {veg}]//{veg}] aus dem Wok"
   mix: "{Den soy+sauce+starch+sweet} mit {dem water} verrühren."
   sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren bissfest braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
-  toss: "[{Den aromatic} zugeben und eine Minute rühren. ][{Den protein} untermischen. ]Die Soße angießen und {time} schwenken, bis alles heiß ist und glänzt.[ Mit {herb} bestreuen.]"
+  toss: "[{Den aromatic} zugeben und eine Minute rühren. ][{Den protein} untermischen. ]Die Soße angießen und {time} schwenken, bis alles heiß ist und glänzt.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"
   tips: "Alles fertig schneiden, bevor der Wok heiß wird: Danach geht es sehr schnell."
-  serve: "Dazu passt Reis."
+  serve: "{!grain}Dazu passt Reis."
 it:
   title: "[{protein} {protein=saltato}[ con {veg}]//{veg} {veg=saltato}] al wok"
   mix: "In una ciotolina mescolate {il soy+sauce+starch+sweet} con {il water}."
   sear: "Scaldate bene {il oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
-  toss: "[Unite {il aromatic} e mescolate per un minuto. ][Aggiungete {il protein}. ]Versate la salsa e saltate per {time}, finché tutto è caldo e lucido.[ Completate con {il herb}.]"
+  toss: "[Unite {il aromatic} e mescolate per un minuto. ][Aggiungete {il protein}. ]Versate la salsa e saltate per {time}, finché tutto è caldo e lucido.[ Completate con {il herb}.][ Servite con {il grain}.]"
   tips: "Tagliate tutto prima di accendere il fuoco: dopo non ce n'è il tempo."
-  serve: "Con riso bianco."
+  serve: "{!grain}Con riso bianco."

@@ -41,7 +41,7 @@ en:
 es:
   title: "Tacos de {filling}"
   soften: "Saltea {el veg} con la mitad {del oil} {time} a fuego medio-alto, hasta que {veg=se dore/doren}. Reserva."
-  fry: "Calienta [{?veg}el resto {del oil}//{el oil}] en una sartén grande. [Fríe {el seared} {time}, removiendo, hasta que {seared=esté dorado} y bien {seared=hecho}.//Cocina {el seafood} {time}, volteando con cuidado, hasta que {seafood=esté opaco} por dentro.//Remueve {el warmed} con un chorrito de agua {time}, hasta que humee todo.//Fríe {el browned} {time} a fuego medio, removiendo, hasta que {browned=esté tierno}.]"
+  fry: "Calienta [{?veg}el resto {del oil}//{el oil}] en una sartén grande. [Fríe {el seared} {time}, removiendo, hasta que {seared=esté dorado} y bien {seared=hecho}.//Cocina {el seafood} {time}, volteando con cuidado, hasta que {seafood=esté opaco} por dentro.//Remueve {el warmed} con un chorrito de agua {time}, hasta que todo esté bien caliente.//Fríe {el browned} {time} a fuego medio, removiendo, hasta que {browned=esté tierno}.]"
   season: "[Añade {el spice+veg} y remueve un minuto. ]Sazona con {salt}."
   warm: "Calienta {el tortilla} en un comal o una sartén seca unos segundos por lado y {tortilla=guárdalo} en un paño."
   fill: "Reparte el relleno[ y termina con {el fresh+cheese+sauce+herb}].[ Sirve con {el sour} para exprimir.]"

@@ -39,19 +39,19 @@ slots:
     role: core
     usually: 1
     from:
-      potato: 800 g, wedges, as firm
-      sweet-potato: 800 g, peeled-chunks, as firm
-      pumpkin: 800 g, peeled-chunks, as firm
-      carrot: 600 g, peeled-chunks, as firm
-      parsnip: 600 g, peeled-chunks, as firm
-      celeriac: 600 g, peeled-chunks, as firm
-      swede: 600 g, peeled-chunks, as firm
-      turnip: 600 g, peeled-chunks, as firm
-      beetroot: 600 g, peeled-wedges, as firm
-      fennel: 600 g, wedges, as firm
-      cabbage: 600 g, wedges, as firm
-      eggplant: 600 g, chunks, as firm
-      cauliflower: 700 g, florets, as firm
+      potato: 800 g, wedges, 20 min, as firm
+      sweet-potato: 800 g, peeled-chunks, 20 min, as firm
+      pumpkin: 800 g, peeled-chunks, 20 min, as firm
+      carrot: 600 g, peeled-chunks, 20 min, as firm
+      parsnip: 600 g, peeled-chunks, 20 min, as firm
+      celeriac: 600 g, peeled-chunks, 20 min, as firm
+      swede: 600 g, peeled-chunks, 20 min, as firm
+      turnip: 600 g, peeled-chunks, 20 min, as firm
+      beetroot: 600 g, peeled-wedges, 20 min, as firm
+      fennel: 600 g, wedges, 20 min, as firm
+      cabbage: 600 g, wedges, 20 min, as firm
+      eggplant: 600 g, chunks, 20 min, as firm
+      cauliflower: 700 g, florets, 20 min, as firm
       bell-pepper: 600 g, chunks, as tender
       zucchini: 600 g, chunks, as tender
       broccoli: 500 g, florets, as tender
@@ -65,8 +65,8 @@ slots:
   more:
     pick: 0-2
     from:
-      onion: 2, peeled-wedges, as firm
-      carrot: 2, peeled-chunks, as firm
+      onion: 2, peeled-wedges, 20 min, as firm
+      carrot: 2, peeled-chunks, 20 min, as firm
       bell-pepper: 1, chunks, as tender
       zucchini: 1, chunks, as tender
       tomato: 200 g, halved, as tender
@@ -95,7 +95,7 @@ slots:
 steps:
   heat-oven: 200C
   toss: 3
-  head: 20, if fast
+  head: firm, if fast
   roast: protein
   finish: 3
 en:

@@ -166,7 +166,7 @@ en:
   serve: "[{?protein+eggs}With {bread} and a green salad.//As a side dish, or as a light meal with {bread}.]"
 es:
   aka: ["salteado", "rehogado"]
-  title: "Salteado de {veg}[ con {pulse+protein}// con {eggs.sg}]"
+  title: "Salteado de {veg}[ con {raw.sg} y {pulse}// con {raw.sg}// con {pulse+protein}// con {eggs.sg}]"
   parboil: "Cuece {el starchy} {time} en agua hirviendo con sal, hasta que {starchy=esté} casi {starchy=tierno}. Escurre bien."
   sear: "Calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   crisp: "[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]Dora {el starchy} {time} a fuego medio-alto, removiendo solo de vez en cuando."
@@ -214,7 +214,7 @@ de:
   serve: "[{?protein+eggs}Mit {bread} oder einem grünen Salat.//Als Beilage oder mit {bread} als leichtes Hauptgericht.]"
 it:
   aka: ["in padella"]
-  title: "{veg} in padella[ con {pulse+protein}// con {eggs}]"
+  title: "{veg} in padella[ con {raw.sg} e {pulse}// con {raw.sg}// con {pulse+protein}// con {eggs}]"
   parboil: "Lessate {il starchy} per {time} in acqua bollente salata, finché {starchy=è} quasi {starchy=tenero}. Scolate bene."
   sear: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   crisp: "[{!raw+seared+sea}Scaldate {il oil} in una padella ampia. ]Fate dorare {il starchy} per {time} a fuoco vivace, mescolando solo ogni tanto."

@@ -129,8 +129,9 @@ baking-nuts:
   walnut: 70 g, chopped
   almond: 70 g, chopped
   hazelnut: 70 g, chopped
-  flaked-almond: 50 g
-  ground-almond: or ground-hazelnut 50 g
+  flaked-almond: 50 g, as almondy
+  ground-almond: 50 g, as almondy
+  ground-hazelnut: 50 g, as hazel
   pistachio: 60 g, chopped
   peanut: 70 g, chopped
   cashew: or macadamia or brazil-nut 70 g, chopped

@@ -78,6 +78,7 @@ pasta-shapes:
   tortellini: 500 g
   ravioli: 500 g
   gnocchi: 750 g
+  spaetzle: 600 g
 
 # Vegetables for a wok.
 stir-fry-veg:

@@ -1,0 +1,65 @@
+family: dessert
+serves: 4
+prep: 3
+needs: [fruit]
+slots:
+  fruit:
+    pick: 1-2
+    role: core
+    from:
+      strawberry: 400 g, sliced
+      raspberry: 300 g
+      blueberry: or blackberry 300 g
+      peach: or canned-peach 450 g, diced
+      mango: 450 g, peeled-diced
+      banana: 3, sliced
+      cherry: 400 g, pitted
+      apricot: 400 g, diced
+      fig: 400 g, quartered
+      pear: 400 g, ripe, peeled-diced
+  creamy:
+    pick: 1-2
+    role: core
+    from: { yogurt: greek-yogurt 500 g, quark: 500 g, mascarpone: 250 g, ricotta: 400 g }
+  sweet: { pick: 1, role: minor, from: { honey: 3 tbsp, sugar: or icing-sugar or brown-sugar 3 tbsp } }
+  spice: { pick: 0-1, seasoning: true, use: [dessert-spices] }
+  crunch: { pick: 0-1, usually: 1, role: minor, use: [dessert-nuts], from: { granola: or muesli 80 g, plain-biscuit: "or speculoos or amaretti 80 g, crumbled", oats: "50 g, toasted" } }
+steps: { steep: 10, beat: "2, during", layer: 3 }
+en:
+  title: "{fruit.sg} pots with {creamy}"
+  aka: [parfait]
+  steep: "Toss {the fruit} with half of {the sweet} and leave for {time} to draw out the juices."
+  beat: "Beat {the creamy+spice} with the rest of {the sweet} until smooth."
+  layer: "Layer the mixture in glasses with the fruit and its juices.[ Top with {the crunch}.]"
+  tips: "They can wait a few hours in the fridge. Add anything crunchy at the last moment."
+es:
+  title: "Vasitos de {creamy} con {fruit.sg}"
+  steep: "Mezcla {el fruit} con la mitad {del sweet} y deja macerar {time}."
+  beat: "Bate {el creamy+spice} con el resto {del sweet} hasta tener una crema lisa."
+  layer: "Alterna en vasitos capas de crema y de fruta.[ Termina con {el crunch}.]"
+  tips: "Aguantan unas horas en la nevera. Lo crujiente, ponlo justo al servir."
+pt:
+  title: "Taças de {creamy} com {fruit.sg}"
+  steep: "Misture {o fruit} com metade {do sweet} e deixe descansar por {time}."
+  beat: "Bata {o creamy+spice} com o restante {do sweet} até ficar liso."
+  layer: "Alterne em taças camadas de creme e de fruta.[ Finalize com {o crunch}.]"
+  tips: "Podem esperar algumas horas na geladeira. Junte o que for crocante só ao servir."
+fr:
+  title: "Verrines {de fruit} {au creamy}"
+  steep: "Mélangez {le fruit} avec la moitié {du sweet} et laissez macérer {time}."
+  beat: "Fouettez {le creamy+spice} avec le reste {de sweet} jusqu'à obtenir une crème lisse."
+  layer: "Alternez dans des verres des couches de crème et de fruits.[ Parsemez {de crunch}.]"
+  tips: "Elles peuvent attendre quelques heures au frais. Ajoutez le croquant au dernier moment."
+de:
+  title: "{creamy~dessert} mit {fruit}"
+  aka: [Schichtdessert]
+  steep: "{Den fruit} mit der Hälfte {vom sweet} mischen und {time} Saft ziehen lassen."
+  beat: "{Den creamy+spice} mit dem Rest {vom sweet} glatt rühren."
+  layer: "Creme und Obst abwechselnd in Gläser schichten.[ Mit {crunch} bestreuen.]"
+  tips: "Die Gläser halten sich einige Stunden im Kühlschrank. Knuspriges erst zum Servieren daraufgeben."
+it:
+  title: "Coppette di {creamy} con {fruit}"
+  steep: "Mescolate {il fruit} con metà {del sweet} e lasciate macerare per {time}."
+  beat: "Lavorate {il creamy+spice} con il resto {del sweet} fino a ottenere una crema liscia."
+  layer: "Alternate nelle coppette strati di crema e di frutta.[ Completate con {il crunch}.]"
+  tips: "Possono aspettare qualche ora in frigorifero. La parte croccante va aggiunta all'ultimo."
