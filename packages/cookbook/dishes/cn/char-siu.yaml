@@ -15,7 +15,7 @@ steps: { marinate: 8h, heat-oven: 200C, roast: 30, glaze: "10, 230C", rest: 10 }
 en:
   title: "Char siu"
   aka: [Chinese barbecue pork, Chinese BBQ pork]
-  marinate: "Cut {the pork} into long strips {4 cm} thick. Coat with {the hoisin+soy+wine+spice+garlic} and half of {the honey}, and chill for {time}."
+  marinate: "Cut {the pork} into long strips {4 cm} thick. Coat with {the hoisin+soy+wine+spice+garlic}, plus half of {the honey}, and chill for {time}."
   roast: "Roast on a rack over a lined tin with a little water in it for {time}, turning halfway. Meanwhile, boil the marinade hard with the remaining {honey} until syrupy."
   glaze: "Raise the oven to {temp}. Roast for {time} more, brushing often with the glaze, until charred at the edges and cooked through."
   rest: "Rest for {time} and slice across the grain."
@@ -24,7 +24,7 @@ en:
 es:
   title: "Char siu"
   aka: [cerdo asado cantonés, cerdo barbacoa chino]
-  marinate: "Corta {el pork} en tiras largas de {4 cm} de grosor. Unta con {el hoisin+soy+wine+spice+garlic} y la mitad {del honey} y refrigera {time}."
+  marinate: "Corta {el pork} en tiras largas de {4 cm} de grosor. Unta con {el hoisin+soy+wine+spice+garlic}, más la mitad {del honey} y refrigera {time}."
   roast: "Asa {time} en una rejilla, sobre una bandeja con un poco de agua, girando a media cocción. Mientras, hierve bien la marinada con el resto {del honey} hasta que espese."
   glaze: "Sube el horno a {temp} y asa {time} más, pincelando a menudo con el glaseado, hasta que los bordes se tuesten y la carne esté bien hecha."
   rest: "Deja reposar {time} y corta a contrafibra."
@@ -33,7 +33,7 @@ es:
 pt:
   title: "Char siu"
   aka: [porco assado cantonês]
-  marinate: "Corte {o pork} em tiras longas de {4 cm} de espessura. Envolva com {o hoisin+soy+wine+spice+garlic} e metade {do honey} e leve à geladeira por {time}."
+  marinate: "Corte {o pork} em tiras longas de {4 cm} de espessura. Envolva com {o hoisin+soy+wine+spice+garlic}, mais metade {do honey} e leve à geladeira por {time}."
   roast: "Asse por {time} em uma grade, sobre uma assadeira com um pouco de água, virando na metade. Enquanto isso, ferva bem a marinada com o resto {do honey} até engrossar."
   glaze: "Aumente o forno para {temp} e asse por mais {time}, pincelando várias vezes, até tostar nas bordas e cozinhar por completo."
   rest: "Deixe descansar por {time} e fatie contra as fibras."
@@ -42,7 +42,7 @@ pt:
 fr:
   title: "Porc laqué char siu"
   aka: [porc laqué]
-  marinate: "Coupez {le pork} en longues bandes de {4 cm} d'épaisseur. Enrobez avec {le hoisin+soy+wine+spice+garlic} et la moitié {du honey}, et laissez {time} au frais."
+  marinate: "Coupez {le pork} en longues bandes de {4 cm} d'épaisseur. Enrobez avec {le hoisin+soy+wine+spice+garlic}, ainsi que la moitié {du honey}, et laissez {time} au frais."
   roast: "Rôtissez {time} sur une grille, au-dessus d'un plat contenant un peu d'eau, en retournant à mi-cuisson. Faites bouillir la marinade avec le reste {du honey} jusqu'à ce qu'elle soit sirupeuse."
   glaze: "Montez le four à {temp} et poursuivez {time} en laquant souvent, jusqu'à ce que la viande soit caramélisée et cuite à cœur."
   rest: "Laissez reposer {time} et tranchez en travers des fibres."
@@ -51,7 +51,7 @@ fr:
 de:
   title: "Char Siu"
   aka: [kantonesisches Grillfleisch]
-  marinate: "{Den pork} in lange, {4 cm} dicke Streifen schneiden. Mit {dem hoisin+soy+wine+spice+garlic} und der Hälfte {vom honey} mischen und {time} kalt stellen."
+  marinate: "{Den pork} in lange, {4 cm} dicke Streifen schneiden. Mit {dem hoisin+soy+wine+spice+garlic} sowie der Hälfte {vom honey} mischen und {time} kalt stellen."
   roast: "Auf dem Rost über einem Blech mit etwas Wasser {time} braten, einmal wenden. Inzwischen die Marinade mit dem Rest {honey} sprudelnd dicklich einkochen."
   glaze: "Den Ofen auf {temp} stellen. Noch {time} braten und oft bestreichen, bis die Ränder dunkel sind und das Fleisch durchgegart ist."
   rest: "{time} ruhen lassen und quer zur Faser aufschneiden."
@@ -60,7 +60,7 @@ de:
 it:
   title: "Char siu"
   aka: [maiale laccato cantonese]
-  marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Condite con {il hoisin+soy+wine+spice+garlic} e metà {del honey} e lasciate {time} in frigorifero."
+  marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Condite con {il hoisin+soy+wine+spice+garlic}, più metà {del honey} e lasciate {time} in frigorifero."
   roast: "Arrostite {time} su una griglia, sopra una teglia con poca acqua, girando a metà. Intanto fate bollire bene la marinata con il resto {del honey}, finché è sciropposa."
   glaze: "Alzate il forno a {temp} e proseguite {time}, spennellando spesso, finché la carne è caramellata e ben cotta."
   rest: "Fate riposare {time} e affettate controfibra."

@@ -17,7 +17,7 @@ items:
 steps: { fill: 4, fold: 20, broth: "10, during", boil: 5 }
 en:
   title: "Wonton soup"
-  fill: "Grate half of {the ginger}. Beat it with {the pork+shrimp+sesame} and half of {the soy+green}, until sticky."
+  fill: "Grate half of {the ginger}. Beat it with {the pork+shrimp+sesame}, plus half of {the soy+green}, until sticky."
   fold: "Put a small teaspoon of filling on each of {the wrapper}. Wet the edges, fold in half, pressing out the air, and pinch the corners together."
   broth: "Simmer {the stock} for {time} with the rest of {the ginger+soy}.[ Add {the greens} for the last few minutes.]"
   boil: "Boil the wontons in a separate pan of water for {time}, until floating and cooked through. Serve in the broth with the remaining {green}."
@@ -25,7 +25,7 @@ en:
 es:
   title: "Sopa wantán"
   aka: [sopa wonton]
-  fill: "Ralla la mitad {del ginger}. Amasa con {el pork+shrimp+sesame} y la mitad {del soy+green}, hasta que ligue."
+  fill: "Ralla la mitad {del ginger}. Amasa con {el pork+shrimp+sesame}, más la mitad {del soy+green}, hasta que ligue."
   fold: "Reparte el relleno sobre {el wrapper}, una cucharadita cada vez. Humedece los bordes, dobla sacando el aire y une las puntas."
   broth: "Cuece {el stock} {time} con el resto {del ginger+soy}.[ Añade {el greens} en los últimos minutos.]"
   boil: "Hierve los wantanes aparte {time}, hasta que floten y estén bien hechos. Sirve en el caldo con el resto {del green}."
@@ -33,7 +33,7 @@ es:
 pt:
   title: "Sopa de wonton"
   aka: [sopa wantan]
-  fill: "Rale metade {do ginger}. Amasse com {o pork+shrimp+sesame} e metade {do soy+green}, até dar liga."
+  fill: "Rale metade {do ginger}. Amasse com {o pork+shrimp+sesame}, mais metade {do soy+green}, até dar liga."
   fold: "Distribua o recheio sobre {o wrapper}, uma colherinha por vez. Umedeça as bordas, dobre tirando o ar e una as pontas."
   broth: "Ferva {o stock} por {time} com o resto {do ginger+soy}.[ Junte {o greens} nos últimos minutos.]"
   boil: "Ferva os wontons à parte por {time}, até subirem e cozinharem por completo. Sirva no caldo com o resto {do green}."
@@ -41,7 +41,7 @@ pt:
 fr:
   title: "Soupe wonton"
   aka: [soupe de raviolis chinois, soupe won-ton]
-  fill: "Râpez la moitié {du ginger}. Malaxez avec {le pork+shrimp+sesame} et la moitié {du soy+green}, jusqu'à ce que la farce colle."
+  fill: "Râpez la moitié {du ginger}. Malaxez avec {le pork+shrimp+sesame}, ainsi que la moitié {du soy+green}, jusqu'à ce que la farce colle."
   fold: "Répartissez-la sur {le wrapper}, par petites cuillerées. Mouillez les bords, pliez en chassant l'air et joignez les pointes."
   broth: "Faites frémir {le stock} {time} avec le reste {du ginger+soy}.[ Ajoutez {le greens} vers la fin.]"
   boil: "Pochez les wontons à part {time} à l'eau bouillante, jusqu'à ce qu'ils soient cuits à cœur. Servez dans le bouillon avec le reste {du green}."
@@ -49,7 +49,7 @@ fr:
 de:
   title: "Wan-Tan-Suppe"
   aka: [Wontonsuppe]
-  fill: "{Den ginger} zur Hälfte reiben. Mit {dem pork+shrimp+sesame} und jeweils der Hälfte von {soy+green} klebrig rühren."
+  fill: "{Den ginger} zur Hälfte reiben. Mit {dem pork+shrimp+sesame} sowie jeweils der Hälfte von {soy+green} klebrig rühren."
   fold: "Je einen kleinen Löffel Füllung auf {den wrapper} setzen. Die Ränder befeuchten, ohne Luft zuklappen und die Spitzen zusammendrücken."
   broth: "{Den stock} mit dem Rest {ginger+soy} {time} köcheln lassen.[ Gegen Ende {den greens} zugeben.]"
   boil: "Die Wan Tan separat in Wasser {time} kochen, bis sie aufsteigen und durchgegart sind. In der Suppe mit dem Rest {green} servieren."
@@ -57,7 +57,7 @@ de:
 it:
   title: "Zuppa di wonton"
   aka: [wonton in brodo]
-  fill: "Grattugiate metà {del ginger}. Impastate con {il pork+shrimp+sesame} e metà {del soy+green}, finché il ripieno lega."
+  fill: "Grattugiate metà {del ginger}. Impastate con {il pork+shrimp+sesame}, più metà {del soy+green}, finché il ripieno lega."
   fold: "Distribuitelo {sul wrapper}, un cucchiaino alla volta. Inumidite i bordi, piegate facendo uscire l'aria e unite le punte."
   broth: "Fate sobbollire {il stock} per {time} con il resto {del ginger+soy}.[ Unite {il greens} verso la fine.]"
   boil: "Lessate i wonton a parte per {time}, finché vengono a galla e sono ben cotti. Servite nel brodo con il resto {del green}."

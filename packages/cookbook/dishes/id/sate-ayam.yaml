@@ -20,48 +20,48 @@ steps: { marinate: 30, sauce: "3 + 5, during", grill: 10 }
 en:
   title: "Chicken satay"
   aka: [satay chicken, satay skewers]
-  marinate: "Mix {the chicken} with {the coriander+salt} and half of {the kecap+garlic+oil}. Chill for {time}, and soak some wooden skewers."
-  sauce: "Fry {the shallot+chilli} with the remaining {garlic+oil} for {time}. Add {the peanut+water} and the remaining {kecap}, simmer for {time2}, until creamy, and sharpen with {the lime}."
+  marinate: "Mix {the chicken} with {the coriander+salt}, plus half of {the kecap+garlic+oil}. Chill for {time}, and soak some wooden skewers."
+  sauce: "Fry {the shallot+chilli} with the remaining {garlic+oil} for {time}. Add {the peanut+water}, plus the remaining {kecap}, simmer for {time2}, until creamy, and sharpen with {the lime}."
   grill: "Thread the meat onto the skewers and cook over hot coals or on a griddle for {time}, turning often, until charred and cooked through. Serve with the sauce."
   tips: "Small pieces stay juiciest, because they cook so quickly."
   serve: "With {rice} and {cucumber.sg}."
 es:
   title: "Satay de pollo"
   aka: [pollo satay, brochetas satay]
-  marinate: "Mezcla {el chicken} con {el coriander+salt} y la mitad {del kecap+garlic+oil}. Refrigera {time} y remoja unas brochetas de madera."
-  sauce: "Sofríe {el shallot+chilli} {time} con el resto {del garlic+oil}. Añade {el peanut+water} y el resto {del kecap}, cuece {time2}, hasta que esté cremoso, y agrega {el lime}."
+  marinate: "Mezcla {el chicken} con {el coriander+salt}, más la mitad {del kecap+garlic+oil}. Refrigera {time} y remoja unas brochetas de madera."
+  sauce: "Sofríe {el shallot+chilli} {time} con el resto {del garlic+oil}. Añade {el peanut+water}, más el resto {del kecap}, cuece {time2}, hasta que esté cremoso, y agrega {el lime}."
   grill: "Ensarta la carne y ásala {time} a la brasa o a la plancha, girándola, hasta que esté tostada y bien hecha. Sirve con la salsa."
   tips: "Los trozos pequeños quedan más jugosos, porque se hacen enseguida."
   serve: "Con {rice} y {cucumber.sg}."
 pt:
   title: "Satay de frango"
   aka: [frango satay, espetinho satay]
-  marinate: "Misture {o chicken} com {o coriander+salt} e metade {do kecap+garlic+oil}. Leve à geladeira por {time} e deixe espetos de madeira de molho."
-  sauce: "Refogue {o shallot+chilli} por {time} com o resto {do garlic+oil}. Junte {o peanut+water} e o resto {do kecap}, cozinhe por {time2}, até ficar cremoso, e acrescente {o lime}."
+  marinate: "Misture {o chicken} com {o coriander+salt}, mais metade {do kecap+garlic+oil}. Leve à geladeira por {time} e deixe espetos de madeira de molho."
+  sauce: "Refogue {o shallot+chilli} por {time} com o resto {do garlic+oil}. Junte {o peanut+water}, mais o resto {do kecap}, cozinhe por {time2}, até ficar cremoso, e acrescente {o lime}."
   grill: "Monte os espetos e grelhe por {time} na brasa ou na chapa, virando, até tostar e cozinhar por completo. Sirva com o molho."
   tips: "Pedaços pequenos ficam mais suculentos, porque grelham depressa."
   serve: "Com {rice} e {cucumber.sg}."
 fr:
   title: "Poulet satay"
   aka: [brochettes satay, poulet saté]
-  marinate: "Mélangez {le chicken} avec {le coriander+salt} et la moitié {du kecap+garlic+oil}. Laissez {time} au frais et faites tremper des piques en bois."
-  sauce: "Faites revenir {le shallot+chilli} {time} avec le reste {du garlic+oil}. Ajoutez {le peanut+water} et le reste {du kecap}, laissez épaissir {time2} et relevez avec {le lime}."
+  marinate: "Mélangez {le chicken} avec {le coriander+salt}, ainsi que la moitié {du kecap+garlic+oil}. Laissez {time} au frais et faites tremper des piques en bois."
+  sauce: "Faites revenir {le shallot+chilli} {time} avec le reste {du garlic+oil}. Ajoutez {le peanut+water}, ainsi que le reste {du kecap}, laissez épaissir {time2} et relevez avec {le lime}."
   grill: "Embrochez la viande et grillez-la {time} à feu vif, en la tournant, jusqu'à ce qu'elle soit dorée et cuite à cœur. Servez avec la sauce."
   tips: "Les petits morceaux, vite cuits, restent plus juteux."
   serve: "Avec {du rice} et {du cucumber.sg}."
 de:
   title: "Saté-Spieße"
   aka: [Satay-Spieße, Hähnchenspieße mit Erdnusssauce]
-  marinate: "{Den chicken} mit {dem coriander+salt} und jeweils der Hälfte von {kecap+garlic+oil} mischen. {time} kalt stellen und Holzspieße wässern."
-  sauce: "{Den shallot+chilli} mit dem Rest {garlic+oil} {time} anbraten. {Den peanut+water} und den Rest {kecap} zugeben, {time2} cremig köcheln und mit {dem lime} abschmecken."
+  marinate: "{Den chicken} mit {dem coriander+salt} sowie jeweils der Hälfte von {kecap+garlic+oil} mischen. {time} kalt stellen und Holzspieße wässern."
+  sauce: "{Den shallot+chilli} mit dem Rest {garlic+oil} {time} anbraten. {Den peanut+water} sowie den Rest {kecap} zugeben, {time2} cremig köcheln und mit {dem lime} abschmecken."
   grill: "Das Fleisch aufspießen und bei starker Hitze {time} grillen, dabei oft wenden, bis es gebräunt und durchgegart ist. Mit der Sauce servieren."
   tips: "Kleine Stücke garen schnell und bleiben am saftigsten."
   serve: "Mit {rice} und {cucumber.sg}."
 it:
   title: "Satay di pollo"
   aka: [pollo satay, spiedini satay]
-  marinate: "Mescolate {il chicken} con {il coriander+salt} e metà {del kecap+garlic+oil}. Lasciate {time} in frigorifero e ammollate degli stecchi di legno."
-  sauce: "Soffriggete {il shallot+chilli} per {time} con il resto {del garlic+oil}. Unite {il peanut+water} e il resto {del kecap}, fate addensare {time2} e aggiungete {il lime}."
+  marinate: "Mescolate {il chicken} con {il coriander+salt}, più metà {del kecap+garlic+oil}. Lasciate {time} in frigorifero e ammollate degli stecchi di legno."
+  sauce: "Soffriggete {il shallot+chilli} per {time} con il resto {del garlic+oil}. Unite {il peanut+water}, più il resto {del kecap}, fate addensare {time2} e aggiungete {il lime}."
   grill: "Infilzate la carne e grigliatela {time} a fuoco vivo, girando spesso, finché è dorata e ben cotta. Servite con la salsa."
   tips: "I pezzi piccoli cuociono in fretta e restano più succosi."
   serve: "Con {rice} e {cucumber.sg}."

@@ -20,7 +20,7 @@ steps: { marinate: 2h, brown: 10, simmer: 100, thicken: 25 }
 en:
   title: "Jamaican curry goat"
   aka: [goat curry]
-  marinate: "Rub {the meat} with {the garlic+ginger+allspice+salt} and most of {the curry}. Chill for at least {time}."
+  marinate: "Rub {the meat} with {the garlic+ginger+allspice+salt}, plus most of {the curry}. Chill for at least {time}."
   brown: "Fry the remaining {curry} in {the oil} for a few seconds, until darker. Add the meat and brown over a medium-high heat for {time}."
   simmer: "Add {the onion+thyme+chilli+water}. Cover and simmer gently for {time}, topping up if needed."
   thicken: "Add {the potato} and cook uncovered for {time}, until the meat is tender and the gravy thick. Remove {the chilli}."
@@ -38,7 +38,7 @@ es:
 pt:
   title: "Cabrito à jamaicana"
   aka: [curry de cabrito, caril de cabrito]
-  marinate: "Esfregue {o meat} com {o garlic+ginger+allspice+salt} e a maior parte {do curry}. Leve à geladeira por pelo menos {time}."
+  marinate: "Esfregue {o meat} com {o garlic+ginger+allspice+salt}, mais a maior parte {do curry}. Leve à geladeira por pelo menos {time}."
   brown: "Toste o resto {do curry} {no oil} por alguns segundos. Junte a carne e doure por {time} em fogo médio-alto."
   simmer: "Acrescente {o onion+thyme+chilli+water}. Tampe e cozinhe em fogo baixo por {time}, repondo água se precisar."
   thicken: "Junte {o potato} e cozinhe sem tampa por {time}, até a carne ficar macia e o molho engrossar. Retire {o chilli}."
@@ -47,7 +47,7 @@ pt:
 fr:
   title: "Curry de cabri jamaïcain"
   aka: [curry de chèvre, curry de cabri]
-  marinate: "Frottez {le meat} avec {le garlic+ginger+allspice+salt} et l'essentiel {du curry}. Laissez au moins {time} au frais."
+  marinate: "Frottez {le meat} avec {le garlic+ginger+allspice+salt}, ainsi que l'essentiel {du curry}. Laissez au moins {time} au frais."
   brown: "Torréfiez le reste {du curry} quelques secondes dans {le oil}. Ajoutez la viande et dorez-la {time} à feu assez vif."
   simmer: "Ajoutez {le onion+thyme+chilli+water}. Couvrez et laissez mijoter {time}, en mouillant au besoin."
   thicken: "Ajoutez {le potato} et cuisez {time} à découvert, jusqu'à ce que la viande soit tendre et la sauce épaisse. Retirez {le chilli}."
@@ -56,7 +56,7 @@ fr:
 de:
   title: "Jamaikanisches Ziegencurry"
   aka: [Ziegencurry]
-  marinate: "{Den meat} mit {dem garlic+ginger+allspice+salt} und dem Großteil {vom curry} einreiben. Mindestens {time} kalt stellen."
+  marinate: "{Den meat} mit {dem garlic+ginger+allspice+salt} sowie dem Großteil {vom curry} einreiben. Mindestens {time} kalt stellen."
   brown: "Den Rest {curry} einige Sekunden {im oil} rösten. Das Fleisch zugeben und bei kräftiger Hitze {time} bräunen."
   simmer: "{Den onion+thyme+chilli+water} zufügen. Zugedeckt {time} sanft schmoren, bei Bedarf Wasser nachgießen."
   thicken: "{Den potato} zugeben und offen {time} köcheln, bis das Fleisch weich und die Sauce sämig ist. {Den chilli} entfernen."
@@ -65,7 +65,7 @@ de:
 it:
   title: "Curry di capra giamaicano"
   aka: [capra al curry]
-  marinate: "Massaggiate {il meat} con {il garlic+ginger+allspice+salt} e gran parte {del curry}. Lasciate almeno {time} in frigorifero."
+  marinate: "Massaggiate {il meat} con {il garlic+ginger+allspice+salt}, più gran parte {del curry}. Lasciate almeno {time} in frigorifero."
   brown: "Tostate il resto {del curry} {nel oil} per pochi secondi. Unite la carne e rosolatela {time} a fuoco vivace."
   simmer: "Aggiungete {il onion+thyme+chilli+water}. Coprite e fate sobbollire {time}, bagnando se serve."
   thicken: "Unite {il potato} e cuocete {time} senza coperchio, finché la carne è tenera e il sugo denso. Togliete {il chilli}."

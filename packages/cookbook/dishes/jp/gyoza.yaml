@@ -31,7 +31,7 @@ es:
   title: "Gyozas"
   aka: [empanadillas japonesas]
   fill: "Mezcla {el cabbage} con {el salt}, espera {time} y exprime bien. Amasa con {el meat+green+garlic+ginger+soy+sesame} hasta que el relleno ligue."
-  fold: "Pon una cucharadita de relleno en cada una de las obleas y humedece el borde. Dobla {el wrapper} por la mitad y cierra formando pliegues."
+  fold: "Reparte el relleno sobre {el wrapper}, una cucharadita cada vez. Humedece el borde, dobla por la mitad y cierra formando pliegues."
   fry: "Dora la base {time} con {el oil} en una sartén antiadherente grande. Añade {el water}, tapa y cocina {time2} a fuego medio, hasta que el relleno esté bien hecho."
   crisp: "Destapa y deja {time}, hasta que la sartén quede seca y la base, crujiente."
   tips: "Se congelan bien en crudo y van directas a la sartén."

@@ -17,39 +17,39 @@ steps: { fry: 4, toss: 4, crust: 3 }
 en:
   title: "Kimchi fried rice"
   fry: "Fry {the kimchi+green} in {the oil} over a medium-high heat for {time}, until the edges darken."
-  toss: "Stir in {the soy+paste} and a few spoonfuls of juice from the jar. Add {the rice} and stir-fry for {time}, until evenly red and piping hot."
+  toss: "Stir in {the soy+paste}, plus a few spoonfuls of juice from the jar. Add {the rice} and stir-fry for {time}, until evenly red and piping hot."
   crust: "Mix in {the sesame}, press flat and leave for {time} to form a crust.[ Fry {the egg} separately and set on top.][ Scatter with {the nori}.]"
   tips: "A pinch of {sugar} rounds off a very sour batch."
 es:
   title: "Arroz frito con kimchi"
   fry: "Sofríe {el kimchi+green} en {el oil} {time} a fuego medio-alto, hasta que los bordes se tuesten."
-  toss: "Añade {el soy+paste} y unas cucharadas del líquido del frasco. Incorpora {el rice} y saltea {time}, hasta que esté rojo y muy caliente."
+  toss: "Añade {el soy+paste}, más unas cucharadas del líquido del frasco. Incorpora {el rice} y saltea {time}, hasta que esté rojo y muy caliente."
   crust: "Agrega {el sesame}, aplana y deja {time} para que forme costra.[ Fríe aparte {el egg} y sirve encima.][ Reparte {el nori}.]"
   tips: "Una pizca de {sugar} suaviza el exceso de acidez."
 pt:
   title: "Arroz frito com kimchi"
   fry: "Refogue {o kimchi+green} {no oil} por {time} em fogo médio-alto, até tostar nas bordas."
-  toss: "Junte {o soy+paste} e algumas colheres do líquido da conserva. Acrescente {o rice} e salteie por {time}, até ficar vermelho e bem quente."
+  toss: "Junte {o soy+paste}, mais algumas colheres do líquido da conserva. Acrescente {o rice} e salteie por {time}, até ficar vermelho e bem quente."
   crust: "Misture {o sesame}, aperte e deixe por {time} para criar crosta.[ Frite {o egg} à parte e sirva por cima.][ Salpique {o nori}.]"
   tips: "Uma pitada de {sugar} equilibra o excesso de acidez."
 fr:
   title: "Riz sauté au kimchi"
   aka: [riz frit au kimchi]
   fry: "Faites revenir {le kimchi+green} dans {le oil} {time} à feu assez vif, jusqu'à ce que les bords colorent."
-  toss: "Ajoutez {le soy+paste} et quelques cuillerées de jus du bocal. Faites-y sauter {le rice} {time}, jusqu'à ce qu'il soit rouge et brûlant."
+  toss: "Ajoutez {le soy+paste}, ainsi que quelques cuillerées de jus du bocal. Faites-y sauter {le rice} {time}, jusqu'à ce qu'il soit rouge et brûlant."
   crust: "Ajoutez {le sesame}, tassez et laissez croûter {time}.[ Cuisez {le egg} au plat et posez dessus.][ Parsemez {de nori}.]"
   tips: "Une pincée {de sugar} corrige un excès d'acidité."
 de:
   title: "Gebratener Kimchi-Reis"
   aka: [Kimchi-Bratreis]
   fry: "{Den kimchi+green} {im oil} bei kräftiger Hitze {time} braten, bis die Ränder bräunen."
-  toss: "{Den soy+paste} und einige Löffel Saft aus dem Glas einrühren. {Den rice} {time} mitbraten, bis er rot und sehr heiß ist."
+  toss: "{Den soy+paste} sowie einige Löffel Saft aus dem Glas einrühren. {Den rice} {time} mitbraten, bis er rot und sehr heiß ist."
   crust: "{Den sesame} untermischen, flach drücken und {time} eine Kruste bilden lassen.[ {Den egg} separat braten und daraufsetzen.][ Mit {dem nori} bestreuen.]"
   tips: "Eine Prise {sugar} mildert zu viel Säure."
 it:
   title: "Riso saltato al kimchi"
   aka: [riso fritto al kimchi]
   fry: "Rosolate {il kimchi+green} {nel oil} per {time} a fuoco vivace, finché i bordi scuriscono."
-  toss: "Unite {il soy+paste} e qualche cucchiaio del liquido del barattolo. Saltatevi {il rice} per {time}, finché è rosso e bollente."
+  toss: "Unite {il soy+paste}, più qualche cucchiaio del liquido del barattolo. Saltatevi {il rice} per {time}, finché è rosso e bollente."
   crust: "Aggiungete {il sesame}, compattate e lasciate {time} perché faccia la crosta.[ Friggete a parte {il egg} e servite sopra.][ Cospargete con {il nori}.]"
   tips: "Un pizzico di {sugar} smorza l'acidità."

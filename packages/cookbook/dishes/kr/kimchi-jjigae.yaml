@@ -20,7 +20,7 @@ en:
   title: "Kimchi jjigae"
   aka: [kimchi stew, kimchi soup]
   fry: "Fry {the pork+kimchi+onion} in {the oil} over a medium-high heat for {time}, until softened."
-  simmer: "Add {the garlic+chilli+sugar+water} and any juice from the jar. Cover and simmer for {time}, until everything is tender."
+  simmer: "Add {the garlic+chilli+sugar+water}, plus any juice from the jar. Cover and simmer for {time}, until everything is tender."
   finish: "Lay {the tofu+green} on top and simmer for {time}, spooning the broth over."
   tips: "The older and sourer the {kimchi}, the better the stew."
   serve: "Bubbling hot, with {rice}."
@@ -28,7 +28,7 @@ es:
   title: "Kimchi jjigae"
   aka: [guiso de kimchi, sopa de kimchi]
   fry: "Sofríe {el pork+kimchi+onion} en {el oil} {time} a fuego medio-alto."
-  simmer: "Añade {el garlic+chilli+sugar+water} y el líquido del frasco. Tapa y cuece {time}, hasta que todo esté tierno."
+  simmer: "Añade {el garlic+chilli+sugar+water}, más el líquido del frasco. Tapa y cuece {time}, hasta que todo esté tierno."
   finish: "Coloca encima {el tofu+green} y cuece {time}, regando con el caldo."
   tips: "Cuanto más fermentado y ácido esté el {kimchi}, mejor."
   serve: "Muy caliente, con {rice}."
@@ -36,7 +36,7 @@ pt:
   title: "Kimchi jjigae"
   aka: [ensopado de kimchi, sopa de kimchi]
   fry: "Refogue {o pork+kimchi+onion} {no oil} por {time} em fogo médio-alto."
-  simmer: "Junte {o garlic+chilli+sugar+water} e o líquido da conserva. Tampe e cozinhe por {time}, até tudo ficar macio."
+  simmer: "Junte {o garlic+chilli+sugar+water}, mais o líquido da conserva. Tampe e cozinhe por {time}, até tudo ficar macio."
   finish: "Arrume {o tofu+green} por cima e cozinhe por {time}, regando com o caldo."
   tips: "Quanto mais curtido e ácido o {kimchi}, melhor."
   serve: "Fervendo, com {rice}."
@@ -44,7 +44,7 @@ fr:
   title: "Kimchi jjigae"
   aka: [ragoût de kimchi, soupe au kimchi]
   fry: "Faites revenir {le pork+kimchi+onion} dans {le oil} {time} à feu assez vif."
-  simmer: "Ajoutez {le garlic+chilli+sugar+water} et le jus du bocal. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
+  simmer: "Ajoutez {le garlic+chilli+sugar+water}, ainsi que le jus du bocal. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
   finish: "Posez {le tofu+green} dessus et laissez frémir {time} en arrosant."
   tips: "Plus le {kimchi} est vieux et acide, meilleur est le plat."
   serve: "Bouillant, avec {du rice}."
@@ -52,7 +52,7 @@ de:
   title: "Kimchi-Jjigae"
   aka: [Kimchi-Eintopf, Kimchisuppe]
   fry: "{Den pork+kimchi+onion} {im oil} bei kräftiger Hitze {time} anbraten."
-  simmer: "{Den garlic+chilli+sugar+water} und den Saft aus dem Glas zugeben. Zugedeckt {time} köcheln, bis alles weich ist."
+  simmer: "{Den garlic+chilli+sugar+water} sowie den Saft aus dem Glas zugeben. Zugedeckt {time} köcheln, bis alles weich ist."
   finish: "{Den tofu+green} darauflegen, {time} mitköcheln und mit dem Sud begießen."
   tips: "Je älter und saurer das {kimchi}, desto besser."
   serve: "Brodelnd heiß mit {rice}."
@@ -60,7 +60,7 @@ it:
   title: "Kimchi jjigae"
   aka: [stufato di kimchi, zuppa di kimchi]
   fry: "Rosolate {il pork+kimchi+onion} {nel oil} per {time} a fuoco vivace."
-  simmer: "Unite {il garlic+chilli+sugar+water} e il liquido del barattolo. Coprite e fate sobbollire {time}, finché tutto è tenero."
+  simmer: "Unite {il garlic+chilli+sugar+water}, più il liquido del barattolo. Coprite e fate sobbollire {time}, finché tutto è tenero."
   finish: "Adagiate sopra {il tofu+green} e cuocete {time}, irrorando con il brodo."
   tips: "Più il {kimchi} è maturo e acido, più il piatto è buono."
   serve: "Bollente, con {rice}."

@@ -27,14 +27,14 @@ en:
 es:
   title: "Fattoush"
   aka: [ensalada libanesa]
-  crisp: "Dora {el bread} {time} en la mitad {del oil}, a fuego medio, hasta que cruja."
+  crisp: "Dora {el bread} {time} en la mitad {del oil}, a fuego medio, hasta que los trozos crujan."
   dress: "Bate el resto del aceite con {el lemon+molasses+garlic+sumac+salt}."
   toss: "Adereza {el lettuce+tomato+cucumber+radish+mint} y añade los trozos crujientes en el último momento."
   tips: "Separa antes las capas del pan y quedará más crujiente."
 pt:
   title: "Fattoush"
   aka: [salada fatuche, salada libanesa]
-  crisp: "Doure {o bread} em metade {do oil} por {time}, em fogo médio, até ficar crocante."
+  crisp: "Doure {o bread} em metade {do oil} por {time}, em fogo médio, até os pedaços ficarem crocantes."
   dress: "Bata o resto do azeite com {o lemon+molasses+garlic+sumac+salt}."
   toss: "Tempere {o lettuce+tomato+cucumber+radish+mint} com o molho e junte os pedaços crocantes só na hora de servir."
   tips: "Separe antes as camadas do pão, para ficar mais crocante."

@@ -18,7 +18,7 @@ en:
   title: "Baked kibbeh"
   steep: "Soak {the bulgur} in cold water for {time} and squeeze dry."
   filling: "Brown a third of {the meat} with half of {the onion+spice+salt} in a spoonful of {the oil} for {time}.[ Stir in {the pine}.]"
-  knead: "Knead the raw meat with {the bulgur+mint} and the remaining {onion+spice+salt}, wetting your hands with iced water, until smooth."
+  knead: "Knead the raw meat with {the bulgur+mint}, plus the remaining {onion+spice+salt}, wetting your hands with iced water, until smooth."
   layer: "Press half into an oiled {pan 20x30} tin, spread with the filling and cover with the rest, in flattened pieces. Smooth, score into diamonds and pour on the remaining oil."
   bake: "Bake for {time}, until browned and cooked through. Rest for {time2} before cutting."
   tips: "Use the finest grade of grain, or the layers crumble."
@@ -28,7 +28,7 @@ es:
   aka: [kepe, kipe, quibbe]
   steep: "Remoja {el bulgur} {time} en agua fría y exprime."
   filling: "Dora {time} un tercio {del meat} con la mitad {del onion+spice+salt} en una cucharada {del oil}.[ Añade {el pine}.]"
-  knead: "Amasa la carne cruda con {el bulgur+mint} y el resto {del onion+spice+salt}, mojándote las manos en agua helada, hasta tener una pasta fina."
+  knead: "Amasa la carne cruda con {el bulgur+mint}, más el resto {del onion+spice+salt}, mojándote las manos en agua helada, hasta tener una pasta fina."
   layer: "Aplasta la mitad en un molde engrasado de {pan 20x30}, extiende el relleno y cubre con el resto. Alisa, marca rombos y riega con el aceite que queda."
   bake: "Hornea {time}, hasta que esté dorado y bien hecho. Deja reposar {time2} antes de cortar."
   tips: "Usa el grano más fino, o las capas se desmoronan."
@@ -38,7 +38,7 @@ pt:
   aka: [quibe, kibe, quibe de forno, kibe assado]
   steep: "Deixe {o bulgur} de molho em água fria por {time} e esprema."
   filling: "Doure por {time} um terço {do meat} com metade {do onion+spice+salt} em uma colher {do oil}.[ Junte {o pine}.]"
-  knead: "Sove a carne crua com {o bulgur+mint} e o resto {do onion+spice+salt}, molhando as mãos em água gelada, até ficar uniforme."
+  knead: "Sove a carne crua com {o bulgur+mint}, mais o resto {do onion+spice+salt}, molhando as mãos em água gelada, até ficar uniforme."
   layer: "Aperte metade em uma assadeira untada de {pan 20x30}, espalhe o recheio e cubra com o resto. Alise, risque losangos e regue com o azeite restante."
   bake: "Asse por {time}, até dourar e cozinhar por completo. Espere {time2} antes de cortar."
   tips: "Use o grão mais fino, ou as camadas esfarelam."
@@ -48,7 +48,7 @@ fr:
   aka: [kebbé au plateau]
   steep: "Faites tremper {le bulgur} {time} à l'eau froide et pressez."
   filling: "Dorez {time} un tiers {du meat} avec la moitié {du onion+spice+salt} dans une cuillerée {de oil}.[ Ajoutez {le pine}.]"
-  knead: "Pétrissez la viande crue avec {le bulgur+mint} et le reste {du onion+spice+salt}, les mains mouillées d'eau glacée, en une pâte fine."
+  knead: "Pétrissez la viande crue avec {le bulgur+mint}, ainsi que le reste {du onion+spice+salt}, les mains mouillées d'eau glacée, en une pâte fine."
   layer: "Tassez-en la moitié dans un plat huilé de {pan 20x30}, étalez la farce et couvrez du reste. Lissez, tracez des losanges et arrosez du reste d'huile."
   bake: "Enfournez {time}, jusqu'à ce qu'il soit doré et cuit à cœur. Attendez {time2} avant de couper."
   tips: "Prenez le grain le plus fin, sinon les couches s'émiettent."
@@ -58,7 +58,7 @@ de:
   aka: [Kibbeh vom Blech]
   steep: "{Den bulgur} {time} in kaltem Wasser einweichen und ausdrücken."
   filling: "Ein Drittel {vom meat} mit jeweils der Hälfte von {onion+spice+salt} in einem Löffel {oil} {time} bräunen.[ {Den pine} zugeben.]"
-  knead: "Das rohe Fleisch mit {dem bulgur+mint} und dem Rest {onion+spice+salt} glatt kneten, die Hände dabei in Eiswasser tauchen."
+  knead: "Das rohe Fleisch mit {dem bulgur+mint} sowie dem Rest {onion+spice+salt} glatt kneten, die Hände dabei in Eiswasser tauchen."
   layer: "Die Hälfte in eine geölte Form ({pan 20x30}) drücken, die Füllung verteilen und mit dem Rest bedecken. Glätten, Rauten einritzen und das übrige Öl darübergießen."
   bake: "{time} backen, bis alles gebräunt und durchgegart ist. Vor dem Schneiden {time2} ruhen lassen."
   tips: "Die feinste Körnung nehmen, sonst bröseln die Schichten."
@@ -67,7 +67,7 @@ it:
   title: "Kibbeh al forno"
   steep: "Ammollate {il bulgur} per {time} in acqua fredda e strizzate."
   filling: "Rosolate per {time} un terzo {del meat} con metà {del onion+spice+salt} in un cucchiaio di {oil}.[ Unite {il pine}.]"
-  knead: "Impastate la carne cruda con {il bulgur+mint} e il resto {del onion+spice+salt}, bagnando le mani in acqua gelata, finché è omogenea."
+  knead: "Impastate la carne cruda con {il bulgur+mint}, più il resto {del onion+spice+salt}, bagnando le mani in acqua gelata, finché è omogenea."
   layer: "Pressatene metà in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto. Livellate, incidete a rombi e irrorate con l'olio rimasto."
   bake: "Infornate per {time}, finché è dorato e ben cotto. Attendete {time2} prima di tagliare."
   tips: "Usate la grana più fine, o gli strati si sbriciolano."

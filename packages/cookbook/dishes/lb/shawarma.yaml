@@ -20,7 +20,7 @@ items:
 steps: { marinate: 2h, heat-oven: 220C, roast: 25, crisp: 4, roll: 5 }
 en:
   title: "Chicken shawarma"
-  marinate: "Coat {the chicken} with {the spice+paprika+oil+salt} and half of {the yogurt+lemon+garlic}. Chill for at least {time}. Mix the other half[ with {the tahini}] for the sauce."
+  marinate: "Coat {the chicken} with {the spice+paprika+oil+salt}, plus half of {the yogurt+lemon+garlic}. Chill for at least {time}. Mix the other half[ with {the tahini}] for the sauce."
   roast: "Roast on a tray for {time}, until browned and cooked through."
   crisp: "Slice thinly and fry in a hot pan with the roasting juices for {time}, until the edges are crisp."
   roll: "Spread {the bread} with sauce, add the meat and {the tomato+pickle}, and roll up tightly. Toast briefly in the pan."
@@ -28,14 +28,14 @@ en:
 es:
   title: "Shawarma de pollo"
   aka: [shawerma]
-  marinate: "Unta {el chicken} con {el spice+paprika+oil+salt} y la mitad {del yogurt+lemon+garlic}. Refrigera al menos {time}. Mezcla la otra mitad[ con {el tahini}] para la salsa."
+  marinate: "Unta {el chicken} con {el spice+paprika+oil+salt}, más la mitad {del yogurt+lemon+garlic}. Refrigera al menos {time}. Mezcla la otra mitad[ con {el tahini}] para la salsa."
   roast: "Asa {time} en una bandeja, hasta que la carne esté dorada y bien hecha."
   crisp: "Corta en tiras finas y saltea {time} a fuego fuerte con lo que haya soltado, hasta que los bordes crujan."
   roll: "Unta {el bread} con salsa, añade la carne y {el tomato+pickle} y enrolla. Tuesta un momento en la sartén."
   tips: "Si puedes, marina toda la noche."
 pt:
   title: "Shawarma de frango"
-  marinate: "Envolva {o chicken} com {o spice+paprika+oil+salt} e metade {do yogurt+lemon+garlic}. Leve à geladeira por pelo menos {time}. Misture a outra metade[ com {o tahini}] para o molho."
+  marinate: "Envolva {o chicken} com {o spice+paprika+oil+salt}, mais metade {do yogurt+lemon+garlic}. Leve à geladeira por pelo menos {time}. Misture a outra metade[ com {o tahini}] para o molho."
   roast: "Asse por {time}, até dourar e cozinhar por completo."
   crisp: "Fatie fino e salteie por {time} em fogo alto com o líquido da assadeira, até tostar nas bordas."
   roll: "Passe o molho {no bread}, junte a carne e {o tomato+pickle} e enrole firme. Toste rapidamente na frigideira."
@@ -43,7 +43,7 @@ pt:
 fr:
   title: "Chawarma au poulet"
   aka: [shawarma de poulet]
-  marinate: "Enrobez {le chicken} avec {le spice+paprika+oil+salt} et la moitié {du yogurt+lemon+garlic}. Laissez au moins {time} au frais. Mélangez l'autre moitié[ avec {le tahini}] pour la sauce."
+  marinate: "Enrobez {le chicken} avec {le spice+paprika+oil+salt}, ainsi que la moitié {du yogurt+lemon+garlic}. Laissez au moins {time} au frais. Mélangez l'autre moitié[ avec {le tahini}] pour la sauce."
   roast: "Rôtissez {time} sur une plaque, jusqu'à ce que la viande soit dorée et cuite à cœur."
   crisp: "Émincez et saisissez {time} à la poêle avec le jus, jusqu'à ce que les bords croustillent."
   roll: "Tartinez {le bread} de sauce, ajoutez la viande et {le tomato+pickle}, puis roulez serré. Dorez un instant à la poêle."
@@ -51,14 +51,14 @@ fr:
 de:
   title: "Schawarma mit Huhn"
   aka: [Schawarma, Hähnchen-Shawarma]
-  marinate: "{Den chicken} mit {dem spice+paprika+oil+salt} und jeweils der Hälfte von {yogurt+lemon+garlic} mischen. Mindestens {time} kalt stellen. Den Rest[ mit {dem tahini}] zur Sauce verrühren."
+  marinate: "{Den chicken} mit {dem spice+paprika+oil+salt} sowie jeweils der Hälfte von {yogurt+lemon+garlic} mischen. Mindestens {time} kalt stellen. Den Rest[ mit {dem tahini}] zur Sauce verrühren."
   roast: "Auf einem Blech {time} braten, bis das Fleisch gebräunt und durchgegart ist."
   crisp: "Dünn aufschneiden und mit dem Bratensaft in einer heißen Pfanne {time} knusprig braten."
   roll: "{Den bread} mit Sauce bestreichen, mit dem Fleisch sowie {dem tomato+pickle} belegen und fest aufrollen. Kurz in der Pfanne rösten."
   tips: "Am besten über Nacht marinieren."
 it:
   title: "Shawarma di pollo"
-  marinate: "Condite {il chicken} con {il spice+paprika+oil+salt} e metà {del yogurt+lemon+garlic}. Lasciate almeno {time} in frigorifero. Mescolate l'altra metà[ con {il tahini}] per la salsa."
+  marinate: "Condite {il chicken} con {il spice+paprika+oil+salt}, più metà {del yogurt+lemon+garlic}. Lasciate almeno {time} in frigorifero. Mescolate l'altra metà[ con {il tahini}] per la salsa."
   roast: "Arrostite {time} su una teglia, finché la carne è dorata e ben cotta."
   crisp: "Affettate sottile e saltate {time} in padella con il fondo, finché i bordi sono croccanti."
   roll: "Spalmate la salsa {sul bread}, unite la carne e {il tomato+pickle} e arrotolate stretto. Tostate un attimo in padella."

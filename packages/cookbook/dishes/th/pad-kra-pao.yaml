@@ -21,7 +21,7 @@ en:
   aka: [Thai basil pork, Thai basil chicken]
   pound: "Pound {the garlic+chilli} to a rough paste. Heat {the oil} in a wok over a high heat.[ Fry {the egg} until crisp at the edges and lift out.]"
   fry: "Fry the paste for a few seconds, add {the meat} and stir-fry for {time}, breaking it up, until cooked through."
-  finish: "Add {the oyster+soy+fish+sugar} and a splash of water. Turn off the heat and fold in {the basil}.[ Top with {the egg}.]"
+  finish: "Add {the oyster+soy+fish+sugar}, plus a splash of water. Turn off the heat and fold in {the basil}.[ Top with {the egg}.]"
   tips: "Use peppery holy basil if you can find it."
   serve: "Over {jasmine-rice}."
 es:
@@ -29,7 +29,7 @@ es:
   aka: [salteado tailandés con albahaca]
   pound: "Machaca {el garlic+chilli} en un mortero. Calienta {el oil} en un wok a fuego fuerte.[ Fríe {el egg} con puntilla y retira.]"
   fry: "Sofríe el majado unos segundos, añade {el meat} y saltea {time}, desmenuzando, hasta que se haga del todo."
-  finish: "Agrega {el oyster+soy+fish+sugar} y un chorrito de agua. Apaga el fuego e incorpora {el basil}.[ Corona con {el egg}.]"
+  finish: "Agrega {el oyster+soy+fish+sugar}, más un chorrito de agua. Apaga el fuego e incorpora {el basil}.[ Corona con {el egg}.]"
   tips: "Si la encuentras, usa la variedad sagrada (kaphrao), más picante."
   serve: "Sobre {jasmine-rice}."
 pt:
@@ -37,7 +37,7 @@ pt:
   aka: [salteado tailandês com manjericão]
   pound: "Soque {o garlic+chilli} em um pilão. Aqueça {o oil} em uma wok em fogo alto.[ Frite {o egg} até dourar nas bordas e retire.]"
   fry: "Frite a pasta por alguns segundos, junte {o meat} e salteie por {time}, soltando bem, até cozinhar por completo."
-  finish: "Acrescente {o oyster+soy+fish+sugar} e um pouco de água. Desligue o fogo e misture {o basil}.[ Cubra com {o egg}.]"
+  finish: "Acrescente {o oyster+soy+fish+sugar}, mais um pouco de água. Desligue o fogo e misture {o basil}.[ Cubra com {o egg}.]"
   tips: "Se encontrar, use a variedade sagrada (kaphrao), mais picante."
   serve: "Sobre {jasmine-rice}."
 fr:
@@ -45,7 +45,7 @@ fr:
   aka: [porc au basilic thaï, poulet au basilic thaï]
   pound: "Pilez grossièrement {le garlic+chilli}. Chauffez {le oil} au wok, à feu vif.[ Faites-y frire {le egg} jusqu'à ce que les bords croustillent, puis réservez.]"
   fry: "Saisissez la pâte quelques secondes, ajoutez {le meat} et faites sauter {time} en émiettant, jusqu'à cuisson complète."
-  finish: "Ajoutez {le oyster+soy+fish+sugar} et un filet d'eau. Hors du feu, incorporez {le basil}.[ Posez {le egg} dessus.]"
+  finish: "Ajoutez {le oyster+soy+fish+sugar}, ainsi qu'un filet d'eau. Hors du feu, incorporez {le basil}.[ Posez {le egg} dessus.]"
   tips: "Si vous en trouvez, prenez du basilic sacré, plus poivré."
   serve: "Sur {du jasmine-rice}."
 de:
@@ -53,7 +53,7 @@ de:
   aka: [Thai-Basilikum-Pfanne]
   pound: "{Den garlic+chilli} im Mörser grob zerstoßen. {Den oil} im Wok stark erhitzen.[ {Den egg} darin mit knusprigem Rand braten und herausnehmen.]"
   fry: "Die Paste kurz anbraten, {den meat} zugeben und {time} krümelig durchgaren."
-  finish: "{Den oyster+soy+fish+sugar} und einen Schuss Wasser zufügen. Den Herd ausschalten und {den basil} unterheben.[ {Den egg} daraufsetzen.]"
+  finish: "{Den oyster+soy+fish+sugar} sowie einen Schuss Wasser zufügen. Den Herd ausschalten und {den basil} unterheben.[ {Den egg} daraufsetzen.]"
   tips: "Am besten ist das pfeffrige Heilige Basilikum aus dem Asialaden."
   serve: "Auf {jasmine-rice}."
 it:
@@ -61,6 +61,6 @@ it:
   aka: [maiale al basilico thai, pollo al basilico thai]
   pound: "Pestate {il garlic+chilli} nel mortaio. Scaldate {il oil} nel wok a fuoco vivo.[ Friggete {il egg} finché i bordi sono croccanti e togliete.]"
   fry: "Soffriggete il trito pochi secondi, unite {il meat} e saltate {time}, sgranando, fino a cottura completa."
-  finish: "Aggiungete {il oyster+soy+fish+sugar} e un goccio d'acqua. Spegnete e unite {il basil}.[ Completate con {il egg}.]"
+  finish: "Aggiungete {il oyster+soy+fish+sugar}, più un goccio d'acqua. Spegnete e unite {il basil}.[ Completate con {il egg}.]"
   tips: "Se lo trovate, usate il basilico sacro, più pepato."
   serve: "Con {jasmine-rice}."

@@ -23,7 +23,7 @@ en:
   title: "Lahmacun"
   aka: [Turkish pizza]
   dough: "Knead {the flour+yeast+water} with half of {the salt} for {time}, until smooth."
-  topping: "Chop {the onion+tomato+bell+garlic+parsley} very finely and drain off the juice. Work into {the meat} with {the paste+flakes} and the remaining salt, to a spreadable paste."
+  topping: "Chop {the onion+tomato+bell+garlic+parsley} very finely and drain off the juice. Work into {the meat} with {the paste+flakes}, plus the remaining salt, to a spreadable paste."
   shape: "Heat a baking tray in the oven. Roll egg-sized pieces of dough out to {2 mm} thick on baking paper and spread the topping thinly, right to the edge."
   bake: "Bake in batches on the hot tray for {time} each, until the meat is cooked through and the rim is spotted. Stack under a cloth."
   tips: "Take them out while they still bend."
@@ -32,7 +32,7 @@ es:
   title: "Lahmacun"
   aka: [pizza turca]
   dough: "Amasa {el flour+yeast+water} con la mitad {del salt} {time}, hasta tener una masa lisa."
-  topping: "Pica muy fino {el onion+tomato+bell+garlic+parsley} y escurre el líquido. Mezcla con {el meat+paste+flakes} y el resto de la sal hasta obtener una pasta."
+  topping: "Pica muy fino {el onion+tomato+bell+garlic+parsley} y escurre el líquido. Mezcla con {el meat+paste+flakes}, más el resto de la sal hasta obtener una pasta."
   shape: "Calienta una bandeja en el horno. Estira bolitas de masa hasta {2 mm} de grosor sobre papel de horno y unta una capa fina de carne hasta el borde."
   bake: "Hornea por tandas de {time} en la bandeja caliente, hasta que la carne esté bien hecha. Apila bajo un paño."
   tips: "Sácalos cuando aún se puedan doblar."
@@ -41,7 +41,7 @@ pt:
   title: "Lahmacun"
   aka: [pizza turca]
   dough: "Sove {o flour+yeast+water} com metade {do salt} por {time}, até a massa ficar lisa."
-  topping: "Pique bem fino {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Misture com {o meat+paste+flakes} e o resto do sal até virar uma pasta."
+  topping: "Pique bem fino {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Misture com {o meat+paste+flakes}, mais o resto do sal até virar uma pasta."
   shape: "Aqueça uma assadeira no forno. Abra bolinhas de massa com {2 mm} de espessura sobre papel-manteiga e espalhe uma camada fina de carne até a borda."
   bake: "Asse em levas de {time} na assadeira quente, até a carne cozinhar por completo. Empilhe sob um pano."
   tips: "Tire do forno enquanto ainda dobram."
@@ -50,7 +50,7 @@ fr:
   title: "Lahmacun"
   aka: [pizza turque]
   dough: "Pétrissez {le flour+yeast+water} avec la moitié {du salt} pendant {time}, jusqu'à obtenir une pâte lisse."
-  topping: "Hachez très fin {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes} et le reste du sel en une farce à tartiner."
+  topping: "Hachez très fin {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes}, ainsi que le reste du sel en une farce à tartiner."
   shape: "Chauffez une plaque au four. Étalez de petites boules de pâte sur {2 mm}, sur du papier cuisson, et couvrez d'une fine couche de farce jusqu'au bord."
   bake: "Enfournez par fournées de {time} sur la plaque chaude, jusqu'à ce que la viande soit bien cuite. Empilez sous un linge."
   tips: "Sortez-les tant qu'ils sont encore souples."
@@ -59,7 +59,7 @@ de:
   title: "Lahmacun"
   aka: [türkische Pizza]
   dough: "{Den flour+yeast+water} mit der Hälfte {vom salt} {time} glatt kneten."
-  topping: "{Den onion+tomato+bell+garlic+parsley} sehr fein hacken und abtropfen lassen. Mit {dem meat+paste+flakes} und dem übrigen Salz streichfähig verkneten."
+  topping: "{Den onion+tomato+bell+garlic+parsley} sehr fein hacken und abtropfen lassen. Mit {dem meat+paste+flakes} sowie dem übrigen Salz streichfähig verkneten."
   shape: "Ein Blech im Ofen erhitzen. Kleine Teigkugeln auf Backpapier {2 mm} dünn ausrollen und bis zum Rand dünn bestreichen."
   bake: "Nacheinander auf dem heißen Blech je {time} backen, bis das Fleisch durchgegart ist. Unter einem Tuch stapeln."
   tips: "Herausnehmen, solange sie sich noch biegen lassen."
@@ -68,7 +68,7 @@ it:
   title: "Lahmacun"
   aka: [pizza turca]
   dough: "Impastate {il flour+yeast+water} con metà {del salt} per {time}, fino a una pasta liscia."
-  topping: "Tritate finissimi {il onion+tomato+bell+garlic+parsley} e scolate il liquido. Amalgamate con {il meat+paste+flakes} e il sale rimasto."
+  topping: "Tritate finissimi {il onion+tomato+bell+garlic+parsley} e scolate il liquido. Amalgamate con {il meat+paste+flakes}, più il sale rimasto."
   shape: "Scaldate una teglia in forno. Stendete delle palline di pasta a {2 mm} su carta forno e spalmate un velo di carne fino al bordo."
   bake: "Infornate in più riprese per {time} sulla teglia rovente, finché la carne è ben cotta. Impilate sotto un telo."
   tips: "Sfornateli quando si piegano ancora."

@@ -23,7 +23,7 @@ en:
   title: "Bánh mì"
   aka: [Vietnamese sandwich]
   pickle: "Dissolve most of {the sugar} in {the vinegar}. Toss with {the carrot+daikon}, leave for {time} and drain."
-  marinate: "Meanwhile, marinate {the meat} with {the soy+garlic} and the remaining sugar."
+  marinate: "Meanwhile, marinate {the meat} with {the soy+garlic}, plus the remaining sugar."
   fry: "Fry the slices in {the oil} over a high heat for {time}, until caramelised and cooked through."
   build: "Warm {the bread} until crisp, cut into lengths and split. Spread with {the mayo} and fill with the hot slices, the pickles and {the cucumber+cilantro+chilli}."
   tips: "Choose a light, thin-crusted loaf, and pull out some crumb to make room."
@@ -31,7 +31,7 @@ es:
   title: "Bánh mì"
   aka: [bocadillo vietnamita, sándwich vietnamita]
   pickle: "Disuelve la mayor parte {del sugar} en {el vinegar}. Mezcla con {el carrot+daikon}, deja {time} y escurre."
-  marinate: "Mientras, marina {el meat} con {el soy+garlic} y el resto {del sugar}."
+  marinate: "Mientras, marina {el meat} con {el soy+garlic}, más el resto {del sugar}."
   fry: "Dora las láminas en {el oil} {time} a fuego fuerte, hasta que se caramelicen y estén bien hechas."
   build: "Calienta {el bread}, corta en porciones y abre. Unta con {el mayo} y rellena con las láminas, el encurtido y {el cucumber+cilantro+chilli}."
   tips: "Elige un pan ligero, de corteza fina, y quita algo de miga."
@@ -39,7 +39,7 @@ pt:
   title: "Bánh mì"
   aka: [sanduíche vietnamita]
   pickle: "Dissolva a maior parte {do sugar} {no vinegar}. Misture com {o carrot+daikon}, deixe por {time} e escorra."
-  marinate: "Enquanto isso, marine {o meat} com {o soy+garlic} e o resto do açúcar."
+  marinate: "Enquanto isso, marine {o meat} com {o soy+garlic}, mais o resto do açúcar."
   fry: "Doure as fatias {no oil} por {time} em fogo alto, até caramelizar e cozinhar por completo."
   build: "Aqueça {o bread}, corte em porções e abra. Passe {o mayo} e recheie com as fatias, a conserva e {o cucumber+cilantro+chilli}."
   tips: "Escolha um pão leve, de casca fina, e retire um pouco do miolo."
@@ -47,7 +47,7 @@ fr:
   title: "Bánh mì"
   aka: [sandwich vietnamien]
   pickle: "Dissolvez l'essentiel {du sugar} dans {le vinegar}. Mélangez avec {le carrot+daikon}, laissez {time} et égouttez."
-  marinate: "Pendant ce temps, faites mariner {le meat} avec {le soy+garlic} et le reste du sucre."
+  marinate: "Pendant ce temps, faites mariner {le meat} avec {le soy+garlic}, ainsi que le reste du sucre."
   fry: "Saisissez les tranches dans {le oil} {time} à feu vif, jusqu'à ce qu'elles soient caramélisées et cuites à cœur."
   build: "Réchauffez {le bread}, coupez en tronçons et ouvrez. Tartinez {de mayo} et garnissez avec les tranches, les légumes marinés et {le cucumber+cilantro+chilli}."
   tips: "Choisissez un pain léger, à croûte fine, et ôtez un peu de mie."
@@ -55,7 +55,7 @@ de:
   title: "Bánh mì"
   aka: [vietnamesisches Sandwich]
   pickle: "Den Großteil {vom sugar} {im vinegar} auflösen. Mit {dem carrot+daikon} mischen, {time} ziehen und abtropfen lassen."
-  marinate: "Inzwischen {den meat} mit {dem soy+garlic} und dem übrigen Zucker marinieren."
+  marinate: "Inzwischen {den meat} mit {dem soy+garlic} sowie dem übrigen Zucker marinieren."
   fry: "Die Scheiben {im oil} bei starker Hitze {time} braten, bis sie karamellisiert und durchgegart sind."
   build: "{Den bread} aufbacken, teilen und aufschneiden. Mit {dem mayo} bestreichen und mit dem Gebratenen, dem eingelegten Gemüse sowie {dem cucumber+cilantro+chilli} füllen."
   tips: "Ein luftiges Brot mit dünner Kruste wählen und etwas Krume herauszupfen."
