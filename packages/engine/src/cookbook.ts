@@ -62,7 +62,7 @@ export type Formula = {
   id: string;
   dish: string;
   variant?: string;
-  /** The diets that its title promises, which hold whether or not a filter is on. */
+  /** The diets that its name promises, which hold whether or not a filter is on. */
   diets: Diet[];
   kind: "dish" | "technique";
   home: string[];

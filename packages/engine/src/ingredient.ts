@@ -31,7 +31,7 @@ const GRAMS_PER: Record<string, number> = { g: 1, kg: 1000, oz: 28, lb: 454 };
 export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
   const { pieceG = 0 } = food;
   if (quantity === null) return pieceG < 400;
-  if (unit === null) return quantity > 1;
+  if (unit === null || (unit === "sheet" && pieceG < 60)) return quantity > 1;
   const grams = GRAMS_PER[unit];
   if (grams) return pieceG < 400 && quantity * grams > 0.9 * pieceG;
   return ["tsp", "tbsp", "cup", "ml", "l", "can", "handful", "bunch"].includes(unit) && pieceG < 60;

@@ -56,9 +56,9 @@ function compileText({ title, aka: _aka, tips, serve, ...steps }: TextSource) {
   return Object.fromEntries(Object.entries(text).filter(([, value]) => value !== undefined));
 }
 
-function promisedBy(title: string): Diet[] {
-  if (/\bvegan\b/i.test(title)) return ["vegan", "vegetarian"];
-  return /\b(?:vegetarian|veggie|meat-free|meatless)\b/i.test(title) ? ["vegetarian"] : [];
+function promisedBy(name: string): Diet[] {
+  if (/\bvegan\b/i.test(name)) return ["vegan", "vegetarian"];
+  return /\b(?:vegetarian|veggie|meat-free|meatless)\b/i.test(name) ? ["vegetarian"] : [];
 }
 
 function akaOf(source: RecordSource, language: Language): string[] {
@@ -79,7 +79,7 @@ export function compileFormula(
   const formula: Formula = {
     id: [identity.dish, identity.variant].filter(Boolean).join("/"),
     ...identity,
-    diets: promisedBy(source.en?.title ?? ""),
+    diets: promisedBy(`${identity.variant} ${source.en?.title}`),
     family,
     classic,
     serves,

@@ -4,7 +4,6 @@ import {
   type GenerateRequest,
   localeOf,
   MAX_RECIPES,
-  type Place,
   takeLabels,
   wordsOf,
 } from "@finder/core";
@@ -48,8 +47,7 @@ export function createNamePlanner(kitchen: Kitchen) {
     return [...new Set(dishes.flatMap(({ dish }) => versions.get(dish) ?? []))];
   }
 
-  function options(readings: Reading[], diets: readonly Diet[], place: Place): Option[] {
-    const { country } = place;
+  function options(readings: Reading[], diets: readonly Diet[], country: string): Option[] {
     const namesADish = readings.some(({ specific, foods }) => specific && foods.length === 0);
     return readings
       .filter(({ foods }) => foods.every((product) => fits(product, diets)))
@@ -58,7 +56,7 @@ export function createNamePlanner(kitchen: Kitchen) {
         const situation = { kitchen, diets, country, pantry };
         return meant(reading, country)
           .filter((formula) => !namesADish || echoes(formula, reading))
-          .flatMap((formula) => optionsFor(situation, formula, reading, place));
+          .flatMap((formula) => optionsFor(situation, formula, reading));
       })
       .sort((a, b) => b.merit - a.merit);
   }
@@ -69,15 +67,15 @@ export function createNamePlanner(kitchen: Kitchen) {
     asked: readonly Diet[],
     request: Request,
   ): Outcome & { diets: Diet[] } => {
-    const { maxMinutes, exclude } = request;
+    const { country, maxMinutes, exclude } = request;
     const { labels, rest } = takeLabels(kitchen.lexicon, wordsOf(dishName), request.language);
     const implied: Diet[] = labels.includes("vegan") ? ["vegetarian"] : [];
     const diets = [...new Set([...labels, ...asked, ...implied])];
 
     for (const readings of readName(kitchen, indexFor, rest, localeOf(request))) {
-      const suitable = options(readings, diets, request);
+      const suitable = options(readings, diets, country);
       if (suitable.length === 0) {
-        const known = diets.length > 0 && options(readings, [], request).length > 0;
+        const known = diets.length > 0 && options(readings, [], country).length > 0;
         if (known) return { plans: [], reason: "diet", diets };
         continue;
       }

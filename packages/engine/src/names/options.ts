@@ -1,4 +1,4 @@
-import { type Place, wordsOf } from "@finder/core";
+import { wordsOf } from "@finder/core";
 import { distance } from "fastest-levenshtein";
 import type { Formula } from "../cookbook";
 import { type Choice, isSoldIn, type Situation } from "../planning/choose";
@@ -28,16 +28,23 @@ function features(plan: Plan, { foods, specific }: Reading): boolean {
   return foods.every(({ food }) => isAmong(stars, food.id) || isAmong(inTitle(plan), food.id));
 }
 
-/** From 0 to 1: how much the recipe's title reads like the name, in the name's language. */
-function likeness(
-  situation: Situation,
-  plan: Plan,
-  { index, typed }: Reading,
-  place: Place,
-): number {
-  const where = { language: index.language, country: place.country };
-  const title = index.stemsOf(wordsOf(writeTitle(situation, plan, where)));
-  const name = index.stemsOf(typed);
+/** The stems of a recipe's title, in the language of the name. */
+const titleStems = (situation: Situation, plan: Plan, { index }: Reading): string[] =>
+  index.stemsOf(
+    wordsOf(writeTitle(situation, plan, { language: index.language, country: situation.country })),
+  );
+
+/** With no word for the dish, only a title that repeats the name shows that it is the one meant. */
+function repeatsName(situation: Situation, plan: Plan, reading: Reading): boolean {
+  if (reading.head !== "") return true;
+  const title = titleStems(situation, plan, reading).join("");
+  return reading.index.stemsOf(reading.typed).every((word) => title.includes(word));
+}
+
+/** From 0 to 1: how much the recipe's title reads like the name. */
+function likeness(situation: Situation, plan: Plan, reading: Reading): number {
+  const title = titleStems(situation, plan, reading);
+  const name = reading.index.stemsOf(reading.typed);
   const compare = (a: string, b: string): number =>
     1 - distance(a, b) / Math.max(a.length, b.length);
   return Math.max(
@@ -46,7 +53,7 @@ function likeness(
   );
 }
 
-function merit(situation: Situation, plan: Plan, reading: Reading, place: Place): number {
+function merit(situation: Situation, plan: Plan, reading: Reading): number {
   const { kitchen, country } = situation;
   const { formula, choices } = plan;
   const closeness = kitchen.closeness(formula.home, country);
@@ -58,7 +65,7 @@ function merit(situation: Situation, plan: Plan, reading: Reading, place: Place)
   );
   const fit =
     reading.foods.length > 0 && !reading.specific
-      ? 6 * likeness(situation, plan, reading, place) + closeness
+      ? 6 * likeness(situation, plan, reading) + closeness
       : (echoes(formula, reading) ? 1.5 : 0) + (formula.kind === "dish" ? 1 : 0) + 2 * closeness;
   return (
     (reading.specific ? 8 : 0) +
@@ -71,17 +78,12 @@ function merit(situation: Situation, plan: Plan, reading: Reading, place: Place)
 }
 
 /** A formula as an answer to one reading of a name, if it is one. */
-export function optionsFor(
-  situation: Situation,
-  formula: Formula,
-  reading: Reading,
-  place: Place,
-): Option[] {
+export function optionsFor(situation: Situation, formula: Formula, reading: Reading): Option[] {
   const plans =
     formula.kind === "technique"
       ? planTechnique(situation, formula, { maxMinutes: null, shopping: true }).slice(-1)
       : [planItems(situation, formula, true) ?? []].flat();
   return plans
-    .filter((plan) => features(plan, reading))
-    .map((plan) => ({ plan, reading, merit: merit(situation, plan, reading, place) }));
+    .filter((plan) => features(plan, reading) && repeatsName(situation, plan, reading))
+    .map((plan) => ({ plan, reading, merit: merit(situation, plan, reading) }));
 }

@@ -26,6 +26,7 @@ export type Reading = {
 
 const LONGEST_HEAD = 4;
 const LONGEST_FOOD = 4;
+const SHORTEST_CORRECTED = 6;
 
 type Identify = (name: string) => Product | undefined;
 
@@ -138,8 +139,8 @@ export function* readName(
   yield foodsAlone(plain, own, findIn(locale));
   // A food is not a misspelt dish.
   if (food) return;
-  for (const index of [own, ...others]) {
-    yield whole(plain, index, index.speller(index.keyOf(plain)) ?? "");
-  }
+  // Short names of different dishes lie one letter apart: mandu and mangú.
+  const key = own.keyOf(plain);
+  if (key.length >= SHORTEST_CORRECTED) yield whole(plain, own, own.speller(key) ?? "");
   yield withFoods(plain, own, (name) => resolveEntry(lexicon, name, locale));
 }
