@@ -1,0 +1,44 @@
+home: [BR, PT]
+family: drink
+classic: true
+serves: 2
+prep: 3
+aka: [caipirinha]
+items:
+  lime: 2, core, wedges
+  sugar: 3 tbsp
+  cachaca: or vodka 120 ml, core
+  ice: 250 g, minor
+steps: { muddle: 2, stir: 1 }
+en:
+  title: "Caipirinha"
+  muddle: "Cut the white core out of {the lime}. Divide between tumblers with {the sugar} and press with a muddler, just enough to release the juice."
+  stir: "Fill with {ice}, pour in {the cachaca} and stir well."
+  tips: "Crushing the peel too hard makes the drink bitter."
+es:
+  title: "Caipiriña"
+  muddle: "Retira el centro blanco {del lime}. Reparte en vasos bajos con {el sugar} y presiona con un mortero, lo justo para sacar el jugo."
+  stir: "Llena con {ice}, vierte {el cachaca} y mezcla bien."
+  tips: "Si machacas demasiado la cáscara, amarga."
+pt:
+  title: "Caipirinha"
+  aka: [caipirinha de limão, caipiroska]
+  muddle: "Retire o miolo branco {do lime}. Distribua em copos baixos com {o sugar} e pressione com um socador, só até soltar o suco."
+  stir: "Complete com {ice}, junte {o cachaca} e mexa bem."
+  tips: "Socar demais a casca deixa a bebida amarga."
+fr:
+  title: "Caïpirinha"
+  muddle: "Retirez le cœur blanc {du lime}. Répartissez dans des verres bas avec {le sugar} et pilez juste assez pour extraire le jus."
+  stir: "Remplissez {de ice}, versez {le cachaca} et remuez bien."
+  tips: "Trop écrasée, l'écorce rend le cocktail amer."
+de:
+  title: "Caipirinha"
+  aka: [Caipi]
+  muddle: "{Den lime} vom weißen Mittelstrang befreien, mit {dem sugar} auf Gläser verteilen und mit dem Stößel nur so weit andrücken, dass der Saft austritt."
+  stir: "Mit {ice} auffüllen, {den cachaca} zugießen und gut umrühren."
+  tips: "Zu stark gequetschte Schale macht den Drink bitter."
+it:
+  title: "Caipirinha"
+  muddle: "Eliminate la parte bianca centrale {del lime}. Distribuite nei bicchieri con {il sugar} e pestate quanto basta a estrarre il succo."
+  stir: "Riempite di {ice}, versate {il cachaca} e mescolate bene."
+  tips: "Se pestate troppo la buccia, il cocktail diventa amaro."

@@ -1,0 +1,63 @@
+home: [ES]
+family: paella
+classic: true
+serves: 4
+prep: 15
+aka: [arroz negro, arròs negre, paella negra]
+items:
+  cuttlefish: or squid 500 g, core, diced
+  oil: olive-oil 4 tbsp
+  onion: 1, chopped-fine
+  garlic: 3 clove, minor, chopped-fine
+  tomato: 2, grated
+  rice: paella-rice 350 g, core
+  ink: squid-ink 16 g, core
+  stock: fish-stock 1 l, hot
+  salt: 0.5 tsp
+steps: { fry: 5 + 12, cook: 8 + 10, rest: 5 }
+en:
+  title: "Arroz negro"
+  aka: [black paella, squid ink paella]
+  fry: "Brown {the cuttlefish} in {the oil} in a paella pan for {time}. Add {the onion+garlic+tomato} and fry gently for {time2}, until jammy."
+  cook: "Stir in {the rice}, then {the stock} mixed with {the ink+salt}. Boil for {time}, then cook over a low heat for {time2} without stirring."
+  rest: "Cover with a cloth and rest off the heat for {time}."
+  tips: "The colour hides any scorching, so listen for a light crackle."
+  serve: "With {aioli}."
+es:
+  title: "Arroz negro"
+  fry: "Dora {el cuttlefish} en {el oil} {time} en una paellera. Añade {el onion+garlic+tomato} y sofríe {time2} a fuego suave."
+  cook: "Rehoga {el rice} y vierte {el stock} con {el ink+salt}. Cuece {time} a fuego fuerte y {time2} a fuego suave, sin remover."
+  rest: "Tapa con un paño y deja reposar {time} fuera del fuego."
+  tips: "El color no deja ver si se quema: guíate por un leve chisporroteo."
+  serve: "Con {aioli}."
+pt:
+  title: "Arroz negro espanhol"
+  fry: "Doure {o cuttlefish} {no oil} por {time} em uma paelleira. Junte {o onion+garlic+tomato} e refogue em fogo baixo por {time2}."
+  cook: "Misture {o rice} e despeje {o stock} com {o ink+salt}. Cozinhe por {time} em fogo alto e {time2} em fogo baixo, sem mexer."
+  rest: "Cubra com um pano e deixe descansar por {time}."
+  tips: "A cor esconde o queimado: guie-se por um leve estalar."
+  serve: "Com {aioli}."
+fr:
+  title: "Arroz negro"
+  aka: [riz noir à l'encre de seiche, paella noire]
+  fry: "Faites dorer {le cuttlefish} {time} dans {le oil}, dans une poêle à paella. Ajoutez {le onion+garlic+tomato} et laissez compoter {time2}."
+  cook: "Nacrez {le rice}, puis versez {le stock} avec {le ink+salt}. Cuisez {time} à feu vif et {time2} à feu doux, sans remuer."
+  rest: "Couvrez d'un torchon et laissez reposer {time} hors du feu."
+  tips: "La couleur masque le brûlé : fiez-vous à un léger crépitement."
+  serve: "Avec {du aioli}."
+de:
+  title: "Arroz negro"
+  aka: [schwarze Paella]
+  fry: "{Den cuttlefish} in einer Paellapfanne {im oil} {time} anbraten. {Den onion+garlic+tomato} {time2} sanft mitschmoren."
+  cook: "{Den rice} einrühren, {den stock} mit {dem ink+salt} angießen. Ohne Rühren {time} bei starker und {time2} bei schwacher Hitze garen."
+  rest: "Mit einem Tuch bedeckt {time} ruhen lassen."
+  tips: "Die Farbe verbirgt Angebranntes, daher auf leises Knistern achten."
+  serve: "Mit {aioli}."
+it:
+  title: "Arroz negro"
+  aka: [paella nera]
+  fry: "Rosolate {il cuttlefish} {nel oil} per {time} in una paellera. Unite {il onion+garlic+tomato} e soffriggete piano per {time2}."
+  cook: "Tostate {il rice} e versate {il stock} con {il ink+salt}. Cuocete {time} a fuoco vivo e {time2} a fuoco basso, senza mescolare."
+  rest: "Coprite con un canovaccio e fate riposare {time}."
+  tips: "Il colore nasconde il bruciato: ascoltate il leggero crepitio."
+  serve: "Con {aioli}."

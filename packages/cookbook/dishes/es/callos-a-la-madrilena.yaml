@@ -1,0 +1,56 @@
+home: [ES]
+family: stew
+classic: true
+serves: 6
+prep: 20
+aka: [callos, callos a la madrileña]
+items:
+  tripe: 1200 g, core, cleaned, bite-size
+  trotter: pig-trotter 400 g
+  bay: bay-leaf 2, minor
+  chorizo: 200 g, core
+  pudding: black-pudding 150 g, optional
+  ham: serrano-ham 80 g, diced
+  onion: 1, chopped-fine
+  garlic: 4 clove, minor, chopped
+  paprika: smoked-paprika 1 tbsp, minor
+  oil: olive-oil 3 tbsp
+  salt: to-taste
+steps: { blanch: 10 + 3h, fry: 12, finish: 40 }
+en:
+  title: "Callos a la madrileña"
+  aka: [Madrid tripe stew]
+  blanch: "Boil {the tripe+trotter} for {time} and drain. Just cover with fresh water, add {the bay} and simmer for {time2}, until tender and cooked through. Bone and chop {the trotter}."
+  fry: "Soften {the onion+garlic+ham} in {the oil} for {time}. Stir in {the paprika} off the heat."
+  finish: "Tip into the pot with {the chorizo+pudding} and simmer uncovered for {time}, until the sauce is sticky. Slice the sausage and season with {salt}."
+  tips: "Make it a day ahead for a richer sauce."
+es:
+  title: "Callos a la madrileña"
+  blanch: "Hierve {el tripe+trotter} {time} y escurre. Cubre justo con agua limpia, añade {el bay} y cuece {time2} a fuego suave, hasta que todo esté tierno y bien cocido. Deshuesa y trocea {el trotter}."
+  fry: "Sofríe {el onion+garlic+ham} en {el oil} {time}. Añade {el paprika} fuera del fuego."
+  finish: "Vierte en la olla con {el chorizo+pudding} y cuece {time} sin tapar, hasta que la salsa esté melosa. Corta el embutido en rodajas y ajusta de {salt}."
+  tips: "De un día para otro ganan mucho."
+pt:
+  title: "Callos à madrilena"
+  blanch: "Ferva {o tripe+trotter} por {time} e escorra. Cubra com água limpa, junte {o bay} e cozinhe em fogo baixo por {time2}, até tudo ficar macio e bem cozido. Desosse e pique {o trotter}."
+  fry: "Refogue {o onion+garlic+ham} {no oil} por {time}. Misture {o paprika} fora do fogo."
+  finish: "Passe para a panela com {o chorizo+pudding} e cozinhe sem tampa por {time}, até o molho encorpar. Fatie os embutidos e acerte {o salt}."
+  tips: "Fica ainda melhor no dia seguinte."
+fr:
+  title: "Tripes à la madrilène"
+  blanch: "Blanchissez {le tripe+trotter} {time} et égouttez. Couvrez d'eau à hauteur, ajoutez {le bay} et laissez mijoter {time2}, jusqu'à ce que tout soit tendre et cuit à cœur. Désossez et coupez {le trotter}."
+  fry: "Faites revenir {le onion+garlic+ham} {time} dans {le oil}. Ajoutez {le paprika} hors du feu."
+  finish: "Versez dans la marmite avec {le chorizo+pudding} et laissez réduire {time}, jusqu'à ce que la sauce nappe. Tranchez la charcuterie et rectifiez en {salt}."
+  tips: "Elles sont meilleures le lendemain."
+de:
+  title: "Kutteln nach Madrider Art"
+  blanch: "{Den tripe+trotter} {time} kochen und abgießen. Knapp mit frischem Wasser bedecken und mit {dem bay} {time2} köcheln, bis alles weich und durchgegart ist. {Den trotter} auslösen und klein schneiden."
+  fry: "{Den onion+garlic+ham} {im oil} {time} dünsten. {Den paprika} abseits der Hitze einrühren."
+  finish: "Mit {dem chorizo+pudding} in den Topf geben und offen {time} sämig köcheln. Die Wurst in Scheiben schneiden und mit {salt} abschmecken."
+  tips: "Am nächsten Tag schmecken sie noch besser."
+it:
+  title: "Trippa alla madrilena"
+  blanch: "Sbollentate {il tripe+trotter} per {time} e scolate. Coprite a filo con acqua pulita, unite {il bay} e fate sobbollire {time2}, finché tutto è tenero e ben cotto. Disossate e tagliate {il trotter}."
+  fry: "Soffriggete {il onion+garlic+ham} {nel oil} per {time}. Unite {il paprika} fuori dal fuoco."
+  finish: "Versate in pentola con {il chorizo+pudding} e fate restringere {time}. Affettate gli insaccati e regolate di {salt}."
+  tips: "Il giorno dopo è ancora più buona."

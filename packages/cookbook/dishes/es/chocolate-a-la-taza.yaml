@@ -1,0 +1,48 @@
+home: [ES]
+family: drink
+classic: true
+serves: 4
+prep: 3
+aka: [chocolate a la taza]
+items:
+  milk: 750 ml, core
+  starch: cornstarch 1 tbsp, minor
+  sugar: 2 tbsp
+  chocolate: dark-chocolate 200 g, core, chopped
+steps: { warm: 5, thicken: 5 }
+en:
+  title: "Spanish hot chocolate"
+  aka: [hot chocolate]
+  warm: "Dissolve {the starch} in a splash of {the milk}. Heat the rest with {the sugar} until steaming."
+  thicken: "Whisk in {the chocolate} until melted, add the starch mixture and stir over a low heat for {time}, until it coats a spoon."
+  tips: "It thickens as it stands, so stop while it still pours easily."
+es:
+  title: "Chocolate a la taza"
+  aka: [chocolate caliente]
+  warm: "Disuelve {el starch} en un poco {del milk}. Calienta el resto con {el sugar} hasta que humee."
+  thicken: "Funde dentro {el chocolate}, añade la mezcla fría y remueve {time} a fuego suave, hasta que cubra la cuchara."
+  tips: "Espesa al reposar: apártalo cuando aún esté fluido."
+pt:
+  title: "Chocolate quente cremoso"
+  aka: [chocolate quente]
+  warm: "Dissolva {o starch} em um pouco {do milk}. Aqueça o restante com {o sugar} até soltar vapor."
+  thicken: "Derreta ali {o chocolate}, junte a mistura fria e mexa em fogo baixo por {time}, até cobrir a colher."
+  tips: "Ele engrossa ao descansar: desligue ainda fluido."
+fr:
+  title: "Chocolat chaud à l'espagnole"
+  aka: [chocolat chaud]
+  warm: "Délayez {le starch} dans un peu {de milk}. Faites frémir le reste avec {le sugar}."
+  thicken: "Faites-y fondre {le chocolate}, ajoutez le mélange froid et remuez {time} à feu doux, jusqu'à ce qu'il nappe la cuillère."
+  tips: "Il épaissit en reposant : arrêtez quand il est encore fluide."
+de:
+  title: "Spanische heiße Schokolade"
+  aka: [heiße Schokolade]
+  warm: "{Den starch} mit etwas {milk} glatt rühren. Den Rest mit {dem sugar} erhitzen, bis es dampft."
+  thicken: "{Den chocolate} darin schmelzen, die kalte Mischung zugeben und bei schwacher Hitze {time} dicklich rühren."
+  tips: "Sie dickt nach, also noch gut fließend vom Herd nehmen."
+it:
+  title: "Cioccolata calda densa"
+  aka: [cioccolata calda, cioccolata in tazza]
+  warm: "Stemperate {il starch} in un po' di {milk}. Scaldate il resto con {il sugar} fino a sfiorare il bollore."
+  thicken: "Scioglietevi {il chocolate}, unite il composto freddo e mescolate {time} a fuoco dolce, finché vela il cucchiaio."
+  tips: "Riposando si addensa: spegnete quando è ancora fluida."

@@ -1,0 +1,51 @@
+home: [IT]
+family: steak
+classic: true
+serves: 3
+least: 2
+prep: 2
+aka: [bistecca alla fiorentina, fiorentina]
+items:
+  steak: t-bone-steak 1100 g, core, patted-dry
+  salt: 1 tsp
+  pepper: to-taste
+  oil: olive-oil 1 tbsp
+steps: { temper: 60, sear: 5 + 5, stand: 5 + 5 }
+en:
+  title: "Bistecca alla fiorentina"
+  aka: [Florentine steak]
+  temper: "Take {the steak}, cut {5 cm} thick, out of the fridge {time} ahead. Burn a wood or charcoal fire down to very hot embers."
+  sear: "Grill, unseasoned, for {time} without moving, then turn with tongs and grill for {time2}."
+  stand: "Stand the meat on its bone for {time}; it should stay rare inside. Rest for {time2}, carve and finish with {the salt+pepper+oil}."
+  tips: "Buy one thick cut to share: thin ones overcook before they brown."
+es:
+  title: "Bistec a la florentina"
+  temper: "Saca {el steak}, de {5 cm} de grosor, de la nevera {time} antes. Prepara unas brasas muy vivas."
+  sear: "Asa sin sazonar ni mover {time}, gira con pinzas y asa {time2} más."
+  stand: "Pon la carne de pie sobre el hueso {time}; debe quedar roja por dentro. Deja reposar {time2}, corta y termina con {el salt+pepper+oil}."
+  tips: "Compra una pieza gruesa para compartir: las finas se pasan antes de dorarse."
+pt:
+  title: "Bisteca à fiorentina"
+  temper: "Tire {o steak}, com {5 cm} de espessura, da geladeira {time} antes. Prepare um braseiro bem forte."
+  sear: "Grelhe sem temperar nem mexer por {time}, vire com a pinça e grelhe por mais {time2}."
+  stand: "Deixe a carne em pé sobre o osso por {time}; deve ficar vermelha por dentro. Descanse por {time2}, fatie e finalize com {o salt+pepper+oil}."
+  tips: "Compre uma peça grossa para dividir: as finas passam do ponto antes de dourar."
+fr:
+  title: "Bifteck à la florentine"
+  temper: "Sortez {le steak}, de {5 cm} d'épaisseur, {time} à l'avance. Préparez des braises très vives."
+  sear: "Grillez {time} sans assaisonner ni bouger, retournez à la pince et grillez {time2}."
+  stand: "Dressez la viande sur l'os {time} ; elle doit rester saignante. Laissez reposer {time2}, tranchez et terminez avec {le salt+pepper+oil}."
+  tips: "Prenez une pièce épaisse à partager : fine, elle cuit trop avant de dorer."
+de:
+  title: "Bistecca alla fiorentina"
+  aka: [Florentiner Steak]
+  temper: "{Den steak}, {5 cm} dick, {time} vorher aus dem Kühlschrank nehmen. Eine sehr heiße Glut vorbereiten."
+  sear: "Ungewürzt {time} grillen, mit der Zange wenden und {time2} weitergrillen."
+  stand: "Das Fleisch {time} auf den Knochen stellen, innen bleibt es rot. {time2} ruhen lassen, aufschneiden und mit {dem salt+pepper+oil} würzen."
+  tips: "Ein dickes Stück zum Teilen kaufen, dünne garen vor dem Bräunen durch."
+it:
+  title: "Bistecca alla fiorentina"
+  temper: "Togliete {il steak}, di {5 cm} di spessore, dal frigorifero {time} prima. Preparate una brace molto viva."
+  sear: "Grigliate senza condire né muovere per {time}, girate con le pinze e cuocete altri {time2}."
+  stand: "Mettete la carne in piedi sull'osso per {time}: deve restare al sangue. Fate riposare {time2}, affettate e condite con {il salt+pepper+oil}."
+  tips: "Prendete un solo taglio alto da dividere: se è sottile cuoce troppo."

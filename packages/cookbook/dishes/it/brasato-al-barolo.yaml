@@ -1,0 +1,67 @@
+home: [IT]
+family: braise
+serves: 6
+least: 4
+prep: 15
+aka: [brasato al Barolo, brasato al vino rosso]
+items:
+  beef: beef-chuck 1200 g, core, whole
+  wine: red-wine 750 ml, core
+  onion: 1, chunks
+  carrot: 2, chunks
+  celery: 2 stalk, chunks
+  rosemary: 1 sprig, optional
+  clove: 3, optional
+  oil: olive-oil 3 tbsp
+  salt: 1.5 tsp
+steps: { marinate: 12h, brown: 10 + 8, braise: 3h, sauce: 10 }
+en:
+  title: "Brasato al Barolo"
+  aka: [beef braised in Barolo]
+  marinate: "Marinate {the beef} in {the wine} with {the onion+carrot+celery+rosemary+clove} for {time} in the fridge."
+  brown: "Drain, keeping everything. Dry the meat and brown in {the oil} for {time}, then add the vegetables for {time2}."
+  braise: "Add the marinade and {the salt}, boil, cover and simmer for {time}, turning now and then, until fork-tender."
+  sauce: "Lift out the meat and any aromatics. Blend and reduce the sauce, and spoon over thick slices."
+  tips: "It slices more neatly once cooled."
+  serve: "With {polenta}."
+es:
+  title: "Brasato al Barolo"
+  marinate: "Marina {el beef} en {el wine} con {el onion+carrot+celery+rosemary+clove} {time} en la nevera."
+  brown: "Escurre y guarda todo. Seca la carne, dórala en {el oil} {time} y sofríe las verduras {time2}."
+  braise: "Añade la marinada y {el salt}, hierve, tapa y cuece {time} a fuego suave, girando a ratos, hasta que esté muy tierna."
+  sauce: "Saca la carne y los aromáticos. Tritura y reduce la salsa, y sírvela sobre rodajas gruesas."
+  tips: "En frío se corta mejor."
+  serve: "Con {polenta}."
+pt:
+  title: "Brasato al Barolo"
+  marinate: "Deixe {o beef} {no wine} com {o onion+carrot+celery+rosemary+clove} por {time} na geladeira."
+  brown: "Escorra e guarde tudo. Seque a carne, doure {no oil} por {time} e refogue os legumes por {time2}."
+  braise: "Junte a marinada e {o salt}, ferva, tampe e cozinhe em fogo baixo por {time}, virando às vezes, até ficar bem macia."
+  sauce: "Retire a carne e os aromáticos. Bata e reduza o molho e sirva sobre fatias grossas."
+  tips: "Fria, a carne fatia melhor."
+  serve: "Com {polenta}."
+fr:
+  title: "Bœuf braisé au barolo"
+  marinate: "Faites mariner {le beef} {time} au frais dans {le wine} avec {le onion+carrot+celery+rosemary+clove}."
+  brown: "Égouttez en gardant tout. Épongez la viande, dorez-la {time} dans {le oil}, puis faites revenir les légumes {time2}."
+  braise: "Ajoutez la marinade et {le salt}, portez à ébullition, couvrez et laissez mijoter {time} en retournant parfois."
+  sauce: "Retirez la viande, fondante, et les aromates. Mixez et réduisez la sauce, puis nappez-en des tranches épaisses."
+  tips: "Refroidie, la viande se tranche mieux."
+  serve: "Avec {du polenta}."
+de:
+  title: "Brasato al Barolo"
+  aka: [Rinderbraten in Barolo]
+  marinate: "{Den beef} mit {dem wine+onion+carrot+celery+rosemary+clove} {time} im Kühlschrank marinieren."
+  brown: "Abgießen und alles aufheben. Das Fleisch abtupfen und {im oil} {time} anbraten, das Gemüse {time2} mitbraten."
+  braise: "Die Marinade und {den salt} zugeben, aufkochen und zugedeckt {time} weich schmoren, ab und zu wenden."
+  sauce: "Fleisch und Gewürze herausnehmen. Die Sauce pürieren, einkochen und über dicke Scheiben geben."
+  tips: "Abgekühlt lässt er sich sauberer schneiden."
+  serve: "Mit {polenta}."
+it:
+  title: "Brasato al Barolo"
+  marinate: "Marinate {il beef} {nel wine} con {il onion+carrot+celery+rosemary+clove} per {time} in frigorifero."
+  brown: "Scolate conservando tutto. Asciugate la carne, rosolatela {nel oil} per {time} e unite le verdure per {time2}."
+  braise: "Aggiungete la marinata e {il salt}, portate a bollore, coprite e cuocete piano per {time}, girando ogni tanto."
+  sauce: "Togliete la carne, ormai tenera, e gli aromi. Frullate e restringete il fondo, poi versatelo sulle fette."
+  tips: "Da freddo si affetta meglio."
+  serve: "Con {polenta}."

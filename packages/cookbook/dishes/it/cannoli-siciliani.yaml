@@ -1,0 +1,66 @@
+home: [IT]
+family: pastry
+classic: true
+serves: 8
+difficulty: hard
+prep: 10
+aka: [cannoli, cannoli siciliani, cannolo]
+items:
+  flour: 200 g, core
+  lard: or butter 25 g
+  marsala: or white-wine 85 ml
+  cocoa: 1 tsp, optional
+  ricotta: 600 g, core, drained
+  sugar: icing-sugar 160 g
+  chips: chocolate-chip 50 g, optional
+  peel: candied-peel 30 g, optional
+  oil: for-frying
+steps: { knead: 10 + 60, cream: "10, during", roll: 20, heat-frying-oil: "5, 175C, of oil", fry: 12 + 20, fill: 8 }
+en:
+  title: "Sicilian cannoli"
+  knead: "Knead {the flour+lard+marsala+cocoa} with a spoonful of {the sugar} for {time}, to a firm dough. Wrap and rest for {time2}."
+  cream: "Sieve {the ricotta}, mix with the remaining {sugar}[ and {the chips}] and chill."
+  roll: "Roll the dough {1 mm} thick and cut {10 cm} rounds. Wrap around metal cannoli tubes, wetting and pressing the overlap firmly."
+  fry: "Fry a few at a time until blistered and brown. Cool for {time2} and slide off the tubes."
+  fill: "Pipe in the filling from both ends[ and decorate with {the peel}]."
+  tips: "Fill just before serving to keep the shells crisp."
+es:
+  title: "Cannoli sicilianos"
+  knead: "Amasa {el flour+lard+marsala+cocoa} con una cucharada {del sugar} {time}, hasta tener una masa firme. Envuelve y deja reposar {time2}."
+  cream: "Tamiza {el ricotta}, mezcla con el resto {del sugar}[ y {el chips}] y refrigera."
+  roll: "Estira la masa a {1 mm} y corta discos de {10 cm}. Enróllalos en tubos metálicos, mojando y apretando bien la unión."
+  fry: "Fríe por tandas hasta que estén dorados y con burbujas. Deja enfriar {time2} y saca los tubos."
+  fill: "Rellena con manga por ambos extremos[ y decora con {el peel}]."
+  tips: "Rellénalos justo antes de servir para que sigan crujientes."
+pt:
+  title: "Cannoli sicilianos"
+  knead: "Sove {o flour+lard+marsala+cocoa} com uma colher {do sugar} por {time}, até obter uma massa firme. Embrulhe e deixe descansar por {time2}."
+  cream: "Peneire {o ricotta}, misture com o restante {do sugar}[ e {o chips}] e leve à geladeira."
+  roll: "Abra a massa com {1 mm} e corte discos de {10 cm}. Enrole em tubos de metal, molhando e apertando bem a emenda."
+  fry: "Frite poucos por vez até dourarem e formarem bolhas. Deixe esfriar por {time2} e retire os tubos."
+  fill: "Recheie pelas duas pontas[ e decore com {o peel}]."
+  tips: "Recheie só na hora de servir, para ficarem crocantes."
+fr:
+  title: "Cannoli siciliens"
+  knead: "Pétrissez {le flour+lard+marsala+cocoa} {time} avec une cuillerée {de sugar}, en une pâte ferme. Filmez et laissez reposer {time2}."
+  cream: "Tamisez {le ricotta}, mélangez avec le reste {du sugar}[ et {le chips}] et réservez au froid."
+  roll: "Étalez la pâte sur {1 mm} et découpez des disques de {10 cm}. Enroulez-les sur des tubes en métal, en mouillant et pressant la jointure."
+  fry: "Faites frire par fournées jusqu'à ce qu'ils soient dorés et cloqués. Laissez refroidir {time2} et retirez les tubes."
+  fill: "Garnissez à la poche par les deux bouts[ et décorez avec {le peel}]."
+  tips: "Garnissez au dernier moment pour garder le croustillant."
+de:
+  title: "Sizilianische Cannoli"
+  knead: "{Den flour+lard+marsala+cocoa} mit einem Löffel {sugar} {time} zu einem festen Teig kneten. Eingewickelt {time2} ruhen lassen."
+  cream: "{Den ricotta} durch ein Sieb streichen, mit dem Rest {vom sugar}[ und {dem chips}] verrühren und kalt stellen."
+  roll: "Den Teig {1 mm} dünn ausrollen und Kreise von {10 cm} ausstechen. Um Metallröhrchen wickeln, die Naht befeuchten und fest andrücken."
+  fry: "Portionsweise braun und blasig frittieren. {time2} abkühlen lassen und abziehen."
+  fill: "Die Creme von beiden Seiten einspritzen[ und mit {dem peel} verzieren]."
+  tips: "Erst kurz vor dem Servieren füllen, so bleiben sie knusprig."
+it:
+  title: "Cannoli siciliani"
+  knead: "Impastate {il flour+lard+marsala+cocoa} con un cucchiaio di {sugar} per {time}, fino a un panetto sodo. Avvolgete e fate riposare {time2}."
+  cream: "Setacciate {il ricotta}, mescolate con il resto {del sugar}[ e {il chips}] e tenete in frigorifero."
+  roll: "Tirate la sfoglia a {1 mm} e ritagliate dischi di {10 cm}. Avvolgeteli sui cilindri di metallo, bagnando e premendo bene la giuntura."
+  fry: "Friggete poche scorze alla volta, finché sono dorate e piene di bolle. Fate raffreddare {time2} e sfilatele."
+  fill: "Farcite dalle due estremità[ e decorate con {il peel}]."
+  tips: "Riempiteli solo al momento di servire, così restano croccanti."

@@ -1,0 +1,51 @@
+home: [IT]
+family: vegetables
+serves: 4
+prep: 5
+aka: [carciofi alla romana]
+items:
+  artichoke: 8, core
+  lemon: 1, minor, juiced
+  garlic: 2 clove, minor, chopped-fine
+  mint: 1 handful, chopped-fine
+  parsley: 1 handful, optional, chopped-fine
+  salt: 0.75 tsp
+  oil: olive-oil 100 ml
+  water: 300 ml
+steps: { trim: 20, stuff: 5, braise: 30-35 }
+en:
+  title: "Roman-style artichokes"
+  trim: "Snap the tough leaves off {the artichoke}, cut off the tips, peel the stems and scoop out any choke. Keep in a bowl of water with {the lemon}."
+  stuff: "Mix {the garlic+mint+parsley+salt} and push into the centres."
+  braise: "Pack stems up in a narrow pan with {the oil+water}. Cover tightly and simmer for {time}, until a knife slides into the base."
+  tips: "Baking paper under the lid keeps the steam in."
+es:
+  title: "{Artichoke} a la romana"
+  trim: "Quita las hojas duras {del artichoke}, corta las puntas, pela los tallos y retira la pelusa. Reserva en agua con {el lemon}."
+  stuff: "Mezcla {el garlic+mint+parsley+salt} y rellena los centros."
+  braise: "Coloca con el tallo hacia arriba en una olla estrecha con {el oil+water}. Tapa y cuece {time} a fuego suave, hasta que un cuchillo entre en la base."
+  tips: "Un papel de horno bajo la tapa retiene el vapor."
+pt:
+  title: "Alcachofras à romana"
+  trim: "Retire as folhas duras {do artichoke}, corte as pontas, descasque os talos e tire o feno. Reserve em água com {o lemon}."
+  stuff: "Misture {o garlic+mint+parsley+salt} e recheie o centro."
+  braise: "Arrume com o talo para cima em panela estreita com {o oil+water}. Tampe e cozinhe em fogo baixo por {time}, até a faca entrar na base."
+  tips: "Papel-manteiga sob a tampa segura o vapor."
+fr:
+  title: "Artichauts à la romaine"
+  trim: "Ôtez les feuilles dures {du artichoke}, coupez les pointes, pelez les tiges et retirez le foin. Réservez dans de l'eau avec {le lemon}."
+  stuff: "Mélangez {le garlic+mint+parsley+salt} et garnissez-en les cœurs."
+  braise: "Serrez tige en l'air dans une casserole avec {le oil+water}. Couvrez et laissez mijoter {time}, jusqu'à ce qu'une lame entre dans le fond."
+  tips: "Un papier cuisson sous le couvercle retient la vapeur."
+de:
+  title: "Artischocken auf römische Art"
+  trim: "{Den artichoke} von harten Blättern, Spitzen und Heu befreien, die Stiele schälen. In Wasser mit {dem lemon} legen."
+  stuff: "{Den garlic+mint+parsley+salt} mischen und in die Mitte drücken."
+  braise: "Kopfüber dicht in einen Topf setzen, {den oil+water} angießen. Zugedeckt {time} schmoren, bis ein Messer leicht in den Boden gleitet."
+  tips: "Backpapier unter dem Deckel hält den Dampf im Topf."
+it:
+  title: "Carciofi alla romana"
+  trim: "Togliete le foglie dure {al artichoke}, spuntate, pelate i gambi ed eliminate la barba. Tenete in acqua con {il lemon}."
+  stuff: "Mescolate {il garlic+mint+parsley+salt} e farcite i cuori."
+  braise: "Sistemate a testa in giù in un tegame stretto con {il oil+water}. Coprite e cuocete piano per {time}, finché un coltello entra nel fondo."
+  tips: "Un foglio di carta forno sotto il coperchio trattiene il vapore."

@@ -1,0 +1,44 @@
+home: [IT]
+family: cutlet
+serves: 4
+prep: 5
+aka: [pizzaiola, carne alla pizzaiola, fettine alla pizzaiola]
+items:
+  beef: thin-beef-steak 500 g, core
+  tomato: canned-tomato 400 g, core, crushed
+  garlic: 2 clove, minor, sliced
+  oregano: 2 tsp, minor, dried
+  caper: 1 tbsp, optional
+  oil: olive-oil 3 tbsp
+  salt: 0.75 tsp
+steps: { sauce: 2 + 12, meat: 4 }
+en:
+  title: "Steak pizzaiola"
+  sauce: "Soften {the garlic} in {the oil} in a wide pan. Add {the tomato+oregano+caper+salt} and simmer for {time2}, until thick."
+  meat: "Lay {the beef} in the sauce and cook for {time}, turning once, just until no longer red."
+  tips: "Nick the edges of the slices so that they lie flat."
+es:
+  title: "Carne a la pizzaiola"
+  sauce: "Dora {el garlic} en {el oil} en una sartén amplia. Añade {el tomato+oregano+caper+salt} y cuece {time2}, hasta espesar."
+  meat: "Pon {el beef} en la salsa y cocina {time}, girando una vez, solo hasta que la carne pierda el rojo."
+  tips: "Haz unos cortes en los bordes para que no se encoja."
+pt:
+  title: "Bife à pizzaiola"
+  sauce: "Doure {o garlic} {no oil} em frigideira larga. Junte {o tomato+oregano+caper+salt} e cozinhe por {time2}, até encorpar."
+  meat: "Ponha {o beef} no molho e cozinhe por {time}, virando uma vez, só até perder o vermelho."
+  tips: "Dê uns talhos nas bordas para a carne não enrolar."
+fr:
+  title: "Bœuf à la pizzaiola"
+  sauce: "Faites blondir {le garlic} dans {le oil}, dans une grande poêle. Ajoutez {le tomato+oregano+caper+salt} et laissez réduire {time2}."
+  meat: "Couchez {le beef} dans la sauce et cuisez {time}, en retournant une fois."
+  tips: "Entaillez le bord des tranches pour qu'elles restent à plat."
+de:
+  title: "Rindfleisch alla pizzaiola"
+  sauce: "{Den garlic} in einer weiten Pfanne {im oil} andünsten. {Den tomato+oregano+caper+salt} zugeben und {time2} einkochen."
+  meat: "{Den beef} einlegen und {time} garen, dabei einmal wenden."
+  tips: "Die Ränder einschneiden, damit sich die Scheiben nicht wölben."
+it:
+  title: "Carne alla pizzaiola"
+  sauce: "Imbiondite {il garlic} {nel oil} in una padella larga. Unite {il tomato+oregano+caper+salt} e fate restringere {time2}."
+  meat: "Adagiate {il beef} nel sugo e cuocete {time}, girando una volta."
+  tips: "Incidete i bordi delle fettine, così non si arricciano."

@@ -1,0 +1,55 @@
+home: [IT]
+family: pastry
+classic: true
+serves: 8
+prep: 5
+aka: [chiacchiere, frappe di carnevale, crostoli, bugie, cenci, galani]
+items:
+  flour: 300 g, core
+  egg: 2, core
+  sugar: 40 g
+  butter: 30 g, softened
+  grappa: or white-wine 3 tbsp
+  zest: lemon-zest 1 tsp, optional
+  oil: for-frying
+  icing: icing-sugar 30 g, minor
+steps: { knead: 10 + 30, roll: 20, heat-frying-oil: "5, 175C, of oil", fry: 12 }
+en:
+  title: "Chiacchiere"
+  aka: [Italian carnival fritters, angel wings]
+  knead: "Knead {the flour+egg+sugar+butter+grappa+zest} for {time}, until smooth. Cover and rest for {time2}."
+  roll: "Roll out, fold and roll again to {1 mm}. Cut {5 cm} wide rectangles with a fluted wheel and slit each down the middle."
+  fry: "Fry a few at a time, turning once, until blistered and pale gold. Drain, cool and dust with {the icing}."
+  tips: "The thinner the dough, the more it blisters."
+es:
+  title: "Chiacchiere de carnaval"
+  knead: "Amasa {el flour+egg+sugar+butter+grappa+zest} {time}, hasta que quede liso. Tapa y deja reposar {time2}."
+  roll: "Estira, pliega y vuelve a estirar a {1 mm}. Corta rectángulos de {5 cm} de ancho con un corte en el centro."
+  fry: "Fríe por tandas, girando, hasta que se inflen y se doren apenas. Escurre, enfría y espolvorea con {el icing}."
+  tips: "Cuanto más fina la masa, más burbujas."
+pt:
+  title: "Chiacchiere"
+  aka: [grostoli]
+  knead: "Sove {o flour+egg+sugar+butter+grappa+zest} por {time}, até ficar liso. Cubra e deixe descansar por {time2}."
+  roll: "Abra, dobre e abra de novo até {1 mm}. Corte retângulos com {5 cm} de largura e faça um talho no meio."
+  fry: "Frite aos poucos, virando, até formarem bolhas e dourarem de leve. Escorra, deixe esfriar e polvilhe {o icing}."
+  tips: "Quanto mais fina a massa, mais bolhas."
+fr:
+  title: "Chiacchiere"
+  aka: [oreillettes, bugnes italiennes]
+  knead: "Pétrissez {le flour+egg+sugar+butter+grappa+zest} {time}. Couvrez et laissez reposer {time2}."
+  roll: "Étalez, pliez et étalez de nouveau sur {1 mm}. Découpez à la roulette des rectangles larges de {5 cm}, fendus au milieu."
+  fry: "Faites frire par fournées, en retournant, jusqu'à ce qu'ils cloquent et blondissent. Égouttez, laissez refroidir et poudrez {de icing}."
+  tips: "Plus la pâte est fine, plus elle cloque."
+de:
+  title: "Chiacchiere"
+  knead: "{Den flour+egg+sugar+butter+grappa+zest} {time} glatt kneten. Abgedeckt {time2} ruhen lassen."
+  roll: "Ausrollen, falten und erneut {1 mm} dünn ausrollen. {5 cm} breite Rechtecke ausrädeln und mittig einschneiden."
+  fry: "Portionsweise unter Wenden blasig und hellgolden ausbacken. Abtropfen und abkühlen lassen, mit {dem icing} bestäuben."
+  tips: "Je dünner der Teig, desto mehr Blasen."
+it:
+  title: "Chiacchiere di Carnevale"
+  knead: "Impastate {il flour+egg+sugar+butter+grappa+zest} per {time}. Coprite e fate riposare {time2}."
+  roll: "Stendete, ripiegate e tirate di nuovo a {1 mm}. Ritagliate con la rotella rettangoli larghi {5 cm} e incideteli al centro."
+  fry: "Friggetene poche alla volta, girandole, finché sono bollose e appena dorate. Scolate, fate raffreddare e spolverate con {il icing}."
+  tips: "Più la sfoglia è sottile, più bolle farà."

@@ -1,0 +1,45 @@
+home: [IT]
+family: gratin
+serves: 6
+prep: 15
+aka: [gattò di patate, gateau di patate]
+items:
+  potato: 1200 g, core, peeled-chunks
+  butter: 60 g
+  egg: 2
+  parmesan: 70 g, grated
+  ham: or salami 150 g, optional, diced-small
+  mozzarella: or scamorza 250 g, core, diced
+  breadcrumbs: 30 g, minor
+  salt: 0.75 tsp
+steps: { boil-until-tender: "20, of potato", heat-oven: "180C, during", layer: 12, bake: 35 + 15 }
+en:
+  title: "Neapolitan potato gattò"
+  layer: "Mash {the potato} with most of {the butter}, then mix in {the egg+parmesan+ham+salt}. Spread half in a greased {pan 24} dish, add {the mozzarella} and cover with the rest."
+  bake: "Top with {the breadcrumbs} and the remaining {butter}. Bake for {time}, until golden, and rest for {time2} before cutting."
+  tips: "Drain the filling well, or the middle will be wet."
+es:
+  title: "Gattò napolitano de {potato}"
+  layer: "Aplasta {el potato} con casi todo {el butter} y añade {el egg+parmesan+ham+salt}. Extiende la mitad en una fuente engrasada de {pan 24}, reparte {el mozzarella} y cubre con el resto."
+  bake: "Termina con {el breadcrumbs} y el resto {del butter}. Hornea {time}, hasta dorar, y deja reposar {time2}."
+  tips: "Escurre bien el relleno para que no suelte agua."
+pt:
+  title: "Gattò napolitano de batata"
+  layer: "Amasse {o potato} com a maior parte {do butter} e misture {o egg+parmesan+ham+salt}. Espalhe metade em refratário untado de {pan 24}, distribua {o mozzarella} e cubra com o restante."
+  bake: "Finalize com {o breadcrumbs} e o restante {do butter}. Asse por {time}, até dourar, e deixe descansar por {time2}."
+  tips: "Escorra bem o recheio para não soltar água."
+fr:
+  title: "Gâteau de pommes de terre napolitain"
+  layer: "Écrasez {le potato} avec l'essentiel {du butter}, puis ajoutez {le egg+parmesan+ham+salt}. Étalez la moitié dans un plat graissé de {pan 24}, répartissez {le mozzarella} et couvrez du reste."
+  bake: "Terminez par {le breadcrumbs} et le reste {du butter}. Enfournez {time}, puis laissez reposer {time2}."
+  tips: "Égouttez bien la garniture pour qu'elle ne rende pas d'eau."
+de:
+  title: "Neapolitanischer {potato~auflauf}"
+  layer: "{Den potato} mit dem Großteil {vom butter} stampfen, {den egg+parmesan+ham+salt} untermischen. Die Hälfte in eine gefettete Form ({pan 24}) streichen, {den mozzarella} verteilen und mit dem Rest bedecken."
+  bake: "{Den breadcrumbs} und den Rest {vom butter} daraufgeben. {time} goldbraun backen und {time2} ruhen lassen."
+  tips: "Die Füllung gut abtropfen lassen, sonst wird die Mitte nass."
+it:
+  title: "Gattò di patate"
+  layer: "Schiacciate {il potato} con gran parte {del butter} e unite {il egg+parmesan+ham+salt}. Stendetene metà in una teglia unta da {pan 24}, distribuite {il mozzarella} e coprite con il resto."
+  bake: "Completate con {il breadcrumbs} e il resto {del butter} a fiocchetti. Infornate per {time} e fate riposare {time2}."
+  tips: "Scolate bene il ripieno, o rilascerà acqua."

@@ -1,0 +1,43 @@
+home: [IT]
+family: ice-cream
+serves: 4
+prep: 8
+aka: [granita, granita al limone, granita siciliana]
+items:
+  water: 500 ml
+  sugar: 170 g, core
+  lemon: 5, core, juiced
+steps: { syrup: 4 + 30, freeze: 3h }
+en:
+  title: "Sicilian lemon granita"
+  syrup: "Warm {the water+sugar} until dissolved and cool for {time2}. Strain in the juice of {the lemon}."
+  freeze: "Freeze in a shallow tub for about {time}, whisking hard every half hour, until fine and slushy."
+  tips: "If it freezes solid, break it up and pulse in a blender."
+es:
+  title: "Granizado de limón siciliano"
+  aka: [granizado de limón]
+  syrup: "Calienta {el water+sugar} hasta disolver y enfría {time2}. Añade el jugo {del lemon}, colado."
+  freeze: "Congela unas {time} en un recipiente bajo, batiendo cada media hora, hasta que quede como nieve fina."
+  tips: "Si se endurece, trocéalo y tritúralo unos segundos."
+pt:
+  title: "Granita de limão"
+  aka: [raspadinha de limão]
+  syrup: "Aqueça {o water+sugar} até dissolver e deixe esfriar por {time2}. Junte o suco {do lemon}, coado."
+  freeze: "Congele em pote raso por cerca de {time}, batendo a cada meia hora, até virar uma neve fina."
+  tips: "Se endurecer, quebre e bata por alguns segundos."
+fr:
+  title: "Granité sicilien au citron"
+  aka: [granité au citron]
+  syrup: "Chauffez {le water+sugar} pour dissoudre et laissez refroidir {time2}. Ajoutez le jus {du lemon}, filtré."
+  freeze: "Congelez environ {time} dans un bac plat, en fouettant toutes les demi-heures, jusqu'à obtenir une neige fine."
+  tips: "S'il durcit, cassez-le et mixez quelques secondes."
+de:
+  title: "Sizilianische Zitronengranita"
+  syrup: "{Den water+sugar} erwärmen, bis alles gelöst ist, und {time2} abkühlen lassen. Den Saft {vom lemon} dazuseihen."
+  freeze: "In einer flachen Schale etwa {time} gefrieren und halbstündlich kräftig durchrühren, bis feiner Schnee entsteht."
+  tips: "Wird sie zu hart, zerteilen und kurz mixen."
+it:
+  title: "Granita al limone"
+  syrup: "Scaldate {il water+sugar} fino a sciogliere e fate raffreddare {time2}. Unite il succo {del lemon}, filtrato."
+  freeze: "Congelate in una vaschetta bassa per circa {time}, mescolando con la frusta ogni mezz'ora, finché è fine e cremosa."
+  tips: "Se indurisce, spezzatela e frullatela per pochi secondi."

@@ -1,0 +1,50 @@
+home: [IT]
+family: empanada
+serves: 6
+prep: 10
+aka: [panzerotti, panzerotto, panzerotti pugliesi]
+items:
+  dough: pizza-dough 700 g, core
+  mozzarella: 300 g, core, diced-small
+  tomato: canned-tomato 200 g, core, drained
+  oregano: 1 tsp, minor, dried
+  salt: 0.5 tsp
+  oil: for-frying
+steps: { balls: 5 + 30, fill: 15, heat-frying-oil: "5, 175C, of oil", fry: 12 }
+en:
+  title: "Apulian panzerotti"
+  balls: "Divide {the dough} into small balls, cover and leave for {time2}. Meanwhile, drain {the mozzarella+tomato} in a sieve and mix with {the oregano+salt}."
+  fill: "Roll into {15 cm} rounds and put a spoonful on each. Fold, press out the air and seal firmly."
+  fry: "Fry a few at a time, turning once, until puffed and golden. Drain."
+  tips: "Keep the rims dry, or they will open and spit."
+es:
+  title: "Panzerotti de Apulia"
+  balls: "Divide {el dough} en bolitas, tapa y deja reposar {time2}. Mientras, escurre {el mozzarella+tomato} y mezcla con {el oregano+salt}."
+  fill: "Estira discos de {15 cm} y pon una cucharada en cada uno. Dobla, saca el aire y sella bien."
+  fry: "Fríe por tandas, girando, hasta que se inflen y se doren. Escurre."
+  tips: "Mantén secos los bordes, o se abrirán y salpicarán."
+pt:
+  title: "Panzerotti"
+  aka: [fogazza]
+  balls: "Divida {o dough} em bolinhas, cubra e deixe descansar por {time2}. Enquanto isso, escorra {o mozzarella+tomato} e misture com {o oregano+salt}."
+  fill: "Abra discos de {15 cm} e ponha uma colherada em cada um. Dobre, tire o ar e feche bem."
+  fry: "Frite aos poucos, virando, até estufarem e dourarem. Escorra."
+  tips: "Mantenha as bordas secas, ou eles abrem e espirram."
+fr:
+  title: "Panzerotti des Pouilles"
+  balls: "Divisez {le dough} en petites boules, couvrez et laissez reposer {time2}. Égouttez {le mozzarella+tomato} et mélangez avec {le oregano+salt}."
+  fill: "Étalez des disques de {15 cm} et garnissez d'une cuillerée. Pliez, chassez l'air et soudez bien."
+  fry: "Faites frire par fournées, en retournant, jusqu'à ce qu'ils soient gonflés et dorés. Égouttez."
+  tips: "Gardez les bords secs, sinon ils s'ouvrent et éclaboussent."
+de:
+  title: "Apulische Panzerotti"
+  balls: "{Den dough} zu kleinen Kugeln formen und abgedeckt {time2} ruhen lassen. {Den mozzarella+tomato} abtropfen lassen und mit {dem oregano+salt} mischen."
+  fill: "Kreise von {15 cm} ausrollen und je einen Löffel daraufgeben. Zuklappen, die Luft herausdrücken und fest verschließen."
+  fry: "Portionsweise unter Wenden goldbraun frittieren und abtropfen lassen."
+  tips: "Die Ränder trocken halten, sonst platzen sie auf und es spritzt."
+it:
+  title: "Panzerotti pugliesi"
+  balls: "Dividete {il dough} in palline, coprite e fate riposare {time2}. Intanto scolate {il mozzarella+tomato} e condite con {il oregano+salt}."
+  fill: "Stendete dischi di {15 cm} e farciteli con una cucchiaiata. Chiudete a mezzaluna, togliete l'aria e sigillate bene."
+  fry: "Friggetene pochi alla volta, girandoli, finché sono gonfi e dorati. Scolate."
+  tips: "Tenete i bordi asciutti, o si apriranno schizzando."

@@ -1,0 +1,63 @@
+home: [IT]
+family: tart
+classic: true
+serves: 10
+difficulty: medium
+prep: 10
+aka: [pastiera, pastiera napoletana]
+items:
+  flour: 330 g, core
+  butter: or lard 160 g, cold-cubed
+  sugar: 380 g
+  egg: 5
+  wheat: wheat-berries 110 g, core
+  milk: 250 ml
+  ricotta: 350 g, core, drained
+  peel: candied-peel 70 g, diced-small
+  blossom: orange-blossom-water 1 tbsp, minor
+  cinnamon: 0.5 tsp, optional
+steps: { grain: 90 + 20, dough: "10 + 60, during", fill: 20, heat-oven: "170C, during", bake: 75 + 4h }
+en:
+  title: "Neapolitan pastiera"
+  aka: [Neapolitan Easter pie]
+  grain: "Boil {the wheat} in plenty of water for {time}, until burst and soft. Drain, simmer in {the milk} for {time2}, until creamy, and cool."
+  dough: "Rub {the butter} into {the flour} with a third of {the sugar}. Beat {the egg} and add just enough to bind. Chill for {time2}."
+  fill: "Sieve {the ricotta} and mix with the remaining {sugar+egg}, the grain and {the peel+blossom+cinnamon}. Line a deep {pan 26} tin with most of the dough, fill and cross strips of the rest on top in diamonds."
+  bake: "Bake low in the oven for {time}, until amber and set. Cool in the tin for {time2}."
+  tips: "It is best after a day or so in the fridge."
+es:
+  title: "Pastiera napolitana"
+  grain: "Hierve {el wheat} en abundante agua {time}, hasta que el grano se abra. Escurre, cuece en {el milk} {time2} y deja enfriar."
+  dough: "Frota {el butter} con {el flour} y un tercio {del sugar}. Bate {el egg} y añade lo justo para unir. Refrigera {time2}."
+  fill: "Tamiza {el ricotta} y mezcla con el resto {del sugar+egg}, el grano y {el peel+blossom+cinnamon}. Forra un molde hondo de {pan 26} con casi toda la masa, rellena y cruza tiras formando rombos."
+  bake: "Hornea abajo {time}, hasta que cuaje y tome color ámbar. Enfría {time2} en el molde."
+  tips: "Mejora tras un día en la nevera."
+pt:
+  title: "Pastiera napolitana"
+  aka: [pastiera di grano]
+  grain: "Cozinhe {o wheat} em bastante água por {time}, até os grãos abrirem. Escorra, cozinhe {no milk} por {time2} e deixe esfriar."
+  dough: "Esfarele {o butter} com {o flour} e um terço {do sugar}. Bata {o egg} e junte só o bastante para dar liga. Gele por {time2}."
+  fill: "Peneire {o ricotta} e misture com o restante {do sugar+egg}, os grãos e {o peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa, recheie e cruze tiras em losangos."
+  bake: "Asse na parte baixa por {time}, até firmar e dourar. Deixe esfriar na forma por {time2}."
+  tips: "Fica melhor depois de um dia na geladeira."
+fr:
+  title: "Pastiera napolitaine"
+  grain: "Cuisez {le wheat} {time} à grande eau, jusqu'à ce que les grains éclatent. Égouttez, laissez mijoter {time2} dans {le milk} et refroidir."
+  dough: "Sablez {le butter} avec {le flour} et un tiers {du sugar}. Battez {le egg} et ajoutez-en juste assez pour lier. Réservez {time2} au froid."
+  fill: "Tamisez {le ricotta} et mélangez avec le reste {du sugar+egg}, les grains et {le peel+blossom+cinnamon}. Foncez un moule haut de {pan 26}, garnissez et croisez des bandes de pâte en losanges."
+  bake: "Enfournez {time} en bas du four, jusqu'à ce qu'elle soit prise et ambrée. Laissez refroidir {time2} dans le moule."
+  tips: "Elle est meilleure après un jour au réfrigérateur."
+de:
+  title: "Neapolitanische Pastiera"
+  grain: "{Den wheat} in reichlich Wasser {time} kochen, bis die Körner platzen. Abgießen, {time2} {im milk} cremig köcheln und abkühlen lassen."
+  dough: "{Den butter} mit {dem flour} und einem Drittel {vom sugar} verreiben. {Den egg} verquirlen und nur so viel zugeben, dass der Teig bindet. {time2} kühlen."
+  fill: "{Den ricotta} passieren und mit dem Rest {vom sugar+egg}, den Körnern und {dem peel+blossom+cinnamon} mischen. Eine hohe Form ({pan 26}) mit Teig auskleiden, füllen und Teigstreifen rautenförmig auflegen."
+  bake: "Unten im Ofen {time} bernsteinfarben und fest backen. {time2} in der Form auskühlen lassen."
+  tips: "Nach einem Tag im Kühlschrank schmeckt sie am besten."
+it:
+  title: "Pastiera napoletana"
+  grain: "Lessate {il wheat} in acqua abbondante per {time}, finché i chicchi si aprono. Scolate, cuocete {nel milk} per {time2} e fate raffreddare."
+  dough: "Sabbiate {il butter} con {il flour} e un terzo {del sugar}. Sbattete {il egg} e unitene quanto basta a legare la frolla. Tenete {time2} in frigorifero."
+  fill: "Setacciate {il ricotta} e mescolate con il resto {del sugar+egg}, i chicchi e {il peel+blossom+cinnamon}. Foderate un ruoto da {pan 26} con gran parte della frolla, riempite e incrociate le strisce a losanghe."
+  bake: "Infornate in basso per {time}, finché è ambrata e soda. Fate raffreddare {time2} nello stampo."
+  tips: "Dà il meglio dopo un giorno in frigorifero."

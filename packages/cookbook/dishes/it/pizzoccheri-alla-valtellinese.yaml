@@ -1,0 +1,51 @@
+home: [IT, CH]
+family: pasta
+serves: 4
+prep: 15
+aka: [pizzoccheri, pizzoccheri alla valtellinese]
+items:
+  potato: 300 g, peeled-diced
+  cabbage: savoy-cabbage or chard 300 g, core, strips
+  pasta: pizzoccheri 320 g, core
+  cheese: fontina or alpine-cheese 220 g, core, sliced-thin
+  grana: grana-padano 70 g, grated
+  butter: 90 g
+  garlic: 3 clove, minor, bruised
+  salt: to-taste
+steps: { boil: 5 + 12, melt: "5, during", layer: 4 }
+en:
+  title: "Pizzoccheri alla valtellinese"
+  boil: "Boil {the potato+cabbage} in plenty of water with {salt} for {time}. Add {the pasta} and cook for {time2}, until tender."
+  melt: "Melt {the butter} with {the garlic} over a low heat until nut-brown."
+  layer: "Lift everything into a hot dish with a slotted spoon, layering with {the cheese+grana}. Strain the sizzling fat over the top."
+  tips: "Do not stir: cover for a moment and let the layers melt."
+es:
+  title: "Pizzoccheri de la Valtelina"
+  boil: "Hierve {el potato+cabbage} en abundante agua con {salt} {time}. Añade {el pasta} y cuece {time2} más."
+  melt: "Derrite {el butter} con {el garlic} a fuego suave hasta que se tueste."
+  layer: "Pasa todo con espumadera a una fuente caliente, en capas con {el cheese+grana}. Cuela encima la grasa bien caliente."
+  tips: "No remuevas: tapa un momento y deja que se funda."
+pt:
+  title: "Pizzoccheri da Valtellina"
+  boil: "Ferva {o potato+cabbage} em bastante água com {salt} por {time}. Junte {o pasta} e cozinhe por mais {time2}."
+  melt: "Derreta {o butter} com {o garlic} em fogo baixo até dourar."
+  layer: "Passe tudo com a escumadeira para uma travessa quente, em camadas com {o cheese+grana}. Coe por cima a gordura bem quente."
+  tips: "Não mexa: tampe um instante e deixe derreter."
+fr:
+  title: "Pizzoccheri de la Valteline"
+  boil: "Cuisez {le potato+cabbage} {time} à grande eau avec {du salt}. Ajoutez {le pasta} et poursuivez {time2}."
+  melt: "Faites blondir {le butter} avec {le garlic} à feu doux."
+  layer: "Égouttez à l'écumoire dans un plat chaud, en alternant avec {le cheese+grana}. Filtrez dessus la matière grasse brûlante."
+  tips: "Ne remuez pas : couvrez un instant et laissez fondre."
+de:
+  title: "Veltliner Pizzoccheri"
+  boil: "{Den potato+cabbage} in reichlich Wasser mit {salt} {time} kochen. {Den pasta} zugeben und {time2} mitkochen."
+  melt: "{Den butter} mit {dem garlic} bei schwacher Hitze bräunen."
+  layer: "Alles mit der Schaumkelle in eine heiße Schüssel heben und mit {dem cheese+grana} schichten. Das heiße Fett darüberseihen."
+  tips: "Nicht rühren, nur kurz zudecken und schmelzen lassen."
+it:
+  title: "Pizzoccheri alla valtellinese"
+  boil: "Lessate {il potato+cabbage} in acqua abbondante con {salt} per {time}. Unite {il pasta} e cuocete altri {time2}."
+  melt: "Fate colorire {il butter} con {il garlic} a fuoco dolce."
+  layer: "Scolate con la schiumarola in una pirofila calda, a strati con {il cheese+grana}. Versate sopra il condimento sfrigolante, filtrandolo."
+  tips: "Non mescolate: coprite un momento e lasciate fondere."

@@ -1,0 +1,53 @@
+home: [IT, PT]
+family: sweets
+classic: true
+serves: 8
+prep: 10
+aka: [salame di cioccolato, salame al cioccolato]
+items:
+  chocolate: dark-chocolate 200 g, core, chopped
+  butter: 100 g
+  milk: 80 ml
+  biscuit: plain-biscuit 250 g, core
+  hazelnut: 50 g, optional, chopped
+  sugar: icing-sugar 50 g
+steps: { melt: 5, shape: 10, chill: 4h, slice: 3 }
+en:
+  title: "Chocolate salami"
+  melt: "Melt {the chocolate+butter} with {the milk} over a very low heat. Stir in most of {the sugar} and cool to lukewarm."
+  shape: "Break {the biscuit} into small pieces and fold in[ with {the hazelnut}]. Roll tightly in baking paper into a log {6 cm} thick."
+  slice: "Unwrap, rub with the remaining {sugar} and slice."
+  tips: "Leave real chunks rather than crumbs for a marbled slice."
+es:
+  title: "Salchichón de chocolate"
+  aka: [salame de chocolate]
+  melt: "Funde {el chocolate+butter} con {el milk} a fuego muy suave. Añade casi todo {el sugar} y deja templar."
+  shape: "Trocea {el biscuit} e incorpora[ junto con {el hazelnut}]. Enrolla en papel de horno, apretando, en un cilindro de {6 cm} de grosor."
+  slice: "Desenvuelve, frota con el resto {del sugar} y corta en rodajas."
+  tips: "Deja trozos y no polvo, para que se vean al corte."
+pt:
+  title: "Salame de chocolate"
+  melt: "Derreta {o chocolate+butter} com {o milk} em fogo bem baixo. Misture {o sugar}, reservando um pouco, e deixe amornar."
+  shape: "Quebre {o biscuit} em pedacinhos e envolva[ com {o hazelnut}]. Enrole bem apertado em papel-manteiga, com {6 cm} de espessura."
+  slice: "Desembrulhe, passe no restante {do sugar} e corte em fatias."
+  tips: "Deixe pedaços, e não pó, para aparecerem no corte."
+fr:
+  title: "Saucisson au chocolat"
+  melt: "Faites fondre {le chocolate+butter} avec {le milk} à feu très doux. Ajoutez l'essentiel {du sugar} et laissez tiédir."
+  shape: "Cassez {le biscuit} en petits morceaux et incorporez[ avec {le hazelnut}]. Roulez serré dans du papier cuisson, sur {6 cm} d'épaisseur."
+  slice: "Déballez, frottez avec le reste {du sugar} et tranchez."
+  tips: "Gardez de vrais morceaux pour une tranche bien marbrée."
+de:
+  title: "Schokoladensalami"
+  aka: [Schokosalami]
+  melt: "{Den chocolate+butter} mit {dem milk} bei kleinster Hitze schmelzen. {Den sugar} bis auf einen Löffel einrühren und lauwarm abkühlen lassen."
+  shape: "{Den biscuit} klein brechen und[ mit {dem hazelnut}] unterheben. In Backpapier straff zu einer {6 cm} dicken Rolle wickeln."
+  slice: "Auswickeln, mit dem Rest {vom sugar} einreiben und aufschneiden."
+  tips: "Stückchen statt Krümel ergeben das typische Schnittbild."
+it:
+  title: "Salame di cioccolato"
+  aka: [salame dolce, salame turco]
+  melt: "Sciogliete {il chocolate+butter} con {il milk} a fuoco dolcissimo. Unite gran parte {del sugar} e fate intiepidire."
+  shape: "Spezzettate {il biscuit} e incorporate[ insieme {al hazelnut}]. Arrotolate stretto nella carta forno, in un cilindro di {6 cm}."
+  slice: "Scartate, passate nel resto {del sugar} e affettate."
+  tips: "Lasciate pezzetti e non briciole, per una fetta ben marmorizzata."

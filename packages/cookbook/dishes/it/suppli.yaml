@@ -1,0 +1,53 @@
+home: [IT]
+family: fritter
+serves: 6
+difficulty: medium
+prep: 10
+aka: [supplì, supplì al telefono]
+items:
+  rice: risotto-rice 300 g, core
+  passata: 400 g, core
+  stock: vegetable-stock 650 ml, hot
+  butter: 30 g
+  parmesan: 50 g, grated
+  mozzarella: 150 g, core, sticks
+  egg: 2, beaten
+  breadcrumbs: 150 g
+  oil: for-frying
+steps: { cook: 20 + 60, shape: 20, heat-frying-oil: "5, 175C, of oil", fry: 12 }
+en:
+  title: "Roman supplì"
+  cook: "Toast {the rice} in {the butter}, add {the passata} and stir in {the stock} by ladles for {time}, until al dente and stiff. Add {the parmesan}, spread out and cool for {time2}, moving it to the fridge once it stops steaming."
+  shape: "Shape into ovals with {the mozzarella} sealed inside. Dip in {the egg}, then in {the breadcrumbs}."
+  fry: "Fry a few at a time until deep golden, and drain."
+  tips: "Eat at once, while the middle pulls into a string."
+es:
+  title: "Supplì romanos"
+  cook: "Rehoga {el rice} en {el butter}, añade {el passata} y agrega {el stock} poco a poco durante {time}, hasta que quede al dente y seco. Añade {el parmesan}, extiende y enfría {time2} en la nevera."
+  shape: "Forma óvalos con {el mozzarella} en el centro. Pasa por {el egg} y por {el breadcrumbs}."
+  fry: "Fríe por tandas hasta que estén bien dorados y escurre."
+  tips: "Cómelos enseguida, cuando el centro hace hilo."
+pt:
+  title: "Supplì romanos"
+  cook: "Refogue {o rice} {no butter}, junte {o passata} e acrescente {o stock} aos poucos por {time}, até ficar al dente e seco. Misture {o parmesan}, espalhe e gele por {time2}."
+  shape: "Modele ovais com {o mozzarella} no centro. Passe {no egg} e {no breadcrumbs}."
+  fry: "Frite poucos por vez até dourarem bem e escorra."
+  tips: "Coma na hora, enquanto o meio puxa fio."
+fr:
+  title: "Supplì romains"
+  cook: "Nacrez {le rice} dans {le butter}, ajoutez {le passata}, puis {le stock} louche par louche pendant {time}, jusqu'à ce que ce soit al dente et sec. Ajoutez {le parmesan}, étalez et réservez {time2} au froid."
+  shape: "Façonnez des ovales en enfermant {le mozzarella} au centre. Passez dans {le egg}, puis dans {le breadcrumbs}."
+  fry: "Faites frire par fournées jusqu'à belle coloration et égouttez."
+  tips: "Mangez aussitôt, tant que le cœur file."
+de:
+  title: "Römische Supplì"
+  cook: "{Den rice} {im butter} andünsten, {den passata} zugeben und {den stock} in {time} kellenweise einrühren, bis alles bissfest und trocken ist. {Den parmesan} zugeben, ausbreiten und {time2} kühlen."
+  shape: "Ovale formen und {den mozzarella} darin einschließen. {Im egg}, dann {im breadcrumbs} wenden."
+  fry: "Portionsweise goldbraun frittieren und abtropfen lassen."
+  tips: "Sofort essen, solange die Mitte Fäden zieht."
+it:
+  title: "Supplì al telefono"
+  cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché è al dente e asciutto. Mantecate con {il parmesan}, allargate e raffreddate {time2} in frigorifero."
+  shape: "Formate degli ovali con {il mozzarella} al centro. Passateli {nel egg} e {nel breadcrumbs}."
+  fry: "Friggetene pochi alla volta finché sono ben dorati e scolate."
+  tips: "Mangiateli subito, finché filano."

@@ -1,0 +1,51 @@
+home: [MX]
+family: drink
+classic: true
+serves: 6
+prep: 5
+aka: [horchata, agua de horchata, horchata de arroz]
+items:
+  rice: 180 g, core, rinsed
+  cinnamon: cinnamon-stick 1
+  water: 1.2 l
+  milk: 400 ml
+  sugar: 120 g
+  vanilla: 1 tsp, optional
+  ice: 300 g, optional
+steps: { steep: 4h, blend: 5, finish: 2 }
+en:
+  title: "Mexican horchata"
+  steep: "Pour half of {the water}, boiling hot, over {the rice+cinnamon}. Cool, then soak in the fridge for {time}."
+  blend: "Blend until very fine and strain through a cloth into a jug."
+  finish: "Stir in the remaining water with {the milk+sugar+vanilla}. Serve very cold[ over {ice}]."
+  tips: "It settles as it stands, so stir before pouring."
+es:
+  title: "Agua de horchata"
+  steep: "Vierte la mitad {del water}, hirviendo, sobre {el rice+cinnamon}. Deja enfriar y remoja {time} en la nevera."
+  blend: "Tritura muy fino y cuela con un paño sobre una jarra."
+  finish: "Añade el resto del agua con {el milk+sugar+vanilla} y mezcla. Sirve bien fría[ con {ice}]."
+  tips: "Se asienta al reposar: mézclala antes de servir."
+pt:
+  title: "Horchata mexicana"
+  steep: "Despeje metade {do water}, fervente, sobre {o rice+cinnamon}. Deixe esfriar e mantenha de molho na geladeira por {time}."
+  blend: "Bata até ficar bem fino e coe em um pano sobre uma jarra."
+  finish: "Misture o restante da água com {o milk+sugar+vanilla}. Sirva bem gelada[ com {ice}]."
+  tips: "Ela decanta, então mexa antes de servir."
+fr:
+  title: "Horchata mexicaine"
+  steep: "Versez la moitié {du water}, bouillante, sur {le rice+cinnamon}. Laissez refroidir, puis tremper {time} au réfrigérateur."
+  blend: "Mixez très finement et filtrez dans un linge au-dessus d'une carafe."
+  finish: "Ajoutez le reste de l'eau avec {le milk+sugar+vanilla}. Servez très frais[ avec {du ice}]."
+  tips: "Elle dépose : remuez avant de verser."
+de:
+  title: "Mexikanische Horchata"
+  steep: "{Den rice+cinnamon} mit der Hälfte {vom water} kochend übergießen. Abkühlen und {time} im Kühlschrank ziehen lassen."
+  blend: "Sehr fein mixen und durch ein Tuch in einen Krug seihen."
+  finish: "Das übrige Wasser mit {dem milk+sugar+vanilla} einrühren. Sehr kalt[ auf {ice}] servieren."
+  tips: "Vor dem Einschenken umrühren, sie setzt sich ab."
+it:
+  title: "Horchata messicana"
+  steep: "Versate metà {del water}, bollente, {sul rice+cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."
+  blend: "Frullate molto finemente e filtrate con un telo in una caraffa."
+  finish: "Unite il resto dell'acqua con {il milk+sugar+vanilla}. Servite ben fredda[ con {ice}]."
+  tips: "Tende a depositarsi: mescolate prima di versare."

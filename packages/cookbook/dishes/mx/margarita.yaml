@@ -1,0 +1,43 @@
+home: [MX, US]
+family: drink
+classic: true
+serves: 2
+prep: 5
+aka: [margarita, coctel margarita]
+items:
+  tequila: 100 ml, core
+  liqueur: orange-liqueur 40 ml
+  lime: lime-juice 50 ml, core
+  ice: 250 g, minor
+  salt: to-taste
+steps: { rim: 1, shake: 1 }
+en:
+  title: "Margarita"
+  rim: "Wet the rims of the glasses with a little of {the lime} and dip them in {salt}."
+  shake: "Shake {the tequila+liqueur+lime} hard with half of {the ice}, until the shaker frosts. Strain into the glasses over the rest."
+  tips: "Chill the glasses in the freezer first."
+es:
+  title: "Margarita"
+  rim: "Moja el borde de las copas con un poco {del lime} y escárchalo con {salt}."
+  shake: "Agita con fuerza {el tequila+liqueur+lime} con la mitad {del ice}, hasta que la coctelera se empañe. Cuela en las copas sobre el resto."
+  tips: "Enfría antes las copas en el congelador."
+pt:
+  title: "Margarita"
+  rim: "Umedeça a borda das taças com um pouco {do lime} e passe {no salt}."
+  shake: "Bata {o tequila+liqueur+lime} na coqueteleira com metade {do ice}, até gelar bem. Coe nas taças sobre o restante."
+  tips: "Deixe as taças antes no congelador."
+fr:
+  title: "Margarita"
+  rim: "Humectez le bord des verres avec un peu {de lime} et trempez-le dans {le salt}."
+  shake: "Secouez vivement {le tequila+liqueur+lime} avec la moitié {du ice}, jusqu'à ce que le shaker givre. Filtrez dans les verres sur le reste."
+  tips: "Passez d'abord les verres au congélateur."
+de:
+  title: "Margarita"
+  rim: "Die Glasränder mit etwas {lime} befeuchten und in {salt} tauchen."
+  shake: "{Den tequila+liqueur+lime} mit der Hälfte {vom ice} kräftig schütteln, bis der Shaker beschlägt. Auf den Rest in die Gläser abseihen."
+  tips: "Die Gläser vorher ins Gefrierfach stellen."
+it:
+  title: "Margarita"
+  rim: "Inumidite il bordo dei bicchieri con un po' di {lime} e passatelo {nel salt}."
+  shake: "Agitate con forza {il tequila+liqueur+lime} con metà {del ice}, finché lo shaker si appanna. Filtrate nei bicchieri sul resto."
+  tips: "Raffreddate prima i bicchieri nel congelatore."

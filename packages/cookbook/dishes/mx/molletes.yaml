@@ -1,0 +1,53 @@
+home: [MX]
+family: toast
+classic: true
+serves: 4
+prep: 10
+aka: [molletes, molletes mexicanos]
+items:
+  bread: bread-roll 4, core, halved-lengthwise
+  butter: 30 g, minor, softened
+  beans: refried-beans 350 g, core
+  cheese: chihuahua-cheese or gouda 200 g, grated
+  tomato: 2, diced-small
+  onion: 0.5, chopped-fine
+  chilli: serrano-chilli 1, optional, chopped-fine
+  cilantro: 1 handful, optional, chopped
+  salt: to-taste
+steps: { heat-oven: 200C, toast: 4, melt: 7, top: 2 }
+en:
+  title: "Molletes"
+  toast: "Pull a little crumb out of {the bread}, spread with {the butter} and toast in the oven for {time}."
+  melt: "Spread with {the beans}, cover with {the cheese} and bake for {time}, until melted."
+  top: "Mix {the tomato+onion+chilli+cilantro} with {salt} and spoon on top."
+  tips: "Cover right to the edges so that they do not burn."
+es:
+  title: "Molletes mexicanos"
+  toast: "Quita un poco de miga {al bread}, unta {el butter} y tuesta {time} en el horno."
+  melt: "Extiende {el beans}, cubre con {el cheese} y gratina {time}."
+  top: "Mezcla {el tomato+onion+chilli+cilantro} con {salt} y reparte por encima."
+  tips: "Cubre bien hasta las orillas para que no se quemen."
+pt:
+  title: "Molletes mexicanos"
+  toast: "Retire um pouco do miolo {do bread}, passe {o butter} e toste no forno por {time}."
+  melt: "Espalhe {o beans}, cubra com {o cheese} e asse por {time}, até derreter."
+  top: "Misture {o tomato+onion+chilli+cilantro} com {salt} e distribua por cima."
+  tips: "Cubra até as bordas para não queimarem."
+fr:
+  title: "Molletes mexicains"
+  toast: "Retirez un peu de mie {du bread}, tartinez {de butter} et faites griller {time} au four."
+  melt: "Étalez {le beans}, couvrez avec {le cheese} et gratinez {time}."
+  top: "Mélangez {le tomato+onion+chilli+cilantro} avec {du salt} et répartissez dessus."
+  tips: "Garnissez jusqu'aux bords pour qu'ils ne brûlent pas."
+de:
+  title: "Molletes"
+  toast: "{Den bread} etwas aushöhlen, mit {dem butter} bestreichen und {time} im Ofen rösten."
+  melt: "{Den beans} daraufstreichen, mit {dem cheese} bestreuen und {time} überbacken."
+  top: "{Den tomato+onion+chilli+cilantro} mit {salt} mischen und darauf verteilen."
+  tips: "Bis zum Rand belegen, damit nichts verbrennt."
+it:
+  title: "Molletes messicani"
+  toast: "Togliete un po' di mollica {dal bread}, spalmate {il butter} e tostate in forno per {time}."
+  melt: "Stendete {il beans}, coprite con {il cheese} e gratinate {time}."
+  top: "Mescolate {il tomato+onion+chilli+cilantro} con {salt} e distribuite sopra."
+  tips: "Farcite fino ai bordi, così non bruciano."

@@ -1,0 +1,53 @@
+home: [PT, BR, IT]
+family: cake
+classic: true
+serves: 10
+prep: 5
+aka: [pão de ló, pan di Spagna]
+items:
+  egg: 6, core, room-temperature
+  sugar: 180 g, core
+  salt: 1 pinch
+  flour: or gluten-free-flour 160 g, core
+  zest: lemon-zest 1 tsp, optional
+steps: { heat-oven: 170C, whisk: "15, during", fold: 3, bake: 35, cool-in-tin: 15 }
+en:
+  title: "Pão de ló"
+  aka: [Portuguese sponge cake, fatless sponge]
+  whisk: "Whisk {the egg+sugar+salt+zest} at high speed for {time}, until tripled and thick enough to hold a trail."
+  fold: "Sift in {the flour} a little at a time, folding gently. Pour into a lined {pan 24} tin."
+  bake: "Bake for {time}, until golden and springy."
+  tips: "Keep the oven door shut until the end, or it will sink."
+es:
+  title: "Pão de ló"
+  aka: [bizcocho portugués, bizcochuelo]
+  whisk: "Bate {el egg+sugar+salt+zest} {time} a velocidad alta, hasta que la mezcla triplique y haga cinta."
+  fold: "Tamiza {el flour} por tandas e integra con movimientos envolventes. Vierte en un molde forrado de {pan 24}."
+  bake: "Hornea {time}, hasta que esté dorado y elástico al tacto."
+  tips: "No abras el horno hasta el final, o se hundirá."
+pt:
+  title: "Pão de ló"
+  whisk: "Bata {o egg+sugar+salt+zest} em velocidade alta por {time}, até triplicar e fazer fita."
+  fold: "Peneire {o flour} aos poucos, envolvendo com delicadeza. Passe para uma forma forrada de {pan 24}."
+  bake: "Asse por {time}, até dourar e voltar ao toque."
+  tips: "Não abra o forno antes do fim, ou o bolo afunda."
+fr:
+  title: "Pão de ló"
+  aka: [génoise, génoise portugaise]
+  whisk: "Fouettez {le egg+sugar+salt+zest} {time} à grande vitesse, jusqu'à ce que le mélange triple et fasse le ruban."
+  fold: "Tamisez {le flour} en plusieurs fois, en soulevant délicatement la masse. Versez dans un moule chemisé de {pan 24}."
+  bake: "Enfournez {time}, jusqu'à ce que le gâteau soit doré et souple."
+  tips: "N'ouvrez pas le four avant la fin, il retomberait."
+de:
+  title: "Pão de ló"
+  aka: [Biskuit, Biskuitboden]
+  whisk: "{Den egg+sugar+salt+zest} {time} auf höchster Stufe dickschaumig schlagen."
+  fold: "{Den flour} nach und nach darübersieben und behutsam unterheben. In eine ausgelegte Form ({pan 24}) füllen."
+  bake: "{time} backen, bis der Kuchen goldgelb ist und auf Druck zurückfedert."
+  tips: "Die Ofentür bis zum Schluss geschlossen halten, sonst fällt er zusammen."
+it:
+  title: "Pan di Spagna"
+  whisk: "Montate {il egg+sugar+salt+zest} per {time} ad alta velocità, finché il composto triplica e scrive."
+  fold: "Setacciate {il flour} in più volte, mescolando dal basso verso l'alto. Versate in uno stampo foderato da {pan 24}."
+  bake: "Infornate per {time}, finché è dorato ed elastico al tatto."
+  tips: "Non aprite il forno prima della fine, o si sgonfierà."

@@ -1,0 +1,57 @@
+home: [PT, ES]
+family: grill
+classic: true
+serves: 4
+prep: 10
+aka: [sardinhas assadas, sardinha assada]
+items:
+  sardine: fresh-sardine 1000 g, core, whole
+  salt: 2 tsp
+  pepper: green-pepper 2
+  onion: 1, optional, sliced-thin
+  oil: olive-oil 3 tbsp
+  vinegar: 1 tbsp, minor
+  bread: broa or bread 4 slice, optional
+steps: { season: 20, char: "18, during", grill: 3-4 + 3 }
+en:
+  title: "Portuguese grilled sardines"
+  aka: [grilled sardines]
+  season: "Sprinkle {the sardine} with {the salt} and leave for {time}."
+  char: "Char {the pepper} on the barbecue, then peel and cut into strips. Dress with {the onion+oil+vinegar}."
+  grill: "Grill the fish over hot embers, with no flames, for {time}, then turn and grill for {time2}, until the flesh lifts from the bone. Serve[ on {the bread}] with the salad."
+  tips: "Leave the scales on: they stop the fish from sticking."
+es:
+  title: "Sardinas asadas"
+  aka: [sardinas a la brasa]
+  season: "Espolvorea {el sardine} con {el salt} y deja reposar {time}."
+  char: "Asa {el pepper} en la parrilla, pela y corta en tiras. Mezcla con {el onion+oil+vinegar}."
+  grill: "Asa el pescado sobre brasas sin llama {time} por un lado y {time2} por el otro, hasta que se despegue de la espina. Sirve[ sobre {el bread}] con la ensalada."
+  tips: "No quites las escamas: evitan que se peguen."
+pt:
+  title: "Sardinhas assadas"
+  aka: [sardinha na brasa, sardinhas grelhadas]
+  season: "Tempere {o sardine} com {o salt} e deixe por {time}."
+  char: "Asse {o pepper} na brasa, tire a pele e corte em tiras. Misture com {o onion+oil+vinegar}."
+  grill: "Asse o peixe sobre brasas sem chama, {time} de um lado e {time2} do outro, até se soltar da espinha. Sirva[ sobre {o bread}] com a salada."
+  tips: "Não tire as escamas: evitam que o peixe se agarre à grelha."
+fr:
+  title: "Sardines grillées à la portugaise"
+  aka: [sardines grillées]
+  season: "Saupoudrez {le sardine} avec {le salt} et laissez reposer {time}."
+  char: "Grillez {le pepper} au barbecue, pelez et coupez en lanières. Mélangez avec {le onion+oil+vinegar}."
+  grill: "Grillez le poisson sur des braises sans flamme, {time} d'un côté et {time2} de l'autre, jusqu'à ce que la chair quitte l'arête. Servez[ sur {le bread}] avec la salade."
+  tips: "Gardez les écailles : elles empêchent d'attacher."
+de:
+  title: "Portugiesische gegrillte Sardinen"
+  aka: [gegrillte Sardinen]
+  season: "{Den sardine} mit {dem salt} bestreuen und {time} ziehen lassen."
+  char: "{Den pepper} auf dem Grill rösten, häuten und in Streifen schneiden. Mit {dem onion+oil+vinegar} mischen."
+  grill: "Die Fische über flammenloser Glut {time} grillen, wenden und {time2} weitergrillen, bis sie sich von der Gräte lösen. Mit dem Salat[ auf {dem bread}] servieren."
+  tips: "Nicht schuppen, so kleben sie nicht am Rost."
+it:
+  title: "Sardine alla brace"
+  aka: [sarde alla griglia]
+  season: "Cospargete {il sardine} con {il salt} e lasciate riposare {time}."
+  char: "Arrostite {il pepper} sulla griglia, spellate e tagliate a strisce. Condite con {il onion+oil+vinegar}."
+  grill: "Grigliate il pesce sulla brace senza fiamma, {time} da un lato e {time2} dall'altro, finché si stacca dalla lisca. Servite[ {sul bread}] con l'insalata."
+  tips: "Non squamatele: così non si attaccano."

@@ -1,0 +1,53 @@
+home: [US, CA, GB, MX, DE, FR, ES]
+family: sandwich
+classic: true
+serves: 4
+prep: 5
+aka: [hot dog, hot dogs]
+items:
+  sausage: frankfurter or veggie-sausage 4, core
+  bun: hot-dog-bun 4, core
+  onion: 1, sliced-thin
+  oil: 1 tbsp
+  mustard: 2 tbsp, minor
+  ketchup: 2 tbsp, optional
+  relish: or sauerkraut 60 g, optional
+steps: { soften: 10, brown: 6, build: 3 }
+en:
+  title: "American hot dogs"
+  soften: "Soften {the onion} in {the oil} over a medium heat for {time}, until golden. Push to one side."
+  brown: "Add {the sausage} and turn for {time}, until browned and piping hot."
+  build: "Warm {the bun} in the pan, fill and top with {the onion+mustard+ketchup+relish}."
+  tips: "A few shallow slashes give more crisp edges."
+es:
+  title: "Hot dogs americanos"
+  aka: [perrito caliente, perritos calientes, perro caliente, pancho, jochos]
+  soften: "Dora {el onion} en {el oil} {time} a fuego medio y aparta a un lado."
+  brown: "Añade {el sausage} y dora {time}, girando, hasta calentar bien el centro."
+  build: "Calienta {el bun} en la sartén, rellena y termina con {el onion+mustard+ketchup+relish}."
+  tips: "Unos cortes poco profundos dan más bordes crujientes."
+pt:
+  title: "Hot dog americano"
+  soften: "Doure {o onion} {no oil} em fogo médio por {time} e afaste para o lado."
+  brown: "Junte {o sausage} e doure por {time}, virando, até aquecer bem por dentro."
+  build: "Aqueça {o bun} na frigideira, recheie e cubra com {o onion+mustard+ketchup+relish}."
+  tips: "Uns cortes rasos deixam mais bordas tostadas."
+fr:
+  title: "Hot-dogs américains"
+  soften: "Faites dorer {le onion} {time} dans {le oil} à feu moyen, puis poussez sur le côté."
+  brown: "Ajoutez {le sausage} et faites dorer {time} en retournant, pour bien chauffer à cœur."
+  build: "Tiédissez {le bun} dans la poêle, garnissez et terminez avec {le onion+mustard+ketchup+relish}."
+  tips: "Quelques entailles légères donnent plus de croustillant."
+de:
+  title: "Amerikanische Hotdogs"
+  aka: [Hotdog]
+  soften: "{Den onion} {im oil} bei mittlerer Hitze {time} goldbraun braten und an den Rand schieben."
+  brown: "{Den sausage} {time} rundum braun und heiß braten."
+  build: "{Den bun} in der Pfanne erwärmen, füllen und {den onion+mustard+ketchup+relish} daraufgeben."
+  tips: "Ein paar flache Einschnitte geben mehr Röstkanten."
+it:
+  title: "Hot dog americani"
+  soften: "Dorate {il onion} {nel oil} per {time} a fuoco medio e spostate di lato."
+  brown: "Unite {il sausage} e rosolate {time}, girando, per scaldare bene il cuore."
+  build: "Scaldate {il bun} in padella, farcite e completate con {il onion+mustard+ketchup+relish}."
+  tips: "Qualche incisione leggera dà più crosticina."

@@ -1,0 +1,53 @@
+home: [US]
+family: bread
+classic: true
+serves: 4
+prep: 10
+aka: [biscuits and gravy, sausage gravy]
+items:
+  flour: 250 g, core, for-dough
+  powder: baking-powder 1 tbsp, minor
+  salt: 0.5 tsp
+  butter: 85 g, cold-cubed
+  buttermilk: 180 ml, cold
+  sausage: sausage-meat 400 g, core
+  thick: flour 35 g, for-sauce
+  milk: 650 ml, core
+  pepper: 1 tsp
+steps: { heat-oven: 220C, dough: 8, bake: 14, gravy: "8 + 5, during" }
+en:
+  title: "Biscuits and gravy"
+  dough: "Rub {the butter} into {the flour+powder+salt}, then stir in {the buttermilk}. Fold over a few times, pat {2.5 cm} thick and cut into rounds."
+  bake: "Bake for {time}, until tall and golden."
+  gravy: "Brown {the sausage} for {time}, until cooked through with no pink left. Stir in {the thick}, gradually add {the milk+pepper} and simmer for {time2}. Split the rounds and spoon the sauce over."
+  tips: "Do not drain the fat: it is the base of the sauce."
+es:
+  title: "Biscuits and gravy"
+  dough: "Frota {el butter} con {el flour+powder+salt} y añade {el buttermilk}. Pliega varias veces, aplana a {2.5 cm} y corta discos."
+  bake: "Hornea {time}, hasta que suban y se doren."
+  gravy: "Dora {el sausage} {time}, hasta que la carne esté bien cocida. Añade {el thick} y, poco a poco, {el milk+pepper}; cuece {time2}. Abre los biscuits y báñalos con la salsa."
+  tips: "No escurras la grasa: es la base de la salsa."
+pt:
+  title: "Biscuits and gravy"
+  dough: "Esfarele {o butter} com {o flour+powder+salt} e junte {o buttermilk}. Dobre algumas vezes, abra com {2.5 cm} e corte discos."
+  bake: "Asse por {time}, até crescerem e dourarem."
+  gravy: "Doure {o sausage} por {time}, até a carne ficar bem cozida. Misture {o thick}, junte aos poucos {o milk+pepper} e cozinhe por {time2}. Abra os pãezinhos e cubra com o molho."
+  tips: "Não escorra a gordura: ela é a base do molho."
+fr:
+  title: "Biscuits and gravy"
+  dough: "Sablez {le butter} avec {le flour+powder+salt}, puis ajoutez {le buttermilk}. Repliez plusieurs fois, aplatissez à {2.5 cm} et découpez des disques."
+  bake: "Enfournez {time}, jusqu'à ce qu'ils soient gonflés et dorés."
+  gravy: "Faites dorer {le sausage} {time}, jusqu'à ce que la viande soit cuite à cœur. Ajoutez {le thick}, puis peu à peu {le milk+pepper}, et laissez épaissir {time2}. Ouvrez les petits pains et nappez-les."
+  tips: "Gardez la graisse : c'est la base de la sauce."
+de:
+  title: "Biscuits and Gravy"
+  dough: "{Den butter} mit {dem flour+powder+salt} verreiben und {den buttermilk} einrühren. Mehrmals falten, {2.5 cm} dick drücken und Kreise ausstechen."
+  bake: "{time} goldbraun backen."
+  gravy: "{Den sausage} {time} krümelig braten, bis alles durchgegart ist. {Den thick} einrühren, nach und nach {den milk+pepper} zugeben und {time2} köcheln. Das Gebäck halbieren und mit der Sauce übergießen."
+  tips: "Das Fett nicht abgießen, es ist die Basis der Sauce."
+it:
+  title: "Biscuits and gravy"
+  dough: "Sabbiate {il butter} con {il flour+powder+salt} e unite {il buttermilk}. Ripiegate più volte, appiattite a {2.5 cm} e ritagliate dei dischi."
+  bake: "Infornate per {time}, finché sono gonfi e dorati."
+  gravy: "Rosolate {il sausage} per {time}, finché la carne è ben cotta. Unite {il thick}, poi poco alla volta {il milk+pepper}, e fate addensare {time2}. Aprite i panini e copriteli di salsa."
+  tips: "Non scolate il grasso: è la base della salsa."

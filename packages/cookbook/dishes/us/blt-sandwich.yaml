@@ -1,0 +1,45 @@
+home: [US, CA, GB]
+family: sandwich
+classic: true
+serves: 2
+prep: 5
+aka: [BLT, BLT sandwich]
+items:
+  bacon: 6 slice, core
+  bread: sandwich-bread 4 slice, core
+  tomato: 1, core, sliced-thick
+  lettuce: 4 leaf
+  mayonnaise: 3 tbsp
+  pepper: to-taste
+steps: { fry: 10, build: 4 }
+en:
+  title: "BLT sandwich"
+  aka: [bacon lettuce and tomato sandwich, bacon sandwich]
+  fry: "Lay {the bacon} in a cold frying pan and cook over a medium heat for {time}, turning, until crisp. Drain."
+  build: "Toast {the bread} and spread with {the mayonnaise}. Layer with {the lettuce+tomato+bacon}, season with {pepper}, close and cut diagonally."
+  tips: "Put the leaves next to the toast so that it stays crisp."
+es:
+  title: "Sándwich BLT"
+  fry: "Pon {el bacon} en una sartén fría y dora {time} a fuego medio, por ambos lados. Escurre."
+  build: "Tuesta {el bread} y unta {el mayonnaise}. Rellena con {el lettuce+tomato+bacon}, añade {pepper}, cierra y corta en diagonal."
+  tips: "Pon las hojas junto al pan para que no se humedezca."
+pt:
+  title: "Sanduíche BLT"
+  fry: "Ponha {o bacon} na frigideira fria e doure em fogo médio por {time}, virando. Escorra."
+  build: "Toste {o bread} e passe {o mayonnaise}. Recheie com {o lettuce+tomato+bacon}, tempere com {pepper}, feche e corte na diagonal."
+  tips: "Deixe as folhas junto ao pão para ele não amolecer."
+fr:
+  title: "Sandwich BLT"
+  fry: "Posez {le bacon} dans une poêle froide et faites dorer {time} à feu moyen, en retournant. Égouttez."
+  build: "Grillez {le bread} et tartinez {de mayonnaise}. Superposez {le lettuce+tomato+bacon}, ajoutez {du pepper}, refermez et coupez en diagonale."
+  tips: "Placez les feuilles contre le pain pour qu'il reste croustillant."
+de:
+  title: "BLT-Sandwich"
+  fry: "{Den bacon} in die kalte Pfanne legen und bei mittlerer Hitze {time} unter Wenden knusprig braten. Abtropfen lassen."
+  build: "{Den bread} rösten und mit {dem mayonnaise} bestreichen. Mit {dem lettuce+tomato+bacon} belegen, mit {pepper} würzen, zuklappen und diagonal teilen."
+  tips: "Die Blätter direkt aufs Brot legen, so weicht es nicht durch."
+it:
+  title: "Sandwich BLT"
+  fry: "Mettete {il bacon} in una padella fredda e rosolate {time} a fuoco medio, girando. Scolate."
+  build: "Tostate {il bread} e spalmate {il mayonnaise}. Farcite con {il lettuce+tomato+bacon}, aggiungete {pepper}, chiudete e tagliate in diagonale."
+  tips: "Mettete le foglie a contatto con il pane, così resta croccante."

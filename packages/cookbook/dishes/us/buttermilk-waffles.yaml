@@ -1,0 +1,49 @@
+home: [US, CA]
+family: waffle
+classic: true
+serves: 4
+prep: 5
+aka: [American waffles, buttermilk waffles]
+items:
+  flour: 250 g, core
+  sugar: 2 tbsp, minor
+  powder: baking-powder 1 tbsp, minor
+  salt: 0.5 tsp
+  egg: 2, core
+  buttermilk: or milk 400 ml
+  butter: 90 g, melted
+  syrup: maple-syrup 80 ml, optional
+steps: { mix: 5, cook: 18 }
+en:
+  title: "American buttermilk waffles"
+  aka: [waffles]
+  mix: "Heat the waffle iron. Whisk {the egg+buttermilk+butter} and stir into {the flour+sugar+powder+salt}, leaving a few lumps."
+  cook: "Grease the iron and cook a ladleful at a time, until golden and the steam dies down.[ Serve with {the syrup}.]"
+  tips: "Keep them on a rack in a low oven; stacked, they go soft."
+es:
+  title: "Waffles americanos"
+  aka: [gofres americanos, wafles]
+  mix: "Calienta la gofrera. Bate {el egg+buttermilk+butter} y mezcla con {el flour+sugar+powder+salt}, dejando algún grumo."
+  cook: "Engrasa las placas y cocina un cucharón cada vez, hasta que se dore y apenas salga vapor.[ Sirve con {el syrup}.]"
+  tips: "Mantenlos en una rejilla en el horno suave; apilados se ablandan."
+pt:
+  title: "Waffles americanos"
+  mix: "Aqueça a máquina. Bata {o egg+buttermilk+butter} e misture com {o flour+sugar+powder+salt}, deixando alguns grumos."
+  cook: "Unte as chapas e asse uma concha por vez, até dourar e quase não sair vapor.[ Sirva com {o syrup}.]"
+  tips: "Mantenha em uma grade no forno baixo; empilhados, amolecem."
+fr:
+  title: "Gaufres américaines"
+  mix: "Chauffez le gaufrier. Fouettez {le egg+buttermilk+butter} et mélangez avec {le flour+sugar+powder+salt}, sans chercher à lisser."
+  cook: "Graissez les plaques et cuisez une louche à la fois, jusqu'à ce que la gaufre dore et que la vapeur cesse.[ Servez avec {le syrup}.]"
+  tips: "Gardez-les sur une grille à four doux ; empilées, elles ramollissent."
+de:
+  title: "Amerikanische Waffeln"
+  aka: [Buttermilchwaffeln]
+  mix: "Das Waffeleisen vorheizen. {Den egg+buttermilk+butter} verquirlen und nur kurz mit {dem flour+sugar+powder+salt} verrühren."
+  cook: "Das Eisen fetten und je eine Kelle Teig backen, bis die Waffel goldbraun ist und kaum noch dampft.[ Mit {dem syrup} servieren.]"
+  tips: "Auf dem Rost im Ofen warm halten, gestapelt werden sie weich."
+it:
+  title: "Waffle americani"
+  mix: "Scaldate la piastra. Sbattete {il egg+buttermilk+butter} e mescolate con {il flour+sugar+powder+salt}, lasciando qualche grumo."
+  cook: "Ungete la piastra e cuocete un mestolo alla volta, finché è dorato e non esce quasi più vapore.[ Servite con {il syrup}.]"
+  tips: "Teneteli su una griglia nel forno tiepido; impilati si ammorbidiscono."

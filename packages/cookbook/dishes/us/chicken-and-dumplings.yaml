@@ -1,0 +1,59 @@
+home: [US]
+family: stew
+serves: 6
+prep: 15
+aka: [chicken and dumplings]
+items:
+  chicken: chicken-thigh 800 g, core
+  butter: 60 g
+  onion: 1, chopped
+  carrot: 3, sliced
+  celery: 2 stalk, optional, sliced
+  stock: chicken-stock 1.5 l
+  flour: 280 g, core
+  powder: baking-powder 1 tbsp, minor
+  salt: 0.75 tsp
+  milk: 200 ml
+steps: { soften: 8, simmer: 25, dough: "5, during", steam: 15 }
+en:
+  title: "Chicken and dumplings"
+  soften: "Soften {the onion+carrot+celery} in half of {the butter} for {time}. Stir in a few spoonfuls of {the flour}."
+  simmer: "Stir in {the stock}, add {the chicken} and simmer for {time}, until cooked through. Shred the meat and return it to the pot."
+  dough: "Melt the remaining {butter} and stir with {the milk+powder+salt} and the rest of {the flour}, just to a sticky dough."
+  steam: "Drop in small spoonfuls, cover and simmer gently for {time}, until puffed and dry inside."
+  tips: "Keep the lid on: the steam cooks the tops."
+es:
+  title: "Guiso de pollo con dumplings"
+  soften: "Sofríe {el onion+carrot+celery} en la mitad {del butter} {time}. Añade unas cucharadas {del flour}."
+  simmer: "Vierte {el stock}, añade {el chicken} y cuece {time}, hasta que la carne esté bien cocida. Desmenúzala y devuélvela a la olla."
+  dough: "Derrite el resto {del butter} y mezcla con {el milk+powder+salt} y el resto {del flour}, sin amasar."
+  steam: "Echa cucharaditas de masa, tapa y cuece {time} a fuego suave, hasta que se inflen y estén secas por dentro."
+  tips: "No destapes: el vapor las cuece por arriba."
+pt:
+  title: "Ensopado de frango com dumplings"
+  soften: "Refogue {o onion+carrot+celery} em metade {do butter} por {time}. Misture algumas colheres {do flour}."
+  simmer: "Junte {o stock+chicken} e cozinhe por {time}, até a carne ficar bem cozida. Desfie e devolva à panela."
+  dough: "Derreta o restante {do butter} e misture com {o milk+powder+salt} e o restante {do flour}, sem sovar."
+  steam: "Pingue pequenas colheradas, tampe e cozinhe em fogo baixo por {time}, até crescerem e secarem por dentro."
+  tips: "Não destampe: o vapor cozinha a parte de cima."
+fr:
+  title: "Poulet aux dumplings"
+  soften: "Faites suer {le onion+carrot+celery} {time} dans la moitié {du butter}. Ajoutez quelques cuillerées {de flour}."
+  simmer: "Ajoutez {le stock+chicken} et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Effilochez-la et remettez-la."
+  dough: "Faites fondre le reste {du butter} et mélangez avec {le milk+powder+salt} et le reste {du flour}, sans pétrir."
+  steam: "Déposez de petites cuillerées de pâte, couvrez et laissez frémir {time}, jusqu'à ce qu'elles soient gonflées et sèches à cœur."
+  tips: "Ne soulevez pas le couvercle : la vapeur cuit le dessus."
+de:
+  title: "Hühnereintopf mit Klößchen"
+  soften: "{Den onion+carrot+celery} in der Hälfte {vom butter} {time} dünsten. Einige Löffel {flour} einrühren."
+  simmer: "{Den stock+chicken} zugeben und {time} köcheln, bis das Fleisch durchgegart ist. Zerzupfen und zurückgeben."
+  dough: "Den Rest {vom butter} schmelzen und mit {dem milk+powder+salt} und dem Rest {vom flour} kurz verrühren."
+  steam: "Kleine Nocken einlegen und zugedeckt {time} sanft garen, bis sie aufgegangen und innen trocken sind."
+  tips: "Den Deckel nicht heben, der Dampf gart die Oberseite."
+it:
+  title: "Stufato di pollo con dumplings"
+  soften: "Fate appassire {il onion+carrot+celery} in metà {del butter} per {time}. Unite qualche cucchiaio di {flour}."
+  simmer: "Aggiungete {il stock+chicken} e fate sobbollire {time}, finché la carne è ben cotta. Sfilacciatela e rimettetela in pentola."
+  dough: "Fondete il resto {del butter} e mescolate con {il milk+powder+salt} e il resto {del flour}, senza lavorare."
+  steam: "Tuffate piccole cucchiaiate, coprite e cuocete piano per {time}, finché sono gonfie e asciutte dentro."
+  tips: "Non sollevate il coperchio: il vapore le cuoce sopra."

@@ -1,0 +1,51 @@
+home: [US]
+family: cutlet
+serves: 4
+prep: 10
+aka: [chicken fried steak, country fried steak]
+items:
+  steak: thin-beef-steak 600 g, core, pounded
+  flour: 180 g, core
+  paprika: 1 tsp, optional
+  salt: 1.25 tsp
+  pepper: 1.5 tsp
+  egg: 2, beaten
+  oil: for-frying
+  milk: 500 ml
+steps: { coat: 8, fry: "12, 175C", gravy: 6 }
+en:
+  title: "Chicken-fried steak"
+  coat: "Mix {the flour+paprika+salt+pepper} and set a few spoonfuls aside. Dip {the steak} in the rest, then in {the egg}, then in the dry mix again, pressing hard."
+  fry: "Heat {1 cm} of {the oil} to {temp} and fry in batches, turning once, until golden and crisp. Drain on a rack."
+  gravy: "Pour off all but a thin layer of fat and stir in the reserved mix. Whisk in {the milk}, simmer until thick and spoon over."
+  tips: "Keep the browned bits in the pan: they flavour the sauce."
+es:
+  title: "Chicken fried steak"
+  coat: "Mezcla {el flour+paprika+salt+pepper} y aparta unas cucharadas. Pasa {el steak} por el resto, por {el egg} y otra vez por la mezcla, apretando."
+  fry: "Calienta {1 cm} {del oil} a {temp} y fríe por tandas, por ambos lados, hasta dorar. Escurre."
+  gravy: "Deja una capa fina de grasa y tuesta la mezcla apartada. Añade {el milk} batiendo, cuece hasta espesar y sirve por encima."
+  tips: "No limpies el fondo tostado: da sabor a la salsa."
+pt:
+  title: "Chicken fried steak"
+  coat: "Misture {o flour+paprika+salt+pepper} e reserve algumas colheres. Passe {o steak} no restante, {no egg} e de novo na mistura, apertando."
+  fry: "Aqueça {1 cm} {do oil} a {temp} e frite aos poucos, dos dois lados, até dourar. Escorra."
+  gravy: "Deixe uma camada fina de gordura e toste a mistura reservada. Junte {o milk} batendo, cozinhe até engrossar e sirva por cima."
+  tips: "Não limpe o fundo tostado: ele dá sabor ao molho."
+fr:
+  title: "Chicken fried steak"
+  coat: "Mélangez {le flour+paprika+salt+pepper} et réservez-en quelques cuillerées. Passez {le steak} dans le reste, dans {le egg}, puis à nouveau dans le mélange, en pressant."
+  fry: "Chauffez {1 cm} {de oil} à {temp} et faites dorer des deux côtés, par fournées. Égouttez."
+  gravy: "Ne gardez qu'un film de graisse et faites-y blondir le mélange réservé. Versez {le milk} en fouettant, laissez épaissir et nappez."
+  tips: "Gardez les sucs : ils parfument la sauce."
+de:
+  title: "Chicken Fried Steak"
+  coat: "{Den flour+paprika+salt+pepper} mischen und einige Löffel abnehmen. {Den steak} im Rest, dann {im egg} und nochmals in der Mischung wenden, fest andrücken."
+  fry: "{Den oil} {1 cm} hoch auf {temp} erhitzen und das Fleisch portionsweise beidseitig goldbraun ausbacken."
+  gravy: "Das Fett bis auf einen Film abgießen und die übrige Mischung anschwitzen. {Den milk} einrühren, dicklich kochen und darübergeben."
+  tips: "Den Bratsatz in der Pfanne lassen, er würzt die Sauce."
+it:
+  title: "Chicken fried steak"
+  coat: "Mescolate {il flour+paprika+salt+pepper} e tenetene da parte qualche cucchiaio. Passate {il steak} nel resto, {nel egg} e di nuovo nel mix, premendo."
+  fry: "Scaldate {1 cm} di {oil} a {temp} e friggete poco alla volta sui due lati, fino a doratura. Scolate."
+  gravy: "Lasciate un velo di grasso e tostatevi il mix tenuto da parte. Versate {il milk} mescolando, fate addensare e servite sopra."
+  tips: "Non pulite il fondo: dà sapore alla salsa."

@@ -1,0 +1,49 @@
+home: [US]
+family: salad
+classic: true
+serves: 4
+prep: 12
+aka: [Cobb salad]
+items:
+  egg: 4
+  bacon: 6 slice, core
+  romaine: 400 g, core, chopped
+  chicken: cooked-chicken 350 g, core, diced
+  avocado: 2, diced
+  tomato: 2, diced
+  cheese: blue-cheese 100 g, crumbled
+  oil: olive-oil 5 tbsp
+  vinegar: red-wine-vinegar 2 tbsp, minor
+  mustard: 2 tsp, minor
+  salt: to-taste
+steps: { hard-boil: "10, of egg", fry: "8, during", build: 5 }
+en:
+  title: "Cobb salad"
+  fry: "Fry {the bacon} over a medium heat until crisp, then drain and crumble."
+  build: "Whisk {the oil+vinegar+mustard} with {salt} and toss half with {the romaine}. Chop {the egg} and lay on top in rows with {the chicken+bacon+avocado+tomato+cheese}. Spoon over the remaining dressing."
+  tips: "Cut everything to the same size and toss at the table."
+es:
+  title: "Ensalada Cobb"
+  fry: "Dora {el bacon} a fuego medio, escurre y desmenuza."
+  build: "Bate {el oil+vinegar+mustard} con {salt} y mezcla la mitad con {el romaine}. Pica {el egg} y coloca encima en filas con {el chicken+bacon+avocado+tomato+cheese}. Riega con el resto."
+  tips: "Corta todo del mismo tamaño y mezcla en la mesa."
+pt:
+  title: "Salada Cobb"
+  fry: "Doure {o bacon} em fogo médio, escorra e esfarele."
+  build: "Bata {o oil+vinegar+mustard} com {salt} e misture metade com {o romaine}. Pique {o egg} e arrume por cima em fileiras com {o chicken+bacon+avocado+tomato+cheese}. Regue com o restante."
+  tips: "Corte tudo do mesmo tamanho e misture à mesa."
+fr:
+  title: "Salade Cobb"
+  fry: "Faites dorer {le bacon} à feu moyen, égouttez et émiettez."
+  build: "Fouettez {le oil+vinegar+mustard} avec {du salt} et mêlez-en la moitié {au romaine}. Hachez {le egg} et disposez en rangées avec {le chicken+bacon+avocado+tomato+cheese}. Arrosez du reste de sauce."
+  tips: "Coupez tout à la même taille et mélangez à table."
+de:
+  title: "Cobb-Salat"
+  fry: "{Den bacon} bei mittlerer Hitze knusprig braten, abtropfen lassen und zerbröseln."
+  build: "{Den oil+vinegar+mustard} mit {salt} verquirlen, die Hälfte mit {dem romaine} mischen. {Den egg} hacken und mit {dem chicken+bacon+avocado+tomato+cheese} in Reihen darauflegen. Mit dem Rest beträufeln."
+  tips: "Alles gleich groß schneiden und erst am Tisch mischen."
+it:
+  title: "Insalata Cobb"
+  fry: "Rosolate {il bacon} a fuoco medio, scolate e sbriciolate."
+  build: "Emulsionate {il oil+vinegar+mustard} con {salt} e usatene metà per condire {il romaine}. Tritate {il egg} e disponete a file con {il chicken+bacon+avocado+tomato+cheese}. Irrorate con il resto."
+  tips: "Tagliate tutto della stessa misura e mescolate in tavola."

@@ -1,0 +1,47 @@
+home: [US, CA]
+family: drink
+serves: 6
+prep: 5
+aka: [eggnog, egg nog]
+items:
+  yolk: egg-yolk 6, core
+  sugar: 100 g
+  milk: 600 ml, core
+  nutmeg: 0.5 tsp, minor
+  cream: 240 ml
+  rum: or whisky or brandy 120 ml, optional
+  vanilla: 1 tsp, optional
+steps: { temper: 6, cook: "6, 71C", chill: 3h }
+en:
+  title: "Eggnog"
+  temper: "Whisk {the yolk+sugar} until pale. Heat {the milk+nutmeg} until steaming and whisk in slowly."
+  cook: "Return to the pan and stir over a low heat until it reaches {temp} and lightly coats a spoon. Strain and stir in {the cream+rum+vanilla}."
+  tips: "Never let it boil, or it will curdle."
+es:
+  title: "Ponche de huevo"
+  aka: [ponche navideño americano]
+  temper: "Bate {el yolk+sugar} hasta blanquear. Calienta {el milk+nutmeg} hasta que humee y añade poco a poco, batiendo."
+  cook: "Remueve a fuego suave hasta que alcance {temp} y cubra la cuchara. Cuela y añade {el cream+rum+vanilla}."
+  tips: "No dejes que hierva, o se cortará."
+pt:
+  title: "Eggnog"
+  aka: [gemada americana]
+  temper: "Bata {o yolk+sugar} até clarear. Aqueça {o milk+nutmeg} até soltar vapor e junte aos poucos, batendo."
+  cook: "Mexa em fogo baixo até chegar a {temp} e cobrir a colher. Coe e misture {o cream+rum+vanilla}."
+  tips: "Não deixe ferver, ou talha."
+fr:
+  title: "Lait de poule"
+  temper: "Blanchissez {le yolk+sugar} au fouet. Faites frémir {le milk+nutmeg} et versez peu à peu en fouettant."
+  cook: "Remuez à feu doux jusqu'à {temp}, quand le mélange nappe la cuillère. Filtrez et ajoutez {le cream+rum+vanilla}."
+  tips: "Ne laissez jamais bouillir, il tournerait."
+de:
+  title: "Eggnog"
+  aka: [Eierpunsch]
+  temper: "{Den yolk+sugar} hell aufschlagen. {Den milk+nutmeg} erhitzen und langsam einrühren."
+  cook: "Bei schwacher Hitze rühren, bis die Masse {temp} erreicht und leicht bindet. Durch ein Sieb gießen und {den cream+rum+vanilla} einrühren."
+  tips: "Nie kochen lassen, sonst gerinnt er."
+it:
+  title: "Eggnog"
+  temper: "Montate {il yolk+sugar}. Scaldate {il milk+nutmeg} e versate a filo, mescolando."
+  cook: "Mescolate a fuoco dolce fino a {temp}, quando vela il cucchiaio. Filtrate e unite {il cream+rum+vanilla}."
+  tips: "Non fatelo mai bollire, o impazzisce."

@@ -1,0 +1,52 @@
+home: [US]
+family: casserole
+classic: true
+serves: 6
+prep: 10
+aka: [green bean casserole]
+items:
+  beans: green-bean 700 g, core, trimmed
+  mushroom: 250 g, core, sliced
+  butter: 40 g
+  flour: or gluten-free-flour 3 tbsp, minor
+  stock: vegetable-stock 200 ml
+  milk: 300 ml
+  salt: 0.75 tsp
+  onion: crispy-onion 100 g
+steps: { heat-oven: 190C, blanch: "5, during", sauce: 8 + 5, bake: 15 + 5 }
+en:
+  title: "Green bean casserole"
+  blanch: "Boil {the beans} for {time}, cool under cold water and drain."
+  sauce: "Brown {the mushroom} in {the butter} for {time}. Stir in {the flour}, gradually add {the stock+milk+salt} and simmer for {time2}, until thick."
+  bake: "Mix with {the beans} in a baking dish and bake for {time}, until bubbling. Top with {the onion} and bake for {time2} more."
+  tips: "You can assemble it a day ahead, without the topping."
+es:
+  title: "Cazuela americana de {green-bean}"
+  blanch: "Hierve {el beans} {time}, enfría bajo el grifo y escurre."
+  sauce: "Dora {el mushroom} en {el butter} {time}. Añade {el flour} y, poco a poco, {el stock+milk+salt}; cuece {time2}, hasta espesar."
+  bake: "Mezcla con {el beans} en una fuente y hornea {time}, hasta que burbujee. Cubre con {el onion} y hornea {time2} más."
+  tips: "Puedes montarla la víspera, sin la cobertura."
+pt:
+  title: "Gratinado americano de {green-bean}"
+  blanch: "Ferva {o beans} por {time}, passe em água fria e escorra."
+  sauce: "Doure {o mushroom} {no butter} por {time}. Misture {o flour}, junte aos poucos {o stock+milk+salt} e cozinhe por {time2}, até engrossar."
+  bake: "Misture com {o beans} em um refratário e asse por {time}, até borbulhar. Cubra com {o onion} e asse por mais {time2}."
+  tips: "Dá para montar na véspera, sem a cobertura."
+fr:
+  title: "Gratin américain de haricots verts"
+  blanch: "Blanchissez {le beans} {time}, rafraîchissez et égouttez."
+  sauce: "Faites dorer {le mushroom} {time} dans {le butter}. Ajoutez {le flour}, puis peu à peu {le stock+milk+salt}, et laissez épaissir {time2}."
+  bake: "Mélangez avec {le beans} dans un plat et enfournez {time}. Couvrez avec {le onion} et poursuivez {time2}."
+  tips: "Le plat se monte la veille, sans la garniture."
+de:
+  title: "Amerikanischer Bohnenauflauf"
+  blanch: "{Den beans} {time} kochen, abschrecken und abtropfen lassen."
+  sauce: "{Den mushroom} {im butter} {time} braten. {Den flour} einrühren, nach und nach {den stock+milk+salt} zugeben und {time2} dicklich köcheln."
+  bake: "Mit {dem beans} in einer Form mischen und {time} backen. Mit {dem onion} bestreuen und noch {time2} backen."
+  tips: "Ohne den Belag lässt er sich am Vortag vorbereiten."
+it:
+  title: "Gratin americano di fagiolini"
+  blanch: "Lessate {il beans} per {time}, raffreddate e scolate."
+  sauce: "Rosolate {il mushroom} {nel butter} per {time}. Unite {il flour}, poi poco alla volta {il stock+milk+salt}, e fate addensare {time2}."
+  bake: "Mescolate con {il beans} in una pirofila e infornate per {time}. Coprite con {il onion} e cuocete altri {time2}."
+  tips: "Si può assemblare il giorno prima, senza la copertura."

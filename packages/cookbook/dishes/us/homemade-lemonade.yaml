@@ -1,0 +1,48 @@
+home: [US, GB, MX, ES, BR]
+family: drink
+classic: true
+serves: 6
+prep: 10
+aka: [lemonade]
+items:
+  sugar: 160 g
+  water: 1.2 l
+  lemon: 6, core, juiced
+  ice: 300 g, optional
+  mint: 3 sprig, optional
+steps: { syrup: 3 + 10, mix: 2 }
+en:
+  title: "Homemade lemonade"
+  syrup: "Warm {the sugar} with a glass of {the water} for {time}, until dissolved. Cool for {time2}."
+  mix: "Strain the juice of {the lemon} into a jug and stir in the syrup and the remaining water, very cold.[ Add {the ice+mint}.]"
+  tips: "Steep a few strips of zest in the hot syrup for more aroma."
+es:
+  title: "Limonada casera"
+  aka: [limonada, agua de limón]
+  syrup: "Calienta {el sugar} con un vaso {del water} {time}, hasta disolver. Deja enfriar {time2}."
+  mix: "Cuela el jugo {del lemon} en una jarra y mezcla con el almíbar y el resto del agua, muy fría.[ Añade {el ice+mint}.]"
+  tips: "Unas tiras de cáscara en el almíbar caliente dan más aroma."
+pt:
+  title: "Limonada caseira"
+  aka: [limonada]
+  syrup: "Aqueça {o sugar} com um copo {do water} por {time}, até dissolver. Deixe esfriar por {time2}."
+  mix: "Coe o suco {do lemon} em uma jarra e misture a calda e o restante da água, bem gelada.[ Junte {o ice+mint}.]"
+  tips: "Umas tiras de casca na calda quente dão mais aroma."
+fr:
+  title: "Citronnade maison"
+  aka: [citronnade, limonade]
+  syrup: "Chauffez {le sugar} {time} avec un verre {de water}, pour dissoudre. Laissez refroidir {time2}."
+  mix: "Filtrez le jus {du lemon} dans une carafe, ajoutez le sirop et le reste de l'eau, bien froide.[ Ajoutez {le ice+mint}.]"
+  tips: "Quelques zestes infusés dans le sirop chaud parfument davantage."
+de:
+  title: "Hausgemachte Zitronenlimonade"
+  aka: [Limonade, Zitronenlimonade]
+  syrup: "{Den sugar} mit einem Glas {vom water} {time} erwärmen und auflösen. {time2} abkühlen lassen."
+  mix: "Den Saft {vom lemon} in einen Krug seihen und mit dem Sirup und dem übrigen, sehr kalten Wasser verrühren.[ {Den ice+mint} zugeben.]"
+  tips: "Etwas Schale im heißen Sirup gibt mehr Aroma."
+it:
+  title: "Limonata fatta in casa"
+  aka: [limonata]
+  syrup: "Scaldate {il sugar} con un bicchiere {del water} per {time}, fino a sciogliere. Fate raffreddare {time2}."
+  mix: "Filtrate il succo {del lemon} in una caraffa e unite lo sciroppo e il resto dell'acqua, ben fredda.[ Aggiungete {il ice+mint}.]"
+  tips: "Qualche scorza nello sciroppo caldo dà più profumo."

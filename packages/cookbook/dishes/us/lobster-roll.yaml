@@ -1,0 +1,55 @@
+home: [US, CA]
+family: sandwich
+serves: 4
+prep: 8
+aka: [lobster roll]
+items:
+  lobster: 700 g, core
+  mayonnaise: 4 tbsp
+  celery: 1 stalk, optional, chopped-fine
+  lemon: lemon-juice 1 tbsp, minor
+  bun: hot-dog-bun 4, core
+  butter: 30 g
+  chives: 1 tbsp, optional, chopped
+  salt: to-taste
+steps: { poach: 8 + 5, dress: 5, toast: 4 }
+en:
+  title: "Maine lobster roll"
+  poach: "Simmer {the lobster} in salted water for {time}, or until opaque to the centre; a large one takes longer. Cool in iced water for {time2}."
+  dress: "Shell, cut into large chunks and fold with {the mayonnaise+celery+lemon}. Season with {salt}."
+  toast: "Toast {the bun} in {the butter} until golden and fill.[ Scatter with {the chives}.]"
+  tips: "Dry the pieces well so that the dressing clings."
+es:
+  title: "Lobster roll"
+  poach: "Cuece {el lobster} en agua salada {time}, o más si la pieza es grande, hasta que el centro esté opaco. Enfría {time2} en agua helada."
+  dress: "Pela, corta en trozos grandes y mezcla con {el mayonnaise+celery+lemon}. Ajusta de {salt}."
+  toast: "Dora {el bun} en {el butter} y rellena.[ Termina con {el chives}.]"
+  tips: "Seca bien los trozos para que la salsa se adhiera."
+pt:
+  title: "Lobster roll"
+  aka: [sanduíche de lagosta]
+  poach: "Cozinhe {o lobster} em água salgada por {time}, ou mais se for grande, até o centro ficar opaco. Esfrie em água gelada por {time2}."
+  dress: "Retire a casca, corte em pedaços grandes e misture com {o mayonnaise+celery+lemon}. Acerte {o salt}."
+  toast: "Doure {o bun} {no butter} e recheie.[ Finalize com {o chives}.]"
+  tips: "Seque bem os pedaços para o molho aderir."
+fr:
+  title: "Lobster roll"
+  aka: [guédille au homard]
+  poach: "Pochez {le lobster} {time} à l'eau salée, davantage pour une grosse pièce, jusqu'à ce que la chair soit opaque. Refroidissez {time2} dans l'eau glacée."
+  dress: "Décortiquez, coupez en gros morceaux et mélangez avec {le mayonnaise+celery+lemon}. Rectifiez en {salt}."
+  toast: "Faites dorer {le bun} dans {le butter} et garnissez.[ Parsemez {de chives}.]"
+  tips: "Épongez bien les morceaux pour que la sauce adhère."
+de:
+  title: "Lobster Roll"
+  aka: [Hummerbrötchen]
+  poach: "{Den lobster} in Salzwasser {time} garen, große Exemplare länger, bis nichts mehr glasig ist. {time2} in Eiswasser abkühlen."
+  dress: "Auslösen, grob würfeln und mit {dem mayonnaise+celery+lemon} mischen. Mit {salt} abschmecken."
+  toast: "{Den bun} {im butter} goldbraun rösten und füllen.[ Mit {chives} bestreuen.]"
+  tips: "Die Stücke gut trocken tupfen, damit die Sauce haftet."
+it:
+  title: "Lobster roll"
+  aka: [panino all'astice]
+  poach: "Lessate {il lobster} in acqua salata per {time}, di più se è grande, finché la polpa è opaca. Raffreddate {time2} in acqua ghiacciata."
+  dress: "Sgusciate, tagliate a pezzi grossi e condite con {il mayonnaise+celery+lemon}. Regolate di {salt}."
+  toast: "Dorate {il bun} {nel butter} e farcite.[ Completate con {il chives}.]"
+  tips: "Asciugate bene i pezzi, così la salsa aderisce."

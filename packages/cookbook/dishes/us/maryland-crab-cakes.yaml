@@ -1,0 +1,51 @@
+home: [US]
+family: fritter
+serves: 4
+prep: 10
+aka: [crab cakes, crab cake]
+items:
+  egg: 1
+  mayonnaise: 4 tbsp
+  mustard: dijon-mustard 2 tsp, minor
+  sauce: worcestershire-sauce 1 tsp, optional
+  paprika: 1 tsp, minor
+  crab: crab-meat 450 g, core, drained
+  crumbs: cracker or breadcrumbs 50 g, crushed
+  oil: 3 tbsp
+  lemon: 1, optional, wedges
+steps: { mix: 6, chill: 30, fry: 4 + 4 }
+en:
+  title: "Maryland crab cakes"
+  mix: "Whisk {the egg+mayonnaise+mustard+sauce+paprika}. Fold in {the crab+crumbs} and shape into patties {2.5 cm} thick."
+  fry: "Fry in {the oil} over a medium heat for {time}, turn and fry for {time2}, until golden and hot through.[ Serve with {the lemon}.]"
+  tips: "Fold gently to keep the lumps whole."
+es:
+  title: "Crab cakes de Maryland"
+  aka: [pastelitos de cangrejo]
+  mix: "Bate {el egg+mayonnaise+mustard+sauce+paprika}. Incorpora {el crab+crumbs} y forma discos de {2.5 cm} de grosor."
+  fry: "Dora en {el oil} a fuego medio {time} por un lado y {time2} por el otro, hasta calentar bien el centro.[ Sirve con {el lemon}.]"
+  tips: "Mezcla con suavidad para no deshacer los trozos."
+pt:
+  title: "Crab cakes de Maryland"
+  aka: [bolinho de caranguejo]
+  mix: "Bata {o egg+mayonnaise+mustard+sauce+paprika}. Envolva {o crab+crumbs} e modele discos com {2.5 cm} de espessura."
+  fry: "Doure {no oil} em fogo médio, {time} de um lado e {time2} do outro, até aquecer bem por dentro.[ Sirva com {o lemon}.]"
+  tips: "Misture com cuidado para manter os pedaços inteiros."
+fr:
+  title: "Crab cakes du Maryland"
+  aka: [galettes de crabe]
+  mix: "Fouettez {le egg+mayonnaise+mustard+sauce+paprika}. Incorporez {le crab+crumbs} et formez des palets épais de {2.5 cm}."
+  fry: "Faites dorer dans {le oil} à feu moyen, {time} d'un côté et {time2} de l'autre.[ Servez avec {le lemon}.]"
+  tips: "Mélangez délicatement pour garder de beaux morceaux."
+de:
+  title: "Maryland Crab Cakes"
+  aka: [Krabbenküchlein]
+  mix: "{Den egg+mayonnaise+mustard+sauce+paprika} verquirlen. {Den crab+crumbs} unterheben und {2.5 cm} dicke Taler formen."
+  fry: "{Im oil} bei mittlerer Hitze {time} braten, wenden und in {time2} goldbraun fertig braten.[ Mit {dem lemon} servieren.]"
+  tips: "Behutsam mischen, damit die Stücke ganz bleiben."
+it:
+  title: "Crab cakes del Maryland"
+  aka: [polpette di granchio]
+  mix: "Sbattete {il egg+mayonnaise+mustard+sauce+paprika}. Incorporate {il crab+crumbs} e formate medaglioni spessi {2.5 cm}."
+  fry: "Dorate {nel oil} a fuoco medio, {time} da un lato e {time2} dall'altro.[ Servite con {il lemon}.]"
+  tips: "Mescolate con delicatezza per lasciare i pezzi interi."

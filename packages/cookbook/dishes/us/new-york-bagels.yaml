@@ -1,0 +1,57 @@
+home: [US, CA]
+family: bread
+classic: true
+serves: 8
+difficulty: medium
+prep: 5
+aka: [bagel, bagels]
+items:
+  flour: bread-flour 500 g, core
+  yeast: 5 g, core
+  salt: 1.5 tsp
+  water: 290 ml, lukewarm
+  syrup: malt-extract or brown-sugar 2 tbsp, minor
+  sesame: sesame-seed or poppy-seed 2 tbsp, optional
+steps: { knead: 12, rise: 60, shape: 10 + 20, heat-oven: "220C, during", boil: 8, bake: 20 }
+en:
+  title: "New York bagels"
+  knead: "Knead {the flour+yeast+salt+water} with half of {the syrup} for {time}, to a stiff, smooth dough."
+  shape: "Shape into tight, fist-sized balls. Poke a hole through each, stretch it to {4 cm} and rest, covered, for {time2}."
+  boil: "Bring a wide pan of water to the boil with the remaining {syrup}. Poach the rings in batches for a minute on each side and drain.[ Sprinkle with {the sesame}.]"
+  bake: "Bake on a lined tray for {time}, until deep golden."
+  tips: "They are ready to poach when one floats in cold water."
+es:
+  title: "Bagels neoyorquinos"
+  knead: "Amasa {el flour+yeast+salt+water} con la mitad {del syrup} {time}, hasta tener una masa dura y lisa."
+  shape: "Forma bolas como un puño. Haz un agujero en cada una, ábrelo a {4 cm} y deja reposar {time2}, tapadas."
+  boil: "Hierve agua con el resto {del syrup}. Escalda los aros por tandas un minuto por lado y escurre.[ Espolvorea {el sesame}.]"
+  bake: "Hornea {time} en una bandeja forrada, hasta que estén bien dorados."
+  tips: "Están listos para escaldar cuando uno flota en agua fría."
+pt:
+  title: "Bagels de Nova York"
+  knead: "Sove {o flour+yeast+salt+water} com metade {do syrup} por {time}, até obter uma massa firme e lisa."
+  shape: "Faça bolas do tamanho de um punho. Fure cada uma, abra o furo até {4 cm} e deixe descansar, cobertas, por {time2}."
+  boil: "Ferva água com o restante {do syrup}. Escalde as argolas aos poucos, um minuto de cada lado, e escorra.[ Polvilhe {o sesame}.]"
+  bake: "Asse em assadeira forrada por {time}, até dourarem bem."
+  tips: "Estão prontos para escaldar quando um boia em água fria."
+fr:
+  title: "Bagels new-yorkais"
+  knead: "Pétrissez {le flour+yeast+salt+water} {time} avec la moitié {du syrup}, en une pâte ferme et lisse."
+  shape: "Façonnez des boules de la taille d'un poing. Percez-les, élargissez le trou à {4 cm} et laissez reposer {time2} à couvert."
+  boil: "Faites bouillir de l'eau avec le reste {du syrup}. Pochez les anneaux une minute par face et égouttez.[ Parsemez {de sesame}.]"
+  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à belle coloration."
+  tips: "Ils sont prêts à pocher quand l'un flotte dans l'eau froide."
+de:
+  title: "New York Bagels"
+  knead: "{Den flour+yeast+salt+water} mit der Hälfte {vom syrup} {time} zu einem festen, glatten Teig kneten."
+  shape: "Faustgroße Kugeln formen, durchstechen und das Loch auf {4 cm} weiten. Abgedeckt {time2} ruhen lassen."
+  boil: "Wasser mit dem Rest {vom syrup} aufkochen. Die Ringe je Seite eine Minute darin sieden und abtropfen lassen.[ Mit {sesame} bestreuen.]"
+  bake: "Auf einem belegten Blech {time} goldbraun backen."
+  tips: "Sie sind bereit zum Sieden, wenn einer in kaltem Wasser schwimmt."
+it:
+  title: "Bagel newyorkesi"
+  knead: "Impastate {il flour+yeast+salt+water} con metà {del syrup} per {time}, fino a un impasto sodo e liscio."
+  shape: "Formate palline grandi come un pugno. Bucatele, allargate il foro a {4 cm} e fate riposare {time2} coperte."
+  boil: "Fate bollire dell'acqua con il resto {del syrup}. Sbollentate gli anelli un minuto per lato e scolate.[ Cospargete con {il sesame}.]"
+  bake: "Infornate su una teglia foderata per {time}, finché sono ben dorati."
+  tips: "Sono pronti da sbollentare quando uno galleggia in acqua fredda."

@@ -1,0 +1,60 @@
+home: [US, GB]
+family: cake
+classic: true
+serves: 12
+difficulty: medium
+prep: 15
+aka: [red velvet, red velvet cake]
+items:
+  flour: 320 g, core
+  cocoa: 2 tbsp
+  soda: baking-soda 1 tsp, minor
+  sugar: 300 g
+  oil: 240 ml
+  egg: 2, core
+  buttermilk: 240 ml
+  colour: food-colouring 2 tsp, minor
+  vinegar: 1 tsp, minor
+  butter: 120 g, softened
+  icing: icing-sugar 300 g
+  cheese: cream-cheese 400 g, core, cold
+steps: { heat-oven: 175C, mix: 8, bake: 30 + 60, frost: 15 }
+en:
+  title: "Red velvet cake"
+  mix: "Whisk {the sugar+oil+egg+buttermilk+vinegar} and tint deep red with {the colour}. Sift in {the flour+cocoa+soda} and stir just until smooth."
+  bake: "Divide between two lined {pan 22} tins and bake for {time}, until a skewer comes out clean. Cool on a rack for {time2}."
+  frost: "Beat {the butter+icing} until pale, then briefly beat in {the cheese}. Level the cakes, fill and cover."
+  tips: "Crumble the trimmings over the top."
+es:
+  title: "Tarta red velvet"
+  aka: [pastel red velvet, torta red velvet, pastel de terciopelo rojo]
+  mix: "Bate {el sugar+oil+egg+buttermilk+vinegar} y tiñe de rojo intenso con {el colour}. Tamiza encima {el flour+cocoa+soda} y mezcla lo justo."
+  bake: "Reparte en dos moldes forrados de {pan 22} y hornea {time}, hasta que un palillo salga limpio. Enfría {time2} en una rejilla."
+  frost: "Bate {el butter+icing} hasta blanquear e incorpora {el cheese}. Nivela las capas, rellena y cubre."
+  tips: "Desmenuza los recortes por encima."
+pt:
+  title: "Bolo red velvet"
+  aka: [bolo veludo vermelho]
+  mix: "Bata {o sugar+oil+egg+buttermilk+vinegar} e tinja de vermelho vivo com {o colour}. Peneire por cima {o flour+cocoa+soda} e misture só até ficar liso."
+  bake: "Divida em duas formas forradas de {pan 22} e asse por {time}, até o palito sair limpo. Deixe esfriar por {time2}."
+  frost: "Bata {o butter+icing} até clarear e incorpore {o cheese}. Nivele os bolos, recheie e cubra."
+  tips: "Esfarele as aparas por cima."
+fr:
+  title: "Gâteau red velvet"
+  mix: "Fouettez {le sugar+oil+egg+buttermilk+vinegar} et teintez en rouge vif avec {le colour}. Tamisez dessus {le flour+cocoa+soda} et mélangez sans insister."
+  bake: "Répartissez dans deux moules chemisés de {pan 22} et enfournez {time} : une lame doit ressortir sèche. Laissez refroidir {time2}."
+  frost: "Battez {le butter+icing} en pommade, puis incorporez {le cheese}. Égalisez les gâteaux, fourrez et recouvrez."
+  tips: "Émiettez les chutes sur le dessus."
+de:
+  title: "Red-Velvet-Torte"
+  aka: [Red Velvet Kuchen]
+  mix: "{Den sugar+oil+egg+buttermilk+vinegar} verquirlen und mit {dem colour} tiefrot färben. {Den flour+cocoa+soda} darübersieben und kurz glatt rühren."
+  bake: "In zwei ausgelegten Formen ({pan 22}) {time} backen, Stäbchenprobe machen. {time2} auskühlen lassen."
+  frost: "{Den butter+icing} hell aufschlagen und {den cheese} kurz unterrühren. Die Böden begradigen, füllen und einstreichen."
+  tips: "Die Abschnitte darüberbröseln."
+it:
+  title: "Torta red velvet"
+  mix: "Sbattete {il sugar+oil+egg+buttermilk+vinegar} e tingete di rosso intenso con {il colour}. Setacciatevi {il flour+cocoa+soda} e mescolate appena."
+  bake: "Dividete in due stampi foderati da {pan 22} e infornate per {time}, facendo la prova stecchino. Fate raffreddare {time2}."
+  frost: "Montate {il butter+icing} e incorporate {il cheese}. Livellate le basi, farcite e ricoprite."
+  tips: "Sbriciolate i ritagli in superficie."

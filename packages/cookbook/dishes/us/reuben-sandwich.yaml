@@ -1,0 +1,45 @@
+home: [US, CA]
+family: sandwich
+serves: 2
+prep: 5
+aka: [Reuben, Reuben sandwich]
+items:
+  mayonnaise: 3 tbsp
+  ketchup: 1 tbsp, minor
+  gherkin: 1, optional, chopped-fine
+  bread: rye-bread 4 slice, core
+  cheese: emmental 4 slice
+  beef: pastrami 200 g, core, sliced-thin
+  sauerkraut: 140 g, core, squeezed-dry
+  butter: 20 g, minor, softened
+steps: { build: 4, toast: 4 }
+en:
+  title: "Reuben sandwich"
+  build: "Mix {the mayonnaise+ketchup+gherkin} and spread on {the bread}. Fill with {the cheese+beef+sauerkraut}, close and spread the outsides with {the butter}."
+  toast: "Toast in a frying pan over a medium-low heat for {time} on each side, pressing, until crisp and melting."
+  tips: "Cover the pan at first so that the middle heats through."
+es:
+  title: "Sándwich Reuben"
+  build: "Mezcla {el mayonnaise+ketchup+gherkin} y unta {el bread}. Rellena con {el cheese+beef+sauerkraut}, cierra y unta por fuera {el butter}."
+  toast: "Dora en una sartén a fuego medio-bajo {time} por lado, presionando, hasta que cruja y se funda."
+  tips: "Tapa la sartén al principio para que se caliente el centro."
+pt:
+  title: "Sanduíche Reuben"
+  build: "Misture {o mayonnaise+ketchup+gherkin} e passe {no bread}. Recheie com {o cheese+beef+sauerkraut}, feche e passe {o butter} por fora."
+  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, apertando, até tostar e derreter."
+  tips: "Tampe no início para aquecer o meio."
+fr:
+  title: "Sandwich Reuben"
+  build: "Mélangez {le mayonnaise+ketchup+gherkin} et tartinez-en {le bread}. Garnissez avec {le cheese+beef+sauerkraut}, refermez et étalez {le butter} à l'extérieur."
+  toast: "Faites dorer à la poêle {time} par face à feu moyen-doux, en pressant."
+  tips: "Couvrez au début pour chauffer le cœur."
+de:
+  title: "Reuben-Sandwich"
+  build: "{Den mayonnaise+ketchup+gherkin} verrühren und auf {den bread} streichen. Mit {dem cheese+beef+sauerkraut} belegen, zuklappen und außen mit {dem butter} bestreichen."
+  toast: "In der Pfanne bei mäßiger Hitze je Seite {time} knusprig braten, dabei andrücken."
+  tips: "Anfangs einen Deckel auflegen, damit die Mitte heiß wird."
+it:
+  title: "Sandwich Reuben"
+  build: "Mescolate {il mayonnaise+ketchup+gherkin} e spalmate {sul bread}. Farcite con {il cheese+beef+sauerkraut}, chiudete e ungete l'esterno con {il butter}."
+  toast: "Dorate in padella a fuoco medio-basso {time} per lato, premendo."
+  tips: "All'inizio coprite, così si scalda anche il centro."

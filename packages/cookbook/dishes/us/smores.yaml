@@ -1,0 +1,40 @@
+home: [US, CA]
+family: sweets
+serves: 4
+prep: 2
+aka: ["s'mores", smores]
+items:
+  biscuit: plain-biscuit 16, core
+  chocolate: milk-chocolate 100 g, core
+  marshmallow: 60 g, core
+steps: { lay: 2, toast: 4 }
+en:
+  title: "S'mores"
+  lay: "Lay out half of {the biscuit} and divide {the chocolate} on top."
+  toast: "Toast {the marshmallow} on skewers over embers, turning, until golden and soft. Set on top, cover with the remaining {biscuit} and pull out the skewer."
+  tips: "Wait a minute before biting: the middle is very hot."
+es:
+  title: "S'mores"
+  lay: "Coloca la mitad {del biscuit} en un plato y reparte encima {el chocolate}."
+  toast: "Tuesta {el marshmallow} en palitos sobre las brasas, girando, hasta dorar. Pon encima, tapa con el resto {del biscuit} y saca el palito."
+  tips: "Espera un minuto antes de morder: el centro quema."
+pt:
+  title: "S'mores"
+  lay: "Arrume metade {do biscuit} em um prato e distribua {o chocolate} por cima."
+  toast: "Toste {o marshmallow} em espetos sobre a brasa, girando, até dourar. Ponha por cima, feche com o restante {do biscuit} e puxe o espeto."
+  tips: "Espere um minuto antes de morder: o meio queima."
+fr:
+  title: "S'mores"
+  lay: "Disposez la moitié {du biscuit} sur un plat et répartissez {le chocolate} dessus."
+  toast: "Faites dorer {le marshmallow} sur des piques au-dessus des braises, en tournant. Posez dessus, refermez avec le reste {du biscuit} et retirez la pique."
+  tips: "Patientez avant de croquer : le cœur est brûlant."
+de:
+  title: "S'mores"
+  lay: "{Den biscuit} zur Hälfte auslegen und {den chocolate} darauf verteilen."
+  toast: "{Den marshmallow} auf Spießen über der Glut drehend goldbraun rösten. Auflegen, mit dem Rest {vom biscuit} bedecken und den Spieß herausziehen."
+  tips: "Vor dem Abbeißen kurz warten, die Mitte ist sehr heiß."
+it:
+  title: "S'mores"
+  lay: "Disponete metà {del biscuit} su un piatto e distribuitevi {il chocolate}."
+  toast: "Dorate {il marshmallow} su spiedini sopra la brace, girando. Appoggiate sopra, chiudete con il resto {del biscuit} e sfilate lo spiedino."
+  tips: "Aspettate un minuto prima di mordere: il cuore scotta."

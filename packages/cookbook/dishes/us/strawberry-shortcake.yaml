@@ -1,0 +1,51 @@
+home: [US]
+family: dessert
+serves: 6
+prep: 15
+aka: [strawberry shortcake]
+items:
+  strawberry: 600 g, core, sliced
+  sugar: 100 g
+  flour: 250 g, core
+  powder: baking-powder 1 tbsp, minor
+  salt: 1 pinch
+  butter: 90 g, cold-cubed
+  milk: 150 ml, cold
+  cream: 250 ml, cold
+steps: { heat-oven: 220C, dough: "10, during", bake: 14 + 15, fill: 6 }
+en:
+  title: "Strawberry shortcake"
+  dough: "Toss {the strawberry} with half of {the sugar}. Rub {the butter} into {the flour+powder+salt} and the remaining {sugar}, then stir in {the milk}. Pat {2.5 cm} thick and cut into rounds."
+  bake: "Bake for {time}, until golden, and cool for {time2}."
+  fill: "Whip {the cream} to soft peaks. Split the rounds and fill with the fruit, its syrup and {the cream}."
+  tips: "Press the cutter straight down, without twisting, for an even rise."
+es:
+  title: "Shortcake de {strawberry}"
+  dough: "Mezcla {el strawberry} con la mitad {del sugar}. Frota {el butter} con {el flour+powder+salt} y el resto {del sugar}, y añade {el milk}. Aplana a {2.5 cm} y corta discos."
+  bake: "Hornea {time}, hasta dorar, y deja enfriar {time2}."
+  fill: "Bate {el cream} a picos suaves. Abre los discos y rellena con la fruta, su jugo y {el cream}."
+  tips: "Hunde el cortador sin girarlo para que suban rectos."
+pt:
+  title: "Shortcake de morango"
+  dough: "Misture {o strawberry} com metade {do sugar}. Esfarele {o butter} com {o flour+powder+salt} e o restante {do sugar} e junte {o milk}. Abra com {2.5 cm} e corte discos."
+  bake: "Asse por {time}, até dourar, e deixe esfriar por {time2}."
+  fill: "Bata {o cream} em picos moles. Abra os discos e recheie com a fruta, a calda e {o cream}."
+  tips: "Aperte o cortador sem girar, para crescerem por igual."
+fr:
+  title: "Shortcake aux fraises"
+  dough: "Mêlez {le strawberry} à la moitié {du sugar}. Sablez {le butter} avec {le flour+powder+salt} et le reste {du sugar}, puis ajoutez {le milk}. Aplatissez à {2.5 cm} et découpez des disques."
+  bake: "Enfournez {time}, puis laissez tiédir {time2}."
+  fill: "Fouettez {le cream}. Ouvrez les disques et garnissez avec les fruits, leur jus et {le cream}."
+  tips: "Enfoncez l'emporte-pièce sans tourner pour qu'ils lèvent droit."
+de:
+  title: "Erdbeer-Shortcake"
+  dough: "{Den strawberry} mit der Hälfte {vom sugar} mischen. {Den butter} mit {dem flour+powder+salt} und dem Rest {vom sugar} verreiben, {den milk} einrühren. {2.5 cm} dick drücken und Kreise ausstechen."
+  bake: "{time} goldbraun backen und {time2} abkühlen lassen."
+  fill: "{Den cream} halbsteif schlagen. Das Gebäck halbieren und mit den Früchten samt Saft und {dem cream} füllen."
+  tips: "Den Ausstecher nicht drehen, so gehen sie gerade auf."
+it:
+  title: "Shortcake alle fragole"
+  dough: "Mescolate {il strawberry} con metà {del sugar}. Sabbiate {il butter} con {il flour+powder+salt} e il resto {del sugar}, poi unite {il milk}. Appiattite a {2.5 cm} e ritagliate dei dischi."
+  bake: "Infornate per {time} e fate intiepidire {time2}."
+  fill: "Montate {il cream}. Aprite i dischi e farcite con la frutta, il suo succo e {il cream}."
+  tips: "Affondate il tagliapasta senza ruotarlo, così crescono dritti."

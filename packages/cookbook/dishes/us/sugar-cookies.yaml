@@ -1,0 +1,56 @@
+home: [US, CA]
+family: cookie
+serves: 12
+prep: 5
+aka: [sugar cookies]
+items:
+  butter: 170 g, core, softened
+  sugar: 150 g, core
+  egg: 1
+  vanilla: 2 tsp, minor
+  flour: 300 g, core
+  powder: baking-powder 0.5 tsp, minor
+  salt: 1 pinch
+  sprinkles: 2 tbsp, optional
+steps: { mix: 10, chill: 1h, heat-oven: 175C, cut: "12, during", bake: 10-12 }
+en:
+  title: "Sugar cookies"
+  aka: [cut-out cookies, Christmas cookies]
+  mix: "Beat {the butter+sugar} until creamy, then beat in {the egg+vanilla}. Mix in {the flour+powder+salt} and roll {6 mm} thick between sheets of baking paper."
+  cut: "Cut out shapes and space them on lined trays.[ Press on {the sprinkles}.]"
+  bake: "Bake for {time}, until the edges barely colour. Let them firm up on the tray."
+  tips: "Cold dough keeps its shape, so chill the scraps before cutting again."
+es:
+  title: "Galletas de azúcar"
+  aka: [galletas para decorar]
+  mix: "Bate {el butter+sugar} a punto de pomada y añade {el egg+vanilla}. Integra {el flour+powder+salt} y estira a {6 mm} entre papeles de horno."
+  cut: "Corta figuras y ponlas separadas en bandejas forradas.[ Decora con {el sprinkles}.]"
+  bake: "Hornea {time}, hasta que los bordes apenas tomen color. Deja que endurezcan en la bandeja."
+  tips: "Enfría los recortes antes de volver a cortar, para que no se deformen."
+pt:
+  title: "Biscoitos de açúcar"
+  aka: [biscoitos para decorar]
+  mix: "Bata {o butter+sugar} até ficar cremoso e junte {o egg+vanilla}. Misture {o flour+powder+salt} e abra com {6 mm} entre folhas de papel-manteiga."
+  cut: "Corte as formas e arrume espaçadas em assadeiras forradas.[ Decore com {o sprinkles}.]"
+  bake: "Asse por {time}, até as bordas começarem a corar. Deixe firmar na assadeira."
+  tips: "Gele as sobras antes de cortar de novo, para não deformarem."
+fr:
+  title: "Biscuits au sucre"
+  aka: [sablés à décorer]
+  mix: "Crémez {le butter+sugar}, puis ajoutez {le egg+vanilla}. Incorporez {le flour+powder+salt} et étalez sur {6 mm} entre des feuilles de papier cuisson."
+  cut: "Découpez des formes et espacez-les sur des plaques chemisées.[ Décorez avec {le sprinkles}.]"
+  bake: "Enfournez {time}, jusqu'à ce que les bords colorent à peine. Laissez durcir sur la plaque."
+  tips: "Remettez les chutes au froid avant de les redécouper."
+de:
+  title: "Amerikanische Zuckerkekse"
+  mix: "{Den butter+sugar} cremig rühren, {den egg+vanilla} zugeben. {Den flour+powder+salt} unterkneten und zwischen Backpapier {6 mm} dick ausrollen."
+  cut: "Formen ausstechen und mit Abstand auf belegte Bleche setzen.[ Mit {dem sprinkles} verzieren.]"
+  bake: "{time} backen, bis die Ränder gerade Farbe nehmen. Auf dem Blech fest werden lassen."
+  tips: "Teigreste vor dem nächsten Ausstechen wieder kühlen."
+it:
+  title: "Biscotti americani allo zucchero"
+  aka: [biscotti da decorare]
+  mix: "Lavorate a pomata {il butter+sugar} e unite {il egg+vanilla}. Incorporate {il flour+powder+salt} e stendete a {6 mm} tra fogli di carta forno."
+  cut: "Ritagliate le forme e distanziatele su teglie foderate.[ Decorate con {il sprinkles}.]"
+  bake: "Infornate per {time}, finché i bordi si colorano appena. Fate rassodare sulla teglia."
+  tips: "Raffreddate i ritagli prima di riusarli, così non si deformano."

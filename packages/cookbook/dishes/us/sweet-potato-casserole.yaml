@@ -1,0 +1,45 @@
+home: [US]
+family: casserole
+serves: 8
+prep: 15
+aka: [sweet potato casserole]
+items:
+  potato: sweet-potato 1400 g, core, peeled-chunks
+  butter: 70 g
+  sugar: brown-sugar 80 g
+  milk: 100 ml
+  cinnamon: 1 tsp, minor
+  salt: 0.5 tsp
+  pecan: or walnut 90 g, chopped
+  marshmallow: 120 g, optional
+steps: { boil-until-tender: "20, of potato", heat-oven: "180C, during", mash: 5, bake: 25 }
+en:
+  title: "Sweet potato casserole"
+  mash: "Mash {the potato} with {the butter+sugar+milk+cinnamon+salt} and spread in a {pan 20x30} dish."
+  bake: "Scatter with {the pecan} and bake for {time}, until hot and toasted.[ Add {the marshmallow} for the last few minutes, just to brown.]"
+  tips: "Let the pieces steam dry before mashing, or it will be watery."
+es:
+  title: "Cazuela americana de {sweet-potato.sg}"
+  mash: "Aplasta {el potato} con {el butter+sugar+milk+cinnamon+salt} y extiende en una fuente de {pan 20x30}."
+  bake: "Reparte {el pecan} y hornea {time}, hasta que se tueste la superficie.[ Añade {el marshmallow} en los últimos minutos, solo para dorar.]"
+  tips: "Deja que los trozos suelten el vapor antes de aplastar, o quedará aguada."
+pt:
+  title: "Gratinado americano de batata-doce"
+  mash: "Amasse {o potato} com {o butter+sugar+milk+cinnamon+salt} e espalhe em um refratário de {pan 20x30}."
+  bake: "Salpique {o pecan} e asse por {time}, até tostar.[ Junte {o marshmallow} nos últimos minutos, só para dourar.]"
+  tips: "Deixe os pedaços secarem no vapor antes de amassar, ou fica aguado."
+fr:
+  title: "Gratin américain de patates douces"
+  mash: "Écrasez {le potato} avec {le butter+sugar+milk+cinnamon+salt} et étalez dans un plat de {pan 20x30}."
+  bake: "Parsemez {de pecan} et enfournez {time}.[ Ajoutez {le marshmallow} dans les dernières minutes, juste pour dorer.]"
+  tips: "Laissez la vapeur s'échapper avant d'écraser, sinon le gratin rend de l'eau."
+de:
+  title: "Amerikanischer Süßkartoffelauflauf"
+  mash: "{Den potato} mit {dem butter+sugar+milk+cinnamon+salt} stampfen und in eine Form ({pan 20x30}) streichen."
+  bake: "Mit {dem pecan} bestreuen und {time} backen.[ {Den marshmallow} nur die letzten Minuten mitbräunen.]"
+  tips: "Die Stücke vor dem Stampfen gut ausdampfen lassen."
+it:
+  title: "Sformato americano di patate dolci"
+  mash: "Schiacciate {il potato} con {il butter+sugar+milk+cinnamon+salt} e stendete in una pirofila da {pan 20x30}."
+  bake: "Cospargete con {il pecan} e infornate per {time}.[ Aggiungete {il marshmallow} negli ultimi minuti, solo per dorare.]"
+  tips: "Fate evaporare bene i pezzi prima di schiacciarli, o risulterà acquoso."

@@ -1,0 +1,57 @@
+home: [US]
+family: roast
+serves: 10
+least: 6
+difficulty: medium
+prep: 15
+aka: [brisket, Texas brisket]
+items:
+  beef: beef-brisket 2500 g, core
+  salt: 4 tsp
+  pepper: 2 tbsp
+  paprika: smoked-paprika 2 tbsp
+  garlic: garlic-powder 2 tsp, optional
+steps: { heat-oven: 135C, rub: "5, during", roast: 4h, wrap: "3h, 95C", rest: 60 }
+en:
+  title: "Texas-style oven brisket"
+  aka: [beef brisket, BBQ brisket]
+  rub: "Trim the fat on {the beef} to {6 mm} and rub all over with {the salt+pepper+paprika+garlic}."
+  roast: "Roast on a rack over a tin, fat up, for {time}, until the crust is dark."
+  wrap: "Wrap tightly in foil and cook for about {time}, until the centre reaches {temp} and a skewer meets no resistance."
+  rest: "Rest, wrapped, for {time}. Slice across the grain and moisten with the juices."
+  tips: "Note which way the grain runs before the crust hides it."
+es:
+  title: "Brisket texano al horno"
+  rub: "Recorta la grasa {del beef} a {6 mm} y frota con {el salt+pepper+paprika+garlic}."
+  roast: "Hornea {time} sobre una rejilla con bandeja debajo, con la grasa hacia arriba, hasta que la costra oscurezca."
+  wrap: "Envuelve bien en papel de aluminio y hornea {time} más, hasta que el centro llegue a {temp} y se pinche sin resistencia."
+  rest: "Deja reposar {time} sin desenvolver. Corta a contrafibra y riega con el jugo."
+  tips: "Fíjate en el sentido de la fibra antes de que la tape la costra."
+pt:
+  title: "Brisket texano de forno"
+  rub: "Apare a gordura {do beef} para {6 mm} e esfregue {o salt+pepper+paprika+garlic}."
+  roast: "Asse em uma grade sobre a assadeira, com a gordura para cima, por {time}, até a crosta escurecer."
+  wrap: "Embrulhe bem em papel-alumínio e asse por mais {time}, até o centro chegar a {temp} e o espeto entrar sem resistência."
+  rest: "Deixe descansar por {time} sem abrir. Fatie contra as fibras e regue com o líquido."
+  tips: "Repare no sentido das fibras antes de a crosta escondê-las."
+fr:
+  title: "Brisket texan au four"
+  rub: "Parez le gras {du beef} à {6 mm} et frottez avec {le salt+pepper+paprika+garlic}."
+  roast: "Enfournez {time} sur une grille posée sur un plat, gras dessus, jusqu'à ce que la croûte fonce."
+  wrap: "Emballez serré dans de l'aluminium et poursuivez {time}, jusqu'à {temp} à cœur : une pique doit entrer sans résistance."
+  rest: "Laissez reposer {time} sans déballer. Tranchez contre le fil et arrosez du jus."
+  tips: "Repérez le sens des fibres avant que la croûte ne le cache."
+de:
+  title: "Texas-Brisket aus dem Ofen"
+  rub: "Das Fett {vom beef} auf {6 mm} kürzen, alles mit {dem salt+pepper+paprika+garlic} einreiben."
+  roast: "Mit dem Fett nach oben auf dem Rost über einem Blech {time} garen, bis die Kruste dunkel ist."
+  wrap: "Fest in Alufolie wickeln und etwa {time} weitergaren, bis der Kern {temp} hat und ein Spieß ohne Widerstand hineingleitet."
+  rest: "Eingewickelt {time} ruhen lassen. Quer zur Faser aufschneiden und mit dem Saft beträufeln."
+  tips: "Den Faserverlauf merken, bevor die Kruste ihn verdeckt."
+it:
+  title: "Brisket texano al forno"
+  rub: "Rifilate il grasso {del beef} a {6 mm} e massaggiate con {il salt+pepper+paprika+garlic}."
+  roast: "Infornate per {time} su una griglia sopra una teglia, con il grasso in alto, finché la crosta è scura."
+  wrap: "Avvolgete nell'alluminio e cuocete altre {time}, fino a {temp} al cuore: uno stecco deve entrare senza resistenza."
+  rest: "Fate riposare {time} nel cartoccio. Affettate controfibra e bagnate con il sugo."
+  tips: "Osservate il verso delle fibre prima che la crosta lo nasconda."

@@ -1,0 +1,45 @@
+home: [US, GB]
+family: drink
+classic: true
+serves: 2
+prep: 2
+aka: [milkshake, milk shake]
+items:
+  icecream: ice-cream 350 g, core
+  milk: 180 ml, core, cold
+  vanilla: 1 tsp, minor
+  top: whipped-cream 40 g, optional
+steps: { soften: 5, blend: 1 }
+en:
+  title: "Vanilla milkshake"
+  soften: "Let {the icecream} soften for {time} while the glasses chill in the freezer."
+  blend: "Blend briefly with {the milk+vanilla}, until just pourable, and fill the glasses.[ Top with {the top}.]"
+  tips: "Long blending warms it and makes it thin."
+es:
+  title: "Batido de vainilla"
+  aka: [malteada, malteada de vainilla]
+  soften: "Deja ablandar {el icecream} {time} mientras enfrías los vasos en el congelador."
+  blend: "Tritura unos segundos con {el milk+vanilla} y sirve enseguida.[ Corona con {el top}.]"
+  tips: "Si trituras de más, se calienta y queda líquido."
+pt:
+  title: "Milk-shake de baunilha"
+  soften: "Deixe {o icecream} amolecer por {time} enquanto os copos gelam no congelador."
+  blend: "Bata rapidamente com {o milk+vanilla} e sirva em seguida.[ Cubra com {o top}.]"
+  tips: "Bater demais aquece e deixa ralo."
+fr:
+  title: "Milk-shake à la vanille"
+  soften: "Laissez ramollir {le icecream} {time} et placez les verres au congélateur."
+  blend: "Mixez brièvement avec {le milk+vanilla} et servez aussitôt.[ Couronnez {de top}.]"
+  tips: "Trop mixé, il se réchauffe et devient liquide."
+de:
+  title: "Vanille-Milchshake"
+  aka: [Milchshake]
+  soften: "{Den icecream} {time} antauen lassen und die Gläser ins Gefrierfach stellen."
+  blend: "Kurz mit {dem milk+vanilla} mixen und sofort einschenken.[ Mit {dem top} krönen.]"
+  tips: "Langes Mixen macht ihn warm und dünn."
+it:
+  title: "Milkshake alla vaniglia"
+  aka: [frappè]
+  soften: "Fate ammorbidire {il icecream} per {time} e mettete i bicchieri nel congelatore."
+  blend: "Frullate brevemente con {il milk+vanilla} e servite subito.[ Completate con {il top}.]"
+  tips: "Se frullate a lungo si scalda e diventa liquido."
