@@ -44,7 +44,7 @@ de:
   title: Apple Crumble
   aka: [Apfel-Crumble, Apfelcrumble]
   fruit: "{Den apple+cinnamon} in einer Auflaufform ({pan 20x25}) mit einem Viertel {vom sugar} mischen."
-  rub: "{Den butter} mit {dem flour+salt} und dem übrigen Zucker zu Streuseln reiben."
+  rub: "{Den butter} mit {dem flour}, {dem salt} und dem übrigen Zucker zu Streuseln reiben."
   bake: "Locker auf dem Obst verteilen und {time} backen, bis die Streusel goldbraun sind und der Rand blubbert."
   tips: "Säuerliche Sorten wie Boskoop werden besonders weich."
   serve: "Heiß mit {custard}."

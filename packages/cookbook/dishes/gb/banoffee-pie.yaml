@@ -6,7 +6,7 @@ aka: [banoffee, banoffee pie, banoffi]
 items:
   biscuit: plain-biscuit 250 g, core, crushed
   butter: 110 g, melted
-  toffee: dulce-de-leche or caramel 400 g, core
+  toffee: dulce-de-leche 400 g, core
   banana: 3, core, sliced
   cream: 300 ml, keep, cold
   chocolate: dark-chocolate 20 g, optional, grated
@@ -36,18 +36,18 @@ fr:
   aka: [tarte banoffee]
   base: "Mélangez {le biscuit} avec {le butter}, tassez sur le fond et les bords d'un moule à fond amovible de {pan 23} et réservez {time2} au frais."
   fill: "Étalez {le toffee} et remettez {time2} au frais."
-  top: "Couvrez avec {le banana}. Fouettez {le cream} en pics souples et déposez dessus.[ Parsemez {de chocolate}.]"
+  top: "Couvrez avec {le banana}. Montez {le cream} en chantilly souple et déposez dessus.[ Parsemez {de chocolate}.]"
   tips: "Bien recouverts, les fruits ne noircissent pas."
 de:
   title: Banoffee Pie
   base: "{Den biscuit} mit {dem butter} mischen, als Boden und Rand in eine Tarteform ({pan 23}) drücken und {time2} kalt stellen."
-  fill: "Mit {dem toffee} bestreichen und weitere {time2} kühlen."
+  fill: "Mit {dem toffee} bestreichen und nochmals {time2} kühlen."
   top: "Mit {dem banana} belegen. {Den cream} halbsteif schlagen und darauf verteilen.[ Mit {dem chocolate} bestreuen.]"
   tips: "Ganz bedeckt werden die Früchte nicht braun."
 it:
   title: Banoffee pie
   aka: [torta banoffee]
   base: "Mescolate {il biscuit} con {il butter}, pressate su fondo e bordi di uno stampo apribile da {pan 23} e lasciate in frigorifero {time2}."
-  fill: "Spalmate {il toffee} e raffreddate altri {time2}."
-  top: "Coprite con {il banana}. Montate {il cream} a picchi morbidi e distribuite sopra.[ Completate con {il chocolate}.]"
+  fill: "Spalmate {il toffee} e rimettete in frigorifero per {time2}."
+  top: "Coprite con {il banana}. Semimontate {il cream} e distribuite sopra.[ Completate con {il chocolate}.]"
   tips: "Se è ben coperta, la frutta non annerisce."

@@ -14,7 +14,7 @@ steps: { warm: 6, toast: 3 }
 en:
   title: Beans on toast
   warm: "Simmer {the beans} gently in a small pan for {time}, stirring, until the sauce thickens."
-  toast: "Toast {the bread} well and spread with {the butter}. Spoon the contents of the pan on top and finish with {the cheese+pepper}."
+  toast: "Toast {the bread} well and spread with {the butter}. Spoon {the beans} on top and finish with {the cheese+pepper}."
   tips: "A reduced sauce keeps the base from going soggy."
 es:
   title: Beans on toast

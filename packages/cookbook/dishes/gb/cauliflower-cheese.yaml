@@ -15,6 +15,7 @@ items:
 steps: { heat-oven: 210C, boil: 5, sauce: "2 + 4, during", bake: 18 }
 en:
   title: Cauliflower cheese
+  aka: [cauliflower cheese bake]
   boil: "Boil {the cauliflower} for {time}, drain well and spread in a {pan 20x25} baking dish."
   sauce: "Melt {the butter} and stir in {the flour} for {time}. Whisk in {the milk} and simmer for {time2}. Off the heat, add[ {the mustard} and] most of {the cheese}, and season with {salt}."
   bake: "Pour over the florets, top with the rest of {the cheese} and bake for {time}, until browned and bubbling."

@@ -19,28 +19,28 @@ items:
 steps: { marinate: 60, sauce: 8 + 12, char: "10, during", finish: 6 }
 en:
   title: Chicken tikka masala
-  marinate: "Mix {the main} with {the yogurt+salt} and half of {the masala+garlic+ginger}. Chill for {time}."
+  marinate: "Mix {the main} with {the yogurt}, {the salt} and half of {the masala+garlic+ginger}. Chill for {time}."
   sauce: "Fry {the onion} in {the oil} for {time}, until golden. Stir in {the paprika} and the remaining seasonings, add {the tomato} and simmer for {time2}."
   char: "Meanwhile, spread the marinated pieces on a tray and cook under a very hot grill for {time}, turning once, until charred at the edges."
   finish: "Add them to the sauce with {the cream} and simmer for {time}, until cooked through."
   serve: "With {basmati-rice} or {naan}."
 es:
   title: Pollo tikka masala
-  marinate: "Mezcla {el main} con {el yogurt+salt} y la mitad {del masala+garlic+ginger}. Refrigera {time}."
+  marinate: "Mezcla {el main} con {el yogurt}, {el salt} y la mitad {del masala+garlic+ginger}. Refrigera {time}."
   sauce: "Dora {el onion} en {el oil} {time}. Añade {el paprika} y el resto de los condimentos, agrega {el tomato} y cuece {time2} a fuego suave."
   char: "Mientras, extiende los trozos marinados en una bandeja y ásalos {time} bajo el grill bien caliente, girándolos una vez, hasta que se tuesten los bordes."
   finish: "Pásalos a la salsa con {el cream} y cuece {time}, hasta que estén hechos por dentro."
   serve: "Con {basmati-rice} o {naan}."
 pt:
   title: Frango tikka masala
-  marinate: "Misture {o main} com {o yogurt+salt} e metade {do masala+garlic+ginger}. Leve à geladeira por {time}."
+  marinate: "Misture {o main} com {o yogurt}, {o salt} e metade {do masala+garlic+ginger}. Leve à geladeira por {time}."
   sauce: "Doure {o onion} {no oil} por {time}. Junte {o paprika} e o resto dos temperos, acrescente {o tomato} e cozinhe em fogo baixo por {time2}."
   char: "Enquanto isso, espalhe os pedaços marinados em uma assadeira e toste no grill do forno por {time}, virando uma vez."
   finish: "Passe-os para o molho, junte {o cream} e cozinhe por {time}, até ficarem cozidos por dentro."
   serve: "Com {basmati-rice} ou {naan}."
 fr:
   title: Poulet tikka masala
-  marinate: "Mélangez {le main} avec {le yogurt+salt} et la moitié {du masala+garlic+ginger}. Réservez {time} au frais."
+  marinate: "Mélangez {le main} avec {le yogurt}, {le salt} et la moitié {du masala+garlic+ginger}. Réservez {time} au frais."
   sauce: "Faites dorer {le onion} {time} dans {le oil}. Ajoutez {le paprika} et le reste des aromates, puis {le tomato}, et laissez mijoter {time2}."
   char: "Pendant ce temps, étalez les morceaux marinés sur une plaque et passez-les {time} sous le gril très chaud, en les retournant une fois."
   finish: "Ajoutez-les à la sauce avec {le cream} et laissez mijoter {time}, jusqu'à ce qu'ils soient cuits à cœur."
@@ -52,7 +52,7 @@ de:
   sauce: "{Den onion} {time} {im oil} goldgelb braten. {Den paprika} und die übrigen Gewürze einrühren, {den tomato} zugeben und {time2} köcheln lassen."
   char: "Inzwischen die marinierten Stücke auf einem Blech unter dem heißen Backofengrill {time} kräftig bräunen, einmal wenden."
   finish: "Mit {dem cream} in die Sauce geben und {time} köcheln lassen, bis sie durchgegart sind."
-  serve: "Mit {basmati-rice} oder {naan}."
+  serve: "Mit {basmati-rice} oder {naan.sg}."
 it:
   title: Pollo tikka masala
   marinate: "Mescolate {il main} con {il yogurt+salt} e metà {del masala+garlic+ginger}. Lasciate in frigorifero {time}."

@@ -17,37 +17,37 @@ items:
 steps: { heat-oven: 180C, fill: 12, crimp: 8, bake: 50-55 + 10 }
 en:
   title: Cornish pasties
-  fill: "Roll {the pastry} into a {22 cm} round per person. Layer {the potato+swede+onion+beef} on one half, seasoning with {the salt+pepper}.[ Dot with {the butter}.]"
+  fill: "Roll {the pastry} {4 mm} thick and cut {22 cm} rounds. Layer {the potato+swede+onion+beef} on half of each, seasoning with {the salt+pepper}.[ Dot with {the butter}.]"
   crimp: "Dampen the edge, fold over and crimp into a rope along the side. Cut a vent and brush with {the egg}."
   bake: "Bake on a lined tray for {time}, until golden and the filling is tender. Rest for {time2}."
   tips: "The filling goes in raw and makes its own juices."
 es:
   title: Cornish pasty (empanada de Cornualles)
-  fill: "Estira {el pastry} en un disco de {22 cm} por persona. Pon en una mitad capas con {el potato+swede+onion+beef} y sazona con {el salt+pepper}.[ Reparte {el butter}.]"
+  fill: "Estira {el pastry} a {4 mm} y corta discos de {22 cm}. Pon en la mitad de cada uno capas con {el potato+swede+onion+beef} y sazona con {el salt+pepper}.[ Reparte {el butter}.]"
   crimp: "Humedece el borde, dobla y haz un repulgo. Abre un corte y pinta con {el egg}."
   bake: "Hornea {time} en una bandeja con papel, hasta que estén doradas y el relleno tierno. Deja reposar {time2}."
   tips: "El relleno va crudo y se cuece en su propio vapor."
 pt:
   title: Cornish pasty
-  fill: "Abra {o pastry} em um disco de {22 cm} por pessoa. Em uma metade, faça camadas com {o potato+swede+onion+beef} e tempere com {o salt+pepper}.[ Distribua {o butter}.]"
+  fill: "Abra {o pastry} com {4 mm} e corte discos de {22 cm}. Na metade de cada um, faça camadas com {o potato+swede+onion+beef} e tempere com {o salt+pepper}.[ Distribua {o butter}.]"
   crimp: "Molhe a borda, dobre e feche torcendo em cordão. Faça um corte por cima e pincele com {o egg}."
   bake: "Asse em uma assadeira forrada por {time}, até dourar e o recheio ficar macio. Espere {time2}."
   tips: "O recheio vai cru e cozinha no próprio vapor."
 fr:
   title: Cornish pasty (chausson de Cornouailles)
-  fill: "Étalez {le pastry} en un disque de {22 cm} par personne. Superposez {le potato+swede+onion+beef} sur une moitié et assaisonnez avec {le salt+pepper}.[ Parsemez {de butter}.]"
+  fill: "Étalez {le pastry} sur {4 mm} et découpez des disques de {22 cm}. Superposez {le potato+swede+onion+beef} sur la moitié de chacun et assaisonnez avec {le salt+pepper}.[ Parsemez {de butter}.]"
   crimp: "Humectez le bord, repliez et ourlez en cordon. Percez le dessus et dorez avec {le egg}."
   bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que la pâte soit dorée et la garniture tendre. Laissez reposer {time2}."
   tips: "La garniture se met crue et fait son propre jus."
 de:
   title: Cornish Pasty
-  fill: "{Den pastry} pro Person zu einem Kreis von {22 cm} ausrollen. {Den potato+swede+onion+beef} auf eine Hälfte schichten und mit {salt+pepper} würzen.[ {Den butter} daraufsetzen.]"
+  fill: "{Den pastry} {4 mm} dick ausrollen und Kreise von {22 cm} ausschneiden. {Den potato+swede+onion+beef} jeweils auf eine Hälfte schichten und mit {salt+pepper} würzen.[ {Den butter} daraufsetzen.]"
   crimp: "Den Rand befeuchten, zuklappen und zur Kordel drehen. Oben einschneiden und mit {dem egg} bestreichen."
   bake: "Auf Backpapier {time} backen, bis der Teig goldbraun und die Füllung weich ist. {time2} ruhen lassen."
   tips: "Die Füllung kommt roh hinein und gart im eigenen Saft."
 it:
   title: Cornish pasty
-  fill: "Stendete {il pastry} in un disco di {22 cm} a testa. Su una metà disponete a strati {il potato+swede+onion+beef} e condite con {il salt+pepper}.[ Aggiungete {il butter} a fiocchetti.]"
+  fill: "Stendete {il pastry} a {4 mm} e ritagliate dischi di {22 cm}. Su metà di ognuno disponete a strati {il potato+swede+onion+beef} e condite con {il salt+pepper}.[ Aggiungete {il butter} a fiocchetti.]"
   crimp: "Inumidite il bordo, ripiegate e chiudete a cordoncino. Incidete e spennellate con {il egg}."
   bake: "Infornate {time} su carta forno, finché sono dorati e il ripieno è tenero. Fate riposare {time2}."
   tips: "Il ripieno va messo crudo e cuoce nel proprio succo."

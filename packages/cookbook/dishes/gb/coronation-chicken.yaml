@@ -24,12 +24,14 @@ es:
   mix: "Incorpora {el main+sultana} y ajusta de {salt}.[ Termina con {el almond}.]"
   serve: "En sándwiches o sobre una {potato.sg} asada."
 pt:
-  title: Frango da coroação
+  title: Coronation chicken
+  aka: [frango da coroação]
   toast: "Toste {o curry} em uma frigideira seca por {time} e bata com {o mayonnaise+yogurt+chutney}."
   mix: "Misture {o main+sultana} e acerte {o salt}.[ Finalize com {o almond}.]"
   serve: "Em sanduíches ou sobre uma {potato.sg} assada."
 fr:
-  title: Poulet du couronnement
+  title: Coronation chicken
+  aka: [poulet du couronnement]
   toast: "Chauffez {le curry} {time} à sec, puis fouettez avec {le mayonnaise+yogurt+chutney}."
   mix: "Incorporez {le main+sultana} et rectifiez en {salt}.[ Parsemez {de almond}.]"
   serve: "En sandwich ou sur une {potato.sg} au four."
@@ -47,8 +49,8 @@ variants:
   vegan:
     items: { main: "chickpea 480 g, core, drained-rinsed" }
     en: { title: Coronation chickpeas }
-    es: { title: Garbanzos coronación }
-    pt: { title: Grão-de-bico da coroação }
-    fr: { title: Pois chiches du couronnement }
+    es: { title: Ensalada de garbanzos estilo coronación }
+    pt: { title: Salada de grão-de-bico à moda coronation }
+    fr: { title: Salade de pois chiches façon coronation }
     de: { title: Coronation-Kichererbsen }
     it: { title: Insalata di ceci coronation }

@@ -24,31 +24,31 @@ es:
   title: Cullen skink
   simmer: "Sofríe {el onion} en {el butter} {time}. Añade {el potato+water}, tapa y cuece {time2}."
   poach: "Mientras, escalfa {el fish} en {el milk} {time} a fuego suave. Saca y desmiga, sin piel ni espinas."
-  finish: "Aplasta parte de las verduras, añade el líquido y las lascas y calienta sin que hierva. Sazona con {pepper}.[ Termina con {el chives}.]"
+  finish: "Aplasta parte de las verduras, añade {el fish} con su líquido y calienta sin que hierva. Sazona con {pepper}.[ Termina con {el chives}.]"
   tips: "Prueba antes de salar: el ahumado ya aporta bastante."
 pt:
   title: Cullen skink
   simmer: "Refogue {o onion} {no butter} por {time}. Junte {o potato+water} e cozinhe com tampa por {time2}."
   poach: "Enquanto isso, cozinhe {o fish} {no milk} em fogo baixo por {time}. Retire e desfaça em lascas, sem pele nem espinhas."
-  finish: "Amasse parte dos legumes, junte o líquido e as lascas e aqueça sem ferver. Tempere com {pepper}.[ Finalize com {o chives}.]"
+  finish: "Amasse parte dos legumes, junte {o fish} com o líquido e aqueça sem ferver. Tempere com {pepper}.[ Finalize com {o chives}.]"
   tips: "Prove antes de salgar: o peixe já é bem salgado."
 fr:
   title: Cullen skink
   aka: [soupe écossaise au haddock]
   simmer: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le potato+water}, couvrez et faites cuire {time2}."
   poach: "Pendant ce temps, pochez {le fish} {time} dans {le milk}. Effeuillez en ôtant peau et arêtes."
-  finish: "Écrasez une partie des légumes, ajoutez le liquide et la chair et chauffez sans bouillir. Relevez {de pepper}.[ Parsemez {de chives}.]"
+  finish: "Écrasez une partie des légumes, ajoutez {le fish} avec son liquide et chauffez sans bouillir. Relevez {de pepper}.[ Parsemez {de chives}.]"
   tips: "Goûtez avant de saler : le fumage s'en est chargé."
 de:
   title: Cullen Skink
   aka: [schottische Fischsuppe]
   simmer: "{Den onion} {time} {im butter} andünsten. {Den potato+water} zugeben und zugedeckt {time2} weich köcheln."
   poach: "Inzwischen {den fish} {time} {im milk} gar ziehen lassen. Ohne Haut und Gräten zerpflücken."
-  finish: "Einen Teil des Gemüses zerdrücken, Sud und Stücke zugeben und erhitzen, nicht kochen. Mit {pepper} abschmecken.[ Mit {dem chives} bestreuen.]"
+  finish: "Einen Teil des Gemüses zerdrücken, {den fish} samt Sud zugeben und erhitzen, nicht kochen. Mit {pepper} abschmecken.[ Mit {dem chives} bestreuen.]"
   tips: "Vor dem Salzen probieren, Geräuchertes bringt viel Würze mit."
 it:
   title: Cullen skink
   simmer: "Fate appassire {il onion} {nel butter} per {time}. Unite {il potato+water}, coprite e cuocete {time2}."
   poach: "Intanto fate sobbollire {il fish} {nel milk} per {time}. Sfaldate, eliminando pelle e lische."
-  finish: "Schiacciate parte delle verdure, unite il liquido e la polpa e scaldate senza far bollire. Condite con {pepper}.[ Completate con {il chives}.]"
+  finish: "Schiacciate parte delle verdure, unite {il fish} con il suo liquido e scaldate senza far bollire. Condite con {pepper}.[ Completate con {il chives}.]"
   tips: "Assaggiate prima di salare: l'affumicatura dà già sapore."

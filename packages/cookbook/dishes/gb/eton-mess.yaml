@@ -27,7 +27,7 @@ pt:
 fr:
   title: Eton mess
   crush: "Écrasez la moitié {du strawberry} avec {le sugar} et coupez le reste en morceaux."
-  fold: "Fouettez {le cream} en pics souples. Émiettez-y {le meringue}, marbrez avec les fruits et répartissez dans des verres."
+  fold: "Montez {le cream} en chantilly souple. Émiettez-y {le meringue}, marbrez avec les fruits et répartissez dans des verres."
   tips: "Assemblez à la dernière minute pour garder le croquant."
 de:
   title: Eton Mess
@@ -37,5 +37,5 @@ de:
 it:
   title: Eton mess
   crush: "Schiacciate metà {del strawberry} con {il sugar} e tagliate il resto a pezzi."
-  fold: "Montate {il cream} a picchi morbidi. Sbriciolate dentro {il meringue}, variegate con la frutta e distribuite nei bicchieri."
+  fold: "Semimontate {il cream}. Sbriciolate dentro {il meringue}, variegate con la frutta e distribuite nei bicchieri."
   tips: "Componetelo all'ultimo, perché resti croccante."

@@ -18,15 +18,16 @@ en:
   title: Fish and chips
   aka: [beer-battered fish, battered cod]
   blanch: "Heat {the oil} to {temp} in a deep pan, no more than a third full. Rinse and dry {the potato} and fry in batches, about {time} in all, until soft but pale. Drain."
-  batter: "Dust {the fish} with a little of {the flour}. Whisk the rest with {the powder+beer} and half of {the salt}."
+  batter: "Dust {the fish} with a little of {the flour}. Whisk the rest with {the powder}, {the beer} and half of {the salt}."
   fry: "Raise the heat to {temp}. Dip the fillets in the batter and fry in batches, about {time} in all, until deep golden. Drain on a rack."
   crisp: "Fry {the potato} again for {time}, until crisp, and sprinkle with the rest of {the salt}."
   tips: "Mix the batter at the last moment, while it is still fizzing."
   serve: "With {malt-vinegar} and {tartare-sauce}."
 es:
   title: Fish and chips
+  aka: [pescado con patatas fritas, pescado con papas fritas]
   blanch: "Calienta {el oil} a {temp} en una olla llena solo hasta un tercio. Lava y seca {el potato} y fríe por tandas, {time} en total, sin dorar. Escurre."
-  batter: "Pasa {el fish} por un poco {del flour}. Bate el resto con {el powder+beer} y la mitad {del salt}."
+  batter: "Pasa {el fish} por un poco {del flour}. Bate el resto con {el powder}, {el beer} y la mitad {del salt}."
   fry: "Sube la temperatura a {temp}. Baña los filetes en la masa y fríelos por tandas, {time} en total, hasta que estén bien dorados. Escúrrelos en una rejilla."
   crisp: "Fríe de nuevo {el potato} {time}, hasta que {potato=cruja/crujan}, y sazona con el resto {del salt}."
   tips: "Prepara la masa en el último momento, para que conserve las burbujas."
@@ -35,15 +36,16 @@ pt:
   title: Fish and chips
   aka: [peixe com batata frita]
   blanch: "Aqueça {o oil} a {temp} em uma panela funda, cheia só até um terço. Lave e seque {o potato} e frite aos poucos, {time} ao todo, sem dourar. Escorra."
-  batter: "Passe {o fish} em um pouco {do flour}. Bata o restante com {o powder+beer} e metade {do salt}."
+  batter: "Passe {o fish} em um pouco {do flour}. Bata o restante com {o powder}, {o beer} e metade {do salt}."
   fry: "Suba a temperatura para {temp}. Mergulhe os filés na massa e frite aos poucos, {time} ao todo, até dourar bem. Escorra em uma grade."
   crisp: "Frite {o potato} de novo por {time}, até dourar, e tempere com o resto {do salt}."
   tips: "Faça a massa na última hora, para não perder o gás."
   serve: "Com {malt-vinegar} e {tartare-sauce}."
 fr:
-  title: Poisson-frites à l'anglaise
+  title: Fish and chips
+  aka: [poisson-frites]
   blanch: "Chauffez {le oil} à {temp} dans un faitout rempli au tiers. Rincez et séchez {le potato}, puis faites frire par fournées, {time} en tout, sans colorer. Égouttez."
-  batter: "Passez {le fish} dans un peu {de flour}. Fouettez le reste avec {le powder+beer} et la moitié {du salt}."
+  batter: "Passez {le fish} dans un peu {de flour}. Fouettez le reste avec {le powder}, {le beer} et la moitié {du salt}."
   fry: "Montez à {temp}. Trempez les filets dans la pâte et faites-les bien dorer par fournées, {time} en tout. Égouttez sur une grille."
   crisp: "Replongez les frites {time} pour qu'elles croustillent et saupoudrez du reste {du salt}."
   tips: "Préparez la pâte au dernier moment, pour garder ses bulles."
@@ -52,7 +54,7 @@ de:
   title: Fish and Chips
   aka: [Backfisch mit Pommes]
   blanch: "{Den oil} in einem zu einem Drittel gefüllten Topf auf {temp} erhitzen. {Den potato} abspülen, trocknen und portionsweise in insgesamt {time} hell vorfrittieren."
-  batter: "{Den fish} leicht mit {flour} bestäuben. Den Rest mit {dem powder+beer} und etwas {salt} glatt rühren."
+  batter: "{Den fish} leicht mit {flour} bestäuben. Den Rest mit {dem powder}, {dem beer} und etwas {salt} glatt rühren."
   fry: "Auf {temp} erhitzen. Die Filets durch den Teig ziehen und portionsweise in insgesamt {time} goldbraun ausbacken. Auf einem Gitter abtropfen lassen."
   crisp: "{Den potato} nochmals {time} knusprig frittieren und mit {salt} bestreuen."
   tips: "Den Teig erst im letzten Moment anrühren, damit er noch perlt."

@@ -17,7 +17,7 @@ items:
   salt: to-taste
 steps: { heat-oven: 200C, boil-until-tender: "20, of potato", sauce: "2 + 5, during", top: 6, bake: 30-35 }
 en:
-  title: British fish pie
+  title: Fish pie
   sauce: "Melt half of {the butter} and stir in {the flour} for {time}. Whisk in {the milk}, keeping back a splash, and simmer for {time2}. Season with {salt}."
   top: "Fold {the fish+smoked+shrimp+parsley} into the sauce and spread in a {pan 20x25} dish. Mash {the potato} with the rest of {the butter+milk} and spoon on top.[ Scatter with {the cheese}.]"
   bake: "Bake for {time}, until golden, bubbling and cooked through."
@@ -36,12 +36,13 @@ pt:
   serve: "Com {pea.pl}."
 fr:
   title: Fish pie (parmentier de poisson à l'anglaise)
-  sauce: "Faites fondre la moitié {du butter} et cuire {le flour} {time}. Versez {le milk} en fouettant, sauf un fond, et laissez épaissir {time2}. Rectifiez en {salt}."
+  sauce: "Faites fondre la moitié {du butter} et cuire {le flour} {time}. Versez {le milk} en fouettant, sauf quelques cuillerées, et laissez épaissir {time2}. Rectifiez en {salt}."
   top: "Mêlez {le fish+smoked+shrimp+parsley} à la sauce dans un plat de {pan 20x25}. Écrasez {le potato} avec le reste {du butter+milk} et étalez dessus.[ Parsemez {de cheese}.]"
   bake: "Enfournez {time}, jusqu'à ce que le gratin soit doré et bouillonnant."
   serve: "Avec {du pea.pl}."
 de:
   title: Fish Pie (englischer Fischauflauf)
+  aka: [englischer Fischauflauf]
   sauce: "{Den butter} zur Hälfte schmelzen und {den flour} darin {time} anschwitzen. {Den milk} bis auf einen Schuss einrühren, {time2} köcheln lassen und mit {salt} abschmecken."
   top: "{Den fish+smoked+shrimp+parsley} mit der Sauce in eine Auflaufform ({pan 20x25}) geben. {Den potato} mit dem Rest von {butter+milk} stampfen und daraufstreichen.[ Mit {dem cheese} bestreuen.]"
   bake: "{time} backen, bis der Auflauf goldbraun ist und blubbert."

@@ -38,6 +38,7 @@ pt:
 pt-PT: { title: Pequeno-almoço inglês }
 fr:
   title: Petit-déjeuner anglais
+  aka: [breakfast anglais]
   start: "Faites revenir {le sausage} {time} à feu moyen dans une grande poêle avec la moitié {du oil}."
   more: "Ajoutez {le bacon+mushroom+tomato} et poursuivez {time}, jusqu'à ce que tout soit doré et cuit à cœur. Réservez sur des assiettes chaudes."
   warm: "Pendant ce temps, réchauffez {le beans} à feu doux."

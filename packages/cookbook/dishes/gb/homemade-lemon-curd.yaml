@@ -1,6 +1,7 @@
 home: [GB, IE, AU, US, FR]
 family: jam
 serves: 10
+least: 5
 prep: 8
 aka: [lemon curd]
 items:
@@ -34,6 +35,7 @@ fr:
   tips: "Gardez-le au frais et consommez-le dans la semaine."
 de:
   title: Lemon Curd
+  aka: [englische Zitronencreme]
   melt: "{Den sugar+butter} mit {lemon~schale} und Saft über dem Wasserbad schmelzen."
   thicken: "{Den egg} einrühren und {time} weiterrühren, ohne zu kochen, bis die Masse den Löffel dick überzieht. In saubere Gläser passieren und abkühlen lassen."
   tips: "Im Kühlschrank lagern und innerhalb einer Woche aufbrauchen."

@@ -21,42 +21,44 @@ steps: { knead: 12, rise: 90, shape: 10 + 50, heat-oven: 200C, cross: 5, bake: 1
 en:
   title: Hot cross buns
   knead: "Knead {the flour+yeast+sugar+spice+salt+milk+egg+butter} for {time}, until elastic, then work in {the fruit}."
-  shape: "Shape a tight ball per person and set in rows on a lined tray, almost touching. Cover and leave for {time2}."
-  cross: "Stir {the paste} with {the water} until smooth and pipe a cross on each."
+  shape: "Shape into tight {6 cm} balls and set in rows on a lined tray, almost touching. Cover and leave for {time2}."
+  cross: "Stir {the paste} for the topping with {the water} until smooth and pipe a cross on each."
   bake: "Bake for {time}, until deep golden.[ Warm {the jam} and brush over while hot.]"
   serve: "Split and toasted, with {butter}."
 es:
   title: Hot cross buns
+  aka: [panecillos de Pascua]
   knead: "Amasa {el flour+yeast+sugar+spice+salt+milk+egg+butter} {time}, hasta que la masa esté elástica, e incorpora {el fruit}."
-  shape: "Forma una bola por persona y colócalas casi juntas en una bandeja con papel. Tapa y deja {time2}."
-  cross: "Mezcla {el paste} con {el water} y dibuja con manga una cruz sobre cada una."
+  shape: "Forma bolas de {6 cm} y colócalas casi juntas en una bandeja con papel. Tapa y deja {time2}."
+  cross: "Mezcla {el paste} para cubrir con {el water} y dibuja con manga una cruz sobre cada una."
   bake: "Hornea {time}, hasta que estén bien doradas.[ Pinta en caliente con {el jam}.]"
   serve: "Abiertos y tostados, con {butter}."
 pt:
   title: Hot cross buns
   knead: "Sove {o flour+yeast+sugar+spice+salt+milk+egg+butter} por {time}, até a massa ficar elástica, e incorpore {o fruit}."
-  shape: "Faça uma bola por pessoa e disponha quase juntas em uma assadeira forrada. Cubra e espere {time2}."
-  cross: "Misture {o paste} com {o water} e desenhe uma cruz em cada uma com um saco de confeitar."
+  shape: "Faça bolas de {6 cm} e disponha quase juntas em uma assadeira forrada. Cubra e espere {time2}."
+  cross: "Misture {o paste} da cobertura com {o water} e desenhe uma cruz em cada uma com um saco de confeitar."
   bake: "Asse por {time}, até dourar bem.[ Pincele ainda quentes com {o jam}.]"
   serve: "Abertos e tostados, com {butter}."
 fr:
   title: Hot cross buns
+  aka: [brioches du Vendredi saint]
   knead: "Pétrissez {le flour+yeast+sugar+spice+salt+milk+egg+butter} {time}, jusqu'à ce que la pâte soit élastique, puis incorporez {le fruit}."
-  shape: "Façonnez une boule par personne et alignez-les, presque jointives, sur une plaque chemisée. Couvrez et laissez lever {time2}."
-  cross: "Délayez {le paste} avec {le water} et pochez une croix sur chacune."
+  shape: "Façonnez des boules de {6 cm} et alignez-les, presque jointives, sur une plaque chemisée. Couvrez et laissez lever {time2}."
+  cross: "Délayez {le paste} du dessus avec {le water} et pochez une croix sur chacune."
   bake: "Enfournez {time}, jusqu'à ce qu'elles soient bien dorées.[ Lustrez à chaud avec {le jam}.]"
   serve: "Fendus et grillés, avec {du butter}."
 de:
   title: Hot Cross Buns
   knead: "{Den flour+yeast+sugar+spice+salt+milk+egg+butter} {time} zu einem elastischen Teig kneten, dann {den fruit} einarbeiten."
-  shape: "Pro Person eine straffe Kugel formen und dicht an dicht auf Backpapier setzen. Zugedeckt {time2} gehen lassen."
-  cross: "{Den paste} mit {dem water} glatt rühren und Kreuze aufspritzen."
+  shape: "Straffe Kugeln von {6 cm} formen und dicht an dicht auf Backpapier setzen. Zugedeckt {time2} gehen lassen."
+  cross: "{Den paste} für den Belag mit {dem water} glatt rühren und Kreuze aufspritzen."
   bake: "{time} goldbraun backen.[ Noch heiß mit {dem jam} bestreichen.]"
   serve: "Aufgeschnitten und geröstet mit {butter}."
 it:
   title: Hot cross buns
   knead: "Impastate {il flour+yeast+sugar+spice+salt+milk+egg+butter} per {time}, finché l'impasto è elastico, poi incorporate {il fruit}."
-  shape: "Formate una pallina a testa e disponetele vicine su una teglia foderata. Coprite e fate lievitare {time2}."
-  cross: "Stemperate {il paste} con {il water} e disegnate una croce su ognuna con la tasca da pasticciere."
+  shape: "Formate delle palline di {6 cm} e disponetele vicine su una teglia foderata. Coprite e fate lievitare {time2}."
+  cross: "Stemperate {il paste} per la copertura con {il water} e disegnate una croce su ognuna con la tasca da pasticciere."
   bake: "Infornate {time}, finché sono ben dorate.[ Lucidate a caldo con {il jam}.]"
   serve: "Aperti e tostati, con {butter}."

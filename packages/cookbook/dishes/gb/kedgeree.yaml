@@ -22,30 +22,30 @@ en:
 es:
   title: Kedgeree
   poach: "Mientras, escalfa {el fish} en {el water} {time}. Saca y desmiga, guardando el líquido."
-  steam: "Sofríe {el onion} en {el butter} {time}. Añade {el curry+rice} y el líquido, tapa y cuece {time2} a fuego mínimo."
-  fold: "Incorpora las lascas[ y {el parsley}], tapa y deja reposar {time}. Sirve con {el egg} en cuartos."
+  steam: "Sofríe {el onion} en {el butter} {time}. Añade {el curry}, {el rice} y el líquido, tapa y cuece {time2} a fuego mínimo."
+  fold: "Incorpora {el fish}[ y {el parsley}], tapa y deja reposar {time}. Sirve con {el egg} en cuartos."
   serve: "Con gajos de {lemon.sg}."
 pt:
   title: Kedgeree
   poach: "Enquanto isso, cozinhe {o fish} {no water} em fogo baixo por {time}. Retire e desfaça em lascas, guardando o líquido."
-  steam: "Refogue {o onion} {no butter} por {time}. Junte {o curry+rice} e o líquido e cozinhe com tampa, em fogo baixo, por {time2}."
-  fold: "Misture as lascas[ e {o parsley}] e abafe por {time}. Sirva com {o egg} em quartos."
+  steam: "Refogue {o onion} {no butter} por {time}. Junte {o curry}, {o rice} e o líquido e cozinhe com tampa, em fogo baixo, por {time2}."
+  fold: "Misture {o fish}[ e {o parsley}] e abafe por {time}. Sirva com {o egg} em quartos."
   serve: "Com gomos de {lemon.sg}."
 fr:
   title: Kedgeree
   poach: "Pendant ce temps, pochez {le fish} {time} dans {le water}. Effeuillez et gardez le liquide."
-  steam: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le curry+rice} et le liquide, couvrez et faites cuire {time2} à feu très doux."
-  fold: "Incorporez la chair[ et {le parsley}] et laissez reposer {time} à couvert. Servez avec {le egg} en quartiers."
+  steam: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le curry}, {le rice} et le liquide, couvrez et faites cuire {time2} à feu très doux."
+  fold: "Incorporez {le fish}[ et {le parsley}] et laissez reposer {time} à couvert. Servez avec {le egg} en quartiers."
   serve: "Avec des quartiers {de lemon.sg}."
 de:
   title: Kedgeree
   poach: "Inzwischen {den fish} {time} {im water} gar ziehen lassen. Zerpflücken und den Sud aufheben."
   steam: "{Den onion} {time} {im butter} andünsten. {Den curry+rice} einrühren, den Sud angießen und zugedeckt bei kleinster Hitze {time2} garen."
-  fold: "Die Stücke[ und {den parsley}] unterheben und zugedeckt {time} ruhen lassen. {Den egg} vierteln und darauflegen."
+  fold: "{Den fish}[ und {den parsley}] unterheben und zugedeckt {time} ruhen lassen. {Den egg} vierteln und darauflegen."
   serve: "Mit {lemon~spalten}."
 it:
   title: Kedgeree
   poach: "Intanto fate sobbollire {il fish} {nel water} per {time}. Sfaldate e tenete il liquido."
-  steam: "Fate appassire {il onion} {nel butter} per {time}. Unite {il curry+rice} e il liquido, coprite e cuocete {time2} al minimo."
-  fold: "Incorporate la polpa[ e {il parsley}] e fate riposare {time} con il coperchio. Servite con {il egg} a spicchi."
+  steam: "Fate appassire {il onion} {nel butter} per {time}. Unite {il curry}, {il rice} e il liquido, coprite e cuocete {time2} al minimo."
+  fold: "Incorporate {il fish}[ e {il parsley}] e fate riposare {time} con il coperchio. Servite con {il egg} a spicchi."
   serve: "Con spicchi di {lemon.sg}."

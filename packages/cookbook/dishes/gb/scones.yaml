@@ -33,7 +33,7 @@ pt:
   title: Scones
   rub: "Misture {o flour+powder+salt} e esfregue com {o butter} até obter uma areia fina. Junte {o sugar+sultana}."
   cut: "Incorpore {o milk} com uma faca, reservando uma colher. Achate a massa com {3 cm} de altura, sem sovar, e corte discos de {6 cm}."
-  bake: "Ponha em uma assadeira forrada, pincele com a colher reservada e asse por {time}, até crescer e dourar."
+  bake: "Ponha em uma assadeira forrada, pincele com o que reservou e asse por {time}, até crescer e dourar."
   tips: "Não gire o cortador, para crescerem por igual."
   serve: "Mornos, com {jam} e {clotted-cream}."
 fr:
@@ -54,6 +54,6 @@ it:
   title: Scones
   rub: "Mescolate {il flour+powder+salt} e sabbiate con {il butter}. Unite {il sugar+sultana}."
   cut: "Incorporate {il milk} con un coltello, tenendone un cucchiaio. Appiattite l'impasto a {3 cm} senza lavorarlo e ricavate dischi da {6 cm}."
-  bake: "Disponeteli su una teglia foderata, spennellate con il cucchiaio tenuto da parte e infornate {time}, finché sono gonfi e dorati."
+  bake: "Disponeteli su una teglia foderata, spennellate con quanto avete tenuto da parte e infornate {time}, finché sono gonfi e dorati."
   tips: "Affondate il coppapasta senza ruotarlo: cresceranno dritti."
   serve: "Tiepidi, con {jam} e {clotted-cream}."

@@ -15,38 +15,38 @@ steps: { boil: 7 + 8, wrap: 12, heat-frying-oil: "5, 170C, of oil", fry: 8 }
 en:
   title: Scotch eggs
   boil: "Lower {the egg} into boiling water for {time}, cool in iced water for {time2} and peel."
-  wrap: "Flatten {the meat} into thin patties and mould one around each, leaving no gaps. Roll in {the flour}, dip in {the wash} and coat in {the crumbs}."
+  wrap: "Flatten {the meat} into thin patties and mould one around each boiled {egg.sg}, leaving no gaps. Roll in {the flour}, dip in the beaten {wash} and coat in {the crumbs}."
   fry: "Fry for {time}, turning, until deep golden and the meat is cooked through."
   serve: "Warm or cold, with {mustard}."
 es:
   title: Huevos a la escocesa
   aka: [huevos escoceses]
   boil: "Cuece {el egg} {time} en agua hirviendo, enfría {time2} en agua helada y pela."
-  wrap: "Aplana {el meat} en discos finos y envuelve cada pieza sin dejar huecos. Pasa por {el flour}, baña en {el wash} y cubre con {el crumbs}."
+  wrap: "Aplana {el meat} en discos finos y envuelve cada {egg.sg} sin dejar huecos. Pasa por {el flour}, baña en {el wash} {wash=batido} y cubre con {el crumbs}."
   fry: "Fríe {time}, girando, hasta que estén bien dorados y la carne cocida."
   serve: "Tibios o fríos, con {mustard}."
 pt:
   title: Ovos escoceses
   aka: [bolovo]
   boil: "Cozinhe {o egg} em água fervente por {time}, deixe em água gelada por {time2} e descasque."
-  wrap: "Achate {o meat} em discos finos e envolva cada um sem deixar falhas. Passe {no flour}, {no wash} e {no crumbs}."
+  wrap: "Achate {o meat} em discos finos e envolva cada {egg.sg} sem deixar falhas. Passe {no flour}, {no wash} {wash=batido} e {no crumbs}."
   fry: "Frite por {time}, virando, até dourar bem e a carne cozinhar por completo."
   serve: "Mornos ou frios, com {mustard}."
 fr:
   title: Œufs à l'écossaise
   boil: "Plongez {le egg} {time} dans l'eau bouillante, refroidissez {time2} dans l'eau glacée et écalez."
-  wrap: "Aplatissez {le meat} en fines galettes et enveloppez-les sans laisser de trou. Roulez dans {le flour}, trempez dans {le wash} et enrobez {de crumbs}."
+  wrap: "Aplatissez {le meat} en fines galettes et enveloppez-en chaque {egg.sg} sans laisser de trou. Roulez dans {le flour}, trempez dans {le wash} {wash=battu} et enrobez {de crumbs}."
   fry: "Faites frire {time} en tournant, jusqu'à ce qu'ils soient bien dorés et la viande cuite à cœur."
   serve: "Tièdes ou froids, avec {du mustard}."
 de:
   title: Schottische Eier
   boil: "{Den egg} {time} in sprudelndem Wasser kochen, {time2} in Eiswasser legen und schälen."
-  wrap: "{Den meat} zu dünnen Fladen drücken und lückenlos darumlegen. In {flour} wenden, durch {den wash} ziehen und mit {dem crumbs} panieren."
+  wrap: "{Den meat} zu dünnen Fladen drücken und jedes gekochte {egg.sg} lückenlos damit umhüllen. In {flour} wenden, durch verquirltes {wash.sg} ziehen und mit {dem crumbs} panieren."
   fry: "{time} unter Wenden frittieren, bis sie goldbraun sind und das Fleisch durchgegart ist."
   serve: "Warm oder kalt mit {mustard}."
 it:
   title: Uova alla scozzese
   boil: "Cuocete {il egg} in acqua bollente per {time}, raffreddate {time2} in acqua ghiacciata e sgusciate."
-  wrap: "Appiattite {il meat} in dischi sottili e avvolgeteli intorno senza lasciare buchi. Passate {nel flour}, {nel wash} e {nel crumbs}."
+  wrap: "Appiattite {il meat} in dischi sottili e avvolgeteli intorno a ogni {egg.sg} senza lasciare buchi. Passate {nel flour}, {nel wash} {wash=sbattuto} e {nel crumbs}."
   fry: "Friggete {time}, girando, finché sono ben dorate e la carne è cotta."
   serve: "Tiepide o fredde, con {mustard}."

@@ -50,6 +50,7 @@ fr:
   tips: "Laissez tiédir la garniture : la purée ne s'y enfoncera pas."
 de:
   title: Shepherd's Pie
+  aka: [Hirtenpastete]
   fry: "{Den onion+carrot} {time} {im oil} andünsten. {Den meat} zugeben und bei starker Hitze {time2} braten, bis nichts mehr rosa ist."
   simmer: "{Den paste+worcester+stock} einrühren und {time} dicklich einköcheln. Mit {salt} abschmecken."
   top: "{Den potato} mit {dem butter+milk} stampfen. Die Füllung in eine Auflaufform ({pan 20x25}) geben, das Püree daraufstreichen und mit einer Gabel aufrauen."

@@ -18,7 +18,7 @@ steps: { heat-oven: 180C, soften: 10, mix: 6, bake: 30-35, sauce: "5, during" }
 en:
   title: Sticky toffee pudding
   soften: "Pour {the water} over {the date+soda}, leave for {time} and mash."
-  mix: "Beat half of {the butter} with half of {the sugar}. Beat in {the egg}, then fold in {the flour+powder} and the mashed fruit."
+  mix: "Beat half of {the butter} with half of {the sugar}. Beat in {the egg}, then fold in {the flour}, {the powder} and the mashed fruit."
   bake: "Bake in a greased {pan 20x20} dish for {time}, until springy in the centre."
   sauce: "Melt the rest of {the butter+sugar} with {the cream} and let it bubble for {time}. Prick the hot sponge, pour half over and serve the rest in a jug."
   serve: "Warm, with {ice-cream}."
@@ -26,7 +26,7 @@ es:
   title: Sticky toffee pudding
   aka: [pudin de dátiles]
   soften: "Vierte {el water} sobre {el date+soda}, deja {time} y aplasta."
-  mix: "Bate la mitad {del butter} con la mitad {del sugar}. Añade {el egg} e incorpora {el flour+powder} y la fruta."
+  mix: "Bate la mitad {del butter} con la mitad {del sugar}. Añade {el egg} e incorpora {el flour}, {el powder} y la fruta."
   bake: "Hornea {time} en un molde engrasado de {pan 20x20}, hasta que el centro esté firme."
   sauce: "Derrite el resto {del butter+sugar} con {el cream} y hierve {time}. Pincha la superficie caliente, báñala con la mitad y sirve el resto aparte."
   serve: "Tibio, con {ice-cream}."
@@ -34,7 +34,7 @@ pt:
   title: Sticky toffee pudding
   aka: [bolo de tâmaras]
   soften: "Despeje {o water} sobre {o date+soda}, espere {time} e amasse."
-  mix: "Bata metade {do butter} com metade {do sugar}. Junte {o egg} e incorpore {o flour+powder} e a fruta."
+  mix: "Bata metade {do butter} com metade {do sugar}. Junte {o egg} e incorpore {o flour}, {o powder} e a fruta."
   bake: "Asse em uma forma untada de {pan 20x20} por {time}, até o centro firmar."
   sauce: "Derreta o resto {do butter+sugar} com {o cream} e ferva por {time}. Fure o bolo quente, regue com metade da calda e sirva o resto à parte."
   serve: "Morno, com {ice-cream}."
@@ -42,14 +42,14 @@ fr:
   title: Sticky toffee pudding
   aka: [gâteau aux dattes]
   soften: "Versez {le water} sur {le date+soda}, attendez {time} et écrasez."
-  mix: "Battez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour+powder} et les fruits écrasés."
+  mix: "Battez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour}, {le powder} et les fruits écrasés."
   bake: "Enfournez {time} dans un moule graissé de {pan 20x20}, jusqu'à ce que le centre soit pris."
   sauce: "Faites fondre le reste {du butter+sugar} avec {le cream} et laissez bouillonner {time}. Piquez le gâteau chaud, nappez-le de la moitié et servez le reste à part."
   serve: "Tiède, avec {du ice-cream}."
 de:
   title: Sticky Toffee Pudding
   soften: "{Den date+soda} mit {dem water} übergießen, {time} quellen lassen und zerdrücken."
-  mix: "{Den butter+sugar} je zur Hälfte cremig schlagen. {Den egg} einrühren, dann {den flour+powder} und das Fruchtmus unterheben."
+  mix: "{Den butter+sugar} je zur Hälfte cremig schlagen. {Den egg} einrühren, dann {den flour}, {den powder} und das Fruchtmus unterheben."
   bake: "In einer gefetteten Form ({pan 20x20}) {time} backen, bis die Mitte federt."
   sauce: "Den Rest von {butter+sugar} mit {dem cream} {time} köcheln lassen. Den heißen Kuchen einstechen, mit der halben Sauce tränken und den Rest dazu reichen."
   serve: "Warm mit {ice-cream}."
@@ -57,7 +57,7 @@ it:
   title: Sticky toffee pudding
   aka: [dolce ai datteri]
   soften: "Versate {il water} su {date+soda}, attendete {time} e schiacciate."
-  mix: "Montate metà {del butter} con metà {del sugar}. Unite {il egg}, poi {il flour+powder} e la frutta."
+  mix: "Montate metà {del butter} con metà {del sugar}. Unite {il egg}, poi {il flour}, {il powder} e la frutta."
   bake: "Infornate {time} in uno stampo unto da {pan 20x20}, finché il centro è elastico."
   sauce: "Sciogliete il resto {del butter+sugar} con {il cream} e fate bollire {time}. Bucherellate il dolce caldo, irroratelo con metà della salsa e servite il resto a parte."
   serve: "Tiepido, con {ice-cream}."

@@ -18,34 +18,46 @@ en:
   base: "Spread {the sponge} with {the jam}, break into a glass bowl and sprinkle with {the sherry}."
   layer: "Scatter with {the raspberry}, cover with {the custard} and chill for {time2}."
   top: "Whip {the cream} to soft peaks and spoon on top.[ Finish with {the almond}.]"
-  tips: "Build it the day before and add the top layer just before serving."
+  tips:
+    - "The {custard} must be thick enough to hold the top layer."
+    - "Build it the day before and add the top layer just before serving."
 es:
   title: Trifle inglés
   base: "Unta {el sponge} con {el jam}, trocea en un bol de cristal y rocía con {el sherry}."
   layer: "Reparte {el raspberry}, cubre con {el custard} y refrigera {time2}."
   top: "Bate {el cream} a picos suaves y extiende por encima.[ Termina con {el almond}.]"
-  tips: "Prepáralo la víspera y añade la última capa justo antes de servir."
+  tips:
+    - "La capa de {custard} debe ser espesa para sostener la cobertura."
+    - "Prepáralo la víspera y añade la última capa justo antes de servir."
 pt:
   title: Trifle inglês
   base: "Passe {o jam} {no sponge}, parta em pedaços em uma taça de vidro e regue com {o sherry}."
   layer: "Espalhe {o raspberry}, cubra com {o custard} e leve à geladeira por {time2}."
   top: "Bata {o cream} em picos moles e ponha por cima.[ Finalize com {o almond}.]"
-  tips: "Monte na véspera e ponha a última camada só antes de servir."
+  tips:
+    - "A camada de {custard} precisa ser grossa para sustentar a cobertura."
+    - "Monte na véspera e ponha a última camada só antes de servir."
 fr:
   title: Trifle anglais
   base: "Tartinez {le sponge} avec {le jam}, disposez en morceaux dans une coupe en verre et arrosez avec {le sherry}."
   layer: "Répartissez {le raspberry}, couvrez avec {le custard} et réservez {time2} au frais."
-  top: "Fouettez {le cream} en pics souples et déposez dessus.[ Parsemez {de almond}.]"
-  tips: "Montez-le la veille et ajoutez la dernière couche au moment de servir."
+  top: "Montez {le cream} en chantilly souple et déposez dessus.[ Parsemez {de almond}.]"
+  tips:
+    - "La couche {de custard} doit être bien épaisse pour soutenir le dessus."
+    - "Montez-le la veille et ajoutez la dernière couche au moment de servir."
 de:
   title: Englisches Trifle
   base: "{Den sponge} mit {dem jam} bestreichen, in Stücken in eine Glasschüssel legen und mit {dem sherry} tränken."
   layer: "{Den raspberry} darauf verteilen, mit {dem custard} bedecken und {time2} kalt stellen."
   top: "{Den cream} halbsteif schlagen und daraufgeben.[ Mit {dem almond} bestreuen.]"
-  tips: "Am Vortag schichten und die oberste Lage erst vor dem Servieren zugeben."
+  tips:
+    - "{Der custard} muss puddingdick sein, sonst sinkt die oberste Schicht ein."
+    - "Am Vortag schichten und die oberste Lage erst vor dem Servieren zugeben."
 it:
   title: Trifle inglese
   base: "Spalmate {il jam} {sul sponge}, spezzettate in una coppa di vetro e bagnate con {il sherry}."
   layer: "Distribuite {il raspberry}, coprite con {il custard} e lasciate in frigorifero {time2}."
-  top: "Montate {il cream} a picchi morbidi e distribuite sopra.[ Completate con {il almond}.]"
-  tips: "Preparatelo il giorno prima e aggiungete l'ultimo strato prima di servire."
+  top: "Semimontate {il cream} e distribuite sopra.[ Completate con {il almond}.]"
+  tips:
+    - "Lo strato di {custard} deve essere ben denso per reggere la copertura."
+    - "Preparatelo il giorno prima e aggiungete l'ultimo strato prima di servire."

@@ -24,13 +24,13 @@ en:
 es:
   title: "Estofado irlandés de {beef} con {stout}"
   brown: "Sazona {el beef} con {el salt} y dora por tandas en una olla con {el oil}, {time} en total. Retira."
-  base: "Sofríe {el onion} {time} en la olla. Añade {el flour+paste} y luego {el stout}, raspando el fondo."
+  base: "Sofríe {el onion} {time} en la olla. Añade {el flour+paste}, luego {el stout}, raspando el fondo."
   simmer: "Devuelve la carne con {el carrot+stock+thyme}. Tapa y cuece {time} a fuego muy suave, hasta que esté tierna, y {time2} más sin tapa."
   tips: "Si amarga demasiado, añade una pizca de {brown-sugar}."
 pt:
   title: Ensopado irlandês de carne com cerveja preta
   brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, {time} ao todo. Retire."
-  base: "Refogue {o onion} na mesma panela por {time}. Junte {o flour+paste} e depois {o stout}, raspando o fundo."
+  base: "Refogue {o onion} na mesma panela por {time}. Junte {o flour+paste}, depois {o stout}, raspando o fundo."
   simmer: "Junte a carne, {o carrot+stock+thyme}. Cozinhe com tampa, em fogo baixo, por {time}, até ficar macia, e mais {time2} sem tampa."
   tips: "Se amargar demais, junte uma pitada de {brown-sugar}."
 fr:

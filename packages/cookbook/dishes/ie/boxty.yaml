@@ -30,11 +30,13 @@ pt:
   serve: "Com {bacon} e {egg.pl}."
 fr:
   title: Boxty irlandais
+  aka: [galettes irlandaises]
   mix: "Essorez {le potato} dans un linge. Mélangez avec {le mash+flour+powder+salt}, puis délayez avec {le milk} en pâte épaisse."
   fry: "Faites cuire de grosses cuillerées aplaties à {1 cm} dans {le butter}, à feu moyen. Dorez chaque face jusqu'à ce que le centre soit pris, {time} en tout."
   serve: "Avec {du bacon} et {du egg.pl} au plat."
 de:
-  title: Irische Boxty
+  title: Boxty
+  aka: [irische Kartoffelpuffer]
   mix: "{Den potato} in einem Tuch ausdrücken. Mit {dem mash+flour+powder+salt} mischen und mit {dem milk} zu einem dicken Teig rühren."
   fry: "Löffelweise {1 cm} dick {im butter} bei mittlerer Hitze beidseitig goldbraun durchbacken, insgesamt etwa {time}."
   serve: "Mit {bacon} und {egg.sg}."

@@ -31,7 +31,8 @@ fr:
   mash: "Écrasez finement {le potato}, incorporez le mélange chaud et rectifiez en {salt}. Servez avec {le butter} au creux d'un puits."
   tips: "On le mange du bord vers le centre, en trempant chaque bouchée dans le puits."
 de:
-  title: Irisches Champ
+  title: Champ
+  aka: [irisches Kartoffelpüree]
   infuse: "Inzwischen {den spring-onion} {time} {im milk} sanft köcheln und ziehen lassen."
   mash: "{Den potato} fein stampfen, die heiße Mischung unterrühren und mit {salt} abschmecken. {Den butter} in einer Mulde in der Mitte schmelzen lassen."
   tips: "Von außen nach innen essen und jeden Bissen in die Mulde tunken."

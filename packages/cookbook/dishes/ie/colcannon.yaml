@@ -16,33 +16,33 @@ en:
   title: Colcannon
   greens: "Meanwhile, cook {the kale} in a covered pan with a third of {the butter} and a splash of water for {time}, until tender. Add {the milk+spring-onion} and heat through."
   mash: "Mash {the potato}, beat in the greens with their liquid and season with {salt}. Make a hollow in the top and melt the rest of {the butter} in it."
-  serve: "With boiled {gammon}."
+  serve: "With {ham}."
 es:
   title: Colcannon
   aka: [puré irlandés]
   greens: "Mientras, cocina {el kale} {time} con tapa, con un tercio {del butter} y un chorrito de agua. Añade {el milk+spring-onion} y calienta."
   mash: "Aplasta {el potato}, incorpora la verdura con su líquido y ajusta de {salt}. Haz un hueco en el centro y derrite en él el resto {del butter}."
-  serve: "Con {gammon}."
+  serve: "Con {ham}."
 pt:
   title: Colcannon
   aka: [purê irlandês]
   greens: "Enquanto isso, cozinhe {o kale} com tampa, com um terço {do butter} e um pouco de água, por {time}. Junte {o milk+spring-onion} e aqueça."
   mash: "Amasse {o potato}, incorpore a verdura com o líquido e acerte {o salt}. Abra uma cova no centro e derreta nela o resto {do butter}."
-  serve: "Com {gammon}."
+  serve: "Com {ham}."
 fr:
   title: Colcannon
   aka: [purée irlandaise]
   greens: "Pendant ce temps, faites étuver {le kale} {time} à couvert avec un tiers {du butter} et un peu d'eau. Ajoutez {le milk+spring-onion} et faites chauffer."
   mash: "Écrasez {le potato}, incorporez les légumes avec leur liquide et rectifiez en {salt}. Creusez un puits et laissez-y fondre le reste {du butter}."
-  serve: "Avec {du gammon}."
+  serve: "Avec {du ham}."
 de:
   title: Colcannon
   greens: "Inzwischen {den kale} mit etwas {butter} und einem Schuss Wasser zugedeckt {time} weich dünsten. {Den milk+spring-onion} zugeben und erhitzen."
   mash: "{Den potato} stampfen, das Gemüse samt Flüssigkeit unterrühren und mit {salt} abschmecken. Eine Mulde eindrücken und den Rest {butter} darin schmelzen lassen."
-  serve: "Zu {gammon}."
+  serve: "Zu {ham}."
 it:
   title: Colcannon
   aka: [purè irlandese]
   greens: "Intanto stufate {il kale} con il coperchio per {time}, con un terzo {del butter} e un goccio d'acqua. Unite {il milk+spring-onion} e scaldate."
   mash: "Schiacciate {il potato}, incorporate la verdura con il suo liquido e regolate di {salt}. Fate un incavo al centro e scioglietevi il resto {del butter}."
-  serve: "Con {gammon}."
+  serve: "Con {ham}."

@@ -19,39 +19,39 @@ en:
   title: Irish stew
   aka: [lamb stew]
   brown: "Brown {the lamb} in {the oil} in a heavy pot over a high heat for {time}."
-  simmer: "Add {the onion+thyme+stock} and a third of {the potato}. Cover and simmer very gently for {time}."
+  simmer: "Add {the onion}[, {the thyme}], {the stock} and a third of {the potato}. Cover and simmer very gently for {time}."
   finish: "Add {the carrot} and the rest of {the potato} and simmer for {time}, until the meat is tender. Skim off the fat and season with {salt}.[ Scatter with {the parsley}.]"
   tips: "The first pieces of {potato.sg} are meant to melt and thicken the broth."
 es:
   title: Estofado irlandés
   brown: "Dora {el lamb} en {el oil} {time} a fuego fuerte en una olla gruesa."
-  simmer: "Añade {el onion+thyme+stock} y un tercio {del potato}. Tapa y cuece {time} a fuego muy suave."
+  simmer: "Añade {el onion}[, {el thyme}], {el stock} y un tercio {del potato}. Tapa y cuece {time} a fuego muy suave."
   finish: "Agrega {el carrot} y el resto {del potato} y cuece {time}, hasta que la carne esté tierna. Desgrasa y ajusta de {salt}.[ Termina con {el parsley}.]"
   tips: "Los primeros trozos de {potato.sg} deben deshacerse para espesar el caldo."
 pt:
   title: Ensopado irlandês
   aka: [guisado irlandês]
   brown: "Doure {o lamb} {no oil}, em uma panela grossa, em fogo alto por {time}."
-  simmer: "Junte {o onion+thyme+stock} e um terço {do potato}. Cozinhe com tampa, em fogo baixo, por {time}."
+  simmer: "Junte {o onion}[, {o thyme}], {o stock} e um terço {do potato}. Cozinhe com tampa, em fogo baixo, por {time}."
   finish: "Acrescente {o carrot} e o resto {do potato} e cozinhe por {time}, até a carne ficar macia. Retire a gordura e acerte {o salt}.[ Finalize com {o parsley}.]"
   tips: "Os primeiros pedaços de {potato.sg} devem desmanchar e engrossar o caldo."
 fr:
   title: Irish stew (ragoût irlandais)
   aka: [ragoût irlandais]
   brown: "Faites dorer {le lamb} {time} à feu vif dans une cocotte avec {le oil}."
-  simmer: "Ajoutez {le onion+thyme+stock} et un tiers {du potato}. Couvrez et laissez frémir {time}."
+  simmer: "Ajoutez {le onion}[, {le thyme}], {le stock} et un tiers {du potato}. Couvrez et laissez frémir {time}."
   finish: "Ajoutez {le carrot} et le reste {du potato} et laissez mijoter {time}, jusqu'à ce que la viande soit tendre. Dégraissez et rectifiez en {salt}.[ Parsemez {de parsley}.]"
   tips: "Les premiers morceaux {de potato.sg} doivent fondre et lier le bouillon."
 de:
   title: Irish Stew
   aka: [irischer Lammeintopf]
   brown: "{Den lamb} in einem Schmortopf {im oil} {time} kräftig anbraten."
-  simmer: "{Den onion+thyme+stock} und ein Drittel der {potato.pl} zugeben. Zugedeckt {time} ganz sanft köcheln lassen."
+  simmer: "{Den onion}[, {den thyme}], {den stock} und ein Drittel der {potato.pl} zugeben. Zugedeckt {time} ganz sanft köcheln lassen."
   finish: "{Den carrot} und die übrigen {potato.pl} zugeben und {time} köcheln lassen, bis das Fleisch zart ist. Entfetten und mit {salt} abschmecken.[ Mit {dem parsley} bestreuen.]"
   tips: "Die ersten {potato~stücke} sollen zerfallen und den Eintopf binden."
 it:
   title: Stufato irlandese
   brown: "Rosolate {il lamb} {nel oil} a fuoco vivo per {time} in una pentola pesante."
-  simmer: "Unite {il onion+thyme+stock} e un terzo {del potato}. Coprite e fate sobbollire piano per {time}."
+  simmer: "Unite {il onion}[, {il thyme}], {il stock} e un terzo {del potato}. Coprite e fate sobbollire piano per {time}."
   finish: "Aggiungete {il carrot} e il resto {del potato} e cuocete {time}, finché la carne è tenera. Sgrassate e regolate di {salt}.[ Completate con {il parsley}.]"
   tips: "I primi pezzi di {potato.sg} devono disfarsi e addensare il fondo."

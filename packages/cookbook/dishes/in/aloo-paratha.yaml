@@ -10,7 +10,7 @@ items:
   water: 160 ml
   potato: 400 g, core, peeled-chunks
   masala: garam-masala 1 tsp, minor
-  hot: chilli 1, optional, chopped-fine
+  hot: green-chilli or chilli 1, optional, chopped-fine
   cilantro: 2 tbsp, optional, chopped-fine
   ghee: or oil 4 tbsp
   salt: 1 tsp
@@ -18,36 +18,36 @@ steps: { dough: 5 + 20, boil-until-tender: "18, during, of potato", fill: 18, co
 en:
   title: Aloo paratha
   dough: "Knead {the flour} with {the water} and half of {the salt} for {time}. Cover and rest for {time2}."
-  fill: "Mash {the potato} with {the masala+hot+cilantro} and the remaining salt, and cool. Wrap balls of filling in discs of dough, pinch shut and gently roll out to {18 cm}."
+  fill: "Mash {the potato} with {the masala}[, {the hot}][, {the cilantro}] and the remaining salt, and cool. Wrap balls of filling in discs of dough, pinch shut and gently roll out to {18 cm}."
   cook: "Cook each on a hot dry pan until spotted on both sides, then brush with {the ghee} and fry each side until golden."
   serve: "With {yogurt} and pickle."
 es:
   title: Aloo paratha
   dough: "Amasa {el flour} con {el water} y la mitad {del salt} {time}. Tapa y deja reposar {time2}."
-  fill: "Aplasta {el potato} con {el masala+hot+cilantro} y el resto de la sal, y deja enfriar. Envuelve bolas de relleno en discos de masa, cierra y estira con cuidado hasta {18 cm}."
+  fill: "Aplasta {el potato} con {el masala}[, {el hot}][, {el cilantro}] y el resto de la sal, y deja enfriar. Envuelve bolas de relleno en discos de masa, cierra y estira con cuidado hasta {18 cm}."
   cook: "Cocina cada pieza en una sartén seca y caliente hasta que se manche por ambos lados. Pinta con {el ghee} y dora cada cara."
   serve: "Con {yogurt} y achar."
 pt:
   title: Aloo paratha
   dough: "Sove {o flour} com {o water} e metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
-  fill: "Amasse {o potato} com {o masala+hot+cilantro} e o resto do sal e deixe esfriar. Envolva bolas de recheio em discos de massa, feche e abra com cuidado até {18 cm}."
+  fill: "Amasse {o potato} com {o masala}[, {o hot}][, {o cilantro}] e o resto do sal e deixe esfriar. Envolva bolas de recheio em discos de massa, feche e abra com cuidado até {18 cm}."
   cook: "Toste cada um em uma frigideira seca e quente, de ambos os lados. Pincele com {o ghee} e deixe dourar."
   serve: "Com {yogurt} e picles."
 fr:
   title: Aloo paratha
   dough: "Pétrissez {le flour} {time} avec {le water} et la moitié {du salt}. Couvrez et laissez reposer {time2}."
-  fill: "Écrasez {le potato} avec {le masala+hot+cilantro} et le reste du sel, puis laissez refroidir. Enfermez des boules de farce dans des disques de pâte et étalez doucement à {18 cm}."
+  fill: "Écrasez {le potato} avec {le masala}[, {le hot}][, {le cilantro}] et le reste du sel, puis laissez refroidir. Enfermez des boules de farce dans des disques de pâte et étalez doucement à {18 cm}."
   cook: "Faites cuire chaque galette à sec dans une poêle chaude, puis badigeonnez {de ghee} et faites dorer chaque face."
   serve: "Avec {du yogurt} et des achards."
 de:
   title: Aloo Paratha
   dough: "{Den flour} mit {dem water} und der Hälfte {vom salt} {time} kneten. Zugedeckt {time2} ruhen lassen."
-  fill: "{Den potato} mit {dem masala+hot+cilantro} und dem übrigen Salz zerdrücken, abkühlen lassen. Kugeln davon in Teigkreise hüllen, verschließen und behutsam auf {18 cm} ausrollen."
+  fill: "{Den potato} mit {dem masala}[, {dem hot}][, {dem cilantro}] und dem übrigen Salz zerdrücken, abkühlen lassen. Kugeln davon in Teigkreise hüllen, verschließen und behutsam auf {18 cm} ausrollen."
   cook: "Einzeln in einer heißen Pfanne ohne Fett beidseitig anbacken, mit {dem ghee} bestreichen und goldbraun braten."
   serve: "Mit {yogurt} und Pickles."
 it:
   title: Aloo paratha
   dough: "Impastate {il flour} con {il water} e metà {del salt} per {time}. Coprite e fate riposare {time2}."
-  fill: "Schiacciate {il potato} con {il masala+hot+cilantro} e il sale rimasto e fate raffreddare. Chiudete palline di ripieno in dischi di impasto e stendete con delicatezza a {18 cm}."
+  fill: "Schiacciate {il potato} con {il masala}[, {il hot}][, {il cilantro}] e il sale rimasto e fate raffreddare. Chiudete palline di ripieno in dischi di impasto e stendete con delicatezza a {18 cm}."
   cook: "Cuoceteli a secco in una padella calda su entrambi i lati, poi spennellate con {il ghee} e fate dorare."
   serve: "Con {yogurt} e sottaceti."

@@ -7,7 +7,7 @@ items:
   egg: 4, core, beaten
   onion: 1, chopped-fine
   tomato: 1, chopped-fine
-  hot: chilli 1, optional, chopped-fine
+  hot: green-chilli or chilli 1, optional, chopped-fine
   turmeric: 0.25 tsp, minor
   masala: garam-masala 0.5 tsp, optional
   cilantro: 2 tbsp, optional, chopped

@@ -8,7 +8,7 @@ items:
   onion: 2, chopped-fine
   tomato: 3, core, chopped
   garlic: 4 clove, minor, chopped-fine
-  hot: chilli 1, optional, chopped-fine
+  hot: green-chilli or chilli 1, optional, chopped-fine
   cumin: cumin-seed 1 tsp, minor
   masala: garam-masala 1 tsp, optional
   oil: 3 tbsp

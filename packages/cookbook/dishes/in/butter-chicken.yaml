@@ -20,32 +20,33 @@ items:
 steps: { marinate: 60, sear: 7, sauce: 1 + 15, finish: 8 }
 en:
   title: Butter chicken
-  marinate: "Mix {the main} with {the yogurt+salt} and half of {the masala+paprika+garlic+ginger}. Chill for {time}."
+  marinate: "Mix {the main} with {the yogurt}, {the salt} and half of {the masala+paprika+garlic+ginger}. Chill for {time}."
   sear: "Sear the pieces in a third of {the butter} over a high heat for {time}, until charred in spots. Lift out."
-  sauce: "Fry the remaining seasonings in the rest of {the butter} for {time}. Add {the tomato+cashew} and a splash of water, simmer for {time2} and blend until silky."
+  sauce: "Fry the remaining seasonings in the rest of {the butter} for {time}. Add {the tomato}[, {the cashew}] and a splash of water, simmer for {time2} and blend until silky."
   finish: "Return the sauce and the pieces to the pan with {the cream+methi}. Simmer gently for {time}, until cooked through."
   serve: "With {naan} or {basmati-rice}."
 es:
   title: Butter chicken (murgh makhani)
-  aka: [pollo a la mantequilla]
-  marinate: "Mezcla {el main} con {el yogurt+salt} y la mitad {del masala+paprika+garlic+ginger}. Refrigera {time}."
+  aka: [pollo a la mantequilla, pollo con mantequilla]
+  marinate: "Mezcla {el main} con {el yogurt}, {el salt} y la mitad {del masala+paprika+garlic+ginger}. Refrigera {time}."
   sear: "Dora los trozos {time} a fuego fuerte con un tercio {del butter} y retíralos."
-  sauce: "Sofríe {time} los condimentos restantes en el resto {del butter}. Añade {el tomato+cashew} y un chorrito de agua, cuece {time2} y tritura muy fino."
+  sauce: "Sofríe {time} los condimentos restantes en el resto {del butter}. Añade {el tomato}[, {el cashew}] y un chorrito de agua, cuece {time2} y tritura muy fino."
   finish: "Devuelve la salsa y los trozos a la sartén con {el cream+methi}. Cuece {time} a fuego suave, hasta que estén hechos por dentro."
   serve: "Con {naan} o {basmati-rice}."
 pt:
   title: Butter chicken (frango na manteiga indiano)
-  marinate: "Misture {o main} com {o yogurt+salt} e metade {do masala+paprika+garlic+ginger}. Leve à geladeira por {time}."
+  aka: [frango na manteiga]
+  marinate: "Misture {o main} com {o yogurt}, {o salt} e metade {do masala+paprika+garlic+ginger}. Leve à geladeira por {time}."
   sear: "Doure os pedaços em um terço {do butter}, em fogo alto, por {time}. Retire."
-  sauce: "Refogue os temperos restantes no resto {do butter} por {time}. Junte {o tomato+cashew} e um pouco de água, cozinhe por {time2} e triture até ficar bem liso."
-  finish: "Junte na panela o molho, os pedaços e {o cream+methi}. Deixe em fogo baixo por {time}, até cozinhar por completo."
+  sauce: "Refogue os temperos restantes no resto {do butter} por {time}. Junte {o tomato}[, {o cashew}] e um pouco de água, cozinhe por {time2} e triture até ficar bem liso."
+  finish: "Junte na panela o molho e os pedaços com {o cream+methi}. Deixe em fogo baixo por {time}, até cozinhar por completo."
   serve: "Com {naan} ou {basmati-rice}."
 fr:
   title: Butter chicken (poulet au beurre)
   aka: [poulet au beurre, poulet makhani]
-  marinate: "Mélangez {le main} avec {le yogurt+salt} et la moitié {du masala+paprika+garlic+ginger}. Réservez {time} au frais."
+  marinate: "Mélangez {le main} avec {le yogurt}, {le salt} et la moitié {du masala+paprika+garlic+ginger}. Réservez {time} au frais."
   sear: "Saisissez les morceaux {time} à feu vif dans un tiers {du butter}, puis retirez-les."
-  sauce: "Faites revenir les aromates restants {time} dans le reste {du butter}. Ajoutez {le tomato+cashew} et un peu d'eau, laissez mijoter {time2} et mixez finement."
+  sauce: "Faites revenir les aromates restants {time} dans le reste {du butter}. Ajoutez {le tomato}[, {le cashew}] et un peu d'eau, laissez mijoter {time2} et mixez finement."
   finish: "Remettez la sauce et les morceaux dans la poêle avec {le cream+methi}. Laissez frémir {time}, jusqu'à cuisson à cœur."
   serve: "Avec {du naan} ou {du basmati-rice}."
 de:
@@ -58,8 +59,9 @@ de:
   serve: "Mit {naan} oder {basmati-rice}."
 it:
   title: Butter chicken (pollo al burro indiano)
+  aka: [pollo al burro]
   marinate: "Mescolate {il main} con {il yogurt+salt} e metà {del masala+paprika+garlic+ginger}. Lasciate in frigorifero {time}."
   sear: "Rosolate i bocconcini a fuoco vivo per {time} in un terzo {del butter} e toglieteli."
-  sauce: "Soffriggete gli aromi rimasti per {time} nel resto {del butter}. Unite {il tomato+cashew} e un goccio d'acqua, cuocete {time2} e frullate finemente."
+  sauce: "Soffriggete gli aromi rimasti per {time} nel resto {del butter}. Unite {il tomato}[, {il cashew}] e un goccio d'acqua, cuocete {time2} e frullate finemente."
   finish: "Rimettete in padella salsa e bocconcini con {il cream+methi}. Fate sobbollire {time}, fino a cottura completa."
   serve: "Con {naan} o {basmati-rice}."

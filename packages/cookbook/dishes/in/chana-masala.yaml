@@ -10,7 +10,7 @@ items:
   tomato: canned-tomato or passata 300 g, core
   garlic: 3 clove, minor, grated
   ginger: 20 g, optional, grated
-  hot: chilli 1, optional, chopped-fine
+  hot: green-chilli or chilli 1, optional, chopped-fine
   cumin: 1 tsp, minor
   coriander: ground-coriander 2 tsp, optional
   masala: garam-masala or curry-powder 2 tsp
@@ -31,21 +31,21 @@ es:
   aka: [curry de garbanzos, garbanzos al curry]
   fry: "Dora {el onion} en {el oil} {time} a fuego medio-alto. Añade {el garlic+ginger+hot+cumin+coriander} y remueve {time2}."
   reduce: "Agrega {el tomato+salt} y cocina {time}, hasta que se separe el aceite."
-  simmer: "Añade {el chickpea+water} y cuece {time}, aplastando un cucharón para espesar la salsa. Termina con {el masala+lemon}."
+  simmer: "Añade {el chickpea+water} y cuece {time}, aplastando una parte para espesar la salsa. Termina con {el masala+lemon}."
   serve: "Con {chapati} o {basmati-rice} y aros de {onion.sg}."
 pt:
   title: Chana masala de grão-de-bico
   aka: [curry de grão-de-bico, caril de grão]
   fry: "Doure {o onion} {no oil} por {time}. Junte {o garlic+ginger+hot+cumin+coriander} e mexa por {time2}."
   reduce: "Acrescente {o tomato+salt} e cozinhe por {time}, até o óleo se separar."
-  simmer: "Junte {o chickpea+water} e cozinhe por {time}, amassando uma concha para engrossar o molho. Finalize com {o masala+lemon}."
+  simmer: "Junte {o chickpea+water} e cozinhe por {time}, amassando uma parte para engrossar o molho. Finalize com {o masala+lemon}."
   serve: "Com {chapati} ou {basmati-rice} e rodelas de {onion.sg}."
 fr:
   title: Chana masala (curry de pois chiches)
   aka: [curry de pois chiches]
   fry: "Faites dorer {le onion} {time} dans {le oil} à feu assez vif. Ajoutez {le garlic+ginger+hot+cumin+coriander} et remuez {time2}."
   reduce: "Ajoutez {le tomato+salt} et laissez réduire {time}, jusqu'à ce que l'huile se sépare."
-  simmer: "Ajoutez {le chickpea+water} et laissez mijoter {time}, en écrasant une louche pour lier la sauce. Terminez par {le masala+lemon}."
+  simmer: "Ajoutez {le chickpea+water} et laissez mijoter {time}. Écrasez-en une partie pour lier la sauce. Terminez par {le masala+lemon}."
   serve: "Avec {du chapati} ou {du basmati-rice} et des rondelles {de onion.sg}."
 de:
   title: Chana Masala (Kichererbsencurry)

@@ -9,7 +9,7 @@ items:
   water: 165 ml, lukewarm
   salt: 0.5 tsp
   ghee: or butter 1 tbsp, optional
-steps: { knead: 5 + 15, roll: 5, cook: "10, during" }
+steps: { knead: 5 + 15, roll: 5, cook: 12 }
 en:
   title: Chapati
   aka: [roti]

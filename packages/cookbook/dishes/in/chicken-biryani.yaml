@@ -25,21 +25,21 @@ en:
   marinate: "Mix {the main} with {the yogurt+garlic+ginger+masala+cayenne+salt} and chill for {time}."
   fry: "Fry {the onion} in {the ghee} in a heavy pot for {time}, until deep brown, and lift out half. Add the marinated mixture and cook for {time2}."
   parboil: "Meanwhile, boil {the rice+cardamom} in plenty of salted water for {time}, until still firm in the centre. Drain."
-  dum: "Spread the grains in the pot and top with the reserved {onion}[ and {the mint}].[ Drizzle with {the saffron}, steeped in a little hot water.] Cover tightly and cook on the lowest heat for {time}, until cooked through. Rest for {time2}."
+  dum: "Spread {the rice} in the pot and top with the reserved {onion}[ and {the mint}].[ Drizzle with {the saffron}, steeped in a little hot water.] Cover tightly and cook on the lowest heat for {time}, until cooked through. Rest for {time2}."
   tips: "A sheet of foil under the lid keeps the steam in."
 es:
   title: Biryani de pollo
   marinate: "Mezcla {el main} con {el yogurt+garlic+ginger+masala+cayenne+salt} y refrigera {time}."
   fry: "Fríe {el onion} en {el ghee} {time} en una olla gruesa, hasta lograr un dorado oscuro, y reserva la mitad. Añade la mezcla marinada y cocina {time2}."
   parboil: "Mientras, hierve {el rice+cardamom} {time} en abundante agua con sal: el grano debe quedar firme. Escurre."
-  dum: "Extiende los granos en la olla y cubre con {el onion} que reservaste[ y {el mint}].[ Riega con {el saffron} en un poco de agua caliente.] Tapa bien y cocina {time} a fuego mínimo, hasta que todo esté cocido. Deja reposar {time2}."
+  dum: "Extiende {el rice} en la olla y cubre con {el onion} que reservaste[ y {el mint}].[ Riega con {el saffron} en un poco de agua caliente.] Tapa bien y cocina {time} a fuego mínimo, hasta que todo esté cocido. Deja reposar {time2}."
   tips: "Una hoja de papel de aluminio bajo la tapa retiene el vapor."
 pt:
   title: Biryani de frango
   marinate: "Misture {o main} com {o yogurt+garlic+ginger+masala+cayenne+salt} e leve à geladeira por {time}."
   fry: "Frite {o onion} {no ghee}, em uma panela grossa, por {time}, até dourar bem, e reserve metade. Junte a mistura marinada e cozinhe por {time2}."
   parboil: "Enquanto isso, ferva {o rice+cardamom} em bastante água com sal por {time}: o grão deve ficar firme. Escorra."
-  dum: "Espalhe os grãos na panela e cubra com {o onion} que reservou[ e {o mint}].[ Regue com {o saffron} em um pouco de água quente.] Feche bem e deixe em fogo baixo por {time}, até cozinhar por completo. Espere {time2} antes de abrir."
+  dum: "Espalhe {o rice} na panela e cubra com {o onion} que reservou[ e {o mint}].[ Regue com {o saffron} em um pouco de água quente.] Feche bem e deixe em fogo baixo por {time}, até cozinhar por completo. Espere {time2} antes de abrir."
   tips: "Uma folha de papel-alumínio sob a tampa segura o vapor."
 fr:
   title: Biryani au poulet
@@ -47,7 +47,7 @@ fr:
   marinate: "Mélangez {le main} avec {le yogurt+garlic+ginger+masala+cayenne+salt} et réservez {time} au frais."
   fry: "Faites brunir {le onion} {time} dans une cocotte avec {le ghee} et réservez-en la moitié. Ajoutez le mélange mariné et faites cuire {time2}."
   parboil: "Pendant ce temps, faites bouillir {le rice+cardamom} {time} dans beaucoup d'eau salée : le grain doit rester ferme. Égouttez."
-  dum: "Étalez les grains dans la cocotte et ajoutez le reste {de onion}[ et {le mint}].[ Arrosez avec {le saffron} infusé dans un peu d'eau chaude.] Fermez bien et laissez {time} à feu très doux, jusqu'à cuisson à cœur. Laissez reposer {time2}."
+  dum: "Étalez {le rice} dans la cocotte et ajoutez le reste {de onion}[ et {le mint}].[ Arrosez avec {le saffron} infusé dans un peu d'eau chaude.] Fermez bien et laissez {time} à feu très doux, jusqu'à cuisson à cœur. Laissez reposer {time2}."
   tips: "Une feuille d'aluminium sous le couvercle retient la vapeur."
 de:
   title: Chicken Biryani
@@ -55,7 +55,7 @@ de:
   marinate: "{Den main} mit {dem yogurt+garlic+ginger+masala+cayenne+salt} mischen und {time} kalt stellen."
   fry: "{Den onion} in einem schweren Topf {im ghee} {time} tiefbraun braten, die Hälfte herausnehmen. Die marinierte Mischung zugeben und {time2} garen."
   parboil: "Inzwischen {den rice+cardamom} in reichlich Salzwasser {time} vorkochen, der Kern soll fest bleiben. Abgießen."
-  dum: "Die Körner im Topf verteilen und die zweite Hälfte der {onion.pl}[ und {den mint}] daraufgeben.[ {Den saffron} in etwas heißem Wasser lösen und darüberträufeln.] Fest verschlossen bei kleinster Hitze {time} durchgaren und {time2} ruhen lassen."
+  dum: "{Den rice} im Topf verteilen und die zweite Hälfte der {onion.pl}[ und {den mint}] daraufgeben.[ {Den saffron} in etwas heißem Wasser lösen und darüberträufeln.] Fest verschlossen bei kleinster Hitze {time} durchgaren und {time2} ruhen lassen."
   tips: "Alufolie unter dem Deckel hält den Dampf im Topf."
 it:
   title: Biryani di pollo
@@ -63,7 +63,7 @@ it:
   marinate: "Mescolate {il main} con {il yogurt+garlic+ginger+masala+cayenne+salt} e lasciate in frigorifero {time}."
   fry: "Fate brunire {il onion} {nel ghee} per {time} in una pentola pesante e tenetene da parte metà. Unite il composto marinato e cuocete {time2}."
   parboil: "Intanto lessate {il rice+cardamom} in abbondante acqua salata per {time}: il chicco deve restare sodo. Scolate."
-  dum: "Stendete i chicchi nella pentola e coprite con il resto {del onion}[ e {il mint}].[ Irrorate con {il saffron} sciolto in poca acqua calda.] Chiudete bene e lasciate {time} al minimo, fino a cottura completa. Fate riposare {time2}."
+  dum: "Stendete {il rice} nella pentola e coprite con il resto {del onion}[ e {il mint}].[ Irrorate con {il saffron} sciolto in poca acqua calda.] Chiudete bene e lasciate {time} al minimo, fino a cottura completa. Fate riposare {time2}."
   tips: "Un foglio di alluminio sotto il coperchio trattiene il vapore."
 variants:
   vegetarian:

@@ -10,6 +10,7 @@ items:
   tomato: canned-tomato or passata 300 g
   garlic: 4 clove, minor, grated
   ginger: 20 g, optional, grated
+  hot: green-chilli or chilli 1, optional, chopped-fine
   curry: curry-powder or garam-masala 2 tbsp
   cilantro: 1 handful, optional, chopped
   oil: 3 tbsp
@@ -20,23 +21,23 @@ en:
   title: Chicken curry
   aka: [Indian chicken curry]
   fry: "Heat {the oil} in a deep pan and fry {the onion} over a medium heat for {time}, until deep golden."
-  masala: "Stir in {the garlic+ginger+curry} for {time}. Add {the tomato+salt} and cook for {time2}, until thick and the fat separates."
+  masala: "Stir in {the garlic+ginger+hot+curry} for {time}. Add {the tomato+salt} and cook for {time2}, until thick and the fat separates."
   simmer: "Turn {the main} in the sauce, add {the water}, cover and simmer for {time}, until cooked through.[ Scatter with {the cilantro}.]"
   tips: "Do not rush the first step: it gives the sauce its colour and sweetness."
   serve: "With {basmati-rice} or {chapati}."
 es:
   title: Pollo al curry
   aka: [curry de pollo]
-  fry: "Calienta {el oil} en una cazuela y sofríe {el onion} {time} a fuego medio, hasta que tome un color dorado intenso."
-  masala: "Añade {el garlic+ginger+curry} y remueve {time}. Agrega {el tomato+salt} y cocina {time2}, hasta que espese y se separe la grasa."
+  fry: "Calienta {el oil} en una cazuela y sofríe {el onion} {time} a fuego medio, hasta lograr un dorado intenso."
+  masala: "Añade {el garlic+ginger+hot+curry} y remueve {time}. Agrega {el tomato+salt} y cocina {time2}, hasta que espese y se separe la grasa."
   simmer: "Mezcla {el main} con la salsa, vierte {el water}, tapa y cuece {time} a fuego suave, hasta que todo esté bien cocido.[ Termina con {el cilantro}.]"
-  tips: "No apures el sofrito: de él salen el color y el dulzor de la salsa."
+  tips: "No tengas prisa con el sofrito: de él salen el color y el dulzor de la salsa."
   serve: "Con {basmati-rice} o {chapati}."
 pt:
   title: Frango ao curry
   aka: [curry de frango, caril de frango]
   fry: "Aqueça {o oil} em uma panela e refogue {o onion} em fogo médio por {time}, até dourar bem."
-  masala: "Junte {o garlic+ginger+curry} e mexa por {time}. Acrescente {o tomato+salt} e cozinhe por {time2}, até engrossar e a gordura se separar."
+  masala: "Junte {o garlic+ginger+hot+curry} e mexa por {time}. Acrescente {o tomato+salt} e cozinhe por {time2}, até engrossar e a gordura se separar."
   simmer: "Envolva {o main} no molho, junte {o water}, tampe e deixe em fogo baixo por {time}, até cozinhar por completo.[ Finalize com {o cilantro}.]"
   tips: "Não apresse o refogado: é ele que dá cor e doçura ao molho."
   serve: "Com {basmati-rice} ou {chapati}."
@@ -45,7 +46,7 @@ fr:
   title: Poulet au curry
   aka: [curry de poulet, cari de poulet, poulet curry]
   fry: "Chauffez {le oil} dans une sauteuse et faites bien dorer {le onion} {time} à feu moyen."
-  masala: "Ajoutez {le garlic+ginger+curry} et remuez {time}. Ajoutez {le tomato+salt} et laissez réduire {time2}, jusqu'à ce que le gras se sépare."
+  masala: "Ajoutez {le garlic+ginger+hot+curry} et remuez {time}. Ajoutez {le tomato+salt} et laissez réduire {time2}, jusqu'à ce que le gras se sépare."
   simmer: "Enrobez {le main} de sauce, versez {le water}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit cuit à cœur.[ Parsemez {de cilantro}.]"
   tips: "Ne pressez pas la première étape : elle donne à la sauce sa couleur et sa douceur."
   serve: "Avec {du basmati-rice} ou {du chapati}."
@@ -53,7 +54,7 @@ de:
   title: Hähnchencurry
   aka: [Hühnercurry, Chicken Curry, Curryhuhn]
   fry: "{Den oil} in einem Topf erhitzen und {den onion} bei mittlerer Hitze in {time} goldbraun braten."
-  masala: "{Den garlic+ginger+curry} {time} mitbraten. {Den tomato+salt} zugeben und {time2} einkochen, bis sich das Fett absetzt."
+  masala: "{Den garlic+ginger+hot+curry} {time} mitbraten. {Den tomato+salt} zugeben und {time2} einkochen, bis sich das Fett absetzt."
   simmer: "{Den main} in der Sauce wenden, {den water} angießen und zugedeckt {time} köcheln lassen, bis alles durchgegart ist.[ Mit {dem cilantro} bestreuen.]"
   tips: "Beim ersten Schritt Geduld haben: Er gibt der Sauce Farbe und Süße."
   serve: "Mit {basmati-rice} oder {chapati}."
@@ -61,7 +62,7 @@ it:
   title: Pollo al curry
   aka: [curry di pollo]
   fry: "Scaldate {il oil} in un tegame e fate dorare bene {il onion} per {time} a fuoco medio."
-  masala: "Unite {il garlic+ginger+curry} e mescolate {time}. Aggiungete {il tomato+salt} e cuocete {time2}, finché il grasso affiora."
+  masala: "Unite {il garlic+ginger+hot+curry} e mescolate {time}. Aggiungete {il tomato+salt} e cuocete {time2}, finché il grasso affiora."
   simmer: "Rigirate {il main} nella salsa, versate {il water}, coprite e fate sobbollire {time}, finché tutto è ben cotto.[ Completate con {il cilantro}.]"
   tips: "Non affrettate il soffritto: dà colore e dolcezza alla salsa."
   serve: "Con {basmati-rice} o {chapati}."

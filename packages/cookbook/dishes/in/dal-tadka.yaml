@@ -12,7 +12,7 @@ items:
   cumin: cumin-seed or cumin 2 tsp, minor
   onion: 1, chopped-fine
   garlic: 4 clove, minor, sliced-thin
-  hot: chilli-flakes 0.5 tsp, optional
+  hot: dried-chilli 2, optional
   tomato: 2, chopped
   cilantro: 1 handful, optional, chopped
   salt: 1 tsp

@@ -2,9 +2,10 @@ home: [IN, PK, BD, NP]
 family: sweets
 classic: true
 serves: 6
+least: 3
 difficulty: medium
 prep: 3
-aka: [gulab jamun]
+aka: [gulab jamun, gulab jamoon]
 items:
   powder: milk-powder 120 g, core, keep
   flour: 35 g

@@ -6,7 +6,7 @@ aka: [hari chutney, pudina chutney]
 items:
   cilantro: 80 g, core, chopped-rough
   mint: 30 g, core, leaves
-  hot: chilli 2, minor
+  hot: green-chilli or chilli 2, minor
   ginger: 10 g, optional
   lemon: lemon-juice 2 tbsp
   cumin: 0.5 tsp, optional

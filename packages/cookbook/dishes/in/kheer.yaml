@@ -20,21 +20,25 @@ en:
   tips: "Stop while it still pours: it thickens as it cools."
 es:
   title: Kheer (arroz con leche indio)
+  aka: [arroz con leche indio]
   simmer: "Lleva {el milk} a ebullición en una olla gruesa y añade {el rice}. Cuece {time} a fuego suave, raspando a menudo fondo y paredes, hasta que el grano esté muy tierno."
   sweeten: "Agrega {el sugar+cardamom+saffron} y cuece {time}. Sirve tibio o frío[, con {el nuts} por encima]."
   tips: "Retíralo aún fluido: espesa al enfriarse."
 pt:
   title: Kheer (arroz-doce indiano)
+  aka: [arroz-doce indiano]
   simmer: "Ferva {o milk} em uma panela grossa e junte {o rice}. Cozinhe em fogo baixo por {time}, raspando sempre o fundo e as laterais, até o grão ficar bem macio."
   sweeten: "Acrescente {o sugar+cardamom+saffron} e cozinhe por {time}. Sirva morno ou frio[, com {o nuts} por cima]."
   tips: "Desligue ainda ralo: ele engrossa depois."
 fr:
   title: Kheer (riz au lait indien)
+  aka: [riz au lait indien]
   simmer: "Portez {le milk} à ébullition et ajoutez {le rice}. Laissez frémir {time} en raclant souvent le fond et les parois, jusqu'à ce que les grains soient fondants."
   sweeten: "Ajoutez {le sugar+cardamom+saffron} et poursuivez {time}. Servez tiède ou froid[, parsemé {de nuts}]."
   tips: "Arrêtez quand il est encore coulant : il épaissit en refroidissant."
 de:
   title: Kheer (indischer Milchreis)
+  aka: [indischer Milchreis]
   simmer: "{Den milk} aufkochen und {den rice} zugeben. {time} sanft köcheln lassen und oft Boden und Rand abschaben, bis die Körner sehr weich sind."
   sweeten: "{Den sugar+cardamom+saffron} {time} mitkochen. Warm oder kalt[ mit {dem nuts}] servieren."
   tips: "Noch flüssig vom Herd nehmen, beim Abkühlen dickt es nach."

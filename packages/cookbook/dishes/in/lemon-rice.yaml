@@ -8,8 +8,8 @@ items:
   lemon: lemon-juice 4 tbsp, core
   peanut: or cashew 50 g, optional
   mustard: mustard-seed 1 tsp, minor
-  leaf: curry-leaf 12 leaf, optional
-  hot: chilli 2, optional, halved-lengthwise
+  leaf: curry-leaf 12, optional
+  hot: green-chilli or chilli 2, optional, halved-lengthwise
   turmeric: 0.5 tsp, minor
   oil: 3 tbsp
   salt: 1 tsp

@@ -15,7 +15,7 @@ en:
   title: Mango lassi
   blend: "Blend {the mango+yogurt+sugar+cardamom} for {time}, until completely smooth."
   pour: "Thin with {the milk}, blend again until frothy and pour into cold glasses."
-  tips: "Out of season, frozen or tinned fruit has more flavour than hard fresh fruit."
+  tips: "Out of season, frozen fruit has more flavour than hard fresh fruit."
 es:
   title: Lassi de mango
   blend: "Tritura {el mango+yogurt+sugar+cardamom} {time}, hasta que quede muy fino."

@@ -12,7 +12,8 @@ items:
   potato: 700 g, core, peeled-chunks
   onion: 2, sliced-thin
   mustard: mustard-seed 1 tsp, minor
-  leaf: curry-leaf 12 leaf, optional
+  leaf: curry-leaf 12, optional
+  hot: green-chilli or chilli 2, optional, chopped-fine
   turmeric: 1 tsp, minor
   oil: 6 tbsp
   salt: 2 tsp
@@ -20,36 +21,48 @@ steps: { grind: 6h + 12h, boil-until-tender: "18, of potato", fill: 6 + 4, cook:
 en:
   title: Masala dosa
   grind: "Soak {the rice+dal} for {time} and drain. Blend with {the water} and half of {the salt} until smooth. Cover and leave somewhere warm for {time2}, until bubbly."
-  fill: "Pop {the mustard} in a third of {the oil}, add {the onion+leaf} and soften for {time}. Crush in {the potato} with {the turmeric}, the remaining salt and a splash of water, and cook for {time2}."
+  fill: "Pop {the mustard} in a third of {the oil}, add {the onion+hot+leaf} and soften for {time}. Crush in {the potato} with {the turmeric}, the remaining salt and a splash of water, and cook for {time2}."
   cook: "Spiral a ladle of batter thinly over a medium-hot flat pan. Drizzle with oil, cook until crisp, golden and cooked through, and fold around some filling. Repeat."
-  tips: "Wipe the pan with a wet cloth each time, or the batter will not spread."
+  tips:
+    - "Use the white, skinned kind of {dal}."
+    - "Wipe the pan with a wet cloth each time, or the batter will not spread."
 es:
   title: Masala dosa
   grind: "Remoja {el rice+dal} {time} y escurre. Tritura con {el water} y la mitad {del salt}. Tapa y deja {time2} en un lugar cálido, hasta que burbujee."
-  fill: "Haz saltar {el mustard} en un tercio {del oil} y sofríe {el onion+leaf} {time}. Añade {el potato+turmeric}, el resto de la sal y un chorrito de agua, aplasta y cocina {time2}."
+  fill: "Haz saltar {el mustard} en un tercio {del oil} y sofríe {el onion+hot+leaf} {time}. Añade {el potato}, {el turmeric}, el resto de la sal y un chorrito de agua, aplasta y cocina {time2}."
   cook: "Extiende en espiral un cucharón de masa, muy fina, en una sartén caliente. Rocía con aceite, cocina hasta que esté dorada y crujiente y dóblala sobre el relleno. Repite."
-  tips: "Pasa un paño mojado por la sartén cada vez, o la masa no se extenderá."
+  tips:
+    - "Usa la variedad blanca de {dal}, sin piel."
+    - "Pasa un paño mojado por la sartén cada vez, o la masa no se extenderá."
 pt:
   title: Masala dosa
   grind: "Deixe {o rice+dal} de molho por {time} e escorra. Triture com {o water} e metade {do salt}. Cubra e deixe em lugar morno por {time2}, até borbulhar."
-  fill: "Estale {o mustard} em um terço {do oil} e refogue {o onion+leaf} por {time}. Junte {o potato+turmeric}, o resto do sal e um pouco de água, amasse e cozinhe por {time2}."
+  fill: "Estale {o mustard} em um terço {do oil} e refogue {o onion+hot+leaf} por {time}. Junte {o potato}, {o turmeric}, o resto do sal e um pouco de água, amasse e cozinhe por {time2}."
   cook: "Espalhe em espiral uma concha de massa, bem fina, em uma frigideira quente. Regue com óleo, deixe dourar até ficar crocante e dobre sobre o recheio. Repita."
-  tips: "Passe um pano molhado na frigideira a cada vez, ou a massa não espalha."
+  tips:
+    - "Use a variedade branca de {dal}, sem casca."
+    - "Passe um pano molhado na frigideira a cada vez, ou a massa não espalha."
 fr:
   title: Masala dosa
   grind: "Faites tremper {le rice+dal} {time} et égouttez. Mixez finement avec {le water} et la moitié {du salt}. Couvrez et laissez fermenter {time2} au chaud."
-  fill: "Faites éclater {le mustard} dans un tiers {du oil} et fondre {le onion+leaf} {time}. Ajoutez {le potato+turmeric}, le reste du sel et un peu d'eau, écrasez et faites cuire {time2}."
+  fill: "Faites éclater {le mustard} dans un tiers {du oil} et fondre {le onion+hot+leaf} {time}. Ajoutez {le potato}, {le turmeric}, le reste du sel et un peu d'eau, écrasez et faites cuire {time2}."
   cook: "Étalez finement une louche de pâte en spirale dans une poêle chaude. Arrosez d'huile, laissez dorer et croustiller, puis repliez sur la garniture. Recommencez."
-  tips: "Passez un linge mouillé sur la poêle à chaque fois, sinon la pâte ne s'étale pas."
+  tips:
+    - "Prenez la variété blanche {de dal}, décortiquée."
+    - "Passez un linge mouillé sur la poêle à chaque fois, sinon la pâte ne s'étale pas."
 de:
   title: Masala Dosa
   grind: "{Den rice+dal} {time} einweichen und abgießen. Mit {dem water} und der Hälfte {vom salt} fein pürieren. Zugedeckt {time2} warm stellen, bis der Teig Blasen wirft."
-  fill: "{Den mustard} in einem Drittel {vom oil} springen lassen, {den onion+leaf} {time} mitdünsten. {Den potato+turmeric}, das übrige Salz und etwas Wasser zugeben, zerdrücken und {time2} garen."
+  fill: "{Den mustard} in einem Drittel {vom oil} springen lassen, {den onion+hot+leaf} {time} mitdünsten. {Den potato}, {den turmeric}, das übrige Salz und etwas Wasser zugeben, zerdrücken und {time2} garen."
   cook: "Je eine Kelle Teig in einer heißen Pfanne spiralförmig dünn verstreichen. Mit Öl beträufeln, goldbraun und knusprig backen und um etwas Füllung klappen."
-  tips: "Die Pfanne jedes Mal feucht auswischen, sonst lässt sich der Teig nicht verstreichen."
+  tips:
+    - "Weißes, geschältes {dal} verwenden."
+    - "Die Pfanne jedes Mal feucht auswischen, sonst lässt sich der Teig nicht verstreichen."
 it:
   title: Masala dosa
   grind: "Lasciate in ammollo {il rice+dal} per {time} e scolate. Frullate con {il water} e metà {del salt}. Coprite e fate fermentare {time2} al caldo."
-  fill: "Fate scoppiettare {il mustard} in un terzo {del oil} e appassire {il onion+leaf} per {time}. Unite {il potato+turmeric}, il sale rimasto e poca acqua, schiacciate e cuocete {time2}."
+  fill: "Fate scoppiettare {il mustard} in un terzo {del oil} e appassire {il onion+hot+leaf} per {time}. Unite {il potato}, {il turmeric}, il sale rimasto e poca acqua, schiacciate e cuocete {time2}."
   cook: "Stendete a spirale un mestolo di pastella, sottilissima, in una padella calda. Ungete, fate dorare finché è croccante e ripiegate sul ripieno. Ripetete."
-  tips: "Passate ogni volta un panno bagnato sulla padella, o la pastella non si stende."
+  tips:
+    - "Usate la varietà bianca di {dal}, decorticata."
+    - "Passate ogni volta un panno bagnato sulla padella, o la pastella non si stende."

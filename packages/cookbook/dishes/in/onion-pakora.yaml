@@ -3,18 +3,18 @@ family: fritter
 classic: true
 serves: 4
 prep: 5
-aka: [pakora, pakoras, pakoda, onion bhaji, onion bhajis, kanda bhaji]
+aka: [pakora, pakoras, pakoda, onion bhaji, onion bhajis, kanda bhaji, bhaji, bhajia]
 items:
   onion: 3, core, sliced-thin
   flour: chickpea-flour 150 g, core
   cumin: cumin-seed 1 tsp, minor
   turmeric: 0.5 tsp, optional
-  hot: chilli 1, optional, chopped-fine
+  hot: green-chilli or chilli 1, optional, chopped-fine
   cilantro: 1 handful, optional, chopped
   water: 70 ml
   oil: for-frying
   salt: 1 tsp
-steps: { draw: 10, heat-frying-oil: "5, 175C, during, of oil", batter: 3, fry: 12 }
+steps: { draw: 10, batter: 3, heat-frying-oil: "5, 175C, of oil", fry: 12 }
 en:
   title: Onion pakoras (bhajis)
   draw: "Scrunch {the onion} with {the salt} and leave for {time} to draw out the juice."
@@ -48,7 +48,7 @@ de:
   tips: "Nicht zusammendrücken, sonst bleiben sie innen teigig."
 it:
   title: Pakora di cipolle
-  draw: "Strizzate {il onion} con {il salt} e lasciate spurgare {time}."
+  draw: "Massaggiate {il onion} con {il salt} e lasciate spurgare {time}."
   batter: "Unite {il flour+cumin+turmeric+hot+cilantro} e, poco alla volta, {il water}, fino a una pastella densa."
   fry: "Friggete a cucchiaiate, poche per volta, finché sono ben dorate, {time} in tutto. Scolate su una griglia."
   tips: "Non compattatele, o restano crude dentro."

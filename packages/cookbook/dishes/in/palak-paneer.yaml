@@ -10,7 +10,7 @@ items:
   onion: 1, chopped-fine
   garlic: 4 clove, minor, chopped-fine
   ginger: 15 g, optional, grated
-  hot: chilli 1, optional
+  hot: green-chilli or chilli 1, optional
   cumin: cumin-seed 1 tsp, minor
   masala: garam-masala 1 tsp, minor
   cream: 3 tbsp, optional
@@ -21,7 +21,7 @@ en:
   title: Palak paneer
   blanch: "Drop {the spinach} into boiling water for {time} and cool in cold water. Blend[ with {the hot}] to a purée, adding a splash of water."
   fry: "Let {the cumin} sizzle in {the ghee}, add {the onion} and fry for {time}, until golden. Stir in {the garlic+ginger} for {time2}."
-  simmer: "Add the purée and {the main+masala+salt}, and simmer gently for {time}.[ Swirl in {the cream}.]"
+  simmer: "Add the purée with {the main+masala+salt} and simmer gently for {time}.[ Swirl in {the cream}.]"
   tips: "Leave the pan uncovered and the sauce stays bright green."
 es:
   title: Palak paneer

@@ -8,8 +8,8 @@ items:
   onion: 1, core, chopped-fine
   peanut: 30 g, optional
   mustard: mustard-seed 1 tsp, minor
-  leaf: curry-leaf 8 leaf, optional
-  hot: chilli 1, optional, chopped-fine
+  leaf: curry-leaf 8, optional
+  hot: green-chilli or chilli 1, optional, chopped-fine
   turmeric: 0.5 tsp, minor
   lemon: lemon-juice 1 tbsp, minor
   oil: 2 tbsp

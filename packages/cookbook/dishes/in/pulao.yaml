@@ -1,4 +1,4 @@
-home: [IN, PK, GB, BD]
+home: [IN, PK, GB, BD, NP]
 family: rice
 classic: true
 serves: 4

@@ -33,6 +33,7 @@ fr:
   serve: "Bien frais, avec un biryani ou un plat relevé."
 de:
   title: Gurken-Raita
+  aka: [Joghurt-Raita]
   toast: "{Den cumin} ohne Fett bei kleiner Hitze {time} anrösten."
   mix: "{Den yogurt} mit {dem salt} und dem größten Teil {vom cumin} glatt rühren. {Den cucumber} leicht ausdrücken,[ mit {dem mint}] unterheben und mit dem übrigen Gewürz bestreuen."
   serve: "Kalt zu Biryani oder scharfen Gerichten."

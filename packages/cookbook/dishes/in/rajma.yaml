@@ -28,22 +28,22 @@ es:
   title: Rajma
   aka: [curry de alubias, curry de frijoles]
   fry: "Deja chisporrotear {el cumin} en {el oil}, añade {el onion} y dora {time}."
-  reduce: "Agrega {el garlic+ginger+masala+cayenne} y luego {el tomato+salt}. Cocina {time}, hasta que se separe el aceite."
-  simmer: "Añade {el beans+water} y cuece {time}, aplastando un cucharón, hasta que la salsa quede cremosa."
+  reduce: "Agrega {el garlic+ginger+masala+cayenne}, luego {el tomato+salt}. Cocina {time}, hasta que se separe el aceite."
+  simmer: "Añade {el beans+water} y cuece {time}, aplastando una parte, hasta que la salsa quede cremosa."
   serve: "Sobre {basmati-rice}."
 pt:
   title: Rajma
   aka: [curry de feijão]
   fry: "Deixe chiar {o cumin} {no oil}, junte {o onion} e doure por {time}."
-  reduce: "Acrescente {o garlic+ginger+masala+cayenne} e depois {o tomato+salt}. Cozinhe por {time}, até o óleo se separar."
-  simmer: "Junte {o beans+water} e cozinhe por {time}, amassando uma concha, até o molho ficar cremoso."
+  reduce: "Acrescente {o garlic+ginger+masala+cayenne}, depois {o tomato+salt}. Cozinhe por {time}, até o óleo se separar."
+  simmer: "Junte {o beans+water} e cozinhe por {time}, amassando uma parte, até o molho ficar cremoso."
   serve: "Sobre {basmati-rice}."
 fr:
   title: Rajma
   aka: [curry de haricots rouges]
   fry: "Faites grésiller {le cumin} dans {le oil}, ajoutez {le onion} et laissez dorer {time}."
   reduce: "Ajoutez {le garlic+ginger+masala+cayenne}, puis {le tomato+salt}. Laissez réduire {time}, jusqu'à ce que l'huile se sépare."
-  simmer: "Ajoutez {le beans+water} et laissez mijoter {time} en écrasant une louche, jusqu'à ce que la sauce soit onctueuse."
+  simmer: "Ajoutez {le beans+water} et laissez mijoter {time}. Écrasez-en une partie pour rendre la sauce onctueuse."
   serve: "Sur {du basmati-rice}."
 de:
   title: Rajma

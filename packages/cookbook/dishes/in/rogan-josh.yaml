@@ -46,7 +46,7 @@ fr:
   simmer: "Versez {le water}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre et qu'une huile rouge affleure. Ajoutez {le masala}."
   serve: "Avec {du basmati-rice}."
 de:
-  title: Lamm Rogan Josh
+  title: Rogan Josh mit Lamm
   aka: [Lammcurry]
   brown: "{Den lamb}[ mit {dem cardamom}] {time} {im oil} anbraten. {Den onion+garlic} {time2} goldgelb mitbraten."
   spice: "Bei kleiner Hitze {den paprika+ginger+fennel+salt} einrühren. {Den yogurt} löffelweise zugeben und jeweils einkochen lassen."

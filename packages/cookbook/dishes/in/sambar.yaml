@@ -13,7 +13,8 @@ items:
   tamarind: tamarind-paste 1 tbsp, core
   spice: curry-powder 1.5 tbsp, minor
   mustard: mustard-seed 1 tsp, minor
-  leaf: curry-leaf 10 leaf, optional
+  leaf: curry-leaf 10, optional
+  hot: dried-chilli 2, optional
   oil: 2 tbsp
   salt: 1.25 tsp
 steps: { boil: 10 + 30, veg: 15 + 5, temper: 2 }
@@ -21,35 +22,35 @@ en:
   title: Sambar
   boil: "Boil {the dal+turmeric} hard in {the water} for {time}, then simmer, half covered, for {time2}, until soft. Whisk smooth."
   veg: "Add {the onion+carrot+tomato+spice+salt} and simmer for {time}, until tender. Add {the tamarind}, thin with hot water until it pours, and simmer for {time2}."
-  temper: "Heat {the oil} in a small pan, let {the mustard+leaf} crackle and tip into the pot."
+  temper: "Heat {the oil} in a small pan, let {the mustard+hot+leaf} crackle and tip into the pot."
   tips: "If you can buy the South Indian sambar spice blend, use it in the same amount."
 es:
   title: Sambar
   boil: "Hierve {el dal+turmeric} en {el water} {time} a fuego fuerte y cuece {time2} más a medio tapar. Bate hasta que se deshaga."
   veg: "Añade {el onion+carrot+tomato+spice+salt} y cuece {time}, hasta que todo esté tierno. Agrega {el tamarind}, aligera con agua caliente y cuece {time2}."
-  temper: "Calienta {el oil} aparte, deja chisporrotear {el mustard+leaf} y vierte en la olla."
+  temper: "Calienta {el oil} aparte, deja chisporrotear {el mustard+hot+leaf} y vierte en la olla."
   tips: "Si encuentras la mezcla de especias para sambar, úsala en la misma cantidad."
 pt:
   title: Sambar
   boil: "Ferva {o dal+turmeric} {no water} em fogo alto por {time} e cozinhe em fogo baixo por mais {time2}. Bata até desmanchar."
   veg: "Junte {o onion+carrot+tomato+spice+salt} e cozinhe por {time}, até amaciar. Acrescente {o tamarind}, dilua com água quente e ferva por {time2}."
-  temper: "Aqueça {o oil} à parte, deixe estalar {o mustard+leaf} e despeje na panela."
+  temper: "Aqueça {o oil} à parte, deixe estalar {o mustard+hot+leaf} e despeje na panela."
   tips: "Se encontrar a mistura de especiarias para sambar, use a mesma quantidade."
 fr:
   title: Sambar
   boil: "Faites bouillir {le dal+turmeric} {time} à gros bouillons dans {le water}, puis mijoter {time2} à demi couvert. Fouettez pour lisser."
   veg: "Ajoutez {le onion+carrot+tomato+spice+salt} et faites cuire {time}. Ajoutez {le tamarind}, détendez à l'eau chaude et laissez frémir {time2}."
-  temper: "Chauffez {le oil} à part, faites-y crépiter {le mustard+leaf} et versez dans la casserole."
+  temper: "Chauffez {le oil} à part, faites-y crépiter {le mustard+hot+leaf} et versez dans la casserole."
   tips: "Si vous trouvez du mélange à sambar, utilisez-le dans la même quantité."
 de:
   title: Sambar
   boil: "{Den dal+turmeric} {time} {im water} sprudelnd kochen, dann halb zugedeckt {time2} weich köcheln. Glatt rühren."
   veg: "{Den onion+carrot+tomato+spice+salt} zugeben und {time} weich garen. {Den tamarind} einrühren, mit heißem Wasser verdünnen und {time2} köcheln lassen."
-  temper: "{Den oil} separat erhitzen, {den mustard+leaf} darin knistern lassen und in den Topf geben."
+  temper: "{Den oil} separat erhitzen, {den mustard+hot+leaf} darin knistern lassen und in den Topf geben."
   tips: "Wer Sambar-Gewürzmischung bekommt, nimmt sie in gleicher Menge."
 it:
   title: Sambar
   boil: "Fate bollire {il dal+turmeric} {nel water} a fuoco vivo per {time}, poi sobbollire {time2}. Sbattete fino a disfare tutto."
   veg: "Unite {il onion+carrot+tomato+spice+salt} e cuocete {time}. Aggiungete {il tamarind}, allungate con acqua calda e fate sobbollire {time2}."
-  temper: "Scaldate a parte {il oil}, fate scoppiettare {il mustard+leaf} e versate nella pentola."
+  temper: "Scaldate a parte {il oil}, fate scoppiettare {il mustard+hot+leaf} e versate nella pentola."
   tips: "Se trovate la miscela di spezie per sambar, usatela nella stessa dose."

@@ -1,4 +1,4 @@
-home: [IN, PK, BD, GB, PT]
+home: [IN, PK, BD, GB, PT, NP, KE]
 family: empanada
 classic: true
 serves: 6
@@ -21,23 +21,23 @@ steps: { dough: 5 + 30, boil-until-tender: "15, during, of potato", fill: 5, sha
 en:
   title: Vegetable samosas
   dough: "Rub {the fat} into {the flour} with a third of {the salt}. Add {the water}, knead to a stiff dough and rest, covered, for {time2}."
-  fill: "Fry {the cumin+ginger} in a spoonful of {the oil}. Add {the potato+pea+masala+lemon} and the remaining salt, crush roughly and cook for {time}. Cool."
-  shape: "Roll out a thin {18 cm} oval per person and halve it. Form each half into a cone, fill, and seal with wetted edges."
+  fill: "Fry {the cumin+ginger} in a spoonful of {the oil}. Add {the potato}[, {the pea}], {the masala}[, {the lemon}] and the remaining salt, crush roughly and cook for {time}. Cool."
+  shape: "Roll out thin {18 cm} ovals and halve them. Form each half into a cone, fill, and seal with wetted edges."
   fry: "Fry in batches for {time}, turning, until golden and crisp."
   tips: "Keep the heat moderate, or the crust blisters and goes soft."
 es:
   title: Samosas de verduras
   dough: "Frota {el fat} con {el flour} y un tercio {del salt}. Añade {el water}, amasa hasta tener una masa dura y déjala tapada {time2}."
-  fill: "Sofríe {el cumin+ginger} en una cucharada {del oil}. Añade {el potato+pea+masala+lemon} y el resto de la sal, aplasta un poco y cocina {time}. Deja enfriar."
-  shape: "Estira un óvalo fino de {18 cm} por persona y pártelo por la mitad. Forma conos, rellénalos y sella los bordes humedecidos."
+  fill: "Sofríe {el cumin+ginger} en una cucharada de {oil}. Añade {el potato}[, {el pea}], {el masala}[, {el lemon}] y el resto de la sal, aplasta un poco y cocina {time}. Deja enfriar."
+  shape: "Estira óvalos finos de {18 cm} y pártelos por la mitad. Forma conos, rellénalos y sella los bordes humedecidos."
   fry: "Fríe por tandas {time}, girándolas, hasta que estén doradas y crujientes."
   tips: "Fríe a fuego moderado o la masa hará ampollas y se ablandará."
 pt:
   title: Samosas de legumes
   aka: [chamuças, chamuça]
   dough: "Esfregue {o fat} {no flour} com um terço {do salt}. Junte {o water}, sove até obter uma massa firme e deixe coberta por {time2}."
-  fill: "Frite {o cumin+ginger} em uma colher {do oil}. Junte {o potato+pea+masala+lemon} e o resto do sal, amasse um pouco e cozinhe por {time}. Deixe esfriar."
-  shape: "Abra um oval fino de {18 cm} por pessoa e corte ao meio. Forme cones, recheie e feche molhando as bordas."
+  fill: "Frite {o cumin+ginger} em uma colher de {oil}. Junte {o potato}[, {o pea}], {o masala}[, {o lemon}] e o resto do sal, amasse um pouco e cozinhe por {time}. Deixe esfriar."
+  shape: "Abra ovais finos de {18 cm} e corte ao meio. Forme cones, recheie e feche molhando as bordas."
   fry: "Frite aos poucos por {time}, virando, até ficarem douradas e crocantes."
   tips: "Mantenha o calor moderado, senão a massa cria bolhas e amolece."
 pt-PT: { title: Chamuças de legumes }
@@ -45,21 +45,21 @@ fr:
   title: Samoussas aux légumes
   aka: [samoussa, samossas]
   dough: "Sablez {le flour} avec {le fat} et un tiers {du salt}. Ajoutez {le water}, pétrissez en pâte ferme et laissez reposer {time2} à couvert."
-  fill: "Faites revenir {le cumin+ginger} dans une cuillerée {de oil}. Ajoutez {le potato+pea+masala+lemon} et le reste du sel, écrasez grossièrement et faites cuire {time}. Laissez refroidir."
-  shape: "Étalez un ovale fin de {18 cm} par personne et coupez-le par le milieu. Formez des cornets, garnissez-les et soudez les bords humectés."
+  fill: "Faites revenir {le cumin+ginger} dans une cuillerée {de oil}. Ajoutez {le potato}[, {le pea}], {le masala}[, {le lemon}] et le reste du sel, écrasez grossièrement et faites cuire {time}. Laissez refroidir."
+  shape: "Étalez des ovales fins de {18 cm} et coupez-les par le milieu. Formez des cornets, garnissez-les et soudez les bords humectés."
   fry: "Faites frire {time} par fournées, jusqu'à ce qu'ils soient dorés et croustillants."
   tips: "Gardez un feu modéré, sinon la pâte cloque et ramollit."
 de:
   title: Gemüse-Samosas
   dough: "{Den flour} mit {dem fat} und einem Drittel {vom salt} verreiben. Mit {dem water} fest verkneten und zugedeckt {time2} ruhen lassen."
-  fill: "{Den cumin+ginger} in einem Löffel {oil} anrösten. {Den potato+pea+masala+lemon} und das übrige Salz zugeben, grob zerdrücken und {time} braten. Abkühlen lassen."
-  shape: "Pro Person ein dünnes Oval von {18 cm} ausrollen und halbieren. Zu Tüten formen, füllen und die befeuchteten Ränder zudrücken."
+  fill: "{Den cumin+ginger} in einem Löffel {oil} anrösten. {Den potato}[, {den pea}], {den masala}[, {den lemon}] und das übrige Salz zugeben, grob zerdrücken und {time} braten. Abkühlen lassen."
+  shape: "Dünne Ovale von {18 cm} ausrollen und halbieren. Zu Tüten formen, füllen und die befeuchteten Ränder zudrücken."
   fry: "Portionsweise {time} goldbraun und knusprig frittieren."
   tips: "Nicht zu heiß frittieren, sonst wirft der Teig Blasen und wird weich."
 it:
   title: Samosa di verdure
   dough: "Sfregate {il flour} con {il fat} e un terzo {del salt}. Unite {il water}, lavorate un impasto sodo e lasciatelo coperto {time2}."
-  fill: "Soffriggete {il cumin+ginger} in un cucchiaio {del oil}. Unite {il potato+pea+masala+lemon} e il sale rimasto, schiacciate un po' e cuocete {time}. Fate raffreddare."
-  shape: "Stendete un ovale sottile di {18 cm} a testa e tagliatelo a metà. Formate dei coni, farciteli e sigillate i bordi inumiditi."
+  fill: "Soffriggete {il cumin+ginger} in un cucchiaio di {oil}. Unite {il potato}[, {il pea}], {il masala}[, {il lemon}] e il sale rimasto, schiacciate un po' e cuocete {time}. Fate raffreddare."
+  shape: "Stendete degli ovali sottili di {18 cm} e tagliateli a metà. Formate dei coni, farciteli e sigillate i bordi inumiditi."
   fry: "Friggeteli pochi alla volta per {time}, finché sono dorati e croccanti."
   tips: "Tenete il fuoco moderato, o l'involucro fa le bolle e si ammolla."

@@ -20,18 +20,21 @@ items:
 steps: { marinate: 5 + 4h, fry: 10 + 6, simmer: 70 }
 en:
   title: Goan pork vindaloo
+  aka: [pork vindaloo]
   marinate: "Blend {the garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} with {the vinegar}. Coat {the pork} and chill for {time2}."
   fry: "Brown {the onion} in {the oil} for {time}. Add the meat with its marinade and fry for {time2}."
   simmer: "Add {the water+sugar}, cover and simmer for {time}, until tender, uncovering near the end to thicken."
   tips: "The sharpness mellows overnight."
 es:
   title: Vindaloo de Goa
+  aka: [cerdo vindaloo]
   marinate: "Tritura {el garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {el vinegar}. Unta {el pork} y refrigera {time2}."
   fry: "Dora {el onion} en {el oil} {time}. Añade la carne con su adobo y sofríe {time2}."
   simmer: "Agrega {el water+sugar}, tapa y cuece {time}, hasta que esté tierna; destapa al final para espesar."
   tips: "La acidez se suaviza de un día para otro."
 pt:
-  title: Vindalho de porco goês
+  title: Vindalho de porco à goesa
+  aka: [vindalho de porco]
   marinate: "Triture {o garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} com {o vinegar}. Envolva {o pork} e leve à geladeira por {time2}."
   fry: "Doure {o onion} {no oil} por {time}. Junte a carne com a marinada e refogue por {time2}."
   simmer: "Acrescente {o water+sugar} e cozinhe com tampa por {time}, até ficar macia; no fim, deixe engrossar sem tampa."
@@ -44,6 +47,7 @@ fr:
   tips: "L'acidité s'arrondit en une nuit."
 de:
   title: Vindaloo aus Goa
+  aka: [Schweine-Vindaloo]
   marinate: "{Den garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} mit {dem vinegar} pürieren. {Den pork} darin {time2} im Kühlschrank marinieren."
   fry: "{Den onion} {time} {im oil} bräunen. Das Fleisch samt Marinade {time2} mitbraten."
   simmer: "{Den water+sugar} zugeben und zugedeckt {time} weich schmoren, zuletzt offen einkochen."

@@ -5,12 +5,13 @@ serves: 4
 prep: 5
 aka: [keema, qeema, keema matar, kheema]
 items:
-  meat: ground-meat 500 g, core
+  meat: ground-lamb or ground-beef or ground-meat 500 g, core
   pea: 150 g, optional
   onion: 1, chopped-fine
   tomato: 2, chopped
   garlic: 4 clove, minor, grated
   ginger: 20 g, optional, grated
+  hot: green-chilli or chilli 2, optional, chopped-fine
   masala: garam-masala or curry-powder 1 tbsp
   cayenne: 0.5 tsp, optional
   oil: 2 tbsp
@@ -20,36 +21,36 @@ steps: { fry: 6 + 6, simmer: 13 }
 en:
   title: Keema matar
   aka: [mince curry]
-  fry: "Brown {the onion} in {the oil} for {time}. Add {the garlic+ginger+meat} and fry over a high heat for {time2}, breaking up the lumps, until no longer pink."
+  fry: "Brown {the onion} in {the oil} for {time}. Add {the garlic+ginger+hot+meat} and fry over a high heat for {time2}, breaking up the lumps, until no longer pink."
   simmer: "Stir in {the masala+cayenne+salt}, then {the tomato+pea+water}. Simmer for {time}, until nearly dry and the fat separates."
   serve: "With {chapati}."
 es:
   title: Keema matar
   aka: [curry de carne picada]
-  fry: "Dora {el onion} en {el oil} {time}. Añade {el garlic+ginger+meat} y cocina {time2} a fuego fuerte, deshaciendo los grumos, hasta que no quede nada rosado."
-  simmer: "Agrega {el masala+cayenne+salt} y luego {el tomato+pea+water}. Cuece {time}, hasta que quede casi seco."
+  fry: "Dora {el onion} en {el oil} {time}. Añade {el garlic+ginger+hot+meat} y cocina {time2} a fuego fuerte, deshaciendo los grumos, hasta que no quede nada rosado."
+  simmer: "Agrega {el masala+cayenne+salt}, luego {el tomato+pea+water}. Cuece {time}, hasta que quede casi seco."
   serve: "Con {chapati}."
 pt:
   title: Keema matar
   aka: [curry de carne moída]
-  fry: "Doure {o onion} {no oil} por {time}. Junte {o garlic+ginger+meat} e frite em fogo alto por {time2}, desfazendo os grumos, até perder o tom rosado."
-  simmer: "Acrescente {o masala+cayenne+salt} e depois {o tomato+pea+water}. Cozinhe por {time}, até quase secar."
+  fry: "Doure {o onion} {no oil} por {time}. Junte {o garlic+ginger+hot+meat} e frite em fogo alto por {time2}, desfazendo os grumos, até perder o tom rosado."
+  simmer: "Acrescente {o masala+cayenne+salt}, depois {o tomato+pea+water}. Cozinhe por {time}, até quase secar."
   serve: "Com {chapati}."
 fr:
   title: Keema matar
   aka: [curry de viande hachée]
-  fry: "Faites dorer {le onion} {time} dans {le oil}. Ajoutez {le garlic+ginger+meat} et saisissez {time2} en égrenant, jusqu'à ce que plus rien ne soit rosé."
+  fry: "Faites dorer {le onion} {time} dans {le oil}. Ajoutez {le garlic+ginger+hot+meat} et saisissez {time2} en égrenant, jusqu'à ce que plus rien ne soit rosé."
   simmer: "Ajoutez {le masala+cayenne+salt}, puis {le tomato+pea+water}. Laissez réduire {time}, presque à sec."
   serve: "Avec {du chapati}."
 de:
   title: Keema Matar
   aka: [Hackfleisch-Curry]
-  fry: "{Den onion} {time} {im oil} bräunen. {Den garlic+ginger+meat} zugeben und {time2} krümelig braten, bis nichts mehr rosa ist."
+  fry: "{Den onion} {time} {im oil} bräunen. {Den garlic+ginger+hot+meat} zugeben und {time2} krümelig braten, bis nichts mehr rosa ist."
   simmer: "{Den masala+cayenne+salt} einrühren, dann {den tomato+pea+water}. {time} fast trocken einköcheln."
   serve: "Mit {chapati}."
 it:
   title: Keema matar
   aka: [curry di carne macinata]
-  fry: "Dorate {il onion} {nel oil} per {time}. Unite {il garlic+ginger+meat} e rosolate {time2} sgranando, finché non resta nulla di rosa."
+  fry: "Dorate {il onion} {nel oil} per {time}. Unite {il garlic+ginger+hot+meat} e rosolate {time2} sgranando, finché non resta nulla di rosa."
   simmer: "Aggiungete {il masala+cayenne+salt}, poi {il tomato+pea+water}. Cuocete {time}, finché è quasi asciutto."
   serve: "Con {chapati}."

@@ -8,7 +8,7 @@ items:
   onion: 1, grated, squeezed-dry
   garlic: 3 clove, minor, grated
   ginger: 20 g, minor, grated
-  hot: chilli 2, optional, chopped-fine
+  hot: green-chilli or chilli 2, optional, chopped-fine
   cilantro: 1 handful, optional, chopped-fine
   masala: garam-masala 1 tbsp
   oil: 1 tbsp
