@@ -1,0 +1,67 @@
+home: [AT, DE, CH, IT, HU, CZ]
+family: pastry
+classic: true
+serves: 8
+difficulty: medium
+prep: 15
+aka: [Apfelstrudel, strudel]
+items:
+  flour: 200 g, core
+  water: 110 ml, lukewarm
+  oil: 2 tbsp
+  salt: 1 pinch
+  apple: 1 kg, core, peeled-sliced-thin
+  butter: 100 g, melted
+  crumbs: breadcrumbs 80 g
+  sugar: 90 g
+  cinnamon: 1 tsp, minor
+  raisin: 60 g, optional
+steps: { knead: 8 + 30, filling: "5, during", heat-oven: 190C, stretch: 10, roll: 5, bake: 35-40 }
+en:
+  title: Apple strudel
+  knead: "Knead {the flour+water+oil+salt} for {time}, until silky. Rest under a warm bowl for {time2}."
+  filling: "Toast {the crumbs} in half of {the butter} until golden. Toss {the apple} with {the sugar+cinnamon+raisin}."
+  stretch: "Roll out the dough on a floured cloth, then stretch it over the backs of your hands until you can see through it. Trim the thick edges."
+  roll: "Brush with some of {the butter} and heap {the crumbs}, then the filling, along one end. Fold in the sides and lift the cloth to roll it up."
+  bake: "Lay seam down on a lined tray, brush with the rest of {the butter} and bake for {time}, until golden."
+  serve: "Warm, dusted with {icing-sugar}."
+es:
+  title: Strudel de manzana
+  knead: "Amasa {el flour+water+oil+salt} {time}, hasta obtener una masa sedosa. Deja reposar {time2} bajo un bol tibio."
+  filling: "Dora {el crumbs} en la mitad {del butter}. Mezcla {el apple} con {el sugar+cinnamon+raisin}."
+  stretch: "Extiende la masa sobre un paño enharinado y estírala con el dorso de las manos hasta que transparente. Recorta los bordes gruesos."
+  roll: "Pinta con parte {del butter} y pon en un extremo {el crumbs} y, encima, el relleno. Dobla los lados y enrolla levantando el paño."
+  bake: "Pasa a una bandeja con papel, con el cierre abajo, pinta con el resto {del butter} y hornea {time}, hasta que se dore."
+  serve: "Tibio, con {icing-sugar}."
+pt:
+  title: Strudel de maçã
+  knead: "Sove {o flour+water+oil+salt} por {time}, até a massa ficar sedosa. Deixe descansar por {time2} sob uma tigela morna."
+  filling: "Doure {o crumbs} em metade {do butter}. Misture {o apple} com {o sugar+cinnamon+raisin}."
+  stretch: "Abra a massa sobre um pano enfarinhado e estique com as costas das mãos até ficar transparente. Apare as bordas grossas."
+  roll: "Pincele com parte {do butter} e ponha em uma ponta {o crumbs} e, por cima, o recheio. Dobre as laterais e enrole levantando o pano."
+  bake: "Passe para uma assadeira forrada, com a emenda para baixo, pincele com o resto {do butter} e asse por {time}, até dourar."
+  serve: "Morno, com {icing-sugar}."
+fr:
+  title: Strudel aux pommes
+  knead: "Pétrissez {le flour+water+oil+salt} {time}, jusqu'à obtenir une pâte soyeuse. Laissez reposer {time2} sous un saladier tiède."
+  filling: "Faites dorer {le crumbs} dans la moitié {du butter}. Mélangez {le apple} avec {le sugar+cinnamon+raisin}."
+  stretch: "Abaissez la pâte sur un torchon fariné, puis étirez-la sur le dos des mains jusqu'à voir au travers. Coupez les bords épais."
+  roll: "Badigeonnez d'un peu {de butter} et disposez à un bout {le crumbs}, puis la garniture. Rabattez les côtés et roulez en soulevant le torchon."
+  bake: "Posez sur une plaque chemisée, soudure dessous, badigeonnez du reste {de butter} et faites dorer {time} au four."
+  serve: "Tiède, saupoudré {de icing-sugar}."
+de:
+  title: Wiener Apfelstrudel
+  knead: "{Den flour+water+oil+salt} {time} seidig glatt kneten. Unter einer angewärmten Schüssel {time2} ruhen lassen."
+  filling: "{Den crumbs} in der halben Menge {butter} goldgelb rösten. {Den apple} mit {dem sugar+cinnamon+raisin} mischen."
+  stretch: "Den Teig auf einem bemehlten Tuch ausrollen und über die Handrücken ausziehen, bis er durchscheint. Dicke Ränder abschneiden."
+  roll: "Mit etwas {butter} bestreichen. An einem Ende {den crumbs} und darauf die Füllung verteilen, die Seiten einschlagen und mithilfe des Tuchs aufrollen."
+  bake: "Mit der Naht nach unten auf ein Blech mit Backpapier legen, mit dem Rest {butter} bestreichen und {time} goldbraun backen."
+  serve: "Lauwarm, mit {icing-sugar} bestäubt."
+it:
+  title: Strudel di mele
+  knead: "Impastate {il flour+water+oil+salt} per {time}, finché l'impasto è setoso. Fate riposare {time2} sotto una ciotola tiepida."
+  filling: "Dorate {il crumbs} in metà {del butter}. Mescolate {il apple} con {il sugar+cinnamon+raisin}."
+  stretch: "Stendete l'impasto su un telo infarinato e tiratelo con il dorso delle mani finché è trasparente. Eliminate i bordi spessi."
+  roll: "Spennellate con un po' di {butter} e disponete a un'estremità {il crumbs}, poi il ripieno. Ripiegate i lati e arrotolate sollevando il telo."
+  bake: "Adagiate su una teglia foderata, con la chiusura sotto, spennellate con il resto {del butter} e dorate in forno per {time}."
+  serve: "Tiepido, con {icing-sugar}."

@@ -1,0 +1,64 @@
+home: [AT, DE, CZ]
+family: sweet-bread
+serves: 6
+prep: 5
+aka: [Buchteln, Rohrnudeln, buchty]
+items:
+  flour: 400 g, core
+  milk: 200 ml, lukewarm
+  yeast: 7 g, core
+  sugar: 60 g
+  egg: 1
+  butter: 60 g, softened
+  dip: butter 60 g, melted
+  jam: plum-jam or apricot-jam 150 g
+  salt: 0.5 tsp
+steps: { knead: 10, rise: 60, fill: 15, pack: 30, heat-oven: 180C, bake: 25-30 }
+en:
+  title: Buchteln
+  aka: [Austrian jam buns]
+  knead: "Knead {the flour+milk+yeast+sugar+egg+butter+salt} for {time}, until soft and glossy."
+  fill: "Roll out {1 cm} thick and cut {7 cm} squares. Put a little of {the jam} on each and pinch shut."
+  pack: "Turn in {the dip} and pack seam down in a {pan 20x30} dish. Cover and leave for {time}."
+  bake: "Bake for {time}, until golden brown."
+  serve: "Warm, pulled apart, with {custard}."
+es:
+  title: Buchteln
+  aka: [bollos austriacos rellenos]
+  knead: "Amasa {el flour+milk+yeast+sugar+egg+butter+salt} {time}, hasta obtener una masa suave y brillante."
+  fill: "Estira a {1 cm} y corta cuadrados de {7 cm}. Pon un poco {del jam} en cada uno y cierra bien."
+  pack: "Pásalos por {el dip} y colócalos juntos, con el cierre abajo, en una fuente de {pan 20x30}. Tapa y deja crecer {time}."
+  bake: "Hornea {time}, hasta que se doren."
+  serve: "Tibios, con {custard}."
+pt:
+  title: Buchteln
+  aka: [pãezinhos austríacos recheados]
+  knead: "Sove {o flour+milk+yeast+sugar+egg+butter+salt} por {time}, até a massa ficar macia e brilhante."
+  fill: "Abra com {1 cm} e corte quadrados de {7 cm}. Ponha um pouco {do jam} em cada um e feche bem."
+  pack: "Passe {no dip} e arrume bem juntos, com a emenda para baixo, em uma forma de {pan 20x30}. Cubra e deixe crescer por {time}."
+  bake: "Asse por {time}, até dourar."
+  serve: "Mornos, com {custard}."
+fr:
+  title: Buchteln
+  aka: [brioche Buchty]
+  knead: "Pétrissez {le flour+milk+yeast+sugar+egg+butter+salt} {time}, en une pâte souple et brillante."
+  fill: "Abaissez à {1 cm} et taillez des carrés de {7 cm}. Déposez un peu {de jam} sur chacun et refermez."
+  pack: "Roulez-les dans {le dip} et serrez-les, soudure dessous, dans un plat de {pan 20x30}. Laissez lever {time} à couvert."
+  bake: "Faites dorer {time} au four."
+  serve: "Tièdes, avec {du custard}."
+de:
+  title: Buchteln
+  aka: [Wuchteln, Ofennudeln]
+  knead: "{Den flour+milk+yeast+sugar+egg+butter+salt} {time} zu einem weichen, glänzenden Teig kneten."
+  fill: "{1 cm} dick ausrollen und in Quadrate von {7 cm} schneiden. Je etwas {jam} daraufsetzen und gut verschließen."
+  pack: "{Im dip} wenden und mit der Naht nach unten dicht in eine Form ({pan 20x30}) setzen. Zugedeckt {time} gehen lassen."
+  bake: "In {time} goldbraun backen."
+  serve: "Lauwarm, mit {custard}."
+it:
+  title: Buchteln
+  aka: [danubio dolce tirolese]
+  knead: "Impastate {il flour+milk+yeast+sugar+egg+butter+salt} per {time}, finché l'impasto è morbido e lucido."
+  fill: "Stendete a {1 cm} e tagliate quadrati di {7 cm}. Farcite con un po' di {jam} e chiudete bene."
+  pack: "Passateli {nel dip} e accostateli, con la chiusura sotto, in una pirofila da {pan 20x30}. Coprite e fate lievitare {time}."
+  bake: "Dorate in forno per {time}."
+  serve: "Tiepidi, con {custard}."

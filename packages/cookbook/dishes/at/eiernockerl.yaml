@@ -1,0 +1,60 @@
+home: [AT]
+family: dumpling
+serves: 4
+prep: 2
+aka: [Eiernockerl]
+items:
+  flour: 400 g, core
+  milk: 250 ml
+  egg: 2, core, for-dough
+  more: egg 6, beaten
+  butter: 50 g
+  salt: 1 tsp
+  chives: 2 tbsp, optional, chopped
+  pepper: to-taste
+steps: { mix: 3, boil: 3, toss: 12, set: 2 }
+en:
+  title: Viennese egg dumplings
+  mix: "Stir {the flour+milk+egg+salt} briefly into a soft, sticky dough."
+  boil: "Scrape small pieces from a wet board into boiling salted water, in batches. Cook for {time}, until they float, then drain and rinse."
+  toss: "Toss them in {the butter} in a large frying pan until hot."
+  set: "Pour over {the more} and stir over a medium heat for {time}, until softly set. Finish with {the pepper+chives}."
+  serve: "With {lettuce} in a sweet-sour dressing."
+es:
+  title: Eiernockerl
+  aka: [ñoquis vieneses con huevo]
+  mix: "Mezcla brevemente {el flour+milk+egg+salt} hasta obtener una masa blanda y pegajosa."
+  boil: "Desde una tabla mojada, echa trocitos en agua hirviendo con sal, por tandas. Cuece {time}, hasta que floten, escurre y enjuaga."
+  toss: "Saltéalos en una sartén grande con {el butter}."
+  set: "Vierte {el more} y remueve {time} a fuego medio, hasta que cuaje. Termina con {el pepper+chives}."
+  serve: "Con ensalada de {lettuce.sg}."
+pt:
+  title: Eiernockerl
+  aka: [nhoque vienense com ovos]
+  mix: "Misture rapidamente {o flour+milk+egg+salt} até obter uma massa mole e pegajosa."
+  boil: "De uma tábua molhada, raspe pedacinhos para água fervente com sal, aos poucos. Cozinhe por {time}, até boiarem, escorra e enxágue."
+  toss: "Salteie {no butter} em uma frigideira grande."
+  set: "Despeje {o more} e mexa por {time} em fogo médio, até firmar. Finalize com {o pepper+chives}."
+  serve: "Com salada de {lettuce.sg}."
+fr:
+  title: Nockerl viennois aux œufs
+  mix: "Mélangez brièvement {le flour+milk+egg+salt} en une pâte molle et collante."
+  boil: "D'une planche mouillée, faites-en tomber de petits morceaux dans l'eau bouillante salée. Cuisez {time} par fournée, égouttez et rincez."
+  toss: "Faites-les sauter dans {le butter}, dans une grande poêle."
+  set: "Versez {le more} et remuez {time} à feu moyen, jusqu'à ce que tout soit juste pris. Terminez avec {le pepper+chives}."
+  serve: "Avec une salade {de lettuce.sg}."
+de:
+  title: Eiernockerl
+  aka: [Eierspätzle]
+  mix: "{Den flour+milk+egg+salt} nur kurz zu einem weichen, zähen Teig verrühren."
+  boil: "Portionsweise kleine Stücke vom nassen Brett in kochendes Salzwasser schaben. {time} kochen, bis sie aufsteigen, abseihen und abschrecken."
+  toss: "In einer großen Pfanne {im butter} heiß schwenken."
+  set: "{Den more} darübergießen und bei mittlerer Hitze unter Rühren {time} cremig stocken lassen. Mit {pepper+chives} bestreuen."
+  serve: "Mit {lettuce} in süßsaurer Marinade."
+it:
+  title: Gnocchetti viennesi alle uova
+  mix: "Mescolate brevemente {il flour+milk+egg+salt} in un impasto morbido e appiccicoso."
+  boil: "Da un tagliere bagnato fatene cadere pezzetti in acqua bollente salata, in più riprese. Cuocete {time}, finché affiorano, scolate e sciacquate."
+  toss: "Saltateli {nel butter} in una padella larga."
+  set: "Versate {il more} e mescolate {time} a fuoco medio, finché si rapprende. Completate con {il pepper+chives}."
+  serve: "Con un'insalata di {lettuce.sg}."

@@ -1,0 +1,57 @@
+home: [AT, DE]
+family: soup
+serves: 4
+prep: 0
+aka: [Grießnockerlsuppe, Grießnockerl]
+items:
+  semolina: 110 g, core
+  egg: 1, core
+  butter: 50 g, softened
+  nutmeg: 1 pinch, optional
+  salt: 0.25 tsp
+  stock: beef-stock 1.2 l, core
+  chives: 2 tbsp, optional, chopped
+steps: { mix: 4 + 15, shape: 5, poach: 10 + 15, ladle: 2 }
+en:
+  title: Austrian semolina dumpling soup
+  mix: "Beat {the butter} until fluffy, then mix in {the egg+semolina+salt+nutmeg}. Rest for {time2}."
+  shape: "Shape small ovals between two wet teaspoons."
+  poach: "Simmer gently in salted water for {time}, then cover and leave off the heat for {time2} to swell."
+  ladle: "Heat {the stock} and ladle it over the dumplings.[ Scatter with {the chives}.]"
+  tips: "Cut one open: it should have no hard yellow core."
+es:
+  title: Sopa de bolitas de sémola
+  mix: "Bate {el butter} hasta que esponje y añade {el egg+semolina+salt+nutmeg}. Deja reposar {time2}."
+  shape: "Forma óvalos pequeños con dos cucharitas mojadas."
+  poach: "Cuécelos {time} a fuego suave en agua con sal; tapa y déjalos hincharse {time2} fuera del fuego."
+  ladle: "Calienta {el stock} y sirve con las bolitas.[ Espolvorea con {el chives}.]"
+  tips: "Abre una: no debe tener el centro duro."
+pt:
+  title: "Sopa de bolinhos de {semolina}"
+  mix: "Bata {o butter} até ficar leve e junte {o egg+semolina+salt+nutmeg}. Deixe descansar por {time2}."
+  shape: "Molde bolinhos ovais com duas colheres pequenas molhadas."
+  poach: "Cozinhe por {time} em água com sal, em fogo baixo; tampe e deixe inchar por {time2} fora do fogo."
+  ladle: "Aqueça {o stock} e sirva com os bolinhos.[ Polvilhe com {o chives}.]"
+  tips: "Abra um: o centro não deve estar duro."
+fr:
+  title: Potage aux quenelles de semoule
+  mix: "Travaillez {le butter} en pommade, puis ajoutez {le egg+semolina+salt+nutmeg}. Laissez reposer {time2}."
+  shape: "Formez de petites quenelles entre deux cuillères mouillées."
+  poach: "Pochez-les {time} à l'eau salée frémissante, puis laissez gonfler {time2} à couvert, hors du feu."
+  ladle: "Chauffez {le stock} et versez sur les quenelles.[ Parsemez {de chives}.]"
+  tips: "Ouvrez-en une : le cœur ne doit plus être dur."
+de:
+  title: Grießnockerlsuppe
+  aka: [Grießklößchensuppe, Grießklößchen]
+  mix: "{Den butter} schaumig rühren, {den egg+semolina+salt+nutmeg} untermischen und {time2} quellen lassen."
+  shape: "Mit zwei nassen Teelöffeln kleine Nocken formen."
+  poach: "In Salzwasser {time} leise köcheln, dann zugedeckt neben dem Herd {time2} ziehen lassen."
+  ladle: "{Den stock} erhitzen und über die Nocken schöpfen.[ Mit {dem chives} bestreuen.]"
+  tips: "Eine Nocke zur Probe teilen: sie darf keinen harten Kern haben."
+it:
+  title: Gnocchetti di semolino in brodo
+  mix: "Montate {il butter}, poi unite {il egg+semolina+salt+nutmeg}. Fate riposare {time2}."
+  shape: "Formate piccoli ovali con due cucchiaini bagnati."
+  poach: "Fateli sobbollire {time} in acqua salata, poi coprite e lasciateli gonfiare {time2} a fuoco spento."
+  ladle: "Scaldate {il stock} e versate nei piatti.[ Cospargete con {il chives}.]"
+  tips: "Apritene uno: il cuore non deve essere duro."

@@ -1,0 +1,64 @@
+home: [AT, DE]
+family: pancake
+classic: true
+serves: 2
+prep: 3
+aka: [Kaiserschmarrn, Kaiserschmarren]
+items:
+  egg: 4, core, separated
+  flour: 125 g, core
+  milk: 200 ml
+  sugar: 50 g
+  butter: 40 g
+  raisin: 30 g, optional
+  salt: 1 pinch
+  icing-sugar: 1 tbsp, optional, for-dusting
+steps: { mix: 3, fold: 4, cook: 6-7 + 3, tear: 2 }
+en:
+  title: Kaiserschmarrn
+  aka: [Austrian shredded pancake]
+  mix: "Whisk {the flour+milk} with the yolks until smooth."
+  fold: "Beat the whites of {the egg} with {the salt} and half of {the sugar} to firm peaks, and fold in."
+  cook: "Melt half of {the butter} in a large frying pan and pour in the batter[, scattering over {the raisin}]. Cover and cook over a medium-low heat for {time}, then quarter, turn and cook for {time2}."
+  tear: "Tear into pieces with forks. Add the rest of {the butter+sugar} and toss over a high heat for {time} to caramelise.[ Dust with {the icing-sugar}.]"
+  tips: "Keep the heat gentle at first, or the base burns before the middle sets."
+es:
+  title: Kaiserschmarrn
+  aka: [tortitas del emperador]
+  mix: "Bate {el flour+milk} con las yemas hasta que no queden grumos."
+  fold: "Bate las claras {del egg} a punto de nieve con {el salt} y la mitad {del sugar}, e incorpóralas con suavidad."
+  cook: "Derrite la mitad {del butter} en una sartén grande y vierte la masa[, con {el raisin} por encima]. Tapa y cocina {time} a fuego medio-bajo; corta en cuartos, gíralos y deja {time2} más."
+  tear: "Trocea con tenedores. Añade el resto {del butter+sugar} y saltea {time} a fuego fuerte para caramelizar.[ Espolvorea con {el icing-sugar}.]"
+  tips: "Empieza con poco fuego, o la base se quemará antes de que cuaje el centro."
+pt:
+  title: Kaiserschmarrn
+  aka: [panqueca do imperador]
+  mix: "Bata {o flour+milk} com as gemas até ficar liso."
+  fold: "Bata as claras {do egg} em neve com {o salt} e metade {do sugar} e incorpore com delicadeza."
+  cook: "Derreta metade {do butter} em uma frigideira grande e despeje a massa[, com {o raisin} por cima]. Tampe e cozinhe por {time} em fogo baixo; corte em quartos, vire e deixe mais {time2}."
+  tear: "Rasgue em pedaços com garfos. Junte o resto {do butter+sugar} e salteie por {time} em fogo alto para caramelizar.[ Polvilhe com {o icing-sugar}.]"
+  tips: "Comece com pouco calor, ou a base queima antes de o centro firmar."
+fr:
+  title: Kaiserschmarrn
+  aka: [crêpe de l'empereur]
+  mix: "Fouettez {le flour+milk} avec les jaunes en une pâte lisse."
+  fold: "Montez les blancs {du egg} en neige avec {le salt} et la moitié {du sugar}, puis incorporez-les délicatement."
+  cook: "Faites fondre la moitié {du butter} dans une grande poêle et versez la pâte[, puis {le raisin}]. Couvrez et cuisez {time} à feu moyen-doux ; coupez en quartiers, retournez et comptez encore {time2}."
+  tear: "Déchirez à la fourchette. Ajoutez le reste {du butter+sugar} et faites caraméliser {time} à feu vif.[ Saupoudrez {de icing-sugar}.]"
+  tips: "Commencez doucement, sinon le dessous brûle avant que le centre ne prenne."
+de:
+  title: Kaiserschmarrn
+  aka: [Schmarrn]
+  mix: "{Den egg} trennen. Die Dotter mit {dem flour+milk} glatt rühren."
+  fold: "Das Weiße mit {dem salt} steif schlagen, dabei {den sugar} zur Hälfte einrieseln lassen. Locker unter den Teig heben."
+  cook: "{Den butter} zur Hälfte in einer großen Pfanne zerlassen und den Teig eingießen[, {den raisin} darüberstreuen]. Zugedeckt bei mäßiger Hitze {time} backen, vierteln, wenden und noch {time2} backen."
+  tear: "Mit Gabeln in Stücke reißen. Den Rest von {butter+sugar} zugeben und bei starker Hitze {time} karamellisieren.[ Mit {dem icing-sugar} bestäuben.]"
+  tips: "Anfangs nicht zu heiß backen, sonst verbrennt der Boden, bevor die Mitte stockt."
+it:
+  title: Kaiserschmarrn
+  aka: [frittata dolce dell'imperatore]
+  mix: "Sbattete {il flour+milk} con i tuorli fino a eliminare i grumi."
+  fold: "Montate a neve gli albumi {del egg} con {il salt} e metà {del sugar}, poi incorporateli con delicatezza."
+  cook: "Sciogliete metà {del butter} in una padella larga e versate l'impasto[, poi {il raisin}]. Coprite e cuocete {time} a fuoco medio-basso; dividete in quarti, girate e cuocete altri {time2}."
+  tear: "Spezzettate con le forchette. Unite il resto {del butter+sugar} e fate caramellare {time} a fuoco vivo.[ Spolverate con {il icing-sugar}.]"
+  tips: "Partite con poco calore, o il fondo brucia prima che il centro si rapprenda."

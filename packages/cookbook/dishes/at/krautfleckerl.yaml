@@ -1,0 +1,58 @@
+home: [AT, HU, CZ]
+family: pasta
+classic: true
+serves: 4
+prep: 10
+aka: [Krautfleckerl, káposztás tészta]
+items:
+  cabbage: 800 g, core, diced
+  pasta: short-pasta 300 g, core
+  onion: 1, chopped-fine
+  sugar: 1.5 tbsp, minor
+  fat: oil or lard 4 tbsp
+  caraway: 1 tsp, optional
+  salt: 1 tsp
+  pepper: to-taste
+steps: { caramel: 5, braise: 30, boil-pasta: "15, of pasta, during", toss: 3 }
+en:
+  title: Krautfleckerl
+  aka: [cabbage and noodles, haluski]
+  caramel: "Melt {the sugar} in {the fat} in a wide pot until light brown, then fry {the onion} in it until golden."
+  braise: "Add {the cabbage+salt+caraway} and cook over a medium heat for {time}, stirring often, until soft and brown. Add a splash of water if it catches."
+  toss: "Toss with {the pasta} over the heat for {time} and season with plenty of {pepper}."
+  tips: "Small squares are the traditional shape; broken wide ribbons come close."
+es:
+  title: Krautfleckerl
+  aka: [pasta con col a la vienesa]
+  caramel: "Carameliza {el sugar} con {el fat} en una olla ancha y dora ahí {el onion}."
+  braise: "Añade {el cabbage+salt+caraway} y rehoga {time} a fuego medio, removiendo, hasta que tome un color tostado. Agrega un poco de agua si se pega."
+  toss: "Saltea con {el pasta} {time} y sazona generosamente con {pepper}."
+  tips: "La forma tradicional son cuadraditos; valen cintas anchas partidas."
+pt:
+  title: Krautfleckerl
+  aka: [macarrão com repolho]
+  caramel: "Caramelize {o sugar} {no fat} em uma panela larga e doure ali {o onion}."
+  braise: "Junte {o cabbage+salt+caraway} e refogue por {time} em fogo médio, mexendo, até amaciar e dourar bem. Pingue água se pegar no fundo."
+  toss: "Salteie com {o pasta} por {time} e tempere com bastante {pepper}."
+  tips: "O formato tradicional é em quadradinhos; fitas largas quebradas também servem."
+fr:
+  title: Krautfleckerl
+  aka: [pâtes au chou]
+  caramel: "Faites blondir {le sugar} dans {le fat}, en cocotte, puis faites-y dorer {le onion}."
+  braise: "Ajoutez {le cabbage+salt+caraway} et laissez fondre et brunir {time} à feu moyen, en remuant. Mouillez un peu si cela attache."
+  toss: "Faites sauter {time} avec {le pasta} et relevez généreusement {de pepper}."
+  tips: "La forme traditionnelle est le petit carré ; de larges rubans cassés font l'affaire."
+de:
+  title: Krautfleckerl
+  aka: [Krautnudeln]
+  caramel: "{Den sugar} in einem weiten Topf {im fat} hell karamellisieren und {den onion} darin goldgelb rösten."
+  braise: "{Den cabbage+salt+caraway} zugeben und bei mittlerer Hitze {time} weich und braun dünsten, oft umrühren. Setzt es an, einen Schuss Wasser zugeben."
+  toss: "{Den pasta} {time} darin schwenken und kräftig mit {pepper} würzen."
+  tips: "Klassisch sind kleine Quadrate, breite Bänder in Stücken gehen auch."
+it:
+  title: Krautfleckerl
+  aka: [pasta al cavolo viennese]
+  caramel: "Fate caramellare {il sugar} {nel fat} in un tegame largo e doratevi {il onion}."
+  braise: "Unite {il cabbage+salt+caraway} e fate appassire e brunire {time} a fuoco medio, mescolando. Bagnate appena se attacca."
+  toss: "Saltate con {il pasta} per {time} e completate con abbondante {pepper}."
+  tips: "Il formato tradizionale è a quadretti; vanno bene anche nastri larghi spezzati."

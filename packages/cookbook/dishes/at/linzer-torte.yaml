@@ -1,0 +1,61 @@
+home: [AT, DE, CH, FR]
+family: tart
+serves: 12
+prep: 5
+aka: [Linzer Torte, Linzertorte]
+items:
+  flour: 250 g, core
+  nuts: ground-hazelnut or ground-almond 200 g, core
+  butter: 200 g, cold-cubed
+  sugar: 150 g
+  egg: 1
+  cinnamon: 2 tsp, minor
+  clove: 1 pinch, optional, ground
+  jam: redcurrant-jelly or raspberry-jam 300 g, core
+  flakes: flaked-almond 30 g, optional
+steps: { knead: 6, chill: 60, heat-oven: 175C, fill: 4, lattice: 10, bake: 40-45 + 2h }
+en:
+  title: Linzer torte
+  aka: [Linzer tart]
+  knead: "Knead {the flour+nuts+butter+sugar+egg+cinnamon+clove} quickly into a dough."
+  fill: "Press two thirds into a lined {pan 26} springform tin and spread with {the jam}, leaving a narrow border."
+  lattice: "Roll the rest into thin ropes and lay them on as a lattice and a rim.[ Scatter {the flakes} around the edge.]"
+  bake: "Bake for {time}, until browned, and cool in the tin for {time2}."
+  tips: "Wrap it and wait a couple of days: it softens and the spices come out."
+es:
+  title: Tarta Linzer
+  knead: "Amasa rápido {el flour+nuts+butter+sugar+egg+cinnamon+clove}."
+  fill: "Presiona dos tercios en un molde forrado de {pan 26} y unta con {el jam}, sin llegar al borde."
+  lattice: "Forma cordones finos con el resto y colócalos en rejilla y alrededor.[ Esparce {el flakes} por el borde.]"
+  bake: "Hornea {time}, hasta que se dore, y enfría {time2} en el molde."
+  tips: "Envuélvela y espera un par de días: queda más tierna y aromática."
+pt:
+  title: Torta Linzer
+  knead: "Amasse rapidamente {o flour+nuts+butter+sugar+egg+cinnamon+clove}."
+  fill: "Pressione dois terços em uma forma forrada de {pan 26} e espalhe {o jam}, sem chegar à borda."
+  lattice: "Faça cordões finos com o resto e disponha em grade e ao redor.[ Espalhe {o flakes} pela borda.]"
+  bake: "Asse por {time}, até dourar, e deixe esfriar na forma por {time2}."
+  tips: "Embrulhe e espere alguns dias: fica mais macia e perfumada."
+fr:
+  title: Tarte de Linz
+  aka: [tarte Linzer]
+  knead: "Pétrissez rapidement {le flour+nuts+butter+sugar+egg+cinnamon+clove}."
+  fill: "Tassez-en les deux tiers dans un moule chemisé de {pan 26} et étalez {le jam} sans aller jusqu'au bord."
+  lattice: "Roulez le reste en fins cordons et disposez-les en croisillons et sur le pourtour.[ Parsemez le bord {de flakes}.]"
+  bake: "Faites dorer {time} au four et laissez refroidir {time2} dans le moule."
+  tips: "Emballez-la et attendez quelques jours : elle sera plus fondante."
+de:
+  title: Linzer Torte
+  knead: "{Den flour+nuts+butter+sugar+egg+cinnamon+clove} rasch verkneten."
+  fill: "Zwei Drittel in eine ausgelegte Springform ({pan 26}) drücken und mit {dem jam} bestreichen, dabei einen schmalen Rand frei lassen."
+  lattice: "Den Rest zu dünnen Rollen formen und als Gitter und Rand auflegen.[ Den Rand mit {dem flakes} bestreuen.]"
+  bake: "{time} braun backen und {time2} in der Form auskühlen lassen."
+  tips: "Eingepackt ein paar Tage durchziehen lassen, dann wird sie mürb."
+it:
+  title: Torta Linzer
+  aka: [torta di Linz]
+  knead: "Impastate in fretta {il flour+nuts+butter+sugar+egg+cinnamon+clove}."
+  fill: "Premetene due terzi in uno stampo foderato da {pan 26} e spalmate {il jam}, lasciando libero il bordo."
+  lattice: "Con il resto formate cordoncini e disponeteli a griglia e tutto intorno.[ Cospargete il bordo con {il flakes}.]"
+  bake: "Dorate in forno {time} e fate raffreddare {time2} nello stampo."
+  tips: "Avvolgetela e aspettate un paio di giorni: sarà più morbida e profumata."

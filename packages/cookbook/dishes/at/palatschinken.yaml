@@ -1,0 +1,57 @@
+home: [AT, HU, CZ, HR, RS]
+family: pancake
+classic: true
+serves: 4
+prep: 0
+aka: [Palatschinken, Marillenpalatschinken, palacsinta, palačinke]
+items:
+  flour: 150 g, core
+  milk: 300 ml, core
+  egg: 2, core
+  salt: 1 pinch
+  butter: or oil 30 g, for-frying
+  jam: apricot-jam or jam 200 g
+  icing: icing-sugar 1 tbsp, optional
+steps: { mix: 10, fry: 1 + 30s, fill: 15 }
+en:
+  title: Austrian palatschinken
+  aka: [Austrian jam pancakes]
+  mix: "Whisk {the flour+milk+salt} until smooth, beat in {the egg} and rest for {time}."
+  fry: "Heat a little of {the butter} in a frying pan over a medium-high heat and swirl in a very thin layer of batter. Cook for {time}, flip and cook for {time2}."
+  fill: "Cook the rest, then spread each with {the jam} and roll up.[ Dust with {the icing}.]"
+  tips: "Slice unfilled leftovers into ribbons for a clear soup."
+es:
+  title: Palatschinken
+  aka: [crepes austriacas]
+  mix: "Bate {el flour+milk+salt} hasta que no queden grumos, añade {el egg} y deja reposar {time}."
+  fry: "Calienta un poco {del butter} en una sartén a fuego medio-alto y reparte una capa muy fina de masa. Cocina {time}, gira y deja {time2}."
+  fill: "Haz el resto, unta con {el jam} y enrolla.[ Espolvorea con {el icing}.]"
+  tips: "Si sobran sin rellenar, córtalas en tiras para una sopa."
+pt:
+  title: Palatschinken
+  aka: [panquecas austríacas]
+  mix: "Bata {o flour+milk+salt} até ficar liso, junte {o egg} e deixe descansar por {time}."
+  fry: "Aqueça um pouco {do butter} em uma frigideira, em fogo médio-alto, e espalhe uma camada bem fina de massa. Cozinhe por {time}, vire e deixe {time2}."
+  fill: "Faça o restante, espalhe {o jam} e enrole.[ Polvilhe com {o icing}.]"
+  tips: "Corte as sobras sem recheio em tiras, para uma sopa."
+fr:
+  title: Palatschinken
+  aka: [crêpes autrichiennes]
+  mix: "Fouettez {le flour+milk+salt}, ajoutez {le egg} et laissez reposer {time}."
+  fry: "Chauffez un peu {de butter} dans une poêle à feu assez vif et étalez une très fine couche de pâte. Cuisez {time}, retournez et comptez {time2}."
+  fill: "Cuisez le reste, tartinez {de jam} et roulez.[ Saupoudrez {de icing}.]"
+  tips: "Taillez les restes nature en lanières pour garnir un potage."
+de:
+  title: Wiener Palatschinken
+  aka: [Marmeladepalatschinken]
+  mix: "{Den flour+milk+salt} glatt rühren, {den egg} unterschlagen und {time} rasten lassen."
+  fry: "Etwas {butter} in einer Pfanne gut erhitzen und den Teig hauchdünn darin verlaufen lassen. {time} backen, wenden und noch {time2} backen."
+  fill: "Den übrigen Teig ebenso backen, alles mit {dem jam} bestreichen und einrollen.[ Mit {icing} bestäuben.]"
+  tips: "Ungefüllte Reste in Streifen schneiden und als Frittaten in die Suppe geben."
+it:
+  title: Palatschinken
+  aka: [palacinche]
+  mix: "Sbattete {il flour+milk+salt}, unite {il egg} e fate riposare {time}."
+  fry: "Scaldate un po' di {butter} in padella a fuoco medio-alto e distribuite un velo di pastella. Cuocete {time}, girate e cuocete ancora {time2}."
+  fill: "Cuocete il resto, spalmate con {il jam} e arrotolate.[ Spolverate con {il icing}.]"
+  tips: "Tagliate a striscioline quelle avanzate senza ripieno e servitele in minestra."

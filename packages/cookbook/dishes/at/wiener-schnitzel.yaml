@@ -1,0 +1,62 @@
+home: [AT, DE, CH]
+family: cutlet
+classic: true
+serves: 4
+prep: 5
+aka: [Wiener Schnitzel, Schnitzel]
+items:
+  meat: veal-escalope or pork-escalope 600 g, core
+  flour: or gluten-free-flour 60 g
+  egg: 2, beaten
+  breadcrumbs: 150 g, core
+  fat: ghee or oil 300 g, for-frying
+  salt: 0.75 tsp
+  lemon: 1, optional, wedges
+steps: { pound: 5, coat: 5, fry: 2 + 2, drain: 8 }
+en:
+  title: Wiener Schnitzel
+  aka: [Viennese schnitzel, veal schnitzel]
+  pound: "Pound {the meat} between sheets of baking paper to {4 mm} thick and season with {the salt}."
+  coat: "Turn each piece in {the flour}, then {the egg}, then {the breadcrumbs}, without pressing the coating on."
+  fry: "Heat {the fat} in a deep frying pan until a crumb sizzles at once. Fry a schnitzel for {time}, swirling the pan so that the fat washes over the top, then turn and fry for {time2}, until golden and cooked through."
+  drain: "Drain on kitchen paper and fry the rest. Serve at once[ with {the lemon}]."
+  tips: "Coat them at the last moment and let them float: that makes the crust puff up in waves."
+es:
+  title: Schnitzel vienés
+  aka: [escalope vienés, milanesa vienesa]
+  pound: "Aplana {el meat} entre dos papeles de horno hasta unos {4 mm} y sazona con {el salt}."
+  coat: "Pasa cada pieza por {el flour}, luego por {el egg} y al final por {el breadcrumbs}, sin apretar."
+  fry: "Calienta {el fat} en una sartén honda hasta que una miga chisporrotee. Fríe una pieza {time}, moviendo la sartén para que la grasa la bañe, y {time2} por el otro lado, hasta que esté dorada y bien hecha."
+  drain: "Escurre sobre papel de cocina y fríe las demás. Sirve enseguida[ con {el lemon}]."
+  tips: "Empana en el último momento y deja que floten: así la costra se ondula."
+pt:
+  title: Schnitzel vienense
+  aka: [escalope vienense]
+  pound: "Bata {o meat} entre folhas de papel até chegar a {4 mm} e tempere com {o salt}."
+  coat: "Passe cada pedaço {no flour}, depois {no egg} e por fim {no breadcrumbs}, sem apertar."
+  fry: "Aqueça {o fat} em uma frigideira funda até uma migalha chiar. Frite um pedaço por {time}, balançando a frigideira para a gordura o cobrir, vire e deixe mais {time2}, até dourar e cozinhar por completo."
+  drain: "Escorra em papel absorvente e frite os outros. Sirva na hora[ com {o lemon}]."
+  tips: "Empane só no último momento e use bastante gordura: assim a crosta fica ondulada."
+fr:
+  title: Escalope viennoise
+  pound: "Aplatissez {le meat} à {4 mm} entre deux feuilles de papier cuisson et assaisonnez avec {le salt}."
+  coat: "Passez chaque pièce dans {le flour}, puis {le egg} et enfin {le breadcrumbs}, sans appuyer."
+  fry: "Chauffez {le fat} dans une sauteuse jusqu'à ce qu'une miette y grésille. Faites frire une escalope {time} en agitant pour la napper de gras, puis {time2} sur l'autre face : elle doit être dorée et cuite à cœur."
+  drain: "Égouttez sur du papier absorbant et faites frire les suivantes. Servez aussitôt[ avec {le lemon}]."
+  tips: "Panez au dernier moment et laissez-les flotter : la croûte gonflera en vagues."
+de:
+  title: Wiener Schnitzel
+  aka: [Schnitzel Wiener Art, paniertes Schnitzel]
+  pound: "{Den meat} zwischen Backpapier {4 mm} dünn klopfen und mit {dem salt} würzen."
+  coat: "Jedes Stück {im flour} wenden, durch {den egg} ziehen und locker mit {dem breadcrumbs} panieren, nicht andrücken."
+  fry: "{Den fat} in einer tiefen Pfanne erhitzen, bis ein Krümel sofort zischt. Ein Schnitzel {time} backen und die Pfanne schwenken, damit Fett darüberschwappt. Wenden und in {time2} goldbraun durchgaren."
+  drain: "Auf Küchenpapier abtropfen lassen und die übrigen ausbacken. Sofort[ mit {dem lemon}] servieren."
+  tips: "Erst kurz vorher panieren und schwimmend backen, dann wirft die Panade Wellen."
+it:
+  title: Wiener Schnitzel
+  aka: [cotoletta viennese]
+  pound: "Battete {il meat} tra due fogli di carta forno fino a {4 mm} e condite con {il salt}."
+  coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel breadcrumbs}, senza premere."
+  fry: "Scaldate {il fat} in una padella alta finché una briciola sfrigola. Friggete una fetta {time}, muovendo la padella perché il grasso la ricopra, e {time2} sull'altro lato, finché è dorata e ben cotta."
+  drain: "Scolate su carta da cucina e friggete le altre. Servite subito[ con {il lemon}]."
+  tips: "Impanate all'ultimo e fatele galleggiare: così la crosta si gonfia a onde."

@@ -1,0 +1,52 @@
+home: [BA, RS, HR, MK, SI]
+family: pie
+classic: true
+serves: 4
+prep: 8
+aka: [burek]
+items:
+  filo: filo-pastry 400 g, core
+  meat: ground-beef 500 g, core
+  onion: 2, chopped-fine
+  oil: 100 ml
+  water: sparkling-water or water 120 ml
+  salt: 1.25 tsp
+  pepper: to-taste
+steps: { heat-oven: 200C, filling: 4, roll: 15, bake: 35-40 + 10 }
+en:
+  title: Bosnian burek
+  aka: [Balkan meat pie]
+  filling: "Mix {the meat+onion+salt+pepper}. In a cup, whisk {the oil+water}."
+  roll: "Lay out {the filo} in double layers, brushing each with the liquid. Run a thin line of filling along one long edge, roll up loosely and coil the rolls in a greased {pan 30} tin."
+  bake: "Brush the top and bake for {time}, until deep golden and cooked through. Sprinkle with a little hot water and cover with a cloth for {time2}."
+  serve: "With {yogurt} to drink."
+es:
+  title: Burek bosnio
+  filling: "Mezcla {el meat+onion+salt+pepper}. Aparte, bate {el oil+water}."
+  roll: "Extiende {el filo} en capas dobles, pintando cada una con el líquido. Pon un cordón de relleno en un lado largo, enrolla sin apretar y enrosca en un molde engrasado de {pan 30}."
+  bake: "Pinta y hornea {time}, hasta que esté dorado y bien hecho. Rocía con un poco de agua caliente y tapa con un paño {time2}."
+  serve: "Con {yogurt} para beber."
+pt:
+  title: Burek bósnio
+  filling: "Misture {o meat+onion+salt+pepper}. À parte, bata {o oil+water}."
+  roll: "Abra {o filo} em camadas duplas, pincelando cada uma com o líquido. Ponha um cordão de recheio no lado comprido, enrole sem apertar e disponha em espiral em uma forma untada de {pan 30}."
+  bake: "Pincele e asse por {time}, até dourar e cozinhar por completo. Borrife água quente e cubra com um pano por {time2}."
+  serve: "Com {yogurt} para beber."
+fr:
+  title: Burek bosniaque
+  filling: "Mélangez {le meat+onion+salt+pepper}. À part, fouettez {le oil+water}."
+  roll: "Étalez {le filo} en double épaisseur, en badigeonnant chaque feuille. Déposez un cordon de farce sur un grand côté, roulez sans serrer et lovez dans un moule graissé de {pan 30}."
+  bake: "Badigeonnez et enfournez {time}, jusqu'à belle coloration et cuisson à cœur. Aspergez d'eau chaude et couvrez {time2} d'un torchon."
+  serve: "Avec {du yogurt} à boire."
+de:
+  title: Bosnischer Burek
+  filling: "{Den meat+onion+salt+pepper} vermengen. In einer Tasse {den oil+water} verquirlen."
+  roll: "{Den filo} doppellagig auslegen und jedes Blatt mit der Mischung bepinseln. Einen dünnen Streifen Füllung auf die Längsseite geben, locker aufrollen und die Rollen als Schnecke in eine gefettete Form ({pan 30}) legen."
+  bake: "Bepinseln und {time} backen, bis alles goldbraun und durchgegart ist. Mit heißem Wasser besprenkeln und {time2} mit einem Tuch abdecken."
+  serve: "Dazu {yogurt} zum Trinken."
+it:
+  title: Burek bosniaco
+  filling: "Mescolate {il meat+onion+salt+pepper}. A parte emulsionate {il oil+water}."
+  roll: "Stendete {il filo} in doppio strato, spennellando ogni foglio. Mettete un cordone di ripieno sul lato lungo, arrotolate senza stringere e avvolgete a chiocciola in una teglia unta da {pan 30}."
+  bake: "Spennellate e infornate {time}, finché è dorato e ben cotto. Spruzzate di acqua calda e coprite con un telo per {time2}."
+  serve: "Con {yogurt} da bere."

@@ -1,0 +1,54 @@
+home: [BA, RS, HR, SI, AT, DE]
+family: grill
+classic: true
+serves: 4
+prep: 5
+aka: [ćevapi, ćevapčići, cevapcici]
+items:
+  meat: ground-beef or ground-lamb 700 g, core
+  garlic: 3 clove, minor, crushed
+  water: sparkling-water or water 60 ml
+  soda: baking-soda 0.5 tsp, minor
+  paprika: 1 tsp, optional
+  salt: 1.5 tsp
+  pepper: to-taste
+  oil: 1 tbsp
+  onion: 1, chopped
+steps: { knead: 5, chill: 2h, shape: 8, grill: 8-10 }
+en:
+  title: Ćevapi
+  aka: [Balkan grilled sausages]
+  knead: "Knead {the meat+garlic+water+soda+paprika+salt+pepper} for {time}, until sticky."
+  shape: "With wet hands, roll into fingers {8 cm} long and {2 cm} thick, and brush with {the oil}."
+  grill: "Cook on a barbecue or griddle over a medium-high heat for {time}, turning often, until cooked through. Serve with {the onion}."
+  serve: "In warm {pitta}, with {ajvar}."
+es:
+  title: Ćevapi
+  knead: "Amasa {el meat+garlic+water+soda+paprika+salt+pepper} {time}, hasta que ligue."
+  shape: "Con las manos mojadas, forma cilindros de {8 cm} por {2 cm} y píntalos con {el oil}."
+  grill: "Ásalos a la parrilla o a la plancha {time} a fuego medio-alto, girándolos, hasta que estén bien hechos. Sirve con {el onion}."
+  serve: "En {pitta}, con {ajvar}."
+pt:
+  title: Ćevapi
+  knead: "Amasse {o meat+garlic+water+soda+paprika+salt+pepper} por {time}, até dar liga."
+  shape: "Com as mãos molhadas, molde rolinhos de {8 cm} por {2 cm} e pincele com {o oil}."
+  grill: "Grelhe por {time} em fogo médio-alto, virando sempre, até cozinharem por completo. Sirva com {o onion}."
+  serve: "Com {pitta} e {ajvar}."
+fr:
+  title: Ćevapi
+  knead: "Malaxez {le meat+garlic+water+soda+paprika+salt+pepper} {time}, jusqu'à ce que la farce colle."
+  shape: "Les mains mouillées, roulez des bâtonnets de {8 cm} sur {2 cm} et badigeonnez-les {de oil}."
+  grill: "Grillez {time} à feu assez vif en les retournant souvent, jusqu'à cuisson à cœur. Servez avec {le onion}."
+  serve: "Avec {du pitta} et {du ajvar}."
+de:
+  title: Ćevapčići
+  knead: "{Den meat+garlic+water+soda+paprika+salt+pepper} {time} kneten, bis die Masse klebt."
+  shape: "Mit nassen Händen {8 cm} lange, {2 cm} dicke Röllchen formen und mit {dem oil} bepinseln."
+  grill: "Auf dem Grill oder in der Pfanne bei kräftiger Hitze {time} rundum bräunen und durchgaren. Mit {dem onion} servieren."
+  serve: "Mit {pitta} und {ajvar}."
+it:
+  title: Ćevapčići
+  knead: "Impastate {il meat+garlic+water+soda+paprika+salt+pepper} per {time}, finché il composto lega."
+  shape: "Con le mani bagnate formate cilindretti di {8 cm} per {2 cm} e spennellateli con {il oil}."
+  grill: "Grigliateli {time} a fuoco medio-alto, girandoli spesso, finché sono ben cotti. Servite con {il onion}."
+  serve: "Con {pitta} e {ajvar}."

@@ -1,0 +1,66 @@
+home: [DE, AT, CH]
+family: doughnut
+classic: true
+serves: 12
+difficulty: medium
+prep: 5
+aka: [Berliner, Krapfen]
+items:
+  flour: 500 g, core
+  milk: 220 ml, lukewarm
+  yeast: 7 g, core
+  sugar: 60 g
+  egg: 2
+  butter: 60 g, softened
+  salt: 0.5 tsp
+  jam: 250 g, core
+  oil: for-frying
+  icing: icing-sugar or sugar 40 g, for-dusting
+steps: { knead: 10, rise: 60, shape: 10 + 40, heat-frying-oil: "5, 165C, of oil", fry: 3, fill: 20 }
+en:
+  title: Berliner doughnuts
+  aka: [jam doughnuts, jelly donuts]
+  knead: "Knead {the flour+milk+yeast+sugar+egg+salt} with {the butter} for {time}, until soft and glossy."
+  shape: "Shape smooth {6 cm} balls, flatten slightly and leave under a cloth for {time2}, until very puffy."
+  fry: "Fry a few at a time, top side down first, for {time} a side, until golden with a pale band. Drain."
+  fill: "Pipe {the jam} into the side through a long nozzle and dust with {the icing}."
+  tips: "The pale band shows that they rose for long enough to float high."
+es:
+  title: Berlinesas
+  aka: [berlinas, berlines, bolas de fraile]
+  knead: "Amasa {el flour+milk+yeast+sugar+egg+salt} con {el butter} {time}, hasta obtener una masa suave y brillante."
+  shape: "Forma bolas lisas de {6 cm}, aplánalas un poco y déjalas {time2} bajo un paño, hasta que estén muy hinchadas."
+  fry: "Fríe pocas a la vez, {time} por lado, hasta que se doren y quede una franja clara. Escurre."
+  fill: "Rellena por un lado con {el jam}, usando una boquilla larga, y espolvorea con {el icing}."
+  tips: "La franja clara indica que han crecido lo suficiente."
+pt:
+  title: Berliner alemão
+  aka: [sonho alemão]
+  knead: "Sove {o flour+milk+yeast+sugar+egg+salt} com {o butter} por {time}, até a massa ficar macia e brilhante."
+  shape: "Molde bolas lisas de {6 cm}, achate um pouco e deixe crescer bem sob um pano por {time2}."
+  fry: "Frite poucas de cada vez, por {time} de cada lado, até dourarem com uma faixa clara no meio. Escorra."
+  fill: "Recheie pela lateral com {o jam}, usando um bico longo, e polvilhe com {o icing}."
+  tips: "A faixa clara mostra que cresceram o suficiente."
+fr:
+  title: Boules de Berlin
+  aka: [beignets à la confiture]
+  knead: "Pétrissez {le flour+milk+yeast+sugar+egg+salt} avec {le butter} {time}, en une pâte souple et brillante."
+  shape: "Formez des boules lisses de {6 cm}, aplatissez-les un peu et laissez bien gonfler {time2} sous un torchon."
+  fry: "Faites-les frire par petites fournées, {time} par face, jusqu'à ce qu'elles soient dorées et ceinturées de blanc. Égouttez."
+  fill: "Fourrez par le côté avec {le jam}, à la douille longue, et saupoudrez {de icing}."
+  tips: "La ceinture claire est le signe d'une pâte assez levée."
+de:
+  title: Berliner
+  aka: [Berliner Pfannkuchen, Kreppel, Faschingskrapfen, Berliner Ballen]
+  knead: "{Den flour+milk+yeast+sugar+egg+salt} mit {dem butter} {time} zu einem weichen, glänzenden Teig kneten."
+  shape: "Glatte Kugeln von {6 cm} formen, etwas flach drücken und unter einem Tuch {time2} gut aufgehen lassen."
+  fry: "Portionsweise pro Seite {time} goldbraun ausbacken. Abtropfen lassen."
+  fill: "{Den jam} mit einer langen Tülle seitlich einspritzen und alles mit {dem icing} bestäuben."
+  tips: "Der helle Kragen zeigt, dass der Teig lange genug gegangen ist."
+it:
+  title: Krapfen
+  knead: "Impastate {il flour+milk+yeast+sugar+egg+salt} con {il butter} per {time}, finché l'impasto è morbido e lucido."
+  shape: "Formate palline lisce di {6 cm}, schiacciatele appena e fatele gonfiare {time2} sotto un telo."
+  fry: "Friggetene poche per volta, {time} per lato, finché sono dorate con un anello chiaro. Scolate."
+  fill: "Farcite di lato con {il jam}, usando una bocchetta lunga, e spolverate con {il icing}."
+  tips: "L'anello chiaro indica che hanno lievitato abbastanza."

@@ -1,0 +1,64 @@
+home: [DE, AT]
+family: potatoes
+classic: true
+serves: 4
+prep: 5
+aka: [Bratkartoffeln]
+items:
+  potato: waxy-potato or potato 1 kg, core, unpeeled
+  onion: 1, diced
+  bacon: 100 g, optional, diced
+  oil: 4 tbsp
+  marjoram: 0.5 tsp, optional, dried
+  salt: 1 tsp
+  pepper: to-taste
+steps: { boil-until-tender: "20, of potato", slice: 20, fry: 6 + 8, finish: 5 }
+en:
+  title: German fried potatoes
+  aka: [pan-fried potatoes]
+  slice: "Let {the potato} cool for {time}, then peel and cut into {5 mm} slices."
+  fry: "Heat {the oil} in your widest frying pan over a medium-high heat and spread out the slices. Leave untouched for {time}, then turn and fry for {time2} more, until crisp."
+  finish: "Add {the onion+bacon} and fry for {time}, until golden. Season only now, with {the salt+pepper+marjoram}."
+  tips: "They are crispest when boiled the day before. Never cover the pan."
+es:
+  title: Bratkartoffeln
+  aka: [patatas salteadas alemanas, papas salteadas alemanas]
+  slice: "Deja enfriar {el potato} {time}, pela y corta en rodajas de {5 mm}."
+  fry: "Calienta {el oil} en tu sartén más ancha a fuego medio-alto y extiende las rodajas. No las toques en {time}; gíralas y dóralas {time2} más."
+  finish: "Añade {el onion+bacon} y saltea {time}, hasta que tome color. Sazona solo al final con {el salt+pepper+marjoram}."
+  tips: "Quedan más crujientes si las hierves la víspera. No tapes la sartén."
+pt:
+  title: Batatas salteadas alemãs
+  slice: "Deixe {o potato} esfriar por {time}, descasque e corte em rodelas de {5 mm}."
+  fry: "Aqueça {o oil} em uma frigideira larga, em fogo médio-alto, e espalhe as rodelas. Não mexa por {time}; vire e doure por mais {time2}."
+  finish: "Junte {o onion+bacon} e frite por {time}, até dourar. Tempere só no fim com {o salt+pepper+marjoram}."
+  tips: "Ficam mais crocantes se forem cozidas na véspera. Não tampe a frigideira."
+fr:
+  title: Pommes de terre sautées à l'allemande
+  slice: "Laissez refroidir {le potato} {time}, pelez et coupez en rondelles de {5 mm}."
+  fry: "Chauffez {le oil} dans une très grande poêle à feu assez vif et étalez les rondelles. N'y touchez pas pendant {time}, puis retournez et laissez dorer {time2}."
+  finish: "Ajoutez {le onion+bacon} et faites revenir {time}. Assaisonnez seulement à la fin avec {le salt+pepper+marjoram}."
+  tips: "Cuites la veille, elles seront plus croustillantes. Ne couvrez jamais la poêle."
+de:
+  title: Bratkartoffeln
+  aka: [Röstkartoffeln, geröstete Erdäpfel, Braterdäpfel]
+  slice: "{Den potato} {time} abkühlen lassen, pellen und in {5 mm} dicke Scheiben schneiden."
+  fry: "{Den oil} in einer weiten Pfanne gut erhitzen und die Scheiben darin verteilen. {time} braten, ohne zu rühren, dann wenden und in {time2} knusprig bräunen."
+  finish: "{Den onion+bacon} zugeben und {time} goldgelb mitbraten. Erst jetzt mit {salt+pepper+marjoram} würzen."
+  tips: "Am Vortag gekocht werden sie am knusprigsten. Keinen Deckel auflegen."
+it:
+  title: Patate saltate alla tedesca
+  slice: "Fate raffreddare {il potato} {time}, pelate e tagliate a fette di {5 mm}."
+  fry: "Scaldate {il oil} in una padella molto larga a fuoco medio-alto e distribuite le fette. Non toccatele per {time}, poi giratele e doratele altri {time2}."
+  finish: "Unite {il onion+bacon} e rosolate {time}. Condite solo ora con {il salt+pepper+marjoram}."
+  tips: "Lessate il giorno prima vengono più croccanti. Non coprite mai la padella."
+variants:
+  quick:
+    items: { potato: "boiled-potato 900 g, core, cold" }
+    steps: { cut: 3, fry: 6 + 8, finish: 5 }
+    en: { title: German fried potatoes from leftovers, cut: "Peel {the potato} and cut into {5 mm} slices." }
+    es: { title: Bratkartoffeln de aprovechamiento, cut: "Pela {el potato} y corta en rodajas de {5 mm}." }
+    pt: { title: Batatas salteadas alemãs com sobras, cut: "Descasque {o potato} e corte em rodelas de {5 mm}." }
+    fr: { title: Bratkartoffeln express, cut: "Pelez {le potato} et coupez en rondelles de {5 mm}." }
+    de: { title: Schnelle Bratkartoffeln, cut: "{Den potato} pellen und in {5 mm} dicke Scheiben schneiden." }
+    it: { title: Bratkartoffeln veloci, cut: "Pelate {il potato} e tagliate a fette di {5 mm}." }

@@ -1,0 +1,64 @@
+home: [DE, AT]
+family: sausage
+classic: true
+serves: 4
+prep: 4
+aka: [Currywurst]
+items:
+  sausage: or frankfurter or veggie-sausage 480 g, core
+  onion: 1, chopped-fine
+  curry: curry-powder 2 tbsp, core
+  passata: 300 g
+  ketchup: 100 g
+  sugar: 1 tbsp, minor
+  vinegar: 1 tbsp, minor
+  oil: 2 tbsp
+steps: { soften: 4, simmer: 15, fry: "12, during", dish: 2 }
+en:
+  title: Currywurst
+  aka: [curry sausage]
+  soften: "Soften {the onion} in half of {the oil} for {time}, then stir in most of {the curry} until fragrant."
+  simmer: "Add {the passata+ketchup+sugar+vinegar}, simmer for {time} until thick and blend smooth."
+  fry: "Meanwhile fry {the sausage} in the remaining oil over a medium heat for {time}, until browned and cooked through."
+  dish: "Slice thickly, cover with the sauce and dust with the rest of {the curry}."
+  serve: "With {fries}."
+es:
+  title: Currywurst
+  aka: [salchicha al curry]
+  soften: "Sofríe {el onion} {time} en la mitad {del oil} y añade casi {curry|todo el|toda la|todos los|todas las} {curry}, hasta que suelte aroma."
+  simmer: "Agrega {el passata+ketchup+sugar+vinegar}, cuece {time} hasta que espese y tritura."
+  fry: "Mientras, dora {el sausage} en el resto del aceite {time} a fuego medio, hasta que no quede nada rosado dentro."
+  dish: "Corta en rodajas gruesas, cubre con la salsa y espolvorea el resto {del curry}."
+  serve: "Con {fries}."
+pt:
+  title: Currywurst
+  aka: [salsicha com curry]
+  soften: "Refogue {o onion} em metade {do oil} por {time} e junte a maior parte {do curry}, até soltar o aroma."
+  simmer: "Acrescente {o passata+ketchup+sugar+vinegar}, cozinhe por {time} até engrossar e bata até ficar liso."
+  fry: "Enquanto isso, doure {o sausage} na gordura restante por {time} em fogo médio, até cozinhar por completo."
+  dish: "Corte em rodelas grossas, cubra com o molho e polvilhe o resto {do curry}."
+  serve: "Com {fries}."
+fr:
+  title: Currywurst
+  aka: [saucisse au curry]
+  soften: "Faites fondre {le onion} {time} dans la moitié {du oil}, puis faites-y revenir un instant l'essentiel {du curry}."
+  simmer: "Ajoutez {le passata+ketchup+sugar+vinegar}, laissez épaissir {time} à feu doux et mixez."
+  fry: "Pendant ce temps, faites dorer {le sausage} {time} à feu moyen dans le reste d'huile, jusqu'à cuisson à cœur."
+  dish: "Coupez en tronçons, nappez de sauce et saupoudrez du reste {de curry}."
+  serve: "Avec {du fries}."
+de:
+  title: Currywurst
+  aka: [Currywurstsoße]
+  soften: "{Den onion} in der halben Menge {oil} {time} glasig dünsten. {Den curry} bis auf einen kleinen Rest kurz mitrösten."
+  simmer: "{Den passata+ketchup+sugar+vinegar} zugeben, {time} dicklich einkochen und fein pürieren."
+  fry: "Inzwischen {den sausage} im übrigen Öl bei mittlerer Hitze {time} rundum bräunen und durchgaren."
+  dish: "In dicke Scheiben schneiden, die Sauce darübergeben und mit dem Rest {curry} bestäuben."
+  serve: "Mit {fries}."
+it:
+  title: Currywurst
+  aka: [salsiccia al curry]
+  soften: "Fate appassire {il onion} {time} in metà {del oil}, poi tostatevi un attimo gran parte {del curry}."
+  simmer: "Unite {il passata+ketchup+sugar+vinegar}, fate addensare {time} e frullate."
+  fry: "Intanto rosolate {il sausage} nell'olio rimasto per {time} a fuoco medio, fino a completa cottura."
+  dish: "Tagliate a rondelle spesse, coprite di salsa e spolverate con il resto {del curry}."
+  serve: "Con {fries}."

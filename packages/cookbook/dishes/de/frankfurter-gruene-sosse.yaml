@@ -1,0 +1,55 @@
+home: [DE]
+family: sauce
+serves: 4
+prep: 10
+aka: [Grüne Soße, Frankfurter Grüne Soße, Grie Soß]
+items:
+  parsley: 1 bunch, core
+  chives: 1 bunch, core
+  chervil: 1 bunch, optional
+  sorrel: 40 g, optional
+  cress: or watercress 30 g
+  cream: sour-cream 300 g, core
+  yogurt: 200 g
+  mustard: 2 tsp, minor
+  vinegar: 1 tbsp, minor
+  egg: 4, optional, hard-boiled
+  salt: to-taste
+steps: { blend: 4, stir: 10, finish: 2 }
+en:
+  title: Frankfurt green sauce
+  blend: "Chop {the parsley+chives+chervil+sorrel+cress} and blend briefly with {the yogurt}."
+  stir: "Stir in {the cream+mustard+vinegar} by hand, season with {salt} and chill for {time}."
+  finish: "Serve cold[, with {the egg} halved on top]."
+  serve: "With hot boiled {potato.pl}."
+es:
+  title: Salsa verde de Fráncfort
+  blend: "Pica {el parsley+chives+chervil+sorrel+cress} y tritura brevemente con {el yogurt}."
+  stir: "Mezcla a mano con {el cream+mustard+vinegar}, ajusta de {salt} y refrigera {time}."
+  finish: "Sirve fría[, con {el egg} en mitades]."
+  serve: "Con {potato.pl} al vapor."
+pt:
+  title: Molho verde de Frankfurt
+  blend: "Pique {o parsley+chives+chervil+sorrel+cress} e bata rapidamente com {o yogurt}."
+  stir: "Misture à mão com {o cream+mustard+vinegar}, acerte {o salt} e leve à geladeira por {time}."
+  finish: "Sirva frio[, com {o egg} em metades]."
+  serve: "Com {potato.pl} no vapor."
+fr:
+  title: Sauce verte de Francfort
+  blend: "Hachez {le parsley+chives+chervil+sorrel+cress} et mixez brièvement avec {le yogurt}."
+  stir: "Incorporez à la cuillère {le cream+mustard+vinegar}, rectifiez en {salt} et réfrigérez {time}."
+  finish: "Servez froid[, avec {le egg} en moitiés]."
+  serve: "Avec {du potato.pl} à l'eau."
+de:
+  title: Frankfurter Grüne Soße
+  aka: [Grüne Sauce]
+  blend: "{Den parsley+chives+chervil+sorrel+cress} hacken und mit {dem yogurt} kurz pürieren."
+  stir: "{Den cream+mustard+vinegar} von Hand unterrühren, mit {salt} abschmecken und {time} kalt stellen."
+  finish: "Kalt servieren[, {den egg} halbiert hineinsetzen]."
+  serve: "Mit gekochten {potato.pl}."
+it:
+  title: Salsa verde di Francoforte
+  blend: "Tritate {il parsley+chives+chervil+sorrel+cress} e frullate brevemente con {il yogurt}."
+  stir: "Incorporate a mano {il cream+mustard+vinegar}, regolate di {salt} e tenete in frigorifero {time}."
+  finish: "Servite fredda[, con {il egg} a metà]."
+  serve: "Con {potato.pl} al vapore."

@@ -1,0 +1,59 @@
+home: [DE, AT]
+family: meatball
+classic: true
+serves: 4
+prep: 5
+aka: [Frikadellen, Buletten, Fleischpflanzerl]
+items:
+  meat: ground-mixed or ground-beef or ground-pork 500 g, core
+  roll: bread-roll or bread 60 g, stale
+  onion: 1, chopped-fine
+  egg: 1
+  mustard: 2 tsp, minor
+  marjoram: 1 tsp, optional, dried
+  salt: 1 tsp
+  pepper: to-taste
+  oil: 3 tbsp
+steps: { soften: 5, shape: 5, fry: 6-7 + 6 }
+en:
+  title: Frikadellen
+  aka: [German meatballs, German meat patties]
+  soften: "Soak {the roll} in warm water. Meanwhile soften {the onion} in a little of {the oil} for {time}."
+  shape: "Squeeze out the bread and knead with {the meat+onion+egg+mustard+marjoram+salt+pepper} until sticky. With wet hands, shape patties {2 cm} thick."
+  fry: "Fry in the remaining oil over a medium heat for {time}, turn and fry for {time2} more, until well browned and cooked through, with no pink inside."
+  tips: "Turn them only once a crust has formed, and they will hold together."
+es:
+  title: Frikadellen
+  aka: [albóndigas alemanas, hamburguesas alemanas]
+  soften: "Remoja {el roll} en agua tibia. Mientras, sofríe {el onion} {time} con un poco {del oil}."
+  shape: "Exprime el pan y amásalo con {el meat+onion+egg+mustard+marjoram+salt+pepper} hasta que ligue. Con las manos mojadas, forma discos de {2 cm} de grosor."
+  fry: "Fríelos en el resto del aceite {time} a fuego medio y {time2} por el otro lado, hasta que estén bien hechos, sin partes rosadas."
+  tips: "Espera a que formen costra antes de girarlos y no se romperán."
+pt:
+  title: Frikadellen
+  aka: [almôndegas alemãs, bolinho de carne alemão]
+  soften: "Deixe {o roll} de molho em água morna. Enquanto isso, refogue {o onion} em um pouco {do oil} por {time}."
+  shape: "Esprema o pão e amasse com {o meat+onion+egg+mustard+marjoram+salt+pepper} até dar liga. Com as mãos molhadas, molde discos de {2 cm} de altura."
+  fry: "Frite na gordura restante por {time} em fogo médio, vire e deixe mais {time2}, até cozinharem por completo, sem partes rosadas."
+  tips: "Só vire depois de formar crosta, para não quebrarem."
+fr:
+  title: Frikadellen
+  aka: [boulettes allemandes, fricadelles allemandes]
+  soften: "Faites tremper {le roll} dans l'eau tiède. Pendant ce temps, faites fondre {le onion} {time} dans un peu {de oil}."
+  shape: "Essorez le pain et malaxez-le avec {le meat+onion+egg+mustard+marjoram+salt+pepper}. Les mains mouillées, formez des palets de {2 cm} d'épaisseur."
+  fry: "Poêlez-les dans le reste d'huile {time} à feu moyen, puis {time2} sur l'autre face, jusqu'à ce qu'ils soient cuits à cœur, sans trace rosée."
+  tips: "Attendez qu'une croûte se forme pour les retourner : ils ne casseront pas."
+de:
+  title: Frikadellen
+  aka: [Bouletten, Fleischküchle, Fleischlaberl, faschierte Laibchen, Hacktätschli, Klopse]
+  soften: "{Den roll} in warmem Wasser einweichen. Inzwischen {den onion} in etwas {oil} {time} glasig dünsten."
+  shape: "{Den roll} gut ausdrücken und mit {dem meat+onion+egg+mustard+marjoram+salt+pepper} verkneten, bis die Masse bindet. Mit nassen Händen {2 cm} dicke Frikadellen formen."
+  fry: "Im übrigen Öl bei mittlerer Hitze {time} braten, wenden und weitere {time2} braten, bis sie durchgegart und innen nicht mehr rosa sind."
+  tips: "Erst wenden, wenn sich eine Kruste gebildet hat, dann zerfallen sie nicht."
+it:
+  title: Frikadellen
+  aka: [polpette tedesche]
+  soften: "Ammollate {il roll} in acqua tiepida. Intanto fate appassire {il onion} {time} con un po' di {oil}."
+  shape: "Strizzate il pane e impastatelo con {il meat+onion+egg+mustard+marjoram+salt+pepper}. Con le mani bagnate formate polpette schiacciate, alte {2 cm}."
+  fry: "Rosolatele nell'olio rimasto {time} a fuoco medio e {time2} sull'altro lato, finché sono ben cotte e non più rosa all'interno."
+  tips: "Giratele solo quando hanno fatto la crosta, così non si rompono."

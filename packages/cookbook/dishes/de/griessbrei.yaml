@@ -1,0 +1,53 @@
+home: [DE, AT]
+family: porridge
+serves: 2
+prep: 0
+aka: [Grießbrei, Grießkoch]
+items:
+  milk: 500 ml, core
+  semolina: 55 g, core
+  sugar: 2 tbsp
+  butter: 10 g, optional
+  cinnamon: 0.5 tsp, optional
+  salt: 1 pinch
+steps: { boil: 4, cook: 2 + 5, finish: 1 }
+en:
+  title: German semolina pudding
+  aka: [semolina porridge]
+  boil: "Bring {the milk+sugar+salt} just to the boil."
+  cook: "Rain in {the semolina}, whisking, and stir over a low heat for {time}. Cover and leave off the heat for {time2}."
+  finish: "Beat until creamy[ with {the butter}] and spoon into bowls.[ Dust with {the cinnamon}.]"
+  serve: "With {apple-sauce} or stewed fruit."
+es:
+  title: Crema dulce de sémola
+  aka: [sémola con leche]
+  boil: "Lleva a ebullición {el milk+sugar+salt}."
+  cook: "Añade {el semolina} en lluvia, batiendo, y remueve {time} a fuego suave. Tapa y deja {time2} fuera del fuego."
+  finish: "Bate bien[ con {el butter}] y reparte en platos.[ Espolvorea con {el cinnamon}.]"
+  serve: "Con {apple-sauce} o fruta cocida."
+pt:
+  title: "Mingau de {semolina}"
+  aka: [papas de sêmola]
+  boil: "Leve {o milk+sugar+salt} ao fogo até ferver."
+  cook: "Junte {o semolina} em chuva e mexa por {time} em fogo baixo. Tampe e deixe {time2} fora do fogo."
+  finish: "Bata bem[ com {o butter}] e distribua em tigelas.[ Polvilhe com {o cinnamon}.]"
+  serve: "Com {apple-sauce} ou fruta cozida."
+fr:
+  title: Semoule au lait
+  boil: "Portez à ébullition {le milk+sugar+salt}."
+  cook: "Versez {le semolina} en pluie et fouettez {time} à feu doux. Couvrez et laissez gonfler {time2} hors du feu."
+  finish: "Fouettez bien[ avec {le butter}] et répartissez dans des bols.[ Saupoudrez {de cinnamon}.]"
+  serve: "Avec {du apple-sauce} ou des fruits pochés."
+de:
+  title: Grießbrei
+  aka: [Grießpudding]
+  boil: "{Den milk} mit {dem sugar+salt} aufkochen."
+  cook: "{Den semolina} unter Rühren einrieseln lassen und bei kleiner Hitze {time} rühren. Zugedeckt neben dem Herd {time2} quellen lassen."
+  finish: "Den Brei[ mit {dem butter}] cremig rühren und auf Teller verteilen.[ Mit {cinnamon} bestreuen.]"
+  serve: "Mit {apple-sauce} oder Kompott."
+it:
+  title: Semolino dolce al latte
+  boil: "Portate a bollore {il milk+sugar+salt}."
+  cook: "Versate {il semolina} a pioggia e mescolate {time} a fuoco dolce. Coprite e fate gonfiare {time2} a fuoco spento."
+  finish: "Lavorate con la frusta[ insieme {al butter}] e distribuite nelle ciotole.[ Spolverate con {il cinnamon}.]"
+  serve: "Con {apple-sauce} o frutta cotta."

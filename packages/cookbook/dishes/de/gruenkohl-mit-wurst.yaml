@@ -1,0 +1,59 @@
+home: [DE]
+family: stew
+serves: 4
+prep: 15
+aka: [Grünkohl mit Pinkel, Grünkohl mit Kasseler, Grünkohlessen]
+items:
+  kale: 1 kg, core, chopped
+  onion: 2, chopped
+  fat: lard or oil 3 tbsp
+  stock: 500 ml
+  sausage: smoked-sausage or smoked-tofu 400 g, core
+  pork: smoked-pork-loin 400 g, optional
+  oats: 3 tbsp, optional
+  mustard: 2 tbsp, minor
+  salt: to-taste
+steps: { wilt: 5 + 5, stew: 45, meats: 30, finish: 5 }
+en:
+  title: North German kale stew
+  wilt: "Soften {the onion} in {the fat} in a large pot for {time}. Add {the kale} by handfuls and wilt for {time2}."
+  stew: "Pour in {the stock}, cover and stew gently for {time}."
+  meats: "Lay {the sausage+pork} on top, cover and cook for {time}, until cooked through. Lift out and slice."
+  finish: "Stir in {the mustard+oats}, simmer for {time} until thick and season with {salt}. Serve with the slices on top."
+  serve: "With boiled or fried {potato.pl}."
+es:
+  title: "Guiso alemán de {kale}"
+  wilt: "Sofríe {el onion} en {el fat} {time}. Añade {el kale} a puñados y rehoga {time2}."
+  stew: "Vierte {el stock}, tapa y guisa {time} a fuego suave."
+  meats: "Coloca encima {el sausage+pork}, tapa y cuece {time}, hasta que todo esté bien hecho. Saca y corta en rodajas."
+  finish: "Incorpora {el mustard+oats}, deja espesar {time} y ajusta de {salt}. Sirve con las rodajas encima."
+  serve: "Con {potato.pl} al vapor o a la sartén."
+pt:
+  title: "Ensopado alemão de {kale}"
+  wilt: "Refogue {o onion} {no fat} por {time}. Junte {o kale} aos punhados e deixe murchar por {time2}."
+  stew: "Acrescente {o stock}, tampe e cozinhe em fogo baixo por {time}."
+  meats: "Ponha por cima {o sausage+pork}, tampe e deixe {time}, até cozinhar por completo. Retire e fatie."
+  finish: "Misture {o mustard+oats}, deixe engrossar por {time} e acerte {o salt}. Sirva com as fatias por cima."
+  serve: "Com {potato.pl} no vapor ou na frigideira."
+fr:
+  title: Potée de chou kale à l'allemande
+  wilt: "Faites fondre {le onion} {time} dans {le fat}. Ajoutez {le kale} par poignées et faites tomber {time2}."
+  stew: "Versez {le stock}, couvrez et laissez mijoter {time}."
+  meats: "Posez dessus {le sausage+pork}, couvrez et comptez {time}, jusqu'à cuisson à cœur. Retirez et tranchez."
+  finish: "Incorporez {le mustard+oats}, laissez épaissir {time} et rectifiez en {salt}. Servez avec les tranches dessus."
+  serve: "Avec {du potato.pl} à l'eau ou à la poêle."
+de:
+  title: "{Kale} auf norddeutsche Art"
+  aka: [Grünkohleintopf, Grünkohl mit Mettwurst, Braunkohl]
+  wilt: "{Den onion} in einem großen Topf {im fat} {time} dünsten. {Den kale} nach und nach zugeben und {time2} zusammenfallen lassen."
+  stew: "{Den stock} angießen und zugedeckt bei milder Hitze {time} schmoren."
+  meats: "{Den sausage+pork} darauflegen und zugedeckt {time} durchgaren. Herausnehmen und aufschneiden."
+  finish: "{Den mustard+oats} einrühren, {time} sämig kochen und mit {salt} abschmecken. Die Scheiben darauf anrichten."
+  serve: "Mit gekochten oder gebratenen {potato.pl}."
+it:
+  title: Cavolo riccio stufato alla tedesca
+  wilt: "Fate appassire {il onion} {nel fat} per {time}. Unite {il kale} a manciate e mescolate {time2}."
+  stew: "Versate {il stock}, coprite e stufate {time} a fuoco dolce."
+  meats: "Adagiate sopra {il sausage+pork}, coprite e cuocete {time}, fino a completa cottura. Togliete e affettate."
+  finish: "Incorporate {il mustard+oats}, fate addensare {time} e regolate di {salt}. Servite con le fette sopra."
+  serve: "Con {potato.pl} al vapore o in padella."

@@ -1,0 +1,52 @@
+home: [DE, AT, CH]
+family: salad
+serves: 4
+prep: 5
+aka: [Gurkensalat]
+items:
+  cucumber: 2, core, sliced-thin
+  onion: 0.5, optional, chopped-fine
+  dill: 0.5 bunch, chopped
+  vinegar: 3 tbsp
+  oil: 2 tbsp
+  sugar: 2 tsp, minor
+  cream: sour-cream 100 g, optional
+  salt: 0.75 tsp
+  pepper: to-taste
+steps: { draw: 10, dress: 2, toss: 5 }
+en:
+  title: German cucumber salad
+  draw: "Toss {the cucumber} with {the salt}, leave for {time} and pour off the liquid."
+  dress: "Whisk {the vinegar+sugar+oil+cream+pepper} and stir in {the onion+dill}."
+  toss: "Toss with the slices and leave for {time} before serving."
+  tips: "Use a mandoline: the slices should be almost see-through."
+es:
+  title: Ensalada alemana de pepino
+  draw: "Mezcla {el cucumber} con {el salt}, deja reposar {time} y tira el líquido."
+  dress: "Bate {el vinegar+sugar+oil+cream+pepper} y añade {el onion+dill}."
+  toss: "Mezcla con las rodajas y espera {time} antes de servir."
+  tips: "Usa una mandolina: las rodajas deben quedar casi transparentes."
+pt:
+  title: Salada de pepino alemã
+  draw: "Misture {o cucumber} com {o salt}, espere {time} e escorra o líquido."
+  dress: "Bata {o vinegar+sugar+oil+cream+pepper} e junte {o onion+dill}."
+  toss: "Envolva as rodelas no molho e espere {time} antes de servir."
+  tips: "Use uma mandolina: as rodelas devem ficar quase transparentes."
+fr:
+  title: Salade de concombre à l'allemande
+  draw: "Faites dégorger {le cucumber} {time} avec {le salt}, puis égouttez."
+  dress: "Fouettez {le vinegar+sugar+oil+cream+pepper} et ajoutez {le onion+dill}."
+  toss: "Mélangez aux rondelles et attendez {time} avant de servir."
+  tips: "Utilisez une mandoline : les rondelles doivent être presque translucides."
+de:
+  title: Gurkensalat mit Dill
+  draw: "{Den cucumber} mit {dem salt} mischen, {time} ziehen lassen und die Flüssigkeit abgießen."
+  dress: "{Den vinegar+sugar+oil+cream+pepper} verrühren und {den onion+dill} zugeben."
+  toss: "Mit den Scheiben mischen und vor dem Servieren {time} durchziehen lassen."
+  tips: "Am besten hobeln, die Scheiben sollen fast durchsichtig sein."
+it:
+  title: Insalata di cetrioli alla tedesca
+  draw: "Mescolate {il cucumber} con {il salt}, lasciate spurgare {time} e scolate."
+  dress: "Emulsionate {il vinegar+sugar+oil+cream+pepper} e unite {il onion+dill}."
+  toss: "Condite le fette e aspettate {time} prima di servire."
+  tips: "Usate la mandolina: le fette devono essere quasi trasparenti."

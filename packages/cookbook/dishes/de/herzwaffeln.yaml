@@ -1,0 +1,62 @@
+home: [DE, AT, NO]
+family: waffle
+classic: true
+serves: 4
+prep: 2
+aka: [Waffeln, Herzwaffeln]
+items:
+  flour: or spelt-flour 250 g, core
+  butter: 125 g, softened
+  sugar: 80 g
+  egg: 3, core
+  milk: 250 ml
+  powder: baking-powder 2 tsp, minor
+  vanilla: 1 tsp, optional
+  salt: 1 pinch
+  oil: 1 tsp, for-greasing
+steps: { beat: 4, mix: 2, bake: 2-3, repeat: 18 }
+en:
+  title: German heart waffles
+  aka: [German waffles]
+  beat: "Beat {the butter+sugar+vanilla+salt} until fluffy, then beat in {the egg} one by one."
+  mix: "Stir in {the flour+powder} in turns with {the milk}, to make a thick batter."
+  bake: "Brush a hot waffle iron with {the oil}, add a small ladleful and cook for {time}, until golden."
+  repeat: "Cook the rest, laying them side by side on a rack so that they stay crisp."
+  serve: "With {icing-sugar}, or hot {sour-cherry.pl} and {whipped-cream}."
+es:
+  title: Waffles alemanes
+  aka: [gofres alemanes]
+  beat: "Bate {el butter+sugar+vanilla+salt} hasta que esponje y añade {el egg} de uno en uno."
+  mix: "Incorpora {el flour+powder} alternando con {el milk}, hasta obtener una masa espesa."
+  bake: "Unta la gofrera caliente con {el oil}, vierte un cucharón pequeño y dora {time}."
+  repeat: "Haz el resto y colócalos en una rejilla, sin apilar, para que sigan crujientes."
+  serve: "Con {icing-sugar}, o con {sour-cherry.pl} calientes y {whipped-cream}."
+pt:
+  title: Waffles alemães
+  beat: "Bata {o butter+sugar+vanilla+salt} até ficar fofo e junte {o egg} um a um."
+  mix: "Misture {o flour+powder} alternando com {o milk}, até obter uma massa espessa."
+  bake: "Unte a máquina quente com {o oil}, ponha uma concha pequena e doure por {time}."
+  repeat: "Faça o restante e deixe sobre uma grade, sem empilhar, para não amolecerem."
+  serve: "Com {icing-sugar}, ou com {sour-cherry.pl} quentes e {whipped-cream}."
+fr:
+  title: Gaufres cœur allemandes
+  beat: "Battez {le butter+sugar+vanilla+salt} pour faire blanchir, puis ajoutez {le egg} un à un."
+  mix: "Incorporez {le flour+powder} en alternant avec {le milk}, pour obtenir une pâte épaisse."
+  bake: "Graissez le gaufrier chaud avec {le oil}, versez une petite louche et faites dorer {time}."
+  repeat: "Cuisez le reste et posez côte à côte sur une grille pour garder le croustillant."
+  serve: "Avec {du icing-sugar}, ou {du sour-cherry.pl} et {du whipped-cream}."
+de:
+  title: Klassische Waffeln
+  aka: [Waffelteig, Omas Waffeln]
+  beat: "{Den butter+sugar+vanilla+salt} schaumig schlagen, dann {den egg} einzeln unterrühren."
+  mix: "{Den flour+powder} abwechselnd mit {dem milk} zu einem dickflüssigen Teig unterrühren."
+  bake: "Das heiße Waffeleisen mit {dem oil} fetten, eine kleine Kelle Teig einfüllen und in {time} goldbraun backen."
+  repeat: "Den übrigen Teig ebenso backen und alles nebeneinander auf ein Gitter legen, damit nichts weich wird."
+  serve: "Mit {icing-sugar} oder mit heißen {sour-cherry.pl} und {whipped-cream}."
+it:
+  title: Waffel tedeschi a cuore
+  beat: "Montate {il butter+sugar+vanilla+salt}, poi unite {il egg} poco per volta."
+  mix: "Incorporate {il flour+powder} alternando con {il milk}, fino a una pastella densa."
+  bake: "Ungete la piastra calda con {il oil}, versate un mestolino e dorate per {time}."
+  repeat: "Cuocete il resto e allineateli su una gratella, così restano croccanti."
+  serve: "Con {icing-sugar}, oppure con {sour-cherry.pl} e {whipped-cream}."

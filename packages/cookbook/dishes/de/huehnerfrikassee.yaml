@@ -1,0 +1,56 @@
+home: [DE]
+family: stew
+classic: true
+serves: 4
+prep: 10
+aka: [Hühnerfrikassee]
+items:
+  chicken: chicken-breast or chicken-thigh 600 g, core
+  stock: chicken-stock 800 ml
+  carrot: 2, diced
+  mushroom: 200 g, sliced
+  pea: 150 g
+  asparagus: white-asparagus 150 g, optional, peeled-chunks
+  butter: 40 g
+  flour: or gluten-free-flour 40 g
+  cream: 150 ml
+  lemon: lemon-juice 1 tbsp, minor
+  salt: to-taste
+steps: { poach: 20, roux: 4 + 6, finish: 4 }
+en:
+  title: German chicken fricassee
+  poach: "Poach {the chicken+carrot+asparagus} gently in {the stock} for {time}, until the meat is cooked through. Strain, keeping the liquid, and pull the meat into pieces."
+  roux: "Soften {the mushroom} in {the butter} for {time}. Stir in {the flour}, then the liquid by degrees, and simmer for {time2}."
+  finish: "Add {the pea+cream}, the meat and the vegetables and heat for {time}. Season with {the lemon+salt}."
+  serve: "With {rice}."
+es:
+  title: Fricasé de pollo alemán
+  poach: "Cuece {el chicken+carrot+asparagus} en {el stock} {time} a fuego suave, hasta que la carne esté bien hecha. Cuela, guarda el líquido y trocea la carne."
+  roux: "Rehoga {el mushroom} en {el butter} {time}. Añade {el flour}, luego el líquido poco a poco, y cuece {time2}."
+  finish: "Agrega {el pea+cream}, la carne y las verduras y calienta {time}. Sazona con {el lemon+salt}."
+  serve: "Con {rice}."
+pt:
+  title: Fricassê de frango alemão
+  poach: "Deixe {o chicken+carrot+asparagus} {no stock} por {time} em fogo baixo, até a carne cozinhar por completo. Coe, guarde o líquido e desfie a carne em pedaços."
+  roux: "Refogue {o mushroom} {no butter} por {time}. Junte {o flour}, depois o líquido aos poucos, e cozinhe por {time2}."
+  finish: "Acrescente {o pea+cream}, a carne e os legumes e aqueça por {time}. Tempere com {o lemon+salt}."
+  serve: "Com {rice}."
+fr:
+  title: Fricassée de poulet à l'allemande
+  poach: "Pochez {le chicken+carrot+asparagus} {time} dans {le stock}, jusqu'à cuisson à cœur. Égouttez en gardant le liquide et effilochez grossièrement la viande."
+  roux: "Faites suer {le mushroom} {time} dans {le butter}. Ajoutez {le flour}, puis le liquide peu à peu, et laissez frémir {time2}."
+  finish: "Ajoutez {le pea+cream}, la viande et les légumes, et chauffez {time}. Relevez avec {le lemon+salt}."
+  serve: "Avec {du rice}."
+de:
+  title: Hühnerfrikassee
+  aka: [Frikassee, Hähnchenfrikassee]
+  poach: "{Den chicken+carrot+asparagus} {im stock} {time} sanft köcheln lassen, bis das Fleisch durchgegart ist. Abgießen, den Sud auffangen und das Fleisch in Stücke zupfen."
+  roux: "{Den mushroom} {im butter} {time} dünsten. Mit {dem flour} bestäuben, nach und nach den Sud einrühren und {time2} köcheln lassen."
+  finish: "{Den pea+cream}, Fleisch und Gemüse zugeben und {time} erhitzen. Mit {lemon+salt} abschmecken."
+  serve: "Mit {rice}."
+it:
+  title: Fricassea di pollo alla tedesca
+  poach: "Lessate {il chicken+carrot+asparagus} {nel stock} per {time} a fuoco dolce, finché la carne è ben cotta. Scolate tenendo il liquido e spezzettate la carne."
+  roux: "Fate appassire {il mushroom} {nel butter} per {time}. Unite {il flour}, poi il liquido poco per volta, e fate sobbollire {time2}."
+  finish: "Aggiungete {il pea+cream}, la carne e le verdure e scaldate {time}. Regolate con {il lemon+salt}."
+  serve: "Con {rice}."

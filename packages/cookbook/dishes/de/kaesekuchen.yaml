@@ -1,0 +1,66 @@
+home: [DE, AT, CH]
+family: cheesecake
+classic: true
+serves: 12
+prep: 5
+aka: [Käsekuchen]
+items:
+  flour: 200 g
+  butter: 125 g, cold-cubed
+  sugar: 70 g, for-dough
+  yolk: egg-yolk 1
+  quark: 750 g, core
+  egg: 4, core
+  sweet: sugar 170 g, for-filling
+  cream: or sour-cream 200 ml
+  starch: custard-powder or cornstarch 40 g
+  zest: lemon-zest 1 tsp, optional
+steps: { dough: 10, chill: 30, heat-oven: 170C, fill: 5, bake: 60-70, cool: 20 + 3h }
+en:
+  title: German baked cheesecake
+  aka: [German cheesecake, quark cheesecake]
+  dough: "Knead {the flour+butter+sugar+yolk} quickly into a dough. Press over the base and {4 cm} up the sides of a {pan 26} springform tin."
+  fill: "Stir {the quark+egg+sweet+cream+starch+zest} until just smooth, without beating in air, and pour into the tin."
+  bake: "Bake low in the oven for {time}, until golden at the edge with a slight wobble in the middle."
+  cool: "Leave in the switched-off oven with the door ajar for {time}, then cool for {time2} before unmoulding."
+  tips: "Run a knife around the edge halfway through baking, and the top will not crack."
+es:
+  title: Käsekuchen
+  aka: [tarta de queso alemana, kuchen de queso]
+  dough: "Amasa rápido {el flour+butter+sugar+yolk}. Forra con la masa el fondo y {4 cm} de pared de un molde desmontable de {pan 26}."
+  fill: "Mezcla {el quark+egg+sweet+cream+starch+zest} sin meter aire y vierte en el molde."
+  bake: "Hornea {time} en la parte baja, hasta que el borde se dore y el centro tiemble un poco."
+  cool: "Deja {time} en el horno apagado y entreabierto, y enfría {time2} antes de desmoldar."
+  tips: "Pasa un cuchillo por el borde a media cocción y no se agrietará."
+pt:
+  title: Käsekuchen
+  aka: [cheesecake alemão, torta de queijo alemã]
+  dough: "Amasse rapidamente {o flour+butter+sugar+yolk}. Forre o fundo e {4 cm} da lateral de uma forma de aro removível de {pan 26}."
+  fill: "Misture {o quark+egg+sweet+cream+starch+zest} sem incorporar ar e despeje na forma."
+  bake: "Asse na parte baixa do forno por {time}, até a borda dourar e o centro tremer de leve."
+  cool: "Deixe {time} no forno desligado e entreaberto e espere mais {time2} antes de desenformar."
+  tips: "Passe uma faca pela borda na metade do tempo, para não rachar."
+fr:
+  title: Käsekuchen
+  aka: [gâteau au fromage blanc allemand, cheesecake allemand]
+  dough: "Pétrissez rapidement {le flour+butter+sugar+yolk}. Foncez-en un moule à charnière de {pan 26}, en remontant de {4 cm}."
+  fill: "Mélangez {le quark+egg+sweet+cream+starch+zest} sans faire mousser et versez dans le moule."
+  bake: "Enfournez {time} en bas du four : le bord doit dorer et le centre rester tremblotant."
+  cool: "Laissez {time} dans le four éteint et entrouvert, puis refroidir {time2} avant de démouler."
+  tips: "Passez une lame le long du bord à mi-cuisson pour éviter les fissures."
+de:
+  title: Käsekuchen
+  aka: [Quarkkuchen, Topfentorte, Topfenkuchen]
+  dough: "{Den flour+butter+sugar+yolk} rasch verkneten. Eine Springform ({pan 26}) damit auskleiden und einen {4 cm} hohen Rand hochziehen."
+  fill: "{Den quark+egg+sweet+cream+starch+zest} nur glatt rühren, nicht schaumig schlagen, und in die Form gießen."
+  bake: "Im unteren Drittel {time} backen, bis der Rand goldbraun ist und die Mitte noch leicht wackelt."
+  cool: "{time} im ausgeschalteten Ofen bei angelehnter Tür stehen lassen, dann {time2} in der Form auskühlen lassen."
+  tips: "Nach der halben Backzeit die Füllung am Rand entlang einschneiden, dann reißt sie nicht."
+it:
+  title: Käsekuchen
+  aka: [cheesecake tedesca, torta al quark]
+  dough: "Impastate in fretta {il flour+butter+sugar+yolk}. Rivestite uno stampo a cerniera da {pan 26}, con un bordo di {4 cm}."
+  fill: "Mescolate {il quark+egg+sweet+cream+starch+zest} senza montare e versate nello stampo."
+  bake: "Cuocete {time} nella parte bassa del forno, finché il bordo è dorato e il centro trema appena."
+  cool: "Lasciate {time} nel forno spento e socchiuso, poi fate raffreddare {time2} prima di sformare."
+  tips: "A metà cottura passate una lama lungo il bordo: non si creperà."

@@ -1,0 +1,62 @@
+home: [DE, AT, CH]
+family: pasta
+classic: true
+serves: 4
+prep: 8
+aka: [Käsespätzle, Kässpätzle, Kasspatzen]
+items:
+  flour: 400 g, core
+  egg: 5, core
+  water: 100 ml
+  salt: 1 tsp
+  cheese: alpine-cheese or emmental or cheese 250 g, core, grated
+  onion: 3, rings
+  butter: 50 g
+  pepper: to-taste
+steps: { beat: 5 + 10, brown: "15, during", boil: 10, layer: 5 }
+en:
+  title: Käsespätzle
+  aka: [cheese spaetzle]
+  beat: "Beat {the flour+egg+water+salt} with a wooden spoon for {time}, until the batter blisters. Rest for {time2}."
+  brown: "Meanwhile fry {the onion} in {the butter} over a medium heat for {time}, until deep brown."
+  boil: "Press the batter in batches through a spätzle maker or a large-holed colander into boiling salted water. Lift out each batch when it floats."
+  layer: "Layer at once in a hot dish with {the cheese+pepper}, cover for {time} to melt and top with {the onion}."
+  tips: "A spoonful of the cooking water between the layers makes it creamier."
+es:
+  title: Käsespätzle
+  aka: [spätzle con queso]
+  beat: "Bate {el flour+egg+water+salt} con una cuchara de madera {time}, hasta que la masa haga burbujas. Deja reposar {time2}."
+  brown: "Mientras, dora bien {el onion} en {el butter} {time} a fuego medio."
+  boil: "Pasa la masa por tandas por un colador de agujeros grandes sobre agua hirviendo con sal. Saca cada tanda cuando flote."
+  layer: "Alterna enseguida en una fuente caliente con {el cheese+pepper}, tapa {time} para que se funda y corona con {el onion}."
+  tips: "Una cucharada del agua de cocción entre capas aporta cremosidad."
+pt:
+  title: Käsespätzle
+  aka: [spätzle com queijo]
+  beat: "Bata {o flour+egg+water+salt} com uma colher de pau por {time}, até formar bolhas. Deixe descansar por {time2}."
+  brown: "Enquanto isso, doure bem {o onion} {no butter} por {time}, em fogo médio."
+  boil: "Passe a massa aos poucos por um escorredor de furos grandes sobre água fervente com sal. Retire cada leva quando boiar."
+  layer: "Alterne logo em uma travessa quente com {o cheese+pepper}, tampe por {time} para derreter e cubra com {o onion}."
+  tips: "Uma colher da água do cozimento entre as camadas dá mais cremosidade."
+fr:
+  title: Spätzle au fromage
+  beat: "Battez {le flour+egg+water+salt} {time} à la cuillère en bois, jusqu'à ce que la pâte fasse des bulles. Laissez reposer {time2}."
+  brown: "Pendant ce temps, faites brunir {le onion} {time} dans {le butter}, à feu moyen."
+  boil: "Pressez la pâte en plusieurs fois à travers une passoire à gros trous, au-dessus d'eau bouillante salée. Retirez chaque fournée dès qu'elle remonte."
+  layer: "Alternez aussitôt dans un plat chaud avec {le cheese+pepper}, couvrez {time} pour faire fondre et garnissez avec {le onion}."
+  tips: "Une cuillerée d'eau de cuisson entre les couches apporte du crémeux."
+de:
+  title: Käsespätzle
+  aka: [Käsknöpfle, Kasnocken, Allgäuer Kässpatzen]
+  beat: "{Den flour+egg+water+salt} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft. {time2} ruhen lassen."
+  brown: "Inzwischen {den onion} {im butter} bei mittlerer Hitze {time} kräftig bräunen."
+  boil: "Den Teig portionsweise in siedendes Salzwasser hobeln oder pressen. Herausheben, sobald alles oben schwimmt."
+  layer: "Sofort abwechselnd mit {dem cheese+pepper} in eine heiße Form schichten, zugedeckt {time} schmelzen lassen und {den onion} darauf verteilen."
+  tips: "Ein Löffel Kochwasser zwischen den Schichten macht alles cremiger."
+it:
+  title: Spätzle al formaggio
+  beat: "Sbattete {il flour+egg+water+salt} con un cucchiaio di legno per {time}, finché l'impasto fa le bolle. Fate riposare {time2}."
+  brown: "Intanto fate brunire {il onion} {nel butter} per {time} a fuoco medio."
+  boil: "Fate cadere l'impasto, poco per volta, dall'apposita grattugia in acqua bollente salata. Scolate man mano che viene a galla."
+  layer: "Alternate subito in una pirofila calda con {il cheese+pepper}, coprite {time} per far fondere e completate con {il onion}."
+  tips: "Un cucchiaio di acqua di cottura tra gli strati li rende più cremosi."

@@ -1,0 +1,54 @@
+home: [DE, AT]
+family: dumpling
+classic: true
+serves: 4
+prep: 5
+aka: [Kartoffelklöße, Kartoffelknödel]
+items:
+  potato: 1 kg, core, unpeeled
+  starch: potato-starch or cornstarch 150 g, core
+  yolk: egg-yolk 2, optional
+  butter: 20 g, melted
+  nutmeg: 1 pinch, optional
+  salt: 1.5 tsp
+steps: { boil-until-tender: "25, of potato", press: 15, shape: 8, poach: 20 }
+en:
+  title: German potato dumplings
+  aka: [potato dumplings]
+  press: "Peel {the potato} while hot, press through a ricer and spread out to steam dry for {time}."
+  shape: "Knead briefly with {the starch+yolk+butter+nutmeg+salt} and shape smooth {6 cm} balls without cracks."
+  poach: "Slide into boiling salted water, turn the heat right down and poach uncovered for {time}, until they float."
+  tips: "Use a floury variety, and never let the water boil once they are in."
+es:
+  title: "Knödel de {potato}"
+  press: "Pela {el potato} en caliente, haz un puré fino y extiéndelo {time} para que suelte el vapor."
+  shape: "Amasa brevemente con {el starch+yolk+butter+nutmeg+salt} y forma bolas de {6 cm}, lisas y sin grietas."
+  poach: "Échalas en agua hirviendo con sal, baja el fuego al mínimo y cuece {time} sin tapar, hasta que floten."
+  tips: "Usa una variedad harinosa y no dejes que el agua vuelva a hervir."
+pt:
+  title: Knödel de batata
+  aka: [bolinhos de batata alemães]
+  press: "Descasque {o potato} ainda {potato=quente}, passe pelo espremedor e espalhe por {time} para soltar o vapor."
+  shape: "Amasse rapidamente com {o starch+yolk+butter+nutmeg+salt} e molde bolas lisas de {6 cm}."
+  poach: "Ponha em água fervente com sal, reduza ao mínimo e cozinhe sem tampa por {time}, até boiarem."
+  tips: "Use uma variedade farinhenta e não deixe a água voltar a ferver."
+fr:
+  title: Knödel de pommes de terre
+  aka: [quenelles de pommes de terre]
+  press: "Pelez {le potato} à chaud, passez au presse-purée et étalez {time} pour laisser la vapeur s'échapper."
+  shape: "Pétrissez brièvement avec {le starch+yolk+butter+nutmeg+salt} et formez des boules bien lisses de {6 cm}."
+  poach: "Plongez-les dans l'eau bouillante salée, baissez au minimum et pochez {time} à découvert, jusqu'à ce qu'elles flottent."
+  tips: "Choisissez une variété farineuse et ne laissez plus l'eau bouillir."
+de:
+  title: Kartoffelklöße
+  aka: [Klöße, Erdäpfelknödel]
+  press: "{Den potato} heiß pellen, durch die Presse drücken und ausgebreitet {time} ausdampfen lassen."
+  shape: "Kurz mit {dem starch+yolk+butter+nutmeg+salt} verkneten und glatte Kugeln von {6 cm} ohne Risse formen."
+  poach: "In kochendes Salzwasser legen, die Hitze stark reduzieren und offen {time} ziehen lassen, bis sie aufsteigen."
+  tips: "Eine mehligkochende Sorte nehmen und das Wasser nicht mehr kochen lassen."
+it:
+  title: Canederli di patate
+  press: "Pelate {il potato} a caldo, passate allo schiacciapatate e allargate per {time}, così il vapore esce."
+  shape: "Impastate brevemente con {il starch+yolk+butter+nutmeg+salt} e formate palle di {6 cm}, ben lisce."
+  poach: "Tuffatele in acqua bollente salata, abbassate al minimo e cuocete {time} senza coperchio, finché galleggiano."
+  tips: "Usate una varietà farinosa e non fate più bollire l'acqua."

@@ -1,0 +1,62 @@
+home: [DE, AT]
+family: fritter
+classic: true
+serves: 4
+prep: 8
+aka: [Kartoffelpuffer, Reibekuchen]
+items:
+  potato: 1 kg, core, peeled-grated
+  onion: 1, grated
+  egg: 2, optional
+  flour: or potato-starch 3 tbsp
+  salt: 1 tsp
+  nutmeg: 1 pinch, optional
+  oil: 100 ml, for-frying
+steps: { mix: 5, fry: 3-4, drain: 12 }
+en:
+  title: German potato pancakes
+  aka: [potato pancakes, potato fritters]
+  mix: "Wring out {the potato} in a cloth, then mix with {the onion+egg+flour+salt+nutmeg}."
+  fry: "Heat half of {the oil} in a large frying pan over a medium-high heat. Drop in heaped spoonfuls, flatten and fry for {time} a side, until crisp and golden."
+  drain: "Drain on kitchen paper and fry the rest, topping up the oil as needed."
+  tips: "Catch the liquid, pour it off, and stir the starch that settles back into the mixture."
+  serve: "With {apple-sauce}."
+es:
+  title: Kartoffelpuffer
+  aka: [tortitas de patata alemanas, tortitas de papa alemanas]
+  mix: "Exprime {el potato} en un paño y mezcla con {el onion+egg+flour+salt+nutmeg}."
+  fry: "Calienta la mitad {del oil} en una sartén grande a fuego medio-alto. Echa cucharadas colmadas, aplánalas y fríelas {time} por lado, hasta que estén doradas y crujientes."
+  drain: "Escurre sobre papel de cocina y fríe el resto, reponiendo el aceite."
+  tips: "Recoge el líquido, decántalo y devuelve a la masa el almidón del fondo."
+  serve: "Con {apple-sauce}."
+pt:
+  title: Panquecas de batata alemãs
+  mix: "Esprema {o potato} em um pano e misture com {o onion+egg+flour+salt+nutmeg}."
+  fry: "Aqueça metade {do oil} em uma frigideira grande, em fogo médio-alto. Coloque colheradas cheias, achate e frite por {time} de cada lado, até ficarem douradas e crocantes."
+  drain: "Escorra em papel absorvente e frite o restante, repondo a gordura."
+  tips: "Recolha o líquido, escorra-o e devolva à massa o amido que ficar no fundo."
+  serve: "Com {apple-sauce}."
+fr:
+  title: Galettes de pommes de terre allemandes
+  aka: [galettes de pommes de terre, grumbeerekiechle]
+  mix: "Pressez {le potato} dans un torchon, puis mélangez avec {le onion+egg+flour+salt+nutmeg}."
+  fry: "Chauffez la moitié {du oil} dans une grande poêle à feu assez vif. Déposez de grosses cuillerées, aplatissez et faites dorer {time} par face."
+  drain: "Égouttez sur du papier absorbant et cuisez le reste en rajoutant de l'huile."
+  tips: "Recueillez le jus, laissez-le décanter et remettez l'amidon du fond dans la pâte."
+  serve: "Avec {du apple-sauce}."
+de:
+  title: Kartoffelpuffer
+  aka: [Reiberdatschi, Erdäpfelpuffer, Rievkooche, Reibeplätzchen]
+  mix: "{Den potato} in einem Tuch kräftig ausdrücken und mit {dem onion+egg+flour+salt+nutmeg} vermengen."
+  fry: "{Den oil} zur Hälfte in einer großen Pfanne gut erhitzen. Gehäufte Löffel Teig hineinsetzen, flach drücken und pro Seite {time} knusprig goldbraun backen."
+  drain: "Auf Küchenpapier abtropfen lassen. Den übrigen Teig ebenso ausbacken und dabei Öl nachgießen."
+  tips: "Die Flüssigkeit auffangen, abgießen und den weißen Bodensatz zurück in den Teig rühren."
+  serve: "Mit {apple-sauce}."
+it:
+  title: Frittelle di patate tedesche
+  aka: [frittelle di patate]
+  mix: "Strizzate {il potato} in un canovaccio e mescolate con {il onion+egg+flour+salt+nutmeg}."
+  fry: "Scaldate metà {del oil} in una padella larga a fuoco medio-alto. Versate cucchiaiate colme, appiattitele e friggetele {time} per lato, finché sono dorate e croccanti."
+  drain: "Scolate su carta da cucina e friggete il resto, rabboccando l'olio."
+  tips: "Raccogliete il liquido, fatelo decantare e rimettete nell'impasto l'amido sul fondo."
+  serve: "Con {apple-sauce}."

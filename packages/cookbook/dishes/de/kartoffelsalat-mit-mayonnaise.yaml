@@ -1,0 +1,54 @@
+home: [DE]
+family: salad
+classic: true
+serves: 4
+prep: 8
+aka: [Kartoffelsalat mit Mayonnaise, Kartoffelsalat mit Mayo]
+items:
+  potato: waxy-potato or potato 1 kg, core, unpeeled
+  mayo: mayonnaise 180 g, core
+  yogurt: 100 g, optional
+  gherkin: 150 g, diced
+  onion: 1, chopped-fine
+  egg: 3, optional, hard-boiled
+  mustard: 2 tsp, minor
+  salt: 1 tsp
+  pepper: to-taste
+steps: { boil-until-tender: "25, of potato", slice: 30, dress: 4, fold: 3, chill: 2h }
+en:
+  title: North German potato salad
+  slice: "Let {the potato} cool for {time}, then peel and slice."
+  dress: "Stir {the mayo+yogurt+mustard+salt+pepper} with a good splash of the brine from {the gherkin}."
+  fold: "Gently fold in the slices with {the gherkin+onion}.[ Chop and add {the egg}.]"
+  serve: "With {frankfurter.pl}, as on Christmas Eve."
+es:
+  title: "Ensalada alemana de {potato} con mayonesa"
+  slice: "Deja enfriar {el potato} {time}, pela y corta en rodajas."
+  dress: "Mezcla {el mayo+yogurt+mustard+salt+pepper} con un buen chorro del líquido {del gherkin}."
+  fold: "Incorpora con cuidado las rodajas y {el gherkin+onion}.[ Pica y añade {el egg}.]"
+  serve: "Con {frankfurter.pl}, como en Nochebuena."
+pt:
+  title: Salada de batata alemã com maionese
+  slice: "Deixe {o potato} esfriar por {time}, descasque e corte em rodelas."
+  dress: "Misture {o mayo+yogurt+mustard+salt+pepper} com um pouco do líquido {do gherkin}."
+  fold: "Envolva as rodelas no molho, com {o gherkin+onion}.[ Pique e junte {o egg}.]"
+  serve: "Com {frankfurter.pl}, como na véspera de Natal."
+fr:
+  title: Salade de pommes de terre allemande à la mayonnaise
+  slice: "Laissez refroidir {le potato} {time}, pelez et coupez en rondelles."
+  dress: "Mélangez {le mayo+yogurt+mustard+salt+pepper} avec un bon trait du jus {du gherkin}."
+  fold: "Incorporez délicatement les rondelles avec {le gherkin+onion}.[ Hachez et ajoutez {le egg}.]"
+  serve: "Avec {du frankfurter.pl}, comme au réveillon de Noël."
+de:
+  title: "{Potato~salat} mit Mayonnaise"
+  aka: [norddeutscher Kartoffelsalat, rheinischer Kartoffelsalat, Mayonnaisesalat]
+  slice: "{Den potato} {time} abkühlen lassen, pellen und in Scheiben schneiden."
+  dress: "{Den mayo+yogurt+mustard+salt+pepper} mit einem guten Schuss Lake {vom gherkin} verrühren."
+  fold: "Die Scheiben mit {dem gherkin+onion} vorsichtig unterheben.[ {Den egg} hacken und zugeben.]"
+  serve: "Dazu {frankfurter.pl}, wie an Heiligabend."
+it:
+  title: Insalata di patate tedesca con maionese
+  slice: "Fate raffreddare {il potato} {time}, pelate e affettate."
+  dress: "Mescolate {il mayo+yogurt+mustard+salt+pepper} con un po' del liquido {del gherkin}."
+  fold: "Incorporate con delicatezza le fette con {il gherkin+onion}.[ Tritate e unite {il egg}.]"
+  serve: "Con {frankfurter.pl}, come alla vigilia di Natale."

@@ -1,0 +1,68 @@
+home: [DE]
+family: meatball
+classic: true
+serves: 4
+prep: 8
+aka: [Königsberger Klopse]
+items:
+  meat: ground-veal or ground-mixed 500 g, core
+  roll: bread-roll 60 g, stale
+  onion: 1, grated
+  egg: 1
+  anchovy: 15 g, optional, chopped-fine
+  stock: 1 l
+  butter: 40 g
+  flour: 40 g
+  cream: 150 ml
+  caper: 50 g, core
+  lemon: lemon-juice 1 tbsp, minor
+  salt: 0.5 tsp
+steps: { shape: 12, poach: 15, sauce: 8, finish: 3 }
+en:
+  title: Königsberger Klopse
+  aka: [meatballs in caper sauce]
+  shape: "Soak {the roll} in water and squeeze dry. Knead with {the meat+onion+egg+anchovy+salt} and shape into {5 cm} balls."
+  poach: "Poach in {the stock} at a bare simmer for {time}, until cooked through. Lift out."
+  sauce: "Cook {the flour} in {the butter} without browning, whisk in a little over half of the poaching liquid and simmer for {time}."
+  finish: "Add {the cream+caper+lemon} and warm the meatballs in the sauce."
+  tips: "A spoonful of the brine from the jar sharpens the sauce."
+es:
+  title: Königsberger Klopse
+  aka: [albóndigas con alcaparras]
+  shape: "Remoja {el roll} en agua y exprime. Amasa con {el meat+onion+egg+anchovy+salt} y forma bolas de {5 cm}."
+  poach: "Cuécelas en {el stock} {time} sin que llegue a hervir, hasta que estén bien hechas. Sácalas."
+  sauce: "Rehoga {el flour} en {el butter} sin dorar, añade batiendo algo más de la mitad del caldo y cuece {time}."
+  finish: "Agrega {el cream+caper+lemon} y calienta las albóndigas en la salsa."
+  tips: "Una cucharada del líquido del frasco aviva la salsa."
+pt:
+  title: Königsberger Klopse
+  aka: [almôndegas com alcaparras]
+  shape: "Umedeça {o roll} em água e esprema. Amasse com {o meat+onion+egg+anchovy+salt} e faça bolas de {5 cm}."
+  poach: "Escalde {no stock} por {time}, sem deixar ferver, até cozinharem por completo. Retire."
+  sauce: "Cozinhe {o flour} {no butter} sem dourar, junte pouco mais de metade do caldo, mexendo sempre, e ferva por {time}."
+  finish: "Acrescente {o cream+caper+lemon} e aqueça as almôndegas no molho."
+  tips: "Uma colher do líquido da conserva realça o molho."
+fr:
+  title: Boulettes de Königsberg
+  aka: [boulettes sauce aux câpres]
+  shape: "Trempez {le roll} dans l'eau et essorez. Malaxez avec {le meat+onion+egg+anchovy+salt} et formez des boules de {5 cm}."
+  poach: "Pochez-les {time} dans {le stock} à peine frémissant, jusqu'à cuisson à cœur. Réservez."
+  sauce: "Faites un roux blanc avec {le butter+flour}, délayez avec une bonne moitié du bouillon et laissez frémir {time}."
+  finish: "Ajoutez {le cream+caper+lemon} et réchauffez les boulettes dans la sauce."
+  tips: "Une cuillerée du jus du bocal relève la sauce."
+de:
+  title: Königsberger Klopse
+  aka: [Kochklopse, Kapernklopse]
+  shape: "{Den roll} in Wasser einweichen und ausdrücken. Mit {dem meat+onion+egg+anchovy+salt} verkneten und {5 cm} große Klopse formen."
+  poach: "{Im stock} knapp unter dem Siedepunkt {time} ziehen lassen, bis sie durchgegart sind. Herausheben."
+  sauce: "{Den flour} {im butter} hell anschwitzen, gut die Hälfte des Suds einrühren und {time} köcheln lassen."
+  finish: "{Den cream+caper+lemon} zugeben und die Klopse in der Sauce erwärmen."
+  tips: "Ein Löffel Lake aus dem Glas macht die Sauce pikanter."
+it:
+  title: Polpette di Königsberg
+  aka: [polpette in salsa di capperi]
+  shape: "Ammollate {il roll} in acqua e strizzate. Impastate con {il meat+onion+egg+anchovy+salt} e formate palline di {5 cm}."
+  poach: "Lessatele {nel stock} per {time} a bollore appena accennato, finché sono ben cotte. Scolatele."
+  sauce: "Cuocete {il flour} {nel butter} senza colorire, stemperate con poco più di metà del brodo e fate sobbollire {time}."
+  finish: "Unite {il cream+caper+lemon} e scaldate le polpette nella salsa."
+  tips: "Un cucchiaio del liquido del vasetto ravviva la salsa."

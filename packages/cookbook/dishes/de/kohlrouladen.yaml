@@ -1,0 +1,66 @@
+home: [DE, AT]
+family: stuffed
+classic: true
+serves: 4
+difficulty: medium
+prep: 10
+aka: [Kohlrouladen, Krautwickel]
+items:
+  cabbage: or savoy-cabbage 900 g, core, leaves
+  meat: ground-mixed or ground-beef 500 g, core
+  crumbs: breadcrumbs 40 g
+  egg: 1
+  onion: 1, chopped-fine
+  mustard: 2 tsp, minor
+  caraway: 0.5 tsp, optional
+  stock: beef-stock 500 ml
+  starch: cornstarch 1 tbsp, minor
+  oil: 2 tbsp
+  salt: 1 tsp
+steps: { blanch: 4, roll: 15, braise: 10 + 45, sauce: 3 }
+en:
+  title: German cabbage rolls
+  aka: [stuffed cabbage rolls]
+  blanch: "Blanch the largest leaves of {the cabbage} for {time}, until pliable, and pare down the ribs. Chop the rest."
+  roll: "Knead {the meat+crumbs+egg+onion+mustard+caraway+salt}. Wrap portions in overlapping leaves, tucking in the sides, and tie."
+  braise: "Brown well in {the oil} in a wide pot for {time}. Add the chopped leaves and {the stock}, cover and braise for {time2}, until cooked through."
+  sauce: "Lift out the rolls. Thicken the sauce with {the starch} mixed with cold water, boiling for {time}."
+  tips: "Let the leaves go dark brown in places, for a richer gravy."
+es:
+  title: "Rollos de {cabbage.sg} alemanes"
+  aka: [niños envueltos alemanes]
+  blanch: "Escalda las hojas más grandes {del cabbage} {time} y rebaja los nervios. Pica el resto."
+  roll: "Amasa {el meat+crumbs+egg+onion+mustard+caraway+salt}. Envuelve porciones en hojas superpuestas, doblando los lados, y ata."
+  braise: "Dora bien en una olla ancha con {el oil} {time}. Añade las hojas picadas y {el stock}, tapa y guisa {time2}, hasta que el relleno esté bien hecho."
+  sauce: "Saca los rollos. Liga la salsa con {el starch} {starch=disuelto} en agua fría, hirviendo {time}."
+  tips: "Deja que las hojas se tuesten: la salsa gana sabor."
+pt:
+  title: "Charutos de {cabbage.sg} alemães"
+  blanch: "Escalde as folhas maiores {do cabbage} por {time} e apare os talos. Pique o resto."
+  roll: "Amasse {o meat+crumbs+egg+onion+mustard+caraway+salt}. Enrole porções em folhas sobrepostas, dobrando as laterais, e amarre."
+  braise: "Doure bem {no oil} por {time}. Junte as folhas picadas e {o stock}, tampe e deixe {time2} em fogo baixo, até o recheio cozinhar por completo."
+  sauce: "Retire os rolos. Engrosse o molho com {o starch} {starch=dissolvido} em água fria, fervendo por {time}."
+  tips: "Deixe as folhas tostarem: o molho ganha sabor."
+fr:
+  title: Roulades de chou à l'allemande
+  aka: [feuilles de chou farcies]
+  blanch: "Blanchissez {time} les grandes feuilles {du cabbage} et amincissez les côtes. Hachez le reste."
+  roll: "Malaxez {le meat+crumbs+egg+onion+mustard+caraway+salt}. Roulez des portions dans des feuilles superposées, côtés rabattus, et ficelez."
+  braise: "Faites bien dorer {time} en cocotte dans {le oil}. Ajoutez les feuilles hachées et {le stock}, couvrez et braisez {time2}, jusqu'à cuisson à cœur."
+  sauce: "Retirez les roulades. Liez la sauce avec {le starch} {starch=délayé} à l'eau froide, en faisant bouillir {time}."
+  tips: "Laissez brunir les feuilles : la sauce n'en sera que meilleure."
+de:
+  title: Kohlrouladen
+  aka: [Krautrouladen, Wirsingrouladen]
+  blanch: "Die größten Blätter {vom cabbage} {time} blanchieren und die Rippen flach schneiden. Den Rest hacken."
+  roll: "{Den meat+crumbs+egg+onion+mustard+caraway+salt} verkneten. Portionen auf überlappende Blätter setzen, die Seiten einschlagen, aufrollen und binden."
+  braise: "Im Bräter {im oil} {time} kräftig anbraten. Die gehackten Blätter und {den stock} zugeben und zugedeckt {time2} schmoren, bis die Füllung durchgegart ist."
+  sauce: "Herausheben. {Den starch} kalt anrühren, in den Sud geben und {time} kochen."
+  tips: "Die Blätter stellenweise dunkel werden lassen, das gibt die beste Sauce."
+it:
+  title: Involtini di cavolo alla tedesca
+  blanch: "Sbollentate le foglie più grandi {del cabbage} per {time} e assottigliate le coste. Tritate il resto."
+  roll: "Impastate {il meat+crumbs+egg+onion+mustard+caraway+salt}. Avvolgete le porzioni in foglie sovrapposte, ripiegando i lati, e legate."
+  braise: "Rosolate bene {nel oil} per {time}. Unite le foglie tritate e {il stock}, coprite e stufate {time2}, finché il ripieno è ben cotto."
+  sauce: "Togliete gli involtini. Addensate il fondo con {il starch} {starch=sciolto} in acqua fredda, bollendo {time}."
+  tips: "Lasciate brunire le foglie: il sugo sarà più saporito."

@@ -1,0 +1,54 @@
+home: [DE, AT]
+family: salad
+serves: 4
+prep: 8
+aka: [Krautsalat]
+items:
+  cabbage: or pointed-cabbage 700 g, core, shredded
+  onion: 1, chopped-fine
+  bacon: 80 g, optional, diced
+  vinegar: 4 tbsp
+  water: 80 ml
+  oil: 3 tbsp
+  sugar: 1 tbsp, minor
+  caraway: 1 tsp, minor
+  salt: 1 tsp
+steps: { knead: 3, dress: 4, steep: 15 }
+en:
+  title: Bavarian cabbage salad
+  aka: [German coleslaw]
+  knead: "Knead {the cabbage} hard with {the salt} for {time}, until limp and juicy."
+  dress: "Fry {the onion+bacon} in {the oil} for {time}. Add {the vinegar+water+sugar+caraway} and bring to the boil."
+  steep: "Pour hot over the salad, toss and leave for at least {time}."
+  tips: "It is milder and better after a night in the fridge."
+es:
+  title: "Ensalada bávara de {cabbage.sg}"
+  knead: "Amasa con fuerza {el cabbage} con {el salt} {time}, hasta que se ablande."
+  dress: "Sofríe {el onion+bacon} en {el oil} {time}. Añade {el vinegar+water+sugar+caraway} y lleva a ebullición."
+  steep: "Vierte en caliente sobre la ensalada, mezcla y deja reposar al menos {time}."
+  tips: "Mejora tras una noche en frío."
+pt:
+  title: "Salada bávara de {cabbage.sg}"
+  knead: "Amasse com força {o cabbage} com {o salt} por {time}, até murchar."
+  dress: "Refogue {o onion+bacon} {no oil} por {time}. Junte {o vinegar+water+sugar+caraway} e deixe ferver."
+  steep: "Despeje quente sobre a salada, misture e espere pelo menos {time}."
+  tips: "Fica melhor depois de uma noite na geladeira."
+fr:
+  title: Salade de chou bavaroise
+  knead: "Malaxez vigoureusement {le cabbage} {time} avec {le salt}, pour l'attendrir."
+  dress: "Faites revenir {le onion+bacon} {time} dans {le oil}. Ajoutez {le vinegar+water+sugar+caraway} et portez à ébullition."
+  steep: "Versez chaud sur la salade, mélangez et laissez reposer au moins {time}."
+  tips: "Elle est plus douce après une nuit au frais."
+de:
+  title: Bayerischer Krautsalat
+  aka: [Weißkrautsalat, Weißkohlsalat, Speckkrautsalat]
+  knead: "{Den cabbage} mit {dem salt} {time} kräftig kneten, bis Saft austritt."
+  dress: "{Den onion+bacon} {im oil} {time} anbraten. {Den vinegar+water+sugar+caraway} zugeben und aufkochen."
+  steep: "Heiß über den Salat gießen, mischen und mindestens {time} ziehen lassen."
+  tips: "Nach einer Nacht im Kühlschrank schmeckt er noch runder."
+it:
+  title: Insalata di cavolo alla bavarese
+  knead: "Massaggiate con forza {il cabbage} con {il salt} per {time}, finché si ammorbidisce."
+  dress: "Rosolate {il onion+bacon} {nel oil} per {time}. Unite {il vinegar+water+sugar+caraway} e portate a bollore."
+  steep: "Versate bollente sull'insalata, mescolate e fate riposare almeno {time}."
+  tips: "Dopo una notte in frigorifero è ancora più buona."

@@ -1,0 +1,53 @@
+home: [DE]
+family: potatoes
+serves: 4
+prep: 3
+aka: [Pellkartoffeln mit Quark, Pellkartoffeln, Kräuterquark]
+items:
+  potato: 1.2 kg, core, scrubbed
+  quark: or greek-yogurt 500 g, core
+  milk: 80 ml, optional
+  onion: 0.5, optional, chopped-fine
+  chives: or parsley 1 bunch, chopped
+  oil: linseed-oil 3 tbsp, optional
+  salt: 1 tsp
+  pepper: to-taste
+steps: { boil: 22, stir: "5, during", peel: 4 }
+en:
+  title: Boiled potatoes with herb quark
+  boil: "Boil {the potato} unpeeled in salted water for {time}, until tender."
+  stir: "Meanwhile beat {the quark+milk} until creamy and stir in {the onion+chives+salt+pepper}."
+  peel: "Drain, let the steam escape and peel at the table. Serve with the dip[ and a drizzle of {the oil}]."
+  tips: "Choose tubers of the same size, so that they are done together."
+es:
+  title: "{Potato.pl} con quark a las hierbas"
+  boil: "Hierve {el potato} con piel en agua con sal {time}, hasta que {potato=esté tierno}."
+  stir: "Mientras, bate {el quark+milk} hasta que quede cremoso y añade {el onion+chives+salt+pepper}."
+  peel: "Escurre, deja salir el vapor y pela en la mesa. Sirve con la salsa[ y un hilo de {oil}]."
+  tips: "Elige piezas del mismo tamaño para que se hagan a la vez."
+pt:
+  title: Batatas com quark de ervas
+  boil: "Cozinhe {o potato} com casca em água com sal por {time}, até amaciar."
+  stir: "Enquanto isso, bata {o quark+milk} até ficar cremoso e junte {o onion+chives+salt+pepper}."
+  peel: "Escorra, deixe o vapor sair e descasque à mesa. Sirva com o molho[ e um fio de {oil}]."
+  tips: "Escolha unidades do mesmo tamanho, para cozinharem por igual."
+fr:
+  title: Pommes de terre au fromage blanc et aux herbes
+  aka: [bibeleskaes]
+  boil: "Cuisez {le potato} avec la peau {time} à l'eau salée, jusqu'à ce qu'une lame y entre facilement."
+  stir: "Pendant ce temps, battez {le quark+milk} et ajoutez {le onion+chives+salt+pepper}."
+  peel: "Égouttez, laissez la vapeur s'échapper et pelez à table. Servez avec la sauce[ et un filet {de oil}]."
+  tips: "Choisissez un même calibre pour une cuisson égale."
+de:
+  title: Pellkartoffeln mit Kräuterquark
+  aka: [Kartoffeln mit Quark, Quark mit Leinöl]
+  boil: "{Den potato} mit Schale in Salzwasser {time} weich kochen."
+  stir: "Inzwischen {den quark+milk} cremig rühren und {den onion+chives+salt+pepper} untermischen."
+  peel: "Abgießen, ausdampfen lassen und bei Tisch pellen. Mit {dem quark} servieren[ und {den oil} darüberträufeln]."
+  tips: "Gleich große Knollen wählen, damit alle gleichzeitig gar sind."
+it:
+  title: Patate lesse con quark alle erbe
+  boil: "Lessate {il potato} con la buccia in acqua salata per {time}, finché una lama entra facilmente."
+  stir: "Intanto lavorate {il quark+milk} e unite {il onion+chives+salt+pepper}."
+  peel: "Scolate, fate uscire il vapore e pelate a tavola. Servite con la salsa[ e un filo di {oil}]."
+  tips: "Sceglietele della stessa misura, così cuociono insieme."

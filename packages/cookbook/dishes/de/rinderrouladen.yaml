@@ -1,0 +1,68 @@
+home: [DE, AT]
+family: braise
+classic: true
+serves: 4
+difficulty: medium
+prep: 15
+aka: [Rinderrouladen, Rouladen]
+items:
+  beef: thin-beef-steak 700 g, core
+  mustard: 3 tbsp
+  bacon: 8 slice
+  gherkin: 120 g, sticks
+  onion: 2, sliced-thin
+  carrot: 2, optional, diced
+  paste: tomato-paste 1 tbsp, minor
+  wine: red-wine 200 ml, optional
+  stock: beef-stock 500 ml
+  starch: cornstarch 1 tbsp, minor
+  oil: 2 tbsp
+  salt: 0.5 tsp
+  pepper: to-taste
+steps: { roll: 10, sear: 8 + 5, braise: 90-105, sauce: 5 }
+en:
+  title: German beef rouladen
+  aka: [beef olives, beef roulades]
+  roll: "Flatten {the beef} into long slices, season with {the salt+pepper} and spread with {the mustard}. Top with {the bacon+gherkin}, plus half of {the onion}, roll up tightly and tie."
+  sear: "Brown the rolls in {the oil} in a heavy pot over a high heat for {time} and lift out. Fry the rest of {the onion} with {the carrot+paste} for {time2}."
+  braise: "Scrape up the base with {the wine+stock}, return the rolls, cover and braise gently for {time}, until a fork slides in easily."
+  sauce: "Lift out and untie. Strain the sauce, whisk in {the starch} mixed with cold water and boil until glossy."
+  tips: "Brown them really dark: that is where the gravy gets its flavour."
+es:
+  title: Rouladen alemanes
+  aka: [rollos de carne alemanes]
+  roll: "Aplana {el beef} en piezas largas, sazona con {el salt+pepper} y unta con {el mustard}. Reparte {el bacon+gherkin}, más la mitad {del onion}, enrolla y ata."
+  sear: "Dora los rollos en una olla con {el oil} {time} a fuego fuerte y sácalos. Sofríe el resto {del onion} con {el carrot+paste} {time2}."
+  braise: "Despega el fondo con {el wine+stock}, devuelve los rollos, tapa y guisa {time} a fuego suave, hasta que estén muy tiernos."
+  sauce: "Sácalos y quita el hilo. Cuela la salsa, añade {el starch} {starch=disuelto} en agua fría y hierve hasta que espese."
+  tips: "Dóralos a conciencia: de ahí sale el sabor de la salsa."
+pt:
+  title: Rouladen alemães
+  aka: [bife à rolê alemão]
+  roll: "Bata {o beef} em fatias longas, tempere com {o salt+pepper} e espalhe {o mustard}. Distribua {o bacon+gherkin}, mais metade {do onion}, enrole e amarre."
+  sear: "Doure os rolos {no oil} por {time} em fogo alto e retire. Refogue o resto {do onion} com {o carrot+paste} por {time2}."
+  braise: "Solte o fundo com {o wine+stock}, devolva os rolos, tampe e cozinhe em fogo baixo por {time}, até ficarem bem macios."
+  sauce: "Retire e desamarre. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar."
+  tips: "Doure muito bem: é daí que vem o sabor do molho."
+fr:
+  title: Roulades de bœuf à l'allemande
+  roll: "Aplatissez {le beef} en longues tranches, assaisonnez avec {le salt+pepper} et tartinez {de mustard}. Répartissez {le bacon+gherkin}, puis la moitié {du onion}, roulez serré et ficelez."
+  sear: "Saisissez {time} en cocotte dans {le oil}, à feu vif, et réservez. Faites revenir {time2} le reste {du onion} avec {le carrot+paste}."
+  braise: "Déglacez avec {le wine+stock}, remettez la viande, couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit fondante."
+  sauce: "Retirez et déficelez. Filtrez la sauce, ajoutez {le starch} {starch=délayé} à l'eau froide et faites bouillir pour lier."
+  tips: "Colorez bien la viande : tout le goût de la sauce vient de là."
+de:
+  title: Rinderrouladen
+  aka: [Rindsrouladen, Rinderroulade]
+  roll: "{Den beef} zu langen Scheiben flach klopfen, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Mit {dem bacon+gherkin} sowie der halben Menge {onion} belegen, fest aufrollen und binden."
+  sear: "Im Bräter {im oil} bei starker Hitze {time} rundum anbraten und herausnehmen. Den Rest {onion} mit {dem carrot+paste} {time2} rösten."
+  braise: "Mit {dem wine+stock} ablöschen, das Fleisch einlegen und zugedeckt bei milder Hitze {time} schmoren, bis eine Gabel leicht hineingleitet."
+  sauce: "Herausheben und das Garn entfernen. Die Sauce durchsieben, {den starch} kalt anrühren, einrühren und aufkochen."
+  tips: "Richtig dunkel anbraten, davon lebt die Sauce."
+it:
+  title: Involtini di manzo alla tedesca
+  roll: "Battete {il beef} in fette lunghe, condite con {il salt+pepper} e spalmate con {il mustard}. Farcite con {il bacon+gherkin}, più metà {del onion}, arrotolate e legate."
+  sear: "Rosolate in casseruola {nel oil} per {time} a fuoco vivo e togliete. Soffriggete il resto {del onion} con {il carrot+paste} per {time2}."
+  braise: "Bagnate con {il wine+stock}, rimettete la carne, coprite e stufate {time} a fuoco dolce, finché è tenerissima."
+  sauce: "Togliete e slegate. Filtrate il fondo, unite {il starch} {starch=sciolto} in acqua fredda e fate addensare."
+  tips: "Rosolate a fondo: il sapore del sugo viene da lì."

@@ -1,0 +1,61 @@
+home: [DE, DK]
+family: compote
+serves: 4
+prep: 5
+aka: [Rote Grütze, rødgrød]
+items:
+  berries: 600 g, core
+  juice: grape-juice or cranberry-juice or apple-juice 300 ml
+  sugar: 70 g
+  starch: cornstarch 30 g, core
+  vanilla: 1 tsp, optional
+  cream: 150 ml, optional
+steps: { mix: 3, thicken: 1, fruit: 2, chill: 2h, pour: 1 }
+en:
+  title: Rote Grütze
+  aka: [red berry pudding]
+  mix: "Stir {the starch} with a little of {the juice}. Bring the rest to the boil with {the sugar+vanilla}."
+  thicken: "Whisk in the cold mixture and boil for {time}, until clear and thick."
+  fruit: "Fold in {the berries}, bring just back to the boil and pour into a bowl."
+  pour: "Serve cold[, with {the cream} poured over]."
+  tips: "Frozen fruit can go in without thawing; boil it through briefly."
+es:
+  title: Rote Grütze
+  aka: [compota alemana de frutos rojos]
+  mix: "Disuelve {el starch} en un poco {del juice}. Hierve el resto con {el sugar+vanilla}."
+  thicken: "Añade batiendo la mezcla fría y hierve {time}, hasta que espese y se aclare."
+  fruit: "Incorpora {el berries}, deja que vuelva a hervir y pasa a un bol."
+  pour: "Sirve en frío[, con {el cream} por encima]."
+  tips: "La fruta congelada se añade sin descongelar; dale un buen hervor."
+pt:
+  title: Rote Grütze
+  aka: [compota alemã de frutas vermelhas]
+  mix: "Dissolva {o starch} em um pouco {do juice}. Ferva o resto com {o sugar+vanilla}."
+  thicken: "Junte a mistura fria, mexendo, e ferva por {time}, até engrossar."
+  fruit: "Acrescente {o berries}, espere voltar a ferver e passe para uma tigela."
+  pour: "Sirva bem frio[, com {o cream} por cima]."
+  tips: "Fruta congelada entra sem descongelar; deixe ferver bem."
+fr:
+  title: Rote Grütze
+  aka: [compotée de fruits rouges à l'allemande]
+  mix: "Délayez {le starch} dans un peu {de juice}. Portez le reste à ébullition avec {le sugar+vanilla}."
+  thicken: "Versez-y le mélange froid en fouettant et faites épaissir {time}."
+  fruit: "Ajoutez {le berries}, donnez un bouillon et versez dans un saladier."
+  pour: "Servez bien frais[, avec {le cream}]."
+  tips: "Les fruits surgelés s'ajoutent tels quels ; faites-les bien bouillir un instant."
+de:
+  title: Rote Grütze
+  aka: [Beerengrütze]
+  mix: "{Den starch} mit etwas {juice} glatt rühren. Den Rest mit {dem sugar+vanilla} aufkochen."
+  thicken: "Die kalte Mischung einrühren und {time} kochen, bis alles klar und dick ist."
+  fruit: "{Den berries} unterheben, einmal aufwallen lassen und in eine Schüssel füllen."
+  pour: "Kalt servieren[ und {den cream} darübergießen]."
+  tips: "Tiefgekühlte Früchte unaufgetaut zugeben und kurz durchkochen."
+it:
+  title: Rote Grütze
+  aka: [composta tedesca di frutti rossi]
+  mix: "Sciogliete {il starch} in un po' di {juice}. Portate a bollore il resto con {il sugar+vanilla}."
+  thicken: "Unite con la frusta il composto freddo e fate addensare {time}."
+  fruit: "Aggiungete {il berries}, fate riprendere il bollore e versate in una ciotola."
+  pour: "Servite ben fredda[, con {il cream}]."
+  tips: "La frutta surgelata si usa senza scongelarla; fatela bollire un momento."

@@ -1,0 +1,71 @@
+home: [DE]
+family: braise
+classic: true
+serves: 6
+difficulty: medium
+least: 4
+prep: 15
+aka: [Sauerbraten]
+items:
+  beef: beef-roast or beef-chuck 1.3 kg, core
+  wine: red-wine 500 ml
+  vinegar: red-wine-vinegar or vinegar 250 ml, core
+  water: 400 ml
+  onion: 2, chopped
+  carrot: 2, chopped
+  bay: bay-leaf 2, minor
+  clove: 4, minor
+  juniper: juniper-berry 6, optional
+  oil: 3 tbsp
+  cake: gingerbread or rye-bread 60 g, crumbled
+  raisin: 60 g, optional
+  sugar: brown-sugar 2 tbsp, minor
+  salt: 2 tsp
+steps: { marinate: 72h, sear: 10 + 5, braise: 150, sauce: 10 }
+en:
+  title: Sauerbraten
+  aka: [German pot roast]
+  marinate: "Boil {the wine+vinegar+water} with {the onion+carrot+bay+clove+juniper} and cool completely. Pour over {the beef} and refrigerate for {time}, turning daily."
+  sear: "Strain, keeping the marinade. Dry the meat, rub with {the salt} and brown in {the oil} in a heavy pot for {time}. Add the vegetables and fry for {time2}."
+  braise: "Pour in marinade to come halfway up, cover and braise gently for {time}, turning once, until tender."
+  sauce: "Lift out the meat. Strain the liquid and simmer with {the cake+sugar+raisin} for {time}, whisking until thick. Slice the meat and serve in the sauce."
+  serve: "With {potato-dumpling.pl} and {red-cabbage}."
+es:
+  title: Sauerbraten
+  aka: [asado agridulce alemán]
+  marinate: "Hierve {el wine+vinegar+water} con {el onion+carrot+bay+clove+juniper} y enfría del todo. Vierte sobre {el beef} y refrigera {time}, girando la pieza a diario."
+  sear: "Cuela y guarda el adobo. Seca la carne, frota con {el salt} y dórala en una olla con {el oil} {time}. Añade las verduras y sofríe {time2}."
+  braise: "Moja con el adobo hasta media altura, tapa y guisa {time} a fuego suave, girándola una vez, hasta que esté tierna."
+  sauce: "Saca la carne. Cuela el jugo y cuécelo {time} con {el cake+sugar+raisin}, batiendo hasta que espese. Sirve la carne en rodajas con la salsa."
+  serve: "Con {potato-dumpling.pl} y {red-cabbage}."
+pt:
+  title: Sauerbraten
+  aka: [carne marinada alemã]
+  marinate: "Ferva {o wine+vinegar+water} com {o onion+carrot+bay+clove+juniper} e deixe esfriar. Despeje sobre {o beef} e leve à geladeira por {time}, virando todo dia."
+  sear: "Coe e guarde a marinada. Seque a carne, esfregue {o salt} e doure {no oil} por {time}. Junte os legumes e refogue por {time2}."
+  braise: "Regue com a marinada até meia altura, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até ficar macia."
+  sauce: "Retire a carne. Coe o líquido e ferva com {o cake+sugar+raisin} por {time}, mexendo até engrossar. Sirva a carne fatiada com o molho."
+  serve: "Com {potato-dumpling.pl} e {red-cabbage}."
+fr:
+  title: Sauerbraten
+  aka: [rôti de bœuf mariné à l'allemande]
+  marinate: "Faites bouillir {le wine+vinegar+water} avec {le onion+carrot+bay+clove+juniper} et laissez refroidir. Versez sur {le beef} et réfrigérez {time}, en retournant chaque jour."
+  sear: "Égouttez en gardant la marinade. Séchez la viande, frottez avec {le salt} et saisissez {time} en cocotte dans {le oil}. Ajoutez les légumes pour {time2}."
+  braise: "Mouillez de marinade à mi-hauteur, couvrez et laissez mijoter {time} en retournant une fois, jusqu'à ce que la viande soit tendre."
+  sauce: "Retirez-la. Filtrez le jus et faites-le épaissir {time} avec {le cake+sugar+raisin}, en fouettant. Tranchez la viande et nappez-la."
+  serve: "Avec {du potato-dumpling.pl} et {du red-cabbage}."
+de:
+  title: Rheinischer Sauerbraten
+  marinate: "{Den wine+vinegar+water} mit {dem onion+carrot+bay+clove+juniper} aufkochen und ganz abkühlen lassen. {Den beef} darin {time} im Kühlschrank beizen, täglich wenden."
+  sear: "Abgießen und die Beize auffangen. Das Fleisch trocken tupfen, mit {dem salt} einreiben und im Bräter {im oil} {time} anbraten. Das Gemüse {time2} mitrösten."
+  braise: "Bis zur halben Höhe Beize angießen und zugedeckt bei milder Hitze {time} weich schmoren, einmal wenden."
+  sauce: "Das Fleisch herausnehmen. Den Sud durchsieben und mit {dem cake+sugar+raisin} unter Rühren {time} sämig kochen. Das Fleisch aufschneiden und in der Sauce servieren."
+  serve: "Mit {potato-dumpling.pl} und {red-cabbage}."
+it:
+  title: Sauerbraten
+  aka: [brasato agrodolce tedesco]
+  marinate: "Bollite {il wine+vinegar+water} con {il onion+carrot+bay+clove+juniper} e fate raffreddare. Versate {sul beef} e tenete in frigorifero {time}, girando ogni giorno."
+  sear: "Scolate conservando la marinata. Asciugate la carne, strofinatela con {il salt} e rosolatela {nel oil} per {time}. Unite le verdure per {time2}."
+  braise: "Bagnate a metà altezza con la marinata, coprite e stufate {time} a fuoco dolce, girando una volta, finché è tenera."
+  sauce: "Togliete la carne. Filtrate il fondo e addensatelo {time} con {il cake+sugar+raisin}, mescolando. Servite la carne a fette con la salsa."
+  serve: "Con {potato-dumpling.pl} e {red-cabbage}."

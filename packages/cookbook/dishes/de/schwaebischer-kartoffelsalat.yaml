@@ -1,0 +1,57 @@
+home: [DE, AT, CH]
+family: salad
+classic: true
+serves: 4
+prep: 5
+aka: [Kartoffelsalat, schwäbischer Kartoffelsalat]
+items:
+  potato: waxy-potato or potato 1 kg, core, unpeeled
+  onion: 1, chopped-fine
+  stock: beef-stock or vegetable-stock 250 ml
+  vinegar: 4 tbsp
+  mustard: 2 tsp, minor
+  oil: 4 tbsp
+  salt: 1 tsp
+  pepper: to-taste
+  chives: 0.5 bunch, optional, chopped
+steps: { boil-until-tender: "25, of potato", slice: 10, dress: 3, steep: 30 }
+en:
+  title: Swabian potato salad
+  aka: [German potato salad]
+  slice: "Peel {the potato} while still warm and slice thinly into a bowl."
+  dress: "Simmer {the onion} in {the stock} for {time}. Stir in {the vinegar+mustard+salt+pepper}, pour hot over the slices and turn gently."
+  steep: "Leave for {time} to soak up the liquid, and only then fold in {the oil+chives}."
+  tips: "The salad should be glossy and squelch when stirred; if it looks dry, add a little hot water."
+es:
+  title: "Ensalada alemana de {potato}"
+  aka: [ensalada alemana]
+  slice: "Pela {el potato} aún en caliente y corta en rodajas finas sobre un bol."
+  dress: "Hierve {el onion} en {el stock} {time}. Añade {el vinegar+mustard+salt+pepper}, vierte bien caliente sobre las rodajas y mezcla con cuidado."
+  steep: "Deja que se absorba {time} y solo entonces incorpora {el oil+chives}."
+  tips: "Debe quedar brillante y jugosa; si la ves seca, añade un poco de agua caliente."
+pt:
+  title: Salada de batata alemã
+  slice: "Descasque {o potato} ainda {potato=quente} e corte em rodelas finas sobre uma tigela."
+  dress: "Ferva {o onion} {no stock} por {time}. Junte {o vinegar+mustard+salt+pepper}, despeje bem quente sobre as rodelas e misture com cuidado."
+  steep: "Deixe absorver por {time} e só então acrescente {o oil+chives}."
+  tips: "A salada deve ficar brilhante e cremosa; se parecer seca, junte um pouco de água quente."
+fr:
+  title: Salade de pommes de terre souabe
+  aka: [salade de pommes de terre allemande]
+  slice: "Pelez {le potato} encore {potato=chaud} et coupez en fines rondelles dans un saladier."
+  dress: "Faites frémir {le onion} {time} dans {le stock}. Ajoutez {le vinegar+mustard+salt+pepper}, versez bien chaud sur les rondelles et mélangez délicatement."
+  steep: "Laissez absorber {time}, et seulement alors incorporez {le oil+chives}."
+  tips: "La salade doit être brillante et onctueuse ; si elle paraît sèche, ajoutez un peu d'eau chaude."
+de:
+  title: Schwäbischer Kartoffelsalat
+  aka: [Kartoffelsalat mit Brühe, bayerischer Kartoffelsalat, Kartoffelsalat mit Essig und Öl]
+  slice: "{Den potato} noch warm pellen und in dünnen Scheiben in eine Schüssel schneiden."
+  dress: "{Den onion} {time} {im stock} köcheln lassen. {Den vinegar+mustard+salt+pepper} einrühren, heiß über die Scheiben gießen und vorsichtig mischen."
+  steep: "{time} durchziehen lassen und erst dann {den oil+chives} unterheben."
+  tips: "Der Salat soll glänzen und beim Rühren schmatzen. Wirkt er trocken, etwas heißes Wasser zugeben."
+it:
+  title: Insalata di patate tedesca
+  slice: "Pelate {il potato} ancora {potato=caldo} e tagliate a fette sottili in una ciotola."
+  dress: "Fate sobbollire {il onion} {nel stock} per {time}. Unite {il vinegar+mustard+salt+pepper}, versate bollente sulle fette e mescolate con delicatezza."
+  steep: "Lasciate assorbire {time} e solo allora incorporate {il oil+chives}."
+  tips: "Deve risultare lucida e morbida: se è asciutta, aggiungete poca acqua calda."

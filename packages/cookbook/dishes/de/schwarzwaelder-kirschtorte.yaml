@@ -1,0 +1,76 @@
+home: [DE, AT, CH, FR, GB, BR, CL]
+family: cake
+classic: true
+serves: 12
+difficulty: hard
+least: 8
+prep: 10
+aka: [Schwarzwälder Kirschtorte, Schwarzwälder]
+items:
+  egg: 6, core
+  sugar: 200 g
+  flour: or gluten-free-flour 150 g
+  cocoa: 50 g, core
+  powder: baking-powder 2 tsp, minor
+  cherry: sour-cherry or cherry 500 g, core, pitted
+  juice: grape-juice or water 250 ml
+  starch: cornstarch 30 g
+  kirsch: 80 ml, optional
+  cream: 800 ml, cold
+  icing: icing-sugar 50 g
+  chocolate: dark-chocolate 80 g, shaved
+steps: { heat-oven: 175C, sponge: 8, bake: 30-35 + 60, fruit: "5, during", layer: 15, coat: 10, chill: 4h }
+en:
+  title: Black Forest gateau
+  aka: [Black Forest cake]
+  sponge: "Whisk {the egg+sugar} for {time}, until pale and very thick. Sift over {the flour+cocoa+powder} and fold in."
+  bake: "Bake in a base-lined {pan 26} springform tin for {time}, until springy. Cool for {time2} and cut into three layers."
+  fruit: "Set aside a handful of {the cherry}. Simmer the rest with {the starch} stirred into {the juice} for {time}, until thick, and cool."
+  layer: "Whip {the cream+icing} stiff. [Sprinkle the layers with {the kirsch}. ]Spread the first layer with the fruit and a quarter of the whipped mixture, the second with another quarter, and top with the third."
+  coat: "Coat the cake with most of what is left and press on {the chocolate}. Pipe rosettes and crown each with the reserved fruit."
+  tips: "Fruit from a jar works well: use its juice for the filling."
+es:
+  title: Tarta Selva Negra
+  aka: [selva negra, torta selva negra, pastel selva negra]
+  sponge: "Bate {el egg+sugar} {time}, hasta que la mezcla esté pálida y muy espesa. Tamiza {el flour+cocoa+powder} e incorpora con suavidad."
+  bake: "Hornea {time} en un molde desmontable de {pan 26} con papel en la base, hasta que esté elástico. Enfría {time2} y corta en tres capas."
+  fruit: "Aparta un puñado {del cherry}. Cuece el resto {time} con {el starch} {starch=disuelto} en {el juice}, hasta que espese, y enfría."
+  layer: "Bate {el cream+icing} a punto firme. [Moja las capas con {el kirsch}. ]Cubre la primera capa con la fruta y un cuarto de lo batido, la segunda con otro cuarto, y tapa con la tercera."
+  coat: "Recubre con casi todo lo que queda y pega {el chocolate}. Decora con rosetones y la fruta reservada."
+  tips: "Sirve también la fruta en conserva: usa su almíbar para el relleno."
+pt:
+  title: Bolo floresta negra
+  aka: [floresta negra]
+  sponge: "Bata {o egg+sugar} por {time}, até ficar claro e bem volumoso. Peneire {o flour+cocoa+powder} e incorpore com delicadeza."
+  bake: "Asse por {time} em uma forma de {pan 26} com o fundo forrado, até firmar. Deixe esfriar por {time2} e corte em três camadas."
+  fruit: "Reserve um punhado {do cherry}. Cozinhe o resto por {time} com {o starch} {starch=dissolvido} {no juice}, até engrossar, e deixe esfriar."
+  layer: "Bata {o cream+icing} em ponto firme. [Regue as camadas com {o kirsch}. ]Cubra a primeira camada com a fruta e um quarto do creme, a segunda com outro quarto, e feche com a terceira."
+  coat: "Cubra com quase todo o restante e aplique {o chocolate}. Decore com rosetas e a fruta reservada."
+  tips: "Fruta em conserva também serve: use a calda no recheio."
+fr:
+  title: Forêt-noire
+  aka: [gâteau forêt-noire]
+  sponge: "Fouettez {le egg+sugar} {time}, jusqu'au ruban. Tamisez {le flour+cocoa+powder} et incorporez délicatement."
+  bake: "Cuisez {time} dans un moule de {pan 26} au fond chemisé, jusqu'à ce que le biscuit soit souple. Laissez refroidir {time2} et coupez en trois disques."
+  fruit: "Réservez une poignée {de cherry}. Faites épaissir le reste {time} avec {le starch} {starch=délayé} dans {le juice}, puis laissez refroidir."
+  layer: "Montez {le cream} avec {le icing}. [Imbibez les disques {de kirsch}. ]Garnissez le premier disque des fruits et d'un quart de la crème, le deuxième d'un autre quart, et couvrez du dernier."
+  coat: "Masquez avec presque tout le reste et appliquez {le chocolate}. Décorez de rosaces et des fruits réservés."
+  tips: "Des fruits en bocal conviennent : utilisez leur jus pour la garniture."
+de:
+  title: Schwarzwälder Kirschtorte
+  aka: [Schwarzwälder Torte]
+  sponge: "{Den egg+sugar} {time} hell und dickschaumig schlagen. {Den flour+cocoa+powder} darübersieben und unterheben."
+  bake: "In einer Springform ({pan 26}) mit Backpapier {time} backen, bis der Boden federt. {time2} auskühlen lassen und in drei Böden schneiden."
+  fruit: "Eine Handvoll {cherry} beiseitelegen. {Den starch} mit {dem juice} verrühren, mit den übrigen Früchten {time} dicklich kochen und abkühlen lassen."
+  layer: "{Den cream} mit {dem icing} steif schlagen. [Die Böden mit {dem kirsch} tränken. ]Den ersten Boden mit den Früchten und einem Viertel der Creme bestreichen, den zweiten mit einem weiteren Viertel, den dritten auflegen."
+  coat: "Die Torte rundum einstreichen und mit {dem chocolate} bestreuen. Den Rest als Tupfen aufspritzen und mit den Früchten krönen."
+  tips: "Früchte aus dem Glas eignen sich gut: ihren Saft für die Füllung nehmen."
+it:
+  title: Torta Foresta Nera
+  aka: [foresta nera]
+  sponge: "Montate {il egg+sugar} per {time}, finché il composto è chiaro e gonfio. Setacciate {il flour+cocoa+powder} e incorporate con delicatezza."
+  bake: "Cuocete {time} in uno stampo da {pan 26} con il fondo foderato, finché è elastico. Fate raffreddare {time2} e tagliate in tre dischi."
+  fruit: "Tenete da parte una manciata di {cherry}. Addensate il resto per {time} con {il starch} {starch=sciolto} {nel juice} e fate raffreddare."
+  layer: "Montate {il cream} con {il icing}. [Bagnate i dischi con {il kirsch}. ]Farcite il primo disco con la frutta e un quarto della crema, il secondo con un altro quarto, e chiudete con il terzo."
+  coat: "Rivestite con quasi tutto il resto e applicate {il chocolate}. Decorate con ciuffi e la frutta tenuta da parte."
+  tips: "Va bene anche la frutta sciroppata: usate il suo succo per la farcitura."

@@ -1,0 +1,61 @@
+home: [DE, AT]
+family: roast
+classic: true
+serves: 6
+difficulty: medium
+least: 4
+prep: 15
+aka: [Schweinebraten, Schweinsbraten, Krustenbraten]
+items:
+  pork: pork-shoulder or pork-belly 1.5 kg, core
+  onion: 2, wedges
+  carrot: 2, chunks
+  garlic: 3 clove, minor, crushed
+  caraway: 2 tsp, minor
+  beer: dark-beer or beer 330 ml, optional
+  stock: 500 ml
+  salt: 2.5 tsp
+steps: { heat-oven: 160C, start: 45, roast: 90, crisp: "15-20, 230C", gravy: 10 }
+en:
+  title: Bavarian roast pork
+  aka: [German roast pork with crackling]
+  start: "Rub {the pork} with {the garlic+caraway}, plus half of {the salt}. Lay rind down in a roasting tin with {the onion+carrot+stock} and roast for {time}."
+  roast: "Turn, score the softened rind in diamonds and rub in the remaining salt. Roast for {time}, until tender and cooked through[, adding {the beer} to the tin by degrees]."
+  crisp: "Raise the heat to {temp} and roast for {time}, until the rind crackles."
+  gravy: "Rest the meat uncovered for {time}. Strain and skim the juices, and boil them down for gravy."
+  tips: "Ask for a joint with its rind, and never baste the top."
+es:
+  title: Asado de cerdo bávaro
+  start: "Frota {el pork} con {el garlic+caraway}, más la mitad {del salt}. Coloca con la piel hacia abajo en una fuente con {el onion+carrot+stock} y hornea {time}."
+  roast: "Gira la pieza, marca la piel en rombos y frótala con la sal restante. Hornea {time}, hasta que esté tierna y bien hecha[, añadiendo {el beer} a la fuente poco a poco]."
+  crisp: "Sube a {temp} y hornea {time}, hasta que la piel cruja."
+  gravy: "Deja reposar {time} sin tapar. Cuela el jugo, desgrásalo y redúcelo."
+  tips: "Pide la pieza con piel y no la riegues por encima."
+pt:
+  title: Assado de porco bávaro
+  start: "Esfregue {o pork} com {o garlic+caraway}, mais metade {do salt}. Ponha com a pele para baixo em uma assadeira com {o onion+carrot+stock} e asse por {time}."
+  roast: "Vire, risque a pele em losangos e esfregue o sal restante. Asse por {time}, até amaciar e cozinhar por completo[, juntando {o beer} à assadeira aos poucos]."
+  crisp: "Aumente para {temp} e asse por {time}, até a pele estalar."
+  gravy: "Deixe descansar por {time} sem cobrir. Coe o molho, tire a gordura e reduza."
+  tips: "Peça a peça com pele e não regue por cima."
+fr:
+  title: Porc rôti à la bavaroise
+  start: "Frottez {le pork} avec {le garlic+caraway}, puis la moitié {du salt}. Posez couenne dessous dans un plat avec {le onion+carrot+stock} et enfournez {time}."
+  roast: "Retournez, quadrillez la couenne et frottez-la du reste de sel. Rôtissez {time}, jusqu'à cuisson à cœur[, en versant peu à peu {le beer} dans le plat]."
+  crisp: "Montez à {temp} pendant {time}, pour faire souffler la couenne."
+  gravy: "Laissez reposer {time} à découvert. Filtrez le jus, dégraissez-le et faites-le réduire."
+  tips: "Demandez un morceau avec sa couenne, et ne l'arrosez pas."
+de:
+  title: Bayerischer Schweinebraten
+  start: "{Den pork} mit {dem garlic+caraway} sowie der halben Menge {salt} einreiben. Mit der Schwarte nach unten mit {dem onion+carrot+stock} in einen Bräter geben und {time} garen."
+  roast: "Wenden, die weiche Schwarte rautenförmig einschneiden und mit dem übrigen Salz einreiben. {time} braten, bis das Fleisch weich und durchgegart ist[, dabei nach und nach {den beer} angießen]."
+  crisp: "Auf {temp} hochschalten und {time} braten, bis die Kruste aufplatzt."
+  gravy: "Offen {time} ruhen lassen. Den Bratensaft durchsieben, entfetten und einkochen."
+  tips: "Ein Stück mit Schwarte kaufen und die Kruste nicht begießen."
+it:
+  title: Arrosto di maiale alla bavarese
+  start: "Strofinate {il pork} con {il garlic+caraway}, più metà {del salt}. Mettete in teglia con la cotenna sotto, insieme {al onion+carrot+stock}, e infornate {time}."
+  roast: "Girate, incidete la cotenna a rombi e cospargetela del sale rimasto. Arrostite {time}, finché la carne è tenera e ben cotta[, versando man mano {il beer} nella teglia]."
+  crisp: "Alzate a {temp} per {time}, finché la cotenna è croccante."
+  gravy: "Fate riposare {time} senza coprire. Filtrate il fondo, sgrassatelo e restringetelo."
+  tips: "Chiedete un pezzo con la cotenna e non bagnatela mai."

@@ -1,0 +1,58 @@
+home: [DE, AT, CZ]
+family: dumpling
+classic: true
+serves: 4
+prep: 8
+aka: [Semmelknödel]
+items:
+  roll: bread-roll or bread 300 g, core, stale, diced-small
+  milk: 250 ml
+  egg: 3, core
+  onion: 1, chopped-fine
+  butter: 20 g
+  parsley: 0.5 bunch, optional, chopped
+  nutmeg: 1 pinch, optional
+  salt: 1 tsp
+steps: { steep: 4 + 15, shape: 6, poach: 18-20 }
+en:
+  title: Bavarian bread dumplings
+  aka: [bread dumplings]
+  steep: "Soften {the onion} in {the butter} for {time}. Add {the milk}, heat until steaming and pour over {the roll}. Cover for {time2}."
+  shape: "Work in {the egg+parsley+nutmeg+salt} lightly, and shape firm {6 cm} balls with wet hands."
+  poach: "Slide into barely simmering salted water and poach uncovered for {time}, until they float and feel springy."
+  tips: "Test a small one first; if it falls apart, add some {breadcrumbs}."
+es:
+  title: Semmelknödel
+  aka: [albóndigas de pan, knödel de pan]
+  steep: "Sofríe {el onion} en {el butter} {time}. Añade {el milk}, calienta sin hervir y vierte sobre {el roll}. Tapa {time2}."
+  shape: "Mezcla sin apretar con {el egg+parsley+nutmeg+salt} y forma bolas firmes de {6 cm} con las manos mojadas."
+  poach: "Cuécelas {time} en agua con sal que apenas tiemble, sin tapar, hasta que floten y estén elásticas."
+  tips: "Prueba antes con una pequeña; si se deshace, añade {breadcrumbs}."
+pt:
+  title: Semmelknödel
+  aka: [bolinhos de pão alemães]
+  steep: "Refogue {o onion} {no butter} por {time}. Junte {o milk}, aqueça sem ferver e despeje sobre {o roll}. Tampe por {time2}."
+  shape: "Misture de leve com {o egg+parsley+nutmeg+salt} e molde bolas firmes de {6 cm} com as mãos molhadas."
+  poach: "Cozinhe por {time} em água com sal quase fervendo, sem tampa, até boiarem e firmarem."
+  tips: "Teste antes com uma pequena; se desmanchar, junte {breadcrumbs}."
+fr:
+  title: Knödel au pain
+  aka: [quenelles de pain]
+  steep: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le milk}, chauffez sans bouillir et versez sur {le roll}. Couvrez {time2}."
+  shape: "Incorporez légèrement {le egg+parsley+nutmeg+salt} et façonnez des boules fermes de {6 cm}, les mains mouillées."
+  poach: "Pochez {time} à découvert dans l'eau salée à peine frémissante : elles doivent flotter et être souples."
+  tips: "Testez-en d'abord une petite ; si elle se défait, ajoutez {du breadcrumbs}."
+de:
+  title: Semmelknödel
+  aka: [Semmelklöße, Brotknödel, Knödel]
+  steep: "{Den onion} {im butter} {time} glasig dünsten. {Den milk} darin erhitzen und über {den roll} gießen. Zugedeckt {time2} ziehen lassen."
+  shape: "{Den egg+parsley+nutmeg+salt} locker untermengen und mit nassen Händen feste Kugeln von {6 cm} formen."
+  poach: "In leise siedendem Salzwasser offen {time} ziehen lassen, bis sie oben schwimmen und federn."
+  tips: "Erst einen kleinen Probeknödel kochen. Zerfällt er, etwas {breadcrumbs} einarbeiten."
+it:
+  title: Canederli di pane
+  aka: [canederli]
+  steep: "Fate appassire {il onion} {nel butter} per {time}. Unite {il milk}, scaldate senza bollire e versate {sul roll}. Coprite per {time2}."
+  shape: "Amalgamate con {il egg+parsley+nutmeg+salt} e formate palle compatte di {6 cm} con le mani bagnate."
+  poach: "Cuocetele {time} senza coperchio in acqua salata che freme appena, finché galleggiano e sono elastiche."
+  tips: "Provatene prima una piccola: se si sfalda, aggiungete {breadcrumbs}."

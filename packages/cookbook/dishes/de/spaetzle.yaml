@@ -1,0 +1,54 @@
+home: [DE, AT, CH, FR]
+family: pasta
+classic: true
+serves: 4
+prep: 0
+aka: [Spätzle, Knöpfle]
+items:
+  flour: 400 g, core
+  egg: 5, core
+  water: 100 ml
+  salt: 1 tsp
+  nutmeg: 1 pinch, optional
+  butter: 30 g
+steps: { beat: 5 + 10, boil: 10, toss: 2 }
+en:
+  title: Homemade spätzle
+  aka: [spaetzle, German egg noodles]
+  beat: "Beat {the flour+egg+water+salt+nutmeg} with a wooden spoon for {time}, until the batter blisters and drops slowly. Rest for {time2}."
+  boil: "In batches, scrape thin strips from a wet board into boiling salted water, or use a press. Lift out as soon as they float."
+  toss: "Drain well and toss in {the butter} over a medium heat for {time}."
+  tips: "Rinse the board and tools in cold water: hot water cooks the batter on."
+es:
+  title: Spätzle caseros
+  beat: "Bate {el flour+egg+water+salt+nutmeg} con una cuchara de madera {time}, hasta que la masa haga burbujas. Deja reposar {time2}."
+  boil: "Por tandas, raspa tiras finas desde una tabla mojada sobre agua hirviendo con sal. Sácalas en cuanto floten."
+  toss: "Escurre bien y saltea en {el butter} {time} a fuego medio."
+  tips: "Lava los utensilios con agua fría: la caliente pega la masa."
+pt:
+  title: Spätzle caseiro
+  beat: "Bata {o flour+egg+water+salt+nutmeg} com uma colher de pau por {time}, até formar bolhas. Deixe descansar por {time2}."
+  boil: "Aos poucos, raspe tiras finas de uma tábua molhada para água fervente com sal. Retire assim que boiarem."
+  toss: "Escorra bem e salteie {no butter} por {time}, em fogo médio."
+  tips: "Lave os utensílios com água fria: a quente cola a massa."
+fr:
+  title: Spätzle maison
+  aka: [spaetzle, spaetzles]
+  beat: "Battez {le flour+egg+water+salt+nutmeg} {time} à la cuillère en bois, jusqu'à ce que la pâte fasse des bulles. Laissez reposer {time2}."
+  boil: "D'une planche mouillée, raclez de fines lanières dans l'eau bouillante salée, en plusieurs fois. Retirez-les dès qu'elles remontent."
+  toss: "Égouttez et faites sauter {time} dans {le butter}, à feu moyen."
+  tips: "Rincez les ustensiles à l'eau froide : l'eau chaude fait coller la pâte."
+de:
+  title: "Schwäbische {spaetzle}"
+  aka: [Spätzleteig, Spätzli, Knöpfli, Spatzen]
+  beat: "{Den flour+egg+water+salt+nutmeg} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft und zäh vom Löffel reißt. {time2} ruhen lassen."
+  boil: "Portionsweise vom nassen Brett in siedendes Salzwasser schaben oder durch die Presse drücken. Herausheben, sobald alles oben schwimmt."
+  toss: "Gut abtropfen lassen und {im butter} bei mittlerer Hitze {time} schwenken."
+  tips: "Brett und Presse kalt abspülen, mit heißem Wasser klebt der Teig fest."
+it:
+  title: Spätzle fatti in casa
+  aka: [spatzle]
+  beat: "Sbattete {il flour+egg+water+salt+nutmeg} con un cucchiaio di legno per {time}, finché l'impasto fa le bolle. Fate riposare {time2}."
+  boil: "Fatelo cadere poco per volta dall'apposita grattugia in acqua bollente salata. Raccoglieteli appena affiorano."
+  toss: "Scolate bene e saltate {nel butter} per {time} a fuoco medio."
+  tips: "Sciacquate gli utensili con acqua fredda: quella calda incolla l'impasto."

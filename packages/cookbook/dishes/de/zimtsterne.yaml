@@ -1,0 +1,57 @@
+home: [DE, CH, AT]
+family: cookie
+classic: true
+serves: 10
+difficulty: medium
+prep: 3
+aka: [Zimtsterne]
+items:
+  white: egg-white 3, core
+  icing: icing-sugar 250 g
+  almond: ground-almond or ground-hazelnut 400 g, core
+  cinnamon: 1 tbsp, core
+  salt: 1 pinch
+steps: { whisk: 6, mix: 4, chill: 60, heat-oven: 140C, cut: 30, bake: 15-18 }
+en:
+  title: Zimtsterne
+  aka: [cinnamon stars]
+  whisk: "Whisk {the white+salt} stiff, then gradually whisk in {the icing} until glossy. Set a quarter aside for the glaze."
+  mix: "Fold {the almond+cinnamon} into the rest to make a firm dough."
+  cut: "Roll out {1 cm} thick between sheets of baking paper. Cut stars with a wet cutter, set on lined trays and paint with the glaze."
+  bake: "Bake low in the oven for {time}: the tops should stay white and the middles soft."
+  tips: "If the dough is too sticky to roll, work in a little more {almond}."
+es:
+  title: Estrellas de canela
+  whisk: "Bate {el white+salt} a punto de nieve y añade poco a poco {el icing}, hasta que brille. Aparta un cuarto para glasear."
+  mix: "Mezcla el resto con {el almond+cinnamon} hasta obtener una masa firme."
+  cut: "Estira a {1 cm} entre papeles de horno. Corta estrellas con un molde mojado, pásalas a bandejas con papel y píntalas con el glaseado."
+  bake: "Hornea {time} en la parte baja: deben quedar blancas por arriba y tiernas por dentro."
+  tips: "Si la masa se pega demasiado, añade más {almond}."
+pt:
+  title: Estrelas de canela
+  whisk: "Bata {o white+salt} em neve e junte aos poucos {o icing}, até brilhar. Reserve um quarto para a cobertura."
+  mix: "Misture o resto com {o almond+cinnamon}, até obter uma massa firme."
+  cut: "Abra com {1 cm} entre folhas de papel. Corte estrelas com um cortador molhado, passe para assadeiras forradas e pincele a cobertura."
+  bake: "Asse na parte baixa do forno por {time}: devem ficar brancas por cima e macias por dentro."
+  tips: "Se a massa colar demais, junte mais {almond}."
+fr:
+  title: Étoiles à la cannelle
+  whisk: "Montez {le white} en neige avec {le salt}, puis serrez peu à peu avec {le icing}. Réservez-en un quart pour le glaçage."
+  mix: "Mêlez au reste {le almond+cinnamon} pour obtenir une pâte ferme."
+  cut: "Abaissez à {1 cm} entre deux feuilles de papier cuisson. Découpez des étoiles à l'emporte-pièce mouillé, posez sur des plaques chemisées et glacez au pinceau."
+  bake: "Enfournez {time} en bas du four : le dessus doit rester blanc et le cœur moelleux."
+  tips: "Si la pâte colle trop, ajoutez un peu {de almond}."
+de:
+  title: Zimtsterne
+  whisk: "{Den white.sg} mit {dem salt} steif schlagen und {den icing} nach und nach unterschlagen, bis die Masse glänzt. Ein Viertel für den Guss abnehmen."
+  mix: "{Den almond+cinnamon} unter den Rest arbeiten, bis ein fester Teig entsteht."
+  cut: "Zwischen Backpapier {1 cm} dick ausrollen. Mit nassem Ausstecher Sterne ausstechen, auf ausgelegte Bleche setzen und mit dem Guss bestreichen."
+  bake: "Auf der unteren Schiene {time} backen. Der Guss soll weiß und das Innere weich bleiben."
+  tips: "Klebt der Teig zu sehr, noch etwas {almond} unterkneten."
+it:
+  title: Stelle alla cannella
+  whisk: "Montate a neve {il white} con {il salt}, poi unite poco per volta {il icing}. Tenetene da parte un quarto per la glassa."
+  mix: "Incorporate al resto {il almond+cinnamon}, fino a un impasto sodo."
+  cut: "Stendete a {1 cm} tra due fogli di carta forno. Ritagliate stelle con uno stampino bagnato, mettetele su teglie foderate e glassatele."
+  bake: "Cuocete {time} nella parte bassa del forno: devono restare bianche sopra e morbide dentro."
+  tips: "Se l'impasto appiccica troppo, aggiungete un po' di {almond}."

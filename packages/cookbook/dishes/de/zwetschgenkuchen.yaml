@@ -1,0 +1,55 @@
+home: [DE, AT, CH]
+family: cake
+classic: true
+serves: 12
+prep: 20
+aka: [Zwetschgenkuchen, Zwetschgendatschi, Pflaumenkuchen]
+items:
+  plum: 1.5 kg, core, pitted
+  flour: 375 g, core
+  yeast: 7 g, core
+  milk: 220 ml, lukewarm
+  butter: 75 g, softened
+  sugar: 120 g
+  crumbs: breadcrumbs 3 tbsp, optional
+  cinnamon: 1 tsp, minor
+  salt: 1 pinch
+steps: { knead: 8, rise: 60, heat-oven: 190C, top: 15, bake: 30-35 }
+en:
+  title: German plum cake
+  aka: [plum sheet cake]
+  knead: "Knead {the flour+yeast+milk+butter+salt} with half of {the sugar} for {time}, until smooth."
+  top: "Roll out on a lined {pan 30x40} tray[ and sprinkle with {the crumbs}]. Open out {the plum} and stand in tight overlapping rows, cut side up."
+  bake: "Bake for {time}, until the edge is brown. Mix the rest of {the sugar} with {the cinnamon} and sprinkle over while hot."
+  tips: "Firm, oval autumn fruit is best: round summer varieties make the base soggy."
+es:
+  title: Kuchen de ciruelas
+  knead: "Amasa {el flour+yeast+milk+butter+salt} con la mitad {del sugar} {time}."
+  top: "Extiende en una bandeja forrada de {pan 30x40}[ y espolvorea {el crumbs}]. Abre {el plum} y coloca en filas apretadas, con el corte hacia arriba."
+  bake: "Hornea {time}, hasta que el borde se dore. Mezcla el resto {del sugar} con {el cinnamon} y espolvorea en caliente."
+  tips: "Elige fruta alargada y firme: la redonda suelta demasiado jugo."
+pt:
+  title: Bolo de ameixa alemão
+  knead: "Sove {o flour+yeast+milk+butter+salt} com metade {do sugar} por {time}."
+  top: "Abra em uma assadeira forrada de {pan 30x40}[ e polvilhe {o crumbs}]. Abra {o plum} e disponha em fileiras bem juntas, com o corte para cima."
+  bake: "Asse por {time}, até a borda dourar. Misture o resto {do sugar} com {o cinnamon} e polvilhe ainda quente."
+  tips: "Prefira frutas ovais e firmes: as redondas encharcam a massa."
+fr:
+  title: Gâteau aux quetsches à l'allemande
+  knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec la moitié {du sugar}."
+  top: "Étalez sur une plaque chemisée de {pan 30x40}[ et parsemez {de crumbs}]. Ouvrez {le plum} et dressez en rangs serrés, chair vers le haut."
+  bake: "Enfournez {time}, jusqu'à ce que le bord brunisse. Mêlez le reste {du sugar} {au cinnamon} et saupoudrez à chaud."
+  tips: "Prenez des fruits ovales et fermes : les ronds détrempent la pâte."
+de:
+  title: Zwetschgendatschi
+  aka: [Zwetschkenfleck, Quetschekuchen, Pflaumenkuchen mit Hefeteig]
+  knead: "{Den flour+yeast+milk+butter+salt} mit der halben Menge {sugar} {time} glatt kneten."
+  top: "Auf einem Blech ({pan 30x40}) mit Backpapier ausrollen[ und mit {dem crumbs} bestreuen]. {Den plum} aufklappen und mit der Schnittfläche nach oben dicht wie Dachziegel auflegen."
+  bake: "{time} backen, bis der Rand braun ist. Den Rest {sugar} mit {dem cinnamon} mischen und auf den heißen Kuchen streuen."
+  tips: "Feste, längliche Spätsorten nehmen, runde Früchte weichen den Boden auf."
+it:
+  title: Torta di prugne tedesca
+  knead: "Impastate {il flour+yeast+milk+butter+salt} con metà {del sugar} per {time}."
+  top: "Stendete in una teglia foderata da {pan 30x40}[ e cospargete con {il crumbs}]. Aprite {il plum} e disponete in file fitte, con il taglio in alto."
+  bake: "Cuocete {time}, finché il bordo è dorato. Mescolate il resto {del sugar} con {il cinnamon} e spolverate a caldo."
+  tips: "Scegliete frutti ovali e sodi: quelli tondi bagnano la base."

@@ -1,0 +1,57 @@
+home: [DK, NO, SE]
+family: sandwich
+classic: true
+serves: 2
+prep: 8
+aka: [smørrebrød, smorrebrod]
+items:
+  bread: rye-bread 4 slice, core
+  butter: 30 g, softened
+  top: cooked-shrimp or smoked-salmon or boiled-potato 160 g, core
+  egg: 2, optional, hard-boiled
+  mayo: mayonnaise 2 tbsp
+  onion: red-onion 0.25, optional, rings
+  dill: or chives 2 tbsp, minor
+  pepper: to-taste
+steps: { spread: 2, pile: 4, finish: 2 }
+en:
+  title: Danish smørrebrød
+  aka: [Danish open sandwiches]
+  spread: "Spread {the bread} with {the butter}, right to the edges."
+  pile: "[Slice {the egg} and lay on in overlapping rows. ]Arrange {the top} generously, so that the base is hidden."
+  finish: "Dot with {the mayo} and finish with {the onion+dill+pepper}."
+  tips: "Build them just before serving, and eat with a knife and fork."
+es:
+  title: Smørrebrød danés
+  spread: "Unta {el bread} con {el butter} hasta los bordes."
+  pile: "[Corta {el egg} en rodajas y reparte. ]Coloca {el top} con generosidad, hasta ocultar la base."
+  finish: "Añade unos puntos de {mayo} y termina con {el onion+dill+pepper}."
+  tips: "Prepáralos justo antes de servir y cómelos con cubiertos."
+pt:
+  title: Smørrebrød dinamarquês
+  aka: [sanduíche aberto dinamarquês]
+  spread: "Espalhe {o butter} {no bread}, até as bordas."
+  pile: "[Fatie {o egg} e distribua. ]Disponha {o top} com fartura, até esconder a base."
+  finish: "Ponha pingos de {mayo} e finalize com {o onion+dill+pepper}."
+  tips: "Monte na hora de servir e coma com garfo e faca."
+fr:
+  title: Smørrebrød danois
+  aka: [tartines danoises]
+  spread: "Tartinez {le bread} {de butter}, jusqu'aux bords."
+  pile: "[Tranchez {le egg} et répartissez. ]Disposez généreusement {le top}, pour cacher la base."
+  finish: "Ajoutez des pointes {de mayo} et terminez avec {le onion+dill+pepper}."
+  tips: "Dressez au dernier moment et mangez avec des couverts."
+de:
+  title: Dänisches Smørrebrød
+  aka: [Smörrebröd]
+  spread: "{Den bread} bis zum Rand mit {dem butter} bestreichen."
+  pile: "[{Den egg} in Scheiben schneiden und auflegen. ]{Den top} so üppig darauf anrichten, dass vom Boden nichts mehr zu sehen ist."
+  finish: "{Den mayo} in Tupfen daraufsetzen und mit {onion+dill+pepper} garnieren."
+  tips: "Erst kurz vor dem Servieren belegen und mit Messer und Gabel essen."
+it:
+  title: Smørrebrød danese
+  aka: [tartine danesi]
+  spread: "Spalmate {il butter} {sul bread}, fino ai bordi."
+  pile: "[Affettate {il egg} e distribuite. ]Disponete {il top} in abbondanza, fino a nascondere la base."
+  finish: "Aggiungete ciuffi di {mayo} e completate con {il onion+dill+pepper}."
+  tips: "Componeteli all'ultimo e mangiateli con le posate."

@@ -1,0 +1,54 @@
+home: [FI, SE, NO]
+family: soup
+classic: true
+serves: 4
+prep: 8
+aka: [lohikeitto]
+items:
+  salmon: 450 g, core, skinless, cubed
+  potato: 600 g, core, peeled-diced
+  carrot: 2, sliced
+  leek: or onion 1, sliced
+  butter: 20 g
+  stock: fish-stock or vegetable-stock 1 l
+  cream: 200 ml
+  dill: 1 bunch, chopped
+  salt: to-taste
+  pepper: to-taste
+steps: { soften: 3, simmer: 13, poach: 4 }
+en:
+  title: Finnish salmon soup
+  soften: "Soften {the leek} in {the butter} over a medium heat for {time}."
+  simmer: "Add {the potato+carrot+stock} and simmer for {time}, until just tender."
+  poach: "Add {the cream+salmon} and poach below the boil for {time}, until the fish flakes. Gently stir in {the dill} and season with {salt+pepper}."
+  serve: "With {rye-bread}."
+es:
+  title: Sopa finlandesa de salmón
+  soften: "Rehoga {el leek} en {el butter} {time} a fuego medio."
+  simmer: "Añade {el potato+carrot+stock} y cuece {time}, hasta que todo esté tierno."
+  poach: "Agrega {el cream+salmon} y cocina {time} sin hervir, hasta que el pescado se abra en lascas. Incorpora {el dill} y sazona con {salt+pepper}."
+  serve: "Con {rye-bread}."
+pt:
+  title: Sopa finlandesa de salmão
+  soften: "Refogue {o leek} {no butter} por {time}, em fogo médio."
+  simmer: "Junte {o potato+carrot+stock} e cozinhe por {time}, até amaciar."
+  poach: "Acrescente {o cream+salmon} e cozinhe por {time} sem ferver, até o peixe lascar. Misture {o dill} e tempere com {salt+pepper}."
+  serve: "Com {rye-bread}."
+fr:
+  title: Soupe finlandaise au saumon
+  soften: "Faites fondre {le leek} {time} dans {le butter}, à feu moyen."
+  simmer: "Ajoutez {le potato+carrot+stock} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
+  poach: "Ajoutez {le cream+salmon} et pochez {time} sans bouillir, jusqu'à ce que le poisson s'effeuille. Incorporez {le dill} et assaisonnez avec {le salt+pepper}."
+  serve: "Avec {du rye-bread}."
+de:
+  title: Finnische Lachssuppe
+  soften: "{Den leek} {im butter} bei mittlerer Hitze {time} andünsten."
+  simmer: "{Den potato+carrot+stock} zugeben und {time} knapp weich kochen."
+  poach: "{Den cream+salmon} zugeben und {time} ziehen lassen, bis der Fisch blättrig zerfällt. {Den dill} vorsichtig einrühren und mit {salt+pepper} abschmecken."
+  serve: "Mit {rye-bread}."
+it:
+  title: Zuppa finlandese di salmone
+  soften: "Fate appassire {il leek} {nel butter} per {time} a fuoco medio."
+  simmer: "Unite {il potato+carrot+stock} e fate sobbollire {time}, finché tutto è tenero."
+  poach: "Aggiungete {il cream+salmon} e cuocete {time} senza bollire, finché il pesce si sfalda. Unite {il dill} e regolate di {salt+pepper}."
+  serve: "Con {rye-bread}."

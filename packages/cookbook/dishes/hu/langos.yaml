@@ -1,0 +1,62 @@
+home: [HU, AT, SK, CZ]
+family: flatbread
+serves: 6
+prep: 5
+aka: [lángos]
+items:
+  flour: 400 g, core
+  yeast: 5 g, core
+  water: 280 ml, lukewarm
+  sugar: 1 tsp, optional
+  salt: 1.25 tsp
+  oil: for-frying
+  garlic: 3 clove, crushed
+  cream: sour-cream 200 g, optional
+  cheese: 150 g, optional, grated
+steps: { knead: 6, rise: 60, heat-frying-oil: "5, 180C, of oil", stretch: 8, fry: 2, top: 15 }
+en:
+  title: Hungarian lángos
+  aka: [Hungarian fried bread]
+  knead: "Knead {the flour+yeast+water+sugar+salt} for {time}, to a soft, sticky dough."
+  stretch: "With oiled hands, stretch portions into {18 cm} rounds, thin in the middle with a thicker rim."
+  fry: "Fry one at a time for {time} a side, until puffed and golden. Drain."
+  top: "Brush with {the garlic} stirred into a little water.[ Top with {the cream+cheese}.]"
+  tips: "Eat them straight from the pan, while they are crisp."
+es:
+  title: Lángos húngaro
+  aka: [pan frito húngaro]
+  knead: "Amasa {el flour+yeast+water+sugar+salt} {time}, hasta obtener una masa blanda y pegajosa."
+  stretch: "Con las manos aceitadas, estira discos de {18 cm}, finos en el centro y con el borde grueso."
+  fry: "Fríelos de uno en uno, {time} por lado, hasta que se inflen y se doren. Escurre."
+  top: "Mezcla {el garlic} con un poco de agua y píntalos.[ Cubre con {el cream+cheese}.]"
+  tips: "Cómelos recién hechos, mientras crujen."
+pt:
+  title: Lángos húngaro
+  aka: [pão frito húngaro]
+  knead: "Sove {o flour+yeast+water+sugar+salt} por {time}, até obter uma massa mole e pegajosa."
+  stretch: "Com as mãos untadas, abra discos de {18 cm}, finos no centro e de borda grossa."
+  fry: "Frite um por vez, {time} de cada lado, até inflar e dourar. Escorra."
+  top: "Misture {o garlic} com um pouco de água e pincele.[ Cubra com {o cream+cheese}.]"
+  tips: "Coma na hora, enquanto estão crocantes."
+fr:
+  title: Lángos hongrois
+  knead: "Pétrissez {le flour+yeast+water+sugar+salt} {time}, en une pâte molle et collante."
+  stretch: "Les mains huilées, étirez des disques de {18 cm}, fins au centre et épais au bord."
+  fry: "Faites-les frire un à un, {time} par face, jusqu'à ce qu'ils gonflent et dorent. Égouttez."
+  top: "Délayez {le garlic} dans un peu d'eau et badigeonnez-les.[ Garnissez avec {le cream+cheese}.]"
+  tips: "Mangez-les sans attendre, bien croustillants."
+de:
+  title: Ungarische Lángos
+  aka: [Langosch]
+  knead: "{Den flour+yeast+water+sugar+salt} {time} zu einem weichen, klebrigen Teig kneten."
+  stretch: "Mit geölten Händen zu Fladen von {18 cm} ziehen, innen dünn und am Rand dicker."
+  fry: "Einzeln pro Seite {time} goldbraun ausbacken und abtropfen lassen."
+  top: "{Den garlic} mit etwas Wasser verrühren und aufpinseln.[ {Den cream+cheese} darauf verteilen.]"
+  tips: "Sofort essen, solange sie knusprig sind."
+it:
+  title: Lángos ungherese
+  knead: "Impastate {il flour+yeast+water+sugar+salt} per {time}, fino a un impasto morbido e appiccicoso."
+  stretch: "Con le mani unte allargate dischi di {18 cm}, sottili al centro e spessi al bordo."
+  fry: "Friggeteli uno alla volta, {time} per lato, finché sono gonfi e dorati. Scolate."
+  top: "Stemperate {il garlic} in poca acqua e spennellateli.[ Completate con {il cream+cheese}.]"
+  tips: "Mangiateli subito, finché sono croccanti."

@@ -1,0 +1,58 @@
+home: [NL, BE]
+family: pancake
+classic: true
+serves: 4
+prep: 2
+aka: [poffertjes]
+items:
+  flour: 125 g, core
+  buckwheat: buckwheat-flour or flour 125 g
+  milk: 350 ml, core, lukewarm
+  yeast: 5 g, core
+  egg: 1
+  salt: 1 pinch
+  butter: 60 g
+  icing: icing-sugar 40 g
+steps: { mix: 4, rise: 45, fry: 2 + 1, finish: 15 }
+en:
+  title: Poffertjes
+  aka: [Dutch mini pancakes]
+  mix: "Whisk {the flour+buckwheat+yeast+salt} with {the milk+egg} to a smooth, thick batter."
+  fry: "Grease a poffertjes pan with a little of {the butter} over a medium heat and almost fill the hollows. Cook for {time}, flip with a fork while the tops are still wet and cook for {time2}."
+  finish: "Cook the remaining batter, and serve hot with the rest of {the butter} and a thick dusting of {the icing}."
+  tips: "With no special pan, drop teaspoonfuls into a frying pan."
+es:
+  title: Poffertjes
+  aka: [minitortitas holandesas]
+  mix: "Bate {el flour+buckwheat+yeast+salt} con {el milk+egg} hasta obtener una masa lisa y espesa."
+  fry: "Engrasa una sartén de huecos con un poco {del butter} a fuego medio y casi llénalos. Cocina {time}, gira con un tenedor cuando aún estén húmedos y deja {time2}."
+  finish: "Haz los demás y sirve en caliente con el resto {del butter} y {el icing}."
+  tips: "Sin la sartén especial, echa cucharaditas en una normal."
+pt:
+  title: Poffertjes
+  aka: [minipanquecas holandesas]
+  mix: "Bata {o flour+buckwheat+yeast+salt} com {o milk+egg} até a massa ficar lisa e espessa."
+  fry: "Unte uma frigideira de cavidades com um pouco {do butter}, em fogo médio, e quase as encha. Cozinhe por {time}, vire com um garfo ainda úmidos e deixe {time2}."
+  finish: "Faça os demais e sirva quentes, com o resto {do butter} e {o icing}."
+  tips: "Sem a frigideira própria, pingue colherinhas em uma comum."
+fr:
+  title: Poffertjes
+  aka: [mini-crêpes hollandaises]
+  mix: "Fouettez {le flour+buckwheat+yeast+salt} avec {le milk+egg} en une pâte lisse et épaisse."
+  fry: "Graissez une poêle à alvéoles avec un peu {de butter}, à feu moyen, et remplissez-les presque. Cuisez {time}, retournez à la fourchette quand le dessus est encore humide et comptez {time2}."
+  finish: "Cuisez les suivants et servez chaud avec le reste {du butter} et {le icing}."
+  tips: "Sans poêle spéciale, déposez de petites cuillerées dans une poêle ordinaire."
+de:
+  title: Poffertjes
+  aka: [holländische Minipfannkuchen]
+  mix: "{Den flour+buckwheat+yeast+salt} mit {dem milk+egg} zu einem glatten, dicken Teig verrühren."
+  fry: "Eine Poffertjespfanne bei mittlerer Hitze mit etwas {butter} fetten und die Mulden knapp füllen. {time} backen, noch feucht mit einer Gabel wenden und {time2} fertig backen."
+  finish: "Den übrigen Teig ebenso backen. Heiß mit dem Rest {butter} anrichten und dick mit {dem icing} bestäuben."
+  tips: "Ohne Spezialpfanne teelöffelweise in einer normalen Pfanne backen."
+it:
+  title: Poffertjes
+  aka: [frittelline olandesi]
+  mix: "Sbattete {il flour+buckwheat+yeast+salt} con {il milk+egg} in una pastella liscia e densa."
+  fry: "Ungete una padella a incavi con un po' di {butter} a fuoco medio e riempiteli quasi. Cuocete {time}, girate con una forchetta quando sono ancora umidi e cuocete {time2}."
+  finish: "Cuocete gli altri e servite caldi con il resto {del butter} e {il icing}."
+  tips: "Senza la padella apposita, versate cucchiaini di pastella in una normale."

@@ -1,0 +1,48 @@
+home: [NL, BE]
+family: mash
+classic: true
+serves: 4
+prep: 8
+aka: [stamppot, boerenkoolstamppot, stamppot boerenkool]
+items:
+  potato: 1.2 kg, core, peeled-chunks
+  kale: 500 g, core, chopped-fine
+  sausage: smoked-sausage 350 g, optional
+  milk: 150 ml, hot
+  butter: 50 g
+  vinegar: 1 tbsp, optional
+  salt: 1.25 tsp
+  pepper: to-taste
+steps: { boil: 20, mash: 2 }
+en:
+  title: Dutch kale stamppot
+  aka: [Dutch kale mash]
+  boil: "Barely cover {the potato} with water in a large pot, add {the salt} and pile {the kale} on top[, then {the sausage}]. Cover and boil for {time}, until tender."
+  mash: "Drain[, set {the sausage} aside] and mash coarsely with {the milk+butter+vinegar+pepper}.[ Top with {the sausage} in thick slices.]"
+  serve: "With {mustard} and {gherkin.pl}."
+es:
+  title: Stamppot holandés
+  boil: "Cubre apenas {el potato} con agua en una olla grande, añade {el salt} y pon encima {el kale}[ y {el sausage}]. Tapa y hierve {time}, hasta que todo esté tierno."
+  mash: "Escurre[, aparta {el sausage}] y aplasta sin afinar con {el milk+butter+vinegar+pepper}.[ Sirve con {el sausage} en rodajas.]"
+  serve: "Con {mustard} y {gherkin.pl}."
+pt:
+  title: Stamppot holandês
+  boil: "Mal cubra {o potato} com água em uma panela grande, junte {o salt} e ponha por cima {o kale}[ e {o sausage}]. Tampe e cozinhe por {time}, até amaciar."
+  mash: "Escorra[, separe {o sausage}] e amasse grosseiramente com {o milk+butter+vinegar+pepper}.[ Sirva com {o sausage} em rodelas.]"
+  serve: "Com {mustard} e {gherkin.pl}."
+fr:
+  title: Stamppot hollandais
+  boil: "Couvrez d'eau à hauteur {le potato}, ajoutez {le salt} et posez dessus {le kale}[, puis {le sausage}]. Cuisez {time} à couvert, jusqu'à ce que tout soit tendre."
+  mash: "Égouttez[, réservez {le sausage}] et écrasez grossièrement avec {le milk+butter+vinegar+pepper}.[ Servez avec {le sausage} en tranches.]"
+  serve: "Avec {du mustard} et {du gherkin.pl}."
+de:
+  title: Holländischer Stamppot
+  aka: [Grünkohlstampf]
+  boil: "{Den potato} in einem großen Topf knapp mit Wasser bedecken, {den salt} zugeben und {den kale} daraufhäufen[, obenauf {den sausage}]. Zugedeckt {time} weich kochen."
+  mash: "Abgießen[, {den sausage} beiseitelegen] und alles mit {dem milk+butter+vinegar+pepper} grob stampfen.[ {Den sausage} in Scheiben darauf anrichten.]"
+  serve: "Mit {mustard} und {gherkin.pl}."
+it:
+  title: Stamppot olandese
+  boil: "Coprite a filo d'acqua {il potato}, unite {il salt} e adagiate sopra {il kale}[, poi {il sausage}]. Coprite e lessate {time}, finché tutto è tenero."
+  mash: "Scolate[, tenete da parte {il sausage}] e schiacciate grossolanamente con {il milk+butter+vinegar+pepper}.[ Servite con {il sausage} a fette.]"
+  serve: "Con {mustard} e {gherkin.pl}."

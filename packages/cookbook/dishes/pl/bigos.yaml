@@ -1,0 +1,69 @@
+home: [PL, LT]
+family: stew
+classic: true
+serves: 6
+prep: 15
+aka: [bigos]
+items:
+  kraut: sauerkraut 700 g, core, drained
+  cabbage: 500 g, shredded
+  pork: pork-shoulder 500 g, cubed
+  sausage: smoked-sausage 350 g, core, sliced
+  onion: 2, chopped
+  porcini: dried-porcini 20 g, optional, rinsed
+  prune: 80 g, optional, halved
+  paste: tomato-paste 2 tbsp, minor
+  bay: bay-leaf 3, minor
+  fat: lard or oil 2 tbsp
+  water: 700 ml
+  salt: to-taste
+  pepper: to-taste
+steps: { boil: 30, brown: "10 + 6, during", stew: 90, finish: 15 }
+en:
+  title: Bigos
+  aka: [Polish hunter's stew]
+  boil: "Simmer {the kraut+cabbage+porcini+bay} in {the water} in a large covered pot for {time}."
+  brown: "Meanwhile brown {the pork} in {the fat} for {time}. Add {the sausage+onion} and fry for {time2}."
+  stew: "Tip into the pot[ with {the prune}] and stew gently for {time}, stirring often, until the meat is cooked through and very tender."
+  finish: "Stir in {the paste}, cook uncovered for {time} until thick, and season with {salt+pepper}."
+  tips: "Make it a day ahead: it darkens and mellows."
+es:
+  title: Bigos
+  aka: [guiso polaco del cazador]
+  boil: "Cuece {el kraut+cabbage+porcini+bay} con {el water} {time} en una olla tapada."
+  brown: "Mientras, dora {el pork} en {el fat} {time}. Añade {el sausage+onion} y sofríe {time2}."
+  stew: "Pásalo a la olla[ con {el prune}] y guisa {time} a fuego suave, removiendo, hasta que la carne esté bien hecha y muy tierna."
+  finish: "Agrega {el paste}, deja espesar {time} sin tapar y sazona con {salt+pepper}."
+  tips: "Hazlo la víspera: gana color y suavidad."
+pt:
+  title: Bigos
+  aka: [ensopado polonês do caçador]
+  boil: "Cozinhe {o kraut+cabbage+porcini+bay} {no water} por {time}, em uma panela tampada."
+  brown: "Enquanto isso, doure {o pork} {no fat} por {time}. Junte {o sausage+onion} e frite por {time2}."
+  stew: "Passe para a panela[ com {o prune}] e deixe {time} em fogo baixo, mexendo, até a carne cozinhar por completo e amaciar."
+  finish: "Misture {o paste}, apure sem tampa por {time} e tempere com {salt+pepper}."
+  tips: "Faça na véspera: fica mais escuro e suave."
+fr:
+  title: Bigos
+  aka: [choucroute polonaise]
+  boil: "Faites mijoter {le kraut+cabbage+porcini+bay} {time} à couvert dans {le water}."
+  brown: "Pendant ce temps, faites dorer {le pork} {time} dans {le fat}. Ajoutez {le sausage+onion} pour {time2}."
+  stew: "Versez dans la marmite[ avec {le prune}] et laissez mijoter {time} en remuant, jusqu'à ce que la viande soit cuite à cœur et fondante."
+  finish: "Ajoutez {le paste}, faites réduire {time} à découvert et assaisonnez avec {le salt+pepper}."
+  tips: "Préparez-le la veille : il fonce et s'adoucit."
+de:
+  title: Bigos
+  aka: [polnischer Krauteintopf]
+  boil: "{Den kraut+cabbage+porcini+bay} mit {dem water} zugedeckt {time} köcheln lassen."
+  brown: "Inzwischen {den pork} {im fat} {time} anbraten. {Den sausage+onion} {time2} mitbraten."
+  stew: "Alles[ mit {dem prune}] in den Topf geben und {time} sanft schmoren, bis das Fleisch durchgegart und sehr weich ist. Öfter umrühren."
+  finish: "{Den paste} einrühren, offen {time} einkochen und mit {salt+pepper} abschmecken."
+  tips: "Am Vortag kochen, dann wird er dunkler und milder."
+it:
+  title: Bigos
+  aka: [stufato polacco del cacciatore]
+  boil: "Fate sobbollire {il kraut+cabbage+porcini+bay} {nel water} per {time}, con il coperchio."
+  brown: "Intanto rosolate {il pork} {nel fat} per {time}. Unite {il sausage+onion} per altri {time2}."
+  stew: "Versate nella pentola[ con {il prune}] e stufate {time}, mescolando, finché la carne è ben cotta e tenerissima."
+  finish: "Aggiungete {il paste}, fate restringere {time} senza coperchio e regolate di {salt+pepper}."
+  tips: "Preparatelo il giorno prima: diventa più scuro e dolce."

@@ -1,0 +1,65 @@
+home: [RO, RS, BA, HR, BG, MD]
+family: stuffed
+classic: true
+serves: 6
+difficulty: medium
+prep: 15
+aka: [sarmale, sarma]
+items:
+  cabbage: 1.2 kg, core, leaves
+  meat: ground-pork or ground-mixed 700 g, core
+  rice: 100 g, rinsed
+  onion: 2, chopped-fine
+  kraut: sauerkraut 400 g
+  bacon: 150 g, optional, chunks
+  passata: 300 g
+  paprika: 2 tsp, minor
+  thyme: or savory 1 tsp, optional, dried
+  oil: 2 tbsp
+  water: 900 ml
+  salt: 1 tsp
+steps: { blanch: 4, filling: 6, roll: 25, stew: 150 }
+en:
+  title: Romanian sarmale
+  aka: [Romanian cabbage rolls]
+  blanch: "Blanch the leaves of {the cabbage} for {time}, until pliable. Cut out the ribs and halve the big ones."
+  filling: "Soften {the onion} in {the oil} for {time}, cool and mix with {the meat+rice+paprika+thyme+salt}."
+  roll: "Roll a spoonful loosely in each leaf, tucking in the ends. Pack into a heavy pot between layers of {the kraut+bacon}."
+  stew: "Pour over {the passata+water}, weigh down with a plate, cover and simmer very gently for {time}, until cooked through and meltingly soft."
+  serve: "With {polenta} and {sour-cream}."
+es:
+  title: Sarmale rumanos
+  blanch: "Escalda las hojas {del cabbage} {time}. Quita los nervios y parte las grandes."
+  filling: "Sofríe {el onion} en {el oil} {time}, enfría y mezcla con {el meat+rice+paprika+thyme+salt}."
+  roll: "Enrolla sin apretar una cucharada en cada hoja, metiendo las puntas. Acomoda en una olla entre capas de {kraut+bacon}."
+  stew: "Vierte {el passata+water}, pon un plato encima, tapa y cuece {time} a fuego muy suave, hasta que estén bien hechos y muy tiernos."
+  serve: "Con {polenta} y {sour-cream}."
+pt:
+  title: Sarmale romeno
+  blanch: "Escalde as folhas {do cabbage} por {time}. Tire os talos e divida as maiores."
+  filling: "Refogue {o onion} {no oil} por {time}, deixe esfriar e misture com {o meat+rice+paprika+thyme+salt}."
+  roll: "Enrole sem apertar uma colherada em cada folha, fechando as pontas. Arrume em uma panela entre camadas de {kraut+bacon}."
+  stew: "Despeje {o passata+water}, ponha um prato por cima, tampe e deixe {time} em fogo baixo, até cozinhar por completo e amaciar."
+  serve: "Com {polenta} e {sour-cream}."
+fr:
+  title: Sarmale roumains
+  blanch: "Blanchissez les feuilles {du cabbage} {time}. Ôtez les côtes et recoupez les plus grandes."
+  filling: "Faites fondre {le onion} {time} dans {le oil}, laissez refroidir et mêlez avec {le meat+rice+paprika+thyme+salt}."
+  roll: "Roulez sans serrer une cuillerée dans chaque feuille, en rentrant les bouts. Rangez en cocotte entre des couches {de kraut+bacon}."
+  stew: "Versez {le passata+water}, lestez d'une assiette, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
+  serve: "Avec {du polenta} et {du sour-cream}."
+de:
+  title: Rumänische Sarmale
+  aka: [rumänische Krautwickel]
+  blanch: "Die Blätter {vom cabbage} {time} blanchieren. Die Rippen herausschneiden und große Blätter halbieren."
+  filling: "{Den onion} {im oil} {time} dünsten und abgekühlt mit {dem meat+rice+paprika+thyme+salt} vermengen."
+  roll: "Je einen Löffel Füllung locker einrollen und die Enden eindrücken. Abwechselnd mit {dem kraut+bacon} dicht in einen Topf schichten."
+  stew: "{Den passata+water} angießen, mit einem Teller beschweren und zugedeckt {time} ganz leise köcheln lassen, bis alles durchgegart und sehr weich ist."
+  serve: "Mit {polenta} und {sour-cream}."
+it:
+  title: Sarmale rumene
+  blanch: "Sbollentate le foglie {del cabbage} per {time}. Togliete le coste e dividete le più grandi."
+  filling: "Fate appassire {il onion} {nel oil} per {time}, raffreddate e amalgamate con {il meat+rice+paprika+thyme+salt}."
+  roll: "Arrotolate senza stringere un cucchiaio di ripieno in ogni foglia, chiudendo le estremità. Sistemate in pentola tra strati di {kraut+bacon}."
+  stew: "Versate {il passata+water}, appoggiate sopra un piatto, coprite e fate sobbollire {time}, finché sono ben cotte e tenerissime."
+  serve: "Con {polenta} e {sour-cream}."

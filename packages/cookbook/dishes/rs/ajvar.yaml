@@ -1,0 +1,53 @@
+home: [RS, MK, HR, BA]
+family: dip
+classic: true
+serves: 8
+prep: 3
+aka: [ajvar]
+items:
+  bell: red-pepper 1.5 kg, core
+  eggplant: 1, optional
+  garlic: 2 clove, optional, crushed
+  oil: sunflower-oil 100 ml
+  vinegar: 1 tbsp, minor
+  salt: 1.5 tsp
+steps: { heat-oven: 240C, roast: 35 + 20, peel: 30, cook: 45 }
+en:
+  title: Homemade ajvar
+  aka: [Balkan red pepper relish]
+  roast: "Pierce {the bell+eggplant} and roast for {time}, turning once, until blackened. Cover in a bowl for {time2}."
+  peel: "Peel, deseed and drain for {time}, then chop very finely."
+  cook: "Cook with {the oil+garlic} over a low heat for {time}, stirring often, until a spoon leaves a trail. Season with {the vinegar+salt}."
+  tips: "Keep it in the fridge and eat it within the week, or freeze it."
+es:
+  title: Ajvar casero
+  roast: "Pincha {el bell+eggplant} y asa {time}, girando una vez, hasta que la piel ennegrezca. Tapa en un bol {time2}."
+  peel: "Pela, quita las semillas y escurre {time}. Pica muy fino."
+  cook: "Cocina con {el oil+garlic} {time} a fuego suave, removiendo, hasta que la cuchara deje un surco. Sazona con {el vinegar+salt}."
+  tips: "Guárdalo en frío y consúmelo en la semana, o congélalo."
+pt:
+  title: Ajvar caseiro
+  roast: "Fure {o bell+eggplant} e asse por {time}, virando uma vez, até a pele escurecer. Abafe em uma tigela por {time2}."
+  peel: "Tire a pele e as sementes e escorra por {time}. Pique bem fino."
+  cook: "Cozinhe com {o oil+garlic} por {time} em fogo baixo, mexendo, até a colher deixar um rastro. Tempere com {o vinegar+salt}."
+  tips: "Guarde na geladeira e consuma na mesma semana, ou congele."
+fr:
+  title: Ajvar maison
+  aka: [caviar de poivrons]
+  roast: "Piquez {le bell+eggplant} et enfournez {time} en retournant une fois, jusqu'à ce que la peau noircisse. Couvrez {time2} dans un saladier."
+  peel: "Pelez, épépinez et égouttez {time}, puis hachez très fin."
+  cook: "Faites réduire {time} à feu doux avec {le oil+garlic}, en remuant, jusqu'à ce que la cuillère laisse un sillon. Assaisonnez avec {le vinegar+salt}."
+  tips: "Gardez-le au frais et mangez-le dans la semaine, ou congelez-le."
+de:
+  title: Selbst gemachtes Ajvar
+  aka: [Aivar]
+  roast: "{Den bell+eggplant} einstechen und {time} rösten, bis die Haut schwarz wird, einmal wenden. Zugedeckt {time2} ruhen lassen."
+  peel: "Häuten, entkernen, {time} abtropfen lassen und sehr fein hacken."
+  cook: "Mit {dem oil+garlic} bei kleiner Hitze {time} einkochen und oft rühren, bis der Löffel eine Spur zieht. Mit {vinegar+salt} würzen."
+  tips: "Im Kühlschrank binnen einer Woche verbrauchen oder einfrieren."
+it:
+  title: Ajvar fatto in casa
+  roast: "Bucate {il bell+eggplant} e arrostite {time}, girando una volta, finché la pelle annerisce. Coprite in una ciotola per {time2}."
+  peel: "Spellate, togliete i semi e fate scolare {time}. Tritate finissimo."
+  cook: "Cuocete con {il oil+garlic} per {time} a fuoco dolce, mescolando, finché il cucchiaio lascia un solco. Condite con {il vinegar+salt}."
+  tips: "Tenetelo in frigorifero e consumatelo in settimana, oppure congelatelo."

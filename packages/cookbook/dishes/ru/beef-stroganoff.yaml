@@ -1,0 +1,67 @@
+home: [RU, GB, US, DE, AU, FR, SE]
+family: saute
+classic: true
+serves: 4
+prep: 10
+aka: [beef stroganoff, stroganov, befstroganov]
+items:
+  beef: beef-steak or beef-fillet 600 g, core, strips
+  onion: 1, sliced-thin
+  mushroom: 250 g, optional, sliced
+  cream: sour-cream or creme-fraiche 200 g, core
+  stock: beef-stock 200 ml
+  mustard: 2 tsp, minor
+  flour: or cornstarch 1 tbsp, minor
+  butter: 30 g
+  oil: 1 tbsp
+  salt: 1 tsp
+  pepper: to-taste
+steps: { sear: 2, fry: 7, sauce: 4, finish: 1 }
+en:
+  title: Beef stroganoff
+  aka: [stroganoff]
+  sear: "Sear {the beef} in {the oil} in batches over a very high heat for {time}. Lift out and season with {the salt+pepper}."
+  fry: "Fry {the onion+mushroom} in {the butter} over a medium heat for {time}, until golden."
+  sauce: "Stir in {the flour}, then {the stock+mustard}, and simmer for {time}."
+  finish: "Lower the heat, add {the cream} and the meat with its juices, and heat for {time} without boiling."
+  serve: "With {mashed-potato} or {rice}."
+es:
+  title: Carne stroganoff
+  aka: [ternera stroganoff, lomo strogonoff, solomillo stroganoff]
+  sear: "Sella {el beef} por tandas en {el oil} {time} a fuego muy fuerte. Saca y sazona con {el salt+pepper}."
+  fry: "Dora {el onion+mushroom} en {el butter} {time} a fuego medio."
+  sauce: "Añade {el flour}, luego {el stock+mustard}, y cuece {time}."
+  finish: "Baja el fuego, incorpora {el cream} y la carne con su jugo, y calienta {time} sin hervir."
+  serve: "Con {mashed-potato} o {rice}."
+pt:
+  title: Strogonoff de carne à russa
+  aka: [strogonoff de carne, estrogonofe de carne]
+  sear: "Sele {o beef} aos poucos {no oil} por {time}, em fogo alto. Retire e tempere com {o salt+pepper}."
+  fry: "Doure {o onion+mushroom} {no butter} por {time}, em fogo médio."
+  sauce: "Junte {o flour}, depois {o stock+mustard}, e cozinhe por {time}."
+  finish: "Reduza o calor, acrescente {o cream} e a carne e aqueça por {time} sem ferver."
+  serve: "Com {mashed-potato} ou {rice}."
+fr:
+  title: Bœuf Stroganoff
+  aka: [bœuf strogonoff]
+  sear: "Saisissez {le beef} {time} dans {le oil}, en plusieurs fois et à feu très vif. Réservez et assaisonnez avec {le salt+pepper}."
+  fry: "Faites dorer {le onion+mushroom} {time} dans {le butter}, à feu moyen."
+  sauce: "Ajoutez {le flour}, puis {le stock+mustard}, et laissez frémir {time}."
+  finish: "Baissez le feu, ajoutez {le cream} et la viande avec son jus, et chauffez {time} sans bouillir."
+  serve: "Avec {du mashed-potato} ou {du rice}."
+de:
+  title: Boeuf Stroganoff
+  aka: [Stroganoff, Filet Stroganoff]
+  sear: "{Den beef} portionsweise {im oil} {time} sehr scharf anbraten. Herausnehmen und mit {salt+pepper} würzen."
+  fry: "{Den onion+mushroom} {im butter} bei mittlerer Hitze {time} goldbraun braten."
+  sauce: "Mit {dem flour} bestäuben, {den stock+mustard} einrühren und {time} köcheln lassen."
+  finish: "Bei kleiner Hitze {den cream} und das Fleisch samt Saft zugeben und {time} erwärmen, nicht mehr kochen."
+  serve: "Mit {mashed-potato} oder {rice}."
+it:
+  title: Manzo alla Stroganoff
+  aka: [filetto alla Stroganoff]
+  sear: "Scottate {il beef} {nel oil} per {time}, in più riprese e a fuoco molto vivo. Togliete e condite con {il salt+pepper}."
+  fry: "Dorate {il onion+mushroom} {nel butter} per {time} a fuoco medio."
+  sauce: "Unite {il flour}, poi {il stock+mustard}, e fate sobbollire {time}."
+  finish: "Abbassate il fuoco, aggiungete {il cream} e la carne con il suo succo e scaldate {time} senza bollire."
+  serve: "Con {mashed-potato} o {rice}."

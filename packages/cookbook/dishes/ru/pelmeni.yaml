@@ -1,0 +1,66 @@
+home: [RU, UA, BY, DE]
+family: dumpling
+classic: true
+serves: 4
+difficulty: medium
+prep: 5
+aka: [pelmeni]
+items:
+  flour: 350 g, core
+  egg: 1
+  water: 130 ml
+  meat: ground-mixed 400 g, core
+  onion: 1, grated
+  salt: 1.5 tsp
+  pepper: to-taste
+  butter: 30 g
+  cream: sour-cream 120 g, optional
+steps: { knead: 8 + 30, filling: "4, during", shape: 35, boil: 5-6 }
+en:
+  title: Pelmeni
+  aka: [Russian dumplings]
+  knead: "Knead {the flour+egg+water} with half of {the salt} for {time}, to a firm dough. Cover and rest for {time2}."
+  filling: "Mix {the meat+onion+pepper} with the remaining salt and a splash of cold water."
+  shape: "Roll the dough {2 mm} thick and cut {6 cm} rounds. Fill each with a small spoonful, seal into a half-moon and pinch the tips together."
+  boil: "Boil in salted water for {time} after they float, until cooked through. Toss with {the butter}.[ Serve with {the cream}.]"
+  tips: "Freeze extras on a tray and boil them from frozen, a little longer."
+es:
+  title: Pelmeni
+  aka: [raviolis rusos]
+  knead: "Amasa {el flour+egg+water} con la mitad {del salt} {time}. Tapa y deja reposar {time2}."
+  filling: "Mezcla {el meat+onion+pepper} con la sal restante y un chorrito de agua fría."
+  shape: "Estira a {2 mm} y corta discos de {6 cm}. Rellena con una cucharadita, cierra en media luna y une las puntas."
+  boil: "Hiérvelos en agua con sal {time} desde que floten, hasta que estén bien hechos. Mezcla con {el butter}.[ Sirve con {el cream}.]"
+  tips: "Congela los que sobren crudos y hiérvelos sin descongelar, algo más de tiempo."
+pt:
+  title: Pelmeni
+  aka: [ravióli russo]
+  knead: "Sove {o flour+egg+water} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
+  filling: "Misture {o meat+onion+pepper} com o sal restante e um pouco de água fria."
+  shape: "Abra com {2 mm} e corte discos de {6 cm}. Recheie com uma colherinha, feche em meia-lua e una as pontas."
+  boil: "Ferva em água com sal por {time} depois que boiarem, até cozinharem por completo. Misture com {o butter}.[ Sirva com {o cream}.]"
+  tips: "Congele crus os que sobrarem e ferva sem descongelar, por um pouco mais de tempo."
+fr:
+  title: Pelmeni
+  aka: [raviolis russes]
+  knead: "Pétrissez {le flour+egg+water} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
+  filling: "Mélangez {le meat+onion+pepper} avec le reste du sel et un trait d'eau froide."
+  shape: "Abaissez à {2 mm} et découpez des disques de {6 cm}. Garnissez d'une petite cuillerée, fermez en demi-lune et joignez les pointes."
+  boil: "Faites bouillir à l'eau salée {time} après leur remontée, jusqu'à cuisson à cœur. Mêlez avec {le butter}.[ Servez avec {le cream}.]"
+  tips: "Congelez le surplus cru et cuisez-le sans décongeler, un peu plus longtemps."
+de:
+  title: Pelmeni
+  aka: [russische Teigtaschen]
+  knead: "{Den flour+egg+water} mit der halben Menge {salt} {time} zu einem festen Teig kneten. Zugedeckt {time2} ruhen lassen."
+  filling: "{Den meat+onion+pepper} mit dem übrigen Salz und einem Schuss kaltem Wasser vermengen."
+  shape: "Den Teig {2 mm} dünn ausrollen und Kreise von {6 cm} ausstechen. Je einen kleinen Löffel Füllung daraufgeben, zu Halbmonden schließen und die Spitzen zusammendrücken."
+  boil: "In Salzwasser nach dem Aufsteigen noch {time} kochen, bis sie durchgegart sind. {Im butter} schwenken.[ {Den cream} dazu reichen.]"
+  tips: "Übrige roh einfrieren und unaufgetaut etwas länger kochen."
+it:
+  title: Pelmeni
+  aka: [ravioli russi]
+  knead: "Impastate {il flour+egg+water} con metà {del salt} per {time}. Coprite e fate riposare {time2}."
+  filling: "Mescolate {il meat+onion+pepper} con il sale rimasto e un goccio d'acqua fredda."
+  shape: "Stendete a {2 mm} e ricavate dischi di {6 cm}. Farcite con un cucchiaino di ripieno, chiudete a mezzaluna e unite le punte."
+  boil: "Lessateli in acqua salata per {time} da quando affiorano, finché sono ben cotti. Condite con {il butter}.[ Servite con {il cream}.]"
+  tips: "Congelate da crudi quelli in più e lessateli ancora surgelati, un po' più a lungo."

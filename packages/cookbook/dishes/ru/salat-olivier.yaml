@@ -1,0 +1,58 @@
+home: [RU, UA, IT, PL, RO, BG]
+family: salad
+classic: true
+serves: 6
+prep: 10
+aka: [Olivier, salat Olivier, Olivye]
+items:
+  potato: 500 g, core, unpeeled
+  carrot: 2, unpeeled
+  pea: 200 g
+  gherkin: 150 g, diced-small
+  egg: 4, optional
+  ham: bologna or ham 250 g, optional, diced-small
+  mayo: mayonnaise 200 g, core
+  salt: to-taste
+  pepper: to-taste
+steps: { boil: 25 + 3, dice: 40, mix: 3, chill: 60 }
+en:
+  title: Olivier salad
+  aka: [Russian salad]
+  boil: "Boil {the potato+carrot} whole for {time}, adding {the pea} for the last {time2}.[ Hard-boil {the egg} alongside.]"
+  dice: "Drain and cool completely, then peel and cut {the potato+carrot+egg} into small, even dice."
+  mix: "Fold everything with {the gherkin+ham+mayo} and season with {salt+pepper}."
+  tips: "Everything must be cold before it is dressed, or the salad turns oily."
+es:
+  title: Ensalada Olivier
+  boil: "Hierve {el potato+carrot} sin pelar {time} y añade {el pea} en los últimos {time2}.[ Cuece aparte {el egg} hasta que {egg=esté duro}.]"
+  dice: "Escurre, enfría del todo, pela y corta {el potato+carrot+egg} en dados pequeños."
+  mix: "Mézclalo todo con {el gherkin+ham+mayo} y sazona con {salt+pepper}."
+  tips: "Todo debe estar frío antes de mezclar, o la salsa se corta."
+pt:
+  title: Salada Olivier
+  aka: [salada russa]
+  boil: "Cozinhe {o potato+carrot} com casca por {time}, juntando {o pea} nos últimos {time2}.[ Cozinhe bem {o egg} à parte.]"
+  dice: "Escorra, deixe esfriar, descasque e corte {o potato+carrot+egg} em cubinhos."
+  mix: "Misture tudo com {o gherkin+ham+mayo} e tempere com {salt+pepper}."
+  tips: "Tudo deve estar frio antes de misturar, ou o molho talha."
+fr:
+  title: Salade Olivier
+  aka: [salade russe]
+  boil: "Cuisez {le potato+carrot} à l'eau {time} avec la peau, en ajoutant {le pea} {time2} avant la fin.[ Faites durcir {le egg} à part.]"
+  dice: "Égouttez, laissez refroidir, pelez et taillez {le potato+carrot+egg} en petits dés."
+  mix: "Mêlez le tout avec {le gherkin+ham+mayo} et assaisonnez avec {le salt+pepper}."
+  tips: "Tout doit être froid avant le mélange, sinon la sauce tourne."
+de:
+  title: Oliviersalat
+  aka: [russischer Salat, russischer Kartoffelsalat]
+  boil: "{Den potato+carrot} mit Schale {time} kochen, {den pea} die letzten {time2} mitgaren.[ {Den egg} hart kochen.]"
+  dice: "Abgießen und ganz auskühlen lassen. {Den potato+carrot+egg} pellen und klein würfeln."
+  mix: "Alles mit {dem gherkin+ham+mayo} mischen und mit {salt+pepper} abschmecken."
+  tips: "Alles muss vor dem Mischen kalt sein, sonst wird der Salat ölig."
+it:
+  title: Insalata russa Olivier
+  aka: [insalata russa]
+  boil: "Lessate {il potato+carrot} con la buccia per {time}, unendo {il pea} negli ultimi {time2}.[ Rassodate a parte {il egg}.]"
+  dice: "Scolate, fate raffreddare, pelate e tagliate {il potato+carrot+egg} a dadini."
+  mix: "Amalgamate tutto con {il gherkin+ham+mayo} e regolate di {salt+pepper}."
+  tips: "Tutto deve essere freddo prima di condire, o la salsa si separa."

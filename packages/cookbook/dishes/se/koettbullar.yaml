@@ -1,0 +1,57 @@
+home: [SE, FI, NO, DK]
+family: meatball
+classic: true
+serves: 4
+prep: 5
+aka: [köttbullar]
+items:
+  meat: ground-mixed or ground-beef 500 g, core
+  crumbs: breadcrumbs 40 g
+  milk: 100 ml
+  onion: 1, grated
+  egg: 1
+  allspice: 0.5 tsp, minor
+  salt: 1 tsp
+  butter: 40 g
+  flour: or cornstarch 2 tbsp, minor
+  stock: beef-stock 350 ml
+  cream: 150 ml
+  soy: soy-sauce 2 tsp, optional
+steps: { shape: 5 + 8, fry: 10, sauce: 5 }
+en:
+  title: Swedish meatballs
+  shape: "Soak {the crumbs} in {the milk} for {time}. Mix with {the meat+onion+egg+allspice+salt} and roll into {3 cm} balls with wet hands."
+  fry: "Fry in {the butter} over a medium heat for {time}, shaking the pan, until browned and cooked through. Lift out."
+  sauce: "Stir {the flour} into the fat, whisk in {the stock+cream+soy} and simmer for {time}. Return the meatballs to the sauce."
+  serve: "With {mashed-potato} and lingonberries."
+es:
+  title: Albóndigas suecas
+  shape: "Remoja {el crumbs} en {el milk} {time}. Mezcla con {el meat+onion+egg+allspice+salt} y forma bolitas de {3 cm} con las manos mojadas."
+  fry: "Dóralas en {el butter} {time} a fuego medio, moviendo la sartén, hasta que estén bien hechas, sin partes rosadas. Sácalas."
+  sauce: "Tuesta {el flour} en la grasa, añade {el stock+cream+soy} sin dejar de batir y cuece {time}. Devuelve las bolitas a la salsa."
+  serve: "Con {mashed-potato} y arándanos rojos."
+pt:
+  title: Almôndegas suecas
+  shape: "Deixe {o crumbs} de molho {no milk} por {time}. Misture com {o meat+onion+egg+allspice+salt} e faça bolinhas de {3 cm} com as mãos molhadas."
+  fry: "Doure {no butter} por {time} em fogo médio, balançando a frigideira, até cozinharem por completo. Retire."
+  sauce: "Misture {o flour} à gordura, junte {o stock+cream+soy} mexendo sempre e cozinhe por {time}. Devolva as bolinhas ao molho."
+  serve: "Com {mashed-potato} e {jam} de {cranberry.sg}."
+fr:
+  title: Boulettes suédoises
+  shape: "Faites gonfler {le crumbs} {time} dans {le milk}. Mélangez avec {le meat+onion+egg+allspice+salt} et roulez des boules de {3 cm}, les mains mouillées."
+  fry: "Faites-les dorer {time} dans {le butter} à feu moyen, en secouant la poêle, jusqu'à cuisson à cœur. Réservez."
+  sauce: "Versez {le flour} dans le gras, délayez au fouet avec {le stock+cream+soy} et laissez frémir {time}. Remettez la viande dans la sauce."
+  serve: "Avec {du mashed-potato} et des airelles."
+de:
+  title: Köttbullar
+  aka: [schwedische Hackbällchen, schwedische Fleischbällchen]
+  shape: "{Den crumbs} {time} {im milk} quellen lassen. Mit {dem meat+onion+egg+allspice+salt} verkneten und mit nassen Händen {3 cm} große Bällchen rollen."
+  fry: "{Im butter} bei mittlerer Hitze {time} rundum bräunen und durchgaren, dabei die Pfanne rütteln. Herausnehmen."
+  sauce: "{Den flour} im Bratfett anschwitzen, {den stock+cream+soy} einrühren und {time} köcheln lassen. Die Bällchen in die Sauce geben."
+  serve: "Mit {mashed-potato} und Preiselbeeren."
+it:
+  title: Polpette svedesi
+  shape: "Ammollate {il crumbs} {nel milk} per {time}. Impastate con {il meat+onion+egg+allspice+salt} e formate palline di {3 cm} con le mani bagnate."
+  fry: "Rosolatele {nel butter} per {time} a fuoco medio, scuotendo la padella, finché sono ben cotte. Toglietele."
+  sauce: "Tostate {il flour} nel fondo, unite {il stock+cream+soy} con la frusta e fate sobbollire {time}. Rimettete la carne nella salsa."
+  serve: "Con {mashed-potato} e mirtilli rossi."
