@@ -14,6 +14,7 @@ items:
 steps: { heat-oven: 180C, mix: 7, bake: 15-17 + 20 }
 en:
   title: New Zealand Afghan biscuits
+  aka: [Afghan cookies]
   mix: "Beat {the butter+sugar} until pale, stir in {the flour+cocoa} and fold in {the cornflakes}. Squeeze spoonfuls into mounds on a lined tray and flatten slightly."
   bake: "Bake for {time}, until set, and cool on the tray for {time2}.[ Spoon {the chocolate} on top[ and crown with {the walnut}].]"
   tips: "They are fragile while warm, so do not move them early."

@@ -16,6 +16,7 @@ items:
 steps: { heat-oven: 170C, melt: 3, shape: 4, bake: 12-14 }
 en:
   title: Anzac biscuits
+  aka: [Anzac cookies]
   melt: "Melt {the butter+syrup} over a low heat. Dissolve {the soda} in {the water} and stir in: it will froth."
   shape: "Mix with {the oats+flour+coconut+sugar}. Space spoonfuls {5 cm} apart on lined trays and flatten slightly."
   bake: "Bake for {time}, until deep golden, and leave to firm up on the trays."

@@ -16,12 +16,12 @@ items:
   extract: yeast-extract 1 tsp, optional
   pepper: to-taste
   base: shortcrust-pastry 300 g, core
-  lid: puff-pastry 200 g
+  lid: puff-pastry 200 g, for-topping
   egg: 1, optional, for-brushing
 steps: { brown: 8, simmer: 20 + 60, heat-oven: 200C, fill: 12, bake: 28-32 }
 en:
   title: Aussie meat pies
-  aka: [meat pie, beef mince pie]
+  aka: [meat pie, beef mince pie, Australian meat pie]
   brown: "Brown {the onion+meat} in {the oil} over a high heat for {time}, then stir in {the flour}."
   simmer: "Add {the stock+paste+worcester+extract+pepper}. Simmer for {time}, until thick and cooked through, and cool for {time2}."
   fill: "Line greased individual pie tins with {the base} and fill. Top with {the lid}, seal with a fork and slit[, then brush with {the egg}]."
@@ -33,7 +33,7 @@ es:
   brown: "Dora {el onion+meat} en {el oil} {time} a fuego fuerte y añade {el flour}."
   simmer: "Agrega {el stock+paste+worcester+extract+pepper}. Cuece {time}, hasta que esté espeso y bien cocido, y deja enfriar {time2}."
   fill: "Forra moldes individuales engrasados con {el base} y rellena. Cubre con {el lid}, sella con un tenedor y haz un corte[; pinta con {el egg}]."
-  bake: "Hornea abajo {time}, hasta que suban y se doren."
+  bake: "Hornea {time} en la parte baja, hasta que suban y se doren."
   tips: "Sobre una bandeja ya caliente, la base queda crujiente."
   serve: "Con {ketchup}."
 pt:
@@ -66,6 +66,6 @@ it:
   brown: "Rosolate {il onion+meat} {nel oil} per {time} a fuoco vivo e unite {il flour}."
   simmer: "Aggiungete {il stock+paste+worcester+extract+pepper}. Fate sobbollire {time}, finché è denso e ben cotto, e raffreddare {time2}."
   fill: "Foderate degli stampini unti con {il base} e farcite. Coprite con {il lid}, sigillate con la forchetta e incidete[, poi spennellate con {il egg}]."
-  bake: "Cuocete in basso per {time}, finché sono gonfie e dorate."
+  bake: "Cuocete {time} nella parte bassa del forno, finché sono gonfie e dorate."
   tips: "Su una teglia già calda la base viene croccante."
   serve: "Con {ketchup}."

@@ -13,7 +13,8 @@ items:
   pepper: to-taste
 steps: { heat-oven: 200C, fill: 8, close: 4, bake: 35-40 + 10 }
 en:
-  title: Kiwi bacon and egg pie
+  title: "Bacon and egg pie"
+  aka: [egg and bacon pie]
   fill: "Line a {pan 20x30} tin with just over half of {the pastry} and scatter in {the bacon+onion+pea}. Crack in {the egg}, prick each yolk without stirring and season with {pepper}."
   close: "Cover with the remaining {pastry}, seal, slit and brush with {the milk}."
   bake: "Bake low in the oven for {time}, until deep golden and set. Rest for {time2}."
@@ -22,7 +23,7 @@ es:
   title: "Pastel neozelandés de huevo y {bacon}"
   fill: "Forra un molde de {pan 20x30} con algo más de la mitad {del pastry} y reparte {el bacon+onion+pea}. Casca encima {el egg}, pincha las yemas sin batir y sazona con {pepper}."
   close: "Cubre con el resto {del pastry}, sella, haz unos cortes y pinta con {el milk}."
-  bake: "Hornea abajo {time}, hasta que esté dorado y cuajado. Deja reposar {time2}."
+  bake: "Hornea {time} en la parte baja, hasta que esté dorado y cuajado. Deja reposar {time2}."
   tips: "Se transporta bien y suele comerse frío."
 pt:
   title: Torta neozelandesa de bacon e ovos
@@ -31,7 +32,7 @@ pt:
   bake: "Asse na parte baixa do forno por {time}, até dourar e firmar. Espere {time2}."
   tips: "É fácil de levar e costuma ser comida fria, em piqueniques."
 fr:
-  title: "Tourte néo-zélandaise aux œufs et {au bacon}"
+  title: "Tourte néo-zélandaise aux œufs et au bacon"
   fill: "Foncez un moule de {pan 20x30} avec une bonne moitié {du pastry} et répartissez {le bacon+onion+pea}. Cassez {le egg} dessus, percez les jaunes sans mélanger et relevez {de pepper}."
   close: "Couvrez du reste {du pastry}, soudez, entaillez et badigeonnez {de milk}."
   bake: "Faites cuire {time} en bas du four, jusqu'à ce qu'elle soit dorée et prise. Laissez reposer {time2}."
@@ -46,5 +47,5 @@ it:
   title: Torta neozelandese di uova e bacon
   fill: "Foderate una teglia da {pan 20x30} con poco più di metà {del pastry} e distribuite {il bacon+onion+pea}. Rompetevi {il egg}, bucate i tuorli senza mescolare e condite con {pepper}."
   close: "Coprite con il resto {del pastry}, sigillate, incidete e spennellate con {il milk}."
-  bake: "Cuocete in basso per {time}, finché è dorata e rappresa. Fate riposare {time2}."
+  bake: "Cuocete {time} nella parte bassa del forno, finché è dorata e rappresa. Fate riposare {time2}."
   tips: "Si trasporta bene e di solito si mangia fredda."

@@ -15,7 +15,7 @@ items:
   oil: 4 tbsp
 steps: { mix: 4, fry: 3 + 12 }
 en:
-  title: "Café-style {sweetcorn} fritters"
+  title: "Corn fritters"
   aka: [sweetcorn fritters]
   mix: "Whisk {the flour+baking-powder+salt+egg+milk} to a thick batter and fold in {the corn+spring-onion+cilantro}."
   fry: "Heat {the oil} over a medium heat, drop in heaped spoonfuls and flatten a little. Fry in batches for {time} a side, until golden and firm."
@@ -56,7 +56,7 @@ it:
 variants:
   vegan:
     items: { egg: chickpea-flour 40 g, milk: plant-milk 180 ml }
-    en: { title: "Vegan {sweetcorn} fritters" }
+    en: { title: Vegan corn fritters }
     es: { title: "Tortitas veganas de {sweetcorn}" }
     pt: { title: Panquequinhas veganas de milho }
     fr: { title: Galettes de maïs véganes }

@@ -24,31 +24,31 @@ en:
   dip: "Whisk {the icing+cocoa+water} until smooth. Dip each square with forks, let it drip, roll in {the coconut} and leave on a rack for {time2}."
   tips: "Briefly freeze the squares and they will not crumble as you dip them."
 es:
-  title: Lamingtons australianos
-  batter: "Bate {el butter+sugar} hasta que blanquee y añade {el egg} poco a poco. Incorpora {el flour+baking-powder}, alternando con {el milk}."
+  title: "Lamingtons"
+  batter: "Bate {el butter+sugar} hasta que la mezcla blanquee y añade {el egg} poco a poco. Incorpora {el flour+baking-powder}, alternando con {el milk}."
   bake: "Hornea {time} en un molde forrado de {pan 20x30}, hasta que un palillo salga limpio. Deja enfriar {time2} y corta cuadrados de {5 cm}."
   dip: "Bate {el icing+cocoa+water}. Baña cada cuadrado con tenedores, escurre, pasa por {el coconut} y deja secar {time2} en una rejilla."
   tips: "Congela un rato los cuadrados y no se romperán al bañarlos."
 pt:
-  title: Lamingtons australianos
+  title: "Lamingtons"
   batter: "Bata {o butter+sugar} até clarear e junte {o egg} aos poucos. Incorpore {o flour+baking-powder}, alternando com {o milk}."
   bake: "Asse em uma forma forrada de {pan 20x30} por {time}, até um palito sair limpo. Deixe esfriar por {time2} e corte quadrados de {5 cm}."
   dip: "Misture {o icing+cocoa+water}. Banhe cada quadrado com garfos, escorra, passe {no coconut} e deixe secar em uma grade por {time2}."
   tips: "Congele os quadrados um pouco e eles não esfarelam no banho."
 fr:
-  title: Lamingtons australiens
+  title: "Lamingtons"
   batter: "Battez {le butter+sugar} en crème et ajoutez peu à peu {le egg}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."
   bake: "Enfournez {time} dans un moule chemisé de {pan 20x30}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2} et coupez en carrés de {5 cm}."
   dip: "Fouettez {le icing+cocoa+water}. Trempez-y chaque carré à la fourchette, égouttez, roulez dans {le coconut} et laissez sécher {time2} sur une grille."
   tips: "Passés un moment au congélateur, les carrés ne s'émiettent pas."
 de:
-  title: Australische Lamingtons
+  title: "Lamingtons"
   batter: "{Den butter+sugar} hell aufschlagen und nach und nach {den egg} zugeben. {Den flour+baking-powder} abwechselnd mit {dem milk} unterheben."
   bake: "In einer ausgelegten Form ({pan 20x30}) {time} backen, bis ein Stäbchen sauber herauskommt. {time2} auskühlen lassen und in Würfel von {5 cm} schneiden."
   dip: "{Den icing+cocoa+water} glatt rühren. Die Würfel mit Gabeln eintauchen, abtropfen lassen, {im coconut} wälzen und auf einem Gitter {time2} trocknen lassen."
   tips: "Kurz angefroren krümeln die Würfel beim Tauchen nicht."
 it:
-  title: Lamington australiani
+  title: "Lamingtons"
   batter: "Montate {il butter+sugar} e unite a poco a poco {il egg}. Incorporate {il flour+baking-powder} alternando con {il milk}."
   bake: "Infornate per {time} in uno stampo foderato da {pan 20x30}, finché uno stecchino esce asciutto. Fate raffreddare {time2} e tagliate cubi di {5 cm}."
   dip: "Mescolate {il icing+cocoa+water}. Immergete ogni cubo con le forchette, sgocciolate, passate {nel coconut} e fate asciugare {time2} su una griglia."

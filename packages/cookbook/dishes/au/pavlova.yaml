@@ -20,22 +20,22 @@ en:
   whisk: "Whisk {the white} to soft peaks. Add {the sugar} a spoonful at a time and whisk until stiff, glossy and no longer gritty. Fold in {the cornstarch+vinegar}."
   shape: "Heap into a {pan 20} round on a lined tray, flatten the top and sweep the sides upwards."
   bake: "Bake for {time}, until dry to the touch. Leave in the switched-off oven for {time2}."
-  top: "Just before serving, whip {the cream}, pile on top and cover with {the berry+kiwi}[ and the pulp of {the passion-fruit}]."
+  top: "Just before serving, whip {the cream}, pile on top and cover with {the berry+kiwi}.[ Spoon over the pulp of {the passion-fruit}.]"
   tips: "Rub a little of the mixture between your fingers: any undissolved sugar will weep."
 es:
   title: Pavlova
   aka: [tarta pavlova]
-  whisk: "Bate {el white} a punto de nieve. Añade {el sugar} a cucharadas y bate hasta que esté firme, brillante y sin granos. Incorpora {el cornstarch+vinegar}."
+  whisk: "Bate {el white} a punto de nieve. Añade {el sugar} a cucharadas y bate hasta que el merengue esté firme, brillante y sin granos. Incorpora {el cornstarch+vinegar}."
   shape: "Forma un disco alto de {pan 20} sobre papel de horno y alisa la superficie."
   bake: "Hornea {time}, hasta que esté seco al tacto, y deja {time2} en el horno apagado."
-  top: "Justo antes de servir, bate {el cream} hasta que espese, reparte por encima y corona con {el berry+kiwi}[ y la pulpa {del passion-fruit}]."
+  top: "Justo antes de servir, bate {el cream} hasta que espese, reparte por encima y corona con {el berry+kiwi}.[ Termina con la pulpa {del passion-fruit}.]"
   tips: "Frota un poco de mezcla entre los dedos: si notas azúcar, sigue batiendo."
 pt:
   title: Pavlova
   whisk: "Bata {o white} em neve. Junte {o sugar} às colheradas e bata até ficar firme, brilhante e sem grãos. Incorpore {o cornstarch+vinegar}."
   shape: "Forme um disco alto de {pan 20} em uma assadeira forrada e alise o topo."
   bake: "Asse por {time}, até secar por fora, e deixe {time2} no forno desligado."
-  top: "Na hora de servir, bata {o cream} em picos macios, espalhe por cima e cubra com {o berry+kiwi}[ e a polpa {do passion-fruit}]."
+  top: "Na hora de servir, bata {o cream} em picos macios, espalhe por cima e cubra com {o berry+kiwi}.[ Finalize com a polpa {do passion-fruit}.]"
   tips: "Esfregue um pouco da mistura entre os dedos: se sentir açúcar, bata mais."
 fr:
   title: Pavlova
@@ -51,7 +51,7 @@ de:
   whisk: "{Den white} halbsteif schlagen. {Den sugar} löffelweise zugeben und schlagen, bis die Masse fest ist, glänzt und nicht mehr knirscht. {Den cornstarch+vinegar} unterheben."
   shape: "Auf Backpapier zu einem hohen Kreis ({pan 20}) häufen und oben glatt streichen."
   bake: "{time} backen, bis die Oberfläche trocken ist, und {time2} im ausgeschalteten Ofen lassen."
-  top: "Erst zum Servieren {den cream} steif schlagen, daraufgeben und mit {dem berry+kiwi}[ sowie dem Mark {vom passion-fruit}] belegen."
+  top: "Erst zum Servieren {den cream} steif schlagen, daraufgeben und mit {dem berry+kiwi}[ sowie dem Fruchtmark {vom passion-fruit}] belegen."
   tips: "Etwas Masse zwischen den Fingern reiben: Spürt man noch Zucker, weiterschlagen."
 it:
   title: Pavlova
@@ -59,5 +59,5 @@ it:
   whisk: "Montate {il white} a neve morbida. Unite {il sugar} a cucchiaiate e montate finché la massa è soda, lucida e senza granelli. Incorporate {il cornstarch+vinegar}."
   shape: "Formate un disco alto da {pan 20} su una teglia foderata e livellate la cima."
   bake: "Infornate per {time}, finché è asciutto al tatto, e lasciate {time2} nel forno spento."
-  top: "Al momento di servire montate {il cream}, distribuite sopra e completate con {il berry+kiwi}[ e la polpa {del passion-fruit}]."
+  top: "Al momento di servire montate {il cream}, distribuite sopra e completate con {il berry+kiwi}.[ Irrorate con la polpa {del passion-fruit}.]"
   tips: "Strofinate un po' di composto tra le dita: se sentite lo zucchero, montate ancora."

@@ -27,7 +27,7 @@ es:
   tips: "Frío está igual de bueno, y se congela bien."
 pt:
   title: "Torta australiana de {zucchini.sg}"
-  mix: "Bata {o egg+flour+baking-powder+oil+salt}. Esprema bem {o zucchini} e misture com {o onion+bacon+cheese} à massa."
+  mix: "Bata {o egg+flour+baking-powder+oil+salt}. Esprema bem {o zucchini} e misture à massa com {o onion+bacon+cheese}."
   bake: "Despeje em uma forma forrada de {pan 20x30} e asse por {time}, até dourar e firmar. Espere {time2} e corte em quadrados."
   tips: "Fria também é ótima, e congela bem."
 fr:

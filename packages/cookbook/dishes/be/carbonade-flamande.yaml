@@ -28,7 +28,7 @@ es:
   title: Carbonada flamenca
   aka: [estofado a la cerveza, estofado belga]
   brown: "Dora {el beef} por tandas con {el butter} en una olla y reserva."
-  onions: "Rehoga ahí {el onion} con {el sugar} {time}, hasta que tome color. Devuelve la carne con {el beer+herbs+salt}."
+  onions: "Rehoga ahí {el onion} con {el sugar} {time}, hasta que {onion=tome/tomen} color. Devuelve la carne con {el beer+herbs+salt}."
   stew: "Unta {el bread} con {el mustard} y pon encima. Tapa y cuece {time} a fuego mínimo, removiendo a ratos, hasta que la carne esté tierna."
   finish: "Cuece {time} sin tapa, hasta que espese.[ Aviva con {el vinegar}.]"
   tips: "Elige una tostada belga: las muy lupuladas amargan."

@@ -24,20 +24,20 @@ es:
   title: "{endive} gratinadas con jamón"
   braise: "Dora {el endive} con un tercio {del butter}, añade un chorrito de agua, tapa y cocina {time}. Escurre presionando bien."
   sauce: "Rehoga {el flour} en el resto {del butter}, vierte {el milk} batiendo y cuece hasta que espese. Añade {el salt}[, {el nutmeg}] y la mitad {del cheese}."
-  bake: "Envuelve cada pieza con {ham}, coloca en una fuente y cubre con la salsa y el resto del queso. Hornea {time}, hasta gratinar."
+  bake: "Envuelve cada {endive.sg} con {ham}, coloca en una fuente y cubre con la salsa y el resto del queso. Hornea {time}, hasta gratinar."
   tips: "Escurre a conciencia, o la salsa quedará aguada."
 pt:
   title: "{endive} gratinadas com {ham}"
   braise: "Doure {o endive} em um terço {do butter}, junte um pouco de água, tampe e cozinhe por {time}. Escorra, apertando bem."
   sauce: "Cozinhe {o flour} no restante {do butter}, junte {o milk} batendo e deixe engrossar. Misture {o salt}[, {o nutmeg}] e metade {do cheese}."
-  bake: "Enrole cada unidade em uma fatia de {ham}, arrume em uma travessa e cubra com o molho e o queijo restante. Asse por {time}, até gratinar."
+  bake: "Enrole cada {endive.sg} em uma fatia de {ham}, arrume em uma travessa e cubra com o molho e o queijo restante. Asse por {time}, até gratinar."
   tips: "Escorra muito bem, senão o molho fica aguado."
 fr:
   title: Endives au jambon
   aka: [gratin d'endives, gratin de chicons]
   braise: "Faites dorer {le endive} dans un tiers {du butter}, ajoutez un fond d'eau, couvrez et braisez {time}. Égouttez en pressant bien."
   sauce: "Faites un roux avec {le flour} et le reste {du butter}, versez {le milk} en fouettant et laissez épaissir. Ajoutez {le salt}[, {le nutmeg}] et la moitié {du cheese}."
-  bake: "Roulez chaque pièce dans une tranche {de ham}, rangez dans un plat, nappez de sauce et couvrez du reste de fromage. Faites gratiner {time}."
+  bake: "Roulez chaque {endive.sg} dans une tranche {de ham}, rangez dans un plat, nappez de sauce et couvrez du reste de fromage. Faites gratiner {time}."
   tips: "Égouttez longuement, sinon la sauce sera noyée."
 de:
   title: Überbackener Chicorée im Schinkenmantel

@@ -17,41 +17,41 @@ en:
   title: Stoemp
   aka: [Belgian mash]
   stew: "Soften {the leek+carrot} in half of {the butter}. Add a splash of water, cover and cook gently until tender."
-  mash: "Add {the potato+milk} and the rest of {the butter} and mash roughly over a low heat. Season with {salt+pepper+nutmeg}."
+  mash: "Add {the potato}, {the milk} and the rest of {the butter} and mash roughly over a low heat. Season with {salt+pepper+nutmeg}."
   tips: "Leave it chunky: the vegetables should still show."
   serve: "With {sausage} or {bacon}."
 es:
   title: Stoemp
   aka: [puré belga]
   stew: "Rehoga {el leek+carrot} con la mitad {del butter}. Añade un chorrito de agua, tapa y cocina a fuego suave hasta que todo esté tierno."
-  mash: "Añade {el potato+milk} y el resto {del butter} y aplasta sin afinar, a fuego suave. Sazona con {salt+pepper+nutmeg}."
+  mash: "Añade {el potato}, {el milk} y el resto {del butter} y aplasta sin afinar, a fuego suave. Sazona con {salt+pepper+nutmeg}."
   tips: "Déjalo rústico: deben verse las verduras."
   serve: "Con {sausage} o {bacon}."
 pt:
   title: Stoemp
   aka: [purê belga]
   stew: "Refogue {o leek+carrot} em metade {do butter}. Junte um pouco de água, tampe e cozinhe em fogo baixo até amaciar."
-  mash: "Junte {o potato+milk} e o restante {do butter} e amasse grosseiramente, em fogo baixo. Tempere com {salt+pepper+nutmeg}."
+  mash: "Junte {o potato}, {o milk} e o restante {do butter} e amasse grosseiramente, em fogo baixo. Tempere com {salt+pepper+nutmeg}."
   tips: "Deixe rústico, com pedaços de legumes à vista."
   serve: "Com {sausage} ou {bacon}."
 fr:
   title: Stoemp aux carottes
   aka: [stoemp bruxellois]
   stew: "Faites suer {le leek+carrot} dans la moitié {du butter}. Ajoutez un fond d'eau, couvrez et laissez fondre à feu doux."
-  mash: "Ajoutez {le potato+milk} et le reste {du butter}, puis écrasez grossièrement sur feu doux. Assaisonnez avec {du salt+pepper+nutmeg}."
+  mash: "Ajoutez {le potato}, {le milk} et le reste {du butter}, puis écrasez grossièrement sur feu doux. Assaisonnez avec {du salt+pepper+nutmeg}."
   tips: "Gardez des morceaux : les légumes doivent se voir."
   serve: "Avec {du sausage} ou {du bacon}."
 de:
   title: Stoemp
   aka: [belgischer Stampf]
   stew: "{Den leek+carrot} in der Hälfte {vom butter} andünsten und mit einem Schuss Wasser zugedeckt weich garen."
-  mash: "{Den potato+milk} und den Rest {vom butter} zugeben und bei kleiner Hitze grob stampfen. Mit {salt+pepper+nutmeg} würzen."
+  mash: "{Den potato}, {den milk} und den Rest {vom butter} zugeben und bei kleiner Hitze grob stampfen. Mit {salt+pepper+nutmeg} würzen."
   tips: "Stückig lassen: Das Gemüse soll noch zu sehen sein."
   serve: "Mit {sausage} oder {bacon}."
 it:
   title: Stoemp
   aka: [purè belga]
   stew: "Fate appassire {il leek+carrot} in metà {del butter}. Unite un goccio d'acqua, coprite e stufate finché tutto è tenero."
-  mash: "Aggiungete {il potato+milk} e il resto {del butter} e schiacciate grossolanamente a fuoco basso. Condite con {salt+pepper+nutmeg}."
+  mash: "Aggiungete {il potato}, {il milk} e il resto {del butter} e schiacciate grossolanamente a fuoco basso. Condite con {salt+pepper+nutmeg}."
   tips: "Lasciatelo rustico: le verdure devono vedersi."
   serve: "Con {sausage} o {bacon}."

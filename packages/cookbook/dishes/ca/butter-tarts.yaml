@@ -24,7 +24,7 @@ es:
   title: Butter tarts canadienses
   line: "Corta discos de {10 cm} {del pastry}, forra un molde de muffins engrasado y refrigera {time2}."
   fill: "Mezcla {el sugar+butter+syrup+egg+vinegar+salt}. [Reparte {el raisin} en las bases. ]Llénalas un poco más de la mitad."
-  bake: "Hornea abajo {time}, hasta que se inflen y burbujeen. Despega los bordes y deja enfriar {time2} en el molde."
+  bake: "Hornea {time} en la parte baja, hasta que se inflen y burbujeen. Despega los bordes y deja enfriar {time2} en el molde."
   tips: "Con menos horno el centro queda fluido; con más, cuajado."
 pt:
   title: Butter tarts do Canadá
@@ -48,5 +48,5 @@ it:
   title: Butter tarts canadesi
   line: "Ricavate {dal pastry} dischi di {10 cm}, foderate uno stampo da muffin unto e tenete in frigorifero {time2}."
   fill: "Mescolate {il sugar+butter+syrup+egg+vinegar+salt}. [Distribuite {il raisin} nei gusci. ]Riempite poco oltre la metà."
-  bake: "Cuocete in basso per {time}, finché il ripieno si gonfia. Staccate i bordi e fate intiepidire {time2} nello stampo."
+  bake: "Cuocete {time} nella parte bassa del forno, finché il ripieno si gonfia. Staccate i bordi e fate intiepidire {time2} nello stampo."
   tips: "Con meno cottura il cuore resta fluido, con più si rassoda."

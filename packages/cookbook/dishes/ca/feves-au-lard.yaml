@@ -1,6 +1,7 @@
 home: [CA, US]
 family: beans
 serves: 6
+least: 4
 prep: 10
 aka: [fèves au lard]
 items:
@@ -20,7 +21,7 @@ en:
   bake: "Stir in {the pork+onion+syrup+mustard+salt+pepper}. Cover and bake for {time}, adding hot water to keep everything just submerged, then uncovered for {time2}, until dark and thick."
   tips: "Sweeten only once they are nearly tender, or they stay firm."
 es:
-  title: "{white-bean} al horno con arce"
+  title: "{white-bean} al horno con {maple-syrup}"
   boil: "Hierve {el beans} a fuego fuerte en {el water} {time}, en una olla para horno. Tapa y cuece {time2} a fuego suave."
   bake: "Añade {el pork+onion+syrup+mustard+salt+pepper}. Hornea {time} con tapa, reponiendo agua caliente para que no se seque, y {time2} sin ella, hasta que espese."
   tips: "Endulza solo cuando la legumbre esté casi tierna, o quedará dura."
@@ -30,7 +31,7 @@ pt:
   bake: "Junte {o pork+onion+syrup+mustard+salt+pepper}. Asse com tampa por {time}, repondo água quente para não secar, e sem tampa por {time2}, até engrossar."
   tips: "Só adoce quando os grãos estiverem quase macios, senão ficam duros."
 fr:
-  title: Bines québécoises à l'érable
+  title: "Fèves au lard"
   aka: [bines, fèves au lard à l'érable]
   boil: "Faites bouillir {le beans} {time} à gros bouillons dans {le water}, en cocotte, puis laissez mijoter {time2} à couvert."
   bake: "Ajoutez {le pork+onion+syrup+mustard+salt+pepper}. Enfournez {time} à couvert, en gardant de l'eau chaude à hauteur, puis {time2} à découvert pour épaissir."

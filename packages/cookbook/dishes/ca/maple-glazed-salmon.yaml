@@ -17,7 +17,7 @@ en:
   bake: "Bake for {time}, until the flesh just flakes, and spoon the rest of the glaze over."
   tips: "Pat the fish dry first, so that the glaze clings."
 es:
-  title: Salmón glaseado con arce
+  title: "Salmón glaseado con {maple-syrup}"
   aka: [salmón al maple]
   glaze: "Reduce {el syrup+soy+mustard+garlic} {time} a fuego suave. Pon {el salmon} en una bandeja con papel de horno, sazona con {pepper} y pinta con la mitad del glaseado."
   bake: "Hornea {time}, hasta que se separe en lascas, y baña con el resto."

@@ -1,6 +1,7 @@
 home: [CA]
 family: sweets
 serves: 16
+least: 16
 prep: 10
 aka: [Nanaimo bars, Nanaimo]
 items:

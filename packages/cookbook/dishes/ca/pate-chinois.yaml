@@ -17,6 +17,7 @@ items:
 steps: { boil-until-tender: "20, of potato", brown: "10, during", heat-oven: 190C, mash: 7, bake: 30 + 10 }
 en:
   title: Pâté chinois (Quebec shepherd's pie)
+  aka: [Quebec shepherd's pie]
   brown: "Fry {the onion+meat} in a third of {the butter} over a high heat for {time}, until browned and cooked through. Season with {pepper} and half of {the salt} and press into a {pan 20x30} dish."
   mash: "Blend half of {the corn} with half of {the milk}, stir in the whole kernels and spread on top. Mash {the potato} with the remaining {milk+butter+salt} and cover."
   bake: "[Dust with {the paprika}. ]Bake for {time}, until golden and bubbling, and rest for {time2}."

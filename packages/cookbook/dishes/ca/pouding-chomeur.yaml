@@ -35,7 +35,7 @@ pt:
   bake: "Despeje a calda quente por cima, sem mexer. Asse por {time}, até dourar e firmar, e espere {time2}."
   tips: "Ponha uma assadeira por baixo: a calda pode transbordar."
 fr:
-  title: Pouding chômeur à l'érable
+  title: "Pouding chômeur"
   boil: "Portez {le syrup+cream} à ébullition et réservez."
   batter: "Battez {le butter+sugar}, ajoutez {le egg}, puis {le flour+baking-powder+salt} en alternant avec {le milk}. Étalez dans un plat profond graissé de {pan 23x23}."
   bake: "Versez doucement la sauce chaude dessus, sans remuer. Enfournez {time}, jusqu'à ce que le gâteau soit doré et ferme, et laissez tiédir {time2}."

@@ -31,14 +31,14 @@ en:
   build: "Pile into bowls, scatter with {the curd} in rough pieces and ladle the boiling-hot sauce over."
   tips: "The cheese should soften but keep its shape, so never grate it."
 es:
-  title: Poutine canadiense
+  title: "Poutine"
   rinse: "Remoja {el potato} {time} en agua fría y seca muy bien."
   gravy: "Tuesta {el butter+flour} {time} a fuego medio, removiendo, hasta que tome color marrón. Añade {el stock+soy} batiendo, cuece {time2} y sazona con {pepper}."
   fry: "Fríe {el potato} por tandas de {time}, sin dorar. Sube el aceite a {temp}, fríe de nuevo {time2}, hasta que {potato=cruja/crujan}, y añade {salt}."
   build: "Reparte en platos hondos, cubre con {el curd} en trozos y baña con la salsa hirviendo."
   tips: "El queso debe ablandarse sin perder la forma: no lo ralles."
 pt:
-  title: Poutine canadense
+  title: "Poutine"
   rinse: "Deixe {o potato} de molho em água fria por {time} e seque muito bem."
   gravy: "Toste {o butter+flour} em fogo médio por {time}, mexendo, até escurecer. Junte {o stock+soy} aos poucos, ferva por {time2} e tempere com {pepper}."
   fry: "Frite {o potato} aos poucos, {time} por vez, sem dourar. Aqueça o óleo a {temp}, frite de novo por {time2}, até dourar, e polvilhe {salt}."
@@ -46,22 +46,22 @@ pt:
   tips: "O queijo deve amolecer sem perder a forma: não rale."
 pt-PT: { title: Poutine canadiana }
 fr:
-  title: Poutine québécoise
+  title: "Poutine"
   aka: [poutine maison]
   rinse: "Faites tremper {le potato} {time} dans l'eau froide, puis séchez soigneusement."
   gravy: "Faites brunir {le butter+flour} {time} à feu moyen en remuant. Versez {le stock+soy} en fouettant, laissez mijoter {time2} et relevez {de pepper}."
   fry: "Faites frire {le potato} par fournées de {time}, sans coloration. Montez l'huile à {temp}, faites dorer {time2} et saupoudrez {de salt}."
-  build: "Répartissez dans des bols, parsemez {de curd} en morceaux et nappez de sauce brune bouillante."
+  build: "Répartissez dans des bols, émiettez grossièrement {le curd} dessus et nappez de sauce brune bouillante."
   tips: "Le fromage doit ramollir en gardant sa forme : ne le râpez jamais."
 de:
-  title: Kanadische Poutine
+  title: "Poutine"
   rinse: "{Den potato} {time} in kaltes Wasser legen und gründlich abtrocknen."
   gravy: "{Den butter+flour} bei mittlerer Hitze unter Rühren {time} nussbraun rösten. {Den stock+soy} einrühren, {time2} köcheln und mit {pepper} würzen."
   fry: "{Den potato} portionsweise {time} hell vorfrittieren. Das Öl auf {temp} erhitzen, nochmals {time2} knusprig frittieren und mit {salt} bestreuen."
   build: "In Schalen häufen, {den curd} in groben Stücken darauf verteilen und die kochend heiße Sauce darübergießen."
   tips: "Der Käse soll weich werden, aber stückig bleiben, also nicht reiben."
 it:
-  title: Poutine canadese
+  title: "Poutine"
   rinse: "Lasciate {il potato} in acqua fredda per {time} e asciugate con cura."
   gravy: "Tostate {il butter+flour} a fuoco medio per {time}, mescolando, fino a un colore bruno. Versate {il stock+soy}, fate sobbollire {time2} e insaporite con {pepper}."
   fry: "Friggete {il potato} a più riprese per {time}, senza dorare. Portate l'olio a {temp}, friggete ancora {time2} e cospargete di {salt}."

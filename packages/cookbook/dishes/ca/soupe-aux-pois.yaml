@@ -18,13 +18,13 @@ items:
 steps: { soften: 8, simmer: 10 + 80, finish: 3 }
 en:
   title: Quebec split pea soup
-  aka: [French Canadian pea soup, split pea soup]
+  aka: [French Canadian pea soup, split pea soup, yellow pea soup]
   soften: "Soften {the pork+onion+carrot+celery} in {the butter} over a medium heat for {time}."
   simmer: "Add {the peas+savory+bay+water}. Boil hard for {time}, skim, then half cover and simmer for {time2}, stirring now and then, until falling apart."
   finish: "[Remove {the bay}. ]Stir vigorously to thicken and season with {salt+pepper}."
   tips: "It sets firm overnight: thin it with water to reheat."
 es:
-  title: "Sopa quebequense de {split-pea}"
+  title: "Sopa quebequense de {pea.pl}"
   soften: "Sofríe {el pork+onion+carrot+celery} en {el butter} {time} a fuego medio."
   simmer: "Añade {el peas+savory+bay+water}. Hierve {time} a fuego fuerte, espuma y cuece {time2} a fuego suave, removiendo a ratos, hasta que la legumbre se deshaga."
   finish: "[Retira {el bay}. ]Remueve con energía para espesar y sazona con {salt+pepper}."
@@ -36,7 +36,7 @@ pt:
   finish: "[Retire {o bay}. ]Mexa com vigor para engrossar e tempere com {salt+pepper}."
   tips: "Ela engrossa muito ao esfriar: reaqueça com água."
 fr:
-  title: Soupe aux pois québécoise
+  title: "Soupe aux pois"
   soften: "Faites suer {le pork+onion+carrot+celery} {time} dans {le butter}, à feu moyen."
   simmer: "Ajoutez {le peas+savory+bay+water}. Faites bouillir {time}, écumez et laissez mijoter {time2} à demi couvert, en remuant parfois, jusqu'à ce que tout se défasse."
   finish: "[Retirez {le bay}. ]Remuez vivement pour lier et assaisonnez {de salt+pepper}."

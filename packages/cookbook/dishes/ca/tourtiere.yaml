@@ -2,6 +2,7 @@ home: [CA]
 family: pie
 classic: true
 serves: 6
+least: 4
 prep: 10
 aka: [tourtière]
 items:
@@ -30,7 +31,7 @@ es:
   brown: "Sofríe {el onion+meat} en {el oil} {time} a fuego medio-alto, deshaciendo los grumos."
   simmer: "Añade {el potato+stock+cinnamon+clove+salt+pepper}. Cuece {time}, hasta que esté bien cocido y casi seco, y deja enfriar {time2}."
   fill: "Forra un molde de {pan 23} con la mitad {del pastry}, rellena y cubre con el resto. Sella el borde y abre un agujero[; pinta con {el egg}]."
-  bake: "Hornea abajo {time}, hasta que se dore bien."
+  bake: "Hornea {time} en la parte baja, hasta que se dore bien."
   tips: "Se congela bien antes de hornear."
   serve: "Con {ketchup} y {pickled-beetroot}."
 pt:
@@ -43,7 +44,7 @@ pt:
   tips: "Congela bem antes de assar."
   serve: "Com {ketchup} e {pickled-beetroot}."
 fr:
-  title: Tourtière québécoise
+  title: "Tourtière"
   aka: [pâté à la viande]
   brown: "Faites revenir {le onion+meat} {time} dans {le oil} à feu assez vif, en égrenant."
   simmer: "Ajoutez {le potato+stock+cinnamon+clove+salt+pepper}. Laissez mijoter {time}, jusqu'à ce que tout soit bien cuit et presque sec, puis refroidir {time2}."

@@ -17,7 +17,7 @@ steps: { heat-oven: 180C, cream: 6, fold: 8, bake: 50-55 + 90, ice: 5 }
 en:
   title: "Swiss carrot cake (Rüeblitorte)"
   aka: [Aargau carrot cake]
-  cream: "Separate {the egg}. Whisk the yolks with {the sugar} until pale and thick, then stir in {the carrot+almond+flour+powder} and the zest of {the lemon}."
+  cream: "Separate {the egg}. Whisk the yolks with {the sugar} until pale and thick, then stir in {the carrot}, {the almond}, {the flour}, {the powder} and the zest of {the lemon}."
   fold: "Whisk the whites with {the salt} until stiff and fold in gently. Spread in a lined {pan 24} springform tin."
   bake: "Bake for {time}, until a skewer comes out clean. Cool on a rack for {time2}."
   ice: "Stir {the icing} with just enough of the juice to make a thick glaze, and spread over the cake."
@@ -25,7 +25,7 @@ en:
 es:
   title: "Pastel suizo de zanahoria (Rüeblitorte)"
   aka: [tarta de zanahoria suiza]
-  cream: "Separa {el egg}. Bate las yemas con {el sugar} hasta que blanqueen y añade {el carrot+almond+flour+powder} y la ralladura {del lemon}."
+  cream: "Separa {el egg}. Bate las yemas con {el sugar} hasta que blanqueen y añade {el carrot}, {el almond}, {el flour}, {el powder} y la ralladura {del lemon}."
   fold: "Bate las claras a punto de nieve con {el salt} e incorpóralas con suavidad. Vierte en un molde desmontable forrado de {pan 24}."
   bake: "Hornea {time}, hasta que un palillo salga limpio. Deja enfriar {time2} sobre una rejilla."
   ice: "Mezcla {el icing} con el zumo justo para un glaseado espeso y extiéndelo por encima."
@@ -33,7 +33,7 @@ es:
 pt:
   title: "Bolo suíço de cenoura (Rüeblitorte)"
   aka: [bolo de cenoura com amêndoas]
-  cream: "Separe {o egg}. Bata as gemas com {o sugar} até clarear e junte {o carrot+almond+flour+powder} e as raspas {do lemon}."
+  cream: "Separe {o egg}. Bata as gemas com {o sugar} até clarear e junte {o carrot}, {o almond}, {o flour}, {o powder} e as raspas {do lemon}."
   fold: "Bata as claras com {o salt} até ficarem firmes e envolva com delicadeza. Espalhe em uma forma de aro removível de {pan 24}, forrada."
   bake: "Asse por {time}, até um palito sair limpo. Deixe por {time2} sobre uma grade."
   ice: "Misture {o icing} com gotas {do lemon}, espremendo só o suficiente para uma cobertura espessa, e espalhe sobre o bolo."
@@ -41,7 +41,7 @@ pt:
 fr:
   title: "Gâteau aux carottes d'Argovie"
   aka: [tourte aux carottes, gâteau suisse aux carottes]
-  cream: "Séparez {le egg}. Blanchissez les jaunes avec {le sugar}, puis ajoutez {le carrot+almond+flour+powder} et le zeste {du lemon}."
+  cream: "Séparez {le egg}. Blanchissez les jaunes avec {le sugar}, puis ajoutez {le carrot}, {le almond}, {le flour}, {le powder} et le zeste {du lemon}."
   fold: "Montez les blancs en neige avec {le salt} et incorporez-les délicatement. Versez dans un moule à charnière chemisé de {pan 24}."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2} sur une grille."
   ice: "Délayez {le icing} avec juste assez de jus pour un glaçage épais et nappez-en le gâteau."
@@ -49,15 +49,15 @@ fr:
 de:
   title: "Aargauer Rüeblitorte"
   aka: [Rüblitorte, Rüblikuchen, Schweizer Karottenkuchen]
-  cream: "{Den egg} trennen. Die Dotter mit {dem sugar} hell aufschlagen, dann {den carrot+almond+flour+powder} und die Schale {vom lemon} unterrühren."
-  fold: "Das Weiße mit {dem salt} steif schlagen und vorsichtig unterheben. In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen."
+  cream: "{Den egg} trennen. Die Eigelbe mit {dem sugar} hell aufschlagen, dann {den carrot}, {den almond}, {den flour}, {den powder} und die Schale {vom lemon} unterrühren."
+  fold: "Das Eiweiß mit {dem salt} steif schlagen und vorsichtig unterheben. In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen."
   bake: "{time} backen, bis an einem Holzstäbchen nichts mehr klebt. Auf einem Gitter {time2} auskühlen lassen."
   ice: "{Den icing} mit so viel Saft verrühren, dass eine dicke Glasur entsteht, und die Torte damit überziehen."
   tips: "Nach ein bis zwei Tagen ist sie am saftigsten."
 it:
   title: "Torta di carote argoviese"
   aka: [torta di carote svizzera, torta di carote e mandorle]
-  cream: "Separate {il egg}. Montate i tuorli con {il sugar} finché sono chiari, poi unite {il carrot+almond+flour+powder} e la scorza {del lemon}."
+  cream: "Separate {il egg}. Montate i tuorli con {il sugar} finché sono chiari, poi unite {il carrot}, {il almond}, {il flour}, {il powder} e la scorza {del lemon}."
   fold: "Montate a neve gli albumi con {il salt} e incorporateli delicatamente. Versate in uno stampo a cerniera foderato da {pan 24}."
   bake: "Infornate per {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2} su una gratella."
   ice: "Mescolate {il icing} con il succo che basta per una glassa densa e stendetela sulla torta."

@@ -37,7 +37,7 @@ pt:
   sweat: "Refogue {o onion+carrot+leek+celeriac+cured} {no butter} por {time}, em fogo médio. Junte {o barley}."
   simmer: "Acrescente {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até o grão amaciar e a sopa encorpar."
   finish: "Misture {o cream}, aqueça e acerte {o salt}.[ Polvilhe com {o chives}.]"
-  tips: "Engrossa ao arrefecer: junte água quando for aquecer."
+  tips: "Engrossa ao esfriar: junte água quando for aquecer."
 fr:
   title: "Soupe à l'orge des Grisons"
   aka: [soupe d'orge, potage des Grisons]

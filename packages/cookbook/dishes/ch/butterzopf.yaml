@@ -38,16 +38,16 @@ pt:
   bake: "Asse na parte baixa do forno por {time}, até dourar e soar oco ao bater na base. Passe para uma grade."
   tips: "Para a manhã de domingo, deixe a massa crescer durante a noite na geladeira."
 fr:
-  title: "Tresse suisse"
-  aka: [tresse au beurre, tresse du dimanche]
+  title: "Tresse au beurre"
+  aka: [tresse du dimanche, tresse suisse]
   knead: "Mélangez {le flour+yeast+sugar+salt} avec {le milk}. Incorporez {le butter} et pétrissez {time}, jusqu'à ce que la pâte soit souple et lisse."
   plait: "Roulez deux longs boudins effilés et posez-les en croix. Croisez les bouts de celui du dessous, puis ceux de l'autre, et continuez jusqu'à la pointe. Repliez-la dessous."
   prove: "Posez sur une plaque chemisée, couvrez et laissez lever {time}.[ Dorez deux fois avec {le egg}.]"
   bake: "Enfournez {time} en bas du four, jusqu'à ce qu'elle soit dorée et sonne creux. Laissez refroidir sur une grille."
   tips: "Pour le dimanche matin, faites lever la pâte une nuit au réfrigérateur."
 de:
-  title: "Schweizer Zopf"
-  aka: [Sonntagszopf, Berner Züpfe]
+  title: "Butterzopf"
+  aka: [Sonntagszopf, Berner Züpfe, Schweizer Zopf]
   knead: "{Den flour+yeast+sugar+salt} mit {dem milk} mischen. {Den butter} einarbeiten und {time} zu einem weichen, glatten Teig kneten."
   plait: "Zwei lange, an den Enden dünnere Stränge rollen und über Kreuz legen. Abwechselnd die Enden des unteren und des oberen Strangs übereinanderschlagen. Die Spitze unterschieben."
   prove: "Auf ein Blech mit Backpapier legen und zugedeckt {time} gehen lassen.[ Zweimal mit {dem egg} bestreichen.]"

@@ -19,33 +19,33 @@ en:
   title: "Swiss cheese fondue"
   aka: [cheese fondue, Swiss fondue]
   warm: "Rub a fondue pot with {the garlic}. Stir {the starch} into {the wine}, pour in and bring to a simmer."
-  melt: "Add {the gruyere} and melt over a medium heat, stirring constantly. Turn the heat low, add {the soft} and stir until smooth, without boiling."
+  melt: "Add {the gruyere} and melt over a medium heat, stirring constantly. Turn the heat low, add {the soft}, which melts faster, and stir until smooth, without boiling."
   finish: "Season with {pepper}[ and {the kirsch}]. Keep warm over a burner and dip {the bread}, stirring right to the bottom."
   tips: "For a true moitié-moitié, use Vacherin Fribourgeois as the second cheese."
 es:
   title: "Fondue suiza de queso"
   aka: [fondue de queso]
   warm: "Frota la olla de fondue con {el garlic}. Disuelve {el starch} en {el wine}, vierte y lleva a un hervor suave."
-  melt: "Añade {el gruyere} y funde a fuego medio sin dejar de remover. Baja el fuego, agrega {el soft} y remueve hasta que quede liso, sin que hierva."
+  melt: "Añade {el gruyere} y funde a fuego medio sin dejar de remover. Baja el fuego, agrega {el soft}, que se funde antes, y remueve hasta que quede liso, sin que hierva."
   finish: "Sazona con {pepper}[ y {el kirsch}]. Mantén caliente sobre el hornillo y moja {el bread}, removiendo hasta el fondo."
   tips: "Para la auténtica moitié-moitié, el segundo queso es el Vacherin Fribourgeois."
 pt:
   title: "Fondue suíço de queijo"
   aka: [fondue de queijo]
   warm: "Esfregue a panela de fondue com {o garlic}. Dissolva {o starch} {no wine}, despeje e deixe levantar fervura."
-  melt: "Junte {o gruyere} e derreta em fogo médio, mexendo sempre. Abaixe o fogo, acrescente {o soft} e mexa até ficar liso, sem ferver."
+  melt: "Junte {o gruyere} e derreta em fogo médio, mexendo sempre. Abaixe o fogo, acrescente {o soft}, que derrete mais depressa, e mexa até ficar liso, sem ferver."
   finish: "Tempere com {pepper}[ e {o kirsch}]. Mantenha sobre o réchaud e mergulhe {o bread}, mexendo até o fundo."
   tips: "No verdadeiro moitié-moitié, o segundo queijo é o Vacherin Fribourgeois."
 fr:
-  title: "Fondue suisse au fromage"
-  aka: [fondue au fromage, fondue suisse, fondue fribourgeoise]
+  title: "Fondue au fromage"
+  aka: [fondue suisse, fondue fribourgeoise, fondue savoyarde]
   warm: "Frottez le caquelon avec {le garlic}. Délayez {le starch} dans {le wine}, versez et portez à frémissement."
-  melt: "Ajoutez {le gruyere} et faites fondre à feu moyen sans cesser de remuer. Baissez le feu, ajoutez {le soft} et remuez jusqu'à ce que ce soit lisse, sans faire bouillir."
+  melt: "Ajoutez {le gruyere} et faites fondre à feu moyen sans cesser de remuer. Baissez le feu, ajoutez {le soft}, qui fond plus vite, et remuez jusqu'à ce que la fondue soit lisse, sans faire bouillir."
   finish: "Relevez {de pepper}[ et ajoutez {le kirsch}]. Posez sur le réchaud et trempez-y {le bread} en remuant jusqu'au fond."
   tips: "Pour une vraie moitié-moitié, prenez du vacherin fribourgeois comme second fromage."
 de:
-  title: "Schweizer Käsefondue"
-  aka: [Käsefondue, Chäsfondue]
+  title: "Käsefondue"
+  aka: [Chäsfondue, Schweizer Käsefondue]
   warm: "Das Caquelon mit {dem garlic} ausreiben. {Den starch} {im wine} anrühren, hineingießen und aufkochen."
   melt: "{Den gruyere} bei mittlerer Hitze unter ständigem Rühren darin schmelzen. Die Hitze reduzieren, {den soft} zugeben und glatt rühren, nicht mehr kochen."
   finish: "Mit {pepper}[ und {dem kirsch}] würzen. Auf das Rechaud stellen, {den bread} eintauchen und dabei bis zum Boden rühren."
@@ -54,6 +54,6 @@ it:
   title: "Fondue svizzera al formaggio"
   aka: [fonduta svizzera, fondue di formaggio]
   warm: "Strofinate il caquelon con {il garlic}. Stemperate {il starch} {nel wine}, versate e portate a leggero bollore."
-  melt: "Unite {il gruyere} e fate fondere a fuoco medio, mescolando sempre. Abbassate la fiamma, aggiungete {il soft} e mescolate finché la crema è liscia, senza far bollire."
+  melt: "Unite {il gruyere} e fate fondere a fuoco medio, mescolando sempre. Abbassate la fiamma, aggiungete {il soft}, che fonde prima, e mescolate finché la crema è liscia, senza far bollire."
   finish: "Insaporite con {pepper}[ e {il kirsch}]. Tenete in caldo sul fornelletto e intingete {il bread}, mescolando fino al fondo."
   tips: "Per la vera moitié-moitié, il secondo formaggio è il Vacherin friburghese."

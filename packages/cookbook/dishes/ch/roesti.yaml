@@ -10,15 +10,15 @@ items:
   salt: 1 tsp
 steps: { boil: 15 + 2h, grate: 8, fry: 5 + 12, flip: 12 }
 en:
-  title: "Swiss rösti"
-  aka: [potato rösti]
+  title: "Rösti"
+  aka: [potato rösti, Swiss rösti]
   boil: "Boil {the potato} for {time}, so that the centres stay firm. Drain and chill for at least {time2}, or overnight."
   grate: "Peel, grate coarsely and toss lightly with {the salt}."
   fry: "Heat half of {the butter} in a {pan 28} non-stick frying pan. Fry the shreds for {time}, turning, then pat into a cake and leave over a medium heat for {time2}, until golden underneath."
   flip: "Turn out onto a plate, melt the rest of {the butter} and slide the rösti back in. Fry for {time}, until crisp."
   tips: "Once it is shaped, do not stir: that is how the crust forms."
 es:
-  title: "Rösti suizo"
+  title: "Rösti"
   aka: [rosti de patata, papas rosti]
   boil: "Hierve {el potato} {time}, de modo que el centro siga firme. Escurre y refrigera al menos {time2}, o toda la noche."
   grate: "Pela, ralla grueso y mezcla suavemente con {el salt}."
@@ -34,7 +34,7 @@ pt:
   flip: "Vire com um prato, derreta o resto {do butter} e deslize o disco para a frigideira. Doure por {time}, até ficar crocante."
   tips: "Depois de formar o disco, não mexa mais: é assim que nasce a crosta."
 fr:
-  title: "Rösti suisse"
+  title: "Rösti"
   aka: [röstis, rösti de pommes de terre]
   boil: "Faites bouillir {le potato} {time}, en gardant le cœur ferme. Égouttez et placez au frais au moins {time2}, ou toute la nuit."
   grate: "Pelez, râpez à la grosse grille et mélangez délicatement avec {le salt}."
@@ -42,15 +42,15 @@ fr:
   flip: "Retournez sur une assiette, faites fondre le reste {du butter} et glissez la galette dans la poêle. Laissez croustiller {time}."
   tips: "Une fois la galette formée, n'y touchez plus : c'est ainsi que vient la croûte."
 de:
-  title: "Schweizer Rösti"
-  aka: [Kartoffelrösti, Berner Rösti]
+  title: "Rösti"
+  aka: [Kartoffelrösti, Berner Rösti, Schweizer Rösti]
   boil: "{Den potato} {time} kochen, der Kern soll fest bleiben. Abgießen und mindestens {time2} kalt stellen, besser über Nacht."
   grate: "Schälen, grob raffeln und locker mit {dem salt} mischen."
   fry: "Die Hälfte {vom butter} in einer beschichteten Pfanne ({pan 28}) erhitzen. Die Raspel {time} unter Wenden anbraten, zu einem Kuchen formen und bei mittlerer Hitze in {time2} goldbraun braten."
   flip: "Auf einen Teller stürzen, den Rest {vom butter} schmelzen und die Rösti zurückgleiten lassen. In {time} knusprig braten."
   tips: "Nach dem Formen nicht mehr rühren, nur so entsteht die Kruste."
 it:
-  title: "Rösti svizzero"
+  title: "Rösti"
   aka: [rösti di patate]
   boil: "Lessate {il potato} per {time}, lasciando sodo il cuore. Scolate e tenete in frigorifero almeno {time2}, o tutta la notte."
   grate: "Pelate, grattugiate a fori larghi e mescolate delicatamente con {il salt}."

@@ -45,8 +45,8 @@ fr:
   aka: [poulet à l'éthiopienne]
   sweat: "Dans une cocotte, faites fondre {le onion} à sec {time} à feu moyen-doux, en remuant souvent, jusqu'à obtenir une compotée blonde."
   fry: "Ajoutez {le fat+spice+garlic+ginger} et laissez cuire {time} à feu doux, avec quelques traits d'eau, jusqu'à une couleur rouge sombre."
-  simmer: "Entaillez {le chicken} et ajoutez avec {le water+salt}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre."
-  finish: "[Incisez {le egg} et plongez dans la sauce. ]Faites réduire {time} à découvert, jusqu'à ce que la sauce soit épaisse.[ Ajoutez {le cardamom}.]"
+  simmer: "Entaillez {le chicken} et {chicken=ajoutez-le} avec {le water+salt}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre."
+  finish: "[Incisez {le egg} et {egg=plongez-le} dans la sauce. ]Faites réduire {time} à découvert, jusqu'à ce que la sauce soit épaisse.[ Ajoutez {le cardamom}.]"
   serve: "Sur une injera ou avec {du rice}."
 de:
   title: Doro Wat

@@ -24,7 +24,7 @@ en:
 es:
   title: Misir wot
   aka: [lentejas etíopes]
-  sweat: "Cocina {el onion} sin grasa a fuego medio-bajo, removiendo, hasta que se evapore el agua. Añade {el oil} y deja que tome color."
+  sweat: "Cocina {el onion} sin grasa a fuego medio-bajo, removiendo, hasta que se evapore el agua. Añade {el oil} y deja que {onion=tome/tomen} color."
   fry: "Agrega {el garlic+ginger+spice+paste} y sofríe {time} a fuego suave, con un chorrito de agua si se pega."
   simmer: "Añade {el lentil+water+salt} y cuece {time}, removiendo a menudo, hasta obtener un guiso tierno y espeso."
   serve: "Sobre injera o con {rice}."

@@ -22,7 +22,7 @@ es:
   aka: [pan francés, barra de pan]
   mix: "Mezcla {el flour+yeast+salt+water} y tapa. Durante {time2}, estira y pliega la masa sobre sí misma tres veces."
   shape: "Divide en una pieza por cada dos raciones y deja reposar {time}. Aplana, enrolla apretando y alarga al tamaño de la bandeja. Deja crecer {time2} entre los pliegues de un paño enharinado."
-  bake: "Pasa a una bandeja caliente y haz unos cortes. Echa una taza de agua caliente en un molde metálico en la base del horno, con cuidado del vapor, y hornea {time}, hasta que se doren bien."
+  bake: "Pasa a una bandeja caliente y haz unos cortes. Echa una taza de agua caliente en un molde metálico en la base del horno, sin acercarte al vapor, y hornea {time}, hasta que se doren bien."
   tips: "Gana sabor si la primera fermentación dura toda la noche en frío."
 pt:
   title: Baguete caseira
@@ -34,8 +34,8 @@ pt:
 fr:
   title: Baguettes maison
   aka: [baguette tradition, pain français]
-  mix: "Mélangez {le flour+yeast+salt+water} et couvrez. En {time2}, étirez et rabattez la pâte sur elle-même à trois reprises."
-  shape: "Divisez en un pâton pour deux personnes et laissez détendre {time}. Aplatissez, roulez serré et allongez à la taille de la plaque. Laissez pousser {time2} dans les plis d'un linge fariné."
+  mix: "Mélangez {le flour+yeast+salt+water} et couvrez. Pendant {time2}, étirez et rabattez la pâte sur elle-même à trois reprises."
+  shape: "Divisez en pâtons, un pour deux personnes, et laissez détendre {time}. Aplatissez, roulez serré et allongez à la taille de la plaque. Laissez pousser {time2} dans les plis d'un linge fariné."
   bake: "Déposez sur une plaque chaude et grignez. Versez une tasse d'eau chaude dans un plat en métal au bas du four, en prenant garde à la vapeur, et faites cuire {time}, jusqu'à une croûte bien dorée."
   tips: "Pour plus de goût, faites la première pousse une nuit au réfrigérateur."
 de:

@@ -22,16 +22,16 @@ en:
   aka: [Marseille fish stew, French fish soup]
   base: "Soften {the onion+fennel+garlic} in half of {the oil}. Add {the tomato+bones} and stir over a high heat until they break up."
   broth: "Add {the water+salt} and simmer for {time}. Strain through a fine sieve, pressing hard."
-  boil: "Add {the potato+saffron} and the remaining oil to the broth and boil briskly for {time}."
-  poach: "Lower the heat, add {the fish}, firmest pieces first, and poach for {time}, until opaque."
+  boil: "Add {the potato}, {the saffron} and the remaining oil to the broth and boil briskly for {time}."
+  poach: "Lower the heat, add {the fish} and poach for {time}, until opaque."
   tips: "Use several kinds of fish, ideally with gurnard or scorpion fish among them."
   serve: "The broth first, with toasted {bread} and rouille, then the fish."
 es:
   title: Bullabesa
   base: "Sofríe {el onion+fennel+garlic} con la mitad {del oil}. Añade {el tomato+bones} y remueve a fuego fuerte hasta que se deshagan."
   broth: "Agrega {el water+salt} y cuece {time}. Pasa por un colador fino, apretando bien."
-  boil: "Añade al caldo {el potato+saffron} y el resto del aceite y hierve {time} a fuego vivo."
-  poach: "Baja el fuego, añade {el fish}, empezando por los trozos más firmes, y cuece {time}, hasta que el centro esté opaco."
+  boil: "Añade al caldo {el potato}, {el saffron} y el resto del aceite y hierve {time} a fuego vivo."
+  poach: "Baja el fuego, añade {el fish} y cuece {time}, hasta que el centro esté opaco."
   tips: "Combina varias especies, mejor si alguna es de roca."
   serve: "Primero el caldo, con {bread} tostado y salsa rouille, y después el pescado."
 pt:
@@ -39,8 +39,8 @@ pt:
   aka: [caldeirada de Marselha]
   base: "Refogue {o onion+fennel+garlic} em metade {do oil}. Junte {o tomato+bones} e mexa em fogo alto até desmanchar."
   broth: "Acrescente {o water+salt} e cozinhe por {time}. Passe por uma peneira fina, apertando bem."
-  boil: "Junte ao caldo {o potato+saffron} e o azeite restante e ferva em fogo alto por {time}."
-  poach: "Baixe o fogo, junte {o fish}, primeiro os pedaços mais firmes, e cozinhe por {time}, até o centro ficar opaco."
+  boil: "Junte ao caldo {o potato}, {o saffron} e o azeite restante e ferva em fogo alto por {time}."
+  poach: "Baixe o fogo, junte {o fish} e cozinhe por {time}, até o centro ficar opaco."
   tips: "Combine várias espécies, de preferência alguma de rocha."
   serve: "Primeiro o caldo, com {bread} torrado e molho rouille, depois o peixe."
 fr:
@@ -48,8 +48,8 @@ fr:
   aka: [bouillabaisse marseillaise]
   base: "Faites fondre {le onion+fennel+garlic} dans la moitié {du oil}. Ajoutez {le tomato+bones} et remuez à feu vif jusqu'à ce que tout se défasse."
   broth: "Ajoutez {le water+salt} et laissez frémir {time}. Passez au chinois en foulant bien."
-  boil: "Ajoutez à la soupe {le potato+saffron} et le reste d'huile, puis faites bouillir vivement {time}."
-  poach: "Baissez le feu, ajoutez {le fish}, les morceaux fermes d'abord, et pochez {time}, jusqu'à ce que la chair soit opaque."
+  boil: "Ajoutez à la soupe {le potato}, {le saffron} et le reste d'huile, puis faites bouillir vivement {time}."
+  poach: "Baissez le feu, ajoutez {le fish} et pochez {time}, jusqu'à ce que la chair soit opaque."
   tips: "Variez les espèces, avec si possible de la rascasse et du grondin."
   serve: "La soupe d'abord, avec {du bread} grillé et de la rouille, puis le poisson."
 de:
@@ -57,8 +57,8 @@ de:
   aka: [französische Fischsuppe]
   base: "{Den onion+fennel+garlic} in der Hälfte {vom oil} dünsten. {Den tomato+bones} zugeben und bei starker Hitze rühren, bis alles zerfällt."
   broth: "{Den water+salt} zufügen und {time} köcheln lassen. Durch ein feines Sieb gießen und gut ausdrücken."
-  boil: "{Den potato+saffron} und das übrige Öl in den Sud geben und {time} sprudelnd kochen."
-  poach: "Die Hitze senken, {den fish} einlegen, feste Stücke zuerst, und {time} gar ziehen lassen."
+  boil: "{Den potato}, {den saffron} und das übrige Öl in den Sud geben und {time} sprudelnd kochen."
+  poach: "Die Hitze senken, {den fish} einlegen und {time} gar ziehen lassen."
   tips: "Mehrere Fischarten mischen, am besten mit Knurrhahn oder Drachenkopf."
   serve: "Erst die Suppe mit geröstetem {bread} und Rouille, dann den Fisch."
 it:
@@ -66,7 +66,7 @@ it:
   aka: [zuppa di pesce marsigliese]
   base: "Fate appassire {il onion+fennel+garlic} in metà {del oil}. Unite {il tomato+bones} e mescolate a fuoco vivo finché tutto si disfa."
   broth: "Aggiungete {il water+salt} e fate sobbollire {time}. Filtrate con un colino fine, premendo bene."
-  boil: "Unite al brodo {il potato+saffron} e l'olio rimasto e fate bollire forte per {time}."
-  poach: "Abbassate la fiamma, unite {il fish}, prima i pezzi più sodi, e cuocete {time}, finché la polpa è opaca."
+  boil: "Unite al brodo {il potato}, {il saffron} e l'olio rimasto e fate bollire forte per {time}."
+  poach: "Abbassate la fiamma, unite {il fish} e cuocete {time}, finché la polpa è opaca."
   tips: "Usate più specie, possibilmente con scorfano e gallinella."
   serve: "Prima il brodo, con {bread} tostato e salsa rouille, poi il pesce."

@@ -1,6 +1,7 @@
 home: [FR]
 family: beans
 serves: 6
+least: 4
 difficulty: medium
 prep: 15
 aka: [cassoulet]
@@ -52,7 +53,7 @@ de:
   simmer: "{Den beans} {im water} {time} sprudelnd kochen. {Den carrot+herbs} zugeben und {time2} köcheln lassen. Abgießen und den Sud auffangen."
   brown: "{Den duck} in einer Pfanne erwärmen, bis das Fett austritt, und herausnehmen. {Den pork+sausage} darin bräunen, herausnehmen und {den onion+garlic+paste} andünsten."
   layer: "{Den beans} mit dem Pfanneninhalt und {salt} mischen. Mit dem Fleisch in eine tiefe Form schichten und knapp mit Sud bedecken."
-  bake: "Offen {time} backen, bis das Fleisch weich ist. Die Kruste immer wieder unterdrücken und bei Bedarf Sud nachgießen."
+  bake: "Offen {time} backen, bis das Fleisch weich ist. Die Kruste immer wieder hinunterdrücken und bei Bedarf Sud nachgießen."
   tips: "Am nächsten Tag mit etwas Sud aufgewärmt schmeckt es noch besser."
 it:
   title: Cassoulet

@@ -15,25 +15,25 @@ steps: { heat-oven: 180C, dish: 2, batter: 4, bake: 35-40 + 20 }
 en:
   title: "{cherry.sg} clafoutis"
   dish: "Brush a {pan 26} ovenproof dish with half of {the butter} and spread {the cherry} in it."
-  batter: "Whisk {the egg} with {the sugar}, add {the flour}, then gradually {the milk+vanilla} and the rest of {the butter}."
+  batter: "Whisk {the egg} with {the sugar}, add {the flour}, then gradually {the milk}[, {the vanilla}] and the rest of {the butter}."
   bake: "Pour over the fruit and bake for {time}, until puffed, golden and just set. Cool for {time2} before serving."
   tips: "It sinks as it cools, and is meant to."
 es:
   title: "Clafoutis de {cherry.pl}"
   dish: "Unta una fuente de {pan 26} con la mitad {del butter} y reparte {el cherry}."
-  batter: "Bate {el egg} con {el sugar}, añade {el flour} y, poco a poco, {el milk+vanilla} y el resto {del butter}."
+  batter: "Bate {el egg} con {el sugar}, añade {el flour} y, poco a poco, {el milk}[, {el vanilla}] y el resto {del butter}."
   bake: "Vierte sobre la fruta y hornea {time}, hasta que suba, se dore y cuaje. Deja entibiar {time2}."
   tips: "Es normal que baje al enfriarse."
 pt:
   title: "Clafoutis de {cherry.pl}"
   dish: "Unte uma travessa de {pan 26} com metade {do butter} e espalhe {o cherry}."
-  batter: "Bata {o egg} com {o sugar}, junte {o flour} e, aos poucos, {o milk+vanilla} e o restante {do butter}."
+  batter: "Bata {o egg} com {o sugar}, junte {o flour} e, aos poucos, {o milk}[, {o vanilla}] e o restante {do butter}."
   bake: "Despeje sobre a fruta e asse por {time}, até crescer, dourar e firmar. Deixe amornar por {time2}."
   tips: "É normal baixar ao esfriar."
 fr:
   title: "Clafoutis {au cherry.pl}"
   dish: "Badigeonnez un plat de {pan 26} avec la moitié {du butter} et répartissez-y {le cherry}."
-  batter: "Fouettez {le egg} avec {le sugar}, ajoutez {le flour}, puis peu à peu {le milk+vanilla} et le reste {du butter}."
+  batter: "Fouettez {le egg} avec {le sugar}, ajoutez {le flour}, puis peu à peu {le milk}[, {le vanilla}] et le reste {du butter}."
   bake: "Versez sur les fruits et enfournez {time}, jusqu'à ce que le clafoutis soit gonflé, doré et juste pris. Laissez tiédir {time2}."
   tips: "Il retombe en refroidissant, c'est normal."
 de:
@@ -46,6 +46,6 @@ de:
 it:
   title: "Clafoutis di {cherry.pl}"
   dish: "Ungete una pirofila da {pan 26} con metà {del butter} e distribuitevi {il cherry}."
-  batter: "Sbattete {il egg} con {il sugar}, unite {il flour} e poi, a filo, {il milk+vanilla} e il resto {del butter}."
+  batter: "Sbattete {il egg} con {il sugar}, unite {il flour} e poi, a filo, {il milk}[, {il vanilla}] e il resto {del butter}."
   bake: "Versate sulla frutta e infornate per {time}, finché è gonfio, dorato e rappreso. Fate intiepidire {time2}."
   tips: "È normale che si sgonfi raffreddandosi."

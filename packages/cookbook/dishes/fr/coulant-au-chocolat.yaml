@@ -17,11 +17,12 @@ en:
   mix: "Whisk {the egg} with {the sugar} until frothy. Fold in the melted mixture and {the flour}, and fill the ramekins three quarters full."
   bake: "Bake for {time}, until the edges are set and the centre still wobbles. Wait {time2}, loosen and turn out."
   tips: "Ovens vary and a minute matters, so bake one as a test if you can."
+en-US: { title: Chocolate lava cake }
 es:
   title: Coulant de chocolate
   aka: [volcán de chocolate, coulant]
   melt: "Engrasa un molde individual por persona con un poco {del butter}. Funde el resto con {el chocolate} a fuego suave."
-  mix: "Bate {el egg} con {el sugar} hasta que espume. Incorpora la mezcla fundida y {el flour} y llena tres cuartos de cada molde."
+  mix: "Bate {el egg} con {el sugar} hasta que {egg=espume/espumen}. Incorpora la mezcla fundida y {el flour} y llena tres cuartos de cada molde."
   bake: "Hornea {time}, hasta que el borde cuaje y el centro aún tiemble. Espera {time2} y desmolda."
   tips: "Un minuto lo cambia todo: si puedes, hornea primero uno de prueba."
 es-419: { title: Volcán de chocolate }
@@ -33,8 +34,8 @@ pt:
   bake: "Asse por {time}, até a borda firmar e o centro ainda tremer. Espere {time2} e desenforme."
   tips: "Um minuto faz diferença: se puder, asse um de teste."
 fr:
-  title: Fondant au chocolat, cœur coulant
-  aka: [moelleux au chocolat, mi-cuit au chocolat]
+  title: "Fondant au chocolat"
+  aka: [moelleux au chocolat, mi-cuit au chocolat, cœur coulant au chocolat]
   melt: "Graissez un ramequin par personne avec un peu {de butter}. Faites fondre le reste à feu doux avec {le chocolate}."
   mix: "Fouettez {le egg} avec {le sugar}. Incorporez le mélange fondu et {le flour}, puis remplissez les ramequins aux trois quarts."
   bake: "Enfournez {time} : le bord doit être pris et le centre tremblotant. Attendez {time2} et démoulez."

@@ -16,36 +16,36 @@ en:
   title: Crème brûlée
   mix: "Heat {the cream+vanilla} until steaming. Stir {the yolk} with {the sugar}, then stir in the hot liquid without making foam."
   bake: "Strain into ramekins, stand them in a roasting tin with hot water halfway up and bake for {time}, until set with a slight wobble. Cool for {time2}."
-  burn: "Blot the tops, sprinkle evenly with {the top} and caramelise with a blowtorch or under a hot grill. Let the crust harden."
+  burn: "Blot the tops, sprinkle evenly with {the top} for the topping and caramelise with a blowtorch or under a hot grill. Let the crust harden."
   tips: "Caramelise just before serving: the crust softens in the fridge."
 es:
   title: Crème brûlée
   aka: [crema brulee]
   mix: "Calienta {el cream+vanilla} sin que hierva. Mezcla {el yolk} con {el sugar} y vierte el líquido caliente sin hacer espuma."
   bake: "Cuela en cazuelitas y hornea {time} a baño maría, hasta que cuaje pero tiemble un poco. Deja enfriar {time2}."
-  burn: "Seca la superficie, espolvorea {el top} y quema con soplete o bajo el gratinador. Deja que la costra endurezca."
+  burn: "Seca la superficie, espolvorea {el top} {top=reservado} y quema con soplete o bajo el gratinador. Deja que la costra endurezca."
   tips: "Quémala justo antes de servir: en frío la costra se ablanda."
 pt:
   title: Crème brûlée
   mix: "Aqueça {o cream+vanilla} sem ferver. Misture {o yolk} com {o sugar} e junte o líquido quente sem fazer espuma."
   bake: "Coe em ramequins e asse em banho-maria por {time}, até firmar mas ainda tremer no centro. Deixe esfriar por {time2}."
-  burn: "Seque a superfície, polvilhe {o top} e queime com maçarico ou sob o grill do forno. Espere a crosta endurecer."
+  burn: "Seque a superfície, polvilhe {o top} {top=reservado} e queime com maçarico ou sob o grill do forno. Espere a crosta endurecer."
   tips: "Queime só na hora de servir: no frio a crosta amolece."
 fr:
   title: Crème brûlée
   mix: "Chauffez {le cream+vanilla} sans faire bouillir. Mélangez {le yolk} avec {le sugar}, puis versez le liquide chaud sans faire mousser."
   bake: "Filtrez dans des ramequins et faites cuire {time} au four au bain-marie : le centre doit à peine trembler. Laissez refroidir {time2}."
-  burn: "Épongez la surface, saupoudrez avec {le top} et caramélisez au chalumeau ou sous le gril. Laissez durcir la croûte."
+  burn: "Épongez la surface, saupoudrez avec {le top} {top=réservé} et caramélisez au chalumeau ou sous le gril. Laissez durcir la croûte."
   tips: "Caramélisez au dernier moment : la croûte ramollit au froid."
 de:
   title: Crème brûlée
   mix: "{Den cream+vanilla} erhitzen, nicht kochen. {Den yolk} mit {dem sugar} verrühren und die heiße Flüssigkeit einrühren, ohne Schaum zu schlagen."
   bake: "Durch ein Sieb in Förmchen gießen und im heißen Wasserbad im Ofen {time} stocken lassen, bis nur die Mitte leicht wackelt. {time2} abkühlen lassen."
-  burn: "Trocken tupfen, mit {dem top} bestreuen und mit dem Brenner oder unter dem Grill karamellisieren. Fest werden lassen."
+  burn: "Trocken tupfen, mit {dem top} für die Kruste bestreuen und mit dem Brenner oder unter dem Grill karamellisieren. Fest werden lassen."
   tips: "Erst kurz vor dem Servieren karamellisieren, sonst weicht die Kruste auf."
 it:
   title: Crème brûlée
   mix: "Scaldate {il cream+vanilla} senza far bollire. Mescolate {il yolk} con {il sugar} e versate il liquido caldo senza fare schiuma."
   bake: "Filtrate nelle cocotte e cuocete in forno a bagnomaria per {time}, finché il centro trema appena. Fate raffreddare {time2}."
-  burn: "Tamponate la superficie, cospargete con {il top} e caramellate con il cannello o sotto il grill. Fate indurire."
+  burn: "Tamponate la superficie, cospargete con {il top} {top=tenuto} da parte e caramellate con il cannello o sotto il grill. Fate indurire."
   tips: "Caramellate all'ultimo: in frigo la crosticina si ammorbidisce."

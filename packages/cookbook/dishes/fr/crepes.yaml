@@ -1,4 +1,4 @@
-home: [FR, BE, CH, CA, IT, ES]
+home: [FR, BE, CH, CA, IT, ES, DE, MX]
 family: pancake
 classic: true
 serves: 4
@@ -14,7 +14,7 @@ items:
   oil: 1 tbsp
 steps: { mix: 4, thin: 2, cook: 24 }
 en:
-  title: French crêpes
+  title: "Crêpes"
   aka: [crepe batter, French pancakes, thin pancakes]
   mix: "Put {the flour+sugar+salt} in a bowl, add {the egg} and a third of {the milk} and whisk until smooth."
   thin: "Gradually whisk in the rest of {the milk}, then {the butter}. The batter should barely coat the ladle."

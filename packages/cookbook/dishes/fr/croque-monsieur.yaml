@@ -56,9 +56,9 @@ variants:
       egg: 2, core
       oil: 2 tsp
     steps: { heat-oven: 220C, sauce: 5, build: 3, bake: 10, top: "4, during" }
-    en: { title: Croque madame, top: "Fry {the egg} in {the oil} until the white is set, and lay on top of the sandwiches.", tips: "Keep the centre runny: it makes a second sauce." }
-    es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y corona los sándwiches.", tips: "Deja el centro líquido: hace de segunda salsa." }
-    pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe o centro mole: serve de segundo molho." }
+    en: { title: Croque madame, top: "Fry {the egg} in {the oil} until the white is set, and lay on top of the sandwiches.", tips: "Keep the yolk runny: it makes a second sauce." }
+    es: { title: Croque madame, top: "Fríe {el egg} en {el oil} hasta que cuaje la clara y corona los sándwiches.", tips: "Deja la yema líquida: hace de segunda salsa." }
+    pt: { title: Croque madame, top: "Frite {o egg} {no oil} até a clara firmar e coloque sobre os sanduíches.", tips: "Deixe a gema mole: serve de segundo molho." }
     fr: { title: Croque-madame, top: "Faites cuire {le egg} au plat dans {le oil} et coiffez-en les croques.", tips: "Gardez le jaune coulant : il sert de seconde sauce." }
-    de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Weiße fest ist, und auf die Brote setzen.", tips: "Die Mitte flüssig lassen, sie ist die zweite Sauce." }
-    it: { title: Croque madame, top: "Cuocete {il egg} al tegamino {nel oil} e completate i toast.", tips: "Lasciate il centro fondente: fa da seconda salsa." }
+    de: { title: Croque Madame, top: "{Den egg} {im oil} braten, bis das Eiweiß fest ist, und auf die Brote setzen.", tips: "Das Eigelb flüssig lassen, es ist die zweite Sauce." }
+    it: { title: Croque madame, top: "Cuocete {il egg} al tegamino {nel oil} e completate i toast.", tips: "Lasciate il tuorlo morbido: fa da seconda salsa." }

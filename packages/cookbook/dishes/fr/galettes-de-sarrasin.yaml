@@ -5,9 +5,9 @@ difficulty: medium
 prep: 2
 aka: [galettes de sarrasin, galette bretonne, galette complète]
 items:
-  flour: buckwheat-flour 250 g, core
-  water: 600 ml, cold
-  salt: 1 tsp
+  flour: buckwheat-flour 160 g, core
+  water: 400 ml, cold
+  salt: 0.5 tsp
   butter: 40 g, minor
   egg: 4, optional, for-filling
   ham: 4 slice, optional
@@ -18,28 +18,28 @@ en:
   aka: [buckwheat crepes, savoury crepes]
   mix: "Beat {the flour+salt} hard with half of {the water} until smooth and stretchy, then thin with the rest."
   cook: "Grease a large, very hot frying pan with a little of {the butter}. Swirl in a ladle of batter, cook until lacy and lifting at the edge, then flip briefly. Repeat."
-  fill: "Crisp each galette in the rest of {the butter}[, topped with {the egg+ham+cheese}, until the filling is cooked]. Fold the sides in to make a square."
+  fill: "Crisp each galette in the rest of {the butter}[, topped with its share of {the egg+ham+cheese}, until the filling is cooked]. Fold the sides in to make a square."
   tips: "If the batter does not make small holes at once, thin it and heat the pan more."
 es:
   title: Galettes bretonas
   aka: [crepes de trigo sarraceno, crepes salados]
   mix: "Bate con fuerza {el flour+salt} con la mitad {del water} hasta que la masa esté lisa y elástica, y aligera con el resto."
   cook: "Engrasa una sartén grande muy caliente con un poco {del butter}. Extiende un cucharón de masa, espera a que se despegue el borde y voltea un momento. Repite."
-  fill: "Dora cada galette con el resto {del butter}[, con {el egg+ham+cheese} encima, hasta que el relleno esté hecho]. Dobla los lados formando un cuadrado."
+  fill: "Dora cada galette con el resto {del butter}[, repartiendo encima {el egg+ham+cheese}, hasta que el relleno esté hecho]. Dobla los lados formando un cuadrado."
   tips: "Si no salen agujeritos enseguida, aligera la masa y calienta más la sartén."
 pt:
   title: Galettes bretãs
   aka: [crepe de trigo-sarraceno]
   mix: "Bata com força {o flour+salt} com metade {do water} até a massa ficar lisa e elástica, e dilua com o restante."
   cook: "Unte uma frigideira grande bem quente com um pouco {do butter}. Espalhe uma concha de massa, espere a borda soltar e vire por instantes. Repita."
-  fill: "Doure cada galette no restante {do butter}[, com {o egg+ham+cheese} por cima, até o recheio cozinhar]. Dobre os lados, formando um quadrado."
+  fill: "Doure cada galette no restante {do butter}[, distribuindo por cima {o egg+ham+cheese}, até o recheio cozinhar]. Dobre os lados, formando um quadrado."
   tips: "Se não surgirem furinhos logo, dilua a massa e aqueça mais a frigideira."
 fr:
   title: Galettes de sarrasin
   aka: [galettes de blé noir, crêpes salées, crêpes au sarrasin]
   mix: "Battez énergiquement {le flour+salt} avec la moitié {du water}, jusqu'à ce que la pâte fasse le ruban, puis délayez avec le reste."
   cook: "Graissez une grande poêle très chaude avec un peu {de butter}. Étalez une louche de pâte, attendez que le bord se décolle et retournez un instant. Recommencez."
-  fill: "Faites croustiller chaque galette dans le reste {du butter}[, garnie avec {le egg+ham+cheese}, jusqu'à ce que la garniture soit cuite]. Repliez les bords en carré."
+  fill: "Faites croustiller chaque galette dans le reste {du butter}[, en répartissant dessus {le egg+ham+cheese}, jusqu'à ce que la garniture soit cuite]. Repliez les bords en carré."
   tips: "Si la pâte ne fait pas aussitôt de petits trous, allongez-la et chauffez davantage."
 de:
   title: Bretonische Galettes
@@ -53,5 +53,5 @@ it:
   aka: [crêpes di grano saraceno]
   mix: "Sbattete con forza {il flour+salt} con metà {del water} fino a una pastella liscia ed elastica, poi diluite con il resto."
   cook: "Ungete una padella grande e rovente con un po' {del butter}. Stendete un mestolo di pastella, aspettate che il bordo si stacchi e girate un attimo. Ripetete."
-  fill: "Rendete croccante ogni galette nel resto {del butter}[, con sopra {il egg+ham+cheese}, finché il ripieno è cotto]. Ripiegate i lati a quadrato."
+  fill: "Rendete croccante ogni galette nel resto {del butter}[, distribuendovi sopra {il egg+ham+cheese}, finché il ripieno è cotto]. Ripiegate i lati a quadrato."
   tips: "Se non si formano subito dei forellini, diluite la pastella e scaldate di più."

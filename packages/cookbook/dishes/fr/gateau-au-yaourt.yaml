@@ -21,7 +21,7 @@ en:
   tips: "Fold in diced {apple} for a moister cake."
 es:
   title: Bizcocho de yogur francés
-  whisk: "Bate {el egg} con {el sugar} hasta que espume y añade {el yogurt+zest}."
+  whisk: "Bate {el egg} con {el sugar} hasta que la mezcla espume y añade {el yogurt+zest}."
   fold: "Incorpora {el flour+baking-powder} y después {el oil}, mezclando lo justo."
   bake: "Vierte en un molde engrasado de {pan 22} y hornea {time}, hasta que un cuchillo salga seco."
   tips: "Queda más húmedo con unos cubos de {apple.sg}."
@@ -32,7 +32,7 @@ pt:
   bake: "Despeje em uma forma untada de {pan 22} e asse por {time}, até uma faca sair seca."
   tips: "Fica mais úmido com cubos de {apple.sg}."
 fr:
-  title: "Gâteau {au yogurt} classique"
+  title: "Gâteau {au yogurt}"
   whisk: "Fouettez {le egg} avec {le sugar} jusqu'à ce que le mélange mousse, puis ajoutez {le yogurt+zest}."
   fold: "Incorporez {le flour+baking-powder}, puis {le oil}, sans trop travailler la pâte."
   bake: "Versez dans un moule graissé de {pan 22} et enfournez {time} : la lame d'un couteau doit ressortir sèche."

@@ -27,7 +27,7 @@ es:
   title: Macarons franceses
   aka: [macarons de chocolate]
   sift: "Tritura un momento {el almond+icing} y tamiza."
-  whip: "Bate {el white} hasta que espume, añade {el sugar} poco a poco y sigue hasta lograr picos firmes y brillantes."
+  whip: "Bate {el white} hasta que {white=espume/espumen}, añade {el sugar} poco a poco y sigue hasta lograr picos firmes y brillantes."
   fold: "Incorpora los secos con una espátula, aplastando contra el bol, solo hasta que la masa caiga en una cinta lenta y continua."
   pipe: "Forma discos de {3 cm} con la manga en bandejas con papel, golpéalas y espera {time2}, hasta que no se peguen al dedo."
   bake: "Hornea {time}, hasta que no se muevan al tocarlos. Deja enfriar sobre el papel."

@@ -1,4 +1,4 @@
-home: [FR, BE, GB]
+home: [FR, BE, NL, GB]
 family: seafood
 serves: 2
 prep: 15
@@ -17,21 +17,21 @@ en:
   clean: "Scrub and debeard {the mussel}. Throw away any that are broken or stay open when tapped."
   sweat: "Soften {the shallot} in {the butter} in a large pot, add {the wine} and bring to the boil."
   steam: "Add {the mussel}, cover and cook over a high heat for {time}, shaking the pot, until open. Discard any that stay shut and add {the parsley+pepper}."
-  serve: "In the cooking juices, with {fries}."
+  serve: "In the cooking juices, with frites."
 es:
   title: "{mussel} a la marinera francesa"
   aka: [mejillones al vino blanco]
   clean: "Limpia {el mussel} y quita las barbas. Desecha las piezas rotas o que no se cierren al golpearlas."
   sweat: "Rehoga {el shallot} con {el butter} en una olla grande, vierte {el wine} y lleva a ebullición."
   steam: "Añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo la olla, hasta que se abran. Desecha las piezas cerradas y añade {el parsley+pepper}."
-  serve: "Con su caldo y {fries}."
+  serve: "Con su caldo y {potato.pl} fritas."
 pt:
   title: Mexilhões à marinière
   aka: [mexilhões ao vinho branco]
   clean: "Raspe {o mussel} e tire as barbas. Descarte as conchas quebradas ou que não fechem com uma batida."
   sweat: "Refogue {o shallot} {no butter} em uma panela grande, junte {o wine} e deixe ferver."
   steam: "Junte {o mussel}, tampe e cozinhe em fogo alto por {time}, sacudindo, até abrirem. Descarte as conchas fechadas e acrescente {o parsley+pepper}."
-  serve: "No próprio caldo, com {fries}."
+  serve: "No próprio caldo, com batata frita."
 fr:
   title: Moules marinières
   aka: [moules au vin blanc]
@@ -47,9 +47,9 @@ de:
   steam: "{Den mussel} zugeben und zugedeckt bei starker Hitze {time} garen, dabei rütteln. Geschlossene wegwerfen und {den parsley+pepper} zugeben."
   serve: "Im Sud, mit {fries}."
 it:
-  title: Cozze alla marinara francese
+  title: "Cozze alla marinière"
   aka: [cozze al vino bianco]
   clean: "Raschiate {il mussel} e togliete il bisso. Scartate i gusci rotti o che non si chiudono con un colpetto."
   sweat: "In una pentola fate appassire {il shallot} {nel butter}, versate {il wine} e portate a bollore."
   steam: "Unite {il mussel}, coprite e fate aprire {time} a fuoco vivo, scuotendo. Scartate i gusci chiusi e aggiungete {il parsley+pepper}."
-  serve: "Nel loro sugo, con {fries}."
+  serve: "Nel loro sugo, con patatine fritte."

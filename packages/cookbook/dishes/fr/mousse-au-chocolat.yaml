@@ -38,7 +38,7 @@ fr:
 de:
   title: Mousse au Chocolat
   aka: [Schokoladenmousse, Schokomousse]
-  melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen. Die Dotter {vom egg} unterrühren."
+  melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen. {Den egg} trennen und die Eigelbe unterrühren."
   whip: "Das Eiweiß mit {salt+sugar} cremig-steif schlagen."
   fold: "Ein Drittel des Schnees unter die Schokolade rühren, den Rest behutsam unterheben. In Gläser füllen."
   tips: "Die Mousse ist roh: binnen eines Tages essen und für Kleinkinder, Schwangere und Geschwächte pasteurisierte {egg.pl} nehmen."

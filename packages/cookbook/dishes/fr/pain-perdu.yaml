@@ -14,42 +14,42 @@ steps: { mix: 2, dip: 3, fry: 12 }
 en:
   title: French toast
   aka: [eggy bread]
-  mix: "Whisk {the egg} with {the milk+vanilla} and half of {the sugar} in a shallow dish."
+  mix: "Whisk {the egg} with {the milk}[, {the vanilla}] and half of {the sugar} in a shallow dish."
   dip: "Soak {the bread} on both sides, until wet through but still holding together."
   fry: "Fry in batches in {the butter} over a medium heat, until golden on both sides. Sprinkle with the rest of {the sugar} and turn once more to caramelise."
   tips: "The drier the slices, the longer they need to soak."
 es:
   title: Tostadas francesas
   aka: [pan francés dulce, french toast, pan perdido]
-  mix: "Bate {el egg} con {el milk+vanilla} y la mitad {del sugar} en un plato hondo."
+  mix: "Bate {el egg} con {el milk}[, {el vanilla}] y la mitad {del sugar} en un plato hondo."
   dip: "Empapa {el bread} por ambos lados, sin que llegue a romperse."
   fry: "Dora por tandas con {el butter} a fuego medio. Espolvorea el resto {del sugar} y voltea una vez más para caramelizar."
   tips: "Cuanto más secas estén las rebanadas, más remojo necesitan."
 pt:
   title: Pain perdu
   aka: [french toast, rabanada francesa, torrada francesa]
-  mix: "Bata {o egg} com {o milk+vanilla} e metade {do sugar} em um prato fundo."
+  mix: "Bata {o egg} com {o milk}[, {o vanilla}] e metade {do sugar} em um prato fundo."
   dip: "Molhe {o bread} dos dois lados, até encharcar sem desmanchar."
   fry: "Doure aos poucos {no butter}, em fogo médio. Polvilhe o restante {do sugar} e vire mais uma vez para caramelizar."
   tips: "Quanto mais secas as fatias, mais tempo precisam de molho."
 fr:
   title: Pain perdu
   aka: [pain doré, brioche perdue]
-  mix: "Battez {le egg} avec {le milk+vanilla} et la moitié {du sugar} dans un plat creux."
+  mix: "Battez {le egg} avec {le milk}[, {le vanilla}] et la moitié {du sugar} dans un plat creux."
   dip: "Trempez-y {le bread} des deux côtés : les tranches doivent être imbibées sans se défaire."
   fry: "Faites-les dorer dans {le butter} à feu moyen, en plusieurs fois. Saupoudrez du reste {du sugar} et retournez encore pour caraméliser."
   tips: "Plus les tranches sont sèches, plus elles doivent tremper."
 fr-CA: { title: Pain doré }
 de:
   title: French Toast
-  mix: "{Den egg} mit {dem milk+vanilla} und der Hälfte {vom sugar} in einer flachen Schale verquirlen."
+  mix: "{Den egg} mit {dem milk}[, {dem vanilla}] und der Hälfte {vom sugar} in einer flachen Schale verquirlen."
   dip: "{Den bread} darin von beiden Seiten tränken, ohne dass die Scheiben zerfallen."
   fry: "Portionsweise {im butter} bei mittlerer Hitze goldbraun braten. Mit dem Rest {vom sugar} bestreuen und zum Karamellisieren noch einmal wenden."
   tips: "Je trockener die Scheiben, desto länger müssen sie ziehen."
 it:
   title: French toast
   aka: [toast alla francese]
-  mix: "Sbattete {il egg} con {il milk+vanilla} e metà {del sugar} in un piatto fondo."
+  mix: "Sbattete {il egg} con {il milk}[, {il vanilla}] e metà {del sugar} in un piatto fondo."
   dip: "Inzuppate {il bread} sui due lati, senza che le fette si rompano."
   fry: "Doratele {nel butter} a fuoco medio, poche alla volta. Cospargete con il resto {del sugar} e girate ancora per caramellare."
   tips: "Più le fette sono secche, più a lungo vanno inzuppate."

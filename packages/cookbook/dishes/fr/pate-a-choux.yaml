@@ -23,7 +23,7 @@ en:
 es:
   title: Pasta choux
   aka: [masa choux, masa bomba, petisús]
-  panade: "Hierve {el water+butter+salt}. Fuera del fuego, echa {el flour} de golpe y remueve {time2} a fuego medio, hasta formar una bola."
+  panade: "Hierve {el water+butter+salt}. Fuera del fuego, echa {el flour} de golpe; vuelve a fuego medio y remueve {time2}, hasta formar una bola."
   beat: "Deja entibiar e incorpora {el egg} poco a poco, hasta que la masa brille y caiga de la cuchara formando un pico."
   pipe: "Forma con la manga montoncitos de {3 cm}, bien separados, en bandejas con papel.[ Para hacer chouquettes, reparte {el pearl}.]"
   bake: "Hornea {time}, hasta que estén inflados, dorados y firmes. Enfría sobre una rejilla."
@@ -31,7 +31,7 @@ es:
 pt:
   title: Massa choux
   aka: [carolinas, massa de carolina]
-  panade: "Ferva {o water+butter+salt}. Fora do fogo, junte {o flour} de uma vez e mexa em fogo médio por {time2}, até formar uma bola."
+  panade: "Ferva {o water+butter+salt}. Fora do fogo, junte {o flour} de uma vez; volte ao fogo médio e mexa por {time2}, até formar uma bola."
   beat: "Deixe amornar e incorpore {o egg} aos poucos, até a massa brilhar e cair da colher formando um bico."
   pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.[ Para chouquettes, polvilhe {o pearl}.]"
   bake: "Asse por {time}, até crescerem, dourarem e firmarem. Deixe esfriar sobre uma grade."

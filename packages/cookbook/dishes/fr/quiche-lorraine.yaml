@@ -6,7 +6,7 @@ prep: 5
 aka: [quiche lorraine]
 items:
   pastry: shortcrust-pastry 250 g, core
-  lardons: or bacon 200 g, core, diced
+  lardons: or bacon 200 g, core
   egg: 3, core
   cream: creme-fraiche or cream 200 ml
   milk: 150 ml, minor

@@ -17,7 +17,7 @@ items:
 steps: { fry: 15, base: 8, stew: 30 }
 en:
   title: Ratatouille
-  fry: "Brown {the eggplant}, then {the zucchini}, in a wide pot over a fairly high heat, each in a third of {the oil}. Set aside."
+  fry: "Brown {the eggplant.pl}, then {the zucchini}, in a wide pot over a fairly high heat, each in a third of {the oil}. Set aside."
   base: "Soften {the onion+bell} in the remaining oil for {time}, then add {the garlic+tomato+herbs+salt}."
   stew: "Return all the vegetables and simmer gently, half covered, for {time}, until soft and no longer watery."
   tips: "Browning the vegetables separately keeps them from turning to mush."
@@ -25,14 +25,14 @@ en:
 es:
   title: Ratatouille
   aka: [pisto francés, ratatuille]
-  fry: "Dora por separado {el eggplant} y {el zucchini} en una olla ancha, a fuego vivo, con un tercio {del oil} cada vez. Reserva."
+  fry: "Dora por separado {el eggplant.pl} y {el zucchini} en una olla ancha, a fuego vivo, con un tercio {del oil} cada vez. Reserva."
   base: "Sofríe {el onion+bell} {time} en el resto del aceite y añade {el garlic+tomato+herbs+salt}."
   stew: "Junta todas las verduras y cuece {time} a fuego suave, a medio tapar, hasta que estén tiernas y sin caldo."
   tips: "Dorar las verduras por separado evita que se deshagan."
   serve: "Caliente con {rice}, o fría al día siguiente."
 pt:
   title: Ratatouille
-  fry: "Doure separadamente {o eggplant} e {o zucchini} em uma panela larga, em fogo alto, com um terço {do oil} de cada vez. Reserve."
+  fry: "Doure separadamente {o eggplant.pl} e {o zucchini} em uma panela larga, em fogo alto, com um terço {do oil} de cada vez. Reserve."
   base: "Refogue {o onion+bell} no azeite restante por {time} e junte {o garlic+tomato+herbs+salt}."
   stew: "Reúna todos os legumes e cozinhe em fogo baixo por {time}, com a tampa entreaberta, até amaciarem e o líquido secar."
   tips: "Dourar os legumes separadamente evita que se desmanchem."
@@ -40,14 +40,14 @@ pt:
 fr:
   title: Ratatouille
   aka: [ratatouille niçoise, ratatouille provençale]
-  fry: "Dans une cocotte, faites dorer séparément {le eggplant} puis {le zucchini} à feu assez vif, avec un tiers {du oil} à chaque fois. Réservez."
+  fry: "Dans une cocotte, faites dorer séparément {le eggplant.pl} puis {le zucchini} à feu assez vif, avec un tiers {du oil} à chaque fois. Réservez."
   base: "Faites fondre {le onion+bell} {time} dans le reste d'huile, puis ajoutez {le garlic+tomato+herbs+salt}."
   stew: "Réunissez tous les légumes et laissez mijoter {time} à demi couvert, jusqu'à ce qu'ils soient confits et le jus réduit."
   tips: "Saisis séparément, les légumes ne tournent pas en purée."
   serve: "Chaude avec {du rice}, ou froide le lendemain."
 de:
   title: Ratatouille
-  fry: "Erst {den eggplant}, dann {den zucchini} in einem weiten Topf in je einem Drittel {vom oil} kräftig anbraten. Beiseitestellen."
+  fry: "Erst {den eggplant.pl}, dann {den zucchini} in einem weiten Topf in je einem Drittel {vom oil} kräftig anbraten. Beiseitestellen."
   base: "{Den onion+bell} im übrigen Öl {time} dünsten, dann {den garlic+tomato+herbs+salt} zugeben."
   stew: "Alles Gemüse in den Topf geben und halb zugedeckt {time} sanft schmoren, bis es weich und der Saft eingekocht ist."
   tips: "Getrennt angebraten zerfällt das Gemüse nicht."
@@ -55,7 +55,7 @@ de:
 it:
   title: Ratatouille
   aka: [ratatuia]
-  fry: "In un tegame largo rosolate separatamente {il eggplant} e {il zucchini} a fuoco vivace, ogni volta con un terzo {del oil}. Tenete da parte."
+  fry: "In un tegame largo rosolate separatamente {il eggplant.pl} e {il zucchini} a fuoco vivace, ogni volta con un terzo {del oil}. Tenete da parte."
   base: "Fate appassire {il onion+bell} nell'olio rimasto per {time}, poi unite {il garlic+tomato+herbs+salt}."
   stew: "Riunite tutte le verdure e stufate {time} a tegame semicoperto, finché sono tenere e il fondo è ristretto."
   tips: "Rosolate a parte, le verdure non si disfano."

@@ -13,7 +13,7 @@ items:
   oil: 5 tbsp
   water: 900 ml
   salt: 0.75 tsp
-steps: { simmer: 23, dress: "3, during", toss: 2 }
+steps: { simmer: 20-25, dress: "3, during", toss: 2 }
 en:
   title: French lentil salad
   aka: [Puy lentil salad]

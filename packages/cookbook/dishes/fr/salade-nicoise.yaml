@@ -21,29 +21,29 @@ en:
   title: Salade niçoise
   aka: [niçoise salad, tuna niçoise]
   drain: "Sprinkle {the tomato} with {salt} and leave to drain.[ Rub a wide dish with {the garlic}.]"
-  arrange: "Quarter {the egg}. Arrange {the tomato+bell+onion+radish} in a wide dish, top with {the tuna+egg+anchovy+olive+basil} and pour over {the oil}."
+  arrange: "Quarter {the egg}. Arrange {the tomato+bell+onion+radish} in the dish, top with {the tuna+egg+anchovy+olive+basil} and pour over {the oil}."
   tips: "In Nice the vegetables are all raw; elsewhere cooks add boiled {green-bean} and {potato}."
 es:
   title: Ensalada nizarda
   aka: [ensalada niçoise]
   drain: "Sazona {el tomato} con {salt} y deja escurrir.[ Frota una fuente con {el garlic}.]"
-  arrange: "Corta {el egg} en cuartos. Coloca {el tomato+bell+onion+radish} en una fuente, reparte {el tuna+egg+anchovy+olive+basil} y riega con {el oil}."
+  arrange: "Corta {el egg} en cuartos. Coloca {el tomato+bell+onion+radish} en la fuente, reparte {el tuna+egg+anchovy+olive+basil} y riega con {el oil}."
   tips: "En Niza todas las verduras van crudas; fuera se cuecen y añaden {green-bean} y {potato}."
 pt:
   title: Salada niçoise
   drain: "Tempere {o tomato} com {salt} e deixe escorrer.[ Esfregue uma travessa com {o garlic}.]"
-  arrange: "Corte {o egg} em quartos. Arrume {o tomato+bell+onion+radish} em uma travessa, cubra com {o tuna+egg+anchovy+olive+basil} e regue com {o oil}."
+  arrange: "Corte {o egg} em quartos. Arrume {o tomato+bell+onion+radish} na travessa, cubra com {o tuna+egg+anchovy+olive+basil} e regue com {o oil}."
   tips: "Em Nice os legumes são todos crus; fora de lá, é comum cozinhar e juntar {green-bean} e {potato}."
 fr:
   title: Salade niçoise
   drain: "Faites dégorger {le tomato} avec {du salt}.[ Frottez un grand plat avec {le garlic}.]"
-  arrange: "Coupez {le egg} en quartiers. Disposez {le tomato+bell+onion+radish} dans un plat, ajoutez {le tuna+egg+anchovy+olive+basil} et arrosez avec {le oil}."
+  arrange: "Coupez {le egg} en quartiers. Disposez {le tomato+bell+onion+radish} dans le plat, ajoutez {le tuna+egg+anchovy+olive+basil} et arrosez avec {le oil}."
   tips: "À Nice, tous les légumes sont crus ; ailleurs, on ajoute {du green-bean} et {du potato} cuits à l'eau."
 de:
   title: Salade niçoise
   aka: [Nizzasalat, Salat Nizza]
   drain: "{Den tomato} mit {salt} bestreuen und abtropfen lassen.[ Eine Platte mit {dem garlic} ausreiben.]"
-  arrange: "{Den egg} vierteln. {Den tomato+bell+onion+radish} auf einer Platte anrichten, mit {dem tuna+egg+anchovy+olive+basil} belegen und mit {dem oil} beträufeln."
+  arrange: "{Den egg} vierteln. {Den tomato+bell+onion+radish} auf der Platte anrichten, mit {dem tuna+egg+anchovy+olive+basil} belegen und mit {dem oil} beträufeln."
   tips: "In Nizza bleibt alles Gemüse roh, anderswo kocht man {green-bean} und {potato} dazu."
 it:
   title: Insalata nizzarda

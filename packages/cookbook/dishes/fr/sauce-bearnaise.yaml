@@ -25,7 +25,7 @@ es:
   title: Salsa bearnesa
   aka: [bearnesa]
   reduce: "Cuece {el shallot+vinegar} con la mitad {del tarragon} hasta que quede una cucharada de líquido. Cuela en un bol."
-  whisk: "Añade {el yolk+water} y bate a baño maría suave hasta que espese y las varillas dejen surco."
+  whisk: "Añade {el yolk+water} y bate a baño maría suave hasta que la mezcla espese y haga surcos."
   mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Añade el resto {del tarragon}, sazona con {salt+pepper} y sirve tibia."
   tips: "Si empieza a cortarse, bate con una cucharada de agua fría."
 pt:

@@ -25,7 +25,7 @@ es:
   title: Suflé de queso
   aka: [soufflé de queso]
   base: "Unta un molde alto de {pan 18} con un poco {del butter}. Derrite el resto, añade {el flour}, vierte {el milk} batiendo y cuece hasta que espese mucho."
-  enrich: "Fuera del fuego, incorpora las yemas {del egg} y {el cheese+nutmeg}. Deja entibiar."
+  enrich: "Fuera del fuego, incorpora las yemas {del egg} y después {el cheese+nutmeg}. Deja entibiar."
   fold: "Bate las claras a punto de nieve con {el salt}. Mezcla un tercio, envuelve el resto y llena tres cuartos del molde."
   bake: "Hornea {time} en la parte baja, sin abrir la puerta, hasta que suba y se dore. Sirve al momento."
   tips: "Engrasa las paredes de abajo arriba para ayudarlo a subir."
@@ -33,7 +33,7 @@ pt:
   title: Suflê de queijo
   aka: [soufflé de queijo]
   base: "Unte uma forma alta de {pan 18} com um pouco {do butter}. Derreta o restante, misture {o flour}, junte {o milk} batendo e cozinhe até engrossar bem."
-  enrich: "Fora do fogo, misture as gemas {do egg} e {o cheese+nutmeg}. Deixe amornar."
+  enrich: "Fora do fogo, misture as gemas {do egg} e depois {o cheese+nutmeg}. Deixe amornar."
   fold: "Bata as claras com {o salt} até ficarem firmes. Misture um terço, envolva o restante e encha três quartos da forma."
   bake: "Asse na parte baixa do forno por {time}, sem abrir a porta, até crescer e dourar. Sirva logo."
   tips: "Unte as laterais de baixo para cima, para ajudar a crescer."
@@ -48,14 +48,14 @@ fr:
 de:
   title: Käsesoufflé
   base: "Eine Souffléform ({pan 18}) mit etwas {butter} fetten. Im Rest {den flour} anschwitzen, {den milk} einrühren und sehr dick kochen."
-  enrich: "Abseits vom Herd die Dotter {vom egg} und {den cheese+nutmeg} einrühren. Lauwarm abkühlen lassen."
+  enrich: "{Den egg} trennen. Abseits vom Herd erst die Eigelbe, dann {den cheese+nutmeg} einrühren. Lauwarm abkühlen lassen."
   fold: "Das Eiweiß mit {salt} steif schlagen. Ein Drittel einrühren, den Rest unterheben und die Form zu drei Vierteln füllen."
   bake: "Unten im Ofen {time} goldbraun backen, ohne die Tür zu öffnen. Sofort servieren."
   tips: "Den Rand von unten nach oben fetten, dann steigt es besser."
 it:
   title: Soufflé al formaggio
   base: "Ungete uno stampo alto da {pan 18} con un po' {del butter}. Sciogliete il resto, unite {il flour}, versate {il milk} mescolando e fate addensare bene."
-  enrich: "Fuori dal fuoco incorporate i tuorli {del egg} e {il cheese+nutmeg}. Fate intiepidire."
+  enrich: "Fuori dal fuoco incorporate i tuorli {del egg}, poi {il cheese+nutmeg}. Fate intiepidire."
   fold: "Montate gli albumi a neve con {il salt}. Mescolatene un terzo, incorporate il resto con delicatezza e riempite lo stampo per tre quarti."
   bake: "Cuocete {time} nella parte bassa del forno, senza aprire, finché è gonfio e dorato. Servite subito."
   tips: "Ungete le pareti dal basso verso l'alto per aiutarlo a salire."

@@ -17,6 +17,7 @@ items:
 steps: { brown: 40, simmer: 20, top: 4 }
 en:
   title: French onion soup
+  aka: [onion soup]
   brown: "Cook {the onion} in {the butter} over a medium-low heat for {time}, stirring often, until deep brown and jammy.[ Stir in {the flour}.]"
   simmer: "Pour in {the wine+stock}, scraping the bottom of the pan. Simmer for {time} and season with {salt+pepper}."
   top: "Ladle into ovenproof bowls and float {the bread} on top.[ Cover with {the cheese} and brown under a hot grill for {time}.]"
@@ -24,7 +25,7 @@ en:
 es:
   title: Sopa de cebolla francesa
   aka: [sopa de cebolla gratinada]
-  brown: "Cocina {el onion} con {el butter} {time} a fuego medio-bajo, removiendo a menudo, hasta que tome un color caramelo oscuro.[ Incorpora {el flour}.]"
+  brown: "Cocina {el onion} con {el butter} {time} a fuego medio-bajo, removiendo a menudo, hasta que {onion=tome/tomen} un color caramelo oscuro.[ Incorpora {el flour}.]"
   simmer: "Vierte {el wine+stock} y raspa el fondo. Cuece {time} y sazona con {salt+pepper}."
   top: "Reparte en cuencos aptos para horno y pon {el bread} encima.[ Cubre con {el cheese} y gratina {time}.]"
   tips: "El sabor sale del dorado lento. Si se pega, añade un chorrito de agua."

@@ -20,7 +20,7 @@ en:
   sear: "Heat {the oil+butter} in a heavy frying pan until foaming. Sear for about {time} a side for medium-rare."
   rest: "Rest the meat on a warm plate and pour off the fat.[ Off the heat, add {the brandy}, standing back as it may flare.]"
   sauce: "Add {the stock} and boil down by half, scraping the pan. Add {the cream} and the resting juices, simmer until thick and spoon over."
-  serve: "With {fries}."
+  serve: "With frites."
 es:
   title: Filete a la pimienta
   aka: [solomillo a la pimienta, lomo a la pimienta, salsa de pimienta]
@@ -28,7 +28,7 @@ es:
   sear: "Calienta bien {el oil+butter} en una sartén gruesa. Marca la carne {time} por lado para que quede rosada."
   rest: "Pásala a un plato caliente y retira la grasa.[ Fuera del fuego, añade {el brandy}; apártate, porque puede prender.]"
   sauce: "Vierte {el stock} y reduce a la mitad, raspando el fondo. Añade {el cream} y el líquido del plato, deja espesar y cubre la carne."
-  serve: "Con {fries}."
+  serve: "Con {potato.pl} fritas."
 pt:
   title: Filé au poivre
   aka: [bife pimenta, filé ao molho de pimenta]
@@ -36,7 +36,7 @@ pt:
   sear: "Aqueça bem {o oil+butter} em uma frigideira grossa. Sele a carne por {time} de cada lado, para ficar rosada."
   rest: "Passe para um prato quente e descarte a gordura.[ Fora do fogo, junte {o brandy}; afaste-se, pois pode inflamar.]"
   sauce: "Junte {o stock} e reduza à metade, raspando o fundo. Acrescente {o cream} e o líquido do prato, deixe engrossar e cubra a carne."
-  serve: "Com {fries}."
+  serve: "Com batata frita."
 pt-PT: { title: Bife pimenta }
 fr:
   title: Steak au poivre
@@ -61,4 +61,4 @@ it:
   sear: "Fate spumeggiare {il oil+butter} in una padella pesante. Rosolate la carne circa {time} per lato, per averla al sangue."
   rest: "Tenetela su un piatto caldo ed eliminate il grasso.[ Fuori dal fuoco unite {il brandy}, stando lontani: può infiammarsi.]"
   sauce: "Versate {il stock} e riducete della metà raschiando il fondo. Unite {il cream} e i succhi del riposo, fate addensare e nappate."
-  serve: "Con {fries}."
+  serve: "Con patatine fritte."

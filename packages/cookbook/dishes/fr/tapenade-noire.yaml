@@ -12,37 +12,37 @@ items:
   oil: olive-oil 5 tbsp
 steps: { chop: 2, loosen: 2 }
 en:
-  title: Provençal tapenade
+  title: "Tapenade"
   aka: [olive tapenade, olive paste]
   chop: "Pound or pulse {the olive+caper+anchovy+garlic} to a coarse paste."
   loosen: "Work in {the oil+lemon} a little at a time, until spreadable but still grainy."
   serve: "On toasted {bread} or with raw vegetables."
 es:
-  title: Tapenade provenzal
+  title: "Tapenade"
   aka: [olivada, paté de aceitunas]
   chop: "Maja o tritura {el olive+caper+anchovy+garlic} hasta obtener una pasta gruesa."
   loosen: "Incorpora {el oil+lemon} poco a poco, hasta que se pueda untar sin perder la textura."
   serve: "Sobre {bread} tostado o con verduras crudas."
 pt:
-  title: Tapenade provençal
+  title: "Tapenade"
   aka: [pasta de azeitona, patê de azeitona]
   chop: "Soque ou triture {o olive+caper+anchovy+garlic} até obter uma pasta grossa."
   loosen: "Incorpore {o oil+lemon} aos poucos, até dar para espalhar sem perder a textura."
   serve: "Sobre {bread} torrado ou com legumes crus."
 fr:
-  title: Tapenade provençale
+  title: "Tapenade"
   aka: [tapenade noire, tapenade maison]
   chop: "Pilez ou mixez par à-coups {le olive+caper+anchovy+garlic} en une pâte grossière."
   loosen: "Incorporez {le oil+lemon} peu à peu : la pâte doit se tartiner en gardant du grain."
   serve: "Sur {du bread} grillé ou avec des crudités."
 de:
-  title: Provenzalische Tapenade
+  title: "Tapenade"
   aka: [Olivenpaste, Oliventapenade]
   chop: "{Den olive+caper+anchovy+garlic} im Mörser oder Mixer grob zerkleinern."
   loosen: "{Den oil+lemon} nach und nach einarbeiten, bis die Paste streichfähig, aber noch körnig ist."
   serve: "Auf geröstetem {bread} oder zu Rohkost."
 it:
-  title: Tapenade provenzale
+  title: "Tapenade"
   aka: [patè di olive]
   chop: "Pestate o frullate a impulsi {il olive+caper+anchovy+garlic} in una pasta grossolana."
   loosen: "Incorporate {il oil+lemon} poco alla volta, finché è spalmabile ma ancora granulosa."

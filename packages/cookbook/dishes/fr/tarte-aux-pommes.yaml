@@ -34,7 +34,7 @@ pt:
   tips: "Sobreponha bem as fatias, pois elas encolhem."
 pt-PT: { title: Tarte de maçã francesa }
 fr:
-  title: Tarte aux pommes classique
+  title: "Tarte aux pommes"
   stew: "Épépinez {le apple}. Coupez-en un tiers en dés et faites compoter {time} à couvert avec {le water} et la moitié {du sugar}. Écrasez et laissez tiédir."
   fill: "Foncez un moule de {pan 26} avec {le pastry}, piquez et étalez la compote. Émincez le reste des fruits et disposez-les en rosace serrée."
   bake: "Répartissez {le butter} et le reste {du sugar}. Faites cuire {time} dans le bas du four, jusqu'à ce que les bords colorent.[ Tiédissez {le jam} et lustrez la tarte au pinceau.]"

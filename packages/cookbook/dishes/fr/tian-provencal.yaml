@@ -17,37 +17,37 @@ en:
   title: Provençal vegetable tian
   aka: [vegetable tian]
   base: "Soften {the onion+garlic} in a third of {the oil} for {time} and spread in an ovenproof dish."
-  arrange: "Stand {the zucchini+eggplant+tomato} upright on top in tight, alternating rows. Sprinkle with {the herbs+salt} and the remaining oil."
+  arrange: "Stand {the zucchini+eggplant+tomato} upright on top in tight, alternating rows. Sprinkle with {the herbs}, {the salt} and the remaining oil."
   bake: "Cover with foil and bake for {time}, then uncovered for {time2}, until meltingly soft and browned at the edges."
   tips: "Choose vegetables of about the same width."
 es:
   title: Tian de verduras provenzal
   base: "Sofríe {el onion+garlic} {time} con un tercio {del oil} y extiende en una fuente."
-  arrange: "Coloca de canto {el zucchini+eggplant+tomato}, alternando en filas apretadas. Reparte {el herbs+salt} y el resto del aceite."
+  arrange: "Coloca de canto {el zucchini+eggplant+tomato}, alternando en filas apretadas. Reparte {el herbs}, {el salt} y el resto del aceite."
   bake: "Hornea {time} con papel de aluminio y {time2} sin él, hasta que todo esté muy tierno y los bordes dorados."
   tips: "Elige verduras de un diámetro parecido."
 pt:
   title: Tian de legumes provençal
   base: "Refogue {o onion+garlic} em um terço {do oil} por {time} e espalhe em uma travessa."
-  arrange: "Arrume em pé {o zucchini+eggplant+tomato}, alternando em fileiras apertadas. Tempere com {o herbs+salt} e o azeite restante."
+  arrange: "Arrume em pé {o zucchini+eggplant+tomato}, alternando em fileiras apertadas. Tempere com {o herbs}, {o salt} e o azeite restante."
   bake: "Asse por {time} com papel-alumínio e mais {time2} sem ele, até ficar bem macio e dourado nas bordas."
   tips: "Escolha legumes de diâmetro parecido."
 fr:
   title: Tian de légumes provençal
   aka: [tian de légumes]
   base: "Faites fondre {le onion+garlic} {time} dans un tiers {du oil} et étalez dans un plat."
-  arrange: "Rangez debout {le zucchini+eggplant+tomato}, en alternant et en serrant bien. Ajoutez {le herbs+salt} et le reste d'huile."
+  arrange: "Rangez debout {le zucchini+eggplant+tomato}, en alternant et en serrant bien. Ajoutez {le herbs}, {le salt} et le reste d'huile."
   bake: "Enfournez {time} sous un papier d'aluminium, puis {time2} à découvert, jusqu'à ce que les légumes soient confits."
   tips: "Choisissez des légumes de même diamètre."
 de:
   title: Provenzalischer Gemüse-Tian
   base: "{Den onion+garlic} in einem Drittel {vom oil} {time} dünsten und in einer Auflaufform verteilen."
-  arrange: "{Den zucchini+eggplant+tomato} abwechselnd dicht an dicht hineinstellen. {Den herbs+salt} und das übrige Öl darübergeben."
+  arrange: "{Den zucchini+eggplant+tomato} abwechselnd dicht an dicht hineinstellen. {Den herbs}, {den salt} und das übrige Öl darübergeben."
   bake: "Mit Alufolie bedeckt {time} backen, dann offen {time2}, bis alles weich und an den Rändern gebräunt ist."
   tips: "Gemüse von ähnlichem Durchmesser wählen."
 it:
   title: Tian di verdure provenzale
   base: "Fate appassire {il onion+garlic} in un terzo {del oil} per {time} e stendete in una pirofila."
-  arrange: "Disponete in piedi {il zucchini+eggplant+tomato}, alternando in file strette. Condite con {herbs+salt} e l'olio rimasto."
+  arrange: "Disponete in piedi {il zucchini+eggplant+tomato}, alternando in file strette. Condite con {il herbs}, {il salt} e l'olio rimasto."
   bake: "Infornate per {time} coperto con alluminio e {time2} scoperto, finché tutto è morbido e dorato ai bordi."
   tips: "Scegliete verdure dello stesso diametro."

@@ -27,7 +27,7 @@ en:
   wrap: "Spread with {the tzatziki}, fill with the meat and {the tomato+onion}, and roll up tightly in paper."
   tips: "Half-frozen meat is much easier to slice thinly."
 es:
-  title: "Gyros griego"
+  title: "Gyros"
   aka: [gyros de cerdo, gyros de pollo]
   marinate: "Mezcla {el meat} con {el garlic+oregano+paprika+cumin+vinegar+oil+salt}. Tapa y refrigera {time}."
   fry: "Dora en dos tandas en una sartén muy caliente, {time} cada una, hasta que los bordes crujan y no queden partes rosadas. Corta en tiras finas."
@@ -35,7 +35,7 @@ es:
   wrap: "Unta con {el tzatziki}, rellena con la carne, {el tomato+onion} y enrolla bien apretado en papel."
   tips: "La carne a medio congelar se corta fina con más facilidad."
 pt:
-  title: "Gyros grego"
+  title: "Gyros"
   aka: [churrasco grego, gyros de frango]
   marinate: "Misture {o meat} com {o garlic+oregano+paprika+cumin+vinegar+oil+salt}. Cubra e leve à geladeira por {time}."
   fry: "Frite em duas levas em uma frigideira bem quente, {time} cada, até tostar as bordas e não restar parte rosada. Corte em tiras finas."
@@ -43,7 +43,7 @@ pt:
   wrap: "Espalhe {o tzatziki}, recheie com a carne, {o tomato+onion} e enrole bem apertado em papel."
   tips: "A carne meio congelada é mais fácil de cortar fino."
 fr:
-  title: "Gyros grec"
+  title: "Gyros"
   aka: [gyros de porc, gyros de poulet]
   marinate: "Mélangez {le meat} avec {le garlic+oregano+paprika+cumin+vinegar+oil+salt}. Couvrez et laissez mariner {time} au frais."
   fry: "Saisissez en deux fournées de {time} dans une poêle très chaude, jusqu'à ce que la viande soit croustillante et cuite à cœur. Émincez finement."

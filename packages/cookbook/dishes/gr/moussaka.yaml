@@ -19,30 +19,30 @@ items:
   flour: or gluten-free-flour 70 g
   milk: 750 ml
   yolk: egg-yolk 2, optional
-  cheese: hard-cheese or cheese 80 g, optional, grated
+  cheese: pecorino or parmesan or cheese 80 g, optional, grated
   salt: 2 tsp
 steps: { heat-oven: 200C, roast: 30, sauce: "10 + 20, during", white: 10, bake: "45 + 25, 180C" }
 en:
   title: "Moussaka"
   aka: [Greek moussaka]
   roast: "Brush {the eggplant+potato} with most of {the oil} and season with a third of {the salt}. Roast on baking trays for {time}, turning once, until soft and golden."
-  sauce: "Meanwhile, fry {the onion+garlic+mince} in the remaining oil for {time}, until browned with no pink left. Add {the tomato+cinnamon} and another third of the salt and simmer for {time2}, until almost dry."
+  sauce: "Meanwhile, fry {the onion+garlic+mince} in the remaining oil for {time}, until browned with no pink left. Add {the tomato}, {the cinnamon} and another third of the salt and simmer for {time2}, until almost dry."
   white: "Melt {the butter}, stir in {the flour} and gradually whisk in {the milk}. Simmer until thick, then take off the heat and add the remaining salt[ and {the yolk}]."
   bake: "In a {pan 20x30} dish, layer [{the potato}, ]half of {the eggplant}, the filling and the other half. Cover with the sauce[ and {the cheese}]. Bake at {temp} for {time}, until browned, and rest for {time2}."
   tips: "Do not skip the rest: it only cuts into neat squares when warm rather than hot."
 es:
-  title: "Musaka griega"
+  title: "Musaka"
   aka: [musaca]
   roast: "Pinta {el eggplant+potato} con casi todo {el oil} y sazona con un tercio {del salt}. Asa en bandejas {time}, dando la vuelta una vez, hasta que todo esté tierno y dorado."
-  sauce: "Mientras, sofríe {el onion+garlic+mince} en el resto del aceite {time}, hasta que no queden partes rosadas. Añade {el tomato+cinnamon} y otro tercio de la sal y cuece {time2}, hasta que quede casi seco."
+  sauce: "Mientras, sofríe {el onion+garlic+mince} en el resto del aceite {time}, hasta que no queden partes rosadas. Añade {el tomato}, {el cinnamon} y otro tercio de la sal y cuece {time2}, hasta que quede casi seco."
   white: "Derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuando espese, aparta del fuego y añade la sal restante[ y {el yolk}]."
   bake: "En una fuente de {pan 20x30}, pon en capas [{el potato}, ]la mitad {del eggplant}, el relleno y la otra mitad. Cubre con la salsa[ y {el cheese}]. Hornea {time} a {temp}, hasta que se dore, y deja reposar {time2}."
   tips: "Respeta el reposo: solo se corta bien cuando está templada."
 pt:
-  title: "Moussaka grega"
+  title: "Moussaka"
   aka: [mussacá]
   roast: "Pincele {o eggplant+potato} com quase todo {o oil} e tempere com um terço {do salt}. Asse por {time}, virando uma vez, até amaciar e dourar."
-  sauce: "Enquanto isso, refogue {o onion+garlic+mince} no azeite restante por {time}, até não restar parte rosada. Junte {o tomato+cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."
+  sauce: "Enquanto isso, refogue {o onion+garlic+mince} no azeite restante por {time}, até não restar parte rosada. Junte {o tomato}, {o cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."
   white: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Quando engrossar, tire do fogo e acrescente o sal restante[ e {o yolk}]."
   bake: "Em uma travessa de {pan 20x30}, faça camadas com [{o potato}, ]metade {do eggplant}, o recheio e a outra metade. Cubra com o molho[ e {o cheese}]. Asse a {temp} por {time}, até dourar, e espere {time2}."
   tips: "Respeite o descanso: ela só se corta bem quando está morna."
@@ -50,7 +50,7 @@ fr:
   title: "Moussaka"
   aka: [moussaka grecque]
   roast: "Badigeonnez {le eggplant+potato} avec presque toute {le oil} et assaisonnez d'un tiers {du salt}. Faites rôtir {time} sur des plaques, en retournant une fois, jusqu'à ce que tout soit tendre et doré."
-  sauce: "Pendant ce temps, faites revenir {le onion+garlic+mince} {time} dans le reste d'huile, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato+cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
+  sauce: "Pendant ce temps, faites revenir {le onion+garlic+mince} {time} dans le reste d'huile, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato}, {le cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
   white: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Laissez épaissir et, hors du feu, ajoutez le sel restant[ et {le yolk}]."
   bake: "Dans un plat de {pan 20x30}, superposez [{le potato}, ]la moitié {du eggplant}, la farce et l'autre moitié. Couvrez avec la sauce[ et {le cheese}]. Faites gratiner {time} à {temp} et laissez reposer {time2}."
   tips: "Respectez le repos : elle ne se découpe bien que tiède."
@@ -58,14 +58,14 @@ de:
   title: "Moussaka"
   aka: [griechischer Auberginenauflauf]
   roast: "{Den eggplant+potato} mit dem Großteil {vom oil} bestreichen und mit einem Drittel {vom salt} würzen. Auf Blechen in {time} weich und goldbraun backen, einmal wenden."
-  sauce: "Inzwischen {den onion+garlic+mince} im übrigen Öl {time} braten, bis nichts mehr rosa ist. {Den tomato+cinnamon} und ein weiteres Drittel Salz zugeben und {time2} fast trocken einkochen."
+  sauce: "Inzwischen {den onion+garlic+mince} im übrigen Öl {time} braten, bis nichts mehr rosa ist. {Den tomato}, {den cinnamon} und ein weiteres Drittel Salz zugeben und {time2} fast trocken einkochen."
   white: "{Den butter} zerlassen, {den flour} anschwitzen und {den milk} nach und nach einrühren. Dick einkochen, vom Herd nehmen und das übrige Salz[ und {den yolk}] unterrühren."
   bake: "In eine Form ({pan 20x30}) [{den potato}, ]die Hälfte {vom eggplant}, die Füllung und die zweite Hälfte schichten. Mit der Sauce[ und {dem cheese}] bedecken. Bei {temp} in {time} goldbraun backen und {time2} ruhen lassen."
   tips: "Die Ruhezeit einhalten: Erst lauwarm lässt sie sich sauber schneiden."
 it:
-  title: "Moussaka greca"
+  title: "Moussaka"
   roast: "Spennellate {il eggplant+potato} con quasi tutto {il oil} e condite con un terzo {del salt}. Infornate per {time}, girando una volta, finché le fette sono tenere e dorate."
-  sauce: "Intanto rosolate {il onion+garlic+mince} nell'olio rimasto per {time}, finché non restano parti rosa. Unite {il tomato+cinnamon} e un altro terzo del sale e fate asciugare {time2}."
+  sauce: "Intanto rosolate {il onion+garlic+mince} nell'olio rimasto per {time}, finché non restano parti rosa. Unite {il tomato}, {il cinnamon} e un altro terzo del sale e fate asciugare {time2}."
   white: "Sciogliete {il butter}, tostatevi {il flour} e versate {il milk} a filo, mescolando. Fate addensare e, fuori dal fuoco, unite il sale rimasto[ e {il yolk}]."
   bake: "In una pirofila da {pan 20x30} disponete a strati [{il potato}, ]metà {del eggplant}, il ragù e l'altra metà. Coprite con la salsa[ e {il cheese}]. Gratinate {time} a {temp} e fate riposare {time2}."
   tips: "Rispettate il riposo: si taglia bene solo da tiepida."
@@ -76,19 +76,19 @@ variants:
       mince: cooked-lentil 600 g, core, drained
     en:
       title: "Lentil moussaka"
-      sauce: "Meanwhile, soften {the onion+garlic} in the remaining oil for {time}. Add {the mince+tomato+cinnamon} and another third of the salt and simmer for {time2}, until almost dry."
+      sauce: "Meanwhile, soften {the onion+garlic} in the remaining oil for {time}. Add {the mince}, {the tomato}, {the cinnamon} and another third of the salt and simmer for {time2}, until almost dry."
     es:
       title: "Musaka de lentejas"
-      sauce: "Mientras, sofríe {el onion+garlic} en el resto del aceite {time}. Añade {el mince+tomato+cinnamon} y otro tercio de la sal y cuece {time2}, hasta que quede casi seco."
+      sauce: "Mientras, sofríe {el onion+garlic} en el resto del aceite {time}. Añade {el mince}, {el tomato}, {el cinnamon} y otro tercio de la sal y cuece {time2}, hasta que quede casi seco."
     pt:
       title: "Moussaka de lentilha"
-      sauce: "Enquanto isso, refogue {o onion+garlic} no azeite restante por {time}. Junte {o mince+tomato+cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."
+      sauce: "Enquanto isso, refogue {o onion+garlic} no azeite restante por {time}. Junte {o mince}, {o tomato}, {o cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."
     fr:
       title: "Moussaka aux lentilles"
-      sauce: "Pendant ce temps, faites fondre {le onion+garlic} {time} dans le reste d'huile. Ajoutez {le mince+tomato+cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
+      sauce: "Pendant ce temps, faites fondre {le onion+garlic} {time} dans le reste d'huile. Ajoutez {le mince}, {le tomato}, {le cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
     de:
       title: "Linsenmoussaka"
-      sauce: "Inzwischen {den onion+garlic} im übrigen Öl {time} dünsten. {Den mince+tomato+cinnamon} und ein weiteres Drittel Salz zugeben und {time2} fast trocken einkochen."
+      sauce: "Inzwischen {den onion+garlic} im übrigen Öl {time} dünsten. {Den mince}, {den tomato}, {den cinnamon} und ein weiteres Drittel Salz zugeben und {time2} fast trocken einkochen."
     it:
       title: "Moussaka di lenticchie"
-      sauce: "Intanto fate appassire {il onion+garlic} nell'olio rimasto per {time}. Unite {il mince+tomato+cinnamon} e un altro terzo del sale e fate asciugare {time2}."
+      sauce: "Intanto fate appassire {il onion+garlic} nell'olio rimasto per {time}. Unite {il mince}, {il tomato}, {il cinnamon} e un altro terzo del sale e fate asciugare {time2}."

@@ -17,13 +17,13 @@ items:
   flour: or gluten-free-flour 90 g
   milk: 1 l, core
   egg: 2, beaten
-  cheese: hard-cheese or cheese 120 g, grated
+  cheese: pecorino or parmesan or cheese 120 g, grated
   salt: 1.5 tsp
 steps: { sauce: 10 + 25, boil-pasta: "15, of pasta, during", heat-oven: 180C, white: 12, layer: 5, bake: 40 + 20 }
 en:
   title: "Pastitsio"
   aka: [Greek lasagne, Greek pasta bake]
-  sauce: "Fry {the onion+mince} in {the oil} for {time}, until browned with no pink left. Add {the tomato+cinnamon+allspice}, plus half of {the salt} and simmer for {time2}, until thick."
+  sauce: "Fry {the onion+mince} in {the oil} for {time}, until browned with no pink left. Add {the tomato}, {the cinnamon}[, {the allspice}] and half of {the salt}. Simmer for {time2}, until thick."
   white: "Melt {the butter}, stir in {the flour} and gradually whisk in {the milk}. Simmer until thick, cool a little and whisk in {the egg}, the remaining salt and half of {the cheese}."
   layer: "Mix {the pasta} with a ladleful of this sauce. In a {pan 23x33} dish, layer half of it, the meat and the other half. Cover with the rest of the sauce and cheese."
   bake: "Bake for {time}, until set and browned. Rest for {time2} before cutting into squares."
@@ -31,7 +31,7 @@ en:
 es:
   title: "Pastitsio"
   aka: [pasticho griego, lasaña griega]
-  sauce: "Sofríe {el onion+mince} en {el oil} {time}, hasta que no queden partes rosadas. Añade {el tomato+cinnamon+allspice}, más la mitad {del salt} y cuece {time2}, hasta que espese."
+  sauce: "Sofríe {el onion+mince} en {el oil} {time}, hasta que no queden partes rosadas. Añade {el tomato}, {el cinnamon}[, {el allspice}] y la mitad {del salt}. Cuece {time2}, hasta que espese."
   white: "Derrite {el butter}, rehoga {el flour} y vierte {el milk} poco a poco, batiendo. Cuando espese, deja templar y añade {el egg}, la sal restante y la mitad {del cheese}."
   layer: "Mezcla {el pasta} con un cucharón de esta salsa. En una fuente de {pan 23x33}, pon la mitad, luego la carne y encima la otra mitad. Cubre con el resto de la salsa y del queso."
   bake: "Hornea {time}, hasta que cuaje y se dore. Deja reposar {time2} antes de cortar."
@@ -39,7 +39,7 @@ es:
 pt:
   title: "Pastitsio"
   aka: [lasanha grega, macarrão de forno grego]
-  sauce: "Refogue {o onion+mince} {no oil} por {time}, até não restar parte rosada. Junte {o tomato+cinnamon+allspice}, mais metade {do salt} e cozinhe por {time2}, até encorpar."
+  sauce: "Refogue {o onion+mince} {no oil} por {time}, até não restar parte rosada. Junte {o tomato}, {o cinnamon}[, {o allspice}] e metade {do salt}. Cozinhe por {time2}, até encorpar."
   white: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Quando engrossar, deixe amornar e acrescente {o egg}, o sal restante e metade {do cheese}."
   layer: "Misture {o pasta} com uma concha desse molho. Em uma travessa de {pan 23x33}, ponha metade, depois a carne e a outra metade. Cubra com o resto do molho e do queijo."
   bake: "Asse por {time}, até firmar e dourar. Espere {time2} antes de cortar."
@@ -63,7 +63,7 @@ de:
 it:
   title: "Pastitsio"
   aka: [pasticcio greco, pasta al forno greca]
-  sauce: "Rosolate {il onion+mince} {nel oil} per {time}, finché non restano parti rosa. Unite {il tomato+cinnamon+allspice}, più metà {del salt} e fate restringere {time2}."
+  sauce: "Rosolate {il onion+mince} {nel oil} per {time}, finché non restano parti rosa. Unite {il tomato}, {il cinnamon}[, {il allspice}] e metà {del salt}. Fate restringere {time2}."
   white: "Sciogliete {il butter}, tostatevi {il flour} e versate {il milk} a filo. Fate addensare, lasciate intiepidire e incorporate {il egg}, il sale rimasto e metà {del cheese}."
   layer: "Condite {il pasta} con un mestolo di questa salsa. In una pirofila da {pan 23x33} stendetene metà, poi il ragù e l'altra metà. Coprite con la salsa e il formaggio rimasti."
   bake: "Infornate per {time}, finché la superficie è soda e dorata. Fate riposare {time2} prima di tagliare."

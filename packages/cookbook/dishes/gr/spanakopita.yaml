@@ -73,7 +73,7 @@ variants:
       salt: 1 tsp
     en:
       title: "Lenten spanakopita"
-      fill: "Rub {the leek} with {the salt} until limp. Mix with the greens and {the semolina+dill+pepper}."
+      fill: "Rub {the leek} with {the salt} until limp. Add to the greens with {the semolina+dill+pepper}."
     es:
       title: "Spanakopita de Cuaresma"
       fill: "Frota {el leek} con {el salt} para ablandar. Mezcla con la verdura, {el semolina+dill+pepper}."

@@ -14,43 +14,43 @@ items:
   salt: 0.5 tsp
 steps: { drain: 10, mix: 3, finish: 10 }
 en:
-  title: "Greek tzatziki"
+  title: "Tzatziki"
   aka: [cucumber yogurt dip, tzatziki sauce]
   drain: "Toss {the cucumber} with {the salt} and drain in a sieve for {time}. Wring as dry as you can in a tea towel."
-  mix: "Stir into {the yogurt} with {the garlic+vinegar+dill}, plus half of {the oil}."
+  mix: "Stir into {the yogurt} with {the garlic}, {the vinegar}[, {the dill}] and half of {the oil}."
   finish: "Chill for at least {time}, then drizzle with the remaining oil."
   tips: "It grows stronger overnight, so go easy on {the garlic} if you make it ahead."
 es:
-  title: "Tzatziki griego"
+  title: "Tzatziki"
   aka: [salsa tzatziki, salsa griega de yogur y pepino]
   drain: "Mezcla {el cucumber} con {el salt} y deja escurrir {time} en un colador. Exprime muy bien con un paño."
-  mix: "Mezcla con {el yogurt+garlic+vinegar+dill}, más la mitad {del oil}."
+  mix: "Mezcla con {el yogurt}, {el garlic}, {el vinegar}[, {el dill}] y la mitad {del oil}."
   finish: "Refrigera al menos {time} y riega con el resto del aceite."
   tips: "De un día para otro gana fuerza: si lo preparas con antelación, pon menos {garlic}."
 pt:
-  title: "Tzatziki grego"
+  title: "Tzatziki"
   aka: [molho tzatziki, molho grego de iogurte e pepino]
   drain: "Misture {o cucumber} com {o salt} e deixe escorrer por {time} em uma peneira. Esprema muito bem em um pano."
-  mix: "Misture com {o yogurt+garlic+vinegar+dill}, mais metade {do oil}."
+  mix: "Misture com {o yogurt}, {o garlic}, {o vinegar}[, {o dill}] e metade {do oil}."
   finish: "Leve à geladeira por pelo menos {time} e regue com o azeite restante."
   tips: "Fica mais forte no dia seguinte: se fizer antes, use menos {garlic}."
 fr:
-  title: "Tzatziki grec"
+  title: "Tzatziki"
   aka: [sauce tzatziki]
   drain: "Mélangez {le cucumber} avec {le salt} et laissez dégorger {time} dans une passoire. Pressez fortement dans un torchon."
   mix: "Mélangez avec {le yogurt+garlic+vinegar+dill}, ainsi que la moitié {du oil}."
   finish: "Placez au frais au moins {time}, puis arrosez du reste d'huile."
   tips: "Il se corse en une nuit : si vous le préparez la veille, mettez moins {de garlic}."
 de:
-  title: "Griechisches Tzatziki"
+  title: "Tzatziki"
   drain: "{Den cucumber} mit {dem salt} mischen und {time} in einem Sieb abtropfen lassen. In einem Küchentuch kräftig ausdrücken."
   mix: "Mit {dem yogurt+garlic+vinegar+dill} sowie der Hälfte {vom oil} verrühren."
   finish: "Mindestens {time} kalt stellen und mit dem übrigen Öl beträufeln."
   tips: "Über Nacht wird es kräftiger, dann genügt weniger {garlic}."
 it:
-  title: "Tzatziki greco"
+  title: "Tzatziki"
   aka: [salsa tzatziki, salsa greca]
   drain: "Mescolate {il cucumber} con {il salt} e fate scolare {time} in un colino. Strizzate molto bene in un canovaccio."
-  mix: "Amalgamate con {il yogurt+garlic+vinegar+dill}, più metà {del oil}."
+  mix: "Amalgamate con {il yogurt}, {il garlic}, {il vinegar}[, {il dill}] e metà {del oil}."
   finish: "Lasciate in frigorifero almeno {time} e completate con l'olio rimasto."
   tips: "Il giorno dopo è più intenso: se lo preparate in anticipo, usate meno {garlic}."

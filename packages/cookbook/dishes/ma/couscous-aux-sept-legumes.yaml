@@ -63,7 +63,7 @@ de:
   broth: "{Den water+carrot+turnip+cabbage} zugeben und zugedeckt {time} köcheln lassen."
   veg: "{Den zucchini+pumpkin+chickpea} zufügen und noch {time} garen, bis alles weich ist."
   steam: "{Den couscous} mit dem übrigen Öl verreiben, knapp mit heißem Sud bedecken und {time} quellen lassen. Auflockern und in einem feinen Sieb über dem Topf {time2} dämpfen."
-  plate: "Auf einer Platte aufhäufen, die Einlage darauf anrichten und den Sud dazu reichen."
+  plate: "Die Körner auf einer Platte aufhäufen, den Topfinhalt darauf anrichten und den Sud dazu reichen."
   serve: "Mit {harissa}, in einer Kelle Sud verrührt."
 it:
   title: Cous cous marocchino alle sette verdure
@@ -84,9 +84,9 @@ variants:
       lamb: lamb-shoulder or lamb-neck 500 g, optional, chunks
       merguez: 6
     steps: { base: 15, meat: 35, broth: 25, veg: 20, steam: "10 + 10, during", grill: 10, plate: 3 }
-    en: { title: Couscous royal, aka: [chicken couscous, lamb couscous], meat: "Add {the chicken+lamb}, turn in the sauce, cover and cook gently for {time}.", grill: "Fry {the merguez} for {time}, until browned and cooked through." }
-    es: { title: Cuscús real, aka: [cuscús de pollo, cuscús de cordero], meat: "Añade {el chicken+lamb}, mezcla con la salsa, tapa y cocina {time} a fuego suave.", grill: "Dora {el merguez} {time} en una sartén, hasta que el centro esté hecho." }
-    pt: { title: Cuscuz royal, aka: [cuscuz marroquino com frango], meat: "Junte {o chicken+lamb}, envolva no molho, tampe e cozinhe em fogo baixo por {time}.", grill: "Doure {o merguez} em uma frigideira por {time}, até cozinhar por dentro." }
-    fr: { title: Couscous royal, aka: [couscous poulet merguez, couscous au poulet, couscous à l'agneau], meat: "Ajoutez {le chicken+lamb}, enrobez de sauce, couvrez et laissez cuire {time} à feu doux.", grill: "Faites griller {le merguez} {time} à la poêle, jusqu'à cuisson à cœur." }
-    de: { title: Couscous royal, aka: [Couscous mit Hähnchen, Couscous mit Lamm], meat: "{Den chicken+lamb} in der Sauce wenden und zugedeckt {time} sanft schmoren.", grill: "{Den merguez} in einer Pfanne {time} braun und durchbraten." }
-    it: { title: Cous cous royal, aka: [cous cous di carne, cous cous di pollo], meat: "Unite {il chicken+lamb}, rigirate nel sugo, coprite e cuocete {time} a fuoco dolce.", grill: "Rosolate {il merguez} in padella per {time}, fino a cottura completa." }
+    en: { title: Couscous royal, aka: [chicken couscous, lamb couscous], meat: "Add {the chicken+lamb}, turn in the sauce, cover and cook gently for {time}.", grill: "Fry {the merguez} for {time}, until browned and cooked through, and serve alongside." }
+    es: { title: Cuscús real, aka: [cuscús de pollo, cuscús de cordero], meat: "Añade {el chicken+lamb}, mezcla con la salsa, tapa y cocina {time} a fuego suave.", grill: "Dora {el merguez} {time} en una sartén, hasta que el centro esté hecho, y sirve aparte." }
+    pt: { title: Cuscuz royal, aka: [cuscuz marroquino com frango], meat: "Junte {o chicken+lamb}, envolva no molho, tampe e cozinhe em fogo baixo por {time}.", grill: "Doure {o merguez} em uma frigideira por {time}, até cozinhar por dentro, e sirva junto." }
+    fr: { title: Couscous royal, aka: [couscous poulet merguez, couscous au poulet, couscous à l'agneau], meat: "Ajoutez {le chicken+lamb}, enrobez de sauce, couvrez et laissez cuire {time} à feu doux.", grill: "Faites griller {le merguez} {time} à la poêle, jusqu'à cuisson à cœur, et servez à côté." }
+    de: { title: Couscous royal, aka: [Couscous mit Hähnchen, Couscous mit Lamm], meat: "{Den chicken+lamb} in der Sauce wenden und zugedeckt {time} sanft schmoren.", grill: "{Den merguez} in einer Pfanne {time} bräunen, durchbraten und dazu reichen." }
+    it: { title: Cous cous royal, aka: [cous cous di carne, cous cous di pollo], meat: "Unite {il chicken+lamb}, rigirate nel sugo, coprite e cuocete {time} a fuoco dolce.", grill: "Rosolate {il merguez} in padella per {time}, fino a cottura completa, e servite accanto." }

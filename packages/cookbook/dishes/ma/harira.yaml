@@ -24,41 +24,41 @@ en:
   title: Harira
   aka: [Moroccan lentil soup, Moroccan soup]
   base: "Fry {the lamb+onion+celery} in {the oil} over a medium heat for {time}, then stir in {the ginger+turmeric+salt}."
-  simmer: "Add {the tomato+lentil+chickpea+water} and half of {the cilantro}. Cover and simmer for {time}, until everything is tender."
+  simmer: "Add {the tomato}, {the lentil}, {the chickpea}, {the water} and half of {the cilantro}. Cover and simmer for {time}, until everything is tender."
   thicken: "Whisk {the flour} into a glass of cold water and trickle it in, stirring.[ Add {the vermicelli}.] Simmer for {time}, until velvety, and add the remaining herbs."
   serve: "With {lemon} to squeeze over and {date} on the side."
 es:
   title: Harira
   aka: [sopa marroquí]
   base: "Sofríe {el lamb+onion+celery} en {el oil} {time} a fuego medio e incorpora {el ginger+turmeric+salt}."
-  simmer: "Añade {el tomato+lentil+chickpea+water} y la mitad {del cilantro}. Tapa y cuece {time}, hasta que todo esté tierno."
+  simmer: "Añade {el tomato}, {el lentil}, {el chickpea}, {el water} y la mitad {del cilantro}. Tapa y cuece {time}, hasta que todo esté tierno."
   thicken: "Disuelve {el flour} en un vaso de agua fría y vierte en hilo, removiendo.[ Añade {el vermicelli}.] Cuece {time}, hasta que espese, y agrega el resto de las hierbas."
   serve: "Con {lemon.sg} para exprimir y {date}."
 pt:
   title: Harira
   aka: [sopa marroquina]
   base: "Refogue {o lamb+onion+celery} {no oil} por {time}, em fogo médio, e misture {o ginger+turmeric+salt}."
-  simmer: "Junte {o tomato+lentil+chickpea+water} e metade {do cilantro}. Tampe e cozinhe por {time}, até tudo ficar macio."
+  simmer: "Junte {o tomato}, {o lentil}, {o chickpea}, {o water} e metade {do cilantro}. Tampe e cozinhe por {time}, até tudo ficar macio."
   thicken: "Dissolva {o flour} em um copo de água fria e despeje em fio, mexendo.[ Junte {o vermicelli}.] Cozinhe por {time}, até ficar aveludada, e acrescente as ervas restantes."
   serve: "Com {lemon.sg} para espremer e {date}."
 fr:
   title: Harira
   aka: [soupe marocaine, harira marocaine]
   base: "Faites revenir {le lamb+onion+celery} {time} à feu moyen dans {le oil}, puis ajoutez {le ginger+turmeric+salt}."
-  simmer: "Ajoutez {le tomato+lentil+chickpea+water} et la moitié {du cilantro}. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
+  simmer: "Ajoutez {le tomato}, {le lentil}, {le chickpea}, {le water} et la moitié {du cilantro}. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
   thicken: "Délayez {le flour} dans un verre d'eau froide et versez en filet en remuant.[ Ajoutez {le vermicelli}.] Laissez épaissir {time}, puis ajoutez le reste des herbes."
   serve: "Avec un filet {de lemon.sg} et {du date}."
 de:
   title: Harira
   aka: [marokkanische Linsensuppe]
   base: "{Den lamb+onion+celery} {im oil} bei mittlerer Hitze {time} anbraten, dann {ginger+turmeric+salt} einrühren."
-  simmer: "{Den tomato+lentil+chickpea+water} und die Hälfte {vom cilantro} zugeben. Zugedeckt {time} köcheln lassen, bis alles weich ist."
+  simmer: "{Den tomato}, {den lentil}, {den chickpea}, {den water} und die Hälfte {vom cilantro} zugeben. Zugedeckt {time} köcheln lassen, bis alles weich ist."
   thicken: "{Den flour} in einem Glas kaltem Wasser anrühren und langsam einrühren.[ {Den vermicelli} zugeben.] {time} sämig kochen und die übrigen Kräuter zufügen."
   serve: "Mit {lemon.sg} zum Beträufeln und {date}."
 it:
   title: Harira
   aka: [zuppa marocchina]
   base: "Rosolate {il lamb+onion+celery} {nel oil} per {time} a fuoco medio, poi unite {ginger+turmeric+salt}."
-  simmer: "Aggiungete {il tomato+lentil+chickpea+water} e metà {del cilantro}. Coprite e cuocete {time}, finché tutto è tenero."
+  simmer: "Aggiungete {il tomato}, {il lentil}, {il chickpea}, {il water} e metà {del cilantro}. Coprite e cuocete {time}, finché tutto è tenero."
   thicken: "Stemperate {il flour} in un bicchiere di acqua fredda e versate a filo, mescolando.[ Unite {il vermicelli}.] Fate addensare {time} e aggiungete le erbe rimaste."
   serve: "Con {lemon.sg} da spremere e {date}."

@@ -21,7 +21,7 @@ en:
   aka: [lamb tagine, Moroccan lamb]
   brown: "Brown {the lamb} in {the oil} in a heavy pot over a medium heat. Stir in {the onion+ginger+turmeric+salt}."
   braise: "Add {the water}, cover and simmer gently for {time}, until the meat is very tender."
-  glaze: "Simmer {the prune} in a small pan with {the honey+cinnamon} and a ladle of the broth for {time}, until plump and syrupy."
+  glaze: "Simmer {the prune} in a small pan with {the honey}, {the cinnamon} and a ladle of the broth for {time}, until plump and syrupy."
   finish: "Boil the sauce around the meat until thick, then spoon the fruit on top.[ Scatter with {the almond}.]"
   tips: "Glazing the fruit separately keeps it whole and stops the sauce becoming too sweet."
 es:
@@ -29,7 +29,7 @@ es:
   aka: [tajín de cordero, tajine de cordero]
   brown: "Dora {el lamb} con {el oil} en una olla, a fuego medio. Incorpora {el onion+ginger+turmeric+salt}."
   braise: "Añade {el water}, tapa y cuece {time} a fuego suave, hasta que la carne esté muy tierna."
-  glaze: "Cuece aparte {el prune} {time} con {el honey+cinnamon} y un cucharón del caldo, hasta formar un almíbar."
+  glaze: "Cuece aparte {el prune} {time} con {el honey}, {el cinnamon} y un cucharón del caldo, hasta formar un almíbar."
   finish: "Reduce la salsa de la carne hasta que espese y pon la fruta encima.[ Reparte {el almond}.]"
   tips: "Al glasear la fruta aparte, queda entera y no endulza de más la salsa."
 pt:
@@ -37,7 +37,7 @@ pt:
   aka: [tagine de cordeiro, tagine de borrego]
   brown: "Doure {o lamb} {no oil} em uma panela grossa, em fogo médio. Misture {o onion+ginger+turmeric+salt}."
   braise: "Junte {o water}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem macia."
-  glaze: "Cozinhe à parte {o prune} com {o honey+cinnamon} e uma concha do caldo por {time}, até formar uma calda."
+  glaze: "Cozinhe à parte {o prune} com {o honey}, {o cinnamon} e uma concha do caldo por {time}, até formar uma calda."
   finish: "Reduza o molho da carne até engrossar e coloque a fruta por cima.[ Espalhe {o almond}.]"
   tips: "Caramelizada à parte, a fruta fica inteira e não adoça demais o molho."
 pt-PT: { title: Tagine de borrego com ameixas }
@@ -46,7 +46,7 @@ fr:
   aka: [tajine d'agneau, tajine aux pruneaux]
   brown: "Dans une cocotte, faites dorer {le lamb} dans {le oil} à feu moyen. Ajoutez {le onion+ginger+turmeric+salt}."
   braise: "Versez {le water}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit fondante."
-  glaze: "À part, faites confire {le prune} {time} avec {le honey+cinnamon} et une louche de bouillon."
+  glaze: "À part, faites confire {le prune} {time} avec {le honey}, {le cinnamon} et une louche de bouillon."
   finish: "Faites réduire la sauce de la viande jusqu'à ce qu'elle soit épaisse, puis disposez les fruits dessus.[ Parsemez {de almond}.]"
   tips: "Confits à part, les fruits restent entiers et ne sucrent pas trop la sauce."
 de:
@@ -54,7 +54,7 @@ de:
   aka: [Lamm-Tajine]
   brown: "{Den lamb} im Schmortopf {im oil} bei mittlerer Hitze anbraten. {Den onion+ginger+turmeric+salt} unterrühren."
   braise: "{Den water} angießen und zugedeckt {time} sanft schmoren, bis das Fleisch sehr weich ist."
-  glaze: "{Den prune} mit {honey+cinnamon} und einer Kelle Sud in einem kleinen Topf {time} sirupartig einkochen."
+  glaze: "{Den prune} mit {honey}, {cinnamon} und einer Kelle Sud in einem kleinen Topf {time} sirupartig einkochen."
   finish: "Die Sauce am Fleisch dick einkochen und die Früchte daraufgeben.[ Mit {dem almond} bestreuen.]"
   tips: "Getrennt glasiert bleiben die Früchte ganz und die Sauce wird nicht zu süß."
 it:
@@ -62,6 +62,6 @@ it:
   aka: [tajine di agnello]
   brown: "In una casseruola rosolate {il lamb} {nel oil} a fuoco medio. Unite {il onion+ginger+turmeric+salt}."
   braise: "Versate {il water}, coprite e cuocete {time} a fuoco dolce, finché la carne è tenerissima."
-  glaze: "A parte glassate {il prune} per {time} con {il honey+cinnamon} e un mestolo di brodo."
+  glaze: "A parte glassate {il prune} per {time} con {il honey}, {il cinnamon} e un mestolo di brodo."
   finish: "Fate restringere bene il sugo della carne e disponetevi sopra la frutta.[ Cospargete con {il almond}.]"
   tips: "Glassata a parte, la frutta resta intera e non addolcisce troppo il sugo."

@@ -18,36 +18,36 @@ steps: { stew: 15, mash: 8 }
 en:
   title: Zaalouk
   aka: [Moroccan aubergine salad, Moroccan eggplant dip]
-  stew: "Put {the eggplant+tomato+garlic} in a wide pan with {the cumin+paprika+salt}, {the oil} and {the water}. Cover and cook over a medium heat for {time}, until very soft."
+  stew: "Put {the eggplant+tomato+garlic} in a wide pan with {the cumin+paprika+salt+oil+water}. Cover and cook over a medium heat for {time}, until very soft."
   mash: "Uncover, mash coarsely and fry for {time}, stirring, until no liquid remains.[ Stir in {the cilantro+lemon}.]"
   serve: "Warm or cold, scooped up with {bread}."
 es:
   title: Zaalouk
   aka: [ensalada marroquí de berenjena]
-  stew: "Pon {el eggplant+tomato+garlic} en una sartén con {el cumin+paprika+salt}, {el oil} y {el water}. Tapa y cocina {time} a fuego medio, hasta que todo esté muy blando."
+  stew: "Pon {el eggplant+tomato+garlic} en una sartén con {el cumin}, {el paprika}, {el salt}, {el oil} y {el water}. Tapa y cocina {time} a fuego medio, hasta que todo esté muy blando."
   mash: "Destapa, aplasta con un tenedor y sofríe {time}, removiendo, hasta que no quede líquido.[ Incorpora {el cilantro+lemon}.]"
   serve: "Tibio o frío, con {bread}."
 pt:
   title: Zaalouk
   aka: [salada marroquina de berinjela]
-  stew: "Coloque {o eggplant+tomato+garlic} em uma panela larga com {o cumin+paprika+salt}, {o oil} e {o water}. Tampe e cozinhe em fogo médio por {time}, até amaciar bem."
+  stew: "Coloque {o eggplant+tomato+garlic} em uma panela larga com {o cumin}, {o paprika}, {o salt}, {o oil} e {o water}. Tampe e cozinhe em fogo médio por {time}, até amaciar bem."
   mash: "Tire a tampa, amasse com um garfo e refogue por {time}, mexendo, até secar.[ Misture {o cilantro+lemon}.]"
   serve: "Morno ou frio, com {bread}."
 fr:
   title: Zaalouk
   aka: [zaalouk d'aubergines, caviar d'aubergine marocain]
-  stew: "Mettez {le eggplant+tomato+garlic} dans une sauteuse avec {le cumin+paprika+salt}, {le oil} et {le water}. Couvrez et laissez fondre {time} à feu moyen."
+  stew: "Mettez {le eggplant+tomato+garlic} dans une sauteuse avec {le cumin}, {le paprika}, {le salt}, {le oil} et {le water}. Couvrez et laissez fondre {time} à feu moyen."
   mash: "Découvrez, écrasez à la fourchette et faites revenir {time} en remuant, jusqu'à évaporation complète.[ Ajoutez {le cilantro+lemon}.]"
   serve: "Tiède ou froid, avec {du bread}."
 de:
   title: Zaalouk
   aka: [marokkanischer Auberginensalat]
-  stew: "{Den eggplant+tomato+garlic} mit {cumin+paprika+salt}, {dem oil} und {dem water} in eine Pfanne geben. Zugedeckt bei mittlerer Hitze {time} sehr weich garen."
+  stew: "{Den eggplant+tomato+garlic} mit {cumin+paprika+salt+oil+water} in eine Pfanne geben. Zugedeckt bei mittlerer Hitze {time} sehr weich garen."
   mash: "Grob zerdrücken und offen unter Rühren {time} braten, bis keine Flüssigkeit mehr bleibt.[ {Den cilantro+lemon} unterrühren.]"
   serve: "Lauwarm oder kalt mit {bread}."
 it:
   title: Zaalouk
   aka: [insalata marocchina di melanzane]
-  stew: "Mettete {il eggplant+tomato+garlic} in un tegame con {cumin+paprika+salt}, {il oil} e {il water}. Coprite e cuocete {time} a fuoco medio, finché tutto è morbidissimo."
+  stew: "Mettete {il eggplant+tomato+garlic} in un tegame con {cumin+paprika+salt+oil+water}. Coprite e cuocete {time} a fuoco medio, finché tutto è morbidissimo."
   mash: "Scoprite, schiacciate con la forchetta e fate asciugare {time}, mescolando.[ Unite {il cilantro+lemon}.]"
   serve: "Tiepido o freddo, con {bread}."

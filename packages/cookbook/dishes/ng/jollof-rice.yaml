@@ -9,7 +9,7 @@ items:
   tomato: or canned-tomato 400 g, core, chopped
   bell: red-pepper 2, seeded-chopped
   onion: 2, sliced
-  chilli: habanero or chilli 1, minor
+  chilli: habanero or chilli 1, minor, seeded
   paste: tomato-paste 4 tbsp, minor
   curry: curry-powder 2 tsp, minor
   thyme: 1 tsp, optional
@@ -56,7 +56,7 @@ de:
   title: Jollof-Reis
   blend: "{Den tomato+bell+chilli} mit der Hälfte {vom onion} fein pürieren."
   fry: "Den Rest {vom onion} in einem schweren Topf {im oil} dünsten. {Den paste+curry+thyme+bay} ziegelrot mitrösten."
-  reduce: "Das Püree zugießen und bei mittlerer Hitze {time} einkochen, bis sich das Öl absetzt."
+  reduce: "Das pürierte Gemüse zugießen und bei mittlerer Hitze {time} einkochen, bis sich das Öl absetzt."
   steam: "{Den stock+salt+rice} zugeben und aufkochen. Mit Alufolie und Deckel verschließen und bei kleiner Hitze {time} garen, einmal wenden."
   finish: "Die Hitze für {time} erhöhen, damit der Boden leicht anröstet. Zugedeckt {time2} ruhen lassen."
   serve: "Mit gebratenen {plantain.pl}."

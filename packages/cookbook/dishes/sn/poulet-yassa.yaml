@@ -22,21 +22,21 @@ en:
   marinate: "Mix {the chicken+onion} with {the lemon+mustard+garlic+salt} and chill for at least {time}."
   brown: "Lift out the meat, pat dry and brown deeply in {the oil} in a heavy pot. Set aside."
   melt: "Drain {the onion}, keeping the marinade, and cook in the pot over a medium heat for {time}, until soft and golden."
-  simmer: "Add the meat, the marinade and {the water+chilli+olive}. Bring to the boil, cover and simmer for {time}, until cooked through."
+  simmer: "Add the meat and marinade with {the water+chilli+olive}. Bring to the boil, cover and simmer for {time}, until cooked through."
   serve: "With {rice}."
 es:
   title: Pollo yassa
   marinate: "Mezcla {el chicken+onion} con {el lemon+mustard+garlic+salt} y deja al menos {time} en frío."
   brown: "Saca la carne, sécala y dórala bien con {el oil} en una olla. Reserva."
-  melt: "Escurre {el onion}, guardando el adobo, y cocina en la olla {time} a fuego medio, hasta que tome color."
-  simmer: "Añade la carne, el adobo y {el water+chilli+olive}. Lleva a ebullición, tapa y cuece {time}, hasta que esté bien hecha."
+  melt: "Escurre {el onion}, guardando el adobo, y cocina en la olla {time} a fuego medio, hasta que {onion=tome/tomen} color."
+  simmer: "Añade la carne y el adobo junto con {el water+chilli+olive}. Lleva a ebullición, tapa y cuece {time}, hasta que esté bien hecha."
   serve: "Con {rice}."
 pt:
   title: Frango yassa
   marinate: "Misture {o chicken+onion} com {o lemon+mustard+garlic+salt} e deixe na geladeira por pelo menos {time}."
   brown: "Retire a carne, seque e doure bem {no oil} em uma panela grossa. Reserve."
   melt: "Escorra {o onion}, guardando a marinada, e refogue na panela por {time}, em fogo médio, até dourar."
-  simmer: "Junte a carne, a marinada e {o water+chilli+olive}. Deixe ferver, tampe e cozinhe por {time}, até cozinhar por dentro."
+  simmer: "Junte a carne e a marinada com {o water+chilli+olive}. Deixe ferver, tampe e cozinhe por {time}, até cozinhar por dentro."
   serve: "Com {rice}."
 fr:
   title: Poulet yassa
@@ -44,7 +44,7 @@ fr:
   marinate: "Mélangez {le chicken+onion} avec {le lemon+mustard+garlic+salt} et laissez mariner au moins {time} au frais."
   brown: "Sortez la viande, épongez-la et faites-la bien dorer dans {le oil}, en cocotte. Réservez."
   melt: "Égouttez {le onion} en gardant la marinade et faites fondre {time} dans la cocotte à feu moyen, jusqu'à une couleur blonde."
-  simmer: "Ajoutez la viande, la marinade et {le water+chilli+olive}. Portez à ébullition, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
+  simmer: "Ajoutez la viande et la marinade avec {le water+chilli+olive}. Portez à ébullition, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
   serve: "Avec {du rice}."
 de:
   title: Yassa mit {chicken}
@@ -52,12 +52,12 @@ de:
   marinate: "{Den chicken+onion} mit {dem lemon+mustard+garlic+salt} mischen und mindestens {time} kalt stellen."
   brown: "Das Fleisch trocken tupfen, im Schmortopf {im oil} kräftig bräunen und herausnehmen."
   melt: "{Den onion} abtropfen lassen, die Marinade auffangen. Im Topf bei mittlerer Hitze {time} goldgelb schmoren."
-  simmer: "Fleisch, Marinade und {den water+chilli+olive} zugeben. Aufkochen und zugedeckt {time} durchgaren."
+  simmer: "Fleisch und Marinade sowie {den water+chilli+olive} zugeben. Aufkochen und zugedeckt {time} durchgaren."
   serve: "Mit {rice}."
 it:
   title: Pollo yassa
   marinate: "Mescolate {il chicken+onion} con {il lemon+mustard+garlic+salt} e marinate in frigo almeno {time}."
   brown: "Prelevate la carne, asciugatela e rosolatela bene {nel oil} in una casseruola. Tenete da parte."
   melt: "Scolate {il onion} conservando la marinata e stufate {time} a fuoco medio, fino a doratura."
-  simmer: "Unite la carne, la marinata e {il water+chilli+olive}. Portate a bollore, coprite e cuocete {time}, finché è ben cotta."
+  simmer: "Unite la carne e la marinata con {il water+chilli+olive}. Portate a bollore, coprite e cuocete {time}, finché è ben cotta."
   serve: "Con {rice}."

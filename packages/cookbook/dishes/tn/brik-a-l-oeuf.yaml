@@ -18,7 +18,7 @@ en:
   aka: [egg brik, tuna brik]
   mix: "Mix {the tuna+onion+parsley+caper} and season with {salt}."
   heat: "Heat {the oil} in a wide frying pan over a medium-high heat."
-  fill: "Working one at a time, lay {the wrapper} in a soup plate. Make a ring of filling on one half, crack {the egg} into the rings, one each, and fold into a triangle."
+  fill: "Working one at a time, lay {the wrapper} in a soup plate. Make a ring of filling on one half, crack {the egg.sg} into it and fold into a triangle."
   fry: "Slide straight into the oil, press the edges shut and fry, basting and turning once, until golden and the white is set. Drain."
   tips: "Use round brik sheets (malsouka) if you can find them, and fill each just before frying."
 es:
@@ -51,7 +51,7 @@ de:
   mix: "{Den tuna+onion+parsley+caper} mischen und mit {salt} würzen."
   heat: "{Den oil} in einer weiten Pfanne gut erhitzen."
   fill: "Einzeln arbeiten: {den wrapper} in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, {den egg.sg} hineinschlagen und zum Dreieck falten."
-  fry: "Sofort ins Öl gleiten lassen, die Ränder andrücken und beidseitig goldbraun braten, bis das Weiße fest ist. Abtropfen lassen."
+  fry: "Sofort ins Öl gleiten lassen, die Ränder andrücken und beidseitig goldbraun braten, bis das Eiweiß fest ist. Abtropfen lassen."
   tips: "Wenn erhältlich, Brikblätter (Malsouka) nehmen und jedes erst direkt vor dem Braten füllen."
 it:
   title: Brik tunisino
@@ -59,5 +59,5 @@ it:
   mix: "Mescolate {il tuna+onion+parsley+caper} e regolate di {salt}."
   heat: "Scaldate bene {il oil} in una padella larga."
   fill: "Preparatene uno alla volta: stendete {il wrapper} in un piatto fondo, formate un anello di ripieno su una metà, rompetevi {il egg.sg} e piegate a triangolo."
-  fry: "Fate scivolare subito nell'olio, premete i bordi e dorate sui due lati, finché il bianco è rappreso. Scolate."
+  fry: "Fate scivolare subito nell'olio, premete i bordi e dorate sui due lati, finché l'albume è rappreso. Scolate."
   tips: "Se li trovate usate i fogli di brik (malsouka), e farciteli solo al momento di friggere."

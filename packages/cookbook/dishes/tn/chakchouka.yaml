@@ -6,7 +6,7 @@ prep: 6
 aka: [shakshuka, chakchouka, shakshouka, tchoutchouka]
 items:
   egg: 4, core
-  tomato: canned-tomato or tomato 400 g, core, chopped
+  tomato: or canned-tomato 400 g, core, chopped
   bell: bell-pepper 1, strips
   onion: 1, minor, sliced-thin
   garlic: 2 clove, minor, crushed
@@ -17,6 +17,7 @@ items:
 steps: { soften: 8, simmer: 10, poach: 5-6 }
 en:
   title: Shakshuka
+  aka: [eggs in spicy tomato sauce]
   soften: "Soften {the onion+bell} in {the oil} in a frying pan over a medium heat for {time}, then stir in {the garlic+cumin+harissa}."
   simmer: "Add {the tomato+salt} and simmer for {time}, until a spoon leaves a trail."
   poach: "Make hollows and crack in {the egg}. Cover and cook gently for {time}, until the whites are set."
@@ -35,6 +36,7 @@ pt:
   serve: "Na própria frigideira, com {bread}."
 fr:
   title: Chakchouka
+  aka: [shakshuka aux œufs]
   soften: "Faites fondre {le onion+bell} {time} à feu moyen dans {le oil}, puis ajoutez {le garlic+cumin+harissa}."
   simmer: "Ajoutez {le tomato+salt} et laissez réduire {time}, jusqu'à ce que la cuillère laisse un sillon."
   poach: "Creusez des puits et cassez-y {le egg}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les blancs soient pris."
@@ -44,7 +46,7 @@ de:
   aka: [Schakschuka]
   soften: "{Den onion+bell} {im oil} bei mittlerer Hitze {time} dünsten, dann {den garlic+cumin+harissa} einrühren."
   simmer: "{Den tomato+salt} zugeben und {time} einkochen, bis der Löffel eine Spur hinterlässt."
-  poach: "Mulden formen und {den egg} hineinschlagen. Zugedeckt bei kleiner Hitze {time} garen, bis das Weiße fest ist."
+  poach: "Mulden formen und {den egg} hineinschlagen. Zugedeckt bei kleiner Hitze {time} garen, bis das Eiweiß fest ist."
   serve: "Aus der Pfanne, mit {bread}."
 it:
   title: Shakshuka

@@ -19,42 +19,42 @@ steps: { simmer: 20, ladle: 2, top: 2 }
 en:
   title: Lablabi
   aka: [Tunisian chickpea soup]
-  simmer: "Simmer {the chickpea} in {the water} with {the garlic+salt} and half of {the cumin} for {time}, until very soft."
+  simmer: "Simmer {the chickpea} in {the water} with {the garlic}, {the salt} and half of {the cumin} for {time}, until very soft."
   ladle: "Share {the bread} among deep bowls and ladle the boiling soup over it."
-  top: "Top with {the harissa+lemon+caper+tuna}, {the oil} and the rest of {the cumin}. Stir well at the table."
+  top: "Top with {the harissa}, {the lemon}[, {the caper}][, {the tuna}], {the oil} and the rest of {the cumin}. Stir well at the table."
   tips: "A softly poached {egg.sg} in each bowl makes it a meal."
 es:
   title: Lablabi
   aka: [sopa tunecina de garbanzos]
-  simmer: "Cuece {el chickpea} {time} en {el water} con {el garlic+salt} y la mitad {del cumin}."
+  simmer: "Cuece {el chickpea} {time} en {el water} con {el garlic}, {el salt} y la mitad {del cumin}."
   ladle: "Reparte {el bread} en cuencos y vierte encima la sopa hirviendo."
-  top: "Termina con {el harissa+lemon+caper+tuna}, {el oil} y el resto {del cumin}. Mezcla bien en la mesa."
+  top: "Termina con {el harissa}, {el lemon}[, {el caper}][, {el tuna}], {el oil} y el resto {del cumin}. Mezcla bien en la mesa."
   tips: "Con un {egg.sg} escalfado por persona es una comida completa."
 pt:
   title: Lablabi
   aka: [sopa tunisiana de grão-de-bico]
-  simmer: "Cozinhe {o chickpea} {no water} por {time}, com {o garlic+salt} e metade {do cumin}, até amaciar bem."
+  simmer: "Cozinhe {o chickpea} {no water} por {time}, com {o garlic}, {o salt} e metade {do cumin}, até amaciar bem."
   ladle: "Distribua {o bread} em tigelas e despeje por cima a sopa bem quente."
-  top: "Finalize com {o harissa+lemon+caper+tuna}, {o oil} e o restante {do cumin}. Misture bem à mesa."
+  top: "Finalize com {o harissa}, {o lemon}[, {o caper}][, {o tuna}], {o oil} e o restante {do cumin}. Misture bem à mesa."
   tips: "Com um {egg.sg} escalfado por pessoa, é uma refeição completa."
 fr:
   title: Lablabi
   aka: [soupe tunisienne aux pois chiches]
-  simmer: "Faites mijoter {le chickpea} {time} dans {le water} avec {le garlic+salt} et la moitié {du cumin}."
+  simmer: "Faites mijoter {le chickpea} {time} dans {le water} avec {le garlic}, {le salt} et la moitié {du cumin}."
   ladle: "Répartissez {le bread} dans de grands bols et versez la soupe bouillante dessus."
-  top: "Garnissez avec {le harissa+lemon+caper+tuna}, {le oil} et le reste {du cumin}. Chacun mélange à table."
+  top: "Garnissez avec {le harissa}, {le lemon}[, {le caper}][, {le tuna}], {le oil} et le reste {du cumin}. Chacun mélange à table."
   tips: "Un {egg.sg} poché par bol en fait un repas complet."
 de:
   title: Lablabi
   aka: [tunesische Kichererbsensuppe]
-  simmer: "{Den chickpea} {im water} mit {garlic+salt} und der Hälfte {vom cumin} {time} sehr weich köcheln."
+  simmer: "{Den chickpea} {im water} mit {garlic}, {salt} und der Hälfte {vom cumin} {time} sehr weich köcheln."
   ladle: "{Den bread} auf Schalen verteilen und die kochend heiße Suppe darüberschöpfen."
-  top: "{Den harissa+lemon+caper+tuna}, {den oil} und den Rest {vom cumin} daraufgeben. Bei Tisch gut verrühren."
+  top: "{Den harissa}, {den lemon}[, {den caper}][, {den tuna}], {den oil} und den Rest {vom cumin} daraufgeben. Bei Tisch gut verrühren."
   tips: "Ein pochiertes {egg.sg} pro Schale macht daraus eine Mahlzeit."
 it:
   title: Lablabi
   aka: [zuppa tunisina di ceci]
-  simmer: "Fate sobbollire {il chickpea} {nel water} per {time} con {il garlic+salt} e metà {del cumin}."
+  simmer: "Fate sobbollire {il chickpea} {nel water} per {time} con {il garlic}, {il salt} e metà {del cumin}."
   ladle: "Dividete {il bread} nelle ciotole e versatevi sopra la zuppa bollente."
-  top: "Completate con {il harissa+lemon+caper+tuna}, {il oil} e il resto {del cumin}. Mescolate bene a tavola."
+  top: "Completate con {il harissa}, {il lemon}[, {il caper}][, {il tuna}], {il oil} e il resto {del cumin}. Mescolate bene a tavola."
   tips: "Con un {egg.sg} in camicia a testa diventa un piatto unico."

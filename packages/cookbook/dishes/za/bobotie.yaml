@@ -20,6 +20,7 @@ items:
 steps: { heat-oven: 180C, soften: 3, fry: 15, fill: 3, bake: 35 }
 en:
   title: Bobotie
+  aka: [South African curried mince bake]
   soften: "Soak {the bread} in {the milk}, then squeeze out, keeping the liquid."
   fry: "Soften {the onion} in {the oil} and stir in {the curry}. Add {the meat} and fry until no longer pink."
   fill: "Mix in {the bread+chutney+raisin+vinegar+salt} and press into an ovenproof dish."
@@ -43,6 +44,7 @@ pt:
   serve: "Com {rice} cozido com {turmeric}."
 fr:
   title: Bobotie
+  aka: [gratin de viande sud-africain]
   soften: "Faites tremper {le bread} dans {le milk}, puis pressez en gardant le liquide."
   fry: "Faites fondre {le onion} dans {le oil} et ajoutez {le curry}. Ajoutez {le meat} et faites cuire à cœur."
   fill: "Incorporez {le bread+chutney+raisin+vinegar+salt} et tassez dans un plat à gratin."
@@ -58,6 +60,7 @@ de:
   serve: "Mit {rice}, mit {turmeric} gelb gekocht."
 it:
   title: Bobotie
+  aka: [polpettone sudafricano]
   soften: "Ammollate {il bread} {nel milk} e strizzate, conservando il liquido."
   fry: "Soffriggete {il onion} {nel oil} e unite {il curry}. Aggiungete {il meat} e rosolate finché perde il colore rosa."
   fill: "Incorporate {il bread+chutney+raisin+vinegar+salt} e pressate in una pirofila."

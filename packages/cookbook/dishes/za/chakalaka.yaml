@@ -26,19 +26,19 @@ es:
   base: "Sofríe {el onion} en {el oil} a fuego medio e incorpora {el garlic+chilli+curry}."
   veg: "Añade {el carrot+bell} y saltea {time}. Agrega {el tomato+salt} y cocina {time2}, hasta que espese y las verduras sigan algo firmes."
   finish: "Incorpora {el beans} y calienta bien."
-  serve: "Caliente o fría, con {polenta} o {bread}."
+  serve: "Caliente o fría, con gachas espesas (pap) o {bread}."
 pt:
   title: Chakalaka
   base: "Refogue {o onion} {no oil} em fogo médio e misture {o garlic+chilli+curry}."
   veg: "Junte {o carrot+bell} e refogue por {time}. Acrescente {o tomato+salt} e cozinhe por {time2}, até engrossar, com os legumes ainda firmes."
   finish: "Misture {o beans} e aqueça bem."
-  serve: "Quente ou frio, com {polenta} ou {bread}."
+  serve: "Quente ou frio, com pap (papa firme) ou {bread}."
 fr:
   title: Chakalaka
   base: "Faites fondre {le onion} dans {le oil} à feu moyen, puis ajoutez {le garlic+chilli+curry}."
   veg: "Ajoutez {le carrot+bell} et faites revenir {time}. Ajoutez {le tomato+salt} et laissez épaissir {time2} : les légumes doivent rester un peu croquants."
   finish: "Incorporez {le beans} et réchauffez."
-  serve: "Chaud ou froid, avec {du polenta} ou {du bread}."
+  serve: "Chaud ou froid, avec du pap (bouillie épaisse) ou {du bread}."
 de:
   title: Chakalaka
   base: "{Den onion} {im oil} bei mittlerer Hitze dünsten, dann {den garlic+chilli+curry} einrühren."
@@ -50,4 +50,4 @@ it:
   base: "Fate appassire {il onion} {nel oil} a fuoco medio, poi unite {il garlic+chilli+curry}."
   veg: "Aggiungete {il carrot+bell} e saltate {time}. Unite {il tomato+salt} e fate restringere {time2}, lasciando le verdure un po' croccanti."
   finish: "Incorporate {il beans} e scaldate bene."
-  serve: "Caldo o freddo, con {polenta} o {bread}."
+  serve: "Caldo o freddo, con pap (polenta soda) o {bread}."
