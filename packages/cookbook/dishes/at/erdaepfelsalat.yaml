@@ -1,6 +1,5 @@
 home: [AT]
 family: salad
-classic: true
 serves: 4
 prep: 5
 aka: [Erdäpfelsalat, Wiener Erdäpfelsalat]

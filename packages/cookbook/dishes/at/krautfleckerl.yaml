@@ -1,6 +1,5 @@
 home: [AT, HU, CZ]
 family: pasta
-classic: true
 serves: 4
 prep: 10
 aka: [Krautfleckerl, káposztás tészta]

@@ -1,6 +1,5 @@
 home: [AT, CZ, DE]
 family: dumpling
-classic: true
 serves: 4
 difficulty: medium
 prep: 5

@@ -1,6 +1,5 @@
 home: [AT, DE, CH, CZ]
 family: cookie
-classic: true
 serves: 10
 prep: 5
 aka: [Vanillekipferl, Kipferl]

@@ -1,6 +1,5 @@
 home: [BA, RS, HR, MK, SI]
 family: pie
-classic: true
 serves: 4
 prep: 8
 aka: [burek]

@@ -1,6 +1,5 @@
 home: [BG, RS, MK]
 family: salad
-classic: true
 serves: 4
 prep: 12
 aka: [shopska salata, šopska salata, shopska]

@@ -1,6 +1,5 @@
 home: [DE, AT, CH, DK, NL]
 family: vegetables
-classic: true
 serves: 6
 prep: 15
 aka: [Rotkohl, Apfelrotkohl]

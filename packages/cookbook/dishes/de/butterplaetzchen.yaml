@@ -1,6 +1,5 @@
 home: [DE, AT, CH]
 family: cookie
-classic: true
 serves: 10
 prep: 3
 aka: [Plätzchen, Butterplätzchen, Ausstechplätzchen]

@@ -1,6 +1,5 @@
 home: [DE, AT, CH]
 family: sweet-bread
-classic: true
 serves: 12
 difficulty: medium
 prep: 10

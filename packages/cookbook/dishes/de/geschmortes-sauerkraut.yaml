@@ -1,6 +1,5 @@
 home: [DE, AT, CH]
 family: vegetables
-classic: true
 serves: 4
 prep: 4
 aka: [Sauerkraut]

@@ -1,6 +1,5 @@
 home: [DE, AT, CH]
 family: drink
-classic: true
 serves: 4
 prep: 3
 aka: [Glühwein]

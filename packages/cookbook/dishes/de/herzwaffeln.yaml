@@ -1,6 +1,5 @@
 home: [DE, AT, NO]
 family: waffle
-classic: true
 serves: 4
 prep: 2
 aka: [Waffeln, Herzwaffeln]

@@ -1,6 +1,5 @@
 home: [DE]
 family: stew
-classic: true
 serves: 4
 prep: 10
 aka: [Hühnerfrikassee]

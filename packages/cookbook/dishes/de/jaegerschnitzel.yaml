@@ -1,6 +1,5 @@
 home: [DE, AT]
 family: cutlet
-classic: true
 serves: 4
 prep: 8
 aka: [Jägerschnitzel]

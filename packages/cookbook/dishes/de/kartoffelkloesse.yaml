@@ -1,6 +1,5 @@
 home: [DE, AT]
 family: dumpling
-classic: true
 serves: 4
 prep: 5
 aka: [Kartoffelklöße, Kartoffelknödel]

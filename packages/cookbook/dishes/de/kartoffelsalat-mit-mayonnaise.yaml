@@ -1,6 +1,5 @@
 home: [DE]
 family: salad
-classic: true
 serves: 4
 prep: 8
 aka: [Kartoffelsalat mit Mayonnaise, Kartoffelsalat mit Mayo]

@@ -1,6 +1,5 @@
 home: [DE, AT]
 family: stuffed
-classic: true
 serves: 4
 difficulty: medium
 prep: 10

@@ -1,6 +1,5 @@
 home: [DE, AT, CH]
 family: cake
-classic: true
 serves: 12
 prep: 5
 aka: [Marmorkuchen, Marmorgugelhupf]

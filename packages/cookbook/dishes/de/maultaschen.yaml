@@ -1,6 +1,5 @@
 home: [DE]
 family: filled-pasta
-classic: true
 serves: 4
 difficulty: medium
 prep: 15

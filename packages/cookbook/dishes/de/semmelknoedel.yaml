@@ -1,6 +1,5 @@
 home: [DE, AT, CZ]
 family: dumpling
-classic: true
 serves: 4
 prep: 8
 aka: [Semmelknödel]

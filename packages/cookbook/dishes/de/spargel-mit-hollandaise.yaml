@@ -1,6 +1,5 @@
 home: [DE, AT, CH, NL]
 family: vegetables
-classic: true
 serves: 4
 difficulty: medium
 prep: 12

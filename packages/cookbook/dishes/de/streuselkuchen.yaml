@@ -1,6 +1,5 @@
 home: [DE, AT, PL]
 family: cake
-classic: true
 serves: 12
 prep: 5
 aka: [Streuselkuchen]

@@ -1,6 +1,5 @@
 home: [DE, CH, AT]
 family: cookie
-classic: true
 serves: 10
 difficulty: medium
 prep: 3

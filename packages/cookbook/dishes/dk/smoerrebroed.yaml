@@ -1,6 +1,5 @@
 home: [DK, NO, SE]
 family: sandwich
-classic: true
 serves: 2
 prep: 8
 aka: [smørrebrød, smorrebrod]

@@ -1,6 +1,5 @@
 home: [FI, SE, NO]
 family: soup
-classic: true
 serves: 4
 prep: 8
 aka: [lohikeitto]

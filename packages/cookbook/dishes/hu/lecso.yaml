@@ -1,6 +1,5 @@
 home: [HU, CZ, SK, AT, DE]
 family: stew
-classic: true
 serves: 4
 prep: 7
 aka: [lecsó, lecho, lečo, Letscho]

@@ -1,6 +1,5 @@
 home: [HU, AT, CZ, US]
 family: stew
-classic: true
 serves: 4
 prep: 10
 aka: [paprikás csirke, csirkepaprikás, paprikash]

@@ -1,6 +1,5 @@
 home: [NL, BE]
 family: pancake
-classic: true
 serves: 4
 prep: 2
 aka: [poffertjes]

@@ -1,6 +1,5 @@
 home: [PL, LT]
 family: stew
-classic: true
 serves: 6
 prep: 15
 aka: [bigos]

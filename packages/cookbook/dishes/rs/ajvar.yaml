@@ -1,6 +1,5 @@
 home: [RS, MK, HR, BA]
 family: dip
-classic: true
 serves: 8
 prep: 3
 aka: [ajvar]

@@ -1,6 +1,5 @@
 home: [RU, UA, FR, GB]
 family: pancake
-classic: true
 serves: 6
 prep: 3
 aka: [blini, blinis, bliny]

@@ -1,6 +1,5 @@
 home: [RU, UA, BY, DE]
 family: dumpling
-classic: true
 serves: 4
 difficulty: medium
 prep: 5

@@ -1,6 +1,5 @@
 home: [RU, UA, IT, PL, RO, BG]
 family: salad
-classic: true
 serves: 6
 prep: 10
 aka: [Olivier, salat Olivier, Olivye]

@@ -1,6 +1,5 @@
 home: [SE, FI, NO, DK]
 family: sweet-bread
-classic: true
 serves: 12
 difficulty: medium
 prep: 5

@@ -1,6 +1,5 @@
 home: [UA, RU, BY]
 family: pancake
-classic: true
 serves: 2
 prep: 2
 aka: [syrniki, syrnyky, sirniki]
