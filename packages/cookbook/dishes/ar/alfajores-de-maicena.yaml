@@ -1,4 +1,4 @@
-home: [AR, UY, PE, CL, PY]
+home: [AR, UY, PE, CL, PY, BO]
 family: cookie
 classic: true
 serves: 8
@@ -23,7 +23,7 @@ en:
   fill: "Cool completely, then sandwich in pairs with {the dulce}.[ Roll the sides in {the coconut}.]"
   tips: "They are more tender after a night in an airtight box."
 es:
-  title: "Alfajores de {cornstarch}"
+  title: Alfajores de maicena
   aka: [alfajorcitos]
   dough: "Bate {el butter} con {el sugar} y agrega {el yolk+zest}. Tamiza encima {el starch+flour+baking-powder} y une sin amasar."
   bake: "Estira a {6 mm} y corta discos de {5 cm}. Hornea {time2} en una bandeja forrada: deben quedar secos pero blancos."

@@ -39,7 +39,7 @@ fr:
   pack: "Rangez dans un bocal propre avec {le garlic+oregano+chilli-flakes}, couvrez avec {le oil} et réfrigérez {time}."
   tips: "Ce n'est pas une conserve : gardez-les au frais, quatre jours au plus."
 de:
-  title: "Argentinisch eingelegte {eggplant.pl}"
+  title: "Eingelegte {eggplant.pl} auf argentinische Art"
   drain: "{Den eggplant} mit {dem salt} in ein Sieb schichten und {time} beschweren. Abspülen und ausdrücken."
   simmer: "{Den vinegar+water+bay-leaf} aufkochen und die Scheiben portionsweise {time} glasig, aber noch fest garen. Abtropfen und abkühlen lassen."
   pack: "Mit {dem garlic+oregano+chilli-flakes} in ein sauberes Glas schichten, mit {dem oil} bedecken und {time} kalt stellen."

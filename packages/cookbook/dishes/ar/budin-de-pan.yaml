@@ -17,7 +17,7 @@ en:
   title: Argentine budín de pan
   aka: [caramel bread pudding]
   steep: "Soak {the bread} in {the milk} for {time}. Mash well and beat in {the egg+sugar+vanilla+zest}.[ Add {the raisin}.]"
-  melt: "Melt {the burnt} over a medium heat until amber and carefully swirl it around a {pan 24} ring mould."
+  melt: "For the caramel, melt {the burnt} over a medium heat until amber and carefully swirl it around a {pan 24} ring mould."
   bake: "Pour in the mixture, stand the mould in a tray of hot water and bake for {time}, until a knife comes out clean."
   set: "Cool, refrigerate for {time} and turn out onto a deep plate."
   serve: "With a spoonful of {dulce-de-leche}."
@@ -25,35 +25,35 @@ es:
   title: Budín de pan
   aka: [budín de pan casero]
   steep: "Remoja {el bread} en {el milk} {time}. Deshaz bien y bate con {el egg+sugar+vanilla+zest}.[ Agrega {el raisin}.]"
-  melt: "Derrite {el burnt} a fuego medio hasta que tome color ámbar y cubre con cuidado una budinera de {pan 24}."
+  melt: "Para el caramelo, derrite {el burnt} a fuego medio hasta que tome color ámbar y cubre con cuidado una budinera de {pan 24}."
   bake: "Vierte la mezcla y hornea a baño maría {time}, hasta que un cuchillo salga limpio."
   set: "Deja enfriar, refrigera {time} y desmolda en un plato hondo."
   serve: "Con una cucharada de {dulce-de-leche}."
 pt:
   title: Pudim de pão argentino
   steep: "Deixe {o bread} de molho {no milk} por {time}. Amasse bem e bata com {o egg+sugar+vanilla+zest}.[ Junte {o raisin}.]"
-  melt: "Derreta {o burnt} em fogo médio até ficar âmbar e espalhe com cuidado em uma forma de furo de {pan 24}."
+  melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar âmbar e espalhe com cuidado em uma forma de furo de {pan 24}."
   bake: "Despeje a mistura e asse em banho-maria por {time}, até a faca sair limpa."
   set: "Deixe esfriar, leve à geladeira por {time} e desenforme."
   serve: "Com uma colherada de {dulce-de-leche}."
 fr:
   title: Pudding de pain argentin
   steep: "Faites tremper {le bread} {time} dans {le milk}. Écrasez et battez avec {le egg+sugar+vanilla+zest}.[ Ajoutez {le raisin}.]"
-  melt: "Faites fondre {le burnt} à feu moyen jusqu'à une couleur ambrée et nappez-en prudemment un moule couronne de {pan 24}."
+  melt: "Pour le caramel, faites fondre {le burnt} à feu moyen jusqu'à obtenir une couleur ambrée et nappez-en prudemment un moule couronne de {pan 24}."
   bake: "Versez l'appareil et enfournez {time} au bain-marie : une lame doit ressortir propre."
   set: "Laissez tiédir, réfrigérez {time} et démoulez sur un plat creux."
   serve: "Avec une cuillerée {de dulce-de-leche}."
 de:
   title: Argentinischer Brotpudding
   steep: "{Den bread} {time} {im milk} einweichen. Zerdrücken und mit {dem egg+sugar+vanilla+zest} verrühren.[ {Den raisin} zugeben.]"
-  melt: "{Den burnt} bei mittlerer Hitze bernsteinfarben schmelzen und eine Kranzform ({pan 24}) vorsichtig damit ausschwenken."
+  melt: "Für den Karamell {den burnt} bei mittlerer Hitze bernsteinfarben schmelzen und eine Kranzform ({pan 24}) vorsichtig damit ausschwenken."
   bake: "Die Masse einfüllen und im Wasserbad {time} backen, bis ein Messer sauber herauskommt."
   set: "Abkühlen lassen, {time} kalt stellen und stürzen."
   serve: "Mit einem Löffel {dulce-de-leche}."
 it:
   title: Budino di pane argentino
   steep: "Ammollate {il bread} {nel milk} per {time}. Schiacciate e sbattete con {il egg+sugar+vanilla+zest}.[ Unite {il raisin}.]"
-  melt: "Sciogliete {il burnt} a fuoco medio finché è ambrato e rivestite con cautela uno stampo a ciambella da {pan 24}."
+  melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e rivestite con cautela uno stampo a ciambella da {pan 24}."
   bake: "Versate il composto e infornate a bagnomaria per {time}, finché una lama esce pulita."
   set: "Fate intiepidire, tenete in frigorifero {time} e sformate."
   serve: "Con un cucchiaio di {dulce-de-leche}."

@@ -37,7 +37,7 @@ fr:
   cool: "Hors du feu,[ ajoutez {le vanilla} et] remuez jusqu'à tiédissement. Gardez deux semaines au frais dans un bocal propre."
   tips: "Arrêtez quand il coule encore : il épaissit beaucoup en refroidissant."
 de:
-  title: Selbst gemachtes Dulce de leche
+  title: Selbst gemachte Dulce de Leche
   aka: [Milchkaramell]
   dissolve: "{Den milk+sugar} in einem hohen, schweren Topf unter Rühren erhitzen. Kurz vor dem Kochen {den soda} zugeben; es schäumt auf."
   reduce: "Offen {time} köcheln lassen, anfangs gelegentlich, später ständig rühren, bis die Masse braun ist und ein Tropfen auf einem kalten Teller nicht verläuft."

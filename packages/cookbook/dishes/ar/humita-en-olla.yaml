@@ -19,21 +19,21 @@ en:
   title: Humita en olla
   aka: [Argentine creamed corn]
   fry: "Soften {the onion+bell} in {the oil} for {time} and stir in {the paprika}. Meanwhile, blend {the corn} with {the milk} to a coarse purée."
-  simmer: "Add the purée and {the pumpkin+salt}. Cook over a low heat for {time}, stirring often, until thick and no longer raw-tasting."
+  simmer: "Add the purée with {the pumpkin+salt}. Cook over a low heat for {time}, stirring often, until thick and no longer raw-tasting."
   finish: "Take off the heat[, fold in {the cheese}] and serve in bowls[ with {the basil}]."
   tips: "With fresh cobs, grate them and scrape out all the juice."
 es:
   title: Humita en olla
   aka: [humita norteña, humita al plato]
   fry: "Rehoga {el onion+bell} en {el oil} {time} y agrega {el paprika}. Mientras, procesa {el corn} con {el milk}, sin que quede muy fino."
-  simmer: "Suma esa pasta y {el pumpkin+salt}. Cocina {time} a fuego bajo, removiendo seguido, hasta que espese y no sepa a crudo."
+  simmer: "Suma esa pasta con {el pumpkin+salt}. Cocina {time} a fuego bajo, removiendo seguido, hasta que espese y no sepa a crudo."
   finish: "Retira del fuego[, incorpora {el cheese}] y sirve en platos hondos[ con {el basil}]."
   tips: "Si usas {corn-cob}, ralla los granos y raspa bien todo el jugo."
 pt:
   title: Humita en olla
   aka: [creme de milho argentino]
   fry: "Refogue {o onion+bell} {no oil} por {time} e junte {o paprika}. Enquanto isso, bata {o corn} com {o milk} grosseiramente."
-  simmer: "Acrescente esse purê e {o pumpkin+salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, até engrossar e perder o gosto de cru."
+  simmer: "Acrescente esse purê com {o pumpkin+salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, até engrossar e perder o gosto de cru."
   finish: "Tire do fogo[, misture {o cheese}] e sirva em tigelas[ com {o basil}]."
   tips: "Com espigas frescas, rale os grãos e raspe bem o sabugo."
 fr:

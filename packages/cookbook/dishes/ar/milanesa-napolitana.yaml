@@ -16,7 +16,7 @@ items:
   mozzarella: 250 g, core, sliced
   oregano: 1 tsp, optional, dried
   salt: 0.75 tsp
-steps: { marinate: 30, coat: 5, heat-oven: 220C, fry: 2, top: 6-8 }
+steps: { marinate: 30, coat: 5, heat-oven: 220C, fry: 2 + 10, top: 6-8 }
 en:
   title: Milanesa napolitana
   aka: [Argentine milanesa]
@@ -24,7 +24,7 @@ en:
   coat: "Coat each slice in {the breadcrumbs}, pressing hard with your palm."
   fry: "Heat {1 cm} of {oil} in a frying pan over a medium-high heat. Fry for {time} a side, until golden, and drain."
   top: "Lay on a baking tray and top with {the sauce+ham+mozzarella+oregano}, in that order. Bake for {time}, until bubbling."
-  tips: "For a plain milanesa, stop after frying and serve with {lemon}."
+  tips: "For a plain milanesa, stop after frying and serve with wedges of {lemon.sg}."
 es:
   title: Milanesa a la napolitana
   aka: [milanesas de carne, milanga]

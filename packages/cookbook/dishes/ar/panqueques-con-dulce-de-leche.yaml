@@ -39,7 +39,7 @@ fr:
   roll: "Tartinez-les encore tièdes avec {le dulce} et roulez-les."
   tips: "Au restaurant, on les saupoudre {de sugar} avant de les passer au chalumeau."
 de:
-  title: Panqueques mit Dulce de leche
+  title: Panqueques mit Dulce de Leche
   aka: [argentinische Pfannkuchen]
   batter: "{Den egg+flour+salt} verrühren, nach und nach {den milk} zugießen, dann {den butter} zur Hälfte. {time} ruhen lassen."
   cook: "Eine Pfanne ({pan 22}) mit dem Rest fetten. Je eine kleine Kelle Teig darin verteilen und bei mittlerer Hitze pro Seite {time} backen."

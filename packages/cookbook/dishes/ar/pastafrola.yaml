@@ -37,7 +37,7 @@ pt:
 fr:
   title: Pastafrola
   dough: "Crémez {le butter+sugar+zest} et ajoutez {le egg}. Incorporez {le flour+baking-powder} sans pétrir."
-  fill: "Écrasez {le quince} avec {le water}. Foncez un moule graissé de {pan 26} avec les deux tiers de la pâte et garnissez."
+  fill: "Écrasez {le quince} avec {le water}. Foncez un moule graissé de {pan 26} avec les deux tiers du pâton et garnissez."
   bake: "Découpez le reste en bandes et disposez-les en croisillons. Enfournez {time}, jusqu'à légère coloration.[ Parsemez le bord {de coconut}.]"
   tips: "Si les bandes cassent, remettez la pâte au frais."
 de:

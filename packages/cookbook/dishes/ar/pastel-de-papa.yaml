@@ -21,28 +21,28 @@ steps: { boil-until-tender: "25, of potato", fry: "8 + 10, during", heat-oven: 2
 en:
   title: Argentine pastel de papa
   aka: [Argentine cottage pie]
-  fry: "Meanwhile, soften {the onion+bell} in {the oil} for {time}. Add {the beef+paprika+cumin}, plus half {the salt}, and fry for {time2}, until cooked through.[ Stir in {the olive}.]"
-  mash: "Mash {the potato} with {the butter+milk}, plus the remaining salt."
+  fry: "Meanwhile, soften {the onion+bell} in {the oil} for {time}. Add {the beef+paprika+cumin} with half {the salt} and fry for {time2}, until cooked through.[ Stir in {the olive}.]"
+  mash: "Mash {the potato} with {the butter+milk}, then season with the remaining salt."
   bake: "Spread the filling in a {pan 20x30} dish, cover with the mash and ridge with a fork.[ Scatter with {the cheese}.] Bake for {time}, until golden, and rest for {time2}."
   tips: "In the north-west the top gets a dusting of {sugar} before baking."
 es:
   title: "Pastel de {potato.sg} argentino"
   aka: [pastel de carne uruguayo]
-  fry: "Mientras tanto, rehoga {el onion+bell} en {el oil} {time}. Agrega {el beef+paprika+cumin}, además de la mitad {del salt}, y cocina {time2}, hasta que todo esté bien cocido.[ Suma {el olive}.]"
-  mash: "Haz un puré con {el potato+butter+milk}, además del resto de la sal."
+  fry: "Mientras tanto, rehoga {el onion+bell} en {el oil} {time}. Agrega {el beef+paprika+cumin} con la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido.[ Suma {el olive}.]"
+  mash: "Haz un puré con {el potato+butter+milk}. Sazona con el resto de la sal."
   bake: "Extiende el relleno en una fuente de {pan 20x30}, cubre con el puré y ráyalo con un tenedor.[ Reparte encima {el cheese}.] Gratina {time} y deja reposar {time2}."
   tips: "En el noroeste se espolvorea con {sugar} antes de hornear."
 pt:
   title: Pastel de papa argentino
-  fry: "Enquanto isso, refogue {o onion+bell} {no oil} por {time}. Junte {o beef+paprika+cumin}, mais metade {do salt} e frite por {time2}, até cozinhar por completo.[ Misture {o olive}.]"
-  mash: "Amasse {o potato} com {o butter+milk}, mais o resto do sal."
+  fry: "Enquanto isso, refogue {o onion+bell} {no oil} por {time}. Junte {o beef+paprika+cumin} com metade {do salt} e frite por {time2}, até cozinhar por completo.[ Misture {o olive}.]"
+  mash: "Amasse {o potato} com {o butter+milk}. Tempere com o resto do sal."
   bake: "Espalhe o recheio em uma travessa de {pan 20x30}, cubra com o purê e risque com um garfo.[ Polvilhe {o cheese}.] Gratine por {time} e espere {time2} para servir."
   tips: "No noroeste argentino, polvilha-se {sugar} antes de assar."
 fr:
   title: Pastel de papa argentin
   aka: [parmentier argentin]
-  fry: "Pendant ce temps, faites fondre {le onion+bell} dans {le oil} {time}. Ajoutez {le beef+paprika+cumin}, plus la moitié {du salt}, et faites revenir {time2}, jusqu'à cuisson à cœur.[ Ajoutez {le olive}.]"
-  mash: "Écrasez {le potato} avec {le butter+milk}, plus le reste du sel."
+  fry: "Pendant ce temps, faites fondre {le onion+bell} dans {le oil} {time}. Ajoutez {le beef+paprika+cumin} avec la moitié {du salt} et faites revenir {time2}, jusqu'à cuisson à cœur.[ Ajoutez {le olive}.]"
+  mash: "Écrasez {le potato} avec {le butter+milk}, puis ajoutez le reste du sel."
   bake: "Étalez la farce dans un plat de {pan 20x30}, couvrez de purée et striez à la fourchette.[ Parsemez {de cheese}.] Gratinez {time} et laissez reposer {time2}."
   tips: "Dans le nord-ouest, on saupoudre le dessus {de sugar} avant d'enfourner."
 de:
@@ -53,7 +53,7 @@ de:
   tips: "Im Nordwesten kommt vor dem Backen etwas {sugar} obendrauf."
 it:
   title: Pastel de papa argentino
-  fry: "Intanto fate appassire {il onion+bell} {nel oil} per {time}. Unite {il beef+paprika+cumin}, più metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il olive}.]"
-  mash: "Schiacciate {il potato} con {il butter+milk}, più il sale rimasto."
+  fry: "Intanto fate appassire {il onion+bell} {nel oil} per {time}. Unite {il beef+paprika+cumin} con metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il olive}.]"
+  mash: "Schiacciate {il potato} con {il butter+milk}, poi unite il sale rimasto."
   bake: "Stendete il ripieno in una pirofila da {pan 20x30}, coprite con il purè e rigate con la forchetta.[ Cospargete con {il cheese}.] Gratinate {time} e fate riposare {time2}."
   tips: "Nel nord-ovest si spolvera di {sugar} prima di infornare."

@@ -30,7 +30,7 @@ pt:
   heat: "Aqueça {o sausage} em água quase fervente por {time} e amorne {o bun}."
   mash: "Amasse {o avocado} com metade {do salt}. Tempere {o tomato} com o resto e escorra."
   build: "Recheie cada pão com {o sausage.sg}, depois {o tomato}, uma camada farta de {avocado.sg} e uma faixa de {mayonnaise}."
-  tips: "No completo clássico, a camada verde dá lugar a {sauerkraut}."
+  tips: "No completo clássico, a camada verde dá lugar {ao sauerkraut}."
 fr:
   title: Completo italiano
   aka: [hot-dog chilien]
@@ -51,4 +51,4 @@ it:
   heat: "Scaldate {il sausage} per {time} in acqua che freme e intiepidite {il bun}."
   mash: "Schiacciate {il avocado} con metà {del salt}. Condite {il tomato} con il resto e scolate."
   build: "Farcite ogni panino con {il sausage.sg}, poi {il tomato}, uno strato generoso di {avocado.sg} e una striscia di {mayonnaise}."
-  tips: "Nel completo classico lo strato verde lascia il posto a {sauerkraut}."
+  tips: "Nel completo classico lo strato verde lascia il posto {al sauerkraut}."

@@ -15,22 +15,22 @@ en:
   title: Ensalada chilena
   aka: [Chilean tomato and onion salad]
   mellow: "Rub {the onion} with half {the salt}, cover with hot water for {time}, then rinse cold and squeeze."
-  toss: "Peel and slice {the tomato}. Toss with {the onion+cilantro+chilli+oil}, plus the remaining salt just before serving."
+  toss: "Peel and slice {the tomato}. Toss with {the onion+cilantro+chilli+oil}, then season with the remaining salt just before serving."
   serve: "With humitas or anything from the barbecue."
 es:
   title: Ensalada chilena
   mellow: "Frota {el onion} con la mitad {del salt}, cubre con agua caliente {time}, enjuaga con agua fría y estruja."
-  toss: "Pela y corta {el tomato} en rodajas. Mezcla con {el onion+cilantro+chilli+oil}, además del resto de la sal justo antes de servir."
+  toss: "Pela y corta {el tomato} en rodajas. Mezcla con {el onion+cilantro+chilli+oil}. Sazona con el resto de la sal justo antes de servir."
   serve: "Con humitas o con un asado."
 pt:
   title: Salada chilena
   mellow: "Esfregue {o onion} com metade {do salt}, cubra com água quente por {time}, enxágue e esprema."
-  toss: "Descasque e fatie {o tomato}. Misture com {o onion+cilantro+chilli+oil}, mais o resto do sal na hora de servir."
+  toss: "Descasque e fatie {o tomato}. Misture com {o onion+cilantro+chilli+oil}. Tempere com o resto do sal na hora de servir."
   serve: "Com humitas ou churrasco."
 fr:
   title: Salade chilienne
   mellow: "Frottez {le onion} avec la moitié {du salt}, couvrez d'eau chaude {time}, rincez à froid et pressez."
-  toss: "Pelez et tranchez {le tomato}. Mélangez avec {le onion+cilantro+chilli+oil}, plus le reste du sel au moment de servir."
+  toss: "Pelez et tranchez {le tomato}. Mélangez avec {le onion+cilantro+chilli+oil}, puis ajoutez le reste du sel au moment de servir."
   serve: "Avec des humitas ou des grillades."
 de:
   title: Ensalada chilena
@@ -41,5 +41,5 @@ de:
 it:
   title: Insalata cilena
   mellow: "Strofinate {il onion} con metà {del salt}, coprite di acqua calda per {time}, sciacquate e strizzate."
-  toss: "Pelate e affettate {il tomato}. Condite con {il onion+cilantro+chilli+oil}, più il sale rimasto al momento di servire."
+  toss: "Pelate e affettate {il tomato}. Condite con {il onion+cilantro+chilli+oil}, poi unite il sale rimasto al momento di servire."
   serve: "Con humitas o una grigliata."

@@ -13,37 +13,37 @@ steps: { heat-oven: 180C, melt: 7, mix: 4, bake: 45-50, chill: 4h }
 en:
   title: Leche asada
   aka: [Chilean baked custard]
-  melt: "Melt {the burnt} in a small pan over a medium heat until amber, and pour into a {pan 20x30} baking dish."
+  melt: "For the caramel, melt {the burnt} in a small pan over a medium heat until amber, and pour into a {pan 20x30} baking dish."
   mix: "Whisk {the egg+sugar+vanilla} without frothing, stir in {the milk} and strain into the dish."
   bake: "Bake uncovered, with no water bath, for {time}, until the top has dark patches and the centre barely wobbles. Let it cool."
   tips: "Small holes and a toasted skin are the mark of the dish, not a fault."
 es:
   title: Leche asada
-  melt: "Derrite {el burnt} en una olla pequeña a fuego medio hasta que tome color ámbar y vierte en una fuente de {pan 20x30}."
+  melt: "Para el caramelo, derrite {el burnt} en una olla pequeña a fuego medio hasta que tome color ámbar y vierte en una fuente de {pan 20x30}."
   mix: "Bate {el egg+sugar+vanilla} sin hacer espuma, agrega {el milk} y cuela sobre la fuente."
   bake: "Hornea {time}, sin tapar y sin baño maría, hasta que tenga manchas tostadas y el centro apenas tiemble. Deja enfriar."
   tips: "Los agujeritos y la capa tostada son su sello, no un defecto."
 pt:
   title: Leche asada
-  melt: "Derreta {o burnt} em fogo médio até ficar âmbar e despeje em uma travessa de {pan 20x30}."
+  melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar âmbar e despeje em uma travessa de {pan 20x30}."
   mix: "Bata {o egg+sugar+vanilla} sem espumar, junte {o milk} e coe sobre a travessa."
   bake: "Asse sem cobrir e sem banho-maria por {time}, até ganhar manchas tostadas e o centro mal tremer. Deixe esfriar."
   tips: "Os furinhos e a película tostada são a marca do doce."
 fr:
   title: Leche asada
-  melt: "Faites fondre {le burnt} à feu moyen jusqu'à une couleur ambrée et versez dans un plat de {pan 20x30}."
+  melt: "Pour le caramel, faites fondre {le burnt} à feu moyen jusqu'à obtenir une couleur ambrée et versez dans un plat de {pan 20x30}."
   mix: "Battez {le egg+sugar+vanilla} sans faire mousser, ajoutez {le milk} et filtrez au-dessus du plat."
   bake: "Enfournez {time}, sans bain-marie, jusqu'à ce que le dessus soit taché de brun et le centre à peine tremblotant. Laissez refroidir."
   tips: "Les petits trous et la peau grillée sont sa signature."
 de:
   title: Leche asada
-  melt: "{Den burnt} bei mittlerer Hitze bernsteinfarben schmelzen und in eine Form ({pan 20x30}) gießen."
+  melt: "Für den Karamell {den burnt} bei mittlerer Hitze bernsteinfarben schmelzen und in eine Form ({pan 20x30}) gießen."
   mix: "{Den egg+sugar+vanilla} verrühren, nicht schaumig schlagen. {Den milk} zugeben und durch ein Sieb in die Form gießen."
   bake: "Offen und ohne Wasserbad {time} backen, bis die Oberfläche braun gefleckt ist und die Mitte kaum noch wackelt. Abkühlen lassen."
   tips: "Kleine Löcher und die gebräunte Haut gehören dazu."
 it:
   title: Leche asada
-  melt: "Sciogliete {il burnt} a fuoco medio finché è ambrato e versate in una pirofila da {pan 20x30}."
+  melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e versate in una pirofila da {pan 20x30}."
   mix: "Sbattete {il egg+sugar+vanilla} senza fare schiuma, unite {il milk} e filtrate nella pirofila."
   bake: "Infornate {time}, senza bagnomaria, finché la superficie è chiazzata di bruno e il centro trema appena. Fate raffreddare."
   tips: "I forellini e la pellicina tostata sono la sua firma."

@@ -15,37 +15,37 @@ en:
   title: Pan amasado
   aka: [Chilean country rolls]
   knead: "Mix {the flour+yeast+sugar+salt}, add {the water+fat} and knead for {time}, to a firm, smooth dough."
-  shape: "Shape one ball per person, flatten to {2 cm} and prick with a fork. Leave covered on a baking tray for {time2}."
+  shape: "Shape into {6 cm} balls, flatten to {2 cm} and prick with a fork. Leave covered on a baking tray for {time2}."
   bake: "Bake for {time}, until lightly golden and hollow-sounding. Wrap in a cloth to keep soft."
   serve: "Warm, with pebre or mashed {avocado.sg}."
 es:
   title: Pan amasado
   knead: "Mezcla {el flour+yeast+sugar+salt}, agrega {el water+fat} y amasa {time}, hasta tener una masa firme y lisa."
-  shape: "Forma un bollo por persona, aplánalo a {2 cm} y pínchalo con un tenedor. Deja reposar {time2} en una bandeja, bajo un paño."
+  shape: "Forma bollos de {6 cm}, aplánalos a {2 cm} y pínchalos con un tenedor. Deja reposar {time2} en una bandeja, bajo un paño."
   bake: "Hornea {time}, hasta que estén apenas dorados y suenen huecos. Envuélvelos en un paño para que sigan blandos."
   serve: "Caliente, con pebre o {avocado.sg}."
 pt:
   title: Pan amasado
   aka: [pão caseiro chileno]
   knead: "Misture {o flour+yeast+sugar+salt}, junte {o water+fat} e sove por {time}, até a massa ficar firme e lisa."
-  shape: "Faça uma bola por pessoa, achate até {2 cm} e fure com um garfo. Cubra e deixe na assadeira por {time2}."
+  shape: "Faça bolas de {6 cm}, achate até {2 cm} e fure com um garfo. Cubra e deixe na assadeira por {time2}."
   bake: "Asse por {time}, até dourarem de leve e soarem ocos. Embrulhe em um pano para ficarem macios."
   serve: "Quente, com pebre ou {avocado.sg}."
 fr:
   title: Pan amasado
   knead: "Mélangez {le flour+yeast+sugar+salt}, ajoutez {le water+fat} et pétrissez {time}, jusqu'à obtenir une pâte ferme et lisse."
-  shape: "Formez une boule par personne, aplatissez à {2 cm} et piquez à la fourchette. Laissez {time2} sur une plaque, sous un linge."
+  shape: "Formez des boules de {6 cm}, aplatissez à {2 cm} et piquez à la fourchette. Laissez {time2} sur une plaque, sous un linge."
   bake: "Enfournez {time} : ils doivent être blonds et sonner creux. Enveloppez-les d'un linge pour les garder moelleux."
   serve: "Tiède, avec du pebre ou {du avocado.sg}."
 de:
   title: Pan amasado
   knead: "{Den flour+yeast+sugar+salt} mischen, {den water+fat} zugeben und {time} zu einem festen, glatten Teig kneten."
-  shape: "Pro Person eine Kugel formen, auf {2 cm} flach drücken und einstechen. Zugedeckt {time2} auf dem Blech gehen lassen."
+  shape: "Kugeln von {6 cm} formen, auf {2 cm} flach drücken und einstechen. Zugedeckt {time2} auf dem Blech gehen lassen."
   bake: "{time} backen, bis sie hellgolden sind und hohl klingen. In ein Tuch wickeln, damit sie weich bleiben."
   serve: "Warm, mit Pebre oder {avocado.sg}."
 it:
   title: Pan amasado
   knead: "Mescolate {il flour+yeast+sugar+salt}, unite {il water+fat} e lavorate {time}, finché l'impasto è sodo e liscio."
-  shape: "Formate una pallina a testa, schiacciatela a {2 cm} e bucherellatela. Lasciate coperto sulla teglia per {time2}."
+  shape: "Formate palline di {6 cm}, schiacciatele a {2 cm} e bucherellatele. Lasciate coperto sulla teglia per {time2}."
   bake: "Infornate {time}, finché sono appena dorati e suonano vuoti. Avvolgeteli in un telo perché restino morbidi."
   serve: "Caldo, con pebre o {avocado.sg}."

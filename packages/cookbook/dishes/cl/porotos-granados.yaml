@@ -21,7 +21,7 @@ en:
   base: "Soften {the onion+garlic} in {the oil} for {time} and stir in {the paprika}."
   simmer: "Add {the pumpkin+beans+water+salt} and simmer for {time}, until everything is soft."
   thicken: "Blend {the corn+basil} with a ladleful of the liquid and stir into the pot. Cook gently for {time}, stirring often, until thick and creamy."
-  tips: "In summer use freshly shelled ones, boiled until tender first."
+  tips: "In summer use freshly shelled beans, boiled until tender first."
   serve: "With ensalada chilena."
 es:
   title: Porotos granados
@@ -42,7 +42,7 @@ fr:
   base: "Faites fondre {le onion+garlic} dans {le oil} {time} et ajoutez {le paprika}."
   simmer: "Ajoutez {le pumpkin+beans+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre."
   thicken: "Mixez {le corn+basil} avec une louche de jus et versez dans la cocotte. Faites épaissir {time} à feu doux en remuant souvent."
-  tips: "En été, prenez des grains fraîchement écossés, bouillis d'abord jusqu'à tendreté."
+  tips: "En été, prenez des grains fraîchement écossés, cuits d'abord à l'eau."
   serve: "Avec une ensalada chilena."
 de:
   title: Porotos granados

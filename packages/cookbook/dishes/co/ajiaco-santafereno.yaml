@@ -11,7 +11,7 @@ items:
   corn: corn-cob 3, halved
   scallion: spring-onion 3, whole
   garlic: 2 clove, minor, crushed
-  guascas: or oregano 2 tbsp, minor
+  guascas: or oregano 4 tsp, minor
   water: 2.5 l
   salt: 2.5 tsp
   cream: 120 ml, optional

@@ -10,7 +10,7 @@ items:
   cheese: fresh-cheese or mozzarella 150 g, optional, grated
   butter: 30 g, softened
   salt: 0.5 tsp
-steps: { mix: 5, shape: 6, cook: 6-7 }
+steps: { mix: 5, shape: 6, cook: 6-7 + 10 }
 en:
   title: Colombian arepas
   aka: [cheese arepas]

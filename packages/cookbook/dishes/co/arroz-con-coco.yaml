@@ -5,7 +5,7 @@ prep: 2
 aka: [arroz con coco, arroz con coco titoté, arroz de coco]
 items:
   rice: 300 g, core, rinsed
-  coconut: coconut-milk 400 ml, core
+  coconut: coconut-milk 400 ml, core, keep
   sugar: panela or brown-sugar 2 tbsp, minor
   raisin: 40 g, optional
   water: 600 ml
@@ -16,7 +16,7 @@ en:
   reduce: "Boil {the coconut} in a heavy pot for {time}, stirring more as it reduces, until it splits into oil and nut-brown crumbs."
   boil: "Stir in {the sugar+raisin}, then carefully add {the water+salt+rice}. Boil uncovered for {time}, until holes appear on the surface."
   steam: "Cover and cook over the lowest heat for {time}. Rest for {time2} and fluff."
-  tips: "Use a full-fat kind without thickeners, or it will not split."
+  tips: "Use full-fat {coconut-milk} without thickeners, or it will not split."
   serve: "With patacones and fried {fish}."
 es:
   title: Arroz con coco
@@ -31,26 +31,26 @@ pt:
   reduce: "Ferva {o coconut} em panela grossa por {time}, mexendo mais conforme reduz, até se separar em óleo e grumos castanhos."
   boil: "Junte {o sugar+raisin} e, com cuidado, {o water+salt+rice}. Ferva sem tampa por {time}, até surgirem furos na superfície."
   steam: "Tampe e cozinhe em fogo mínimo por {time}. Espere {time2} e solte com um garfo."
-  tips: "Use a versão integral e sem espessantes, ou o óleo não se separa."
+  tips: "Use {coconut-milk} integral e sem espessantes, ou o óleo não se separa."
   serve: "Com patacones e {fish} frito."
 fr:
   title: Riz coco colombien
   reduce: "Faites réduire {le coconut} {time} dans une cocotte en remuant, jusqu'à ce que l'huile se sépare de petits grains noisette."
   boil: "Ajoutez {le sugar+raisin} puis, prudemment, {le water+salt+rice}. Laissez bouillir {time} à découvert, jusqu'à ce que des trous se forment."
   steam: "Couvrez et cuisez {time} à feu minimal. Laissez reposer {time2} et égrainez."
-  tips: "Choisissez une version entière, sans épaississant, sinon elle ne tranchera pas."
+  tips: "Prenez {du coconut-milk} entier, sans épaississant, sinon l'huile ne se séparera pas."
   serve: "Avec des patacones et {du fish} frit."
 de:
   title: Kolumbianischer Kokosreis
   reduce: "{Den coconut} in einem schweren Topf unter Rühren {time} einkochen, bis sich Öl und nussbraune Krümel trennen."
   boil: "{Den sugar+raisin} einrühren, dann vorsichtig {den water+salt+rice} zugeben. Offen {time} kochen, bis sich oben Löcher bilden."
   steam: "Zugedeckt bei kleinster Hitze {time} garen, {time2} ruhen lassen und auflockern."
-  tips: "Nur eine vollfette Sorte ohne Verdickungsmittel trennt sich richtig."
+  tips: "Nur vollfette {coconut-milk} ohne Verdickungsmittel trennt sich richtig."
   serve: "Mit Patacones und gebratenem {fish}."
 it:
   title: Riso al cocco colombiano
   reduce: "Fate ridurre {il coconut} in una pentola pesante per {time}, mescolando, finché si separa in olio e grumi color nocciola."
   boil: "Unite {il sugar+raisin} e, con cautela, {il water+salt+rice}. Fate bollire {time} senza coperchio, finché in superficie si formano dei buchi."
   steam: "Coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
-  tips: "Scegliete la versione intera e senza addensanti, o non si separa."
+  tips: "Scegliete {coconut-milk} intero e senza addensanti, o non si separa."
   serve: "Con patacones e {fish} fritto."

@@ -24,28 +24,28 @@ steps: { crackling: 40, cook-rice: "15 + 5, of rice, during", stew: 10 + 15, mea
 en:
   title: Bandeja paisa
   crackling: "Score {the belly} down to the rind, rub with a third of {the salt} and barely cover with water in a pan. Boil dry, then let it fry in its own fat until crisp and cooked through, about {time} in all."
-  stew: "Cook {the scallion+tomato+cumin}, plus the remaining salt in half {the oil} for {time}. Set half aside; add {the beans} and a glass of water to the rest and simmer for {time2}."
+  stew: "Cook {the scallion+tomato+cumin} with the remaining salt in half {the oil} for {time}. Set half aside; add {the beans} and a glass of water to the rest and simmer for {time2}."
   meats: "Brown {the chorizo} in a frying pan, then {the beef} with the reserved sauce, for {time} in all, until no pink remains."
   plate: "Fry {the plantain} in the remaining oil until golden, then {the egg}. Arrange everything side by side on large plates[, with {the avocado+arepa}]."
   tips: "The rind spits as it crisps, so keep a lid ajar over the pan."
 es:
   title: Bandeja paisa
   crackling: "Haz cortes en {el belly} hasta la piel, frota con un tercio {del salt} y cubre apenas con agua en una olla. Deja secar y freír en su grasa, unos {time} en total, hasta que la carne esté crujiente y bien cocida."
-  stew: "Haz un hogao con {el scallion+tomato+cumin}, el resto de la sal y la mitad {del oil} durante {time}. Aparta la mitad; al resto agrégale {el beans} y un vaso de agua, y cocina {time2}."
+  stew: "Haz un hogao con {el scallion+tomato+cumin} en la mitad {del oil}, con el resto de la sal, durante {time}. Aparta la mitad; al resto agrégale {el beans} y un vaso de agua, y cocina {time2}."
   meats: "Dora {el chorizo} en una sartén y luego {el beef} con el hogao reservado, {time} en total, hasta que nada quede rosado."
   plate: "Dora {el plantain} en el aceite restante y después fríe {el egg}. Sirve todo junto en platos grandes[, con {el avocado+arepa}]."
   tips: "La piel salpica al tostarse: deja la olla medio tapada."
 pt:
   title: Bandeja paisa
   crackling: "Faça cortes {no belly} até a pele, esfregue um terço {do salt} e cubra com pouca água. Deixe secar e fritar na própria gordura, cerca de {time} ao todo, até a carne ficar crocante e bem cozida."
-  stew: "Refogue {o scallion+tomato+cumin}, mais o resto do sal em metade {do oil} por {time}. Reserve metade; ao restante junte {o beans} e um copo de água e cozinhe por {time2}."
+  stew: "Refogue {o scallion+tomato+cumin} com o resto do sal em metade {do oil} por {time}. Reserve metade; ao restante junte {o beans} e um copo de água e cozinhe por {time2}."
   meats: "Doure {o chorizo} e depois {o beef} com o refogado reservado, {time} ao todo, até não restar parte rosada."
   plate: "Doure {o plantain} no óleo restante e frite {o egg}. Arrume tudo lado a lado em pratos grandes[, com {o avocado+arepa}]."
   tips: "A pele espirra ao fritar: deixe a panela meio tampada."
 fr:
   title: Bandeja paisa
   crackling: "Entaillez {le belly} jusqu'à la peau, frottez avec un tiers {du salt} et couvrez à peine d'eau. Laissez évaporer puis rissoler, {time} en tout, jusqu'à ce que la viande soit croustillante et cuite à cœur."
-  stew: "Faites compoter {le scallion+tomato+cumin}, plus le reste du sel {time} dans la moitié {du oil}. Réservez-en la moitié ; ajoutez au reste {le beans} et un verre d'eau, et laissez mijoter {time2}."
+  stew: "Faites compoter {le scallion+tomato+cumin} avec le reste du sel {time} dans la moitié {du oil}. Réservez-en la moitié ; ajoutez au reste {le beans} et un verre d'eau, et laissez mijoter {time2}."
   meats: "Faites dorer {le chorizo}, puis {le beef} avec la sauce réservée, {time} en tout : rien ne doit rester rosé."
   plate: "Dorez {le plantain} dans le reste d'huile, puis cuisez {le egg} au plat. Disposez le tout sur de grandes assiettes[, avec {le avocado+arepa}]."
   tips: "La peau éclabousse en grillant : couvrez à demi."
@@ -59,7 +59,7 @@ de:
 it:
   title: Bandeja paisa
   crackling: "Incidete {il belly} fino alla pelle, strofinate con un terzo {del salt} e coprite a filo d'acqua. Fate asciugare e poi rosolare, {time} in tutto, finché la carne è croccante e ben cotta."
-  stew: "Stufate {il scallion+tomato+cumin}, più il sale rimasto in metà {del oil} per {time}. Tenetene da parte metà; al resto unite {il beans} e un bicchiere d'acqua e cuocete {time2}."
+  stew: "Stufate {il scallion+tomato+cumin} con il sale rimasto in metà {del oil} per {time}. Tenetene da parte metà; al resto unite {il beans} e un bicchiere d'acqua e cuocete {time2}."
   meats: "Rosolate {il chorizo}, poi {il beef} con il sugo tenuto da parte, {time} in tutto, finché nulla è più rosa."
   plate: "Dorate {il plantain} nell'olio rimasto, poi friggete {il egg}. Disponete tutto in piatti grandi[, con {il avocado+arepa}]."
   tips: "La pelle schizza: tenete il coperchio socchiuso."

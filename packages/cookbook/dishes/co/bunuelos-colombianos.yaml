@@ -1,6 +1,7 @@
 home: [CO]
 family: fritter
 serves: 6
+least: 4
 difficulty: medium
 prep: 5
 aka: [buñuelos colombianos, buñuelos, buñuelos de queso]
@@ -25,12 +26,12 @@ es:
   aka: [buñuelos navideños]
   dough: "Mezcla {el cheese+cornstarch+tapioca+sugar+baking-powder} con {el egg}. Agrega {el milk} a cucharadas, solo hasta tener una masa suave y sin grietas, y forma bolas de {3 cm}."
   fry: "Fríe pocos a la vez {time}, hasta que estén redondos y dorados; se voltean solos. Escurre."
-  tips: "Cuida la temperatura y no te acerques: con el aceite muy caliente estallan. Una bolita de prueba debe hundirse y subir al contar diez."
+  tips: "Cuida la temperatura y no te acerques: con el aceite muy caliente estallan. Una bolita de prueba debe hundirse y subir al contar hasta diez."
 pt:
   title: Buñuelos colombianos
   dough: "Misture {o cheese+cornstarch+tapioca+sugar+baking-powder} com {o egg}. Junte {o milk} às colheradas, só até a massa ficar macia e sem rachaduras, e faça bolas de {3 cm}."
   fry: "Frite poucos por vez por {time}, até dourarem; eles viram sozinhos. Escorra."
-  tips: "Controle a temperatura e mantenha distância: em óleo muito quente eles estouram. Uma bolinha de teste deve afundar e subir ao contar dez."
+  tips: "Controle a temperatura e mantenha distância: em óleo muito quente eles estouram. Uma bolinha de teste deve afundar e subir ao contar até dez."
 fr:
   title: Buñuelos colombiens
   dough: "Mélangez {le cheese+cornstarch+tapioca+sugar+baking-powder} avec {le egg}. Ajoutez {le milk} par cuillerées, juste pour obtenir une pâte souple et sans fissure, et roulez des boules de {3 cm}."

@@ -3,7 +3,7 @@ family: empanada
 serves: 6
 difficulty: medium
 prep: 15
-aka: [empanadas colombianas, empanadas vallunas, empanadas paisas]
+aka: [empanadas colombianas, empanadas vallunas, empanadas paisas, empanadas]
 items:
   meal: arepa-flour 300 g, core
   water: 480 ml, lukewarm
@@ -26,7 +26,7 @@ en:
   serve: "With Colombian ají and wedges of {lime.sg}."
 es:
   title: Empanadas colombianas
-  filling: "Haz un hogao con {el scallion+tomato+fat+cumin}, además de la mitad {del salt}.[ Agrega {el beef} y sofríe hasta que la carne esté bien cocida.] Incorpora {el potato}, aplastando un poco, y deja enfriar."
+  filling: "Haz un hogao con {el scallion+tomato+fat+cumin} y sazona con la mitad {del salt}.[ Agrega {el beef} y sofríe hasta que {beef=esté bien cocido}.] Incorpora {el potato}, aplastando un poco, y deja enfriar."
   dough: "Amasa {el meal+water+annatto} con el resto de la sal y deja reposar {time}."
   shape: "Aplana bolitas de masa a {3 mm} entre dos plásticos. Rellena, dobla con ayuda del plástico y corta y sella con el borde de una taza."
   fry: "Fríe en tandas {time}, hasta que estén doradas y crujientes, y escurre."

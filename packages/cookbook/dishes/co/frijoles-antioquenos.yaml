@@ -24,7 +24,7 @@ en:
   finish: "Add the sauce to the pot with {the plantain+salt}. Simmer uncovered for {time}, until everything is tender and the broth is thick."
   serve: "With {rice}, {avocado.sg} and an arepa."
 es:
-  title: "{Beans.pl} a la antioqueña"
+  title: "Frijoles antioqueños"
   aka: [fríjoles con garra]
   boil: "Pon {el beans+pork+carrot} en una olla con {el water}. Hierve {time} a fuego alto y cocina {time2} a fuego bajo, con la olla medio tapada, hasta que el grano ablande."
   hogao: "Mientras tanto, haz un hogao: sofríe {el scallion+garlic+tomato+cumin} en {el oil} {time} a fuego bajo."

@@ -19,7 +19,7 @@ en:
 es:
   title: Huevos pericos
   soften: "Derrite {el butter} a fuego medio y sofríe {el scallion+tomato} {time}, hasta que se seque el jugo."
-  scramble: "Bate un poco {el egg} con {el salt}, vierte y revuelve {time} a fuego bajo, hasta que cuaje sin secarse."
+  scramble: "Bate un poco {el egg} con {el salt}, vierte y revuelve {time} a fuego bajo, hasta que {egg=cuaje/cuajen} sin secarse."
   serve: "Con una arepa caliente."
 pt:
   title: Huevos pericos
@@ -43,5 +43,5 @@ it:
   title: Huevos pericos
   aka: [uova strapazzate colombiane]
   soften: "Sciogliete {il butter} a fuoco medio e cuocete {il scallion+tomato} per {time}, finché il liquido si asciuga."
-  scramble: "Sbattete appena {il egg} con {il salt}, versate e mescolate {time} a fuoco basso, finché si rapprende."
+  scramble: "Sbattete appena {il egg} con {il salt}, versate e mescolate {time} a fuoco basso, finché {egg=si rapprende/rapprendono}."
   serve: "Con un'arepa calda."

@@ -22,7 +22,7 @@ en:
 es:
   title: Natilla colombiana
   aka: [natilla paisa, natilla de panela]
-  infuse: "Disuelve {el cornstarch} en un cuarto {del milk}. Calienta el resto con {el panela+stick} {time} a fuego bajo, hasta disolver, y retira las astillas."
+  infuse: "Disuelve {el cornstarch} en un cuarto {del milk}. Calienta el resto con {el panela+stick} {time} a fuego bajo, hasta disolver, y retira {el stick}."
   thicken: "Vierte la mezcla fría y revuelve {time} a fuego medio-bajo, hasta que espese y se vea el fondo de la olla. Incorpora {el butter+coconut}."
   set: "Pasa a un molde humedecido, deja enfriar y refrigera {time}.[ Espolvorea con {el cinnamon}.]"
   serve: "En cuadros, con buñuelos."

@@ -15,32 +15,32 @@ steps: { heat-oven: 220C, dough: 7, bake: 15-18 }
 en:
   title: Pandebono
   aka: [Colombian cheese bread]
-  dough: "Knead {the starch+meal+cheese+sugar+butter+egg}, adding {the milk} by the spoonful until soft and smooth. Shape two balls or rings per person."
+  dough: "Knead {the starch+meal+cheese+sugar+butter+egg}, adding {the milk} by the spoonful until soft and smooth. Shape into {4 cm} balls or small rings."
   bake: "Space out on a lined tray and bake for {time}, until puffed and speckled with gold. Eat warm."
   tips: "Hide a cube of {guava-paste} in each ball."
 es:
   title: Pandebono
   aka: [pandebono valluno]
-  dough: "Amasa {el starch+meal+cheese+sugar+butter+egg}, agregando {el milk} a cucharadas hasta tener una masa suave. Forma dos bolas o roscas por persona."
+  dough: "Amasa {el starch+meal+cheese+sugar+butter+egg}, agregando {el milk} a cucharadas hasta tener una masa suave. Forma bolas de {4 cm} o roscas pequeñas."
   bake: "Sepáralas en una bandeja forrada y hornea {time}, hasta que crezcan y tengan pecas doradas. Sirve caliente."
   tips: "Esconde un cubo de {guava-paste} en cada bola."
 pt:
   title: Pandebono
-  dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas até ficar macio. Modele duas bolas ou roscas por pessoa."
+  dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas até ficar macio. Modele bolas de {4 cm} ou roscas pequenas."
   bake: "Asse espaçadas, em assadeira forrada, por {time}, até crescerem e ganharem pintas douradas. Sirva quente."
   tips: "Esconda um cubo de {guava-paste} em cada bola."
 fr:
   title: Pandebono
-  dough: "Pétrissez {le starch+meal+cheese+sugar+butter+egg} en ajoutant {le milk} par cuillerées, jusqu'à obtenir une pâte souple. Formez deux boules ou couronnes par personne."
+  dough: "Pétrissez {le starch+meal+cheese+sugar+butter+egg} en ajoutant {le milk} par cuillerées, jusqu'à obtenir une pâte souple. Formez des boules de {4 cm} ou de petites couronnes."
   bake: "Espacez-les sur une plaque chemisée et enfournez {time}, jusqu'à ce qu'elles soient gonflées et tachetées. Servez chaud."
   tips: "Cachez un dé {de guava-paste} dans chaque boule."
 de:
   title: Pandebono
-  dough: "{Den starch+meal+cheese+sugar+butter+egg} verkneten und {den milk} löffelweise zugeben, bis der Teig weich ist. Pro Person zwei Kugeln oder Ringe formen."
+  dough: "{Den starch+meal+cheese+sugar+butter+egg} verkneten und {den milk} löffelweise zugeben, bis der Teig weich ist. Kugeln von {4 cm} oder kleine Ringe formen."
   bake: "Mit Abstand auf Backpapier {time} backen, bis sie aufgehen und goldene Flecken haben. Warm essen."
   tips: "In jeder Kugel einen Würfel {guava-paste} verstecken."
 it:
   title: Pandebono
-  dough: "Impastate {il starch+meal+cheese+sugar+butter+egg}, unendo {il milk} a cucchiaiate finché l'impasto è morbido. Formate due palline o ciambelline a testa."
+  dough: "Impastate {il starch+meal+cheese+sugar+butter+egg}, unendo {il milk} a cucchiaiate finché l'impasto è morbido. Formate palline di {4 cm} o ciambelline."
   bake: "Distanziatele su carta forno e infornate {time}, finché sono gonfie e picchiettate d'oro. Servite caldo."
   tips: "Nascondete un cubetto di {guava-paste} in ogni pallina."

@@ -1,4 +1,4 @@
-home: [CO, VE, EC, PA, CR]
+home: [CO, VE, EC, PA, CR, DO, PR, CU, NI, HN]
 family: fried
 classic: true
 serves: 4

@@ -21,26 +21,26 @@ en:
   aka: [prawn ceviche, shrimp ceviche]
   pickle: "Rinse {the onion}, toss with {the salt} and the juice of {the lime} and leave for {time}."
   poach: "Meanwhile, simmer {the shrimp} in a little water for {time}, until pink and opaque. Cool quickly, keeping a ladleful of the liquid."
-  mix: "Mix everything with {the tomato+orange+ketchup+mustard+cilantro+oil} and the cooled liquid. Refrigerate for at least {time}."
+  mix: "Mix everything with {the tomato+orange+ketchup+mustard+cilantro+oil}, then stir in the cooled liquid. Refrigerate for at least {time}."
   serve: "In bowls, with patacones or {popcorn}."
 es:
   title: "Ceviche ecuatoriano de {shrimp.sg}"
   aka: [ceviche de gambas]
   pickle: "Enjuaga {el onion}, agrega {el salt}, exprime encima {el lime} y deja encurtir {time}."
   poach: "Mientras tanto, hierve {el shrimp} en poca agua {time}, hasta que la carne esté opaca. Enfría enseguida y guarda un cucharón del líquido."
-  mix: "Mezcla todo con {el tomato+orange+ketchup+mustard+cilantro+oil}, además del líquido ya frío. Refrigera al menos {time}."
+  mix: "Mezcla todo con {el tomato+orange+ketchup+mustard+cilantro+oil}. Agrega el líquido ya frío. Refrigera al menos {time}."
   serve: "En plato hondo, con patacones o {popcorn}."
 pt:
   title: Ceviche equatoriano de camarão
   pickle: "Lave {o onion}, junte {o salt}, esprema {o lime} por cima e espere {time}."
   poach: "Enquanto isso, ferva {o shrimp} em pouca água por {time}, até a carne ficar opaca. Esfrie logo e guarde uma concha do líquido."
-  mix: "Misture tudo com {o tomato+orange+ketchup+mustard+cilantro+oil}, mais o líquido frio. Leve à geladeira por ao menos {time}."
+  mix: "Misture tudo com {o tomato+orange+ketchup+mustard+cilantro+oil}. Junte o líquido frio. Leve à geladeira por ao menos {time}."
   serve: "Em tigelas, com patacones ou {popcorn}."
 fr:
   title: Ceviche de crevettes équatorien
   pickle: "Rincez {le onion}, ajoutez {le salt} et le jus {du lime}, et laissez mariner {time}."
   poach: "Pendant ce temps, pochez {le shrimp} {time} dans un peu d'eau, jusqu'à ce que la chair soit opaque. Refroidissez vite et gardez une louche du liquide."
-  mix: "Mélangez le tout avec {le tomato+orange+ketchup+mustard+cilantro+oil}, plus le liquide refroidi. Réfrigérez au moins {time}."
+  mix: "Mélangez le tout avec {le tomato+orange+ketchup+mustard+cilantro+oil}, puis ajoutez le liquide refroidi. Réfrigérez au moins {time}."
   serve: "Dans des bols, avec des patacones ou {du popcorn}."
 de:
   title: "Ecuadorianisches Ceviche mit {shrimp}"
@@ -52,5 +52,5 @@ it:
   title: Ceviche di gamberi ecuadoriano
   pickle: "Sciacquate {il onion}, condite con {il salt} e il succo {del lime} e lasciate marinare {time}."
   poach: "Intanto lessate {il shrimp} in poca acqua per {time}, finché la polpa è opaca. Raffreddate subito e tenete un mestolo del liquido."
-  mix: "Mescolate tutto con {il tomato+orange+ketchup+mustard+cilantro+oil}, più il liquido freddo. Tenete in frigorifero almeno {time}."
+  mix: "Mescolate tutto con {il tomato+orange+ketchup+mustard+cilantro+oil}, poi unite il liquido freddo. Tenete in frigorifero almeno {time}."
   serve: "In ciotole, con patacones o {popcorn}."

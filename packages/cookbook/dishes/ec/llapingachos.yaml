@@ -48,7 +48,7 @@ de:
   shape: "{Den potato} mit der abgenommenen Mischung und {dem salt} stampfen und {time} abkühlen lassen. Kugeln formen, mit {dem cheese} füllen und flach drücken."
   cook: "Im übrigen Öl je Seite {time} knusprig braten. Mit der warmen Sauce servieren."
   tips: "Sie zerbrechen leicht, daher nur einmal wenden."
-  serve: "Mit gebratenem {egg.sg} und {avocado.sg}."
+  serve: "Mit Spiegelei und {avocado.sg}."
 it:
   title: Llapingachos
   base: "Fate appassire {il scallion+annatto} in metà {del oil} per {time} e toglietene metà. Unite in padella {il peanut+milk} e mescolate {time2}, fino ad avere una salsa."

@@ -45,7 +45,7 @@ de:
   dough: "{Den flour+baking-powder+salt+water+oil} {time} weich kneten. Pro Person zwei Kugeln formen und zugedeckt {time2} ruhen lassen."
   cook: "Auf {20 cm} ausziehen und in einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen bilden. In ein Tuch legen."
   fill: "{Den beans} erhitzen und je eine Fladenhälfte damit bestreichen. {Den cream+cheese+avocado} daraufgeben und zuklappen."
-  tips: "Zum Frühstück kommt gestocktes {egg.sg} mit hinein."
+  tips: "Zum Frühstück kommt Rührei mit hinein."
 it:
   title: Baleadas
   dough: "Impastate {il flour+baking-powder+salt+water+oil} per {time}. Formate due palline a testa, coprite e fate riposare {time2}."

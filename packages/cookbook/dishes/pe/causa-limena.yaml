@@ -18,28 +18,28 @@ steps: { boil-until-tender: "25, of potato", mash: 20, layer: 10, set: 30 }
 en:
   title: Causa limeña
   aka: [Peruvian layered potato]
-  mash: "Peel {the potato} and press through a ricer while hot. Cool, then knead with {the paste+oil+salt}, plus the juice of {the lime} until smooth and pliable."
+  mash: "Peel {the potato} and press through a ricer while hot. Cool, then knead with {the paste+oil+salt}, squeezing in {the lime}, until smooth and pliable."
   layer: "Mix {the filling} with {the mayonnaise}. Press half the mash into an oiled {pan 20} ring, add {the avocado}, then the filling, and cover with the rest."
   set: "Refrigerate for {time} and unmould.[ Garnish with {the olive}.]"
   tips: "Never use a blender for the mash, or it turns to glue."
 es:
   title: Causa limeña
   aka: [causa peruana]
-  mash: "Pela y prensa {el potato} en caliente. Deja enfriar y amasa con {el paste+oil+salt}, además del jugo {del lime}, hasta tener una masa lisa."
+  mash: "Pela y prensa {el potato} en caliente. Deja enfriar y amasa con {el paste+oil+salt}. Exprime {el lime} y sigue amasando hasta tener una masa lisa."
   layer: "Mezcla {el filling} con {el mayonnaise}. Extiende la mitad de la masa en un aro aceitado de {pan 20}, pon {el avocado}, luego el relleno, y cubre con el resto."
   set: "Refrigera {time} y desmolda.[ Decora con {el olive}.]"
   tips: "Nunca licúes la masa: se vuelve chiclosa."
 pt:
   title: Causa limeña
   aka: [causa peruana]
-  mash: "Descasque e esprema {o potato} sem deixar esfriar. Depois de frio, amasse o purê com {o paste+oil+salt}, mais o suco {do lime}, até ficar liso."
+  mash: "Descasque e esprema {o potato} sem deixar esfriar. Depois de frio, amasse o purê com {o paste+oil+salt}, espremendo {o lime} por cima, até ficar liso."
   layer: "Misture {o filling} com {o mayonnaise}. Aperte metade da massa em um aro untado de {pan 20}, ponha {o avocado}, depois o recheio, e cubra com o resto."
   set: "Leve à geladeira por {time} e desenforme.[ Decore com {o olive}.]"
   tips: "Nunca bata a massa no processador: vira cola."
 fr:
   title: Causa limeña
   aka: [causa péruvienne]
-  mash: "Pelez {le potato} et passez au presse-purée à chaud. Laissez refroidir, puis travaillez avec {le paste+oil+salt}, plus le jus {du lime}."
+  mash: "Pelez {le potato} et passez au presse-purée à chaud. Laissez refroidir, puis travaillez avec {le paste+oil+salt}. Incorporez le jus {du lime}."
   layer: "Mélangez {le filling} et {le mayonnaise}. Tassez la moitié de la purée dans un cercle huilé de {pan 20}, ajoutez {le avocado}, puis la garniture, et couvrez du reste."
   set: "Réfrigérez {time} et démoulez.[ Décorez avec {le olive}.]"
   tips: "Ne mixez jamais la purée : elle deviendrait collante."
@@ -52,7 +52,7 @@ de:
 it:
   title: Causa limeña
   aka: [causa peruviana]
-  mash: "Pelate e schiacciate {il potato} a caldo. Fate raffreddare e impastate con {il paste+oil+salt}, più il succo {del lime}."
+  mash: "Pelate e schiacciate {il potato} a caldo. Fate raffreddare e impastate con {il paste+oil+salt}, poi unite il succo {del lime}."
   layer: "Mescolate {il filling} con {il mayonnaise}. Pressate metà dell'impasto in un anello unto da {pan 20}, aggiungete {il avocado}, poi il ripieno, e coprite con il resto."
   set: "Tenete in frigorifero {time} e sformate.[ Decorate con {il olive}.]"
   tips: "Non frullate mai l'impasto: diventa colloso."

@@ -22,7 +22,7 @@ en:
   aka: [Peruvian beef stir-fry]
   crisp: "Bake {the fries} for {time}, until crisp."
   sear: "Meanwhile, season {the beef} with {pepper}. Heat {the oil} in a wok until smoking, sear the meat in small batches for {time} each and lift out."
-  toss: "Stir-fry {the onion+chilli+garlic} for {time}. Add {the tomato+vinegar+soy-sauce} and the meat with its juices, and toss for {time2}. Fold in {the fries+cilantro} off the heat."
+  toss: "Stir-fry {the onion+chilli+garlic} for {time}. Add {the tomato+vinegar+soy-sauce}, return the meat with its juices and toss for {time2}. Fold in {the fries+cilantro} off the heat."
   tips: "Never crowd the wok: the smoky taste comes from fierce heat."
   serve: "With {rice}."
 es:
@@ -30,14 +30,14 @@ es:
   aka: [lomito saltado]
   crisp: "Hornea {el fries} {time}, hasta que {fries=esté crujiente}."
   sear: "Mientras tanto, sazona {el beef} con {pepper}. Calienta {el oil} en un wok hasta que humee, sella la carne en tandas pequeñas de {time} y retírala."
-  toss: "Saltea {el onion+chilli+garlic} {time}. Agrega {el tomato+vinegar+soy-sauce}, además de la carne con su jugo, y saltea {time2} más. Fuera del fuego, mezcla con {el fries+cilantro}."
+  toss: "Saltea {el onion+chilli+garlic} {time}. Agrega {el tomato+vinegar+soy-sauce}, devuelve la carne con su jugo y saltea {time2} más. Fuera del fuego, mezcla con {el fries+cilantro}."
   tips: "No llenes el wok: el sabor ahumado sale del fuego muy fuerte."
   serve: "Con {rice}."
 pt:
   title: Lomo saltado
   crisp: "Asse {o fries} por {time}, até dourar."
   sear: "Enquanto isso, tempere {o beef} com {pepper}. Aqueça muito bem {o oil} em uma wok, sele a carne aos poucos, {time} por leva, e retire."
-  toss: "Salteie {o onion+chilli+garlic} por {time}. Junte {o tomato+vinegar+soy-sauce}, mais a carne com o líquido e salteie mais {time2}. Fora do fogo, misture {o fries+cilantro}."
+  toss: "Salteie {o onion+chilli+garlic} por {time}. Junte {o tomato+vinegar+soy-sauce}, volte a carne com o líquido e salteie mais {time2}. Fora do fogo, misture {o fries+cilantro}."
   tips: "Não encha a wok: o sabor defumado vem do calor forte."
   serve: "Com {rice}."
 fr:
@@ -45,7 +45,7 @@ fr:
   aka: [bœuf sauté péruvien]
   crisp: "Faites dorer {le fries} {time} au four."
   sear: "Pendant ce temps, assaisonnez {le beef} {de pepper}. Chauffez très fort {le oil} dans un wok, saisissez la viande {time} par petites quantités et réservez."
-  toss: "Faites sauter {le onion+chilli+garlic} {time}. Ajoutez {le tomato+vinegar+soy-sauce}, plus la viande avec son jus, et remuez {time2}. Hors du feu, incorporez {le fries+cilantro}."
+  toss: "Faites sauter {le onion+chilli+garlic} {time}. Ajoutez {le tomato+vinegar+soy-sauce}, remettez la viande avec son jus et remuez {time2}. Hors du feu, incorporez {le fries+cilantro}."
   tips: "Ne surchargez pas le wok : le goût fumé vient du feu très vif."
   serve: "Avec {du rice}."
 de:
@@ -61,6 +61,6 @@ it:
   aka: [manzo saltato peruviano]
   crisp: "Fate dorare {il fries} in forno per {time}."
   sear: "Intanto condite {il beef} con {pepper}. Scaldate molto bene {il oil} nel wok, scottate la carne poca alla volta per {time} e toglietela."
-  toss: "Saltate {il onion+chilli+garlic} per {time}. Unite {il tomato+vinegar+soy-sauce}, più la carne con il suo fondo e saltate ancora {time2}. Fuori dal fuoco aggiungete {il fries+cilantro}."
+  toss: "Saltate {il onion+chilli+garlic} per {time}. Unite {il tomato+vinegar+soy-sauce}, rimettete la carne con il suo fondo e saltate ancora {time2}. Fuori dal fuoco aggiungete {il fries+cilantro}."
   tips: "Non riempite il wok: il sapore affumicato nasce dalla fiamma alta."
   serve: "Con {rice}."

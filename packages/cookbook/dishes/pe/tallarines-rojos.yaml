@@ -21,7 +21,7 @@ en:
   aka: [Peruvian red spaghetti]
   brown: "Season {the chicken} with {the salt}, brown in {the oil} for {time} and lift out."
   base: "Soften {the onion+garlic+panca} in the same pot for {time}. Blend {the tomato+carrot} with a splash of water and pour in."
-  simmer: "Add the meat and {the bay-leaf+porcini}. Simmer half covered for {time}, until the meat is cooked through and the sauce thick."
+  simmer: "Return the meat with {the bay-leaf+porcini}. Simmer half covered for {time}, until the meat is cooked through and the sauce thick."
   toss: "Toss {the pasta} in the sauce and serve with the meat on top."
   serve: "With papa a la huancaína on the same plate."
 es:

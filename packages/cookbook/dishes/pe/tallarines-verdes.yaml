@@ -40,7 +40,7 @@ fr:
   wilt: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le spinach+basil} et laissez tomber {time2}."
   blend: "Mixez finement avec {le cheese+milk+nuts} et rectifiez en {salt}."
   toss: "Mélangez avec {le pasta} {time} à feu doux, sans faire bouillir."
-  serve: "Tels quels, ou avec {du beef-steak.sg} à la poêle."
+  serve: "Tels quels, ou avec un {beef-steak.sg} poêlé."
 de:
   title: Tallarines verdes
   wilt: "Inzwischen {den onion+garlic} {im oil} {time} dünsten. {Den spinach+basil} {time2} darin zusammenfallen lassen."

@@ -23,7 +23,7 @@ en:
 es:
   title: Sopa paraguaya
   soften: "Rehoga {el onion} en {el fat} con {el salt} {time} a fuego bajo, sin dorar. Deja entibiar {time2}."
-  mix: "Bate {el egg} hasta que espume y agrega {el onion+cheese}. Incorpora {el cornmeal+milk}, alternando, hasta tener una mezcla fluida."
+  mix: "Bate {el egg} hasta que {egg=espume/espumen} y agrega {el onion+cheese}. Incorpora {el cornmeal+milk}, alternando, hasta tener una mezcla fluida."
   bake: "Vierte en una asadera engrasada de {pan 20x30} y hornea {time}, hasta que esté dorada y apenas firme. Espera {time2} y corta en cuadrados."
   tips: "La mezcla debe parecer demasiado líquida: así queda húmeda."
 pt:

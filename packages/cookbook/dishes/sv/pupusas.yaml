@@ -11,20 +11,20 @@ items:
   cheese: mozzarella or oaxaca-cheese 220 g, optional, grated
   oil: 1 tbsp
   salt: 0.75 tsp
-steps: { dough: 5, shape: 10, cook: 4-5 }
+steps: { dough: 5, shape: 10, cook: 4-5 + 12 }
 en:
   title: Pupusas
   dough: "Knead {the masa+salt} with {the water} to a very soft dough that does not crack. Rest for {time}."
   shape: "Wet your hands with water and {the oil}. Make two balls per person, hollow each into a cup and fill with {the beans+cheese}. Pinch shut and pat out {1 cm} thick."
   cook: "Cook on a griddle over a medium-high heat for {time} a side, until spotted brown and slightly puffed."
-  serve: "With curtido and a thin {tomato-sauce}."
+  serve: "With curtido and a thin {tomato.sg} sauce."
 es:
   title: Pupusas
   aka: [pupusas salvadoreñas]
   dough: "Amasa {el masa+salt} con {el water} hasta tener una masa muy suave que no se agriete. Deja reposar {time}."
   shape: "Mójate las manos con agua y {el oil}. Forma dos bolas por persona, ahuécalas y rellena con {el beans+cheese}. Cierra y palmea hasta dejarlas de {1 cm}."
   cook: "Cocina en un comal a fuego medio-alto, {time} por lado, hasta que tengan manchas doradas y se inflen un poco."
-  serve: "Con curtido y {tomato-sauce}."
+  serve: "Con curtido y una salsa ligera de {tomato.sg}."
 pt:
   title: Pupusas
   dough: "Amasse {o masa+salt} com {o water} até obter uma massa bem macia, que não rache. Espere {time}."

@@ -5,7 +5,7 @@ serves: 2
 prep: 8
 aka: [chivito, chivito uruguayo, chivito al pan]
 items:
-  beef: beef-fillet or thin-beef-steak 250 g, core, pounded
+  beef: beef-fillet or thin-beef-steak 250 g, core, sliced, pounded
   roll: bread-roll or burger-bun 2, core
   bacon: 50 g, optional
   ham: 50 g, sliced-thin

@@ -14,13 +14,13 @@ items:
   cilantro: 4 sprig, optional, chopped
   oil: 1 tbsp
   salt: 1.5 tsp
-steps: { dough: 6, cook: 7, filling: "5, during", fill: 3 }
+steps: { dough: 6, cook: 7 + 7, filling: "5, during", fill: 3 }
 en:
   title: Arepas reina pepiada
   aka: [Venezuelan arepas]
   dough: "Stir two thirds of {the salt} into {the water}, rain in {the meal} and knead until smooth. Rest briefly and shape one disc per person, {15 mm} thick."
   cook: "Grease a griddle with {the oil} and cook over a medium heat for {time} a side, until crusty and hollow-sounding."
-  filling: "Meanwhile, mash {the avocado} and mix with {the chicken+mayonnaise+onion+cilantro}, plus the remaining salt."
+  filling: "Meanwhile, mash {the avocado} and mix with {the chicken+mayonnaise+onion+cilantro}, then season with the remaining salt."
   fill: "Split each arepa like a pocket and fill generously."
   tips: "If they are still gummy inside, give them a few minutes in a hot oven."
 es:
@@ -28,7 +28,7 @@ es:
   aka: [reina pepeada]
   dough: "Disuelve dos tercios {del salt} en {el water}, agrega {el meal} en forma de lluvia y amasa hasta que no haya grumos. Deja reposar un momento y forma una arepa de {15 mm} por persona."
   cook: "Engrasa un budare o una plancha con {el oil} y asa {time} por lado a fuego medio, hasta que tengan costra y suenen huecas."
-  filling: "Mientras tanto, aplasta {el avocado} y mezcla con {el chicken+mayonnaise+onion+cilantro}, además del resto de la sal."
+  filling: "Mientras tanto, aplasta {el avocado} y mezcla con {el chicken+mayonnaise+onion+cilantro}. Sazona con el resto de la sal."
   fill: "Abre cada arepa como un bolsillo y rellénala bien."
   tips: "Si siguen húmedas por dentro, dales unos minutos de horno fuerte."
 pt:
@@ -36,7 +36,7 @@ pt:
   aka: [arepa venezuelana]
   dough: "Dissolva dois terços {do salt} {no water}, junte {o meal} aos poucos e amasse até ficar liso. Espere um pouco e modele um disco de {15 mm} por pessoa."
   cook: "Unte uma chapa com {o oil} e doure em fogo médio por {time} de cada lado, até criarem crosta e soarem ocas."
-  filling: "Enquanto isso, amasse {o avocado} e misture com {o chicken+mayonnaise+onion+cilantro}, mais o resto do sal."
+  filling: "Enquanto isso, amasse {o avocado} e misture com {o chicken+mayonnaise+onion+cilantro}. Tempere com o resto do sal."
   fill: "Abra cada arepa como um bolso e recheie bem."
   tips: "Se ainda estiverem úmidas por dentro, leve alguns minutos ao forno quente."
 fr:
@@ -44,7 +44,7 @@ fr:
   aka: [arepas vénézuéliennes]
   dough: "Dissolvez les deux tiers {du salt} dans {le water}, versez {le meal} en pluie et pétrissez. Laissez gonfler un instant et formez un disque de {15 mm} par personne."
   cook: "Graissez une poêle avec {le oil} et cuisez {time} par face à feu moyen, jusqu'à ce qu'elles sonnent creux."
-  filling: "Pendant ce temps, écrasez {le avocado} et mélangez avec {le chicken+mayonnaise+onion+cilantro}, plus le reste du sel."
+  filling: "Pendant ce temps, écrasez {le avocado} et mélangez avec {le chicken+mayonnaise+onion+cilantro}, puis ajoutez le reste du sel."
   fill: "Ouvrez chaque arepa en poche et garnissez généreusement."
   tips: "Si le cœur reste pâteux, passez-les quelques minutes à four chaud."
 de:
@@ -60,6 +60,6 @@ it:
   aka: [arepas venezuelane]
   dough: "Sciogliete due terzi {del salt} {nel water}, versate {il meal} a pioggia e impastate. Attendete un momento e formate un disco di {15 mm} a testa."
   cook: "Ungete una piastra con {il oil} e cuocete {time} per lato a fuoco medio, finché suonano vuote."
-  filling: "Intanto schiacciate {il avocado} e mescolate con {il chicken+mayonnaise+onion+cilantro}, più il sale rimasto."
+  filling: "Intanto schiacciate {il avocado} e mescolate con {il chicken+mayonnaise+onion+cilantro}, poi unite il sale rimasto."
   fill: "Aprite ogni arepa a tasca e farcitela bene."
   tips: "Se dentro sono ancora umide, passatele qualche minuto in forno caldo."

@@ -1,6 +1,7 @@
 home: [VE]
 family: pancake
 serves: 4
+least: 2
 prep: 3
 aka: [cachapas, cachapa, cachapas con queso]
 items:

@@ -36,7 +36,7 @@ pt:
   tips: "Frite as sobras até secarem, para rechear arepas."
 fr:
   title: Caraotas negras
-  boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis mijoter {time2}, jusqu'à tendreté."
+  boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis mijoter {time2}, jusqu'à ce que les grains soient tendres."
   base: "Pendant ce temps, faites blondir {le onion+sweet+garlic+cumin} dans {le oil} {time}."
   finish: "Versez dans la marmite avec {le salt+panela}. Laissez épaissir {time} à découvert.[ Parsemez {de cilantro}.]"
   tips: "Faites revenir les restes à sec pour garnir des arepas."

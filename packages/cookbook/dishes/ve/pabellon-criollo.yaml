@@ -4,7 +4,7 @@ classic: true
 serves: 4
 difficulty: medium
 prep: 15
-aka: [pabellón criollo, pabellón, carne mechada venezolana]
+aka: [pabellón criollo, pabellón, carne mechada venezolana, carne mechada]
 items:
   beef: flank-steak or beef-brisket 600 g, core
   beans: black-bean 480 g, core, drained
@@ -25,7 +25,7 @@ en:
   base: "Soften {the onion+bell+garlic+cumin} with the remaining salt in half {the oil} for {time}. Move a third to a small pan."
   stew: "Add the meat, {the tomato} and two ladles of broth to the larger share, and {the beans} and one ladle to the smaller. Simmer both for {time}, until thick."
   plate: "Fry {the plantain} in the remaining oil for {time} a side, until caramelised. Serve everything side by side."
-  tips: "With a fried {egg.sg} on top it is called a caballo."
+  tips: "With a fried {egg.sg} on top it is called “a caballo”."
 es:
   title: Pabellón criollo
   aka: [pabellón venezolano]
@@ -40,7 +40,7 @@ pt:
   base: "Refogue {o onion+bell+garlic+cumin} com o resto do sal em metade {do oil} por {time}. Passe um terço para uma panela pequena."
   stew: "Junte à parte maior a carne, {o tomato} e duas conchas de caldo; à menor, {o beans} e uma concha. Cozinhe ambas por {time}, até engrossar."
   plate: "Doure {o plantain} no óleo restante por {time} de cada lado. Sirva tudo lado a lado."
-  tips: "Com um {egg.sg} frito por cima, chama-se a caballo."
+  tips: "Com um {egg.sg} frito por cima, chama-se “a caballo”."
 fr:
   title: Pabellón criollo
   boil: "Couvrez {le beef} d'eau, ajoutez la moitié {du salt} et laissez frémir {time}. Effilochez et gardez le bouillon."
@@ -50,15 +50,15 @@ fr:
   tips: "Avec un {egg.sg} au plat, on le dit « a caballo »."
 de:
   title: Pabellón criollo
-  boil: "{Den beef} mit Wasser bedecken und mit der Hälfte {vom salt} {time} köcheln lassen, bis das Fleisch zerfällt. Zerzupfen, den Sud aufheben."
+  boil: "{Den beef} mit Wasser bedecken und mit der Hälfte {vom salt} {time} köcheln lassen, bis {beef=er} zerfällt. Zerzupfen, den Sud aufheben."
   base: "{Den onion+bell+garlic+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} dünsten. Ein Drittel in einen kleinen Topf geben."
   stew: "Zum größeren Teil das Fleisch, {den tomato} und zwei Kellen Sud geben, zum kleineren {den beans} und eine Kelle. Beides {time} einköcheln."
   plate: "{Den plantain} im restlichen Öl je Seite {time} braun braten. Alles nebeneinander anrichten."
-  tips: "Mit einem gebratenen {egg.sg} obenauf heißt es a caballo."
+  tips: "Mit einem Spiegelei obenauf heißt es „a caballo“."
 it:
   title: Pabellón criollo
   boil: "Coprite {il beef} d'acqua, unite metà {del salt} e fate sobbollire {time}. Sfilacciate e tenete il brodo."
   base: "Fate appassire {il onion+bell+garlic+cumin} con il sale rimasto in metà {del oil} per {time}. Spostatene un terzo in un pentolino."
   stew: "Unite alla parte maggiore la carne, {il tomato} e due mestoli di brodo; alla minore {il beans} e un mestolo. Fate restringere entrambe per {time}."
   plate: "Dorate {il plantain} nell'olio rimasto, {time} per lato. Servite tutto nello stesso piatto."
-  tips: "Con un {egg.sg} fritto sopra si chiama a caballo."
+  tips: "Con un {egg.sg} fritto sopra si chiama «a caballo»."

@@ -1,6 +1,7 @@
 home: [VE, PE]
 family: snack
 serves: 6
+least: 4
 prep: 5
 aka: [tequeños, tequeño, deditos de queso]
 items:
