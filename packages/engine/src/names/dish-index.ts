@@ -28,9 +28,8 @@ function indexLanguage({ cookbook }: Kitchen, language: Language) {
     for (const key of new Set(general.map(keyOf))) if (key) append(heads, key, formula);
     if (formula.kind === "technique") continue;
     for (const key of new Set(own.map(keyOf))) append(dishes, key, formula);
-    for (const name of own.map(stemsOf)) {
-      for (const word of new Set(name)) append(byWord, word, { formula, stems: name });
-    }
+    const title = stemsOf(own[0] ?? []);
+    for (const word of new Set(title)) append(byWord, word, { formula, stems: title });
   }
   const speller = createSpeller([...dishes.keys(), ...heads.keys()].map((key) => [key, key]));
   const techniques = cookbook.recipes.filter(({ kind }) => kind === "technique");

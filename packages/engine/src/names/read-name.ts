@@ -79,7 +79,7 @@ function withFoods(typed: string[], index: NameIndex, find: Identify): Reading[]
   return readings;
 }
 
-/** Dishes whose name is a longer form of the words: "fabada" for "fabada asturiana". */
+/** Dishes whose title is a longer form of the words: "fabada" for "fabada asturiana". */
 function shortened(words: string[], index: NameIndex, isFood: boolean): Reading[] {
   const stems = index.stemsOf(words);
   const head = stems.join("");
@@ -139,8 +139,10 @@ export function* readName(
   yield foodsAlone(plain, own, findIn(locale));
   // A food is not a misspelt dish.
   if (food) return;
-  // Short names of different dishes lie one letter apart: mandu and mangú.
+  // Short names of different dishes differ in one letter: mandu and mangú.
   const key = own.keyOf(plain);
-  if (key.length >= SHORTEST_CORRECTED) yield whole(plain, own, own.speller(key) ?? "");
+  const corrected = own.speller(key) ?? "";
+  if (key.length >= SHORTEST_CORRECTED || corrected.length !== key.length)
+    yield whole(plain, own, corrected);
   yield withFoods(plain, own, (name) => resolveEntry(lexicon, name, locale));
 }

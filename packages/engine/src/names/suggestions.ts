@@ -34,14 +34,18 @@ export function createSuggester({ cookbook, closeness }: Kitchen) {
 
   function speltLike(name: string, language: Language): Formula[] {
     const words = name.split(" ").filter((word) => word.length >= SHORTEST_WORD);
-    const likeness = (title: string): number => {
-      const spelling = 1 - distance(name, title) / Math.max(name.length, title.length);
-      return spelling + (words.some((word) => title.includes(word)) ? 0.6 : 0);
-    };
+    const similarity = (a: string, b: string): number =>
+      1 - distance(a, b) / Math.max(a.length, b.length);
+    const sharesWord = (title: string): boolean =>
+      title
+        .split(" ")
+        .some((own) => words.some((word) => own[0] === word[0] && similarity(own, word) > 0.7));
+    const likeness = (title: string): number =>
+      similarity(name, title) + (sharesWord(title) ? 0.6 : 0);
     return words
       .flatMap((word) => titles(language).get(word.slice(0, 2)) ?? [])
       .map(({ formula, title }) => ({ formula, like: likeness(title) }))
-      .filter(({ like }) => like > 0.55)
+      .filter(({ like }) => like > 0.6)
       .sort((a, b) => b.like - a.like)
       .map(({ formula }) => formula);
   }
