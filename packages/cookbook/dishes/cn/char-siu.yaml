@@ -24,7 +24,7 @@ en:
 es:
   title: "Char siu"
   aka: [cerdo asado cantonés, cerdo barbacoa chino]
-  marinate: "Corta {el pork} en tiras largas de {4 cm} de grosor. Unta con {el hoisin+soy+wine+spice+garlic}, más la mitad {del honey} y refrigera {time}."
+  marinate: "Corta {el pork} en tiras largas de {4 cm} de grosor. Unta con {el hoisin+soy+wine+spice+garlic}, más la mitad {del honey}, y refrigera {time}."
   roast: "Asa {time} en una rejilla, sobre una bandeja con un poco de agua, girando a media cocción. Mientras, hierve bien la marinada con el resto {del honey} hasta que espese."
   glaze: "Sube el horno a {temp} y asa {time} más, pincelando a menudo con el glaseado, hasta que los bordes se tuesten y la carne esté bien hecha."
   rest: "Deja reposar {time} y corta a contrafibra."
@@ -33,7 +33,7 @@ es:
 pt:
   title: "Char siu"
   aka: [porco assado cantonês]
-  marinate: "Corte {o pork} em tiras longas de {4 cm} de espessura. Envolva com {o hoisin+soy+wine+spice+garlic}, mais metade {do honey} e leve à geladeira por {time}."
+  marinate: "Corte {o pork} em tiras longas de {4 cm} de espessura. Envolva com {o hoisin+soy+wine+spice+garlic}, mais metade {do honey}, e leve à geladeira por {time}."
   roast: "Asse por {time} em uma grade, sobre uma assadeira com um pouco de água, virando na metade. Enquanto isso, ferva bem a marinada com o resto {do honey} até engrossar."
   glaze: "Aumente o forno para {temp} e asse por mais {time}, pincelando várias vezes, até tostar nas bordas e cozinhar por completo."
   rest: "Deixe descansar por {time} e fatie contra as fibras."
@@ -60,7 +60,7 @@ de:
 it:
   title: "Char siu"
   aka: [maiale laccato cantonese]
-  marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Condite con {il hoisin+soy+wine+spice+garlic}, più metà {del honey} e lasciate {time} in frigorifero."
+  marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Condite con {il hoisin+soy+wine+spice+garlic}, più metà {del honey}, e lasciate {time} in frigorifero."
   roast: "Arrostite {time} su una griglia, sopra una teglia con poca acqua, girando a metà. Intanto fate bollire bene la marinata con il resto {del honey}, finché è sciropposa."
   glaze: "Alzate il forno a {temp} e proseguite {time}, spennellando spesso, finché la carne è caramellata e ben cotta."
   rest: "Fate riposare {time} e affettate controfibra."

@@ -1,4 +1,4 @@
-home: [CN, GB, US, ES, DE, IT, BR]
+home: [CN, GB, US, ES, DE, IT, BR, PT]
 family: fried
 classic: true
 serves: 4
@@ -18,7 +18,7 @@ items:
 steps: { fill: 8 + 15, roll: 15, heat-frying-oil: "5, 175C, of oil, during", fry: 4-5 }
 en:
   title: "Spring rolls"
-  aka: [vegetable spring rolls, egg rolls]
+  aka: [vegetable spring rolls, egg rolls, Chinese spring rolls]
   fill: "Stir-fry {the pork+mushroom+ginger} in a spoonful of {the oil} over a high heat, then add {the cabbage+carrot+soy}. Allow {time} in all, until cooked through and dry. Cool in a colander for {time2}."
   roll: "Mix {the starch} with a little water. Put a line of filling near one corner of each of {the wrapper}, roll halfway, fold in the sides and roll up tightly, sealing with the paste."
   fry: "Fry in batches for {time}, turning, until golden and crisp. Drain upright."
@@ -50,6 +50,7 @@ fr:
   serve: "Avec {du sweet-and-sour-sauce}."
 de:
   title: "Frühlingsrollen"
+  aka: [chinesische Frühlingsrollen]
   fill: "{Den pork+mushroom+ginger} in einem Löffel {oil} scharf anbraten, dann {den cabbage+carrot+soy} zugeben. Insgesamt {time} braten, bis alles durchgegart und trocken ist. {time2} im Sieb abkühlen lassen."
   roll: "{Den starch} mit wenig Wasser anrühren. Die Füllung nahe einer Ecke auf {den wrapper} setzen, halb aufrollen, die Seiten einschlagen, fest zu Ende rollen und damit zukleben."
   fry: "Portionsweise {time} goldbraun frittieren und aufrecht abtropfen lassen."
@@ -57,6 +58,7 @@ de:
   serve: "Dazu passt {sweet-and-sour-sauce}."
 it:
   title: "Involtini primavera"
+  aka: [involtini cinesi]
   fill: "Saltate {il pork+mushroom+ginger} a fuoco vivo in un cucchiaio di {oil}, poi unite {il cabbage+carrot+soy}. Calcolate {time} in tutto, finché il ripieno è cotto e asciutto. Fate raffreddare {time2} in un colino."
   roll: "Stemperate {il starch} in poca acqua. Distribuite il ripieno {sul wrapper}, vicino a un angolo; arrotolate a metà, ripiegate i lati, finite di arrotolare e sigillate con la pastella."
   fry: "Friggete pochi alla volta per {time}, finché sono dorati. Scolateli in piedi."

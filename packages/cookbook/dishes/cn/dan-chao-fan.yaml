@@ -1,4 +1,4 @@
-home: [CN, GB, US, FR, ES, IT, DE]
+home: [CN, GB, US, FR, ES, IT, DE, PT]
 family: fried-rice
 classic: true
 serves: 4
@@ -18,21 +18,21 @@ en:
   title: "Egg fried rice"
   aka: [Chinese fried rice, Cantonese rice, Yangzhou fried rice]
   scramble: "Heat half of {the oil} in a wok over a high heat. Scramble {the egg} for {time}, until barely set, and lift out."
-  fry: "Add the remaining oil and {the rice+pea+ham}. Stir-fry for {time}, pressing out lumps, until the grains are separate and piping hot."
+  fry: "Add the remaining oil, then {the rice+pea+ham}. Stir-fry for {time}, pressing out lumps, until the grains are separate and piping hot."
   finish: "Return {the egg}, add {the salt} and pour {the soy} around the side of the wok. Toss with {the green} for {time}."
   tips: "Rice that was cooled quickly and chilled overnight fries best."
 es:
   title: "Arroz frito tres delicias"
   aka: [arroz tres delicias, arroz chino, arroz frito con huevo, arroz cantonés]
   scramble: "Calienta la mitad {del oil} en un wok a fuego fuerte. Revuelve {el egg} {time}, sin que llegue a secarse la mezcla, y retira."
-  fry: "Añade el resto del aceite y {el rice+pea+ham}. Saltea {time}, deshaciendo los grumos, hasta que los granos estén sueltos y muy calientes."
+  fry: "Añade el resto del aceite y luego {el rice+pea+ham}. Saltea {time}, deshaciendo los grumos, hasta que los granos estén sueltos y muy calientes."
   finish: "Devuelve {el egg}, añade {el salt} y vierte {el soy} por la pared del wok. Saltea {time} con {el green}."
   tips: "Sale mejor con arroz de la víspera, enfriado enseguida y guardado en la nevera."
 pt:
   title: "Arroz chau-chau"
   aka: [arroz chop suey, arroz frito chinês, arroz chinês, yakimeshi]
   scramble: "Aqueça metade {do oil} em uma wok em fogo alto. Mexa {o egg} por {time}, só até firmar, e retire."
-  fry: "Junte o resto do óleo e {o rice+pea+ham}. Salteie por {time}, desfazendo os grumos, até os grãos ficarem soltos e bem quentes."
+  fry: "Junte o resto do óleo e depois {o rice+pea+ham}. Salteie por {time}, desfazendo os grumos, até os grãos ficarem soltos e bem quentes."
   finish: "Volte {o egg}, junte {o salt} e despeje {o soy} pela lateral da panela. Mexa com {o green} por {time}."
   tips: "Fica melhor com arroz da véspera, guardado logo na geladeira."
 fr:
@@ -46,13 +46,13 @@ de:
   title: "Gebratener Eierreis"
   aka: [Eierreis, gebratener Reis mit Ei, chinesischer Bratreis]
   scramble: "{Den oil} zur Hälfte im Wok stark erhitzen. {Den egg} darin {time} unter Rühren knapp stocken lassen und herausnehmen."
-  fry: "Das übrige Öl und {den rice+pea+ham} zugeben. {time} pfannenrühren und Klumpen zerdrücken, bis die Körner locker und sehr heiß sind."
+  fry: "Das übrige Öl erhitzen und {den rice+pea+ham} zugeben. {time} pfannenrühren und Klumpen zerdrücken, bis die Körner locker und sehr heiß sind."
   finish: "{Den egg+salt} zufügen und {den soy} am Wokrand angießen. {time} mit {dem green} schwenken."
   tips: "Am besten gelingt es mit rasch gekühltem Reis vom Vortag."
 it:
   title: "Riso alla cantonese"
   aka: [riso cantonese, riso saltato con uova]
   scramble: "Scaldate metà {del oil} nel wok a fuoco vivo. Strapazzate {il egg} per {time}, senza far asciugare, e togliete."
-  fry: "Unite l'olio rimasto e {il rice+pea+ham}. Saltate {time}, rompendo i grumi, finché i chicchi sono sgranati e bollenti."
+  fry: "Unite l'olio rimasto, poi {il rice+pea+ham}. Saltate {time}, rompendo i grumi, finché i chicchi sono sgranati e bollenti."
   finish: "Rimettete {il egg}, unite {il salt} e versate {il soy} lungo la parete del wok. Saltate {time} con {il green}."
   tips: "Riesce meglio con riso del giorno prima, raffreddato subito e tenuto in frigorifero."

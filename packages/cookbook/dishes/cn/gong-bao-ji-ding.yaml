@@ -1,4 +1,4 @@
-home: [CN, US]
+home: [CN, US, BR]
 family: stir-fry
 classic: true
 serves: 3
@@ -38,7 +38,7 @@ es:
   serve: "Con {rice}."
 pt:
   title: "Frango kung pao"
-  aka: [frango apimentado com amendoim]
+  aka: [frango apimentado com amendoim, frango xadrez]
   marinate: "Misture {o chicken} com metade {do soy+starch} e deixe por {time}. Junte a outra metade com {o vinegar+sugar+water} para o molho."
   sizzle: "Frite {o chilli+sichuan} {no oil} por {time} em uma wok quente, sem queimar."
   fry: "Junte {o chicken} e salteie por {time} em fogo alto, até cozinhar por completo; na metade do tempo, acrescente {o garlic+ginger+green}."

@@ -1,4 +1,4 @@
-home: [CN, GB, US, ES, DE]
+home: [CN, GB, US, ES, DE, IT, FR, AU]
 family: stir-fry
 classic: true
 serves: 4
@@ -29,6 +29,7 @@ en:
   serve: "With {rice}."
 es:
   title: "Cerdo agridulce"
+  aka: [cerdo en salsa agridulce]
   coat: "Mezcla {el meat} con {el soy+egg} y deja {time}. Reserva una cucharada {del starch} y reboza los trozos en el resto."
   fry: "Fríe por tandas {time}, hasta que estén bien hechos. Recalienta el aceite y fríe otra vez {time2}, hasta que crujan."
   sauce: "Saltea {el bell+onion+pineapple} {time} con una cucharada del aceite. Disuelve la cucharada de {starch} con {el water+ketchup+vinegar+sugar}, vierte y hierve {time2}, hasta que brille."
@@ -37,6 +38,7 @@ es:
   serve: "Con {rice}."
 pt:
   title: "Porco agridoce"
+  aka: [carne de porco agridoce]
   coat: "Misture {o meat} com {o soy+egg} e deixe por {time}. Reserve uma colher {do starch} e passe os pedaços no resto."
   fry: "Frite aos poucos por {time}, até cozinhar por completo. Reaqueça o óleo e frite de novo por {time2}, até ficar crocante."
   sauce: "Salteie {o bell+onion+pineapple} por {time} em uma colher do óleo. Dissolva a colher de {starch} com {o water+ketchup+vinegar+sugar}, despeje e ferva por {time2}, até brilhar."
@@ -63,6 +65,7 @@ de:
   serve: "Mit {rice}."
 it:
   title: "Maiale in agrodolce"
+  aka: [maiale agrodolce]
   coat: "Mescolate {il meat} con {il soy+egg} e lasciate {time}. Tenete da parte un cucchiaio di {starch} e passate i pezzi nel resto."
   fry: "Friggete poco per volta per {time}, fino a cottura completa. Riscaldate l'olio e friggete ancora {time2}, finché sono croccanti."
   sauce: "Saltate {il bell+onion+pineapple} per {time} in un cucchiaio d'olio. Stemperate il cucchiaio di {starch} con {il water+ketchup+vinegar+sugar}, versate e fate bollire {time2}."

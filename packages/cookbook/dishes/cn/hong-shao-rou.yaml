@@ -25,8 +25,8 @@ en:
   tips: "Leave the skin on: it gives the sauce its body."
   serve: "With {rice} and {pak-choi}."
 es:
-  title: "Cerdo estofado en rojo"
-  aka: [panceta estofada china]
+  title: "Panceta china caramelizada"
+  aka: [panceta estofada china, cerdo estofado en rojo]
   blanch: "Cubre {el pork} con agua fría, lleva a ebullición y espuma. Escurre, enjuaga y seca."
   caramel: "Funde {el sugar} en {el oil} {time} a fuego suave, hasta lograr un color ámbar. Añade la carne, con cuidado porque salpica, y dórala {time2}."
   braise: "Agrega {el wine+soy+ginger+anise+green+water}. Tapa y cuece {time} muy despacio, hasta que la carne esté tierna."
@@ -43,8 +43,8 @@ pt:
   tips: "Mantenha a pele: ela dá corpo ao molho."
   serve: "Com {rice} e {pak-choi}."
 fr:
-  title: "Porc braisé au rouge"
-  aka: [poitrine de porc braisée à la chinoise]
+  title: "Porc braisé à la chinoise"
+  aka: [poitrine de porc braisée à la chinoise, porc braisé au rouge]
   blanch: "Couvrez {le pork} d'eau froide, portez à ébullition et écumez. Égouttez, rincez et séchez."
   caramel: "Faites fondre {le sugar} dans {le oil} {time} à feu doux, jusqu'à une couleur ambrée. Ajoutez la viande, gare aux projections, et dorez-la {time2}."
   braise: "Ajoutez {le wine+soy+ginger+anise+green+water}. Couvrez et laissez mijoter {time} tout doucement, jusqu'à ce que la viande soit fondante."
@@ -61,8 +61,8 @@ de:
   tips: "Die Schwarte dranlassen, sie macht die Sauce sämig."
   serve: "Mit {rice} und {pak-choi}."
 it:
-  title: "Maiale brasato rosso"
-  aka: [pancetta brasata alla cinese]
+  title: "Maiale brasato alla cinese"
+  aka: [pancetta brasata alla cinese, maiale brasato rosso]
   blanch: "Coprite {il pork} di acqua fredda, portate a bollore e schiumate. Scolate, sciacquate e asciugate."
   caramel: "Sciogliete {il sugar} {nel oil} per {time} a fuoco dolce, fino a un colore ambrato. Unite la carne, attenti agli schizzi, e rosolatela {time2}."
   braise: "Aggiungete {il wine+soy+ginger+anise+green+water}. Coprite e cuocete pianissimo per {time}, finché la carne è tenera."

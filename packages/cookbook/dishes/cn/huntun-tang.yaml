@@ -3,11 +3,11 @@ family: soup
 serves: 4
 difficulty: medium
 prep: 10
-aka: [wonton, wontons, wantan, huntun]
+aka: [wonton, wontons, wantan, huntun, won ton, wan tan]
 items:
   wrapper: dumpling-wrapper 28, core
   pork: ground-pork 250 g, core
-  shrimp: 120 g, optional, peeled, chopped
+  shrimp: 120 g, optional, shelled, chopped
   stock: chicken-stock 1.4 l
   ginger: 20 g, minor
   green: spring-onion 3, sliced-thin

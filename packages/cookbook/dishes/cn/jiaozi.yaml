@@ -60,7 +60,7 @@ de:
   shape: "Den Teig zu Rollen formen, kirschgroße Stücke abschneiden und zu Kreisen von {8 cm} ausrollen, am Rand dünner. Füllen, zuklappen und fest zudrücken."
   boil: "Portionsweise in reichlich Wasser {time} kochen und anfangs umrühren, bis sie prall und durchgegart sind."
   tips: "Beim Aufwallen etwas kaltes Wasser zugießen, damit der Teig nicht reißt."
-  serve: "Zum Dippen passt {black-vinegar}."
+  serve: "Mit {black-vinegar} zum Dippen."
 it:
   title: "Jiaozi"
   aka: [ravioli cinesi]

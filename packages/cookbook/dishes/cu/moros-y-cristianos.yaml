@@ -28,7 +28,7 @@ en:
   serve: "With fried {plantain.sg}."
 es:
   title: "Moros y cristianos"
-  aka: [arroz con frijoles negros]
+  aka: [arroz con frijoles negros, moros]
   sofrito: "Sofríe {el bacon+onion+bell} en {el oil} {time} a fuego medio. Añade {el garlic+cumin+oregano} y luego {el rice}."
   boil: "Agrega {el beans+bay+salt+water}, cambiando parte del agua por el líquido oscuro de la conserva. Hierve hasta que quede a ras del arroz."
   cook: "Tapa y cuece {time} al mínimo. Deja reposar {time2} y suelta con un tenedor."
@@ -49,7 +49,7 @@ fr:
   boil: "Ajoutez {le beans+bay+salt+water}, en remplaçant une partie de l'eau par le jus de la conserve. Faites bouillir jusqu'à ce que le liquide affleure le riz."
   cook: "Couvrez et cuisez {time} à feu minimal. Laissez reposer {time2} et égrenez."
   tips: "Ne jetez pas le jus des haricots : il donne sa couleur au plat."
-  serve: "Avec {du plantain}."
+  serve: "Avec {du plantain} à la poêle."
 de:
   title: "Moros y Cristianos"
   aka: [kubanischer Reis mit schwarzen Bohnen]
@@ -57,7 +57,7 @@ de:
   boil: "{Den beans+bay+salt+water} zugeben, dabei einen Teil des Wassers durch den Sud aus der Dose ersetzen. Kochen, bis die Flüssigkeit auf Reishöhe steht."
   cook: "Zugedeckt bei kleinster Hitze {time} garen. {time2} ruhen lassen und auflockern."
   tips: "Den Sud nicht weggießen, er gibt die Farbe."
-  serve: "Mit {plantain}."
+  serve: "Mit {plantain} aus der Pfanne."
 it:
   title: "Moros y cristianos"
   aka: [riso e fagioli alla cubana]
@@ -65,4 +65,4 @@ it:
   boil: "Aggiungete {il beans+bay+salt+water}, sostituendo parte dell'acqua con il liquido di conserva. Fate bollire finché arriva a filo del riso."
   cook: "Coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
   tips: "Non buttate il liquido dei fagioli: è quello che dà il colore."
-  serve: "Con {plantain}."
+  serve: "Con {plantain.sg} fritto."

@@ -24,7 +24,7 @@ en:
   boil: "Cover {the beef} with water, add {the bay} and half of {the salt+onion}, and simmer, covered, for {time}, until tender enough to pull apart."
   shred: "Cool a little and shred along the grain. Keep the broth."
   sofrito: "Soften {the bell} and the remaining {onion} in {the oil} over a medium heat for {time}. Stir in {the garlic+cumin+oregano}."
-  simmer: "Add the meat, {the tomato+wine+olive}, the remaining salt and a ladleful or so of broth. Simmer for {time}, until juicy but not soupy."
+  simmer: "Add the meat with {the tomato+wine+olive}, then the remaining salt and a ladleful or so of broth. Simmer for {time}, until juicy but not soupy."
   tips: "The leftover broth makes a good soup."
   serve: "With {rice} and {black-bean}."
 es:
@@ -32,7 +32,7 @@ es:
   boil: "Cubre {el beef} con agua, añade {el bay} y la mitad {del salt+onion} y cuece {time} con tapa, hasta que la carne se deshaga."
   shred: "Deja templar y deshébrala. Guarda el caldo."
   sofrito: "Sofríe {el bell} y el resto {del onion} en {el oil} {time} a fuego medio. Añade {el garlic+cumin+oregano}."
-  simmer: "Agrega la carne, {el tomato+wine+olive}, el resto de la sal y un buen cucharón de caldo. Cuece {time}, hasta que quede jugosa pero no caldosa."
+  simmer: "Agrega la carne con {el tomato+wine+olive}, y luego el resto de la sal y un buen cucharón de caldo. Cuece {time}, hasta que quede jugosa pero no caldosa."
   tips: "Aprovecha el caldo que sobre para una sopa."
   serve: "Con {rice} y {black-bean}."
 pt:
@@ -41,7 +41,7 @@ pt:
   boil: "Cubra {o beef} com água, junte {o bay} e metade {do salt+onion} e cozinhe com tampa por {time}, até a carne se desfazer."
   shred: "Deixe amornar e desfie. Guarde o caldo."
   sofrito: "Refogue {o bell} e o resto {do onion} {no oil} por {time} em fogo médio. Junte {o garlic+cumin+oregano}."
-  simmer: "Acrescente a carne, {o tomato+wine+olive}, o resto do sal e uma boa concha do caldo. Cozinhe por {time}, até ficar suculenta, sem sobrar líquido."
+  simmer: "Acrescente a carne com {o tomato+wine+olive}, depois o resto do sal e uma boa concha do caldo. Cozinhe por {time}, até ficar suculenta, sem sobrar líquido."
   tips: "Aproveite o resto do caldo em uma sopa."
   serve: "Com {rice} e {black-bean}."
 fr:
@@ -50,7 +50,7 @@ fr:
   boil: "Couvrez {le beef} d'eau, ajoutez {le bay} et la moitié {du salt+onion}, et laissez frémir {time} à couvert, jusqu'à ce que la viande se défasse."
   shred: "Laissez tiédir et effilochez. Gardez le bouillon."
   sofrito: "Faites fondre {le bell} et le reste {du onion} dans {le oil}, {time} à feu moyen. Ajoutez {le garlic+cumin+oregano}."
-  simmer: "Ajoutez la viande, {le tomato+wine+olive}, le reste du sel et une bonne louche de bouillon. Laissez mijoter {time}, jusqu'à ce que la sauce soit courte."
+  simmer: "Ajoutez la viande avec {le tomato+wine+olive}, puis le reste du sel et une bonne louche de bouillon. Laissez mijoter {time}, jusqu'à ce que la sauce soit courte."
   tips: "Le reste du bouillon fera une bonne soupe."
   serve: "Avec {du rice} et {du black-bean}."
 de:
@@ -59,7 +59,7 @@ de:
   boil: "{Den beef} mit Wasser bedecken, {den bay} und jeweils die Hälfte von {salt+onion} zugeben. Zugedeckt {time} köcheln, bis das Fleisch zerfällt."
   shred: "Etwas abkühlen lassen und in Fasern zupfen. Den Sud aufheben."
   sofrito: "{Den bell} und den Rest {onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den garlic+cumin+oregano} einrühren."
-  simmer: "Das Fleisch, {den tomato+wine+olive}, das übrige Salz und eine große Kelle Sud zugeben. {time} saftig einköcheln lassen."
+  simmer: "Das Fleisch mit {dem tomato+wine+olive} zugeben, dann das übrige Salz und eine große Kelle Sud. {time} saftig einköcheln lassen."
   tips: "Der übrige Sud ergibt eine gute Suppe."
   serve: "Dazu passen {rice} und {black-bean}."
 it:
@@ -68,6 +68,6 @@ it:
   boil: "Coprite {il beef} d'acqua, unite {il bay} e metà {del salt+onion} e fate sobbollire {time} con il coperchio, finché la carne si sfalda."
   shred: "Fate intiepidire e sfilacciate. Conservate il brodo."
   sofrito: "Fate appassire {il bell} e il resto {del onion} {nel oil} per {time} a fuoco medio. Unite {il garlic+cumin+oregano}."
-  simmer: "Aggiungete la carne, {il tomato+wine+olive}, il sale rimasto e un bel mestolo di brodo. Cuocete {time}, finché il sugo è ristretto."
+  simmer: "Aggiungete la carne con {il tomato+wine+olive}, poi il sale rimasto e un bel mestolo di brodo. Cuocete {time}, finché il sugo è ristretto."
   tips: "Il brodo avanzato è ottimo per una minestra."
   serve: "Con {rice} e {black-bean}."

@@ -31,7 +31,7 @@ pt:
   title: "Mangú"
   aka: [purê de banana verde dominicano]
   onions: "Deixe {o onion} {no vinegar} com uma pitada de {salt} e refogue {no oil} em fogo baixo, juntando o líquido no fim."
-  mash: "Amasse {o plantain} ainda quente com {o butter} e junte {o water} aos poucos, até ficar bem liso. Tempere e cubra com {o onion} e o molho da frigideira."
+  mash: "Amasse {o plantain} ainda {plantain=quente} com {o butter} e junte {o water} aos poucos, até ficar bem liso. Tempere e cubra com {o onion} e o molho da frigideira."
   tips: "A água fria mantém a massa macia ao esfriar."
   serve: "De manhã, com {egg.sg} frito e {salami}."
 fr:

@@ -29,7 +29,7 @@ en:
 es:
   title: "Curry jamaicano de cabra"
   aka: [cabra al curry, chivo al curry]
-  marinate: "Frota {el meat} con {el garlic+ginger+allspice+salt} y la mayor parte {del curry}. Refrigera al menos {time}."
+  marinate: "Frota {el meat} con {el garlic+ginger+allspice+salt}, más la mayor parte {del curry}. Refrigera al menos {time}."
   brown: "Tuesta el resto {del curry} unos segundos en {el oil}. Añade la carne y dórala {time} a fuego medio-alto."
   simmer: "Agrega {el onion+thyme+chilli+water}. Tapa y cuece {time} a fuego suave, con más agua si hace falta."
   thicken: "Añade {el potato} y cuece {time} sin tapa, hasta que la carne esté tierna y la salsa, espesa. Retira {el chilli}."
@@ -38,7 +38,7 @@ es:
 pt:
   title: "Cabrito à jamaicana"
   aka: [curry de cabrito, caril de cabrito]
-  marinate: "Esfregue {o meat} com {o garlic+ginger+allspice+salt}, mais a maior parte {do curry}. Leve à geladeira por pelo menos {time}."
+  marinate: "Esfregue {o meat} com {o garlic+ginger+allspice+salt}, além da maior parte {do curry}. Leve à geladeira por pelo menos {time}."
   brown: "Toste o resto {do curry} {no oil} por alguns segundos. Junte a carne e doure por {time} em fogo médio-alto."
   simmer: "Acrescente {o onion+thyme+chilli+water}. Tampe e cozinhe em fogo baixo por {time}, repondo água se precisar."
   thicken: "Junte {o potato} e cozinhe sem tampa por {time}, até a carne ficar macia e o molho engrossar. Retire {o chilli}."

@@ -48,7 +48,7 @@ fr:
   roast: "Rôtissez {time}, peau dessus, en arrosant une fois, jusqu'à ce que la viande soit cuite à l'os."
   char: "Terminez {time} sur la braise ou sous le gril, jusqu'à noircir par endroits. Laissez reposer {time2}."
   tips: "Gardez les graines pour retrouver tout le feu jamaïcain."
-  serve: "Avec {du rice} et {du plantain}."
+  serve: "Avec {du rice} et {du plantain} à la poêle."
 de:
   title: "Jamaikanisches Jerk Chicken"
   aka: [Jerk-Hähnchen]
@@ -56,7 +56,7 @@ de:
   roast: "Mit der Haut nach oben {time} braten und einmal begießen, bis das Fleisch am Knochen durchgegart ist."
   char: "Über der Glut oder unter dem heißen Grill {time} stellenweise dunkel rösten. {time2} ruhen lassen."
   tips: "Für die volle jamaikanische Schärfe die Kerne mitmixen."
-  serve: "Mit {rice} und {plantain}."
+  serve: "Mit {rice} und {plantain} aus der Pfanne."
 it:
   title: "Pollo jerk giamaicano"
   aka: [pollo jerk]
@@ -64,4 +64,4 @@ it:
   roast: "Arrostite {time} con la pelle in su, irrorando una volta, finché la carne è cotta fino all'osso."
   char: "Finite sulla brace o sotto il grill per {time}, finché è abbrustolita a tratti. Fate riposare {time2}."
   tips: "Lasciate i semi per tutta la piccantezza giamaicana."
-  serve: "Con {rice} e {plantain}."
+  serve: "Con {rice} e {plantain.sg} fritto."

@@ -1,10 +1,10 @@
-home: [JP]
+home: [JP, BR]
 family: dumpling
 classic: true
 serves: 4
 difficulty: medium
 prep: 15
-aka: [gyoza, gyōza, gyozas, yaki gyoza]
+aka: [gyoza, gyōza, gyozas, yaki gyoza, guioza, gioza]
 items:
   wrapper: dumpling-wrapper 28, core
   meat: ground-pork or ground-chicken 250 g, core

@@ -4,7 +4,7 @@ serves: 4
 prep: 8
 aka: [gyudon, gyūdon]
 items:
-  rice: short-grain-rice or rice 320 g, core, rinsed
+  rice: short-grain-rice or rice 320 g, core
   beef: beef-steak 450 g, core, sliced-thin
   onion: 2, sliced
   dashi: or stock 250 ml
@@ -12,17 +12,19 @@ items:
   mirin: or sake 4 tbsp, minor
   sugar: 1.5 tbsp, minor
   pickle: pickled-ginger 30 g, optional
-steps: { cook-rice: "12 + 8, of rice", base: "6, during", simmer: "8, during", bowl: 1 }
+steps: { steam: "12 + 8, of rice", base: "6, during", simmer: "8, during", bowl: 1 }
 en:
   title: "Gyudon"
   aka: [Japanese beef bowl]
+  steam: "Wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
   base: "Bring {the dashi+soy+mirin+sugar} to the boil in a wide pan. Add {the onion} and simmer for {time}, until translucent."
-  simmer: "Add {the beef}, separating the slices. Skim and simmer gently for {time}."
+  simmer: "Add {the beef} slice by slice. Skim and simmer gently for {time}."
   bowl: "Pile onto bowls of {rice} and spoon over some broth.[ Top with {the pickle}.]"
   tips: "Half-frozen meat is easy to slice paper-thin."
 es:
   title: "Gyudon"
   aka: [bol japonés de carne y arroz]
+  steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
   base: "Hierve {el dashi+soy+mirin+sugar} en una sartén honda. Añade {el onion} y cuece {time}, hasta que se transparente."
   simmer: "Agrega {el beef}, separando las láminas. Espuma y cuece {time} a fuego suave."
   bowl: "Sirve sobre cuencos de {rice} y riega con un poco de caldo.[ Corona con {el pickle}.]"
@@ -30,6 +32,7 @@ es:
 pt:
   title: "Gyudon"
   aka: [guiudon]
+  steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
   base: "Ferva {o dashi+soy+mirin+sugar} em uma panela larga. Junte {o onion} e cozinhe por {time}, até murchar."
   simmer: "Acrescente {o beef}, separando as fatias. Retire a espuma e cozinhe por {time} em fogo baixo."
   bowl: "Sirva sobre tigelas de {rice} e regue com um pouco do caldo.[ Finalize com {o pickle}.]"
@@ -37,6 +40,7 @@ pt:
 fr:
   title: "Gyudon"
   aka: [donburi au bœuf]
+  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume et quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
   base: "Portez {le dashi+soy+mirin+sugar} à ébullition dans une sauteuse. Ajoutez {le onion} et laissez fondre {time}."
   simmer: "Ajoutez {le beef} en séparant les tranches. Écumez et laissez frémir {time}."
   bowl: "Dressez sur des bols {de rice} et arrosez d'un peu de jus.[ Garnissez {de pickle}.]"
@@ -44,6 +48,7 @@ fr:
 de:
   title: "Gyudon"
   aka: [japanische Reisschale mit Rind]
+  steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit dem gleichen Volumen Wasser und einem Viertel mehr aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
   base: "{Den dashi+soy+mirin+sugar} in einer weiten Pfanne aufkochen. {Den onion} darin {time} glasig köcheln."
   simmer: "{Den beef} Scheibe für Scheibe zugeben, abschäumen und {time} sanft köcheln lassen."
   bowl: "In Schalen auf {dem rice} anrichten und mit etwas Sud beträufeln.[ Mit {dem pickle} garnieren.]"
@@ -51,6 +56,7 @@ de:
 it:
   title: "Gyudon"
   aka: [ciotola di riso e manzo giapponese]
+  steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
   base: "Portate a bollore {il dashi+soy+mirin+sugar} in un tegame. Unite {il onion} e fate appassire {time}."
   simmer: "Aggiungete {il beef} separando le fettine. Schiumate e fate sobbollire {time}."
   bowl: "Servite su ciotole di {rice} con un po' di brodo.[ Completate con {il pickle}.]"

@@ -10,15 +10,16 @@ items:
   onion: 2, wedges
   potato: 350 g, peeled-chunks
   carrot: 2, chunks
-  rice: short-grain-rice or rice 320 g, rinsed
+  rice: short-grain-rice or rice 320 g
   oil: 1 tbsp
   water: 750 ml
-steps: { fry: 8 + 4, simmer: 20, cook-rice: "12 + 8, of rice, during", thicken: 6 }
+steps: { fry: 8 + 4, simmer: 20, steam: "12 + 8, of rice, during", thicken: 6 }
 en:
   title: "Japanese curry"
   aka: [Japanese curry rice]
   fry: "Soften {the onion} in {the oil} over a medium heat for {time}. Add {the meat} and brown for {time2}."
   simmer: "Add {the potato+carrot+water}. Bring to the boil, skim and simmer, partly covered, for {time}, until everything is tender and cooked through."
+  steam: "Meanwhile, wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
   thicken: "Off the heat, dissolve {the roux} in the pot. Simmer gently for {time}, stirring, until thick, and ladle beside {the rice}."
   tips: "A little grated {apple.sg} gives the mellow sweetness of a home curry."
 es:
@@ -26,6 +27,7 @@ es:
   aka: [arroz con curry japonés]
   fry: "Sofríe {el onion} en {el oil} {time} a fuego medio. Añade {el meat} y dora {time2}."
   simmer: "Agrega {el potato+carrot+water}. Lleva a ebullición, espuma y cuece {time} a medio tapar, hasta que todo esté tierno y bien hecho."
+  steam: "Mientras, lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
   thicken: "Fuera del fuego, disuelve {el roux} en la olla. Espesa {time} a fuego suave, removiendo, y sirve junto {al rice}."
   tips: "Ralla un poco de {apple.sg} en la salsa para darle su dulzor casero."
 pt:
@@ -33,6 +35,7 @@ pt:
   aka: [karê, curry japonês]
   fry: "Refogue {o onion} {no oil} por {time} em fogo médio. Junte {o meat} e doure por {time2}."
   simmer: "Acrescente {o potato+carrot+water}. Ferva, retire a espuma e deixe por {time} com a panela semitampada, até amaciar e cozinhar por completo."
+  steam: "Enquanto isso, lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
   thicken: "Fora do fogo, dissolva {o roux} na panela. Engrosse por {time} em fogo baixo, mexendo, e sirva ao lado {do rice}."
   tips: "Rale um pouco de {apple.sg} no molho para dar a doçura do karê caseiro."
 fr:
@@ -40,6 +43,7 @@ fr:
   aka: [riz au curry japonais]
   fry: "Faites fondre {le onion} dans {le oil} {time} à feu moyen. Ajoutez {le meat} et faites dorer {time2}."
   simmer: "Ajoutez {le potato+carrot+water}. Portez à ébullition, écumez et laissez mijoter {time} à demi couvert, jusqu'à ce que tout soit tendre et cuit à cœur."
+  steam: "Pendant ce temps, lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume et quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
   thicken: "Hors du feu, faites fondre {le roux} dans la cocotte. Laissez épaissir {time} à feu doux en remuant et servez avec {le rice}."
   tips: "Râpez un peu {de apple.sg} dans la sauce pour l'adoucir."
 de:
@@ -47,6 +51,7 @@ de:
   aka: [japanischer Curryreis]
   fry: "{Den onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den meat} zugeben und {time2} anbraten."
   simmer: "{Den potato+carrot+water} zufügen. Aufkochen, abschäumen und halb zugedeckt {time} köcheln, bis alles weich und durchgegart ist."
+  steam: "Inzwischen {den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit dem gleichen Volumen Wasser und einem Viertel mehr aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
   thicken: "Vom Herd nehmen und {den roux} darin auflösen. Unter Rühren {time} sanft eindicken lassen und neben {dem rice} anrichten."
   tips: "Etwas {apple.sg} hineinreiben, das gibt die typische milde Süße."
 it:
@@ -54,6 +59,7 @@ it:
   aka: [riso al curry giapponese]
   fry: "Fate appassire {il onion} {nel oil} per {time} a fuoco medio. Unite {il meat} e rosolate {time2}."
   simmer: "Aggiungete {il potato+carrot+water}. Portate a bollore, schiumate e cuocete {time} semicoperto, finché tutto è tenero e ben cotto."
+  steam: "Intanto lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
   thicken: "Fuori dal fuoco sciogliete {il roux} nella pentola. Fate addensare {time} a fuoco dolce, mescolando, e servite accanto {al rice}."
   tips: "Grattugiate un po' di {apple.sg} nella salsa per addolcirla."
 variants:

@@ -1,4 +1,4 @@
-home: [JP, US, BR]
+home: [JP, US, BR, FR, DE]
 family: rice
 classic: true
 serves: 4
@@ -7,8 +7,8 @@ prep: 15
 aka: [makizushi, sushi, maki, maki sushi, hosomaki]
 items:
   rice: sushi-rice or short-grain-rice 350 g, core
-  nori: 6 sheet, core
-  fish: smoked-salmon or surimi 150 g, optional, strips
+  nori: 6, core
+  fish: salmon or tuna-steak 200 g, optional, keep, skinless, strips
   cucumber: 0.5, sticks
   avocado: 1, strips
   vinegar: rice-vinegar or cider-vinegar 4 tbsp
@@ -18,55 +18,78 @@ items:
 steps: { cook: 12 + 10, season: 20, roll: 18, cut: 4 }
 en:
   title: "Maki sushi"
-  aka: [sushi rolls, homemade sushi]
+  aka: [sushi rolls, homemade sushi, salmon sushi, salmon maki]
   cook: "Wash {the rice} until the water runs clear. Bring to the boil with {the water}, cover and cook on the lowest heat for {time}, then rest off the heat for {time2}."
   season: "Dissolve {the sugar+salt} in {the vinegar}. Fold through the hot rice in a wide dish and cool for {time} under a damp cloth."
-  roll: "Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving {2 cm} bare at the far edge. Line up {the fish+cucumber+avocado} across it and roll firmly."
+  roll: "[{?fish}Raw fish must be sushi-grade and have been frozen; keep it chilled until the last moment. ]Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving a bare {2 cm} strip at the far edge. Line up {the fish+cucumber+avocado} across it and roll firmly."
   cut: "Rest seam side down, then slice with a sharp, wet knife."
   tips: "Eat them straight away: chilling hardens the rice."
   serve: "With {soy-sauce}, {wasabi} and {pickled-ginger}."
 es:
   title: "Sushi maki"
-  aka: [sushi casero, makis, rollos de sushi]
+  aka: [sushi casero, makis, rollos de sushi, sushi de salmón]
   cook: "Lava {el rice} hasta que el agua salga limpia. Hierve con {el water}, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego."
   season: "Disuelve {el sugar+salt} en {el vinegar}. Mezcla con el arroz caliente en una fuente y deja templar {time} bajo un paño húmedo."
-  roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {fish+cucumber+avocado}, enrolla apretando y repite."
+  roll: "[{?fish}El pescado crudo debe ser apto para sushi y haberse congelado antes; mantenlo en frío hasta el último momento. ]Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {fish+cucumber+avocado}, enrolla apretando y repite."
   cut: "Deja asentar con el cierre abajo y corta con un cuchillo afilado y húmedo."
   tips: "Cómelos recién hechos: el frío endurece el arroz."
   serve: "Con {soy-sauce}, {wasabi} y {pickled-ginger}."
 pt:
   title: "Sushi maki"
-  aka: [sushi caseiro, hossomaki]
+  aka: [sushi caseiro, hossomaki, sushi de salmão]
   cook: "Lave {o rice} até a água sair limpa. Ferva com {o water}, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2}."
   season: "Dissolva {o sugar+salt} {no vinegar}. Envolva no arroz quente em uma travessa e deixe amornar por {time} sob um pano úmido."
-  roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {fish+cucumber+avocado}, enrole firme e repita."
+  roll: "[{?fish}O peixe cru deve ser próprio para sushi e ter sido congelado antes; mantenha-o refrigerado até o último momento. ]Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {fish+cucumber+avocado}, enrole firme e repita."
   cut: "Deixe assentar com a emenda para baixo e fatie com uma faca afiada e molhada."
   tips: "Coma logo: o frio endurece o arroz."
   serve: "Com {soy-sauce}, {wasabi} e {pickled-ginger}."
 fr:
   title: "Makis"
-  aka: [sushis, sushis maison]
+  aka: [sushis, sushis maison, makis au saumon]
   cook: "Lavez {le rice} jusqu'à ce que l'eau soit claire. Portez à ébullition avec {le water}, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2}."
   season: "Dissolvez {le sugar+salt} dans {le vinegar}. Incorporez au riz chaud dans un grand plat et laissez tiédir {time} sous un linge humide."
-  roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de fish+cucumber+avocado}, roulez serré et recommencez."
+  roll: "[{?fish}Le poisson cru doit être de qualité sushi et avoir été congelé ; gardez-le au frais jusqu'au dernier moment. ]Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de fish+cucumber+avocado}, roulez serré et recommencez."
   cut: "Laissez reposer soudure dessous, puis tranchez avec une lame mouillée."
   tips: "Dégustez sans attendre : le froid durcit le riz."
   serve: "Avec {du soy-sauce}, {du wasabi} et {du pickled-ginger}."
 de:
   title: "Maki-Sushi"
-  aka: [Sushirollen]
+  aka: [Sushirollen, Lachs-Maki]
   cook: "{Den rice} waschen, bis das Wasser klar bleibt. Mit {dem water} aufkochen, zugedeckt bei kleinster Hitze {time} garen und {time2} ruhen lassen."
   season: "{Den sugar+salt} {im vinegar} auflösen. In einer flachen Schale unter den heißen Reis heben und {time} unter einem feuchten Tuch abkühlen lassen."
-  roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {fish+cucumber+avocado} auflegen und fest aufrollen."
+  roll: "[{?fish}Roher Fisch muss Sushi-Qualität haben und tiefgefroren gewesen sein; bis zuletzt kühl halten. ]Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {fish+cucumber+avocado} auflegen und fest aufrollen."
   cut: "Kurz auf der Naht ruhen lassen und mit einem nassen, scharfen Messer schneiden."
   tips: "Gleich essen: Kälte macht den Reis hart."
-  serve: "Mit {soy-sauce}, {wasabi} und {pickled-ginger}."
+  serve: "Mit {pickled-ginger}, {soy-sauce} und {wasabi}."
 it:
   title: "Sushi maki"
-  aka: [sushi fatto in casa]
+  aka: [sushi fatto in casa, maki al salmone]
   cook: "Lavate {il rice} finché l'acqua è limpida. Portate a bollore con {il water}, coprite e cuocete {time} al minimo, poi fate riposare {time2}."
   season: "Sciogliete {il sugar+salt} {nel vinegar}. Incorporate al riso caldo in un piatto largo e fate intiepidire {time} sotto un telo umido."
-  roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {fish+cucumber+avocado}, arrotolate stretto e ripetete."
+  roll: "[{?fish}Il pesce crudo deve essere adatto al sushi e già abbattuto o congelato; tenetelo al freddo fino all'ultimo. ]Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {fish+cucumber+avocado}, arrotolate stretto e ripetete."
   cut: "Fate assestare con la chiusura sotto e affettate con una lama bagnata."
   tips: "Mangiateli subito: il freddo indurisce il riso."
   serve: "Con {soy-sauce}, {wasabi} e {pickled-ginger}."
+variants:
+  smoked:
+    drop: [fish]
+    items:
+      smoked: smoked-salmon or surimi 150 g, core, strips
+    en:
+      title: "Maki sushi with {smoked}"
+      roll: "Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving a bare {2 cm} strip at the far edge. Line up {the smoked+cucumber+avocado} across it and roll firmly."
+    es:
+      title: "Sushi maki con {smoked}"
+      roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {smoked+cucumber+avocado}, enrolla apretando y repite."
+    pt:
+      title: "Sushi maki com {smoked}"
+      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {smoked+cucumber+avocado}, enrole firme e repita."
+    fr:
+      title: "Makis {au smoked}"
+      roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de smoked+cucumber+avocado}, roulez serré et recommencez."
+    de:
+      title: "Maki-Sushi mit {smoked}"
+      roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {smoked+cucumber+avocado} auflegen und fest aufrollen."
+    it:
+      title: "Sushi maki con {smoked}"
+      roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {smoked+cucumber+avocado}, arrotolate stretto e ripetete."

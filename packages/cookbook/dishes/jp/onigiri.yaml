@@ -6,7 +6,7 @@ prep: 3
 aka: [onigiri, omusubi]
 items:
   rice: sushi-rice or short-grain-rice 300 g, core
-  nori: 2 sheet, strips
+  nori: 2, strips
   tuna: 120 g, optional, drained
   mayo: mayonnaise 2 tbsp, optional
   sesame: sesame-seed 1 tbsp, optional, toasted

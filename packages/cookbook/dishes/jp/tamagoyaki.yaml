@@ -5,7 +5,7 @@ serves: 2
 difficulty: medium
 least: 2
 prep: 2
-aka: [tamagoyaki, dashimaki tamago]
+aka: [tamagoyaki, dashimaki tamago, tamago]
 items:
   egg: 4, core
   dashi: or water 3 tbsp

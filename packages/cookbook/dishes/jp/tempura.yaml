@@ -5,7 +5,7 @@ difficulty: medium
 prep: 15
 aka: [tempura, tenpura]
 items:
-  shrimp: king-prawn or shrimp 300 g, optional, peeled, deveined
+  shrimp: king-prawn or shrimp 300 g, optional, deveined
   sweet: sweet-potato or kabocha 250 g, sliced-thin
   eggplant: or zucchini 1, sliced-thin
   bell: green-pepper or bell-pepper 1, strips
@@ -31,7 +31,7 @@ es:
   dust: "Seca muy bien {el sweet+eggplant+bell+shrimp} y espolvorea con {el starch}."
   fry: "Baña pocas piezas cada vez en la masa y fríelas hasta que estén crujientes, pálidas y hechas por dentro. Escurre en una rejilla y sazona con {salt}."
   tips: "Mantén la masa fría y casi sin batir, o quedará pesada."
-  serve: "Al momento, con una salsa de {dashi}, {soy-sauce} y {mirin}."
+  serve: "Al momento, para mojar en una mezcla de {dashi}, {soy-sauce} y {mirin}."
 pt:
   title: "Tempurá"
   aka: [tempurá de legumes, tempurá de camarão]
@@ -39,7 +39,7 @@ pt:
   dust: "Seque muito bem {o sweet+eggplant+bell+shrimp} e polvilhe com {o starch}."
   fry: "Passe poucos pedaços por vez na massa e frite até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
   tips: "Mantenha a massa gelada e mexa o mínimo, ou ela fica pesada."
-  serve: "Na hora, com molho de {dashi}, {soy-sauce} e {mirin}."
+  serve: "Na hora, para molhar em uma mistura de {dashi}, {soy-sauce} e {mirin}."
 fr:
   title: "Tempura"
   aka: [tempura de légumes, tempura de crevettes]
@@ -63,4 +63,4 @@ it:
   dust: "Asciugate bene {il sweet+eggplant+bell+shrimp} e spolverate con {il starch}."
   fry: "Immergete pochi pezzi alla volta nella pastella e friggeteli finché sono croccanti, chiari e cotti. Scolate su una griglia e cospargete di {salt}."
   tips: "Tenete la pastella fredda e mescolatela appena, o diventa pesante."
-  serve: "Subito, con una salsa di {dashi}, {soy-sauce} e {mirin}."
+  serve: "Subito, da intingere in una miscela di {dashi}, {soy-sauce} e {mirin}."

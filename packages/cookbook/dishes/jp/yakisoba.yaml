@@ -28,7 +28,7 @@ es:
   title: "Yakisoba"
   aka: [fideos fritos japoneses]
   mix: "Mezcla {el worcester+soy+ketchup+sugar}."
-  fry: "Dora {el meat} con {el oil} en un wok {time} a fuego fuerte, hasta que se haga por dentro. Añade {el onion+carrot+cabbage} y saltea {time2}."
+  fry: "Dora {el meat} con {el oil} en un wok {time} a fuego fuerte, hasta que {meat=esté bien hecho}. Añade {el onion+carrot+cabbage} y saltea {time2}."
   toss: "Agrega {el noodles} y deja tostar un poco {time}. Vierte la salsa y saltea {time2}, hasta que se absorba."
   tips: "Escurre todo muy bien: con humedad se cuece en vez de saltearse."
   serve: "Con {pickled-ginger}."

@@ -5,7 +5,7 @@ serves: 4
 prep: 15
 aka: [bibimbap, bibimbab]
 items:
-  rice: short-grain-rice or rice 320 g, core, rinsed
+  rice: short-grain-rice or rice 320 g, core
   paste: gochujang 4 tbsp, core
   spinach: 250 g
   sprout: bean-sprout 200 g, optional
@@ -18,10 +18,11 @@ items:
   sesame: sesame-oil 3 tbsp, minor
   sugar: 1 tbsp, minor
   oil: 2 tbsp
-steps: { cook-rice: "12 + 8, of rice", blanch: "8, during", fry: 12, bowl: 3 }
+steps: { steam: "12 + 8, of rice", blanch: "8, during", fry: 12, bowl: 3 }
 en:
   title: "Bibimbap"
   aka: [Korean rice bowl]
+  steam: "Wash {the rice} until the water runs clear and put it in a pan with one and a quarter times its volume of unsalted water. Bring to the boil, cover and cook on the lowest heat for {time}, then leave covered off the heat for {time2}."
   blanch: "Blanch {the spinach+sprout} in boiling water until just tender. Cool, squeeze dry and dress with half of {the garlic+soy+sesame}."
   fry: "In {the oil}, over a high heat, stir-fry {the carrot}, then {the mushroom+beef} with the remaining {garlic+soy}, until cooked through. Keep them apart.[ Fry {the egg} sunny side up.]"
   bowl: "Loosen {the paste} with {the sugar}, the remaining {sesame} and a splash of water. Arrange the toppings in separate heaps on {the rice} and add a spoonful of sauce."
@@ -29,6 +30,7 @@ en:
 es:
   title: "Bibimbap"
   aka: [bol de arroz coreano]
+  steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
   blanch: "Escalda {el spinach+sprout} en agua hirviendo. Enfría, exprime y adereza con la mitad {del garlic+soy+sesame}."
   fry: "Saltea en {el oil}, a fuego fuerte, primero {el carrot} y después {el mushroom+beef} con el resto {del garlic+soy}, hasta que todo esté bien hecho. Reserva por separado.[ Fríe {el egg}.]"
   bowl: "Aligera {el paste} con {el sugar}, el resto {del sesame} y un chorrito de agua. Dispón todo en montoncitos sobre {el rice} y añade una cucharada de salsa."
@@ -36,6 +38,7 @@ es:
 pt:
   title: "Bibimbap"
   aka: [arroz coreano misturado]
+  steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
   blanch: "Escalde {o spinach+sprout} em água fervente. Passe por água fria, esprema e tempere com metade {do garlic+soy+sesame}."
   fry: "Salteie {no oil}, em fogo alto, primeiro {o carrot} e depois {o mushroom+beef} com o resto {do garlic+soy}, até cozinhar por completo. Reserve separadamente.[ Frite {o egg}.]"
   bowl: "Dilua {o paste} com {o sugar}, o resto {do sesame} e um pouco de água. Arrume tudo em montinhos sobre {o rice} e junte uma colher do molho."
@@ -43,6 +46,7 @@ pt:
 fr:
   title: "Bibimbap"
   aka: [bol de riz coréen]
+  steam: "Lavez {le rice} jusqu'à ce que l'eau soit claire et mettez-le dans une casserole avec un volume et quart d'eau, sans sel. Portez à ébullition, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2} à couvert, hors du feu."
   blanch: "Blanchissez {le spinach+sprout} à l'eau bouillante. Rafraîchissez, pressez et assaisonnez avec la moitié {du garlic+soy+sesame}."
   fry: "Dans {le oil}, à feu vif, faites sauter {le carrot}, puis {le mushroom+beef} avec le reste {du garlic+soy}, jusqu'à cuisson complète. Réservez séparément.[ Cuisez {le egg} au plat.]"
   bowl: "Détendez {le paste} avec {le sugar}, le reste {du sesame} et un filet d'eau. Disposez les garnitures en petits tas sur {le rice} et ajoutez une cuillerée de sauce."
@@ -50,6 +54,7 @@ fr:
 de:
   title: "Bibimbap"
   aka: [koreanische Reisschale]
+  steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit dem gleichen Volumen Wasser und einem Viertel mehr aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
   blanch: "{Den spinach+sprout} kurz blanchieren, abschrecken und ausdrücken. Mit jeweils der Hälfte von {garlic+soy+sesame} würzen."
   fry: "{Im oil} bei starker Hitze erst {den carrot} anbraten, dann {den mushroom+beef} mit dem Rest {garlic+soy} durchgaren. Getrennt beiseitestellen.[ {Den egg} in die Pfanne schlagen und braten.]"
   bowl: "{Den paste} mit {dem sugar}, dem Rest {sesame} und etwas Wasser glatt rühren. Alles in Häufchen auf {dem rice} anrichten und einen Löffel Sauce daraufgeben."
@@ -57,6 +62,7 @@ de:
 it:
   title: "Bibimbap"
   aka: [ciotola di riso coreana]
+  steam: "Lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
   blanch: "Sbollentate {il spinach+sprout}. Raffreddate, strizzate e condite con metà {del garlic+soy+sesame}."
   fry: "Saltate {nel oil}, a fuoco vivo, prima {il carrot} e poi {il mushroom+beef} con il resto {del garlic+soy}, fino a cottura completa. Tenete tutto separato.[ Cuocete {il egg} al tegamino.]"
   bowl: "Diluite {il paste} con {il sugar}, il resto {del sesame} e un goccio d'acqua. Disponete tutto a mucchietti {sul rice} e aggiungete un cucchiaio di salsa."

@@ -24,7 +24,7 @@ en:
   sear: "Heat {the oil} in a heavy pan until very hot. Sear in small batches for {time} each, until the juices evaporate and the edges caramelise."
   finish: "Return everything to the pan[ with {the green}] and toss once.[ Sprinkle with {the seeds}.]"
   tips: "Half-freeze the meat to slice it very thinly."
-  serve: "Wrapped in leaves of {lettuce}, with {rice} and {kimchi}."
+  serve: "Wrapped in {lettuce.sg} leaves, with {rice} and {kimchi}."
 es:
   title: "Bulgogi"
   aka: [carne marinada coreana]
@@ -56,7 +56,7 @@ de:
   sear: "{Den oil} in einer schweren Pfanne sehr stark erhitzen. In kleinen Portionen je {time} braten, bis der Saft verdampft ist und die Ränder karamellisieren."
   finish: "Alles[ mit {dem green}] zurück in die Pfanne geben und kurz schwenken.[ Mit {dem seeds} bestreuen.]"
   tips: "Angefroren lässt sich das Fleisch sehr dünn schneiden."
-  serve: "In Blätter von {lettuce} gewickelt, mit {rice} und {kimchi}."
+  serve: "In {lettuce.sg} gewickelt, mit {rice} und {kimchi}."
 it:
   title: "Bulgogi"
   aka: [manzo marinato coreano]

@@ -11,7 +11,7 @@ items:
   green: spring-onion 2, optional, sliced-thin
   sesame: sesame-oil 2 tsp, minor
   egg: 2, optional
-  nori: 1 sheet, optional, crumbled
+  nori: 1, optional, crumbled
   oil: 2 tbsp
 steps: { fry: 4, toss: 4, crust: 3 }
 en:

@@ -4,10 +4,10 @@ classic: true
 serves: 12
 least: 6
 prep: 20
-aka: [kimchi, mak kimchi, baechu kimchi]
+aka: [kimchi, mak kimchi, baechu kimchi, kimchee]
 items:
   cabbage: napa-cabbage 1 kg, core, chunks
-  salt: 60 g, rinsed
+  salt: 60 g
   chilli: gochugaru 40 g, core
   daikon: or carrot 150 g, matchsticks
   green: spring-onion 4, chunks

@@ -2,7 +2,7 @@ home: [KR]
 family: snack
 serves: 3
 prep: 5
-aka: [tteokbokki, topokki, ddeokbokki]
+aka: [tteokbokki, topokki, ddeokbokki, tokbokki, dukbokki]
 items:
   cakes: korean-rice-cakes 450 g, core
   paste: gochujang 3 tbsp, core

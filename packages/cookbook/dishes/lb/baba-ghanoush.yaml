@@ -1,9 +1,9 @@
-home: [LB, SY, JO, IL]
+home: [LB, SY, JO, IL, BR]
 family: dip
 classic: true
 serves: 4
 prep: 3
-aka: [baba ghanoush, baba ganoush, mutabbal, moutabal, babaganush]
+aka: [baba ghanoush, baba ganoush, mutabbal, moutabal, babaganush, baba ganush, baba ghanouj]
 items:
   eggplant: 700 g, core
   tahini: 3 tbsp, core
@@ -20,7 +20,7 @@ en:
   drain: "Split open, scoop the flesh into a sieve and drain for {time}."
   mash: "Mash with a fork and beat in {the tahini+lemon+garlic+salt}. Spread on a plate and top with {the oil+seeds}."
   tips: "Burn the skin properly: all the smoky flavour comes from it."
-  serve: "With {pitta}."
+  serve: "With {pitta.sg}."
 es:
   title: "Baba ganush"
   aka: [paté de berenjena, hummus de berenjena]
@@ -28,7 +28,7 @@ es:
   drain: "Abre, pasa la pulpa a un colador y deja escurrir {time}."
   mash: "Aplasta con un tenedor y mezcla con {el tahini+lemon+garlic+salt}. Extiende en un plato y termina con {el oil+seeds}."
   tips: "Quema bien la piel: de ahí sale el sabor ahumado."
-  serve: "Con {pitta}."
+  serve: "Con {pitta.sg}."
 pt:
   title: "Babaganuche"
   aka: [pasta de berinjela]
@@ -36,7 +36,7 @@ pt:
   drain: "Abra, passe a polpa para uma peneira e deixe escorrer por {time}."
   mash: "Amasse com um garfo e misture {o tahini+lemon+garlic+salt}. Espalhe em um prato e finalize com {o oil+seeds}."
   tips: "Queime bem a casca: é dela que vem o sabor defumado."
-  serve: "Com {pitta}."
+  serve: "Com {pitta.sg}."
 fr:
   title: "Baba ganoush"
   aka: [caviar d'aubergine libanais]
@@ -44,7 +44,7 @@ fr:
   drain: "Ouvrez, recueillez la chair dans une passoire et laissez égoutter {time}."
   mash: "Écrasez à la fourchette avec {le tahini+lemon+garlic+salt}. Étalez sur une assiette et terminez par {le oil+seeds}."
   tips: "Brûlez franchement la peau : tout le goût fumé vient de là."
-  serve: "Avec {du pitta}."
+  serve: "Avec {du pitta.sg}."
 de:
   title: "Baba Ganoush"
   aka: [Auberginencreme, Auberginendip]
@@ -52,7 +52,7 @@ de:
   drain: "Aufschneiden, das Innere in ein Sieb löffeln und {time} abtropfen lassen."
   mash: "Mit der Gabel zerdrücken und {den tahini+lemon+garlic+salt} unterrühren. Auf einen Teller streichen und {den oil+seeds} daraufgeben."
   tips: "Die Haut muss richtig verkohlen, daher kommt das Raucharoma."
-  serve: "Mit {pitta}."
+  serve: "Mit {pitta.sg}."
 it:
   title: "Baba ganoush"
   aka: [crema di melanzane libanese]
@@ -60,4 +60,4 @@ it:
   drain: "Aprite, raccogliete la polpa in un colino e fate sgocciolare {time}."
   mash: "Schiacciate con una forchetta e unite {il tahini+lemon+garlic+salt}. Stendete su un piatto e completate con {il oil+seeds}."
   tips: "Bruciate bene la buccia: l'affumicato viene tutto da lì."
-  serve: "Con {pitta}."
+  serve: "Con {pitta.sg}."

@@ -21,7 +21,7 @@ en:
   grind: "Dry {the chickpea} well. Grind in a food processor with {the onion+garlic+parsley+cumin+coriander+salt} until like coarse sand that holds when squeezed. Chill for {time2}."
   shape: "[Mix in {the powder}. ]Shape into small patties {2 cm} thick, without packing them hard."
   fry: "Fry in batches for {time}, turning, until deep brown and cooked through. Drain on a rack."
-  tips: "Use them soaked but not boiled: tinned ones fall apart in the oil."
+  tips: "Use them soaked but raw: cooked ones fall apart in the oil."
   serve: "In {pitta}, with {tomato} and {tahini}."
 es:
   title: "Falafel casero"

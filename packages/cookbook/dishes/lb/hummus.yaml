@@ -1,4 +1,4 @@
-home: [LB, SY, JO, IL, PS, GB, US, FR, DE, ES]
+home: [LB, SY, JO, IL, PS, GB, US, FR, DE, ES, TR]
 family: dip
 classic: true
 serves: 6
@@ -21,7 +21,7 @@ en:
   blend: "Add {the chickpea} and blend for {time}, trickling in the remaining water, until silky."
   plate: "Spread in a shallow bowl, make a hollow with a spoon and pour in {the oil}."
   tips: "Leave it a little loose, as it firms up when it cools."
-  serve: "With warm {pitta}."
+  serve: "With warm {pitta.sg}."
 es:
   title: "Hummus casero"
   aka: [hummus de garbanzos]
@@ -30,7 +30,7 @@ es:
   blend: "Añade {el chickpea} y tritura {time}, agregando el resto del agua, hasta que quede sedoso."
   plate: "Extiende en un plato hondo, haz un surco con la cuchara y riega con {el oil}."
   tips: "Déjalo algo fluido: espesa al enfriarse."
-  serve: "Con {pitta} caliente."
+  serve: "Con {pitta.sg} caliente."
 pt:
   title: "Homus caseiro"
   aka: [homus, húmus, pasta de grão-de-bico]
@@ -39,7 +39,7 @@ pt:
   blend: "Junte {o chickpea} e bata por {time}, acrescentando o resto da água, até ficar bem liso."
   plate: "Espalhe em um prato fundo, faça um sulco com a colher e regue com {o oil}."
   tips: "Deixe um pouco mole: ele firma ao esfriar."
-  serve: "Com {pitta} quente."
+  serve: "Com {pitta.sg} quente."
 fr:
   title: "Houmous maison"
   aka: [hoummous]
@@ -48,7 +48,7 @@ fr:
   blend: "Ajoutez {le chickpea} et mixez {time} en versant le reste d'eau, jusqu'à une texture soyeuse."
   plate: "Étalez dans une assiette creuse, tracez un sillon et versez-y {le oil}."
   tips: "Gardez-le un peu souple : il raffermit en refroidissant."
-  serve: "Avec {du pitta} tiède."
+  serve: "Avec {du pitta.sg} tiède."
 de:
   title: "Selbst gemachter Hummus"
   aka: [Kichererbsenpüree]
@@ -57,7 +57,7 @@ de:
   blend: "{Den chickpea} zugeben und {time} seidig pürieren, dabei das übrige Wasser einlaufen lassen."
   plate: "In eine flache Schale streichen, eine Mulde ziehen und {den oil} hineingießen."
   tips: "Eher weich lassen, denn beim Abkühlen wird er fester."
-  serve: "Mit {pitta}."
+  serve: "Mit {pitta.sg}."
 it:
   title: "Hummus di ceci"
   simmer: "Fate sobbollire {il chickpea} per {time} in acqua pulita, per ammorbidire bene. Scolate ed eliminate le pellicine."
@@ -65,4 +65,4 @@ it:
   blend: "Unite {il chickpea} e frullate {time}, versando l'acqua rimasta, finché è vellutato."
   plate: "Stendete in un piatto fondo, tracciate un solco e versatevi {il oil}."
   tips: "Lasciatelo un po' morbido: raffreddandosi si rassoda."
-  serve: "Con {pitta}."
+  serve: "Con {pitta.sg}."

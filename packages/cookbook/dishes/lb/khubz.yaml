@@ -12,7 +12,7 @@ items:
   salt: 1.5 tsp
 steps: { knead: 10, rise: 60, heat-oven: 250C, shape: 10 + 15, bake: 4 + 10 }
 en:
-  title: "Homemade pitta bread"
+  title: "Homemade {pitta.sg}"
   aka: [pita bread, Arabic bread]
   knead: "Mix {the flour+yeast+sugar+salt+water+oil} and knead for {time}, until smooth and elastic."
   shape: "Heat an upturned baking tray in the oven. Shape a ball for each person and roll out evenly to {5 mm} thick. Cover and rest for {time2}."

@@ -16,6 +16,7 @@ items:
 steps: { steep: 20, filling: "10, during", heat-oven: 200C, knead: 6, layer: 8, bake: 35 + 10 }
 en:
   title: "Baked kibbeh"
+  aka: [kibbeh in a tray]
   steep: "Soak {the bulgur} in cold water for {time} and squeeze dry."
   filling: "Brown a third of {the meat} with half of {the onion+spice+salt} in a spoonful of {the oil} for {time}.[ Stir in {the pine}.]"
   knead: "Knead the raw meat with {the bulgur+mint}, plus the remaining {onion+spice+salt}, wetting your hands with iced water, until smooth."

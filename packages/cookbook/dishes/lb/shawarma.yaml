@@ -3,7 +3,7 @@ family: wrap
 classic: true
 serves: 4
 prep: 12
-aka: [shawarma, chawarma, shawarma djaj]
+aka: [shawarma, chawarma, shawarma djaj, shoarma, shwarma]
 items:
   chicken: chicken-thigh or chicken-breast 700 g, core
   yogurt: 200 g
@@ -23,22 +23,22 @@ en:
   marinate: "Coat {the chicken} with {the spice+paprika+oil+salt}, plus half of {the yogurt+lemon+garlic}. Chill for at least {time}. Mix the other half[ with {the tahini}] for the sauce."
   roast: "Roast on a tray for {time}, until browned and cooked through."
   crisp: "Slice thinly and fry in a hot pan with the roasting juices for {time}, until the edges are crisp."
-  roll: "Spread {the bread} with sauce, add the meat and {the tomato+pickle}, and roll up tightly. Toast briefly in the pan."
+  roll: "Spread {the bread} with sauce, add the meat, then {the tomato+pickle}, and roll up tightly. Toast briefly in the pan."
   tips: "Marinate overnight if you can."
 es:
   title: "Shawarma de pollo"
-  aka: [shawerma]
+  aka: [shawerma, shawarma árabe]
   marinate: "Unta {el chicken} con {el spice+paprika+oil+salt}, más la mitad {del yogurt+lemon+garlic}. Refrigera al menos {time}. Mezcla la otra mitad[ con {el tahini}] para la salsa."
   roast: "Asa {time} en una bandeja, hasta que la carne esté dorada y bien hecha."
   crisp: "Corta en tiras finas y saltea {time} a fuego fuerte con lo que haya soltado, hasta que los bordes crujan."
-  roll: "Unta {el bread} con salsa, añade la carne y {el tomato+pickle} y enrolla. Tuesta un momento en la sartén."
+  roll: "Unta {el bread} con salsa, añade la carne con {el tomato+pickle} y enrolla. Tuesta un momento en la sartén."
   tips: "Si puedes, marina toda la noche."
 pt:
   title: "Shawarma de frango"
   marinate: "Envolva {o chicken} com {o spice+paprika+oil+salt}, mais metade {do yogurt+lemon+garlic}. Leve à geladeira por pelo menos {time}. Misture a outra metade[ com {o tahini}] para o molho."
   roast: "Asse por {time}, até dourar e cozinhar por completo."
   crisp: "Fatie fino e salteie por {time} em fogo alto com o líquido da assadeira, até tostar nas bordas."
-  roll: "Passe o molho {no bread}, junte a carne e {o tomato+pickle} e enrole firme. Toste rapidamente na frigideira."
+  roll: "Passe o molho {no bread}, junte a carne com {o tomato+pickle} e enrole firme. Toste rapidamente na frigideira."
   tips: "Se puder, deixe marinar de um dia para o outro."
 fr:
   title: "Chawarma au poulet"
@@ -46,7 +46,7 @@ fr:
   marinate: "Enrobez {le chicken} avec {le spice+paprika+oil+salt}, ainsi que la moitié {du yogurt+lemon+garlic}. Laissez au moins {time} au frais. Mélangez l'autre moitié[ avec {le tahini}] pour la sauce."
   roast: "Rôtissez {time} sur une plaque, jusqu'à ce que la viande soit dorée et cuite à cœur."
   crisp: "Émincez et saisissez {time} à la poêle avec le jus, jusqu'à ce que les bords croustillent."
-  roll: "Tartinez {le bread} de sauce, ajoutez la viande et {le tomato+pickle}, puis roulez serré. Dorez un instant à la poêle."
+  roll: "Tartinez {le bread} de sauce, ajoutez la viande avec {le tomato+pickle}, puis roulez serré. Dorez un instant à la poêle."
   tips: "Faites mariner toute une nuit si possible."
 de:
   title: "Schawarma mit Huhn"
@@ -61,5 +61,5 @@ it:
   marinate: "Condite {il chicken} con {il spice+paprika+oil+salt}, più metà {del yogurt+lemon+garlic}. Lasciate almeno {time} in frigorifero. Mescolate l'altra metà[ con {il tahini}] per la salsa."
   roast: "Arrostite {time} su una teglia, finché la carne è dorata e ben cotta."
   crisp: "Affettate sottile e saltate {time} in padella con il fondo, finché i bordi sono croccanti."
-  roll: "Spalmate la salsa {sul bread}, unite la carne e {il tomato+pickle} e arrotolate stretto. Tostate un attimo in padella."
+  roll: "Spalmate la salsa {sul bread}, unite la carne con {il tomato+pickle} e arrotolate stretto. Tostate un attimo in padella."
   tips: "Se potete, marinate per tutta la notte."

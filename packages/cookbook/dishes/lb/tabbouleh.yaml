@@ -1,4 +1,4 @@
-home: [LB, SY, BR]
+home: [LB, SY, BR, JO, PS]
 family: salad
 classic: true
 serves: 4
@@ -21,7 +21,7 @@ en:
   chop: "Wash and thoroughly dry {the parsley+mint}. Gather into tight bundles and slice very finely with a sharp knife."
   toss: "Toss everything with {the green+oil+salt} just before serving."
   tips: "Use fine {bulgur}; a coarse kind needs soaking in boiling water first."
-  serve: "With leaves of {romaine} for scooping."
+  serve: "With {romaine.sg} leaves for scooping."
 es:
   title: "Tabulé libanés"
   aka: [tabulé, taboulé]
@@ -53,7 +53,7 @@ de:
   chop: "{Den parsley+mint} waschen und gründlich trocknen. Fest bündeln und mit einem scharfen Messer sehr fein schneiden."
   toss: "Erst vor dem Servieren alles mit {dem green+oil+salt} mischen."
   tips: "Die feine Körnung nehmen, grobe muss erst in kochendem Wasser quellen."
-  serve: "Mit Blättern von {romaine} zum Löffeln."
+  serve: "Mit {romaine~blättern} zum Löffeln."
 it:
   title: "Tabbouleh"
   aka: [tabulè, taboulé libanese]

@@ -2,6 +2,7 @@ home: [MQ, GP, FR, JM, PR]
 family: fritter
 classic: true
 serves: 6
+least: 4
 prep: 12
 aka: [accras de morue, accras, acras, acras de morue]
 items:
@@ -21,7 +22,7 @@ en:
   aka: [Caribbean salt cod fritters, bacalaitos]
   desalt: "Soak {the cod} in cold water in the fridge for {time}, changing the water several times."
   poach: "Simmer in fresh water for {time}. Drain, remove the skin and bones, and flake finely."
-  batter: "Whisk {the flour+powder+water} to a thick batter. Stir in the fish and {the green+garlic+parsley+chilli+lime}, and rest for {time2}."
+  batter: "Whisk {the flour+powder+water} to a thick batter. Stir in the fish with {the green+garlic+parsley+chilli+lime}, and rest for {time2}."
   fry: "Drop in teaspoonfuls, a few at a time, and fry for {time}, turning, until puffed and golden. Drain on kitchen paper."
   tips: "Taste the first fritter before seasoning the batter: the fish may be salty enough."
 es:
@@ -29,7 +30,7 @@ es:
   aka: [buñuelos antillanos de bacalao, bacalaítos]
   desalt: "Desala {el cod} {time} en agua fría, en la nevera, cambiándola varias veces."
   poach: "Cuece {time} en agua limpia. Escurre, quita la piel y las espinas y desmiga fino."
-  batter: "Bate {el flour+powder+water} hasta tener una masa espesa. Añade el pescado y {el green+garlic+parsley+chilli+lime}, y deja reposar {time2}."
+  batter: "Bate {el flour+powder+water} hasta tener una masa espesa. Añade el pescado con {el green+garlic+parsley+chilli+lime}, y deja reposar {time2}."
   fry: "Fríe cucharaditas de masa por tandas {time}, girándolas, hasta que se inflen y se doren. Escurre sobre papel."
   tips: "Prueba el primero antes de salar la masa: puede que no haga falta."
 pt:
@@ -37,7 +38,7 @@ pt:
   aka: [bolinhos de bacalhau antilhanos]
   desalt: "Dessalgue {o cod} por {time} em água fria, na geladeira, trocando a água várias vezes."
   poach: "Cozinhe por {time} em água limpa. Escorra, tire a pele e as espinhas e desfie fino."
-  batter: "Bata {o flour+powder+water} até obter uma massa grossa. Junte o peixe e {o green+garlic+parsley+chilli+lime} e deixe descansar por {time2}."
+  batter: "Bata {o flour+powder+water} até obter uma massa grossa. Junte o peixe com {o green+garlic+parsley+chilli+lime} e deixe descansar por {time2}."
   fry: "Frite colherinhas de massa, poucas por vez, por {time}, virando, até estufar e dourar. Escorra em papel."
   tips: "Prove o primeiro antes de salgar a massa: talvez nem precise."
 fr:
@@ -45,7 +46,7 @@ fr:
   aka: [accras antillais, beignets de morue]
   desalt: "Dessalez {le cod} {time} à l'eau froide, au réfrigérateur, en changeant l'eau plusieurs fois."
   poach: "Pochez {time} dans une eau propre. Égouttez, ôtez peau et arêtes et émiettez finement."
-  batter: "Fouettez {le flour+powder+water} en une pâte épaisse. Ajoutez le poisson et {le green+garlic+parsley+chilli+lime}, puis laissez reposer {time2}."
+  batter: "Fouettez {le flour+powder+water} en une pâte épaisse. Ajoutez le poisson avec {le green+garlic+parsley+chilli+lime}, puis laissez reposer {time2}."
   fry: "Faites frire de petites cuillerées {time}, par fournées, jusqu'à ce qu'elles soient gonflées et dorées. Égouttez sur du papier."
   tips: "Goûtez le premier avant de saler la pâte : c'est souvent inutile."
 de:
@@ -53,7 +54,7 @@ de:
   aka: [Stockfischbällchen]
   desalt: "{Den cod} im Kühlschrank {time} wässern und das Wasser mehrmals wechseln."
   poach: "In frischem Wasser {time} köcheln. Abgießen, Haut und Gräten entfernen und fein zerzupfen."
-  batter: "{Den flour+powder+water} zu einem dicken Teig rühren. Den Fisch und {den green+garlic+parsley+chilli+lime} untermischen und {time2} ruhen lassen."
+  batter: "{Den flour+powder+water} zu einem dicken Teig rühren. Den Fisch mit {dem green+garlic+parsley+chilli+lime} untermischen und {time2} ruhen lassen."
   fry: "Teelöffelweise in Portionen {time} frittieren und wenden, bis die Bällchen aufgegangen und goldbraun sind. Auf Küchenpapier abtropfen lassen."
   tips: "Das erste probieren, bevor der Teig gesalzen wird: Oft ist es nicht nötig."
 it:
@@ -61,6 +62,6 @@ it:
   aka: [frittelle di baccalà antillane]
   desalt: "Dissalate {il cod} per {time} in acqua fredda, in frigorifero, cambiandola più volte."
   poach: "Lessate {time} in acqua pulita. Scolate, togliete pelle e lische e sbriciolate fine."
-  batter: "Sbattete {il flour+powder+water} in una pastella densa. Unite il pesce e {il green+garlic+parsley+chilli+lime} e fate riposare {time2}."
+  batter: "Sbattete {il flour+powder+water} in una pastella densa. Unite il pesce con {il green+garlic+parsley+chilli+lime} e fate riposare {time2}."
   fry: "Friggete a cucchiaini, pochi alla volta, per {time}, finché sono gonfi e dorati. Scolate su carta."
   tips: "Assaggiate il primo prima di salare la pastella: spesso non serve."

@@ -8,7 +8,7 @@ items:
   noodles: rice-noodles 300 g, core
   coconut: coconut-milk 400 ml, core
   stock: chicken-stock 900 ml
-  shrimp: or boneless-chicken 300 g, peeled
+  shrimp: or boneless-chicken 300 g, deveined
   shallot: 5, chopped
   garlic: 3 clove, minor
   chilli: red-chilli or chilli 4, chopped
@@ -35,7 +35,7 @@ es:
   fry: "Tritura {el shallot+garlic+chilli+grass+ginger+paste+curry} con un chorrito de agua. Sofríe en {el oil} {time} a fuego medio-bajo, hasta que el aceite se separe."
   simmer: "Añade {el stock} y cuece {time}. Agrega {el coconut+sugar+salt+shrimp+sprout} y deja {time2} a fuego suave, hasta que todo esté hecho."
   bowl: "Reparte {el noodles} en cuencos hondos y cubre con la sopa."
-  tips: "No apures el sofrito: hasta que suelta el aceite sabe a crudo."
+  tips: "No tengas prisa con el sofrito: hasta que suelta el aceite sabe a crudo."
   serve: "Con {lime.sg} y {mint}."
 pt:
   title: "Laksa"

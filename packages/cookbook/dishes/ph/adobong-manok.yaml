@@ -25,7 +25,7 @@ en:
   serve: "With plenty of {rice}."
 es:
   title: "Adobo filipino de pollo"
-  aka: [adobo filipino]
+  aka: [adobo filipino, pollo adobo]
   brown: "Dora {el chicken} en {el oil} {time} a fuego medio-alto. Añade {el garlic} y sofríe {time2}."
   simmer: "Agrega {el soy+vinegar+water+bay+peppercorn} y hierve {time} sin tapar ni remover. Tapa y cuece {time2} a fuego suave, hasta que la carne esté tierna y bien hecha."
   reduce: "Destapa[, añade {el sugar}] y reduce {time}, bañando la carne, hasta que la salsa brille."

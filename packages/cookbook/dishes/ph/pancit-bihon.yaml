@@ -19,7 +19,7 @@ steps: { fry: 6, veg: 4, simmer: 6, toss: 1 }
 en:
   title: "Pancit bihon"
   aka: [Filipino noodles]
-  fry: "Rinse {the noodles} until pliable. Soften {the onion+garlic} in {the oil} in a wok.[ Add {the meat} and fry until cooked through.]"
+  fry: "Soak {the noodles} in warm water until just pliable and drain. Soften {the onion+garlic} in {the oil} in a wok.[ Add {the meat} and fry until cooked through.]"
   veg: "Add {the carrot+bean+cabbage}, stir-fry over a high heat for {time} and tip everything out."
   simmer: "Boil {the stock+soy} in the wok. Add {the noodles} and toss for {time}, until tender and the liquid is absorbed."
   toss: "Fold the vegetables back in and season well with {pepper}."
@@ -28,7 +28,7 @@ en:
 es:
   title: "Pancit bihon"
   aka: [fideos filipinos]
-  fry: "Enjuaga {el noodles} para dar flexibilidad. Sofríe {el onion+garlic} con {el oil} en un wok.[ Añade {el meat} y saltea hasta que se haga por dentro.]"
+  fry: "Remoja {el noodles} en agua tibia, sin ablandar del todo, y escurre. Sofríe {el onion+garlic} con {el oil} en un wok.[ Añade {el meat} y saltea hasta que se haga por dentro.]"
   veg: "Agrega {el carrot+bean+cabbage}, saltea {time} a fuego fuerte y retira todo."
   simmer: "Hierve {el stock+soy} en el wok. Añade {el noodles} y remueve {time}, hasta que se absorba el líquido."
   toss: "Incorpora el salteado y sazona con {pepper}."
@@ -37,7 +37,7 @@ es:
 pt:
   title: "Pancit bihon"
   aka: [macarrão filipino]
-  fry: "Passe {o noodles} por água até amolecer um pouco. Refogue {o onion+garlic} {no oil} em uma wok.[ Junte {o meat} e frite até cozinhar por completo.]"
+  fry: "Deixe {o noodles} em água morna até amolecer um pouco e escorra. Refogue {o onion+garlic} {no oil} em uma wok.[ Junte {o meat} e frite até cozinhar por completo.]"
   veg: "Acrescente {o carrot+bean+cabbage}, salteie por {time} em fogo alto e retire tudo."
   simmer: "Ferva {o stock+soy} na mesma panela. Junte {o noodles} e mexa por {time}, até absorver o líquido."
   toss: "Volte o refogado e tempere com {pepper}."
@@ -46,7 +46,7 @@ pt:
 fr:
   title: "Pancit bihon"
   aka: [nouilles philippines]
-  fry: "Rincez {le noodles} pour assouplir. Faites fondre {le onion+garlic} au wok dans {le oil}.[ Ajoutez {le meat} et faites sauter jusqu'à cuisson complète.]"
+  fry: "Assouplissez {le noodles} dans de l'eau tiède et égouttez. Faites fondre {le onion+garlic} au wok dans {le oil}.[ Ajoutez {le meat} et faites sauter jusqu'à cuisson complète.]"
   veg: "Ajoutez {le carrot+bean+cabbage}, faites sauter {time} à feu vif et réservez le tout."
   simmer: "Faites bouillir {le stock+soy} dans le wok. Ajoutez {le noodles} et remuez {time}, jusqu'à absorption."
   toss: "Remettez la garniture et relevez {de pepper}."
@@ -55,7 +55,7 @@ fr:
 de:
   title: "Pancit Bihon"
   aka: [philippinische Nudeln]
-  fry: "{Den noodles} unter Wasser biegsam werden lassen. {Den onion+garlic} im Wok {im oil} andünsten.[ {Den meat} zugeben und durchgaren.]"
+  fry: "{Den noodles} in warmem Wasser biegsam werden lassen und abgießen. {Den onion+garlic} im Wok {im oil} andünsten.[ {Den meat} zugeben und durchgaren.]"
   veg: "{Den carrot+bean+cabbage} bei starker Hitze {time} mitbraten und alles herausnehmen."
   simmer: "{Den stock+soy} im Wok aufkochen. {Den noodles} darin {time} wenden, bis die Flüssigkeit aufgesogen ist."
   toss: "Das Gebratene untermischen und kräftig mit {pepper} würzen."
@@ -64,7 +64,7 @@ de:
 it:
   title: "Pancit bihon"
   aka: [noodles filippini]
-  fry: "Sciacquate {il noodles} per ammorbidire. Fate appassire {il onion+garlic} nel wok con {il oil}.[ Unite {il meat} e saltate fino a cottura completa.]"
+  fry: "Ammorbidite {il noodles} in acqua tiepida e scolate. Fate appassire {il onion+garlic} nel wok con {il oil}.[ Unite {il meat} e saltate fino a cottura completa.]"
   veg: "Aggiungete {il carrot+bean+cabbage}, saltate {time} a fuoco vivo e togliete tutto."
   simmer: "Fate bollire {il stock+soy} nel wok. Unite {il noodles} e mescolate {time}, finché il liquido è assorbito."
   toss: "Rimettete il condimento e insaporite con {pepper}."

@@ -6,7 +6,7 @@ prep: 10
 aka: [pad thai, phat thai, padthai]
 items:
   noodles: rice-noodles 160 g, core
-  shrimp: or boneless-chicken 180 g, peeled
+  shrimp: or boneless-chicken 180 g, deveined
   tofu: 100 g, optional, diced
   egg: 2
   tamarind: tamarind-paste or lime-juice 2 tbsp

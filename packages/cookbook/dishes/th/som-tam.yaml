@@ -13,11 +13,11 @@ items:
   fish: fish-sauce or soy-sauce 1.5 tbsp
   sugar: palm-sugar or sugar 1.5 tbsp, minor
   peanut: 30 g, optional, toasted
-steps: { pound: 4, dress: 1, toss: 2 }
+steps: { pound: 7, dress: 1, toss: 2 }
 en:
   title: "Som tam"
   aka: [green papaya salad, Thai papaya salad]
-  pound: "Pound {the garlic+chilli} roughly in a large mortar.[ Blanch {the bean} briefly, add and bruise.]"
+  pound: "Pound {the garlic+chilli} roughly in a large mortar.[ Boil {the bean} for a few minutes, add and bruise.]"
   dress: "Work in {the sugar+fish+lime} until dissolved, then lightly crush {the tomato}."
   toss: "Add {the papaya}, pounding lightly and turning with a spoon until coated but still crunchy.[ Scatter with {the peanut}.]"
   tips: "A bowl and the end of a rolling pin do the job of a mortar."
@@ -25,7 +25,7 @@ en:
 es:
   title: "Som tam"
   aka: [ensalada de papaya verde]
-  pound: "Machaca {el garlic+chilli} en un mortero grande.[ Escalda {el bean}, añade y golpea un poco.]"
+  pound: "Machaca {el garlic+chilli} en un mortero grande.[ Cuece {el bean} unos minutos, añade y golpea un poco.]"
   dress: "Incorpora {el sugar+fish+lime} hasta disolver y aplasta ligeramente {el tomato}."
   toss: "Agrega {el papaya} y golpea con suavidad, volteando con una cuchara, sin que pierda el crujiente.[ Reparte {el peanut}.]"
   tips: "Un bol y la punta de un rodillo sirven de mortero."
@@ -33,7 +33,7 @@ es:
 pt:
   title: "Som tam"
   aka: [salada de mamão verde, salada de papaia verde]
-  pound: "Soque {o garlic+chilli} em um pilão grande.[ Escalde {o bean}, junte e amasse de leve.]"
+  pound: "Soque {o garlic+chilli} em um pilão grande.[ Cozinhe {o bean} por alguns minutos, junte e amasse de leve.]"
   dress: "Misture {o sugar+fish+lime} até dissolver e amasse um pouco {o tomato}."
   toss: "Junte {o papaya} e soque de leve, virando com uma colher, sem perder a crocância.[ Salpique {o peanut}.]"
   tips: "Uma tigela e a ponta de um rolo substituem o pilão."
@@ -41,7 +41,7 @@ pt:
 fr:
   title: "Som tam"
   aka: [salade de papaye verte]
-  pound: "Pilez {le garlic+chilli} dans un grand mortier.[ Blanchissez {le bean}, ajoutez et écrasez un peu.]"
+  pound: "Pilez {le garlic+chilli} dans un grand mortier.[ Blanchissez {le bean} quelques minutes, ajoutez et écrasez un peu.]"
   dress: "Incorporez {le sugar+fish+lime}, puis écrasez légèrement {le tomato}."
   toss: "Ajoutez {le papaya} et pilez doucement en retournant à la cuillère, pour garder du croquant.[ Parsemez {de peanut}.]"
   tips: "Un saladier et le bout d'un rouleau remplacent le mortier."
@@ -57,7 +57,7 @@ de:
 it:
   title: "Som tam"
   aka: [insalata di papaya verde]
-  pound: "Pestate {il garlic+chilli} in un grande mortaio.[ Sbollentate {il bean}, unite e schiacciate appena.]"
+  pound: "Pestate {il garlic+chilli} in un grande mortaio.[ Sbollentate {il bean} per qualche minuto, unite e schiacciate appena.]"
   dress: "Incorporate {il sugar+fish+lime}, poi schiacciate leggermente {il tomato}."
   toss: "Aggiungete {il papaya} e pestate piano, rigirando con un cucchiaio, senza perdere la croccantezza.[ Cospargete con {il peanut}.]"
   tips: "Una ciotola e la punta di un matterello sostituiscono il mortaio."

@@ -22,7 +22,7 @@ en:
   aka: [Thai coconut soup, Thai coconut chicken soup]
   infuse: "Simmer {the stock} with {the galangal+grass+leaf+chilli} for {time}."
   simmer: "Add {the coconut+chicken+mushroom} and simmer very gently for {time}, until cooked through."
-  finish: "Off the heat, season with {the fish+sugar+lime}.[ Scatter with {the cilantro}.] Leave the woody aromatics in the bowl."
+  finish: "Off the heat, season with {the fish+sugar+lime}.[ Scatter with {the cilantro}.] The woody aromatics are not eaten."
   tips: "A hard boil makes the soup split."
 es:
   title: "Tom kha gai"
@@ -44,7 +44,7 @@ fr:
   infuse: "Faites frémir {le stock} {time} avec {le galangal+grass+leaf+chilli}."
   simmer: "Ajoutez {le coconut+chicken+mushroom} et laissez {time} à tout petit feu, jusqu'à cuisson complète."
   finish: "Hors du feu, assaisonnez avec {le fish+sugar+lime}.[ Parsemez {de cilantro}.] Les aromates fibreux ne se mangent pas."
-  tips: "À gros bouillons, la soupe tranche."
+  tips: "À gros bouillons, la soupe se sépare."
 de:
   title: "Tom Kha Gai"
   aka: [thailändische Kokossuppe]

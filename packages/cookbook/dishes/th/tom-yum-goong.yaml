@@ -5,7 +5,7 @@ serves: 4
 prep: 10
 aka: [tom yum, tom yum goong, tom yam, tom yam kung]
 items:
-  shrimp: king-prawn or shrimp 400 g, core, peeled
+  shrimp: king-prawn or shrimp 400 g, core, deveined
   grass: lemongrass 3 stalk, core, bruised
   galangal: or ginger 30 g, sliced
   leaf: makrut-lime-leaf 5, optional, torn

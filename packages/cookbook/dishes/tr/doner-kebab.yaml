@@ -1,4 +1,4 @@
-home: [TR, DE, GB, FR, AT]
+home: [TR, DE, GB, FR, AT, CH, IT, ES]
 family: sandwich
 classic: true
 serves: 4
@@ -24,7 +24,7 @@ en:
   knead: "Squeeze {the onion} dry. Knead with {the meat+cumin+paprika+oregano+salt}, a spoonful of {the yogurt} and most of {the garlic} for {time}, until very sticky."
   bake: "Press into a dense log, wrap tightly in foil and bake in a tin for {time}, until cooked through. Rest for {time2}."
   crisp: "Shave into thin slices and fry in {the oil} over a high heat until the edges are crisp."
-  fill: "Stir the remaining {garlic} into the rest of {the yogurt}. Warm {the bread} and fill with the meat, {the lettuce+tomato} and the sauce."
+  fill: "Stir the remaining {garlic} into the rest of {the yogurt}. Warm {the bread} and fill with the meat and the sauce, then {the lettuce+tomato}."
   tips: "Chilled overnight, the log slices even more thinly."
 es:
   title: "Döner kebab casero"
@@ -32,7 +32,7 @@ es:
   knead: "Exprime {el onion}. Amasa {time} con {el meat+cumin+paprika+oregano+salt}, una cucharada {del yogurt} y la mayor parte {del garlic}, hasta que la mezcla se pegue."
   bake: "Forma un cilindro compacto, envuélvelo en papel de aluminio y hornea {time} en una fuente, hasta que esté bien hecho. Deja reposar {time2}."
   crisp: "Corta en láminas finas y dóralas en {el oil} a fuego fuerte, hasta que los bordes crujan."
-  fill: "Mezcla el resto {del yogurt+garlic}. Calienta {el bread} y rellena con la carne, {el lettuce+tomato} y la salsa."
+  fill: "Mezcla el resto {del yogurt+garlic}. Calienta {el bread} y rellena con la carne y la salsa; termina con {el lettuce+tomato}."
   tips: "Tras una noche en la nevera se corta aún más fino."
 pt:
   title: "Döner kebab caseiro"
@@ -40,7 +40,7 @@ pt:
   knead: "Esprema {o onion}. Sove por {time} com {o meat+cumin+paprika+oregano+salt}, uma colher {do yogurt} e a maior parte {do garlic}, até dar bastante liga."
   bake: "Modele um rolo compacto, embrulhe em papel-alumínio e asse por {time} em uma assadeira, até cozinhar por completo. Deixe descansar por {time2}."
   crisp: "Corte em fatias finas e doure {no oil} em fogo alto, até as bordas ficarem crocantes."
-  fill: "Misture o resto {do yogurt+garlic}. Aqueça {o bread} e recheie com a carne, {o lettuce+tomato} e o molho."
+  fill: "Misture o resto {do yogurt+garlic}. Aqueça {o bread} e recheie com a carne e o molho; finalize com {o lettuce+tomato}."
   tips: "Depois de uma noite na geladeira, dá para fatiar ainda mais fino."
 fr:
   title: "Kebab maison"
@@ -48,7 +48,7 @@ fr:
   knead: "Pressez {le onion}. Pétrissez {time} avec {le meat+cumin+paprika+oregano+salt}, une cuillerée {de yogurt} et l'essentiel {du garlic}, jusqu'à ce que la farce colle."
   bake: "Formez un rouleau compact, serrez-le dans de l'aluminium et enfournez {time} dans un plat, jusqu'à ce qu'il soit cuit à cœur. Laissez reposer {time2}."
   crisp: "Taillez en fines lamelles et saisissez-les dans {le oil} à feu vif, jusqu'à ce que les bords croustillent."
-  fill: "Mélangez le reste {du yogurt+garlic}. Réchauffez {le bread} et garnissez avec la viande, {le lettuce+tomato} et la sauce."
+  fill: "Mélangez le reste {du yogurt+garlic}. Réchauffez {le bread} et garnissez avec la viande et la sauce, puis {le lettuce+tomato}."
   tips: "Après une nuit au frais, la viande se tranche encore plus fin."
 de:
   title: "Selbst gemachter Döner"
@@ -64,5 +64,5 @@ it:
   knead: "Strizzate {il onion}. Impastate {time} con {il meat+cumin+paprika+oregano+salt}, un cucchiaio di {yogurt} e gran parte {del garlic}, finché il composto lega."
   bake: "Formate un cilindro compatto, stringetelo nell'alluminio e infornate in una teglia per {time}, finché è ben cotto. Fate riposare {time2}."
   crisp: "Tagliate a fettine sottili e rosolatele {nel oil} a fuoco vivo, finché i bordi sono croccanti."
-  fill: "Mescolate il resto {del yogurt+garlic}. Scaldate {il bread} e farcite con la carne, {il lettuce+tomato} e la salsa."
+  fill: "Mescolate il resto {del yogurt+garlic}. Scaldate {il bread} e farcite con la carne e la salsa, poi con {il lettuce+tomato}."
   tips: "Dopo una notte in frigorifero si affetta ancora più sottile."

@@ -24,7 +24,7 @@ en:
   knead: "Add {the paste+red+cumin+oil} and rub through with your hands until every grain is red."
   fold: "Once cooled a little, fold in {the green+parsley+cucumber+lemon+molasses}."
   tips: "Buy the fine grade, sold as köftelik: coarse grains need boiling."
-  serve: "Scooped up in leaves of {lettuce}."
+  serve: "Scooped up in {lettuce.sg} leaves."
 es:
   title: "Kısır"
   aka: [ensalada turca de bulgur]
@@ -56,7 +56,7 @@ de:
   knead: "{Den paste+red+cumin+oil} mit den Händen einarbeiten, bis jedes Korn rot ist."
   fold: "Etwas abkühlen lassen und {den green+parsley+cucumber+lemon+molasses} untermischen."
   tips: "Die feine Sorte (Köftelik) kaufen, die grobe muss gekocht werden."
-  serve: "In Blättern von {lettuce}."
+  serve: "Auf {lettuce.sg} angerichtet."
 it:
   title: "Kısır"
   aka: [insalata turca di bulgur]

@@ -32,7 +32,7 @@ es:
   title: "Lahmacun"
   aka: [pizza turca]
   dough: "Amasa {el flour+yeast+water} con la mitad {del salt} {time}, hasta tener una masa lisa."
-  topping: "Pica muy fino {el onion+tomato+bell+garlic+parsley} y escurre el líquido. Mezcla con {el meat+paste+flakes}, más el resto de la sal hasta obtener una pasta."
+  topping: "Pica muy fino {el onion+tomato+bell+garlic+parsley} y escurre el líquido. Mezcla con {el meat+paste+flakes}, más el resto de la sal, hasta obtener una pasta."
   shape: "Calienta una bandeja en el horno. Estira bolitas de masa hasta {2 mm} de grosor sobre papel de horno y unta una capa fina de carne hasta el borde."
   bake: "Hornea por tandas de {time} en la bandeja caliente, hasta que la carne esté bien hecha. Apila bajo un paño."
   tips: "Sácalos cuando aún se puedan doblar."
@@ -41,7 +41,7 @@ pt:
   title: "Lahmacun"
   aka: [pizza turca]
   dough: "Sove {o flour+yeast+water} com metade {do salt} por {time}, até a massa ficar lisa."
-  topping: "Pique bem fino {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Misture com {o meat+paste+flakes}, mais o resto do sal até virar uma pasta."
+  topping: "Pique bem fino {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Misture com {o meat+paste+flakes}, mais o resto do sal, até virar uma pasta."
   shape: "Aqueça uma assadeira no forno. Abra bolinhas de massa com {2 mm} de espessura sobre papel-manteiga e espalhe uma camada fina de carne até a borda."
   bake: "Asse em levas de {time} na assadeira quente, até a carne cozinhar por completo. Empilhe sob um pano."
   tips: "Tire do forno enquanto ainda dobram."
@@ -50,7 +50,7 @@ fr:
   title: "Lahmacun"
   aka: [pizza turque]
   dough: "Pétrissez {le flour+yeast+water} avec la moitié {du salt} pendant {time}, jusqu'à obtenir une pâte lisse."
-  topping: "Hachez très fin {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes}, ainsi que le reste du sel en une farce à tartiner."
+  topping: "Hachez très fin {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes}, ainsi que le reste du sel, en une farce à tartiner."
   shape: "Chauffez une plaque au four. Étalez de petites boules de pâte sur {2 mm}, sur du papier cuisson, et couvrez d'une fine couche de farce jusqu'au bord."
   bake: "Enfournez par fournées de {time} sur la plaque chaude, jusqu'à ce que la viande soit bien cuite. Empilez sous un linge."
   tips: "Sortez-les tant qu'ils sont encore souples."

@@ -25,7 +25,7 @@ en:
   pickle: "Dissolve most of {the sugar} in {the vinegar}. Toss with {the carrot+daikon}, leave for {time} and drain."
   marinate: "Meanwhile, marinate {the meat} with {the soy+garlic}, plus the remaining sugar."
   fry: "Fry the slices in {the oil} over a high heat for {time}, until caramelised and cooked through."
-  build: "Warm {the bread} until crisp, cut into lengths and split. Spread with {the mayo} and fill with the hot slices, the pickles and {the cucumber+cilantro+chilli}."
+  build: "Warm {the bread} until crisp, cut into lengths and split. Spread with {the mayo} and fill with the hot slices and the pickles, then {the cucumber+cilantro+chilli}."
   tips: "Choose a light, thin-crusted loaf, and pull out some crumb to make room."
 es:
   title: "Bánh mì"
@@ -33,7 +33,7 @@ es:
   pickle: "Disuelve la mayor parte {del sugar} en {el vinegar}. Mezcla con {el carrot+daikon}, deja {time} y escurre."
   marinate: "Mientras, marina {el meat} con {el soy+garlic}, más el resto {del sugar}."
   fry: "Dora las láminas en {el oil} {time} a fuego fuerte, hasta que se caramelicen y estén bien hechas."
-  build: "Calienta {el bread}, corta en porciones y abre. Unta con {el mayo} y rellena con las láminas, el encurtido y {el cucumber+cilantro+chilli}."
+  build: "Calienta {el bread}, corta en porciones y abre. Unta con {el mayo} y rellena con las láminas y el encurtido; termina con {el cucumber+cilantro+chilli}."
   tips: "Elige un pan ligero, de corteza fina, y quita algo de miga."
 pt:
   title: "Bánh mì"
@@ -41,7 +41,7 @@ pt:
   pickle: "Dissolva a maior parte {do sugar} {no vinegar}. Misture com {o carrot+daikon}, deixe por {time} e escorra."
   marinate: "Enquanto isso, marine {o meat} com {o soy+garlic}, mais o resto do açúcar."
   fry: "Doure as fatias {no oil} por {time} em fogo alto, até caramelizar e cozinhar por completo."
-  build: "Aqueça {o bread}, corte em porções e abra. Passe {o mayo} e recheie com as fatias, a conserva e {o cucumber+cilantro+chilli}."
+  build: "Aqueça {o bread}, corte em porções e abra. Passe {o mayo} e recheie com as fatias e a conserva; finalize com {o cucumber+cilantro+chilli}."
   tips: "Escolha um pão leve, de casca fina, e retire um pouco do miolo."
 fr:
   title: "Bánh mì"
@@ -49,7 +49,7 @@ fr:
   pickle: "Dissolvez l'essentiel {du sugar} dans {le vinegar}. Mélangez avec {le carrot+daikon}, laissez {time} et égouttez."
   marinate: "Pendant ce temps, faites mariner {le meat} avec {le soy+garlic}, ainsi que le reste du sucre."
   fry: "Saisissez les tranches dans {le oil} {time} à feu vif, jusqu'à ce qu'elles soient caramélisées et cuites à cœur."
-  build: "Réchauffez {le bread}, coupez en tronçons et ouvrez. Tartinez {de mayo} et garnissez avec les tranches, les légumes marinés et {le cucumber+cilantro+chilli}."
+  build: "Réchauffez {le bread}, coupez en tronçons et ouvrez. Tartinez {de mayo} et garnissez avec les tranches et les légumes marinés, puis {le cucumber+cilantro+chilli}."
   tips: "Choisissez un pain léger, à croûte fine, et ôtez un peu de mie."
 de:
   title: "Bánh mì"
@@ -63,7 +63,7 @@ it:
   title: "Bánh mì"
   aka: [panino vietnamita]
   pickle: "Sciogliete gran parte {del sugar} {nel vinegar}. Mescolate con {il carrot+daikon}, lasciate {time} e scolate."
-  marinate: "Intanto marinate {il meat} con {il soy+garlic} e lo zucchero rimasto."
+  marinate: "Intanto marinate {il meat} con {il soy+garlic}, più lo zucchero rimasto."
   fry: "Rosolate le fettine {nel oil} per {time} a fuoco vivo, finché sono caramellate e ben cotte."
-  build: "Scaldate {il bread}, dividete in porzioni e aprite. Spalmate {il mayo} e farcite con le fettine, le verdure marinate e {il cucumber+cilantro+chilli}."
+  build: "Scaldate {il bread}, dividete in porzioni e aprite. Spalmate {il mayo} e farcite con le fettine e le verdure marinate, poi con {il cucumber+cilantro+chilli}."
   tips: "Scegliete un pane leggero, dalla crosta sottile, e togliete un po' di mollica."

@@ -6,7 +6,7 @@ difficulty: medium
 prep: 20
 aka: [cha gio, chả giò, nem ran, nems, nem]
 items:
-  paper: rice-paper 16 sheet, core
+  paper: rice-paper 16, core
   pork: ground-pork or ground-chicken 300 g, core
   noodles: glass-noodles 40 g
   ear: wood-ear 10 g, optional
@@ -24,7 +24,7 @@ en:
   title: "Vietnamese fried spring rolls"
   aka: [Vietnamese spring rolls]
   fill: "Soak {the noodles+ear} in hot water for {time}, drain well and chop. Mix with {the pork+carrot+shallot+egg+pepper}, plus a spoonful of {the fish}."
-  roll: "Barely dampen {the paper.pl}, a sheet at a time. Add a finger of filling, fold in the sides and roll up tightly."
+  roll: "Barely dampen {the paper.pl}, one at a time. Add a finger of filling, fold in the sides and roll up tightly."
   fry: "Fry in batches, well apart, for {time}, until pale gold and cooked through. Stir the remaining {fish} with {the sugar+water+lime} for dipping."
   crisp: "Raise the oil to {temp} and fry again for {time}, until crisp."
   tips: "Let the rolls dry a little before frying and they blister less."
@@ -32,8 +32,8 @@ en:
 es:
   title: "Nems vietnamitas"
   aka: [rollitos vietnamitas fritos]
-  fill: "Remoja {el noodles+ear} {time} en agua caliente, escurre y pica. Mezcla con {el pork+carrot+shallot+egg+pepper} y una cucharada {del fish}."
-  roll: "Humedece apenas {el paper.pl}, hoja por hoja. Pon un cordón de relleno, dobla los lados y enrolla apretando."
+  fill: "Remoja {el noodles+ear} {time} en agua caliente, escurre y pica. Mezcla con {el pork+carrot+shallot+egg+pepper}, más una cucharada {del fish}."
+  roll: "Humedece apenas {el paper.pl}, de una en una. Pon un cordón de relleno, dobla los lados y enrolla apretando."
   fry: "Fríe por tandas {time}, sin que se toquen, hasta que estén bien hechos. Mezcla el resto {del fish} con {el sugar+water+lime} para mojar."
   crisp: "Sube el aceite a {temp} y fríe otra vez {time}, hasta que crujan."
   tips: "Déjalos secar un poco antes de freír y harán menos burbujas."
@@ -41,8 +41,8 @@ es:
 pt:
   title: "Rolinhos vietnamitas fritos"
   aka: [crepes vietnamitas]
-  fill: "Hidrate {o noodles+ear} em água quente por {time}, escorra e pique. Misture com {o pork+carrot+shallot+egg+pepper} e uma colher {do fish}."
-  roll: "Umedeça de leve {o paper.pl}, folha por folha. Ponha um cordão de recheio, dobre os lados e enrole firme."
+  fill: "Hidrate {o noodles+ear} em água quente por {time}, escorra e pique. Misture com {o pork+carrot+shallot+egg+pepper}, mais uma colher {do fish}."
+  roll: "Umedeça de leve {o paper.pl}, uma por vez. Ponha um cordão de recheio, dobre os lados e enrole firme."
   fry: "Frite aos poucos por {time}, sem que se toquem, até cozinharem por completo. Misture o resto {do fish} com {o sugar+water+lime} para o molho."
   crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até ficarem crocantes."
   tips: "Deixe secar um pouco antes de fritar, para formar menos bolhas."
@@ -50,15 +50,15 @@ pt:
 fr:
   title: "Nems au porc"
   aka: [nems vietnamiens, pâtés impériaux]
-  fill: "Faites tremper {le noodles+ear} {time} dans l'eau chaude, égouttez et hachez. Mélangez avec {le pork+carrot+shallot+egg+pepper} et une cuillerée {de fish}."
-  roll: "Humectez à peine {le paper.pl}, une feuille à la fois. Déposez un doigt de farce, repliez les côtés et roulez serré."
+  fill: "Faites tremper {le noodles+ear} {time} dans l'eau chaude, égouttez et hachez. Mélangez avec {le pork+carrot+shallot+egg+pepper}, ainsi qu'une cuillerée {de fish}."
+  roll: "Humectez à peine {le paper.pl}, une à une. Déposez un doigt de farce, repliez les côtés et roulez serré."
   fry: "Faites frire {time} par fournées, sans qu'ils se touchent, jusqu'à ce qu'ils soient cuits à cœur. Mélangez le reste {du fish} avec {le sugar+water+lime} pour la sauce."
   crisp: "Montez l'huile à {temp} et replongez-les {time}, jusqu'à ce qu'ils croustillent."
   tips: "Laissez-les sécher un peu avant la friture : ils cloqueront moins."
   serve: "Roulés dans {du lettuce} avec {du mint}."
 de:
   title: "Vietnamesische Frühlingsrollen"
-  fill: "{Den noodles+ear} {time} in heißem Wasser einweichen, abgießen und hacken. Mit {dem pork+carrot+shallot+egg+pepper} und einem Löffel {fish} mischen."
+  fill: "{Den noodles+ear} {time} in heißem Wasser einweichen, abgießen und hacken. Mit {dem pork+carrot+shallot+egg+pepper} sowie einem Löffel {fish} mischen."
   roll: "{Den paper.pl} einzeln leicht anfeuchten. Fingerdick Füllung auflegen, die Seiten einschlagen und fest aufrollen."
   fry: "Portionsweise mit Abstand {time} frittieren, bis sie durchgegart sind. Den Rest {fish} mit {dem sugar+water+lime} zum Dip verrühren."
   crisp: "Das Öl auf {temp} erhitzen und die Rollen nochmals {time} knusprig frittieren."
@@ -67,8 +67,8 @@ de:
 it:
   title: "Nem vietnamiti"
   aka: [involtini vietnamiti fritti]
-  fill: "Ammollate {il noodles+ear} per {time} in acqua calda, scolate e tritate. Mescolate con {il pork+carrot+shallot+egg+pepper} e un cucchiaio di {fish}."
-  roll: "Inumidite appena {il paper.pl}, un foglio alla volta. Mettete un dito di ripieno, ripiegate i lati e arrotolate stretto."
+  fill: "Ammollate {il noodles+ear} per {time} in acqua calda, scolate e tritate. Mescolate con {il pork+carrot+shallot+egg+pepper}, più un cucchiaio di {fish}."
+  roll: "Inumidite appena {il paper.pl}, uno alla volta. Mettete un dito di ripieno, ripiegate i lati e arrotolate stretto."
   fry: "Friggete pochi alla volta per {time}, ben distanti, finché sono cotti all'interno. Mescolate il resto {del fish} con {il sugar+water+lime} per la salsa."
   crisp: "Portate l'olio a {temp} e friggete ancora {time}, finché sono croccanti."
   tips: "Fateli asciugare un po' prima di friggere: faranno meno bolle."

@@ -5,7 +5,7 @@ serves: 4
 prep: 8
 aka: [goi cuon, gỏi cuốn]
 items:
-  paper: rice-paper 12 sheet, core
+  paper: rice-paper 12, core
   shrimp: cooked-shrimp 250 g, halved-lengthwise
   noodles: rice-noodles 100 g
   lettuce: 8 leaf, torn
@@ -19,28 +19,28 @@ en:
   title: "Vietnamese summer rolls"
   aka: [summer rolls, rice paper rolls, fresh spring rolls]
   sauce: "Whisk {the hoisin+peanut} with {the water} for the dip."
-  fill: "Dip {the paper.pl} briefly in warm water, a sheet at a time, and lay on a damp board. Pile a little of {the lettuce+noodles+carrot+mint} near you and set a row of {shrimp} beyond it."
+  fill: "Dip {the paper.pl} briefly in warm water, one at a time, and lay on a damp board. Pile a little of {the lettuce+noodles+carrot+mint} near you and set a row of {shrimp} beyond it."
   roll: "Fold the near edge over the filling, tuck in the sides and roll up snugly. Keep the rolls apart under a damp cloth and serve with the dip."
   tips: "Take each sheet out while still a little stiff: it softens as you fill it."
 es:
   title: "Rollitos vietnamitas"
   aka: [rollitos de verano, rollitos de papel de arroz]
   sauce: "Bate {el hoisin+peanut} con {el water} para la salsa."
-  fill: "Moja {el paper.pl} un instante en agua tibia, hoja por hoja, y extiende en una tabla húmeda. Pon cerca de ti un poco de {lettuce+noodles+carrot+mint} y, más arriba, una fila de {shrimp}."
+  fill: "Moja {el paper.pl} un instante en agua tibia, de una en una, y extiende en una tabla húmeda. Pon cerca de ti un poco de {lettuce+noodles+carrot+mint} y, más arriba, una fila de {shrimp}."
   roll: "Dobla el borde sobre el relleno, cierra los lados y enrolla apretando. Guárdalos separados bajo un paño húmedo y sirve con la salsa."
   tips: "Saca cada hoja aún algo rígida: se ablanda mientras la rellenas."
 pt:
   title: "Rolinhos vietnamitas"
   aka: [rolinho de papel de arroz, rolinhos de verão]
   sauce: "Bata {o hoisin+peanut} com {o water} para o molho."
-  fill: "Molhe {o paper.pl} rapidamente em água morna, folha por folha, e estenda em uma tábua úmida. Ponha junto à borda um pouco de {lettuce+noodles+carrot+mint} e, mais acima, uma fileira de {shrimp}."
+  fill: "Molhe {o paper.pl} rapidamente em água morna, uma por vez, e estenda em uma tábua úmida. Ponha junto à borda um pouco de {lettuce+noodles+carrot+mint} e, mais acima, uma fileira de {shrimp}."
   roll: "Dobre a borda sobre o recheio, feche os lados e enrole firme. Mantenha-os separados sob um pano úmido e sirva com o molho."
   tips: "Tire cada folha da água ainda firme: ela amolece enquanto você recheia."
 fr:
   title: "Rouleaux de printemps"
   aka: [rouleaux d'été]
   sauce: "Fouettez {le hoisin+peanut} avec {le water} pour la sauce."
-  fill: "Trempez {le paper.pl} un instant dans l'eau tiède, une feuille à la fois, et posez sur une planche humide. Disposez près de vous un peu {de lettuce+noodles+carrot+mint} et, plus haut, une rangée {de shrimp}."
+  fill: "Trempez {le paper.pl} un instant dans l'eau tiède, une à une, et posez sur une planche humide. Disposez près de vous un peu {de lettuce+noodles+carrot+mint} et, plus haut, une rangée {de shrimp}."
   roll: "Rabattez le bord sur la garniture, repliez les côtés et roulez serré. Gardez-les espacés sous un linge humide et servez avec la sauce."
   tips: "Sortez chaque feuille encore un peu raide : elle s'assouplit ensuite."
 de:
@@ -54,7 +54,7 @@ it:
   title: "Involtini vietnamiti"
   aka: [involtini estivi, involtini di carta di riso]
   sauce: "Sbattete {il hoisin+peanut} con {il water} per la salsa."
-  fill: "Bagnate {il paper.pl} un istante in acqua tiepida, un foglio alla volta, e stendete su un tagliere umido. Mettete vicino a voi un po' di {lettuce+noodles+carrot+mint} e, più in alto, una fila di {shrimp}."
+  fill: "Bagnate {il paper.pl} un istante in acqua tiepida, uno alla volta, e stendete su un tagliere umido. Mettete vicino a voi un po' di {lettuce+noodles+carrot+mint} e, più in alto, una fila di {shrimp}."
   roll: "Ripiegate il bordo sul ripieno, chiudete i lati e arrotolate stretto. Teneteli distanziati sotto un telo umido e servite con la salsa."
   tips: "Togliete ogni foglio ancora un po' rigido: si ammorbidisce mentre lo farcite."
 variants:

@@ -28,7 +28,7 @@ en:
   char: "Char {the onion+ginger} in a dry pan until blackened in patches, then toast {the anise+cinnamon}."
   simmer: "Put it all in a clean pot with {the water} and simmer very gently, skimming, for {time}. Lift out the tender meat and chill it. Simmer the broth for {time2} more."
   strain: "Strain, season with {the fish+sugar+salt} and bring back to the boil. Slice the meat thinly."
-  bowl: "Fill warm bowls with {the noodles}, the sliced meat and {the green+cilantro}.[ Lay {the steak} on top.] Ladle over the boiling broth."
+  bowl: "Fill warm bowls with {the noodles} and the cooked meat.[ Lay {the steak} on top, raw and paper-thin.] Ladle over the boiling broth and scatter with {the green+cilantro}."
   tips: "Never let the pot boil hard, or the broth turns cloudy."
   serve: "With {lime.sg}, {thai-basil} and {chilli.sg}."
 es:
@@ -38,7 +38,7 @@ es:
   char: "Tuesta {el onion+ginger} en una sartén seca hasta ver manchas negras; después, tuesta un momento {el anise+cinnamon}."
   simmer: "Pon todo en una olla limpia con {el water} y cuece {time} muy despacio, espumando. Saca la carne, ya tierna, y refrigérala. Cuece el caldo {time2} más."
   strain: "Cuela, sazona con {el fish+sugar+salt} y vuelve a hervir. Corta la carne en láminas."
-  bowl: "Reparte en cuencos {el noodles}, la carne y {el green+cilantro}.[ Coloca encima {el steak}.] Cubre con el caldo hirviendo."
+  bowl: "Reparte en cuencos {el noodles} y la carne cocida.[{?steak} Coloca encima la carne cruda, en láminas finísimas.] Cubre con el caldo hirviendo y termina con {el green+cilantro}."
   tips: "No dejes que hierva fuerte o el caldo se enturbiará."
   serve: "Con {lime.sg}, {thai-basil} y {chilli.sg}."
 pt:
@@ -48,7 +48,7 @@ pt:
   char: "Toste {o onion+ginger} em uma frigideira seca até chamuscar; depois toste rapidamente {o anise+cinnamon}."
   simmer: "Ponha tudo em uma panela limpa com {o water} e cozinhe em fogo mínimo por {time}, tirando a espuma. Retire a carne, já macia, e leve à geladeira. Cozinhe o caldo por mais {time2}."
   strain: "Coe, tempere com {o fish+sugar+salt} e ferva de novo. Fatie a carne bem fino."
-  bowl: "Distribua em tigelas {o noodles}, a carne e {o green+cilantro}.[ Ponha {o steak} por cima.] Cubra com o caldo fervente."
+  bowl: "Distribua em tigelas {o noodles} e a carne cozida.[{?steak} Ponha por cima a carne crua, em fatias finíssimas.] Cubra com o caldo fervente e finalize com {o green+cilantro}."
   tips: "Não deixe ferver forte, ou o caldo fica turvo."
   serve: "Com {lime.sg}, {thai-basil} e {chilli.sg}."
 fr:
@@ -58,7 +58,7 @@ fr:
   char: "Faites noircir {le onion+ginger} par endroits dans une poêle sèche, puis torréfiez {le anise+cinnamon}."
   simmer: "Réunissez le tout dans une marmite avec {le water} et laissez frémir {time} en écumant. Retirez la viande, une fois tendre, et gardez-la au frais. Poursuivez {time2}."
   strain: "Filtrez, assaisonnez avec {le fish+sugar+salt} et refaites bouillir. Émincez la viande."
-  bowl: "Garnissez des bols avec {le noodles}, la viande et {le green+cilantro}.[ Posez {le steak} dessus.] Couvrez de bouillon brûlant."
+  bowl: "Garnissez des bols avec {le noodles} et la viande cuite.[{?steak} Posez dessus la viande crue, en très fines tranches.] Couvrez de bouillon brûlant et parsemez {de green+cilantro}."
   tips: "Évitez la forte ébullition, qui trouble le bouillon."
   serve: "Avec {du lime.sg}, {du thai-basil} et {du chilli.sg}."
 de:
@@ -68,7 +68,7 @@ de:
   char: "{Den onion+ginger} in einer trockenen Pfanne dunkel rösten, danach kurz {den anise+cinnamon}."
   simmer: "Alles mit {dem water} in einem sauberen Topf {time} leise sieden lassen und abschäumen. Das weiche Fleisch herausnehmen und kalt stellen, den Rest noch {time2} sieden lassen."
   strain: "Abseihen, mit {dem fish+sugar+salt} würzen und wieder aufkochen. Das Fleisch dünn aufschneiden."
-  bowl: "{Den noodles}, das Fleisch und {den green+cilantro} auf Schalen verteilen.[ {Den steak} darauflegen.] Mit der kochenden Suppe übergießen."
+  bowl: "{Den noodles} und das gekochte Fleisch auf Schalen verteilen.[ {Den steak} roh und hauchdünn darauflegen.] Mit der kochenden Suppe übergießen und mit {dem green+cilantro} bestreuen."
   tips: "Nie sprudelnd kochen, sonst wird die Suppe trüb."
   serve: "Mit {lime.sg}, {thai-basil} und {chilli.sg}."
 it:
@@ -78,6 +78,6 @@ it:
   char: "Abbrustolite {il onion+ginger} in una padella asciutta, poi tostate brevemente {il anise+cinnamon}."
   simmer: "Mettete tutto in una pentola pulita con {il water} e fate fremere {time}, schiumando. Togliete la carne, ormai tenera, e tenetela al fresco. Proseguite {time2}."
   strain: "Filtrate, condite con {il fish+sugar+salt} e riportate a bollore. Affettate sottile la carne."
-  bowl: "Dividete nelle ciotole {il noodles}, la carne e {il green+cilantro}.[ Adagiate sopra {il steak}.] Coprite di brodo bollente."
+  bowl: "Dividete nelle ciotole {il noodles} e la carne lessa.[{?steak} Adagiate sopra la carne cruda, a fettine sottilissime.] Coprite di brodo bollente e completate con {il green+cilantro}."
   tips: "Evitate il bollore forte, che intorbidisce il brodo."
   serve: "Con {lime.sg}, {thai-basil} e {chilli.sg}."
