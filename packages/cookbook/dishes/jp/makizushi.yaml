@@ -74,22 +74,46 @@ variants:
   smoked:
     drop: [fish]
     items:
-      smoked: smoked-salmon or surimi 150 g, core, strips
+      smoked: smoked-salmon 150 g, core, strips
     en:
-      title: "Maki sushi with {smoked}"
+      title: "Smoked salmon maki"
       roll: "Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving a bare {2 cm} strip at the far edge. Line up {the smoked+cucumber+avocado} across it and roll firmly."
     es:
-      title: "Sushi maki con {smoked}"
+      title: "Sushi maki de salmón ahumado"
       roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {smoked+cucumber+avocado}, enrolla apretando y repite."
     pt:
-      title: "Sushi maki com {smoked}"
+      title: "Sushi maki de salmão defumado"
       roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {smoked+cucumber+avocado}, enrole firme e repita."
     fr:
-      title: "Makis {au smoked}"
+      title: "Makis au saumon fumé"
       roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de smoked+cucumber+avocado}, roulez serré et recommencez."
     de:
-      title: "Maki-Sushi mit {smoked}"
+      title: "Maki-Sushi mit geräuchertem Lachs"
       roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {smoked+cucumber+avocado} auflegen und fest aufrollen."
     it:
-      title: "Sushi maki con {smoked}"
+      title: "Sushi maki al salmone affumicato"
       roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {smoked+cucumber+avocado}, arrotolate stretto e ripetete."
+    pt-PT:
+      title: "Sushi maki de salmão fumado"
+  surimi:
+    drop: [fish]
+    items:
+      surimi: 150 g, core, strips
+    en:
+      title: "Maki sushi with {surimi}"
+      roll: "Lay {the nori} rough side up on a mat, a sheet at a time. With wet hands, spread thinly with rice, leaving a bare {2 cm} strip at the far edge. Line up {the surimi+cucumber+avocado} across it and roll firmly."
+    es:
+      title: "Sushi maki con {surimi}"
+      roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {surimi+cucumber+avocado}, enrolla apretando y repite."
+    pt:
+      title: "Sushi maki com {surimi}"
+      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {surimi+cucumber+avocado}, enrole firme e repita."
+    fr:
+      title: "Makis {au surimi}"
+      roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de surimi+cucumber+avocado}, roulez serré et recommencez."
+    de:
+      title: "Maki-Sushi mit {surimi}"
+      roll: "Je ein Blatt {nori} mit der rauen Seite nach oben auf die Matte legen. Mit nassen Händen dünn mit Reis belegen, hinten {2 cm} frei lassen. Einen Streifen {surimi+cucumber+avocado} auflegen und fest aufrollen."
+    it:
+      title: "Sushi maki con {surimi}"
+      roll: "Posate un foglio di {nori} sulla stuoia, lato ruvido in su. Con le mani bagnate stendete un velo di riso, lasciando liberi {2 cm}. Disponete una fila di {surimi+cucumber+avocado}, arrotolate stretto e ripetete."
