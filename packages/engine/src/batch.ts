@@ -11,7 +11,9 @@ export function batchOf({ formula, choices }: Plan, servings: number): number {
       item.unit === null &&
       !item.preps.some((prep) => SURFACE_PREPS.includes(prep)),
   )?.item.quantity;
-  if (!eggs || !formula.exact) return batch;
+  if (!eggs) return batch;
+  // One egg binds meatballs for two, but would drown those for one.
+  if (!formula.exact) return Math.max(batch, formula.kind === "dish" ? 0.5 / eggs : 0);
   // Rounding up early, because a little too much is better than a guest going short.
   return Math.max(1, Math.ceil(eggs * batch - 0.25)) / eggs;
 }

@@ -70,6 +70,13 @@ function amountOf(choice: Choice, { batch, place }: Scope): Amount {
   const { food } = choice.product;
   const amount = measure(choice, batch, place.country);
   const { one, many } = nameOf(food, localeOf(place)).full;
+  // "12 curry leaves", not "12 leaves curry leaf".
+  const isOwnUnit =
+    one &&
+    many &&
+    amount.unit === "leaf" &&
+    one.toLowerCase().includes(unitName("leaf", false, place).toLowerCase());
+  if (isOwnUnit) return { ...amount, unit: null };
   if (amount.unit !== null || !amount.quantity || !food.pieceG || (one && many)) return amount;
   return weight(amount.quantity * food.pieceG, food, place.country);
 }

@@ -40,27 +40,26 @@ function cups(ml: number, food: Food): Amount | undefined {
 
 function ounces(grams: number): Amount {
   const oz = grams / G_PER_OZ;
-  const lb = toStep(oz / 16, 0.5);
-  if (oz >= 28 || (lb >= 1 && Math.abs(lb * 16 - oz) / oz <= 0.11))
-    return { quantity: lb, unit: "lb" };
+  if (oz >= 14.5) return { quantity: toStep(oz / 16, oz < 32 ? 0.25 : 0.5), unit: "lb" };
   return { quantity: toStep(oz, oz < 0.4 ? 0.05 : oz < 1 ? 0.25 : oz < 4 ? 0.5 : 1), unit: "oz" };
 }
 
-function metric(value: number, unit: "g" | "ml"): Amount {
-  const step = value < 20 ? 1 : value < 100 ? 5 : value < 500 ? 10 : 50;
+function metric(value: number, unit: "g" | "ml", food: Food): Amount {
+  const step =
+    value < (food.group in SPOONED_CUP_G ? 20 : 8) ? 1 : value < 100 ? 5 : value < 500 ? 10 : 50;
   const [quantity, handy] = inHandyUnit(toStep(value, step), unit);
   return { quantity, unit: handy };
 }
 
 export function weight(grams: number, food: Food, country: string): Amount {
-  if (!usesImperial(country)) return metric(grams, "g");
+  if (!usesImperial(country)) return metric(grams, "g", food);
   const cupG = food.cupG ?? (grams < 15 ? SPOONED_CUP_G[food.group] : undefined);
   return (cupG && cups((grams / cupG) * ML_PER.cup, food)) || ounces(grams);
 }
 
 function volume(ml: number, food: Food, country: string): Amount {
   if (ml <= 30) return spoons(ml, food);
-  if (!usesImperial(country)) return metric(ml, "ml");
+  if (!usesImperial(country)) return metric(ml, "ml", food);
   return cups(ml, food) ?? { quantity: toStep(ml / ML_PER.floz, 1), unit: "floz" };
 }
 

@@ -15,11 +15,20 @@ export const keysOf = memo(({ items, dropped, slots }: Formula): string[] => [
   ]),
 ]);
 
-/** A food in the number that the list gives it. A core plural stays one: sentences rest on it. */
-export function mention(choice: Choice, place: Place, batch: number): Mentioned {
+/** Whether a step goes on about a food in the plural: "stuff the peppers and bake them". */
+const restsOnPlural = memo(({ text }: Formula) =>
+  memo((key: string): boolean => {
+    const phrase = new RegExp(`[ {]${key}\\}[^{]*\\b(?:them|they|their|each|are)\\b`);
+    return Object.values(text.en?.steps ?? {}).some((step) => phrase.test(step));
+  }),
+);
+
+/** A food in the number that the list gives it, unless the sentences rest on its plural. */
+export function mention(formula: Formula, choice: Choice, place: Place, batch: number): Mentioned {
   const { food } = choice.product;
   const isSeveralAt = (size: number): boolean => isSeveral(measure(choice, size, ""), food);
-  const plural = isSeveralAt(batch) || (choice.item.role === "core" && batch < 1 && isSeveralAt(1));
+  const plural =
+    isSeveralAt(batch) || (batch < 1 && restsOnPlural(formula)(choice.item.key) && isSeveralAt(1));
   return { name: nameOf(food, localeOf(place)), plural };
 }
 
@@ -31,15 +40,18 @@ export const inFull = ({ name, plural }: Mentioned): Mentioned => ({
 /** What the placeholders of a plan's steps mean. */
 export function scopeOf({ kitchen }: Situation, plan: Plan, place: Place, batch: number): Scope {
   const locale = localeOf(place);
-  const shortOf = ({ product }: Choice): string => formOf(nameOf(product.food, locale).short, true);
-  // Two kinds of beans cannot both be "the beans".
-  const isAmbiguous = (choice: Choice): boolean =>
-    plan.choices.some(
-      (other) => other.product.food !== choice.product.food && shortOf(other) === shortOf(choice),
-    );
+  const shorts = new Map(
+    plan.choices.map(({ product: { food } }) => [
+      food,
+      formOf(nameOf(food, locale).short, true).toLowerCase(),
+    ]),
+  );
+  // Two kinds of beans cannot both be "the beans", nor is it "the oil" beside sesame oil.
+  const isAmbiguous = ({ product: { food } }: Choice): boolean =>
+    [...shorts].some(([other, short]) => other !== food && short.includes(shorts.get(food) ?? ""));
   const foods = memo((key: string) =>
     chosenFor(plan.choices, key).map((choice) => {
-      const mentioned = mention(choice, place, batch);
+      const mentioned = mention(plan.formula, choice, place, batch);
       const { full, short } = mentioned.name;
       return full.one !== short.one && isAmbiguous(choice) ? inFull(mentioned) : mentioned;
     }),

@@ -110,7 +110,7 @@ function addedTips(plan: Plan, text: Text, scope: Scope, servings: number): stri
   const makes = Math.round(scope.batch * plan.formula.serves);
   const extras = plan.extras
     .slice(0, MOST_EXTRAS)
-    .map((choice) => inFull(mention(choice, scope.place, 1)));
+    .map((choice) => inFull(mention(plan.formula, choice, scope.place, 1)));
   const panChanged =
     Math.abs(Math.log2(scope.batch)) > 0.5 &&
     plan.formula.steps.some(({ temps }) => temps.length > 0) &&

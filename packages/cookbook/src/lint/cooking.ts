@@ -112,5 +112,8 @@ export function lintCooking(
   ) {
     report("items.garlic", "is counted in cloves");
   }
+  if (plan.formula.least > 2 && /per (?:person|serving)/.test(steps)) {
+    report("en", 'shapes "per person", though a small order cooks a larger batch; give a size');
+  }
   lintRatios(kitchen, plan, report);
 }

@@ -88,6 +88,11 @@ function lintAmounts(one: Case, locale: Locale, report: Report): void {
   }
 }
 
+const fingerprint = ({ plan }: Case): string =>
+  plan.choices
+    .map(({ item, product }) => `${item.key}=${product.food.id}:${product.labels}`)
+    .join();
+
 const withImplied = (diet: Diet): Diet[] =>
   activeDiets(effectiveDiet({ ...NO_DIET, [diet]: true }));
 
@@ -110,6 +115,11 @@ export function lintRendered(kitchen: Kitchen, formula: Formula, report: Report)
       ),
       ...fillerCases(kitchen, formula, country),
     ];
-    for (const one of cases) lintCase(kitchen, one, language, report);
+    // Most diets change nothing in most dishes, and the usual case has been read above.
+    const seen = new Set(usualCases(kitchen, formula, [], country).map(fingerprint));
+    for (const one of cases) {
+      if (!seen.has(fingerprint(one))) lintCase(kitchen, one, language, report);
+      seen.add(fingerprint(one));
+    }
   }
 }

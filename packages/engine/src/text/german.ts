@@ -47,8 +47,11 @@ export function decline(term: Term, inCase: Case, afterArticle: boolean): string
     .join(" ");
 }
 
-export const governsDative = (before: string): boolean =>
-  /(?:^|\s)(?:mit|aus|von|zu|nach|bei|in|auf|samt)(?: etwas| wenig| reichlich)? $/i.test(before);
+// A preposition, right before the food or before a list that the food continues.
+const DATIVE =
+  /(?:^|\s)(?:[Mm]it|[Aa]us|[Vv]on|[Zz]u|[Nn]ach|[Bb]ei|[Ii]n|[Aa]uf|samt)(?: etwas| wenig| reichlich|(?: \p{Ll}+e[mnr])? \p{Lu}[\p{L}-]+(?:, [\p{L} -]+)*(?:,| oder| und))? $/u;
+
+export const governsDative = (before: string): boolean => DATIVE.test(before);
 
 /** After these, "der Butter" reads better than "von der Butter". */
 export const governsGenitive = (before: string): boolean =>
