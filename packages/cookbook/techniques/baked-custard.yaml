@@ -1,7 +1,7 @@
 family: custard
 serves: 4
 prep: 2
-needs: [sweet, flavour, spice]
+needs: [sweet, flavour, spice, fruit]
 apart: [[citrus, powder], [condensed-milk, cocoa]]
 items:
   egg: 4, core
@@ -22,30 +22,31 @@ slots:
       lemon: 1, zested, as citrus
       orange: 1, zested, as citrus
   spice: { pick: 0-1, usually: 1, seasoning: true, use: [dessert-spices] }
-steps: { heat-oven: 160C, warm: "5, during", whisk: "3, during", bake: 35-40, cool: 30, chill: 2h }
+  fruit: { pick: 0-1, use: [dessert-toppings] }
+steps: { heat-oven: 160C, warm: "5, during", whisk: "3, during", bake: 35-40, cool: 20 }
 en:
-  title: "Baked [{flavour+tropical.sg} //{spice} //egg ]custard"
+  title: "Baked [{flavour+tropical.sg} //{spice} //egg ]custard[ with {fruit}]"
   aka: [baked custard, egg custard]
   warm: "Warm {the dairy}[ with {the powder+spice}] in a saucepan, whisking, until smooth and steaming. Don't let it boil.[ Add the zest of {the citrus}.]"
   whisk: "Whisk {the egg} with {the sweet} without making it frothy. Slowly pour in the hot mixture, whisking all the time, then strain into ramekins."
   bake: "Stand them in a roasting tin and pour in hot water to come halfway up. Bake for {time}, until set with a slight wobble in the centre."
-  cool: "Lift out of the water and leave to cool for {time}."
+  cool: "Lift out of the water and leave to cool for {time}. Serve warm or well chilled[, topped with {the fruit}]."
   tips: "The water should never bubble, or the custard will be full of holes."
 es:
-  title: "Flan [de {flavour+tropical.sg}//de {spice}//de huevo] en vasitos"
+  title: "Flan [de {flavour+tropical.sg}//de {spice}//de huevo] en vasitos[ con {fruit}]"
   aka: [flan, flan al horno]
   warm: "Calienta {el dairy}[ con {el powder+spice}] en una olla pequeña, removiendo, hasta que humee, sin que llegue a hervir.[ Añade la ralladura {del citrus}.]"
   whisk: "Bate {el egg} con {el sweet} sin hacer espuma. Vierte poco a poco la mezcla caliente, sin dejar de batir, cuela y reparte en moldes individuales."
   bake: "Ponlos en una fuente de horno con agua caliente hasta media altura. Hornea {time}, hasta que cuajen y el centro apenas tiemble."
-  cool: "Sácalos del agua y deja templar {time}."
+  cool: "Sácalos del agua y deja templar {time}. Sirve tibio o bien frío[, con {el fruit} por encima]."
   tips: "El agua no debe hervir, o el flan saldrá lleno de agujeros."
 pt:
-  title: "Pudinzinhos [de {flavour+tropical.sg}//de {spice}//de ovos]"
+  title: "Pudinzinhos [de {flavour+tropical.sg}//de {spice}//de ovos][ com {fruit}]"
   aka: [pudim de forno, pudinzinho]
   warm: "Aqueça {o dairy}[ com {o powder+spice}] em uma panela, mexendo, até soltar vapor, sem deixar ferver.[ Junte as raspas {do citrus}.]"
   whisk: "Bata {o egg} com {o sweet} sem fazer espuma. Junte aos poucos a mistura quente, mexendo sempre, coe e distribua em forminhas."
   bake: "Coloque-as em uma assadeira com água quente até meia altura. Asse por {time}, até firmarem e o centro tremer só de leve."
-  cool: "Retire da água e deixe esfriar por {time}."
+  cool: "Retire da água e deixe esfriar por {time}. Sirva mornos ou bem gelados[, com {o fruit} por cima]."
   tips: "A água não deve ferver, ou o pudim fica cheio de furinhos."
 fr:
   title: "Petits pots de crème [{au flavour+tropical}//{au spice}//aux œufs]"
@@ -53,21 +54,21 @@ fr:
   warm: "Faites chauffer {le dairy}[ avec {le powder+spice}] dans une casserole en fouettant, sans laisser bouillir.[ Ajoutez le zeste {du citrus}.]"
   whisk: "Battez {le egg} avec {le sweet} sans faire mousser. Versez le mélange chaud en filet sans cesser de fouetter, filtrez et répartissez dans des ramequins."
   bake: "Placez-les dans un plat rempli d'eau chaude à mi-hauteur. Enfournez {time}, jusqu'à ce que la crème soit prise et tremble à peine au centre."
-  cool: "Sortez-les de l'eau et laissez tiédir {time}."
+  cool: "Sortez-les de l'eau et laissez tiédir {time}. Servez tiède ou bien frais[, avec {le fruit}]."
   tips: "L'eau ne doit jamais bouillir, sinon la crème sera pleine de trous."
 de:
-  title: "[{flavour+tropical~creme}//{spice~creme}//Eiercreme] aus dem Ofen"
+  title: "[{flavour+tropical~creme}//{spice~creme}//Eiercreme] aus dem Ofen[ mit {fruit}]"
   aka: [Eiercreme, Flan]
   warm: "{Den dairy}[ mit {dem powder+spice}] in einem Topf unter Rühren erhitzen, aber nicht kochen lassen.[ Die abgeriebene Schale {vom citrus} zugeben.]"
   whisk: "{Den egg} mit {dem sweet} verrühren, ohne Schaum zu schlagen. Die heiße Mischung langsam einrühren und alles durch ein Sieb in ofenfeste Förmchen gießen."
   bake: "In eine Auflaufform stellen und bis zur halben Höhe heißes Wasser angießen. {time} backen, bis die Creme gestockt ist und nur in der Mitte leicht wackelt."
-  cool: "Aus dem Wasserbad nehmen und {time} abkühlen lassen."
+  cool: "Aus dem Wasserbad nehmen und {time} abkühlen lassen. Lauwarm oder gut gekühlt[ mit {dem fruit}] servieren."
   tips: "Das Wasser darf nicht kochen, sonst bekommt die Creme Löcher."
 it:
-  title: "Crema cotta[ {al flavour+tropical}// {al spice}// in forno]"
+  title: "Crema cotta[ {al flavour+tropical}// {al spice}// in forno][ con {fruit}]"
   aka: [crema cotta, latte in piedi]
   warm: "Scaldate {il dairy}[ con {il powder+spice}] in un pentolino, mescolando con la frusta, senza arrivare al bollore.[ Unite la scorza {del citrus}.]"
   whisk: "Sbattete {il egg} con {il sweet} senza fare schiuma. Versate a filo il composto caldo, sempre mescolando, poi filtrate e dividete negli stampini."
   bake: "Sistemateli in una teglia con acqua calda fino a metà altezza. Cuocete per {time}, finché la crema è rappresa e trema appena al centro."
-  cool: "Toglieteli dall'acqua e lasciate intiepidire per {time}."
+  cool: "Toglieteli dall'acqua e lasciate intiepidire per {time}. Servite la crema tiepida o ben fredda[, con {il fruit}]."
   tips: "L'acqua non deve mai bollire, altrimenti la crema si riempie di buchi."

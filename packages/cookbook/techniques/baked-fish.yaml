@@ -2,6 +2,7 @@ family: roast
 serves: 4
 prep: 3
 needs: [protein]
+apart: [[potato, asparagus], [sweet-potato, asparagus], [pumpkin, asparagus], [carrot, asparagus]]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
@@ -157,3 +158,5 @@ it:
   finish: "Irrorate con il fondo di cottura[ e completate con {il acid+herb}]."
   tips: "Il tempo dipende dallo spessore: controllate i pezzi sottili qualche minuto prima."
   serve: "Con {bread} per fare la scarpetta."
+pt-PT:
+  title: "{protein} {protein=assado}[ com {veg}]"

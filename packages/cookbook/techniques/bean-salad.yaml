@@ -106,7 +106,7 @@ de:
   title: "{pulse~salat}[ mit {protein}// mit {cheese}// mit {veg}]"
   blanch: "{Den blanched} in kochendem Salzwasser {time} gerade gar kochen, abschrecken und gut abtropfen lassen."
   sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel {den oil} mit {dem acid+accent+salt+pepper} verquirlen."
+  dress: "In einer großen Schüssel {den oil} mit {dem acid+accent} verquirlen und mit {salt+pepper} würzen."
   top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
   steep: "{Den pulse+allium} untermischen und {time} durchziehen lassen."
   toss: "[{Den veg+extra} unterheben. ][{Den boiled} vierteln.]"

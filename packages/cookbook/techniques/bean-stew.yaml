@@ -149,4 +149,4 @@ it:
   tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
   serve: "Con riso o {bread}."
 pt-PT:
-  title: "Guisado de {pulse}[ com {protein+veg.sg}]"
+  title: "Guisado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"

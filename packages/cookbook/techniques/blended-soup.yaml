@@ -48,7 +48,7 @@ slots:
   rich:
     pick: 0-1
     role: minor
-    from: { cream: 100 ml, cooking-cream: 100 ml, creme-fraiche: 100 g, sour-cream: 100 g, cream-cheese: 80 g, coconut-milk: 200 ml, milk: 150 ml }
+    from: { cream: 100 ml, cooking-cream: 100 ml, creme-fraiche: 100 g, sour-cream: 100 g, cream-cheese: or cheese-spread 80 g, coconut-milk: 200 ml, milk: 150 ml }
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps: { soften: 5, start: 6, simmer: "firm, if firm", greens: "green, if green", last: "quick, if quick", blend: 3 }
 en:

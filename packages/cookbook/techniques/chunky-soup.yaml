@@ -146,7 +146,7 @@ es:
   tips: "Para una sopa más espesa, aplasta un cucharón de verduras y devuélvelo a la olla."
   serve: "Con {bread} tostado."
 pt:
-  title: "Sopa de [{pulse} com {protein.sg}//{meaty+sea.sg} com {veg.sg}//{veg}[ com {protein.sg}// com {pulse}]]"
+  title: "Sopa de [{pulse} com {protein.sg}//{meaty+sea.sg} com {veg.sg}//{veg.sg}[ com {protein.sg}// com {pulse}]]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+cured} por {time} em fogo médio-alto, mexendo."
   soften: "[{!meaty+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
   start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+firm} por {time}]."
@@ -194,3 +194,5 @@ it:
   finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ]Allungate con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
   tips: "Per una zuppa più densa, schiacciate un mestolo di verdure e rimettetelo in pentola."
   serve: "Con {bread} tostato."
+es-MX:
+  title: "Sopa de [{pulse} con {protein.sg}//{meaty+sea.sg} con {veg.sg}//{veg.sg}[ con {protein.sg}// con {pulse}]]"

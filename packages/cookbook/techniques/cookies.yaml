@@ -43,7 +43,7 @@ pt:
   tips: "A massa congela bem. Corte e asse sem descongelar, com uns minutos a mais."
   serve: "Com {coffee}. Duram uma semana em um pote bem fechado."
 fr:
-  title: "Sablés [{?almondy}{au flavour+almond}//{?hazel}{au flavour+hazelnut}//{au flavour+nut}//{au spice}//nature]"
+  title: "Sablés [{au citrus.sg} et {au nut}//{au citrus.sg}//{?almondy}{au flavour+almond}//{?hazel}{au flavour+hazelnut}//{au flavour+nut}//{au spice}//nature]"
   whip: "Travaillez {le butter} avec {le sugar+salt} {time}, jusqu'à obtenir une crème.[ Ajoutez {le bind+paste+spice}.][ Parfumez avec le zeste {du citrus}.]"
   dough: "Incorporez {le flour+powder}[, puis {le chips+nut},] sans pétrir. Si la pâte s'effrite, ajoutez une cuillerée d'eau froide."
   roll: "Formez un rouleau de {5 cm} de diamètre, emballez-le et réservez {time} au frais."
@@ -61,7 +61,7 @@ de:
   tips: "Die Teigrolle lässt sich gut einfrieren. Gefroren schneiden und zwei Minuten länger backen."
   serve: "Zum {coffee}. In einer Dose halten sie eine Woche."
 it:
-  title: "Frollini [{?almondy}{al flavour+almond}//{?hazel}{al flavour+hazelnut}//{al flavour+nut}//{al spice}//semplici]"
+  title: "Frollini [{al citrus.sg} e {al nut}//{al citrus.sg}//{?almondy}{al flavour+almond}//{?hazel}{al flavour+hazelnut}//{al flavour+nut}//{al spice}//semplici]"
   whip: "Lavorate {il butter} con {il sugar+salt} per {time}, fino a ottenere una crema.[ Unite {il bind+paste+spice}.][ Aggiungete la scorza {del citrus}.]"
   dough: "Incorporate {il flour+powder}[, poi {il chips+nut},] impastando il meno possibile. Se si sbriciola, unite un cucchiaio di acqua fredda."
   roll: "Formate un cilindro spesso {5 cm}, avvolgetelo e mettetelo in frigorifero per {time}."

@@ -137,4 +137,4 @@ it:
   tips: "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."
   serve: "Subito, in piatti caldi."
 pt-PT:
-  title: "{shape} em molho cremoso[ com {protein+veg.sg}]"
+  title: "{shape} em molho cremoso[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"

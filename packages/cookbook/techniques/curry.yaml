@@ -12,7 +12,7 @@ apart:
 items:
   oil: oil or ghee or coconut-oil or butter 2 tbsp, minor
   liquid: water or stock 250 ml, minor
-  base: onion or shallot 1, optional, chopped
+  base: onion or shallot 1, minor, chopped
   salt: to-taste
 slots:
   protein:
@@ -135,7 +135,7 @@ slots:
 steps:
   cook-rice: 12 + 5, of rice, if grain
   brown: 5, if meaty, during
-  soften: 6, if base, during
+  soften: 6, during
   start: 6, during
   stew: meaty, if meaty, during
   simmer: firm, if firm, during
@@ -146,7 +146,7 @@ en:
   title: "{protein+veg.sg} curry"
   brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} over a medium-high heat for {time}, stirring now and then."
   soften: "[{!meaty}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "[{!meaty+base}Heat {the oil} in a large, heavy pan. ]Fry {the blend+aromatic+spice} for a minute, until fragrant. Add {the body+liquid} and simmer for {time}."
+  start: "Fry {the blend+aromatic+spice} for a minute, until fragrant. Add {the body+liquid} and simmer for {time}."
   stew: "Cover and cook gently for {time}, until {the meaty} {meaty=is/are} tender and cooked through. Add water if it gets dry."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   add: "Add {the sea+ready} and simmer gently for {time}, until [{?sea}just cooked through//hot right through]."
@@ -158,7 +158,7 @@ es:
   title: "Curry de [{protein}[ con {veg}]//{veg}]"
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time} a fuego medio-alto, removiendo."
   soften: "[{!meaty}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "[{!meaty+base}Calienta {el oil} en una cazuela. ]Rehoga {el blend+aromatic+spice} un minuto, hasta que huela bien. Agrega {el body+liquid} y cuece {time} a fuego suave."
+  start: "Rehoga {el blend+aromatic+spice} un minuto, hasta que huela bien. Agrega {el body+liquid} y cuece {time} a fuego suave."
   stew: "Tapa y cocina {time}, hasta que {el meaty} {meaty=esté tierno} y bien {meaty=hecho}. Añade agua si se seca."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   add: "Añade {el sea+ready} y cuece {time} a fuego suave[{?sea}, hasta que {sea=esté} en su punto]."
@@ -170,7 +170,7 @@ pt:
   title: "Curry de [{protein.sg}[ com {veg.sg}]//{veg}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time} em fogo médio-alto, mexendo."
   soften: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "[{!meaty+base}Aqueça {o oil} em uma panela grande. ]Refogue {o blend+aromatic+spice} por um minuto, até perfumar. Acrescente {o body+liquid} e cozinhe por {time} em fogo baixo."
+  start: "Refogue {o blend+aromatic+spice} por um minuto, até perfumar. Acrescente {o body+liquid} e cozinhe por {time} em fogo baixo."
   stew: "Tampe e cozinhe por {time}, até {o meaty} {meaty=ficar macio} e bem {meaty=cozido}. Junte água se secar."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   add: "Junte {o sea+ready} e cozinhe por {time} em fogo baixo[{?sea}, até perder a transparência]."
@@ -182,7 +182,7 @@ fr:
   title: "Curry [{de protein}[ {au veg}]//{de veg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} à feu assez vif, en remuant."
   soften: "[{!meaty}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "[{!meaty+base}Faites chauffer {le oil} dans une cocotte. ]Faites revenir {le blend+aromatic+spice} une minute pour libérer les parfums. Versez {le body+liquid} et laissez frémir {time}."
+  start: "Faites revenir {le blend+aromatic+spice} une minute pour libérer les parfums. Versez {le body+liquid} et laissez frémir {time}."
   stew: "Couvrez et laissez mijoter {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=tendre} et {meaty=cuit} à cœur. Ajoutez de l'eau si nécessaire."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   add: "Ajoutez {le sea+ready} et laissez frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]."
@@ -194,7 +194,7 @@ de:
   title: "[{?protein}{?veg}Curry mit {protein+veg}//{protein+veg~curry}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "[{!meaty+base}{Den oil} in einem großen Topf erhitzen. ]{Den blend+aromatic+spice} eine Minute anrösten, bis es duftet. {Den body+liquid} zugeben und {time} köcheln lassen."
+  start: "{Den blend+aromatic+spice} eine Minute anrösten, bis es duftet. {Den body+liquid} zugeben und {time} köcheln lassen."
   stew: "Zugedeckt {time} schmoren, bis {der meaty} zart und durchgegart {meaty=ist/sind}. Bei Bedarf Wasser nachgießen."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   add: "{Den sea+ready} zugeben und {time} sanft [{?sea}gar ]ziehen lassen."
@@ -206,7 +206,7 @@ it:
   title: "Curry di [{protein}[ con {veg}]//{veg}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time} a fuoco vivace, mescolando."
   soften: "[{!meaty}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[{!meaty+base}Scaldate {il oil} in una casseruola. ]Tostate {il blend+aromatic+spice} per un minuto, finché si sente il profumo. Aggiungete {il body+liquid} e fate sobbollire per {time}."
+  start: "Tostate {il blend+aromatic+spice} per un minuto, finché si sente il profumo. Aggiungete {il body+liquid} e fate sobbollire per {time}."
   stew: "Coprite e cuocete per {time}, finché {il meaty} {meaty=è tenero} e ben {meaty=cotto}. Aggiungete acqua se si asciuga."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   add: "Unite {il sea+ready} e fate sobbollire per {time}[{?sea}, finché la polpa è opaca]."

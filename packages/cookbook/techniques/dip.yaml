@@ -29,11 +29,10 @@ slots:
       artichoke-heart: 250 g, drained, as blended
       sun-dried-tomato: or olive 140 g, drained, chopped, as blended
   creamy:
-    pick: 0-2
-    usually: 1
+    pick: 1-2
     from: { yogurt: greek-yogurt 200 g, cream-cheese: 150 g, quark: 200 g, sour-cream: 150 g, tahini: 3 tbsp, feta: "120 g, crumbled", ricotta: or cottage-cheese 180 g, labneh: 180 g, mayonnaise: 4 tbsp }
   nut: { pick: 0-1, role: minor, from: { walnut: "30 g, chopped", sesame-seed: "2 tsp, toasted", pine-nut: "20 g, toasted" } }
-  spice: { pick: 0-2, seasoning: true, from: { garlic: "1 clove, grated-fine", cumin: 0.5 tsp, paprika: 0.5 tsp, chilli-flakes: 0.25 tsp, chilli: "0.5, seeded-chopped", harissa: 1 tsp, zaatar: 1 tsp, oregano: "0.5 tsp, dried", garlic-powder: 0.25 tsp, mustard: 1 tsp } }
+  spice: { pick: 0-2, seasoning: true, from: { garlic: "1 clove, grated-fine", cumin: 0.5 tsp, paprika: 0.5 tsp, chilli-flakes: 0.25 tsp, chilli: "0.5, seeded-chopped", harissa: 1 tsp, zaatar: 1 tsp, oregano: "0.5 tsp, dried", garlic-powder: 0.25 tsp } }
   herb: { pick: 0-2, usually: 1, seasoning: true, use: [salad-herbs] }
 steps: { heat-oven: "220C, if roasted", roast: "roasted + 10, if roasted", blanch: "blanched, if blanched", blend: 3, finish: 2 }
 en:

@@ -20,7 +20,7 @@ items:
   sugar: or brown-sugar 170 g
   fat: oil 90 ml, minor
   baking-powder: 3 tsp, minor
-  liquid: water or milk or orange-juice or apple-juice or coconut-milk 240 ml, minor
+  liquid: water or milk or apple-juice or coconut-milk 240 ml, minor
   salt: 1 pinch
 slots:
   flour:
@@ -74,7 +74,7 @@ pt:
   tips: "Leve a massa ao forno assim que misturar e só corte o bolo frio: quente, ele é frágil."
   serve: "Polvilhado com {icing-sugar} ou com uma colherada de {jam}."
 fr:
-  title: "Gâteau [{?chips}{!fruit}aux pépites de chocolat //{au fruit+flavour} //{?almondy}{au almond} //{?hazel}{au hazelnut} //{au nut} //{au spice} ]sans œufs"
+  title: "Gâteau [{au citrus.sg} et {au fruit} //{au citrus.sg} //{?chips}{!fruit}aux pépites de chocolat //{au fruit+flavour} //{?almondy}{au almond} //{?hazel}{au hazelnut} //{au nut} //{au spice} ]sans œufs"
   aka: [gâteau sans œufs, gâteau sans œuf]
   whisk: "Fouettez {le sugar} avec {le liquid+fat+pulp+spice}[, ainsi que le zeste {du citrus},] pour le dissoudre."
   dry: "Mélangez {le flour+baking-powder+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
@@ -92,7 +92,7 @@ de:
   tips: "Den Teig sofort backen und den Kuchen erst kalt anschneiden: Warm bricht er leicht."
   serve: "Mit {icing-sugar} bestäubt oder mit einem Löffel {jam}."
 it:
-  title: "Torta [{?chips}{!fruit}con gocce di cioccolato //{al fruit+flavour} //{?almondy}{al almond} //{?hazel}{al hazelnut} //{al nut} //{al spice} ]senza uova"
+  title: "Torta [{al citrus.sg} e {al fruit} //{al citrus.sg} //{?chips}{!fruit}con gocce di cioccolato //{al fruit+flavour} //{?almondy}{al almond} //{?hazel}{al hazelnut} //{al nut} //{al spice} ]senza uova"
   aka: [torta senza uova, "torta all'acqua"]
   whisk: "Sbattete {il sugar} con {il liquid+fat+pulp+spice}[, più la scorza {del citrus},] finché è quasi sciolto."
   dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."

@@ -168,7 +168,7 @@ fr:
 de:
   title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}]//{veg~salat}[ mit {protein}// mit {cheese}// mit {fruit}]]"
   sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel {den oil} mit {dem acid+creamy+accent+salt+pepper} verquirlen."
+  dress: "In einer großen Schüssel {den oil} mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
   top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
   soften: "{Den sturdy} mit einer Prise {salt} kräftig durchkneten und {time} ziehen lassen."
   toss: "{Den veg+extra+fruit+allium} zugeben und locker mischen.[ {Den boiled} vierteln.]"

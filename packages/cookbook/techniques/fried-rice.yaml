@@ -1,10 +1,11 @@
 family: fried-rice
 serves: 4
 prep: 2
+needs: [protein, eggs, veg]
 palettes: [chinese, japanese, korean, thai]
 items:
   oil: 3 tbsp, minor
-  soy-sauce: 3 tbsp, optional
+  soy-sauce: or tamari 3 tbsp, optional
   salt: to-taste
   pepper: to-taste
 slots:
@@ -117,7 +118,7 @@ en:
   sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender. Add a splash of water if anything catches."
   last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. //Push everything to one side. ]Pour in {the eggs} and stir until just set."
+  scramble: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. //{?firm+quick}Push everything to one side. ]Pour in {the eggs} and stir until just set."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Heat {the oil} in a wok or large frying pan until very hot. ][Add {the aromatic} and stir for a minute. ]Add {the grain+protein} and toss over a high heat for {time}, breaking up any lumps, until piping hot. [Stir in {the soy-sauce+sauce}. ]Season with {salt+pepper}.[ Scatter with {the herb}.]"
   tips: "Yesterday's rice fries best. Chill it within an hour of cooking, and reheat it only once."
   serve: "With sliced {cucumber.sg} and something spicy on the side."
@@ -127,7 +128,7 @@ es:
   sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} al dente. Si se pega, añade un chorrito de agua."
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
+  scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //{?firm+quick}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Calienta muy bien {el oil} en un wok o una sartén grande. ][Añade {el aromatic} y remueve un minuto. ]Agrega {el grain+protein} y saltea {time} a fuego fuerte, soltando los granos, hasta que todo esté muy caliente. [Incorpora {el soy-sauce+sauce}. ]Sazona con {salt+pepper}.[ Termina con {el herb}.]"
   tips: "El arroz del día anterior queda más suelto. Refrigéralo antes de una hora y recaliéntalo solo una vez."
   serve: "Con {cucumber.sg} en rodajas y un toque de picante."
@@ -137,7 +138,7 @@ pt:
   sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} al dente. Se pegar no fundo, junte um pouco de água."
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
+  scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //{?firm+quick}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Aqueça bem {o oil} em um wok ou frigideira grande. ][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie por {time} em fogo alto, soltando os grãos, até ficar tudo bem quente. [Misture {o soy-sauce+sauce}. ]Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
   tips: "O arroz da véspera fica mais solto. Leve-o à geladeira em até uma hora e requente só uma vez."
   serve: "Com {cucumber.sg} em rodelas e um toque picante."
@@ -147,7 +148,7 @@ fr:
   sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, en gardant un peu de croquant. Ajoutez un filet d'eau si cela attache."
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
+  scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?firm+quick}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ][Ajoutez {le aromatic} et remuez une minute. ]Versez {le grain+protein} et faites sauter {time} à feu vif en égrainant, jusqu'à ce que tout soit brûlant. [Incorporez {le soy-sauce+sauce}. ]Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
   tips: "Le riz de la veille est idéal. Mettez-le au frais dans l'heure et ne le réchauffez qu'une fois."
   serve: "Avec des rondelles {de cucumber.sg} et une pointe de piquant."
@@ -157,7 +158,7 @@ de:
   sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren bissfest braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
-  scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
+  scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?firm+quick}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
   toss: "[{!raw+seared+sea+firm+quick+eggs}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]{Den grain+protein} zugeben und bei starker Hitze {time} locker braten, bis alles dampfend heiß ist. [{Den soy-sauce+sauce} untermischen. ]Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
   tips: "Reis vom Vortag brät am besten. Innerhalb einer Stunde kalt stellen und nur einmal aufwärmen."
   serve: "Mit {cucumber.sg} in Scheiben und etwas Scharfem."
@@ -167,7 +168,9 @@ it:
   sear: "Scaldate bene {il oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. //Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
+  scramble: "[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. //{?firm+quick}Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Scaldate bene {il oil} in un wok o in una padella ampia. ][Unite {il aromatic} e mescolate per un minuto. ]Aggiungete {il grain+protein} e saltate per {time} a fuoco alto, sgranando bene, finché tutto è bollente. [Condite con {il soy-sauce+sauce}. ]Regolate di {salt+pepper}.[ Completate con {il herb}.]"
   tips: "Il riso del giorno prima è l'ideale. Mettetelo in frigo entro un'ora e riscaldatelo una volta sola."
   serve: "Con {cucumber.sg} a fettine e un tocco piccante."
+pt-PT:
+  title: "Arroz frito[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}// com {eggs.sg}]"

@@ -38,6 +38,8 @@ slots:
       fennel: 300 g, shredded, 10 min, as firm
       carrot: 250 g, grated-coarse, 5 min, as firm
       mixed-vegetables: 300 g, 6 min, as firm
+      nopal: 300 g, diced, 10 min, as firm
+      chayote: 400 g, peeled-diced, 12 min, as firm
       plantain: 350 g, peeled-sliced, 6 min, as firm
       mushroom: 300 g, sliced, 6 min, as firm
       bell-pepper: 350 g, strips, 8 min, as firm
@@ -154,4 +156,6 @@ es-419:
 es-AR:
   title: "Tortilla de {veg+protein}"
 pt-PT:
+  title: "Frittata de {veg}[ com {protein.sg}]"
+es-MX:
   title: "Frittata de {veg+protein.sg}"

@@ -43,7 +43,7 @@ slots:
       mashed-potato: 500 g, cold
   cheese: { pick: 0-1, from: { feta: "100 g, crumbled", parmesan: "40 g, grated", cheese: "80 g, grated", halloumi: "or mozzarella 100 g, grated", fresh-cheese: "or goat-cheese or ricotta 100 g, crumbled" } }
   meat: { pick: 0-1, role: minor, from: { ham: "80 g, diced-small", chorizo: "or cured-ham or salami 60 g, diced-small" } }
-  allium: { pick: 0-1, usually: 1, role: minor, from: { spring-onion: "3, sliced-thin", onion: "0.5, chopped-fine" } }
+  allium: { pick: 1, role: minor, from: { onion: "0.5, chopped-fine", spring-onion: "3, sliced-thin" } }
   spice: { pick: 0-2, seasoning: true, use: [spices], from: { garlic: "1 clove, grated-fine", chilli: "1, seeded-chopped" } }
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
   dip: { pick: 0-1, role: minor, from: { yogurt: "150 g, to-serve", sour-cream: "or quark 150 g, to-serve", tzatziki: "150 g, to-serve", mayonnaise: "or aioli 4 tbsp, to-serve" } }

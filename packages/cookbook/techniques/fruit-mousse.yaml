@@ -56,7 +56,7 @@ pt:
   finish: "Decore com {o crunch} na hora de servir."
   tips: "Gele a tigela antes e pare de bater assim que formar picos, para não talhar."
 fr:
-  title: "Mousse {au fruit+flavour}"
+  title: "Mousse [{au citrus.sg}//{au fruit+flavour}]"
   prepare: "[Mixez finement {le blended}.][Prélevez la pulpe {du strained} et passez-la au tamis.][Mélangez le zeste et le jus {du citrus} dans un bol.]"
   whip: "Fouettez {le cream} avec {le sugar+spice} jusqu'à obtenir des pics fermes."
   fold: "[Lissez {le body+flavour} avec une cuillerée de cette préparation, puis incorporez le reste. ][{?fruit}Ajoutez [{?citrus}le jus et le zeste//la purée] peu à peu, en soulevant la masse. ]Répartissez dans des verrines."
@@ -70,7 +70,7 @@ de:
   finish: "Kurz vor dem Servieren mit {dem crunch} bestreuen."
   tips: "Die Schüssel vorher kühlen und aufhören, sobald Spitzen stehen bleiben, sonst wird die Masse grießig."
 it:
-  title: "Mousse {al fruit+flavour}"
+  title: "Mousse [{al citrus.sg}//{al fruit+flavour}]"
   prepare: "[Frullate finemente {il blended}.][Prelevate la polpa {del strained} e passatela al setaccio.][Mescolate la scorza e il succo {del citrus} in una ciotola.]"
   whip: "Montate {il cream} con {il sugar+spice} finché il composto è ben fermo."
   fold: "[Lavorate {il body+flavour} con un cucchiaio del composto, poi incorporate il resto. ][{?fruit}Unite [{?citrus}il succo con la scorza//la purea] poco alla volta, dal basso verso l'alto. ]Dividete in bicchierini."

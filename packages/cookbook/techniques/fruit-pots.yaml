@@ -21,7 +21,7 @@ slots:
     pick: 1-2
     role: core
     from: { yogurt: greek-yogurt 500 g, quark: 500 g, mascarpone: 250 g, ricotta: 400 g }
-  sweet: { pick: 1, role: minor, from: { honey: 3 tbsp, sugar: or icing-sugar or brown-sugar 3 tbsp } }
+  sweet: { pick: 1, role: minor, from: { sugar: or icing-sugar or brown-sugar 3 tbsp, honey: 3 tbsp } }
   spice: { pick: 0-1, seasoning: true, use: [dessert-spices] }
   crunch: { pick: 0-1, usually: 1, role: minor, use: [dessert-nuts], from: { granola: or muesli 80 g, plain-biscuit: "or speculoos or amaretti 80 g, crumbled", oats: "50 g, toasted" } }
 steps: { steep: 10, beat: "2, during", layer: 3 }

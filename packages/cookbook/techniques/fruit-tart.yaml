@@ -4,7 +4,7 @@ prep: 5
 needs: [fruit]
 items:
   pastry: shortcrust-pastry or sweet-pastry or puff-pastry 1 sheet
-  sugar: or brown-sugar 60 g, minor
+  sugar: or brown-sugar 80 g, minor
   butter: 25 g, optional, cold-cubed
 slots:
   fruit:

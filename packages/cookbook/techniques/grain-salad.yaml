@@ -140,7 +140,7 @@ de:
   title: "{grain~salat} mit [{protein+veg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese}]"
   blanch: "{Den blanched} in kochendem Salzwasser {time} bissfest garen, abschrecken und gut abtropfen lassen."
   sear: "{Den seared} in etwas {oil} bei mittlerer bis starker Hitze {time} rundum goldbraun braten und durchgaren. Etwas abkühlen lassen."
-  dress: "In einer großen Schüssel {den oil} mit {dem acid+creamy+accent+salt+pepper} verquirlen."
+  dress: "In einer großen Schüssel {den oil} mit {dem acid+creamy+accent} verquirlen und mit {salt+pepper} würzen."
   top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
   cook: "{Den simmered} in reichlich Salzwasser etwa {time} bissfest kochen, kalt abspülen und {time2} abtropfen lassen."
   steep: "{Den steeped} mit der gleichen Menge kochendem Salzwasser übergießen und zugedeckt {time} quellen lassen. Auflockern und {time2} abkühlen lassen."

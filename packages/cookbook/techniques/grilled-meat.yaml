@@ -84,3 +84,5 @@ it:
   rest: "Fate riposare per {time} su un piatto caldo.[ Completate con {il herb}.][ Servite con {il veg+sauce}.]"
   tips: "Girate i pezzi solo quando si staccano da soli."
   serve: "Con riso o {bread} e un'insalata verde."
+pt-PT:
+  title: "{protein} {protein=grelhado}[ com {veg}]"

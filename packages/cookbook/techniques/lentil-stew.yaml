@@ -154,4 +154,4 @@ it:
   tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
   serve: "Con {bread} per fare la scarpetta."
 pt-PT:
-  title: "Estufado de {pulse}[ com {protein+veg.sg}]"
+  title: "Estufado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"

@@ -88,6 +88,7 @@ slots:
     use: [spices]
     from:
       bay-leaf: 2
+      mustard: 2 tbsp
   flour:
     pick: 0-1
     role: minor
@@ -181,7 +182,7 @@ de:
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
-  finish: "[{Den accent} zugeben. ]Offen {time} oder etwas länger einkochen, bis die Soße sämig und {der protein} zart und durchgegart ist.[ Mit {herb} bestreuen.]"
+  finish: "[{Den accent} zugeben. ]Offen {time} oder etwas länger einkochen, bis die Soße sämig ist und {der protein} zart und durchgegart {protein=ist/sind}.[ Mit {herb} bestreuen.]"
   tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
   serve: "Mit {bread} zum Auftunken."
 it:

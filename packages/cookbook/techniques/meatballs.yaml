@@ -2,7 +2,7 @@ family: meatball
 serves: 4
 prep: 3
 needs: [meat]
-apart: [[coconut-milk, boiled], [fish, cheese], [creamy, cheese]]
+apart: [[coconut-milk, boiled], [fish, cheese], [fish, boiled], [creamy, cheese]]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, indian, american, mexican, argentine, brazilian]
 items:
   oil: olive-oil or oil 2 tbsp, minor
@@ -21,7 +21,7 @@ slots:
       ground-lamb: 500 g, as mutton
       sausage-meat: 500 g, as plain
       plant-mince: 450 g, as meatless
-      white-fish: or salmon 500 g, skinless, chopped-fine, as fish
+      white-fish: 500 g, skinless, chopped-fine, as fish
   binder: { pick: 1, role: minor, from: { breadcrumbs: 50 g, bread: "60 g, crumbled", oats: 40 g, cracker: "or rusk 40 g, crushed", cooked-rice: 120 g, flour: 2 tbsp, cornmeal: or semolina 3 tbsp } }
   sauce:
     pick: 0-1

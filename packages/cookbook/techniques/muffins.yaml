@@ -21,7 +21,7 @@ items:
   sugar: or brown-sugar 140 g
   fat: oil 100 ml, minor
   baking-powder: 2.5 tsp, minor
-  liquid: milk or yogurt or buttermilk or kefir or sour-cream or cream or orange-juice 150 ml
+  liquid: milk or yogurt or buttermilk or kefir or sour-cream or cream 150 ml
   salt: 1 pinch
 slots:
   flour:
@@ -71,7 +71,7 @@ pt:
   tips: "Alguns grumos não fazem mal: mexer demais deixa a massa pesada."
   serve: "Mornos, na hora do lanche."
 fr:
-  title: "Muffins [{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au spice}//nature]"
+  title: "Muffins [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au spice}//nature]"
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
   dry: "Mélangez {le flour+baking-powder+powder+salt}, puis incorporez le tout sans trop travailler la pâte."
@@ -89,7 +89,7 @@ de:
   tips: "Ein paar Klümpchen schaden nicht: Zu langes Rühren macht Muffins zäh."
   serve: "Lauwarm oder einzeln eingefroren für die Pause."
 it:
-  title: "Muffin [{?chips}{!fruit}con gocce di cioccolato//{al fruit+flavour}//{?almondy}{al almond}//{?hazel}{al hazelnut}//{al nut}//{al spice}//semplici]"
+  title: "Muffin [{al citrus.sg} e {al fruit}//{al citrus.sg}//{?chips}{!fruit}con gocce di cioccolato//{al fruit+flavour}//{?almondy}{al almond}//{?hazel}{al hazelnut}//{al nut}//{al spice}//semplici]"
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."
   dry: "Mescolate {il flour+baking-powder+powder+salt} e incorporate il tutto senza lavorare troppo l'impasto."

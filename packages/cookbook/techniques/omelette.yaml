@@ -42,7 +42,6 @@ slots:
     from:
       oregano: 0.5 tsp, dried
       mixed-herbs: 0.5 tsp
-      paprika: 0.5 tsp
       chilli-flakes: 0.25 tsp
   herb:
     pick: 0-1

@@ -3,6 +3,14 @@ serves: 4
 prep: 2
 needs: [protein]
 apart:
+  - [potato, asparagus]
+  - [potato, spinach]
+  - [sweet-potato, asparagus]
+  - [sweet-potato, spinach]
+  - [pumpkin, asparagus]
+  - [pumpkin, spinach]
+  - [carrot, asparagus]
+  - [carrot, spinach]
   - [rich, acid]
   - [shell, flour]
   - [mackerel, rich]
@@ -112,7 +120,7 @@ en:
   side: "Heat {the oil} in a large frying pan. Fry {the veg+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry. Season lightly and keep warm."
   onions: "[{!veg}Heat {the oil} in a large frying pan. Fry {the veg+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry. Season lightly and keep warm.]"
   season: "Pat {the protein} dry and season with {salt+pepper+spice}.[ Dust with {the flour} and shake off the excess.]"
-  fry: "[{!veg+base}Heat {the oil} in a large frying pan. //Return the pan to the heat, with a little more fat if it is dry. ]Fry {the protein} over a medium-high heat for about {time} on each side, until golden and [{?shell}just cooked through//the flesh flakes easily]. Transfer to a warm plate."
+  fry: "[{!veg+base}Heat {the oil} in a large frying pan. //Return the pan to the heat, with a little more fat if it is dry. ]Fry {the protein} over a medium-high heat for about {time} on each side, until golden and [{?shell}just cooked through//easy to flake]. Transfer to a warm plate."
   sauce: "[{?wine+rich+tang}[Add {the aromatic} and stir for a minute. ]Add [{the wine}//a little water] to the pan and boil for {time}, scraping the base.[ Lower the heat and stir in {the rich+tang}.]//Stir {the aromatic} in the pan juices over a low heat for a minute, then loosen with a splash of water.]"
   plate: "Spoon the [{?rich}sauce//pan juices] over {the protein}[ and sprinkle with {the acid+herb}].[ Serve with {the veg+base}.]"
   tips: "A dry surface and a properly hot pan are what stop it sticking. Turn only once."
@@ -172,3 +180,5 @@ it:
   plate: "Irrorate {il protein} con [{?rich}la salsa//il fondo di cottura][ e completate con {il acid+herb}].[ Servite con {il veg+base}.]"
   tips: "Perché non attacchi servono una superficie asciutta e una padella ben calda. Girate una volta sola."
   serve: "[{?veg}Con {bread} e un'insalata verde.//Con riso o {bread} e un'insalata verde.]"
+pt-PT:
+  title: "{protein} na frigideira[ com {veg}//{?rich} com molho cremoso// com {aromatic.sg}]"

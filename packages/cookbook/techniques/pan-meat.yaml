@@ -3,6 +3,14 @@ serves: 4
 prep: 2
 needs: [protein]
 apart:
+  - [potato, asparagus]
+  - [potato, spinach]
+  - [sweet-potato, asparagus]
+  - [sweet-potato, spinach]
+  - [pumpkin, asparagus]
+  - [pumpkin, spinach]
+  - [carrot, asparagus]
+  - [carrot, spinach]
   - [rich, acid]
   - [rich, orange-juice]
   - [rich, balsamic-vinegar]
@@ -184,3 +192,5 @@ it:
   plate: "Irrorate {il protein} con [{?rich}la salsa//il fondo di cottura][ e completate con {il acid+herb}].[ Servite con {il veg+base}.]"
   tips: "Distanziate i pezzi e non muoveteli finché non si forma la crosticina. Se serve, cuoceteli in più riprese."
   serve: "[{?veg}Con {bread} e un'insalata verde.//Con riso o {bread} e un'insalata verde.]"
+pt-PT:
+  title: "{protein} na frigideira[ com {veg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"

@@ -110,7 +110,7 @@ es:
   fry: "[{!raw+balls+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
   warm: "[{!raw+balls+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el quick} y cocina {time}.]"
   simmer: "Agrega {el red} y cocina {time} a fuego suave."
-  fill: "Mezcla con {el white+shape+protein} y con el agua reservada. Sazona con {salt+pepper}. Pasa a una fuente de horno y cubre con {el topping}."
+  fill: "Incorpora {el white+shape+protein} junto con el agua reservada. Sazona con {salt+pepper}. Pasa a una fuente de horno y cubre con {el topping}."
   bake: "Hornea {time}, hasta que la superficie esté dorada y burbujee."
   stand: "Deja reposar {time} antes de servir."
   tips: "Si se dora demasiado rápido, cubre con papel de aluminio."
@@ -163,3 +163,5 @@ it:
   stand: "Fate riposare per {time} prima di servire."
   tips: "Se la superficie scurisce troppo in fretta, coprite con un foglio di alluminio."
   serve: "Con un'insalata verde."
+pt-PT:
+  title: "{shape} de forno[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"

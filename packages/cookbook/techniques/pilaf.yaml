@@ -176,7 +176,7 @@ de:
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin {time} rundum anbraten."
   fry: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
   toast: "[{!meaty+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
-  simmer: "Zugedeckt bei kleiner Hitze {time} garen, bis die Flüssigkeit aufgesogen[ und {der meaty+sea} durchgegart] ist.[ Etwa sechs Minuten vor Schluss {den sea+ready+quick} darauf verteilen.]"
+  simmer: "Zugedeckt bei kleiner Hitze {time} garen, bis die Flüssigkeit aufgesogen ist[ und {der meaty+sea} durchgegart {meaty+sea=ist/sind}].[ Etwa sechs Minuten vor Schluss {den sea+ready+quick} darauf verteilen.]"
   rest: "Neben dem Herd zugedeckt {time} ruhen lassen, dann mit einer Gabel auflockern.[ Mit {topping+herb} bestreuen.]"
   tips: "Nach dem Aufkochen nicht mehr rühren, dann bleibt alles schön körnig."
   serve: "Dazu passt ein grüner Salat."

@@ -42,7 +42,7 @@ en:
   tips: "It thickens as it stands, so take it off the heat while still a little loose."
 es:
   title: "Gachas de {grain}[ con {flavour+fruit.sg}// con {spice}]"
-  start: "Mezcla {el grain+salt} con {el liquid} en una olla pequeña y lleva a ebullición sin dejar de remover."
+  start: "Mezcla {el grain+salt} con {el liquid} en una olla y lleva a ebullición sin dejar de remover."
   simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la mezcla esté cremosa. Añade un chorrito de agua si espesa demasiado."
   finish: "[Incorpora {el flavour+spice+sweet+rich}. ]Reparte en tazones[ y corona con {el fruit+nut}]."
   tips: "Espesa al reposar, así que apaga el fuego cuando aún esté algo suelta."
@@ -70,7 +70,7 @@ de:
   tips: "Der Brei dickt nach, deshalb vom Herd nehmen, solange er noch etwas flüssig ist."
 it:
   title: "Porridge[{!oaty} di {grain}][ con {flavour+fruit}// {al spice}// semplice]"
-  start: "Stemperate {il grain+salt} {nel liquid} in un pentolino e portate a bollore mescolando."
+  start: "Stemperate {il grain+salt} {nel liquid} in una casseruola e portate a bollore mescolando."
   simmer: "Cuocete per {time} a fuoco basso, mescolando spesso, finché è cremoso. Se si addensa troppo, unite un goccio d'acqua."
   finish: "[Incorporate {il flavour+spice+sweet+rich}. ]Versate nelle ciotole[ e completate con {il fruit+nut}]."
   tips: "Riposando si addensa: toglietelo dal fuoco quando è ancora un po' fluido."

@@ -39,7 +39,7 @@ slots:
     pick: 0-1
     usually: 1
     role: minor
-    from: { milk: 100 ml, yogurt: "125 g, as cultured", buttermilk: "or kefir 125 ml, as cultured", sour-cream: 125 g, cream: or cooking-cream 125 ml, ricotta: "or quark 150 g, as cultured", fruit-yogurt: 125 g, coconut-milk: 120 ml, orange-juice: 100 ml }
+    from: { milk: 100 ml, yogurt: "125 g, as cultured", buttermilk: "or kefir 125 ml, as cultured", sour-cream: 125 g, cream: or cooking-cream 125 ml, ricotta: "or quark 150 g, as cultured", fruit-yogurt: 125 g, coconut-milk: 120 ml }
   flavour: { pick: 0-1, use: [baking-flavours] }
   nut: { pick: 0-1, use: [baking-nuts] }
   spice: { pick: 0-2, usually: 1, seasoning: true, use: [baking-spices] }
@@ -88,7 +88,7 @@ pt:
   tips: "Não abra o forno na primeira meia hora. Se dourar rápido demais, cubra com papel-alumínio."
   serve: "Polvilhado com {icing-sugar}, na hora do {coffee}."
 fr:
-  title: "Gâteau [{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au cultured}//{au spice}//nature]"
+  title: "Gâteau [{au citrus.sg} et {au fruit}//{au citrus.sg}//{?chips}{!fruit}aux pépites de chocolat//{au fruit+flavour}//{?almondy}{au almond}//{?hazel}{au hazelnut}//{au nut}//{au cultured}//{au spice}//nature]"
   aka: [gâteau]
   beat: "Fouettez {le egg} avec {le sugar} {time}, jusqu'à ce que le mélange blanchisse."
   wet: "Incorporez {le fat+liquid+pulp+spice}[, puis le zeste {du citrus}]."
@@ -108,7 +108,7 @@ de:
   tips: "Die Ofentür in der ersten halben Stunde geschlossen lassen. Bräunt der Kuchen zu schnell, locker mit Alufolie abdecken."
   serve: "Mit {icing-sugar} bestäubt zum {coffee}."
 it:
-  title: "Torta soffice[{?chips}{!fruit} con gocce di cioccolato// {al fruit+flavour}//{?almondy} {al almond}//{?hazel} {al hazelnut}// {al nut}// {al cultured}// {al spice}]"
+  title: "Torta soffice[ {al citrus.sg} e {al fruit}// {al citrus.sg}//{?chips}{!fruit} con gocce di cioccolato// {al fruit+flavour}//{?almondy} {al almond}//{?hazel} {al hazelnut}// {al nut}// {al cultured}// {al spice}]"
   aka: [torta]
   beat: "Montate {il egg} con {il sugar} per {time}, finché il composto è chiaro e spumoso."
   wet: "Incorporate {il fat+liquid+pulp+spice}[, poi la scorza {del citrus}]."

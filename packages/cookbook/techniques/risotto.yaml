@@ -185,3 +185,5 @@ it:
   finish: "[Unite {il protein} e fate scaldare bene. ][Fuori dal fuoco mantecate con {il butter+topping}. //Fuori dal fuoco mantecate con un filo di {oil}. ]Regolate di {salt+pepper}. Coprite e fate riposare per {time}.[ Completate con {il herb}.]"
   tips: "Deve essere all'onda: se è troppo compatto, allentatelo con poca acqua calda."
   serve: "Subito, in piatti caldi."
+pt-PT:
+  title: "Risoto[{?chewy} de {grain.sg}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]// de {protein+veg.sg}// de {topping.sg}// simples]"

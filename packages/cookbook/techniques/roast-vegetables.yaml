@@ -77,7 +77,7 @@ steps:
   finish: 1
 en:
   aka: ["roasted", "roast", "baked"]
-  title: "Roasted {veg}"
+  title: "Roasted {veg}[ with {protein}]"
   toss: "Toss {the veg+more+protein} with {the oil+aromatic+spice}[{?firm}{?tender}, keeping {the firm} apart]. Season with {salt+pepper}."
   head: "Spread {the firm} on a large baking tray and roast for {time}."
   roast: "[{?firm}Turn[, add {the tender}] and roast for {time} more//Spread on a large baking tray and roast for {time}], until tender and browned at the edges."
@@ -86,7 +86,7 @@ en:
   serve: "As a side dish, or over rice or {quinoa} for a main course."
 es:
   aka: ["al horno", "asado", "asada"]
-  title: "{veg} al horno"
+  title: "{veg} al horno[ con {protein}]"
   toss: "Mezcla {el veg+more+protein} con {el oil+aromatic+spice}[{?firm}{?tender}, dejando aparte {el firm}]. Sazona con {salt+pepper}."
   head: "Extiende {el firm} en una bandeja de horno y hornea {time}."
   roast: "[{?firm}Remueve[, añade {el tender}] y hornea {time} más//Extiende en una bandeja de horno y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
@@ -95,7 +95,7 @@ es:
   serve: "Como guarnición, o como plato principal sobre arroz o {quinoa}."
 pt:
   aka: ["assado", "assada", "ao forno"]
-  title: "{veg} {veg=assado}"
+  title: "{veg} {veg=assado}[ com {protein}]"
   toss: "Misture {o veg+more+protein} com {o oil+aromatic+spice}[{?firm}{?tender}, deixando {o firm} à parte]. Tempere com {salt+pepper}."
   head: "Espalhe {o firm} em uma assadeira e asse por {time}."
   roast: "[{?firm}Mexa[, junte {o tender}] e asse por mais {time}//Espalhe em uma assadeira e asse por {time}], até tudo ficar macio e dourado nas bordas."
@@ -104,7 +104,7 @@ pt:
   serve: "Como acompanhamento, ou como prato principal com arroz ou {quinoa}."
 fr:
   aka: ["rôti", "rôtie", "au four"]
-  title: "{veg} {veg=rôti} au four"
+  title: "{veg} {veg=rôti} [{au protein}//au four]"
   toss: "Mélangez {le veg+more+protein} avec {le oil+aromatic+spice}[{?firm}{?tender}, en gardant {le firm} à part]. Assaisonnez {de salt+pepper}."
   head: "Étalez {le firm} sur une grande plaque et enfournez {time}."
   roast: "[{?firm}Remuez[, ajoutez {le tender}] et poursuivez la cuisson {time}//Étalez sur une grande plaque et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
@@ -113,7 +113,7 @@ fr:
   serve: "En accompagnement, ou en plat sur du riz ou {du quinoa}."
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
-  title: "{veg} aus dem Ofen"
+  title: "{veg} aus dem Ofen[ mit {protein}]"
   toss: "{Den veg+more+protein} mit {dem oil+aromatic+spice} mischen[{?firm}{?tender}, dabei {den firm} getrennt halten]. Mit {salt+pepper} würzen."
   head: "{Den firm} auf einem Blech verteilen und {time} backen."
   roast: "[{?firm}Wenden[, {den tender} zugeben] und {time} weiterbacken//Auf einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
@@ -122,7 +122,7 @@ de:
   serve: "Als Beilage oder mit Reis oder {quinoa} als Hauptgericht."
 it:
   aka: ["al forno", "arrosto"]
-  title: "{veg} al forno"
+  title: "{veg} al forno[ con {protein}]"
   toss: "Condite {il veg+more+protein} con {il oil+aromatic+spice}[{?firm}{?tender}, tenendo da parte {il firm}]. Regolate di {salt+pepper}."
   head: "Allargate {il firm} su una teglia e infornate per {time}."
   roast: "[{?firm}Mescolate[, unite {il tender}] e cuocete ancora per {time}//Allargate su una teglia e infornate per {time}], finché tutto è tenero e dorato ai bordi."

@@ -2,6 +2,7 @@ family: scrambled-eggs
 serves: 4
 prep: 1
 apart:
+  - [tuna, green-bean]
   - [sea, topping]
   - [cooked-shrimp, topping]
   - [crab-meat, topping]
@@ -116,3 +117,5 @@ it:
   stir: "[{!raw+seared+sea+firm+quick}Scaldate {il oil} in una padella antiaderente. ][Unite {il aromatic} e mescolate per un minuto. ]Versate le uova sbattute e mescolate piano per {time} a fuoco dolce, finché sono rapprese ma morbide.[ Incorporate {il protein+topping}.][ Completate con {il herb}.]"
   tips: "Togliete la padella dal fuoco un attimo prima: le uova continuano a cuocere."
   serve: "Con {bread} tostato."
+pt-PT:
+  title: "Ovos mexidos[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}// com {topping+base.sg}]"

@@ -69,7 +69,7 @@ fr:
   title: "Smoothie {au fruit+flavour+green}"
   load: "Versez {le water+base} dans le blender, puis ajoutez {le fruit+green+flavour+body+spice}."
   blend: "Mixez {time} à pleine puissance, jusqu'à ce que tout soit bien lisse."
-  taste: "[Sucrez à votre goût avec {le sweet}. ]Allongez d'eau froide si besoin et servez aussitôt."
+  taste: "[Ajoutez {le sweet} selon votre goût. ]Allongez d'eau froide si besoin et servez aussitôt."
   tips: "Congelez les fruits en morceaux pour une boisson plus épaisse et plus fraîche."
 de:
   title: "{fruit+flavour+green~smoothie}"

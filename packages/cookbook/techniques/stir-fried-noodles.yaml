@@ -2,7 +2,7 @@ family: noodles
 home: [CN, TH, JP, US, GB, AU, PE, BR, DE]
 serves: 4
 prep: 2
-needs: [strands, protein, veg]
+needs: [noodle, protein, veg, eggs]
 palettes: [chinese, japanese, korean, thai]
 items:
   oil: 3 tbsp, minor
@@ -13,13 +13,13 @@ slots:
     pick: 1
     role: core
     from:
-      egg-noodles: 300 g
-      rice-noodles: 300 g
-      ramen-noodles: 300 g
-      instant-noodles: 300 g
-      soba-noodles: 300 g
-      udon-noodles: 600 g
-      glass-noodles: 250 g
+      egg-noodles: 300 g, as noodle
+      rice-noodles: 300 g, as noodle
+      ramen-noodles: 300 g, as noodle
+      instant-noodles: 300 g, as noodle
+      soba-noodles: 300 g, as noodle
+      udon-noodles: 600 g, as noodle
+      glass-noodles: 250 g, as noodle
       spaghetti: 320 g
   protein:
     pick: 0-1
@@ -66,7 +66,7 @@ en:
   sear: "Heat {the oil} in a wok or large frying pan until very hot. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender. Add a splash of water if anything catches."
   last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. //Push everything to one side. ]Pour in {the eggs} and stir until just set."
+  scramble: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. //{?firm+quick}Push everything to one side. ]Pour in {the eggs} and stir until just set."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. ]][Add {the aromatic} and stir for a minute. ]Tip in {the strands+protein}, then {the soy+sauce+sweet} and a splash of water. Toss over a high heat for {time}, until hot and evenly coated.[ Scatter with {the herb}.]"
   tips: "After draining, toss {the strands} with a few drops of oil to prevent sticking."
   serve: "Straight away, in warm bowls."
@@ -75,7 +75,7 @@ es:
   sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} al dente. Si se pega, añade un chorrito de agua."
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
+  scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //{?firm+quick}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. ]][Añade {el aromatic} y remueve un minuto. ]Agrega {el strands+protein} y después {el soy+sauce+sweet} con un chorrito de agua. Saltea {time} a fuego fuerte, hasta que todo esté caliente y bien impregnado.[ Termina con {el herb}.]"
   tips: "Tras escurrir, mezcla {el strands} con unas gotas de aceite para que no {strands=se pegue/peguen}."
   serve: "Al momento, en platos calientes."
@@ -84,7 +84,7 @@ pt:
   sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} al dente. Se pegar no fundo, junte um pouco de água."
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
+  scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //{?firm+quick}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. ]][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o strands+protein} e depois {o soy+sauce+sweet} com um pouco de água. Salteie por {time} em fogo alto, até o molho envolver tudo.[ Finalize com {o herb}.]"
   tips: "Depois de escorrer, misture {o strands} com um fio de óleo para não grudar."
   serve: "Na hora, em pratos aquecidos."
@@ -93,7 +93,7 @@ fr:
   sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, en gardant un peu de croquant. Ajoutez un filet d'eau si cela attache."
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
+  scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?firm+quick}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]][Ajoutez {le aromatic} et remuez une minute. ]Versez {le strands+protein}, puis {le soy+sauce+sweet} et un filet d'eau. Faites sauter {time} à feu vif, pour que tout soit chaud et bien enrobé.[ Parsemez {de herb}.]"
   tips: "Après égouttage, mélangez {le strands} avec un filet d'huile pour que rien ne colle."
   serve: "Sans attendre, dans des assiettes chaudes."
@@ -102,7 +102,7 @@ de:
   sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren bissfest braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
-  scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
+  scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?firm+quick}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]][{Den aromatic} zugeben und eine Minute rühren. ]{Den strands+protein} untermischen, dann {den soy+sauce+sweet} und einen Schuss Wasser. Bei starker Hitze {time} schwenken, bis alles heiß und gut überzogen ist.[ Mit {herb} bestreuen.]"
   tips: "{Den strands} nach dem Abgießen mit ein paar Tropfen Öl mischen, dann klebt nichts zusammen."
   serve: "Sofort in vorgewärmten Tellern servieren."
@@ -111,7 +111,9 @@ it:
   sear: "Scaldate bene {il oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
-  scramble: "[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. //Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
+  scramble: "[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. //{?firm+quick}Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. ]][Unite {il aromatic} e mescolate per un minuto. ]Aggiungete {il strands+protein}, poi {il soy+sauce+sweet} e un goccio d'acqua. Saltate per {time} a fuoco alto, finché tutto è caldo e ben condito.[ Completate con {il herb}.]"
   tips: "Dopo aver scolato, condite {il strands} con un filo d'olio perché non {strands=si attacchi/attacchino}."
   serve: "Subito, in piatti caldi."
+pt-PT:
+  title: "{strands} {strands=salteado}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}// com {eggs.sg}]"

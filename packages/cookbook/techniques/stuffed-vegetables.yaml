@@ -31,10 +31,10 @@ slots:
       mushroom: 450 g, chopped, 9 min, as raw
       ricotta: 350 g, as ready
   grain: { pick: 0-1, from: { rice: "120 g, 12 min, as uncooked", bulgur: "or quinoa 120 g, 12 min, as uncooked", cooked-rice: 300 g, breadcrumbs: 40 g } }
-  tomatoes: { pick: 0-1, usually: 1, role: minor, from: { canned-tomato: 250 g, tomato: "2, chopped" } }
+  tomatoes: { pick: 1, role: minor, from: { canned-tomato: 250 g, tomato: "2, chopped" } }
   topping: { pick: 0-1, usually: 1, role: minor, from: { cheese: "100 g, grated", mozzarella: "125 g, torn", parmesan: "50 g, grated", feta: "120 g, crumbled", goat-cheese: "120 g, crumbled", requeijao: or cream-cheese 120 g } }
   base: { pick: 0-1, usually: 1, role: minor, use: [simmer-base] }
-  aromatic: { pick: 0-1, usually: 1, seasoning: true, from: { garlic: "2 clove, chopped-fine" } }
+  aromatic: { pick: 0-1, usually: 1, seasoning: true, from: { garlic: "2 clove, chopped-fine", harissa: 2 tsp } }
   spice: { pick: 0-2, seasoning: true, use: [spices] }
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
 steps: { heat-oven: 200C, prebake: shell, boil: "uncooked, during, if uncooked", soften: "6, during, if base fleshy", fry: "raw, if raw", mix: 3, bake: 20-25 }

@@ -27,7 +27,7 @@ slots:
   spice: { pick: 0-3, usually: 2, seasoning: true, use: [tacos-seasonings], from: { cumin: 1 tsp, garlic: "2 clove, chopped-fine", chipotle-in-adobo: "1 tbsp, chopped" } }
   fresh: { pick: 0-3, usually: 1, from: { avocado: "2, peeled-diced", tomato: "300 g, diced-small", lettuce: "150 g, shredded", cabbage: "or red-cabbage 200 g, shredded", radish: "120 g, sliced-thin", mango: "or pineapple 240 g, diced-small" } }
   cheese: { pick: 0-1, role: minor, from: { fresh-cheese: "or cotija or feta 100 g, crumbled", cheese: "100 g, grated" } }
-  sauce: { pick: 0-2, usually: 1, role: minor, from: { salsa: or salsa-verde 150 g, guacamole: 150 g, sour-cream: or yogurt 120 g, hot-sauce: 1 tbsp } }
+  sauce: { pick: 1-2, role: minor, from: { salsa: or salsa-verde 150 g, guacamole: 150 g, sour-cream: or yogurt 120 g, hot-sauce: 1 tbsp } }
   herb: { pick: 0-1, usually: 1, seasoning: true, from: { cilantro: "3 tbsp, chopped", spring-onion: "2, sliced-thin" } }
 steps: { soften: "6, if veg", fry: filling, season: 1, warm: 5, fill: 2 }
 en:
@@ -39,7 +39,7 @@ en:
   fill: "Spoon in the filling[ and top with {the fresh+cheese+sauce+herb}].[ Serve with {the sour} to squeeze over.]"
   tips: "Put everything on the table and fill each taco just before eating, so it does not tear."
 es:
-  title: "Tacos de {filling}"
+  title: "Tacos de [{seared+seafood.sg}//{filling}]"
   soften: "Saltea {el veg} con la mitad {del oil} {time} a fuego medio-alto, hasta que {veg=se dore/doren}. Reserva."
   fry: "Calienta [{?veg}el resto {del oil}//{el oil}] en una sartén grande. [Fríe {el seared} {time}, removiendo, hasta que {seared=esté dorado} y bien {seared=hecho}.//Cocina {el seafood} {time}, volteando con cuidado, hasta que {seafood=esté opaco} por dentro.//Remueve {el warmed} con un chorrito de agua {time}, hasta que todo esté bien caliente.//Fríe {el browned} {time} a fuego medio, removiendo, hasta que {browned=esté tierno}.]"
   season: "[Añade {el spice+veg} y remueve un minuto. ]Sazona con {salt}."

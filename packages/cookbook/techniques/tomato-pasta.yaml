@@ -134,4 +134,4 @@ it:
   tips: "Se il sugo è acido, aggiungete un pizzico di zucchero e cuocete ancora un po'."
   serve: "Con un'insalata verde."
 pt-PT:
-  title: "{shape} em molho de tomate[ com {protein+veg.sg}]"
+  title: "{shape} em molho de tomate[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"

@@ -154,3 +154,5 @@ it:
   serve: "Con un'insalata verde."
 en-US:
   title: "[{?veg}Sheet-pan {protein} with {veg}//Baked {protein}]"
+pt-PT:
+  title: "{protein} {protein=assado}[ com {veg}]"

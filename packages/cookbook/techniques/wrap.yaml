@@ -31,7 +31,7 @@ slots:
       halloumi: or paneer 250 g, strips, 4 min, as seared
       tofu: or tempeh or seitan 350 g, strips, 8 min, as seared
       egg: 6, 10 min, as boiled
-      chickpea: 400 g, drained-rinsed, 6 min, as seared
+      chickpea: 400 g, drained-rinsed, mashed
       black-bean: or kidney-bean or pinto-bean 400 g, drained-rinsed
       mushroom: 450 g, sliced, 9 min, as seared
       mozzarella: 250 g, sliced
@@ -43,7 +43,7 @@ slots:
     from: { lettuce: "150 g, shredded", tomato: "300 g, sliced", avocado: "2, peeled-sliced", cucumber: "250 g, sticks", spinach: "or rocket or lambs-lettuce 90 g, washed", carrot: "200 g, peeled-grated", bell-pepper: "240 g, strips", cabbage: "or red-cabbage 200 g, shredded", sweetcorn: "150 g, drained", roasted-pepper: "150 g, strips" }
   allium: { pick: 0-1, role: minor, use: [salad-onions] }
   cheese: { pick: 0-1, role: minor, from: { cheese: "100 g, grated", feta: "or goat-cheese or fresh-cheese 100 g, crumbled", parmesan: "40 g, shaved" } }
-  spread: { pick: 0-1, usually: 1, role: minor, from: { yogurt: 120 g, cream-cheese: or herb-cream-cheese or requeijao 120 g, mayonnaise: or aioli 4 tbsp, hummus: 120 g, guacamole: 150 g, tzatziki: 150 g, sour-cream: 100 g, pesto: 3 tbsp, salsa: 120 g, caesar-dressing: or ranch-dressing 4 tbsp, barbecue-sauce: 4 tbsp, mustard: 4 tsp } }
+  spread: { pick: 1, role: minor, from: { yogurt: 120 g, cream-cheese: or herb-cream-cheese or requeijao 120 g, mayonnaise: or aioli 4 tbsp, hummus: 120 g, guacamole: 150 g, tzatziki: 150 g, sour-cream: 100 g, pesto: 3 tbsp, salsa: 120 g, caesar-dressing: or ranch-dressing 4 tbsp, barbecue-sauce: 4 tbsp, mustard: 4 tsp } }
   herb: { pick: 0-1, seasoning: true, from: { parsley: "2 tbsp, chopped", chives: "2 tbsp, chopped-fine", cilantro: "2 tbsp, chopped", paprika: 0.5 tsp, chilli-flakes: 0.25 tsp } }
 steps: { hard-boil: "10, of boiled, if boiled", fry: "filling, if seared seafood", warm: 2, fill: 3, roll: 2 }
 en:

@@ -59,6 +59,7 @@ saute-cheese:
   feta: 100 g, crumbled
   goat-cheese: 100 g, crumbled
   ricotta-salata: 100 g, crumbled
+  blue-cheese: 120 g, crumbled
   mozzarella: 125 g, torn
 saute-cream:
   cream: 200 ml
@@ -295,6 +296,7 @@ simmer-sausage:
   merguez: 300 g, sliced-thick
   smoked-pork-loin: 250 g, diced
   gammon: 250 g, diced
+  black-pudding: 200 g, sliced-thick
   ham: 150 g, diced
   cured-ham: 100 g, diced
   ground-meat: 300 g
@@ -342,14 +344,16 @@ saute-side:
   chard: 350 g, shredded, 7 min
   kale: 350 g, shredded, 7 min
   cabbage: 500 g, shredded, 12 min
-  brussels-sprout: 500 g, shredded, 12 min
+  brussels-sprout: 500 g, halved, 15 min
   leek: 450 g, sliced-thin, 10 min
   fennel: 450 g, sliced-thin, 10 min
   carrot: 450 g, peeled-sliced-thin, 12 min
   sweet-potato: 600 g, peeled, diced-small, 14 min
   pumpkin: 600 g, peeled, diced-small, 14 min
-  tomato: 450 g, wedges, 4 min
+  tomato: 450 g, wedges, 7 min
   pea: 350 g, 5 min
   mixed-vegetables: 450 g, 7 min
   eggplant: 450 g, diced, 12 min
   pak-choi: 400 g, quartered, 5 min
+  turnip-greens: 400 g, chopped-rough, 8 min
+  poblano: 350 g, strips, 10 min

@@ -18,6 +18,7 @@ spices:
   oregano: 1 tsp, dried
   thyme: 1 tsp, leaves
   rosemary: 1 tsp, chopped-fine
+  sage: 1 tsp, chopped-fine
   marjoram: 1 tsp, dried
   mixed-herbs: 1 tsp
   herbes-de-provence: 1 tsp
