@@ -90,7 +90,7 @@ es:
     filetes, panqueque, panqueques, tortita, tortitas, merengue, cola, morro, pella, disco, discos,
     oblea, obleas, tapas, bocadillo, bocadillos, bechamel, salsa bechamel, salsa blanca, puré,
     espinas, lengua, tinta, galletita, galletitas, helado, oreja, cogollo, masas, papel manteca,
-    papel mantequilla, hueso, huesos, clara, claras, caracol
+    papel mantequilla, hueso, huesos, clara, claras, caracol, agujas, espirales, fetas
   inedible: >-
     aceite de bebé, aceite baby, jabón, lejía, lavandina, cloro, detergente, suavizante, champú,
     dentífrico, desodorante, colonia, perfume, cepillo, esponja, escoba, fregona, trapo, toalla,
@@ -145,7 +145,7 @@ pt:
     cozido, cravo, tortilha, biscoito, biscoitos, bolo, filé, filés, panqueca, panquecas, goma,
     merengue, disco, discos, bechamel, molho branco, molho bechamel, purê, puré, espinhas, asa,
     asas, tinta, língua, orelha, papel-manteiga, osso, ossos, gelados, gelada, geladas, frios,
-    caracol
+    caracol, espirais
   inedible: >-
     óleo de bebê, óleo baby, sabão, sabonete, detergente, amaciante, alvejante, lixívia,
     desinfetante, xampu, champô, condicionador, desodorante, perfume, esmalte, escova, esponja,
@@ -246,7 +246,7 @@ de:
     brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast,
     kerne, samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
     laibchen, filet, filets, tortilla, suppe, suppen, püree, kloß, teigblatt, teigblätter, béchamel,
-    béchamelsauce, kraut, knochen, butterweich
+    béchamelsauce, kraut, knochen, butterweich, oberseite, biskuit
   inedible: >-
     Babyöl, Babycreme, Seife, Spülmittel, Waschmittel, Weichspüler, Reiniger, Bleiche, Shampoo,
     Duschgel, Zahnpasta, Deo, Parfüm, Nagellack, Bürste, Schwamm, Besen, Lappen, Handtuch, Windel,

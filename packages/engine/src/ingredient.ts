@@ -41,6 +41,7 @@ export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
 const PIECE_GENDERS: Record<string, Partial<Record<Language, Gender>>> = {
   clove: { es: "m", pt: "m", fr: "f", it: "m" },
   stalk: { es: "m", pt: "m", fr: "f", it: "m" },
+  leaf: { es: "f", pt: "f", fr: "f", it: "f" },
 };
 
 /** A scope in which `{x}` is one noun. */
@@ -65,18 +66,18 @@ export function productName({ food, labels }: Product, plural: boolean, scope: S
   return [...words.map((word) => word + ending), term.text].join(" ");
 }
 
+const namesUnit = (name: string, unit: string, place: Place): boolean =>
+  fold(name).includes(fold(unitName(unit, false, place)).slice(0, 5));
+
 /** Some languages cannot count what others do: two leeks, but no "2 Lauch". */
 function amountOf(choice: Choice, { batch, place }: Scope): Amount {
   const { food } = choice.product;
   const amount = measure(choice, batch, place.country);
   const { one, many } = nameOf(food, localeOf(place)).full;
   // "12 curry leaves", not "12 leaves curry leaf".
-  const isOwnUnit =
-    one &&
-    many &&
-    amount.unit === "leaf" &&
-    one.toLowerCase().includes(unitName("leaf", false, place).toLowerCase());
-  if (isOwnUnit) return { ...amount, unit: null };
+  const isLeaf = amount.unit === "leaf" || amount.unit === "sheet";
+  if (isLeaf && one && many && namesUnit(one, amount.unit as string, place))
+    return { ...amount, unit: null };
   if (amount.unit !== null || !amount.quantity || !food.pieceG || (one && many)) return amount;
   return weight(amount.quantity * food.pieceG, food, place.country);
 }
@@ -95,8 +96,9 @@ function prepFor({ cookbook, lineage }: Kitchen, id: string, food: Food, locale:
 function withoutUnitWord(name: string, { unit }: Amount, food: Food, place: Place): string {
   if (unit !== "stalk" && unit !== "slice" && unit !== "leaf" && unit !== "sheet") return name;
   const { full, short } = nameOf(food, localeOf(place));
-  const repeats = fold(name).includes(fold(unitName(unit, false, place)).slice(0, 5));
-  return repeats ? name.replace(formOf(full, false), formOf(short, false)) : name;
+  return namesUnit(name, unit, place)
+    ? name.replace(formOf(full, false), formOf(short, false))
+    : name;
 }
 
 /** One line of the ingredient list. */
@@ -123,7 +125,8 @@ export function writeIngredient(
       writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject),
     );
     const labels = labelsOf(uncertain, subject).join(", ");
-    const brand = labels && PHRASES[place.language].brand.replace("%", labels);
+    const brand =
+      labels && writePhrase(PHRASES[place.language].brand.replace("%", labels), subject);
     return [...preps, brand].filter(Boolean).join(", ") || null;
   };
   const note = noteFor(several);

@@ -63,13 +63,12 @@ function volume(ml: number, food: Food, country: string): Amount {
   return cups(ml, food) ?? { quantity: toStep(ml / ML_PER.floz, 1), unit: "floz" };
 }
 
-function pieces(count: number, food: Food): Amount {
-  const cuttable = PRODUCE.includes(food.group) && (food.pieceG ?? 0) >= 60;
+/** Whole eggs and sausages, but half an onion or a quarter of a habanero. */
+function pieces(count: number, { id, group, pieceG = 0, is = id }: Food): Amount {
+  const cuttable =
+    PRODUCE.includes(group) && (pieceG >= 60 || (count < 0.75 && is.endsWith("chilli")));
   const step = cuttable && count < 1.75 ? (count < 0.4 ? 0.25 : 0.5) : 1;
-  return {
-    quantity: toStep(count, food.id.endsWith("chilli") && count < 0.75 ? 0.5 : step),
-    unit: null,
-  };
+  return { quantity: toStep(count, step), unit: null };
 }
 
 function measureIn(value: number, unit: Unit | null, food: Food, country: string): Amount {
@@ -116,10 +115,10 @@ export function measure(
     if (count > Math.max(3 * value, 8)) return weight(grams, food, country);
     if (count > 1.4 * value || count < 0.7 * value) return pieces(count, food);
   }
-  // A piece of cheese fills no cup.
-  const isLoose = item.preps.some((prep) => /^(?:grated|crumbled)/.test(prep));
-  if (item.unit === "g" && food.group === "cheeses" && !isLoose && usesImperial(country))
-    return ounces(value);
+  // A piece of cheese or a slice of ginger fills no cup.
+  const isLoose = item.preps.some((prep) => /grated|crumbled|chopped/.test(prep));
+  const isSolid = (food.group === "cheeses" || food.id === "ginger") && !isLoose;
+  if (item.unit === "g" && isSolid && usesImperial(country)) return ounces(value);
   const { pieceG = 0 } = food;
   if (slot && item.unit === "g" && PRODUCE.includes(food.group) && pieceG >= 60 && pieceG <= 320) {
     if (value / pieceG <= 4.5) return pieces(value / pieceG, food);

@@ -40,7 +40,11 @@ export function lintRegionalWords(
     const food = identify(lexicon, name, locale)?.food;
     return food ? [name, ...formsOf(nameOf(food, locale).short)] : [name];
   });
-  const printed = fold(listed.join(" "));
+  const optional = formula.items.flatMap(({ foods: [id = ""], role }) => {
+    const food = role === "optional" && lexicon.food(id);
+    return food ? formsOf(nameOf(food, locale).full) : [];
+  });
+  const printed = fold([...listed, ...optional].join(" "));
   for (const { food, phrase } of scanFoods(lexicon, text, locale, "prose")) {
     const own = nameOf(food, locale);
     const ours = [...formsOf(own.full), ...formsOf(own.short), ...own.aliases].map(fold);

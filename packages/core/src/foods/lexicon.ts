@@ -3,7 +3,7 @@ import { memo } from "../memo";
 import { DIETS, type Diet } from "../schema/diet";
 import { fold, wordsOf } from "../text";
 import type { Food } from "./food";
-import { type FoodName, formsOf, parseName } from "./name";
+import { type FoodName, formsOf, type Noun, parseName } from "./name";
 import { looseKey, stem } from "./stem";
 import { createSpeller } from "./typos";
 
@@ -35,6 +35,12 @@ function linesFor(foods: Food[], locale: Locale): { food: Food; name: FoodName }
   );
 }
 
+/** A German name as sentences have it: "saure Sahne" is also "sauren Sahne", and is not cream. */
+const declensionsOf = (name: string): string[] =>
+  /^[a-zäöü]\S*e[rs]? /.test(name)
+    ? [name, ...["e", "en", "er", "em"].map((ending) => name.replace(/e[rs]? /, `${ending} `))]
+    : [name];
+
 /** Food lookups. Every index is built on first use, so that an app can start without them. */
 export function createLexicon({ foods, words }: FoodData) {
   const byId = new Map(foods.map((food) => [food.id, food]));
@@ -53,14 +59,16 @@ export function createLexicon({ foods, words }: FoodData) {
       if (!exact.has(phrase)) exact.set(phrase, food);
       if (!loose.has(keyOf(phrase))) loose.set(keyOf(phrase), food);
     };
+    const forms = (noun: Noun): string[] =>
+      locale.startsWith("de") ? formsOf(noun).flatMap(declensionsOf) : formsOf(noun);
     const regions = linesFor(foods, locale);
     for (const lines of regions) {
-      for (const { food, name } of lines) for (const form of formsOf(name.full)) add(form, food);
+      for (const { food, name } of lines) for (const form of forms(name.full)) add(form, food);
       for (const { food, name } of lines) for (const alias of name.aliases) add(alias, food);
     }
     // Last, what steps call a food: "yogurt". Many are "beans", but that word has its own meaning.
     for (const { food, name } of regions.flat()) {
-      for (const form of formsOf(name.short)) add(form, loose.get(keyOf(foldName(form))) ?? food);
+      for (const form of forms(name.short)) add(form, loose.get(keyOf(foldName(form))) ?? food);
     }
     return { exact, loose };
   });

@@ -86,7 +86,7 @@ function writeNode(node: Node, scope: Scope, before: string, rest: Node[]): stri
       );
     case "foods": {
       const german = language === "de";
-      const opening = before === "" ? "nominative" : "accusative";
+      const opening = /(?:^|passt |passen )$/.test(before) ? "nominative" : "accusative";
       const bareCase = german && governsDative(before) ? "dative" : opening;
       const article = node.article === "vom" && governsGenitive(before) ? "des" : node.article;
       const continues = isAnd(after, language) && rest[1]?.type === "foods";
