@@ -20,7 +20,7 @@ en:
   tips: "Drain the filling well, or the middle will be wet."
 es:
   title: "Gattò napolitano de {potato}"
-  layer: "Aplasta {el potato} con casi todo {el butter} y añade {el egg+parmesan+ham+salt}. Extiende la mitad en una fuente engrasada de {pan 24}, reparte {el mozzarella} y cubre con el resto."
+  layer: "Aplasta {el potato} con la mayor parte {del butter} y añade {el egg+parmesan+ham+salt}. Extiende la mitad en una fuente engrasada de {pan 24}, reparte {el mozzarella} y cubre con el resto."
   bake: "Termina con {el breadcrumbs} y el resto {del butter}. Hornea {time}, hasta dorar, y deja reposar {time2}."
   tips: "Escurre bien el relleno para que no suelte agua."
 pt:

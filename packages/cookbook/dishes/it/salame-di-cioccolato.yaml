@@ -21,7 +21,7 @@ en:
 es:
   title: "Salchichón de chocolate"
   aka: [salame de chocolate]
-  melt: "Funde {el chocolate+butter} con {el milk} a fuego muy suave. Añade casi todo {el sugar} y deja templar."
+  melt: "Funde {el chocolate+butter} con {el milk} a fuego muy suave. Añade la mayor parte {del sugar} y deja templar."
   shape: "Trocea {el biscuit} e incorpora[ junto con {el hazelnut}]. Enrolla en papel de horno, apretando, en un cilindro de {6 cm} de grosor."
   slice: "Desenvuelve, frota con el resto {del sugar} y corta en rodajas."
   tips: "Deja trozos y no polvo, para que se vean al corte."

@@ -1,0 +1,60 @@
+home: [AR, UY]
+family: pastry
+classic: true
+serves: 12
+difficulty: medium
+prep: 10
+aka: [medialunas, medialunas de manteca, facturas]
+items:
+  flour: 500 g, core
+  milk: 230 ml, lukewarm
+  yeast: 7 g, core
+  sugar: 70 g
+  honey: 1 tbsp, optional
+  egg: 1
+  salt: 1 tsp
+  butter: 200 g, core, cold, keep
+  syrup: sugar 100 g, for-syrup
+steps: { knead: 10 + 2h, fold: 100, shape: 15, rise: 90, heat-oven: 200C, bake: 18 }
+en:
+  title: "Medialunas (Argentine croissants)"
+  knead: "Knead {the flour+milk+yeast+sugar+honey+egg+salt} for {time}, until smooth. Cover and chill for {time2}."
+  fold: "Beat {the butter} into a flat square and wrap it in the dough. Roll out long and fold like a letter, three times in all, chilling for half an hour after each fold."
+  shape: "Roll out {5 mm} thick and cut into long triangles. Roll up, curve the tips and set close together on a lined tray."
+  bake: "Bake for {time}, until golden. Meanwhile boil {the syrup} briefly with an equal volume of water, and brush over them straight from the oven."
+  tips: "Let them rise somewhere mild, or the layers will melt."
+es:
+  title: "Medialunas de {butter}"
+  knead: "Amasa {el flour+milk+yeast+sugar+honey+egg+salt} {time}, hasta tener una masa lisa. Tapa y enfría {time2}."
+  fold: "Aplasta {el butter} en un cuadrado y envuelve con la masa. Estira a lo largo y pliega como una carta, tres veces en total, con media hora de frío tras cada pliegue."
+  shape: "Estira a {5 mm} y corta triángulos largos. Enrolla, curva las puntas y colócalas juntas en una bandeja con papel."
+  bake: "Hornea {time}, hasta dorar. Mientras, da un hervor {al syrup} con igual volumen de agua y píntalas al salir del horno."
+  tips: "Que leuden en un sitio apenas tibio, o se fundirán las capas."
+pt:
+  title: "Medialunas argentinas"
+  knead: "Sove {o flour+milk+yeast+sugar+honey+egg+salt} por {time}, até alisar. Cubra e leve à geladeira por {time2}."
+  fold: "Achate {o butter} em um quadrado e embrulhe na massa. Abra no comprimento e dobre como uma carta, três vezes ao todo, com meia hora de geladeira após cada dobra."
+  shape: "Abra com {5 mm} e corte triângulos longos. Enrole, curve as pontas e arrume bem próximas em uma assadeira forrada."
+  bake: "Asse por {time}, até dourar. Enquanto isso, ferva {o syrup} com o mesmo volume de água e pincele ao tirar do forno."
+  tips: "Deixe crescer em lugar apenas morno, ou as camadas derretem."
+fr:
+  title: "Medialunas (croissants argentins)"
+  knead: "Pétrissez {le flour+milk+yeast+sugar+honey+egg+salt} {time}, jusqu'à obtenir une pâte lisse. Couvrez et réfrigérez {time2}."
+  fold: "Aplatissez {le butter} en carré et enfermez dans la pâte. Donnez trois tours simples, avec une demi-heure au froid après chacun."
+  shape: "Abaissez à {5 mm} et taillez de longs triangles. Roulez, courbez les pointes et rangez-les côte à côte sur une plaque chemisée."
+  bake: "Faites dorer {time} au four. Portez {le syrup} à ébullition avec le même volume d'eau et badigeonnez dès la sortie du four."
+  tips: "Faites lever à peine au tiède, sinon le feuilletage fond."
+de:
+  title: "Medialunas (argentinische Hörnchen)"
+  knead: "{Den flour+milk+yeast+sugar+honey+egg+salt} {time} glatt kneten. Zugedeckt {time2} kühlen."
+  fold: "{Den butter} zu einer Platte klopfen und in den Teig einschlagen. Dreimal lang ausrollen und wie einen Brief falten, danach jeweils eine halbe Stunde kühlen."
+  shape: "{5 mm} dick ausrollen und in lange Dreiecke schneiden. Aufrollen, biegen und dicht auf ein Blech mit Backpapier setzen."
+  bake: "{time} goldbraun backen. {Den syrup} mit gleich viel Wasser aufkochen und die heißen Hörnchen damit bestreichen."
+  tips: "Nur mäßig warm gehen lassen, sonst schmelzen die Schichten."
+it:
+  title: "Medialunas (cornetti argentini)"
+  knead: "Impastate {il flour+milk+yeast+sugar+honey+egg+salt} per {time}, finché l'impasto è liscio. Coprite e tenete in frigo {time2}."
+  fold: "Appiattite {il butter} in un quadrato e chiudete nell'impasto. Date tre pieghe a tre, con mezz'ora di frigo dopo ciascuna."
+  shape: "Stendete a {5 mm} e tagliate triangoli lunghi. Arrotolate, curvate le punte e disponete vicine su una teglia foderata."
+  bake: "Infornate per {time}, fino a doratura. Fate bollire {il syrup} con pari volume d'acqua e spennellate appena sfornate."
+  tips: "Fate lievitare appena al tiepido, o gli strati si sciolgono."

@@ -1,0 +1,58 @@
+home: [AR, UY, PY, BO]
+family: cutlet
+classic: true
+serves: 4
+prep: 10
+aka: [milanesa, milanesas, milanesa de carne, milanesas de ternera]
+items:
+  beef: thin-beef-steak or veal-escalope 600 g, core, pounded
+  egg: 2
+  garlic: 2 clove, minor, chopped-fine
+  parsley: 2 tbsp, optional, chopped-fine
+  crumbs: breadcrumbs 200 g, core
+  oil: 200 ml
+  salt: 1 tsp
+steps: { dip: 10, coat: 4, fry: 6 }
+en:
+  title: "Argentine beef milanesas"
+  dip: "Beat {the egg} with {the garlic+parsley+salt}. Turn {the beef} in the mixture and leave for {time}."
+  coat: "Coat each piece in {the crumbs}, pressing hard with your palm."
+  fry: "Heat {the oil} in two wide pans over a medium-high heat and fry for {time}, turning once, until deep golden. Drain on kitchen paper."
+  tips: "Snip the edges so that they do not curl."
+  serve: "With {lemon} and {mashed-potato}."
+es:
+  title: "Milanesas de carne"
+  dip: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} y deja reposar {time}."
+  coat: "Pasa cada pieza por {el crumbs}, apretando bien con la palma."
+  fry: "Calienta {el oil} en dos sartenes a fuego medio-alto y fríe {time}, con una sola vuelta, hasta dorar bien. Escurre sobre papel."
+  tips: "Haz unos cortes en los bordes para que no se arqueen."
+  serve: "Con {lemon} y {mashed-potato}."
+pt:
+  title: "Milanesa argentina"
+  aka: [bife à milanesa argentino]
+  dip: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} e deixe por {time}."
+  coat: "Passe cada peça {no crumbs}, apertando bem com a palma da mão."
+  fry: "Aqueça {o oil} em duas frigideiras em fogo médio-alto e frite por {time}, virando uma vez, até dourar bem. Escorra em papel."
+  tips: "Dê piques nas bordas para não encurvarem."
+  serve: "Com {lemon} e {mashed-potato}."
+fr:
+  title: "Milanesas argentines"
+  dip: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et laissez reposer {time}."
+  coat: "Passez chaque tranche dans {le crumbs} en appuyant fort avec la paume."
+  fry: "Chauffez {le oil} dans deux poêles à feu assez vif et faites bien dorer {time} en retournant une fois. Égouttez sur du papier."
+  tips: "Entaillez les bords pour qu'ils ne se recourbent pas."
+  serve: "Avec {du lemon} et {du mashed-potato}."
+de:
+  title: "Argentinische Milanesas"
+  dip: "{Den egg} mit {garlic+parsley+salt} verquirlen. {Den beef} darin {time} ziehen lassen."
+  coat: "Jede Scheibe in {dem crumbs} wenden und die Panade fest andrücken."
+  fry: "{Den oil} in zwei Pfannen kräftig erhitzen und das Fleisch {time} goldbraun ausbacken, einmal wenden. Auf Küchenpapier abtropfen lassen."
+  tips: "Die Ränder einschneiden, damit sie sich nicht wölben."
+  serve: "Mit {lemon} und {mashed-potato}."
+it:
+  title: "Milanesas argentine"
+  dip: "Sbattete {il egg} con {garlic+parsley+salt}. Immergetevi {il beef} per {time}."
+  coat: "Passate ogni fetta {nel crumbs}, premendo bene con il palmo."
+  fry: "Scaldate {il oil} in due padelle a fuoco medio-alto e friggete {time}, girando una volta, fino a doratura. Scolate su carta."
+  tips: "Incidete i bordi perché non si arriccino."
+  serve: "Con {lemon} e {mashed-potato}."

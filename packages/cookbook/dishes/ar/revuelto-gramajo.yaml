@@ -1,0 +1,50 @@
+home: [AR, UY]
+family: scrambled-eggs
+serves: 2
+prep: 10
+aka: [revuelto gramajo, gramajo]
+items:
+  potato: 400 g, core, matchsticks
+  egg: 4, core, beaten
+  ham: 100 g, optional, strips
+  onion: 0.5, sliced-thin
+  pea: 60 g, optional
+  oil: 250 ml
+  salt: to-taste
+steps: { fry: 10, soften: 5, set: 2 }
+en:
+  title: "Revuelto Gramajo"
+  fry: "Rinse and dry {the potato}. Fry in {the oil} over a high heat for {time}, until crisp, and drain."
+  soften: "Leave a spoonful of oil in the pan and cook {the onion+ham+pea} over a medium heat for {time}."
+  set: "Add {the egg} and stir for {time}, until just set. Fold in {the potato} and season with {salt}."
+  tips: "Serve at once, while there is still some crunch."
+es:
+  title: "Revuelto Gramajo"
+  fry: "Enjuaga y seca {el potato}. Fríe en {el oil} {time} a fuego fuerte, hasta que {potato=cruja/crujan}, y escurre."
+  soften: "Deja una cucharada de aceite en la sartén y saltea {el onion+ham+pea} {time} a fuego medio."
+  set: "Añade {el egg} y remueve {time}, hasta que apenas cuaje todo. Incorpora {el potato} y sazona con {salt}."
+  tips: "Sírvelo enseguida, antes de que pierda el crujiente."
+pt:
+  title: "Revuelto Gramajo"
+  fry: "Lave e seque {o potato}. Frite {no oil} em fogo alto por {time}, até dourar bem, e escorra."
+  soften: "Deixe uma colher de óleo na frigideira e refogue {o onion+ham+pea} por {time} em fogo médio."
+  set: "Junte {o egg} e mexa por {time}, só até firmar. Envolva {o potato} e tempere com {salt}."
+  tips: "Sirva na hora, ainda crocante."
+fr:
+  title: "Revuelto Gramajo"
+  fry: "Rincez et séchez {le potato}. Faites frire {time} dans {le oil} à feu vif, puis égouttez."
+  soften: "Gardez une cuillerée d'huile dans la poêle et faites revenir {le onion+ham+pea} {time} à feu moyen."
+  set: "Versez {le egg} et remuez {time}, juste pour faire prendre. Incorporez {le potato} et assaisonnez {de salt}."
+  tips: "Servez aussitôt, tant que c'est croustillant."
+de:
+  title: "Revuelto Gramajo"
+  fry: "{Den potato} abspülen und abtrocknen. {Im oil} bei starker Hitze {time} knusprig braten und abtropfen lassen."
+  soften: "Einen Löffel Öl in der Pfanne lassen und {den onion+ham+pea} {time} bei mittlerer Hitze dünsten."
+  set: "{Den egg} zugeben und {time} unter Rühren stocken lassen. {Den potato} unterheben und mit {salt} würzen."
+  tips: "Sofort servieren, solange alles knusprig ist."
+it:
+  title: "Revuelto Gramajo"
+  fry: "Sciacquate e asciugate {il potato}. Friggete {nel oil} per {time} a fuoco vivo, fino a doratura, e scolate."
+  soften: "Lasciate un cucchiaio d'olio in padella e rosolate {il onion+ham+pea} per {time} a fuoco medio."
+  set: "Versate {il egg} e mescolate {time}, finché tutto si rapprende appena. Unite {il potato} e regolate di {salt}."
+  tips: "Servite subito, finché è croccante."

@@ -1,0 +1,44 @@
+home: [FR]
+family: mash
+serves: 4
+prep: 10
+aka: [aligot]
+items:
+  potato: 1 kg, core, peeled-chunks
+  cheese: tomme or cantal or mozzarella 400 g, core, sliced-thin, keep
+  cream: creme-fraiche or cream 200 g
+  butter: 40 g
+  garlic: 1 clove, minor, grated
+  salt: to-taste
+steps: { boil-until-tender: "20, of potato", mash: 4, stretch: 6 }
+en:
+  title: "Aligot"
+  mash: "Pass {the potato} through a ricer into the pan. Beat in {the butter+cream+garlic} and season with {salt}."
+  stretch: "Over a low heat, add {the cheese} by the handful. Beat and lift with a wooden spoon for {time}, until it stretches in long ribbons."
+  tips: "Use the youngest cheese you can find, and stop as soon as it stretches."
+es:
+  title: "Aligot"
+  mash: "Pasa {el potato} por el pasapurés sobre la olla. Incorpora {el butter+cream+garlic} y sazona con {salt}."
+  stretch: "A fuego suave, añade {el cheese} a puñados. Bate y levanta con una cuchara de madera {time}, hasta que forme hebras largas."
+  tips: "Usa un queso muy tierno y retira del fuego en cuanto haga hebra."
+pt:
+  title: "Aligot"
+  mash: "Passe {o potato} pelo espremedor sobre a panela. Misture {o butter+cream+garlic} e tempere com {salt}."
+  stretch: "Em fogo baixo, junte {o cheese} aos punhados. Bata e levante com uma colher de pau por {time}, até formar fios longos."
+  tips: "Use um queijo bem jovem e pare assim que esticar."
+fr:
+  title: "Aligot"
+  aka: [aligot de l'Aubrac]
+  mash: "Passez {le potato} au presse-purée dans la casserole. Incorporez {le butter+cream+garlic} et assaisonnez {de salt}."
+  stretch: "À feu doux, ajoutez {le cheese} par poignées. Travaillez {time} à la spatule en soulevant, jusqu'à ce que l'aligot file en long ruban."
+  tips: "Prenez de la tome fraîche et arrêtez dès qu'il file, sinon il casse."
+de:
+  title: "Aligot"
+  mash: "{Den potato} in den Topf pressen. {Den butter+cream+garlic} einrühren und mit {salt} würzen."
+  stretch: "Bei milder Hitze {den cheese} nach und nach zugeben. Mit dem Holzlöffel {time} schlagen und hochziehen, bis lange Fäden entstehen."
+  tips: "Möglichst jungen Käse nehmen und aufhören, sobald er Fäden zieht."
+it:
+  title: "Aligot"
+  mash: "Passate {il potato} allo schiacciapatate nella pentola. Incorporate {il butter+cream+garlic} e regolate di {salt}."
+  stretch: "A fuoco dolce unite {il cheese} a manciate. Lavorate {time} con un cucchiaio di legno, sollevando, finché fila in lunghi nastri."
+  tips: "Usate un formaggio giovanissimo e fermatevi appena fila."

@@ -1,0 +1,54 @@
+home: [FR]
+family: braise
+classic: true
+serves: 4
+prep: 5
+aka: [confit de canard]
+items:
+  duck: duck-leg 4, core
+  salt: 2 tsp
+  thyme: 4 sprig, minor
+  garlic: 4 clove, minor, crushed
+  fat: duck-fat or goose-fat 750 g, core
+steps: { cure: 12h, heat-oven: 130C, cook: 150, crisp: 8 }
+en:
+  title: "Duck confit"
+  cure: "Rub {the duck} with {the salt+thyme}. Cover and chill for {time}, then wipe dry."
+  cook: "Melt {the fat} in a snug casserole and submerge the meat with {the garlic}. Cook in the oven for {time}, until it comes away from the bone."
+  crisp: "Drain and crisp skin side down in a frying pan over a medium heat for {time}."
+  tips: "Strain the fat and keep it chilled for frying {potato}."
+es:
+  title: "Confit de pato"
+  aka: [pato confitado]
+  cure: "Frota {el duck} con {el salt+thyme}. Tapa, refrigera {time} y seca bien."
+  cook: "Funde {el fat} en una cazuela justa y sumerge la carne con {el garlic}. Hornea {time}, hasta que se separe del hueso."
+  crisp: "Escurre y dora {time} por el lado de la piel en una sartén a fuego medio."
+  tips: "Cuela la grasa y guárdala en frío para saltear {potato}."
+pt:
+  title: "Confit de pato"
+  aka: [pato confitado]
+  cure: "Esfregue {o duck} com {o salt+thyme}. Cubra, leve à geladeira por {time} e seque bem."
+  cook: "Derreta {o fat} em uma panela justa e mergulhe a carne com {o garlic}. Leve ao forno por {time}, até soltar do osso."
+  crisp: "Escorra e doure com a pele para baixo em uma frigideira, por {time} em fogo médio."
+  tips: "Coe a gordura e guarde no frio para dourar {potato}."
+fr:
+  title: "Confit de canard"
+  aka: [cuisses de canard confites, canard confit]
+  cure: "Frottez {le duck} avec {le salt+thyme}. Couvrez, réservez {time} au frais, puis essuyez."
+  cook: "Faites fondre {le fat} dans une petite cocotte et immergez la viande avec {le garlic}. Enfournez {time}, jusqu'à ce qu'elle se détache de l'os."
+  crisp: "Égouttez et faites croustiller {time} côté peau dans une poêle à feu moyen."
+  tips: "Filtrez la graisse et gardez-la au frais pour sauter {du potato}."
+de:
+  title: "Entenconfit"
+  aka: [confierte Entenkeulen]
+  cure: "{Den duck} mit {salt+thyme} einreiben. Zugedeckt {time} kühlen, dann trocken reiben."
+  cook: "{Den fat} in einem engen Bräter schmelzen und das Fleisch mit {dem garlic} ganz eintauchen. {time} im Ofen garen, bis es sich vom Knochen löst."
+  crisp: "Abtropfen lassen und auf der Hautseite bei mittlerer Hitze {time} knusprig braten."
+  tips: "Das Fett sieben, kühlen und zum Braten von {potato} nehmen."
+it:
+  title: "Confit d'anatra"
+  aka: [anatra confit]
+  cure: "Strofinate {il duck} con {salt+thyme}. Coprite, tenete in frigo {time} e asciugate."
+  cook: "Sciogliete {il fat} in una casseruola stretta e immergete la carne con {il garlic}. Infornate per {time}, finché si stacca dall'osso."
+  crisp: "Scolate e rosolate {time} dal lato della pelle in padella a fuoco medio."
+  tips: "Filtrate il grasso e tenetelo in frigo per rosolare {il potato}."

@@ -1,0 +1,52 @@
+home: [FR]
+family: pudding
+serves: 8
+prep: 5
+aka: [far breton, far aux pruneaux]
+items:
+  prune: 250 g, core, pitted
+  egg: 4, core
+  milk: 750 ml, core
+  flour: 200 g
+  sugar: 130 g
+  rum: 2 tbsp, optional
+  butter: 30 g
+  salt: 1 pinch
+steps: { heat-oven: 180C, mix: 6, bake: 50-55, cool: 45 }
+en:
+  title: "Far breton (prune flan)"
+  mix: "Whisk {the egg+sugar+salt}, add {the flour}, then gradually {the milk+rum}, to a thin, smooth batter."
+  bake: "Grease a {pan 20x30} dish with {the butter}, scatter in {the prune} and pour over the batter. Bake for {time}, until browned and just set."
+  cool: "Cool in the dish for {time}: it will sink and firm up."
+  tips: "Dust the fruit with flour so that it stays spread out."
+es:
+  title: "Far bretón"
+  mix: "Bate {el egg+sugar+salt}, añade {el flour} y, poco a poco, {el milk+rum}, hasta tener una masa líquida y lisa."
+  bake: "Unta una fuente de {pan 20x30} con {el butter}, reparte {el prune} y vierte la masa. Hornea {time}, hasta que se dore y cuaje."
+  cool: "Deja templar {time} en la fuente: bajará y tomará cuerpo."
+  tips: "Enharina la fruta para que quede bien repartida."
+pt:
+  title: "Far bretão"
+  mix: "Bata {o egg+sugar+salt}, junte {o flour} e, aos poucos, {o milk+rum}, até obter uma massa rala e lisa."
+  bake: "Unte um refratário de {pan 20x30} com {o butter}, espalhe {o prune} e despeje a massa. Asse por {time}, até dourar e firmar."
+  cool: "Deixe amornar por {time}: ele baixa e ganha corpo."
+  tips: "Enfarinhe a fruta para que fique bem distribuída."
+fr:
+  title: "Far breton aux pruneaux"
+  aka: [far]
+  mix: "Fouettez {le egg+sugar+salt}, ajoutez {le flour}, puis peu à peu {le milk+rum}, pour obtenir une pâte fluide et lisse."
+  bake: "Graissez un plat de {pan 20x30} avec {le butter}, répartissez {le prune} et versez la pâte. Enfournez {time}, jusqu'à ce que le far soit bien doré et pris."
+  cool: "Laissez tiédir {time} dans le plat : il retombe et se raffermit."
+  tips: "Farinez les fruits pour qu'ils restent bien répartis."
+de:
+  title: "Far breton"
+  mix: "{Den egg+sugar+salt} verquirlen, {den flour} und nach und nach {den milk+rum} zu einem dünnen Teig einrühren."
+  bake: "Eine Form ({pan 20x30}) mit {dem butter} fetten, {den prune} darin verteilen und den Teig angießen. {time} backen, bis er gebräunt und gestockt ist."
+  cool: "{time} in der Form abkühlen lassen, dabei sinkt er und wird fest."
+  tips: "Die Früchte in Mehl wenden, dann bleiben sie gut verteilt."
+it:
+  title: "Far bretone"
+  mix: "Sbattete {il egg+sugar+salt}, unite {il flour} e poco alla volta {il milk+rum}, fino a una pastella fluida e liscia."
+  bake: "Ungete una pirofila da {pan 20x30} con {il butter}, distribuite {il prune} e versate la pastella. Infornate per {time}, finché è dorato e rappreso."
+  cool: "Fate intiepidire {time}: si abbassa e si rassoda."
+  tips: "Infarinate la frutta perché resti ben distribuita."

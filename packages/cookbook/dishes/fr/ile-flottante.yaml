@@ -1,0 +1,56 @@
+home: [FR, BE]
+family: custard
+classic: true
+serves: 4
+difficulty: medium
+prep: 5
+aka: [île flottante, îles flottantes, œufs à la neige]
+items:
+  milk: 500 ml, core
+  yolk: egg-yolk 4, core
+  white: egg-white 4
+  sugar: 110 g
+  vanilla: vanilla-pod 1, minor
+  caramel: sugar 80 g, for-caramel
+  almond: flaked-almond 20 g, optional, toasted
+steps: { custard: 10, poach: 5 + 4, chill: 2h, finish: 6 }
+en:
+  title: "Floating islands"
+  custard: "Heat {the milk} with {the vanilla}. Whisk into {the yolk} with two thirds of {the sugar}, then stir over a low heat until it coats the spoon, without boiling. Strain."
+  poach: "Whisk {the white} stiff with the remaining sugar. Poach large spoonfuls in barely simmering water for {time2}, turning once, and drain on a cloth."
+  finish: "Melt {the caramel} in a dry pan until amber. Float the islands on the custard and drizzle it over[, then scatter with {the almond}]."
+  tips: "If the water boils, the islands swell and collapse."
+es:
+  title: "Isla flotante"
+  aka: [huevos a la nieve]
+  custard: "Calienta {el milk} con {el vanilla}. Vierte sobre {el yolk} con dos tercios {del sugar}, batiendo, y remueve a fuego suave hasta que cubra la cuchara, sin hervir. Cuela."
+  poach: "Monta {el white} con el resto del azúcar. Escalfa cucharadas grandes {time2} en agua que apenas tiemble, con una vuelta, y escurre sobre un paño."
+  finish: "Funde {el caramel} en seco hasta que tome color ámbar. Pon las islas sobre la crema y riégalas con el caramelo[ y {el almond}]."
+  tips: "Si el agua hierve, las islas se hinchan y se desploman."
+pt:
+  title: "Ovos nevados"
+  aka: [ilha flutuante]
+  custard: "Aqueça {o milk} com {o vanilla}. Despeje sobre {o yolk} com dois terços {do sugar}, batendo, e mexa em fogo baixo até cobrir a colher, sem ferver. Coe."
+  poach: "Bata {o white} em neve firme com o açúcar restante. Cozinhe colheradas em água quase fervente por {time2}, virando uma vez, e escorra em um pano."
+  finish: "Derreta {o caramel} até ficar âmbar. Ponha as ilhas sobre o creme e regue com a calda[, depois salpique {o almond}]."
+  tips: "Se a água ferver, as ilhas incham e murcham."
+fr:
+  title: "Île flottante"
+  custard: "Chauffez {le milk} avec {le vanilla}. Versez en fouettant sur {le yolk} et les deux tiers {du sugar}, puis cuisez à feu doux à la nappe, sans bouillir. Filtrez."
+  poach: "Montez {le white} en neige ferme avec le reste du sucre. Pochez-en de grosses cuillerées {time2} à l'eau à peine frémissante, en retournant une fois. Égouttez sur un linge."
+  finish: "Faites fondre {le caramel} à sec jusqu'à une couleur ambrée. Posez les îles sur la crème et arrosez de caramel[, puis parsemez {de almond}]."
+  tips: "Si l'eau bout, les îles gonflent puis retombent."
+de:
+  title: "Île flottante (Schnee-Eier)"
+  aka: [Schneeeier]
+  custard: "{Den milk} mit {dem vanilla} erhitzen. {Den yolk} mit zwei Dritteln {vom sugar} verrühren, alles vermischen und bei milder Hitze dicklich rühren, nicht kochen. Durchsieben."
+  poach: "{Den white} mit dem übrigen Zucker steif schlagen. Große Nocken in siedendem Wasser {time2} ziehen lassen, einmal wenden und abtropfen lassen."
+  finish: "{Den caramel} bernsteinfarben schmelzen. Die Nocken auf die Creme setzen und damit beträufeln[, dann mit {almond} bestreuen]."
+  tips: "Kocht das Wasser, fallen die Nocken zusammen."
+it:
+  title: "Île flottante (uova alla neve)"
+  aka: [isola galleggiante]
+  custard: "Scaldate {il milk} con {il vanilla}. Versate {sul yolk} con due terzi {del sugar}, sbattendo, e mescolate a fuoco dolce finché vela il cucchiaio, senza bollire. Filtrate."
+  poach: "Montate {il white} a neve con lo zucchero rimasto. Cuocetene grosse cucchiaiate per {time2} in acqua appena fremente, girando una volta, e scolate su un telo."
+  finish: "Sciogliete {il caramel} a secco fino al colore ambrato. Posate le isole sulla crema e irrorate di caramello[, poi cospargete di {almond}]."
+  tips: "Se l'acqua bolle, le isole si gonfiano e crollano."

@@ -1,0 +1,61 @@
+home: [RE, FR]
+family: stew
+classic: true
+serves: 4
+prep: 10
+aka: [rougail saucisse, rougail saucisses]
+items:
+  sausage: smoked-sausage or sausage 600 g, core
+  tomato: 500 g, core, diced
+  onion: 2, sliced-thin
+  garlic: 3 clove, minor, crushed
+  ginger: 15 g, minor, grated
+  turmeric: 1 tsp, minor
+  chilli: 1, optional, chopped-fine
+  thyme: 2 sprig, optional
+  oil: 2 tbsp
+steps: { blanch: 10, brown: 5 + 5, simmer: 25 }
+en:
+  title: "Rougail saucisse"
+  aka: [Réunion sausage stew]
+  blanch: "Prick {the sausage}, simmer in water for {time}, drain and slice thickly."
+  brown: "Brown in {the oil} over a medium-high heat for {time}. Add {the onion+garlic+ginger+chilli+turmeric+thyme} and fry for {time2}."
+  simmer: "Add {the tomato}, cover and simmer for {time}, until the meat is cooked through. Uncover at the end so that the sauce clings."
+  tips: "Taste before adding any salt."
+  serve: "With {rice} and {lentil}."
+es:
+  title: "Rougail de salchichas de Reunión"
+  blanch: "Pincha {el sausage}, hierve {time}, escurre y corta en rodajas gruesas."
+  brown: "Dora en {el oil} {time} a fuego medio-alto. Añade {el onion+garlic+ginger+chilli+turmeric+thyme} y sofríe {time2}."
+  simmer: "Agrega {el tomato}, tapa y guisa {time} a fuego suave, hasta que la carne esté bien cocida. Destapa al final para reducir."
+  tips: "Prueba antes de salar."
+  serve: "Con {rice} y {lentil}."
+pt:
+  title: "Rougail de linguiça da Reunião"
+  blanch: "Fure {o sausage}, afervente por {time}, escorra e corte em rodelas grossas."
+  brown: "Doure {no oil} por {time} em fogo médio-alto. Junte {o onion+garlic+ginger+chilli+turmeric+thyme} e refogue por {time2}."
+  simmer: "Acrescente {o tomato}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida. Destampe no fim para apurar."
+  tips: "Prove antes de salgar."
+  serve: "Com {rice} e {lentil}."
+fr:
+  title: "Rougail saucisse"
+  aka: [rougail]
+  blanch: "Piquez {le sausage}, faites blanchir {time}, égouttez et coupez en tronçons."
+  brown: "Faites roussir {time} dans {le oil} à feu assez vif. Ajoutez {le onion+garlic+ginger+chilli+turmeric+thyme} et faites revenir {time2}."
+  simmer: "Ajoutez {le tomato}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Découvrez à la fin pour réduire."
+  tips: "Goûtez avant de saler."
+  serve: "Avec {du rice} et {du lentil}."
+de:
+  title: "Rougail saucisse"
+  blanch: "{Den sausage} einstechen, {time} in Wasser köcheln und in dicke Scheiben schneiden."
+  brown: "{Im oil} {time} kräftig anbraten. {Den onion+garlic+ginger+chilli+turmeric+thyme} {time2} mitbraten."
+  simmer: "{Den tomato} zugeben und zugedeckt {time} schmoren, bis alles durchgegart ist. Zuletzt offen einkochen."
+  tips: "Vor dem Salzen probieren."
+  serve: "Mit {rice} und {lentil}."
+it:
+  title: "Rougail di salsiccia della Riunione"
+  blanch: "Bucherellate {il sausage}, sbollentate {time}, scolate e tagliate a tocchi."
+  brown: "Rosolate {nel oil} per {time} a fuoco vivace. Unite {il onion+garlic+ginger+chilli+turmeric+thyme} e soffriggete {time2}."
+  simmer: "Aggiungete {il tomato}, coprite e stufate {time}, finché la carne è ben cotta. Scoprite alla fine per restringere."
+  tips: "Assaggiate prima di salare."
+  serve: "Con {rice} e {lentil}."

@@ -1,0 +1,49 @@
+home: [IT]
+family: ice-cream
+classic: true
+serves: 6
+prep: 3
+aka: [gelato, gelato fiordilatte, fior di latte gelato]
+items:
+  milk: 500 ml, core
+  sugar: 150 g
+  starch: cornstarch 15 g, minor
+  powder: milk-powder 30 g, optional
+  cream: 250 ml, core
+steps: { cook: 8, chill: 4h, churn: 30 + 2h }
+en:
+  title: "Fior di latte gelato"
+  aka: [homemade ice cream]
+  cook: "Whisk {the sugar+starch+powder} into {the milk} and stir over a medium heat until it just bubbles and thickens slightly. Stir in {the cream} and let cool."
+  churn: "Churn in a machine for about {time}, until thick, then firm up in the freezer for {time2}."
+  tips: "Without a machine, freeze in a shallow tub and beat every half hour."
+es:
+  title: "Helado fior di latte"
+  aka: [helado casero, helado de nata]
+  cook: "Disuelve {el sugar+starch+powder} en {el milk} y remueve a fuego medio hasta que empiece a hervir y espese un poco. Añade {el cream} y deja enfriar."
+  churn: "Pasa por la heladera unos {time}, hasta que espese, y congela {time2}."
+  tips: "Sin máquina, congela en un recipiente bajo y bate cada media hora."
+pt:
+  title: "Gelato fior di latte"
+  aka: [sorvete caseiro, sorvete de nata]
+  cook: "Dissolva {o sugar+starch+powder} {no milk} e mexa em fogo médio até começar a ferver e encorpar. Junte {o cream} e deixe esfriar."
+  churn: "Bata na sorveteira por cerca de {time}, até firmar, e congele por {time2}."
+  tips: "Sem máquina, congele em pote raso e bata a cada meia hora."
+fr:
+  title: "Glace fior di latte"
+  aka: [glace maison, glace au lait]
+  cook: "Délayez {le sugar+starch+powder} dans {le milk} et remuez à feu moyen jusqu'aux premiers bouillons. Ajoutez {le cream} et laissez refroidir."
+  churn: "Turbinez environ {time}, puis laissez raffermir {time2} au congélateur."
+  tips: "Sans sorbetière, congelez dans un bac plat et fouettez toutes les demi-heures."
+de:
+  title: "Fior-di-Latte-Eis"
+  aka: [Milcheis]
+  cook: "{Den sugar+starch+powder} {im milk} auflösen und bei mittlerer Hitze unter Rühren kurz aufkochen. {Den cream} einrühren und abkühlen lassen."
+  churn: "In der Eismaschine etwa {time} cremig rühren, dann {time2} gefrieren."
+  tips: "Ohne Maschine flach einfrieren und halbstündlich durchrühren."
+it:
+  title: "Gelato fiordilatte"
+  aka: [gelato fatto in casa]
+  cook: "Sciogliete {il sugar+starch+powder} {nel milk} e mescolate a fuoco medio fino al primo bollore. Unite {il cream} e fate raffreddare."
+  churn: "Mantecate in gelatiera per circa {time}, poi rassodate {time2} nel congelatore."
+  tips: "Senza gelatiera, congelate in una vaschetta bassa e mescolate ogni mezz'ora."

@@ -1,0 +1,64 @@
+home: [IT, BR, PE, AR]
+family: sweet-bread
+classic: true
+serves: 12
+least: 12
+difficulty: hard
+prep: 15
+aka: [panettone, panetone, panetón]
+items:
+  flour: bread-flour 500 g, core
+  yeast: 9 g, core
+  milk: 160 ml, lukewarm
+  egg: 4, core
+  sugar: 130 g
+  salt: 1 tsp
+  butter: 160 g, softened
+  zest: orange-zest 1 tbsp, minor
+  vanilla: 2 tsp, optional
+  raisin: 150 g
+  peel: candied-peel 120 g, diced-small
+steps: { sponge: 5 + 60, knead: 15 + 12h, shape: 10 + 4h, heat-oven: 170C, bake: 50 + 4h }
+en:
+  title: "Homemade panettone"
+  sponge: "Mix {the yeast+milk} with a third of {the flour}. Cover and leave for {time2}."
+  knead: "Add the remaining {flour} with {the egg+sugar+salt} and knead in a mixer for {time}, until elastic. Work in {the butter} bit by bit, then {the zest+vanilla+raisin+peel}. Cover and chill for {time2}."
+  shape: "Shape a tight ball, put in a tall {pan 18} paper mould and leave somewhere warm for about {time2}, until near the rim."
+  bake: "Cut a cross on top and bake low in the oven for {time}, until a skewer comes out dry. Push long skewers through the base and hang upside down for {time2}."
+  tips: "Cover with foil if the top darkens early."
+es:
+  title: "Panettone casero"
+  aka: [pan dulce navideño]
+  sponge: "Mezcla {el yeast+milk} con un tercio {del flour}. Tapa y deja {time2}."
+  knead: "Añade el resto {del flour} con {el egg+sugar+salt} y amasa a máquina {time}, hasta que esté elástica. Integra {el butter} poco a poco y luego {el zest+vanilla+raisin+peel}. Tapa y refrigera {time2}."
+  shape: "Forma una bola tensa, ponla en un molde alto de papel de {pan 18} y deja crecer unas {time2}, casi hasta el borde."
+  bake: "Corta una cruz y hornea abajo {time}, hasta que un palillo salga seco. Atraviesa la base con varillas largas y cuelga boca abajo {time2}."
+  tips: "Cubre con papel de aluminio si se oscurece pronto."
+pt:
+  title: "Panetone caseiro"
+  sponge: "Misture {o yeast+milk} com um terço {do flour}. Cubra e deixe por {time2}."
+  knead: "Junte o restante {do flour} com {o egg+sugar+salt} e sove na batedeira por {time}, até ficar elástica. Incorpore {o butter} aos poucos e depois {o zest+vanilla+raisin+peel}. Cubra e gele por {time2}."
+  shape: "Boleie, ponha em forma alta de papel de {pan 18} e deixe crescer por cerca de {time2}, quase até a borda."
+  bake: "Corte uma cruz e asse na parte baixa por {time}, até o palito sair seco. Atravesse a base com espetos e pendure de cabeça para baixo por {time2}."
+  tips: "Cubra com papel-alumínio se escurecer cedo."
+fr:
+  title: "Panettone maison"
+  sponge: "Mélangez {le yeast+milk} avec un tiers {du flour}. Couvrez et laissez {time2}."
+  knead: "Ajoutez le reste {du flour} avec {le egg+sugar+salt} et pétrissez {time} au robot. Incorporez {le butter} peu à peu, puis {le zest+vanilla+raisin+peel}. Couvrez et réservez {time2} au froid."
+  shape: "Boulez, déposez dans un moule haut en papier de {pan 18} et laissez lever environ {time2}, presque jusqu'au bord."
+  bake: "Incisez en croix et enfournez {time} en bas du four : une pique doit ressortir sèche. Embrochez la base et suspendez {time2} à l'envers."
+  tips: "Couvrez d'aluminium s'il colore trop vite."
+de:
+  title: "Hausgemachter Panettone"
+  sponge: "{Den yeast+milk} mit einem Drittel {vom flour} verrühren. Abgedeckt {time2} gehen lassen."
+  knead: "Den Rest {vom flour} mit {dem egg+sugar+salt} zugeben und {time} in der Maschine elastisch kneten. Nach und nach {den butter}, dann {den zest+vanilla+raisin+peel} einarbeiten. Abgedeckt {time2} kühlen."
+  shape: "Straff rund formen und in einer hohen Papierform ({pan 18}) etwa {time2} bis knapp zum Rand gehen lassen."
+  bake: "Kreuzweise einschneiden und unten im Ofen {time} backen, Stäbchenprobe machen. Spieße durch den Boden stecken und {time2} kopfüber aufhängen."
+  tips: "Mit Alufolie abdecken, wenn er zu früh bräunt."
+it:
+  title: "Panettone fatto in casa"
+  sponge: "Mescolate {il yeast+milk} con un terzo {del flour}. Coprite e lasciate {time2}."
+  knead: "Unite il resto {del flour} con {il egg+sugar+salt} e incordate in planetaria per {time}. Incorporate {il butter} poco alla volta, poi {il zest+vanilla+raisin+peel}. Coprite e tenete {time2} in frigorifero."
+  shape: "Pirlate, mettete in un pirottino alto da {pan 18} e fate lievitare circa {time2}, quasi fino al bordo."
+  bake: "Incidete a croce e infornate in basso per {time}, finché uno stecco esce asciutto. Infilzate la base con i ferri e appendete capovolto per {time2}."
+  tips: "Copritelo con l'alluminio se scurisce presto."

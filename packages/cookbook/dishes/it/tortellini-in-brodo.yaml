@@ -1,0 +1,56 @@
+home: [IT]
+family: soup
+classic: true
+serves: 4
+prep: 10
+aka: [tortellini in brodo, cappelletti in brodo]
+items:
+  beef: beef-shin 400 g
+  chicken: chicken-leg or stewing-hen 500 g
+  onion: 1, halved
+  carrot: 1
+  celery: 1 stalk, optional
+  water: 2.5 l
+  salt: 1.5 tsp
+  tortellini: 400 g, core
+  parmesan: 40 g, optional, grated
+steps: { broth: 15 + 3h, strain: 5, cook: 3-4 }
+en:
+  title: "Tortellini in brodo"
+  aka: [tortellini in broth, tortellini soup]
+  broth: "Bring {the beef+chicken+onion+carrot+celery} slowly to the boil in {the water}. Skim and keep at a bare simmer for {time2}, until the meat is cooked through and falling apart."
+  strain: "Strain, skim off most of the fat and add {the salt}."
+  cook: "Simmer {the tortellini} in the broth for {time}, until just tender. Ladle into warm bowls.[ Serve with {the parmesan}.]"
+  tips: "Serve the boiled meat as the next course."
+es:
+  title: "Tortellini en caldo"
+  broth: "Lleva despacio a ebullición {el beef+chicken+onion+carrot+celery} en {el water}. Espuma y cuece {time2} al mínimo, hasta que la carne esté bien cocida y se deshaga."
+  strain: "Cuela, desgrasa y añade {el salt}."
+  cook: "Cuece {el tortellini} en el caldo {time}, a hervor suave. Sirve en platos calientes[ con {el parmesan}]."
+  tips: "Sirve la carne cocida como segundo plato."
+pt:
+  title: "Tortellini in brodo"
+  aka: [sopa de capeletti, capeletti in brodo]
+  broth: "Leve {o beef+chicken+onion+carrot+celery} devagar à fervura {no water}. Retire a espuma e cozinhe no mínimo por {time2}, até a carne ficar bem cozida e desmanchar."
+  strain: "Coe, retire a gordura e junte {o salt}."
+  cook: "Cozinhe {o tortellini} no caldo por {time}, em fervura leve. Sirva em pratos quentes[ com {o parmesan}]."
+  tips: "Sirva a carne cozida como segundo prato."
+fr:
+  title: "Tortellini au bouillon"
+  broth: "Portez lentement à ébullition {le beef+chicken+onion+carrot+celery} dans {le water}. Écumez et laissez frémir {time2}, jusqu'à ce que la viande soit cuite à cœur et se défasse."
+  strain: "Filtrez, dégraissez et ajoutez {le salt}."
+  cook: "Pochez {le tortellini} {time} dans le bouillon. Servez en assiettes chaudes[ avec {le parmesan}]."
+  tips: "Servez la viande bouillie en second plat."
+de:
+  title: "Tortellini in brodo"
+  aka: [Tortellini in Brühe, Tortellinisuppe]
+  broth: "{Den beef+chicken+onion+carrot+celery} {im water} langsam aufkochen. Abschäumen und {time2} sieden lassen, bis das Fleisch durchgegart ist und zerfällt."
+  strain: "Abseihen, entfetten und {den salt} zugeben."
+  cook: "{Den tortellini} {time} darin sanft garen. In warmen Tellern[ mit {dem parmesan}] servieren."
+  tips: "Das gekochte Fleisch als zweiten Gang reichen."
+it:
+  title: "Tortellini in brodo"
+  broth: "Portate lentamente a bollore {il beef+chicken+onion+carrot+celery} {nel water}. Schiumate e fate sobbollire {time2}, finché la carne è ben cotta e si sfalda."
+  strain: "Filtrate, sgrassate e unite {il salt}."
+  cook: "Cuocete {il tortellini} nel brodo per {time}, a bollore leggero. Servite in fondine calde[ con {il parmesan}]."
+  tips: "Servite il lesso come secondo."

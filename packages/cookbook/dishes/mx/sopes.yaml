@@ -1,0 +1,53 @@
+home: [MX]
+family: taco
+classic: true
+serves: 4
+prep: 10
+aka: [sopes, sope, picaditas, pellizcadas]
+items:
+  masa: masa-harina 250 g, core
+  water: 330 ml, lukewarm
+  salt: 0.5 tsp
+  oil: 3 tbsp
+  beans: refried-beans 300 g, core, hot
+  salsa: or salsa-verde 150 g
+  lettuce: 100 g, optional, shredded
+  cheese: fresh-cheese 100 g, optional, crumbled
+  cream: sour-cream 80 g, optional
+steps: { knead: 8, griddle: 12, top: 6 }
+en:
+  title: "Sopes"
+  knead: "Knead {the masa+water+salt} to a soft dough. Pat into rounds {8 cm} wide and {6 mm} thick."
+  griddle: "Cook in batches on a dry griddle over a medium heat until spotted on both sides. While still warm, pinch up a rim around each one."
+  top: "Crisp the bases in {the oil}. Spread with {the beans} and top with {the salsa+lettuce+cheese+cream}."
+  tips: "If the edges crack, work a little more water into the dough."
+es:
+  title: "Sopes"
+  knead: "Amasa {el masa+water+salt} hasta tener una masa suave. Forma discos de {8 cm} y {6 mm} de grosor."
+  griddle: "Cuécelos por tandas en un comal a fuego medio, hasta que se manchen por ambos lados. Aún calientes, pellizca la orilla para formar un borde."
+  top: "Dora la base en {el oil}. Unta {el beans} y termina con {el salsa+lettuce+cheese+cream}."
+  tips: "Si las orillas se agrietan, añade un poco más de agua a la masa."
+pt:
+  title: "Sopes mexicanos"
+  knead: "Amasse {o masa+water+salt} até obter uma massa macia. Faça discos de {8 cm} com {6 mm} de espessura."
+  griddle: "Asse aos poucos em chapa seca, em fogo médio, até pintarem dos dois lados. Ainda quentes, belisque a volta para formar uma borda."
+  top: "Doure a base {no oil}. Espalhe {o beans} e cubra com {o salsa+lettuce+cheese+cream}."
+  tips: "Se as bordas racharem, junte um pouco mais de água à massa."
+fr:
+  title: "Sopes mexicains"
+  knead: "Pétrissez {le masa+water+salt} en une pâte souple. Formez des disques de {8 cm}, épais de {6 mm}."
+  griddle: "Cuisez-les à sec à feu moyen, par fournées, jusqu'à ce que les deux faces soient tachetées. Pincez le pourtour encore chaud pour former un rebord."
+  top: "Faites dorer le dessous dans {le oil}. Étalez {le beans} et garnissez avec {le salsa+lettuce+cheese+cream}."
+  tips: "Si les bords se fendent, ajoutez un peu d'eau à la pâte."
+de:
+  title: "Sopes"
+  knead: "{Den masa+water+salt} weich verkneten. Zu {8 cm} großen, {6 mm} dicken Fladen drücken."
+  griddle: "Portionsweise ohne Fett bei mittlerer Hitze backen, bis beide Seiten Flecken haben. Noch warm rundum einen Rand hochkneifen."
+  top: "Die Böden {im oil} knusprig braten. Mit {dem beans} bestreichen und {den salsa+lettuce+cheese+cream} daraufgeben."
+  tips: "Reißen die Ränder, etwas mehr Wasser einkneten."
+it:
+  title: "Sopes messicani"
+  knead: "Lavorate {il masa+water+salt} in un impasto morbido. Formate dischi di {8 cm}, spessi {6 mm}."
+  griddle: "Cuoceteli su una piastra a fuoco medio, pochi alla volta, finché si macchiano sui due lati. Ancora caldi, pizzicate il contorno per formare un bordo."
+  top: "Dorate la base {nel oil}. Spalmate {il beans} e completate con {il salsa+lettuce+cheese+cream}."
+  tips: "Se i bordi si crepano, aggiungete poca acqua all'impasto."

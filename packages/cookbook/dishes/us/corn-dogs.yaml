@@ -1,0 +1,49 @@
+home: [US, MX]
+family: fried
+serves: 4
+prep: 5
+aka: [corn dog, corn dogs]
+items:
+  cornmeal: 130 g, core
+  flour: 110 g
+  powder: baking-powder 2 tsp, minor
+  sugar: 2 tbsp, minor
+  salt: 0.5 tsp
+  egg: 1
+  milk: 200 ml
+  sausage: frankfurter or veggie-sausage 8, core, patted-dry
+  oil: for-frying
+steps: { batter: 8, heat-frying-oil: "5, 175C, of oil", fry: 12 }
+en:
+  title: "Corn dogs"
+  batter: "Whisk {the cornmeal+flour+powder+sugar+salt} with {the egg+milk} to a thick batter and pour into a tall glass. Push {the sausage} onto wooden skewers."
+  fry: "Dip in the batter, twirling, and fry in batches until deep golden all round. Drain on a rack."
+  tips: "The batter slides off anything damp, so dry well first."
+es:
+  title: "Corn dogs"
+  aka: [banderillas, banderillas de salchicha]
+  batter: "Bate {el cornmeal+flour+powder+sugar+salt} con {el egg+milk} y pasa la masa, espesa, a un vaso alto. Ensarta {el sausage} en palitos de madera."
+  fry: "Sumerge en la masa, girando, y fríe por tandas hasta que estén bien dorados. Escurre sobre una rejilla."
+  tips: "La masa resbala con la humedad: seca bien antes."
+pt:
+  title: "Corn dogs"
+  aka: [salsicha empanada no palito]
+  batter: "Bata {o cornmeal+flour+powder+sugar+salt} com {o egg+milk} e passe a massa, grossa, para um copo alto. Espete {o sausage} em palitos."
+  fry: "Mergulhe na massa, girando, e frite aos poucos até dourarem por igual. Escorra sobre uma grade."
+  tips: "A massa escorrega com a umidade: seque bem antes."
+fr:
+  title: "Corn dogs"
+  aka: [pogos]
+  batter: "Fouettez {le cornmeal+flour+powder+sugar+salt} avec {le egg+milk} et versez cette pâte épaisse dans un grand verre. Piquez {le sausage} sur des bâtonnets."
+  fry: "Trempez dans la pâte en tournant et faites frire par fournées jusqu'à belle coloration. Égouttez sur une grille."
+  tips: "La pâte glisse sur l'humidité : épongez bien avant."
+de:
+  title: "Corn Dogs"
+  batter: "{Den cornmeal+flour+powder+sugar+salt} mit {dem egg+milk} zu einem dicken Teig rühren und in ein hohes Glas füllen. {Den sausage} auf Holzspieße stecken."
+  fry: "Drehend in den Teig tauchen und portionsweise rundum goldbraun frittieren. Auf einem Gitter abtropfen lassen."
+  tips: "Auf Feuchtem hält der Teig nicht, also gut abtupfen."
+it:
+  title: "Corn dog"
+  batter: "Sbattete {il cornmeal+flour+powder+sugar+salt} con {il egg+milk} e versate la pastella, densa, in un bicchiere alto. Infilzate {il sausage} su stecchi di legno."
+  fry: "Immergete nella pastella ruotando e friggete poco alla volta fino a doratura. Scolate su una gratella."
+  tips: "Sull'umido la pastella scivola: asciugate bene prima."
