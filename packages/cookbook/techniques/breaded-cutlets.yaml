@@ -3,7 +3,7 @@ serves: 4
 prep: 4
 needs: [star]
 apart: [[fish, cheese]]
-palettes: [italian, french, spanish, portuguese, german, british, greek, american, mexican, argentine, brazilian]
+palettes: [italian, french, spanish, portuguese, german, british, greek, american, mexican, argentine, brazilian, japanese]
 items:
   egg: 2
   crumbs: breadcrumbs 150 g, for-coating
@@ -34,7 +34,7 @@ slots:
       celeriac: or kohlrabi 600 g, peeled, 3 min, as root
       mushroom: oyster-mushroom 400 g, cleaned, 3 min
   cheese: { pick: 0-1, role: minor, from: { parmesan: "40 g, grated-fine" } }
-  spice: { pick: 0-2, seasoning: true, from: { garlic: "1 clove, grated-fine", parsley: "2 tbsp, chopped-fine", paprika: 1 tsp, oregano: "1 tsp, dried", thyme: "1 tsp, leaves", mustard: 2 tsp, garlic-powder: 0.5 tsp, mixed-herbs: 1 tsp } }
+  spice: { pick: 0-2, seasoning: true, from: { garlic: "1 clove, grated-fine", parsley: "2 tbsp, chopped-fine", paprika: 1 tsp, oregano: "1 tsp, dried", thyme: "1 tsp, leaves", mustard: 2 tsp, garlic-powder: 0.5 tsp, mixed-herbs: 1 tsp, soy-sauce: 2 tsp } }
   side: { pick: 0-1, from: { potato: "800 g, peeled-chunks, as spuds", rice: "280 g, as steamed" } }
   salad: { pick: 0-2, role: minor, from: { lettuce: "or rocket 150 g, to-serve", tomato: "300 g, to-serve", cucumber: "300 g, to-serve" } }
 steps: { boil-until-tender: "20, of spuds, if spuds", cook-rice: "12 + 5, of steamed, if steamed", prepare: "5, during", parboil: "6, if root", coat: "6, during", fry: star, drain: 10 }

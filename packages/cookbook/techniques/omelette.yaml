@@ -6,7 +6,7 @@ apart:
   - [cooked-shrimp, topping]
   - [crab-meat, topping]
   - [surimi, topping]
-palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean]
+palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, japanese, chinese]
 items:
   oil: oil or butter or olive-oil 2 tbsp, minor
   salt: to-taste
@@ -20,6 +20,8 @@ slots:
   protein:
     pick: 0-1
     use: [omelette-protein]
+    from:
+      tofu: 250 g, patted-dry, diced, 6 min, as seared
   veg:
     pick: 0-2
     use: [omelette-veg]
@@ -43,6 +45,7 @@ slots:
       oregano: 0.5 tsp, dried
       mixed-herbs: 0.5 tsp
       chilli-flakes: 0.25 tsp
+      soy-sauce: 2 tsp
   herb:
     pick: 0-1
     role: minor

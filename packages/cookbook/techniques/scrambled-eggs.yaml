@@ -7,7 +7,7 @@ apart:
   - [cooked-shrimp, topping]
   - [crab-meat, topping]
   - [surimi, topping]
-palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, indian]
+palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, indian, japanese, chinese]
 items:
   oil: oil or butter or olive-oil 2 tbsp, minor
   salt: to-taste
@@ -21,6 +21,8 @@ slots:
   protein:
     pick: 0-1
     use: [omelette-protein]
+    from:
+      tofu: 250 g, patted-dry, diced, 6 min, as seared
   veg:
     pick: 0-2
     use: [omelette-veg]
@@ -55,8 +57,9 @@ slots:
       paprika: 0.5 tsp
       turmeric: 0.5 tsp
       chilli-flakes: 0.25 tsp
+      soy-sauce: 2 tsp
       nutmeg: 1 pinch
-  herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
+  herb: { pick: 0-1, seasoning: true, use: [salad-herbs], from: { spring-onion: "2, sliced-thin" } }
 steps:
   beat: 1
   sear: protein, if raw seared sea
