@@ -34,7 +34,7 @@ en:
     crust, tail, skin, fillet, fillets, patty, patties, syrup, cake, cakes, curd, curds, white
     sauce, bechamel, bechamel sauce, starter, wrapper, wrappers, wing, nugget, nuggets, dripping,
     drippings, greens, fondant, tortilla, tortillas, crusts, pizza tin, pizza pan, pizza stone,
-    snail
+    snail, sheets
   inedible: >-
     baby oil, baby milk, body butter, soap, bleach, detergent, shampoo, conditioner, toothpaste,
     toothbrush, deodorant, lotion, perfume, razor, battery, batteries, paper, foil, towel, tissue,
@@ -90,7 +90,8 @@ es:
     filetes, panqueque, panqueques, tortita, tortitas, merengue, cola, morro, pella, disco, discos,
     oblea, obleas, tapas, bocadillo, bocadillos, bechamel, salsa bechamel, salsa blanca, puré,
     espinas, lengua, tinta, galletita, galletitas, helado, oreja, cogollo, masas, papel manteca,
-    papel mantequilla, hueso, huesos, clara, claras, caracol, agujas, espirales, fetas
+    papel mantequilla, hueso, huesos, clara, claras, caracol, agujas, espirales, fetas, hojas,
+    láminas
   inedible: >-
     aceite de bebé, aceite baby, jabón, lejía, lavandina, cloro, detergente, suavizante, champú,
     dentífrico, desodorante, colonia, perfume, cepillo, esponja, escoba, fregona, trapo, toalla,
@@ -145,7 +146,7 @@ pt:
     cozido, cravo, tortilha, biscoito, biscoitos, bolo, filé, filés, panqueca, panquecas, goma,
     merengue, disco, discos, bechamel, molho branco, molho bechamel, purê, puré, espinhas, asa,
     asas, tinta, língua, orelha, papel-manteiga, osso, ossos, gelados, gelada, geladas, frios,
-    caracol, espirais
+    caracol, espirais, folha, folhas
   inedible: >-
     óleo de bebê, óleo baby, sabão, sabonete, detergente, amaciante, alvejante, lixívia,
     desinfetante, xampu, champô, condicionador, desodorante, perfume, esmalte, escova, esponja,
@@ -197,7 +198,7 @@ fr:
     biscuits, galette, galettes, filet, filets, pavé, pavés, meringue, tortilla, mou, disque,
     disques, bâtonnet, bâtonnets, doré, dorés, couteau, boulette, boulettes, béchamel, sauce
     béchamel, purée, coulis, marron, arêtes, aile, ailes, joue, langue, rôtis, boudin, boudins, os,
-    travers, plie, plies, cul de poule, chips, coque, coques
+    travers, plie, plies, cul de poule, chips, coque, coques, feuille, feuilles
   inedible: >-
     huile bébé, huile de bébé, savon, lessive, javel, détergent, adoucissant, shampoing, shampooing,
     dentifrice, déodorant, parfum, vernis, rasoir, brosse, éponge, balai, serpillière, torchon,
@@ -246,7 +247,7 @@ de:
     brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast,
     kerne, samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
     laibchen, filet, filets, tortilla, suppe, suppen, püree, kloß, teigblatt, teigblätter, béchamel,
-    béchamelsauce, kraut, knochen, butterweich, oberseite, biskuit
+    béchamelsauce, kraut, knochen, butterweich, oberseite, biskuit, blätter
   inedible: >-
     Babyöl, Babycreme, Seife, Spülmittel, Waschmittel, Weichspüler, Reiniger, Bleiche, Shampoo,
     Duschgel, Zahnpasta, Deo, Parfüm, Nagellack, Bürste, Schwamm, Besen, Lappen, Handtuch, Windel,
@@ -307,7 +308,8 @@ it:
     petto, coscia, noce, semi, dolci, grana, fondo, cotto, crudo, macinato, arrosto, sfoglia, pesca,
     razza, dado, biscotto, biscotti, filetto, filetti, fettine, tortilla, spalla, disco, dischi,
     base, basi, besciamella, fettina, sugo, erbe, lische, lingua, purè, purea, gelato, tagliata,
-    tagliate, osso, ossa, girandole, pasta frolla, frolla, crepe, affettati, crespella, crespelle
+    tagliate, osso, ossa, girandole, pasta frolla, frolla, crepe, affettati, crespella, crespelle,
+    foglio, fogli
   inedible: >-
     olio baby, olio da bagno, sapone, detersivo, candeggina, ammorbidente, sgrassatore, shampoo,
     bagnoschiuma, dentifricio, deodorante, profumo, smalto, rasoio, spazzola, spugna, scopa,

@@ -22,7 +22,7 @@ import { type Choice, isSoldIn, type Situation } from "./planning/choose";
 import { forFormula, minutesOf, type Plan, rangeOf, sourceRefOf, stepsOf } from "./planning/plan";
 import { inFull, mention, scopeOf, withAnyFood } from "./scope";
 import { PHRASES } from "./text/phrases";
-import { type Scope, writeSentence } from "./text/sentence";
+import { type Mentioned, type Scope, writeSentence } from "./text/sentence";
 
 const MOST_EXTRAS = 3;
 const MOST_SUBSTITUTIONS = 4;
@@ -136,7 +136,13 @@ const listed = ({ formula, choices }: Plan): Choice[] =>
 
 export function writeTitle(situation: Situation, plan: Plan, place: Place): string {
   const own = scopeOf(situation, plan, place, 1);
-  const scope = withAnyFood({ ...situation, diets: [] }, plan, own);
+  const any = withAnyFood({ ...situation, diets: [] }, plan, own);
+  // German steps call most cuts "das Fleisch", which makes no title.
+  const specific = (food: Mentioned): Mentioned =>
+    food.name.short.one === "Fleisch"
+      ? inFull({ ...food, name: { ...food.name, stem: food.name.stem ?? "Fleisch" } })
+      : food;
+  const scope = { ...any, foods: (key: string) => any.foods(key).map(specific) };
   const title = writeSentence(textOf(plan.formula, localeOf(place)).title, scope);
   if (!title) throw new Error("the title names a food that is left out");
   const versions = adaptedFor(situation, plan).map((diet) => PHRASES[place.language].version[diet]);

@@ -12,7 +12,7 @@ export const GATES: Gate[] = [
     passes: (it) => it.anchored && it.missingCore === 0 && it.missing <= 2,
   },
   { cardsBelow: 2, passes: (it) => it.anchored && it.missingCore <= 1 && it.missing <= 3 },
-  { cardsBelow: 2, passes: (it) => it.used !== 0 && it.missing <= 3 },
+  { cardsBelow: 2, passes: (it) => it.used !== 0 && it.missing <= 3 && it.hardToGet === 0 },
   { cardsBelow: 1, passes: (it) => it.used !== 0 },
 ];
 

@@ -94,13 +94,14 @@ export function createEstimator(kitchen: Kitchen) {
         lacks,
         missing,
         missingCore,
+        hardToGet: 0,
         anchored: heaviest >= WEIGHT.main,
         local: local[index] as number,
         minutes,
         score: 0,
         plan: undefined,
       };
-      estimate.score = scoreOf(estimate, pantry.entries.size);
+      estimate.score = scoreOf(estimate, pantry);
       estimates.push(estimate);
     });
     return estimates;

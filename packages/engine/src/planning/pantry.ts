@@ -9,9 +9,16 @@ export type Pantry = {
   holdings: ReadonlyMap<string, Holding>;
   /** The distinct foods entered, apart from staples, each with a bit of its own. */
   entries: ReadonlyMap<string, number>;
+  /** It holds something for baking, and nothing that belongs in a savoury dish alone. */
+  isSweet: boolean;
 };
 
-export const EMPTY_PANTRY: Pantry = { holdings: new Map(), entries: new Map() };
+const SAVOURY_GROUPS =
+  "meat charcuterie fish seafood vegetables mushrooms pulses pasta sauces stocks preserves".split(
+    " ",
+  );
+
+export const EMPTY_PANTRY: Pantry = { holdings: new Map(), entries: new Map(), isSweet: false };
 
 /** Works out everything that the entered products can serve as. The closest match wins. */
 export function stockPantry(
@@ -51,5 +58,8 @@ export function stockPantry(
     for (const used of [entered.food, ...covered(entered.food)]) holdAsSibling(used, entered);
   }
   const ids = new Set(products.flatMap(({ food }) => (food.staple ? [] : [food.id])));
-  return { holdings, entries: new Map([...ids].map((id, at) => [id, 1 << at])) };
+  const groups = products.map(({ food }) => food.group);
+  const isSweet =
+    groups.includes("baking") && !groups.some((group) => SAVOURY_GROUPS.includes(group));
+  return { holdings, isSweet, entries: new Map([...ids].map((id, at) => [id, 1 << at])) };
 }

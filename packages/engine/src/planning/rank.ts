@@ -1,11 +1,19 @@
 import type { Formula, Role } from "../cookbook";
 import { isSoldIn, type Situation } from "./choose";
+import type { Pantry } from "./pantry";
 import { isMissing, minutesOf, type Plan } from "./plan";
 
 export const WEIGHT: Record<Role, number> = { core: 3, main: 2, minor: 0.5, optional: 0.5 };
 
 // Someone asking what to cook wants a meal before a sauce or a drink.
 const ACCOMPANIMENTS = new Set(["sauce", "dip", "dressing", "pickle", "jam", "drink", "sweets"]);
+
+const SWEET = new Set(
+  `pancake waffle porridge cake cheesecake muffin tart crumble cookie brownie pastry doughnut sweet-bread
+  pudding custard mousse ice-cream compote fruit-salad dessert sweets smoothie jam drink`.split(
+    /\s+/,
+  ),
+);
 
 // No dish is expected to use more of a large pantry than this.
 const FULL_USE = 8;
@@ -20,6 +28,8 @@ export type Fit = {
   lacks: number;
   missing: number;
   missingCore: number;
+  /** Lacking foods that the country's shops don't sell, or core ones that few homes keep. */
+  hardToGet: number;
   /** Whether something that the cook entered is more than a seasoning in it. */
   anchored: boolean;
   /** From 0 to 1: how much at home it is in the cook's country. */
@@ -36,17 +46,19 @@ export function countBits(bits: number): number {
   return count;
 }
 
-export function scoreOf(fit: Fit, entries: number): number {
+export function scoreOf(fit: Fit, { entries, isSweet }: Pantry): number {
   const { formula, has, lacks } = fit;
   const named = formula.kind === "dish" ? (formula.classic ? 1 : 0.7) : 0;
   return (
     0.3 * (has / (has + lacks || 1)) +
-    0.45 * (countBits(fit.used) / Math.min(entries || 1, FULL_USE)) +
+    0.45 * (countBits(fit.used) / Math.min(entries.size || 1, FULL_USE)) +
     0.2 * fit.local +
     0.14 * named * (0.2 + 0.8 * fit.local) +
     0.05 * Math.max(-2, 1 - fit.minutes / 60) -
     0.07 * fit.missing -
+    0.15 * fit.hardToGet -
     (formula.variant ? 0.03 : 0) -
+    (isSweet && !SWEET.has(formula.family) ? 0.2 : 0) -
     (ACCOMPANIMENTS.has(formula.family) ? 0.12 : 0)
   );
 }
@@ -68,6 +80,7 @@ export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Can
     lacks: 0,
     missing: 0,
     missingCore: 0,
+    hardToGet: 0,
     anchored: false,
     local: localness(formula, kitchen.closeness(formula.home, country), inLocalStyle),
     minutes: minutesOf(plan),
@@ -75,7 +88,6 @@ export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Can
     plan,
   };
   const toBuy = new Set<string>();
-  let hardToGet = 0;
   for (const choice of plan.choices) {
     const { item, product, entry = "" } = choice;
     if (product.food.staple) continue;
@@ -83,8 +95,8 @@ export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Can
       toBuy.add(product.food.id);
       fit.lacks += WEIGHT[item.role];
       if (item.role === "core") fit.missingCore++;
-      if (item.role === "core" && !cuisine?.starters.includes(product.food.id)) hardToGet++;
-      if (!isSoldIn(product.food, country)) hardToGet++;
+      if (item.role === "core" && !cuisine?.starters.includes(product.food.id)) fit.hardToGet++;
+      if (!isSoldIn(product.food, country)) fit.hardToGet++;
     } else {
       fit.used |= pantry.entries.get(entry) ?? 0;
       fit.has += WEIGHT[item.role];
@@ -92,6 +104,6 @@ export function assess({ kitchen, pantry, country }: Situation, plan: Plan): Can
     }
   }
   fit.missing = toBuy.size;
-  fit.score = scoreOf(fit, pantry.entries.size) - 0.15 * hardToGet;
+  fit.score = scoreOf(fit, pantry);
   return fit;
 }

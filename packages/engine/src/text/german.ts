@@ -63,7 +63,7 @@ function stemOf({ short, stem }: FoodName): string {
 
 /** "Tomatensuppe", "Kartoffel-Lauch-Suppe", "Rote-Bete-Salat". */
 export function compound(names: FoodName[], ending: string): string {
-  const parts = [...new Set(names.map(stemOf))].flatMap((stem) => stem.split(/[ -]/));
+  const parts = [...new Set(names.map(stemOf))].flatMap((stem) => stem.match(/[^ -]+/g) ?? []);
   if (parts.length === 1) return `${parts[0]}${ending}`;
   return [...parts, ending].map((part) => part.charAt(0).toUpperCase() + part.slice(1)).join("-");
 }
