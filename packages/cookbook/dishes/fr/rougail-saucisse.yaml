@@ -24,7 +24,7 @@ en:
   tips: "Taste before adding any salt."
   serve: "With {rice} and {lentil}."
 es:
-  title: "Rougail de salchichas de Reunión"
+  title: "Rougail saucisse de Reunión"
   blanch: "Pincha {el sausage}, hierve {time}, escurre y corta en rodajas gruesas."
   brown: "Dora en {el oil} {time} a fuego medio-alto. Añade {el onion+garlic+ginger+chilli+turmeric+thyme} y sofríe {time2}."
   simmer: "Agrega {el tomato}, tapa y guisa {time} a fuego suave, hasta que la carne esté bien cocida. Destapa al final para reducir."

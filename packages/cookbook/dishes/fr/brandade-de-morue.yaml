@@ -1,0 +1,58 @@
+home: [FR, ES]
+family: gratin
+serves: 4
+prep: 10
+aka: [brandade de morue, brandade]
+items:
+  cod: salt-cod 500 g, core
+  potato: 700 g, core, peeled-chunks
+  milk: 400 ml
+  garlic: 3 clove, minor, crushed
+  oil: olive-oil 120 ml
+  crumbs: breadcrumbs 2 tbsp, optional
+  pepper: to-taste
+steps: { desalt: 24h, boil-until-tender: "20, of potato", poach: "10, during", heat-oven: 210C, beat: 6, bake: 15 }
+en:
+  title: "Salt cod brandade"
+  desalt: "Soak {the cod} in cold water in the fridge for {time}, changing the water several times."
+  poach: "Poach the fish with {the garlic} in {the milk} for {time}, barely simmering. Keep the liquid, and flake the flesh, removing skin and bones."
+  beat: "Pound the fish and garlic over a low heat, trickling in {the oil}. Mash in {the potato}, with enough of the liquid to make it creamy, and season with {pepper}."
+  bake: "Spread in a dish[, scatter with {the crumbs}] and bake for {time}, until golden."
+  tips: "Taste before adding any salt."
+es:
+  title: "Brandada de bacalao"
+  aka: [brandada]
+  desalt: "Remoja {el cod} {time} en agua fría en la nevera, cambiándola varias veces."
+  poach: "Escalfa el pescado con {el garlic} en {el milk} {time}, sin que llegue a hervir. Guarda el líquido y desmiga sin piel ni espinas."
+  beat: "Machaca el pescado y el ajo a fuego suave, añadiendo {el oil} en hilo. Aplasta dentro {el potato}, aligera con el líquido y sazona con {pepper}."
+  bake: "Extiende en una fuente[, espolvorea con {el crumbs}] y hornea {time}, hasta dorar."
+  tips: "Prueba antes de salar."
+pt:
+  title: "Brandade de bacalhau"
+  desalt: "Deixe {o cod} de molho na geladeira por {time}, trocando a água várias vezes."
+  poach: "Escalde o peixe com {o garlic} {no milk} por {time}, sem ferver. Guarde o líquido e desfie, sem pele nem espinhas."
+  beat: "Amasse o peixe e o alho em fogo baixo, juntando {o oil} em fio. Incorpore {o potato}, amassando, amacie com o líquido e tempere com {pepper}."
+  bake: "Espalhe em um refratário[, polvilhe {o crumbs}] e asse por {time}, até dourar."
+  tips: "Prove antes de salgar."
+fr:
+  title: "Brandade de morue"
+  aka: [brandade parmentière]
+  desalt: "Faites dessaler {le cod} {time} au frais, en changeant l'eau plusieurs fois."
+  poach: "Pochez le poisson avec {le garlic} dans {le milk} {time}, à peine frémissant. Gardez le liquide et effeuillez la chair, sans peau ni arêtes."
+  beat: "Écrasez le poisson et l'ail à feu doux en versant {le oil} en filet. Écrasez-y {le potato}, détendez avec le liquide et assaisonnez {de pepper}."
+  bake: "Étalez dans un plat[, parsemez {de crumbs}] et faites gratiner {time}."
+  tips: "Goûtez avant de saler."
+de:
+  title: "Brandade (Stockfischpüree)"
+  desalt: "{Den cod} {time} im Kühlschrank wässern, das Wasser mehrmals wechseln."
+  poach: "Den Fisch mit {dem garlic} in {dem milk} {time} sanft ziehen lassen. Den Sud aufheben, den Fisch ohne Haut und Gräten zerpflücken."
+  beat: "Fisch und Knoblauch bei milder Hitze zerstampfen und {den oil} einlaufen lassen. {Den potato} unterstampfen, mit Sud cremig rühren und mit {pepper} würzen."
+  bake: "In eine Form streichen[, mit {crumbs} bestreuen] und {time} goldbraun backen."
+  tips: "Vor dem Salzen probieren."
+it:
+  title: "Brandade di baccalà"
+  desalt: "Tenete {il cod} in ammollo in frigo per {time}, cambiando l'acqua più volte."
+  poach: "Cuocete il pesce con {il garlic} {nel milk} per {time}, senza far bollire. Tenete il liquido e sfaldate la polpa, senza pelle né lische."
+  beat: "Pestate pesce e aglio a fuoco dolce, versando {il oil} a filo. Schiacciatevi {il potato}, ammorbidite con il liquido e condite con {pepper}."
+  bake: "Stendete in una pirofila[, cospargete con {il crumbs}] e gratinate per {time}."
+  tips: "Assaggiate prima di salare."

@@ -1,0 +1,60 @@
+home: [FR, BE, CH, CA, GB, ES]
+family: cake
+classic: true
+serves: 8
+difficulty: medium
+prep: 10
+aka: [bûche de Noël]
+items:
+  egg: 4, core, separated
+  sugar: 100 g
+  flour: or gluten-free-flour 100 g
+  chocolate: dark-chocolate 250 g, core, chopped
+  cream: 350 ml, core
+  icing: icing-sugar 1 tbsp, optional
+steps: { ganache: 5 + 90, heat-oven: 180C, bake: 8 + 10, roll: 20, fill: 15, chill: 2h }
+en:
+  title: "Yule log"
+  aka: [chocolate log]
+  ganache: "Heat {the cream}, pour over {the chocolate} and stir smooth. Chill for {time2}, until spreadable."
+  bake: "Separate {the egg}. Whisk the whites stiff with {the sugar}, then fold in the yolks and {the flour}. Spread in a lined {pan 30x40} tray and bake for {time2}, until springy."
+  roll: "Turn onto a damp cloth, peel off the paper, roll up in the cloth and leave to cool."
+  fill: "Whisk the ganache briefly. Unroll, spread with half and roll up again. Coat with the rest and draw bark with a fork[, then dust with {the icing}]."
+  tips: "Cut one end on the slant and set it against the side as a branch."
+es:
+  title: "Tronco de Navidad"
+  ganache: "Calienta {el cream}, vierte sobre {el chocolate} y mezcla. Refrigera {time2}, hasta que se pueda untar."
+  bake: "Separa {el egg}. Monta las claras con {el sugar} e incorpora las yemas y {el flour}. Extiende en una bandeja de {pan 30x40} con papel y hornea {time2}, hasta que esté esponjoso."
+  roll: "Vuelca sobre un paño húmedo, quita el papel, enrolla con el paño y deja enfriar."
+  fill: "Bate un poco la ganache. Desenrolla, unta la mitad y vuelve a enrollar. Cubre con el resto y marca la corteza con un tenedor[; espolvorea con {el icing}]."
+  tips: "Corta un extremo al bies y pégalo a un lado como rama."
+pt:
+  title: "Tronco de Natal"
+  ganache: "Aqueça {o cream}, despeje sobre {o chocolate} e misture. Leve à geladeira por {time2}, até dar para espalhar."
+  bake: "Separe {o egg}. Bata as claras em neve com {o sugar} e envolva as gemas e {o flour}. Espalhe em uma assadeira forrada de {pan 30x40} e asse por {time2}, até firmar."
+  roll: "Vire sobre um pano úmido, tire o papel, enrole com o pano e deixe esfriar."
+  fill: "Bata um pouco a ganache. Desenrole, espalhe metade e enrole de novo. Cubra com o resto e risque com um garfo[; polvilhe {o icing}]."
+  tips: "Corte uma ponta na diagonal e cole ao lado, como um galho."
+fr:
+  title: "Bûche de Noël au chocolat"
+  aka: [bûche, bûche au chocolat, bûche roulée]
+  ganache: "Chauffez {le cream}, versez sur {le chocolate} et lissez. Réfrigérez {time2}, jusqu'à une texture à tartiner."
+  bake: "Clarifiez {le egg}. Montez les blancs avec {le sugar}, puis incorporez les jaunes et {le flour}. Étalez sur une plaque chemisée de {pan 30x40} et enfournez {time2} : le biscuit doit rester souple."
+  roll: "Retournez sur un linge humide, ôtez le papier, roulez dans le linge et laissez refroidir."
+  fill: "Fouettez brièvement la ganache. Déroulez, étalez-en la moitié et roulez de nouveau. Masquez avec le reste et striez à la fourchette[, puis saupoudrez {de icing}]."
+  tips: "Coupez une extrémité en biais et collez-la sur le côté pour figurer une branche."
+de:
+  title: "Bûche de Noël"
+  aka: [Weihnachtsbaumstamm]
+  ganache: "{Den cream} erhitzen, über {den chocolate} gießen und glatt rühren. {time2} kühlen, bis die Masse streichfähig ist."
+  bake: "{Den egg} trennen. Das Eiweiß mit {dem sugar} steif schlagen, das Eigelb und {den flour} unterheben. Auf ein Blech ({pan 30x40}) mit Backpapier streichen und {time2} hell backen."
+  roll: "Auf ein feuchtes Tuch stürzen, das Papier abziehen, mit dem Tuch aufrollen und auskühlen lassen."
+  fill: "Die Ganache kurz aufschlagen. Den Biskuit entrollen, mit der Hälfte bestreichen und aufrollen. Mit dem Rest überziehen und mit einer Gabel Rinde einritzen[, dann mit {icing} bestäuben]."
+  tips: "Ein Ende schräg abschneiden und als Ast ansetzen."
+it:
+  title: "Tronchetto di Natale"
+  ganache: "Scaldate {il cream}, versate {sul chocolate} e mescolate. Tenete in frigo {time2}, finché è spalmabile."
+  bake: "Separate {il egg}. Montate gli albumi con {il sugar}, poi incorporate i tuorli e {il flour}. Stendete in una teglia foderata da {pan 30x40} e infornate per {time2}: deve restare soffice."
+  roll: "Capovolgete su un telo umido, togliete la carta, arrotolate nel telo e fate raffreddare."
+  fill: "Montate brevemente la ganache. Srotolate, spalmatene metà e riarrotolate. Coprite con il resto e rigate con una forchetta[, poi spolverate con {il icing}]."
+  tips: "Tagliate un'estremità in sbieco e attaccatela di lato come un ramo."

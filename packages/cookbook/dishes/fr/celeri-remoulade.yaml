@@ -1,0 +1,44 @@
+home: [FR]
+family: salad
+serves: 4
+prep: 10
+aka: [céleri rémoulade]
+items:
+  celeriac: 500 g, core, peeled-grated
+  lemon: 0.5, juiced
+  mayo: mayonnaise 120 g, core
+  mustard: dijon-mustard 1 tbsp
+  parsley: 1 tbsp, optional, chopped
+  salt: 0.5 tsp
+steps: { rest: 15, mix: 3 }
+en:
+  title: "Celeriac remoulade"
+  rest: "Toss {the celeriac} at once with {the salt} and the juice of {the lemon}. Leave for {time} to soften, then squeeze lightly."
+  mix: "Stir together {the mayo+mustard} and mix through[, then scatter with {the parsley}]."
+  tips: "It is better still after a few hours in the fridge."
+es:
+  title: "{celeriac} en rémoulade"
+  rest: "Mezcla enseguida {el celeriac} con {el salt} y el zumo {del lemon}. Deja ablandar {time} y escurre apretando un poco."
+  mix: "Liga {el mayo+mustard}, mezcla con todo[ y espolvorea con {el parsley}]."
+  tips: "Mejora tras unas horas en la nevera."
+pt:
+  title: "{celeriac} com molho rémoulade"
+  rest: "Misture logo {o celeriac} com {o salt} e o suco {do lemon}. Deixe amaciar por {time} e esprema de leve."
+  mix: "Mexa {o mayo+mustard}, envolva tudo[ e salpique {o parsley}]."
+  tips: "Fica ainda melhor após algumas horas na geladeira."
+fr:
+  title: "Céleri rémoulade"
+  rest: "Mélangez aussitôt {le celeriac} avec {le salt} et le jus {du lemon}. Laissez dégorger {time}, puis pressez légèrement."
+  mix: "Mélangez {le mayo+mustard}, enrobez-en le tout[ et parsemez {de parsley}]."
+  tips: "Il est encore meilleur après quelques heures au frais."
+de:
+  title: "Französischer Selleriesalat"
+  aka: [Sellerie-Remoulade]
+  rest: "{Den celeriac} sofort mit {dem salt} und {lemon~saft} mischen. {time} ziehen lassen und leicht ausdrücken."
+  mix: "{Den mayo+mustard} verrühren und untermischen[, mit {parsley} bestreuen]."
+  tips: "Nach ein paar Stunden im Kühlschrank schmeckt er noch besser."
+it:
+  title: "Sedano rapa in rémoulade"
+  rest: "Mescolate subito {il celeriac} con {il salt} e il succo {del lemon}. Lasciate ammorbidire {time} e strizzate appena."
+  mix: "Amalgamate {il mayo+mustard}, condite[ e cospargete di {parsley}]."
+  tips: "Dopo qualche ora in frigo è ancora più buono."

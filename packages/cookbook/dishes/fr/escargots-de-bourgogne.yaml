@@ -1,0 +1,57 @@
+home: [FR]
+family: snack
+serves: 4
+prep: 10
+aka: [escargots de Bourgogne, escargots, escargots à la bourguignonne]
+items:
+  snail: 250 g, core, drained-rinsed
+  butter: 150 g, core, softened
+  garlic: 3 clove, core, chopped-fine
+  shallot: 1, minor, chopped-fine
+  parsley: 4 tbsp, chopped-fine
+  salt: 0.5 tsp
+steps: { heat-oven: 210C, mix: 3, fill: 6, bake: 8 }
+en:
+  title: "Snails in garlic butter"
+  mix: "Mash {the butter} with {the garlic+shallot+parsley+salt}."
+  fill: "Use {the snail} ready-cooked, from a tin or jar. Tuck into clean shells or the hollows of a snail dish, and seal with the mixture."
+  bake: "Bake, openings upwards, for {time}, until bubbling but not brown."
+  tips: "A bed of coarse salt keeps the shells upright."
+  serve: "With {baguette}."
+es:
+  title: "Caracoles a la borgoñona"
+  mix: "Trabaja {el butter} con {el garlic+shallot+parsley+salt}."
+  fill: "Usa {el snail} en conserva. Reparte en conchas limpias o en una fuente con huecos y tapa con la mezcla."
+  bake: "Hornea {time} con la abertura hacia arriba, hasta que burbujee sin tostarse."
+  tips: "Una cama de sal gruesa mantiene derechas las conchas."
+  serve: "Con {baguette}."
+pt:
+  title: "Escargots à moda da Borgonha"
+  mix: "Amasse {o butter} com {o garlic+shallot+parsley+salt}."
+  fill: "Use {o snail} em conserva. Distribua em conchas limpas ou em um prato com cavidades e feche com a mistura."
+  bake: "Asse por {time} com a abertura para cima, até borbulhar sem escurecer."
+  tips: "Uma cama de sal grosso mantém as conchas em pé."
+  serve: "Com {baguette}."
+fr:
+  title: "Escargots de Bourgogne"
+  aka: [escargots au beurre persillé]
+  mix: "Travaillez {le butter} avec {le garlic+shallot+parsley+salt}."
+  fill: "Prenez {du snail} en conserve. Glissez-les dans des coquilles propres ou des godets et bouchez avec le mélange."
+  bake: "Enfournez {time}, ouverture vers le haut, jusqu'à ce que le beurre mousse sans brunir."
+  tips: "Un lit de gros sel cale les coquilles."
+  serve: "Avec {du baguette}."
+de:
+  title: "Schnecken auf Burgunder Art"
+  aka: [Weinbergschnecken]
+  mix: "{Den butter} mit {garlic+shallot+parsley+salt} verkneten."
+  fill: "{Den snail} vorgegart aus der Dose nehmen, in saubere Häuschen oder ein Schneckenpfännchen setzen und mit der Mischung verschließen."
+  bake: "Mit der Öffnung nach oben {time} backen, bis es schäumt, aber nicht bräunt."
+  tips: "Auf grobem Salz kippen die Häuschen nicht um."
+  serve: "Mit {baguette}."
+it:
+  title: "Lumache alla borgognona"
+  mix: "Lavorate {il butter} con {garlic+shallot+parsley+salt}."
+  fill: "Usate {il snail} in conserva. Inseritele in gusci puliti o nell'apposito tegamino e chiudete con il composto."
+  bake: "Infornate per {time} con l'apertura in alto, finché spumeggia senza scurire."
+  tips: "Un letto di sale grosso tiene dritti i gusci."
+  serve: "Con {baguette}."

@@ -1,0 +1,50 @@
+home: [FR, CH]
+family: cake
+serves: 6
+prep: 3
+aka: [financiers, financier]
+items:
+  butter: 100 g, core, keep
+  almond: ground-almond 80 g, core
+  sugar: icing-sugar 120 g
+  flour: or gluten-free-flour 40 g
+  white: egg-white 3, core
+steps: { heat-oven: 200C, brown: 6, mix: 4, bake: 12 }
+en:
+  title: "Financiers"
+  brown: "Cook {the butter} over a medium heat for {time}, until nut brown. Pour into a bowl to cool a little."
+  mix: "Mix {the almond+sugar+flour}, stir in {the white} without whipping, then {the butter}."
+  bake: "Fill greased financier moulds three-quarters full and bake for {time}, until brown at the edges."
+  tips: "A small muffin tin works too."
+es:
+  title: "Financiers"
+  aka: [financieros]
+  brown: "Calienta {el butter} {time} a fuego medio, hasta que se tueste y huela bien. Pasa a un bol y deja templar."
+  mix: "Mezcla {el almond+sugar+flour}, añade {el white} sin montar y después {el butter}."
+  bake: "Llena tres cuartos de unos moldecitos engrasados y hornea {time}, hasta dorar los bordes."
+  tips: "Sirve cualquier molde de cavidades pequeñas."
+pt:
+  title: "Financiers"
+  brown: "Aqueça {o butter} em fogo médio por {time}, até ganhar um tom castanho. Passe para uma tigela e deixe amornar."
+  mix: "Misture {o almond+sugar+flour}, junte {o white} sem bater e depois {o butter}."
+  bake: "Encha três quartos de forminhas untadas e asse por {time}, até dourar as bordas."
+  tips: "Qualquer forminha pequena serve."
+fr:
+  title: "Financiers"
+  aka: [financiers aux amandes]
+  brown: "Chauffez {le butter} {time} à feu moyen, jusqu'à une couleur ambrée. Versez dans un bol et laissez tiédir."
+  mix: "Mélangez {le almond+sugar+flour}, ajoutez {le white} sans les monter, puis {le butter}."
+  bake: "Remplissez aux trois quarts des moules à financiers graissés et enfournez {time}, jusqu'à ce que les bords brunissent."
+  tips: "Des moules à mini-muffins conviennent aussi."
+de:
+  title: "Financiers"
+  brown: "{Den butter} bei mittlerer Hitze {time} nussbraun werden lassen. Umfüllen und etwas abkühlen lassen."
+  mix: "{Den almond+sugar+flour} mischen, {den white} ungeschlagen einrühren, dann {den butter}."
+  bake: "Gefettete Förmchen zu drei Vierteln füllen und {time} backen, bis die Ränder bräunen."
+  tips: "Ein Blech für Mini-Muffins geht auch."
+it:
+  title: "Financier"
+  brown: "Scaldate {il butter} per {time} a fuoco medio, fino a un colore ambrato. Versate in una ciotola e fate intiepidire."
+  mix: "Mescolate {il almond+sugar+flour}, unite {il white} senza montare, poi {il butter}."
+  bake: "Riempite per tre quarti gli stampini unti e infornate per {time}, finché i bordi imbruniscono."
+  tips: "Vanno bene anche stampi da mini muffin."

@@ -1,0 +1,51 @@
+home: [FR]
+family: tart
+classic: true
+serves: 8
+prep: 5
+aka: [flan pâtissier, flan parisien]
+items:
+  pastry: shortcrust-pastry or puff-pastry 250 g, core
+  milk: 800 ml, core
+  cream: 200 ml
+  egg: 4, core
+  sugar: 160 g
+  starch: cornstarch 90 g
+  vanilla: vanilla-pod 1, minor
+steps: { line: 8, heat-oven: 180C, cook: 10, bake: 45 + 60, chill: 4h }
+en:
+  title: "Parisian flan"
+  line: "Line a deep {pan 22} tin with {the pastry} right up the sides, and keep in the freezer."
+  cook: "Heat {the milk+cream+vanilla}. Whisk {the egg+sugar+starch}, strain in the hot liquid, then whisk over a medium heat until thick and bubbling."
+  bake: "Pour into the case and bake for {time}, until blotched with brown but still wobbly. Cool for {time2}."
+  tips: "Unmould only when completely cold."
+es:
+  title: "Flan parisino"
+  line: "Forra un molde alto de {pan 22} con {el pastry}, hasta el borde, y guárdalo en el congelador."
+  cook: "Calienta {el milk+cream+vanilla}. Bate {el egg+sugar+starch}, cuela encima el líquido y bate a fuego medio hasta que espese y borbotee."
+  bake: "Vierte en el molde y hornea {time}, hasta que tenga manchas tostadas y aún tiemble. Deja enfriar {time2}."
+  tips: "Desmolda solo cuando esté bien frío."
+pt:
+  title: "Flan parisiense"
+  line: "Forre uma forma alta de {pan 22} com {o pastry}, até a borda, e deixe no congelador."
+  cook: "Aqueça {o milk+cream+vanilla}. Bata {o egg+sugar+starch}, coe o líquido por cima e mexa em fogo médio até engrossar e borbulhar."
+  bake: "Despeje na forma e asse por {time}, até ganhar manchas tostadas e ainda tremer. Deixe esfriar por {time2}."
+  tips: "Só desenforme bem frio."
+fr:
+  title: "Flan pâtissier"
+  line: "Foncez un moule haut de {pan 22} avec {le pastry} et placez-le au congélateur."
+  cook: "Chauffez {le milk+cream+vanilla}. Fouettez {le egg+sugar+starch}, versez le liquide filtré, puis faites épaissir à feu moyen en fouettant, jusqu'aux premiers bouillons."
+  bake: "Versez sur le fond et enfournez {time} : le flan doit être taché de brun et encore tremblotant. Laissez refroidir {time2}."
+  tips: "Ne démoulez que bien froid."
+de:
+  title: "Pariser Flan"
+  line: "Eine hohe Form ({pan 22}) bis zum Rand mit {dem pastry} auslegen und ins Gefrierfach stellen."
+  cook: "{Den milk+cream+vanilla} erhitzen. {Den egg+sugar+starch} verquirlen, die Flüssigkeit durch ein Sieb zugießen und bei mittlerer Hitze unter Rühren dick aufkochen."
+  bake: "Einfüllen und {time} backen, bis der Flan braune Flecken hat und noch wackelt. {time2} abkühlen lassen."
+  tips: "Erst ganz kalt aus der Form lösen."
+it:
+  title: "Flan parigino"
+  line: "Foderate uno stampo alto da {pan 22} con {il pastry} fino al bordo e mettetelo in freezer."
+  cook: "Scaldate {il milk+cream+vanilla}. Sbattete {il egg+sugar+starch}, versate il liquido filtrato e mescolate a fuoco medio finché si addensa e sobbolle."
+  bake: "Versate nel guscio e infornate per {time}, finché è macchiato di bruno e ancora tremolante. Fate raffreddare {time2}."
+  tips: "Sformate solo quando è ben freddo."

@@ -1,0 +1,54 @@
+home: [FR]
+family: snack
+serves: 6
+prep: 5
+aka: [gougères, gougère]
+items:
+  water: 250 ml
+  butter: 80 g
+  flour: 150 g, core
+  egg: 4, core
+  cheese: comte or gruyere or emmental 150 g, core, grated
+  nutmeg: 1 pinch, optional
+  salt: 0.5 tsp
+steps: { heat-oven: 190C, paste: 5, beat: 8, bake: 25 }
+en:
+  title: "Gougères"
+  aka: [cheese puffs]
+  paste: "Boil {the water+butter+salt}. Tip in {the flour} and stir over a low heat until the paste leaves the sides of the pan."
+  beat: "Cool a little, then beat in {the egg} gradually, until glossy. Add {the cheese+nutmeg}, keeping a handful back."
+  bake: "Spoon small mounds well apart on a lined tray and sprinkle with the rest. Bake for {time}, until puffed and well browned."
+  tips: "Keep the oven shut, or they will sink."
+es:
+  title: "Gougères de queso"
+  paste: "Hierve {el water+butter+salt}. Echa {el flour} de golpe y remueve a fuego suave hasta que la masa se despegue."
+  beat: "Deja templar e incorpora {el egg} poco a poco, hasta que brille. Añade {el cheese+nutmeg}, reservando un puñado."
+  bake: "Forma montoncitos separados en una bandeja con papel y espolvorea con lo reservado. Hornea {time}, hasta que se inflen y se doren bien."
+  tips: "No abras el horno o se bajarán."
+pt:
+  title: "Gougères de queijo"
+  aka: [carolinas de queijo]
+  paste: "Ferva {o water+butter+salt}. Junte {o flour} de uma vez e mexa em fogo baixo até a massa soltar da panela."
+  beat: "Deixe amornar e incorpore {o egg} aos poucos, até ficar brilhante. Junte {o cheese+nutmeg}, reservando um punhado."
+  bake: "Faça montinhos espaçados em uma assadeira forrada e salpique o que reservou. Asse por {time}, até crescer e dourar bem."
+  tips: "Não abra o forno, ou elas murcham."
+fr:
+  title: "Gougères au fromage"
+  paste: "Portez à ébullition {le water+butter+salt}. Versez {le flour} d'un coup et desséchez à feu doux, jusqu'à ce que la pâte se détache."
+  beat: "Laissez tiédir et incorporez {le egg} peu à peu, jusqu'à ce que la pâte brille. Ajoutez {le cheese+nutmeg} en réservant une poignée de fromage."
+  bake: "Dressez de petits tas espacés sur une plaque chemisée et parsemez du reste. Enfournez {time}, jusqu'à ce qu'ils soient gonflés et bien dorés."
+  tips: "N'ouvrez pas le four, elles retomberaient."
+de:
+  title: "Gougères"
+  aka: [Käsewindbeutel]
+  paste: "{Den water+butter+salt} aufkochen. {Den flour} auf einmal zugeben und bei milder Hitze rühren, bis sich der Teig vom Topf löst."
+  beat: "Etwas abkühlen lassen und {den egg} nach und nach einarbeiten, bis der Teig glänzt. {Den cheese+nutmeg} zugeben, eine Handvoll Käse zurückbehalten."
+  bake: "Häufchen mit Abstand auf Backpapier setzen und mit dem Rest bestreuen. {time} goldbraun backen."
+  tips: "Den Ofen nicht öffnen, sonst fallen sie zusammen."
+it:
+  title: "Gougères"
+  aka: [bignè al formaggio]
+  paste: "Portate a bollore {il water+butter+salt}. Versate {il flour} in un colpo e mescolate a fuoco dolce finché l'impasto si stacca."
+  beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché è lucido. Unite {il cheese+nutmeg}, tenendo da parte una manciata di formaggio."
+  bake: "Formate mucchietti distanziati su una teglia foderata e cospargete con il resto. Infornate per {time}, finché sono gonfi e ben dorati."
+  tips: "Non aprite il forno, o si sgonfiano."

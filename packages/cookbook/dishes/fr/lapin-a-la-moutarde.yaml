@@ -1,0 +1,58 @@
+home: [FR, BE]
+family: braise
+classic: true
+serves: 4
+prep: 10
+aka: [lapin à la moutarde]
+items:
+  rabbit: 1200 g, core, jointed
+  mustard: dijon-mustard 4 tbsp, core
+  shallot: 3, chopped
+  wine: white-wine or stock 300 ml
+  thyme: 2 sprig, optional
+  cream: creme-fraiche or cream 150 g
+  oil: 2 tbsp
+  salt: to-taste
+steps: { brown: 10, braise: 50, sauce: 5 }
+en:
+  title: "Rabbit in mustard sauce"
+  brown: "Brown {the rabbit} in {the oil} over a medium-high heat for {time}. Lift out and brush with half of {the mustard}."
+  braise: "Soften {the shallot} in the pan, add {the wine+thyme} and a glass of water, and return the meat. Cover and simmer for {time}, until cooked through and leaving the bone."
+  sauce: "Stir in {the cream} and the remaining mustard. Warm for {time} without boiling and season with {salt}."
+  tips: "Take the saddle out early, as it dries sooner than the legs."
+  serve: "With {tagliatelle}."
+es:
+  title: "Conejo a la mostaza"
+  brown: "Dora {el rabbit} en {el oil} {time} a fuego medio-alto. Retira y unta con la mitad {del mustard}."
+  braise: "Rehoga {el shallot}, añade {el wine+thyme} y un vaso de agua y devuelve la carne. Tapa y guisa {time}, hasta que esté bien cocida y se separe del hueso."
+  sauce: "Incorpora {el cream} y la mostaza restante. Calienta {time} sin hervir y ajusta de {salt}."
+  tips: "Saca el lomo antes, porque se seca más que las patas."
+  serve: "Con {tagliatelle}."
+pt:
+  title: "Coelho com mostarda"
+  brown: "Doure {o rabbit} {no oil} por {time} em fogo médio-alto. Retire e pincele com metade {do mustard}."
+  braise: "Refogue {o shallot}, junte {o wine+thyme} e um copo de água e volte a carne. Tampe e cozinhe em fogo baixo por {time}, até ficar bem cozida e soltar do osso."
+  sauce: "Misture {o cream} e a mostarda restante. Aqueça por {time} sem ferver e acerte {o salt}."
+  tips: "Tire o lombo antes, pois seca mais que as pernas."
+  serve: "Com {tagliatelle}."
+fr:
+  title: "Lapin à la moutarde"
+  brown: "Faites dorer {le rabbit} {time} dans {le oil} à feu assez vif. Retirez et badigeonnez de la moitié {du mustard}."
+  braise: "Faites fondre {le shallot}, ajoutez {le wine+thyme} et un verre d'eau, puis remettez la viande. Couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit cuite à cœur et se détache de l'os."
+  sauce: "Incorporez {le cream} et le reste de moutarde. Chauffez {time} sans bouillir et rectifiez en {salt}."
+  tips: "Sortez le râble plus tôt : il sèche plus vite que les cuisses."
+  serve: "Avec {du tagliatelle}."
+de:
+  title: "Kaninchen in Senfsauce"
+  brown: "{Den rabbit} {im oil} {time} kräftig anbraten. Herausnehmen und mit der Hälfte {vom mustard} bestreichen."
+  braise: "{Den shallot} andünsten, {den wine+thyme}, ein Glas Wasser und das Fleisch zugeben. Zugedeckt {time} schmoren, bis es durchgegart ist und sich vom Knochen löst."
+  sauce: "{Den cream} und den übrigen Senf einrühren. {time} erwärmen, nicht kochen, und mit {salt} abschmecken."
+  tips: "Den Rücken früher herausnehmen, er wird schneller trocken als die Keulen."
+  serve: "Mit {tagliatelle}."
+it:
+  title: "Coniglio alla senape"
+  brown: "Rosolate {il rabbit} {nel oil} per {time} a fuoco vivace. Togliete e spennellate con metà {del mustard}."
+  braise: "Fate appassire {il shallot}, unite {il wine+thyme} e un bicchiere d'acqua e rimettete la carne. Coprite e stufate {time}, finché è ben cotta e si stacca dall'osso."
+  sauce: "Incorporate {il cream} e la senape rimasta. Scaldate {time} senza bollire e regolate di {salt}."
+  tips: "Togliete prima la sella, che si asciuga più delle cosce."
+  serve: "Con {tagliatelle}."

@@ -1,0 +1,42 @@
+home: [FR, BE]
+family: eggs
+serves: 4
+prep: 2
+aka: [œufs mimosa, oeufs mimosa]
+items:
+  egg: 6, core
+  mayo: mayonnaise 4 tbsp, core
+  mustard: dijon-mustard 1 tsp, optional
+  chives: 1 tbsp, optional, chopped-fine
+  salt: to-taste
+steps: { hard-boil: "10, of egg", mix: 5, fill: 5 }
+en:
+  title: "Eggs mimosa"
+  mix: "Halve lengthways and lift out the yolks. Mash two thirds of them with {the mayo+mustard+salt}."
+  fill: "Fill the whites and press the remaining yolks over them through a sieve[, then scatter with {the chives}]."
+  tips: "Trim a sliver from each base so that they sit still."
+es:
+  title: "Huevos mimosa"
+  mix: "Corta a lo largo y saca las yemas. Aplasta dos tercios con {el mayo+mustard+salt}."
+  fill: "Rellena las claras y pasa por encima el resto de las yemas con un colador[; termina con {el chives}]."
+  tips: "Recorta un poco la base para que no bailen."
+pt:
+  title: "Ovos mimosa"
+  mix: "Corte ao comprido e retire as gemas. Amasse dois terços com {o mayo+mustard+salt}."
+  fill: "Recheie as claras e passe as gemas restantes por uma peneira, por cima[; salpique {o chives}]."
+  tips: "Apare a base para que não tombem."
+fr:
+  title: "Œufs mimosa"
+  mix: "Coupez en deux dans la longueur et retirez les jaunes. Écrasez-en les deux tiers avec {le mayo+mustard+salt}."
+  fill: "Garnissez les blancs et passez le reste des jaunes au tamis par-dessus[, puis parsemez {de chives}]."
+  tips: "Taillez un peu la base pour qu'ils tiennent droit."
+de:
+  title: "Mimosa-Eier"
+  mix: "Längs halbieren und die Dotter herauslösen. Zwei Drittel davon mit {mayo+mustard+salt} zerdrücken."
+  fill: "Die Hälften füllen und die übrigen Dotter durch ein Sieb darüberstreichen[, mit {chives} bestreuen]."
+  tips: "Unten etwas flach schneiden, dann kippen sie nicht."
+it:
+  title: "Uova mimosa"
+  mix: "Tagliate per il lungo ed estraete i tuorli. Schiacciatene due terzi con {mayo+mustard+salt}."
+  fill: "Riempite gli albumi e setacciatevi sopra i tuorli rimasti[, poi cospargete di {chives}]."
+  tips: "Pareggiate la base perché stiano ferme."

@@ -1,0 +1,55 @@
+home: [FR, BE]
+family: cake
+classic: true
+serves: 10
+prep: 5
+aka: [pain d'épices, pain d'épice]
+items:
+  honey: 250 g, core
+  milk: 150 ml
+  butter: 50 g
+  sugar: brown-sugar 50 g
+  flour: rye-flour or flour 250 g, core
+  soda: baking-soda 1 tsp, minor
+  spice: mixed-spice or cinnamon 3 tsp, minor
+  aniseed: 1 tsp, optional, ground
+steps: { heat-oven: 160C, warm: 4, mix: 4, bake: 50-55, cool-in-tin: 15 }
+en:
+  title: "Pain d'épices (French spice loaf)"
+  warm: "Warm {the honey+milk+butter+sugar} until melted, without boiling."
+  mix: "Mix {the flour+soda+spice+aniseed} and gradually whisk in the liquid until smooth."
+  bake: "Pour into a lined {pan 24} loaf tin and bake for {time}, until a skewer comes out clean."
+  tips: "Wrap it and wait a day or two: it softens."
+es:
+  title: "Pan de especias francés"
+  aka: [pan de especias]
+  warm: "Calienta {el honey+milk+butter+sugar} hasta fundir, sin que hierva."
+  mix: "Mezcla {el flour+soda+spice+aniseed} y añade el líquido poco a poco, batiendo hasta que no haya grumos."
+  bake: "Vierte en un molde alargado de {pan 24} con papel y hornea {time}, hasta que un palillo salga limpio."
+  tips: "Envuélvelo y espera un par de días: se vuelve más tierno."
+pt:
+  title: "Pão de especiarias francês"
+  warm: "Aqueça {o honey+milk+butter+sugar} até derreter, sem ferver."
+  mix: "Misture {o flour+soda+spice+aniseed} e junte o líquido aos poucos, batendo até alisar."
+  bake: "Despeje em uma forma retangular forrada de {pan 24} e asse por {time}, até o palito sair limpo."
+  tips: "Embrulhe e espere um ou dois dias: fica mais macio."
+fr:
+  title: "Pain d'épices"
+  warm: "Faites fondre {le honey+milk+butter+sugar} à feu doux, sans bouillir."
+  mix: "Mélangez {le flour+soda+spice+aniseed} et délayez peu à peu avec le liquide, jusqu'à obtenir une pâte lisse."
+  bake: "Versez dans un moule à cake chemisé de {pan 24} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
+  tips: "Emballez-le et patientez un jour ou deux : il gagne en moelleux."
+de:
+  title: "Französischer Gewürzkuchen"
+  aka: [Honigkuchen]
+  warm: "{Den honey+milk+butter+sugar} erwärmen, bis alles geschmolzen ist, nicht kochen."
+  mix: "{Den flour+soda+spice+aniseed} mischen und die Flüssigkeit nach und nach glatt einrühren."
+  bake: "In eine Kastenform ({pan 24}) mit Backpapier füllen und {time} backen, bis ein Stäbchen sauber bleibt."
+  tips: "Eingewickelt ein, zwei Tage durchziehen lassen."
+it:
+  title: "Pain d'épices"
+  aka: [pan di spezie]
+  warm: "Scaldate {il honey+milk+butter+sugar} finché tutto è sciolto, senza far bollire."
+  mix: "Mescolate {il flour+soda+spice+aniseed} e unite il liquido poco alla volta, fino a un impasto liscio."
+  bake: "Versate in uno stampo da plumcake foderato da {pan 24} e infornate per {time}, finché uno stecchino esce asciutto."
+  tips: "Avvolgetelo e aspettate un paio di giorni: si ammorbidisce."

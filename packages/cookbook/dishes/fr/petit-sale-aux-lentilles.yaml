@@ -1,0 +1,52 @@
+home: [FR]
+family: stew
+classic: true
+serves: 6
+prep: 10
+aka: [petit salé aux lentilles, petit salé]
+items:
+  pork: gammon or ham-hock 1 kg, core
+  lentil: 450 g, core, rinsed
+  sausage: smoked-sausage 300 g, optional
+  carrot: 3, rounds
+  onion: 1, halved
+  clove: 2, optional
+  bouquet: bouquet-garni 1, minor
+  pepper: to-taste
+steps: { desalt: 2h, simmer: 90, finish: 35 }
+en:
+  title: "Petit salé (salt pork with lentils)"
+  desalt: "Soak {the pork} in cold water in the fridge for {time}, changing the water once."
+  simmer: "Cover with fresh water, bring to the boil and skim. Add {the onion+clove+bouquet} and simmer for {time}."
+  finish: "Ladle off all but enough liquid to cover, and add {the lentil+carrot+sausage}. Simmer for {time}, until tender and cooked through, topping up as needed. Season with {pepper} and slice the meat on top."
+  tips: "If the broth tastes very salty, replace half with water before the lentils go in."
+es:
+  title: "Petit salé (lentejas con cerdo salado)"
+  desalt: "Remoja {el pork} {time} en agua fría en la nevera, cambiándola una vez."
+  simmer: "Cubre con agua limpia, lleva a hervor y espuma. Añade {el onion+clove+bouquet} y cocina {time} a fuego suave."
+  finish: "Deja solo el líquido justo para cubrir y agrega {el lentil+carrot+sausage}. Cocina {time}, hasta que todo esté tierno y bien cocido, con más líquido si hace falta. Sazona con {pepper} y sirve la carne cortada encima."
+  tips: "Si el líquido está muy salado, cambia la mitad por agua antes de echar las lentejas."
+pt:
+  title: "Petit salé (lentilhas com porco salgado)"
+  desalt: "Deixe {o pork} de molho na geladeira por {time}, trocando a água uma vez."
+  simmer: "Cubra com água limpa, ferva e retire a espuma. Junte {o onion+clove+bouquet} e cozinhe em fogo baixo por {time}."
+  finish: "Deixe só o líquido para cobrir e acrescente {o lentil+carrot+sausage}. Cozinhe por {time}, até tudo ficar macio e bem cozido, repondo líquido se precisar. Tempere com {pepper} e sirva a carne fatiada por cima."
+  tips: "Se o líquido estiver muito salgado, troque metade por água antes das lentilhas."
+fr:
+  title: "Petit salé aux lentilles"
+  desalt: "Faites dessaler {le pork} {time} dans de l'eau froide, au frais, en la changeant une fois."
+  simmer: "Couvrez d'eau fraîche, portez à ébullition et écumez. Ajoutez {le onion+clove+bouquet} et laissez frémir {time}."
+  finish: "Ne gardez du liquide qu'à hauteur et ajoutez {le lentil+carrot+sausage}. Laissez mijoter {time}, jusqu'à ce que tout soit tendre et cuit à cœur, en mouillant au besoin. Assaisonnez {de pepper} et servez la viande tranchée dessus."
+  tips: "Si le liquide est très salé, remplacez-en la moitié par de l'eau avant d'ajouter les lentilles."
+de:
+  title: "Petit salé (Pökelfleisch mit Linsen)"
+  desalt: "{Den pork} {time} im Kühlschrank wässern, das Wasser einmal wechseln."
+  simmer: "Mit frischem Wasser bedeckt aufkochen und abschäumen. {Den onion+clove+bouquet} zugeben und {time} köcheln lassen."
+  finish: "Nur so viel Sud im Topf lassen, dass alles bedeckt ist, und {den lentil+carrot+sausage} zugeben. {time} köcheln, bis alles weich und durchgegart ist, bei Bedarf nachgießen. Mit {pepper} würzen und das Fleisch in Scheiben darauflegen."
+  tips: "Sehr salzigen Sud vor den Linsen zur Hälfte durch Wasser ersetzen."
+it:
+  title: "Petit salé (maiale salato con lenticchie)"
+  desalt: "Tenete {il pork} in acqua fredda in frigo per {time}, cambiandola una volta."
+  simmer: "Coprite d'acqua pulita, portate a bollore e schiumate. Unite {il onion+clove+bouquet} e fate sobbollire {time}."
+  finish: "Lasciate solo il liquido necessario a coprire e unite {il lentil+carrot+sausage}. Cuocete {time}, finché tutto è tenero e ben cotto, allungando se serve. Condite con {pepper} e servite con la carne a fette."
+  tips: "Se il liquido è molto salato, sostituitene metà con acqua prima delle lenticchie."

@@ -1,0 +1,50 @@
+home: [FR, BE]
+family: salad
+serves: 4
+prep: 6
+aka: [poireaux vinaigrette]
+items:
+  leek: 800 g, core, trimmed
+  mustard: dijon-mustard 1 tbsp, minor
+  vinegar: red-wine-vinegar 2 tbsp
+  oil: 5 tbsp
+  shallot: 1, optional, chopped-fine
+  parsley: 1 tbsp, optional, chopped
+  salt: to-taste
+steps: { boil: 15, dress: "3, during", finish: 5 }
+en:
+  title: "Leeks vinaigrette"
+  boil: "Wash {the leek} well, tie in a bundle and simmer in salted water for {time}, until a knife slides in."
+  dress: "Whisk {the mustard+vinegar+salt}, then slowly {the oil}[, and add {the shallot}]."
+  finish: "Drain, press out the water in a cloth and split lengthways. Dress while still warm[ and scatter with {the parsley}]."
+  tips: "Slim ones are the most tender."
+es:
+  title: "{leek} a la vinagreta"
+  boil: "Lava bien {el leek}, ata en un manojo y hierve {time} en agua con sal, hasta que el cuchillo entre fácil."
+  dress: "Bate {el mustard+vinegar+salt}, añade {el oil} en hilo[ y después {el shallot}]."
+  finish: "Escurre, aprieta con un paño y abre a lo largo. Aliña en tibio[ y espolvorea con {el parsley}]."
+  tips: "Cuanto más finos, más tiernos."
+pt:
+  title: "{leek.sg} ao vinagrete francês"
+  boil: "Lave bem {o leek}, amarre em um maço e cozinhe em água com sal por {time}, até a faca entrar fácil."
+  dress: "Bata {o mustard+vinegar+salt}, junte {o oil} em fio[ e depois {o shallot}]."
+  finish: "Escorra, aperte em um pano e abra ao comprido. Tempere antes de esfriar[ e salpique {o parsley}]."
+  tips: "Os mais finos são os mais macios."
+fr:
+  title: "Poireaux vinaigrette"
+  boil: "Lavez bien {le leek}, ficelez en botte et cuisez {time} à l'eau salée, jusqu'à ce qu'une lame entre sans résistance."
+  dress: "Fouettez {le mustard+vinegar+salt}, versez {le oil} en filet[ et ajoutez {le shallot}]."
+  finish: "Égouttez, pressez dans un linge et fendez en long. Nappez avant refroidissement[ et parsemez {de parsley}]."
+  tips: "Les plus fins sont les plus tendres."
+de:
+  title: "{leek.sg} in Vinaigrette"
+  boil: "{Den leek} gründlich waschen, bündeln und in Salzwasser {time} weich köcheln."
+  dress: "{Den mustard+vinegar+salt} verrühren, {den oil} langsam unterschlagen[ und {den shallot} zugeben]."
+  finish: "Abgießen, in einem Tuch ausdrücken und längs halbieren. Lauwarm übergießen[ und mit {parsley} bestreuen]."
+  tips: "Dünne Stangen sind am zartesten."
+it:
+  title: "Porri in vinaigrette"
+  boil: "Lavate bene {il leek}, legate a mazzo e lessate {time} in acqua salata, finché la lama entra facilmente."
+  dress: "Sbattete {il mustard+vinegar+salt}, versate {il oil} a filo[ e unite {il shallot}]."
+  finish: "Scolate, premete in un telo e aprite per il lungo. Condite prima che si raffreddi tutto[ e cospargete di {parsley}]."
+  tips: "I più sottili sono i più teneri."

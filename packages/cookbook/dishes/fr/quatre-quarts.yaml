@@ -1,0 +1,53 @@
+home: [FR, BE]
+family: cake
+classic: true
+serves: 8
+prep: 5
+aka: [quatre-quarts, quatre-quarts breton]
+items:
+  egg: 4, core
+  butter: 220 g, core, melted
+  sugar: 220 g
+  flour: or gluten-free-flour 220 g, core
+  powder: baking-powder 1 tsp, optional
+  salt: 0.5 tsp
+steps: { heat-oven: 170C, beat: 5, fold: 6, bake: 50-55, cool-in-tin: 15 }
+en:
+  title: "Quatre-quarts (Breton pound cake)"
+  beat: "Separate {the egg}. Beat the yolks with {the sugar} until pale, then add {the butter+flour+powder}."
+  fold: "Whisk the whites stiff with {the salt} and fold them in gently."
+  bake: "Pour into a greased {pan 26} loaf tin and bake for {time}, until a skewer comes out clean."
+  tips: "Weigh the eggs in their shells, and match the three other quarters to them."
+es:
+  title: "Cuatro cuartos bretón"
+  aka: [cuatro cuartos]
+  beat: "Separa {el egg}. Bate las yemas con {el sugar} hasta que blanqueen y añade {el butter+flour+powder}."
+  fold: "Monta las claras con {el salt} e incorpóralas con suavidad."
+  bake: "Vierte en un molde alargado de {pan 26} engrasado y hornea {time}, hasta que un palillo salga limpio."
+  tips: "Pesa los huevos con cáscara e iguala los otros tres cuartos a ese peso."
+pt:
+  title: "Bolo quatro quartos"
+  beat: "Separe {o egg}. Bata as gemas com {o sugar} até clarear e junte {o butter+flour+powder}."
+  fold: "Bata as claras em neve com {o salt} e envolva com delicadeza."
+  bake: "Despeje em uma forma retangular untada de {pan 26} e asse por {time}, até o palito sair limpo."
+  tips: "Pese os ovos com casca e use o mesmo peso nos outros três quartos."
+fr:
+  title: "Quatre-quarts"
+  beat: "Clarifiez {le egg}. Blanchissez les jaunes avec {le sugar}, puis ajoutez {le butter+flour+powder}."
+  fold: "Montez les blancs en neige avec {le salt} et incorporez-les délicatement."
+  bake: "Versez dans un moule à cake graissé de {pan 26} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
+  tips: "Pesez les œufs avec leur coquille et alignez les trois autres quarts sur ce poids."
+de:
+  title: "Quatre-quarts (bretonischer Rührkuchen)"
+  aka: [Eischwerkuchen]
+  beat: "{Den egg} trennen. Das Eigelb mit {dem sugar} hell aufschlagen, dann {den butter+flour+powder} einrühren."
+  fold: "Das Eiweiß mit {dem salt} steif schlagen und behutsam unterheben."
+  bake: "In eine gefettete Kastenform ({pan 26}) füllen und {time} backen, bis ein Stäbchen sauber bleibt."
+  tips: "Die Eier mit Schale wiegen und die drei anderen Viertel danach bemessen."
+it:
+  title: "Torta quattro quarti"
+  aka: [quattro quarti]
+  beat: "Separate {il egg}. Montate i tuorli con {il sugar} finché sono chiari, poi unite {il butter+flour+powder}."
+  fold: "Montate gli albumi a neve con {il salt} e incorporateli con delicatezza."
+  bake: "Versate in uno stampo da plumcake unto da {pan 26} e infornate per {time}, finché uno stecchino esce asciutto."
+  tips: "Pesate le uova con il guscio e regolate su quel peso gli altri tre quarti."
