@@ -19,7 +19,7 @@ en:
   aka: [Austrian jam buns]
   knead: "Knead {the flour+milk+yeast+sugar+egg+butter+salt} for {time}, until soft and glossy."
   fill: "Roll out {1 cm} thick and cut {7 cm} squares. Put a little of {the jam} on each and pinch shut."
-  pack: "Turn in {the dip} and pack seam down in a {pan 20x30} dish. Cover and leave for {time}."
+  pack: "Turn in the melted {dip} and pack seam down in a {pan 20x30} dish. Cover and leave for {time}."
   bake: "Bake for {time}, until golden brown."
   serve: "Warm, pulled apart, with {custard}."
 es:
@@ -27,7 +27,7 @@ es:
   aka: [bollos austriacos rellenos]
   knead: "Amasa {el flour+milk+yeast+sugar+egg+butter+salt} {time}, hasta obtener una masa suave y brillante."
   fill: "Estira a {1 cm} y corta cuadrados de {7 cm}. Pon un poco {del jam} en cada uno y cierra bien."
-  pack: "Pásalos por {el dip} y colócalos juntos, con el cierre abajo, en una fuente de {pan 20x30}. Tapa y deja crecer {time}."
+  pack: "Pásalos por {el dip} {dip=derretido} y colócalos juntos, con el cierre abajo, en una fuente de {pan 20x30}. Tapa y deja crecer {time}."
   bake: "Hornea {time}, hasta que se doren."
   serve: "Tibios, con {custard}."
 pt:
@@ -35,7 +35,7 @@ pt:
   aka: [pãezinhos austríacos recheados]
   knead: "Sove {o flour+milk+yeast+sugar+egg+butter+salt} por {time}, até a massa ficar macia e brilhante."
   fill: "Abra com {1 cm} e corte quadrados de {7 cm}. Ponha um pouco {do jam} em cada um e feche bem."
-  pack: "Passe {no dip} e arrume bem juntos, com a emenda para baixo, em uma forma de {pan 20x30}. Cubra e deixe crescer por {time}."
+  pack: "Passe {no dip} {dip=derretido} e arrume bem juntos, com a emenda para baixo, em uma forma de {pan 20x30}. Cubra e deixe crescer por {time}."
   bake: "Asse por {time}, até dourar."
   serve: "Mornos, com {custard}."
 fr:
@@ -43,7 +43,7 @@ fr:
   aka: [brioche Buchty]
   knead: "Pétrissez {le flour+milk+yeast+sugar+egg+butter+salt} {time}, en une pâte souple et brillante."
   fill: "Abaissez à {1 cm} et taillez des carrés de {7 cm}. Déposez un peu {de jam} sur chacun et refermez."
-  pack: "Roulez-les dans {le dip} et serrez-les, soudure dessous, dans un plat de {pan 20x30}. Laissez lever {time} à couvert."
+  pack: "Roulez-les dans {le dip} {dip=fondu} et serrez-les, soudure dessous, dans un plat de {pan 20x30}. Laissez lever {time} à couvert."
   bake: "Faites dorer {time} au four."
   serve: "Tièdes, avec {du custard}."
 de:
@@ -51,7 +51,7 @@ de:
   aka: [Wuchteln, Ofennudeln]
   knead: "{Den flour+milk+yeast+sugar+egg+butter+salt} {time} zu einem weichen, glänzenden Teig kneten."
   fill: "{1 cm} dick ausrollen und in Quadrate von {7 cm} schneiden. Je etwas {jam} daraufsetzen und gut verschließen."
-  pack: "{Im dip} wenden und mit der Naht nach unten dicht in eine Form ({pan 20x30}) setzen. Zugedeckt {time} gehen lassen."
+  pack: "In der geschmolzenen {dip} wenden und mit der Naht nach unten dicht in eine Form ({pan 20x30}) setzen. Zugedeckt {time} gehen lassen."
   bake: "In {time} goldbraun backen."
   serve: "Lauwarm, mit {custard}."
 it:
@@ -59,6 +59,6 @@ it:
   aka: [danubio dolce tirolese]
   knead: "Impastate {il flour+milk+yeast+sugar+egg+butter+salt} per {time}, finché l'impasto è morbido e lucido."
   fill: "Stendete a {1 cm} e tagliate quadrati di {7 cm}. Farcite con un po' di {jam} e chiudete bene."
-  pack: "Passateli {nel dip} e accostateli, con la chiusura sotto, in una pirofila da {pan 20x30}. Coprite e fate lievitare {time}."
+  pack: "Passateli {nel dip} {dip=fuso} e accostateli, con la chiusura sotto, in una pirofila da {pan 20x30}. Coprite e fate lievitare {time}."
   bake: "Dorate in forno per {time}."
   serve: "Tiepidi, con {custard}."

@@ -26,7 +26,7 @@ es:
   mix: "Mezcla brevemente {el flour+milk+egg+salt} hasta obtener una masa blanda y pegajosa."
   boil: "Desde una tabla mojada, echa trocitos en agua hirviendo con sal, por tandas. Cuece {time}, hasta que floten, escurre y enjuaga."
   toss: "Saltéalos en una sartén grande con {el butter}."
-  set: "Vierte {el more} y remueve {time} a fuego medio, hasta que cuaje. Termina con {el pepper+chives}."
+  set: "Vierte {el more} y remueve {time} a fuego medio, hasta que todo cuaje. Termina con {el pepper+chives}."
   serve: "Con ensalada de {lettuce.sg}."
 pt:
   title: Eiernockerl
@@ -56,5 +56,5 @@ it:
   mix: "Mescolate brevemente {il flour+milk+egg+salt} in un impasto morbido e appiccicoso."
   boil: "Da un tagliere bagnato fatene cadere pezzetti in acqua bollente salata, in più riprese. Cuocete {time}, finché affiorano, scolate e sciacquate."
   toss: "Saltateli {nel butter} in una padella larga."
-  set: "Versate {il more} e mescolate {time} a fuoco medio, finché si rapprende. Completate con {il pepper+chives}."
+  set: "Versate {il more} e mescolate {time} a fuoco medio, finché tutto si rapprende. Completate con {il pepper+chives}."
   serve: "Con un'insalata di {lettuce.sg}."

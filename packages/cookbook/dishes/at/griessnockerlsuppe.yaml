@@ -44,10 +44,10 @@ de:
   title: Grießnockerlsuppe
   aka: [Grießklößchensuppe, Grießklößchen]
   mix: "{Den butter} schaumig rühren, {den egg+semolina+salt+nutmeg} untermischen und {time2} quellen lassen."
-  shape: "Mit zwei nassen Teelöffeln kleine Nocken formen."
+  shape: "Mit zwei nassen Teelöffeln kleine Nockerl formen."
   poach: "In Salzwasser {time} leise köcheln, dann zugedeckt neben dem Herd {time2} ziehen lassen."
-  ladle: "{Den stock} erhitzen und über die Nocken schöpfen.[ Mit {dem chives} bestreuen.]"
-  tips: "Eine Nocke zur Probe teilen: sie darf keinen harten Kern haben."
+  ladle: "{Den stock} erhitzen und über die Nockerl schöpfen.[ Mit {dem chives} bestreuen.]"
+  tips: "Ein Nockerl zur Probe teilen: Es darf keinen harten Kern haben."
 it:
   title: Gnocchetti di semolino in brodo
   mix: "Montate {il butter}, poi unite {il egg+semolina+salt+nutmeg}. Fate riposare {time2}."

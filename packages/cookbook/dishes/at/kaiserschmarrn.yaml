@@ -50,7 +50,7 @@ de:
   title: Kaiserschmarrn
   aka: [Schmarrn]
   mix: "{Den egg} trennen. Die Dotter mit {dem flour+milk} glatt rühren."
-  fold: "Das Weiße mit {dem salt} steif schlagen, dabei {den sugar} zur Hälfte einrieseln lassen. Locker unter den Teig heben."
+  fold: "Das Eiweiß mit {dem salt} steif schlagen, dabei {den sugar} zur Hälfte einrieseln lassen. Locker unter den Teig heben."
   cook: "{Den butter} zur Hälfte in einer großen Pfanne zerlassen und den Teig eingießen[, {den raisin} darüberstreuen]. Zugedeckt bei mäßiger Hitze {time} backen, vierteln, wenden und noch {time2} backen."
   tear: "Mit Gabeln in Stücke reißen. Den Rest von {butter+sugar} zugeben und bei starker Hitze {time} karamellisieren.[ Mit {dem icing-sugar} bestäuben.]"
   tips: "Anfangs nicht zu heiß backen, sonst verbrennt der Boden, bevor die Mitte stockt."

@@ -22,21 +22,21 @@ en:
   dough: "Work {the quark+butter+egg+flour+semolina+salt} into a soft dough."
   wrap: "Slit {the apricot} just enough to remove the stones. Wrap each fruit in a thin layer of dough and seal without gaps."
   poach: "Poach in gently simmering water for {time}, until they float and turn over."
-  toast: "Toast {the crumbs+sugar} in {the fat} for {time}, until golden, and roll the drained dumplings in the pan."
+  toast: "Toast {the crumbs+sugar} in {the fat} for frying for {time}, until golden, and roll the drained dumplings in the pan."
   tips: "If the fruit is tart, put a lump of {sugar} in place of each stone."
 es:
   title: "Knödel de {apricot.sg}"
   dough: "Mezcla {el quark+butter+egg+flour+semolina+salt} hasta obtener una masa blanda."
   wrap: "Abre {el apricot} lo justo para deshuesar. Envuelve cada fruta en una capa fina de masa y sella bien."
   poach: "Cuece {time} en agua a hervor suave, hasta que floten."
-  toast: "Dora {el crumbs+sugar} en {el fat} {time} y reboza ahí las bolas escurridas."
+  toast: "Dora {el crumbs+sugar} en {el fat} para freír {time} y reboza ahí las bolas escurridas."
   tips: "Si la fruta es ácida, rellénala con un terrón de {sugar}."
 pt:
   title: "Knödel de {apricot.sg}"
   dough: "Misture {o quark+butter+egg+flour+semolina+salt} até obter uma massa macia."
   wrap: "Abra {o apricot} só o bastante para tirar o caroço. Envolva cada fruta em uma camada fina de massa e feche bem."
   poach: "Cozinhe por {time} em fervura branda, até boiarem."
-  toast: "Doure {o crumbs+sugar} {no fat} por {time} e role ali as bolas escorridas."
+  toast: "Doure {o crumbs+sugar} {no fat} para fritar por {time} e role ali as bolas escorridas."
   tips: "Se a fruta for ácida, ponha um cubo de {sugar} no lugar do caroço."
 fr:
   title: Knödel aux abricots
@@ -44,7 +44,7 @@ fr:
   dough: "Travaillez {le quark+butter+egg+flour+semolina+salt} en une pâte souple."
   wrap: "Fendez {le apricot} juste assez pour dénoyauter. Enveloppez chaque fruit d'une fine couche de pâte, bien soudée."
   poach: "Pochez {time} à l'eau frémissante, jusqu'à ce que les boules flottent."
-  toast: "Faites dorer {le crumbs+sugar} {time} dans {le fat} et roulez-y les boules égouttées."
+  toast: "Faites dorer {le crumbs+sugar} {time} dans {le fat} de cuisson et roulez-y les boules égouttées."
   tips: "Si les fruits sont acides, remplacez le noyau par un morceau {de sugar}."
 de:
   title: Marillenknödel
@@ -52,12 +52,12 @@ de:
   dough: "{Den quark+butter+egg+flour+semolina+salt} zu einem weichen Teig verarbeiten."
   wrap: "{Den apricot} nur so weit aufschneiden, dass sich der Kern lösen lässt. Jede Frucht dünn und lückenlos mit Teig umhüllen."
   poach: "In leise siedendem Wasser {time} ziehen lassen, bis sie aufsteigen und sich drehen."
-  toast: "{Den crumbs+sugar} {im fat} {time} goldbraun rösten und die abgetropften Kugeln darin wälzen."
+  toast: "{Den crumbs+sugar} {im fat} zum Ausbacken {time} goldbraun rösten und die abgetropften Knödel darin wälzen."
   tips: "Bei sauren Früchten den Kern durch einen Würfel {sugar} ersetzen."
 it:
   title: Canederli alle albicocche
   dough: "Lavorate {il quark+butter+egg+flour+semolina+salt} in un impasto morbido."
   wrap: "Aprite {il apricot} quanto basta per snocciolare. Avvolgete ogni frutto in un velo di impasto e sigillate bene."
   poach: "Cuocete {time} in acqua che sobbolle, finché galleggiano."
-  toast: "Dorate {il crumbs+sugar} {nel fat} per {time} e rotolatevi i canederli scolati."
+  toast: "Dorate {il crumbs+sugar} {nel fat} per friggere per {time} e rotolatevi i canederli scolati."
   tips: "Se la frutta è aspra, mettete una zolletta di {sugar} al posto del nocciolo."

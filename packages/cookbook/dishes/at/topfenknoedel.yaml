@@ -42,8 +42,8 @@ de:
   title: Topfenknödel
   aka: [Quarkklöße, Topfennockerl]
   mix: "{Den quark+egg+semolina+zest+salt} mit der halben Menge {sugar} glatt rühren."
-  poach: "Mit nassen Händen Kugeln von {5 cm} formen und in leise siedendem Wasser {time} ziehen lassen, bis sie aufsteigen."
-  toast: "{Den crumbs} {im butter} {time} goldbraun rösten. Den Rest {sugar}[ und {den cinnamon}] zugeben und die abgetropften Kugeln darin wälzen."
+  poach: "Mit nassen Händen Knödel von {5 cm} formen und in leise siedendem Wasser {time} ziehen lassen, bis sie aufsteigen."
+  toast: "{Den crumbs} {im butter} {time} goldbraun rösten. Den Rest {sugar}[ und {den cinnamon}] zugeben und die abgetropften Knödel darin wälzen."
   serve: "Mit {plum~röster}."
 it:
   title: Canederli dolci di quark

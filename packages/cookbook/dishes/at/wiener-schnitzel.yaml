@@ -46,7 +46,7 @@ fr:
   tips: "Panez au dernier moment et laissez-les flotter : la croûte gonflera en vagues."
 de:
   title: Wiener Schnitzel
-  aka: [Schnitzel Wiener Art, paniertes Schnitzel]
+  aka: [paniertes Kalbsschnitzel]
   pound: "{Den meat} zwischen Backpapier {4 mm} dünn klopfen und mit {dem salt} würzen."
   coat: "Jedes Stück {im flour} wenden, durch {den egg} ziehen und locker mit {dem breadcrumbs} panieren, nicht andrücken."
   fry: "{Den fat} in einer tiefen Pfanne erhitzen, bis ein Krümel sofort zischt. Ein Schnitzel {time} backen und die Pfanne schwenken, damit Fett darüberschwappt. Wenden und in {time2} goldbraun durchgaren."

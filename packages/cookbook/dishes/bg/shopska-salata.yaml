@@ -17,36 +17,36 @@ steps: { toss: 2, top: 2 }
 en:
   title: Shopska salad
   aka: [Bulgarian salad]
-  toss: "Toss {the tomato+cucumber+bell+onion} with {the oil+vinegar} and a little {salt}, and heap into bowls."
+  toss: "Toss {the tomato+cucumber+bell+onion} with {the oil+vinegar}, plus a little {salt}, and heap into bowls."
   top: "Grate {the feta} over in a thick white cap, and do not stir.[ Top with {the parsley}.]"
   tips: "Dress it at the last moment, or it turns watery."
 es:
   title: Ensalada shopska
   aka: [ensalada búlgara]
-  toss: "Mezcla {el tomato+cucumber+bell+onion} con {el oil+vinegar} y un poco de {salt}, y reparte en platos."
+  toss: "Mezcla {el tomato+cucumber+bell+onion} con {el oil+vinegar}, más un poco de {salt}, y reparte en platos."
   top: "Ralla {el feta} por encima en una capa gruesa, sin remover.[ Decora con {el parsley}.]"
   tips: "Adereza en el último momento para que no suelte agua."
 pt:
   title: Salada shopska
   aka: [salada búlgara]
-  toss: "Misture {o tomato+cucumber+bell+onion} com {o oil+vinegar} e um pouco de {salt} e distribua em tigelas."
+  toss: "Misture {o tomato+cucumber+bell+onion} com {o oil+vinegar}, mais um pouco de {salt} e distribua em tigelas."
   top: "Rale {o feta} por cima, em camada grossa, sem mexer.[ Decore com {o parsley}.]"
   tips: "Tempere só na hora, para não soltar água."
 fr:
   title: Salade chopska
   aka: [salade bulgare]
-  toss: "Mélangez {le tomato+cucumber+bell+onion} avec {le oil+vinegar} et un peu {de salt}, puis dressez en dôme."
+  toss: "Mélangez {le tomato+cucumber+bell+onion} avec {le oil+vinegar}, puis un peu {de salt}, puis dressez en dôme."
   top: "Râpez {le feta} dessus en couche épaisse, sans remuer.[ Parsemez {de parsley}.]"
   tips: "Assaisonnez au dernier moment, sinon elle rend de l'eau."
 de:
   title: Schopska-Salat
   aka: [Schopskasalat, bulgarischer Salat]
-  toss: "{Den tomato+cucumber+bell+onion} mit {dem oil+vinegar} und wenig {salt} mischen und in Schalen häufen."
+  toss: "{Den tomato+cucumber+bell+onion} mit {dem oil+vinegar} sowie wenig {salt} mischen und in Schalen häufen."
   top: "{Den feta} als dicke Haube darüberreiben, nicht unterrühren.[ Mit {dem parsley} bestreuen.]"
   tips: "Erst im letzten Moment anmachen, sonst zieht er Wasser."
 it:
   title: Insalata shopska
   aka: [insalata bulgara]
-  toss: "Condite {il tomato+cucumber+bell+onion} con {il oil+vinegar} e poco {salt} e distribuite nelle ciotole."
+  toss: "Condite {il tomato+cucumber+bell+onion} con {il oil+vinegar}, più poco {salt} e distribuite nelle ciotole."
   top: "Grattugiate sopra {il feta} in uno strato spesso, senza mescolare.[ Completate con {il parsley}.]"
   tips: "Condite all'ultimo, o farà acqua."

@@ -50,7 +50,7 @@ fr:
   tips: "Il est meilleur réchauffé et se congèle bien."
 de:
   title: "{Cabbage} mit Äpfeln"
-  aka: [Rotkraut, Blaukraut, Apfelrotkraut]
+  aka: [Rotkraut, Blaukraut, Rotkabis, Apfelrotkraut]
   knead: "{Den cabbage} mit {dem vinegar+salt} kräftig durchkneten."
   fry: "{Den onion+apple} mit {dem sugar} in einem großen Topf {im fat} {time} andünsten."
   braise: "{Den cabbage+juice+bay+clove} zugeben und zugedeckt bei milder Hitze {time} weich schmoren, ab und zu umrühren."

@@ -54,7 +54,7 @@ de:
   knead: "{Den flour+milk+yeast+sugar+egg+salt} mit {dem butter} {time} zu einem weichen, glänzenden Teig kneten."
   shape: "Glatte Kugeln von {6 cm} formen, etwas flach drücken und unter einem Tuch {time2} gut aufgehen lassen."
   fry: "Portionsweise pro Seite {time} goldbraun ausbacken. Abtropfen lassen."
-  fill: "{Den jam} mit einer langen Tülle seitlich einspritzen und alles mit {dem icing} bestäuben."
+  fill: "{Den jam} mit einer langen Tülle seitlich einspritzen und die Berliner mit {dem icing} bestäuben."
   tips: "Der helle Kragen zeigt, dass der Teig lange genug gegangen ist."
 it:
   title: Krapfen

@@ -25,7 +25,7 @@ en:
   knead: "Knead {the flour+yeast+milk+sugar+cardamom+salt} with {the butter} for {time}. Cover and let rise for {time2}."
   shape: "Briefly work in {the raisin+peel+almond}. Roll a thick oval, fold one long side just past the middle and leave on a lined tray for {time2}."
   bake: "Bake for {time}, until a skewer comes out clean, covering it if it darkens."
-  coat: "Soak the hot loaf with {the brush} and dust with half of {the icing}. Cool for {time} and dust with the rest."
+  coat: "Soak the hot loaf with the melted {brush} and dust with half of {the icing}. Cool for {time} and dust with the rest."
   tips: "Wrap it well and let it mature somewhere cool for a couple of weeks."
 es:
   title: Stollen de Navidad
@@ -34,7 +34,7 @@ es:
   knead: "Amasa {el flour+yeast+milk+sugar+cardamom+salt} con {el butter} {time}. Tapa y deja crecer {time2}."
   shape: "Incorpora {el raisin+peel+almond}. Estira un óvalo grueso, dobla un lado largo hasta pasar el centro y deja {time2} en una bandeja con papel."
   bake: "Hornea {time}, hasta que un palillo salga limpio; cúbrelo si se oscurece."
-  coat: "Empápalo en caliente con {el brush} y espolvorea la mitad {del icing}. Enfría {time} y cubre con el resto."
+  coat: "Empápalo en caliente con {el brush} {brush=derretido} y espolvorea la mitad {del icing}. Enfría {time} y cubre con el resto."
   tips: "Envuélvelo bien y déjalo madurar un par de semanas en un lugar fresco."
 pt:
   title: Stollen de Natal
@@ -42,7 +42,7 @@ pt:
   knead: "Sove {o flour+yeast+milk+sugar+cardamom+salt} com {o butter} por {time}. Cubra e deixe crescer por {time2}."
   shape: "Incorpore {o raisin+peel+almond}. Abra um oval grosso, dobre um lado até passar do meio e deixe {time2} em uma assadeira forrada."
   bake: "Asse por {time}, até um palito sair limpo; cubra se escurecer."
-  coat: "Pincele ainda quente com {o brush} e polvilhe metade {do icing}. Deixe esfriar por {time} e cubra com o resto."
+  coat: "Pincele ainda quente com {o brush} {brush=derretido} e polvilhe metade {do icing}. Deixe esfriar por {time} e cubra com o resto."
   tips: "Embrulhe bem e deixe maturar por algumas semanas em lugar fresco."
 fr:
   title: Stollen de Noël
@@ -50,7 +50,7 @@ fr:
   knead: "Pétrissez {le flour+yeast+milk+sugar+cardamom+salt} {time} avec {le butter}. Laissez lever {time2} à couvert."
   shape: "Incorporez {le raisin+peel+almond}. Étalez un ovale épais, rabattez un grand côté au-delà du milieu et laissez {time2} sur une plaque chemisée."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche ; couvrez s'il brunit trop."
-  coat: "Badigeonnez à chaud avec {le brush} et poudrez de la moitié {du icing}. Laissez refroidir {time} et poudrez du reste."
+  coat: "Badigeonnez à chaud avec {le brush} {brush=fondu} et poudrez de la moitié {du icing}. Laissez refroidir {time} et poudrez du reste."
   tips: "Bien emballé, laissez-le mûrir quelques semaines au frais."
 de:
   title: Christstollen
@@ -59,7 +59,7 @@ de:
   knead: "{Den flour+yeast+milk+sugar+cardamom+salt} mit {dem butter} {time} kneten. Zugedeckt {time2} gehen lassen."
   shape: "{Den raisin+peel+almond} kurz unterkneten. Zu einem dicken Oval ausrollen, eine Längsseite bis über die Mitte klappen und auf Backpapier {time2} gehen lassen."
   bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. Wird er zu dunkel, abdecken."
-  coat: "Noch heiß mit {dem brush} tränken und mit der halben Menge {icing} bestäuben. {time} auskühlen lassen und den Rest darübersieben."
+  coat: "Noch heiß mit der geschmolzenen {brush} tränken und mit der halben Menge {icing} bestäuben. {time} auskühlen lassen und den Rest darübersieben."
   tips: "Gut verpackt ein paar Wochen kühl reifen lassen."
 it:
   title: Stollen di Natale
@@ -67,5 +67,5 @@ it:
   knead: "Impastate {il flour+yeast+milk+sugar+cardamom+salt} con {il butter} per {time}. Coprite e fate lievitare {time2}."
   shape: "Incorporate {il raisin+peel+almond}. Stendete un ovale spesso, ripiegate un lato lungo oltre la metà e lasciate {time2} su una teglia foderata."
   bake: "Cuocete {time}, finché uno stecchino esce asciutto; coprite se scurisce."
-  coat: "Spennellate a caldo con {il brush} e spolverate con metà {del icing}. Fate raffreddare {time} e coprite con il resto."
+  coat: "Spennellate a caldo con {il brush} {brush=fuso} e spolverate con metà {del icing}. Fate raffreddare {time} e coprite con il resto."
   tips: "Avvolgetelo bene e fatelo maturare un paio di settimane al fresco."

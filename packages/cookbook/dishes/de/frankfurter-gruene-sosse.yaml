@@ -27,13 +27,13 @@ es:
   blend: "Pica {el parsley+chives+chervil+sorrel+cress} y tritura brevemente con {el yogurt}."
   stir: "Mezcla a mano con {el cream+mustard+vinegar}, ajusta de {salt} y refrigera {time}."
   finish: "Sirve fría[, con {el egg} en mitades]."
-  serve: "Con {potato.pl} al vapor."
+  serve: "Con {potato.pl} cocidas."
 pt:
   title: Molho verde de Frankfurt
   blend: "Pique {o parsley+chives+chervil+sorrel+cress} e bata rapidamente com {o yogurt}."
   stir: "Misture à mão com {o cream+mustard+vinegar}, acerte {o salt} e leve à geladeira por {time}."
   finish: "Sirva frio[, com {o egg} em metades]."
-  serve: "Com {potato.pl} no vapor."
+  serve: "Com {potato.pl} cozidas."
 fr:
   title: Sauce verte de Francfort
   blend: "Hachez {le parsley+chives+chervil+sorrel+cress} et mixez brièvement avec {le yogurt}."
@@ -52,4 +52,4 @@ it:
   blend: "Tritate {il parsley+chives+chervil+sorrel+cress} e frullate brevemente con {il yogurt}."
   stir: "Incorporate a mano {il cream+mustard+vinegar}, regolate di {salt} e tenete in frigorifero {time}."
   finish: "Servite fredda[, con {il egg} a metà]."
-  serve: "Con {potato.pl} al vapore."
+  serve: "Con {potato.pl} lesse."

@@ -27,14 +27,14 @@ es:
   stew: "Vierte {el stock}, tapa y guisa {time} a fuego suave."
   meats: "Coloca encima {el sausage+pork}, tapa y cuece {time}, hasta que todo esté bien hecho. Saca y corta en rodajas."
   finish: "Incorpora {el mustard+oats}, deja espesar {time} y ajusta de {salt}. Sirve con las rodajas encima."
-  serve: "Con {potato.pl} al vapor o a la sartén."
+  serve: "Con {potato.pl} cocidas o salteadas."
 pt:
   title: "Ensopado alemão de {kale}"
   wilt: "Refogue {o onion} {no fat} por {time}. Junte {o kale} aos punhados e deixe murchar por {time2}."
   stew: "Acrescente {o stock}, tampe e cozinhe em fogo baixo por {time}."
   meats: "Ponha por cima {o sausage+pork}, tampe e deixe {time}, até cozinhar por completo. Retire e fatie."
   finish: "Misture {o mustard+oats}, deixe engrossar por {time} e acerte {o salt}. Sirva com as fatias por cima."
-  serve: "Com {potato.pl} no vapor ou na frigideira."
+  serve: "Com {potato.pl} cozidas ou salteadas."
 fr:
   title: Potée de chou kale à l'allemande
   wilt: "Faites fondre {le onion} {time} dans {le fat}. Ajoutez {le kale} par poignées et faites tomber {time2}."
@@ -56,4 +56,4 @@ it:
   stew: "Versate {il stock}, coprite e stufate {time} a fuoco dolce."
   meats: "Adagiate sopra {il sausage+pork}, coprite e cuocete {time}, fino a completa cottura. Togliete e affettate."
   finish: "Incorporate {il mustard+oats}, fate addensare {time} e regolate di {salt}. Servite con le fette sopra."
-  serve: "Con {potato.pl} al vapore o in padella."
+  serve: "Con {potato.pl} lesse o saltate."

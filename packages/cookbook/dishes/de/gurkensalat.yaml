@@ -42,7 +42,7 @@ de:
   title: Gurkensalat mit Dill
   draw: "{Den cucumber} mit {dem salt} mischen, {time} ziehen lassen und die Flüssigkeit abgießen."
   dress: "{Den vinegar+sugar+oil+cream+pepper} verrühren und {den onion+dill} zugeben."
-  toss: "Mit den Scheiben mischen und vor dem Servieren {time} durchziehen lassen."
+  toss: "Mit den Gurkenscheiben mischen und vor dem Servieren {time} durchziehen lassen."
   tips: "Am besten hobeln, die Scheiben sollen fast durchsichtig sein."
 it:
   title: Insalata di cetrioli alla tedesca

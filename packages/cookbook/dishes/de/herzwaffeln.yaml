@@ -24,7 +24,7 @@ en:
   serve: "With {icing-sugar}, or hot {sour-cherry.pl} and {whipped-cream}."
 es:
   title: Waffles alemanes
-  aka: [gofres alemanes]
+  aka: [gofres alemanes, wafles alemanes]
   beat: "Bate {el butter+sugar+vanilla+salt} hasta que esponje y añade {el egg} de uno en uno."
   mix: "Incorpora {el flour+powder} alternando con {el milk}, hasta obtener una masa espesa."
   bake: "Unta la gofrera caliente con {el oil}, vierte un cucharón pequeño y dora {time}."
@@ -50,7 +50,7 @@ de:
   beat: "{Den butter+sugar+vanilla+salt} schaumig schlagen, dann {den egg} einzeln unterrühren."
   mix: "{Den flour+powder} abwechselnd mit {dem milk} zu einem dickflüssigen Teig unterrühren."
   bake: "Das heiße Waffeleisen mit {dem oil} fetten, eine kleine Kelle Teig einfüllen und in {time} goldbraun backen."
-  repeat: "Den übrigen Teig ebenso backen und alles nebeneinander auf ein Gitter legen, damit nichts weich wird."
+  repeat: "Den übrigen Teig ebenso backen und die Waffeln nebeneinander auf ein Gitter legen, damit sie knusprig bleiben."
   serve: "Mit {icing-sugar} oder mit heißen {sour-cherry.pl} und {whipped-cream}."
 it:
   title: Waffel tedeschi a cuore

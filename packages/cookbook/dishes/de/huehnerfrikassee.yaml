@@ -20,7 +20,7 @@ en:
   title: German chicken fricassee
   poach: "Poach {the chicken+carrot+asparagus} gently in {the stock} for {time}, until the meat is cooked through. Strain, keeping the liquid, and pull the meat into pieces."
   roux: "Soften {the mushroom} in {the butter} for {time}. Stir in {the flour}, then the liquid by degrees, and simmer for {time2}."
-  finish: "Add {the pea+cream}, the meat and the vegetables and heat for {time}. Season with {the lemon+salt}."
+  finish: "Return the meat and vegetables with {the pea+cream} and heat for {time}. Season with {the lemon+salt}."
   serve: "With {rice}."
 es:
   title: Fricasé de pollo alemán

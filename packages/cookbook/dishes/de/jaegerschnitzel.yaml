@@ -54,7 +54,7 @@ de:
   brown: "{Den mushroom+onion} im übrigen Öl bei starker Hitze {time} bräunen.[ {Den paste} kurz mitrösten.]"
   sauce: "Mit {dem stock+cream} ablöschen, den Bratensatz lösen und {time} sämig einkochen."
   finish: "Das Fleisch samt Saft in der Sauce erwärmen.[ Mit {dem parsley} bestreuen.]"
-  serve: "Mit {spaetzle} oder {fries}."
+  serve: "Dazu {spaetzle} oder {fries}."
 it:
   title: Jägerschnitzel
   aka: [scaloppina del cacciatore]

@@ -4,10 +4,10 @@ serves: 4
 prep: 7
 aka: [Käse-Lauch-Suppe]
 items:
-  leek: 3, core, rings
+  leek: 3, core, sliced
   cheese: cheese-spread or herb-cream-cheese 250 g, core
   meat: ground-mixed or ground-beef or plant-mince 500 g
-  cream: cream 100 g, optional
+  cream: cream 100 ml, optional
   stock: vegetable-stock 800 ml
   oil: 1 tbsp
   nutmeg: 1 pinch, optional
@@ -36,7 +36,7 @@ fr:
   title: Soupe allemande aux poireaux et au fromage
   brown: "Faites dorer {le meat} {time} dans {le oil} à feu vif, en émiettant, jusqu'à cuisson à cœur."
   simmer: "Ajoutez {le leek} et remuez {time}. Versez {le stock}, couvrez et laissez frémir {time2}."
-  melt: "À feu doux, faites-y fondre {le cheese+cream}. Assaisonnez avec {le salt+pepper+nutmeg}."
+  melt: "À feu doux, incorporez {le cheese+cream}. Assaisonnez avec {le salt+pepper+nutmeg}."
   serve: "Avec {du baguette.sg}."
 de:
   title: Käse-Lauch-Suppe mit Hack

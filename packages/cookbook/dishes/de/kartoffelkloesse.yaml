@@ -42,7 +42,7 @@ de:
   title: Kartoffelklöße
   aka: [Klöße, Erdäpfelknödel]
   press: "{Den potato} heiß pellen, durch die Presse drücken und ausgebreitet {time} ausdampfen lassen."
-  shape: "Kurz mit {dem starch+yolk+butter+nutmeg+salt} verkneten und glatte Kugeln von {6 cm} ohne Risse formen."
+  shape: "Kurz mit {dem starch+yolk+butter+nutmeg+salt} verkneten und glatte Klöße von {6 cm} ohne Risse formen."
   poach: "In kochendes Salzwasser legen, die Hitze stark reduzieren und offen {time} ziehen lassen, bis sie aufsteigen."
   tips: "Eine mehligkochende Sorte nehmen und das Wasser nicht mehr kochen lassen."
 it:

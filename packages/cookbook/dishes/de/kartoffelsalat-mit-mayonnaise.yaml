@@ -24,7 +24,7 @@ es:
   title: "Ensalada alemana de {potato} con mayonesa"
   slice: "Deja enfriar {el potato} {time}, pela y corta en rodajas."
   dress: "Mezcla {el mayo+yogurt+mustard+salt+pepper} con un buen chorro del líquido {del gherkin}."
-  fold: "Incorpora con cuidado las rodajas y {el gherkin+onion}.[ Pica y añade {el egg}.]"
+  fold: "Incorpora con cuidado las rodajas con {el gherkin+onion}.[ Pica y añade {el egg}.]"
   serve: "Con {frankfurter.pl}, como en Nochebuena."
 pt:
   title: Salada de batata alemã com maionese

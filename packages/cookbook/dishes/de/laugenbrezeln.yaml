@@ -20,7 +20,7 @@ en:
   aka: [pretzels, soft pretzels]
   knead: "Knead {the flour+water+yeast+butter+sugar} with most of {the salt} for {time}, to a firm, smooth dough."
   shape: "Roll portions into {55 cm} ropes, thick in the middle. Twist the ends together and press them onto the loop. Refrigerate uncovered for {time2}, until a skin forms."
-  dip: "Add {the soda} gradually to {the bath} in a tall pot, as it foams. Simmer each piece for {time} and lift onto a lined tray."
+  dip: "Add {the soda} gradually to the boiling {bath} in a tall pot, as it foams. Simmer each piece for {time} and lift onto a lined tray."
   bake: "Slash the thick part, sprinkle with the remaining salt and bake for {time}, until deep brown."
   tips: "Do not use an aluminium pot or a bare tray: the bath corrodes them."
 es:
@@ -28,7 +28,7 @@ es:
   aka: [bretzel, pretzel]
   knead: "Amasa {el flour+water+yeast+butter+sugar} con la mayor parte {del salt} {time}, hasta obtener una masa firme y lisa."
   shape: "Forma cordones de {55 cm}, más gruesos en el centro. Cruza las puntas y pégalas al lazo. Refrigera sin tapar {time2}."
-  dip: "Añade {el soda} poco a poco {al bath} en una olla alta, porque hace espuma. Escalda cada pieza {time} y pásala a una bandeja con papel."
+  dip: "Añade {el soda} poco a poco {al bath} hirviendo en una olla alta, porque hace espuma. Escalda cada pieza {time} y pásala a una bandeja con papel."
   bake: "Haz un corte en la parte gruesa, esparce la sal restante y hornea {time}, hasta que tomen un color oscuro."
   tips: "No uses una olla de aluminio: el baño la corroe."
 pt:
@@ -36,7 +36,7 @@ pt:
   aka: [pretzel]
   knead: "Sove {o flour+water+yeast+butter+sugar} com a maior parte {do salt} por {time}, até a massa ficar firme e lisa."
   shape: "Faça cordões de {55 cm}, mais grossos no meio. Cruze as pontas e prenda no laço. Leve à geladeira sem cobrir por {time2}."
-  dip: "Junte {o soda} aos poucos {ao bath} em uma panela alta, pois faz espuma. Escalde cada peça por {time} e passe para uma assadeira forrada."
+  dip: "Junte {o soda} aos poucos {ao bath} fervente em uma panela alta, pois faz espuma. Escalde cada peça por {time} e passe para uma assadeira forrada."
   bake: "Faça um corte na parte grossa, polvilhe o sal restante e asse por {time}, até dourar bem."
   tips: "Não use panela de alumínio: o banho a corrói."
 fr:
@@ -44,7 +44,7 @@ fr:
   aka: [bretzel]
   knead: "Pétrissez {le flour+water+yeast+butter+sugar} {time} avec l'essentiel {du salt}, en une pâte ferme et lisse."
   shape: "Roulez des cordons de {55 cm}, renflés au centre. Croisez les bouts et soudez-les sur la boucle. Réfrigérez {time2} à découvert."
-  dip: "Versez peu à peu {le soda} dans {le bath}, dans une casserole haute car cela mousse. Pochez chaque pièce {time} et posez sur une plaque chemisée."
+  dip: "Versez peu à peu {le soda} dans {le bath} bouillante, dans une casserole haute car cela mousse. Pochez chaque pièce {time} et posez sur une plaque chemisée."
   bake: "Incisez la partie épaisse, parsemez du reste de sel et enfournez {time}, jusqu'à un beau brun."
   tips: "Évitez l'aluminium : le bain l'attaque."
 de:
@@ -52,7 +52,7 @@ de:
   aka: [Laugenbrezel, Brezen, Laugengebäck]
   knead: "{Den flour+water+yeast+butter+sugar} mit dem Großteil {vom salt} {time} zu einem festen, glatten Teig kneten."
   shape: "Zu {55 cm} langen Strängen mit dickem Bauch rollen. Die Enden verschlingen und andrücken. Offen {time2} kalt stellen, bis sich eine Haut bildet."
-  dip: "{Den soda} in einem hohen Topf nach und nach in {den bath} geben, es schäumt. Jeden Teigling {time} darin sieden und auf Backpapier legen."
+  dip: "{Den soda} in einem hohen Topf nach und nach in das kochende {bath} geben, es schäumt. Jeden Teigling {time} darin sieden und auf Backpapier legen."
   bake: "Den Bauch einschneiden, mit dem übrigen Salz bestreuen und in {time} kräftig braun backen."
   tips: "Keinen Topf und kein blankes Blech aus Aluminium verwenden, die Lauge greift es an."
 it:
@@ -60,6 +60,6 @@ it:
   aka: [pretzel, bretzel]
   knead: "Impastate {il flour+water+yeast+butter+sugar} con gran parte {del salt} per {time}, finché l'impasto è sodo e liscio."
   shape: "Formate cordoni di {55 cm}, più spessi al centro. Incrociate le punte e fissatele sull'anello. Tenete in frigorifero {time2}, senza coprire."
-  dip: "Versate {il soda} poco per volta {nel bath}, in una pentola alta perché fa schiuma. Scottate ogni pezzo {time} e mettetelo su una teglia foderata."
+  dip: "Versate {il soda} poco per volta {nel bath} bollente, in una pentola alta perché fa schiuma. Scottate ogni pezzo {time} e mettetelo su una teglia foderata."
   bake: "Incidete la parte spessa, cospargete con il sale rimasto e cuocete {time}, finché sono ben bruniti."
   tips: "Evitate l'alluminio: il bagno lo corrode."

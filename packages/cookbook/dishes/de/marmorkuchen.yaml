@@ -19,7 +19,7 @@ en:
   aka: [marble cake]
   beat: "Beat {the butter+sugar+vanilla+salt} for {time}, until fluffy, then beat in {the egg} one by one."
   mix: "Briefly stir in {the flour+powder} with two thirds of {the milk}."
-  swirl: "Spoon two thirds of the batter into a greased {pan 24} ring tin. Stir {the cocoa} and the remaining liquid into the rest, spread on top and draw a fork through in spirals."
+  swirl: "Spoon two thirds of the batter into a greased {pan 24} ring tin. Stir {the cocoa} and the remaining {milk} into the rest, spread on top and draw a fork through in spirals."
   bake: "Bake for {time}, until a skewer comes out clean."
   tips: "Have everything at room temperature, so the batter does not curdle."
 es:
@@ -27,7 +27,7 @@ es:
   aka: [bizcocho marmolado, budín marmolado, panqué marmoleado, queque mármol]
   beat: "Bate {el butter+sugar+vanilla+salt} {time}, hasta que esponje, y añade {el egg} de uno en uno."
   mix: "Incorpora brevemente {el flour+powder} con dos tercios {del milk}."
-  swirl: "Pon dos tercios de la masa en un molde de corona de {pan 24} engrasado. Mezcla el resto con {el cocoa} y el líquido restante, extiende encima y dibuja remolinos con un tenedor."
+  swirl: "Pon dos tercios de la masa en un molde de corona de {pan 24} engrasado. Mezcla el resto con {el cocoa} y el resto {del milk}, extiende encima y dibuja remolinos con un tenedor."
   bake: "Hornea {time}, hasta que un palillo salga limpio."
   tips: "Ten todo a temperatura ambiente para que la masa no se corte."
 pt:
@@ -35,7 +35,7 @@ pt:
   aka: [bolo mesclado]
   beat: "Bata {o butter+sugar+vanilla+salt} por {time}, até ficar fofo, e junte {o egg} um a um."
   mix: "Misture rapidamente {o flour+powder} com dois terços {do milk}."
-  swirl: "Ponha dois terços da massa em uma forma de furo de {pan 24} untada. Misture o resto com {o cocoa} e o líquido restante, espalhe por cima e faça movimentos circulares com um garfo."
+  swirl: "Ponha dois terços da massa em uma forma de furo de {pan 24} untada. Misture o resto com {o cocoa} e o resto {do milk}, espalhe por cima e faça movimentos circulares com um garfo."
   bake: "Asse por {time}, até um palito sair limpo."
   tips: "Use tudo em temperatura ambiente, para a massa não talhar."
 fr:
@@ -43,15 +43,15 @@ fr:
   aka: [gâteau marbré]
   beat: "Battez {le butter+sugar+vanilla+salt} {time} pour faire blanchir, puis ajoutez {le egg} un à un."
   mix: "Incorporez rapidement {le flour+powder} et les deux tiers {du milk}."
-  swirl: "Versez les deux tiers de la pâte dans un moule à kouglof graissé de {pan 24}. Mélangez le reste avec {le cocoa} et le liquide restant, étalez dessus et tracez des spirales à la fourchette."
+  swirl: "Versez les deux tiers de la pâte dans un moule à kouglof graissé de {pan 24}. Mélangez le reste avec {le cocoa} et le reste {du milk}, étalez dessus et tracez des spirales à la fourchette."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
   tips: "Avec des ingrédients à température ambiante, la pâte ne tranche pas."
 de:
   title: Marmorkuchen
-  aka: [Gugelhupf, Marmorcake]
+  aka: [Marmorcake]
   beat: "{Den butter+sugar+vanilla+salt} {time} hellcremig schlagen, dann {den egg} einzeln unterrühren."
   mix: "{Den flour+powder} mit zwei Dritteln {milk} nur kurz unterrühren."
-  swirl: "Zwei Drittel des Teigs in eine gefettete Gugelhupfform ({pan 24}) füllen. Den Rest mit {dem cocoa} und der übrigen Flüssigkeit verrühren, daraufgeben und eine Gabel spiralförmig durchziehen."
+  swirl: "Zwei Drittel des Teigs in eine gefettete Gugelhupfform ({pan 24}) füllen. Den Rest mit {dem cocoa} und dem Rest {milk} verrühren, daraufgeben und eine Gabel spiralförmig durchziehen."
   bake: "{time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Mit zimmerwarmen Zutaten gerinnt der Teig nicht."
 it:
@@ -59,6 +59,6 @@ it:
   aka: [ciambella marmorizzata]
   beat: "Montate {il butter+sugar+vanilla+salt} per {time}, poi unite {il egg} poco per volta."
   mix: "Incorporate brevemente {il flour+powder} con due terzi {del milk}."
-  swirl: "Versate due terzi dell'impasto in uno stampo a ciambella da {pan 24} unto. Mescolate il resto con {il cocoa} e il liquido rimasto, distribuite sopra e tracciate spirali con una forchetta."
+  swirl: "Versate due terzi dell'impasto in uno stampo a ciambella da {pan 24} unto. Mescolate il resto con {il cocoa} e il resto {del milk}, distribuite sopra e tracciate spirali con una forchetta."
   bake: "Cuocete {time}, finché uno stecchino esce asciutto."
   tips: "Con gli ingredienti a temperatura ambiente l'impasto non si separa."

@@ -18,19 +18,19 @@ en:
   boil: "Boil {the potato} unpeeled in salted water for {time}, until tender."
   stir: "Meanwhile beat {the quark+milk} until creamy and stir in {the onion+chives+salt+pepper}."
   peel: "Drain, let the steam escape and peel at the table. Serve with the dip[ and a drizzle of {the oil}]."
-  tips: "Choose tubers of the same size, so that they are done together."
+  tips: "Choose {potato.pl} of the same size, so that they are done together."
 es:
   title: "{Potato.pl} con quark a las hierbas"
   boil: "Hierve {el potato} con piel en agua con sal {time}, hasta que {potato=esté tierno}."
   stir: "Mientras, bate {el quark+milk} hasta que quede cremoso y añade {el onion+chives+salt+pepper}."
   peel: "Escurre, deja salir el vapor y pela en la mesa. Sirve con la salsa[ y un hilo de {oil}]."
-  tips: "Elige piezas del mismo tamaño para que se hagan a la vez."
+  tips: "Elige {potato.pl} del mismo tamaño para que se hagan a la vez."
 pt:
   title: Batatas com quark de ervas
   boil: "Cozinhe {o potato} com casca em água com sal por {time}, até amaciar."
   stir: "Enquanto isso, bata {o quark+milk} até ficar cremoso e junte {o onion+chives+salt+pepper}."
   peel: "Escorra, deixe o vapor sair e descasque à mesa. Sirva com o molho[ e um fio de {oil}]."
-  tips: "Escolha unidades do mesmo tamanho, para cozinharem por igual."
+  tips: "Escolha {potato.pl} do mesmo tamanho, para cozinharem por igual."
 fr:
   title: Pommes de terre au fromage blanc et aux herbes
   aka: [bibeleskaes]

@@ -31,7 +31,7 @@ en:
 es:
   title: Rouladen alemanes
   aka: [rollos de carne alemanes]
-  roll: "Aplana {el beef} en piezas largas, sazona con {el salt+pepper} y unta con {el mustard}. Reparte {el bacon+gherkin}, más la mitad {del onion}, enrolla y ata."
+  roll: "Aplana y alarga {el beef}, sazona con {el salt+pepper} y unta con {el mustard}. Reparte {el bacon+gherkin}, más la mitad {del onion}, enrolla y ata."
   sear: "Dora los rollos en una olla con {el oil} {time} a fuego fuerte y sácalos. Sofríe el resto {del onion} con {el carrot+paste} {time2}."
   braise: "Despega el fondo con {el wine+stock}, devuelve los rollos, tapa y guisa {time} a fuego suave, hasta que estén muy tiernos."
   sauce: "Sácalos y quita el hilo. Cuela la salsa, añade {el starch} {starch=disuelto} en agua fría y hierve hasta que espese."
@@ -39,7 +39,7 @@ es:
 pt:
   title: Rouladen alemães
   aka: [bife à rolê alemão]
-  roll: "Bata {o beef} em fatias longas, tempere com {o salt+pepper} e espalhe {o mustard}. Distribua {o bacon+gherkin}, mais metade {do onion}, enrole e amarre."
+  roll: "Bata {o beef} para afinar e alongar, tempere com {o salt+pepper} e espalhe {o mustard}. Distribua {o bacon+gherkin}, mais metade {do onion}, enrole e amarre."
   sear: "Doure os rolos {no oil} por {time} em fogo alto e retire. Refogue o resto {do onion} com {o carrot+paste} por {time2}."
   braise: "Solte o fundo com {o wine+stock}, devolva os rolos, tampe e cozinhe em fogo baixo por {time}, até ficarem bem macios."
   sauce: "Retire e desamarre. Coe o molho, junte {o starch} {starch=dissolvido} em água fria e ferva até engrossar."
@@ -54,14 +54,14 @@ fr:
 de:
   title: Rinderrouladen
   aka: [Rindsrouladen, Rinderroulade]
-  roll: "{Den beef} zu langen Scheiben flach klopfen, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Mit {dem bacon+gherkin} sowie der halben Menge {onion} belegen, fest aufrollen und binden."
+  roll: "{Den beef} flach klopfen, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Mit {dem bacon+gherkin} sowie der halben Menge {onion} belegen, fest aufrollen und binden."
   sear: "Im Bräter {im oil} bei starker Hitze {time} rundum anbraten und herausnehmen. Den Rest {onion} mit {dem carrot+paste} {time2} rösten."
   braise: "Mit {dem wine+stock} ablöschen, das Fleisch einlegen und zugedeckt bei milder Hitze {time} schmoren, bis eine Gabel leicht hineingleitet."
   sauce: "Herausheben und das Garn entfernen. Die Sauce durchsieben, {den starch} kalt anrühren, einrühren und aufkochen."
   tips: "Richtig dunkel anbraten, davon lebt die Sauce."
 it:
   title: Involtini di manzo alla tedesca
-  roll: "Battete {il beef} in fette lunghe, condite con {il salt+pepper} e spalmate con {il mustard}. Farcite con {il bacon+gherkin}, più metà {del onion}, arrotolate e legate."
+  roll: "Battete {il beef} per allungare e assottigliare la carne, condite con {il salt+pepper} e spalmate con {il mustard}. Farcite con {il bacon+gherkin}, più metà {del onion}, arrotolate e legate."
   sear: "Rosolate in casseruola {nel oil} per {time} a fuoco vivo e togliete. Soffriggete il resto {del onion} con {il carrot+paste} per {time2}."
   braise: "Bagnate con {il wine+stock}, rimettete la carne, coprite e stufate {time} a fuoco dolce, finché è tenerissima."
   sauce: "Togliete e slegate. Filtrate il fondo, unite {il starch} {starch=sciolto} in acqua fredda e fate addensare."

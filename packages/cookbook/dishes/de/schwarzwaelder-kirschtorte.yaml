@@ -26,7 +26,7 @@ en:
   sponge: "Whisk {the egg+sugar} for {time}, until pale and very thick. Sift over {the flour+cocoa+powder} and fold in."
   bake: "Bake in a base-lined {pan 26} springform tin for {time}, until springy. Cool for {time2} and cut into three layers."
   fruit: "Set aside a handful of {the cherry}. Simmer the rest with {the starch} stirred into {the juice} for {time}, until thick, and cool."
-  layer: "Whip {the cream+icing} stiff. [Sprinkle the layers with {the kirsch}. ]Spread the first layer with the fruit and a quarter of the whipped mixture, the second with another quarter, and top with the third."
+  layer: "Whip {the cream+icing} stiff. [Sprinkle the layers with {the kirsch}. ]Spread the first layer with the fruit and a quarter of {the cream}, the second with another quarter, and top with the third."
   coat: "Coat the cake with most of what is left and press on {the chocolate}. Pipe rosettes and crown each with the reserved fruit."
   tips: "Fruit from a jar works well: use its juice for the filling."
 es:
@@ -35,7 +35,7 @@ es:
   sponge: "Bate {el egg+sugar} {time}, hasta que la mezcla esté pálida y muy espesa. Tamiza {el flour+cocoa+powder} e incorpora con suavidad."
   bake: "Hornea {time} en un molde desmontable de {pan 26} con papel en la base, hasta que esté elástico. Enfría {time2} y corta en tres capas."
   fruit: "Aparta un puñado {del cherry}. Cuece el resto {time} con {el starch} {starch=disuelto} en {el juice}, hasta que espese, y enfría."
-  layer: "Bate {el cream+icing} a punto firme. [Moja las capas con {el kirsch}. ]Cubre la primera capa con la fruta y un cuarto de lo batido, la segunda con otro cuarto, y tapa con la tercera."
+  layer: "Bate {el cream+icing} a punto firme. [Moja las capas con {el kirsch}. ]Cubre la primera capa con la fruta y un cuarto {del cream}, la segunda con otro cuarto, y tapa con la tercera."
   coat: "Recubre con casi todo lo que queda y pega {el chocolate}. Decora con rosetones y la fruta reservada."
   tips: "Sirve también la fruta en conserva: usa su almíbar para el relleno."
 pt:
@@ -62,7 +62,7 @@ de:
   sponge: "{Den egg+sugar} {time} hell und dickschaumig schlagen. {Den flour+cocoa+powder} darübersieben und unterheben."
   bake: "In einer Springform ({pan 26}) mit Backpapier {time} backen, bis der Boden federt. {time2} auskühlen lassen und in drei Böden schneiden."
   fruit: "Eine Handvoll {cherry} beiseitelegen. {Den starch} mit {dem juice} verrühren, mit den übrigen Früchten {time} dicklich kochen und abkühlen lassen."
-  layer: "{Den cream} mit {dem icing} steif schlagen. [Die Böden mit {dem kirsch} tränken. ]Den ersten Boden mit den Früchten und einem Viertel der Creme bestreichen, den zweiten mit einem weiteren Viertel, den dritten auflegen."
+  layer: "{Den cream} mit {dem icing} steif schlagen. [Die Böden mit {dem kirsch} tränken. ]Den ersten Boden mit den Früchten und einem Viertel {vom cream} bestreichen, den zweiten mit einem weiteren Viertel, den dritten auflegen."
   coat: "Die Torte rundum einstreichen und mit {dem chocolate} bestreuen. Den Rest als Tupfen aufspritzen und mit den Früchten krönen."
   tips: "Früchte aus dem Glas eignen sich gut: ihren Saft für die Füllung nehmen."
 it:

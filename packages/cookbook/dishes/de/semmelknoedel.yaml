@@ -45,7 +45,7 @@ de:
   title: Semmelknödel
   aka: [Semmelklöße, Brotknödel, Knödel]
   steep: "{Den onion} {im butter} {time} glasig dünsten. {Den milk} darin erhitzen und über {den roll} gießen. Zugedeckt {time2} ziehen lassen."
-  shape: "{Den egg+parsley+nutmeg+salt} locker untermengen und mit nassen Händen feste Kugeln von {6 cm} formen."
+  shape: "{Den egg+parsley+nutmeg+salt} locker untermengen und mit nassen Händen feste Knödel von {6 cm} formen."
   poach: "In leise siedendem Salzwasser offen {time} ziehen lassen, bis sie oben schwimmen und federn."
   tips: "Erst einen kleinen Probeknödel kochen. Zerfällt er, etwas {breadcrumbs} einarbeiten."
 it:

@@ -27,14 +27,14 @@ es:
   roux: "Mientras, rehoga {el flour} en {el butter} sin dorar, añade batiendo {el stock+milk} y cuece {time}."
   season: "Fuera del fuego, incorpora {el mustard+sugar} y ajusta de {salt}."
   finish: "Pela {el egg} y calienta en la salsa.[ Espolvorea con {el chives}.]"
-  serve: "Con {potato.pl} al vapor."
+  serve: "Con {potato.pl} cocidas."
 pt:
   title: Ovos ao molho de mostarda
   boil: "Cozinhe {o egg} por {time} e passe em água fria."
   roux: "Enquanto isso, cozinhe {o flour} {no butter} sem dourar, junte {o stock+milk} mexendo sempre e ferva por {time}."
   season: "Fora do fogo, misture {o mustard+sugar} e acerte {o salt}."
   finish: "Descasque {o egg} e aqueça no molho.[ Polvilhe com {o chives}.]"
-  serve: "Com {potato.pl} no vapor."
+  serve: "Com {potato.pl} cozidas."
 fr:
   title: Œufs sauce moutarde
   boil: "Cuisez {le egg} {time} à l'eau bouillante, puis rafraîchissez."
@@ -56,4 +56,4 @@ it:
   roux: "Intanto cuocete {il flour} {nel butter} senza colorire, stemperate con {il stock+milk} e fate sobbollire {time}."
   season: "Fuori dal fuoco unite {il mustard+sugar} e regolate di {salt}."
   finish: "Sgusciate {il egg} e scaldate nella salsa.[ Cospargete con {il chives}.]"
-  serve: "Con {potato.pl} al vapore."
+  serve: "Con {potato.pl} lesse."

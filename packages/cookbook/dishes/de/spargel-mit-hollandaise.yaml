@@ -23,19 +23,19 @@ es:
   title: Espárragos blancos con salsa holandesa
   cook: "Corta la base dura {del asparagus}. Cuece {time} en agua con {el sugar} y la mayor parte {del salt}, hasta que un cuchillo entre fácil."
   whisk: "Mientras, bate {el yolk+wine} al baño maría {time}, hasta obtener una espuma espesa."
-  mount: "Fuera del fuego, añade {el butter} en hilo fino sin dejar de batir. Sazona con {el lemon} y la sal restante. Escurre la verdura y cubre con la salsa."
+  mount: "Fuera del fuego, añade {el butter} en hilo fino sin dejar de batir. Sazona con {el lemon} y la sal restante. Escurre {el asparagus} y cubre con la salsa."
   tips: "Si la salsa se corta, bátela con una cucharada de agua muy fría."
 pt:
   title: "{Asparagus.pl} com molho holandês"
   cook: "Corte a base dura {do asparagus}. Cozinhe por {time} em água com {o sugar} e a maior parte {do salt}, até uma faca entrar com facilidade."
   whisk: "Enquanto isso, bata {o yolk+wine} em banho-maria por {time}, até formar uma espuma espessa."
-  mount: "Fora do fogo, junte {o butter} em fio, batendo sempre. Tempere com {o lemon} e o sal restante. Escorra os talos e cubra com o molho."
+  mount: "Fora do fogo, junte {o butter} em fio, batendo sempre. Tempere com {o lemon} e o sal restante. Escorra {o asparagus} e cubra com o molho."
   tips: "Se o molho talhar, bata com uma colher de água bem fria."
 fr:
   title: Asperges blanches sauce hollandaise
   cook: "Coupez le talon {du asparagus}. Cuisez {time} à l'eau frémissante avec {le sugar} et l'essentiel {du salt}, jusqu'à ce qu'une lame y entre sans résistance."
   whisk: "Pendant ce temps, fouettez {le yolk+wine} {time} au bain-marie, en une mousse épaisse."
-  mount: "Hors du feu, incorporez {le butter} en mince filet. Relevez avec {le lemon} et le reste du sel. Égouttez les tiges et nappez-les."
+  mount: "Hors du feu, incorporez {le butter} en mince filet. Relevez avec {le lemon} et le reste du sel. Égouttez {le asparagus} et nappez de sauce."
   tips: "Si la sauce tranche, fouettez-la avec une cuillerée d'eau très froide."
 de:
   title: Spargel mit Sauce hollandaise
@@ -48,5 +48,5 @@ it:
   title: Asparagi bianchi con salsa olandese
   cook: "Eliminate la base dura {del asparagus}. Lessate {time} in acqua con {il sugar} e gran parte {del salt}, finché una lama entra facilmente."
   whisk: "Intanto montate {il yolk+wine} a bagnomaria per {time}, fino a una spuma densa."
-  mount: "Fuori dal fuoco incorporate {il butter} a filo. Condite con {il lemon} e il sale rimasto. Scolate la verdura e copritela di salsa."
+  mount: "Fuori dal fuoco incorporate {il butter} a filo. Condite con {il lemon} e il sale rimasto. Scolate {il asparagus} e coprite di salsa."
   tips: "Se la salsa impazzisce, sbattetela con un cucchiaio di acqua freddissima."

@@ -18,48 +18,48 @@ steps: { knead: 8, rise: 45, crumbs: 5, spread: 5 + 15, heat-oven: 180C, bake: 2
 en:
   title: German crumb cake
   aka: [streusel cake]
-  knead: "Knead {the flour+milk+yeast+sugar+butter+salt} for {time}, until smooth."
-  crumbs: "Rub {the top+fat+sweet+cinnamon} together and squeeze into fat crumbs."
+  knead: "Knead {the flour+milk+yeast+sugar+butter+salt} for the dough for {time}, until smooth."
+  crumbs: "Rub {the top+fat+sweet+cinnamon} for the topping together and squeeze into fat crumbs."
   spread: "Roll the dough to fit a lined {pan 25x35} tin, brush with water and cover with the crumbs. Leave for {time2}."
   bake: "Bake for {time}, until pale gold."
   tips: "Put a layer of {apple.pl} or {sour-cherry.pl} under the crumbs for a juicier cake."
 es:
   title: Kuchen de miga alemán
   aka: [kuchen de migas, torta alemana]
-  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} {time}, hasta obtener una masa lisa."
-  crumbs: "Frota con los dedos {el top+fat+sweet+cinnamon} y aprieta para formar migas gruesas."
+  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} para la masa {time}, hasta obtener una masa lisa."
+  crumbs: "Frota con los dedos {el top+fat+sweet+cinnamon} para cubrir y aprieta para formar migas gruesas."
   spread: "Extiende la masa en un molde forrado de {pan 25x35}, humedécela y cúbrela con las migas. Deja reposar {time2}."
   bake: "Hornea {time}, hasta que se dore ligeramente."
   tips: "Queda más jugoso con una capa de {apple.pl} bajo las migas."
 pt:
   title: Cuca alemã
   aka: [cuca]
-  knead: "Sove {o flour+milk+yeast+sugar+butter+salt} por {time}, até a massa ficar lisa."
-  crumbs: "Esfregue com os dedos {o top+fat+sweet+cinnamon} e aperte para formar grumos grandes."
+  knead: "Sove {o flour+milk+yeast+sugar+butter+salt} para a massa por {time}, até a massa ficar lisa."
+  crumbs: "Esfregue com os dedos {o top+fat+sweet+cinnamon} para a cobertura e aperte para formar grumos grandes."
   spread: "Abra a massa em uma forma forrada de {pan 25x35}, pincele com água e cubra com os grumos. Deixe crescer por {time2}."
   bake: "Asse por {time}, até dourar de leve."
   tips: "Fica mais úmida com uma camada de {apple.pl} sob a cobertura."
 fr:
   title: Gâteau au streusel
   aka: [streusel]
-  knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} {time}, en une pâte lisse."
-  crumbs: "Sablez {le top+fat+sweet+cinnamon} et pressez en grosses miettes."
+  knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} pour la pâte {time}, en une pâte lisse."
+  crumbs: "Sablez {le top+fat+sweet+cinnamon} pour le dessus et pressez en grosses miettes."
   spread: "Étalez la pâte dans un moule chemisé de {pan 25x35}, humectez-la et couvrez de miettes. Laissez lever {time2}."
   bake: "Enfournez {time}, jusqu'à légère coloration."
   tips: "Une couche {de apple.pl} sous les miettes le rend plus moelleux."
 de:
   title: Streuselkuchen
   aka: [Streuselkuchen vom Blech, Butterstreuselkuchen]
-  knead: "{Den flour+milk+yeast+sugar+butter+salt} {time} zu einem glatten Teig kneten."
-  crumbs: "{Den top+fat+sweet+cinnamon} mit den Fingern zu dicken Streuseln verkneten."
+  knead: "{Den flour+milk+yeast+sugar+butter+salt} für den Teig {time} glatt kneten."
+  crumbs: "{Den top+fat+sweet+cinnamon} für den Belag mit den Fingern zu dicken Streuseln verkneten."
   spread: "Den Teig in einer ausgelegten Form ({pan 25x35}) ausrollen, mit Wasser bepinseln und die Streusel darauf verteilen. {time2} gehen lassen."
   bake: "In {time} goldgelb backen."
   tips: "Saftiger wird er mit einer Schicht {sour-cherry.pl} unter den Streuseln."
 it:
   title: Streuselkuchen
   aka: [torta tedesca con briciole]
-  knead: "Impastate {il flour+milk+yeast+sugar+butter+salt} per {time}, finché l'impasto è liscio."
-  crumbs: "Lavorate con le dita {il top+fat+sweet+cinnamon} in grosse briciole."
+  knead: "Impastate {il flour+milk+yeast+sugar+butter+salt} per l'impasto per {time}, finché l'impasto è liscio."
+  crumbs: "Lavorate con le dita {il top+fat+sweet+cinnamon} per la copertura in grosse briciole."
   spread: "Stendete l'impasto in una teglia foderata da {pan 25x35}, inumiditelo e copritelo di briciole. Fate lievitare {time2}."
   bake: "Cuocete {time}, fino a leggera doratura."
   tips: "Con uno strato di {apple.pl} sotto le briciole resta più umida."

@@ -46,7 +46,7 @@ fr:
   top: "Délayez {le garlic} dans un peu d'eau et badigeonnez-les.[ Garnissez avec {le cream+cheese}.]"
   tips: "Mangez-les sans attendre, bien croustillants."
 de:
-  title: Ungarische Lángos
+  title: Ungarischer Lángos
   aka: [Langosch]
   knead: "{Den flour+yeast+water+sugar+salt} {time} zu einem weichen, klebrigen Teig kneten."
   stretch: "Mit geölten Händen zu Fladen von {18 cm} ziehen, innen dünn und am Rand dicker."

@@ -21,7 +21,7 @@ en:
   soften: "Soften {the onion} in {the fat} over a medium heat for {time}. Add {the chicken} and turn for {time2}, until lightly coloured."
   stew: "Off the heat, stir in {the paprika}, then {the bell+tomato+water+salt}. Cover and simmer for {time}, until tender and cooked through."
   finish: "Whisk {the cream+flour} with a ladleful of the hot sauce, stir into the pot and simmer for {time}."
-  serve: "With {spaetzle} and a salad of {cucumber}."
+  serve: "With {spaetzle} and {cucumber.sg} salad."
 es:
   title: Pollo paprikash
   aka: [pollo a la húngara, pollo a la páprika]
@@ -49,7 +49,7 @@ de:
   soften: "{Den onion} {im fat} bei mittlerer Hitze {time} dünsten. {Den chicken} zugeben und {time2} hell anbraten."
   stew: "Neben dem Herd {den paprika} einrühren, dann {den bell+tomato+water+salt} zugeben. Zugedeckt {time} schmoren, bis das Fleisch weich und durchgegart ist."
   finish: "{Den cream+flour} mit einer Kelle heißer Sauce glatt rühren, in den Topf geben und {time} köcheln lassen."
-  serve: "Mit {spaetzle} und {cucumber~salat}."
+  serve: "Dazu {spaetzle} und {cucumber~salat}."
 it:
   title: Pollo alla paprika ungherese
   aka: [pollo alla paprika]

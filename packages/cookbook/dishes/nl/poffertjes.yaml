@@ -24,21 +24,21 @@ es:
   title: Poffertjes
   aka: [minitortitas holandesas]
   mix: "Bate {el flour+buckwheat+yeast+salt} con {el milk+egg} hasta obtener una masa lisa y espesa."
-  fry: "Engrasa una sartén de huecos con un poco {del butter} a fuego medio y casi llénalos. Cocina {time}, gira con un tenedor cuando aún estén húmedos y deja {time2}."
+  fry: "Engrasa una sartén de huecos con un poco {del butter} a fuego medio y llénalos casi hasta el borde. Cocina {time}, gira con un tenedor cuando aún estén húmedos y deja {time2}."
   finish: "Haz los demás y sirve en caliente con el resto {del butter} y {el icing}."
   tips: "Sin la sartén especial, echa cucharaditas en una normal."
 pt:
   title: Poffertjes
   aka: [minipanquecas holandesas]
   mix: "Bata {o flour+buckwheat+yeast+salt} com {o milk+egg} até a massa ficar lisa e espessa."
-  fry: "Unte uma frigideira de cavidades com um pouco {do butter}, em fogo médio, e quase as encha. Cozinhe por {time}, vire com um garfo ainda úmidos e deixe {time2}."
+  fry: "Unte uma frigideira de cavidades com um pouco {do butter}, em fogo médio, e encha-as quase até a borda. Cozinhe por {time}, vire com um garfo ainda úmidos e deixe {time2}."
   finish: "Faça os demais e sirva quentes, com o resto {do butter} e {o icing}."
   tips: "Sem a frigideira própria, pingue colherinhas em uma comum."
 fr:
   title: Poffertjes
   aka: [mini-crêpes hollandaises]
   mix: "Fouettez {le flour+buckwheat+yeast+salt} avec {le milk+egg} en une pâte lisse et épaisse."
-  fry: "Graissez une poêle à alvéoles avec un peu {de butter}, à feu moyen, et remplissez-les presque. Cuisez {time}, retournez à la fourchette quand le dessus est encore humide et comptez {time2}."
+  fry: "Graissez une poêle à alvéoles avec un peu {de butter}, à feu moyen, et remplissez-les presque à ras bord. Cuisez {time}, retournez à la fourchette quand le dessus est encore humide et comptez {time2}."
   finish: "Cuisez les suivants et servez chaud avec le reste {du butter} et {le icing}."
   tips: "Sans poêle spéciale, déposez de petites cuillerées dans une poêle ordinaire."
 de:
@@ -52,6 +52,6 @@ it:
   title: Poffertjes
   aka: [frittelline olandesi]
   mix: "Sbattete {il flour+buckwheat+yeast+salt} con {il milk+egg} in una pastella liscia e densa."
-  fry: "Ungete una padella a incavi con un po' di {butter} a fuoco medio e riempiteli quasi. Cuocete {time}, girate con una forchetta quando sono ancora umidi e cuocete {time2}."
+  fry: "Ungete una padella a incavi con un po' di {butter} a fuoco medio e riempiteli quasi fino al bordo. Cuocete {time}, girate con una forchetta quando sono ancora umidi e cuocete {time2}."
   finish: "Cuocete gli altri e servite caldi con il resto {del butter} e {il icing}."
   tips: "Senza la padella apposita, versate cucchiaini di pastella in una normale."

@@ -20,7 +20,7 @@ en:
   title: Pierogi ruskie
   aka: [Polish dumplings, potato and cheese pierogi, perogies]
   knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}."
-  fill: "Fry {the onion} gently in {the butter} for {time}, until golden. Mash {the potato} with half of this, {the cheese+pepper} and the remaining salt, and let it cool."
+  fill: "Fry {the onion} gently in {the butter} for {time}, until golden. Mash {the potato} with half of this, {the cheese+pepper}, plus the remaining salt, and let it cool."
   shape: "Roll the dough {2 mm} thick and cut {8 cm} rounds. Put a spoonful of filling on each, fold and pinch firmly shut."
   boil: "Simmer in batches in salted water for {time} after they float. Spoon over the rest of {the onion}."
   tips: "Fry leftovers until crisp the next day."
@@ -28,7 +28,7 @@ es:
   title: Pierogi ruskie
   aka: [empanadillas polacas, varenikes]
   knead: "Amasa {el flour+water+oil} con la mitad {del salt} {time}. Tapa y deja reposar {time2}."
-  fill: "Dora {el onion} en {el butter} {time} a fuego suave. Aplasta {el potato} con la mitad de este sofrito, {el cheese+pepper} y la sal restante, y deja enfriar."
+  fill: "Dora {el onion} en {el butter} {time} a fuego suave. Aplasta {el potato} con la mitad de este sofrito, {el cheese+pepper}, más la sal restante, y deja enfriar."
   shape: "Estira la masa a {2 mm} y corta discos de {8 cm}. Pon una cucharada de relleno en cada uno, dobla y sella bien."
   boil: "Cuécelos por tandas en agua con sal, {time} desde que floten. Sirve con el resto {del onion}."
   tips: "Dora en la sartén los que sobren al día siguiente."
@@ -36,7 +36,7 @@ pt:
   title: Pierogi ruskie
   aka: [pirogue, perohê]
   knead: "Sove {o flour+water+oil} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
-  fill: "Doure {o onion} {no butter} por {time} em fogo baixo. Amasse {o potato} com metade desse refogado, {o cheese+pepper} e o sal restante e deixe esfriar."
+  fill: "Doure {o onion} {no butter} por {time} em fogo baixo. Amasse {o potato} com metade desse refogado, {o cheese+pepper}, mais o sal restante e deixe esfriar."
   shape: "Abra a massa com {2 mm} e corte discos de {8 cm}. Ponha uma colher de recheio em cada um, dobre e feche bem."
   boil: "Cozinhe aos poucos em água com sal, por {time} depois que boiarem. Sirva com o resto {do onion}."
   tips: "No dia seguinte, doure as sobras na frigideira."
@@ -44,7 +44,7 @@ fr:
   title: Pierogi ruskie
   aka: [raviolis polonais, pierogis]
   knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
-  fill: "Faites dorer {le onion} {time} dans {le butter}, à feu doux. Écrasez-en la moitié avec {le potato+cheese+pepper} et le reste du sel, puis laissez refroidir."
+  fill: "Faites dorer {le onion} {time} dans {le butter}, à feu doux. Écrasez-en la moitié avec {le potato+cheese+pepper}, puis le reste du sel, puis laissez refroidir."
   shape: "Abaissez la pâte à {2 mm} et découpez des disques de {8 cm}. Garnissez d'une cuillerée de farce, pliez et pincez bien."
   boil: "Pochez par fournées dans l'eau salée, {time} après leur remontée. Servez avec le reste {du onion}."
   tips: "Le lendemain, faites dorer les restes à la poêle."
@@ -52,7 +52,7 @@ de:
   title: Pierogi ruskie
   aka: [Piroggen, Wareniki, polnische Teigtaschen]
   knead: "{Den flour+water+oil} mit der halben Menge {salt} {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
-  fill: "{Den onion} {im butter} {time} sanft goldbraun braten. Die Hälfte davon mit {dem potato+cheese+pepper} und dem übrigen Salz zerstampfen und abkühlen lassen."
+  fill: "{Den onion} {im butter} {time} sanft goldbraun braten. Die Hälfte davon mit {dem potato+cheese+pepper} sowie dem übrigen Salz zerstampfen und abkühlen lassen."
   shape: "Den Teig {2 mm} dünn ausrollen und Kreise von {8 cm} ausstechen. Je einen Löffel Füllung daraufsetzen, zuklappen und fest andrücken."
   boil: "Portionsweise in Salzwasser garen, nach dem Aufsteigen noch {time}. Mit dem Rest {onion} anrichten."
   tips: "Reste am nächsten Tag knusprig braten."
@@ -60,7 +60,7 @@ it:
   title: Pierogi ruskie
   aka: [ravioli polacchi]
   knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare {time2}."
-  fill: "Dorate {il onion} {nel butter} per {time} a fuoco dolce. Schiacciatene metà con {il potato+cheese+pepper} e il sale rimasto e fate raffreddare."
+  fill: "Dorate {il onion} {nel butter} per {time} a fuoco dolce. Schiacciatene metà con {il potato+cheese+pepper}, più il sale rimasto e fate raffreddare."
   shape: "Stendete l'impasto a {2 mm} e ricavate dischi di {8 cm}. Farcite con un cucchiaio di ripieno, piegate e sigillate bene."
   boil: "Lessateli pochi per volta in acqua salata, per {time} da quando affiorano. Condite con il resto {del onion}."
   tips: "Il giorno dopo ripassate gli avanzi in padella."

@@ -40,7 +40,7 @@ pt:
   filling: "Refogue {o onion} {no oil} por {time}, deixe esfriar e misture com {o meat+rice+paprika+thyme+salt}."
   roll: "Enrole sem apertar uma colherada em cada folha, fechando as pontas. Arrume em uma panela entre camadas de {kraut+bacon}."
   stew: "Despeje {o passata+water}, ponha um prato por cima, tampe e deixe {time} em fogo baixo, até cozinhar por completo e amaciar."
-  serve: "Com {polenta} e {sour-cream}."
+  serve: "Com polenta e {sour-cream}."
 fr:
   title: Sarmale roumains
   blanch: "Blanchissez les feuilles {du cabbage} {time}. Ôtez les côtes et recoupez les plus grandes."
@@ -62,4 +62,4 @@ it:
   filling: "Fate appassire {il onion} {nel oil} per {time}, raffreddate e amalgamate con {il meat+rice+paprika+thyme+salt}."
   roll: "Arrotolate senza stringere un cucchiaio di ripieno in ogni foglia, chiudendo le estremità. Sistemate in pentola tra strati di {kraut+bacon}."
   stew: "Versate {il passata+water}, appoggiate sopra un piatto, coprite e fate sobbollire {time}, finché sono ben cotte e tenerissime."
-  serve: "Con {polenta} e {sour-cream}."
+  serve: "Con polenta e {sour-cream}."

@@ -21,21 +21,21 @@ steps: { knead: 10, rise: 60, fill: 8, twist: 10 + 30, heat-oven: 220C, bake: 9-
 en:
   title: Swedish cinnamon buns
   knead: "Knead {the flour+milk+yeast+sugar+cardamom+salt} with {the butter} for {time}, until glossy and elastic."
-  fill: "Roll into a rectangle {5 mm} thick. Mix {the spread+sweet+cinnamon}, spread over the dough and fold it in three."
+  fill: "Roll into a rectangle {5 mm} thick. Mix {the spread+sweet+cinnamon} for the filling, spread over the dough and fold it in three."
   twist: "Cut {2 cm} strips, twist each and wind into a knot. Cover on a lined tray and leave for {time2}."
   bake: "[Brush with {the egg}. ][Sprinkle with {the pearl}. ]Bake for {time}, until golden brown."
   tips: "Cool them under a cloth, so that they stay soft."
 es:
   title: Bollos de canela suecos
   knead: "Amasa {el flour+milk+yeast+sugar+cardamom+salt} con {el butter} {time}, hasta obtener una masa brillante y elástica."
-  fill: "Estira un rectángulo de {5 mm} de grosor. Mezcla {el spread+sweet+cinnamon}, unta la masa y dóblala en tres."
+  fill: "Estira un rectángulo de {5 mm} de grosor. Mezcla {el spread+sweet+cinnamon} para el relleno, unta la masa y dóblala en tres."
   twist: "Corta tiras de {2 cm}, retuércelas y anúdalas. Tápalas en una bandeja con papel y deja reposar {time2}."
   bake: "[Pinta con {el egg}. ][Esparce {el pearl}. ]Hornea {time}, hasta que se doren."
   tips: "Enfríalos bajo un paño para que sigan tiernos."
 pt:
   title: Pãezinhos de canela suecos
   knead: "Sove {o flour+milk+yeast+sugar+cardamom+salt} com {o butter} por {time}, até a massa ficar lisa e elástica."
-  fill: "Abra um retângulo de {5 mm} de espessura. Misture {o spread+sweet+cinnamon}, espalhe sobre a massa e dobre em três."
+  fill: "Abra um retângulo de {5 mm} de espessura. Misture {o spread+sweet+cinnamon} para o recheio, espalhe sobre a massa e dobre em três."
   twist: "Corte tiras de {2 cm}, torça e enrole em nós. Cubra em uma assadeira forrada e deixe crescer por {time2}."
   bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar."
   tips: "Deixe esfriar sob um pano, para continuarem macios."
@@ -43,7 +43,7 @@ fr:
   title: Roulés suédois à la cannelle
   aka: [brioches suédoises à la cannelle]
   knead: "Pétrissez {le flour+milk+yeast+sugar+cardamom+salt} avec {le butter} {time}, jusqu'à obtenir une pâte lisse et élastique."
-  fill: "Étalez un rectangle de {5 mm} d'épaisseur. Mélangez {le spread+sweet+cinnamon}, tartinez-en la pâte et pliez-la en trois."
+  fill: "Étalez un rectangle de {5 mm} d'épaisseur. Mélangez {le spread+sweet+cinnamon} pour la garniture, tartinez-en la pâte et pliez-la en trois."
   twist: "Taillez des bandes de {2 cm}, torsadez-les et nouez-les. Laissez lever {time2} à couvert sur une plaque chemisée."
   bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à belle coloration."
   tips: "Laissez refroidir sous un torchon pour garder le moelleux."
@@ -51,14 +51,14 @@ de:
   title: Schwedische Zimtschnecken
   aka: [Zimtknoten, Zimtschnecken]
   knead: "{Den flour+milk+yeast+sugar+cardamom+salt} mit {dem butter} {time} zu einem glatten, elastischen Teig kneten."
-  fill: "Zu einem {5 mm} dünnen Rechteck ausrollen. {Den spread+sweet+cinnamon} verrühren, aufstreichen und den Teig dreilagig falten."
+  fill: "Zu einem {5 mm} dünnen Rechteck ausrollen. {Den spread+sweet+cinnamon} für die Füllung verrühren, aufstreichen und den Teig dreilagig falten."
   twist: "In {2 cm} breite Streifen schneiden, verdrehen und zu Knoten schlingen. Auf einem Blech mit Backpapier zugedeckt {time2} gehen lassen."
   bake: "[Mit {dem egg} bestreichen. ][Mit {dem pearl} bestreuen. ]In {time} goldbraun backen."
   tips: "Unter einem Tuch abkühlen lassen, so bleiben sie weich."
 it:
   title: Girelle svedesi alla cannella
   knead: "Impastate {il flour+milk+yeast+sugar+cardamom+salt} con {il butter} per {time}, finché l'impasto è liscio ed elastico."
-  fill: "Stendete un rettangolo spesso {5 mm}. Mescolate {il spread+sweet+cinnamon}, spalmate sull'impasto e piegatelo in tre."
+  fill: "Stendete un rettangolo spesso {5 mm}. Mescolate {il spread+sweet+cinnamon} per il ripieno, spalmate sull'impasto e piegatelo in tre."
   twist: "Tagliate strisce di {2 cm}, attorcigliatele e annodatele. Fatele lievitare {time2}, coperte, su una teglia foderata."
   bake: "[Spennellate con {il egg}. ][Cospargete con {il pearl}. ]Cuocete {time}, fino a doratura."
   tips: "Fatele raffreddare sotto un telo: resteranno morbide."

@@ -22,7 +22,7 @@ steps: { fry: 5 + 15, simmer: "10 + 8, during", join: 5, rest: 15 }
 en:
   title: Ukrainian borscht
   aka: [beetroot soup]
-  fry: "Soften {the onion+carrot} in {the oil} for {time}. Add {the beet+paste+vinegar} and a ladleful of water, cover and stew gently for {time2}."
+  fry: "Soften {the onion+carrot} in {the oil} for {time}. Add {the beet+paste+vinegar}, plus a ladleful of water, cover and stew gently for {time2}."
   simmer: "Meanwhile simmer {the potato} in {the stock} for {time}. Add {the cabbage} and cook for {time2}."
   join: "Tip in the stewed vegetables and simmer very gently for {time}. Stir in {the garlic} and season with {salt}."
   rest: "Cover and leave off the heat for {time}.[ Serve with {the cream+dill}.]"
@@ -30,7 +30,7 @@ en:
 es:
   title: Borsch ucraniano
   aka: [sopa de remolacha]
-  fry: "Sofríe {el onion+carrot} en {el oil} {time}. Añade {el beet+paste+vinegar} y un cucharón de agua, tapa y estofa {time2}."
+  fry: "Sofríe {el onion+carrot} en {el oil} {time}. Añade {el beet+paste+vinegar}, más un cucharón de agua, tapa y estofa {time2}."
   simmer: "Mientras, cuece {el potato} en {el stock} {time}. Agrega {el cabbage} y cuece {time2}."
   join: "Incorpora el sofrito y deja {time} a fuego muy suave. Añade {el garlic} y ajusta de {salt}."
   rest: "Tapa y deja reposar {time} fuera del fuego.[ Sirve con {el cream+dill}.]"
@@ -38,7 +38,7 @@ es:
 pt:
   title: Borsch ucraniano
   aka: [sopa de beterraba]
-  fry: "Refogue {o onion+carrot} {no oil} por {time}. Junte {o beet+paste+vinegar} e uma concha de água, tampe e cozinhe por {time2}."
+  fry: "Refogue {o onion+carrot} {no oil} por {time}. Junte {o beet+paste+vinegar}, mais uma concha de água, tampe e cozinhe por {time2}."
   simmer: "Enquanto isso, cozinhe {o potato} {no stock} por {time}. Acrescente {o cabbage} e deixe mais {time2}."
   join: "Junte o refogado e cozinhe em fogo baixo por {time}. Misture {o garlic} e acerte {o salt}."
   rest: "Tampe e deixe descansar por {time} fora do fogo.[ Sirva com {o cream+dill}.]"
@@ -46,7 +46,7 @@ pt:
 fr:
   title: Bortsch ukrainien
   aka: [bortsch, bortch]
-  fry: "Faites revenir {le onion+carrot} {time} dans {le oil}. Ajoutez {le beet+paste+vinegar} et une louche d'eau, couvrez et laissez étuver {time2}."
+  fry: "Faites revenir {le onion+carrot} {time} dans {le oil}. Ajoutez {le beet+paste+vinegar}, puis une louche d'eau, couvrez et laissez étuver {time2}."
   simmer: "Pendant ce temps, cuisez {le potato} {time} dans {le stock}. Ajoutez {le cabbage} et comptez encore {time2}."
   join: "Versez-y les légumes étuvés et laissez à peine frémir {time}. Ajoutez {le garlic} et rectifiez en {salt}."
   rest: "Laissez reposer {time} à couvert, hors du feu.[ Servez avec {le cream+dill}.]"
@@ -54,7 +54,7 @@ fr:
 de:
   title: Ukrainischer Borschtsch
   aka: [Borschtsch, Borscht]
-  fry: "{Den onion+carrot} {im oil} {time} andünsten. {Den beet+paste+vinegar} und eine Kelle Wasser zugeben und zugedeckt {time2} schmoren."
+  fry: "{Den onion+carrot} {im oil} {time} andünsten. {Den beet+paste+vinegar} sowie eine Kelle Wasser zugeben und zugedeckt {time2} schmoren."
   simmer: "Inzwischen {den potato} {time} {im stock} kochen. {Den cabbage} zugeben und {time2} mitgaren."
   join: "Das geschmorte Gemüse einrühren und {time} ganz leise köcheln lassen. {Den garlic} zugeben und mit {salt} abschmecken."
   rest: "Zugedeckt neben dem Herd {time} ziehen lassen.[ {Den cream+dill} darauf anrichten.]"
@@ -62,7 +62,7 @@ de:
 it:
   title: Borsch ucraino
   aka: [zuppa di barbabietole]
-  fry: "Soffriggete {il onion+carrot} {nel oil} per {time}. Unite {il beet+paste+vinegar} e un mestolo d'acqua, coprite e stufate {time2}."
+  fry: "Soffriggete {il onion+carrot} {nel oil} per {time}. Unite {il beet+paste+vinegar}, più un mestolo d'acqua, coprite e stufate {time2}."
   simmer: "Intanto lessate {il potato} {nel stock} per {time}. Aggiungete {il cabbage} e cuocete {time2}."
   join: "Versatevi le verdure stufate e fate appena sobbollire {time}. Unite {il garlic} e regolate di {salt}."
   rest: "Coprite e lasciate riposare {time} a fuoco spento.[ Servite con {il cream+dill}.]"

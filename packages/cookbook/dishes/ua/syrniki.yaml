@@ -15,28 +15,28 @@ steps: { mix: 4, shape: 6, fry: 4-5 + 4 }
 en:
   title: Syrniki
   aka: [curd cheese pancakes]
-  mix: "Squeeze {the quark} dry in a cloth and mash with {the egg+sugar+salt+raisin} and two thirds of {the flour}."
+  mix: "Squeeze {the quark} dry in a cloth and mash with {the egg+sugar+salt+raisin}, plus two thirds of {the flour}."
   shape: "Shape patties {2 cm} thick and dust with the rest of {the flour}."
   fry: "Fry in {the oil} over a medium-low heat for {time}. Turn, cover and cook for {time2}, until golden and springy."
   serve: "With {sour-cream} and {jam}."
 es:
   title: Syrniki
   aka: [tortitas de requesón]
-  mix: "Exprime {el quark} en un paño y mezcla con {el egg+sugar+salt+raisin} y dos tercios {del flour}."
+  mix: "Exprime {el quark} en un paño y mezcla con {el egg+sugar+salt+raisin}, más dos tercios {del flour}."
   shape: "Forma discos de {2 cm} de grosor y pásalos por el resto {del flour}."
   fry: "Dóralos en {el oil} {time} a fuego medio-bajo. Gíralos, tapa y deja {time2}, hasta que estén firmes."
   serve: "Con {sour-cream} y {jam}."
 pt:
   title: Syrniki
   aka: [panquecas de ricota]
-  mix: "Esprema {o quark} em um pano e amasse com {o egg+sugar+salt+raisin} e dois terços {do flour}."
+  mix: "Esprema {o quark} em um pano e amasse com {o egg+sugar+salt+raisin}, mais dois terços {do flour}."
   shape: "Molde discos de {2 cm} de altura e passe no resto {do flour}."
   fry: "Doure {no oil} por {time} em fogo baixo. Vire, tampe e deixe {time2}, até firmarem."
   serve: "Com {sour-cream} e {jam}."
 fr:
   title: Syrniki
   aka: [galettes au fromage blanc]
-  mix: "Pressez {le quark} dans un torchon et écrasez avec {le egg+sugar+salt+raisin} et les deux tiers {du flour}."
+  mix: "Pressez {le quark} dans un torchon et écrasez avec {le egg+sugar+salt+raisin}, puis les deux tiers {du flour}."
   shape: "Formez des palets de {2 cm} d'épaisseur et passez-les dans le reste {du flour}."
   fry: "Faites dorer {time} dans {le oil}, à feu moyen-doux. Retournez, couvrez et comptez {time2}."
   serve: "Avec {du sour-cream} et {du jam}."
@@ -50,7 +50,7 @@ de:
 it:
   title: Syrniki
   aka: [frittelle di ricotta russe]
-  mix: "Strizzate {il quark} in un telo e amalgamate con {il egg+sugar+salt+raisin} e due terzi {del flour}."
+  mix: "Strizzate {il quark} in un telo e amalgamate con {il egg+sugar+salt+raisin}, più due terzi {del flour}."
   shape: "Formate dischi alti {2 cm} e passateli nel resto {del flour}."
   fry: "Dorateli {nel oil} per {time} a fuoco medio-basso. Girate, coprite e cuocete altri {time2}."
   serve: "Con {sour-cream} e {jam}."
