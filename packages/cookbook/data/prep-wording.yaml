@@ -10,18 +10,45 @@ sliced:
   - { for: [onion], es: en juliana, es-419: en tiras, fr: "{x=émincé}", it: "{x=affettato}", de: in Streifen }
   - { for: [leek, spring-onion], es: en rodajas, pt: em rodelas, fr: "{x=émincé}", it: a rondelle, de: in Ringen }
   - { for: [mushrooms, garlic, cabbage, fennel, celery], fr: "{x=émincé}" }
-  - { for: [carrot, zucchini, cucumber, banana, sausage, smoked-sausage, chorizo], es: en rodajas, pt: em rodelas, fr: en rondelles, it: a rondelle }
+  - { for: [carrot, zucchini, cucumber, banana, sausage, smoked-sausage, frankfurter, chorizo], es: en rodajas, pt: em rodelas, fr: en rondelles, it: a rondelle }
   - { for: [tomato, eggplant, potato, lemon, lime, orange], es: en rodajas }
   - { for: [bell-pepper], es: en tiras, pt: em tiras, fr: en lanières, it: a listarelle, de: in Streifen }
   - { for: [cheeses, charcuterie], es: en lonchas, es-419: en rebanadas, es-AR: en fetas }
-  - { for: [meat], es: en filetes }
+  - { for: [meat, plant-based], es: en láminas }
   - { for: [breads], es: en rebanadas }
+  - { for: [garlic, mushrooms, ginger], es: en láminas }
+  - { for: [shallot], fr: "{x=émincé}" }
 sliced-thin:
   - { for: [onion], es: en juliana fina, es-419: en tiras finas, fr: "finement {x=émincé}", it: "{x=affettato} finemente", de: in feinen Streifen }
   - { for: [leek, spring-onion, chilli], es: en rodajas finas, pt: em rodelas finas, fr: "finement {x=émincé}", it: a rondelle sottili, de: in feinen Ringen }
   - { for: [mushrooms, garlic, cabbage, fennel, celery], fr: "finement {x=émincé}" }
   - { for: [cheeses, charcuterie], es: en lonchas finas, es-419: en rebanadas finas, es-AR: en fetas finas }
+  - { for: [shallot], fr: "finement {x=émincé}" }
 wedges:
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
 diced:
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
+sliced-thick:
+  - { for: [cheeses, charcuterie], es: en lonchas gruesas, es-419: en rebanadas gruesas }
+  - { for: [meat, tofu], es: en filetes gruesos }
+  - { for: [breads], es: en rebanadas gruesas }
+peeled:
+  - { for: [seafood], fr: "{x=décortiqué}", it: "{x=sgusciato}" }
+  - { for: [tomato, peach], fr: "{x=pelé}", it: "{x=pelato}" }
+shelled:
+  - { for: [shrimp], en-US: peeled }
+  - { for: [broad-bean, pea, pulses], es: "{x=desgranado}", pt: "{x=debulhado}", fr: "{x=écossé}", de: enthülst, it: "{x=sgranato}" }
+trimmed:
+  - { for: [meat], pt: "{x=limpo}", de: pariert, it: "{x=pulito}" }
+  - { for: [green-bean], es: sin las puntas, pt: sem as pontas, fr: "{x=équeuté}", it: "{x=spuntato}" }
+crushed:
+  - { for: [plain-biscuit, breads], es: "{x=triturado}", pt: "{x=triturado}", fr: "{x=émietté}", de: zerbröselt, it: "{x=sbriciolato}" }
+pitted:
+  - { for: [fruit, preserves, vegetables], es-CL: sin cuesco, es-CO: sin semilla, es-PE: sin pepa }
+rings:
+  - { for: [onion, leek, spring-onion, chilli], fr: en rondelles }
+for-frying:
+  - { for: [butter], fr: pour la cuisson, de: zum Braten }
+  - { for: [fats], fr: pour la friture }
+for-coating:
+  - { for: [sugar, icing-sugar, cocoa, desiccated-coconut], es: para cubrir, pt: para envolver, it: per ricoprire }

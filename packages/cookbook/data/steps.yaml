@@ -18,12 +18,12 @@ boil-pasta:
   de: "{Den x} in reichlich kochendem Salzwasser nach Packungsangabe bissfest garen. Eine Kelle Kochwasser abnehmen, dann abgießen."
   it: "Cuocete {il x} al dente in abbondante acqua bollente salata, seguendo il tempo indicato sulla confezione. Tenete da parte un mestolo di acqua di cottura e scolate."
 boil-noodles:
-  en: "Cook or soak {the x} as the packet says, stopping while there is still some bite. Drain and rinse briefly."
-  es: "Cuece o remoja {el x} según indique el paquete, sin que {x=se pase/pasen}. Escurre y enjuaga brevemente."
+  en: "Prepare {the x} as the packet says, stopping while there is still some bite. Drain and rinse briefly."
+  es: "Prepara {el x} según indique el paquete, sin que {x=se pase/pasen}. Escurre y enjuaga brevemente."
   pt: "Prepare {o x} conforme a embalagem, sem deixar amolecer demais. Escorra e passe rapidamente por água fria."
-  fr: "Faites cuire ou tremper {le x} comme indiqué sur le paquet, en gardant un peu de fermeté. Égouttez et rincez rapidement."
-  de: "{Den x} nach Packungsangabe knapp gar kochen oder einweichen, abgießen und kurz abspülen."
-  it: "Cuocete o ammollate {il x} come indicato sulla confezione, {x=lasciandolo} al dente. Scolate e sciacquate brevemente."
+  fr: "Préparez {le x} comme indiqué sur le paquet, en gardant un peu de fermeté. Égouttez et rincez rapidement."
+  de: "{Den x} nach Packungsangabe bissfest zubereiten, abgießen und kurz abspülen."
+  it: "Preparate {il x} come indicato sulla confezione, {x=lasciandolo} al dente. Scolate e sciacquate brevemente."
 cook-rice:
   en: "Rinse {the x} and put it in a pan with one and a half times its volume of lightly salted water. Bring to the boil, cover and cook over a very low heat for {time}, then leave covered off the heat for {time2}."
   es: "Lava {el x} y ponlo en una olla con una vez y media su volumen de agua ligeramente salada. Cuando hierva, tapa y cocina {time} a fuego muy bajo; deja reposar {time2} sin destapar."

@@ -123,6 +123,75 @@ en-US:
   litres: liters
   fibres: fibers
   grey: gray
+  to the boil: to a boil
+  over a low heat: over low heat
+  over a very low heat: over very low heat
+  over a medium-low heat: over medium-low heat
+  over a medium heat: over medium heat
+  over a medium-high heat: over medium-high heat
+  over a high heat: over high heat
+  over a fairly high heat: over fairly high heat
+  over a very high heat: over very high heat
+  over a fierce heat: over very high heat
+  tray: baking sheet
+  trays: baking sheets
+  traybake: sheet-pan dinner
+  prove: proof
+  packet: package
+  tinned: canned
+  bun tin: muffin pan
+  ring tin: tube pan
+  large pan of: large pot of
+  very hot grill: very hot broiler
+  a jug blender: a blender
+  omelette: omelet
+  omelettes: omelets
+  pasteurised: pasteurized
+  tenderises: tenderizes
+  store-cupboard: pantry
+  north-west: northwest
+  south-west: southwest
+  unmoulding: unmolding
+  prise: pry
+  disc: disk
+  discs: disks
+  small sieve: small strainer
+  cloth-lined sieve: cloth-lined strainer
+  damp cloth: damp towel
+  floured cloth: floured towel
+  top up with: top off with
+  barbecue leftovers: leftovers from the grill
+  leave for: let stand for
+  leave covered off the heat: let stand covered off the heat
+  leave off the heat: let stand off the heat
+  leave covered for: let stand covered for
+  leave to rise: let rise
+  leave to swell: let swell
+  leave to steam: let steam
+  leave to set: let set
+  leave to firm: let firm
+  leave to harden: let harden
+  leave to soak: let soak
+  leave to drain: let drain
+  leave to infuse: let steep
+  leave to settle: let settle
+  a barbecue: a grill
+  the barbecue: the grill
+  or barbecue: or grill
+  barbecue over: grill over
+  barbecued: grilled
+  and sieve: and strain
+  sieve over: strain over
+  sieve into: strain into
+  sieve in the: strain in the
+  sieve the purée: strain the purée
+  a sieve over: a strainer over
+  fine sieve over: fine-mesh strainer over
+  the cases: the liners
+  into the case: into the shell
+  a griddle pan or barbecue: a grill pan or grill
+  away from the base: away from the bottom
+  pan catches: pan scorches
 
 es-419:
   la nevera: el refrigerador
@@ -131,9 +200,6 @@ es-419:
   de la nevera: del refrigerador
   en la nevera: en el refrigerador
   frigorífico: refrigerador
-  cazuela: olla
-  cazuelas: ollas
-  cazuela de barro: cazuela de barro
   un cazo pequeño: una olla pequeña
   olla exprés: olla de presión
   bol: tazón
@@ -158,8 +224,6 @@ es-419:
   batidora de mano: licuadora de inmersión
   batidora de varillas: batidora eléctrica
   robot de cocina: procesador de alimentos
-  unas varillas: un batidor
-  las varillas: el batidor
   encimera: mesa de trabajo
   el grifo: la llave
   del grifo: de la llave
@@ -170,10 +234,51 @@ es-419:
   aliño: aderezo
   chafa: aplasta
   chafar: aplastar
-  a fuego suave: a fuego bajo
-  a fuego fuerte: a fuego alto
   a fuego vivo: a fuego alto
   molde de tarta: molde para tarta
+  una cazuela: una olla
+  la cazuela: la olla
+  misma cazuela: misma olla
+  una cazuela de barro: una cazuela de barro
+  un cazo seco: una olla pequeña seca
+  un cazo: una olla pequeña
+  remueve: revuelve
+  remuevas: revuelvas
+  remueves: revuelves
+  removiendo: revolviendo
+  remover: revolver
+  remuévelos: revuélvelos
+  rehoga: sofríe
+  pocha: sofríe
+  deja templar: deja entibiar
+  maja: machaca
+  deprisa: rápido
+  gofrera: waflera
+  la barbacoa: la parrilla
+  la batidora de mano: la licuadora de inmersión
+  en dados: en cubos
+  por ración: por porción
+  cada ración: cada porción
+  raciones: porciones
+  film: plástico de cocina
+  fuego suave: fuego bajo
+  fuego fuerte: fuego alto
+  fuego muy fuerte: fuego muy alto
+  fuego muy suave: fuego muy bajo
+  levar: leudar
+  las varillas dejen: el batidor deje
+  con varillas: con batidor
+  con unas varillas: con un batidor
+  con las varillas: con el batidor
+  en lonchas: en rebanadas
+  el grill: el gratinador
+  a la barbacoa: a la barbacoa
+  los dados: los cubos
+  si leva: si leuda
+  funde: derrite
+  riega: rocía
+  de uno en uno: uno por uno
+  meloso: cremoso
 
 es-MX:
   bandeja de horno: charola para hornear
@@ -182,11 +287,14 @@ es-MX:
   bandejas: charolas
   film transparente: plástico adherente
   papel film: plástico adherente
-  unas varillas: un batidor de globo
-  las varillas: el batidor de globo
   paño de cocina: trapo de cocina
   dale la vuelta: dale vuelta
   dales la vuelta: dales vuelta
+  bandeja paisa: bandeja paisa
+  film: plástico adherente
+  pinta: barniza
+  píntalos: barnízalos
+  pintando: barnizando
 
 es-AR:
   la nevera: la heladera
@@ -212,6 +320,58 @@ es-AR:
   el grifo: la canilla
   del grifo: de la canilla
   rodillo: palo de amasar
+  rehoga: rehoga
+  cuece: cocina
+  cuecen: cocinan
+  un cazo: una cacerolita
+  un cazo seco: una cacerolita seca
+  film: film
+  un paño: un repasador
+  el paño: el repasador
+  gratinador: grill
+  palillo: palito
+  bandeja: placa
+  bandejas: placas
+  bandeja paisa: bandeja paisa
+  bizcocho: bizcochuelo
+  en lonchas: en fetas
+  al gusto: a gusto
+  el grill: el grill
+
+es-CL:
+  bol: bol
+  boles: boles
+  cuenco: bol
+  cuencos: boles
+  papel de horno: papel mantequilla
+  papel vegetal: papel mantequilla
+  film: film plástico
+  film transparente: film plástico
+  papel film: film plástico
+  bandeja de horno: lata de horno
+  rodillo: uslero
+  al gusto: a gusto
+  gratinador: grill
+  el grill: el grill
+
+es-CO:
+  la nevera: la nevera
+  una nevera: una nevera
+  a la nevera: a la nevera
+  de la nevera: de la nevera
+  en la nevera: en la nevera
+  cuece: cocina
+  cuecen: cocinan
+
+es-PE:
+  la nevera: la refrigeradora
+  a la nevera: a la refrigeradora
+  de la nevera: de la refrigeradora
+  en la nevera: en la refrigeradora
+  cuece: cocina
+  cuecen: cocinan
+  papel de horno: papel manteca
+  papel vegetal: papel manteca
 
 pt-PT:
   "por {time}": "durante {time}"
@@ -227,7 +387,6 @@ pt-PT:
   "tampar": "tapar"
   "despeje": "deite"
   "salpique": "polvilhe"
-  "amornar": "arrefecer um pouco"
   "em uma": "numa"
   "em um": "num"
   "por mais": "durante mais"
@@ -419,6 +578,103 @@ pt-PT:
   cor marrom: cor castanha
   ralo grosso: ralador grosso
   ralo fino: ralador fino
+  por ao menos: durante pelo menos
+  ao menos: pelo menos
+  por alguns minutos: durante alguns minutos
+  por alguns segundos: durante alguns segundos
+  por uns minutos: durante uns minutos
+  por uns segundos: durante uns segundos
+  por dois minutos: durante dois minutos
+  por dois dias: durante dois dias
+  por quatro dias: durante quatro dias
+  por algumas semanas: durante algumas semanas
+  soque: pise
+  termômetro: termómetro
+  grade: grelha
+  finalize com: termine com
+  acerte: retifique
+  acerte o ponto: acerte o ponto
+  doure: aloure
+  doure-as: aloure-as
+  descarte: deite fora
+  despejar: deitar
+  enxágue: enxague
+  gele: refrigere
+  defumado: fumado
+  defumada: fumada
+  filés: filetes
+  a carne amaciar: a carne ficar tenra
+  as carnes amaciarem: as carnes ficarem tenras
+  os legumes amaciarem: os legumes ficarem tenros
+  até firmar: até ganhar firmeza
+  e firmar: e ganhar firmeza
+  clara firmar: clara prender
+  centro firmar: centro ficar firme
+  recheio firmar: recheio ficar firme
+  deixe firmar: deixe solidificar
+  firmarem: ficarem firmes
+  quase fervendo: quase a ferver
+  ainda tremendo: ainda a tremer
+  ainda borbulhando: ainda a borbulhar
+  estiver abrindo: estiver a abrir
+  continue sovando: continue a amassar
+  amasse com um garfo: esmague com um garfo
+  amasse grosseiramente: esmague grosseiramente
+  amasse alguns: esmague alguns
+  amasse uma concha: esmague uma concha
+  amassando uma: esmagando uma
+  amassando um: esmagando um
+  amassando parte: esmagando parte
+  de liquidificador: de liquidificadora
+  de mixer: de varinha mágica
+  meio cozimento: meia cozedura
+  empanados: panados
+  espaguete: esparguete
+  panetone: panettone
+  molhadinho: húmido
+  em uma assadeira: num tabuleiro
+  em uma assadeira forrada: num tabuleiro forrado
+  em uma assadeira untada: num tabuleiro untado
+  assadeira: tabuleiro
+  assadeiras: tabuleiros
+  assadeira forrada: tabuleiro forrado
+  assadeiras forradas: tabuleiros forrados
+  assadeira untada: tabuleiro untado
+  assadeira molhada: tabuleiro molhado
+  uma assadeira justa: um tabuleiro justo
+  numa assadeira justa: num tabuleiro justo
+  em uma assadeira justa: num tabuleiro justo
+  uma assadeira enfarinhada: um tabuleiro enfarinhado
+  numa assadeira enfarinhada: num tabuleiro enfarinhado
+  em uma assadeira enfarinhada: num tabuleiro enfarinhado
+  em um liquidificador: numa liquidificadora
+  torta de: tarte de
+  torta australiana: tarte australiana
+  torta neozelandesa: tarte neozelandesa
+  torta suíça: tarte suíça
+  torta francesa: tarte francesa
+  torta caseira: tarte caseira
+  torta de frango de liquidificador: torta de frango de liquidificador
+  por vez: de cada vez
+  em levas de: em fornadas de
+  em duas levas: em duas vezes
+  em levas: por partes
+  pote: frasco
+  em pote raso: num recipiente raso
+  em pote fechado: num recipiente fechado
+  em pote limpo: num frasco limpo
+  monte os espetos: monte as espetadas
+  virando na metade: virando a meio do tempo
+  enquanto isso: entretanto
+  vira água: fica em água
+  sirva na hora: sirva de imediato
+  amasse à mão: esmague à mão
+  amasse cerca de: esmague cerca de
+  amasse parte: esmague parte
+  distribua em tigelas: distribua por tigelas
+  distribua em taças: distribua por taças
+  rendem: dão
+  panela grossa: panela de fundo grosso
 
 fr-CA:
   papier sulfurisé: papier parchemin
@@ -443,6 +699,17 @@ fr-CA:
   saladier: bol
   faitout: chaudron
   petit-déjeuner: déjeuner
+  au goûter: en collation
+  une pique: un cure-dent
+  du film: de la pellicule plastique
+  le film: la pellicule plastique
+  filmez: enveloppez de pellicule plastique
+  filmez-le au contact: couvrez-le d'une pellicule plastique posée sur la surface
+  un pique: un cure-dent
+  filmez au contact: couvrez d'une pellicule plastique posée sur la surface
+  chaque pique trempée: chaque brochette trempée
+  une pique doit ressortir sèche: un cure-dent doit ressortir sec
+  retirez la pique: retirez la brochette
 
 de-AT:
   den Backofen: das Backrohr
@@ -481,6 +748,26 @@ de-AT:
   Auberginen-: Melanzani-
   Hefe-: Germ-
   Puderzucker-: Staubzucker-
+  pellen: schälen
+  Tomatensoße: Tomatensauce
+  Kartoffelklöße: Erdäpfelknödel
+  Bratkartoffeln: Braterdäpfel
+  Kräuterquark: Kräutertopfen
+  im ausgeschalteten Ofen: im ausgeschalteten Rohr
+  den heißen Ofen: das heiße Rohr
+  einer Kelle: einem Schöpfer
+  eine Kelle: einen Schöpfer
+  eine kleine Kelle: einen kleinen Schöpfer
+  eine große Kelle: einen großen Schöpfer
+  eine weitere Kelle: einen weiteren Schöpfer
+  kellenweise: schöpferweise
+  zugeben: dazugeben
+  Kohlrouladen: Krautrouladen
+  Butterplätzchen: Butterkekse
+  mit Klößchen: mit Knöderln
+  Pellkartoffeln: Erdäpfel in der Schale
+  jedes Brötchen: jedes Weckerl
+  Schweinebauch: Schweinsbauch
 
 de-CH:
   Pfanne: Bratpfanne
@@ -512,3 +799,18 @@ de-CH:
   Möhren-: Rüebli-
   Walnuss-: Baumnuss-
   Zucchini-: Zucchetti-
+  pellen: schälen
+  Tomatensoße: Tomatensauce
+  Kelle: Schöpfkelle
+  Kellen: Schöpfkellen
+  zugeben: beigeben
+  weitergrillen: weitergrillieren
+  Gegrilltem: Grilliertem
+  Karamell: Caramel
+  karamellisieren: caramelisieren
+  karamellisiert: caramelisiert
+  Kartoffelklöße: Kartoffelknödel
+  Butterplätzchen: Butterguetzli
+  Spätzle: Spätzli
+  Brötchen: Brötli
+  Schweinebauch: Schweinsbauch

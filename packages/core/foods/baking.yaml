@@ -13,15 +13,16 @@ brown-sugar:
   cupG: 213
   en: brown sugar > sugar | light brown sugar, dark brown sugar, soft brown sugar, light brown soft sugar, muscovado, muscovado sugar
   es: azúcar moreno m > azúcar m | azúcar integral, azúcar moscovado
-  es-419: azúcar morena f > azúcar f
+  es-419: azúcar morena f > azúcar m
   es-MX: azúcar mascabado m > azúcar m
-  es-AR: azúcar negra f > azúcar f | azúcar mascabo
-  es-CL: azúcar rubia f > azúcar f
-  es-PE: azúcar rubia f > azúcar f
+  es-AR: azúcar negra f > azúcar m | azúcar mascabo
+  es-CL: azúcar rubia f > azúcar m
+  es-PE: azúcar rubia f > azúcar m
   pt: açúcar mascavo m > açúcar m
   pt-PT: açúcar mascavado m > açúcar m | açúcar amarelo
   fr: cassonade f | sucre roux, sucre brun, vergeoise, sucre complet, muscovado, sucre de canne, sucre de canne roux, sucre de canne complet
   de: brauner Zucker m > Zucker m | Rohrzucker, Vollrohrzucker, Muscovado, Farinzucker, Kandis, Kandiszucker
+  de-CH: Rohzucker m > Zucker m
   it: zucchero di canna m > zucchero m | zucchero di canna integrale, zucchero muscovado, zucchero bruno
 demerara-sugar:
   is: sugar
@@ -41,10 +42,10 @@ icing-sugar:
   en: icing sugar
   en-US: powdered sugar | confectioners' sugar, confectioner's sugar
   es: azúcar glas m | azúcar glass, azúcar glasé, azúcar en polvo, azúcar lustre
-  es-AR: azúcar impalpable f
-  es-CL: azúcar flor f
-  es-CO: azúcar pulverizada f
-  es-PE: azúcar impalpable f
+  es-AR: azúcar impalpable m
+  es-CL: azúcar flor m
+  es-CO: azúcar en polvo m | azúcar pulverizada
+  es-PE: azúcar impalpable m
   pt: açúcar de confeiteiro m | açúcar impalpável
   pt-PT: açúcar em pó m
   fr: sucre glace m | sucre impalpable
@@ -147,6 +148,7 @@ golden-syrup:
   cupG: 340
   en: golden syrup | light treacle
   es: sirope dorado m | golden syrup
+  es-419: jarabe dorado m
   pt: xarope dourado m | golden syrup
   fr: golden syrup m | sirop doré, mélasse claire
   de: heller Zuckersirup m | Golden Syrup, heller Sirup
@@ -178,6 +180,7 @@ date-syrup:
   cupG: 330
   en: date syrup | date molasses, silan
   es: sirope de dátil m | jarabe de dátiles
+  es-419: jarabe de dátil m
   pt: xarope de tâmara m
   fr: sirop de dattes m
   de: Dattelsirup m
@@ -190,6 +193,8 @@ caramel:
   pt: calda de caramelo f | caramelo líquido
   fr: caramel liquide m > caramel m | sauce caramel
   de: Karamellsoße f | Karamellsauce, Karamellsirup, Karamell
+  de-AT: Karamellsauce f
+  de-CH: Karamellsauce f
   it: caramello m | caramello liquido, salsa al caramello
 dark-chocolate:
   contains: []
@@ -304,6 +309,7 @@ strawberry-jam:
   pt-PT: doce de morango m | compota de morango
   fr: confiture de fraises f > confiture f
   de: Erdbeermarmelade f > Marmelade f | Erdbeerkonfitüre
+  de-CH: Erdbeerkonfitüre f > Konfitüre f
   it: confettura di fragole f > confettura f | marmellata di fragole
 raspberry-jam:
   is: jam
@@ -315,6 +321,7 @@ raspberry-jam:
   pt-PT: doce de framboesa m
   fr: confiture de framboises f > confiture f
   de: Himbeermarmelade f > Marmelade f | Himbeerkonfitüre
+  de-CH: Himbeerkonfitüre f > Konfitüre f
   it: confettura di lamponi f > confettura f | marmellata di lamponi
 apricot-jam:
   is: jam
@@ -330,6 +337,7 @@ apricot-jam:
   fr: confiture d'abricots f > confiture f
   de: Aprikosenmarmelade f > Marmelade f | Aprikosenkonfitüre
   de-AT: Marillenmarmelade f > Marmelade f
+  de-CH: Aprikosenkonfitüre f > Konfitüre f
   it: confettura di albicocche f > confettura f | marmellata di albicocche
 plum-jam:
   is: jam
@@ -338,9 +346,11 @@ plum-jam:
   en: plum jam > jam | plum butter, damson jam
   es: mermelada de ciruela f > mermelada f
   pt: geleia de ameixa f > geleia f
+  pt-PT: doce de ameixa m
   fr: confiture de prunes f > confiture f
   de: Pflaumenmus n | Zwetschgenmus, Pflaumenmarmelade
   de-AT: Powidl m
+  de-CH: Zwetschgenkonfitüre f > Konfitüre f
   it: confettura di prugne f > confettura f | marmellata di prugne
 fig-jam:
   is: jam
@@ -349,8 +359,10 @@ fig-jam:
   en: fig jam > jam | fig preserves
   es: mermelada de higos f > mermelada f
   pt: geleia de figo f > geleia f
+  pt-PT: doce de figo m
   fr: confiture de figues f > confiture f
   de: Feigenmarmelade f > Marmelade f | Feigenkonfitüre
+  de-CH: Feigenkonfitüre f > Konfitüre f
   it: confettura di fichi f > confettura f | marmellata di fichi
 marmalade:
   is: jam
@@ -362,6 +374,7 @@ marmalade:
   pt-PT: doce de laranja m
   fr: marmelade d'orange f > marmelade f | confiture d'oranges
   de: Orangenmarmelade f > Marmelade f | Bitterorangenmarmelade
+  de-CH: Orangenkonfitüre f > Konfitüre f
   it: marmellata di arance f > marmellata f
 redcurrant-jelly:
   is: jam
@@ -452,11 +465,11 @@ baking-powder:
   es-419: polvo de hornear m
   es-MX: polvo para hornear m
   es-CL: polvos de hornear mp
-  pt: fermento em pó m > fermento m | fermento químico, fermento químico em pó, fermento para bolo, pó Royal
+  pt: fermento em pó m | fermento químico, fermento químico em pó, fermento para bolo, pó Royal
   fr: levure chimique f | poudre à lever, poudre levante, levure alsacienne
   fr-CA: poudre à pâte f
   de: Backpulver n | Weinsteinbackpulver
-  it: lievito per dolci m | lievito in polvere, lievito chimico, lievito istantaneo, lievito vanigliato, lievito in polvere per dolci
+  it: lievito istantaneo m | lievito in polvere, lievito chimico, lievito vanigliato, lievito in polvere per dolci, lievito per dolci
 baking-soda:
   contains: []
   en: bicarbonate of soda | bicarb, sodium bicarbonate, bread soda
@@ -636,6 +649,8 @@ custard-powder:
   en: custard powder
   en-US: vanilla pudding mix | pudding mix
   es: preparado para natillas m | natillas en polvo, flan en polvo
+  es-419: polvo para pudín de vainilla m
+  es-AR: polvo para postre de vainilla m
   pt: pó para pudim m | pó para pudim de baunilha
   pt-PT: farinha custard f
   fr: poudre à crème f | poudre à flan, préparation pour flan
@@ -743,6 +758,7 @@ rice-syrup:
   maybe: [gluten]
   en: rice syrup | brown rice syrup
   es: sirope de arroz m
+  es-419: jarabe de arroz m
   pt: xarope de arroz m
   fr: sirop de riz m
   de: Reissirup m

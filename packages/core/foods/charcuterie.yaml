@@ -55,7 +55,10 @@ salt-pork:
   es: tocino salado m > tocino m | tocino, tocino ibérico, tocino blanco
   pt: toucinho salgado m > toucinho m | carne de porco salgada
   fr: petit salé m | lard salé, porc demi-sel, palette demi-sel
+  fr-CA: lard salé m
   de: gepökelter Schweinebauch m > Schweinebauch m | Pökelfleisch, Surfleisch
+  de-AT: gepökelter Schweinsbauch m > Schweinsbauch m
+  de-CH: gepökelter Schweinsbauch m > Schweinsbauch m
   it: maiale sotto sale m > maiale m
 ham:
   contains: [meat]
@@ -253,10 +256,13 @@ smoked-sausage:
   safety: cook
   en: smoked sausage/smoked sausages > sausage/sausages | kielbasa, Polish sausage, andouille sausage, kransky, smoked pork sausage
   es: salchicha ahumada/salchichas ahumadas f > salchicha/salchichas f | longaniza ahumada, salchicha polaca
+  es-CL: longaniza ahumada/longanizas ahumadas f > longaniza/longanizas f
   pt: linguiça defumada/linguiças defumadas f > linguiça/linguiças f
   pt-PT: linguiça/linguiças f | salsicha fumada
   fr: saucisse fumée/saucisses fumées f > saucisse/saucisses f | saucisse de Morteau, saucisse de Montbéliard, saucisses de Montbéliard, Morteau
   de: Mettwurst/Mettwürste f > Wurst/Würste f | Mettenden, Mettwürstchen, Räucherwurst, geräucherte Wurst, Krakauer, Cabanossi, Kabanossi, Kochwurst, Debreziner
+  de-AT: geräucherte Wurst/geräucherte Würste f > Wurst/Würste f
+  de-CH: Rauchwurst/Rauchwürste f > Wurst/Würste f
   it: salsiccia affumicata/salsicce affumicate f > salsiccia/salsicce f
 calabresa:
   is: smoked-sausage
@@ -467,12 +473,14 @@ bologna:
   en: bologna sausage > sausage | polony, baloney
   en-US: bologna
   es: chóped m | chopped de cerdo, salchichón cervecero
+  es-419: mortadela Bolonia f
+  es-AR: salchichón primavera m
   pt: salsichão m
   fr: cervelas m | saucisse de Lyon
   de: Fleischwurst f | Lyoner, Jagdwurst, Schinkenwurst, Bierschinken
   de-AT: Extrawurst f | Knacker
   de-CH: Cervelat/Cervelats m
-  it: salsiccia di Lione f | lyoner, cervelat
+  it: salsiccia Lyoner f | lyoner, cervelat, salsiccia di Lione
 leberkaese:
   contains: [meat]
   pieceG: 120
@@ -503,6 +511,8 @@ cured-pork-loin:
   pt: lombo curado m > lombo m | paio do lombo
   fr: lonzo m | lomo, lonzu
   de: luftgetrockneter Schweinerücken m | Lomo
+  de-AT: luftgetrockneter Schweinsrücken m
+  de-CH: luftgetrockneter Schweinsrücken m
   it: lonzino m | lonza stagionata
 bresaola:
   contains: [meat]

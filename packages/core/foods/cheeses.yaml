@@ -91,8 +91,8 @@ gruyere:
   twin: { vegetarian: cheese }
   cupG: 108
   en: Gruyère | Gruyère cheese
-  es: queso gruyer m > queso m | gruyer, gruyère, queso gruyère
-  pt: queijo gruyère m > queijo m | gruyère
+  es: queso gruyer m > gruyer m | gruyer, gruyère, queso gruyère
+  pt: queijo gruyère m > gruyère m | gruyère
   fr: gruyère m | gruyère râpé
   de: Gruyère m | Greyerzer
   it: groviera m | gruviera, gruyère
@@ -175,12 +175,12 @@ raclette:
   contains: [milk]
   maybe: [rennet]
   soldAs: [lactoseFree]
-  en: raclette cheese > cheese | raclette
-  es: queso raclette m > queso m | raclette
-  pt: queijo raclette m > queijo m | raclette
-  fr: fromage à raclette m > fromage m | raclette
+  en: raclette cheese > raclette | raclette
+  es: queso raclette m > raclette m | raclette
+  pt: queijo raclette m > raclette m | raclette
+  fr: fromage à raclette m > raclette f | raclette
   de: Raclettekäse m | Raclette
-  it: formaggio da raclette m > formaggio m | raclette
+  it: formaggio da raclette m > raclette f | raclette
 tilsit:
   is: cheese
   contains: [milk]
@@ -684,6 +684,8 @@ quark:
   cupG: 245
   en: quark | fromage frais, fromage blanc, curd cheese
   es: queso fresco batido m > queso batido m | quark, queso quark
+  es-419: queso quark m
+  es-AR: queso blanco descremado m > queso blanco m
   pt: queijo quark m > quark m | queijo fresco batido
   fr: fromage blanc m | quark, faisselle, séré, petit-suisse
   de: Quark m | Magerquark, Speisequark, Sahnequark, Halbfettquark, Kräuterquark

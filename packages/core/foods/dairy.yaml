@@ -124,7 +124,7 @@ evaporated-milk:
   pt: leite evaporado m
   fr: lait concentré non sucré m | lait concentré
   fr-CA: lait évaporé m
-  de: Kondensmilch f | Dosenmilch, ungezuckerte Kondensmilch
+  de: ungezuckerte Kondensmilch f | Dosenmilch, Kondensmilch
   it: latte evaporato m | latte concentrato
 dulce-de-leche:
   contains: [milk]
@@ -200,9 +200,10 @@ creme-fraiche:
   cupG: 230
   en: crème fraîche | half-fat crème fraîche
   es: crème fraîche f | nata espesa
+  es-419: crema fresca f
   pt: crème fraîche m
   fr: crème fraîche f | crème épaisse, crème fraîche épaisse, crème crue, crème d'Isigny
-  de: Crème fraîche f | Schmand, Crème légère
+  de: Crème fraîche f | Crème légère
   it: crème fraîche f
 clotted-cream:
   contains: [milk]
@@ -276,6 +277,7 @@ fruit-yogurt:
   es: yogur de frutas m | yogur de fresa, yogur de sabores, yogur de limón
   pt: iogurte de frutas m | iogurte de morango, iogurte de aromas
   fr: yaourt aux fruits m | yaourt à la fraise, yaourt aromatisé
+  fr-CA: yogourt aux fruits m
   de: Fruchtjoghurt m | Erdbeerjoghurt
   it: yogurt alla frutta m | yogurt alla fragola
 labneh:
@@ -323,9 +325,12 @@ custard:
   maybe: [egg, gluten]
   en: custard | ready-made custard, vanilla custard, crème anglaise
   es: natillas fp | crema inglesa
+  es-419: crema inglesa f
   pt: creme inglês m | creme de baunilha
   fr: crème anglaise f
   de: Vanillesoße f | Vanillesauce, Vanillepudding
+  de-AT: Vanillesauce f
+  de-CH: Vanillesauce f
   it: crema inglese f | salsa alla vaniglia
 sheep-milk:
   is: milk
@@ -337,3 +342,15 @@ sheep-milk:
   fr: lait de brebis m
   de: Schafmilch f | Schafsmilch
   it: latte di pecora m
+schmand:
+  is: creme-fraiche
+  contains: [milk]
+  soldAs: [lactoseFree]
+  cupG: 230
+  sold: [DE]
+  en: schmand
+  es: schmand m
+  pt: schmand m
+  fr: schmand m
+  de: Schmand m | Schmant
+  it: schmand m

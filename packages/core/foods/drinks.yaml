@@ -505,6 +505,7 @@ cream-liqueur:
   pt: licor de creme irlandês m | Baileys
   fr: crème de whisky f | Baileys
   de: Sahnelikör m | Baileys, Irish Cream
+  de-CH: Rahmlikör m
   it: crema di whisky f | Baileys
 egg-liqueur:
   contains: [egg]

@@ -5,6 +5,7 @@ oil:
   es: aceite vegetal m > aceite m | aceite neutro, aceite de semillas, aceite para freír, aceite de cocina, aceite
   pt: óleo m | óleo vegetal, óleo de cozinha, óleo alimentar, óleo para fritar
   fr: huile neutre f > huile f | huile végétale, huile de friture, huile de cuisson, huile
+  fr-CA: huile végétale f > huile f
   de: Pflanzenöl n > Öl n | Speiseöl, neutrales Öl, Bratöl, Frittieröl, Distelöl, Öl zum Braten
   it: olio di semi m > olio m | olio vegetale, olio per friggere, olio di semi vari
 sunflower-oil:
@@ -49,8 +50,10 @@ soybean-oil:
   contains: []
   en: soybean oil > oil | soya oil
   es: aceite de soja m > aceite m | aceite de soya
+  es-MX: aceite de soya m > aceite m
   pt: óleo de soja m > óleo m
   fr: huile de soja f > huile f
+  fr-CA: huile de soya f > huile f
   de: Sojaöl n > Öl n
   it: olio di semi di soia m > olio m | olio di soia
 peanut-oil:
@@ -81,6 +84,8 @@ avocado-oil:
   contains: []
   en: avocado oil > oil
   es: aceite de aguacate m > aceite m | aceite de palta
+  es-AR: aceite de palta m > aceite m
+  es-CL: aceite de palta m > aceite m
   pt: óleo de abacate m > óleo m
   fr: huile d'avocat f > huile f
   de: Avocadoöl n > Öl n
@@ -136,6 +141,8 @@ pumpkin-seed-oil:
   contains: []
   en: pumpkin seed oil
   es: aceite de semillas de calabaza m
+  es-AR: aceite de semillas de zapallo m
+  es-CL: aceite de semillas de zapallo m
   pt: óleo de semente de abóbora m
   fr: huile de pépins de courge f
   de: Kürbiskernöl n | Kernöl
@@ -194,6 +201,7 @@ herb-butter:
   contains: [milk]
   en: garlic and herb butter > herb butter | garlic butter
   es: mantequilla de ajo y hierbas f | mantequilla de ajo, mantequilla de hierbas
+  es-AR: manteca de ajo y hierbas f
   pt: manteiga de alho e ervas f | manteiga de alho, manteiga de ervas, manteiga temperada
   fr: beurre persillé m | beurre à l'ail, beurre d'escargot, beurre aux herbes
   de: Kräuterbutter f | Knoblauchbutter
@@ -228,8 +236,11 @@ suet:
   en: suet | beef suet, shredded suet
   es: sebo de vaca m > sebo m
   pt: sebo bovino m > sebo m
+  pt-PT: sebo de vaca m > sebo m
   fr: graisse de rognon de bœuf f | suif
   de: Rindernierenfett n | Nierenfett
+  de-AT: Rindsnierenfett n
+  de-CH: Rindsnierenfett n
   it: grasso di rognone m
 beef-dripping:
   contains: [meat]
@@ -237,9 +248,15 @@ beef-dripping:
   en: beef dripping > dripping | beef fat
   en-US: beef tallow > tallow
   es: grasa de vaca f | grasa vacuna, grasa de res, grasa de pella
+  es-AR: grasa vacuna f
+  es-419: grasa de res f
+  es-CL: grasa de vacuno f
   pt: gordura bovina f
+  pt-PT: gordura de vaca f
   fr: graisse de bœuf f | blanc de bœuf
   de: Rindertalg m | Rinderfett
+  de-AT: Rindstalg m
+  de-CH: Rindstalg m
   it: sego di bue m | grasso di manzo
 duck-fat:
   contains: [meat]
@@ -274,6 +291,8 @@ chilli-oil:
   contains: []
   en: chilli oil | chili oil
   es: aceite de chile m | aceite picante, aceite de guindilla
+  es-AR: aceite de ají m
+  es-CL: aceite de ají m
   pt: óleo de pimenta m | azeite picante
   fr: huile pimentée f | huile piquante
   de: Chiliöl n

@@ -77,6 +77,7 @@ whiting:
   en: whiting fillet/whiting fillets > whiting | whiting
   es: filete de merlán/filetes de merlán m > pescado m | merlán, bacaladilla
   pt: filé de badejo/filés de badejo m > badejo m | badejo
+  pt-PT: filete de badejo/filetes de badejo m > badejo m
   fr: filet de merlan/filets de merlan m > merlan m | merlan
   de: Wittlingfilet/Wittlingfilets n > Fisch m | Wittling, Merlan
   it: filetto di merlano/filetti di merlano m > pesce m | merlano
@@ -88,6 +89,7 @@ tilapia:
   en: tilapia fillet/tilapia fillets > tilapia | tilapia
   es: filete de tilapia/filetes de tilapia m > tilapia f | tilapia, mojarra
   pt: filé de tilápia/filés de tilápia m > tilápia f | tilápia, Saint Peter
+  pt-PT: filete de tilápia/filetes de tilápia m > tilápia f
   fr: filet de tilapia/filets de tilapia m > tilapia m | tilapia
   de: Tilapiafilet/Tilapiafilets n > Fisch m | Tilapia
   it: filetto di tilapia/filetti di tilapia m > tilapia f | tilapia
@@ -100,6 +102,7 @@ pangasius:
   en-US: swai fillet/swai fillets > fish | swai
   es: filete de panga/filetes de panga m > pescado m | panga, basa, pangasius
   pt: filé de panga/filés de panga m > peixe m | panga, pangasius
+  pt-PT: filete de panga/filetes de panga m > peixe m
   fr: filet de panga/filets de panga m > poisson m | panga, pangasius
   de: Pangasiusfilet/Pangasiusfilets n > Fisch m | Pangasius
   it: filetto di pangasio/filetti di pangasio m > pesce m | pangasio
@@ -111,6 +114,7 @@ catfish:
   en: catfish fillet/catfish fillets > catfish | catfish
   es: filete de bagre/filetes de bagre m > bagre m | bagre, surubí, pez gato
   pt: filé de bagre/filés de bagre m > peixe m | bagre, pintado, surubim, peixe-gato
+  pt-PT: filete de bagre/filetes de bagre m > peixe m
   fr: filet de silure/filets de silure m > poisson m | silure, poisson-chat
   de: Welsfilet/Welsfilets n > Wels m | Wels, Waller
   it: filetto di pesce gatto/filetti di pesce gatto m > pesce m | pesce gatto
@@ -148,6 +152,7 @@ snapper:
   es: filete de pargo/filetes de pargo m > pargo m | pargo, pargo rojo
   es-MX: filete de huachinango/filetes de huachinango m > huachinango m | huachinango
   pt: filé de pargo/filés de pargo m > pargo m | pargo, cioba
+  pt-PT: filete de pargo/filetes de pargo m > pargo m
   fr: filet de vivaneau/filets de vivaneau m > vivaneau m | vivaneau
   de: Red-Snapper-Filet/Red-Snapper-Filets n > Fisch m | Red Snapper, Schnapper
   it: filetto di dentice/filetti di dentice m > dentice m | dentice
@@ -159,6 +164,7 @@ grouper:
   en: grouper fillet/grouper fillets > grouper | grouper
   es: filete de mero/filetes de mero m > mero m | mero, cherna
   pt: filé de garoupa/filés de garoupa m > garoupa f | garoupa, cherne
+  pt-PT: filete de garoupa/filetes de garoupa m > garoupa f
   fr: filet de mérou/filets de mérou m > mérou m | mérou
   de: Zackenbarschfilet/Zackenbarschfilets n > Fisch m | Zackenbarsch
   it: filetto di cernia/filetti di cernia m > cernia f | cernia
@@ -170,6 +176,7 @@ corvina:
   en: corvina fillet/corvina fillets > fish | corvina, meagre, croaker, stone bass
   es: filete de corvina/filetes de corvina m > corvina f | corvina
   pt: filé de corvina/filés de corvina m > corvina f | corvina
+  pt-PT: filete de corvina/filetes de corvina m > corvina f
   fr: filet de maigre/filets de maigre m > poisson m | courbine
   de: Adlerfischfilet/Adlerfischfilets n > Fisch m | Adlerfisch
   it: filetto di ombrina/filetti di ombrina m > ombrina f | ombrina
@@ -181,6 +188,7 @@ halibut:
   en: halibut fillet/halibut fillets > halibut | halibut, halibut steak
   es: filete de fletán/filetes de fletán m > fletán m | fletán, halibut
   pt: filé de halibute/filés de halibute m > peixe m | halibute, alabote
+  pt-PT: filete de halibute/filetes de halibute m > peixe m
   fr: filet de flétan/filets de flétan m > flétan m | flétan
   de: Heilbuttfilet/Heilbuttfilets n > Heilbutt m | Heilbutt
   it: filetto di halibut/filetti di halibut m > halibut m | halibut, ippoglosso
@@ -192,6 +200,7 @@ sole:
   en: sole fillet/sole fillets > sole | sole, Dover sole, lemon sole
   es: filete de lenguado/filetes de lenguado m > lenguado m | lenguado, filetes de gallo
   pt: filé de linguado/filés de linguado m > linguado m | linguado
+  pt-PT: filete de linguado/filetes de linguado m > linguado m
   fr: filet de sole/filets de sole m > sole f | sole, limande
   de: Seezungenfilet/Seezungenfilets n > Seezunge f ^Seezungen | Seezunge, Rotzunge
   it: filetto di sogliola/filetti di sogliola m > sogliola f | sogliola, sogliole
@@ -204,6 +213,7 @@ plaice:
   en-US: flounder fillet/flounder fillets > flounder | flounder
   es: filete de platija/filetes de platija m > pescado m | platija, solla
   pt: filé de solha/filés de solha m > solha f | solha
+  pt-PT: filete de solha/filetes de solha m > solha f
   fr: filet de carrelet/filets de carrelet m > carrelet m | carrelet, plie
   de: Schollenfilet/Schollenfilets n > Scholle f ^Schollen | Scholle, Flunder
   it: filetto di platessa/filetti di platessa m > platessa f | platessa
@@ -215,6 +225,7 @@ turbot:
   en: turbot fillet/turbot fillets > turbot | turbot
   es: filete de rodaballo/filetes de rodaballo m > rodaballo m | rodaballo
   pt: filé de pregado/filés de pregado m > peixe m | pregado, rodovalho
+  pt-PT: filete de pregado/filetes de pregado m > peixe m
   fr: filet de turbot/filets de turbot m > turbot m | turbot
   de: Steinbuttfilet/Steinbuttfilets n > Steinbutt m | Steinbutt
   it: filetto di rombo/filetti di rombo m > rombo m | rombo
@@ -236,6 +247,7 @@ redfish:
   en: redfish fillet/redfish fillets > fish | redfish, ocean perch, rockfish
   es: filete de gallineta/filetes de gallineta m > pescado m | gallineta, cabracho
   pt: filé de cantarilho/filés de cantarilho m > peixe m | cantarilho, red fish
+  pt-PT: filete de cantarilho/filetes de cantarilho m > peixe m
   fr: filet de sébaste/filets de sébaste m > poisson m | sébaste, rascasse
   de: Rotbarschfilet/Rotbarschfilets n > Rotbarsch m | Rotbarsch, Goldbarsch
   it: filetto di scorfano/filetti di scorfano m > scorfano m | scorfano
@@ -248,6 +260,7 @@ zander:
   en-US: walleye fillet/walleye fillets > fish | walleye
   es: filete de lucioperca/filetes de lucioperca m > pescado m | lucioperca
   pt: filé de lucioperca/filés de lucioperca m > peixe m | lucioperca
+  pt-PT: filete de lucioperca/filetes de lucioperca m > peixe m
   fr: filet de sandre/filets de sandre m > sandre m | sandre
   fr-CA: filet de doré/filets de doré m > doré m
   de: Zanderfilet/Zanderfilets n > Zander m | Zander
@@ -260,6 +273,7 @@ perch:
   en: perch fillet/perch fillets > perch | perch, Nile perch
   es: filete de perca/filetes de perca m > perca f | perca
   pt: filé de perca/filés de perca m > perca f | perca
+  pt-PT: filete de perca/filetes de perca m > perca f
   fr: filet de perche/filets de perche m > perche f | perche, perche du Nil
   de: Barschfilet/Barschfilets n > Barsch m | Barsch, Viktoriabarsch
   de-CH: Eglifilet/Eglifilets n > Egli m | Egli
@@ -273,6 +287,7 @@ mahi-mahi:
   es: filete de lampuga/filetes de lampuga m > pescado m | lampuga, mahi mahi
   es-419: filete de dorado/filetes de dorado m > pescado m
   pt: filé de dourado/filés de dourado m > peixe m | dourado-do-mar
+  pt-PT: filete de dourado/filetes de dourado m > peixe m
   fr: filet de mahi-mahi/filets de mahi-mahi m > poisson m | mahi-mahi, dorade coryphène
   de: Mahi-Mahi-Filet/Mahi-Mahi-Filets n > Fisch m | Mahi-Mahi, Goldmakrele
   it: filetto di lampuga/filetti di lampuga m > lampuga f | lampuga
@@ -306,6 +321,7 @@ pomfret:
   es: filete de palometa/filetes de palometa m > palometa f | palometa, japuta
   es-CL: filete de reineta/filetes de reineta m > reineta f | reineta
   pt: filé de xaputa/filés de xaputa m > peixe m | xaputa
+  pt-PT: filete de xaputa/filetes de xaputa m > peixe m
   fr: filet de castagnole/filets de castagnole m > poisson m | castagnole
   de: Brachsenmakrelenfilet/Brachsenmakrelenfilets n > Fisch m | Brachsenmakrele
   it: filetto di pesce castagna/filetti di pesce castagna m > pesce m | pesce castagna
@@ -382,6 +398,7 @@ trout-fillet:
   en: trout fillet/trout fillets > trout | sea trout, steelhead, ocean trout, salmon trout, Arctic char
   es: filete de trucha/filetes de trucha m > trucha f | trucha asalmonada
   pt: filé de truta/filés de truta m > truta f | truta salmonada
+  pt-PT: filete de truta/filetes de truta m > truta f
   fr: filet de truite/filets de truite m > truite f | pavé de truite, truite saumonée, omble chevalier
   de: Forellenfilet/Forellenfilets n > Forelle f ^Forellen | Lachsforelle, Lachsforellenfilet, Saibling, Saiblingsfilet
   it: filetto di trota/filetti di trota m > trota f | trota salmonata, salmerino
@@ -525,12 +542,13 @@ smoked-haddock:
   pieceG: 150
   safety: cook
   en: smoked haddock > haddock | smoked haddock fillet, finnan haddie, smoked cod
-  es: eglefino ahumado m > pescado m | bacalao ahumado
+  es: eglefino ahumado m > eglefino m | bacalao ahumado
   pt: hadoque defumado m > hadoque m | haddock defumado
   pt-PT: arinca fumada f > arinca f
   fr: haddock m | églefin fumé
+  fr-CA: aiglefin fumé m > aiglefin m
   de: geräucherter Schellfisch m > Schellfisch m
-  it: eglefino affumicato m > pesce m
+  it: eglefino affumicato m > eglefino m
 smoked-herring:
   contains: [fish]
   pieceG: 100
@@ -580,6 +598,7 @@ canned-salmon:
   es: salmón en lata m > salmón m | salmón en conserva, salmón al natural
   pt: salmão em lata m > salmão m | salmão em conserva
   fr: saumon en boîte m > saumon m | saumon en conserve
+  fr-CA: saumon en conserve m > saumon m
   de: Lachs aus der Dose m > Lachs m | Dosenlachs
   it: salmone in scatola m > salmone m | salmone al naturale
 canned-mackerel:
@@ -593,6 +612,7 @@ canned-mackerel:
   pt: cavalinha em lata f > cavalinha f
   pt-PT: cavala em conserva f > cavala f | filetes de cavala
   fr: maquereau en boîte m > maquereau m | maquereau en conserve, maquereaux au vin blanc
+  fr-CA: maquereau en conserve m > maquereau m
   de: Makrele aus der Dose f > Makrele f ^Makrelen | Makrelenfilets in Öl
   it: sgombro in scatola m > sgombro m | sgombro sott'olio, filetti di sgombro
 sardine:

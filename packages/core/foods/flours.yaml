@@ -22,9 +22,14 @@ bread-flour:
   en-US: bread flour > flour
   en-AU: bread flour > flour | baker's flour
   es: harina de fuerza f > harina f | harina panadera, harina para pan, harina para pizza
+  es-AR: harina 000 f > harina f
+  es-419: harina para pan f > harina f
   pt: farinha de trigo para pão f > farinha f | farinha para pão, farinha forte, farinha para pizza, farinha T65
+  pt-PT: farinha de trigo tipo 65 f > farinha f
   fr: farine à pain f > farine f | farine T65, farine de gruau, farine de force, farine à pizza, farine de blé T65, farine T80, farine type 65
   de: Weizenmehl Type 550 n > Mehl n | Mehl Type 550, Mehl 550, Brotmehl, Pizzamehl, Weizenmehl Type 1050, Ruchmehl, Halbweißmehl, Weizenmehl 550, Weizenmehl Typ 550
+  de-AT: Weizenmehl Type 700 n > Mehl n
+  de-CH: Halbweissmehl n > Mehl n
   it: farina Manitoba f > farina f | Manitoba, farina forte, farina di forza, farina per pizza, farina per pane, farina tipo 1
 cake-flour:
   is: flour
@@ -132,7 +137,6 @@ masa-harina:
   it: masa harina f | farina di mais nixtamalizzato
 arepa-flour:
   contains: []
-  maybe: [gluten]
   cupG: 150
   en: arepa flour | masarepa, precooked cornmeal, Harina PAN
   es: harina de maíz precocida f | harina PAN, harina para arepas, masarepa, areparina
@@ -243,6 +247,7 @@ potato-starch:
   pt: fécula de batata f | amido de batata
   fr: fécule de pomme de terre f > fécule f
   de: Kartoffelstärke f > Stärke f ^Stärke | Kartoffelmehl, Erdäpfelstärke
+  de-AT: Erdäpfelstärke f > Stärke f ^Stärke
   it: fecola di patate f > fecola f | fecola, amido di patate
 arrowroot:
   contains: []
@@ -324,8 +329,10 @@ soy-flour:
   cupG: 100
   en: soya flour | soy flour
   es: harina de soja f | harina de soya
+  es-MX: harina de soya f
   pt: farinha de soja f
   fr: farine de soja f
+  fr-CA: farine de soya f
   de: Sojamehl n
   it: farina di soia f
 cake-mix:
@@ -333,6 +340,8 @@ cake-mix:
   maybe: [milk, egg]
   en: cake mix | brownie mix, muffin mix
   es: preparado para bizcocho m | harina para pastel, premezcla para torta
+  es-419: premezcla para pastel f
+  es-AR: premezcla para bizcochuelo f
   pt: mistura para bolo f
   fr: préparation pour gâteau f
   de: Backmischung f | Kuchenbackmischung

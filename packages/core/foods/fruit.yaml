@@ -26,10 +26,10 @@ lemon-juice:
   en: lemon juice | juice of a lemon, juice of lemon, bottled lemon juice
   es: zumo de limón m | limón exprimido
   es-419: jugo de limón m
-  es-MX: jugo de limón amarillo m
-  es-CO: jugo de limón amarillo m
-  es-PE: jugo de limón amarillo m
-  pt: suco de limão-siciliano m
+  es-MX: jugo de limón amarillo m > jugo de limón m
+  es-CO: jugo de limón amarillo m > jugo de limón m
+  es-PE: jugo de limón amarillo m > jugo de limón m
+  pt: suco de limão-siciliano m > suco de limão m
   pt-PT: sumo de limão m
   fr: jus de citron m | jus de citron jaune, citron pressé
   de: Zitronensaft m | Saft einer Zitrone
@@ -38,10 +38,10 @@ lemon-zest:
   contains: []
   en: lemon zest | lemon peel, lemon rind, zest of a lemon
   es: ralladura de limón f | piel de limón, cáscara de limón, corteza de limón
-  es-MX: ralladura de limón amarillo f
-  es-CO: ralladura de limón amarillo f
-  es-PE: ralladura de limón amarillo f
-  pt: raspas de limão-siciliano fp | casca de limão-siciliano
+  es-MX: ralladura de limón amarillo f > ralladura de limón f
+  es-CO: ralladura de limón amarillo f > ralladura de limón f
+  es-PE: ralladura de limón amarillo f > ralladura de limón f
+  pt: raspas de limão-siciliano fp > raspas de limão fp | casca de limão-siciliano
   pt-PT: raspa de limão f | casca de limão
   fr: zeste de citron m | écorce de citron
   de: Zitronenabrieb m | Zitronenschale, Zitronenzeste, abgeriebene Zitronenschale
@@ -812,8 +812,10 @@ canned-apricot:
   en-US: canned apricots p > apricots p
   es: albaricoques en almíbar mp > albaricoques mp | damascos en almíbar, chabacanos en almíbar
   pt: damasco em calda m > damasco m
+  pt-PT: alperce em calda m > alperce m
   fr: abricots au sirop mp > abricots mp | oreillons d'abricots
   de: Dosenaprikose/Dosenaprikosen f > Aprikose/Aprikosen f | Aprikosen aus der Dose
+  de-AT: Dosenmarille/Dosenmarillen f > Marille/Marillen f
   it: albicocche sciroppate fp > albicocche fp
 fruit-cocktail:
   contains: []

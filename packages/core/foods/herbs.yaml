@@ -285,6 +285,7 @@ culantro:
   es: cilantro cimarrón m | recao, culantro
   es-PE: sacha culantro m
   pt: chicória-do-pará f | coentrão
+  pt-PT: coentro-bravo m
   fr: coriandre longue f
   de: langer Koriander m | Culantro
   it: coriandolo messicano m

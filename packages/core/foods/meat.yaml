@@ -194,6 +194,7 @@ chicken-wing:
   fr: aile de poulet/ailes de poulet f | ailerons de poulet, manchons de poulet
   de: Hähnchenflügel/Hähnchenflügel m | Chicken Wings, Hühnerflügel
   de-CH: Pouletflügeli/Pouletflügeli n
+  de-AT: Hühnerflügel/Hühnerflügel m
   it: aletta di pollo/alette di pollo f | ali di pollo
 whole-chicken:
   contains: [meat]
@@ -402,6 +403,7 @@ ground-pork:
   fr: porc haché m > viande f | viande hachée de porc, haché de porc, viande de porc hachée
   de: Schweinehackfleisch n > Hackfleisch n | Schweinehack, Mett, Schweinemett, Hackepeter, Hackfleisch vom Schwein, gehacktes Schweinefleisch, Schweinegehacktes
   de-AT: Schweinsfaschiertes n > Faschiertes n
+  de-CH: Schweinshackfleisch n > Hackfleisch n
   it: macinato di maiale m > carne f | carne macinata di maiale, maiale macinato, macinato di suino, carne di maiale macinata, carne di maiale tritata, carne di suino macinata, carne trita di maiale, maiale tritato
 ground-mixed:
   is: ground-meat
@@ -426,6 +428,7 @@ ground-veal:
   en-US: ground veal > veal
   es: carne picada de ternera blanca f > carne f
   es-419: carne molida de ternera f > carne f
+  es-AR: carne picada de ternera f > carne f
   pt: vitela moída f > carne f | carne de vitela picada, carne de vitela moída
   pt-PT: vitela picada f > carne f
   fr: veau haché m > viande f | haché de veau, viande hachée de veau, viande de veau hachée
@@ -470,6 +473,7 @@ ground-turkey:
   en-US: ground turkey > turkey
   es: carne picada de pavo f > pavo m | pavo picado, carne de pavo picada, carne de pavo molida
   es-419: carne molida de pavo f > pavo m | pavo molido
+  es-AR: carne picada de pavo f > pavo m
   pt: peru moído m > peru m | carne de peru moída
   pt-PT: carne de peru picada f > peru m | peru picado
   fr: dinde hachée f > dinde f | haché de dinde, viande de dinde hachée
@@ -507,6 +511,8 @@ beef-chuck:
   pt: acém m > carne f | paleta bovina, miolo de acém
   fr: paleron de bœuf m > bœuf m | paleron, macreuse, basses côtes, rôti de palette
   de: Rinderschulter f > Fleisch n ^Rindfleisch | Rindernacken, Schaufelbraten, Rinderbug, Schulterscherzel
+  de-AT: Rindsschulter f > Fleisch n ^Rindfleisch
+  de-CH: Rindsschulter f > Fleisch n ^Rindfleisch
   it: reale di manzo m > manzo m | cappello del prete, spalla di manzo
 beef-shin:
   is: stewing-beef
@@ -517,11 +523,15 @@ beef-shin:
   en-AU: gravy beef > beef
   es: morcillo de ternera m > carne f | morcillo, zancarrón, jarrete de ternera
   es-MX: chambarete m > carne f | chamberete
+  es-419: osobuco de res m > carne f
+  es-AR: osobuco de vaca m > carne f
+  es-CL: osobuco de vacuno m > carne f
   pt: músculo bovino m > carne f | músculo
   pt-PT: chambão m > carne f
   fr: jarret de bœuf m > bœuf m | gîte de bœuf
   de: Rinderwade f > Fleisch n ^Rindfleisch | Rinderhesse, Beinscheibe, Rinderbeinscheibe
   de-AT: Wadschinken m > Fleisch n ^Rindfleisch | Wadschunken
+  de-CH: Rindshaxe f > Fleisch n ^Rindfleisch
   it: muscolo di manzo m > manzo m | geretto di manzo
 beef-cheek:
   is: stewing-beef
@@ -532,8 +542,11 @@ beef-cheek:
   es: carrillera de ternera/carrilleras de ternera f > carne f | carrillada de ternera
   es-419: cachete de res/cachetes de res m > carne f
   pt: bochecha bovina/bochechas bovinas f > carne f | bochecha de boi, bochechas de vaca
+  pt-PT: bochecha de vaca/bochechas de vaca f > carne f
   fr: joue de bœuf/joues de bœuf f > bœuf m
   de: Rinderbacke/Rinderbacken f > Fleisch n ^Rindfleisch | Ochsenbäckchen, Rinderbäckchen
+  de-AT: Rindsbacke/Rindsbacken f > Fleisch n ^Rindfleisch
+  de-CH: Rindsbacke/Rindsbacken f > Fleisch n ^Rindfleisch
   it: guancia di manzo/guance di manzo f > manzo m
 beef-brisket:
   contains: [meat]
@@ -544,8 +557,11 @@ beef-brisket:
   es-AR: tapa de asado f > carne f
   es-CL: tapapecho m > carne f
   pt: peito bovino m > carne f | ponta de peito, peito de boi, peito de vaca
+  pt-PT: peito de vaca m > carne f
   fr: poitrine de bœuf f > bœuf m
   de: Rinderbrust f > Fleisch n ^Rindfleisch | Brisket, Brustkern
+  de-AT: Rindsbrust f > Fleisch n ^Rindfleisch
+  de-CH: Rindsbrust f > Fleisch n ^Rindfleisch
   it: punta di petto di manzo f > manzo m | punta di petto, petto di manzo
 beef-short-rib:
   contains: [meat]
@@ -556,8 +572,11 @@ beef-short-rib:
   es-AR: tira de asado/tiras de asado f > carne f | asado de tira
   es-CL: asado de tira m > carne f
   pt: costela bovina f > costela f | costela, costela de boi, costela ripa, costela minga
+  pt-PT: costela de vaca f > costela f
   fr: plat de côtes m > bœuf m | plat de côtes de bœuf, bouts de côtes de bœuf
   de: Querrippe/Querrippen f > Fleisch n ^Rindfleisch | Rinderrippen, Short Ribs, Beinfleisch
+  de-CH: Federstück n > Fleisch n ^Rindfleisch
+  de-AT: Beinfleisch n > Fleisch n ^Rindfleisch
   it: biancostato di manzo m > manzo m | biancostato, costine di manzo
 oxtail:
   contains: [meat]
@@ -565,6 +584,8 @@ oxtail:
   en: oxtail | ox tail, beef tail
   es: rabo de toro m | rabo de ternera, rabo de buey, rabo de vaca
   es-419: cola de res f | rabo de res
+  es-AR: cola de vaca f
+  es-CL: cola de vacuno f
   pt: rabada f | rabo bovino
   pt-PT: rabo de boi m
   fr: queue de bœuf f
@@ -576,15 +597,17 @@ beef-steak:
   alike: true
   pieceG: 220
   safety: cook
-  en: beef steak/beef steaks > steak/steaks | steak, frying steak, beef strips, stir-fry beef
+  en: beef steak/beef steaks > beef | steak, frying steak, beef strips, stir-fry beef
   es: filete de ternera/filetes de ternera m > carne f | bistec de ternera, bistec, tiras de ternera, carne para asar
   es-419: bistec de res/bistecs de res m > carne f | bisteces, bisté
-  es-AR: bife/bifes m | churrasco
+  es-AR: bife/bifes m > carne f | churrasco
   es-CL: bistec de vacuno/bistecs de vacuno m > carne f
-  pt: bife/bifes m | bife bovino, bife de vaca, bifes de vaca, iscas de carne
-  fr: steak de bœuf/steaks de bœuf m > steak/steaks m | steak, bifteck, pavé de bœuf, émincé de bœuf
+  pt: bife/bifes m > carne f | bife bovino, bife de vaca, bifes de vaca, iscas de carne
+  pt-PT: bife de vaca/bifes de vaca m > carne f
+  fr: steak de bœuf/steaks de bœuf m > viande f | steak, bifteck, pavé de bœuf, émincé de bœuf
   de: Rindersteak/Rindersteaks n > Fleisch n ^Rindfleisch | Steak, Rindergeschnetzeltes, Rindfleischstreifen
   de-CH: Rindssteak/Rindssteaks n > Fleisch n ^Rindfleisch | Rindsgeschnetzeltes
+  de-AT: Rindssteak/Rindssteaks n > Fleisch n ^Rindfleisch
   it: bistecca di manzo/bistecche di manzo f > carne f | bistecca, bistecche, tagliata, straccetti di manzo
 sirloin-steak:
   is: beef-steak
@@ -613,7 +636,9 @@ ribeye-steak:
   es: filete de lomo alto/filetes de lomo alto m > carne f | lomo alto, rib eye
   es-AR: ojo de bife/ojos de bife m > bife/bifes m | bife ancho
   es-CL: lomo vetado m > carne f
+  es-419: bistec de rib eye/bistecs de rib eye m > carne f
   pt: bife ancho/bifes ancho m > bife/bifes m | entrecôte, filé de costela
+  pt-PT: bife de entrecôte/bifes de entrecôte m > bife/bifes m
   fr: entrecôte/entrecôtes f
   de: Entrecôte/Entrecôtes n > Fleisch n ^Rindfleisch | Ribeye, Rib-Eye-Steak
   it: entrecôte/entrecôte f > carne f | cuberoll
@@ -627,6 +652,8 @@ rump-steak:
   es: filete de cadera/filetes de cadera m > carne f | cadera de ternera
   es-MX: bistec de aguayón/bisteces de aguayón m > carne f | aguayón, sirloin
   es-AR: bife de cuadril/bifes de cuadril m > bife/bifes m | cuadril
+  es-419: bistec de cadera/bistecs de cadera m > carne f
+  es-CL: bistec de asiento/bistecs de asiento m > carne f
   pt: bife de alcatra/bifes de alcatra m > bife/bifes m | alcatra, miolo de alcatra
   fr: pavé de rumsteck/pavés de rumsteck m > steak/steaks m | rumsteck, rumsteak, surlonge
   de: Hüftsteak/Hüftsteaks n > Fleisch n ^Rindfleisch | Rinderhüfte, Rinderhüftsteak, Huftsteak
@@ -641,7 +668,9 @@ flank-steak:
   es-419: falda de res f > carne f | falda
   es-AR: vacío m > carne f
   es-CO: sobrebarriga f > carne f
+  es-CL: tapabarriga f > carne f
   pt: fraldinha f > carne f
+  pt-PT: aba de vaca f > carne f
   fr: bavette/bavettes f | bavette d'aloyau, bavette de bœuf, bifteck de flanc
   de: Flanksteak/Flanksteaks n > Fleisch n ^Rindfleisch | Flank Steak
   it: bavetta di manzo f > carne f
@@ -655,6 +684,7 @@ skirt-steak:
   es-419: entraña f > carne f
   es-MX: arrachera f > carne f
   pt: entranha bovina f > carne f | entranha
+  pt-PT: entranha de vaca f > carne f
   fr: hampe de bœuf f > bœuf m | hampe, onglet, onglet de bœuf
   de: Kronfleisch n > Fleisch n ^Rindfleisch | Skirt Steak, Nierenzapfen
   it: diaframma di manzo m > carne f | lombatello
@@ -679,10 +709,11 @@ thin-beef-steak:
   es-MX: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m | cecina
   es-419: bistec delgado de res/bistecs delgados de res m > bistec/bistecs m | carne para milanesa, pulpa de res, posta negra, posta rosada
   es-AR: bife de nalga/bifes de nalga m > bife/bifes m | nalga, bola de lomo, cuadrada
+  es-CL: bistec delgado de vacuno/bistecs delgados de vacuno m > bistec/bistecs m
   pt: bife de coxão mole/bifes de coxão mole m > bife/bifes m | coxão mole, patinho, bife de patinho, chã de dentro
   pt-PT: bife fino de vaca/bifes finos de vaca m > bife/bifes m | pojadouro
   fr: fine tranche de bœuf/fines tranches de bœuf f > viande f | steak minute, tende de tranche
-  de: Rinderroulade/Rinderrouladen f > Fleisch n ^Rindfleisch | Rouladenfleisch, Rouladen, Rinderoberschale
+  de: dünnes Rinderschnitzel/dünne Rinderschnitzel n > Fleisch n ^Rindfleisch | Rouladenfleisch, Rouladen, Rinderoberschale, Rinderroulade
   de-AT: Rindsschnitzel/Rindsschnitzel n > Fleisch n ^Rindfleisch
   de-CH: Rindsplätzli/Rindsplätzli n > Fleisch n ^Rindfleisch
   it: fettina di manzo/fettine di manzo f > fettina/fettine f | fettine, fesa di manzo
@@ -722,6 +753,8 @@ beef-roast:
   pt-PT: carne de vaca para assar f > carne f | rabadilha
   fr: rôti de bœuf/rôtis de bœuf m > rôti/rôtis m | rosbif, bœuf à rôtir
   de: Rinderbraten/Rinderbraten m > Fleisch n ^Rindfleisch | Roastbeef, Tafelspitz, Rinderschmorbraten, Rinderkeule, Rindsbraten, Sauerbraten
+  de-AT: Rindsbraten/Rindsbraten m > Fleisch n ^Rindfleisch
+  de-CH: Rindsbraten/Rindsbraten m > Fleisch n ^Rindfleisch
   it: manzo per arrosto m > carne f | arrosto di manzo, girello di manzo, girello, magatello, noce di manzo
 picanha:
   is: beef-steak
@@ -742,6 +775,8 @@ cooked-beef:
   en: cooked beef > beef | leftover beef, roast beef, leftover roast beef, shredded beef, leftover steak
   es: ternera cocida f > carne f | sobras de carne, carne del cocido, carne mechada, rosbif
   es-419: carne de res cocida f > carne f | carne deshebrada, carne desmechada
+  es-AR: carne de vaca cocida f > carne f
+  es-CL: carne de vacuno cocida f > carne f
   pt: carne cozida f > carne f | sobras de carne, carne desfiada, carne assada, rosbife
   fr: bœuf cuit m > bœuf m | restes de bœuf, restes de pot-au-feu, restes de rôti
   de: gegartes Rindfleisch n > Fleisch n ^Rindfleisch | Bratenreste, gekochtes Rindfleisch, kalter Braten
@@ -756,6 +791,7 @@ veal-escalope:
   pt: escalope de vitela/escalopes de vitela m | bife de vitela, bifes de vitela
   fr: escalope de veau/escalopes de veau f | émincé de veau
   de: Kalbsschnitzel/Kalbsschnitzel n | Kalbsgeschnetzeltes, Kalbsplätzli
+  de-CH: Kalbsplätzli/Kalbsplätzli n
   it: fettina di vitello/fettine di vitello f | scaloppine di vitello, scaloppine, fesa di vitello
 stewing-veal:
   contains: [meat]
@@ -766,7 +802,8 @@ stewing-veal:
   pt: vitela para ensopado f > vitela f | vitela em cubos
   pt-PT: vitela para estufar f > vitela f
   fr: sauté de veau m > veau m | épaule de veau, veau pour blanquette, tendron de veau, collier de veau, poitrine de veau
-  de: Kalbsgulasch n > Fleisch n ^Kalbs | Kalbsschulter, Kalbsragout, Kalbsvoressen
+  de: Kalbsgulasch n > Kalbfleisch n ^Kalbs | Kalbsschulter, Kalbsragout, Kalbsvoressen
+  de-CH: Kalbsragout n > Kalbfleisch n ^Kalbs
   it: vitello per spezzatino m > vitello m | spezzatino di vitello, bocconcini di vitello, spalla di vitello
 veal-roast:
   pieceG: 1000
@@ -812,6 +849,8 @@ pork-chop:
   fr: côte de porc/côtes de porc f
   fr-CA: côtelette de porc/côtelettes de porc f
   de: Schweinekotelett/Schweinekoteletts n | Kotelett, Stielkotelett, Schweinskotelett, Koteletts vom Schwein
+  de-AT: Schweinskotelett/Schweinskoteletts n
+  de-CH: Schweinskotelett/Schweinskoteletts n
   it: braciola di maiale/braciole di maiale f | braciole, costolette di maiale
 pork-loin:
   contains: [meat]
@@ -834,6 +873,7 @@ pork-escalope:
   en-US: pork cutlet/pork cutlets > pork
   es: filete de cerdo/filetes de cerdo m | filetes de lomo, escalope de cerdo
   es-419: bistec de cerdo/bistecs de cerdo m
+  es-AR: bife de cerdo/bifes de cerdo m
   pt: bife de porco/bifes de porco m | bife de lombo, bife de pernil
   pt-PT: febra de porco/febras de porco f | febras, bifanas, fêveras
   fr: escalope de porc/escalopes de porc f | émincé de porc, grillade de porc
@@ -850,6 +890,8 @@ pork-tenderloin:
   es: solomillo de cerdo/solomillos de cerdo m > solomillo m | solomillo, solomillo ibérico
   es-MX: filete de cerdo/filetes de cerdo m > cerdo m
   es-CL: filete de cerdo/filetes de cerdo m > cerdo m
+  es-CO: solomito de cerdo m > cerdo m
+  es-PE: lomo fino de cerdo m > cerdo m
   pt: filé-mignon suíno/filés-mignons suínos m > carne f | filé-mignon de porco, filé suíno
   pt-PT: lombinho de porco/lombinhos de porco m > lombinho/lombinhos m | lombinho
   fr: filet mignon de porc/filets mignons de porc m > filet mignon m | filet mignon, médaillons de porc
@@ -865,10 +907,15 @@ pork-shoulder:
   en: pork shoulder > pork | pork butt, Boston butt, diced pork, stewing pork, pork stew meat, shoulder of pork
   es: paleta de cerdo f > cerdo m | magro de cerdo, magro, paletilla de cerdo, cerdo para guisar
   es-MX: espaldilla de cerdo f > carne f | maciza de cerdo
+  es-CL: pulpa de cerdo f > cerdo m
+  es-CO: brazuelo de cerdo m > cerdo m
+  es-PE: brazuelo de cerdo m > cerdo m
   pt: paleta de porco f > carne f | paleta suína, carne de porco em cubos
   pt-PT: pá de porco f > carne f | rojões
   fr: épaule de porc f > porc m | sauté de porc, palette de porc
   de: Schweineschulter f > Fleisch n ^Schweine | Schweinegulasch, Krustenbraten, Schweinsschulter
+  de-AT: Schweinsschulter f > Fleisch n ^Schweins
+  de-CH: Schweinsschulter f > Fleisch n ^Schweins
   it: spalla di maiale f > maiale m | spezzatino di maiale, polpa di maiale
 pork-neck:
   is: pork-shoulder
@@ -877,6 +924,9 @@ pork-neck:
   en: pork neck > pork | pork collar, pork shoulder steak, pork scotch fillet
   es: aguja de cerdo f > cerdo m | cabecero de lomo, presa ibérica, secreto ibérico, pluma ibérica, secreto de cerdo, chuletas de aguja
   es-AR: bondiola de cerdo f > bondiola f | bondiola
+  es-419: cabeza de lomo de cerdo f > cerdo m
+  es-CO: bondiola de cerdo f > bondiola f
+  es-PE: bondiola de cerdo f > bondiola f
   pt: copa-lombo f > carne f | sobrepaleta, secretos de porco
   pt-PT: cachaço de porco m > carne f | cachaço
   fr: échine de porc f > porc m | échine
@@ -894,6 +944,8 @@ pork-leg:
   pt-PT: perna de porco f > carne f
   fr: rouelle de porc f > porc m | cuisse de porc
   de: Schweinekeule f > Fleisch n ^Schweine | Schinkenbraten, Schweinsschlögel
+  de-AT: Schweinskeule f > Fleisch n ^Schweins
+  de-CH: Schweinskeule f > Fleisch n ^Schweins
   it: coscia di maiale f > maiale m | cosciotto di maiale
 pork-belly:
   contains: [meat]
@@ -901,11 +953,14 @@ pork-belly:
   en: pork belly > pork | belly pork, pork belly slices, side pork
   es: panceta de cerdo f > panceta f | panceta, panceta fresca, tocino fresco
   es-MX: panceta de cerdo f > panceta f | pork belly
+  es-CO: tocino carnudo m > tocino m
   pt: barriga de porco f > carne f | panceta, pancetta suína, toucinho fresco
   pt-PT: entremeada f
   fr: poitrine de porc f > porc m | poitrine fraîche, lard frais
   fr-CA: flanc de porc m > porc m
   de: Schweinebauch m | Bauchfleisch, Schweinebauchscheiben, Schweinsbauch
+  de-AT: Schweinsbauch m | Schweinebauch
+  de-CH: Schweinsbauch m | Schweinebauch
   it: pancia di maiale f > maiale m | pancetta fresca
 pork-rib:
   contains: [meat]
@@ -918,6 +973,8 @@ pork-rib:
   fr: travers de porc/travers de porc m | ribs de porc, coustellous
   fr-CA: côte levée/côtes levées f
   de: Schweinerippchen/Schweinerippchen n | Rippchen, Spareribs, Schälrippchen, Ripperl
+  de-AT: Ripperl/Ripperl n
+  de-CH: Schweinsrippchen/Schweinsrippchen n
   it: costina di maiale/costine di maiale f | costine, puntine di maiale, spuntature, costolette di suino
 pork-knuckle:
   contains: [meat]
@@ -942,6 +999,8 @@ pork-cheek:
   pt: bochecha de porco/bochechas de porco f > bochecha/bochechas f
   fr: joue de porc/joues de porc f > joue/joues f
   de: Schweinebäckchen/Schweinebäckchen n > Fleisch n ^Schweine
+  de-AT: Schweinsbäckchen/Schweinsbäckchen n > Fleisch n ^Schweins
+  de-CH: Schweinsbäckchen/Schweinsbäckchen n > Fleisch n ^Schweins
   it: guancia di maiale/guance di maiale f > guancia/guance f
 pig-trotter:
   contains: [meat]
@@ -950,10 +1009,16 @@ pig-trotter:
   en: pig's trotter/pig's trotters > trotter/trotters | trotters, pork trotters
   en-US: pig's foot/pig's feet | pork feet
   es: manita de cerdo/manitas de cerdo f > manita/manitas f | pies de cerdo, patitas de cerdo, patas de cerdo
+  es-CO: pezuña de cerdo/pezuñas de cerdo f > pezuña/pezuñas f
+  es-AR: patita de cerdo/patitas de cerdo f > patita/patitas f
+  es-CL: patita de cerdo/patitas de cerdo f > patita/patitas f
+  es-PE: patita de cerdo/patitas de cerdo f > patita/patitas f
   pt: pé de porco/pés de porco m | pé suíno
   pt-PT: chispe/chispes m | pezinhos de porco
   fr: pied de porc/pieds de porc m | pieds de cochon, pattes de porc
   de: Schweinefuß/Schweinefüße m | Spitzbein
+  de-AT: Schweinsfuß/Schweinsfüße m
+  de-CH: Schweinsfuß/Schweinsfüße m
   it: piedino di maiale/piedini di maiale m > piedino/piedini m | zampetti di maiale
 pig-ear:
   contains: [meat]
@@ -964,6 +1029,8 @@ pig-ear:
   pt: orelha de porco/orelhas de porco f > orelha/orelhas f | orelheira
   fr: oreille de porc/oreilles de porc f | oreilles de cochon
   de: Schweineohr/Schweineohren n
+  de-AT: Schweinsohr/Schweinsohren n
+  de-CH: Schweinsohr/Schweinsohren n
   it: orecchio di maiale/orecchie di maiale m
 pork-skin:
   contains: [meat]
@@ -973,6 +1040,8 @@ pork-skin:
   pt: pele de porco f | couro de porco, courato
   fr: couenne de porc/couennes de porc f > couenne/couennes f | couenne
   de: Schweineschwarte/Schweineschwarten f > Schwarte/Schwarten f | Schwarte
+  de-AT: Schweinsschwarte/Schweinsschwarten f > Schwarte/Schwarten f
+  de-CH: Schweinsschwarte/Schweinsschwarten f > Schwarte/Schwarten f
   it: cotenna di maiale/cotenne di maiale f > cotenna/cotenne f | cotenna, cotiche
 lamb-shoulder:
   contains: [meat]
@@ -984,7 +1053,7 @@ lamb-shoulder:
   pt: paleta de cordeiro f > cordeiro m | cordeiro em cubos
   pt-PT: pá de borrego f > borrego m
   fr: épaule d'agneau f > agneau m | sauté d'agneau
-  de: Lammschulter f > Fleisch n ^Lamm | Lammgulasch, Lammragout
+  de: Lammschulter f > Lammfleisch n ^Lamm | Lammgulasch, Lammragout
   it: spalla di agnello f > agnello m | spalla d'agnello, spezzatino di agnello, polpa di agnello
 lamb-neck:
   is: lamb-shoulder
@@ -1088,6 +1157,8 @@ chicken-liver:
   pt: fígado de frango/fígados de frango m | fígado de galinha
   fr: foie de volaille/foies de volaille m | foies de poulet
   de: Hähnchenleber/Hähnchenlebern f | Hühnerleber, Geflügelleber, Pouletleber
+  de-AT: Hühnerleber/Hühnerlebern f
+  de-CH: Pouletleber/Pouletlebern f
   it: fegatino di pollo/fegatini di pollo m | fegatini
 liver:
   contains: [meat]
@@ -1139,9 +1210,14 @@ beef-tongue:
   en-US: beef tongue/beef tongues > tongue
   es: lengua de ternera/lenguas de ternera f > lengua f
   es-419: lengua de res/lenguas de res f > lengua f | lengua de vaca
+  es-AR: lengua de vaca/lenguas de vaca f > lengua f
+  es-CL: lengua de vacuno/lenguas de vacuno f > lengua f
   pt: língua bovina/línguas bovinas f > língua f | língua de boi, língua de vaca
+  pt-PT: língua de vaca/línguas de vaca f > língua f
   fr: langue de bœuf/langues de bœuf f > langue f | langue de veau
   de: Rinderzunge/Rinderzungen f > Zunge f | Kalbszunge, Ochsenzunge
+  de-AT: Rindszunge/Rindszungen f > Zunge f
+  de-CH: Rindszunge/Rindszungen f > Zunge f
   it: lingua di manzo/lingue di manzo f > lingua f | lingua di vitello
 beef-heart:
   contains: [meat]
@@ -1150,9 +1226,14 @@ beef-heart:
   en-US: beef heart
   es: corazón de ternera m
   es-419: corazón de res m
+  es-AR: corazón de vaca m
+  es-CL: corazón de vacuno m
   pt: coração bovino m | coração de boi
+  pt-PT: coração de vaca m
   fr: cœur de génisse m
   de: Rinderherz n
+  de-CH: Rindsherz n
+  de-AT: Rindsherz n
   it: cuore di manzo m
 chicken-heart:
   contains: [meat]
@@ -1187,9 +1268,14 @@ beef-bone:
   en: beef bone/beef bones | marrow bones, bone marrow, soup bones, veal bones, bones
   es: hueso de ternera/huesos de ternera m | hueso de caña, tuétano, hueso de rodilla, huesos para caldo, huesos
   es-419: hueso de res/huesos de res m | caracú
+  es-AR: hueso de vaca/huesos de vaca m
+  es-CL: hueso de vacuno/huesos de vacuno m
   pt: osso bovino/ossos bovinos m | osso com tutano, tutano, ossos de boi, ossos
+  pt-PT: osso de vaca/ossos de vaca m
   fr: os à moelle/os à moelle m | os de bœuf, os de veau
   de: Rinderknochen/Rinderknochen m | Markknochen, Suppenknochen, Kalbsknochen, Markbein, Knochen
+  de-AT: Rindsknochen/Rindsknochen m
+  de-CH: Rindsknochen/Rindsknochen m
   it: osso di manzo/ossi di manzo m | ossa di manzo, midollo, midollo di bue
 chicken-carcass:
   contains: [meat]
@@ -1209,6 +1295,8 @@ pork-bone:
   pt: osso de porco/ossos de porco m | suã
   fr: os de porc/os de porc m
   de: Schweineknochen/Schweineknochen m
+  de-AT: Schweinsknochen/Schweinsknochen m
+  de-CH: Schweinsknochen/Schweinsknochen m
   it: osso di maiale/ossi di maiale m | ossa di maiale
 burger-patty:
   contains: [meat]
@@ -1217,9 +1305,13 @@ burger-patty:
   safety: done
   en: beef patty/beef patties | beef burgers, beefburgers, beef burger patties, hamburger patties
   es: hamburguesa de ternera/hamburguesas de ternera f | hamburguesas de res, hamburguesas de vacuno
+  es-419: hamburguesa de carne/hamburguesas de carne f
   pt: hambúrguer bovino/hambúrgueres bovinos m | hambúrguer de carne, hambúrguer de vaca
+  pt-PT: hambúrguer de vaca/hambúrgueres de vaca m
   fr: galette de bœuf/galettes de bœuf f | steak à burger
   de: Rinderpatty/Rinderpattys n | Rindfleischpatty
+  de-AT: Rindspatty/Rindspattys n
+  de-CH: Rindspatty/Rindspattys n
   it: hamburger di manzo/hamburger di manzo m | svizzere
 cooked-pork:
   contains: [meat]

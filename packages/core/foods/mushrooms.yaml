@@ -62,7 +62,9 @@ shiitake:
   safety: cook
   en: shiitake mushroom/shiitake mushrooms > mushroom/mushrooms | shiitake, shitake
   es: seta shiitake/setas shiitake f > seta/setas f | shiitake, hongos shiitake
+  es-419: hongo shiitake/hongos shiitake m > hongo/hongos m
   pt: shiitake/shiitakes m | shitake, cogumelo shiitake
+  pt-PT: cogumelo shiitake/cogumelos shiitake m > cogumelo/cogumelos m
   fr: shiitaké/shiitakés m | lentin du chêne
   de: Shiitakepilz/Shiitakepilze m > Pilz/Pilze m | Shiitake
   it: fungo shiitake/funghi shiitake m > fungo/funghi m | shiitake
@@ -72,6 +74,7 @@ shimeji:
   safety: cook
   en: shimeji mushrooms p > mushrooms p | shimeji, beech mushrooms
   es: setas shimeji fp > setas fp | shimeji
+  es-419: hongos shimeji mp > hongos mp
   pt: shimeji m | cogumelo shimeji
   fr: shimeji mp
   de: Buchenpilz/Buchenpilze m > Pilz/Pilze m | Shimeji
@@ -81,6 +84,7 @@ enoki:
   safety: cook
   en: enoki mushrooms p > enoki | enokitake
   es: setas enoki fp > enoki m
+  es-419: hongos enoki mp > enoki m
   pt: cogumelo enoki m > enoki m
   fr: enoki mp
   de: Enoki p | Enoki-Pilze
@@ -91,6 +95,7 @@ wild-mushroom:
   safety: cook
   en: mixed wild mushrooms p > mushrooms p | wild mushrooms, mixed mushrooms, exotic mushrooms
   es: setas variadas fp > setas fp | setas silvestres, mezcla de setas
+  es-419: hongos variados mp > hongos mp
   pt: cogumelos variados mp > cogumelos mp | mix de cogumelos, cogumelos silvestres
   fr: champignons des bois mp > champignons mp | mélange forestier, champignons sauvages, trompettes de la mort, pieds de mouton
   de: Waldpilz/Waldpilze m > Pilz/Pilze m | Mischpilze, gemischte Pilze
@@ -115,7 +120,7 @@ chanterelle:
   pt: cantarelo/cantarelos m | chanterelle
   fr: girolle/girolles f | chanterelles
   de: Pfifferling/Pfifferlinge m
-  de-AT: Eierschwammerl/Eierschwammerl n
+  de-AT: Eierschwammerl/Eierschwammerln n
   de-CH: Eierschwämmli/Eierschwämmli n
   it: finferlo/finferli m | gallinacci
 saffron-milk-cap:
@@ -166,6 +171,7 @@ dried-shiitake:
   safety: cook
   en: dried shiitake mushroom/dried shiitake mushrooms > mushroom/mushrooms | dried shiitake, dried Chinese mushrooms
   es: seta shiitake seca/setas shiitake secas f > seta/setas f | shiitake seco, shiitake deshidratado
+  es-419: hongo shiitake seco/hongos shiitake secos m > hongo/hongos m
   pt: shiitake seco/shiitakes secos m > shiitake/shiitakes m | shiitake desidratado
   fr: shiitaké séché/shiitakés séchés m > shiitaké/shiitakés m | champignons parfumés
   de: getrockneter Shiitakepilz/getrocknete Shiitakepilze m > Pilz/Pilze m | getrocknete Shiitake
@@ -175,6 +181,7 @@ wood-ear:
   safety: cook
   en: dried wood ear mushrooms p > wood ears p | wood ear, black fungus, cloud ear
   es: setas oreja de Judas secas fp > setas fp | oreja de Judas, hongo negro
+  es-419: hongos oreja de Judas secos mp > hongos mp
   pt: cogumelo orelha-de-judas seco m > cogumelo m | kikurage
   fr: champignons noirs séchés mp > champignons noirs mp | oreilles de Judas
   de: getrocknete Mu-Err-Pilze p > Pilze p ^Pilz | Mu-Err, Judasohren

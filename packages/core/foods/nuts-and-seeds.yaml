@@ -37,6 +37,7 @@ ground-almond:
   en-US: almond flour
   en-AU: almond meal
   es: almendra molida f | harina de almendra, almendras molidas, almendra en polvo
+  es-419: harina de almendras f
   pt: farinha de amêndoas f | farinha de amêndoa
   pt-PT: amêndoa moída f
   fr: poudre d'amandes f | poudre d'amande, amandes en poudre, farine d'amande, amandes moulues
@@ -207,7 +208,7 @@ desiccated-coconut:
   fr: noix de coco râpée f > noix de coco f | coco râpée, coco râpé, poudre de coco, noix de coco en poudre, coco en poudre
   de: Kokosraspel p ^Kokos | Kokosraspeln, Kokosflocken, Kokos
   de-AT: Kokosette n ^Kokos
-  it: cocco rapè m > cocco m | cocco grattugiato, cocco disidratato, farina di cocco, cocco in polvere
+  it: cocco rapé m > cocco m | cocco grattugiato, cocco disidratato, farina di cocco, cocco in polvere, cocco rapè
 coconut-flake:
   contains: []
   cupG: 60
@@ -318,6 +319,8 @@ pumpkin-seed:
   es: pipas de calabaza fp
   es-419: semillas de calabaza fp | semillas de zapallo
   es-MX: pepitas de calabaza fp > pepitas fp
+  es-AR: semillas de zapallo fp
+  es-CL: semillas de zapallo fp
   pt: sementes de abóbora fp | semente de abóbora, pevides
   fr: graines de courge fp | graines de potiron
   fr-CA: graines de citrouille fp

@@ -179,6 +179,7 @@ soy-mince:
   pt: proteína de soja texturizada f > proteína de soja f | proteína texturizada de soja, carne de soja, PTS, PVT
   pt-PT: soja granulada f | granulado de soja
   fr: protéines de soja texturées fp > protéines de soja fp | soja texturé, PST
+  fr-CA: protéines de soya texturées fp > protéines de soya fp
   de: Sojagranulat n | Sojaschnetzel, Sojahack, Sojafleisch
   it: granulare di soia m | soia granulare, fiocchi di soia, bocconcini di soia
 plant-mince:
@@ -189,6 +190,7 @@ plant-mince:
   en-US: plant protein crumbles p | veggie crumbles, meatless crumbles, plant-based ground meat
   es: picada vegetal f | carne picada vegetal, carne vegetal
   es-419: carne molida vegetal f
+  es-AR: carne picada vegetal f
   pt: carne moída vegetal f | carne vegetal
   pt-PT: picado vegetal m
   fr: haché végétal m | haché vegan

@@ -61,22 +61,25 @@ instant-mash:
   es: copos de puré de patata mp | puré instantáneo, copos de patata, puré de sobre
   es-419: puré de papa instantáneo m | hojuelas de papa
   pt: purê de batata instantâneo m | flocos de batata, purê instantâneo
+  pt-PT: puré de batata instantâneo m
   fr: purée en flocons f | flocons de pomme de terre, purée Mousline
   de: Kartoffelpüreepulver n | Kartoffelflocken, Püreepulver
+  de-AT: Erdäpfelpüreepulver n
   it: fiocchi di patate mp | preparato per purè, purè istantaneo
 fries:
   contains: []
   maybe: [gluten]
   en: oven chips p > chips p | chips, frozen chips, fries, potato wedges
   en-US: French fries p > fries p | frozen fries, tater tots
-  es: patatas fritas congeladas fp > patatas fritas fp | patatas fritas, patatas prefritas, patatas congeladas, patatas gajo
-  es-419: papas fritas congeladas fp > papas fritas fp | papas fritas, papas prefritas
+  es: patatas fritas fp | patatas prefritas, patatas congeladas, patatas gajo, patatas fritas congeladas
+  es-419: papas fritas fp | papas prefritas, papas fritas congeladas
   es-MX: papas a la francesa fp
   es-CO: papas a la francesa fp
-  pt: batata frita congelada f > batata frita f | batata frita, batata palito, batata pré-frita, fritas
+  pt: batata frita f | batata palito, batata pré-frita, fritas, batata frita congelada
+  pt-PT: batatas fritas fp
   fr: frites fp | frites surgelées, frites au four
   de: Pommes frites p > Pommes p | Pommes, Fritten, Backofenpommes, Kartoffelwedges
-  it: patatine fritte surgelate fp > patatine fp | patatine fritte, patate fritte, patate prefritte
+  it: patatine fritte fp > patatine fp | patate fritte, patate prefritte, patatine fritte surgelate
 hash-brown:
   contains: []
   maybe: [gluten, milk]
@@ -94,6 +97,7 @@ potato-dumpling:
   sold: [DE, AT, CH]
   en: potato dumpling/potato dumplings > dumpling/dumplings
   es: knödel de patata/knödel de patata m
+  es-419: knödel de papa/knödel de papa m
   pt: knödel de batata/knödel de batata m
   fr: knödel de pommes de terre/knödels de pommes de terre m
   de: Kartoffelkloß/Kartoffelklöße m > Kloß/Klöße m | Kartoffelknödel, Klöße, Kloßteig
@@ -119,6 +123,7 @@ crisps:
   es: patatas fritas de bolsa fp | patatas chips, chips, patatas de bolsa
   es-419: papas fritas de bolsa fp | papitas fritas, papas chips, papas fritas de paquete
   pt: batata chips f | chips, batata frita de pacote
+  pt-PT: batatas fritas de pacote fp
   fr: chips fp | chips de pommes de terre
   fr-CA: croustilles fp
   de: Kartoffelchips p > Chips p | Chips

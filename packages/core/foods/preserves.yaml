@@ -36,7 +36,7 @@ tomato-sauce:
   en-AU: tomato pasta sauce > pasta sauce | napoletana sauce
   es: tomate frito m | salsa de tomate, salsa para pasta, salsa para pizza, sofrito de tomate, hogao
   es-419: salsa de tomate f | salsa pomarola, salsa fileto
-  es-CO: salsa de tomate para pasta f | salsa napolitana
+  es-CO: salsa napolitana f | salsa de tomate para pasta
   pt: molho de tomate m | molho de tomate pronto, molho ao sugo, molho para pizza, pomarola
   fr: sauce tomate f | sauce tomate basilic, sauce napolitaine, sauce à pizza, sauce marinara
   de: Tomatensoße f | Tomatensauce, Pastasauce, Pizzasoße, Nudelsoße, Sugo
@@ -164,9 +164,13 @@ pickled-beetroot:
   en-US: pickled beets p
   es: remolacha encurtida f | remolacha en vinagre
   es-MX: betabel encurtido m
+  es-CL: betarraga encurtida f
+  es-PE: beterraga encurtida f
   pt: beterraba em conserva f
   fr: betterave au vinaigre f | betteraves marinées
   de: eingelegte Rote Bete f | Rote Bete aus dem Glas
+  de-CH: eingelegte Randen p
+  de-AT: eingelegte Rote Rüben p
   it: barbabietola sott'aceto f
 pickled-ginger:
   contains: []
@@ -201,10 +205,12 @@ roasted-pepper:
   en: roasted red pepper/roasted red peppers > roasted pepper/roasted peppers | jarred peppers, piquillo peppers, pimientos
   es: pimiento asado/pimientos asados m | pimientos del piquillo, piquillos, pimientos en conserva, pimientos rojos asados
   es-AR: morrón en conserva/morrones en conserva m | morrones asados
+  es-CL: pimentón asado/pimentones asados m
   pt: pimentão assado/pimentões assados m | pimentão em conserva
   pt-PT: pimento assado/pimentos assados m | pimentos em conserva
   fr: poivron grillé/poivrons grillés m | poivrons marinés, poivrons en bocal, piquillos, poivrons rôtis
   de: geröstete Paprika/geröstete Paprika f | eingelegte Paprika, gegrillte Paprika, Paprika aus dem Glas
+  de-CH: geröstete Peperoni/geröstete Peperoni f
   it: peperone arrostito/peperoni arrostiti m | peperoni sott'olio, peperoni grigliati
 artichoke-heart:
   contains: []

@@ -128,7 +128,9 @@ pinto-bean:
   es-419: frijol pinto cocido/frijoles pintos cocidos m > frijol/frijoles m | frijoles pintos, frijoles bayos, frijol flor de mayo, frijol peruano
   es-AR: poroto pinto cocido/porotos pintos cocidos m > poroto/porotos m | porotos pintos
   es-CL: poroto pinto cocido/porotos pintos cocidos m > poroto/porotos m | porotos pintos, porotos hallados
+  es-PE: frejol pinto cocido/frejoles pintos cocidos m > frejol/frejoles m
   pt: feijão-carioca cozido m > feijão m | feijão-carioca, feijão-carioquinha, feijão-mulatinho
+  pt-PT: feijão pinto cozido m > feijão m
   fr: haricot pinto cuit/haricots pinto cuits m > haricot/haricots m | haricots pinto
   de: gekochte Pintobohne/gekochte Pintobohnen f > Bohne/Bohnen f | Pintobohnen, Wachtelbohnen
   it: fagiolo pinto lessato/fagioli pinto lessati m > fagiolo/fagioli m | fagioli pinto
@@ -141,7 +143,9 @@ dried-pinto-bean:
   es-419: frijol pinto seco/frijoles pintos secos m > frijol/frijoles m | frijoles bayos secos
   es-AR: poroto pinto seco/porotos pintos secos m > poroto/porotos m
   es-CL: poroto pinto seco/porotos pintos secos m > poroto/porotos m
+  es-PE: frejol pinto seco/frejoles pintos secos m > frejol/frejoles m
   pt: feijão-carioca seco m > feijão m | feijão-carioca cru
+  pt-PT: feijão pinto seco m > feijão m
   fr: haricot pinto sec/haricots pinto secs m > haricot/haricots m
   de: getrocknete Pintobohne/getrocknete Pintobohnen f > Bohne/Bohnen f | getrocknete Wachtelbohnen
   it: fagiolo pinto secco/fagioli pinto secchi m > fagiolo/fagioli m
@@ -168,9 +172,14 @@ borlotti-bean:
   en: cooked borlotti bean/cooked borlotti beans > borlotti bean/borlotti beans | borlotti beans, borlotti, cranberry beans, Roman beans
   es: alubia borlotti cocida/alubias borlotti cocidas f > alubia/alubias f | alubias borlotti
   es-419: frijol cargamanto cocido/frijoles cargamanto cocidos m > frijol/frijoles m | frijol cargamanto
+  es-CL: poroto granado cocido/porotos granados cocidos m > poroto/porotos m
+  es-AR: poroto cranberry cocido/porotos cranberry cocidos m > poroto/porotos m
+  es-MX: frijol flor de mayo cocido/frijoles flor de mayo cocidos m > frijol/frijoles m
+  es-PE: frejol borlotti cocido/frejoles borlotti cocidos m > frejol/frejoles m
   pt: feijão-rajado cozido m > feijão m | feijão-rajado
   pt-PT: feijão-catarino cozido m > feijão m | feijão-catarino, feijão-manteiga
   fr: haricot borlotti cuit/haricots borlotti cuits m > haricot/haricots m | haricots borlotti, cocos roses, haricots romains
+  fr-CA: haricot romain cuit/haricots romains cuits m > haricot/haricots m
   de: gekochte Borlottibohne/gekochte Borlottibohnen f > Bohne/Bohnen f | Borlottibohnen, Borlotti
   it: fagiolo borlotto lessato/fagioli borlotti lessati m > borlotto/borlotti m | borlotti, fagioli borlotti, borlotti in scatola
 dried-borlotti-bean:
@@ -181,9 +190,14 @@ dried-borlotti-bean:
   en: dried borlotti bean/dried borlotti beans > bean/beans | dried cranberry beans
   es: alubia borlotti seca/alubias borlotti secas f > alubia/alubias f
   es-419: frijol cargamanto seco/frijoles cargamanto secos m > frijol/frijoles m
+  es-CL: poroto coscorrón seco/porotos coscorrón secos m > poroto/porotos m
+  es-AR: poroto cranberry seco/porotos cranberry secos m > poroto/porotos m
+  es-MX: frijol flor de mayo seco/frijoles flor de mayo secos m > frijol/frijoles m
+  es-PE: frejol borlotti seco/frejoles borlotti secos m > frejol/frejoles m
   pt: feijão-rajado seco m > feijão m
   pt-PT: feijão-catarino seco m > feijão m
   fr: haricot borlotti sec/haricots borlotti secs m > haricot/haricots m
+  fr-CA: haricot romain sec/haricots romains secs m > haricot/haricots m
   de: getrocknete Borlottibohne/getrocknete Borlottibohnen f > Bohne/Bohnen f
   it: fagiolo borlotto secco/fagioli borlotti secchi m > fagiolo/fagioli m | borlotti secchi
 butter-bean:
@@ -215,6 +229,10 @@ black-eyed-pea:
   en-US: cooked black-eyed pea/cooked black-eyed peas > black-eyed pea/black-eyed peas
   es: alubia carilla cocida/alubias carillas cocidas f > carilla/carillas f | carillas, alubias carillas
   es-419: frijol de carita cocido/frijoles de carita cocidos m > frijol/frijoles m | frijol de carita, frijol cabecita negra, frejol castilla, caupí
+  es-AR: poroto de ojo negro cocido/porotos de ojo negro cocidos m > poroto/porotos m
+  es-CL: poroto de ojo negro cocido/porotos de ojo negro cocidos m > poroto/porotos m
+  es-PE: frejol castilla cocido/frejoles castilla cocidos m > frejol/frejoles m
+  es-CO: frijol cabecita negra cocido/frijoles cabecita negra cocidos m > frijol/frijoles m
   pt: feijão-fradinho cozido m > feijão m | feijão-fradinho, feijão-de-corda, feijão-caupi, feijão-macassar
   pt-PT: feijão-frade cozido m > feijão m | feijão-frade
   fr: haricot cornille cuit/haricots cornilles cuits m > cornille/cornilles m | cornilles, haricots cornilles, niébé, doliques à œil noir
@@ -228,6 +246,8 @@ dried-black-eyed-pea:
   en-US: dried black-eyed pea/dried black-eyed peas > black-eyed pea/black-eyed peas
   es: alubia carilla seca/alubias carillas secas f > carilla/carillas f | carillas secas
   es-419: frijol de carita seco/frijoles de carita secos m > frijol/frijoles m
+  es-AR: poroto de carita seco/porotos de carita secos m > poroto/porotos m
+  es-CL: poroto de carita seco/porotos de carita secos m > poroto/porotos m
   pt: feijão-fradinho seco m > feijão m | feijão-fradinho cru, feijão-de-corda seco
   pt-PT: feijão-frade seco m > feijão m
   fr: haricot cornille sec/haricots cornilles secs m > cornille/cornilles m | niébé sec
@@ -313,6 +333,8 @@ mung-bean:
   en: dried mung bean/dried mung beans > mung bean/mung beans | mung beans, moong dal, mung dal, green gram
   es: judía mungo/judías mungo f | soja verde
   es-419: frijol mungo/frijoles mungo m | porotos mung
+  es-AR: poroto mungo/porotos mungo m
+  es-CL: poroto mungo/porotos mungo m
   pt: feijão-mungo m | feijão-moyashi
   fr: haricot mungo/haricots mungo m | soja vert
   de: Mungbohne/Mungbohnen f | Mungobohnen, Mung Dal
@@ -335,7 +357,7 @@ pigeon-pea:
   pt: feijão-guandu cozido m > guandu m | feijão-guandu, guandu, feijão-andu
   fr: pois d'Angole cuit/pois d'Angole cuits m > pois d'Angole/pois d'Angole m | pois d'Angole, ambrevades
   de: gekochte Straucherbse/gekochte Straucherbsen f > Straucherbse/Straucherbsen f | Straucherbsen
-  it: pisello d'Angola lessato/piselli d'Angola lessati m | caiano
+  it: pisello d'Angola lessato/piselli d'Angola lessati m > pisello d'Angola/piselli d'Angola m | caiano
 dried-fava-bean:
   contains: []
   cupG: 150
@@ -354,8 +376,10 @@ dried-soybean:
   en-US: dried soybean/dried soybeans > soybean/soybeans
   es: soja en grano f > soja f | habas de soja secas, porotos de soja
   es-419: soya en grano f > soya f | frijol de soya
+  es-AR: soja en grano f > soja f
   pt: soja em grãos f > soja f | grãos de soja
   fr: graine de soja/graines de soja f | soja jaune
+  fr-CA: graine de soya/graines de soya f
   de: getrocknete Sojabohne/getrocknete Sojabohnen f > Sojabohne/Sojabohnen f
   it: soia gialla secca f > soia f | soia gialla
 lupin-bean:

@@ -47,6 +47,8 @@ king-prawn:
   en-US: jumbo shrimp/jumbo shrimp > shrimp/shrimp | tiger shrimp
   es: langostino/langostinos m | gambón, gambones, carabineros
   es-419: camarón grande/camarones grandes m > camarón/camarones m | camarón jumbo
+  es-AR: langostino grande/langostinos grandes m > langostino/langostinos m
+  es-PE: langostino grande/langostinos grandes m > langostino/langostinos m
   pt: camarão grande/camarões grandes m > camarão/camarões m | camarão-rosa, camarão-tigre, camarão VG, gambas
   fr: gambas/gambas f | grosses crevettes, crevettes tigrées
   de: Riesengarnele/Riesengarnelen f > Garnele/Garnelen f | Gambas, King Prawns, Black-Tiger-Garnelen
@@ -62,6 +64,7 @@ cooked-shrimp:
   pt: camarão cozido/camarões cozidos m > camarão/camarões m
   fr: crevette cuite/crevettes cuites f > crevette/crevettes f | crevettes roses, crevettes grises, crevettes nordiques
   de: gekochte Garnele/gekochte Garnelen f > Garnele/Garnelen f | Krabben, Nordseekrabben, Eismeergarnelen, Cocktailgarnelen, Partygarnelen
+  de-CH: gekochte Crevette/gekochte Crevetten f > Crevette/Crevetten f
   it: gamberetto cotto/gamberetti cotti m > gamberetto/gamberetti m | gamberetti precotti, gamberetti in salamoia
 dried-shrimp:
   contains: [fish]
@@ -71,6 +74,7 @@ dried-shrimp:
   pt: camarão seco/camarões secos m | camarão defumado
   fr: crevette séchée/crevettes séchées f
   de: getrocknete Garnele/getrocknete Garnelen f
+  de-CH: getrocknete Crevette/getrocknete Crevetten f
   it: gamberetto essiccato/gamberetti essiccati m | gamberetti secchi
 langoustine:
   contains: [fish]

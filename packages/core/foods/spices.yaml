@@ -100,6 +100,7 @@ smoked-paprika:
   es-MX: paprika ahumada f > paprika f
   es-CO: paprika ahumada f > paprika f
   es-PE: páprika ahumada f > páprika f
+  es-CL: páprika ahumada f > páprika f
   pt: páprica defumada f > páprica f
   pt-PT: paprica fumada f > paprica f | pimentão fumado, colorau fumado
   fr: paprika fumé m > paprika m
@@ -118,11 +119,12 @@ cumin:
 cumin-seed:
   contains: []
   en: cumin seeds p | whole cumin
-  es: comino en grano m | semillas de comino, comino entero
-  pt: sementes de cominho fp | cominho em grão
-  fr: graines de cumin fp | cumin en grains
-  de: Kreuzkümmelsamen p | ganzer Kreuzkümmel
-  it: semi di cumino mp
+  es: comino en grano m > comino m | semillas de comino, comino entero
+  pt: sementes de cominho fp > cominho m | cominho em grão
+  pt-PT: sementes de cominhos fp > cominhos mp
+  fr: graines de cumin fp > cumin m | cumin en grains
+  de: Kreuzkümmelsamen p > Kreuzkümmel m | ganzer Kreuzkümmel
+  it: semi di cumino mp > cumino m
 ground-coriander:
   contains: []
   covers: [coriander-seed]
@@ -190,12 +192,12 @@ cinnamon-stick:
   contains: []
   pieceG: 3
   en: cinnamon stick/cinnamon sticks | cinnamon quill, cassia bark
-  es: rama de canela/ramas de canela f | canela en rama, palo de canela, astilla de canela
-  es-MX: raja de canela/rajas de canela f | canela entera
-  pt: pau de canela/paus de canela m | canela em pau, canela em rama
-  fr: bâton de cannelle/bâtons de cannelle m | cannelle en bâton
+  es: rama de canela/ramas de canela f > canela f | canela en rama, palo de canela, astilla de canela
+  es-MX: raja de canela/rajas de canela f > canela f | canela entera
+  pt: pau de canela/paus de canela m > canela f | canela em pau, canela em rama
+  fr: bâton de cannelle/bâtons de cannelle m > cannelle f | cannelle en bâton
   de: Zimtstange/Zimtstangen f | Zimtrinde, Stangenzimt
-  it: stecca di cannella/stecche di cannella f | cannella in stecche, bastoncino di cannella
+  it: stecca di cannella/stecche di cannella f > cannella f | cannella in stecche, bastoncino di cannella
 nutmeg:
   contains: []
   en: nutmeg | ground nutmeg, whole nutmeg, nutmeg powder
@@ -243,12 +245,12 @@ cardamom:
   it: cardamomo in polvere m > cardamomo m
 cardamom-pod:
   contains: []
-  en: cardamom pod/cardamom pods | green cardamom, cardamom seeds
-  es: vaina de cardamomo/vainas de cardamomo f | cardamomo verde
-  pt: baga de cardamomo/bagas de cardamomo f | vagem de cardamomo
-  fr: capsule de cardamome/capsules de cardamome f | gousse de cardamome, cardamome verte
-  de: Kardamomkapsel/Kardamomkapseln f | grüner Kardamom
-  it: bacca di cardamomo/bacche di cardamomo f | baccello di cardamomo
+  en: cardamom pod/cardamom pods > cardamom | green cardamom, cardamom seeds
+  es: vaina de cardamomo/vainas de cardamomo f > cardamomo m | cardamomo verde
+  pt: baga de cardamomo/bagas de cardamomo f > cardamomo m | vagem de cardamomo
+  fr: capsule de cardamome/capsules de cardamome f > cardamome f | gousse de cardamome, cardamome verte
+  de: Kardamomkapsel/Kardamomkapseln f > Kardamom m | grüner Kardamom
+  it: bacca di cardamomo/bacche di cardamomo f > cardamomo m | baccello di cardamomo
 star-anise:
   contains: []
   en: star anise/star anise
@@ -408,6 +410,7 @@ cayenne:
   es-419: pimienta de cayena f > cayena f
   pt: pimenta-caiena f | pimenta-de-caiena, caiena
   fr: piment de Cayenne m | poivre de Cayenne, cayenne
+  fr-CA: poivre de Cayenne m
   de: Cayennepfeffer m | Cayenne
   it: pepe di Caienna m | pepe di Cayenna, peperoncino di Cayenna
 espelette-pepper:

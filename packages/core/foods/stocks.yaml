@@ -10,6 +10,7 @@ stock:
   fr: bouillon m | cube de bouillon, bouillon cube, bouillon en poudre, kub or
   de: Brühe f ^Brühe | Brühwürfel, Brühpulver, gekörnte Brühe, Instantbrühe, Suppenwürfel, Fond, Vegeta, Fondor
   de-CH: Bouillon f | Bouillonwürfel
+  de-AT: klare Suppe f > Suppe f | Brühe
   it: brodo m | dado, dado da brodo, brodo granulare, brodo in polvere, dado Star
 chicken-stock:
   is: stock
@@ -83,6 +84,8 @@ gravy-granules:
   pt: molho de carne em pó m
   fr: sauce brune en poudre f | sauce brune déshydratée
   de: Bratensoßenpulver n | Bratensoße, Bratensauce
+  de-AT: Bratensaucenpulver n
+  de-CH: Bratensaucenpulver n
   it: preparato per salsa gravy m
 onion-soup-mix:
   contains: []

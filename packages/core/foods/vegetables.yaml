@@ -55,6 +55,7 @@ spring-onion:
   es-CL: cebollín/cebollines m
   es-CO: cebolla larga/cebollas largas f | cebolla junca, cebolla de rama
   es-PE: cebolla china/cebollas chinas f
+  es-419: cebollín/cebollines m
   pt: cebolinha/cebolinhas f | cebolinha verde
   pt-PT: cebola nova/cebolas novas f | ceboleto
   fr: oignon nouveau/oignons nouveaux m | cébette, cive, oignon botte
@@ -335,6 +336,7 @@ celeriac:
   en-US: celery root/celery roots
   es: apionabo/apionabos m | raíz de apio
   pt: raiz de aipo/raízes de aipo f | aipo-rábano
+  pt-PT: aipo-rábano m
   fr: céleri-rave/céleris-raves m | céleri boule
   de: Knollensellerie m > Sellerie m | Sellerie, Sellerieknolle, Zeller
   it: sedano rapa m
@@ -347,8 +349,8 @@ celery:
   pt-PT: aipo m
   fr: céleri branche m > céleri m | céleri, branche de céleri, branches de céleri
   de: Staudensellerie m | Stangensellerie, Bleichsellerie, Selleriestange
-  de-AT: Stangensellerie m
-  de-CH: Stangensellerie m
+  de-AT: Stangensellerie m > Sellerie m
+  de-CH: Stangensellerie m > Sellerie m
   it: sedano m | costa di sedano, coste di sedano, gambo di sedano, gambi di sedano
 radish:
   contains: []
@@ -381,13 +383,14 @@ black-radish:
   it: ramolaccio/ramolacci m
 horseradish-root:
   contains: []
-  en: horseradish root | fresh horseradish
-  es: raíz de rábano picante f
+  en: horseradish root > horseradish | fresh horseradish
+  es: raíz de rábano picante f > rábano picante m
   pt: raiz-forte fresca f
-  fr: racine de raifort f | raifort frais
-  de: Meerrettichwurzel/Meerrettichwurzeln f | frischer Meerrettich
-  de-AT: Krenwurzel/Krenwurzeln f
-  it: radice di rafano f | rafano fresco
+  pt-PT: rábano-picante fresco m > rábano-picante m
+  fr: racine de raifort f > raifort m | raifort frais
+  de: frischer Meerrettich m > Meerrettich m | Meerrettichwurzel
+  de-AT: frischer Kren m > Kren m | Krenwurzel
+  it: radice di rafano f > rafano m | rafano fresco
 kohlrabi:
   contains: []
   pieceG: 300
@@ -631,7 +634,12 @@ serrano-chilli:
   en: serrano chilli/serrano chillies > chilli/chillies | serrano pepper
   en-US: serrano chile/serrano chiles > chile/chiles
   es: chile serrano/chiles serranos m > chile/chiles m
+  es-AR: ají serrano/ajíes serranos m > ají/ajíes m
+  es-CL: ají serrano/ajíes serranos m > ají/ajíes m
+  es-CO: ají serrano/ajíes serranos m > ají/ajíes m
+  es-PE: ají serrano/ajíes serranos m > ají/ajíes m
   pt: pimenta serrano/pimentas serrano f
+  pt-PT: malagueta serrano/malaguetas serrano f > malagueta/malaguetas f
   fr: piment serrano/piments serrano m > piment/piments m
   de: Serrano-Chili/Serrano-Chilis f > Chili/Chilis f
   it: peperoncino serrano/peperoncini serrano m > peperoncino/peperoncini m
@@ -642,7 +650,10 @@ birds-eye-chilli:
   en: bird's eye chilli/bird's eye chillies > chilli/chillies | Thai chilli, bird eye chilli
   en-US: Thai chile/Thai chiles > chile/chiles | Thai chili
   es: chile ojo de pájaro/chiles ojo de pájaro m > chile/chiles m | chile tailandés, guindilla tailandesa
+  es-419: ají ojo de pájaro/ajíes ojo de pájaro m > ají/ajíes m
+  es-MX: chile ojo de pájaro/chiles ojo de pájaro m > chile/chiles m | chile tailandés
   pt: pimenta-malagueta/pimentas-malagueta f | pimenta tailandesa
+  pt-PT: malagueta tailandesa/malaguetas tailandesas f > malagueta/malaguetas f
   fr: piment oiseau/piments oiseaux m > piment/piments m | piment thaï
   de: Thai-Chili/Thai-Chilis f > Chili/Chilis f | Vogelaugenchili
   it: peperoncino thai/peperoncini thai m > peperoncino/peperoncini m
@@ -653,6 +664,7 @@ habanero:
   en-US: habanero/habaneros
   es: chile habanero/chiles habaneros m > habanero/habaneros m
   pt: pimenta habanero/pimentas habanero f | habanero
+  pt-PT: malagueta habanero/malaguetas habanero f > malagueta/malaguetas f
   fr: piment antillais/piments antillais m | habanero, piment habanero
   de: Habanero/Habaneros f | Scotch Bonnet
   it: habanero/habanero m | peperoncino habanero
@@ -737,8 +749,10 @@ zucchini-flower:
   es: flor de calabacín/flores de calabacín f
   es-MX: flor de calabaza/flores de calabaza f
   pt: flor de abobrinha/flores de abobrinha f | flor de abóbora
+  pt-PT: flor de curgete/flores de curgete f
   fr: fleur de courgette/fleurs de courgette f
   de: Zucchiniblüte/Zucchiniblüten f
+  de-CH: Zucchettiblüte/Zucchettiblüten f
   it: fiore di zucca/fiori di zucca m | fiori di zucchina
 eggplant:
   contains: []
@@ -799,6 +813,9 @@ butternut-squash:
   es: calabaza cacahuete/calabazas cacahuete f > calabaza/calabazas f | calabaza violín, calabaza butternut
   es-AR: zapallo anco/zapallos anco m > zapallo/zapallos m | anco
   es-MX: calabaza mantequilla/calabazas mantequilla f > calabaza/calabazas f
+  es-CL: zapallo butternut/zapallos butternut m > zapallo/zapallos m
+  es-PE: zapallo butternut/zapallos butternut m > zapallo/zapallos m
+  es-CO: ahuyama butternut/ahuyamas butternut f > ahuyama/ahuyamas f
   pt: abóbora-manteiga/abóboras-manteiga f > abóbora/abóboras f | abóbora butternut, abóbora paulista, abóbora de pescoço
   fr: courge butternut/courges butternut f > courge/courges f | butternut, doubeurre
   de: Butternutkürbis/Butternutkürbisse m > Kürbis/Kürbisse m | Butternut, Butternusskürbis
@@ -913,9 +930,11 @@ green-plantain:
   pieceG: 250
   safety: cook
   en: green plantain/green plantains > plantain/plantains | unripe plantain
-  es: plátano macho verde/plátanos macho verdes m | plátano verde
+  es: plátano macho verde/plátanos macho verdes m > plátano/plátanos m | plátano verde
   es-CO: plátano verde/plátanos verdes m > plátano/plátanos m
-  pt: banana-da-terra verde/bananas-da-terra verdes f
+  es-PE: plátano verde/plátanos verdes m > plátano/plátanos m
+  pt: banana-da-terra verde/bananas-da-terra verdes f > banana-da-terra/bananas-da-terra f
+  pt-PT: banana-pão verde/bananas-pão verdes f > banana-pão/bananas-pão f
   fr: banane plantain verte/bananes plantains vertes f
   de: grüne Kochbanane/grüne Kochbananen f > Kochbanane/Kochbananen f
   it: platano verde/platani verdi m > platano/platani m
@@ -941,7 +960,7 @@ cabbage:
   pt-PT: repolho/repolhos m | couve branca
   fr: chou blanc/choux blancs m > chou/choux m | chou, chou cabus, chou pommé
   de: Weißkohl m > Kohl m | Kohl, Kohlkopf, Kappes
-  de-AT: Weißkraut n > Kraut n
+  de-AT: Weißkraut n > Kraut n | Kraut
   de-CH: Weisskabis m > Kabis m
   it: cavolo cappuccio/cavoli cappucci m > cavolo/cavoli m | cavolo, cavolo bianco
 savoy-cabbage:
@@ -1005,7 +1024,9 @@ pak-choi:
   en-AU: bok choy | baby bok choy, bok choi
   es: pak choi m | bok choy
   pt: bok choy m | pak choi
+  pt-PT: couve pak choi f
   fr: pak-choï m | bok choy
+  fr-CA: bok choy m
   de: Pak Choi m ^Pak-Choi- | Senfkohl
   it: pak choi m | bok choy
 brussels-sprout:
@@ -1026,6 +1047,7 @@ kale:
   en: kale | curly kale, baby kale
   es: kale m | col kale, col crespa
   pt: couve kale f | kale, couve crespa, couve frisada
+  pt-PT: couve frisada f > couve f
   fr: chou kale m > kale m | chou frisé
   de: Grünkohl m | Kale, Braunkohl
   de-CH: Federkohl m
@@ -1061,7 +1083,7 @@ broccoli:
   fr: brocoli/brocolis m | fleurettes de brocoli
   de: Brokkoli m | Broccoli, Brokkoliröschen
   de-CH: Broccoli m
-  it: broccolo/broccoli m | cime di broccolo
+  it: broccoli mp | cime di broccolo, broccolo
 broccolini:
   is: broccoli
   contains: []
@@ -1070,7 +1092,9 @@ broccolini:
   en-US: broccolini
   en-AU: broccolini
   es: bimi m | brocolini
+  es-419: broccolini m
   pt: brócolis ramoso m > brócolis m | brócolis de rama
+  pt-PT: bimi m
   fr: brocolini/brocolinis m | bimi
   de: Stangenbrokkoli m > Brokkoli m | Bimi, wilder Brokkoli
   it: broccolini mp | bimi
@@ -1353,7 +1377,7 @@ fennel:
   pieceG: 250
   en: fennel bulb/fennel bulbs > fennel | fennel, Florence fennel
   es: bulbo de hinojo/bulbos de hinojo m > hinojo m | hinojo
-  pt: bulbo de erva-doce/bulbos de erva-doce m | funcho
+  pt: bulbo de erva-doce/bulbos de erva-doce m > erva-doce f | funcho
   pt-PT: bolbo de funcho/bolbos de funcho m > funcho m
   fr: bulbe de fenouil/bulbes de fenouil m > fenouil m | fenouil
   de: Fenchelknolle/Fenchelknollen f > Fenchel m | Fenchel
@@ -1462,6 +1486,7 @@ green-bean:
   es-CL: poroto verde/porotos verdes m
   es-CO: habichuela/habichuelas f
   es-PE: vainita/vainitas f
+  es-419: habichuela/habichuelas f
   pt: vagem f | vagem macarrão, vagens
   pt-PT: feijão-verde m
   fr: haricot vert/haricots verts m | haricots beurre, haricots verts extra-fins
@@ -1475,9 +1500,16 @@ runner-bean:
   en: runner bean/runner beans | flat beans, helda beans
   en-US: Romano bean/Romano beans
   es: judía verde plana/judías verdes planas f > judía verde/judías verdes f | bajoqueta, ferraura
+  es-MX: ejote plano/ejotes planos m > ejote/ejotes m
+  es-AR: chaucha plana/chauchas planas f > chaucha/chauchas f
+  es-CL: poroto verde plano/porotos verdes planos m
+  es-CO: habichuela plana/habichuelas planas f > habichuela/habichuelas f
+  es-PE: vainita plana/vainitas planas f > vainita/vainitas f
   pt: vagem-manteiga/vagens-manteiga f > vagem/vagens f
+  pt-PT: feijão-verde largo m > feijão-verde m
   fr: haricot plat/haricots plats m | cocos plats
   de: Stangenbohne/Stangenbohnen f > Bohne/Bohnen f | breite Bohnen, Schnittbohnen
+  de-AT: Stangenfisole/Stangenfisolen f > Fisole/Fisolen f
   it: fagiolino piatto/fagiolini piatti m | piattoni, fagioli corallo
 yardlong-bean:
   is: green-bean
@@ -1485,6 +1517,11 @@ yardlong-bean:
   safety: cook
   en: yardlong bean/yardlong beans | long beans, snake beans
   es: judía de metro/judías de metro f
+  es-AR: chaucha larga/chauchas largas f > chaucha/chauchas f
+  es-MX: ejote chino/ejotes chinos m > ejote/ejotes m
+  es-CL: poroto verde chino/porotos verdes chinos m
+  es-CO: habichuela larga/habichuelas largas f > habichuela/habichuelas f
+  es-PE: vainita china/vainitas chinas f > vainita/vainitas f
   pt: feijão-de-metro m
   fr: haricot kilomètre/haricots kilomètre m
   de: Schlangenbohne/Schlangenbohnen f
@@ -1519,15 +1556,17 @@ sweetcorn:
   en-AU: corn kernels p > corn | corn
   es: maíz dulce m > maíz m | maíz, maíz en grano, maíz en lata, granos de maíz
   es-MX: granos de elote mp > elote m | elote desgranado, elotitos
-  es-AR: choclo desgranado m > choclo m | granos de choclo, choclo en lata
-  es-CL: choclo desgranado m > choclo m | granos de choclo, choclo en lata
-  es-PE: choclo desgranado m > choclo m | granos de choclo, choclo en lata
+  es-AR: choclo en granos m > choclo m | granos de choclo, choclo en lata, choclo desgranado
+  es-CL: choclo en granos m > choclo m | granos de choclo, choclo en lata, choclo desgranado
+  es-PE: choclo en granos m > choclo m | granos de choclo, choclo en lata, choclo desgranado
   es-CO: maíz tierno m > maíz m
   pt: milho-verde m > milho m | milho, milho em lata, milho em conserva
   pt-PT: milho doce m > milho m
   fr: maïs doux m > maïs m | maïs, maïs en grains, maïs en boîte
+  fr-CA: maïs en grains m > maïs m
   de: Mais m | Zuckermais, Maiskörner, Dosenmais, Gemüsemais, Mais aus der Dose
   de-AT: Mais m | Kukuruz
+  de-CH: Maiskörner p > Mais m
   it: mais m | mais dolce, mais in scatola, chicchi di mais
 corn-cob:
   contains: []
@@ -1587,6 +1626,7 @@ pea-shoot:
   contains: []
   en: pea shoots p | pea tendrils
   es: brotes de guisante mp
+  es-419: brotes de arveja mp
   pt: brotos de ervilha mp
   fr: pousses de pois fp
   de: Erbsensprossen p
@@ -1607,11 +1647,11 @@ mixed-vegetables:
   safety: cook
   en: frozen mixed vegetables p > vegetables p | mixed vegetables, mixed veg, frozen vegetables, frozen veg, peas and carrots
   es: menestra de verduras f > verduras fp | menestra, verduras congeladas, mezcla de verduras
-  es-419: verduras mixtas congeladas fp > verduras fp | verduras mixtas
+  es-419: verduras mixtas fp > verduras fp | verduras mixtas congeladas
   pt: seleta de legumes f > legumes mp | seleta, legumes congelados, mix de legumes, jardineira de legumes
   pt-PT: macedónia de legumes f > legumes mp
-  fr: mélange de légumes surgelés m > légumes mp | légumes surgelés, mélange de légumes, macédoine de légumes, jardinière de légumes, poêlée de légumes, petits pois carottes
-  de: TK-Gemüsemischung f > Gemüse n | Mischgemüse, TK-Gemüse, Tiefkühlgemüse, Gemüsemischung, Kaisergemüse, Erbsen und Möhren
+  fr: mélange de légumes m > légumes mp | légumes surgelés, macédoine de légumes, jardinière de légumes, poêlée de légumes, petits pois carottes, mélange de légumes surgelés
+  de: Gemüsemischung f > Gemüse n | Mischgemüse, TK-Gemüse, Tiefkühlgemüse, Kaisergemüse, Erbsen und Möhren, TK-Gemüsemischung
   it: verdure miste surgelate fp > verdure fp | verdure miste, verdure surgelate, minestrone surgelato
 stir-fry-vegetables:
   is: mixed-vegetables
@@ -1696,6 +1736,7 @@ banana-leaf:
   contains: []
   en: banana leaf/banana leaves | plantain leaves
   es: hoja de plátano/hojas de plátano f
+  es-AR: hoja de banano/hojas de banano f
   pt: folha de bananeira/folhas de bananeira f
   fr: feuille de bananier/feuilles de bananier f
   de: Bananenblatt/Bananenblätter n
