@@ -22,13 +22,13 @@ en:
 es:
   title: "Chicken fried steak"
   coat: "Mezcla {el flour+paprika+salt+pepper} y aparta unas cucharadas. Pasa {el steak} por el resto, por {el egg} y otra vez por la mezcla, apretando."
-  fry: "Calienta {1 cm} {del oil} a {temp} y fríe por tandas, por ambos lados, hasta dorar. Escurre."
+  fry: "Calienta {1 cm} de {oil} a {temp} y fríe por tandas, por ambos lados, hasta dorar. Escurre."
   gravy: "Deja una capa fina de grasa y tuesta la mezcla apartada. Añade {el milk} batiendo, cuece hasta espesar y sirve por encima."
   tips: "No limpies el fondo tostado: da sabor a la salsa."
 pt:
   title: "Chicken fried steak"
   coat: "Misture {o flour+paprika+salt+pepper} e reserve algumas colheres. Passe {o steak} no restante, {no egg} e de novo na mistura, apertando."
-  fry: "Aqueça {1 cm} {do oil} a {temp} e frite aos poucos, dos dois lados, até dourar. Escorra."
+  fry: "Aqueça {1 cm} de {oil} a {temp} e frite aos poucos, dos dois lados, até dourar. Escorra."
   gravy: "Deixe uma camada fina de gordura e toste a mistura reservada. Junte {o milk} batendo, cozinhe até engrossar e sirva por cima."
   tips: "Não limpe o fundo tostado: ele dá sabor ao molho."
 fr:

@@ -1,0 +1,45 @@
+home: [BR]
+family: cake
+classic: true
+serves: 10
+prep: 20
+aka: [bolo de mandioca, bolo de aipim, bolo de macaxeira]
+items:
+  cassava: 800 g, core, peeled-grated
+  egg: 3, core
+  sugar: 250 g
+  butter: 80 g, melted
+  milk: coconut-milk 250 ml
+  coconut: desiccated-coconut 80 g
+  salt: 1 pinch
+steps: { heat-oven: 180C, mix: "8, during", bake: 55-60, cool-in-tin: 30 }
+en:
+  title: "Brazilian cassava cake"
+  mix: "Squeeze {the cassava} in a cloth. Whisk {the egg+sugar+butter+milk+salt} and stir in {the cassava+coconut}."
+  bake: "Bake in a greased {pan 20x30} tin for {time}, until deep golden and set in the middle."
+  tips: "It is meant to be moist and cuts best when cold."
+es:
+  title: "Bizcocho brasileño de {cassava}"
+  mix: "Exprime {el cassava} con un paño. Bate {el egg+sugar+butter+milk+salt} y añade {el cassava+coconut}."
+  bake: "Hornea {time} en un molde engrasado de {pan 20x30}, hasta que esté bien dorado y firme en el centro."
+  tips: "Queda húmedo y se corta mejor en frío."
+pt:
+  title: "Bolo de mandioca"
+  mix: "Esprema {o cassava} em um pano. Bata {o egg+sugar+butter+milk+salt} e misture {o cassava+coconut}."
+  bake: "Asse em forma untada de {pan 20x30} por {time}, até dourar bem e firmar no centro."
+  tips: "Ele fica úmido mesmo, e corta melhor frio."
+fr:
+  title: "Gâteau de manioc brésilien"
+  mix: "Pressez {le cassava} dans un torchon. Fouettez {le egg+sugar+butter+milk+salt} et ajoutez {le cassava+coconut}."
+  bake: "Enfournez {time} dans un moule graissé de {pan 20x30}, jusqu'à ce qu'il soit bien doré et pris au centre."
+  tips: "Il reste moelleux et se coupe mieux froid."
+de:
+  title: "Brasilianischer Maniokkuchen"
+  mix: "{Den cassava} in einem Tuch ausdrücken. {Den egg+sugar+butter+milk+salt} verquirlen und {den cassava+coconut} einrühren."
+  bake: "In einer gefetteten Form ({pan 20x30}) {time} backen, bis er goldbraun und in der Mitte fest ist."
+  tips: "Er bleibt saftig und lässt sich kalt am besten schneiden."
+it:
+  title: "Torta brasiliana di manioca"
+  mix: "Strizzate {il cassava} in un canovaccio. Sbattete {il egg+sugar+butter+milk+salt} e unite {il cassava+coconut}."
+  bake: "Infornate in una teglia unta da {pan 20x30} per {time}, finché è ben dorata e soda al centro."
+  tips: "Resta umida e si taglia meglio da fredda."

@@ -1,0 +1,46 @@
+home: [BR]
+family: soup
+serves: 4
+prep: 8
+aka: [caldinho de feijão, caldo de feijão]
+items:
+  beans: black-bean or pinto-bean 600 g, core, drained
+  stock: vegetable-stock 650 ml
+  bacon: 100 g, optional, diced-small
+  onion: 1, chopped
+  garlic: 3 clove, minor, chopped
+  oil: 1 tbsp
+  green: spring-onion 2, optional, sliced-thin
+  salt: to-taste
+steps: { fry: 9, simmer: 10 }
+en:
+  title: "Caldinho de feijão"
+  aka: [Brazilian bean soup]
+  fry: "Heat {the oil}[, crisp {the bacon} in it and lift out]. Fry {the onion+garlic} until golden."
+  simmer: "Blend {the beans+stock} until smooth, pour in and simmer for {time}. Season with {salt} and serve in cups[ with {the bacon+green}]."
+  tips: "Sieve it for the silky texture served in bars."
+es:
+  title: "Caldinho de feijão"
+  fry: "Calienta {el oil}[, dora {el bacon} y retira]. Sofríe {el onion+garlic} hasta dorar."
+  simmer: "Tritura {el beans+stock}, vierte en la olla y cuece {time}. Ajusta de {salt} y sirve en tazas[ con {el bacon+green}]."
+  tips: "Cuélalo para que quede tan fino como en los bares."
+pt:
+  title: "Caldinho de feijão"
+  fry: "Aqueça {o oil}[, doure {o bacon} e reserve]. Refogue {o onion+garlic} até dourar."
+  simmer: "Bata {o beans+stock} até ficar liso, despeje na panela e cozinhe por {time}. Acerte {o salt} e sirva em copinhos[ com {o bacon+green}]."
+  tips: "Peneire para ficar lisinho como o de boteco."
+fr:
+  title: "Caldinho de feijão"
+  fry: "Chauffez {le oil}[, faites-y dorer {le bacon} et réservez]. Faites blondir {le onion+garlic}."
+  simmer: "Mixez {le beans+stock}, versez et laissez frémir {time}. Rectifiez en {salt} et servez en tasses[ avec {le bacon+green}]."
+  tips: "Passez-le pour une texture soyeuse."
+de:
+  title: "Caldinho de feijão"
+  fry: "{Den oil} erhitzen[, {den bacon} darin knusprig braten und herausnehmen]. {Den onion+garlic} goldgelb braten."
+  simmer: "{Den beans+stock} fein pürieren, zugießen und {time} köcheln. Mit {salt} abschmecken und in Tassen[ mit {dem bacon+green}] servieren."
+  tips: "Durch ein Sieb gestrichen wird die Suppe samtig."
+it:
+  title: "Caldinho de feijão"
+  fry: "Scaldate {il oil}[, rosolate {il bacon} e tenete da parte]. Dorate {il onion+garlic}."
+  simmer: "Frullate {il beans+stock}, versate in pentola e cuocete {time}. Regolate di {salt} e servite in tazza[ con {il bacon+green}]."
+  tips: "Passatelo al colino per renderlo vellutato."

@@ -1,0 +1,57 @@
+home: [BR]
+family: flatbread
+classic: true
+serves: 6
+prep: 15
+aka: [esfiha, esfirra, sfiha]
+items:
+  flour: 500 g, core
+  yeast: 7 g, core
+  sugar: 1 tbsp, minor
+  water: 290 ml, lukewarm
+  oil: 4 tbsp
+  salt: 2 tsp
+  meat: ground-beef 450 g, core
+  onion: 1, chopped-fine
+  tomato: 2, seeded-chopped
+  lime: 1, juiced
+  spice: baharat or allspice 1 tsp, optional
+steps: { knead: 10, rise: 60, fill: 20, heat-oven: "240C, during", bake: 12-15 }
+en:
+  title: "Brazilian beef esfihas"
+  knead: "Knead {the flour+yeast+sugar+water+oil} with half of {the salt} for {time}, until smooth."
+  fill: "Mix {the meat+onion+tomato+lime+spice} with the remaining {salt} and drain in a sieve. Press small balls of dough into {10 cm} rounds with a rim and cover thinly with the filling."
+  bake: "Bake on trays for {time}, until the rims are golden and the meat is cooked through."
+  tips: "Squeeze the filling well, or the bases will be soggy."
+es:
+  title: "Esfihas de carne"
+  aka: [fatay, empanadas árabes]
+  knead: "Amasa {el flour+yeast+sugar+water+oil} con la mitad {del salt} {time}."
+  fill: "Mezcla {el meat+onion+tomato+lime+spice} con el resto {del salt} y escurre. Aplana bolitas de masa en discos de {10 cm} con borde y cubre con una capa fina de relleno."
+  bake: "Hornea {time}, hasta que el borde se dore y la carne esté bien cocida."
+  tips: "Exprime bien el relleno para que no moje la base."
+pt:
+  title: "Esfiha de carne"
+  aka: [esfiha aberta, esfirra de carne]
+  knead: "Sove {o flour+yeast+sugar+water+oil} com metade {do salt} por {time}."
+  fill: "Misture {o meat+onion+tomato+lime+spice} com o restante {do salt} e escorra na peneira. Abra bolinhas de massa em discos de {10 cm} com borda e cubra com uma camada fina de recheio."
+  bake: "Asse por {time}, até a borda dourar e a carne ficar bem cozida."
+  tips: "Esprema bem o recheio para não encharcar a massa."
+fr:
+  title: "Sfihas à la viande"
+  knead: "Pétrissez {le flour+yeast+sugar+water+oil} {time} avec la moitié {du salt}."
+  fill: "Mélangez {le meat+onion+tomato+lime+spice} avec le reste {du salt} et égouttez. Aplatissez de petites boules de pâte en disques de {10 cm} à rebord et garnissez finement."
+  bake: "Enfournez {time}, jusqu'à ce que les bords soient dorés et la viande cuite à cœur."
+  tips: "Pressez bien la farce pour ne pas détremper la pâte."
+de:
+  title: "Brasilianische Esfihas"
+  knead: "{Den flour+yeast+sugar+water+oil} mit der Hälfte {vom salt} {time} kneten."
+  fill: "{Den meat+onion+tomato+lime+spice} mit dem Rest {vom salt} mischen und abtropfen lassen. Teigkugeln zu Fladen von {10 cm} mit Rand drücken und dünn belegen."
+  bake: "{time} backen, bis der Rand goldbraun und das Fleisch durchgegart ist."
+  tips: "Die Füllung gut ausdrücken, sonst weicht der Boden durch."
+it:
+  title: "Sfiha di carne"
+  knead: "Impastate {il flour+yeast+sugar+water+oil} con metà {del salt} per {time}."
+  fill: "Mescolate {il meat+onion+tomato+lime+spice} con il resto {del salt} e scolate. Schiacciate palline di impasto in dischi di {10 cm} con il bordo e coprite con poco ripieno."
+  bake: "Infornate per {time}, finché il bordo è dorato e la carne è ben cotta."
+  tips: "Strizzate bene il ripieno, o bagnerà la base."

@@ -1,0 +1,52 @@
+home: [BR]
+family: pudding
+classic: true
+serves: 8
+prep: 5
+aka: [manjar de coco, manjar branco]
+items:
+  milk: 800 ml
+  coconut: coconut-milk 400 ml, core
+  starch: cornstarch 110 g, core
+  sugar: 250 g
+  prune: 150 g, pitted
+  water: 300 ml
+steps: { cook: 12, syrup: 15, chill: 4h, turn: 2 }
+en:
+  title: "Brazilian coconut manjar"
+  aka: [coconut blancmange]
+  cook: "Whisk {the milk+coconut+starch} cold with just over half of {the sugar}. Stir over a medium heat until thick, let it bubble for a few minutes and pour into a wet ring mould."
+  syrup: "Melt the remaining {sugar} until amber. Stand back, add {the water+prune} and simmer to a thin syrup."
+  turn: "Turn out and spoon the cold syrup over."
+  tips: "Do not cut the boiling short, or it will not set."
+es:
+  title: "Manjar de coco brasileño"
+  cook: "Bate en frío {el milk+coconut+starch} con algo más de la mitad {del sugar}. Remueve a fuego medio hasta espesar, hierve unos minutos y vierte en un molde de corona mojado."
+  syrup: "Funde el resto {del sugar} hasta dorar. Añade {el water+prune}, con cuidado porque salpica, y cuece hasta tener un almíbar ligero."
+  turn: "Desmolda y baña con el almíbar frío."
+  tips: "No acortes el hervor, o no cuajará."
+pt:
+  title: "Manjar de coco"
+  aka: [manjar, manjar com calda de ameixa]
+  cook: "Misture a frio {o milk+coconut+starch} com pouco mais da metade {do sugar}. Mexa em fogo médio até engrossar, ferva por alguns minutos e passe para uma forma de furo molhada."
+  syrup: "Derreta o restante {do sugar} até dourar. Junte {o water+prune} com cuidado, pois espirra, e cozinhe até formar uma calda rala."
+  turn: "Desenforme e regue com a calda fria."
+  tips: "Não encurte a fervura, ou ele não firma."
+fr:
+  title: "Blanc-manger coco brésilien"
+  cook: "Fouettez à froid {le milk+coconut+starch} avec une bonne moitié {du sugar}. Faites épaissir à feu moyen, laissez bouillir quelques minutes et versez dans un moule à savarin mouillé."
+  syrup: "Faites blondir le reste {du sugar}. Ajoutez {le water+prune}, gare aux projections, et réduisez en sirop léger."
+  turn: "Démoulez et nappez de sirop froid."
+  tips: "N'écourtez pas l'ébullition, sinon il ne prend pas."
+de:
+  title: "Brasilianischer Kokospudding"
+  cook: "{Den milk+coconut+starch} kalt mit gut der Hälfte {vom sugar} verrühren. Unter Rühren einige Minuten dick kochen und in eine nasse Kranzform gießen."
+  syrup: "Den Rest {vom sugar} goldbraun schmelzen. {Den water+prune} vorsichtig zugeben, es spritzt, und zu dünnem Sirup kochen."
+  turn: "Stürzen und mit dem kalten Sirup übergießen."
+  tips: "Lange genug kochen, sonst wird er nicht fest."
+it:
+  title: "Biancomangiare brasiliano al cocco"
+  cook: "Stemperate a freddo {il milk+coconut+starch} con poco più di metà {del sugar}. Addensate a fuoco medio, fate bollire qualche minuto e versate in uno stampo a ciambella bagnato."
+  syrup: "Fate dorare il resto {del sugar}. Unite {il water+prune}, attenti agli schizzi, e riducete a sciroppo leggero."
+  turn: "Sformate e irrorate con lo sciroppo freddo."
+  tips: "Non abbreviate la bollitura, o non rassoda."

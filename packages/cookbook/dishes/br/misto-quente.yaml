@@ -1,0 +1,46 @@
+home: [BR, PT, ES]
+family: sandwich
+classic: true
+serves: 2
+prep: 2
+aka: [misto quente, tosta mista, sándwich mixto]
+items:
+  bread: sandwich-bread 4 slice, core
+  ham: 4 slice, core
+  cheese: mozzarella or cheese 100 g, core, sliced-thin
+  butter: 20 g, minor, softened
+steps: { build: 2, toast: 3 }
+en:
+  title: "Misto quente"
+  aka: [ham and cheese toastie]
+  build: "Fill {the bread} with {the ham+cheese} and spread the outsides with {the butter}."
+  toast: "Toast in a frying pan over a medium-low heat for {time} on each side, pressing, until golden and melting."
+  tips: "A lid helps the middle to melt before the outside darkens."
+es:
+  title: "Sándwich mixto"
+  aka: [bikini, tostado de jamón y queso]
+  build: "Rellena {el bread} con {el ham+cheese} y unta por fuera {el butter}."
+  toast: "Dora en la sartén a fuego medio-bajo {time} por lado, presionando, hasta que se funda el interior."
+  tips: "Con tapa, el centro se funde antes de que se queme el exterior."
+pt:
+  title: "Misto-quente"
+  build: "Recheie {o bread} com {o ham+cheese} e passe {o butter} por fora."
+  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, apertando, até derreter."
+  tips: "Com a tampa, o meio derrete antes de queimar por fora."
+fr:
+  title: "Misto quente"
+  aka: [sandwich grillé jambon-fromage]
+  build: "Garnissez {le bread} avec {le ham+cheese} et étalez {le butter} à l'extérieur."
+  toast: "Faites dorer à la poêle {time} par face à feu moyen-doux, en pressant."
+  tips: "Un couvercle aide le cœur à fondre."
+de:
+  title: "Schinken-Käse-Toast"
+  build: "{Den bread} mit {dem ham+cheese} belegen, zuklappen und außen mit {dem butter} bestreichen."
+  toast: "In der Pfanne bei mäßiger Hitze je Seite {time} goldbraun braten, dabei andrücken."
+  tips: "Mit Deckel schmilzt die Mitte schneller."
+it:
+  title: "Toast prosciutto e formaggio"
+  build: "Farcite {il bread} con {il ham+cheese} e spalmate {il butter} all'esterno."
+  toast: "Dorate in padella a fuoco medio-basso {time} per lato, premendo."
+  tips: "Con il coperchio il centro fonde prima."
+pt-PT: { title: Tosta mista }

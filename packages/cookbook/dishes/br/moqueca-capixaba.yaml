@@ -1,0 +1,52 @@
+home: [BR]
+family: stew
+serves: 4
+prep: 15
+aka: [moqueca capixaba]
+items:
+  fish: white-fish 800 g, core, sliced-thick
+  lime: 1, juiced
+  garlic: 3 clove, minor, crushed
+  salt: 1.25 tsp
+  oil: olive-oil 4 tbsp
+  annatto: ground-annatto or paprika 2 tsp, minor
+  onion: 2, chopped
+  tomato: 4, core, chopped
+  cilantro: 1 bunch, chopped
+steps: { season: 15, layer: 5, simmer: 20 }
+en:
+  title: "Moqueca capixaba"
+  season: "Season {the fish} with {the lime+garlic+salt} and leave for {time}."
+  layer: "Warm {the oil+annatto} in a wide clay or heavy pot. Add half of {the onion+tomato+cilantro}, the fish in one layer, then the rest."
+  simmer: "Cover and simmer for {time}, with no added water, until the fish flakes."
+  tips: "Shake the pot instead of stirring, so that the pieces stay whole."
+es:
+  title: "Moqueca capixaba"
+  season: "Sazona {el fish} con {el lime+garlic+salt} y deja {time}."
+  layer: "Calienta {el oil+annatto} en una cazuela ancha. Pon la mitad {del onion+tomato+cilantro}, el pescado en una capa y el resto."
+  simmer: "Tapa y cuece {time} a fuego suave, sin añadir agua, hasta que se separe en lascas."
+  tips: "Mueve la cazuela en vez de remover para no romper los trozos."
+pt:
+  title: "Moqueca capixaba"
+  season: "Tempere {o fish} com {o lime+garlic+salt} e deixe por {time}."
+  layer: "Aqueça {o oil+annatto} em panela de barro larga. Faça uma cama com metade {do onion+tomato+cilantro}, arrume o peixe e cubra com o restante."
+  simmer: "Tampe e cozinhe em fogo baixo por {time}, sem juntar água, até o peixe soltar lascas."
+  tips: "Balance a panela em vez de mexer, para as postas ficarem inteiras."
+fr:
+  title: "Moqueca capixaba"
+  season: "Assaisonnez {le fish} avec {le lime+garlic+salt} et laissez {time}."
+  layer: "Chauffez {le oil+annatto} dans une large cocotte. Étalez la moitié {du onion+tomato+cilantro}, le poisson, puis le reste."
+  simmer: "Couvrez et laissez mijoter {time} sans eau, jusqu'à ce que la chair s'effeuille."
+  tips: "Secouez la cocotte au lieu de remuer."
+de:
+  title: "Moqueca capixaba"
+  season: "{Den fish} mit {dem lime+garlic+salt} würzen und {time} ziehen lassen."
+  layer: "{Den oil+annatto} in einem weiten Topf erwärmen. {Den onion+tomato+cilantro} zur Hälfte einschichten, darauf den Fisch und den Rest."
+  simmer: "Zugedeckt ohne Wasser {time} köcheln, bis der Fisch gar ist."
+  tips: "Den Topf rütteln statt rühren, so bleiben die Stücke ganz."
+it:
+  title: "Moqueca capixaba"
+  season: "Condite {il fish} con {il lime+garlic+salt} e lasciate {time}."
+  layer: "Scaldate {il oil+annatto} in un tegame largo. Disponete metà {del onion+tomato+cilantro}, il pesce e poi il resto."
+  simmer: "Coprite e cuocete piano per {time}, senza acqua, finché il pesce si sfalda."
+  tips: "Scuotete il tegame invece di mescolare."

@@ -1,0 +1,51 @@
+home: [BR]
+family: tamale
+classic: true
+serves: 6
+difficulty: medium
+prep: 25
+aka: [pamonha, pamonha doce]
+items:
+  corn: corn-cob 8, core
+  milk: or coconut-milk 120 ml
+  sugar: 150 g
+  butter: 40 g, melted
+  salt: 1 pinch
+steps: { blend: 12, wrap: 20, boil: 45 }
+en:
+  title: "Pamonha"
+  blend: "Husk {the corn}, keeping the widest leaves, and scald them. Cut off the kernels and blend with {the milk+sugar+butter+salt} to a thick paste."
+  wrap: "Roll a leaf into a cup, fold up the bottom and fill. Close with another leaf and tie tightly."
+  boil: "Lower into boiling water and cook for {time}, until firm and the leaves turn yellow."
+  tips: "Use starchy, mature ears: very juicy ones will not set."
+es:
+  title: "Pamonha"
+  blend: "Deshoja {el corn} y escalda las hojas más anchas. Desgrana y tritura con {el milk+sugar+butter+salt} hasta tener una masa espesa."
+  wrap: "Enrolla una hoja como un vaso, dobla la base y rellena. Cierra con otra hoja y ata bien."
+  boil: "Cuece en agua hirviendo {time}, hasta que estén firmes y las hojas amarilleen."
+  tips: "Usa grano maduro y harinoso: el muy jugoso no cuaja."
+pt:
+  title: "Pamonha doce"
+  aka: [pamonha de milho]
+  blend: "Descasque {o corn} e escalde as palhas mais largas. Corte os grãos e bata com {o milk+sugar+butter+salt} até virar uma pasta grossa."
+  wrap: "Enrole uma palha como um copo, dobre o fundo e encha. Feche com outra palha e amarre bem."
+  boil: "Cozinhe em água fervente por {time}, até firmarem e a palha amarelar."
+  tips: "Use espigas granadas: as muito aguadas não dão ponto."
+fr:
+  title: "Pamonha"
+  blend: "Épluchez {le corn} et ébouillantez les enveloppes les plus larges. Égrenez et mixez avec {le milk+sugar+butter+salt} en une pâte épaisse."
+  wrap: "Roulez une enveloppe en gobelet, repliez la base et remplissez. Fermez avec une autre et ficelez."
+  boil: "Cuisez {time} à l'eau bouillante, jusqu'à ce que les paquets soient fermes et jaunes."
+  tips: "Prenez des épis mûrs et farineux : trop juteux, ils ne prennent pas."
+de:
+  title: "Pamonha"
+  blend: "{Den corn} schälen und die breitesten Blätter überbrühen. Die Körner abschneiden und mit {dem milk+sugar+butter+salt} dick pürieren."
+  wrap: "Ein Blatt zum Becher rollen, unten umknicken und füllen. Mit einem weiteren Blatt schließen und fest binden."
+  boil: "In kochendem Wasser {time} garen, bis die Päckchen fest und gelb sind."
+  tips: "Reife, mehlige Kolben nehmen, sehr saftige binden nicht."
+it:
+  title: "Pamonha"
+  blend: "Sfogliate {il corn} e sbollentate le foglie più larghe. Sgranate e frullate con {il milk+sugar+butter+salt} in un composto denso."
+  wrap: "Arrotolate una foglia a bicchiere, piegate la base e riempite. Chiudete con un'altra foglia e legate stretto."
+  boil: "Lessate per {time}, finché sono sode e le foglie ingialliscono."
+  tips: "Usate chicchi maturi e farinosi: se acquosi non rassodano."

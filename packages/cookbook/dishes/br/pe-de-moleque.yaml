@@ -1,0 +1,48 @@
+home: [BR]
+family: sweets
+classic: true
+serves: 10
+prep: 3
+aka: [pé de moleque]
+items:
+  sugar: 300 g, core
+  water: 80 ml
+  peanut: 300 g, core, toasted
+  soda: baking-soda 0.5 tsp, optional
+  oil: 1 tsp, for-greasing
+steps: { melt: 12, spread: 3 + 30 }
+en:
+  title: "Pé de moleque"
+  aka: [peanut brittle]
+  melt: "Grease a tray with {the oil}. Boil {the sugar+water} without stirring until amber."
+  spread: "Off the heat, stir in {the peanut+soda} and spread {1 cm} thick on the tray. Cut while warm and leave to harden for {time2}."
+  tips: "The mixture burns badly: spread it with a spatula, never your hands."
+es:
+  title: "Pé de moleque"
+  aka: [palanqueta, crocante de maní]
+  melt: "Engrasa una bandeja con {el oil}. Hierve {el sugar+water} sin remover hasta un tono ámbar."
+  spread: "Fuera del fuego, añade {el peanut+soda} y extiende a {1 cm}. Corta en tibio y deja endurecer {time2}."
+  tips: "La mezcla quema mucho: extiéndela con espátula, nunca con las manos."
+pt:
+  title: "Pé de moleque"
+  melt: "Unte uma assadeira com {o oil}. Ferva {o sugar+water} sem mexer até ficar cor de âmbar."
+  spread: "Fora do fogo, misture {o peanut+soda} e espalhe com {1 cm}. Corte ainda morno e deixe endurecer por {time2}."
+  tips: "A calda queima muito: espalhe com espátula, nunca com as mãos."
+fr:
+  title: "Pé de moleque"
+  aka: [nougatine aux cacahuètes]
+  melt: "Graissez une plaque avec {le oil}. Faites bouillir {le sugar+water} sans remuer jusqu'à une teinte ambrée."
+  spread: "Hors du feu, ajoutez {le peanut+soda} et étalez sur {1 cm}. Coupez tiède et laissez durcir {time2}."
+  tips: "Le mélange est brûlant : étalez-le à la spatule, jamais à la main."
+de:
+  title: "Pé de moleque"
+  aka: [Erdnusskrokant]
+  melt: "Ein Blech mit {dem oil} fetten. {Den sugar+water} ohne Rühren bernsteinfarben kochen."
+  spread: "Abseits der Hitze {den peanut+soda} einrühren und {1 cm} dick verstreichen. Warm schneiden und {time2} aushärten lassen."
+  tips: "Die Masse ist extrem heiß, nur mit dem Spatel verstreichen."
+it:
+  title: "Pé de moleque"
+  aka: [croccante di arachidi]
+  melt: "Ungete una teglia con {il oil}. Fate bollire {il sugar+water} senza mescolare fino a un colore ambrato."
+  spread: "Fuori dal fuoco unite {il peanut+soda} e stendete a {1 cm}. Tagliate da tiepido e fate indurire {time2}."
+  tips: "Il composto ustiona: stendetelo con la spatola, mai con le mani."

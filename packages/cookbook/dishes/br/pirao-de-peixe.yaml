@@ -1,0 +1,46 @@
+home: [BR]
+family: porridge
+serves: 4
+prep: 8
+aka: [pirão, pirão de peixe]
+items:
+  onion: 1, chopped-fine
+  tomato: 1, chopped-fine
+  garlic: 2 clove, minor, crushed
+  annatto: ground-annatto or paprika 1 tsp, optional
+  oil: 2 tbsp
+  stock: fish-stock 800 ml, core, cold, keep
+  flour: cassava-flour 120 g, core
+  cilantro: 1 handful, optional, chopped
+  salt: to-taste
+steps: { fry: 6, thicken: 10 }
+en:
+  title: "Pirão"
+  fry: "Soften {the onion+tomato+garlic+annatto} in {the oil} for {time}. Moisten {the flour} with a glass of {the stock}, add the rest to the pan and bring to the boil."
+  thicken: "Whisk in the paste and stir over a low heat for {time}, until glossy and soft. Finish with {salt+cilantro}."
+  tips: "It thickens as it cools, so leave it loose."
+es:
+  title: "Pirão"
+  fry: "Sofríe {el onion+tomato+garlic+annatto} en {el oil} {time}. Humedece {el flour} con un vaso {del stock}; vierte el resto en la olla y hierve."
+  thicken: "Añade la mezcla batiendo y remueve {time} a fuego suave, hasta que brille. Termina con {salt+cilantro}."
+  tips: "Espesa al enfriarse: déjalo suelto."
+pt:
+  title: "Pirão de peixe"
+  fry: "Refogue {o onion+tomato+garlic+annatto} {no oil} por {time}. Umedeça {o flour} com um copo {do stock}; junte o restante à panela e ferva."
+  thicken: "Acrescente a mistura batendo e mexa em fogo baixo por {time}, até ficar brilhante. Finalize com {salt+cilantro}."
+  tips: "Ele engrossa ao esfriar: deixe mais mole."
+fr:
+  title: "Pirão"
+  fry: "Faites fondre {le onion+tomato+garlic+annatto} {time} dans {le oil}. Délayez {le flour} dans un verre {de stock} ; versez le reste dans la casserole et faites bouillir."
+  thicken: "Ajoutez le mélange en fouettant et remuez {time} à feu doux. Terminez avec {du salt+cilantro}."
+  tips: "Il épaissit en refroidissant : gardez-le souple."
+de:
+  title: "Pirão"
+  fry: "{Den onion+tomato+garlic+annatto} {im oil} {time} dünsten. {Den flour} mit einem Glas {stock} anrühren, den Rest im Topf aufkochen."
+  thicken: "Die Paste einrühren und bei schwacher Hitze {time} glänzend rühren. Mit {salt+cilantro} abschmecken."
+  tips: "Er dickt nach, also eher weich lassen."
+it:
+  title: "Pirão"
+  fry: "Fate appassire {il onion+tomato+garlic+annatto} {nel oil} per {time}. Stemperate {il flour} in un bicchiere di {stock}; versate il resto in pentola e portate a bollore."
+  thicken: "Unite il composto con la frusta e mescolate {time} a fuoco dolce. Completate con {salt+cilantro}."
+  tips: "Raffreddandosi si addensa: lasciatelo morbido."

@@ -1,0 +1,44 @@
+home: [BR]
+family: drink
+serves: 8
+prep: 8
+aka: [quentão, quentão de cachaça]
+items:
+  sugar: 200 g
+  ginger: 50 g, core, sliced-thin
+  cinnamon: cinnamon-stick 2, minor
+  clove: 6, optional
+  orange: 1, sliced
+  water: 700 ml, hot
+  cachaca: 450 ml, core
+steps: { melt: 6, simmer: 10 + 5 }
+en:
+  title: "Quentão"
+  melt: "Melt {the sugar} until amber and stir in {the ginger+cinnamon+clove+orange}."
+  simmer: "Stand back, add {the water} and simmer for {time}. Off the heat, add {the cachaca}, then warm gently for {time2} and strain."
+  tips: "Never pour spirits near a lit flame."
+es:
+  title: "Quentão"
+  melt: "Funde {el sugar} hasta dorar y añade {el ginger+cinnamon+clove+orange}."
+  simmer: "Vierte {el water} con cuidado y cuece {time}. Fuera del fuego, añade {el cachaca}; calienta suavemente {time2} y cuela."
+  tips: "Nunca viertas licor junto al fuego."
+pt:
+  title: "Quentão"
+  melt: "Derreta {o sugar} até dourar e junte {o ginger+cinnamon+clove+orange}."
+  simmer: "Despeje {o water} com cuidado e ferva por {time}. Fora do fogo, junte {o cachaca}; aqueça em fogo baixo por {time2} e coe."
+  tips: "Nunca despeje a bebida perto da chama acesa."
+fr:
+  title: "Quentão"
+  melt: "Faites blondir {le sugar} et ajoutez {le ginger+cinnamon+clove+orange}."
+  simmer: "Versez {le water} avec prudence et laissez frémir {time}. Hors du feu, ajoutez {le cachaca}, puis chauffez doucement {time2} et filtrez."
+  tips: "Ne versez jamais d'alcool près d'une flamme."
+de:
+  title: "Quentão"
+  melt: "{Den sugar} goldbraun schmelzen, {den ginger+cinnamon+clove+orange} einrühren."
+  simmer: "Vorsichtig {den water} zugießen und {time} köcheln. Abseits der Hitze {den cachaca} zugeben, {time2} sanft erwärmen und abseihen."
+  tips: "Hochprozentiges nie neben offener Flamme eingießen."
+it:
+  title: "Quentão"
+  melt: "Fate dorare {il sugar} e unite {il ginger+cinnamon+clove+orange}."
+  simmer: "Versate {il water} con cautela e fate sobbollire {time}. Fuori dal fuoco unite {il cachaca}, scaldate piano per {time2} e filtrate."
+  tips: "Non versate mai alcolici vicino alla fiamma."

@@ -1,0 +1,48 @@
+home: [ES]
+family: fried
+classic: true
+serves: 4
+prep: 15
+aka: [boquerones fritos, pescaíto frito, pescadito frito]
+items:
+  fish: fresh-anchovy or whitebait 600 g, core, cleaned
+  salt: 1 tsp
+  flour: or chickpea-flour 120 g, core
+  oil: olive-oil, for-frying
+  lemon: 1, optional, wedges
+steps: { coat: 4, heat-frying-oil: "5, 185C, of oil, during", fry: 8 }
+en:
+  title: "Boquerones fritos"
+  aka: [fried anchovies]
+  coat: "Dry {the fish}, season with {the salt} and toss in {the flour}. Shake in a sieve to leave only a fine coat."
+  fry: "Fry a handful at a time until crisp and pale gold. Drain and eat at once.[ Serve with {the lemon}.]"
+  tips: "Let the pan heat up again between batches."
+es:
+  title: "Boquerones fritos"
+  coat: "Seca {el fish}, sazona con {el salt} y pasa por {el flour}. Sacude en un colador para dejar una capa fina."
+  fry: "Fríe a puñados hasta que el rebozado esté crujiente y apenas dorado. Escurre y sirve enseguida[ con {el lemon}]."
+  tips: "Deja que el aceite recupere el calor entre tandas."
+pt:
+  title: "Peixinho frito à andaluza"
+  aka: [manjubinha frita]
+  coat: "Seque {o fish}, tempere com {o salt} e passe {no flour}. Sacuda na peneira para deixar uma camada fina."
+  fry: "Frite um punhado por vez até a crosta ficar crocante e dourada. Escorra e sirva na hora[ com {o lemon}]."
+  tips: "Deixe a gordura voltar a aquecer entre as levas."
+fr:
+  title: "Friture d'anchois à l'andalouse"
+  aka: [anchois frits]
+  coat: "Épongez {le fish}, assaisonnez avec {le salt} et roulez dans {le flour}. Secouez dans un tamis."
+  fry: "Faites frire par poignées jusqu'à ce que l'enrobage soit blond et croustillant. Égouttez et servez aussitôt[ avec {le lemon}]."
+  tips: "Laissez l'huile remonter en température entre les fournées."
+de:
+  title: "Boquerones fritos"
+  aka: [frittierte Sardellen]
+  coat: "{Den fish} trocken tupfen, mit {dem salt} würzen und {im flour} wenden. In einem Sieb abschütteln."
+  fry: "Portionsweise hellgolden und knusprig frittieren. Abtropfen lassen und sofort[ mit {dem lemon}] servieren."
+  tips: "Das Öl zwischen den Portionen wieder heiß werden lassen."
+it:
+  title: "Alici fritte all'andalusa"
+  aka: [alici fritte]
+  coat: "Asciugate {il fish}, condite con {il salt} e passate {nel flour}. Scuotete in un setaccio."
+  fry: "Friggete una manciata alla volta, fino a una doratura leggera e croccante. Scolate e servite subito[ con {il lemon}]."
+  tips: "Fate tornare l'olio a temperatura tra una frittura e l'altra."

@@ -1,0 +1,50 @@
+home: [ES]
+family: cutlet
+serves: 4
+prep: 10
+aka: [cachopo, cachopo asturiano]
+items:
+  beef: thin-beef-steak or veal-escalope 600 g, core, pounded
+  ham: serrano-ham 100 g, core, sliced-thin
+  cheese: 150 g, core, sliced-thin
+  flour: 50 g, minor
+  egg: 2, beaten
+  breadcrumbs: 150 g
+  oil: for-frying
+steps: { fill: 5, coat: 5, fry: "10, 170C" }
+en:
+  title: "Asturian cachopo"
+  fill: "Lay {the ham+cheese} on half of {the beef}, leaving a border. Cover with the other slices and press the edges together."
+  coat: "Coat in {the flour}, then {the egg}, then {the breadcrumbs}."
+  fry: "Heat {2 cm} of {the oil} to {temp} and fry one at a time, turning once, until golden and melting inside. Drain."
+  tips: "Coat the edges a second time so that nothing leaks."
+es:
+  title: "Cachopo asturiano"
+  fill: "Reparte {el ham+cheese} sobre la mitad {del beef}, dejando un margen. Cubre con el resto y aprieta los bordes."
+  coat: "Pasa por {el flour}, por {el egg} y por {el breadcrumbs}."
+  fry: "Calienta {2 cm} de {oil} a {temp} y fríe de uno en uno, por ambos lados, hasta que esté dorado y fundido por dentro. Escurre."
+  tips: "Empana los bordes otra vez para que no se salga el relleno."
+pt:
+  title: "Cachopo asturiano"
+  fill: "Distribua {o ham+cheese} sobre metade {do beef}, deixando uma margem. Cubra com o restante e aperte as bordas."
+  coat: "Passe {no flour}, {no egg} e {no breadcrumbs}."
+  fry: "Aqueça {2 cm} de {oil} a {temp} e frite um por vez, dos dois lados, até dourar e derreter por dentro. Escorra."
+  tips: "Empane as bordas de novo para o recheio não vazar."
+fr:
+  title: "Cachopo asturien"
+  fill: "Répartissez {le ham+cheese} sur la moitié {du beef}, en laissant une marge. Couvrez des autres tranches et pressez les bords."
+  coat: "Passez dans {le flour}, {le egg}, puis {le breadcrumbs}."
+  fry: "Chauffez {2 cm} {de oil} à {temp} et faites dorer un par un, des deux côtés. Égouttez."
+  tips: "Panez à nouveau les bords pour que rien ne coule."
+de:
+  title: "Asturischer Cachopo"
+  fill: "Die Hälfte {vom beef} mit {dem ham+cheese} belegen, einen Rand frei lassen. Die übrigen Scheiben auflegen und die Ränder andrücken."
+  coat: "{Im flour}, {im egg} und {im breadcrumbs} wenden."
+  fry: "{Den oil} {2 cm} hoch auf {temp} erhitzen. Einzeln beidseitig goldbraun ausbacken und abtropfen lassen."
+  tips: "Die Ränder doppelt panieren, damit nichts ausläuft."
+it:
+  title: "Cachopo asturiano"
+  fill: "Distribuite {il ham+cheese} su metà {del beef}, lasciando un margine. Coprite con le altre fette e premete i bordi."
+  coat: "Passate {nel flour}, {nel egg} e {nel breadcrumbs}."
+  fry: "Scaldate {2 cm} di {oil} a {temp} e friggetene uno alla volta sui due lati, finché è dorato. Scolate."
+  tips: "Impanate di nuovo i bordi, così il ripieno non esce."

@@ -1,0 +1,47 @@
+home: [ES]
+family: roast
+classic: true
+serves: 4
+least: 2
+prep: 5
+aka: [cordero asado, lechazo asado, paletilla de cordero al horno]
+items:
+  lamb: lamb-shoulder or lamb-leg 1600 g, core, bone-in
+  lard: or olive-oil 2 tbsp
+  salt: 2 tsp
+  garlic: 4 clove, minor, crushed
+  water: 250 ml
+  wine: white-wine 100 ml, optional
+steps: { heat-oven: 160C, roast: 75 + 75, crisp: "15, 220C" }
+en:
+  title: "Castilian roast lamb"
+  roast: "Rub {the lamb} with {the lard+salt+garlic} and lay skin down in a roasting dish with {the water+wine}. Roast for {time}, turn and roast for {time2}, basting, until it pulls from the bone."
+  crisp: "Raise the oven to {temp} for {time}, until the skin is crisp. Serve with the juices."
+  tips: "Add water whenever the dish looks dry."
+es:
+  title: "Cordero asado a la castellana"
+  aka: [cordero al horno, lechazo]
+  roast: "Unta {el lamb} con {el lard+salt+garlic} y pon con la piel hacia abajo en una fuente con {el water+wine}. Asa {time}, gira y asa {time2} más, regando, hasta que se despegue del hueso."
+  crisp: "Sube el horno a {temp} {time}, hasta que la piel cruja. Sirve con su jugo."
+  tips: "Añade agua siempre que la fuente se seque."
+pt:
+  title: "Assado castelhano de {lamb}"
+  aka: [cordeiro assado]
+  roast: "Esfregue {o lamb} com {o lard+salt+garlic} e ponha com a pele para baixo em assadeira com {o water+wine}. Asse por {time}, vire e asse por mais {time2}, regando, até soltar do osso."
+  crisp: "Aumente o forno para {temp} por {time}, até a pele tostar. Sirva com o molho."
+  tips: "Junte água sempre que a assadeira secar."
+fr:
+  title: "Agneau rôti à la castillane"
+  roast: "Frottez {le lamb} avec {le lard+salt+garlic} et posez peau dessous dans un plat avec {le water+wine}. Enfournez {time}, retournez et poursuivez {time2} en arrosant, jusqu'à ce que la chair quitte l'os."
+  crisp: "Montez à {temp} pendant {time} pour faire croustiller la peau. Servez avec le jus."
+  tips: "Ajoutez de l'eau dès que le plat sèche."
+de:
+  title: "Kastilischer Lammbraten"
+  roast: "{Den lamb} mit {dem lard+salt+garlic} einreiben und mit der Haut nach unten mit {dem water+wine} in einen Bräter geben. {time} braten, wenden und unter Begießen {time2} weiterbraten, bis sich der Knochen löst."
+  crisp: "Bei {temp} {time} knusprig bräunen. Mit dem Bratensaft servieren."
+  tips: "Wasser nachgießen, sobald der Bräter trocken wird."
+it:
+  title: "Agnello arrosto alla castigliana"
+  roast: "Massaggiate {il lamb} con {il lard+salt+garlic} e mettete in teglia con la pelle in giù, con {il water+wine}. Infornate per {time}, girate e cuocete ancora {time2}, bagnando, finché si stacca dall'osso."
+  crisp: "Alzate a {temp} per {time}, finché la pelle è croccante. Servite con il fondo."
+  tips: "Aggiungete acqua quando la teglia si asciuga."

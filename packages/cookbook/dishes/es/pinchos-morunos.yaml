@@ -1,0 +1,48 @@
+home: [ES]
+family: skewer
+serves: 4
+prep: 10
+aka: [pinchos morunos, pincho moruno, pinchitos]
+items:
+  pork: pork-neck or chicken-thigh or lamb-leg 700 g, core, cubed
+  paprika: 1 tbsp, minor
+  cumin: 2 tsp, minor
+  turmeric: 0.5 tsp, optional
+  oregano: 1 tsp, optional, dried
+  garlic: 3 clove, minor, crushed
+  lemon: lemon-juice 2 tbsp, minor
+  oil: olive-oil 3 tbsp
+  salt: 1 tsp
+steps: { marinate: 4h, grill: 10-12 }
+en:
+  title: "Pinchos morunos"
+  aka: [Moorish skewers]
+  marinate: "Mix {the pork} with {the paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} and chill for {time}."
+  grill: "Thread onto skewers and cook on a hot griddle for {time}, turning, until browned and cooked through."
+  tips: "Keep the cubes small so that they cook before the spices burn."
+es:
+  title: "Pinchos morunos"
+  marinate: "Mezcla {el pork} con {el paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} y refrigera {time}."
+  grill: "Ensarta y asa en la plancha caliente {time}, girando, hasta que la carne esté dorada y bien cocida."
+  tips: "Corta dados pequeños para que se hagan antes de que se queme el adobo."
+pt:
+  title: "Pinchos morunos"
+  marinate: "Misture {o pork} com {o paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e gele por {time}."
+  grill: "Monte os espetos e grelhe em chapa quente por {time}, virando, até a carne ficar dourada e bem cozida."
+  tips: "Corte cubos pequenos, para cozinharem antes de o tempero queimar."
+fr:
+  title: "Pinchos morunos"
+  marinate: "Mélangez {le pork} avec {le paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} et réservez {time} au froid."
+  grill: "Embrochez et grillez {time} à feu vif en retournant, jusqu'à ce que la viande soit dorée et cuite à cœur."
+  tips: "De petits cubes cuisent avant que les épices ne brûlent."
+de:
+  title: "Pinchos morunos"
+  aka: [maurische Spieße]
+  marinate: "{Den pork} mit {dem paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} mischen und {time} kalt stellen."
+  grill: "Aufspießen und in der heißen Grillpfanne {time} rundum braten, bis das Fleisch gebräunt und durchgegart ist."
+  tips: "Kleine Würfel sind gar, bevor die Gewürze verbrennen."
+it:
+  title: "Pinchos morunos"
+  marinate: "Mescolate {il pork} con {il paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e tenete in frigorifero {time}."
+  grill: "Infilzate e cuocete sulla piastra calda per {time}, girando, finché la carne è dorata e ben cotta."
+  tips: "I cubetti piccoli cuociono prima che le spezie brucino."

@@ -1,0 +1,64 @@
+home: [ES]
+family: braise
+classic: true
+serves: 4
+prep: 15
+aka: [rabo de toro, rabo de toro a la cordobesa]
+items:
+  oxtail: 1500 g, core, chunks
+  flour: or cornstarch 2 tbsp, minor
+  oil: olive-oil 4 tbsp
+  onion: 2, chopped
+  carrot: 3, sliced
+  garlic: 4 clove, minor, chopped
+  tomato: 2, chopped
+  wine: red-wine 500 ml, core
+  water: 500 ml
+  bay: bay-leaf 2, optional
+  salt: 1.5 tsp
+steps: { brown: 12, soften: 15, braise: 5 + 210, sauce: 10 }
+en:
+  title: "Rabo de toro"
+  aka: [Spanish oxtail stew]
+  brown: "Dust {the oxtail} with {the flour+salt}, brown well in {the oil} and lift out."
+  soften: "Soften {the onion+carrot+garlic+tomato} in the same pot for {time}."
+  braise: "Return the meat with {the wine} and boil for {time}. Add {the water+bay}, cover and simmer for {time2}, until it falls from the bone."
+  sauce: "Lift out the meat and skim the fat. Sieve the sauce, reduce until glossy and pour over."
+  tips: "Chill it overnight and the fat lifts off easily."
+es:
+  title: "Rabo de toro a la cordobesa"
+  aka: [rabo de toro estofado]
+  brown: "Pasa {el oxtail} por {el flour+salt}, dora bien en {el oil} y retira."
+  soften: "Sofríe {el onion+carrot+garlic+tomato} {time} en la misma olla."
+  braise: "Devuelve la carne con {el wine} y hierve {time}. Añade {el water+bay}, tapa y cuece {time2} a fuego suave, hasta que se despegue del hueso."
+  sauce: "Saca la carne y desgrasa. Pasa la salsa por el pasapurés, redúcela y viértela por encima."
+  tips: "Tras una noche en frío, la grasa se retira sin esfuerzo."
+pt:
+  title: "Rabo de toro à espanhola"
+  brown: "Passe {o oxtail} {no flour+salt}, doure bem {no oil} e retire."
+  soften: "Refogue {o onion+carrot+garlic+tomato} na mesma panela por {time}."
+  braise: "Volte a carne com {o wine} e ferva por {time}. Junte {o water+bay}, tampe e cozinhe em fogo baixo por {time2}, até soltar do osso."
+  sauce: "Retire a carne e a gordura. Peneire o molho, reduza e despeje por cima."
+  tips: "Depois de uma noite na geladeira, a gordura sai fácil."
+fr:
+  title: "Queue de taureau à la cordouane"
+  brown: "Passez {le oxtail} dans {le flour+salt}, faites dorer dans {le oil} et réservez."
+  soften: "Faites fondre {le onion+carrot+garlic+tomato} {time} dans la même cocotte."
+  braise: "Remettez la viande avec {le wine} et faites bouillir {time}. Ajoutez {le water+bay}, couvrez et laissez mijoter {time2}, jusqu'à ce qu'elle quitte l'os."
+  sauce: "Retirez la viande et dégraissez. Passez la sauce, faites-la réduire et nappez."
+  tips: "Après une nuit au froid, le gras s'enlève facilement."
+de:
+  title: "Rabo de toro"
+  aka: [spanischer Ochsenschwanz]
+  brown: "{Den oxtail} mit {dem flour+salt} bestäuben, {im oil} kräftig anbraten und herausnehmen."
+  soften: "{Den onion+carrot+garlic+tomato} im selben Topf {time} dünsten."
+  braise: "Das Fleisch mit {dem wine} zugeben und {time} kochen. Mit {dem water+bay} zugedeckt {time2} schmoren, bis es vom Knochen fällt."
+  sauce: "Das Fleisch herausheben. Die Sauce entfetten, passieren, einkochen und darübergießen."
+  tips: "Nach einer Nacht im Kühlschrank lässt sich das Fett leicht abheben."
+it:
+  title: "Coda di toro alla cordovese"
+  brown: "Passate {il oxtail} {nel flour+salt}, rosolate bene {nel oil} e togliete."
+  soften: "Fate appassire {il onion+carrot+garlic+tomato} nella stessa pentola per {time}."
+  braise: "Rimettete la carne con {il wine} e fate bollire {time}. Unite {il water+bay}, coprite e cuocete piano per {time2}, finché si stacca dall'osso."
+  sauce: "Togliete la carne e sgrassate. Passate il fondo, restringetelo e versatelo sopra."
+  tips: "Dopo una notte al freddo il grasso si toglie facilmente."

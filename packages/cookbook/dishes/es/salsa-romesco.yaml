@@ -1,0 +1,46 @@
+home: [ES]
+family: sauce
+serves: 6
+prep: 5
+aka: [romesco, salsa romesco]
+items:
+  nora: nora-pepper or ancho-chilli 2, seeded
+  tomato: 3, core
+  garlic: 5 clove, unpeeled
+  almond: 60 g, core, toasted
+  hazelnut: 30 g, optional, toasted
+  bread: 1 slice, optional, toasted
+  vinegar: sherry-vinegar 1 tbsp, minor
+  oil: olive-oil 120 ml
+  salt: 0.5 tsp
+steps: { heat-oven: 200C, roast: 25, blend: 8 }
+en:
+  title: "Romesco sauce"
+  roast: "Soak {the nora} in hot water. Meanwhile, roast {the tomato+garlic} for {time}, until soft, then peel."
+  blend: "Scrape the flesh from {the nora} and blend with {the tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Trickle in {the oil}, keeping a little texture."
+  tips: "It is better after a few hours in the fridge."
+es:
+  title: "Salsa romesco"
+  roast: "Remoja {el nora} en agua caliente. Mientras, asa {el tomato+garlic} {time} y pela."
+  blend: "Raspa la pulpa {del nora} y tritura con {el tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Añade {el oil} en hilo, dejando algo de textura."
+  tips: "Mejora tras unas horas en la nevera."
+pt:
+  title: "Molho romesco"
+  roast: "Hidrate {o nora} em água quente. Enquanto isso, asse {o tomato+garlic} por {time} e tire a pele."
+  blend: "Raspe a polpa {do nora} e bata com {o tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Junte {o oil} em fio, mantendo alguma textura."
+  tips: "Fica melhor depois de algumas horas na geladeira."
+fr:
+  title: "Sauce romesco"
+  roast: "Faites tremper {le nora} dans l'eau chaude. Rôtissez {le tomato+garlic} {time}, puis pelez."
+  blend: "Raclez la pulpe {du nora} et mixez avec {le tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Versez {le oil} en filet, en gardant du grain."
+  tips: "Elle est meilleure après quelques heures au frais."
+de:
+  title: "Romesco-Sauce"
+  roast: "{Den nora} heiß einweichen. {Den tomato+garlic} {time} weich rösten und häuten."
+  blend: "Das Mark {vom nora} abschaben und mit {dem tomato+garlic+almond+hazelnut+bread+vinegar+salt} mixen. {Den oil} einlaufen lassen, die Sauce soll etwas körnig bleiben."
+  tips: "Nach einigen Stunden im Kühlschrank schmeckt sie runder."
+it:
+  title: "Salsa romesco"
+  roast: "Ammollate {il nora} in acqua calda. Intanto arrostite {il tomato+garlic} per {time} e spellate."
+  blend: "Raschiate la polpa {del nora} e frullate con {il tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Versate {il oil} a filo, lasciando un po' di grana."
+  tips: "Migliora dopo qualche ora in frigorifero."

@@ -1,0 +1,46 @@
+home: [ES]
+family: fritter
+serves: 4
+prep: 8
+aka: [tortillitas de camarones]
+items:
+  gram: chickpea-flour 75 g, core
+  flour: or rice-flour 75 g
+  water: 280 ml, ice-cold
+  salt: 0.5 tsp
+  shrimp: 150 g, core, shelled, chopped
+  onion: spring-onion 2, chopped-fine
+  parsley: 2 tbsp, optional, chopped
+  oil: olive-oil, for-frying
+steps: { batter: 5, fry: "15, 180C" }
+en:
+  title: "Tortillitas de camarones"
+  aka: [Spanish shrimp fritters]
+  batter: "Whisk {the gram+flour+salt} with {the water} to a thin batter. Stir in {the shrimp+onion+parsley}."
+  fry: "Heat {1 cm} of {the oil} to {temp}. Pour in spoonfuls, spreading them thin, and fry on both sides until lacy and golden. Drain on a rack."
+  tips: "If no holes form, thin the batter with more water."
+es:
+  title: "Tortillitas de camarones"
+  batter: "Bate {el gram+flour+salt} con {el water} hasta tener una masa líquida. Añade {el shrimp+onion+parsley}."
+  fry: "Calienta {1 cm} de {oil} a {temp}. Vierte cucharadas bien extendidas y fríe por ambos lados hasta que estén doradas y con puntilla. Escurre."
+  tips: "Si no salen agujeritos, aclara la masa con más agua."
+pt:
+  title: "Tortillitas de camarão"
+  batter: "Bata {o gram+flour+salt} com {o water} até obter uma massa rala. Junte {o shrimp+onion+parsley}."
+  fry: "Aqueça {1 cm} de {oil} a {temp}. Despeje colheradas bem espalhadas e frite dos dois lados até ficarem rendadas e douradas. Escorra."
+  tips: "Se não formar furinhos, afine a massa com mais água."
+fr:
+  title: "Galettes de crevettes de Cadix"
+  batter: "Fouettez {le gram+flour+salt} avec {le water} en une pâte fluide. Ajoutez {le shrimp+onion+parsley}."
+  fry: "Chauffez {1 cm} {de oil} à {temp}. Versez des cuillerées en les étalant et faites dorer des deux côtés, en fine dentelle. Égouttez."
+  tips: "Si aucun trou ne se forme, allongez la pâte d'un peu d'eau."
+de:
+  title: "Tortillitas de camarones"
+  batter: "{Den gram+flour+salt} mit {dem water} zu einem dünnen Teig rühren. {Den shrimp+onion+parsley} untermischen."
+  fry: "{Den oil} {1 cm} hoch auf {temp} erhitzen. Den Teig löffelweise dünn hineinlaufen lassen und beidseitig knusprig ausbacken. Abtropfen lassen."
+  tips: "Bilden sich keine Löcher, den Teig mit Wasser verdünnen."
+it:
+  title: "Frittelle di gamberetti andaluse"
+  batter: "Sbattete {il gram+flour+salt} con {il water} in una pastella fluida. Unite {il shrimp+onion+parsley}."
+  fry: "Scaldate {1 cm} di {oil} a {temp}. Versate cucchiaiate ben allargate e friggete sui due lati finché sono dorate e traforate. Scolate."
+  tips: "Se non si formano i buchi, allungate la pastella con acqua."

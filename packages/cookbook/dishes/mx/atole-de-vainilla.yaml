@@ -1,0 +1,43 @@
+home: [MX]
+family: drink
+serves: 4
+prep: 2
+aka: [atole, atole de vainilla]
+items:
+  milk: 800 ml, core
+  cinnamon: cinnamon-stick 1, minor
+  sugar: 70 g
+  masa: masa-harina 55 g, core
+  water: 250 ml
+  vanilla: 2 tsp, minor
+steps: { warm: 6, thicken: 10 }
+en:
+  title: "Vanilla atole"
+  warm: "Heat {the milk+cinnamon+sugar} until steaming. Whisk {the masa} into {the water} until smooth."
+  thicken: "Strain into the pan and stir over a low heat for {time}, until lightly thickened. Add {the vanilla}."
+  tips: "It holds its heat, so sip with care."
+es:
+  title: "Atole de vainilla"
+  warm: "Calienta {el milk+cinnamon+sugar} hasta que humee. Disuelve {el masa} en {el water}."
+  thicken: "Cuela sobre la olla y remueve {time} a fuego suave, hasta que espese un poco. Añade {el vanilla}."
+  tips: "Guarda mucho el calor: cuidado con el primer sorbo."
+pt:
+  title: "Atole de baunilha"
+  warm: "Aqueça {o milk+cinnamon+sugar} até soltar vapor. Dissolva {o masa} {no water}."
+  thicken: "Coe sobre a panela e mexa em fogo baixo por {time}, até encorpar. Junte {o vanilla}."
+  tips: "Ele guarda o calor: cuidado no primeiro gole."
+fr:
+  title: "Atole à la vanille"
+  warm: "Faites frémir {le milk+cinnamon+sugar}. Délayez {le masa} dans {le water}."
+  thicken: "Filtrez au-dessus de la casserole et remuez {time} à feu doux pour épaissir. Ajoutez {le vanilla}."
+  tips: "Il reste brûlant longtemps : attention à la première gorgée."
+de:
+  title: "Vanille-Atole"
+  warm: "{Den milk+cinnamon+sugar} erhitzen. {Den masa} mit {dem water} glatt rühren."
+  thicken: "Durch ein Sieb in den Topf gießen und bei schwacher Hitze {time} sämig rühren. {Den vanilla} zugeben."
+  tips: "Er bleibt lange heiß, also vorsichtig trinken."
+it:
+  title: "Atole alla vaniglia"
+  warm: "Scaldate {il milk+cinnamon+sugar}. Stemperate {il masa} {nel water}."
+  thicken: "Filtrate nella pentola e mescolate {time} a fuoco dolce, finché si addensa un poco. Unite {il vanilla}."
+  tips: "Resta bollente a lungo: attenzione al primo sorso."

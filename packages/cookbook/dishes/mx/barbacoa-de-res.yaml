@@ -1,0 +1,54 @@
+home: [MX, US]
+family: braise
+classic: true
+serves: 6
+prep: 10
+aka: [barbacoa de res, tacos de barbacoa]
+items:
+  beef: beef-cheek or beef-chuck 1400 g, core, chunks
+  onion: 2, chopped-fine
+  garlic: 5 clove, minor
+  bay: bay-leaf 3, minor
+  oregano: 1 tsp, optional, dried
+  salt: 2 tsp
+  water: 350 ml
+  tortilla: corn-tortilla 18
+  cilantro: 1 bunch, optional, chopped
+  lime: 2, optional, wedges
+steps: { heat-oven: 150C, braise: 4h, shred: 10 }
+en:
+  title: "Beef barbacoa"
+  aka: [barbacoa]
+  braise: "Put {the beef+garlic+bay+oregano+salt+water} in a heavy pot with half of {the onion}. Seal with foil and the lid, and bake for {time}, until falling apart."
+  shred: "Shred the meat and moisten with the skimmed juices. Warm {the tortilla} and fill with the meat and the remaining {onion}.[ Serve with {the cilantro+lime}.]"
+  tips: "Serve the leftover juices in cups."
+es:
+  title: "Barbacoa de res"
+  aka: [barbacoa mexicana]
+  braise: "Pon {el beef+garlic+bay+oregano+salt+water} en una olla pesada con la mitad {del onion}. Sella con papel de aluminio, tapa y hornea {time}, hasta que la carne se deshaga."
+  shred: "Deshebra y humedece con el jugo desgrasado. Calienta {el tortilla} y sirve en tacos con el resto {del onion}.[ Acompaña con {el cilantro+lime}.]"
+  tips: "Sirve el jugo sobrante en tazas, como consomé."
+pt:
+  title: "Barbacoa mexicana"
+  braise: "Ponha {o beef+garlic+bay+oregano+salt+water} em panela pesada com metade {do onion}. Vede com papel-alumínio, tampe e asse por {time}, até desmanchar."
+  shred: "Desfie e regue com o líquido sem a gordura. Aqueça {o tortilla} e recheie com a carne e o restante {do onion}.[ Sirva com {o cilantro+lime}.]"
+  tips: "Sirva o líquido que sobrar em xícaras."
+fr:
+  title: "Barbacoa de bœuf"
+  aka: [barbacoa]
+  braise: "Mettez {le beef+garlic+bay+oregano+salt+water} en cocotte avec la moitié {du onion}. Fermez d'aluminium, couvrez et enfournez {time}, jusqu'à ce que la viande se défasse."
+  shred: "Effilochez et arrosez de jus dégraissé. Chauffez {le tortilla} et garnissez de viande et du reste {du onion}.[ Servez avec {le cilantro+lime}.]"
+  tips: "Servez le reste du jus en tasses."
+de:
+  title: "Barbacoa vom Rind"
+  aka: [Barbacoa]
+  braise: "{Den beef+garlic+bay+oregano+salt+water} mit der Hälfte {vom onion} in einen Bräter geben. Mit Alufolie und Deckel verschließen und {time} garen, bis das Fleisch zerfällt."
+  shred: "Zerzupfen und mit entfettetem Sud befeuchten. {Den tortilla} erwärmen und mit Fleisch und dem Rest {vom onion} füllen.[ Mit {dem cilantro+lime} servieren.]"
+  tips: "Den übrigen Sud in Tassen dazu reichen."
+it:
+  title: "Barbacoa di manzo"
+  aka: [barbacoa]
+  braise: "Mettete {il beef+garlic+bay+oregano+salt+water} in una casseruola con metà {del onion}. Sigillate con alluminio e coperchio e infornate per {time}, finché la carne si sfalda."
+  shred: "Sfilacciate e bagnate con il fondo sgrassato. Scaldate {il tortilla} e farcite con la carne e il resto {del onion}.[ Servite con {il cilantro+lime}.]"
+  tips: "Servite il fondo avanzato in tazza."
+es-MX: { aka: [barbacoa] }

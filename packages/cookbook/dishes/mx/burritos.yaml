@@ -1,0 +1,47 @@
+home: [MX, US]
+family: wrap
+classic: true
+serves: 4
+prep: 8
+aka: [burritos, burrito]
+items:
+  beef: flank-steak or seitan 450 g, strips
+  oil: 2 tbsp
+  onion: 1, chopped
+  tomato: 2, chopped
+  chilli: serrano-chilli or jalapeno 1, minor, chopped
+  salt: 0.75 tsp
+  tortilla: flour-tortilla 8, core
+  beans: refried-beans 350 g, core, hot
+  cheese: chihuahua-cheese or gouda 120 g, optional, grated
+steps: { fry: 5 + 8, roll: 8 }
+en:
+  title: "Northern Mexican burritos"
+  fry: "Brown {the beef} in {the oil} over a high heat for {time}. Add {the onion+tomato+chilli+salt} and cook for {time2}, until thick."
+  roll: "Warm {the tortilla} on a griddle and spread with {the beans}. Add the filling[ and {the cheese}], fold in the ends, roll up and toast seam down."
+  tips: "Cook the filling until nearly dry so that it does not leak."
+es:
+  title: "Burritos norteños"
+  fry: "Dora {el beef} en {el oil} {time} a fuego fuerte. Añade {el onion+tomato+chilli+salt} y cocina {time2}, hasta espesar."
+  roll: "Calienta {el tortilla} en el comal y unta {el beans}. Añade el guiso[ y {el cheese}], dobla los extremos, enrolla y dora con el cierre hacia abajo."
+  tips: "Deja el guiso casi seco para que no escurra."
+pt:
+  title: "Burritos mexicanos"
+  fry: "Doure {o beef} {no oil} em fogo alto por {time}. Junte {o onion+tomato+chilli+salt} e cozinhe por {time2}, até encorpar."
+  roll: "Aqueça {o tortilla} na chapa e espalhe {o beans}. Ponha o recheio[ e {o cheese}], dobre as pontas, enrole e toste com a emenda para baixo."
+  tips: "Deixe o recheio quase seco para não vazar."
+fr:
+  title: "Burritos mexicains"
+  fry: "Saisissez {le beef} {time} dans {le oil}. Ajoutez {le onion+tomato+chilli+salt} et laissez réduire {time2}."
+  roll: "Chauffez {le tortilla} à la poêle et étalez {le beans}. Ajoutez la garniture[ et {le cheese}], rabattez les bouts, roulez et dorez côté jointure."
+  tips: "Une garniture presque sèche ne coule pas."
+de:
+  title: "Mexikanische Burritos"
+  fry: "{Den beef} {im oil} {time} scharf anbraten. {Den onion+tomato+chilli+salt} zugeben und {time2} einkochen."
+  roll: "{Den tortilla} in der Pfanne erwärmen und mit {dem beans} bestreichen. Die Füllung[ und {den cheese}] daraufgeben, die Enden einschlagen, aufrollen und auf der Naht anrösten."
+  tips: "Die Füllung fast trocken einkochen, damit nichts ausläuft."
+it:
+  title: "Burritos messicani"
+  fry: "Rosolate {il beef} {nel oil} per {time} a fuoco vivo. Unite {il onion+tomato+chilli+salt} e fate restringere {time2}."
+  roll: "Scaldate {il tortilla} sulla piastra e spalmate {il beans}. Aggiungete il ripieno[ e {il cheese}], ripiegate le estremità, arrotolate e tostate sulla chiusura."
+  tips: "Fate asciugare bene il ripieno, così non cola."

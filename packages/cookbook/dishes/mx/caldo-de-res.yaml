@@ -1,0 +1,53 @@
+home: [MX]
+family: soup
+classic: true
+serves: 6
+prep: 20
+aka: [caldo de res, cocido de res]
+items:
+  beef: beef-shin 1200 g, core, chunks
+  water: 3 l
+  onion: 1, halved
+  garlic: 3 clove, minor
+  salt: 2.5 tsp
+  corn: corn-cob 2, chunks
+  carrot: 3, chunks
+  potato: 400 g, peeled-chunks
+  zucchini: or chayote 2, chunks
+  cabbage: 300 g, optional, wedges
+  cilantro: 1 handful, optional
+  lime: 2, optional, wedges
+steps: { simmer: 2h, veg: 15 + 15 }
+en:
+  title: "Caldo de res"
+  aka: [Mexican beef soup]
+  simmer: "Bring {the beef+onion+garlic+salt} to the boil in {the water}. Skim and simmer, half covered, for {time}, until almost tender."
+  veg: "Add {the corn+carrot+potato} for {time}, then {the zucchini+cabbage+cilantro} for {time2}, until tender but whole.[ Serve with {the lime}.]"
+  tips: "A marrow bone in the pot gives more body."
+es:
+  title: "Caldo de res"
+  simmer: "Hierve {el beef+onion+garlic+salt} en {el water}. Espuma y cuece {time} a fuego suave, a medio tapar, hasta que la carne esté casi tierna."
+  veg: "Añade {el corn+carrot+potato} y cuece {time}; luego {el zucchini+cabbage+cilantro}, {time2} más, sin que nada se deshaga.[ Sirve con {el lime}.]"
+  tips: "Un hueso con tuétano le da más cuerpo."
+pt:
+  title: "Caldo de res mexicano"
+  simmer: "Ferva {o beef+onion+garlic+salt} {no water}. Retire a espuma e cozinhe em fogo baixo por {time}, até a carne ficar quase macia."
+  veg: "Junte {o corn+carrot+potato} e cozinhe por {time}; depois {o zucchini+cabbage+cilantro}, por mais {time2}.[ Sirva com {o lime}.]"
+  tips: "Um osso com tutano dá mais corpo."
+fr:
+  title: "Caldo de res"
+  aka: [pot-au-feu mexicain]
+  simmer: "Portez {le beef+onion+garlic+salt} à ébullition dans {le water}. Écumez et laissez frémir {time}, à demi couvert."
+  veg: "Ajoutez {le corn+carrot+potato} pour {time}, puis {le zucchini+cabbage+cilantro} pour {time2}, jusqu'à ce que tout soit tendre.[ Servez avec {le lime}.]"
+  tips: "Un os à moelle donne plus de corps."
+de:
+  title: "Caldo de res"
+  aka: [mexikanische Rindfleischsuppe]
+  simmer: "{Den beef+onion+garlic+salt} {im water} aufkochen. Abschäumen und halb zugedeckt {time} fast weich köcheln."
+  veg: "{Den corn+carrot+potato} {time} mitkochen, dann {den zucchini+cabbage+cilantro} zugeben und {time2} garen.[ Mit {dem lime} servieren.]"
+  tips: "Ein Markknochen macht die Suppe kräftiger."
+it:
+  title: "Caldo de res"
+  simmer: "Portate a bollore {il beef+onion+garlic+salt} {nel water}. Schiumate e fate sobbollire {time}, finché la carne è quasi tenera."
+  veg: "Unite {il corn+carrot+potato} per {time}, poi {il zucchini+cabbage+cilantro} per altri {time2}.[ Servite con {il lime}.]"
+  tips: "Un osso con il midollo dà più corpo."

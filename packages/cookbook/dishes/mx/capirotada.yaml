@@ -1,0 +1,53 @@
+home: [MX]
+family: pudding
+serves: 8
+prep: 10
+aka: [capirotada]
+items:
+  bread: bread-roll 5, core, stale, sliced-thick
+  butter: 50 g, melted
+  panela: or brown-sugar 300 g, core
+  water: 850 ml
+  cinnamon: cinnamon-stick 2, minor
+  clove: 3, optional
+  raisin: 90 g
+  peanut: 90 g
+  cheese: cotija or chihuahua-cheese 120 g, optional, grated
+steps: { heat-oven: 180C, toast: 12, syrup: "12, during", bake: 25 + 10 }
+en:
+  title: "Capirotada"
+  aka: [Mexican bread pudding]
+  toast: "Brush {the bread} with {the butter} and toast in the oven for {time}."
+  syrup: "Simmer {the panela+cinnamon+clove} in {the water} for {time} and strain."
+  bake: "Layer the slices in a deep dish with {the raisin+peanut+cheese}, soaking each layer with syrup. Bake covered for {time}, then uncovered for {time2}."
+  tips: "Pour slowly, so that the top drinks as much as the bottom."
+es:
+  title: "Capirotada"
+  toast: "Unta {el bread} con {el butter} y tuesta {time} en el horno."
+  syrup: "Hierve {el panela+cinnamon+clove} en {el water} {time} y cuela."
+  bake: "Acomoda las rebanadas en una fuente honda, en capas con {el raisin+peanut+cheese}, bañando cada una con el almíbar. Hornea {time} con tapa y {time2} sin ella."
+  tips: "Vierte despacio para que se empape también lo de arriba."
+pt:
+  title: "Capirotada"
+  toast: "Pincele {o bread} com {o butter} e toste no forno por {time}."
+  syrup: "Ferva {o panela+cinnamon+clove} {no water} por {time} e coe."
+  bake: "Arrume as fatias em refratário fundo, em camadas com {o raisin+peanut+cheese}, regando cada uma com a calda. Asse coberto por {time} e descoberto por {time2}."
+  tips: "Regue devagar, para a parte de cima também absorver."
+fr:
+  title: "Capirotada"
+  toast: "Badigeonnez {le bread} {de butter} et faites griller {time} au four."
+  syrup: "Faites frémir {le panela+cinnamon+clove} {time} dans {le water} et filtrez."
+  bake: "Alternez les tranches et {le raisin+peanut+cheese} dans un plat creux, en arrosant chaque couche de sirop. Enfournez {time} à couvert, puis {time2} à découvert."
+  tips: "Versez lentement pour bien imbiber le dessus."
+de:
+  title: "Capirotada"
+  toast: "{Den bread} mit {dem butter} bestreichen und {time} im Ofen rösten."
+  syrup: "{Den panela+cinnamon+clove} {time} {im water} köcheln und abseihen."
+  bake: "Die Scheiben mit {dem raisin+peanut+cheese} in eine tiefe Form schichten, jede Lage mit Sirup tränken. {time} abgedeckt und {time2} offen backen."
+  tips: "Langsam gießen, damit sich auch die obere Lage vollsaugt."
+it:
+  title: "Capirotada"
+  toast: "Spennellate {il bread} con {il butter} e tostate in forno per {time}."
+  syrup: "Fate sobbollire {il panela+cinnamon+clove} {nel water} per {time} e filtrate."
+  bake: "Alternate le fette e {il raisin+peanut+cheese} in una pirofila, bagnando ogni strato di sciroppo. Infornate {time} coperto e {time2} scoperto."
+  tips: "Versate piano, così si inzuppa anche la superficie."

@@ -1,0 +1,45 @@
+home: [MX]
+family: drink
+classic: true
+serves: 4
+prep: 3
+aka: [champurrado, atole de chocolate]
+items:
+  water: 600 ml
+  cinnamon: cinnamon-stick 1, minor
+  panela: or brown-sugar 70 g
+  masa: masa-harina 60 g, core
+  milk: 500 ml
+  chocolate: dark-chocolate 90 g, core, chopped
+steps: { infuse: 8, thicken: 12 }
+en:
+  title: "Champurrado"
+  aka: [Mexican hot chocolate]
+  infuse: "Simmer {the cinnamon+panela} in half of {the water} for {time}. Whisk {the masa} into the rest, cold."
+  thicken: "Strain that into the pan and add {the milk+chocolate}. Stir over a low heat for {time}, until it coats a spoon, then whisk to a froth."
+  tips: "Keep scraping the bottom, where it catches."
+es:
+  title: "Champurrado"
+  infuse: "Hierve {el cinnamon+panela} en la mitad {del water} {time}. Disuelve {el masa} en el resto, en frío."
+  thicken: "Cuela la mezcla sobre la olla y añade {el milk+chocolate}. Remueve {time} a fuego suave, hasta que espese, y bate para sacar espuma."
+  tips: "Raspa siempre la base de la olla, que se pega."
+pt:
+  title: "Champurrado"
+  infuse: "Ferva {o cinnamon+panela} em metade {do water} por {time}. Dissolva {o masa} no restante, a frio."
+  thicken: "Coe a mistura sobre a panela e junte {o milk+chocolate}. Mexa em fogo baixo por {time}, até engrossar, e bata para espumar."
+  tips: "Raspe sempre o fundo, que pega fácil."
+fr:
+  title: "Champurrado"
+  infuse: "Faites frémir {le cinnamon+panela} {time} dans la moitié {du water}. Délayez {le masa} à froid dans le reste."
+  thicken: "Filtrez au-dessus de la casserole et ajoutez {le milk+chocolate}. Remuez {time} à feu doux pour épaissir, puis faites mousser au fouet."
+  tips: "Raclez bien la casserole : il attache vite."
+de:
+  title: "Champurrado"
+  infuse: "{Den cinnamon+panela} in der Hälfte {vom water} {time} köcheln. {Den masa} kalt mit dem Rest verrühren."
+  thicken: "Durch ein Sieb in den Topf gießen, {den milk+chocolate} zugeben. Bei schwacher Hitze {time} dicklich rühren und schaumig schlagen."
+  tips: "Immer am Boden rühren, er setzt leicht an."
+it:
+  title: "Champurrado"
+  infuse: "Fate sobbollire {il cinnamon+panela} in metà {del water} per {time}. Stemperate {il masa} a freddo nel resto."
+  thicken: "Filtrate nella pentola e unite {il milk+chocolate}. Mescolate {time} a fuoco dolce, finché si addensa, poi montate con la frusta."
+  tips: "Raschiate sempre la pentola: tende ad attaccare."

@@ -1,0 +1,44 @@
+home: [MX, US]
+family: snack
+classic: true
+serves: 4
+prep: 3
+aka: [elotes, elote, elotes preparados]
+items:
+  corn: corn-cob 4, core
+  mayonnaise: 4 tbsp
+  cheese: cotija or fresh-cheese 80 g, crumbled
+  chilli: chilli-powder 1 tsp, minor
+  lime: 1, wedges
+  salt: to-taste
+steps: { boil: 15, dress: 4 }
+en:
+  title: "Mexican street corn"
+  boil: "Boil {the corn} for {time}, until tender. Drain and push a stick into each piece."
+  dress: "Spread with {the mayonnaise}, roll in {the cheese} and sprinkle with {the chilli+salt}. Squeeze {the lime} over."
+  tips: "Let them steam dry for a moment so that the coating clings."
+es:
+  title: "Elotes preparados"
+  boil: "Hierve {el corn} {time}, hasta que el grano esté tierno. Escurre y clava un palito en cada pieza."
+  dress: "Unta {el mayonnaise}, pasa por {el cheese} y espolvorea {el chilli+salt}. Exprime encima {el lime}."
+  tips: "Deja secar un momento para que se adhiera todo."
+pt:
+  title: "Milho à mexicana"
+  boil: "Cozinhe {o corn} por {time}, até amaciar. Escorra e espete um palito em cada espiga."
+  dress: "Passe {o mayonnaise}, role {no cheese} e polvilhe {o chilli+salt}. Esprema {o lime} por cima."
+  tips: "Deixe secar um instante para a cobertura aderir."
+fr:
+  title: "Maïs de rue mexicain"
+  boil: "Cuisez {le corn} {time} à l'eau bouillante. Égouttez et piquez un bâtonnet dans chaque épi."
+  dress: "Enduisez {de mayonnaise}, roulez dans {le cheese} et saupoudrez avec {le chilli+salt}. Pressez {le lime} dessus."
+  tips: "Laissez sécher un instant pour que l'enrobage tienne."
+de:
+  title: "Mexikanische Elotes"
+  boil: "{Den corn} {time} weich kochen. Abgießen und auf Holzstäbe stecken."
+  dress: "Mit {dem mayonnaise} bestreichen, {im cheese} wälzen und mit {dem chilli+salt} bestreuen. {Den lime} darüber auspressen."
+  tips: "Kurz ausdampfen lassen, damit alles haftet."
+it:
+  title: "Pannocchie alla messicana"
+  boil: "Lessate {il corn} per {time}. Scolate e infilzate su stecchi."
+  dress: "Spalmate {il mayonnaise}, rotolate {nel cheese} e cospargete con {il chilli+salt}. Spremete sopra {il lime}."
+  tips: "Fate asciugare un momento, così il condimento aderisce."

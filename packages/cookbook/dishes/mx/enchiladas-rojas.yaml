@@ -1,0 +1,55 @@
+home: [MX, US]
+family: wrap
+classic: true
+serves: 4
+prep: 10
+aka: [enchiladas rojas]
+items:
+  chilli: guajillo-chilli or ancho-chilli 6, core, seeded
+  tomato: 2
+  garlic: 2 clove, minor
+  water: 300 ml
+  salt: 1 tsp
+  oil: 5 tbsp
+  tortilla: corn-tortilla 12, core
+  filling: cooked-chicken or boiled-potato 350 g
+  cheese: fresh-cheese 120 g, optional, crumbled
+  onion: 0.5, sliced-thin
+steps: { simmer: 10, sauce: 8, roll: 10 }
+en:
+  title: "Enchiladas rojas"
+  aka: [red enchiladas]
+  simmer: "Simmer {the chilli+tomato} in {the water} for {time}. Blend everything with {the garlic+salt} and strain."
+  sauce: "Fry the sauce in a spoonful of {the oil} for {time}, until darker. Warm {the filling} in small pieces."
+  roll: "Pass {the tortilla} briefly through the remaining hot {oil}, then through the sauce. Fill, roll and top with more sauce and {the cheese+onion}."
+  tips: "The quick fry stops them from tearing."
+es:
+  title: "Enchiladas rojas"
+  simmer: "Cuece {el chilli+tomato} en {el water} {time}. Tritura todo con {el garlic+salt} y cuela."
+  sauce: "Sofríe la salsa en una cucharada {del oil} {time}, hasta que oscurezca. Calienta {el filling} en trocitos."
+  roll: "Pasa {el tortilla} por el resto {del oil}, bien caliente, y luego por la salsa. Rellena, enrolla y cubre con más salsa y {el cheese+onion}."
+  tips: "La pasada por la sartén evita que se rompan."
+pt:
+  title: "Enchiladas vermelhas"
+  simmer: "Cozinhe {o chilli+tomato} {no water} por {time}. Bata tudo com {o garlic+salt} e coe."
+  sauce: "Refogue o molho em uma colher {do oil} por {time}, até escurecer. Aqueça {o filling} em pedacinhos."
+  roll: "Passe {o tortilla} no restante {do oil}, bem quente, e depois no molho. Recheie, enrole e cubra com mais molho e {o cheese+onion}."
+  tips: "A fritura rápida evita que rasguem."
+fr:
+  title: "Enchiladas rouges"
+  simmer: "Cuisez {le chilli+tomato} {time} dans {le water}. Mixez le tout avec {le garlic+salt} et filtrez."
+  sauce: "Faites revenir la sauce {time} dans une cuillerée {de oil}. Réchauffez {le filling} en petits morceaux."
+  roll: "Passez {le tortilla} dans le reste {du oil} bien chaude, puis dans la sauce. Garnissez, roulez, nappez et ajoutez {le cheese+onion}."
+  tips: "Ce passage à la poêle les empêche de se déchirer."
+de:
+  title: "Rote Enchiladas"
+  simmer: "{Den chilli+tomato} {time} {im water} köcheln. Alles mit {dem garlic+salt} pürieren und passieren."
+  sauce: "Die Sauce in etwas {oil} {time} einkochen. {Den filling} klein geschnitten erwärmen."
+  roll: "{Den tortilla} kurz durch das übrige heiße Öl, dann durch die Sauce ziehen. Füllen, aufrollen, mit Sauce übergießen und {den cheese+onion} daraufgeben."
+  tips: "Das kurze Anbraten verhindert, dass sie reißen."
+it:
+  title: "Enchiladas rosse"
+  simmer: "Cuocete {il chilli+tomato} {nel water} per {time}. Frullate tutto con {il garlic+salt} e filtrate."
+  sauce: "Fate restringere la salsa in un cucchiaio di {oil} per {time}. Scaldate {il filling} a pezzetti."
+  roll: "Passate {il tortilla} nel resto {del oil} ben caldo, poi nella salsa. Farcite, arrotolate e coprite con altra salsa e {il cheese+onion}."
+  tips: "Il passaggio in padella evita che si rompano."

@@ -1,0 +1,49 @@
+home: [MX]
+family: beans
+classic: true
+serves: 4
+prep: 8
+aka: [frijoles charros]
+items:
+  bacon: 120 g, core, diced
+  chorizo: fresh-chorizo 150 g, crumbled
+  sausage: frankfurter 2, optional, sliced
+  onion: 1, chopped
+  tomato: 2, chopped
+  chilli: serrano-chilli or jalapeno 1, minor, sliced
+  beans: pinto-bean 720 g, core, drained
+  water: 500 ml
+  cilantro: 1 handful, optional, chopped
+  salt: to-taste
+steps: { fry: 7 + 4, simmer: 11 }
+en:
+  title: "Frijoles charros"
+  aka: [charro beans]
+  fry: "Fry {the bacon+chorizo+sausage} for {time}, until browned and cooked through. Add {the onion+tomato+chilli} for {time2}."
+  simmer: "Add {the beans+water} and simmer for {time}, keeping it soupy. Finish with {salt+cilantro}."
+  tips: "Mash a spoonful to give the broth body."
+es:
+  title: "Frijoles charros"
+  fry: "Fríe {el bacon+chorizo+sausage} {time}, hasta que todo esté dorado y bien cocido. Añade {el onion+tomato+chilli} y sofríe {time2}."
+  simmer: "Agrega {el beans+water} y cuece {time}; debe quedar caldoso. Termina con {salt+cilantro}."
+  tips: "Machaca una cucharada para dar cuerpo al caldo."
+pt:
+  title: "Feijão charro"
+  fry: "Frite {o bacon+chorizo+sausage} por {time}, até tudo ficar dourado e bem cozido. Junte {o onion+tomato+chilli} e refogue por {time2}."
+  simmer: "Acrescente {o beans+water} e cozinhe por {time}, mantendo bastante caldo. Finalize com {salt+cilantro}."
+  tips: "Amasse uma colherada para encorpar o caldo."
+fr:
+  title: "Frijoles charros"
+  fry: "Faites rissoler {le bacon+chorizo+sausage} {time}, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+tomato+chilli} pour {time2}."
+  simmer: "Ajoutez {le beans+water} et laissez mijoter {time}, en gardant du jus. Terminez avec {du salt+cilantro}."
+  tips: "Écrasez-en une cuillerée pour lier."
+de:
+  title: "Frijoles charros"
+  fry: "{Den bacon+chorizo+sausage} {time} braten, bis alles gebräunt und durchgegart ist. {Den onion+tomato+chilli} {time2} mitbraten."
+  simmer: "{Den beans+water} zugeben und {time} köcheln, es soll suppig bleiben. Mit {salt+cilantro} abschmecken."
+  tips: "Einen Löffel voll zerdrücken, das bindet."
+it:
+  title: "Frijoles charros"
+  fry: "Rosolate {il bacon+chorizo+sausage} per {time}, finché tutto è ben cotto. Unite {il onion+tomato+chilli} per {time2}."
+  simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, lasciando brodoso. Completate con {salt+cilantro}."
+  tips: "Schiacciatene un cucchiaio per dare corpo."

@@ -1,0 +1,50 @@
+home: [MX]
+family: saute
+serves: 4
+prep: 5
+aka: [rajas con crema, rajas poblanas]
+items:
+  poblano: or green-pepper 5, core
+  onion: 1, sliced-thin
+  oil: 2 tbsp
+  corn: sweetcorn 150 g, optional
+  cream: or sour-cream 200 ml, core
+  cheese: oaxaca-cheese or mozzarella 80 g, optional, shredded
+  salt: 0.75 tsp
+steps: { char: 8 + 8, soften: "6, during", finish: 6 }
+en:
+  title: "Rajas con crema"
+  char: "Char {the poblano} over a flame for {time} and cover for {time2}. Peel, seed and cut into strips."
+  soften: "Soften {the onion+corn} in {the oil} for {time}."
+  finish: "Add the strips with {the cream+salt} and simmer gently for {time}.[ Melt in {the cheese}.]"
+  tips: "Rub the skins off without rinsing, to keep the smoky taste."
+es:
+  title: "Rajas con crema"
+  char: "Asa {el poblano} sobre la llama {time} y deja sudar {time2}. Pela, desvena y corta en rajas."
+  soften: "Sofríe {el onion+corn} en {el oil} {time}."
+  finish: "Añade las rajas con {el cream+salt} y cocina {time} a fuego suave.[ Funde encima {el cheese}.]"
+  tips: "Pela sin enjuagar para conservar el sabor ahumado."
+pt:
+  title: "Rajas con crema"
+  char: "Toste {o poblano} na chama por {time} e abafe por {time2}. Tire a pele e as sementes e corte em tiras."
+  soften: "Refogue {o onion+corn} {no oil} por {time}."
+  finish: "Junte as tiras com {o cream+salt} e cozinhe em fogo baixo por {time}.[ Derreta por cima {o cheese}.]"
+  tips: "Tire a pele sem lavar, para manter o defumado."
+fr:
+  title: "Rajas con crema"
+  char: "Grillez {le poblano} {time} sur la flamme et couvrez {time2}. Pelez, épépinez et coupez en lanières."
+  soften: "Faites fondre {le onion+corn} {time} dans {le oil}."
+  finish: "Ajoutez les lanières avec {le cream+salt} et laissez frémir {time}.[ Faites-y fondre {le cheese}.]"
+  tips: "Pelez sans rincer pour garder le goût fumé."
+de:
+  title: "Rajas con crema"
+  char: "{Den poblano} {time} über der Flamme rösten und {time2} abdecken. Häuten, entkernen und in Streifen schneiden."
+  soften: "{Den onion+corn} {im oil} {time} dünsten."
+  finish: "Die Streifen und {den cream+salt} zugeben, {time} sanft köcheln.[ {Den cheese} darin schmelzen.]"
+  tips: "Beim Häuten nicht abspülen, so bleibt das Röstaroma."
+it:
+  title: "Rajas con crema"
+  char: "Abbrustolite {il poblano} sulla fiamma per {time} e coprite per {time2}. Spellate, togliete i semi e tagliate a strisce."
+  soften: "Fate appassire {il onion+corn} {nel oil} per {time}."
+  finish: "Unite le strisce con {il cream+salt} e cuocete piano per {time}.[ Fatevi fondere {il cheese}.]"
+  tips: "Spellate senza sciacquare, per non perdere l'affumicato."

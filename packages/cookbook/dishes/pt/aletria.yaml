@@ -1,0 +1,47 @@
+home: [PT]
+family: pudding
+classic: true
+serves: 6
+prep: 3
+aka: [aletria, aletria doce]
+items:
+  milk: 900 ml, core
+  sugar: 150 g
+  zest: lemon-zest 1 tsp, minor
+  butter: 25 g
+  pasta: vermicelli 150 g, core
+  yolk: egg-yolk 3, optional
+  cinnamon: 1 tsp, minor
+steps: { cook: 6 + 8, finish: 3 + 60 }
+en:
+  title: "Aletria"
+  aka: [Portuguese vermicelli pudding]
+  cook: "Bring {the milk+sugar+zest+butter} to a simmer. Break in {the pasta} and stir over a low heat for {time2}, until soft and creamy."
+  finish: "[Loosen {the yolk} with a ladle of the hot liquid, stir in and thicken without boiling. ]Spread on a platter, cool for {time2} and decorate with {the cinnamon}."
+  tips: "Stop while it is still runny: it sets as it cools."
+es:
+  title: "Aletria portuguesa"
+  cook: "Lleva a hervor suave {el milk+sugar+zest+butter}. Añade {el pasta} en trozos y remueve {time2} a fuego suave, hasta que quede cremoso."
+  finish: "[Templa {el yolk} con un cucharón del líquido, incorpora y espesa sin hervir. ]Extiende en una fuente, enfría {time2} y decora con {el cinnamon}."
+  tips: "Apártala aún caldosa: cuaja al enfriarse."
+pt:
+  title: "Aletria"
+  cook: "Ferva {o milk+sugar+zest+butter}. Junte {o pasta} em pedaços e mexa em fogo baixo por {time2}, até ficar cremoso."
+  finish: "[Misture {o yolk} com uma concha do líquido, junte e deixe engrossar sem ferver. ]Espalhe em uma travessa, deixe esfriar por {time2} e decore com {o cinnamon}."
+  tips: "Retire ainda com líquido: ela firma depois."
+fr:
+  title: "Aletria"
+  aka: [vermicelles au lait portugais]
+  cook: "Faites frémir {le milk+sugar+zest+butter}. Brisez-y {le pasta} et remuez {time2} à feu doux."
+  finish: "[Détendez {le yolk} avec une louche du liquide, incorporez et faites épaissir sans bouillir. ]Étalez sur un plat, laissez refroidir {time2} et décorez {de cinnamon}."
+  tips: "Arrêtez quand c'est encore fluide : elle prend en refroidissant."
+de:
+  title: "Aletria"
+  cook: "{Den milk+sugar+zest+butter} aufkochen. {Den pasta} hineinbrechen und bei schwacher Hitze {time2} cremig rühren."
+  finish: "[{Den yolk} mit einer Kelle der Flüssigkeit verrühren, zugeben und ohne Kochen binden. ]Auf eine Platte streichen, {time2} abkühlen lassen und mit {cinnamon} verzieren."
+  tips: "Noch flüssig vom Herd nehmen, sie wird beim Abkühlen fest."
+it:
+  title: "Aletria"
+  cook: "Portate a bollore {il milk+sugar+zest+butter}. Spezzatevi {il pasta} e mescolate {time2} a fuoco dolce."
+  finish: "[Stemperate {il yolk} con un mestolo del liquido, unite e addensate senza bollire. ]Stendete su un vassoio, fate raffreddare {time2} e decorate con {il cinnamon}."
+  tips: "Spegnete quando è ancora fluida: rassoda raffreddandosi."

@@ -1,0 +1,35 @@
+home: [PT]
+family: mousse
+serves: 6
+prep: 3
+aka: [baba de camelo]
+items:
+  dulce: dulce-de-leche 400 g, core
+  egg: 5, core, separated
+  almond: flaked-almond 30 g, optional, toasted
+steps: { mix: 10, chill: 4h }
+en:
+  title: "Baba de camelo"
+  aka: [Portuguese caramel mousse]
+  mix: "Separate {the egg} and beat the yolks into {the dulce}. Whisk the whites until stiff, fold in gently and spoon into glasses.[ Scatter with {the almond}.]"
+  tips: "It is not cooked, so use pasteurised {egg.pl} and eat it within a day."
+es:
+  title: "Baba de camelo"
+  mix: "Separa {el egg} y bate las yemas con {el dulce}. Bate las claras a punto de nieve, incorpóralas con suavidad y reparte en copas.[ Decora con {el almond}.]"
+  tips: "No se cocina: usa {egg.pl} pasteurizados y consúmela en un día."
+pt:
+  title: "Baba de camelo"
+  mix: "Separe {o egg} e bata as gemas com {o dulce}. Bata as claras até ficarem firmes, envolva com cuidado e distribua em taças.[ Polvilhe {o almond}.]"
+  tips: "Não vai ao fogo: use {egg.pl} pasteurizados e consuma em um dia."
+fr:
+  title: "Baba de camelo"
+  mix: "Clarifiez {le egg} et battez les jaunes avec {le dulce}. Montez les blancs en neige ferme, incorporez-les délicatement et répartissez en verrines.[ Parsemez {de almond}.]"
+  tips: "Rien ne cuit : prenez des {egg.pl} pasteurisés et servez dans la journée."
+de:
+  title: "Baba de camelo"
+  mix: "{Den egg} trennen und die Dotter mit {dem dulce} verrühren. Das Eiweiß steif schlagen, unterheben und die Masse in Gläser füllen.[ Mit {dem almond} bestreuen.]"
+  tips: "Nichts wird erhitzt, daher pasteurisierte {egg.pl} nehmen und binnen eines Tages essen."
+it:
+  title: "Baba de camelo"
+  mix: "Separate {il egg} e sbattete i tuorli con {il dulce}. Montate gli albumi a neve ferma, incorporateli con delicatezza e dividete nelle coppette.[ Decorate con {il almond}.]"
+  tips: "Non si cuoce: usate {egg.pl} pastorizzate e consumatela entro un giorno."

@@ -1,0 +1,62 @@
+home: [PT]
+family: steak
+classic: true
+serves: 2
+prep: 5
+aka: [bitoque, bife à portuguesa]
+items:
+  steak: thin-beef-steak 300 g, core
+  salt: 0.5 tsp
+  oil: olive-oil 3 tbsp
+  garlic: 4 clove, minor, bruised
+  bay: bay-leaf 1, optional
+  wine: white-wine or beer 80 ml
+  mustard: 1 tsp, optional
+  butter: 20 g
+  egg: 2, core
+steps: { sear: 4, sauce: 3, fry: 3 }
+en:
+  title: "Bitoque"
+  aka: [Portuguese steak and egg]
+  sear: "Season {the steak} with {the salt}. Sear over a high heat in half of {the oil} with {the garlic+bay}, turning once, and move to plates."
+  sauce: "Add {the wine+mustard}, reduce by half and swirl in {the butter}."
+  fry: "Fry {the egg} in the remaining {oil}, set on the meat and pour the sauce around."
+  tips: "Have the sides ready first."
+  serve: "With {fries} and {rice}."
+es:
+  title: "Bitoque"
+  sear: "Sazona {el steak} con {el salt}. Dora a fuego fuerte en la mitad {del oil} con {el garlic+bay}, por ambos lados, y emplata."
+  sauce: "Añade {el wine+mustard}, reduce a la mitad y liga con {el butter}."
+  fry: "Fríe {el egg} en el resto {del oil}, pon sobre la carne y riega con la salsa."
+  tips: "Ten lista antes la guarnición."
+  serve: "Con {fries} y {rice}."
+pt:
+  title: "Bitoque"
+  aka: [bife a cavalo]
+  sear: "Tempere {o steak} com {o salt}. Doure dos dois lados em fogo alto, em metade {do oil}, com {o garlic+bay}, e passe para os pratos."
+  sauce: "Junte {o wine+mustard}, reduza à metade e ligue com {o butter}."
+  fry: "Frite {o egg} no restante {do oil}, ponha sobre a carne e regue com o molho."
+  tips: "Tenha os acompanhamentos prontos antes."
+  serve: "Com {fries} e {rice}."
+fr:
+  title: "Bitoque"
+  aka: [steak à cheval portugais]
+  sear: "Assaisonnez {le steak} avec {le salt}. Saisissez des deux côtés dans la moitié {du oil} avec {le garlic+bay}, puis dressez."
+  sauce: "Déglacez avec {le wine+mustard}, réduisez de moitié et montez avec {le butter}."
+  fry: "Faites frire {le egg} dans le reste {du oil}, posez sur la viande et entourez de sauce."
+  tips: "Préparez d'abord les accompagnements."
+  serve: "Avec {du fries} et {du rice}."
+de:
+  title: "Bitoque"
+  sear: "{Den steak} mit {dem salt} würzen. In der Hälfte {vom oil} mit {dem garlic+bay} beidseitig scharf braten und anrichten."
+  sauce: "Mit {dem wine+mustard} ablöschen, auf die Hälfte einkochen und {den butter} einschwenken."
+  fry: "{Den egg} im Rest {vom oil} braten, auf das Fleisch setzen und die Sauce angießen."
+  tips: "Die Beilagen vorher fertig machen."
+  serve: "Mit {fries} und {rice}."
+it:
+  title: "Bitoque"
+  sear: "Condite {il steak} con {il salt}. Scottate sui due lati in metà {del oil} con {il garlic+bay} e impiattate."
+  sauce: "Sfumate con {il wine+mustard}, riducete della metà e legate con {il butter}."
+  fry: "Friggete {il egg} nel resto {del oil}, adagiate sulla carne e irrorate con la salsa."
+  tips: "Preparate prima i contorni."
+  serve: "Con {fries} e {rice}."

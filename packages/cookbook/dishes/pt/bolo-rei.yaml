@@ -1,0 +1,59 @@
+home: [PT]
+family: sweet-bread
+classic: true
+serves: 12
+difficulty: medium
+prep: 15
+aka: [bolo-rei]
+items:
+  fruit: candied-fruit 280 g, core
+  raisin: 70 g
+  port: 60 ml, optional
+  flour: 500 g, core
+  yeast: 9 g, core
+  milk: 160 ml, lukewarm
+  sugar: 100 g
+  salt: 1 tsp
+  egg: 3
+  butter: 100 g, softened
+  nuts: 120 g, chopped
+steps: { knead: 20, rise: 2h, shape: 10 + 60, heat-oven: "180C, during", bake: 30-35 }
+en:
+  title: "Bolo-rei"
+  aka: [Portuguese king cake]
+  knead: "Chop half of {the fruit} and mix with {the raisin+port}. Knead {the flour+yeast+milk+sugar+salt} with most of {the egg} until elastic. Work in {the butter}, then the chopped mixture and most of {the nuts}."
+  shape: "Shape into a ring with a wide hole on a lined tray and leave for {time2}. Brush with the remaining {egg} and decorate with the rest of {the fruit+nuts}."
+  bake: "Bake for {time}, until deep golden."
+  tips: "A greased ramekin in the middle keeps the hole open."
+es:
+  title: "Bolo-rei portugués"
+  knead: "Pica la mitad {del fruit} y mezcla con {el raisin+port}. Amasa {el flour+yeast+milk+sugar+salt} con la mayor parte {del egg}. Integra {el butter}, lo picado y la mayor parte {del nuts}."
+  shape: "Forma una corona de agujero amplio en una bandeja forrada y deja {time2}. Pinta con el resto {del egg} y decora con el resto {del fruit+nuts}."
+  bake: "Hornea {time}, hasta que esté bien dorado."
+  tips: "Un aro engrasado en el centro evita que se cierre."
+pt:
+  title: "Bolo-rei"
+  knead: "Pique metade {do fruit} e misture com {o raisin+port}. Amasse {o flour+yeast+milk+sugar+salt} com a maior parte {do egg}. Incorpore {o butter}, a mistura picada e a maior parte {do nuts}."
+  shape: "Forme uma coroa de buraco largo em assadeira forrada e deixe crescer por {time2}. Pincele com o restante {do egg} e decore com o restante {do fruit+nuts}."
+  bake: "Asse por {time}, até dourar bem."
+  tips: "Um aro untado no meio impede que o buraco feche."
+fr:
+  title: "Bolo-rei"
+  aka: [couronne des rois portugaise]
+  knead: "Hachez la moitié {du fruit} et mêlez avec {le raisin+port}. Pétrissez {le flour+yeast+milk+sugar+salt} avec l'essentiel {du egg}. Incorporez {le butter}, le mélange haché et l'essentiel {du nuts}."
+  shape: "Formez une large couronne sur une plaque et laissez lever {time2}. Dorez avec le reste {du egg} et décorez avec le reste {du fruit+nuts}."
+  bake: "Enfournez {time}, jusqu'à belle coloration."
+  tips: "Un ramequin graissé au centre garde le trou ouvert."
+de:
+  title: "Bolo-rei"
+  aka: [portugiesischer Königskuchen]
+  knead: "{Den fruit} zur Hälfte hacken und mit {dem raisin+port} mischen. {Den flour+yeast+milk+sugar+salt} mit dem Großteil {vom egg} elastisch kneten. {Den butter}, die Mischung und den Großteil {vom nuts} einarbeiten."
+  shape: "Auf einem Blech einen weiten Kranz formen und {time2} gehen lassen. Mit dem Rest {vom egg} bestreichen und mit dem Rest {vom fruit+nuts} belegen."
+  bake: "{time} goldbraun backen."
+  tips: "Ein gefettetes Förmchen in der Mitte hält das Loch offen."
+it:
+  title: "Bolo-rei"
+  knead: "Tritate metà {del fruit} e mescolate con {il raisin+port}. Impastate {il flour+yeast+milk+sugar+salt} con gran parte {del egg}. Incorporate {il butter}, il trito e gran parte {del nuts}."
+  shape: "Formate una corona dal foro largo su una teglia e fate lievitare {time2}. Spennellate con il resto {del egg} e decorate con il resto {del fruit+nuts}."
+  bake: "Infornate per {time}, finché è ben dorato."
+  tips: "Uno stampino unto al centro tiene aperto il foro."

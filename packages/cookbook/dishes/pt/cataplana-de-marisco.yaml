@@ -1,0 +1,49 @@
+home: [PT]
+family: seafood
+serves: 4
+prep: 20
+aka: [cataplana, cataplana de marisco]
+items:
+  onion: 2, sliced
+  pepper: red-pepper 1, strips
+  garlic: 4 clove, minor, sliced
+  oil: olive-oil 4 tbsp
+  tomato: 4, chopped
+  wine: white-wine 150 ml
+  salt: 0.5 tsp
+  fish: monkfish or white-fish 400 g, chunks
+  shrimp: 400 g, core
+  clam: or mussel 600 g, core, scrubbed
+  cilantro: 1 handful, optional, chopped
+steps: { base: 8 + 8, steam: 10 }
+en:
+  title: "Algarve seafood cataplana"
+  base: "Soften {the onion+pepper+garlic} in {the oil} in a cataplana or lidded pot for {time}. Add {the tomato+wine+salt} and simmer for {time2}."
+  steam: "Lay {the fish+shrimp+clam} on top, close and cook over a medium heat for {time}, until opaque. Discard any that stay shut.[ Scatter with {the cilantro}.]"
+  tips: "Open it at the table, tilting the lid away from you."
+es:
+  title: "Cataplana de marisco"
+  base: "Sofríe {el onion+pepper+garlic} en {el oil} {time}, en una cataplana u olla con tapa. Añade {el tomato+wine+salt} y cuece {time2}."
+  steam: "Coloca encima {el fish+shrimp+clam}, cierra y cuece {time} a fuego medio. Desecha las piezas que no se abran.[ Termina con {el cilantro}.]"
+  tips: "Ábrela en la mesa, con cuidado del vapor."
+pt:
+  title: "Cataplana de marisco"
+  aka: [cataplana algarvia]
+  base: "Refogue {o onion+pepper+garlic} {no oil} por {time}, na cataplana ou em panela com tampa. Junte {o tomato+wine+salt} e cozinhe por {time2}."
+  steam: "Disponha por cima {o fish+shrimp+clam}, feche e cozinhe em fogo médio por {time}. Descarte as conchas fechadas.[ Finalize com {o cilantro}.]"
+  tips: "Abra à mesa, com cuidado com o vapor."
+fr:
+  title: "Cataplana de fruits de mer"
+  base: "Faites fondre {le onion+pepper+garlic} {time} dans {le oil}, en cataplana ou en cocotte. Ajoutez {le tomato+wine+salt} et cuisez {time2}."
+  steam: "Disposez {le fish+shrimp+clam}, fermez et cuisez {time} à feu moyen. Jetez les coquilles restées fermées.[ Parsemez {de cilantro}.]"
+  tips: "Ouvrez à table, en prenant garde à la vapeur."
+de:
+  title: "Cataplana mit Meeresfrüchten"
+  base: "{Den onion+pepper+garlic} in der Cataplana oder einem Topf {im oil} {time} dünsten. {Den tomato+wine+salt} zugeben und {time2} köcheln."
+  steam: "{Den fish+shrimp+clam} darauflegen und geschlossen bei mittlerer Hitze {time} garen. Ungeöffnete Schalen wegwerfen.[ Mit {cilantro} bestreuen.]"
+  tips: "Erst am Tisch öffnen, Vorsicht vor dem Dampf."
+it:
+  title: "Cataplana di frutti di mare"
+  base: "Fate appassire {il onion+pepper+garlic} {nel oil} per {time}, nella cataplana o in un tegame. Unite {il tomato+wine+salt} e cuocete {time2}."
+  steam: "Adagiate {il fish+shrimp+clam}, chiudete e cuocete {time} a fuoco medio. Scartate i gusci chiusi.[ Completate con {il cilantro}.]"
+  tips: "Apritela in tavola, attenti al vapore."

@@ -1,0 +1,53 @@
+home: [PT]
+family: braise
+serves: 4
+prep: 10
+aka: [rojões, rojões à minhota]
+items:
+  pork: pork-shoulder 800 g, core, cubed
+  wine: white-wine 300 ml, core
+  garlic: 5 clove, minor, crushed
+  bay: bay-leaf 2, optional
+  paprika: 2 tsp, minor
+  salt: 1.25 tsp
+  lard: or olive-oil 70 g
+  potato: 700 g, peeled-diced
+  cumin: 1 tsp, minor
+steps: { marinate: 4h, cook: 45 + 10, fry: 18 }
+en:
+  title: "Rojões à minhota"
+  marinate: "Marinate {the pork} with {the wine+garlic+bay+paprika+salt} for {time} in the fridge."
+  cook: "Simmer it all with {the lard} for {time}, until tender and cooked through and the liquid has gone. Let it brown in the fat for {time2} and lift out."
+  fry: "Fry {the potato} in the same fat for {time}, until golden and tender. Return the meat and sprinkle with {the cumin}."
+  tips: "Choose a marbled piece: lean meat dries out."
+es:
+  title: "Rojões del Miño"
+  marinate: "Marina {el pork} con {el wine+garlic+bay+paprika+salt} {time} en la nevera."
+  cook: "Cuece todo con {el lard} {time}, hasta que la carne esté tierna y bien cocida y no quede líquido. Dórala en la grasa {time2} y retira."
+  fry: "Fríe {el potato} en la misma grasa {time}. Devuelve la carne y espolvorea {el cumin}."
+  tips: "Elige una pieza veteada: la magra se seca."
+pt:
+  title: "Rojões à minhota"
+  aka: [rojões à moda do Minho]
+  marinate: "Tempere {o pork} com {o wine+garlic+bay+paprika+salt} e deixe por {time} na geladeira."
+  cook: "Cozinhe tudo com {o lard} por {time}, até a carne ficar macia e bem cozida e o líquido secar. Deixe dourar na gordura por {time2} e retire."
+  fry: "Frite {o potato} na mesma gordura por {time}. Volte a juntar a carne e polvilhe {o cumin}."
+  tips: "Escolha uma peça com gordura: a magra fica seca."
+fr:
+  title: "Rojões du Minho"
+  marinate: "Faites mariner {le pork} {time} au frais avec {le wine+garlic+bay+paprika+salt}."
+  cook: "Laissez mijoter le tout {time} avec {le lard}, jusqu'à ce que la viande soit cuite à cœur et le liquide évaporé. Faites-la rissoler {time2} et réservez."
+  fry: "Faites dorer {le potato} {time} dans la même graisse. Remettez la viande et saupoudrez {de cumin}."
+  tips: "Prenez un morceau persillé : le maigre sèche."
+de:
+  title: "Rojões à minhota"
+  marinate: "{Den pork} mit {dem wine+garlic+bay+paprika+salt} {time} im Kühlschrank marinieren."
+  cook: "Alles mit {dem lard} {time} köcheln, bis das Fleisch durchgegart und die Flüssigkeit verdampft ist. {time2} im Fett bräunen und herausnehmen."
+  fry: "{Den potato} im selben Fett {time} goldbraun braten. Das Fleisch zugeben und mit {dem cumin} bestreuen."
+  tips: "Ein durchwachsenes Stück wählen, mageres wird trocken."
+it:
+  title: "Rojões del Minho"
+  marinate: "Marinate {il pork} con {il wine+garlic+bay+paprika+salt} per {time} in frigorifero."
+  cook: "Cuocete tutto con {il lard} per {time}, finché la carne è tenera e ben cotta e il liquido è evaporato. Rosolatela {time2} e toglietela."
+  fry: "Dorate {il potato} nello stesso grasso per {time}. Rimettete la carne e spolverate con {il cumin}."
+  tips: "Scegliete un taglio venato: il magro si asciuga."

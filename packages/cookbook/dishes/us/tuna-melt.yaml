@@ -1,0 +1,49 @@
+home: [US]
+family: sandwich
+serves: 2
+prep: 6
+aka: [tuna melt]
+items:
+  tuna: 160 g, core, drained
+  mayonnaise: 3 tbsp
+  celery: 1 stalk, optional, chopped-fine
+  gherkin: 1, optional, chopped-fine
+  bread: sandwich-bread 4 slice, core
+  cheddar: 80 g, core, sliced-thin
+  butter: 20 g, minor, softened
+steps: { build: 4, toast: 4 }
+en:
+  title: "Tuna melt"
+  build: "Mix {the tuna+mayonnaise+celery+gherkin}. Sandwich in {the bread} with {the cheddar} and spread the outsides with {the butter}."
+  toast: "Toast in a frying pan over a medium-low heat for {time} on each side, until golden and melting."
+  tips: "Press the fish dry first, or the sandwich will be soggy."
+es:
+  title: "Tuna melt"
+  aka: [sándwich de atún y queso]
+  build: "Mezcla {el tuna+mayonnaise+celery+gherkin}. Rellena {el bread}, añade {el cheddar} y unta por fuera {el butter}."
+  toast: "Dora en la sartén a fuego medio-bajo {time} por lado, hasta que se funda."
+  tips: "Escurre muy bien el pescado para que no moje."
+pt:
+  title: "Tuna melt"
+  aka: [tosta de atum]
+  build: "Misture {o tuna+mayonnaise+celery+gherkin}. Recheie {o bread}, junte {o cheddar} e passe {o butter} por fora."
+  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, até derreter."
+  tips: "Escorra muito bem o peixe para não encharcar."
+fr:
+  title: "Tuna melt"
+  aka: [croque au thon]
+  build: "Mélangez {le tuna+mayonnaise+celery+gherkin}. Garnissez-en {le bread}, ajoutez {le cheddar} et étalez {le butter} à l'extérieur."
+  toast: "Faites dorer à la poêle {time} par face à feu moyen-doux."
+  tips: "Pressez bien le poisson pour ne rien détremper."
+de:
+  title: "Tuna Melt"
+  aka: [Thunfischtoast]
+  build: "{Den tuna+mayonnaise+celery+gherkin} mischen. Mit {dem cheddar} zwischen {den bread} geben und außen mit {dem butter} bestreichen."
+  toast: "In der Pfanne bei mäßiger Hitze je Seite {time} goldbraun braten."
+  tips: "Den Fisch gut ausdrücken, sonst weicht alles durch."
+it:
+  title: "Tuna melt"
+  aka: [toast al tonno]
+  build: "Mescolate {il tuna+mayonnaise+celery+gherkin}. Farcite {il bread}, aggiungete {il cheddar} e spalmate {il butter} all'esterno."
+  toast: "Dorate in padella a fuoco medio-basso {time} per lato."
+  tips: "Sgocciolate bene il pesce, o bagnerà tutto."
