@@ -1,0 +1,50 @@
+home: [CO]
+family: fritter
+serves: 4
+prep: 5
+aka: [aborrajados, aborrajado, aborrajados vallunos]
+items:
+  plantain: 2, core, very-ripe
+  cheese: mozzarella or fresh-cheese 150 g, core, sliced
+  flour: or gluten-free-flour 70 g
+  egg: 1
+  milk: 70 ml
+  sugar: 1 tbsp, minor
+  oil: for-frying
+steps: { heat-frying-oil: "5, 175C, of oil", fry: 4, fill: 6, coat: 6 }
+en:
+  title: "Aborrajados"
+  fry: "Peel {the plantain}, cut into thick pieces and fry for {time}, until golden and soft."
+  fill: "Flatten between sheets of baking paper. Sandwich in pairs around {the cheese} and pinch the edges shut."
+  coat: "Whisk {the flour+egg+milk+sugar} to a thick batter. Dip and fry for {time}, turning once, until golden."
+  tips: "The skins should be nearly black."
+es:
+  title: "Aborrajados"
+  fry: "Pela {el plantain}, corta en trozos gruesos y fríe {time}, hasta dorar y ablandar."
+  fill: "Aplasta entre dos papeles de horno. Une de dos en dos con {el cheese} en medio y sella los bordes."
+  coat: "Bate {el flour+egg+milk+sugar} hasta tener una mezcla espesa. Báñalos y fríe {time}, con una vuelta, hasta dorar."
+  tips: "La cáscara debe estar casi negra."
+pt:
+  title: "Aborrajados"
+  fry: "Descasque {o plantain}, corte em pedaços grossos e frite por {time}, até dourar e amaciar."
+  fill: "Achate entre duas folhas de papel. Una aos pares com {o cheese} no meio e feche as bordas."
+  coat: "Bata {o flour+egg+milk+sugar} em uma massa grossa. Mergulhe e frite por {time}, virando uma vez, até dourar."
+  tips: "A casca deve estar quase preta."
+fr:
+  title: "Aborrajados"
+  fry: "Pelez {le plantain}, coupez en gros tronçons et faites dorer {time} dans la friture."
+  fill: "Aplatissez entre deux papiers cuisson. Assemblez par deux autour {du cheese} et pincez les bords."
+  coat: "Fouettez {le flour+egg+milk+sugar} en pâte épaisse. Trempez-les et faites dorer {time} dans la friture, en retournant une fois."
+  tips: "La peau doit être presque noire."
+de:
+  title: "Aborrajados"
+  fry: "{Den plantain} schälen, in dicke Stücke schneiden und {time} goldgelb und weich frittieren."
+  fill: "Zwischen Backpapier flach drücken. Je zwei Stücke mit {cheese} füllen und die Ränder zusammendrücken."
+  coat: "{Den flour+egg+milk+sugar} zu einem dicken Teig verrühren. Eintauchen und {time} goldbraun frittieren, einmal wenden."
+  tips: "Die Schale sollte fast schwarz sein."
+it:
+  title: "Aborrajados"
+  fry: "Sbucciate {il plantain}, tagliate a tocchi e friggete {time}, fino a doratura."
+  fill: "Schiacciate tra due fogli di carta forno. Accoppiate con {il cheese} in mezzo e sigillate i bordi."
+  coat: "Sbattete {il flour+egg+milk+sugar} in una pastella densa. Immergeteli e friggete {time}, girando una volta, fino a doratura."
+  tips: "La buccia deve essere quasi nera."

@@ -1,0 +1,42 @@
+home: [CO, VE, EC]
+family: drink
+classic: true
+serves: 4
+prep: 1
+aka: [aguapanela, agua de panela, papelón con limón]
+items:
+  panela: 120 g, core
+  water: 1 l
+  cinnamon: cinnamon-stick 1, optional
+  lime: 1, optional, juiced
+steps: { boil: 10, finish: 1 }
+en:
+  title: "Aguapanela"
+  boil: "Simmer {the panela+water+cinnamon} for {time}, stirring, until dissolved."
+  finish: "Strain[, stir in the juice of {the lime}] and serve hot or well chilled."
+  tips: "Break the block up first and it melts in half the time."
+es:
+  title: "Aguapanela"
+  boil: "Hierve {el panela+water+cinnamon} {time} a fuego medio, removiendo, hasta disolver."
+  finish: "Cuela[, añade el zumo {del lime}] y sirve caliente o bien fría."
+  tips: "Si partes antes el bloque, se disuelve en la mitad de tiempo."
+pt:
+  title: "Aguapanela"
+  boil: "Ferva {o panela+water+cinnamon} por {time}, mexendo, até dissolver."
+  finish: "Coe[, junte o suco {do lime}] e sirva quente ou bem gelada."
+  tips: "Quebre o bloco antes: dissolve na metade do tempo."
+fr:
+  title: "Aguapanela"
+  boil: "Faites frémir {le panela+water+cinnamon} {time} en remuant, jusqu'à dissolution."
+  finish: "Filtrez[, ajoutez le jus {du lime}] et servez chaud ou bien frais."
+  tips: "Concassez d'abord le bloc : il fond deux fois plus vite."
+de:
+  title: "Aguapanela"
+  boil: "{Den panela+water+cinnamon} {time} unter Rühren köcheln, bis sich der Zucker gelöst hat."
+  finish: "Abseihen[, den Saft {vom lime} einrühren] und heiß oder gut gekühlt servieren."
+  tips: "Zerkleinert löst sich der Block doppelt so schnell."
+it:
+  title: "Aguapanela"
+  boil: "Fate sobbollire {il panela+water+cinnamon} per {time}, mescolando, finché lo zucchero è sciolto."
+  finish: "Filtrate[, unite il succo {del lime}] e servite calda o ben fredda."
+  tips: "Spezzate prima il blocco: si scioglie in metà tempo."

@@ -1,0 +1,45 @@
+home: [CO]
+family: bread
+classic: true
+serves: 6
+prep: 5
+aka: [almojábanas, almojábana]
+items:
+  cheese: fresh-cheese or ricotta 400 g, core, crumbled
+  flour: arepa-flour 100 g, core
+  egg: 2
+  butter: 25 g, softened
+  sugar: 1 tbsp, minor
+  powder: baking-powder 1 tsp, minor
+  salt: 0.5 tsp
+steps: { heat-oven: 200C, knead: 5, bake: 20 }
+en:
+  title: "Almojábanas"
+  knead: "Grind {the cheese} finely and knead with {the flour+egg+butter+sugar+powder+salt} into a soft, smooth dough."
+  bake: "Roll into balls of {5 cm}, flatten slightly on a lined tray and bake for {time}, until puffed and speckled brown."
+  tips: "If the dough cracks, work in a spoonful of water."
+es:
+  title: "Almojábanas"
+  knead: "Muele bien {el cheese} y amasa con {el flour+egg+butter+sugar+powder+salt} hasta tener una masa suave y lisa."
+  bake: "Forma bolas de {5 cm}, aplánalas un poco en una bandeja con papel y hornea {time}, hasta que crezcan y se doren."
+  tips: "Si la masa se agrieta, añade una cucharada de agua."
+pt:
+  title: "Almojábanas"
+  knead: "Triture bem {o cheese} e amasse com {o flour+egg+butter+sugar+powder+salt} até ficar macio e liso."
+  bake: "Faça bolas de {5 cm}, achate de leve em uma assadeira forrada e asse por {time}, até crescer e dourar."
+  tips: "Se a massa rachar, junte uma colher de água."
+fr:
+  title: "Almojábanas"
+  knead: "Mixez finement {le cheese} et pétrissez avec {le flour+egg+butter+sugar+powder+salt} en une pâte souple et lisse."
+  bake: "Formez des boules de {5 cm}, aplatissez-les un peu sur une plaque chemisée et enfournez {time}, jusqu'à ce qu'elles gonflent et dorent."
+  tips: "Si la pâte se fendille, ajoutez une cuillerée d'eau."
+de:
+  title: "Almojábanas"
+  knead: "{Den cheese} fein zerkleinern und mit {flour+egg+butter+sugar+powder+salt} zu einem weichen, glatten Teig kneten."
+  bake: "Kugeln von {5 cm} formen, auf Backpapier leicht flach drücken und {time} backen, bis sie aufgehen und bräunen."
+  tips: "Reißt der Teig, einen Löffel Wasser einarbeiten."
+it:
+  title: "Almojábanas"
+  knead: "Tritate finemente {il cheese} e impastate con {flour+egg+butter+sugar+powder+salt} fino a un impasto morbido e liscio."
+  bake: "Formate palline di {5 cm}, schiacciatele appena su una teglia foderata e infornate per {time}, finché sono gonfie e dorate."
+  tips: "Se l'impasto si crepa, unite un cucchiaio d'acqua."

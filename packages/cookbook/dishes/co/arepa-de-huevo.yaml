@@ -1,0 +1,50 @@
+home: [CO]
+family: fried
+classic: true
+serves: 4
+difficulty: medium
+prep: 5
+aka: [arepa de huevo, arepa e huevo, arepas de huevo]
+items:
+  flour: arepa-flour 200 g, core
+  water: 290 ml, lukewarm
+  egg: 4, core
+  salt: 1 tsp
+  oil: for-frying
+steps: { dough: 8, heat-frying-oil: "5, 180C, of oil", puff: 6, fill: 8 }
+en:
+  title: "Arepa de huevo (egg-stuffed arepas)"
+  dough: "Knead {the flour+water+salt} until smooth. Keep a small piece back and pat the rest into discs {5 mm} thick, one for each egg."
+  puff: "Fry one at a time, spooning oil over the top, until puffed but still pale. Drain and cool a little."
+  fill: "Slit the side, pour in {the egg} from a cup, one each, and patch with the spare dough. Fry for {time}, turning once, until golden and set inside."
+  tips: "Smooth over every crack, or they will not puff."
+es:
+  title: "Arepa de huevo"
+  dough: "Amasa {el flour+water+salt} hasta que no haya grietas. Reserva un poco y forma discos de {5 mm}, uno por huevo."
+  puff: "Fríe de una en una, bañándolas con el aceite, hasta que se inflen sin dorarse. Escurre y deja templar."
+  fill: "Abre un lado, vierte {el egg} con una taza, uno en cada una, y sella con la masa reservada. Fríe {time}, con una vuelta, hasta que se doren y cuajen por dentro."
+  tips: "Alisa bien los bordes o no se inflarán."
+pt:
+  title: "Arepa de huevo (arepa com ovo)"
+  dough: "Amasse {o flour+water+salt} até alisar. Reserve um pouco e faça discos de {5 mm}, um para cada ovo."
+  puff: "Frite uma a uma, regando com o óleo, até estufar sem dourar. Escorra e deixe amornar."
+  fill: "Abra a lateral, despeje {o egg} com uma xícara, um em cada, e feche com a massa reservada. Frite por {time}, virando uma vez, até dourar e firmar por dentro."
+  tips: "Alise todas as rachaduras, ou elas não estufam."
+fr:
+  title: "Arepa de huevo (arepa à l'œuf)"
+  dough: "Pétrissez {le flour+water+salt} en pâte lisse. Réservez-en un peu et formez des disques de {5 mm}, un par œuf."
+  puff: "Faites-les frire un à un en les arrosant d'huile, jusqu'à ce qu'ils gonflent sans colorer. Égouttez et laissez tiédir."
+  fill: "Fendez le côté, versez-y {le egg} à l'aide d'une tasse, un par arepa, et rebouchez avec la pâte réservée. Faites dorer {time} dans la friture en retournant, jusqu'à ce que l'intérieur soit pris."
+  tips: "Lissez toute fissure, sinon elles ne gonflent pas."
+de:
+  title: "Arepa de huevo (Arepa mit Ei)"
+  dough: "{Den flour+water+salt} glatt kneten. Etwas Teig zurückbehalten und pro Ei einen {5 mm} dicken Fladen formen."
+  puff: "Einzeln frittieren und mit Öl begießen, bis sie sich aufblähen, aber noch hell sind. Etwas abkühlen lassen."
+  fill: "Seitlich aufschlitzen, {den egg} einzeln aus einer Tasse hineingießen und mit dem Teigrest verschließen. {time} goldbraun frittieren, bis das Innere gestockt ist, einmal wenden."
+  tips: "Alle Risse glatt streichen, sonst gehen sie nicht auf."
+it:
+  title: "Arepa de huevo (arepa all'uovo)"
+  dough: "Impastate {il flour+water+salt} fino a un impasto liscio. Tenetene un po' da parte e formate dischi di {5 mm}, uno per uovo."
+  puff: "Friggeteli uno alla volta irrorandoli d'olio, finché si gonfiano senza colorire. Scolate e fate intiepidire."
+  fill: "Incidete un lato, versate {il egg} con una tazza, uno per arepa, e sigillate con l'impasto tenuto. Friggete {time}, girando una volta, finché sono dorate e rapprese dentro."
+  tips: "Lisciate ogni crepa, o non si gonfiano."

@@ -1,0 +1,58 @@
+home: [CO]
+family: soup
+classic: true
+serves: 4
+prep: 10
+aka: [caldo de costilla, caldo de papa]
+items:
+  rib: beef-short-rib 800 g, core, chunks
+  potato: 700 g, core, peeled-sliced
+  onion: spring-onion 4
+  garlic: 3 clove, minor, crushed
+  cilantro: 4 tbsp, chopped
+  water: 2 l
+  salt: 2 tsp
+steps: { simmer: 90, cook: 25, finish: 2 }
+en:
+  title: "Caldo de costilla (Colombian beef rib soup)"
+  simmer: "Bring {the rib+water} to the boil and skim. Add {the garlic+salt} with half of {the onion}, and simmer covered for {time}."
+  cook: "Remove the cooked greens, add {the potato} and cook for {time}, until starting to break up."
+  finish: "Chop the rest of {the onion} finely, put in the bowls with {the cilantro} and ladle the soup over."
+  tips: "Cook the meat the night before, and it is ready for breakfast."
+  serve: "With {arepa}."
+es:
+  title: "Caldo de costilla"
+  simmer: "Lleva a hervor {el rib+water} y espuma. Añade {el garlic+salt} con la mitad {del onion} y cocina {time} tapado, a fuego suave."
+  cook: "Retira los tallos, agrega {el potato} y cocina {time}, hasta que {potato=empiece/empiecen} a deshacerse."
+  finish: "Pica el resto {del onion}, reparte en los platos con {el cilantro} y sirve encima, bien caliente."
+  tips: "Cocina la carne la víspera y lo tendrás para el desayuno."
+  serve: "Con {arepa}."
+pt:
+  title: "Caldo de costilla colombiano"
+  aka: [caldo de costela]
+  simmer: "Ferva {o rib+water} e retire a espuma. Junte {o garlic+salt} com metade {do onion} e cozinhe tampado, em fogo baixo, por {time}."
+  cook: "Retire os talos, acrescente {o potato} e cozinhe por {time}, até quase desmanchar."
+  finish: "Pique o resto {do onion}, distribua nos pratos com {o cilantro} e sirva a sopa por cima."
+  tips: "Cozinhe a carne na véspera e sirva logo de manhã."
+  serve: "Com {arepa}."
+fr:
+  title: "Caldo de costilla"
+  simmer: "Portez {le rib+water} à ébullition et écumez. Ajoutez {le garlic+salt} avec la moitié {du onion} et laissez frémir {time} à couvert."
+  cook: "Retirez les tiges, ajoutez {le potato} et cuisez {time}, jusqu'à ce que tout soit fondant."
+  finish: "Ciselez le reste {du onion}, répartissez dans les bols avec {le cilantro} et versez la soupe dessus."
+  tips: "Cuisez la viande la veille : il sera prêt au petit-déjeuner."
+  serve: "Avec {du arepa}."
+de:
+  title: "Caldo de costilla"
+  simmer: "{Den rib} {im water} aufkochen und abschäumen. {Den garlic+salt} sowie die Hälfte {vom onion} zugeben und zugedeckt {time} köcheln."
+  cook: "Das Grün entfernen, {den potato} zugeben und {time} sehr weich garen."
+  finish: "Den Rest {vom onion} fein hacken, mit {dem cilantro} in Schalen geben und die Suppe darüberschöpfen."
+  tips: "Das Fleisch am Vorabend kochen, dann ist die Suppe zum Frühstück fertig."
+  serve: "Mit {arepa}."
+it:
+  title: "Caldo de costilla"
+  simmer: "Portate a bollore {il rib+water} e schiumate. Unite {il garlic+salt} con metà {del onion} e fate sobbollire coperto per {time}."
+  cook: "Togliete i gambi, aggiungete {il potato} e cuocete {time}, finché tutto è tenerissimo."
+  finish: "Tritate il resto {del onion}, distribuite nelle scodelle con {il cilantro} e versate sopra la zuppa."
+  tips: "Cuocete la carne la sera prima: sarà pronto per colazione."
+  serve: "Con {arepa}."

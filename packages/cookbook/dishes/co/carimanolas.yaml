@@ -1,0 +1,51 @@
+home: [CO, PA]
+family: fritter
+serves: 6
+prep: 15
+aka: [carimañolas, carimañola]
+items:
+  cassava: 1 kg, core, peeled-chunks
+  beef: ground-beef 300 g, core
+  onion: 1, chopped-fine
+  tomato: 1, chopped-fine
+  garlic: 2 clove, minor, crushed
+  cumin: 1 tsp, minor
+  salt: 1 tsp
+  oil: for-frying
+steps: { boil-until-tender: "25, of cassava", filling: "15, during", shape: 20, heat-frying-oil: "5, 180C, of oil", fry: 10 }
+en:
+  title: "Carimañolas"
+  filling: "Brown {the beef} in a pan, add {the onion+tomato+garlic+cumin} and cook for {time}, until dry and no longer pink."
+  shape: "Remove the woody cores from {the cassava}, mash while warm and knead with {the salt}. Hollow out egg-sized balls, fill and close into pointed ovals."
+  fry: "Fry in batches, turning, until golden and crisp."
+  tips: "Let the root steam dry well: a wet dough bursts in the oil."
+es:
+  title: "Carimañolas"
+  filling: "Dora {el beef} en una sartén, añade {el onion+tomato+garlic+cumin} y cocina {time}, hasta que la carne esté seca y bien cocida."
+  shape: "Quita la fibra central {del cassava}, muele en tibio y amasa con {el salt}. Forma bolas, ahuécalas, rellena y cierra con los extremos en punta."
+  fry: "Fríe por tandas, girándolas, hasta que estén doradas y crujientes."
+  tips: "Deja que pierda bien el vapor: la masa húmeda revienta al freír."
+pt:
+  title: "Carimañolas"
+  filling: "Doure {o beef} em uma frigideira, junte {o onion+tomato+garlic+cumin} e cozinhe por {time}, até a carne ficar seca e bem cozida."
+  shape: "Tire o fio central {do cassava}, amasse antes de esfriar e sove com {o salt}. Faça bolas, cave, recheie e feche com as pontas afinadas."
+  fry: "Frite aos poucos, virando, até ficarem douradas e crocantes."
+  tips: "Deixe o vapor sair bem: massa úmida estoura no óleo."
+fr:
+  title: "Carimañolas"
+  filling: "Faites dorer {le beef} à la poêle, ajoutez {le onion+tomato+garlic+cumin} et cuisez {time}, jusqu'à ce que la farce soit sèche et cuite à cœur."
+  shape: "Ôtez la fibre centrale {du cassava}, écrasez à chaud et pétrissez avec {le salt}. Creusez des boules, farcissez-les et refermez en fuseaux."
+  fry: "Faites frire en plusieurs fois, jusqu'à ce qu'elles soient dorées et croustillantes."
+  tips: "Laissez bien évaporer : une pâte humide éclate dans l'huile."
+de:
+  title: "Carimañolas"
+  filling: "{Den beef} anbraten, {den onion+tomato+garlic+cumin} zugeben und {time} braten, bis die Füllung trocken und durchgegart ist."
+  shape: "{Den cassava} von der Mittelfaser befreien, warm zerstampfen und mit {dem salt} verkneten. Eigroße Kugeln aushöhlen, füllen und spindelförmig verschließen."
+  fry: "Portionsweise goldbraun und knusprig frittieren."
+  tips: "Gut ausdampfen lassen, feuchter Teig platzt im Öl."
+it:
+  title: "Carimañolas"
+  filling: "Rosolate {il beef} in padella, unite {il onion+tomato+garlic+cumin} e cuocete {time}, finché la carne è asciutta e ben cotta."
+  shape: "Togliete la fibra centrale {del cassava}, schiacciate a caldo e impastate con {il salt}. Scavate delle palline, farcitele e chiudetele a fuso."
+  fry: "Friggete poche alla volta, finché sono dorate e croccanti."
+  tips: "Fate evaporare bene: l'impasto umido scoppia nell'olio."

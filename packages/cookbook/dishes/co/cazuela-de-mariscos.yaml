@@ -1,0 +1,57 @@
+home: [CO]
+family: stew
+serves: 4
+prep: 12
+aka: [cazuela de mariscos, cazuela de mariscos colombiana]
+items:
+  seafood: seafood-mix 600 g, core, thawed
+  fish: white-fish 300 g, cubed
+  coconut: coconut-milk 400 ml, core
+  stock: fish-stock 400 ml
+  onion: 1, chopped-fine
+  red-pepper: 1, chopped-fine
+  carrot: 1, grated
+  garlic: 3 clove, minor, crushed
+  paste: tomato-paste 1 tbsp, minor
+  cilantro: 2 tbsp, optional, chopped
+  oil: 2 tbsp
+  salt: to-taste
+steps: { fry: 8, simmer: 12, finish: 6 }
+en:
+  title: "Cazuela de mariscos"
+  aka: [Colombian seafood stew]
+  fry: "Soften {the onion+red-pepper+carrot+garlic} in {the oil} over a medium heat for {time}."
+  simmer: "Add {the paste+stock+coconut} and simmer for {time}. Blend half and return it to thicken the pan."
+  finish: "Add {the seafood+fish} and simmer gently for {time}, until opaque and cooked through. Season with {salt}[ and scatter with {the cilantro}]."
+  tips: "Do not let it boil hard, or the seafood will toughen."
+es:
+  title: "Cazuela de mariscos"
+  fry: "Sofríe {el onion+red-pepper+carrot+garlic} en {el oil} {time} a fuego medio."
+  simmer: "Añade {el paste+stock+coconut} y cocina {time}. Tritura la mitad y devuélvela para espesar."
+  finish: "Agrega {el seafood+fish} y cocina {time} a fuego suave, hasta que todo esté opaco y bien cocido. Ajusta de {salt}[ y termina con {el cilantro}]."
+  tips: "Que no hierva fuerte, o el marisco se endurece."
+pt:
+  title: "Cazuela de mariscos colombiana"
+  fry: "Refogue {o onion+red-pepper+carrot+garlic} {no oil} por {time} em fogo médio."
+  simmer: "Junte {o paste+stock+coconut} e cozinhe por {time}. Bata metade e devolva à panela para engrossar."
+  finish: "Acrescente {o seafood+fish} e cozinhe em fogo baixo por {time}, até tudo ficar opaco e bem cozido. Acerte {o salt}[ e salpique {o cilantro}]."
+  tips: "Não deixe ferver forte, ou tudo endurece."
+fr:
+  title: "Cazuela de mariscos"
+  aka: [cassolette colombienne]
+  fry: "Faites fondre {le onion+red-pepper+carrot+garlic} {time} dans {le oil} à feu moyen."
+  simmer: "Ajoutez {le paste+stock+coconut} et laissez mijoter {time}. Mixez-en la moitié pour lier."
+  finish: "Ajoutez {le seafood+fish} et laissez frémir {time}, jusqu'à ce que tout soit opaque et cuit à cœur. Rectifiez en {salt}[ et parsemez {de cilantro}]."
+  tips: "Évitez la forte ébullition, qui durcit les fruits de mer."
+de:
+  title: "Cazuela de mariscos"
+  fry: "{Den onion+red-pepper+carrot+garlic} {im oil} bei mittlerer Hitze {time} dünsten."
+  simmer: "{Den paste+stock+coconut} zugeben und {time} köcheln. Die Hälfte pürieren und zum Binden zurückgeben."
+  finish: "{Den seafood+fish} darin {time} sanft ziehen lassen, bis alles durchgegart ist. Mit {salt} abschmecken[ und mit {cilantro} bestreuen]."
+  tips: "Nicht sprudelnd kochen, sonst werden die Meeresfrüchte zäh."
+it:
+  title: "Cazuela de mariscos"
+  fry: "Fate appassire {il onion+red-pepper+carrot+garlic} {nel oil} per {time} a fuoco medio."
+  simmer: "Unite {il paste+stock+coconut} e fate sobbollire {time}. Frullatene metà per addensare."
+  finish: "Aggiungete {il seafood+fish} e cuocete {time} a fuoco dolce, finché tutto è opaco e ben cotto. Regolate di {salt}[ e cospargete di {cilantro}]."
+  tips: "Non fate bollire forte, o i frutti di mare induriscono."

@@ -1,0 +1,42 @@
+home: [CO]
+family: drink
+serves: 4
+prep: 3
+aka: [lulada, lulada valluna]
+items:
+  lulo: 600 g, core, ripe
+  lime: 1, juiced
+  sugar: 80 g
+  water: 600 ml, cold
+  ice: 200 g
+steps: { crush: 5, stir: 2 }
+en:
+  title: "Lulada"
+  crush: "Halve {the lulo}, scoop the pulp into a jug and crush with a fork, leaving pieces."
+  stir: "Stir in {the water+sugar} with the juice of {the lime} until dissolved. Add {the ice} and serve with spoons."
+  tips: "Do not blend it: the pieces are the point."
+es:
+  title: "Lulada"
+  crush: "Parte {el lulo}, saca la pulpa a una jarra y machácala con un tenedor, dejando trozos."
+  stir: "Añade {el water+sugar} con el zumo {del lime} y remueve hasta disolver. Agrega {el ice} y sirve con cuchara."
+  tips: "No la tritures: la gracia está en los trozos."
+pt:
+  title: "Lulada"
+  crush: "Corte {o lulo} ao meio, passe a polpa para uma jarra e amasse com um garfo, deixando pedaços."
+  stir: "Junte {o water+sugar} com o suco {do lime} e mexa até dissolver. Acrescente {o ice} e sirva com colher."
+  tips: "Não triture: a graça está nos pedaços."
+fr:
+  title: "Lulada"
+  crush: "Ouvrez {le lulo}, videz la pulpe dans un pichet et écrasez-la à la fourchette en laissant des morceaux."
+  stir: "Ajoutez {le water+sugar} avec le jus {du lime} et remuez pour dissoudre. Ajoutez {le ice} et servez avec une cuillère."
+  tips: "Ne mixez pas : les morceaux font tout son charme."
+de:
+  title: "Lulada"
+  crush: "{Den lulo} halbieren, das Fruchtfleisch in einen Krug löffeln und mit einer Gabel grob zerdrücken."
+  stir: "{Den water+sugar} samt {lime~saft} einrühren, bis sich alles löst. {Den ice} zugeben und mit Löffeln servieren."
+  tips: "Nicht pürieren, die Stückchen gehören dazu."
+it:
+  title: "Lulada"
+  crush: "Aprite {il lulo}, raccogliete la polpa in una caraffa e schiacciatela con la forchetta, lasciando dei pezzi."
+  stir: "Unite {il water+sugar} con il succo {del lime} e mescolate per sciogliere. Aggiungete {il ice} e servite con il cucchiaio."
+  tips: "Non frullatela: il bello sono i pezzi."

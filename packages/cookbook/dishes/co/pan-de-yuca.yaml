@@ -1,0 +1,43 @@
+home: [CO, EC]
+family: bread
+serves: 6
+prep: 3
+aka: [pan de yuca, pandeyuca, pandeyucas]
+items:
+  starch: tapioca-starch or sour-tapioca-starch 200 g, core
+  cheese: fresh-cheese or mozzarella 350 g, core, grated-fine
+  egg: 2
+  butter: 30 g, softened
+  powder: baking-powder 1 tsp, minor
+  salt: 0.5 tsp
+steps: { heat-oven: 230C, knead: 5, bake: 14 }
+en:
+  title: "Pan de yuca"
+  knead: "Knead {the starch+cheese+egg+butter+powder+salt} until smooth, adding a spoonful of water if it crumbles."
+  bake: "Roll into finger-thick ropes and bend into horseshoes on a lined tray. Bake for {time}, until puffed and golden."
+  tips: "In a warm kitchen, chill them before baking so that they keep their shape."
+es:
+  title: "Pandeyuca"
+  knead: "Amasa {el starch+cheese+egg+butter+powder+salt} hasta que quede liso, con una cucharada de agua si se desmorona."
+  bake: "Forma rollitos del grosor de un dedo y cúrvalos en herradura sobre una bandeja con papel. Hornea {time}, hasta que se inflen y se doren."
+  tips: "Si hace calor, enfríalos antes de hornear para que no se desparramen."
+pt:
+  title: "Pan de yuca"
+  knead: "Amasse {o starch+cheese+egg+butter+powder+salt} até alisar, com uma colher de água se esfarelar."
+  bake: "Faça rolinhos da grossura de um dedo e curve em ferradura em uma assadeira forrada. Asse por {time}, até crescer e dourar."
+  tips: "Em dia quente, leve à geladeira antes de assar para manter a forma."
+fr:
+  title: "Pan de yuca"
+  knead: "Pétrissez {le starch+cheese+egg+butter+powder+salt} en pâte lisse, avec une cuillerée d'eau si elle s'effrite."
+  bake: "Roulez des cordons épais d'un doigt et courbez-les en fer à cheval sur une plaque chemisée. Enfournez {time}, jusqu'à ce qu'ils gonflent et dorent."
+  tips: "S'il fait chaud, passez-les au frais avant la cuisson."
+de:
+  title: "Pan de yuca"
+  knead: "{Den starch+cheese+egg+butter+powder+salt} glatt kneten. Bröselt der Teig, einen Löffel Wasser zugeben."
+  bake: "Fingerdicke Rollen formen und als Hufeisen auf Backpapier legen. {time} backen, bis sie aufgehen und goldgelb sind."
+  tips: "In einer warmen Küche vor dem Backen kühlen, dann halten sie die Form."
+it:
+  title: "Pan de yuca"
+  knead: "Impastate {il starch+cheese+egg+butter+powder+salt} fino a un impasto liscio, con un cucchiaio d'acqua se si sbriciola."
+  bake: "Formate filoncini spessi un dito e curvateli a ferro di cavallo su una teglia foderata. Infornate per {time}, finché sono gonfi e dorati."
+  tips: "Se fa caldo, passateli in frigo prima di cuocerli."

@@ -1,0 +1,60 @@
+home: [CO]
+family: braise
+serves: 6
+least: 4
+prep: 10
+aka: [posta negra, posta cartagenera, posta negra cartagenera]
+items:
+  beef: beef-roast or picanha 1200 g, core
+  panela: or brown-sugar 80 g, core, grated
+  garlic: 4 clove, minor, crushed
+  worcester: worcestershire-sauce 3 tbsp
+  onion: 1, chopped
+  tomato: 2, chopped
+  cola: or red-wine 300 ml
+  clove: 3, optional
+  oil: 2 tbsp
+  salt: 1.5 tsp
+steps: { marinate: 8h, brown: 12, braise: 135, reduce: 10 }
+en:
+  title: "Posta negra (Cartagena pot roast)"
+  marinate: "Rub {the beef} with {the garlic+worcester+salt} and chill for {time}."
+  brown: "Melt {the panela} in {the oil} over a medium heat. Pat the meat dry and turn it in the caramel for {time}, until very dark all over."
+  braise: "Add {the onion+tomato+cola+clove}, with the marinade and water to come halfway up. Cover and simmer for {time}, turning now and then, until tender."
+  reduce: "Slice the meat. Strain the sauce, boil for {time} until glossy and pour over."
+  tips: "Aim for dark brown: burnt sugar makes the sauce bitter."
+es:
+  title: "Posta negra cartagenera"
+  marinate: "Frota {el beef} con {el garlic+worcester+salt} y refrigera {time}."
+  brown: "Derrite {el panela} en {el oil} a fuego medio. Seca la carne y séllala {time} en el caramelo, hasta que esté muy oscura."
+  braise: "Añade {el onion+tomato+cola+clove}, con el adobo y agua hasta media altura. Tapa y cocina {time} a fuego suave, girándola a ratos, hasta que esté tierna."
+  reduce: "Corta la carne en tajadas. Cuela la salsa, redúcela {time} hasta que brille y viértela encima."
+  tips: "Busca un tono oscuro sin quemar, o la salsa amargará."
+pt:
+  title: "Posta negra de Cartagena"
+  marinate: "Esfregue {o beef} com {o garlic+worcester+salt} e deixe na geladeira por {time}."
+  brown: "Derreta {o panela} {no oil} em fogo médio. Seque a carne e sele no caramelo por {time}, até escurecer bem."
+  braise: "Junte {o onion+tomato+cola+clove}, com a marinada e água até a metade. Tampe e cozinhe em fogo baixo por {time}, virando às vezes, até amaciar."
+  reduce: "Fatie a carne. Coe o molho, reduza por {time} até brilhar e regue."
+  tips: "Deixe escurecer sem queimar, ou o molho amarga."
+fr:
+  title: "Posta negra de Carthagène"
+  marinate: "Frottez {le beef} avec {le garlic+worcester+salt} et laissez {time} au frais."
+  brown: "Faites fondre {le panela} dans {le oil} à feu moyen. Épongez la viande et faites-la brunir {time} dans ce caramel, sur toutes les faces."
+  braise: "Ajoutez {le onion+tomato+cola+clove}, avec la marinade et de l'eau à mi-hauteur. Couvrez et laissez mijoter {time} en retournant parfois, jusqu'à ce qu'elle soit tendre."
+  reduce: "Tranchez la viande. Filtrez la sauce, réduisez-la {time} et nappez."
+  tips: "Visez un brun foncé : brûlé, le sucre rend la sauce amère."
+de:
+  title: "Posta negra (Schmorbraten aus Cartagena)"
+  marinate: "{Den beef} mit {garlic+worcester+salt} einreiben und {time} kühlen."
+  brown: "{Den panela} {im oil} bei mittlerer Hitze schmelzen. Das Fleisch trocken tupfen und darin {time} rundum sehr dunkel anbraten."
+  braise: "{Den onion+tomato+cola+clove} samt Marinade zugeben und halbhoch Wasser angießen. Zugedeckt {time} weich schmoren, ab und zu wenden."
+  reduce: "Das Fleisch aufschneiden. Die Sauce durchsieben, {time} einkochen und darübergießen."
+  tips: "Dunkelbraun genügt, verbrannter Zucker macht die Sauce bitter."
+it:
+  title: "Posta negra di Cartagena"
+  marinate: "Strofinate {il beef} con {garlic+worcester+salt} e tenete in frigo {time}."
+  brown: "Sciogliete {il panela} {nel oil} a fuoco medio. Asciugate la carne e rosolatela {time} nel caramello, finché è molto scura."
+  braise: "Unite {il onion+tomato+cola+clove}, con la marinata e acqua fino a metà. Coprite e stufate {time}, girando ogni tanto, finché è tenera."
+  reduce: "Affettate la carne. Filtrate il sugo, restringetelo {time} e versatelo sopra."
+  tips: "Fermatevi al bruno scuro: lo zucchero bruciato è amaro."

@@ -1,0 +1,58 @@
+home: [CO]
+family: braise
+serves: 6
+prep: 12
+aka: [sobrebarriga, sobrebarriga en salsa criolla, sobrebarriga a la criolla]
+items:
+  beef: flank-steak 1200 g, core, trimmed
+  tomato: 4, core, chopped
+  onion: 2, sliced
+  garlic: 4 clove, minor, crushed
+  cumin: 1 tsp, minor
+  annatto: ground-annatto or paprika 1 tsp, optional
+  water: 1.2 l
+  oil: 2 tbsp
+  salt: 2 tsp
+steps: { simmer: 120, fry: "12, during", finish: 25 }
+en:
+  title: "Sobrebarriga (Colombian braised flank)"
+  simmer: "Cut {the beef} into portions and simmer covered with {the water+garlic+salt} for {time}, until a fork twists easily."
+  fry: "Soften {the onion} in {the oil}, add {the tomato+cumin+annatto} and cook for {time}, to a thick sauce."
+  finish: "Add the meat and two ladles of its cooking liquid. Simmer for {time}, basting often."
+  tips: "Leave a thin layer of fat on, to keep it juicy."
+  serve: "With {rice}, {potato} and {avocado}."
+es:
+  title: "Sobrebarriga en salsa criolla"
+  simmer: "Corta {el beef} en porciones y cocina {time} con {el water+garlic+salt}, tapado y a fuego suave, hasta que ceda al tenedor."
+  fry: "Sofríe {el onion} en {el oil}, añade {el tomato+cumin+annatto} y cocina {time}, hasta tener un guiso espeso."
+  finish: "Agrega la carne y dos cucharones de su líquido. Cocina {time} a fuego suave, bañándola a menudo."
+  tips: "Déjale una capa fina de grasa para que quede jugosa."
+  serve: "Con {rice}, {potato} y {avocado}."
+pt:
+  title: "Sobrebarriga ao molho crioulo"
+  simmer: "Corte {o beef} em porções e cozinhe com {o water+garlic+salt} por {time}, com tampa e em fogo baixo, até ceder ao garfo."
+  fry: "Refogue {o onion} {no oil}, junte {o tomato+cumin+annatto} e cozinhe por {time}, até encorpar."
+  finish: "Acrescente a carne e duas conchas do líquido. Cozinhe por {time}, regando sempre."
+  tips: "Deixe uma capa fina de gordura para ficar suculenta."
+  serve: "Com {rice}, {potato} e {avocado}."
+fr:
+  title: "Sobrebarriga en sauce créole"
+  simmer: "Détaillez {le beef} en portions et laissez frémir {time} à couvert avec {le water+garlic+salt}, jusqu'à ce que la viande cède sous la fourchette."
+  fry: "Faites fondre {le onion} dans {le oil}, ajoutez {le tomato+cumin+annatto} et laissez compoter {time}."
+  finish: "Ajoutez la viande et deux louches de sa cuisson. Laissez mijoter {time} en arrosant souvent."
+  tips: "Gardez une fine couche de gras pour le moelleux."
+  serve: "Avec {du rice}, {du potato} et {du avocado}."
+de:
+  title: "Sobrebarriga in kreolischer Sauce"
+  simmer: "{Den beef} in Portionen schneiden und mit {water+garlic+salt} zugedeckt {time} sehr weich köcheln."
+  fry: "{Den onion} {im oil} andünsten, {den tomato+cumin+annatto} zugeben und {time} dick einkochen."
+  finish: "Das Fleisch und zwei Kellen Sud zugeben. {time} schmoren und oft begießen."
+  tips: "Eine dünne Fettschicht hält das Fleisch saftig."
+  serve: "Mit {rice}, {potato} und {avocado}."
+it:
+  title: "Sobrebarriga in salsa creola"
+  simmer: "Tagliate {il beef} in porzioni e fate sobbollire coperto con {water+garlic+salt} per {time}, finché cede alla forchetta."
+  fry: "Fate appassire {il onion} {nel oil}, unite {il tomato+cumin+annatto} e restringete per {time}."
+  finish: "Aggiungete la carne e due mestoli del suo liquido. Stufate {time}, irrorando spesso."
+  tips: "Lasciate un velo di grasso perché resti succosa."
+  serve: "Con {rice}, {potato} e {avocado}."

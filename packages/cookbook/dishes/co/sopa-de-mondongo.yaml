@@ -1,0 +1,62 @@
+home: [CO, VE, DO, PR, PA, NI]
+family: soup
+classic: true
+serves: 6
+prep: 20
+aka: [mondongo, sopa de mondongo]
+items:
+  tripe: 700 g, core, cleaned
+  lime: 1, juiced
+  pork: pork-shoulder 350 g, diced
+  water: 2.5 l
+  onion: spring-onion 4, chopped
+  tomato: 2, chopped
+  cumin: 1 tsp, minor
+  potato: 600 g, core, peeled-diced
+  carrot: 1, diced
+  cilantro: 3 tbsp, optional, chopped
+  oil: 2 tbsp
+  salt: 2 tsp
+steps: { boil: 120, fry: "10, during", simmer: 45 }
+en:
+  title: "Mondongo (Colombian tripe soup)"
+  boil: "Rub {the tripe} with the juice of {the lime} and rinse. Simmer covered in {the water} for {time}, until tender, then dice small and return to the pan."
+  fry: "Soften {the onion+tomato+cumin} in {the oil} for {time} and add to the pan."
+  simmer: "Add {the pork+potato+carrot+salt}. Simmer for {time}, until the meat is cooked through and the soup thickens.[ Finish with {the cilantro}.]"
+  tips: "A pressure cooker cuts the first stage to a third."
+  serve: "With {rice}, {avocado} and {banana}."
+es:
+  title: "Sopa de mondongo"
+  boil: "Frota {el tripe} con el zumo {del lime} y enjuaga. Cocina {time} en {el water}, con tapa, hasta ablandar. Pica en cubitos y devuelve a la olla."
+  fry: "Sofríe {el onion+tomato+cumin} en {el oil} {time} y añade este guiso a la olla."
+  simmer: "Agrega {el pork+potato+carrot+salt}. Cocina {time}, hasta que la carne esté bien cocida y la sopa espese.[ Termina con {el cilantro}.]"
+  tips: "En olla a presión, la primera cocción se reduce a un tercio."
+  serve: "Con {rice}, {avocado} y {banana}."
+pt:
+  title: "Sopa de mondongo colombiana"
+  boil: "Esfregue {o tripe} com o suco {do lime} e enxágue. Cozinhe {no water} por {time}, com tampa, até amaciar. Pique em cubinhos e volte à panela."
+  fry: "Refogue {o onion+tomato+cumin} {no oil} por {time} e junte à panela."
+  simmer: "Acrescente {o pork+potato+carrot+salt}. Cozinhe por {time}, até a carne ficar bem cozida e a sopa engrossar.[ Finalize com {o cilantro}.]"
+  tips: "Na pressão, o primeiro cozimento cai para um terço."
+  serve: "Com {rice}, {avocado} e {banana}."
+fr:
+  title: "Mondongo (soupe de tripes colombienne)"
+  boil: "Frottez {le tripe} avec le jus {du lime} et rincez. Laissez frémir {time} à couvert dans {le water}, puis coupez en petits dés et remettez dans la marmite."
+  fry: "Faites fondre {le onion+tomato+cumin} {time} dans {le oil} et versez dans la marmite."
+  simmer: "Ajoutez {le pork+potato+carrot+salt}. Laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur et la soupe liée.[ Parsemez {de cilantro}.]"
+  tips: "À l'autocuiseur, la première cuisson est trois fois plus courte."
+  serve: "Avec {du rice}, {du avocado} et {du banana}."
+de:
+  title: "Mondongo (kolumbianische Kuttelsuppe)"
+  boil: "{Den tripe} mit {lime~saft} abreiben und abspülen. {Im water} zugedeckt {time} weich köcheln, klein würfeln und zurück in den Topf geben."
+  fry: "{Den onion+tomato+cumin} {im oil} {time} dünsten und in den Topf rühren."
+  simmer: "{Den pork+potato+carrot+salt} zugeben. {time} köcheln, bis das Fleisch durchgegart und die Suppe sämig ist.[ Mit {cilantro} bestreuen.]"
+  tips: "Im Schnellkochtopf dauert der erste Schritt nur ein Drittel der Zeit."
+  serve: "Mit {rice}, {avocado} und {banana}."
+it:
+  title: "Mondongo (zuppa di trippa colombiana)"
+  boil: "Strofinate {il tripe} con il succo {del lime} e sciacquate. Fate sobbollire {nel water} per {time} con il coperchio, poi tagliate a dadini e rimettete in pentola."
+  fry: "Fate appassire {il onion+tomato+cumin} {nel oil} per {time} e versate in pentola."
+  simmer: "Unite {il pork+potato+carrot+salt}. Cuocete {time}, finché la carne è ben cotta e la zuppa è densa.[ Completate con {il cilantro}.]"
+  tips: "In pentola a pressione la prima cottura si riduce a un terzo."
+  serve: "Con {rice}, {avocado} e {banana}."

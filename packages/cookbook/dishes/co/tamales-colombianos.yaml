@@ -1,0 +1,64 @@
+home: [CO]
+family: tamale
+classic: true
+serves: 8
+difficulty: medium
+prep: 40
+aka: [tamales colombianos, tamal colombiano, tamal antioqueño]
+items:
+  pork: pork-belly or pork-shoulder 500 g, core, chunks
+  chicken: chicken-thigh 500 g, chunks
+  onion: spring-onion 6, chopped
+  garlic: 4 clove, minor
+  cumin: 2 tsp, minor
+  annatto: ground-annatto or turmeric 2 tsp, minor
+  flour: arepa-flour 400 g, core
+  stock: 1 l, lukewarm
+  potato: 300 g, peeled-sliced
+  carrot: 2, rounds
+  pea: 150 g, optional
+  leaf: banana-leaf 8, core
+  salt: 2 tsp
+steps: { marinate: 8h, dough: 5, wrap: 30, steam: 120 }
+en:
+  title: "Colombian tamales"
+  marinate: "Blend {the onion+garlic+cumin+annatto+salt} with a little water. Coat {the pork+chicken} in two thirds of it and chill for {time}."
+  dough: "Stir {the flour} into {the stock} with the remaining marinade, to a soft, spreadable dough."
+  wrap: "Pass {the leaf} over a flame until supple. Spread dough on each, add meat with {the potato+carrot+pea}, cover with more dough, fold into a tight parcel and tie."
+  steam: "Steam, covered, for {time}, topping up the water, until the dough is firm and the meat cooked through."
+  tips: "A layer of foil saves any parcel that splits."
+es:
+  title: "Tamales colombianos"
+  marinate: "Tritura {el onion+garlic+cumin+annatto+salt} con un poco de agua. Adoba {el pork+chicken} con dos tercios y refrigera {time}."
+  dough: "Mezcla {el flour} con {el stock} y el aliño reservado hasta tener una masa blanda."
+  wrap: "Pasa {el leaf} por la llama para ablandar. Extiende masa en cada una, pon carne con {el potato+carrot+pea}, cubre con más masa, cierra bien y amarra."
+  steam: "Cocina al vapor {time}, con tapa y reponiendo agua, hasta que la masa esté firme y la carne bien cocida."
+  tips: "Si un envoltorio se rompe, refuérzalo con papel de aluminio."
+pt:
+  title: "Tamales colombianos"
+  marinate: "Bata {o onion+garlic+cumin+annatto+salt} com um pouco de água. Tempere {o pork+chicken} com dois terços e deixe na geladeira por {time}."
+  dough: "Misture {o flour} com {o stock} e o tempero reservado, até obter uma massa mole."
+  wrap: "Passe {o leaf} pela chama para amolecer. Espalhe massa em cada uma, ponha carne com {o potato+carrot+pea}, cubra com mais massa, feche bem e amarre."
+  steam: "Cozinhe no vapor por {time}, com tampa e repondo a água, até a massa firmar e a carne ficar bem cozida."
+  tips: "Se um embrulho rasgar, reforce com papel-alumínio."
+fr:
+  title: "Tamales colombiens"
+  marinate: "Mixez {le onion+garlic+cumin+annatto+salt} avec un peu d'eau. Enrobez {le pork+chicken} des deux tiers et laissez {time} au frais."
+  dough: "Délayez {le flour} avec {le stock} et la marinade réservée, en une pâte molle."
+  wrap: "Assouplissez {le leaf} sur une flamme. Étalez de la pâte sur chacune, ajoutez de la viande avec {le potato+carrot+pea}, couvrez de pâte, pliez serré et ficelez."
+  steam: "Cuisez {time} à la vapeur, à couvert, en rajoutant de l'eau, jusqu'à ce que la pâte soit ferme et la viande cuite à cœur."
+  tips: "Doublez de papier d'aluminium tout paquet qui se fend."
+de:
+  title: "Kolumbianische Tamales"
+  marinate: "{Den onion+garlic+cumin+annatto+salt} mit etwas Wasser pürieren. {Den pork+chicken} in zwei Dritteln davon {time} im Kühlschrank marinieren."
+  dough: "{Den flour} mit {dem stock} und der zurückbehaltenen Marinade zu einem weichen Teig rühren."
+  wrap: "{Den leaf} über einer Flamme geschmeidig machen. Jeweils Teig, Fleisch, {potato+carrot+pea} daraufgeben, mit Teig bedecken, fest einschlagen und verschnüren."
+  steam: "Zugedeckt {time} dämpfen und Wasser nachfüllen, bis der Teig fest und das Fleisch durchgegart ist."
+  tips: "Eingerissene Päckchen zusätzlich in Alufolie wickeln."
+it:
+  title: "Tamales colombiani"
+  marinate: "Frullate {il onion+garlic+cumin+annatto+salt} con poca acqua. Condite {il pork+chicken} con due terzi e tenete in frigo {time}."
+  dough: "Mescolate {il flour} con {il stock} e la marinata tenuta da parte, fino a un impasto morbido."
+  wrap: "Ammorbidite {il leaf} sulla fiamma. Stendete impasto su ognuna, unite carne con {potato+carrot+pea}, coprite con altro impasto, chiudete bene e legate."
+  steam: "Cuocete a vapore per {time}, coperto e rabboccando l'acqua, finché l'impasto è sodo e la carne ben cotta."
+  tips: "Se un fagotto si rompe, avvolgetelo nell'alluminio."
