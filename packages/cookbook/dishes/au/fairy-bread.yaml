@@ -1,0 +1,35 @@
+home: [AU, NZ]
+family: snack
+classic: true
+serves: 4
+prep: 1
+aka: [fairy bread]
+items:
+  bread: sandwich-bread 4 slice, core
+  butter: 40 g, softened
+  sprinkles: 60 g, core
+steps: { spread: 2, press: 2 }
+en:
+  title: Fairy bread
+  spread: "Spread {the bread} right to the edges with {the butter}."
+  press: "Tip {the sprinkles} onto a plate, press each slice in face down and cut into triangles."
+es:
+  title: Pan de hadas australiano
+  spread: "Unta {el bread} hasta los bordes con {el butter}."
+  press: "Extiende {el sprinkles} en un plato, presiona encima el lado untado y corta en triángulos."
+pt:
+  title: Pão de fada australiano
+  spread: "Passe {o butter} {no bread} até as bordas."
+  press: "Espalhe {o sprinkles} em um prato, pressione cada fatia virada para baixo e corte em triângulos."
+fr:
+  title: Pain des fées australien
+  spread: "Tartinez {le bread} jusqu'aux bords avec {le butter}."
+  press: "Versez {le sprinkles} dans une assiette, pressez-y la face tartinée et coupez en triangles."
+de:
+  title: Australisches Feenbrot
+  spread: "{Den bread} bis zum Rand mit {dem butter} bestreichen."
+  press: "{Den sprinkles} auf einen Teller geben, die bestrichene Seite hineindrücken und in Dreiecke schneiden."
+it:
+  title: Pane delle fate australiano
+  spread: "Spalmate {il butter} {sul bread} fino ai bordi."
+  press: "Versate {il sprinkles} in un piatto, premetevi il lato spalmato e tagliate a triangoli."

@@ -1,0 +1,59 @@
+home: [GB, IE, AU]
+family: pudding
+classic: true
+serves: 8
+least: 8
+difficulty: medium
+prep: 15
+aka: [Christmas pudding, plum pudding, figgy pudding]
+items:
+  fruit: raisin or sultana 450 g, core
+  peel: candied-peel 50 g, optional
+  apple: 1, peeled-grated
+  brandy: or orange-juice 120 ml
+  fat: suet or butter 110 g, core, grated
+  sugar: brown-sugar 150 g
+  breadcrumbs: 90 g
+  flour: 70 g
+  spice: mixed-spice 2 tsp, minor
+  egg: 2, beaten
+steps: { steep: 12h, mix: 10, steam: 6h }
+en:
+  title: Christmas pudding
+  steep: "Steep {the fruit+peel+apple} in {the brandy} for {time}."
+  mix: "Stir in {the fat+sugar+breadcrumbs+flour+spice+egg}. Pack into a greased {pan 18} pudding basin, cover with pleated baking paper and foil, and tie tightly."
+  steam: "Stand on an upturned saucer in a deep pan with boiling water halfway up. Cover and simmer for {time}, topping up, until dark and firm. Turn out."
+  tips: "Make it weeks ahead, keep it in the fridge, and steam again until piping hot."
+es:
+  title: Pudin de Navidad inglés
+  steep: "Macera {el fruit+peel+apple} en {el brandy} {time}."
+  mix: "Incorpora {el fat+sugar+breadcrumbs+flour+spice+egg}. Compacta en un molde hondo de {pan 18} engrasado, cubre con papel de horno y de aluminio con un pliegue, y ata bien."
+  steam: "Ponlo sobre un plato invertido en una olla con agua hirviendo hasta media altura. Tapa y cuece {time}, reponiendo agua, hasta que esté oscuro y firme. Desmolda."
+  tips: "Hazlo semanas antes, guárdalo en frío y recaliéntalo bien al vapor."
+pt:
+  title: Pudim de Natal inglês
+  steep: "Deixe {o fruit+peel+apple} macerar {no brandy} por {time}."
+  mix: "Misture {o fat+sugar+breadcrumbs+flour+spice+egg}. Aperte em uma tigela refratária untada de {pan 18}, cubra com papel-manteiga e alumínio com uma prega e amarre."
+  steam: "Apoie sobre um pires virado em uma panela com água fervente até a metade. Tampe e cozinhe por {time}, repondo a água, até escurecer e firmar. Desenforme."
+  tips: "Faça semanas antes, guarde na geladeira e reaqueça bem no vapor."
+fr:
+  title: Christmas pudding
+  aka: [pudding de Noël]
+  steep: "Faites macérer {le fruit+peel+apple} {time} dans {le brandy}."
+  mix: "Incorporez {le fat+sugar+breadcrumbs+flour+spice+egg}. Tassez dans un moule à pudding graissé de {pan 18}, couvrez de papier cuisson et d'aluminium plissés, et ficelez."
+  steam: "Posez sur une soucoupe retournée dans un faitout, avec de l'eau bouillante à mi-hauteur. Couvrez et laissez frémir {time} en complétant l'eau, jusqu'à ce qu'il soit sombre et ferme. Démoulez."
+  tips: "Préparez-le des semaines avant, gardez-le au frais et réchauffez-le à cœur à la vapeur."
+de:
+  title: Christmas Pudding
+  aka: [Plumpudding, englischer Weihnachtspudding]
+  steep: "{Den fruit+peel+apple} {time} {im brandy} ziehen lassen."
+  mix: "{Den fat+sugar+breadcrumbs+flour+spice+egg} unterrühren. In eine gefettete Puddingform ({pan 18}) drücken, mit gefaltetem Backpapier und Alufolie abdecken und zubinden."
+  steam: "Auf einer umgedrehten Untertasse in einen Topf stellen und halbhoch kochendes Wasser angießen. Zugedeckt {time} dunkel und fest garen, dabei Wasser nachfüllen. Stürzen."
+  tips: "Wochen vorher zubereiten, im Kühlschrank lagern und im Wasserbad gut durcherhitzen."
+it:
+  title: Christmas pudding
+  aka: [pudding di Natale]
+  steep: "Fate macerare {il fruit+peel+apple} {nel brandy} per {time}."
+  mix: "Incorporate {il fat+sugar+breadcrumbs+flour+spice+egg}. Pressate in uno stampo a cupola unto da {pan 18}, coprite con carta forno e alluminio con una piega, e legate."
+  steam: "Ponetelo su un piattino capovolto in una pentola con acqua bollente a metà altezza. Coprite e cuocete {time}, rabboccando, finché è scuro e sodo. Sformate."
+  tips: "Preparatelo settimane prima, tenetelo in frigorifero e riscaldatelo bene a vapore."

@@ -1,0 +1,49 @@
+home: [GH]
+family: beans
+classic: true
+serves: 4
+prep: 5
+aka: [red red, gobe]
+items:
+  beans: black-eyed-pea 600 g, core, drained
+  plantain: 3, ripe, peeled-sliced
+  palm: palm-oil 6 tbsp, core
+  onion: 1, chopped
+  ginger: 15 g, optional, grated
+  hot: habanero or chilli 1, minor, chopped-fine
+  tomato: canned-tomato 300 g
+  oil: 4 tbsp
+  water: 150 ml
+  salt: 1 tsp
+steps: { fry: 5 + 8, simmer: 10, brown: "8, during" }
+en:
+  title: Red red
+  aka: [Ghanaian bean stew]
+  fry: "Soften {the onion+ginger+hot} in {the palm} over a medium heat for {time}. Add {the tomato+salt} and cook for {time2}, until the oil rises."
+  simmer: "Add {the beans+water} and simmer for {time}, crushing a few spoonfuls to thicken."
+  brown: "Meanwhile, fry {the plantain} in {the oil} for {time}, until golden on both sides, and serve alongside."
+es:
+  title: Red red ghanés
+  fry: "Sofríe {el onion+ginger+hot} en {el palm} {time} a fuego medio. Añade {el tomato+salt} y cocina {time2}, hasta que suba el aceite."
+  simmer: "Agrega {el beans+water} y cuece {time}, aplastando unas cucharadas para espesar."
+  brown: "Mientras, fríe {el plantain} en {el oil} {time}, hasta dorar ambos lados, y sirve al lado."
+pt:
+  title: Red red ganês
+  fry: "Refogue {o onion+ginger+hot} {no palm} em fogo médio por {time}. Junte {o tomato+salt} e cozinhe por {time2}, até a gordura subir."
+  simmer: "Acrescente {o beans+water} e cozinhe por {time}, amassando algumas colheradas para engrossar."
+  brown: "Enquanto isso, frite {o plantain} {no oil} por {time}, até dourar dos dois lados, e sirva junto."
+fr:
+  title: Red red ghanéen
+  fry: "Faites fondre {le onion+ginger+hot} {time} dans {le palm} à feu moyen. Ajoutez {le tomato+salt} et cuisez {time2}, jusqu'à ce que l'huile remonte."
+  simmer: "Ajoutez {le beans+water} et laissez mijoter {time}, en écrasant quelques cuillerées pour lier."
+  brown: "Pendant ce temps, dorez {le plantain} {time} sur les deux faces dans {le oil}, et servez à côté."
+de:
+  title: Red-Red aus Ghana
+  fry: "{Den onion+ginger+hot} {im palm} bei mittlerer Hitze {time} dünsten. {Den tomato+salt} zugeben und {time2} einkochen, bis sich das Öl absetzt."
+  simmer: "{Den beans+water} zugeben und {time} köcheln lassen, ein paar Löffel zum Binden zerdrücken."
+  brown: "Inzwischen {den plantain} {im oil} {time} beidseitig goldbraun braten und dazu reichen."
+it:
+  title: Red red ghanese
+  fry: "Fate appassire {il onion+ginger+hot} {nel palm} per {time} a fuoco medio. Unite {il tomato+salt} e cuocete {time2}, finché l'olio affiora."
+  simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, schiacciando qualche cucchiaiata per addensare."
+  brown: "Intanto friggete {il plantain} {nel oil} per {time}, dorando i due lati, e servite accanto."

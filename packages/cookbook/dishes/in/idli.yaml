@@ -1,0 +1,51 @@
+home: [IN]
+family: dumpling
+classic: true
+serves: 6
+least: 3
+difficulty: medium
+prep: 5
+aka: [idli, idly, idlis]
+items:
+  rice: parboiled-rice or short-grain-rice 400 g, core
+  dal: urad-dal 130 g, core
+  water: 480 ml, cold
+  salt: 1.5 tsp
+  oil: 1 tbsp, for-greasing
+steps: { grind: 5h + 15, ferment: 10h, steam: 12 }
+en:
+  title: Idli
+  grind: "Soak {the rice+dal} separately for {time} and drain. Blend {the dal} with half of {the water} until fluffy, then {the rice} with the rest until finely grainy."
+  ferment: "Mix both by hand with {the salt}. Cover and leave somewhere warm for {time}, until bubbly and nearly doubled."
+  steam: "Grease idli moulds or ramekins with {the oil}, fill by two thirds and steam for {time}, until a skewer comes out clean. Unmould with a wet spoon."
+  serve: "With sambar and coconut chutney."
+es:
+  title: Idli
+  grind: "Remoja {el rice+dal} por separado {time} y escurre. Tritura {el dal} con la mitad {del water} hasta que espume, y {el rice} con el resto hasta lograr un grano fino."
+  ferment: "Mezcla todo a mano con {el salt}. Tapa y deja fermentar {time} en un lugar cálido, hasta que casi doble su volumen."
+  steam: "Engrasa moldes pequeños con {el oil}, llénalos a dos tercios y cuece al vapor {time}, hasta que un palillo salga limpio. Desmolda con una cuchara mojada."
+  serve: "Con sambar y chutney de coco."
+pt:
+  title: Idli
+  grind: "Deixe {o rice+dal} de molho separadamente por {time} e escorra. Bata {o dal} com metade {do water} até espumar, e {o rice} com o restante até ficar levemente granulado."
+  ferment: "Misture tudo à mão com {o salt}. Cubra e deixe fermentar em lugar morno por {time}, até quase dobrar."
+  steam: "Unte forminhas com {o oil}, encha até dois terços e cozinhe no vapor por {time}, até um palito sair limpo. Solte com uma colher molhada."
+  serve: "Com sambar e chutney de coco."
+fr:
+  title: Idli
+  grind: "Faites tremper séparément {le rice+dal} {time}, puis égouttez. Mixez {le dal} en mousse avec la moitié {du water}, puis {le rice} avec le reste, en pâte finement granuleuse."
+  ferment: "Mélangez le tout à la main avec {le salt}. Couvrez et laissez fermenter {time} au chaud : la pâte doit presque doubler."
+  steam: "Graissez des ramequins avec {le oil}, remplissez-les aux deux tiers et cuisez {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche. Démoulez à la cuillère mouillée."
+  serve: "Avec du sambar et du chutney de coco."
+de:
+  title: Idli
+  grind: "{Den rice+dal} getrennt {time} einweichen und abgießen. {Den dal} mit der Hälfte {vom water} luftig pürieren, {den rice} mit dem Rest feinkörnig mixen."
+  ferment: "Beides von Hand mit {dem salt} mischen. Zugedeckt {time} warm stellen, bis sich der Teig fast verdoppelt hat."
+  steam: "Förmchen mit {dem oil} fetten, zu zwei Dritteln füllen und {time} dämpfen, bis ein Stäbchen sauber bleibt. Mit einem nassen Löffel lösen."
+  serve: "Mit Sambar und Kokoschutney."
+it:
+  title: Idli
+  grind: "Ammollate separatamente {il rice+dal} per {time} e scolate. Frullate {il dal} a spuma con metà {del water}, poi {il rice} con il resto, a grana fine."
+  ferment: "Mescolate tutto a mano con {il salt}. Coprite e lasciate fermentare {time} al caldo, finché quasi raddoppia."
+  steam: "Ungete degli stampini con {il oil}, riempiteli per due terzi e cuocete a vapore {time}, finché uno stecchino esce pulito. Sformate con un cucchiaio bagnato."
+  serve: "Con sambar e chutney di cocco."

@@ -1,0 +1,45 @@
+home: [IN]
+family: dip
+serves: 4
+prep: 5
+aka: [nariyal chutney, thengai chutney]
+items:
+  coconut: or desiccated-coconut 100 g, core
+  hot: green-chilli 2, chopped
+  ginger: 10 g, optional
+  seed: mustard-seed 1 tsp, minor
+  leaf: curry-leaf 8 leaf, optional
+  oil: 1 tbsp
+  water: 150 ml, lukewarm
+  salt: 0.5 tsp
+steps: { blend: 3, temper: 2 }
+en:
+  title: Coconut chutney
+  blend: "Blend {the coconut+hot+ginger+salt} with {the water} to a fine, spoonable paste."
+  temper: "Heat {the oil} in a small pan, add {the seed+leaf} and let the spices crackle. Pour over the chutney and stir."
+  serve: "With idli or dosa, on the day it is made."
+es:
+  title: Chutney de coco
+  blend: "Tritura {el coconut+hot+ginger+salt} con {el water} hasta obtener una crema fina."
+  temper: "Calienta {el oil}, añade {el seed+leaf} y deja crepitar. Vierte sobre el chutney y mezcla."
+  serve: "Con idli o dosa, el mismo día."
+pt:
+  title: Chutney de coco
+  blend: "Bata {o coconut+hot+ginger+salt} com {o water} até obter um creme fino."
+  temper: "Aqueça {o oil}, junte {o seed+leaf} e deixe estalar. Despeje sobre o chutney e misture."
+  serve: "Com idli ou dosa, no mesmo dia."
+fr:
+  title: Chutney de coco
+  blend: "Mixez {le coconut+hot+ginger+salt} avec {le water} en une crème fine."
+  temper: "Chauffez {le oil}, ajoutez {le seed+leaf} et laissez crépiter. Versez sur le chutney et mélangez."
+  serve: "Le jour même, avec des idlis ou des dosas."
+de:
+  title: Kokoschutney
+  blend: "{Den coconut+hot+ginger+salt} mit {dem water} zu einer feinen Creme mixen."
+  temper: "{Den oil} erhitzen und {den seed+leaf} darin knistern lassen. Über das Chutney gießen und verrühren."
+  serve: "Frisch zu Idli oder Dosa."
+it:
+  title: Chutney di cocco
+  blend: "Frullate {il coconut+hot+ginger+salt} con {il water} fino a ottenere una crema fine."
+  temper: "Scaldate {il oil}, unite {il seed+leaf} e fate scoppiettare. Versate sul chutney e mescolate."
+  serve: "In giornata, con idli o dosa."

@@ -1,0 +1,47 @@
+home: [IN]
+family: skewer
+serves: 4
+prep: 10
+aka: [paneer tikka, tandoori paneer]
+items:
+  paneer: 400 g, core, cubed
+  capsicum: bell-pepper 2, chunks
+  onion: red-onion 1, wedges
+  yogurt: greek-yogurt 150 g, core
+  besan: chickpea-flour 2 tbsp, optional, toasted
+  paste: ginger-garlic-paste 1 tbsp, minor
+  masala: tandoori-masala or garam-masala 1 tbsp, minor
+  lemon: lemon-juice 1 tbsp, minor
+  oil: 2 tbsp
+  salt: 1 tsp
+steps: { marinate: 30, heat-oven: 240C, bake: 12-15 }
+en:
+  title: Paneer tikka
+  marinate: "Mix {the yogurt+besan+paste+masala+lemon+salt}. Gently coat {the paneer+capsicum+onion} in it and leave for {time}."
+  bake: "Thread onto skewers, rest them across a tin and brush with {the oil}. Roast on the top shelf for {time}, turning once, until charred at the edges."
+  tips: "Go for high heat and a short time, or the cubes turn rubbery."
+es:
+  title: Paneer tikka
+  marinate: "Mezcla {el yogurt+besan+paste+masala+lemon+salt}. Envuelve con cuidado {el paneer+capsicum+onion} y deja marinar {time}."
+  bake: "Ensarta en brochetas, apóyalas sobre una fuente y pinta con {el oil}. Asa {time} en lo alto del horno, girando una vez, hasta que se tuesten los bordes."
+  tips: "Mucho calor y poco tiempo, o los dados quedan gomosos."
+pt:
+  title: Paneer tikka
+  marinate: "Misture {o yogurt+besan+paste+masala+lemon+salt}. Envolva com cuidado {o paneer+capsicum+onion} e deixe marinar por {time}."
+  bake: "Monte os espetos, apoie sobre uma assadeira e pincele com {o oil}. Asse no alto do forno por {time}, virando uma vez, até tostar as bordas."
+  tips: "Muito calor e pouco tempo, ou os cubos ficam borrachudos."
+fr:
+  title: Paneer tikka
+  marinate: "Mélangez {le yogurt+besan+paste+masala+lemon+salt}. Enrobez-en délicatement {le paneer+capsicum+onion} et laissez mariner {time}."
+  bake: "Montez en brochettes, posez-les en travers d'un plat et badigeonnez avec {le oil}. Rôtissez {time} en haut du four, en retournant une fois, jusqu'à ce que les bords grillent."
+  tips: "Cuisez fort et vite, sinon les cubes deviennent caoutchouteux."
+de:
+  title: Paneer Tikka
+  marinate: "{Den yogurt+besan+paste+masala+lemon+salt} verrühren. {Den paneer+capsicum+onion} vorsichtig darin wenden und {time} marinieren."
+  bake: "Auf Spieße stecken, quer über eine Form legen und mit {dem oil} bestreichen. Oben im Ofen {time} rösten, bis die Ränder dunkel werden, einmal wenden."
+  tips: "Heiß und kurz garen, sonst werden die Würfel zäh."
+it:
+  title: Paneer tikka
+  marinate: "Mescolate {il yogurt+besan+paste+masala+lemon+salt}. Rigiratevi con cura {il paneer+capsicum+onion} e fate marinare {time}."
+  bake: "Formate gli spiedini, appoggiateli su una teglia e spennellate con {il oil}. Cuocete {time} nella parte alta del forno, girando una volta, finché i bordi sono abbrustoliti."
+  tips: "Calore forte e poco tempo, o i cubetti diventano gommosi."

@@ -1,0 +1,49 @@
+home: [IN, PK]
+family: flatbread
+classic: true
+serves: 4
+prep: 2
+aka: [puri, poori]
+items:
+  flour: wholemeal-flour 250 g, core
+  semolina: 1 tbsp, optional
+  water: 140 ml
+  salt: 0.5 tsp
+  oil: for-frying
+steps: { knead: 5 + 15, roll: 10, heat-frying-oil: "5, 190C, of oil, during", fry: 10 }
+en:
+  title: Puri
+  knead: "Knead {the flour+semolina+salt+water} for {time} to a stiff, smooth dough. Cover and rest for {time2}."
+  roll: "Shape small balls and roll each out to {10 cm} on a greased board, without dusting."
+  fry: "Fry one at a time, pressing gently with a slotted spoon until it balloons. Turn, fry for a few seconds until golden and drain."
+  serve: "At once, with aloo sabzi or chana masala."
+es:
+  title: Puri (pan frito indio)
+  knead: "Amasa {el flour+semolina+salt+water} {time}, hasta obtener una masa firme y lisa. Tapa y deja reposar {time2}."
+  roll: "Forma bolitas y estíralas en discos de {10 cm} sobre una tabla engrasada, sin enharinar."
+  fry: "Fríelos de uno en uno, presionando con la espumadera hasta que se inflen. Voltea, dora unos segundos y escurre."
+  serve: "Al momento, con aloo sabzi o chana masala."
+pt:
+  title: Puri (pão frito indiano)
+  knead: "Sove {o flour+semolina+salt+water} por {time}, até obter uma massa firme e lisa. Cubra e deixe descansar por {time2}."
+  roll: "Faça bolinhas e abra discos de {10 cm} em uma tábua untada, sem enfarinhar."
+  fry: "Frite um por vez, pressionando com a escumadeira até inflar. Vire, doure por alguns segundos e escorra."
+  serve: "Na hora, com aloo sabzi ou chana masala."
+fr:
+  title: Puri (pain frit indien)
+  knead: "Pétrissez {le flour+semolina+salt+water} {time} en une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
+  roll: "Formez de petites boules et étalez-les en disques de {10 cm} sur une planche huilée, sans fariner."
+  fry: "Faites-les frire un à un en appuyant avec l'écumoire pour qu'ils gonflent. Retournez, dorez quelques secondes et égouttez."
+  serve: "Aussitôt, avec un aloo sabzi ou un chana masala."
+de:
+  title: Puri (indisches Ballonbrot)
+  knead: "{Den flour+semolina+salt+water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
+  roll: "Kleine Kugeln formen und auf einem geölten Brett zu Fladen von {10 cm} ausrollen."
+  fry: "Einzeln frittieren und mit dem Schaumlöffel sanft andrücken, bis sie sich aufblähen. Wenden, kurz bräunen und abtropfen lassen."
+  serve: "Sofort, zu Aloo Sabzi oder Chana Masala."
+it:
+  title: Puri (pane fritto indiano)
+  knead: "Lavorate {il flour+semolina+salt+water} per {time} in un impasto sodo e liscio. Coprite e fate riposare {time2}."
+  roll: "Formate delle palline e stendetele in dischi di {10 cm} su un piano unto, senza infarinare."
+  fry: "Friggeteli uno alla volta, premendo con la schiumarola finché si gonfiano. Girate, dorate pochi secondi e scolate."
+  serve: "Subito, con aloo sabzi o chana masala."

@@ -1,0 +1,50 @@
+home: [JM, TT]
+family: stew
+serves: 4
+prep: 15
+aka: [brown stew chicken]
+items:
+  chicken: chicken-pieces 1 kg, core, skinless
+  onion: 1, sliced
+  capsicum: bell-pepper 1, sliced
+  garlic: 3 clove, minor, crushed
+  thyme: 4 sprig, minor
+  allspice: 0.5 tsp, minor
+  hot: habanero 1, optional, seeded-chopped
+  soy: soy-sauce 2 tbsp, minor
+  sugar: brown-sugar 1 tbsp, minor
+  ketchup: 2 tbsp, minor
+  oil: 3 tbsp
+  water: 400 ml
+  salt: 0.5 tsp
+steps: { marinate: 2h, brown: 12, stew: 3 + 35 }
+en:
+  title: Jamaican brown stew chicken
+  marinate: "Toss {the chicken} with {the onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} and chill for {time}."
+  brown: "Scrape off and keep the marinade. Fry the meat in {the oil} over a medium-high heat for {time}, until very dark brown all over."
+  stew: "Stir in the marinade for {time}, then add {the ketchup+water}. Simmer half covered for {time2}, until cooked through and the sauce is thick."
+es:
+  title: Pollo guisado jamaicano
+  marinate: "Mezcla {el chicken} con {el onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} y refrigera {time}."
+  brown: "Aparta el adobo y guárdalo. Fríe la carne en {el oil} {time} a fuego medio-alto, hasta que esté muy dorada."
+  stew: "Rehoga el adobo {time} y añade {el ketchup+water}. Cuece {time2} a medio tapar, hasta que la carne esté bien hecha y la salsa espesa."
+pt:
+  title: Frango ensopado jamaicano
+  marinate: "Misture {o chicken} com {o onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e leve à geladeira por {time}."
+  brown: "Separe e guarde a marinada. Frite a carne {no oil} em fogo alto por {time}, até ficar bem escura."
+  stew: "Refogue a marinada por {time} e junte {o ketchup+water}. Deixe por {time2} com a panela semitampada, até cozinhar por completo e o molho engrossar."
+fr:
+  title: Ragoût de poulet jamaïcain
+  marinate: "Mélangez {le chicken} avec {le onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} et réfrigérez {time}."
+  brown: "Retirez la marinade et gardez-la. Faites bien brunir la viande {time} dans {le oil} à feu assez vif."
+  stew: "Faites revenir la marinade {time}, puis ajoutez {le ketchup+water}. Laissez mijoter {time2} à demi couvert, jusqu'à ce que la viande soit cuite à cœur et la sauce épaisse."
+de:
+  title: Jamaikanisches Schmorhähnchen
+  marinate: "{Den chicken} mit {dem onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} mischen und {time} kalt stellen."
+  brown: "Die Marinade abstreifen und aufheben. Das Fleisch {im oil} bei guter Hitze {time} rundum dunkel anbraten."
+  stew: "Die Marinade {time} mitbraten, dann {den ketchup+water} zugeben. Halb zugedeckt {time2} schmoren, bis das Fleisch durchgegart und die Sauce sämig ist."
+it:
+  title: Pollo in umido giamaicano
+  marinate: "Mescolate {il chicken} con {il onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e lasciate {time} in frigorifero."
+  brown: "Togliete la marinata e conservatela. Rosolate la carne {nel oil} per {time} a fuoco vivace, finché è ben scura."
+  stew: "Fate insaporire la marinata per {time}, poi unite {il ketchup+water}. Cuocete {time2} con il coperchio socchiuso, finché la carne è ben cotta e il sugo denso."

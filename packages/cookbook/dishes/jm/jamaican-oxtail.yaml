@@ -1,0 +1,56 @@
+home: [JM]
+family: stew
+serves: 4
+prep: 15
+aka: [Jamaican oxtail, oxtail and butter beans]
+items:
+  oxtail: 1200 g, core, chunks
+  beans: butter-bean or white-bean 240 g, drained
+  onion: 1, chopped
+  garlic: 4 clove, minor, crushed
+  carrot: 2, optional, sliced-thick
+  thyme: 5 sprig, minor
+  allspice: 1 tsp, minor
+  hot: habanero 1, optional, whole
+  soy: soy-sauce 2 tbsp, minor
+  sugar: brown-sugar 2 tbsp, minor
+  oil: 2 tbsp
+  water: 900 ml
+  salt: 1 tsp
+steps: { marinate: 4h, brown: 12, stew: 160, finish: 20 }
+en:
+  title: Jamaican oxtail stew
+  marinate: "Rub {the oxtail} with {the garlic+allspice+soy+salt} and chill for {time}."
+  brown: "Melt {the sugar} in {the oil} in a heavy pot until dark brown. Carefully add the meat and brown all over for {time}."
+  stew: "Add {the onion+thyme+hot+water}. Cover and simmer for {time}, until the meat loosens from the bone."
+  finish: "Skim off the fat[ and remove {the hot}]. Add {the beans+carrot} and boil uncovered for {time}, until the sauce is thick and glossy."
+es:
+  title: Estofado de rabo jamaicano
+  marinate: "Adoba {el oxtail} con {el garlic+allspice+soy+salt} y refrigera {time}."
+  brown: "Funde {el sugar} en {el oil} en una olla gruesa hasta que oscurezca. Añade la carne con cuidado y dórala {time}."
+  stew: "Agrega {el onion+thyme+hot+water}. Tapa y cuece {time} a fuego suave, hasta que la carne se separe del hueso."
+  finish: "Desgrasa[ y retira {el hot}]. Añade {el beans+carrot} y cuece {time} sin tapa, hasta que la salsa espese."
+pt:
+  title: "{oxtail} à jamaicana"
+  marinate: "Tempere {o oxtail} com {o garlic+allspice+soy+salt} e leve à geladeira por {time}."
+  brown: "Derreta {o sugar} {no oil} em uma panela grossa até escurecer. Junte a carne com cuidado e doure por {time}."
+  stew: "Acrescente {o onion+thyme+hot+water}. Tampe e cozinhe em fogo baixo por {time}, até a carne soltar do osso."
+  finish: "Retire a gordura[ e {o hot}]. Junte {o beans+carrot} e ferva sem tampa por {time}, até o molho encorpar."
+fr:
+  title: Queue de bœuf à la jamaïcaine
+  marinate: "Frottez {le oxtail} avec {le garlic+allspice+soy+salt} et réfrigérez {time}."
+  brown: "Faites brunir {le sugar} dans {le oil} en cocotte. Ajoutez la viande avec précaution et colorez-la {time}."
+  stew: "Ajoutez {le onion+thyme+hot+water}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande se détache de l'os."
+  finish: "Dégraissez[ et retirez {le hot}]. Ajoutez {le beans+carrot} et faites réduire {time} à découvert, en sauce nappante."
+de:
+  title: "{oxtail} auf jamaikanische Art"
+  marinate: "{Den oxtail} mit {dem garlic+allspice+soy+salt} einreiben und {time} kalt stellen."
+  brown: "{Den sugar} {im oil} im Schmortopf dunkel karamellisieren. Das Fleisch vorsichtig zugeben und {time} rundum anbraten."
+  stew: "{Den onion+thyme+hot+water} zugeben. Zugedeckt {time} schmoren, bis sich das Fleisch vom Knochen löst."
+  finish: "Entfetten[ und {den hot} entfernen]. {Den beans+carrot} zugeben und offen {time} sämig einkochen."
+it:
+  title: Coda alla giamaicana
+  marinate: "Massaggiate {il oxtail} con {il garlic+allspice+soy+salt} e lasciate {time} in frigorifero."
+  brown: "Fate scurire {il sugar} {nel oil} in una casseruola pesante. Unite con cautela la carne e rosolatela {time}."
+  stew: "Aggiungete {il onion+thyme+hot+water}. Coprite e fate sobbollire {time}, finché la carne si stacca dall'osso."
+  finish: "Sgrassate[ e togliete {il hot}]. Unite {il beans+carrot} e fate restringere {time} senza coperchio."

@@ -1,0 +1,41 @@
+home: [NG]
+family: stew
+serves: 4
+prep: 12
+aka: [asaro, yam porridge, yam pottage]
+items:
+  yam: 1 kg, core, peeled-chunks
+  capsicum: red-pepper 2, core, chopped
+  tomato: 2, chopped
+  onion: 1, chopped
+  hot: habanero 1, minor
+  palm: palm-oil 5 tbsp
+  fish: smoked-mackerel 150 g, optional, torn
+  spinach: 100 g, optional, shredded
+  stock: 650 ml
+  salt: 0.5 tsp
+steps: { boil: 25, mash: 5 }
+en:
+  title: Asaro (yam porridge)
+  boil: "Blend {the capsicum+tomato+onion+hot} and pour over {the yam} in a pot. Add {the stock+palm+salt}, cover and boil gently for {time}, until soft."
+  mash: "Crush about a third of the pieces into the sauce.[ Stir in {the fish+spinach}.] Cook over a low heat for {time}, until thick."
+es:
+  title: Asaro (guiso de ñame)
+  boil: "Tritura {el capsicum+tomato+onion+hot} y vierte sobre {el yam} en una olla. Añade {el stock+palm+salt}, tapa y cuece {time}, hasta que se ablande."
+  mash: "Aplasta un tercio de los trozos en la salsa.[ Incorpora {el fish+spinach}.] Deja espesar {time} a fuego suave."
+pt:
+  title: Asaro (ensopado de inhame)
+  boil: "Bata {o capsicum+tomato+onion+hot} e despeje sobre {o yam} em uma panela. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até amaciar."
+  mash: "Amasse um terço dos pedaços no molho.[ Misture {o fish+spinach}.] Deixe engrossar em fogo baixo por {time}."
+fr:
+  title: Asaro (ragoût d'igname)
+  boil: "Mixez {le capsicum+tomato+onion+hot} et versez sur {le yam} dans une cocotte. Ajoutez {le stock+palm+salt}, couvrez et cuisez {time}, jusqu'à tendreté."
+  mash: "Écrasez un tiers des morceaux dans la sauce.[ Incorporez {le fish+spinach}.] Laissez épaissir {time} à feu doux."
+de:
+  title: Asaro (Yamseintopf)
+  boil: "{Den capsicum+tomato+onion+hot} pürieren und im Topf über {den yam} gießen. {Den stock+palm+salt} zugeben und zugedeckt {time} weich kochen."
+  mash: "Ein Drittel der Stücke in der Sauce zerdrücken.[ {Den fish+spinach} unterrühren.] Bei milder Hitze {time} eindicken lassen."
+it:
+  title: Asaro (stufato di igname)
+  boil: "Frullate {il capsicum+tomato+onion+hot} e versate in pentola {sul yam}. Unite {il stock+palm+salt}, coprite e cuocete {time}, finché tutto è tenero."
+  mash: "Schiacciate un terzo dei pezzi nel sugo.[ Incorporate {il fish+spinach}.] Fate addensare {time} a fuoco basso."

@@ -1,0 +1,53 @@
+home: [NG]
+family: stew
+serves: 4
+prep: 10
+aka: [efo riro, efo]
+items:
+  greens: spinach or amaranth-greens 700 g, core, shredded
+  capsicum: red-pepper 3, core, chopped
+  onion: 1, chopped
+  hot: habanero 1, minor
+  palm: palm-oil 6 tbsp
+  fish: smoked-mackerel 200 g, optional, torn
+  meat: cooked-beef 300 g, optional, bite-size
+  stock: 150 ml
+  salt: 0.5 tsp
+steps: { blanch: 3, fry: 12, finish: 4 + 2 }
+en:
+  title: Efo riro
+  aka: [Nigerian spinach stew]
+  blanch: "Pour boiling water over {the greens}, cool in cold water and squeeze very dry."
+  fry: "Blend {the capsicum+onion+hot} coarsely and fry in {the palm} over a medium-high heat for {time}, until the oil separates."
+  finish: "Add {the stock+meat+fish+salt} and simmer for {time}. Stir in the leaves and cook uncovered for just {time2}."
+  tips: "A spoonful of iru (fermented locust beans) in the sauce gives the true flavour."
+es:
+  title: Efo riro
+  blanch: "Escalda {el greens} con agua hirviendo, enfría y exprime muy bien."
+  fry: "Tritura grueso {el capsicum+onion+hot} y sofríe {time} en {el palm} a fuego medio-alto, hasta que se separe el aceite."
+  finish: "Añade {el stock+meat+fish+salt} y cuece {time}. Incorpora las hojas y cocina solo {time2}, sin tapar."
+  tips: "Una cucharada de iru (semillas de néré fermentadas) le da su sabor auténtico."
+pt:
+  title: Efo riro
+  blanch: "Escalde {o greens} com água fervente, passe em água fria e esprema bem."
+  fry: "Triture grosseiramente {o capsicum+onion+hot} e refogue {no palm} em fogo alto por {time}, até a gordura se separar."
+  finish: "Junte {o stock+meat+fish+salt} e cozinhe por {time}. Misture as folhas e deixe só {time2}, sem tampa."
+  tips: "Uma colher de iru (sementes de néré fermentadas) dá o sabor autêntico."
+fr:
+  title: Efo riro
+  blanch: "Ébouillantez {le greens}, rafraîchissez et pressez fortement."
+  fry: "Mixez grossièrement {le capsicum+onion+hot} et faites revenir {time} dans {le palm} à feu assez vif, jusqu'à ce que l'huile se sépare."
+  finish: "Ajoutez {le stock+meat+fish+salt} et laissez mijoter {time}. Incorporez les feuilles et cuisez seulement {time2}, à découvert."
+  tips: "Une cuillerée d'iru (soumbala) lui donne son vrai goût."
+de:
+  title: Efo Riro
+  blanch: "{Den greens} mit kochendem Wasser übergießen, abschrecken und gut ausdrücken."
+  fry: "{Den capsicum+onion+hot} grob mixen und {im palm} bei guter Hitze {time} braten, bis sich das Öl absetzt."
+  finish: "{Den stock+meat+fish+salt} zugeben und {time} köcheln lassen. Die Blätter offen nur {time2} mitgaren."
+  tips: "Ein Löffel Iru (fermentierte Néré-Samen) gibt den typischen Geschmack."
+it:
+  title: Efo riro
+  blanch: "Scottate {il greens} con acqua bollente, raffreddate e strizzate bene."
+  fry: "Frullate grossolanamente {il capsicum+onion+hot} e soffriggete {time} {nel palm} a fuoco vivace, finché l'olio affiora."
+  finish: "Unite {il stock+meat+fish+salt} e cuocete {time}. Incorporate le foglie e lasciate solo {time2}, senza coperchio."
+  tips: "Un cucchiaio di iru (semi di néré fermentati) dà il sapore autentico."

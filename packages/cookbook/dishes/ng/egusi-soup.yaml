@@ -1,0 +1,62 @@
+home: [NG, GH]
+family: stew
+classic: true
+serves: 6
+prep: 15
+aka: [egusi, egusi soup, ofe egusi]
+items:
+  egusi: 200 g, core
+  meat: stewing-beef or goat 700 g, core, chunks
+  onion: 2, chopped
+  capsicum: red-pepper 2, chopped
+  hot: habanero 1, minor
+  palm: palm-oil 100 ml
+  shrimp: dried-shrimp 20 g, optional, ground
+  fish: smoked-mackerel 150 g, optional, torn
+  spinach: 250 g, shredded
+  water: 1 l
+  salt: 2 tsp
+steps: { boil: 70, fry: 10, curds: 12, finish: 10 + 3 }
+en:
+  title: Egusi soup
+  boil: "Simmer {the meat} with {the water+salt} and half of {the onion}, covered, for {time}, until tender. Keep the broth."
+  fry: "Blend {the capsicum+hot} with the rest of {the onion} and fry in {the palm} over a medium heat for {time}. Add half of the broth."
+  curds: "Wet {the egusi} to a thick paste and drop in by the spoonful. Cover and simmer for {time} without stirring, so that it sets in curds."
+  finish: "Add {the meat+shrimp+fish}, loosen with more broth and simmer for {time}. Stir in {the spinach} for {time2}."
+  serve: "With pounded yam or eba."
+es:
+  title: Sopa de egusi
+  boil: "Cuece {el meat} con {el water+salt} y la mitad {del onion} {time} con tapa, hasta que se ablande. Guarda el caldo."
+  fry: "Tritura {el capsicum+hot} con el resto {del onion} y sofríe {time} en {el palm} a fuego medio. Añade la mitad del caldo."
+  curds: "Humedece {el egusi} hasta formar una masa espesa y échala a cucharadas. Tapa y cuece {time} sin remover, para que cuaje en grumos."
+  finish: "Agrega {el meat+shrimp+fish}, aligera con más caldo y cuece {time}. Incorpora {el spinach} y cocina {time2}."
+  serve: "Con ñame machacado o eba."
+pt:
+  title: Sopa de egusi
+  boil: "Cozinhe {o meat} com {o water+salt} e metade {do onion} por {time}, com tampa, até amaciar. Guarde o caldo."
+  fry: "Bata {o capsicum+hot} com o restante {do onion} e refogue {no palm} em fogo médio por {time}. Junte metade do caldo."
+  curds: "Umedeça {o egusi} até formar uma pasta grossa e junte às colheradas. Tampe e cozinhe por {time} sem mexer, para firmar em grumos."
+  finish: "Acrescente {o meat+shrimp+fish} e mais um pouco de caldo e cozinhe por {time}. Junte {o spinach} e deixe mais {time2}."
+  serve: "Com inhame pilado ou eba."
+fr:
+  title: Sauce egusi
+  aka: [soupe egusi, sauce pistache]
+  boil: "Faites mijoter {le meat} {time} à couvert avec {le water+salt} et la moitié {du onion}, jusqu'à tendreté. Gardez le bouillon."
+  fry: "Mixez {le capsicum+hot} avec le reste {du onion} et faites revenir {time} dans {le palm} à feu moyen. Mouillez avec la moitié du bouillon."
+  curds: "Humectez {le egusi} en pâte épaisse et déposez-la par cuillerées. Couvrez et laissez prendre {time} sans remuer."
+  finish: "Ajoutez {le meat+shrimp+fish}, détendez au bouillon et laissez mijoter {time}. Incorporez {le spinach} et cuisez {time2}."
+  serve: "Avec de l'igname pilée ou de l'eba."
+de:
+  title: Egusi-Suppe
+  boil: "{Den onion} zur Hälfte mit {dem meat+water+salt} aufsetzen und alles zugedeckt {time} weich köcheln. Den Sud aufheben."
+  fry: "Den Rest mit {dem capsicum+hot} pürieren und {im palm} bei mittlerer Hitze {time} braten. Die Hälfte vom Sud angießen."
+  curds: "{Den egusi} zu einer dicken Paste anfeuchten und löffelweise hineinsetzen. Zugedeckt {time} ohne Rühren stocken lassen."
+  finish: "{Den meat+shrimp+fish} und etwas Sud zugeben und {time} köcheln lassen. {Den spinach} noch {time2} mitgaren."
+  serve: "Mit gestampftem Yams oder Eba."
+it:
+  title: Zuppa di egusi
+  boil: "Lessate {il meat} con {il water+salt} e metà {del onion} per {time} con il coperchio, finché si ammorbidisce. Tenete il brodo."
+  fry: "Frullate {il capsicum+hot} con il resto {del onion} e soffriggete {time} {nel palm} a fuoco medio. Unite metà del brodo."
+  curds: "Inumidite {il egusi} fino a un composto denso e versatelo a cucchiaiate. Coprite e fate rapprendere {time} senza mescolare."
+  finish: "Aggiungete {il meat+shrimp+fish} e altro brodo e cuocete {time}. Unite {il spinach} per gli ultimi {time2}."
+  serve: "Con igname pestato o eba."

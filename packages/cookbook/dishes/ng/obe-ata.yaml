@@ -1,0 +1,53 @@
+home: [NG]
+family: stew
+serves: 4
+prep: 10
+aka: [obe ata, Nigerian stew, Nigerian chicken stew]
+items:
+  chicken: chicken-pieces 1 kg, core
+  tomato: 600 g, core, chopped
+  capsicum: red-pepper 2, core, chopped
+  hot: habanero 1, minor
+  onion: 2, chopped
+  curry: curry-powder 2 tsp, minor
+  thyme: 3 sprig, minor
+  oil: 120 ml
+  water: 350 ml
+  salt: 1.5 tsp
+steps: { boil: 20, brown: 8, fry: 25, finish: 12 }
+en:
+  title: Nigerian red stew
+  boil: "Simmer {the chicken} with {the curry+thyme+salt+water}, covered, for {time}. Meanwhile, blend {the tomato+capsicum+hot+onion}."
+  brown: "Keep the liquid. Pat the meat dry, brown in {the oil} for {time} and lift out."
+  fry: "Carefully pour the purée into the oil and fry over a medium heat for {time}, stirring, until dark red with the oil on top."
+  finish: "Add the meat and its liquid and simmer for {time}, until cooked through."
+es:
+  title: Obe ata (guiso rojo nigeriano)
+  boil: "Cuece {el chicken} con {el curry+thyme+salt+water} {time}, con tapa. Mientras, tritura {el tomato+capsicum+hot+onion}."
+  brown: "Guarda el líquido. Seca la carne, dórala {time} en {el oil} y sácala."
+  fry: "Vierte el puré con cuidado en el aceite y fríelo {time} a fuego medio, removiendo, hasta que oscurezca y suba el aceite."
+  finish: "Añade la carne y su líquido y cuece {time}, hasta que esté bien hecha."
+pt:
+  title: Obe ata (ensopado nigeriano)
+  boil: "Cozinhe {o chicken} com {o curry+thyme+salt+water} por {time}, com tampa. Enquanto isso, bata {o tomato+capsicum+hot+onion}."
+  brown: "Guarde o líquido. Seque a carne, doure {no oil} por {time} e retire."
+  fry: "Despeje o purê no óleo com cuidado e frite em fogo médio por {time}, mexendo, até escurecer e o óleo subir."
+  finish: "Junte a carne e o líquido e deixe por {time}, até cozinhar por completo."
+fr:
+  title: Obe ata (ragoût rouge nigérian)
+  boil: "Faites mijoter {le chicken} {time} à couvert avec {le curry+thyme+salt+water}. Pendant ce temps, mixez {le tomato+capsicum+hot+onion}."
+  brown: "Gardez le liquide. Épongez la viande, dorez-la {time} dans {le oil} et retirez-la."
+  fry: "Versez prudemment la purée dans l'huile et faites réduire {time} à feu moyen en remuant, jusqu'à ce que l'huile remonte."
+  finish: "Ajoutez la viande et son liquide et laissez mijoter {time}, jusqu'à ce qu'elle soit cuite à cœur."
+de:
+  title: Obe Ata (nigerianischer Schmortopf)
+  boil: "{Den chicken} mit {dem curry+thyme+salt+water} zugedeckt {time} köcheln. Inzwischen {den tomato+capsicum+hot+onion} pürieren."
+  brown: "Den Sud aufheben. Das Fleisch trocken tupfen, {im oil} {time} bräunen und herausnehmen."
+  fry: "Das Püree vorsichtig ins Öl gießen und bei mittlerer Hitze {time} unter Rühren einkochen, bis sich das Öl absetzt."
+  finish: "Fleisch und Sud zugeben und {time} köcheln lassen, bis es durchgegart ist."
+it:
+  title: Obe ata (stufato rosso nigeriano)
+  boil: "Lessate {il chicken} con {il curry+thyme+salt+water} per {time}, con il coperchio. Intanto frullate {il tomato+capsicum+hot+onion}."
+  brown: "Tenete il liquido. Asciugate la carne, doratela {nel oil} per {time} e toglietela."
+  fry: "Versate con cautela la purea nell'olio e fate restringere {time} a fuoco medio, mescolando, finché l'olio affiora."
+  finish: "Unite la carne e il suo liquido e fate sobbollire {time}, finché è ben cotta."

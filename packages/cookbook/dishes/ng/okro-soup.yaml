@@ -1,0 +1,47 @@
+home: [NG, GH]
+family: soup
+serves: 4
+prep: 12
+aka: [okro soup, ila alasepo]
+items:
+  okra: 500 g, core, chopped-fine
+  fish: smoked-mackerel 250 g, torn
+  shrimp: 200 g, optional, peeled
+  onion: 1, chopped-fine
+  hot: habanero 1, minor, chopped-fine
+  palm: palm-oil 4 tbsp
+  spinach: 100 g, optional, shredded
+  stock: 600 ml
+steps: { base: 3 + 6, cook: 5 }
+en:
+  title: Nigerian okra soup
+  aka: [okra soup]
+  base: "Soften {the onion+hot} in {the palm} for {time}. Add {the stock+fish} and simmer for {time2}."
+  cook: "Stir in {the okra+shrimp} and simmer uncovered for {time}, until the soup draws in threads and everything is just cooked.[ Wilt in {the spinach}.]"
+  tips: "The finer you chop, the more the soup draws. Leave the lid off."
+es:
+  title: "Sopa nigeriana de {okra}"
+  base: "Sofríe {el onion+hot} en {el palm} {time}. Añade {el stock+fish} y cuece {time2}."
+  cook: "Agrega {el okra+shrimp} y cuece {time} sin tapa, hasta que la sopa haga hilos y todo esté hecho.[ Incorpora {el spinach} al final.]"
+  tips: "Cuanto más fino piques, más ligada queda la sopa."
+pt:
+  title: Sopa de quiabo nigeriana
+  base: "Refogue {o onion+hot} {no palm} por {time}. Junte {o stock+fish} e cozinhe por {time2}."
+  cook: "Acrescente {o okra+shrimp} e cozinhe sem tampa por {time}, até a sopa puxar fio e tudo estar cozido.[ Misture {o spinach} no fim.]"
+  tips: "Quanto mais fino o corte, mais liga a sopa ganha."
+fr:
+  title: Sauce gombo nigériane
+  aka: [sauce gombo]
+  base: "Faites fondre {le onion+hot} {time} dans {le palm}. Ajoutez {le stock+fish} et laissez frémir {time2}."
+  cook: "Ajoutez {le okra+shrimp} et cuisez {time} à découvert, jusqu'à ce que la sauce file et que tout soit juste cuit.[ Faites-y tomber {le spinach}.]"
+  tips: "Plus vous hachez fin, plus la sauce file."
+de:
+  title: Nigerianische Okrasuppe
+  base: "{Den onion+hot} {im palm} {time} dünsten. {Den stock+fish} zugeben und {time2} köcheln lassen."
+  cook: "{Den okra+shrimp} einrühren und offen {time} köcheln, bis die Suppe Fäden zieht und alles gerade gar ist.[ {Den spinach} darin zusammenfallen lassen.]"
+  tips: "Je feiner gehackt, desto sämiger wird die Suppe."
+it:
+  title: Zuppa di okra nigeriana
+  base: "Fate appassire {il onion+hot} {nel palm} per {time}. Unite {il stock+fish} e fate sobbollire {time2}."
+  cook: "Aggiungete {il okra+shrimp} e cuocete {time} senza coperchio, finché la zuppa fila e tutto è appena cotto.[ Unite infine {il spinach}.]"
+  tips: "Più fine è il trito, più la zuppa fila."

@@ -1,0 +1,56 @@
+home: [NG]
+family: soup
+classic: true
+serves: 4
+prep: 10
+aka: [pepper soup, goat meat pepper soup]
+items:
+  meat: goat or lamb-neck 900 g, core, bite-size
+  onion: 1, chopped
+  hot: habanero 2, core, chopped-fine
+  ginger: 20 g, minor, grated
+  garlic: 3 clove, optional, crushed
+  nutmeg: 0.5 tsp, minor
+  peppercorn: 1 tsp, minor
+  allspice: 0.5 tsp, optional
+  basil: 15 g, optional, shredded
+  water: 1.4 l
+  salt: 1.5 tsp
+steps: { sweat: 10, simmer: 60, spice: 15 }
+en:
+  title: Nigerian pepper soup
+  sweat: "Cook {the meat+onion+salt} in a covered pot over a medium-low heat for {time}, until the juices run."
+  simmer: "Add {the water+ginger+garlic}, skim and simmer for {time}, until nearly tender."
+  spice: "Pound {the peppercorn+nutmeg+allspice}, add with {the hot} and simmer for {time}. The soup should stay thin.[ Stir in {the basil} off the heat.]"
+  tips: "If you can, use ehuru and uda for the spices, and finish with scent leaf."
+es:
+  title: Sopa picante nigeriana
+  sweat: "Cocina {el meat+onion+salt} {time} con tapa a fuego medio-bajo, hasta que suelte líquido."
+  simmer: "Añade {el water+ginger+garlic}, espuma y cuece {time}, hasta que la carne esté casi tierna."
+  spice: "Machaca {el peppercorn+nutmeg+allspice}, añade con {el hot} y cuece {time}. La sopa debe quedar ligera.[ Agrega {el basil} fuera del fuego.]"
+  tips: "Si puedes, usa ehuru y uda como especias."
+pt:
+  title: Sopa apimentada nigeriana
+  sweat: "Cozinhe {o meat+onion+salt} com tampa em fogo baixo por {time}, até soltar líquido."
+  simmer: "Junte {o water+ginger+garlic}, retire a espuma e cozinhe por {time}, até quase amaciar."
+  spice: "Soque {o peppercorn+nutmeg+allspice}, junte com {o hot} e cozinhe por {time}. A sopa deve ficar rala.[ Misture {o basil} fora do fogo.]"
+  tips: "Se puder, use ehuru e uda como especiarias."
+fr:
+  title: Pépé soupe nigériane
+  aka: [pépé soupe]
+  sweat: "Faites suer {le meat+onion+salt} {time} à couvert, à feu moyen-doux."
+  simmer: "Ajoutez {le water+ginger+garlic}, écumez et laissez frémir {time}, jusqu'à ce que la viande soit presque tendre."
+  spice: "Pilez {le peppercorn+nutmeg+allspice}, ajoutez avec {le hot} et laissez frémir {time}. La soupe doit rester claire.[ Ajoutez {le basil} hors du feu.]"
+  tips: "Si possible, épicez avec de l'ehuru (pèbè) et de l'uda."
+de:
+  title: Nigerianische Pfeffersuppe
+  sweat: "{Den meat+onion+salt} zugedeckt bei mäßiger Hitze {time} dünsten, bis Saft austritt."
+  simmer: "{Den water+ginger+garlic} zugeben, abschäumen und {time} fast weich köcheln."
+  spice: "{Den peppercorn+nutmeg+allspice} mörsern, mit {dem hot} zugeben und {time} köcheln lassen. Die Suppe bleibt dünn.[ Zuletzt {den basil} einrühren.]"
+  tips: "Wenn erhältlich, mit Ehuru und Uda würzen."
+it:
+  title: Zuppa piccante nigeriana
+  sweat: "Stufate {il meat+onion+salt} per {time} con il coperchio, a fuoco medio-basso."
+  simmer: "Unite {il water+ginger+garlic}, schiumate e fate sobbollire {time}, finché la carne è quasi tenera."
+  spice: "Pestate {il peppercorn+nutmeg+allspice}, unite con {il hot} e cuocete {time}. La zuppa deve restare liquida.[ Aggiungete {il basil} a fuoco spento.]"
+  tips: "Se potete, usate ehuru e uda come spezie."

@@ -1,0 +1,52 @@
+home: [NG, GH]
+family: skewer
+classic: true
+serves: 4
+prep: 15
+aka: [suya, beef suya, tsire, chichinga]
+items:
+  beef: sirloin-steak or rump-steak 600 g, core, sliced-thin
+  peanut: 80 g, core, toasted
+  cayenne: 2 tsp, minor
+  paprika: 1 tbsp, minor
+  ginger: ground-ginger 2 tsp, minor
+  garlic: garlic-powder 1 tsp, optional
+  oil: 2 tbsp
+  salt: 1 tsp
+steps: { spice: 5, coat: 60, grill: 8 }
+en:
+  title: Suya
+  spice: "Grind {the peanut} in short bursts, blot with kitchen paper and mix with {the cayenne+paprika+ginger+garlic+salt}. Set a spoonful aside."
+  coat: "Weave {the beef} onto skewers, brush with {the oil} and press into the spices. Chill for {time}."
+  grill: "Cook over hot coals or on a griddle for {time}, turning, until crisp at the edges. Dust with the reserved spices."
+  serve: "With sliced raw {onion.sg} and {tomato.sg}."
+es:
+  title: Suya (brochetas nigerianas)
+  spice: "Muele {el peanut} a golpes cortos, seca con papel y mezcla con {el cayenne+paprika+ginger+garlic+salt}. Aparta una cucharada."
+  coat: "Ensarta {el beef} en zigzag, pinta con {el oil} y reboza en las especias. Refrigera {time}."
+  grill: "Asa {time} a la brasa o a la plancha, girando, hasta que se tuesten los bordes. Espolvorea con las especias reservadas."
+  serve: "Con rodajas de {onion.sg} y {tomato.sg}."
+pt:
+  title: Suya (espetinho nigeriano)
+  spice: "Moa {o peanut} em pulsos curtos, seque com papel e misture com {o cayenne+paprika+ginger+garlic+salt}. Separe uma colherada."
+  coat: "Espete {o beef} em zigue-zague, pincele com {o oil} e passe no tempero. Leve à geladeira por {time}."
+  grill: "Asse na brasa ou na chapa por {time}, virando, até tostar as bordas. Polvilhe o tempero reservado."
+  serve: "Com rodelas de {onion.sg} e {tomato.sg}."
+fr:
+  title: Suya (brochettes nigérianes)
+  spice: "Mixez {le peanut} par à-coups, épongez et mélangez avec {le cayenne+paprika+ginger+garlic+salt}. Réservez-en une cuillerée."
+  coat: "Embrochez {le beef} en accordéon, badigeonnez avec {le oil} et pressez dans les épices. Réfrigérez {time}."
+  grill: "Grillez {time} sur la braise ou au gril, en retournant, jusqu'à ce que les bords croustillent. Poudrez des épices réservées."
+  serve: "Avec des rondelles {de onion.sg} et {de tomato.sg}."
+de:
+  title: Suya (nigerianische Spieße)
+  spice: "{Den peanut} in kurzen Stößen mahlen, trocken tupfen und mit {dem cayenne+paprika+ginger+garlic+salt} mischen. Einen Löffel davon aufheben."
+  coat: "{Den beef} wellig aufspießen, mit {dem oil} bestreichen und in die Gewürze drücken. {time} kalt stellen."
+  grill: "Über heißer Glut oder in der Grillpfanne {time} rundum knusprig grillen. Mit den übrigen Gewürzen bestreuen."
+  serve: "Mit rohen {onion~ringen} und {tomato~scheiben}."
+it:
+  title: Suya (spiedini nigeriani)
+  spice: "Tritate {il peanut} a impulsi, tamponate e mescolate con {il cayenne+paprika+ginger+garlic+salt}. Tenetene da parte un cucchiaio."
+  coat: "Infilzate {il beef} a fisarmonica, spennellate con {il oil} e premete nelle spezie. Lasciate {time} in frigorifero."
+  grill: "Cuocete {time} sulla brace o alla piastra, girando, finché i bordi sono croccanti. Spolverate con le spezie rimaste."
+  serve: "Con fette di {onion.sg} e {tomato.sg}."

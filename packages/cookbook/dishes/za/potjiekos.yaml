@@ -1,0 +1,47 @@
+home: [ZA, NA]
+family: stew
+serves: 6
+prep: 20
+aka: [potjiekos, potjie]
+items:
+  meat: lamb-neck or stewing-beef 1200 g, core, chunks
+  onion: 2, chopped
+  potato: new-potato 600 g, core
+  carrot: 3, sliced-thick
+  squash: butternut-squash 400 g, optional, peeled-chunks
+  coriander: ground-coriander 2 tsp, minor
+  wine: red-wine or stock 250 ml
+  tomato: canned-tomato 400 g
+  oil: 2 tbsp
+  salt: 2 tsp
+steps: { brown: 12 + 5, simmer: 90, layer: 50 }
+en:
+  title: Potjiekos
+  brown: "Brown {the meat} in {the oil} in a cast-iron pot, over coals or on the hob, for {time}. Add {the onion+coriander+salt} and fry for {time2}."
+  simmer: "Add {the wine+tomato}, cover and keep at the gentlest simmer for {time}."
+  layer: "Layer {the carrot+potato+squash} on top in that order. Cover and cook for {time}, until tender. Do not stir until you serve."
+es:
+  title: Potjiekos
+  brown: "Dora {el meat} en {el oil} {time} en una olla de hierro, sobre brasas o al fuego. Añade {el onion+coriander+salt} y rehoga {time2}."
+  simmer: "Agrega {el wine+tomato}, tapa y cuece {time} a fuego mínimo."
+  layer: "Coloca encima, por capas, {el carrot+potato+squash}. Tapa y cuece {time}, hasta que todo esté tierno. No remuevas hasta servir."
+pt:
+  title: Potjiekos
+  brown: "Doure {o meat} {no oil} por {time} em uma panela de ferro, na brasa ou no fogão. Junte {o onion+coriander+salt} e refogue por {time2}."
+  simmer: "Acrescente {o wine+tomato}, tampe e cozinhe em fogo mínimo por {time}."
+  layer: "Disponha por cima, em camadas, {o carrot+potato+squash}. Tampe e cozinhe por {time}, até amaciar. Só mexa na hora de servir."
+fr:
+  title: Potjiekos
+  brown: "Dorez {le meat} {time} dans {le oil}, dans une marmite en fonte, sur la braise ou le feu. Ajoutez {le onion+coriander+salt} et faites revenir {time2}."
+  simmer: "Ajoutez {le wine+tomato}, couvrez et laissez à peine frémir {time}."
+  layer: "Disposez dessus, en couches, {le carrot+potato+squash}. Couvrez et cuisez {time}, jusqu'à tendreté. Ne remuez qu'au moment de servir."
+de:
+  title: Potjiekos
+  brown: "{Den meat} in einem Gusstopf über Glut oder auf dem Herd {time} {im oil} anbraten. {Den onion+coriander+salt} {time2} mitbraten."
+  simmer: "{Den wine+tomato} zugeben und zugedeckt {time} ganz leise schmoren."
+  layer: "{Den carrot+potato+squash} nacheinander daraufschichten und zugedeckt {time} weich garen. Erst beim Servieren umrühren."
+it:
+  title: Potjiekos
+  brown: "Rosolate {il meat} {nel oil} per {time} in una pentola di ghisa, sulla brace o sul fornello. Unite {il onion+coriander+salt} per {time2}."
+  simmer: "Aggiungete {il wine+tomato}, coprite e cuocete {time} al minimo."
+  layer: "Disponete sopra, a strati, {il carrot+potato+squash}. Coprite e cuocete {time}, finché tutto è tenero. Mescolate solo al momento di servire."

@@ -1,0 +1,49 @@
+home: [ZA]
+family: bread
+serves: 8
+prep: 5
+aka: [vetkoek, amagwinya, magwinya]
+items:
+  flour: 500 g, core
+  yeast: 7 g, core
+  sugar: 2 tbsp, minor
+  water: 340 ml, lukewarm
+  salt: 1 tsp
+  oil: for-frying
+steps: { knead: 8, rise: 60, shape: 5 + 15, heat-frying-oil: "5, 170C, of oil, during", fry: 4 + 16 }
+en:
+  title: Vetkoek
+  knead: "Knead {the flour+yeast+sugar+salt} with {the water} for {time}, until soft and elastic."
+  shape: "With greased hands, shape {6 cm} balls and flatten to {2 cm}. Rest for {time2}."
+  fry: "Fry in batches for {time} a side, until deep gold and hollow-sounding. Drain well."
+  serve: "Split and filled with curried {ground-beef}, or with {apricot-jam}."
+es:
+  title: Vetkoek
+  knead: "Amasa {el flour+yeast+sugar+salt} con {el water} {time}, hasta obtener una masa blanda y elástica."
+  shape: "Con las manos engrasadas, forma bolas de {6 cm} y aplánalas a {2 cm}. Deja reposar {time2}."
+  fry: "Fríe por tandas {time} por lado, hasta que estén bien dorados y suenen huecos. Escurre."
+  serve: "Abiertos y rellenos de {ground-beef} al curry o de {apricot-jam}."
+pt:
+  title: Vetkoek
+  knead: "Sove {o flour+yeast+sugar+salt} com {o water} por {time}, até a massa ficar macia e elástica."
+  shape: "Com as mãos untadas, faça bolas de {6 cm} e achate até {2 cm}. Deixe descansar por {time2}."
+  fry: "Frite aos poucos, {time} de cada lado, até dourarem bem e soarem ocos. Escorra."
+  serve: "Abertos e recheados com {ground-beef} com especiarias ou {apricot-jam}."
+fr:
+  title: Vetkoek
+  knead: "Pétrissez {le flour+yeast+sugar+salt} avec {le water} {time}, en une pâte souple et élastique."
+  shape: "Les mains huilées, formez des boules de {6 cm} et aplatissez à {2 cm}. Laissez reposer {time2}."
+  fry: "Faites frire par fournées {time} par face, jusqu'à ce qu'ils soient bien dorés et sonnent creux. Égouttez."
+  serve: "Fendus et garnis {de ground-beef} au curry ou {de apricot-jam}."
+de:
+  title: Vetkoek
+  knead: "{Den flour+yeast+sugar+salt} mit {dem water} {time} weich und elastisch kneten."
+  shape: "Mit geölten Händen Kugeln von {6 cm} formen und auf {2 cm} flach drücken. {time2} ruhen lassen."
+  fry: "Portionsweise {time} pro Seite frittieren, bis sie goldbraun sind und hohl klingen. Abtropfen lassen."
+  serve: "Aufgeschnitten und mit {ground-beef} in Currysauce oder mit {apricot-jam} gefüllt."
+it:
+  title: Vetkoek
+  knead: "Lavorate {il flour+yeast+sugar+salt} con {il water} per {time}, finché l'impasto è morbido ed elastico."
+  shape: "Con le mani unte formate palline di {6 cm} e appiattite a {2 cm}. Fate riposare {time2}."
+  fry: "Friggetene pochi alla volta, {time} per lato, finché sono ben dorati e suonano vuoti. Scolate."
+  serve: "Aperti e farciti con {ground-beef} al curry o con {apricot-jam}."

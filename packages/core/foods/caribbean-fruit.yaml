@@ -1,0 +1,8 @@
+ackee:
+  contains: []
+  en: canned ackee > ackee | tinned ackee, akee
+  es: akí en conserva m > akí m | ackee, seso vegetal
+  pt: ackee em conserva m > ackee m | aqui em lata
+  fr: akée en conserve m > akée m | ackee, aki
+  de: Dosen-Ackee f > Ackee f | Akee
+  it: ackee in scatola m > ackee m | akee
