@@ -43,14 +43,15 @@ en:
     parrot, money, phone, sock, shoe, boot, shirt, plate, fork, knife, bowl, pen, pencil, book,
     beach, beard, lamp, silk, petrol, poison
   vegan: >-
-    vegan, plant-based, suitable for vegans
+    vegan, plant-based, suitable for vegans, dairy-free, non-dairy, nondairy
   vegetarian: >-
     vegetarian, veggie, meat-free, meatless, rennet-free, suitable for vegetarians
   glutenFree: >-
     gluten-free, glutenfree, gf, without gluten, no gluten, free from gluten
   lactoseFree: >-
-    lactose-free, lactosefree, lactofree, without lactose, no lactose, free from lactose,
-    dairy-free, non-dairy, nondairy
+    lactose-free, lactosefree, lactofree, without lactose, no lactose, free from lactose
+  uncooked: raw, uncooked, dry, dried, soaked
+  negations: no, non, not, without, free
 
 es:
   neutral: >-
@@ -97,10 +98,11 @@ es:
     dentífrico, desodorante, colonia, perfume, cepillo, esponja, escoba, fregona, trapo, toalla,
     pañal, papel, servilleta, pila, bombilla, vela, pintura, pegamento, cola blanca, tornillo,
     tuerca, martillo, cable, cemento, madera, arena, gato, gata, perro, perra, loro, caballo, ratón,
-    pelo, polvo, plato, tenedor, cuchillo, mesa, silla, cama, casa, hueco, techo, gasolina, veneno
+    pelo, polvo, plato, tenedor, cuchillo, mesa, silla, cama, casa, hueco, techo, gasolina, veneno,
+    pasta de dientes, pasta dental, crema dental
   vegan: >-
     vegano, vegana, veganos, veganas, apto para veganos, apta para veganos, aptos para veganos,
-    aptas para veganos, de origen vegetal, plant-based
+    aptas para veganos, de origen vegetal, plant-based, sin lácteos
   vegetarian: >-
     vegetariano, vegetariana, vegetarianos, vegetarianas, veggie, sin carne, apto para vegetarianos,
     apta para vegetarianos, aptos para vegetarianos, aptas para vegetarianos
@@ -109,7 +111,9 @@ es:
     para celíacos, aptos para celíacos, aptas para celíacos, gluten free
   lactoseFree: >-
     sin lactosa, deslactosado, deslactosada, deslactosados, deslactosadas, libre de lactosa, libres
-    de lactosa, cero lactosa, sin lácteos
+    de lactosa, cero lactosa
+  uncooked: crudo, cruda, seco, seca, remojado, remojada
+  negations: no, sin
 
 pt:
   neutral: >-
@@ -152,9 +156,10 @@ pt:
     desinfetante, xampu, champô, condicionador, desodorante, perfume, esmalte, escova, esponja,
     vassoura, rodo, pano, toalha, fralda, papel, guardanapo, pilha, lâmpada, vela, prego, martelo,
     cabo, cimento, madeira, areia, gato, gata, cachorro, cão, cavalo, rato, prato, garfo, faca,
-    panela, mesa, cama, casa, olho, gasolina, veneno
+    panela, mesa, cama, casa, olho, gasolina, veneno, pasta de dente, pasta de dentes, creme dental
   vegan: >-
-    vegano, vegana, veganos, veganas, vegan, vegans, de origem vegetal, plant-based
+    vegano, vegana, veganos, veganas, vegan, vegans, de origem vegetal, plant-based, sem laticínios,
+    sem lacticínios
   vegetarian: >-
     vegetariano, vegetariana, vegetarianos, vegetarianas, veggie, sem carne
   glutenFree: >-
@@ -163,7 +168,9 @@ pt:
   lactoseFree: >-
     sem lactose, zero lactose, deslactosado, deslactosada, deslactosados, deslactosadas, livre de
     lactose, livres de lactose, isento de lactose, isenta de lactose, isentos de lactose, isentas de
-    lactose, lacfree, sem laticínios, sem lacticínios
+    lactose, lacfree
+  uncooked: cru, crua, seco, seca, demolhado, demolhada
+  negations: não, sem
 
 fr:
   neutral: >-
@@ -206,7 +213,8 @@ fr:
     câble, ciment, bois, litière, chat, chien, chiot, souris, poubelle, assiette, fourchette, gomme,
     pompe, bain, laine, essence, poison, boulon
   vegan: >-
-    vegan, végane, véganes, vegans, végétalien, végétalienne, végétaliens, végétaliennes
+    vegan, végane, véganes, vegans, végétalien, végétalienne, végétaliens, végétaliennes, sans
+    produits laitiers, sans produit laitier
   vegetarian: >-
     végétarien, végétarienne, végétariens, végétariennes, végé, végés, veggie, sans viande, sans
     présure
@@ -214,8 +222,9 @@ fr:
     sans gluten, gluten free, exempt de gluten, exempte de gluten, exempts de gluten, exemptes de
     gluten
   lactoseFree: >-
-    sans lactose, délactosé, délactosée, délactosés, délactosées, zéro lactose, sans produits
-    laitiers, sans produit laitier
+    sans lactose, délactosé, délactosée, délactosés, délactosées, zéro lactose
+  uncooked: cru, crue, sec, sèche, trempé
+  negations: non, pas, sans
 
 de:
   neutral: >-
@@ -242,12 +251,12 @@ de:
     verquirlt, gesiebt, stückig, klein, mittel, mittelgroß, groß, riesig, mini, baby, dünn, dick,
     fein, grob, lang, kurz, rot, grün, gelb, weiß, schwarz, braun, lila, violett, rosa, hell,
     dunkel, sonnengetrocknet, sonnengereift, naturtrüb, pasteurisiert, haltbar, jodiert, raffiniert,
-    blanchiert, eingeweicht, konzentriert, Größe, Type, gestückelt
+    blanchiert, eingeweicht, konzentriert, Größe, Type, gestückelt, frei
   homonyms: >-
     brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast,
     kerne, samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
     laibchen, filet, filets, tortilla, suppe, suppen, püree, kloß, teigblatt, teigblätter, béchamel,
-    béchamelsauce, kraut, knochen, butterweich, oberseite, biskuit, blätter
+    béchamelsauce, kraut, knochen, butterweich, oberseite, biskuit, blätter, nieren, fruchtfleisch
   inedible: >-
     Babyöl, Babycreme, Seife, Spülmittel, Waschmittel, Weichspüler, Reiniger, Bleiche, Shampoo,
     Duschgel, Zahnpasta, Deo, Parfüm, Nagellack, Bürste, Schwamm, Besen, Lappen, Handtuch, Windel,
@@ -257,7 +266,8 @@ de:
   vegan: >-
     vegan, vegane, veganer, veganes, veganen, veganem, pflanzlich, pflanzliche, pflanzlicher,
     pflanzliches, pflanzlichen, pflanzlichem, rein pflanzlich, rein pflanzliche, rein pflanzlicher,
-    rein pflanzliches, rein pflanzlichen, rein pflanzlichem
+    rein pflanzliches, rein pflanzlichen, rein pflanzlichem, milchfrei, milchfreie, milchfreier,
+    milchfreies, milchfreien, milchfreiem, ohne Milchprodukte
   vegetarian: >-
     vegetarisch, vegetarische, vegetarischer, vegetarisches, vegetarischen, vegetarischem, veggie,
     vegi, fleischlos, fleischlose, fleischloser, fleischloses, fleischlosen, fleischlosem,
@@ -268,8 +278,9 @@ de:
   lactoseFree: >-
     laktosefrei, laktosefreie, laktosefreier, laktosefreies, laktosefreien, laktosefreiem,
     lactosefrei, lactosefreie, lactosefreier, lactosefreies, lactosefreien, lactosefreiem, ohne
-    Laktose, ohne Lactose, MinusL, milchfrei, milchfreie, milchfreier, milchfreies, milchfreien,
-    milchfreiem, ohne Milchprodukte
+    Laktose, ohne Lactose, MinusL
+  uncooked: roh, ungekocht, trocken, getrocknet, eingeweicht
+  negations: nicht, kein, keine, ohne, frei
 
 it:
   neutral: >-
@@ -317,7 +328,7 @@ it:
     vite, chiodo, martello, cavo, cemento, legno, sabbia, gatto, cane, topo, criceto, piatto,
     forchetta, coltello, tavolo, letto, palla, panno, sole, vela, benzina, veleno
   vegan: >-
-    vegano, vegana, vegani, vegane, vegan, veg, plant-based, di origine vegetale
+    vegano, vegana, vegani, vegane, vegan, veg, plant-based, di origine vegetale, senza latticini
   vegetarian: >-
     vegetariano, vegetariana, vegetariani, vegetariane, veggie, senza carne, senza caglio animale
   glutenFree: >-
@@ -325,4 +336,6 @@ it:
     glutine, per celiaci
   lactoseFree: >-
     senza lattosio, delattosato, delattosata, delattosati, delattosate, privo di lattosio, priva di
-    lattosio, privi di lattosio, prive di lattosio, zero lattosio, senza latticini
+    lattosio, privi di lattosio, prive di lattosio, zero lattosio
+  uncooked: crudo, secco, essiccato, ammollato
+  negations: non, senza

@@ -1,8 +1,7 @@
 import type { Writable } from "node:stream";
-import type { Answer, GenerateRequest, Lexicon } from "@finder/core";
+import type { Answer, GenerateRequest } from "@finder/core";
 
-/** The first generator, which the engine makes from a cookbook. */
-export type Generator = { lexicon: Lexicon; answer(request: GenerateRequest): Answer };
+export type { Generator } from "@finder/engine";
 
 /** Whoever waits for an answer: `connection` closes when they leave. */
 export type Caller = { connection: Writable; elapsedMs: number };

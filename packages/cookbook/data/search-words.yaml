@@ -3,6 +3,7 @@
 
 en:
   filler: >-
+    people, servings, for,
     recipe, recipes, easy, easiest, homemade, home, classic, traditional, best, authentic, how, to,
     make, cook, prepare, grandma's, grandmas, grandma, granny's, nan's, mum's, mom's, quick, fast,
     simple, basic, perfect, ultimate, proper, real, original, delicious, tasty, yummy, good, great,
@@ -13,6 +14,7 @@ en:
 
 es:
   filler: >-
+    personas, para,
     receta, recetas, fácil, fáciles, casero, casera, caseros, caseras, clásico, clásica,
     clásicos, clásicas, tradicional, tradicionales, mejor, mejores, auténtico, auténtica,
     auténticos, auténticas, cómo, hacer, hace, se, preparar, cocinar, abuela, mamá, rápido,
@@ -29,6 +31,7 @@ es:
 
 pt:
   filler: >-
+    pessoas, para,
     receita, receitas, fácil, fáceis, caseiro, caseira, caseiros, caseiras, clássico,
     clássica, clássicos, clássicas, tradicional, tradicionais, melhor, melhores, autêntico,
     autêntica, autênticos, autênticas, como, fazer, faz, se, preparar, cozinhar, vovó, vó, avó,
@@ -45,6 +48,7 @@ pt:
 
 fr:
   filler: >-
+    personnes, pour,
     recette, recettes, facile, faciles, maison, classique, classiques, traditionnel, traditionnelle,
     traditionnels, traditionnelles, meilleur, meilleure, meilleurs, meilleures, authentique,
     authentiques, comment, faire, fait, faite, préparer, cuisiner, grand-mère, mamie, maman, rapide,
@@ -57,6 +61,7 @@ fr:
 
 de:
   filler: >-
+    Personen, Portionen, für,
     Rezept, Rezepte, Grundrezept, Originalrezept, einfach, einfache, einfacher, einfaches,
     einfachen, einfachem, hausgemacht, hausgemachte, hausgemachter, hausgemachtes, hausgemachten,
     hausgemachtem, selbstgemacht, selbstgemachte, selbstgemachter, selbstgemachtes, selbstgemachten,
@@ -76,6 +81,7 @@ de:
 
 it:
   filler: >-
+    persone, per,
     ricetta, ricette, facile, facili, casalingo, casalinga, casalinghi, casalinghe, casereccio,
     casereccia, fatto, fatta, fatti, fatte, casa, classico, classica, classici, classiche,
     tradizionale, tradizionali, migliore, migliori, autentico, autentica, autentici, autentiche,

@@ -13,6 +13,7 @@ import { build } from "./build";
 import { compile, recipeFiles } from "./compile/compile";
 import { lint } from "./lint/lint";
 import { usualCases } from "./lint/plans";
+import { lintSpelling } from "./lint/spelling";
 import { TECHNIQUES_DIR } from "./paths";
 import { placeOf } from "./places";
 import { printRecipe } from "./print";
@@ -20,7 +21,7 @@ import { describe, type Problem } from "./problems";
 
 const USAGE = `npm run cookbook -- COMMAND
   build             compile the cookbook
-  lint [PATH...]    check everything, or these files and folders
+  lint [PATH...]    check everything, or these files and folders (without spelling)
   show ID...        print dishes or techniques with their variants
   name NAME...      answer each dish name
   pantry LIST...    answer each list of ingredients
@@ -60,7 +61,7 @@ const requestsFor = (input: object): GenerateRequest[] =>
     }),
   );
 
-function lintPaths(): void {
+async function lintPaths(): Promise<void> {
   const paths = args.map((path) => resolve(path));
   const isAsked = (file: string): boolean =>
     paths.length === 0 || paths.some((path) => file === path || file.startsWith(`${path}/`));
@@ -69,7 +70,9 @@ function lintPaths(): void {
   const count = (kind: string): number =>
     recipes.filter((it) => it.kind === kind && !it.variant).length;
   finish(
-    lint(compiled).filter(({ file }) => isAsked(file)),
+    [...lint(compiled), ...(paths.length === 0 ? await lintSpelling(compiled) : [])].filter(
+      ({ file }) => isAsked(file),
+    ),
     `No problems in ${foods.length} foods, ${count("dish")} dishes and ${count("technique")} techniques`,
   );
 }
@@ -111,7 +114,7 @@ function answer(toInput: (text: string) => object): void {
   }
 }
 
-const COMMANDS: Record<string, () => void> = {
+const COMMANDS: Record<string, () => void | Promise<void>> = {
   build: () => finish(build(), "Built the cookbook"),
   lint: lintPaths,
   show,
@@ -120,7 +123,7 @@ const COMMANDS: Record<string, () => void> = {
 };
 
 const run = COMMANDS[command ?? ""];
-if (run) run();
+if (run) await run();
 else {
   console.error(USAGE);
   process.exitCode = 2;

@@ -44,6 +44,7 @@ test.each([
 
 test.each([
   ["en/GB", "leek soup", /leek.*soup/i],
+  ["en/US", "cream of mushroom soup for 2", /mushroom soup/i],
   ["de/DE", "Zucchinisuppe", /Zucchini.*suppe/],
   ["it/IT", "risotto ai funghi", /risotto.*funghi/i],
   ["fr/FR", "tarte aux poireaux", /poireaux/],
@@ -64,6 +65,7 @@ describe("an empty answer says why, and offers names that work", () => {
   test.each([
     ["gravel soup", {}, "unknown_dish"],
     ["wibble pie", { diet: ["vegan"], maxMinutes: 30 }, "unknown_dish"],
+    [`${"rice 1 ".repeat(11)}zz`, {}, "unknown_dish"],
     ["coq au vin", { diet: ["vegan"] }, "diet"],
     ["coq au vin", { maxMinutes: 15 }, "time"],
   ])("%s %j", (name, filters, reason) => {

@@ -49,6 +49,12 @@ test("what is not food is never cooked with", () => {
   expect(ask("en/GB", ["laundry detergent"])).toMatchObject({ recipes: [], reason: "no_match" });
 });
 
+test("raw beans are boiled hard", () => {
+  const { recipes } = ask("en/GB", ["raw kidney beans"]);
+  expect(recipes).not.toHaveLength(0);
+  for (const { steps } of recipes) expect(steps.join(" ")).toMatch(/boil[^.]* hard/i);
+});
+
 test("foods that don't go together get separate cards", () => {
   const used = ask("en/GB", ["banana", "tuna"]).recipes.map((it) => fromPantry([it]).join());
   expect(used.some((names) => /banana/.test(names))).toBe(true);

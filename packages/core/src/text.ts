@@ -3,8 +3,8 @@ const LIGATURES: Record<string, string> = { ß: "ss", œ: "oe", æ: "ae", ø: "o
 /** Text without case or accents. */
 export const foldLetters = (text: string): string =>
   text
+    .normalize("NFKD")
     .toLowerCase()
-    .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/[ßœæøłı]/g, (letter) => LIGATURES[letter] ?? letter);
 

@@ -7,7 +7,8 @@ test.each([
   ["1,5 kg de batata", ["1,5 kg de batata"]],
   ["arroz,2 ovos", ["arroz", "2 ovos"]],
   ["- rice\n• eggs\n3. onion\n[x] leek", ["rice", "eggs", "onion", "leek"]],
-  [" ,, \n", []],
+  ["- [ ] eggs\u2028leek", ["eggs", "leek"]],
+  [" ,\u200b, \n", []],
 ])("splits %j", (text, entries) => {
   expect(splitEntries(text)).toEqual(entries);
 });
@@ -20,6 +21,16 @@ test("ignores duplicates, and says why it refuses an entry", () => {
   });
   const full = Array.from({ length: 20 }, (_, at) => `food ${at}`);
   expect(addEntries(full, "leek").refused).toEqual([{ entry: "leek", reason: "too_many" }]);
+});
+
+test("splits at “and” only between two foods", () => {
+  const isFood = (name) => ["eggs", "onion", "sweet and sour sauce"].includes(name);
+  const { ingredients } = addEntries(
+    [],
+    "eggs and onion, sweet and sour sauce, mac & cheese",
+    isFood,
+  );
+  expect(ingredients).toEqual(["eggs", "onion", "sweet and sour sauce", "mac & cheese"]);
 });
 
 test("any text keeps the list within its limits, and adding it twice changes nothing", () => {

@@ -123,6 +123,9 @@ describe("diets", () => {
     ["vegan", "en", "Stir the coconut, milk and sugar into the rice."],
     ["vegan", "en", "Fry the rice in butter until golden."],
     ["vegetarian", "de", "Die Speckwürfel in der Pfanne auslassen."],
+    ["vegan", "de", "Bauernschinken und Landeier in der Pfanne braten."],
+    ["vegan", "en", "Top with non-vegan cheese."],
+    ["vegan", "en", "Add the ｈｏｎｅｙ."],
     ["vegetarian", "es", "Añade el jamón y remueve."],
     ["glutenFree", "fr", "Ajoutez la farine de blé et mélangez."],
     ["glutenFree", "it", "Unite la salsa di soia."],
@@ -141,6 +144,13 @@ describe("diets", () => {
     ["lactoseFree", "pt", "Junte o leite sem lactose e mexa."],
   ])("%s in %s: a step that says “%s” is fine", (diet, language, step) => {
     expect(under(diet, { steps: [step] }, language)?.steps).toEqual([step]);
+  });
+
+  test("a title, a unit or another language is no way past a filter", () => {
+    const steps = ["Add the fish sauce to the rice."];
+    expect(under("vegetarian", { title: "Rice with fish sauce", steps })).toBeUndefined();
+    expect(under("vegan", { ingredients: [item("rice", { unit: "tbsp lard" })] })).toBeUndefined();
+    expect(under("vegan", { ingredients: [item("rice"), item("pollo")] })).toBeUndefined();
   });
 
   test("steps may call a labelled product by its plain name", () => {

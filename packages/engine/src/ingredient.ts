@@ -2,10 +2,12 @@ import {
   type Diet,
   dependsOnBrand,
   type Food,
+  fits,
   fold,
   forLocale,
   formOf,
   type Gender,
+  isLarge,
   type Language,
   type Locale,
   localeOf,
@@ -14,12 +16,13 @@ import {
   type Place,
   type Product,
   type RecipeIngredient,
+  type Substitution,
   takesPlural,
   unitName,
 } from "@finder/core";
 import type { Kitchen } from "./kitchen";
 import { type Amount, measure, weight } from "./measure";
-import type { Choice, Situation } from "./planning/choose";
+import { type Choice, isSoldIn, type Situation } from "./planning/choose";
 import { germanIndex } from "./text/german";
 import { PHRASES } from "./text/phrases";
 import { type Scope, writePhrase } from "./text/sentence";
@@ -30,10 +33,10 @@ const GRAMS_PER: Record<string, number> = { g: 1, kg: 1000, oz: 28, lb: 454 };
 /** "2 onions" and "600 g potatoes", but "1 onion" and "600 g pumpkin". */
 export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
   const { pieceG = 0 } = food;
-  if (quantity === null) return pieceG < 400;
+  if (quantity === null) return !isLarge(food);
   if (unit === null || (unit === "sheet" && pieceG < 60)) return quantity > 1;
   const grams = GRAMS_PER[unit];
-  if (grams) return pieceG < 400 && quantity * grams > 0.9 * pieceG;
+  if (grams) return !isLarge(food) && quantity * grams > 0.9 * pieceG;
   return ["tsp", "tbsp", "cup", "ml", "l", "can", "handful", "bunch"].includes(unit) && pieceG < 60;
 }
 
@@ -54,7 +57,7 @@ const labelsOf = (diets: readonly Diet[], scope: Scope): string[] =>
   diets.map((diet) => writePhrase(PHRASES[scope.place.language].label[diet], scope) ?? "");
 
 /** A product's name with its labels: "glutenfreies Mehl", "leche sin lactosa". */
-export function productName({ food, labels }: Product, plural: boolean, scope: Scope): string {
+function productName({ food, labels }: Product, plural: boolean, scope: Scope): string {
   const { language } = scope.place;
   const noun = nameOf(food, localeOf(scope.place)).full;
   const term = termOf(noun, plural);
@@ -64,6 +67,44 @@ export function productName({ food, labels }: Product, plural: boolean, scope: S
   if (language !== "de") return [term.text, ...words].join(" ");
   const ending = ["er", "e", "es", "e"][germanIndex(term)];
   return [...words.map((word) => word + ending), term.text].join(" ");
+}
+
+/** Says which kind to buy, where a diet depends on the brand. `{x}` in the scope is the product. */
+function brandNote(product: Product, diets: readonly Diet[], subject: Scope): string | null {
+  const uncertain = diets.filter(
+    (diet) => dependsOnBrand(product, diet) && !(diet === "vegetarian" && diets.includes("vegan")),
+  );
+  if (uncertain.length === 0) return null;
+  const labels = labelsOf(uncertain, subject).join(", ");
+  return writePhrase(PHRASES[subject.place.language].brand.replace("%", labels), subject) ?? null;
+}
+
+/** Another food that the item allows, to offer in place of the chosen one. */
+export function writeSubstitution(
+  { kitchen, diets, country }: Situation,
+  choice: Choice,
+  chosen: readonly Choice[],
+  scope: Scope,
+): Substitution | undefined {
+  if (choice.item.foods.length < 2) return undefined;
+  const other = choice.item.foods
+    .map((id): Product => ({ food: kitchen.food(id), labels: [] }))
+    .find(
+      (product) =>
+        chosen.every((it) => it.product.food !== product.food) &&
+        !kitchen.lineage(choice.product.food.id).includes(product.food) &&
+        fits(product, diets) &&
+        isSoldIn(product.food, country),
+    );
+  if (!other) return undefined;
+  const several = (product: Product): boolean =>
+    isSeveral(measure({ ...choice, product }, 1, ""), product.food);
+  const subject = about(nameOf(other.food, localeOf(scope.place)).full, several(other), scope);
+  return {
+    from: productName(choice.product, several(choice.product), scope),
+    to: productName(other, several(other), scope),
+    note: brandNote(other, diets, subject),
+  };
 }
 
 const namesUnit = (name: string, unit: string, place: Place): boolean =>
@@ -114,20 +155,13 @@ export function writeIngredient(
   const count = amount.unit === null || piece ? amount.quantity : null;
   const several = count ? takesPlural(count, place.language) : isSeveral(amount, product.food);
   const noun = nameOf(product.food, localeOf(place)).full;
-  const uncertain = diets.filter(
-    (diet) => dependsOnBrand(product, diet) && !(diet === "vegetarian" && diets.includes("vegan")),
-  );
 
   const noteFor = (plural: boolean): string | null => {
-    if (item.preps.length + uncertain.length === 0) return null;
     const subject = about(piece ? { one: "", many: "", gender: piece } : noun, plural, scope);
     const preps = item.preps.map((id) =>
       writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject),
     );
-    const labels = labelsOf(uncertain, subject).join(", ");
-    const brand =
-      labels && writePhrase(PHRASES[place.language].brand.replace("%", labels), subject);
-    return [...preps, brand].filter(Boolean).join(", ") || null;
+    return [...preps, brandNote(product, diets, subject)].filter(Boolean).join(", ") || null;
   };
   const note = noteFor(several);
   const other = count && note ? noteFor(!several) : null;

@@ -4,7 +4,6 @@ import {
   type Diet,
   type DietFlags,
   dependsOnBrand,
-  fits,
   forLocale,
   type Locale,
   localeChain,
@@ -12,13 +11,11 @@ import {
   memo,
   type Place,
   type RecipeContent,
-  type Substitution,
 } from "@finder/core";
 import { batchOf } from "./batch";
 import type { Formula, Step, Text } from "./cookbook";
-import { isSeveral, productName, writeIngredient } from "./ingredient";
-import { measure } from "./measure";
-import { type Choice, isSoldIn, type Situation } from "./planning/choose";
+import { writeIngredient, writeSubstitution } from "./ingredient";
+import type { Choice, Situation } from "./planning/choose";
 import { forFormula, minutesOf, type Plan, rangeOf, sourceRefOf, stepsOf } from "./planning/plan";
 import { inFull, mention, scopeOf, withAnyFood } from "./scope";
 import { PHRASES } from "./text/phrases";
@@ -73,26 +70,6 @@ function adaptedFor({ diets }: Situation, { formula, choices }: Plan): Diet[] {
       !formula.diets.includes(diet) &&
       !(vegan && (diet === "vegetarian" || diet === "lactoseFree")),
   );
-}
-
-function substitutionsFor(situation: Situation, choices: Choice[], scope: Scope): Substitution[] {
-  const { kitchen, diets, country } = situation;
-  return choices.flatMap((choice) => {
-    const other = choice.item.foods
-      .map((id) => ({ food: kitchen.food(id), labels: [] }))
-      .find(
-        (product) =>
-          choices.every((chosen) => chosen.product.food !== product.food) &&
-          !kitchen.lineage(choice.product.food.id).includes(product.food) &&
-          choice.item.foods.length > 1 &&
-          fits(product, diets) &&
-          isSoldIn(product.food, country),
-      );
-    if (!other) return [];
-    const nameOf = (product: Choice["product"]): string =>
-      productName(product, isSeveral(measure({ ...choice, product }, 1, ""), product.food), scope);
-    return [{ from: nameOf(choice.product), to: nameOf(other), note: null }];
-  });
 }
 
 function flagsOf({ diets }: Situation, { choices }: Plan): DietFlags {
@@ -171,7 +148,9 @@ export function writeRecipe(
     ingredients: listed(plan).map((choice) => writeIngredient(situation, choice, scope)),
     steps: stepsOf(plan).flatMap((step) => writeStep(situation, plan, step, text, scope) || []),
     tips: [...sentences(text.tips), ...addedTips(plan, text, scope, servings)],
-    substitutions: substitutionsFor(situation, plan.choices, scope).slice(0, MOST_SUBSTITUTIONS),
+    substitutions: plan.choices
+      .flatMap((choice) => writeSubstitution(situation, choice, plan.choices, scope) ?? [])
+      .slice(0, MOST_SUBSTITUTIONS),
     servingIdeas: sentences(text.serve),
     diet: flagsOf(situation, plan),
     language: place.language,

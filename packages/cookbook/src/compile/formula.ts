@@ -1,4 +1,12 @@
-import { type Diet, formsOf, LANGUAGES, type Language, nameOf, wordsOf } from "@finder/core";
+import {
+  type Diet,
+  formsOf,
+  LANGUAGES,
+  type Language,
+  nameOf,
+  withImplied,
+  wordsOf,
+} from "@finder/core";
 import { type Formula, type Item, minutesOf, type Slot } from "@finder/engine";
 import { attempt, type Report } from "../problems";
 import { parseItem, type Vocabulary } from "./item-line";
@@ -57,7 +65,7 @@ function compileText({ title, aka: _aka, tips, serve, ...steps }: TextSource) {
 }
 
 function promisedBy(name: string): Diet[] {
-  if (/\bvegan\b/i.test(name)) return ["vegan", "vegetarian"];
+  if (/\bvegan\b/i.test(name)) return withImplied(["vegan"]);
   return /\b(?:vegetarian|veggie|meat-free|meatless)\b/i.test(name) ? ["vegetarian"] : [];
 }
 

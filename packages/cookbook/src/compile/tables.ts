@@ -17,6 +17,8 @@ const wordsSchema = perLanguage(
     neutral: text,
     homonyms: text,
     inedible: text,
+    uncooked: text,
+    negations: text,
     vegan: text,
     vegetarian: text,
     glutenFree: text,

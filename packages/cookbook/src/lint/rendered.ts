@@ -3,8 +3,6 @@ import {
   activeDiets,
   checkDiets,
   DIETS,
-  type Diet,
-  effectiveDiet,
   LANGUAGES,
   LOCALES,
   type Locale,
@@ -14,6 +12,7 @@ import {
   type RecipeContent,
   twoFigures,
   validateRecipe,
+  withImplied,
 } from "@finder/core";
 import { type Formula, type Kitchen, writeRecipe } from "@finder/engine";
 import { placeOf } from "../places";
@@ -52,7 +51,7 @@ function lintAccepted(
 function lintProse(recipe: RecipeContent, report: Report): void {
   for (const sentence of [recipe.title, ...recipe.steps, ...recipe.tips, ...recipe.servingIdeas]) {
     const slip =
-      /(?:^|[^\p{L}'-])(?!vous|nous|die|das|der|sie|en |via|pil|cous|piri|peri|gado|moi|dan|pan|agar|hai)(\p{L}+) \1(?![\p{L}'-])|[,:;] ?[.,]|^[.,]|\b0 (?:min|Min)/u.exec(
+      /(?:^|[^\p{L}'-])(?!vous|nous|die|das|der|sie|en |via|cous|pi[lr]|peri|gado|moi|dan|pan|agar|hai)(\p{Ll}+) \1(?![\p{L}'-])|[,:;] ?[.,]|^[.,]|\b0 (?:min|Min)/u.exec(
         sentence,
       );
     if (slip) report(recipe.language, `"${slip[0].trim()}" in "${sentence.slice(0, 60)}"`);
@@ -93,9 +92,6 @@ const fingerprint = ({ plan }: Case): string =>
     .map(({ item, product }) => `${item.key}=${product.food.id}:${product.labels}`)
     .join();
 
-const withImplied = (diet: Diet): Diet[] =>
-  activeDiets(effectiveDiet({ ...NO_DIET, [diet]: true }));
-
 /** Writes a formula in every locale, under every diet and with every filler, and reads the results. */
 export function lintRendered(kitchen: Kitchen, formula: Formula, report: Report): void {
   for (const locale of LOCALES) {
@@ -111,7 +107,7 @@ export function lintRendered(kitchen: Kitchen, formula: Formula, report: Report)
     const { country } = placeOf(language);
     const cases = [
       ...DIETS.flatMap((diet) =>
-        usualCases(kitchen, formula, withImplied(diet), country).slice(0, 1),
+        usualCases(kitchen, formula, withImplied([diet]), country).slice(0, 1),
       ),
       ...fillerCases(kitchen, formula, country),
     ];

@@ -35,9 +35,9 @@ const FORBIDDEN: Record<Diet, readonly Fact[]> = {
 };
 
 function offends(facts: readonly Fact[], labels: readonly Diet[], diet: Diet): boolean {
-  // Lactose-free milk is still milk, so that label answers for its own diet alone.
+  // Lactose-free milk is still milk and vegetarian bacon may hold egg, so only "vegan" says more.
   const rulesOut = (label: Diet, fact: Fact): boolean =>
-    FORBIDDEN[label].includes(fact) && (label !== "lactoseFree" || diet === label);
+    FORBIDDEN[label].includes(fact) && (label === diet || label === "vegan");
   return facts.some(
     (fact) => FORBIDDEN[diet].includes(fact) && !labels.some((label) => rulesOut(label, fact)),
   );

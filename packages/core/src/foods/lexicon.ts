@@ -15,6 +15,9 @@ export type WordLists = {
   homonyms: string;
   /** Things in a home that would pass for a food, or for a typo of one. */
   inedible: string;
+  /** Words that make a pulse the dried one, which is not safe to eat as it is. */
+  uncooked: string;
+  negations: string;
 } & Record<Diet, string>;
 
 export type FoodData = { foods: Food[]; words: Record<Language, WordLists> };
@@ -107,6 +110,10 @@ export function createLexicon({ foods, words }: FoodData) {
         neutral,
         neutralStems: new Set([...neutral].flatMap((word) => [word, stem(word, language)])),
         homonyms: new Set(phrasesIn(lists.homonyms)),
+        uncookedStems: new Set(
+          wordsOf(lists.uncooked).flatMap((word) => [word, stem(word, language)]),
+        ),
+        negations: new Set(wordsOf(lists.negations)),
         inedible: new Set(phrasesIn(lists.inedible)),
         labels: new Map(labels),
         labelStarts: new Set(labels.map(([phrase]) => phrase.split(" ")[0])),

@@ -42,6 +42,9 @@ export const formOf = (noun: Noun, plural: boolean): string =>
 export const formsOf = ({ one, many }: Noun): string[] =>
   [one, many].filter((form): form is string => form !== undefined);
 
+/** Whether one piece is more than a recipe uses, so that it is "cauliflower" but "eggs". */
+export const isLarge = ({ pieceG = 0 }: Food): boolean => pieceG >= 400;
+
 /** The name as a shopping list has it: "eggs", "rice", but "cauliflower". */
 export const listName = (food: Food, locale: Locale): string =>
-  formOf(nameOf(food, locale).full, (food.pieceG ?? 0) < 400);
+  formOf(nameOf(food, locale).full, !isLarge(food));

@@ -25,18 +25,27 @@ function splitCompound(lexicon: Lexicon, word: string): string[] {
 
 /** The entry with its neutral words left out, the fewest first: "ground beef" before "beef". */
 function readings(lexicon: Lexicon, words: string[], language: Language): string[][] {
-  const { neutral, neutralStems } = lexicon.words(language);
+  const { neutral, neutralStems, negations } = lexicon.words(language);
   // Italian "latte" is milk before it is the plural of a tin.
   const isNeutral = (word: string): boolean =>
     neutral.has(word) ||
     (neutralStems.has(stem(word, language)) && !lexicon.exact(language).get(word)?.contains[0]);
-  const optional = words.flatMap((word, at) => (isAmount(word) || isNeutral(word) ? [at] : []));
+  // What a food is without ("pollo sin piel") leaves it the same food.
+  const isWithout = (at: number): boolean =>
+    at > 0 && negations.has(words[at] as string) && !neutral.has(words[at] as string);
+  const optional = words.flatMap((word, at) =>
+    isAmount(word) || isNeutral(word) || isWithout(at) || isWithout(at - 1) ? [at] : [],
+  );
   const always = optional.slice(0, -MOST_OPTIONAL_WORDS);
   let omissions = [always];
   for (const at of optional.slice(always.length)) {
     omissions = omissions.flatMap((omitted) => [omitted, [...omitted, at]]);
   }
+  // A negation goes only with the word after it: "pasta sin huevo" is not "pasta al huevo".
+  const keepsSense = (omitted: number[]): boolean =>
+    omitted.every((at) => !negations.has(words[at] as string) || omitted.includes(at + 1));
   return omissions
+    .filter(keepsSense)
     .sort((a, b) => a.length - b.length)
     .map((omitted) => words.filter((_, at) => !omitted.includes(at)));
 }
@@ -84,20 +93,33 @@ function labelled(lexicon: Lexicon, food: Food, labels: Diet[]): Product | undef
   return twin && labelled(lexicon, twin, labels);
 }
 
+/** "Kidney beans" are the cooked ones. Raw ones are another food, and poisonous until boiled. */
+function asItComes(lexicon: Lexicon, food: Food, words: string[], language: Language): Food {
+  if (food.group !== "pulses" || food.safety) return food;
+  const { uncookedStems } = lexicon.words(language);
+  if (!words.some((word) => uncookedStems.has(stem(word, language)))) return food;
+  const dried = lexicon.food(`dried-${food.id}`);
+  return dried ?? (food.id.endsWith("bean") ? lexicon.food("dried-beans") : undefined) ?? food;
+}
+
 function read(
   lexicon: Lexicon,
   words: string[],
   locale: Locale,
-  find: typeof lookUp,
+  search: typeof lookUp,
 ): Product | undefined {
-  const whole = find(lexicon, words, locale);
+  const find = (some: string[]): Food | undefined => {
+    const food = search(lexicon, some, locale);
+    return food && asItComes(lexicon, food, some, languageOf(locale));
+  };
+  const whole = find(words);
   const { labels, rest } = takeLabels(lexicon, words, languageOf(locale));
   const named = whole && labelled(lexicon, whole, labels);
   if (named || labels.length === 0) return named;
   // The label that is nearest to the food may be part of its name: "gluten-free vegan cheese".
   const outer = labelAt(lexicon, words, 0, languageOf(locale))?.length;
-  const inner = outer ? find(lexicon, words.slice(outer), locale) : undefined;
-  const food = inner ?? find(lexicon, rest, locale);
+  const inner = outer ? find(words.slice(outer)) : undefined;
+  const food = inner ?? find(rest);
   return food && labelled(lexicon, food, labels);
 }
 
@@ -107,7 +129,7 @@ export const identify = (lexicon: Lexicon, name: string, locale: Locale): Produc
 
 /** What a cook's entry means: in their own words, else in another language's, else misspelt. */
 export function resolveEntry(lexicon: Lexicon, entry: string, locale: Locale): Product | undefined {
-  const words = wordsOf(entry.replace(/[¼½¾⅓⅔]/g, " "));
+  const words = wordsOf(entry);
   const own = languageOf(locale);
   const { inedible } = lexicon.words(own);
   if (inedible.has(words.join(" "))) return undefined;

@@ -20,26 +20,34 @@ const PLURAL_ENDINGS: Record<Language, string> = {
 };
 
 const SHORTEST_PART = 4;
+const NONE: Food[] = [];
 
 const createScanner = (lexicon: Lexicon, locale: Locale) => {
   const language = languageOf(locale);
   const names = lexicon.exact(locale);
   const reach = lexicon.reach(language);
-  const { homonyms } = lexicon.words(language);
+  const { homonyms, negations } = lexicon.words(language);
   const named = (phrase: string): Food | undefined =>
     names.get(phrase) ??
     (phrase.length > 3 && PLURAL_ENDINGS[language].includes(phrase.charAt(phrase.length - 1))
       ? names.get(phrase.slice(0, -1))
       : undefined);
 
-  /** The food that an unlisted German compound starts with: "Speckwürfel", "Sahnesoße". */
-  function compoundHead(word: string): Food | undefined {
-    for (let end = word.length - SHORTEST_PART; end >= SHORTEST_PART; end--) {
-      const head = word.slice(0, end);
-      if (homonyms.has(head)) return undefined;
-      if (names.has(head)) return names.get(head);
-    }
-    return undefined;
+  /** The foods that an unlisted German compound starts and ends with: "Speckwürfel", "Landeier". */
+  function compoundParts(word: string): Food[] {
+    const longest = (part: (length: number) => string): Food[] => {
+      for (let length = word.length - SHORTEST_PART; length >= SHORTEST_PART; length--) {
+        const text = part(length);
+        const food = names.get(text);
+        if (homonyms.has(text)) return [];
+        if (food) return [food];
+      }
+      return [];
+    };
+    return [
+      ...longest((length) => word.slice(0, length)),
+      ...longest((length) => word.slice(-length)),
+    ];
   }
 
   /** The longest phrase at a word that is a food's name, or is known not to be ("papel-manteiga"). */
@@ -64,15 +72,16 @@ const createScanner = (lexicon: Lexicon, locale: Locale) => {
       const label = match ? undefined : labelAt(lexicon, words, at, language);
       at += match?.length ?? label?.length ?? 1;
       if (label) {
-        labels.push(label.diet);
+        if (!negations.has(words[at - label.length - 1] ?? "")) labels.push(label.diet);
         continue;
       }
       const phrase = match?.phrase ?? word;
-      const meant = match ? match.food : language === "de" ? compoundHead(word) : undefined;
-      const food = inProse && meant && homonyms.has(phrase) ? undefined : meant;
-      if (afterFood || (!food && labels.length > 0)) labels = [];
-      if (food) mentions.push({ food, labels, phrase });
-      afterFood = food !== undefined;
+      const isCompound = !match && language === "de" && word.length >= 2 * SHORTEST_PART;
+      const meant = match?.food && !(inProse && homonyms.has(phrase)) ? [match.food] : NONE;
+      const foods = isCompound ? compoundParts(word) : meant;
+      if (afterFood || (foods.length === 0 && labels.length > 0)) labels = [];
+      for (const food of foods) mentions.push({ food, labels, phrase });
+      afterFood = foods.length > 0;
     }
     return mentions;
   };

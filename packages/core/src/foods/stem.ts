@@ -20,7 +20,7 @@ const ENDINGS: Record<Language, [RegExp, string][]> = {
   fr: [[/[sx]$/, ""]],
   de: [
     [/([aou])e/g, "$1"],
-    [/(?<=..)(?:ern|e[nrsm]?|n|s)$/, ""],
+    [/(?<=..)(?:ern|e[nrsm]?|n|(?<=...)s)$/, ""],
   ],
   it: [[/(?<=..)h?i?[aeio]$/, ""]],
 };

@@ -1,5 +1,9 @@
 import { distance } from "fastest-levenshtein";
 
+/** From 0 for texts with nothing in common to 1 for the same text. */
+export const similarity = (a: string, b: string): number =>
+  1 - distance(a, b) / Math.max(a.length, b.length);
+
 const sorted = (text: string): string => [...text].sort().join("");
 
 /** Edits between two texts, where two letters in the wrong order count as one. */

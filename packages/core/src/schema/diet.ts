@@ -24,4 +24,10 @@ export const effectiveDiet = (diet: DietFlags): DietFlags => ({
   vegetarian: diet.vegetarian || diet.vegan,
 });
 
+/** The given diets with those that they imply. */
+export const withImplied = (diets: readonly Diet[]): Diet[] =>
+  activeDiets(
+    effectiveDiet({ ...NO_DIET, ...Object.fromEntries(diets.map((diet) => [diet, true])) }),
+  );
+
 export const activeDiets = (diet: DietFlags): Diet[] => DIETS.filter((name) => diet[name]);

@@ -5,7 +5,7 @@ import { fold } from "../text";
 
 export const MAX_INGREDIENTS = 20;
 export const MAX_INGREDIENT_LENGTH = 40;
-export const MIN_DISH_LENGTH = 2;
+const MIN_DISH_LENGTH = 2;
 export const MAX_DISH_LENGTH = 80;
 export const MIN_SERVINGS = 1;
 export const MAX_SERVINGS = 12;
@@ -22,16 +22,27 @@ export const ingredientsSchema = z
   .max(MAX_INGREDIENTS);
 
 // A comma between two digits is a decimal mark: "1,5 kg".
-const SEPARATOR = /[;\n\r\t•、，]|,(?!\d)|(?<!\d),/;
-const LIST_MARKER = /^(?:[-–—*·▢☐✓✔]+|\[[ x]?\]|\d{1,2}[.)](?=\s))\s*/;
+const SEPARATOR = /[;\n\r\t\u2028\u2029•、，]|,(?!\d)|(?<!\d),/;
+const LIST_MARKERS = /^(?:(?:[-–—*·▢☐✓✔]|\[[ x]?\]|\d{1,2}[.)](?=\s))\s*)+/i;
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060]/g;
+const AND = / (?:and|&|\+|y|e|ed|et|und) /i;
 
 /** The entries of a typed or pasted list, without bullets or stray spaces. */
 export const splitEntries = (text: string): string[] =>
   text
     .normalize("NFC")
+    .replace(INVISIBLE, "")
     .split(SEPARATOR)
-    .map((entry) => entry.replace(/\s+/g, " ").trim().replace(LIST_MARKER, ""))
+    .map((entry) => entry.replace(/\s+/g, " ").trim().replace(LIST_MARKERS, ""))
     .filter(Boolean);
+
+/** "Eggs and onion" is two entries, but "sweet and sour sauce" is one. */
+function splitAtAnd(entry: string, isFood: (name: string) => boolean): string[] {
+  const parts = entry.split(AND);
+  const isList =
+    parts.length > 1 && parts.length <= MAX_INGREDIENTS && !isFood(entry) && parts.every(isFood);
+  return isList ? parts : [entry];
+}
 
 export type Refusal = { entry: string; reason: "too_long" | "too_many" };
 
@@ -39,12 +50,13 @@ export type Refusal = { entry: string; reason: "too_long" | "too_many" };
 export function addEntries(
   current: readonly string[],
   text: string,
+  isFood: (name: string) => boolean = () => false,
 ): { ingredients: string[]; refused: Refusal[] } {
   const keyOf = (entry: string): string => fold(entry) || entry;
   const ingredients = [...current];
   const seen = new Set(current.map(keyOf));
   const refused: Refusal[] = [];
-  for (const entry of splitEntries(text)) {
+  for (const entry of splitEntries(text).flatMap((it) => splitAtAnd(it, isFood))) {
     if (seen.has(keyOf(entry))) continue;
     seen.add(keyOf(entry));
     if (entry.length > MAX_INGREDIENT_LENGTH) refused.push({ entry, reason: "too_long" });

@@ -11,7 +11,7 @@ const text = z.string().trim().min(1);
 
 export const ingredientSchema = z.object({
   name: text,
-  quantity: z.number().positive().nullable(),
+  quantity: z.number().min(0.0001).max(100_000).nullable(),
   unit: text.nullable(),
   note: text.nullable(),
   fromPantry: z.boolean(),

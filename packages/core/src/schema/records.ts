@@ -14,13 +14,7 @@ export const preferencesSchema = z.object({
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const errorCodeSchema = z.enum([
-  "offline",
-  "timeout",
-  "rate_limited",
-  "invalid_output",
-  "server",
-]);
+const errorCodeSchema = z.enum(["offline", "timeout", "rate_limited", "invalid_output", "server"]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
 export const searchRequestSchema = z.object({

@@ -1,18 +1,21 @@
-import { breaks, type Product } from "../foods/food";
+import { breaks, type Food, type Product } from "../foods/food";
 import { isKindOf } from "../foods/kind";
 import type { Lexicon } from "../foods/lexicon";
 import { formsOf, nameOf } from "../foods/name";
-import { identify } from "../foods/resolve";
+import { identify, resolveEntry } from "../foods/resolve";
 import { type Mention, scanFoods } from "../foods/scan";
 import type { Locale } from "../locale";
+import { isUnit } from "../quantities/units";
 import type { Diet } from "../schema/diet";
-import type { RecipeContent } from "../schema/recipe";
+import type { RecipeContent, RecipeIngredient } from "../schema/recipe";
 import { fold } from "../text";
 
 /** The products that an ingredient's name stands for. */
-export function productsNamed(lexicon: Lexicon, name: string, locale: Locale): Product[] {
+function productsNamed(lexicon: Lexicon, name: string, locale: Locale): Product[] {
   const product = identify(lexicon, name, locale);
-  return product ? [product] : scanFoods(lexicon, name, locale, "name");
+  const named = product ? [product] : scanFoods(lexicon, name, locale, "name");
+  // A name in another language, or misspelt, is no way past a filter.
+  return named.length > 0 ? named : [resolveEntry(lexicon, name, locale) ?? []].flat();
 }
 
 export type DietCheck = {
@@ -22,8 +25,15 @@ export type DietCheck = {
   inText: (text: string) => Product | undefined;
 };
 
-// Kinds of food that a recipe may itself be making: "turn the crêpes".
-const MADE_AT_HOME = ["prepared", "breads", "pasta", "sauces"];
+/** Whether a recipe may itself be making the food: "turn the crêpes", but never fish sauce. */
+const isMadeAtHome = ({ group, contains }: Food): boolean =>
+  ["prepared", "breads", "pasta"].includes(group) ||
+  (group === "sauces" && !contains.includes("fish") && !contains.includes("gluten"));
+
+const wordsAround = ({ unit, note, noteForms }: RecipeIngredient): string[] =>
+  [unit && !isUnit(unit) ? unit : "", note, noteForms?.one, noteForms?.many].flatMap(
+    (text) => text || [],
+  );
 
 /** Checks a recipe by the foods that it names, whatever flags it declares. */
 export function checkDiets(
@@ -43,7 +53,7 @@ export function checkDiets(
         (breaks({ food: listed.food, labels: [] }, diet) && isKindOf(lexicon, listed.food, food)),
     );
   const meansDish = ({ food }: Mention): boolean =>
-    MADE_AT_HOME.includes(food.group) &&
+    isMadeAtHome(food) &&
     scanFoods(lexicon, title, locale, "name").some((titled) => titled.food === food);
   const inText: DietCheck["inText"] = (text) =>
     scanFoods(lexicon, text, locale, "prose").find((mention) =>
@@ -54,6 +64,6 @@ export function checkDiets(
 
   const listed =
     products.find((product) => diets.some((diet) => breaks(product, diet))) ??
-    inText(ingredients.map(({ note }) => note ?? "").join(";"));
+    inText(ingredients.flatMap(wordsAround).join(";"));
   return { listed, inText };
 }

@@ -13,8 +13,9 @@ function indexLanguage({ cookbook }: Kitchen, language: Language) {
     words.filter((word) => !isGlue(word)).map((word) => stem(word, language));
   const keyOf = (words: readonly string[]): string => stemsOf(words).join("");
   const withoutFiller = (words: readonly string[]): string[] =>
-    words.filter((word) => !filler.has(stem(word, language)));
+    words.filter((word) => !filler.has(stem(word, language)) && !/^\d+$/.test(word));
 
+  const spelt = new Map<string, Formula[]>();
   const dishes = new Map<string, Formula[]>();
   /** What a general word leads to: "soup", "risotto". */
   const heads = new Map<string, Formula[]>();
@@ -28,6 +29,7 @@ function indexLanguage({ cookbook }: Kitchen, language: Language) {
     for (const key of new Set(general.map(keyOf))) if (key) append(heads, key, formula);
     if (formula.kind === "technique") continue;
     for (const key of new Set(own.map(keyOf))) append(dishes, key, formula);
+    for (const name of new Set(own.map((words) => words.join(" ")))) append(spelt, name, formula);
     const title = stemsOf(own[0] ?? []);
     for (const word of new Set(title)) append(byWord, word, { formula, stems: title });
   }
@@ -36,6 +38,7 @@ function indexLanguage({ cookbook }: Kitchen, language: Language) {
   return {
     language,
     techniques,
+    spelt,
     dishes,
     heads,
     keysOf,

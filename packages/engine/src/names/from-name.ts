@@ -5,6 +5,7 @@ import {
   localeOf,
   MAX_RECIPES,
   takeLabels,
+  withImplied,
   wordsOf,
 } from "@finder/core";
 import type { Formula } from "../cookbook";
@@ -69,8 +70,7 @@ export function createNamePlanner(kitchen: Kitchen) {
   ): Outcome & { diets: Diet[] } => {
     const { country, maxMinutes, exclude } = request;
     const { labels, rest } = takeLabels(kitchen.lexicon, wordsOf(dishName), request.language);
-    const implied: Diet[] = labels.includes("vegan") ? ["vegetarian"] : [];
-    const diets = [...new Set([...labels, ...asked, ...implied])];
+    const diets = withImplied([...labels, ...asked]);
 
     for (const readings of readName(kitchen, indexFor, rest, localeOf(request))) {
       const suitable = options(readings, diets, country);

@@ -1,5 +1,4 @@
-import { wordsOf } from "@finder/core";
-import { distance } from "fastest-levenshtein";
+import { similarity, wordsOf } from "@finder/core";
 import type { Formula } from "../cookbook";
 import { type Choice, isSoldIn, type Situation } from "../planning/choose";
 import { chosenFor, type Plan, planItems } from "../planning/plan";
@@ -45,11 +44,9 @@ function repeatsName(situation: Situation, plan: Plan, reading: Reading): boolea
 function likeness(situation: Situation, plan: Plan, reading: Reading): number {
   const title = titleStems(situation, plan, reading);
   const name = reading.index.stemsOf(reading.typed);
-  const compare = (a: string, b: string): number =>
-    1 - distance(a, b) / Math.max(a.length, b.length);
   return Math.max(
-    compare(title.join(""), name.join("")),
-    compare(title.sort().join(""), name.sort().join("")),
+    similarity(title.join(""), name.join("")),
+    similarity(title.sort().join(""), name.sort().join("")),
   );
 }
 

@@ -24,29 +24,38 @@ export type Reading = {
   typed: string[];
 };
 
+const MOST_WORDS = 10;
 const LONGEST_HEAD = 4;
 const LONGEST_FOOD = 4;
 const SHORTEST_CORRECTED = 6;
 
 type Identify = (name: string) => Product | undefined;
 
-/** The foods that a run of words names, if every word belongs to one. */
-function foodsIn(words: string[], index: NameIndex, find: Identify): Product[] | undefined {
-  const [first] = words;
-  if (first === undefined) return [];
-  if (index.isGlue(first)) return foodsIn(words.slice(1), index, find);
-  for (let length = Math.min(LONGEST_FOOD, words.length); length > 0; length--) {
-    const product = find(words.slice(0, length).join(" "));
-    const rest = product && foodsIn(words.slice(length), index, find);
-    if (product && rest) return [product, ...rest];
+/** The foods that a run of words names, if every word belongs to one or may be skipped. */
+function foodsIn(
+  words: string[],
+  maySkip: (word: string) => boolean,
+  find: Identify,
+): Product[] | undefined {
+  // From the end, so that each tail is read once.
+  const tails: (Product[] | undefined)[] = [...words.map(() => undefined), []];
+  for (let at = words.length - 1; at >= 0; at--) {
+    if (maySkip(words[at] as string)) tails[at] = tails[at + 1];
+    for (let end = Math.min(at + LONGEST_FOOD, words.length); end > at && !tails[at]; end--) {
+      const rest = tails[end];
+      const product = rest && find(words.slice(at, end).join(" "));
+      if (rest && product) tails[at] = [product, ...rest];
+    }
   }
-  return undefined;
+  return tails[0];
 }
 
 function whole(typed: string[], index: NameIndex, key = index.keyOf(typed)): Reading[] {
   const reading = (formulas: Formula[] | undefined, specific: boolean): Reading[] =>
     formulas ? [{ formulas, foods: [], specific, head: key, index, typed }] : [];
-  return [...reading(index.dishes.get(key), true), ...reading(index.heads.get(key), false)];
+  // Stems of short names collide (pavê, pav), so a name as it is spelt comes first.
+  const dishes = index.spelt.get(typed.join(" ")) ?? index.dishes.get(key);
+  return [...reading(dishes, true), ...reading(index.heads.get(key), false)];
 }
 
 /** "Zucchinisuppe" as "zucchini suppe". */
@@ -69,8 +78,12 @@ function withFoods(typed: string[], index: NameIndex, find: Identify): Reading[]
     for (let at = 0; at + length <= words.length; at++) {
       const heads = whole(words.slice(at, at + length), index);
       if (heads.length === 0) continue;
-      const before = foodsIn(words.slice(0, at), index, find);
-      const after = before && foodsIn(words.slice(at + length), index, find);
+      // The family may be named twice: "cream of mushroom soup".
+      const maySkip = (word: string): boolean =>
+        index.isGlue(word) ||
+        index.heads.get(index.keyOf([word]))?.[0] === heads.at(-1)?.formulas[0];
+      const before = foodsIn(words.slice(0, at), maySkip, find);
+      const after = before && foodsIn(words.slice(at + length), maySkip, find);
       if (before && after && before.length + after.length > 0) {
         readings.push(...heads.map((head) => ({ ...head, typed, foods: [...before, ...after] })));
       }
@@ -103,7 +116,7 @@ function shortened(words: string[], index: NameIndex, isFood: boolean): Reading[
 
 /** Foods with no word for the dish: "salmon with asparagus". Any technique may answer. */
 function foodsAlone(typed: string[], index: NameIndex, find: Identify): Reading[] {
-  const foods = foodsIn(typed, index, find);
+  const foods = foodsIn(typed, index.isGlue, find);
   if (!foods?.length) return [];
   return [{ formulas: index.techniques, foods, specific: false, head: "", index, typed }];
 }
@@ -128,6 +141,7 @@ export function* readName(
   for (const words of spellings) {
     yield others.flatMap((index) => whole(words, index).filter((it) => it.specific));
   }
+  if (plain.length > MOST_WORDS) return;
   yield withFoods(plain, own, findIn(locale));
   const food = findIn(locale)(plain.join(" "));
   yield shortened(plain, own, food !== undefined);

@@ -1,5 +1,4 @@
-import { fold, type Language, memo } from "@finder/core";
-import { distance } from "fastest-levenshtein";
+import { fold, type Language, memo, similarity } from "@finder/core";
 import type { Formula } from "../cookbook";
 import { append, type Kitchen } from "../kitchen";
 import type { Situation } from "../planning/choose";
@@ -34,8 +33,6 @@ export function createSuggester({ cookbook, closeness }: Kitchen) {
 
   function speltLike(name: string, language: Language): Formula[] {
     const words = name.split(" ").filter((word) => word.length >= SHORTEST_WORD);
-    const similarity = (a: string, b: string): number =>
-      1 - distance(a, b) / Math.max(a.length, b.length);
     const sharesWord = (title: string): boolean =>
       title
         .split(" ")

@@ -1,4 +1,4 @@
-import { type FoodName, formOf } from "@finder/core";
+import { capitalize, type FoodName, formOf } from "@finder/core";
 import type { Term } from "./term";
 
 export type Case = "nominative" | "accusative" | "dative" | "genitive";
@@ -65,5 +65,5 @@ function stemOf({ short, stem }: FoodName): string {
 export function compound(names: FoodName[], ending: string): string {
   const parts = [...new Set(names.map(stemOf))].flatMap((stem) => stem.match(/[^ -]+/g) ?? []);
   if (parts.length === 1) return `${parts[0]}${ending}`;
-  return [...parts, ending].map((part) => part.charAt(0).toUpperCase() + part.slice(1)).join("-");
+  return [...parts, ending].map(capitalize).join("-");
 }
