@@ -32,7 +32,7 @@ es:
 pt:
   title: "Acarajé"
   aka: [acarajé baiano]
-  peel: "Quebre {o beans} no processador e deixe de molho por {time} na geladeira. Esfregue para soltar as cascas, descarte-as e escorra bem."
+  peel: "Quebre {o beans} no processador e deixe de molho por {time} na geladeira. Esfregue para soltar as cascas, retire-as e escorra bem."
   beat: "Triture com {o salt} e metade {do onion} até virar uma pasta lisa e bata com força até ficar bem aerada."
   filling: "[Refogue {o shrimp} em uma colher {do palm}. ]Misture o restante {do onion} com {o tomato+cilantro}."
   fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas por vez, virando, até dourarem e cozinharem por dentro. Abra e recheie com a salada[ e {o shrimp}]."

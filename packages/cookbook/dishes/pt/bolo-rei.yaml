@@ -34,7 +34,7 @@ es:
 pt:
   title: "Bolo-rei"
   knead: "Pique metade {do fruit} e misture com {o raisin+port}. Amasse {o flour+yeast+milk+sugar+salt} com a maior parte {do egg}. Incorpore {o butter}, a mistura picada e a maior parte {do nuts}."
-  shape: "Forme uma coroa de buraco largo em assadeira forrada e deixe crescer por {time2}. Pincele com o restante {do egg} e decore com o restante {do fruit+nuts}."
+  shape: "Forme uma coroa de buraco largo na assadeira forrada e deixe crescer por {time2}. Pincele com o restante {do egg} e decore com o restante {do fruit+nuts}."
   bake: "Asse por {time}, até dourar bem."
   tips: "Um aro untado no meio impede que o buraco feche."
 fr:

@@ -28,6 +28,7 @@ es:
   tips: "Unos cortes poco profundos dan más bordes crujientes."
 pt:
   title: "Hot dog americano"
+  aka: [cachorro-quente, cachorro]
   soften: "Doure {o onion} {no oil} em fogo médio por {time} e afaste para o lado."
   brown: "Junte {o sausage} e doure por {time}, virando, até aquecer bem por dentro."
   build: "Aqueça {o bun} na frigideira, recheie e cubra com {o onion+mustard+ketchup+relish}."

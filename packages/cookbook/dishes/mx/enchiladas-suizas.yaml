@@ -1,0 +1,43 @@
+home: [MX]
+family: wrap
+serves: 4
+prep: 10
+aka: [enchiladas suizas]
+items:
+  salsa: salsa-verde 500 g, core
+  cream: or sour-cream 150 ml
+  tortilla: corn-tortilla 12, core
+  oil: 4 tbsp
+  chicken: cooked-chicken or boiled-potato 400 g
+  cheese: chihuahua-cheese or gouda 200 g, core, grated
+steps: { heat-oven: 200C, roll: "12, during", bake: 15 }
+en:
+  title: "Enchiladas suizas"
+  roll: "Blend {the salsa+cream}. Soften {the tortilla} for a few seconds in {the oil} over a medium heat, fill with {the chicken} in small pieces and roll up into a baking dish."
+  bake: "Cover with the sauce and {the cheese} and bake for {time}, until bubbling and golden."
+  tips: "Add the sauce just before baking, or they will fall apart."
+es:
+  title: "Enchiladas suizas"
+  roll: "Tritura {el salsa+cream}. Pasa {el tortilla} unos segundos por {el oil} a fuego medio, rellena con {el chicken} en trocitos, enrolla y acomoda en una fuente."
+  bake: "Baña con la salsa, cubre con {el cheese} y gratina {time}, hasta que burbujee."
+  tips: "Báñalas justo antes de hornear, o se deshacen."
+pt:
+  title: "Enchiladas suíças"
+  roll: "Bata {o salsa+cream}. Passe {o tortilla} por alguns segundos {no oil} em fogo médio, recheie com {o chicken} em pedacinhos, enrole e arrume em um refratário."
+  bake: "Cubra com o molho e {o cheese} e gratine por {time}, até borbulhar."
+  tips: "Ponha o molho só na hora de assar, ou elas desmancham."
+fr:
+  title: "Enchiladas suizas"
+  roll: "Mixez {le salsa+cream}. Passez {le tortilla} quelques secondes dans {le oil} à feu moyen, garnissez avec {le chicken} en petits morceaux, roulez et rangez dans un plat."
+  bake: "Nappez de sauce, couvrez avec {le cheese} et gratinez {time}."
+  tips: "Nappez juste avant d'enfourner, sinon elles se défont."
+de:
+  title: "Enchiladas suizas"
+  roll: "{Den salsa+cream} mixen. {Den tortilla} bei mittlerer Hitze kurz {im oil} wenden, {den chicken} klein geschnitten darin einrollen und in eine Form legen."
+  bake: "Mit der Sauce und {dem cheese} bedecken und {time} goldbraun überbacken."
+  tips: "Die Sauce erst kurz vor dem Backen zugeben, sonst zerfallen sie."
+it:
+  title: "Enchiladas suizas"
+  roll: "Frullate {il salsa+cream}. Passate {il tortilla} per pochi secondi {nel oil} a fuoco medio, farcite con {il chicken} a pezzetti, arrotolate e disponete in una pirofila."
+  bake: "Coprite con la salsa e {il cheese} e gratinate {time}."
+  tips: "Versate la salsa solo prima di infornare, o si sfaldano."
