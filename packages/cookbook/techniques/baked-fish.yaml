@@ -21,19 +21,19 @@ slots:
       fresh-sardine: 800 g, cleaned, 12 min
       tuna-steak: 600 g, 10 min
       red-mullet: 600 g, 10 min
-      salt-cod: 600 g, desalted, 18 min
+      salt-cod: 600 g, desalted, 18 min, as salted
       shrimp: 600 g, deveined, 8 min, as shell
   veg:
     pick: 0-2
     usually: 1
     from:
-      potato: 700 g, peeled-sliced-thin, 28 min
+      potato: 1000 g, peeled-sliced-thin, 28 min
       sweet-potato: 600 g, peeled-sliced-thin, 20 min
       pumpkin: 600 g, peeled-sliced-thin, 20 min
       carrot: 600 g, peeled-sliced-thin, 20 min
       tomato: 450 g, sliced, 8 min
       zucchini: 500 g, sliced, 12 min
-      bell-pepper: 450 g, strips, 15 min
+      bell-pepper: 600 g, strips, 15 min
       fennel: 450 g, sliced-thin, 18 min
       leek: 450 g, sliced-thin, 18 min
       broccoli: 450 g, florets, 12 min
@@ -103,7 +103,7 @@ en:
   title: "Baked {protein}[ with {veg}]"
   bed: "Toss {the veg+base} with half of {the oil} in a large ovenproof dish, season lightly and bake for {time}."
   onions: "[{!veg}Toss {the veg+base} with half of {the oil} in a large ovenproof dish, season lightly and bake for {time}.]"
-  season: "Pat {the protein} dry and season with {salt+pepper+spice}. Rub with [{?veg+base}the rest of ]{the oil}[ and {the aromatic}]."
+  season: "Pat {the protein} dry and season with [{?salted}{pepper+spice}//{salt+pepper+spice}]. Rub with [{?veg+base}the rest of ]{the oil}[ and {the aromatic}]."
   bake: "Lay {the protein} [{?veg+base}on top//in an ovenproof dish][, add {the wine+briny}] and bake for {time}, until the flesh is opaque[{!shell} and flakes easily]."
   finish: "Spoon the juices over the top[ and sprinkle with {the acid+herb}]."
   tips: "The time depends on thickness, so check thin pieces a few minutes early."
@@ -113,7 +113,7 @@ es:
   title: "{protein} al horno[ con {veg}]"
   bed: "Mezcla {el veg+base} con la mitad {del oil} en una fuente de horno amplia, sazona y hornea {time}."
   onions: "[{!veg}Mezcla {el veg+base} con la mitad {del oil} en una fuente de horno amplia, sazona y hornea {time}.]"
-  season: "Seca {el protein} con papel de cocina y sazona con {salt+pepper+spice}. Unta con [{?veg+base}el resto {del oil}//{el oil}][ y {el aromatic}]."
+  season: "Seca {el protein} con papel de cocina y sazona con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Unta con [{?veg+base}el resto {del oil}//{el oil}][ y {el aromatic}]."
   bake: "Coloca {el protein} [{?veg+base}encima//en una fuente de horno][, añade {el wine+briny}] y hornea {time}, hasta que el interior esté opaco[{!shell} y se separe en lascas]."
   finish: "Riega con el fondo de la fuente[ y termina con {el acid+herb}]."
   tips: "El tiempo depende del grosor: revisa las piezas finas unos minutos antes."
@@ -123,7 +123,7 @@ pt:
   title: "{protein} {protein=assado}[ com {veg.sg}]"
   bed: "Misture {o veg+base} com metade {do oil} em um refratário grande, tempere e asse por {time}."
   onions: "[{!veg}Misture {o veg+base} com metade {do oil} em um refratário grande, tempere e asse por {time}.]"
-  season: "Seque {o protein} com papel-toalha e tempere com {salt+pepper+spice}. Besunte com [{?veg+base}o restante {do oil}//{o oil}][ e {o aromatic}]."
+  season: "Seque {o protein} com papel-toalha e tempere com [{?salted}{pepper+spice}//{salt+pepper+spice}]. Besunte com [{?veg+base}o restante {do oil}//{o oil}][ e {o aromatic}]."
   bake: "Disponha {o protein} [{?veg+base}por cima//em um refratário][, junte {o wine+briny}] e asse por {time}, até o interior ficar opaco[{!shell} e se separar em lascas]."
   finish: "Regue com o molho que se formou[ e finalize com {o acid+herb}]."
   tips: "O tempo depende da espessura: verifique os pedaços finos alguns minutos antes."
@@ -133,7 +133,7 @@ fr:
   title: "{protein+veg} au four"
   bed: "Mélangez {le veg+base} avec la moitié {du oil} dans un grand plat, assaisonnez et enfournez {time}."
   onions: "[{!veg}Mélangez {le veg+base} avec la moitié {du oil} dans un grand plat, assaisonnez et enfournez {time}.]"
-  season: "Épongez {le protein} et assaisonnez {de salt+pepper+spice}. Badigeonnez avec [{?veg+base}le reste {de oil}//{le oil}][ et {le aromatic}]."
+  season: "Épongez {le protein} et assaisonnez [{?salted}{de pepper+spice}//{de salt+pepper+spice}]. Badigeonnez avec [{?veg+base}le reste {de oil}//{le oil}][ et {le aromatic}]."
   bake: "Déposez {le protein} [{?veg+base}dessus//dans un plat à four][, ajoutez {le wine+briny}] et enfournez {time}, jusqu'à ce que la chair soit opaque[{!shell} et se détache facilement]."
   finish: "Arrosez du jus de cuisson[ et terminez par {le acid+herb}]."
   tips: "Le temps dépend de l'épaisseur : vérifiez les morceaux fins quelques minutes plus tôt."
@@ -143,7 +143,7 @@ de:
   title: "{protein} aus dem Ofen[ mit {veg}]"
   bed: "{Den veg+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen und {time} vorbacken."
   onions: "[{!veg}{Den veg+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen und {time} vorbacken.]"
-  season: "{Den protein} trocken tupfen und mit {salt+pepper+spice} würzen. Mit [{?veg+base}dem Rest {vom oil}//{dem oil}][ und {dem aromatic}] einreiben."
+  season: "{Den protein} trocken tupfen und mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen. Mit [{?veg+base}dem Rest {vom oil}//{dem oil}][ und {dem aromatic}] einreiben."
   bake: "{Den protein} [{?veg+base}darauflegen//in eine Auflaufform legen][, {den wine+briny} zugeben] und {time} backen, bis das Innere nicht mehr glasig ist[{!shell} und leicht zerfällt]."
   finish: "Mit dem Sud beträufeln[ und mit {acid+herb} verfeinern]."
   tips: "Die Garzeit hängt von der Dicke ab: Dünne Stücke ein paar Minuten früher prüfen."
@@ -153,7 +153,7 @@ it:
   title: "{protein} al forno[ con {veg}]"
   bed: "Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}."
   onions: "[{!veg}Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}.]"
-  season: "Tamponate {il protein} e condite con {salt+pepper+spice}. Ungete con [{?veg+base}il resto {del oil}//{il oil}][ e {il aromatic}]."
+  season: "Tamponate {il protein} e condite con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Ungete con [{?veg+base}il resto {del oil}//{il oil}][ e {il aromatic}]."
   bake: "Adagiate {il protein} [{?veg+base}sopra//in una pirofila][, unite {il wine+briny}] e infornate per {time}, finché la polpa è opaca[{!shell} e si sfalda facilmente]."
   finish: "Irrorate con il fondo di cottura[ e completate con {il acid+herb}]."
   tips: "Il tempo dipende dallo spessore: controllate i pezzi sottili qualche minuto prima."

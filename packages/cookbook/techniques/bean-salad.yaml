@@ -2,7 +2,7 @@ family: salad
 serves: 4
 prep: 2
 needs: [pulse]
-apart: [[seafood, cheese], [shrimp, cheese]]
+apart: [[seafood, cheese], [shrimp, cheese], [salt-cod, cheese]]
 palettes:
   [
     italian,
@@ -43,7 +43,7 @@ slots:
       edamame: 400 g, shelled, 5 min, as blanched
       potato: 800 g, peeled-diced, 12 min, as blanched
       boiled-potato: 750 g, sliced
-  protein: { pick: 0-1, use: [salad-proteins] }
+  protein: { pick: 0-1, use: [salad-proteins], from: { salt-cod: "400 g, desalted, pulled, 5 min, as seared" } }
   second: { pick: 0-1, from: { egg: "3, 10 min, as boiled" } }
   cheese: { pick: 0-1, use: [salad-cheeses] }
   veg: { pick: 0-1, usually: 1, use: [salad-extras] }

@@ -85,7 +85,7 @@ en:
   serve: "With rice or {bread}."
 es:
   aka: ["guiso", "potaje", "guisado"]
-  title: "Guiso de {pulse}[ con {protein+veg}]"
+  title: "Guiso de {pulse}[ con {protein.sg} y {veg}// con {protein.sg}// con {veg}]"
   boil: "Cubre {el soaked} con abundante agua limpia y hierve a borbotones {time2}. Baja el fuego, cuece unos {time}, hasta que {soaked=esté tierno}, y escurre."
   brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
   soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
@@ -124,7 +124,7 @@ fr:
   serve: "Avec du riz ou {du bread}."
 de:
   aka: ["Eintopf"]
-  title: "{pulse~eintopf}[ mit {protein+veg}]"
+  title: "{pulse~eintopf}[ mit {protein.sg} und {veg}// mit {protein.sg}// mit {veg}]"
   boil: "{Den soaked} mit reichlich frischem Wasser {time2} sprudelnd kochen. Dann bei kleiner Hitze etwa {time} weich garen und abgießen."
   brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
@@ -137,7 +137,7 @@ de:
   serve: "Mit Reis oder {bread}."
 it:
   aka: ["in umido", "stufato"]
-  title: "{pulse} in umido[ con {protein+veg}]"
+  title: "{pulse} in umido[ con {protein.sg} e {veg}// con {protein.sg}// con {veg}]"
   boil: "Coprite {il soaked} con abbondante acqua pulita e fate bollire forte per {time2}. Abbassate la fiamma, cuocete per circa {time}, finché {soaked=è tenero}, e scolate."
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
   soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
@@ -150,3 +150,7 @@ it:
   serve: "Con riso o {bread}."
 pt-PT:
   title: "Guisado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
+es-419:
+  title: "Guiso de {pulse}[ con {protein+veg.sg}]"
+es-MX:
+  serve: "Con arroz y tortillas calientes."

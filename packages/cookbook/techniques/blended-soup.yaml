@@ -2,7 +2,7 @@ family: soup
 serves: 4
 prep: 3
 needs: [veg]
-apart: [[tomato, broccoli], [tomato, spinach], [tomato, pea], [tomato, mushroom], [tomato, asparagus], [beetroot, green], [beetroot, quick], [mushroom, pumpkin]]
+apart: [[tomato, broccoli], [tomato, spinach], [tomato, pea], [tomato, mushroom], [tomato, asparagus], [beetroot, green], [beetroot, quick], [mushroom, pumpkin], [tomato, chestnut], [tomato, cooked-chestnut], [tomato, cauliflower], [pumpkin, spinach], [pumpkin, broccoli], [pumpkin, asparagus]]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, west-african, indian, thai, american, mexican, caribbean, andean, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -33,6 +33,9 @@ slots:
       tomato: 1200 g, chopped-rough, 20 min, as firm
       mushroom: 700 g, sliced, 12 min, as firm
       bell-pepper: 800 g, seeded-chopped, 18 min, as firm
+      chestnut: 600 g, scalded-peeled, 30 min, as firm
+      cooked-chestnut: 450 g, 15 min, as firm
+      jerusalem-artichoke: 700 g, peeled-sliced, 20 min, as firm
       zucchini: 1000 g, sliced, 10 min, as green
       broccoli: 750 g, florets, 10 min, as green
       asparagus: 750 g, chunks, 10 min, as green

@@ -12,7 +12,7 @@ apart:
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
-  liquid: water or stock 1.3 l, minor
+  liquid: water or stock 1.2 l, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -22,15 +22,25 @@ slots:
     usually: 2
     use: [simmer-veg]
     from:
-      carrot: 400 g, peeled-sliced, 15 min, as firm
-      potato: 700 g, peeled-diced, 15 min, as firm
-      beetroot: 400 g, peeled-diced, 30 min, as firm
-      celery: 250 g, sliced, 15 min, as firm
+      carrot: 600 g, peeled-sliced, 15 min, as firm
+      potato: 900 g, peeled-diced, 15 min, as firm
+      beetroot: 600 g, peeled-diced, 30 min, as firm
       corn-cob: 2, sliced-thick, 15 min, as firm
-      zucchini: 600 g, diced, 8 min, as green
-      broccoli: 450 g, florets, 6 min, as green
+      pumpkin: 800 g, peeled-diced, 15 min, as firm
+      kohlrabi: 700 g, peeled-diced, 18 min, as firm
+      leek: 600 g, sliced, 15 min, as firm
+      cabbage: 600 g, shredded, 18 min, as firm
+      chayote: 600 g, peeled-diced, 18 min, as firm
+      mushroom: 500 g, sliced, 12 min, as firm
+      cauliflower: 600 g, florets, 10 min, as green
+      kale: 300 g, shredded, 10 min, as green
+      turnip-greens: 300 g, shredded, 10 min, as green
+      spinach: 350 g, washed, 2 min, as quick
+      chard: 400 g, shredded, 5 min, as quick
+      pea: 450 g, 5 min, as quick
+      zucchini: 700 g, diced, 8 min, as green
+      broccoli: 600 g, florets, 6 min, as green
       mixed-vegetables: 500 g, 8 min, as medley
-      sweetcorn: 300 g, drained, 3 min, as quick
   protein:
     pick: 0-1
     from:
@@ -65,12 +75,12 @@ slots:
   pulse:
     pick: 0-1
     from:
-      white-bean: 240 g, drained-rinsed
-      chickpea: 240 g, drained-rinsed
-      pinto-bean: 240 g, drained-rinsed
-      kidney-bean: 240 g, drained-rinsed
-      black-bean: 240 g, drained-rinsed
-      cooked-lentil: 240 g, drained-rinsed
+      white-bean: 400 g, drained-rinsed
+      chickpea: 400 g, drained-rinsed
+      pinto-bean: 400 g, drained-rinsed
+      kidney-bean: 400 g, drained-rinsed
+      black-bean: 400 g, drained-rinsed
+      cooked-lentil: 400 g, drained-rinsed
       hominy: 240 g, drained-rinsed
   starch:
     pick: 0-1
@@ -134,7 +144,7 @@ en:
   tips: "For a thicker soup, crush a ladleful of the vegetables and stir it back in."
   serve: "With toasted {bread}."
 es:
-  title: "Sopa de [{pulse} con {protein}//{meaty+sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
+  title: "Sopa de [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{meaty.sg} con {veg}//{veg}[ con {protein.sg}]]"
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time} a fuego medio-alto, removiendo."
   soften: "[{!meaty+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
@@ -158,7 +168,7 @@ pt:
   tips: "Para uma sopa mais encorpada, amasse uma concha dos legumes e devolva à panela."
   serve: "Com {bread} torrado."
 fr:
-  title: "Soupe [{de pulse} {au protein}//{de meaty+sea} {au veg}//{de veg}[ {au protein}// {au pulse}]]"
+  title: "Soupe [{de pulse} {au protein}//{de pulse} {au veg}//{de sea} {au veg}//{de veg}[ {au protein}]]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} à feu assez vif, en remuant."
   soften: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
   start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+firm} Laissez frémir {time}.]"
@@ -183,7 +193,7 @@ de:
   tips: "Für eine sämigere Suppe eine Kelle Gemüse zerdrücken und wieder einrühren."
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Zuppa di [{pulse} con {protein}//{sea} con {veg}//{veg}[ con {protein}// con {pulse}]]"
+  title: "Zuppa di [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{veg}[ con {protein.sg}]]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time} a fuoco vivace, mescolando."
   soften: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
   start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Versate {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"
@@ -196,3 +206,4 @@ it:
   serve: "Con {bread} tostato."
 es-MX:
   title: "Sopa de [{pulse} con {protein.sg}//{meaty+sea.sg} con {veg.sg}//{veg.sg}[ con {protein.sg}// con {pulse}]]"
+  serve: "Con tortillas calientes."

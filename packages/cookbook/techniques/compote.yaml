@@ -62,7 +62,7 @@ fr:
   poach: "Ajoutez {le soft} et laissez compoter {time} à découvert."
   cool: "Goûtez et sucrez davantage si besoin. Gardez les morceaux ou écrasez à la fourchette, puis laissez tiédir {time}."
   tips: "Elle se garde quatre jours au frais et se congèle bien."
-  serve: "Tiède ou froide, nature ou avec {du yogurt}."
+  serve: "Tiède ou froide, seule ou avec {du yogurt}."
 de:
   title: "{fruit~kompott}"
   syrup: "{Den water} mit {dem sweet+splash+spice+dried} in einem Topf aufkochen."

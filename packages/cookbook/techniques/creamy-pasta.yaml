@@ -118,7 +118,7 @@ fr:
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   aka: ["Sahnenudeln", "Rahmnudeln"]
-  title: "{shape} in cremiger Soße[ mit {protein+veg}]"
+  title: "{shape} in cremiger Soße[ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}]"
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
   last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen."

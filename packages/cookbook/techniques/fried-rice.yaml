@@ -1,4 +1,5 @@
 family: fried-rice
+home: [CN, TH, JP, KR, PE]
 serves: 4
 prep: 2
 needs: [protein, eggs, veg]
@@ -153,7 +154,7 @@ fr:
   tips: "Le riz de la veille est idéal. Mettez-le au frais dans l'heure et ne le réchauffez qu'une fois."
   serve: "Avec des rondelles {de cucumber.sg} et une pointe de piquant."
 de:
-  title: "Gebratener Reis[ mit {protein+veg}// mit {eggs.sg}]"
+  title: "Gebratener Reis[ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}// mit {eggs.sg}]"
   boil: "{Den uncooked} waschen und in reichlich Salzwasser etwa {time} bissfest kochen. Abgießen, auf einem Blech ausbreiten und {time2} ausdampfen lassen."
   sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren bissfest braten. Setzt etwas an, einen Schuss Wasser zugeben."

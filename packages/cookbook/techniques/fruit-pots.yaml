@@ -17,6 +17,9 @@ slots:
       apricot: 400 g, diced
       fig: 400 g, quartered
       pear: 400 g, ripe, peeled-diced
+      apple: 400 g, grated-coarse
+      plum: 400 g, ripe, diced
+      orange: or mandarin 450 g, peeled-diced
   creamy:
     pick: 1-2
     role: core

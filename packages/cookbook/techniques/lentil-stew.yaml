@@ -1,4 +1,5 @@
 family: beans
+home: [FR, ES, IT, PT, DE, AT, AR, CL, MX]
 serves: 4
 prep: 2
 apart:
@@ -95,7 +96,7 @@ en:
   serve: "With {bread} to mop up the juices."
 es:
   aka: ["guiso", "potaje"]
-  title: "Guiso de {pulse}[ con {protein+veg}]"
+  title: "Guiso de {pulse}[ con {protein.sg} y {veg}// con {protein.sg}// con {veg}]"
   brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
   soften: "[{!protein}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el pulse} y {el liquid}. Lleva a ebullición[{?dry}, deja hervir con fuerza unos minutos] y cuece {time} a fuego suave."
@@ -131,7 +132,7 @@ fr:
   serve: "Avec {du bread} pour saucer."
 de:
   aka: ["Eintopf"]
-  title: "{pulse~eintopf}[ mit {protein+veg}]"
+  title: "{pulse~eintopf}[ mit {protein.sg} und {veg}// mit {protein.sg}// mit {veg}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse} und {den liquid} zugeben, sprudelnd aufkochen und {time} köcheln lassen."
@@ -143,7 +144,7 @@ de:
   serve: "Mit {bread} zum Auftunken."
 it:
   aka: ["in umido"]
-  title: "{pulse} in umido[ con {protein+veg}]"
+  title: "{pulse} in umido[ con {protein.sg} e {veg}// con {protein.sg}// con {veg}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
   soften: "[{!protein}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
   start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il pulse} e {il liquid}. Portate a pieno bollore e fate sobbollire per {time}."
@@ -155,3 +156,7 @@ it:
   serve: "Con {bread} per fare la scarpetta."
 pt-PT:
   title: "Estufado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
+es-419:
+  title: "Guiso de {pulse}[ con {protein+veg.sg}]"
+es-MX:
+  serve: "Con tortillas calientes."

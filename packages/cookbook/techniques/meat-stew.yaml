@@ -58,13 +58,15 @@ slots:
     usually: 2
     use: [simmer-veg]
     from:
-      potato: 600 g, peeled-chunks, 25 min, as firm
+      potato: 800 g, peeled-chunks, 25 min, as firm
       carrot: 400 g, peeled-sliced, 20 min, as firm
       eggplant: 400 g, cubed, 20 min, as firm
       okra: 300 g, trimmed, 15 min, as firm
       green-plantain: 400 g, peeled-chunks, 25 min, as firm
       sauerkraut: 500 g, drained, 25 min, as firm
       pearl-onion: 250 g, peeled, 20 min, as firm
+      chestnut: 400 g, scalded-peeled, 25 min, as firm
+      cooked-chestnut: 300 g, 8 min, as green
       chickpea: 400 g, drained-rinsed, 10 min, as green
       white-bean: 400 g, drained-rinsed, 10 min, as green
       kidney-bean: 400 g, drained-rinsed, 10 min, as green
@@ -158,7 +160,7 @@ pt:
   last: "Acrescente {o quick} e cozinhe por {time}."
   finish: "[Junte {o accent}. ]Deixe apurar sem tampa por {time} ou um pouco mais, até o molho encorpar e {o protein} {protein=ficar macio} e bem {protein=cozido}.[ Finalize com {o herb}.]"
   tips: "Fica ainda melhor no dia seguinte e dura três dias na geladeira."
-  serve: "Com {bread} para aproveitar o molho."
+  serve: "Com arroz, ou com {bread} para aproveitar o molho."
 fr:
   aka: ["mijoté", "ragoût"]
   title: "Mijoté {de protein}[ {au veg}]"
@@ -200,3 +202,7 @@ it:
   serve: "Con {bread} per fare la scarpetta."
 pt-PT:
   title: "Estufado de {protein}[ com {veg.sg}]"
+  serve: "Com {bread} para aproveitar o molho."
+es-MX:
+  title: "Guisado de {protein}[ con {veg.sg}]"
+  serve: "Con arroz y tortillas calientes."

@@ -46,6 +46,7 @@ en:
   simmer: "Add {the sauce} and simmer gently for {time}, until the sauce has thickened and the balls are cooked through. Taste for seasoning."
   plate: "Serve with {the side}."
   tips: "Fry a teaspoon of the mixture and taste it before you shape the rest."
+  serve: "{!side}With rice or {bread}, and a green salad."
 es:
   title: "Albóndigas[ de {fish.sg}//{?hen} de pollo//{?bird} de pavo//{?mutton} de cordero//{?meatless} vegetales][{?red} en salsa de {tomato.sg}//{?creamy} en salsa cremosa][ con {side}]"
   mix: "Humedece {el binder} con unas cucharadas de agua. Añade {el meat+egg+cheese+allium+veg+spice+herb}, sazona con {salt+pepper} y mezcla lo justo para que ligue."
@@ -55,6 +56,7 @@ es:
   simmer: "Agrega {el sauce} y cuece {time} a fuego suave, hasta que la salsa espese y estén hechas por dentro. Rectifica la sazón."
   plate: "Sirve con {el side}."
   tips: "Fríe una cucharadita de la mezcla y pruébala antes de formar el resto."
+  serve: "{!side}Con arroz o {bread} y una ensalada verde."
 pt:
   title: "Almôndegas[ de {fish.sg}//{?hen} de frango//{?bird} de peru//{?mutton} de {lamb}//{?meatless} vegetais][{?red} ao molho de tomate//{?creamy} ao molho cremoso][ com {side}]"
   mix: "Molhe {o binder} com algumas colheres de água. Junte {o meat+egg+cheese+allium+veg+spice+herb}, tempere com {salt+pepper} e misture só até dar liga."
@@ -64,6 +66,7 @@ pt:
   simmer: "Acrescente {o sauce} e cozinhe em fogo baixo por {time}, até o molho encorpar e ficarem cozidas por dentro. Acerte o tempero."
   plate: "Sirva com {o side}."
   tips: "Frite uma colherzinha da mistura e prove antes de moldar o restante."
+  serve: "{!side}Com arroz ou {bread} e uma salada verde."
 fr:
   title: "Boulettes[ {de fish}//{?hen} de poulet//{?bird} de dinde//{?mutton} d'agneau//{?meatless} végétales// de viande][{?red} à la sauce tomate//{?creamy} en sauce crémeuse][ et {side}]"
   mix: "Humectez {le binder} de quelques cuillerées d'eau. Ajoutez {le meat+egg+cheese+allium+veg+spice+herb}, assaisonnez {de salt+pepper} et mélangez sans trop travailler."
@@ -73,6 +76,7 @@ fr:
   simmer: "Ajoutez {le sauce} et laissez mijoter {time}, jusqu'à ce que la sauce épaississe et qu'elles soient cuites à cœur. Rectifiez l'assaisonnement."
   plate: "Servez avec {le side}."
   tips: "Faites cuire une petite cuillerée de farce et goûtez-la avant de façonner le reste."
+  serve: "{!side}Avec du riz ou {du bread}, et une salade verte."
 de:
   title: "[{fish~bällchen}//{?hen+bird}Geflügelbällchen//{?mutton}Lammbällchen//{?meatless}Veggiebällchen//Fleischbällchen][{?red} in Tomatensoße//{?creamy} in cremiger Soße][ mit {side}]"
   mix: "{Den binder} mit ein paar Löffeln Wasser anfeuchten. {Den meat+egg+cheese+allium+veg+spice+herb} zugeben, mit {salt+pepper} würzen und nur kurz verkneten."
@@ -82,6 +86,7 @@ de:
   simmer: "{Den sauce} zugeben und {time} sanft köcheln lassen, bis die Soße sämig ist und die Bällchen durchgegart sind. Abschmecken."
   plate: "Mit {dem side} servieren."
   tips: "Vor dem Formen einen Teelöffel der Masse braten und probieren."
+  serve: "{!side}Mit Reis oder {bread} und grünem Salat."
 it:
   title: "Polpette[ di {fish}//{?hen} di pollo//{?bird} di tacchino//{?mutton} di agnello//{?meatless} vegetali][{?red} al sugo//{?creamy} in salsa cremosa// in padella][ con {side}]"
   mix: "Inumidite {il binder} con qualche cucchiaio d'acqua. Unite {il meat+egg+cheese+allium+veg+spice+herb}, insaporite con {salt+pepper} e impastate quanto basta."
@@ -91,3 +96,4 @@ it:
   simmer: "Aggiungete {il sauce} e fate sobbollire per {time}, finché la salsa si addensa e sono cotte al cuore. Regolate di sale."
   plate: "Servite con {il side}."
   tips: "Cuocete un cucchiaino di impasto e assaggiatelo prima di formare il resto."
+  serve: "{!side}Con {bread} e un'insalata verde."

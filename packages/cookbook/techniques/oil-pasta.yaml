@@ -120,7 +120,7 @@ fr:
   tips: "Remuez vivement : c'est l'amidon de l'eau de cuisson qui lie la sauce."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
-  title: "{shape} mit [{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
+  title: "{shape} mit [{raw.sg} und {veg}//{raw.sg}//{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten].[{?firm+quick} Herausnehmen.]"
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
   scent: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+briny} zugeben und bei kleiner Hitze eine Minute ziehen lassen.]"

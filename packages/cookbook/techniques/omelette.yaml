@@ -77,7 +77,7 @@ en:
   serve: "With a crisp green salad."
 es:
   aka: ["tortilla francesa", "omelette"]
-  title: "Tortilla francesa[{?protein}{?veg} de {protein+veg}// de {protein+veg+topping}// de {base}// con {herb}]"
+  title: "Tortilla francesa[{?protein}{?veg} de [{!quick}{veg.sg}//{veg}] con [{sea+ready}//{protein.sg}]//{!quick+sea+ready} de {protein+veg+topping.sg}// de {protein+veg+topping}// de {base.sg}// con {herb}]"
   beat: "Bate {el eggs+dairy} con {salt+pepper+spice}."
   sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
@@ -131,4 +131,4 @@ it:
   tips: "Ripiegatela quando è ancora lucida in superficie: finirà di cuocere nel piatto."
   serve: "Con un'insalata verde."
 es-419:
-  title: "Omelette[{?protein}{?veg} de {protein+veg}// de {protein+veg+topping}// de {base}// con {herb}// clásico]"
+  title: "Omelette[{?protein}{?veg} de [{!quick}{veg.sg}//{veg}] con [{sea+ready}//{protein.sg}]//{!quick+sea+ready} de {protein+veg+topping.sg}// de {protein+veg+topping}// de {base.sg}// con {herb}// clásico]"

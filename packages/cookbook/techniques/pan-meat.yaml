@@ -55,6 +55,7 @@ slots:
       merguez: 600 g, 7 min, as links
       fresh-chorizo: 600 g, 7 min, as links
       boudin-blanc: 600 g, 7 min, as links
+      alheira: 4, 5 min, as links
       smoked-sausage: 500 g, halved-lengthwise, 4 min, as links
       gammon: 600 g, sliced, 4 min, as links
       smoked-pork-loin: 600 g, sliced, 4 min, as links
@@ -155,7 +156,7 @@ pt:
   sauce: "[{?wine+rich+tang}[Junte {o aromatic} e mexa por um minuto. ]Despeje [{o wine}//um pouco de água] na frigideira e deixe reduzir por {time}, raspando o fundo.[ Abaixe o fogo e misture {o rich+tang}.]//Refogue {o aromatic} por um minuto na mesma frigideira, em fogo baixo, e junte um pouco de água.]"
   plate: "Regue {o protein} com o molho da frigideira[ e finalize com {o acid+herb}].[ Sirva com {o veg+base}.]"
   tips: "Deixe espaço entre os pedaços e não mexa até formar uma crosta. Se não couberem, frite aos poucos."
-  serve: "[{?veg}Com {bread} e uma salada verde.//Com arroz ou {bread} e uma salada verde.]"
+  serve: "Com arroz ou {bread} e uma salada verde."
 fr:
   aka: ["poêlé", "à la poêle", "escalope", "pavé"]
   title: "{protein} {protein=poêlé}[ {au veg}//{?rich} à la crème// {au base.pl}// {au aromatic}]"
@@ -194,3 +195,6 @@ it:
   serve: "[{?veg}Con {bread} e un'insalata verde.//Con riso o {bread} e un'insalata verde.]"
 pt-PT:
   title: "{protein} na frigideira[ com {veg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"
+  serve: "[{?veg}Com {bread} e uma salada verde.//Com arroz ou {bread} e uma salada verde.]"
+es-MX:
+  serve: "Con arroz y tortillas calientes."

@@ -140,7 +140,7 @@ fr:
   tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
   serve: "Avec une salade verte."
 de:
-  title: "[{?plain}Nudelauflauf//{shape~auflauf}][ mit {protein+veg}]"
+  title: "[{?plain}Nudelauflauf//{shape~auflauf}][ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}]"
   boil: "{Den shape} in Salzwasser etwas kürzer kochen, als auf der Packung steht. Eine Kelle Kochwasser abnehmen, dann abgießen."
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+balls}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+balls+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."

@@ -73,6 +73,7 @@ slots:
       sweet-potato: 350 g, peeled-diced, 5 min, as firm
       green-bean: 250 g, bite-size, 4 min, as firm
       cauliflower: 300 g, florets, 4 min, as firm
+      artichoke: 4, pared-quartered, 6 min, as firm
       kale: 150 g, shredded, 3 min, as firm
       pea: 200 g, as quick
       sweetcorn: 200 g, as quick
@@ -172,7 +173,7 @@ fr:
   serve: "Avec une salade verte."
 de:
   aka: ["Pilaw", "Reistopf"]
-  title: "{grain~pfanne}[ mit {protein+veg}// mit {tomatoes}// mit {aromatic+spice}]"
+  title: "{grain~pfanne}[ mit {meaty.sg} und {veg}// mit {meaty.sg}// mit {protein+veg}// mit {tomatoes}// mit {aromatic+spice}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin {time} rundum anbraten."
   fry: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
   toast: "[{!meaty+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."

@@ -31,20 +31,20 @@ slots:
   flavour: { pick: 0-1, from: { cocoa: 1 tbsp, dark-chocolate: "or milk-chocolate 30 g, chopped", peanut-butter: or almond-butter 2 tbsp, desiccated-coconut: 2 tbsp } }
   spice: { pick: 0-2, seasoning: true, role: main, from: { cinnamon: 0.5 tsp, vanilla: 0.5 tsp, cardamom: 1 pinch } }
   sweet: { pick: 0-1, usually: 1, role: minor, use: [dessert-sweeteners], from: { honey: 1 tbsp, sugar: or brown-sugar 1 tbsp, jam: 2 tbsp } }
-  rich: { pick: 0-1, usually: 1, role: minor, from: { milk: 100 ml, yogurt: 4 tbsp, cream: 3 tbsp, coconut-milk: 4 tbsp, butter: 15 g } }
+  rich: { pick: 0-1, usually: 1, role: minor, from: { milk: 100 ml, yogurt: or quark 4 tbsp, cream: 3 tbsp, coconut-milk: 4 tbsp, butter: 15 g } }
   nut: { pick: 0-2, role: minor, from: { walnut: "25 g, chopped", almond: "or flaked-almond or hazelnut or cashew 25 g, chopped", chia-seed: 1 tbsp, flaxseed: or ground-flaxseed 1 tbsp, pumpkin-seed: or sunflower-seed or hemp-seed 2 tbsp } }
 steps: { start: 3, simmer: grain, finish: 2 }
 en:
   title: "[{flavour+fruit.sg}//{spice}//Simple] [{!oaty}{grain} ]porridge"
   start: "Whisk {the grain+salt} into {the liquid} in a saucepan and bring to a simmer, stirring."
   simmer: "Cook over a low heat for {time}, stirring often, until soft and creamy. Add a splash of water if it gets too thick."
-  finish: "[Stir in {the flavour+spice+sweet+rich}. ]Spoon into bowls[ and top with {the fruit+nut}]."
+  finish: "[Stir in {the flavour+spice+sweet+rich}. ][{!sweet}Sweeten to taste. ]Spoon into bowls[ and top with {the fruit+nut}]."
   tips: "It thickens as it stands, so take it off the heat while still a little loose."
 es:
   title: "Gachas de {grain}[ con {flavour+fruit.sg}// con {spice}]"
   start: "Mezcla {el grain+salt} con {el liquid} en una olla y lleva a ebullición sin dejar de remover."
   simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la mezcla esté cremosa. Añade un chorrito de agua si espesa demasiado."
-  finish: "[Incorpora {el flavour+spice+sweet+rich}. ]Reparte en tazones[ y corona con {el fruit+nut}]."
+  finish: "[Incorpora {el flavour+spice+sweet+rich}. ][{!sweet}Endulza al gusto. ]Reparte en tazones[ y corona con {el fruit+nut}]."
   tips: "Espesa al reposar, así que apaga el fuego cuando aún esté algo suelta."
 es-419:
   title: "{grain} {grain=cremoso}[ con {flavour+fruit.sg}// con {spice}]"
@@ -52,7 +52,7 @@ pt:
   title: "Mingau de {grain}[ com {flavour+fruit.sg}// com {spice}]"
   start: "Misture {o grain+salt} com {o liquid} em uma panela e leve ao fogo, mexendo, até ferver."
   simmer: "Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar cremoso. Junte um pouco de água se engrossar demais."
-  finish: "[Misture {o flavour+spice+sweet+rich}. ]Distribua em tigelas[ e cubra com {o fruit+nut}]."
+  finish: "[Misture {o flavour+spice+sweet+rich}. ][{!sweet}Adoce a gosto. ]Distribua em tigelas[ e cubra com {o fruit+nut}]."
   tips: "Engrossa ao descansar, por isso tire do fogo ainda um pouco mole."
 pt-PT:
   title: "Papas de {grain}[ com {flavour+fruit.sg}// com {spice}]"
@@ -60,17 +60,17 @@ fr:
   title: "Porridge[{!oaty} {de grain}][ {au flavour+fruit}// {au spice}// nature]"
   start: "Délayez {le grain+salt} dans {le liquid} et portez à frémissement dans une casserole, en remuant."
   simmer: "Laissez cuire {time} à feu doux en remuant souvent, jusqu'à consistance crémeuse. Détendez d'un peu d'eau si besoin."
-  finish: "[Incorporez {le flavour+spice+sweet+rich}. ]Versez dans des bols[ et garnissez {de fruit+nut}]."
+  finish: "[Incorporez {le flavour+spice+sweet+rich}. ][{!sweet}Sucrez à votre goût. ]Versez dans des bols[ et garnissez {de fruit+nut}]."
   tips: "Il épaissit en reposant : retirez-le du feu encore un peu coulant."
 de:
   title: "[{?oaty}Porridge//{grain~brei}][ mit {flavour+fruit}// mit {spice}]"
   start: "{Den grain+salt} in einem Topf in {den liquid} rühren und unter Rühren aufkochen."
   simmer: "Bei kleiner Hitze {time} cremig köcheln und dabei oft umrühren. Wird der Brei zu dick, etwas Wasser zugeben."
-  finish: "[{Den flavour+spice+sweet+rich} einrühren. ]Auf Schalen verteilen[ und {den fruit+nut} daraufgeben]."
+  finish: "[{Den flavour+spice+sweet+rich} einrühren. ][{!sweet}Nach Geschmack süßen. ]Auf Schalen verteilen[ und {den fruit+nut} daraufgeben]."
   tips: "Der Brei dickt nach, deshalb vom Herd nehmen, solange er noch etwas flüssig ist."
 it:
   title: "Porridge[{!oaty} di {grain}][ con {flavour+fruit}// {al spice}// semplice]"
   start: "Stemperate {il grain+salt} {nel liquid} in una casseruola e portate a bollore mescolando."
   simmer: "Cuocete per {time} a fuoco basso, mescolando spesso, finché è cremoso. Se si addensa troppo, unite un goccio d'acqua."
-  finish: "[Incorporate {il flavour+spice+sweet+rich}. ]Versate nelle ciotole[ e completate con {il fruit+nut}]."
+  finish: "[Incorporate {il flavour+spice+sweet+rich}. ][{!sweet}Dolcificate a piacere. ]Versate nelle ciotole[ e completate con {il fruit+nut}]."
   tips: "Riposando si addensa: toglietelo dal fuoco quando è ancora un po' fluido."

@@ -22,7 +22,7 @@ apart:
 palettes: [italian, french]
 items:
   oil: olive-oil or oil 2 tbsp, minor
-  liquid: water or stock 1.2 l, hot, minor
+  liquid: stock 1.2 l, hot, minor
   butter: 40 g, cold, optional
   salt: to-taste
   pepper: to-taste
@@ -61,6 +61,7 @@ slots:
       pumpkin: 450 g, peeled, diced-small, 7 min, as firm
       leek: 350 g, sliced-thin, 7 min, as firm
       fennel: 350 g, sliced-thin, 7 min, as firm
+      artichoke: 4, pared-sliced, 8 min, as firm
       zucchini: 400 g, diced, 4 min, as firm
       radicchio: 250 g, shredded, 4 min, as firm
       kale: 250 g, shredded, 4 min, as firm
@@ -77,6 +78,7 @@ slots:
       broccoli: 300 g, chopped, as quick
       artichoke-heart: 200 g, sliced, as quick
       palm-heart: 200 g, sliced, as quick
+      cooked-chestnut: 200 g, chopped-rough, as quick
       sun-dried-tomato: 80 g, strips, as quick
   base:
     pick: 1
@@ -141,7 +143,7 @@ en:
   tips: "It should flow slowly on the plate. If it stands up, loosen it with a little hot water."
   serve: "Straight away, in warm bowls."
 es:
-  title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {protein+veg}// de {topping}// blanco]"
+  title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {raw.sg} y {veg}// de {raw.sg}// de {protein+veg}// de {topping}// blanco]"
   sear: "Calienta {el oil} en una cazuela. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela. ]Sofríe {el firm} {time} a fuego medio."
   toast: "Añade {el grain+aromatic+spice} y remueve dos minutos.[ Vierte {el wine} y deja que se evapore.]"

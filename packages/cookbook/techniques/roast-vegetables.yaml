@@ -78,7 +78,7 @@ steps:
 en:
   aka: ["roasted", "roast", "baked"]
   title: "Roasted {veg}[ with {protein}]"
-  toss: "Toss {the veg+more+protein} with {the oil+aromatic+spice}[{?firm}{?tender}, keeping {the firm} apart]. Season with {salt+pepper}."
+  toss: "[Mix {the oil+aromatic+spice} with {salt+pepper}. Toss {the firm} with half of it, and {the tender} with the rest in another bowl.//Toss {the veg+more+protein} with {the oil+aromatic+spice}. Season with {salt+pepper}.]"
   head: "Spread {the firm} on a large baking tray and roast for {time}."
   roast: "[{?firm}Turn[, add {the tender}] and roast for {time} more//Spread on a large baking tray and roast for {time}], until tender and browned at the edges."
   finish: "[Drizzle with {the drizzle}.][ Scatter with {the topping+herb}.]"
@@ -87,7 +87,7 @@ en:
 es:
   aka: ["al horno", "asado", "asada"]
   title: "{veg} al horno[ con {protein}]"
-  toss: "Mezcla {el veg+more+protein} con {el oil+aromatic+spice}[{?firm}{?tender}, dejando aparte {el firm}]. Sazona con {salt+pepper}."
+  toss: "[Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el firm} con la mitad y, aparte, {el tender} con el resto.//Mezcla {el veg+more+protein} con {el oil+aromatic+spice}. Sazona con {salt+pepper}.]"
   head: "Extiende {el firm} en una bandeja de horno y hornea {time}."
   roast: "[{?firm}Remueve[, añade {el tender}] y hornea {time} más//Extiende en una bandeja de horno y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
   finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
@@ -96,7 +96,7 @@ es:
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{veg} {veg=assado}[ com {protein}]"
-  toss: "Misture {o veg+more+protein} com {o oil+aromatic+spice}[{?firm}{?tender}, deixando {o firm} à parte]. Tempere com {salt+pepper}."
+  toss: "[Misture {o oil+aromatic+spice} com {salt+pepper}. Envolva {o firm} em metade do tempero e, à parte, {o tender} no restante.//Misture {o veg+more+protein} com {o oil+aromatic+spice}. Tempere com {salt+pepper}.]"
   head: "Espalhe {o firm} em uma assadeira e asse por {time}."
   roast: "[{?firm}Mexa[, junte {o tender}] e asse por mais {time}//Espalhe em uma assadeira e asse por {time}], até tudo ficar macio e dourado nas bordas."
   finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
@@ -105,7 +105,7 @@ pt:
 fr:
   aka: ["rôti", "rôtie", "au four"]
   title: "{veg} {veg=rôti} [{au protein}//au four]"
-  toss: "Mélangez {le veg+more+protein} avec {le oil+aromatic+spice}[{?firm}{?tender}, en gardant {le firm} à part]. Assaisonnez {de salt+pepper}."
+  toss: "[Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le firm} de la moitié puis, à part, {le tender} du reste.//Mélangez {le veg+more+protein} avec {le oil+aromatic+spice}. Assaisonnez {de salt+pepper}.]"
   head: "Étalez {le firm} sur une grande plaque et enfournez {time}."
   roast: "[{?firm}Remuez[, ajoutez {le tender}] et poursuivez la cuisson {time}//Étalez sur une grande plaque et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
   finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
@@ -114,7 +114,7 @@ fr:
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
   title: "{veg} aus dem Ofen[ mit {protein}]"
-  toss: "{Den veg+more+protein} mit {dem oil+aromatic+spice} mischen[{?firm}{?tender}, dabei {den firm} getrennt halten]. Mit {salt+pepper} würzen."
+  toss: "[{Den oil+aromatic+spice} mit {salt+pepper} verrühren. {Den firm} mit der Hälfte mischen, in einer zweiten Schüssel {den tender} mit dem Rest.//{Den veg+more+protein} mit {dem oil+aromatic+spice} mischen. Mit {salt+pepper} würzen.]"
   head: "{Den firm} auf einem Blech verteilen und {time} backen."
   roast: "[{?firm}Wenden[, {den tender} zugeben] und {time} weiterbacken//Auf einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
   finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
@@ -123,7 +123,7 @@ de:
 it:
   aka: ["al forno", "arrosto"]
   title: "{veg} al forno[ con {protein}]"
-  toss: "Condite {il veg+more+protein} con {il oil+aromatic+spice}[{?firm}{?tender}, tenendo da parte {il firm}]. Regolate di {salt+pepper}."
+  toss: "[Mescolate {il oil+aromatic+spice} con {salt+pepper}. Condite {il firm} con metà del composto e, a parte, {il tender} con il resto.//Condite {il veg+more+protein} con {il oil+aromatic+spice}. Regolate di {salt+pepper}.]"
   head: "Allargate {il firm} su una teglia e infornate per {time}."
   roast: "[{?firm}Mescolate[, unite {il tender}] e cuocete ancora per {time}//Allargate su una teglia e infornate per {time}], finché tutto è tenero e dorato ai bordi."
   finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"

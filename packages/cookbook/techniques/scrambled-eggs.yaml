@@ -76,7 +76,7 @@ en:
   tips: "Take the pan off the heat a moment early, as the eggs keep cooking."
   serve: "With toasted {bread}."
 es:
-  title: "Huevos revueltos[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}// con {topping+base}]"
+  title: "Huevos revueltos[{!quick+sea+ready} con {protein+veg.sg}// con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}// con {topping+base.sg}]"
   beat: "Bate {el eggs+dairy} con {salt+pepper+spice}."
   sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
@@ -103,7 +103,7 @@ fr:
   tips: "Retirez la poêle du feu un peu tôt : les œufs continuent de cuire."
   serve: "Avec {du bread} grillé."
 de:
-  title: "Rührei[ mit {protein+veg}// mit {topping+base}]"
+  title: "Rührei[ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}// mit {topping+base}]"
   beat: "{Den eggs+dairy} mit {salt+pepper+spice} verquirlen."
   sear: "{Den oil} in einer beschichteten Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
@@ -122,3 +122,5 @@ it:
   serve: "Con {bread} tostato."
 pt-PT:
   title: "Ovos mexidos[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}// com {topping+base.sg}]"
+es-MX:
+  serve: "Con tortillas calientes y salsa."

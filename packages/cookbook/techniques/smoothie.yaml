@@ -34,7 +34,7 @@ slots:
       dragon-fruit: or cherimoya or soursop 300 g, peeled, seeded
   base:
     pick: 1-2
-    from: { milk: "300 ml, as creamy", yogurt: "250 g, as creamy", kefir: "or buttermilk 300 ml, as creamy", fruit-yogurt: "250 g, as creamy", coconut-milk: "200 ml, as creamy", orange-juice: 250 ml, apple-juice: or pineapple-juice 250 ml, coconut-water: 250 ml }
+    from: { milk: "300 ml, as creamy", yogurt: "250 g, as creamy", kefir: "or buttermilk 300 ml, as creamy", fruit-yogurt: "250 g, as creamy", quark: "200 g, as creamy", coconut-milk: "200 ml, as creamy", orange-juice: 250 ml, apple-juice: or pineapple-juice 250 ml, coconut-water: 250 ml }
   flavour: { pick: 0-1, role: minor, from: { cocoa: 1 tbsp, peanut-butter: or almond-butter 2 tbsp } }
   green: { pick: 0-1, from: { spinach: "40 g, washed", kale: "30 g, leaves" } }
   body: { pick: 0-2, role: minor, from: { oats: 3 tbsp, chia-seed: 1 tbsp, flaxseed: or ground-flaxseed 1 tbsp, whey-protein: 30 g, date: "30 g, pitted" } }

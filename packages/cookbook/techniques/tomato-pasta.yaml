@@ -116,7 +116,7 @@ fr:
   tips: "Si la sauce est acide, ajoutez une pincée de sucre et prolongez un peu la cuisson."
   serve: "Avec une salade verte."
 de:
-  title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {protein+veg}]"
+  title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}]"
   sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+balls}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+balls+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
   sauce: "[{!raw+balls+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den tomatoes+briny} einrühren und {time} sanft einkochen lassen, dabei ab und zu umrühren. Mit {salt+pepper} würzen."

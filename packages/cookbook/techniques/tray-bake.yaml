@@ -7,6 +7,19 @@ apart:
   - [beetroot, tomato]
   - [beetroot, broccoli]
   - [beetroot, bell-pepper]
+  - [apple, tomato]
+  - [apple, zucchini]
+  - [apple, bell-pepper]
+  - [apple, eggplant]
+  - [apple, broccoli]
+  - [apple, asparagus]
+  - [apple, green-bean]
+  - [apple, artichoke]
+  - [apple, chickpea]
+  - [apple, merguez]
+  - [apple, lamb-chop]
+  - [apple, meatball]
+  - [apple, pesto]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -27,6 +40,7 @@ slots:
       chicken-breast: 650 g, 22 min, as fast
       sausage: 600 g, 28 min, as fast
       merguez: 600 g, 28 min, as fast
+      alheira: 4, 22 min, as fast
       fresh-chorizo: 600 g, 28 min, as fast
       smoked-sausage: 450 g, chunks, 20 min, as fast
       veggie-sausage: 450 g, chunks, 20 min, as fast
@@ -39,7 +53,7 @@ slots:
     role: core
     usually: 1
     from:
-      potato: 800 g, wedges, 20 min, as firm
+      potato: 1000 g, wedges, 20 min, as firm
       sweet-potato: 800 g, peeled-chunks, 20 min, as firm
       pumpkin: 800 g, peeled-chunks, 20 min, as firm
       carrot: 600 g, peeled-chunks, 20 min, as firm
@@ -50,8 +64,10 @@ slots:
       beetroot: 600 g, peeled-wedges, 20 min, as firm
       fennel: 600 g, wedges, 20 min, as firm
       cabbage: 600 g, wedges, 20 min, as firm
-      eggplant: 600 g, chunks, 20 min, as firm
+      eggplant: 900 g, chunks, 20 min, as firm
       cauliflower: 700 g, florets, 20 min, as firm
+      artichoke: 8, pared-quartered, 20 min, as firm
+      chestnut: 500 g, scalded-peeled, 20 min, as firm
       bell-pepper: 600 g, chunks, as tender
       zucchini: 600 g, chunks, as tender
       broccoli: 500 g, florets, as tender
@@ -60,7 +76,7 @@ slots:
       tomato: 500 g, halved, as tender
       green-bean: 400 g, trimmed, as tender
       asparagus: 400 g, trimmed, as tender
-      leek: 500 g, sliced-thick, as tender
+      leek: 700 g, sliced-thick, as tender
       chickpea: 480 g, drained-rinsed, as tender
   more:
     pick: 0-2
@@ -71,6 +87,8 @@ slots:
       zucchini: 1, chunks, as tender
       tomato: 200 g, halved, as tender
       mushroom: 200 g, halved, as tender
+      apple: 2, cored, wedges, as tender
+      cooked-chestnut: 200 g, as tender
   aromatic:
     pick: 0-1
     seasoning: true

@@ -21,6 +21,13 @@ apart:
   - [beetroot, broccoli]
   - [plantain, broccoli]
   - [plantain, asparagus]
+  - [sea, sauerkraut]
+  - [tuna, sauerkraut]
+  - [sauerkraut, quick]
+  - [sauerkraut, zucchini]
+  - [sauerkraut, eggplant]
+  - [sauerkraut, broccoli]
+  - [tuna, cooked-chestnut]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
@@ -31,7 +38,7 @@ slots:
     pick: 1-2
     role: core
     from:
-      potato: 900 g, peeled-diced, 8 min, as starchy
+      potato: 1000 g, peeled-diced, 8 min, as starchy
       sweet-potato: 800 g, peeled-diced, 4 min, as starchy
       cassava: 700 g, peeled-diced, 20 min, as starchy
       yam: 700 g, peeled-diced, 20 min, as starchy
@@ -45,7 +52,7 @@ slots:
       zucchini: 800 g, half-moons, 9 min, as firm
       mushroom: 600 g, sliced, 9 min, as firm
       bell-pepper: 700 g, strips, 12 min, as firm
-      eggplant: 700 g, diced, 14 min, as firm
+      eggplant: 900 g, diced, 14 min, as firm
       broccoli: 700 g, florets, 10 min, as firm
       cauliflower: 700 g, florets, 10 min, as firm
       green-bean: 600 g, trimmed, 12 min, as firm
@@ -67,9 +74,12 @@ slots:
       scarlet-eggplant: 500 g, sliced, 10 min, as firm
       snow-pea: 450 g, trimmed, 5 min, as firm
       pak-choi: 600 g, sliced, 6 min, as firm
-      belgian-endive: 600 g, sliced, 6 min, as firm
+      belgian-endive: 800 g, sliced, 14 min, as firm
       escarole: 600 g, sliced, 6 min, as firm
       plantain: 600 g, peeled-sliced, 8 min, as firm
+      artichoke: 8, pared-sliced, 14 min, as firm
+      nopal: 600 g, strips, 12 min, as firm
+      sauerkraut: 500 g, drained, 10 min, as firm
       spinach: 600 g, washed, 3 min, as quick
       chard: 600 g, shredded, 6 min, as quick
       pea: 500 g, 6 min, as quick
@@ -96,7 +106,6 @@ slots:
       white-bean: 400 g, drained-rinsed
       black-bean: 400 g, drained-rinsed
       kidney-bean: 400 g, drained-rinsed
-      cooked-lentil: 400 g, drained-rinsed
   more:
     pick: 0-2
     from:
@@ -112,6 +121,7 @@ slots:
       pea: 120 g, 4 min, as quick
       sweetcorn: 120 g, 4 min, as quick
       spinach: 120 g, washed, 2 min, as quick
+      cooked-chestnut: 200 g, halved, 4 min, as quick
   base:
     pick: 0-1
     role: minor
@@ -187,7 +197,7 @@ pt:
   finish: "[{!quick}Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o protein+pulse} e deixe aquecer bem. ]Tempere com {salt+pepper+acid}.[{!eggs}[ Finalize com {o topping+herb}.]]"
   nest: "Abra cavidades e quebre nelas {o eggs}. Tampe e cozinhe por {time} em fogo baixo, até a clara firmar.[ Finalize com {o topping+herb}.]"
   tips: "Use a frigideira mais larga que tiver: amontoados, os legumes soltam água em vez de dourar."
-  serve: "[{?protein+eggs}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
+  serve: "[{?protein+eggs}Com arroz ou {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 fr:
   aka: ["poêlée"]
   title: "Poêlée {de veg}[ {au pulse+protein}// {au eggs}]"
@@ -202,7 +212,7 @@ fr:
   serve: "[{?protein+eggs}Avec {du bread} et une salade verte.//En accompagnement, ou en plat léger avec {du bread}.]"
 de:
   aka: ["Pfanne"]
-  title: "{veg~pfanne}[ mit {pulse+protein}// mit {eggs.sg}]"
+  title: "{veg~pfanne}[ mit {raw.sg} und {pulse}// mit {raw.sg}// mit {pulse+protein}// mit {eggs.sg}]"
   parboil: "{Den starchy} in kochendem Salzwasser {time} vorgaren, abgießen und ausdampfen lassen."
   sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   crisp: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze {time} goldbraun braten, nur ab und zu wenden."
@@ -226,3 +236,7 @@ it:
   serve: "[{?protein+eggs}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
 pt-PT:
   title: "Salteado de {veg}[ com {pulse+protein}// com {eggs}]"
+  serve: "[{?protein+eggs}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
+es-MX:
+  title: "Salteado de [{!quick}{?starchy}{veg.sg}//{veg}][ con {pulse} y {raw+seared.sg}// con {raw+seared.sg}// con {pulse+protein}// con {eggs.sg}]"
+  serve: "Con tortillas calientes y salsa."

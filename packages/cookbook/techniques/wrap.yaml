@@ -2,7 +2,7 @@ family: wrap
 serves: 4
 prep: 3
 needs: [filling]
-apart: [[seafood, cheese], [tinned, cheese], [seafood, hummus], [tinned, hummus], [seafood, barbecue-sauce], [tinned, barbecue-sauce]]
+apart: [[mozzarella, yogurt], [ham, yogurt], [cured-ham, yogurt], [bacon, yogurt], [seafood, cheese], [tinned, cheese], [seafood, hummus], [tinned, hummus], [seafood, barbecue-sauce], [tinned, barbecue-sauce]]
 items:
   tortilla: flour-tortilla or piadina or chapati 4
   salt: to-taste

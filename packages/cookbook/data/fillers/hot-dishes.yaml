@@ -42,6 +42,7 @@ saute-veg-pasta:
   cauliflower: 400 g, florets, 10 min, as firm
   pumpkin: 400 g, peeled-diced, 12 min, as firm
   fennel: 300 g, sliced-thin, 10 min, as firm
+  artichoke: 4, pared-sliced, 12 min, as firm
   kale: 200 g, shredded, 7 min, as firm
   mixed-vegetables: 350 g, 6 min, as firm
   artichoke-heart: 200 g, quartered, 2 min, as quick
@@ -187,6 +188,7 @@ omelette-protein:
   frankfurter: 150 g, sliced, 3 min, as seared
   sausage: 200 g, sliced, 8 min, as raw
   shrimp: 200 g, deveined, 3 min, as sea
+  salt-cod: 250 g, desalted, pulled, 4 min, as sea
   ham: 120 g, diced, as ready
   mortadella: 120 g, diced, as ready
   cured-ham: 80 g, strips, as ready
@@ -197,15 +199,15 @@ omelette-protein:
   crab-meat: 120 g, chopped, as ready
   surimi: 120 g, chopped, as ready
 omelette-veg:
-  mushroom: 250 g, sliced, 6 min, as firm
+  mushroom: 250 g, sliced, 6 min, as quick
   bell-pepper: 200 g, diced, 6 min, as firm
   zucchini: 300 g, diced, 6 min, as firm
-  asparagus: 250 g, bite-size, 6 min, as firm
+  asparagus: 250 g, bite-size, 7 min, as quick
   leek: 250 g, sliced-thin, 8 min, as firm
   broccoli: 200 g, chopped, 6 min, as firm
   kale: 120 g, shredded, 5 min, as firm
   spinach: 200 g, washed, 2 min, as quick
-  tomato: 250 g, diced, 3 min, as quick
+  tomato: 360 g, diced, 5 min, as firm
   chard: 200 g, shredded, 4 min, as quick
   pea: 150 g, 4 min, as quick
   sweetcorn: 140 g, drained, 2 min, as quick
@@ -250,6 +252,7 @@ simmer-veg:
   taro: 500 g, peeled-chunks, 25 min, as firm
   arracacha: 500 g, peeled-chunks, 25 min, as firm
   fennel: 350 g, sliced, 18 min, as firm
+  artichoke: 6, pared-quartered, 20 min, as firm
   soup-greens: 400 g, diced, 20 min, as firm
   zucchini: 400 g, diced, 8 min, as green
   cauliflower: 450 g, florets, 10 min, as green
@@ -315,12 +318,13 @@ roast-veg:
   beetroot: 700 g, peeled-wedges, 25 min, as firm
   jerusalem-artichoke: 700 g, scrubbed, halved, 15 min, as firm
   fennel: 700 g, wedges, 10 min, as firm
-  eggplant: 700 g, cubed, 10 min, as firm
+  artichoke: 8, pared-quartered, 10 min, as firm
+  eggplant: 900 g, cubed, 10 min, as firm
   cauliflower: 800 g, florets, 5 min, as firm
   brussels-sprout: 700 g, halved, 5 min, as firm
   cabbage: 700 g, wedges, 10 min, as firm
   bell-pepper: 700 g, chunks, as tender
-  zucchini: 700 g, chunks, as tender
+  zucchini: 900 g, chunks, as tender
   broccoli: 600 g, florets, as tender
   mushroom: 500 g, halved, as tender
   tomato: 500 g, halved, as tender
@@ -332,9 +336,9 @@ roast-garlic:
 # Vegetables that are fried beside meat or fish.
 saute-side:
   mushroom: 400 g, sliced, 8 min
-  bell-pepper: 450 g, strips, 10 min
+  bell-pepper: 600 g, strips, 10 min
   zucchini: 500 g, half-moons, 8 min
-  potato: 850 g, peeled, diced-small, 20 min
+  potato: 1000 g, peeled, diced-small, 20 min
   boiled-potato: 600 g, sliced, 10 min
   green-bean: 400 g, trimmed, 12 min
   broccoli: 450 g, florets, 10 min
@@ -347,6 +351,7 @@ saute-side:
   brussels-sprout: 500 g, halved, 15 min
   leek: 450 g, sliced-thin, 10 min
   fennel: 450 g, sliced-thin, 10 min
+  artichoke: 6, pared-sliced, 12 min
   carrot: 450 g, peeled-sliced-thin, 12 min
   sweet-potato: 600 g, peeled, diced-small, 14 min
   pumpkin: 600 g, peeled, diced-small, 14 min
