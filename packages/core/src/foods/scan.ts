@@ -68,11 +68,17 @@ const createScanner = (lexicon: Lexicon, locale: Locale) => {
     let afterFood = false;
     for (let at = 0; at < words.length; ) {
       const word = words[at] as string;
+      // "Non-vegan cheese" is cheese.
+      const denied = negations.has(words[at - 1] ?? "") && labelAt(lexicon, words, at, language);
+      if (denied) {
+        at += denied.length;
+        continue;
+      }
       const match = phraseAt(words, at);
       const label = match ? undefined : labelAt(lexicon, words, at, language);
       at += match?.length ?? label?.length ?? 1;
       if (label) {
-        if (!negations.has(words[at - label.length - 1] ?? "")) labels.push(label.diet);
+        labels.push(label.diet);
         continue;
       }
       const phrase = match?.phrase ?? word;

@@ -19,6 +19,7 @@ export const GATES: Gate[] = [
 /** Picks the cards from a pool of estimates. `planOut` turns an estimate into real candidates. */
 export function deal(
   estimates: Candidate[],
+  entries: number,
   gates: Gate[],
   planOut: (formula: Formula) => Candidate[],
 ): Plan[] {
@@ -26,9 +27,18 @@ export function deal(
   const cards: Candidate[] = [];
   let shown = 0;
 
+  const bonusPerEntry = Math.max(0.06, 0.3 / entries);
   /** Later cards favour the entries that no card has used yet. */
   const worth = ({ score, used }: Candidate): number =>
-    cards.length === 0 ? score : score + 0.06 * Math.min(3, countBits(used & ~shown));
+    cards.length === 0 ? score : score + bonusPerEntry * Math.min(3, countBits(used & ~shown));
+
+  /** An entry that is on no card yet is worth one everyday purchase: eggs for the tuna. */
+  const isRescue = (it: Candidate): boolean =>
+    it.anchored &&
+    (it.used & ~shown) !== 0 &&
+    it.missingCore === 1 &&
+    it.missing <= 2 &&
+    it.hardToGet === 0;
 
   /** The best candidate that passes. Estimates are planned out until a real one leads. */
   function best(passes: Gate["passes"]): Candidate | undefined {
@@ -61,7 +71,10 @@ export function deal(
 
   for (const { cardsBelow, passes } of gates) {
     while (cards.length < cardsBelow) {
-      const card = cards.length === 0 ? first(passes) : best((it) => passes(it) && isNewFamily(it));
+      const card =
+        cards.length === 0
+          ? first(passes)
+          : best((it) => (passes(it) || isRescue(it)) && isNewFamily(it));
       if (!card) break;
       cards.push(card);
       shown |= card.used;

@@ -28,18 +28,19 @@ export function createPantryPlanner(kitchen: Kitchen) {
           : [planItems(situation, formula) ?? []].flat();
       return plans.map((plan) => assess(situation, plan)).filter(inTime);
     };
+    const entries = situation.pantry.entries.size;
     const near = estimate(situation, FEW_MISSING).filter(inTime);
 
     if (exclude.length > 0) {
       // The same technique with other seasoning is no new idea.
       const shown = new Set(exclude.map((sourceRef) => sourceRef.split("/")[0]));
       const fresh = near.filter(({ formula }) => !shown.has(`${formula.kind}:${formula.dish}`));
-      const plans = deal(fresh, GATES.slice(0, 2), planOut);
+      const plans = deal(fresh, entries, GATES.slice(0, 2), planOut);
       if (plans.length > 0) return plans;
     }
-    const plans = deal(near, GATES, planOut);
+    const plans = deal(near, entries, GATES, planOut);
     if (plans.length > 0) return plans;
-    return deal(estimate(situation, MANY_MISSING).filter(inTime), GATES, planOut);
+    return deal(estimate(situation, MANY_MISSING).filter(inTime), entries, GATES, planOut);
   }
 
   return (situation: Situation, limits: Limits): Outcome => {
