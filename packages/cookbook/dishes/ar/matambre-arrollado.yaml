@@ -1,0 +1,55 @@
+home: [AR, UY]
+family: stuffed
+serves: 8
+least: 6
+difficulty: medium
+prep: 20
+aka: [matambre arrollado, matambre relleno, matambre casero]
+items:
+  beef: flank-steak 1500 g, core, trimmed
+  egg: 5, core, hard-boiled
+  carrot: 2, grated
+  roasted: roasted-pepper 150 g, strips
+  garlic: 4 clove, minor, chopped-fine
+  parsley: 1 bunch, chopped
+  oregano: 2 tsp, minor
+  gelatine: 7 g, optional
+  salt: 3 tsp
+steps: { roll: 15, simmer: 150, press: 45 + 8h }
+en:
+  title: "Matambre arrollado (stuffed rolled flank)"
+  roll: "Butterfly {the beef} into a thin sheet. Cover with {the salt+oregano+garlic+parsley+gelatine}, then {the carrot+roasted}, and line up {the egg} at one end. Roll tightly and tie all along."
+  simmer: "Simmer in salted water to cover for {time}, until a skewer slides in."
+  press: "Drain and cool for {time}, then chill under a weighted board for {time2}. Untie and slice thinly."
+  tips: "Roll with the grain running lengthways, so that the slices cut across it."
+es:
+  title: "Matambre arrollado"
+  roll: "Extiende {el beef} en una capa fina. Cubre con {el salt+oregano+garlic+parsley+gelatine}, luego con {el carrot+roasted}, y alinea {el egg} en un extremo. Arrolla apretando y ata a lo largo."
+  simmer: "Cubre con agua con sal y cocina {time} a fuego suave, hasta que un pincho entre fácil."
+  press: "Escurre, deja templar {time} y refrigera {time2} bajo una tabla con peso. Desata y corta en rodajas finas."
+  tips: "Arrolla con la fibra a lo largo, para cortar luego a contrafibra."
+pt:
+  title: "Matambre recheado"
+  aka: [matambre enrolado]
+  roll: "Abra {o beef} em manta fina. Cubra com {o salt+oregano+garlic+parsley+gelatine}, depois com {o carrot+roasted}, e alinhe {o egg} em uma ponta. Enrole apertado e amarre."
+  simmer: "Cubra com água salgada e cozinhe em fogo baixo por {time}, até um espeto entrar fácil."
+  press: "Escorra, deixe amornar por {time} e leve à geladeira por {time2} sob uma tábua com peso. Desamarre e fatie fino."
+  tips: "Enrole com as fibras no comprimento, para fatiar contra elas."
+fr:
+  title: "Matambre roulé"
+  roll: "Ouvrez {le beef} en une fine nappe. Répartissez {le salt+oregano+garlic+parsley+gelatine}, puis {le carrot+roasted}, et alignez {le egg} à un bout. Roulez serré et ficelez."
+  simmer: "Couvrez d'eau salée et laissez frémir {time}, jusqu'à ce qu'une pique entre sans résistance."
+  press: "Égouttez, laissez tiédir {time}, puis pressez {time2} au frais sous une planche lestée. Déficelez et tranchez finement."
+  tips: "Roulez avec les fibres dans la longueur, pour trancher en travers."
+de:
+  title: "Matambre (argentinischer Rollbraten)"
+  roll: "{Den beef} zu einer dünnen Platte aufschneiden. Mit {salt+oregano+garlic+parsley+gelatine}, dann mit {carrot+roasted} belegen und {den egg} an einem Ende aufreihen. Fest aufrollen und binden."
+  simmer: "Mit Salzwasser bedeckt {time} köcheln, bis ein Spieß leicht hineingleitet."
+  press: "{time} abkühlen lassen, dann unter einem beschwerten Brett {time2} kühlen. Ohne Garn dünn aufschneiden."
+  tips: "So rollen, dass die Faser längs läuft und quer geschnitten wird."
+it:
+  title: "Matambre arrotolato"
+  roll: "Aprite {il beef} a libro in uno strato sottile. Coprite con {salt+oregano+garlic+parsley+gelatine}, poi con {carrot+roasted}, e allineate {il egg} a un'estremità. Arrotolate stretto e legate."
+  simmer: "Coprite d'acqua salata e fate sobbollire {time}, finché uno spiedo entra facilmente."
+  press: "Scolate, fate intiepidire {time} e tenete in frigo {time2} sotto un peso. Slegate e affettate sottile."
+  tips: "Arrotolate con le fibre per il lungo, così taglierete contro fibra."

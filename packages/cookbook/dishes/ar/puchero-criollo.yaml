@@ -1,0 +1,54 @@
+home: [AR, UY, PY]
+family: stew
+classic: true
+serves: 6
+prep: 20
+aka: [puchero, puchero criollo, puchero argentino]
+items:
+  beef: beef-shin 1400 g, core, bone-in
+  water: 3 l
+  onion: 1, halved
+  leek: 1, optional
+  carrot: 3, halved
+  corn: corn-cob 3, halved
+  potato: 600 g, core, peeled
+  sweet: sweet-potato 500 g, peeled-halved
+  pumpkin: 600 g, chunks
+  salt: 3 tsp
+steps: { simmer: 100, veg: 15 + 25 }
+en:
+  title: "Puchero (Argentine boiled dinner)"
+  simmer: "Bring {the water+salt} to the boil, add {the beef} and skim. Add {the onion+leek} and simmer half covered for {time}."
+  veg: "Add {the carrot+corn+potato} and cook for {time}, then {the sweet+pumpkin} for {time2} more, until all is tender. Lift onto a platter."
+  tips: "Strain the liquid and cook {soup-pasta} in it for a first course."
+  serve: "With {mustard} and a thread of oil."
+es:
+  title: "Puchero criollo"
+  simmer: "Hierve {el water+salt}, añade {el beef} y espuma. Agrega {el onion+leek} y cocina {time} a fuego suave, a medio tapar."
+  veg: "Añade {el carrot+corn+potato} y cocina {time}; suma {el sweet+pumpkin} y cocina {time2} más, hasta que todo esté tierno. Pasa a una fuente."
+  tips: "Cuela el líquido y haz con él una sopa con {soup-pasta}."
+  serve: "Con {mustard} y un hilo de aceite."
+pt:
+  title: "Puchero argentino"
+  simmer: "Ferva {o water+salt}, junte {o beef} e retire a espuma. Acrescente {o onion+leek} e cozinhe em fogo baixo por {time}, com a tampa entreaberta."
+  veg: "Junte {o carrot+corn+potato} e cozinhe por {time}; ponha {o sweet+pumpkin} e cozinhe por mais {time2}, até tudo amaciar. Passe para uma travessa."
+  tips: "Coe o líquido e faça uma sopa com {soup-pasta}."
+  serve: "Com {mustard} e um fio de óleo."
+fr:
+  title: "Puchero (pot-au-feu argentin)"
+  simmer: "Portez {le water+salt} à ébullition, plongez-y {le beef} et écumez. Ajoutez {le onion+leek} et laissez frémir {time} à demi couvert."
+  veg: "Ajoutez {le carrot+corn+potato} pour {time}, puis {le sweet+pumpkin} pour {time2} de plus, jusqu'à ce que tout soit tendre. Dressez sur un plat."
+  tips: "Filtrez le liquide et cuisez-y {du soup-pasta} pour l'entrée."
+  serve: "Avec {du mustard} et un filet d'huile."
+de:
+  title: "Puchero (argentinischer Suppentopf)"
+  simmer: "{Den water} mit {dem salt} aufkochen, {den beef} einlegen und abschäumen. {Den onion+leek} zugeben und halb zugedeckt {time} köcheln."
+  veg: "{Den carrot+corn+potato} {time} mitkochen, dann {den sweet+pumpkin} weitere {time2}, bis alles weich ist. Auf einer Platte anrichten."
+  tips: "Den Sud abseihen und mit {soup-pasta} vorweg servieren."
+  serve: "Mit {mustard} und etwas Öl."
+it:
+  title: "Puchero (bollito argentino)"
+  simmer: "Portate a bollore {il water+salt}, immergete {il beef} e schiumate. Unite {il onion+leek} e fate sobbollire semicoperto per {time}."
+  veg: "Aggiungete {il carrot+corn+potato} per {time}, poi {il sweet+pumpkin} per altri {time2}, finché tutto è tenero. Disponete su un vassoio."
+  tips: "Filtrate il liquido e cuocetevi {il soup-pasta} come primo."
+  serve: "Con {mustard} e un filo d'olio."

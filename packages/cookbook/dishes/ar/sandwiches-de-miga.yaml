@@ -1,0 +1,43 @@
+home: [AR, UY]
+family: sandwich
+classic: true
+serves: 4
+prep: 3
+aka: [sándwiches de miga, sándwich de miga, triples de miga]
+items:
+  bread: sandwich-bread 12 slice, core
+  ham: 150 g, core, sliced-thin
+  cheese: 150 g, sliced-thin
+  mayo: mayonnaise 4 tbsp
+  butter: 30 g, optional, softened
+steps: { spread: 6, stack: 6 }
+en:
+  title: "Sándwiches de miga (Argentine tea sandwiches)"
+  spread: "Cut the crusts from {the bread} and roll each slice thin. Spread right to the edges with {the mayo+butter}."
+  stack: "Stack in threes, with {the ham} in one layer and {the cheese} in the other. Press, trim and cut in half."
+  tips: "Keep them chilled under a barely damp cloth."
+es:
+  title: "Sándwiches de miga"
+  spread: "Quita la corteza {al bread} y afina cada rebanada con el rodillo. Unta hasta los bordes con {el mayo+butter}."
+  stack: "Arma de a tres capas, con {el ham} en un piso y {el cheese} en el otro. Presiona, empareja y corta por la mitad."
+  tips: "Guárdalos en frío bajo un paño apenas húmedo."
+pt:
+  title: "Sanduíches de miga"
+  spread: "Tire a casca {do bread} e afine cada fatia com o rolo. Passe {o mayo+butter} até as bordas."
+  stack: "Monte em três camadas, com {o ham} em um andar e {o cheese} no outro. Aperte, apare e corte ao meio."
+  tips: "Guarde no frio sob um pano levemente úmido."
+fr:
+  title: "Sandwichs de miga"
+  spread: "Écroûtez {le bread} et affinez chaque tranche au rouleau. Tartinez jusqu'aux bords avec {le mayo+butter}."
+  stack: "Empilez par trois, avec {le ham} à un étage et {le cheese} à l'autre. Pressez, égalisez et coupez en deux."
+  tips: "Gardez-les au frais sous un linge à peine humide."
+de:
+  title: "Sándwiches de miga"
+  spread: "{Den bread} entrinden und jede Scheibe dünn rollen. Bis zum Rand mit {mayo+butter} bestreichen."
+  stack: "Je drei Scheiben stapeln, eine Lage mit {dem ham}, die andere mit {dem cheese} belegen. Andrücken, begradigen und halbieren."
+  tips: "Unter einem leicht feuchten Tuch kühl halten."
+it:
+  title: "Sándwiches de miga (tramezzini argentini)"
+  spread: "Togliete la crosta {al bread} e assottigliate le fette con il matterello. Spalmate fino ai bordi con {il mayo+butter}."
+  stack: "Impilate a tre a tre, con {il ham} in uno strato e {il cheese} nell'altro. Premete, rifilate e tagliate a metà."
+  tips: "Teneteli in frigo sotto un telo appena umido."

@@ -1,0 +1,57 @@
+home: [AR, UY]
+family: cake
+serves: 12
+difficulty: medium
+prep: 10
+aka: [rogel, torta rogel, alfajor rogel]
+items:
+  flour: 300 g, core
+  yolk: egg-yolk 5
+  butter: 70 g, softened
+  water: 60 ml
+  filling: dulce-de-leche 800 g, core
+  white: egg-white 3
+  sugar: 200 g
+steps: { knead: 8, chill: 30, heat-oven: 190C, bake: 45, stack: 10, top: 15 }
+en:
+  title: "Rogel (Argentine layer cake)"
+  knead: "Knead {the flour+yolk+butter+water} to a smooth, firm dough."
+  bake: "Divide into eight and roll paper thin. Cut {pan 22} discs, prick all over and bake in batches for a few minutes each, until pale gold and crisp. Cool."
+  stack: "Stack the discs with {the filling} between them."
+  top: "Whisk {the white} with {the sugar} over simmering water until very hot, then off the heat until stiff and cool. Pile on top in peaks."
+  tips: "Use the thick, baker's kind of filling, which does not run."
+es:
+  title: "Rogel"
+  knead: "Amasa {el flour+yolk+butter+water} hasta tener una masa lisa y firme."
+  bake: "Divide en ocho y estira muy fino. Corta discos de {pan 22}, pínchalos y hornea por tandas unos minutos, hasta que estén apenas dorados y crujientes. Deja enfriar."
+  stack: "Apila los discos untando {el filling} entre ellos."
+  top: "Bate {el white} con {el sugar} al baño maría hasta que la mezcla esté muy caliente, y luego fuera del fuego hasta que quede firme y fría. Cubre formando picos."
+  tips: "Usa el relleno de tipo repostero, que no se escurre."
+pt:
+  title: "Rogel argentino"
+  knead: "Sove {o flour+yolk+butter+water} até obter uma massa lisa e firme."
+  bake: "Divida em oito e abra bem fino. Corte discos de {pan 22}, fure e asse aos poucos, por alguns minutos, até ficarem dourados e crocantes. Deixe esfriar."
+  stack: "Empilhe os discos com {o filling} entre eles."
+  top: "Bata {o white} com {o sugar} em banho-maria até ficar bem quente e, fora do fogo, até firmar e esfriar. Cubra formando picos."
+  tips: "Use recheio bem firme, de confeitaria, que não escorre."
+fr:
+  title: "Rogel (millefeuille argentin)"
+  knead: "Pétrissez {le flour+yolk+butter+water} en une pâte lisse et ferme."
+  bake: "Divisez en huit et abaissez très finement. Taillez des disques de {pan 22}, piquez-les et cuisez-les quelques minutes par fournée, jusqu'à ce qu'ils soient blonds et secs. Laissez refroidir."
+  stack: "Empilez les disques en étalant {le filling} entre eux."
+  top: "Fouettez {le white} avec {le sugar} au bain-marie jusqu'à ce que le mélange soit très chaud, puis hors du feu jusqu'à ce qu'il soit ferme et froid. Dressez dessus en pointes."
+  tips: "Choisissez une garniture épaisse, qui ne coule pas."
+de:
+  title: "Rogel (argentinische Schichttorte)"
+  knead: "{Den flour+yolk+butter+water} zu einem glatten, festen Teig kneten."
+  bake: "Achteln und hauchdünn ausrollen. Kreise ({pan 22}) ausschneiden, einstechen und nacheinander je einige Minuten hell und knusprig backen. Auskühlen lassen."
+  stack: "Die Böden mit {dem filling} bestreichen und stapeln."
+  top: "{Den white} mit {dem sugar} über dem Wasserbad sehr heiß, dann vom Herd steif und kalt schlagen. In Spitzen auf die Torte setzen."
+  tips: "Für die Füllung die feste Konditorsorte nehmen, sie läuft nicht heraus."
+it:
+  title: "Torta rogel"
+  knead: "Impastate {il flour+yolk+butter+water} fino a un impasto liscio e sodo."
+  bake: "Dividete in otto e stendete sottilissimo. Ritagliate dischi da {pan 22}, bucherellateli e cuoceteli a turno per pochi minuti, finché sono biondi e croccanti. Fate raffreddare."
+  stack: "Impilate i dischi spalmando {il filling} tra l'uno e l'altro."
+  top: "Montate {il white} con {il sugar} a bagnomaria finché il composto è molto caldo, poi fuori dal fuoco finché è sodo e freddo. Coprite formando dei ciuffi."
+  tips: "Usate una farcia densa, da pasticceria, che non cola."

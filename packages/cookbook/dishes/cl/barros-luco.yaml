@@ -1,0 +1,50 @@
+home: [CL]
+family: sandwich
+classic: true
+serves: 2
+prep: 3
+aka: [Barros Luco]
+items:
+  beef: thin-beef-steak 250 g, core
+  cheese: gouda or havarti 120 g, core, sliced
+  roll: bread-roll 2, core
+  butter: 15 g, optional
+  oil: 1 tbsp
+  salt: to-taste
+steps: { toast: 3, sear: 2, melt: 2 }
+en:
+  title: "Barros Luco (Chilean steak and cheese sandwich)"
+  toast: "Split {the roll}[, spread with {the butter}] and toast cut side down in a frying pan."
+  sear: "Sear {the beef} in {the oil} over a high heat for {time}, turning once, and season with {salt}."
+  melt: "Stack into one pile per sandwich, top with {the cheese} and cover for {time}, until melted. Lift into the bread."
+  tips: "A spoonful of water under the lid speeds the melting."
+es:
+  title: "Barros Luco"
+  toast: "Abre {el roll}[, unta con {el butter}] y tuesta por dentro en una sartén."
+  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, con una vuelta, y sazona con {salt}."
+  melt: "Haz un montón por sándwich, cubre con {el cheese} y tapa {time}, hasta fundir. Pasa al pan."
+  tips: "Una cucharada de agua bajo la tapa ayuda a fundir."
+pt:
+  title: "Barros Luco"
+  toast: "Abra {o roll}[, passe {o butter}] e toste por dentro em uma frigideira."
+  sear: "Sele {o beef} {no oil} em fogo alto por {time}, virando uma vez, e tempere com {salt}."
+  melt: "Faça uma pilha por sanduíche, cubra com {o cheese} e tampe por {time}, até derreter. Passe para o pão."
+  tips: "Uma colher de água sob a tampa ajuda a derreter."
+fr:
+  title: "Barros Luco"
+  toast: "Ouvrez {le roll}[, tartinez avec {le butter}] et dorez côté mie à la poêle."
+  sear: "Saisissez {le beef} {time} dans {le oil} à feu vif, en retournant une fois, et assaisonnez {de salt}."
+  melt: "Faites une pile par sandwich, ajoutez {le cheese} et laissez fondre {time} à couvert. Glissez dans le pain."
+  tips: "Une cuillerée d'eau sous le couvercle accélère la fonte."
+de:
+  title: "Barros Luco"
+  toast: "{Den roll} aufschneiden[, mit {dem butter} bestreichen] und in der Pfanne anrösten."
+  sear: "{Den beef} {im oil} {time} scharf braten, einmal wenden und mit {salt} würzen."
+  melt: "Pro Sandwich einen Stapel bilden, {den cheese} auflegen und zugedeckt {time} schmelzen lassen. Zwischen die Hälften legen."
+  tips: "Ein Löffel Wasser unter dem Deckel beschleunigt das Schmelzen."
+it:
+  title: "Barros Luco"
+  toast: "Aprite {il roll}[, spalmate con {il butter}] e tostate in padella dal lato della mollica."
+  sear: "Scottate {il beef} {nel oil} per {time} a fuoco vivo, girando una volta, e condite con {salt}."
+  melt: "Fate una pila per porzione, unite {il cheese} e fate fondere {time} con il coperchio. Trasferite nel pane."
+  tips: "Un cucchiaio d'acqua sotto il coperchio aiuta a fondere."

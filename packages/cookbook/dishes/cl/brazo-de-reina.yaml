@@ -1,0 +1,49 @@
+home: [CL, CO, AR, UY, PE]
+family: cake
+classic: true
+serves: 8
+prep: 5
+aka: [brazo de reina, pionono, pionono de dulce de leche, arrollado de dulce de leche]
+items:
+  egg: 5, core
+  sugar: 110 g
+  flour: or gluten-free-flour 110 g, core
+  filling: dulce-de-leche 450 g, core
+  icing: icing-sugar 1 tbsp, optional
+steps: { heat-oven: 180C, whisk: 10, bake: 10 + 20, fill: 6 }
+en:
+  title: "Brazo de reina (dulce de leche roll)"
+  whisk: "Whisk {the egg} with {the sugar} until tripled in volume. Sift over {the flour} and fold in gently."
+  bake: "Spread in a lined {pan 30x40} tray and bake for {time}, until springy. Turn onto a damp cloth, peel off the paper, roll up and cool for {time2}."
+  fill: "Unroll, spread with {the filling} and roll up again. Trim the ends[ and dust with {the icing}]."
+  tips: "Do not overbake, or it will crack as you roll."
+es:
+  title: "Brazo de reina"
+  whisk: "Bate {el egg} con {el sugar} hasta triplicar el volumen. Tamiza {el flour} e incorpora con movimientos envolventes."
+  bake: "Extiende en una bandeja de {pan 30x40} con papel y hornea {time}, hasta que esté esponjoso. Vuelca sobre un paño húmedo, quita el papel, enrolla y deja enfriar {time2}."
+  fill: "Desenrolla, unta con {el filling} y vuelve a enrollar. Recorta las puntas[ y espolvorea con {el icing}]."
+  tips: "No lo hornees de más o se quebrará al enrollar."
+pt:
+  title: "Rocambole de doce de leite"
+  whisk: "Bata {o egg} com {o sugar} até triplicar de volume. Peneire {o flour} e envolva com delicadeza."
+  bake: "Espalhe em uma assadeira forrada de {pan 30x40} e asse por {time}, até firmar. Vire sobre um pano úmido, tire o papel, enrole e deixe esfriar por {time2}."
+  fill: "Desenrole, espalhe {o filling} e enrole de novo. Apare as pontas[ e polvilhe {o icing}]."
+  tips: "Não asse demais, ou racha ao enrolar."
+fr:
+  title: "Brazo de reina (roulé chilien)"
+  whisk: "Fouettez {le egg} avec {le sugar} jusqu'à tripler de volume. Tamisez {le flour} et incorporez délicatement."
+  bake: "Étalez sur une plaque chemisée de {pan 30x40} et enfournez {time}. Retournez sur un linge humide, ôtez le papier, roulez et laissez refroidir {time2}."
+  fill: "Déroulez, étalez {le filling} et roulez de nouveau. Égalisez les bouts[ et saupoudrez {de icing}]."
+  tips: "Trop cuit, le biscuit casse au roulage."
+de:
+  title: "Brazo de reina (chilenische Biskuitrolle)"
+  whisk: "{Den egg} mit {dem sugar} auf das dreifache Volumen aufschlagen. {Den flour} darübersieben und unterheben."
+  bake: "Auf ein Blech ({pan 30x40}) mit Backpapier streichen und {time} hell backen. Auf ein feuchtes Tuch stürzen, das Papier abziehen, aufrollen und {time2} abkühlen lassen."
+  fill: "Entrollen, mit {dem filling} bestreichen und wieder aufrollen. Die Enden abschneiden[ und mit {icing} bestäuben]."
+  tips: "Zu lange gebacken bricht der Biskuit beim Rollen."
+it:
+  title: "Brazo de reina (rotolo cileno)"
+  whisk: "Montate {il egg} con {il sugar} fino a triplicare il volume. Setacciate {il flour} e incorporate con delicatezza."
+  bake: "Stendete in una teglia foderata da {pan 30x40} e infornate per {time}. Capovolgete su un telo umido, togliete la carta, arrotolate e fate raffreddare {time2}."
+  fill: "Srotolate, spalmate {il filling} e riarrotolate. Pareggiate le estremità[ e spolverate con {il icing}]."
+  tips: "Se cuoce troppo, si spezza quando lo arrotolate."

@@ -1,0 +1,68 @@
+home: [CL]
+family: braise
+classic: true
+serves: 6
+least: 4
+prep: 15
+aka: [carne mechada, carne mechada chilena, mechada]
+items:
+  beef: beef-roast or beef-chuck 1200 g, core
+  carrot: 3, sticks
+  garlic: 4 clove, minor, halved
+  onion: 2, sliced
+  wine: red-wine 250 ml
+  stock: 500 ml
+  oregano: 1 tsp, minor
+  bay: bay-leaf 2 leaf, optional
+  oil: 2 tbsp
+  salt: 1 tsp
+steps: { stud: 8, brown: 12, braise: 150, slice: 15 }
+en:
+  title: "Chilean carne mechada"
+  aka: [Chilean pot roast]
+  stud: "Pierce {the beef} deeply all over and push in {the garlic} and half of {the carrot}. Rub with {the salt}."
+  brown: "Brown on all sides in {the oil} over a high heat, then add {the onion} and the rest of {the carrot}."
+  braise: "Add {the wine+stock+oregano+bay}. Cover and simmer for {time}, turning now and then, until very tender."
+  slice: "Rest the meat while the sauce boils down, then slice and warm through in it."
+  tips: "Shred what is left for sandwiches with {avocado}."
+  serve: "With {mashed-potato} or {spaghetti}."
+es:
+  title: "Carne mechada chilena"
+  stud: "Haz cortes profundos en {el beef} e introduce {el garlic} y la mitad {del carrot}. Frota con {el salt}."
+  brown: "Sella por todos lados en {el oil} a fuego fuerte y añade {el onion} y el resto {del carrot}."
+  braise: "Agrega {el wine+stock+oregano+bay}. Tapa y cocina {time} a fuego suave, girando a ratos, hasta que la carne esté muy blanda."
+  slice: "Déjala reposar mientras reduces el jugo, córtala y caliéntala en él."
+  tips: "Deshilacha lo que sobre para un sándwich con {avocado}."
+  serve: "Con {mashed-potato} o {spaghetti}."
+pt:
+  title: "Carne mechada chilena"
+  stud: "Faça furos fundos {no beef} e enfie {o garlic} e metade {do carrot}. Esfregue com {o salt}."
+  brown: "Sele de todos os lados {no oil} em fogo alto e junte {o onion} e o resto {do carrot}."
+  braise: "Acrescente {o wine+stock+oregano+bay}. Tampe e cozinhe em fogo baixo por {time}, virando às vezes, até ficar bem macia."
+  slice: "Deixe a carne descansar enquanto o molho reduz, fatie e aqueça nele."
+  tips: "Desfie as sobras para um sanduíche com {avocado}."
+  serve: "Com {mashed-potato} ou {spaghetti}."
+fr:
+  title: "Carne mechada chilienne"
+  stud: "Incisez profondément {le beef} et glissez-y {le garlic} et la moitié {du carrot}. Frottez avec {le salt}."
+  brown: "Saisissez sur toutes les faces dans {le oil}, puis ajoutez {le onion} et le reste {du carrot}."
+  braise: "Ajoutez {le wine+stock+oregano+bay}. Couvrez et laissez mijoter {time} en retournant parfois, jusqu'à ce que la viande soit fondante."
+  slice: "Laissez-la reposer pendant que la sauce réduit, tranchez et réchauffez dedans."
+  tips: "Effilochez les restes pour un sandwich avec {du avocado}."
+  serve: "Avec {du mashed-potato} ou {du spaghetti}."
+de:
+  title: "Carne mechada (chilenischer Spickbraten)"
+  stud: "{Den beef} rundum tief einstechen, mit {dem garlic} und der Hälfte {vom carrot} spicken und mit {dem salt} einreiben."
+  brown: "{Im oil} rundum scharf anbraten, dann {den onion} und das übrige Gemüse zugeben."
+  braise: "{Den wine+stock+oregano+bay} zugeben. Zugedeckt {time} sehr weich schmoren, ab und zu wenden."
+  slice: "Das Fleisch ruhen lassen und die Sauce einkochen. Aufschneiden und darin erwärmen."
+  tips: "Reste zerzupfen und mit {avocado} ins Sandwich legen."
+  serve: "Mit {mashed-potato} oder {spaghetti}."
+it:
+  title: "Carne mechada cilena"
+  stud: "Incidete a fondo {il beef} e inserite {il garlic} e metà {del carrot}. Strofinate con {il salt}."
+  brown: "Rosolate su ogni lato {nel oil} a fuoco vivo, poi unite {il onion} e il resto {del carrot}."
+  braise: "Aggiungete {il wine+stock+oregano+bay}. Coprite e stufate {time}, girando ogni tanto, finché la carne è tenerissima."
+  slice: "Fatela riposare mentre il sugo si restringe, affettatela e scaldatela nel sugo."
+  tips: "Sfilacciate gli avanzi per un sandwich con {avocado}."
+  serve: "Con {mashed-potato} o {spaghetti}."

@@ -1,0 +1,49 @@
+home: [CL]
+family: dip
+serves: 4
+prep: 8
+aka: [chancho en piedra]
+items:
+  tomato: 4, core, very-ripe
+  garlic: 2 clove
+  chilli: green-chilli 1, seeded-chopped
+  oregano: 0.5 tsp, optional
+  oil: 2 tbsp
+  salt: 0.75 tsp
+steps: { pound: 3, crush: 6 }
+en:
+  title: "Chancho en piedra (Chilean mortar salsa)"
+  pound: "Pound {the garlic+chilli+salt} to a paste in a large mortar."
+  crush: "Peel and chop {the tomato}, add gradually and crush to a rough sauce. Stir in {the oil+oregano}."
+  tips: "A blender makes it pale and frothy, so keep to the mortar."
+  serve: "From the mortar, with warm {bread}."
+es:
+  title: "Chancho en piedra"
+  pound: "Machaca {el garlic+chilli+salt} en un mortero grande hasta tener una pasta."
+  crush: "Pela y pica {el tomato}, añade poco a poco y muele hasta lograr una salsa rústica. Aliña con {el oil+oregano}."
+  tips: "A máquina queda pálido y espumoso: mejor el mortero."
+  serve: "En el mismo mortero, con {bread}."
+pt:
+  title: "Chancho en piedra"
+  pound: "Soque {o garlic+chilli+salt} em um pilão grande até virar pasta."
+  crush: "Pele e pique {o tomato}, junte aos poucos e amasse até obter um molho rústico. Misture {o oil+oregano}."
+  tips: "Batido à máquina fica pálido e espumoso: prefira o pilão."
+  serve: "No próprio pilão, com {bread}."
+fr:
+  title: "Chancho en piedra"
+  pound: "Pilez {le garlic+chilli+salt} en pâte dans un grand mortier."
+  crush: "Pelez et concassez {le tomato}, ajoutez peu à peu et écrasez grossièrement. Incorporez {le oil+oregano}."
+  tips: "Au mixeur, la sauce pâlit et mousse : gardez le mortier."
+  serve: "Dans le mortier, avec {du bread}."
+de:
+  title: "Chancho en piedra"
+  pound: "{Den garlic+chilli+salt} in einem großen Mörser zu einer Paste stoßen."
+  crush: "{Den tomato} häuten, hacken, nach und nach zugeben und grob zerstoßen. {Den oil+oregano} einrühren."
+  tips: "Im Mixer wird die Sauce blass und schaumig."
+  serve: "Direkt aus dem Mörser, mit {bread}."
+it:
+  title: "Chancho en piedra"
+  pound: "Pestate {il garlic+chilli+salt} in un mortaio grande fino a una crema."
+  crush: "Pelate e spezzettate {il tomato}, unite poco alla volta e pestate grossolanamente. Condite con {il oil+oregano}."
+  tips: "Frullata, la salsa sbianca e fa schiuma: meglio il mortaio."
+  serve: "Nel mortaio, con {bread}."

@@ -1,0 +1,45 @@
+home: [CL]
+family: drink
+classic: true
+serves: 8
+prep: 2
+aka: [cola de mono, colemono]
+items:
+  milk: 1 l, core
+  sugar: 130 g
+  coffee: instant-coffee 2 tbsp, core
+  cinnamon: cinnamon-stick 1, minor
+  clove: 4, minor
+  vanilla: 1 tsp, optional
+  pisco: or brandy 200 ml, core
+steps: { heat: 10 + 45, mix: 2, chill: 4h }
+en:
+  title: "Cola de mono"
+  heat: "Heat {the milk+sugar+cinnamon+clove} gently for {time}, without boiling. Dissolve {the coffee} in it and leave to go cold."
+  mix: "Strain, stir in {the pisco+vanilla} and bottle."
+  tips: "Add the spirit only once it is cold, or it may curdle."
+es:
+  title: "Cola de mono"
+  heat: "Calienta {el milk+sugar+cinnamon+clove} {time} a fuego suave, sin hervir. Disuelve {el coffee} y deja enfriar del todo."
+  mix: "Cuela, añade {el pisco+vanilla} y embotella."
+  tips: "Añade el licor solo en frío, o puede cortarse."
+pt:
+  title: "Cola de mono"
+  heat: "Aqueça {o milk+sugar+cinnamon+clove} em fogo baixo por {time}, sem ferver. Dissolva {o coffee} e deixe esfriar."
+  mix: "Coe, junte {o pisco+vanilla} e engarrafe."
+  tips: "Só junte o destilado a frio, ou pode talhar."
+fr:
+  title: "Cola de mono"
+  heat: "Chauffez {le milk+sugar+cinnamon+clove} {time} à feu doux, sans bouillir. Dissolvez-y {le coffee} et laissez refroidir."
+  mix: "Filtrez, ajoutez {le pisco+vanilla} et mettez en bouteille."
+  tips: "N'ajoutez l'alcool qu'à froid, sinon le mélange peut tourner."
+de:
+  title: "Cola de mono"
+  heat: "{Den milk+sugar+cinnamon+clove} {time} sanft erhitzen, nicht kochen. {Den coffee} darin auflösen und erkalten lassen."
+  mix: "Abseihen, {den pisco+vanilla} einrühren und in eine Flasche füllen."
+  tips: "Den Schnaps erst kalt zugeben, sonst kann es gerinnen."
+it:
+  title: "Cola de mono"
+  heat: "Scaldate {il milk+sugar+cinnamon+clove} per {time} a fuoco dolce, senza bollire. Scioglietevi {il coffee} e fate raffreddare."
+  mix: "Filtrate, unite {il pisco+vanilla} e imbottigliate."
+  tips: "Unite il distillato solo a freddo, o può cagliare."

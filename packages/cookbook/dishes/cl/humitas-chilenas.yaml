@@ -1,0 +1,58 @@
+home: [CL, EC, PE, BO]
+family: tamale
+classic: true
+serves: 4
+difficulty: medium
+prep: 25
+aka: [humitas, humitas chilenas, humitas en chala]
+items:
+  corn: corn-cob 10, core
+  husk: corn-husk 16
+  onion: 1, chopped-fine
+  basil: 12 leaf
+  fat: lard or oil 60 g
+  paprika: 1 tsp, minor
+  salt: 2 tsp
+steps: { fry: 10, grind: 10, wrap: 20, boil: 40 }
+en:
+  title: "Chilean humitas"
+  fry: "Soften {the onion} in {the fat} for {time} and stir in {the paprika}. Scald {the husk} until supple."
+  grind: "Cut the kernels from {the corn} and grind with {the basil} to a thick paste. Mix with the fried onion and {the salt}."
+  wrap: "Overlap the husks in pairs, spoon in the paste, fold in the sides and ends and tie round the middle."
+  boil: "Boil in salted water for {time}, until firm, and drain well."
+  tips: "Mature, starchy cobs set best; thicken a runny paste with {polenta}."
+es:
+  title: "Humitas chilenas"
+  fry: "Sofríe {el onion} en {el fat} {time} y añade {el paprika}. Escalda {el husk} para ablandar."
+  grind: "Desgrana {el corn} y muele con {el basil} hasta tener una pasta espesa. Mezcla con el sofrito y {el salt}."
+  wrap: "Solapa las hojas de dos en dos, pon la pasta en el centro, dobla lados y puntas y amarra por la mitad."
+  boil: "Hierve {time} en agua con sal, hasta que estén firmes, y escurre bien."
+  tips: "El grano maduro y harinoso cuaja mejor; si la pasta queda líquida, espésala con {polenta}."
+pt:
+  title: "Humitas chilenas"
+  fry: "Refogue {o onion} {no fat} por {time} e junte {o paprika}. Escalde {o husk} para amolecer."
+  grind: "Debulhe {o corn} e triture com {o basil} até formar uma pasta grossa. Misture com o refogado e {o salt}."
+  wrap: "Sobreponha as palhas aos pares, ponha a pasta no centro, dobre lados e pontas e amarre no meio."
+  boil: "Ferva em água com sal por {time}, até firmar, e escorra bem."
+  tips: "Grãos maduros firmam melhor; se a pasta ficar rala, engrosse com {polenta}."
+fr:
+  title: "Humitas chiliennes"
+  fry: "Faites fondre {le onion} {time} dans {le fat} et ajoutez {le paprika}. Ébouillantez {le husk} pour les assouplir."
+  grind: "Égrenez {le corn} et mixez avec {le basil} en pâte épaisse. Mélangez avec l'oignon et {le salt}."
+  wrap: "Superposez les enveloppes par deux, garnissez, repliez côtés et pointes, puis ficelez au milieu."
+  boil: "Cuisez {time} à l'eau bouillante salée, jusqu'à ce qu'elles soient fermes, et égouttez."
+  tips: "Des grains mûrs et farineux prennent mieux ; épaississez au besoin avec {du polenta}."
+de:
+  title: "Chilenische Humitas"
+  fry: "{Den onion} {im fat} {time} dünsten und {den paprika} einrühren. {Den husk} mit kochendem Wasser weich brühen."
+  grind: "Die Körner {vom corn} schneiden und mit {dem basil} dick pürieren. Mit der Zwiebelmischung und {dem salt} verrühren."
+  wrap: "Je zwei Blätter überlappen, füllen, Seiten und Enden einschlagen und mittig zubinden."
+  boil: "In Salzwasser {time} fest kochen und gut abtropfen lassen."
+  tips: "Reife, mehlige Körner binden am besten; dünne Masse mit {polenta} andicken."
+it:
+  title: "Humitas cilene"
+  fry: "Fate appassire {il onion} {nel fat} per {time} e unite {il paprika}. Sbollentate {il husk}."
+  grind: "Sgranate {il corn} e frullate con {il basil} in una crema densa. Mescolate con il soffritto e {il salt}."
+  wrap: "Sovrapponete le foglie a coppie, farcite, ripiegate lati e punte e legate al centro."
+  boil: "Lessate {time} in acqua salata, finché sono sode, e scolate bene."
+  tips: "I chicchi maturi e farinosi legano meglio; se serve, addensate con {polenta}."

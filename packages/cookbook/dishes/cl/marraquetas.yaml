@@ -1,0 +1,50 @@
+home: [CL, BO]
+family: bread
+classic: true
+serves: 8
+difficulty: medium
+prep: 5
+aka: [marraqueta, marraquetas, pan batido]
+items:
+  flour: bread-flour 500 g, core
+  water: 320 ml, lukewarm
+  yeast: 6 g, core
+  salt: 1.5 tsp
+  oil: 1 tbsp
+steps: { knead: 12, rise: 75, shape: 10 + 35, heat-oven: 230C, bake: 20 }
+en:
+  title: "Marraquetas (Chilean rolls)"
+  knead: "Knead {the flour+water+yeast+salt} for {time}, until smooth and elastic."
+  shape: "Shape into balls of {6 cm} and join in pairs. Brush with {the oil} and press a wooden spoon handle along each pair, almost through. Rest groove down on a cloth for {time2}."
+  bake: "Turn groove up onto a tray. Bake for {time} above a tin of boiling water, until golden and crackling."
+  tips: "Take the water out halfway for a crisper crust."
+es:
+  title: "Marraquetas"
+  knead: "Amasa {el flour+water+yeast+salt} {time}, hasta tener una masa lisa y elástica."
+  shape: "Forma bolas de {6 cm} y júntalas de dos en dos. Pinta con {el oil} y hunde a lo largo el mango de una cuchara, casi hasta el fondo. Deja reposar {time2} boca abajo sobre un paño."
+  bake: "Pásalas a una bandeja con la hendidura hacia arriba. Hornea {time} con una fuente de agua hirviendo debajo, hasta que estén doradas y crujientes."
+  tips: "Retira el agua a media cocción para que crujan más."
+pt:
+  title: "Marraquetas (pães chilenos)"
+  knead: "Sove {o flour+water+yeast+salt} por {time}, até a massa ficar lisa e elástica."
+  shape: "Faça bolas de {6 cm} e una aos pares. Pincele {o oil} e afunde o cabo de uma colher ao comprido, quase até o fundo. Deixe por {time2} sobre um pano, com o sulco para baixo."
+  bake: "Vire sobre uma assadeira. Asse por {time} com uma forma de água fervente embaixo, até dourar bem."
+  tips: "Tire a água na metade do tempo para a casca ficar mais crocante."
+fr:
+  title: "Marraquetas (petits pains chiliens)"
+  knead: "Pétrissez {le flour+water+yeast+salt} {time}, jusqu'à obtenir une pâte lisse et élastique."
+  shape: "Formez des boules de {6 cm} et accolez-les par deux. Badigeonnez avec {le oil} et enfoncez un manche de cuillère en long, presque jusqu'au fond. Laissez lever {time2} sur un linge, fente dessous."
+  bake: "Retournez sur une plaque. Enfournez {time} au-dessus d'un plat d'eau bouillante, jusqu'à ce que la croûte soit dorée."
+  tips: "Retirez l'eau à mi-cuisson pour plus de croustillant."
+de:
+  title: "Marraquetas aus Chile"
+  knead: "{Den flour+water+yeast+salt} {time} glatt und elastisch kneten."
+  shape: "Kugeln von {6 cm} formen und paarweise aneinandersetzen. Mit {dem oil} bestreichen und längs mit einem Kochlöffelstiel fast durchdrücken. Mit der Kerbe nach unten {time2} auf einem Tuch gehen lassen."
+  bake: "Auf ein Blech wenden und über einer Schale mit kochendem Wasser {time} goldbraun backen."
+  tips: "Das Wasser zur Halbzeit herausnehmen, dann wird die Kruste knuspriger."
+it:
+  title: "Marraquetas (pane cileno)"
+  knead: "Impastate {il flour+water+yeast+salt} per {time}, finché l'impasto è liscio ed elastico."
+  shape: "Formate palline di {6 cm} e unitele a coppie. Spennellate con {il oil} e affondate per il lungo il manico di un cucchiaio, quasi fino in fondo. Lasciate {time2} su un telo, con il solco in basso."
+  bake: "Rigirate su una teglia. Infornate per {time} sopra una pirofila d'acqua bollente, fino a doratura."
+  tips: "Togliete l'acqua a metà cottura per una crosta più croccante."

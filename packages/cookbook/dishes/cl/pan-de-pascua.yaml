@@ -1,0 +1,56 @@
+home: [CL]
+family: cake
+classic: true
+serves: 12
+prep: 10
+aka: [pan de Pascua, pan de Pascua chileno]
+items:
+  flour: 450 g, core
+  butter: 180 g, softened
+  sugar: brown-sugar 180 g
+  honey: 80 g
+  egg: 3
+  milk: 150 ml
+  powder: baking-powder 3 tsp, minor
+  spice: mixed-spice or cinnamon 3 tsp, minor
+  fruit: candied-fruit 150 g, core
+  raisin: 120 g
+  walnut: 120 g, chopped
+  rum: or pisco 50 ml, optional
+steps: { heat-oven: 160C, cream: 7, fold: 5, bake: 75-85, cool-in-tin: 30 }
+en:
+  title: "Pan de Pascua (Chilean Christmas cake)"
+  cream: "Beat {the butter+sugar+honey} until fluffy, then beat in {the egg} gradually."
+  fold: "Fold in {the flour+powder+spice} by turns with {the milk+rum}, then {the fruit+raisin+walnut}."
+  bake: "Spread in a deep, lined {pan 22} tin and bake for {time}, until a skewer comes out clean. Cover if it darkens early."
+  tips: "Wrap it and wait two days before cutting."
+es:
+  title: "Pan de Pascua"
+  cream: "Bate {el butter+sugar+honey} hasta que esponje y añade {el egg} poco a poco."
+  fold: "Incorpora {el flour+powder+spice} alternando con {el milk+rum}, y después {el fruit+raisin+walnut}."
+  bake: "Pasa a un molde alto de {pan 22} con papel y hornea {time}, hasta que un palillo salga limpio. Cúbrelo si se oscurece pronto."
+  tips: "Envuélvelo y espera dos días antes de cortarlo."
+pt:
+  title: "Pan de Pascua (bolo de Natal chileno)"
+  cream: "Bata {o butter+sugar+honey} até ficar fofo e junte {o egg} aos poucos."
+  fold: "Incorpore {o flour+powder+spice} alternando com {o milk+rum}, e depois {o fruit+raisin+walnut}."
+  bake: "Passe para uma forma alta e forrada de {pan 22} e asse por {time}, até o palito sair limpo. Cubra se escurecer cedo."
+  tips: "Embrulhe e espere dois dias para cortar."
+fr:
+  title: "Pan de Pascua (gâteau de Noël chilien)"
+  cream: "Battez {le butter+sugar+honey} en mousse, puis ajoutez {le egg} peu à peu."
+  fold: "Incorporez {le flour+powder+spice} en alternant avec {le milk+rum}, puis {le fruit+raisin+walnut}."
+  bake: "Versez dans un moule haut chemisé de {pan 22} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Couvrez s'il brunit trop vite."
+  tips: "Emballez-le et attendez deux jours avant de le couper."
+de:
+  title: "Pan de Pascua (chilenischer Weihnachtskuchen)"
+  cream: "{Den butter+sugar+honey} schaumig schlagen und {den egg} nach und nach einrühren."
+  fold: "{Den flour+powder+spice} abwechselnd mit {milk+rum} unterheben, dann {den fruit+raisin+walnut}."
+  bake: "In einer hohen Form ({pan 22}) mit Backpapier {time} backen, bis ein Stäbchen sauber bleibt. Abdecken, falls er früh dunkelt."
+  tips: "Eingewickelt zwei Tage durchziehen lassen."
+it:
+  title: "Pan de Pascua (dolce di Natale cileno)"
+  cream: "Montate {il butter+sugar+honey} e unite {il egg} poco alla volta."
+  fold: "Incorporate {il flour+powder+spice} alternando con {il milk+rum}, poi {il fruit+raisin+walnut}."
+  bake: "Versate in uno stampo alto foderato da {pan 22} e infornate per {time}, finché uno stecchino esce asciutto. Coprite se scurisce presto."
+  tips: "Avvolgetelo e aspettate due giorni prima di tagliarlo."

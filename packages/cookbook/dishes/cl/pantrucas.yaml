@@ -1,0 +1,54 @@
+home: [CL]
+family: soup
+serves: 4
+prep: 10
+aka: [pantrucas, pancutras]
+items:
+  flour: 200 g, core
+  water: 110 ml, lukewarm
+  salt: 0.5 tsp
+  beef: ground-beef 200 g, optional
+  onion: 1, chopped-fine
+  carrot: 1, grated
+  potato: 300 g, sticks
+  oregano: 1 tsp, minor
+  stock: 1.5 l, core
+  parsley: 2 tbsp, optional, chopped
+  oil: 2 tbsp
+steps: { knead: 5, fry: 7 + 12, cook: 6 + 5 }
+en:
+  title: "Pantrucas (Chilean dumpling soup)"
+  knead: "Knead {the flour+water+salt} to a smooth dough and leave covered."
+  fry: "Fry {the onion+carrot+beef+oregano} in {the oil} for {time}, until browned and cooked through. Add {the stock+potato} and simmer for {time2}."
+  cook: "Roll the dough {2 mm} thick, cut into {3 cm} squares and drop in one by one. Simmer for {time2}, until tender[, and add {the parsley}]."
+  tips: "Serve at once, before the dough drinks up the soup."
+es:
+  title: "Pantrucas"
+  knead: "Amasa {el flour+water+salt} hasta tener una masa lisa y déjala tapada."
+  fry: "Sofríe {el onion+carrot+beef+oregano} en {el oil} {time}, hasta que todo esté dorado y bien cocido. Añade {el stock+potato} y cocina {time2}."
+  cook: "Estira la masa a {2 mm}, corta cuadrados de {3 cm} y échalos de uno en uno. Cocina {time2}, hasta que estén tiernos[, y añade {el parsley}]."
+  tips: "Sirve enseguida, antes de que la masa absorba la sopa."
+pt:
+  title: "Pantrucas"
+  knead: "Sove {o flour+water+salt} até alisar e deixe a massa coberta."
+  fry: "Refogue {o onion+carrot+beef+oregano} {no oil} por {time}, até tudo ficar dourado e bem cozido. Junte {o stock+potato} e cozinhe por {time2}."
+  cook: "Abra a massa com {2 mm}, corte quadrados de {3 cm} e junte um a um. Cozinhe por {time2}, até amaciar[, e salpique {o parsley}]."
+  tips: "Sirva logo, antes que a massa absorva a sopa."
+fr:
+  title: "Pantrucas"
+  knead: "Pétrissez {le flour+water+salt} en pâte lisse et couvrez."
+  fry: "Faites revenir {le onion+carrot+beef+oregano} {time} dans {le oil}, jusqu'à ce que tout soit doré et cuit à cœur. Ajoutez {le stock+potato} et laissez frémir {time2}."
+  cook: "Abaissez la pâte à {2 mm}, taillez des carrés de {3 cm} et plongez-les un à un. Cuisez {time2}[ et ajoutez {le parsley}]."
+  tips: "Servez aussitôt, avant que la pâte ne boive la soupe."
+de:
+  title: "Pantrucas"
+  knead: "{Den flour+water+salt} glatt kneten und zudecken."
+  fry: "{Den onion+carrot+beef+oregano} {im oil} {time} braten, bis alles gebräunt und durchgegart ist. {Den stock+potato} zugeben und {time2} köcheln."
+  cook: "Den Teig {2 mm} dünn ausrollen, in Quadrate von {3 cm} schneiden und einzeln zugeben. {time2} gar köcheln[ und mit {parsley} bestreuen]."
+  tips: "Sofort servieren, bevor der Teig die Suppe aufsaugt."
+it:
+  title: "Pantrucas"
+  knead: "Impastate {il flour+water+salt} fino a un impasto liscio e coprite."
+  fry: "Rosolate {il onion+carrot+beef+oregano} {nel oil} per {time}, finché tutto è dorato e ben cotto. Unite {il stock+potato} e fate sobbollire {time2}."
+  cook: "Stendete l'impasto a {2 mm}, tagliate quadrati di {3 cm} e tuffateli uno a uno. Cuocete {time2}[ e unite {il parsley}]."
+  tips: "Servite subito, prima che l'impasto assorba la zuppa."

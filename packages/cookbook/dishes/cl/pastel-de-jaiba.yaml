@@ -1,0 +1,55 @@
+home: [CL]
+family: gratin
+classic: true
+serves: 4
+prep: 10
+aka: [pastel de jaiba, chupe de jaiba]
+items:
+  crab: crab-meat 400 g, core
+  bread: 120 g, core, torn
+  milk: 250 ml
+  cream: 200 ml
+  onion: 1, chopped-fine
+  garlic: 2 clove, minor, crushed
+  merken: or paprika 1 tsp, minor
+  wine: white-wine 80 ml, optional
+  cheese: parmesan 50 g, grated
+  butter: 30 g
+  salt: to-taste
+steps: { heat-oven: 210C, fry: 8, simmer: 6, bake: 12 }
+en:
+  title: "Pastel de jaiba (Chilean crab gratin)"
+  fry: "Soak {the bread} in {the milk}. Soften {the onion+garlic+merken} in {the butter} for {time}[, then add {the wine} and let it boil away]."
+  simmer: "Mash the soaked crumbs and add with {the crab+cream}. Stir over a low heat for {time}, until thick, and season with {salt}."
+  bake: "Share among small dishes, cover with {the cheese} and bake for {time}, until browned."
+  tips: "Feel through the meat for bits of shell first."
+es:
+  title: "Pastel de jaiba"
+  fry: "Remoja {el bread} en {el milk}. Sofríe {el onion+garlic+merken} en {el butter} {time}[, añade {el wine} y deja evaporar]."
+  simmer: "Deshaz la miga y agrégala con {el crab+cream}. Remueve {time} a fuego suave, hasta que espese, y ajusta de {salt}."
+  bake: "Reparte en cazuelitas, cubre con {el cheese} y gratina {time}."
+  tips: "Revisa antes la carne con los dedos por si quedan trozos de caparazón."
+pt:
+  title: "Pastel de jaiba"
+  fry: "Demolhe {o bread} {no milk}. Refogue {o onion+garlic+merken} {no butter} por {time}[, junte {o wine} e deixe evaporar]."
+  simmer: "Desmanche o miolo e acrescente com {o crab+cream}. Mexa em fogo baixo por {time}, até engrossar, e acerte {o salt}."
+  bake: "Distribua em cumbucas, cubra com {o cheese} e gratine por {time}."
+  tips: "Confira antes se não ficaram pedaços de casca na carne."
+fr:
+  title: "Pastel de jaiba (gratin de crabe chilien)"
+  fry: "Faites tremper {le bread} dans {le milk}. Faites fondre {le onion+garlic+merken} {time} dans {le butter}[, puis versez {le wine} et laissez évaporer]."
+  simmer: "Écrasez la mie et ajoutez-la avec {le crab+cream}. Faites épaissir {time} à feu doux en remuant et rectifiez en {salt}."
+  bake: "Répartissez dans des cassolettes, couvrez avec {le cheese} et faites gratiner {time}."
+  tips: "Triez d'abord la chair pour ôter les éclats de carapace."
+de:
+  title: "Pastel de jaiba (Krebsgratin aus Chile)"
+  fry: "{Den bread} in {dem milk} einweichen. {Den onion+garlic+merken} in {dem butter} {time} dünsten[ und mit {dem wine} ablöschen]."
+  simmer: "Die Krume zerdrücken und mit {crab+cream} zugeben. Bei milder Hitze {time} dicklich rühren und mit {salt} abschmecken."
+  bake: "In Förmchen füllen, mit {dem cheese} bestreuen und {time} goldbraun überbacken."
+  tips: "Das Fleisch vorher auf Schalenreste abtasten."
+it:
+  title: "Pastel de jaiba (gratin di granchio cileno)"
+  fry: "Ammollate {il bread} {nel milk}. Fate appassire {il onion+garlic+merken} {nel butter} per {time}[ e sfumate con {il wine}]."
+  simmer: "Schiacciate la mollica e unitela con {il crab+cream}. Fate addensare {time} a fuoco dolce e regolate di {salt}."
+  bake: "Distribuite in cocottine, coprite con {il cheese} e gratinate per {time}."
+  tips: "Controllate prima che nella polpa non restino pezzi di guscio."

@@ -1,0 +1,45 @@
+home: [CO]
+family: pancake
+classic: true
+serves: 4
+prep: 5
+aka: [arepa de choclo, arepas de choclo, arepa de chócolo]
+items:
+  corn: sweetcorn 450 g, core, drained
+  milk: 100 ml
+  flour: arepa-flour 100 g, core
+  sugar: 2 tbsp, minor
+  butter: 30 g
+  cheese: fresh-cheese or mozzarella 200 g, optional, sliced
+  salt: 0.5 tsp
+steps: { blend: 7, cook: 12 }
+en:
+  title: "Arepas de choclo (sweet corn arepas)"
+  blend: "Blend {the corn+milk+sugar+salt} coarsely. Stir in {the flour} and leave to thicken for a few minutes."
+  cook: "Melt {the butter} in two pans over a medium-low heat. Spread ladlefuls {1 cm} thick and cook for {time}, turning once, until well browned.[ Top with {the cheese} while hot.]"
+  tips: "Wait until the top looks dry before turning."
+es:
+  title: "Arepas de choclo"
+  blend: "Tritura {el corn+milk+sugar+salt} sin afinar del todo. Añade {el flour} y deja espesar unos minutos."
+  cook: "Derrite {el butter} en dos sartenes a fuego medio-bajo. Extiende cucharones de {1 cm} de grosor y cocina {time}, con una vuelta, hasta dorar bien.[ Corona en caliente con {el cheese}.]"
+  tips: "Espera a que la superficie se vea seca para darles la vuelta."
+pt:
+  title: "Arepas de choclo"
+  blend: "Bata {o corn+milk+sugar+salt} sem triturar demais. Junte {o flour} e deixe engrossar alguns minutos."
+  cook: "Derreta {o butter} em duas frigideiras em fogo médio-baixo. Espalhe conchas com {1 cm} de altura e doure por {time}, virando uma vez.[ Cubra ainda quentes com {o cheese}.]"
+  tips: "Só vire quando a superfície estiver seca."
+fr:
+  title: "Arepas de choclo"
+  blend: "Mixez grossièrement {le corn+milk+sugar+salt}. Ajoutez {le flour} et laissez épaissir quelques minutes."
+  cook: "Faites fondre {le butter} dans deux poêles à feu moyen-doux. Étalez des louches sur {1 cm} et faites dorer {time} en retournant une fois.[ Garnissez à chaud avec {le cheese}.]"
+  tips: "Attendez que le dessus soit sec pour les retourner."
+de:
+  title: "Arepas de choclo (süße Maisfladen)"
+  blend: "{Den corn+milk+sugar+salt} grob pürieren. {Den flour} einrühren und einige Minuten quellen lassen."
+  cook: "{Den butter} in zwei Pfannen bei mäßiger Hitze zerlassen. Fladen von {1 cm} Dicke {time} goldbraun backen, einmal wenden.[ Heiß mit {dem cheese} belegen.]"
+  tips: "Erst wenden, wenn die Oberfläche trocken aussieht."
+it:
+  title: "Arepas de choclo (arepas di mais dolce)"
+  blend: "Frullate grossolanamente {il corn+milk+sugar+salt}. Unite {il flour} e fate addensare qualche minuto."
+  cook: "Sciogliete {il butter} in due padelle a fuoco medio-basso. Stendete mestolate alte {1 cm} e doratele {time}, girando una volta.[ Completate da calde con {il cheese}.]"
+  tips: "Giratele solo quando la superficie è asciutta."

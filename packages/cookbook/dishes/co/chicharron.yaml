@@ -1,0 +1,56 @@
+home: [CO, PE, MX, DO, VE, EC]
+family: fried
+classic: true
+serves: 4
+prep: 5
+aka: [chicharrón, chicharrones, chicharrón colombiano]
+items:
+  pork: pork-belly 800 g, core, strips
+  soda: baking-soda 0.5 tsp, optional
+  water: 400 ml
+  salt: 1.5 tsp
+  lime: 1, optional, wedges
+steps: { score: 5, simmer: 35, fry: 20 }
+en:
+  title: "Chicharrón (crisp fried pork belly)"
+  score: "Cut into the flesh side of {the pork} every {2 cm}, stopping short of the skin. Rub the skin with {the salt+soda}."
+  simmer: "Put in a deep, heavy pan with {the water} and simmer uncovered for {time}, until the water has gone."
+  fry: "Let it fry in its own fat over a medium heat for {time}, turning, until cooked through and the skin blisters. Drain[ and serve with {the lime}]."
+  tips: "It spits: use a splatter guard."
+  serve: "With {arepa} or {cassava}."
+es:
+  title: "Chicharrón casero"
+  aka: [chicharrón de cerdo, chicharrón de chancho]
+  score: "Haz cortes en {el pork} cada {2 cm} por el lado de la carne, sin llegar a la piel. Frota la piel con {el salt+soda}."
+  simmer: "Pon en una olla honda con {el water} y cocina {time} sin tapar, hasta que se evapore."
+  fry: "Deja freír en su grasa {time} a fuego medio, girando, hasta que la carne esté bien cocida y la piel se infle. Escurre[ y sirve con {el lime}]."
+  tips: "Salpica mucho: cubre con una malla."
+  serve: "Con {arepa} o {cassava}."
+pt:
+  title: "Chicharrón colombiano"
+  score: "Faça cortes {no pork} a cada {2 cm}, pelo lado da carne, sem chegar à pele. Esfregue a pele com {o salt+soda}."
+  simmer: "Ponha em uma panela funda com {o water} e cozinhe sem tampa por {time}, até secar."
+  fry: "Deixe fritar na própria gordura por {time} em fogo médio, virando, até a carne ficar bem cozida e a pele pururucar. Escorra[ e sirva com {o lime}]."
+  tips: "Espirra muito: use uma tela de proteção."
+  serve: "Com {arepa} ou {cassava}."
+fr:
+  title: "Chicharrón (porc frit croustillant)"
+  score: "Entaillez {le pork} tous les {2 cm} côté chair, sans couper la couenne. Frottez celle-ci avec {le salt+soda}."
+  simmer: "Mettez dans une cocotte avec {le water} et laissez frémir {time} à découvert, jusqu'à évaporation."
+  fry: "Laissez frire {time} dans la graisse rendue, à feu moyen, en retournant, jusqu'à ce que la viande soit cuite à cœur et la couenne soufflée. Égouttez[ et servez avec {le lime}]."
+  tips: "Cela éclabousse : couvrez d'une grille anti-projections."
+  serve: "Avec {du arepa} ou {du cassava}."
+de:
+  title: "Chicharrón (knuspriger Schweinebauch)"
+  score: "{Den pork} auf der Fleischseite alle {2 cm} bis kurz vor die Schwarte einschneiden. Die Schwarte mit {salt+soda} einreiben."
+  simmer: "Mit {dem water} in einem hohen Topf offen {time} köcheln, bis alles verdampft ist."
+  fry: "Im eigenen Fett bei mittlerer Hitze {time} braten und wenden, bis das Fleisch durchgegart ist und die Schwarte Blasen wirft. Abtropfen lassen[ und mit {lime} servieren]."
+  tips: "Es spritzt stark, daher einen Spritzschutz auflegen."
+  serve: "Mit {arepa} oder {cassava}."
+it:
+  title: "Chicharrón (pancia di maiale croccante)"
+  score: "Incidete {il pork} ogni {2 cm} dal lato della carne, senza tagliare la cotenna. Strofinatela con {salt+soda}."
+  simmer: "Mettete in una pentola alta con {il water} e fate sobbollire scoperto per {time}, finché evapora."
+  fry: "Fate friggere nel suo grasso per {time} a fuoco medio, girando, finché la carne è ben cotta e la cotenna si gonfia. Scolate[ e servite con {il lime}]."
+  tips: "Schizza molto: usate un paraspruzzi."
+  serve: "Con {arepa} o {cassava}."

@@ -1,0 +1,56 @@
+home: [PE]
+family: soup
+classic: true
+serves: 4
+prep: 12
+aka: [aguadito, aguadito de pollo]
+items:
+  chicken: chicken-pieces 700 g, core
+  cilantro: 1 bunch, core
+  rice: 100 g, core
+  onion: red-onion 1, chopped-fine
+  garlic: 3 clove, minor, crushed
+  amarillo: aji-amarillo-paste 2 tbsp
+  potato: 300 g, peeled-halved
+  carrot: 1, diced
+  pea: 100 g, optional
+  water: 1.8 l
+  oil: 2 tbsp
+  salt: 2 tsp
+steps: { brown: 8 + 6, simmer: 15, finish: 22 }
+en:
+  title: "Aguadito (Peruvian green chicken soup)"
+  brown: "Blend {the cilantro} with a little of {the water}. Brown {the chicken} in {the oil} for {time}, add {the onion+garlic+amarillo} and fry for {time2}, adding the green purée near the end."
+  simmer: "Add the remaining water and {the salt}, and simmer for {time}."
+  finish: "Add {the rice+potato+carrot+pea} and simmer for {time}, until tender and the meat is cooked through."
+  tips: "It thickens as it stands: loosen with hot water."
+es:
+  title: "Aguadito de pollo"
+  brown: "Tritura {el cilantro} con un poco {del water}. Dora {el chicken} en {el oil} {time}, añade {el onion+garlic+amarillo} y sofríe {time2}, con el licuado verde al final."
+  simmer: "Agrega el resto del agua y {el salt} y cocina {time} a fuego suave."
+  finish: "Añade {el rice+potato+carrot+pea} y cocina {time}, hasta que todo esté tierno y la carne bien cocida."
+  tips: "Espesa al reposar: aligéralo con agua caliente."
+pt:
+  title: "Aguadito (canja verde peruana)"
+  brown: "Bata {o cilantro} com um pouco {do water}. Doure {o chicken} {no oil} por {time}, junte {o onion+garlic+amarillo} e refogue por {time2}, pondo o batido verde no fim."
+  simmer: "Acrescente a água restante e {o salt} e cozinhe por {time}."
+  finish: "Junte {o rice+potato+carrot+pea} e cozinhe por {time}, até tudo amaciar e a carne ficar bem cozida."
+  tips: "Engrossa ao descansar: solte com água quente."
+fr:
+  title: "Aguadito (soupe verte péruvienne)"
+  brown: "Mixez {le cilantro} avec un peu {de water}. Faites dorer {le chicken} {time} dans {le oil}, ajoutez {le onion+garlic+amarillo} et faites revenir {time2}, avec la purée verte à la fin."
+  simmer: "Ajoutez le reste de l'eau et {le salt}, puis laissez frémir {time}."
+  finish: "Ajoutez {le rice+potato+carrot+pea} et cuisez {time}, jusqu'à ce que tout soit tendre et la viande cuite à cœur."
+  tips: "Elle épaissit en reposant : détendez à l'eau chaude."
+de:
+  title: "Aguadito (grüne Hühnersuppe aus Peru)"
+  brown: "{Den cilantro} mit etwas {water} pürieren. {Den chicken} {im oil} {time} anbraten, {den onion+garlic+amarillo} {time2} mitbraten, zuletzt auch das grüne Püree."
+  simmer: "Das übrige Wasser und {den salt} zugeben und {time} köcheln."
+  finish: "{Den rice+potato+carrot+pea} zugeben und {time} köcheln, bis alles weich und das Fleisch durchgegart ist."
+  tips: "Die Suppe dickt nach: mit heißem Wasser verdünnen."
+it:
+  title: "Aguadito (zuppa verde peruviana)"
+  brown: "Frullate {il cilantro} con un po' {del water}. Rosolate {il chicken} {nel oil} per {time}, unite {il onion+garlic+amarillo} e soffriggete {time2}, aggiungendo alla fine il frullato verde."
+  simmer: "Versate l'acqua rimasta con {il salt} e fate sobbollire {time}."
+  finish: "Unite {il rice+potato+carrot+pea} e cuocete {time}, finché tutto è tenero e la carne ben cotta."
+  tips: "Riposando si addensa: allungate con acqua calda."

@@ -1,0 +1,57 @@
+home: [PE]
+family: rice
+classic: true
+serves: 4
+prep: 10
+aka: [arroz con mariscos, arroz con mariscos peruano]
+items:
+  rice: 300 g, core
+  seafood: seafood-mix 600 g, core, thawed
+  onion: red-onion 1, chopped-fine
+  garlic: 3 clove, minor, crushed
+  amarillo: aji-amarillo-paste 3 tbsp
+  panca: aji-panca-paste 1 tbsp, optional
+  red-pepper: 0.5, diced-small
+  pea: 100 g, optional
+  wine: white-wine 80 ml, optional
+  stock: fish-stock 150 ml
+  cilantro: 2 tbsp, optional, chopped
+  oil: 3 tbsp
+  salt: to-taste
+steps: { cook-rice: "12 + 5, of rice", fry: "10, during", cook: 4, mix: 3 }
+en:
+  title: "Peruvian seafood rice"
+  fry: "Soften {the onion+garlic+red-pepper} in {the oil} over a medium heat. Add {the amarillo+panca} and fry until the oil separates."
+  cook: "Raise the heat, add {the seafood+wine+stock+pea} and cook for {time}, until opaque and cooked through."
+  mix: "Fold in {the rice} for {time}, until moist but not soupy. Season with {salt}[ and add {the cilantro}]."
+  tips: "Keep the rice firm, since it drinks up the sauce."
+es:
+  title: "Arroz con mariscos peruano"
+  fry: "Sofríe {el onion+garlic+red-pepper} en {el oil} a fuego medio. Añade {el amarillo+panca} y cocina hasta que el aderezo suelte el aceite."
+  cook: "Sube el fuego, agrega {el seafood+wine+stock+pea} y cocina {time}, hasta que todo esté opaco y bien cocido."
+  mix: "Incorpora {el rice} y mezcla {time}, hasta que quede jugoso. Ajusta de {salt}[ y añade {el cilantro}]."
+  tips: "Deja el arroz bien graneado, porque absorberá la salsa."
+pt:
+  title: "Arroz de mariscos peruano"
+  fry: "Refogue {o onion+garlic+red-pepper} {no oil} em fogo médio. Junte {o amarillo+panca} e frite até o óleo se separar."
+  cook: "Aumente o fogo, acrescente {o seafood+wine+stock+pea} e cozinhe por {time}, até tudo ficar opaco e bem cozido."
+  mix: "Envolva {o rice} por {time}, até ficar úmido. Acerte {o salt}[ e junte {o cilantro}]."
+  tips: "Deixe o arroz bem solto, pois ele absorve o molho."
+fr:
+  title: "Riz péruvien aux fruits de mer"
+  fry: "Faites fondre {le onion+garlic+red-pepper} dans {le oil} à feu moyen. Ajoutez {le amarillo+panca} et cuisez jusqu'à ce que l'huile se sépare."
+  cook: "Montez le feu, ajoutez {le seafood+wine+stock+pea} et cuisez {time}, jusqu'à ce que tout soit opaque et cuit à cœur."
+  mix: "Incorporez {le rice} et remuez {time} : le plat doit rester moelleux. Rectifiez en {salt}[ et ajoutez {le cilantro}]."
+  tips: "Gardez le riz ferme, car il boit la sauce."
+de:
+  title: "Peruanischer Meeresfrüchtereis"
+  fry: "{Den onion+garlic+red-pepper} {im oil} bei mittlerer Hitze dünsten. {Den amarillo+panca} mitbraten, bis sich das Öl absetzt."
+  cook: "Die Hitze erhöhen, {den seafood+wine+stock+pea} zugeben und {time} kochen, bis alles durchgegart ist."
+  mix: "{Den rice} {time} unterheben, bis alles saftig ist. Mit {salt} abschmecken[ und {den cilantro} zugeben]."
+  tips: "Den Reis körnig lassen, er saugt die Sauce auf."
+it:
+  title: "Riso peruviano ai frutti di mare"
+  fry: "Fate appassire {il onion+garlic+red-pepper} {nel oil} a fuoco medio. Unite {il amarillo+panca} e soffriggete finché l'olio si separa."
+  cook: "Alzate il fuoco, aggiungete {il seafood+wine+stock+pea} e cuocete {time}, finché tutto è opaco e ben cotto."
+  mix: "Incorporate {il rice} e mescolate {time}: deve restare morbido. Regolate di {salt}[ e unite {il cilantro}]."
+  tips: "Tenete il riso al dente, perché assorbe il sugo."

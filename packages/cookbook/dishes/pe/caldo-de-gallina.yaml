@@ -1,0 +1,55 @@
+home: [PE]
+family: soup
+classic: true
+serves: 6
+least: 4
+prep: 10
+aka: [caldo de gallina, caldo de gallina peruano]
+items:
+  hen: stewing-hen 1600 g, core, jointed
+  water: 3.5 l
+  celery: 2 stalk
+  ginger: 20 g, minor, sliced
+  potato: andean-yellow-potato or potato 600 g, peeled
+  pasta: spaghetti 250 g
+  egg: 6, optional, hard-boiled
+  onion: spring-onion 3, optional, sliced-thin
+  lime: 2, optional, wedges
+  salt: 3 tsp
+steps: { simmer: 135, cook: 10 + 10, finish: 3 }
+en:
+  title: "Caldo de gallina (Peruvian hen soup)"
+  simmer: "Bring {the hen+water} to the boil and skim. Add {the celery+ginger+salt} and simmer half covered for {time}, until tender and cooked through. Remove the aromatics."
+  cook: "Add {the potato} and cook for {time}, then {the pasta} for {time2} more."
+  finish: "Ladle into deep bowls, with a piece of meat in each[, and add {the egg+onion+lime}]."
+  tips: "Leave some of the golden fat: it carries the flavour."
+es:
+  title: "Caldo de gallina peruano"
+  simmer: "Lleva a hervor {el hen+water} y espuma. Añade {el celery+ginger+salt} y cocina {time} a fuego suave, a medio tapar, hasta que la carne esté tierna y bien cocida. Retira los aromáticos."
+  cook: "Agrega {el potato} y cocina {time}; añade {el pasta} y cocina {time2} más."
+  finish: "Sirve en platos hondos, con una presa en cada uno[, y acompaña con {el egg+onion+lime}]."
+  tips: "No quites toda la grasa dorada: ahí está el sabor."
+pt:
+  title: "Caldo de gallina peruano"
+  simmer: "Ferva {o hen+water} e retire a espuma. Junte {o celery+ginger+salt} e cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a carne ficar macia e bem cozida. Retire os aromáticos."
+  cook: "Acrescente {o potato} e cozinhe por {time}; junte {o pasta} e cozinhe por mais {time2}."
+  finish: "Sirva em pratos fundos, com um pedaço de carne em cada[, e complete com {o egg+onion+lime}]."
+  tips: "Não tire toda a gordura dourada: o sabor está nela."
+fr:
+  title: "Caldo de gallina (soupe de poule péruvienne)"
+  simmer: "Portez {le hen+water} à ébullition et écumez. Ajoutez {le celery+ginger+salt} et laissez frémir {time} à demi couvert, jusqu'à ce que la viande soit tendre et cuite à cœur. Retirez les aromates."
+  cook: "Ajoutez {le potato} et cuisez {time}, puis {le pasta} pour {time2} de plus."
+  finish: "Servez dans de grands bols, avec un morceau de viande chacun[, et ajoutez {le egg+onion+lime}]."
+  tips: "Gardez un peu de gras doré : il porte le goût."
+de:
+  title: "Caldo de gallina (peruanische Hühnersuppe)"
+  simmer: "{Den hen} {im water} aufkochen und abschäumen. {Den celery+ginger+salt} zugeben und halb zugedeckt {time} köcheln, bis das Fleisch weich und durchgegart ist. Die Würzzutaten entfernen."
+  cook: "{Den potato} {time} mitkochen, dann {den pasta} zugeben und weitere {time2} garen."
+  finish: "Mit je einem Stück Fleisch in tiefe Schalen füllen[ und mit {egg+onion+lime} servieren]."
+  tips: "Etwas goldenes Fett in der Suppe lassen, es trägt den Geschmack."
+it:
+  title: "Caldo de gallina (zuppa di gallina peruviana)"
+  simmer: "Portate a bollore {il hen+water} e schiumate. Unite {il celery+ginger+salt} e fate sobbollire semicoperto per {time}, finché la carne è tenera e ben cotta. Togliete gli odori."
+  cook: "Aggiungete {il potato} e cuocete {time}, poi {il pasta} per altri {time2}."
+  finish: "Servite in scodelle, con un pezzo di carne ciascuna[, e completate con {egg+onion+lime}]."
+  tips: "Lasciate un po' di grasso dorato: lì sta il sapore."

@@ -1,0 +1,60 @@
+home: [PE]
+family: stew
+serves: 4
+prep: 15
+aka: [cau cau, cau cau de mondongo]
+items:
+  tripe: 600 g, core, cleaned
+  potato: 600 g, core, peeled-diced
+  onion: red-onion 1, chopped-fine
+  garlic: 3 clove, minor, crushed
+  amarillo: aji-amarillo-paste 3 tbsp
+  turmeric: 1 tsp, minor
+  pea: 100 g, optional
+  mint: 4 sprig, minor
+  water: 500 ml
+  oil: 3 tbsp
+  salt: 1.5 tsp
+steps: { boil: 90, fry: 8, simmer: 20 }
+en:
+  title: "Cau cau"
+  boil: "Simmer {the tripe} in plenty of water with half of {the mint} for {time}, until tender. Drain and cut into {1 cm} squares."
+  fry: "Fry {the onion+garlic+amarillo+turmeric} in {the oil} over a medium heat for {time}."
+  simmer: "Add {the tripe+potato+pea+water+salt} and simmer for {time}, until tender and thick. Chop the remaining mint and stir it in."
+  tips: "Cut everything to the same small size."
+  serve: "With {rice}."
+es:
+  title: "Cau cau"
+  boil: "Cocina {el tripe} {time} en abundante agua con la mitad {del mint}, hasta ablandar. Escurre y corta en cuadritos de {1 cm}."
+  fry: "Haz un aderezo con {el onion+garlic+amarillo+turmeric} en {el oil}, {time} a fuego medio."
+  simmer: "Añade {el tripe+potato+pea+water+salt} y cocina {time}, hasta que todo esté tierno y espese. Pica el resto {del mint} e incorpora."
+  tips: "Corta todo del mismo tamaño."
+  serve: "Con {rice}."
+pt:
+  title: "Cau cau"
+  boil: "Cozinhe {o tripe} em bastante água com metade {do mint} por {time}, até amaciar. Escorra e corte em quadradinhos de {1 cm}."
+  fry: "Refogue {o onion+garlic+amarillo+turmeric} {no oil} por {time} em fogo médio."
+  simmer: "Junte {o tripe+potato+pea+water+salt} e cozinhe por {time}, até amaciar e engrossar. Pique o resto {do mint} e misture."
+  tips: "Corte tudo do mesmo tamanho."
+  serve: "Com {rice}."
+fr:
+  title: "Cau cau"
+  boil: "Faites frémir {le tripe} {time} à grande eau avec la moitié {du mint}. Égouttez et coupez en carrés de {1 cm}."
+  fry: "Faites revenir {le onion+garlic+amarillo+turmeric} {time} dans {le oil} à feu moyen."
+  simmer: "Ajoutez {le tripe+potato+pea+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre et lié. Ciselez le reste {du mint} et incorporez."
+  tips: "Coupez tout à la même taille."
+  serve: "Avec {du rice}."
+de:
+  title: "Cau cau"
+  boil: "{Den tripe} in reichlich Wasser mit etwas {mint} {time} weich köcheln. Abgießen und in Quadrate von {1 cm} schneiden."
+  fry: "{Den onion+garlic+amarillo+turmeric} {im oil} bei mittlerer Hitze {time} braten."
+  simmer: "{Den tripe+potato+pea+water+salt} zugeben und {time} weich und sämig köcheln. Den Rest {vom mint} hacken und einrühren."
+  tips: "Alles gleich klein schneiden."
+  serve: "Mit {rice}."
+it:
+  title: "Cau cau"
+  boil: "Lessate {il tripe} per {time} in molta acqua con metà {del mint}. Scolate e tagliate a quadretti di {1 cm}."
+  fry: "Soffriggete {il onion+garlic+amarillo+turmeric} {nel oil} per {time} a fuoco medio."
+  simmer: "Unite {il tripe+potato+pea+water+salt} e cuocete {time}, finché tutto è tenero e denso. Tritate il resto {del mint} e mescolate."
+  tips: "Tagliate tutto della stessa misura."
+  serve: "Con {rice}."

@@ -1,0 +1,49 @@
+home: [PE, VE]
+family: custard
+classic: true
+serves: 8
+prep: 3
+aka: [crema volteada, quesillo, quesillo venezolano]
+items:
+  condensed: condensed-milk 400 g, core
+  evaporated: evaporated-milk or milk 400 ml, core
+  egg: 6, core
+  vanilla: 1 tsp, minor
+  sugar: 150 g, for-caramel
+steps: { heat-oven: 160C, caramel: 8, mix: 4, bake: 60 + 45, chill: 4h }
+en:
+  title: "Crema volteada"
+  caramel: "Melt {the sugar} over a medium heat until amber and swirl it around a {pan 20} tin."
+  mix: "Stir {the egg+condensed+evaporated+vanilla} together without frothing and strain into the tin."
+  bake: "Cover with foil and bake in a hot water bath for {time}, until set with a slight wobble. Cool for {time2}."
+  tips: "To serve, run a knife round the edge and turn it onto a rimmed plate."
+es:
+  title: "Crema volteada"
+  caramel: "Funde {el sugar} a fuego medio hasta que tome color ámbar y cubre con ello un molde de {pan 20}."
+  mix: "Mezcla {el egg+condensed+evaporated+vanilla} sin hacer espuma y cuela sobre el molde."
+  bake: "Tapa con papel de aluminio y hornea {time} al baño maría, hasta que cuaje y apenas tiemble. Deja enfriar {time2}."
+  tips: "Para servir, pasa un cuchillo por el borde y voltéala sobre un plato hondo."
+pt:
+  title: "Crema volteada (pudim peruano)"
+  caramel: "Derreta {o sugar} em fogo médio até ficar âmbar e espalhe em uma forma de {pan 20}."
+  mix: "Misture {o egg+condensed+evaporated+vanilla} sem espumar e coe sobre a forma."
+  bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até firmar e tremer só de leve. Deixe esfriar por {time2}."
+  tips: "Para servir, passe uma faca na borda e vire em um prato fundo."
+fr:
+  title: "Crema volteada (flan péruvien)"
+  caramel: "Faites fondre {le sugar} à feu moyen en caramel ambré et nappez-en un moule de {pan 20}."
+  mix: "Mélangez {le egg+condensed+evaporated+vanilla} sans faire mousser et filtrez dans le moule."
+  bake: "Couvrez d'aluminium et enfournez {time} au bain-marie, jusqu'à ce que le flan soit juste pris. Laissez refroidir {time2}."
+  tips: "Pour servir, passez une lame sur le pourtour et retournez sur un plat creux."
+de:
+  title: "Crema volteada (peruanischer Flan)"
+  caramel: "{Den sugar} bei mittlerer Hitze bernsteinfarben schmelzen und eine Form ({pan 20}) damit ausschwenken."
+  mix: "{Den egg+condensed+evaporated+vanilla} ohne Schaum verrühren und durch ein Sieb einfüllen."
+  bake: "Mit Alufolie bedeckt im heißen Wasserbad {time} backen, bis die Masse gerade fest ist. {time2} abkühlen lassen."
+  tips: "Zum Servieren den Rand lösen und auf einen tiefen Teller stürzen."
+it:
+  title: "Crema volteada (flan peruviano)"
+  caramel: "Sciogliete {il sugar} a fuoco medio fino al colore ambrato e rivestitene uno stampo da {pan 20}."
+  mix: "Mescolate {il egg+condensed+evaporated+vanilla} senza fare schiuma e filtrate nello stampo."
+  bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché è appena rappresa. Fate raffreddare {time2}."
+  tips: "Per servire, passate una lama sul bordo e capovolgete su un piatto fondo."

@@ -1,0 +1,54 @@
+home: [PE]
+family: pudding
+classic: true
+serves: 6
+prep: 10
+aka: [mazamorra morada]
+items:
+  corn: purple-corn 500 g, core
+  pineapple: 300 g, unpeeled
+  apple: 1, peeled-diced
+  prune: 80 g, optional
+  cinnamon: cinnamon-stick 1, minor
+  clove: 4, optional
+  water: 2 l
+  sugar: 180 g
+  starch: potato-starch or cornstarch 80 g, core
+  lime: 1, juiced
+steps: { boil: 50, fruit: 12, thicken: 5 }
+en:
+  title: "Mazamorra morada"
+  boil: "Scrub and peel {the pineapple}. Boil the skin with {the corn+cinnamon+clove+water} for {time}, until deep purple, then strain."
+  fruit: "Dice the flesh and simmer in the liquid with {the apple+prune+sugar} for {time}."
+  thicken: "Slake {the starch} in cold water, pour in and stir for {time}, until thick and glossy. Add the juice of {the lime} and serve warm or cold."
+  tips: "In Peru it is thickened with sweet potato starch; use that if you find it."
+es:
+  title: "Mazamorra morada"
+  boil: "Lava y pela {el pineapple}. Hierve la cáscara con {el corn+cinnamon+clove+water} {time}, hasta un morado intenso, y cuela."
+  fruit: "Pica la pulpa y cocínala {time} en el líquido con {el apple+prune+sugar}."
+  thicken: "Disuelve {el starch} en agua fría, vierte y remueve {time}, hasta que espese y brille. Añade el zumo {del lime} y sirve tibia o fría."
+  tips: "En Perú se espesa con harina de {sweet-potato.sg}; úsala si la encuentras."
+pt:
+  title: "Mazamorra morada"
+  boil: "Lave e descasque {o pineapple}. Ferva a casca com {o corn+cinnamon+clove+water} por {time}, até ficar bem roxo, e coe."
+  fruit: "Pique a polpa e cozinhe no líquido com {o apple+prune+sugar} por {time}."
+  thicken: "Dissolva {o starch} em água fria, junte e mexa por {time}, até engrossar e brilhar. Acrescente o suco {do lime} e sirva morna ou fria."
+  tips: "No Peru, engrossa-se com fécula de {sweet-potato.sg}; use se encontrar."
+fr:
+  title: "Mazamorra morada"
+  boil: "Brossez et pelez {le pineapple}. Faites bouillir la peau {time} avec {le corn+cinnamon+clove+water}, jusqu'à un violet profond, puis filtrez."
+  fruit: "Coupez la chair en dés et cuisez-la {time} dans le liquide avec {le apple+prune+sugar}."
+  thicken: "Délayez {le starch} à l'eau froide, versez et remuez {time}, jusqu'à épaississement. Ajoutez le jus {du lime} et servez tiède ou froid."
+  tips: "Au Pérou, on la lie à la fécule {de sweet-potato.sg} : prenez-en si vous en trouvez."
+de:
+  title: "Mazamorra morada"
+  boil: "{Den pineapple} waschen und schälen. Die Schale mit {corn+cinnamon+clove+water} {time} tiefviolett kochen und abseihen."
+  fruit: "Das Fruchtfleisch würfeln und mit {apple+prune+sugar} {time} im Sud köcheln."
+  thicken: "{Den starch} kalt anrühren, zugießen und {time} rühren, bis alles dick ist und glänzt. Den Saft {vom lime} zugeben und warm oder kalt servieren."
+  tips: "In Peru bindet man mit Süßkartoffelstärke."
+it:
+  title: "Mazamorra morada"
+  boil: "Lavate e sbucciate {il pineapple}. Bollite la buccia con {corn+cinnamon+clove+water} per {time}, fino a un viola intenso, e filtrate."
+  fruit: "Tagliate la polpa a dadini e cuocetela {time} nel liquido con {apple+prune+sugar}."
+  thicken: "Stemperate {il starch} in acqua fredda, versate e mescolate {time}, finché è densa e lucida. Unite il succo {del lime} e servite tiepida o fredda."
+  tips: "In Perù si addensa con fecola di {sweet-potato.sg}: usatela se la trovate."

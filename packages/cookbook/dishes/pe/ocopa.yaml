@@ -1,0 +1,55 @@
+home: [PE]
+family: potatoes
+serves: 4
+prep: 8
+aka: [ocopa, ocopa arequipeña, papa con ocopa]
+items:
+  potato: 800 g, core
+  aji: aji-amarillo 3, core, seeded-chopped
+  huacatay: 3 tbsp
+  onion: red-onion 0.5, chopped
+  garlic: 2 clove, minor
+  peanut: 50 g, toasted
+  cheese: fresh-cheese 120 g
+  milk: evaporated-milk 200 ml
+  cracker: 25 g, minor
+  olive: black-olive 30 g, optional
+  oil: 3 tbsp
+  salt: to-taste
+steps: { boil-until-tender: "22, of potato", fry: "7, during", blend: "3, during", plate: 5 }
+en:
+  title: "Ocopa"
+  fry: "Brown {the aji+onion+garlic} in {the oil} over a medium heat for {time}. Stir in {the huacatay} off the heat."
+  blend: "Blend with {the peanut+cheese+milk+cracker} to a thick, smooth sauce and season with {salt}."
+  plate: "Peel and slice {the potato} and cover with the sauce[, then top with {the olive}]."
+  tips: "Use only the leaves of the herb, as the stalks are bitter."
+es:
+  title: "Ocopa arequipeña"
+  fry: "Dora {el aji+onion+garlic} en {el oil} {time} a fuego medio. Añade {el huacatay} fuera del fuego."
+  blend: "Tritura con {el peanut+cheese+milk+cracker} hasta tener una crema espesa y ajusta de {salt}."
+  plate: "Pela {el potato}, corta en rodajas y cubre con la salsa[; decora con {el olive}]."
+  tips: "Usa solo las hojas de la hierba: los tallos amargan."
+pt:
+  title: "Ocopa"
+  fry: "Doure {o aji+onion+garlic} {no oil} por {time} em fogo médio. Junte {o huacatay} fora do fogo."
+  blend: "Bata com {o peanut+cheese+milk+cracker} até obter um molho grosso e liso e acerte {o salt}."
+  plate: "Descasque {o potato}, corte em rodelas e cubra com o molho[; decore com {o olive}]."
+  tips: "Use só as folhas da erva: os talos amargam."
+fr:
+  title: "Ocopa"
+  fry: "Faites dorer {le aji+onion+garlic} {time} dans {le oil} à feu moyen. Ajoutez {le huacatay} hors du feu."
+  blend: "Mixez avec {le peanut+cheese+milk+cracker} en une sauce épaisse et lisse, puis rectifiez en {salt}."
+  plate: "Pelez {le potato}, coupez en rondelles et nappez de sauce[, puis décorez avec {le olive}]."
+  tips: "Ôtez les tiges de l'herbe, qui sont amères."
+de:
+  title: "Ocopa"
+  fry: "{Den aji+onion+garlic} {im oil} bei mittlerer Hitze {time} bräunen. Vom Herd nehmen und {den huacatay} einrühren."
+  blend: "Mit {peanut+cheese+milk+cracker} zu einer dicken Sauce pürieren und mit {salt} abschmecken."
+  plate: "{Den potato} pellen, in Scheiben schneiden und mit der Sauce überziehen[, mit {olive} garnieren]."
+  tips: "Nur die Blätter des Krauts nehmen, die Stiele sind bitter."
+it:
+  title: "Ocopa"
+  fry: "Dorate {il aji+onion+garlic} {nel oil} per {time} a fuoco medio. Unite {il huacatay} fuori dal fuoco."
+  blend: "Frullate con {peanut+cheese+milk+cracker} fino a una salsa densa e liscia e regolate di {salt}."
+  plate: "Pelate {il potato}, tagliate a fette e coprite di salsa[, poi guarnite con {il olive}]."
+  tips: "Usate solo le foglie dell'erba: i gambi sono amari."
