@@ -1,0 +1,40 @@
+home: [CA]
+family: drink
+serves: 2
+prep: 2
+aka: [Bloody Caesar, Caesar cocktail]
+items:
+  vodka: 90 ml, core
+  juice: tomato-juice 260 ml, core
+  clam: canned-clam 100 g
+  sauce: worcestershire-sauce 1 tsp, minor
+  hot: hot-sauce 0.5 tsp, minor
+  lime: 1, minor, wedges
+  rim: seasoned-salt or salt 0.5 tsp, minor
+  celery: 2 stalk, optional
+  ice: 200 g
+steps: { edge: 2, stir: 2 }
+en:
+  title: Bloody Caesar
+  edge: "Wet the rims of tall glasses with {the lime}, dip in {the rim} and fill with {the ice}."
+  stir: "Add {the vodka+juice+sauce+hot} and the strained liquid from {the clam}, keeping the solids for another dish. Stir well[ and stand {the celery} in the glass]."
+es:
+  title: Cóctel Bloody Caesar
+  edge: "Moja el borde de vasos altos con {el lime}, pásalo por {el rim} y llena con {el ice}."
+  stir: "Añade {el vodka+juice+sauce+hot} y solo el líquido colado {del clam}. Remueve bien[ y decora con {el celery}]."
+pt:
+  title: Bloody Caesar
+  edge: "Molhe a borda de copos altos com {o lime}, passe {no rim} e encha com {o ice}."
+  stir: "Junte {o vodka+juice+sauce+hot} e só o líquido coado {do clam}. Mexa bem[ e decore com {o celery}]."
+fr:
+  title: Bloody César
+  edge: "Humectez le bord de grands verres avec {le lime}, passez-le dans {le rim} et ajoutez {le ice}."
+  stir: "Versez {le vodka+juice+sauce+hot}, ainsi que le seul jus filtré {du clam}. Remuez bien[ et décorez avec {le celery}]."
+de:
+  title: Bloody Caesar
+  edge: "Den Rand hoher Gläser mit {dem lime} anfeuchten, in {den rim} tauchen und {den ice} einfüllen."
+  stir: "{Den vodka+juice+sauce+hot} zugießen. {Den clam} abseihen und nur den Sud zugeben. Gut umrühren[ und mit {dem celery} garnieren]."
+it:
+  title: Bloody Caesar
+  edge: "Inumidite il bordo di bicchieri alti con {il lime}, passatelo {nel rim} e riempite con {il ice}."
+  stir: "Versate {il vodka+juice+sauce+hot} e solo il liquido filtrato {del clam}. Mescolate bene[ e decorate con {il celery}]."

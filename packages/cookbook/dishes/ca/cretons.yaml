@@ -1,0 +1,45 @@
+home: [CA]
+family: dip
+serves: 8
+prep: 5
+aka: [cretons, creton]
+items:
+  pork: ground-pork 450 g, core
+  onion: 1, chopped-fine
+  milk: 300 ml
+  breadcrumbs: 40 g
+  cinnamon: 0.25 tsp, minor
+  allspice: or mixed-spice 0.25 tsp, minor
+  salt: 1 tsp
+  pepper: to-taste
+steps: { simmer: 60, thicken: 5, chill: 4h }
+en:
+  title: Cretons (Quebec pork spread)
+  simmer: "Mash {the pork+onion+cinnamon+allspice+salt+pepper} into {the milk} in a cold pan. Cover and simmer very gently for {time}, stirring often, until cooked through but not browned."
+  thicken: "Stir in {the breadcrumbs} and cook uncovered for {time}. Mash well, pack into pots and cool."
+  serve: "For breakfast, on toasted {bread} with {mustard}."
+es:
+  title: Cretons de Quebec
+  simmer: "Deshaz {el pork+onion+cinnamon+allspice+salt+pepper} en {el milk}, en frío. Tapa y cuece {time} a fuego mínimo, removiendo a menudo, hasta que la carne esté bien hecha sin dorarse."
+  thicken: "Añade {el breadcrumbs} y cuece {time} sin tapa. Aplasta bien, reparte en tarros y deja enfriar."
+  serve: "En el desayuno, sobre {bread} con {mustard}."
+pt:
+  title: Cretons do Quebec
+  simmer: "Desmanche {o pork+onion+cinnamon+allspice+salt+pepper} {no milk}, a frio. Tampe e deixe em fogo mínimo por {time}, mexendo sempre, até cozinhar por completo sem dourar."
+  thicken: "Junte {o breadcrumbs} e cozinhe sem tampa por {time}. Amasse bem, aperte em potinhos e deixe esfriar."
+  serve: "De manhã, sobre {bread} com {mustard}."
+fr:
+  title: Cretons
+  simmer: "Défaites à froid {le pork+onion+cinnamon+allspice+salt+pepper} dans {le milk}. Couvrez et laissez mijoter {time} à feu très doux en remuant souvent, jusqu'à ce que la viande soit cuite à cœur sans colorer."
+  thicken: "Ajoutez {le breadcrumbs} et cuisez {time} à découvert. Écrasez bien, tassez dans des ramequins et laissez refroidir."
+  serve: "Le matin, sur des rôties, avec {du mustard}."
+de:
+  title: Cretons aus Québec
+  simmer: "{Den pork+onion+cinnamon+allspice+salt+pepper} im kalten Topf mit {dem milk} verrühren. Zugedeckt {time} ganz leise köcheln und oft rühren, bis das Fleisch durchgegart, aber nicht gebräunt ist."
+  thicken: "{Den breadcrumbs} einrühren und offen {time} kochen. Gut zerdrücken, in Töpfchen füllen und abkühlen lassen."
+  serve: "Zum Frühstück auf {bread} mit {mustard}."
+it:
+  title: Cretons del Québec
+  simmer: "Stemperate a freddo {il pork+onion+cinnamon+allspice+salt+pepper} {nel milk}. Coprite e cuocete {time} al minimo, mescolando spesso, finché la carne è ben cotta ma non rosolata."
+  thicken: "Unite {il breadcrumbs} e cuocete {time} senza coperchio. Schiacciate bene, pressate in vasetti e fate raffreddare."
+  serve: "A colazione, su {bread} con {mustard}."

@@ -1,0 +1,43 @@
+home: [CA]
+family: stir-fry
+serves: 4
+prep: 15
+aka: [Calgary ginger beef]
+items:
+  beef: flank-steak or rump-steak 500 g, core, strips
+  starch: cornstarch 90 g
+  egg: 2
+  ginger: 40 g, core, matchsticks
+  carrot: 1, matchsticks
+  capsicum: red-pepper 1, optional, strips
+  soy: soy-sauce 4 tbsp
+  vinegar: rice-vinegar 3 tbsp, minor
+  sugar: 70 g
+  flakes: chilli-flakes 1 tsp, optional
+  oil: for-frying
+steps: { heat-frying-oil: "5, 185C, of oil", fry: 3 + 9, glaze: 2 + 2 }
+en:
+  title: Calgary ginger beef
+  aka: [ginger beef]
+  fry: "Beat {the egg+starch} to a batter and stir in {the beef}. Fry in batches for {time}, separating the strips, until very crisp. Drain."
+  glaze: "Stir-fry {the ginger+carrot+capsicum} in a spoonful of the oil for {time}. Add {the soy+vinegar+sugar+flakes}, boil until syrupy and toss with the meat."
+es:
+  title: "Carne con {ginger} de Calgary"
+  fry: "Bate {el egg+starch} y mezcla con {el beef}. Fríe por tandas de {time}, separando las tiras, hasta que crujan. Escurre."
+  glaze: "Saltea {el ginger+carrot+capsicum} {time} en una cucharada del aceite. Añade {el soy+vinegar+sugar+flakes}, reduce a un almíbar y mezcla con la carne."
+pt:
+  title: Carne com gengibre de Calgary
+  fry: "Bata {o egg+starch} e envolva {o beef}. Frite aos poucos por {time}, separando as tiras, até ficarem crocantes. Escorra."
+  glaze: "Salteie {o ginger+carrot+capsicum} em uma colher do óleo por {time}. Junte {o soy+vinegar+sugar+flakes}, reduza até encorpar e misture a carne."
+fr:
+  title: Bœuf au gingembre de Calgary
+  fry: "Battez {le egg+starch} et enrobez-en {le beef}. Faites frire {time} par fournée en séparant les lanières, jusqu'à ce qu'elles croustillent. Égouttez."
+  glaze: "Faites sauter {le ginger+carrot+capsicum} {time} dans une cuillerée d'huile. Ajoutez {le soy+vinegar+sugar+flakes}, réduisez en sirop et enrobez-en la viande."
+de:
+  title: Ginger Beef aus Calgary
+  fry: "{Den egg+starch} verquirlen und {den beef} darin wenden. Die Streifen einzeln ins Öl geben und portionsweise {time} kross frittieren. Abtropfen lassen."
+  glaze: "{Den ginger+carrot+capsicum} in einem Löffel Öl {time} braten. {Den soy+vinegar+sugar+flakes} zugeben, sirupartig einkochen und das Fleisch darin schwenken."
+it:
+  title: Manzo allo zenzero di Calgary
+  fry: "Sbattete {il egg+starch} e unite {il beef}. Friggete poche striscioline alla volta per {time}, separandole, finché sono croccanti. Scolate."
+  glaze: "Saltate {il ginger+carrot+capsicum} per {time} in un cucchiaio d'olio. Unite {il soy+vinegar+sugar+flakes}, riducete a sciroppo e rigiratevi la carne."

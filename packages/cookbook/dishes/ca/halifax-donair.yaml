@@ -1,0 +1,48 @@
+home: [CA]
+family: wrap
+serves: 6
+prep: 10
+aka: [donair, Halifax donair]
+items:
+  beef: ground-beef 750 g, core
+  breadcrumbs: 50 g
+  oregano: 2 tsp, minor, dried
+  paprika: 2 tsp, minor
+  garlic: garlic-powder 2 tsp, minor
+  milk: condensed-milk 200 g, core
+  vinegar: 4 tbsp
+  pitta: 6, core
+  tomato: 2, diced
+  onion: 1, chopped-fine
+  salt: 1.5 tsp
+steps: { heat-oven: 160C, loaf: 8 + 75, sauce: 3 + 2h, build: 10 }
+en:
+  title: Halifax donair
+  loaf: "Knead {the beef+breadcrumbs+oregano+paprika+salt} with most of {the garlic} for {time}, until sticky. Shape a tight loaf and bake for {time2}, until cooked through."
+  sauce: "Fold {the vinegar} and the rest of {the garlic} gently into {the milk} until thick. Chill the sauce and the cooled loaf for {time2}."
+  build: "Shave the meat thinly and sear in a hot pan. Dampen and warm {the pitta}, fill with the meat, {the tomato+onion} and the sauce, and roll up."
+es:
+  title: Donair de Halifax
+  loaf: "Amasa {el beef+breadcrumbs+oregano+paprika+salt} con tres cuartos {del garlic} {time}. Forma un rollo compacto y hornea {time2}, hasta que esté bien hecho."
+  sauce: "Mezcla con suavidad {el vinegar}, el resto {del garlic} y {el milk} hasta que espese. Refrigera {time2} la salsa y la carne ya templada."
+  build: "Corta la carne muy fina y dórala en una sartén. Humedece y calienta {el pitta}, rellena con la carne, {el tomato+onion}, añade la salsa y enrolla."
+pt:
+  title: Donair de Halifax
+  loaf: "Amasse {o beef+breadcrumbs+oregano+paprika+salt} com três quartos {do garlic} por {time}. Modele um rolo firme e asse por {time2}, até cozinhar por completo."
+  sauce: "Misture de leve {o vinegar}, o restante {do garlic} e {o milk} até engrossar. Leve o molho e a carne já morna à geladeira por {time2}."
+  build: "Fatie a carne bem fina e doure na frigideira. Umedeça e aqueça {o pitta}, recheie com a carne, {o tomato+onion}, regue com o molho e enrole."
+fr:
+  title: Donair d'Halifax
+  loaf: "Malaxez {le beef+breadcrumbs+oregano+paprika+salt} {time} avec les trois quarts {du garlic}. Façonnez un cylindre serré et enfournez {time2}, jusqu'à cuisson à cœur."
+  sauce: "Incorporez doucement {le vinegar} et le reste {du garlic} {au milk}, jusqu'à épaississement. Réfrigérez {time2} la sauce et la viande tiédie."
+  build: "Émincez la viande et saisissez-la à la poêle. Humectez et chauffez {le pitta}, garnissez de viande, ajoutez {le tomato+onion}, nappez de sauce et roulez."
+de:
+  title: Halifax Donair
+  loaf: "{Den beef+breadcrumbs+oregano+paprika+salt} mit drei Vierteln {vom garlic} {time} klebrig kneten. Einen festen Laib formen und {time2} backen, bis er durchgegart ist."
+  sauce: "{Den vinegar} und den Rest {vom garlic} behutsam unter {den milk} ziehen, bis die Sauce andickt. Sauce und abgekühlten Laib {time2} kalt stellen."
+  build: "Das Fleisch dünn aufschneiden und scharf anbraten. {Den pitta} anfeuchten, erwärmen, mit dem Fleisch, {dem tomato+onion} füllen, mit Sauce beträufeln und aufrollen."
+it:
+  title: Donair di Halifax
+  loaf: "Impastate {il beef+breadcrumbs+oregano+paprika+salt} con tre quarti {del garlic} per {time}. Formate un polpettone compatto e infornate {time2}, finché è ben cotto."
+  sauce: "Incorporate piano {il vinegar} e il resto {del garlic} {al milk}, finché si addensa. Lasciate {time2} in frigorifero la salsa e la carne intiepidita."
+  build: "Affettate la carne sottile e rosolatela in padella. Inumidite e scaldate {il pitta}, farcite con la carne, {il tomato+onion}, condite con la salsa e arrotolate."

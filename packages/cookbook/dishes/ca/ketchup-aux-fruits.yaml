@@ -1,0 +1,46 @@
+home: [CA]
+family: pickle
+serves: 12
+prep: 25
+aka: [ketchup aux fruits, ketchup maison aux fruits]
+items:
+  tomato: 600 g, core, peeled-diced
+  apple: 2, core, peeled-diced
+  peach: or pear 2, peeled-diced
+  onion: 1, chopped
+  celery: 1 stalk, optional, diced-small
+  sugar: 180 g
+  vinegar: cider-vinegar 180 ml
+  allspice: 0.5 tsp, minor
+  salt: 1 tsp
+steps: { simmer: 75, pot: 60 }
+en:
+  title: Quebec fruit ketchup
+  simmer: "Bring {the tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt} to the boil. Simmer uncovered for {time}, stirring more often as it thickens, until no liquid pools."
+  pot: "Spoon into scalded jars and cool. Keep in the fridge and use within a month."
+  serve: "With tourtière or pâté chinois."
+es:
+  title: Chutney de frutas de Quebec
+  simmer: "Lleva a ebullición {el tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cuece {time} sin tapa, removiendo más al final, hasta que no quede líquido suelto."
+  pot: "Pasa a frascos escaldados y deja enfriar. Guarda en frío y consume antes de un mes."
+  serve: "Con tourtière o pâté chinois."
+pt:
+  title: Ketchup de frutas do Quebec
+  simmer: "Ferva {o tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cozinhe sem tampa por {time}, mexendo mais no fim, até não sobrar líquido solto."
+  pot: "Passe para potes escaldados e deixe esfriar. Guarde na geladeira por até um mês."
+  serve: "Com tourtière ou pâté chinois."
+fr:
+  title: Ketchup aux fruits
+  simmer: "Portez à ébullition {le tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Laissez mijoter {time} à découvert, en remuant surtout à la fin, jusqu'à épaississement."
+  pot: "Versez dans des pots ébouillantés et laissez refroidir. Gardez au réfrigérateur un mois au plus."
+  serve: "Avec la tourtière ou le pâté chinois."
+de:
+  title: Früchteketchup aus Québec
+  simmer: "{Den tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt} aufkochen. Offen {time} dick einköcheln, gegen Ende öfter rühren."
+  pot: "In ausgekochte Gläser füllen und abkühlen lassen. Im Kühlschrank höchstens einen Monat aufbewahren."
+  serve: "Zu Tourtière oder Pâté chinois."
+it:
+  title: Ketchup di frutta del Québec
+  simmer: "Portate a bollore {il tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Fate addensare {time} senza coperchio, mescolando più spesso alla fine."
+  pot: "Versate in vasetti sbollentati e fate raffreddare. Conservate in frigorifero al massimo un mese."
+  serve: "Con tourtière o pâté chinois."

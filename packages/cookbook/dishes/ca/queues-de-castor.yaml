@@ -1,0 +1,45 @@
+home: [CA]
+family: doughnut
+serves: 8
+prep: 5
+aka: [queues de castor, beaver tails, beavertails]
+items:
+  flour: 320 g, core
+  yeast: 5 g, core
+  milk: 210 ml, lukewarm
+  butter: 30 g, melted
+  sugar: 120 g
+  cinnamon: 2 tsp, minor
+  salt: 0.5 tsp
+  oil: for-frying
+steps: { knead: 8, rise: 60, heat-frying-oil: "5, 180C, of oil", fry: 1 + 17 }
+en:
+  title: Canadian beaver tail pastries
+  knead: "Knead {the flour+yeast+milk+butter+salt} with a quarter of {the sugar} for {time}, until smooth."
+  fry: "Stretch pieces into thin ovals {18 cm} long and fry singly for {time} a side, until golden. Drain and toss while hot in {the cinnamon} mixed with the rest of {the sugar}."
+  serve: "With a squeeze of {lemon.sg}."
+es:
+  title: Colas de castor canadienses
+  knead: "Amasa {el flour+yeast+milk+butter+salt} con un cuarto {del sugar} {time}, hasta que la masa quede lisa."
+  fry: "Estira porciones en óvalos finos de {18 cm} y dóralos de uno en uno, {time} por lado. Escurre y reboza en caliente con {el cinnamon} y el resto {del sugar}."
+  serve: "Con unas gotas de {lemon.sg}."
+pt:
+  title: Caudas de castor canadenses
+  knead: "Sove {o flour+yeast+milk+butter+salt} com um quarto {do sugar} por {time}, até alisar."
+  fry: "Estique porções em ovais finos de {18 cm} e doure um por vez, {time} de cada lado. Escorra e passe ainda quentes {no cinnamon} com o restante {do sugar}."
+  serve: "Com gotas de {lemon.sg}."
+fr:
+  title: Queues de castor
+  knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec un quart {du sugar}, en une pâte lisse."
+  fry: "Étirez des pâtons en ovales minces de {18 cm} et dorez-les un à un, {time} par face. Égouttez et passez à chaud dans un mélange {de cinnamon} et du reste {du sugar}."
+  serve: "Avec un filet de {lemon.sg}."
+de:
+  title: Kanadische Biberschwänze
+  knead: "{Den flour+yeast+milk+butter+salt} mit einem Viertel {vom sugar} {time} glatt kneten."
+  fry: "Teigstücke zu dünnen Ovalen von {18 cm} ziehen und einzeln {time} pro Seite goldbraun frittieren. Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und sie heiß darin wenden."
+  serve: "Mit einem Spritzer {lemon.sg}."
+it:
+  title: Code di castoro canadesi
+  knead: "Impastate {il flour+yeast+milk+butter+salt} con un quarto {del sugar} per {time}, finché l'impasto è liscio."
+  fry: "Tirate ovali sottili di {18 cm} e dorateli uno alla volta, {time} per lato. Scolate e passateli caldi nel resto {del sugar} mescolato con {il cinnamon}."
+  serve: "Con qualche goccia di {lemon.sg}."

@@ -1,0 +1,45 @@
+home: [IN, PK]
+family: fritter
+serves: 4
+prep: 8
+aka: [aloo tikki, alu tikki]
+items:
+  potato: boiled-potato 600 g, core, grated, cold
+  starch: cornstarch or rice-flour 3 tbsp
+  hot: green-chilli 1, minor, chopped-fine
+  ginger: 10 g, optional, grated
+  masala: garam-masala 1 tsp, minor
+  cilantro: 10 g, optional, chopped
+  oil: 5 tbsp
+  salt: 1 tsp
+steps: { shape: 7, fry: 6 + 6 }
+en:
+  title: Aloo tikki
+  shape: "Work {the potato+starch+hot+ginger+masala+cilantro+salt} into a smooth dough and shape into patties {15 mm} thick."
+  fry: "Fry in {the oil} over a medium heat for {time} a side, without moving them, until a deep golden crust forms."
+  serve: "With green chutney, tamarind chutney and {yogurt}."
+es:
+  title: Aloo tikki
+  shape: "Amasa {el potato+starch+hot+ginger+masala+cilantro+salt} y forma discos de {15 mm} de grosor."
+  fry: "Fríelos en {el oil} a fuego medio, {time} por lado y sin moverlos, hasta que tengan una costra dorada."
+  serve: "Con chutney verde, chutney de tamarindo y {yogurt}."
+pt:
+  title: Aloo tikki
+  shape: "Amasse {o potato+starch+hot+ginger+masala+cilantro+salt} e modele discos de {15 mm} de espessura."
+  fry: "Frite {no oil} em fogo médio, {time} de cada lado e sem mexer, até formar uma crosta dourada."
+  serve: "Com chutney verde, chutney de tamarindo e {yogurt}."
+fr:
+  title: Aloo tikki
+  shape: "Malaxez {le potato+starch+hot+ginger+masala+cilantro+salt} et façonnez des palets de {15 mm} d'épaisseur."
+  fry: "Poêlez-les dans {le oil} à feu moyen, {time} par face et sans y toucher, jusqu'à obtenir une croûte dorée."
+  serve: "Avec du chutney vert, du chutney de tamarin et {du yogurt}."
+de:
+  title: Aloo Tikki
+  shape: "{Den potato+starch+hot+ginger+masala+cilantro+salt} verkneten und zu {15 mm} dicken Talern formen."
+  fry: "{Im oil} bei mittlerer Hitze {time} pro Seite ungestört braten, bis sich eine goldbraune Kruste bildet."
+  serve: "Mit grünem Chutney, Tamarindenchutney und {yogurt}."
+it:
+  title: Aloo tikki
+  shape: "Impastate {il potato+starch+hot+ginger+masala+cilantro+salt} e formate medaglioni spessi {15 mm}."
+  fry: "Friggeteli {nel oil} a fuoco medio, {time} per lato e senza muoverli, finché hanno una crosta dorata."
+  serve: "Con chutney verde, chutney di tamarindo e {yogurt}."

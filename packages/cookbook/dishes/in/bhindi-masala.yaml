@@ -1,0 +1,48 @@
+home: [IN, PK]
+family: curry
+serves: 4
+prep: 8
+aka: [bhindi masala, bhindi, bhindi bhaji]
+items:
+  okra: 500 g, core, patted-dry, chunks
+  onion: 2, sliced
+  tomato: 2, chopped
+  paste: ginger-garlic-paste 2 tsp, minor
+  coriander: ground-coriander 2 tsp, minor
+  turmeric: 0.5 tsp, minor
+  masala: garam-masala 1 tsp, optional
+  cayenne: 0.5 tsp, optional
+  oil: 4 tbsp
+  salt: 1 tsp
+steps: { sear: 8, fry: 5 + 4, finish: 4 }
+en:
+  title: Bhindi masala
+  aka: [okra curry]
+  sear: "Fry {the okra} in half of {the oil} over a medium-high heat for {time}, until browned and no longer sticky. Lift out."
+  fry: "Brown {the onion} in the remaining oil for {time}. Add {the paste+coriander+turmeric+cayenne}, then {the tomato}, and cook for {time2}."
+  finish: "Add {the okra+masala+salt} and toss, uncovered, for {time}, until tender."
+es:
+  title: Bhindi masala
+  sear: "Saltea {el okra} {time} en la mitad {del oil} a fuego medio-alto, hasta que no quede baba. Reserva."
+  fry: "Dora {el onion} {time} en el resto del aceite. Añade {el paste+coriander+turmeric+cayenne}, luego {el tomato}, y cocina {time2}."
+  finish: "Incorpora {el okra+masala+salt} y saltea {time} sin tapar, hasta que todo esté tierno."
+pt:
+  title: Bhindi masala
+  sear: "Frite {o okra} em metade {do oil} em fogo alto por {time}, até dourar e perder a baba. Reserve."
+  fry: "Doure {o onion} no restante do óleo por {time}. Junte {o paste+coriander+turmeric+cayenne}, depois {o tomato}, e cozinhe por {time2}."
+  finish: "Acrescente {o okra+masala+salt} e salteie sem tampa por {time}, até amaciar."
+fr:
+  title: Bhindi masala
+  sear: "Saisissez {le okra} {time} dans la moitié {du oil} à feu assez vif, jusqu'à ce que rien ne file. Réservez."
+  fry: "Dorez {le onion} {time} dans le reste d'huile. Ajoutez {le paste+coriander+turmeric+cayenne}, puis {le tomato}, et cuisez {time2}."
+  finish: "Ajoutez {le okra+masala+salt} et faites sauter {time} à découvert, jusqu'à tendreté."
+de:
+  title: Bhindi Masala
+  sear: "{Den okra} in der Hälfte {vom oil} bei guter Hitze {time} braten, bis nichts mehr Fäden zieht. Herausnehmen."
+  fry: "{Den onion} im übrigen Öl {time} bräunen. {Den paste+coriander+turmeric+cayenne}, dann {den tomato} zugeben und {time2} schmoren."
+  finish: "{Den okra+masala+salt} zugeben und offen {time} gar schwenken."
+it:
+  title: Bhindi masala
+  sear: "Rosolate {il okra} in metà {del oil} per {time} a fuoco vivace, finché non ci sono più fili. Tenete da parte."
+  fry: "Dorate {il onion} nell'olio rimasto per {time}. Unite {il paste+coriander+turmeric+cayenne}, poi {il tomato}, e cuocete {time2}."
+  finish: "Aggiungete {il okra+masala+salt} e saltate {time} senza coperchio, finché tutto è tenero."

@@ -1,0 +1,49 @@
+home: [IN, PK]
+family: sweets
+classic: true
+serves: 6
+difficulty: medium
+prep: 5
+aka: [jalebi, jilebi]
+items:
+  flour: 125 g, core
+  starch: cornstarch 2 tbsp, minor
+  yogurt: 100 g
+  warm: water 100 ml, lukewarm, for-batter
+  soda: baking-soda 1 pinch, minor
+  sugar: 300 g, core
+  water: 180 ml, for-syrup
+  saffron: 1 pinch, optional
+  lemon: lemon-juice 1 tsp, minor
+  oil: for-frying
+steps: { batter: 12h, syrup: 7, heat-frying-oil: "5, 170C, of oil", fry: 15 }
+en:
+  title: Jalebi
+  batter: "Whisk {the flour+starch+yogurt+warm} to a thick, flowing batter. Cover and leave for {time}, until bubbly and slightly sour."
+  syrup: "Boil {the sugar+water+saffron+lemon} for {time}, until a cooled drop pulls into a thread. Keep warm."
+  fry: "Beat {the soda} into the batter and pipe thin spirals into the oil. Fry until crisp on both sides, dip briefly in the syrup and eat warm."
+es:
+  title: Jalebi
+  batter: "Bate {el flour+starch+yogurt+warm} hasta obtener una masa espesa pero fluida. Tapa y deja fermentar {time}, hasta que burbujee."
+  syrup: "Hierve {el sugar+water+saffron+lemon} {time}, hasta el punto de hebra. Mantén templado."
+  fry: "Añade {el soda} a la masa y, con una manga, traza espirales finas en el aceite. Fríe hasta que crujan, pásalas por el almíbar y sirve."
+pt:
+  title: Jalebi
+  batter: "Bata {o flour+starch+yogurt+warm} até obter uma massa grossa, mas fluida. Cubra e deixe fermentar por {time}, até borbulhar."
+  syrup: "Ferva {o sugar+water+saffron+lemon} por {time}, até o ponto de fio. Mantenha a calda morna."
+  fry: "Misture {o soda} à massa e, com uma bisnaga, desenhe espirais finas no óleo. Frite até ficarem crocantes, passe pela calda e sirva."
+fr:
+  title: Jalebi
+  batter: "Fouettez {le flour+starch+yogurt+warm} en une pâte épaisse mais coulante. Couvrez et laissez fermenter {time}, jusqu'à ce qu'elle bulle."
+  syrup: "Faites bouillir {le sugar+water+saffron+lemon} {time}, jusqu'au filé. Gardez au chaud."
+  fry: "Ajoutez {le soda} à la pâte et pochez de fines spirales dans l'huile. Faites frire jusqu'à ce qu'elles croustillent, passez-les dans le sirop et servez tiède."
+de:
+  title: Jalebi
+  batter: "{Den flour+starch+yogurt+warm} zu einem dickflüssigen Teig rühren. Zugedeckt {time} stehen lassen, bis er Blasen wirft."
+  syrup: "{Den sugar+water+saffron+lemon} {time} kochen, bis ein abgekühlter Tropfen einen Faden zieht. Warm halten."
+  fry: "{Den soda} unter den Teig schlagen und dünne Spiralen ins Öl spritzen. Beidseitig knusprig frittieren, kurz in den Sirup tauchen und warm essen."
+it:
+  title: Jalebi
+  batter: "Sbattete {il flour+starch+yogurt+warm} in una pastella densa ma fluida. Coprite e lasciate fermentare {time}, finché fa le bolle."
+  syrup: "Fate bollire {il sugar+water+saffron+lemon} per {time}, finché lo sciroppo fa il filo. Tenete in caldo."
+  fry: "Unite {il soda} alla pastella e con una tasca disegnate spirali sottili nell'olio. Friggete finché sono croccanti, passatele nello sciroppo e servite."

@@ -1,0 +1,53 @@
+home: [IN, PK]
+family: curry
+serves: 4
+prep: 5
+aka: [kadhi, Punjabi kadhi, kadhi chawal]
+items:
+  yogurt: 400 g, core
+  besan: chickpea-flour 60 g, core
+  turmeric: 0.5 tsp, minor
+  ginger: 15 g, optional, grated
+  cumin: cumin-seed 1 tsp, minor
+  fenugreek: 0.25 tsp, optional
+  hot: dried-chilli 2, minor
+  fat: ghee or oil 2 tbsp
+  water: 900 ml
+  salt: 1.25 tsp
+steps: { whisk: 3, simmer: 8 + 30, temper: 2 }
+en:
+  title: Kadhi
+  whisk: "Whisk {the yogurt+besan+turmeric+ginger+salt} until free of lumps, then thin with {the water}."
+  simmer: "Bring to the boil, stirring all the time so that it cannot split. Simmer gently for {time2}, until it coats the spoon."
+  temper: "Sizzle {the cumin+fenugreek+hot} in {the fat} and pour over."
+  serve: "Over {rice}. For kadhi pakora, drop in pakoras shortly before serving."
+es:
+  title: Kadhi
+  whisk: "Bate {el yogurt+besan+turmeric+ginger+salt} sin dejar grumos y aligera con {el water}."
+  simmer: "Lleva a ebullición removiendo siempre, para que no se corte. Cuece {time2} a fuego suave, hasta que cubra la cuchara."
+  temper: "Fríe {el cumin+fenugreek+hot} en {el fat} y vierte por encima."
+  serve: "Sobre {rice}. Para un kadhi pakora, añade pakoras al final."
+pt:
+  title: Kadhi
+  whisk: "Bata {o yogurt+besan+turmeric+ginger+salt} sem deixar grumos e dilua com {o water}."
+  simmer: "Deixe ferver mexendo sempre, para não talhar. Cozinhe em fogo baixo por {time2}, até cobrir a colher."
+  temper: "Frite {o cumin+fenugreek+hot} {no fat} e despeje por cima."
+  serve: "Sobre {rice}. Para um kadhi pakora, junte pakoras no fim."
+fr:
+  title: Kadhi
+  whisk: "Fouettez {le yogurt+besan+turmeric+ginger+salt} sans laisser de grumeaux, puis délayez avec {le water}."
+  simmer: "Portez à ébullition en remuant sans cesse, pour que rien ne tranche. Laissez frémir {time2}, jusqu'à ce que la sauce nappe."
+  temper: "Faites grésiller {le cumin+fenugreek+hot} dans {le fat} et versez dessus."
+  serve: "Sur {du rice}. Pour un kadhi pakora, ajoutez des pakoras à la fin."
+de:
+  title: Kadhi
+  whisk: "{Den yogurt+besan+turmeric+ginger+salt} klümpchenfrei verquirlen und mit {dem water} verdünnen."
+  simmer: "Unter ständigem Rühren aufkochen, damit nichts gerinnt. {time2} leise sämig köcheln."
+  temper: "{Den cumin+fenugreek+hot} {im fat} anrösten und darübergießen."
+  serve: "Über {rice}. Für Kadhi Pakora zuletzt Pakoras hineingeben."
+it:
+  title: Kadhi
+  whisk: "Sbattete {il yogurt+besan+turmeric+ginger+salt} senza lasciare grumi e diluite con {il water}."
+  simmer: "Portate a bollore mescolando sempre, perché non si separi. Fate sobbollire {time2}, finché vela il cucchiaio."
+  temper: "Fate sfrigolare {il cumin+fenugreek+hot} {nel fat} e versate sopra."
+  serve: "Con {rice}. Per il kadhi pakora, unite dei pakora alla fine."

@@ -1,0 +1,44 @@
+home: [IN, BD]
+family: dessert
+serves: 6
+least: 3
+difficulty: medium
+prep: 2
+aka: [rasgulla, rosogolla, rasagola]
+items:
+  milk: 1 l, core, keep
+  lemon: lemon-juice 3 tbsp
+  sugar: 300 g, core
+  water: 1 l
+  cardamom: cardamom-pod 3, optional
+steps: { curdle: 12 + 45, knead: 8, boil: 15 + 3h }
+en:
+  title: Rasgulla
+  curdle: "Bring {the milk} to the boil, take off the heat and stir in {the lemon} until it splits. Strain through muslin, rinse, squeeze and hang for {time2}."
+  knead: "Knead the curds with the heel of your hand for {time}, until smooth. Roll into {25 mm} balls with no cracks."
+  boil: "Boil {the sugar+water+cardamom} in a wide pan. Add the balls, cover and boil for {time}, until doubled. Cool and chill in the syrup for {time2}."
+es:
+  title: Rasgulla
+  curdle: "Hierve {el milk}, retira del fuego y añade {el lemon} hasta que se corte. Cuela con un paño, enjuaga, exprime y cuelga {time2}."
+  knead: "Amasa la cuajada con la palma {time}, hasta que quede lisa. Forma bolas de {25 mm} sin grietas."
+  boil: "Hierve {el sugar+water+cardamom} en una olla ancha. Añade las bolas, tapa y hierve {time}, hasta que doblen su tamaño. Enfría y refrigera {time2} en el almíbar."
+pt:
+  title: Rasgulla
+  curdle: "Ferva {o milk}, tire do fogo e junte {o lemon} até talhar. Coe em um pano, enxágue, esprema e pendure por {time2}."
+  knead: "Sove a massa com a palma da mão por {time}, até alisar. Faça bolinhas de {25 mm} sem rachaduras."
+  boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem. Deixe esfriar e gelar na calda por {time2}."
+fr:
+  title: Rasgulla
+  curdle: "Faites bouillir {le milk}, puis ajoutez {le lemon} hors du feu pour faire cailler. Filtrez dans une étamine, rincez, pressez et suspendez {time2}."
+  knead: "Fraisez la pâte obtenue {time}, jusqu'à ce qu'elle soit lisse. Roulez des boules de {25 mm} sans fissures."
+  boil: "Faites bouillir {le sugar+water+cardamom} dans une large casserole. Plongez-y les boules et faites bouillir {time} à couvert : elles doublent. Laissez refroidir et réfrigérez {time2} dans le sirop."
+de:
+  title: Rasgulla
+  curdle: "{Den milk} aufkochen, vom Herd nehmen und mit {dem lemon} gerinnen lassen. Durch ein Tuch abseihen, abspülen, ausdrücken und {time2} aufhängen."
+  knead: "Den Bruch mit dem Handballen {time} glatt kneten. Rissfreie Kugeln von {25 mm} rollen."
+  boil: "{Den sugar+water+cardamom} in einem weiten Topf aufkochen. Die Kugeln darin zugedeckt {time} kochen, bis sie doppelt so groß sind. Im Sirup abkühlen lassen und {time2} kalt stellen."
+it:
+  title: Rasgulla
+  curdle: "Fate bollire {il milk}, spegnete e unite {il lemon} per far cagliare. Filtrate in un telo, sciacquate, strizzate e appendete per {time2}."
+  knead: "Lavorate la cagliata con il palmo per {time}, finché è liscia. Formate palline di {25 mm} senza crepe."
+  boil: "Fate bollire {il sugar+water+cardamom} in una pentola larga. Unite le palline, coprite e cuocete {time}, finché raddoppiano. Fate raffreddare nello sciroppo e lasciate {time2} in frigorifero."

@@ -1,0 +1,46 @@
+home: [IN]
+family: rice
+serves: 4
+prep: 5
+aka: [thayir sadam, curd rice, dahi chawal, mosaranna]
+items:
+  rice: cooked-rice 600 g, core
+  yogurt: 450 g, core
+  milk: 120 ml
+  seed: mustard-seed 1 tsp, minor
+  hot: green-chilli 1, optional, chopped-fine
+  ginger: 10 g, optional, grated
+  leaf: curry-leaf 10 leaf, optional
+  oil: 1 tbsp
+  salt: 1 tsp
+steps: { mash: 4, temper: 2 }
+en:
+  title: Curd rice
+  mash: "Lightly mash {the rice} with {the milk}, then stir in {the yogurt+salt} until loose and smooth."
+  temper: "Let {the seed} pop in {the oil}[ and briefly fry {the hot+ginger+leaf}]. Stir into the bowl and serve cool."
+  tips: "Cook the grains very soft, cool them quickly and keep them in the fridge."
+es:
+  title: "Thayir sadam (arroz con {yogurt})"
+  mash: "Aplasta un poco {el rice} con {el milk} y mezcla con {el yogurt+salt} hasta que quede cremoso."
+  temper: "Haz saltar {el seed} en {el oil}[ y fríe un instante {el hot+ginger+leaf}]. Incorpora al bol y sirve fresco."
+  tips: "Cuece el grano muy blando, enfríalo pronto y guárdalo en frío."
+pt:
+  title: Thayir sadam (arroz com iogurte)
+  mash: "Amasse de leve {o rice} com {o milk} e misture {o yogurt+salt} até ficar cremoso."
+  temper: "Estoure {o seed} {no oil}[ e frite rapidamente {o hot+ginger+leaf}]. Misture na tigela e sirva frio."
+  tips: "Cozinhe os grãos bem macios, esfrie logo e guarde na geladeira."
+fr:
+  title: "Thayir sadam (riz {au yogurt})"
+  mash: "Écrasez légèrement {le rice} avec {le milk}, puis incorporez {le yogurt+salt}."
+  temper: "Faites éclater {le seed} dans {le oil}[ et saisissez-y {le hot+ginger+leaf}]. Mélangez au reste et servez frais."
+  tips: "Cuisez les grains très tendres, refroidissez-les vite et gardez-les au frais."
+de:
+  title: Südindischer Joghurtreis
+  mash: "{Den rice} mit {dem milk} leicht zerdrücken und mit {dem yogurt+salt} cremig rühren."
+  temper: "{Den seed} {im oil} springen lassen[ und {den hot+ginger+leaf} kurz mitbraten]. Unterrühren und kühl servieren."
+  tips: "Die Körner sehr weich kochen, rasch abkühlen und im Kühlschrank aufbewahren."
+it:
+  title: Thayir sadam (riso allo yogurt)
+  mash: "Schiacciate un poco {il rice} con {il milk} e mescolate con {il yogurt+salt} finché è cremoso."
+  temper: "Fate scoppiettare {il seed} {nel oil}[ e soffriggete un attimo {il hot+ginger+leaf}]. Unite al resto e servite fresco."
+  tips: "Cuocete bene i chicchi, raffreddateli in fretta e teneteli in frigorifero."

@@ -1,0 +1,43 @@
+home: [KE, TZ, UG]
+family: salad
+serves: 4
+prep: 8
+aka: [kachumbari]
+items:
+  tomato: 4, core, diced
+  onion: red-onion 1, core, sliced-thin
+  hot: green-chilli 1, optional, chopped-fine
+  cilantro: 15 g, chopped
+  lime: lime-juice or lemon-juice 2 tbsp
+  salt: 0.75 tsp
+steps: { tame: 10, toss: 2 }
+en:
+  title: Kachumbari
+  tame: "Rub {the onion} with half of {the salt}, leave for {time}, then rinse and squeeze dry."
+  toss: "Toss with {the tomato+hot+cilantro+lime} and the remaining salt just before serving."
+  serve: "With pilau or ugali."
+es:
+  title: Kachumbari
+  tame: "Frota {el onion} con la mitad {del salt}, deja reposar {time}, enjuaga y exprime."
+  toss: "Mezcla con {el tomato+hot+cilantro+lime} y el resto de la sal justo antes de servir."
+  serve: "Con pilau o ugali."
+pt:
+  title: Kachumbari
+  tame: "Esfregue {o onion} com metade {do salt}, espere {time}, lave e esprema."
+  toss: "Misture com {o tomato+hot+cilantro+lime} e o restante do sal na hora de servir."
+  serve: "Com pilau ou ugali."
+fr:
+  title: Kachumbari
+  tame: "Frottez {le onion} avec la moitié {du salt}, laissez dégorger {time}, rincez et pressez."
+  toss: "Mélangez avec {le tomato+hot+cilantro+lime} et le reste du sel juste avant de servir."
+  serve: "Avec un pilau ou de l'ugali."
+de:
+  title: Kachumbari
+  tame: "{Den onion} mit der Hälfte {vom salt} kneten, {time} ziehen lassen, abspülen und ausdrücken."
+  toss: "Kurz vor dem Servieren mit {dem tomato+hot+cilantro+lime} und dem übrigen Salz mischen."
+  serve: "Zu Pilau oder Ugali."
+it:
+  title: Kachumbari
+  tame: "Massaggiate {il onion} con metà {del salt}, lasciate {time}, sciacquate e strizzate."
+  toss: "Mescolate con {il tomato+hot+cilantro+lime} e il sale rimasto appena prima di servire."
+  serve: "Con pilau o ugali."
