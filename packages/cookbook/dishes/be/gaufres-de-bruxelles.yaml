@@ -1,0 +1,48 @@
+home: [BE, FR]
+family: waffle
+classic: true
+serves: 6
+prep: 5
+aka: [gaufres de Bruxelles, Brusselse wafels]
+items:
+  flour: 250 g, core
+  milk: 250 ml, lukewarm
+  water: sparkling-water 200 ml
+  yeast: 5 g
+  egg: 3, core
+  butter: 100 g, melted
+  salt: 1 pinch
+  icing: icing-sugar 2 tbsp, optional
+steps: { mix: 10, rise: 45, cook: 25 }
+en:
+  title: "Brussels waffles"
+  mix: "Separate {the egg}. Whisk the yolks with {the flour+yeast+milk+water}, then {the butter}. Whisk the whites stiff with {the salt} and fold in."
+  cook: "Ladle into a very hot, greased, deep waffle iron and cook each for a few minutes, until golden and crisp.[ Dust with {the icing}.]"
+  tips: "Rest them on a rack: stacked, they go soft."
+es:
+  title: "Gofres de Bruselas"
+  aka: [waffles de Bruselas]
+  mix: "Separa {el egg}. Bate las yemas con {el flour+yeast+milk+water} y añade {el butter}. Monta las claras con {el salt} e incorpóralas."
+  cook: "Vierte en una gofrera honda, engrasada y muy caliente, y cocina unos minutos cada uno, hasta que estén dorados y crujientes.[ Espolvorea con {el icing}.]"
+  tips: "Déjalos en una rejilla: apilados se ablandan."
+pt:
+  title: "Waffles de Bruxelas"
+  mix: "Separe {o egg}. Bata as gemas com {o flour+yeast+milk+water} e junte {o butter}. Bata as claras em neve com {o salt} e envolva."
+  cook: "Despeje na máquina de waffles untada e bem quente e asse cada um por alguns minutos, até ficar dourado e crocante.[ Polvilhe {o icing}.]"
+  tips: "Deixe sobre uma grade: empilhados, amolecem."
+fr:
+  title: "Gaufres de Bruxelles"
+  aka: [gaufre bruxelloise]
+  mix: "Clarifiez {le egg}. Fouettez les jaunes avec {le flour+yeast+milk+water}, puis ajoutez {le butter}. Montez les blancs avec {le salt} et incorporez-les."
+  cook: "Versez dans un gaufrier profond, graissé et très chaud, et cuisez chacune quelques minutes, jusqu'à ce qu'elle soit dorée et croustillante.[ Saupoudrez {de icing}.]"
+  tips: "Posez-les sur une grille : empilées, elles ramollissent."
+de:
+  title: "Brüsseler Waffeln"
+  mix: "{Den egg} trennen. Das Eigelb mit {flour+yeast+milk+water} verrühren, dann {den butter} zugeben. Das Eiweiß mit {dem salt} steif schlagen und unterheben."
+  cook: "Im sehr heißen, gefetteten, tiefen Waffeleisen je einige Minuten goldbraun und knusprig backen.[ Mit {icing} bestäuben.]"
+  tips: "Auf ein Gitter legen, gestapelt werden sie weich."
+it:
+  title: "Gaufre di Bruxelles"
+  mix: "Separate {il egg}. Sbattete i tuorli con {flour+yeast+milk+water}, poi unite {il butter}. Montate gli albumi con {il salt} e incorporateli."
+  cook: "Versate nella piastra unta e ben calda e cuocete ciascuna qualche minuto, finché è dorata e croccante.[ Spolverate con {il icing}.]"
+  tips: "Posatele su una griglia: impilate si ammorbidiscono."

@@ -1,0 +1,50 @@
+home: [BE]
+family: salad
+serves: 4
+prep: 8
+aka: [salade liégeoise, potée liégeoise]
+items:
+  potato: waxy-potato 700 g, core, peeled-chunks
+  bean: green-bean 500 g, core, trimmed
+  lardons: or smoked-tofu 200 g
+  onion: 1, chopped
+  vinegar: 4 tbsp
+  oil: 1 tbsp
+  pepper: to-taste
+steps: { boil: 18, fry: "10, during", toss: 3 }
+en:
+  title: "Liège salad"
+  boil: "Boil {the potato+bean} in salted water for {time}, until tender, and drain."
+  fry: "Brown {the lardons} in {the oil}, add {the onion} and fry until soft. Tip over the vegetables."
+  toss: "Swirl {the vinegar} in the hot pan, pour over and toss with {pepper}. Serve warm."
+  tips: "Dress while everything is hot, so that it soaks in."
+es:
+  title: "Ensalada de Lieja"
+  boil: "Hierve {el potato+bean} {time} en agua con sal, hasta que todo esté tierno, y escurre."
+  fry: "Dora {el lardons} en {el oil}, añade {el onion} y rehoga hasta ablandar. Vuelca sobre las verduras."
+  toss: "Desglasa la sartén con {el vinegar}, vierte encima y mezcla con {pepper}. Sirve tibia."
+  tips: "Aliña en caliente para que se impregne bien."
+pt:
+  title: "Salada de Liège"
+  boil: "Cozinhe {o potato+bean} em água com sal por {time}, até amaciar, e escorra."
+  fry: "Doure {o lardons} {no oil}, junte {o onion} e refogue até murchar. Despeje sobre os legumes."
+  toss: "Solte o fundo da frigideira com {o vinegar}, regue e misture com {pepper}. Sirva morna."
+  tips: "Tempere ainda quente, para absorver bem."
+fr:
+  title: "Salade liégeoise"
+  boil: "Cuisez {le potato+bean} {time} à l'eau bouillante salée, jusqu'à ce que tout soit tendre, puis égouttez."
+  fry: "Faites rissoler {le lardons} dans {le oil}, ajoutez {le onion} et laissez fondre. Versez sur les légumes."
+  toss: "Déglacez la poêle avec {le vinegar}, arrosez-en la salade et assaisonnez {de pepper}. Servez tiède."
+  tips: "Assaisonnez à chaud, pour que tout s'imprègne."
+de:
+  title: "Lütticher Salat"
+  boil: "{Den potato+bean} in Salzwasser {time} weich kochen und abgießen."
+  fry: "{Den lardons} {im oil} bräunen und {den onion} darin weich dünsten. Über das Gemüse geben."
+  toss: "Die Pfanne mit {dem vinegar} ablöschen, darübergießen und mit {pepper} mischen. Warm servieren."
+  tips: "Heiß anmachen, dann zieht alles gut ein."
+it:
+  title: "Insalata di Liegi"
+  boil: "Lessate {il potato+bean} in acqua salata per {time}, finché tutto è tenero, e scolate."
+  fry: "Rosolate {il lardons} {nel oil}, unite {il onion} e fate appassire. Versate sulle verdure."
+  toss: "Deglassate la padella con {il vinegar}, irrorate e condite con {pepper}. Servite tiepida."
+  tips: "Condite a caldo, così si insaporisce bene."

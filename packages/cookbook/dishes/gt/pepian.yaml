@@ -1,0 +1,68 @@
+home: [GT]
+family: stew
+classic: true
+serves: 6
+prep: 15
+aka: [pepián, pepián de pollo, pepián guatemalteco]
+items:
+  chicken: chicken-pieces 1400 g, core
+  water: 1.3 l
+  potato: 500 g, peeled-chunks
+  chayote: or green-bean 300 g, chunks
+  tomato: 5
+  tomatillo: 150 g, optional
+  onion: 1, quartered
+  chilli: guajillo-chilli or pasilla-chilli 3, seeded
+  pepita: pumpkin-seed 60 g, core
+  sesame: sesame-seed 50 g, core
+  tortilla: corn-tortilla 2, minor
+  salt: 2 tsp
+steps: { simmer: 25, char: "20, during", blend: 5, finish: 25 }
+en:
+  title: "Pepián (Guatemalan chicken stew)"
+  simmer: "Simmer {the chicken} in {the water} with {the salt} for {time}, skimming."
+  char: "In a dry pan, toast {the pepita+sesame} until golden, then {the chilli+tortilla} briefly. Char {the tomato+tomatillo+onion} until blackened in patches."
+  blend: "Blend everything toasted with two ladles of the cooking liquid until very smooth."
+  finish: "Pour into the pan with {the potato+chayote}. Simmer for {time}, until thick and the meat is cooked through."
+  tips: "Scorched seeds turn bitter, so keep them moving."
+  serve: "With {rice}."
+es:
+  title: "Pepián de pollo"
+  simmer: "Cocina {el chicken} en {el water} con {el salt} {time}, espumando."
+  char: "Tuesta en seco {el pepita+sesame} hasta dorar y, un instante, {el chilli+tortilla}. Asa {el tomato+tomatillo+onion} hasta que aparezcan manchas negras."
+  blend: "Tritura todo lo tostado con dos cucharones del líquido, hasta tener un recado fino."
+  finish: "Viértelo en la olla con {el potato+chayote}. Cocina {time} a fuego suave, hasta que espese y la carne esté bien cocida."
+  tips: "Mueve las semillas sin parar: quemadas amargan."
+  serve: "Con {rice}."
+pt:
+  title: "Pepián de frango"
+  simmer: "Cozinhe {o chicken} {no water} com {o salt} por {time}, retirando a espuma."
+  char: "Toste a seco {o pepita+sesame} até dourar e, rapidamente, {o chilli+tortilla}. Chamusque {o tomato+tomatillo+onion}."
+  blend: "Bata tudo o que tostou com duas conchas do líquido, até ficar bem liso."
+  finish: "Despeje na panela com {o potato+chayote}. Cozinhe em fogo baixo por {time}, até engrossar e a carne ficar bem cozida."
+  tips: "Mexa as sementes sem parar: queimadas, amargam."
+  serve: "Com {rice}."
+fr:
+  title: "Pepián de poulet"
+  simmer: "Faites frémir {le chicken} {time} dans {le water} avec {le salt}, en écumant."
+  char: "Dorez à sec {le pepita+sesame}, puis un instant {le chilli+tortilla}. Faites noircir par endroits {le tomato+tomatillo+onion}."
+  blend: "Mixez finement tout ce qui a grillé avec deux louches du liquide de cuisson."
+  finish: "Versez dans la marmite avec {le potato+chayote}. Laissez mijoter {time}, jusqu'à ce que la sauce épaississe et que la viande soit cuite à cœur."
+  tips: "Remuez les graines sans cesse : brûlées, elles sont amères."
+  serve: "Avec {du rice}."
+de:
+  title: "Pepián aus Guatemala"
+  simmer: "{Den chicken} {im water} mit {dem salt} {time} köcheln und abschäumen."
+  char: "{Den pepita+sesame} ohne Fett goldgelb rösten, dann kurz {den chilli+tortilla}. {Den tomato+tomatillo+onion} rösten, bis schwarze Flecken entstehen."
+  blend: "Alles Geröstete mit zwei Kellen Sud sehr fein pürieren."
+  finish: "Mit {potato+chayote} in den Topf geben. {time} köcheln, bis die Sauce dick und das Fleisch durchgegart ist."
+  tips: "Die Saaten ständig bewegen, verbrannt schmecken sie bitter."
+  serve: "Mit {rice}."
+it:
+  title: "Pepián di pollo"
+  simmer: "Fate sobbollire {il chicken} {nel water} con {il salt} per {time}, schiumando."
+  char: "Tostate a secco {il pepita+sesame}, poi per un attimo {il chilli+tortilla}. Abbrustolite {il tomato+tomatillo+onion}."
+  blend: "Frullate finemente tutto ciò che avete tostato con due mestoli del liquido."
+  finish: "Versate in pentola con {il potato+chayote}. Cuocete {time}, finché la salsa è densa e la carne ben cotta."
+  tips: "Muovete sempre i semi: bruciati diventano amari."
+  serve: "Con {rice}."

@@ -1,0 +1,56 @@
+home: [GT]
+family: fritter
+classic: true
+serves: 6
+prep: 5
+aka: [rellenitos, rellenitos de plátano]
+items:
+  plantain: 4, core, ripe
+  beans: black-bean 240 g, core, drained
+  sugar: 60 g
+  cinnamon: 1 tsp, minor
+  chocolate: dark-chocolate 30 g, optional
+  oil: 150 ml
+steps: { boil: 15 + 15, paste: "10, during", shape: 12, fry: 8 }
+en:
+  title: "Rellenitos (Guatemalan stuffed plantain)"
+  boil: "Cut {the plantain} into chunks and boil in the skin for {time}. Peel, mash and cool."
+  paste: "Blend {the beans} with {the cinnamon} and two thirds of {the sugar}. Stir over a medium heat[ with {the chocolate}] to a stiff paste."
+  shape: "Flatten balls of the mash, add a teaspoon of filling and close into ovals."
+  fry: "Fry in {the oil} over a medium heat for {time}, turning, until golden. Sprinkle with the remaining sugar."
+  tips: "Choose yellow fruit with black spots: any riper and the dough is too soft."
+es:
+  title: "Rellenitos guatemaltecos"
+  boil: "Trocea {el plantain} y hierve {time} con cáscara. Pela, aplasta y deja enfriar."
+  paste: "Tritura {el beans} con {el cinnamon} y dos tercios {del sugar}. Remueve a fuego medio[ con {el chocolate}] hasta tener una pasta firme."
+  shape: "Aplana bolas de la masa, pon una cucharadita de relleno y cierra en forma de óvalo."
+  fry: "Fríe en {el oil} {time} a fuego medio, girándolos, hasta dorar. Espolvorea con el azúcar restante."
+  tips: "Elige fruta amarilla con pintas: más madura, la masa queda blanda."
+pt:
+  title: "Rellenitos da Guatemala"
+  boil: "Corte {o plantain} e ferva com casca por {time}. Descasque, amasse e deixe esfriar."
+  paste: "Bata {o beans} com {o cinnamon} e dois terços {do sugar}. Mexa em fogo médio[ com {o chocolate}] até virar uma pasta firme."
+  shape: "Achate bolas da massa, ponha uma colherinha de recheio e feche em formato oval."
+  fry: "Frite {no oil} em fogo médio por {time}, virando, até dourar. Polvilhe o açúcar restante."
+  tips: "Escolha fruta amarela com pintas: mais madura, a massa fica mole."
+fr:
+  title: "Rellenitos du Guatemala"
+  boil: "Tronçonnez {le plantain} et faites bouillir {time} avec la peau. Pelez, écrasez et laissez refroidir."
+  paste: "Mixez {le beans} avec {le cinnamon} et les deux tiers {du sugar}. Desséchez à feu moyen[ avec {le chocolate}] en une pâte ferme."
+  shape: "Aplatissez des boules de purée, garnissez d'une petite cuillerée et refermez en ovales."
+  fry: "Faites dorer {time} dans {le oil} à feu moyen, en retournant. Saupoudrez du reste de sucre."
+  tips: "Choisissez des fruits jaunes tachetés : plus mûrs, la pâte est trop molle."
+de:
+  title: "Rellenitos aus Guatemala"
+  boil: "{Den plantain} in Stücken mit Schale {time} kochen. Schälen, zerstampfen und abkühlen lassen."
+  paste: "{Den beans} mit {dem cinnamon} und zwei Dritteln {vom sugar} pürieren. Bei mittlerer Hitze[ mit {dem chocolate}] zu einer festen Paste einkochen."
+  shape: "Teigkugeln flach drücken, mit je einem Teelöffel füllen und oval verschließen."
+  fry: "{Im oil} bei mittlerer Hitze {time} rundum goldbraun braten. Mit dem übrigen Zucker bestreuen."
+  tips: "Gelbe, gefleckte Früchte nehmen, reifere machen den Teig zu weich."
+it:
+  title: "Rellenitos del Guatemala"
+  boil: "Tagliate a tocchi {il plantain} e lessate con la buccia per {time}. Sbucciate, schiacciate e fate raffreddare."
+  paste: "Frullate {il beans} con {il cinnamon} e due terzi {del sugar}. Fate asciugare a fuoco medio[ con {il chocolate}] fino a una crema soda."
+  shape: "Appiattite palline d'impasto, farcite con un cucchiaino e chiudete a ovale."
+  fry: "Dorate {nel oil} per {time} a fuoco medio, girando. Cospargete con lo zucchero rimasto."
+  tips: "Scegliete frutti gialli e macchiati: più maturi, l'impasto è molle."

@@ -1,0 +1,46 @@
+home: [NI, CR]
+family: salad
+classic: true
+serves: 4
+prep: 12
+aka: [vigorón, vigorón nicaragüense]
+items:
+  cassava: 800 g, core, peeled-chunks
+  crackling: pork-crackling 200 g, core
+  cabbage: 350 g, core, shredded
+  tomato: 2, diced
+  onion: 0.5, chopped-fine
+  chilli: 1, optional, chopped-fine
+  vinegar: 4 tbsp
+  salt: 1 tsp
+steps: { boil-until-tender: "25, of cassava", slaw: "15, during", plate: 3 }
+en:
+  title: "Vigorón"
+  slaw: "Toss {the cabbage+tomato+onion+chilli} with {the vinegar+salt} and leave for {time}."
+  plate: "Pull the woody cores from {the cassava} and pile on plates. Top with {the crackling}, then the salad and its juices."
+  tips: "Assemble at the last moment, to keep the crunch."
+es:
+  title: "Vigorón"
+  slaw: "Mezcla {el cabbage+tomato+onion+chilli} con {el vinegar+salt} y deja reposar {time}."
+  plate: "Quita la fibra central {del cassava} y reparte en los platos. Pon encima {el crackling} y la ensalada con su jugo."
+  tips: "Ármalo al final para que siga crujiente."
+pt:
+  title: "Vigorón"
+  slaw: "Misture {o cabbage+tomato+onion+chilli} com {o vinegar+salt} e deixe por {time}."
+  plate: "Tire o fio central {do cassava} e distribua nos pratos. Cubra com {o crackling} e a salada com seu tempero."
+  tips: "Monte na última hora para manter a crocância."
+fr:
+  title: "Vigorón"
+  slaw: "Mélangez {le cabbage+tomato+onion+chilli} avec {le vinegar+salt} et laissez reposer {time}."
+  plate: "Ôtez la fibre centrale {du cassava} et répartissez dans les assiettes. Ajoutez {le crackling}, puis la salade et son jus."
+  tips: "Dressez au dernier moment pour garder le croquant."
+de:
+  title: "Vigorón"
+  slaw: "{Den cabbage+tomato+onion+chilli} mit {vinegar+salt} mischen und {time} ziehen lassen."
+  plate: "{Den cassava} von der Mittelfaser befreien und auf Teller verteilen. {Den crackling} und den Salat samt Saft daraufgeben."
+  tips: "Erst zuletzt anrichten, damit es knusprig bleibt."
+it:
+  title: "Vigorón"
+  slaw: "Condite {il cabbage+tomato+onion+chilli} con {vinegar+salt} e lasciate riposare {time}."
+  plate: "Togliete la fibra centrale {del cassava} e distribuite nei piatti. Aggiungete {il crackling} e l'insalata con il suo succo."
+  tips: "Componete all'ultimo, perché resti croccante."

@@ -1,0 +1,56 @@
+home: [VE]
+family: bread
+classic: true
+serves: 8
+difficulty: medium
+prep: 10
+aka: [pan de jamón]
+items:
+  flour: 500 g, core
+  milk: 250 ml, lukewarm
+  yeast: 7 g
+  sugar: 50 g
+  butter: 70 g, softened
+  egg: 2, beaten
+  salt: 1 tsp
+  ham: 400 g, core, sliced-thin
+  bacon: 100 g, optional
+  raisin: 90 g
+  olive: stuffed-olive or green-olive 90 g
+steps: { knead: 12, rise: 75, roll: 15 + 40, heat-oven: 180C, bake: 40 }
+en:
+  title: "Pan de jamón (Venezuelan ham bread)"
+  knead: "Knead {the flour+milk+yeast+sugar+butter+salt} with half of {the egg} for {time}, until smooth and elastic."
+  roll: "[Fry {the bacon} lightly. ]Roll the dough into a rectangle {5 mm} thick and cover with {the ham+bacon+raisin+olive}. Roll up, seal the ends and leave seam down on a lined tray for {time2}."
+  bake: "Prick all over, brush with the rest of {the egg} and bake for {time}, until deep golden and cooked through."
+  tips: "Let it cool a little before slicing, so that the spiral holds."
+es:
+  title: "Pan de jamón"
+  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} con la mitad {del egg} {time}, hasta tener una masa lisa y elástica."
+  roll: "[Fríe un poco {el bacon}. ]Estira la masa en un rectángulo de {5 mm} y cubre con {el ham+bacon+raisin+olive}. Enrolla, sella las puntas y deja {time2} en una bandeja con papel, con el cierre abajo."
+  bake: "Pincha, pinta con el resto {del egg} y hornea {time}, hasta que esté dorado y bien cocido."
+  tips: "Déjalo templar antes de cortar para que no se desarme."
+pt:
+  title: "Pan de jamón venezuelano"
+  knead: "Sove {o flour+milk+yeast+sugar+butter+salt} com metade {do egg} por {time}, até a massa ficar lisa e elástica."
+  roll: "[Frite de leve {o bacon}. ]Abra a massa em um retângulo de {5 mm} e cubra com {o ham+bacon+raisin+olive}. Enrole, feche as pontas e deixe por {time2} em uma assadeira forrada, com a emenda para baixo."
+  bake: "Fure, pincele com o resto {do egg} e asse por {time}, até ficar dourado e bem cozido."
+  tips: "Deixe amornar antes de fatiar, para não desmontar."
+fr:
+  title: "Pan de jamón (pain de Noël vénézuélien)"
+  knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} avec la moitié {du egg} {time}, jusqu'à obtenir une pâte élastique."
+  roll: "[Faites revenir {le bacon}. ]Abaissez la pâte en rectangle sur {5 mm} et couvrez avec {le ham+bacon+raisin+olive}. Roulez, soudez les bouts et laissez lever {time2} sur une plaque chemisée, soudure dessous."
+  bake: "Piquez, dorez avec le reste {du egg} et enfournez {time}, jusqu'à ce qu'il soit doré et cuit à cœur."
+  tips: "Laissez tiédir avant de trancher, pour que la spirale tienne."
+de:
+  title: "Pan de jamón (Schinkenbrot aus Venezuela)"
+  knead: "{Den flour+milk+yeast+sugar+butter+salt} mit der Hälfte {vom egg} {time} elastisch kneten."
+  roll: "[{Den bacon} leicht anbraten. ]Den Teig {5 mm} dick rechteckig ausrollen und mit {ham+bacon+raisin+olive} belegen. Aufrollen, die Enden verschließen und mit der Naht nach unten {time2} auf Backpapier gehen lassen."
+  bake: "Einstechen, mit dem übrigen Ei bestreichen und {time} backen, bis es goldbraun und durchgegart ist."
+  tips: "Erst lauwarm anschneiden, dann hält die Spirale."
+it:
+  title: "Pan de jamón venezuelano"
+  knead: "Impastate {il flour+milk+yeast+sugar+butter+salt} con metà {del egg} per {time}, finché l'impasto è elastico."
+  roll: "[Rosolate appena {il bacon}. ]Stendete un rettangolo di {5 mm} e coprite con {ham+bacon+raisin+olive}. Arrotolate, sigillate le estremità e lasciate {time2} su una teglia foderata, con la chiusura sotto."
+  bake: "Bucherellate, spennellate con il resto {del egg} e infornate per {time}, finché è dorato e ben cotto."
+  tips: "Fate intiepidire prima di affettare, così la spirale tiene."
