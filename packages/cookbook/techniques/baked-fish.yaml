@@ -2,7 +2,7 @@ family: roast
 serves: 4
 prep: 3
 needs: [protein]
-apart: [[potato, asparagus], [sweet-potato, asparagus], [pumpkin, asparagus], [carrot, asparagus]]
+apart: [[potato, asparagus], [sweet-potato, asparagus], [pumpkin, asparagus], [carrot, asparagus], [beetroot, asparagus], [beetroot, tomato], [beetroot, zucchini], [beetroot, broccoli], [beetroot, shell]]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil or butter 3 tbsp, minor
@@ -31,6 +31,8 @@ slots:
       sweet-potato: 600 g, peeled-sliced-thin, 20 min
       pumpkin: 600 g, peeled-sliced-thin, 20 min
       carrot: 600 g, peeled-sliced-thin, 20 min
+      beetroot: 500 g, peeled-sliced-thin, 28 min
+      artichoke: 6, pared-sliced, 18 min
       tomato: 450 g, sliced, 8 min
       zucchini: 500 g, sliced, 12 min
       bell-pepper: 600 g, strips, 15 min

@@ -83,7 +83,7 @@ es:
   tips: "Aguanta dos días en la nevera. Sácala un rato antes, porque el frío apaga el sabor."
   serve: "Con {bread}, o para llevar al trabajo."
 pt:
-  title: "Salada de {pulse}[ com {protein.sg}// com {cheese}// com {veg.sg}]"
+  title: "Salada de {pulse.sg}[ com {protein.sg}// com {cheese}// com {veg.sg}]"
   blanch: "Cozinhe {o blanched} por {time} em água fervente com sal, até {blanched=ficar macio}. Passe por água fria e escorra bem."
   sear: "Doure {o seared} em um pouco {do oil} por {time} em fogo médio-alto, virando, até cozinhar por dentro. Deixe amornar."
   dress: "Em uma tigela grande, bata {o oil} com {o acid+accent+salt+pepper}."
@@ -122,3 +122,5 @@ it:
   toss: "[Aggiungete {il veg+extra}. ][Dividete {il boiled} in spicchi.]"
   tips: "Si conserva due giorni in frigorifero. Tiratela fuori un po' prima, perché il freddo spegne i sapori."
   serve: "Con {bread}, o da portare al lavoro."
+pt-PT:
+  title: "Salada de {pulse}[ com {protein.sg}// com {cheese}// com {veg.sg}]"

@@ -144,7 +144,7 @@ en:
   tips: "For a thicker soup, crush a ladleful of the vegetables and stir it back in."
   serve: "With toasted {bread}."
 es:
-  title: "Sopa de [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{meaty.sg} con {veg}//{veg}[ con {protein.sg}]]"
+  title: "Sopa de [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{meaty.sg} con {veg}//[{!quick}{veg.sg}//{veg}][ con {protein.sg}]]"
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time} a fuego medio-alto, removiendo."
   soften: "[{!meaty+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
@@ -207,3 +207,5 @@ it:
 es-MX:
   title: "Sopa de [{pulse} con {protein.sg}//{meaty+sea.sg} con {veg.sg}//{veg.sg}[ con {protein.sg}// con {pulse}]]"
   serve: "Con tortillas calientes."
+pt-PT:
+  title: "Sopa de [{pulse} com {protein.sg}//{pulse} com {veg}//{meaty+sea.sg} com {veg}//{veg}[ com {protein.sg}]]"

@@ -1,5 +1,6 @@
 family: crumble
 serves: 6
+least: 2
 prep: 5
 needs: [fruit]
 items:

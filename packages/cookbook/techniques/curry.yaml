@@ -215,4 +215,4 @@ it:
   tips: "Le miscele di spezie sono più o meno piccanti: se lo preferite delicato, usatene un po' meno."
   serve: "{!grain}Con riso bianco."
 pt-PT:
-  title: "Caril de [{protein}[ com {veg.sg}]//{veg}]"
+  title: "Caril de [{protein}[ com {veg}]//{veg}]"

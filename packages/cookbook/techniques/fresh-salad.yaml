@@ -186,3 +186,5 @@ it:
   toss: "Unite {il veg+extra+fruit+allium} e mescolate con delicatezza.[ Dividete {il boiled} in spicchi.]"
   tips: "Asciugate tutto bene dopo il lavaggio e condite all'ultimo, così resta croccante."
   serve: "Con {bread} per raccogliere il condimento."
+es-MX:
+  serve: "Con tostadas."

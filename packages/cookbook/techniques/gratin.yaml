@@ -18,7 +18,7 @@ apart:
   - [sea, belgian-endive]
 palettes: [french, italian, german, british, nordic, spanish, portuguese, american, argentine, brazilian]
 items:
-  oil: oil or butter or olive-oil 1 tbsp, minor
+  oil: olive-oil or oil or butter 1 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -194,3 +194,5 @@ it:
   stand: "Fate riposare per {time} prima di servire."
   tips: "Se la superficie scurisce troppo in fretta, coprite con un foglio di alluminio."
   serve: "Con un'insalata verde."
+pt-PT:
+  title: "Gratinado de {veg}[ com {protein.sg}]"

@@ -86,3 +86,5 @@ it:
   serve: "Con riso o {bread} e un'insalata verde."
 pt-PT:
   title: "{protein} {protein=grelhado}[ com {veg}]"
+es-MX:
+  serve: "Con arroz y tortillas calientes."

@@ -2,7 +2,7 @@ family: mash
 serves: 4
 prep: 3
 needs: [veg]
-apart: [[pumpkin, pea], [sweet-potato, pea], [pumpkin, broccoli], [green-plantain, cheese]]
+apart: [[onion, garlic], [bacon, garlic], [pumpkin, pea], [sweet-potato, pea], [pumpkin, broccoli], [green-plantain, cheese]]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, american, caribbean, andean, argentine, brazilian]
 items:
   fat: olive-oil or oil or butter 3 tbsp, minor
@@ -31,8 +31,8 @@ slots:
       white-bean: 720 g, drained-rinsed, 4 min, as quick
   dairy: { pick: 0-1, usually: 1, role: minor, from: { milk: 120 ml, cream: or cooking-cream 100 ml, sour-cream: or quark 100 g, cream-cheese: or requeijao 80 g, coconut-milk: 100 ml } }
   cheese: { pick: 0-1, from: { parmesan: "40 g, grated", cheese: "80 g, grated" } }
-  crisp: { pick: 0-2, role: minor, from: { bacon: "120 g, diced, 6 min", onion: "2, sliced-thin, 12 min" } }
-  spice: { pick: 0-1, seasoning: true, from: { nutmeg: 1 pinch, garlic-powder: 0.5 tsp, garlic: "1 clove, grated-fine", paprika: 0.5 tsp, cumin: 0.5 tsp } }
+  crisp: { pick: 0-2, role: minor, from: { bacon: "120 g, diced, 6 min", onion: "2, sliced-thin, 12 min", garlic: "3 clove, sliced-thin, 2 min" } }
+  spice: { pick: 0-1, seasoning: true, from: { nutmeg: 1 pinch, garlic-powder: 0.5 tsp, paprika: 0.5 tsp, cumin: 0.5 tsp } }
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
 steps: { boil: "firm + 5, if firm", add: "quick, if quick", fry: "crisp, if crisp, during", mash: 4, finish: 1 }
 en:

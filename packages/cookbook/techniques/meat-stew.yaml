@@ -10,7 +10,7 @@ apart:
   - [dried-apricot, mushroom]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
-  oil: oil or olive-oil or butter 2 tbsp, minor
+  oil: olive-oil or oil or butter 2 tbsp, minor
   liquid: water or stock 400 ml, minor
   base: onion or shallot 1, minor, chopped
   salt: to-taste
@@ -201,7 +201,7 @@ it:
   tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
   serve: "Con {bread} per fare la scarpetta."
 pt-PT:
-  title: "Estufado de {protein}[ com {veg.sg}]"
+  title: "Estufado de {protein}[ com {veg}]"
   serve: "Com {bread} para aproveitar o molho."
 es-MX:
   title: "Guisado de {protein}[ con {veg.sg}]"

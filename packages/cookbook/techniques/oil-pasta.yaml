@@ -137,3 +137,5 @@ it:
   toss: "[{?firm+quick+ready}Unite {il protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Regolate di {salt+pepper}[ e profumate con {il acid}].[ Completate con {il topping+herb}.]"
   tips: "Saltate con energia: è l'amido dell'acqua di cottura a legare il condimento."
   serve: "Subito, in piatti caldi."
+pt-PT:
+  title: "{shape} com [{protein.sg} e {veg}//{protein.sg}//{veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"

@@ -24,7 +24,7 @@ apart:
   - [links, acid]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
-  oil: oil or olive-oil or butter 3 tbsp, minor
+  oil: olive-oil or oil or butter 3 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:

@@ -57,6 +57,7 @@ slots:
       pigeon-pea: 240 g, drained-rinsed, as ready
       cooked-lentil: 240 g, drained-rinsed, as ready
       cooked-chicken: 300 g, pulled, as ready
+      ham: 150 g, diced, as ready
       tuna: 240 g, drained, as ready
   veg:
     pick: 0-2
@@ -137,7 +138,7 @@ en:
   brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty} for {time}, turning."
   fry: "[{!meaty}Heat {the oil} in a large, heavy pan. ]Add {the firm} and fry for {time} over a medium heat."
   toast: "[{!meaty+firm}Heat {the oil} in a large, heavy pan. ]Add {the grain+aromatic+spice} and stir for a minute. Add {the liquid+tomatoes+fruit}, season with {the salt+pepper} and bring to the boil."
-  simmer: "Cover and cook over a low heat for {time}, until the liquid is absorbed[ and {the meaty+sea} {meaty+sea=is/are} cooked through].[ Lay {the sea+ready+quick} on top for the last six minutes or so.]"
+  simmer: "Cover and cook over a low heat for {time}[, laying {the sea+ready+quick} on top for the last six minutes]. The liquid should be absorbed[ and {the meaty+sea} cooked through]."
   rest: "Leave covered off the heat for {time}, then fluff with a fork.[ Scatter with {the topping+herb}.]"
   tips: "Don't stir once the lid is on, and the grains will stay separate."
   serve: "With a crisp green salad."
@@ -147,7 +148,7 @@ es:
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty} {time}, removiendo."
   fry: "[{!meaty}Calienta {el oil} en una cazuela. ]Añade {el firm} y sofríe {time} a fuego medio."
   toast: "[{!meaty+firm}Calienta {el oil} en una cazuela. ]Rehoga {el grain+aromatic+spice} un minuto. Agrega {el liquid+tomatoes+fruit}, sazona con {salt+pepper} y lleva a ebullición."
-  simmer: "Tapa y cocina {time} a fuego suave, hasta que se absorba el líquido[ y {el meaty+sea} {meaty+sea=esté} bien {meaty+sea=hecho}].[ Unos seis minutos antes del final, reparte por encima {el sea+ready+quick}.]"
+  simmer: "Tapa y cocina {time} a fuego suave[; seis minutos antes del final, reparte por encima {el sea+ready+quick}]. Apaga cuando se absorba el líquido[ y {el meaty+sea} {meaty+sea=esté} bien {meaty+sea=hecho}]."
   rest: "Deja reposar {time} fuera del fuego, sin destapar, y suelta los granos con un tenedor.[ Termina con {el topping+herb}.]"
   tips: "No remuevas después de tapar: así el grano queda suelto."
   serve: "Con una ensalada verde."
@@ -157,17 +158,17 @@ pt:
   brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty} por {time}, mexendo."
   fry: "[{!meaty}Aqueça {o oil} em uma panela grande. ]Junte {o firm} e refogue por {time} em fogo médio."
   toast: "[{!meaty+firm}Aqueça {o oil} em uma panela grande. ]Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
-  simmer: "Tampe e cozinhe por {time} em fogo baixo, até o líquido secar[ e {o meaty+sea} {meaty+sea=estar} bem {meaty+sea=cozido}].[ Uns seis minutos antes do fim, espalhe por cima {o sea+ready+quick}.]"
+  simmer: "Tampe e cozinhe por {time} em fogo baixo[; seis minutos antes do fim, espalhe por cima {o sea+ready+quick}]. Deixe até o líquido secar[ e {o meaty+sea} {meaty+sea=estar} bem {meaty+sea=cozido}]."
   rest: "Deixe descansar por {time} fora do fogo, sem abrir, e solte os grãos com um garfo.[ Finalize com {o topping+herb}.]"
   tips: "Não mexa depois de tampar: assim os grãos ficam soltos."
   serve: "Com uma salada verde."
 fr:
   aka: ["pilaf"]
-  title: "Pilaf {de grain}[ {au protein+veg}// {au tomatoes.sg}// {au aromatic+spice.sg}]"
+  title: "{grain} pilaf[ {au protein+veg}// {au tomatoes.sg}// {au aromatic+spice.sg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty} {time} en remuant."
   fry: "[{!meaty}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le firm} et faites revenir {time} à feu moyen."
   toast: "[{!meaty+firm}Faites chauffer {le oil} dans une cocotte. ]Versez {le grain+aromatic+spice} et remuez une minute. Ajoutez {le liquid+tomatoes+fruit}, assaisonnez {de salt+pepper} et portez à ébullition."
-  simmer: "Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le liquide soit absorbé[ et {le meaty+sea} {meaty+sea=cuit} à cœur].[ Six minutes avant la fin, déposez {le sea+ready+quick} sur le dessus.]"
+  simmer: "Couvrez et laissez cuire {time} à feu doux[, en déposant {le sea+ready+quick} sur le dessus six minutes avant la fin]. Le liquide doit être absorbé[ et {le meaty+sea} {meaty+sea=cuit} à cœur]."
   rest: "Laissez reposer {time} à couvert hors du feu, puis égrainez à la fourchette.[ Parsemez {de topping+herb}.]"
   tips: "Ne remuez plus une fois le couvercle posé : les grains resteront bien détachés."
   serve: "Avec une salade verte."
@@ -177,7 +178,7 @@ de:
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin {time} rundum anbraten."
   fry: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
   toast: "[{!meaty+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
-  simmer: "Zugedeckt bei kleiner Hitze {time} garen, bis die Flüssigkeit aufgesogen ist[ und {der meaty+sea} durchgegart {meaty+sea=ist/sind}].[ Etwa sechs Minuten vor Schluss {den sea+ready+quick} darauf verteilen.]"
+  simmer: "Zugedeckt bei kleiner Hitze {time} garen[, dabei sechs Minuten vor Schluss {den sea+ready+quick} darauf verteilen]. Am Ende soll die Flüssigkeit aufgesogen[ und {der meaty+sea} durchgegart] sein."
   rest: "Neben dem Herd zugedeckt {time} ruhen lassen, dann mit einer Gabel auflockern.[ Mit {topping+herb} bestreuen.]"
   tips: "Nach dem Aufkochen nicht mehr rühren, dann bleibt alles schön körnig."
   serve: "Dazu passt ein grüner Salat."
@@ -187,7 +188,7 @@ it:
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time}, mescolando."
   fry: "[{!meaty}Scaldate {il oil} in una casseruola. ]Unite {il firm} e fate insaporire per {time} a fuoco medio."
   toast: "[{!meaty+firm}Scaldate {il oil} in una casseruola. ]Tostate {il grain+aromatic+spice} per un minuto. Aggiungete {il liquid+tomatoes+fruit}, condite con {salt+pepper} e portate a bollore."
-  simmer: "Coprite e cuocete per {time} a fuoco basso, finché il liquido è assorbito[ e {il meaty+sea} {meaty+sea=è} ben {meaty+sea=cotto}].[ A sei minuti dalla fine distribuite sopra {il sea+ready+quick}.]"
+  simmer: "Coprite e cuocete per {time} a fuoco basso[, distribuendo sopra {il sea+ready+quick} a sei minuti dalla fine]. Spegnete quando il liquido è assorbito[ e {il meaty+sea} {meaty+sea=è} ben {meaty+sea=cotto}]."
   rest: "Fate riposare per {time} a fuoco spento senza scoprire, poi sgranate con una forchetta.[ Completate con {il topping+herb}.]"
   tips: "Non mescolate dopo aver coperto: i chicchi resteranno ben separati."
   serve: "Con un'insalata verde."

@@ -22,18 +22,20 @@ slots:
     role: core
     use: [roast-veg]
   more:
-    pick: 0-1
+    pick: 0-2
     role: minor
     from:
       onion: 2, peeled-wedges, as tender
+      chestnut: 300 g, scalded-peeled, 10 min, as firm
+      cooked-chestnut: 200 g, as tender
   protein:
     pick: 0-1
     from:
       chickpea: 400 g, drained-rinsed, as tender
       halloumi: 225 g, cubed, as tender
       tofu: 300 g, patted-dry, cubed, as tender
-      bacon: 120 g, diced, as tender
-      chorizo: 120 g, diced, as tender
+      bacon: 120 g, diced, as cured
+      chorizo: 120 g, diced, as cured
   aromatic:
     pick: 0-1
     seasoning: true
@@ -78,54 +80,54 @@ steps:
 en:
   aka: ["roasted", "roast", "baked"]
   title: "Roasted {veg}[ with {protein}]"
-  toss: "[Mix {the oil+aromatic+spice} with {salt+pepper}. Toss {the firm} with half of it, and {the tender} with the rest in another bowl.//Toss {the veg+more+protein} with {the oil+aromatic+spice}. Season with {salt+pepper}.]"
+  toss: "[Mix {the oil+aromatic+spice} with {salt+pepper}. Toss {the firm} with half of it, and {the tender} with the rest in another bowl.//Toss {the firm+tender} with {the oil+aromatic+spice}. Season with {salt+pepper}.]"
   head: "Spread {the firm} on a large baking tray and roast for {time}."
-  roast: "[{?firm}Turn[, add {the tender}] and roast for {time} more//Spread on a large baking tray and roast for {time}], until tender and browned at the edges."
+  roast: "[{?firm}Turn[, add {the tender+cured}] and roast for {time} more//Spread on a large baking tray[ with {the cured}] and roast for {time}], until tender and browned at the edges."
   finish: "[Drizzle with {the drizzle}.][ Scatter with {the topping+herb}.]"
   tips: "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."
   serve: "As a side dish, or over rice or {quinoa} for a main course."
 es:
   aka: ["al horno", "asado", "asada"]
   title: "{veg} al horno[ con {protein}]"
-  toss: "[Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el firm} con la mitad y, aparte, {el tender} con el resto.//Mezcla {el veg+more+protein} con {el oil+aromatic+spice}. Sazona con {salt+pepper}.]"
+  toss: "[Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el firm} con la mitad y, aparte, {el tender} con el resto.//Mezcla {el firm+tender} con {el oil+aromatic+spice}. Sazona con {salt+pepper}.]"
   head: "Extiende {el firm} en una bandeja de horno y hornea {time}."
-  roast: "[{?firm}Remueve[, añade {el tender}] y hornea {time} más//Extiende en una bandeja de horno y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
+  roast: "[{?firm}Remueve[, añade {el tender+cured}] y hornea {time} más//Extiende en una bandeja de horno[ con {el cured}] y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
   finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
   tips: "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."
   serve: "Como guarnición, o como plato principal sobre arroz o {quinoa}."
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{veg} {veg=assado}[ com {protein}]"
-  toss: "[Misture {o oil+aromatic+spice} com {salt+pepper}. Envolva {o firm} em metade do tempero e, à parte, {o tender} no restante.//Misture {o veg+more+protein} com {o oil+aromatic+spice}. Tempere com {salt+pepper}.]"
+  toss: "[Misture {o oil+aromatic+spice} com {salt+pepper}. Envolva {o firm} em metade do tempero e, à parte, {o tender} no restante.//Misture {o firm+tender} com {o oil+aromatic+spice}. Tempere com {salt+pepper}.]"
   head: "Espalhe {o firm} em uma assadeira e asse por {time}."
-  roast: "[{?firm}Mexa[, junte {o tender}] e asse por mais {time}//Espalhe em uma assadeira e asse por {time}], até tudo ficar macio e dourado nas bordas."
+  roast: "[{?firm}Mexa[, junte {o tender+cured}] e asse por mais {time}//Espalhe em uma assadeira[ com {o cured}] e asse por {time}], até tudo ficar macio e dourado nas bordas."
   finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
   tips: "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."
   serve: "Como acompanhamento, ou como prato principal com arroz ou {quinoa}."
 fr:
   aka: ["rôti", "rôtie", "au four"]
   title: "{veg} {veg=rôti} [{au protein}//au four]"
-  toss: "[Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le firm} de la moitié puis, à part, {le tender} du reste.//Mélangez {le veg+more+protein} avec {le oil+aromatic+spice}. Assaisonnez {de salt+pepper}.]"
+  toss: "[Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le firm} de la moitié puis, à part, {le tender} du reste.//Mélangez {le firm+tender} avec {le oil+aromatic+spice}. Assaisonnez {de salt+pepper}.]"
   head: "Étalez {le firm} sur une grande plaque et enfournez {time}."
-  roast: "[{?firm}Remuez[, ajoutez {le tender}] et poursuivez la cuisson {time}//Étalez sur une grande plaque et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
+  roast: "[{?firm}Remuez[, ajoutez {le tender+cured}] et poursuivez la cuisson {time}//Étalez sur une grande plaque[ avec {le cured}] et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
   finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
   tips: "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."
   serve: "En accompagnement, ou en plat sur du riz ou {du quinoa}."
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
   title: "{veg} aus dem Ofen[ mit {protein}]"
-  toss: "[{Den oil+aromatic+spice} mit {salt+pepper} verrühren. {Den firm} mit der Hälfte mischen, in einer zweiten Schüssel {den tender} mit dem Rest.//{Den veg+more+protein} mit {dem oil+aromatic+spice} mischen. Mit {salt+pepper} würzen.]"
+  toss: "[{Den oil+aromatic+spice} mit {salt+pepper} verrühren. {Den firm} mit der Hälfte mischen, in einer zweiten Schüssel {den tender} mit dem Rest.//{Den firm+tender} mit {dem oil+aromatic+spice} mischen. Mit {salt+pepper} würzen.]"
   head: "{Den firm} auf einem Blech verteilen und {time} backen."
-  roast: "[{?firm}Wenden[, {den tender} zugeben] und {time} weiterbacken//Auf einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
+  roast: "[{?firm}Wenden[, {den tender+cured} zugeben] und {time} weiterbacken//[Mit {dem cured} auf//Auf] einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
   finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
   tips: "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."
   serve: "Als Beilage oder mit Reis oder {quinoa} als Hauptgericht."
 it:
   aka: ["al forno", "arrosto"]
   title: "{veg} al forno[ con {protein}]"
-  toss: "[Mescolate {il oil+aromatic+spice} con {salt+pepper}. Condite {il firm} con metà del composto e, a parte, {il tender} con il resto.//Condite {il veg+more+protein} con {il oil+aromatic+spice}. Regolate di {salt+pepper}.]"
+  toss: "[Mescolate {il oil+aromatic+spice} con {salt+pepper}. Condite {il firm} con metà del composto e, a parte, {il tender} con il resto.//Condite {il firm+tender} con {il oil+aromatic+spice}. Regolate di {salt+pepper}.]"
   head: "Allargate {il firm} su una teglia e infornate per {time}."
-  roast: "[{?firm}Mescolate[, unite {il tender}] e cuocete ancora per {time}//Allargate su una teglia e infornate per {time}], finché tutto è tenero e dorato ai bordi."
+  roast: "[{?firm}Mescolate[, unite {il tender+cured}] e cuocete ancora per {time}//Allargate su una teglia[ con {il cured}] e infornate per {time}], finché tutto è tenero e dorato ai bordi."
   finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"
   tips: "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."
   serve: "Come contorno, o come piatto unico con riso o {quinoa}."

@@ -9,7 +9,7 @@ apart:
   - [surimi, topping]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, mexican, andean, indian, japanese, chinese]
 items:
-  oil: oil or butter or olive-oil 2 tbsp, minor
+  oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:
@@ -23,6 +23,7 @@ slots:
     use: [omelette-protein]
     from:
       tofu: 250 g, patted-dry, diced, 6 min, as seared
+      alheira: 2, skinless, crumbled, 6 min, as raw
   veg:
     pick: 0-2
     use: [omelette-veg]
@@ -112,7 +113,7 @@ de:
   tips: "Die Pfanne etwas früher vom Herd ziehen, denn die Eier garen nach."
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Uova strapazzate[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}// con {topping+base}]"
+  title: "Uova strapazzate[ con {raw.sg} e {veg.pl}// con {raw.sg}// con {protein} e {veg.pl}// con {protein}// con {veg.pl}// con {topping+base}]"
   beat: "Sbattete {il eggs+dairy} con {salt+pepper+spice}."
   sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."

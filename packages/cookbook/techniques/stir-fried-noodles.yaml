@@ -73,7 +73,7 @@ en:
 es:
   title: "{strands} al wok[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
   sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
-  fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} al dente. Si se pega, añade un chorrito de agua."
+  fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //{?firm+quick}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. ]][Añade {el aromatic} y remueve un minuto. ]Agrega {el strands+protein} y después {el soy+sauce+sweet} con un chorrito de agua. Saltea {time} a fuego fuerte, hasta que todo esté caliente y bien impregnado.[ Termina con {el herb}.]"
@@ -82,7 +82,7 @@ es:
 pt:
   title: "{strands} {strands=salteado}[ com {protein+veg.sg}// com {eggs.sg}]"
   sear: "Aqueça bem {o oil} em um wok ou frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
-  fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} al dente. Se pegar no fundo, junte um pouco de água."
+  fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água."
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //{?firm+quick}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. ]][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o strands+protein} e depois {o soy+sauce+sweet} com um pouco de água. Salteie por {time} em fogo alto, até o molho envolver tudo.[ Finalize com {o herb}.]"
@@ -91,7 +91,7 @@ pt:
 fr:
   title: "{strands} {strands=sauté}[ {au protein+veg}// {au eggs}]"
   sear: "Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
-  fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, en gardant un peu de croquant. Ajoutez un filet d'eau si cela attache."
+  fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache."
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?firm+quick}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]][Ajoutez {le aromatic} et remuez une minute. ]Versez {le strands+protein}, puis {le soy+sauce+sweet} et un filet d'eau. Faites sauter {time} à feu vif, pour que tout soit chaud et bien enrobé.[ Parsemez {de herb}.]"
@@ -100,7 +100,7 @@ fr:
 de:
   title: "{strands} aus dem Wok[ mit {protein+veg}// mit {eggs.sg}]"
   sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren bissfest braten. Setzt etwas an, einen Schuss Wasser zugeben."
+  fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
   scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?firm+quick}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]][{Den aromatic} zugeben und eine Minute rühren. ]{Den strands+protein} untermischen, dann {den soy+sauce+sweet} und einen Schuss Wasser. Bei starker Hitze {time} schwenken, bis alles heiß und gut überzogen ist.[ Mit {herb} bestreuen.]"

@@ -9,6 +9,7 @@ items:
   oil: 2 tbsp, minor
   sour: lime 2, optional, wedges
   salt: to-taste
+  pepper: to-taste
 slots:
   filling:
     pick: 1
@@ -34,7 +35,7 @@ en:
   title: "{filling.sg} tacos"
   soften: "Fry {the veg} in half {the oil} over a medium-high heat for {time}, until browned at the edges. Set aside."
   fry: "Heat [{?veg}the rest of ]{the oil} in a large frying pan. [Fry {the seared} for {time}, stirring, until browned and cooked through.//Cook {the seafood} for {time}, turning gently, until opaque and cooked through.//Stir {the warmed} with a splash of water for {time}, until piping hot.//Fry {the browned} over a medium heat for {time}, stirring often, until golden and tender.]"
-  season: "[Add {the spice+veg} and stir for a minute. ]Season with {salt}."
+  season: "[Add {the spice+veg} and stir for a minute. ]Season with {salt+pepper}."
   warm: "Warm {the tortilla} in a dry frying pan for a few seconds on each side, and stack inside a cloth."
   fill: "Spoon in the filling[ and top with {the fresh+cheese+sauce+herb}].[ Serve with {the sour} to squeeze over.]"
   tips: "Put everything on the table and fill each taco just before eating, so it does not tear."
@@ -42,7 +43,7 @@ es:
   title: "Tacos de [{seared+seafood.sg}//{filling}]"
   soften: "Saltea {el veg} con la mitad {del oil} {time} a fuego medio-alto, hasta que {veg=se dore/doren}. Reserva."
   fry: "Calienta [{?veg}el resto {del oil}//{el oil}] en una sartén grande. [Fríe {el seared} {time}, removiendo, hasta que {seared=esté dorado} y bien {seared=hecho}.//Cocina {el seafood} {time}, volteando con cuidado, hasta que {seafood=esté opaco} por dentro.//Remueve {el warmed} con un chorrito de agua {time}, hasta que todo esté bien caliente.//Fríe {el browned} {time} a fuego medio, removiendo, hasta que {browned=esté tierno}.]"
-  season: "[Añade {el spice+veg} y remueve un minuto. ]Sazona con {salt}."
+  season: "[Añade {el spice+veg} y remueve un minuto. ]Sazona con {salt+pepper}."
   warm: "Calienta {el tortilla} en un comal o una sartén seca unos segundos por lado y {tortilla=guárdalo} en un paño."
   fill: "Reparte el relleno[ y termina con {el fresh+cheese+sauce+herb}].[ Sirve con {el sour} para exprimir.]"
   tips: "Lleva todo a la mesa y arma cada taco al momento para que no se rompa."
@@ -50,7 +51,7 @@ pt:
   title: "Tacos de {filling.sg}"
   soften: "Refogue {o veg} em metade {do oil} por {time} em fogo médio-alto, até dourar nas bordas. Reserve."
   fry: "Aqueça [{?veg}o restante {do oil}//{o oil}] em uma frigideira grande. [Frite {o seared} por {time}, mexendo, até dourar e cozinhar por dentro.//Cozinhe {o seafood} por {time}, virando com cuidado, até {seafood=ficar opaco} por dentro.//Mexa {o warmed} com um pouco de água por {time}, até aquecer bem.//Frite {o browned} em fogo médio por {time}, mexendo, até dourar e amaciar.]"
-  season: "[Junte {o spice+veg} e mexa por um minuto. ]Tempere com {salt}."
+  season: "[Junte {o spice+veg} e mexa por um minuto. ]Tempere com {salt+pepper}."
   warm: "Aqueça {o tortilla} em uma frigideira seca por alguns segundos de cada lado e guarde em um pano."
   fill: "Distribua o recheio[ e cubra com {o fresh+cheese+sauce+herb}].[ Sirva com {o sour} para espremer.]"
   tips: "Leve tudo à mesa e monte cada taco na hora, para não rasgar."
@@ -58,7 +59,7 @@ fr:
   title: "Tacos {au filling}"
   soften: "Faites revenir {le veg} {time} à feu assez vif avec la moitié {du oil}. Réservez."
   fry: "Faites chauffer [{?veg}le reste {de oil}//{le oil}] dans une grande poêle. [Faites dorer {le seared} {time} en remuant, jusqu'à cuisson à cœur.//Faites cuire {le seafood} {time} en retournant délicatement, jusqu'à ce que la chair soit opaque.//Réchauffez {le warmed} {time} avec un trait d'eau, en remuant.//Faites dorer {le browned} {time} à feu moyen, jusqu'à ce {browned=qu'il soit tendre}.]"
-  season: "[Ajoutez {le spice+veg} et remuez une minute. ]Assaisonnez {de salt}."
+  season: "[Ajoutez {le spice+veg} et remuez une minute. ]Assaisonnez {de salt+pepper}."
   warm: "Réchauffez {le tortilla} à sec dans une poêle, quelques secondes par face, et gardez au chaud dans un torchon."
   fill: "Répartissez la garniture[ et ajoutez {le fresh+cheese+sauce+herb}].[ Servez avec {le sour} à presser.]"
   tips: "Posez tout sur la table et garnissez chaque taco au dernier moment, pour qu'il ne se déchire pas."
@@ -66,7 +67,7 @@ de:
   title: "Tacos mit {filling}"
   soften: "{Den veg} in der Hälfte {vom oil} bei kräftiger Hitze {time} anbraten und beiseitestellen."
   fry: "[{?veg}Den Rest {vom oil}//{Den oil}] in einer großen Pfanne erhitzen. [{Den seared} darin {time} unter Rühren bräunen und durchgaren.//{Den seafood} darin {time} gar braten, dabei vorsichtig wenden.//{Den warmed} darin mit einem Schuss Wasser {time} gut erhitzen.//{Den browned} darin bei mittlerer Hitze {time} goldbraun und weich braten.]"
-  season: "[{Den spice+veg} zugeben und eine Minute rühren. ]Mit {salt} abschmecken."
+  season: "[{Den spice+veg} zugeben und eine Minute rühren. ]Mit {salt+pepper} abschmecken."
   warm: "{Den tortilla} in einer trockenen Pfanne je Seite einige Sekunden erwärmen und in ein Tuch einschlagen."
   fill: "Die Füllung darauf verteilen[ und {den fresh+cheese+sauce+herb} daraufgeben].[ {Den sour} zum Beträufeln dazu reichen.]"
   tips: "Alles auf den Tisch stellen und jeden Taco erst kurz vor dem Essen füllen, damit er nicht reißt."
@@ -74,7 +75,7 @@ it:
   title: "Tacos di {filling}"
   soften: "Saltate {il veg} con metà {del oil} per {time} a fuoco vivace. Tenete da parte."
   fry: "Scaldate [{?veg}il resto {del oil}//{il oil}] in una padella ampia. [Rosolate {il seared} per {time}, mescolando, fino a cottura completa.//Cuocete {il seafood} per {time}, girando con delicatezza, finché la polpa è opaca.//Fate insaporire {il warmed} con un goccio d'acqua per {time}, finché tutto è ben caldo.//Rosolate {il browned} per {time} a fuoco medio, finché {browned=è tenero}.]"
-  season: "[Unite {il spice+veg} e mescolate per un minuto. ]Regolate di {salt}."
+  season: "[Unite {il spice+veg} e mescolate per un minuto. ]Regolate di {salt+pepper}."
   warm: "Passate {il tortilla} in una padella asciutta pochi secondi per lato e tenete in caldo in un canovaccio."
   fill: "Distribuite il ripieno[ e completate con {il fresh+cheese+sauce+herb}].[ Servite con {il sour} da spremere.]"
   tips: "Portate tutto in tavola e farcite ogni taco al momento, così non si rompe."

@@ -49,6 +49,7 @@ slots:
       sun-dried-tomato: 30 g, chopped
       gherkin: 40 g, sliced-thin
       kimchi: or sauerkraut 70 g, squeezed-dry
+      spring-onion: 2, sliced-thin
       olive: 30 g, sliced
   fruit: { pick: 0-1, from: { apple: "70 g, sliced-thin", pear: "70 g, sliced-thin", fig: "80 g, sliced", canned-pineapple: "70 g, drained" } }
   spread: { pick: 0-1, role: minor, from: { mustard: 2 tsp, pesto: 1 tbsp, mayonnaise: 1 tbsp, mango-chutney: or relish 1 tbsp, ketchup: 1 tbsp } }

@@ -130,7 +130,7 @@ slots:
   eggs:
     pick: 0-1
     from:
-      egg: 4
+      egg: 6
   aromatic:
     pick: 0-2
     seasoning: true
@@ -144,6 +144,7 @@ slots:
       feta: 100 g, crumbled
       goat-cheese: 100 g, crumbled
       fresh-cheese: 100 g, crumbled
+      mozzarella: 125 g, torn
       parmesan: 40 g, grated
       cheese: 80 g, grated
       walnut: 40 g, toasted

@@ -44,6 +44,7 @@ saute-veg-pasta:
   fennel: 300 g, sliced-thin, 10 min, as firm
   artichoke: 4, pared-sliced, 12 min, as firm
   kale: 200 g, shredded, 7 min, as firm
+  brussels-sprout: 350 g, quartered, 10 min, as firm
   mixed-vegetables: 350 g, 6 min, as firm
   artichoke-heart: 200 g, quartered, 2 min, as quick
   roasted-pepper: 180 g, strips, 2 min, as quick
@@ -200,11 +201,11 @@ omelette-protein:
   surimi: 120 g, chopped, as ready
 omelette-veg:
   mushroom: 250 g, sliced, 6 min, as quick
-  bell-pepper: 200 g, diced, 6 min, as firm
-  zucchini: 300 g, diced, 6 min, as firm
+  bell-pepper: 320 g, diced, 8 min, as firm
+  zucchini: 440 g, diced, 8 min, as firm
   asparagus: 250 g, bite-size, 7 min, as quick
   leek: 250 g, sliced-thin, 8 min, as firm
-  broccoli: 200 g, chopped, 6 min, as firm
+  broccoli: 280 g, chopped, 7 min, as firm
   kale: 120 g, shredded, 5 min, as firm
   spinach: 200 g, washed, 2 min, as quick
   tomato: 360 g, diced, 5 min, as firm
@@ -326,9 +327,9 @@ roast-veg:
   bell-pepper: 700 g, chunks, as tender
   zucchini: 900 g, chunks, as tender
   broccoli: 600 g, florets, as tender
-  mushroom: 500 g, halved, as tender
-  tomato: 500 g, halved, as tender
-  green-bean: 500 g, trimmed, as tender
+  mushroom: 700 g, halved, as tender
+  tomato: 800 g, halved, as tender
+  green-bean: 600 g, trimmed, as tender
   asparagus: 500 g, trimmed, as tender
 roast-garlic:
   garlic: 3 clove, crushed
