@@ -1,6 +1,14 @@
-import { addEntries, dishNameSchema, type Refusal, type SearchRequest } from "@finder/core";
+import {
+  addEntries,
+  dishNameSchema,
+  identify,
+  type Refusal,
+  type SearchRequest,
+} from "@finder/core";
+import { lexicon } from "@finder/core/bundled";
 import { atom } from "jotai";
 import { atomWithReset, RESET } from "jotai/utils";
+import { localeAtom } from "./preferences";
 import type { Query } from "./search";
 import { cookOptionsAtom, overridesAtom } from "./search-options";
 
@@ -14,7 +22,8 @@ export const entryAtom = atomWithReset<{ text: string; refusal?: Refusal["reason
 /** Turns text into chips. What is refused stays in the field; returns whether all was taken. */
 export const addEntriesAtom = atom(null, (get, set, text: string = get(entryAtom).text) => {
   if (text === "") return true;
-  const { ingredients, refused } = addEntries(get(ingredientsAtom), text);
+  const isFood = (name: string): boolean => identify(lexicon, name, get(localeAtom)) !== undefined;
+  const { ingredients, refused } = addEntries(get(ingredientsAtom), text, isFood);
   set(ingredientsAtom, ingredients);
   set(entryAtom, {
     text: refused.map(({ entry }) => entry).join(", "),

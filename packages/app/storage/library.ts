@@ -1,4 +1,4 @@
-import { type Recipe, recipeSchema, type SearchRequest } from "@finder/core";
+import { type Favorite, type Recipe, recipeSchema, type SearchRequest } from "@finder/core";
 import { INSTALL_KEY, idsIn, keyOf, USAGE_KEY } from "./keys";
 import { loadShelf, newestFirst, type Shelf } from "./load-shelf";
 import type { Records } from "./records";
@@ -56,22 +56,28 @@ export function createLibrary(records: Records) {
     undoable.delete(id);
   }
 
-  function addFavorite(saved: Recipe, savedAt = new Date().toISOString()): void {
-    const { id } = saved;
-    // The recipe can outlive its record on an open screen, or have failed to fit the store.
-    if (!records.has(keyOf("recipe", id)) && !putRecipe({ ...saved, requestId: null })) return;
-    const favorite = { recipeId: id, savedAt };
+  function putFavorite(favorite: Favorite): void {
+    const id = favorite.recipeId;
     if (!records.write(keyOf("favorite", id), favorite)) return;
     endUndo(id);
     const others = shelf.favorites.filter(({ recipeId }) => recipeId !== id);
     publish({ favorites: newestFirst([favorite, ...others], (entry) => entry.savedAt) });
   }
 
+  /** A recipe can outlive its record on an open screen, or have failed to fit the store. */
+  const ensureStored = (id: string, known: Recipe | undefined): boolean =>
+    records.has(keyOf("recipe", id)) ||
+    (known !== undefined && putRecipe({ ...known, requestId: null }));
+
   return {
     shelf: (): Shelf => shelf,
     recipe,
     removeRequests,
-    addFavorite,
+
+    addFavorite(saved: Recipe): void {
+      if (ensureStored(saved.id, saved))
+        putFavorite({ recipeId: saved.id, savedAt: new Date().toISOString() });
+    },
 
     subscribe(listener: () => void): () => void {
       listeners.add(listener);
@@ -79,10 +85,11 @@ export function createLibrary(records: Records) {
     },
 
     addRequest(request: SearchRequest): void {
-      const oldest = shelf.requests.slice(HISTORY_LIMIT - 1);
-      if (oldest.length > 0) removeRequests(oldest.map(({ id }) => id));
-      records.write(keyOf("request", request.id), request);
+      const stored = records.write(keyOf("request", request.id), request);
       publish({ requests: [request, ...shelf.requests] });
+      // An old request makes way only for one that is safely stored.
+      const oldest = stored ? shelf.requests.slice(HISTORY_LIMIT) : [];
+      if (oldest.length > 0) removeRequests(oldest.map(({ id }) => id));
     },
 
     /** Stores how a request ended. If the store is full, the results last until the app closes. */
@@ -106,7 +113,7 @@ export function createLibrary(records: Records) {
       undoable.set(id, setTimeout(release, UNDO_MS));
       records.remove(keyOf("favorite", id));
       publish({ favorites: shelf.favorites.filter((entry) => entry !== favorite) });
-      return () => favorite && saved && addFavorite(saved, favorite.savedAt);
+      return () => favorite && ensureStored(id, saved) && putFavorite(favorite);
     },
 
     /** Removes every record, damaged ones too, but the install id and today's count. */
@@ -122,5 +129,3 @@ export function createLibrary(records: Records) {
     },
   };
 }
-
-export type Library = ReturnType<typeof createLibrary>;

@@ -128,7 +128,22 @@ describe.each([
   });
 });
 
+it("undoes the removal of a favorite whose recipe cannot be read", () => {
+  const { library, storage } = withStored(0, 1, { [`recipe.${FAVORITE}`]: "{" });
+  library.removeFavorite(FAVORITE)();
+  jest.advanceTimersByTime(UNDO_MS);
+  expect(library.shelf().favorites).toHaveLength(1);
+  expect(storage.getString(`recipe.${FAVORITE}`)).toBe("{");
+});
+
 describe("a full store", () => {
+  it("loses no old request to one that it cannot hold", () => {
+    const { library, storage } = withStored(HISTORY_LIMIT, 0);
+    storage.full = true;
+    library.addRequest({ ...library.shelf().requests[0], id: seedId("request", 999) });
+    expect(storage.table("request")).toHaveLength(HISTORY_LIMIT);
+  });
+
   it("is reported, and no favorite is pretended", () => {
     const { library, storage, onWriteFailed } = withStored(1, 0);
     storage.full = true;

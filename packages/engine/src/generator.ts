@@ -2,6 +2,7 @@ import {
   type Answer,
   activeDiets,
   type Diet,
+  dietsFor,
   fits,
   type GenerateRequest,
   type Lexicon,
@@ -77,11 +78,8 @@ export function createGenerator(cookbook: Cookbook): Generator {
   }
 
   function byName(name: string, request: GenerateRequest): Answer {
-    const {
-      plans,
-      reason = "no_match",
-      diets,
-    } = fromName(name, activeDiets(request.diet), request);
+    const diets = dietsFor(lexicon, name, request.diet, request.language);
+    const { plans, reason = "no_match" } = fromName(name, diets, request);
     const situation = { kitchen, diets, country: request.country, pantry: EMPTY_PANTRY };
     // Foods in a dish name say what to cook, not what is at home.
     const toBuy = plans.map((plan) => ({

@@ -2,7 +2,6 @@
 import ArrowLeftIcon from "lucide-react-native/icons/arrow-left";
 import BookOpenIcon from "lucide-react-native/icons/book-open";
 import CarrotIcon from "lucide-react-native/icons/carrot";
-import ChartNoAxesColumnIcon from "lucide-react-native/icons/chart-no-axes-column";
 import CheckIcon from "lucide-react-native/icons/check";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
@@ -33,7 +32,6 @@ export const ICONS = {
   "arrow-left": ArrowLeftIcon,
   "book-open": BookOpenIcon,
   carrot: CarrotIcon,
-  "chart-no-axes-column": ChartNoAxesColumnIcon,
   check: CheckIcon,
   "chevron-right": ChevronRightIcon,
   "circle-alert": CircleAlertIcon,

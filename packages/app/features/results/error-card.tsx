@@ -1,4 +1,5 @@
-import { DAILY_LIMIT, type SearchRequest } from "@finder/core";
+import { DAILY_LIMIT, dietsFor, flagsFor, type SearchRequest } from "@finder/core";
+import { lexicon } from "@finder/core/bundled";
 import { Button, Card, Chip, ChipGroup, EmptyState, type IconName, Text } from "@finder/ui";
 import { useSetAtom } from "jotai";
 import type { ReactElement } from "react";
@@ -29,7 +30,10 @@ export function ErrorCard({ request, onSearch }: ErrorCardProps): ReactElement {
   const failure = failureOf(request);
   const body = t(`errors.${failure}.body`, {
     limit: DAILY_LIMIT,
-    diets: describeDiet(t, request.diet),
+    diets: describeDiet(
+      t,
+      flagsFor(dietsFor(lexicon, request.dishName ?? "", request.diet, request.language)),
+    ),
     minutes: request.maxMinutes,
   });
   const searchDish = (dishName: string): void =>

@@ -1,5 +1,6 @@
 import type { Language } from "../locale";
-import type { Diet } from "../schema/diet";
+import { activeDiets, type Diet, type DietFlags, withImplied } from "../schema/diet";
+import { wordsOf } from "../text";
 import type { Lexicon } from "./lexicon";
 
 const LONGEST_LABEL = 3;
@@ -20,6 +21,17 @@ export function labelAt(
     if (diet) return { diet, length };
   }
   return undefined;
+}
+
+/** The diets that a dish must fit: the filters', and any in its name ("vegan lasagne"). */
+export function dietsFor(
+  lexicon: Lexicon,
+  dishName: string,
+  filters: DietFlags,
+  language: Language,
+): Diet[] {
+  const { labels } = takeLabels(lexicon, wordsOf(dishName), language);
+  return withImplied([...labels, ...activeDiets(filters)]);
 }
 
 /** Parts a name into its diet labels and its other words. */

@@ -24,10 +24,10 @@ export const effectiveDiet = (diet: DietFlags): DietFlags => ({
   vegetarian: diet.vegetarian || diet.vegan,
 });
 
+export const flagsFor = (diets: readonly Diet[]): DietFlags =>
+  effectiveDiet({ ...NO_DIET, ...Object.fromEntries(diets.map((diet) => [diet, true])) });
+
 /** The given diets with those that they imply. */
-export const withImplied = (diets: readonly Diet[]): Diet[] =>
-  activeDiets(
-    effectiveDiet({ ...NO_DIET, ...Object.fromEntries(diets.map((diet) => [diet, true])) }),
-  );
+export const withImplied = (diets: readonly Diet[]): Diet[] => activeDiets(flagsFor(diets));
 
 export const activeDiets = (diet: DietFlags): Diet[] => DIETS.filter((name) => diet[name]);

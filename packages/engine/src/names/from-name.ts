@@ -5,7 +5,6 @@ import {
   localeOf,
   MAX_RECIPES,
   takeLabels,
-  withImplied,
   wordsOf,
 } from "@finder/core";
 import type { Formula } from "../cookbook";
@@ -62,28 +61,22 @@ export function createNamePlanner(kitchen: Kitchen) {
       .sort((a, b) => b.merit - a.merit);
   }
 
-  /** `diets` gains any that the name itself asks for: "vegan lasagne". */
-  return (
-    dishName: string,
-    asked: readonly Diet[],
-    request: Request,
-  ): Outcome & { diets: Diet[] } => {
+  return (dishName: string, diets: readonly Diet[], request: Request): Outcome => {
     const { country, maxMinutes, exclude } = request;
-    const { labels, rest } = takeLabels(kitchen.lexicon, wordsOf(dishName), request.language);
-    const diets = withImplied([...labels, ...asked]);
+    const { rest } = takeLabels(kitchen.lexicon, wordsOf(dishName), request.language);
 
     for (const readings of readName(kitchen, indexFor, rest, localeOf(request))) {
       const suitable = options(readings, diets, country);
       if (suitable.length === 0) {
         const known = diets.length > 0 && options(readings, [], country).length > 0;
-        if (known) return { plans: [], reason: "diet", diets };
+        if (known) return { plans: [], reason: "diet" };
         continue;
       }
       const inTime = suitable.filter(({ plan }) => minutesOf(plan) <= (maxMinutes ?? Infinity));
-      if (inTime.length === 0) return { plans: [], reason: "time", diets };
+      if (inTime.length === 0) return { plans: [], reason: "time" };
       const fresh = inTime.filter(({ plan }) => !exclude.includes(sourceRefOf(plan)));
-      return { plans: deal(fresh.length > 0 ? fresh : inTime), diets };
+      return { plans: deal(fresh.length > 0 ? fresh : inTime) };
     }
-    return { plans: [], reason: "unknown_dish", diets };
+    return { plans: [], reason: "unknown_dish" };
   };
 }
