@@ -50,7 +50,7 @@ de:
   aka: [Käsknöpfle, Kasnocken, Allgäuer Kässpatzen]
   beat: "{Den flour+egg+water+salt} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft. {time2} ruhen lassen."
   brown: "Inzwischen {den onion} {im butter} bei mittlerer Hitze {time} kräftig bräunen."
-  boil: "Den Teig portionsweise in siedendes Salzwasser hobeln oder pressen. Herausheben, sobald die {spaetzle} oben schwimmen."
+  boil: "Den Teig portionsweise in siedendes Salzwasser hobeln oder pressen. Nach dem Aufsteigen mit der Schaumkelle herausheben."
   layer: "Sofort abwechselnd mit {dem cheese+pepper} in eine heiße Form schichten, zugedeckt {time} schmelzen lassen und {den onion} darauf verteilen."
   tips: "Ein Löffel Kochwasser zwischen den Schichten macht alles cremiger."
 it:

@@ -42,7 +42,7 @@ de:
   title: "Schwäbische {spaetzle}"
   aka: [Spätzleteig, Spätzli, Knöpfli, Spatzen]
   beat: "{Den flour+egg+water+salt+nutmeg} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft und zäh vom Löffel reißt. {time2} ruhen lassen."
-  boil: "Portionsweise vom nassen Brett in siedendes Salzwasser schaben oder durch die Presse drücken. Herausheben, sobald die {spaetzle} oben schwimmen."
+  boil: "Portionsweise vom nassen Brett in siedendes Salzwasser schaben oder durch die Presse drücken. Nach dem Aufsteigen mit der Schaumkelle herausheben."
   toss: "Gut abtropfen lassen und {im butter} bei mittlerer Hitze {time} schwenken."
   tips: "Brett und Presse kalt abspülen, mit heißem Wasser klebt der Teig fest."
 it:

@@ -1,0 +1,63 @@
+home: [AT, DE, CH]
+family: soup
+classic: true
+serves: 4
+prep: 3
+aka: [Frittatensuppe, Flädlesuppe, Pfannkuchensuppe]
+items:
+  flour: or gluten-free-flour 100 g, core
+  milk: 200 ml
+  egg: 2, core
+  stock: beef-stock 1.2 l, core
+  butter: 15 g
+  chives: 2 tbsp, optional, chopped
+  salt: 1 pinch
+steps: { batter: 3 + 5, fry: 10, slice: 4, ladle: "4, during" }
+en:
+  title: Austrian pancake soup
+  aka: [German pancake soup]
+  batter: "Whisk {the flour+milk+salt} until smooth, beat in {the egg} and rest for {time2}."
+  fry: "Grease a frying pan with a little of {the butter} over a medium-high heat and cook thin pancakes, one after another, until golden on both sides."
+  slice: "Cool a little, roll up and slice into ribbons {5 mm} wide. Share among the bowls."
+  ladle: "Bring {the stock} to the boil and ladle over.[ Scatter with {the chives}.]"
+  tips: "Add the ribbons only in the bowl, or they go soggy."
+es:
+  title: Sopa austriaca de tiras de crepe
+  aka: [sopa de crepes]
+  batter: "Bate {el flour+milk+salt} hasta que no queden grumos, añade {el egg} y deja reposar {time2}."
+  fry: "Engrasa una sartén con un poco {del butter} a fuego medio-alto y dora capas finas de masa por ambos lados, una tras otra."
+  slice: "Deja templar, enrolla y corta en tiras de {5 mm}. Reparte en los platos."
+  ladle: "Lleva a ebullición {el stock} y vierte encima.[ Espolvorea con {el chives}.]"
+  tips: "Pon las tiras solo en el plato, o se ablandan."
+pt:
+  title: Sopa austríaca de tiras de panqueca
+  aka: [sopa de panqueca]
+  batter: "Bata {o flour+milk+salt} até ficar liso, junte {o egg} e deixe descansar por {time2}."
+  fry: "Unte uma frigideira com um pouco {do butter}, em fogo médio-alto, e doure discos finos de massa dos dois lados, um por vez."
+  slice: "Deixe amornar, enrole e corte em tiras de {5 mm}. Distribua nos pratos."
+  ladle: "Ferva {o stock} e despeje por cima.[ Polvilhe com {o chives}.]"
+  tips: "Junte as tiras só no prato, ou elas amolecem."
+fr:
+  title: Consommé célestine à l'autrichienne
+  aka: [consommé célestine, soupe aux crêpes]
+  batter: "Fouettez {le flour+milk+salt}, ajoutez {le egg} et laissez reposer {time2}."
+  fry: "Graissez une poêle avec un peu {de butter}, à feu assez vif, et faites dorer de fins disques de pâte sur les deux faces."
+  slice: "Laissez tiédir, roulez et taillez en lanières de {5 mm}. Répartissez dans les assiettes."
+  ladle: "Portez {le stock} à ébullition et versez dessus.[ Parsemez {de chives}.]"
+  tips: "N'ajoutez les lanières que dans l'assiette, sinon elles se détrempent."
+de:
+  title: Frittatensuppe
+  aka: [Flädlisuppe, Eierkuchensuppe, Frittaten]
+  batter: "{Den flour+milk+salt} glatt rühren, {den egg} unterschlagen und {time2} quellen lassen."
+  fry: "Eine Pfanne mit etwas {butter} gut erhitzen und den Teig nach und nach hauchdünn von beiden Seiten goldgelb backen."
+  slice: "Etwas abkühlen lassen, aufrollen und in {5 mm} breite Streifen schneiden. Auf Teller verteilen."
+  ladle: "{Den stock} aufkochen und darüberschöpfen.[ Mit {dem chives} bestreuen.]"
+  tips: "Die Streifen erst im Teller übergießen, sonst weichen sie auf."
+it:
+  title: Frittatine in brodo
+  aka: [minestra di frittatine]
+  batter: "Sbattete {il flour+milk+salt}, unite {il egg} e fate riposare {time2}."
+  fry: "Ungete una padella con un po' di {butter} a fuoco medio-alto e dorate sui due lati dischi sottili di pastella, uno dopo l'altro."
+  slice: "Fate intiepidire, arrotolate e tagliate a striscioline di {5 mm}. Distribuite nei piatti."
+  ladle: "Portate a bollore {il stock} e versate sopra.[ Cospargete con {il chives}.]"
+  tips: "Unite le striscioline solo nel piatto, o si ammollano."

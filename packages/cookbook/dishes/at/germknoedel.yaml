@@ -1,0 +1,65 @@
+home: [AT, DE, CZ]
+family: dumpling
+classic: true
+serves: 4
+difficulty: medium
+prep: 5
+aka: [Germknödel]
+items:
+  flour: 250 g, core
+  milk: 150 ml, lukewarm
+  yeast: 4 g
+  butter: 110 g, melted
+  sugar: icing-sugar 70 g
+  salt: 1 pinch
+  jam: plum-jam 120 g, core
+  poppy: poppy-seed 50 g, ground
+steps: { knead: 8, rise: 45, fill: 8 + 25, steam: 18-20, top: 2 }
+en:
+  title: Germknödel
+  aka: [Austrian yeast dumplings]
+  knead: "Knead {the flour+milk+yeast+salt} with a quarter of {the butter+sugar} for {time}, until smooth."
+  fill: "Flatten a piece for each person, put a spoonful of {the jam} in the middle and pinch shut. Leave seam down on squares of baking paper, covered, for {time2}."
+  steam: "Steam well apart on their papers, tightly covered, for {time}, until doubled and springy. Prick at once with a skewer, so that they do not collapse."
+  top: "Pour over the rest of {the butter}. Mix {the poppy} with the rest of {the sugar} and scatter on thickly."
+  tips: "Wrap the lid in a cloth, so that no water drips on them."
+es:
+  title: Germknödel
+  aka: [bollos austriacos al vapor]
+  knead: "Amasa {el flour+milk+yeast+salt} con un cuarto {del butter+sugar} {time}, hasta obtener una masa lisa."
+  fill: "Aplana una porción por persona, pon en el centro una cucharada {del jam} y cierra. Tapa y deja {time2} sobre cuadrados de papel de horno, con el cierre abajo."
+  steam: "Cuece al vapor sobre el papel {time}, separados y bien tapados, hasta que estén hinchados y elásticos. Pínchalos enseguida para que no se bajen."
+  top: "Riega con el resto {del butter}. Mezcla {el poppy} con el resto {del sugar} y espolvorea."
+  tips: "Envuelve la tapa en un paño para que no gotee."
+pt:
+  title: Germknödel
+  aka: [bolinhos austríacos no vapor]
+  knead: "Sove {o flour+milk+yeast+salt} com um quarto {do butter+sugar} por {time}, até a massa ficar lisa."
+  fill: "Achate uma porção por pessoa, ponha no centro uma colherada {do jam} e feche. Cubra e deixe por {time2} sobre quadrados de papel, com a emenda para baixo."
+  steam: "Cozinhe no vapor sobre o papel por {time}, afastados e com tampa, até crescerem e firmarem. Fure logo com um palito, para não murcharem."
+  top: "Regue com o resto {do butter}. Misture {o poppy} com o resto {do sugar} e polvilhe."
+  tips: "Envolva a tampa em um pano, para não pingar."
+fr:
+  title: Germknödel
+  aka: [brioches vapeur au pavot]
+  knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec un quart {du butter+sugar}, en une pâte lisse."
+  fill: "Aplatissez un pâton par personne, garnissez d'une cuillerée {de jam} et refermez. Laissez lever {time2} à couvert sur des carrés de papier cuisson, soudure dessous."
+  steam: "Cuisez {time} à la vapeur sur le papier, à couvert et en les espaçant, jusqu'à ce qu'ils soient gonflés et souples. Piquez aussitôt pour qu'ils ne retombent pas."
+  top: "Arrosez du reste {du butter}. Mêlez {le poppy} au reste {du sugar} et saupoudrez."
+  tips: "Enveloppez le couvercle d'un torchon pour éviter les gouttes."
+de:
+  title: Germknödel
+  aka: [Germknödel mit Powidl, Hefeknödel]
+  knead: "{Den flour+milk+yeast+salt} mit je einem Viertel von {butter+sugar} {time} glatt kneten."
+  fill: "Pro Person ein Stück flach drücken, einen Löffel {jam} daraufsetzen und verschließen. Mit der Naht nach unten auf Backpapierstücken zugedeckt {time2} gehen lassen."
+  steam: "Samt Papier mit Abstand zugedeckt {time} dämpfen, bis sie prall sind und federn. Sofort mit einem Spieß einstechen, damit sie nicht zusammenfallen."
+  top: "Mit dem Rest {butter} übergießen. {Den poppy} mit dem Rest {sugar} mischen und dick darüberstreuen."
+  tips: "Den Deckel in ein Tuch wickeln, damit nichts herabtropft."
+it:
+  title: Germknödel
+  aka: [canederli dolci lievitati]
+  knead: "Impastate {il flour+milk+yeast+salt} con un quarto {del butter+sugar} per {time}, finché l'impasto è liscio."
+  fill: "Appiattite un pezzo a persona, farcite con un cucchiaio di {jam} e chiudete. Fate lievitare {time2}, coperti, su quadrati di carta forno con la chiusura sotto."
+  steam: "Cuocete a vapore sulla carta per {time}, distanziati e coperti, finché sono gonfi ed elastici. Bucateli subito, così non si sgonfiano."
+  top: "Irrorate con il resto {del butter}. Mescolate {il poppy} con il resto {del sugar} e cospargete."
+  tips: "Avvolgete il coperchio in un telo, così non gocciola."

@@ -1,0 +1,55 @@
+home: [AT, DE]
+family: dumpling
+serves: 4
+prep: 8
+aka: [Kaspressknödel, Kaspressknödelsuppe, Pressknödel]
+items:
+  bread: bread-roll 250 g, core, stale, diced-small
+  cheese: alpine-cheese or gruyere 200 g, core, grated
+  milk: 200 ml
+  egg: 2
+  onion: 1, chopped-fine
+  butter: 50 g
+  parsley: 2 tbsp, optional, chopped
+  salt: 0.5 tsp
+  pepper: to-taste
+steps: { moisten: 4 + 10, shape: 5, fry: 4-5 + 4 }
+en:
+  title: Tyrolean cheese dumplings
+  aka: [pressed cheese dumplings]
+  moisten: "Soften {the onion} in a third of {the butter} for {time}. Warm {the milk} in the pan, pour over {the bread} and leave for {time2}."
+  shape: "Knead in {the cheese+egg+parsley+salt+pepper}. With wet hands, shape balls and flatten them to {2 cm}."
+  fry: "Fry in the rest of {the butter} over a medium heat for {time}, turn and fry for {time2}, until crusty and firm."
+  serve: "In hot {vegetable-stock} with {chives}, or with {sauerkraut}."
+es:
+  title: Knödel tiroleses de queso
+  moisten: "Sofríe {el onion} en un tercio {del butter} {time}. Calienta ahí {el milk}, vierte sobre {el bread} y deja reposar {time2}."
+  shape: "Amasa con {el cheese+egg+parsley+salt+pepper}. Con las manos mojadas, forma bolas y aplánalas a {2 cm}."
+  fry: "Dóralas en el resto {del butter} {time} a fuego medio y {time2} por el otro lado, hasta que estén firmes y con costra."
+  serve: "En {vegetable-stock} caliente con {chives}, o con {sauerkraut}."
+pt:
+  title: Knödel tirolês de queijo
+  moisten: "Refogue {o onion} em um terço {do butter} por {time}. Aqueça ali {o milk}, despeje sobre {o bread} e espere {time2}."
+  shape: "Amasse com {o cheese+egg+parsley+salt+pepper}. Com as mãos molhadas, faça bolas e achate até {2 cm}."
+  fry: "Doure no resto {do butter} por {time}, em fogo médio, vire e deixe mais {time2}, até firmarem e criarem crosta."
+  serve: "Em {vegetable-stock} quente com {chives}, ou com {sauerkraut}."
+fr:
+  title: Knödel tyroliens au fromage
+  moisten: "Faites fondre {le onion} {time} dans un tiers {du butter}. Chauffez-y {le milk}, versez sur {le bread} et laissez gonfler {time2}."
+  shape: "Malaxez avec {le cheese+egg+parsley+salt+pepper}. Les mains mouillées, formez des boules et aplatissez-les à {2 cm}."
+  fry: "Faites dorer {time} dans le reste {du butter}, à feu moyen, puis {time2} sur l'autre face, jusqu'à obtenir une belle croûte."
+  serve: "Dans {du vegetable-stock} avec {du chives}, ou avec {du sauerkraut}."
+de:
+  title: Tiroler Kaspressknödel
+  aka: [Käseknödel, Kasknödel]
+  moisten: "{Den onion} in einem Drittel {vom butter} {time} glasig dünsten. {Den milk} darin erwärmen, über {den bread} gießen und {time2} ziehen lassen."
+  shape: "{Den cheese+egg+parsley+salt+pepper} unterkneten. Mit nassen Händen Knödel formen und {2 cm} flach drücken."
+  fry: "Im Rest {butter} bei mittlerer Hitze {time} braten, wenden und in {time2} knusprig fertig braten."
+  serve: "In heißer {vegetable-stock} mit {chives} oder zu {sauerkraut}."
+it:
+  title: Canederli pressati al formaggio
+  aka: [canederli pressati, canederli al formaggio]
+  moisten: "Fate appassire {il onion} in un terzo {del butter} per {time}. Scaldatevi {il milk}, versate {sul bread} e fate riposare {time2}."
+  shape: "Impastate con {il cheese+egg+parsley+salt+pepper}. Con le mani bagnate formate palline e schiacciatele a {2 cm}."
+  fry: "Doratele nel resto {del butter} per {time} a fuoco medio e {time2} sull'altro lato, finché hanno una bella crosta."
+  serve: "In {vegetable-stock} caldo con {chives}, oppure con {sauerkraut}."

@@ -1,0 +1,59 @@
+home: [AT]
+family: dessert
+serves: 3
+least: 2
+difficulty: medium
+prep: 3
+aka: [Salzburger Nockerl, Salzburger Nockerln]
+items:
+  white: egg-white 5, core
+  yolk: egg-yolk 3, core
+  sugar: 60 g
+  flour: or cornstarch 20 g
+  vanilla: 1 tsp, minor
+  butter: 15 g
+  milk: 60 ml
+  jam: cranberry-sauce or raspberry-jam 60 g, optional
+  icing: icing-sugar 1 tbsp, optional
+steps: { heat-oven: 200C, whisk: 5, fold: 2, bake: 10-12 }
+en:
+  title: Salzburger Nockerl
+  aka: [Salzburg soufflé]
+  whisk: "Grease a {pan 18x26} baking dish with {the butter} and cover the base with {the milk+jam}. Whisk {the white}, adding {the sugar} gradually, until stiff and glossy."
+  fold: "Stir {the yolk+vanilla} together and fold in with {the flour} in a few strokes. Heap into the dish as three tall peaks."
+  bake: "Bake for {time}, until golden outside and creamy within.[ Dust with {the icing}.] Serve at once."
+  tips: "Keep the oven shut, and have everyone at the table: it sinks within minutes."
+es:
+  title: Salzburger Nockerl
+  aka: [suflé de Salzburgo]
+  whisk: "Unta una fuente de {pan 18x26} con {el butter} y cubre el fondo con {el milk+jam}. Bate {el white} a punto de nieve, añadiendo {el sugar} poco a poco."
+  fold: "Mezcla {el yolk+vanilla} e incorpora con {el flour} en pocos movimientos. Forma en la fuente tres picos altos."
+  bake: "Hornea {time}, hasta que esté dorado por fuera y cremoso por dentro.[ Espolvorea con {el icing}.] Sirve al momento."
+  tips: "No abras el horno y ten a todos en la mesa: se baja en minutos."
+pt:
+  title: Salzburger Nockerl
+  aka: [suflê de Salzburgo]
+  whisk: "Unte uma travessa de {pan 18x26} com {o butter} e cubra o fundo com {o milk+jam}. Bata {o white} em neve firme, juntando {o sugar} aos poucos."
+  fold: "Misture {o yolk+vanilla} e incorpore com {o flour} em poucos movimentos. Forme três picos altos na travessa."
+  bake: "Asse por {time}, até ficar dourado por fora e cremoso por dentro.[ Polvilhe com {o icing}.] Sirva na hora."
+  tips: "Não abra o forno e tenha todos à mesa: murcha em minutos."
+fr:
+  title: Soufflé de Salzbourg
+  aka: [nockerl de Salzbourg]
+  whisk: "Graissez un plat de {pan 18x26} avec {le butter} et couvrez le fond avec {le milk+jam}. Montez {le white} en neige ferme en ajoutant peu à peu {le sugar}."
+  fold: "Mélangez {le yolk+vanilla} et incorporez avec {le flour} en quelques gestes. Dressez trois hauts sommets dans le plat."
+  bake: "Enfournez {time} : le dessus doit être doré et le cœur crémeux.[ Saupoudrez {de icing}.] Servez aussitôt."
+  tips: "N'ouvrez pas le four et passez à table avant : il retombe en quelques minutes."
+de:
+  title: Salzburger Nockerl
+  whisk: "Eine Auflaufform ({pan 18x26}) mit {dem butter} fetten und den Boden mit {dem milk+jam} bedecken. {Den white} steif schlagen, dabei {den sugar} einrieseln lassen."
+  fold: "{Den yolk+vanilla} verrühren und mit {dem flour} in wenigen Zügen unterheben. Als drei hohe Gipfel in die Form setzen."
+  bake: "{time} backen, bis sie außen goldbraun und innen cremig sind.[ Mit {icing} bestäuben.] Sofort servieren."
+  tips: "Die Ofentür geschlossen halten und alle vorher an den Tisch holen, sie fallen schnell zusammen."
+it:
+  title: Salzburger Nockerl
+  aka: [soufflé di Salisburgo]
+  whisk: "Ungete una pirofila da {pan 18x26} con {il butter} e coprite il fondo con {il milk+jam}. Montate a neve ferma {il white}, unendo poco per volta {il sugar}."
+  fold: "Mescolate {il yolk+vanilla} e incorporate con {il flour} in pochi gesti. Formate nella pirofila tre alte cime."
+  bake: "Cuocete {time}, finché sono dorate fuori e cremose dentro.[ Spolverate con {il icing}.] Servite subito."
+  tips: "Non aprite il forno e chiamate tutti a tavola: si sgonfia in pochi minuti."

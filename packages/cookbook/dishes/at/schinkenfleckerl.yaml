@@ -1,0 +1,61 @@
+home: [AT, DE, CZ]
+family: baked-pasta
+serves: 4
+prep: 8
+aka: [Schinkenfleckerl, überbackene Schinkenfleckerl]
+items:
+  pasta: short-pasta 300 g, core
+  ham: 250 g, core, diced-small
+  onion: 1, chopped-fine
+  egg: 3
+  cream: sour-cream 250 g
+  cheese: 80 g, optional, grated
+  butter: 30 g
+  nutmeg: 1 pinch, minor
+  salt: 0.5 tsp
+  pepper: to-taste
+steps: { heat-oven: 180C, boil-pasta: "12, of pasta", fry: "5, during", mix: 3, bake: 30-35 }
+en:
+  title: Austrian ham and pasta bake
+  aka: [ham noodle casserole]
+  fry: "Meanwhile soften {the onion+ham} in {the butter} for {time}."
+  mix: "Whisk {the egg+cream+nutmeg+salt+pepper}, fold in {the pasta} and the contents of the pan, and spread in a greased {pan 20x30} dish."
+  bake: "[Scatter with {the cheese}. ]Bake for {time}, until set and golden."
+  tips: "Small flat squares are the traditional shape."
+  serve: "With {lettuce} in a sharp dressing."
+es:
+  title: Pasta con jamón al horno a la vienesa
+  fry: "Mientras, rehoga {el onion+ham} en {el butter} {time}."
+  mix: "Bate {el egg+cream+nutmeg+salt+pepper}, mezcla con {el pasta} y el sofrito y extiende en una fuente engrasada de {pan 20x30}."
+  bake: "[Reparte {el cheese}. ]Hornea {time}, hasta que cuaje y se dore."
+  tips: "La forma tradicional son cuadraditos planos."
+  serve: "Con ensalada de {lettuce}."
+pt:
+  title: Massa de forno com presunto à vienense
+  fry: "Enquanto isso, refogue {o onion+ham} {no butter} por {time}."
+  mix: "Bata {o egg+cream+nutmeg+salt+pepper}, misture com {o pasta} e o refogado e espalhe em uma travessa untada de {pan 20x30}."
+  bake: "[Polvilhe {o cheese}. ]Asse por {time}, até firmar e dourar."
+  tips: "O formato tradicional é em quadradinhos."
+  serve: "Com salada de {lettuce}."
+fr:
+  title: Gratin de pâtes au jambon viennois
+  fry: "Pendant ce temps, faites revenir {le onion+ham} {time} dans {le butter}."
+  mix: "Fouettez {le egg+cream+nutmeg+salt+pepper}, ajoutez {le pasta} et le contenu de la poêle, puis étalez dans un plat graissé de {pan 20x30}."
+  bake: "[Parsemez {de cheese}. ]Enfournez {time}, jusqu'à ce que le dessus soit pris et doré."
+  tips: "La forme traditionnelle est le petit carré plat."
+  serve: "Avec une salade {de lettuce}."
+de:
+  title: Überbackene Schinkenfleckerl
+  aka: [Schinkennudeln, Nudelauflauf mit Schinken, Nudel-Schinken-Auflauf, Nudelauflauf]
+  fry: "Inzwischen {den onion+ham} {im butter} {time} andünsten."
+  mix: "{Den egg+cream+nutmeg+salt+pepper} verquirlen, {den pasta} und den Pfanneninhalt untermischen und in eine gefettete Form ({pan 20x30}) füllen."
+  bake: "[Mit {dem cheese} bestreuen. ]{time} backen, bis der Guss gestockt und goldbraun ist."
+  tips: "Klassisch sind Fleckerl, also kleine flache Quadrate."
+  serve: "Dazu {lettuce}."
+it:
+  title: Pasta al forno con prosciutto alla viennese
+  fry: "Intanto fate appassire {il onion+ham} {nel butter} per {time}."
+  mix: "Sbattete {il egg+cream+nutmeg+salt+pepper}, unite {il pasta} e il soffritto e versate in una pirofila unta da {pan 20x30}."
+  bake: "[Cospargete con {il cheese}. ]Infornate {time}, finché tutto è rappreso e dorato."
+  tips: "Il formato tradizionale è a quadretti."
+  serve: "Con un'insalata di {lettuce}."

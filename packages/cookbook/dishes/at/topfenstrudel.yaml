@@ -1,0 +1,63 @@
+home: [AT, DE, HU]
+family: pastry
+serves: 6
+prep: 5
+aka: [Topfenstrudel, Quarkstrudel]
+items:
+  filo: filo-pastry 150 g, core
+  quark: 500 g, core, drained
+  egg: 3
+  sugar: 100 g
+  cream: sour-cream 125 g
+  semolina: 2 tbsp
+  raisin: 50 g, optional
+  zest: lemon-zest 1 tsp, minor
+  butter: 60 g, melted
+steps: { heat-oven: 180C, mix: 8, roll: 8, bake: 40-45 + 20 }
+en:
+  title: Austrian quark strudel
+  aka: [cheese strudel]
+  mix: "Separate {the egg}. Stir the yolks with {the quark+cream+semolina+raisin+zest}. Whisk the whites stiff with {the sugar} and fold in."
+  roll: "Stack {the filo} on a cloth, brushing each layer with {the butter}. Spread the filling over the near third, fold in the sides and roll up loosely."
+  bake: "Lay seam down in a greased baking dish, brush again and bake for {time}, until golden and set. Rest for {time2} before slicing."
+  tips: "Leave the roll some slack: the filling swells."
+  serve: "Lukewarm, with {custard}."
+es:
+  title: Strudel de queso austriaco
+  aka: [strudel de requesón]
+  mix: "Separa {el egg}. Mezcla las yemas con {el quark+cream+semolina+raisin+zest}. Bate las claras a punto de nieve con {el sugar} e incorpóralas."
+  roll: "Apila {el filo} sobre un paño, pintando cada capa con {el butter}. Extiende el relleno en el primer tercio, dobla los lados y enrolla sin apretar."
+  bake: "Pasa a una fuente engrasada con el cierre abajo, pinta de nuevo y hornea {time}, hasta que se dore y cuaje. Espera {time2} antes de cortar."
+  tips: "Deja holgura al enrollar: el relleno crece."
+  serve: "Tibio, con {custard}."
+pt:
+  title: Strudel de queijo austríaco
+  aka: [strudel de ricota]
+  mix: "Separe {o egg}. Misture as gemas com {o quark+cream+semolina+raisin+zest}. Bata as claras em neve com {o sugar} e incorpore."
+  roll: "Empilhe {o filo} sobre um pano, pincelando cada camada com {o butter}. Espalhe o recheio no primeiro terço, dobre as laterais e enrole sem apertar."
+  bake: "Ponha em uma travessa untada com a emenda para baixo, pincele de novo e asse por {time}, até dourar e firmar. Espere {time2} antes de cortar."
+  tips: "Deixe uma folga ao enrolar: o recheio cresce."
+  serve: "Morno, com {custard}."
+fr:
+  title: Strudel au fromage blanc
+  mix: "Séparez {le egg}. Mélangez les jaunes avec {le quark+cream+semolina+raisin+zest}. Montez les blancs avec {le sugar} et incorporez-les."
+  roll: "Superposez {le filo} sur un torchon en badigeonnant chaque couche {de butter}. Étalez la garniture sur le premier tiers, rabattez les côtés et roulez sans serrer."
+  bake: "Posez dans un plat graissé, soudure dessous, badigeonnez encore et faites dorer {time} au four. Attendez {time2} avant de trancher."
+  tips: "Laissez du jeu en roulant : la garniture gonfle."
+  serve: "Tiède, avec {du custard}."
+de:
+  title: Topfenstrudel
+  aka: [Wiener Topfenstrudel]
+  mix: "{Den egg} trennen. Das Eigelb mit {dem quark+cream+semolina+raisin+zest} verrühren. Das Eiweiß mit {dem sugar} steif schlagen und unterheben."
+  roll: "{Den filo} auf einem Tuch übereinanderlegen und jede Lage mit {butter} bestreichen. Die Füllung auf das vordere Drittel geben, die Seiten einschlagen und locker aufrollen."
+  bake: "Mit der Naht nach unten in eine gefettete Form legen, nochmals bestreichen und in {time} goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
+  tips: "Nicht zu straff rollen, die Füllung geht auf."
+  serve: "Lauwarm, mit {custard}."
+it:
+  title: Strudel di quark
+  aka: [strudel di ricotta]
+  mix: "Separate {il egg}. Mescolate i tuorli con {il quark+cream+semolina+raisin+zest}. Montate gli albumi con {il sugar} e incorporateli."
+  roll: "Sovrapponete {il filo} su un telo, spennellando ogni strato con {il butter}. Distribuite il ripieno sul primo terzo, ripiegate i lati e arrotolate senza stringere."
+  bake: "Adagiate in una pirofila unta con la chiusura sotto, spennellate ancora e dorate in forno per {time}. Aspettate {time2} prima di affettare."
+  tips: "Lasciate un po' di spazio nel rotolo: il ripieno si gonfia."
+  serve: "Tiepido, con {custard}."

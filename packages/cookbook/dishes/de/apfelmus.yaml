@@ -1,0 +1,48 @@
+home: [DE, AT, CH, NL]
+family: compote
+serves: 4
+prep: 10
+aka: [Apfelmus, appelmoes]
+items:
+  apple: 1 kg, core, peeled-chunks
+  water: 100 ml
+  sugar: 40 g, optional
+  lemon: lemon-juice 1 tbsp, minor
+  cinnamon: cinnamon-stick 1, optional
+steps: { stew: 15, mash: 3 }
+en:
+  title: Homemade apple sauce
+  aka: [applesauce]
+  stew: "Bring {the apple+water+lemon+cinnamon} to the boil, cover and stew over a low heat for {time}, stirring once or twice, until collapsing."
+  mash: "[Remove {the cinnamon}. ]Mash, or blend for a smooth finish.[ Sweeten to taste with {the sugar}.] Serve warm or cold."
+  tips: "A mix of tart and sweet varieties has the most flavour."
+es:
+  title: Puré de manzana casero
+  aka: [puré de manzana]
+  stew: "Lleva a ebullición {el apple+water+lemon+cinnamon}, tapa y cuece {time} a fuego suave, removiendo alguna vez, hasta que la fruta se deshaga."
+  mash: "[Retira {el cinnamon}. ]Aplasta o tritura.[ Endulza al gusto con {el sugar}.] Sirve tibio o frío."
+  tips: "Sabe mejor si mezclas variedades ácidas y dulces."
+pt:
+  title: Purê de maçã caseiro
+  aka: [purê de maçã]
+  stew: "Ferva {o apple+water+lemon+cinnamon}, tampe e cozinhe em fogo baixo por {time}, mexendo às vezes, até a fruta desmanchar."
+  mash: "[Retire {o cinnamon}. ]Amasse ou bata até ficar liso.[ Adoce a gosto com {o sugar}.] Sirva morno ou frio."
+  tips: "Fica mais saboroso com variedades ácidas e doces misturadas."
+fr:
+  title: Purée de pommes maison
+  aka: [purée de pommes]
+  stew: "Portez à ébullition {le apple+water+lemon+cinnamon}, couvrez et laissez fondre {time} à feu doux, en remuant parfois."
+  mash: "[Retirez {le cinnamon}. ]Écrasez ou mixez.[ Adoucissez à votre goût avec {le sugar}.] Servez tiède ou froid."
+  tips: "Un mélange de variétés acidulées et douces donne plus de goût."
+de:
+  title: Selbst gemachtes Apfelmus
+  aka: [Apfelbrei, Apfelmark]
+  stew: "{Den apple+water+lemon+cinnamon} aufkochen und zugedeckt bei kleiner Hitze {time} dünsten, bis die Stücke zerfallen. Ab und zu umrühren."
+  mash: "[{Den cinnamon} entfernen. ]Zerstampfen oder fein pürieren.[ Nach Geschmack mit {dem sugar} süßen.] Warm oder kalt servieren."
+  tips: "Am aromatischsten wird es aus säuerlichen und süßen Sorten gemischt."
+it:
+  title: Purea di mele fatta in casa
+  aka: [purea di mele, mousse di mele]
+  stew: "Portate a bollore {il apple+water+lemon+cinnamon}, coprite e stufate {time} a fuoco dolce, mescolando ogni tanto, finché la frutta si disfa."
+  mash: "[Eliminate {il cinnamon}. ]Schiacciate o frullate.[ Addolcite a piacere con {il sugar}.] Servite tiepida o fredda."
+  tips: "Viene più profumata mescolando varietà acidule e dolci."

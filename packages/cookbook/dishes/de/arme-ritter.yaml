@@ -1,0 +1,63 @@
+home: [DE, AT, CH]
+family: toast
+classic: true
+serves: 4
+prep: 2
+aka: [Arme Ritter, Armer Ritter]
+items:
+  bread: sandwich-bread or brioche 8 slice, core, stale
+  milk: 300 ml, core
+  egg: 3, core
+  sugar: 50 g
+  cinnamon: 1 tsp, minor
+  butter: 40 g
+  salt: 1 pinch
+steps: { dip: 5, fry: 3 + 9, finish: 1 }
+en:
+  title: Arme Ritter
+  aka: [German French toast, poor knights]
+  dip: "Whisk {the milk+egg+salt} with a third of {the sugar} in a shallow dish. Soak {the bread} on both sides, until moist right through."
+  fry: "Fry in batches in {the butter} over a medium heat for {time} a side, until golden and set."
+  finish: "Mix the rest of {the sugar} with {the cinnamon} and sprinkle over while hot."
+  tips: "The drier the slices, the more they take up without tearing."
+  serve: "With {apple-sauce} or {custard}."
+es:
+  title: Arme Ritter
+  aka: [torrijas alemanas]
+  dip: "Bate {el milk+egg+salt} con un tercio {del sugar} en un plato hondo. Empapa bien {el bread} por ambos lados."
+  fry: "Dora por tandas en {el butter} {time} por lado a fuego medio, hasta que el centro cuaje."
+  finish: "Mezcla el resto {del sugar} con {el cinnamon} y espolvorea en caliente."
+  tips: "Cuanto más secas estén las rebanadas, más absorben sin romperse."
+  serve: "Con {apple-sauce} o {custard}."
+pt:
+  title: Arme Ritter
+  aka: [rabanada alemã]
+  dip: "Bata {o milk+egg+salt} com um terço {do sugar} em um prato fundo. Embeba bem {o bread} dos dois lados."
+  fry: "Doure aos poucos {no butter} por {time} de cada lado, em fogo médio, até o centro firmar."
+  finish: "Misture o resto {do sugar} com {o cinnamon} e polvilhe ainda quente."
+  tips: "Quanto mais secas as fatias, mais absorvem sem quebrar."
+  serve: "Com {apple-sauce} ou {custard}."
+fr:
+  title: Arme Ritter
+  aka: [pain perdu allemand]
+  dip: "Fouettez {le milk+egg+salt} avec un tiers {du sugar} dans une assiette creuse. Imbibez bien {le bread} des deux côtés."
+  fry: "Faites dorer en plusieurs fois dans {le butter}, {time} par face à feu moyen, jusqu'à ce que le cœur soit pris."
+  finish: "Mêlez le reste {du sugar} {au cinnamon} et saupoudrez à chaud."
+  tips: "Plus les tranches sont sèches, plus elles boivent sans se déchirer."
+  serve: "Avec {du apple-sauce} ou {du custard}."
+de:
+  title: Arme Ritter
+  aka: [Fotzelschnitten]
+  dip: "{Den milk+egg+salt} mit einem Drittel {vom sugar} in einem tiefen Teller verquirlen. {Den bread} darin von beiden Seiten gut vollsaugen lassen."
+  fry: "Portionsweise {im butter} bei mittlerer Hitze pro Seite {time} goldbraun braten, bis das Innere gestockt ist."
+  finish: "Den Rest {sugar} mit {dem cinnamon} mischen und über die heißen Scheiben streuen."
+  tips: "Je trockener die Scheiben, desto mehr nehmen sie auf, ohne zu reißen."
+  serve: "Mit {apple-sauce} oder {custard}."
+it:
+  title: Arme Ritter
+  aka: [poveri cavalieri]
+  dip: "Sbattete {il milk+egg+salt} con un terzo {del sugar} in un piatto fondo. Inzuppate bene {il bread} sui due lati."
+  fry: "Dorate in più riprese {nel butter}, {time} per lato a fuoco medio, finché il centro è rappreso."
+  finish: "Mescolate il resto {del sugar} con {il cinnamon} e spolverate a caldo."
+  tips: "Più le fette sono secche, più assorbono senza rompersi."
+  serve: "Con {apple-sauce} o {custard}."

@@ -1,0 +1,64 @@
+home: [DE, AT, CH]
+family: bread
+serves: 12
+least: 8
+difficulty: medium
+prep: 5
+aka: [Bauernbrot, Mischbrot]
+items:
+  flour: or bread-flour 350 g, core
+  rye: rye-flour 250 g, core
+  yeast: 5 g
+  water: 420 ml, lukewarm
+  vinegar: cider-vinegar 1 tbsp, minor
+  caraway: 1 tsp, optional, ground
+  salt: 2 tsp
+steps: { knead: 10, rise: 90, shape: 5 + 45, heat-oven: 240C, bake: "30 + 20, 200C", cool: 2h }
+en:
+  title: German farmhouse bread
+  aka: [German rye bread]
+  knead: "Knead {the flour+rye+yeast+water+vinegar+caraway+salt} for {time}. The dough stays sticky."
+  shape: "Fold into a tight ball and leave seam down in a bowl lined with a floured cloth for {time2}. Put a lidded cast-iron pot in the oven."
+  bake: "Tip into the hot pot, seam up, cover and bake for {time}. Uncover and bake at {temp} for {time2}, until dark and hollow-sounding."
+  cool: "Cool on a rack for {time} before slicing."
+  tips: "Shape it with wet or floured hands rather than working in more {flour}."
+es:
+  title: Pan campesino alemán
+  aka: [pan alemán de centeno]
+  knead: "Amasa {el flour+rye+yeast+water+vinegar+caraway+salt} {time}. La masa queda pegajosa."
+  shape: "Forma una bola tensa y déjala {time2} con el cierre abajo en un bol con un paño enharinado. Mete en el horno una olla de hierro con tapa."
+  bake: "Vuelca en la olla caliente, tapa y hornea {time}. Destapa y sigue a {temp} {time2}, hasta que esté oscuro y suene hueco."
+  cool: "Enfría {time} en una rejilla antes de cortar."
+  tips: "Trabaja con las manos mojadas en vez de añadir más {flour}."
+pt:
+  title: Pão camponês alemão
+  aka: [pão alemão de centeio]
+  knead: "Sove {o flour+rye+yeast+water+vinegar+caraway+salt} por {time}. A massa fica pegajosa."
+  shape: "Forme uma bola firme e deixe por {time2}, com a emenda para baixo, em uma tigela com pano enfarinhado. Ponha no forno uma panela de ferro com tampa."
+  bake: "Vire na panela quente, tampe e asse por {time}. Destampe e asse a {temp} por {time2}, até escurecer e soar oco."
+  cool: "Deixe esfriar sobre uma grade por {time} antes de cortar."
+  tips: "Trabalhe com as mãos molhadas em vez de juntar mais {flour}."
+fr:
+  title: Pain paysan allemand
+  aka: [pain de seigle allemand]
+  knead: "Pétrissez {le flour+rye+yeast+water+vinegar+caraway+salt} {time}. La pâte reste collante."
+  shape: "Boulez bien serré et laissez lever {time2}, soudure dessous, dans un saladier garni d'un torchon fariné. Mettez au four une cocotte en fonte couverte."
+  bake: "Retournez dans la cocotte chaude, couvrez et enfournez {time}. Découvrez et poursuivez {time2} à {temp}, jusqu'à ce qu'il soit brun et sonne creux."
+  cool: "Laissez refroidir {time} sur une grille avant de trancher."
+  tips: "Mouillez-vous les mains plutôt que de rajouter {du flour}."
+de:
+  title: Bauernbrot
+  aka: [Weizenmischbrot, Roggenmischbrot, Graubrot, Krustenbrot, Topfbrot]
+  knead: "{Den flour+rye+yeast+water+vinegar+caraway+salt} {time} kneten. Der Teig bleibt klebrig."
+  shape: "Zu einer straffen Kugel wirken und mit dem Schluss nach unten in einer Schüssel mit bemehltem Tuch {time2} gehen lassen. Einen Gusstopf mit Deckel in den Ofen stellen."
+  bake: "In den heißen Topf stürzen und zugedeckt {time} backen. Offen bei {temp} noch {time2} backen, bis der Laib dunkel ist und beim Klopfen hohl klingt."
+  cool: "Vor dem Anschneiden {time} auf einem Gitter auskühlen lassen."
+  tips: "Lieber mit nassen Händen arbeiten als mehr {flour} unterkneten."
+it:
+  title: Pane contadino tedesco
+  aka: [pane di segale tedesco]
+  knead: "Impastate {il flour+rye+yeast+water+vinegar+caraway+salt} per {time}. L'impasto resta appiccicoso."
+  shape: "Formate una palla ben tesa e lasciatela {time2}, con la chiusura sotto, in una ciotola con un telo infarinato. Mettete in forno una pentola di ghisa con il coperchio."
+  bake: "Rovesciate nella pentola calda, coprite e cuocete {time}. Scoprite e proseguite a {temp} per {time2}, finché è scuro e suona vuoto."
+  cool: "Fate raffreddare {time} su una gratella prima di affettare."
+  tips: "Lavorate con le mani bagnate invece di aggiungere {flour}."

@@ -1,0 +1,77 @@
+home: [DE, AT, CH]
+family: cake
+classic: true
+serves: 12
+least: 8
+difficulty: medium
+prep: 10
+aka: [Bienenstich]
+items:
+  flour: 300 g, core
+  milk: 150 ml, lukewarm
+  yeast: 5 g
+  sugar: 50 g, for-dough
+  butter: 50 g, softened
+  salt: 1 pinch
+  almond: flaked-almond 150 g, core
+  fat: butter 80 g, for-topping
+  honey: 100 g
+  base: milk 500 ml, for-filling
+  powder: custard-powder 50 g
+  sweet: sugar 60 g, for-filling
+  cream: 200 ml, keep, cold
+steps: { knead: 8, rise: 60, top: 4 + 20, heat-oven: 180C, bake: 25-30 + 60, custard: "5, during", fill: 10, chill: 2h }
+en:
+  title: Bee sting cake
+  aka: [German bee sting cake]
+  knead: "Knead {the flour+milk+yeast+sugar+butter+salt} for the dough for {time}, until smooth."
+  top: "Press into a lined {pan 26} springform tin. Boil {the fat+honey} for the topping briefly, stir in {the almond} and spread on lukewarm. Leave for {time2}."
+  bake: "Bake for {time}, until the top is amber. Cool for {time2}."
+  custard: "Meanwhile whisk {the base+powder+sweet} for the filling over a medium heat until boiling and thick. Cover the surface and leave until cold."
+  fill: "Whip {the cream} stiff and fold into the beaten filling. Split the cake, spread the base, cut the lid into wedges and lay them on."
+  tips: "Cutting the lid first stops the filling from squeezing out."
+es:
+  title: Bienenstich
+  aka: [pastel picadura de abeja]
+  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} para la masa {time}, hasta que quede lisa."
+  top: "Extiende en un molde desmontable forrado de {pan 26}. Da un hervor {al fat+honey} para cubrir, añade {el almond}, deja templar y reparte encima. Deja crecer {time2}."
+  bake: "Hornea {time}, hasta que la superficie tome color ámbar. Enfría {time2}."
+  custard: "Mientras, bate a fuego medio {el base+powder+sweet} para el relleno hasta que hierva y espese. Cubre la superficie y enfría del todo."
+  fill: "Bate {el cream} a punto firme e incorpora al relleno removido. Abre por la mitad, rellena, corta la tapa en porciones y colócala."
+  tips: "Si cortas antes la tapa, el relleno no se sale al servir."
+pt:
+  title: Bienenstich
+  aka: [bolo picada de abelha]
+  knead: "Sove {o flour+milk+yeast+sugar+butter+salt} para a massa por {time}, até ficar lisa."
+  top: "Abra em uma forma forrada de {pan 26}. Ferva rapidamente {o fat+honey} para a cobertura, junte {o almond}, deixe amornar e espalhe por cima. Deixe crescer por {time2}."
+  bake: "Asse por {time}, até a cobertura ficar cor de âmbar. Deixe esfriar por {time2}."
+  custard: "Enquanto isso, mexa em fogo médio {o base+powder+sweet} para o recheio, até ferver e engrossar. Cubra a superfície e deixe esfriar."
+  fill: "Bata {o cream} em ponto firme e incorpore ao recheio batido. Corte o bolo ao meio, recheie, divida a tampa em fatias e ponha por cima."
+  tips: "Com a tampa já cortada, o recheio não escapa ao servir."
+fr:
+  title: Nid d'abeille
+  aka: [gâteau nid d'abeille]
+  knead: "Pétrissez {time} {le flour+milk+yeast+sugar+butter+salt} pour la pâte, jusqu'à ce qu'elle soit lisse."
+  top: "Étalez dans un moule chemisé de {pan 26}. Faites bouillir un instant {le fat+honey} pour le dessus, ajoutez {le almond} et répartissez tiède. Laissez lever {time2}."
+  bake: "Enfournez {time}, jusqu'à une couleur ambrée. Laissez refroidir {time2}."
+  custard: "Pendant ce temps, fouettez à feu moyen {le base+powder+sweet} pour la garniture, jusqu'à ébullition. Filmez au contact et laissez refroidir."
+  fill: "Montez {le cream} et incorporez à la garniture lissée. Coupez le gâteau en deux disques, garnissez, puis posez le dessus prédécoupé en parts."
+  tips: "Prédécouper le dessus évite d'écraser la garniture."
+de:
+  title: Bienenstich
+  aka: [Bienenstichkuchen, Bienenstich mit Hefeteig]
+  knead: "{Den flour+milk+yeast+sugar+butter+salt} für den Teig {time} glatt kneten."
+  top: "In eine ausgelegte Springform ({pan 26}) drücken. {Den fat+honey} für den Belag kurz aufkochen, {den almond} einrühren und lauwarm aufstreichen. {time2} gehen lassen."
+  bake: "{time} backen, bis der Belag bernsteinfarben ist. {time2} auskühlen lassen."
+  custard: "Inzwischen {den base+powder+sweet} für die Füllung verrühren und unter Rühren dick aufkochen. Direkt abdecken und kalt werden lassen."
+  fill: "{Den cream} steif schlagen und unter die glatt gerührte Creme heben. Den Kuchen waagerecht teilen und füllen. Den Deckel in Stücke schneiden und auflegen."
+  tips: "Ist der Deckel vorgeschnitten, quillt die Füllung nicht heraus."
+it:
+  title: Bienenstich
+  aka: [torta puntura d'ape]
+  knead: "Lavorate {il flour+milk+yeast+sugar+butter+salt} per l'impasto per {time}, finché è liscio."
+  top: "Stendete in uno stampo foderato da {pan 26}. Bollite un attimo {il fat+honey} per la copertura, unite {il almond}, fate intiepidire e distribuite sopra. Fate lievitare {time2}."
+  bake: "Cuocete {time}, finché la superficie è ambrata. Fate raffreddare {time2}."
+  custard: "Intanto mescolate a fuoco medio {il base+powder+sweet} per il ripieno, finché bolle e si addensa. Coprite a contatto e fate raffreddare."
+  fill: "Montate {il cream} e incorporate al ripieno ben lavorato. Tagliate in due dischi, farcite e appoggiate il disco superiore già diviso a fette."
+  tips: "Con il disco già tagliato il ripieno non esce."

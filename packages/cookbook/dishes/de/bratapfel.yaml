@@ -1,0 +1,57 @@
+home: [DE, AT, CH]
+family: dessert
+serves: 4
+prep: 8
+aka: [Bratapfel, Bratäpfel]
+items:
+  apple: 4, core, washed
+  almond: almond or walnut 50 g, chopped
+  raisin: 40 g
+  marzipan: 60 g, optional, crumbled
+  honey: 2 tbsp
+  cinnamon: 1 tsp, minor
+  butter: 20 g
+  juice: apple-juice or water 100 ml
+steps: { heat-oven: 180C, fill: 6, bake: 30-35 }
+en:
+  title: German baked apples
+  aka: [stuffed baked apples]
+  fill: "Cut a lid from {the apple} and hollow out the core, leaving the base whole. Mix {the almond+raisin+marzipan+honey+cinnamon} and pack inside."
+  bake: "Stand in a small dish, dot with {the butter}, replace the lids and pour in {the juice}. Bake for {time}, until soft and just splitting."
+  tips: "Score the skin around the middle, so that it does not burst."
+  serve: "Hot, with {custard}."
+es:
+  title: Manzanas asadas rellenas a la alemana
+  aka: [manzanas rellenas al horno]
+  fill: "Corta una tapa {del apple} y vacía el corazón sin perforar la base. Mezcla {el almond+raisin+marzipan+honey+cinnamon} y rellena."
+  bake: "Coloca en una fuente pequeña, reparte {el butter}, pon las tapas y vierte {el juice}. Hornea {time}, hasta que la fruta esté tierna."
+  tips: "Marca la piel alrededor con un cuchillo para que no reviente."
+  serve: "En caliente, con {custard}."
+pt:
+  title: Maçãs assadas recheadas à alemã
+  aka: [maçã assada recheada]
+  fill: "Corte uma tampa {do apple} e retire o miolo sem furar a base. Misture {o almond+raisin+marzipan+honey+cinnamon} e recheie."
+  bake: "Ponha em uma travessa pequena, distribua {o butter}, recoloque as tampas e despeje {o juice}. Asse por {time}, até a fruta amaciar."
+  tips: "Risque a casca ao redor, para não estourar."
+  serve: "Ainda quentes, com {custard}."
+fr:
+  title: Pommes au four à l'allemande
+  aka: [pommes farcies au four]
+  fill: "Découpez un chapeau sur {le apple} et évidez le cœur sans percer le fond. Mélangez {le almond+raisin+marzipan+honey+cinnamon} et garnissez."
+  bake: "Rangez dans un petit plat, répartissez {le butter}, remettez les chapeaux et versez {le juice}. Enfournez {time}, jusqu'à ce que la chair soit fondante."
+  tips: "Incisez la peau tout autour pour qu'elle n'éclate pas."
+  serve: "Bien chaudes, avec {du custard}."
+de:
+  title: Bratäpfel
+  aka: [gefüllter Bratapfel, Bratapfel mit Marzipan]
+  fill: "{Vom apple} einen Deckel abschneiden und das Kerngehäuse aushöhlen, den Boden ganz lassen. {Den almond+raisin+marzipan+honey+cinnamon} vermengen und hineindrücken."
+  bake: "In eine kleine Form setzen, {den butter} in Flöckchen daraufgeben, die Deckel auflegen und {den juice} angießen. {time} backen, bis das Fruchtfleisch weich ist."
+  tips: "Die Schale rundum einritzen, dann platzt sie nicht."
+  serve: "Heiß, mit {custard}."
+it:
+  title: Mele al forno ripiene alla tedesca
+  aka: [mele ripiene al forno]
+  fill: "Tagliate una calotta {dal apple} e togliete il torsolo senza bucare il fondo. Mescolate {il almond+raisin+marzipan+honey+cinnamon} e farcite."
+  bake: "Mettete in una piccola pirofila, distribuite {il butter}, rimettete le calotte e versate {il juice}. Cuocete {time}, finché la polpa è morbida."
+  tips: "Incidete la buccia tutto intorno, così non scoppia."
+  serve: "Calde, con {custard}."

@@ -1,0 +1,63 @@
+home: [DE, AT, FR]
+family: dumpling
+serves: 4
+difficulty: medium
+prep: 5
+aka: [Dampfnudeln, Dampfnudel]
+items:
+  flour: 350 g, core
+  milk: 200 ml, lukewarm
+  yeast: 5 g, core
+  sugar: 60 g
+  butter: 80 g, softened
+  salt: 0.5 tsp
+  water: 150 ml
+steps: { knead: 10, rise: 60, shape: 5 + 20, steam: 25-30 + 5 }
+en:
+  title: Dampfnudeln
+  aka: [German steamed buns]
+  knead: "Knead {the flour+milk+yeast+salt} with half of {the butter+sugar} for {time}, until smooth and elastic."
+  shape: "Shape smooth {5 cm} balls and leave under a cloth for {time2}."
+  steam: "Bring {the water} to a simmer with the rest of {the butter+sugar} in a wide, heavy pan and set the balls in. Cover tightly and cook over a low heat for {time}, until you hear the base crackle. Leave covered off the heat for {time2}."
+  tips: "Do not lift the lid while they cook, or they collapse."
+  serve: "Crust up, with warm {custard}."
+es:
+  title: Dampfnudeln
+  aka: [bollos alemanes al vapor]
+  knead: "Amasa {el flour+milk+yeast+salt} con la mitad {del butter+sugar} {time}, hasta obtener una masa lisa y elástica."
+  shape: "Forma bolas lisas de {5 cm} y déjalas {time2} bajo un paño."
+  steam: "Hierve {el water} con el resto {del butter+sugar} en una olla ancha y gruesa y coloca las bolas. Tapa bien y cocina {time} a fuego suave, hasta oír que el fondo crepita. Deja {time2} fuera del fuego sin destapar."
+  tips: "No levantes la tapa durante la cocción, o se bajan."
+  serve: "Con la costra hacia arriba y {custard}."
+pt:
+  title: Dampfnudeln
+  aka: [pãezinhos alemães no vapor]
+  knead: "Sove {o flour+milk+yeast+salt} com metade {do butter+sugar} por {time}, até a massa ficar lisa e elástica."
+  shape: "Molde bolas lisas de {5 cm} e deixe sob um pano por {time2}."
+  steam: "Ferva {o water} com o resto {do butter+sugar} em uma panela larga e grossa e arrume as bolas. Tampe bem e cozinhe em fogo baixo por {time}, até ouvir o fundo estalar. Deixe {time2} fora do fogo, sem abrir."
+  tips: "Não levante a tampa enquanto cozinham, ou murcham."
+  serve: "Com a crosta para cima e {custard}."
+fr:
+  title: Dampfnudeln
+  aka: [dampfnudle]
+  knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec la moitié {du butter+sugar}, en une pâte lisse et élastique."
+  shape: "Formez des boules lisses de {5 cm} et laissez gonfler {time2} sous un torchon."
+  steam: "Faites frémir {le water} avec le reste {du butter+sugar} dans une large cocotte et rangez-y les boules. Couvrez bien et cuisez {time} à feu doux, jusqu'à entendre le fond grésiller. Attendez {time2} hors du feu, sans ouvrir."
+  tips: "Ne soulevez pas le couvercle pendant la cuisson : elles retomberaient."
+  serve: "Croûte vers le haut, avec {du custard}."
+de:
+  title: Dampfnudeln
+  aka: [Hefeklöße, bayerische Dampfnudeln, Dampfnudeln mit Vanillesoße]
+  knead: "{Den flour+milk+yeast+salt} mit der Hälfte von {butter+sugar} {time} zu einem glatten, elastischen Teig kneten."
+  shape: "Glatte Kugeln von {5 cm} formen und unter einem Tuch {time2} gehen lassen."
+  steam: "{Den water} mit dem Rest von {butter+sugar} in einem weiten, schweren Topf aufkochen und die Kugeln hineinsetzen. Dicht verschlossen bei kleiner Hitze {time} garen, bis es am Boden knistert. Neben dem Herd {time2} zugedeckt ruhen lassen."
+  tips: "Den Deckel beim Garen nicht anheben, sonst fallen sie zusammen."
+  serve: "Mit der Kruste nach oben, dazu {custard}."
+it:
+  title: Dampfnudeln
+  aka: [panini dolci al vapore bavaresi]
+  knead: "Impastate {il flour+milk+yeast+salt} con metà {del butter+sugar} per {time}, finché l'impasto è liscio ed elastico."
+  shape: "Formate palline lisce di {5 cm} e fatele gonfiare {time2} sotto un telo."
+  steam: "Fate fremere {il water} con il resto {del butter+sugar} in un tegame largo e spesso e sistematevi le palline. Coprite bene e cuocete {time} a fuoco dolce, finché il fondo sfrigola. Aspettate {time2} a fuoco spento, senza aprire."
+  tips: "Non sollevate il coperchio in cottura, o si sgonfiano."
+  serve: "Con la crosticina in alto e {custard}."

@@ -1,0 +1,82 @@
+home: [DE, AT]
+family: cake
+classic: true
+serves: 12
+least: 8
+difficulty: medium
+prep: 10
+aka: [Donauwelle, Schneewittchenkuchen]
+items:
+  butter: 160 g, softened
+  sugar: 200 g
+  egg: 3
+  flour: 240 g, core
+  baking: baking-powder 2 tsp
+  cocoa: 20 g
+  cherry: sour-cherry 400 g, core, pitted, drained
+  milk: 400 ml
+  powder: custard-powder 35 g
+  fat: butter 160 g, keep, for-filling
+  chocolate: dark-chocolate 150 g, core
+  oil: 1 tbsp
+steps: { heat-oven: 180C, batter: 8, layer: 6, bake: 30-35 + 60, custard: "5, during", spread: 8 + 60, glaze: 6 + 30 }
+en:
+  title: Donauwelle
+  aka: [Danube wave cake]
+  batter: "Beat the softened {butter} with three quarters of {the sugar} until fluffy. Beat in {the egg}, then {the flour+baking}."
+  layer: "Spread half in a lined {pan 20x30} tin. Stir {the cocoa} and a splash of {the milk} into the rest, spread on top and press in {the cherry}."
+  bake: "Bake for {time}, until a skewer comes out clean. Cool in the tin for {time2}."
+  custard: "Meanwhile whisk {the powder} with the rest of {the milk+sugar} and boil until thick. Cover the surface and cool to room temperature."
+  spread: "Beat {the fat} for the filling until pale, then beat in the cooled mixture by spoonfuls. Spread on the cake and chill for {time2}."
+  glaze: "Melt {the chocolate} with {the oil}, spread on lukewarm and draw waves with a fork. Leave to set for {time2}."
+  tips: "Both parts of the filling must be at room temperature, or it curdles."
+es:
+  title: Donauwelle
+  aka: [pastel olas del Danubio]
+  batter: "Bate {el butter} {butter=ablandado} con tres cuartos {del sugar} hasta que esponje. Añade {el egg} y luego {el flour+baking}."
+  layer: "Extiende la mitad en un molde forrado de {pan 20x30}. Mezcla el resto con {el cocoa} y un chorrito {del milk}, reparte encima y hunde {el cherry}."
+  bake: "Hornea {time}, hasta que un palillo salga limpio. Enfría {time2} en el molde."
+  custard: "Mientras, mezcla {el powder} con el resto {del milk+sugar} y hierve batiendo hasta que espese. Cubre la superficie y deja a temperatura ambiente."
+  spread: "Bate {el fat} para el relleno hasta que blanquee y añade la mezcla a cucharadas. Extiende encima y refrigera {time2}."
+  glaze: "Derrite {el chocolate} con {el oil}, deja templar, extiende y dibuja olas con un tenedor. Deja endurecer {time2}."
+  tips: "Las dos partes del relleno deben estar a la misma temperatura, o se corta."
+pt:
+  title: Donauwelle
+  aka: [bolo ondas do Danúbio]
+  batter: "Bata {o butter} {butter=amolecido} com três quartos {do sugar} até ficar fofo. Junte {o egg} e depois {o flour+baking}."
+  layer: "Espalhe metade em uma forma forrada de {pan 20x30}. Misture o resto com {o cocoa} e um pouco {do milk}, espalhe por cima e afunde {o cherry}."
+  bake: "Asse por {time}, até um palito sair limpo. Deixe esfriar na forma por {time2}."
+  custard: "Enquanto isso, misture {o powder} com o resto {do milk+sugar} e ferva, mexendo, até engrossar. Cubra a superfície e deixe chegar à temperatura ambiente."
+  spread: "Bata {o fat} para o recheio até clarear e junte a mistura às colheradas. Espalhe sobre o bolo e leve à geladeira por {time2}."
+  glaze: "Derreta {o chocolate} com {o oil}, deixe amornar, espalhe e desenhe ondas com um garfo. Deixe firmar por {time2}."
+  tips: "As duas partes do recheio devem estar à mesma temperatura, ou ele talha."
+fr:
+  title: Donauwelle
+  aka: [vagues du Danube]
+  batter: "Battez {le butter} {butter=ramolli} avec les trois quarts {du sugar}. Ajoutez {le egg}, puis {le flour+baking}."
+  layer: "Étalez-en la moitié dans un moule chemisé de {pan 20x30}. Mêlez au reste {le cocoa} et un trait {de milk}, étalez dessus et enfoncez {le cherry}."
+  bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2} dans le moule."
+  custard: "Pendant ce temps, délayez {le powder} avec le reste {du milk+sugar} et faites épaissir en fouettant. Filmez et laissez revenir à température ambiante."
+  spread: "Fouettez {le fat} pour la garniture en pommade, puis incorporez la préparation par cuillerées. Étalez sur le gâteau et réfrigérez {time2}."
+  glaze: "Faites fondre {le chocolate} avec {le oil}, étalez tiède et dessinez des vagues à la fourchette. Laissez prendre {time2}."
+  tips: "Les deux éléments de la garniture doivent être à la même température, sinon elle tranche."
+de:
+  title: Donauwelle
+  aka: [Donauwellen]
+  batter: "Die weiche {butter} mit drei Vierteln {vom sugar} schaumig schlagen. {Den egg} unterrühren, dann {den flour+baking}."
+  layer: "Die Hälfte in eine ausgelegte Form ({pan 20x30}) streichen. Den Rest mit {dem cocoa} und einem Schuss {milk} verrühren, daraufgeben und {den cherry} hineindrücken."
+  bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. {time2} in der Form auskühlen lassen."
+  custard: "Inzwischen {den powder} mit dem Rest von {milk+sugar} verrühren und dick aufkochen. Direkt abdecken und auf Zimmertemperatur abkühlen lassen."
+  spread: "{Den fat} für die Füllung hell aufschlagen und die Creme löffelweise unterrühren. Aufstreichen und {time2} kalt stellen."
+  glaze: "{Den chocolate} mit {dem oil} schmelzen, lauwarm aufstreichen und mit einer Gabel Wellen ziehen. {time2} fest werden lassen."
+  tips: "Beide Teile der Füllung müssen zimmerwarm sein, sonst gerinnt sie."
+it:
+  title: Donauwelle
+  aka: [torta onde del Danubio]
+  batter: "Montate {il butter} {butter=ammorbidito} con tre quarti {del sugar}. Unite {il egg}, poi {il flour+baking}."
+  layer: "Stendetene metà in una teglia foderata da {pan 20x30}. Mescolate il resto con {il cocoa} e un goccio di {milk}, distribuite sopra e affondate {il cherry}."
+  bake: "Cuocete {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2} nella teglia."
+  custard: "Intanto stemperate {il powder} con il resto {del milk+sugar} e fate addensare mescolando. Coprite a contatto e portate a temperatura ambiente."
+  spread: "Montate {il fat} per il ripieno e incorporate il composto a cucchiaiate. Spalmate sulla torta e tenete in frigorifero {time2}."
+  glaze: "Sciogliete {il chocolate} con {il oil}, fate intiepidire, stendete e disegnate onde con una forchetta. Fate rapprendere {time2}."
+  tips: "Le due parti del ripieno devono avere la stessa temperatura, o si separa."

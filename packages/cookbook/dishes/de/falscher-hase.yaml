@@ -1,0 +1,64 @@
+home: [DE, AT, CH]
+family: meatloaf
+serves: 6
+least: 4
+prep: 10
+aka: [Falscher Hase, Hackbraten, Stephaniebraten]
+items:
+  meat: ground-mixed or ground-beef 800 g, core
+  roll: bread-roll 100 g, stale
+  onion: 1, chopped-fine
+  egg: 2
+  boiled: egg 4, optional, hard-boiled
+  mustard: 1 tbsp, minor
+  paprika: 1 tsp, minor
+  stock: beef-stock 400 ml
+  cream: 100 ml, optional
+  starch: cornstarch 1 tbsp, minor
+  salt: 1.5 tsp
+  pepper: to-taste
+steps: { heat-oven: 180C, mix: 10, shape: 5, bake: 20 + 40, sauce: 10 }
+en:
+  title: German meatloaf
+  mix: "Soak {the roll} in water and squeeze dry. Knead with {the meat+onion+egg+mustard+paprika+salt+pepper} until sticky."
+  shape: "With wet hands, shape a smooth loaf in a roasting tin.[ Peel the hard-boiled {boiled} and bury in a row down the middle, sealing well.]"
+  bake: "Bake for {time}, pour {the stock} around and bake for {time2}, basting, until cooked through with no pink inside."
+  sauce: "Rest the loaf for {time}. Boil the juices[ and {the cream}] with {the starch} mixed with cold water, and serve with thick slices."
+  serve: "With {mashed-potato}, {pea} and {carrot.pl}."
+es:
+  title: Pastel de carne alemán
+  aka: [asado alemán]
+  mix: "Remoja {el roll} en agua y exprime. Amasa con {el meat+onion+egg+mustard+paprika+salt+pepper} hasta que ligue."
+  shape: "Con las manos mojadas, forma un rollo liso en una fuente.[ Pela {el boiled} {boiled=duro}, esconde en fila en el centro y cierra bien.]"
+  bake: "Hornea {time}, vierte {el stock} alrededor y sigue {time2}, regando a ratos, hasta que esté bien hecho, sin partes rosadas."
+  sauce: "Deja reposar {time}. Hierve el jugo[ y {el cream}] con {el starch} {starch=disuelto} en agua fría y sirve con la carne en rodajas."
+  serve: "Con {mashed-potato}, {pea} y {carrot.pl}."
+pt:
+  title: Bolo de carne alemão
+  mix: "Deixe {o roll} de molho em água e esprema. Amasse com {o meat+onion+egg+mustard+paprika+salt+pepper} até dar liga."
+  shape: "Com as mãos molhadas, molde um rolo liso em uma assadeira.[ Descasque {o boiled} {boiled=cozido}, esconda em fila no centro e feche bem.]"
+  bake: "Asse por {time}, despeje {o stock} ao redor e asse por mais {time2}, regando, até cozinhar por completo, sem partes rosadas."
+  sauce: "Deixe descansar por {time}. Ferva o molho[ e {o cream}] com {o starch} {starch=dissolvido} em água fria e sirva com a carne fatiada."
+  serve: "Com {mashed-potato}, {pea} e {carrot.pl}."
+fr:
+  title: Pain de viande à l'allemande
+  mix: "Trempez {le roll} dans l'eau et essorez. Malaxez avec {le meat+onion+egg+mustard+paprika+salt+pepper} jusqu'à ce que la farce colle."
+  shape: "Les mains mouillées, façonnez un rôti bien lisse dans un plat.[ Écalez {le boiled} {boiled=dur}, alignez au centre et refermez bien.]"
+  bake: "Enfournez {time}, versez {le stock} autour et poursuivez {time2} en arrosant, jusqu'à cuisson à cœur, sans trace rosée."
+  sauce: "Laissez reposer {time}. Faites bouillir le jus[ et {le cream}] avec {le starch} {starch=délayé} à l'eau froide et servez avec la viande en tranches."
+  serve: "Avec {du mashed-potato}, {du pea} et {du carrot.pl}."
+de:
+  title: Falscher Hase
+  aka: [Hackbraten mit Ei, faschierter Braten]
+  mix: "{Den roll} in Wasser einweichen und ausdrücken. Mit {dem meat+onion+egg+mustard+paprika+salt+pepper} verkneten, bis die Masse bindet."
+  shape: "Mit nassen Händen in einem Bräter zu einem glatten Laib formen.[ Die hart gekochten {boiled.pl} pellen, der Länge nach hineindrücken und gut umschließen.]"
+  bake: "{time} backen, {den stock} angießen und weitere {time2} braten, bis er durchgegart und innen nicht mehr rosa ist. Ab und zu begießen."
+  sauce: "{time} ruhen lassen. {Den starch} kalt anrühren, mit dem Bratensaft[ und {dem cream}] aufkochen und zu den dicken Scheiben reichen."
+  serve: "Dazu {mashed-potato}, {pea} und {carrot.pl}."
+it:
+  title: Polpettone alla tedesca
+  mix: "Ammollate {il roll} in acqua e strizzate. Impastate con {il meat+onion+egg+mustard+paprika+salt+pepper} finché il composto lega."
+  shape: "Con le mani bagnate formate un filone liscio in una teglia.[ Sgusciate {il boiled} {boiled=sodo}, disponete in fila al centro e richiudete bene.]"
+  bake: "Infornate {time}, versate intorno {il stock} e proseguite {time2}, bagnando, finché è ben cotto e non più rosa all'interno."
+  sauce: "Fate riposare {time}. Bollite il fondo[ e {il cream}] con {il starch} {starch=sciolto} in acqua fredda e servite con le fette."
+  serve: "Con {mashed-potato}, {pea} e {carrot.pl}."

@@ -1,0 +1,59 @@
+home: [DE, FR, CH]
+family: pizza
+classic: true
+serves: 4
+prep: 8
+aka: [Flammkuchen, flammekueche, tarte flambée]
+items:
+  flour: 250 g, core
+  water: 140 ml
+  oil: 2 tbsp
+  cream: creme-fraiche or sour-cream 200 g, core
+  onion: 2, core, sliced-thin
+  bacon: lardons or bacon or smoked-tofu 150 g
+  nutmeg: 1 pinch, optional
+  salt: 1 tsp
+  pepper: to-taste
+steps: { knead: 5 + 20, heat-oven: 250C, top: 8, bake: 10-12 + 10 }
+en:
+  title: Flammkuchen
+  aka: [Alsatian tarte flambée]
+  knead: "Knead {the flour+water+oil} with half of {the salt} for {time}, until smooth. Cover and rest for {time2}, with a baking tray in the oven."
+  top: "Halve the dough and roll out {2 mm} thick on baking paper. Season {the cream} with {the pepper+nutmeg}, plus the remaining salt, spread thinly and scatter with {the onion+bacon}."
+  bake: "Slide one onto the hot tray and bake low in the oven for {time}, until the edges are dark and the topping is cooked through. Bake the other in the same way."
+  tips: "Keep the topping sparse, so that the base turns crisp."
+es:
+  title: Flammkuchen
+  aka: [tarta flambeada alsaciana]
+  knead: "Amasa {el flour+water+oil} con la mitad {del salt} {time}. Tapa y deja reposar {time2}. Mete una bandeja en el horno."
+  top: "Divide la masa en dos y estira a {2 mm} sobre papel de horno. Sazona {el cream} con {el pepper+nutmeg}, más la sal restante, unta una capa fina y reparte {el onion+bacon}."
+  bake: "Desliza una sobre la bandeja caliente y hornea {time} en la parte baja, hasta que el borde se tueste y todo esté bien hecho. Repite con la otra."
+  tips: "No la cargues demasiado, para que la base cruja."
+pt:
+  title: Flammkuchen
+  aka: [torta flambada alsaciana]
+  knead: "Sove {o flour+water+oil} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}. Ponha uma assadeira no forno."
+  top: "Divida a massa ao meio e abra com {2 mm} sobre papel. Tempere {o cream} com {o pepper+nutmeg}, mais o sal restante, espalhe uma camada fina e distribua {o onion+bacon}."
+  bake: "Deslize uma para a assadeira quente e asse na parte baixa por {time}, até a borda tostar e a cobertura cozinhar por completo. Repita com a outra."
+  tips: "Use pouca cobertura, para a base ficar crocante."
+fr:
+  title: Tarte flambée
+  aka: [flammekueche alsacienne, flamme]
+  knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}. Glissez une plaque dans le four."
+  top: "Partagez la pâte en deux et abaissez à {2 mm} sur du papier cuisson. Assaisonnez {le cream} avec {le pepper+nutmeg}, puis le reste du sel, étalez finement et répartissez {le onion+bacon}."
+  bake: "Enfournez-en une {time} sur la plaque chaude, en bas du four, jusqu'à ce que le bord brunisse et que la garniture soit cuite à cœur. Cuisez l'autre de même."
+  tips: "Garnissez peu, pour que la pâte croustille."
+de:
+  title: Elsässer Flammkuchen
+  aka: [Flammkuchen mit Speck und Zwiebeln, Flammenkuchen]
+  knead: "{Den flour+water+oil} mit der halben Menge {salt} {time} glatt kneten. Zugedeckt {time2} ruhen lassen. Ein Blech in den Ofen schieben."
+  top: "Den Teig halbieren und auf Backpapier {2 mm} dünn ausrollen. {Den cream} mit {pepper+nutmeg} sowie dem übrigen Salz würzen, dünn aufstreichen und mit {dem onion+bacon} belegen."
+  bake: "Einen Fladen auf das heiße Blech ziehen und unten im Ofen {time} backen, bis der Rand dunkel und der Belag durchgegart ist. Den anderen ebenso backen."
+  tips: "Sparsam belegen, damit der Boden knusprig wird."
+it:
+  title: Flammkuchen
+  aka: [tarte flambée alsaziana]
+  knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare {time2}. Mettete una teglia nel forno."
+  top: "Dividete l'impasto in due e stendete a {2 mm} su carta forno. Condite {il cream} con {il pepper+nutmeg}, più il sale rimasto, spalmate un velo e distribuite {il onion+bacon}."
+  bake: "Fatene scivolare una sulla teglia calda e cuocete {time} in basso, finché il bordo è bruno e il condimento ben cotto. Ripetete con l'altra."
+  tips: "Condite poco, così la base diventa croccante."

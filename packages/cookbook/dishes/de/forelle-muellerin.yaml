@@ -1,0 +1,55 @@
+home: [DE, AT, CH, FR]
+family: fish
+serves: 2
+prep: 5
+aka: [Forelle Müllerin, Forelle Müllerin Art, truite meunière]
+items:
+  trout: 700 g, core, cleaned
+  flour: or gluten-free-flour 3 tbsp
+  butter: 50 g
+  oil: 2 tbsp
+  lemon: lemon-juice 2 tbsp
+  parsley: 2 tbsp, optional, chopped
+  salt: 0.75 tsp
+  pepper: to-taste
+steps: { dust: 3, fry: 6-7 + 6, sauce: 3 }
+en:
+  title: Trout meunière
+  aka: [pan-fried whole trout]
+  dust: "Pat {the trout} dry, season inside and out with {the salt+pepper} and turn in {the flour}."
+  fry: "Fry in {the oil} in a large frying pan over a medium heat for {time}. Turn carefully and fry for {time2}, until crisp and opaque at the bone."
+  sauce: "Move to warm plates and wipe the pan. Let {the butter} foam in it until nut-brown, add {the lemon+parsley} and spoon over."
+  tips: "The fish is done when the back fin pulls out easily."
+es:
+  title: Trucha a la molinera
+  aka: [trucha meunière]
+  dust: "Seca {el trout}, sazona por dentro y por fuera con {el salt+pepper} y pasa por {el flour}."
+  fry: "Fríe en una sartén grande con {el oil} {time} a fuego medio. Gira con cuidado y deja {time2}, hasta que la piel cruja y la carne esté opaca junto a la espina."
+  sauce: "Pasa a platos calientes y limpia la sartén. Tuesta ahí {el butter}, añade {el lemon+parsley} y vierte por encima."
+  tips: "Está en su punto cuando la aleta dorsal sale sin esfuerzo."
+pt:
+  title: Truta à meunière
+  aka: [truta à moleira]
+  dust: "Seque {o trout}, tempere por dentro e por fora com {o salt+pepper} e passe {no flour}."
+  fry: "Frite {no oil} por {time} em uma frigideira grande, em fogo médio. Vire com cuidado e deixe mais {time2}, até a pele ficar crocante e o peixe opaco junto à espinha."
+  sauce: "Passe para pratos quentes e limpe a frigideira. Doure ali {o butter}, junte {o lemon+parsley} e regue o peixe."
+  tips: "Está no ponto quando a barbatana dorsal sai com facilidade."
+fr:
+  title: Truite meunière
+  dust: "Épongez {le trout}, assaisonnez dedans et dehors avec {le salt+pepper} et passez dans {le flour}."
+  fry: "Faites dorer {time} dans {le oil}, dans une grande poêle à feu moyen. Retournez délicatement et comptez {time2}, jusqu'à ce que la chair soit opaque à l'arête."
+  sauce: "Dressez sur des assiettes chaudes et essuyez la poêle. Faites-y blondir {le butter}, ajoutez {le lemon+parsley} et nappez."
+  tips: "Le poisson est cuit quand la nageoire dorsale se détache sans effort."
+de:
+  title: Forelle Müllerin
+  aka: [gebratene Forelle, Forelle nach Müllerinart]
+  dust: "{Den trout} trocken tupfen, innen und außen mit {salt+pepper} würzen und {im flour} wenden."
+  fry: "In einer großen Pfanne {im oil} bei mittlerer Hitze {time} braten. Vorsichtig wenden und noch {time2} braten, bis die Haut knusprig und der Fisch an der Gräte nicht mehr glasig ist."
+  sauce: "Auf warme Teller legen und die Pfanne auswischen. {Den butter} darin nussbraun aufschäumen, {den lemon+parsley} zugeben und darüberlöffeln."
+  tips: "Der Fisch ist gar, wenn sich die Rückenflosse leicht herausziehen lässt."
+it:
+  title: Trota alla mugnaia
+  dust: "Asciugate {il trout}, condite dentro e fuori con {il salt+pepper} e passate {nel flour}."
+  fry: "Rosolate {nel oil} in una padella larga per {time} a fuoco medio. Girate con delicatezza e proseguite {time2}, finché la pelle è croccante e la polpa è opaca alla lisca."
+  sauce: "Mettete su piatti caldi e pulite la padella. Fatevi imbiondire {il butter}, unite {il lemon+parsley} e versate sul pesce."
+  tips: "Il pesce è cotto quando la pinna dorsale si sfila facilmente."

@@ -1,0 +1,72 @@
+home: [DE, AT, CZ, PL]
+family: roast
+classic: true
+serves: 8
+least: 8
+difficulty: medium
+prep: 20
+aka: [Gänsebraten, Weihnachtsgans, Martinsgans]
+items:
+  goose: 4.5 kg, core, patted-dry
+  apple: 3, wedges
+  onion: 3, wedges
+  marjoram: 2 tsp, minor, dried
+  stock: chicken-stock 750 ml
+  starch: cornstarch 2 tbsp, minor
+  salt: 4 tsp
+  pepper: to-taste
+steps: { heat-oven: 160C, stuff: 10, roast: 60 + 150, crisp: "15-20, 220C", sauce: 15 }
+en:
+  title: German Christmas goose
+  aka: [roast goose]
+  stuff: "Remove the giblets and loose fat from {the goose}. Rub inside and out with {the salt+pepper}, fill with {the apple+onion+marjoram} and skewer shut. Prick the skin under the legs."
+  roast: "Roast breast down in a deep tin with {the stock} for {time}. Turn and roast for {time2}, ladling off the fat now and then, until cooked through and the thigh juices run clear."
+  crisp: "Move to a rack over a tray and roast at {temp} for {time}, until the skin is crisp."
+  sauce: "Rest for {time} before carving. Meanwhile skim and strain the juices, and boil with {the starch} mixed with cold water until glossy."
+  tips: "Keep the fat in a jar for frying {potato.pl}."
+  serve: "With {red-cabbage} and {potato-dumpling}."
+es:
+  title: Ganso asado a la alemana
+  aka: [oca asada, ganso de Navidad]
+  stuff: "Retira los menudos y la grasa suelta {del goose}. Frota por dentro y por fuera con {el salt+pepper}, rellena con {el apple+onion+marjoram} y cierra con palillos. Pincha la piel bajo las patas."
+  roast: "Asa {time} boca abajo en una fuente honda con {el stock}. Gira y asa {time2}, retirando la grasa a ratos, hasta que la carne esté bien hecha y el jugo salga claro."
+  crisp: "Pasa a una rejilla sobre una bandeja y asa a {temp} {time}, hasta que la piel cruja."
+  sauce: "Deja reposar {time} antes de trinchar. Mientras, desgrasa y cuela el jugo y hiérvelo con {el starch} {starch=disuelto} en agua fría."
+  tips: "Guarda la grasa para dorar {potato.pl}."
+  serve: "Con {red-cabbage} y {potato-dumpling}."
+pt:
+  title: Ganso assado à alemã
+  aka: [ganso de Natal]
+  stuff: "Retire os miúdos e a gordura solta {do goose}. Esfregue por dentro e por fora com {o salt+pepper}, recheie com {o apple+onion+marjoram} e feche com palitos. Fure a pele sob as pernas."
+  roast: "Asse de costas para cima em uma assadeira com {o stock} por {time}. Vire e asse por {time2}, retirando a gordura às vezes, até cozinhar por completo e o líquido sair claro."
+  crisp: "Passe para uma grade sobre outra assadeira e asse a {temp} por {time}, até a pele ficar crocante."
+  sauce: "Deixe descansar por {time} antes de trinchar. Enquanto isso, tire a gordura do molho, coe e ferva com {o starch} {starch=dissolvido} em água fria."
+  tips: "Guarde a gordura para dourar {potato.pl}."
+  serve: "Com {red-cabbage} e {potato-dumpling}."
+fr:
+  title: Oie rôtie de Noël
+  aka: [oie rôtie aux pommes, oie de la Saint-Martin]
+  stuff: "Ôtez les abats et l'excès de gras {du goose}. Frottez dedans et dehors avec {le salt+pepper}, garnissez avec {le apple+onion+marjoram} et fermez avec des piques. Piquez la peau sous les cuisses."
+  roast: "Enfournez {time}, dos vers le haut, dans un plat creux avec {le stock}. Retournez et rôtissez {time2} en retirant parfois le gras, jusqu'à cuisson à cœur : le jus doit couler clair."
+  crisp: "Posez sur une grille au-dessus d'une plaque et faites croustiller {time} à {temp}."
+  sauce: "Laissez reposer {time} avant de découper. Dégraissez et filtrez le jus, puis faites-le bouillir avec {le starch} {starch=délayé} à l'eau froide."
+  tips: "Gardez le gras pour faire sauter {du potato.pl}."
+  serve: "Avec {du red-cabbage} et {du potato-dumpling}."
+de:
+  title: Gänsebraten
+  aka: [Martinigansl, gefüllte Gans, Gans im Ofen]
+  stuff: "{Den goose} von Innereien und losem Fett befreien. Innen und außen mit {salt+pepper} einreiben, mit {dem apple+onion+marjoram} füllen und zustecken. Die Haut unter den Keulen einstechen."
+  roast: "Mit der Brust nach unten mit {dem stock} im Bräter {time} garen. Wenden und {time2} braten, bis das Fleisch durchgegart ist und klarer Saft austritt. Ab und zu Fett abschöpfen."
+  crisp: "Auf einen Rost über einem Blech setzen und bei {temp} in {time} knusprig braten."
+  sauce: "Vor dem Tranchieren {time} ruhen lassen. Den Bratensaft entfetten und durchsieben, {den starch} kalt anrühren und darin aufkochen."
+  tips: "Das Fett im Glas aufheben und {potato.pl} darin braten."
+  serve: "Dazu {red-cabbage} und {potato-dumpling}."
+it:
+  title: Oca arrosto alla tedesca
+  aka: [oca di San Martino, oca di Natale]
+  stuff: "Togliete le frattaglie e il grasso in eccesso {dal goose}. Strofinate dentro e fuori con {il salt+pepper}, farcite con {il apple+onion+marjoram} e chiudete con stecchini. Bucate la pelle sotto le cosce."
+  roast: "Infornate {time} con il dorso in alto, in una teglia fonda con {il stock}. Girate e arrostite {time2}, togliendo ogni tanto il grasso, finché la carne è ben cotta e il succo esce limpido."
+  crisp: "Trasferite su una griglia sopra una leccarda e rendete croccante la pelle a {temp} per {time}."
+  sauce: "Fate riposare {time} prima di tagliare. Sgrassate e filtrate il fondo e bollitelo con {il starch} {starch=sciolto} in acqua fredda."
+  tips: "Conservate il grasso per rosolare {il potato.pl}."
+  serve: "Con {red-cabbage} e {potato-dumpling}."

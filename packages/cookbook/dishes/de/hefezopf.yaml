@@ -1,0 +1,60 @@
+home: [DE, AT, CH]
+family: sweet-bread
+classic: true
+serves: 12
+least: 12
+prep: 5
+aka: [Hefezopf, Osterzopf]
+items:
+  flour: 500 g, core
+  milk: 270 ml, lukewarm
+  yeast: 7 g, core
+  sugar: 75 g
+  butter: 80 g, softened
+  salt: 1 tsp
+  raisin: 80 g, optional
+  egg: 1, optional, for-brushing
+  pearl: pearl-sugar or flaked-almond 2 tbsp, optional
+steps: { knead: 10, rise: 60, plait: 8 + 40, heat-oven: 180C, bake: 28-32 + 30 }
+en:
+  title: German sweet plaited loaf
+  aka: [German Easter bread]
+  knead: "Knead {the flour+milk+yeast+sugar+salt} for {time}, adding {the butter} halfway through, until smooth and elastic.[ Work in {the raisin}.]"
+  plait: "Roll into three {40 cm} ropes and plait loosely, tucking the ends under. Cover on a lined tray and leave for {time2}."
+  bake: "[Brush with {the egg}. ][Sprinkle with {the pearl}. ]Bake for {time}, until golden and hollow-sounding. Cool on a rack for {time2}."
+  tips: "Plait it loosely, or it tears as it rises."
+es:
+  title: Trenza dulce alemana
+  aka: [trenza de Pascua alemana]
+  knead: "Amasa {el flour+milk+yeast+sugar+salt} {time}, añadiendo {el butter} a la mitad, hasta obtener una masa lisa y elástica.[ Incorpora {el raisin}.]"
+  plait: "Forma tres cordones de {40 cm}, trénzalos sin apretar y esconde las puntas. Tapa en una bandeja con papel y deja crecer {time2}."
+  bake: "[Pinta con {el egg}. ][Esparce {el pearl}. ]Hornea {time}, hasta que se dore y suene hueca. Enfría {time2} en una rejilla."
+  tips: "Si trenzas con fuerza, se rasga al crecer."
+pt:
+  title: Trança doce alemã
+  aka: [trança de Páscoa alemã]
+  knead: "Sove {o flour+milk+yeast+sugar+salt} por {time}, juntando {o butter} na metade, até a massa ficar lisa e elástica.[ Incorpore {o raisin}.]"
+  plait: "Faça três cordões de {40 cm}, trance sem apertar e esconda as pontas. Cubra em uma assadeira forrada e deixe crescer por {time2}."
+  bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar e soar oca. Deixe esfriar sobre uma grade por {time2}."
+  tips: "Se a trança ficar apertada, rasga ao crescer."
+fr:
+  title: Tresse briochée allemande
+  aka: [tresse de Pâques]
+  knead: "Pétrissez {le flour+milk+yeast+sugar+salt} {time}, en ajoutant {le butter} à mi-parcours, en une pâte lisse et élastique.[ Incorporez {le raisin}.]"
+  plait: "Roulez trois cordons de {40 cm}, tressez sans serrer et rentrez les bouts. Laissez lever {time2} à couvert sur une plaque chemisée."
+  bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à ce qu'elle soit dorée et sonne creux. Laissez refroidir {time2} sur une grille."
+  tips: "Trop serrée, la tresse se déchire en gonflant."
+de:
+  title: Hefezopf
+  aka: [Hefekranz, Striezel, Rosinenzopf, süßer Hefezopf]
+  knead: "{Den flour+milk+yeast+sugar+salt} {time} zu einem glatten, elastischen Teig kneten, nach der halben Zeit {den butter} zugeben.[ {Den raisin} unterkneten.]"
+  plait: "Drei Stränge von {40 cm} rollen, locker flechten und die Enden unterschlagen. Auf einem Blech mit Backpapier zugedeckt {time2} gehen lassen."
+  bake: "[Mit {dem egg} bestreichen. ][Mit {dem pearl} bestreuen. ]{time} backen, bis er goldbraun ist und hohl klingt. {time2} auf einem Gitter abkühlen lassen."
+  tips: "Locker flechten, sonst reißt er beim Aufgehen."
+it:
+  title: Treccia dolce tedesca
+  aka: [treccia di Pasqua tedesca]
+  knead: "Impastate {il flour+milk+yeast+sugar+salt} per {time}, unendo a metà {il butter}, finché l'impasto è liscio ed elastico.[ Incorporate {il raisin}.]"
+  plait: "Formate tre cordoni di {40 cm}, intrecciate senza stringere e ripiegate sotto le punte. Coprite su una teglia foderata e fate lievitare {time2}."
+  bake: "[Spennellate con {il egg}. ][Cospargete con {il pearl}. ]Cuocete {time}, finché è dorata e suona vuota. Fate raffreddare {time2} su una gratella."
+  tips: "Se è troppo stretta, si strappa lievitando."

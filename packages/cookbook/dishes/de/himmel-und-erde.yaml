@@ -1,0 +1,57 @@
+home: [DE, NL]
+family: mash
+serves: 4
+prep: 10
+aka: [Himmel und Erde, Himmel un Ääd, hete bliksem]
+items:
+  potato: 1 kg, core, peeled-chunks
+  apple: 600 g, core, peeled-chunks
+  onion: 2, rings
+  pudding: black-pudding 400 g, optional, sliced-thick
+  butter: 60 g
+  milk: 150 ml, hot
+  sugar: 1 tbsp, minor
+  salt: 1 tsp
+steps: { boil-until-tender: "18, of potato", stew: "10, during", fry: "12, during", mash: 2 }
+en:
+  title: Himmel und Erde
+  aka: [heaven and earth, German potato and apple mash]
+  stew: "Meanwhile stew {the apple} with {the sugar} and a splash of water, covered, for {time}, until soft but still chunky."
+  fry: "Fry {the onion} in half of {the butter} over a medium heat for {time}, until brown.[ Push aside and crisp {the pudding} on both sides, until cooked through.]"
+  mash: "Mash {the potato} with {the milk+salt}, plus the rest of {the butter}. Swirl in the fruit and top with everything from the pan."
+  tips: "A tart variety of {apple.sg} keeps it from turning sweet."
+es:
+  title: Himmel und Erde
+  aka: [cielo y tierra]
+  stew: "Mientras, cuece {el apple} con {el sugar} y un chorrito de agua {time} con tapa, hasta obtener una compota con trozos."
+  fry: "Dora {el onion} en la mitad {del butter} {time} a fuego medio.[ Aparta a un lado y dora {el pudding} por ambas caras, hasta que el centro esté bien hecho.]"
+  mash: "Aplasta {el potato} con {el milk+salt}, más el resto {del butter}. Mezcla apenas con la fruta y reparte encima lo de la sartén."
+  tips: "Con una variedad ácida de {apple.sg} no queda empalagoso."
+pt:
+  title: Himmel und Erde
+  aka: [céu e terra]
+  stew: "Enquanto isso, cozinhe {o apple} com {o sugar} e um pouco de água por {time}, com tampa, até amaciar sem desmanchar."
+  fry: "Doure {o onion} em metade {do butter} por {time}, em fogo médio.[ Afaste para o lado e doure {o pudding} dos dois lados, até cozinhar por completo.]"
+  mash: "Amasse {o potato} com {o milk+salt}, mais o resto {do butter}. Misture de leve com a fruta e cubra com o que está na frigideira."
+  tips: "Uma variedade ácida de {apple.sg} evita que fique doce demais."
+fr:
+  title: Himmel und Erde
+  aka: [ciel et terre]
+  stew: "Pendant ce temps, faites compoter {le apple} {time} à couvert avec {le sugar} et un peu d'eau, en gardant des morceaux."
+  fry: "Faites brunir {le onion} {time} dans la moitié {du butter}, à feu moyen.[ Poussez sur le côté et poêlez {le pudding} sur les deux faces, jusqu'à cuisson à cœur.]"
+  mash: "Écrasez {le potato} avec {le milk+salt}, puis le reste {du butter}. Mêlez à peine aux fruits et couvrez du contenu de la poêle."
+  tips: "Une variété de {apple.sg} acidulée évite que le plat soit trop doux."
+de:
+  title: Himmel und Erde
+  aka: [Himmel und Ääd]
+  stew: "Inzwischen {den apple} mit {dem sugar} und einem Schuss Wasser zugedeckt {time} weich, aber noch stückig dünsten."
+  fry: "{Den onion} in der halben Menge {butter} bei mittlerer Hitze {time} bräunen.[ An den Rand schieben und {den pudding} von beiden Seiten knusprig braten und durchgaren.]"
+  mash: "{Den potato} mit {dem milk+salt} sowie dem Rest {butter} stampfen. Das Kompott locker unterziehen und den Pfanneninhalt darauf anrichten."
+  tips: "Säuerliche {apple.pl} wie Boskoop passen am besten."
+it:
+  title: Himmel und Erde
+  aka: [cielo e terra]
+  stew: "Intanto stufate {il apple} con {il sugar} e un goccio d'acqua per {time}, con il coperchio, lasciando qualche pezzo."
+  fry: "Fate brunire {il onion} in metà {del butter} per {time} a fuoco medio.[ Spostate di lato e rosolate {il pudding} sui due lati, fino a completa cottura.]"
+  mash: "Schiacciate {il potato} con {il milk+salt}, più il resto {del butter}. Amalgamate appena con la frutta e completate con il contenuto della padella."
+  tips: "Con una varietà di {apple.sg} acidula non risulta troppo dolce."

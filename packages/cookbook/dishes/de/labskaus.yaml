@@ -1,0 +1,54 @@
+home: [DE]
+family: mash
+serves: 4
+prep: 10
+aka: [Labskaus]
+items:
+  potato: 800 g, core, peeled-chunks
+  beef: corned-beef 340 g, core, diced
+  beet: pickled-beetroot 200 g, core, diced-small
+  onion: 2, chopped
+  gherkin: 150 g
+  egg: 4
+  herring: pickled-herring 200 g, optional
+  butter: 40 g
+  pepper: to-taste
+steps: { boil-until-tender: "17, of potato", fry: "5 + 4, during", mash: 3, eggs: "3, during" }
+en:
+  title: Hamburg labskaus
+  aka: [German sailor's hash]
+  fry: "Meanwhile soften {the onion} in half of {the butter} for {time}. Add {the beef} and stir for {time2}, until it falls apart and is cooked through."
+  mash: "Mash {the potato} coarsely and stir in the meat with {the beet+pepper}. Loosen with brine from {the gherkin} and heat through."
+  eggs: "Fry {the egg} in the rest of {the butter} for {time} and set on top. Serve with {the gherkin+herring}."
+  tips: "Taste before seasoning further: the meat and the brine are salty."
+es:
+  title: Labskaus de Hamburgo
+  fry: "Mientras, sofríe {el onion} en la mitad {del butter} {time}. Añade {el beef} y remueve {time2}, hasta que todo se deshaga y esté bien hecho."
+  mash: "Aplasta {el potato} sin afinar y mezcla con la carne, {el beet+pepper}. Aligera con líquido {del gherkin} y calienta bien."
+  eggs: "Fríe {el egg} {time} en el resto {del butter} y coloca encima. Sirve con {el gherkin+herring}."
+  tips: "Prueba antes de sazonar: la carne y el líquido ya aportan mucho sabor."
+pt:
+  title: Labskaus de Hamburgo
+  fry: "Enquanto isso, refogue {o onion} em metade {do butter} por {time}. Junte {o beef} e mexa por {time2}, até desmanchar e cozinhar por completo."
+  mash: "Amasse {o potato} grosseiramente e misture com a carne, {o beet+pepper}. Amoleça com líquido {do gherkin} e aqueça bem."
+  eggs: "Frite {o egg} no resto {do butter} por {time} e ponha por cima. Sirva com {o gherkin+herring}."
+  tips: "Prove antes de temperar mais: a carne e a conserva são salgadas."
+fr:
+  title: Labskaus de Hambourg
+  fry: "Pendant ce temps, faites fondre {le onion} {time} dans la moitié {du butter}. Ajoutez {le beef} et remuez {time2}, jusqu'à cuisson à cœur : la viande doit se défaire."
+  mash: "Écrasez grossièrement {le potato} et incorporez la viande, {le beet+pepper}. Détendez avec du jus {du gherkin} et réchauffez."
+  eggs: "Cuisez {le egg} au plat {time} dans le reste {du butter} et posez dessus. Servez avec {le gherkin+herring}."
+  tips: "Goûtez avant de rectifier : la viande et la saumure sont bien relevées."
+de:
+  title: Hamburger Labskaus
+  aka: [Seemannslabskaus]
+  fry: "Inzwischen {den onion} in der halben Menge {butter} {time} glasig dünsten. {Den beef} zugeben und {time2} rühren, bis das Fleisch zerfällt und durchgegart ist."
+  mash: "{Den potato} grob stampfen und das Fleisch mit {dem beet+pepper} unterrühren. Mit Lake {vom gherkin} geschmeidig rühren und erhitzen."
+  eggs: "{Den egg} im Rest {butter} {time} braten und daraufsetzen. Mit {dem gherkin+herring} anrichten."
+  tips: "Vor dem Nachwürzen probieren, Fleisch und Lake sind schon salzig."
+it:
+  title: Labskaus di Amburgo
+  fry: "Intanto fate appassire {il onion} in metà {del butter} per {time}. Unite {il beef} e mescolate {time2}, finché la carne si sfalda ed è ben cotta."
+  mash: "Schiacciate grossolanamente {il potato} e incorporate la carne, {il beet+pepper}. Ammorbidite con il liquido {del gherkin} e scaldate bene."
+  eggs: "Cuocete {il egg} al tegamino nel resto {del butter} per {time} e adagiate sopra. Servite con {il gherkin+herring}."
+  tips: "Assaggiate prima di condire ancora: carne e salamoia sono già sapide."

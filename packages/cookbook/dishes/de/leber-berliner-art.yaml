@@ -1,0 +1,63 @@
+home: [DE]
+family: saute
+serves: 4
+prep: 8
+aka: [Leber Berliner Art, Berliner Leber]
+items:
+  liver: calf-liver or liver 600 g, core, sliced
+  apple: 2, core, cored, rings
+  onion: 3, core, rings
+  flour: or gluten-free-flour 3 tbsp
+  butter: 40 g
+  oil: 2 tbsp
+  salt: 0.75 tsp
+  pepper: to-taste
+steps: { onions: 10, apples: 4, fry: 3, finish: 1 }
+en:
+  title: Berlin-style liver
+  aka: [liver with apples and onions]
+  onions: "Fry {the onion} in half of {the butter} over a medium heat for {time}, until golden brown. Keep warm."
+  apples: "Fry {the apple} in the rest of {the butter} for {time}, turning once, until just soft. Keep warm too."
+  fry: "Pat {the liver} dry, dust with {the flour} and fry in {the oil} over a medium heat for {time} a side, until just cooked through."
+  finish: "Season only now with {the salt+pepper}, and top with {the apple+onion}."
+  serve: "With {mashed-potato}."
+es:
+  title: Hígado a la berlinesa
+  aka: [hígado con manzana y cebolla]
+  onions: "Dora {el onion} en la mitad {del butter} {time} a fuego medio. Reserva al calor."
+  apples: "Dora {el apple} en el resto {del butter} {time}, girando una vez, y reserva también."
+  fry: "Seca {el liver}, pasa por {el flour} y fríe en {el oil} {time} por lado a fuego medio, hasta que esté bien hecho pero jugoso."
+  finish: "Sazona solo ahora con {el salt+pepper} y cubre con {el apple+onion}."
+  serve: "Con {mashed-potato}."
+pt:
+  title: Fígado à berlinense
+  aka: [fígado com maçã e cebola]
+  onions: "Doure {o onion} em metade {do butter} por {time}, em fogo médio. Reserve em lugar quente."
+  apples: "Doure {o apple} no resto {do butter} por {time}, virando uma vez, e reserve também."
+  fry: "Seque {o liver}, passe {no flour} e frite {no oil} por {time} de cada lado, em fogo médio, só até cozinhar por completo."
+  finish: "Tempere só agora com {o salt+pepper} e cubra com {o apple+onion}."
+  serve: "Com {mashed-potato}."
+fr:
+  title: Foie à la berlinoise
+  aka: [foie de veau aux pommes et aux oignons]
+  onions: "Faites dorer {le onion} {time} dans la moitié {du butter}, à feu moyen. Gardez au chaud."
+  apples: "Poêlez {le apple} {time} dans le reste {du butter}, en retournant une fois, et réservez aussi."
+  fry: "Épongez {le liver}, passez dans {le flour} et poêlez {time} par face dans {le oil}, à feu moyen, juste jusqu'à cuisson à cœur."
+  finish: "Assaisonnez seulement alors avec {le salt+pepper} et garnissez avec {le apple+onion}."
+  serve: "Avec {du mashed-potato}."
+de:
+  title: Leber Berliner Art
+  aka: [Leber mit Apfel und Zwiebeln, Kalbsleber Berliner Art, gebratene Leber]
+  onions: "{Den onion} in der halben Menge {butter} bei mittlerer Hitze {time} goldbraun braten. Warm stellen."
+  apples: "{Den apple} im Rest {butter} {time} knapp weich braten, einmal wenden. Ebenfalls warm stellen."
+  fry: "{Den liver} trocken tupfen, {im flour} wenden und {im oil} bei mittlerer Hitze pro Seite {time} gerade eben durchgaren."
+  finish: "Erst jetzt mit {salt+pepper} würzen und mit {dem apple+onion} belegen."
+  serve: "Mit {mashed-potato}."
+it:
+  title: Fegato alla berlinese
+  aka: [fegato con mele e cipolle]
+  onions: "Dorate {il onion} in metà {del butter} per {time} a fuoco medio. Tenete in caldo."
+  apples: "Rosolate {il apple} nel resto {del butter} per {time}, girando una volta, e tenete da parte."
+  fry: "Asciugate {il liver}, passate {nel flour} e rosolate {nel oil} {time} per lato a fuoco medio, finché è ben cotto ma morbido."
+  finish: "Condite solo ora con {il salt+pepper} e coprite con {il apple+onion}."
+  serve: "Con {mashed-potato}."

@@ -1,0 +1,70 @@
+home: [DE, AT, CH]
+family: cutlet
+classic: true
+serves: 4
+prep: 5
+aka: [Schnitzel Wiener Art, Schweineschnitzel]
+items:
+  pork: pork-escalope 600 g, core
+  flour: or gluten-free-flour 50 g
+  egg: 2, beaten
+  crumbs: breadcrumbs 150 g, core
+  oil: 200 ml, for-frying
+  lemon: 1, optional, wedges
+  salt: 0.75 tsp
+  pepper: to-taste
+steps: { pound: 4, coat: 6, fry: 3 + 3, finish: 7 }
+en:
+  title: German pork schnitzel
+  aka: [pork schnitzel]
+  pound: "Pound {the pork} under baking paper to {5 mm} thick and season with {the salt+pepper}."
+  coat: "Turn each piece in {the flour}, then in {the egg} and last in {the crumbs}, shaking off what is loose."
+  fry: "Heat {the oil} in a wide frying pan over a medium-high heat. Fry half of the schnitzels for {time}, turn and fry for {time2}, until golden and cooked through."
+  finish: "Drain on kitchen paper and fry the rest.[ Serve with {the lemon}.]"
+  tips: "Do not press the coating on, and rock the pan so that the fat washes over it."
+  serve: "With fried {potato.pl} or {fries}."
+es:
+  title: Schnitzel de cerdo
+  aka: [escalope de cerdo empanado]
+  pound: "Aplana {el pork} bajo un papel de horno hasta unos {5 mm} y sazona con {el salt+pepper}."
+  coat: "Pasa cada pieza por {el flour}, luego por {el egg} y al final por {el crumbs}, sacudiendo lo que sobre."
+  fry: "Calienta {el oil} en una sartén ancha a fuego medio-alto. Fríe la mitad de las piezas {time} por un lado y {time2} por el otro, hasta que estén doradas y bien hechas."
+  finish: "Escurre sobre papel de cocina y fríe el resto.[ Sirve con {el lemon}.]"
+  tips: "No aprietes el empanado y mueve la sartén para que la grasa lo bañe."
+  serve: "Con {potato.pl} salteadas o {fries}."
+pt:
+  title: Schnitzel de porco
+  aka: [bife de porco empanado]
+  pound: "Bata {o pork} sob uma folha de papel até chegar a {5 mm} e tempere com {o salt+pepper}."
+  coat: "Passe cada pedaço {no flour}, depois {no egg} e por fim {no crumbs}, tirando o excesso."
+  fry: "Aqueça {o oil} em uma frigideira larga, em fogo médio-alto. Frite metade dos pedaços por {time}, vire e deixe mais {time2}, até dourar e cozinhar por completo."
+  finish: "Escorra em papel absorvente e frite o restante.[ Sirva com {o lemon}.]"
+  tips: "Não aperte a crosta e balance a frigideira para a gordura passar por cima."
+  serve: "Com {potato.pl} salteadas ou {fries}."
+fr:
+  title: Schnitzel de porc
+  aka: [escalope de porc panée]
+  pound: "Aplatissez {le pork} à {5 mm} sous du papier cuisson et assaisonnez avec {le salt+pepper}."
+  coat: "Passez chaque pièce dans {le flour}, puis {le egg} et enfin {le crumbs}, en secouant l'excédent."
+  fry: "Chauffez {le oil} dans une grande poêle à feu assez vif. Faites dorer la moitié des pièces {time}, puis {time2} sur l'autre face, jusqu'à cuisson à cœur."
+  finish: "Égouttez sur du papier absorbant et faites frire le reste.[ Servez avec {le lemon}.]"
+  tips: "N'appuyez pas sur la panure et agitez la poêle pour la napper de gras."
+  serve: "Avec {du potato.pl} sautées ou {du fries}."
+de:
+  title: Schnitzel Wiener Art
+  aka: [paniertes Schnitzel, paniertes Schweineschnitzel, Schweinsschnitzel]
+  pound: "{Den pork} unter Backpapier {5 mm} dünn klopfen und mit {salt+pepper} würzen."
+  coat: "Jedes Stück {im flour} wenden, durch {den egg} ziehen und mit {dem crumbs} panieren. Lose Reste abschütteln."
+  fry: "{Den oil} in einer weiten Pfanne gut erhitzen. Die Hälfte der Schnitzel {time} backen, wenden und in {time2} goldbraun durchgaren."
+  finish: "Auf Küchenpapier abtropfen lassen und die übrigen ausbacken.[ Mit {dem lemon} servieren.]"
+  tips: "Die Panade nicht andrücken und die Pfanne schwenken, damit Fett darüberschwappt."
+  serve: "Dazu {potato~salat} oder {fries}."
+it:
+  title: Schnitzel di maiale
+  aka: [cotoletta di maiale alla tedesca]
+  pound: "Battete {il pork} sotto la carta forno fino a {5 mm} e condite con {il salt+pepper}."
+  coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel crumbs}, scuotendo l'eccesso."
+  fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Friggete metà delle fette {time} da un lato e {time2} dall'altro, finché sono dorate e ben cotte."
+  finish: "Scolate su carta da cucina e friggete le altre.[ Servite con {il lemon}.]"
+  tips: "Non premete la panatura e muovete la padella perché il grasso la ricopra."
+  serve: "Con {potato.pl} saltate o {fries}."

@@ -1,0 +1,66 @@
+home: [DE, AT]
+family: roast
+classic: true
+serves: 4
+least: 2
+difficulty: medium
+prep: 10
+aka: [Schweinshaxe, Haxe, Stelze]
+items:
+  pork: pork-knuckle 2 kg, core
+  onion: 2, wedges
+  carrot: 2, optional, chunks
+  garlic: 3 clove, minor, crushed
+  caraway: 2 tsp, minor
+  beer: dark-beer or beer 330 ml
+  water: 400 ml
+  salt: 2.5 tsp
+steps: { heat-oven: 160C, rub: 8, roast: 150, crisp: "15-20, 240C", sauce: "8, during" }
+en:
+  title: Bavarian pork knuckle
+  aka: [German pork knuckle, roast pork hock]
+  rub: "Score the rind of {the pork} in diamonds and rub in {the salt}. Rub the bare meat with {the garlic+caraway}."
+  roast: "Stand bone up in a roasting tin with {the onion+carrot+water}. Roast for {time}, adding {the beer} to the tin by degrees, until cooked through and loose on the bone."
+  crisp: "Move to a rack over a tray and roast at {temp} for {time}, until the rind blisters all over."
+  sauce: "Meanwhile strain and skim the juices and boil them down for gravy."
+  tips: "Keep the rind dry: basting makes it leathery."
+es:
+  title: Codillo asado a la bávara
+  aka: [codillo alemán, codillo al horno, chamorro alemán]
+  rub: "Marca en rombos la piel {del pork} y frótala con {el salt}. Unta la carne descubierta con {el garlic+caraway}."
+  roast: "Coloca con el hueso hacia arriba en una fuente con {el onion+carrot+water}. Asa {time}, añadiendo {el beer} al fondo poco a poco, hasta que la carne esté bien hecha y se suelte del hueso."
+  crisp: "Pasa a una rejilla sobre una bandeja y asa a {temp} {time}, hasta que la piel se infle."
+  sauce: "Mientras, cuela el jugo, desgrásalo y redúcelo."
+  tips: "No mojes la piel, o quedará correosa."
+pt:
+  title: "{pork-knuckle.sg} à bávara"
+  aka: [joelho de porco assado, joelho de porco alemão]
+  rub: "Risque a pele {do pork} em losangos e esfregue {o salt}. Tempere a carne exposta com {o garlic+caraway}."
+  roast: "Ponha com o osso para cima em uma assadeira com {o onion+carrot+water}. Asse por {time}, juntando {o beer} ao fundo aos poucos, até cozinhar por completo e soltar do osso."
+  crisp: "Passe para uma grade sobre outra assadeira e asse a {temp} por {time}, até a pele estalar."
+  sauce: "Enquanto isso, coe o molho, tire a gordura e reduza."
+  tips: "Não regue a pele, ou ela fica dura."
+fr:
+  title: Jarret de porc rôti à la bavaroise
+  aka: [jarret de porc à la bière, jambonneau grillé]
+  rub: "Quadrillez la couenne {du pork} et frottez-la avec {le salt}. Enduisez la chair avec {le garlic+caraway}."
+  roast: "Dressez, os vers le haut, dans un plat avec {le onion+carrot+water}. Rôtissez {time} en versant peu à peu {le beer} au fond, jusqu'à cuisson à cœur : la viande se détache de l'os."
+  crisp: "Posez sur une grille au-dessus d'une plaque et enfournez {time} à {temp}, jusqu'à ce que la couenne souffle."
+  sauce: "Pendant ce temps, filtrez le jus, dégraissez-le et faites-le réduire."
+  tips: "N'arrosez pas la couenne : elle deviendrait coriace."
+de:
+  title: "Knusprige {pork-knuckle.sg}"
+  aka: [Schweinehaxe, Grillhaxe, Schweinshaxn, Schweinsstelze]
+  rub: "Die Schwarte {vom pork} rautenförmig einritzen und mit {dem salt} einreiben. Das offene Fleisch mit {dem garlic+caraway} würzen."
+  roast: "Mit dem Knochen nach oben mit {dem onion+carrot+water} in einen Bräter stellen. {time} braten und nach und nach {den beer} angießen, bis das Fleisch durchgegart ist und sich vom Knochen löst."
+  crisp: "Auf einen Rost über einem Blech setzen und bei {temp} {time} braten, bis die Schwarte rundum Blasen wirft."
+  sauce: "Inzwischen den Bratensaft durchsieben, entfetten und einkochen."
+  tips: "Die Schwarte nicht begießen, sonst wird sie ledrig."
+it:
+  title: Stinco di maiale alla bavarese
+  aka: [stinco alla birra, stinco di maiale al forno]
+  rub: "Incidete a rombi la cotenna {del pork} e strofinatela con {il salt}. Insaporite la polpa scoperta con {il garlic+caraway}."
+  roast: "Mettete in teglia con l'osso in alto, con {il onion+carrot+water}. Arrostite {time}, versando man mano {il beer} sul fondo, finché la carne è ben cotta e si stacca dall'osso."
+  crisp: "Trasferite su una griglia sopra una leccarda e infornate a {temp} per {time}, finché la cotenna fa le bolle."
+  sauce: "Intanto filtrate il fondo, sgrassatelo e restringetelo."
+  tips: "Non bagnate la cotenna, o resterà gommosa."

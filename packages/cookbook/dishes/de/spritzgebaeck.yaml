@@ -1,0 +1,57 @@
+home: [DE, AT, FR]
+family: cookie
+serves: 10
+prep: 5
+aka: [Spritzgebäck, spritz bredele]
+items:
+  butter: 200 g, core, softened
+  sugar: icing-sugar 120 g
+  flour: 280 g, core
+  almond: ground-almond or ground-hazelnut 70 g
+  milk: 4 tbsp
+  vanilla: 1 tsp, minor
+  salt: 1 pinch
+  chocolate: dark-chocolate 100 g, optional, melted
+steps: { beat: 5 + 2, pipe: 15 + 20, heat-oven: 180C, bake: 10-12 + 20 }
+en:
+  title: German spritz biscuits
+  aka: [spritz cookies]
+  beat: "Beat {the butter+sugar+vanilla+salt} for {time}, until very pale. Briefly stir in {the flour+almond+milk}."
+  pipe: "Pipe {6 cm} sticks, rings and S shapes through a large star nozzle onto lined trays. Refrigerate for {time2}."
+  bake: "Bake for {time}, until golden at the edges, and cool on a rack for {time2}.[ Dip the ends in {the chocolate} and leave to set.]"
+  tips: "Fill the bag only a little at a time: it is much easier to squeeze."
+es:
+  title: Pastas rizadas alemanas
+  aka: [galletas spritz]
+  beat: "Bate {el butter+sugar+vanilla+salt} {time}, hasta que blanquee. Incorpora brevemente {el flour+almond+milk}."
+  pipe: "Con una boquilla de estrella grande, forma bastones, aros y eses de {6 cm} en bandejas con papel. Refrigera {time2}."
+  bake: "Hornea {time}, hasta que los bordes se doren, y enfría {time2} en una rejilla.[ Baña las puntas en {el chocolate} y deja endurecer.]"
+  tips: "Llena poco la manga: cuesta mucho menos apretar."
+pt:
+  title: Spritzgebäck
+  aka: [biscoitos spritz]
+  beat: "Bata {o butter+sugar+vanilla+salt} por {time}, até clarear bem. Misture rapidamente {o flour+almond+milk}."
+  pipe: "Com um bico estrela grande, faça bastões, argolas e esses de {6 cm} em assadeiras forradas. Leve à geladeira por {time2}."
+  bake: "Asse por {time}, até as bordas dourarem, e deixe esfriar sobre uma grade por {time2}.[ Mergulhe as pontas {no chocolate} e deixe firmar.]"
+  tips: "Ponha pouca massa no saco de cada vez: fica mais fácil apertar."
+fr:
+  title: Sablés spritz
+  aka: [spritz de Noël, spritzbredele]
+  beat: "Battez {le butter+sugar+vanilla+salt} {time} pour faire blanchir. Incorporez rapidement {le flour+almond+milk}."
+  pipe: "À la grosse douille cannelée, dressez des bâtonnets, des anneaux et des S de {6 cm} sur des plaques chemisées. Réfrigérez {time2}."
+  bake: "Enfournez {time}, jusqu'à ce que les bords dorent, et laissez refroidir {time2} sur une grille.[ Trempez les bouts dans {le chocolate} et laissez prendre.]"
+  tips: "Remplissez peu la poche : elle sera bien plus facile à presser."
+de:
+  title: Spritzgebäck
+  aka: [Omas Spritzgebäck]
+  beat: "{Den butter+sugar+vanilla+salt} {time} hellcremig schlagen. {Den flour+almond+milk} nur kurz unterrühren."
+  pipe: "Mit großer Sterntülle Stangen, Kränze und S-Formen von {6 cm} auf Bleche mit Backpapier spritzen. {time2} kalt stellen."
+  bake: "{time} backen, bis die Ränder goldgelb sind, und {time2} auf einem Gitter auskühlen lassen.[ Die Enden in {den chocolate} tauchen und fest werden lassen.]"
+  tips: "Immer nur wenig Teig in den Beutel füllen, dann spritzt es sich leichter."
+it:
+  title: Frollini montati tedeschi
+  aka: [biscotti spritz]
+  beat: "Montate {il butter+sugar+vanilla+salt} per {time}, finché il composto è chiarissimo. Incorporate brevemente {il flour+almond+milk}."
+  pipe: "Con una grossa bocchetta a stella formate bastoncini, anelli ed esse di {6 cm} su teglie foderate. Tenete in frigorifero {time2}."
+  bake: "Cuocete {time}, finché i bordi sono dorati, e fate raffreddare {time2} su una gratella.[ Tuffate le punte {nel chocolate} e fate rapprendere.]"
+  tips: "Riempite poco la tasca: si preme molto più facilmente."

@@ -1,0 +1,49 @@
+home: [DE, AT, CH]
+family: toast
+classic: true
+serves: 2
+prep: 3
+aka: [Toast Hawaii, Hawaii-Toast, Hawaiitoast]
+items:
+  bread: sandwich-bread 4 slice, core
+  ham: 4 slice
+  pineapple: canned-pineapple 160 g, core, sliced, drained
+  cheese: gouda or emmental 4 slice, core
+  butter: 15 g, softened
+  cherry: glace-cherry 20 g, optional
+steps: { heat-oven: 200C, build: 5, bake: 8-10 }
+en:
+  title: Toast Hawaii
+  aka: [Hawaiian toast]
+  build: "Lightly toast {the bread}, spread with {the butter} and lay on a lined tray. Top each slice with {the ham}, a ring of {pineapple} and {the cheese}."
+  bake: "Bake for {time}, until melted and lightly browned.[ Set {the cherry} in the hollows.]"
+  tips: "Pat the fruit dry, so that the base stays crisp."
+es:
+  title: Tostada Hawái
+  aka: [tostada hawaiana]
+  build: "Tuesta un poco {el bread}, unta con {el butter} y pon en una bandeja con papel. Cubre cada rebanada con {el ham}, un aro de {pineapple} y {el cheese}."
+  bake: "Hornea {time}, hasta que se funda y empiece a dorarse.[ Coloca {el cherry} en los huecos.]"
+  tips: "Seca bien la fruta para que la base siga crujiente."
+pt:
+  title: Torrada Havaí
+  aka: [torrada havaiana]
+  build: "Toste de leve {o bread}, espalhe {o butter} e ponha em uma assadeira forrada. Cubra cada fatia com {o ham}, uma rodela de {pineapple} e {o cheese}."
+  bake: "Asse por {time}, até derreter e começar a dourar.[ Ponha {o cherry} no centro.]"
+  tips: "Seque bem a fruta para a base continuar crocante."
+fr:
+  title: Toast Hawaï
+  aka: [croque hawaïen, croque Hawaï]
+  build: "Faites à peine griller {le bread}, tartinez {de butter} et posez sur une plaque chemisée. Garnissez chaque tranche avec {le ham}, une rondelle {de pineapple} et {le cheese}."
+  bake: "Faites gratiner {time} au four.[ Placez {le cherry} dans les creux.]"
+  tips: "Épongez bien les fruits pour garder une base croustillante."
+de:
+  title: Toast Hawaii
+  build: "{Den bread} hell vorrösten, mit {dem butter} bestreichen und auf ein Blech mit Backpapier legen. Jede Scheibe mit {ham}, einem Ring {pineapple} und {cheese} belegen."
+  bake: "{time} überbacken, bis alles geschmolzen und leicht gebräunt ist.[ {Den cherry} in die Mulden setzen.]"
+  tips: "Die Ringe gut trocken tupfen, damit der Boden knusprig bleibt."
+it:
+  title: Toast Hawaii
+  aka: [toast hawaiano]
+  build: "Tostate appena {il bread}, spalmate con {il butter} e mettete su una teglia foderata. Coprite ogni fetta con {il ham}, un anello di {pineapple} e {il cheese}."
+  bake: "Fate gratinare in forno per {time}.[ Sistemate {il cherry} al centro.]"
+  tips: "Asciugate bene la frutta, così la base resta croccante."
