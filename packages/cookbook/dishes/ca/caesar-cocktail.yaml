@@ -17,7 +17,7 @@ steps: { edge: 2, stir: 2 }
 en:
   title: Bloody Caesar
   edge: "Wet the rims of tall glasses with {the lime}, dip in {the rim} and fill with {the ice}."
-  stir: "Add {the vodka+juice+sauce+hot} and the strained liquid from {the clam}, keeping the solids for another dish. Stir well[ and stand {the celery} in the glass]."
+  stir: "Add {the vodka+juice+sauce+hot} with the strained liquid from {the clam}, keeping the solids for another dish. Stir well[ and stand {the celery} in the glass]."
 es:
   title: Cóctel Bloody Caesar
   edge: "Moja el borde de vasos altos con {el lime}, pásalo por {el rim} y llena con {el ice}."

@@ -20,7 +20,7 @@ en:
   title: Halifax donair
   loaf: "Knead {the beef+breadcrumbs+oregano+paprika+salt} with most of {the garlic} for {time}, until sticky. Shape a tight loaf and bake for {time2}, until cooked through."
   sauce: "Fold {the vinegar} and the rest of {the garlic} gently into {the milk} until thick. Chill the sauce and the cooled loaf for {time2}."
-  build: "Shave the meat thinly and sear in a hot pan. Dampen and warm {the pitta}, fill with the meat, {the tomato+onion} and the sauce, and roll up."
+  build: "Shave the meat thinly and sear in a hot pan. Dampen and warm {the pitta}, fill with the meat, top with {the tomato+onion}, spoon on the sauce and roll up."
 es:
   title: Donair de Halifax
   loaf: "Amasa {el beef+breadcrumbs+oregano+paprika+salt} con tres cuartos {del garlic} {time}. Forma un rollo compacto y hornea {time2}, hasta que esté bien hecho."
@@ -40,7 +40,7 @@ de:
   title: Halifax Donair
   loaf: "{Den beef+breadcrumbs+oregano+paprika+salt} mit drei Vierteln {vom garlic} {time} klebrig kneten. Einen festen Laib formen und {time2} backen, bis er durchgegart ist."
   sauce: "{Den vinegar} und den Rest {vom garlic} behutsam unter {den milk} ziehen, bis die Sauce andickt. Sauce und abgekühlten Laib {time2} kalt stellen."
-  build: "Das Fleisch dünn aufschneiden und scharf anbraten. {Den pitta} anfeuchten, erwärmen, mit dem Fleisch, {dem tomato+onion} füllen, mit Sauce beträufeln und aufrollen."
+  build: "Das Fleisch dünn aufschneiden und scharf anbraten. {Den pitta} anfeuchten, erwärmen, mit dem Fleisch belegen, {den tomato+onion} daraufgeben, mit Sauce beträufeln und aufrollen."
 it:
   title: Donair di Halifax
   loaf: "Impastate {il beef+breadcrumbs+oregano+paprika+salt} con tre quarti {del garlic} per {time}. Formate un polpettone compatto e infornate {time2}, finché è ben cotto."

@@ -43,3 +43,5 @@ it:
   knead: "Impastate {il flour+yeast+milk+butter+salt} con un quarto {del sugar} per {time}, finché l'impasto è liscio."
   fry: "Tirate ovali sottili di {18 cm} e dorateli uno alla volta, {time} per lato. Scolate e passateli caldi nel resto {del sugar} mescolato con {il cinnamon}."
   serve: "Con qualche goccia di {lemon.sg}."
+pt-PT:
+  title: Caudas de castor canadianas

@@ -7,7 +7,7 @@ prep: 10
 aka: [pani puri, golgappa, gol gappe, puchka]
 items:
   semolina: 170 g, core
-  warm: water 90 ml, lukewarm
+  warm: water 90 ml, lukewarm, for-dough
   potato: boiled-potato 300 g, core, mashed
   chickpea: 150 g, optional, drained
   mint: 30 g, core
@@ -15,7 +15,7 @@ items:
   hot: green-chilli 2, minor
   tamarind: tamarind-paste 2 tbsp
   cumin: 2 tsp, minor, toasted
-  water: 700 ml, ice-cold
+  water: 700 ml, ice-cold, for-sauce
   salt: 1.5 tsp
   oil: for-frying
 steps: { knead: 8 + 30, pani: "8, during", heat-frying-oil: "5, 195C, of oil", fry: 25, fill: 5 }
@@ -42,7 +42,7 @@ fr:
   knead: "Pétrissez {le semolina+warm} {time} en une pâte ferme et élastique. Laissez reposer {time2} sous un linge humide."
   pani: "Mixez {le mint+cilantro+hot+tamarind+cumin+water} avec les deux tiers {du salt}. Filtrez et réfrigérez."
   fry: "Abaissez la pâte à {1 mm} et découpez des disques de {4 cm}. Faites-les frire en les immergeant pour qu'ils gonflent, jusqu'à ce qu'ils croustillent. Laissez refroidir."
-  fill: "Mélangez {le potato+chickpea} et le reste {du salt}. Percez chaque sphère, garnissez, plongez dans l'eau épicée et mangez d'une bouchée."
+  fill: "Mélangez {le potato+chickpea} avec le reste {du salt}. Percez chaque sphère, garnissez, plongez dans l'eau épicée et mangez d'une bouchée."
 de:
   title: Pani Puri
   knead: "{Den semolina+warm} {time} zu einem festen, elastischen Teig kneten. Unter einem feuchten Tuch {time2} ruhen lassen."

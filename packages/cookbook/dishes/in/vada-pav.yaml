@@ -17,31 +17,31 @@ items:
 steps: { boil-until-tender: "18, of potato", fill: 10, heat-frying-oil: "5, 180C, of oil", fry: 4 + 5 }
 en:
   title: Vada pav
-  fill: "Let {the seed} pop in a spoonful of {the oil} and stir in {the garlic+hot+turmeric}. Mash with {the potato} and two thirds of {the salt}, cool a little and shape into {5 cm} balls."
-  fry: "Whisk {the besan+water} and the rest of {the salt} to a thick batter. Dip the balls and fry for {time}, until golden. Press into {the roll}."
+  fill: "Let {the seed} pop in a spoonful of {the oil} and stir in {the garlic+hot+turmeric}. Mash with {the potato} and two thirds of {the salt}, cool a little and shape into {6 cm} balls."
+  fry: "Whisk {the besan+water} with the rest of {the salt} to a thick batter. Dip the balls and fry for {time}, until golden. Press into {the roll}."
   serve: "With green chutney and dry garlic chutney."
 es:
   title: Vada pav
-  fill: "Haz saltar {el seed} en una cucharada {del oil} y añade {el garlic+hot+turmeric}. Aplasta con {el potato} y dos tercios {del salt}, deja templar y forma bolas de {5 cm}."
+  fill: "Haz saltar {el seed} en una cucharada {del oil} y añade {el garlic+hot+turmeric}. Aplasta con {el potato} y dos tercios {del salt}, deja templar y forma bolas de {6 cm}."
   fry: "Bate {el besan+water} con el resto {del salt}. Baña las bolas y fríelas {time}, hasta dorar. Sirve dentro {del roll}."
   serve: "Con chutney verde y chutney seco de ajo."
 pt:
   title: Vada pav
-  fill: "Estoure {o seed} em uma colher {do oil} e junte {o garlic+hot+turmeric}. Amasse com {o potato} e dois terços {do salt}, deixe amornar e faça bolas de {5 cm}."
+  fill: "Estoure {o seed} em uma colher {do oil} e junte {o garlic+hot+turmeric}. Amasse com {o potato} e dois terços {do salt}, deixe amornar e faça bolas de {6 cm}."
   fry: "Bata {o besan+water} com o restante {do salt}. Passe as bolas na massa e frite por {time}, até dourar. Sirva dentro {do roll}."
   serve: "Com chutney verde e chutney seco de alho."
 fr:
   title: Vada pav
-  fill: "Faites éclater {le seed} dans une cuillerée {de oil} et ajoutez {le garlic+hot+turmeric}. Écrasez avec {le potato} et les deux tiers {du salt}, laissez tiédir et formez des boules de {5 cm}."
-  fry: "Fouettez {le besan+water} et le reste {du salt} en pâte épaisse. Trempez-y les boules et faites-les dorer {time}. Glissez-les dans {le roll}."
+  fill: "Faites éclater {le seed} dans une cuillerée {de oil} et ajoutez {le garlic+hot+turmeric}. Écrasez avec {le potato} et les deux tiers {du salt}, laissez tiédir et formez des boules de {6 cm}."
+  fry: "Fouettez {le besan+water} avec le reste {du salt} en pâte épaisse. Trempez-y les boules et faites-les dorer {time}. Glissez-les dans {le roll}."
   serve: "Avec du chutney vert et du chutney sec à l'ail."
 de:
   title: Vada Pav
-  fill: "{Den seed} in einem Löffel {oil} springen lassen, {den garlic+hot+turmeric} einrühren. Mit {dem potato} und zwei Dritteln {vom salt} zerdrücken, etwas abkühlen lassen und Kugeln von {5 cm} formen."
+  fill: "{Den seed} in einem Löffel {oil} springen lassen, {den garlic+hot+turmeric} einrühren. Mit {dem potato} und zwei Dritteln {vom salt} zerdrücken, etwas abkühlen lassen und Kugeln von {6 cm} formen."
   fry: "{Den besan+water} mit dem Rest {vom salt} dick anrühren. Die Kugeln eintauchen, {time} goldgelb frittieren und in {den roll} drücken."
   serve: "Mit grünem Chutney und trockenem Knoblauchchutney."
 it:
   title: Vada pav
-  fill: "Fate scoppiettare {il seed} in un cucchiaio {del oil} e unite {il garlic+hot+turmeric}. Schiacciate con {il potato} e due terzi {del salt}, fate intiepidire e formate palline di {5 cm}."
+  fill: "Fate scoppiettare {il seed} in un cucchiaio {del oil} e unite {il garlic+hot+turmeric}. Schiacciate con {il potato} e due terzi {del salt}, fate intiepidire e formate palline di {6 cm}."
   fry: "Sbattete {il besan+water} con il resto {del salt}. Tuffate le palline nella pastella e friggetele {time}, finché sono dorate. Servitele {nel roll}."
   serve: "Con chutney verde e chutney secco all'aglio."

@@ -22,36 +22,36 @@ steps: { dough: 10 + 60, filling: "8 + 10, during", heat-oven: 200C, shape: 20, 
 en:
   title: Jamaican beef patties
   dough: "Rub {the butter} roughly into {the flour+turmeric} with half of {the salt}. Bind with {the cold} and chill for {time2}."
-  filling: "Fry {the beef+onion+hot} for {time}, until no pink remains. Add {the curry+allspice+breadcrumbs+stock} and the rest of {the salt}, simmer for {time2} until thick, and cool."
+  filling: "Fry {the beef+onion+hot} for {time}, until no pink remains. Add {the curry+allspice+breadcrumbs+stock} with the rest of {the salt}, simmer for {time2} until thick, and cool."
   shape: "Roll the dough out to {3 mm} and cut {15 cm} rounds. Fill, dampen the edges, fold over and seal with a fork."
   bake: "Prick the tops and bake on a lined tray for {time}, until crisp."
 es:
   title: Empanadas jamaicanas
   dough: "Frota {el butter} con {el flour+turmeric} y la mitad {del salt}, dejando trocitos. Liga con {el cold} y refrigera {time2}."
-  filling: "Sofríe {el beef+onion+hot} {time}, hasta que no quede nada rosado. Añade {el curry+allspice+breadcrumbs+stock} y el resto {del salt}, deja espesar {time2} y enfría."
+  filling: "Sofríe {el beef+onion+hot} {time}, hasta que no quede nada rosado. Añade {el curry+allspice+breadcrumbs+stock} con el resto {del salt}, deja espesar {time2} y enfría."
   shape: "Estira la masa a {3 mm} y corta discos de {15 cm}. Rellena, humedece el borde, dobla y sella con un tenedor."
   bake: "Pínchalas y hornea {time} sobre papel, hasta que estén crujientes."
 pt:
   title: Pastéis de forno jamaicanos
   dough: "Esfarele {o butter} com {o flour+turmeric} e metade {do salt}. Dê liga com {o cold} e leve à geladeira por {time2}."
-  filling: "Refogue {o beef+onion+hot} por {time}, até não restar nada rosado. Junte {o curry+allspice+breadcrumbs+stock} e o restante {do salt}, deixe engrossar por {time2} e esfriar."
+  filling: "Refogue {o beef+onion+hot} por {time}, até não restar nada rosado. Junte {o curry+allspice+breadcrumbs+stock} com o restante {do salt}, deixe engrossar por {time2} e esfriar."
   shape: "Abra a massa com {3 mm} e corte discos de {15 cm}. Recheie, umedeça a borda, dobre e feche com um garfo."
   bake: "Fure por cima e asse em assadeira forrada por {time}, até ficarem crocantes."
 fr:
   title: Pâtés jamaïcains
   dough: "Sablez grossièrement {le butter} avec {le flour+turmeric} et la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."
-  filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que rien ne soit rosé. Ajoutez {le curry+allspice+breadcrumbs+stock} et le reste {du salt}, laissez épaissir {time2}, puis refroidir."
+  filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que rien ne soit rosé. Ajoutez {le curry+allspice+breadcrumbs+stock} avec le reste {du salt}, laissez épaissir {time2}, puis refroidir."
   shape: "Abaissez la pâte à {3 mm} et découpez des disques de {15 cm}. Garnissez, humectez le bord, repliez et soudez à la fourchette."
   bake: "Piquez le dessus et enfournez {time} sur une plaque chemisée, jusqu'à ce qu'ils croustillent."
 de:
   title: Jamaikanische Patties
   dough: "{Den butter} grob mit {dem flour+turmeric} und der Hälfte {vom salt} verreiben. Mit {dem cold} binden und {time2} kühlen."
-  filling: "{Den beef+onion+hot} {time} braten, bis nichts mehr rosa ist. {Den curry+allspice+breadcrumbs+stock} und den Rest {vom salt} zugeben, {time2} eindicken und abkühlen lassen."
+  filling: "{Den beef+onion+hot} {time} braten, bis nichts mehr rosa ist. {Den curry+allspice+breadcrumbs+stock} sowie den Rest {vom salt} zugeben, {time2} eindicken und abkühlen lassen."
   shape: "Den Teig {3 mm} dünn ausrollen und Kreise von {15 cm} ausstechen. Füllen, den Rand anfeuchten, zuklappen und mit einer Gabel festdrücken."
   bake: "Einstechen und auf Backpapier {time} knusprig backen."
 it:
   title: Fagottini giamaicani
   dough: "Sabbiate {il butter} con {il flour+turmeric} e metà {del salt}. Legate con {il cold} e lasciate {time2} in frigorifero."
-  filling: "Rosolate {il beef+onion+hot} per {time}, finché nulla è più rosa. Unite {il curry+allspice+breadcrumbs+stock} e il resto {del salt}, fate addensare {time2} e raffreddare."
+  filling: "Rosolate {il beef+onion+hot} per {time}, finché nulla è più rosa. Unite {il curry+allspice+breadcrumbs+stock} con il resto {del salt}, fate addensare {time2} e raffreddare."
   shape: "Stendete l'impasto a {3 mm} e ricavate dischi di {15 cm}. Farcite, inumidite il bordo, piegate e sigillate con una forchetta."
   bake: "Bucherellate e infornate su carta forno per {time}, finché sono croccanti."

@@ -19,7 +19,7 @@ items:
 steps: { boil: 70, fry: 10, curds: 12, finish: 10 + 3 }
 en:
   title: Egusi soup
-  boil: "Simmer {the meat} with {the water+salt} and half of {the onion}, covered, for {time}, until tender. Keep the broth."
+  boil: "Simmer {the meat} with {the water+salt} with half of {the onion}, covered, for {time}, until tender. Keep the broth."
   fry: "Blend {the capsicum+hot} with the rest of {the onion} and fry in {the palm} over a medium heat for {time}. Add half of the broth."
   curds: "Wet {the egusi} to a thick paste and drop in by the spoonful. Cover and simmer for {time} without stirring, so that it sets in curds."
   finish: "Add {the meat+shrimp+fish}, loosen with more broth and simmer for {time}. Stir in {the spinach} for {time2}."
@@ -49,14 +49,14 @@ fr:
 de:
   title: Egusi-Suppe
   boil: "{Den onion} zur Hälfte mit {dem meat+water+salt} aufsetzen und alles zugedeckt {time} weich köcheln. Den Sud aufheben."
-  fry: "Den Rest mit {dem capsicum+hot} pürieren und {im palm} bei mittlerer Hitze {time} braten. Die Hälfte vom Sud angießen."
+  fry: "Den Rest {vom onion} mit {dem capsicum+hot} pürieren und {im palm} bei mittlerer Hitze {time} braten. Die Hälfte vom Sud angießen."
   curds: "{Den egusi} zu einer dicken Paste anfeuchten und löffelweise hineinsetzen. Zugedeckt {time} ohne Rühren stocken lassen."
-  finish: "{Den meat+shrimp+fish} und etwas Sud zugeben und {time} köcheln lassen. {Den spinach} noch {time2} mitgaren."
+  finish: "{Den meat+shrimp+fish} sowie etwas Sud zugeben und {time} köcheln lassen. {Den spinach} noch {time2} mitgaren."
   serve: "Mit gestampftem Yams oder Eba."
 it:
   title: Zuppa di egusi
   boil: "Lessate {il meat} con {il water+salt} e metà {del onion} per {time} con il coperchio, finché si ammorbidisce. Tenete il brodo."
   fry: "Frullate {il capsicum+hot} con il resto {del onion} e soffriggete {time} {nel palm} a fuoco medio. Unite metà del brodo."
   curds: "Inumidite {il egusi} fino a un composto denso e versatelo a cucchiaiate. Coprite e fate rapprendere {time} senza mescolare."
-  finish: "Aggiungete {il meat+shrimp+fish} e altro brodo e cuocete {time}. Unite {il spinach} per gli ultimi {time2}."
+  finish: "Aggiungete {il meat+shrimp+fish} con altro brodo e cuocete {time}. Unite {il spinach} per gli ultimi {time2}."
   serve: "Con igname pestato o eba."

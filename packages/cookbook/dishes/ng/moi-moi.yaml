@@ -2,6 +2,7 @@ home: [NG]
 family: beans
 classic: true
 serves: 6
+least: 3
 difficulty: medium
 prep: 10
 aka: [moi moi, moin moin, moimoi]

@@ -5,7 +5,7 @@ serves: 4
 prep: 15
 aka: [bunny chow]
 items:
-  bread: 600 g, core, whole
+  bread: 600 g, core
   meat: lamb-shoulder 600 g, core, bite-size
   potato: 2, peeled-chunks
   onion: 1, chopped

@@ -1,0 +1,42 @@
+home: [AU, NZ]
+family: sweets
+serves: 12
+prep: 3
+aka: [chocolate crackles]
+items:
+  puffed: puffed-rice 120 g, core
+  fat: coconut-oil 220 g, core
+  cocoa: 30 g, core, sifted
+  sugar: icing-sugar 150 g, sifted
+  coconut: desiccated-coconut 80 g
+steps: { mix: 5, spoon: 6, chill: 1h }
+en:
+  title: Chocolate crackles
+  mix: "Mix {the puffed+cocoa+sugar+coconut} in a large bowl. Melt {the fat} gently and stir in until everything is coated."
+  spoon: "Spoon into paper cases, stirring from the bottom as you go."
+  tips: "Copha is the traditional fat. Keep them in the fridge, as they soften in the warmth."
+es:
+  title: Crujientes australianos de cacao
+  mix: "Mezcla {el puffed+cocoa+sugar+coconut} en un bol grande. Funde {el fat} a fuego suave e incorpora hasta cubrirlo todo."
+  spoon: "Reparte en cápsulas de papel, removiendo desde el fondo."
+  tips: "Guárdalos en frío: se ablandan con el calor."
+pt:
+  title: Crocantes australianos de cacau
+  mix: "Misture {o puffed+cocoa+sugar+coconut} em uma tigela grande. Derreta {o fat} em fogo baixo e envolva bem."
+  spoon: "Distribua em forminhas de papel, mexendo desde o fundo."
+  tips: "Guarde na geladeira: amolecem no calor."
+fr:
+  title: Croustillants australiens au cacao
+  mix: "Mélangez {le puffed+cocoa+sugar+coconut} dans un grand bol. Faites fondre {le fat} à feu doux et enrobez-en le tout."
+  spoon: "Répartissez dans des caissettes, en remuant depuis le fond."
+  tips: "Gardez-les au frais : ils ramollissent à la chaleur."
+de:
+  title: Australische Schoko-Crackles
+  mix: "{Den puffed+cocoa+sugar+coconut} in einer großen Schüssel mischen. {Den fat} sanft schmelzen und gründlich unterrühren."
+  spoon: "In Papierförmchen füllen, dabei immer wieder vom Boden her umrühren."
+  tips: "Kühl lagern, in der Wärme werden sie weich."
+it:
+  title: Croccantini australiani al cacao
+  mix: "Mescolate {il puffed+cocoa+sugar+coconut} in una ciotola grande. Sciogliete {il fat} a fuoco dolce e amalgamate bene."
+  spoon: "Distribuite nei pirottini, mescolando dal fondo."
+  tips: "Teneteli in frigorifero: al caldo si ammorbidiscono."

@@ -1,0 +1,39 @@
+home: [NZ]
+family: cookie
+serves: 12
+prep: 5
+aka: [ginger crunch, ginger slice]
+items:
+  flour: or gluten-free-flour 210 g, core
+  butter: 125 g, core, softened, for-dough
+  sugar: 100 g
+  powder: baking-powder 1 tsp, minor
+  ginger: ground-ginger 4 tsp, core
+  fat: butter 75 g, for-icing
+  icing: icing-sugar 120 g
+  syrup: golden-syrup 2 tbsp
+steps: { heat-oven: 180C, base: 6 + 22, top: 4 + 40 }
+en:
+  title: Ginger crunch
+  base: "Beat {the butter+sugar} until pale. Work in {the flour+powder} with a quarter of {the ginger}. Press into a lined {pan 20x30} tin and bake for {time2}, until light brown."
+  top: "Melt {the fat+syrup} with {the icing} and the rest of {the ginger}. Pour over the hot base, cut into bars while warm and leave to set for {time2}."
+es:
+  title: Ginger crunch neozelandés
+  base: "Bate {el butter+sugar}. Añade {el flour+powder} con un cuarto {del ginger}. Compacta en un molde forrado de {pan 20x30} y hornea {time2}, hasta dorar."
+  top: "Funde {el fat+syrup} con {el icing} y el resto {del ginger}. Vierte sobre la base caliente, corta en barritas y deja endurecer {time2}."
+pt:
+  title: Ginger crunch neozelandês
+  base: "Bata {o butter+sugar}. Junte {o flour+powder} com um quarto {do ginger}. Aperte em uma forma forrada de {pan 20x30} e asse por {time2}, até dourar."
+  top: "Derreta {o fat+syrup} com {o icing} e o restante {do ginger}. Despeje sobre a base quente, corte em barrinhas e deixe firmar por {time2}."
+fr:
+  title: Ginger crunch néo-zélandais
+  base: "Battez {le butter+sugar}. Incorporez {le flour+powder} avec un quart {du ginger}. Tassez dans un moule chemisé de {pan 20x30} et faites dorer {time2} au four."
+  top: "Faites fondre {le fat+syrup} avec {le icing} et le reste {du ginger}. Versez sur le fond chaud, coupez en barres et laissez figer {time2}."
+de:
+  title: Neuseeländische Ingwerschnitten
+  base: "{Den butter+sugar} hell schlagen. {Den flour+powder} sowie ein Viertel {vom ginger} unterkneten. In eine ausgelegte Form ({pan 20x30}) drücken und {time2} hellbraun backen."
+  top: "{Den fat+syrup} mit {dem icing} und dem Rest {vom ginger} schmelzen. Auf den heißen Boden gießen, warm in Riegel schneiden und {time2} fest werden lassen."
+it:
+  title: Ginger crunch neozelandese
+  base: "Montate {il butter+sugar}. Unite {il flour+powder} con un quarto {del ginger}. Pressate in uno stampo foderato da {pan 20x30} e dorate in forno {time2}."
+  top: "Sciogliete {il fat+syrup} con {il icing} e il resto {del ginger}. Versate sulla base calda, tagliate a barrette e fate rassodare {time2}."

@@ -1,0 +1,41 @@
+home: [NZ, AU, GB]
+family: sweets
+serves: 6
+least: 6
+prep: 2
+aka: [hokey pokey, honeycomb toffee, cinder toffee]
+items:
+  sugar: 150 g, core
+  syrup: golden-syrup 80 g, core
+  soda: baking-soda 2 tsp, core, sifted
+steps: { boil: "4 + 4, 150C", foam: 45 }
+en:
+  title: Hokey pokey
+  boil: "Line a tray. Melt {the sugar+syrup} in a deep pan over a low heat, then boil to {temp}, when it is amber and a drop snaps in cold water."
+  foam: "Off the heat, quickly stir in {the soda}: it foams up and is scalding hot. Tip out without spreading, leave for {time} and break up."
+  tips: "Store airtight, or it turns sticky."
+es:
+  title: Hokey pokey
+  boil: "Forra una bandeja. Funde {el sugar+syrup} a fuego suave en una olla honda y hierve hasta {temp}, cuando una gota se quiebre en agua fría."
+  foam: "Fuera del fuego, añade rápido {el soda}: sube mucho y quema. Vuelca sin extender, deja endurecer {time} y trocea."
+  tips: "Guárdalo en un recipiente hermético o se vuelve pegajoso."
+pt:
+  title: Hokey pokey
+  boil: "Forre uma assadeira. Derreta {o sugar+syrup} em fogo baixo em uma panela funda e ferva até {temp}, quando uma gota quebrar em água fria."
+  foam: "Fora do fogo, misture rápido {o soda}: a calda sobe e queima muito. Despeje sem espalhar, espere {time} e quebre."
+  tips: "Guarde bem fechado, ou fica pegajoso."
+fr:
+  title: Hokey pokey
+  boil: "Chemisez une plaque. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis bouillir jusqu'à {temp} : une goutte casse dans l'eau froide."
+  foam: "Hors du feu, incorporez vite {le soda} : la masse gonfle et brûle. Versez sans étaler, laissez durcir {time} et cassez."
+  tips: "Gardez-le en boîte hermétique, sinon il colle."
+de:
+  title: Hokey Pokey
+  boil: "Ein Blech auslegen. {Den sugar+syrup} in einem hohen Topf sanft schmelzen und auf {temp} kochen, bis ein Tropfen in kaltem Wasser bricht."
+  foam: "Neben dem Herd rasch {den soda} einrühren. Vorsicht, die Masse schäumt und ist sehr heiß. Ausgießen, nicht verstreichen und nach {time} zerbrechen."
+  tips: "Luftdicht lagern, sonst wird es klebrig."
+it:
+  title: Hokey pokey
+  boil: "Foderate una teglia. Sciogliete {il sugar+syrup} a fuoco basso in una pentola alta e portate a {temp}, quando una goccia si spezza in acqua fredda."
+  foam: "Fuori dal fuoco unite in fretta {il soda}: si gonfia e scotta molto. Versate senza stendere, fate indurire {time} e spezzate."
+  tips: "Conservatelo ben chiuso, o diventa appiccicoso."

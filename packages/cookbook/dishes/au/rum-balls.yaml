@@ -1,0 +1,37 @@
+home: [AU, NZ]
+family: sweets
+serves: 10
+prep: 5
+aka: [Aussie rum balls]
+items:
+  biscuit: plain-biscuit 250 g, core, crushed
+  milk: condensed-milk 395 g, core
+  cocoa: 30 g
+  coconut: desiccated-coconut 140 g
+  rum: 3 tbsp, core
+steps: { mix: 4 + 20, roll: 12, chill: 1h }
+en:
+  title: Australian rum balls
+  aka: [rum balls]
+  mix: "Stir {the biscuit+cocoa+milk+rum} with half of {the coconut}. Leave in the fridge for {time2} to firm up."
+  roll: "With damp hands, roll into {3 cm} balls and coat in the rest of {the coconut}."
+es:
+  title: Bolitas de ron australianas
+  mix: "Mezcla {el biscuit+cocoa+milk+rum} con la mitad {del coconut}. Refrigera {time2} para que tome cuerpo."
+  roll: "Con las manos húmedas, forma bolas de {3 cm} y rebózalas en el resto {del coconut}."
+pt:
+  title: Bolinhas de rum australianas
+  mix: "Misture {o biscuit+cocoa+milk+rum} com metade {do coconut}. Deixe firmar na geladeira por {time2}."
+  roll: "Com as mãos úmidas, faça bolinhas de {3 cm} e passe no restante {do coconut}."
+fr:
+  title: Boules au rhum australiennes
+  mix: "Mélangez {le biscuit+cocoa+milk+rum} avec la moitié {du coconut}. Laissez raffermir {time2} au frais."
+  roll: "Les mains humides, formez des boules de {3 cm} et roulez-les dans le reste {du coconut}."
+de:
+  title: Australische Rumkugeln
+  mix: "{Den coconut} zur Hälfte mit {dem biscuit+cocoa+milk+rum} verrühren. Im Kühlschrank {time2} anziehen lassen."
+  roll: "Mit feuchten Händen Kugeln von {3 cm} rollen und im Rest {vom coconut} wälzen."
+it:
+  title: Palline al rum australiane
+  mix: "Mescolate {il biscuit+cocoa+milk+rum} con metà {del coconut}. Fate rassodare {time2} in frigorifero."
+  roll: "Con le mani umide formate palline di {3 cm} e rotolatele nel resto {del coconut}."

@@ -1,0 +1,42 @@
+home: [NZ]
+family: fritter
+serves: 4
+prep: 3
+aka: [whitebait fritters, whitebait patties]
+items:
+  whitebait: 300 g, core, patted-dry
+  egg: 3, core
+  flour: or cornstarch 1 tbsp, optional
+  butter: 30 g
+  salt: 0.5 tsp
+steps: { mix: 3, fry: 2 + 6 }
+en:
+  title: Whitebait fritters
+  mix: "Beat {the egg+flour+salt} until smooth and fold in {the whitebait}."
+  fry: "Fry large spoonfuls in {the butter} over a medium heat for {time} a side, until set and the fish turn white."
+  tips: "Use the tiny, translucent kind, no thicker than a matchstick."
+es:
+  title: Tortitas neozelandesas de pescaditos
+  mix: "Bate {el egg+flour+salt} e incorpora {el whitebait}."
+  fry: "Fríe a cucharadas en {el butter} a fuego medio, {time} por lado, hasta que cuajen y el pescado se vuelva blanco."
+  tips: "Usa los diminutos y translúcidos."
+pt:
+  title: Pataniscas neozelandesas de peixinhos
+  mix: "Bata {o egg+flour+salt} e envolva {o whitebait}."
+  fry: "Frite às colheradas {no butter} em fogo médio, {time} de cada lado, até firmar e o peixe ficar branco."
+  tips: "Use os minúsculos e translúcidos."
+fr:
+  title: Galettes de blanchaille néo-zélandaises
+  mix: "Battez {le egg+flour+salt} et incorporez {le whitebait}."
+  fry: "Poêlez par grosses cuillerées dans {le butter} à feu moyen, {time} par face, jusqu'à ce que tout soit pris et le poisson blanc."
+  tips: "Choisissez des poissons minuscules et translucides."
+de:
+  title: Neuseeländische Whitebait-Puffer
+  mix: "{Den egg+flour+salt} verquirlen und {den whitebait} unterheben."
+  fry: "Löffelweise mit {dem butter} bei mittlerer Hitze {time} pro Seite braten, bis die Masse fest und der Fisch weiß ist."
+  tips: "Nur winzige, durchscheinende Fischchen verwenden."
+it:
+  title: Frittelle neozelandesi di pesciolini
+  mix: "Sbattete {il egg+flour+salt} e incorporate {il whitebait}."
+  fry: "Friggete a cucchiaiate {nel butter} a fuoco medio, {time} per lato, finché sono rapprese e il pesce è bianco."
+  tips: "Usate quelli minuscoli e traslucidi."

@@ -1,0 +1,44 @@
+home: [GB, IE, AU, NZ]
+family: pudding
+serves: 4
+prep: 2
+aka: [baked rice pudding]
+items:
+  rice: short-grain-rice 100 g, core
+  milk: 850 ml, core
+  cream: 150 ml, optional
+  sugar: 60 g
+  butter: 20 g
+  nutmeg: 0.5 tsp, minor
+steps: { heat-oven: 150C, mix: 3, bake: 30 + 90 }
+en:
+  title: Baked rice pudding
+  aka: [rice pudding]
+  mix: "Grease a baking dish with {the butter}, stir in {the rice+sugar+milk+cream} and dust with {the nutmeg}."
+  bake: "Bake for {time}, stir once, then leave for {time2} more, until it has a brown skin and still wobbles."
+  serve: "With a spoonful of {strawberry-jam}."
+es:
+  title: Arroz con leche al horno inglés
+  mix: "Unta una fuente con {el butter}, mezcla en ella {el rice+sugar+milk+cream} y espolvorea {el nutmeg}."
+  bake: "Hornea {time}, remueve y deja {time2} más, hasta que tenga una piel dorada y aún tiemble."
+  serve: "Con una cucharada de {strawberry-jam}."
+pt:
+  title: Arroz-doce de forno inglês
+  mix: "Unte um refratário com {o butter}, misture nele {o rice+sugar+milk+cream} e polvilhe {o nutmeg}."
+  bake: "Asse por {time}, mexa e deixe mais {time2}, até formar uma película dourada e ainda tremer."
+  serve: "Com uma colher de {strawberry-jam}."
+fr:
+  title: Riz au lait au four à l'anglaise
+  mix: "Graissez un plat avec {le butter}, mélangez-y {le rice+sugar+milk+cream} et poudrez avec {le nutmeg}."
+  bake: "Enfournez {time}, remuez, puis laissez encore {time2}, jusqu'à ce qu'une peau dorée couvre un cœur tremblotant."
+  serve: "Avec une cuillerée {de strawberry-jam}."
+de:
+  title: Englischer Ofenmilchreis
+  mix: "Eine Auflaufform mit {dem butter} fetten, {den rice+sugar+milk+cream} darin verrühren und mit {dem nutmeg} bestreuen."
+  bake: "{time} backen, umrühren und noch {time2} garen, bis sich eine braune Haut bildet und die Mitte noch wackelt."
+  serve: "Mit einem Löffel {strawberry-jam}."
+it:
+  title: Budino di riso al forno inglese
+  mix: "Ungete una pirofila con {il butter}, mescolatevi {il rice+sugar+milk+cream} e spolverate con {il nutmeg}."
+  bake: "Infornate per {time}, mescolate e lasciate altri {time2}, finché ha una pellicola dorata e trema ancora."
+  serve: "Con un cucchiaio di {strawberry-jam}."

@@ -1,0 +1,47 @@
+home: [GB, IE, AU]
+family: pie
+serves: 4
+prep: 12
+aka: [chicken and leek pie]
+items:
+  chicken: chicken-thigh or chicken-breast 600 g, core, bite-size
+  leek: 2, core, sliced
+  pastry: puff-pastry 320 g, core
+  butter: 40 g
+  flour: or cornstarch 35 g, minor
+  stock: chicken-stock 300 ml
+  cream: 120 ml
+  mustard: 2 tsp, optional
+  egg: 1, optional, beaten
+  salt: to-taste
+steps: { fry: 6 + 6, sauce: 5 + 30, heat-oven: 200C, bake: 30 }
+en:
+  title: Chicken and leek pie
+  fry: "Brown {the chicken} in {the butter} for {time}. Add {the leek} and soften for {time2}."
+  sauce: "Stir in {the flour}, then {the stock+cream+mustard}. Simmer for {time}, until thick and the meat is cooked through. Season with {salt} and cool in a pie dish for {time2}."
+  bake: "Cover with {the pastry}, crimp and cut a vent.[ Brush with {the egg}.] Bake for {time}, until risen and deep gold."
+es:
+  title: "Pastel inglés de pollo y {leek.sg}"
+  fry: "Dora {el chicken} en {el butter} {time}. Añade {el leek} y rehoga {time2}."
+  sauce: "Agrega {el flour} y luego {el stock+cream+mustard}. Cuece {time}, hasta que espese y la carne esté bien hecha. Ajusta de {salt} y enfría {time2} en una fuente."
+  bake: "Cubre con {el pastry}, sella y haz un corte.[ Pinta con {el egg}.] Hornea {time}, hasta que suba y se dore."
+pt:
+  title: "Torta inglesa de frango com {leek.sg}"
+  fry: "Doure {o chicken} {no butter} por {time}. Junte {o leek} e refogue por {time2}."
+  sauce: "Misture {o flour} e depois {o stock+cream+mustard}. Ferva por {time}, até engrossar e a carne cozinhar por completo. Acerte {o salt} e deixe esfriar em um refratário por {time2}."
+  bake: "Cubra com {o pastry}, aperte a borda e faça um corte.[ Pincele com {o egg}.] Asse por {time}, até crescer e dourar."
+fr:
+  title: Tourte anglaise au poulet et aux poireaux
+  fry: "Dorez {le chicken} {time} dans {le butter}. Ajoutez {le leek} et faites fondre {time2}."
+  sauce: "Ajoutez {le flour}, puis {le stock+cream+mustard}. Laissez épaissir {time}, jusqu'à ce que la viande soit cuite à cœur. Rectifiez en {salt} et laissez refroidir {time2} dans un plat."
+  bake: "Couvrez avec {le pastry}, soudez et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à belle coloration."
+de:
+  title: "Englischer Pie mit {chicken} und {leek}"
+  fry: "{Den chicken} mit {dem butter} {time} anbraten. {Den leek} {time2} mitdünsten."
+  sauce: "{Den flour}, dann {den stock+cream+mustard} einrühren. {time} köcheln, bis die Sauce dick und das Fleisch durchgegart ist. Mit {salt} würzen und in einer Form {time2} abkühlen lassen."
+  bake: "Mit {dem pastry} bedecken, andrücken und einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
+it:
+  title: Pasticcio inglese di pollo e porri
+  fry: "Rosolate {il chicken} {nel butter} per {time}. Unite {il leek} e fate appassire {time2}."
+  sauce: "Aggiungete {il flour}, poi {il stock+cream+mustard}. Fate addensare {time}, finché la carne è ben cotta. Regolate di {salt} e fate raffreddare {time2} in una pirofila."
+  bake: "Coprite con {il pastry}, sigillate e incidete al centro.[ Spennellate con {il egg}.] Infornate per {time}, finché è gonfio e dorato."

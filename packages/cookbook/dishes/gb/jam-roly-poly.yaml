@@ -1,0 +1,43 @@
+home: [GB]
+family: pudding
+serves: 6
+least: 6
+prep: 5
+aka: [jam roly-poly, roly-poly]
+items:
+  flour: self-raising-flour 250 g, core
+  fat: suet or butter 120 g, core, grated
+  jam: raspberry-jam or strawberry-jam 180 g, core
+  sugar: 30 g
+  milk: 150 ml
+steps: { heat-oven: 180C, roll: 12, bake: 60 + 5 }
+en:
+  title: Jam roly-poly
+  roll: "Mix {the flour+fat+sugar+milk} to a soft dough and roll to a {25 cm} square. Spread with {the jam}, leaving a border, roll up and pinch shut."
+  bake: "Wrap loosely in greased baking paper and foil. Bake on a rack above a tin of boiling water for {time}, until firm. Rest for {time2} and slice."
+  serve: "With hot {custard}."
+es:
+  title: Roly-poly de mermelada
+  roll: "Amasa {el flour+fat+sugar+milk} y estira un cuadrado de {25 cm}. Unta con {el jam} sin llegar al borde, enrolla y sella."
+  bake: "Envuelve con holgura en papel engrasado y aluminio. Hornea {time} en la rejilla, sobre una fuente con agua hirviendo, hasta que esté firme. Espera {time2} y corta."
+  serve: "Caliente, con {custard}."
+pt:
+  title: Roly-poly inglês
+  roll: "Amasse {o flour+fat+sugar+milk} e abra um quadrado de {25 cm}. Espalhe {o jam} sem chegar à borda, enrole e feche."
+  bake: "Embrulhe com folga em papel untado e alumínio. Asse na grade, sobre uma assadeira com água fervente, por {time}, até firmar. Espere {time2} e fatie."
+  serve: "Quente, com {custard}."
+fr:
+  title: Roly-poly à la confiture
+  roll: "Amalgamez {le flour+fat+sugar+milk} et abaissez en un carré de {25 cm}. Étalez {le jam} en laissant une marge, roulez et soudez."
+  bake: "Emballez sans serrer de papier graissé et d'aluminium. Cuisez {time} sur la grille, au-dessus d'un plat d'eau bouillante, jusqu'à ce qu'il soit ferme. Attendez {time2} et tranchez."
+  serve: "Chaud, avec {du custard}."
+de:
+  title: Jam Roly-Poly
+  roll: "{Den flour+fat+sugar+milk} verkneten und zu einem Quadrat von {25 cm} ausrollen. Mit {dem jam} bestreichen, dabei einen Rand lassen, aufrollen und zudrücken."
+  bake: "Locker in gefettetes Backpapier und Alufolie wickeln. Auf dem Rost über einer Form mit kochendem Wasser {time} fest backen. Nach {time2} aufschneiden."
+  serve: "Heiß mit {custard}."
+it:
+  title: Roly-poly alla confettura
+  roll: "Impastate {il flour+fat+sugar+milk} e stendete un quadrato di {25 cm}. Spalmate {il jam} lasciando un bordo, arrotolate e sigillate."
+  bake: "Avvolgete senza stringere in carta unta e alluminio. Cuocete {time} sulla griglia, sopra una teglia d'acqua bollente, finché è sodo. Attendete {time2} e affettate."
+  serve: "Caldo, con {custard}."

@@ -1,0 +1,40 @@
+home: [GB, IE]
+family: sausage
+serves: 6
+prep: 2
+aka: [pigs in blankets]
+items:
+  sausage: 400 g, core
+  bacon: 200 g, core
+  honey: 1 tbsp, optional
+steps: { heat-oven: 190C, wrap: "10, during", bake: 25-30 }
+en:
+  title: Pigs in blankets
+  wrap: "Twist and snip {the sausage} into {5 cm} lengths. Stretch {the bacon} with the back of a knife, cut to fit and wrap each piece."
+  bake: "Roast seam down for {time}, until crisp and cooked through[, brushing with {the honey} near the end]."
+  tips: "Thin chipolatas work best."
+es:
+  title: Pigs in blankets ingleses
+  wrap: "Retuerce y corta {el sausage} en trozos de {5 cm}. Estira {el bacon} con el dorso de un cuchillo y envuelve cada trozo."
+  bake: "Asa {time} con el cierre hacia abajo, hasta que estén crujientes y bien hechos[; pinta con {el honey} casi al final]."
+  tips: "Quedan mejor con piezas finas."
+pt:
+  title: Pigs in blankets ingleses
+  wrap: "Torça e corte {o sausage} em pedaços de {5 cm}. Estique {o bacon} com as costas da faca e enrole cada pedaço."
+  bake: "Asse com a emenda para baixo por {time}, até dourar e cozinhar por completo[, pincelando {o honey} perto do fim]."
+  tips: "Ficam melhores com gomos finos."
+fr:
+  title: Pigs in blankets anglais
+  wrap: "Vrillez et coupez {le sausage} en tronçons de {5 cm}. Étirez {le bacon} avec le dos d'un couteau et enveloppez chaque tronçon."
+  bake: "Rôtissez {time}, jointure dessous, jusqu'à ce qu'ils soient croustillants et cuits à cœur[, en laquant avec {le honey} vers la fin]."
+  tips: "Des chipolatas fines conviennent le mieux."
+de:
+  title: Englische Pigs in Blankets
+  wrap: "{Den sausage} alle {5 cm} abdrehen und durchschneiden. {Den bacon} mit dem Messerrücken dehnen und jedes Stück umwickeln."
+  bake: "Mit der Naht nach unten {time} backen, bis sie knusprig und durchgegart sind[, kurz vor Schluss mit {dem honey} bestreichen]."
+  tips: "Dünne Chipolatas eignen sich am besten."
+it:
+  title: Pigs in blankets inglesi
+  wrap: "Torcete e tagliate {il sausage} a pezzi di {5 cm}. Tirate {il bacon} con il dorso di un coltello e avvolgete ogni pezzo."
+  bake: "Infornate per {time} con la chiusura in basso, finché sono croccanti e ben cotti[, spennellando con {il honey} verso la fine]."
+  tips: "Vengono meglio con la luganega sottile."

@@ -1,0 +1,46 @@
+home: [GB]
+family: soup
+serves: 6
+prep: 15
+aka: [Scotch broth]
+items:
+  barley: pearl-barley 100 g, core, rinsed
+  lamb: lamb-neck 500 g, optional
+  peas: split-pea 60 g, optional, rinsed
+  carrot: 3, core, diced
+  swede: or turnip 300 g, peeled-diced
+  leek: 1, sliced
+  kale: or cabbage 100 g, optional, shredded
+  stock: 2.2 l
+  salt: to-taste
+steps: { simmer: 10 + 60, veg: 30, finish: 8 }
+en:
+  title: Scotch broth
+  simmer: "Boil {the lamb+barley+peas} in {the stock} for {time}, skimming. Cover and simmer for {time2}."
+  veg: "Add {the carrot+swede+leek} and simmer for {time}, until everything is soft."
+  finish: "[Lift out {the lamb}, shred and return to the pot. ][Add {the kale}. ]Simmer for a last {time} and season with {salt}."
+es:
+  title: Sopa escocesa de cebada
+  simmer: "Hierve {el lamb+barley+peas} en {el stock} {time}, espumando. Tapa y cuece {time2} a fuego suave."
+  veg: "Añade {el carrot+swede+leek} y cuece {time}, hasta que todo esté tierno."
+  finish: "[Saca {el lamb}, desmenuza y devuelve a la olla. ][Agrega {el kale}. ]Cuece {time} más y ajusta de {salt}."
+pt:
+  title: Sopa escocesa de cevada
+  simmer: "Ferva {o lamb+barley+peas} {no stock} por {time}, retirando a espuma. Tampe e cozinhe em fogo baixo por {time2}."
+  veg: "Junte {o carrot+swede+leek} e cozinhe por {time}, até tudo amaciar."
+  finish: "[Retire {o lamb}, desfie e devolva à panela. ][Junte {o kale}. ]Cozinhe por mais {time} e acerte {o salt}."
+fr:
+  title: Soupe écossaise à l'orge
+  simmer: "Faites bouillir {le lamb+barley+peas} {time} dans {le stock} en écumant. Couvrez et laissez frémir {time2}."
+  veg: "Ajoutez {le carrot+swede+leek} et cuisez {time}, jusqu'à ce que tout soit tendre."
+  finish: "[Sortez {le lamb}, effilochez et remettez dans la soupe. ][Ajoutez {le kale}. ]Cuisez encore {time} et rectifiez en {salt}."
+de:
+  title: Schottische Graupensuppe
+  simmer: "{Den lamb+barley+peas} {im stock} {time} kochen und abschäumen. Zugedeckt {time2} köcheln lassen."
+  veg: "{Den carrot+swede+leek} zugeben und {time} weich köcheln."
+  finish: "[{Den lamb} herausheben, zerzupfen und zurückgeben. ][{Den kale} zugeben. ]Noch {time} köcheln und mit {salt} abschmecken."
+it:
+  title: Zuppa scozzese d'orzo
+  simmer: "Fate bollire {il lamb+barley+peas} {nel stock} per {time}, schiumando. Coprite e fate sobbollire {time2}."
+  veg: "Unite {il carrot+swede+leek} e cuocete {time}, finché tutto è tenero."
+  finish: "[Prelevate {il lamb}, sfilacciate e rimettete in pentola. ][Unite {il kale}. ]Cuocete altri {time} e regolate di {salt}."

@@ -1,0 +1,44 @@
+home: [GB]
+family: pudding
+serves: 6
+least: 6
+prep: 5
+aka: [spotted dick]
+items:
+  flour: self-raising-flour 250 g, core
+  fat: suet or butter 125 g, core, grated
+  currant: or raisin 170 g, core
+  sugar: 80 g
+  zest: lemon-zest 2 tsp, optional
+  milk: 160 ml
+steps: { mix: 8, steam: 90 }
+en:
+  title: Spotted dick
+  mix: "Stir {the flour+fat+currant+sugar+zest} with {the milk} to a soft dough. Shape a fat roll, wrap loosely in pleated baking paper and foil, and tie the ends."
+  steam: "Steam, covered, for {time}, topping up the water, until risen and firm. Unwrap and slice thickly."
+  serve: "With hot {custard}."
+es:
+  title: Spotted dick
+  mix: "Mezcla {el flour+fat+currant+sugar+zest} con {el milk}. Forma un rollo grueso, envuélvelo con holgura en papel de horno y de aluminio, y ata los extremos."
+  steam: "Cuece al vapor {time}, con tapa y reponiendo agua, hasta que crezca y esté firme. Corta en rodajas gruesas."
+  serve: "Caliente, con {custard}."
+pt:
+  title: Spotted dick
+  mix: "Misture {o flour+fat+currant+sugar+zest} com {o milk}. Modele um rolo grosso, embrulhe com folga em papel-manteiga e alumínio e amarre as pontas."
+  steam: "Cozinhe no vapor por {time}, com tampa e repondo a água, até crescer e firmar. Corte em fatias grossas."
+  serve: "Quente, com {custard}."
+fr:
+  title: Spotted dick
+  mix: "Mélangez {le flour+fat+currant+sugar+zest} avec {le milk}. Formez un gros rouleau, emballez-le sans serrer de papier cuisson et d'aluminium, et ficelez les bouts."
+  steam: "Cuisez {time} à la vapeur en complétant l'eau, jusqu'à ce qu'il soit gonflé et ferme. Coupez en tranches épaisses."
+  serve: "Chaud, avec {du custard}."
+de:
+  title: Spotted Dick
+  mix: "{Den flour+fat+currant+sugar+zest} mit {dem milk} verrühren. Eine dicke Rolle formen, locker in Backpapier und Alufolie wickeln und die Enden zubinden."
+  steam: "Zugedeckt {time} dämpfen, bis die Rolle aufgegangen und fest ist, dabei Wasser nachfüllen. In dicke Scheiben schneiden."
+  serve: "Heiß mit {custard}."
+it:
+  title: Spotted dick
+  mix: "Mescolate {il flour+fat+currant+sugar+zest} con {il milk}. Formate un grosso rotolo, avvolgetelo senza stringere in carta forno e alluminio e legate le estremità."
+  steam: "Cuocete a vapore {time}, rabboccando l'acqua, finché è gonfio e sodo. Tagliate a fette spesse."
+  serve: "Caldo, con {custard}."

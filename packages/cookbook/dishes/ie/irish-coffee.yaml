@@ -1,0 +1,35 @@
+home: [IE]
+family: drink
+serves: 2
+prep: 2
+aka: [Irish coffee]
+items:
+  coffee: 240 ml, core, hot
+  whisky: 80 ml, core
+  sugar: brown-sugar 4 tsp
+  cream: 80 ml, core, cold
+steps: { stir: 2, float: 2 }
+en:
+  title: Irish coffee
+  stir: "Warm stemmed glasses with hot water and empty them. Dissolve {the sugar} in {the coffee} and add {the whisky}."
+  float: "Whisk {the cream} until thick but still pourable, and float on top over the back of a spoon. Do not stir."
+es:
+  title: Café irlandés
+  stir: "Templa las copas con agua caliente y vacíalas. Disuelve {el sugar} en {el coffee} y añade {el whisky}."
+  float: "Bate {el cream} hasta que espese sin llegar a montar y vierte sobre el dorso de una cuchara para que flote. No remuevas."
+pt:
+  title: Café irlandês
+  stir: "Aqueça as taças com água quente e esvazie. Dissolva {o sugar} {no coffee} e junte {o whisky}."
+  float: "Bata {o cream} só até encorpar e despeje sobre as costas de uma colher, para flutuar. Não mexa."
+fr:
+  title: Irish coffee
+  stir: "Chauffez des verres à pied à l'eau chaude et videz-les. Dissolvez {le sugar} dans {le coffee} et ajoutez {le whisky}."
+  float: "Fouettez à peine {le cream} et versez sur le dos d'une cuillère pour former une couche. Ne remuez pas."
+de:
+  title: Irish Coffee
+  stir: "Stielgläser heiß ausspülen. {Den sugar} {im coffee} auflösen und {den whisky} zugeben."
+  float: "{Den cream} dickflüssig anschlagen und über einen Löffelrücken daraufgleiten lassen. Nicht umrühren."
+it:
+  title: Irish coffee
+  stir: "Scaldate i calici con acqua calda e svuotateli. Sciogliete {il sugar} {nel coffee} e unite {il whisky}."
+  float: "Montate appena {il cream} e versate sul dorso di un cucchiaio, perché galleggi. Non mescolate."
