@@ -22,7 +22,8 @@ en:
   cool: "Chill for {time} and serve very cold[, with {the grape}]."
   tips: "Remove the green shoot from {the garlic} for a gentler soup."
 es:
-  title: Ajoblanco malagueño
+  title: Ajoblanco
+  aka: [ajoblanco malagueño]
   steep: "Remoja {el bread}, sin corteza, y {el almond} {time} en la mitad {del water}."
   blend: "Tritura {time} con {el garlic+vinegar+salt}, hasta que quede muy fino, y añade {el oil} en un hilo."
   thin: "Incorpora el resto del agua y cuela."

@@ -19,8 +19,8 @@ en:
   lift: "Raise it slowly to draw in the rest of the oil. Keep chilled and use within a day."
   tips: "It is not cooked, so use pasteurised {egg.pl} for children and anyone pregnant or frail."
 es:
-  title: "{aioli} casero"
-  aka: [mayonesa de ajo]
+  title: Alioli
+  aka: [mayonesa de ajo, alioli casero]
   load: "Pon {el egg+garlic+lemon+salt} en un vaso alto y estrecho y vierte encima {el oil}."
   blend: "Apoya la batidora de mano en el fondo y bate {time} sin moverla, hasta que emulsione."
   lift: "Súbela despacio para ligar el resto del aceite. Guarda en frío y consume en el día."
@@ -40,7 +40,7 @@ fr:
   lift: "Remontez lentement pour incorporer le reste d'huile. Gardez au frais et consommez dans la journée."
   tips: "Rien n'est cuit : prenez {du egg.pl} pasteurisés pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
-  title: Spanische Alioli
+  title: Alioli
   aka: [Knoblauchmayonnaise]
   load: "{Den egg+garlic+lemon+salt} in einen hohen, schmalen Becher geben und {den oil} daraufgießen."
   blend: "Den Stabmixer auf den Boden stellen und {time} laufen lassen, ohne ihn zu bewegen."

@@ -32,7 +32,7 @@ es:
   serve: "Con {aioli}."
 pt:
   title: "Arroz negro espanhol"
-  fry: "Doure {o cuttlefish} {no oil} por {time} em uma paelleira. Junte {o onion+garlic+tomato} e refogue em fogo baixo por {time2}."
+  fry: "Doure {o cuttlefish} {no oil} por {time} em uma paellera. Junte {o onion+garlic+tomato} e refogue em fogo baixo por {time2}."
   cook: "Misture {o rice} e despeje {o stock} com {o ink+salt}. Cozinhe por {time} em fogo alto e {time2} em fogo baixo, sem mexer."
   rest: "Cubra com um pano e deixe descansar por {time}."
   tips: "A cor esconde o queimado: guie-se por um leve estalar."

@@ -17,34 +17,46 @@ en:
   infuse: "Fry {the garlic+chilli} gently in {the oil} for {time}, until pale gold, and lift out. Let the oil cool for {time2}."
   confit: "Add {the cod}, skin up, and poach over the lowest heat for {time}, until the flakes part. Move to a plate and pour the oil into a jug, leaving the white juices in the pan."
   emulsify: "Off the heat, circle the base of a small sieve in the juices, trickling in the lukewarm oil until thick. Return the fish and top with {the garlic+chilli}."
-  tips: "If the sauce splits, work in a spoonful of cold water."
+  tips:
+    - "Buy it with the skin on, which binds the sauce. If it is still salted, soak it in the fridge for two days first, changing the water often."
+    - "If the sauce splits, work in a spoonful of cold water."
 es:
   title: "Bacalao al pil pil"
   infuse: "Dora {el garlic+chilli} en {el oil} {time} a fuego suave y retira. Deja templar el aceite {time2}."
   confit: "Confita {el cod} con la piel hacia arriba {time} al mínimo, hasta que se separen las lascas. Sácalo y pasa el aceite a una jarra, dejando el jugo blanco en la cazuela."
   emulsify: "Fuera del fuego, mueve en círculos la base de un colador sobre el jugo, añadiendo el aceite tibio en hilo hasta que ligue. Devuelve el pescado y corona con {el garlic+chilli}."
-  tips: "Si la salsa se corta, recupérala con una cucharada de agua fría."
+  tips:
+    - "Cómpralo con piel, que es lo que liga la salsa. Si no viene desalado, déjalo antes dos días en remojo en la nevera, cambiando el agua a menudo."
+    - "Si la salsa se corta, recupérala con una cucharada de agua fría."
 pt:
   title: "Bacalhau ao pil pil"
   infuse: "Doure {o garlic+chilli} {no oil} em fogo baixo por {time} e retire. Deixe o azeite amornar por {time2}."
   confit: "Cozinhe {o cod} com a pele para cima no fogo mínimo por {time}, até as lascas se soltarem. Retire e passe o azeite para uma jarra, deixando o líquido branco na panela."
   emulsify: "Fora do fogo, gire o fundo de uma peneira sobre o líquido, juntando o azeite morno em fio até engrossar. Volte o peixe e cubra com {o garlic+chilli}."
-  tips: "Se o molho talhar, misture uma colher de água fria."
+  tips:
+    - "Compre com pele, que é o que liga o molho. Se não vier dessalgado, deixe antes de molho na geladeira por dois dias, trocando a água várias vezes."
+    - "Se o molho talhar, misture uma colher de água fria."
 fr:
   title: "Morue au pil-pil"
   infuse: "Faites blondir {le garlic+chilli} {time} dans {le oil} à feu doux et réservez. Laissez tiédir l'huile {time2}."
   confit: "Faites-y confire {le cod} {time} à feu minimal, peau dessus, jusqu'à ce que la chair s'effeuille. Réservez et transvasez l'huile, en laissant le jus blanc au fond."
   emulsify: "Hors du feu, tournez le dos d'une passoire dans ce jus en versant l'huile tiède en filet, jusqu'à épaississement. Remettez le poisson et ajoutez {le garlic+chilli}."
-  tips: "Si la sauce tranche, ajoutez une cuillerée d'eau froide."
+  tips:
+    - "Gardez la peau : c'est elle qui lie la sauce. Si le poisson n'est pas dessalé, faites-le d'abord tremper deux jours au frais en changeant souvent l'eau."
+    - "Si la sauce tranche, ajoutez une cuillerée d'eau froide."
 de:
   title: "Bacalao al pil pil"
   infuse: "{Den garlic+chilli} {im oil} {time} sanft hellgolden braten und herausnehmen. Das Öl {time2} abkühlen lassen."
   confit: "{Den cod} mit der Haut nach oben bei kleinster Hitze {time} ziehen lassen, bis er blättrig wird. Herausheben und das Öl abgießen, den weißen Saft im Topf lassen."
   emulsify: "Abseits der Hitze ein kleines Sieb im Saft kreisen lassen und das lauwarme Öl einträufeln, bis die Sauce bindet. Den Fisch einlegen, {den garlic+chilli} daraufgeben."
-  tips: "Gerinnt die Sauce, einen Löffel kaltes Wasser einrühren."
+  tips:
+    - "Stücke mit Haut kaufen, sie bindet die Sauce. Noch gesalzene Ware vorher zwei Tage im Kühlschrank wässern und das Wasser oft wechseln."
+    - "Gerinnt die Sauce, einen Löffel kaltes Wasser einrühren."
 it:
   title: "Baccalà al pil pil"
   infuse: "Imbiondite {il garlic+chilli} {nel oil} per {time} a fuoco dolce e togliete. Fate intiepidire l'olio {time2}."
   confit: "Cuocetevi {il cod} con la pelle in su per {time} al minimo, finché si sfoglia. Toglietelo e travasate l'olio, lasciando il liquido bianco nel tegame."
   emulsify: "Fuori dal fuoco, ruotate il fondo di un colino nel liquido versando l'olio tiepido a filo, finché si addensa. Rimettete il pesce e completate con {il garlic+chilli}."
-  tips: "Se la salsa impazzisce, unite un cucchiaio di acqua fredda."
+  tips:
+    - "Compratelo con la pelle, che lega la salsa. Se non è già dissalato, tenetelo prima in ammollo in frigo per due giorni, cambiando spesso l'acqua."
+    - "Se la salsa impazzisce, unite un cucchiaio di acqua fredda."

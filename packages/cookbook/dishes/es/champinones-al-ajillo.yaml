@@ -46,7 +46,7 @@ de:
   finish: "{Den garlic+chilli+wine+salt} zugeben, {time} schwenken und mit {dem parsley} bestreuen."
   tips: "Erst am Ende salzen, sonst ziehen sie Wasser."
 it:
-  title: Funghi al ajillo
+  title: Funghi all'aglio alla spagnola
   fry: "Fate imbiondire {il garlic} {nel oil} per {time} e tenete da parte."
   brown: "Saltate {il mushroom} a fuoco vivo per {time}, finché l'acqua evapora e prendono colore."
   finish: "Unite {il garlic+chilli+wine+salt}, saltate {time} e cospargete con {il parsley}."

@@ -21,8 +21,8 @@ en:
   coat: "Drain on kitchen paper and roll in {the sugar+cinnamon}."
   tips: "Always use a star nozzle: smooth churros trap steam and can burst in the oil."
 es:
-  title: Churros caseros
-  aka: [churros con chocolate]
+  title: Churros
+  aka: [churros con chocolate, churros caseros]
   dough: "Hierve {el water} con {el salt}. Fuera del fuego, añade {el flour} de golpe y remueve hasta tener una masa firme y lisa. Deja entibiar {time2}."
   pipe: "Llena una churrera o una manga resistente con boquilla de estrella, sin dejar aire dentro. Forma tiras de {12 cm} sobre una tabla."
   fry: "Fríelos por tandas {time}, sin acercar la cara y girándolos una vez, hasta que estén dorados y crujientes."

@@ -16,36 +16,36 @@ en:
   aka: [Catalan roasted vegetables]
   roast: "Prick {the eggplant}. Rub with a little of {the oil}, along with {the red-pepper+onion}, and roast whole for {time}, turning once, until charred and soft."
   sweat: "Cover in a bowl for {time} to loosen the skins."
-  dress: "Peel, seed and tear into strips. Dress with {the garlic+salt}, the remaining oil and the roasting juices."
+  dress: "Peel, seed and tear into strips. Dress with {the salt}[, {the garlic}], the remaining oil and the roasting juices."
   tips: "Never peel under the tap, which washes off the flavour."
 es:
   title: Escalivada
   roast: "Pincha {el eggplant}. Unta con un poco {del oil}, igual que {el red-pepper+onion}, y asa sin trocear {time}, girando una vez, hasta que todo esté tostado y tierno."
   sweat: "Deja sudar {time} en un recipiente tapado."
-  dress: "Pela, quita las semillas y separa en tiras. Aliña con {el garlic+salt}, el resto del aceite y el jugo del asado."
+  dress: "Pela, quita las semillas y separa en tiras. Aliña con {el salt}[, {el garlic}], el resto del aceite y el jugo del asado."
   tips: "No peles la verdura bajo el agua: pierde sabor."
 pt:
   title: Escalivada
   roast: "Fure {o eggplant}. Unte com um pouco {do oil}, assim como {o red-pepper+onion}, e asse sem cortar por {time}, virando uma vez, até tostar e amaciar."
   sweat: "Abafe em uma tigela tampada por {time}."
-  dress: "Tire a pele e as sementes e rasgue em tiras. Tempere com {o garlic+salt}, o restante do azeite e o líquido do assado."
+  dress: "Tire a pele e as sementes e rasgue em tiras. Tempere com {o salt}[, {o garlic}], o restante do azeite e o líquido do assado."
   tips: "Não descasque sob a torneira, que leva o sabor."
 fr:
   title: Escalivade
   roast: "Piquez {le eggplant}. Enduisez d'un peu {de oil}, de même que {le red-pepper+onion}, et enfournez {time} en retournant une fois, jusqu'à ce que tout soit tendre et noirci."
   sweat: "Laissez {time} dans un saladier couvert."
-  dress: "Pelez, épépinez et déchirez en lanières. Assaisonnez avec {le garlic+salt}, le reste d'huile et le jus de cuisson."
+  dress: "Pelez, épépinez et déchirez en lanières. Assaisonnez avec {le salt}[, {le garlic}], le reste d'huile et le jus de cuisson."
   tips: "Ne pelez pas sous le robinet, le goût partirait avec l'eau."
 de:
   title: Escalivada
   aka: [katalanisches Ofengemüse]
   roast: "{Den eggplant} einstechen und wie {den red-pepper+onion} mit etwas {vom oil} einreiben. Im Ganzen {time} dunkel und weich rösten, einmal wenden."
   sweat: "In einer Schüssel zugedeckt {time} schwitzen lassen."
-  dress: "Häuten, entkernen und in Streifen zupfen. Mit {dem garlic+salt}, dem übrigen Öl und dem Röstsaft anmachen."
+  dress: "Häuten, entkernen und in Streifen zupfen. Mit {dem salt}[, {dem garlic}], dem übrigen Öl und dem Röstsaft anmachen."
   tips: "Nicht unter Wasser häuten, das spült den Geschmack weg."
 it:
   title: Escalivada
   roast: "Bucherellate {il eggplant}. Ungete con poco {oil}, come {il red-pepper+onion}, e infornate {time} girando una volta, finché tutto è morbido e abbrustolito."
   sweat: "Lasciate {time} in una ciotola coperta."
-  dress: "Spellate, togliete i semi e dividete a falde. Condite con {il garlic+salt}, l'olio rimasto e il succo di cottura."
+  dress: "Spellate, togliete i semi e dividete a falde. Condite con {il salt}[, {il garlic}], l'olio rimasto e il succo di cottura."
   tips: "Non spellate sotto l'acqua: porta via il sapore."

@@ -19,42 +19,42 @@ en:
   title: Seville spinach with chickpeas
   aka: [Spanish chickpeas and spinach]
   fry: "Fry {the garlic+bread} in {the oil} for {time}, until golden, and lift out."
-  pound: "Pound to a paste with {the cumin+vinegar+salt} and a little of {the water}."
+  pound: "Pound to a paste with {the cumin}, {vinegar}, {salt} and a little of {the water}."
   wilt: "Stir {the paprika} into the warm oil, add {the spinach} at once and wilt for {time}."
   simmer: "Add {the chickpea}, the paste and the remaining water. Simmer for {time}, until thick and juicy."
   serve: "With fingers of fried {bread}."
 es:
   title: "{spinach} con {chickpea} a la sevillana"
   fry: "Dora {el garlic+bread} {time} en {el oil} y retira."
-  pound: "Machaca en el mortero con {el cumin+vinegar+salt} y un poco {del water}."
+  pound: "Machaca en el mortero con {el cumin}, {el vinegar}, {el salt} y un poco {del water}."
   wilt: "Echa {el paprika} en el aceite tibio, añade enseguida {el spinach} y rehoga {time}."
   simmer: "Incorpora {el chickpea}, el majado y el resto del agua. Cocina {time}, hasta que el guiso quede ligado y jugoso."
   serve: "Con unas rebanadas de {bread} frito."
 pt:
   title: Grão-de-bico com espinafre à sevilhana
   fry: "Doure {o garlic+bread} {no oil} por {time} e retire."
-  pound: "Soque no pilão com {o cumin+vinegar+salt} e um pouco {do water}."
+  pound: "Soque no pilão com {o cumin}, {o vinegar}, {o salt} e um pouco {do water}."
   wilt: "Ponha {o paprika} no azeite morno, junte logo {o spinach} e refogue por {time}."
   simmer: "Acrescente {o chickpea}, a pasta e o restante da água. Cozinhe por {time}, até encorpar."
   serve: "Com fatias de {bread} frito."
 fr:
   title: Épinards aux pois chiches à la sévillane
   fry: "Faites dorer {le garlic+bread} {time} dans {le oil} et retirez."
-  pound: "Pilez au mortier avec {le cumin+vinegar+salt} et un peu {de water}."
+  pound: "Pilez au mortier avec {le cumin}, {le vinegar}, {le salt} et un peu {de water}."
   wilt: "Jetez {le paprika} dans l'huile tiède, ajoutez aussitôt {le spinach} et faites tomber {time}."
   simmer: "Ajoutez {le chickpea}, la pâte et le reste d'eau. Laissez mijoter {time}, jusqu'à ce que le jus soit lié."
   serve: "Avec {du bread} frit."
 de:
   title: Andalusischer Spinat mit Kichererbsen
   fry: "{Den garlic+bread} {im oil} in {time} goldbraun braten und herausnehmen."
-  pound: "Mit {dem cumin+vinegar+salt} und etwas {vom water} im Mörser zerstoßen."
+  pound: "Mit {dem cumin}, {dem vinegar}, {dem salt} und etwas {vom water} im Mörser zerstoßen."
   wilt: "{Den paprika} ins warme Öl rühren, sofort {den spinach} zugeben und in {time} zusammenfallen lassen."
   simmer: "{Den chickpea}, die Paste und das übrige Wasser zugeben und {time} sämig einkochen."
   serve: "Mit geröstetem {bread}."
 it:
   title: Ceci e spinaci alla sivigliana
   fry: "Dorate {il garlic+bread} {nel oil} per {time} e togliete dalla padella."
-  pound: "Pestate nel mortaio con {il cumin+vinegar+salt} e un po' {del water}."
+  pound: "Pestate nel mortaio con {il cumin}, {il vinegar}, {il salt} e un po' {del water}."
   wilt: "Versate {il paprika} nell'olio tiepido, unite subito {il spinach} e fate appassire {time}."
   simmer: "Aggiungete {il chickpea}, il pestato e l'acqua rimasta. Cuocete {time}, finché il fondo è cremoso."
   serve: "Con fette di {bread} fritto."

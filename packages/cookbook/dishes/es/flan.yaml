@@ -14,48 +14,48 @@ steps: { heat-oven: 160C, caramel: 7, mix: 5, bake: 50-60, cool: 4h }
 en:
   title: Spanish flan
   aka: [flan, caramel flan]
-  caramel: "Melt {the burnt} over a medium heat, swirling rather than stirring, until amber. Pour carefully into a {pan 18} mould and tilt to coat the base."
-  mix: "Warm {the milk+vanilla}. Stir {the egg} with {the sugar} without making froth, whisk in the warm liquid and strain into the mould."
+  caramel: "Melt {the burnt} for the caramel over a medium heat, swirling rather than stirring, until amber. Pour carefully into a {pan 18} mould and tilt to coat the base."
+  mix: "Warm {the milk+vanilla}. Stir {the egg} with the remaining {sugar} without making froth, whisk in the warm liquid and strain into the mould."
   bake: "Cover with foil, stand in a roasting tin of hot water and bake for {time}, until a knife comes out clean."
   cool: "Cool, then chill for {time}. Run a knife round the edge and turn out onto a deep plate."
   tips: "The water must never boil, or the flan will be full of holes."
 es:
   title: Flan de huevo
   aka: [flan, flan de vainilla]
-  caramel: "Funde {el burnt} a fuego medio, sin remover, hasta que tome color ámbar. Viértelo con cuidado en una flanera de {pan 18} y cubre el fondo."
-  mix: "Entibia {el milk+vanilla}. Mezcla {el egg} con {el sugar} sin hacer espuma, añade el líquido y cuela sobre el molde."
+  caramel: "Funde {el burnt} del caramelo a fuego medio, sin remover, hasta que tome color ámbar. Viértelo con cuidado en una flanera de {pan 18} y cubre el fondo."
+  mix: "Entibia {el milk+vanilla}. Mezcla {el egg} con el resto {del sugar} sin hacer espuma, añade el líquido y cuela sobre el molde."
   bake: "Tapa con papel de aluminio y hornea al baño maría {time}, hasta que un cuchillo salga limpio."
   cool: "Deja enfriar y refrigera {time}. Pasa un cuchillo por el borde y desmolda en un plato hondo."
   tips: "El agua del baño no debe hervir, o el flan saldrá con agujeros."
 pt:
   title: Flan de ovos
   aka: [flan, pudim flan]
-  caramel: "Derreta {o burnt} em fogo médio, sem mexer, até ficar âmbar. Despeje com cuidado em uma forma de {pan 18} e espalhe pelo fundo."
-  mix: "Amorne {o milk+vanilla}. Misture {o egg} com {o sugar} sem fazer espuma, junte o líquido e coe sobre a forma."
+  caramel: "Derreta {o burnt} do caramelo em fogo médio, sem mexer, até ficar âmbar. Despeje com cuidado em uma forma de {pan 18} e espalhe pelo fundo."
+  mix: "Amorne {o milk+vanilla}. Misture {o egg} com o restante {do sugar} sem fazer espuma, junte o líquido e coe sobre a forma."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até uma faca sair limpa."
   cool: "Deixe esfriar e leve à geladeira por {time}. Passe uma faca pela borda e desenforme em um prato fundo."
   tips: "A água do banho-maria não deve ferver, senão o flan fica com furinhos."
 fr:
   title: Flan aux œufs espagnol
   aka: [flan espagnol]
-  caramel: "Faites fondre {le burnt} à feu moyen, sans remuer, jusqu'à une couleur ambrée. Versez avec précaution dans un moule de {pan 18} et nappez le fond."
-  mix: "Tiédissez {le milk+vanilla}. Mélangez {le egg} et {le sugar} sans faire mousser, délayez avec le liquide et filtrez dans le moule."
+  caramel: "Faites fondre {le burnt} du caramel à feu moyen, sans remuer, jusqu'à une couleur ambrée. Versez avec précaution dans un moule de {pan 18} et nappez le fond."
+  mix: "Tiédissez {le milk+vanilla}. Mélangez {le egg} et le reste {du sugar} sans faire mousser, délayez avec le liquide et filtrez dans le moule."
   bake: "Couvrez de papier d'aluminium et enfournez {time} au bain-marie : une lame doit ressortir propre."
   cool: "Laissez refroidir, puis réfrigérez {time}. Décollez le bord au couteau et démoulez sur un plat creux."
   tips: "Le bain-marie ne doit pas bouillir, sinon le flan se crible de trous."
 de:
   title: Spanischer Flan
   aka: [Flan, Karamellflan]
-  caramel: "{Den burnt} bei mittlerer Hitze ohne Rühren bernsteinfarben schmelzen. Vorsichtig in eine Form ({pan 18}) gießen und schwenken."
-  mix: "{Den milk+vanilla} erwärmen. {Den egg} mit {dem sugar} verrühren, nicht schaumig schlagen. Beides mischen und durch ein Sieb in die Form gießen."
+  caramel: "{Den burnt} für den Karamell bei mittlerer Hitze ohne Rühren bernsteinfarben schmelzen. Vorsichtig in eine Form ({pan 18}) gießen und schwenken."
+  mix: "{Den milk+vanilla} erwärmen. {Den egg} mit dem Rest {vom sugar} verrühren, nicht schaumig schlagen. Beides mischen und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie abdecken und im heißen Wasserbad {time} im Ofen garen, bis ein Messer sauber herauskommt."
   cool: "Abkühlen lassen und {time} kalt stellen. Den Rand lösen und auf einen tiefen Teller stürzen."
   tips: "Das Wasserbad darf nicht kochen, sonst bekommt der Flan Löcher."
 it:
   title: Flan spagnolo
   aka: [flan di uova]
-  caramel: "Sciogliete {il burnt} a fuoco medio, senza mescolare, finché è ambrato. Versatelo con cautela in uno stampo da {pan 18} e rivestite il fondo."
-  mix: "Intiepidite {il milk+vanilla}. Mescolate {il egg} con {il sugar} senza montare, unite il liquido e filtrate nello stampo."
+  caramel: "Sciogliete {il burnt} per il caramello a fuoco medio, senza mescolare, finché è ambrato. Versatelo con cautela in uno stampo da {pan 18} e rivestite il fondo."
+  mix: "Intiepidite {il milk+vanilla}. Mescolate {il egg} con il resto {del sugar} senza montare, unite il liquido e filtrate nello stampo."
   bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché una lama esce pulita."
   cool: "Fate raffreddare e tenete in frigo {time}. Staccate il bordo e sformate su un piatto fondo."
   tips: "L'acqua del bagnomaria non deve bollire, o il flan si riempie di buchi."

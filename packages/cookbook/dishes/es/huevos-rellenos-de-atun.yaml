@@ -12,25 +12,25 @@ items:
 steps: { hard-boil: "10, of egg", fill: 10 }
 en:
   title: "Spanish tuna-stuffed eggs"
-  fill: "Halve {the egg} lengthwise and mash most of the yolks with {the tuna+sauce} and a spoonful of {the mayonnaise}. Fill the whites, coat with the remaining {mayonnaise} and grate the last yolks on top.[ Finish with {the olive}.]"
+  fill: "Halve {the egg} lengthwise and mash most of the yolks with {the tuna}, {sauce} and a spoonful of {the mayonnaise}. Fill the whites, coat with the remaining {mayonnaise} and grate the last yolks on top.[ Finish with {the olive}.]"
   tips: "Shave a sliver off each base so that they sit still."
 es:
   title: "Huevos rellenos de atún"
-  fill: "Parte {el egg} a lo largo y aplasta casi todas las yemas con {el tuna+sauce} y una cucharada {del mayonnaise}. Rellena las claras, cubre con el resto {del mayonnaise} y ralla encima las yemas reservadas.[ Decora con {el olive}.]"
+  fill: "Parte {el egg} a lo largo y aplasta casi todas las yemas con {el tuna}, {el sauce} y una cucharada {del mayonnaise}. Rellena las claras, cubre con el resto {del mayonnaise} y ralla encima las yemas reservadas.[ Decora con {el olive}.]"
   tips: "Corta una lámina de la base para que no bailen."
 pt:
   title: "Ovos recheados com atum"
-  fill: "Corte {o egg} ao comprido e amasse quase todas as gemas com {o tuna+sauce} e uma colher {do mayonnaise}. Recheie as claras, cubra com o restante {do mayonnaise} e rale por cima as gemas reservadas.[ Decore com {o olive}.]"
+  fill: "Corte {o egg} ao comprido e amasse quase todas as gemas com {o tuna}, {o sauce} e uma colher {do mayonnaise}. Recheie as claras, cubra com o restante {do mayonnaise} e rale por cima as gemas reservadas.[ Decore com {o olive}.]"
   tips: "Tire uma lasquinha da base para não tombarem."
 fr:
   title: "Œufs farcis au thon"
-  fill: "Fendez {le egg} en long et écrasez presque tous les jaunes avec {le tuna+sauce} et une cuillerée {de mayonnaise}. Garnissez les blancs, nappez du reste {du mayonnaise} et râpez les derniers jaunes dessus.[ Décorez avec {le olive}.]"
+  fill: "Fendez {le egg} en long et écrasez presque tous les jaunes avec {le tuna}, {le sauce} et une cuillerée {de mayonnaise}. Garnissez les blancs, nappez du reste {du mayonnaise} et râpez les derniers jaunes dessus.[ Décorez avec {le olive}.]"
   tips: "Ôtez une lamelle dessous pour qu'ils tiennent en place."
 de:
   title: "Gefüllte Eier mit Thunfisch"
-  fill: "{Den egg} längs halbieren. Die meisten Dotter mit {dem tuna+sauce} und einem Löffel {mayonnaise} zerdrücken und einfüllen. Den Rest {vom mayonnaise} daraufgeben und die übrigen Dotter darüberreiben.[ Mit {dem olive} garnieren.]"
+  fill: "{Den egg} längs halbieren. Die meisten Dotter mit {dem tuna}, {dem sauce} und einem Löffel {mayonnaise} zerdrücken und einfüllen. Den Rest {vom mayonnaise} daraufgeben und die übrigen Dotter darüberreiben.[ Mit {dem olive} garnieren.]"
   tips: "Unten etwas abschneiden, damit sie nicht kippen."
 it:
   title: "Uova ripiene al tonno"
-  fill: "Tagliate {il egg} per il lungo e schiacciate quasi tutti i tuorli con {il tuna+sauce} e un cucchiaio di {mayonnaise}. Riempite gli albumi, coprite con il resto {del mayonnaise} e grattugiate sopra i tuorli rimasti.[ Decorate con {il olive}.]"
+  fill: "Tagliate {il egg} per il lungo e schiacciate quasi tutti i tuorli con {il tuna}, {il sauce} e un cucchiaio di {mayonnaise}. Riempite gli albumi, coprite con il resto {del mayonnaise} e grattugiate sopra i tuorli rimasti.[ Decorate con {il olive}.]"
   tips: "Togliete una fettina dalla base, così stanno ferme."

@@ -6,7 +6,7 @@ prep: 10
 aka: [lentejas, lentejas estofadas]
 items:
   lentil: 320 g, core, rinsed
-  chorizo: 150 g, optional, sliced-thick
+  chorizo: 150 g, optional, rounds
   onion: 1, chopped-fine
   carrot: 2, rounds
   potato: 1, optional, peeled-chunks

@@ -18,21 +18,21 @@ steps: { fry: 2 + 1, sauce: 4, poach: 6-8, finish: 1 }
 en:
   title: Basque hake in green sauce
   fry: "Warm {the garlic} in {the oil} in a wide pan for {time}, without browning. Stir in {the flour} for {time2}."
-  sauce: "Stir in {the wine+stock+pea} and half of {the parsley}. Simmer for {time}."
+  sauce: "Stir in {the wine}, {stock}[, {pea}] and half of {the parsley}. Simmer for {time}."
   poach: "Add {the fish+clam+salt}, cover and cook gently for {time}, turning once, until the flesh flakes.[ Discard any shells that stay shut{?clam}.]"
   finish: "Add the rest of {the parsley} and swirl the pan until the sauce binds."
   tips: "Leave the skin on, as it gives the sauce body."
 es:
-  title: Merluza a la vasca
+  title: Merluza en salsa verde
   fry: "Sofríe {el garlic} {time} en una cazuela ancha con {el oil}, sin dorar. Añade {el flour} y rehoga {time2}."
-  sauce: "Agrega {el wine+stock+pea} y la mitad {del parsley}. Cuece {time}, removiendo."
+  sauce: "Agrega {el wine}, {el stock}[, {el pea}] y la mitad {del parsley}. Cuece {time}, removiendo."
   poach: "Incorpora {el fish+clam+salt}, tapa y cocina {time} a fuego suave, dando una vuelta, hasta que se separen las lascas.[ Desecha las conchas cerradas{?clam}.]"
   finish: "Añade el resto {del parsley} y mueve la cazuela en vaivén para ligar la salsa."
   tips: "No quites la piel: da cuerpo a la salsa."
 pt:
   title: Pescada em molho verde à basca
   fry: "Refogue {o garlic} {no oil} por {time}, em uma panela larga, sem dourar. Junte {o flour} e mexa por {time2}."
-  sauce: "Acrescente {o wine+stock+pea} e metade {do parsley}. Cozinhe por {time}, mexendo."
+  sauce: "Acrescente {o wine}, {o stock}[, {o pea}] e metade {do parsley}. Cozinhe por {time}, mexendo."
   poach: "Junte {o fish+clam+salt}, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até soltar lascas.[ Descarte as conchas fechadas{?clam}.]"
   finish: "Ponha o restante {do parsley} e balance a panela para ligar o molho."
   tips: "Deixe a pele, que dá corpo ao molho."
@@ -40,14 +40,14 @@ fr:
   title: Merlu en sauce verte
   aka: [merlu koskera]
   fry: "Faites suer {le garlic} {time} dans {le oil}, en sauteuse. Ajoutez {le flour} et remuez {time2}."
-  sauce: "Ajoutez {le wine+stock+pea} et la moitié {du parsley}. Laissez frémir {time} en remuant."
+  sauce: "Ajoutez {le wine}, {le stock}[, {le pea}] et la moitié {du parsley}. Laissez frémir {time} en remuant."
   poach: "Ajoutez {le fish+clam+salt}, couvrez et cuisez {time} à feu doux en retournant une fois, jusqu'à ce que la chair s'effeuille.[ Jetez les coquillages restés fermés{?clam}.]"
   finish: "Ajoutez le reste {du parsley} et faites tourner la sauteuse pour lier la sauce."
   tips: "Gardez la peau, elle donne du corps à la sauce."
 de:
   title: Baskischer Seehecht in grüner Sauce
   fry: "{Den garlic} in einer weiten Pfanne {im oil} {time} farblos dünsten. {Den flour} {time2} mitschwitzen."
-  sauce: "{Den wine+stock+pea} und die Hälfte {vom parsley} einrühren und {time} köcheln lassen."
+  sauce: "{Den wine}, {den stock}[, {den pea}] und die Hälfte {vom parsley} einrühren und {time} köcheln lassen."
   poach: "{Den fish+clam+salt} zugeben und zugedeckt {time} sanft gar ziehen lassen, einmal wenden.[ Geschlossene Muscheln wegwerfen{?clam}.]"
   finish: "Den Rest {vom parsley} zugeben und die Pfanne schwenken, bis die Sauce bindet."
   tips: "Die Haut dranlassen, sie macht die Sauce sämig."
@@ -55,7 +55,7 @@ it:
   title: Nasello alla basca
   aka: [nasello in salsa verde]
   fry: "Scaldate {il garlic} {nel oil} per {time} in un tegame largo, senza dorare. Unite {il flour} e mescolate {time2}."
-  sauce: "Aggiungete {il wine+stock+pea} e metà {del parsley}. Fate sobbollire {time}."
+  sauce: "Aggiungete {il wine}, {il stock}[, {il pea}] e metà {del parsley}. Fate sobbollire {time}."
   poach: "Unite {il fish+clam+salt}, coprite e cuocete {time} a fuoco dolce, girando una volta, finché la polpa si sfalda.[ Scartate i gusci rimasti chiusi{?clam}.]"
   finish: "Aggiungete il resto {del parsley} e roteate il tegame per legare la salsa."
   tips: "Lasciate la pelle: dà corpo alla salsa."

@@ -32,7 +32,7 @@ es:
   tips: "Lo mejor es una hogaza de miga prieta, de dos o tres días."
 pt:
   title: Migas espanholas
-  damp: "Dissolva {o salt} {no water} e salpique {o bread}, só para umedecer. Deixe sob um pano por {time}."
+  damp: "Dissolva {o salt} {no water} e borrife {o bread}, só para umedecer. Deixe sob um pano por {time}."
   fry: "Doure {o garlic+pancetta+chorizo} {no oil} por {time}, em uma frigideira funda. Retire, deixando a gordura."
   stir: "Fora do fogo, junte {o paprika} e depois {o bread}. Mexa e pique em fogo baixo por {time}, até as migas ficarem soltas e douradas."
   finish: "Misture de novo {o garlic+pancetta+chorizo} e sirva bem quente[, com {o grape}]."

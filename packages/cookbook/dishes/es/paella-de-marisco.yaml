@@ -27,13 +27,14 @@ en:
   finish: "Arrange {the shrimp+mussel} on top and cook over a low heat for {time}, until dry. Rest under a cloth for {time2}[ and discard any shells that stay shut{?mussel}]."
   tips: "Simmer the heads and shells in the stock first for a deeper flavour."
 es:
-  title: Paella marinera
+  title: Paella de marisco
   aka: [paella de mariscos, arroz con marisco]
   sear: "Calienta {el oil} en una paellera amplia, marca {el shrimp} {time} y reserva."
   fry: "Sofríe {el squid} {time}. Añade {el garlic+paprika}, luego {el tomato}, y cocina {time2}, hasta tener un sofrito oscuro."
   cook: "Rehoga {el rice}, agrega {el stock+saffron} y ajusta de {salt}. Cuece {time} a fuego vivo sin remover."
   finish: "Coloca encima {el shrimp+mussel} y sigue {time} a fuego suave, hasta que se seque. Deja reposar {time2} bajo un paño[ y desecha las conchas cerradas{?mussel}]."
   tips: "Hierve antes las cabezas y las cáscaras en el caldo: ganará mucho sabor."
+es-419: { title: Paella de mariscos }
 pt:
   title: Paella de frutos do mar
   aka: [paella de camarão]

@@ -22,14 +22,14 @@ en:
   aka: [vegan paella, vegetarian paella]
   brown: "Brown {the green+red-pepper+artichoke} in {the oil} in a wide paella pan for {time}."
   fry: "Stir in {the garlic+paprika}, then {the tomato}, and cook for {time}, until dry."
-  cook: "Stir in {the rice+stock+saffron} and season with {salt}. Without stirring again, cook over a high heat for {time}, then a low heat for {time2}."
+  cook: "Stir in {the rice+stock+saffron} and season with {salt}. Without stirring again, cook over a high heat for {time}, then over a low heat for {time2}."
   rest: "When the liquid has gone and the base crackles, rest off the heat for {time}."
   tips: "Brown the vegetables well, as all the depth comes from them."
 es:
   title: Paella de verduras
   aka: [paella vegetariana, paella vegana]
   brown: "Dora {el green+red-pepper+artichoke} {time} en una paellera amplia con {el oil}."
-  fry: "Añade {el garlic+paprika}, luego {el tomato}, y sofríe {time}, hasta que pierda el agua."
+  fry: "Añade {el garlic+paprika}, luego {el tomato}, y sofríe {time}, hasta que se evapore el agua."
   cook: "Incorpora {el rice+stock+saffron} y ajusta de {salt}. Sin remover más, cuece {time} a fuego fuerte y {time2} a fuego suave."
   rest: "Cuando esté seca y el fondo crepite, deja reposar {time} fuera del fuego."
   tips: "Dora bien la verdura: de ahí sale todo el sabor."

@@ -8,7 +8,7 @@ prep: 15
 aka: [paella valenciana, paella]
 items:
   rice: paella-rice or short-grain-rice 360 g, core
-  chicken: chicken-pieces 600 g, core, chunks
+  chicken: chicken-pieces 600 g, core
   rabbit: 350 g, optional, chunks
   green: runner-bean or green-bean 200 g, chunks
   butter-bean: 120 g, optional, drained
@@ -25,7 +25,7 @@ en:
   brown: "Heat {the oil} in a wide paella pan. Season {the chicken+rabbit} with {the salt} and brown deeply over a medium heat for {time}."
   fry: "Push the meat to the edge and fry {the green} for {time}. Stir in {the paprika}, then straight away {the tomato}, and cook for {time2}."
   broth: "Add {the water+saffron+butter-bean} and simmer for {time}, until the meat is cooked through and a third of the liquid has gone."
-  cook: "Spread {the rice} evenly and stir no more. Cook over a high heat for {time}, then a low heat for {time2}, until dry and crackling underneath."
+  cook: "Spread {the rice} evenly and stir no more. Cook over a high heat for {time}, then over a low heat for {time2}, until dry and crackling underneath."
   rest: "Rest off the heat for {time}."
   tips: "The layer of rice should be no deeper than a finger, so use two pans if need be."
 es:

@@ -18,7 +18,7 @@ en:
   dress: "Sprinkle with {the salt}, pour {the oil} over and eat at once."
   serve: "As it is, or with {serrano-ham}."
 es:
-  title: "Pan con {tomato.sg}"
+  title: Pan con tomate
   aka: [tostada con tomate, pantumaca]
   toast: "Tuesta {el bread} hasta que cruja por fuera[ y frota ligeramente con {el garlic}]."
   rub: "Restriega {el tomato} por el lado del corte, apretando hasta que solo quede la piel."
@@ -38,7 +38,7 @@ fr:
   dress: "Saupoudrez {de salt}, arrosez avec {le oil} et servez aussitôt."
   serve: "Nature ou avec {du serrano-ham}."
 de:
-  title: Pa amb tomàquet
+  title: Pan con tomate
   aka: [katalanisches Tomatenbrot]
   toast: "{Den bread} knusprig rösten[ und leicht mit {dem garlic} einreiben]."
   rub: "{Den tomato} mit der Schnittfläche darüberreiben, bis nur die Haut übrig ist."

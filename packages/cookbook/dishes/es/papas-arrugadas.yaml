@@ -29,7 +29,7 @@ es:
 pt:
   title: Papas arrugadas com mojo picón
   aka: [batatas das Canárias]
-  boil: "Mal cubra {o potato} com água, junte um bom punhado de {salt} e cozinhe por {time}, até amaciar."
+  boil: "Ponha água só até cobrir {o potato}, junte um bom punhado de {salt} e cozinhe por {time}, até amaciar."
   mojo: "Soque {o garlic+chilli+cumin} com uma pitada de {salt}. Junte {o paprika+vinegar} e ligue com {o oil}."
   dry: "Escorra e sacuda a panela em fogo baixo por {time}, até a casca enrugar e ficar branca. Sirva com o molho."
   tips: "Escolha as pequenas, do mesmo tamanho e com a casca inteira."

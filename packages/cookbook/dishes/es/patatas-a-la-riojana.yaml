@@ -5,7 +5,7 @@ prep: 10
 aka: [patatas a la riojana, patatas con chorizo]
 items:
   potato: 1 kg, core, peeled
-  chorizo: 200 g, core, sliced-thick
+  chorizo: 200 g, core, rounds
   onion: 1, chopped-fine
   green-pepper: 1, optional, diced
   garlic: 2 clove, minor, chopped

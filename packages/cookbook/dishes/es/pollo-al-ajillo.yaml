@@ -4,7 +4,7 @@ serves: 4
 prep: 5
 aka: [pollo al ajillo]
 items:
-  chicken: chicken-pieces 1 kg, core, chunks
+  chicken: chicken-pieces 1 kg, core
   garlic: 10 clove, core, bruised
   wine: white-wine or sherry 200 ml
   bay: bay-leaf 1, optional

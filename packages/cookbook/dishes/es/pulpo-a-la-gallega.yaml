@@ -13,6 +13,7 @@ items:
 steps: { dip: 10, simmer: 35-40 + 15, slice: 4, dress: 1 }
 en:
   title: Galician-style octopus
+  aka: [Galician octopus]
   dip: "Bring a large pan of unsalted water to the boil. Using tongs, dip {the octopus} in three times, so that the tentacles curl."
   simmer: "Lower it in and simmer for {time}, until a skewer slides into the thickest part[, adding {the potato} halfway]. Leave in the water for {time2}."
   slice: "Snip into {1 cm} slices and lay on a warm plate[, over thick slices of {the potato}]."

@@ -21,6 +21,7 @@ en:
   tips: "It is better after a few hours in the fridge."
 es:
   title: "Salsa romesco"
+  aka: [salsa de calçots]
   roast: "Remoja {el nora} en agua caliente. Mientras, asa {el tomato+garlic} {time} y pela."
   blend: "Raspa la pulpa {del nora} y tritura con {el tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Añade {el oil} en hilo, dejando algo de textura."
   tips: "Mejora tras unas horas en la nevera."

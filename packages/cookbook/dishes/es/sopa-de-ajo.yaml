@@ -26,7 +26,7 @@ es:
   fry: "Dora ligeramente {el garlic+ham} {time} en {el oil}, a fuego suave."
   toast: "Añade {el bread} y rehoga {time}. Incorpora {el paprika} fuera del fuego."
   simmer: "Vierte {el stock} y cuece {time} a fuego suave, rompiendo las rebanadas con la cuchara."
-  finish: "[Añade {el egg} en un hilo y remueve hasta que cuaje en hebras. ]Ajusta de {salt} y sirve muy caliente."
+  finish: "[Añade {el egg} en un hilo y remueve hasta que se formen hebras. ]Ajusta de {salt} y sirve muy caliente."
   tips: "Una hogaza de miga densa queda melosa; una tierna se deshace."
 pt:
   title: Sopa de alho castelhana

@@ -12,7 +12,7 @@ items:
 steps: { heat-oven: 210C, line: 2, mix: 6, bake: 40, cool: 1h + 3h }
 en:
   title: Basque burnt cheesecake
-  aka: [Basque cheesecake]
+  aka: [Basque cheesecake, burnt cheesecake]
   line: "Wet and crumple a sheet of baking paper and press it into a {pan 20} springform tin, letting it stand above the rim."
   mix: "Beat {the cheese+sugar} until smooth. Mix in {the egg} one by one, then {the cream+flour}."
   bake: "Pour in and bake for {time}, until dark brown on top and still wobbly in the middle."

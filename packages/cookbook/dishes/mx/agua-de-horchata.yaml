@@ -1,4 +1,4 @@
-home: [MX]
+home: [MX, US]
 family: drink
 classic: true
 serves: 6
@@ -21,6 +21,7 @@ en:
   tips: "It settles as it stands, so stir before pouring."
 es:
   title: "Agua de horchata"
+  aka: [agua de arroz]
   steep: "Vierte la mitad {del water}, hirviendo, sobre {el rice+cinnamon}. Deja enfriar y remoja {time} en la nevera."
   blend: "Tritura muy fino y cuela con un paño sobre una jarra."
   finish: "Añade el resto del agua con {el milk+sugar+vanilla} y mezcla. Sirve bien fría[ con {ice}]."
@@ -30,7 +31,7 @@ pt:
   steep: "Despeje metade {do water}, fervente, sobre {o rice+cinnamon}. Deixe esfriar e mantenha de molho na geladeira por {time}."
   blend: "Bata até ficar bem fino e coe em um pano sobre uma jarra."
   finish: "Misture o restante da água com {o milk+sugar+vanilla}. Sirva bem gelada[ com {ice}]."
-  tips: "Ela decanta, então mexa antes de servir."
+  tips: "Mexa antes de servir, pois assenta no fundo."
 fr:
   title: "Horchata mexicaine"
   steep: "Versez la moitié {du water}, bouillante, sur {le rice+cinnamon}. Laissez refroidir, puis tremper {time} au réfrigérateur."

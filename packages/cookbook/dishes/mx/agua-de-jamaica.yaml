@@ -17,7 +17,8 @@ en:
   dilute: "Strain into a jug and add the remaining water, cold, with {the ice}."
   tips: "Boiling for longer makes it bitter."
 es:
-  title: Agua fresca de jamaica
+  title: Agua de jamaica
+  aka: [agua fresca de jamaica]
   boil: "Lleva a ebullición {el hibiscus} con un tercio {del water} y cuece {time2} a fuego suave."
   steep: "Fuera del fuego, disuelve {el sugar}, tapa y deja reposar {time}."
   dilute: "Cuela sobre una jarra y añade el resto del agua, bien fría, con {el ice}."

@@ -8,7 +8,7 @@ items:
   guajillo: guajillo-chilli 6, core, seeded
   ancho: ancho-chilli 2, seeded
   tomato: 3
-  onion: 1, halved
+  onion: 1
   garlic: 5 clove, minor
   cumin: 1 tsp, minor
   oregano: 2 tsp, minor
@@ -22,7 +22,7 @@ en:
   title: Birria
   aka: [beef birria, birria tacos]
   toast: "Char {the tomato+onion+garlic} in a dry pan for {time}. Toast {the guajillo+ancho} for a few seconds and soak in hot water for {time2}."
-  blend: "Drain and blend them all with {the cumin+oregano+cinnamon+vinegar} and a third of {the water}. Sieve."
+  blend: "Drain and blend them all with {the cumin}, {oregano}, {vinegar}[, {cinnamon}] and a third of {the water}. Sieve."
   brown: "Season {the meat} with {the salt} and brown in {the oil} in a large pot for {time}."
   simmer: "Add the sauce and remaining water. Cover and simmer for {time}, until falling apart."
   finish: "Shred and serve in bowls of the broth."
@@ -31,7 +31,7 @@ es:
   title: Birria estilo Jalisco
   aka: [birria de chivo]
   toast: "Asa {el tomato+onion+garlic} {time} en un comal o sartén. Tuesta {el guajillo+ancho} unos segundos y remoja {time2} en agua caliente."
-  blend: "Escurre y licúa todo con {el cumin+oregano+cinnamon+vinegar} y un tercio {del water}. Cuela."
+  blend: "Escurre y licúa todo con {el cumin}, {el oregano}, {el vinegar}[, {el cinnamon}] y un tercio {del water}. Cuela."
   brown: "Sazona {el meat} con {el salt} y dora {time} en una olla con {el oil}."
   simmer: "Añade el adobo y el resto del agua. Tapa y cuece {time} a fuego suave, hasta que la carne se deshaga."
   finish: "Deshébrala y sírvela en su caldo."
@@ -39,7 +39,7 @@ es:
 pt:
   title: Birria
   toast: "Toste {o tomato+onion+garlic} em frigideira seca por {time}. Toste {o guajillo+ancho} por uns segundos e deixe em água quente por {time2}."
-  blend: "Escorra e bata tudo com {o cumin+oregano+cinnamon+vinegar} e um terço {do water}. Coe."
+  blend: "Escorra e bata tudo com {o cumin}, {o oregano}, {o vinegar}[, {o cinnamon}] e um terço {do water}. Coe."
   brown: "Tempere {o meat} com {o salt} e doure {no oil} por {time}, em uma panela grande."
   simmer: "Junte o molho e o restante da água. Tampe e cozinhe em fogo baixo por {time}, até desmanchar."
   finish: "Desfie e sirva no próprio caldo."
@@ -47,7 +47,7 @@ pt:
 fr:
   title: Birria
   toast: "Grillez {le tomato+onion+garlic} à sec {time}. Grillez {le guajillo+ancho} quelques secondes et faites tremper {time2} dans l'eau chaude."
-  blend: "Égouttez et mixez le tout avec {le cumin+oregano+cinnamon+vinegar} et un tiers {du water}. Tamisez."
+  blend: "Égouttez et mixez le tout avec {le cumin}, {le oregano}, {le vinegar}[, {le cinnamon}] et un tiers {du water}. Tamisez."
   brown: "Assaisonnez {le meat} avec {le salt} et faites dorer {time} dans {le oil}, en cocotte."
   simmer: "Ajoutez la sauce et le reste d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande se défasse."
   finish: "Effilochez-la et servez-la dans son bouillon."
@@ -56,7 +56,7 @@ de:
   title: Birria
   aka: [Birria-Tacos]
   toast: "{Den tomato+onion+garlic} {time} trocken rösten. {Den guajillo+ancho} wenige Sekunden rösten und {time2} in heißem Wasser einweichen."
-  blend: "Abgießen, alles mit {dem cumin+oregano+cinnamon+vinegar} und einem Drittel {vom water} pürieren und passieren."
+  blend: "Abgießen, alles mit {dem cumin}, {dem oregano}, {dem vinegar}[, {dem cinnamon}] und einem Drittel {vom water} pürieren und passieren."
   brown: "{Den meat} mit {dem salt} würzen und in einem Topf {im oil} {time} anbraten."
   simmer: "Die Sauce und das übrige Wasser zugeben. Zugedeckt {time} schmoren, bis das Fleisch zerfällt."
   finish: "Zerzupfen und im Sud servieren."
@@ -64,7 +64,7 @@ de:
 it:
   title: Birria
   toast: "Abbrustolite {il tomato+onion+garlic} in padella per {time}. Tostate {il guajillo+ancho} per pochi secondi e ammollate {time2} in acqua calda."
-  blend: "Scolate e frullate tutto con {il cumin+oregano+cinnamon+vinegar} e un terzo {del water}. Setacciate."
+  blend: "Scolate e frullate tutto con {il cumin}, {il oregano}, {il vinegar}[, {il cinnamon}] e un terzo {del water}. Setacciate."
   brown: "Condite {il meat} con {il salt} e rosolate {nel oil} per {time}, in una pentola."
   simmer: "Unite la salsa e l'acqua rimasta. Coprite e cuocete {time} a fuoco basso, finché la carne si sfalda."
   finish: "Sfilacciatela e servitela nel suo brodo."

@@ -24,7 +24,7 @@ en:
 es:
   title: "{zucchini} a la mexicana"
   fry: "Sofríe {el onion+garlic+chilli+corn} {time} en {el oil}, a fuego medio."
-  base: "Añade {el tomato} y cocina {time}, hasta sacar el jugo."
+  base: "Añade {el tomato} y cocina {time}, hasta que {tomato=suelte/suelten} el jugo."
   stew: "Incorpora {el zucchini+salt}, tapa y cocina {time} a fuego suave, hasta que la verdura esté tierna pero entera."
   finish: "Retira del fuego[, reparte {el cheese}] y sirve con su jugo."
   tips: "No añadas agua: la verdura suelta suficiente."

@@ -32,6 +32,7 @@ es:
   soft: "Agrega {el zucchini+cilantro} y cuece {time}, hasta que la verdura esté tierna y la carne bien cocida."
   finish: "Retira {el onion+garlic} y sirve en platos hondos[, con {el lime} aparte]."
   serve: "Con una cucharada de {rice} y {avocado.sg} en cada plato."
+es-MX: { title: Caldo de pollo }
 pt:
   title: Sopa mexicana de frango
   aka: [caldo de pollo]

@@ -7,7 +7,7 @@ aka: [caldo de res, cocido de res]
 items:
   beef: beef-shin 1200 g, core, chunks
   water: 3 l
-  onion: 1, halved
+  onion: 1
   garlic: 3 clove, minor
   salt: 2.5 tsp
   corn: corn-cob 2, chunks

@@ -37,7 +37,7 @@ fr:
   title: "Capirotada"
   toast: "Badigeonnez {le bread} {de butter} et faites griller {time} au four."
   syrup: "Faites frémir {le panela+cinnamon+clove} {time} dans {le water} et filtrez."
-  bake: "Alternez les tranches et {le raisin+peanut+cheese} dans un plat creux, en arrosant chaque couche de sirop. Enfournez {time} à couvert, puis {time2} à découvert."
+  bake: "Alternez les tranches avec {le raisin+peanut+cheese} dans un plat creux, en arrosant chaque couche de sirop. Enfournez {time} à couvert, puis {time2} à découvert."
   tips: "Versez lentement pour bien imbiber le dessus."
 de:
   title: "Capirotada"
@@ -49,5 +49,5 @@ it:
   title: "Capirotada"
   toast: "Spennellate {il bread} con {il butter} e tostate in forno per {time}."
   syrup: "Fate sobbollire {il panela+cinnamon+clove} {nel water} per {time} e filtrate."
-  bake: "Alternate le fette e {il raisin+peanut+cheese} in una pirofila, bagnando ogni strato di sciroppo. Infornate {time} coperto e {time2} scoperto."
+  bake: "Alternate le fette con {il raisin+peanut+cheese} in una pirofila, bagnando ogni strato di sciroppo. Infornate {time} coperto e {time2} scoperto."
   tips: "Versate piano, così si inzuppa anche la superficie."

@@ -7,7 +7,7 @@ items:
   pork: pork-shoulder 1.4 kg, core, chunks
   fat: lard or oil 250 g
   orange: 1, halved
-  onion: 1, minor, halved
+  onion: 1, minor
   garlic: 5 clove, minor
   bay: bay-leaf 2, optional
   water: 300 ml
@@ -17,7 +17,7 @@ en:
   title: Carnitas
   aka: [pork carnitas, Mexican pulled pork]
   brown: "Heat {the fat} in a heavy pot. Rub {the pork} with {the salt} and brown lightly for {time}."
-  simmer: "Cool a little off the heat, then carefully add {the water+onion+garlic+bay} and the juice of {the orange}. Simmer, half covered, for {time}, until cooked through and very tender."
+  simmer: "Cool a little off the heat, then carefully add {the water+onion+garlic+bay} with the juice of {the orange}. Simmer, half covered, for {time}, until cooked through and very tender."
   crisp: "Discard the aromatics and raise the heat. Once the water has gone, let the meat fry for {time}, turning, until deep gold."
   chop: "Drain and chop roughly."
   serve: "In {corn-tortilla}, with {onion.sg}, {cilantro} and {salsa-verde}."

@@ -5,7 +5,7 @@ serves: 4
 prep: 7
 aka: [chilaquiles, chilaquiles verdes, chilaquiles rojos]
 items:
-  tortilla: corn-tortilla 12, core, stale, wedges
+  tortilla: corn-tortilla 12, core, stale, quartered
   tomatillo: or tomato 600 g, core
   chilli: serrano-chilli or chilli 2
   garlic: 2 clove, minor
@@ -49,7 +49,7 @@ de:
   fry: "Inzwischen {den tortilla} portionsweise {im oil} knusprig braten. Abtropfen lassen, einen Löffel Öl in der Pfanne behalten."
   sauce: "Das Gemüse mit {dem salt} und einer Kelle Kochwasser pürieren. Vorsichtig in die Pfanne gießen und {time2} köcheln lassen."
   toss: "Die Chips {time} in der Sauce wenden und sofort anrichten. {Den cream+cheese+onion} daraufgeben."
-  serve: "Mit einem gebratenen {egg.sg}."
+  serve: "Mit einem gebratenen {egg.sg} oder {refried-beans}."
 it:
   title: Chilaquiles
   boil: "Lessate {il tomatillo+chilli+garlic} per {time}, finché si ammorbidiscono."

@@ -22,7 +22,7 @@ items:
   parsley: 1 handful, optional, chopped
   oil: 2 tbsp
   salt: 1 tsp
-steps: { char: 12 + 15, fry: 10 + 20, nogada: 10, fill: 8 }
+steps: { char: 12 + 15, fry: 10 + 20, nogada: 35, fill: 8 }
 en:
   title: "Chiles en nogada"
   char: "Char {the poblano} over a flame for {time} and leave covered for {time2}. Peel, slit down one side and remove the seeds."
@@ -33,7 +33,7 @@ en:
 es:
   title: "Chiles en nogada"
   char: "Asa {el poblano} sobre la llama {time} y deja sudar {time2} en un recipiente tapado. Pela, abre por un costado y quita las semillas."
-  fry: "Sofríe {el onion+meat} en {el oil} {time}, hasta que la carne esté bien cocida. Añade {el tomato+apple+peach+raisin+cinnamon+salt} y cocina {time2}, hasta que casi seque."
+  fry: "Sofríe {el onion+meat} en {el oil} {time}, hasta que la carne esté bien cocida. Añade {el tomato+apple+peach+raisin+cinnamon+salt} y cocina {time2}, hasta que el relleno quede casi seco."
   nogada: "Escalda {el walnut} y retira la piel. Tritura con {el cheese+milk+sugar} hasta tener una nogada espesa y lisa."
   fill: "Rellena {el poblano}, baña con la nogada fría y adorna con {el seeds+parsley}."
   tips: "Prepara la nogada al final para que no se oscurezca."

@@ -18,6 +18,7 @@ items:
 steps: { char: 8 + 15, sauce: "12, during", stuff: 12, whip: 5, fry: 2 + 8 }
 en:
   title: Chiles rellenos
+  aka: [stuffed poblanos]
   char: "Blacken {the poblano} over a flame or under the grill, then cover and leave for {time2}."
   sauce: "Blend {the tomato+onion+garlic+salt} with a glass of water and simmer in a spoonful of {the oil} for {time}."
   stuff: "Peel {the poblano}, slit one side and remove the seeds. Fill with {the cheese}, close and dust with {the flour}."
@@ -54,7 +55,7 @@ de:
   char: "{Den poblano} über der Flamme oder unter dem Grill schwärzen und zugedeckt {time2} schwitzen lassen."
   sauce: "{Den tomato+onion+garlic+salt} mit einem Glas Wasser pürieren und in einem Löffel {vom oil} {time} köcheln."
   stuff: "Die Schoten häuten, seitlich aufschlitzen und entkernen. Mit {dem cheese} füllen, schließen und {im flour} wenden."
-  whip: "Das Weiße {vom egg} steif schlagen und das Gelbe unterheben."
+  whip: "{Den egg} trennen, das Eiweiß steif schlagen und das Eigelb unterheben."
   fry: "Die Schoten durch die Masse ziehen und im übrigen heißen Öl je Seite {time} goldbraun ausbacken. In der Sauce servieren."
   tips: "Die Schoten gut trocknen, sonst rutscht der Teig ab."
 it:
@@ -62,6 +63,6 @@ it:
   char: "Annerite {il poblano} sulla fiamma o sotto il grill e lasciate {time2} in una ciotola coperta."
   sauce: "Frullate {il tomato+onion+garlic+salt} con un bicchiere d'acqua e cuocete {time} in un cucchiaio di {oil}."
   stuff: "Spellate {il poblano}, incidete un lato e togliete i semi. Farcite con {il cheese}, chiudete e passate {nel flour}."
-  whip: "Montate a neve gli albumi {del egg} e incorporate i tuorli."
+  whip: "Separate {il egg}, montate a neve gli albumi e incorporate i tuorli."
   fry: "Passateli nella pastella e friggeteli nel resto dell'olio caldo {time} per lato. Scolate e servite con il sugo."
   tips: "Asciugateli bene, o la pastella scivola via."

@@ -25,6 +25,7 @@ en:
   serve: "In warm {corn-tortilla}."
 es:
   title: Cochinita pibil
+  aka: [tacos de cochinita]
   marinate: "Licúa {el achiote+orange+garlic+oregano+salt} con la mitad {del vinegar}. Baña {el pork} y refrigera {time}."
   bake: "Pasa la carne con su adobo a una olla[ y envuélvela en {el leaf}]. Tapa muy bien y hornea {time}, hasta que esté tierna y se deshaga."
   pickle: "Deja encurtir {el onion+chilli} {time} en el resto {del vinegar}."

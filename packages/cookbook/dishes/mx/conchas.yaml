@@ -1,4 +1,4 @@
-home: [MX]
+home: [MX, US]
 family: sweet-bread
 classic: true
 serves: 10
@@ -20,37 +20,38 @@ items:
 steps: { knead: 20, rise: 90, shape: 20 + 60, heat-oven: "180C, during", bake: 18-20 }
 en:
   title: "Mexican conchas"
+  aka: [Mexican sweet bread]
   knead: "Knead {the flour+yeast+sugar+salt+milk+egg} until smooth, then work in {the butter} until the dough is elastic and leaves the bowl."
-  shape: "Shape into fist-sized balls on lined trays. Mix {the top+icing+fat+vanilla} to a paste, pat into thin discs and cover each ball. Score a shell pattern and leave for {time2}, until doubled."
+  shape: "Shape into fist-sized balls on lined trays. For the topping, mix {the top+icing+fat+vanilla} to a paste, pat into thin discs and cover each ball. Score a shell pattern and leave for {time2}, until doubled."
   bake: "Bake for {time}, until golden underneath and still pale on top."
   tips: "Flatten the discs between sheets of plastic."
 es:
   title: "Conchas de vainilla"
   knead: "Amasa {el flour+yeast+sugar+salt+milk+egg} e integra {el butter}, hasta que la masa esté elástica y se despegue."
-  shape: "Forma bolas como un puño en bandejas forradas. Une {el top+icing+fat+vanilla}, haz discos finos y cubre cada bola. Marca el dibujo y deja {time2}, hasta que doblen."
+  shape: "Forma bolas como un puño en bandejas forradas. Para la costra, une {el top+icing+fat+vanilla}, haz discos finos y cubre cada bola. Marca el dibujo y deja {time2}, hasta que doblen."
   bake: "Hornea {time}, hasta que la base esté dorada y la costra siga pálida."
   tips: "Aplana los discos entre plásticos para que no se peguen."
 pt:
   title: "Conchas mexicanas"
   knead: "Sove {o flour+yeast+sugar+salt+milk+egg} e incorpore {o butter}, até a massa ficar elástica e soltar da tigela."
-  shape: "Faça bolas do tamanho de um punho em assadeiras forradas. Una {o top+icing+fat+vanilla}, abra discos finos e cubra cada bola. Risque o desenho e deixe dobrar por {time2}."
+  shape: "Faça bolas do tamanho de um punho em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}, abra discos finos e cubra cada bola. Risque o desenho e deixe dobrar por {time2}."
   bake: "Asse por {time}, até a base dourar, com a crosta ainda pálida."
   tips: "Abra os discos entre plásticos para não grudarem."
 fr:
   title: "Conchas mexicaines"
   knead: "Pétrissez {le flour+yeast+sugar+salt+milk+egg}, puis incorporez {le butter}, jusqu'à ce que la pâte se décolle."
-  shape: "Façonnez des boules de la taille d'un poing sur des plaques. Amalgamez {le top+icing+fat+vanilla}, aplatissez en disques fins et coiffez-en les boules. Striez et laissez doubler {time2}."
+  shape: "Façonnez des boules de la taille d'un poing sur des plaques. Pour le dessus, amalgamez {le top+icing+fat+vanilla}, aplatissez en disques fins et coiffez-en les boules. Striez et laissez doubler {time2}."
   bake: "Enfournez {time} : le dessous doit dorer et la croûte rester claire."
   tips: "Aplatissez les disques sous un film plastique."
 de:
   title: "Mexikanische Conchas"
   knead: "{Den flour+yeast+sugar+salt+milk+egg} glatt kneten, dann {den butter} einarbeiten, bis sich der Teig von der Schüssel löst."
-  shape: "Faustgroße Kugeln auf belegte Bleche setzen. {Den top+icing+fat+vanilla} verkneten, dünne Scheiben formen und auflegen. Ein Fächermuster einritzen und {time2} gehen lassen."
+  shape: "Faustgroße Kugeln auf belegte Bleche setzen. Für den Belag {den top+icing+fat+vanilla} verkneten, dünne Scheiben formen und auflegen. Ein Fächermuster einritzen und {time2} gehen lassen."
   bake: "{time} backen, bis die Unterseite goldbraun und die Kruste noch hell ist."
   tips: "Die Scheiben zwischen Folie flach drücken."
 it:
   title: "Conchas messicane"
   knead: "Impastate {il flour+yeast+sugar+salt+milk+egg}, poi incorporate {il butter} fino a incordare."
-  shape: "Formate palline grandi come un pugno su teglie foderate. Amalgamate {il top+icing+fat+vanilla}, fate dischi sottili e copritele. Incidete a conchiglia e fate raddoppiare per {time2}."
+  shape: "Formate palline grandi come un pugno su teglie foderate. Per la copertura amalgamate {il top+icing+fat+vanilla}, fate dischi sottili e adagiateli sulle palline. Incidete a conchiglia e fate raddoppiare per {time2}."
   bake: "Infornate per {time}: la base deve dorare e la crosta restare pallida."
   tips: "Appiattite i dischi tra fogli di pellicola."

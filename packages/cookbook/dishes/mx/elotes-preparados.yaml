@@ -28,7 +28,7 @@ pt:
   dress: "Passe {o mayonnaise}, role {no cheese} e polvilhe {o chilli+salt}. Esprema {o lime} por cima."
   tips: "Deixe secar um instante para a cobertura aderir."
 fr:
-  title: "Maïs de rue mexicain"
+  title: Épis de maïs à la mexicaine
   boil: "Cuisez {le corn} {time} à l'eau bouillante. Égouttez et piquez un bâtonnet dans chaque épi."
   dress: "Enduisez {de mayonnaise}, roulez dans {le cheese} et saupoudrez avec {le chilli+salt}. Pressez {le lime} dessus."
   tips: "Laissez sécher un instant pour que l'enrobage tienne."

@@ -21,19 +21,19 @@ en:
   aka: [red enchiladas]
   simmer: "Simmer {the chilli+tomato} in {the water} for {time}. Blend everything with {the garlic+salt} and strain."
   sauce: "Fry the sauce in a spoonful of {the oil} for {time}, until darker. Warm {the filling} in small pieces."
-  roll: "Pass {the tortilla} briefly through the remaining hot {oil}, then through the sauce. Fill, roll and top with more sauce and {the cheese+onion}."
+  roll: "Pass {the tortilla} briefly through the remaining hot {oil}, then through the sauce. Fill, roll and top with more sauce, then {the cheese+onion}."
   tips: "The quick fry stops them from tearing."
 es:
   title: "Enchiladas rojas"
   simmer: "Cuece {el chilli+tomato} en {el water} {time}. Tritura todo con {el garlic+salt} y cuela."
   sauce: "Sofríe la salsa en una cucharada {del oil} {time}, hasta que oscurezca. Calienta {el filling} en trocitos."
-  roll: "Pasa {el tortilla} por el resto {del oil}, bien caliente, y luego por la salsa. Rellena, enrolla y cubre con más salsa y {el cheese+onion}."
+  roll: "Pasa {el tortilla} por el resto {del oil}, bien caliente, y luego por la salsa. Rellena, enrolla y cubre con más salsa; termina con {el cheese+onion}."
   tips: "La pasada por la sartén evita que se rompan."
 pt:
   title: "Enchiladas vermelhas"
   simmer: "Cozinhe {o chilli+tomato} {no water} por {time}. Bata tudo com {o garlic+salt} e coe."
   sauce: "Refogue o molho em uma colher {do oil} por {time}, até escurecer. Aqueça {o filling} em pedacinhos."
-  roll: "Passe {o tortilla} no restante {do oil}, bem quente, e depois no molho. Recheie, enrole e cubra com mais molho e {o cheese+onion}."
+  roll: "Passe {o tortilla} no restante {do oil}, bem quente, e depois no molho. Recheie, enrole e cubra com mais molho; finalize com {o cheese+onion}."
   tips: "A fritura rápida evita que rasguem."
 fr:
   title: "Enchiladas rouges"
@@ -51,5 +51,5 @@ it:
   title: "Enchiladas rosse"
   simmer: "Cuocete {il chilli+tomato} {nel water} per {time}. Frullate tutto con {il garlic+salt} e filtrate."
   sauce: "Fate restringere la salsa in un cucchiaio di {oil} per {time}. Scaldate {il filling} a pezzetti."
-  roll: "Passate {il tortilla} nel resto {del oil} ben caldo, poi nella salsa. Farcite, arrotolate e coprite con altra salsa e {il cheese+onion}."
+  roll: "Passate {il tortilla} nel resto {del oil} ben caldo, poi nella salsa. Farcite, arrotolate e coprite con altra salsa; completate con {il cheese+onion}."
   tips: "Il passaggio in padella evita che si rompano."

@@ -20,7 +20,7 @@ steps: { boil: 8, sauce: 8, soften: "5, during", roll: 4 }
 en:
   title: Enchiladas verdes
   aka: [chicken enchiladas, green enchiladas]
-  boil: "Simmer {the tomatillo+chilli+garlic} in water for {time}. Blend with {the cilantro+salt}, half of {the onion} and a ladle of the water."
+  boil: "Simmer {the tomatillo+chilli+garlic} in water for {time}. Blend with {the salt}[, {cilantro}], half of {the onion} and a ladle of the water."
   sauce: "Fry the sauce in a spoonful of {the oil} for {time}. Heat {the filling} through in a little of it."
   soften: "Pass {the tortilla} through the remaining hot oil for a few seconds a side, so that they bend without tearing."
   roll: "Fill, roll up and cover with the hot sauce. Top with[ {the cream+cheese}, then] the rest of {the onion}."
@@ -28,7 +28,7 @@ en:
 es:
   title: Enchiladas verdes
   aka: [enchiladas de pollo]
-  boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}. Licúa con {el cilantro+salt}, la mitad {del onion} y un cucharón del agua."
+  boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}. Licúa con {el salt}[, {el cilantro}], la mitad {del onion} y un cucharón del agua."
   sauce: "Fríe la salsa {time} en una cucharada {del oil}. Calienta bien {el filling} con un poco de ella."
   soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, para que no se rompan."
   roll: "Rellena, enrolla y baña con la salsa caliente. Termina con[ {el cream+cheese}, y] el resto {del onion}."
@@ -36,7 +36,7 @@ es:
 pt:
   title: Enchiladas verdes
   aka: [enchiladas de frango]
-  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}. Bata com {o cilantro+salt}, metade {do onion} e uma concha da água."
+  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}. Bata com {o salt}[, {o cilantro}], metade {do onion} e uma concha da água."
   sauce: "Refogue o molho em uma colher {do oil} por {time}. Aqueça bem {o filling} com um pouco dele."
   soften: "Passe {o tortilla} no restante do óleo quente, uns segundos de cada lado, para não quebrarem."
   roll: "Recheie, enrole e cubra com o molho quente. Finalize com[ {o cream+cheese}, mais] o restante {do onion}."
@@ -44,7 +44,7 @@ pt:
 fr:
   title: Enchiladas verdes
   aka: [enchiladas au poulet]
-  boil: "Pochez {le tomatillo+chilli+garlic} {time} dans l'eau. Mixez avec {le cilantro+salt}, la moitié {du onion} et une louche d'eau de cuisson."
+  boil: "Pochez {le tomatillo+chilli+garlic} {time} dans l'eau. Mixez avec {le salt}[, {le cilantro}], la moitié {du onion} et une louche d'eau de cuisson."
   sauce: "Faites revenir la sauce {time} dans une cuillerée {de oil}. Réchauffez bien {le filling} dans un peu de sauce."
   soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude, pour les assouplir."
   roll: "Garnissez, roulez et nappez de sauce chaude. Terminez par[ {le cream+cheese}, puis] le reste {du onion}."
@@ -52,7 +52,7 @@ fr:
 de:
   title: Enchiladas verdes
   aka: [Hähnchen-Enchiladas]
-  boil: "{Den tomatillo+chilli+garlic} {time} in Wasser köcheln. Mit {dem cilantro+salt}, der Hälfte {vom onion} und einer Kelle Kochwasser pürieren."
+  boil: "{Den tomatillo+chilli+garlic} {time} in Wasser köcheln. Mit {dem salt}[, {dem cilantro}], der Hälfte {vom onion} und einer Kelle Kochwasser pürieren."
   sauce: "Die Sauce in einem Löffel {vom oil} {time} einkochen. {Den filling} in etwas Sauce gut erhitzen."
   soften: "{Den tortilla} je Seite wenige Sekunden durch das übrige heiße Öl ziehen, damit sie nicht brechen."
   roll: "Füllen, aufrollen und mit der heißen Sauce übergießen. Zuletzt[ {den cream+cheese} sowie] den Rest {vom onion} daraufgeben."
@@ -60,7 +60,7 @@ de:
 it:
   title: Enchiladas verdes
   aka: [enchiladas di pollo]
-  boil: "Lessate {il tomatillo+chilli+garlic} per {time}. Frullate con {il cilantro+salt}, metà {del onion} e un mestolo dell'acqua."
+  boil: "Lessate {il tomatillo+chilli+garlic} per {time}. Frullate con {il salt}[, {il cilantro}], metà {del onion} e un mestolo dell'acqua."
   sauce: "Cuocete la salsa {time} in un cucchiaio di {oil}. Scaldate bene {il filling} in un po' di salsa."
   soften: "Passate {il tortilla} nel resto dell'olio caldo, pochi secondi per lato, perché non si spezzino."
   roll: "Farcite, arrotolate e coprite di salsa calda. Completate con[ {il cream+cheese}, poi] il resto {del onion}."

@@ -18,7 +18,7 @@ items:
 steps: { fry: 3 + 5, simmer: 10, dress: 2 }
 en:
   title: Esquites
-  aka: [Mexican street corn, street corn salad]
+  aka: [Mexican street corn salad, street corn salad]
   fry: "Soften {the onion+chilli} in {the butter} for {time}. Add {the corn} and fry for {time2}."
   simmer: "Add {the water+epazote+salt}, cover and simmer for {time}, until tender."
   dress: "Spoon into cups with a little broth. Top with {the mayonnaise+cheese+powder} and squeeze {the lime} over."

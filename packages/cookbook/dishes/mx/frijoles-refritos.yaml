@@ -19,7 +19,7 @@ en:
   thicken: "Stir for {time}, until the paste comes away from the pan. Season with {salt}[ and top with {the cheese}]."
   tips: "If you boiled them yourself, use their broth in place of the water."
 es:
-  title: Frijoles refritos caseros
+  title: Frijoles refritos
   fry: "Fríe {el onion} {time} en {el fat}, a fuego medio, hasta que se dore."
   mash: "Añade {el beans+water} y machaca mientras se calienta, hasta la textura que te guste."
   thicken: "Remueve {time}, hasta que la pasta se despegue de la sartén. Ajusta de {salt}[ y sirve con {el cheese}]."

@@ -22,7 +22,7 @@ es:
   title: Huevos a la mexicana
   fry: "Sofríe {el onion+chilli} {time} en {el oil}, a fuego medio."
   reduce: "Añade {el tomato} y cocina {time}, hasta que se seque el jugo."
-  scramble: "Bate ligeramente {el egg} con {el salt}, vierte y revuelve {time}, hasta que cuaje."
+  scramble: "Bate ligeramente {el egg} con {el salt}, vierte y revuelve {time}, hasta que {egg=cuaje/cuajen}."
   serve: "Con {refried-beans} y {corn-tortilla} calientes."
 pt:
   title: Ovos mexidos à mexicana
@@ -41,7 +41,7 @@ de:
   fry: "{Den onion+chilli} {im oil} bei mittlerer Hitze {time} dünsten."
   reduce: "{Den tomato} zugeben und {time} braten, bis der Saft verdampft ist."
   scramble: "{Den egg} mit {dem salt} leicht verquirlen, zugießen und unter Rühren {time} stocken lassen."
-  serve: "Mit warmen {corn-tortilla}."
+  serve: "Mit {refried-beans} und warmen {corn-tortilla}."
 it:
   title: Uova strapazzate alla messicana
   fry: "Fate appassire {il onion+chilli} {nel oil} per {time}, a fuoco medio."

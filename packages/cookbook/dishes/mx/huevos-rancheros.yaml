@@ -25,7 +25,7 @@ es:
   char: "Asa {el tomato+chilli} {time} en un comal o sartén y licúa brevemente con {el onion+garlic+salt}."
   sauce: "Fríe la salsa {time} en un tercio {del oil}, hasta que oscurezca y espese."
   soften: "En otra sartén, pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, y ponlas en los platos."
-  fry: "Fríe ahí {el egg} {time}, hasta que cuaje la clara. Coloca encima y baña con la salsa."
+  fry: "En la misma sartén, fríe {el egg} {time}, hasta que cuaje la clara. Coloca encima y baña con la salsa."
   serve: "Con {refried-beans}."
 pt:
   title: Huevos rancheros
@@ -33,7 +33,7 @@ pt:
   char: "Toste {o tomato+chilli} em uma frigideira seca por {time} e bata rapidamente com {o onion+garlic+salt}."
   sauce: "Refogue o molho em um terço {do oil} por {time}, até escurecer e engrossar."
   soften: "Em outra frigideira, passe {o tortilla} no restante do óleo quente por uns segundos e ponha nos pratos."
-  fry: "Frite ali {o egg} por {time}, até a clara firmar. Ponha por cima e cubra com o molho."
+  fry: "Na mesma frigideira, frite {o egg} por {time}, até a clara firmar. Ponha por cima e cubra com o molho."
   serve: "Com {refried-beans}."
 fr:
   title: Huevos rancheros
@@ -41,20 +41,20 @@ fr:
   char: "Grillez {le tomato+chilli} à sec {time}, puis mixez grossièrement avec {le onion+garlic+salt}."
   sauce: "Faites épaissir la sauce {time} dans un tiers {du oil}."
   soften: "Dans une autre poêle, passez {le tortilla} quelques secondes dans le reste d'huile chaude et posez-les sur les assiettes."
-  fry: "Cuisez-y {le egg} au plat {time}, jusqu'à ce que le blanc soit pris. Déposez dessus et nappez de sauce."
+  fry: "Dans la même poêle, cuisez {le egg} au plat {time}, jusqu'à ce que le blanc soit pris. Déposez dessus et nappez de sauce."
   serve: "Avec {du refried-beans}."
 de:
   title: Huevos rancheros
   char: "{Den tomato+chilli} {time} trocken rösten und mit {dem onion+garlic+salt} grob pürieren."
   sauce: "Die Sauce in einem Drittel {vom oil} {time} dick einkochen."
   soften: "{Den tortilla} in einer zweiten Pfanne wenige Sekunden durch das übrige heiße Öl ziehen und auf Teller legen."
-  fry: "{Den egg} darin {time} braten, bis das Weiße fest ist. Daraufsetzen und die Sauce darübergeben."
-  serve: "Dazu passt {guacamole}."
+  fry: "{Den egg} in derselben Pfanne {time} braten, bis das Eiweiß fest ist. Daraufsetzen und die Sauce darübergeben."
+  serve: "Mit {refried-beans}."
 it:
   title: Huevos rancheros
   aka: [uova alla ranchera]
   char: "Abbrustolite {il tomato+chilli} in padella per {time} e frullate grossolanamente con {il onion+garlic+salt}."
   sauce: "Fate addensare la salsa {time} in un terzo {del oil}."
   soften: "In un'altra padella passate {il tortilla} per pochi secondi nel resto dell'olio caldo e mettetele nei piatti."
-  fry: "Friggetevi {il egg} per {time}, finché l'albume è rappreso. Adagiate sopra e coprite di salsa."
+  fry: "Nella stessa padella friggete {il egg} per {time}, finché l'albume è rappreso. Adagiate sopra e coprite di salsa."
   serve: "Con {refried-beans}."

@@ -19,36 +19,36 @@ en:
   aka: [Mexican tripe soup]
   boil: "Blanch {the tripe} for {time} and rinse. Simmer in {the water} with {the salt} and half of {the onion} for {time2}, skimming, until tender."
   sauce: "Soak {the chilli} in a ladle of the hot broth for {time} and blend with {the garlic}."
-  finish: "Strain into the pot[, add {the hominy}] and simmer for {time}. Serve with {the oregano+lime} and the remaining {onion}."
+  finish: "Strain into the pot[, add {the hominy}] and simmer for {time}. Serve with {the oregano}, {lime} and remaining {onion}."
   tips: "It is even better reheated the next morning."
 es:
   title: "Menudo rojo"
   boil: "Blanquea {el tripe} {time} y enjuaga. Cuece en {el water} con {el salt} y la mitad {del onion} {time2}, espumando, hasta ablandar."
   sauce: "Remoja {el chilli} en un cucharón de caldo caliente {time} y tritura con {el garlic}."
-  finish: "Cuela sobre la olla[, añade {el hominy}] y cuece {time}. Sirve con {el oregano+lime} y el resto {del onion}."
+  finish: "Cuela sobre la olla[, añade {el hominy}] y cuece {time}. Sirve con {el oregano}, {el lime} y el resto {del onion}."
   tips: "Recalentado a la mañana siguiente sabe aún mejor."
 pt:
   title: "Menudo mexicano"
   boil: "Afervente {o tripe} por {time} e lave. Cozinhe {no water} com {o salt} e metade {do onion} por {time2}, retirando a espuma, até amaciar."
   sauce: "Hidrate {o chilli} em uma concha do caldo quente por {time} e bata com {o garlic}."
-  finish: "Coe sobre a panela[, junte {o hominy}] e cozinhe por {time}. Sirva com {o oregano+lime} e o restante {do onion}."
+  finish: "Coe sobre a panela[, junte {o hominy}] e cozinhe por {time}. Sirva com {o oregano}, {o lime} e o restante {do onion}."
   tips: "Requentado na manhã seguinte fica ainda melhor."
 fr:
   title: "Menudo mexicain"
   boil: "Blanchissez {le tripe} {time} et rincez. Laissez mijoter {time2} dans {le water} avec {le salt} et la moitié {du onion}, en écumant."
   sauce: "Faites tremper {le chilli} {time} dans une louche de bouillon chaud et mixez avec {le garlic}."
-  finish: "Filtrez dans la marmite[, ajoutez {le hominy}] et cuisez {time}. Servez avec {le oregano+lime} et le reste {du onion}."
+  finish: "Filtrez dans la marmite[, ajoutez {le hominy}] et cuisez {time}. Servez avec {le oregano}, {le lime} et le reste {du onion}."
   tips: "Il est encore meilleur réchauffé le lendemain."
 de:
   title: "Menudo"
   aka: [mexikanische Kuttelsuppe]
   boil: "{Den tripe} {time} blanchieren und abspülen. {Im water} mit {dem salt} und der Hälfte {vom onion} {time2} weich köcheln, dabei abschäumen."
   sauce: "{Den chilli} {time} in einer Kelle heißem Sud einweichen und mit {dem garlic} pürieren."
-  finish: "In den Topf passieren[, {den hominy} zugeben] und {time} köcheln. Mit {dem oregano+lime} und dem Rest {vom onion} servieren."
+  finish: "In den Topf passieren[, {den hominy} zugeben] und {time} köcheln. Mit {dem oregano}, {dem lime} und dem Rest {vom onion} servieren."
   tips: "Am nächsten Morgen aufgewärmt schmeckt er noch besser."
 it:
   title: "Menudo messicano"
   boil: "Sbollentate {il tripe} per {time} e sciacquate. Cuocete {nel water} con {il salt} e metà {del onion} per {time2}, schiumando."
   sauce: "Ammollate {il chilli} in un mestolo di brodo caldo per {time} e frullate con {il garlic}."
-  finish: "Filtrate nella pentola[, unite {il hominy}] e cuocete {time}. Servite con {il oregano+lime} e il resto {del onion}."
+  finish: "Filtrate nella pentola[, unite {il hominy}] e cuocete {time}. Servite con {il oregano}, {il lime} e il resto {del onion}."
   tips: "Riscaldato il mattino dopo è ancora più buono."

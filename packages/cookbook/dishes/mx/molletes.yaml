@@ -27,6 +27,7 @@ es:
   melt: "Extiende {el beans}, cubre con {el cheese} y gratina {time}."
   top: "Mezcla {el tomato+onion+chilli+cilantro} con {salt} y reparte por encima."
   tips: "Cubre bien hasta las orillas para que no se quemen."
+es-MX: { title: Molletes }
 pt:
   title: "Molletes mexicanos"
   toast: "Retire um pouco do miolo {do bread}, passe {o butter} e toste no forno por {time}."

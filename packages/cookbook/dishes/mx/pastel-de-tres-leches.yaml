@@ -25,7 +25,7 @@ en:
   tips: "Fold gently: it is the air in the cake that holds the liquid."
 es:
   title: Pastel de tres leches
-  aka: [tarta tres leches]
+  aka: [tarta tres leches, torta de tres leches]
   whisk: "Bate las claras {del egg} a punto de nieve y añade {el sugar} poco a poco. Agrega las yemas y {el vanilla}, y envuelve {el flour+powder}."
   bake: "Hornea {time} en un molde forrado de {pan 23x33}, hasta que esté esponjoso. Deja entibiar {time2} y pincha toda la superficie."
   drench: "Mezcla {el condensed+evaporated} con un tercio {del cream} y vierte despacio, también por las orillas."
@@ -48,14 +48,14 @@ fr:
   tips: "Mélangez délicatement : c'est l'air de la pâte qui retient le liquide."
 de:
   title: Tres-Leches-Kuchen
-  whisk: "Das Weiße {vom egg} steif schlagen und {den sugar} einrieseln lassen. Das Gelbe und {den vanilla} einrühren, {den flour+powder} unterheben."
+  whisk: "{Den egg} trennen, das Eiweiß steif schlagen und {den sugar} einrieseln lassen. Das Eigelb und {den vanilla} einrühren, {den flour+powder} unterheben."
   bake: "In einer ausgelegten Form ({pan 23x33}) {time} backen, bis der Teig federt. {time2} abkühlen lassen und dicht einstechen."
   drench: "{Den condensed+evaporated} mit einem Drittel {vom cream} mischen und langsam darübergießen, auch am Rand."
   top: "Den Rest {vom cream} steif schlagen und aufstreichen[, mit {dem cinnamon} bestäuben]."
   tips: "Behutsam unterheben: Nur ein luftiger Teig saugt alles auf."
 it:
   title: Torta tres leches
-  whisk: "Montate gli albumi {del egg} unendo {il sugar} poco alla volta. Aggiungete i tuorli e {il vanilla}, poi incorporate {il flour+powder}."
+  whisk: "Separate {il egg} e montate gli albumi unendo {il sugar} poco alla volta. Aggiungete i tuorli e {il vanilla}, poi incorporate {il flour+powder}."
   bake: "Infornate {time} in una teglia foderata di {pan 23x33}, finché è elastica al tatto. Fate intiepidire {time2} e bucherellate."
   drench: "Mescolate {il condensed+evaporated} con un terzo {del cream} e versate lentamente, anche sui bordi."
   top: "Montate il resto {del cream} e spalmate sulla torta[, poi spolverate con {il cinnamon}]."

@@ -19,7 +19,7 @@ en:
   tips: "Chop by hand with a sharp knife: a processor turns it to water."
 es:
   title: Pico de gallo
-  steep: "Exprime {el lime} sobre {el onion+chilli}, añade {el salt} y deja {time} para que se desfleme."
+  steep: "Exprime {el lime} sobre {el onion+chilli}, añade {el salt} y deja {time} para suavizar el sabor."
   mix: "Incorpora {el tomato+cilantro} y deja reposar {time} antes de servir."
   tips: "Pica todo a cuchillo: con máquina se hace agua."
 pt:

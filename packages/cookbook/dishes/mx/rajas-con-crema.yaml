@@ -9,7 +9,7 @@ items:
   oil: 2 tbsp
   corn: sweetcorn 150 g, optional
   cream: or sour-cream 200 ml, core
-  cheese: oaxaca-cheese or mozzarella 80 g, optional, shredded
+  cheese: oaxaca-cheese or mozzarella 80 g, optional, pulled
   salt: 0.75 tsp
 steps: { char: 8 + 8, soften: "6, during", finish: 6 }
 en:
@@ -40,7 +40,7 @@ de:
   title: "Rajas con crema"
   char: "{Den poblano} {time} über der Flamme rösten und {time2} abdecken. Häuten, entkernen und in Streifen schneiden."
   soften: "{Den onion+corn} {im oil} {time} dünsten."
-  finish: "Die Streifen und {den cream+salt} zugeben, {time} sanft köcheln.[ {Den cheese} darin schmelzen.]"
+  finish: "Die Streifen mit {dem cream+salt} zugeben und {time} sanft köcheln.[ {Den cheese} darin schmelzen.]"
   tips: "Beim Häuten nicht abspülen, so bleibt das Röstaroma."
 it:
   title: "Rajas con crema"

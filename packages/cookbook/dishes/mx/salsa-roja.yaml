@@ -19,8 +19,8 @@ en:
   finish: "Crush in {the tomato}, skin and all, keeping it chunky.[ Stir in {the cilantro}.]"
   tips: "It keeps for three days in the fridge."
 es:
-  title: Salsa roja molcajeteada
-  aka: [salsa mexicana, salsa tatemada, salsa para tacos]
+  title: Salsa roja
+  aka: [salsa mexicana, salsa tatemada, salsa para tacos, salsa molcajeteada]
   char: "Asa {el tomato+chilli+onion+garlic} en un comal o sartén sin grasa {time}, girando. Retira cada pieza cuando esté blanda y con manchas negras."
   grind: "Pela {el garlic} y muele con {el chilli+onion+salt} en el molcajete, o a pulsos en la licuadora."
   finish: "Añade {el tomato} con su piel y machaca dejando trocitos.[ Incorpora {el cilantro}.]"

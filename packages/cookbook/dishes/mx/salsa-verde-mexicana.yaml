@@ -19,13 +19,15 @@ en:
   cool: "Lift out and cool for {time}, keeping the water."
   blend: "Pulse with {the garlic+onion+cilantro+salt}, adding a little of the water for a spoonable sauce."
   tips: "For a smoky version, char them in a dry pan instead of boiling."
+en-US: { title: Salsa verde }
 es:
-  title: Salsa verde taquera
-  aka: [salsa verde para tacos]
+  title: Salsa verde mexicana
+  aka: [salsa verde para tacos, salsa verde taquera]
   boil: "Cuece {el tomatillo+chilli} en agua {time} a fuego suave, hasta que cambien de color sin reventar."
   cool: "Sácalos y deja entibiar {time}; guarda el agua."
   blend: "Licúa brevemente con {el garlic+onion+cilantro+salt}, aligerando con un poco del agua."
   tips: "Para un sabor ahumado, ásalos en el comal en lugar de hervirlos."
+es-MX: { title: Salsa verde }
 pt:
   title: Molho verde mexicano
   boil: "Cozinhe {o tomatillo+chilli} em água por {time}, em fogo baixo, até mudarem de cor sem estourar."

@@ -23,7 +23,7 @@ en:
   tips: "If the edges crack, work a little more water into the dough."
 es:
   title: "Sopes"
-  knead: "Amasa {el masa+water+salt} hasta tener una masa suave. Forma discos de {8 cm} y {6 mm} de grosor."
+  knead: "Amasa {el masa+water+salt} hasta tener una masa suave. Forma discos de {8 cm} de diámetro y {6 mm} de grosor."
   griddle: "Cuécelos por tandas en un comal a fuego medio, hasta que se manchen por ambos lados. Aún calientes, pellizca la orilla para formar un borde."
   top: "Dora la base en {el oil}. Unta {el beans} y termina con {el salsa+lettuce+cheese+cream}."
   tips: "Si las orillas se agrietan, añade un poco más de agua a la masa."

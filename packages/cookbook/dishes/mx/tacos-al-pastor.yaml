@@ -8,7 +8,7 @@ items:
   pork: pork-shoulder or pork-neck 700 g, core, sliced-thin
   tortilla: corn-tortilla 12, core
   chilli: guajillo-chilli or ancho-chilli 4, seeded
-  achiote: achiote-paste or paprika 30 g
+  achiote: achiote-paste or paprika 20 g
   garlic: 3 clove, minor
   vinegar: 3 tbsp, minor
   oregano: 1 tsp, optional
@@ -20,43 +20,43 @@ items:
 steps: { paste: 15, marinate: 4h, sear: 12 + 4, fill: 5 }
 en:
   title: Tacos al pastor
-  paste: "Soak {the chilli} in hot water for {time}. Blend with {the achiote+garlic+vinegar+oregano+salt} and enough soaking water to make a paste."
+  paste: "Soak {the chilli} in hot water for {time}. Blend with {the achiote}, {garlic}, {vinegar}, {salt}[, {oregano}] and enough soaking water to make a paste."
   marinate: "Coat {the pork} in the paste and refrigerate for {time}."
   sear: "Sear in batches in {the oil} over a high heat for {time}, until cooked through and charred at the edges. Brown {the pineapple} for {time2}, then chop both."
   fill: "Warm {the tortilla} in the pan and fill with the meat, fruit, {onion+cilantro}."
   serve: "With wedges of {lime.sg} and {salsa-verde}."
 es:
   title: Tacos al pastor
-  aka: [carne al pastor]
-  paste: "Remoja {el chilli} {time} en agua caliente. Licúa con {el achiote+garlic+vinegar+oregano+salt} y el agua justa para tener un adobo espeso."
+  aka: [carne al pastor, tacos de pastor]
+  paste: "Remoja {el chilli} {time} en agua caliente. Licúa con {el achiote}, {el garlic}, {el vinegar}, {el salt}[, {el oregano}] y el agua justa para tener un adobo espeso."
   marinate: "Unta {el pork} con el adobo y refrigera {time}."
   sear: "Asa la carne por tandas en {el oil}, {time} a fuego fuerte, hasta que esté bien cocida y con las orillas tostadas. Dora {el pineapple} {time2} y pica todo."
   fill: "Calienta {el tortilla} en la misma sartén, rellena y termina con {el onion+cilantro}."
   serve: "Con {lime.sg} y {salsa-verde}."
 pt:
   title: Tacos al pastor
-  paste: "Deixe {o chilli} em água quente por {time}. Bata com {o achiote+garlic+vinegar+oregano+salt} e água suficiente para formar uma pasta."
+  paste: "Deixe {o chilli} em água quente por {time}. Bata com {o achiote}, {o garlic}, {o vinegar}, {o salt}[, {o oregano}] e água suficiente para formar uma pasta."
   marinate: "Cubra {o pork} com a pasta e leve à geladeira por {time}."
   sear: "Sele aos poucos {no oil}, em fogo alto, por {time}, até a carne ficar bem cozida e tostada nas bordas. Doure {o pineapple} por {time2} e pique tudo."
   fill: "Aqueça {o tortilla} na frigideira, recheie e finalize com {o onion+cilantro}."
   serve: "Com {lime.sg} e {salsa-verde}."
 fr:
   title: Tacos al pastor
-  paste: "Faites tremper {le chilli} {time} dans l'eau chaude. Mixez avec {le achiote+garlic+vinegar+oregano+salt} et juste assez d'eau pour obtenir une pâte."
+  paste: "Faites tremper {le chilli} {time} dans l'eau chaude. Mixez avec {le achiote}, {le garlic}, {le vinegar}, {le salt}[, {le oregano}] et juste assez d'eau pour obtenir une pâte."
   marinate: "Enrobez-en {le pork} et réfrigérez {time}."
   sear: "Saisissez par fournées {time} dans {le oil}, jusqu'à ce que la viande soit cuite à cœur et grillée sur les bords. Dorez {le pineapple} {time2} et hachez le tout."
   fill: "Chauffez {le tortilla} dans la poêle, garnissez et terminez par {le onion+cilantro}."
   serve: "Avec {du lime.sg} et {du salsa-verde}."
 de:
   title: Tacos al pastor
-  paste: "{Den chilli} {time} in heißem Wasser einweichen. Mit {dem achiote+garlic+vinegar+oregano+salt} und etwas Einweichwasser zu einer Paste pürieren."
+  paste: "{Den chilli} {time} in heißem Wasser einweichen. Mit {dem achiote}, {dem garlic}, {dem vinegar}, {dem salt}[, {dem oregano}] und etwas Einweichwasser zu einer Paste pürieren."
   marinate: "{Den pork} damit einreiben und {time} kalt stellen."
   sear: "Portionsweise {im oil} {time} scharf braten, bis das Fleisch durchgegart und am Rand kross ist. {Den pineapple} {time2} bräunen und alles klein schneiden."
   fill: "{Den tortilla} in der Pfanne erwärmen, füllen und mit {dem onion+cilantro} bestreuen."
   serve: "Mit {lime~spalten} und {salsa-verde}."
 it:
   title: Tacos al pastor
-  paste: "Ammollate {il chilli} in acqua calda per {time}. Frullate con {il achiote+garlic+vinegar+oregano+salt} e l'acqua che basta per una pasta."
+  paste: "Ammollate {il chilli} in acqua calda per {time}. Frullate con {il achiote}, {il garlic}, {il vinegar}, {il salt}[, {il oregano}] e l'acqua che basta per una pasta."
   marinate: "Spalmatela {sul pork} e tenete in frigo {time}."
   sear: "Rosolate a più riprese {nel oil} per {time} a fuoco vivo, finché la carne è ben cotta e abbrustolita ai bordi. Dorate {il pineapple} per {time2} e sminuzzate tutto."
   fill: "Scaldate {il tortilla} in padella, farcite e completate con {il onion+cilantro}."

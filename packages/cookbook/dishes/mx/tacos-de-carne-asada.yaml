@@ -18,7 +18,7 @@ steps: { season: 10, sear: 3 + 3, rest: 5, fill: 2 }
 en:
   title: Carne asada tacos
   aka: [steak tacos, carne asada]
-  season: "Rub {the steak} with {the garlic+oil+salt} and a third of the juice from {the lime}. Leave for {time}."
+  season: "Rub {the steak} with {the garlic+oil+salt} and squeeze over a third of {the lime}. Leave for {time}."
   sear: "Pat dry and sear over hot coals or in a very hot pan for {time} a side, until well browned."
   rest: "Rest for {time} while you warm {the tortilla}, then slice across the grain and chop."
   fill: "Fill, top with {the onion+cilantro+sauce} and squeeze over the rest of {the lime}."

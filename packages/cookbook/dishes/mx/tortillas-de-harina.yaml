@@ -15,7 +15,7 @@ en:
   aka: [wheat tortillas, tortilla wraps]
   knead: "Rub {the fat} into {the flour+powder+salt}. Add {the water} and knead for {time}, until smooth."
   rest: "Shape into balls the size of a golf ball, cover and rest for {time}."
-  roll: "Roll each into a {20 cm} round, almost thin enough to see through."
+  roll: "Roll each into a round {20 cm} across, almost thin enough to see through."
   cook: "Cook in a hot, dry pan for about {time} a side, until blistered and spotted. Stack in a cloth."
   tips: "If the dough springs back, let it rest longer."
 es:
