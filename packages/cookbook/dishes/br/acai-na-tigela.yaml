@@ -19,13 +19,13 @@ es:
   title: Bol de açaí
   aka: [tazón de açaí]
   blend: "Trocea {el acai} y tritura, sin descongelar, con {el honey} y la mitad {del banana}, hasta lograr la textura de un sorbete."
-  top: "Reparte en cuencos fríos. Cubre con el resto {del banana} en rodajas[ y {el granola+strawberry}] y sirve enseguida."
+  top: "Reparte en cuencos fríos. Cubre con el resto {del banana} en rodajas[, añade {el granola+strawberry}] y sirve enseguida."
   tips: "Si las cuchillas se atascan, añade agua a cucharadas, solo la justa."
 pt:
   title: Açaí na tigela
   aka: [creme de açaí, açaí com banana]
   blend: "Quebre {o acai} em pedaços e bata, sem descongelar, com {o honey} e metade {do banana}, até ficar bem espesso e cremoso."
-  top: "Passe para tigelas geladas. Cubra com o resto {do banana} em rodelas[ e {o granola+strawberry}] e sirva na hora."
+  top: "Passe para tigelas geladas. Cubra com o resto {do banana} em rodelas[, junte {o granola+strawberry}] e sirva na hora."
   tips: "Se as lâminas travarem, junte água às colheradas, o mínimo possível."
 fr:
   title: Bol d'açaï
@@ -35,11 +35,11 @@ fr:
 de:
   title: Açaí-Bowl
   blend: "{Den acai} in Stücke brechen und gefroren mit {dem honey} und der Hälfte {vom banana} so dick wie Sorbet mixen."
-  top: "In kalte Schalen füllen. Mit dem Rest {vom banana} in Scheiben[ und {dem granola+strawberry}] belegen und sofort essen."
+  top: "In kalte Schalen füllen. Den Rest {vom banana} in Scheiben darauflegen[, {den granola+strawberry} darüberstreuen] und sofort essen."
   tips: "Stockt der Mixer, löffelweise so wenig Wasser wie möglich zugeben."
 it:
   title: Açaí bowl
   aka: [ciotola di açaí]
   blend: "Spezzate {il acai} e frullate, senza scongelare, con {il honey} e metà {del banana}, fino alla densità di un sorbetto."
-  top: "Dividete in ciotole fredde. Guarnite con il resto {del banana} a rondelle[ e {il granola+strawberry}] e servite subito."
+  top: "Dividete in ciotole fredde. Guarnite con il resto {del banana} a rondelle[, aggiungete {il granola+strawberry}] e servite subito."
   tips: "Se le lame si bloccano, unite acqua a cucchiaiate, il meno possibile."

@@ -2,6 +2,7 @@ home: [BR]
 family: fritter
 classic: true
 serves: 6
+least: 4
 difficulty: hard
 prep: 40
 aka: [acarajé]
@@ -13,21 +14,21 @@ items:
   shrimp: dried-shrimp 100 g, optional
   tomato: 2, diced-small
   cilantro: 1 handful, optional, chopped
-steps: { peel: 8h, beat: 15, filling: 5, fry: "20, 170C" }
+steps: { peel: 8h, beat: 15, filling: 5, fry: "5 + 15, 170C" }
 en:
   title: "Acarajé"
   aka: [black-eyed pea fritters]
   peel: "Crack {the beans} in a food processor and soak in plenty of water for {time} in the fridge. Rub off the skins, float them away and drain well."
   beat: "Grind to a smooth paste with {the salt} and half of {the onion}, then beat hard until light and fluffy."
   filling: "[Fry {the shrimp} briefly in a spoonful of {the palm}. ]Mix the remaining {onion} with {the tomato+cilantro}."
-  fry: "Heat {the palm} to {temp}. Fry spoon-shaped ovals in batches, turning once, until deep orange and cooked through. Split and fill with the salad[ and {the shrimp}]."
+  fry: "Heat {the palm} to {temp}. Fry spoon-shaped ovals in batches for about {time}, turning once, until deep orange and cooked through. Split and fill with the salad[ and {the shrimp}]."
   tips: "Beat the batter again before each batch to keep it airy."
 es:
   title: "Acarajé"
   peel: "Parte {el beans} en la procesadora y deja en remojo {time} en la nevera. Frota para soltar las pieles, retíralas y escurre bien."
   beat: "Muele con {el salt} y la mitad {del onion} hasta tener una pasta lisa y bate con fuerza hasta que esponje."
   filling: "[Saltea {el shrimp} en una cucharada {del palm}. ]Mezcla el resto {del onion} con {el tomato+cilantro}."
-  fry: "Calienta {el palm} a {temp}. Fríe cucharadas de masa por tandas, girándolas, hasta que estén doradas y cocidas por dentro. Abre y rellena con la ensalada[ y {el shrimp}]."
+  fry: "Calienta {el palm} a {temp}. Fríe cucharadas de masa por tandas unos {time}, girándolas, hasta que estén doradas y cocidas por dentro. Abre y rellena con la ensalada[ y {el shrimp}]."
   tips: "Vuelve a batir la masa antes de cada tanda."
 pt:
   title: "Acarajé"
@@ -35,7 +36,7 @@ pt:
   peel: "Quebre {o beans} no processador e deixe de molho por {time} na geladeira. Esfregue para soltar as cascas, retire-as e escorra bem."
   beat: "Triture com {o salt} e metade {do onion} até virar uma pasta lisa e bata com força até ficar bem aerada."
   filling: "[Refogue {o shrimp} em uma colher {do palm}. ]Misture o restante {do onion} com {o tomato+cilantro}."
-  fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas por vez, virando, até dourarem e cozinharem por dentro. Abra e recheie com a salada[ e {o shrimp}]."
+  fry: "Aqueça {o palm} a {temp}. Frite colheradas de massa, poucas por vez, por cerca de {time}, virando, até dourarem e cozinharem por dentro. Abra e recheie com a salada[ e {o shrimp}]."
   tips: "Bata a massa de novo antes de cada leva. Para o acarajé completo, recheie também com vatapá."
 fr:
   title: "Acarajé"
@@ -43,19 +44,19 @@ fr:
   peel: "Concassez {le beans} au robot et laissez tremper {time} au réfrigérateur. Frottez pour détacher les peaux, retirez-les et égouttez bien."
   beat: "Mixez en pâte lisse avec {le salt} et la moitié {du onion}, puis battez vivement pour l'aérer."
   filling: "[Faites revenir {le shrimp} dans une cuillerée {de palm}. ]Mélangez le reste {du onion} avec {le tomato+cilantro}."
-  fry: "Chauffez {le palm} à {temp}. Faites frire des quenelles de pâte par fournées, en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur. Fendez et garnissez avec la salade[ et {le shrimp}]."
+  fry: "Chauffez {le palm} à {temp}. Faites frire des quenelles de pâte par fournées, environ {time}, en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur. Fendez et garnissez avec la salade[ et {le shrimp}]."
   tips: "Rebattez la pâte avant chaque fournée."
 de:
   title: "Acarajé"
   peel: "{Den beans} im Mixer grob schroten und {time} im Kühlschrank einweichen. Die Häutchen abreiben und abschwemmen, gut abtropfen lassen."
   beat: "Mit {dem salt} und der Hälfte {vom onion} glatt pürieren, dann kräftig luftig schlagen."
-  filling: "[{Shrimp} in etwas {palm} anbraten. ]Den Rest {vom onion} mit {dem tomato+cilantro} mischen."
-  fry: "{Den palm} auf {temp} erhitzen. Teignocken portionsweise unter Wenden goldbraun und durchgegart ausbacken. Aufschneiden und den Salat[ und {shrimp}] hineinfüllen."
+  filling: "[{Den shrimp} in etwas {palm} anbraten. ]Den Rest {vom onion} mit {dem tomato+cilantro} mischen."
+  fry: "{Den palm} auf {temp} erhitzen. Teignocken portionsweise etwa {time} unter Wenden goldbraun und durchgegart ausbacken. Aufschneiden und den Salat[ und {den shrimp}] hineinfüllen."
   tips: "Den Teig vor jeder Portion erneut aufschlagen."
 it:
   title: "Acarajé"
   peel: "Spezzate {il beans} nel mixer e lasciate in ammollo {time} in frigorifero. Strofinate per staccare le bucce, eliminatele e scolate bene."
   beat: "Frullate con {il salt} e metà {del onion} fino a una pasta liscia, poi sbattete finché è soffice."
   filling: "[Saltate {il shrimp} in un cucchiaio di {palm}. ]Mescolate il resto {del onion} con {il tomato+cilantro}."
-  fry: "Scaldate {il palm} a {temp}. Friggete poche cucchiaiate alla volta, girandole, finché sono dorate e cotte al cuore. Aprite e farcite con l'insalata[ e {il shrimp}]."
+  fry: "Scaldate {il palm} a {temp}. Friggete poche cucchiaiate alla volta per circa {time}, girandole, finché sono dorate e cotte all'interno. Aprite e farcite con l'insalata[ e {il shrimp}]."
   tips: "Sbattete di nuovo l'impasto prima di ogni frittura."

@@ -26,7 +26,7 @@ es:
   title: Arroz carreteiro
   aka: [arroz carretero]
   brown: "Dora {el meat+sausage} en {el oil} {time} a fuego fuerte, en una olla gruesa."
-  soften: "Sofríe {el onion+garlic+tomato} {time}, raspando el fondo, y rehoga {el rice}."
+  soften: "Sofríe {el onion+garlic+tomato} {time}, raspando el fondo, e incorpora {el rice}."
   cook: "Añade {el water}, prueba y ajusta de {salt}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y húmedo. Deja reposar {time2}.[ Añade {el parsley}.]"
   tips: "Son ideales las sobras de un asado, o {el carne-seca} tras una noche de remojo y un buen hervor."
 pt:

@@ -22,7 +22,7 @@ en:
   fry: "Melt {the butter} in a pot over a medium heat[ and brown {the sausage}]. Add {the onion+garlic+pepper} and cook until soft."
   cook: "Stir in {the rice}, then {the beans+water+salt}. Cover and cook over a low heat for {time}, until the grains are tender and still moist."
   rest: "[Fold in {the cheese}. ]Leave covered off the heat for {time}, then loosen with a fork.[ Scatter with {the cilantro}.]"
-  tips: "If you cook the pulses yourself, use their broth in place of the water."
+  tips: "If you cook {the beans} yourself, use their broth in place of the water."
 es:
   title: Baião de dois
   aka: [arroz con frijoles del nordeste de Brasil]

@@ -12,28 +12,28 @@ steps: { cook: 10, cool: 60, roll: 15 }
 en:
   title: Beijinhos
   aka: [Brazilian coconut truffles, coconut kisses]
-  cook: "Stir {the milk+butter}, plus half of {the coconut} over a medium-low heat for {time}, until the mixture comes away from the base in one piece."
+  cook: "Stir {the milk+butter} with half of {the coconut} over a medium-low heat for {time}, until the mixture comes away from the base in one piece."
   cool: "Spread on a greased plate, cover and leave to cool for {time}."
   roll: "With greased hands, roll into {3 cm} balls and coat in the rest of {the coconut}."
   tips: "Each one is traditionally topped with a {clove.sg}, to remove before eating."
 es:
   title: Beijinhos
   aka: [besitos de coco brasileños]
-  cook: "Remueve {el milk+butter}, más la mitad {del coconut} {time} a fuego medio-bajo, hasta que la mezcla se despegue del fondo en bloque."
+  cook: "Remueve {el milk+butter} con la mitad {del coconut} durante {time} a fuego medio-bajo, hasta que la mezcla se despegue del fondo en bloque."
   cool: "Extiende en un plato engrasado, tapa y deja enfriar {time}."
   roll: "Con las manos engrasadas, forma bolitas de {3 cm} y pásalas por el resto {del coconut}."
   tips: "Se suelen adornar con un {clove.sg}, que se quita antes de comer."
 pt:
   title: Beijinho de coco
   aka: [branquinho, docinho de coco]
-  cook: "Mexa {o milk+butter}, mais metade {do coconut} em fogo médio-baixo por {time}, até a massa desgrudar do fundo da panela."
+  cook: "Mexa {o milk+butter} com metade {do coconut} em fogo médio-baixo por {time}, até a massa desgrudar do fundo da panela."
   cool: "Espalhe em um prato untado, cubra e deixe esfriar por {time}."
   roll: "Com as mãos untadas, enrole bolinhas de {3 cm} e passe no resto {do coconut}."
   tips: "O enfeite tradicional é um {clove.sg}, que se tira antes de comer."
 fr:
   title: Beijinhos
   aka: [bouchées brésiliennes à la noix de coco]
-  cook: "Remuez {le milk+butter} ainsi que la moitié {du coconut} {time} à feu moyen-doux, jusqu'à ce que la masse se détache d'un bloc."
+  cook: "Remuez {le milk+butter} avec la moitié {du coconut} {time} à feu moyen-doux, jusqu'à ce que la masse se détache d'un bloc."
   cool: "Étalez sur une assiette graissée, couvrez et laissez refroidir {time}."
   roll: "Les mains graissées, formez des boules de {3 cm} et roulez-les dans le reste {du coconut}."
   tips: "On y pique traditionnellement un {clove.sg}, à ôter avant de croquer."
@@ -47,7 +47,7 @@ de:
 it:
   title: Beijinhos
   aka: [palline al cocco brasiliane]
-  cook: "Mescolate {il milk+butter}, più metà {del coconut} per {time} a fuoco medio-basso, finché il composto si stacca in blocco dal fondo."
+  cook: "Mescolate {il milk+butter} con metà {del coconut} per {time} a fuoco medio-basso, finché il composto si stacca in blocco dal fondo."
   cool: "Stendete su un piatto unto, coprite e fate raffreddare {time}."
   roll: "Con le mani unte formate palline di {3 cm} e passatele nel resto {del coconut}."
   tips: "Per tradizione si decorano con un {clove.sg}, da togliere prima di mangiarle."

@@ -20,8 +20,8 @@ en:
   aka: [Brazilian steak parmigiana]
   sauce: "Fry {the garlic} in a spoonful of {the oil}, add {the sauce} and a pinch of {the salt}, and simmer for {time}."
   coat: "Beat {the meat} to {1 cm} thick and season with the rest of {the salt}. Coat in {the flour}, then {the egg}, then {the crumbs}."
-  fry: "Fry in batches in the rest of {the oil} over a medium-high heat for {time} a side, until crisp and golden. Drain."
-  bake: "Lay in an ovenproof dish on a little of the sauce. Top with the rest and {the cheese+oregano}, and bake for {time}, until bubbling."
+  fry: "Fry in batches in the rest of {the oil} over a medium-high heat for {time} a side, until golden and cooked through. Drain."
+  bake: "Lay in an ovenproof dish on a little of the sauce. Top with the rest, then {the cheese+oregano}, and bake for {time}, until bubbling."
   serve: "With {rice} and {fries}."
 es:
   title: Bife a la parmegiana
@@ -29,7 +29,7 @@ es:
   sauce: "Sofríe {el garlic} en una cucharada {del oil}, añade {el sauce} y una pizca {del salt} y cuece {time}."
   coat: "Aplana {el meat} a {1 cm} y sazona con el resto {del salt}. Pasa por {el flour}, {el egg} y {el crumbs}."
   fry: "Fríe por tandas en el resto {del oil} a fuego medio-alto, {time} por lado, hasta dorar y cocinar por dentro. Escurre."
-  bake: "Coloca en una fuente de horno sobre un poco de salsa. Cubre con el resto y {el cheese+oregano} y hornea {time}, hasta que burbujee."
+  bake: "Coloca en una fuente de horno sobre un poco de salsa. Cubre con el resto, reparte {el cheese+oregano} y hornea {time}, hasta que burbujee."
   serve: "Con {rice} y {fries}."
 pt:
   title: Bife à parmegiana
@@ -37,14 +37,14 @@ pt:
   sauce: "Refogue {o garlic} em uma colher {do oil}, junte {o sauce} e uma pitada {do salt} e apure por {time}."
   coat: "Bata {o meat} até a espessura de {1 cm} e tempere com o resto {do salt}. Passe {no flour}, {no egg} e {no crumbs}."
   fry: "Frite aos poucos no resto {do oil}, em fogo médio-alto, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra."
-  bake: "Arrume em um refratário, sobre um pouco do molho. Cubra com o restante e {o cheese+oregano} e asse por {time}, até borbulhar."
+  bake: "Arrume em um refratário, sobre um pouco do molho. Cubra com o restante, distribua {o cheese+oregano} e asse por {time}, até borbulhar."
   serve: "Com {rice} e {fries}."
 fr:
   title: Steak à la parmegiana
   sauce: "Faites revenir {le garlic} dans une cuillerée {du oil}, ajoutez {le sauce} et une pincée {du salt} et laissez mijoter {time}."
   coat: "Aplatissez {le meat} à {1 cm} et assaisonnez du reste {du salt}. Passez dans {le flour}, {le egg}, puis {le crumbs}."
   fry: "Faites dorer en plusieurs fois dans le reste {du oil}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Égouttez."
-  bake: "Rangez dans un plat sur un peu de sauce. Couvrez du reste et {de cheese+oregano}, puis faites gratiner {time}."
+  bake: "Rangez dans un plat sur un peu de sauce. Couvrez du reste, ajoutez {le cheese+oregano}, puis faites gratiner {time}."
   serve: "Avec {du rice} et {du fries}."
 de:
   title: Bife à parmegiana
@@ -52,7 +52,7 @@ de:
   sauce: "{Den garlic} in einem Löffel {vom oil} andünsten, {den sauce} und eine Prise {vom salt} zugeben und {time} köcheln lassen."
   coat: "{Den meat} {1 cm} dünn klopfen und mit dem Rest {vom salt} würzen. In {dem flour}, {dem egg} und {dem crumbs} wenden."
   fry: "Portionsweise im Rest {vom oil} pro Seite {time} goldbraun und gar braten. Abtropfen lassen."
-  bake: "Auf etwas Sauce in eine Auflaufform legen. Mit dem Rest und {dem cheese+oregano} bedecken und {time} überbacken."
+  bake: "Auf etwas Sauce in eine Auflaufform legen. Mit dem Rest bedecken, {den cheese+oregano} daraufgeben und {time} überbacken."
   serve: "Mit {rice} und {fries}."
 it:
   title: Bife à parmegiana
@@ -60,7 +60,7 @@ it:
   sauce: "Soffriggete {il garlic} in un cucchiaio {del oil}, unite {il sauce} e un pizzico {del salt} e cuocete {time}."
   coat: "Battete {il meat} a {1 cm} e condite con il resto {del salt}. Passate {nel flour}, {nel egg} e {nel crumbs}."
   fry: "Friggete in più riprese nel resto {del oil}, {time} per lato, fino a doratura e cottura completa. Scolate."
-  bake: "Disponete in una pirofila su poco sugo. Coprite con il resto e {il cheese+oregano} e gratinate {time}."
+  bake: "Disponete in una pirofila su poco sugo. Coprite con il resto, distribuite {il cheese+oregano} e gratinate {time}."
   serve: "Con {rice} e {fries}."
 variants:
   chicken:

@@ -20,28 +20,28 @@ en:
   aka: [brigadeiro cake]
   mix: "Whisk {the egg+sugar+oil} with three quarters of {the cocoa}. Add {the flour} and {the water} by turns, then {the powder}."
   bake: "Bake in a greased {pan 20x30} tin for {time}, until a skewer comes out clean."
-  top: "Stir {the condensed+butter}, plus the rest of {the cocoa} over a low heat for {time}, until thick but pourable. Spread over the warm cake[, add {the sprinkles}] and leave for {time2}."
+  top: "Stir {the condensed+butter} with the rest of {the cocoa} over a low heat for {time}, until thick but pourable. Spread over the warm cake[, add {the sprinkles}] and leave for {time2}."
   tips: "Prick the cake with a fork first, so that some of the topping sinks in."
 es:
   title: Bizcocho de chocolate brasileño
   aka: [torta de brigadeiro, pastel de brigadeiro]
   mix: "Bate {el egg+sugar+oil} con tres cuartos {del cocoa}. Añade {el flour} y {el water} alternando, y al final {el powder}."
   bake: "Hornea {time} en un molde engrasado de {pan 20x30}, hasta que un palillo salga limpio."
-  top: "Remueve {el condensed+butter}, más el resto {del cocoa} {time} a fuego suave, hasta que espese pero aún fluya. Extiende por encima[, reparte {el sprinkles}] y deja reposar {time2}."
+  top: "Remueve {el condensed+butter} con el resto {del cocoa} durante {time} a fuego suave, hasta que espese pero aún fluya. Extiende por encima[, reparte {el sprinkles}] y deja reposar {time2}."
   tips: "Pincha antes la superficie con un tenedor, para que entre algo de cobertura."
 pt:
   title: Bolo de chocolate com brigadeiro
   aka: [bolo de brigadeiro, bolo de chocolate fofinho]
   mix: "Bata {o egg+sugar+oil} com três quartos {do cocoa}. Junte {o flour} e {o water}, alternando, e por último {o powder}."
   bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
-  top: "Mexa {o condensed+butter}, mais o resto {do cocoa} em fogo baixo por {time}, até o ponto de brigadeiro mole. Espalhe sobre o bolo morno[, cubra com {o sprinkles}] e espere {time2}."
+  top: "Mexa {o condensed+butter} com o resto {do cocoa} em fogo baixo por {time}, até o ponto de brigadeiro mole. Espalhe sobre o bolo morno[, cubra com {o sprinkles}] e espere {time2}."
   tips: "Fure o bolo com um garfo antes, para a cobertura penetrar."
 fr:
   title: Gâteau au chocolat brésilien
   aka: [gâteau brigadeiro]
   mix: "Fouettez {le egg+sugar+oil} avec les trois quarts {du cocoa}. Ajoutez {le flour} et {le water} en alternant, puis {le powder}."
   bake: "Enfournez {time} dans un moule graissé de {pan 20x30} : une lame doit ressortir sèche."
-  top: "Remuez {le condensed+butter} ainsi que le reste {du cocoa} {time} à feu doux, jusqu'à consistance nappante. Étalez sur le gâteau tiède[, parsemez {de sprinkles}] et laissez prendre {time2}."
+  top: "Remuez {le condensed+butter} avec le reste {du cocoa} {time} à feu doux, jusqu'à consistance nappante. Étalez sur le gâteau tiède[, parsemez {de sprinkles}] et laissez prendre {time2}."
   tips: "Piquez d'abord le gâteau à la fourchette, pour que le glaçage y pénètre."
 de:
   title: Brasilianischer Schokoladenkuchen
@@ -55,5 +55,5 @@ it:
   aka: [torta brigadeiro]
   mix: "Sbattete {il egg+sugar+oil} con tre quarti {del cocoa}. Unite {il flour} e {il water} alternando, infine {il powder}."
   bake: "Infornate {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
-  top: "Mescolate {il condensed+butter}, più il resto {del cocoa} per {time} a fuoco basso, finché la glassa è densa ma fluida. Spalmate sulla torta tiepida[, cospargete con {il sprinkles}] e aspettate {time2}."
+  top: "Mescolate {il condensed+butter} con il resto {del cocoa} per {time} a fuoco basso, finché la glassa è densa ma fluida. Spalmate sulla torta tiepida[, cospargete con {il sprinkles}] e aspettate {time2}."
   tips: "Bucherellate prima la torta, perché assorba un po' di glassa."

@@ -30,7 +30,7 @@ es:
   bake: "Hornea {time} en un molde de corona de {pan 24} bien engrasado, hasta que se dore y un palillo salga limpio."
   tips: "Reparte cubitos de {guava-paste} enharinados sobre la masa antes de hornear."
 pt:
-  title: "Bolo de {cornmeal}"
+  title: Bolo de fubá
   aka: [bolo de fubá fofinho, bolo de fubá com erva-doce, bolo de fubá simples]
   blend: "Bata {o egg+sugar+milk+oil+cornmeal+salt} no liquidificador por {time}, até ficar liso."
   mix: "Passe para uma tigela, misture {o flour} e, por último, {o powder+aniseed}. A massa é bem líquida."

@@ -31,12 +31,12 @@ pt:
 fr:
   title: "Gâteau de manioc brésilien"
   mix: "Pressez {le cassava} dans un torchon. Fouettez {le egg+sugar+butter+milk+salt} et ajoutez {le cassava+coconut}."
-  bake: "Enfournez {time} dans un moule graissé de {pan 20x30}, jusqu'à ce qu'il soit bien doré et pris au centre."
+  bake: "Enfournez {time} dans un moule graissé de {pan 20x30}, jusqu'à ce que le gâteau soit bien doré et pris au centre."
   tips: "Il reste moelleux et se coupe mieux froid."
 de:
   title: "Brasilianischer Maniokkuchen"
   mix: "{Den cassava} in einem Tuch ausdrücken. {Den egg+sugar+butter+milk+salt} verquirlen und {den cassava+coconut} einrühren."
-  bake: "In einer gefetteten Form ({pan 20x30}) {time} backen, bis er goldbraun und in der Mitte fest ist."
+  bake: "In einer gefetteten Form ({pan 20x30}) {time} backen, bis der Kuchen goldbraun und in der Mitte fest ist."
   tips: "Er bleibt saftig und lässt sich kalt am besten schneiden."
 it:
   title: "Torta brasiliana di manioca"

@@ -17,7 +17,7 @@ en:
   tips: "Crushing the peel too hard makes the drink bitter."
 es:
   title: "Caipiriña"
-  muddle: "Retira el centro blanco {del lime}. Reparte en vasos bajos con {el sugar} y presiona con un mortero, lo justo para sacar el jugo."
+  muddle: "Retira el centro blanco {del lime}. Reparte en vasos bajos con {el sugar} y presiona con una mano de mortero, lo justo para sacar el jugo."
   stir: "Llena con {ice}, vierte {el cachaca} y mezcla bien."
   tips: "Si machacas demasiado la cáscara, amarga."
 pt:

@@ -28,8 +28,8 @@ es:
   finish: "Retira las especias y sirve tibio o frío[, con {el peanut}]."
   tips: "Queda más cremosa si endulzas con {condensed-milk}."
 pt:
-  title: Canjica cremosa
-  aka: [canjica com amendoim, canjica de festa junina]
+  title: Canjica
+  aka: [canjica cremosa, canjica com amendoim, canjica de festa junina]
   boil: "Cozinhe {o corn+stick+clove} {no water} por {time}, com a panela semitampada, até os grãos ficarem macios e sobrar pouco líquido. Complete se secar antes."
   simmer: "Junte {o milk+coconut+sugar} e cozinhe sem tampa por {time}, mexendo sempre, até ficar cremoso."
   finish: "Retire as especiarias e sirva morna ou gelada[, com {o peanut}]."

@@ -17,15 +17,16 @@ items:
   salt: 1.5 tsp
 steps: { brown: 12, base: 6, simmer: 80, finish: 25 }
 en:
-  title: Brazilian pot roast
-  aka: [Brazilian beef stew]
+  title: Carne de panela
+  aka: [Brazilian pot roast, Brazilian beef stew]
   brown: "Season {the beef} with {the salt} and brown in batches in {the oil} over a high heat for {time}."
   base: "Add {the onion+garlic}, then {the tomato+annatto+bay}, and cook for {time}, scraping the base."
   simmer: "Add {the water}, cover and simmer for {time}, until the meat is nearly tender."
   finish: "Add {the potato+carrot} and simmer half covered for {time}, until soft and the gravy is thick."
   tips: "In a pressure cooker the meat needs only about half an hour."
 es:
-  title: Carne guisada brasileña
+  title: Carne de panela
+  aka: [carne guisada brasileña]
   brown: "Sazona {el beef} con {el salt} y dora por tandas en {el oil} {time} a fuego fuerte."
   base: "Añade {el onion+garlic}, luego {el tomato+annatto+bay}, y sofríe {time} raspando el fondo."
   simmer: "Agrega {el water}, tapa y cuece {time} a fuego suave, hasta que la carne esté casi tierna."

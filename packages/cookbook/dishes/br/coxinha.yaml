@@ -7,10 +7,10 @@ prep: 15
 aka: [coxinha, coxinha de frango, coxinhas]
 items:
   chicken: chicken-breast 400 g, core
-  stock: chicken-stock 750 ml
+  stock: chicken-stock 650 ml
   butter: 40 g
   onion: 1, chopped-fine
-  cheese: cream-cheese or requeijao 80 g, optional
+  cheese: requeijao or cream-cheese 80 g, optional
   parsley: 2 tbsp, optional, chopped
   flour: 300 g, core
   egg: 2, beaten
@@ -29,54 +29,54 @@ steps:
 en:
   title: Coxinhas
   aka: [Brazilian chicken croquettes]
-  poach: "Simmer {the chicken} in {the stock} for {time}, until cooked through. Shred finely and keep the liquid."
-  filling: "Soften {the onion} in half of {the butter}. Stir in the meat, {the salt+cheese+parsley}, plus a little of the liquid, then leave to cool."
-  dough: "Boil two thirds of the original amount of {stock} with the rest of {the butter}. Add {the flour} all at once and beat over a low heat for {time}, until the dough leaves the pan. Cool for {time2} and knead until smooth."
+  poach: "Simmer {the chicken} in {the stock}, covered, for {time}, until cooked through. Shred finely and keep the liquid."
+  filling: "Soften {the onion} in half of {the butter}. Stir in the meat with {the salt+cheese+parsley}, moisten with a little of the liquid and leave to cool."
+  dough: "Boil the remaining poaching liquid with the rest of {the butter}. Add {the flour} all at once and beat over a low heat for {time}, until the dough leaves the pan. Cool for {time2} and knead until smooth."
   shape: "Flatten golf-ball pieces, fill them and pinch shut into teardrops. Coat in {the egg}, then in {the crumbs}."
   fry: "Fry a few at a time for {time}, until deep golden, and drain on kitchen paper."
   tips: "Seal every crack, or they will burst in the pan."
 es:
   title: Coxinhas de pollo
   aka: [croquetas de pollo brasileñas]
-  poach: "Cuece {el chicken} en {el stock} {time}, hasta que no quede rosa por dentro. Desmenuza y guarda el líquido."
-  filling: "Sofríe {el onion} en la mitad {del butter}. Añade la carne, {el salt+cheese+parsley}, más un poco del líquido, y deja enfriar."
-  dough: "Hierve dos tercios de la cantidad inicial de {stock} con el resto {del butter}. Echa {el flour} de golpe y remueve {time} a fuego suave, hasta que la masa se despegue. Deja templar {time2} y amasa."
+  poach: "Cuece {el chicken} en {el stock} {time} con tapa, hasta que no quede rosa por dentro. Desmenuza y guarda el líquido."
+  filling: "Sofríe {el onion} en la mitad {del butter}. Añade la carne con {el salt+cheese+parsley}, humedece con un poco del líquido y deja enfriar."
+  dough: "Hierve el líquido de cocción que queda con el resto {del butter}. Echa {el flour} de golpe y remueve {time} a fuego suave, hasta que la masa se despegue. Deja templar {time2} y amasa."
   shape: "Aplana porciones del tamaño de una nuez grande, rellénalas y ciérralas en forma de gota. Pásalas por {el egg} y por {el crumbs}."
   fry: "Fríe por tandas {time}, hasta que estén bien doradas, y escurre sobre papel de cocina."
   tips: "Sella bien las grietas o se abrirán al freír."
 pt:
   title: Coxinha de frango
   aka: [coxinha de galinha, coxinha com catupiry]
-  poach: "Cozinhe {o chicken} {no stock} por {time}, até não estar mais rosado. Desfie bem e guarde o líquido."
-  filling: "Refogue {o onion} em metade {do butter}. Junte a carne, {o salt+cheese+parsley}, mais um pouco do líquido, e deixe esfriar."
-  dough: "Ferva dois terços da quantidade inicial de {stock} com o resto {do butter}. Junte {o flour} de uma vez e mexa em fogo baixo por {time}, até soltar da panela. Deixe amornar por {time2} e sove até alisar."
+  poach: "Cozinhe {o chicken} {no stock} por {time}, com tampa, até não estar mais rosado. Desfie bem e guarde o líquido."
+  filling: "Refogue {o onion} em metade {do butter}. Junte a carne com {o salt+cheese+parsley}, umedeça com um pouco do líquido e deixe esfriar."
+  dough: "Ferva o líquido que sobrou do cozimento com o resto {do butter}. Junte {o flour} de uma vez e mexa em fogo baixo por {time}, até soltar da panela. Deixe amornar por {time2} e sove até alisar."
   shape: "Abra porções de massa na palma da mão, recheie e feche em formato de gota. Passe {no egg} e {no crumbs}."
   fry: "Frite poucas de cada vez por {time}, até dourarem bem, e escorra em papel-toalha."
   tips: "Feche bem qualquer rachadura, ou elas estouram na fritura."
 fr:
   title: Coxinhas au poulet
   aka: [croquettes de poulet brésiliennes]
-  poach: "Pochez {le chicken} {time} dans {le stock}, jusqu'à cuisson à cœur. Effilochez et gardez le liquide."
+  poach: "Pochez {le chicken} {time} dans {le stock}, à couvert, jusqu'à cuisson à cœur. Effilochez et gardez le liquide."
   filling: "Faites fondre {le onion} dans la moitié {du butter}. Ajoutez la viande, {le salt+cheese+parsley} ainsi qu'un peu de liquide, puis laissez refroidir."
-  dough: "Faites bouillir les deux tiers de la quantité initiale {de stock} avec le reste {du butter}. Versez {le flour} d'un coup et desséchez {time} à feu doux. Laissez tiédir {time2} et pétrissez."
+  dough: "Faites bouillir le liquide de cuisson restant avec le reste {du butter}. Versez {le flour} d'un coup et desséchez {time} à feu doux. Laissez tiédir {time2} et pétrissez."
   shape: "Aplatissez de grosses noix de pâte, garnissez-les et refermez en forme de goutte. Passez-les dans {le egg}, puis dans {le crumbs}."
   fry: "Faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient bien dorées, et égouttez."
   tips: "Soudez la moindre fissure, sinon elles éclatent."
 de:
   title: Coxinhas
   aka: [brasilianische Hähnchenkroketten]
-  poach: "{Den chicken} {im stock} {time} durchgaren. Fein zerzupfen und den Sud aufheben."
+  poach: "{Den chicken} {im stock} zugedeckt {time} durchgaren. Fein zerzupfen und den Sud aufheben."
   filling: "{Den onion} in der Hälfte {vom butter} dünsten. Das Fleisch, {den salt+cheese+parsley} sowie etwas Sud unterrühren und abkühlen lassen."
-  dough: "Zwei Drittel der ursprünglichen Menge {stock} mit dem Rest {vom butter} aufkochen. {Den flour} auf einmal zugeben und bei kleiner Hitze {time} rühren, bis sich der Teig löst. {time2} abkühlen lassen und glatt kneten."
+  dough: "Den übrigen Sud mit dem Rest {vom butter} aufkochen. {Den flour} auf einmal zugeben und bei kleiner Hitze {time} rühren, bis sich der Teig löst. {time2} abkühlen lassen und glatt kneten."
   shape: "Golfballgroße Stücke flach drücken, füllen und zu Tropfen verschließen. In {dem egg} und dann in {dem crumbs} wenden."
   fry: "Portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
   tips: "Alle Risse gut verschließen, sonst platzen sie auf."
 it:
   title: Coxinhas di pollo
   aka: [crocchette di pollo brasiliane]
-  poach: "Lessate {il chicken} {nel stock} per {time}, fino a completa cottura. Sfilacciate e tenete il liquido."
-  filling: "Fate appassire {il onion} in metà {del butter}. Unite la carne, {il salt+cheese+parsley}, più poco liquido, poi fate raffreddare."
-  dough: "Bollite due terzi della dose iniziale di {stock} con il resto {del butter}. Versate {il flour} in un colpo e mescolate {time} a fuoco basso, finché l'impasto si stacca. Fate intiepidire {time2} e impastate."
+  poach: "Lessate {il chicken} {nel stock} per {time} con il coperchio, fino a completa cottura. Sfilacciate e tenete il liquido."
+  filling: "Fate appassire {il onion} in metà {del butter}. Unite la carne con {il salt+cheese+parsley}, bagnate con poco liquido, poi fate raffreddare."
+  dough: "Bollite il liquido di cottura rimasto con il resto {del butter}. Versate {il flour} in un colpo e mescolate {time} a fuoco basso, finché l'impasto si stacca. Fate intiepidire {time2} e impastate."
   shape: "Appiattite grosse noci di impasto, farcitele e chiudetele a goccia. Passatele {nel egg} e poi {nel crumbs}."
   fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e scolate su carta da cucina."
   tips: "Sigillate ogni crepa, o si apriranno in frittura."

@@ -5,7 +5,7 @@ prep: 1
 aka: [crepioca]
 items:
   egg: 1, core
-  starch: tapioca-starch or hydrated-tapioca 2 tbsp, core
+  starch: hydrated-tapioca or tapioca-starch 2 tbsp, core
   water: 1 tbsp
   cheese: mozzarella or fresh-cheese 30 g, optional, sliced
   oil: 0.5 tsp

@@ -34,7 +34,7 @@ pt:
 fr:
   title: Cuscuz nordestino
   aka: [couscous de maïs brésilien]
-  wet: "Mélangez {le corn+salt} et {le water} pour obtenir un sable humide. Laissez gonfler {time}."
+  wet: "Mélangez {le corn+salt} avec {le water} pour obtenir un sable humide. Laissez gonfler {time}."
   steam: "Versez sans tasser dans un couscoussier, ou une passoire garnie d'un linge au-dessus d'eau bouillante. Couvrez et laissez cuire {time} à la vapeur, jusqu'à ce que ce soit moelleux."
   finish: "Démoulez et ajoutez {le butter} aussitôt."
   serve: "Le matin, avec {du egg} ou {du coalho-cheese} à la poêle."

@@ -2,6 +2,7 @@ home: [BR]
 family: grain
 classic: true
 serves: 6
+least: 4
 prep: 15
 aka: [cuscuz paulista]
 items:
@@ -19,38 +20,38 @@ items:
 steps: { base: 5 + 5, thicken: 6, mould: 8 + 60 }
 en:
   title: "Cuscuz paulista"
-  base: "Soften {the onion} in {the oil} for {time}. Add {the sauce+stock+pea+salt} and most of {the palm+sardine}, and simmer for {time2}."
+  base: "Soften {the onion} in {the oil} for {time}. Add {the sauce+stock+pea+salt}, then most of {the palm+sardine}, and simmer for {time2}."
   thicken: "Stir in {the meal} gradually and cook for {time}, until it leaves the sides of the pan."
-  mould: "Line a greased ring mould with slices of {the tomato+egg} and the remaining {palm+sardine}. Press in the mixture, cool for {time2} and turn out."
+  mould: "Line a greased ring mould with slices of {tomato.sg}[ and {egg.sg}] and with the remaining {palm+sardine}. Press in the mixture, cool for {time2} and turn out."
   tips: "Fill the mould while the mixture is hot, so that the decoration sticks."
 es:
   title: "Cuscuz paulista"
-  base: "Sofríe {el onion} en {el oil} {time}. Añade {el sauce+stock+pea+salt} y la mayor parte {del palm+sardine}, y cuece {time2}."
+  base: "Sofríe {el onion} en {el oil} {time}. Añade {el sauce+stock+pea+salt}, luego la mayor parte {del palm+sardine}, y cuece {time2}."
   thicken: "Agrega {el meal} poco a poco y remueve {time}, hasta que se despegue de la olla."
-  mould: "Decora un molde de corona engrasado con rodajas de {tomato+egg} y el resto {del palm+sardine}. Rellena apretando, enfría {time2} y desmolda."
+  mould: "Decora un molde de corona engrasado con rodajas de {tomato.sg}[ y {egg.sg}] y con el resto {del palm+sardine}. Rellena apretando, enfría {time2} y desmolda."
   tips: "Rellena en caliente para que se pegue la decoración."
 pt:
   title: "Cuscuz paulista"
   aka: [cuscuz de sardinha]
-  base: "Refogue {o onion} {no oil} por {time}. Junte {o sauce+stock+pea+salt} e a maior parte {do palm+sardine} e cozinhe por {time2}."
+  base: "Refogue {o onion} {no oil} por {time}. Junte {o sauce+stock+pea+salt}, depois a maior parte {do palm+sardine}, e cozinhe por {time2}."
   thicken: "Acrescente {o meal} aos poucos e mexa por {time}, até soltar da panela."
-  mould: "Decore uma forma de furo untada com rodelas de {tomato+egg} e o restante {do palm+sardine}. Aperte a massa, deixe esfriar por {time2} e desenforme."
+  mould: "Decore uma forma de furo untada com rodelas de {tomato.sg}[ e {egg.sg}] e com o restante {do palm+sardine}. Aperte a massa, deixe esfriar por {time2} e desenforme."
   tips: "Enforme a massa ainda quente, para a decoração aderir."
 fr:
   title: "Cuscuz paulista"
-  base: "Faites fondre {le onion} {time} dans {le oil}. Ajoutez {le sauce+stock+pea+salt} et l'essentiel {du palm+sardine}, puis cuisez {time2}."
+  base: "Faites fondre {le onion} {time} dans {le oil}. Ajoutez {le sauce+stock+pea+salt}, puis l'essentiel {du palm+sardine}, et laissez cuire {time2}."
   thicken: "Versez {le meal} en pluie et remuez {time}, jusqu'à ce que la masse se détache."
   mould: "Tapissez un moule à savarin graissé avec {le tomato+egg} en rondelles et le reste {du palm+sardine}. Tassez, laissez refroidir {time2} et démoulez."
   tips: "Moulez à chaud pour que le décor adhère."
 de:
   title: "Cuscuz paulista"
-  base: "{Den onion} {im oil} {time} dünsten. {Den sauce+stock+pea+salt} und den Großteil {vom palm+sardine} zugeben, {time2} köcheln."
+  base: "{Den onion} {im oil} {time} dünsten. {Den sauce+stock+pea+salt} sowie den Großteil {vom palm+sardine} zugeben, {time2} köcheln."
   thicken: "{Den meal} einrieseln lassen und {time} rühren, bis sich die Masse vom Topf löst."
   mould: "Eine gefettete Kranzform mit {dem tomato+egg} in Scheiben und dem Rest {vom palm+sardine} auslegen. Die Masse hineindrücken, {time2} abkühlen lassen und stürzen."
   tips: "Heiß einfüllen, damit die Verzierung haftet."
 it:
   title: "Cuscuz paulista"
-  base: "Fate appassire {il onion} {nel oil} per {time}. Unite {il sauce+stock+pea+salt} e gran parte {del palm+sardine} e cuocete {time2}."
+  base: "Fate appassire {il onion} {nel oil} per {time}. Unite {il sauce+stock+pea+salt}, poi gran parte {del palm+sardine}, e cuocete {time2}."
   thicken: "Versate {il meal} a pioggia e mescolate {time}, finché si stacca dalla pentola."
   mould: "Foderate uno stampo a ciambella unto con {il tomato+egg} a fette e il resto {del palm+sardine}. Pressate il composto, fate raffreddare {time2} e sformate."
   tips: "Riempite a caldo, così la decorazione aderisce."

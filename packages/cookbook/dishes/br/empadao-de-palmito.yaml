@@ -1,9 +1,10 @@
 home: [BR]
 family: pie
 serves: 8
+least: 4
 difficulty: medium
 prep: 12
-aka: [empadão de palmito, torta de palmito]
+aka: [empadão de palmito, torta de palmito, empadão]
 items:
   flour: 450 g, core
   butter: 225 g, core, cold-cubed

@@ -32,7 +32,7 @@ es:
 pt:
   title: Escondidinho de carne
   aka: [escondidinho de macaxeira, escondidinho de aipim, escondidinho de batata]
-  filling: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+tomato}, mais metade {do salt} e refogue até o recheio ficar bem cozido e sem caldo."
+  filling: "Doure {o meat} {no oil} em fogo alto. Junte {o onion+garlic+tomato} com metade {do salt} e refogue até o recheio ficar bem cozido e sem caldo."
   mash: "Amasse {o root} ainda quente, retirando as fibras duras. Misture {o butter+milk}, mais o resto {do salt}."
   bake: "Espalhe metade do purê em um refratário, ponha o recheio e esconda com o restante.[ Cubra com {o cheese}.] Asse por {time}, até dourar."
   tips: "Deixe o purê bem cremoso, pois ele firma no forno."
@@ -53,7 +53,7 @@ de:
 it:
   title: Escondidinho
   aka: [sformato di manioca brasiliano]
-  filling: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+tomato}, più metà {del salt} e fate restringere fino a completa cottura."
+  filling: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+tomato} con metà {del salt} e fate restringere fino a completa cottura."
   mash: "Schiacciate {il root} a caldo, togliendo le fibre dure. Incorporate {il butter+milk}, più il resto {del salt}."
   bake: "Stendete metà del purè in una pirofila, aggiungete il ripieno e nascondetelo con il resto.[ Cospargete con {il cheese}.] Infornate {time}, fino a doratura."
   tips: "Tenete il purè morbido, perché in forno si rassoda."

@@ -14,7 +14,7 @@ items:
   meat: ground-beef 450 g, core
   onion: 1, chopped-fine
   tomato: 2, seeded-chopped
-  lime: 1, juiced
+  lime: lime-juice or lemon-juice 2 tbsp, minor
   spice: baharat or allspice 1 tsp, optional
 steps: { knead: 10, rise: 60, fill: 20, heat-oven: "240C, during", bake: 12-15 }
 en:

@@ -18,7 +18,7 @@ en:
   title: Brazilian farofa
   aka: [toasted cassava flour]
   fry: "Melt {the butter} in a wide frying pan over a medium heat[ and fry {the bacon} until crisp]. Add {the onion+garlic} and cook until golden.[ Add {the egg} and scramble until set.]"
-  toast: "Lower the heat, rain in {the flour} and stir for {time}, until sandy, crisp and nutty-smelling."
+  toast: "Lower the heat, sprinkle in {the flour} and stir for {time}, until sandy, crisp and nutty-smelling."
   finish: "Season with {the salt}[, stir in {the parsley}] and tip into a bowl at once, or the hot pan will scorch it."
   serve: "Sprinkled over {rice} and {beans}."
 es:

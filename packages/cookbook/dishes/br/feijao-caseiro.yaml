@@ -71,19 +71,25 @@ variants:
     steps: { fry: 6, finish: 12 }
     en:
       title: Quick Brazilian beans
+      tips: "Freeze what is left in portions, broth and all."
       finish: "Add {the beans+bay+water+salt} and simmer for {time}, mashing a ladleful to make the broth creamy."
     es:
       title: "{beans} a la brasileña en versión rápida"
+      tips: "Congela lo que sobre en porciones, con su líquido."
       finish: "Añade {el beans+bay+water+salt} y cuece {time}, aplastando una parte para espesar el caldo."
     pt:
       title: Feijão rápido
+      tips: "Congele o que sobrar em porções, com o caldo."
       finish: "Junte {o beans+bay+water+salt} e ferva por {time}, amassando uma concha de grãos para encorpar o caldo."
     fr:
       title: Haricots à la brésilienne express
+      tips: "Congelez les restes en portions, avec leur jus."
       finish: "Ajoutez {le beans+bay+water+salt} et laissez mijoter {time}, en écrasant une louche pour lier le jus."
     de:
       title: Schnelle brasilianische Bohnen
+      tips: "Reste portionsweise mit dem Sud einfrieren."
       finish: "{Den beans+bay+water+salt} zugeben und {time} köcheln lassen, dabei einen Teil zum Binden zerdrücken."
     it:
       title: Fagioli alla brasiliana veloci
+      tips: "Congelate gli avanzi in porzioni, con il loro liquido."
       finish: "Unite {il beans+bay+water+salt} e cuocete {time}, schiacciandone un mestolo per addensare."

@@ -3,50 +3,50 @@ family: fried
 classic: true
 serves: 4
 prep: 10
-aka: [frango a passarinho]
+aka: [frango a passarinho, frango à passarinha]
 items:
   chicken: chicken-wing or chicken-pieces 1000 g, core, chunks
   garlic: 8 clove, core, chopped
-  lime: 1, juiced
+  lime: lime-juice or lemon-juice 2 tbsp, minor
   salt: 1.5 tsp
   starch: cornstarch 3 tbsp, optional
   oil: for-frying
   parsley: 1 handful, optional, chopped
-steps: { marinate: 60, heat-frying-oil: "5, 175C, of oil", fry: 24, top: 3 }
+steps: { marinate: 60, heat-frying-oil: "5, 175C, of oil", fry: 10 + 14, top: 3 }
 en:
   title: "Frango a passarinho"
   aka: [Brazilian garlic fried chicken]
-  marinate: "Mix {the chicken} with {the lime+salt} and half of {the garlic}. Chill for {time}, then pat dry[ and dust with {the starch}]."
-  fry: "Fry in batches until deep golden and cooked through at the bone. Drain on a rack."
+  marinate: "Mix {the chicken} with {the lime+salt}, plus half of {the garlic}. Chill for {time}, then pat dry[ and dust with {the starch}]."
+  fry: "Fry in batches for about {time}, until deep golden and cooked through at the bone. Drain on a rack."
   top: "In a small pan, fry the remaining {garlic} in a spoonful of the oil until golden and scatter over[ with {the parsley}]."
   tips: "Small, even pieces cook through as they crisp."
 es:
   title: "Pollo a passarinho"
-  marinate: "Mezcla {el chicken} con {el lime+salt} y la mitad {del garlic}. Refrigera {time} y seca[; espolvorea {el starch}]."
-  fry: "Fríe por tandas hasta que la carne esté dorada y bien cocida junto al hueso. Escurre."
+  marinate: "Mezcla {el chicken} con {el lime+salt} y añade la mitad {del garlic}. Refrigera {time} y seca bien.[ Espolvorea {el starch}.]"
+  fry: "Fríe por tandas unos {time}, hasta que la carne esté dorada y bien cocida junto al hueso. Escurre."
   top: "Dora aparte el resto {del garlic} en una cucharada del aceite y reparte encima[ con {el parsley}]."
   tips: "Los trozos pequeños e iguales se hacen a la vez que se doran."
 pt:
   title: "Frango a passarinho"
-  marinate: "Tempere {o chicken} com {o lime+salt} e metade {do garlic}. Gele por {time} e seque[; polvilhe {o starch}]."
-  fry: "Frite aos poucos até a carne ficar dourada e bem cozida junto ao osso. Escorra."
+  marinate: "Tempere {o chicken} com {o lime+salt} e junte metade {do garlic}. Deixe na geladeira por {time} e seque bem.[ Polvilhe {o starch}.]"
+  fry: "Frite aos poucos, por cerca de {time}, até a carne ficar dourada e bem cozida junto ao osso. Escorra."
   top: "Doure à parte o restante {do garlic} em uma colher do óleo e espalhe por cima[ com {o parsley}]."
   tips: "Pedaços pequenos e iguais cozinham enquanto douram."
 fr:
   title: "Poulet frit à l'ail brésilien"
-  marinate: "Mélangez {le chicken} avec {le lime+salt} et la moitié {du garlic}. Réservez {time} au froid, puis épongez[ et poudrez {de starch}]."
-  fry: "Faites frire par fournées jusqu'à ce que la viande soit dorée et cuite à cœur. Égouttez."
+  marinate: "Mélangez {le chicken} avec {le lime+salt}, puis ajoutez la moitié {du garlic}. Réservez {time} au froid, puis épongez[ et poudrez {de starch}]."
+  fry: "Faites frire par fournées environ {time}, jusqu'à ce que la viande soit dorée et cuite à cœur. Égouttez."
   top: "Dorez à part le reste {du garlic} dans une cuillerée d'huile et parsemez-en le plat[ avec {le parsley}]."
   tips: "De petits morceaux réguliers cuisent le temps de dorer."
 de:
   title: "Frango a passarinho"
-  marinate: "{Den chicken} mit {dem lime+salt} und der Hälfte {vom garlic} mischen. {time} kühlen, trocken tupfen[ und mit {dem starch} bestäuben]."
-  fry: "Portionsweise frittieren, bis das Fleisch goldbraun und am Knochen durchgegart ist. Abtropfen lassen."
+  marinate: "{Den chicken} mit {dem lime+salt} sowie der Hälfte {vom garlic} mischen. {time} kühlen, trocken tupfen[ und mit {dem starch} bestäuben]."
+  fry: "Portionsweise etwa {time} frittieren, bis das Fleisch goldbraun und am Knochen durchgegart ist. Abtropfen lassen."
   top: "Den Rest {vom garlic} separat in einem Löffel Öl goldgelb braten und[ mit {dem parsley}] darüberstreuen."
   tips: "Kleine, gleich große Stücke garen durch, während sie bräunen."
 it:
   title: "Pollo fritto all'aglio brasiliano"
-  marinate: "Condite {il chicken} con {il lime+salt} e metà {del garlic}. Tenete {time} in frigorifero, asciugate[ e spolverate con {il starch}]."
-  fry: "Friggete poco alla volta finché la carne è dorata e ben cotta vicino all'osso. Scolate."
+  marinate: "Condite {il chicken} con {il lime+salt} e unite metà {del garlic}. Tenete {time} in frigorifero, asciugate[ e spolverate con {il starch}]."
+  fry: "Friggete poco alla volta per circa {time}, finché la carne è dorata e ben cotta vicino all'osso. Scolate."
   top: "Dorate a parte il resto {del garlic} in un cucchiaio d'olio e distribuite sopra[ con {il parsley}]."
   tips: "I pezzi piccoli e regolari cuociono mentre dorano."

@@ -48,7 +48,7 @@ fr:
   brown: "Assaisonnez {le chicken} avec {le salt} et faites bien dorer {time} dans le reste {du oil}."
   simmer: "Faites revenir {le onion+garlic+annatto} {time}. Versez {le water}, couvrez et laissez mijoter {time2}, jusqu'à cuisson à cœur."
   finish: "Remettez {le okra} et laissez frémir {time} à découvert, sans remuer.[ Parsemez {de parsley}.]"
-  tips: "Séchez bien les gousses avant de les couper : l'eau les rend gluantes."
+  tips: "Séchez bien les légumes avant de les couper : l'eau les rend gluants."
   serve: "Avec {du polenta} ou {du rice}."
 de:
   title: Frango com quiabo
@@ -67,4 +67,4 @@ it:
   simmer: "Soffriggete {il onion+garlic+annatto} per {time}. Versate {il water}, coprite e cuocete {time2}, finché la carne è tenera e ben cotta."
   finish: "Unite {il okra} e cuocete {time} senza coperchio e senza mescolare.[ Completate con {il parsley}.]"
   tips: "Asciugate bene i baccelli prima di tagliarli: è l'acqua a renderli viscidi."
-  serve: "Con {polenta} o {rice}."
+  serve: "Con polenta morbida o {rice}."

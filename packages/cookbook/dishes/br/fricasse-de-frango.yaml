@@ -7,7 +7,7 @@ items:
   chicken: cooked-chicken 450 g, core, pulled
   corn: sweetcorn 250 g, core
   cream: cooking-cream 200 ml
-  spread: cream-cheese or requeijao 180 g
+  spread: requeijao or cream-cheese 180 g
   onion: 1, chopped-fine
   oil: 1 tbsp
   cheese: mozzarella 120 g, optional, grated
@@ -28,7 +28,7 @@ es:
   bake: "Pasa a una fuente de horno[, cubre con {el cheese}] y hornea {time}, hasta que burbujee.[ Reparte {el sticks} justo al servir.]"
   serve: "Con {rice}."
 pt:
-  title: Fricassê de frango com milho
+  title: Fricassê de frango
   aka: [fricassê, fricassé de frango cremoso]
   blend: "Bata no liquidificador dois terços {do corn} com {o cream+spread+salt}, até ficar liso."
   fry: "Refogue {o onion} {no oil} por {time}. Junte {o chicken}, o resto {do corn} e o creme e mexa em fogo médio por {time2}, até engrossar."

@@ -9,7 +9,7 @@ items:
   ham: 4 slice, core
   cheese: mozzarella or cheese 100 g, core, sliced-thin
   butter: 20 g, minor, softened
-steps: { build: 2, toast: 3 }
+steps: { build: 2, toast: 3 + 3 }
 en:
   title: "Misto quente"
   aka: [ham and cheese toastie]

@@ -4,8 +4,8 @@ serves: 4
 prep: 15
 aka: [moqueca capixaba]
 items:
-  fish: white-fish 800 g, core, sliced-thick
-  lime: 1, juiced
+  fish: white-fish 800 g, core, chunks
+  lime: lime-juice or lemon-juice 2 tbsp, minor
   garlic: 3 clove, minor, crushed
   salt: 1.25 tsp
   oil: olive-oil 4 tbsp

@@ -36,7 +36,7 @@ pt:
 fr:
   title: Pavê brésilien
   thicken: "Délayez {le starch} dans les deux tiers {du milk}, ajoutez {le condensed+yolk} et faites épaissir {time} à feu moyen en remuant. Laissez tiédir {time2}."
-  layer: "Trempez vite {le biscuit} dans le reste {du milk} et alternez les couches avec la crème dans un plat de {pan 20x20}, en finissant par la crème."
+  layer: "Trempez vite {le biscuit} dans le reste {du milk} et alternez les couches avec la crème cuite dans un plat de {pan 20x20}, en finissant par celle-ci."
   top: "Chauffez {le cream}, versez sur {le chocolate} et lissez. Étalez sur le dessus."
   tips: "Il se coupe mieux après une nuit au frais."
 de:

@@ -21,12 +21,12 @@ es:
   title: "Pé de moleque"
   aka: [palanqueta, crocante de maní]
   melt: "Engrasa una bandeja con {el oil}. Hierve {el sugar+water} sin remover hasta un tono ámbar."
-  spread: "Fuera del fuego, añade {el peanut+soda} y extiende a {1 cm}. Corta en tibio y deja endurecer {time2}."
+  spread: "Fuera del fuego, añade {el peanut+soda} y extiende con un grosor de {1 cm}. Corta antes de que se enfríe y deja endurecer {time2}."
   tips: "La mezcla quema mucho: extiéndela con espátula, nunca con las manos."
 pt:
   title: "Pé de moleque"
   melt: "Unte uma assadeira com {o oil}. Ferva {o sugar+water} sem mexer até ficar cor de âmbar."
-  spread: "Fora do fogo, misture {o peanut+soda} e espalhe com {1 cm}. Corte ainda morno e deixe endurecer por {time2}."
+  spread: "Fora do fogo, misture {o peanut+soda} e espalhe com {1 cm} de espessura. Corte ainda morno e deixe endurecer por {time2}."
   tips: "A calda queima muito: espalhe com espátula, nunca com as mãos."
 fr:
   title: "Pé de moleque"

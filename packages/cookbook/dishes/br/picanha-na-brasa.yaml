@@ -22,7 +22,7 @@ es:
   title: "{picanha} a la parrilla"
   aka: [picaña, picanha a la brasa, asado brasileño]
   fire: "Enciende la parrilla y espera unos {time}, hasta que las brasas se cubran de ceniza. Deja una zona con menos calor."
-  cut: "Marca la grasa {del meat} sin llegar a la carne. Corta piezas de {4 cm} siguiendo la fibra y reparte {el salt}, mejor gruesa."
+  cut: "Haz cortes en la grasa {del meat}, solo por encima. Corta piezas de {4 cm} siguiendo la fibra y reparte {el salt}, mejor gruesa."
   grill: "Dora el borde de grasa {time} en la zona suave. Asa después sobre las brasas {time2} por lado, hasta tener costra y el centro rosado."
   rest: "Deja reposar {time}, sacude el exceso de sal y corta fino, contra la fibra."
   tips: "La grasa aviva las llamas: aparta la carne hasta que bajen."

@@ -9,7 +9,7 @@ items:
   garlic: 2 clove, minor, crushed
   annatto: ground-annatto or paprika 1 tsp, optional
   oil: 2 tbsp
-  stock: fish-stock 800 ml, core, cold, keep
+  stock: fish-stock 800 ml, core, room-temperature, keep
   flour: cassava-flour 120 g, core
   cilantro: 1 handful, optional, chopped
   salt: to-taste

@@ -80,7 +80,7 @@ variants:
     es:
       title: Strogonoff de carne brasileño
     pt:
-      title: Strogonoff de carne à brasileira
+      title: Strogonoff de carne
     fr:
       title: Stroganoff de bœuf brésilien
     de:

@@ -19,14 +19,14 @@ en:
   title: Vatapá
   aka: [Bahian shrimp and peanut purée]
   steep: "Tear {the bread} into {the coconut+water} and leave for {time}."
-  blend: "Grind {the peanut+cashew+dried} finely, add {the onion+ginger} and the soaked mixture, and blend until smooth."
+  blend: "Grind {the peanut+cashew+dried} finely, add {the onion+ginger} with the soaked mixture, and blend until smooth."
   cook: "Cook in a heavy pan over a medium-low heat for {time}, stirring constantly and adding {the palm} gradually, until glossy and pulling from the base. Taste before adding {salt}."
   tips: "It spits as it thickens, so use a long spoon."
   serve: "With {rice}, or inside acarajé."
 es:
   title: Vatapá
   steep: "Trocea {el bread} y deja {time} en remojo con {el coconut+water}."
-  blend: "Muele {el peanut+cashew+dried}, añade {el onion+ginger} y la mezcla remojada y tritura hasta que quede fino."
+  blend: "Muele {el peanut+cashew+dried}, añade {el onion+ginger} con la mezcla remojada y tritura hasta que quede fino."
   cook: "Cuece {time} a fuego medio-bajo, sin dejar de remover y añadiendo {el palm} poco a poco, hasta que brille y se despegue del fondo. Prueba antes de añadir {salt}."
   tips: "Salpica al espesar: usa una cuchara larga."
   serve: "Con {rice} o dentro del acarajé."
@@ -34,28 +34,28 @@ pt:
   title: Vatapá
   aka: [vatapá de camarão, vatapá de pão]
   steep: "Pique {o bread} e deixe de molho {no coconut}, com {o water}, por {time}."
-  blend: "Triture {o peanut+cashew+dried}, junte {o onion+ginger} e a mistura demolhada e bata até ficar liso."
+  blend: "Triture {o peanut+cashew+dried}, junte {o onion+ginger} com a mistura que ficou de molho e bata até ficar liso."
   cook: "Cozinhe em fogo médio-baixo por {time}, mexendo sem parar e juntando {o palm} aos poucos, até ficar brilhante e soltar do fundo. Prove antes de pôr {salt}."
   tips: "Ele espirra ao engrossar: use uma colher de cabo longo."
   serve: "Com {rice} ou no acarajé."
 fr:
   title: Vatapá
   steep: "Déchirez {le bread} et laissez tremper {time} dans {le coconut+water}."
-  blend: "Broyez {le peanut+cashew+dried}, ajoutez {le onion+ginger} et le mélange trempé, puis mixez finement."
+  blend: "Broyez {le peanut+cashew+dried}, ajoutez {le onion+ginger} avec le mélange trempé, puis mixez finement."
   cook: "Faites cuire {time} à feu moyen-doux en remuant sans cesse et en versant {le palm} peu à peu, jusqu'à ce que la masse brille et se détache. Goûtez avant d'ajouter {du salt}."
   tips: "Il éclabousse en épaississant : prenez une longue cuillère."
   serve: "Avec {du rice} ou dans un acarajé."
 de:
   title: Vatapá
   steep: "{Den bread} zerpflücken und {time} in {dem coconut+water} einweichen."
-  blend: "{Den peanut+cashew+dried} fein mahlen, {den onion+ginger} und die eingeweichte Masse zugeben und glatt pürieren."
+  blend: "{Den peanut+cashew+dried} fein mahlen, {den onion+ginger} mit der eingeweichten Masse zugeben und glatt pürieren."
   cook: "Bei mäßiger Hitze {time} unter ständigem Rühren kochen und {den palm} nach und nach zugeben, bis die Masse glänzt und sich vom Boden löst. Vorsichtig mit {salt} abschmecken."
   tips: "Beim Eindicken spritzt es, also einen langen Löffel nehmen."
   serve: "Mit {rice} oder in Acarajé."
 it:
   title: Vatapá
   steep: "Spezzettate {il bread} e lasciate in ammollo {time} con {il coconut+water}."
-  blend: "Macinate {il peanut+cashew+dried}, unite {il onion+ginger} e il composto ammollato e frullate finemente."
+  blend: "Macinate {il peanut+cashew+dried}, unite {il onion+ginger} con il composto ammollato e frullate finemente."
   cook: "Cuocete {time} a fuoco medio-basso, mescolando sempre e unendo {il palm} a filo, finché è lucido e si stacca dal fondo. Assaggiate prima di aggiungere {salt}."
   tips: "Addensandosi schizza: usate un cucchiaio lungo."
   serve: "Con {rice} o nell'acarajé."

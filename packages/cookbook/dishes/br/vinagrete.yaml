@@ -2,7 +2,7 @@ home: [BR]
 family: sauce
 serves: 6
 prep: 12
-aka: [molho à campanha, vinagrete brasileiro]
+aka: [molho à campanha, vinagrete brasileiro, vinagrete]
 items:
   tomato: 4, core, diced-small
   onion: 1, core, chopped-fine
@@ -27,8 +27,8 @@ es:
   rest: "Deja reposar {time}, hasta que suelte jugo, y remueve de nuevo."
   serve: "Con cualquier asado, o con {rice} y {farofa}."
 pt:
-  title: Vinagrete para churrasco
-  aka: [vinagrete, molho vinagrete, vinagrete simples]
+  title: Vinagrete
+  aka: [vinagrete para churrasco, molho vinagrete, vinagrete simples]
   rinse: "Deixe {o onion} em água fria por {time}, para tirar a ardência, e escorra bem."
   mix: "Dissolva {o salt} {no vinegar}, bata com {o oil} e misture {o tomato+onion+pepper+parsley}."
   rest: "Deixe descansar por {time}, até formar caldo, e mexa de novo."

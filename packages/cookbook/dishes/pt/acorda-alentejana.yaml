@@ -29,9 +29,9 @@ es:
 pt:
   title: Açorda à alentejana
   aka: [açorda, açorda de coentros]
-  pound: "Pise {o garlic+cilantro+salt} no almofariz até obter uma pasta. Passe para uma terrina e misture {o oil}."
-  boil: "Ferva {o water}.[ Abaixe o fogo, escalfe {o egg} até a clara prender e retire.]"
-  pour: "Verta o líquido a ferver na terrina e mexa. Corte {o bread} em fatias, mergulhe-as no caldo, tape e espere {time}.[ Sirva com {o egg} por cima.]"
+  pound: "Soque {o garlic+cilantro+salt} até obter uma pasta. Passe para uma terrina e misture {o oil}."
+  boil: "Ferva {o water}.[ Abaixe o fogo, escalfe {o egg} até a clara firmar e retire.]"
+  pour: "Despeje o líquido ainda bem quente na terrina e mexa. Corte {o bread} em fatias, mergulhe-as no caldo, tampe e espere {time}.[ Sirva com {o egg} por cima.]"
   tips: "Prefira um miolo denso, à moda do Alentejo, que não se desfaz."
 fr:
   title: Açorda alentejana

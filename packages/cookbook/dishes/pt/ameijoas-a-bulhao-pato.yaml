@@ -31,9 +31,9 @@ es:
 pt:
   title: Amêijoas à Bulhão Pato
   aka: [vôngole à Bulhão Pato]
-  check: "Lave {o clam} em várias águas. Rejeite as conchas partidas e as que não fecharem ao toque."
-  fry: "Aqueça {o garlic} {no oil} por {time}, em uma frigideira larga, sem deixar alourar."
-  steam: "Junte {o clam+wine}, tape e cozinhe em fogo alto por {time}, agitando; rejeite as conchas que não abrirem. Adicione {o cilantro+pepper} e esprema {o lemon}."
+  check: "Lave {o clam} em várias águas. Descarte as conchas partidas e as que não fecharem ao toque."
+  fry: "Aqueça {o garlic} {no oil} por {time}, em uma frigideira larga, sem deixar dourar."
+  steam: "Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time}, agitando; descarte as conchas que não abrirem. Adicione {o cilantro+pepper} e esprema {o lemon}."
   tips: "Se as conchas tiverem areia, deixe-as antes umas duas horas em água fria com sal."
   serve: "Com {bread} para o molho."
 fr:

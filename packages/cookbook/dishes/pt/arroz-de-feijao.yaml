@@ -4,7 +4,7 @@ serves: 4
 prep: 6
 aka: [arroz de feijão, arroz de feijão malandrinho]
 items:
-  rice: paella-rice or rice 220 g, core
+  rice: short-grain-rice or paella-rice or rice 220 g, core
   beans: kidney-bean 400 g, core, drained
   onion: 1, chopped-fine
   garlic: 2 clove, minor, chopped-fine
@@ -29,7 +29,7 @@ es:
   tips: "Si se seca, añade un cucharón de agua hirviendo."
 pt:
   title: Arroz de feijão malandrinho
-  soften: "Refogue {o onion+garlic+bay+chorizo} {no oil} em fogo médio por {time}, até começar a alourar."
+  soften: "Refogue {o onion+garlic+bay+chorizo} {no oil} em fogo médio por {time}, até começar a dourar."
   beans: "Junte {o beans+tomato}, esmague umas colheradas para engrossar e deixe levantar fervura com {o water+salt}."
   cook: "Adicione {o rice} e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até ficar no ponto e ainda com caldo. Sirva logo."
   tips: "Se secar, junte uma concha de água bem quente."

@@ -4,7 +4,7 @@ serves: 4
 prep: 15
 aka: [arroz de marisco]
 items:
-  rice: paella-rice or rice 300 g, core
+  rice: short-grain-rice or paella-rice or rice 300 g, core
   shrimp: 500 g, core
   clam: or mussel 600 g, scrubbed
   onion: 1, chopped-fine
@@ -21,7 +21,7 @@ en:
   aka: [Portuguese seafood rice]
   broth: "Peel {the shrimp}. Simmer the heads and shells in {the water} for {time}, crush them and strain."
   base: "Soften {the onion+garlic} in {the oil}, add {the tomato+wine} and cook down to a thick sauce."
-  rice: "Stir in {the rice+salt} and the hot broth. Simmer for {time}, stirring now and then."
+  rice: "Stir in {the rice+salt} with the hot broth. Simmer for {time}, stirring now and then."
   finish: "Add {the clam+shrimp}, cover and cook for {time}, until the shells open; discard any that stay shut.[ Stir in {the cilantro}.] Serve at once, while soupy."
   tips: "Call everyone to the table first: the broth vanishes in minutes."
 es:
@@ -29,7 +29,7 @@ es:
   aka: [arroz caldoso portugués]
   broth: "Pela {el shrimp}. Cuece cabezas y cáscaras en {el water} {time}, aplástalas y cuela."
   base: "Pocha {el onion+garlic} en {el oil}, añade {el tomato+wine} y reduce hasta que espese."
-  rice: "Agrega {el rice+salt} y el caldo caliente. Cuece {time}, removiendo de vez en cuando."
+  rice: "Agrega {el rice+salt} con el caldo caliente. Cuece {time}, removiendo de vez en cuando."
   finish: "Añade {el clam+shrimp}, tapa y cuece {time}; desecha las conchas que no se abran.[ Agrega {el cilantro}.] Sirve enseguida, bien caldoso."
   tips: "Que todos estén ya en la mesa: el caldo se absorbe en minutos."
 pt:
@@ -37,27 +37,27 @@ pt:
   aka: [arroz de marisco malandrinho, arroz de frutos do mar]
   broth: "Descasque {o shrimp}. Ferva as cabeças e as cascas {no water} por {time}, esmague-as e coe."
   base: "Refogue {o onion+garlic} {no oil}, junte {o tomato+wine} e deixe apurar até engrossar."
-  rice: "Adicione {o rice+salt} e o caldo quente. Cozinhe em fogo médio por {time}, mexendo de vez em quando."
-  finish: "Junte {o clam+shrimp}, tape e cozinhe por {time}; rejeite as conchas que não abrirem.[ Envolva {o cilantro}.] Sirva logo, ainda com bastante caldo."
+  rice: "Adicione {o rice+salt} com o caldo quente. Cozinhe em fogo médio por {time}, mexendo de vez em quando."
+  finish: "Junte {o clam+shrimp}, tampe e cozinhe por {time}; descarte as conchas que não abrirem.[ Misture {o cilantro}.] Sirva logo, ainda com bastante caldo."
   tips: "Chame todos para a mesa antes: o caldo desaparece em minutos."
 fr:
   title: Riz aux fruits de mer à la portugaise
   broth: "Décortiquez {le shrimp}. Faites frémir têtes et carapaces {time} dans {le water}, écrasez-les et filtrez."
   base: "Faites fondre {le onion+garlic} dans {le oil}, ajoutez {le tomato+wine} et laissez réduire."
-  rice: "Ajoutez {le rice+salt} et le bouillon chaud. Laissez mijoter {time} en remuant de temps en temps."
+  rice: "Ajoutez {le rice+salt} avec le bouillon chaud. Laissez mijoter {time} en remuant de temps en temps."
   finish: "Ajoutez {le clam+shrimp}, couvrez et laissez cuire {time} ; jetez les coquilles restées fermées.[ Ajoutez {le cilantro}.] Servez aussitôt, avec beaucoup de jus."
   tips: "Passez à table avant la fin : le jus disparaît en quelques minutes."
 de:
   title: Portugiesischer Meeresfrüchtereis
   broth: "{Den shrimp} schälen. Köpfe und Schalen {im water} {time} auskochen, zerdrücken und abseihen."
   base: "{Den onion+garlic} {im oil} dünsten, {den tomato+wine} zugeben und dick einkochen."
-  rice: "{Den rice+salt} und den heißen Sud einrühren. {time} köcheln lassen, ab und zu rühren."
+  rice: "{Den rice+salt} mit dem heißen Sud einrühren. {time} köcheln lassen, ab und zu rühren."
   finish: "{Den clam+shrimp} zugeben und zugedeckt {time} garen, geschlossene Schalen wegwerfen.[ {Den cilantro} einrühren.] Sofort und noch suppig servieren."
   tips: "Vorher zu Tisch rufen, der Sud ist in Minuten aufgesogen."
 it:
   title: Riso ai frutti di mare alla portoghese
   broth: "Sgusciate {il shrimp}. Bollite teste e gusci {nel water} per {time}, schiacciateli e filtrate."
   base: "Fate appassire {il onion+garlic} {nel oil}, unite {il tomato+wine} e fate restringere."
-  rice: "Aggiungete {il rice+salt} e il brodo caldo. Cuocete {time}, mescolando ogni tanto."
+  rice: "Aggiungete {il rice+salt} con il brodo caldo. Cuocete {time}, mescolando ogni tanto."
   finish: "Unite {il clam+shrimp}, coprite e cuocete {time}; scartate i gusci rimasti chiusi.[ Aggiungete {il cilantro}.] Servite subito, ben brodoso."
   tips: "Chiamate prima tutti a tavola: il brodo sparisce in pochi minuti."

@@ -36,7 +36,7 @@ pt:
   aka: [arroz de pato no forno, arroz de pato à portuguesa]
   simmer: "Cozinhe {o duck+chorizo+bay} com metade {do onion}, {o water+salt} por {time}, com tampa, até a carne se soltar dos ossos."
   shred: "Coe o caldo e separe a gordura, guardando ambos. Desfie a carne e corte {o chorizo} em rodelas."
-  rice: "Pique o resto {do onion} e refogue com {o garlic} num pouco da gordura. Envolva {o rice}, junte o dobro do volume de caldo, tape e cozinhe em fogo baixo por {time2}."
+  rice: "Pique o resto {do onion} e refogue com {o garlic} em um pouco da gordura. Envolva {o rice}, junte o dobro do volume de caldo, tampe e cozinhe em fogo baixo por {time2}."
   bake: "Em um refratário, disponha a carne entre duas camadas de {rice}. Cubra com {o chorizo} e leve ao forno por {time}, até tostar."
   serve: "Com rodelas de {orange.sg}."
 fr:

@@ -2,9 +2,9 @@ home: [PT]
 family: rice
 serves: 4
 prep: 6
-aka: [arroz de tomate malandrinho, arroz malandrinho]
+aka: [arroz de tomate malandrinho, arroz malandrinho, arroz de tomate]
 items:
-  rice: paella-rice or rice 250 g, core
+  rice: short-grain-rice or paella-rice or rice 250 g, core
   tomato: or canned-tomato 450 g, core, chopped
   onion: 1, chopped-fine
   garlic: 2 clove, minor, chopped-fine

@@ -5,7 +5,7 @@ prep: 3
 aka: [baba de camelo]
 items:
   dulce: dulce-de-leche 400 g, core
-  egg: 5, core, separated
+  egg: 5, core
   almond: flaked-almond 30 g, optional, toasted
 steps: { mix: 10, chill: 4h }
 en:
@@ -19,7 +19,7 @@ es:
   tips: "No se cocina: usa {egg.pl} pasteurizados y consúmela en un día."
 pt:
   title: "Baba de camelo"
-  mix: "Separe {o egg} e bata as gemas com {o dulce}. Bata as claras até ficarem firmes, envolva com cuidado e distribua em taças.[ Polvilhe {o almond}.]"
+  mix: "Separe {o egg} e bata as gemas com {o dulce}. Bata as claras até ficarem bem firmes, envolva com cuidado e distribua em taças.[ Polvilhe {o almond}.]"
   tips: "Não vai ao fogo: use {egg.pl} pasteurizados e consuma em um dia."
 fr:
   title: "Baba de camelo"
@@ -27,7 +27,7 @@ fr:
   tips: "Rien ne cuit : prenez des {egg.pl} pasteurisés et servez dans la journée."
 de:
   title: "Baba de camelo"
-  mix: "{Den egg} trennen und die Dotter mit {dem dulce} verrühren. Das Eiweiß steif schlagen, unterheben und die Masse in Gläser füllen.[ Mit {dem almond} bestreuen.]"
+  mix: "{Den egg} trennen und die Eigelbe mit {dem dulce} verrühren. Das Eiweiß steif schlagen, unterheben und die Masse in Gläser füllen.[ Mit {dem almond} bestreuen.]"
   tips: "Nichts wird erhitzt, daher pasteurisierte {egg.pl} nehmen und binnen eines Tages essen."
 it:
   title: "Baba de camelo"

@@ -31,10 +31,10 @@ es:
   tips: "Para desalar {el salt-cod}, déjalo en agua uno o dos días en la nevera, cambiándola varias veces."
 pt:
   title: Bacalhau à Brás
-  soften: "Refogue {o onion+garlic} {no oil} em fogo médio-baixo por {time}, sem deixar alourar. Desfie {o cod}, sem pele nem espinhas."
+  soften: "Refogue {o onion+garlic} {no oil} em fogo médio-baixo por {time}, sem deixar dourar. Desfie {o cod}, sem pele nem espinhas."
   fish: "Junte {o cod}, deixe cozinhar por {time} e envolva {o sticks}."
-  eggs: "Adicione {o egg} e mexa em fogo baixo por {time}, até a mistura prender mas continuar cremosa. Tempere com {pepper}.[ Termine com {o olive+parsley}.]"
-  tips: "Para demolhar {o salt-cod}, deixe-o em água um ou dois dias na geladeira, trocando-a várias vezes."
+  eggs: "Adicione {o egg} e mexa em fogo baixo por {time}, até a mistura firmar, mas continuar cremosa. Tempere com {pepper}.[ Termine com {o olive+parsley}.]"
+  tips: "Para dessalgar {o salt-cod}, deixe-o em água um ou dois dias na geladeira, trocando-a várias vezes."
 fr:
   title: Morue à Brás
   aka: [morue à la Brás, morue à la portugaise]

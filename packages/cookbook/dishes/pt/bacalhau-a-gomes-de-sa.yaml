@@ -26,19 +26,19 @@ es:
   title: Bacalao a la Gomes de Sá
   scald: "Cubre {el cod} con agua hirviendo y deja {time} con tapa, fuera del fuego. Separa en lascas, sin piel ni espinas.[ Déjalas {time2} en {el milk} y escurre.]"
   onions: "Pocha {el onion+garlic} en {el oil} {time}. Pela y corta en rodajas {el potato} y añade con {el cod} y algo de {pepper}."
-  bake: "Hornea {time} en una fuente, hasta que chisporrotee. Decora con {el egg} en rodajas[ y {el olive+parsley}]."
+  bake: "Hornea {time} en una fuente, hasta que chisporrotee. Decora con {el egg} en rodajas[ y termina con {el olive+parsley}]."
   tips: "No dejes hervir el pescado, o quedará seco."
 pt:
   title: Bacalhau à Gomes de Sá
-  scald: "Cubra {o cod} com água a ferver e deixe tapado, fora do fogo, por {time}. Separe em lascas, sem pele nem espinhas.[ Deixe-as {no milk} por {time2} e escorra.]"
-  onions: "Aloure de leve {o onion+garlic} {no oil} por {time}. Descasque {o potato}, corte em rodelas e envolva, com {o cod} e um pouco de {pepper}."
-  bake: "Leve ao forno em um refratário por {time}, até borbulhar. Decore com {o egg} em rodelas[ e {o olive+parsley}]."
+  scald: "Cubra {o cod} com água fervente e deixe tampado, fora do fogo, por {time}. Separe em lascas, sem pele nem espinhas.[ Deixe-as {no milk} por {time2} e escorra.]"
+  onions: "Doure de leve {o onion+garlic} {no oil} por {time}. Descasque {o potato}, corte em rodelas e envolva, com {o cod} e um pouco de {pepper}."
+  bake: "Asse em um refratário por {time}, até borbulhar. Decore com {o egg} em rodelas[ e finalize com {o olive+parsley}]."
   tips: "Não deixe o peixe ferver, ou as lascas ficam secas."
 fr:
   title: Morue à la Gomes de Sá
   scald: "Couvrez {le cod} d'eau bouillante et laissez {time} à couvert, hors du feu. Effeuillez sans peau ni arêtes.[ Laissez tremper {time2} dans {le milk} et égouttez.]"
   onions: "Faites blondir {le onion+garlic} {time} dans {le oil}. Pelez et tranchez {le potato}, puis ajoutez avec {le cod} et un peu {de pepper}."
-  bake: "Enfournez {time} dans un plat, jusqu'à ce que tout grésille. Garnissez avec {le egg} en rondelles[ et {le olive+parsley}]."
+  bake: "Enfournez {time} dans un plat, jusqu'à ce que tout grésille. Garnissez avec {le egg} en rondelles[, puis ajoutez {le olive+parsley}]."
   tips: "Ne faites jamais bouillir le poisson, il deviendrait sec."
 de:
   title: Bacalhau à Gomes de Sá
@@ -51,5 +51,5 @@ it:
   title: Baccalà alla Gomes de Sá
   scald: "Coprite {il cod} di acqua bollente e lasciate {time} con il coperchio, a fuoco spento. Sfaldate senza pelle né lische.[ Lasciate {time2} {nel milk} e scolate.]"
   onions: "Fate imbiondire {il onion+garlic} {nel oil} per {time}. Pelate e affettate {il potato} e unite con {il cod} e poco {pepper}."
-  bake: "Infornate {time} in una pirofila, finché sfrigola. Guarnite con {il egg} a fette[ e {il olive+parsley}]."
+  bake: "Infornate {time} in una pirofila, finché sfrigola. Guarnite con {il egg} a fette[ e completate con {il olive+parsley}]."
   tips: "Non fate bollire il pesce, o diventa stopposo."

@@ -38,7 +38,7 @@ es:
 pt:
   title: Bacalhau com natas
   aka: [bacalhau cremoso, bacalhau gratinado, bacalhau com creme de leite]
-  potatoes: "Frite {o potato} em dois terços {do oil}, em fogo médio, por {time}, sem deixar alourar muito."
+  potatoes: "Frite {o potato} em dois terços {do oil}, em fogo médio, por {time}, sem deixar dourar muito."
   poach: "Escalfe {o cod} {no milk} em fogo baixo por {time}. Coe, guarde o líquido e desfaça em lascas, sem pele nem espinhas."
   onions: "Refogue {o onion} no resto {do oil} por {time} e envolva {o cod+potato}."
   sauce: "Derreta {o butter}, junte {o flour} e, aos poucos, o líquido reservado. Mexa até engrossar, adicione {o cream+nutmeg} e acerte {o salt}."

@@ -5,7 +5,7 @@ serves: 4
 prep: 5
 aka: [bifana, bifanas, bifanas à moda do Porto]
 items:
-  pork: pork-escalope 500 g, core, sliced-thin
+  pork: pork-escalope 500 g, core
   roll: bread-roll 4, core
   wine: white-wine or beer 250 ml
   garlic: 4 clove, minor, sliced
@@ -36,8 +36,8 @@ pt:
   title: Bifanas
   aka: [bifana no pão, bifanas à portuguesa]
   season: "Bata {o pork} até afinar bem, tempere com {o garlic+paprika+salt} e deixe repousar por {time}."
-  fry: "Aqueça {o fat} em uma frigideira larga e core a carne em fogo alto por {time}, virando uma vez."
-  simmer: "Junte {o wine+bay+hot} e cozinhe em fogo baixo por {time}, até a carne ficar tenra e bem passada e o molho reduzir a metade."
+  fry: "Aqueça {o fat} em uma frigideira larga e doure a carne em fogo alto por {time}, virando uma vez."
+  simmer: "Junte {o wine+bay+hot} e cozinhe em fogo baixo por {time}, até a carne ficar tenra e bem passada e o molho reduzir à metade."
   fill: "Abra {o roll}, molhe o miolo no molho e recheie com a carne.[ Junte {o mustard}.]"
   tips: "Com tempo, deixe a carne marinar de véspera na geladeira, com {o wine}."
 fr:

@@ -27,9 +27,9 @@ pt:
   title: Bolo de bolacha
   aka: [bolo de bolacha tradicional]
   beat: "Bata {o butter+sugar} por {time}, até obter um creme claro e fofo, e junte gota a gota duas colheres {do coffee}."
-  layer: "Reserve uma pequena parte {do biscuit}. Passe o resto {pelo coffee}, aos poucos, e disponha sete unidades em flor num prato. Cubra com uma camada fina de creme e repita."
+  layer: "Reserve uma pequena parte {do biscuit}. Passe o resto {pelo coffee}, aos poucos, e disponha sete unidades em flor em um prato. Cubra com uma camada fina de creme e repita."
   cover: "Revista o bolo com o creme restante e esfarele por cima o que reservou."
-  tips: "Molhe só por um segundo, ou as camadas abatem."
+  tips: "Molhe só por um segundo, ou as camadas desabam."
 fr:
   title: Bolo de bolacha
   aka: [gâteau de biscuits portugais]

@@ -14,7 +14,7 @@ items:
   milk: 160 ml, lukewarm
   sugar: 100 g
   salt: 1 tsp
-  egg: 3
+  egg: 3, beaten
   butter: 100 g, softened
   nuts: 120 g, chopped
 steps: { knead: 20, rise: 2h, shape: 10 + 60, heat-oven: "180C, during", bake: 30-35 }

@@ -6,7 +6,7 @@ aka: [canja, canja de galinha]
 items:
   chicken: chicken-leg or chicken-pieces 600 g, core
   rice: or soup-pasta 100 g
-  onion: 1, halved
+  onion: 1, peeled
   carrot: 1, optional, diced-small
   mint: or parsley 4 sprig, optional
   water: 1.8 l

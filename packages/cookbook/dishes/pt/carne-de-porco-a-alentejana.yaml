@@ -37,8 +37,8 @@ pt:
   aka: [carne à alentejana, carne de porco com amêijoas]
   marinate: "Tempere {o pork} com {o paste+garlic+bay+wine} e deixe marinar na geladeira por {time}."
   potatoes: "Frite {o potato} em dois terços {do fat}, em fogo médio-alto, por {time}, até dourar."
-  brown: "Escorra e seque a carne e aloure-a no resto {do fat} por {time}. Junte a marinada, deixe ferver e cozinhe com tampa por {time2}, até ficar tenra e bem passada."
-  clams: "Junte {o clam}, tape e cozinhe por {time}; rejeite as conchas que não abrirem. Acerte {o salt} e envolva {o potato+cilantro}."
+  brown: "Escorra e seque a carne e doure-a no resto {do fat} por {time}. Junte a marinada, deixe ferver e cozinhe com tampa por {time2}, até ficar tenra e bem passada."
+  clams: "Junte {o clam}, tampe e cozinhe por {time}; descarte as conchas que não abrirem. Acerte {o salt} e envolva {o potato+cilantro}."
   tips: "Deixe {o clam} em água fria com sal durante a marinada, para tirar a areia."
 fr:
   title: Porc à l'alentejana

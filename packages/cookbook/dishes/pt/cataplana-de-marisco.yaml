@@ -19,7 +19,7 @@ steps: { base: 8 + 8, steam: 10 }
 en:
   title: "Algarve seafood cataplana"
   base: "Soften {the onion+pepper+garlic} in {the oil} in a cataplana or lidded pot for {time}. Add {the tomato+wine+salt} and simmer for {time2}."
-  steam: "Lay {the fish+shrimp+clam} on top, close and cook over a medium heat for {time}, until opaque. Discard any that stay shut.[ Scatter with {the cilantro}.]"
+  steam: "Lay {the fish+shrimp+clam} on top, close and cook over a medium heat for {time}, until the fish is opaque. Discard any shells that stay shut.[ Scatter with {the cilantro}.]"
   tips: "Open it at the table, tilting the lid away from you."
 es:
   title: "Cataplana de marisco"
@@ -29,7 +29,7 @@ es:
 pt:
   title: "Cataplana de marisco"
   aka: [cataplana algarvia]
-  base: "Refogue {o onion+pepper+garlic} {no oil} por {time}, na cataplana ou em panela com tampa. Junte {o tomato+wine+salt} e cozinhe por {time2}."
+  base: "Refogue {o onion+pepper+garlic} {no oil} por {time}, na cataplana ou em uma panela com tampa. Junte {o tomato+wine+salt} e cozinhe por {time2}."
   steam: "Disponha por cima {o fish+shrimp+clam}, feche e cozinhe em fogo médio por {time}. Descarte as conchas fechadas.[ Finalize com {o cilantro}.]"
   tips: "Abra à mesa, com cuidado com o vapor."
 fr:

@@ -39,10 +39,10 @@ es:
 pt:
   title: Cozido à portuguesa
   aka: [cozido]
-  meats: "Leve {o beef+pork} a ferver {no water}, com {o salt}. Retire a espuma, tape e cozinhe em fogo baixo por {time}."
-  links: "Pique {o chorizo+blood+farinheira} com um palito e cozinhe na panela por {time}. Retire as carnes à medida que ficarem tenras e reserve com um pouco de caldo."
-  veg: "Cozinhe {o carrot+turnip+potato} no caldo por {time}, juntando {o cabbage} a meio do tempo."
-  finish: "[Cozinhe {o rice} por {time}, com tampa, no dobro do volume de caldo. ]Corte as carnes, aqueça-as na panela e disponha tudo numa travessa, regado com caldo."
+  meats: "Leve {o beef+pork} a ferver {no water}, com {o salt}. Retire a espuma, tampe e cozinhe em fogo baixo por {time}."
+  links: "Fure {o chorizo+blood+farinheira} com um palito e cozinhe na panela por {time}. Retire as carnes à medida que ficarem tenras e reserve com um pouco de caldo."
+  veg: "Cozinhe {o carrot+turnip+potato} no caldo por {time}, juntando {o cabbage} na metade do tempo."
+  finish: "[Cozinhe {o rice} por {time}, com tampa, no dobro do volume de caldo. ]Corte as carnes, aqueça-as na panela e disponha tudo em uma travessa, regado com caldo."
   tips: "Guarde o caldo que sobrar para a sopa do dia seguinte."
 fr:
   title: Cozido à portuguesa

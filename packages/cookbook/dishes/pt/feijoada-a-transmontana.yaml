@@ -41,8 +41,8 @@ es:
 pt:
   title: Feijoada à transmontana
   aka: [feijoada portuguesa, feijoada transmontana]
-  brown: "Aloure {o pork} {no oil} por {time}, em uma panela grande. Junte {o onion+garlic+bay} e refogue por {time2}."
-  simmer: "Adicione {o tomato+water+chorizo}, tape e cozinhe em fogo baixo por {time}, até a carne ficar tenra."
+  brown: "Doure {o pork} {no oil} por {time}, em uma panela grande. Junte {o onion+garlic+bay} e refogue por {time2}."
+  simmer: "Adicione {o tomato+water+chorizo}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar tenra."
   greens: "Junte {o cabbage+carrot+blood} e cozinhe por {time}. Retire {o chorizo+blood} e corte em rodelas."
   finish: "Envolva {o beans+cumin} e deixe apurar sem tampa por {time}, até o caldo engrossar. Acerte {o salt} e disponha as rodelas por cima."
   tips: "Fica melhor aquecida no dia seguinte."
@@ -93,7 +93,7 @@ variants:
       finish: "Incorpora {el beans+cumin} y cuece {time} sin tapar, hasta que espese. Ajusta de {salt}."
     pt:
       title: Feijoada de cogumelos
-      greens: "Junte {o chorizo+tomato+cabbage+carrot+water}, tape e cozinhe por {time}."
+      greens: "Junte {o chorizo+tomato+cabbage+carrot+water}, tampe e cozinhe por {time}."
       finish: "Envolva {o beans+cumin} e deixe apurar sem tampa por {time}. Acerte {o salt}."
     fr:
       title: Feijoada portugaise aux champignons

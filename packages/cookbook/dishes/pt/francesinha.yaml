@@ -31,16 +31,16 @@ es:
   title: Francesinha
   aka: [sándwich de Oporto]
   sauce: "Dora {el onion} en la mitad {del oil} {time}. Añade {el tomato+beer+stock+port+hot} y cuece {time2}."
-  thicken: "Tritura. Agrega {el starch}, tras diluir en agua fría, y hierve hasta que la salsa cubra apenas la cuchara."
+  thicken: "Tritura. Diluye {el starch} en agua fría, añade a la olla y hierve hasta que la salsa cubra apenas la cuchara."
   meats: "Tuesta {el bread}. Dora {el sausage} en el resto {del oil} y marca {el steak} un minuto por lado."
   bake: "Arma los sándwiches con {el ham+steak+sausage} en platos hondos de horno y cúbrelos del todo con {el cheese}. Hornea {time} y baña con la salsa hirviendo."
   serve: "Con {fries} y, si quieres, un {egg.sg} frito encima."
 pt:
   title: Francesinha
   aka: [molho de francesinha, francesinha especial]
-  sauce: "Aloure {o onion} em metade {do oil} por {time}. Junte {o tomato+beer+stock+port+hot} e deixe apurar por {time2}."
+  sauce: "Doure {o onion} em metade {do oil} por {time}. Junte {o tomato+beer+stock+port+hot} e deixe apurar por {time2}."
   thicken: "Triture o molho. Dissolva {o starch} em água fria, junte e ferva até cobrir de leve a colher."
-  meats: "Torre {o bread}. Aloure {o sausage} no resto {do oil} e passe {o steak} um minuto de cada lado."
+  meats: "Torre {o bread}. Doure {o sausage} no resto {do oil} e passe {o steak} um minuto de cada lado."
   bake: "Monte as francesinhas com {o ham+steak+sausage} em pratos fundos de forno e cubra-as por completo com {o cheese}. Leve ao forno por {time}, até derreter, e regue com o molho bem quente."
   serve: "Com {fries} e, se quiser, um {egg.sg} estrelado por cima."
 fr:

@@ -48,7 +48,7 @@ de:
   aka: [portugiesische Crème brûlée]
   infuse: "{Den milk+stick} mit zwei Streifen Schale {vom lemon} erhitzen, bis es dampft, und durchsieben."
   mix: "{Den yolk+starch} mit zwei Dritteln {vom sugar} verrühren und die heiße Flüssigkeit langsam unterschlagen."
-  thicken: "Bei kleiner Hitze {time} rühren, bis die Creme dick ist und gerade aufpufft. In flache Schalen füllen und {time2} abkühlen lassen."
+  thicken: "Bei kleiner Hitze {time} rühren, bis die Creme dick ist und gerade aufwallt. In flache Schalen füllen und {time2} abkühlen lassen."
   burn: "Mit dem Rest {vom sugar} bestreuen und mit dem Brenner karamellisieren."
   tips: "Erst kurz vor dem Servieren abflämmen, die Kruste weicht schnell auf."
 it:

@@ -5,7 +5,7 @@ prep: 8
 aka: [migas de couve, migas de broa, migas à beirã, migas com feijão-frade]
 items:
   greens: collard-greens or kale 300 g, core, shredded
-  bread: 250 g, core, stale
+  bread: broa or bread 250 g, core, stale
   beans: black-eyed-pea 300 g, drained
   garlic: 4 clove, minor, chopped-fine
   oil: olive-oil 7 tbsp
@@ -22,14 +22,14 @@ es:
   blanch: "Hierve {el greens} {time} y escurre. Desmenuza {el bread} en migas gruesas."
   fry: "Calienta {el garlic} en {el oil} en una sartén amplia, añade las migas y remueve {time} a fuego medio, hasta tostarlas un poco."
   toss: "Agrega {el greens+beans+salt} y saltea {time}, hasta que todo esté caliente, jugoso y suelto."
-  tips: "Si la encuentras, usa broa, la hogaza densa portuguesa."
+  tips: "Si la encuentras, usa broa, la densa hogaza portuguesa."
 pt:
-  title: Migas de couve com broa
+  title: Migas de couve
   aka: [migas, migas de couve e feijão]
   blanch: "Escalde {o greens} por {time} e escorra. Esfarele {o bread} grosseiramente."
   fry: "Aqueça {o garlic} {no oil} em uma frigideira larga, junte as migalhas e mexa em fogo médio por {time}, até tostarem de leve."
   toss: "Envolva {o greens+beans+salt} e salteie por {time}, até as migas ficarem quentes, úmidas e soltas."
-  tips: "O ideal é broa de milho da véspera, sem a côdea."
+  tips: "O ideal é broa de milho da véspera, só o miolo."
 fr:
   title: Migas portugaises au chou
   blanch: "Faites bouillir {le greens} {time} et égouttez. Émiettez grossièrement {le bread}."

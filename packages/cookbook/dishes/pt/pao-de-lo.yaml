@@ -29,7 +29,7 @@ pt:
   title: "Pão de ló"
   whisk: "Bata {o egg+sugar+salt+zest} em velocidade alta por {time}, até triplicar e fazer fita."
   fold: "Peneire {o flour} aos poucos, envolvendo com delicadeza. Passe para uma forma forrada de {pan 24}."
-  bake: "Asse por {time}, até dourar e voltar ao toque."
+  bake: "Asse por {time}, até dourar e ficar fofo e elástico ao toque."
   tips: "Não abra o forno antes do fim, ou o bolo afunda."
 fr:
   title: "Pão de ló"

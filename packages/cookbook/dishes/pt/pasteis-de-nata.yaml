@@ -38,7 +38,7 @@ pt:
   aka: [natas, pastel de nata caseiro]
   syrup: "Ferva {o sugar+water+stick} durante três minutos, sem mexer, até obter uma calda leve."
   custard: "Dissolva {o flour+zest} {no milk} e deixe engrossar em fogo médio, mexendo sempre. Junte a calda em fio, deixe amornar por {time2}, misture {o yolk} e coe."
-  line: "Enrole {o pastry} num rolo apertado e corte rodelas de {2 cm}. Coloque-as em forminhas untadas, com a espiral para cima, e estenda até a borda com os polegares molhados."
+  line: "Enrole {o pastry} em um rolo apertado e corte rodelas de {2 cm}. Coloque-as em forminhas untadas, com a espiral para cima, e estenda pelas laterais com os polegares molhados."
   bake: "Encha até três quartos e leve à parte alta do forno por {time}, até a massa ficar bem folhada e o creme ganhar manchas escuras."
   tips: "Aqueça a assadeira com o forno, para a base ficar crocante."
   serve: "Mornos, polvilhados com {cinnamon}."

@@ -16,13 +16,13 @@ en:
   aka: [Portuguese green bean fritters, Portuguese tempura green beans]
   blanch: "Boil {the beans} for {time}, until barely tender. Cool in cold water and dry well."
   batter: "Whisk {the flour+salt+egg} with enough of {the water} to make a batter that coats a spoon."
-  fry: "Dip the pods, singly or in pairs, and fry in batches for {time}, until golden and crisp. Drain on kitchen paper."
-  tips: "Batter slides off damp pods, so dry them in a cloth."
+  fry: "Dip {the beans} in the batter, singly or in pairs, and fry in batches for {time}, until golden and crisp. Drain on kitchen paper."
+  tips: "Batter slides off anything damp, so dry well in a cloth."
 es:
   title: Peixinhos da horta
   aka: [judías verdes rebozadas, ejotes rebozados]
   blanch: "Hierve {el beans} {time}, dejando un punto firme. Enfría en agua y seca bien."
-  batter: "Bate {el flour+salt+egg} con la cantidad {del water} necesaria para que la masa cubra la cuchara."
+  batter: "Bate {el flour+salt+egg} añadiendo {el water} poco a poco, hasta que la masa cubra la cuchara."
   fry: "Reboza las vainas, de una en una o por pares, y fríe por tandas {time}, hasta que estén doradas. Escurre sobre papel de cocina."
   tips: "Si están húmedas, la masa resbala: sécalas con un paño."
 pt:
@@ -31,14 +31,14 @@ pt:
   blanch: "Cozinhe {o beans} em água por {time}, sem deixar amolecer demais. Passe por água fria e seque bem."
   batter: "Bata {o flour+salt+egg}, juntando {o water} aos poucos, até obter um polme que cubra a colher."
   fry: "Passe as tiras pelo polme, uma a uma ou aos pares, e frite poucas de cada vez por {time}, até dourarem. Escorra em papel-toalha."
-  tips: "O polme não agarra se houver umidade: seque tudo num pano."
+  tips: "O polme não agarra se houver umidade: seque tudo em um pano."
 fr:
   title: Peixinhos da horta
   aka: [beignets de haricots verts]
   blanch: "Faites bouillir {le beans} {time}, en gardant du croquant. Rafraîchissez et séchez bien."
   batter: "Fouettez {le flour+salt+egg} en versant {le water} peu à peu, jusqu'à ce que la pâte nappe la cuillère."
-  fry: "Trempez-y les gousses, seules ou par deux, et faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient dorées. Égouttez."
-  tips: "La pâte glisse sur des gousses humides : séchez-les dans un torchon."
+  fry: "Trempez-y {le beans} et faites frire {time} par petites quantités, jusqu'à belle coloration. Égouttez."
+  tips: "La pâte glisse sur des légumes humides : séchez-les dans un torchon."
 de:
   title: Peixinhos da horta
   aka: [grüne Bohnen im Backteig]
@@ -51,5 +51,5 @@ it:
   aka: [fagiolini in pastella]
   blanch: "Lessate {il beans} per {time}, al dente. Raffreddate in acqua e asciugate bene."
   batter: "Sbattete {il flour+salt+egg} versando {il water} poco alla volta, finché la pastella vela il cucchiaio."
-  fry: "Immergete i baccelli, singoli o in coppia, e friggetene pochi alla volta per {time}, fino a doratura. Scolate su carta da cucina."
-  tips: "Sui baccelli umidi la pastella scivola: asciugateli con un telo."
+  fry: "Immergete {il beans} nella pastella e friggete in più riprese per {time}, fino a doratura. Scolate su carta da cucina."
+  tips: "Sulle verdure umide la pastella scivola: asciugatele con un telo."

@@ -20,40 +20,40 @@ en:
   aka: [Portuguese roast octopus]
   simmer: "Lower {the octopus+onion} into unsalted boiling water, cover and simmer for {time}, until a fork slides into the thickest part. Drain and separate the tentacles."
   potatoes: "Toss {the potato} with {the salt} and roast for {time}, until soft. Press each with your fist, through a cloth, to split it."
-  roast: "Add the tentacles and {the garlic+bay}, pour over {the oil} and roast for {time}, basting once, until the tips are crisp.[ Scatter with {the cilantro}.]"
+  roast: "Add the tentacles with {the garlic+bay}, pour over {the oil} and roast for {time}, basting once, until the tips are crisp.[ Scatter with {the cilantro}.]"
   tips: "Buy it frozen: freezing makes it tender."
 es:
   title: Pulpo a lagareiro
   aka: [pulpo al horno portugués]
   simmer: "Cuece {el octopus+onion} {time} en agua hirviendo sin sal, con tapa, hasta que un tenedor entre en la parte más gruesa. Escurre y separa los tentáculos."
   potatoes: "Mezcla {el potato} con {el salt} y hornea {time}. Abre cada pieza con un golpe de puño, protegido con un paño."
-  roast: "Añade los tentáculos y {el garlic+bay}, riega con {el oil} y hornea {time}, hasta que las puntas estén crujientes.[ Termina con {el cilantro}.]"
+  roast: "Añade los tentáculos con {el garlic+bay}, riega con {el oil} y hornea {time}, hasta que las puntas estén crujientes.[ Termina con {el cilantro}.]"
   tips: "Cómpralo congelado: queda más tierno."
 pt:
   title: Polvo à lagareiro
   aka: [polvo assado no forno, polvo com batatas a murro]
   simmer: "Cozinhe {o octopus+onion} em água sem sal por {time}, com tampa, até um garfo entrar na parte mais grossa. Escorra e separe os tentáculos."
   potatoes: "Envolva {o potato} {no salt} e asse por {time}. Com um pano, dê um murro leve em cada uma."
-  roast: "Junte os tentáculos e {o garlic+bay}, regue com {o oil} e leve ao forno por {time}, regando a meio, até as pontas tostarem.[ Polvilhe com {o cilantro}.]"
+  roast: "Junte os tentáculos com {o garlic+bay}, cubra com {o oil} e leve ao forno por {time}, regando uma vez, até as pontas tostarem.[ Polvilhe com {o cilantro}.]"
   tips: "Compre-o congelado: fica mais tenro."
 fr:
   title: Polvo à lagareiro
   aka: [poulpe à la lagareiro, poulpe au four à la portugaise]
   simmer: "Faites frémir {le octopus+onion} {time} à couvert dans de l'eau non salée, jusqu'à ce qu'une fourchette entre au plus épais. Égouttez et séparez les tentacules."
   potatoes: "Roulez {le potato} dans {le salt} et enfournez {time}. Fendez-les d'un coup de poing, à travers un torchon."
-  roast: "Ajoutez les tentacules et {le garlic+bay}, arrosez {de oil} et faites rôtir {time}, jusqu'à ce que les pointes croustillent.[ Parsemez {de cilantro}.]"
+  roast: "Ajoutez les tentacules avec {le garlic+bay}, arrosez {de oil} et faites rôtir {time}, jusqu'à ce que les pointes croustillent.[ Parsemez {de cilantro}.]"
   tips: "La congélation attendrit la chair : achetez du surgelé."
 de:
   title: Polvo à lagareiro
   aka: [portugiesischer Oktopus aus dem Ofen]
   simmer: "{Den octopus+onion} in ungesalzenem Wasser zugedeckt {time} köcheln lassen, bis eine Gabel leicht in die dickste Stelle gleitet. Abgießen und die Arme abtrennen."
   potatoes: "{Den potato} mit {dem salt} mischen und {time} weich backen. Durch ein Tuch mit der Faust aufdrücken."
-  roast: "Die Arme und {den garlic+bay} zugeben, {den oil} darübergießen und {time} backen, bis die Spitzen knusprig sind.[ Mit {dem cilantro} bestreuen.]"
+  roast: "Die Arme mit {dem garlic+bay} zugeben, {den oil} darübergießen und {time} backen, bis die Spitzen knusprig sind.[ Mit {dem cilantro} bestreuen.]"
   tips: "Tiefkühlware wird zarter als frische."
 it:
   title: Polpo alla lagareiro
   aka: [polpo al forno alla portoghese]
   simmer: "Lessate {il octopus+onion} in acqua non salata per {time}, con il coperchio, finché una forchetta entra nella parte più spessa. Scolate e separate i tentacoli."
   potatoes: "Mescolate {il potato} con {il salt} e infornate {time}. Apritele con un pugno, attraverso un telo."
-  roast: "Unite i tentacoli e {il garlic+bay}, irrorate con {il oil} e infornate {time}, finché le punte sono croccanti.[ Completate con {il cilantro}.]"
+  roast: "Unite i tentacoli con {il garlic+bay}, irrorate con {il oil} e infornate {time}, finché le punte sono croccanti.[ Completate con {il cilantro}.]"
   tips: "Compratelo surgelato: è più tenero."

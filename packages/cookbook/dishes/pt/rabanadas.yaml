@@ -15,7 +15,7 @@ steps: { warm: 4, dip: 6, fry: 2 + 10, coat: 2 }
 en:
   title: Rabanadas
   aka: [Portuguese French toast, Brazilian French toast]
-  warm: "Warm {the milk} with a third of {the sugar}[ and a strip of peel from {the lemon}], without boiling, and pour into a wide dish."
+  warm: "Warm {the milk} with a third of {the sugar}[ and a strip of peel from {the lemon.sg}], without boiling, and pour into a wide dish."
   dip: "Cut {the bread} into {2 cm} slices. Soak each briefly, let it drip, then turn it in {the egg}."
   fry: "Fry in batches in {the oil} over a medium heat for {time} a side, until golden. Drain on kitchen paper."
   coat: "Turn in the rest of {the sugar} mixed with {the cinnamon}."
@@ -23,7 +23,7 @@ en:
 es:
   title: Rabanadas portuguesas
   aka: [torrijas portuguesas]
-  warm: "Calienta {el milk} con un tercio {del sugar}[ y una tira de piel {del lemon}], sin hervir, y pasa a una fuente."
+  warm: "Calienta {el milk} con un tercio {del sugar}[ y una tira de piel {del lemon.sg}], sin hervir, y pasa a una fuente."
   dip: "Corta {el bread} en rebanadas de {2 cm}. Empápalas un momento, escúrrelas y pásalas por {el egg}."
   fry: "Fríelas por tandas en {el oil} a fuego medio, {time} por lado, hasta que se doren. Escurre sobre papel de cocina."
   coat: "Pásalas por el resto {del sugar} con {el cinnamon}."
@@ -31,7 +31,7 @@ es:
 pt:
   title: Rabanadas
   aka: [rabanadas de Natal, rabanadas de leite, fatias paridas]
-  warm: "Aqueça {o milk} com um terço {do sugar}[ e uma tira de casca {do lemon}], sem ferver, e passe para um prato fundo."
+  warm: "Aqueça {o milk} com um terço {do sugar}[ e uma tira de casca {do lemon.sg}], sem ferver, e passe para um prato fundo."
   dip: "Corte {o bread} em fatias de {2 cm}. Embeba-as por instantes, deixe escorrer e passe-as {pelo egg}."
   fry: "Frite poucas de cada vez {no oil}, em fogo médio, por {time} de cada lado, até dourarem. Escorra em papel-toalha."
   coat: "Passe-as pelo resto {do sugar} com {o cinnamon}."
@@ -39,7 +39,7 @@ pt:
 fr:
   title: Rabanadas
   aka: [pain perdu portugais]
-  warm: "Chauffez {le milk} avec un tiers {du sugar}[ et un ruban de zeste {du lemon}], sans bouillir, et versez dans un plat."
+  warm: "Chauffez {le milk} avec un tiers {du sugar}[ et un ruban de zeste {du lemon.sg}], sans bouillir, et versez dans un plat."
   dip: "Coupez {le bread} en tranches de {2 cm}. Imbibez-les un instant, égouttez-les et passez-les dans {le egg}."
   fry: "Faites-les frire en plusieurs fois dans {le oil} à feu moyen, {time} par face. Égouttez."
   coat: "Roulez-les dans le reste {du sugar} avec {le cinnamon}."
@@ -47,7 +47,7 @@ fr:
 de:
   title: Rabanadas
   aka: [portugiesische Arme Ritter]
-  warm: "{Den milk} mit einem Drittel {vom sugar}[ und einem Streifen Schale {vom lemon}] erwärmen und in eine flache Schale gießen."
+  warm: "{Den milk} mit einem Drittel {vom sugar}[ und einem Streifen Schale {vom lemon.sg}] erwärmen und in eine flache Schale gießen."
   dip: "{Den bread} in Scheiben von {2 cm} schneiden. Kurz einweichen, abtropfen lassen und in {dem egg} wenden."
   fry: "Portionsweise {im oil} bei mittlerer Hitze pro Seite {time} goldbraun ausbacken. Auf Küchenpapier abtropfen lassen."
   coat: "Im Rest {vom sugar} mit {dem cinnamon} wenden."
@@ -55,7 +55,7 @@ de:
 it:
   title: Rabanadas
   aka: [pane fritto dolce portoghese]
-  warm: "Scaldate {il milk} con un terzo {del sugar}[ e una striscia di scorza {del lemon}], senza bollire, e versate in un piatto fondo."
+  warm: "Scaldate {il milk} con un terzo {del sugar}[ e una striscia di scorza {del lemon.sg}], senza bollire, e versate in un piatto fondo."
   dip: "Tagliate {il bread} a fette di {2 cm}. Inzuppatele un attimo, sgocciolatele e passatele {nel egg}."
   fry: "Friggetene poche alla volta {nel oil} a fuoco medio, {time} per lato. Scolate su carta da cucina."
   coat: "Passatele nel resto {del sugar} con {il cinnamon}."

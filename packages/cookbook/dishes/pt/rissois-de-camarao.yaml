@@ -18,48 +18,48 @@ items:
   egg: 2, beaten
   breadcrumbs: 150 g
   oil: for-frying
-steps: { dough: 8, filling: 12 + 40, shape: 30, heat-frying-oil: "5, 175C, of oil", fry: 12 }
+steps: { dough: 8, filling: 12 + 40, shape: 30, heat-frying-oil: "5, 175C, of oil", fry: 4 + 8 }
 en:
   title: "Portuguese rissóis"
   aka: [prawn rissoles]
-  dough: "Boil {the water} with half of {the butter+salt}. Tip in {the flour} and beat until it forms a ball. Knead while warm and cover."
-  filling: "Soften {the onion} in the remaining {butter}. Stir in {the thick}, then {the milk}, until very thick. Add {the shrimp+parsley} and the remaining {salt}, cook until opaque and cool for {time2}."
+  dough: "Boil {the water} with half of {the butter+salt}. Tip in {the flour} for the dough and beat until it forms a ball. Knead while warm and cover."
+  filling: "Soften {the onion} in the remaining {butter}. Stir in {the thick}, then {the milk}, until very thick. Add {the shrimp+parsley} with the remaining {salt}, cook until opaque and cool for {time2}."
   shape: "Roll the dough {3 mm} thick, fold over spoonfuls of filling and cut half-moons with a glass. Seal and dip in {the egg}, then {the breadcrumbs}."
-  fry: "Fry in batches until golden, and drain."
+  fry: "Fry in batches for about {time}, until golden, and drain."
   tips: "They freeze well before frying."
 es:
   title: "Rissóis portugueses"
-  dough: "Hierve {el water} con la mitad {del butter+salt}. Echa {el flour} de golpe y remueve hasta formar una bola. Amasa en tibio y tapa."
+  dough: "Hierve {el water} con la mitad {del butter+salt}. Echa de golpe {el flour} para la masa y remueve hasta formar una bola. Amásala aún tibia y tapa."
   filling: "Sofríe {el onion} en el resto {del butter}. Añade {el thick+milk} y espesa bien. Cuece ahí {el shrimp+parsley} con el resto {del salt} y enfría {time2}."
   shape: "Estira la masa a {3 mm}, dóblala sobre cucharadas de relleno y corta medias lunas con un vaso. Sella y pasa por {el egg+breadcrumbs}."
-  fry: "Fríe por tandas hasta dorar y escurre."
+  fry: "Fríe por tandas unos {time}, hasta dorar, y escurre."
   tips: "Se congelan bien antes de freír."
 pt:
   title: "Rissóis de camarão"
   aka: [risole de camarão]
-  dough: "Ferva {o water} com metade {do butter+salt}. Junte {o flour} de uma vez e mexa até formar uma bola. Amasse ainda morna e cubra."
+  dough: "Ferva {o water} com metade {do butter+salt}. Junte de uma vez {o flour} da massa e mexa até formar uma bola. Amasse ainda morna e cubra."
   filling: "Refogue {o onion} no restante {do butter}. Junte {o thick+milk} e deixe engrossar bem. Cozinhe ali {o shrimp+parsley} com o restante {do salt} e deixe esfriar por {time2}."
   shape: "Estenda a massa com {3 mm}, dobre sobre colheradas de recheio e corte meias-luas com um copo. Feche e passe {no egg} e {no breadcrumbs}."
-  fry: "Frite aos poucos até dourarem e escorra."
+  fry: "Frite aos poucos, por cerca de {time}, até dourarem, e escorra."
   tips: "Congelam bem antes de fritar."
 fr:
   title: "Rissoles portugaises aux crevettes"
-  dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez {le flour} d'un coup et remuez jusqu'à former une boule. Pétrissez tiède et couvrez."
+  dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} pour la pâte et remuez jusqu'à former une boule. Pétrissez tiède et couvrez."
   filling: "Faites fondre {le onion} dans le reste {du butter}. Ajoutez {le thick}, puis {le milk}, et faites bien épaissir. Cuisez-y {le shrimp+parsley} avec le reste {du salt} et laissez refroidir {time2}."
   shape: "Étalez la pâte sur {3 mm}, repliez-la sur des cuillerées de farce et découpez des demi-lunes. Soudez, passez dans {le egg}, puis {le breadcrumbs}."
-  fry: "Faites dorer par fournées et égouttez."
+  fry: "Faites dorer par fournées environ {time} et égouttez."
   tips: "Elles se congèlent bien avant friture."
 de:
   title: "Portugiesische Rissóis"
-  dough: "{Den water} mit der Hälfte {vom butter+salt} aufkochen. {Den flour} auf einmal einrühren, bis eine Kugel entsteht. Warm kneten und abdecken."
+  dough: "{Den water} mit der Hälfte {vom butter+salt} aufkochen. {Den flour} für den Teig auf einmal einrühren, bis eine Kugel entsteht. Warm kneten und abdecken."
   filling: "{Den onion} im Rest {vom butter} dünsten. {Den thick+milk} einrühren und dick kochen. {Den shrimp+parsley} mit dem Rest {vom salt} darin garen, {time2} abkühlen lassen."
   shape: "Den Teig {3 mm} dünn ausrollen, über je einen Löffel Füllung klappen und Halbmonde ausstechen. Andrücken, {im egg} und {im breadcrumbs} wenden."
-  fry: "Portionsweise goldbraun frittieren und abtropfen lassen."
+  fry: "Portionsweise etwa {time} goldbraun frittieren und abtropfen lassen."
   tips: "Vor dem Frittieren lassen sie sich gut einfrieren."
 it:
   title: "Rissóis di gamberi"
-  dough: "Fate bollire {il water} con metà {del butter+salt}. Versate {il flour} in una volta e mescolate fino a una palla. Lavoratela tiepida e coprite."
+  dough: "Fate bollire {il water} con metà {del butter+salt}. Versate in una volta {il flour} per l'impasto e mescolate finché si forma una palla. Lavoratela tiepida e coprite."
   filling: "Fate appassire {il onion} nel resto {del butter}. Unite {il thick+milk} e addensate bene. Cuocetevi {il shrimp+parsley} con il resto {del salt} e fate raffreddare {time2}."
   shape: "Stendete a {3 mm}, ripiegate su cucchiaiate di ripieno e ritagliate mezzelune. Sigillate e passate {nel egg} e {nel breadcrumbs}."
-  fry: "Friggete poco alla volta fino a doratura e scolate."
+  fry: "Friggete poco alla volta per circa {time}, fino a doratura, e scolate."
   tips: "Si congelano bene prima di friggerli."

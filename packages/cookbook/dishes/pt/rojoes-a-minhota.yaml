@@ -21,7 +21,7 @@ en:
   fry: "Fry {the potato} in the same fat for {time}, until golden and tender. Return the meat and sprinkle with {the cumin}."
   tips: "Choose a marbled piece: lean meat dries out."
 es:
-  title: "Rojões del Miño"
+  title: "Rojões à minhota"
   marinate: "Marina {el pork} con {el wine+garlic+bay+paprika+salt} {time} en la nevera."
   cook: "Cuece todo con {el lard} {time}, hasta que la carne esté tierna y bien cocida y no quede líquido. Dórala en la grasa {time2} y retira."
   fry: "Fríe {el potato} en la misma grasa {time}. Devuelve la carne y espolvorea {el cumin}."
@@ -34,7 +34,7 @@ pt:
   fry: "Frite {o potato} na mesma gordura por {time}. Volte a juntar a carne e polvilhe {o cumin}."
   tips: "Escolha uma peça com gordura: a magra fica seca."
 fr:
-  title: "Rojões du Minho"
+  title: "Rojões à minhota"
   marinate: "Faites mariner {le pork} {time} au frais avec {le wine+garlic+bay+paprika+salt}."
   cook: "Laissez mijoter le tout {time} avec {le lard}, jusqu'à ce que la viande soit cuite à cœur et le liquide évaporé. Faites-la rissoler {time2} et réservez."
   fry: "Faites dorer {le potato} {time} dans la même graisse. Remettez la viande et saupoudrez {de cumin}."
@@ -46,7 +46,7 @@ de:
   fry: "{Den potato} im selben Fett {time} goldbraun braten. Das Fleisch zugeben und mit {dem cumin} bestreuen."
   tips: "Ein durchwachsenes Stück wählen, mageres wird trocken."
 it:
-  title: "Rojões del Minho"
+  title: "Rojões à minhota"
   marinate: "Marinate {il pork} con {il wine+garlic+bay+paprika+salt} per {time} in frigorifero."
   cook: "Cuocete tutto con {il lard} per {time}, finché la carne è tenera e ben cotta e il liquido è evaporato. Rosolatela {time2} e toglietela."
   fry: "Dorate {il potato} nello stesso grasso per {time}. Rimettete la carne e spolverate con {il cumin}."

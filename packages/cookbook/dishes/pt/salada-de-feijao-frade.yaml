@@ -18,38 +18,38 @@ en:
   title: Portuguese black-eyed pea salad
   aka: [black-eyed bean and tuna salad]
   steep: "Steep {the onion} in {the vinegar} with {the salt} for {time}.[ Meanwhile, hard-boil {the egg}, cool and peel.]"
-  mix: "Stir in {the oil} and some {pepper}, then fold in {the beans+parsley}[ and {the tuna}, in large flakes]."
+  mix: "Stir in {the oil} and some {pepper}, then fold in {the beans+parsley}.[ Add {the tuna} in large flakes.]"
   rest: "Leave for {time} to take up the dressing.[ Quarter {the egg} and arrange on top.]"
   tips: "It keeps well overnight in the fridge, but serve it at room temperature."
 es:
   title: Salada de feijão-frade
   aka: [ensalada de carillas portuguesa]
-  steep: "Macera {el onion} con {el vinegar+salt} {time}.[ Mientras, cuece {el egg} hasta endurecer, enfría y pela.]"
-  mix: "Añade {el oil} y algo de {pepper}, y mezcla con {el beans+parsley}[ y {el tuna} en trozos grandes]."
+  steep: "Macera {el onion} con {el vinegar+salt} {time}.[ Mientras, cuece {el egg} hasta que estén duros, enfría y pela.]"
+  mix: "Añade {el oil} y algo de {pepper}, y mezcla con {el beans+parsley}.[ Incorpora {el tuna} en trozos grandes.]"
   rest: "Deja reposar {time} para que tome sabor.[ Decora con {el egg} en cuartos.]"
   tips: "Aguanta bien una noche en la nevera, pero sírvela a temperatura ambiente."
 pt:
   title: Salada de feijão-frade
   aka: [salada de feijão-frade com atum]
   steep: "Deixe {o onion} {no vinegar}, com {o salt}, por {time}.[ Nesse tempo, cozinhe {o egg} até endurecer, passe por água fria e descasque.]"
-  mix: "Junte {o oil} e um pouco de {pepper} e envolva {o beans+parsley}[ e {o tuna} em lascas]."
+  mix: "Junte {o oil} e um pouco de {pepper} e misture {o beans+parsley}.[ Acrescente {o tuna} em lascas.]"
   rest: "Deixe tomar gosto por {time}.[ Decore com {o egg} em quartos.]"
-  tips: "Aguenta bem uma noite na geladeira, mas sirva à temperatura ambiente."
+  tips: "Aguenta bem uma noite na geladeira, mas sirva em temperatura ambiente."
 fr:
   title: Salade de cornilles à la portugaise
   steep: "Faites macérer {le onion} {time} avec {le vinegar+salt}.[ Pendant ce temps, faites durcir {le egg}, rafraîchissez et écalez.]"
-  mix: "Ajoutez {le oil} et un peu {de pepper}, puis {le beans+parsley}[ et {le tuna} en gros morceaux]."
+  mix: "Ajoutez {le oil} et un peu {de pepper}, puis {le beans+parsley}.[ Incorporez {le tuna} en gros morceaux.]"
   rest: "Laissez reposer {time}.[ Garnissez avec {le egg} en quartiers.]"
   tips: "Elle se garde une nuit au frais, mais se sert à température ambiante."
 de:
   title: Portugiesischer Augenbohnensalat
   steep: "{Den onion} mit {dem vinegar+salt} {time} ziehen lassen.[ Inzwischen {den egg} hart kochen, abschrecken und pellen.]"
-  mix: "{Den oil} und etwas {pepper} einrühren, dann {den beans+parsley}[ und {den tuna} in großen Stücken] unterheben."
+  mix: "{Den oil} und etwas {pepper} einrühren, dann {den beans+parsley} unterheben.[ {Den tuna} in großen Stücken zugeben.]"
   rest: "{time} durchziehen lassen.[ {Den egg} vierteln und darauflegen.]"
   tips: "Der Salat hält sich über Nacht im Kühlschrank, schmeckt aber zimmerwarm am besten."
 it:
   title: Insalata portoghese di fagioli dall'occhio
   steep: "Fate macerare {il onion} con {il vinegar+salt} per {time}.[ Intanto rassodate {il egg}, raffreddate e sgusciate.]"
-  mix: "Unite {il oil} e poco {pepper}, poi {il beans+parsley}[ e {il tuna} a pezzi grossi]."
+  mix: "Unite {il oil} e poco {pepper}, poi {il beans+parsley}.[ Aggiungete {il tuna} a pezzi grossi.]"
   rest: "Fate insaporire {time}.[ Guarnite con {il egg} a spicchi.]"
   tips: "Si conserva una notte in frigorifero, ma va servita a temperatura ambiente."

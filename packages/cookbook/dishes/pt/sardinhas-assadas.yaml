@@ -33,14 +33,14 @@ pt:
   season: "Tempere {o sardine} com {o salt} e deixe por {time}."
   char: "Asse {o pepper} na brasa, tire a pele e corte em tiras. Misture com {o onion+oil+vinegar}."
   grill: "Asse o peixe sobre brasas sem chama, {time} de um lado e {time2} do outro, até se soltar da espinha. Sirva[ sobre {o bread}] com a salada."
-  tips: "Não tire as escamas: evitam que o peixe se agarre à grelha."
+  tips: "Não tire as escamas: evitam que o peixe grude na grelha."
 fr:
   title: "Sardines grillées à la portugaise"
   aka: [sardines grillées]
   season: "Saupoudrez {le sardine} avec {le salt} et laissez reposer {time}."
   char: "Grillez {le pepper} au barbecue, pelez et coupez en lanières. Mélangez avec {le onion+oil+vinegar}."
   grill: "Grillez le poisson sur des braises sans flamme, {time} d'un côté et {time2} de l'autre, jusqu'à ce que la chair quitte l'arête. Servez[ sur {le bread}] avec la salade."
-  tips: "Gardez les écailles : elles empêchent d'attacher."
+  tips: "Gardez les écailles : elles empêchent la peau d'attacher."
 de:
   title: "Portugiesische gegrillte Sardinen"
   aka: [gegrillte Sardinen]
