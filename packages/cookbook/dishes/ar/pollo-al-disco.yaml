@@ -22,26 +22,26 @@ en:
   title: "Pollo al disco (Argentine plough-disc chicken)"
   brown: "Brown {the chicken} well in {the oil} in a plough disc or your widest pan, over a high heat. Push to the edge."
   fry: "Fry {the onion+red-pepper+carrot+garlic} in the middle for {time}. Add {the wine} and let it boil up."
-  simmer: "Add {the tomato+potato+paprika+salt} and a glass of water. Cover and simmer for {time}, until the meat is cooked through to the bone[, adding {the pea} near the end]."
+  simmer: "Add {the tomato+potato+paprika+salt} with a glass of water. Cover and simmer for {time}, until the meat is cooked through to the bone[, adding {the pea} near the end]."
   tips: "Serve from the pan, with {bread} for the sauce."
 es:
   title: "Pollo al disco"
   brown: "Dora bien {el chicken} en {el oil} a fuego fuerte, en un disco de arado o en tu cazuela más ancha. Aparta hacia el borde."
   fry: "Rehoga en el centro {el onion+red-pepper+carrot+garlic} {time}. Vierte {el wine} y deja que hierva."
-  simmer: "Añade {el tomato+potato+paprika+salt} y un vaso de agua. Tapa y cocina {time} a fuego suave, hasta que la carne esté bien cocida[, con {el pea} al final]."
+  simmer: "Añade {el tomato+potato+paprika+salt} con un vaso de agua. Tapa y cocina {time} a fuego suave, hasta que la carne esté bien cocida[, con {el pea} al final]."
   tips: "Sirve directo del disco, con {bread} para la salsa."
 pt:
   title: "Frango no disco argentino"
   aka: [frango no disco de arado]
   brown: "Doure bem {o chicken} {no oil} em fogo alto, em um disco de arado ou na panela mais larga. Afaste para a borda."
   fry: "Refogue no centro {o onion+red-pepper+carrot+garlic} por {time}. Regue com {o wine} e deixe ferver."
-  simmer: "Junte {o tomato+potato+paprika+salt} e um copo de água. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, pondo {o pea} no fim]."
+  simmer: "Junte {o tomato+potato+paprika+salt} com um copo de água. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, pondo {o pea} no fim]."
   tips: "Sirva no próprio disco, com {bread} para o molho."
 fr:
   title: "Pollo al disco"
   brown: "Faites bien dorer {le chicken} dans {le oil} à feu vif, dans votre plus large sauteuse. Poussez vers le bord."
   fry: "Faites revenir au centre {le onion+red-pepper+carrot+garlic} {time}. Versez {le wine} et portez à ébullition."
-  simmer: "Ajoutez {le tomato+potato+paprika+salt} et un verre d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur[, avec {le pea} vers la fin]."
+  simmer: "Ajoutez {le tomato+potato+paprika+salt} avec un verre d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur[, avec {le pea} vers la fin]."
   tips: "Servez dans la sauteuse, avec {du bread} pour la sauce."
 de:
   title: "Pollo al disco"
@@ -53,5 +53,5 @@ it:
   title: "Pollo al disco"
   brown: "Rosolate bene {il chicken} {nel oil} a fuoco vivo, nel tegame più largo che avete. Spostate verso il bordo."
   fry: "Soffriggete al centro {il onion+red-pepper+carrot+garlic} per {time}. Sfumate con {il wine}."
-  simmer: "Unite {il tomato+potato+paprika+salt} e un bicchiere d'acqua. Coprite e stufate {time}, finché la carne è ben cotta[, aggiungendo {il pea} verso la fine]."
+  simmer: "Unite {il tomato+potato+paprika+salt} con un bicchiere d'acqua. Coprite e stufate {time}, finché la carne è ben cotta[, aggiungendo {il pea} verso la fine]."
   tips: "Servite nel tegame, con {bread} per il sugo."

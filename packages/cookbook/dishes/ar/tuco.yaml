@@ -19,26 +19,26 @@ steps: { fry: 12, simmer: 90 }
 en:
   title: "Tuco (Argentine tomato sauce)"
   fry: "Heat {the oil} in a heavy pan[ and brown {the beef}]. Add {the onion+red-pepper+carrot} and soften over a medium heat for {time}."
-  simmer: "[Pour in {the wine} and let it bubble away. ]Add {the tomato+oregano+bay+salt} and a glass of water. Simmer half covered for {time}, until thick[ and {the beef} {beef=falls/fall} apart]."
+  simmer: "[Pour in {the wine} and let it bubble away. ]Add {the tomato+oregano+bay+salt} with a glass of water. Simmer half covered for {time}, until thick[ and {the beef} {beef=falls/fall} apart]."
   tips: "Add hot water whenever it starts to catch."
   serve: "Over {gnocchi} or {tagliatelle}."
 es:
   title: "Tuco casero"
   aka: [salsa tuco]
   fry: "Calienta {el oil} en una olla gruesa[ y dora {el beef}]. Añade {el onion+red-pepper+carrot} y rehoga {time} a fuego medio."
-  simmer: "[Vierte {el wine} y deja evaporar. ]Agrega {el tomato+oregano+bay+salt} y un vaso de agua. Cocina {time} a fuego suave, a medio tapar, hasta que espese[ y {el beef} se {beef=deshaga/deshagan}]."
+  simmer: "[Vierte {el wine} y deja evaporar. ]Agrega {el tomato+oregano+bay+salt} con un vaso de agua. Cocina {time} a fuego suave, a medio tapar, hasta que espese[ y {el beef} se {beef=deshaga/deshagan}]."
   tips: "Añade agua caliente si empieza a pegarse."
   serve: "Sobre {gnocchi} o {tagliatelle}."
 pt:
   title: "Tuco (molho de tomate argentino)"
   fry: "Aqueça {o oil} em uma panela grossa[ e doure {o beef}]. Junte {o onion+red-pepper+carrot} e refogue por {time} em fogo médio."
-  simmer: "[Regue com {o wine} e deixe evaporar. ]Acrescente {o tomato+oregano+bay+salt} e um copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até encorpar[ e {o beef} {beef=desmanchar/desmancharem}]."
+  simmer: "[Regue com {o wine} e deixe evaporar. ]Acrescente {o tomato+oregano+bay+salt} com um copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até encorpar[ e {o beef} {beef=desmanchar/desmancharem}]."
   tips: "Pingue água quente se começar a pegar."
   serve: "Sobre {gnocchi} ou {tagliatelle}."
 fr:
   title: "Tuco (sauce tomate argentine)"
   fry: "Chauffez {le oil} dans une cocotte[ et faites dorer {le beef}]. Ajoutez {le onion+red-pepper+carrot} et faites revenir {time} à feu moyen."
-  simmer: "[Versez {le wine} et laissez évaporer. ]Ajoutez {le tomato+oregano+bay+salt} et un verre d'eau. Laissez mijoter {time} à demi couvert, jusqu'à ce que la sauce épaississe[ et que {le beef} {beef=s'effiloche/s'effilochent}]."
+  simmer: "[Versez {le wine} et laissez évaporer. ]Ajoutez {le tomato+oregano+bay+salt} avec un verre d'eau. Laissez mijoter {time} à demi couvert, jusqu'à ce que la sauce épaississe[ et que {le beef} {beef=s'effiloche/s'effilochent}]."
   tips: "Ajoutez de l'eau chaude si le fond attache."
   serve: "Sur {du gnocchi} ou {du tagliatelle}."
 de:
@@ -50,6 +50,6 @@ de:
 it:
   title: "Tuco (sugo argentino)"
   fry: "Scaldate {il oil} in una casseruola[ e rosolate {il beef}]. Unite {il onion+red-pepper+carrot} e fate appassire {time} a fuoco medio."
-  simmer: "[Sfumate con {il wine}. ]Aggiungete {il tomato+oregano+bay+salt} e un bicchiere d'acqua. Fate sobbollire {time} semicoperto, finché il sugo è denso[ e {il beef} si {beef=sfalda/sfaldano}]."
+  simmer: "[Sfumate con {il wine}. ]Aggiungete {il tomato+oregano+bay+salt} con un bicchiere d'acqua. Fate sobbollire {time} semicoperto, finché il sugo è denso[ e {il beef} si {beef=sfalda/sfaldano}]."
   tips: "Aggiungete acqua calda se tende ad attaccare."
   serve: "Su {gnocchi} o {tagliatelle}."

@@ -46,6 +46,6 @@ de:
 it:
   title: "Bistecca alla fiorentina"
   temper: "Togliete {il steak}, di {5 cm} di spessore, dal frigorifero {time} prima. Preparate una brace molto viva."
-  sear: "Grigliate senza condire né muovere per {time}, girate con le pinze e cuocete altri {time2}."
-  stand: "Mettete la carne in piedi sull'osso per {time}: deve restare al sangue. Fate riposare {time2}, affettate e condite con {il salt+pepper+oil}."
+  sear: "Grigliate senza condire né muovere per {time}, girate con le pinze e cuocete per altri {time2}."
+  stand: "Mettete la carne in piedi sull'osso per {time}: deve restare al sangue. Fate riposare per {time2}, affettate e condite con {il salt+pepper+oil}."
   tips: "Prendete un solo taglio alto da dividere: se è sottile cuoce troppo."

@@ -39,7 +39,7 @@ pt:
   braise: "Junte a marinada e {o salt}, ferva, tampe e cozinhe em fogo baixo por {time}, virando às vezes, até ficar bem macia."
   sauce: "Retire a carne e os aromáticos. Bata e reduza o molho e sirva sobre fatias grossas."
   tips: "Fria, a carne fatia melhor."
-  serve: "Com {polenta}."
+  serve: "Com polenta."
 fr:
   title: "Bœuf braisé au barolo"
   marinate: "Faites mariner {le beef} {time} au frais dans {le wine} avec {le onion+carrot+celery+rosemary+clove}."
@@ -62,6 +62,6 @@ it:
   marinate: "Marinate {il beef} {nel wine} con {il onion+carrot+celery+rosemary+clove} per {time} in frigorifero."
   brown: "Scolate conservando tutto. Asciugate la carne, rosolatela {nel oil} per {time} e unite le verdure per {time2}."
   braise: "Aggiungete la marinata e {il salt}, portate a bollore, coprite e cuocete piano per {time}, girando ogni tanto."
-  sauce: "Togliete la carne, ormai tenera, e gli aromi. Frullate e restringete il fondo, poi versatelo sulle fette."
+  sauce: "Togliete la carne dalla casseruola ed eliminate gli aromi. Frullate il fondo di cottura e fatelo restringere finché vela il cucchiaio, poi versatelo sulla carne tagliata a fette spesse."
   tips: "Da freddo si affetta meglio."
-  serve: "Con {polenta}."
+  serve: "Con polenta."

@@ -58,9 +58,9 @@ de:
   tips: "Erst kurz vor dem Servieren füllen, so bleiben sie knusprig."
 it:
   title: "Cannoli siciliani"
-  knead: "Impastate {il flour+lard+marsala+cocoa} con un cucchiaio di {sugar} per {time}, fino a un panetto sodo. Avvolgete e fate riposare {time2}."
-  cream: "Setacciate {il ricotta}, mescolate con il resto {del sugar}[ e {il chips}] e tenete in frigorifero."
+  knead: "Impastate {il flour+lard+marsala+cocoa} con un cucchiaio di {sugar} per {time}, fino a un panetto sodo. Avvolgete e fate riposare per {time2}."
+  cream: "Passate {il ricotta} al setaccio e lavorate con il resto {del sugar} finché la crema è liscia.[ Unite {il chips}.] Tenete in frigorifero fino al momento di farcire."
   roll: "Tirate la sfoglia a {1 mm} e ritagliate dischi di {10 cm}. Avvolgeteli sui cilindri di metallo, bagnando e premendo bene la giuntura."
-  fry: "Friggete poche scorze alla volta, finché sono dorate e piene di bolle. Fate raffreddare {time2} e sfilatele."
-  fill: "Farcite dalle due estremità[ e decorate con {il peel}]."
+  fry: "Friggete poche scorze alla volta, finché sono dorate e piene di bolle. Fate raffreddare per {time2} e sfilatele."
+  fill: "Con una tasca da pasticciere riempite di crema i cannoli da entrambe le estremità[ e decorate con {il peel}]."
   tips: "Riempiteli solo al momento di servire, così restano croccanti."

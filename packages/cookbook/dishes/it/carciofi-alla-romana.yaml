@@ -45,7 +45,7 @@ de:
   tips: "Backpapier unter dem Deckel hält den Dampf im Topf."
 it:
   title: "Carciofi alla romana"
-  trim: "Togliete le foglie dure {al artichoke}, spuntate, pelate i gambi ed eliminate la barba. Tenete in acqua con {il lemon}."
-  stuff: "Mescolate {il garlic+mint+parsley+salt} e farcite i cuori."
+  trim: "Togliete le foglie più dure {al artichoke}, tagliate le punte, pelate i gambi ed eliminate la barba interna. Man mano, immergete in una ciotola di acqua con {il lemon}, per evitare l'ossidazione."
+  stuff: "Mescolate {il garlic+mint+parsley+salt}. Allargate un poco le foglie e inserite al centro un po' di questo trito."
   braise: "Sistemate a testa in giù in un tegame stretto con {il oil+water}. Coprite e cuocete piano per {time}, finché un coltello entra nel fondo."
   tips: "Un foglio di carta forno sotto il coperchio trattiene il vapore."

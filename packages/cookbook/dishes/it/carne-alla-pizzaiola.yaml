@@ -5,7 +5,7 @@ prep: 5
 aka: [pizzaiola, carne alla pizzaiola, fettine alla pizzaiola]
 items:
   beef: thin-beef-steak 500 g, core
-  tomato: canned-tomato 400 g, core, crushed
+  tomato: canned-tomato 400 g, core
   garlic: 2 clove, minor, sliced
   oregano: 2 tsp, minor, dried
   caper: 1 tbsp, optional
@@ -14,6 +14,7 @@ items:
 steps: { sauce: 2 + 12, meat: 4 }
 en:
   title: "Steak pizzaiola"
+  aka: [beef pizzaiola]
   sauce: "Soften {the garlic} in {the oil} in a wide pan. Add {the tomato+oregano+caper+salt} and simmer for {time2}, until thick."
   meat: "Lay {the beef} in the sauce and cook for {time}, turning once, just until no longer red."
   tips: "Nick the edges of the slices so that they lie flat."
@@ -39,6 +40,6 @@ de:
   tips: "Die Ränder einschneiden, damit sich die Scheiben nicht wölben."
 it:
   title: "Carne alla pizzaiola"
-  sauce: "Imbiondite {il garlic} {nel oil} in una padella larga. Unite {il tomato+oregano+caper+salt} e fate restringere {time2}."
-  meat: "Adagiate {il beef} nel sugo e cuocete {time}, girando una volta."
+  sauce: "Imbiondite {il garlic} {nel oil} in una padella larga. Unite {il tomato+oregano+caper+salt} e fate restringere per {time2}."
+  meat: "Adagiate {il beef} nel sugo e cuocete per {time}, girando una volta."
   tips: "Incidete i bordi delle fettine, così non si arricciano."

@@ -18,7 +18,7 @@ en:
   title: "Chiacchiere"
   aka: [Italian carnival fritters, angel wings]
   knead: "Knead {the flour+egg+sugar+butter+grappa+zest} for {time}, until smooth. Cover and rest for {time2}."
-  roll: "Roll out, fold and roll again to {1 mm}. Cut {5 cm} wide rectangles with a fluted wheel and slit each down the middle."
+  roll: "Roll out, fold and roll again to {1 mm}. Cut rectangles {5 cm} wide with a fluted wheel and slit each down the middle."
   fry: "Fry a few at a time, turning once, until blistered and pale gold. Drain, cool and dust with {the icing}."
   tips: "The thinner the dough, the more it blisters."
 es:
@@ -49,7 +49,7 @@ de:
   tips: "Je dünner der Teig, desto mehr Blasen."
 it:
   title: "Chiacchiere di Carnevale"
-  knead: "Impastate {il flour+egg+sugar+butter+grappa+zest} per {time}. Coprite e fate riposare {time2}."
+  knead: "Impastate {il flour+egg+sugar+butter+grappa+zest} per {time}. Coprite e fate riposare per {time2}."
   roll: "Stendete, ripiegate e tirate di nuovo a {1 mm}. Ritagliate con la rotella rettangoli larghi {5 cm} e incideteli al centro."
   fry: "Friggetene poche alla volta, girandole, finché sono bollose e appena dorate. Scolate, fate raffreddare e spolverate con {il icing}."
   tips: "Più la sfoglia è sottile, più bolle farà."

@@ -17,29 +17,30 @@ en:
   title: "Neapolitan potato gattò"
   layer: "Mash {the potato} with most of {the butter}, then mix in {the egg+parmesan+ham+salt}. Spread half in a greased {pan 24} dish, add {the mozzarella} and cover with the rest."
   bake: "Top with {the breadcrumbs} and the remaining {butter}. Bake for {time}, until golden, and rest for {time2} before cutting."
-  tips: "Drain the filling well, or the middle will be wet."
+  tips: "Drain {the mozzarella} well, or the middle will be wet."
 es:
   title: "Gattò napolitano de {potato}"
   layer: "Aplasta {el potato} con la mayor parte {del butter} y añade {el egg+parmesan+ham+salt}. Extiende la mitad en una fuente engrasada de {pan 24}, reparte {el mozzarella} y cubre con el resto."
   bake: "Termina con {el breadcrumbs} y el resto {del butter}. Hornea {time}, hasta dorar, y deja reposar {time2}."
-  tips: "Escurre bien el relleno para que no suelte agua."
+  tips: "Escurre bien {el mozzarella} para que no suelte agua."
 pt:
   title: "Gattò napolitano de batata"
   layer: "Amasse {o potato} com a maior parte {do butter} e misture {o egg+parmesan+ham+salt}. Espalhe metade em refratário untado de {pan 24}, distribua {o mozzarella} e cubra com o restante."
   bake: "Finalize com {o breadcrumbs} e o restante {do butter}. Asse por {time}, até dourar, e deixe descansar por {time2}."
-  tips: "Escorra bem o recheio para não soltar água."
+  tips: "Escorra bem {o mozzarella} para não soltar água."
 fr:
   title: "Gâteau de pommes de terre napolitain"
   layer: "Écrasez {le potato} avec l'essentiel {du butter}, puis ajoutez {le egg+parmesan+ham+salt}. Étalez la moitié dans un plat graissé de {pan 24}, répartissez {le mozzarella} et couvrez du reste."
   bake: "Terminez par {le breadcrumbs} et le reste {du butter}. Enfournez {time}, puis laissez reposer {time2}."
-  tips: "Égouttez bien la garniture pour qu'elle ne rende pas d'eau."
+  tips: "Égouttez bien {le mozzarella} pour ne pas détremper le plat."
 de:
   title: "Neapolitanischer {potato~auflauf}"
   layer: "{Den potato} mit dem Großteil {vom butter} stampfen, {den egg+parmesan+ham+salt} untermischen. Die Hälfte in eine gefettete Form ({pan 24}) streichen, {den mozzarella} verteilen und mit dem Rest bedecken."
   bake: "{Den breadcrumbs} und den Rest {vom butter} daraufgeben. {time} goldbraun backen und {time2} ruhen lassen."
-  tips: "Die Füllung gut abtropfen lassen, sonst wird die Mitte nass."
+  tips: "{Den mozzarella} gut abtropfen lassen, sonst wird die Mitte nass."
 it:
   title: "Gattò di patate"
+  aka: [gâteau di patate napoletano, sformato di patate]
   layer: "Schiacciate {il potato} con gran parte {del butter} e unite {il egg+parmesan+ham+salt}. Stendetene metà in una teglia unta da {pan 24}, distribuite {il mozzarella} e coprite con il resto."
-  bake: "Completate con {il breadcrumbs} e il resto {del butter} a fiocchetti. Infornate per {time} e fate riposare {time2}."
-  tips: "Scolate bene il ripieno, o rilascerà acqua."
+  bake: "Completate con {il breadcrumbs} e il resto {del butter} a fiocchetti. Infornate per {time} e fate riposare per {time2}."
+  tips: "Fate scolare bene {il mozzarella}, o rilascerà acqua."

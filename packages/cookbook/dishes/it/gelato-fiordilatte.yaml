@@ -44,6 +44,6 @@ de:
 it:
   title: "Gelato fiordilatte"
   aka: [gelato fatto in casa]
-  cook: "Sciogliete {il sugar+starch+powder} {nel milk} e mescolate a fuoco medio fino al primo bollore. Unite {il cream} e fate raffreddare."
-  churn: "Mantecate in gelatiera per circa {time}, poi rassodate {time2} nel congelatore."
+  cook: "Sciogliete {il sugar+starch+powder} {nel milk} e scaldate a fuoco medio, mescolando, finché il composto accenna a bollire e si addensa un poco. Unite {il cream} e fate raffreddare."
+  churn: "Mantecate in gelatiera per circa {time}, poi rassodate per {time2} nel congelatore."
   tips: "Senza gelatiera, congelate in una vaschetta bassa e mescolate ogni mezz'ora."

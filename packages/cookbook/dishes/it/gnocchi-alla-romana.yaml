@@ -48,7 +48,7 @@ de:
   tips: "Die Reste unter den Talern verstecken."
 it:
   title: "Gnocchi alla romana"
-  cook: "Portate a bollore {il milk+salt+nutmeg} con metà {del butter}. Versate {il semolina} a pioggia e mescolate {time2} a fuoco basso."
-  spread: "Fuori dal fuoco unite {il yolk} e metà {del parmesan}. Stendete a {1 cm} su una teglia bagnata e fate raffreddare {time2}."
-  bake: "Ritagliate dischi di {5 cm} e accavallateli in una pirofila unta. Coprite con il resto {del butter+parmesan} e gratinate {time}."
+  cook: "Portate a bollore {il milk+salt+nutmeg} con metà {del butter}. Versate {il semolina} a pioggia e mescolate per {time2} a fuoco basso, finché il composto è ben sodo."
+  spread: "Fuori dal fuoco unite {il yolk} e metà {del parmesan}. Stendete a {1 cm} su una teglia bagnata e fate raffreddare per {time2}."
+  bake: "Ritagliate dischi di {5 cm} e accavallateli in una pirofila unta. Coprite con il resto {del butter+parmesan} e gratinate per {time}."
   tips: "Nascondete i ritagli sotto i dischi."

@@ -16,7 +16,7 @@ en:
 es:
   title: "Granizado de limón siciliano"
   aka: [granizado de limón]
-  syrup: "Calienta {el water+sugar} hasta disolver y enfría {time2}. Añade el jugo {del lemon}, colado."
+  syrup: "Calienta {el water+sugar} hasta disolver y enfría {time2}. Añade el zumo {del lemon}, colado."
   freeze: "Congela unas {time} en un recipiente bajo, batiendo cada media hora, hasta que quede como nieve fina."
   tips: "Si se endurece, trocéalo y tritúralo unos segundos."
 pt:
@@ -38,6 +38,6 @@ de:
   tips: "Wird sie zu hart, zerteilen und kurz mixen."
 it:
   title: "Granita al limone"
-  syrup: "Scaldate {il water+sugar} fino a sciogliere e fate raffreddare {time2}. Unite il succo {del lemon}, filtrato."
+  syrup: "Scaldate {il water} con {il sugar} finché lo sciroppo è limpido, poi fatelo raffreddare per {time2}. Unite il succo {del lemon}, filtrandolo con un colino."
   freeze: "Congelate in una vaschetta bassa per circa {time}, mescolando con la frusta ogni mezz'ora, finché è fine e cremosa."
   tips: "Se indurisce, spezzatela e frullatela per pochi secondi."

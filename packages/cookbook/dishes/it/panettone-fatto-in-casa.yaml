@@ -32,7 +32,7 @@ es:
   sponge: "Mezcla {el yeast+milk} con un tercio {del flour}. Tapa y deja {time2}."
   knead: "Añade el resto {del flour} con {el egg+sugar+salt} y amasa a máquina {time}, hasta que esté elástica. Integra {el butter} poco a poco y luego {el zest+vanilla+raisin+peel}. Tapa y refrigera {time2}."
   shape: "Forma una bola tensa, ponla en un molde alto de papel de {pan 18} y deja crecer unas {time2}, casi hasta el borde."
-  bake: "Corta una cruz y hornea abajo {time}, hasta que un palillo salga seco. Atraviesa la base con varillas largas y cuelga boca abajo {time2}."
+  bake: "Corta una cruz y hornea abajo {time}, hasta que un palillo salga seco. Atraviesa la base con pinchos largos y cuelga boca abajo {time2}."
   tips: "Cubre con papel de aluminio si se oscurece pronto."
 pt:
   title: "Panetone caseiro"
@@ -57,8 +57,8 @@ de:
   tips: "Mit Alufolie abdecken, wenn er zu früh bräunt."
 it:
   title: "Panettone fatto in casa"
-  sponge: "Mescolate {il yeast+milk} con un terzo {del flour}. Coprite e lasciate {time2}."
-  knead: "Unite il resto {del flour} con {il egg+sugar+salt} e incordate in planetaria per {time}. Incorporate {il butter} poco alla volta, poi {il zest+vanilla+raisin+peel}. Coprite e tenete {time2} in frigorifero."
-  shape: "Pirlate, mettete in un pirottino alto da {pan 18} e fate lievitare circa {time2}, quasi fino al bordo."
+  sponge: "Mescolate {il yeast+milk} con un terzo {del flour}. Coprite la ciotola e lasciate lievitare per {time2}."
+  knead: "Unite il resto {del flour} con {il egg+sugar+salt} e incordate in planetaria per {time}. Incorporate {il butter} poco alla volta, poi {il zest+vanilla+raisin+peel}. Coprite e tenete per {time2} in frigorifero."
+  shape: "Arrotondate l'impasto sul piano di lavoro finché è una palla ben tesa. Mettetelo in un pirottino alto da {pan 18} e fatelo lievitare per circa {time2}, finché arriva quasi al bordo."
   bake: "Incidete a croce e infornate in basso per {time}, finché uno stecco esce asciutto. Infilzate la base con i ferri e appendete capovolto per {time2}."
   tips: "Copritelo con l'alluminio se scurisce presto."

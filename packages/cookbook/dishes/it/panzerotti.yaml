@@ -44,7 +44,7 @@ de:
   tips: "Die Ränder trocken halten, sonst platzen sie auf und es spritzt."
 it:
   title: "Panzerotti pugliesi"
-  balls: "Dividete {il dough} in palline, coprite e fate riposare {time2}. Intanto scolate {il mozzarella+tomato} e condite con {il oregano+salt}."
+  balls: "Dividete {il dough} in palline, coprite e fate riposare per {time2}. Intanto scolate {il mozzarella+tomato} e condite con {il oregano+salt}."
   fill: "Stendete dischi di {15 cm} e farciteli con una cucchiaiata. Chiudete a mezzaluna, togliete l'aria e sigillate bene."
   fry: "Friggetene pochi alla volta, girandoli, finché sono gonfi e dorati. Scolate."
   tips: "Tenete i bordi asciutti, o si apriranno schizzando."

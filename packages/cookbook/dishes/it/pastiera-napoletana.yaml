@@ -57,7 +57,7 @@ de:
 it:
   title: "Pastiera napoletana"
   grain: "Lessate {il wheat} in acqua abbondante per {time}, finché i chicchi si aprono. Scolate, cuocete {nel milk} per {time2} e fate raffreddare."
-  dough: "Sabbiate {il butter} con {il flour} e un terzo {del sugar}. Sbattete {il egg} e unitene quanto basta a legare la frolla. Tenete {time2} in frigorifero."
-  fill: "Setacciate {il ricotta} e mescolate con il resto {del sugar+egg}, i chicchi e {il peel+blossom+cinnamon}. Foderate un ruoto da {pan 26} con gran parte della frolla, riempite e incrociate le strisce a losanghe."
-  bake: "Infornate in basso per {time}, finché è ambrata e soda. Fate raffreddare {time2} nello stampo."
+  dough: "Lavorate {il butter} con {il flour} e un terzo {del sugar}, finché il composto è sabbioso. Sbattete {il egg} e unitene quanto basta per legare la pasta frolla. Fatela riposare in frigorifero per {time2}."
+  fill: "Passate {il ricotta} al setaccio e mescolate con il resto {del sugar+egg}. Unite i chicchi cotti, poi {il peel+blossom+cinnamon}. Foderate una teglia alta da {pan 26} con gran parte della pasta frolla e versatevi il ripieno. Dal resto ricavate delle strisce e incrociatele sopra per formare delle losanghe."
+  bake: "Infornate in basso per {time}, finché è ambrata e soda. Fate raffreddare per {time2} nello stampo."
   tips: "Dà il meglio dopo un giorno in frigorifero."

@@ -20,39 +20,39 @@ en:
   aka: [seafood risotto]
   open: "Steam {the mussel} in a covered pan until open, discarding any that stay shut. Shell most of them and strain the juices."
   toast: "Fry {the garlic+squid} in half of {the oil} for {time}. Toast {the rice} in it, add {the wine} and let it evaporate."
-  cook: "Stir in the juices, then {the stock} by ladles, for {time}. Add {the shrimp} for {time2}, until opaque, then beat in {the mussel+parsley} and the remaining {oil}."
+  cook: "Stir in the juices, then {the stock} by ladles, for {time}. Add {the shrimp} for {time2}, until opaque, then beat in {the mussel+parsley}, plus the remaining {oil}."
   tips: "The shellfish juices are salty, so taste before seasoning."
 es:
   title: "Risotto a la pescadora"
   aka: [risotto de marisco]
   open: "Abre {el mussel} al vapor en una olla tapada y desecha las piezas cerradas. Quita casi todas las conchas y cuela el jugo."
   toast: "Sofríe {el garlic+squid} en la mitad {del oil} {time}. Rehoga {el rice}, añade {el wine} y deja evaporar."
-  cook: "Agrega el jugo y luego {el stock} poco a poco, removiendo, {time}. Cuece {el shrimp} {time2} y termina con {el mussel+parsley} y el resto {del oil}."
+  cook: "Agrega el jugo y luego {el stock} poco a poco, removiendo, {time}. Cuece {el shrimp} {time2} y termina con {el mussel+parsley}, más el resto {del oil}."
   tips: "El jugo ya es salado: prueba antes de sazonar."
 pt:
   title: "Risoto à pescadora"
   aka: [risoto de frutos do mar]
   open: "Abra {o mussel} em panela tampada e descarte as conchas fechadas. Tire quase todas as cascas e coe o líquido."
   toast: "Refogue {o garlic+squid} em metade {do oil} por {time}. Junte {o rice}, regue com {o wine} e deixe evaporar."
-  cook: "Acrescente o líquido e depois {o stock} aos poucos, mexendo, por {time}. Cozinhe {o shrimp} por {time2} e finalize com {o mussel+parsley} e o restante {do oil}."
+  cook: "Acrescente o líquido e depois {o stock} aos poucos, mexendo, por {time}. Cozinhe {o shrimp} por {time2} e finalize com {o mussel+parsley}, mais o restante {do oil}."
   tips: "O líquido já é salgado: prove antes de temperar."
 fr:
   title: "Risotto alla pescatora"
   aka: [risotto aux fruits de mer]
   open: "Faites ouvrir {le mussel} à couvert et jetez les coquilles restées fermées. Décoquillez presque tout et filtrez le jus."
   toast: "Faites revenir {le garlic+squid} {time} dans la moitié {du oil}. Nacrez {le rice}, versez {le wine} et laissez évaporer."
-  cook: "Ajoutez le jus, puis {le stock} louche par louche pendant {time}. Cuisez-y {le shrimp} {time2}, puis ajoutez {le mussel+parsley} et le reste {du oil}."
+  cook: "Ajoutez le jus, puis {le stock} louche par louche pendant {time}. Cuisez-y {le shrimp} {time2}, puis ajoutez {le mussel+parsley}, ainsi que le reste {du oil}."
   tips: "Le jus est déjà salé : goûtez avant d'assaisonner."
 de:
   title: "Risotto alla pescatora"
   aka: [Meeresfrüchterisotto]
   open: "{Den mussel} zugedeckt dämpfen, geschlossene Exemplare wegwerfen. Die meisten auslösen, den Sud abseihen."
   toast: "{Den garlic+squid} in der Hälfte {vom oil} {time} braten. {Den rice} mitdünsten, mit {dem wine} ablöschen."
-  cook: "Erst den Sud, dann {den stock} in {time} kellenweise einrühren. {Den shrimp} {time2} mitgaren, dann {den mussel+parsley} und den Rest {vom oil} unterrühren."
+  cook: "Erst den Sud, dann {den stock} in {time} kellenweise einrühren. {Den shrimp} {time2} mitgaren, dann {den mussel+parsley} sowie den Rest {vom oil} unterrühren."
   tips: "Der Sud ist salzig, also vor dem Würzen probieren."
 it:
   title: "Risotto alla pescatora"
-  open: "Fate aprire {il mussel} in un tegame coperto, scartando i gusci chiusi. Sgusciate quasi tutto e filtrate il liquido."
+  open: "Scaldate {il mussel} in un tegame coperto finché i gusci si aprono, e scartate quelli rimasti chiusi. Sgusciate quasi tutti i molluschi e filtrate il liquido di cottura."
   toast: "Rosolate {il garlic+squid} in metà {del oil} per {time}. Tostate {il rice} e sfumate con {il wine}."
-  cook: "Unite il liquido, poi {il stock} a mestoli per {time}. Aggiungete {il shrimp} per {time2} e mantecate con {il mussel+parsley} e il resto {del oil}."
+  cook: "Unite il liquido, poi {il stock} a mestoli per {time}. Aggiungete {il shrimp} per {time2} e mantecate con {il mussel+parsley}, più il resto {del oil}."
   tips: "Il liquido è già sapido: assaggiate prima di salare."

@@ -47,7 +47,7 @@ de:
   tips: "Sofort essen, solange die Mitte Fäden zieht."
 it:
   title: "Supplì al telefono"
-  cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché è al dente e asciutto. Mantecate con {il parmesan}, allargate e raffreddate {time2} in frigorifero."
-  shape: "Formate degli ovali con {il mozzarella} al centro. Passateli {nel egg} e {nel breadcrumbs}."
+  cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché è al dente e asciutto. Mantecate con {il parmesan}, allargate e raffreddate per {time2} in frigorifero."
+  shape: "Con le mani umide formate delle crocchette ovali, racchiudendo al centro {il mozzarella}. Per impanarle, passatele prima {nel egg} e poi {nel breadcrumbs}."
   fry: "Friggetene pochi alla volta finché sono ben dorati e scolate."
   tips: "Mangiateli subito, finché filano."

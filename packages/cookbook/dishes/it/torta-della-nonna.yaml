@@ -16,10 +16,11 @@ items:
 steps: { cook: 12 + 40, heat-oven: 175C, fill: "12, during", bake: 45 + 2h }
 en:
   title: "Torta della nonna"
+  aka: [Italian custard and pine nut tart]
   cook: "Heat {the milk+zest} and whisk into {the yolk+sugar+starch}. Stir over a medium heat until thick and bubbling, then cover the surface and cool for {time2}."
   fill: "Line a {pan 24} tart tin with just over half of {the pastry} and fill. Cover with the rest, seal, prick and press on {the pine}."
   bake: "Bake for {time}, until golden. Cool for {time2} before unmoulding.[ Dust with {the icing}.]"
-  tips: "Wet the topping first so that it does not burn."
+  tips: "Wet {the pine} first to prevent burning."
 es:
   title: "Torta della nonna"
   cook: "Calienta {el milk+zest} y vierte, batiendo, sobre {el yolk+sugar+starch}. Remueve a fuego medio hasta que espese y hierva; tapa a ras y enfría {time2}."
@@ -31,22 +32,22 @@ pt:
   cook: "Aqueça {o milk+zest} e despeje, batendo, sobre {o yolk+sugar+starch}. Mexa em fogo médio até engrossar e ferver; cubra rente e deixe esfriar por {time2}."
   fill: "Forre uma forma de {pan 24} com pouco mais da metade {do pastry} e recheie. Cubra com o restante, feche, fure e espalhe {o pine}."
   bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} antes de desenformar.[ Polvilhe {o icing}.]"
-  tips: "Molhe a cobertura antes, para não queimar."
+  tips: "Molhe antes {o pine}, para não {pine=queimar/queimarem}."
 fr:
   title: "Torta della nonna"
   cook: "Chauffez {le milk+zest} et versez en fouettant sur {le yolk+sugar+starch}. Faites épaissir à feu moyen jusqu'à ébullition, filmez au contact et laissez refroidir {time2}."
   fill: "Foncez un moule de {pan 24} avec une bonne moitié {du pastry} et garnissez. Couvrez du reste, soudez, piquez et parsemez {de pine}."
   bake: "Enfournez {time}. Laissez refroidir {time2} avant de démouler.[ Poudrez {de icing}.]"
-  tips: "Mouillez la garniture du dessus pour qu'elle ne brûle pas."
+  tips: "Mouillez d'abord {le pine} pour éviter que le dessus ne brûle."
 de:
   title: "Torta della nonna"
   cook: "{Den milk+zest} erhitzen und unter {den yolk+sugar+starch} rühren. Unter Rühren dick aufkochen, direkt abdecken und {time2} abkühlen lassen."
   fill: "Eine Tarteform ({pan 24}) mit gut der Hälfte {vom pastry} auslegen und füllen. Mit dem Rest verschließen, einstechen und {den pine} aufdrücken."
   bake: "{time} goldbraun backen. {time2} in der Form auskühlen lassen.[ Mit {icing} bestäuben.]"
-  tips: "Den Belag vorher anfeuchten, damit er nicht verbrennt."
+  tips: "{Den pine} vorher anfeuchten, damit nichts verbrennt."
 it:
   title: "Torta della nonna"
-  cook: "Scaldate {il milk+zest} e versate, mescolando, {sul yolk+sugar+starch}. Addensate a fuoco medio fino al bollore, coprite a contatto e fate raffreddare {time2}."
+  cook: "Scaldate {il milk} con {il zest} e versate a filo {sul yolk+sugar+starch}, mescolando con la frusta. Cuocete a fuoco medio finché la crema si addensa e sobbolle, poi copritela a contatto e fatela raffreddare per {time2}."
   fill: "Foderate uno stampo da {pan 24} con poco più di metà {del pastry} e farcite. Coprite con il resto, sigillate, bucherellate e distribuite {il pine}."
-  bake: "Infornate per {time}. Fate raffreddare {time2} prima di sformare.[ Spolverate con {il icing}.]"
+  bake: "Infornate per {time}. Fate raffreddare per {time2} prima di sformare.[ Spolverate con {il icing}.]"
   tips: "Bagnate prima {il pine}, per evitare che {pine=bruci/brucino}."

@@ -31,7 +31,7 @@ es:
 pt:
   title: "Tortellini in brodo"
   aka: [sopa de capeletti, capeletti in brodo]
-  broth: "Leve {o beef+chicken+onion+carrot+celery} devagar à fervura {no water}. Retire a espuma e cozinhe no mínimo por {time2}, até a carne ficar bem cozida e desmanchar."
+  broth: "Leve {o beef+chicken+onion+carrot+celery} devagar à fervura {no water}. Retire a espuma e cozinhe em fogo bem baixo por {time2}, até a carne ficar bem cozida e desmanchar."
   strain: "Coe, retire a gordura e junte {o salt}."
   cook: "Cozinhe {o tortellini} no caldo por {time}, em fervura leve. Sirva em pratos quentes[ com {o parmesan}]."
   tips: "Sirva a carne cozida como segundo prato."
@@ -50,7 +50,7 @@ de:
   tips: "Das gekochte Fleisch als zweiten Gang reichen."
 it:
   title: "Tortellini in brodo"
-  broth: "Portate lentamente a bollore {il beef+chicken+onion+carrot+celery} {nel water}. Schiumate e fate sobbollire {time2}, finché la carne è ben cotta e si sfalda."
-  strain: "Filtrate, sgrassate e unite {il salt}."
+  broth: "Portate lentamente a bollore {il beef+chicken+onion+carrot+celery} {nel water}. Schiumate e fate sobbollire per {time2}, finché la carne è ben cotta e si sfalda."
+  strain: "Filtrate il brodo con un colino, eliminate gran parte del grasso di superficie e unite {il salt}."
   cook: "Cuocete {il tortellini} nel brodo per {time}, a bollore leggero. Servite in fondine calde[ con {il parmesan}]."
   tips: "Servite il lesso come secondo."

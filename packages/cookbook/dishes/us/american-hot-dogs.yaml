@@ -49,6 +49,6 @@ de:
 it:
   title: "Hot dog americani"
   soften: "Dorate {il onion} {nel oil} per {time} a fuoco medio e spostate di lato."
-  brown: "Unite {il sausage} e rosolate {time}, girando, per scaldare bene il cuore."
+  brown: "Unite {il sausage} e rosolate per {time}, girando, per scaldare bene il cuore."
   build: "Scaldate {il bun} in padella, farcite e completate con {il onion+mustard+ketchup+relish}."
   tips: "Qualche incisione leggera dà più crosticina."

@@ -40,6 +40,6 @@ de:
   tips: "Die Blätter direkt aufs Brot legen, so weicht es nicht durch."
 it:
   title: "Sandwich BLT"
-  fry: "Mettete {il bacon} in una padella fredda e rosolate {time} a fuoco medio, girando. Scolate."
-  build: "Tostate {il bread} e spalmate {il mayonnaise}. Farcite con {il lettuce+tomato+bacon}, aggiungete {pepper}, chiudete e tagliate in diagonale."
+  fry: "Mettete {il bacon} in una padella fredda e rosolate per {time} a fuoco medio, girando le fette, finché sono croccanti. Scolatele su carta da cucina."
+  build: "Tostate {il bread} e spalmate {il mayonnaise} sulle fette. Farcite con {il lettuce+tomato+bacon}, aggiungete un pizzico di {pepper}, poi chiudete i sandwich e tagliateli in diagonale."
   tips: "Mettete le foglie a contatto con il pane, così resta croccante."

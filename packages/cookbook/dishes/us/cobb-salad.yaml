@@ -44,6 +44,6 @@ de:
   tips: "Alles gleich groß schneiden und erst am Tisch mischen."
 it:
   title: "Insalata Cobb"
-  fry: "Rosolate {il bacon} a fuoco medio, scolate e sbriciolate."
+  fry: "Rosolate {il bacon} a fuoco medio finché le fette sono croccanti, poi scolatele e sbriciolatele."
   build: "Emulsionate {il oil+vinegar+mustard} con {salt} e usatene metà per condire {il romaine}. Tritate {il egg} e disponete a file con {il chicken+bacon+avocado+tomato+cheese}. Irrorate con il resto."
   tips: "Tagliate tutto della stessa misura e mescolate in tavola."

@@ -45,5 +45,5 @@ de:
 it:
   title: "Corn dog"
   batter: "Sbattete {il cornmeal+flour+powder+sugar+salt} con {il egg+milk} e versate la pastella, densa, in un bicchiere alto. Infilzate {il sausage} su stecchi di legno."
-  fry: "Immergete nella pastella ruotando e friggete poco alla volta fino a doratura. Scolate su una gratella."
+  fry: "Immergete gli spiedini nella pastella, ruotandoli per ricoprirli bene, e friggetene pochi alla volta finché sono dorati. Scolateli su una gratella."
   tips: "Sull'umido la pastella scivola: asciugate bene prima."

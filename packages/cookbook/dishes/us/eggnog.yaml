@@ -42,6 +42,6 @@ de:
   tips: "Nie kochen lassen, sonst gerinnt er."
 it:
   title: "Eggnog"
-  temper: "Montate {il yolk+sugar}. Scaldate {il milk+nutmeg} e versate a filo, mescolando."
-  cook: "Mescolate a fuoco dolce fino a {temp}, quando vela il cucchiaio. Filtrate e unite {il cream+rum+vanilla}."
+  temper: "Montate {il yolk} con {il sugar} finché il composto è chiaro. Scaldate {il milk} con {il nutmeg} senza far bollire e versate a filo sul composto, mescolando con la frusta."
+  cook: "Rimettete tutto nel pentolino e mescolate a fuoco dolce, finché la crema raggiunge {temp} e vela il cucchiaio. Filtratela e unite {il cream+rum+vanilla}."
   tips: "Non fatelo mai bollire, o impazzisce."

@@ -47,6 +47,6 @@ de:
 it:
   title: "Gratin americano di fagiolini"
   blanch: "Lessate {il beans} per {time}, raffreddate e scolate."
-  sauce: "Rosolate {il mushroom} {nel butter} per {time}. Unite {il flour}, poi poco alla volta {il stock+milk+salt}, e fate addensare {time2}."
-  bake: "Mescolate con {il beans} in una pirofila e infornate per {time}. Coprite con {il onion} e cuocete altri {time2}."
+  sauce: "Rosolate {il mushroom} {nel butter} per {time}. Unite {il flour}, poi poco alla volta {il stock+milk+salt}, e fate addensare per {time2}."
+  bake: "Mescolate con {il beans} in una pirofila e infornate per {time}. Coprite con {il onion} e cuocete per altri {time2}."
   tips: "Si può assemblare il giorno prima, senza la copertura."

@@ -43,6 +43,6 @@ de:
 it:
   title: "Limonata fatta in casa"
   aka: [limonata]
-  syrup: "Scaldate {il sugar} con un bicchiere {del water} per {time}, fino a sciogliere. Fate raffreddare {time2}."
+  syrup: "Scaldate {il sugar} con un bicchiere {del water} per {time}, fino a sciogliere. Fate raffreddare per {time2}."
   mix: "Filtrate il succo {del lemon} in una caraffa e unite lo sciroppo e il resto dell'acqua, ben fredda.[ Aggiungete {il ice+mint}.]"
   tips: "Qualche scorza nello sciroppo caldo dà più profumo."

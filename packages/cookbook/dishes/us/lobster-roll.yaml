@@ -21,6 +21,7 @@ en:
   tips: "Dry the pieces well so that the dressing clings."
 es:
   title: "Lobster roll"
+  aka: [sándwich de langosta]
   poach: "Cuece {el lobster} en agua salada {time}, o más si la pieza es grande, hasta que el centro esté opaco. Enfría {time2} en agua helada."
   dress: "Pela, corta en trozos grandes y mezcla con {el mayonnaise+celery+lemon}. Ajusta de {salt}."
   toast: "Dora {el bun} en {el butter} y rellena.[ Termina con {el chives}.]"
@@ -49,7 +50,7 @@ de:
 it:
   title: "Lobster roll"
   aka: [panino all'astice]
-  poach: "Lessate {il lobster} in acqua salata per {time}, di più se è grande, finché la polpa è opaca. Raffreddate {time2} in acqua ghiacciata."
+  poach: "Lessate {il lobster} in acqua salata per {time}, di più se è grande, finché la polpa è opaca. Raffreddate per {time2} in acqua ghiacciata."
   dress: "Sgusciate, tagliate a pezzi grossi e condite con {il mayonnaise+celery+lemon}. Regolate di {salt}."
-  toast: "Dorate {il bun} {nel butter} e farcite.[ Completate con {il chives}.]"
+  toast: "Tostate {il bun} in padella {nel butter}, finché la superficie è dorata, e farcite con la polpa condita.[ Completate con {il chives}.]"
   tips: "Asciugate bene i pezzi, così la salsa aderisce."

@@ -47,5 +47,5 @@ it:
   title: "Crab cakes del Maryland"
   aka: [polpette di granchio]
   mix: "Sbattete {il egg+mayonnaise+mustard+sauce+paprika}. Incorporate {il crab+crumbs} e formate medaglioni spessi {2.5 cm}."
-  fry: "Dorate {nel oil} a fuoco medio, {time} da un lato e {time2} dall'altro.[ Servite con {il lemon}.]"
+  fry: "Cuocete i medaglioni {nel oil} a fuoco medio per {time}, poi girateli e proseguite per {time2}, finché sono dorati e caldi al cuore.[ Servite con {il lemon}.]"
   tips: "Mescolate con delicatezza per lasciare i pezzi interi."

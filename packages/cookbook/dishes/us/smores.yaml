@@ -36,5 +36,5 @@ de:
 it:
   title: "S'mores"
   lay: "Disponete metà {del biscuit} su un piatto e distribuitevi {il chocolate}."
-  toast: "Dorate {il marshmallow} su spiedini sopra la brace, girando. Appoggiate sopra, chiudete con il resto {del biscuit} e sfilate lo spiedino."
+  toast: "Infilzate {il marshmallow} su degli spiedini e tostate sopra la brace, girando, finché la superficie è dorata. Adagiate sulle basi, chiudete con il resto {del biscuit} e sfilate lo spiedino."
   tips: "Aspettate un minuto prima di mordere: il cuore scotta."

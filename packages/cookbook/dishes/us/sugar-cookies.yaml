@@ -44,13 +44,13 @@ fr:
 de:
   title: "Amerikanische Zuckerkekse"
   mix: "{Den butter+sugar} cremig rühren, {den egg+vanilla} zugeben. {Den flour+powder+salt} unterkneten und zwischen Backpapier {6 mm} dick ausrollen."
-  cut: "Formen ausstechen und mit Abstand auf belegte Bleche setzen.[ Mit {dem sprinkles} verzieren.]"
+  cut: "Formen ausstechen und mit Abstand auf Bleche mit Backpapier setzen.[ Mit {dem sprinkles} verzieren.]"
   bake: "{time} backen, bis die Ränder gerade Farbe nehmen. Auf dem Blech fest werden lassen."
   tips: "Teigreste vor dem nächsten Ausstechen wieder kühlen."
 it:
   title: "Biscotti americani allo zucchero"
   aka: [biscotti da decorare]
   mix: "Lavorate a pomata {il butter+sugar} e unite {il egg+vanilla}. Incorporate {il flour+powder+salt} e stendete a {6 mm} tra fogli di carta forno."
-  cut: "Ritagliate le forme e distanziatele su teglie foderate.[ Decorate con {il sprinkles}.]"
+  cut: "Ritagliate i biscotti con le formine e disponeteli ben distanziati su teglie foderate di carta forno.[ Decorate con {il sprinkles}.]"
   bake: "Infornate per {time}, finché i bordi si colorano appena. Fate rassodare sulla teglia."
   tips: "Raffreddate i ritagli prima di riusarli, così non si deformano."

@@ -50,8 +50,8 @@ de:
   tips: "Den Faserverlauf merken, bevor die Kruste ihn verdeckt."
 it:
   title: "Brisket texano al forno"
-  rub: "Rifilate il grasso {del beef} a {6 mm} e massaggiate con {il salt+pepper+paprika+garlic}."
+  rub: "Rifilate il grasso {del beef}, lasciandone uno strato di {6 mm}, e massaggiate tutta la carne con {il salt+pepper+paprika+garlic}."
   roast: "Infornate per {time} su una griglia sopra una teglia, con il grasso in alto, finché la crosta è scura."
-  wrap: "Avvolgete nell'alluminio e cuocete altre {time}, fino a {temp} al cuore: uno stecco deve entrare senza resistenza."
-  rest: "Fate riposare {time} nel cartoccio. Affettate controfibra e bagnate con il sugo."
+  wrap: "Avvolgete bene la carne nell'alluminio e cuocetela per altre {time}, finché raggiunge {temp} al cuore e uno stecco entra senza resistenza."
+  rest: "Fate riposare la carne nel cartoccio per {time}. Affettatela controfibra e bagnatela con il sugo di cottura."
   tips: "Osservate il verso delle fibre prima che la crosta lo nasconda."

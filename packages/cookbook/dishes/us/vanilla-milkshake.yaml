@@ -23,6 +23,7 @@ es:
   tips: "Si trituras de más, se calienta y queda líquido."
 pt:
   title: "Milk-shake de baunilha"
+  aka: [batido de baunilha]
   soften: "Deixe {o icecream} amolecer por {time} enquanto os copos gelam no congelador."
   blend: "Bata rapidamente com {o milk+vanilla} e sirva em seguida.[ Cubra com {o top}.]"
   tips: "Bater demais aquece e deixa ralo."
@@ -41,5 +42,5 @@ it:
   title: "Milkshake alla vaniglia"
   aka: [frappè]
   soften: "Fate ammorbidire {il icecream} per {time} e mettete i bicchieri nel congelatore."
-  blend: "Frullate brevemente con {il milk+vanilla} e servite subito.[ Completate con {il top}.]"
+  blend: "Frullate con {il milk+vanilla} per pochi secondi, finché il composto è cremoso, e versatelo subito nei bicchieri.[ Completate con {il top}.]"
   tips: "Se frullate a lungo si scalda e diventa liquido."

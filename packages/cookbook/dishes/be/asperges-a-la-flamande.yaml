@@ -1,0 +1,43 @@
+home: [BE, NL]
+family: vegetables
+serves: 4
+prep: 8
+aka: [asperges à la flamande, asperges op Vlaamse wijze]
+items:
+  asparagus: white-asparagus 1 kg, core, peeled
+  egg: 4, core
+  butter: 100 g
+  parsley: 3 tbsp, chopped-fine
+  nutmeg: 1 pinch, optional
+  salt: to-taste
+steps: { boil: 15, hard-boil: "10, of egg, during", sauce: 5 }
+en:
+  title: "Flemish asparagus"
+  boil: "Trim {the asparagus} and simmer in salted water for {time}, until a knife slides into the base. Drain on a cloth."
+  sauce: "Melt {the butter} gently and crush {the egg} into it with a fork. Add {the parsley+nutmeg+salt} and spoon over the spears, leaving the tips bare."
+  tips: "Peel generously, from just below the tip."
+es:
+  title: "Espárragos a la flamenca"
+  boil: "Corta la base {del asparagus} y hierve {time} en agua con sal, hasta que el cuchillo entre fácil. Escurre sobre un paño."
+  sauce: "Derrite {el butter} a fuego suave y aplasta dentro {el egg} con un tenedor. Añade {el parsley+nutmeg+salt} y reparte por encima, sin cubrir las puntas."
+  tips: "Pela sin miedo, desde justo debajo de la punta."
+pt:
+  title: "{asparagus} à flamenga"
+  boil: "Apare {o asparagus} e cozinhe em água com sal por {time}, até a faca entrar fácil na base. Escorra em um pano."
+  sauce: "Derreta {o butter} em fogo baixo e amasse dentro {o egg} com um garfo. Junte {o parsley+nutmeg+salt} e espalhe por cima, sem cobrir as pontas."
+  tips: "Descasque sem dó, desde logo abaixo da ponta."
+fr:
+  title: "Asperges à la flamande"
+  boil: "Parez {le asparagus} et cuisez {time} à l'eau salée, jusqu'à ce qu'une lame entre dans le pied. Égouttez sur un linge."
+  sauce: "Faites fondre {le butter} à feu doux et écrasez-y {le egg} à la fourchette. Ajoutez {le parsley+nutmeg+salt} et nappez en laissant les pointes nues."
+  tips: "Épluchez généreusement, en partant sous la pointe."
+de:
+  title: "Spargel auf flämische Art"
+  boil: "{Den asparagus} ohne die Enden in Salzwasser {time} weich köcheln. Auf einem Tuch abtropfen lassen."
+  sauce: "{Den butter} sanft zerlassen und {den egg} darin mit einer Gabel zerdrücken. {Den parsley+nutmeg+salt} zugeben und über die Stangen geben, die Köpfe frei lassen."
+  tips: "Großzügig schälen, knapp unter dem Kopf beginnend."
+it:
+  title: "Asparagi alla fiamminga"
+  boil: "Spuntate alla base {il asparagus} e lessate {time} in acqua salata, finché la lama entra nel gambo. Scolate su un telo."
+  sauce: "Sciogliete {il butter} a fuoco dolce e schiacciatevi {il egg} con la forchetta. Unite {il parsley+nutmeg+salt} e distribuite sopra, lasciando libere le punte."
+  tips: "Pelate con generosità, partendo da sotto la punta."

@@ -1,0 +1,51 @@
+home: [BE, NL, FR]
+family: cookie
+classic: true
+serves: 10
+prep: 5
+aka: [spéculoos, speculoos, speculaas]
+items:
+  flour: 250 g, core
+  sugar: brown-sugar 175 g, core
+  butter: 125 g, softened
+  milk: 3 tbsp
+  cinnamon: 3 tsp
+  spice: mixed-spice 1 tsp, optional
+  soda: baking-soda 0.5 tsp, minor
+steps: { mix: 8, chill: 8h, heat-oven: 170C, cut: 12, bake: 14 }
+en:
+  title: "Belgian speculoos"
+  mix: "Beat {the butter+sugar}, add {the milk}, then work in {the flour+cinnamon+spice+soda} just until it holds together."
+  cut: "Roll out {4 mm} thick and cut into rectangles, or press into floured wooden moulds. Space out on lined trays."
+  bake: "Bake for {time}, until evenly brown, and cool on a rack."
+  tips: "They come out soft and crisp up as they cool."
+es:
+  title: "Speculoos caseros"
+  mix: "Bate {el butter+sugar}, añade {el milk} e integra {el flour+cinnamon+spice+soda} solo hasta unir."
+  cut: "Estira a {4 mm} y corta rectángulos, o usa moldes de madera enharinados. Colócalos separados en bandejas con papel."
+  bake: "Hornea {time}, hasta un tostado uniforme, y enfría en una rejilla."
+  tips: "Salen blandos y se vuelven crujientes al enfriarse."
+pt:
+  title: "Speculoos caseiros"
+  mix: "Bata {o butter+sugar}, junte {o milk} e incorpore {o flour+cinnamon+spice+soda} só até unir."
+  cut: "Abra com {4 mm} e corte retângulos, ou use moldes de madeira enfarinhados. Espace em assadeiras forradas."
+  bake: "Asse por {time}, até dourar por igual, e deixe esfriar em uma grade."
+  tips: "Saem macios e ficam crocantes ao esfriar."
+fr:
+  title: "Spéculoos maison"
+  mix: "Crémez {le butter+sugar}, ajoutez {le milk}, puis incorporez {le flour+cinnamon+spice+soda} sans trop travailler."
+  cut: "Abaissez à {4 mm} et découpez des rectangles, ou pressez dans des moules en bois farinés. Espacez sur des plaques chemisées."
+  bake: "Enfournez {time}, jusqu'à un brun uniforme, et laissez refroidir sur une grille."
+  tips: "Ils sortent mous et durcissent en refroidissant."
+de:
+  title: "Belgische Speculoos"
+  mix: "{Den butter+sugar} cremig rühren, {den milk} zugeben und {den flour+cinnamon+spice+soda} nur kurz unterkneten."
+  cut: "{4 mm} dick ausrollen und in Rechtecke schneiden oder in bemehlte Holzmodel drücken. Mit Abstand auf Backpapier legen."
+  bake: "{time} gleichmäßig braun backen und auf einem Gitter auskühlen lassen."
+  tips: "Sie werden erst beim Abkühlen knusprig."
+it:
+  title: "Speculoos fatti in casa"
+  mix: "Lavorate {il butter+sugar}, unite {il milk} e incorporate {il flour+cinnamon+spice+soda} senza impastare troppo."
+  cut: "Stendete a {4 mm} e tagliate rettangoli, o usate stampi di legno infarinati. Distanziateli su teglie foderate."
+  bake: "Infornate per {time}, fino a un bruno uniforme, e fate raffreddare su una griglia."
+  tips: "Escono morbidi e diventano croccanti raffreddandosi."

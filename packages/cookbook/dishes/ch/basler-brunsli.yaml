@@ -1,0 +1,52 @@
+home: [CH]
+family: cookie
+classic: true
+serves: 12
+prep: 5
+aka: [Brunsli, Basler Brunsli]
+items:
+  almond: ground-almond 250 g, core
+  sugar: 170 g
+  chocolate: dark-chocolate 100 g, core, melted
+  cocoa: 2 tbsp
+  white: egg-white 2, core
+  cinnamon: 0.5 tsp, minor
+  kirsch: 2 tsp, optional
+steps: { mix: 8, cut: 20 + 5h, heat-oven: 240C, bake: 5 }
+en:
+  title: "Basler Brunsli"
+  mix: "Mix {the almond+sugar+cocoa+cinnamon}. Whisk {the white} to a foam and work in with {the chocolate+kirsch}."
+  cut: "Roll out {1 cm} thick between sheets of baking paper and cut out shapes. Leave to dry on lined trays for {time2}."
+  bake: "Bake for just {time}, so that they stay moist inside, and cool on the tray."
+  tips: "Dip the cutter in sugar so that it does not stick."
+es:
+  title: "Brunsli de Basilea"
+  mix: "Mezcla {el almond+sugar+cocoa+cinnamon}. Espuma {el white} e incorpora con {el chocolate+kirsch}."
+  cut: "Estira a {1 cm} entre dos papeles de horno y corta figuras. Déjalas secar {time2} en bandejas con papel."
+  bake: "Hornea solo {time}, para que queden húmedas por dentro, y enfría en la bandeja."
+  tips: "Pasa el cortador por azúcar para que no se pegue."
+pt:
+  title: "Brunsli de Basileia"
+  mix: "Misture {o almond+sugar+cocoa+cinnamon}. Bata {o white} até espumar e incorpore com {o chocolate+kirsch}."
+  cut: "Abra com {1 cm} entre duas folhas de papel e corte formatos. Deixe secar por {time2} em assadeiras forradas."
+  bake: "Asse só por {time}, para ficarem úmidos por dentro, e deixe esfriar na assadeira."
+  tips: "Passe o cortador no açúcar para não grudar."
+fr:
+  title: "Bruns de Bâle"
+  mix: "Mélangez {le almond+sugar+cocoa+cinnamon}. Faites mousser {le white} et incorporez avec {le chocolate+kirsch}."
+  cut: "Abaissez à {1 cm} entre deux papiers cuisson et découpez à l'emporte-pièce. Laissez sécher {time2} sur des plaques chemisées."
+  bake: "Enfournez {time} seulement, pour garder le cœur moelleux, et laissez refroidir sur la plaque."
+  tips: "Trempez l'emporte-pièce dans du sucre pour qu'il ne colle pas."
+de:
+  title: "Basler Brunsli"
+  mix: "{Den almond+sugar+cocoa+cinnamon} mischen. {Den white} schaumig schlagen und mit {chocolate+kirsch} einarbeiten."
+  cut: "Zwischen Backpapier {1 cm} dick ausrollen und ausstechen. Auf Blechen mit Backpapier {time2} trocknen lassen."
+  bake: "Nur {time} backen, damit sie innen feucht bleiben, und auf dem Blech auskühlen lassen."
+  tips: "Die Förmchen in Zucker tauchen, dann klebt nichts."
+it:
+  title: "Brunsli di Basilea"
+  aka: [bruni di Basilea]
+  mix: "Mescolate {il almond+sugar+cocoa+cinnamon}. Sbattete {il white} a schiuma e incorporate con {il chocolate+kirsch}."
+  cut: "Stendete a {1 cm} tra due fogli di carta forno e ritagliate le forme. Fate asciugare {time2} su teglie foderate."
+  bake: "Infornate solo per {time}, così restano umidi dentro, e fate raffreddare sulla teglia."
+  tips: "Passate lo stampino nello zucchero perché non attacchi."

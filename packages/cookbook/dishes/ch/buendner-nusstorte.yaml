@@ -1,0 +1,62 @@
+home: [CH]
+family: tart
+classic: true
+serves: 12
+difficulty: medium
+prep: 10
+aka: [Bündner Nusstorte, Engadiner Nusstorte, tuorta da nuschs]
+items:
+  flour: 350 g, core
+  butter: 175 g, cold-cubed
+  sugar: 100 g, for-dough
+  egg: 1
+  caramel: sugar 250 g, for-caramel
+  walnut: 300 g, core, chopped-rough
+  cream: 200 ml, core, hot
+  honey: 2 tbsp
+steps: { dough: 8 + 60, filling: "15, during", heat-oven: 180C, fill: 15, bake: 45 + 3h }
+en:
+  title: "Engadine walnut tart"
+  dough: "Rub {the butter} into {the flour+sugar}, bind with {the egg} and chill for {time2}."
+  filling: "Melt {the caramel} until amber. Carefully add {the cream}, simmer until smooth, stir in {the walnut+honey} and cool."
+  fill: "Line a {pan 24} springform tin with two thirds of the dough, {4 cm} up the sides. Fill, fold the edge in, moisten it and cover with the rest. Seal and prick with a fork."
+  bake: "Bake for {time}, until golden, and cool completely in the tin."
+  tips: "It is best after a couple of days, well wrapped."
+es:
+  title: "Tarta de nueces de Engadina"
+  dough: "Frota {el butter} con {el flour+sugar}, une con {el egg} y refrigera {time2}."
+  filling: "Funde {el caramel} hasta un color ámbar. Añade con cuidado {el cream}, hierve hasta que quede liso, incorpora {el walnut+honey} y deja enfriar."
+  fill: "Forra un molde desmontable de {pan 24} con dos tercios de la masa, con {4 cm} de borde. Rellena, dobla el borde, humedécelo y tapa con el resto. Sella y pincha."
+  bake: "Hornea {time}, hasta dorar, y deja enfriar del todo en el molde."
+  tips: "Está mejor al cabo de un par de días, bien envuelta."
+pt:
+  title: "Torta de nozes da Engadina"
+  dough: "Esfarele {o butter} com {o flour+sugar}, ligue com {o egg} e leve à geladeira por {time2}."
+  filling: "Derreta {o caramel} até ficar âmbar. Junte com cuidado {o cream}, ferva até alisar, misture {o walnut+honey} e deixe esfriar."
+  fill: "Forre uma forma de aro removível de {pan 24} com dois terços da massa, com {4 cm} de borda. Recheie, dobre a borda, umedeça e cubra com o resto. Feche e fure."
+  bake: "Asse por {time}, até dourar, e deixe esfriar na forma."
+  tips: "Fica melhor após uns dois dias, bem embrulhada."
+fr:
+  title: "Tourte aux noix des Grisons"
+  aka: [tourte de l'Engadine]
+  dough: "Sablez {le butter} avec {le flour+sugar}, liez avec {le egg} et réfrigérez {time2}."
+  filling: "Faites fondre {le caramel} jusqu'à une couleur ambrée. Versez prudemment {le cream}, laissez bouillir pour lisser, ajoutez {le walnut+honey} et laissez refroidir."
+  fill: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte, sur {4 cm} de haut. Garnissez, rabattez le bord, humectez-le et couvrez du reste. Soudez et piquez."
+  bake: "Faites dorer {time} au four et laissez refroidir dans le moule."
+  tips: "Elle est meilleure après deux jours, bien emballée."
+de:
+  title: "Bündner Nusstorte"
+  aka: [Nusstorte]
+  dough: "{Den butter} mit {flour+sugar} verreiben, mit {dem egg} zusammenfügen und {time2} kühlen."
+  filling: "{Den caramel} bernsteinfarben schmelzen. Vorsichtig {den cream} zugießen, glatt köcheln, {den walnut+honey} einrühren und abkühlen lassen."
+  fill: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auslegen, den Rand {4 cm} hochziehen. Füllen, den Rand einklappen, befeuchten und den Rest als Deckel auflegen. Andrücken und einstechen."
+  bake: "{time} goldgelb backen und in der Form ganz auskühlen lassen."
+  tips: "Gut verpackt schmeckt sie nach zwei Tagen am besten."
+it:
+  title: "Torta di noci engadinese"
+  aka: [torta di noci grigionese]
+  dough: "Sabbiate {il butter} con {il flour+sugar}, legate con {il egg} e tenete in frigo {time2}."
+  filling: "Sciogliete {il caramel} fino al colore ambrato. Versate con cautela {il cream}, fate bollire finché è liscio, unite {il walnut+honey} e fate raffreddare."
+  fill: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto, con un bordo di {4 cm}. Farcite, ripiegate il bordo, inumiditelo e coprite con il resto. Sigillate e bucherellate."
+  bake: "Infornate per {time}, fino a doratura, e fate raffreddare nello stampo."
+  tips: "È più buona dopo un paio di giorni, ben avvolta."

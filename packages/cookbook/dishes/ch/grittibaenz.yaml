@@ -1,0 +1,55 @@
+home: [CH, DE, FR]
+family: sweet-bread
+classic: true
+serves: 4
+prep: 5
+aka: [Grittibänz, Grättimaa]
+items:
+  flour: 500 g, core
+  milk: 280 ml, lukewarm
+  yeast: 7 g, core
+  butter: 70 g, softened
+  sugar: 50 g
+  salt: 1.5 tsp
+  egg: 1, beaten
+  raisin: 20 g, optional
+  pearl: pearl-sugar 2 tbsp, optional
+steps: { knead: 10, rise: 90, shape: 15 + 20, heat-oven: 180C, bake: 25 }
+en:
+  title: "Grittibänz (St Nicholas bread men)"
+  knead: "Knead {the flour+milk+yeast+butter+sugar+salt} for {time}, until smooth and elastic."
+  shape: "Roll into one thick log each and pinch off a neck. Snip arms and legs and spread them on a lined tray.[ Press in {the raisin} as eyes and buttons.] Leave for {time2}."
+  bake: "Brush with {the egg}[, sprinkle with {the pearl}] and bake for {time}, until golden."
+  tips: "Shape them slim: they fatten in the oven."
+es:
+  title: "Grittibänz (muñecos de San Nicolás)"
+  knead: "Amasa {el flour+milk+yeast+butter+sugar+salt} {time}, hasta tener una masa lisa y elástica."
+  shape: "Forma un cilindro por persona y estrecha el cuello. Corta brazos y piernas con tijeras y sepáralos en una bandeja con papel.[ Hunde {el raisin} como ojos y botones.] Deja reposar {time2}."
+  bake: "Pinta con {el egg}[, espolvorea con {el pearl}] y hornea {time}, hasta dorar."
+  tips: "Hazlos delgados: engordan en el horno."
+pt:
+  title: "Grittibänz (bonecos de São Nicolau)"
+  knead: "Sove {o flour+milk+yeast+butter+sugar+salt} por {time}, até a massa ficar lisa e elástica."
+  shape: "Faça um rolo por pessoa e afine o pescoço. Corte braços e pernas com tesoura e abra-os em uma assadeira forrada.[ Afunde {o raisin} como olhos e botões.] Deixe por {time2}."
+  bake: "Pincele com {o egg}[, salpique {o pearl}] e asse por {time}, até dourar."
+  tips: "Modele-os magros: engordam no forno."
+fr:
+  title: "Bonshommes de Saint-Nicolas"
+  aka: [mannele, manala]
+  knead: "Pétrissez {le flour+milk+yeast+butter+sugar+salt} {time}, jusqu'à obtenir une pâte lisse et élastique."
+  shape: "Roulez un pâton allongé par personne et marquez le cou. Entaillez bras et jambes aux ciseaux et écartez-les sur une plaque chemisée.[ Enfoncez {le raisin} pour les yeux et les boutons.] Laissez lever {time2}."
+  bake: "Dorez avec {le egg}[, parsemez {de pearl}] et enfournez {time}, jusqu'à belle coloration."
+  tips: "Façonnez-les minces : ils grossissent au four."
+de:
+  title: "Grittibänz"
+  aka: [Weckmann, Stutenkerl]
+  knead: "{Den flour+milk+yeast+butter+sugar+salt} {time} glatt und elastisch kneten."
+  shape: "Pro Person eine dicke Rolle formen und den Kopf abdrehen. Arme und Beine einschneiden und auf Backpapier abspreizen.[ {Den raisin} als Augen und Knöpfe eindrücken.] {time2} gehen lassen."
+  bake: "Mit {dem egg} bestreichen[, mit {pearl} bestreuen] und {time} goldbraun backen."
+  tips: "Schlank formen, im Ofen legen sie zu."
+it:
+  title: "Grittibänz (omini di San Nicolao)"
+  knead: "Impastate {il flour+milk+yeast+butter+sugar+salt} per {time}, finché l'impasto è liscio ed elastico."
+  shape: "Formate un filone a testa e stringete il collo. Tagliate braccia e gambe con le forbici e allargatele su una teglia foderata.[ Affondate {il raisin} come occhi e bottoni.] Lasciate {time2}."
+  bake: "Spennellate con {il egg}[, cospargete di {pearl}] e infornate per {time}, fino a doratura."
+  tips: "Fateli snelli: in forno ingrassano."

@@ -1,0 +1,53 @@
+home: [CH]
+family: quiche
+classic: true
+serves: 4
+prep: 8
+aka: [Käsewähe, Chäschüechli, Chäswähe]
+items:
+  pastry: shortcrust-pastry 270 g, core
+  cheese: gruyere or emmental 300 g, core, grated
+  egg: 3, core
+  milk: 200 ml
+  cream: 100 ml
+  flour: or cornstarch 1 tbsp, minor
+  nutmeg: 1 pinch, optional
+steps: { heat-oven: 220C, line: 5, mix: 3, bake: 30 }
+en:
+  title: "Swiss cheese tart"
+  line: "Line a {pan 28} tart tin with {the pastry}, prick all over and scatter with {the cheese}."
+  mix: "Whisk {the flour+milk+cream+egg+nutmeg} until smooth and pour over."
+  bake: "Bake on the lowest shelf for {time}, until puffed and well browned."
+  tips: "Mix a mature cheese with a mild one."
+es:
+  title: "Tarta suiza de queso salada"
+  line: "Forra un molde de {pan 28} con {el pastry}, pincha el fondo y reparte {el cheese}."
+  mix: "Bate {el flour+milk+cream+egg+nutmeg} hasta que no haya grumos y vierte encima."
+  bake: "Hornea {time} en la parte baja, hasta que suba y se dore bien."
+  tips: "Combina un queso curado con otro suave."
+pt:
+  title: "Torta suíça de queijo"
+  line: "Forre uma forma de {pan 28} com {o pastry}, fure o fundo e espalhe {o cheese}."
+  mix: "Bata {o flour+milk+cream+egg+nutmeg} até alisar e despeje por cima."
+  bake: "Asse na parte baixa do forno por {time}, até crescer e dourar bem."
+  tips: "Combine um queijo curado com outro suave."
+fr:
+  title: "Gâteau au fromage suisse"
+  aka: [ramequins au fromage]
+  line: "Foncez un moule de {pan 28} avec {le pastry}, piquez le fond et répartissez {le cheese}."
+  mix: "Fouettez {le flour+milk+cream+egg+nutmeg} et versez dessus."
+  bake: "Enfournez {time} en bas du four, jusqu'à ce que le dessus soit gonflé et bien doré."
+  tips: "Mélangez un fromage corsé et un doux."
+de:
+  title: "Käsewähe"
+  aka: [Käsefladen]
+  line: "Ein Wähenblech ({pan 28}) mit {dem pastry} auslegen, den Boden dicht einstechen und {den cheese} darauf verteilen."
+  mix: "{Den flour+milk+cream+egg+nutmeg} glatt verquirlen und darübergießen."
+  bake: "Auf der untersten Schiene {time} backen, bis der Guss aufgeht und schön bräunt."
+  tips: "Rezenten und milden Käse mischen."
+it:
+  title: "Torta svizzera al formaggio"
+  line: "Foderate una tortiera da {pan 28} con {il pastry}, bucherellate il fondo e distribuite {il cheese}."
+  mix: "Sbattete {il flour+milk+cream+egg+nutmeg} e versate sopra."
+  bake: "Cuocete nella parte bassa del forno per {time}, finché è gonfia e ben dorata."
+  tips: "Mescolate un formaggio stagionato e uno dolce."

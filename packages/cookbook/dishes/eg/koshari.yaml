@@ -1,0 +1,71 @@
+home: [EG]
+family: rice
+classic: true
+serves: 6
+prep: 10
+aka: [koshari, koshary, kushari]
+items:
+  lentil: 200 g, core, rinsed
+  rice: 250 g, core, rinsed
+  pasta: macaroni 200 g
+  chickpea: 240 g, drained
+  onion: 3, core, sliced-thin
+  tomato: passata 600 g
+  garlic: 5 clove, minor, crushed
+  vinegar: 3 tbsp, minor
+  cumin: 2 tsp, minor
+  chilli: chilli-flakes 1 tsp, optional
+  water: 480 ml
+  oil: 150 ml
+  salt: 2 tsp
+steps: { boil: 20, fry: "20, during", steam: 20, sauce: "15, during", boil-pasta: "15, of pasta, during", plate: 3 }
+en:
+  title: "Koshari"
+  boil: "Boil {the lentil} in plenty of water for {time}, until nearly tender, and drain."
+  fry: "Fry {the onion} in {the oil} over a medium heat until deep brown. Drain on paper, keeping the oil."
+  steam: "Put {the rice+lentil+water} in a pan with a spoonful of that oil and half of {the cumin+salt}. Cover and cook gently for {time}."
+  sauce: "Fry {the garlic} in another spoonful. Add {the vinegar+tomato+chilli} with the remaining seasoning and simmer for {time}."
+  plate: "Warm {the chickpea}. Layer on the rice with {the pasta}, and top with the sauce and {the onion}."
+  tips: "Spread the onions out, and they crisp as they cool."
+es:
+  title: "Koshari"
+  boil: "Hierve {el lentil} {time} en abundante agua, hasta casi ablandar, y escurre."
+  fry: "Fríe {el onion} en {el oil} a fuego medio hasta un dorado oscuro. Escurre sobre papel y guarda el aceite."
+  steam: "Pon {el rice+lentil+water} en una olla con una cucharada de ese aceite y la mitad {del cumin+salt}. Tapa y cocina {time} a fuego suave."
+  sauce: "Sofríe {el garlic} en otra cucharada. Añade {el vinegar+tomato+chilli} con el resto del condimento y cocina {time}."
+  plate: "Calienta {el chickpea}. Sirve sobre el arroz con {el pasta} y corona con la salsa y {el onion}."
+  tips: "Extiende bien la cebolla: se vuelve crujiente al enfriarse."
+pt:
+  title: "Koshari"
+  boil: "Ferva {o lentil} em bastante água por {time}, até quase amaciar, e escorra."
+  fry: "Frite {o onion} {no oil} em fogo médio até escurecer. Escorra em papel e guarde o óleo."
+  steam: "Ponha {o rice+lentil+water} em uma panela com uma colher desse óleo e metade {do cumin+salt}. Tampe e cozinhe em fogo baixo por {time}."
+  sauce: "Refogue {o garlic} em outra colher. Junte {o vinegar+tomato+chilli} com o resto do tempero e cozinhe por {time}."
+  plate: "Aqueça {o chickpea}. Sirva sobre o arroz com {o pasta} e cubra com o molho e {o onion}."
+  tips: "Espalhe bem a cebola: fica crocante ao esfriar."
+fr:
+  title: "Koshari"
+  aka: [kochari]
+  boil: "Cuisez {le lentil} {time} à grande eau, en gardant un peu de fermeté, et égouttez."
+  fry: "Faites brunir {le onion} dans {le oil} à feu moyen. Égouttez sur du papier et gardez l'huile."
+  steam: "Réunissez {le rice+lentil+water} avec une cuillerée de cette huile et la moitié {du cumin+salt}. Couvrez et cuisez {time} à feu doux."
+  sauce: "Faites revenir {le garlic} dans une autre cuillerée. Ajoutez {le vinegar+tomato+chilli} avec le reste de l'assaisonnement et laissez mijoter {time}."
+  plate: "Réchauffez {le chickpea}. Dressez sur le riz avec {le pasta}, nappez de sauce et ajoutez {le onion}."
+  tips: "Étalez bien les oignons : ils croustillent en refroidissant."
+de:
+  title: "Koshari"
+  aka: [Koschari]
+  boil: "{Den lentil} in reichlich Wasser {time} knapp gar kochen und abgießen."
+  fry: "{Den onion} {im oil} bei mittlerer Hitze dunkelbraun braten. Auf Papier abtropfen lassen, das Öl aufheben."
+  steam: "{Den rice+lentil+water} mit einem Löffel des Öls und der Hälfte von {cumin+salt} zugedeckt {time} sanft garen."
+  sauce: "{Den garlic} in einem weiteren Löffel Öl anbraten. {Den vinegar+tomato+chilli} mit den übrigen Gewürzen zugeben und {time} köcheln."
+  plate: "{Den chickpea} erwärmen. Mit {dem pasta} auf den Reis schichten, die Sauce und {den onion} daraufgeben."
+  tips: "Die Zwiebeln gut ausbreiten, sie werden beim Abkühlen knusprig."
+it:
+  title: "Koshari"
+  boil: "Lessate {il lentil} in molta acqua per {time}, fino quasi a cottura, e scolate."
+  fry: "Friggete {il onion} {nel oil} a fuoco medio fino a un bruno intenso. Scolate su carta e tenete l'olio."
+  steam: "Mettete in pentola {il rice+lentil+water} con un cucchiaio di quell'olio e metà di {cumin+salt}. Coprite e cuocete {time} a fuoco dolce."
+  sauce: "Soffriggete {il garlic} in un altro cucchiaio. Unite {il vinegar+tomato+chilli} con il condimento rimasto e cuocete {time}."
+  plate: "Scaldate {il chickpea}. Disponete sul riso con {il pasta} e completate con il sugo e {il onion}."
+  tips: "Allargate bene le cipolle: raffreddandosi diventano croccanti."

@@ -1,0 +1,51 @@
+home: [FR, BE, CH, GB, IT]
+family: custard
+classic: true
+serves: 6
+prep: 3
+aka: [crème caramel, crème renversée]
+items:
+  milk: 600 ml, core
+  egg: 5, core
+  sugar: 80 g
+  vanilla: vanilla-pod 1, minor
+  caramel: sugar 120 g, for-caramel
+steps: { heat-oven: 150C, melt: 8, mix: 8, bake: 40 + 40, chill: 4h }
+en:
+  title: "Crème caramel"
+  melt: "Cook {the caramel} with a spoonful of water, without stirring, until amber. Pour into ramekins at once."
+  mix: "Heat {the milk} with {the vanilla}. Stir {the egg+sugar} together, gradually add the hot liquid and strain into the ramekins."
+  bake: "Bake in a hot water bath for {time}, until just set, and leave to cool."
+  tips: "To serve, run a knife round the edge and turn out."
+es:
+  title: "Crème caramel francesa"
+  melt: "Calienta {el caramel} con una cucharada de agua, sin remover, hasta un color ámbar. Reparte enseguida en flaneras."
+  mix: "Calienta {el milk} con {el vanilla}. Mezcla {el egg+sugar}, añade el líquido poco a poco y cuela sobre los moldes."
+  bake: "Hornea {time} al baño maría, hasta que apenas cuaje, y deja enfriar."
+  tips: "Para servir, pasa un cuchillo por el borde y desmolda."
+pt:
+  title: "Crème caramel"
+  melt: "Aqueça {o caramel} com uma colher de água, sem mexer, até ficar âmbar. Distribua logo em forminhas."
+  mix: "Aqueça {o milk} com {o vanilla}. Misture {o egg+sugar}, junte o líquido aos poucos e coe sobre as forminhas."
+  bake: "Asse em banho-maria por {time}, só até firmar, e deixe esfriar."
+  tips: "Para servir, passe uma faca na borda e desenforme."
+fr:
+  title: "Crème caramel"
+  aka: [œufs au lait, crème aux œufs, flan au caramel]
+  melt: "Cuisez {le caramel} avec une cuillerée d'eau, sans remuer, jusqu'à une couleur ambrée. Versez aussitôt dans des ramequins."
+  mix: "Chauffez {le milk} avec {le vanilla}. Mélangez {le egg+sugar}, versez le liquide peu à peu et filtrez dans les ramequins."
+  bake: "Enfournez {time} au bain-marie, jusqu'à ce que ce soit juste pris, puis laissez refroidir."
+  tips: "Pour servir, passez une lame sur le pourtour et retournez."
+de:
+  title: "Crème caramel"
+  aka: [Karamellköpfli]
+  melt: "{Den caramel} mit einem Löffel Wasser ohne Rühren bernsteinfarben kochen. Sofort in Förmchen gießen."
+  mix: "{Den milk} mit {dem vanilla} erhitzen. {Den egg+sugar} verrühren, die Flüssigkeit langsam zugießen und durch ein Sieb einfüllen."
+  bake: "Im heißen Wasserbad {time} backen, bis die Masse gerade stockt, und abkühlen lassen."
+  tips: "Zum Servieren den Rand lösen und stürzen."
+it:
+  title: "Crème caramel"
+  melt: "Cuocete {il caramel} con un cucchiaio d'acqua, senza mescolare, fino al colore ambrato. Versate subito negli stampini."
+  mix: "Scaldate {il milk} con {il vanilla}. Mescolate {il egg+sugar}, unite il liquido poco alla volta e filtrate negli stampini."
+  bake: "Infornate a bagnomaria per {time}, finché è appena rappreso, e fate raffreddare."
+  tips: "Per servire, passate una lama sul bordo e capovolgete."

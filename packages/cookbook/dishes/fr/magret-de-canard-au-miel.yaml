@@ -1,0 +1,51 @@
+home: [FR]
+family: steak
+classic: true
+serves: 4
+prep: 3
+aka: [magret de canard, magret de canard au miel, magret]
+items:
+  duck: duck-breast 700 g, core
+  honey: 3 tbsp
+  vinegar: balsamic-vinegar 3 tbsp
+  salt: to-taste
+  pepper: to-taste
+steps: { render: 10, turn: 4 + 5, sauce: "3, during" }
+en:
+  title: "Duck breast with honey"
+  render: "Score the skin of {the duck} in a lattice and season with {salt+pepper}. Lay skin down in a cold pan and cook over a medium heat for {time}, pouring off the fat, until crisp."
+  turn: "Turn and cook for {time}, or longer for well done. Rest for {time2}."
+  sauce: "Empty the pan of fat and boil {the honey+vinegar} in it until syrupy. Slice the meat and spoon over."
+  tips: "Keep the fat for frying {potato}."
+es:
+  title: "Magret de pato con miel"
+  aka: [magret de pato]
+  render: "Marca en rombos la piel {del duck} y sazona con {salt+pepper}. Pon en una sartén fría, con la piel abajo, y cocina {time} a fuego medio, retirando la grasa, hasta que cruja."
+  turn: "Gira y cocina {time}, o más si quieres la carne bien cocida. Deja reposar {time2}."
+  sauce: "Quita la grasa de la sartén y reduce en ella {el honey+vinegar}. Corta la carne y salsea."
+  tips: "Guarda la grasa para saltear {potato}."
+pt:
+  title: "Magret de pato com mel"
+  aka: [magret de pato]
+  render: "Risque a pele {do duck} em losangos e tempere com {salt+pepper}. Ponha em uma frigideira fria, com a pele para baixo, e cozinhe por {time} em fogo médio, escorrendo a gordura, até ficar crocante."
+  turn: "Vire e cozinhe por {time}, ou mais se quiser a carne bem cozida. Deixe descansar por {time2}."
+  sauce: "Tire a gordura da frigideira e reduza nela {o honey+vinegar}. Fatie a carne e regue."
+  tips: "Guarde a gordura para dourar {potato}."
+fr:
+  title: "Magret de canard au miel"
+  render: "Quadrillez la peau {du duck} et assaisonnez {de salt+pepper}. Posez côté peau dans une poêle froide et cuisez {time} à feu moyen, en vidant la graisse, jusqu'à ce qu'elle croustille."
+  turn: "Retournez et cuisez {time}, ou davantage pour une viande cuite à cœur. Laissez reposer {time2}."
+  sauce: "Dégraissez la poêle et faites-y réduire {le honey+vinegar} en sirop. Tranchez la viande et nappez."
+  tips: "Gardez la graisse pour sauter {du potato}."
+de:
+  title: "Entenbrust mit Honig"
+  render: "Die Haut {vom duck} rautenförmig einritzen und mit {salt+pepper} würzen. Auf der Hautseite in eine kalte Pfanne legen und bei mittlerer Hitze {time} knusprig braten, das Fett abgießen."
+  turn: "Wenden und {time} braten, für durchgegartes Fleisch länger. {time2} ruhen lassen."
+  sauce: "{Den honey+vinegar} in der entfetteten Pfanne sirupartig einkochen. Das Fleisch aufschneiden und damit beträufeln."
+  tips: "Das Fett zum Braten von {potato} aufheben."
+it:
+  title: "Petto d'anatra al miele"
+  render: "Incidete a rombi la pelle {del duck} e condite con {salt+pepper}. Mettete in padella fredda dal lato della pelle e cuocete {time} a fuoco medio, scolando il grasso, finché è croccante."
+  turn: "Girate e cuocete {time}, o di più per una carne ben cotta. Fate riposare {time2}."
+  sauce: "Sgrassate la padella e fatevi restringere {il honey+vinegar}. Affettate la carne e irrorate."
+  tips: "Tenete il grasso per rosolare {il potato}."

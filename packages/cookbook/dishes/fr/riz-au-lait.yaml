@@ -1,0 +1,48 @@
+home: [FR, BE]
+family: pudding
+classic: true
+serves: 4
+prep: 1
+aka: [riz au lait, riz au lait à la vanille]
+items:
+  rice: short-grain-rice or risotto-rice 120 g, core
+  milk: 1 l, core
+  sugar: 70 g
+  vanilla: vanilla-pod 1, minor
+steps: { blanch: 5, simmer: 35, finish: 5 }
+en:
+  title: "French vanilla rice pudding"
+  blanch: "Boil {the rice} in water briefly and drain."
+  simmer: "Bring {the milk} to a simmer with {the vanilla}. Add the grains and cook very gently for {time}, stirring often, until soft."
+  finish: "Stir in {the sugar} and cook for {time} more. Serve warm or chilled."
+  tips: "Stop while it is still runny, as it thickens on cooling."
+es:
+  title: "Riz au lait francés"
+  blanch: "Da un hervor corto {al rice} en agua y escurre."
+  simmer: "Calienta {el milk} con {el vanilla}. Añade los granos y cocina {time} a fuego muy suave, removiendo a menudo, hasta que estén tiernos."
+  finish: "Incorpora {el sugar} y cocina {time} más. Sirve tibio o frío."
+  tips: "Retíralo aún algo líquido, porque espesa al enfriarse."
+pt:
+  title: "Arroz-doce francês"
+  blanch: "Afervente {o rice} em água e escorra."
+  simmer: "Aqueça {o milk} com {o vanilla}. Junte os grãos e cozinhe em fogo bem baixo por {time}, mexendo sempre, até amaciar."
+  finish: "Misture {o sugar} e cozinhe por mais {time}. Sirva morno ou gelado."
+  tips: "Desligue ainda ralo, pois engrossa ao esfriar."
+fr:
+  title: "Riz au lait"
+  blanch: "Blanchissez {le rice} un instant à l'eau bouillante et égouttez."
+  simmer: "Faites frémir {le milk} avec {le vanilla}. Versez les grains et cuisez {time} à tout petit feu, en remuant souvent, jusqu'à ce qu'ils soient fondants."
+  finish: "Ajoutez {le sugar} et poursuivez {time}. Servez tiède ou froid."
+  tips: "Arrêtez quand il est encore coulant : il épaissit en refroidissant."
+de:
+  title: "Französischer Vanille-Milchreis"
+  blanch: "{Den rice} kurz in Wasser aufkochen und abgießen."
+  simmer: "{Den milk} mit {dem vanilla} erhitzen. Die Körner zugeben und bei kleinster Hitze {time} weich köcheln, oft umrühren."
+  finish: "{Den sugar} einrühren und noch {time} köcheln. Lauwarm oder kalt servieren."
+  tips: "Noch flüssig vom Herd nehmen, er dickt nach."
+it:
+  title: "Riso al latte alla francese"
+  blanch: "Sbollentate {il rice} in acqua e scolate."
+  simmer: "Scaldate {il milk} con {il vanilla}. Unite i chicchi e cuocete {time} a fuoco dolcissimo, mescolando spesso, finché sono morbidi."
+  finish: "Aggiungete {il sugar} e cuocete altri {time}. Servite tiepido o freddo."
+  tips: "Spegnete quando è ancora fluido: raffreddandosi si addensa."

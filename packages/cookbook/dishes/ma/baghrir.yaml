@@ -1,0 +1,53 @@
+home: [MA, DZ]
+family: pancake
+classic: true
+serves: 4
+prep: 3
+aka: [baghrir, beghrir]
+items:
+  semolina: 250 g, core
+  flour: 60 g
+  yeast: 5 g, core
+  powder: baking-powder 2 tsp
+  water: 500 ml, lukewarm
+  salt: 0.5 tsp
+  butter: 50 g
+  honey: 80 g
+steps: { blend: 3 + 30, cook: 25, dress: 2 }
+en:
+  title: "Baghrir (thousand-hole pancakes)"
+  blend: "Blend {the semolina+flour+yeast+powder+water+salt} for {time}, until perfectly smooth. Cover and leave for {time2}, until frothy."
+  cook: "Pour small ladlefuls into a dry non-stick pan over a medium heat. Cook on one side only, until covered in holes and dry on top."
+  dress: "Melt {the butter} with {the honey} and spoon over."
+  tips: "If few holes form, thin the batter with a little water."
+es:
+  title: "Baghrir (crepes de mil agujeros)"
+  blend: "Tritura {el semolina+flour+yeast+powder+water+salt} {time}, hasta que quede muy fino. Tapa y deja {time2}, hasta que espume."
+  cook: "Vierte cucharones pequeños en una sartén antiadherente seca, a fuego medio. Cocina por un solo lado, hasta que se llenen de agujeros y se sequen."
+  dress: "Derrite {el butter} con {el honey} y riega por encima."
+  tips: "Si salen pocos agujeros, aligera la masa con un poco de agua."
+pt:
+  title: "Baghrir (panquecas de mil furos)"
+  blend: "Bata {o semolina+flour+yeast+powder+water+salt} por {time}, até ficar bem liso. Cubra e deixe por {time2}, até espumar."
+  cook: "Despeje conchas pequenas em uma frigideira antiaderente seca, em fogo médio. Cozinhe de um lado só, até encher de furos e secar por cima."
+  dress: "Derreta {o butter} com {o honey} e regue."
+  tips: "Se surgirem poucos furos, afine a massa com um pouco de água."
+fr:
+  title: "Baghrir (crêpes mille trous)"
+  aka: [crêpes mille trous]
+  blend: "Mixez {le semolina+flour+yeast+powder+water+salt} {time}, jusqu'à obtenir une pâte très lisse. Couvrez et laissez mousser {time2}."
+  cook: "Versez de petites louches dans une poêle antiadhésive sèche, à feu moyen. Cuisez d'un seul côté, jusqu'à ce que le dessus soit troué et sec."
+  dress: "Faites fondre {le butter} avec {le honey} et arrosez-en les crêpes."
+  tips: "S'il y a peu de trous, détendez la pâte avec un peu d'eau."
+de:
+  title: "Baghrir (Tausend-Löcher-Fladen)"
+  blend: "{Den semolina+flour+yeast+powder+water+salt} {time} ganz glatt mixen. Zugedeckt {time2} schaumig gehen lassen."
+  cook: "Kleine Kellen in eine trockene beschichtete Pfanne geben. Bei mittlerer Hitze nur von einer Seite backen, bis die Oberfläche löchrig und trocken ist."
+  dress: "{Den butter} mit {dem honey} schmelzen und darüberträufeln."
+  tips: "Bilden sich kaum Löcher, den Teig mit etwas Wasser verdünnen."
+it:
+  title: "Baghrir (crespelle dai mille buchi)"
+  blend: "Frullate {il semolina+flour+yeast+powder+water+salt} per {time}, finché la pastella è liscissima. Coprite e lasciate {time2}, finché fa la schiuma."
+  cook: "Versate piccoli mestoli in una padella antiaderente asciutta, a fuoco medio. Cuocete da un solo lato, finché la superficie è bucherellata e asciutta."
+  dress: "Sciogliete {il butter} con {il honey} e irrorate."
+  tips: "Se si formano pochi buchi, allungate con un po' d'acqua."

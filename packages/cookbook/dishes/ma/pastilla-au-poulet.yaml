@@ -1,0 +1,63 @@
+home: [MA]
+family: pie
+classic: true
+serves: 6
+difficulty: medium
+prep: 15
+aka: [pastilla, bastilla, b'stilla, pastilla au poulet]
+items:
+  chicken: chicken-thigh 800 g, core
+  pastry: brick-pastry or filo-pastry 10 sheet, core
+  onion: 3, chopped-fine
+  egg: 5, beaten
+  almond: 150 g, core, toasted
+  cilantro: 1 bunch, chopped
+  spice: ras-el-hanout 3 tsp, minor
+  cinnamon: 2 tsp, minor
+  sugar: icing-sugar 50 g
+  butter: 100 g, melted
+  salt: 1.5 tsp
+steps: { braise: 40, reduce: 15 + 15, heat-oven: 190C, build: 15, bake: 30 }
+en:
+  title: "Chicken pastilla"
+  braise: "Simmer {the chicken+onion+cilantro+spice+salt} covered, with a third of {the butter} and a glass of water, for {time}, until cooked through. Lift out the meat and shred it."
+  reduce: "Boil the sauce almost dry, stir in {the egg} until set and leave to cool. Crush {the almond} with half of {the sugar+cinnamon}."
+  build: "Brush {the pastry} with the remaining butter and overlap in a {pan 26} tin, overhanging, keeping two back. Layer in the meat, egg and nuts, fold over and cover with the last sheets."
+  bake: "Bake for {time}, until golden. Turn out and decorate with the rest of {the sugar+cinnamon}."
+  tips: "The filling must be dry, or the base goes soggy."
+es:
+  title: "Pastela de pollo"
+  aka: [pastela, pastela marroquí]
+  braise: "Guisa {el chicken+onion+cilantro+spice+salt} {time}, con tapa, con un tercio {del butter} y un vaso de agua, hasta que la carne esté bien cocida. Sácala y desmenúzala."
+  reduce: "Reduce la salsa casi del todo, cuaja en ella {el egg} y deja enfriar. Machaca {el almond} con la mitad {del sugar+cinnamon}."
+  build: "Pinta {el pastry} con el resto {del butter} y solapa en un molde de {pan 26}, dejando que sobresalga; reserva dos hojas. Pon en capas la carne, el huevo y las almendras, cierra y cubre con las reservadas."
+  bake: "Hornea {time}, hasta dorar. Desmolda y decora con el resto {del sugar+cinnamon}."
+  tips: "El relleno debe quedar seco, o la base se ablanda."
+pt:
+  title: "Pastilla de frango"
+  braise: "Cozinhe {o chicken+onion+cilantro+spice+salt} por {time}, com tampa, com um terço {do butter} e um copo de água, até a carne ficar bem cozida. Retire e desfie."
+  reduce: "Reduza o molho até quase secar, mexa nele {o egg} até firmar e deixe esfriar. Triture {o almond} com metade {do sugar+cinnamon}."
+  build: "Pincele {o pastry} com o resto {do butter} e sobreponha em uma forma de {pan 26}, com sobra nas bordas; reserve duas folhas. Faça camadas de carne, ovo e amêndoa, feche e cubra com as reservadas."
+  bake: "Asse por {time}, até dourar. Desenforme e decore com o resto {do sugar+cinnamon}."
+  tips: "O recheio deve ficar seco, ou a base amolece."
+fr:
+  title: "Pastilla au poulet"
+  braise: "Faites mijoter {le chicken+onion+cilantro+spice+salt} {time} à couvert, avec un tiers {du butter} et un verre d'eau, jusqu'à ce que la viande soit cuite à cœur. Retirez-la et effilochez-la."
+  reduce: "Réduisez la sauce presque à sec, brouillez-y {le egg} et laissez refroidir. Concassez {le almond} avec la moitié {du sugar+cinnamon}."
+  build: "Badigeonnez {le pastry} du reste {du butter} et disposez en rosace dans un moule de {pan 26}, en laissant déborder ; gardez-en deux. Superposez viande, œufs et amandes, rabattez et couvrez des deux dernières."
+  bake: "Faites dorer {time} au four. Démoulez et décorez avec le reste {du sugar+cinnamon}."
+  tips: "La farce doit être sèche, sinon le fond ramollit."
+de:
+  title: "Marokkanische Pastilla"
+  braise: "{Den chicken+onion+cilantro+spice+salt} mit einem Drittel {vom butter} und einem Glas Wasser zugedeckt {time} schmoren, bis das Fleisch durchgegart ist. Herausnehmen und zerzupfen."
+  reduce: "Die Sauce fast trocken einkochen, {den egg} darin stocken und abkühlen lassen. {Den almond} mit der Hälfte von {sugar+cinnamon} zerstoßen."
+  build: "{Den pastry} mit der übrigen Butter bestreichen und bis auf zwei Blätter überhängend in eine Form ({pan 26}) legen. Fleisch, Ei und Mandeln einschichten, zuklappen und mit den letzten Blättern bedecken."
+  bake: "{time} goldbraun backen. Stürzen und mit dem Rest von {sugar+cinnamon} verzieren."
+  tips: "Die Füllung muss trocken sein, sonst weicht der Boden durch."
+it:
+  title: "Pastilla di pollo"
+  braise: "Stufate coperto {il chicken+onion+cilantro+spice+salt} per {time}, con un terzo {del butter} e un bicchiere d'acqua, finché la carne è ben cotta. Toglietela e sfilacciatela."
+  reduce: "Fate quasi asciugare il fondo, rapprendetevi {il egg} e fate raffreddare. Pestate {il almond} con metà di {sugar+cinnamon}."
+  build: "Spennellate {il pastry} con il resto {del butter} e sovrapponete in uno stampo da {pan 26}, lasciando sbordare; tenete due fogli. Fate strati di carne, uova e mandorle, richiudete e coprite con gli ultimi fogli."
+  bake: "Infornate per {time}, fino a doratura. Sformate e decorate con il resto di {sugar+cinnamon}."
+  tips: "Il ripieno deve essere asciutto, o la base si inzuppa."

@@ -1,0 +1,45 @@
+home: [PA]
+family: flatbread
+classic: true
+serves: 4
+prep: 3
+aka: [hojaldras, hojaldres panameños, hojaldra]
+items:
+  flour: 300 g, core
+  powder: baking-powder 2 tsp
+  sugar: 2 tsp, minor
+  salt: 1 tsp
+  water: 175 ml, lukewarm
+  fat: oil 2 tbsp, for-dough
+  oil: for-frying
+steps: { knead: 8 + 60, heat-frying-oil: "5, 185C, of oil", fry: 12 }
+en:
+  title: "Hojaldras (Panamanian fry bread)"
+  knead: "Knead {the flour+powder+sugar+salt+water+fat} for {time}, until soft and smooth. Divide into small balls, cover and rest for {time2}."
+  fry: "Stretch each by hand into a thin round and slit the middle. Fry one at a time, turning once, until blistered and golden."
+  tips: "If the dough springs back, let it rest longer."
+es:
+  title: "Hojaldras panameñas"
+  knead: "Amasa {el flour+powder+sugar+salt+water+fat} {time}, hasta tener una masa suave. Forma bolas pequeñas, tapa y deja reposar {time2}."
+  fry: "Estira cada una con las manos hasta dejarla fina y haz un corte en el centro. Fríe de una en una, con una vuelta, hasta que se inflen y se doren."
+  tips: "Si la masa se encoge, déjala reposar más."
+pt:
+  title: "Hojaldras do Panamá"
+  knead: "Sove {o flour+powder+sugar+salt+water+fat} por {time}, até a massa ficar macia. Divida em bolinhas, cubra e deixe descansar por {time2}."
+  fry: "Estique cada uma com as mãos até ficar fina e faça um corte no meio. Frite uma a uma, virando, até formar bolhas e dourar."
+  tips: "Se a massa encolher, deixe descansar mais."
+fr:
+  title: "Hojaldras du Panama"
+  knead: "Pétrissez {le flour+powder+sugar+salt+water+fat} {time}, jusqu'à obtenir une pâte souple. Divisez en petites boules, couvrez et laissez reposer {time2}."
+  fry: "Étirez chacune à la main en un disque fin et fendez le centre. Faites frire une à une, en retournant, jusqu'à ce qu'elles cloquent et dorent."
+  tips: "Si la pâte se rétracte, laissez-la reposer encore."
+de:
+  title: "Hojaldras aus Panama"
+  knead: "{Den flour+powder+sugar+salt+water+fat} {time} weich und glatt kneten. In eigroße Kugeln teilen und zugedeckt {time2} ruhen lassen."
+  fry: "Von Hand dünn ausziehen und mittig einschneiden. Einzeln frittieren und wenden, bis sie Blasen werfen und goldgelb sind."
+  tips: "Zieht sich der Teig zusammen, länger ruhen lassen."
+it:
+  title: "Hojaldras di Panama"
+  knead: "Impastate {il flour+powder+sugar+salt+water+fat} per {time}, finché l'impasto è morbido. Dividete in palline, coprite e fate riposare {time2}."
+  fry: "Allargatele a mano in dischi sottili e incidete il centro. Friggetele una alla volta, girando, finché fanno le bolle e dorano."
+  tips: "Se l'impasto si ritira, fatelo riposare ancora."

@@ -1,0 +1,45 @@
+home: [PE]
+family: ceviche
+serves: 4
+prep: 10
+aka: [tiradito, tiradito de pescado]
+items:
+  fish: corvina or sea-bass or sole 450 g, core, skinless
+  lime: 8, core, juiced
+  amarillo: aji-amarillo-paste 3 tbsp, core
+  garlic: 1 clove, minor
+  ginger: 5 g, optional
+  oil: 2 tbsp
+  cilantro: 1 tbsp, optional, chopped-fine
+  salt: 1 tsp
+steps: { blend: 3, slice: 8 }
+en:
+  title: "Tiradito"
+  blend: "Blend the juice of {the lime} with {the amarillo+garlic+ginger+oil} and half of {the salt}. Strain and keep cold."
+  slice: "Slice {the fish} on the slant, {3 mm} thick, and lay on cold plates. Sprinkle with the remaining salt, pour over the sauce[, add {the cilantro}] and serve at once."
+  tips: "The fish stays raw: buy it previously frozen and suitable for eating raw, and do not serve it to children or anyone pregnant or frail."
+es:
+  title: "Tiradito de pescado"
+  blend: "Tritura el zumo {del lime} con {el amarillo+garlic+ginger+oil} y la mitad {del salt}. Cuela y guarda en frío."
+  slice: "Corta {el fish} al sesgo en láminas de {3 mm} y extiende en platos fríos. Sazona con la sal restante, baña con la salsa[, añade {el cilantro}] y sirve al momento."
+  tips: "El pescado queda crudo: cómpralo congelado y apto para ello, y no lo sirvas a niños, embarazadas ni personas frágiles."
+pt:
+  title: "Tiradito"
+  blend: "Bata o suco {do lime} com {o amarillo+garlic+ginger+oil} e metade {do salt}. Coe e mantenha gelado."
+  slice: "Fatie {o fish} na diagonal, com {3 mm}, e disponha em pratos frios. Tempere com o sal restante, regue com o molho[, salpique {o cilantro}] e sirva na hora."
+  tips: "O peixe fica cru: compre-o congelado e próprio para isso, e não sirva a crianças, grávidas ou pessoas frágeis."
+fr:
+  title: "Tiradito"
+  blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil} et la moitié {du salt}. Filtrez et gardez au frais."
+  slice: "Tranchez {le fish} en biais, sur {3 mm}, et étalez sur des assiettes froides. Ajoutez le reste du sel, nappez de sauce[, parsemez {de cilantro}] et servez aussitôt."
+  tips: "Le poisson reste cru : prenez-le congelé à cet effet, et évitez-le pour les enfants, les femmes enceintes et les personnes fragiles."
+de:
+  title: "Tiradito"
+  blend: "Den Saft {vom lime} mit {amarillo+garlic+ginger+oil} sowie der Hälfte {vom salt} pürieren. Durchsieben und kalt stellen."
+  slice: "{Den fish} schräg in Scheiben von {3 mm} schneiden und auf kalte Teller legen. Mit dem übrigen Salz würzen, mit der Sauce übergießen[, mit {cilantro} bestreuen] und sofort servieren."
+  tips: "Der Fisch bleibt roh: tiefgekühlte Ware zum Rohverzehr kaufen und nicht Kindern, Schwangeren oder Geschwächten servieren."
+it:
+  title: "Tiradito"
+  blend: "Frullate il succo {del lime} con {amarillo+garlic+ginger+oil} e metà {del salt}. Filtrate e tenete al freddo."
+  slice: "Affettate {il fish} in sbieco a {3 mm} e stendete su piatti freddi. Condite con il sale rimasto, irrorate di salsa[, unite {il cilantro}] e servite subito."
+  tips: "Il pesce resta crudo: compratelo abbattuto e non servitelo a bambini, donne incinte o persone fragili."
