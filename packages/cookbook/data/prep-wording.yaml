@@ -7,6 +7,7 @@ chopped:
 chopped-rough:
   - { for: [vegetables, fruit, mushrooms, meat, fish, seafood, charcuterie], fr: en gros morceaux, it: a pezzi }
 sliced:
+  - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
   - { for: [onion], es: en juliana, es-419: en tiras, fr: "{x=émincé}", it: "{x=affettato}", de: in Streifen }
   - { for: [leek, spring-onion], es: en rodajas, pt: em rodelas, fr: "{x=émincé}", it: a rondelle, de: in Ringen }
   - { for: [mushrooms, garlic, cabbage, fennel, celery], fr: "{x=émincé}" }
@@ -29,6 +30,7 @@ wedges:
 diced:
   - { for: [cherry-tomato], en: halved, es: por la mitad, pt: ao meio, fr: "{x=coupé} en deux", de: halbiert, it: "{x=tagliato} a metà" }
 sliced-thick:
+  - { for: [sausage, smoked-sausage, frankfurter, chorizo], es: en rodajas gruesas, pt: em rodelas grossas, fr: en grosses rondelles, it: a rondelle spesse }
   - { for: [cheeses, charcuterie], es: en lonchas gruesas, es-419: en rebanadas gruesas }
   - { for: [meat, tofu], es: en filetes gruesos }
   - { for: [breads], es: en rebanadas gruesas }

@@ -675,6 +675,16 @@ pt-PT:
   distribua em taças: distribua por taças
   rendem: dão
   panela grossa: panela de fundo grosso
+  médio-alto: médio-forte
+  assadeira funda: tabuleiro fundo
+  assadeira rasa: tabuleiro raso
+  em uma assadeira funda: num tabuleiro fundo
+  em uma assadeira rasa: num tabuleiro raso
+  em uma assadeira pequena: num tabuleiro pequeno
+  em uma assadeira média: num tabuleiro médio
+  em uma assadeira grande untada: num tabuleiro grande untado
+  em uma assadeira grande forrada: num tabuleiro grande forrado
+  em uma assadeira untada e enfarinhada: num tabuleiro untado e enfarinhado
 
 fr-CA:
   papier sulfurisé: papier parchemin

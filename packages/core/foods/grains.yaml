@@ -145,6 +145,7 @@ oats:
   pt: aveia em flocos f > aveia f | aveia, aveia em flocos finos, aveia em flocos grossos
   pt-PT: flocos de aveia mp > aveia f
   fr: flocons d'avoine mp | avoine, gruau d'avoine
+  fr-CA: flocons d'avoine mp | gruau
   de: Haferflocken p ^Hafer | Hafer, zarte Haferflocken, kernige Haferflocken, Schmelzflocken, Oats
   it: fiocchi d'avena mp > avena f | avena, fiocchi di avena, avena in fiocchi
 steel-cut-oats:

@@ -311,6 +311,7 @@ goose:
   safety: done
   en: goose/geese | goose leg, goose breast
   es: oca/ocas f | ganso
+  es-419: ganso/gansos m
   pt: ganso/gansos m
   fr: oie/oies f | cuisse d'oie
   de: Gans/Gänse f ^Gänse | Gänsekeule, Gänsebrust, Gansl

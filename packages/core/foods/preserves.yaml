@@ -123,7 +123,7 @@ gherkin:
   pt-PT: cornichon/cornichons m
   fr: cornichon/cornichons m | cornichons aigres-doux, cornichons à l'aneth
   de: Gewürzgurke/Gewürzgurken f | saure Gurken, Cornichons, eingelegte Gurken, Salzgurken
-  de-AT: Essiggurkerl/Essiggurkerln n
+  de-AT: Essiggurkerl/Essiggurkerln n | Gurkerl
   de-CH: Essiggurke/Essiggurken f
   it: cetriolino sott'aceto/cetriolini sott'aceto m > cetriolino/cetriolini m | cetriolini sottaceto
 pickled-onion:

@@ -233,8 +233,8 @@ black-eyed-pea:
   es-CL: poroto de ojo negro cocido/porotos de ojo negro cocidos m > poroto/porotos m
   es-PE: frejol castilla cocido/frejoles castilla cocidos m > frejol/frejoles m
   es-CO: frijol cabecita negra cocido/frijoles cabecita negra cocidos m > frijol/frijoles m
-  pt: feijão-fradinho cozido m > feijão m | feijão-fradinho, feijão-de-corda, feijão-caupi, feijão-macassar
-  pt-PT: feijão-frade cozido m > feijão m | feijão-frade
+  pt: feijão-fradinho cozido m > feijão-fradinho m | feijão-fradinho, feijão-de-corda, feijão-caupi, feijão-macassar
+  pt-PT: feijão-frade cozido m > feijão-frade m | feijão-frade
   fr: haricot cornille cuit/haricots cornilles cuits m > cornille/cornilles m | cornilles, haricots cornilles, niébé, doliques à œil noir
   de: gekochte Augenbohne/gekochte Augenbohnen f > Bohne/Bohnen f | Augenbohnen, Schwarzaugenbohnen
   it: fagiolo dall'occhio lessato/fagioli dall'occhio lessati m > fagiolo/fagioli m | fagioli dall'occhio, fagioli con l'occhio

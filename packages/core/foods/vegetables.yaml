@@ -349,8 +349,8 @@ celery:
   pt-PT: aipo m
   fr: céleri branche m > céleri m | céleri, branche de céleri, branches de céleri
   de: Staudensellerie m | Stangensellerie, Bleichsellerie, Selleriestange
-  de-AT: Stangensellerie m > Sellerie m
-  de-CH: Stangensellerie m > Sellerie m
+  de-AT: Stangensellerie m
+  de-CH: Stangensellerie m
   it: sedano m | costa di sedano, coste di sedano, gambo di sedano, gambi di sedano
 radish:
   contains: []
@@ -1032,7 +1032,7 @@ pak-choi:
 brussels-sprout:
   contains: []
   pieceG: 18
-  en: Brussels sprout/Brussels sprouts > sprout/sprouts | brussel sprouts, sprouts
+  en: Brussels sprout/Brussels sprouts | brussel sprouts, sprouts
   es: col de Bruselas/coles de Bruselas f
   es-AR: repollito de Bruselas/repollitos de Bruselas m
   es-CL: repollito de Bruselas/repollitos de Bruselas m
