@@ -22,7 +22,8 @@ import type { Situation } from "./planning/choose";
 import { createPantryPlanner } from "./planning/from-pantry";
 import { EMPTY_PANTRY, stockPantry } from "./planning/pantry";
 import type { Plan } from "./planning/plan";
-import { writeRecipe, writeTitle } from "./write";
+import { writeTitle } from "./title";
+import { writeRecipe } from "./write";
 
 export type Generator = { lexicon: Lexicon; answer: (request: GenerateRequest) => Answer };
 

@@ -6,5 +6,7 @@ export { EMPTY_PANTRY, stockPantry } from "./planning/pantry";
 export { chosenFor, minutesOf, type Plan, planItems } from "./planning/plan";
 export { planTechnique } from "./planning/techniques";
 export { keysOf } from "./scope";
+export { textOf } from "./text/layers";
 export { allNodes, type Node, parseTemplate } from "./text/template";
-export { textOf, writeRecipe, writeTitle } from "./write";
+export { writeTitle } from "./title";
+export { writeRecipe } from "./write";

@@ -109,6 +109,9 @@ export function writeSubstitution(
   };
 }
 
+// Units that a food may have in its own name.
+const SHAPES = ["leaf", "sheet", "slice", "rasher", "stalk"];
+
 const namesUnit = (name: string, unit: string, place: Place): boolean =>
   fold(name).includes(fold(unitName(unit, false, place)).slice(0, 5));
 
@@ -118,8 +121,12 @@ function amountOf(choice: Choice, { batch, place }: Scope): Amount {
   const amount = measure(choice, batch, place.country);
   const { one, many } = nameOf(food, localeOf(place)).full;
   // "12 curry leaves", not "12 leaves curry leaf".
-  const isLeaf = amount.unit === "leaf" || amount.unit === "sheet";
-  if (isLeaf && one && many && namesUnit(one, amount.unit as string, place))
+  if (
+    SHAPES.includes(amount.unit ?? "") &&
+    one &&
+    many &&
+    namesUnit(one, amount.unit as string, place)
+  )
     return { ...amount, unit: null };
   if (amount.unit !== null || !amount.quantity || !food.pieceG || (one && many)) return amount;
   return weight(amount.quantity * food.pieceG, food, place.country);
@@ -137,7 +144,7 @@ function prepFor({ cookbook, lineage }: Kitchen, id: string, food: Food, locale:
 
 /** "3 branches de céleri", not "de céleri branche". */
 function withoutUnitWord(name: string, { unit }: Amount, food: Food, place: Place): string {
-  if (unit !== "stalk" && unit !== "slice" && unit !== "leaf" && unit !== "sheet") return name;
+  if (!unit || !SHAPES.includes(unit)) return name;
   const { full, short } = nameOf(food, localeOf(place));
   return namesUnit(name, unit, place)
     ? name.replace(formOf(full, false), formOf(short, false))
@@ -160,7 +167,9 @@ export function writeIngredient(
 
   const noteFor = (plural: boolean): string | null => {
     const subject = about(piece ? { one: "", many: "", gender: piece } : noun, plural, scope);
-    const preps = item.preps.map((id) =>
+    // Half a tomato is not halved again.
+    const wanted = item.preps.filter((id) => !(id.startsWith("halved") && (count ?? 1) < 1));
+    const preps = wanted.map((id) =>
       writePhrase(prepFor(kitchen, id, product.food, localeOf(place)), subject),
     );
     return [...preps, brandNote(product, diets, subject)].filter(Boolean).join(", ") || null;

@@ -67,7 +67,7 @@ function volume(ml: number, food: Food, country: string): Amount {
 function pieces(count: number, { id, group, pieceG = 0, is = id }: Food): Amount {
   const cuttable =
     PRODUCE.includes(group) && (pieceG >= 60 || (count < 0.75 && is.endsWith("chilli")));
-  const step = cuttable && count < 1.75 ? (count < 0.4 ? 0.25 : 0.5) : 1;
+  const step = cuttable && count < 1 ? (count < 0.4 ? 0.25 : 0.5) : 1;
   return { quantity: toStep(count, step), unit: null };
 }
 
@@ -113,7 +113,7 @@ export function measure(
     const grams = value * asked.pieceG;
     const count = grams / (food.pieceG ?? Number.MIN_VALUE);
     if (count > Math.max(3 * value, 8)) return weight(grams, food, country);
-    if (count > 1.4 * value || count < 0.7 * value) return pieces(count, food);
+    if (count > 1.8 * value || count < 0.55 * value) return pieces(count, food);
   }
   // A piece of cheese or a slice of ginger fills no cup.
   const isLoose = item.preps.some((prep) => /grated|crumbled|chopped/.test(prep));

@@ -5,38 +5,23 @@ import {
   type DietFlags,
   dependsOnBrand,
   forLocale,
-  type Locale,
-  localeChain,
   localeOf,
-  memo,
   type Place,
   type RecipeContent,
 } from "@finder/core";
 import { batchOf } from "./batch";
-import type { Formula, Step, Text } from "./cookbook";
+import type { Step, Text } from "./cookbook";
 import { writeIngredient, writeSubstitution } from "./ingredient";
 import type { Choice, Situation } from "./planning/choose";
 import { forFormula, minutesOf, type Plan, rangeOf, sourceRefOf, stepsOf } from "./planning/plan";
 import { inFull, mention, scopeOf, withAnyFood } from "./scope";
+import { textOf } from "./text/layers";
 import { PHRASES } from "./text/phrases";
-import { type Mentioned, type Scope, writeSentence } from "./text/sentence";
+import { type Scope, writeSentence } from "./text/sentence";
+import { writeTitle } from "./title";
 
 const MOST_EXTRAS = 3;
 const MOST_SUBSTITUTIONS = 4;
-
-const textsOf = memo((formula: Formula) =>
-  memo((locale: Locale): Text => {
-    const layers = localeChain(locale)
-      .reverse()
-      .flatMap((key) => formula.text[key] ?? []);
-    const steps =
-      layers.length > 1 ? Object.assign({}, ...layers.map((it) => it.steps)) : layers[0]?.steps;
-    return Object.assign({ tips: [], serve: [] }, ...layers, { steps });
-  }),
-);
-
-/** A formula's sentences, with a region's own in place of the language's. */
-export const textOf = (formula: Formula, locale: Locale): Text => textsOf(formula)(locale);
 
 function writeStep(
   { kitchen }: Situation,
@@ -57,19 +42,6 @@ function writeStep(
     });
   if (sentence === undefined) throw new Error(`step "${step.id}" names a food that is left out`);
   return sentence;
-}
-
-/** The diets for which a food of the dish had to be changed, unless its own title says so. */
-function adaptedFor({ diets }: Situation, { formula, choices }: Plan): Diet[] {
-  const changed = diets.filter((diet) =>
-    choices.some(({ asked, slot }) => !slot && breaks({ food: asked, labels: [] }, diet)),
-  );
-  const vegan = changed.includes("vegan") || formula.diets.includes("vegan");
-  return changed.filter(
-    (diet) =>
-      !formula.diets.includes(diet) &&
-      !(vegan && (diet === "vegetarian" || diet === "lactoseFree")),
-  );
 }
 
 function flagsOf({ diets }: Situation, { choices }: Plan): DietFlags {
@@ -110,21 +82,6 @@ const listed = ({ formula, choices }: Plan): Choice[] =>
           Number(a.product.food.staple ?? false) - Number(b.product.food.staple ?? false) ||
           ORDER[a.item.role] - ORDER[b.item.role],
       );
-
-export function writeTitle(situation: Situation, plan: Plan, place: Place): string {
-  const own = scopeOf(situation, plan, place, 1);
-  const any = withAnyFood({ ...situation, diets: [] }, plan, own);
-  // German steps call most cuts "das Fleisch", which makes no title.
-  const specific = (food: Mentioned): Mentioned =>
-    food.name.short.one === "Fleisch"
-      ? inFull({ ...food, name: { ...food.name, stem: food.name.stem ?? "Fleisch" } })
-      : food;
-  const scope = { ...any, foods: (key: string) => any.foods(key).map(specific) };
-  const title = writeSentence(textOf(plan.formula, localeOf(place)).title, scope);
-  if (!title) throw new Error("the title names a food that is left out");
-  const versions = adaptedFor(situation, plan).map((diet) => PHRASES[place.language].version[diet]);
-  return versions.length > 0 ? `${title} (${versions.join(", ")})` : title;
-}
 
 /** Writes a plan out as a recipe for a place and a number of servings. */
 export function writeRecipe(

@@ -87,7 +87,8 @@ export function compileFormula(
   const formula: Formula = {
     id: [identity.dish, identity.variant].filter(Boolean).join("/"),
     ...identity,
-    diets: promisedBy(`${identity.variant} ${source.en?.title}`),
+    diets:
+      identity.kind === "technique" ? [] : promisedBy(`${identity.variant} ${source.en?.title}`),
     family,
     classic,
     serves,

@@ -4,7 +4,7 @@ import { type Choice, isSoldIn, type Situation } from "../planning/choose";
 import { chosenFor, type Plan, planItems } from "../planning/plan";
 import { planTechnique } from "../planning/techniques";
 import { allNodes, parseTemplate } from "../text/template";
-import { writeTitle } from "../write";
+import { writeTitle } from "../title";
 import type { Reading } from "./read-name";
 
 /** A recipe that could answer a name, and how well. */

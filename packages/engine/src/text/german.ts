@@ -49,7 +49,7 @@ export function decline(term: Term, inCase: Case, afterArticle: boolean): string
 
 // A preposition, right before the food or before a list that the food continues.
 const DATIVE =
-  /(?:^|\s)(?:[Mm]it|[Aa]us|[Vv]on|[Zz]u|[Nn]ach|[Bb]ei|[Ii]n|[Aa]uf|samt)(?: etwas| wenig| reichlich|(?: \p{Ll}+e[mnr])? \p{Lu}[\p{L}-]+(?:, [\p{L} -]+)*(?:,| oder| und))? $/u;
+  /(?:^|\s)(?:[Mm]it|[Aa]us|[Vv]on|[Zz]u|[Nn]ach|[Bb]ei|[Ii]n|[Aa]uf|samt)(?: etwas| wenig| reichlich| \p{Ll}+e[mn]|(?: \p{Ll}+e[mnr])? \p{Lu}[\p{L}-]+(?:, [\p{L} -]+)*(?:,| oder| und))? $/u;
 
 export const governsDative = (before: string): boolean => DATIVE.test(before);
 
