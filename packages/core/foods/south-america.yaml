@@ -9,3 +9,12 @@ dried-peach:
   fr: pêche séchée/pêches séchées f
   de: getrockneter Pfirsich/getrocknete Pfirsiche m
   it: pesca secca/pesche secche f
+purple-corn:
+  contains: []
+  safety: cook
+  en: dried purple corn > purple corn | purple maize
+  es: maíz morado m | maíz morado seco
+  pt: milho roxo m | milho roxo seco
+  fr: maïs violet m | maïs violet séché
+  de: violetter Mais m | Purpurmais, lila Mais
+  it: mais viola m | mais morado

@@ -24,7 +24,7 @@ es:
   simmer: "Pon {el beef} en una olla ancha con {el milk+salt} y agua hasta cubrir. Cocina {time} a fuego suave, hasta que el tenedor entre fácil."
   brown: "Escurre, seca y hornea {time} con la grasa hacia arriba."
   top: "Gira la carne, unta con {el sauce} y cubre con {el cheese+oregano+olive}. Hornea {time}, hasta que burbujee."
-  tips: "Corta a contrafibra."
+  tips: "Pide al carnicero el corte fino que cubre el costillar, el matambre, y córtalo a contrafibra."
 pt:
   title: "Matambre a la pizza"
   aka: [matambre à pizzaiolo]

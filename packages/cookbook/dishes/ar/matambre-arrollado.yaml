@@ -27,7 +27,7 @@ es:
   roll: "Extiende {el beef} en una capa fina. Cubre con {el salt+oregano+garlic+parsley+gelatine}, luego con {el carrot+roasted}, y alinea {el egg} en un extremo. Arrolla apretando y ata a lo largo."
   simmer: "Cubre con agua con sal y cocina {time} a fuego suave, hasta que un pincho entre fácil."
   press: "Escurre, deja templar {time} y refrigera {time2} bajo una tabla con peso. Desata y corta en rodajas finas."
-  tips: "Arrolla con la fibra a lo largo, para cortar luego a contrafibra."
+  tips: "Pide al carnicero el matambre, el corte fino que cubre el costillar, y arróllalo con la fibra a lo largo."
 pt:
   title: "Matambre recheado"
   aka: [matambre enrolado]

@@ -3,7 +3,7 @@ family: cutlet
 classic: true
 serves: 4
 prep: 10
-aka: [milanesa napolitana, milanesa a la napolitana, milanesa, milanesas]
+aka: [milanesa napolitana, milanesa a la napolitana]
 items:
   beef: thin-beef-steak or veal-escalope 600 g, core, pounded
   egg: 2
@@ -19,7 +19,6 @@ items:
 steps: { marinate: 30, coat: 5, heat-oven: 220C, fry: 2 + 10, top: 6-8 }
 en:
   title: Milanesa napolitana
-  aka: [Argentine milanesa]
   marinate: "Beat {the egg} with {the garlic+parsley+salt}. Turn {the beef} in the mixture and refrigerate for {time}."
   coat: "Coat each slice in {the breadcrumbs}, pressing hard with your palm."
   fry: "Heat {1 cm} of {oil} in a frying pan over a medium-high heat. Fry for {time} a side, until golden, and drain."
@@ -27,7 +26,6 @@ en:
   tips: "For a plain milanesa, stop after frying and serve with wedges of {lemon.sg}."
 es:
   title: Milanesa a la napolitana
-  aka: [milanesas de carne, milanga]
   marinate: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} y refrigera {time}."
   coat: "Pasa cada pieza por {el breadcrumbs}, apretando fuerte con la palma."
   fry: "Calienta {1 cm} de {oil} en una sartén a fuego medio-alto. Fríe las milanesas {time} por lado, hasta que estén doradas, y escúrrelas."
@@ -35,7 +33,6 @@ es:
   tips: "Para una milanesa clásica, sírvela recién frita, con {lemon.sg}."
 pt:
   title: Milanesa à napolitana
-  aka: [milanesa argentina]
   marinate: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} e leve à geladeira por {time}."
   coat: "Empane {no breadcrumbs}, apertando bem com a palma da mão."
   fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Frite por {time} de cada lado, até dourar, e escorra."
@@ -43,7 +40,6 @@ pt:
   tips: "Para a milanesa simples, sirva logo depois de fritar, com {lemon.sg}."
 fr:
   title: Milanesa napolitana
-  aka: [milanaise argentine]
   marinate: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et réfrigérez {time}."
   coat: "Passez chaque tranche dans {le breadcrumbs} en appuyant fort avec la paume."
   fry: "Chauffez {1 cm} {de oil} dans une poêle à feu assez vif. Faites dorer {time} par face et égouttez."
@@ -51,7 +47,6 @@ fr:
   tips: "Pour une milanesa nature, servez dès la sortie de la poêle, avec {du lemon.sg}."
 de:
   title: Milanesa napolitana
-  aka: [argentinisches Schnitzel]
   marinate: "{Den egg} mit {dem garlic+parsley+salt} verquirlen. {Den beef} darin {time} im Kühlschrank ziehen lassen."
   coat: "Jede Scheibe {im breadcrumbs} wenden und die Panade fest andrücken."
   fry: "{Den oil} {1 cm} hoch in einer Pfanne erhitzen. Das Fleisch je Seite {time} goldbraun ausbacken und abtropfen lassen."
@@ -59,7 +54,6 @@ de:
   tips: "Die schlichte Milanesa kommt direkt aus der Pfanne mit {lemon.sg} auf den Tisch."
 it:
   title: Milanesa napolitana
-  aka: [cotoletta argentina]
   marinate: "Sbattete {il egg} con {il garlic+parsley+salt}. Immergetevi {il beef} e tenete in frigorifero {time}."
   coat: "Passate ogni fetta {nel breadcrumbs}, premendo forte con il palmo."
   fry: "Scaldate {1 cm} di {oil} in padella a fuoco medio-alto. Dorate {time} per lato e scolate."

@@ -26,7 +26,7 @@ es:
   bake: "Divide en ocho y estira muy fino. Corta discos de {pan 22}, pínchalos y hornea por tandas unos minutos, hasta que estén apenas dorados y crujientes. Deja enfriar."
   stack: "Apila los discos untando {el filling} entre ellos."
   top: "Bate {el white} con {el sugar} al baño maría hasta que la mezcla esté muy caliente, y luego fuera del fuego hasta que quede firme y fría. Cubre formando picos."
-  tips: "Usa el relleno de tipo repostero, que no se escurre."
+  tips: "Usa {el filling} de tipo repostero, que no se escurre."
 pt:
   title: "Rogel argentino"
   knead: "Sove {o flour+yolk+butter+water} até obter uma massa lisa e firme."

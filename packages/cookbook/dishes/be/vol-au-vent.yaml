@@ -20,7 +20,7 @@ steps: { heat-oven: 200C, cases: 8 + 20, poach: "25, during", sauce: 15, fill: 3
 en:
   title: "Chicken vol-au-vent"
   cases: "Cut {10 cm} rounds from {the pastry}, two each. Cut half into rings, stick on the rest with water and bake for {time2}, until risen and golden."
-  poach: "Simmer {the chicken} in {the stock} for {time}. Roll {the mince} into tiny balls and add halfway, until all is cooked through. Strain, keeping the liquid, and shred the meat."
+  poach: "Simmer {the chicken} in {the stock} for {time}. Roll {the mince} into tiny balls and add halfway, until all is cooked through. Strain, keeping the liquid, and shred {the chicken}."
   sauce: "Brown {the mushroom} in {the butter}. Stir in {the flour}, then the liquid gradually, and simmer until thick. Add the meats and {the cream}, and season with {salt}[ and the juice of {the lemon}]."
   fill: "Spoon generously into and over the hot cases."
   tips: "Fill at the last moment, to keep them crisp."
@@ -28,14 +28,14 @@ es:
   title: "Volovanes de pollo"
   aka: [volovanes]
   cases: "Corta {el pastry} en discos de {10 cm}, dos por persona. Vacía la mitad en aros, pégalos con agua sobre el resto y hornea {time2}, hasta que suban y se doren."
-  poach: "Cocina {el chicken} en {el stock} {time}. Haz bolitas con {el mince} y añádelas a media cocción, hasta que todo esté bien cocido. Cuela, guarda el líquido y desmenuza la carne."
+  poach: "Cocina {el chicken} en {el stock} {time}. Haz bolitas con {el mince} y añádelas a media cocción, hasta que todo esté bien cocido. Cuela, guarda el líquido y desmenuza {el chicken}."
   sauce: "Dora {el mushroom} en {el butter}. Añade {el flour} y, poco a poco, el líquido, hasta espesar. Agrega las carnes y {el cream} y sazona con {salt}[ y el zumo {del lemon}]."
   fill: "Rellena con generosidad los volovanes calientes."
   tips: "Rellénalos al final para que sigan crujientes."
 pt:
   title: "Vol-au-vent de frango"
   cases: "Corte {o pastry} em discos de {10 cm}, dois por pessoa. Vaze metade em aros, cole com água sobre os outros e asse por {time2}, até crescer e dourar."
-  poach: "Cozinhe {o chicken} {no stock} por {time}. Faça bolinhas com {o mince} e junte na metade do tempo, até tudo ficar bem cozido. Coe, guarde o líquido e desfie a carne."
+  poach: "Cozinhe {o chicken} {no stock} por {time}. Faça bolinhas com {o mince} e junte na metade do tempo, até tudo ficar bem cozido. Coe, guarde o líquido e desfie {o chicken}."
   sauce: "Doure {o mushroom} {no butter}. Junte {o flour} e, aos poucos, o líquido, até engrossar. Acrescente as carnes e {o cream} e tempere com {salt}[ e o suco {do lemon}]."
   fill: "Recheie as massas quentes com fartura."
   tips: "Recheie na última hora para manter a crocância."
@@ -43,7 +43,7 @@ fr:
   title: "Vol-au-vent"
   aka: [bouchée à la reine]
   cases: "Découpez dans {le pastry} des disques de {10 cm}, deux par personne. Évidez-en la moitié en anneaux, collez-les à l'eau sur les autres et faites dorer {time2} au four."
-  poach: "Pochez {le chicken} {time} dans {le stock}. Roulez {le mince} en petites boulettes et ajoutez-les à mi-cuisson, jusqu'à ce que tout soit cuit à cœur. Filtrez en gardant le liquide et effilochez la viande."
+  poach: "Pochez {le chicken} {time} dans {le stock}. Roulez {le mince} en petites boulettes et ajoutez-les à mi-cuisson, jusqu'à ce que tout soit cuit à cœur. Filtrez en gardant le liquide et effilochez {le chicken}."
   sauce: "Dorez {le mushroom} dans {le butter}. Ajoutez {le flour}, mouillez peu à peu avec le liquide et laissez épaissir. Ajoutez les viandes et {le cream}, puis assaisonnez {de salt}[ et du jus {du lemon}]."
   fill: "Garnissez généreusement les croûtes chaudes."
   tips: "Garnissez au dernier moment pour garder le croustillant."
@@ -51,14 +51,14 @@ de:
   title: "Königinpastetchen"
   aka: [Königinpastete, Pastetli]
   cases: "Aus {dem pastry} pro Person zwei Kreise von {10 cm} stechen. Die Hälfte zu Ringen ausstechen, mit Wasser auf die übrigen kleben und {time2} goldbraun backen."
-  poach: "{Den chicken} in {dem stock} {time} köcheln. {Den mince} zu Kügelchen rollen und ab der Halbzeit mitkochen, bis alles durchgegart ist. Den Sud auffangen und das Fleisch zerpflücken."
+  poach: "{Den chicken} in {dem stock} {time} köcheln. {Den mince} zu Kügelchen rollen und ab der Halbzeit mitkochen, bis alles durchgegart ist. Den Sud auffangen und {den chicken} zerpflücken."
   sauce: "{Den mushroom} in {dem butter} anbraten. {Den flour} und nach und nach den Sud einrühren und dick kochen. Fleisch, Kügelchen und {den cream} zugeben und mit {salt}[ und {lemon~saft}] abschmecken."
   fill: "Großzügig in die heißen Pastetchen füllen."
   tips: "Erst zuletzt füllen, damit sie knusprig bleiben."
 it:
   title: "Vol-au-vent di pollo"
   cases: "Ritagliate {dal pastry} dischi di {10 cm}, due a testa. Svuotatene metà ad anello, incollateli con acqua sugli altri e infornate per {time2}, fino a doratura."
-  poach: "Lessate {il chicken} {nel stock} per {time}. Formate polpettine con {il mince} e unitele a metà cottura, finché tutto è ben cotto. Filtrate tenendo il liquido e sfilacciate la carne."
+  poach: "Lessate {il chicken} {nel stock} per {time}. Formate polpettine con {il mince} e unitele a metà cottura, finché tutto è ben cotto. Filtrate tenendo il liquido e sfilacciate {il chicken}."
   sauce: "Rosolate {il mushroom} {nel butter}. Unite {il flour}, poi il liquido poco alla volta, e fate addensare. Aggiungete le carni e {il cream} e regolate con {salt}[ e il succo {del lemon}]."
   fill: "Riempite generosamente i gusci caldi."
   tips: "Farciteli all'ultimo, perché restino croccanti."

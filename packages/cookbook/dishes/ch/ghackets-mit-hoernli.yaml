@@ -12,7 +12,7 @@ items:
   wine: red-wine 100 ml, optional
   stock: 300 ml
   paprika: 1 tsp, minor
-  cheese: hard-cheese 50 g, optional, grated
+  cheese: gruyere or parmesan 50 g, optional, grated
   apple: apple-sauce 300 g, optional
   oil: 1 tbsp
 steps: { brown: 7, simmer: 15, boil-pasta: "15, of pasta, during", plate: 2 }

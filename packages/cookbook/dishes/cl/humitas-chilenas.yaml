@@ -1,13 +1,13 @@
 home: [CL, EC, PE, BO]
 family: tamale
 classic: true
-serves: 4
+serves: 6
 difficulty: medium
 prep: 25
 aka: [humitas, humitas chilenas, humitas en chala]
 items:
   corn: corn-cob 10, core
-  husk: corn-husk 16
+  husk: corn-husk 24
   onion: 1, chopped-fine
   basil: 12 leaf
   fat: lard or oil 60 g

@@ -6,10 +6,10 @@ difficulty: medium
 prep: 5
 aka: [arepa de huevo, arepa e huevo, arepas de huevo]
 items:
-  flour: arepa-flour 200 g, core
-  water: 290 ml, lukewarm
+  flour: arepa-flour 160 g, core
+  water: 230 ml, lukewarm
   egg: 4, core
-  salt: 1 tsp
+  salt: 0.75 tsp
   oil: for-frying
 steps: { dough: 8, heat-frying-oil: "5, 180C, of oil", puff: 6, fill: 8 }
 en:
@@ -22,7 +22,7 @@ es:
   title: "Arepa de huevo"
   dough: "Amasa {el flour+water+salt} hasta que no haya grietas. Reserva un poco y forma discos de {5 mm}, uno por huevo."
   puff: "Fríe de una en una, bañándolas con el aceite, hasta que se inflen sin dorarse. Escurre y deja templar."
-  fill: "Abre un lado, vierte {el egg} con una taza, uno en cada una, y sella con la masa reservada. Fríe {time}, con una vuelta, hasta que se doren y cuajen por dentro."
+  fill: "Abre un lado, vierte dentro {el egg} con una taza, uno por arepa, y sella con la masa reservada. Fríe {time}, con una vuelta, hasta que se doren y cuajen por dentro."
   tips: "Alisa bien los bordes o no se inflarán."
 pt:
   title: "Arepa de huevo (arepa com ovo)"

@@ -17,21 +17,21 @@ en:
   fill: "Use {the snail} ready-cooked, from a tin or jar. Tuck into clean shells or the hollows of a snail dish, and seal with the mixture."
   bake: "Bake, openings upwards, for {time}, until bubbling but not brown."
   tips: "A bed of coarse salt keeps the shells upright."
-  serve: "With {baguette}."
+  serve: "With {baguette.sg}."
 es:
   title: "Caracoles a la borgoñona"
   mix: "Trabaja {el butter} con {el garlic+shallot+parsley+salt}."
   fill: "Usa {el snail} en conserva. Reparte en conchas limpias o en una fuente con huecos y tapa con la mezcla."
   bake: "Hornea {time} con la abertura hacia arriba, hasta que burbujee sin tostarse."
   tips: "Una cama de sal gruesa mantiene derechas las conchas."
-  serve: "Con {baguette}."
+  serve: "Con {baguette.sg}."
 pt:
   title: "Escargots à moda da Borgonha"
   mix: "Amasse {o butter} com {o garlic+shallot+parsley+salt}."
   fill: "Use {o snail} em conserva. Distribua em conchas limpas ou em um prato com cavidades e feche com a mistura."
   bake: "Asse por {time} com a abertura para cima, até borbulhar sem escurecer."
   tips: "Uma cama de sal grosso mantém as conchas em pé."
-  serve: "Com {baguette}."
+  serve: "Com {baguette.sg}."
 fr:
   title: "Escargots de Bourgogne"
   aka: [escargots au beurre persillé]
@@ -39,7 +39,7 @@ fr:
   fill: "Prenez {du snail} en conserve. Glissez-les dans des coquilles propres ou des godets et bouchez avec le mélange."
   bake: "Enfournez {time}, ouverture vers le haut, jusqu'à ce que le beurre mousse sans brunir."
   tips: "Un lit de gros sel cale les coquilles."
-  serve: "Avec {du baguette}."
+  serve: "Avec {du baguette.sg}."
 de:
   title: "Schnecken auf Burgunder Art"
   aka: [Weinbergschnecken]
@@ -47,11 +47,11 @@ de:
   fill: "{Den snail} vorgegart aus der Dose nehmen, in saubere Häuschen oder ein Schneckenpfännchen setzen und mit der Mischung verschließen."
   bake: "Mit der Öffnung nach oben {time} backen, bis es schäumt, aber nicht bräunt."
   tips: "Auf grobem Salz kippen die Häuschen nicht um."
-  serve: "Mit {baguette}."
+  serve: "Mit {baguette.sg}."
 it:
   title: "Lumache alla borgognona"
   mix: "Lavorate {il butter} con {garlic+shallot+parsley+salt}."
   fill: "Usate {il snail} in conserva. Inseritele in gusci puliti o nell'apposito tegamino e chiudete con il composto."
   bake: "Infornate per {time} con l'apertura in alto, finché spumeggia senza scurire."
   tips: "Un letto di sale grosso tiene dritti i gusci."
-  serve: "Con {baguette}."
+  serve: "Con {baguette.sg}."

@@ -46,5 +46,5 @@ it:
   title: "Porri in vinaigrette"
   boil: "Lavate bene {il leek}, legate a mazzo e lessate {time} in acqua salata, finché la lama entra facilmente."
   dress: "Sbattete {il mustard+vinegar+salt}, versate {il oil} a filo[ e unite {il shallot}]."
-  finish: "Scolate, premete in un telo e aprite per il lungo. Condite prima che si raffreddi tutto[ e cospargete di {parsley}]."
+  finish: "Scolate, premete in un telo e aprite per il lungo. Condite a caldo[ e cospargete di {parsley}]."
   tips: "I più sottili sono i più teneri."

@@ -49,5 +49,5 @@ it:
   aka: [salame dolce, salame turco]
   melt: "Sciogliete {il chocolate+butter} con {il milk} a fuoco dolcissimo. Unite gran parte {del sugar} e fate intiepidire."
   shape: "Spezzettate {il biscuit} e incorporate[ insieme {al hazelnut}]. Arrotolate stretto nella carta forno, in un cilindro di {6 cm}."
-  slice: "Scartate, passate nel resto {del sugar} e affettate."
+  slice: "Togliete la carta, passate il rotolo nel resto {del sugar} e tagliatelo a fette al momento di servire."
   tips: "Lasciate pezzetti e non briciole, per una fetta ben marmorizzata."

@@ -22,28 +22,28 @@ items:
 steps: { marinate: 2h, dough: 15, wrap: 30, boil: 3h }
 en:
   title: "Nacatamales"
-  marinate: "Rub {the pork} with {the achiote+salt} and half the juice of {the orange}. Chill for {time}."
+  marinate: "Rub {the pork} with {the achiote+salt}, plus half the juice of {the orange}. Chill for {time}."
   dough: "Stir {the masa+stock+lard} with the remaining juice over a medium heat for {time}, until thick."
   wrap: "Pass {the leaf} over a flame until supple. Mound dough on each and top with meat and {the rice+potato+tomato+onion+mint}. Fold up, wrap in foil and tie."
   boil: "Stack on a rack in a large pan, add boiling water to come halfway up and simmer covered for {time}, topping up, until the meat is tender and cooked through."
   tips: "Rest them a little before opening, so that the dough firms up."
 es:
   title: "Nacatamales"
-  marinate: "Adoba {el pork} con {el achiote+salt} y la mitad del zumo {del orange}. Refrigera {time}."
+  marinate: "Adoba {el pork} con {el achiote+salt}, más la mitad del zumo {del orange}. Refrigera {time}."
   dough: "Cocina {el masa+stock+lard} con el zumo restante {time} a fuego medio, removiendo, hasta que espese."
   wrap: "Pasa {el leaf} por la llama para ablandar. Pon masa en cada una y encima carne con {el rice+potato+tomato+onion+mint}. Dobla, envuelve en aluminio y amarra."
   boil: "Apila sobre una rejilla en una olla, añade agua hirviendo hasta media altura y cocina {time} con tapa, reponiéndola, hasta que la carne esté tierna y bien cocida."
   tips: "Déjalos reposar un poco antes de abrirlos, para que la masa se asiente."
 pt:
   title: "Nacatamales"
-  marinate: "Tempere {o pork} com {o achiote+salt} e metade do suco {do orange}. Leve à geladeira por {time}."
+  marinate: "Tempere {o pork} com {o achiote+salt}, mais metade do suco {do orange}. Leve à geladeira por {time}."
   dough: "Cozinhe {o masa+stock+lard} com o suco restante por {time} em fogo médio, mexendo, até engrossar."
   wrap: "Passe {o leaf} pela chama para amolecer. Ponha massa em cada uma e, por cima, carne com {o rice+potato+tomato+onion+mint}. Dobre, embrulhe em alumínio e amarre."
   boil: "Empilhe sobre uma grade na panela, junte água fervente até a metade e cozinhe tampado por {time}, repondo a água, até a carne ficar macia e bem cozida."
   tips: "Espere um pouco antes de abrir, para a massa firmar."
 fr:
   title: "Nacatamales"
-  marinate: "Frottez {le pork} avec {le achiote+salt} et la moitié du jus {du orange}. Laissez {time} au frais."
+  marinate: "Frottez {le pork} avec {le achiote+salt}, plus la moitié du jus {du orange}. Laissez {time} au frais."
   dough: "Faites épaissir {le masa+stock+lard} avec le reste du jus {time} à feu moyen, en remuant."
   wrap: "Assouplissez {le leaf} sur une flamme. Déposez de la pâte sur chacune, puis de la viande avec {le rice+potato+tomato+onion+mint}. Pliez, doublez d'aluminium et ficelez."
   boil: "Empilez sur une grille dans une marmite, versez de l'eau bouillante à mi-hauteur et laissez frémir {time} à couvert, en complétant, jusqu'à ce que la viande soit cuite à cœur."
@@ -57,7 +57,7 @@ de:
   tips: "Vor dem Öffnen kurz ruhen lassen, damit der Teig fest wird."
 it:
   title: "Nacatamales"
-  marinate: "Condite {il pork} con {achiote+salt} e metà del succo {del orange}. Tenete in frigo {time}."
+  marinate: "Condite {il pork} con {achiote+salt}, più metà del succo {del orange}. Tenete in frigo {time}."
   dough: "Fate addensare {il masa+stock+lard} con il succo rimasto per {time} a fuoco medio, mescolando."
   wrap: "Ammorbidite {il leaf} sulla fiamma. Mettete impasto su ognuna, poi carne con {rice+potato+tomato+onion+mint}. Chiudete, avvolgete nell'alluminio e legate."
   boil: "Impilate su una griglia in pentola, versate acqua bollente fino a metà e fate sobbollire coperto per {time}, rabboccando, finché la carne è ben cotta."

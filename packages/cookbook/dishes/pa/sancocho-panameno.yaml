@@ -17,28 +17,28 @@ items:
 steps: { sweat: 12, simmer: 30, finish: 30 }
 en:
   title: "Panamanian sancocho"
-  sweat: "Rub {the chicken} with {the garlic+salt} and half of {the culantro}. Sweat covered in {the oil} with {the onion} for {time}."
+  sweat: "Rub {the chicken} with {the garlic+salt}, plus half of {the culantro}. Sweat covered in {the oil} with {the onion} for {time}."
   simmer: "Add {the water} and half of {the yam}, skim and simmer for {time}."
   finish: "Add the rest of {the yam} and cook for {time}, until the meat is cooked through and the soup has body. Stir in {the oregano} and the remaining herb."
   tips: "Cut the first batch of root small, so that it melts into the soup."
   serve: "With {rice}."
 es:
   title: "Sancocho panameño"
-  sweat: "Adoba {el chicken} con {el garlic+salt} y la mitad {del culantro}. Suda {time} con tapa en {el oil} con {el onion}."
+  sweat: "Adoba {el chicken} con {el garlic+salt}, más la mitad {del culantro}. Suda {time} con tapa en {el oil} con {el onion}."
   simmer: "Añade {el water} y la mitad {del yam}, espuma y cocina {time} a fuego suave."
   finish: "Agrega el resto {del yam} y cocina {time}, hasta que la carne esté bien cocida y la sopa tome cuerpo. Termina con {el oregano} y la hierba restante."
   tips: "Corta pequeña la primera tanda para que se deshaga y espese."
   serve: "Con {rice}."
 pt:
   title: "Sancocho do Panamá"
-  sweat: "Tempere {o chicken} com {o garlic+salt} e metade {do culantro}. Refogue com tampa {no oil} com {o onion} por {time}."
+  sweat: "Tempere {o chicken} com {o garlic+salt}, mais metade {do culantro}. Refogue com tampa {no oil} com {o onion} por {time}."
   simmer: "Junte {o water} e metade {do yam}, retire a espuma e cozinhe em fogo baixo por {time}."
   finish: "Acrescente o resto {do yam} e cozinhe por {time}, até a carne ficar bem cozida e a sopa encorpar. Finalize com {o oregano} e a erva restante."
   tips: "Corte miúda a primeira leva, para desmanchar e engrossar."
   serve: "Com {rice}."
 fr:
   title: "Sancocho panaméen"
-  sweat: "Frottez {le chicken} avec {le garlic+salt} et la moitié {du culantro}. Faites suer {time} à couvert dans {le oil} avec {le onion}."
+  sweat: "Frottez {le chicken} avec {le garlic+salt}, plus la moitié {du culantro}. Faites suer {time} à couvert dans {le oil} avec {le onion}."
   simmer: "Ajoutez {le water} et la moitié {du yam}, écumez et laissez frémir {time}."
   finish: "Ajoutez le reste {du yam} et cuisez {time}, jusqu'à ce que la viande soit cuite à cœur et la soupe liée. Terminez avec {le oregano} et le reste des herbes."
   tips: "Coupez la première moitié du tubercule en petits morceaux, pour qu'elle fonde."
@@ -52,7 +52,7 @@ de:
   serve: "Mit {rice}."
 it:
   title: "Sancocho panamense"
-  sweat: "Condite {il chicken} con {garlic+salt} e metà {del culantro}. Stufate coperto {nel oil} con {il onion} per {time}."
+  sweat: "Condite {il chicken} con {garlic+salt}, più metà {del culantro}. Stufate coperto {nel oil} con {il onion} per {time}."
   simmer: "Unite {il water} e metà {del yam}, schiumate e fate sobbollire {time}."
   finish: "Aggiungete il resto {del yam} e cuocete {time}, finché la carne è ben cotta e la zuppa ha corpo. Completate con {il oregano} e le erbe rimaste."
   tips: "Tagliate piccola la prima metà del tubero, così si scioglie e addensa."

@@ -28,13 +28,13 @@ en:
 es:
   title: "Rocoto relleno"
   blanch: "Con guantes, corta una tapa {al rocoto} y quita semillas y venas. Da tres hervores cortos, cambiando el agua y repartiendo {el vinegar}."
-  filling: "Sofríe {el onion+panca} en {el oil}. Añade {el beef}, fríe hasta que la carne esté bien cocida e incorpora {el salt+peanut+raisin}."
+  filling: "Sofríe {el onion+panca} en {el oil}. Añade {el beef}, fríe hasta que todo esté bien cocido e incorpora {el salt+peanut+raisin}."
   bake: "Rellena, cubre con {el cheese} y pon las tapas. Coloca en una fuente, bate {el egg} con {el milk}, vierte alrededor y hornea {time}, hasta que cuaje y se dore."
   tips: "Con cada cambio de agua pican menos."
 pt:
   title: "Rocoto relleno"
   blanch: "De luvas, corte uma tampa {do rocoto} e tire sementes e nervuras. Afervente três vezes, trocando a água e repartindo {o vinegar}."
-  filling: "Refogue {o onion+panca} {no oil}. Junte {o beef}, frite até a carne ficar bem cozida e misture {o salt+peanut+raisin}."
+  filling: "Refogue {o onion+panca} {no oil}. Junte {o beef}, frite até tudo ficar bem cozido e misture {o salt+peanut+raisin}."
   bake: "Recheie, cubra com {o cheese} e tampe. Ponha em um refratário, bata {o egg} com {o milk}, despeje em volta e asse por {time}, até firmar e dourar."
   tips: "Cada troca de água tira mais ardor."
 fr:
@@ -52,6 +52,6 @@ de:
 it:
   title: "Rocoto relleno"
   blanch: "Con i guanti, tagliate la calotta {del rocoto} e togliete semi e filamenti. Sbollentate tre volte, cambiando l'acqua e dividendo {il vinegar}."
-  filling: "Fate appassire {il onion+panca} {nel oil}. Unite {il beef}, rosolate finché la carne è ben cotta e aggiungete {il salt+peanut+raisin}."
+  filling: "Fate appassire {il onion+panca} {nel oil}. Unite {il beef}, rosolate finché tutto è ben cotto e aggiungete {il salt+peanut+raisin}."
   bake: "Farcite, coprite con {il cheese} e richiudete. Mettete in una pirofila, sbattete {il egg} con {il milk}, versate intorno e infornate per {time}, fino a doratura."
   tips: "Ogni cambio d'acqua toglie piccantezza."

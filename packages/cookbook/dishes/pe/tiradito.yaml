@@ -15,22 +15,22 @@ items:
 steps: { blend: 3, slice: 8 }
 en:
   title: "Tiradito"
-  blend: "Blend the juice of {the lime} with {the amarillo+garlic+ginger+oil} and half of {the salt}. Strain and keep cold."
+  blend: "Blend the juice of {the lime} with {the amarillo+garlic+ginger+oil}, plus half of {the salt}. Strain and keep cold."
   slice: "Slice {the fish} on the slant, {3 mm} thick, and lay on cold plates. Sprinkle with the remaining salt, pour over the sauce[, add {the cilantro}] and serve at once."
   tips: "The fish stays raw: buy it previously frozen and suitable for eating raw, and do not serve it to children or anyone pregnant or frail."
 es:
   title: "Tiradito de pescado"
-  blend: "Tritura el zumo {del lime} con {el amarillo+garlic+ginger+oil} y la mitad {del salt}. Cuela y guarda en frío."
+  blend: "Tritura el zumo {del lime} con {el amarillo+garlic+ginger+oil}, más la mitad {del salt}. Cuela y guarda en frío."
   slice: "Corta {el fish} al sesgo en láminas de {3 mm} y extiende en platos fríos. Sazona con la sal restante, baña con la salsa[, añade {el cilantro}] y sirve al momento."
   tips: "El pescado queda crudo: cómpralo congelado y apto para ello, y no lo sirvas a niños, embarazadas ni personas frágiles."
 pt:
   title: "Tiradito"
-  blend: "Bata o suco {do lime} com {o amarillo+garlic+ginger+oil} e metade {do salt}. Coe e mantenha gelado."
+  blend: "Bata o suco {do lime} com {o amarillo+garlic+ginger+oil}, mais metade {do salt}. Coe e mantenha gelado."
   slice: "Fatie {o fish} na diagonal, com {3 mm}, e disponha em pratos frios. Tempere com o sal restante, regue com o molho[, salpique {o cilantro}] e sirva na hora."
   tips: "O peixe fica cru: compre-o congelado e próprio para isso, e não sirva a crianças, grávidas ou pessoas frágeis."
 fr:
   title: "Tiradito"
-  blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil} et la moitié {du salt}. Filtrez et gardez au frais."
+  blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil}, plus la moitié {du salt}. Filtrez et gardez au frais."
   slice: "Tranchez {le fish} en biais, sur {3 mm}, et étalez sur des assiettes froides. Ajoutez le reste du sel, nappez de sauce[, parsemez {de cilantro}] et servez aussitôt."
   tips: "Le poisson reste cru : prenez-le congelé à cet effet, et évitez-le pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
@@ -40,6 +40,6 @@ de:
   tips: "Der Fisch bleibt roh: tiefgekühlte Ware zum Rohverzehr kaufen und nicht Kindern, Schwangeren oder Geschwächten servieren."
 it:
   title: "Tiradito"
-  blend: "Frullate il succo {del lime} con {amarillo+garlic+ginger+oil} e metà {del salt}. Filtrate e tenete al freddo."
+  blend: "Frullate il succo {del lime} con {amarillo+garlic+ginger+oil}, più metà {del salt}. Filtrate e tenete al freddo."
   slice: "Affettate {il fish} in sbieco a {3 mm} e stendete su piatti freddi. Condite con il sale rimasto, irrorate di salsa[, unite {il cilantro}] e servite subito."
   tips: "Il pesce resta crudo: compratelo abbattuto e non servitelo a bambini, donne incinte o persone fragili."

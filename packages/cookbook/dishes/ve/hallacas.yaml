@@ -25,7 +25,7 @@ steps: { colour: 5, stew: 90 + 45, dough: "10, during", wrap: 45, boil: 60 }
 en:
   title: "Hallacas"
   colour: "Warm {the oil} gently with {the annatto} until deep orange."
-  stew: "Soften {the onion+red-pepper+garlic} in a quarter of it. Add {the beef+pork+wine+caper+salt} and a quarter of {the stock}. Simmer for {time}, until thick and the meat is cooked through, then cool."
+  stew: "Soften {the onion+red-pepper+garlic} in a quarter of it. Add {the beef+pork+wine+caper+salt}, plus a quarter of {the stock}. Simmer for {time}, until thick and the meat is cooked through, then cool."
   dough: "Knead {the flour} with the rest of {the stock} and of the oil to a soft dough."
   wrap: "Soften {the leaf} over a flame, cut into squares and grease. Press a ball of dough thin on each and add stew with {the raisin+olive}. Fold closed, wrap in a second piece and tie."
   boil: "Simmer in salted water for {time} and drain before opening."
@@ -33,7 +33,7 @@ en:
 es:
   title: "Hallacas"
   colour: "Calienta {el oil} con {el annatto} a fuego suave, hasta que tome color."
-  stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte. Añade {el beef+pork+wine+caper+salt} y un cuarto {del stock}. Guisa {time}, hasta que espese y la carne esté bien cocida, y deja enfriar."
+  stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte. Añade {el beef+pork+wine+caper+salt}, más un cuarto {del stock}. Guisa {time}, hasta que espese y la carne esté bien cocida, y deja enfriar."
   dough: "Amasa {el flour} con el resto {del stock} y del aceite hasta tener una masa suave."
   wrap: "Ablanda {el leaf} sobre la llama, corta en cuadrados y engrasa. Extiende en cada uno una bola de masa, bien fina, y pon guiso con {el raisin+olive}. Dobla, envuelve con otro trozo y amarra."
   boil: "Hierve {time} en agua con sal y escurre antes de abrir."
@@ -41,7 +41,7 @@ es:
 pt:
   title: "Hallacas"
   colour: "Aqueça {o oil} com {o annatto} em fogo baixo, até tingir."
-  stew: "Refogue {o onion+red-pepper+garlic} em um quarto dele. Junte {o beef+pork+wine+caper+salt} e um quarto {do stock}. Cozinhe por {time}, até engrossar e a carne ficar bem cozida, e deixe esfriar."
+  stew: "Refogue {o onion+red-pepper+garlic} em um quarto dele. Junte {o beef+pork+wine+caper+salt}, mais um quarto {do stock}. Cozinhe por {time}, até engrossar e a carne ficar bem cozida, e deixe esfriar."
   dough: "Amasse {o flour} com o resto {do stock} e do óleo até ficar macio."
   wrap: "Amoleça {o leaf} na chama, corte em quadrados e unte. Abra em cada um uma bola de massa, bem fina, e ponha recheio com {o raisin+olive}. Dobre, embrulhe em outro pedaço e amarre."
   boil: "Ferva em água com sal por {time} e escorra antes de abrir."
@@ -49,7 +49,7 @@ pt:
 fr:
   title: "Hallacas"
   colour: "Chauffez doucement {le oil} avec {le annatto}, jusqu'à un orange soutenu."
-  stew: "Faites fondre {le onion+red-pepper+garlic} dans un quart de cette huile. Ajoutez {le beef+pork+wine+caper+salt} et un quart {du stock}. Laissez mijoter {time}, jusqu'à ce que la farce soit épaisse et cuite à cœur, puis refroidir."
+  stew: "Faites fondre {le onion+red-pepper+garlic} dans un quart de cette huile. Ajoutez {le beef+pork+wine+caper+salt}, plus un quart {du stock}. Laissez mijoter {time}, jusqu'à ce que la farce soit épaisse et cuite à cœur, puis refroidir."
   dough: "Pétrissez {le flour} avec le reste {du stock} et de l'huile en une pâte souple."
   wrap: "Assouplissez {le leaf} sur une flamme, taillez en carrés et huilez. Étalez finement une boule de pâte sur chacun et ajoutez de la farce avec {le raisin+olive}. Pliez, doublez l'enveloppe et ficelez."
   boil: "Cuisez {time} à l'eau salée frémissante et égouttez avant d'ouvrir."
@@ -65,7 +65,7 @@ de:
 it:
   title: "Hallacas"
   colour: "Scaldate piano {il oil} con {il annatto}, finché si colora."
-  stew: "Fate appassire {il onion+red-pepper+garlic} in un quarto dell'olio. Unite {il beef+pork+wine+caper+salt} e un quarto {del stock}. Stufate {time}, finché la carne è ben cotta e il sugo denso, e fate raffreddare."
+  stew: "Fate appassire {il onion+red-pepper+garlic} in un quarto dell'olio. Unite {il beef+pork+wine+caper+salt}, più un quarto {del stock}. Stufate {time}, finché la carne è ben cotta e il sugo denso, e fate raffreddare."
   dough: "Impastate {il flour} con il resto {del stock} e dell'olio."
   wrap: "Ammorbidite {il leaf} sulla fiamma, tagliate a quadrati e ungete. Stendete su ognuno una pallina d'impasto, sottile, e farcite con stufato, {raisin+olive}. Chiudete, avvolgete di nuovo e legate."
   boil: "Lessate {time} in acqua salata e scolate prima di aprire."
