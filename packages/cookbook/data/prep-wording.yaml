@@ -35,6 +35,7 @@ sliced-thick:
   - { for: [meat, tofu], es: en filetes gruesos }
   - { for: [breads], es: en rebanadas gruesas }
 peeled:
+  - { for: [almond], en: blanched, fr: "{x=mondé}", it: "{x=pelato}" }
   - { for: [seafood], fr: "{x=décortiqué}", it: "{x=sgusciato}" }
   - { for: [tomato, peach], fr: "{x=pelé}", it: "{x=pelato}" }
 shelled:
@@ -44,6 +45,7 @@ trimmed:
   - { for: [meat], pt: "{x=limpo}", de: pariert, it: "{x=pulito}" }
   - { for: [green-bean], es: sin las puntas, pt: sem as pontas, fr: "{x=équeuté}", it: "{x=spuntato}" }
 crushed:
+  - { for: [peanut, almond, walnut, hazelnut, cashew, pistachio], pt: "{x=triturado}", fr: "{x=concassé}", de: grob zerstoßen }
   - { for: [plain-biscuit, breads], es: "{x=triturado}", pt: "{x=triturado}", fr: "{x=émietté}", de: zerbröselt, it: "{x=sbriciolato}" }
 pitted:
   - { for: [fruit, preserves, vegetables], es-CL: sin cuesco, es-CO: sin semilla, es-PE: sin pepa }
@@ -54,3 +56,5 @@ for-frying:
   - { for: [fats], fr: pour la friture }
 for-coating:
   - { for: [sugar, icing-sugar, cocoa, desiccated-coconut], es: para cubrir, pt: para envolver, it: per ricoprire }
+pulled:
+  - { for: [meat], es-MX: "{x=deshebrado}" }

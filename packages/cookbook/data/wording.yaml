@@ -295,6 +295,7 @@ es-MX:
   pinta: barniza
   píntalos: barnízalos
   pintando: barnizando
+  a punto de nieve: a punto de turrón
 
 es-AR:
   la nevera: la heladera
@@ -685,6 +686,8 @@ pt-PT:
   em uma assadeira grande untada: num tabuleiro grande untado
   em uma assadeira grande forrada: num tabuleiro grande forrado
   em uma assadeira untada e enfarinhada: num tabuleiro untado e enfarinhado
+  deixe crescer: deixe levedar
+  cozinhe em água: coza em água
 
 fr-CA:
   papier sulfurisé: papier parchemin

@@ -399,7 +399,7 @@ plain-biscuit:
   pt: biscoito maisena/biscoitos maisena m > biscoito/biscoitos m | biscoito, bolacha, bolacha maisena, biscoito maizena, bolacha maizena, biscoito Maria
   pt-PT: bolacha Maria/bolachas Maria f > bolacha/bolachas f
   fr: petit-beurre/petits-beurre m > biscuit/biscuits m | biscuits, biscuits secs, sablés, biscuits Graham
-  fr-CA: biscuit Graham/biscuits Graham m > biscuit/biscuits m
+  fr-CA: biscuit sec/biscuits secs m > biscuit/biscuits m | biscuit Graham
   de: Butterkeks/Butterkekse m > Keks/Kekse m | Kekse, Vollkornkekse
   it: biscotto secco/biscotti secchi m > biscotto/biscotti m | biscotti, frollini, digestive
 chocolate-biscuit:

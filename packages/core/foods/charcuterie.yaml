@@ -359,7 +359,7 @@ black-pudding:
   fr: boudin noir/boudins noirs m > boudin/boudins m | boudin
   de: Blutwurst/Blutwürste f | Rotwurst, Flönz
   de-AT: Blunze/Blunzen f
-  it: sanguinaccio/sanguinacci m | biroldo
+  it: sanguinaccio salato m | biroldo, sanguinaccio
 boudin-blanc:
   contains: [meat, milk, egg]
   maybe: [gluten]

@@ -162,7 +162,7 @@ peanut:
   es: cacahuete/cacahuetes m | cacahuetes tostados
   es-419: maní m | maníes, maní tostado
   es-MX: cacahuate/cacahuates m
-  pt: amendoim/amendoins m | amendoim torrado
+  pt: amendoim m | amendoim torrado, amendoins
   fr: cacahuète/cacahuètes f | cacahouètes, cacahuètes grillées
   fr-CA: arachide/arachides f
   de: Erdnuss/Erdnüsse f | Erdnusskerne, geröstete Erdnüsse, gesalzene Erdnüsse
@@ -202,7 +202,7 @@ desiccated-coconut:
   contains: []
   cupG: 85
   en: desiccated coconut > coconut | dried coconut, dessicated coconut
-  en-US: unsweetened shredded coconut > coconut | shredded coconut
+  en-US: unsweetened shredded coconut > shredded coconut | shredded coconut
   es: coco rallado m > coco m | coco deshidratado
   pt: coco ralado m > coco m | coco ralado seco
   fr: noix de coco râpée f > noix de coco f | coco râpée, coco râpé, poudre de coco, noix de coco en poudre, coco en poudre

@@ -227,7 +227,7 @@ palm-heart:
   pieceG: 35
   en: heart of palm/hearts of palm | palm hearts
   es: palmito/palmitos m | corazones de palmito
-  pt: palmito/palmitos m | palmito pupunha, palmito em conserva, palmito de açaí
+  pt: palmito m | palmito pupunha, palmito em conserva, palmito de açaí
   fr: cœur de palmier/cœurs de palmier m
   de: Palmherz/Palmherzen n ^Palmherzen | Palmenherzen
   it: cuore di palma/cuori di palma m

@@ -509,6 +509,7 @@ nora-pepper:
   it: peperone ñora/peperoni ñora m
 ground-annatto:
   contains: []
+  sold: [BR, MX, CO, PE, EC, VE, BO, PR, DO, CR, GT, HN, NI, PA, SV, CU, US, PH]
   en: ground annatto > annatto | annatto powder, annatto seeds, achiote powder
   es: achiote molido m | achiote en polvo, onoto, bija, semillas de achiote
   pt: colorau m | urucum, colorífico

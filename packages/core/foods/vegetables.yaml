@@ -653,7 +653,7 @@ birds-eye-chilli:
   es-419: ají ojo de pájaro/ajíes ojo de pájaro m > ají/ajíes m
   es-MX: chile ojo de pájaro/chiles ojo de pájaro m > chile/chiles m | chile tailandés
   pt: pimenta-malagueta/pimentas-malagueta f | pimenta tailandesa
-  pt-PT: malagueta tailandesa/malaguetas tailandesas f > malagueta/malaguetas f
+  pt-PT: malagueta piripíri/malaguetas piripíri f > malagueta/malaguetas f | malagueta tailandesa
   fr: piment oiseau/piments oiseaux m > piment/piments m | piment thaï
   de: Thai-Chili/Thai-Chilis f > Chili/Chilis f | Vogelaugenchili
   it: peperoncino thai/peperoncini thai m > peperoncino/peperoncini m
