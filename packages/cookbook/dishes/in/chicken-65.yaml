@@ -11,7 +11,7 @@ items:
   cayenne: 1 tsp, minor
   masala: garam-masala 1 tsp, optional
   starch: cornstarch or rice-flour 60 g
-  leaf: curry-leaf 20 leaf, minor
+  leaf: curry-leaf 20, minor
   hot: green-chilli 3, optional, halved-lengthwise
   salt: 1 tsp
   oil: for-frying

@@ -11,7 +11,7 @@ items:
   sugar: 2 tbsp, minor
   seed: mustard-seed 1 tsp, minor
   hot: green-chilli 2, optional, halved-lengthwise
-  leaf: curry-leaf 10 leaf, optional
+  leaf: curry-leaf 10, optional
   oil: 3 tbsp
   water: 300 ml
   salt: 0.75 tsp

@@ -8,7 +8,7 @@ items:
   dal: urad-dal 200 g, core
   hot: green-chilli 2, minor, chopped-fine
   ginger: 15 g, optional, grated
-  leaf: curry-leaf 10 leaf, optional, chopped
+  leaf: curry-leaf 10, optional, chopped
   peppercorn: 1 tsp, minor, crushed
   water: ice-cold
   salt: 0.75 tsp

@@ -10,7 +10,7 @@ items:
   tomato: 1, wedges
   ginger: 20 g, minor, matchsticks
   hot: green-chilli 3, minor, halved-lengthwise
-  leaf: curry-leaf 12 leaf, optional
+  leaf: curry-leaf 12, optional
   turmeric: 1 tsp, minor
   lime: lime-juice 1 tbsp, minor
   oil: coconut-oil or oil 2 tbsp

@@ -8,7 +8,7 @@ items:
   hot: green-chilli 2, chopped
   ginger: 10 g, optional
   seed: mustard-seed 1 tsp, minor
-  leaf: curry-leaf 8 leaf, optional
+  leaf: curry-leaf 8, optional
   oil: 1 tbsp
   water: 150 ml, lukewarm
   salt: 0.5 tsp

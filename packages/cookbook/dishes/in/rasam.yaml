@@ -10,7 +10,7 @@ items:
   cumin: cumin-seed 2 tsp, minor
   peppercorn: 1 tsp, minor
   seed: mustard-seed 1 tsp, minor
-  leaf: curry-leaf 10 leaf, optional
+  leaf: curry-leaf 10, optional
   turmeric: 0.5 tsp, optional
   cilantro: 10 g, optional, chopped
   oil: 1 tbsp

@@ -10,7 +10,7 @@ items:
   seed: mustard-seed 1 tsp, minor
   hot: green-chilli 1, optional, chopped-fine
   ginger: 10 g, optional, grated
-  leaf: curry-leaf 10 leaf, optional
+  leaf: curry-leaf 10, optional
   oil: 1 tbsp
   salt: 1 tsp
 steps: { mash: 4, temper: 2 }

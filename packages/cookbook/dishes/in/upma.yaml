@@ -8,7 +8,7 @@ items:
   semolina: 180 g, core
   onion: 1, chopped-fine
   seed: mustard-seed 1 tsp, minor
-  leaf: curry-leaf 10 leaf, optional
+  leaf: curry-leaf 10, optional
   cashew: or peanut 25 g, optional
   ginger: 10 g, optional, grated
   hot: green-chilli 1, optional, sliced

@@ -14,22 +14,22 @@ steps: { tame: 10, toss: 2 }
 en:
   title: Kachumbari
   tame: "Rub {the onion} with half of {the salt}, leave for {time}, then rinse and squeeze dry."
-  toss: "Toss with {the tomato+hot+cilantro+lime} with the remaining salt just before serving."
+  toss: "Toss with {the tomato+hot+cilantro+lime} just before serving, adding the remaining salt."
   serve: "With pilau or ugali."
 es:
   title: Kachumbari
   tame: "Frota {el onion} con la mitad {del salt}, deja reposar {time}, enjuaga y exprime."
-  toss: "Mezcla con {el tomato+hot+cilantro+lime} con el resto de la sal justo antes de servir."
+  toss: "Mezcla con {el tomato+hot+cilantro+lime} justo antes de servir y añade el resto de la sal."
   serve: "Con pilau o ugali."
 pt:
   title: Kachumbari
   tame: "Esfregue {o onion} com metade {do salt}, espere {time}, lave e esprema."
-  toss: "Misture com {o tomato+hot+cilantro+lime} com o restante do sal na hora de servir."
+  toss: "Misture com {o tomato+hot+cilantro+lime} na hora de servir e junte o restante do sal."
   serve: "Com pilau ou ugali."
 fr:
   title: Kachumbari
   tame: "Frottez {le onion} avec la moitié {du salt}, laissez dégorger {time}, rincez et pressez."
-  toss: "Mélangez avec {le tomato+hot+cilantro+lime} avec le reste du sel juste avant de servir."
+  toss: "Mélangez avec {le tomato+hot+cilantro+lime} juste avant de servir, et ajoutez le reste du sel."
   serve: "Avec un pilau ou de l'ugali."
 de:
   title: Kachumbari

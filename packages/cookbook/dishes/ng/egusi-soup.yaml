@@ -19,7 +19,7 @@ items:
 steps: { boil: 70, fry: 10, curds: 12, finish: 10 + 3 }
 en:
   title: Egusi soup
-  boil: "Simmer {the meat} with {the water+salt} with half of {the onion}, covered, for {time}, until tender. Keep the broth."
+  boil: "Simmer {the meat+salt} in {the water} with half of {the onion}, covered, for {time}, until tender. Keep the broth."
   fry: "Blend {the capsicum+hot} with the rest of {the onion} and fry in {the palm} over a medium heat for {time}. Add half of the broth."
   curds: "Wet {the egusi} to a thick paste and drop in by the spoonful. Cover and simmer for {time} without stirring, so that it sets in curds."
   finish: "Add {the meat+shrimp+fish}, loosen with more broth and simmer for {time}. Stir in {the spinach} for {time2}."

@@ -12,7 +12,7 @@ items:
   tomato: 2, grated
   paste: ginger-garlic-paste 1 tbsp, minor
   curry: curry-powder 2 tbsp
-  leaf: curry-leaf 10 leaf, optional
+  leaf: curry-leaf 10, optional
   cayenne: 1 tsp, optional
   oil: 3 tbsp
   water: 500 ml
