@@ -34,7 +34,7 @@ slots:
       beetroot: 500 g, peeled-sliced-thin, 28 min
       artichoke: 6, pared-sliced, 18 min
       tomato: 450 g, sliced, 8 min
-      zucchini: 500 g, sliced, 12 min
+      zucchini: 720 g, sliced, 12 min
       bell-pepper: 600 g, strips, 15 min
       fennel: 450 g, sliced-thin, 18 min
       leek: 450 g, sliced-thin, 18 min

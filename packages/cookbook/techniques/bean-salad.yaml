@@ -2,7 +2,7 @@ family: salad
 serves: 4
 prep: 2
 needs: [pulse]
-apart: [[seafood, cheese], [shrimp, cheese], [salt-cod, cheese]]
+apart: [[seafood, cheese], [shrimp, cheese], [salt-cod, cheese], [tomato, beetroot]]
 palettes:
   [
     italian,
@@ -47,7 +47,7 @@ slots:
   second: { pick: 0-1, from: { egg: "3, 10 min, as boiled" } }
   cheese: { pick: 0-1, use: [salad-cheeses] }
   veg: { pick: 0-1, usually: 1, use: [salad-extras] }
-  extra: { pick: 0-3, use: [salad-extras] }
+  extra: { pick: 0-3, use: [salad-extras], from: { lettuce: "150 g, torn", beetroot: "250 g, peeled-grated" } }
   allium: { pick: 0-1, usually: 1, role: minor, use: [salad-onions] }
   nut: { pick: 0-1, role: minor, use: [salad-nuts] }
   accent: { pick: 0-2, seasoning: true, use: [salad-accents] }

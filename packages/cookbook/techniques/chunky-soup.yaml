@@ -1,7 +1,8 @@
 family: soup
 serves: 4
 prep: 2
-needs: [veg, protein, pulse]
+# Leaves alone make a watery soup, so `leafy` and `quick` vegetables need company.
+needs: [more, firm, green, medley, protein, pulse, starch]
 apart:
   - [sea, topping]
   - [sea, pulse]
@@ -25,22 +26,28 @@ slots:
       carrot: 600 g, peeled-sliced, 15 min, as firm
       potato: 900 g, peeled-diced, 15 min, as firm
       beetroot: 600 g, peeled-diced, 30 min, as firm
-      corn-cob: 2, sliced-thick, 15 min, as firm
       pumpkin: 800 g, peeled-diced, 15 min, as firm
       kohlrabi: 700 g, peeled-diced, 18 min, as firm
       leek: 600 g, sliced, 15 min, as firm
       cabbage: 600 g, shredded, 18 min, as firm
       chayote: 600 g, peeled-diced, 18 min, as firm
+      bell-pepper: 600 g, diced, 15 min, as firm
       mushroom: 500 g, sliced, 12 min, as firm
       cauliflower: 600 g, florets, 10 min, as green
-      kale: 300 g, shredded, 10 min, as green
-      turnip-greens: 300 g, shredded, 10 min, as green
+      kale: 300 g, shredded, 9 min, as leafy
+      turnip-greens: 300 g, shredded, 9 min, as leafy
       spinach: 350 g, washed, 2 min, as quick
       chard: 400 g, shredded, 5 min, as quick
       pea: 450 g, 5 min, as quick
       zucchini: 700 g, diced, 8 min, as green
       broccoli: 600 g, florets, 6 min, as green
       mixed-vegetables: 500 g, 8 min, as medley
+  more:
+    pick: 0-3
+    use: [simmer-extra]
+    from:
+      carrot: 2, peeled-sliced, 15 min, as firm
+      corn-cob: 2, sliced-thick, 15 min, as firm
   protein:
     pick: 0-1
     from:
@@ -57,6 +64,7 @@ slots:
       sausage: 300 g, bite-size, 8 min, as meaty
       meatball: 300 g, bite-size, 8 min, as meaty
       smoked-sausage: 250 g, sliced, as cured
+      smoked-pork-loin: 300 g, diced, as cured
       chorizo: 150 g, diced, as cured
       bacon: 150 g, diced, as cured
       white-fish: 450 g, skinless, bite-size, as sea
@@ -69,9 +77,6 @@ slots:
       frankfurter: 250 g, sliced, as ready
       ham: 150 g, diced, as ready
       smoked-tofu: 150 g, diced, as ready
-  more:
-    pick: 0-3
-    use: [simmer-extra]
   pulse:
     pick: 0-1
     from:
@@ -87,8 +92,8 @@ slots:
     from:
       soup-pasta: 100 g, 9 min, as green
       short-pasta: 100 g, 9 min, as green
-      egg-noodles: 100 g, 5 min, as green
-      tortellini: 250 g, 4 min, as green
+      egg-noodles: 100 g, 5 min, as quick
+      tortellini: 250 g, 4 min, as quick
       rice: 80 g, rinsed, 15 min, as firm
       quinoa: 80 g, rinsed, 15 min, as firm
       bulgur: 80 g, rinsed, 15 min, as firm
@@ -128,7 +133,7 @@ steps:
   start: 8
   stew: meaty, if meaty
   simmer: firm, if firm
-  greens: 9, if green medley
+  greens: 9, if green medley leafy
   last: quick, if quick
   finish: 4
 en:
@@ -138,7 +143,7 @@ en:
   start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+firm} Simmer for {time}.]"
   stew: "Cover and simmer for {time}, until {the meaty} {meaty=is/are} cooked through."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
-  greens: "Add {the green+medley} and simmer for {time}, until just tender."
+  greens: "Add {the green+medley+leafy} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
   finish: "[Add {the sea+ready} and simmer very gently for {time}, until [{?sea}just cooked through//hot]. ]Thin with hot water if needed, and season with {salt+pepper}.[ Scatter with {the topping+herb}.]"
   tips: "For a thicker soup, crush a ladleful of the vegetables and stir it back in."
@@ -150,7 +155,7 @@ es:
   start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
   stew: "Tapa y cuece {time} a fuego suave, hasta que {el meaty} {meaty=esté} bien {meaty=hecho}."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
-  greens: "Agrega {el green+medley} y cuece {time}, hasta que {green+medley=esté tierno}."
+  greens: "Agrega {el green+medley+leafy} y cuece {time}, hasta que {green+medley+leafy=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
   finish: "[Añade {el sea+ready} y cuece {time} a fuego muy suave[{?sea}, hasta que {sea=esté} en su punto]. ]Aligera con agua caliente si hace falta y rectifica de {salt+pepper}.[ Termina con {el topping+herb}.]"
   tips: "Para una sopa más espesa, aplasta un cucharón de verduras y devuélvelo a la olla."
@@ -162,7 +167,7 @@ pt:
   start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+firm} por {time}]."
   stew: "Tampe e cozinhe por {time} em fogo baixo, até {o meaty} {meaty=estar} bem {meaty=cozido}."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
-  greens: "Junte {o green+medley} e cozinhe por {time}, até {green+medley=ficar macio}."
+  greens: "Junte {o green+medley+leafy} e cozinhe por {time}, até {green+medley+leafy=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
   finish: "[Junte {o sea+ready} e cozinhe por {time} em fogo bem baixo[{?sea}, até perder a transparência]. ]Acrescente água quente se for preciso e ajuste {o salt+pepper}.[ Finalize com {o topping+herb}.]"
   tips: "Para uma sopa mais encorpada, amasse uma concha dos legumes e devolva à panela."
@@ -174,7 +179,7 @@ fr:
   start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+firm} Laissez frémir {time}.]"
   stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=cuit} à cœur."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
-  greens: "Ajoutez {le green+medley} et laissez frémir {time}, jusqu'à ce {green+medley=qu'il soit tendre}."
+  greens: "Ajoutez {le green+medley+leafy} et laissez frémir {time}, jusqu'à ce {green+medley+leafy=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ]Allongez d'eau chaude si besoin et assaisonnez {de salt+pepper}.[ Parsemez {de topping+herb}.]"
   tips: "Pour une soupe plus épaisse, écrasez une louche de légumes et remettez-la dans la cocotte."
@@ -187,7 +192,7 @@ de:
   start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+firm} {time} köcheln lassen.]"
   stew: "Zugedeckt {time} köcheln lassen, bis {der meaty} durchgegart {meaty=ist/sind}."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
-  greens: "{Den green+medley} zugeben und {time} mitköcheln lassen."
+  greens: "{Den green+medley+leafy} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
   finish: "[{Den sea+ready} zugeben und {time} [{?sea}gar ]ziehen lassen. ]Bei Bedarf mit heißem Wasser verdünnen und mit {salt+pepper} abschmecken.[ Mit {topping+herb} bestreuen.]"
   tips: "Für eine sämigere Suppe eine Kelle Gemüse zerdrücken und wieder einrühren."
@@ -199,7 +204,7 @@ it:
   start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Versate {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"
   stew: "Coprite e fate sobbollire per {time}, finché {il meaty} {meaty=è} ben {meaty=cotto}."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
-  greens: "Unite {il green+medley} e cuocete per {time}, finché {green+medley=è tenero}."
+  greens: "Unite {il green+medley+leafy} e cuocete per {time}, finché {green+medley+leafy=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
   finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ]Allungate con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
   tips: "Per una zuppa più densa, schiacciate un mestolo di verdure e rimettetelo in pentola."

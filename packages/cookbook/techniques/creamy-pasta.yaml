@@ -78,7 +78,7 @@ steps:
   toss: 2
 en:
   aka: ["creamy pasta"]
-  title: "{?rich}Creamy {shape}[ with {protein+veg}]"
+  title: "{?rich}Creamy {shape}[ with {veg} and {raw.sg}// with {raw.sg}// with {protein+veg}]"
   sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
   last: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ]Add {the quick} and cook for {time}."
@@ -88,7 +88,7 @@ en:
   serve: "Straight away, in warm bowls."
 es:
   aka: ["pasta cremosa", "pasta con nata", "pasta a la crema"]
-  title: "{shape} en salsa cremosa[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}]"
+  title: "{shape} en salsa cremosa[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}]"
   sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
   last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ]Añade {el quick} y cocina {time}."
@@ -118,7 +118,7 @@ fr:
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   aka: ["Sahnenudeln", "Rahmnudeln"]
-  title: "{shape} in cremiger Soße[ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}]"
+  title: "{shape} in cremiger Soße[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}]"
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
   last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen."
@@ -128,7 +128,7 @@ de:
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   aka: ["pasta cremosa", "pasta alla panna"]
-  title: "{shape} {shape=cremoso}[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}]"
+  title: "{shape} {shape=cremoso}[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
   sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
   last: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
@@ -137,4 +137,4 @@ it:
   tips: "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."
   serve: "Subito, in piatti caldi."
 pt-PT:
-  title: "{shape} em molho cremoso[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
+  title: "{shape} em molho cremoso[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]"

@@ -124,7 +124,7 @@ en:
   tips: "Yesterday's rice fries best. Chill it within an hour of cooking, and reheat it only once."
   serve: "With sliced {cucumber.sg} and something spicy on the side."
 es:
-  title: "Arroz frito[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
+  title: "Arroz frito[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
   boil: "Lava {el uncooked} y cuécelo en abundante agua con sal unos {time}, hasta que esté en su punto. Escúrrelo, extiéndelo en una bandeja y déjalo secar {time2}."
   sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
@@ -154,7 +154,7 @@ fr:
   tips: "Le riz de la veille est idéal. Mettez-le au frais dans l'heure et ne le réchauffez qu'une fois."
   serve: "Avec des rondelles {de cucumber.sg} et une pointe de piquant."
 de:
-  title: "Gebratener Reis[ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}// mit {eggs.sg}]"
+  title: "Gebratener Reis[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {eggs.sg}]"
   boil: "{Den uncooked} waschen und in reichlich Salzwasser etwa {time} bissfest kochen. Abgießen, auf einem Blech ausbreiten und {time2} ausdampfen lassen."
   sear: "{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
@@ -164,7 +164,7 @@ de:
   tips: "Reis vom Vortag brät am besten. Innerhalb einer Stunde kalt stellen und nur einmal aufwärmen."
   serve: "Mit {cucumber.sg} in Scheiben und etwas Scharfem."
 it:
-  title: "Riso saltato[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
+  title: "Riso saltato[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
   boil: "Sciacquate {il uncooked} e lessatelo al dente in abbondante acqua salata per circa {time}. Scolatelo, allargatelo su un vassoio e fatelo asciugare per {time2}."
   sear: "Scaldate bene {il oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
@@ -174,4 +174,4 @@ it:
   tips: "Il riso del giorno prima è l'ideale. Mettetelo in frigo entro un'ora e riscaldatelo una volta sola."
   serve: "Con {cucumber.sg} a fettine e un tocco piccante."
 pt-PT:
-  title: "Arroz frito[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}// com {eggs.sg}]"
+  title: "Arroz frito[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {eggs.sg}]"

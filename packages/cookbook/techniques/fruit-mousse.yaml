@@ -18,6 +18,7 @@ slots:
       peach: 300 g, peeled-diced, as blended
       apricot: 300 g, very-ripe, pitted, as blended
       canned-peach: 250 g, drained, as blended
+      canned-pineapple: 250 g, drained, as blended
       banana: 2, ripe, as blended
       passion-fruit: 6, halved, as strained
       lemon: 1, zested-juiced, as citrus

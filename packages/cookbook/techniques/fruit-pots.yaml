@@ -15,6 +15,7 @@ slots:
       banana: 3, sliced
       cherry: 400 g, pitted
       apricot: 400 g, diced
+      redcurrant: 300 g
       fig: 400 g, quartered
       pear: 400 g, ripe, peeled-diced
       apple: 400 g, grated-coarse

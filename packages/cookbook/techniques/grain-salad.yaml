@@ -104,7 +104,7 @@ en:
   tips: "If you make it ahead, chill it straight away, eat it within a day and freshen it with a little more {oil}."
   serve: "Cool, as a packed lunch or at a picnic."
 es:
-  title: "Ensalada de {grain} con [{protein+veg.sg}{!cheese}//{protein+cheese}{?protein}//{veg+cheese.sg}]"
+  title: "Ensalada de {grain} con [{?protein}{?cheese}{protein+cheese}//[{?blanched}{veg}//{veg.sg}][ y {protein}// y {cheese}]]"
   blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
   sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
   dress: "En un bol grande, bate {el oil} con {el acid+creamy+accent+salt+pepper}."
@@ -158,3 +158,5 @@ it:
   toss: "Unite {il grain}, mescolate bene e aggiungete {il veg+extra+allium}.[ Dividete {il boiled} in spicchi.]"
   tips: "Se la preparate in anticipo, mettetela subito in frigorifero, consumatela entro un giorno e ravvivatela con un filo di {oil}."
   serve: "Fresca, in ufficio o per un picnic."
+pt-PT:
+  title: "Salada de {grain} com [{?protein}{?cheese}{protein+cheese}//[{protein.sg} e //{cheese} e ][{?blanched}{veg}//{veg.sg}]]"

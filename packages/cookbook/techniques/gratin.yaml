@@ -18,7 +18,7 @@ apart:
   - [sea, belgian-endive]
 palettes: [french, italian, german, british, nordic, spanish, portuguese, american, argentine, brazilian]
 items:
-  oil: olive-oil or oil or butter 1 tbsp, minor
+  oil: olive-oil or oil or butter 2 tbsp, minor
   salt: to-taste
   pepper: to-taste
 slots:

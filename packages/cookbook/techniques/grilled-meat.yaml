@@ -20,7 +20,7 @@ slots:
       beef-steak: 700 g, 3 min, as pink
       lamb-chop: 8, 3 min, as pink
       salmon: 600 g, 4 min
-      tuna-steak: 600 g, 2 min, as pink
+      tuna-steak: 600 g, 3 min
       shrimp: 600 g, deveined, 2 min
   veg:
     pick: 0-2

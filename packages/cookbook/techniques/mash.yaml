@@ -2,7 +2,7 @@ family: mash
 serves: 4
 prep: 3
 needs: [veg]
-apart: [[onion, garlic], [bacon, garlic], [pumpkin, pea], [sweet-potato, pea], [pumpkin, broccoli], [green-plantain, cheese]]
+apart: [[onion, garlic], [bacon, garlic], [swede, quick], [celeriac, broccoli], [carrot, quick], [pumpkin, pea], [sweet-potato, pea], [pumpkin, broccoli], [green-plantain, cheese]]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, american, caribbean, andean, argentine, brazilian]
 items:
   fat: olive-oil or oil or butter 3 tbsp, minor
@@ -36,7 +36,7 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
 steps: { boil: "firm + 5, if firm", add: "quick, if quick", fry: "crisp, if crisp, during", mash: 4, finish: 1 }
 en:
-  title: "{veg.sg} mash[ with {cheese}]"
+  title: "Mashed {veg}[ with {cheese}]"
   boil: "Cover {the firm} with cold salted water, bring to the boil and simmer for {time}, until completely tender."
   add: "[{?firm}Add {the quick} to the same pan and cook//Cook {the quick} in boiling salted water] for {time}, until soft."
   fry: "Meanwhile, fry {the crisp} in a little of {the fat} for {time}, until golden and crisp at the edges."
@@ -45,7 +45,7 @@ en:
   tips: "Mash while everything is hot. Use a masher rather than a blender, which makes starchy vegetables gluey."
   serve: "Beside a roast, a stew or anything with a sauce."
 es:
-  title: "Puré de {veg.sg}[ con {cheese}]"
+  title: "Puré de [{!quick}{veg.sg}//{veg}][ con {cheese}]"
   boil: "Cubre {el firm} con agua fría con sal, lleva a ebullición y cuece {time}, hasta que {firm=esté tierno}."
   add: "[{?firm}Añade {el quick} a la misma olla y cuece//Cuece {el quick} en agua hirviendo con sal] {time}."
   fry: "Mientras, fríe {el crisp} con un poco {del fat} {time}, hasta que {crisp=esté dorado}."
@@ -63,7 +63,7 @@ pt:
   tips: "Amasse ainda quente e à mão: no liquidificador, legumes ricos em amido viram cola."
   serve: "Com um assado, um ensopado ou qualquer prato com molho."
 pt-PT:
-  title: "Puré de {veg.sg}[ com {cheese}]"
+  title: "Puré de [{!quick}{veg.sg}//{veg}][ com {cheese}]"
 fr:
   title: "Purée {de veg}[ {au cheese}]"
   boil: "Couvrez {le firm} d'eau froide salée, portez à ébullition et laissez cuire {time}, jusqu'à ce {firm=qu'il soit tendre}."

@@ -5,6 +5,16 @@ prep: 3
 needs: [protein]
 apart:
   - [prune, olive]
+  - [sea, prune]
+  - [sea, dried-apricot]
+  - [sea, sauerkraut]
+  - [sea, cabbage]
+  - [sea, chestnut]
+  - [sea, cooked-chestnut]
+  - [sea, swede]
+  - [sea, turnip]
+  - [sea, parsnip]
+  - [sea, mustard]
   - [prune, mushroom]
   - [dried-apricot, olive]
   - [dried-apricot, mushroom]
@@ -50,9 +60,12 @@ slots:
       sausage: 500 g, chunks, 10 min
       fresh-chorizo: 500 g, chunks, 10 min
       meatball: 500 g, chunks, 10 min
-      smoked-sausage: 400 g, sliced-thick, 10 min
+      smoked-sausage: 400 g, rounds, 10 min
       ground-meat: 500 g, 10 min
       ground-lamb: 500 g, 10 min
+      carne-seca: or carne-de-sol 500 g, desalted, cubed, 70 min
+      squid: 800 g, cleaned, strips, 25 min, as sea
+      octopus: 1200 g, cleaned, chunks, 45 min, as sea
   veg:
     pick: 0-2
     usually: 2

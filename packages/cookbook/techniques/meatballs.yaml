@@ -2,7 +2,7 @@ family: meatball
 serves: 4
 prep: 3
 needs: [meat]
-apart: [[coconut-milk, boiled], [fish, cheese], [fish, boiled], [creamy, cheese]]
+apart: [[coconut-milk, boiled], [fish, cheese], [fish, boiled], [fish, creamy], [creamy, cheese]]
 palettes: [italian, french, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, indian, american, mexican, argentine, brazilian]
 items:
   oil: olive-oil or oil 2 tbsp, minor

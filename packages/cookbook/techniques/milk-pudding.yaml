@@ -1,7 +1,7 @@
 family: pudding
 serves: 4
 prep: 2
-needs: [liquid, flavour, rich, spice]
+needs: [flavour, tropical, rich, spice]
 apart: [[citrus, cocoa], [instant-coffee, fruit], [matcha, cinnamon]]
 items:
   starch: cornstarch or potato-starch or custard-powder or flour 45 g

@@ -84,7 +84,7 @@ steps:
   last: quick, during, if quick
   toss: 2
 en:
-  title: "{shape} with [{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
+  title: "{shape} with [{veg} and {raw.sg}//{raw.sg}//{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Meanwhile, heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned].[{?firm+quick} Transfer to a plate.]"
   fry: "[{!raw+seared+sea}Meanwhile, heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
   scent: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+briny} and stir over a low heat for a minute, until fragrant.]"
@@ -93,7 +93,7 @@ en:
   tips: "Toss hard: the starch in the cooking water is what binds the sauce."
   serve: "Straight away, in warm bowls."
 es:
-  title: "{shape} con [{raw.sg} y {veg}//{raw.sg}//{protein+veg}//{?cloves}{garlic.sg} y {oil}//{?topping}{topping+pepper}//{oil+pepper}]"
+  title: "{shape} con [{veg} y {raw.sg}//{raw.sg}//{protein+veg}//{?cloves}{garlic.sg} y {oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}].[{?firm+quick} Reserva en un plato.]"
   fry: "[{!raw+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
   scent: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+briny} y remueve un minuto a fuego suave, sin que nada se queme.]"
@@ -120,7 +120,7 @@ fr:
   tips: "Remuez vivement : c'est l'amidon de l'eau de cuisson qui lie la sauce."
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
-  title: "{shape} mit [{raw.sg} und {veg}//{raw.sg}//{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
+  title: "{shape} mit [{veg} und {raw.sg}//{raw.sg}//{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten].[{?firm+quick} Herausnehmen.]"
   fry: "[{!raw+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
   scent: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+briny} zugeben und bei kleiner Hitze eine Minute ziehen lassen.]"
@@ -129,7 +129,7 @@ de:
   tips: "Kräftig schwenken: Erst das Kochwasser verbindet alles zu einer Soße."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "{shape} con [{raw.sg} e {veg}//{raw.sg}//{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
+  title: "{shape} con [{veg} e {raw.sg}//{raw.sg}//{protein+veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
   sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}].[{?firm+quick} Tenete da parte in un piatto.]"
   fry: "[{!raw+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
   scent: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+briny} e fate insaporire un minuto a fuoco dolce.]"
@@ -138,4 +138,4 @@ it:
   tips: "Saltate con energia: è l'amido dell'acqua di cottura a legare il condimento."
   serve: "Subito, in piatti caldi."
 pt-PT:
-  title: "{shape} com [{protein.sg} e {veg}//{protein.sg}//{veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"
+  title: "{shape} com [{veg} e {protein.sg}//{protein.sg}//{veg}//{?cloves}{garlic+oil}//{?topping}{topping+pepper}//{oil+pepper}]"

@@ -121,7 +121,7 @@ de:
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["omelette"]
-  title: "Omelette[ con {raw.sg} e {veg.pl}// con {protein} e {veg.pl}//{!protein} con {veg.pl} e {topping}//{!protein} con {veg.pl}// con {protein+veg+topping}// con {base}// con {herb}// classica]"
+  title: "Omelette[ con {veg.pl} e {raw.sg}// con {veg.pl} e {protein}//{!protein} con {veg.pl} e {topping}//{!protein} con {veg.pl}// con {protein+veg+topping}// con {base}// con {herb}// classica]"
   beat: "Sbattete {il eggs+dairy} con {salt+pepper+spice}."
   sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."

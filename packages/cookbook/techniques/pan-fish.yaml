@@ -4,6 +4,8 @@ prep: 2
 needs: [protein]
 apart:
   - [potato, asparagus]
+  - [potato, pea]
+  - [potato, pak-choi]
   - [potato, spinach]
   - [sweet-potato, asparagus]
   - [sweet-potato, spinach]
@@ -39,7 +41,7 @@ slots:
       tuna-steak: 600 g, 2 min, as shell
       shrimp: 600 g, deveined, 2 min, as shell
       scallop: 500 g, 2 min, as shell
-      squid: 700 g, cleaned, strips, 1 min, as shell
+      squid: 700 g, cleaned, strips, 2 min, as shell
       cooked-octopus: 500 g, chunks, 2 min, as shell
       seafood-mix: 600 g, thawed, 2 min, as shell
   veg:

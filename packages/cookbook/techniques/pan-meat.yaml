@@ -4,6 +4,8 @@ prep: 2
 needs: [protein]
 apart:
   - [potato, asparagus]
+  - [potato, pea]
+  - [potato, pak-choi]
   - [potato, spinach]
   - [sweet-potato, asparagus]
   - [sweet-potato, spinach]
@@ -42,7 +44,6 @@ slots:
       veal-escalope: 600 g, pounded, 3 min, as white
       veal-chop: 4, 6 min, as white
       pork-belly: 600 g, sliced, 6 min, as white
-      duck-breast: 700 g, 8 min, as white
       liver: 500 g, sliced, 3 min, as white
       chicken-liver: 500 g, trimmed, 4 min, as white
       chicken-heart: 500 g, trimmed, 4 min, as white

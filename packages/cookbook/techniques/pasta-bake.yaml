@@ -104,7 +104,7 @@ en:
   tips: "If the top browns too fast, cover it loosely with foil."
   serve: "With a crisp green salad."
 es:
-  title: "{shape} {shape=gratinado}[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}]"
+  title: "{shape} {shape=gratinado}[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}]"
   boil: "Cuece {el shape} en agua con sal algo menos de lo que indica el paquete. Reserva una taza del agua y escurre."
   sear: "Mientras tanto, calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw+balls}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+balls+seared+sea}Mientras tanto, calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
@@ -140,7 +140,7 @@ fr:
   tips: "Si le dessus colore trop vite, couvrez-le de papier d'aluminium."
   serve: "Avec une salade verte."
 de:
-  title: "[{?plain}Nudelauflauf//{shape~auflauf}][ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}]"
+  title: "[{?plain}Nudelauflauf//{shape~auflauf}][ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}]"
   boil: "{Den shape} in Salzwasser etwas kürzer kochen, als auf der Packung steht. Eine Kelle Kochwasser abnehmen, dann abgießen."
   sear: "Inzwischen {den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+balls}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+balls+seared+sea}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
@@ -152,7 +152,7 @@ de:
   tips: "Bräunt die Oberfläche zu schnell, locker mit Alufolie abdecken."
   serve: "Dazu passt ein grüner Salat."
 it:
-  title: "{shape} al forno[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}]"
+  title: "{shape} al forno[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
   boil: "Lessate {il shape} in acqua salata un po' meno del tempo indicato sulla confezione. Tenete da parte un mestolo di acqua di cottura e scolate."
   sear: "Intanto scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+balls}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+balls+seared+sea}Intanto scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
@@ -164,4 +164,4 @@ it:
   tips: "Se la superficie scurisce troppo in fretta, coprite con un foglio di alluminio."
   serve: "Con un'insalata verde."
 pt-PT:
-  title: "{shape} de forno[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
+  title: "{shape} de forno[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]"

@@ -38,8 +38,8 @@ slots:
       ground-meat: 350 g, 7 min, as meaty
       ground-lamb: 350 g, 7 min, as meaty
       ground-chicken: 350 g, 7 min, as meaty
-      sausage: 350 g, sliced-thick, 6 min, as meaty
-      merguez: 350 g, sliced-thick, 6 min, as meaty
+      sausage: 350 g, rounds, 6 min, as meaty
+      merguez: 350 g, rounds, 6 min, as meaty
       smoked-sausage: 250 g, sliced, 4 min, as meaty
       chorizo: 150 g, diced, 4 min, as meaty
       bacon: 150 g, diced, 4 min, as meaty
@@ -48,7 +48,7 @@ slots:
       seafood-mix: 400 g, thawed, as sea
       white-fish: 450 g, skinless, bite-size, as sea
       salmon: 450 g, skinless, bite-size, as sea
-      squid: 400 g, rings, as sea
+      squid: 400 g, strips, as sea
       chickpea: 240 g, drained-rinsed, as ready
       black-bean: 240 g, drained-rinsed, as ready
       kidney-bean: 240 g, drained-rinsed, as ready
@@ -174,7 +174,7 @@ fr:
   serve: "Avec une salade verte."
 de:
   aka: ["Pilaw", "Reistopf"]
-  title: "{grain~pfanne}[ mit {meaty.sg} und {veg}// mit {meaty.sg}// mit {protein+veg}// mit {tomatoes}// mit {aromatic+spice}]"
+  title: "{grain~pfanne}[ mit {veg} und {meaty.sg}// mit {meaty.sg}// mit {protein+veg}// mit {tomatoes}// mit {aromatic+spice}]"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty} darin {time} rundum anbraten."
   fry: "[{!meaty}{Den oil} in einem großen Topf erhitzen. ]{Den firm} zugeben und bei mittlerer Hitze {time} andünsten."
   toast: "[{!meaty+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
@@ -184,7 +184,7 @@ de:
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["pilaf"]
-  title: "{grain} pilaf[ con {meaty.sg} e {veg}// con {meaty.sg}// con {protein+veg}// {al tomatoes.sg}// con {aromatic+spice}]"
+  title: "{grain} pilaf[ con {veg} e {meaty.sg}// con {meaty.sg}// con {protein+veg}// {al tomatoes.sg}// con {aromatic+spice}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty} per {time}, mescolando."
   fry: "[{!meaty}Scaldate {il oil} in una casseruola. ]Unite {il firm} e fate insaporire per {time} a fuoco medio."
   toast: "[{!meaty+firm}Scaldate {il oil} in una casseruola. ]Tostate {il grain+aromatic+spice} per un minuto. Aggiungete {il liquid+tomatoes+fruit}, condite con {salt+pepper} e portate a bollore."

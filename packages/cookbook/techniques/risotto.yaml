@@ -44,7 +44,7 @@ slots:
       sausage-meat: 250 g, crumbled, 7 min, as raw
       shrimp: 300 g, deveined, 3 min, as sea
       seafood-mix: 400 g, thawed, 4 min, as sea
-      squid: 350 g, rings, 2 min, as sea
+      squid: 350 g, strips, 2 min, as sea
       salmon: 300 g, skinless, cubed, 4 min, as sea
       scallop: 300 g, 3 min, as sea
       bacon: 120 g, diced, 4 min, as seared
@@ -143,7 +143,7 @@ en:
   tips: "It should flow slowly on the plate. If it stands up, loosen it with a little hot water."
   serve: "Straight away, in warm bowls."
 es:
-  title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {raw.sg} y {veg}// de {raw.sg}// de {protein+veg}// de {topping}// blanco]"
+  title: "Risotto[{?chewy} de {grain}[ con {protein+veg}]// de {veg} y {raw.sg}// de {raw.sg}// de {protein+veg}// de {topping}// blanco]"
   sear: "Calienta {el oil} en una cazuela. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una cazuela. ]Sofríe {el firm} {time} a fuego medio."
   toast: "Añade {el grain+aromatic+spice} y remueve dos minutos.[ Vierte {el wine} y deja que se evapore.]"
@@ -179,7 +179,7 @@ de:
   tips: "Es soll auf dem Teller langsam zerfließen. Ist es zu fest, etwas heißes Wasser unterrühren."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {raw.sg} e {veg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto in bianco]"
+  title: "[{?chewy}{grain} {grain=risottato}[ con {protein+veg}]//Risotto con {veg} e {raw.sg}//Risotto con {raw.sg}//{?protein}{?veg}Risotto con {protein+veg}//Risotto {al protein+veg}//Risotto {al topping}//Risotto in bianco]"
   sear: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una casseruola. ]Fate appassire {il firm} per {time} a fuoco medio."
   toast: "Unite {il grain+aromatic+spice} e tostate per due minuti.[ Sfumate con {il wine}.]"
@@ -188,4 +188,4 @@ it:
   tips: "Deve essere all'onda: se è troppo compatto, allentatelo con poca acqua calda."
   serve: "Subito, in piatti caldi."
 pt-PT:
-  title: "Risoto[{?chewy} de {grain.sg}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]// de {protein+veg.sg}// de {topping.sg}// simples]"
+  title: "Risoto[{?chewy} de {grain.sg}[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]// de {protein+veg.sg}// de {topping.sg}// simples]"

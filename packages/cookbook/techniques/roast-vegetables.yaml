@@ -63,6 +63,7 @@ slots:
     from:
       feta: 120 g, crumbled
       goat-cheese: 120 g, crumbled
+      mozzarella: 125 g, torn
       parmesan: 40 g, grated
       walnut: 40 g, toasted
       hazelnut: 40 g, toasted
@@ -85,7 +86,7 @@ en:
   roast: "[{?firm}Turn[, add {the tender+cured}] and roast for {time} more//Spread on a large baking tray[ with {the cured}] and roast for {time}], until tender and browned at the edges."
   finish: "[Drizzle with {the drizzle}.][ Scatter with {the topping+herb}.]"
   tips: "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."
-  serve: "As a side dish, or over rice or {quinoa} for a main course."
+  serve: "As a side dish, or as a light meal with a green salad."
 es:
   aka: ["al horno", "asado", "asada"]
   title: "{veg} al horno[ con {protein}]"
@@ -94,7 +95,7 @@ es:
   roast: "[{?firm}Remueve[, añade {el tender+cured}] y hornea {time} más//Extiende en una bandeja de horno[ con {el cured}] y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
   finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
   tips: "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."
-  serve: "Como guarnición, o como plato principal sobre arroz o {quinoa}."
+  serve: "Como guarnición o como plato ligero, con una ensalada verde."
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{veg} {veg=assado}[ com {protein}]"
@@ -103,7 +104,7 @@ pt:
   roast: "[{?firm}Mexa[, junte {o tender+cured}] e asse por mais {time}//Espalhe em uma assadeira[ com {o cured}] e asse por {time}], até tudo ficar macio e dourado nas bordas."
   finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
   tips: "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."
-  serve: "Como acompanhamento, ou como prato principal com arroz ou {quinoa}."
+  serve: "Como acompanhamento ou como refeição leve, com uma salada verde."
 fr:
   aka: ["rôti", "rôtie", "au four"]
   title: "{veg} {veg=rôti} [{au protein}//au four]"
@@ -112,7 +113,7 @@ fr:
   roast: "[{?firm}Remuez[, ajoutez {le tender+cured}] et poursuivez la cuisson {time}//Étalez sur une grande plaque[ avec {le cured}] et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
   finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
   tips: "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."
-  serve: "En accompagnement, ou en plat sur du riz ou {du quinoa}."
+  serve: "En accompagnement, ou en plat léger avec une salade verte."
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
   title: "{veg} aus dem Ofen[ mit {protein}]"
@@ -121,7 +122,7 @@ de:
   roast: "[{?firm}Wenden[, {den tender+cured} zugeben] und {time} weiterbacken//[Mit {dem cured} auf//Auf] einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
   finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
   tips: "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."
-  serve: "Als Beilage oder mit Reis oder {quinoa} als Hauptgericht."
+  serve: "Als Beilage oder mit grünem Salat als leichtes Hauptgericht."
 it:
   aka: ["al forno", "arrosto"]
   title: "{veg} al forno[ con {protein}]"
@@ -130,4 +131,4 @@ it:
   roast: "[{?firm}Mescolate[, unite {il tender+cured}] e cuocete ancora per {time}//Allargate su una teglia[ con {il cured}] e infornate per {time}], finché tutto è tenero e dorato ai bordi."
   finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"
   tips: "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."
-  serve: "Come contorno, o come piatto unico con riso o {quinoa}."
+  serve: "Come contorno o come piatto leggero, con un'insalata verde."

@@ -77,7 +77,7 @@ en:
   tips: "Take the pan off the heat a moment early, as the eggs keep cooking."
   serve: "With toasted {bread}."
 es:
-  title: "Huevos revueltos[{!quick+sea+ready} con {protein+veg.sg}// con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}// con {topping+base.sg}]"
+  title: "Huevos revueltos[{!quick+sea+ready} con {protein+veg.sg}// con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {topping+base.sg}]"
   beat: "Bate {el eggs+dairy} con {salt+pepper+spice}."
   sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
@@ -104,7 +104,7 @@ fr:
   tips: "Retirez la poêle du feu un peu tôt : les œufs continuent de cuire."
   serve: "Avec {du bread} grillé."
 de:
-  title: "Rührei[ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}// mit {topping+base}]"
+  title: "Rührei[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {topping+base}]"
   beat: "{Den eggs+dairy} mit {salt+pepper+spice} verquirlen."
   sear: "{Den oil} in einer beschichteten Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+seared+sea}{Den oil} in einer beschichteten Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
@@ -113,7 +113,7 @@ de:
   tips: "Die Pfanne etwas früher vom Herd ziehen, denn die Eier garen nach."
   serve: "Mit geröstetem {bread}."
 it:
-  title: "Uova strapazzate[ con {raw.sg} e {veg.pl}// con {raw.sg}// con {protein} e {veg.pl}// con {protein}// con {veg.pl}// con {topping+base}]"
+  title: "Uova strapazzate[ con {veg.pl} e {raw.sg}// con {raw.sg}// con {veg.pl} e {protein}// con {protein}// con {veg.pl}// con {topping+base}]"
   beat: "Sbattete {il eggs+dairy} con {salt+pepper+spice}."
   sear: "Scaldate {il oil} in una padella antiaderente. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate {il oil} in una padella antiaderente. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
@@ -122,6 +122,6 @@ it:
   tips: "Togliete la padella dal fuoco un attimo prima: le uova continuano a cuocere."
   serve: "Con {bread} tostato."
 pt-PT:
-  title: "Ovos mexidos[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}// com {topping+base.sg}]"
+  title: "Ovos mexidos[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {topping+base.sg}]"
 es-MX:
   serve: "Con tortillas calientes y salsa."

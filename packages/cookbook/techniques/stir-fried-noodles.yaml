@@ -71,7 +71,7 @@ en:
   tips: "After draining, toss {the strands} with a few drops of oil to prevent sticking."
   serve: "Straight away, in warm bowls."
 es:
-  title: "{strands} al wok[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
+  title: "{strands} al wok[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
   sear: "Calienta muy bien {el oil} en un wok o una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
@@ -107,7 +107,7 @@ de:
   tips: "{Den strands} nach dem Abgießen mit ein paar Tropfen Öl mischen, dann klebt nichts zusammen."
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
-  title: "{strands} {strands=saltato}[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
+  title: "{strands} {strands=saltato}[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
   sear: "Scaldate bene {il oil} in un wok o in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
@@ -116,4 +116,4 @@ it:
   tips: "Dopo aver scolato, condite {il strands} con un filo d'olio perché non {strands=si attacchi/attacchino}."
   serve: "Subito, in piatti caldi."
 pt-PT:
-  title: "{strands} {strands=salteado}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}// com {eggs.sg}]"
+  title: "{strands} {strands=salteado}[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {eggs.sg}]"

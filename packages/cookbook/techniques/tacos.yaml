@@ -28,7 +28,7 @@ slots:
   spice: { pick: 0-3, usually: 2, seasoning: true, use: [tacos-seasonings], from: { cumin: 1 tsp, garlic: "2 clove, chopped-fine", chipotle-in-adobo: "1 tbsp, chopped" } }
   fresh: { pick: 0-3, usually: 1, from: { avocado: "2, peeled-diced", tomato: "300 g, diced-small", lettuce: "150 g, shredded", cabbage: "or red-cabbage 200 g, shredded", radish: "120 g, sliced-thin", mango: "or pineapple 240 g, diced-small" } }
   cheese: { pick: 0-1, role: minor, from: { fresh-cheese: "or cotija or feta 100 g, crumbled", cheese: "100 g, grated" } }
-  sauce: { pick: 1-2, role: minor, from: { salsa: or salsa-verde 150 g, guacamole: 150 g, sour-cream: or yogurt 120 g, hot-sauce: 1 tbsp } }
+  sauce: { pick: 1-2, role: minor, from: { salsa: or salsa-verde 150 g, guacamole: 150 g, sour-cream: or yogurt 120 g, hot-sauce: 1 tbsp, mayonnaise: 4 tbsp } }
   herb: { pick: 0-1, usually: 1, seasoning: true, from: { cilantro: "3 tbsp, chopped", spring-onion: "2, sliced-thin" } }
 steps: { soften: "6, if veg", fry: filling, season: 1, warm: 5, fill: 2 }
 en:

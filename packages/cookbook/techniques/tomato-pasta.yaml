@@ -80,7 +80,7 @@ steps:
   last: quick, if quick
   toss: 2
 en:
-  title: "{?tomatoes}{shape}[ with {protein+veg}] in tomato sauce"
+  title: "{?tomatoes}{shape}[ with {veg} and {raw.sg}// with {raw.sg}// with {protein+veg}] in tomato sauce"
   sear: "Heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw+balls}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   fry: "[{!raw+balls+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the firm} over a medium heat for {time}, until tender[{?veg}, adding a splash of water if the pan gets dry]."
   sauce: "[{!raw+balls+seared+sea+firm}Heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the tomatoes+briny} and simmer gently for {time}, stirring now and then, until thick. Season with {salt+pepper}."
@@ -89,7 +89,7 @@ en:
   tips: "If the sauce tastes sharp, add a pinch of sugar and simmer a little longer."
   serve: "With a crisp green salad."
 es:
-  title: "{shape} en salsa de {tomato.sg}[ con {raw.sg} y {veg}// con {raw.sg}// con {protein+veg}]"
+  title: "{shape} en salsa de {tomato.sg}[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}]"
   sear: "Calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw+balls}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+balls+seared+sea}Calienta {el oil} en una sartén grande. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
   sauce: "[{!raw+balls+seared+sea+firm}Calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ]Incorpora {el tomatoes+briny} y cocina {time} a fuego suave, removiendo de vez en cuando, hasta que espese. Sazona con {salt+pepper}."
@@ -116,7 +116,7 @@ fr:
   tips: "Si la sauce est acide, ajoutez une pincée de sucre et prolongez un peu la cuisson."
   serve: "Avec une salade verte."
 de:
-  title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {raw.sg} und {veg}// mit {raw.sg}// mit {protein+veg}]"
+  title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}]"
   sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw+balls}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   fry: "[{!raw+balls+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den firm} bei mittlerer Hitze {time} dünsten[{?veg}, bei Bedarf einen Schuss Wasser zugeben]."
   sauce: "[{!raw+balls+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den tomatoes+briny} einrühren und {time} sanft einkochen lassen, dabei ab und zu umrühren. Mit {salt+pepper} würzen."
@@ -125,7 +125,7 @@ de:
   tips: "Schmeckt die Soße zu sauer, eine Prise Zucker zugeben und etwas länger köcheln lassen."
   serve: "Dazu passt ein grüner Salat."
 it:
-  title: "{shape} al pomodoro[ con {raw.sg} e {veg}// con {raw.sg}// con {protein+veg}]"
+  title: "{shape} al pomodoro[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
   sear: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw+balls}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   fry: "[{!raw+balls+seared+sea}Scaldate {il oil} in una padella ampia. ]Fate cuocere {il firm} per {time} a fuoco medio, finché {firm=è tenero}[{?veg}, con un goccio d'acqua se serve]."
   sauce: "[{!raw+balls+seared+sea+firm}Scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il tomatoes+briny} e fate restringere per {time} a fuoco dolce, mescolando ogni tanto. Regolate di {salt+pepper}."
@@ -134,4 +134,4 @@ it:
   tips: "Se il sugo è acido, aggiungete un pizzico di zucchero e cuocete ancora un po'."
   serve: "Con un'insalata verde."
 pt-PT:
-  title: "{shape} em molho de tomate[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
+  title: "{shape} em molho de tomate[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]"

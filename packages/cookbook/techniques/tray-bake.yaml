@@ -69,7 +69,7 @@ slots:
       artichoke: 8, pared-quartered, 20 min, as firm
       chestnut: 500 g, scalded-peeled, 20 min, as firm
       bell-pepper: 600 g, chunks, as tender
-      zucchini: 600 g, chunks, as tender
+      zucchini: 720 g, chunks, as tender
       broccoli: 500 g, florets, as tender
       brussels-sprout: 500 g, halved, as tender
       mushroom: 500 g, halved, as tender

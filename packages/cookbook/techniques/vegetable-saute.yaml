@@ -5,6 +5,8 @@ needs: [veg]
 apart:
   - [sea, topping]
   - [sea, eggs]
+  - [cooked-octopus, eggs]
+  - [cooked-octopus, topping]
   - [sea, pumpkin]
   - [sea, beetroot]
   - [tuna, topping]
@@ -22,6 +24,14 @@ apart:
   - [plantain, broccoli]
   - [plantain, asparagus]
   - [sea, sauerkraut]
+  - [potato-noodles, starchy]
+  - [potato-noodles, pulse]
+  - [potato-noodles, maultaschen]
+  - [maultaschen, starchy]
+  - [maultaschen, pulse]
+  - [maultaschen, sea]
+  - [maultaschen, tuna]
+  - [sweetcorn, tuna]
   - [tuna, sauerkraut]
   - [sauerkraut, quick]
   - [sauerkraut, zucchini]
@@ -80,6 +90,8 @@ slots:
       artichoke: 8, pared-sliced, 14 min, as firm
       nopal: 600 g, strips, 12 min, as firm
       sauerkraut: 500 g, drained, 10 min, as firm
+      potato-noodles: 900 g, 8 min, as firm
+      maultaschen: 800 g, sliced-thick, 8 min, as firm
       spinach: 600 g, washed, 3 min, as quick
       chard: 600 g, shredded, 6 min, as quick
       pea: 500 g, 6 min, as quick
@@ -95,16 +107,20 @@ slots:
       cured-ham: 100 g, strips, as ready
       tofu: 300 g, patted-dry, cubed, 8 min, as seared
       halloumi: 225 g, cubed, 4 min, as seared
+      paneer: 250 g, cubed, 4 min, as seared
+      tempeh: 300 g, cubed, 6 min, as seared
+      cooked-octopus: 400 g, chunks, 3 min, as seared
       veggie-sausage: 250 g, sliced, 5 min, as seared
-      black-pudding: 250 g, sliced, 5 min, as seared
-      leberkaese: 250 g, sliced, 5 min, as seared
-      luncheon-meat: 250 g, sliced, 5 min, as seared
+      black-pudding: 250 g, rounds, 5 min, as seared
+      leberkaese: 300 g, diced, 5 min, as seared
+      luncheon-meat: 250 g, diced, 5 min, as seared
   pulse:
     pick: 0-1
     from:
       chickpea: 400 g, drained-rinsed
       white-bean: 400 g, drained-rinsed
       black-bean: 400 g, drained-rinsed
+      pinto-bean: 400 g, drained-rinsed
       kidney-bean: 400 g, drained-rinsed
   more:
     pick: 0-2
@@ -145,6 +161,8 @@ slots:
       goat-cheese: 100 g, crumbled
       fresh-cheese: 100 g, crumbled
       mozzarella: 125 g, torn
+      ricotta-salata: 60 g, crumbled
+      blue-cheese: 80 g, crumbled
       parmesan: 40 g, grated
       cheese: 80 g, grated
       walnut: 40 g, toasted
@@ -168,7 +186,7 @@ en:
   title: "[{?starchy}{veg+pulse+protein.sg} hash//Sautéed {veg}[ with {pulse} and {raw+seared.sg}// with {raw+seared.sg}// with {pulse+protein}// with {eggs}]]"
   parboil: "Bring a pan of salted water to the boil and cook {the starchy} for {time}, until almost tender. Drain and leave to steam dry."
   sear: "Heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
-  crisp: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the starchy} over a medium-high heat for {time}, turning only now and then, until golden."
+  crisp: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the starchy} over a medium-high heat for {time}, turning only now and then, until browned at the edges."
   fry: "[{!starchy}[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]]Add {the firm} and fry over a medium heat for {time}, until tender. Add a splash of water if anything catches."
   last: "[{!starchy}[{!raw+seared+sea+firm}Heat {the oil} in a large frying pan. ]][Add {the aromatic+spice} and stir for a minute. ]Add {the quick} and cook for {time}."
   finish: "[{!quick}Add {the aromatic+spice} and stir for a minute. ][Add {the protein+pulse} and heat through. ]Season with {salt+pepper+acid}.[{!eggs}[ Scatter with {the topping+herb}.]]"
@@ -216,7 +234,7 @@ de:
   title: "{veg~pfanne}[ mit {raw.sg} und {pulse}// mit {raw.sg}// mit {pulse+protein}// mit {eggs.sg}]"
   parboil: "{Den starchy} in kochendem Salzwasser {time} vorgaren, abgießen und ausdampfen lassen."
   sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
-  crisp: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze {time} goldbraun braten, nur ab und zu wenden."
+  crisp: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze {time} anbraten, dabei nur ab und zu wenden."
   fry: "[{!starchy}[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]]{Den firm} zugeben und bei mittlerer Hitze {time} gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!starchy}[{!raw+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ]][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den quick} zugeben und {time} garen."
   finish: "[{!quick}{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den protein+pulse} zugeben und heiß werden lassen. ]Mit {salt+pepper+acid} abschmecken.[{!eggs}[ Mit {topping+herb} bestreuen.]]"
@@ -236,7 +254,7 @@ it:
   tips: "Usate la padella più larga che avete: ammassate, le verdure si lessano invece di dorarsi."
   serve: "[{?protein+eggs}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
 pt-PT:
-  title: "Salteado de {veg}[ com {pulse+protein}// com {eggs}]"
+  title: "Salteado de [{?starchy}{!firm+quick}{veg.sg}//{veg}][ com {pulse+protein}// com {eggs}]"
   serve: "[{?protein+eggs}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 es-MX:
   title: "Salteado de [{!quick}{?starchy}{veg.sg}//{veg}][ con {pulse} y {raw+seared.sg}// con {raw+seared.sg}// con {pulse+protein}// con {eggs.sg}]"

@@ -47,7 +47,7 @@ slots:
   herb: { pick: 0-1, seasoning: true, from: { parsley: "2 tbsp, chopped", chives: "2 tbsp, chopped-fine", cilantro: "2 tbsp, chopped", paprika: 0.5 tsp, chilli-flakes: 0.25 tsp } }
 steps: { hard-boil: "10, of boiled, if boiled", fry: "filling, if seared seafood", warm: 2, fill: 3, roll: 2 }
 en:
-  title: "{filling.sg} wraps with {veg}"
+  title: "{filling.sg} wraps with {veg.sg}"
   fry: "Fry {the seared+seafood} in a lightly oiled frying pan over a medium-high heat for {time}, turning, until golden and cooked through."
   warm: "Warm {the tortilla} in a dry frying pan for a few seconds on each side, until pliable.[ Spread with {the spread}.]"
   fill: "[Slice {the boiled}. ]Arrange {the filling+veg+allium+cheese} down the middle, leaving the edges clear. Season with {salt+pepper+herb}."

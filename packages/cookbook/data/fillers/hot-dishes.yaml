@@ -7,12 +7,15 @@ saute-protein:
   ground-chicken: 350 g, 8 min, as raw
   sausage: 350 g, sliced, 8 min, as raw
   sausage-meat: 300 g, crumbled, 8 min, as raw
+  fresh-chorizo: 250 g, crumbled, 8 min, as raw
+  merguez: 350 g, rounds, 8 min, as raw
+  ground-lamb: 350 g, 8 min, as raw
   pork-tenderloin: 350 g, strips, 5 min, as raw
   pork-loin: 350 g, strips, 5 min, as raw
   pork-escalope: 350 g, strips, 5 min, as raw
   shrimp: 350 g, deveined, 3 min, as sea
   seafood-mix: 400 g, thawed, 4 min, as sea
-  squid: 400 g, rings, 2 min, as sea
+  squid: 400 g, strips, 3 min, as sea
   salmon: 350 g, skinless, cubed, 4 min, as sea
   bacon: 150 g, diced, 5 min, as seared
   chorizo: 150 g, diced, 3 min, as seared
@@ -85,30 +88,30 @@ pasta-shapes:
 
 # Vegetables for a wok.
 stir-fry-veg:
-  bell-pepper: 300 g, strips, 4 min, as firm
-  broccoli: 350 g, florets, 5 min, as firm
-  carrot: 250 g, matchsticks, 4 min, as firm
-  mushroom: 300 g, sliced, 5 min, as firm
-  cabbage: 400 g, shredded, 4 min, as firm
-  zucchini: 350 g, half-moons, 4 min, as firm
-  green-bean: 300 g, bite-size, 7 min, as firm
-  mixed-vegetables: 400 g, 5 min, as firm
-  snow-pea: 250 g, trimmed, 3 min, as firm
-  pak-choi: 400 g, sliced, 3 min, as firm
-  asparagus: 300 g, bite-size, 4 min, as firm
-  leek: 250 g, sliced-thin, 4 min, as firm
-  cauliflower: 350 g, florets, 6 min, as firm
-  eggplant: 400 g, sticks, 8 min, as firm
-  kale: 200 g, shredded, 4 min, as firm
-  red-cabbage: 300 g, shredded, 5 min, as firm
-  brussels-sprout: 300 g, shredded, 5 min, as firm
-  coleslaw-mix: 350 g, 3 min, as firm
-  baby-corn: 200 g, halved, 4 min, as firm
-  spinach: 250 g, washed, 2 min, as quick
-  water-spinach: 250 g, washed, 2 min, as quick
-  chard: 300 g, shredded, 3 min, as quick
-  bean-sprout: 200 g, rinsed, 1 min, as quick
-  edamame: 200 g, shelled, 3 min, as quick
+  bell-pepper: 450 g, strips, 4 min, as firm
+  broccoli: 500 g, florets, 5 min, as firm
+  carrot: 400 g, matchsticks, 4 min, as firm
+  mushroom: 450 g, sliced, 5 min, as firm
+  cabbage: 600 g, shredded, 4 min, as firm
+  zucchini: 500 g, half-moons, 4 min, as firm
+  green-bean: 450 g, bite-size, 7 min, as firm
+  mixed-vegetables: 600 g, 5 min, as firm
+  snow-pea: 400 g, trimmed, 3 min, as firm
+  pak-choi: 600 g, sliced, 3 min, as firm
+  asparagus: 450 g, bite-size, 4 min, as firm
+  leek: 400 g, sliced-thin, 4 min, as firm
+  cauliflower: 500 g, florets, 6 min, as firm
+  eggplant: 600 g, sticks, 8 min, as firm
+  kale: 300 g, shredded, 4 min, as firm
+  red-cabbage: 450 g, shredded, 5 min, as firm
+  brussels-sprout: 450 g, shredded, 5 min, as firm
+  coleslaw-mix: 500 g, 3 min, as firm
+  baby-corn: 300 g, halved, 4 min, as firm
+  spinach: 400 g, washed, 2 min, as quick
+  water-spinach: 400 g, washed, 2 min, as quick
+  chard: 450 g, shredded, 3 min, as quick
+  bean-sprout: 300 g, rinsed, 1 min, as quick
+  edamame: 300 g, shelled, 3 min, as quick
 stir-fry-extra:
   carrot: 1, matchsticks, 4 min, as firm
   bell-pepper: 1, strips, 4 min, as firm
@@ -141,7 +144,7 @@ stir-fry-protein:
   tempeh: 300 g, strips, 6 min, as seared
   seitan: 300 g, strips, 6 min, as seared
   shrimp: 400 g, deveined, 3 min, as sea
-  squid: 450 g, rings, 2 min, as sea
+  squid: 450 g, strips, 3 min, as sea
   seafood-mix: 450 g, thawed, 4 min, as sea
   scallop: 350 g, patted-dry, 3 min, as sea
   salmon: 450 g, skinless, cubed, 4 min, as sea
@@ -295,42 +298,42 @@ simmer-sausage:
   frankfurter: 250 g, sliced
   bacon: 150 g, diced
   salt-pork: 150 g, diced
-  sausage: 300 g, sliced-thick
-  fresh-chorizo: 300 g, sliced-thick
-  merguez: 300 g, sliced-thick
+  sausage: 300 g, rounds
+  fresh-chorizo: 300 g, rounds
+  merguez: 300 g, rounds
   smoked-pork-loin: 250 g, diced
   gammon: 250 g, diced
-  black-pudding: 200 g, sliced-thick
+  black-pudding: 200 g, rounds
   ham: 150 g, diced
   cured-ham: 100 g, diced
   ground-meat: 300 g
 
 # Vegetables for a hot oven: `firm` ones get a head start on `tender` ones.
 roast-veg:
-  potato: 900 g, wedges, 20 min, as firm
-  sweet-potato: 900 g, peeled-chunks, 10 min, as firm
-  pumpkin: 900 g, peeled-chunks, 10 min, as firm
-  carrot: 700 g, peeled, sticks, 15 min, as firm
-  parsnip: 700 g, peeled, sticks, 15 min, as firm
-  celeriac: 700 g, peeled-diced, 20 min, as firm
-  swede: 700 g, peeled-diced, 20 min, as firm
-  turnip: 700 g, peeled-diced, 20 min, as firm
-  kohlrabi: 700 g, peeled-diced, 20 min, as firm
-  beetroot: 700 g, peeled-wedges, 25 min, as firm
-  jerusalem-artichoke: 700 g, scrubbed, halved, 15 min, as firm
-  fennel: 700 g, wedges, 10 min, as firm
+  potato: 1100 g, wedges, 20 min, as firm
+  sweet-potato: 1100 g, peeled-chunks, 10 min, as firm
+  pumpkin: 1100 g, peeled-chunks, 10 min, as firm
+  carrot: 900 g, peeled, sticks, 15 min, as firm
+  parsnip: 900 g, peeled, sticks, 15 min, as firm
+  celeriac: 900 g, peeled-diced, 20 min, as firm
+  swede: 900 g, peeled-diced, 20 min, as firm
+  turnip: 900 g, peeled-diced, 20 min, as firm
+  kohlrabi: 900 g, peeled-diced, 20 min, as firm
+  beetroot: 900 g, peeled-wedges, 25 min, as firm
+  jerusalem-artichoke: 900 g, scrubbed, halved, 15 min, as firm
+  fennel: 900 g, wedges, 10 min, as firm
   artichoke: 8, pared-quartered, 10 min, as firm
-  eggplant: 900 g, cubed, 10 min, as firm
-  cauliflower: 800 g, florets, 5 min, as firm
-  brussels-sprout: 700 g, halved, 5 min, as firm
-  cabbage: 700 g, wedges, 10 min, as firm
-  bell-pepper: 700 g, chunks, as tender
-  zucchini: 900 g, chunks, as tender
-  broccoli: 600 g, florets, as tender
-  mushroom: 700 g, halved, as tender
-  tomato: 800 g, halved, as tender
-  green-bean: 600 g, trimmed, as tender
-  asparagus: 500 g, trimmed, as tender
+  eggplant: 1100 g, cubed, 10 min, as firm
+  cauliflower: 900 g, florets, 5 min, as firm
+  brussels-sprout: 900 g, halved, 5 min, as firm
+  cabbage: 900 g, wedges, 10 min, as firm
+  bell-pepper: 900 g, chunks, as tender
+  zucchini: 1100 g, chunks, as tender
+  broccoli: 750 g, florets, as tender
+  mushroom: 900 g, halved, as tender
+  tomato: 900 g, halved, as tender
+  green-bean: 750 g, trimmed, as tender
+  asparagus: 700 g, trimmed, as tender
 roast-garlic:
   garlic: 3 clove, crushed
 
@@ -338,7 +341,7 @@ roast-garlic:
 saute-side:
   mushroom: 400 g, sliced, 8 min
   bell-pepper: 600 g, strips, 10 min
-  zucchini: 500 g, half-moons, 8 min
+  zucchini: 720 g, half-moons, 8 min
   potato: 1000 g, peeled, diced-small, 20 min
   boiled-potato: 600 g, sliced, 10 min
   green-bean: 400 g, trimmed, 12 min
@@ -354,6 +357,7 @@ saute-side:
   fennel: 450 g, sliced-thin, 10 min
   artichoke: 6, pared-sliced, 12 min
   carrot: 450 g, peeled-sliced-thin, 12 min
+  turnip: 600 g, peeled, diced-small, 15 min
   sweet-potato: 600 g, peeled, diced-small, 14 min
   pumpkin: 600 g, peeled, diced-small, 14 min
   tomato: 450 g, wedges, 7 min
