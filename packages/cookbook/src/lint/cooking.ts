@@ -17,7 +17,7 @@ const SAFETY: Record<NonNullable<Food["safety"]>, { cue: RegExp; advice: string 
   },
 };
 
-const RAW_FISH_ADVICE = /(?:been|previously) frozen|su(?:shi|itable for eating raw)|sashimi/i;
+const RAW_ADVICE = /(?:been|previously) frozen|sushi|sashimi|for eating raw/i;
 
 const GRAMS: Record<string, number> = {
   g: 1,
@@ -92,8 +92,9 @@ export function lintCooking(
   const prose = [steps, ...english.tips].join(" ");
   for (const { product, item } of plan.choices) {
     const { safety, id, pieceG } = product.food;
-    // Fish may be cured or raw where the recipe says how to make that safe.
-    const isCured = product.food.contains.includes("fish") && RAW_FISH_ADVICE.test(prose);
+    // Fish and fillet of beef may be cured or raw where the recipe says how to make that safe.
+    const mayBeRaw = product.food.contains.includes("fish") || id === "beef-fillet";
+    const isCured = mayBeRaw && RAW_ADVICE.test(prose);
     if (safety && !isCured && !SAFETY[safety].cue.test(steps))
       report(`items.${item.key}`, `${id} ${SAFETY[safety].advice}`);
     if (
