@@ -70,8 +70,8 @@ de:
 it:
   title: "Arancini siciliani"
   aka: [arancini al ragù]
-  boil: "Cuocete {il rice} {nel stock}[ con {il saffron}] per {time}, fino ad assorbimento. Mantecate con {il butter}, allargate su un vassoio e fate raffreddare {time2} in frigorifero."
-  filling: "Intanto rosolate {il onion+mince} in un cucchiaio {del oil}, finché non restano parti rosa. Unite {il tomato+pea+salt}, fate restringere bene per {time2} e lasciate raffreddare."
+  boil: "Cuocete {il rice} {nel stock}[ con {il saffron}] per {time}, fino ad assorbimento. Mantecate con {il butter}, allargate su un vassoio e fate raffreddare per {time2} in frigorifero."
+  filling: "Intanto rosolate {il onion+mince} in un cucchiaio di {oil}, finché non restano parti rosa. Unite {il tomato+pea+salt}, fate restringere bene per {time2} e lasciate raffreddare."
   shape: "Con le mani bagnate formate nel palmo una conca di {rice}. Farcite con un cucchiaio di ragù e un po' di {cheese}, chiudete e compattate a palla."
   coat: "Sbattete {il flour+water} in una pastella liscia. Tuffatevi gli arancini e passateli {nel crumbs}."
   fry: "Friggetene pochi alla volta per {time}, finché sono dorati e caldi al cuore. Scolate su carta da cucina."

@@ -49,7 +49,7 @@ de:
   tips: "Dicke Scheiben bleiben innen weich."
 it:
   title: "Bruschetta al pomodoro"
-  dress: "Condite {il tomato+basil} con {il salt} e metà {del oil}. Lasciate insaporire {time}."
-  toast: "Abbrustolite {il bread} su una griglia ben calda e strofinate subito con {il garlic}."
-  top: "Distribuite sopra il condimento, senza troppo liquido. Completate con l'olio rimasto e servite subito."
+  dress: "Condite {il tomato+basil} con {il salt} e metà {del oil}. Lasciate insaporire per {time}."
+  toast: "Abbrustolite {il bread} su una griglia ben calda, finché la superficie è croccante, poi strofinate subito le fette con {il garlic}."
+  top: "Distribuite il condimento sulle fette, lasciando nella ciotola il liquido in eccesso. Completate con l'olio rimasto e servite subito."
   tips: "Tagliate fette spesse, così restano morbide al centro."

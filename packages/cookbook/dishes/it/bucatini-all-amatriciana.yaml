@@ -38,7 +38,7 @@ fr:
   crisp: "Faites rissoler {le guanciale}[ avec {le chilli}] à sec, {time} à feu moyen-doux. Réservez en laissant le gras dans la poêle."
   sauce: "[Déglacez avec {le wine}. ]Ajoutez {le tomato}, écrasez à la fourchette et laissez mijoter {time}, jusqu'à ce que la sauce soit épaisse et brillante."
   toss: "Mélangez {le pasta} et {le guanciale} à la sauce avec un peu d'eau de cuisson. Hors du feu, incorporez {le cheese}."
-  tips: "Goûtez avant de saler : les autres ingrédients le sont déjà."
+  tips: "Goûtez avant de saler : les autres ingrédients sont déjà salés."
 de:
   title: "Pasta all'amatriciana"
   crisp: "{Den guanciale}[ mit {dem chilli}] ohne Fett bei mäßiger Hitze in {time} knusprig braten. Herausnehmen, das Fett in der Pfanne lassen."
@@ -49,6 +49,6 @@ it:
   title: "Pasta all'amatriciana"
   aka: [sugo all'amatriciana]
   crisp: "Rosolate {il guanciale}[ con {il chilli}] senza grassi per {time} a fuoco medio-basso, finché è croccante. Mettete da parte, lasciando il grasso in padella."
-  sauce: "[Sfumate con {il wine}. ]Unite {il tomato}, schiacciate con la forchetta e cuocete {time}, finché il sugo è denso e lucido."
+  sauce: "[Sfumate con {il wine}. ]Unite {il tomato}, schiacciate con la forchetta e cuocete per {time}, finché il sugo è denso e lucido."
   toss: "Saltate nel sugo {il pasta} e {il guanciale} con poca acqua di cottura. Fuori dal fuoco mantecate con {il cheese}."
   tips: "Assaggiate prima di salare: gli altri ingredienti sono già sapidi."

@@ -31,8 +31,8 @@ pt:
   aka: [macarrão cacio e pepe]
   boil: "Cozinhe {o pasta} em metade da água habitual, com pouco sal, para concentrar o amido. Retire pouco antes do ponto e guarde a água."
   toast: "Toste {o pepper} em uma frigideira grande por {time}, em fogo médio, e junte uma concha da água do cozimento."
-  paste: "Deixe amornar outra concha e misture {ao cheese} o suficiente para formar uma pasta."
-  toss: "Termine de cozinhar {o pasta} na frigideira. Tire do fogo, espere parar de chiar e mexa com vigor com a pasta, juntando água até ficar cremoso."
+  paste: "Deixe amornar outra concha e misture {ao cheese} o suficiente para formar um creme espesso."
+  toss: "Termine de cozinhar {o pasta} na frigideira. Tire do fogo, espere parar de chiar e misture com vigor o creme de queijo, juntando água até ficar cremoso."
   tips: "Se a frigideira estiver quente demais, o molho empelota: espere um pouco."
 fr:
   title: "Pâtes cacio e pepe"

@@ -1,5 +1,5 @@
 home: [IT, FR, US, DE, GB, AR]
-family: pizza
+family: empanada
 serves: 4
 prep: 8
 aka: [calzone, pizza calzone, calzoni]
@@ -16,41 +16,41 @@ en:
   title: "Calzone"
   aka: [folded pizza]
   stretch: "Divide {the dough} into one piece per person and stretch each until {24 cm} across."
-  fill: "Mash {the ricotta} with {pepper} and spread over half of each round, leaving a border. Add {the mozzarella+ham} and a spoonful of {the tomato}, fold over and crimp tightly."
+  fill: "Mash {the ricotta} with {pepper} and spread over half of each round, leaving a border. Add {the mozzarella+ham}, then a spoonful of {the tomato}, fold over and crimp tightly."
   bake: "Set on a lined baking tray, prick the tops and brush with {the oil} and the rest of {the tomato}. Bake for {time}, until puffed and well browned."
   tips: "Keep the border dry and clean, or it will open in the oven."
 es:
   title: "Calzone"
   aka: [pizza cerrada]
   stretch: "Divide {el dough} en una porción por persona y estira cada una en un disco de {24 cm}."
-  fill: "Aplasta {el ricotta} con {pepper} y extiende sobre la mitad de cada disco, dejando un borde. Añade {el mozzarella+ham} y una cucharada {del tomato}, dobla y sella bien."
+  fill: "Aplasta {el ricotta} con {pepper} y extiende sobre la mitad de cada disco, dejando un borde. Añade {el mozzarella+ham} y después una cucharada {del tomato}, dobla y sella bien."
   bake: "Pasa a una bandeja forrada, pincha la superficie y pinta con {el oil} y el resto {del tomato}. Hornea {time}, hasta que se inflen y se doren."
   tips: "Mantén el borde limpio y seco, o se abrirá en el horno."
 pt:
   title: "Calzone"
   aka: [pizza fechada]
   stretch: "Divida {o dough} em uma porção por pessoa e abra cada uma em um disco de {24 cm}."
-  fill: "Esmague {o ricotta} com {pepper} e espalhe em metade de cada disco, deixando uma borda. Junte {o mozzarella+ham} e uma colher {do tomato}, dobre e feche bem."
+  fill: "Esmague {o ricotta} com {pepper} e espalhe em metade de cada disco, deixando uma borda. Junte {o mozzarella+ham} e depois uma colher {do tomato}, dobre e feche bem."
   bake: "Passe para uma assadeira forrada, fure o topo e pincele com {o oil} e o resto {do tomato}. Asse por {time}, até crescer e dourar bem."
   tips: "Mantenha a borda limpa e seca, senão abre no forno."
 fr:
   title: "Calzone"
   aka: [pizza chausson, pizza soufflée]
   stretch: "Divisez {le dough} en un pâton par personne et étirez chacun en un disque de {24 cm}."
-  fill: "Écrasez {le ricotta} avec {du pepper} et étalez sur la moitié de chaque disque, en laissant un bord. Ajoutez {le mozzarella+ham} et une cuillerée {de tomato}, repliez et soudez bien."
+  fill: "Écrasez {le ricotta} avec {du pepper} et étalez sur la moitié de chaque disque, en laissant un bord. Ajoutez {le mozzarella+ham}, puis une cuillerée {de tomato}, repliez et soudez bien."
   bake: "Posez sur une plaque chemisée, piquez le dessus et badigeonnez avec {le oil} et le reste {du tomato}. Enfournez {time}, jusqu'à ce que la pâte soit gonflée et dorée."
   tips: "Gardez le bord propre et sec, sinon il s'ouvrira à la cuisson."
 de:
   title: "Calzone"
   aka: [Pizzatasche]
   stretch: "{Den dough} in ein Stück pro Person teilen und jedes rund auf {24 cm} ausziehen."
-  fill: "{Den ricotta} mit {pepper} verrühren und je auf eine Hälfte streichen, einen Rand frei lassen. {Den mozzarella+ham} und einen Löffel {vom tomato} daraufgeben, zuklappen und fest zudrücken."
+  fill: "{Den ricotta} mit {pepper} verrühren und je auf eine Hälfte streichen, einen Rand frei lassen. {Den mozzarella+ham} sowie einen Löffel {vom tomato} daraufgeben, zuklappen und fest zudrücken."
   bake: "Auf ein Blech mit Backpapier legen, oben einstechen und mit {dem oil} und dem Rest {vom tomato} bestreichen. In {time} kräftig braun backen."
   tips: "Der Rand muss sauber und trocken bleiben, sonst öffnet er sich im Ofen."
 it:
   title: "Calzone al forno"
   aka: [calzone napoletano, pizza ripiena]
   stretch: "Dividete {il dough} in un panetto a testa e stendete dei dischi di {24 cm}."
-  fill: "Lavorate {il ricotta} con {pepper} e spalmate su metà di ogni disco, lasciando libero il bordo. Unite {il mozzarella+ham} e un cucchiaio di {tomato}, ripiegate e sigillate bene."
+  fill: "Lavorate {il ricotta} con {pepper} e spalmate su metà di ogni disco, lasciando libero il bordo. Unite {il mozzarella+ham}, poi un cucchiaio di {tomato}, ripiegate e sigillate bene."
   bake: "Trasferite su una teglia foderata, bucate la superficie e spennellate con {il oil} e il resto {del tomato}. Infornate per {time}, finché sono gonfi e ben dorati."
   tips: "Tenete il bordo pulito e asciutto, o si aprirà in cottura."

@@ -58,8 +58,8 @@ de:
 it:
   title: "Cannelloni ricotta e spinaci"
   aka: [cannelloni di magro]
-  sauce: "Soffriggete {il garlic} {nel oil}. Unite {il tomato}, metà {del salt} e un bicchiere d'acqua e cuocete {time}."
-  filling: "Fate appassire {il spinach} in un tegame coperto, lasciate intiepidire, strizzate e tritate. Mescolate con {il ricotta+egg+nutmeg}, metà {del cheese} e il sale rimasto."
-  fill: "Farcite {il tubes} a crudo con una tasca da pasticciere. Allineate su un terzo del sugo in una pirofila da {pan 20x30} e coprite con il resto del sugo e {del cheese}."
-  bake: "Infornate {time} con un foglio di alluminio e {time2} senza, finché sono gratinati e teneri."
+  sauce: "Soffriggete {il garlic} {nel oil}. Unite {il tomato}, metà {del salt} e un bicchiere d'acqua e cuocete per {time}."
+  filling: "Fate appassire {il spinach} per qualche minuto in un tegame coperto. Lasciate intiepidire, strizzate bene le foglie e tritatele. Mescolatele con {il ricotta+egg+nutmeg}, poi unite metà {del cheese} e il sale rimasto."
+  fill: "Farcite {il tubes} a crudo con una tasca da pasticciere. Versate un terzo del sugo sul fondo di una pirofila da {pan 20x30}, adagiatevi la pasta in un solo strato e coprite con il resto del sugo e {del cheese}."
+  bake: "Infornate per {time} con un foglio di alluminio e {time2} senza, finché sono gratinati e teneri."
   tips: "Coprite bene di sugo le estremità, o resteranno dure."

@@ -58,8 +58,8 @@ de:
 it:
   title: "Caponata siciliana"
   aka: [caponata di melanzane]
-  fry: "Friggete {il eggplant} in più riprese in quasi tutto {il oil}, a fuoco vivace, fino a doratura. Scolate e condite con {il salt}."
-  sauce: "Fate appassire {il onion+celery} nell'olio rimasto per {time}. Unite {il olive+caper+tomato} e cuocete {time2}."
-  sour: "Aggiungete {il sugar+vinegar} e lasciate sfumare. Incorporate {il eggplant} e fate insaporire {time} a fuoco dolce."
-  cool: "Lasciate riposare {time} e servite a temperatura ambiente[, con {il nuts+basil}]."
+  fry: "Friggete {il eggplant} in più riprese in quasi tutto {il oil}, a fuoco vivace, finché i cubetti sono dorati e morbidi. Scolateli e conditeli con {il salt}."
+  sauce: "Fate appassire {il onion+celery} nell'olio rimasto per {time}. Unite {il olive+caper+tomato} e cuocete per {time2}."
+  sour: "Aggiungete {il sugar+vinegar} e lasciate sfumare. Incorporate {il eggplant} e fate insaporire per {time} a fuoco dolce."
+  cool: "Lasciate riposare per {time} e servite a temperatura ambiente[, con {il nuts+basil}]."
   tips: "Dopo una notte in frigorifero è ancora più buona."

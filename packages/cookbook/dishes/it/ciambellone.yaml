@@ -52,6 +52,6 @@ it:
   title: "Ciambellone soffice"
   aka: [ciambella, ciambella della nonna]
   whisk: "Montate {il egg+sugar+salt+zest} per {time}, finché il composto è chiaro e triplicato."
-  batter: "Versate a filo {il oil+milk}, sempre montando. Setacciatevi {il flour+powder} e amalgamate delicatamente."
+  batter: "Versate a filo {il oil+milk}, senza smettere di montare. Setacciatevi sopra {il flour+powder} e amalgamate delicatamente, finché l'impasto è liscio."
   bake: "Versate in uno stampo a ciambella da {pan 24}, unto e infarinato. Infornate per {time}, finché uno stecchino esce asciutto."
   tips: "Per farlo marmorizzato, unite un po' di {cocoa} a un terzo dell'impasto."

@@ -55,7 +55,7 @@ it:
   title: "Cotoletta alla milanese"
   aka: [orecchia d'elefante]
   flatten: "Incidete i bordi {del veal}, lasciando l'osso, e battete a {15 mm} di spessore."
-  coat: "Passate {nel egg} e poi {nel crumbs}, premendo bene con il palmo."
+  coat: "Passate la carne prima {nel egg} e poi {nel crumbs}, premendo con il palmo della mano per far aderire bene la panatura."
   fry: "Scaldate {il butter} in una padella larga a fuoco medio. Friggete in più riprese, {time} per lato, irrorando vicino all'osso, finché la carne è dorata e cotta al cuore."
   finish: "Scolate su una gratella e cospargete di {salt}.[ Servite con {il lemon}.]"
   tips: "Salate solo alla fine, o la panatura si stacca."

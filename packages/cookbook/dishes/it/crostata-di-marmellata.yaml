@@ -57,8 +57,8 @@ de:
 it:
   title: "Crostata alla marmellata"
   aka: [crostata di albicocche, crostata alla confettura]
-  dough: "Sabbiate {il butter} con {il flour+salt}. Unite {il sugar+egg+yolk+zest} e compattate in fretta in un panetto piatto."
-  line: "Stendete due terzi dell'impasto a {5 mm} e foderate uno stampo unto da {pan 24}. Bucherellate il fondo e spalmate {il jam}."
-  lattice: "Stendete il resto, tagliate delle strisce e incrociatele a losanghe, saldandole al bordo."
-  bake: "Cuocete {time} nella parte bassa del forno, fino a doratura. Fate raffreddare {time2} prima di sformare."
+  dough: "Lavorate {il butter} con {il flour+salt} con la punta delle dita, finché il composto è sabbioso. Unite {il sugar+egg+yolk+zest} e impastate velocemente per formare un panetto piatto."
+  line: "Stendete due terzi della pasta frolla a {5 mm} di spessore e foderate uno stampo unto da {pan 24}. Bucherellate il fondo con una forchetta e spalmatevi {il jam}."
+  lattice: "Stendete il resto della pasta frolla e ricavatene delle strisce. Incrociatele sulla crostata per formare delle losanghe e saldatele bene al bordo."
+  bake: "Cuocete per {time} nella parte bassa del forno, fino a doratura. Fate raffreddare per {time2} prima di sformare."
   tips: "Se le strisce si ammorbidiscono, passatele un momento in frigorifero."

@@ -49,7 +49,7 @@ de:
 it:
   title: "Farinata di ceci"
   aka: [torta di ceci, farinata ligure]
-  whisk: "Versate {il water} a filo {sul flour}, mescolando con la frusta per evitare grumi. Coprite e fate riposare {time} al fresco."
+  whisk: "Versate {il water} a filo {sul flour}, mescolando con la frusta per evitare grumi. Coprite e fate riposare per {time} al fresco."
   pour: "Schiumate e unite {il salt}. Distribuite {il oil} in una teglia di metallo da {pan 30x40}, versate la pastella e mescolate appena con una forchetta.[ Spargete {il rosemary}.]"
   bake: "Infornate per {time}, prima in basso e poi in alto, finché è rappresa e dorata. Aspettate {time2} e servite con abbondante {pepper}."
   tips: "La teglia deve stare bene in piano, perché lo strato è molto sottile."

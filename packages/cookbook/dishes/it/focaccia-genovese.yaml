@@ -55,8 +55,8 @@ de:
 it:
   title: "Focaccia genovese"
   aka: [focaccia ligure, focaccia al rosmarino]
-  knead: "Mescolate {il flour+yeast+water}, poi incorporate un terzo {del oil} e quasi tutto {il salt}. Lavorate {time}, finché l'impasto è morbido ed elastico."
+  knead: "Mescolate {il flour+yeast+water}, poi incorporate un terzo {del oil} e quasi tutto {il salt}. Lavorate per {time}, finché l'impasto è morbido ed elastico."
   spread: "Ungete bene una teglia da {pan 30x40} e allargatevi l'impasto. Coprite per {time}, poi stendetelo fino agli angoli."
-  dimple: "Sciogliete il sale rimasto in mezzo bicchiere scarso d'acqua e versatelo sopra con il resto dell'olio. Affondate i polpastrelli su tutta la superficie[, spargete {il rosemary}] e fate lievitare {time}."
+  dimple: "Sciogliete il sale rimasto in mezzo bicchiere scarso d'acqua e versatelo sopra con il resto dell'olio. Affondate i polpastrelli su tutta la superficie[, spargete {il rosemary}] e fate lievitare per {time}."
   bake: "Cuocete nella parte bassa del forno per {time}, fino a doratura. Trasferite su una gratella, così il fondo resta croccante."
   tips: "La salamoia sembra troppa, ma è quella che lascia morbidi i buchi."

@@ -51,7 +51,7 @@ de:
 it:
   title: "Gnocchi alla sorrentina"
   aka: [gnocchi al forno]
-  sauce: "Dorate {il garlic} {nel oil}, unite {il tomato+salt+basil} e cuocete {time}. Eliminate {il garlic}."
+  sauce: "Dorate {il garlic} {nel oil}, unite {il tomato+salt+basil} e cuocete per {time}. Eliminate {il garlic}."
   boil: "Intanto lessate {il gnocchi} in acqua salata e trasferiteli nel sugo man mano che vengono a galla."
-  bake: "Alternateli in una pirofila con {il mozzarella+cheese}. Gratinate {time} nella parte alta del forno."
+  bake: "Alternateli in una pirofila con {il mozzarella+cheese}. Gratinate per {time} nella parte alta del forno."
   tips: "Fate scolare bene {il mozzarella.sg}, per non annacquare il sugo."

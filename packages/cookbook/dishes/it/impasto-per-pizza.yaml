@@ -55,7 +55,7 @@ it:
   title: "Impasto per la pizza"
   aka: [pasta per pizza]
   mix: "Sciogliete {il yeast} {nel water} e unite {il flour}, mescolando finché non restano parti asciutte. Coprite per {time}."
-  knead: "Aggiungete {il salt+oil} e impastate {time}, finché l'impasto è liscio e si allunga senza strapparsi."
-  ball: "Formate un panetto ben teso a testa, coprite e lasciate riposare {time}."
-  bake: "Stendete con le mani dal centro verso il bordo e condite a piacere. Cuocete {time} a {temp} su una teglia già calda, finché il cornicione è dorato."
+  knead: "Aggiungete {il salt+oil} e impastate per {time}, finché l'impasto è liscio e si allunga senza strapparsi."
+  ball: "Formate un panetto ben teso a testa, coprite e lasciate riposare per {time}."
+  bake: "Stendete con le mani dal centro verso il bordo e condite a piacere. Cuocete per {time} a {temp} su una teglia già calda, finché il cornicione è dorato."
   tips: "Sarà più saporito se lievita tutta la notte in frigorifero."

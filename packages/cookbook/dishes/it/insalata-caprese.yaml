@@ -45,6 +45,6 @@ de:
 it:
   title: "Insalata caprese"
   aka: [pomodoro e mozzarella]
-  drain: "Affettate {il mozzarella.sg} e fate scolare {time} su carta da cucina. Intanto condite {il tomato} con {il salt}."
-  plate: "Alternate le fette su un piatto, inframmezzando {il basil}. Completate con {il oil+oregano}."
+  drain: "Affettate {il mozzarella.sg} e fate scolare per {time} su carta da cucina. Intanto condite {il tomato} con {il salt}."
+  plate: "Disponete le fette su un piatto da portata, alternandole, e infilate {il basil} tra l'una e l'altra. Completate con {il oil+oregano}."
   tips: "Servitela a temperatura ambiente: il freddo spegne i sapori."

@@ -52,6 +52,6 @@ de:
 it:
   title: "Insalata di riso"
   boil: "Lessate {il rice} al dente in abbondante acqua salata[, unendo {il pea} negli ultimi minuti]. Raffreddate sotto l'acqua corrente e scolate bene."
-  cut: "Intanto tagliate a pezzetti {il pickles+olive+egg} e raccogliete in un'insalatiera con {il tomato+tuna+cheese}."
+  cut: "Intanto tagliate a pezzetti {il pickles+olive+egg} e raccogliete il tutto in un'insalatiera capiente con {il tomato+tuna+cheese}."
   toss: "Unite {il rice+oil}, mescolate e regolate di {salt}."
   tips: "Tenetela in frigorifero e consumatela entro il giorno dopo."

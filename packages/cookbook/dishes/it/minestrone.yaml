@@ -63,7 +63,7 @@ it:
   title: "Minestrone di verdure"
   aka: [minestra di verdure]
   soften: "Fate appassire {il onion+carrot+celery} in metà {del oil}, in una pentola capiente, per {time} a fuoco medio-basso."
-  simmer: "Unite {il potato+cabbage+tomato+water+salt}. Portate a bollore e fate sobbollire {time} con il coperchio socchiuso."
-  more: "Aggiungete {il zucchini+beans+pasta} e cuocete {time} mescolando spesso, finché tutto è tenero e ben legato."
-  finish: "Fate riposare {time} e servite con l'olio rimasto[ e {il cheese}]."
+  simmer: "Unite {il potato+cabbage+tomato+water+salt}. Portate a bollore e fate sobbollire per {time} con il coperchio socchiuso."
+  more: "Aggiungete {il zucchini+beans+pasta} e cuocete per {time} mescolando spesso, finché tutto è tenero e ben legato."
+  finish: "Fate riposare per {time} e servite con l'olio rimasto[ e {il cheese}]."
   tips: "Una crosta di {parmesan} in pentola lo rende più saporito."

@@ -17,21 +17,21 @@ en:
   aka: [orecchiette with broccoli rabe, orecchiette with broccoli]
   boil: "Boil {the greens} in plenty of salted water for a couple of minutes. Add {the pasta} and cook together until al dente. Drain, saving a cup of the water."
   sizzle: "Meanwhile, [toast {the crumbs} in a large frying pan and set aside, then ]gently fry {the garlic+anchovy+chilli} in {the oil} until pale gold."
-  toss: "Toss everything you drained in the oil over a high heat with a splash of the water, until the greens break down into a sauce.[ Scatter with {the crumbs}.]"
+  toss: "Toss the pasta and greens in the oil over a high heat with a splash of the water, until the greens break down into a sauce.[ Scatter with {the crumbs}.]"
   tips: "Use the leaves, buds and thin stems only; thick stalks stay stringy."
 es:
   title: "Orecchiette con cime di rapa"
   aka: [pasta con grelos, orecchiette con brócoli]
   boil: "Hierve {el greens} un par de minutos en abundante agua con sal. Añade {el pasta} y cuece todo junto al dente. Escurre y guarda una taza del agua."
   sizzle: "Mientras, [tuesta {el crumbs} en una sartén grande, reserva y ]sofríe {el garlic+anchovy+chilli} en {el oil} a fuego suave, sin que se queme."
-  toss: "Saltea lo escurrido en el aceite a fuego fuerte con un poco del agua, hasta que la verdura se deshaga en una salsa.[ Espolvorea con {el crumbs}.]"
+  toss: "Saltea la pasta y la verdura en el aceite a fuego fuerte con un poco del agua, hasta que la verdura se deshaga en una salsa.[ Espolvorea con {el crumbs}.]"
   tips: "Usa solo hojas, brotes y tallos finos; los gruesos quedan fibrosos."
 pt:
   title: "Orecchiette com cime di rapa"
   aka: [massa com grelos, orecchiette com brócolis]
   boil: "Ferva {o greens} por uns minutos em bastante água com sal. Junte {o pasta} e cozinhe tudo até ficar al dente. Escorra e guarde uma concha da água."
   sizzle: "Enquanto isso, [toste {o crumbs} em uma frigideira grande, reserve e ]refogue {o garlic+anchovy+chilli} {no oil} em fogo baixo, sem escurecer."
-  toss: "Salteie o que escorreu no azeite, em fogo alto e com um pouco da água, até a verdura se desfazer em um molho.[ Polvilhe com {o crumbs}.]"
+  toss: "Salteie a massa e a verdura no azeite, em fogo alto e com um pouco da água, até a verdura se desfazer em um molho.[ Polvilhe com {o crumbs}.]"
   tips: "Use só folhas, flores e talos finos; os grossos ficam fibrosos."
 fr:
   title: "Orecchiette aux cime di rapa"

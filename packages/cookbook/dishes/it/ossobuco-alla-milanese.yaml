@@ -31,7 +31,7 @@ en:
 es:
   title: "Osobuco a la milanesa"
   aka: [osobuco]
-  brown: "Haz unos cortes en el borde {del veal} para que no se curve. Sazona con {el salt}, pasa por {el flour} y dora por ambos lados en {el butter} a fuego medio-alto. Retira."
+  brown: "Haz unos cortes en el borde {del veal} para que la carne no se curve. Sazona con {el salt}, pasa por {el flour} y dora por ambos lados en {el butter} a fuego medio-alto. Retira."
   soften: "Sofríe {el onion+carrot} en la misma cazuela {time}. Coloca la carne en una capa, vierte {el wine} y deja reducir."
   braise: "Añade {el stock+tomato}. Tapa y guisa {time} a fuego suave, dando la vuelta una vez, hasta que la carne se separe del hueso."
   gremolata: "Pica fino {el parsley+garlic} con la ralladura {del lemon}. Esparce esta gremolata justo antes de servir."
@@ -45,7 +45,7 @@ pt:
   braise: "Junte {o stock+tomato}. Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até a carne soltar do osso."
   gremolata: "Pique bem {o parsley+garlic} com as raspas {do lemon}. Espalhe essa gremolata na hora de servir."
   tips: "Vire as peças com uma espátula larga, para não perder o tutano."
-  serve: "Com risoto de açafrão ou {polenta}."
+  serve: "Com risoto de açafrão ou polenta."
 fr:
   title: "Osso buco à la milanaise"
   aka: [osso buco de veau]
@@ -67,9 +67,9 @@ de:
 it:
   title: "Ossobuco alla milanese"
   aka: [ossibuchi, ossibuchi in gremolada]
-  brown: "Incidete la pellicina intorno {al veal}, perché la carne non si arricci. Condite con {il salt}, passate {nel flour} e rosolate sui due lati {nel butter} a fuoco vivace. Togliete dal tegame."
+  brown: "Incidete la pellicina intorno {al veal}, per evitare che la carne si arricci in cottura. Condite la carne con {il salt}, passatela {nel flour} e rosolatela {nel butter} a fuoco vivace, finché è dorata sui due lati. Toglietela dal tegame."
   soften: "Fate appassire {il onion+carrot} nel fondo per {time}. Rimettete la carne in un solo strato e sfumate con {il wine}."
-  braise: "Unite {il stock+tomato}. Coprite e cuocete {time} a fuoco dolce, girando una volta, finché la carne si stacca dall'osso."
+  braise: "Unite {il stock+tomato}. Coprite e cuocete per {time} a fuoco dolce, girando una volta, finché la carne si stacca dall'osso."
   gremolata: "Tritate finemente {il parsley+garlic} con la scorza {del lemon}. Distribuite la gremolada appena prima di servire."
   tips: "Girate la carne con una paletta larga, per non perdere il midollo."
-  serve: "Con risotto giallo o {polenta}."
+  serve: "Con risotto giallo o polenta."

@@ -56,9 +56,9 @@ it:
   title: "Panna cotta"
   aka: [panna cotta alla vaniglia]
   bloom: "Ammollate {il gelatine} {nel water} per {time}."
-  heat: "Scaldate {il cream+sugar+vanilla} a fuoco dolce, fino a sfiorare il bollore."
-  pour: "Fuori dal fuoco scioglietevi {il gelatine}, mescolando bene. Fate intiepidire {time}, mescolate ancora e versate negli stampini."
-  turn: "Immergete un attimo gli stampini in acqua calda e sformate.[ Servite con {il berries}.]"
+  heat: "Scaldate {il cream+sugar+vanilla} in un pentolino a fuoco dolce, finché il composto sfiora il bollore."
+  pour: "Fuori dal fuoco scioglietevi {il gelatine}, mescolando bene. Fate intiepidire per {time}, mescolate ancora e versate negli stampini."
+  turn: "Per sformare, immergete un attimo gli stampini in acqua calda e capovolgeteli sui piatti.[ Servite con {il berries}.]"
   tips: "Nei bicchierini non c'è bisogno di sformarla."
 variants:
   vegan:
@@ -89,5 +89,5 @@ variants:
       pour: "Sofort in Förmchen füllen, denn die Masse wird schon lauwarm fest."
     it:
       title: "Panna cotta al cocco"
-      heat: "Stemperate a freddo {il gelatine} con {il cream+sugar+vanilla}. Portate a bollore mescolando e cuocete {time2}."
+      heat: "Stemperate a freddo {il gelatine} con {il cream+sugar+vanilla}. Portate a bollore mescolando e cuocete per {time2}."
       pour: "Versate subito negli stampini, perché si rapprende già da tiepida."

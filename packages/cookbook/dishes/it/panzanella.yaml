@@ -18,14 +18,14 @@ en:
   aka: [Tuscan bread salad, tomato and bread salad]
   steep: "Steep {the onion} in {the vinegar} for {time}. Toss {the tomato} with {the salt} in a large bowl."
   wet: "Dampen {the bread} with cold water until just soft, squeeze well and crumble coarsely into the bowl."
-  toss: "Add {the onion} with its liquid and {the cucumber+basil+oil}. Toss and leave for at least {time}."
+  toss: "Add {the onion} with the marinade, then {the cucumber+basil+oil}. Toss and leave for at least {time}."
   tips: "Use a firm country loaf, as a soft one turns to paste."
 es:
   title: "Panzanella"
   aka: [ensalada toscana de pan]
   steep: "Macera {el onion} en {el vinegar} {time}. Mezcla {el tomato} con {el salt} en un bol grande."
   wet: "Humedece {el bread} con agua fría, exprime bien y desmenuza en trozos sobre el bol."
-  toss: "Añade {el onion} con su líquido, {el cucumber+basil+oil}. Mezcla y deja reposar al menos {time}."
+  toss: "Añade {el onion} con la marinada y después {el cucumber+basil+oil}. Mezcla y deja reposar al menos {time}."
   tips: "Usa una hogaza de miga firme; si es blanda, se deshace."
 pt:
   title: "Panzanella"
@@ -39,7 +39,7 @@ fr:
   aka: [salade de pain toscane]
   steep: "Faites mariner {le onion} {time} dans {le vinegar}. Mélangez {le tomato} avec {le salt} dans un saladier."
   wet: "Humectez {le bread} d'eau froide, pressez bien et émiettez grossièrement dans le saladier."
-  toss: "Ajoutez {le onion} avec sa marinade, {le cucumber+basil+oil}. Mélangez et laissez reposer au moins {time}."
+  toss: "Ajoutez {le onion} avec la marinade, puis {le cucumber+basil+oil}. Mélangez et laissez reposer au moins {time}."
   tips: "Prenez une miche à mie dense : une mie tendre tourne en bouillie."
 de:
   title: "Panzanella"
@@ -51,6 +51,6 @@ de:
 it:
   title: "Panzanella toscana"
   steep: "Lasciate {il onion} {nel vinegar} per {time}. Condite {il tomato} con {il salt} in un'insalatiera."
-  wet: "Bagnate {il bread} con acqua fredda, strizzate bene e sbriciolate grossolanamente nell'insalatiera."
-  toss: "Unite {il onion} con il suo liquido, {il cucumber+basil+oil}. Mescolate e fate riposare almeno {time}."
+  wet: "Bagnate {il bread} con acqua fredda finché la mollica si ammorbidisce, poi strizzatela bene e sbriciolatela grossolanamente nell'insalatiera."
+  toss: "Unite {il onion} con la marinata, poi {il cucumber+basil+oil}. Mescolate e fate riposare per almeno {time}."
   tips: "Serve una pagnotta dalla mollica compatta: quella soffice diventa una pappa."

@@ -49,7 +49,7 @@ de:
   tips: "Am besten gelingt sie mit einem festen, einige Tage alten Laib."
 it:
   title: "Pappa al pomodoro"
-  sauce: "Soffriggete {il garlic} in metà {del oil} senza far colorire. Unite {il tomato+salt}, schiacciate e cuocete {time}."
-  pap: "Aggiungete {il bread} a fette sottili e {il stock}. Cuocete {time} a fuoco dolce, lavorando con la frusta fino a ottenere una pappa densa."
-  finish: "Unite {il basil}, coprite e fate riposare {time}. Servite tiepida con l'olio rimasto."
+  sauce: "Soffriggete {il garlic} in metà {del oil} senza far colorire. Unite {il tomato+salt}, schiacciate e cuocete per {time}."
+  pap: "Aggiungete {il bread} a fette sottili e {il stock}. Cuocete per {time} a fuoco dolce, lavorando con la frusta fino a ottenere una pappa densa."
+  finish: "Unite {il basil}, coprite e fate riposare per {time}. Servite tiepida con l'olio rimasto."
   tips: "Ci vuole una pagnotta toscana di qualche giorno."

@@ -10,7 +10,7 @@ items:
   tomato: passata 900 g, core
   onion: 1, chopped-fine
   mozzarella: or scamorza 300 g, core, diced
-  cheese: parmesan or hard-cheese 80 g, grated
+  cheese: parmesan or grana-padano 80 g, grated
   egg: 2, optional, hard-boiled
   oil: olive-oil 3 tbsp
   salt: 1 tsp
@@ -58,8 +58,8 @@ de:
 it:
   title: "Pasta al forno"
   aka: [rigatoni al forno, ziti al forno]
-  sauce: "Rosolate {il onion+mince} {nel oil} per {time}, finché non restano parti rosa. Unite {il tomato+salt} e cuocete {time2}."
+  sauce: "Rosolate {il onion+mince} {nel oil} per {time}, finché non restano parti rosa. Unite {il tomato+salt} e cuocete per {time2}."
   boil: "Lessate {il pasta} in acqua salata per due terzi del tempo indicato. Scolate e condite con quasi tutto il sugo."
-  layer: "Stendetene metà in una teglia da {pan 23x33} e distribuite {il mozzarella.sg}[ e {il egg} a fette]. Coprite con l'altra metà, il sugo rimasto e {il cheese}."
-  bake: "Infornate per {time}, finché la superficie è croccante. Fate riposare {time2}."
+  layer: "Distribuite metà della pasta in una teglia da {pan 23x33} e farcite con {il mozzarella.sg}[ e {il egg} a fette]. Coprite con l'altra metà e terminate con il sugo rimasto e {il cheese}."
+  bake: "Infornate per {time}, finché la superficie è croccante. Fate riposare per {time2}."
   tips: "Potete comporla il giorno prima, tenerla in frigorifero e cuocerla un po' più a lungo."

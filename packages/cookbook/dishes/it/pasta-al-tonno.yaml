@@ -21,19 +21,19 @@ en:
   toss: "Flake {the tuna} into the sauce and just warm through. Toss with {the pasta} and a splash of cooking water[, and finish with {the parsley}]."
   tips: "Add the fish last, as long cooking makes it dry."
 es:
-  title: "Pasta al tonno"
+  title: "Pasta con atún a la italiana"
   aka: [pasta con atún, espaguetis con atún, fideos con atún]
   sauce: "Sofríe {el onion+chilli} en {el oil} {time} a fuego medio. Añade {el tomato+caper+salt} y cuece {time2}."
   toss: "Desmenuza {el tuna} en la salsa y calienta apenas. Mezcla con {el pasta} y un poco del agua de cocción[ y termina con {el parsley}]."
   tips: "Añade el pescado al final: si se cuece mucho, se seca."
 pt:
-  title: "Massa al tonno"
+  title: "Massa com atum à italiana"
   aka: [macarrão com atum, massa com atum, esparguete com atum]
   sauce: "Refogue {o onion+chilli} {no oil} por {time}, em fogo médio. Junte {o tomato+caper+salt} e cozinhe por {time2}."
   toss: "Desfaça {o tuna} no molho e deixe só aquecer. Misture com {o pasta} e um pouco da água do cozimento[ e finalize com {o parsley}]."
   tips: "Junte o peixe só no fim, para não secar."
 fr:
-  title: "Pâtes al tonno"
+  title: "Pâtes au thon à l'italienne"
   aka: [pâtes au thon, spaghettis au thon]
   sauce: "Faites fondre {le onion+chilli} {time} dans {le oil} à feu moyen. Ajoutez {le tomato+caper+salt} et laissez mijoter {time2}."
   toss: "Émiettez {le tuna} dans la sauce, juste pour réchauffer. Mélangez avec {le pasta} et un peu d'eau de cuisson[, puis parsemez {de parsley}]."
@@ -47,6 +47,6 @@ de:
 it:
   title: "Pasta al tonno"
   aka: [pasta tonno e pomodoro]
-  sauce: "Fate appassire {il onion+chilli} {nel oil} per {time} a fuoco medio. Unite {il tomato+caper+salt} e cuocete {time2}."
+  sauce: "Fate appassire {il onion+chilli} {nel oil} per {time} a fuoco medio. Unite {il tomato+caper+salt} e cuocete per {time2}."
   toss: "Sbriciolate {il tuna} nel sugo e fate appena scaldare. Saltatevi {il pasta} con poca acqua di cottura[ e completate con {il parsley}]."
   tips: "Unite il pesce alla fine: cuocendo a lungo diventa stopposo."

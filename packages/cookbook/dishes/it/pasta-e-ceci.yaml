@@ -28,7 +28,7 @@ es:
   aka: [pasta con garbanzos]
   infuse: "Calienta {el garlic+rosemary+anchovy} en casi todo {el oil} {time} a fuego suave. Incorpora {el paste}."
   simmer: "Añade {el chickpea+water+salt} y cuece {time}. Retira {el garlic+rosemary} y aplasta un tercio {del chickpea} contra la olla."
-  cook: "Agrega {el pasta} y cuece unos {time}, removiendo a menudo, hasta el punto al dente y que el caldo quede cremoso."
+  cook: "Agrega {el pasta} y cuece unos {time}, removiendo a menudo, hasta que {pasta=esté} al dente y el caldo quede cremoso."
   finish: "Deja reposar {time} y sirve con el resto del aceite y {pepper}."
   tips: "Es ideal para aprovechar restos de paquetes, bien troceados."
 pt:
@@ -58,7 +58,7 @@ de:
 it:
   title: "Pasta e ceci"
   infuse: "Fate insaporire {il garlic+rosemary+anchovy} in quasi tutto {il oil} per {time} a fuoco dolce. Stemperatevi {il paste}."
-  simmer: "Unite {il chickpea+water+salt} e fate sobbollire {time}. Eliminate {il garlic+rosemary} e schiacciate un terzo {del chickpea} contro la pentola."
-  cook: "Buttate {il pasta} e cuocete al dente, circa {time}, mescolando spesso, finché la minestra è cremosa."
-  finish: "Fate riposare {time} e servite con l'olio rimasto e {pepper}."
+  simmer: "Unite {il chickpea+water+salt} e fate sobbollire per {time}. Eliminate {il garlic+rosemary} e schiacciate un terzo {del chickpea} contro la pentola."
+  cook: "Buttate {il pasta} e cuocete al dente per circa {time}, mescolando spesso, finché la minestra è cremosa."
+  finish: "Fate riposare per {time} e servite con l'olio rimasto e una macinata di {pepper}."
   tips: "È perfetta per finire i fondi dei pacchi, spezzettati."

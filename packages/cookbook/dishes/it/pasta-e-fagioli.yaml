@@ -31,7 +31,7 @@ es:
   aka: [pasta con alubias, sopa de pasta y frijoles]
   soften: "Sofríe {el pork+onion+carrot+celery} en la mitad {del oil} {time} a fuego medio."
   simmer: "Añade {el beans+tomato+rosemary+water+salt} y cuece {time}. [Retira {el rosemary}. ]Tritura un tercio de la sopa y devuélvelo a la olla."
-  cook: "Agrega {el pasta} y cuece unos {time}, removiendo a menudo, hasta el punto al dente. Añade agua caliente si espesa demasiado."
+  cook: "Agrega {el pasta} y cuece unos {time}, removiendo a menudo, hasta que {pasta=esté} al dente. Añade agua caliente si espesa demasiado."
   finish: "Sirve con el resto del aceite y bastante {pepper}."
   tips: "Déjala algo caldosa: espesa enseguida en el plato."
 pt:
@@ -61,7 +61,7 @@ de:
 it:
   title: "Pasta e fagioli"
   soften: "Soffriggete {il pork+onion+carrot+celery} in metà {del oil} per {time} a fuoco medio."
-  simmer: "Unite {il beans+tomato+rosemary+water+salt} e fate sobbollire {time}. [Eliminate {il rosemary}. ]Frullate un terzo della minestra e rimettetelo in pentola."
-  cook: "Buttate {il pasta} e cuocete al dente, circa {time}, mescolando spesso. Se si asciuga troppo, allungate con acqua calda."
-  finish: "Servite con l'olio rimasto e abbondante {pepper}."
+  simmer: "Unite {il beans+tomato+rosemary+water+salt} e fate sobbollire per {time}. [Eliminate {il rosemary}. ]Frullate un terzo della minestra e rimettetelo in pentola."
+  cook: "Buttate {il pasta} e cuocete al dente per circa {time}, mescolando spesso. Se si asciuga troppo, allungate con acqua calda."
+  finish: "Distribuite nei piatti e completate con l'olio rimasto e una generosa macinata di {pepper}."
   tips: "Spegnete quando è ancora un po' brodosa: nel piatto si addensa subito."

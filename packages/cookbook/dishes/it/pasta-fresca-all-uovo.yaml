@@ -58,9 +58,9 @@ de:
 it:
   title: "Pasta fresca all'uovo"
   aka: [pasta fatta in casa, sfoglia all'uovo, tagliatelle fatte in casa]
-  knead: "Disponete {il flour} a fontana e rompete al centro {il egg}. Amalgamate con la forchetta, poi impastate {time}, finché il panetto è liscio e sodo."
-  rest: "Avvolgetelo e lasciatelo riposare {time} a temperatura ambiente."
+  knead: "Disponete {il flour} a fontana e rompete al centro {il egg}. Amalgamate con la forchetta, poi impastate per {time}, finché il panetto è liscio e sodo."
+  rest: "Avvolgetelo e lasciatelo riposare per {time} a temperatura ambiente."
   roll: "Tirate un pezzo alla volta, con la macchina o il matterello, a {1 mm} di spessore. Tenete coperto il resto."
-  cut: "Fate asciugare le sfoglie {time}[ e spolverate con {il semolina}]. Arrotolatele senza stringere, tagliate strisce di {7 mm} e formate dei nidi."
-  boil: "Cuocete {time} in abbondante acqua bollente salata e condite subito."
+  cut: "Fate asciugare le sfoglie per {time}[ e spolverate con {il semolina}]. Arrotolatele senza stringere, tagliate strisce di {7 mm} e formate dei nidi."
+  boil: "Cuocete la pasta per {time} in abbondante acqua bollente salata, poi scolatela e conditela subito con il sugo che preferite."
   tips: "Se l'impasto si sbriciola, bagnatevi le mani e continuate: con il riposo si ammorbidisce."

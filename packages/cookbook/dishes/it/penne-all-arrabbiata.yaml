@@ -52,6 +52,6 @@ it:
   title: "Penne all'arrabbiata"
   aka: [pasta all'arrabbiata]
   sizzle: "Fate imbiondire {il garlic+chilli} {nel oil} per {time} a fuoco medio-basso."
-  sauce: "Unite {il tomato+salt} e schiacciate con la forchetta. Cuocete {time} a fuoco vivace, finché l'olio affiora."
+  sauce: "Unite {il tomato+salt} e schiacciate con la forchetta. Cuocete per {time} a fuoco vivace, finché l'olio affiora."
   toss: "Saltate {il pasta} nel sugo con poca acqua di cottura.[ Completate con {il parsley+cheese}.]"
   tips: "Il sugo diventa più piccante cuocendo: assaggiate prima di rincarare la dose."

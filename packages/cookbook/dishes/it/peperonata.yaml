@@ -52,6 +52,6 @@ it:
   title: "Peperonata"
   aka: [peperoni in umido]
   soften: "Fate appassire {il onion+garlic} {nel oil} per {time} a fuoco medio-basso."
-  stew: "Unite {il sweet+salt}, coprite e cuocete {time}, mescolando ogni tanto."
-  simmer: "Aggiungete {il tomato} e fate restringere {time} senza coperchio, finché tutto è morbido.[ Completate con {il vinegar+basil}.] Servite tiepida o fredda."
+  stew: "Unite {il sweet+salt}, coprite e cuocete per {time}, mescolando ogni tanto."
+  simmer: "Aggiungete {il tomato} e fate restringere per {time} senza coperchio, finché tutto è morbido.[ Completate con {il vinegar+basil}.] Servite tiepida o fredda."
   tips: "Sceglieteli rossi e gialli: quelli verdi diventano amari."

@@ -56,8 +56,8 @@ de:
 it:
   title: "Piadina romagnola"
   aka: [piadine, impasto piadina]
-  knead: "Lavorate {il fat} con {il flour+salt+soda}, unite {il water} e impastate {time}, finché il panetto è liscio."
-  rest: "Formate una pallina a testa, coprite e fate riposare {time}."
+  knead: "Lavorate {il fat} con {il flour+salt+soda}, unite {il water} e impastate per {time}, finché il panetto è liscio."
+  rest: "Formate una pallina a testa, coprite e fate riposare per {time}."
   roll: "Stendetele in dischi spessi {2 mm}. Scaldate un testo o una padella larga a fuoco medio-alto, senza ungere."
   cook: "Cuocete circa {time} per lato, bucando le bolle, finché è macchiettata ma ancora morbida.[ Farcite con {il ham+cheese+rocket} e piegate a metà.]"
   tips: "Impilatele sotto un canovaccio, così restano morbide."

@@ -58,8 +58,8 @@ de:
 it:
   title: "Pizza margherita"
   aka: [pizza fatta in casa, pizza napoletana]
-  knead: "Mescolate {il flour+yeast+water}, poi unite quasi tutto {il salt} e un terzo {del oil}. Impastate {time}, finché l'impasto è liscio ed elastico."
-  shape: "Formate un panetto a testa, coprite e lasciate riposare {time}. Mettete una teglia capovolta nella parte alta del forno."
+  knead: "Mescolate {il flour+yeast+water}, poi unite quasi tutto {il salt} e un terzo {del oil}. Impastate per {time}, finché l'impasto è liscio ed elastico."
+  shape: "Formate un panetto a testa, coprite e lasciate riposare per {time}. Mettete una teglia capovolta nella parte alta del forno."
   top: "Schiacciate {il tomato} con il sale rimasto. Su carta forno allargate ogni panetto dal centro fino a {28 cm}, senza schiacciare il cornicione. Condite con un velo di pomodoro e {il mozzarella.sg}."
   bake: "Cuocete una pizza alla volta sulla teglia rovente per {time}, finché il cornicione è gonfio e dorato. Completate con l'olio rimasto[ e {il herb}]."
   tips: "Fate scolare bene {il mozzarella.sg}, o il centro resterà bagnato."

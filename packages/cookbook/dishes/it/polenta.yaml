@@ -50,6 +50,6 @@ it:
   title: "Polenta"
   aka: [polenta morbida, polenta gialla]
   whisk: "Portate a bollore {il water} con {il salt} in un paiolo o in una pentola dal fondo spesso. Versate {il polenta} a pioggia, mescolando con la frusta."
-  cook: "Cuocete {time} a fuoco bassissimo, rimestando spesso, finché si stacca dalle pareti e non è più granulosa. Se indurisce troppo, unite acqua bollente."
+  cook: "Cuocete per {time} a fuoco bassissimo, rimestando spesso, finché si stacca dalle pareti e non è più granulosa. Se indurisce troppo, unite acqua bollente."
   finish: "[Mantecate con {il butter+cheese}. ]Servite subito, oppure rovesciate su un tagliere e affettate quando è soda."
   tips: "Il giorno dopo affettate quella che avanza e abbrustolitela."

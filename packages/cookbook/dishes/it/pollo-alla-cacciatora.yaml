@@ -43,7 +43,7 @@ pt:
   braise: "Acrescente {o tomato}, tampe e cozinhe por {time}, até a carne amaciar e não estar rosada junto ao osso."
   reduce: "[Junte {o olive}. ]Cozinhe sem tampa por {time}, até o molho encorpar."
   tips: "As coxas ficam mais suculentas do que o peito."
-  serve: "Com {polenta} ou {bread}."
+  serve: "Com polenta ou {bread}."
 fr:
   title: "Poulet alla cacciatora"
   aka: [poulet cacciatore, poulet chasseur à l'italienne]
@@ -66,8 +66,8 @@ it:
   title: "Pollo alla cacciatora"
   aka: [pollo in umido]
   brown: "Condite {il chicken} con {il salt} e rosolate bene {nel oil} per {time} a fuoco vivace, prima dalla parte della pelle."
-  soften: "Abbassate la fiamma, unite {il onion+carrot+celery+garlic+rosemary} e fate appassire {time}. Sfumate con {il wine}."
-  braise: "Aggiungete {il tomato}, coprite e cuocete {time}, finché la carne è tenera e non è più rosa vicino all'osso."
-  reduce: "[Unite {il olive}. ]Fate restringere il sugo {time} senza coperchio."
+  soften: "Abbassate la fiamma, unite {il onion+carrot+celery+garlic+rosemary} e fate appassire per {time}. Sfumate con {il wine}."
+  braise: "Aggiungete {il tomato}, coprite e cuocete per {time}, finché la carne è tenera e non è più rosa vicino all'osso."
+  reduce: "[Unite {il olive}. ]Fate restringere il sugo per {time} senza coperchio."
   tips: "Le cosce restano più succose del petto."
-  serve: "Con {polenta} o {bread}."
+  serve: "Con polenta o {bread}."

@@ -86,8 +86,8 @@ it:
   title: "Pasta al ragù alla bolognese"
   aka: [ragù di carne, pasta al ragù, sugo di carne]
   soften: "Scaldate {il oil} in una casseruola e fate appassire {il pork+onion+carrot+celery} per {time} a fuoco dolce."
-  brown: "Alzate la fiamma, unite {il mince} e rosolate {time} sgranando bene, finché non restano parti rosa.[ Sfumate con {il wine}.]"
-  simmer: "Aggiungete {il tomato+water+salt}. Fate sobbollire {time} con il coperchio socchiuso, bagnando con altra acqua se asciuga troppo.[ A metà cottura unite {il dairy}.]"
+  brown: "Alzate la fiamma, unite {il mince} e rosolate per {time} sgranando bene, finché non restano parti rosa.[ Sfumate con {il wine}.]"
+  simmer: "Aggiungete {il tomato+water+salt}. Fate sobbollire per {time} con il coperchio socchiuso, bagnando con altra acqua se asciuga troppo.[ A metà cottura unite {il dairy}.]"
   toss: "Condite {il pasta} con il ragù e poca acqua di cottura[ e servite con {il topping}]."
   tips: "Preparatene il doppio: il ragù si congela benissimo."
 variants:
@@ -115,7 +115,7 @@ variants:
       toast: "{Den lentil} {time} mitdünsten.[ Mit {dem wine} ablöschen und einkochen lassen.]"
     it:
       title: "Pasta al ragù di lenticchie"
-      toast: "Unite {il lentil} e fate insaporire {time}.[ Sfumate con {il wine}.]"
+      toast: "Unite {il lentil} e fate insaporire per {time}.[ Sfumate con {il wine}.]"
   quick:
     prep: 5
     drop: [pork, dairy, water]
@@ -137,4 +137,4 @@ variants:
       bubble: "{Den tomato+salt} zugeben und offen bei mittlerer Hitze {time} einkochen."
     it:
       title: "Pasta al ragù veloce"
-      bubble: "Aggiungete {il tomato+salt} e fate restringere {time} a fuoco medio, senza coperchio."
+      bubble: "Aggiungete {il tomato+salt} e fate restringere per {time} a fuoco medio, senza coperchio."

@@ -64,9 +64,9 @@ de:
 it:
   title: "Ravioli ricotta e spinaci"
   aka: [ravioli di magro, ravioli burro e salvia]
-  dough: "Impastate {il flour} con {il egg} per {time}, finché il panetto è liscio e sodo. Avvolgete e fate riposare {time2}."
-  filling: "Intanto fate appassire {il spinach} in un tegame coperto, lasciate intiepidire, strizzate bene e tritate. Mescolate con {il ricotta+nutmeg+salt}, più metà {del cheese}."
+  dough: "Impastate {il flour} con {il egg} per {time}, finché il panetto è liscio e sodo. Avvolgete e fate riposare per {time2}."
+  filling: "Intanto fate appassire {il spinach} per qualche minuto in un tegame coperto. Lasciate intiepidire, strizzate bene le foglie e tritatele. Mescolatele con {il ricotta+nutmeg+salt}, poi unite metà {del cheese}."
   roll: "Tirate delle sfoglie lunghe, spesse {1 mm}. Su metà disponete mucchietti di ripieno a {4 cm} di distanza."
-  seal: "Inumidite gli spazi e coprite con le altre sfoglie. Fate uscire l'aria intorno al ripieno e ritagliate dei quadrati."
-  cook: "Lessate {time} in acqua salata a bollore leggero. Sciogliete {il butter}[ con {il sage}], condite e servite con il resto {del cheese}."
+  seal: "Inumidite la pasta tra un mucchietto e l'altro e coprite con le altre sfoglie. Premete intorno al ripieno per far uscire l'aria e ritagliate dei quadrati."
+  cook: "Lessate i ravioli per {time} in acqua salata a bollore leggero. Sciogliete {il butter} in padella[ con {il sage}], rigiratevi i ravioli e serviteli con il resto {del cheese}."
   tips: "Tirate e farcite una sfoglia alla volta: se si secca non si sigilla più."

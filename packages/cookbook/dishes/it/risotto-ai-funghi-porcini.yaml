@@ -21,48 +21,48 @@ steps: { brown: 7, toast: 4 + 2, ladle: 17, finish: 2 }
 en:
   title: "Risotto ai funghi"
   aka: [mushroom risotto, porcini risotto]
-  brown: "[Soak {the dried} in a ladleful of {the stock}, then chop. ]Fry {the mushroom} in half of {the oil} over a high heat for {time}, until golden, adding {the garlic} near the end. Set aside."
-  toast: "Soften {the onion} in the remaining oil over a low heat for {time}. Add {the rice+dried} and stir for {time2}.[ Add {the wine} and let it evaporate.]"
-  ladle: "Add {the stock} a ladleful at a time, stirring often at a lively simmer, for {time}, until just tender. Return {the mushroom} halfway through."
+  brown: "[Soak {the dried} in a ladleful of {the stock}, then chop. ]Fry the fresh {mushroom} in half of {the oil} over a high heat for {time}, until golden, adding {the garlic} near the end. Set aside."
+  toast: "Soften {the onion} in the remaining oil over a low heat for {time}. Add {the rice}[ with the soaked {dried}] and stir for {time2}.[ Add {the wine} and let it evaporate.]"
+  ladle: "Add {the stock} a ladleful at a time, stirring often at a lively simmer, for {time}, until just tender. Return the fried {mushroom} halfway through."
   finish: "Off the heat, beat in {the butter+cheese+parsley}. Season with {salt}, cover and rest for {time}."
   tips: "Keep the liquid simmering in a second pan, so that the cooking never stops."
 es:
   title: "Risotto ai funghi"
   aka: [risotto de setas, risotto de hongos, risotto de boletus, risotto de champiñones]
-  brown: "[Remoja {el dried} en un cucharón {del stock} y pica. ]Dora {el mushroom} en la mitad {del oil} {time} a fuego fuerte y añade {el garlic} al final. Reserva."
-  toast: "Sofríe {el onion} en el resto del aceite {time} a fuego suave. Añade {el rice+dried} y remueve {time2}.[ Vierte {el wine} y deja que se evapore.]"
-  ladle: "Agrega {el stock} cucharón a cucharón durante {time}, a fuego medio y removiendo, hasta que el grano esté al dente. A media cocción, incorpora {el mushroom}."
+  brown: "[Remoja {el dried} en un cucharón {del stock} y pica. ]Dora {el mushroom} {mushroom=fresco} en la mitad {del oil} {time} a fuego fuerte y añade {el garlic} al final. Reserva."
+  toast: "Sofríe {el onion} en el resto del aceite {time} a fuego suave. Añade {el rice}[ con {el dried} ya {dried=hidratado}] y remueve {time2}.[ Vierte {el wine} y deja que se evapore.]"
+  ladle: "Agrega {el stock} cucharón a cucharón durante {time}, a fuego medio y removiendo, hasta que el grano esté al dente. A media cocción, incorpora {el mushroom} {mushroom=salteado}."
   finish: "Fuera del fuego, bate con {el butter+cheese+parsley}. Ajusta de {salt}, tapa y deja reposar {time}."
   tips: "Mantén el líquido hirviendo suavemente en otra olla para no cortar la cocción."
 pt:
   title: "Risoto ai funghi"
   aka: [risoto de funghi, risoto de cogumelos]
-  brown: "[Hidrate {o dried} em uma concha {do stock} e pique. ]Doure {o mushroom} em metade {do oil} por {time}, em fogo alto, juntando {o garlic} no fim. Reserve."
-  toast: "Refogue {o onion} no azeite restante por {time}, em fogo baixo. Junte {o rice+dried} e mexa por {time2}.[ Regue com {o wine} e deixe evaporar.]"
-  ladle: "Acrescente {o stock} concha a concha por {time}, em fogo médio e mexendo, até o grão ficar al dente. Na metade do tempo, junte {o mushroom}."
+  brown: "[Hidrate {o dried} em uma concha {do stock} e pique. ]Doure {o mushroom} {mushroom=fresco} em metade {do oil} por {time}, em fogo alto, juntando {o garlic} no fim. Reserve."
+  toast: "Refogue {o onion} no azeite restante por {time}, em fogo baixo. Junte {o rice}[ com {o dried} já {dried=hidratado}] e mexa por {time2}.[ Regue com {o wine} e deixe evaporar.]"
+  ladle: "Acrescente {o stock} concha a concha por {time}, em fogo médio e mexendo, até o grão ficar al dente. Na metade do tempo, junte {o mushroom} {mushroom=salteado}."
   finish: "Fora do fogo, misture com vigor {o butter+cheese+parsley}. Acerte {o salt}, tampe e espere {time}."
   tips: "Mantenha o líquido bem quente em outra panela, para não interromper a fervura."
 fr:
   title: "Risotto ai funghi"
   aka: [risotto aux champignons, risotto aux cèpes]
-  brown: "[Faites tremper {le dried} dans une louche {de stock}, puis hachez. ]Faites dorer {le mushroom} {time} à feu vif dans la moitié {du oil}, en ajoutant {le garlic} à la fin. Réservez."
-  toast: "Faites fondre {le onion} {time} à feu doux dans le reste d'huile. Ajoutez {le rice+dried} et remuez {time2}.[ Versez {le wine} et laissez évaporer.]"
-  ladle: "Ajoutez {le stock} louche par louche pendant {time}, à feu moyen et en remuant, jusqu'à ce que le grain soit al dente. Remettez {le mushroom} à mi-cuisson."
+  brown: "[Faites tremper {le dried} dans une louche {de stock}, puis hachez. ]Faites dorer {le mushroom} {mushroom|frais|fraîche|frais|fraîches} {time} à feu vif dans la moitié {du oil}, en ajoutant {le garlic} à la fin. Réservez."
+  toast: "Faites fondre {le onion} {time} à feu doux dans le reste d'huile. Ajoutez {le rice}[ avec {le dried} {dried=réhydraté}] et remuez {time2}.[ Versez {le wine} et laissez évaporer.]"
+  ladle: "Ajoutez {le stock} louche par louche pendant {time}, à feu moyen et en remuant, jusqu'à ce que le grain soit al dente. Remettez {le mushroom} {mushroom=poêlé} à mi-cuisson."
   finish: "Hors du feu, incorporez vivement {le butter+cheese+parsley}. Rectifiez en {salt}, couvrez et laissez reposer {time}."
   tips: "Gardez le liquide frémissant dans une autre casserole pour ne pas couper la cuisson."
 de:
   title: "Risotto ai funghi"
   aka: [Pilzrisotto, Steinpilzrisotto]
-  brown: "[{Den dried} in einer Kelle {stock} einweichen und hacken. ]{Den mushroom} in der Hälfte {vom oil} bei starker Hitze {time} goldbraun braten, zuletzt {den garlic} zugeben. Herausnehmen."
-  toast: "{Den onion} im übrigen Öl {time} glasig dünsten. {Den rice+dried} {time2} mitdünsten.[ Mit {dem wine} ablöschen.]"
-  ladle: "{Den stock} kellenweise zugießen und unter häufigem Rühren {time} köcheln lassen, bis die Körner bissfest sind. Nach der halben Zeit {den mushroom} zugeben."
+  brown: "[{Den dried} in einer Kelle {stock} einweichen und hacken. ]Die frischen {mushroom.pl} in der Hälfte {vom oil} bei starker Hitze {time} goldbraun braten, zuletzt {den garlic} zugeben. Herausnehmen."
+  toast: "{Den onion} im übrigen Öl {time} glasig dünsten. {Den rice}[ und die eingeweichten Pilze{?dried}] {time2} mitdünsten.[ Mit {dem wine} ablöschen.]"
+  ladle: "{Den stock} kellenweise zugießen und unter häufigem Rühren {time} köcheln lassen, bis die Körner bissfest sind. Nach der halben Zeit die gebratenen {mushroom.pl} zugeben."
   finish: "Neben dem Herd {den butter+cheese+parsley} kräftig unterrühren. Mit {salt} abschmecken und zugedeckt {time} ruhen lassen."
   tips: "Die Flüssigkeit in einem zweiten Topf heiß halten, damit das Garen nie stockt."
 it:
   title: "Risotto ai funghi"
   aka: [risotto ai funghi porcini]
-  brown: "[Ammollate {il dried} in un mestolo di {stock} e tritate. ]Rosolate {il mushroom} in metà {del oil} per {time} a fuoco vivo, unendo {il garlic} alla fine. Tenete da parte."
-  toast: "Fate appassire {il onion} nell'olio rimasto per {time} a fuoco dolce. Unite {il rice+dried} e tostate {time2}.[ Sfumate con {il wine}.]"
-  ladle: "Cuocete {time} a fuoco medio, aggiungendo {il stock} un mestolo alla volta, finché il chicco è al dente. A metà cottura unite {il mushroom}."
-  finish: "Fuori dal fuoco mantecate con {il butter+cheese+parsley}. Regolate di {salt}, coprite e fate riposare {time}."
+  brown: "[Ammollate {il dried} in un mestolo di {stock} e tritate. ]Rosolate {il mushroom} {mushroom|fresco|fresca|freschi|fresche} in metà {del oil} per {time} a fuoco vivo, unendo {il garlic} alla fine. Tenete da parte."
+  toast: "Fate appassire {il onion} nell'olio rimasto per {time} a fuoco dolce. Unite {il rice}[ con {il dried} {dried=ammollato}] e tostate per {time2}.[ Sfumate con {il wine}.]"
+  ladle: "Cuocete per {time} a fuoco medio, aggiungendo {il stock} un mestolo alla volta, finché il chicco è al dente. A metà cottura unite {il mushroom} {mushroom=rosolato}."
+  finish: "Fuori dal fuoco mantecate con {il butter+cheese+parsley}. Regolate di {salt}, coprite e fate riposare per {time}."
   tips: "Tenete il brodo a leggero bollore, così la cottura non si ferma mai."

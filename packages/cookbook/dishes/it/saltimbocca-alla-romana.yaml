@@ -5,7 +5,7 @@ serves: 4
 prep: 5
 aka: [saltimbocca, saltimbocca alla romana]
 items:
-  meat: veal-escalope or turkey-breast or chicken-breast 500 g, core, sliced-thin
+  meat: veal-escalope or turkey-breast or chicken-breast 500 g, core
   ham: parma-ham or cured-ham 100 g, core
   sage: 8 leaf
   flour: or cornstarch 2 tbsp, minor
@@ -37,7 +37,7 @@ pt:
 fr:
   title: "Saltimbocca à la romaine"
   aka: [saltimbocca de veau]
-  pin: "Aplatissez {le meat} à {4 mm} et relevez {de pepper}. Posez {le ham} et {le sage} sur chaque tranche, fixez avec un pique et passez le dessous dans {le flour}."
+  pin: "Aplatissez {le meat} à {4 mm} et relevez {de pepper}. Posez {le ham} et {le sage} sur chaque tranche, fixez avec une pique et passez le dessous dans {le flour}."
   fry: "Dorez {time} sur cette face dans la moitié {du butter}, à feu assez vif. Retournez {time2}, jusqu'à cuisson à cœur, et réservez au chaud."
   sauce: "Déglacez avec {le wine} et réduisez de moitié. Montez avec le reste {du butter} et nappez la viande."
   tips: "Ne salez pas : la garniture s'en charge."
@@ -52,5 +52,5 @@ it:
   title: "Saltimbocca alla romana"
   pin: "Battete {il meat} a {4 mm} di spessore e insaporite con {pepper}. Fermate su ogni fetta {il ham} e {il sage} con uno stecchino e passate il lato di sotto {nel flour}."
   fry: "Rosolate in metà {del butter} a fuoco vivace, {time} dal lato infarinato. Girate per {time2}, finché la carne è cotta, e tenete in caldo."
-  sauce: "Sfumate il fondo con {il wine} e riducete della metà. Legate con il resto {del butter} e versate sulla carne."
+  sauce: "Sfumate il fondo di cottura con {il wine} e fatelo ridurre della metà. Unite il resto {del butter} per legare la salsa e versatela sulla carne."
   tips: "Non salate: sono già saporiti."

@@ -4,7 +4,7 @@ serves: 4
 prep: 5
 aka: [scaloppine, scaloppine al limone, piccata al limone]
 items:
-  meat: veal-escalope or chicken-breast or pork-escalope 500 g, core, sliced-thin
+  meat: veal-escalope or chicken-breast or pork-escalope 500 g, core
   lemon: lemon-juice 60 ml, core
   flour: or rice-flour 40 g
   butter: 40 g

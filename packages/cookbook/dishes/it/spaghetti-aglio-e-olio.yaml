@@ -44,6 +44,6 @@ de:
 it:
   title: "Spaghetti aglio, olio e peperoncino"
   aka: [ajo e ojo]
-  infuse: "Intanto mettete {il oil+garlic+chilli} in una padella fredda. Fate imbiondire {time} a fuoco dolce e spegnete."
-  toss: "Unite {il pasta} e metà dell'acqua tenuta da parte. Saltate {time} a fuoco vivo, finché si forma una cremina[, e completate con {il parsley}]."
+  infuse: "Intanto mettete {il oil+garlic+chilli} in una padella fredda. Fate imbiondire per {time} a fuoco dolce e spegnete."
+  toss: "Unite {il pasta} e metà dell'acqua tenuta da parte. Saltate per {time} a fuoco vivo, finché si forma una cremina[, e completate con {il parsley}]."
   tips: "Non fate scurire {il garlic}, o il piatto saprà di amaro."

@@ -52,6 +52,6 @@ it:
   title: "Spaghetti al pomodoro"
   aka: [pasta al sugo, spaghetti pomodoro e basilico, pasta con la pummarola]
   infuse: "Fate dorare appena {il garlic} {nel oil} per {time} a fuoco medio-basso."
-  sauce: "Unite {il tomato+salt}, schiacciando i pezzi più grossi. Fate sobbollire {time} con il coperchio socchiuso, finché il sugo è denso, poi eliminate {il garlic}."
+  sauce: "Unite {il tomato+salt}, schiacciando i pezzi più grossi. Fate sobbollire per {time} con il coperchio socchiuso, finché il sugo è denso, poi eliminate {il garlic}."
   toss: "Saltate {il pasta} nel sugo con poca acqua di cottura.[ Completate con {il basil+cheese}.]"
   tips: "Se il sugo è acidulo, cuocetelo ancora un po' e aggiungete un filo d'olio a crudo."

@@ -40,7 +40,7 @@ fr:
   sizzle: "Faites revenir {le garlic+chilli+anchovy} dans {le oil} {time} à feu doux, en écrasant à la cuillère."
   sauce: "Ajoutez {le olive+caper}, remuez, puis versez {le tomato}. Laissez épaissir {time} à feu moyen."
   toss: "Faites sauter {le pasta} dans la sauce avec un peu d'eau de cuisson[ et parsemez {de parsley}]."
-  tips: "Salez peu l'eau de cuisson : la sauce l'est déjà."
+  tips: "Salez peu l'eau de cuisson : la sauce est déjà bien salée."
 de:
   title: "Spaghetti alla puttanesca"
   sizzle: "{Den garlic+chilli+anchovy} {im oil} bei kleiner Hitze {time} dünsten und dabei mit dem Löffel zerdrücken."
@@ -51,6 +51,6 @@ it:
   title: "Spaghetti alla puttanesca"
   aka: [pasta alla puttanesca, pasta olive e capperi]
   sizzle: "Soffriggete {il garlic+chilli+anchovy} {nel oil} per {time} a fuoco dolce, schiacciando con il cucchiaio."
-  sauce: "Unite {il olive+caper}, mescolate e aggiungete {il tomato}. Fate restringere {time} a fuoco medio."
+  sauce: "Unite {il olive+caper}, mescolate e aggiungete {il tomato}. Fate restringere per {time} a fuoco medio."
   toss: "Saltate {il pasta} nel sugo con poca acqua di cottura[ e cospargete con {il parsley}]."
   tips: "Salate poco l'acqua: il sugo è già saporito."

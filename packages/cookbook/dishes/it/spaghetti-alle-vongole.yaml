@@ -59,6 +59,6 @@ it:
   aka: [spaghetti con le vongole]
   purge: "Fate spurgare {il clam} per {time} in acqua fredda ben salata e sciacquate. Scartate i gusci rotti e quelli che non si chiudono se li battete."
   boil: "Lessate {il pasta} in acqua poco salata e scolate molto al dente, tenendo un mestolo d'acqua."
-  open: "Intanto soffriggete {il garlic+chilli} {nel oil} per {time}. Unite {il clam+wine}, coprite e cuocete {time2} a fuoco vivo, finché i gusci si aprono. Prelevateli e scartate quelli chiusi."
+  open: "Intanto soffriggete {il garlic+chilli} {nel oil} per {time}. Unite {il clam+wine}, coprite e cuocete per {time2} a fuoco vivo, finché i gusci si aprono. Prelevateli e scartate quelli chiusi."
   toss: "Risottate {il pasta} nel fondo con poca acqua di cottura, finché si forma una cremina. Unite {il clam+parsley}."
   tips: "Se il fondo è sabbioso, filtratelo prima con un colino fitto."

@@ -60,8 +60,8 @@ de:
 it:
   title: "Spezzatino con patate"
   aka: [spezzatino di vitello, spezzatino in umido]
-  brown: "Passate {il meat} {nel flour} con {il salt} e rosolate in più riprese {nel oil} a fuoco vivo. Tenete da parte."
+  brown: "Passate {il meat} {nel flour} con {il salt}. Rosolate i bocconcini {nel oil} a fuoco vivo, pochi alla volta, finché sono ben dorati, e teneteli da parte."
   soften: "Fate appassire {il onion+carrot+celery} nello stesso tegame a fuoco medio, poi rimettete la carne.[ Sfumate con {il wine}.]"
-  simmer: "Unite {il paste+stock+rosemary}. Coprite e cuocete {time} a fuoco dolce."
-  finish: "Aggiungete {il potato} e proseguite {time} con il coperchio socchiuso, finché tutto è tenero e il sugo è denso."
+  simmer: "Unite {il paste+stock+rosemary}. Coprite e cuocete per {time} a fuoco dolce."
+  finish: "Aggiungete {il potato} e proseguite per {time} con il coperchio socchiuso, finché tutto è tenero e il sugo è denso."
   tips: "Deve appena sobbollire: un bollore forte asciuga la carne."

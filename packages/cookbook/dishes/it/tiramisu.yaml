@@ -16,21 +16,21 @@ items:
 steps: { cream: 8, fold: 5, layer: 10, chill: 6h, dust: 1 }
 en:
   title: "Tiramisu"
-  cream: "Whisk the whites of {the egg} with half of {the sugar} to firm peaks. In another bowl, whisk the yolks with the rest until pale and thick."
+  cream: "Separate {the egg} and whisk the whites with half of {the sugar} to firm peaks. In another bowl, whisk the yolks with the rest until pale and thick."
   fold: "Beat {the mascarpone} into the yolks just until smooth, then fold in the whites."
   layer: "Dip {the ladyfinger} briefly in {the coffee}[ mixed with {the marsala}] and line a {pan 20x30} dish with half. Spread with half of the mixture and repeat."
   dust: "Sift {the cocoa} over the top just before serving."
   tips: "The eggs stay raw, so use pasteurised ones for children and anyone pregnant, elderly or unwell."
 es:
   title: "Tiramisú"
-  cream: "Bate las claras {del egg} con la mitad {del sugar} a punto de nieve. Aparte, bate las yemas con el resto hasta que blanqueen y espesen."
+  cream: "Separa {el egg} y bate las claras con la mitad {del sugar} a punto de nieve. Aparte, bate las yemas con el resto hasta que blanqueen y espesen."
   fold: "Mezcla {el mascarpone} con las yemas, solo hasta que no haya grumos, e incorpora las claras con movimientos envolventes."
   layer: "Moja un instante {el ladyfinger} en {el coffee}[ con {el marsala}] y cubre con la mitad una fuente de {pan 20x30}. Extiende la mitad de la crema y repite."
   dust: "Tamiza {el cocoa} por encima justo antes de servir."
   tips: "El huevo queda crudo: úsalo pasteurizado para niños, embarazadas y personas mayores o enfermas."
 pt:
   title: "Tiramisù"
-  cream: "Bata as claras {do egg} com metade {do sugar} até formar picos firmes. À parte, bata as gemas com o restante até obter um creme claro e espesso."
+  cream: "Separe {o egg} e bata as claras com metade {do sugar} até formar picos firmes. À parte, bata as gemas com o restante até obter um creme claro e espesso."
   fold: "Misture {o mascarpone} às gemas só até ficar liso e envolva as claras com delicadeza."
   layer: "Molhe rapidamente {o ladyfinger} {no coffee}[ com {o marsala}] e forre com metade uma travessa de {pan 20x30}. Espalhe metade do creme e repita."
   dust: "Peneire {o cocoa} por cima na hora de servir."
@@ -38,14 +38,14 @@ pt:
 fr:
   title: "Tiramisu"
   aka: [tiramisu au café]
-  cream: "Montez les blancs {du egg} en neige ferme avec la moitié {du sugar}. À part, fouettez les jaunes avec le reste jusqu'à ce qu'ils blanchissent."
+  cream: "Séparez {le egg} et montez les blancs en neige ferme avec la moitié {du sugar}. À part, fouettez les jaunes avec le reste jusqu'à ce qu'ils blanchissent."
   fold: "Mélangez {le mascarpone} aux jaunes, juste pour lisser, puis incorporez délicatement les blancs."
   layer: "Trempez rapidement {le ladyfinger} dans {le coffee}[ mêlé {au marsala}] et rangez-en la moitié dans un plat de {pan 20x30}. Étalez la moitié de la crème et recommencez."
   dust: "Tamisez {le cocoa} dessus au moment de servir."
   tips: "Les œufs restent crus : prenez-les pasteurisés pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: "Tiramisu"
-  cream: "{Den egg} trennen und das Weiße mit der Hälfte {vom sugar} steif schlagen. Die Dotter mit dem Rest hell und dickschaumig aufschlagen."
+  cream: "{Den egg} trennen und das Eiweiß mit der Hälfte {vom sugar} steif schlagen. Das Eigelb mit dem Rest hell und dickschaumig aufschlagen."
   fold: "{Den mascarpone} kurz unter die Creme rühren, dann den Eischnee unterheben."
   layer: "[{Den marsala} in {den coffee} rühren. ]{Den ladyfinger} kurz in {den coffee} tauchen und eine Form ({pan 20x30}) mit der Hälfte auslegen. Die halbe Creme daraufstreichen und alles wiederholen."
   dust: "Erst vor dem Servieren {den cocoa} darübersieben."
@@ -53,7 +53,7 @@ de:
 it:
   title: "Tiramisù"
   aka: [tiramisù classico]
-  cream: "Montate a neve ferma gli albumi {del egg} con metà {del sugar}. A parte montate i tuorli con il resto, finché sono chiari e spumosi."
+  cream: "Separate {il egg} e montate gli albumi a neve ferma con metà {del sugar}. A parte montate i tuorli con il resto, finché sono chiari e spumosi."
   fold: "Amalgamate {il mascarpone} ai tuorli senza lavorarlo troppo, poi incorporate gli albumi dal basso verso l'alto."
   layer: "Inzuppate per un attimo {il ladyfinger} {nel coffee}[ corretto con {il marsala}] e disponetene metà in una pirofila da {pan 20x30}. Coprite con metà della crema e ripetete."
   dust: "Setacciate {il cocoa} in superficie al momento di servire."

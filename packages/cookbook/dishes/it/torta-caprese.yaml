@@ -48,8 +48,8 @@ de:
   title: "Torta caprese"
   aka: [Schoko-Mandel-Kuchen ohne Mehl]
   melt: "{Den chocolate+butter} über dem Wasserbad schmelzen und etwas abkühlen lassen."
-  whisk: "{Den egg} trennen. Das Weiße mit {dem salt} und der Hälfte {vom sugar} cremig steif schlagen, die Dotter mit dem Rest hell aufschlagen."
-  fold: "Die geschmolzene Masse und {den almond} unter die Dotter rühren, den Eischnee unterheben. In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen."
+  whisk: "{Den egg} trennen. Das Eiweiß mit {dem salt} und der Hälfte {vom sugar} cremig steif schlagen, das Eigelb mit dem Rest hell aufschlagen."
+  fold: "Die geschmolzene Masse und {den almond} unter das Eigelb rühren, den Eischnee unterheben. In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen."
   bake: "{time} backen, bis sich eine dünne Kruste bildet und am Stäbchen feuchte Krümel hängen. {time2} abkühlen lassen und stürzen.[ Mit {dem icing} bestäuben.]"
   tips: "Warm bricht sie leicht, deshalb nicht zu früh aus der Form nehmen."
 it:
@@ -58,5 +58,5 @@ it:
   melt: "Sciogliete {il chocolate+butter} a bagnomaria e fate intiepidire."
   whisk: "Separate {il egg}. Montate gli albumi a neve morbida con {il salt} e metà {del sugar}, poi i tuorli con il resto finché sono chiari."
   fold: "Unite ai tuorli il composto fuso e {il almond}, poi incorporate gli albumi. Versate in uno stampo a cerniera foderato da {pan 24}."
-  bake: "Infornate per {time}, finché si forma una crosticina e lo stecchino esce con briciole umide. Fate raffreddare {time2} e sformate capovolgendo.[ Spolverate con {il icing}.]"
+  bake: "Infornate per {time}, finché si forma una crosticina e lo stecchino esce con briciole umide. Fate raffreddare per {time2} e sformate capovolgendo.[ Spolverate con {il icing}.]"
   tips: "Da calda è fragile: non abbiate fretta di sformarla."

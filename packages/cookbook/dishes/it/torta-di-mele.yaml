@@ -19,7 +19,7 @@ en:
   title: "Italian apple cake"
   aka: [nonna's apple cake]
   cut: "Dice half of {the apple} and thinly slice the rest.[ Toss with the juice of {the lemon}.]"
-  batter: "Whisk {the egg+salt} with all but a spoonful of {the sugar} for {time}, until pale and thick. Stir in {the butter+milk}[ and the zest of {the lemon}], then fold in {the flour+powder} and the diced fruit."
+  batter: "Whisk {the egg+salt} with all but a spoonful of {the sugar} for {time}, until pale and thick. Stir in {the butter+milk}[ with the zest of {the lemon}], then fold in {the flour+powder}, followed by the diced fruit."
   top: "Spread in a lined {pan 24} springform tin. Fan the slices on top and sprinkle with the last of {the sugar}."
   bake: "Bake for {time}, until a skewer comes out clean."
   tips: "If the top browns early, cover it loosely with foil."
@@ -27,7 +27,7 @@ es:
   title: "Torta di mele"
   aka: [bizcocho italiano de manzana, torta de manzana italiana]
   cut: "Corta la mitad {del apple} en dados y el resto en láminas.[ Rocía con el zumo {del lemon}.]"
-  batter: "Bate {el egg+salt} con {el sugar}, menos una cucharada, {time}, hasta que la mezcla blanquee. Añade {el butter+milk}[ y la ralladura {del lemon}] y después {el flour+powder} y los dados de fruta."
+  batter: "Bate {el egg+salt} con {el sugar}, menos una cucharada, {time}, hasta que la mezcla blanquee. Añade {el butter+milk}[ con la ralladura {del lemon}] y después {el flour+powder}; termina con los dados de fruta."
   top: "Vierte en un molde desmontable forrado de {pan 24}. Coloca las láminas en abanico y espolvorea con el resto {del sugar}."
   bake: "Hornea {time}, hasta que un palillo salga limpio."
   tips: "Si se dora pronto, cubre con papel de aluminio."
@@ -35,7 +35,7 @@ pt:
   title: "Bolo italiano de maçã"
   aka: [bolo de maçã da nonna]
   cut: "Corte metade {do apple} em cubos e o resto em fatias finas.[ Esprema {o lemon} por cima.]"
-  batter: "Bata {o egg+salt} com {o sugar}, menos uma colher, por {time}, até clarear. Junte {o butter+milk}[ e as raspas {do lemon}] e envolva {o flour+powder} e os cubos de fruta."
+  batter: "Bata {o egg+salt} com {o sugar}, menos uma colher, por {time}, até clarear. Junte {o butter+milk}[ com as raspas {do lemon}] e envolva {o flour+powder} e, por fim, os cubos de fruta."
   top: "Espalhe em uma forma de aro removível de {pan 24}, forrada. Disponha as fatias em leque e polvilhe com o resto {do sugar}."
   bake: "Asse por {time}, até um palito sair limpo."
   tips: "Se dourar cedo demais, cubra com papel-alumínio."
@@ -43,14 +43,14 @@ fr:
   title: "Gâteau aux pommes à l'italienne"
   aka: [gâteau italien aux pommes]
   cut: "Coupez la moitié {du apple} en dés et le reste en lamelles.[ Arrosez du jus {du lemon}.]"
-  batter: "Fouettez {le egg+salt} {time} avec {le sugar}, moins une cuillerée, jusqu'à ce que le mélange blanchisse. Ajoutez {le butter+milk}[ et le zeste {du lemon}], puis {le flour+powder} et les dés de fruits."
+  batter: "Fouettez {le egg+salt} {time} avec {le sugar}, moins une cuillerée, jusqu'à ce que le mélange blanchisse. Ajoutez {le butter+milk}[ avec le zeste {du lemon}], puis {le flour+powder}, et enfin les dés de fruits."
   top: "Versez dans un moule à charnière chemisé de {pan 24}. Disposez les lamelles en rosace et saupoudrez du reste {du sugar}."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
   tips: "Si le dessus dore trop vite, couvrez d'aluminium."
 de:
   title: "Italienischer Apfelkuchen"
   cut: "Die Hälfte {vom apple} würfeln, den Rest in dünne Spalten schneiden.[ Mit dem Saft {vom lemon} mischen.]"
-  batter: "{Den egg+salt} mit {dem sugar} bis auf einen Löffel {time} hell aufschlagen. {Den butter+milk}[ und die Schale {vom lemon}] einrühren, dann {den flour+powder} und die Würfel unterheben."
+  batter: "{Den egg+salt} mit {dem sugar} bis auf einen Löffel {time} hell aufschlagen. {Den butter+milk}[ sowie die Schale {vom lemon}] einrühren, dann {den flour+powder} sowie die Würfel unterheben."
   top: "In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen. Die Spalten fächerförmig auflegen und mit dem Rest {vom sugar} bestreuen."
   bake: "{time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Bräunt er zu früh, locker mit Alufolie abdecken."
@@ -58,7 +58,7 @@ it:
   title: "Torta di mele"
   aka: [torta di mele soffice]
   cut: "Tagliate metà {del apple} a cubetti e il resto a fettine.[ Irrorate con il succo {del lemon}.]"
-  batter: "Montate {il egg+salt} con {il sugar}, tranne un cucchiaio, per {time}, finché il composto è chiaro e gonfio. Unite {il butter+milk}[ e la scorza {del lemon}], poi {il flour+powder} e i cubetti."
+  batter: "Montate {il egg+salt} con {il sugar}, tranne un cucchiaio, per {time}, finché il composto è chiaro e gonfio. Unite {il butter+milk}[ con la scorza {del lemon}], poi {il flour+powder}, infine i cubetti."
   top: "Versate in uno stampo a cerniera foderato da {pan 24}. Disponete le fettine a raggiera e cospargete con il resto {del sugar}."
   bake: "Infornate per {time}, finché uno stecchino esce asciutto."
   tips: "Se colorisce troppo presto, copritela con un foglio di alluminio."

@@ -61,8 +61,8 @@ de:
 it:
   title: "Vitello tonnato"
   aka: [vitello in salsa tonnata]
-  poach: "Portate a bollore {il onion+carrot+celery+wine+salt} con acqua sufficiente a coprire la carne. Immergete {il veal} e fate fremere {time2}, finché il cuore è appena rosato."
-  cool: "Lasciate intiepidire {time} nel liquido, scolate e tenete {time2} in frigorifero. Conservate un mestolo di liquido."
+  poach: "Portate a bollore {il onion+carrot+celery+wine+salt} con acqua sufficiente a coprire la carne. Immergete {il veal} e fate fremere per {time2}, finché il cuore è appena rosato."
+  cool: "Lasciate intiepidire per {time} nel liquido, scolate e tenete per {time2} in frigorifero. Conservate un mestolo di liquido."
   sauce: "Frullate {il tuna+anchovy+lemon} con metà {del caper} e qualche cucchiaio di liquido. Incorporate {il mayonnaise}."
   plate: "Affettate la carne sottilissima e disponetela su un vassoio. Coprite con la salsa e il resto {del caper}."
   tips: "Migliora dopo qualche ora in frigorifero sotto la sua salsa."

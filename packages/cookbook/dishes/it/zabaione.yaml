@@ -49,5 +49,5 @@ it:
   aka: [zabaione al marsala, crema allo zabaione]
   whisk: "Montate {il yolk+sugar} in una bastardella per {time}, finché il composto è chiaro, poi unite {il marsala}."
   cook: "Mettete su un bagnomaria appena fremente, senza toccare l'acqua. Montate senza fermarvi per {time}, finché è caldo, triplicato e scrive."
-  pour: "Versate nelle coppette e servite tiepido[, con {il biscuits}]."
+  pour: "Versate lo zabaione nelle coppette e servitelo ancora tiepido[, con {il biscuits}]."
   tips: "Se si rapprende ai bordi, togliete dal bagnomaria e continuate a montare."

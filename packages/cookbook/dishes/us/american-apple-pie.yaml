@@ -19,7 +19,7 @@ steps:
   { dough: 10 + 60, heat-oven: "200C, during", fill: 10, close: 5, bake: "20 + 40, 180C", rest: 2h }
 en:
   title: American apple pie
-  dough: "Rub {the butter} into {the flour+salt}, leaving coarse flakes. Bind with {the water}, pat into a pair of discs and chill for {time2}."
+  dough: "Rub {the butter} into {the flour+salt}, leaving coarse flakes. Bind with {the water}, pat into two discs and chill for {time2}."
   fill: "Roll out one disc and line a {pan 23} pie dish. Toss {the apple} with {the sugar+cornstarch+cinnamon+lemon} and pack in tightly."
   close: "Roll out the other disc, lay it on top, crimp the edge and cut a few steam vents."
   bake: "Bake on the bottom shelf for {time}, then at {temp} for {time2}, until golden with the juices bubbling through the vents."
@@ -28,7 +28,7 @@ en:
 es:
   title: Apple pie (pastel de manzana americano)
   aka: [tarta de manzana americana, pay de manzana, pie de manzana]
-  dough: "Frota {el butter} con {el flour+salt}, dejando trocitos visibles. Une con {el water}, forma un par de discos y refrigera {time2}."
+  dough: "Frota {el butter} con {el flour+salt}, dejando trocitos visibles. Une con {el water}, forma dos discos y refrigera {time2}."
   fill: "Estira un disco y forra un molde de {pan 23}. Mezcla {el apple} con {el sugar+cornstarch+cinnamon+lemon} y rellena sin dejar huecos."
   close: "Estira el otro disco, cubre, sella el borde y haz unos cortes para el vapor."
   bake: "Hornea abajo {time} y luego {time2} a {temp}, hasta que se dore y el relleno burbujee por los cortes."
@@ -36,7 +36,7 @@ es:
   tips: "Combina variedades ácidas y dulces, y pon una bandeja debajo por si gotea."
 pt:
   title: Torta de maçã americana
-  dough: "Esfregue {o butter} com {o flour+salt}, deixando pedacinhos visíveis. Dê liga com {o water}, divida em um par de discos e leve à geladeira por {time2}."
+  dough: "Esfregue {o butter} com {o flour+salt}, deixando pedacinhos visíveis. Dê liga com {o water}, divida em dois discos e leve à geladeira por {time2}."
   fill: "Abra um disco e forre uma forma de {pan 23}. Misture {o apple} com {o sugar+cornstarch+cinnamon+lemon} e recheie sem deixar espaços."
   close: "Abra o outro disco, cubra, aperte a borda e faça alguns cortes para o vapor."
   bake: "Asse na parte baixa do forno por {time} e depois a {temp} por {time2}, até dourar e o recheio borbulhar."
@@ -46,7 +46,7 @@ pt-PT: { title: Tarte de maçã americana }
 fr:
   title: Apple pie américaine
   aka: [tourte aux pommes, tarte aux pommes américaine]
-  dough: "Sablez {le butter} avec {le flour+salt} en gardant de petits morceaux. Liez avec {le water}, partagez en disques égaux, fond et couvercle, et réfrigérez {time2}."
+  dough: "Sablez {le butter} avec {le flour+salt} en gardant de petits morceaux. Liez avec {le water}, partagez en deux disques, le fond et le couvercle, et réfrigérez {time2}."
   fill: "Étalez le fond et foncez un moule de {pan 23}. Mélangez {le apple} avec {le sugar+cornstarch+cinnamon+lemon} et garnissez en serrant bien."
   close: "Étalez le couvercle, posez-le, pincez le bord et entaillez le dessus."
   bake: "Faites cuire {time} en bas du four, puis {time2} à {temp}, jusqu'à ce que la pâte soit dorée et que le jus bouillonne."
@@ -64,9 +64,9 @@ de:
 it:
   title: Apple pie americana
   aka: [torta di mele americana]
-  dough: "Sabbiate {il butter} con {il flour+salt}, lasciando dei pezzetti. Legate con {il water}, dividete a metà, appiattite e tenete in frigorifero {time2}."
-  fill: "Stendete un disco e foderate uno stampo da {pan 23}. Mescolate {il apple} con {il sugar+cornstarch+cinnamon+lemon} e riempite senza lasciare vuoti."
-  close: "Stendete l'altro disco, coprite, pizzicate il bordo e incidete la superficie."
+  dough: "Lavorate {il butter} con {il flour+salt} con la punta delle dita, lasciando dei pezzetti visibili. Unite {il water} per legare l'impasto, dividetelo a metà e appiattitelo in dischi. Fateli riposare in frigorifero per {time2}."
+  fill: "Stendete un disco di pasta e foderate uno stampo da {pan 23}. Mescolate {il apple} con {il sugar+cornstarch+cinnamon+lemon} e riempite il guscio senza lasciare vuoti."
+  close: "Stendete l'altro disco e adagiatelo sul ripieno. Pizzicate il bordo per sigillarlo e fate qualche taglio in superficie, per far uscire il vapore."
   bake: "Cuocete in basso per {time}, poi {time2} a {temp}, finché è dorata e il succo sobbolle dai tagli."
-  rest: "Fate raffreddare {time}, perché il ripieno si rassodi."
+  rest: "Fate raffreddare per {time}, perché il ripieno si rassodi."
   tips: "Mescolate varietà aspre e dolci e mettete una teglia sotto lo stampo."

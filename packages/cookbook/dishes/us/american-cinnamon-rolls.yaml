@@ -43,7 +43,7 @@ pt:
 fr:
   title: Cinnamon rolls
   aka: [roulés à la cannelle, brioches à la cannelle]
-  knead: "Mélangez {le flour+yeast+milk+eggs+salt} et le quart {du sugar}. Ajoutez la moitié {du butter} et pétrissez {time}, jusqu'à obtenir une pâte souple."
+  knead: "Mélangez {le flour+yeast+milk+eggs+salt} avec le quart {du sugar}. Ajoutez la moitié {du butter} et pétrissez {time}, jusqu'à obtenir une pâte souple."
   roll: "Étalez en rectangle de {5 mm}, couvrez du reste {de butter+sugar} et saupoudrez {de cinnamon}. Roulez, coupez en tronçons de {4 cm} et laissez lever {time2} à couvert dans un moule graissé de {pan 23x33}."
   bake: "Enfournez {time}, jusqu'à légère coloration."
   ice: "Battez {le icing} avec [{le frosting}//quelques gouttes d'eau] et nappez les roulés tièdes."
@@ -59,8 +59,8 @@ de:
 it:
   title: Cinnamon rolls
   aka: [girelle alla cannella]
-  knead: "Mescolate {il flour+yeast+milk+eggs+salt} con un quarto {del sugar}. Unite metà {del butter} e impastate {time}, finché la massa è elastica."
-  roll: "Stendete un rettangolo di {5 mm} e coprite con quel che resta di {butter+sugar} e con {il cinnamon}. Arrotolate, tagliate fette di {4 cm} e fate lievitare {time2}, coperte, in una teglia unta da {pan 23x33}."
+  knead: "Mescolate {il flour+yeast+milk+eggs+salt} con un quarto {del sugar}. Unite metà {del butter} e impastate per {time}, finché la massa è elastica."
+  roll: "Stendete un rettangolo di {5 mm} e coprite con quel che resta di {butter+sugar} e con {il cinnamon}. Arrotolate, tagliate fette di {4 cm} e fate lievitare per {time2}, coperte, in una teglia unta da {pan 23x33}."
   bake: "Infornate per {time}, fino a leggera doratura."
   ice: "Lavorate {il icing} con [{il frosting}//poche gocce d'acqua] e spalmate sulle girelle tiepide."
   tips: "Tagliate con un filo per non schiacciare la spirale."

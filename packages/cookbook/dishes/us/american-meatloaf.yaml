@@ -58,6 +58,6 @@ it:
   title: Polpettone americano
   mix: "Ammollate {il breadcrumbs} {nel milk} per {time}. Unite {il meat+egg+onion+worcester+salt+pepper} e mescolate con le mani senza compattare."
   bake: "Formate un filone alto {6 cm} su una teglia foderata e infornate per {time}."
-  glaze: "Mescolate {il ketchup+sugar+mustard} e spalmate in superficie. Cuocete altri {time}, finché è ben cotto all'interno, e attendete {time2} prima di affettare."
+  glaze: "Mescolate {il ketchup+sugar+mustard} e spalmate in superficie. Cuocete per altri {time}, finché è ben cotto all'interno, e attendete {time2} prima di affettare."
   tips: "Cotto senza stampo fa più crosta."
   serve: "Con {mashed-potato} e {green-bean}."

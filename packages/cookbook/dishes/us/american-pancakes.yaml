@@ -17,26 +17,26 @@ steps: { mix: 3 + 5, fry: 15 }
 en:
   title: American pancakes
   aka: [fluffy pancakes, hotcakes]
-  mix: "Whisk {the flour+sugar+baking-powder+salt}. Add {the milk+eggs} and most of {the butter}, stir just until no dry patches remain and rest for {time2}."
+  mix: "Whisk {the flour+sugar+baking-powder+salt}. Add {the milk+eggs}, then most of {the butter}, stir just until no dry patches remain and rest for {time2}."
   fry: "Grease a frying pan over a medium heat with the rest of {the butter} and drop in small ladlefuls. Flip when bubbles burst on top and cook until golden.[ Stack and drizzle with {the maple-syrup}.]"
   tips: "Leave the lumps: a smooth batter makes flat, rubbery pancakes."
 es:
   title: Tortitas americanas
   aka: [tortitas, hot cakes, panqueques americanos, panquecas]
-  mix: "Mezcla {el flour+sugar+baking-powder+salt}. Añade {el milk+eggs} y casi {butter=todo} {el butter}, remueve lo justo para unir y deja reposar {time2}."
+  mix: "Mezcla {el flour+sugar+baking-powder+salt}. Añade {el milk+eggs}, luego casi {butter=todo} {el butter}, remueve lo justo para unir y deja reposar {time2}."
   fry: "Engrasa una sartén a fuego medio con el resto {del butter} y vierte porciones pequeñas. Dales la vuelta cuando revienten las burbujas y dora el otro lado.[ Sirve con {el maple-syrup}.]"
   tips: "No deshagas los grumos: si bates de más, no suben."
 es-419: { title: Hot cakes (pancakes americanos) }
 pt:
   title: Panqueca americana
   aka: [panquecas americanas, panquecas fofas]
-  mix: "Misture {o flour+sugar+baking-powder+salt}. Junte {o milk+eggs} e a maior parte {do butter}, mexa só até incorporar e deixe descansar por {time2}."
+  mix: "Misture {o flour+sugar+baking-powder+salt}. Junte {o milk+eggs}, depois a maior parte {do butter}, mexa só até incorporar e deixe descansar por {time2}."
   fry: "Unte uma frigideira em fogo médio com o restante {do butter} e despeje pequenas conchas de massa. Vire quando as bolhas estourarem e doure o outro lado.[ Empilhe e regue com {o maple-syrup}.]"
   tips: "Deixe os grumos: massa muito batida não cresce."
 fr:
   title: Pancakes américains
   aka: [pancakes moelleux, crêpes américaines]
-  mix: "Mélangez {le flour+sugar+baking-powder+salt}. Ajoutez {le milk+eggs} et les trois quarts {du butter}, remuez à peine et laissez reposer {time2}."
+  mix: "Mélangez {le flour+sugar+baking-powder+salt}. Ajoutez {le milk+eggs}, puis les trois quarts {du butter}, remuez à peine et laissez reposer {time2}."
   fry: "Graissez une poêle à feu moyen avec le reste {du butter} et versez de petites louches de pâte. Retournez quand les bulles éclatent et dorez l'autre face.[ Empilez et arrosez {de maple-syrup}.]"
   tips: "Laissez les grumeaux : une pâte trop travaillée ne gonfle pas."
 de:
@@ -48,7 +48,7 @@ de:
 it:
   title: Pancake americani
   aka: [pancake, pancake soffici]
-  mix: "Mescolate {il flour+sugar+baking-powder+salt}. Unite {il milk+eggs} e gran parte {del butter}, amalgamate appena e lasciate riposare {time2}."
+  mix: "Mescolate {il flour+sugar+baking-powder+salt}. Unite {il milk+eggs}, poi gran parte {del butter}, amalgamate appena e lasciate riposare per {time2}."
   fry: "Ungete una padella a fuoco medio con il resto {del butter} e versatevi dei mestolini di pastella. Girate quando scoppiano le bolle e dorate l'altro lato.[ Impilate e servite con {il maple-syrup}.]"
   tips: "Lasciate i grumi: una pastella troppo lavorata non si gonfia."
 variants:

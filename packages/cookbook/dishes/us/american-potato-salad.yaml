@@ -17,6 +17,7 @@ items:
 steps: { boil-until-tender: "15, of potato", cool: 20, mix: 4, chill: 60 }
 en:
   title: American potato salad
+  aka: [potato salad, classic potato salad]
   cool: "Sprinkle {the potato} with {the vinegar} while hot and cool for {time}.[ Meanwhile, hard-boil, peel and chop {the egg}.]"
   mix: "Mix {the mayonnaise+mustard+celery+onion+gherkin}, fold in {the potato+egg} and season well with {salt+pepper}."
   tips: "Crush a few pieces into the dressing to make it cling."
@@ -43,6 +44,6 @@ de:
   tips: "Einige Stücke im Dressing zerdrücken, dann bindet es besser."
 it:
   title: Insalata di patate americana
-  cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare {time}.[ Intanto rassodate {il egg}, sgusciate e tritate.]"
+  cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare per {time}.[ Intanto rassodate {il egg}, sgusciate e tritate.]"
   mix: "Mescolate {il mayonnaise+mustard+celery+onion+gherkin}, incorporate {il potato+egg} e regolate di {salt+pepper}."
   tips: "Schiacciate qualche pezzo nella salsa per legarla meglio."

@@ -53,7 +53,7 @@ it:
   title: Banana bread
   aka: [pane alla banana, plumcake alla banana]
   mash: "Schiacciate {il banana} con una forchetta e unite {il butter+sugar+egg}."
-  fold: "Incorporate {il flour+soda+salt+cinnamon+walnut} senza lavorare troppo. Versate in uno stampo da plumcake foderato da {pan 23x13}."
+  fold: "Incorporate {il flour+soda+salt+cinnamon+walnut}, mescolando solo finché l'impasto è omogeneo. Versatelo in uno stampo da plumcake da {pan 23x13} foderato di carta forno."
   bake: "Infornate per {time}, finché uno stecchino esce asciutto. Coprite con alluminio se scurisce troppo."
   tips: "Più la buccia dei frutti è nera, più il dolce è profumato e umido."
 variants:

@@ -55,5 +55,5 @@ it:
   aka: [costine BBQ, costine all'americana]
   rub: "Togliete la membrana dal lato dell'osso {del rib}. Mescolate {il sugar+paprika+garlic-powder+salt+pepper} e massaggiate la carne."
   bake: "Avvolgete bene nell'alluminio e infornate per {time}, finché la carne è ben cotta e si stacca dall'osso."
-  glaze: "Portate il forno a {temp}. Aprite, spennellate con {il sauce} e fate caramellare {time}, spennellando ancora a metà."
+  glaze: "Portate il forno a {temp}. Aprite il cartoccio, spennellate la carne con {il sauce} e fatela caramellare per {time}, spennellandola di nuovo a metà cottura."
   tips: "Afferrate la membrana con carta da cucina: verrà via intera."

@@ -54,7 +54,7 @@ de:
 it:
   title: Burger di fagioli neri
   aka: [burger di fagioli, hamburger vegetariano]
-  shape: "Asciugate bene {il beans} e schiacciate con la forchetta. Unite {il breadcrumbs+onion+ketchup+cumin+paprika+salt}, formate un disco compatto a testa e fate riposare {time2}."
+  shape: "Asciugate bene {il beans} e schiacciate con la forchetta. Unite {il breadcrumbs+onion+ketchup+cumin+paprika+salt}, formate un disco compatto a testa e fate riposare per {time2}."
   fry: "Dorateli {nel oil} a fuoco medio {time} per lato, girandoli una sola volta."
-  build: "Tostate {il bun} e farcite[, aggiungendo {il lettuce+tomato}]."
+  build: "Tostate {il bun} per qualche istante e farcite con i burger[, aggiungendo {il lettuce+tomato}]."
   tips: "Se il composto si attacca alle mani, unite un po' di {breadcrumbs}."

@@ -36,20 +36,20 @@ pt:
   tips: "Use a fruta congelada sem descongelar, para não tingir a massa."
 fr:
   title: "Muffins {au blueberry.pl}"
-  mix: "Mélangez {le flour+baking-powder+salt} et {le sugar}, moins une cuillerée. Ajoutez {le milk+butter+egg+vanilla} et remuez à peine."
+  mix: "Mélangez {le flour+baking-powder+salt} avec {le sugar}, moins une cuillerée. Ajoutez {le milk+butter+egg+vanilla} et remuez à peine."
   fill: "Incorporez {le blueberry}. Remplissez presque à ras les caissettes d'un moule à muffins et saupoudrez du reste {de sugar}."
   bake: "Enfournez {time}, jusqu'à ce qu'ils soient bombés et dorés."
   tips: "Ajoutez les fruits surgelés sans les décongeler, pour ne pas teinter la pâte."
 de:
   title: "{blueberry~muffins}"
   aka: [Blaubeermuffins, Heidelbeermuffins]
-  mix: "{Den flour+baking-powder+salt} und bis auf einen Löffel {den sugar} mischen. {Den milk+butter+egg+vanilla} nur kurz unterrühren."
+  mix: "{Den flour+baking-powder+salt} mit {dem sugar} bis auf einen Löffel mischen. {Den milk+butter+egg+vanilla} nur kurz unterrühren."
   fill: "{Den blueberry} unterheben. Papierförmchen in einem Muffinblech fast voll füllen und mit dem Rest {vom sugar} bestreuen."
   bake: "{time} backen, bis sie gewölbt und goldbraun sind."
   tips: "Tiefgekühlte Früchte gefroren unterheben, dann färben sie den Teig nicht."
 it:
   title: Muffin ai mirtilli
-  mix: "Mescolate {il flour+baking-powder+salt} con {il sugar}, tranne un cucchiaio. Unite {il milk+butter+egg+vanilla} e amalgamate appena."
+  mix: "Mescolate {il flour+baking-powder+salt} con {il sugar}, tenendone da parte un cucchiaio. Unite {il milk+butter+egg+vanilla} e mescolate solo finché l'impasto sta insieme."
   fill: "Incorporate {il blueberry}. Riempite quasi fino all'orlo i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}."
   bake: "Infornate per {time}, finché sono gonfi e dorati."
   tips: "Unite la frutta surgelata senza scongelarla, così non tinge l'impasto."

@@ -25,7 +25,7 @@ en:
 es:
   title: Brownie de chocolate
   melt: "Funde {el chocolate+butter} a fuego muy suave y deja templar. Forra un molde de {pan 20x20}."
-  whisk: "Bate {el egg+sugar} {time}, hasta que la mezcla blanquee, y añade lo fundido."
+  whisk: "Bate {el egg+sugar} {time}, hasta que la mezcla blanquee, y añade el chocolate fundido."
   fold: "Incorpora {el flour+cocoa+salt+walnut} con una espátula y vierte en el molde."
   bake: "Hornea {time}, hasta que se agriete y un palillo salga con migas húmedas. Deja enfriar {time2} antes de cortar."
   tips: "Batir hasta disolver el azúcar es lo que da la costra brillante."
@@ -55,6 +55,6 @@ it:
   title: Brownies al cioccolato
   melt: "Sciogliete {il chocolate+butter} a fuoco dolcissimo e fate intiepidire. Foderate uno stampo da {pan 20x20}."
   whisk: "Montate {il egg+sugar} per {time}, poi unite il composto fuso."
-  fold: "Incorporate {il flour+cocoa+salt+walnut} con una spatola e versate nello stampo."
-  bake: "Infornate per {time}, finché la superficie si crepa e uno stecchino esce con briciole umide. Fate raffreddare {time2} prima di tagliare."
+  fold: "Incorporate {il flour+cocoa+salt+walnut} con una spatola, finché l'impasto è omogeneo, e versatelo nello stampo."
+  bake: "Infornate per {time}, finché la superficie si crepa e uno stecchino esce con briciole umide. Fate raffreddare per {time2} prima di tagliare."
   tips: "La crosticina lucida si forma se lo zucchero è ben sciolto."

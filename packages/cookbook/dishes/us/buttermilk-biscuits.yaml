@@ -46,7 +46,7 @@ de:
   tips: "Den Ausstecher nicht drehen, sonst verkleben die Schichten."
 it:
   title: Biscuits americani al latticello
-  rub: "Mescolate {il flour+baking-powder+sugar+salt} e sabbiate grossolanamente con {il butter}. Unite {il milk} senza impastare."
+  rub: "Mescolate {il flour+baking-powder+sugar+salt} e incorporate {il butter} con la punta delle dita, lasciando dei pezzetti visibili. Unite {il milk} e mescolate solo finché l'impasto sta insieme."
   fold: "Appiattite, piegate a metà e ripetete più volte. Stendete a {25 mm} e ricavate dischi di {6 cm}."
   bake: "Disponeteli vicini su una teglia foderata e infornate per {time}, finché sono alti e dorati."
   tips: "Affondate il coppapasta senza ruotarlo, per non sigillare gli strati."

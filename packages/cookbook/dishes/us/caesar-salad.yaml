@@ -57,5 +57,5 @@ it:
   aka: [insalata Caesar]
   crisp: "Dorate {il bread} {nel oil} a fuoco medio per {time}, mescolando."
   dress: "Pestate {il anchovy+garlic} ed emulsionate con {il mayonnaise+lemon+mustard}, metà {del parmesan} e un cucchiaio d'acqua."
-  toss: "Condite {il romaine}. Completate con {il bread+chicken}, il resto {del parmesan} e abbondante {pepper}."
+  toss: "Condite {il romaine} con la salsa. Completate con {il bread+chicken}, poi aggiungete il resto {del parmesan} e una generosa macinata di {pepper}."
   tips: "Asciugate bene le foglie, o la salsa scivola via."

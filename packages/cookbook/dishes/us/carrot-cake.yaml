@@ -54,7 +54,7 @@ de:
 it:
   title: Carrot cake americana
   aka: [torta di carote americana]
-  mix: "Sbattete {il egg+sugar+oil}. Incorporate {il flour+baking-powder+cinnamon+salt}, poi {il carrot+walnut}."
-  bake: "Versate in uno stampo foderato da {pan 23x33} e infornate per {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2}."
-  frost: "Montate {il butter+icing}, incorporate brevemente {il frosting} e spalmate sulla torta fredda."
+  mix: "Sbattete {il egg+sugar+oil} finché il composto è liscio. Incorporate {il flour+baking-powder+cinnamon+salt}, poi {il carrot+walnut}."
+  bake: "Versate in uno stampo foderato da {pan 23x33} e infornate per {time}, finché uno stecchino esce asciutto. Fate raffreddare per {time2}."
+  frost: "Montate {il butter+icing} finché la crema è chiara, incorporate brevemente {il frosting} e spalmate la glassa sulla torta ormai fredda."
   tips: "Smettete di montare appena la glassa è liscia, o diventa liquida."

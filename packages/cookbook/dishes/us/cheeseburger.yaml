@@ -61,6 +61,6 @@ it:
   aka: [hamburger fatto in casa]
   shape: "Senza impastare, formate con {il beef} un hamburger a testa, spesso {15 mm}, e incavate il centro. Condite l'esterno con {il salt+pepper}."
   toast: "Tostate {il bun} dal lato del taglio in una padella pesante e tenete da parte."
-  fry: "Scaldate {il oil} a fuoco vivo e rosolate la carne {time}. Girate, adagiatevi {il cheese}, coprite e cuocete {time2} a fuoco medio, finché non è più rosa all'interno."
+  fry: "Scaldate {il oil} a fuoco vivo e rosolate la carne per {time}. Girate, adagiatevi {il cheese}, coprite e cuocete per {time2} a fuoco medio, finché non è più rosa all'interno."
   build: "Spalmate {il ketchup} {sul bun} e farcite con la carne[, aggiungendo {il lettuce+tomato+gherkin}]."
   tips: "Scegliete carne un po' grassa e non schiacciatela in cottura."

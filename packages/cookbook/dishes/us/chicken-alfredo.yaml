@@ -52,7 +52,7 @@ de:
 it:
   title: Pasta Alfredo con pollo
   sear: "Condite {il breast} con {salt} e rosolate {nel oil} {time} per lato, finché la carne è ben cotta. Togliete e affettate."
-  sauce: "Fate appassire {il garlic} {nel butter} a fuoco dolce. Versate {il cream}, fate sobbollire {time} e unite {il parmesan} fuori dal fuoco."
+  sauce: "Fate appassire {il garlic} {nel butter} a fuoco dolce. Versate {il cream}, fate sobbollire per {time} e unite {il parmesan} fuori dal fuoco."
   toss: "Mantecate {il pasta} con un po' d'acqua di cottura e regolate di {salt+pepper}.[ Completate con {il breast}.]"
   tips: "Tenete la salsa un po' fluida: nel piatto si addensa."
 variants:

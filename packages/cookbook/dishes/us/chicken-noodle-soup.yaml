@@ -41,6 +41,7 @@ pt:
   tips: "Se fizer com antecedência, cozinhe {o noodles} à parte."
 fr:
   title: Soupe poulet et nouilles
+  aka: [soupe au poulet et aux nouilles]
   soften: "Faites suer {le onion+carrot+celery} {time} dans {le butter}, à feu moyen."
   poach: "Ajoutez {le stock+chicken+thyme} et laissez frémir {time}, jusqu'à ce que la viande soit cuite à cœur. Retirez-la."
   noodles: "Ajoutez {le noodles} et faites cuire environ {time}, le temps d'effilocher la viande."
@@ -55,8 +56,9 @@ de:
   tips: "Zum Vorkochen {den noodles} getrennt garen."
 it:
   title: Zuppa americana di pollo e noodles
+  aka: [zuppa di pollo americana]
   soften: "Fate appassire {il onion+carrot+celery} {nel butter} per {time} a fuoco medio."
-  poach: "Unite {il stock+chicken+thyme} e fate sobbollire {time}, finché la carne è ben cotta. Toglietela."
-  noodles: "Buttate {il noodles} e cuocete circa {time}; intanto sfilacciate la carne."
+  poach: "Unite {il stock+chicken+thyme} e fate sobbollire per {time}, finché la carne è ben cotta. Toglietela."
+  noodles: "Buttate {il noodles} e cuocete per circa {time}; intanto sfilacciate la carne."
   finish: "Rimettete la carne in pentola e completate con {salt+pepper+parsley}."
   tips: "Se la preparate in anticipo, cuocete {il noodles} a parte."

@@ -10,7 +10,7 @@ items:
   flour: or gluten-free-flour 40 g, minor
   egg: 2, beaten
   breadcrumbs: 120 g
-  parmesan: or hard-cheese 50 g, optional, grated
+  parmesan: or grana-padano 50 g, optional, grated
   oil: 100 ml
   sauce: tomato-sauce or passata 300 g, core
   mozzarella: 200 g, core, grated
@@ -57,7 +57,7 @@ de:
   serve: "Mit {spaghetti} oder {fries}."
 it:
   title: Pollo alla parmigiana
-  coat: "Battete {il chicken} a {1 cm} e condite con {il salt}. Passate {nel flour}, {nel egg} e {nel breadcrumbs}[ con {il parmesan}]."
+  coat: "Battete {il chicken} a {1 cm} di spessore e condite con {il salt}. Passate le fette {nel flour}, poi {nel egg} e infine {nel breadcrumbs}[ con {il parmesan}]."
   fry: "Dorate {nel oil} a fuoco medio-alto {time} per lato e trasferite su una teglia."
   bake: "Coprite con {il sauce+mozzarella} e infornate per {time}, finché la carne è ben cotta.[ Completate con {il basil}.]"
   tips: "Lasciate scoperti i bordi, così restano croccanti."

@@ -1,6 +1,7 @@
 home: [US, CA]
 family: pie
 serves: 6
+least: 3
 prep: 15
 aka: [chicken pot pie, pot pie]
 items:
@@ -41,7 +42,7 @@ pt:
   tips: "Recheio quente amolece a base: deixe esfriar."
 pt-PT: { title: Empada de frango americana }
 fr:
-  title: Pâté au poulet (chicken pot pie)
+  title: Tourte au poulet américaine
   aka: [pâté au poulet, tourte au poulet]
   soften: "Faites suer {le onion+carrot+celery} {time} dans {le butter} à feu moyen, puis ajoutez {le flour}."
   sauce: "Délayez avec {le stock+milk} et laissez épaissir {time}. Ajoutez {le filling+pea+salt+pepper} et laissez tiédir {time2}."
@@ -60,8 +61,8 @@ it:
   title: Chicken pot pie
   aka: [torta salata di pollo americana]
   soften: "Fate appassire {il onion+carrot+celery} {nel butter} per {time} a fuoco medio, poi unite {il flour}."
-  sauce: "Versate {il stock+milk} a poco a poco e fate addensare {time}. Unite {il filling+pea+salt+pepper} e lasciate intiepidire {time2}."
-  fill: "Foderate uno stampo da {pan 23} con metà {del pastry}. Farcite, coprite con il resto, sigillate il bordo e incidete la superficie."
+  sauce: "Versate {il stock+milk} a poco a poco e fate addensare per {time}. Unite {il filling+pea+salt+pepper} e lasciate intiepidire per {time2}."
+  fill: "Foderate uno stampo da {pan 23} con metà {del pastry}. Versate il ripieno, coprite con il resto della pasta e sigillate il bordo. Fate qualche taglio in superficie, per far uscire il vapore."
   bake: "Fate dorare nella parte bassa del forno per {time}. Attendete {time2} prima di tagliare."
   tips: "Il ripieno caldo ammolla la base: lasciatelo intiepidire."
 variants:

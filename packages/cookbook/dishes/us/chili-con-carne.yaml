@@ -30,6 +30,7 @@ en:
 en-US: { title: Chili con carne }
 es:
   title: Chili con carne
+  aka: [chile con carne]
   brown: "Calienta {el oil} en una olla y dora {el meat} {time} a fuego fuerte, deshaciendo los grumos."
   soften: "Añade {el onion+bell-pepper} y sofríe {time}. Agrega {el garlic+cumin+paprika+chilli} y remueve {time2}."
   simmer: "Incorpora {el tomato+water+salt} y cuece {time} a fuego suave, con la olla medio tapada."
@@ -63,9 +64,9 @@ de:
 it:
   title: Chili con carne
   brown: "Scaldate {il oil} in una casseruola e rosolate {il meat} a fuoco vivo per {time}, sgranando con un cucchiaio."
-  soften: "Unite {il onion+bell-pepper} e fate appassire {time}. Aggiungete {il garlic+cumin+paprika+chilli} e mescolate per {time2}."
-  simmer: "Unite {il tomato+water+salt} e fate sobbollire {time} con il coperchio socchiuso."
-  finish: "Aggiungete {il beans} e cuocete {time} senza coperchio, finché è tutto denso e ben cotto."
+  soften: "Unite {il onion+bell-pepper} e fate appassire per {time}. Aggiungete {il garlic+cumin+paprika+chilli} e mescolate per {time2}."
+  simmer: "Unite {il tomato+water+salt} e fate sobbollire per {time} con il coperchio socchiuso."
+  finish: "Aggiungete {il beans} e cuocete per {time} senza coperchio, finché è tutto denso e ben cotto."
   tips: "Il giorno dopo è ancora più buono."
   serve: "Con {rice} o {tortilla-chips}."
 variants:

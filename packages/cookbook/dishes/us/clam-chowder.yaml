@@ -58,7 +58,7 @@ it:
   title: Clam chowder
   aka: [zuppa di vongole del New England]
   soften: "Fate appassire {il bacon+onion+celery} {nel butter} per {time} a fuoco medio, poi unite {il flour}."
-  simmer: "Versate {il stock} a poco a poco, aggiungete {il potato} e cuocete {time}, finché tutto è tenero."
-  finish: "Unite {il cream+clams}, scaldate {time} senza far bollire e regolate di {salt+pepper}."
+  simmer: "Versate {il stock} a poco a poco, aggiungete {il potato} e cuocete per {time}, finché tutto è tenero."
+  finish: "Unite {il cream+clams}, scaldate per {time} senza far bollire e regolate di {salt+pepper}."
   tips: "Usate anche il liquido di conserva per la zuppa."
   serve: "Con {cracker.pl} da sbriciolare sopra."

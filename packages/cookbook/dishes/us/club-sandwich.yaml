@@ -16,7 +16,7 @@ en:
   title: Club sandwich
   crisp: "Fry {the bacon} over a medium heat for {time}, until crisp."
   toast: "Toast {the bread} and spread with {the mayonnaise}."
-  stack: "For each sandwich, layer a slice with {the lettuce+poultry}, add another slice, then {the tomato+bacon} and a little {pepper}, and close. Pin with cocktail sticks and cut into triangles."
+  stack: "For each sandwich, layer a slice with {the lettuce+poultry}, add another slice, then {the tomato+bacon}, plus a little {pepper}, and close. Pin with cocktail sticks and cut into triangles."
   tips: "Cut with a serrated knife, without pressing."
 es:
   title: Sándwich club
@@ -35,17 +35,17 @@ fr:
   title: Club sandwich
   crisp: "Faites griller {le bacon} {time} à la poêle, à feu moyen."
   toast: "Faites dorer {le bread} et tartinez {de mayonnaise}."
-  stack: "Superposez une tranche, {le lettuce+poultry}, une autre tranche, {le tomato+bacon} et un peu {de pepper}, puis refermez. Fixez avec des piques et coupez en triangles."
+  stack: "Superposez une tranche, {le lettuce+poultry}, une autre tranche, {le tomato+bacon}, ainsi que un peu {de pepper}, puis refermez. Fixez avec des piques et coupez en triangles."
   tips: "Coupez au couteau-scie, sans appuyer."
 de:
   title: Clubsandwich
   crisp: "{Den bacon} bei mittlerer Hitze {time} knusprig braten."
   toast: "{Den bread} rösten und mit {dem mayonnaise} bestreichen."
-  stack: "Je eine Scheibe mit {dem lettuce+poultry} belegen, eine weitere auflegen, {den tomato+bacon} und etwas {pepper} daraufgeben und schließen. Feststecken und in Dreiecke schneiden."
+  stack: "Je eine Scheibe mit {dem lettuce+poultry} belegen, eine weitere auflegen, {den tomato+bacon} sowie etwas {pepper} daraufgeben und schließen. Feststecken und in Dreiecke schneiden."
   tips: "Mit einem Sägemesser ohne Druck schneiden."
 it:
   title: Club sandwich
   crisp: "Rosolate {il bacon} a fuoco medio per {time}."
-  toast: "Tostate {il bread} e spalmate {il mayonnaise}."
-  stack: "Sovrapponete una fetta, {il lettuce+poultry}, un'altra fetta, {il tomato+bacon} e un po' di {pepper}, poi chiudete. Fermate con stecchini e tagliate a triangoli."
+  toast: "Tostate {il bread} finché le fette sono dorate e spalmatevi {il mayonnaise}."
+  stack: "Sovrapponete una fetta, {il lettuce+poultry}, un'altra fetta, {il tomato+bacon}, più un po' di {pepper}, poi chiudete. Fermate con stecchini e tagliate a triangoli."
   tips: "Tagliate con un coltello seghettato, senza premere."

@@ -23,6 +23,7 @@ en:
   tips: "If you cut the kernels fresh, simmer the bare cobs in the soup too."
 es:
   title: "Chowder de {sweetcorn}"
+  aka: [sopa cremosa de maíz]
   soften: "Sofríe {el bacon+onion} en {el butter} {time} a fuego medio."
   simmer: "Añade {el potato+corn+stock+thyme} y cuece {time}, hasta que todo esté tierno."
   blend: "Tritura un tercio de la sopa y devuélvelo a la olla con {el cream}. Calienta y sazona con {salt+pepper}."
@@ -49,6 +50,6 @@ de:
 it:
   title: Chowder di mais
   soften: "Fate appassire {il bacon+onion} {nel butter} per {time} a fuoco medio."
-  simmer: "Unite {il potato+corn+stock+thyme} e fate sobbollire {time}, finché tutto è tenero."
+  simmer: "Unite {il potato+corn+stock+thyme} e fate sobbollire per {time}, finché tutto è tenero."
   blend: "Frullate un terzo della zuppa e riunitelo al resto con {il cream}. Scaldate e regolate di {salt+pepper}."
   tips: "Se sgranate pannocchie fresche, cuocete nella zuppa anche i tutoli."

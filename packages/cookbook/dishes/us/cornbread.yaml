@@ -18,40 +18,40 @@ en:
   title: Cornbread
   aka: [southern cornbread, skillet cornbread]
   melt: "Melt {the butter} in the oven in a {pan 24} cast-iron pan or cake tin, and swirl to coat."
-  mix: "Mix {the cornmeal+flour+sugar+baking-powder+salt}. Stir in {the milk+egg} and most of {the butter}, just until combined."
+  mix: "Mix {the cornmeal+flour+sugar+baking-powder+salt}. Stir in {the milk+egg}, then most of {the butter}, just until combined."
   bake: "Pour into the hot pan and bake for {time}, until golden and a skewer comes out clean. Serve warm, in wedges."
   tips: "The batter should sizzle as it hits the pan: that makes the crust."
 es:
   title: Cornbread (pan de maíz americano)
   aka: [pan de maíz]
   melt: "Derrite {el butter} en el horno, en una sartén de hierro o un molde de {pan 24}, y cubre bien las paredes."
-  mix: "Mezcla {el cornmeal+flour+sugar+baking-powder+salt}. Añade {el milk+egg} y la mayor parte {del butter} y remueve lo justo."
+  mix: "Mezcla {el cornmeal+flour+sugar+baking-powder+salt}. Añade {el milk+egg}, luego la mayor parte {del butter} y remueve lo justo."
   bake: "Vierte en el recipiente caliente y hornea {time}, hasta que se dore y un palillo salga limpio. Sirve templado."
   tips: "La masa debe chisporrotear al caer: así se forma la corteza."
 pt:
   title: Cornbread (pão de milho americano)
   melt: "Derreta {o butter} no forno, em uma frigideira de ferro ou forma de {pan 24}, e espalhe pelas laterais."
-  mix: "Misture {o cornmeal+flour+sugar+baking-powder+salt}. Junte {o milk+egg} e a maior parte {do butter} e mexa só até ligar."
+  mix: "Misture {o cornmeal+flour+sugar+baking-powder+salt}. Junte {o milk+egg}, depois a maior parte {do butter} e mexa só até ligar."
   bake: "Despeje no recipiente quente e asse por {time}, até dourar e um palito sair limpo. Sirva morno."
   tips: "A massa deve chiar ao cair: é o que forma a crosta."
 fr:
   title: Cornbread (pain de maïs)
   aka: [pain de maïs]
   melt: "Faites fondre {le butter} au four dans une poêle en fonte ou un moule de {pan 24}, et nappez les parois."
-  mix: "Mélangez {le cornmeal+flour+sugar+baking-powder+salt}. Ajoutez {le milk+egg} et l'essentiel {du butter}, sans trop remuer."
+  mix: "Mélangez {le cornmeal+flour+sugar+baking-powder+salt}. Ajoutez {le milk+egg}, puis l'essentiel {du butter}, sans trop remuer."
   bake: "Versez dans le récipient brûlant et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Servez tiède."
   tips: "La pâte doit grésiller quand vous la versez : c'est ce qui fait la croûte."
 de:
   title: Amerikanisches Maisbrot
   aka: [Maisbrot]
   melt: "{Den butter} im Ofen in einer Gusseisenpfanne oder Form ({pan 24}) zerlassen und die Form damit ausschwenken."
-  mix: "{Den cornmeal+flour+sugar+baking-powder+salt} mischen. {Den milk+egg} und den Großteil {vom butter} kurz unterrühren."
+  mix: "{Den cornmeal+flour+sugar+baking-powder+salt} mischen. {Den milk+egg} sowie den Großteil {vom butter} kurz unterrühren."
   bake: "In die heiße Form gießen und {time} goldbraun backen, bis ein Stäbchen sauber herauskommt. Warm servieren."
   tips: "Der Teig soll beim Eingießen zischen, so entsteht die Kruste."
 it:
   title: Cornbread (pane di mais americano)
   aka: [pane di mais]
   melt: "Sciogliete {il butter} in forno, in una padella di ghisa o in uno stampo da {pan 24}, e ungete le pareti."
-  mix: "Mescolate {il cornmeal+flour+sugar+baking-powder+salt}. Unite {il milk+egg} e gran parte {del butter}, amalgamando appena."
+  mix: "Mescolate {il cornmeal+flour+sugar+baking-powder+salt}. Unite {il milk+egg}, poi gran parte {del butter}, amalgamando appena."
   bake: "Versate nel recipiente rovente e infornate per {time}, finché uno stecchino esce asciutto. Servite tiepido."
   tips: "L'impasto deve sfrigolare quando lo versate: così si forma la crosta."

@@ -19,13 +19,13 @@ en:
 es:
   title: "Salsa de {cranberry.pl}"
   aka: [salsa de arándanos]
-  syrup: "Lleva a ebullición {el sugar+water+cinnamon}[ con {el orange}]."
+  syrup: "Lleva a ebullición {el sugar+water+cinnamon}[ con la ralladura y el zumo {del orange}]."
   simmer: "Añade {el cranberry} y cuece {time} a fuego suave, hasta que la fruta reviente y espese."
   cool: "Pasa a un bol y deja templar al menos {time}: espesa al reposar."
   tips: "Dura una semana en frío."
 pt:
   title: "Molho de {cranberry.sg}"
-  syrup: "Ferva {o sugar+water+cinnamon}[ com {o orange}]."
+  syrup: "Ferva {o sugar+water+cinnamon}[ com as raspas e o suco {do orange}]."
   simmer: "Junte {o cranberry} e cozinhe em fogo baixo por {time}, até a fruta estourar e engrossar."
   cool: "Passe para uma tigela e deixe amornar por pelo menos {time}: engrossa ao descansar."
   tips: "Dura uma semana na geladeira."
@@ -38,13 +38,14 @@ fr:
   tips: "Elle se garde une semaine au réfrigérateur."
 de:
   title: Cranberrysauce
+  aka: [Cranberry-Soße]
   syrup: "{Den sugar+water+cinnamon}[ mit Schale und Saft {vom orange}] aufkochen."
   simmer: "{Den cranberry} zugeben und {time} köcheln, bis die Früchte platzen."
   cool: "In einer Schüssel mindestens {time} abkühlen lassen, dabei dickt die Sauce nach."
   tips: "Im Kühlschrank hält sie eine Woche."
 it:
   title: Salsa di mirtilli rossi
-  syrup: "Portate a bollore {il sugar+water+cinnamon}[ con scorza e succo {del orange}]."
-  simmer: "Unite {il cranberry} e fate sobbollire {time}, finché i frutti scoppiano."
-  cool: "Versate in una ciotola e fate intiepidire almeno {time}: riposando si addensa."
+  syrup: "In un pentolino portate a bollore {il sugar+water+cinnamon}[ con la scorza e il succo {del orange}]."
+  simmer: "Unite {il cranberry} e fate sobbollire per {time}, finché i frutti scoppiano."
+  cool: "Versate in una ciotola e fate intiepidire per almeno {time}: riposando si addensa."
   tips: "Si conserva una settimana in frigorifero."

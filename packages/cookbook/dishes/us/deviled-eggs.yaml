@@ -13,14 +13,14 @@ items:
 steps: { hard-boil: "11, of egg", mash: 5, fill: 5 }
 en:
   title: Devilled eggs
-  mash: "Halve {the egg} lengthwise. Scoop out the yellow centres and mash until smooth with {the mayonnaise+mustard+vinegar+salt}."
+  mash: "Halve {the egg} lengthwise. Scoop out the yolks and mash until smooth with {the mayonnaise+mustard+vinegar+salt}."
   fill: "Pipe or spoon the mixture back into the hollows[ and dust with {the paprika}]. Keep cold."
   tips: "Push the filling through a sieve to make it silky."
 en-US: { title: Deviled eggs }
 es:
   title: Huevos a la diabla
   aka: [huevos endiablados]
-  mash: "Parte {el egg} a lo largo. Saca el centro y aplástalo con {el mayonnaise+mustard+vinegar+salt} hasta que quede liso."
+  mash: "Parte {el egg} a lo largo. Saca las yemas y aplástalas con {el mayonnaise+mustard+vinegar+salt} hasta obtener una crema lisa."
   fill: "Rellena los huecos con una manga o una cuchara[ y espolvorea con {el paprika}]. Guarda en frío."
   tips: "Pasa el relleno por un colador para que quede sedoso."
 pt:
@@ -38,11 +38,12 @@ fr:
 de:
   title: Deviled Eggs (Teufelseier)
   aka: [Teufelseier]
-  mash: "{Den egg} längs halbieren. Das Gelbe herauslösen und mit {dem mayonnaise+mustard+vinegar+salt} fein zerdrücken."
+  mash: "{Den egg} längs halbieren. Das Eigelb herauslösen und mit {dem mayonnaise+mustard+vinegar+salt} fein zerdrücken."
   fill: "Die Masse in die Mulden spritzen oder löffeln[ und mit {dem paprika} bestäuben]. Kalt stellen."
   tips: "Durch ein Sieb gestrichen wird die Füllung besonders fein."
 it:
   title: Uova alla diavola
+  aka: [uova ripiene americane]
   mash: "Tagliate {il egg} per il lungo. Prelevate i tuorli e schiacciateli finemente con {il mayonnaise+mustard+vinegar+salt}."
-  fill: "Riempite gli incavi con una tasca o un cucchiaino[ e spolverate con {il paprika}]. Tenete in fresco."
+  fill: "Riempite gli albumi di crema con una tasca da pasticciere o un cucchiaino[ e spolverate con {il paprika}]. Tenete in frigorifero fino al momento di servire."
   tips: "Passate il ripieno al setaccio per renderlo vellutato."

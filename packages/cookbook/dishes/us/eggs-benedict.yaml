@@ -16,7 +16,7 @@ items:
 steps: { sauce: 3 + 4, toast: 3, poach: 3-4 + 5, build: 2 }
 en:
   title: Eggs Benedict
-  sauce: "Whisk {the yolk+lemon} and a spoonful of water in a bowl over barely simmering water for {time}, until thick. Off the heat, whisk in {the butter} in a thin stream and season with {salt}."
+  sauce: "Whisk {the yolk+lemon} with a spoonful of water in a bowl over barely simmering water for {time}, until thick. Off the heat, whisk in {the butter} in a thin stream and season with {salt}."
   toast: "Toast {the muffin}[ and warm {the ham} in a frying pan]."
   poach: "Add {the vinegar} to a pan of barely simmering water. Slip in {the egg} from a cup and poach for {time}, until the whites are set, then drain."
   build: "Pile {the ham+egg} on {the muffin} and spoon the sauce over."
@@ -40,7 +40,7 @@ pt:
 fr:
   title: Œufs Bénédicte
   aka: [œufs bénédictine]
-  sauce: "Fouettez {le yolk+lemon} et une cuillerée d'eau {time} au bain-marie, jusqu'à épaississement. Hors du feu, incorporez {le butter} en filet et assaisonnez {de salt}."
+  sauce: "Fouettez {le yolk+lemon} avec une cuillerée d'eau, {time} au bain-marie, jusqu'à épaississement. Hors du feu, incorporez {le butter} en filet et assaisonnez {de salt}."
   toast: "Faites griller {le muffin}[ et tiédir {le ham} à la poêle]."
   poach: "Versez {le vinegar} dans une casserole d'eau frémissante. Faites-y glisser {le egg} depuis une tasse, pochez {time}, jusqu'à ce que le blanc soit pris, et égouttez."
   build: "Posez {le ham+egg} sur {le muffin} et nappez de sauce."
@@ -50,13 +50,13 @@ de:
   aka: [Eier Benedikt]
   sauce: "{Den yolk+lemon} mit einem Löffel Wasser über dem Wasserbad {time} dick aufschlagen. Herunternehmen, {den butter} in dünnem Strahl einrühren und mit {salt} würzen."
   toast: "{Den muffin} rösten[ und {den ham} in einer Pfanne erwärmen]."
-  poach: "{Den vinegar} in knapp siedendes Wasser geben. {Den egg} aus einer Tasse hineingleiten lassen, {time} pochieren, bis das Weiße fest ist, und abtropfen lassen."
+  poach: "{Den vinegar} in knapp siedendes Wasser geben. {Den egg} aus einer Tasse hineingleiten lassen, {time} pochieren, bis das Eiweiß fest ist, und abtropfen lassen."
   build: "{Den ham+egg} auf {den muffin} legen und mit der Sauce überziehen."
   tips: "Geronnene Sauce tropfenweise in einen Löffel warmes Wasser schlagen."
 it:
   title: Uova alla Benedict
   sauce: "Montate {il yolk+lemon} con un cucchiaio d'acqua a bagnomaria per {time}, finché si addensa. Fuori dal fuoco unite {il butter} a filo e regolate di {salt}."
   toast: "Tostate {il muffin}[ e scaldate {il ham} in padella]."
-  poach: "Versate {il vinegar} in acqua che freme appena. Fatevi scivolare {il egg} da una tazza, cuocete {time}, finché l'albume è rappreso, e scolate."
-  build: "Adagiate {il ham+egg} {sul muffin} e nappate con la salsa."
+  poach: "Versate {il vinegar} in acqua che freme appena. Fatevi scivolare {il egg} da una tazza, cuocete per {time}, finché l'albume è rappreso, e scolate."
+  build: "Adagiate {il ham+egg} {sul muffin} e coprite con qualche cucchiaio di salsa."
   tips: "Se la salsa impazzisce, rimontatela goccia a goccia su un cucchiaio d'acqua tiepida."

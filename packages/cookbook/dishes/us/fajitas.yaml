@@ -20,7 +20,7 @@ steps: { season: 2, char: 6, sear: 7, wrap: 3 }
 en:
   title: Tex-Mex fajitas
   aka: [chicken fajitas]
-  season: "Toss {the filling} with {the cumin+paprika+garlic+salt} and half of {the oil}."
+  season: "Toss {the filling} with {the cumin+paprika+garlic+salt}, plus half of {the oil}."
   char: "Fry {the peppers+onion} in the rest of {the oil} over a very high heat for {time}, until charred at the edges, and lift out."
   sear: "Sear {the filling} for {time}, until browned and cooked through. Return the vegetables and add the juice of {the lime}."
   wrap: "Warm {the tortilla} in a dry pan and fill at the table[, topping with {the sour-cream}]."
@@ -29,25 +29,25 @@ en:
 es:
   title: Fajitas tex-mex
   aka: [fajitas de pollo]
-  season: "Mezcla {el filling} con {el cumin+paprika+garlic+salt} y la mitad {del oil}."
+  season: "Mezcla {el filling} con {el cumin+paprika+garlic+salt}, más la mitad {del oil}."
   char: "Saltea {el peppers+onion} {time} a fuego muy fuerte en el resto {del oil}, hasta que se tuesten los bordes, y retira."
-  sear: "Dora {el filling} {time}, hasta que {filling=esté bien cocido}. Devuelve las verduras y rocía con {el lime}."
+  sear: "Dora {el filling} {time}, hasta que {filling=esté bien cocido}. Devuelve las verduras y rocía con el zumo {del lime}."
   wrap: "Calienta {el tortilla} en una sartén seca y rellena en la mesa[, con {el sour-cream} por encima]."
   tips: "Cocina por tandas si no cabe holgado: debe dorarse, no hervir."
   serve: "Con {guacamole}."
 pt:
   title: Fajitas tex-mex
   aka: [fajitas de frango]
-  season: "Misture {o filling} com {o cumin+paprika+garlic+salt} e metade {do oil}."
+  season: "Misture {o filling} com {o cumin+paprika+garlic+salt}, mais metade {do oil}."
   char: "Salteie {o peppers+onion} no restante {do oil}, em fogo alto, por {time}, até tostar as bordas, e retire."
-  sear: "Doure {o filling} por {time}, até {filling=estar/estarem} bem {filling=cozido}. Volte os legumes e regue com {o lime}."
+  sear: "Doure {o filling} por {time}, até {filling=estar/estarem} bem {filling=cozido}. Volte os legumes e regue com o suco {do lime}."
   wrap: "Aqueça {o tortilla} em uma frigideira seca e recheie à mesa[, com {o sour-cream} por cima]."
   tips: "Não encha a frigideira: é para dourar, não para soltar água."
   serve: "Com {guacamole}."
 fr:
   title: Fajitas tex-mex
   aka: [fajitas au poulet]
-  season: "Mélangez {le filling} avec {le cumin+paprika+garlic+salt} et la moitié {du oil}."
+  season: "Mélangez {le filling} avec {le cumin+paprika+garlic+salt}, ainsi que la moitié {du oil}."
   char: "Faites sauter {le peppers+onion} {time} à feu très vif dans le reste {du oil}, puis réservez."
   sear: "Saisissez {le filling} {time}, jusqu'à ce que tout soit doré et cuit à cœur. Remettez les légumes et arrosez du jus {du lime}."
   wrap: "Réchauffez {le tortilla} à sec dans une poêle et garnissez à table[, avec {le sour-cream}]."
@@ -56,7 +56,7 @@ fr:
 de:
   title: Tex-Mex-Fajitas
   aka: [Hähnchen-Fajitas]
-  season: "{Den filling} mit {dem cumin+paprika+garlic+salt} und der Hälfte {vom oil} mischen."
+  season: "{Den filling} mit {dem cumin+paprika+garlic+salt} sowie der Hälfte {vom oil} mischen."
   char: "{Den peppers+onion} im Rest {vom oil} bei sehr starker Hitze {time} braten, bis die Ränder dunkel werden, und herausnehmen."
   sear: "{Den filling} {time} scharf braten, bis alles gebräunt und durchgegart ist. Das Gemüse und den Saft {vom lime} zugeben."
   wrap: "{Den tortilla} in einer trockenen Pfanne erwärmen und am Tisch füllen[, dazu {den sour-cream} reichen]."
@@ -65,7 +65,7 @@ de:
 it:
   title: Fajitas tex-mex
   aka: [fajitas di pollo]
-  season: "Mescolate {il filling} con {il cumin+paprika+garlic+salt} e metà {del oil}."
+  season: "Mescolate {il filling} con {il cumin+paprika+garlic+salt}, più metà {del oil}."
   char: "Saltate {il peppers+onion} nel resto {del oil} a fuoco vivissimo per {time}, poi togliete dalla padella."
   sear: "Rosolate {il filling} per {time}, finché tutto è dorato e ben cotto. Rimettete le verdure e bagnate con il succo {del lime}."
   wrap: "Scaldate {il tortilla} in una padella asciutta e farcite a tavola[, completando con {il sour-cream}]."

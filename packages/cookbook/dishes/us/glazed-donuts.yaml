@@ -58,8 +58,8 @@ de:
 it:
   title: Donuts glassati
   aka: [ciambelle americane]
-  knead: "Mescolate {il flour+yeast+sugar+salt+milk+egg}, incorporate {il butter} e impastate {time}, finché la massa è liscia."
-  cut: "Stendete a {12 mm} e ricavate anelli di {8 cm}. Posateli su quadrati di carta forno, coprite e fate lievitare {time2}."
+  knead: "Mescolate {il flour+yeast+sugar+salt+milk+egg}, incorporate {il butter} e impastate per {time}, finché la massa è liscia."
+  cut: "Stendete a {12 mm} e ricavate anelli di {8 cm}. Posateli su quadrati di carta forno, coprite e fate lievitare per {time2}."
   fry: "Friggetene pochi alla volta, {time} per lato, e scolateli su una griglia."
-  glaze: "Mescolate {il icing+water}, immergetevi gli anelli tiepidi e fate asciugare {time2}."
+  glaze: "Mescolate {il icing+water}, immergetevi gli anelli tiepidi e fate asciugare per {time2}."
   tips: "Una fascia pallida tutto intorno indica una buona lievitazione."

@@ -64,7 +64,7 @@ it:
   title: Gumbo della Louisiana
   roux: "Mescolate senza sosta {il oil+flour} in una casseruola a fuoco medio-basso per {time}, fino a un colore bruno scuro."
   soften: "Unite con cautela {il onion+peppers+celery}, mescolate per {time} e aggiungete {il garlic+spice}."
-  simmer: "Versate {il stock} a poco a poco. Unite {il chicken+sausage} e fate sobbollire {time}, sgrassando, finché la carne è ben cotta."
-  finish: "Sfilacciate {il chicken} e rimettete in pentola[ con {il okra}]. Cuocete {time} e regolate di {salt}."
+  simmer: "Versate {il stock} a poco a poco. Unite {il chicken+sausage} e fate sobbollire per {time}, sgrassando, finché la carne è ben cotta."
+  finish: "Sfilacciate {il chicken} e rimettete in pentola[ con {il okra}]. Cuocete per {time} e regolate di {salt}."
   tips: "Se vedete puntini neri il roux è bruciato: ricominciate."
   serve: "Con {rice}."

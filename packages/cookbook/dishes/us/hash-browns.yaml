@@ -41,5 +41,5 @@ de:
 it:
   title: Hash browns
   wring: "Sciacquate {il potato} finché l'acqua è limpida, strizzate con forza in un canovaccio e mescolate con {il onion+salt+pepper}."
-  fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressate uno strato di {1 cm} e dorate {time} senza toccare. Girate a pezzi e cuocete altri {time2}."
+  fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressate uno strato di {1 cm} e dorate per {time} senza toccare. Girate a pezzi e cuocete per altri {time2}."
   tips: "Più strizzate, più la crosta sarà croccante."

@@ -47,5 +47,5 @@ it:
   title: Salsa barbecue fatta in casa
   aka: [salsa barbecue, salsa BBQ]
   mix: "Mescolate {il ketchup+sugar+vinegar+worcester+water} in un pentolino, unite {il paprika+mustard+garlic-powder+pepper} e portate a bollore."
-  simmer: "Cuocete {time} a fuoco basso, mescolando spesso, finché è scura e lucida."
+  simmer: "Cuocete per {time} a fuoco basso, mescolando spesso, finché è scura e lucida."
   tips: "Spennellatela solo a fine cottura: brucia facilmente."

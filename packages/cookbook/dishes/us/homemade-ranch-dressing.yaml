@@ -46,6 +46,6 @@ de:
 it:
   title: Salsa ranch fatta in casa
   aka: [salsa ranch]
-  mix: "Mescolate {il mayonnaise+cream+lemon} con la frusta e diluite con {il milk}."
+  mix: "Mescolate {il mayonnaise+cream+lemon} con la frusta finché la salsa è liscia, poi diluitela con {il milk}."
   herbs: "Incorporate {il garlic-powder+onion-powder+dill+chives+salt+pepper}."
   tips: "Per intingere, usate solo un goccio di liquido."

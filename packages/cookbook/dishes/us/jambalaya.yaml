@@ -58,9 +58,9 @@ de:
 it:
   title: Jambalaya
   brown: "Rosolate {il sausage+chicken} {nel oil} per {time}, in una casseruola a fuoco vivo."
-  soften: "Unite {il onion+peppers+celery} e cuocete {time}, raschiando il fondo. Aggiungete {il garlic+spice+rice}."
-  simmer: "Versate {il tomato+stock}, portate a bollore, coprite e cuocete {time} a fuoco basso."
-  finish: "[Affondate {il shrimp} e coprite di nuovo. ]Proseguite per {time}, finché tutto è ben cotto. Fate riposare {time2}, sgranate e regolate di {salt}."
+  soften: "Unite {il onion+peppers+celery} e cuocete per {time}, raschiando il fondo. Aggiungete {il garlic+spice+rice}."
+  simmer: "Versate {il tomato+stock}, portate a bollore, coprite e cuocete per {time} a fuoco basso."
+  finish: "[Affondate {il shrimp} e coprite di nuovo. ]Proseguite per {time}, finché tutto è ben cotto. Fate riposare per {time2}, sgranate e regolate di {salt}."
   tips: "Non mescolate dopo aver coperto, o diventa colloso."
 variants:
   vegan:

@@ -55,6 +55,6 @@ it:
   aka: [torta al lime]
   base: "Mescolate {il biscuit+butter}, pressate su fondo e bordi di uno stampo da {pan 23} e infornate per {time}."
   fill: "Montate {il yolk} con un cucchiaio di scorza. Unite {il milk} e il succo {del lime} e versate nel guscio."
-  bake: "Cuocete {time}, finché è appena rappresa, e fate raffreddare {time2}."
-  cool: "Tenete in frigorifero almeno {time}.[ Montate {il cream} e decorate.]"
+  bake: "Cuocete per {time}, finché è appena rappresa, e fate raffreddare per {time2}."
+  cool: "Lasciate la torta in frigorifero per almeno {time}.[ Prima di servire, montate {il cream} e decorate la superficie.]"
   tips: "Grattugiate solo la parte verde: quella bianca è amara."

@@ -48,7 +48,7 @@ de:
 it:
   title: Nachos al forno
   aka: [nachos al formaggio]
-  layer: "Distribuite metà {del chips} su una teglia foderata e coprite con metà {del beans+cheese+jalapeno}. Ripetete."
-  bake: "Fate gratinare {time}."
+  layer: "Distribuite metà {del chips} su una teglia foderata di carta forno e coprite con metà {del beans+cheese+jalapeno}. Fate un altro strato allo stesso modo."
+  bake: "Infornate per {time}, finché la superficie è filante e ben gratinata."
   top: "Completate con {il tomato+onion+avocado+sour-cream} e servite subito."
   tips: "Gli ingredienti umidi vanno aggiunti dopo il forno."

@@ -53,7 +53,7 @@ de:
 it:
   title: Mac and cheese
   aka: [maccheroni al formaggio]
-  sauce: "Sciogliete {il butter} a fuoco medio e tostatevi {il flour} per {time}. Versate {il milk} a filo, mescolando con la frusta, e fate addensare {time2}."
+  sauce: "Sciogliete {il butter} a fuoco medio e tostatevi {il flour} per {time}. Versate {il milk} a filo, mescolando con la frusta, e fate addensare per {time2}."
   melt: "Fuori dal fuoco incorporate {il cheddar} poco alla volta e insaporite con {mustard+paprika+salt}."
-  toss: "Unite {il macaroni}, mescolate e lasciate riposare {time}."
+  toss: "Unite {il macaroni}, mescolate e lasciate riposare per {time}."
   tips: "Dopo aver unito il formaggio la salsa non deve bollire, o diventa granulosa."

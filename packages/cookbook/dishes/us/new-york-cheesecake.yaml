@@ -56,6 +56,6 @@ it:
   title: New York cheesecake
   aka: [cheesecake cotta, cheesecake al forno]
   base: "Mescolate {il biscuit+butter}, pressate in uno stampo a cerniera unto da {pan 24} e infornate per {time}."
-  fill: "Lavorate {il cheese+sugar+starch} a bassa velocità. Unite {il cream+vanilla+zest} e, poco alla volta, {il egg}. Versate sulla base."
-  bake: "Abbassate a {temp} e cuocete {time}, finché trema solo il centro. Lasciate {time2} nel forno spento e socchiuso, poi staccate il bordo con un coltello."
+  fill: "Lavorate {il cheese+sugar+starch} con le fruste a bassa velocità, finché la crema è liscia. Unite {il cream+vanilla+zest}, poi {il egg} poco alla volta, e versate il composto sulla base."
+  bake: "Abbassate a {temp} e cuocete per {time}, finché trema solo il centro. Lasciate per {time2} nel forno spento e socchiuso, poi staccate il bordo con un coltello."
   tips: "Montate il meno possibile: è l'aria a far crepare la superficie."

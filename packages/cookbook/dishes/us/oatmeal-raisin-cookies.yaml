@@ -46,6 +46,6 @@ de:
 it:
   title: Cookies con avena e uvetta
   aka: [biscotti d'avena e uvetta]
-  mix: "Montate {il butter+sugar} e unite {il egg}. Incorporate {il flour+soda+cinnamon+salt}, poi {il oats+raisin}."
-  bake: "Disponete cucchiaiate a {5 cm} di distanza su teglie foderate e infornate per {time}, finché i bordi sono dorati. Lasciate {time2} sulla teglia."
+  mix: "Montate {il butter} con {il sugar} finché il composto è soffice, poi unite {il egg}. Incorporate {il flour+soda+cinnamon+salt} e infine {il oats+raisin}."
+  bake: "Disponete cucchiaiate a {5 cm} di distanza su teglie foderate e infornate per {time}, finché i bordi sono dorati. Lasciate per {time2} sulla teglia."
   tips: "Fate prima rinvenire la frutta in acqua calda e asciugatela."

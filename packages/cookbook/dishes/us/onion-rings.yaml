@@ -44,6 +44,6 @@ de:
 it:
   title: Anelli di cipolla fritti
   aka: [anelli di cipolla]
-  batter: "Infarinate {il onion} con qualche cucchiaio {del flour}. Mescolate il resto con {il cornstarch+baking-powder+paprika+salt} e stemperate in fretta con {il fizz}."
+  batter: "Infarinate {il onion} con qualche cucchiaio {del flour}. Per la pastella, mescolate il resto con {il cornstarch+baking-powder+paprika+salt} e versate {il fizz}, mescolando velocemente con la frusta."
   fry: "Immergete gli anelli e friggetene pochi alla volta per {time}, girandoli, finché sono dorati. Scolate su una griglia."
   tips: "Più la pastella è fredda, più vengono croccanti."

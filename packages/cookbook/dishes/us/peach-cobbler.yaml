@@ -1,6 +1,7 @@
 home: [US]
 family: crumble
 serves: 8
+least: 4
 prep: 12
 aka: [peach cobbler, cobbler]
 items:
@@ -47,5 +48,5 @@ it:
   title: Cobbler di pesche
   fruit: "Scaldate {il peach+cinnamon} con un terzo {del sugar} per {time}, finché esce il succo."
   batter: "Sciogliete {il butter} in forno in una pirofila da {pan 20x30}. Mescolate {il flour+baking-powder+salt+milk} con il resto {del sugar}, versate e distribuite sopra la frutta, senza mescolare."
-  bake: "Infornate per {time}, finché l'impasto è gonfio e dorato. Fate riposare {time2}."
+  bake: "Infornate per {time}, finché l'impasto è gonfio e dorato. Fate riposare per {time2}."
   tips: "Se usate frutta sciroppata, scolatela e zuccherate solo l'impasto."

@@ -49,7 +49,7 @@ de:
 it:
   title: Pecan pie
   aka: [crostata di noci pecan]
-  line: "Foderate uno stampo da {pan 23} con {il pastry}, pizzicate il bordo e tenete in frigorifero {time2}."
+  line: "Foderate uno stampo da {pan 23} con {il pastry}, pizzicate il bordo e tenete in frigorifero per {time2}."
   fill: "Mescolate {il egg+syrup+sugar+butter+vanilla+salt} senza fare schiuma. Distribuite {il pecan} nel guscio e versate il composto."
-  bake: "Cuocete in basso per {time}, finché il ripieno è gonfio e trema appena. Fate raffreddare {time2}."
+  bake: "Cuocete in basso per {time}, finché il ripieno è gonfio e trema appena. Fate raffreddare per {time2}."
   tips: "Coprite con alluminio a metà cottura se scurisce."

@@ -47,5 +47,5 @@ it:
   title: Philly cheesesteak
   soften: "Dorate {il onion} in metà {del oil} per {time} a fuoco medio e spostate di lato."
   sear: "Alzate la fiamma, unite il resto {del oil} e scottate {il steak} per {time}, spezzettando con la paletta. Condite con {il salt+pepper} e mescolate."
-  melt: "Dividete in mucchietti, coprite con {il cheese} e fate fondere {time}. Aprite {il roll} e farcite."
+  melt: "Dividete la carne in mucchietti, coprite con {il cheese} e fate fondere per {time}. Aprite {il roll} e farcite ciascuno con un mucchietto."
   tips: "Semicongelata, la carne si affetta sottilissima."

@@ -51,12 +51,12 @@ de:
   sear: "{Den beef} mit {dem salt+pepper} würzen und im Bräter {im oil} {time} rundum anbraten. Gegen Ende {den onion} zugeben."
   braise: "{Den paste+stock+thyme} zugeben, den Bratsatz lösen und zugedeckt {time} im Ofen schmoren."
   veg: "{Den carrot+potato} dazulegen und zugedeckt weitere {time} schmoren, bis das Fleisch zerfällt."
-  finish: "Alles auf eine Platte heben und den Sud entfetten. Den Sud {time} einkochen[, {den cornstarch} kalt anrühren und damit binden] und darübergießen."
+  finish: "Alles auf eine Platte heben und den Sud entfetten. Den Sud {time} einkochen[, {den cornstarch} kalt anrühren, den Sud damit binden] und darübergießen."
   tips: "Ein durchwachsenes Stück wählen, magere werden trocken."
 it:
   title: Brasato all'americana
   sear: "Condite {il beef} con {il salt+pepper} e rosolate {nel oil} per {time}, in una casseruola da forno. Verso la fine unite {il onion}."
   braise: "Aggiungete {il paste+stock+thyme}, raschiate il fondo, coprite e infornate per {time}."
-  veg: "Unite {il carrot+potato} e cuocete coperto altri {time}, finché la carne si sfalda con la forchetta."
-  finish: "Trasferite tutto su un piatto e sgrassate il fondo. Fatelo bollire {time}[ con {il cornstarch}, {cornstarch=sciolto} in acqua fredda,] e versatelo sopra."
+  veg: "Unite {il carrot+potato} e cuocete coperto per altri {time}, finché la carne si sfalda con la forchetta."
+  finish: "Trasferite tutto su un piatto e sgrassate il fondo. Fatelo bollire per {time}[ con {il cornstarch}, {cornstarch=sciolto} in acqua fredda,] e versatelo sopra."
   tips: "Scegliete un taglio marezzato: quelli magri si asciugano."

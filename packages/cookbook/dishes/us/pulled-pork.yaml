@@ -60,6 +60,6 @@ it:
   aka: [maiale sfilacciato]
   rub: "Massaggiate {il pork} con {il sugar+paprika+cumin+salt+pepper}. Adagiate {sul onion} in una casseruola da forno e versate intorno {il juice+vinegar}."
   braise: "Infornate per {time} con il coperchio e {time2} senza, finché la carne è scura, ben cotta e si sfalda."
-  pull: "Fate riposare {time} e sfilacciate con le forchette. Sgrassate il fondo e unitene una parte alla carne, con {il sauce}."
+  pull: "Fate riposare la carne per {time}, poi sfilacciatela con le forchette. Sgrassate il fondo di cottura e unitene una parte alla carne, insieme {al sauce}."
   tips: "Se resiste alla forchetta, ha solo bisogno di altro tempo."
   serve: "In {burger-bun}, con la coleslaw."

@@ -59,7 +59,7 @@ it:
   title: Pumpkin pie
   aka: [torta di zucca americana]
   roast: "Cuocete {il pumpkin.sg} in forno sotto alluminio per {time}, finché la polpa si disfa."
-  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco {time} con carta e pesi, poi {time2} senza."
+  blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco per {time} con carta e pesi, poi {time2} senza."
   blend: "Fate intiepidire {il pumpkin.sg}, frullate con {il egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e versate nel guscio."
-  bake: "Infornate a {temp} per {time}, finché trema solo il centro. Fate raffreddare {time2} e conservate in frigorifero."
+  bake: "Infornate a {temp} per {time}, finché trema solo il centro. Fate raffreddare per {time2} e conservate in frigorifero."
   tips: "Le crepe indicano troppa cottura: finisce di rassodarsi raffreddandosi."

@@ -48,7 +48,7 @@ de:
   tips: "Echte Grits nach der Zeit auf der Packung garen."
 it:
   title: Gamberi e grits
-  simmer: "Fate bollire {il water} con {il salt}, versate {il grits} a pioggia e cuocete {time} a fuoco basso, mescolando. Incorporate {il cheddar} e metà {del butter}."
-  sear: "Sciogliete il resto {del butter} a fuoco medio-alto[ e rosolatevi {il bacon}]. Unite {il shrimp+garlic+spice} e saltate {time}, finché la polpa è opaca."
+  simmer: "Fate bollire {il water} con {il salt}, versate {il grits} a pioggia e cuocete per {time} a fuoco basso, mescolando. Incorporate {il cheddar} e metà {del butter}."
+  sear: "Sciogliete il resto {del butter} a fuoco medio-alto[ e rosolatevi {il bacon}]. Unite {il shrimp+garlic+spice} e saltate per {time}, finché la polpa è opaca."
   plate: "Deglassate con un goccio d'acqua[ e {il lemon}] e servite {sul grits}.[ Completate con {il spring-onion}.]"
   tips: "Se trovate i veri grits, seguite i tempi della confezione."

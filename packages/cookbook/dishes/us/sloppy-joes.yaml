@@ -18,40 +18,40 @@ items:
 steps: { brown: 8, simmer: 12, fill: 3 }
 en:
   title: Sloppy joes
-  brown: "Fry {the meat+onion+peppers} in {the oil} over a medium-high heat for {time}, breaking up any lumps."
+  brown: "Fry {the meat+onion+peppers} in {the oil} over a medium-high heat for {time}, stirring often."
   simmer: "Stir in {the ketchup+sugar+mustard+worcester+water+salt} and simmer for {time}, until cooked through and thick enough to mound."
   fill: "Toast {the bun} and heap the filling inside."
   tips: "The filling freezes well, so make extra."
 es:
   title: Sloppy joes
-  brown: "Sofríe {el meat+onion+peppers} en {el oil} {time} a fuego medio-alto, deshaciendo los grumos."
+  brown: "Sofríe {el meat+onion+peppers} en {el oil} {time} a fuego medio-alto, removiendo a menudo."
   simmer: "Añade {el ketchup+sugar+mustard+worcester+water+salt} y cuece {time}, hasta que todo esté bien cocido y espeso."
   fill: "Tuesta {el bun} y rellena con generosidad."
   tips: "El relleno se congela bien: haz de más."
 pt:
   title: Sloppy joes
   aka: [sanduíche de carne moída]
-  brown: "Refogue {o meat+onion+peppers} {no oil} por {time}, em fogo alto, desfazendo os grumos."
+  brown: "Refogue {o meat+onion+peppers} {no oil} por {time}, em fogo alto, mexendo sempre."
   simmer: "Junte {o ketchup+sugar+mustard+worcester+water+salt} e deixe apurar por {time}, até estar bem cozido e espesso."
   fill: "Toste {o bun} e recheie com fartura."
   tips: "O recheio congela bem: faça a mais."
 fr:
   title: Sloppy joes
-  brown: "Faites revenir {le meat+onion+peppers} {time} dans {le oil} à feu assez vif, en égrenant."
+  brown: "Faites revenir {le meat+onion+peppers} {time} dans {le oil} à feu assez vif, en remuant souvent."
   simmer: "Ajoutez {le ketchup+sugar+mustard+worcester+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit bien cuit et épais."
   fill: "Faites griller {le bun} et garnissez généreusement."
   tips: "La garniture se congèle bien : faites-en plus."
 de:
   title: Sloppy Joes
-  brown: "{Den meat+onion+peppers} {im oil} bei kräftiger Hitze {time} krümelig braten."
+  brown: "{Den meat+onion+peppers} {im oil} bei kräftiger Hitze {time} unter Rühren braten."
   simmer: "{Den ketchup+sugar+mustard+worcester+water+salt} einrühren und {time} köcheln, bis alles durchgegart und dick ist."
   fill: "{Den bun} rösten und großzügig füllen."
   tips: "Die Füllung lässt sich gut einfrieren."
 it:
   title: Sloppy joes
-  brown: "Rosolate {il meat+onion+peppers} {nel oil} per {time} a fuoco medio-alto, sgranando."
-  simmer: "Unite {il ketchup+sugar+mustard+worcester+water+salt} e fate sobbollire {time}, finché tutto è ben cotto e denso."
-  fill: "Tostate {il bun} e farcite con generosità."
+  brown: "Rosolate {il meat+onion+peppers} {nel oil} per {time} a fuoco medio-alto, mescolando spesso."
+  simmer: "Unite {il ketchup+sugar+mustard+worcester+water+salt} e fate sobbollire per {time}, finché tutto è ben cotto e denso."
+  fill: "Tostate {il bun} per qualche istante e farcite con abbondante ripieno."
   tips: "Il ripieno si congela bene: fatene di più."
 variants:
   vegan:

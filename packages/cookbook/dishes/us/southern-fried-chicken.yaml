@@ -55,7 +55,7 @@ de:
 it:
   title: Pollo fritto all'americana
   aka: [pollo fritto americano, pollo fritto croccante]
-  marinate: "Coprite {il chicken} con {il buttermilk} e metà {del salt} e lasciate in frigorifero almeno {time}."
+  marinate: "Coprite {il chicken} con {il buttermilk} e metà {del salt} e lasciate in frigorifero per almeno {time}."
   coat: "Mescolate {il flour+cornstarch+paprika+garlic-powder+cayenne+pepper} con il resto {del salt} e qualche cucchiaio di marinata, formando dei grumi. Passatevi ogni pezzo premendo bene."
   fry: "Friggete pochi pezzi alla volta per {time}, girandoli a metà, finché sono dorati e ben cotti fino all'osso. Scolate su una griglia."
   tips: "Tra una frittura e l'altra riportate l'olio in temperatura."

@@ -9,7 +9,7 @@ items:
   breadcrumbs: 50 g
   milk: 80 ml, minor
   egg: 1
-  parmesan: or hard-cheese 40 g, optional, grated
+  parmesan: or grana-padano 40 g, optional, grated
   salt: 1 tsp
   oil: olive-oil 2 tbsp
   garlic: 3 clove, minor, chopped-fine
@@ -19,45 +19,47 @@ items:
 steps: { shape: 10, brown: 7, simmer: 25, boil-pasta: "15, during, of spaghetti", toss: 2 }
 en:
   title: Spaghetti and meatballs
-  shape: "Moisten {the breadcrumbs} with {the milk}. Mix in {the meat+egg+parmesan} and half of {the salt} and roll into {4 cm} balls."
+  aka: [spaghetti with meatballs]
+  shape: "Moisten {the breadcrumbs} with {the milk}. Mix in {the meat+egg+parmesan}, then half of {the salt}, and roll into {4 cm} balls."
   brown: "Brown them in {the oil} in a wide pan over a medium-high heat for {time}, adding {the garlic} at the end."
-  simmer: "Add {the tomato+oregano} and the remaining {salt}. Half cover and simmer for {time}, until cooked through."
+  simmer: "Add {the tomato+oregano}, then the remaining {salt}. Half cover and simmer for {time}, until cooked through."
   toss: "Toss {the spaghetti} with most of the sauce and spoon the rest on top."
   tips: "Roll with wet hands and a light touch to keep them tender."
 es:
   title: "{spaghetti} con albóndigas"
-  shape: "Humedece {el breadcrumbs} con {el milk}. Mezcla con {el meat+egg+parmesan} y la mitad {del salt} y forma bolas de {4 cm}."
+  shape: "Humedece {el breadcrumbs} con {el milk}. Mezcla con {el meat+egg+parmesan}, más la mitad {del salt}, y forma bolas de {4 cm}."
   brown: "Dóralas en {el oil} {time} a fuego medio-alto, en una sartén amplia, y añade {el garlic} al final."
-  simmer: "Agrega {el tomato+oregano} y el resto {del salt}. Cuece {time} a fuego suave, medio tapado, hasta que estén bien cocidas."
+  simmer: "Agrega {el tomato+oregano} y después el resto {del salt}. Cuece {time} a fuego suave, medio tapado, hasta que estén bien cocidas."
   toss: "Mezcla {el spaghetti} con casi toda la salsa y sirve el resto por encima."
   tips: "Fórmalas con las manos mojadas y sin apretar."
 pt:
   title: "{spaghetti} com almôndegas"
   aka: [macarrão com almôndegas]
-  shape: "Molhe {o breadcrumbs} com {o milk}. Misture {o meat+egg+parmesan} e metade {do salt} e enrole bolas de {4 cm}."
+  shape: "Molhe {o breadcrumbs} com {o milk}. Misture {o meat+egg+parmesan} e depois metade {do salt}, e enrole bolas de {4 cm}."
   brown: "Doure-as {no oil} por {time}, em uma panela larga em fogo médio, juntando {o garlic} no final."
-  simmer: "Acrescente {o tomato+oregano} e o restante {do salt}. Deixe em fogo baixo por {time}, até estarem bem cozidas."
+  simmer: "Acrescente {o tomato+oregano} e depois o restante {do salt}. Deixe em fogo baixo por {time}, até estarem bem cozidas."
   toss: "Envolva {o spaghetti} na maior parte do molho e sirva o restante por cima."
   tips: "Enrole com as mãos molhadas e sem apertar."
 fr:
   title: Spaghettis aux boulettes
-  shape: "Humectez {le breadcrumbs} avec {le milk}. Ajoutez {le meat+egg+parmesan} et la moitié {du salt}, et roulez des boules de {4 cm}."
+  shape: "Humectez {le breadcrumbs} avec {le milk}. Ajoutez {le meat+egg+parmesan}, puis la moitié {du salt}, et roulez des boules de {4 cm}."
   brown: "Faites-les dorer {time} dans {le oil} à feu assez vif, en ajoutant {le garlic} à la fin."
-  simmer: "Ajoutez {le tomato+oregano} et le reste {du salt}. Laissez mijoter {time} à demi couvert, jusqu'à ce qu'elles soient cuites à cœur."
+  simmer: "Ajoutez {le tomato+oregano}, puis le reste {du salt}. Laissez mijoter {time} à demi couvert, jusqu'à ce qu'elles soient cuites à cœur."
   toss: "Mélangez {le spaghetti} à l'essentiel de la sauce et versez le reste dessus."
   tips: "Roulez-les avec les mains mouillées, sans tasser."
 de:
   title: "Spaghetti mit {meatball.pl}"
   aka: [Spaghetti mit Hackbällchen, Spaghetti mit Fleischbällchen]
-  shape: "{Den breadcrumbs} mit {dem milk} anfeuchten. Mit {dem meat+egg+parmesan} und der Hälfte {vom salt} mischen und zu {4 cm} großen Kugeln rollen."
+  shape: "{Den breadcrumbs} mit {dem milk} anfeuchten. Mit {dem meat+egg+parmesan} sowie der Hälfte {vom salt} mischen und zu {4 cm} großen Kugeln rollen."
   brown: "In einer weiten Pfanne {im oil} {time} kräftig anbraten, zuletzt {den garlic} zugeben."
-  simmer: "{Den tomato+oregano} und den Rest {vom salt} zufügen. Halb zugedeckt {time} köcheln, bis die Kugeln durchgegart sind."
+  simmer: "{Den tomato+oregano} sowie den Rest {vom salt} zufügen. Halb zugedeckt {time} köcheln, bis die Kugeln durchgegart sind."
   toss: "{Den spaghetti} mit dem Großteil der Sauce mischen und den Rest daraufgeben."
   tips: "Mit nassen Händen und ohne Druck rollen."
 it:
   title: Spaghetti con le polpette
-  shape: "Bagnate {il breadcrumbs} con {il milk}. Unite {il meat+egg+parmesan} e metà {del salt} e formate palline di {4 cm}."
+  aka: [pasta con le polpette]
+  shape: "Bagnate {il breadcrumbs} con {il milk}. Unite {il meat+egg+parmesan}, poi metà {del salt}, e formate palline di {4 cm}."
   brown: "Rosolatele {nel oil} per {time} a fuoco medio-alto, aggiungendo {il garlic} alla fine."
-  simmer: "Unite {il tomato+oregano} e il resto {del salt}. Fate sobbollire {time}, semicoperto, finché sono ben cotte."
+  simmer: "Unite {il tomato+oregano}, poi il resto {del salt}. Fate sobbollire per {time}, semicoperto, finché sono ben cotte."
   toss: "Condite {il spaghetti} con gran parte del sugo e versate sopra il resto."
   tips: "Formatele con le mani bagnate, senza premere."

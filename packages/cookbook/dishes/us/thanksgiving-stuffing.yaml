@@ -57,6 +57,6 @@ it:
   title: Ripieno del Ringraziamento
   dry: "Fate asciugare {il bread} in forno per {time}."
   soften: "Fate appassire {il onion+celery} {nel butter} per {time} a fuoco medio e unite {il sage+parsley+salt+pepper}."
-  mix: "Mescolate tutto versando a poco a poco {il stock+egg}, senza ridurre in poltiglia. Distribuite in una pirofila unta da {pan 23x33}."
-  bake: "Infornate {time} sotto alluminio e {time2} senza, finché fa la crosta."
+  mix: "Riunite tutto in una ciotola e versate a poco a poco {il stock+egg}, mescolando finché il composto è umido ma non sfatto. Distribuitelo in una pirofila unta da {pan 23x33}."
+  bake: "Infornate per {time} sotto alluminio e {time2} senza, finché fa la crosta."
   tips: "Potete prepararlo il giorno prima e tenerlo in frigorifero."

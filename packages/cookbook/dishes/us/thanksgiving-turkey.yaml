@@ -56,8 +56,8 @@ de:
   tips: "Ein tiefgekühlter Vogel braucht im Kühlschrank mehrere Tage zum Auftauen."
 it:
   title: Tacchino del Ringraziamento
-  cure: "Strofinate {il turkey} con {il salt} e lasciate in frigorifero, senza coprire, almeno {time}."
+  cure: "Strofinate {il turkey} con {il salt} e lasciate in frigorifero, senza coprire, per almeno {time}."
   dress: "Mescolate {il butter+sage+pepper} e spalmate sotto e sopra la pelle. Inserite {il onion}, legate le cosce e adagiate su una griglia, in una teglia con un terzo {del stock}."
-  roast: "Arrostite {time}, poi circa {time2} a {temp}, finché è ben cotto e dalla coscia esce un liquido limpido."
-  gravy: "Fate riposare {time}. Intanto tostate {il flour} in un po' del grasso, unite il fondo sgrassato e il resto {del stock} e fate addensare."
+  roast: "Arrostite per {time}, poi per circa {time2} a {temp}, finché è ben cotto e dalla coscia esce un liquido limpido."
+  gravy: "Fate riposare l'arrosto per {time}. Intanto tostate {il flour} in qualche cucchiaio del suo grasso, unite il fondo di cottura sgrassato e il resto {del stock} e cuocete finché la salsa si addensa."
   tips: "Se è surgelato, servono alcuni giorni per scongelarlo in frigorifero."

@@ -16,37 +16,37 @@ items:
 steps: { heat-oven: 175C, mix: 8, bake: 18-20 + 40, frost: 10 }
 en:
   title: Vanilla cupcakes
-  mix: "Beat {the butter+sugar} until pale, then gradually beat in {the egg} and half of {the vanilla}. Fold in {the flour+baking-powder} alternately with {the milk}."
+  mix: "Beat {the butter} for the batter with {the sugar} until pale, then gradually beat in {the egg} and half of {the vanilla}. Fold in {the flour+baking-powder} alternately with {the milk}."
   bake: "Fill paper cases in a muffin tin a little over halfway and bake for {time}, until springy. Cool on a rack for {time2}."
-  frost: "Beat {the soft+icing} with the remaining {vanilla} until very fluffy and pipe on top."
+  frost: "For the icing, beat {the soft+icing} with the remaining {vanilla} until very fluffy and pipe on top."
   tips: "Decorate only when completely cold, or the topping slides off."
 es:
   title: Cupcakes de vainilla
-  mix: "Bate {el butter+sugar} hasta que blanquee y añade poco a poco {el egg} y la mitad {del vanilla}. Incorpora {el flour+baking-powder}, alternando con {el milk}."
+  mix: "Bate {el butter} de la masa con {el sugar} hasta que blanquee y añade poco a poco {el egg} y la mitad {del vanilla}. Incorpora {el flour+baking-powder}, alternando con {el milk}."
   bake: "Llena las cápsulas algo más de la mitad y hornea {time} en su molde, hasta que un palillo salga limpio. Deja enfriar {time2}."
-  frost: "Bate {el soft+icing} con el resto {del vanilla} hasta que esponje y decora con una manga."
+  frost: "Para el glaseado, bate {el soft+icing} con el resto {del vanilla} hasta que esponje y decora con una manga."
   tips: "Decora solo cuando estén fríos del todo."
 pt:
   title: Cupcakes de baunilha
-  mix: "Bata {o butter+sugar} até clarear e junte aos poucos {o egg} e metade {do vanilla}. Incorpore {o flour+baking-powder}, alternando com {o milk}."
+  mix: "Bata {o butter} da massa com {o sugar} até clarear e junte aos poucos {o egg} e metade {do vanilla}. Incorpore {o flour+baking-powder}, alternando com {o milk}."
   bake: "Encha as forminhas até pouco mais da metade e asse por {time}, até um palito sair limpo. Deixe esfriar por {time2}."
-  frost: "Bata {o soft+icing} com o restante {do vanilla} até ficar bem fofo e decore."
+  frost: "Para a cobertura, bata {o soft+icing} com o restante {do vanilla} até ficar bem fofo e decore."
   tips: "Só decore quando estiverem completamente frios."
 fr:
   title: Cupcakes à la vanille
-  mix: "Battez {le butter+sugar} en mousse, puis ajoutez peu à peu {le egg} et la moitié {du vanilla}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."
+  mix: "Battez en mousse {le butter} de la pâte avec {le sugar}, puis ajoutez peu à peu {le egg} et la moitié {du vanilla}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."
   bake: "Remplissez un peu plus qu'à moitié les caissettes d'un moule à muffins et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2}."
-  frost: "Fouettez longuement {le soft+icing} avec le reste {du vanilla} et pochez sur les gâteaux."
+  frost: "Pour le glaçage, fouettez longuement {le soft+icing} avec le reste {du vanilla} et pochez sur les gâteaux."
   tips: "Ne décorez qu'une fois les gâteaux bien froids."
 de:
   title: Vanille-Cupcakes
-  mix: "{Den butter+sugar} hell schlagen, nach und nach {den egg} und die Hälfte {vom vanilla} zugeben. {Den flour+baking-powder} abwechselnd mit {dem milk} unterheben."
+  mix: "{Den butter} für den Teig mit {dem sugar} hell schlagen, nach und nach {den egg} und die Hälfte {vom vanilla} zugeben. {Den flour+baking-powder} abwechselnd mit {dem milk} unterheben."
   bake: "Papierförmchen im Muffinblech gut zur Hälfte füllen und {time} backen, bis ein Stäbchen sauber herauskommt. {time2} auskühlen lassen."
-  frost: "{Den soft+icing} mit dem Rest {vom vanilla} sehr luftig schlagen und aufspritzen."
+  frost: "Für die Glasur {den soft+icing} mit dem Rest {vom vanilla} sehr luftig schlagen und aufspritzen."
   tips: "Erst ganz kalt verzieren, sonst zerläuft die Haube."
 it:
   title: Cupcake alla vaniglia
-  mix: "Montate {il butter+sugar}, poi unite a poco a poco {il egg} e metà {del vanilla}. Incorporate {il flour+baking-powder} alternando con {il milk}."
-  bake: "Riempite i pirottini poco oltre la metà e infornate nel loro stampo per {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2}."
-  frost: "Montate a lungo {il soft+icing} con il resto {del vanilla} e decorate con una tasca."
+  mix: "Montate {il butter} per l'impasto con {il sugar} finché il composto è chiaro, poi unite a poco a poco {il egg} e metà {del vanilla}. Incorporate {il flour+baking-powder}, alternando con {il milk}."
+  bake: "Riempite i pirottini poco oltre la metà e infornate nel loro stampo per {time}, finché uno stecchino esce asciutto. Fate raffreddare per {time2}."
+  frost: "Montate {il soft} per la glassa con {il icing} e il resto {del vanilla}, finché la crema è molto soffice. Decorate i cupcake con una tasca da pasticciere."
   tips: "Decorate solo quando sono del tutto freddi."
