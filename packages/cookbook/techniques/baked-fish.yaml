@@ -27,22 +27,22 @@ slots:
     pick: 0-2
     usually: 1
     from:
-      potato: 1000 g, peeled-sliced-thin, 28 min
-      sweet-potato: 600 g, peeled-sliced-thin, 20 min
-      pumpkin: 600 g, peeled-sliced-thin, 20 min
-      carrot: 600 g, peeled-sliced-thin, 20 min
-      beetroot: 500 g, peeled-sliced-thin, 28 min
+      potato: 1000 g, peeled-sliced-thin, 28 min, as root
+      sweet-potato: 600 g, peeled-sliced-thin, 20 min, as root
+      pumpkin: 600 g, peeled-sliced-thin, 20 min, as root
+      carrot: 600 g, peeled-sliced-thin, 20 min, as root
+      beetroot: 500 g, peeled-sliced-thin, 28 min, as root
       artichoke: 6, pared-sliced, 18 min
-      tomato: 450 g, sliced, 8 min
-      zucchini: 720 g, sliced, 12 min
+      tomato: 450 g, sliced, 8 min, as tender
+      zucchini: 720 g, sliced, 12 min, as tender
       bell-pepper: 600 g, strips, 15 min
       fennel: 450 g, sliced-thin, 18 min
       leek: 450 g, sliced-thin, 18 min
-      broccoli: 450 g, florets, 12 min
+      broccoli: 450 g, florets, 12 min, as tender
       cauliflower: 450 g, florets, 12 min
       asparagus: 400 g, trimmed, 5 min
-      green-bean: 350 g, trimmed, 12 min
-      mushroom: 350 g, sliced, 10 min
+      green-bean: 350 g, trimmed, 12 min, as tender
+      mushroom: 350 g, sliced, 10 min, as tender
       eggplant: 450 g, diced, 20 min
   base:
     pick: 0-1
@@ -103,7 +103,7 @@ steps:
 en:
   aka: ["baked", "oven-baked", "roast"]
   title: "Baked {protein}[ with {veg}]"
-  bed: "Toss {the veg+base} with half of {the oil} in a large ovenproof dish, season lightly and bake for {time}."
+  bed: "[{?root}{?tender}Toss {the root+base} with half of {the oil} in a large ovenproof dish, season lightly and bake for {time}. Add {the tender} halfway through.//Toss {the veg+base} with half of {the oil} in a large ovenproof dish, season lightly and bake for {time}.]"
   onions: "[{!veg}Toss {the veg+base} with half of {the oil} in a large ovenproof dish, season lightly and bake for {time}.]"
   season: "Pat {the protein} dry and season with [{?salted}{pepper+spice}//{salt+pepper+spice}]. Rub with [{?veg+base}the rest of ]{the oil}[ and {the aromatic}]."
   bake: "Lay {the protein} [{?veg+base}on top//in an ovenproof dish][, add {the wine+briny}] and bake for {time}, until the flesh is opaque[{!shell} and flakes easily]."
@@ -113,7 +113,7 @@ en:
 es:
   aka: ["al horno"]
   title: "{protein} al horno[ con {veg}]"
-  bed: "Mezcla {el veg+base} con la mitad {del oil} en una fuente de horno amplia, sazona y hornea {time}."
+  bed: "[{?root}{?tender}Mezcla {el root+base} con la mitad {del oil} en una fuente de horno amplia, sazona y hornea {time}. Incorpora {el tender} a media cocción.//Mezcla {el veg+base} con la mitad {del oil} en una fuente de horno amplia, sazona y hornea {time}.]"
   onions: "[{!veg}Mezcla {el veg+base} con la mitad {del oil} en una fuente de horno amplia, sazona y hornea {time}.]"
   season: "Seca {el protein} con papel de cocina y sazona con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Unta con [{?veg+base}el resto {del oil}//{el oil}][ y {el aromatic}]."
   bake: "Coloca {el protein} [{?veg+base}encima//en una fuente de horno][, añade {el wine+briny}] y hornea {time}, hasta que el interior esté opaco[{!shell} y se separe en lascas]."
@@ -123,7 +123,7 @@ es:
 pt:
   aka: ["assado", "assada", "ao forno"]
   title: "{protein} {protein=assado}[ com {veg.sg}]"
-  bed: "Misture {o veg+base} com metade {do oil} em um refratário grande, tempere e asse por {time}."
+  bed: "[{?root}{?tender}Misture {o root+base} com metade {do oil} em um refratário grande, tempere e asse por {time}. Junte {o tender} na metade do tempo.//Misture {o veg+base} com metade {do oil} em um refratário grande, tempere e asse por {time}.]"
   onions: "[{!veg}Misture {o veg+base} com metade {do oil} em um refratário grande, tempere e asse por {time}.]"
   season: "Seque {o protein} com papel-toalha e tempere com [{?salted}{pepper+spice}//{salt+pepper+spice}]. Besunte com [{?veg+base}o restante {do oil}//{o oil}][ e {o aromatic}]."
   bake: "Disponha {o protein} [{?veg+base}por cima//em um refratário][, junte {o wine+briny}] e asse por {time}, até o interior ficar opaco[{!shell} e se separar em lascas]."
@@ -133,7 +133,7 @@ pt:
 fr:
   aka: ["au four"]
   title: "{protein+veg} au four"
-  bed: "Mélangez {le veg+base} avec la moitié {du oil} dans un grand plat, assaisonnez et enfournez {time}."
+  bed: "[{?root}{?tender}Mélangez {le root+base} avec la moitié {du oil} dans un grand plat, assaisonnez et enfournez {time}. Ajoutez {le tender} à mi-cuisson.//Mélangez {le veg+base} avec la moitié {du oil} dans un grand plat, assaisonnez et enfournez {time}.]"
   onions: "[{!veg}Mélangez {le veg+base} avec la moitié {du oil} dans un grand plat, assaisonnez et enfournez {time}.]"
   season: "Épongez {le protein} et assaisonnez [{?salted}{de pepper+spice}//{de salt+pepper+spice}]. Badigeonnez avec [{?veg+base}le reste {de oil}//{le oil}][ et {le aromatic}]."
   bake: "Déposez {le protein} [{?veg+base}dessus//dans un plat à four][, ajoutez {le wine+briny}] et enfournez {time}, jusqu'à ce que la chair soit opaque[{!shell} et se détache facilement]."
@@ -143,7 +143,7 @@ fr:
 de:
   aka: ["aus dem Ofen", "gebacken"]
   title: "{protein} aus dem Ofen[ mit {veg}]"
-  bed: "{Den veg+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen und {time} vorbacken."
+  bed: "[{?root}{?tender}{Den root+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen und {time} vorbacken. Nach der Hälfte der Zeit {den tender} untermischen.//{Den veg+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen und {time} vorbacken.]"
   onions: "[{!veg}{Den veg+base} in einer großen Auflaufform mit der Hälfte {vom oil} mischen, leicht würzen und {time} vorbacken.]"
   season: "{Den protein} trocken tupfen und mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen. Mit [{?veg+base}dem Rest {vom oil}//{dem oil}][ und {dem aromatic}] einreiben."
   bake: "{Den protein} [{?veg+base}darauflegen//in eine Auflaufform legen][, {den wine+briny} zugeben] und {time} backen, bis das Innere nicht mehr glasig ist[{!shell} und leicht zerfällt]."
@@ -153,7 +153,7 @@ de:
 it:
   aka: ["al forno"]
   title: "{protein} al forno[ con {veg}]"
-  bed: "Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}."
+  bed: "[{?root}{?tender}Condite {il root+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}. Unite {il tender} a metà cottura.//Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}.]"
   onions: "[{!veg}Condite {il veg+base} con metà {del oil} in una pirofila ampia, salate e infornate per {time}.]"
   season: "Tamponate {il protein} e condite con [{?salted}{pepper+spice}//{salt+pepper+spice}]. Ungete con [{?veg+base}il resto {del oil}//{il oil}][ e {il aromatic}]."
   bake: "Adagiate {il protein} [{?veg+base}sopra//in una pirofila][, unite {il wine+briny}] e infornate per {time}, finché la polpa è opaca[{!shell} e si sfalda facilmente]."

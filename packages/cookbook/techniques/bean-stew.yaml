@@ -1,6 +1,7 @@
 family: beans
 serves: 4
 prep: 2
+needs: [tomatoes, protein, veg, aromatic, spice]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -28,6 +29,11 @@ slots:
       dried-black-eyed-pea: 320 g, 45 min, as soaked
       adzuki-bean: 320 g, 45 min, as soaked
       dried-fava-bean: 320 g, 45 min, as soaked
+  tomatoes:
+    pick: 0-1
+    role: minor
+    usually: 1
+    use: [simmer-tomato]
   protein:
     pick: 0-1
     use: [simmer-sausage]
@@ -42,11 +48,6 @@ slots:
   more:
     pick: 0-2
     use: [simmer-extra]
-  tomatoes:
-    pick: 0-1
-    role: minor
-    usually: 1
-    use: [simmer-tomato]
   aromatic:
     pick: 0-2
     seasoning: true

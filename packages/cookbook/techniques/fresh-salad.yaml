@@ -109,7 +109,6 @@ slots:
           tomato: "300 g, wedges",
           cucumber: "300 g, sliced-thin",
           bell-pepper: "240 g, strips",
-          chickpea: "240 g, drained-rinsed",
         },
     }
   allium: { pick: 0-1, usually: 1, role: minor, use: [salad-onions] }

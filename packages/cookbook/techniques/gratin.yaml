@@ -46,7 +46,7 @@ slots:
       cabbage: 750 g, shredded, 4 min, as boiled
       chard: 750 g, shredded, 4 min, as boiled
       asparagus: 700 g, trimmed, 5 min, as boiled
-      white-asparagus: 700 g, trimmed, 5 min, as boiled
+      white-asparagus: 800 g, peeled, 8 min, as boiled
       green-bean: 700 g, trimmed, 5 min, as boiled
       cassava: 800 g, peeled-chunks, 22 min, as boiled
       mixed-vegetables: 750 g, 3 min, as boiled
@@ -148,7 +148,7 @@ es:
   title: "Gratinado de {veg}[ con {protein}]"
   blanch: "Cuece {el boiled} {time} en agua hirviendo con sal, hasta que {boiled=esté} casi {boiled=tierno}. Escurre muy bien."
   brown: "Calienta {el oil} en una sartén grande. Saltea {el meaty} {time}, hasta que {meaty=esté dorado} y bien {meaty=hecho}."
-  fry: "[{!meaty}Calienta {el oil} en una sartén grande. ]Añade {el fried} y saltea {time}, hasta que {fried=esté tierno} y sin líquido."
+  fry: "[{!meaty}Calienta {el oil} en una sartén grande. ]Añade {el fried} y saltea {time}, hasta que {fried=esté tierno} y no quede líquido."
   mix: "Bate {el sauce+binder} con {salt+pepper+aromatic+spice}. [{!meaty+fried}Engrasa una fuente de horno con {el oil} y reparte {el veg+protein}//Reparte {el veg+protein+base} en una fuente de horno]. Vierte la mezcla encima y cubre con {el topping}."
   bake: "Hornea {time}, hasta que esté dorado, burbujee y el interior esté tierno."
   stand: "Deja reposar {time} antes de servir."
@@ -168,7 +168,7 @@ fr:
   title: "Gratin {de veg}[ {au protein}]"
   blanch: "Faites cuire {le boiled} {time} à l'eau bouillante salée, jusqu'à ce {boiled=qu'il soit} presque {boiled=tendre}. Égouttez soigneusement."
   brown: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le meaty} {time}, jusqu'à ce {meaty=qu'il soit doré} et {meaty=cuit} à cœur."
-  fry: "[{!meaty}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le fried} et faites revenir {time}, jusqu'à ce {fried=qu'il soit fondant} et sans eau."
+  fry: "[{!meaty}Faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le fried} et faites revenir {time}, jusqu'à ce {fried=qu'il soit fondant}, sans jus dans la poêle."
   mix: "Fouettez {le sauce+binder} avec {du salt+pepper+aromatic+spice}. [{!meaty+fried}Graissez un plat à gratin avec {le oil} et disposez-y {le veg+protein}//Disposez {le veg+protein+base} dans un plat à gratin]. Nappez du mélange et couvrez {de topping}."
   bake: "Enfournez {time}, jusqu'à ce que le gratin soit doré, bouillonnant et fondant à cœur."
   stand: "Laissez reposer {time} avant de servir."

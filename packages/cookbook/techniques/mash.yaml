@@ -27,7 +27,8 @@ slots:
       green-plantain: or plantain 800 g, peeled-chunks, 25 min, as firm
       jerusalem-artichoke: 800 g, peeled-chunks, 20 min, as firm
       broccoli: 750 g, florets, 9 min, as quick
-      pea: or broad-bean 600 g, 6 min, as quick
+      pea: 600 g, 6 min, as quick
+      broad-bean: 600 g, shelled, 12 min, as quick
       white-bean: 720 g, drained-rinsed, 4 min, as quick
   dairy: { pick: 0-1, usually: 1, role: minor, from: { milk: 120 ml, cream: or cooking-cream 100 ml, sour-cream: or quark 100 g, cream-cheese: or requeijao 80 g, coconut-milk: 100 ml } }
   cheese: { pick: 0-1, from: { parmesan: "40 g, grated", cheese: "80 g, grated" } }

@@ -9,6 +9,7 @@ apart:
   - [sea, dried-apricot]
   - [sea, sauerkraut]
   - [sea, cabbage]
+  - [sea, brussels-sprout]
   - [sea, chestnut]
   - [sea, cooked-chestnut]
   - [sea, swede]
@@ -63,7 +64,7 @@ slots:
       smoked-sausage: 400 g, rounds, 10 min
       ground-meat: 500 g, 10 min
       ground-lamb: 500 g, 10 min
-      carne-seca: or carne-de-sol 500 g, desalted, cubed, 70 min
+      carne-seca: or carne-de-sol 500 g, desalted, cubed, 70 min, as salted
       squid: 800 g, cleaned, strips, 25 min, as sea
       octopus: 1200 g, cleaned, chunks, 45 min, as sea
   veg:
@@ -75,6 +76,7 @@ slots:
       carrot: 400 g, peeled-sliced, 20 min, as firm
       eggplant: 400 g, cubed, 20 min, as firm
       okra: 300 g, trimmed, 15 min, as firm
+      brussels-sprout: 400 g, halved, 15 min, as firm
       green-plantain: 400 g, peeled-chunks, 25 min, as firm
       sauerkraut: 500 g, drained, 25 min, as firm
       pearl-onion: 250 g, peeled, 20 min, as firm
@@ -140,7 +142,7 @@ en:
   title: "{protein.sg} stew[ with {veg}]"
   brown: "Heat {the oil} in a large, heavy pan. Brown {the protein} over a medium-high heat for {time}, stirring now and then."
   soften: "Add {the base} and soften for {time} over a medium heat."
-  start: "[Stir in {the aromatic+spice+flour} and cook for a minute. ][Pour in {the wine} and let it bubble for two minutes. ]Add {the liquid+tomatoes}, scrape the base of the pan and bring to the boil. Season with {salt+pepper}."
+  start: "[Stir in {the aromatic+spice+flour} and cook for a minute. ][Pour in {the wine} and let it bubble for two minutes. ]Add {the liquid+tomatoes}, scrape the base of the pan and bring to the boil. Season with [{?salted}{pepper}//{salt+pepper}]."
   stew: "Cover and simmer over a low heat for {time}, topping up with water if it gets dry."
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green} and simmer for {time}, until just tender."
@@ -153,7 +155,7 @@ es:
   title: "Guiso de {protein}[ con {veg}]"
   brown: "Calienta {el oil} en una cazuela. Dora {el protein} {time} a fuego medio-alto, removiendo."
   soften: "Añade {el base} y sofríe {time} a fuego medio."
-  start: "[Añade {el aromatic+spice+flour} y remueve un minuto. ][Vierte {el wine} y deja hervir dos minutos. ]Agrega {el liquid+tomatoes}, raspa el fondo y lleva a ebullición. Sazona con {salt+pepper}."
+  start: "[Añade {el aromatic+spice+flour} y remueve un minuto. ][Vierte {el wine} y deja hervir dos minutos. ]Agrega {el liquid+tomatoes}, raspa el fondo y lleva a ebullición. Sazona con [{?salted}{pepper}//{salt+pepper}]."
   stew: "Tapa y cuece {time} a fuego suave; añade agua si se queda seco."
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
@@ -166,7 +168,7 @@ pt:
   title: "Ensopado de {protein.sg}[ com {veg.sg}]"
   brown: "Aqueça {o oil} em uma panela grande. Doure {o protein} por {time} em fogo médio-alto, mexendo."
   soften: "Junte {o base} e refogue por {time} em fogo médio."
-  start: "[Junte {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe evaporar por dois minutos. ]Acrescente {o liquid+tomatoes}, raspe o fundo da panela e deixe ferver. Tempere com {salt+pepper}."
+  start: "[Junte {o aromatic+spice+flour} e mexa por um minuto. ][Regue com {o wine} e deixe evaporar por dois minutos. ]Acrescente {o liquid+tomatoes}, raspe o fundo da panela e deixe ferver. Tempere com [{?salted}{pepper}//{salt+pepper}]."
   stew: "Tampe e cozinhe por {time} em fogo baixo, juntando água se secar."
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
@@ -179,7 +181,7 @@ fr:
   title: "Mijoté {de protein}[ {au veg}]"
   brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le protein} {time} à feu assez vif, en remuant."
   soften: "Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "[Ajoutez {le aromatic+spice+flour} et remuez une minute. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid+tomatoes}, grattez le fond et portez à ébullition. Assaisonnez {de salt+pepper}."
+  start: "[Ajoutez {le aromatic+spice+flour} et remuez une minute. ][Déglacez avec {le wine} et laissez bouillir deux minutes. ]Versez {le liquid+tomatoes}, grattez le fond et portez à ébullition. Assaisonnez [{?salted}{de pepper}//{de salt+pepper}]."
   stew: "Couvrez et laissez mijoter {time} à feu doux, en ajoutant de l'eau si nécessaire."
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
@@ -192,7 +194,7 @@ de:
   title: "Schmortopf mit {protein+veg}"
   brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
   soften: "{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "[{Den aromatic+spice+flour} eine Minute mitrösten. ][Mit {dem wine} ablöschen und zwei Minuten einkochen. ]{Den liquid+tomatoes} zugeben, den Bratensatz lösen und aufkochen. Mit {salt+pepper} würzen."
+  start: "[{Den aromatic+spice+flour} eine Minute mitrösten. ][Mit {dem wine} ablöschen und zwei Minuten einkochen. ]{Den liquid+tomatoes} zugeben, den Bratensatz lösen und aufkochen. Mit [{?salted}{pepper}//{salt+pepper}] würzen."
   stew: "Zugedeckt bei kleiner Hitze {time} schmoren, bei Bedarf Wasser nachgießen."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
@@ -205,7 +207,7 @@ it:
   title: "{protein} in umido[ con {veg}]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il protein} per {time} a fuoco vivace, mescolando."
   soften: "Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} per due minuti. ]Aggiungete {il liquid+tomatoes}, raschiate il fondo e portate a bollore. Regolate di {salt+pepper}."
+  start: "[Unite {il aromatic+spice+flour} e mescolate per un minuto. ][Sfumate con {il wine} per due minuti. ]Aggiungete {il liquid+tomatoes}, raschiate il fondo e portate a bollore. Regolate di [{?salted}{pepper}//{salt+pepper}]."
   stew: "Coprite e cuocete per {time} a fuoco basso, aggiungendo acqua se si asciuga."
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."

@@ -54,7 +54,7 @@ pt:
   garnish: "Decore com {o fruit} na hora de servir."
   tips: "Encoste filme plástico na superfície para não formar crosta. Morno também fica ótimo."
 fr:
-  title: "Crème dessert[ {au flavour+tropical}// {au spice}][ et {fruit}]"
+  title: "Crème dessert[ {au flavour+tropical}// {au spice}][{?flavour+tropical+spice}{?fruit} et][ {au fruit}]"
   aka: [crème dessert, crème]
   slake: "Délayez {le starch+sugar+powder+yolk} avec un petit verre {de liquid}, sans laisser de grumeaux."
   heat: "Portez le reste {de liquid} à frémissement dans une casserole[ avec le zeste {du citrus}]."

@@ -119,7 +119,7 @@ steps:
 en:
   aka: ["pan-fried", "seared", "fried"]
   title: "Pan-fried {protein}[ with {veg}//{?rich} in a creamy sauce// with {aromatic}]"
-  side: "Heat {the oil} in a large frying pan. Fry {the veg+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry. Season lightly and keep warm."
+  side: "[{?root}{?tender}Heat {the oil} in a large frying pan. Fry {the root+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry. Add {the tender} halfway through.//Heat {the oil} in a large frying pan. Fry {the veg+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry.] Season lightly and keep warm."
   onions: "[{!veg}Heat {the oil} in a large frying pan. Fry {the veg+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry. Season lightly and keep warm.]"
   season: "Pat {the protein} dry and season with [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Dust with {the flour} and shake off the excess.]"
   fry: "[{!veg+base}Heat {the oil} in a large frying pan. //Return the pan to the heat, with a little more fat if it is dry. ]Fry {the protein} over a medium-high heat for about {time} on each side, until golden and [{?shell}just cooked through//easy to flake]. Transfer to a warm plate."
@@ -130,7 +130,7 @@ en:
 es:
   aka: ["a la plancha", "a la sartén"]
   title: "{protein} [{?rich+wine}a la sartén//a la plancha][ con {veg}//{?rich} con salsa cremosa// con {aromatic.sg}]"
-  side: "Calienta {el oil} en una sartén grande. Saltea {el veg+base} {time} a fuego medio, hasta que {veg+base=esté tierno}; añade un chorrito de agua si hace falta. Sazona y reserva al calor."
+  side: "[{?root}{?tender}Calienta {el oil} en una sartén grande. Saltea {el root+base} {time} a fuego medio, hasta que {root+base=esté tierno}; añade un chorrito de agua si hace falta. Incorpora {el tender} a media cocción.//Calienta {el oil} en una sartén grande. Saltea {el veg+base} {time} a fuego medio, hasta que {veg+base=esté tierno}; añade un chorrito de agua si hace falta.] Sazona y reserva al calor."
   onions: "[{!veg}Calienta {el oil} en una sartén grande. Saltea {el veg+base} {time} a fuego medio, hasta que {veg+base=esté tierno}; añade un chorrito de agua si hace falta. Sazona y reserva al calor.]"
   season: "Seca {el protein} con papel de cocina y sazona con [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Pasa por {el flour} y sacude el exceso.]"
   fry: "[{!veg+base}Calienta {el oil} en una sartén grande. //Vuelve a calentar la sartén, con algo más de grasa si está seca. ]Cocina {el protein} a fuego medio-alto, más o menos {time} por cada lado, hasta que {protein=esté dorado} y [{?shell}en su punto//{protein=se separe/separen} en lascas]. Pasa a un plato caliente."
@@ -141,7 +141,7 @@ es:
 pt:
   aka: ["na frigideira", "grelhado", "grelhada"]
   title: "{protein} na frigideira[ com {veg.sg}//{?rich} com molho cremoso// com {aromatic.sg}]"
-  side: "Aqueça {o oil} em uma frigideira grande. Refogue {o veg+base} por {time} em fogo médio, até {veg+base=ficar macio}, pingando água se secar. Tempere e reserve em local quente."
+  side: "[{?root}{?tender}Aqueça {o oil} em uma frigideira grande. Refogue {o root+base} por {time} em fogo médio, até {root+base=ficar macio}, pingando água se secar. Junte {o tender} na metade do tempo.//Aqueça {o oil} em uma frigideira grande. Refogue {o veg+base} por {time} em fogo médio, até {veg+base=ficar macio}, pingando água se secar.] Tempere e reserve em local quente."
   onions: "[{!veg}Aqueça {o oil} em uma frigideira grande. Refogue {o veg+base} por {time} em fogo médio, até {veg+base=ficar macio}, pingando água se secar. Tempere e reserve em local quente.]"
   season: "Seque {o protein} com papel-toalha e tempere com [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Passe {no flour} e retire o excesso.]"
   fry: "[{!veg+base}Aqueça {o oil} em uma frigideira grande. //Volte a aquecer a frigideira, com mais um pouco de gordura se estiver seca. ]Frite {o protein} em fogo médio-alto por cerca de {time} de cada lado, até dourar e [{?shell}chegar ao ponto//se separar em lascas]. Passe para um prato aquecido."
@@ -152,7 +152,7 @@ pt:
 fr:
   aka: ["poêlé", "poêlée", "à la poêle"]
   title: "{protein} {protein=poêlé}[ {au veg}//{?rich} à la crème// {au aromatic}]"
-  side: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le veg+base} {time} à feu moyen, jusqu'à ce {veg+base=qu'il soit tendre}, avec un filet d'eau si cela attache. Assaisonnez et gardez au chaud."
+  side: "[{?root}{?tender}Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le root+base} {time} à feu moyen, jusqu'à ce {root+base=qu'il soit tendre}, avec un filet d'eau si cela attache. Ajoutez {le tender} à mi-cuisson.//Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le veg+base} {time} à feu moyen, jusqu'à ce {veg+base=qu'il soit tendre}, avec un filet d'eau si cela attache.] Assaisonnez et gardez au chaud."
   onions: "[{!veg}Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le veg+base} {time} à feu moyen, jusqu'à ce {veg+base=qu'il soit tendre}, avec un filet d'eau si cela attache. Assaisonnez et gardez au chaud.]"
   season: "Épongez {le protein} et assaisonnez [{?salted}{de pepper+spice}//{de salt+pepper+spice}].[ Passez dans {le flour} et tapotez pour ôter l'excédent.]"
   fry: "[{!veg+base}Faites chauffer {le oil} dans une grande poêle. //Remettez la poêle sur le feu, avec un peu de matière grasse si elle est sèche. ]Saisissez {le protein} à feu assez vif, environ {time} par face, jusqu'à ce {protein=qu'il soit doré} et [{?shell}juste {protein=cuit}//que la chair se détache facilement]. Réservez sur une assiette chaude."
@@ -163,7 +163,7 @@ fr:
 de:
   aka: ["gebraten", "aus der Pfanne"]
   title: "{protein} aus der Pfanne[ mit {veg}//{?rich} mit cremiger Soße// mit {aromatic}]"
-  side: "{Den oil} in einer großen Pfanne erhitzen. {Den veg+base} darin bei mittlerer Hitze {time} gar braten, bei Bedarf einen Schuss Wasser zugeben. Leicht würzen, herausnehmen und warm halten."
+  side: "[{?root}{?tender}{Den oil} in einer großen Pfanne erhitzen. {Den root+base} darin bei mittlerer Hitze {time} gar braten, bei Bedarf einen Schuss Wasser zugeben. Nach der Hälfte der Zeit {den tender} untermischen.//{Den oil} in einer großen Pfanne erhitzen. {Den veg+base} darin bei mittlerer Hitze {time} gar braten, bei Bedarf einen Schuss Wasser zugeben.] Leicht würzen, herausnehmen und warm halten."
   onions: "[{!veg}{Den oil} in einer großen Pfanne erhitzen. {Den veg+base} darin bei mittlerer Hitze {time} gar braten, bei Bedarf einen Schuss Wasser zugeben. Leicht würzen, herausnehmen und warm halten.]"
   season: "{Den protein} trocken tupfen und mit [{?salted}{pepper+spice}//{salt+pepper+spice}] würzen.[ In {dem flour} wenden und leicht abklopfen.]"
   fry: "[{!veg+base}{Den oil} in einer großen Pfanne erhitzen. //Die Pfanne wieder erhitzen, bei Bedarf etwas Fett nachgeben. ]{Den protein} bei kräftiger Hitze pro Seite etwa {time} goldbraun [{?shell}und gerade eben gar braten//braten, bis das Innere leicht zerfällt]. Auf einen warmen Teller legen."
@@ -174,7 +174,7 @@ de:
 it:
   aka: ["in padella", "alla piastra"]
   title: "{protein} in padella[ con {veg}//{?rich} con salsa cremosa// con {aromatic}]"
-  side: "Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve. Regolate di sale e tenete in caldo."
+  side: "[{?root}{?tender}Scaldate {il oil} in una padella ampia. Cuocete {il root+base} per {time} a fuoco medio, finché {root+base=è tenero}, con un goccio d'acqua se serve. Unite {il tender} a metà cottura.//Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve.] Regolate di sale e tenete in caldo."
   onions: "[{!veg}Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve. Regolate di sale e tenete in caldo.]"
   season: "Tamponate {il protein} e condite con [{?salted}{pepper+spice}//{salt+pepper+spice}].[ Passate {nel flour} e scuotete l'eccesso.]"
   fry: "[{!veg+base}Scaldate {il oil} in una padella ampia. //Rimettete la padella sul fuoco, ungendola ancora se è asciutta. ]Cuocete {il protein} a fuoco vivace per circa {time} per lato, finché {protein=è dorato} e [{?shell}appena {protein=cotto}//la polpa si sfalda facilmente]. Trasferite su un piatto caldo."

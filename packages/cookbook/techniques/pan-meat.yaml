@@ -126,7 +126,7 @@ en:
   aka: ["pan-fried", "seared", "steak", "chop"]
   title: "Pan-fried {protein}[ with {veg}//{?rich} in a creamy sauce// with {base.pl}// with {aromatic}]"
   season: "[{!links}Pat {the protein} dry and season with {salt+pepper+spice}.//Pat {the protein} dry and season lightly with {pepper+spice}.]"
-  side: "Heat {the oil} in a large frying pan. Fry {the veg+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry. Season lightly and keep warm."
+  side: "[{?root}{?tender}Heat {the oil} in a large frying pan. Fry {the root+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry. Add {the tender} halfway through.//Heat {the oil} in a large frying pan. Fry {the veg+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry.] Season lightly and keep warm."
   onions: "[{!veg}Heat {the oil} in a large frying pan. Fry {the veg+base} over a medium heat for {time}, until tender, adding a splash of water if the pan gets dry. Season lightly and keep warm.]"
   fry: "[{!veg+base}Heat {the oil} in a large frying pan. //Return the pan to the heat, with a little more fat if it is dry. ]Fry {the protein} over a [{?links}medium//medium-high] heat for about {time} on each side, until [{?pink}well browned but still pink inside, or longer if you prefer//golden and cooked through]."
   rest: "Transfer to a warm plate and rest for {time}."
@@ -138,7 +138,7 @@ es:
   aka: ["a la plancha", "a la sartén", "filete", "bistec"]
   title: "{protein} [{?rich+wine}a la sartén//a la plancha][ con {veg}//{?rich} con salsa cremosa// con {base.sg}// con {aromatic.sg}]"
   season: "[{!links}Seca {el protein} con papel de cocina y sazona con {salt+pepper+spice}.//Seca {el protein} y sazona ligeramente con {pepper+spice}.]"
-  side: "Calienta {el oil} en una sartén grande. Saltea {el veg+base} {time} a fuego medio, hasta que {veg+base=esté tierno}; añade un chorrito de agua si hace falta. Sazona y reserva al calor."
+  side: "[{?root}{?tender}Calienta {el oil} en una sartén grande. Saltea {el root+base} {time} a fuego medio, hasta que {root+base=esté tierno}; añade un chorrito de agua si hace falta. Incorpora {el tender} a media cocción.//Calienta {el oil} en una sartén grande. Saltea {el veg+base} {time} a fuego medio, hasta que {veg+base=esté tierno}; añade un chorrito de agua si hace falta.] Sazona y reserva al calor."
   onions: "[{!veg}Calienta {el oil} en una sartén grande. Saltea {el veg+base} {time} a fuego medio, hasta que {veg+base=esté tierno}; añade un chorrito de agua si hace falta. Sazona y reserva al calor.]"
   fry: "[{!veg+base}Calienta {el oil} en una sartén grande. //Vuelve a calentar la sartén, con algo más de grasa si está seca. ]Cocina {el protein} a fuego [{?links}medio//medio-alto], más o menos {time} por cada lado, hasta que {protein=esté dorado} [{?pink}por fuera y a tu punto por dentro//y bien {protein=hecho} por dentro]."
   rest: "Pasa a un plato caliente y deja reposar {time}."
@@ -150,7 +150,7 @@ pt:
   aka: ["na frigideira", "grelhado", "bife", "filé"]
   title: "{protein} na frigideira[ com {veg.sg}//{?rich} com molho cremoso// com {base.sg}// com {aromatic.sg}]"
   season: "[{!links}Seque {o protein} com papel-toalha e tempere com {salt+pepper+spice}.//Seque {o protein} e tempere levemente com {pepper+spice}.]"
-  side: "Aqueça {o oil} em uma frigideira grande. Refogue {o veg+base} por {time} em fogo médio, até {veg+base=ficar macio}, pingando água se secar. Tempere e reserve em local quente."
+  side: "[{?root}{?tender}Aqueça {o oil} em uma frigideira grande. Refogue {o root+base} por {time} em fogo médio, até {root+base=ficar macio}, pingando água se secar. Junte {o tender} na metade do tempo.//Aqueça {o oil} em uma frigideira grande. Refogue {o veg+base} por {time} em fogo médio, até {veg+base=ficar macio}, pingando água se secar.] Tempere e reserve em local quente."
   onions: "[{!veg}Aqueça {o oil} em uma frigideira grande. Refogue {o veg+base} por {time} em fogo médio, até {veg+base=ficar macio}, pingando água se secar. Tempere e reserve em local quente.]"
   fry: "[{!veg+base}Aqueça {o oil} em uma frigideira grande. //Volte a aquecer a frigideira, com mais um pouco de gordura se estiver seca. ]Frite {o protein} em fogo [{?links}médio//médio-alto] por cerca de {time} de cada lado, até dourar [{?pink}por fora e chegar ao ponto desejado//e cozinhar bem por dentro]."
   rest: "Passe para um prato aquecido e deixe descansar por {time}."
@@ -162,7 +162,7 @@ fr:
   aka: ["poêlé", "à la poêle", "escalope", "pavé"]
   title: "{protein} {protein=poêlé}[ {au veg}//{?rich} à la crème// {au base.pl}// {au aromatic}]"
   season: "[{!links}Épongez {le protein} et assaisonnez {de salt+pepper+spice}.//Épongez {le protein} et relevez légèrement {de pepper+spice}.]"
-  side: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le veg+base} {time} à feu moyen, jusqu'à ce {veg+base=qu'il soit tendre}, avec un filet d'eau si cela attache. Assaisonnez et gardez au chaud."
+  side: "[{?root}{?tender}Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le root+base} {time} à feu moyen, jusqu'à ce {root+base=qu'il soit tendre}, avec un filet d'eau si cela attache. Ajoutez {le tender} à mi-cuisson.//Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le veg+base} {time} à feu moyen, jusqu'à ce {veg+base=qu'il soit tendre}, avec un filet d'eau si cela attache.] Assaisonnez et gardez au chaud."
   onions: "[{!veg}Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le veg+base} {time} à feu moyen, jusqu'à ce {veg+base=qu'il soit tendre}, avec un filet d'eau si cela attache. Assaisonnez et gardez au chaud.]"
   fry: "[{!veg+base}Faites chauffer {le oil} dans une grande poêle. //Remettez la poêle sur le feu, avec un peu de matière grasse si elle est sèche. ]Saisissez {le protein} à feu [{?links}moyen//assez vif], environ {time} par face, jusqu'à ce {protein=qu'il soit doré} [{?pink}mais encore {protein=rosé} à cœur, ou plus selon votre goût//et {protein=cuit} à cœur]."
   rest: "Laissez reposer {time} sur une assiette chaude."
@@ -174,7 +174,7 @@ de:
   aka: ["gebraten", "Steak", "Schnitzel natur"]
   title: "{protein} aus der Pfanne[ mit {veg}//{?rich} mit cremiger Soße// mit {base.pl}// mit {aromatic}]"
   season: "[{!links}{Den protein} trocken tupfen und mit {salt+pepper+spice} würzen.//{Den protein} trocken tupfen und leicht mit {pepper+spice} würzen.]"
-  side: "{Den oil} in einer großen Pfanne erhitzen. {Den veg+base} darin bei mittlerer Hitze {time} gar braten, bei Bedarf einen Schuss Wasser zugeben. Leicht würzen, herausnehmen und warm halten."
+  side: "[{?root}{?tender}{Den oil} in einer großen Pfanne erhitzen. {Den root+base} darin bei mittlerer Hitze {time} gar braten, bei Bedarf einen Schuss Wasser zugeben. Nach der Hälfte der Zeit {den tender} untermischen.//{Den oil} in einer großen Pfanne erhitzen. {Den veg+base} darin bei mittlerer Hitze {time} gar braten, bei Bedarf einen Schuss Wasser zugeben.] Leicht würzen, herausnehmen und warm halten."
   onions: "[{!veg}{Den oil} in einer großen Pfanne erhitzen. {Den veg+base} darin bei mittlerer Hitze {time} gar braten, bei Bedarf einen Schuss Wasser zugeben. Leicht würzen, herausnehmen und warm halten.]"
   fry: "[{!veg+base}{Den oil} in einer großen Pfanne erhitzen. //Die Pfanne wieder erhitzen, bei Bedarf etwas Fett nachgeben. ]{Den protein} bei [{?links}mittlerer//kräftiger] Hitze pro Seite etwa {time} [{?pink}braten, bis der Kern noch rosa ist, nach Wunsch auch länger//goldbraun braten und ganz durchgaren]."
   rest: "Auf einem warmen Teller {time} ruhen lassen."
@@ -186,7 +186,7 @@ it:
   aka: ["in padella", "alla piastra", "scaloppina", "bistecca"]
   title: "{protein} in padella[ con {veg}//{?rich} con salsa cremosa// con {base.pl}// con {aromatic}]"
   season: "[{!links}Tamponate {il protein} e condite con {salt+pepper+spice}.//Tamponate {il protein} e insaporite leggermente con {pepper+spice}.]"
-  side: "Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve. Regolate di sale e tenete in caldo."
+  side: "[{?root}{?tender}Scaldate {il oil} in una padella ampia. Cuocete {il root+base} per {time} a fuoco medio, finché {root+base=è tenero}, con un goccio d'acqua se serve. Unite {il tender} a metà cottura.//Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve.] Regolate di sale e tenete in caldo."
   onions: "[{!veg}Scaldate {il oil} in una padella ampia. Cuocete {il veg+base} per {time} a fuoco medio, finché {veg+base=è tenero}, con un goccio d'acqua se serve. Regolate di sale e tenete in caldo.]"
   fry: "[{!veg+base}Scaldate {il oil} in una padella ampia. //Rimettete la padella sul fuoco, ungendola ancora se è asciutta. ]Cuocete {il protein} a fuoco [{?links}medio//vivace] per circa {time} per lato, finché {protein=è dorato} [{?pink}fuori e ancora {protein=rosato} dentro, o di più se preferite//e ben {protein=cotto} all'interno]."
   rest: "Fate riposare per {time} su un piatto caldo."

@@ -78,7 +78,7 @@ slots:
       kale: 150 g, shredded, 3 min, as firm
       pea: 200 g, as quick
       sweetcorn: 200 g, as quick
-      broad-bean: 200 g, as quick
+      broad-bean: 200 g, shelled, as quick
       mixed-vegetables: 300 g, as quick
       broccoli: 250 g, chopped, as quick
       spinach: 150 g, chopped-rough, as quick

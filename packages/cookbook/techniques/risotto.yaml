@@ -72,7 +72,7 @@ slots:
       tomato: 400 g, chopped, 5 min, as firm
       asparagus: 400 g, bite-size, as quick
       pea: 250 g, as quick
-      broad-bean: 250 g, as quick
+      broad-bean: 250 g, shelled, as quick
       spinach: 200 g, shredded, as quick
       chard: 200 g, shredded, as quick
       broccoli: 300 g, chopped, as quick

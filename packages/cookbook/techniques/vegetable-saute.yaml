@@ -73,7 +73,7 @@ slots:
       leek: 700 g, sliced-thin, 12 min, as firm
       fennel: 700 g, sliced-thin, 12 min, as firm
       asparagus: 600 g, trimmed, bite-size, 9 min, as firm
-      white-asparagus: 600 g, trimmed, bite-size, 9 min, as firm
+      white-asparagus: 700 g, peeled, bite-size, 9 min, as firm
       pumpkin: 800 g, peeled-diced, 14 min, as firm
       boiled-potato: 800 g, sliced, 10 min, as firm
       kale: 450 g, shredded, 8 min, as firm
@@ -95,7 +95,7 @@ slots:
       spinach: 600 g, washed, 3 min, as quick
       chard: 600 g, shredded, 6 min, as quick
       pea: 500 g, 6 min, as quick
-      broad-bean: 500 g, 6 min, as quick
+      broad-bean: 500 g, shelled, 6 min, as quick
       sweetcorn: 450 g, drained, 4 min, as quick
       artichoke-heart: 400 g, quartered, 4 min, as quick
   protein:
@@ -161,6 +161,7 @@ slots:
       goat-cheese: 100 g, crumbled
       fresh-cheese: 100 g, crumbled
       mozzarella: 125 g, torn
+      reblochon: 150 g, sliced-thin
       ricotta-salata: 60 g, crumbled
       blue-cheese: 80 g, crumbled
       parmesan: 40 g, grated

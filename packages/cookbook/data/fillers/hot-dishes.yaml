@@ -21,8 +21,8 @@ saute-protein:
   chorizo: 150 g, diced, 3 min, as seared
   smoked-sausage: 250 g, sliced, 4 min, as seared
   frankfurter: 250 g, sliced, 4 min, as seared
-  beef-steak: 300 g, strips, 3 min, as seared
-  thin-beef-steak: 300 g, strips, 3 min, as seared
+  beef-steak: 400 g, strips, 3 min, as seared
+  thin-beef-steak: 400 g, strips, 3 min, as seared
   ham: 150 g, diced, 2 min, as seared
   cooked-chicken: 300 g, pulled, as ready
   tuna: 240 g, drained, as ready
@@ -339,31 +339,31 @@ roast-garlic:
 
 # Vegetables that are fried beside meat or fish.
 saute-side:
-  mushroom: 400 g, sliced, 8 min
+  mushroom: 400 g, sliced, 8 min, as tender
   bell-pepper: 600 g, strips, 10 min
-  zucchini: 720 g, half-moons, 8 min
-  potato: 1000 g, peeled, diced-small, 20 min
+  zucchini: 720 g, half-moons, 8 min, as tender
+  potato: 1000 g, peeled, diced-small, 20 min, as root
   boiled-potato: 600 g, sliced, 10 min
   green-bean: 400 g, trimmed, 12 min
-  broccoli: 450 g, florets, 10 min
-  cauliflower: 450 g, florets, 10 min
+  broccoli: 450 g, florets, 10 min, as tender
+  cauliflower: 450 g, florets, 10 min, as tender
   asparagus: 400 g, trimmed, 7 min
   spinach: 400 g, washed, 3 min
-  chard: 350 g, shredded, 7 min
-  kale: 350 g, shredded, 7 min
+  chard: 350 g, shredded, 7 min, as tender
+  kale: 350 g, shredded, 7 min, as tender
   cabbage: 500 g, shredded, 12 min
   brussels-sprout: 500 g, halved, 15 min
   leek: 450 g, sliced-thin, 10 min
   fennel: 450 g, sliced-thin, 10 min
   artichoke: 6, pared-sliced, 12 min
   carrot: 450 g, peeled-sliced-thin, 12 min
-  turnip: 600 g, peeled, diced-small, 15 min
-  sweet-potato: 600 g, peeled, diced-small, 14 min
-  pumpkin: 600 g, peeled, diced-small, 14 min
-  tomato: 450 g, wedges, 7 min
-  pea: 350 g, 5 min
+  turnip: 600 g, peeled, diced-small, 15 min, as root
+  sweet-potato: 600 g, peeled, diced-small, 14 min, as root
+  pumpkin: 600 g, peeled, diced-small, 14 min, as root
+  tomato: 450 g, wedges, 7 min, as tender
+  pea: 350 g, 5 min, as tender
   mixed-vegetables: 450 g, 7 min
   eggplant: 450 g, diced, 12 min
   pak-choi: 400 g, quartered, 5 min
-  turnip-greens: 400 g, chopped-rough, 8 min
+  turnip-greens: 400 g, chopped-rough, 8 min, as tender
   poblano: 350 g, strips, 10 min
