@@ -34,7 +34,7 @@ en:
     crust, tail, skin, fillet, fillets, patty, patties, syrup, cake, cakes, curd, curds, white
     sauce, bechamel, bechamel sauce, starter, wrapper, wrappers, wing, nugget, nuggets, dripping,
     drippings, greens, fondant, tortilla, tortillas, crusts, pizza tin, pizza pan, pizza stone,
-    snail, sheets
+    snail, sheets, egg sized
   inedible: >-
     baby oil, baby milk, body butter, soap, bleach, detergent, shampoo, conditioner, toothpaste,
     toothbrush, deodorant, lotion, perfume, razor, battery, batteries, paper, foil, towel, tissue,
@@ -256,7 +256,8 @@ de:
     brat, braten, hack, teig, wild, saft, eis, creme, herz, brust, keule, schale, karamell, toast,
     kerne, samen, pasta, masse, paste, kugeln, fond, keks, kekse, plätzchen, kuchen, knödel, klöße,
     laibchen, filet, filets, tortilla, suppe, suppen, püree, kloß, teigblatt, teigblätter, béchamel,
-    béchamelsauce, kraut, knochen, butterweich, oberseite, biskuit, blätter, nieren, fruchtfleisch
+    béchamelsauce, kraut, knochen, butterweich, oberseite, biskuit, blätter, nieren, fruchtfleisch,
+    töpfen
   inedible: >-
     Babyöl, Babycreme, Seife, Spülmittel, Waschmittel, Weichspüler, Reiniger, Bleiche, Shampoo,
     Duschgel, Zahnpasta, Deo, Parfüm, Nagellack, Bürste, Schwamm, Besen, Lappen, Handtuch, Windel,

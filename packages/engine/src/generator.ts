@@ -5,8 +5,8 @@ import {
   dietsFor,
   fits,
   type GenerateRequest,
+  LANGUAGES,
   type Lexicon,
-  LOCALES,
   localeOf,
   type PantryEntry,
   type Product,
@@ -39,7 +39,7 @@ export function createGenerator(cookbook: Cookbook): Generator {
   const fromPantry = createPantryPlanner(kitchen);
   const fromName = createNamePlanner(kitchen);
   const suggest = createSuggester(kitchen);
-  for (const locale of LOCALES) lexicon.loose(locale);
+  for (const language of LANGUAGES) lexicon.speller(language);
 
   const write = (situation: Situation, plans: Plan[], request: GenerateRequest): RecipeContent[] =>
     plans.flatMap((plan) => {

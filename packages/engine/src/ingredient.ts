@@ -36,8 +36,9 @@ export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
   if (quantity === null) return !isLarge(food);
   if (unit === null || (unit === "sheet" && pieceG < 60)) return quantity > 1;
   const grams = GRAMS_PER[unit];
-  // "200 g of chorizo", though it comes in pieces.
-  if (grams && food.group === "charcuterie" && pieceG > 100) return false;
+  // "200 g of chorizo" or "of chicken breast", though they come in pieces.
+  const isSoldByWeight = food.group === "charcuterie" || /breast$|fillet$|^salmon$/.test(food.id);
+  if (grams && isSoldByWeight && pieceG > 100) return false;
   if (grams) return !isLarge(food) && quantity * grams > 0.9 * pieceG;
   return ["tsp", "tbsp", "cup", "ml", "l", "can", "handful", "bunch"].includes(unit) && pieceG < 60;
 }

@@ -6,6 +6,7 @@ import {
   LANGUAGES,
   LOCALES,
   type Locale,
+  languageOf,
   MAX_SERVINGS,
   MIN_SERVINGS,
   NO_DIET,
@@ -97,7 +98,8 @@ export function lintRendered(kitchen: Kitchen, formula: Formula, report: Report)
   for (const locale of LOCALES) {
     const cases = usualCases(kitchen, formula, [], placeOf(locale).country);
     if (cases.length === 0) report("slots", "cannot be filled");
-    for (const one of cases) {
+    // Leaving out optional items is a matter of syntax, which is the same in every region.
+    for (const one of cases.slice(0, locale === languageOf(locale) ? undefined : 1)) {
       const recipe = lintCase(kitchen, one, locale, report);
       if (recipe) lintRegionalWords(kitchen.lexicon, formula, recipe, locale, report);
     }

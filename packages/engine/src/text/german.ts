@@ -23,12 +23,13 @@ export const germanIndex = ({ gender, plural }: Pick<Term, "gender" | "plural">)
 // Nouns made from adjectives, which decline as adjectives: "das Faschierte".
 const ADJECTIVAL = /^(?:Faschiert|Gehackt|Geschnetzelt|Geselcht)es$/;
 
-// Italian plurals such as Penne and Tagliatelle take no dative -n.
-const TAKES_DATIVE_N = /(?:(?<!ell|all|enn|uin|ett|cin)e|el|er)$/;
+// Italian plurals such as Penne and Tagliatelle, and Spätzle, take no dative -n.
+const TAKES_DATIVE_N = /(?:(?<!ell|all|enn|uin|ett|cin|tzl)e|el|er)$/;
 
 function nounIn(word: string, { gender, plural }: Term, inCase: Case): string {
   if (plural) return inCase === "dative" && TAKES_DATIVE_N.test(word) ? `${word}n` : word;
   if (inCase !== "genitive" || gender === "f") return word;
+  if (/(?:bis|nis)$/.test(word)) return `${word}ses`;
   return word + (/(?:[sßxz]|sch)$/.test(word) ? "es" : "s");
 }
 
