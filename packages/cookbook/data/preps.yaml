@@ -45,6 +45,7 @@ peeled-grated: { en: peeled and grated, es: "{x=pelado} y {x=rallado}", pt: "{x=
 peeled-halved: { en: peeled and halved, es: "{x=pelado} y {x=cortado} por la mitad", pt: "{x=descascado} e {x=cortado} ao meio", fr: "{x=épluché} et {x=coupé} en deux", de: geschält und halbiert, it: "{x=sbucciato} e {x=tagliato} a metà" }
 peeled-wedges: { en: peeled and cut into wedges, es: "{x=pelado} y en gajos", pt: "{x=descascado} e em gomos", fr: "{x=épluché} et {x=coupé} en quartiers", de: geschält und in Spalten geschnitten, it: "{x=sbucciato} e a spicchi" }
 pared-sliced: { en: trimmed to the heart and thinly sliced, es: "sin las hojas duras, en láminas finas", pt: "só o coração, em fatias finas", fr: "{x=tourné} et finement {x=émincé}", de: "geputzt, das Herz in dünnen Scheiben", it: "{x=pulito} e a fettine" }
+pulp-only: { en: pulp only, es: solo la pulpa, pt: só a polpa, fr: pulpe seulement, de: nur das Mark, it: solo la polpa }
 pared-quartered: { en: trimmed to the heart and quartered, es: "sin las hojas duras, en cuartos", pt: "só o coração, em quartos", fr: "{x=tourné} et {x=coupé} en quatre", de: "geputzt, das Herz geviertelt", it: "{x=pulito} e a spicchi" }
 scalded-peeled: { en: "slit, scalded and peeled", es: "{x=escaldado} y {x=pelado}", pt: "{x=escaldado} e {x=descascado}", fr: "{x=ébouillanté} et {x=épluché}", de: "eingeritzt, überbrüht und geschält", it: "{x=sbollentato} e {x=sbucciato}" }
 unpeeled: { en: unpeeled, es: sin pelar, pt: com casca, fr: avec la peau, de: ungeschält, it: con la buccia }

@@ -2,7 +2,7 @@ family: salad
 serves: 4
 prep: 2
 needs: [pulse]
-apart: [[seafood, cheese], [shrimp, cheese], [salt-cod, cheese], [tomato, beetroot]]
+apart: [[seafood, cheese], [shrimp, cheese], [salt-cod, cheese], [lentil, potato], [lentil, green-bean], [lentil, broad-bean], [lentil, edamame], [tomato, beetroot]]
 palettes:
   [
     italian,

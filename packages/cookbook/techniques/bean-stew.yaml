@@ -1,7 +1,6 @@
 family: beans
 serves: 4
 prep: 2
-needs: [tomatoes, protein, veg, aromatic, spice]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african]
 items:
   oil: olive-oil or oil 3 tbsp, minor

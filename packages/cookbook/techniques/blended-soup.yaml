@@ -2,7 +2,7 @@ family: soup
 serves: 4
 prep: 3
 needs: [veg]
-apart: [[tomato, broccoli], [tomato, spinach], [tomato, pea], [tomato, mushroom], [tomato, asparagus], [beetroot, green], [beetroot, quick], [mushroom, pumpkin], [tomato, chestnut], [tomato, cooked-chestnut], [tomato, cauliflower], [pumpkin, spinach], [pumpkin, broccoli], [pumpkin, asparagus]]
+apart: [[tomato, broccoli], [tomato, spinach], [tomato, pea], [tomato, mushroom], [tomato, asparagus], [beetroot, green], [beetroot, quick], [mushroom, pumpkin], [tomato, kale], [tomato, chard], [tomato, chestnut], [tomato, cooked-chestnut], [tomato, cauliflower], [pumpkin, spinach], [pumpkin, broccoli], [pumpkin, asparagus]]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, levantine, maghreb, west-african, indian, thai, american, mexican, caribbean, andean, argentine, brazilian]
 items:
   oil: olive-oil or oil or butter 2 tbsp, minor
@@ -37,6 +37,9 @@ slots:
       cooked-chestnut: 450 g, 15 min, as firm
       jerusalem-artichoke: 700 g, peeled-sliced, 20 min, as firm
       zucchini: 1000 g, sliced, 10 min, as green
+      celery: 700 g, sliced, 20 min, as firm
+      kale: or turnip-greens 450 g, shredded, 12 min, as green
+      chard: or escarole 650 g, shredded, 8 min, as green
       broccoli: 750 g, florets, 10 min, as green
       asparagus: 750 g, chunks, 10 min, as green
       sweetcorn: 600 g, drained, 8 min, as green

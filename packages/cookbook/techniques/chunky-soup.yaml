@@ -52,7 +52,7 @@ slots:
     pick: 0-1
     from:
       boneless-chicken: 400 g, bite-size, 10 min, as meaty
-      chicken-pieces: 700 g, 35 min, as meaty
+      chicken-pieces: 700 g, 35 min, as bony
       chicken-wing: 700 g, 35 min, as meaty
       stewing-beef: 400 g, diced, 75 min, as meaty
       lamb-shoulder: 400 g, diced, 55 min, as meaty
@@ -128,20 +128,20 @@ slots:
       parmesan: 40 g, grated
   herb: { pick: 0-1, seasoning: true, use: [soft-herbs] }
 steps:
-  brown: 5, if meaty cured
+  brown: 5, if meaty bony cured
   soften: 5
   start: 8
-  stew: meaty, if meaty
+  stew: protein, if meaty bony
   simmer: firm, if firm
   greens: 9, if green medley leafy
   last: quick, if quick
   finish: 4
 en:
-  title: "[{?protein}{?pulse}{pulse+protein.sg}//{?meaty+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//Chunky {veg.sg}] soup"
-  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+cured} over a medium-high heat for {time}, stirring now and then."
-  soften: "[{!meaty+cured}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
-  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+firm} Simmer for {time}.]"
-  stew: "Cover and simmer for {time}, until {the meaty} {meaty=is/are} cooked through."
+  title: "[{?protein}{?pulse}{pulse+protein.sg}//{?meaty+bony+sea}{protein+veg.sg}//{?protein}{veg+protein.sg}//{?pulse}{veg+pulse.sg}//Chunky {veg.sg}] soup"
+  brown: "Heat {the oil} in a large, heavy pan. Brown {the meaty+bony+cured} over a medium-high heat for {time}, stirring now and then."
+  soften: "[{!meaty+bony+cured}Heat {the oil} in a large, heavy pan. ]Add {the base} and soften for {time} over a medium heat."
+  start: "[Add {the aromatic+spice} and stir for a minute. ]Add {the liquid+tomatoes+pulse}, season with {salt} and bring to the boil.[{!meaty+bony+firm} Simmer for {time}.]"
+  stew: "Cover and simmer for {time}, until {the meaty+bony} {meaty+bony=is/are} cooked through.[ Lift out {the bony}, pull the meat from the bones and return it to the pan.]"
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green+medley+leafy} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
@@ -149,11 +149,11 @@ en:
   tips: "For a thicker soup, crush a ladleful of the vegetables and stir it back in."
   serve: "With toasted {bread}."
 es:
-  title: "Sopa de [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{meaty.sg} con {veg}//[{!quick}{veg.sg}//{veg}][ con {protein.sg}]]"
-  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+cured} {time} a fuego medio-alto, removiendo."
-  soften: "[{!meaty+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
-  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+firm} Cuece {time}.]"
-  stew: "Tapa y cuece {time} a fuego suave, hasta que {el meaty} {meaty=esté} bien {meaty=hecho}."
+  title: "Sopa de [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{meaty+bony.sg} con {veg}//[{!quick}{veg.sg}//{veg}][ con {protein.sg}]]"
+  brown: "Calienta {el oil} en una cazuela. Dora {el meaty+bony+cured} {time} a fuego medio-alto, removiendo."
+  soften: "[{!meaty+bony+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
+  start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+bony+firm} Cuece {time}.]"
+  stew: "Tapa y cuece {time} a fuego suave, hasta que {el meaty+bony} {meaty+bony=esté} bien {meaty+bony=hecho}.[ Saca {el bony}, desmenuza la carne y devuélvela a la sopa.]"
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green+medley+leafy} y cuece {time}, hasta que {green+medley+leafy=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
@@ -161,11 +161,11 @@ es:
   tips: "Para una sopa más espesa, aplasta un cucharón de verduras y devuélvelo a la olla."
   serve: "Con {bread} tostado."
 pt:
-  title: "Sopa de [{pulse} com {protein.sg}//{meaty+sea.sg} com {veg.sg}//{veg.sg}[ com {protein.sg}// com {pulse}]]"
-  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+cured} por {time} em fogo médio-alto, mexendo."
-  soften: "[{!meaty+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
-  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+firm} por {time}]."
-  stew: "Tampe e cozinhe por {time} em fogo baixo, até {o meaty} {meaty=estar} bem {meaty=cozido}."
+  title: "Sopa de [{pulse} com {protein.sg}//{meaty+bony+sea.sg} com {veg.sg}//{veg.sg}[ com {protein.sg}// com {pulse}]]"
+  brown: "Aqueça {o oil} em uma panela grande. Doure {o meaty+bony+cured} por {time} em fogo médio-alto, mexendo."
+  soften: "[{!meaty+bony+cured}Aqueça {o oil} em uma panela grande. ]Junte {o base} e refogue por {time} em fogo médio."
+  start: "[Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o liquid+tomatoes+pulse}, tempere com {salt} e deixe ferver[{!meaty+bony+firm} por {time}]."
+  stew: "Tampe e cozinhe por {time} em fogo baixo, até {o meaty+bony} {meaty+bony=estar} bem {meaty+bony=cozido}.[ Retire {o bony}, desfie a carne e devolva à panela.]"
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   greens: "Junte {o green+medley+leafy} e cozinhe por {time}, até {green+medley+leafy=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
@@ -174,10 +174,10 @@ pt:
   serve: "Com {bread} torrado."
 fr:
   title: "Soupe [{de pulse} {au protein}//{de pulse} {au veg}//{de sea} {au veg}//{de veg}[ {au protein}]]"
-  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+cured} {time} à feu assez vif, en remuant."
-  soften: "[{!meaty+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
-  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+firm} Laissez frémir {time}.]"
-  stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le meaty} {meaty=soit/soient} {meaty=cuit} à cœur."
+  brown: "Faites chauffer {le oil} dans une cocotte. Faites-y dorer {le meaty+bony+cured} {time} à feu assez vif, en remuant."
+  soften: "[{!meaty+bony+cured}Faites chauffer {le oil} dans une cocotte. ]Ajoutez {le base} et faites fondre {time} à feu moyen."
+  start: "[Ajoutez {le aromatic+spice} et remuez une minute. ]Versez {le liquid+tomatoes+pulse}, assaisonnez {de salt} et portez à ébullition.[{!meaty+bony+firm} Laissez frémir {time}.]"
+  stew: "Couvrez et laissez frémir {time}, jusqu'à ce que {le meaty+bony} {meaty+bony=soit/soient} {meaty+bony=cuit} à cœur.[ Sortez {le bony}, effilochez la chair et remettez-la dans la soupe.]"
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green+medley+leafy} et laissez frémir {time}, jusqu'à ce {green+medley+leafy=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
@@ -187,10 +187,10 @@ fr:
 de:
   title: "[{pulse~suppe} mit {protein}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//{?medley}Bunte Gemüsesuppe//Gemüsesuppe mit {veg}]"
   aka: [Gemüsesuppe]
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+cured} darin bei kräftiger Hitze {time} rundum anbraten."
-  soften: "[{!meaty+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
-  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+firm} {time} köcheln lassen.]"
-  stew: "Zugedeckt {time} köcheln lassen, bis {der meaty} durchgegart {meaty=ist/sind}."
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+bony+cured} darin bei kräftiger Hitze {time} rundum anbraten."
+  soften: "[{!meaty+bony+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
+  start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+bony+firm} {time} köcheln lassen.]"
+  stew: "Zugedeckt {time} köcheln lassen, bis {der meaty+bony} durchgegart {meaty+bony=ist/sind}.[ {Den bony} herausnehmen, auslösen und zerpflückt zurückgeben.]"
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green+medley+leafy} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
@@ -199,10 +199,10 @@ de:
   serve: "Mit geröstetem {bread}."
 it:
   title: "Zuppa di [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{veg}[ con {protein.sg}]]"
-  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+cured} per {time} a fuoco vivace, mescolando."
-  soften: "[{!meaty+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Versate {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!meaty+firm} Fate sobbollire per {time}.]"
-  stew: "Coprite e fate sobbollire per {time}, finché {il meaty} {meaty=è} ben {meaty=cotto}."
+  brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+bony+cured} per {time} a fuoco vivace, mescolando."
+  soften: "[{!meaty+bony+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Versate {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!meaty+bony+firm} Fate sobbollire per {time}.]"
+  stew: "Coprite e fate sobbollire per {time}, finché {il meaty+bony} {meaty+bony=è} ben {meaty+bony=cotto}.[ Prelevate {il bony}, sfilacciate la carne e rimettetela nella zuppa.]"
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   greens: "Unite {il green+medley+leafy} e cuocete per {time}, finché {green+medley+leafy=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
@@ -210,7 +210,7 @@ it:
   tips: "Per una zuppa più densa, schiacciate un mestolo di verdure e rimettetelo in pentola."
   serve: "Con {bread} tostato."
 es-MX:
-  title: "Sopa de [{pulse} con {protein.sg}//{meaty+sea.sg} con {veg.sg}//{veg.sg}[ con {protein.sg}// con {pulse}]]"
+  title: "Sopa de [{pulse} con {protein.sg}//{meaty+bony+sea.sg} con {veg.sg}//{veg.sg}[ con {protein.sg}// con {pulse}]]"
   serve: "Con tortillas calientes."
 pt-PT:
-  title: "Sopa de [{pulse} com {protein.sg}//{pulse} com {veg}//{meaty+sea.sg} com {veg}//{veg}[ com {protein.sg}]]"
+  title: "Sopa de [{pulse} com {protein.sg}//{pulse} com {veg}//{meaty+bony+sea.sg} com {veg}//{veg}[ com {protein.sg}]]"

@@ -4,7 +4,7 @@ prep: 2
 slots:
   fruit: { pick: 2-3, role: core, use: [fruit-salad-fruit] }
   more: { pick: 0-3, use: [fruit-salad-more] }
-  juice: { pick: 0-1, usually: 1, role: minor, from: { lemon-juice: 2 tbsp, lime-juice: 2 tbsp, orange-juice: 100 ml, apple-juice: or pineapple-juice 100 ml, passion-fruit: "2, halved" } }
+  juice: { pick: 0-1, usually: 1, role: minor, from: { lemon-juice: 2 tbsp, lime-juice: 2 tbsp, orange-juice: 100 ml, apple-juice: or pineapple-juice 100 ml, passion-fruit: "2, pulp-only" } }
   sweet: { pick: 0-1, usually: 1, role: minor, use: [dessert-sweeteners] }
   scent: { pick: 0-1, seasoning: true, from: { mint: "1 tbsp, chopped", vanilla: 0.5 tsp, cinnamon: 1 pinch, ginger: "5 g, peeled-grated", orange-blossom-water: 1 tsp } }
   nut: { pick: 0-1, role: minor, use: [dessert-nuts], from: { granola: or muesli 60 g } }

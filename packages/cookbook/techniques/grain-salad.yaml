@@ -62,6 +62,8 @@ slots:
       green-bean: 250 g, chunks, 7 min, as blanched
       asparagus: 250 g, chunks, 4 min, as blanched
       zucchini: 300 g, diced, 2 min, as blanched
+      spinach: 160 g, washed
+      rocket: 120 g, washed
       mixed-vegetables: 300 g, 5 min, as blanched
   extra:
     {

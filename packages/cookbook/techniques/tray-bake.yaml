@@ -34,6 +34,7 @@ slots:
       chicken-pieces: 1100 g, 45 min, as slow
       whole-chicken: 1500 g, jointed, 50 min, as slow
       chicken-wing: 1100 g, 40 min, as slow
+      rabbit: 1200 g, jointed, 50 min, as slow
       pork-belly: 700 g, sliced-thick, 45 min, as slow
       pork-neck: 700 g, sliced-thick, 40 min, as slow
       chicken-thigh: 700 g, 28 min, as fast

@@ -173,7 +173,7 @@ dessert-toppings:
   cherry: 200 g, pitted
   apricot: 250 g, sliced
   fig: 200 g, quartered
-  passion-fruit: 3, halved
+  passion-fruit: 3, pulp-only
 fruit-salad-fruit:
   strawberry: 750 g, halved
   banana: 750 g, sliced

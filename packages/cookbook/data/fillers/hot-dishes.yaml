@@ -75,6 +75,7 @@ saute-cream:
   herb-cream-cheese: 150 g
   requeijao: 150 g
   mascarpone: 150 g
+  quark: 200 g
   evaporated-milk: 200 ml
 
 # Pasta that is boiled and then sauced.
