@@ -18,34 +18,40 @@ en:
   brown: "Brown {the sausage} in {the oil} for {time}, lift out and slice thickly."
   fry: "Soften {the onion+carrot} in the fat for {time}. Stir in {the curry+flour}, then gradually {the stock}."
   simmer: "Return the slices and simmer for {time}, until cooked through. Add {the pea} for {time2}."
+  tips: "Season only at the end: the meat and the liquid are salty already."
   serve: "Over {mashed-potato} or {rice}."
 es:
   title: "{sausage} al curry a la australiana"
   brown: "Dora {el sausage} en {el oil} {time}, saca y corta en rodajas gruesas."
   fry: "Rehoga {el onion+carrot} {time} en esa grasa. Añade {el curry+flour} y, poco a poco, {el stock}."
   simmer: "Devuelve las rodajas y cuece {time}, hasta que estén bien hechas. Agrega {el pea} y sigue {time2}."
+  tips: "Sazona solo al final: la carne y el líquido ya son salados."
   serve: "Sobre {mashed-potato} o {rice}."
 pt:
   title: "{sausage} à australiana com {curry}"
   brown: "Doure {o sausage} {no oil} por {time}, retire e corte em rodelas grossas."
   fry: "Refogue {o onion+carrot} na gordura por {time}. Misture {o curry+flour} e, aos poucos, {o stock}."
   simmer: "Devolva as rodelas e deixe por {time}, até cozinhar por completo. Junte {o pea} e deixe mais {time2}."
+  tips: "Tempere só no fim: a carne e o líquido já são salgados."
   serve: "Sobre {mashed-potato} ou {rice}."
 fr:
   title: Saucisses au curry à l'australienne
   brown: "Dorez {le sausage} {time} dans {le oil}, retirez et coupez en tronçons."
   fry: "Faites fondre {le onion+carrot} {time} dans la graisse. Ajoutez {le curry+flour}, puis {le stock} peu à peu."
   simmer: "Remettez les tronçons et laissez mijoter {time}, jusqu'à cuisson à cœur. Ajoutez {le pea} et poursuivez {time2}."
+  tips: "N'assaisonnez qu'à la fin : la viande et le liquide sont déjà salés."
   serve: "Sur {du mashed-potato} ou {du rice}."
 de:
   title: Australisches Bratwurstcurry
   brown: "{Den sausage} {im oil} {time} bräunen, herausnehmen und in dicke Scheiben schneiden."
   fry: "{Den onion+carrot} im Bratfett {time} dünsten. {Den curry+flour} einrühren, dann nach und nach {den stock}."
   simmer: "Die Scheiben darin {time} köcheln, bis sie durchgegart sind. {Den pea} {time2} mitgaren."
+  tips: "Erst am Ende abschmecken, Fleisch und Flüssigkeit sind schon salzig."
   serve: "Mit {mashed-potato} oder {rice}."
 it:
   title: Salsicce al curry australiane
   brown: "Rosolate {il sausage} {nel oil} per {time}, prelevate e tagliate a rondelle spesse."
   fry: "Fate appassire {il onion+carrot} nel fondo per {time}. Unite {il curry+flour} e, poco alla volta, {il stock}."
   simmer: "Rimettete le rondelle e fate sobbollire {time}, finché sono ben cotte. Aggiungete {il pea} per {time2}."
+  tips: "Salate solo alla fine: la carne e il liquido sono già saporiti."
   serve: "Con {mashed-potato} o {rice}."

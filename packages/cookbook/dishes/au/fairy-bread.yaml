@@ -13,23 +13,29 @@ en:
   title: Fairy bread
   spread: "Spread {the bread} right to the edges with {the butter}."
   press: "Tip {the sprinkles} onto a plate, press each slice in face down and cut into triangles."
+  tips: "Use the tiny round kind of decoration, and make it at the last minute, before the colours run."
 es:
   title: Pan de hadas australiano
   spread: "Unta {el bread} hasta los bordes con {el butter}."
   press: "Extiende {el sprinkles} en un plato, presiona encima el lado untado y corta en triángulos."
+  tips: "Usa las bolitas diminutas y prepáralo en el último momento, antes de que destiñan."
 pt:
   title: Pão de fada australiano
   spread: "Passe {o butter} {no bread} até as bordas."
   press: "Espalhe {o sprinkles} em um prato, pressione cada fatia virada para baixo e corte em triângulos."
+  tips: "Use as bolinhas miúdas e prepare na última hora, antes que soltem a cor."
 fr:
   title: Pain des fées australien
   spread: "Tartinez {le bread} jusqu'aux bords avec {le butter}."
   press: "Versez {le sprinkles} dans une assiette, pressez-y la face tartinée et coupez en triangles."
+  tips: "Prenez les toutes petites billes et tartinez au dernier moment, avant qu'elles ne déteignent."
 de:
   title: Australisches Feenbrot
   spread: "{Den bread} bis zum Rand mit {dem butter} bestreichen."
   press: "{Den sprinkles} auf einen Teller geben, die bestrichene Seite hineindrücken und in Dreiecke schneiden."
+  tips: "Am besten winzige Perlen nehmen und erst kurz vorher bestreuen, sonst verlaufen die Farben."
 it:
   title: Pane delle fate australiano
   spread: "Spalmate {il butter} {sul bread} fino ai bordi."
   press: "Versate {il sprinkles} in un piatto, premetevi il lato spalmato e tagliate a triangoli."
+  tips: "Usate le palline minuscole e preparatelo all'ultimo, prima che perdano il colore."

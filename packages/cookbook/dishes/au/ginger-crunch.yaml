@@ -17,23 +17,29 @@ en:
   title: Ginger crunch
   base: "Beat {the butter+sugar} until pale. Work in {the flour+powder} with a quarter of {the ginger}. Press into a lined {pan 20x30} tin and bake for {time2}, until light brown."
   top: "Melt {the fat+syrup} with {the icing} and the rest of {the ginger}. Pour over the hot base, cut into bars while warm and leave to set for {time2}."
+  tips: "Make the topping while the base bakes: they only bond if both are hot."
 es:
   title: Ginger crunch neozelandés
   base: "Bate {el butter+sugar}. Añade {el flour+powder} con un cuarto {del ginger}. Compacta en un molde forrado de {pan 20x30} y hornea {time2}, hasta dorar."
   top: "Funde {el fat+syrup} con {el icing} y el resto {del ginger}. Vierte sobre la base caliente, corta en barritas y deja endurecer {time2}."
+  tips: "Prepara la cobertura mientras se hornea la base: solo se unen si ambas están calientes."
 pt:
   title: Ginger crunch neozelandês
   base: "Bata {o butter+sugar}. Junte {o flour+powder} com um quarto {do ginger}. Aperte em uma forma forrada de {pan 20x30} e asse por {time2}, até dourar."
   top: "Derreta {o fat+syrup} com {o icing} e o restante {do ginger}. Despeje sobre a base quente, corte em barrinhas e deixe firmar por {time2}."
+  tips: "Faça a cobertura enquanto a base assa: só aderem se ambas estiverem quentes."
 fr:
   title: Ginger crunch néo-zélandais
   base: "Battez {le butter+sugar}. Incorporez {le flour+powder} avec un quart {du ginger}. Tassez dans un moule chemisé de {pan 20x30} et faites dorer {time2} au four."
   top: "Faites fondre {le fat+syrup} avec {le icing} et le reste {du ginger}. Versez sur le fond chaud, coupez en barres et laissez figer {time2}."
+  tips: "Préparez le glaçage pendant que le fond cuit : ils n'adhèrent que s'ils sont chauds tous les deux."
 de:
   title: Neuseeländische Ingwerschnitten
   base: "{Den butter+sugar} hell schlagen. {Den flour+powder} sowie ein Viertel {vom ginger} unterkneten. In eine ausgelegte Form ({pan 20x30}) drücken und {time2} hellbraun backen."
   top: "{Den fat+syrup} mit {dem icing} und dem Rest {vom ginger} schmelzen. Auf den heißen Boden gießen, warm in Riegel schneiden und {time2} fest werden lassen."
+  tips: "Den Guss kochen, während der Boden backt: Beide verbinden sich nur heiß."
 it:
   title: Ginger crunch neozelandese
   base: "Montate {il butter+sugar}. Unite {il flour+powder} con un quarto {del ginger}. Pressate in uno stampo foderato da {pan 20x30} e dorate in forno {time2}."
   top: "Sciogliete {il fat+syrup} con {il icing} e il resto {del ginger}. Versate sulla base calda, tagliate a barrette e fate rassodare {time2}."
+  tips: "Preparate la glassa mentre la base cuoce: aderiscono solo se sono entrambe calde."

@@ -16,28 +16,34 @@ en:
   dough: "Rub half of {the butter} into {the flour}, stir in {the milk} and roll lightly into {3 cm} balls."
   sauce: "Bring {the syrup+sugar+water} with the rest of {the butter} to the boil in a wide pan."
   poach: "Add the balls, cover and simmer gently for {time}, until doubled and a skewer comes out clean. Serve in the sauce."
+  tips: "Leave room between the balls and keep the lid on: the steam cooks their tops."
 es:
   title: Bolitas australianas en almíbar
   dough: "Frota la mitad {del butter} con {el flour}, añade {el milk} y forma bolas de {3 cm} sin apretar."
   sauce: "Hierve {el syrup+sugar+water} con el resto {del butter} en una olla ancha."
   poach: "Añade las bolas, tapa y cuece {time} a fuego suave, hasta que doblen su tamaño y un palillo salga limpio. Sirve con la salsa."
+  tips: "Deja espacio entre las bolas y no destapes: el vapor las cocina por arriba."
 pt:
   title: Bolinhos australianos em calda
   dough: "Esfarele metade {do butter} com {o flour}, junte {o milk} e faça bolinhas de {3 cm} sem apertar."
   sauce: "Ferva {o syrup+sugar+water} com o restante {do butter} em uma panela larga."
   poach: "Junte as bolinhas, tampe e cozinhe em fogo baixo por {time}, até dobrarem e um palito sair limpo. Sirva com a calda."
+  tips: "Deixe espaço entre as bolinhas e não abra a panela: é o vapor que cozinha a parte de cima."
 fr:
   title: Dumplings australiens au sirop
   dough: "Sablez la moitié {du butter} avec {le flour}, ajoutez {le milk} et roulez des boules de {3 cm} sans tasser."
   sauce: "Faites bouillir {le syrup+sugar+water} avec le reste {du butter} dans une sauteuse."
   poach: "Ajoutez les boules, couvrez et laissez frémir {time}, jusqu'à ce qu'elles doublent et qu'une pique ressorte sèche. Servez dans la sauce."
+  tips: "Espacez les boules et ne soulevez pas le couvercle : c'est la vapeur qui cuit le dessus."
 de:
   title: Australische Sirupklößchen
   dough: "{Den butter} zur Hälfte mit {dem flour} verreiben, {den milk} einrühren und lockere Kugeln von {3 cm} rollen."
   sauce: "{Den syrup+sugar+water} mit dem übrigen Fett in einem weiten Topf aufkochen."
   poach: "Die Kugeln darin zugedeckt {time} leise köcheln, bis sie doppelt so groß sind und ein Stäbchen sauber bleibt. In der Sauce servieren."
+  tips: "Die Kugeln mit Abstand einlegen und den Deckel nicht heben: Der Dampf gart die Oberseite."
 it:
   title: Gnocchi dolci australiani allo sciroppo
   dough: "Sabbiate metà {del butter} con {il flour}, unite {il milk} e formate palline di {3 cm} senza pressare."
   sauce: "Fate bollire {il syrup+sugar+water} con il resto {del butter} in un tegame largo."
   poach: "Unite le palline, coprite e fate sobbollire {time}, finché raddoppiano e uno stecchino esce pulito. Servite con la salsa."
+  tips: "Distanziate le palline e non sollevate il coperchio: è il vapore a cuocerle in superficie."

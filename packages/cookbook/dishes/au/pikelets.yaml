@@ -14,29 +14,35 @@ en:
   title: Pikelets
   mix: "Whisk {the egg+milk} into {the flour+sugar} to make a thick, smooth batter."
   fry: "Grease a pan with {the butter} over a medium heat and drop in spoonfuls. Turn when bubbles burst on top, and cook until golden underneath."
+  tips: "Drop the batter from the tip of the spoon for neat rounds, and wrap the cooked ones in a cloth to keep them soft."
   serve: "With {strawberry-jam} and {whipped-cream}."
 es:
   title: Pikelets
   mix: "Bate {el egg+milk+flour+sugar} hasta obtener una masa espesa y lisa."
   fry: "Unta una sartén con {el butter} a fuego medio y echa la masa a cucharadas. Voltea cuando revienten las burbujas y dora el otro lado."
+  tips: "Deja caer la masa desde la punta de la cuchara para que salgan redondos, y tápalos con un paño para que no se sequen."
   serve: "Con {strawberry-jam} y {whipped-cream}."
 pt:
   title: Pikelets
   mix: "Bata {o egg+milk+flour+sugar} até obter uma massa grossa e lisa."
   fry: "Unte uma frigideira com {o butter} em fogo médio e pingue colheradas de massa. Vire quando as bolhas estourarem e doure o outro lado."
+  tips: "Deixe a massa cair da ponta da colher para saírem redondos e cubra os prontos com um pano, para não secarem."
   serve: "Com {strawberry-jam} e {whipped-cream}."
 fr:
   title: Pikelets
   mix: "Fouettez {le egg+milk+flour+sugar} en une pâte épaisse et lisse."
   fry: "Graissez une poêle avec {le butter} à feu moyen et déposez des cuillerées de pâte. Retournez quand les bulles éclatent et dorez l'autre face."
+  tips: "Versez la pâte par la pointe de la cuillère pour qu'ils soient bien ronds, et gardez-les moelleux sous un linge."
   serve: "Avec {du strawberry-jam} et {du whipped-cream}."
 de:
   title: Pikelets
   mix: "{Den egg+milk+flour+sugar} zu einem dicken, glatten Teig verquirlen."
   fry: "Eine Pfanne bei mittlerer Hitze mit {dem butter} fetten und den Teig löffelweise hineinsetzen. Wenden, sobald Blasen platzen, und goldgelb backen."
+  tips: "Den Teig von der Löffelspitze laufen lassen, so werden sie rund. Unter einem Tuch bleiben sie weich."
   serve: "Mit {strawberry-jam} und {whipped-cream}."
 it:
   title: Pikelets
   mix: "Sbattete {il egg+milk+flour+sugar} in una pastella densa e liscia."
   fry: "Ungete una padella con {il butter} a fuoco medio e versate la pastella a cucchiaiate. Girate quando le bolle scoppiano e dorate l'altro lato."
+  tips: "Fate cadere la pastella dalla punta del cucchiaio perché vengano tondi, e teneteli morbidi sotto un telo."
   serve: "Con {strawberry-jam} e {whipped-cream}."

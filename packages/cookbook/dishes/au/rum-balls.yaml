@@ -15,23 +15,29 @@ en:
   aka: [rum balls]
   mix: "Stir {the biscuit+cocoa+milk+rum} with half of {the coconut}. Leave in the fridge for {time2} to firm up."
   roll: "With damp hands, roll into {3 cm} balls and coat in the rest of {the coconut}."
+  tips: "They taste better the next day and keep for a week in the fridge. The alcohol is not cooked off, so they are for adults."
 es:
   title: Bolitas de ron australianas
   mix: "Mezcla {el biscuit+cocoa+milk+rum} con la mitad {del coconut}. Refrigera {time2} para que tome cuerpo."
   roll: "Con las manos húmedas, forma bolas de {3 cm} y rebózalas en el resto {del coconut}."
+  tips: "Mejoran al día siguiente y duran una semana en frío. El alcohol no se evapora, así que son para adultos."
 pt:
   title: Bolinhas de rum australianas
   mix: "Misture {o biscuit+cocoa+milk+rum} com metade {do coconut}. Deixe firmar na geladeira por {time2}."
   roll: "Com as mãos úmidas, faça bolinhas de {3 cm} e passe no restante {do coconut}."
+  tips: "Ficam melhores no dia seguinte e duram uma semana na geladeira. O álcool não evapora, por isso são para adultos."
 fr:
   title: Boules au rhum australiennes
   mix: "Mélangez {le biscuit+cocoa+milk+rum} avec la moitié {du coconut}. Laissez raffermir {time2} au frais."
   roll: "Les mains humides, formez des boules de {3 cm} et roulez-les dans le reste {du coconut}."
+  tips: "Meilleures le lendemain, elles se gardent une semaine au frais. L'alcool ne s'évapore pas : réservez-les aux adultes."
 de:
   title: Australische Rumkugeln
   mix: "{Den coconut} zur Hälfte mit {dem biscuit+cocoa+milk+rum} verrühren. Im Kühlschrank {time2} anziehen lassen."
   roll: "Mit feuchten Händen Kugeln von {3 cm} rollen und im Rest {vom coconut} wälzen."
+  tips: "Sie schmecken am nächsten Tag besser und halten gekühlt eine Woche. Der Alkohol bleibt erhalten, also nichts für Kinder."
 it:
   title: Palline al rum australiane
   mix: "Mescolate {il biscuit+cocoa+milk+rum} con metà {del coconut}. Fate rassodare {time2} in frigorifero."
   roll: "Con le mani umide formate palline di {3 cm} e rotolatele nel resto {del coconut}."
+  tips: "Sono migliori il giorno dopo e durano una settimana in frigorifero. L'alcol non evapora, quindi sono per adulti."

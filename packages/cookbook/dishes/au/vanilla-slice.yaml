@@ -23,33 +23,39 @@ en:
   thicken: "Whisk {the yolk+sugar+starch} smooth with {the cream}, then add {the milk+vanilla}. Whisk over a medium heat for {time}, until very thick and bubbling."
   set: "Lay one sheet in the lined tin, spread with the hot filling and press the other on top. Cool, then chill for {time}."
   glaze: "Mix {the icing} with [the pulp of {the passion}//a little water] and spread on top. Once set, cut with a serrated knife."
+  tips: "Cut the top sheet into portions before laying it on, and the filling will not squeeze out when you slice."
 es:
   title: Milhojas australiano de vainilla
   bake: "Corta {el pastry} en dos láminas para un molde de {pan 22x22}. Pincha y hornea {time} entre dos bandejas, hasta dorar bien."
   thicken: "Bate {el yolk+sugar+starch} con {el cream} y añade {el milk+vanilla}. Cuece {time} a fuego medio, batiendo, hasta que espese mucho y borbotee."
   set: "Pon una lámina en el molde forrado, extiende el relleno caliente y cubre con la otra. Deja enfriar y refrigera {time}."
   glaze: "Mezcla {el icing} con [la pulpa {del passion}//un poco de agua] y extiende encima. Cuando seque, corta con un cuchillo de sierra."
+  tips: "Corta la lámina de arriba en porciones antes de colocarla y el relleno no se saldrá al servir."
 pt:
   title: Mil-folhas australiano de baunilha
   bake: "Corte {o pastry} em duas placas para uma forma de {pan 22x22}. Fure e asse entre duas assadeiras por {time}, até dourar bem."
   thicken: "Bata {o yolk+sugar+starch} com {o cream} e junte {o milk+vanilla}. Mexa em fogo médio por {time}, até engrossar bem e borbulhar."
   set: "Ponha uma placa na forma forrada, espalhe o recheio quente e cubra com a outra. Deixe esfriar e leve à geladeira por {time}."
   glaze: "Misture {o icing} com [a polpa {do passion}//um pouco de água] e espalhe por cima. Quando secar, corte com faca de serra."
+  tips: "Corte a placa de cima em porções antes de a colocar, e o recheio não escapa ao servir."
 fr:
   title: Millefeuille australien à la vanille
   bake: "Taillez {le pastry} en deux abaisses pour un moule de {pan 22x22}. Piquez et faites bien dorer {time} entre deux plaques."
   thicken: "Fouettez {le yolk+sugar+starch} avec {le cream}, puis ajoutez {le milk+vanilla}. Fouettez {time} à feu moyen, jusqu'à ce que l'appareil soit très épais et bouillonne."
   set: "Posez une abaisse dans le moule chemisé, étalez l'appareil chaud et couvrez de l'autre. Laissez refroidir et réfrigérez {time}."
   glaze: "Délayez {le icing} avec [la pulpe {du passion}//un peu d'eau] et étalez dessus. Une fois le glaçage pris, coupez au couteau-scie."
+  tips: "Prédécoupez l'abaisse du dessus avant de la poser : la garniture ne s'échappera pas à la coupe."
 de:
   title: Australische Vanilleschnitten
   bake: "Aus {dem pastry} zwei Platten für eine Form ({pan 22x22}) schneiden. Einstechen und zwischen zwei Blechen {time} goldbraun backen."
   thicken: "{Den yolk+sugar+starch} mit {dem cream} glatt rühren, {den milk+vanilla} zugeben. Bei mittlerer Hitze {time} rühren, bis die Masse sehr dick ist und blubbert."
   set: "Eine Platte in die ausgelegte Form legen, die heiße Masse aufstreichen und die zweite andrücken. Abkühlen lassen und {time} kalt stellen."
   glaze: "{Den icing} mit [dem Mark {vom passion}//wenig Wasser] anrühren und aufstreichen. Fest werden lassen und mit dem Sägemesser schneiden."
+  tips: "Die obere Platte vor dem Auflegen in Portionen teilen, dann quillt beim Schneiden nichts heraus."
 it:
   title: Millefoglie australiana alla vaniglia
   bake: "Ricavate {dal pastry} due fogli per uno stampo da {pan 22x22}. Bucherellate e dorate in forno {time} tra due teglie."
   thicken: "Sbattete {il yolk+sugar+starch} con {il cream} e unite {il milk+vanilla}. Mescolate {time} a fuoco medio, finché è molto denso e sobbolle."
   set: "Mettete un foglio nello stampo foderato, stendete il ripieno caldo e coprite con l'altro. Fate raffreddare e lasciate {time} in frigorifero."
   glaze: "Stemperate {il icing} con [la polpa {del passion}//poca acqua] e spalmate sopra. Quando è asciutta, tagliate con un coltello seghettato."
+  tips: "Tagliate in porzioni il foglio superiore prima di posarlo: il ripieno non uscirà al taglio."

@@ -18,23 +18,29 @@ en:
   title: Bloody Caesar
   edge: "Wet the rims of tall glasses with {the lime}, dip in {the rim} and fill with {the ice}."
   stir: "Add {the vodka+juice+sauce+hot} with the strained liquid from {the clam}, keeping the solids for another dish. Stir well[ and stand {the celery} in the glass]."
+  tips: "Stir rather than shake: shaking makes it frothy and thin."
 es:
   title: Cóctel Bloody Caesar
   edge: "Moja el borde de vasos altos con {el lime}, pásalo por {el rim} y llena con {el ice}."
   stir: "Añade {el vodka+juice+sauce+hot} y solo el líquido colado {del clam}. Remueve bien[ y decora con {el celery}]."
+  tips: "Mézclalo con cuchara: en coctelera queda espumoso y aguado."
 pt:
   title: Bloody Caesar
   edge: "Molhe a borda de copos altos com {o lime}, passe {no rim} e encha com {o ice}."
   stir: "Junte {o vodka+juice+sauce+hot} e só o líquido coado {do clam}. Mexa bem[ e decore com {o celery}]."
+  tips: "Misture com colher: na coqueteleira fica espumoso e aguado."
 fr:
   title: Bloody César
   edge: "Humectez le bord de grands verres avec {le lime}, passez-le dans {le rim} et ajoutez {le ice}."
   stir: "Versez {le vodka+juice+sauce+hot}, ainsi que le seul jus filtré {du clam}. Remuez bien[ et décorez avec {le celery}]."
+  tips: "Mélangez à la cuillère : au shaker, il devient mousseux et aqueux."
 de:
   title: Bloody Caesar
   edge: "Den Rand hoher Gläser mit {dem lime} anfeuchten, in {den rim} tauchen und {den ice} einfüllen."
   stir: "{Den vodka+juice+sauce+hot} zugießen. {Den clam} abseihen und nur den Sud zugeben. Gut umrühren[ und mit {dem celery} garnieren]."
+  tips: "Rühren statt schütteln, sonst wird der Drink schaumig und wässrig."
 it:
   title: Bloody Caesar
   edge: "Inumidite il bordo di bicchieri alti con {il lime}, passatelo {nel rim} e riempite con {il ice}."
   stir: "Versate {il vodka+juice+sauce+hot} e solo il liquido filtrato {del clam}. Mescolate bene[ e decorate con {il celery}]."
+  tips: "Mescolate con il cucchiaio: nello shaker diventa schiumoso e acquoso."

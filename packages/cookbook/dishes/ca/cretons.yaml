@@ -17,29 +17,35 @@ en:
   title: Cretons (Quebec pork spread)
   simmer: "Mash {the pork+onion+cinnamon+allspice+salt+pepper} into {the milk} in a cold pan. Cover and simmer very gently for {time}, stirring often, until cooked through but not browned."
   thicken: "Stir in {the breadcrumbs} and cook uncovered for {time}. Mash well, pack into pots and cool."
+  tips: "Season well, as cold dulls the taste. Eat within four days, or freeze in small pots."
   serve: "For breakfast, on toasted {bread} with {mustard}."
 es:
   title: Cretons de Quebec
   simmer: "Deshaz {el pork+onion+cinnamon+allspice+salt+pepper} en {el milk}, en frío. Tapa y cuece {time} a fuego mínimo, removiendo a menudo, hasta que la carne esté bien hecha sin dorarse."
   thicken: "Añade {el breadcrumbs} y cuece {time} sin tapa. Aplasta bien, reparte en tarros y deja enfriar."
+  tips: "Sazona bien, porque el frío apaga el sabor. Consume en cuatro días o congela en porciones."
   serve: "En el desayuno, sobre {bread} con {mustard}."
 pt:
   title: Cretons do Quebec
   simmer: "Desmanche {o pork+onion+cinnamon+allspice+salt+pepper} {no milk}, a frio. Tampe e deixe em fogo mínimo por {time}, mexendo sempre, até cozinhar por completo sem dourar."
   thicken: "Junte {o breadcrumbs} e cozinhe sem tampa por {time}. Amasse bem, aperte em potinhos e deixe esfriar."
+  tips: "Tempere bem, pois o frio apaga o sabor. Consuma em quatro dias ou congele em porções."
   serve: "De manhã, sobre {bread} com {mustard}."
 fr:
   title: Cretons
   simmer: "Défaites à froid {le pork+onion+cinnamon+allspice+salt+pepper} dans {le milk}. Couvrez et laissez mijoter {time} à feu très doux en remuant souvent, jusqu'à ce que la viande soit cuite à cœur sans colorer."
   thicken: "Ajoutez {le breadcrumbs} et cuisez {time} à découvert. Écrasez bien, tassez dans des ramequins et laissez refroidir."
+  tips: "Assaisonnez bien, car le froid atténue le goût. Mangez-les sous quatre jours ou congelez-les en petits pots."
   serve: "Le matin, sur des rôties, avec {du mustard}."
 de:
   title: Cretons aus Québec
   simmer: "{Den pork+onion+cinnamon+allspice+salt+pepper} im kalten Topf mit {dem milk} verrühren. Zugedeckt {time} ganz leise köcheln und oft rühren, bis das Fleisch durchgegart, aber nicht gebräunt ist."
   thicken: "{Den breadcrumbs} einrühren und offen {time} kochen. Gut zerdrücken, in Töpfchen füllen und abkühlen lassen."
+  tips: "Kräftig würzen, Kälte dämpft den Geschmack. Binnen vier Tagen essen oder portionsweise einfrieren."
   serve: "Zum Frühstück auf {bread} mit {mustard}."
 it:
   title: Cretons del Québec
   simmer: "Stemperate a freddo {il pork+onion+cinnamon+allspice+salt+pepper} {nel milk}. Coprite e cuocete {time} al minimo, mescolando spesso, finché la carne è ben cotta ma non rosolata."
   thicken: "Unite {il breadcrumbs} e cuocete {time} senza coperchio. Schiacciate bene, pressate in vasetti e fate raffreddare."
+  tips: "Condite bene, perché il freddo smorza il sapore. Consumate entro quattro giorni o congelate in porzioni."
   serve: "A colazione, su {bread} con {mustard}."

@@ -18,29 +18,35 @@ en:
   sauce: "Cook {the flour} in {the butter} for {time}, stirring, until brown. Whisk in {the stock+ketchup+paprika} and simmer for {time2}."
   warm: "Heat {the chicken} in a third of the sauce until piping hot. Boil {the pea} for {time} and drain."
   build: "Sandwich the meat in {the bread}, flood with the remaining sauce and top with {the pea}."
+  tips: "Use leftovers from a roast, and add their juices to the sauce. Serve on warm plates."
 es:
   title: Hot chicken de Quebec
   sauce: "Tuesta {el flour} en {el butter} {time}, removiendo, hasta que oscurezca. Añade batiendo {el stock+ketchup+paprika} y cuece {time2}."
   warm: "Calienta bien {el chicken} en un tercio de la salsa. Hierve {el pea} {time} y escurre."
   build: "Rellena {el bread} con la carne, baña con el resto de la salsa y corona con {el pea}."
+  tips: "Aprovecha las sobras de un asado y añade el fondo de cocción a la salsa. Sirve en platos calientes."
 pt:
   title: Hot chicken do Quebec
   sauce: "Toste {o flour} {no butter} por {time}, mexendo, até escurecer. Junte {o stock+ketchup+paprika}, batendo, e cozinhe por {time2}."
   warm: "Aqueça bem {o chicken} em um terço do molho. Ferva {o pea} por {time} e escorra."
   build: "Recheie {o bread} com a carne, cubra com o restante do molho e finalize com {o pea}."
+  tips: "Aproveite as sobras de um assado e junte o líquido dele ao molho. Sirva em pratos aquecidos."
 fr:
   title: Hot chicken québécois
   aka: [hot chicken]
   sauce: "Faites brunir {le flour} {time} dans {le butter} en remuant. Incorporez {le stock+ketchup+paprika} au fouet et laissez mijoter {time2}."
   warm: "Réchauffez bien {le chicken} dans un tiers de la sauce. Faites bouillir {le pea} {time} et égouttez."
   build: "Garnissez {le bread} de viande, refermez, nappez du reste de sauce et couronnez avec {le pea}."
+  tips: "Utilisez les restes d'un rôti et ajoutez son jus à la sauce. Servez dans des assiettes chaudes."
 de:
   title: Hot Chicken aus Québec
   sauce: "{Den flour} mit {dem butter} {time} unter Rühren braun rösten. {Den stock+ketchup+paprika} einrühren und {time2} köcheln lassen."
   warm: "{Den chicken} in einem Drittel der Sauce gut erhitzen. {Den pea} {time} kochen und abgießen."
   build: "{Den bread} mit dem Fleisch belegen, zusammenklappen, mit der übrigen Sauce übergießen und {den pea} daraufgeben."
+  tips: "Ideal für Bratenreste: Den Bratensaft mit in die Sauce geben und auf warmen Tellern servieren."
 it:
   title: Hot chicken del Québec
   sauce: "Fate scurire {il flour} {nel butter} per {time}, mescolando. Unite {il stock+ketchup+paprika} con la frusta e cuocete {time2}."
   warm: "Scaldate bene {il chicken} in un terzo della salsa. Lessate {il pea} per {time} e scolate."
   build: "Farcite {il bread} con la carne, coprite con la salsa rimasta e completate con {il pea}."
+  tips: "Usate gli avanzi di un arrosto e unite il suo fondo alla salsa. Servite in piatti caldi."

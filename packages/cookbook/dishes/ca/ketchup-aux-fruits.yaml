@@ -18,29 +18,35 @@ en:
   title: Quebec fruit ketchup
   simmer: "Bring {the tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt} to the boil. Simmer uncovered for {time}, stirring more often as it thickens, until no liquid pools."
   pot: "Spoon into scalded jars and cool. Keep in the fridge and use within a month."
+  tips: "Wait a few days before opening a jar: the sharpness mellows."
   serve: "With tourtière or pâté chinois."
 es:
   title: Chutney de frutas de Quebec
   simmer: "Lleva a ebullición {el tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cuece {time} sin tapa, removiendo más al final, hasta que no quede líquido suelto."
   pot: "Pasa a frascos escaldados y deja enfriar. Guarda en frío y consume antes de un mes."
+  tips: "Espera unos días antes de probarlo: la acidez se suaviza."
   serve: "Con tourtière o pâté chinois."
 pt:
   title: Ketchup de frutas do Quebec
   simmer: "Ferva {o tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cozinhe sem tampa por {time}, mexendo mais no fim, até não sobrar líquido solto."
   pot: "Passe para potes escaldados e deixe esfriar. Guarde na geladeira por até um mês."
+  tips: "Espere alguns dias antes de provar: a acidez suaviza."
   serve: "Com tourtière ou pâté chinois."
 fr:
   title: Ketchup aux fruits
   simmer: "Portez à ébullition {le tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Laissez mijoter {time} à découvert, en remuant surtout à la fin, jusqu'à épaississement."
   pot: "Versez dans des pots ébouillantés et laissez refroidir. Gardez au réfrigérateur un mois au plus."
+  tips: "Attendez quelques jours avant d'ouvrir un pot : l'acidité s'adoucit."
   serve: "Avec la tourtière ou le pâté chinois."
 de:
   title: Früchteketchup aus Québec
   simmer: "{Den tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt} aufkochen. Offen {time} dick einköcheln, gegen Ende öfter rühren."
   pot: "In ausgekochte Gläser füllen und abkühlen lassen. Im Kühlschrank höchstens einen Monat aufbewahren."
+  tips: "Vor dem Öffnen einige Tage ziehen lassen, dann wird die Säure milder."
   serve: "Zu Tourtière oder Pâté chinois."
 it:
   title: Ketchup di frutta del Québec
   simmer: "Portate a bollore {il tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Fate addensare {time} senza coperchio, mescolando più spesso alla fine."
   pot: "Versate in vasetti sbollentati e fate raffreddare. Conservate in frigorifero al massimo un mese."
+  tips: "Aspettate qualche giorno prima di aprire un vasetto: l'acidità si attenua."
   serve: "Con tourtière o pâté chinois."

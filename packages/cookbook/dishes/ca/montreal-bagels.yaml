@@ -22,33 +22,39 @@ en:
   shape: "Roll pieces into ropes {23 cm} long and {2 cm} thick. Loop each round your hand and roll the ends together, leaving a large hole."
   poach: "Boil {the water+honey}. Poach the rings for {time} a side, drain and press both sides into {the sesame}."
   bake: "Bake on a lined tray for {time}, turning halfway, until well browned."
+  tips: "They go stale within a day. Slice and freeze the rest, then toast from frozen."
 es:
   title: Bagels de Montreal
   knead: "Amasa {el flour+yeast+sugar+egg+oil+warm+salt} {time}, hasta obtener una masa firme. Tapa y deja reposar {time2}."
   shape: "Forma cordones de {23 cm} de largo y {2 cm} de grosor. Une los extremos haciéndolos rodar y deja un agujero grande."
   poach: "Hierve {el water+honey}. Escalda los aros {time} por lado, escurre y reboza en {el sesame}."
   bake: "Hornea {time} sobre papel, volteando a la mitad, hasta que estén bien dorados."
+  tips: "Se endurecen en un día. Congela abiertos los que sobren y tuéstalos sin descongelar."
 pt:
   title: Bagels de Montreal
   knead: "Sove {o flour+yeast+sugar+egg+oil+warm+salt} por {time}, até obter uma massa firme. Cubra e deixe descansar por {time2}."
   shape: "Faça cordões de {23 cm} de comprimento e {2 cm} de espessura. Una as pontas, rolando, e deixe um furo grande."
   poach: "Ferva {o water+honey}. Escalde as argolas por {time} de cada lado, escorra e passe {no sesame}."
   bake: "Asse em assadeira forrada por {time}, virando na metade, até dourar bem."
+  tips: "Endurecem em um dia. Congele os que sobrarem já abertos e toste sem descongelar."
 fr:
   title: Bagels de Montréal
   knead: "Pétrissez {le flour+yeast+sugar+egg+oil+warm+salt} {time} en une pâte ferme. Couvrez et laissez reposer {time2}."
   shape: "Roulez des cordons de {23 cm} de long et {2 cm} d'épaisseur. Soudez les bouts en les roulant, en laissant un grand trou."
   poach: "Faites bouillir {le water+honey}. Pochez les anneaux {time} par face, égouttez et passez dans {le sesame}."
   bake: "Enfournez {time} sur une plaque chemisée, en retournant à mi-cuisson, jusqu'à belle coloration."
+  tips: "Ils rassissent en un jour. Congelez le surplus déjà tranché et grillez-le sans décongeler."
 de:
   title: Montreal-Bagels
   knead: "{Den flour+yeast+sugar+egg+oil+warm+salt} {time} zu einem festen Teig kneten. Zugedeckt {time2} ruhen lassen."
   shape: "Stränge von {23 cm} Länge und {2 cm} Dicke rollen und zu Ringen mit großem Loch schließen."
   poach: "{Den water+honey} aufkochen. Die Ringe {time} pro Seite darin sieden, abtropfen lassen und {im sesame} wenden."
   bake: "Auf Backpapier {time} kräftig braun backen, nach der Hälfte der Zeit wenden."
+  tips: "Sie werden binnen eines Tages hart. Übrige aufgeschnitten einfrieren und gefroren toasten."
 it:
   title: Bagel di Montréal
   knead: "Lavorate {il flour+yeast+sugar+egg+oil+warm+salt} per {time} in un impasto sodo. Coprite e fate riposare {time2}."
   shape: "Formate cordoni lunghi {23 cm} e spessi {2 cm} e chiudeteli ad anello, lasciando un foro grande."
   poach: "Fate bollire {il water+honey}. Scottate gli anelli {time} per lato, scolate e passateli {nel sesame}."
   bake: "Infornate su carta forno per {time}, girando a metà, finché sono ben dorati."
+  tips: "Induriscono in un giorno. Congelate quelli avanzati già tagliati e tostateli senza scongelarli."

@@ -17,31 +17,37 @@ en:
   title: Canadian beaver tail pastries
   knead: "Knead {the flour+yeast+milk+butter+salt} with a quarter of {the sugar} for {time}, until smooth."
   fry: "Stretch pieces into thin ovals {18 cm} long and fry singly for {time} a side, until golden. Drain and toss while hot in {the cinnamon} mixed with the rest of {the sugar}."
+  tips: "Hold each one under with tongs, so that it stays flat and browns evenly."
   serve: "With a squeeze of {lemon.sg}."
 es:
   title: Colas de castor canadienses
   knead: "Amasa {el flour+yeast+milk+butter+salt} con un cuarto {del sugar} {time}, hasta que la masa quede lisa."
   fry: "Estira porciones en óvalos finos de {18 cm} y dóralos de uno en uno, {time} por lado. Escurre y reboza en caliente con {el cinnamon} y el resto {del sugar}."
+  tips: "Mantenlas sumergidas con unas pinzas para que queden planas y se doren por igual."
   serve: "Con unas gotas de {lemon.sg}."
 pt:
   title: Caudas de castor canadenses
   knead: "Sove {o flour+yeast+milk+butter+salt} com um quarto {do sugar} por {time}, até alisar."
   fry: "Estique porções em ovais finos de {18 cm} e doure um por vez, {time} de cada lado. Escorra e passe ainda quentes {no cinnamon} com o restante {do sugar}."
+  tips: "Mantenha a massa submersa com uma pinça, para ficar plana e dourar por igual."
   serve: "Com gotas de {lemon.sg}."
 fr:
   title: Queues de castor
   knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec un quart {du sugar}, en une pâte lisse."
   fry: "Étirez des pâtons en ovales minces de {18 cm} et dorez-les un à un, {time} par face. Égouttez et passez à chaud dans un mélange {de cinnamon} et du reste {du sugar}."
+  tips: "Maintenez-les immergées avec une pince pour qu'elles restent plates et dorent uniformément."
   serve: "Avec un filet de {lemon.sg}."
 de:
   title: Kanadische Biberschwänze
   knead: "{Den flour+yeast+milk+butter+salt} mit einem Viertel {vom sugar} {time} glatt kneten."
   fry: "Teigstücke zu dünnen Ovalen von {18 cm} ziehen und einzeln {time} pro Seite goldbraun frittieren. Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und sie heiß darin wenden."
+  tips: "Mit einer Zange untertauchen, so bleiben sie flach und bräunen gleichmäßig."
   serve: "Mit einem Spritzer {lemon.sg}."
 it:
   title: Code di castoro canadesi
   knead: "Impastate {il flour+yeast+milk+butter+salt} con un quarto {del sugar} per {time}, finché l'impasto è liscio."
   fry: "Tirate ovali sottili di {18 cm} e dorateli uno alla volta, {time} per lato. Scolate e passateli caldi nel resto {del sugar} mescolato con {il cinnamon}."
+  tips: "Tenetele immerse con una pinza, perché restino piatte e dorino in modo uniforme."
   serve: "Con qualche goccia di {lemon.sg}."
 pt-PT:
   title: Caudas de castor canadianas

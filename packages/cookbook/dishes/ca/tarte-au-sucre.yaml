@@ -17,23 +17,29 @@ en:
   aka: [sugar pie]
   fill: "Line a {pan 23} pie dish with {the pastry}. Mix {the sugar+flour}, whisk in {the cream+egg+vanilla} until smooth and pour in."
   bake: "Bake on the lowest shelf for {time}, until bubbling at the edge with a slight wobble in the middle. Leave to set for {time2}."
+  tips: "Do not prick the base, or the filling seeps under it. Bake on a preheated tray to crisp the bottom and catch drips."
 es:
   title: Tarta de azúcar de Quebec
   fill: "Forra un molde de {pan 23} con {el pastry}. Mezcla {el sugar+flour}, incorpora {el cream+egg+vanilla} sin dejar grumos y vierte."
   bake: "Hornea {time} en la parte baja, hasta que el borde burbujee y el centro tiemble apenas. Deja cuajar {time2}."
+  tips: "No pinches la base, o el relleno se colará debajo. Hornea sobre una bandeja precalentada para que el fondo quede crujiente."
 pt:
   title: Torta de açúcar do Quebec
   fill: "Forre uma forma de {pan 23} com {o pastry}. Misture {o sugar+flour}, incorpore {o cream+egg+vanilla} até ficar liso e despeje."
   bake: "Asse na parte baixa do forno por {time}, até a borda borbulhar e o centro tremer de leve. Deixe firmar por {time2}."
+  tips: "Não fure a base, ou o recheio escorre por baixo. Asse sobre uma assadeira já quente para o fundo ficar crocante."
 fr:
   title: Tarte au sucre québécoise
   fill: "Foncez un moule de {pan 23} avec {le pastry}. Mélangez {le sugar+flour}, incorporez {le cream+egg+vanilla} au fouet et versez."
   bake: "Cuisez {time} dans le bas du four, jusqu'à ce que le bord bouillonne et que le centre tremble à peine. Laissez figer {time2}."
+  tips: "Ne piquez pas le fond, la garniture passerait dessous. Cuisez sur une plaque préchauffée pour qu'il soit croustillant."
 de:
   title: Zuckertarte aus Québec
   fill: "Eine Form ({pan 23}) mit {dem pastry} auslegen. {Den sugar+flour} mischen, mit {dem cream+egg+vanilla} glatt rühren und einfüllen."
   bake: "Unten im Ofen {time} backen, bis der Rand blubbert und die Mitte nur leicht wackelt. {time2} fest werden lassen."
+  tips: "Den Boden nicht einstechen, sonst läuft die Füllung darunter. Auf einem vorgeheizten Blech wird er knusprig."
 it:
   title: Crostata allo zucchero del Québec
   fill: "Foderate uno stampo da {pan 23} con {il pastry}. Mescolate {il sugar+flour}, incorporate {il cream+egg+vanilla} con la frusta e versate."
   bake: "Cuocete {time} nella parte bassa del forno, finché il bordo sobbolle e il centro trema appena. Fate rassodare {time2}."
+  tips: "Non bucherellate la base, o il ripieno cola sotto. Cuocete su una teglia già calda per un fondo croccante."

@@ -16,29 +16,35 @@ en:
   aka: [rice pudding]
   mix: "Grease a baking dish with {the butter}, stir in {the rice+sugar+milk+cream} and dust with {the nutmeg}."
   bake: "Bake for {time}, stir once, then leave for {time2} more, until it has a brown skin and still wobbles."
+  tips: "Do not rinse the grains: their starch thickens the pudding, which firms up further as it cools."
   serve: "With a spoonful of {strawberry-jam}."
 es:
   title: Arroz con leche al horno inglés
   mix: "Unta una fuente con {el butter}, mezcla en ella {el rice+sugar+milk+cream} y espolvorea {el nutmeg}."
   bake: "Hornea {time}, remueve y deja {time2} más, hasta que tenga una piel dorada y aún tiemble."
+  tips: "No laves los granos: su almidón espesa el postre, que toma más cuerpo al enfriarse."
   serve: "Con una cucharada de {strawberry-jam}."
 pt:
   title: Arroz-doce de forno inglês
   mix: "Unte um refratário com {o butter}, misture nele {o rice+sugar+milk+cream} e polvilhe {o nutmeg}."
   bake: "Asse por {time}, mexa e deixe mais {time2}, até formar uma película dourada e ainda tremer."
+  tips: "Não lave os grãos: o amido engrossa o doce, que ainda encorpa ao esfriar."
   serve: "Com uma colher de {strawberry-jam}."
 fr:
   title: Riz au lait au four à l'anglaise
   mix: "Graissez un plat avec {le butter}, mélangez-y {le rice+sugar+milk+cream} et poudrez avec {le nutmeg}."
   bake: "Enfournez {time}, remuez, puis laissez encore {time2}, jusqu'à ce qu'une peau dorée couvre un cœur tremblotant."
+  tips: "Ne rincez pas les grains : leur amidon lie le dessert, qui épaissit encore en tiédissant."
   serve: "Avec une cuillerée {de strawberry-jam}."
 de:
   title: Englischer Ofenmilchreis
   mix: "Eine Auflaufform mit {dem butter} fetten, {den rice+sugar+milk+cream} darin verrühren und mit {dem nutmeg} bestreuen."
   bake: "{time} backen, umrühren und noch {time2} garen, bis sich eine braune Haut bildet und die Mitte noch wackelt."
+  tips: "Die Körner nicht waschen: Ihre Stärke bindet, und beim Abkühlen dickt alles noch nach."
   serve: "Mit einem Löffel {strawberry-jam}."
 it:
   title: Budino di riso al forno inglese
   mix: "Ungete una pirofila con {il butter}, mescolatevi {il rice+sugar+milk+cream} e spolverate con {il nutmeg}."
   bake: "Infornate per {time}, mescolate e lasciate altri {time2}, finché ha una pellicola dorata e trema ancora."
+  tips: "Non sciacquate i chicchi: il loro amido addensa il dolce, che si rassoda ancora raffreddandosi."
   serve: "Con un cucchiaio di {strawberry-jam}."

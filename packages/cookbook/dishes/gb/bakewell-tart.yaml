@@ -19,28 +19,34 @@ en:
   blind: "Line a {pan 23} tart tin with {the pastry}. Bake under paper and weights for {time}, then uncovered for {time2}."
   fill: "Beat {the butter+sugar} until pale, then add {the egg+almond+extract}. Spread {the jam} over the base and cover right to the edge with the mixture."
   bake: "[Scatter with {the flakes}. ]Bake for {time}, until golden and springy. Cool in the tin."
+  tips: "Dot the filling over in small spoonfuls and spread it from the edge inwards, so that the layers do not mix."
 es:
   title: Tarta Bakewell
   blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
   fill: "Bate {el butter+sugar} y añade {el egg+almond+extract}. Unta la base con {el jam} y cubre hasta el borde con la mezcla."
   bake: "[Reparte {el flakes}. ]Hornea {time}, hasta que esté dorada y firme. Deja enfriar en el molde."
+  tips: "Reparte el relleno a cucharaditas y extiéndelo del borde al centro, para que las capas no se mezclen."
 pt:
   title: Torta Bakewell
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
   fill: "Bata {o butter+sugar} e junte {o egg+almond+extract}. Espalhe {o jam} na base e cubra até a borda com a mistura."
   bake: "[Salpique {o flakes}. ]Asse por {time}, até dourar e firmar. Deixe esfriar na forma."
+  tips: "Distribua o recheio em pequenas colheradas e espalhe da borda para o centro, para as camadas não se misturarem."
 fr:
   title: Tarte Bakewell
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez à blanc {time} sous du papier lesté, puis {time2} à découvert."
   fill: "Crémez {le butter+sugar}, puis incorporez {le egg+almond+extract}. Étalez {le jam} sur le fond et couvrez d'appareil jusqu'au bord."
   bake: "[Répartissez {le flakes}. ]Enfournez {time}, jusqu'à ce que la tarte soit dorée et souple au toucher. Laissez refroidir dans le moule."
+  tips: "Déposez l'appareil par petites cuillerées et étalez du bord vers le centre, pour ne pas mêler les couches."
 de:
   title: Bakewell Tart
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Papier und Gewichten {time} blindbacken, dann {time2} ohne."
   fill: "{Den butter+sugar} cremig schlagen, {den egg+almond+extract} unterrühren. {Den jam} auf den Boden streichen und bis zum Rand mit der Masse bedecken."
   bake: "[Mit {dem flakes} bestreuen. ]{time} goldbraun backen, bis die Füllung federt. In der Form abkühlen lassen."
+  tips: "Die Masse in Klecksen verteilen und vom Rand zur Mitte streichen, so mischen sich die Schichten nicht."
 it:
   title: Crostata Bakewell
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco {time} con carta e pesi, poi {time2} senza."
   fill: "Montate {il butter+sugar} e unite {il egg+almond+extract}. Spalmate {il jam} sul fondo e coprite fino al bordo con il composto."
   bake: "[Distribuite {il flakes}. ]Infornate per {time}, finché è dorata ed elastica. Fate raffreddare nello stampo."
+  tips: "Distribuite il composto a cucchiaini e stendetelo dal bordo al centro, perché gli strati non si mescolino."

@@ -18,34 +18,40 @@ en:
   simmer: "Bring {the lamb} to the boil in {the water} with {the salt}. Skim, cover and simmer for {time}, until tender. Lift out and take the meat off the bone."
   roots: "Skim off the fat, add {the potato+swede+carrot} and simmer for {time}."
   finish: "Return the meat with {the leek+parsley} and cook for {time}."
+  tips: "Chill it overnight: the flavour deepens and the fat lifts off in one piece."
   serve: "The next day, with {bread} and a wedge of {cheese}."
 es:
   title: Cawl galés
   simmer: "Hierve {el lamb} en {el water} con {el salt}. Espuma, tapa y cuece {time}, hasta que se ablande. Saca y deshuesa."
   roots: "Desgrasa, añade {el potato+swede+carrot} y cuece {time}."
   finish: "Devuelve la carne con {el leek+parsley} y cuece {time}."
+  tips: "Refrigéralo toda la noche: gana sabor y la grasa se retira de una pieza."
   serve: "Al día siguiente, con {bread} y {cheese}."
 pt:
   title: Cawl galês
   simmer: "Ferva {o lamb} {no water} com {o salt}. Retire a espuma, tampe e cozinhe por {time}, até amaciar. Retire e desosse."
   roots: "Tire a gordura, junte {o potato+swede+carrot} e cozinhe por {time}."
   finish: "Devolva a carne com {o leek+parsley} e cozinhe por {time}."
+  tips: "Deixe na geladeira de um dia para o outro: ganha sabor e a gordura sai inteira."
   serve: "No dia seguinte, com {bread} e {cheese}."
 fr:
   title: Cawl gallois
   simmer: "Portez {le lamb} à ébullition dans {le water} avec {le salt}. Écumez, couvrez et laissez frémir {time}, jusqu'à tendreté. Sortez la viande et désossez-la."
   roots: "Dégraissez, ajoutez {le potato+swede+carrot} et cuisez {time}."
   finish: "Remettez la viande avec {le leek+parsley} et cuisez {time}."
+  tips: "Réfrigérez-le une nuit : il gagne en goût et la graisse se retire d'un bloc."
   serve: "Le lendemain, avec {du bread} et {du cheese}."
 de:
   title: Walisischer Cawl
   simmer: "{Den lamb} {im water} mit {dem salt} aufkochen, abschäumen und zugedeckt {time} weich köcheln. Herausheben und vom Knochen lösen."
   roots: "Entfetten, {den potato+swede+carrot} zugeben und {time} köcheln lassen."
   finish: "Das Fleisch mit {dem leek+parsley} zugeben und {time} garen."
+  tips: "Über Nacht kalt stellen: Der Geschmack wird voller, und das Fett lässt sich am Stück abheben."
   serve: "Am nächsten Tag, mit {bread} und {cheese}."
 it:
   title: Cawl gallese
   simmer: "Portate a bollore {il lamb} {nel water} con {il salt}. Schiumate, coprite e cuocete {time}, finché la carne è tenera. Prelevatela e disossatela."
   roots: "Sgrassate, unite {il potato+swede+carrot} e cuocete {time}."
   finish: "Rimettete la carne con {il leek+parsley} e cuocete {time}."
+  tips: "Tenetelo una notte in frigorifero: acquista sapore e il grasso si toglie in blocco."
   serve: "Il giorno dopo, con {bread} e {cheese}."

@@ -20,28 +20,34 @@ en:
   fry: "Brown {the chicken} in {the butter} for {time}. Add {the leek} and soften for {time2}."
   sauce: "Stir in {the flour}, then {the stock+cream+mustard}. Simmer for {time}, until thick and the meat is cooked through. Season with {salt} and cool in a pie dish for {time2}."
   bake: "Cover with {the pastry}, crimp and cut a vent.[ Brush with {the egg}.] Bake for {time}, until risen and deep gold."
+  tips: "Keep the pastry in the fridge until the filling has cooled: on a hot filling it melts instead of rising."
 es:
   title: "Pastel inglés de pollo y {leek.sg}"
   fry: "Dora {el chicken} en {el butter} {time}. Añade {el leek} y rehoga {time2}."
   sauce: "Agrega {el flour} y luego {el stock+cream+mustard}. Cuece {time}, hasta que espese y la carne esté bien hecha. Ajusta de {salt} y enfría {time2} en una fuente."
   bake: "Cubre con {el pastry}, sella y haz un corte.[ Pinta con {el egg}.] Hornea {time}, hasta que suba y se dore."
+  tips: "Guarda la masa en frío hasta que el relleno se enfríe: sobre uno caliente se derrite en vez de subir."
 pt:
   title: "Torta inglesa de frango com {leek.sg}"
   fry: "Doure {o chicken} {no butter} por {time}. Junte {o leek} e refogue por {time2}."
   sauce: "Misture {o flour} e depois {o stock+cream+mustard}. Ferva por {time}, até engrossar e a carne cozinhar por completo. Acerte {o salt} e deixe esfriar em um refratário por {time2}."
   bake: "Cubra com {o pastry}, aperte a borda e faça um corte.[ Pincele com {o egg}.] Asse por {time}, até crescer e dourar."
+  tips: "Deixe a massa na geladeira até o recheio esfriar: sobre um recheio quente, derrete em vez de crescer."
 fr:
   title: Tourte anglaise au poulet et aux poireaux
   fry: "Dorez {le chicken} {time} dans {le butter}. Ajoutez {le leek} et faites fondre {time2}."
   sauce: "Ajoutez {le flour}, puis {le stock+cream+mustard}. Laissez épaissir {time}, jusqu'à ce que la viande soit cuite à cœur. Rectifiez en {salt} et laissez refroidir {time2} dans un plat."
   bake: "Couvrez avec {le pastry}, soudez et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à belle coloration."
+  tips: "Gardez la pâte au frais jusqu'à ce que la garniture ait refroidi : sinon, elle fond au lieu de lever."
 de:
   title: "Englischer Pie mit {chicken} und {leek}"
   fry: "{Den chicken} mit {dem butter} {time} anbraten. {Den leek} {time2} mitdünsten."
   sauce: "{Den flour}, dann {den stock+cream+mustard} einrühren. {time} köcheln, bis die Sauce dick und das Fleisch durchgegart ist. Mit {salt} würzen und in einer Form {time2} abkühlen lassen."
   bake: "Mit {dem pastry} bedecken, andrücken und einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
+  tips: "Den Teig kühlen, bis die Füllung kalt ist: Auf heißer Füllung schmilzt er, statt aufzugehen."
 it:
   title: Pasticcio inglese di pollo e porri
   fry: "Rosolate {il chicken} {nel butter} per {time}. Unite {il leek} e fate appassire {time2}."
   sauce: "Aggiungete {il flour}, poi {il stock+cream+mustard}. Fate addensare {time}, finché la carne è ben cotta. Regolate di {salt} e fate raffreddare {time2} in una pirofila."
   bake: "Coprite con {il pastry}, sigillate e incidete al centro.[ Spennellate con {il egg}.] Infornate per {time}, finché è gonfio e dorato."
+  tips: "Tenete la pasta in frigorifero finché il ripieno è freddo: su un ripieno caldo si scioglie invece di gonfiarsi."

@@ -18,28 +18,34 @@ en:
   base: "Rub {the butter} into {the flour+sugar}. Press into a lined {pan 20x20} tin, prick and bake for {time2}, until pale gold."
   boil: "Melt {the fat+brown} with {the milk}, then bubble gently for {time2}, stirring constantly, until thick and amber. Spread over the base and cool."
   top: "Cover with {the chocolate} and leave to set for {time}. Cut into squares with a hot knife."
+  tips: "Score the top before it is fully hard, and cut at room temperature, so that it does not crack."
 es:
   title: Shortbread millonario
   base: "Frota {el butter} con {el flour+sugar}. Compacta en un molde forrado de {pan 20x20}, pincha y hornea {time2}, hasta que tome color."
   boil: "Funde {el fat+brown} con {el milk} y hierve suavemente {time2}, sin dejar de remover, hasta que espese y se dore. Extiende sobre la base y deja enfriar."
   top: "Cubre con {el chocolate} y deja endurecer {time}. Corta en cuadrados con un cuchillo caliente."
+  tips: "Marca la cobertura antes de que endurezca del todo y corta a temperatura ambiente, para que no se agriete."
 pt:
   title: Shortbread milionário
   base: "Esfarele {o butter} com {o flour+sugar}. Aperte em uma forma forrada de {pan 20x20}, fure e asse por {time2}, até dourar de leve."
   boil: "Derreta {o fat+brown} com {o milk} e ferva em fogo baixo por {time2}, mexendo sempre, até engrossar e dourar. Espalhe na base e deixe esfriar."
   top: "Cubra com {o chocolate} e deixe firmar por {time}. Corte em quadrados com uma faca quente."
+  tips: "Marque a cobertura antes de endurecer por completo e corte à temperatura ambiente, para não rachar."
 fr:
   title: Shortbread millionnaire
   base: "Sablez {le butter} avec {le flour+sugar}. Tassez dans un moule chemisé de {pan 20x20}, piquez et faites blondir {time2} au four."
   boil: "Faites fondre {le fat+brown} avec {le milk}, puis laissez bouillonner {time2} sans cesser de remuer, jusqu'à une teinte ambrée. Étalez sur le fond et laissez refroidir."
   top: "Nappez avec {le chocolate} et laissez figer {time}. Coupez en carrés avec une lame chaude."
+  tips: "Marquez les parts avant que le nappage ne durcisse et coupez à température ambiante, pour ne pas le fendre."
 de:
   title: Millionaire's Shortbread
   base: "{Den butter} mit {dem flour+sugar} verreiben. In eine ausgelegte Form ({pan 20x20}) drücken, einstechen und {time2} hellgelb backen."
   boil: "{Den fat+brown} mit {dem milk} schmelzen und unter ständigem Rühren {time2} dick und bernsteinfarben köcheln. Auf den Boden streichen und abkühlen lassen."
   top: "Mit {dem chocolate} überziehen und {time} fest werden lassen. Mit einem heißen Messer in Quadrate schneiden."
+  tips: "Den Guss anritzen, bevor er ganz fest ist, und bei Zimmertemperatur schneiden, dann bricht er nicht."
 it:
   title: Shortbread del milionario
   base: "Sabbiate {il butter} con {il flour+sugar}. Pressate in uno stampo foderato da {pan 20x20}, bucherellate e infornate {time2}, finché è appena dorato."
   boil: "Sciogliete {il fat+brown} con {il milk} e fate sobbollire {time2}, mescolando sempre, finché è denso e ambrato. Stendete sulla base e fate raffreddare."
   top: "Coprite con {il chocolate} e fate solidificare {time}. Tagliate a quadrotti con una lama calda."
+  tips: "Incidete la copertura prima che indurisca e tagliate a temperatura ambiente, perché non si crepi."

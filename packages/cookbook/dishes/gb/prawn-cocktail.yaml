@@ -17,25 +17,31 @@ en:
   title: "{prawn.sg} cocktail with Marie Rose sauce"
   sauce: "Stir {the mayonnaise+ketchup+lemon+hot} together and fold in {the prawn}."
   build: "Divide {the lettuce} between glasses and pile the mixture on top.[ Dust with {the paprika}.] Serve cold."
+  tips: "Dry everything well and assemble just before serving, or the sauce turns watery."
 es:
   title: "Cóctel de {prawn} con salsa rosa"
   sauce: "Mezcla {el mayonnaise+ketchup+lemon+hot} e incorpora {el prawn}."
   build: "Reparte {el lettuce} en copas y pon la mezcla encima.[ Espolvorea {el paprika}.] Sirve frío."
+  tips: "Seca bien todo y monta las copas justo antes de servir, o la salsa quedará aguada."
 pt:
   title: Coquetel de camarão
   sauce: "Misture {o mayonnaise+ketchup+lemon+hot} e envolva {o prawn}."
   build: "Distribua {o lettuce} em taças e ponha a mistura por cima.[ Polvilhe {o paprika}.] Sirva gelado."
+  tips: "Seque tudo bem e monte só na hora de servir, ou o molho fica aguado."
 fr:
   title: Cocktail de crevettes
   sauce: "Mélangez {le mayonnaise+ketchup+lemon+hot} et incorporez {le prawn}."
   build: "Répartissez {le lettuce} dans des coupes et dressez le mélange dessus.[ Poudrez avec {le paprika}.] Servez bien frais."
+  tips: "Épongez bien le tout et dressez au dernier moment, sinon la sauce se détrempe."
 de:
   title: "{prawn~cocktail}"
   aka: [Krabbencocktail, Shrimpscocktail]
   sauce: "{Den mayonnaise+ketchup+lemon+hot} verrühren und {den prawn} unterheben."
   build: "{Den lettuce} auf Gläser verteilen und die Mischung daraufgeben.[ Mit {dem paprika} bestäuben.] Kalt servieren."
+  tips: "Alles gut trocknen und erst kurz vor dem Servieren anrichten, sonst verwässert die Sauce."
 it:
   title: Cocktail di gamberetti
   aka: [cocktail di gamberi]
   sauce: "Mescolate {il mayonnaise+ketchup+lemon+hot} e incorporate {il prawn}."
   build: "Distribuite {il lettuce} nelle coppe e adagiatevi il composto.[ Spolverate con {il paprika}.] Servite freddo."
+  tips: "Asciugate bene tutto e componete all'ultimo, o la salsa si annacqua."

@@ -19,28 +19,34 @@ en:
   simmer: "Boil {the lamb+barley+peas} in {the stock} for {time}, skimming. Cover and simmer for {time2}."
   veg: "Add {the carrot+swede+leek} and simmer for {time}, until everything is soft."
   finish: "[Lift out {the lamb}, shred and return to the pot. ][Add {the kale}. ]Simmer for a last {time} and season with {salt}."
+  tips: "It thickens a lot overnight, so loosen it with water when reheating."
 es:
   title: Sopa escocesa de cebada
   simmer: "Hierve {el lamb+barley+peas} en {el stock} {time}, espumando. Tapa y cuece {time2} a fuego suave."
   veg: "Añade {el carrot+swede+leek} y cuece {time}, hasta que todo esté tierno."
   finish: "[Saca {el lamb}, desmenuza y devuelve a la olla. ][Agrega {el kale}. ]Cuece {time} más y ajusta de {salt}."
+  tips: "Espesa mucho de un día para otro: aligérala con agua al recalentar."
 pt:
   title: Sopa escocesa de cevada
   simmer: "Ferva {o lamb+barley+peas} {no stock} por {time}, retirando a espuma. Tampe e cozinhe em fogo baixo por {time2}."
   veg: "Junte {o carrot+swede+leek} e cozinhe por {time}, até tudo amaciar."
   finish: "[Retire {o lamb}, desfie e devolva à panela. ][Junte {o kale}. ]Cozinhe por mais {time} e acerte {o salt}."
+  tips: "Engrossa muito de um dia para o outro: junte água ao reaquecer."
 fr:
   title: Soupe écossaise à l'orge
   simmer: "Faites bouillir {le lamb+barley+peas} {time} dans {le stock} en écumant. Couvrez et laissez frémir {time2}."
   veg: "Ajoutez {le carrot+swede+leek} et cuisez {time}, jusqu'à ce que tout soit tendre."
   finish: "[Sortez {le lamb}, effilochez et remettez dans la soupe. ][Ajoutez {le kale}. ]Cuisez encore {time} et rectifiez en {salt}."
+  tips: "Elle épaissit beaucoup en une nuit : allongez-la d'eau en la réchauffant."
 de:
   title: Schottische Graupensuppe
   simmer: "{Den lamb+barley+peas} {im stock} {time} kochen und abschäumen. Zugedeckt {time2} köcheln lassen."
   veg: "{Den carrot+swede+leek} zugeben und {time} weich köcheln."
   finish: "[{Den lamb} herausheben, zerzupfen und zurückgeben. ][{Den kale} zugeben. ]Noch {time} köcheln und mit {salt} abschmecken."
+  tips: "Über Nacht dickt sie stark nach, deshalb beim Aufwärmen mit Wasser verdünnen."
 it:
   title: Zuppa scozzese d'orzo
   simmer: "Fate bollire {il lamb+barley+peas} {nel stock} per {time}, schiumando. Coprite e fate sobbollire {time2}."
   veg: "Unite {il carrot+swede+leek} e cuocete {time}, finché tutto è tenero."
   finish: "[Prelevate {il lamb}, sfilacciate e rimettete in pentola. ][Unite {il kale}. ]Cuocete altri {time} e regolate di {salt}."
+  tips: "In una notte si addensa molto: allungatela con acqua quando la scaldate."

@@ -16,29 +16,35 @@ en:
   title: Spotted dick
   mix: "Stir {the flour+fat+currant+sugar+zest} with {the milk} to a soft dough. Shape a fat roll, wrap loosely in pleated baking paper and foil, and tie the ends."
   steam: "Steam, covered, for {time}, topping up the water, until risen and firm. Unwrap and slice thickly."
+  tips: "Handle the dough lightly and top up only with boiling water, or the pudding turns heavy."
   serve: "With hot {custard}."
 es:
   title: Spotted dick
   mix: "Mezcla {el flour+fat+currant+sugar+zest} con {el milk}. Forma un rollo grueso, envuélvelo con holgura en papel de horno y de aluminio, y ata los extremos."
   steam: "Cuece al vapor {time}, con tapa y reponiendo agua, hasta que crezca y esté firme. Corta en rodajas gruesas."
+  tips: "Trabaja poco la masa y repón solo con agua hirviendo, o quedará pesado."
   serve: "Caliente, con {custard}."
 pt:
   title: Spotted dick
   mix: "Misture {o flour+fat+currant+sugar+zest} com {o milk}. Modele um rolo grosso, embrulhe com folga em papel-manteiga e alumínio e amarre as pontas."
   steam: "Cozinhe no vapor por {time}, com tampa e repondo a água, até crescer e firmar. Corte em fatias grossas."
+  tips: "Trabalhe pouco a massa e reponha só com água fervente, ou fica pesado."
   serve: "Quente, com {custard}."
 fr:
   title: Spotted dick
   mix: "Mélangez {le flour+fat+currant+sugar+zest} avec {le milk}. Formez un gros rouleau, emballez-le sans serrer de papier cuisson et d'aluminium, et ficelez les bouts."
   steam: "Cuisez {time} à la vapeur en complétant l'eau, jusqu'à ce qu'il soit gonflé et ferme. Coupez en tranches épaisses."
+  tips: "Travaillez peu la pâte et ne complétez qu'à l'eau bouillante, sinon il sera lourd."
   serve: "Chaud, avec {du custard}."
 de:
   title: Spotted Dick
   mix: "{Den flour+fat+currant+sugar+zest} mit {dem milk} verrühren. Eine dicke Rolle formen, locker in Backpapier und Alufolie wickeln und die Enden zubinden."
   steam: "Zugedeckt {time} dämpfen, bis die Rolle aufgegangen und fest ist, dabei Wasser nachfüllen. In dicke Scheiben schneiden."
+  tips: "Den Teig nur kurz bearbeiten und nur kochendes Wasser nachfüllen, sonst wird er schwer."
   serve: "Heiß mit {custard}."
 it:
   title: Spotted dick
   mix: "Mescolate {il flour+fat+currant+sugar+zest} con {il milk}. Formate un grosso rotolo, avvolgetelo senza stringere in carta forno e alluminio e legate le estremità."
   steam: "Cuocete a vapore {time}, rabboccando l'acqua, finché è gonfio e sodo. Tagliate a fette spesse."
+  tips: "Lavorate poco l'impasto e rabboccate solo con acqua bollente, o verrà pesante."
   serve: "Caldo, con {custard}."

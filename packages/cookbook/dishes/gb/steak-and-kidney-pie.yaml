@@ -20,28 +20,34 @@ en:
   brown: "Brown {the beef+kidney} in batches in {the oil} for {time}. Add {the onion} and fry for {time2}."
   stew: "Stir in {the flour}, then {the stock+sauce}. Simmer half covered for {time}, until tender. Season with {salt} and cool in a pie dish for {time2}."
   bake: "Cover with {the pastry}, crimp and cut a vent.[ Brush with {the egg}.] Bake for {time}, until golden and bubbling."
+  tips: "For a milder taste, cut out every white core from {the kidney} and soak in cold water first."
 es:
   title: Pastel inglés de carne y riñones
   brown: "Dora {el beef+kidney} por tandas en {el oil} {time}. Añade {el onion} y rehoga {time2}."
   stew: "Agrega {el flour} y luego {el stock+sauce}. Cuece {time} a medio tapar, hasta que todo esté tierno. Ajusta de {salt} y enfría {time2} en una fuente."
   bake: "Cubre con {el pastry}, sella y haz un corte.[ Pinta con {el egg}.] Hornea {time}, hasta que se dore y burbujee."
+  tips: "Para un sabor más suave, quita toda la parte blanca {del kidney} y deja antes en remojo en agua fría."
 pt:
   title: Torta inglesa de carne e rim
   brown: "Doure {o beef+kidney} aos poucos {no oil} por {time}. Junte {o onion} e refogue por {time2}."
   stew: "Misture {o flour} e depois {o stock+sauce}. Cozinhe com a panela semitampada por {time}, até amaciar. Acerte {o salt} e deixe esfriar em um refratário por {time2}."
   bake: "Cubra com {o pastry}, aperte a borda e faça um corte.[ Pincele com {o egg}.] Asse por {time}, até dourar e borbulhar."
+  tips: "Para um sabor mais suave, retire toda a parte branca {do kidney} e deixe antes de molho em água fria."
 fr:
   title: Tourte au bœuf et aux rognons
   brown: "Colorez {le beef+kidney} {time} dans {le oil}, en plusieurs fois. Ajoutez {le onion} et faites revenir {time2}."
   stew: "Ajoutez {le flour}, puis {le stock+sauce}. Laissez mijoter {time} à demi couvert, jusqu'à tendreté. Rectifiez en {salt} et laissez refroidir {time2} dans un plat."
   bake: "Couvrez avec {le pastry}, soudez et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à belle coloration."
+  tips: "Pour un goût plus doux, ôtez toute la partie blanche {du kidney} et faites d'abord dégorger à l'eau froide."
 de:
   title: Steak and Kidney Pie
   brown: "{Den beef+kidney} portionsweise {im oil} {time} anbraten. {Den onion} {time2} mitbraten."
   stew: "{Den flour}, dann {den stock+sauce} einrühren. Halb zugedeckt {time} weich schmoren. Mit {salt} würzen und in einer Form {time2} abkühlen lassen."
   bake: "Mit {dem pastry} bedecken, andrücken und einschneiden.[ Mit {dem egg} bestreichen.] {time} goldbraun backen."
+  tips: "Für milderen Geschmack {den kidney} von allem Weißen befreien und vorher kalt wässern."
 it:
   title: Pasticcio di manzo e rognone
   brown: "Rosolate {il beef+kidney} {nel oil} in più riprese, per {time}. Unite {il onion} per {time2}."
   stew: "Aggiungete {il flour}, poi {il stock+sauce}. Cuocete {time} con il coperchio socchiuso, finché tutto è tenero. Regolate di {salt} e fate raffreddare {time2} in una pirofila."
   bake: "Coprite con {il pastry}, sigillate e incidete al centro.[ Spennellate con {il egg}.] Infornate per {time}, finché è ben dorato."
+  tips: "Per un gusto più delicato, eliminate tutta la parte bianca {dal kidney} e lasciate prima a bagno in acqua fredda."

@@ -15,28 +15,34 @@ en:
   blind: "Line a {pan 23} tart tin with {the pastry}. Bake under paper and weights for {time}, then uncovered for {time2}."
   fill: "Warm {the syrup} until runny. Off the heat, stir in the zest and juice of {the lemon}, then {the breadcrumbs+egg}."
   bake: "Pour into the case and bake for {time}, until golden and just set. Cool for {time2} before slicing."
+  tips: "Grate the crumbs from a day-old white loaf: the dried, packet kind sets hard."
 es:
   title: Tarta de melaza inglesa
   blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
   fill: "Entibia {el syrup}. Fuera del fuego, añade la ralladura {del lemon}, exprime encima e incorpora {el breadcrumbs+egg}."
   bake: "Vierte en la base y hornea {time}, hasta que se dore y cuaje. Espera {time2} antes de cortar."
+  tips: "Ralla la miga de un pan blanco del día anterior: el seco de paquete deja duro el relleno."
 pt:
   title: Treacle tart inglesa
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
   fill: "Amorne {o syrup}. Fora do fogo, junte as raspas e o suco {do lemon}, depois {o breadcrumbs+egg}."
   bake: "Despeje na base e asse por {time}, até dourar e firmar. Espere {time2} para cortar."
+  tips: "Rale o miolo de um pão branco da véspera: a versão seca, de pacote, endurece o recheio."
 fr:
   title: Tarte à la mélasse anglaise
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez à blanc {time} sous du papier lesté, puis {time2} à découvert."
   fill: "Tiédissez {le syrup}. Hors du feu, ajoutez le zeste et le jus {du lemon}, puis {le breadcrumbs+egg}."
   bake: "Versez sur le fond et enfournez {time}, jusqu'à ce que la garniture soit dorée et juste prise. Attendez {time2} pour couper."
+  tips: "Émiettez la mie d'un pain blanc de la veille : la version sèche en paquet durcit la garniture."
 de:
   title: Englische Siruptarte
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Papier und Gewichten {time} blindbacken, dann {time2} ohne."
   fill: "{Den syrup} erwärmen und vom Herd nehmen. Abrieb und Saft {vom lemon}, dann {den breadcrumbs+egg} einrühren."
   bake: "Einfüllen und {time} backen, bis die Füllung goldbraun und gerade fest ist. Vor dem Anschneiden {time2} abkühlen lassen."
+  tips: "Die Brösel aus Weißbrot vom Vortag reiben, mit trockenen aus der Packung wird die Füllung hart."
 it:
   title: Crostata alla melassa inglese
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco {time} con carta e pesi, poi {time2} senza."
   fill: "Intiepidite {il syrup}. Fuori dal fuoco unite scorza e succo {del lemon}, poi {il breadcrumbs+egg}."
   bake: "Versate nel guscio e infornate {time}, finché il ripieno è dorato e appena rappreso. Attendete {time2} prima di tagliare."
+  tips: "Grattugiate la mollica di un pane bianco del giorno prima: quello secco in busta indurisce il ripieno."

@@ -16,28 +16,34 @@ en:
   dough: "Rub {the butter} into {the flour+spice}. Add {the currant} and most of {the sugar}, and bind with {the egg}."
   cut: "Roll out to {7 mm} and cut {6 cm} rounds."
   griddle: "Cook in batches in a lightly greased heavy pan over a medium-low heat for {time} a side, until brown and set. Dust with the rest of {the sugar}."
+  tips: "Cook one first and break it open: if it is dark outside and doughy inside, lower the heat."
 es:
   title: Pastelitos galeses
   dough: "Frota {el butter} con {el flour+spice}. Añade {el currant} y tres cuartos {del sugar}, y liga con {el egg}."
   cut: "Estira a {7 mm} y corta discos de {6 cm}."
   griddle: "Hazlos por tandas en una sartén gruesa apenas engrasada, a fuego medio-bajo, {time} por lado, hasta dorar. Espolvorea con el resto {del sugar}."
+  tips: "Haz uno de prueba y ábrelo: si está oscuro por fuera y crudo por dentro, baja el fuego."
 pt:
   title: Bolinhos galeses
   dough: "Esfarele {o butter} com {o flour+spice}. Junte {o currant} e três quartos {do sugar} e dê liga com {o egg}."
   cut: "Abra com {7 mm} e corte discos de {6 cm}."
   griddle: "Doure aos poucos em uma frigideira grossa untada, em fogo baixo, {time} de cada lado. Polvilhe o restante {do sugar}."
+  tips: "Faça um de teste e abra: se estiver escuro por fora e cru por dentro, reduza o calor."
 fr:
   title: Welsh cakes
   dough: "Sablez {le butter} avec {le flour+spice}. Ajoutez {le currant} et les trois quarts {du sugar}, puis liez avec {le egg}."
   cut: "Abaissez à {7 mm} et découpez des disques de {6 cm}."
   griddle: "Dorez-les par fournées dans une poêle épaisse à peine graissée, à feu moyen-doux, {time} par face. Poudrez du reste {du sugar}."
+  tips: "Cuisez-en un d'abord et ouvrez-le : s'il est foncé dehors et pâteux dedans, baissez le feu."
 de:
   title: Welsh Cakes
   dough: "{Den butter} mit {dem flour+spice} verreiben. {Den currant} und drei Viertel {vom sugar} zugeben und mit {dem egg} binden."
   cut: "{7 mm} dick ausrollen und Kreise von {6 cm} ausstechen."
   griddle: "Portionsweise in einer leicht gefetteten Pfanne bei mäßiger Hitze {time} pro Seite braun backen. Mit dem Rest {vom sugar} bestreuen."
+  tips: "Erst einen zur Probe backen: Ist er außen dunkel und innen teigig, die Hitze senken."
 it:
   title: Welsh cakes
   dough: "Sabbiate {il butter} con {il flour+spice}. Unite {il currant} e tre quarti {del sugar} e legate con {il egg}."
   cut: "Stendete a {7 mm} e ricavate dischi di {6 cm}."
   griddle: "Dorateli pochi alla volta in una padella pesante appena unta, a fuoco medio-basso, {time} per lato. Spolverate con il resto {del sugar}."
+  tips: "Cuocetene uno di prova e apritelo: se è scuro fuori e crudo dentro, abbassate il fuoco."

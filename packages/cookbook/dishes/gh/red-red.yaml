@@ -22,28 +22,34 @@ en:
   fry: "Soften {the onion+ginger+hot} in {the palm} over a medium heat for {time}. Add {the tomato+salt} and cook for {time2}, until the oil rises."
   simmer: "Add {the beans+water} and simmer for {time}, crushing a few spoonfuls to thicken."
   brown: "Meanwhile, fry {the plantain} in {the oil} for {time}, until golden on both sides, and serve alongside."
+  tips: "Choose fruit with a mostly black skin: it fries soft and sweet against the hot stew."
 es:
   title: Red red ghanés
   fry: "Sofríe {el onion+ginger+hot} en {el palm} {time} a fuego medio. Añade {el tomato+salt} y cocina {time2}, hasta que suba el aceite."
   simmer: "Agrega {el beans+water} y cuece {time}, aplastando unas cucharadas para espesar."
   brown: "Mientras, fríe {el plantain} en {el oil} {time}, hasta dorar ambos lados, y sirve al lado."
+  tips: "Elige fruta de piel casi negra: al freírla queda blanda y dulce, en contraste con el picante."
 pt:
   title: Red red ganês
   fry: "Refogue {o onion+ginger+hot} {no palm} em fogo médio por {time}. Junte {o tomato+salt} e cozinhe por {time2}, até a gordura subir."
   simmer: "Acrescente {o beans+water} e cozinhe por {time}, amassando algumas colheradas para engrossar."
   brown: "Enquanto isso, frite {o plantain} {no oil} por {time}, até dourar dos dois lados, e sirva junto."
+  tips: "Escolha frutas de casca quase preta: fritas, ficam macias e doces, em contraste com o picante."
 fr:
   title: Red red ghanéen
   fry: "Faites fondre {le onion+ginger+hot} {time} dans {le palm} à feu moyen. Ajoutez {le tomato+salt} et cuisez {time2}, jusqu'à ce que l'huile remonte."
   simmer: "Ajoutez {le beans+water} et laissez mijoter {time}, en écrasant quelques cuillerées pour lier."
   brown: "Pendant ce temps, dorez {le plantain} {time} sur les deux faces dans {le oil}, et servez à côté."
+  tips: "Choisissez des fruits à la peau presque noire : frits, ils sont fondants et adoucissent le piquant."
 de:
   title: Red-Red aus Ghana
   fry: "{Den onion+ginger+hot} {im palm} bei mittlerer Hitze {time} dünsten. {Den tomato+salt} zugeben und {time2} einkochen, bis sich das Öl absetzt."
   simmer: "{Den beans+water} zugeben und {time} köcheln lassen, ein paar Löffel zum Binden zerdrücken."
   brown: "Inzwischen {den plantain} {im oil} {time} beidseitig goldbraun braten und dazu reichen."
+  tips: "Früchte mit fast schwarzer Schale wählen: Gebraten sind sie weich und süß und mildern die Schärfe."
 it:
   title: Red red ghanese
   fry: "Fate appassire {il onion+ginger+hot} {nel palm} per {time} a fuoco medio. Unite {il tomato+salt} e cuocete {time2}, finché l'olio affiora."
   simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, schiacciando qualche cucchiaiata per addensare."
   brown: "Intanto friggete {il plantain} {nel oil} per {time}, dorando i due lati, e servite accanto."
+  tips: "Scegliete frutti dalla buccia quasi nera: fritti sono morbidi e dolci, e smorzano il piccante."

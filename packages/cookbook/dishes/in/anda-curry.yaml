@@ -20,25 +20,31 @@ en:
   aka: [egg curry, egg masala]
   fry: "Brown {the onion} in {the oil} over a medium-high heat for {time}. Add {the paste+turmeric+masala+cayenne}, then {the tomato+salt}, and cook for {time2}, until the oil separates."
   simmer: "Cut shallow slits in {the egg}, add with {the water} and simmer for {time}, spooning the sauce over."
+  tips: "For more flavour, prick {the egg} after peeling and fry until blistered before adding to the sauce."
 es:
   title: Curry indio de huevos
   fry: "Dora {el onion} en {el oil} {time} a fuego medio-alto. Añade {el paste+turmeric+masala+cayenne}, luego {el tomato+salt}, y cocina {time2}, hasta que se separe el aceite."
   simmer: "Haz unos cortes en {el egg}, añade con {el water} y cuece {time}, bañando con la salsa."
+  tips: "Para más sabor, pincha {el egg} tras pelar y dora en la sartén antes de añadir a la salsa."
 pt:
   title: Anda curry de ovos
   aka: [curry de ovos, caril de ovos]
   fry: "Doure {o onion} {no oil} por {time}. Junte {o paste+turmeric+masala+cayenne}, depois {o tomato+salt}, e cozinhe por {time2}, até o óleo se separar."
   simmer: "Faça cortes rasos {no egg}, junte com {o water} e cozinhe por {time}, regando com o molho."
+  tips: "Para mais sabor, fure {o egg} depois de descascar e doure na frigideira antes de juntar ao molho."
 fr:
   title: Curry d'œufs à l'indienne
   fry: "Dorez {le onion} {time} dans {le oil} à feu assez vif. Ajoutez {le paste+turmeric+masala+cayenne}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."
   simmer: "Incisez légèrement {le egg}, ajoutez avec {le water} et laissez mijoter {time} en nappant de sauce."
+  tips: "Pour plus de goût, piquez {le egg} après écalage et faites dorer à la poêle avant d'ajouter à la sauce."
 de:
   title: Indisches Eiercurry
   aka: [Eiercurry]
   fry: "{Den onion} {im oil} bei guter Hitze {time} bräunen. {Den paste+turmeric+masala+cayenne}, dann {den tomato+salt} zugeben und {time2} einkochen, bis sich das Öl absetzt."
   simmer: "{Den egg} leicht einritzen, mit {dem water} zugeben und {time} in der Sauce köcheln lassen."
+  tips: "Für mehr Aroma {den egg} nach dem Schälen einstechen und goldbraun anbraten, erst dann in die Sauce geben."
 it:
   title: Curry di uova all'indiana
   fry: "Dorate {il onion} {nel oil} per {time} a fuoco vivace. Unite {il paste+turmeric+masala+cayenne}, poi {il tomato+salt}, e cuocete {time2}, finché l'olio affiora."
   simmer: "Incidete appena {il egg}, unite con {il water} e fate sobbollire {time}, irrorando con il sugo."
+  tips: "Per più sapore, dopo aver tolto il guscio bucherellate {il egg} e dorate in padella prima di unire al sugo."

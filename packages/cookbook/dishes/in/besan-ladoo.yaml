@@ -15,28 +15,34 @@ en:
   roast: "Melt {the ghee}, add {the besan} and stir constantly over a low heat for {time}, until runny, deep gold and fragrant."
   cool: "Scrape into a bowl and leave for {time}, until barely warm."
   shape: "Work in {the sugar+cardamom+nuts} and press into {3 cm} balls. If they slump, chill briefly and roll again."
+  tips: "Taste a cooled pinch before you stop roasting: any raw note will stay. They keep for two weeks, airtight."
 es:
   title: Besan ladoo
   roast: "Funde {el ghee}, añade {el besan} y tuesta {time} a fuego suave sin dejar de remover, hasta que la mezcla esté fluida, dorada y fragante."
   cool: "Pasa a un bol y deja templar {time}."
   shape: "Incorpora {el sugar+cardamom+nuts} y forma bolas de {3 cm}. Si se aplastan, enfríalas un poco y vuelve a redondearlas."
+  tips: "Prueba una pizca fría antes de apagar: si sabe a crudo, sigue tostando. Duran dos semanas en un recipiente hermético."
 pt:
   title: Besan ladoo
   roast: "Derreta {o ghee}, junte {o besan} e toste em fogo baixo por {time}, mexendo sempre, até a mistura ficar fluida, dourada e perfumada."
   cool: "Passe para uma tigela e deixe amornar por {time}."
   shape: "Misture {o sugar+cardamom+nuts} e faça bolinhas de {3 cm}. Se achatarem, resfrie um pouco e enrole de novo."
+  tips: "Prove uma pitada fria antes de desligar: se tiver gosto de cru, toste mais. Duram duas semanas bem fechados."
 fr:
   title: Laddus au besan
   roast: "Faites fondre {le ghee}, ajoutez {le besan} et torréfiez {time} à feu doux sans cesser de remuer, jusqu'à obtenir une pâte fluide, dorée et parfumée."
   cool: "Versez dans un bol et laissez tiédir {time}."
   shape: "Incorporez {le sugar+cardamom+nuts} et formez des boules de {3 cm}. Si elles s'affaissent, passez-les au frais et roulez-les de nouveau."
+  tips: "Goûtez une pincée refroidie avant d'arrêter : tout goût de cru resterait. Ils se gardent deux semaines en boîte hermétique."
 de:
   title: Besan Laddu
   roast: "{Den ghee} schmelzen und {den besan} darin bei milder Hitze {time} unter ständigem Rühren rösten, bis die Masse fließt, goldbraun ist und duftet."
   cool: "In einer Schüssel {time} lauwarm abkühlen lassen."
   shape: "{Den sugar+cardamom+nuts} unterkneten und Kugeln von {3 cm} formen. Laufen sie breit, kurz kühlen und nachrollen."
+  tips: "Eine abgekühlte Prise kosten und weiterrösten, solange sie roh schmeckt. Luftdicht halten sie zwei Wochen."
 it:
   title: Besan laddu
   roast: "Sciogliete {il ghee}, unite {il besan} e tostate {time} a fuoco basso, mescolando sempre, finché il composto è fluido, dorato e profumato."
   cool: "Trasferite in una ciotola e fate intiepidire {time}."
   shape: "Incorporate {il sugar+cardamom+nuts} e formate palline di {3 cm}. Se si siedono, raffreddatele un poco e arrotondatele di nuovo."
+  tips: "Assaggiate un pizzico freddo prima di spegnere: se sa di crudo, tostate ancora. Ben chiusi durano due settimane."

@@ -21,28 +21,34 @@ en:
   sear: "Fry {the okra} in half of {the oil} over a medium-high heat for {time}, until browned and no longer sticky. Lift out."
   fry: "Brown {the onion} in the remaining oil for {time}. Add {the paste+coriander+turmeric+cayenne}, then {the tomato}, and cook for {time2}."
   finish: "Add {the okra+masala+salt} and toss, uncovered, for {time}, until tender."
+  tips: "Dry the pods completely before cutting, and never add water or a lid: moisture makes them slimy."
 es:
   title: Bhindi masala
   sear: "Saltea {el okra} {time} en la mitad {del oil} a fuego medio-alto, hasta que no quede baba. Reserva."
   fry: "Dora {el onion} {time} en el resto del aceite. Añade {el paste+coriander+turmeric+cayenne}, luego {el tomato}, y cocina {time2}."
   finish: "Incorpora {el okra+masala+salt} y saltea {time} sin tapar, hasta que todo esté tierno."
+  tips: "Seca del todo las vainas antes de cortarlas y no añadas agua ni tapes: la humedad las vuelve babosas."
 pt:
   title: Bhindi masala
   sear: "Frite {o okra} em metade {do oil} em fogo alto por {time}, até dourar e perder a baba. Reserve."
   fry: "Doure {o onion} no restante do óleo por {time}. Junte {o paste+coriander+turmeric+cayenne}, depois {o tomato}, e cozinhe por {time2}."
   finish: "Acrescente {o okra+masala+salt} e salteie sem tampa por {time}, até amaciar."
+  tips: "Seque tudo muito bem antes de cortar e não junte água nem tampe: é a água que solta a baba."
 fr:
   title: Bhindi masala
   sear: "Saisissez {le okra} {time} dans la moitié {du oil} à feu assez vif, jusqu'à ce que rien ne file. Réservez."
   fry: "Dorez {le onion} {time} dans le reste d'huile. Ajoutez {le paste+coriander+turmeric+cayenne}, puis {le tomato}, et cuisez {time2}."
   finish: "Ajoutez {le okra+masala+salt} et faites sauter {time} à découvert, jusqu'à tendreté."
+  tips: "Séchez parfaitement les gousses avant de les couper, et cuisez sans eau ni couvercle : l'humidité les rend gluantes."
 de:
   title: Bhindi Masala
   sear: "{Den okra} in der Hälfte {vom oil} bei guter Hitze {time} braten, bis nichts mehr Fäden zieht. Herausnehmen."
   fry: "{Den onion} im übrigen Öl {time} bräunen. {Den paste+coriander+turmeric+cayenne}, dann {den tomato} zugeben und {time2} schmoren."
   finish: "{Den okra+masala+salt} zugeben und offen {time} gar schwenken."
+  tips: "Die Schoten vor dem Schneiden ganz trocknen und ohne Wasser und Deckel garen, Feuchtigkeit macht sie schleimig."
 it:
   title: Bhindi masala
   sear: "Rosolate {il okra} in metà {del oil} per {time} a fuoco vivace, finché non ci sono più fili. Tenete da parte."
   fry: "Dorate {il onion} nell'olio rimasto per {time}. Unite {il paste+coriander+turmeric+cayenne}, poi {il tomato}, e cuocete {time2}."
   finish: "Aggiungete {il okra+masala+salt} e saltate {time} senza coperchio, finché tutto è tenero."
+  tips: "Asciugate bene i baccelli prima di tagliarli e cuocete senza acqua né coperchio: l'umidità li rende viscidi."

@@ -21,28 +21,34 @@ en:
   marinate: "Mix {the chicken} with {the yogurt+paste+paprika+cayenne+masala+salt} and chill for {time}."
   fry: "Stir in {the starch} to coat. Fry in batches for {time}, until crisp and cooked through, and drain."
   toss: "Crisp {the leaf+hot} in a spoonful of the oil in a frying pan, then toss with the meat."
+  tips: "The coating should be a thick paste that clings. If it drips, add a little more {starch}."
 es:
   title: Pollo 65
   marinate: "Mezcla {el chicken} con {el yogurt+paste+paprika+cayenne+masala+salt} y refrigera {time}."
   fry: "Añade {el starch} y mezcla. Fríe por tandas de {time}, hasta que la carne esté crujiente y bien hecha, y escurre."
   toss: "Fríe {el leaf+hot} en una sartén con una cucharada del aceite y saltea con la carne."
+  tips: "La cobertura debe ser una pasta espesa que se adhiera. Si gotea, añade un poco más de {starch}."
 pt:
   title: Frango 65
   marinate: "Misture {o chicken} com {o yogurt+paste+paprika+cayenne+masala+salt} e leve à geladeira por {time}."
   fry: "Envolva com {o starch}. Frite aos poucos por {time}, até ficar crocante e cozido por dentro, e escorra."
   toss: "Frite {o leaf+hot} em uma frigideira com uma colher do óleo e salteie com a carne."
+  tips: "A cobertura deve ser uma pasta grossa e aderente. Se escorrer, junte um pouco mais de {starch}."
 fr:
   title: Poulet 65
   marinate: "Mélangez {le chicken} avec {le yogurt+paste+paprika+cayenne+masala+salt} et réfrigérez {time}."
   fry: "Enrobez avec {le starch}. Faites frire {time} par fournée, jusqu'à ce que la viande soit croustillante et cuite à cœur. Égouttez."
   toss: "Saisissez {le leaf+hot} à la poêle dans une cuillerée d'huile, puis faites-y sauter la viande."
+  tips: "L'enrobage doit former une pâte épaisse qui adhère. S'il coule, ajoutez un peu {de starch}."
 de:
   title: Chicken 65
   marinate: "{Den chicken} mit {dem yogurt+paste+paprika+cayenne+masala+salt} mischen und {time} kalt stellen."
   fry: "{Den starch} untermischen. Portionsweise {time} frittieren, bis das Fleisch knusprig und durchgegart ist. Abtropfen lassen."
   toss: "{Den leaf+hot} in einer Pfanne in einem Löffel Öl kross braten und das Fleisch darin schwenken."
+  tips: "Die Hülle soll als dicke Paste haften. Tropft sie, noch etwas {starch} untermischen."
 it:
   title: Pollo 65
   marinate: "Mescolate {il chicken} con {il yogurt+paste+paprika+cayenne+masala+salt} e lasciate {time} in frigorifero."
   fry: "Incorporate {il starch}. Friggete pochi pezzi alla volta per {time}, finché sono croccanti e ben cotti, e scolate."
   toss: "Soffriggete {il leaf+hot} in padella con un cucchiaio d'olio e saltatevi la carne."
+  tips: "Il rivestimento deve essere una pasta densa che aderisce. Se cola, aggiungete un po' di {starch}."

@@ -24,28 +24,34 @@ en:
   knead: "Knead {the flour+yogurt+powder} with a third of {the salt} for {time}, adding a splash of water if dry. Cover and rest for {time2}."
   chole: "Brown {the onion} well in a few spoonfuls of {the oil} for {time}. Stir in {the paste+masala}, then {the tomato+chickpea+tamarind+water} with the rest of {the salt}. Simmer for {time2}, until thick."
   fry: "Roll the dough into ovals {15 cm} long. Fry singly, pressing gently until they balloon, and turn once. Serve hot with the curry."
+  tips: "Roll on a greased board to an even thickness: thin patches and creases stop them puffing."
 es:
   title: Chole bhature
   knead: "Amasa {el flour+yogurt+powder} con un tercio {del salt} {time}, con un chorrito de agua si hace falta. Tapa y deja reposar {time2}."
   chole: "Dora bien {el onion} {time} en unas cucharadas {del oil}. Añade {el paste+masala}, luego {el tomato+chickpea+tamarind+water} con el resto {del salt}. Deja espesar {time2}."
   fry: "Estira la masa en óvalos de {15 cm}. Fríelos de uno en uno, presionando hasta que se inflen, y voltéalos. Sirve enseguida con el guiso."
+  tips: "Estira sobre una tabla engrasada con un grosor uniforme: con zonas finas o pliegues no se inflan."
 pt:
   title: Chole bhature
   knead: "Sove {o flour+yogurt+powder} com um terço {do salt} por {time}, com um pouco de água se precisar. Cubra e deixe descansar por {time2}."
   chole: "Doure bem {o onion} em algumas colheres {do oil} por {time}. Junte {o paste+masala}, depois {o tomato+chickpea+tamarind+water} com o restante {do salt}. Deixe engrossar por {time2}."
   fry: "Abra a massa em ovais de {15 cm}. Frite um por vez, pressionando até inflar, e vire. Sirva na hora com o ensopado."
+  tips: "Abra em uma tábua untada, com espessura uniforme: com partes finas ou dobras, não inflam."
 fr:
   title: Chole bhature
   knead: "Pétrissez {le flour+yogurt+powder} {time} avec un tiers {du salt}, et un filet d'eau au besoin. Couvrez et laissez reposer {time2}."
   chole: "Faites brunir {le onion} {time} dans quelques cuillerées {de oil}. Ajoutez {le paste+masala}, puis {le tomato+chickpea+tamarind+water} avec le reste {du salt}. Laissez épaissir {time2}."
   fry: "Étalez la pâte en ovales de {15 cm}. Faites-les frire un à un en appuyant pour qu'ils gonflent, puis retournez-les. Servez aussitôt avec le curry."
+  tips: "Étalez sur une planche huilée, d'épaisseur égale : les zones minces et les plis les empêchent de gonfler."
 de:
   title: Chole Bhature
   knead: "{Den flour+yogurt+powder} mit einem Drittel {vom salt} {time} kneten, bei Bedarf etwas Wasser zugeben. Zugedeckt {time2} ruhen lassen."
   chole: "{Den onion} in einigen Löffeln {oil} {time} kräftig bräunen. {Den paste+masala}, dann {den tomato+chickpea+tamarind+water} sowie den Rest {vom salt} zugeben. {time2} einkochen."
   fry: "Den Teig zu Ovalen von {15 cm} ausrollen. Einzeln frittieren, andrücken, bis sie sich aufblähen, und wenden. Heiß zum Curry reichen."
+  tips: "Auf einem geölten Brett gleichmäßig dick ausrollen: Mit dünnen Stellen oder Falten gehen sie nicht auf."
 it:
   title: Chole bhature
   knead: "Impastate {il flour+yogurt+powder} con un terzo {del salt} per {time}, con un goccio d'acqua se serve. Coprite e fate riposare {time2}."
   chole: "Rosolate bene {il onion} per {time} in qualche cucchiaio {del oil}. Unite {il paste+masala}, poi {il tomato+chickpea+tamarind+water} con il resto {del salt}. Fate addensare {time2}."
   fry: "Stendete l'impasto in ovali di {15 cm}. Friggeteli uno alla volta, premendo finché si gonfiano, e girateli. Servite subito con il curry."
+  tips: "Stendete su un piano unto a spessore uniforme: con punti sottili o pieghe non si gonfiano."

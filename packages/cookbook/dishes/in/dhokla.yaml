@@ -21,28 +21,34 @@ en:
   mix: "Set a steamer to boil. Whisk {the besan+lemon+salt} with two thirds of {the water} and half of {the oil}, until smooth."
   steam: "Stir in {the soda} and, as it foams, pour into a greased {pan 18} tin. Steam, covered, for {time}, until a skewer comes out clean."
   temper: "Let {the seed+hot+leaf} crackle in the remaining oil. Off the heat, carefully add {the sugar} and the remaining water, then boil up. Spoon over and cut into squares."
+  tips: "Grease the tin before the batter foams, and wrap the lid in a cloth, ends tied on top, so that nothing drips on it."
 es:
   title: Khaman dhokla
   mix: "Pon a hervir una vaporera. Bate {el besan+lemon+salt} con dos tercios {del water} y la mitad {del oil}, sin dejar grumos."
   steam: "Añade {el soda} y, en cuanto espume, vierte en un molde engrasado de {pan 18}. Cuece al vapor {time}, hasta que un palillo salga limpio."
   temper: "Haz crepitar {el seed+hot+leaf} en el resto del aceite. Fuera del fuego, añade con cuidado {el sugar} y el agua restante, y da un hervor. Riega y corta en cuadrados."
+  tips: "Engrasa el molde antes de que la masa espume y envuelve la tapa en un paño, anudado arriba, para que no gotee."
 pt:
   title: Khaman dhokla
   mix: "Ponha para ferver uma panela de vapor. Bata {o besan+lemon+salt} com dois terços {do water} e metade {do oil}, até alisar."
   steam: "Junte {o soda} e, assim que espumar, despeje em uma forma untada de {pan 18}. Cozinhe no vapor por {time}, até um palito sair limpo."
   temper: "Deixe {o seed+hot+leaf} estalar no restante do óleo. Fora do fogo, junte com cuidado {o sugar} e a água que sobrou, e ferva. Regue e corte em quadrados."
+  tips: "Unte a forma antes de a massa espumar e envolva a tampa em um pano, com o nó por cima, para não pingar."
 fr:
   title: Khaman dhokla
   mix: "Faites chauffer un cuit-vapeur. Fouettez {le besan+lemon+salt} avec les deux tiers {du water} et la moitié {du oil}."
   steam: "Ajoutez {le soda} et, dès que la pâte mousse, versez dans un moule huilé de {pan 18}. Cuisez {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche."
   temper: "Faites crépiter {le seed+hot+leaf} dans le reste d'huile. Hors du feu, ajoutez prudemment {le sugar} et l'eau restante, puis faites bouillir. Arrosez et coupez en carrés."
+  tips: "Huilez le moule avant que la pâte ne mousse, et nouez un linge sur le couvercle pour qu'il ne goutte pas."
 de:
   title: Khaman Dhokla
   mix: "Einen Dämpftopf aufsetzen. {Den besan+lemon+salt} mit zwei Dritteln {vom water} und der Hälfte {vom oil} glatt rühren."
   steam: "{Den soda} einrühren und den schäumenden Teig sofort in eine geölte Form ({pan 18}) gießen. {time} dämpfen, bis ein Stäbchen sauber bleibt."
   temper: "{Den seed+hot+leaf} im übrigen Öl knistern lassen. Neben dem Herd vorsichtig {den sugar} und das restliche Wasser zugeben, dann aufkochen. Darüberträufeln und in Quadrate schneiden."
+  tips: "Die Form ölen, bevor der Teig schäumt, und ein Tuch um den Deckel knoten, damit nichts herabtropft."
 it:
   title: Khaman dhokla
   mix: "Scaldate una vaporiera. Sbattete {il besan+lemon+salt} con due terzi {del water} e metà {del oil}, senza lasciare grumi."
   steam: "Unite {il soda} e, appena fa la schiuma, versate in uno stampo unto da {pan 18}. Cuocete a vapore {time}, finché uno stecchino esce pulito."
   temper: "Fate scoppiettare {il seed+hot+leaf} nell'olio rimasto. Fuori dal fuoco unite con cautela {il sugar} e l'acqua rimasta, poi fate bollire. Irrorate e tagliate a quadrotti."
+  tips: "Ungete lo stampo prima che la pastella faccia la schiuma e annodate un telo sul coperchio, perché non goccioli."

@@ -18,34 +18,40 @@ en:
   grind: "Soak {the rice+dal} separately for {time} and drain. Blend {the dal} with half of {the water} until fluffy, then {the rice} with the rest until finely grainy."
   ferment: "Mix both by hand with {the salt}. Cover and leave somewhere warm for {time}, until bubbly and nearly doubled."
   steam: "Grease idli moulds or ramekins with {the oil}, fill by two thirds and steam for {time}, until a skewer comes out clean. Unmould with a wet spoon."
+  tips: "In a cool kitchen, ferment in the oven with only its light on. Stir the risen batter as little as you can."
   serve: "With sambar and coconut chutney."
 es:
   title: Idli
   grind: "Remoja {el rice+dal} por separado {time} y escurre. Tritura {el dal} con la mitad {del water} hasta que espume, y {el rice} con el resto hasta lograr un grano fino."
   ferment: "Mezcla todo a mano con {el salt}. Tapa y deja fermentar {time} en un lugar cálido, hasta que casi doble su volumen."
   steam: "Engrasa moldes pequeños con {el oil}, llénalos a dos tercios y cuece al vapor {time}, hasta que un palillo salga limpio. Desmolda con una cuchara mojada."
+  tips: "Si hace frío, fermenta en el horno con solo la luz encendida. Después, mezcla la masa lo menos posible."
   serve: "Con sambar y chutney de coco."
 pt:
   title: Idli
   grind: "Deixe {o rice+dal} de molho separadamente por {time} e escorra. Bata {o dal} com metade {do water} até espumar, e {o rice} com o restante até ficar levemente granulado."
   ferment: "Misture tudo à mão com {o salt}. Cubra e deixe fermentar em lugar morno por {time}, até quase dobrar."
   steam: "Unte forminhas com {o oil}, encha até dois terços e cozinhe no vapor por {time}, até um palito sair limpo. Solte com uma colher molhada."
+  tips: "No frio, fermente no forno só com a luz acesa. Depois, mexa a massa o mínimo possível."
   serve: "Com sambar e chutney de coco."
 fr:
   title: Idli
   grind: "Faites tremper séparément {le rice+dal} {time}, puis égouttez. Mixez {le dal} en mousse avec la moitié {du water}, puis {le rice} avec le reste, en pâte finement granuleuse."
   ferment: "Mélangez le tout à la main avec {le salt}. Couvrez et laissez fermenter {time} au chaud : la pâte doit presque doubler."
   steam: "Graissez des ramequins avec {le oil}, remplissez-les aux deux tiers et cuisez {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche. Démoulez à la cuillère mouillée."
+  tips: "S'il fait frais, faites fermenter dans le four éteint, lampe allumée. Remuez ensuite la pâte le moins possible."
   serve: "Avec du sambar et du chutney de coco."
 de:
   title: Idli
   grind: "{Den rice+dal} getrennt {time} einweichen und abgießen. {Den dal} mit der Hälfte {vom water} luftig pürieren, {den rice} mit dem Rest feinkörnig mixen."
   ferment: "Beides von Hand mit {dem salt} mischen. Zugedeckt {time} warm stellen, bis sich der Teig fast verdoppelt hat."
   steam: "Förmchen mit {dem oil} fetten, zu zwei Dritteln füllen und {time} dämpfen, bis ein Stäbchen sauber bleibt. Mit einem nassen Löffel lösen."
+  tips: "In einer kühlen Küche im Ofen gären lassen, nur mit eingeschalteter Lampe. Den Teig danach kaum noch rühren."
   serve: "Mit Sambar und Kokoschutney."
 it:
   title: Idli
   grind: "Ammollate separatamente {il rice+dal} per {time} e scolate. Frullate {il dal} a spuma con metà {del water}, poi {il rice} con il resto, a grana fine."
   ferment: "Mescolate tutto a mano con {il salt}. Coprite e lasciate fermentare {time} al caldo, finché quasi raddoppia."
   steam: "Ungete degli stampini con {il oil}, riempiteli per due terzi e cuocete a vapore {time}, finché uno stecchino esce pulito. Sformate con un cucchiaio bagnato."
+  tips: "Se fa fresco, fate fermentare nel forno spento con la luce accesa. Poi mescolate la pastella il meno possibile."
   serve: "Con sambar e chutney di cocco."

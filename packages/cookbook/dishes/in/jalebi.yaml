@@ -22,28 +22,34 @@ en:
   batter: "Whisk {the flour+starch+yogurt+warm} to a thick, flowing batter. Cover and leave for {time}, until bubbly and slightly sour."
   syrup: "Boil {the sugar+water+saffron+lemon} for {time}, until a cooled drop pulls into a thread. Keep warm."
   fry: "Beat {the soda} into the batter and pipe thin spirals into the oil. Fry until crisp on both sides, dip briefly in the syrup and eat warm."
+  tips: "Keep the syrup warm, not hot: hot syrup softens the spirals, and cold syrup does not soak in."
 es:
   title: Jalebi
   batter: "Bate {el flour+starch+yogurt+warm} hasta obtener una masa espesa pero fluida. Tapa y deja fermentar {time}, hasta que burbujee."
   syrup: "Hierve {el sugar+water+saffron+lemon} {time}, hasta el punto de hebra. Mantén templado."
   fry: "Añade {el soda} a la masa y, con una manga, traza espirales finas en el aceite. Fríe hasta que crujan, pásalas por el almíbar y sirve."
+  tips: "Mantén el almíbar tibio: muy caliente ablanda las espirales, y frío no penetra."
 pt:
   title: Jalebi
   batter: "Bata {o flour+starch+yogurt+warm} até obter uma massa grossa, mas fluida. Cubra e deixe fermentar por {time}, até borbulhar."
   syrup: "Ferva {o sugar+water+saffron+lemon} por {time}, até o ponto de fio. Mantenha a calda morna."
   fry: "Misture {o soda} à massa e, com uma bisnaga, desenhe espirais finas no óleo. Frite até ficarem crocantes, passe pela calda e sirva."
+  tips: "Mantenha a calda morna: muito quente amolece as espirais, e fria não penetra."
 fr:
   title: Jalebi
   batter: "Fouettez {le flour+starch+yogurt+warm} en une pâte épaisse mais coulante. Couvrez et laissez fermenter {time}, jusqu'à ce qu'elle bulle."
   syrup: "Faites bouillir {le sugar+water+saffron+lemon} {time}, jusqu'au filé. Gardez au chaud."
   fry: "Ajoutez {le soda} à la pâte et pochez de fines spirales dans l'huile. Faites frire jusqu'à ce qu'elles croustillent, passez-les dans le sirop et servez tiède."
+  tips: "Gardez le sirop tiède : brûlant, il ramollit les spirales, et froid, il ne pénètre pas."
 de:
   title: Jalebi
   batter: "{Den flour+starch+yogurt+warm} zu einem dickflüssigen Teig rühren. Zugedeckt {time} stehen lassen, bis er Blasen wirft."
   syrup: "{Den sugar+water+saffron+lemon} {time} kochen, bis ein abgekühlter Tropfen einen Faden zieht. Warm halten."
   fry: "{Den soda} unter den Teig schlagen und dünne Spiralen ins Öl spritzen. Beidseitig knusprig frittieren, kurz in den Sirup tauchen und warm essen."
+  tips: "Den Sirup nur warm halten: Heiß weicht er die Spiralen auf, kalt zieht er nicht ein."
 it:
   title: Jalebi
   batter: "Sbattete {il flour+starch+yogurt+warm} in una pastella densa ma fluida. Coprite e lasciate fermentare {time}, finché fa le bolle."
   syrup: "Fate bollire {il sugar+water+saffron+lemon} per {time}, finché lo sciroppo fa il filo. Tenete in caldo."
   fry: "Unite {il soda} alla pastella e con una tasca disegnate spirali sottili nell'olio. Friggete finché sono croccanti, passatele nello sciroppo e servite."
+  tips: "Tenete lo sciroppo tiepido: bollente ammorbidisce le spirali, freddo non penetra."

@@ -16,24 +16,30 @@ en:
   aka: [cumin rice]
   fry: "Sizzle {the cumin+bay} in {the fat} over a medium heat until fragrant, then gently stir in {the rice}."
   cook: "Add {the water+salt} and bring to the boil. Cover tightly and cook over a very low heat for {time}. Leave covered for {time2} and fluff with a fork."
+  tips: "Rinse until the water runs clear and drain well, so that the grains stay separate."
 es:
   title: Arroz jeera con comino
   fry: "Fríe {el cumin+bay} en {el fat} a fuego medio hasta que perfume y rehoga {el rice} con suavidad."
   cook: "Añade {el water+salt} y lleva a ebullición. Tapa y cuece {time} a fuego mínimo. Deja reposar {time2} sin destapar y suelta con un tenedor."
+  tips: "Lava hasta que el agua salga clara y escurre bien, para que los granos queden sueltos."
 pt:
   title: Arroz jeera com cominho
   fry: "Frite {o cumin+bay} {no fat} em fogo médio até perfumar e refogue {o rice} com delicadeza."
   cook: "Junte {o water+salt} e deixe ferver. Tampe e cozinhe em fogo mínimo por {time}. Espere {time2} sem destampar e solte com um garfo."
+  tips: "Lave até a água sair limpa e escorra bem, para os grãos ficarem soltos."
 fr:
   title: Riz jeera au cumin
   fry: "Faites grésiller {le cumin+bay} dans {le fat} à feu moyen, puis nacrez délicatement {le rice}."
   cook: "Ajoutez {le water+salt} et portez à ébullition. Couvrez et cuisez {time} à feu très doux. Laissez reposer {time2} à couvert et égrenez."
+  tips: "Rincez jusqu'à ce que l'eau soit claire et égouttez bien, pour que les grains se détachent."
 de:
   title: Jeera-Reis
   aka: [Kreuzkümmelreis]
   fry: "{Den cumin+bay} {im fat} bei mittlerer Hitze anrösten, bis es duftet, dann {den rice} behutsam unterrühren."
   cook: "{Den water+salt} zugeben und aufkochen. Zugedeckt bei kleinster Hitze {time} garen, {time2} ruhen lassen und auflockern."
+  tips: "Waschen, bis das Wasser klar bleibt, und gut abtropfen lassen, dann kleben die Körner nicht."
 it:
   title: Riso jeera al cumino
   fry: "Fate sfrigolare {il cumin+bay} {nel fat} a fuoco medio, poi tostate delicatamente {il rice}."
   cook: "Unite {il water+salt} e portate a bollore. Coprite e cuocete {time} al minimo. Fate riposare {time2} senza scoprire e sgranate."
+  tips: "Sciacquate finché l'acqua è limpida e scolate bene, perché i chicchi restino sgranati."

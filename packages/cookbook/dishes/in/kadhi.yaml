@@ -20,34 +20,40 @@ en:
   whisk: "Whisk {the yogurt+besan+turmeric+ginger+salt} until free of lumps, then thin with {the water}."
   simmer: "Bring to the boil, stirring all the time so that it cannot split. Simmer gently for {time2}, until it coats the spoon."
   temper: "Sizzle {the cumin+fenugreek+hot} in {the fat} and pour over."
+  tips: "It should taste distinctly sour. If it is mild, add a squeeze of {lemon.sg} at the end."
   serve: "Over {rice}. For kadhi pakora, drop in pakoras shortly before serving."
 es:
   title: Kadhi
   whisk: "Bate {el yogurt+besan+turmeric+ginger+salt} sin dejar grumos y aligera con {el water}."
   simmer: "Lleva a ebullición removiendo siempre, para que no se corte. Cuece {time2} a fuego suave, hasta que cubra la cuchara."
   temper: "Fríe {el cumin+fenugreek+hot} en {el fat} y vierte por encima."
+  tips: "Debe ser claramente ácido. Si queda suave, añade unas gotas de {lemon.sg} al final."
   serve: "Sobre {rice}. Para un kadhi pakora, añade pakoras al final."
 pt:
   title: Kadhi
   whisk: "Bata {o yogurt+besan+turmeric+ginger+salt} sem deixar grumos e dilua com {o water}."
   simmer: "Deixe ferver mexendo sempre, para não talhar. Cozinhe em fogo baixo por {time2}, até cobrir a colher."
   temper: "Frite {o cumin+fenugreek+hot} {no fat} e despeje por cima."
+  tips: "Deve ficar bem azedinho. Se estiver suave, junte gotas de {lemon.sg} no fim."
   serve: "Sobre {rice}. Para um kadhi pakora, junte pakoras no fim."
 fr:
   title: Kadhi
   whisk: "Fouettez {le yogurt+besan+turmeric+ginger+salt} sans laisser de grumeaux, puis délayez avec {le water}."
   simmer: "Portez à ébullition en remuant sans cesse, pour que rien ne tranche. Laissez frémir {time2}, jusqu'à ce que la sauce nappe."
   temper: "Faites grésiller {le cumin+fenugreek+hot} dans {le fat} et versez dessus."
+  tips: "Il doit être franchement acidulé. S'il est trop doux, ajoutez un filet {de lemon.sg} à la fin."
   serve: "Sur {du rice}. Pour un kadhi pakora, ajoutez des pakoras à la fin."
 de:
   title: Kadhi
   whisk: "{Den yogurt+besan+turmeric+ginger+salt} klümpchenfrei verquirlen und mit {dem water} verdünnen."
   simmer: "Unter ständigem Rühren aufkochen, damit nichts gerinnt. {time2} leise sämig köcheln."
   temper: "{Den cumin+fenugreek+hot} {im fat} anrösten und darübergießen."
+  tips: "Es soll deutlich säuerlich schmecken. Ist es zu mild, zuletzt einen Spritzer {lemon.sg} zugeben."
   serve: "Über {rice}. Für Kadhi Pakora zuletzt Pakoras hineingeben."
 it:
   title: Kadhi
   whisk: "Sbattete {il yogurt+besan+turmeric+ginger+salt} senza lasciare grumi e diluite con {il water}."
   simmer: "Portate a bollore mescolando sempre, perché non si separi. Fate sobbollire {time2}, finché vela il cucchiaio."
   temper: "Fate sfrigolare {il cumin+fenugreek+hot} {nel fat} e versate sopra."
+  tips: "Deve essere decisamente acidulo. Se è blando, unite alla fine qualche goccia di {lemon.sg}."
   serve: "Con {rice}. Per il kadhi pakora, unite dei pakora alla fine."

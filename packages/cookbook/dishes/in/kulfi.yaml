@@ -16,28 +16,34 @@ en:
   reduce: "Simmer {the milk+cream} in a wide, heavy pan for {time}, stirring and scraping the sides, until reduced to about a third."
   sweeten: "Add {the sugar+cardamom+pistachio+saffron}, simmer for {time} and cool completely."
   freeze: "Freeze in covered moulds for {time}. Dip briefly in warm water to turn out."
+  tips: "Small cups work as moulds. Push in the sticks when the mixture is half frozen."
 es:
   title: Kulfi
   reduce: "Cuece {el milk+cream} {time} a fuego suave en una olla ancha, removiendo y raspando los lados, hasta reducir a un tercio."
   sweeten: "Añade {el sugar+cardamom+pistachio+saffron}, cuece {time} y deja enfriar del todo."
   freeze: "Congela {time} en moldes tapados. Para desmoldar, pásalos por agua tibia."
+  tips: "Unos vasitos sirven de molde. Clava los palitos cuando la mezcla esté medio congelada."
 pt:
   title: Kulfi
   reduce: "Ferva {o milk+cream} em fogo baixo por {time} em uma panela larga, mexendo e raspando as laterais, até reduzir a um terço."
   sweeten: "Junte {o sugar+cardamom+pistachio+saffron}, cozinhe por {time} e deixe esfriar."
   freeze: "Congele em forminhas tampadas por {time}. Passe por água morna para soltar."
+  tips: "Copinhos servem de molde. Espete os palitos quando a mistura estiver meio congelada."
 fr:
   title: Kulfi
   reduce: "Faites frémir {le milk+cream} {time} dans une large casserole, en remuant et en raclant les parois, jusqu'à ce qu'il en reste un tiers."
   sweeten: "Ajoutez {le sugar+cardamom+pistachio+saffron}, cuisez {time} et laissez refroidir."
   freeze: "Congelez {time} dans des moules couverts. Trempez-les dans l'eau tiède pour démouler."
+  tips: "De petits gobelets font de bons moules. Plantez les bâtonnets quand le mélange est à demi pris."
 de:
   title: Kulfi
   reduce: "{Den milk+cream} in einem weiten Topf {time} auf ein Drittel einköcheln, dabei rühren und den Rand abschaben."
   sweeten: "{Den sugar+cardamom+pistachio+saffron} {time} mitköcheln, dann ganz abkühlen lassen."
   freeze: "In abgedeckten Förmchen {time} gefrieren lassen. Zum Stürzen kurz in warmes Wasser tauchen."
+  tips: "Kleine Becher eignen sich als Förmchen. Die Stiele einstecken, wenn die Masse halb gefroren ist."
 it:
   title: Kulfi
   reduce: "Fate sobbollire {il milk+cream} per {time} in una pentola larga, mescolando e raschiando i bordi, finché ne resta un terzo."
   sweeten: "Unite {il sugar+cardamom+pistachio+saffron}, cuocete {time} e fate raffreddare."
   freeze: "Congelate {time} in stampini coperti. Per sformare, immergeteli un attimo in acqua tiepida."
+  tips: "Dei bicchierini vanno bene come stampi. Infilate gli stecchi quando il composto è semicongelato."

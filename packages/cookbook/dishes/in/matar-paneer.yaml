@@ -22,28 +22,34 @@ en:
   brown: "Brown {the paneer} lightly in {the oil} over a medium heat for {time} and lift out."
   fry: "Fry {the onion} in the same pan for {time}. Add {the paste+cumin+turmeric}, then {the tomato+salt}, and cook for {time2}, until the oil separates."
   simmer: "Add {the pea+water} and simmer for {time}. Stir in {the paneer+masala+cream} and heat gently for {time2}."
+  tips: "Rest the browned cubes in warm water while you make the sauce, and they stay soft."
 es:
   title: Matar paneer
   brown: "Dora ligeramente {el paneer} en {el oil} {time} a fuego medio y reserva."
   fry: "Sofríe ahí {el onion} {time}. Añade {el paste+cumin+turmeric}, luego {el tomato+salt}, y cocina {time2}, hasta que se separe el aceite."
   simmer: "Agrega {el pea+water} y cuece {time}. Incorpora {el paneer+masala+cream} y calienta {time2} a fuego suave."
+  tips: "Deja los cubos dorados en agua tibia mientras haces la salsa y seguirán tiernos."
 pt:
   title: Matar paneer
   brown: "Doure levemente {o paneer} {no oil} em fogo médio por {time} e reserve."
   fry: "Na mesma panela, refogue {o onion} por {time}. Junte {o paste+cumin+turmeric}, depois {o tomato+salt}, e cozinhe por {time2}, até o óleo se separar."
   simmer: "Acrescente {o pea+water} e cozinhe por {time}. Misture {o paneer+masala+cream} e aqueça por {time2} em fogo baixo."
+  tips: "Deixe os cubos dourados em água morna enquanto faz o molho, para ficarem macios."
 fr:
   title: Matar paneer
   brown: "Dorez légèrement {le paneer} {time} dans {le oil} à feu moyen, puis réservez."
   fry: "Faites-y revenir {le onion} {time}. Ajoutez {le paste+cumin+turmeric}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."
   simmer: "Ajoutez {le pea+water} et laissez mijoter {time}. Incorporez {le paneer+masala+cream} et chauffez {time2} à feu doux."
+  tips: "Laissez les cubes dorés dans de l'eau tiède pendant que la sauce cuit : ils resteront moelleux."
 de:
   title: Matar Paneer
   brown: "{Den paneer} {im oil} bei mittlerer Hitze {time} leicht bräunen und herausnehmen."
   fry: "{Den onion} im Bratfett {time} braten. {Den paste+cumin+turmeric}, dann {den tomato+salt} zugeben und {time2} einkochen, bis sich das Öl absetzt."
   simmer: "{Den pea+water} zugeben und {time} köcheln lassen. {Den paneer+masala+cream} einrühren und {time2} ziehen lassen."
+  tips: "Die gebratenen Würfel in warmes Wasser legen, bis die Sauce fertig ist, so bleiben sie weich."
 it:
   title: Matar paneer
   brown: "Dorate appena {il paneer} {nel oil} per {time} a fuoco medio e tenete da parte."
   fry: "Nello stesso fondo rosolate {il onion} per {time}. Unite {il paste+cumin+turmeric}, poi {il tomato+salt}, e cuocete {time2}, finché l'olio affiora."
   simmer: "Aggiungete {il pea+water} e cuocete {time}. Incorporate {il paneer+masala+cream} e scaldate {time2} a fuoco dolce."
+  tips: "Lasciate i cubetti dorati in acqua tiepida mentre preparate il sugo: resteranno morbidi."

@@ -18,29 +18,35 @@ en:
   title: Medu vada
   grind: "Grind {the dal} to a thick, smooth paste with just a few spoonfuls of {water}. Beat until a blob floats in a bowl of water, then add {the hot+ginger+leaf+peppercorn+salt}."
   fry: "With wet hands, flatten a ball of batter, poke a hole through it and slide it into the oil. Fry in batches for {time}, turning, until crisp and golden."
+  tips: "If the batter will not hold a ring, beat in a spoonful of {rice-flour}. Always make the hole, or they can burst in the pan."
   serve: "With sambar and coconut chutney."
 es:
   title: Medu vada
   grind: "Tritura {el dal} con solo unas cucharadas de {water} hasta obtener una masa espesa y lisa. Bate hasta que una pizca flote en agua y añade {el hot+ginger+leaf+peppercorn+salt}."
   fry: "Con las manos mojadas, aplana una bola de masa, hazle un agujero y deslízala en el aceite. Fríe por tandas de {time}, volteando, hasta dorar."
+  tips: "Si la masa no mantiene la forma, añade una cucharada de {rice-flour}. Haz siempre el agujero, o pueden reventar al freírse."
   serve: "Con sambar y chutney de coco."
 pt:
   title: Medu vada
   grind: "Triture {o dal} com poucas colheradas de {water} até obter uma pasta grossa e lisa. Bata até um pouco de massa boiar na água e junte {o hot+ginger+leaf+peppercorn+salt}."
   fry: "Com as mãos molhadas, achate uma bola de massa, fure o centro e deslize para o óleo. Frite aos poucos por {time}, virando, até dourar."
+  tips: "Se a massa não mantiver a forma, junte uma colher de {rice-flour}. Faça sempre o furo, ou podem estourar ao fritar."
   serve: "Com sambar e chutney de coco."
 fr:
   title: Medu vada
   grind: "Mixez {le dal} en pâte épaisse et lisse avec quelques cuillerées {de water}. Battez jusqu'à ce qu'un peu de pâte flotte dans l'eau, puis ajoutez {le hot+ginger+leaf+peppercorn+salt}."
   fry: "Les mains mouillées, aplatissez une boule de pâte, percez-la et glissez-la dans l'huile. Faites dorer {time} par fournée, en retournant."
+  tips: "Si la pâte ne se tient pas, ajoutez une cuillerée {de rice-flour}. Percez-les toujours, sinon ils peuvent éclater à la friture."
   serve: "Avec du sambar et du chutney de coco."
 de:
   title: Medu Vada
   grind: "{Den dal} mit wenigen Löffeln {water} zu einer dicken, glatten Paste mixen. Schlagen, bis ein Klecks in Wasser schwimmt, dann {den hot+ginger+leaf+peppercorn+salt} zugeben."
   fry: "Mit nassen Händen Kugeln flach drücken, ein Loch hineinstechen und ins Öl gleiten lassen. Portionsweise {time} goldbraun frittieren, dabei wenden."
+  tips: "Hält der Teig die Form nicht, einen Löffel {rice-flour} einrühren. Das Loch nie weglassen, sonst können sie beim Frittieren platzen."
   serve: "Mit Sambar und Kokoschutney."
 it:
   title: Medu vada
   grind: "Frullate {il dal} con pochi cucchiai di {water} in un composto denso e liscio. Sbattete finché un fiocco galleggia in acqua, poi unite {il hot+ginger+leaf+peppercorn+salt}."
   fry: "Con le mani bagnate appiattite una pallina, foratela e fatela scivolare nell'olio. Friggetene poche alla volta per {time}, girando, finché sono dorate."
+  tips: "Se l'impasto non tiene la forma, unite un cucchiaio di {rice-flour}. Fate sempre il foro, o possono scoppiare friggendo."
   serve: "Con sambar e chutney di cocco."

@@ -21,28 +21,34 @@ en:
   rub: "Rub {the fish} with {the turmeric+lime+salt}."
   fry: "Soften {the onion+ginger+hot+leaf} in {the oil} over a medium heat for {time}, without browning."
   poach: "Add {the milk} and bring to a bare simmer. Slip in {the fish+tomato} and poach for {time2}, swirling the pan instead of stirring, until the flesh flakes."
+  tips: "Choose firm, thick fillets, and never let the sauce boil hard, or it splits."
 es:
   title: Moilee de pescado de Kerala
   rub: "Frota {el fish} con {el turmeric+lime+salt}."
   fry: "Sofríe {el onion+ginger+hot+leaf} en {el oil} {time} a fuego medio, sin dorar."
   poach: "Añade {el milk} y calienta hasta un hervor suave. Agrega {el fish+tomato} y cuece {time2}, meciendo la olla sin remover, hasta que se separe en lascas."
+  tips: "Elige piezas gruesas y firmes, y no dejes que la salsa hierva fuerte, o se cortará."
 pt:
   title: Moilee de peixe de Kerala
   rub: "Tempere {o fish} com {o turmeric+lime+salt}."
   fry: "Refogue {o onion+ginger+hot+leaf} {no oil} em fogo médio por {time}, sem dourar."
   poach: "Junte {o milk} e aqueça até quase ferver. Acrescente {o fish+tomato} e cozinhe por {time2}, balançando a panela sem mexer, até soltar em lascas."
+  tips: "Escolha pedaços grossos e firmes e não deixe o molho ferver forte, ou ele talha."
 fr:
   title: Moilee de poisson du Kerala
   rub: "Frottez {le fish} avec {le turmeric+lime+salt}."
   fry: "Faites suer {le onion+ginger+hot+leaf} {time} dans {le oil} à feu moyen, sans coloration."
   poach: "Versez {le milk} et portez à frémissement. Pochez-y {le fish+tomato} {time2}, en secouant la sauteuse sans remuer, jusqu'à ce que la chair s'effeuille."
+  tips: "Choisissez des filets épais et fermes, et ne laissez pas la sauce bouillir fort, elle trancherait."
 de:
   title: Fisch-Moilee aus Kerala
   rub: "{Den fish} mit {dem turmeric+lime+salt} einreiben."
   fry: "{Den onion+ginger+hot+leaf} {im oil} bei mittlerer Hitze {time} glasig dünsten."
   poach: "{Den milk} angießen und zum Simmern bringen. {Den fish+tomato} darin {time2} gar ziehen lassen, dabei nur den Topf schwenken."
+  tips: "Dicke, feste Filets wählen und die Sauce nie sprudelnd kochen lassen, sonst gerinnt sie."
 it:
   title: Moilee di pesce del Kerala
   rub: "Massaggiate {il fish} con {il turmeric+lime+salt}."
   fry: "Fate appassire {il onion+ginger+hot+leaf} {nel oil} per {time} a fuoco medio, senza colorire."
   poach: "Versate {il milk} e portate a leggero bollore. Unite {il fish+tomato} e cuocete {time2}, scuotendo il tegame senza mescolare, finché la polpa si sfalda."
+  tips: "Scegliete filetti spessi e sodi e non fate bollire forte la salsa, o si separa."

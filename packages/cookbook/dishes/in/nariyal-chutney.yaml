@@ -17,29 +17,35 @@ en:
   title: Coconut chutney
   blend: "Blend {the coconut+hot+ginger+salt} with {the water} to a fine, spoonable paste."
   temper: "Heat {the oil} in a small pan, add {the seed+leaf} and let the spices crackle. Pour over the chutney and stir."
+  tips: "If you use dried flakes, soak them in the measured water before blending, or the chutney is gritty."
   serve: "With idli or dosa, on the day it is made."
 es:
   title: Chutney de coco
   blend: "Tritura {el coconut+hot+ginger+salt} con {el water} hasta obtener una crema fina."
   temper: "Calienta {el oil}, añade {el seed+leaf} y deja crepitar. Vierte sobre el chutney y mezcla."
+  tips: "Si usas ralladura seca, remójala en el agua de la receta antes de triturar, o el chutney quedará arenoso."
   serve: "Con idli o dosa, el mismo día."
 pt:
   title: Chutney de coco
   blend: "Bata {o coconut+hot+ginger+salt} com {o water} até obter um creme fino."
   temper: "Aqueça {o oil}, junte {o seed+leaf} e deixe estalar. Despeje sobre o chutney e misture."
+  tips: "Se usar flocos secos, hidrate na água da receita antes de bater, ou o chutney fica arenoso."
   serve: "Com idli ou dosa, no mesmo dia."
 fr:
   title: Chutney de coco
   blend: "Mixez {le coconut+hot+ginger+salt} avec {le water} en une crème fine."
   temper: "Chauffez {le oil}, ajoutez {le seed+leaf} et laissez crépiter. Versez sur le chutney et mélangez."
+  tips: "Avec des copeaux séchés, faites-les gonfler dans l'eau de la recette avant de mixer, sinon le chutney est granuleux."
   serve: "Le jour même, avec des idlis ou des dosas."
 de:
   title: Kokoschutney
   blend: "{Den coconut+hot+ginger+salt} mit {dem water} zu einer feinen Creme mixen."
   temper: "{Den oil} erhitzen und {den seed+leaf} darin knistern lassen. Über das Chutney gießen und verrühren."
+  tips: "Getrocknete Raspel vor dem Mixen im abgemessenen Wasser quellen lassen, sonst wird das Chutney sandig."
   serve: "Frisch zu Idli oder Dosa."
 it:
   title: Chutney di cocco
   blend: "Frullate {il coconut+hot+ginger+salt} con {il water} fino a ottenere una crema fine."
   temper: "Scaldate {il oil}, unite {il seed+leaf} e fate scoppiettare. Versate sul chutney e mescolate."
+  tips: "Se usate scaglie secche, ammollatele nell'acqua della ricetta prima di frullare, o il chutney resta sabbioso."
   serve: "In giornata, con idli o dosa."

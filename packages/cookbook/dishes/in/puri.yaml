@@ -16,34 +16,40 @@ en:
   knead: "Knead {the flour+semolina+salt+water} for {time} to a stiff, smooth dough. Cover and rest for {time2}."
   roll: "Shape small balls and roll each out to {10 cm} on a greased board, without dusting."
   fry: "Fry one at a time, pressing gently with a slotted spoon until it balloons. Turn, fry for a few seconds until golden and drain."
+  tips: "Test the heat with a scrap of dough, which should rise at once. If it lingers, they come out flat and greasy."
   serve: "At once, with aloo sabzi or chana masala."
 es:
   title: Puri (pan frito indio)
   knead: "Amasa {el flour+semolina+salt+water} {time}, hasta obtener una masa firme y lisa. Tapa y deja reposar {time2}."
   roll: "Forma bolitas y estíralas en discos de {10 cm} sobre una tabla engrasada, sin enharinar."
   fry: "Fríelos de uno en uno, presionando con la espumadera hasta que se inflen. Voltea, dora unos segundos y escurre."
+  tips: "Prueba el calor con un trocito de masa: debe subir enseguida. Si tarda, saldrán planos y grasientos."
   serve: "Al momento, con aloo sabzi o chana masala."
 pt:
   title: Puri (pão frito indiano)
   knead: "Sove {o flour+semolina+salt+water} por {time}, até obter uma massa firme e lisa. Cubra e deixe descansar por {time2}."
   roll: "Faça bolinhas e abra discos de {10 cm} em uma tábua untada, sem enfarinhar."
   fry: "Frite um por vez, pressionando com a escumadeira até inflar. Vire, doure por alguns segundos e escorra."
+  tips: "Teste o calor com um pedacinho de massa: deve subir logo. Se demorar, saem achatados e gordurosos."
   serve: "Na hora, com aloo sabzi ou chana masala."
 fr:
   title: Puri (pain frit indien)
   knead: "Pétrissez {le flour+semolina+salt+water} {time} en une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
   roll: "Formez de petites boules et étalez-les en disques de {10 cm} sur une planche huilée, sans fariner."
   fry: "Faites-les frire un à un en appuyant avec l'écumoire pour qu'ils gonflent. Retournez, dorez quelques secondes et égouttez."
+  tips: "Testez la friture avec un bout de pâte : il doit remonter aussitôt. Sinon, ils seront plats et gras."
   serve: "Aussitôt, avec un aloo sabzi ou un chana masala."
 de:
   title: Puri (indisches Ballonbrot)
   knead: "{Den flour+semolina+salt+water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
   roll: "Kleine Kugeln formen und auf einem geölten Brett zu Fladen von {10 cm} ausrollen."
   fry: "Einzeln frittieren und mit dem Schaumlöffel sanft andrücken, bis sie sich aufblähen. Wenden, kurz bräunen und abtropfen lassen."
+  tips: "Die Hitze mit einem Teigstückchen prüfen, es muss sofort aufsteigen. Sonst werden sie flach und fettig."
   serve: "Sofort, zu Aloo Sabzi oder Chana Masala."
 it:
   title: Puri (pane fritto indiano)
   knead: "Lavorate {il flour+semolina+salt+water} per {time} in un impasto sodo e liscio. Coprite e fate riposare {time2}."
   roll: "Formate delle palline e stendetele in dischi di {10 cm} su un piano unto, senza infarinare."
   fry: "Friggeteli uno alla volta, premendo con la schiumarola finché si gonfiano. Girate, dorate pochi secondi e scolate."
+  tips: "Provate il calore con un pezzetto di impasto: deve salire subito. Altrimenti verranno piatti e unti."
   serve: "Subito, con aloo sabzi o chana masala."

@@ -22,34 +22,40 @@ en:
   temper: "Pound {the peppercorn+cumin+garlic} coarsely. Let {the seed+leaf} crackle in {the oil} over a medium heat, then stir in the pounded spices."
   soften: "Add {the tomato+turmeric+salt} and cook for {time}, crushing to a pulp."
   heat: "Add {the tamarind+water} and heat for {time}, until frothy. Take off the heat just before it boils[ and add {the cilantro}]."
+  tips: "Tamarind pastes vary a lot in strength: add half, taste, then add the rest as needed."
   serve: "Over {rice}, or sipped from a cup."
 es:
   title: Rasam
   temper: "Machaca {el peppercorn+cumin+garlic}. Haz crepitar {el seed+leaf} en {el oil} a fuego medio y añade el majado."
   soften: "Agrega {el tomato+turmeric+salt} y cocina {time}, aplastando hasta deshacer."
   heat: "Añade {el tamarind+water} y calienta {time}, hasta que espume. Retira justo antes de que hierva[ y agrega {el cilantro}]."
+  tips: "La acidez de la pasta de tamarindo varía mucho: añade la mitad, prueba y ajusta."
   serve: "Sobre {rice} o en taza."
 pt:
   title: Rasam
   temper: "Soque {o peppercorn+cumin+garlic} no pilão. Deixe {o seed+leaf} estalar {no oil} em fogo médio e junte os temperos socados."
   soften: "Acrescente {o tomato+turmeric+salt} e cozinhe por {time}, amassando até desmanchar."
   heat: "Junte {o tamarind+water} e aqueça por {time}, até espumar. Desligue antes de ferver[ e adicione {o cilantro}]."
+  tips: "A acidez da pasta de tamarindo varia muito: junte metade, prove e ajuste."
   serve: "Sobre {rice} ou na caneca."
 fr:
   title: Rasam
   temper: "Pilez grossièrement {le peppercorn+cumin+garlic}. Faites crépiter {le seed+leaf} dans {le oil} à feu moyen, puis ajoutez les épices pilées."
   soften: "Ajoutez {le tomato+turmeric+salt} et faites fondre {time} en écrasant."
   heat: "Ajoutez {le tamarind+water} et chauffez {time}, jusqu'à ce que la surface mousse. Retirez juste avant l'ébullition[ et ajoutez {le cilantro}]."
+  tips: "L'acidité des pâtes de tamarin varie beaucoup : mettez-en la moitié, goûtez et ajustez."
   serve: "Sur {du rice}, ou à boire dans une tasse."
 de:
   title: Rasam
   temper: "{Den peppercorn+cumin+garlic} grob mörsern. {Den seed+leaf} {im oil} bei mittlerer Hitze knistern lassen, dann die Gewürze einrühren."
   soften: "{Den tomato+turmeric+salt} zugeben und {time} weich schmoren, dabei zerdrücken."
   heat: "{Den tamarind+water} zugeben und {time} erhitzen, bis es schäumt. Kurz vor dem Kochen vom Herd nehmen[ und {den cilantro} zugeben]."
+  tips: "Tamarindenpasten sind sehr unterschiedlich sauer: erst die Hälfte zugeben, kosten und nachwürzen."
   serve: "Über {rice} oder aus der Tasse."
 it:
   title: Rasam
   temper: "Pestate {il peppercorn+cumin+garlic}. Fate scoppiettare {il seed+leaf} {nel oil} a fuoco medio e unite le spezie pestate."
   soften: "Aggiungete {il tomato+turmeric+salt} e cuocete {time}, schiacciando bene."
   heat: "Unite {il tamarind+water} e scaldate {time}, finché fa la schiuma. Spegnete prima del bollore[ e aggiungete {il cilantro}]."
+  tips: "L'acidità della pasta di tamarindo varia molto: unitene metà, assaggiate e regolate."
   serve: "Con {rice}, o da bere in tazza."

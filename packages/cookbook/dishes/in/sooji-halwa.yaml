@@ -18,28 +18,34 @@ en:
   roast: "Stir {the semolina+cashew} in {the ghee} over a medium-low heat for {time}, until sandy gold and fragrant."
   syrup: "Meanwhile, bring {the water+sugar+cardamom+saffron+raisin} to the boil."
   cook: "Pour in the syrup slowly, as it spits. Stir for {time}, until the halwa leaves the sides of the pan. Cover and rest for {time2}."
+  tips: "Do not hurry the roasting, or the halwa turns gluey. Take it off while still soft, as it firms on standing."
 es:
   title: Sooji halwa
   roast: "Tuesta {el semolina+cashew} en {el ghee} {time} a fuego medio-bajo, removiendo, hasta que se dore y perfume."
   syrup: "Mientras, hierve {el water+sugar+cardamom+saffron+raisin}."
   cook: "Vierte el almíbar despacio, porque salpica. Remueve {time}, hasta que se despegue de los lados. Tapa y deja reposar {time2}."
+  tips: "No acortes el tostado, o quedará pegajoso. Retíralo aún blando, porque se endurece al reposar."
 pt:
   title: Sooji halwa
   roast: "Toste {o semolina+cashew} {no ghee} em fogo baixo por {time}, mexendo, até dourar e perfumar."
   syrup: "Enquanto isso, ferva {o water+sugar+cardamom+saffron+raisin}."
   cook: "Despeje a calda devagar, pois espirra. Mexa por {time}, até soltar da panela. Tampe e deixe descansar por {time2}."
+  tips: "Não apresse a tosta, ou fica pegajoso. Retire ainda mole, pois endurece ao descansar."
 fr:
   title: Sooji halwa
   roast: "Faites blondir {le semolina+cashew} {time} dans {le ghee} à feu moyen-doux, en remuant."
   syrup: "Pendant ce temps, faites bouillir {le water+sugar+cardamom+saffron+raisin}."
   cook: "Versez le sirop lentement, car il éclabousse. Remuez {time}, jusqu'à ce que le halwa se détache des parois. Couvrez et laissez reposer {time2}."
+  tips: "N'écourtez pas la torréfaction, sinon le halwa colle. Retirez-le encore souple : il se raffermit au repos."
 de:
   title: Sooji Halwa
   roast: "{Den semolina+cashew} {im ghee} bei mäßiger Hitze {time} unter Rühren goldgelb rösten."
   syrup: "Inzwischen {den water+sugar+cardamom+saffron+raisin} aufkochen."
   cook: "Den Sirup langsam zugießen, es spritzt. {time} rühren, bis sich die Masse vom Rand löst. Zugedeckt {time2} ruhen lassen."
+  tips: "Das Rösten nicht abkürzen, sonst wird die Masse klebrig. Noch weich vom Herd nehmen, sie zieht nach."
 it:
   title: Sooji halwa
   roast: "Tostate {il semolina+cashew} {nel ghee} per {time} a fuoco medio-basso, mescolando, fino a doratura."
   syrup: "Intanto portate a bollore {il water+sugar+cardamom+saffron+raisin}."
   cook: "Versate lo sciroppo piano, perché schizza. Mescolate {time}, finché si stacca dai bordi. Coprite e fate riposare {time2}."
+  tips: "Non accorciate la tostatura, o diventa colloso. Spegnete quando è ancora morbido: riposando si rassoda."

@@ -21,28 +21,34 @@ en:
   toast: "Stir {the semolina} in a dry pan over a medium heat for {time}, until fragrant but still pale. Tip out."
   fry: "Let {the seed} pop in {the oil}, then fry {the cashew+onion+ginger+hot+leaf} for {time}. Add {the water+salt} and bring to the boil."
   cook: "Rain in {the semolina}, stirring constantly. Cover and cook over a low heat for {time}, rest for {time2} and fluff up."
+  tips: "Roast a large batch and store it airtight once cool: upma then takes only minutes."
 es:
   title: Upma
   toast: "Tuesta {el semolina} en seco {time} a fuego medio, sin que tome color, y reserva."
   fry: "Haz saltar {el seed} en {el oil} y sofríe {el cashew+onion+ginger+hot+leaf} {time}. Añade {el water+salt} y lleva a ebullición."
   cook: "Echa {el semolina} en lluvia sin dejar de remover. Tapa, cuece {time} a fuego suave, deja reposar {time2} y ahueca."
+  tips: "Tuesta una buena cantidad y, ya fría, guárdala bien cerrada: tendrás upma en pocos minutos."
 pt:
   title: Upma
   toast: "Toste {o semolina} a seco em fogo médio por {time}, sem deixar corar, e reserve."
   fry: "Estoure {o seed} {no oil} e refogue {o cashew+onion+ginger+hot+leaf} por {time}. Junte {o water+salt} e deixe ferver."
   cook: "Despeje {o semolina} aos poucos, mexendo sempre. Tampe, cozinhe em fogo baixo por {time}, espere {time2} e solte com um garfo."
+  tips: "Toste uma boa quantidade e, depois de fria, guarde bem fechada: o upma sai em poucos minutos."
 fr:
   title: Upma
   toast: "Torréfiez {le semolina} à sec {time} à feu moyen, sans coloration, puis réservez."
   fry: "Faites éclater {le seed} dans {le oil}, puis faites revenir {le cashew+onion+ginger+hot+leaf} {time}. Ajoutez {le water+salt} et portez à ébullition."
   cook: "Versez {le semolina} en pluie sans cesser de remuer. Couvrez, cuisez {time} à feu doux, laissez reposer {time2} et égrenez."
+  tips: "Torréfiez-en une bonne quantité et gardez-la en bocal une fois froide : l'upma sera prêt en quelques minutes."
 de:
   title: Upma
   toast: "{Den semolina} ohne Fett bei mittlerer Hitze {time} hell rösten und herausnehmen."
   fry: "{Den seed} {im oil} springen lassen, dann {den cashew+onion+ginger+hot+leaf} {time} braten. {Den water+salt} zugeben und aufkochen."
   cook: "{Den semolina} unter Rühren einrieseln lassen. Zugedeckt {time} sanft garen, {time2} ruhen lassen und auflockern."
+  tips: "Gleich auf Vorrat rösten und abgekühlt luftdicht lagern, dann ist Upma in wenigen Minuten fertig."
 it:
   title: Upma
   toast: "Tostate {il semolina} a secco per {time} a fuoco medio, senza far colorire, e tenete da parte."
   fry: "Fate scoppiettare {il seed} {nel oil} e rosolate {il cashew+onion+ginger+hot+leaf} per {time}. Unite {il water+salt} e portate a bollore."
   cook: "Versate {il semolina} a pioggia, mescolando. Coprite, cuocete {time} a fuoco basso, fate riposare {time2} e sgranate."
+  tips: "Tostatene una buona scorta e, fredda, conservatela ben chiusa: l'upma sarà pronto in pochi minuti."

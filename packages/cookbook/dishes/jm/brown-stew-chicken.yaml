@@ -23,28 +23,34 @@ en:
   marinate: "Toss {the chicken} with {the onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} and chill for {time}."
   brown: "Scrape off and keep the marinade. Fry the meat in {the oil} over a medium-high heat for {time}, until very dark brown all over."
   stew: "Stir in the marinade for {time}, then add {the ketchup+water}. Simmer half covered for {time2}, until cooked through and the sauce is thick."
+  tips: "Pat the pieces dry and brown only a few at a time: the colour of the sauce comes from this crust."
 es:
   title: Pollo guisado jamaicano
   marinate: "Mezcla {el chicken} con {el onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} y refrigera {time}."
   brown: "Aparta el adobo y guárdalo. Fríe la carne en {el oil} {time} a fuego medio-alto, hasta que esté muy dorada."
   stew: "Rehoga el adobo {time} y añade {el ketchup+water}. Cuece {time2} a medio tapar, hasta que la carne esté bien hecha y la salsa espesa."
+  tips: "Seca las piezas y dora pocas cada vez: el color de la salsa sale de esa costra."
 pt:
   title: Frango ensopado jamaicano
   marinate: "Misture {o chicken} com {o onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e leve à geladeira por {time}."
   brown: "Separe e guarde a marinada. Frite a carne {no oil} em fogo alto por {time}, até ficar bem escura."
   stew: "Refogue a marinada por {time} e junte {o ketchup+water}. Deixe por {time2} com a panela semitampada, até cozinhar por completo e o molho engrossar."
+  tips: "Seque os pedaços e doure poucos por vez: a cor do molho vem dessa crosta."
 fr:
   title: Ragoût de poulet jamaïcain
   marinate: "Mélangez {le chicken} avec {le onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} et réfrigérez {time}."
   brown: "Retirez la marinade et gardez-la. Faites bien brunir la viande {time} dans {le oil} à feu assez vif."
   stew: "Faites revenir la marinade {time}, puis ajoutez {le ketchup+water}. Laissez mijoter {time2} à demi couvert, jusqu'à ce que la viande soit cuite à cœur et la sauce épaisse."
+  tips: "Épongez les morceaux et colorez-en peu à la fois : la couleur de la sauce vient de cette croûte."
 de:
   title: Jamaikanisches Schmorhähnchen
   marinate: "{Den chicken} mit {dem onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} mischen und {time} kalt stellen."
   brown: "Die Marinade abstreifen und aufheben. Das Fleisch {im oil} bei guter Hitze {time} rundum dunkel anbraten."
   stew: "Die Marinade {time} mitbraten, dann {den ketchup+water} zugeben. Halb zugedeckt {time2} schmoren, bis das Fleisch durchgegart und die Sauce sämig ist."
+  tips: "Die Stücke trocken tupfen und portionsweise anbraten, denn die Kruste gibt der Sauce die Farbe."
 it:
   title: Pollo in umido giamaicano
   marinate: "Mescolate {il chicken} con {il onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e lasciate {time} in frigorifero."
   brown: "Togliete la marinata e conservatela. Rosolate la carne {nel oil} per {time} a fuoco vivace, finché è ben scura."
   stew: "Fate insaporire la marinata per {time}, poi unite {il ketchup+water}. Cuocete {time2} con il coperchio socchiuso, finché la carne è ben cotta e il sugo denso."
+  tips: "Asciugate i pezzi e rosolatene pochi alla volta: il colore del sugo viene da quella crosta."

@@ -24,33 +24,39 @@ en:
   brown: "Melt {the sugar} in {the oil} in a heavy pot until dark brown. Carefully add the meat and brown all over for {time}."
   stew: "Add {the onion+thyme+hot+water}. Cover and simmer for {time}, until the meat loosens from the bone."
   finish: "Skim off the fat[ and remove {the hot}]. Add {the beans+carrot} and boil uncovered for {time}, until the sauce is thick and glossy."
+  tips: "Take care not to burst {the hot} as you stir, or the stew turns fiercely hot."
 es:
   title: Estofado de rabo jamaicano
   marinate: "Adoba {el oxtail} con {el garlic+allspice+soy+salt} y refrigera {time}."
   brown: "Funde {el sugar} en {el oil} en una olla gruesa hasta que oscurezca. Añade la carne con cuidado y dórala {time}."
   stew: "Agrega {el onion+thyme+hot+water}. Tapa y cuece {time} a fuego suave, hasta que la carne se separe del hueso."
   finish: "Desgrasa[ y retira {el hot}]. Añade {el beans+carrot} y cuece {time} sin tapa, hasta que la salsa espese."
+  tips: "Procura no romper {el hot} al mezclar, o el guiso picará muchísimo."
 pt:
   title: "{oxtail} à jamaicana"
   marinate: "Tempere {o oxtail} com {o garlic+allspice+soy+salt} e leve à geladeira por {time}."
   brown: "Derreta {o sugar} {no oil} em uma panela grossa até escurecer. Junte a carne com cuidado e doure por {time}."
   stew: "Acrescente {o onion+thyme+hot+water}. Tampe e cozinhe em fogo baixo por {time}, até a carne soltar do osso."
   finish: "Retire a gordura[ e {o hot}]. Junte {o beans+carrot} e ferva sem tampa por {time}, até o molho encorpar."
+  tips: "Cuidado para não romper {o hot} ao mexer, ou fica picante demais."
 fr:
   title: Queue de bœuf à la jamaïcaine
   marinate: "Frottez {le oxtail} avec {le garlic+allspice+soy+salt} et réfrigérez {time}."
   brown: "Faites brunir {le sugar} dans {le oil} en cocotte. Ajoutez la viande avec précaution et colorez-la {time}."
   stew: "Ajoutez {le onion+thyme+hot+water}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande se détache de l'os."
   finish: "Dégraissez[ et retirez {le hot}]. Ajoutez {le beans+carrot} et faites réduire {time} à découvert, en sauce nappante."
+  tips: "Évitez de percer {le hot} en remuant, sinon le plat devient très piquant."
 de:
   title: "{oxtail} auf jamaikanische Art"
   marinate: "{Den oxtail} mit {dem garlic+allspice+soy+salt} einreiben und {time} kalt stellen."
   brown: "{Den sugar} {im oil} im Schmortopf dunkel karamellisieren. Das Fleisch vorsichtig zugeben und {time} rundum anbraten."
   stew: "{Den onion+thyme+hot+water} zugeben. Zugedeckt {time} schmoren, bis sich das Fleisch vom Knochen löst."
   finish: "Entfetten[ und {den hot} entfernen]. {Den beans+carrot} zugeben und offen {time} sämig einkochen."
+  tips: "{Den hot} beim Rühren nicht verletzen, sonst wird das Gericht sehr scharf."
 it:
   title: Coda alla giamaicana
   marinate: "Massaggiate {il oxtail} con {il garlic+allspice+soy+salt} e lasciate {time} in frigorifero."
   brown: "Fate scurire {il sugar} {nel oil} in una casseruola pesante. Unite con cautela la carne e rosolatela {time}."
   stew: "Aggiungete {il onion+thyme+hot+water}. Coprite e fate sobbollire {time}, finché la carne si stacca dall'osso."
   finish: "Sgrassate[ e togliete {il hot}]. Unite {il beans+carrot} e fate restringere {time} senza coperchio."
+  tips: "Attenti a non rompere {il hot} mescolando, o il sugo diventa piccantissimo."

@@ -15,29 +15,35 @@ en:
   title: Kachumbari
   tame: "Rub {the onion} with half of {the salt}, leave for {time}, then rinse and squeeze dry."
   toss: "Toss with {the tomato+hot+cilantro+lime} just before serving, adding the remaining salt."
+  tips: "If {the tomato} {tomato=is/are} very juicy, scoop out the seeds so that the salad stays crisp."
   serve: "With pilau or ugali."
 es:
   title: Kachumbari
   tame: "Frota {el onion} con la mitad {del salt}, deja reposar {time}, enjuaga y exprime."
   toss: "Mezcla con {el tomato+hot+cilantro+lime} justo antes de servir y añade el resto de la sal."
+  tips: "Quita las semillas {del tomato} si hay mucho líquido, para que la ensalada no quede aguada."
   serve: "Con pilau o ugali."
 pt:
   title: Kachumbari
   tame: "Esfregue {o onion} com metade {do salt}, espere {time}, lave e esprema."
   toss: "Misture com {o tomato+hot+cilantro+lime} na hora de servir e junte o restante do sal."
+  tips: "Retire as sementes {do tomato} se houver muito líquido, para a salada não ficar aguada."
   serve: "Com pilau ou ugali."
 fr:
   title: Kachumbari
   tame: "Frottez {le onion} avec la moitié {du salt}, laissez dégorger {time}, rincez et pressez."
   toss: "Mélangez avec {le tomato+hot+cilantro+lime} juste avant de servir, et ajoutez le reste du sel."
+  tips: "Épépinez {le tomato} s'il y a beaucoup de jus, pour que la salade reste croquante."
   serve: "Avec un pilau ou de l'ugali."
 de:
   title: Kachumbari
   tame: "{Den onion} mit der Hälfte {vom salt} kneten, {time} ziehen lassen, abspülen und ausdrücken."
   toss: "Kurz vor dem Servieren mit {dem tomato+hot+cilantro+lime} und dem übrigen Salz mischen."
+  tips: "Bei viel Saft {den tomato} entkernen, damit der Salat nicht verwässert."
   serve: "Zu Pilau oder Ugali."
 it:
   title: Kachumbari
   tame: "Massaggiate {il onion} con metà {del salt}, lasciate {time}, sciacquate e strizzate."
   toss: "Mescolate con {il tomato+hot+cilantro+lime} e il sale rimasto appena prima di servire."
+  tips: "Se c'è molto succo, togliete i semi {dal tomato}, perché l'insalata non si annacqui."
   serve: "Con pilau o ugali."

@@ -21,28 +21,34 @@ en:
   boil: "Simmer {the beef} in {the water} with {the salt}, covered, for {time}, until tender. Drain, keeping the liquid."
   fry: "Fry {the onion} in {the oil} for {time}, until deep brown: this gives the colour. Stir in {the cumin+cardamom+cinnamon+clove+paste} with the meat for {time2}."
   cook: "Add {the rice} and enough of the liquid to cover by {15 mm}. Bring to the boil, cover and cook over a very low heat for {time}, then rest for {time2}."
+  tips: "If the cooking liquid runs short, make it up with hot water. Do not stir once the lid is on, or the grains break."
 es:
   title: Pilau keniano
   boil: "Cuece {el beef} en {el water} con {el salt} {time}, con tapa, hasta que se ablande. Escurre y guarda el líquido."
   fry: "Fríe {el onion} en {el oil} {time}, hasta un dorado oscuro, que dará el color. Añade {el cumin+cardamom+cinnamon+clove+paste} con la carne y rehoga {time2}."
   cook: "Agrega {el rice} y líquido hasta cubrir por {15 mm}. Cuando hierva, tapa y cuece {time} a fuego mínimo. Deja reposar {time2}."
+  tips: "Si falta líquido de cocción, completa con agua caliente. Una vez tapado, no lo muevas, o se romperá el grano."
 pt:
   title: Pilau queniano
   boil: "Cozinhe {o beef} {no water} com {o salt} por {time}, com tampa, até amaciar. Escorra e guarde o líquido."
   fry: "Frite {o onion} {no oil} por {time}, até escurecer bem: daí vem a cor. Junte {o cumin+cardamom+cinnamon+clove+paste} com a carne e refogue por {time2}."
   cook: "Acrescente {o rice} e líquido até cobrir em {15 mm}. Ao ferver, tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2}."
+  tips: "Se faltar líquido, complete com água quente. Depois de tampar, não mexa, ou os grãos se partem."
 fr:
   title: Pilau kényan
   boil: "Faites mijoter {le beef} {time} à couvert dans {le water} avec {le salt}, jusqu'à tendreté. Égouttez en gardant le liquide."
   fry: "Faites bien brunir {le onion} {time} dans {le oil} : la couleur du plat en dépend. Ajoutez {le cumin+cardamom+cinnamon+clove+paste} avec la viande, et remuez {time2}."
   cook: "Ajoutez {le rice} et du liquide jusqu'à {15 mm} au-dessus. À ébullition, couvrez et cuisez {time} à feu très doux, puis laissez reposer {time2}."
+  tips: "S'il manque du liquide, complétez à l'eau chaude. Ne remuez plus une fois couvert, les grains se briseraient."
 de:
   title: Kenianischer Pilau
   boil: "{Den beef} {im water} mit {dem salt} zugedeckt {time} weich köcheln. Abgießen und den Sud auffangen."
   fry: "{Den onion} {im oil} {time} tiefbraun braten, das gibt die Farbe. {Den cumin+cardamom+cinnamon+clove+paste} sowie das Fleisch {time2} mitbraten."
   cook: "{Den rice} zugeben und {15 mm} hoch mit Sud bedecken. Aufkochen, zugedeckt bei kleinster Hitze {time} garen und {time2} ruhen lassen."
+  tips: "Reicht der Sud nicht, mit heißem Wasser ergänzen. Danach nicht mehr rühren, sonst brechen die Körner."
 it:
   title: Pilau keniota
   boil: "Lessate {il beef} {nel water} con {il salt} per {time}, con il coperchio, finché si ammorbidisce. Scolate tenendo il liquido."
   fry: "Fate scurire bene {il onion} {nel oil} per {time}: darà il colore. Unite {il cumin+cardamom+cinnamon+clove+paste} con la carne e rosolate {time2}."
   cook: "Aggiungete {il rice} e liquido fino a coprire di {15 mm}. Al bollore coprite, cuocete {time} al minimo e fate riposare {time2}."
+  tips: "Se il liquido non basta, completate con acqua calda. Una volta coperto non mescolate, o i chicchi si spezzano."

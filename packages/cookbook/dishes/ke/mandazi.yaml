@@ -17,28 +17,34 @@ en:
   knead: "Knead {the flour+sugar+yeast+cardamom} with {the milk} for {time}, until soft and smooth."
   cut: "Divide into balls, roll into rounds {6 mm} thick and cut each into quarters. Rest under a cloth for {time2}."
   fry: "Fry a few at a time, spooning oil over the top so that they puff. Turn when golden, brown the other side and drain."
+  tips: "Brush off any loose dusting before frying, and start spooning at once: they only puff before the top sets."
 es:
   title: Mandazi
   knead: "Amasa {el flour+sugar+yeast+cardamom} con {el milk} {time}, hasta obtener una masa suave y lisa."
   cut: "Divide en bolas, estira discos de {6 mm} de grosor y córtalos en cuartos. Deja reposar {time2} bajo un paño."
   fry: "Fríe pocos cada vez, bañándolos con el aceite para que se inflen. Dora ambos lados y escurre."
+  tips: "Sacúdelos antes de freír y báñalos desde el primer momento: solo se inflan antes de que se forme costra."
 pt:
   title: Mandazi
   knead: "Sove {o flour+sugar+yeast+cardamom} com {o milk} por {time}, até a massa ficar macia e lisa."
   cut: "Divida em bolas, abra discos de {6 mm} de espessura e corte em quartos. Deixe descansar sob um pano por {time2}."
   fry: "Frite poucos por vez, regando com o óleo para inflarem. Doure dos dois lados e escorra."
+  tips: "Sacuda-os antes de fritar e regue desde o início: só inflam antes de criar crosta."
 fr:
   title: Mandazi
   knead: "Pétrissez {le flour+sugar+yeast+cardamom} avec {le milk} {time}, en une pâte souple et lisse."
   cut: "Divisez en boules, étalez en disques de {6 mm} d'épaisseur et coupez en quartiers. Laissez reposer {time2} sous un linge."
   fry: "Faites-les frire par petites fournées en les arrosant d'huile pour qu'ils gonflent. Dorez les deux faces et égouttez."
+  tips: "Époussetez-les avant de les frire et arrosez-les aussitôt : ils ne gonflent qu'avant que la croûte se forme."
 de:
   title: Mandazi
   knead: "{Den flour+sugar+yeast+cardamom} mit {dem milk} {time} weich und glatt kneten."
   cut: "In Kugeln teilen, {6 mm} dick rund ausrollen und vierteln. Unter einem Tuch {time2} ruhen lassen."
   fry: "Portionsweise frittieren und dabei mit Öl übergießen, damit sie aufgehen. Beidseitig goldbraun backen und abtropfen lassen."
+  tips: "Vor dem Frittieren abstauben und sofort übergießen: Sie gehen nur auf, solange die Oberseite weich ist."
 it:
   title: Mandazi
   knead: "Impastate {il flour+sugar+yeast+cardamom} con {il milk} per {time}, finché l'impasto è morbido e liscio."
   cut: "Dividete in palline, stendete dischi spessi {6 mm} e tagliateli in quarti. Fate riposare {time2} sotto un telo."
   fry: "Friggetene pochi alla volta, irrorandoli d'olio perché si gonfino. Dorate i due lati e scolate."
+  tips: "Spolverateli prima di friggerli e irrorateli subito: si gonfiano solo prima che si formi la crosta."

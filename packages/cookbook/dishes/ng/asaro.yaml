@@ -19,23 +19,29 @@ en:
   title: Asaro (yam porridge)
   boil: "Blend {the capsicum+tomato+onion+hot} and pour over {the yam} in a pot. Add {the stock+palm+salt}, cover and boil gently for {time}, until soft."
   mash: "Crush about a third of the pieces into the sauce.[ Stir in {the fish+spinach}.] Cook over a low heat for {time}, until thick."
+  tips: "Use the white West African tuber with bark-like skin, and peel it in gloves: raw, it can make your hands itch."
 es:
   title: Asaro (guiso de ñame)
   boil: "Tritura {el capsicum+tomato+onion+hot} y vierte sobre {el yam} en una olla. Añade {el stock+palm+salt}, tapa y cuece {time}, hasta que se ablande."
   mash: "Aplasta un tercio de los trozos en la salsa.[ Incorpora {el fish+spinach}.] Deja espesar {time} a fuego suave."
+  tips: "Usa el tubérculo africano, blanco y de piel leñosa, y pélalo con guantes: crudo puede irritar las manos."
 pt:
   title: Asaro (ensopado de inhame)
   boil: "Bata {o capsicum+tomato+onion+hot} e despeje sobre {o yam} em uma panela. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até amaciar."
   mash: "Amasse um terço dos pedaços no molho.[ Misture {o fish+spinach}.] Deixe engrossar em fogo baixo por {time}."
+  tips: "Use o tubérculo africano, branco e de casca grossa, e descasque com luvas: cru, pode irritar as mãos."
 fr:
   title: Asaro (ragoût d'igname)
   boil: "Mixez {le capsicum+tomato+onion+hot} et versez sur {le yam} dans une cocotte. Ajoutez {le stock+palm+salt}, couvrez et cuisez {time}, jusqu'à tendreté."
   mash: "Écrasez un tiers des morceaux dans la sauce.[ Incorporez {le fish+spinach}.] Laissez épaissir {time} à feu doux."
+  tips: "Prenez le tubercule blanc d'Afrique de l'Ouest et pelez-le avec des gants : cru, il peut irriter les mains."
 de:
   title: Asaro (Yamseintopf)
   boil: "{Den capsicum+tomato+onion+hot} pürieren und im Topf über {den yam} gießen. {Den stock+palm+salt} zugeben und zugedeckt {time} weich kochen."
   mash: "Ein Drittel der Stücke in der Sauce zerdrücken.[ {Den fish+spinach} unterrühren.] Bei milder Hitze {time} eindicken lassen."
+  tips: "Die weiße westafrikanische Knolle verwenden und mit Handschuhen schälen, roh kann sie die Haut reizen."
 it:
   title: Asaro (stufato di igname)
   boil: "Frullate {il capsicum+tomato+onion+hot} e versate in pentola {sul yam}. Unite {il stock+palm+salt}, coprite e cuocete {time}, finché tutto è tenero."
   mash: "Schiacciate un terzo dei pezzi nel sugo.[ Incorporate {il fish+spinach}.] Fate addensare {time} a fuoco basso."
+  tips: "Usate il tubero bianco dell'Africa occidentale e sbucciatelo con i guanti: crudo può irritare le mani."

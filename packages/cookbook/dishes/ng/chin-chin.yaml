@@ -17,28 +17,34 @@ en:
   dough: "Rub {the butter} into {the flour+sugar+nutmeg+powder}. Work in {the milk} to make a stiff dough, cover and rest for {time2}."
   cut: "Roll out to {5 mm} and cut into {1 cm} squares, keeping them apart."
   fry: "Fry in small batches for about {time} each, stirring, until golden. Spread on kitchen paper: they turn crunchy as they cool."
+  tips: "Lift them out a shade lighter than you want, as they keep darkening. Once cold, they keep for weeks in a jar."
 es:
   title: Chin chin
   dough: "Frota {el butter} con {el flour+sugar+nutmeg+powder}. Añade {el milk}, forma una masa firme, tapa y deja reposar {time2}."
   cut: "Estira a {5 mm} y corta cuadraditos de {1 cm}, sin que se peguen."
   fry: "Fríe en tandas pequeñas de {time}, removiendo, hasta dorar. Extiende sobre papel: quedan crujientes al enfriarse."
+  tips: "Sácalos algo claros, porque siguen dorándose. Ya fríos, duran semanas en un frasco."
 pt:
   title: Chin chin
   dough: "Esfarele {o butter} com {o flour+sugar+nutmeg+powder}. Junte {o milk}, forme uma massa firme, cubra e deixe descansar por {time2}."
   cut: "Abra com {5 mm} e corte quadradinhos de {1 cm}, sem deixar grudar."
   fry: "Frite pequenas porções por {time} cada, mexendo, até dourar. Espalhe sobre papel: ficam crocantes ao esfriar."
+  tips: "Retire ainda um pouco claros, pois continuam a dourar. Frios, duram semanas bem fechados."
 fr:
   title: Chin chin
   dough: "Sablez {le butter} avec {le flour+sugar+nutmeg+powder}. Incorporez {le milk} en une pâte ferme, couvrez et laissez reposer {time2}."
   cut: "Abaissez à {5 mm} et détaillez en carrés de {1 cm}, bien séparés."
   fry: "Faites dorer par petites fournées de {time}, en remuant. Étalez sur du papier : ils durcissent en refroidissant."
+  tips: "Sortez-les un peu pâles, car ils foncent encore. Une fois froids, ils se gardent des semaines en bocal."
 de:
   title: Chin-Chin
   dough: "{Den butter} mit {dem flour+sugar+nutmeg+powder} verreiben. Mit {dem milk} zu einem festen Teig kneten und zugedeckt {time2} ruhen lassen."
   cut: "{5 mm} dick ausrollen und in Quadrate von {1 cm} schneiden."
   fry: "In kleinen Portionen je {time} unter Rühren goldgelb frittieren. Auf Küchenpapier ausbreiten, beim Abkühlen werden sie knusprig."
+  tips: "Etwas heller als gewünscht herausnehmen, sie dunkeln nach. Abgekühlt halten sie im Glas wochenlang."
 it:
   title: Chin chin
   dough: "Sabbiate {il butter} con {il flour+sugar+nutmeg+powder}. Unite {il milk}, formate un impasto sodo, coprite e fate riposare {time2}."
   cut: "Stendete a {5 mm} e tagliate quadratini di {1 cm}, tenendoli separati."
   fry: "Friggetene pochi alla volta per {time}, mescolando, finché sono dorati. Allargateli su carta: raffreddandosi diventano croccanti."
+  tips: "Scolateli un po' chiari, perché scuriscono ancora. Freddi durano settimane in un barattolo."

@@ -23,6 +23,7 @@ en:
   fry: "Blend {the capsicum+hot} with the rest of {the onion} and fry in {the palm} over a medium heat for {time}. Add half of the broth."
   curds: "Wet {the egusi} to a thick paste and drop in by the spoonful. Cover and simmer for {time} without stirring, so that it sets in curds."
   finish: "Add {the meat+shrimp+fish}, loosen with more broth and simmer for {time}. Stir in {the spinach} for {time2}."
+  tips: "The paste should be stiff enough to hold on a spoon. A wet one dissolves instead of setting."
   serve: "With pounded yam or eba."
 es:
   title: Sopa de egusi
@@ -30,6 +31,7 @@ es:
   fry: "Tritura {el capsicum+hot} con el resto {del onion} y sofríe {time} en {el palm} a fuego medio. Añade la mitad del caldo."
   curds: "Humedece {el egusi} hasta formar una masa espesa y échala a cucharadas. Tapa y cuece {time} sin remover, para que cuaje en grumos."
   finish: "Agrega {el meat+shrimp+fish}, aligera con más caldo y cuece {time}. Incorpora {el spinach} y cocina {time2}."
+  tips: "La masa debe sostenerse en la cuchara. Si queda muy húmeda, se disuelve en vez de cuajar."
   serve: "Con ñame machacado o eba."
 pt:
   title: Sopa de egusi
@@ -37,6 +39,7 @@ pt:
   fry: "Bata {o capsicum+hot} com o restante {do onion} e refogue {no palm} em fogo médio por {time}. Junte metade do caldo."
   curds: "Umedeça {o egusi} até formar uma pasta grossa e junte às colheradas. Tampe e cozinhe por {time} sem mexer, para firmar em grumos."
   finish: "Acrescente {o meat+shrimp+fish} e mais um pouco de caldo e cozinhe por {time}. Junte {o spinach} e deixe mais {time2}."
+  tips: "A pasta deve ficar firme na colher. Se estiver mole, desfaz-se em vez de formar grumos."
   serve: "Com inhame pilado ou eba."
 fr:
   title: Sauce egusi
@@ -45,6 +48,7 @@ fr:
   fry: "Mixez {le capsicum+hot} avec le reste {du onion} et faites revenir {time} dans {le palm} à feu moyen. Mouillez avec la moitié du bouillon."
   curds: "Humectez {le egusi} en pâte épaisse et déposez-la par cuillerées. Couvrez et laissez prendre {time} sans remuer."
   finish: "Ajoutez {le meat+shrimp+fish}, détendez au bouillon et laissez mijoter {time}. Incorporez {le spinach} et cuisez {time2}."
+  tips: "La pâte doit tenir sur la cuillère. Trop humide, elle se dissout au lieu de prendre."
   serve: "Avec de l'igname pilée ou de l'eba."
 de:
   title: Egusi-Suppe
@@ -52,6 +56,7 @@ de:
   fry: "Den Rest {vom onion} mit {dem capsicum+hot} pürieren und {im palm} bei mittlerer Hitze {time} braten. Die Hälfte vom Sud angießen."
   curds: "{Den egusi} zu einer dicken Paste anfeuchten und löffelweise hineinsetzen. Zugedeckt {time} ohne Rühren stocken lassen."
   finish: "{Den meat+shrimp+fish} sowie etwas Sud zugeben und {time} köcheln lassen. {Den spinach} noch {time2} mitgaren."
+  tips: "Die Paste muss auf dem Löffel stehen. Ist sie zu nass, löst sie sich auf, statt zu stocken."
   serve: "Mit gestampftem Yams oder Eba."
 it:
   title: Zuppa di egusi
@@ -59,4 +64,5 @@ it:
   fry: "Frullate {il capsicum+hot} con il resto {del onion} e soffriggete {time} {nel palm} a fuoco medio. Unite metà del brodo."
   curds: "Inumidite {il egusi} fino a un composto denso e versatelo a cucchiaiate. Coprite e fate rapprendere {time} senza mescolare."
   finish: "Aggiungete {il meat+shrimp+fish} con altro brodo e cuocete {time}. Unite {il spinach} per gli ultimi {time2}."
+  tips: "Il composto deve reggersi sul cucchiaio. Se è troppo umido, si scioglie invece di rapprendersi."
   serve: "Con igname pestato o eba."

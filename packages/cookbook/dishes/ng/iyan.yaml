@@ -11,30 +11,36 @@ en:
   title: Pounded yam
   boil: "Boil {the yam} in {the water}, unsalted, for {time}, until completely soft. Drain, keeping some of the liquid."
   pound: "While very hot, pound in a mortar or run in a food processor, adding spoonfuls of the liquid, until smooth and stretchy. Shape into balls with wet hands."
+  tips: "Work out every lump before adding any liquid: once the mass is wet, they will not break down."
   serve: "With egusi or efo riro."
 es:
   title: Iyan (ñame machacado)
   boil: "Cuece {el yam} en {el water} {time}, sin salar, hasta que se ablande del todo. Escurre y guarda algo de líquido."
   pound: "Machaca en caliente en un mortero o procesador, añadiendo cucharadas del líquido, hasta lograr una masa lisa y elástica. Forma bolas con las manos mojadas."
+  tips: "Deshaz todos los grumos antes de añadir líquido: con la masa ya húmeda no desaparecen."
   serve: "Con egusi o efo riro."
 pt:
   title: Iyan (inhame pilado)
   boil: "Cozinhe {o yam} {no water} por {time}, sem salgar, até amaciar por completo. Escorra e guarde um pouco do líquido."
   pound: "Soque ainda quente no pilão ou bata no processador, juntando colheradas do líquido, até ficar liso e elástico. Faça bolas com as mãos molhadas."
+  tips: "Desfaça todos os grumos antes de juntar líquido: com a massa molhada, já não saem."
   serve: "Com egusi ou efo riro."
 fr:
   title: Igname pilée
   aka: [foutou igname]
   boil: "Faites cuire {le yam} {time} dans {le water}, sans saler, jusqu'à parfaite tendreté. Égouttez en gardant un peu de liquide."
   pound: "Pilez à chaud au mortier ou au robot, en ajoutant des cuillerées de liquide, en une pâte lisse et élastique. Formez des boules, les mains mouillées."
+  tips: "Écrasez tous les grumeaux avant d'ajouter du liquide : dans une pâte mouillée, ils ne partent plus."
   serve: "Avec une sauce egusi ou un efo riro."
 de:
   title: Iyan (gestampfter Yams)
   boil: "{Den yam} {im water} ungesalzen {time} ganz weich kochen. Abgießen und etwas Kochwasser aufheben."
   pound: "Heiß im Mörser stampfen oder im Zerkleinerer mixen und löffelweise Kochwasser zugeben, bis die Masse glatt und zäh ist. Mit nassen Händen Kugeln formen."
+  tips: "Alle Klümpchen zerstampfen, bevor Flüssigkeit dazukommt. In nasser Masse lösen sie sich nicht mehr."
   serve: "Zu Egusi oder Efo Riro."
 it:
   title: Iyan (igname pestato)
   boil: "Lessate {il yam} {nel water} per {time}, senza salare, finché cede del tutto. Scolate tenendo un po' di liquido."
   pound: "Pestate a caldo nel mortaio o nel mixer, unendo il liquido a cucchiaiate, fino a un impasto liscio ed elastico. Formate delle palle con le mani bagnate."
+  tips: "Eliminate ogni grumo prima di unire il liquido: nell'impasto bagnato non si sciolgono più."
   serve: "Con egusi o efo riro."

@@ -22,28 +22,34 @@ en:
   peel: "Soak {the beans} for {time}, rub hard between your palms and float off the skins in several changes of water."
   blend: "Blend with {the capsicum+onion+hot+shrimp+water} until perfectly smooth. Beat in {the oil+salt} and pour into greased ramekins[, tucking in {the egg}]."
   steam: "Cover with foil and stand in a pot with boiling water a third of the way up. Put on the lid and boil hard for {time2}, then steam for {time}, topping up, until a knife comes out clean."
+  tips: "Leave room in the moulds for it to swell, and let it stand a little before turning out: it firms as it cools."
 es:
   title: Moi moi
   peel: "Remoja {el beans} {time}, frota con fuerza entre las manos y retira las pieles cambiando varias veces el agua."
   blend: "Tritura muy fino con {el capsicum+onion+hot+shrimp+water}. Incorpora {el oil+salt} y reparte en moldes engrasados[, con {el egg} dentro]."
   steam: "Cubre con aluminio y ponlos en una olla con agua hirviendo hasta un tercio de su altura. Tapa, hierve {time2} a fuego fuerte y sigue {time} a fuego medio, reponiendo agua, hasta que un cuchillo salga limpio."
+  tips: "Deja espacio en los moldes, porque crece, y espera un poco antes de desmoldar: se afirma al enfriarse."
 pt:
   title: Moi moi
   peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas trocando a água várias vezes."
   blend: "Bata com {o capsicum+onion+hot+shrimp+water} até ficar bem liso. Misture {o oil+salt} e distribua em forminhas untadas[, com {o egg} no meio]."
   steam: "Cubra com alumínio e ponha em uma panela com água fervente até um terço da altura. Tampe, ferva em fogo alto por {time2} e cozinhe por mais {time}, repondo a água, até uma faca sair limpa."
+  tips: "Deixe espaço nas forminhas, pois cresce, e espere um pouco antes de desenformar: ganha firmeza ao amornar."
 fr:
   title: Moi moi
   peel: "Faites tremper {le beans} {time}, frottez entre les paumes et éliminez les peaux dans plusieurs eaux."
   blend: "Mixez très finement avec {le capsicum+onion+hot+shrimp+water}. Incorporez {le oil+salt} et versez dans des ramequins graissés[, en y glissant {le egg}]."
   steam: "Couvrez d'aluminium et placez dans un faitout, avec de l'eau bouillante au tiers de leur hauteur. Faites bouillir {time2} à couvert à feu vif, puis {time} à feu moyen en complétant l'eau, jusqu'à ce qu'une lame ressorte propre."
+  tips: "Ne remplissez pas les moules à ras, car il gonfle, et attendez un peu pour démouler : il se raffermit en tiédissant."
 de:
   title: Moi-Moi
   peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die Häute mit reichlich Wasser abschwemmen."
   blend: "Mit {dem capsicum+onion+hot+shrimp+water} ganz fein pürieren. {Den oil+salt} unterschlagen und in gefettete Förmchen füllen[, {den egg} hineindrücken]."
   steam: "Mit Alufolie abdecken und zu einem Drittel in kochendes Wasser stellen. Zugedeckt {time2} sprudelnd kochen, dann {time} dämpfen, bis ein Messer sauber bleibt. Wasser nachfüllen."
+  tips: "In den Förmchen Platz zum Aufgehen lassen und vor dem Stürzen kurz warten, beim Abkühlen wird die Masse fester."
 it:
   title: Moi moi
   peel: "Ammollate {il beans} per {time}, strofinate tra le mani ed eliminate le bucce cambiando più volte l'acqua."
   blend: "Frullate finissimo con {il capsicum+onion+hot+shrimp+water}. Incorporate {il oil+salt} e versate in stampini unti[, affondandovi {il egg}]."
   steam: "Coprite con alluminio e mettete in pentola con acqua bollente a un terzo dell'altezza. Fate bollire {time2} a fuoco vivo con il coperchio, poi {time} a fuoco medio, rabboccando, finché una lama esce pulita."
+  tips: "Lasciate spazio negli stampini, perché cresce, e attendete un po' prima di sformare: intiepidendo si rassoda."

@@ -20,28 +20,34 @@ en:
   cook: "Simmer {the rice} in {the stock} with {the curry+thyme+salt}, covered, for {time}, until dry and just tender. Spread out to steam off for {time2}."
   fry: "Fry {the onion+liver} in {the oil} over a high heat for {time}[, until {the liver} {liver=is/are} cooked through]. Add {the veg+capsicum} and stir-fry for {time2}."
   toss: "Add {the rice} a little at a time and toss for {time}, until hot, with every grain separate."
+  tips: "Fry in batches in a wide pan, so that nothing steams. Cool leftovers quickly and chill them: this dish spoils fast."
 es:
   title: Arroz frito nigeriano
   cook: "Cuece {el rice} en {el stock} con {el curry+thyme+salt} {time}, con tapa, hasta que se seque. Extiende y deja orear {time2}."
   fry: "Fríe {el onion+liver} en {el oil} {time} a fuego fuerte[{?liver}, hasta que no quede nada rosado]. Añade {el veg+capsicum} y saltea {time2}."
   toss: "Incorpora {el rice} poco a poco y saltea {time}, hasta que esté caliente y suelto."
+  tips: "Saltea por tandas en una sartén ancha. Enfría pronto las sobras y refrigéralas: este plato se estropea rápido."
 pt:
   title: Arroz frito nigeriano
   cook: "Cozinhe {o rice} {no stock} com {o curry+thyme+salt} por {time}, com tampa, até secar. Espalhe e deixe sair o vapor por {time2}."
   fry: "Frite {o onion+liver} {no oil} em fogo alto por {time}[{?liver}, até não restar nada rosado]. Junte {o veg+capsicum} e salteie por {time2}."
   toss: "Acrescente {o rice} aos poucos e salteie por {time}, até ficar quente e soltinho."
+  tips: "Salteie aos poucos em uma frigideira larga. Leve logo as sobras à geladeira: este prato estraga depressa."
 fr:
   title: Riz sauté nigérian
   cook: "Cuisez {le rice} {time} à couvert dans {le stock} avec {le curry+thyme+salt}, jusqu'à absorption. Étalez et laissez sécher {time2}."
   fry: "Saisissez {le onion+liver} {time} dans {le oil} à feu vif[{?liver}, jusqu'à ce que rien ne soit rosé]. Ajoutez {le veg+capsicum} et faites sauter {time2}."
   toss: "Incorporez {le rice} peu à peu et faites sauter {time}, jusqu'à ce que les grains se détachent."
+  tips: "Faites sauter en plusieurs fois dans une grande poêle. Réfrigérez vite les restes : ce plat tourne rapidement."
 de:
   title: Nigerianischer Bratreis
   cook: "{Den rice} {im stock} mit {dem curry+thyme+salt} zugedeckt {time} garen, bis alles aufgesogen ist. Ausbreiten und {time2} ausdampfen lassen."
   fry: "{Den onion+liver} {im oil} bei starker Hitze {time} braten[{?liver}, bis nichts mehr rosa ist]. {Den veg+capsicum} {time2} mitbraten."
   toss: "{Den rice} nach und nach zugeben und {time} heiß und körnig braten."
+  tips: "Portionsweise in einer weiten Pfanne braten. Reste rasch abkühlen und kalt stellen, das Gericht verdirbt schnell."
 it:
   title: Riso saltato nigeriano
   cook: "Cuocete {il rice} {nel stock} con {il curry+thyme+salt} per {time}, con il coperchio, finché è asciutto. Allargate e fate svaporare {time2}."
   fry: "Rosolate {il onion+liver} {nel oil} per {time} a fuoco vivo[{?liver}, finché nulla è più rosa]. Unite {il veg+capsicum} e saltate {time2}."
   toss: "Aggiungete {il rice} poco alla volta e saltate {time}, finché è caldo e sgranato."
+  tips: "Saltate in più riprese in una padella larga. Mettete presto gli avanzi in frigorifero: si guastano in fretta."

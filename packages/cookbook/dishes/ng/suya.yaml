@@ -19,34 +19,40 @@ en:
   spice: "Grind {the peanut} in short bursts, blot with kitchen paper and mix with {the cayenne+paprika+ginger+garlic+salt}. Set a spoonful aside."
   coat: "Weave {the beef} onto skewers, brush with {the oil} and press into the spices. Chill for {time}."
   grill: "Cook over hot coals or on a griddle for {time}, turning, until crisp at the edges. Dust with the reserved spices."
+  tips: "Half freeze the meat to slice it very thinly, and soak wooden skewers so that they do not burn."
   serve: "With sliced raw {onion.sg} and {tomato.sg}."
 es:
   title: Suya (brochetas nigerianas)
   spice: "Muele {el peanut} a golpes cortos, seca con papel y mezcla con {el cayenne+paprika+ginger+garlic+salt}. Aparta una cucharada."
   coat: "Ensarta {el beef} en zigzag, pinta con {el oil} y reboza en las especias. Refrigera {time}."
   grill: "Asa {time} a la brasa o a la plancha, girando, hasta que se tuesten los bordes. Espolvorea con las especias reservadas."
+  tips: "Congela a medias la carne para cortarla muy fina y remoja los palitos de madera para que no se quemen."
   serve: "Con rodajas de {onion.sg} y {tomato.sg}."
 pt:
   title: Suya (espetinho nigeriano)
   spice: "Moa {o peanut} em pulsos curtos, seque com papel e misture com {o cayenne+paprika+ginger+garlic+salt}. Separe uma colherada."
   coat: "Espete {o beef} em zigue-zague, pincele com {o oil} e passe no tempero. Leve à geladeira por {time}."
   grill: "Asse na brasa ou na chapa por {time}, virando, até tostar as bordas. Polvilhe o tempero reservado."
+  tips: "Deixe a carne meio congelada para fatiar bem fino e molhe os espetos de madeira para não queimarem."
   serve: "Com rodelas de {onion.sg} e {tomato.sg}."
 fr:
   title: Suya (brochettes nigérianes)
   spice: "Mixez {le peanut} par à-coups, épongez et mélangez avec {le cayenne+paprika+ginger+garlic+salt}. Réservez-en une cuillerée."
   coat: "Embrochez {le beef} en accordéon, badigeonnez avec {le oil} et pressez dans les épices. Réfrigérez {time}."
   grill: "Grillez {time} sur la braise ou au gril, en retournant, jusqu'à ce que les bords croustillent. Poudrez des épices réservées."
+  tips: "Congelez la viande à demi pour la trancher très fin, et faites tremper les piques en bois pour qu'elles ne brûlent pas."
   serve: "Avec des rondelles {de onion.sg} et {de tomato.sg}."
 de:
   title: Suya (nigerianische Spieße)
   spice: "{Den peanut} in kurzen Stößen mahlen, trocken tupfen und mit {dem cayenne+paprika+ginger+garlic+salt} mischen. Einen Löffel davon aufheben."
   coat: "{Den beef} wellig aufspießen, mit {dem oil} bestreichen und in die Gewürze drücken. {time} kalt stellen."
   grill: "Über heißer Glut oder in der Grillpfanne {time} rundum knusprig grillen. Mit den übrigen Gewürzen bestreuen."
+  tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden. Holzspieße wässern, damit sie nicht verbrennen."
   serve: "Mit rohen {onion~ringen} und {tomato~scheiben}."
 it:
   title: Suya (spiedini nigeriani)
   spice: "Tritate {il peanut} a impulsi, tamponate e mescolate con {il cayenne+paprika+ginger+garlic+salt}. Tenetene da parte un cucchiaio."
   coat: "Infilzate {il beef} a fisarmonica, spennellate con {il oil} e premete nelle spezie. Lasciate {time} in frigorifero."
   grill: "Cuocete {time} sulla brace o alla piastra, girando, finché i bordi sono croccanti. Spolverate con le spezie rimaste."
+  tips: "Semicongelate la carne per affettarla sottilissima e ammollate gli stecchi di legno perché non brucino."
   serve: "Con fette di {onion.sg} e {tomato.sg}."

@@ -20,28 +20,34 @@ en:
   mix: "Whisk {the egg+jam} with half of {the sugar} until fluffy. Stir in {the milk+vinegar}, then {the flour+soda}."
   bake: "Bake in a greased {pan 20x25} dish for {time}, until deep brown and springy."
   drench: "Heat {the cream+butter} with the rest of {the sugar} until dissolved. Prick the hot pudding all over, pour on the sauce and let it soak in for {time2}."
+  tips: "Pour on the sauce a little at a time. It looks too much, but the hot pudding takes it all."
 es:
   title: Pudin malva sudafricano
   mix: "Bate {el egg+jam} con la mitad {del sugar} hasta que espume. Añade {el milk+vinegar} y luego {el flour+soda}."
   bake: "Hornea {time} en una fuente engrasada de {pan 20x25}, hasta que esté oscuro y esponjoso."
   drench: "Calienta {el cream+butter} con el resto {del sugar} hasta disolver. Pincha el pudin caliente, báñalo con la salsa y deja que la absorba {time2}."
+  tips: "Vierte la salsa poco a poco. Parece demasiada, pero el pudin caliente la absorbe toda."
 pt:
   title: Pudim malva sul-africano
   mix: "Bata {o egg+jam} com metade {do sugar} até ficar fofo. Junte {o milk+vinegar} e depois {o flour+soda}."
   bake: "Asse em um refratário untado de {pan 20x25} por {time}, até ficar bem corado e firme."
   drench: "Aqueça {o cream+butter} com o restante {do sugar} até dissolver. Fure o pudim quente, regue com a calda e deixe absorver por {time2}."
+  tips: "Regue com a calda aos poucos. Parece demais, mas o pudim quente absorve tudo."
 fr:
   title: Malva pudding
   mix: "Faites mousser {le egg+jam} avec la moitié {du sugar}. Ajoutez {le milk+vinegar}, puis {le flour+soda}."
   bake: "Enfournez {time} dans un plat graissé de {pan 20x25}, jusqu'à ce que le gâteau soit bien brun et souple."
   drench: "Faites fondre le reste {du sugar} avec {le cream+butter}. Piquez le gâteau chaud, arrosez-le de sauce et laissez-le s'imbiber {time2}."
+  tips: "Versez la sauce peu à peu. Elle semble trop abondante, mais le gâteau chaud boit tout."
 de:
   title: Malva Pudding
   mix: "{Den egg+jam} mit der Hälfte {vom sugar} schaumig schlagen. {Den milk+vinegar}, dann {den flour+soda} unterrühren."
   bake: "In einer gefetteten Form ({pan 20x25}) {time} backen, bis der Kuchen tiefbraun ist und federt."
   drench: "Den Rest {vom sugar} mit {dem cream+butter} erhitzen und auflösen. Den heißen Kuchen einstechen, übergießen und {time2} durchziehen lassen."
+  tips: "Die Sauce nach und nach aufgießen. Es wirkt zu viel, doch der heiße Kuchen saugt alles auf."
 it:
   title: Malva pudding
   mix: "Montate {il egg+jam} con metà {del sugar}. Unite {il milk+vinegar}, poi {il flour+soda}."
   bake: "Infornate per {time} in una pirofila unta da {pan 20x25}, finché il dolce è scuro ed elastico."
   drench: "Sciogliete sul fuoco il resto {del sugar} con {il cream+butter}. Bucherellate il dolce caldo, irroratelo e lasciate assorbire {time2}."
+  tips: "Versate la salsa poco alla volta. Sembra troppa, ma il dolce caldo la assorbe tutta."

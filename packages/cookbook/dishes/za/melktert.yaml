@@ -19,28 +19,34 @@ en:
   blind: "Line a {pan 23} tart tin with {the pastry}. Bake under paper and weights for {time}, then uncovered for {time2}, until golden."
   thicken: "Heat {the milk} until steaming and whisk gradually into {the egg+sugar+starch}, beaten together. Return to a medium-low heat and stir for {time2}, until thick and bubbling. Add {the butter+vanilla}."
   set: "Pour into the case and dust with {the cinnamon}. Cool, then chill for {time}."
+  tips: "Let the filling really bubble, or it will not set. If it turns lumpy, press it through a sieve."
 es:
   title: Melktert (tarta de leche sudafricana)
   blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos, hasta dorar."
   thicken: "Bate {el egg+sugar+starch}. Calienta {el milk} y añade poco a poco. Cuece {time2} a fuego medio-bajo, removiendo, hasta que espese y borbotee. Incorpora {el butter+vanilla}."
   set: "Vierte en la base y espolvorea con {el cinnamon}. Deja enfriar y refrigera {time}."
+  tips: "Deja que el relleno llegue a hervir, o no cuajará. Si hace grumos, pásalo por un colador."
 pt:
   title: Melktert (torta de leite sul-africana)
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles, até dourar."
   thicken: "Bata {o egg+sugar+starch}. Aqueça {o milk} e junte aos poucos. Mexa em fogo baixo por {time2}, até engrossar e borbulhar. Misture {o butter+vanilla}."
   set: "Despeje na base e polvilhe {o cinnamon}. Deixe esfriar e leve à geladeira por {time}."
+  tips: "Deixe o recheio ferver de verdade, ou não ganha firmeza. Se formar grumos, passe por uma peneira."
 fr:
   title: Melktert (tarte au lait sud-africaine)
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez {time} sous du papier lesté, puis dorez {time2} à découvert."
   thicken: "Fouettez {le egg+sugar+starch}. Chauffez {le milk} et versez peu à peu. Faites épaissir {time2} à feu moyen-doux en remuant, jusqu'aux premières bulles. Incorporez {le butter+vanilla}."
   set: "Versez sur le fond et poudrez avec {le cinnamon}. Laissez refroidir, puis réfrigérez {time}."
+  tips: "Laissez la garniture bouillir vraiment, sinon elle ne prendra pas. En cas de grumeaux, passez-la au tamis."
 de:
   title: Melktert (südafrikanische Milchtarte)
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Papier und Gewichten {time} blindbacken, dann ohne {time2} goldgelb backen."
   thicken: "{Den egg+sugar+starch} verquirlen. {Den milk} erhitzen und nach und nach einrühren. Bei mäßiger Hitze {time2} rühren, bis die Masse dick ist und blubbert. {Den butter+vanilla} zugeben."
   set: "Auf den Boden gießen und mit {dem cinnamon} bestäuben. Abkühlen lassen und {time} kalt stellen."
+  tips: "Die Füllung muss wirklich aufkochen, sonst wird sie nicht fest. Bei Klümpchen durch ein Sieb streichen."
 it:
   title: Melktert (crostata al latte sudafricana)
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete {time} con carta e pesi, poi dorate {time2} senza."
   thicken: "Sbattete {il egg+sugar+starch}. Scaldate {il milk} e versate a filo. Mescolate {time2} a fuoco medio-basso, finché si addensa e sobbolle. Unite {il butter+vanilla}."
   set: "Versate nel guscio e spolverate con {il cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."
+  tips: "Fate bollire davvero il ripieno, o non si rassoda. Se fa grumi, passatelo al setaccio."

@@ -16,34 +16,40 @@ en:
   knead: "Knead {the flour+yeast+sugar+salt} with {the water} for {time}, until soft and elastic."
   shape: "With greased hands, shape {6 cm} balls and flatten to {2 cm}. Rest for {time2}."
   fry: "Fry in batches for {time} a side, until deep gold and hollow-sounding. Drain well."
+  tips: "Break the first one open: if it is doughy inside, lower the heat and flatten the rest a little more."
   serve: "Split and filled with curried {ground-beef}, or with {apricot-jam}."
 es:
   title: Vetkoek
   knead: "Amasa {el flour+yeast+sugar+salt} con {el water} {time}, hasta obtener una masa blanda y elástica."
   shape: "Con las manos engrasadas, forma bolas de {6 cm} y aplánalas a {2 cm}. Deja reposar {time2}."
   fry: "Fríe por tandas {time} por lado, hasta que estén bien dorados y suenen huecos. Escurre."
+  tips: "Abre el primero: si está crudo por dentro, baja el fuego y aplana un poco más los demás."
   serve: "Abiertos y rellenos de {ground-beef} al curry o de {apricot-jam}."
 pt:
   title: Vetkoek
   knead: "Sove {o flour+yeast+sugar+salt} com {o water} por {time}, até a massa ficar macia e elástica."
   shape: "Com as mãos untadas, faça bolas de {6 cm} e achate até {2 cm}. Deixe descansar por {time2}."
   fry: "Frite aos poucos, {time} de cada lado, até dourarem bem e soarem ocos. Escorra."
+  tips: "Abra o primeiro: se estiver cru por dentro, reduza o calor e achate um pouco mais os outros."
   serve: "Abertos e recheados com {ground-beef} com especiarias ou {apricot-jam}."
 fr:
   title: Vetkoek
   knead: "Pétrissez {le flour+yeast+sugar+salt} avec {le water} {time}, en une pâte souple et élastique."
   shape: "Les mains huilées, formez des boules de {6 cm} et aplatissez à {2 cm}. Laissez reposer {time2}."
   fry: "Faites frire par fournées {time} par face, jusqu'à ce qu'ils soient bien dorés et sonnent creux. Égouttez."
+  tips: "Ouvrez le premier : s'il est pâteux à cœur, baissez le feu et aplatissez un peu plus les autres."
   serve: "Fendus et garnis {de ground-beef} au curry ou {de apricot-jam}."
 de:
   title: Vetkoek
   knead: "{Den flour+yeast+sugar+salt} mit {dem water} {time} weich und elastisch kneten."
   shape: "Mit geölten Händen Kugeln von {6 cm} formen und auf {2 cm} flach drücken. {time2} ruhen lassen."
   fry: "Portionsweise {time} pro Seite frittieren, bis sie goldbraun sind und hohl klingen. Abtropfen lassen."
+  tips: "Den ersten aufbrechen: Ist er innen teigig, die Hitze senken und die übrigen etwas flacher drücken."
   serve: "Aufgeschnitten und mit {ground-beef} in Currysauce oder mit {apricot-jam} gefüllt."
 it:
   title: Vetkoek
   knead: "Lavorate {il flour+yeast+sugar+salt} con {il water} per {time}, finché l'impasto è morbido ed elastico."
   shape: "Con le mani unte formate palline di {6 cm} e appiattite a {2 cm}. Fate riposare {time2}."
   fry: "Friggetene pochi alla volta, {time} per lato, finché sono ben dorati e suonano vuoti. Scolate."
+  tips: "Aprite il primo: se dentro è crudo, abbassate il fuoco e appiattite un po' di più gli altri."
   serve: "Aperti e farciti con {ground-beef} al curry o con {apricot-jam}."
