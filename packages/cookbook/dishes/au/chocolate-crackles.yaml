@@ -1,6 +1,7 @@
 home: [AU, NZ]
 family: sweets
 serves: 12
+least: 6
 prep: 3
 aka: [chocolate crackles]
 items:

@@ -33,7 +33,7 @@ fr:
   title: Dumplings australiens au sirop
   dough: "Sablez la moitié {du butter} avec {le flour}, ajoutez {le milk} et roulez des boules de {3 cm} sans tasser."
   sauce: "Faites bouillir {le syrup+sugar+water} avec le reste {du butter} dans une sauteuse."
-  poach: "Ajoutez les boules, couvrez et laissez frémir {time}, jusqu'à ce qu'elles doublent et qu'une pique ressorte sèche. Servez dans la sauce."
+  poach: "Ajoutez les boules, couvrez et laissez frémir {time}, jusqu'à ce qu'elles doublent et qu'une lame ressorte propre. Servez dans la sauce."
   tips: "Espacez les boules et ne soulevez pas le couvercle : c'est la vapeur qui cuit le dessus."
 de:
   title: Australische Sirupklößchen

@@ -11,23 +11,23 @@ items:
 steps: { boil: "4 + 4, 150C", foam: 45 }
 en:
   title: Hokey pokey
-  boil: "Line a tray. Melt {the sugar+syrup} in a deep pan over a low heat, then boil to {temp}, when it is amber and a drop snaps in cold water."
+  boil: "Line a tray with baking paper. Melt {the sugar+syrup} in a deep pan over a low heat, then boil to {temp}, when it is amber and a drop snaps in cold water."
   foam: "Off the heat, quickly stir in {the soda}: it foams up and is scalding hot. Tip out without spreading, leave for {time} and break up."
   tips: "Store airtight, or it turns sticky."
 es:
   title: Hokey pokey
   boil: "Forra una bandeja. Funde {el sugar+syrup} a fuego suave en una olla honda y hierve hasta {temp}, cuando una gota se quiebre en agua fría."
-  foam: "Fuera del fuego, añade rápido {el soda}: sube mucho y quema. Vuelca sin extender, deja endurecer {time} y trocea."
+  foam: "Fuera del fuego, añade rápido {el soda}: cuidado, sube mucho y está muy caliente. Vuelca sin extender, deja endurecer {time} y trocea."
   tips: "Guárdalo en un recipiente hermético o se vuelve pegajoso."
 pt:
   title: Hokey pokey
   boil: "Forre uma assadeira. Derreta {o sugar+syrup} em fogo baixo em uma panela funda e ferva até {temp}, quando uma gota quebrar em água fria."
-  foam: "Fora do fogo, misture rápido {o soda}: a calda sobe e queima muito. Despeje sem espalhar, espere {time} e quebre."
+  foam: "Fora do fogo, misture rápido {o soda}: cuidado, a calda sobe e está muito quente. Despeje sem espalhar, espere {time} e quebre."
   tips: "Guarde bem fechado, ou fica pegajoso."
 fr:
   title: Hokey pokey
   boil: "Chemisez une plaque. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis bouillir jusqu'à {temp} : une goutte casse dans l'eau froide."
-  foam: "Hors du feu, incorporez vite {le soda} : la masse gonfle et brûle. Versez sans étaler, laissez durcir {time} et cassez."
+  foam: "Hors du feu, incorporez vite {le soda} : attention, la masse gonfle et elle est brûlante. Versez sans étaler, laissez durcir {time} et cassez."
   tips: "Gardez-le en boîte hermétique, sinon il colle."
 de:
   title: Hokey Pokey

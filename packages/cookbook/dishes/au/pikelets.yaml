@@ -1,4 +1,4 @@
-home: [AU, NZ]
+home: [AU, NZ, GB]
 family: pancake
 serves: 4
 prep: 2

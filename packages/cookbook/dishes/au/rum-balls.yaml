@@ -1,6 +1,7 @@
 home: [AU, NZ]
 family: sweets
 serves: 10
+least: 5
 prep: 5
 aka: [Aussie rum balls]
 items:

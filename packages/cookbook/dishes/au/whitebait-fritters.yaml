@@ -21,7 +21,7 @@ es:
   fry: "Fríe a cucharadas en {el butter} a fuego medio, {time} por lado, hasta que cuajen y el pescado se vuelva blanco."
   tips: "Usa los diminutos y translúcidos."
 pt:
-  title: Pataniscas neozelandesas de peixinhos
+  title: Bolinhos neozelandeses de peixinhos
   mix: "Bata {o egg+flour+salt} e envolva {o whitebait}."
   fry: "Frite às colheradas {no butter} em fogo médio, {time} de cada lado, até firmar e o peixe ficar branco."
   tips: "Use os minúsculos e translúcidos."

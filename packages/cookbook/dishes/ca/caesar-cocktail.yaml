@@ -22,12 +22,12 @@ en:
 es:
   title: Cóctel Bloody Caesar
   edge: "Moja el borde de vasos altos con {el lime}, pásalo por {el rim} y llena con {el ice}."
-  stir: "Añade {el vodka+juice+sauce+hot} y solo el líquido colado {del clam}. Remueve bien[ y decora con {el celery}]."
+  stir: "Añade {el vodka+juice+sauce+hot}, después solo el líquido colado {del clam}. Remueve bien[ y decora con {el celery}]."
   tips: "Mézclalo con cuchara: en coctelera queda espumoso y aguado."
 pt:
   title: Bloody Caesar
   edge: "Molhe a borda de copos altos com {o lime}, passe {no rim} e encha com {o ice}."
-  stir: "Junte {o vodka+juice+sauce+hot} e só o líquido coado {do clam}. Mexa bem[ e decore com {o celery}]."
+  stir: "Junte {o vodka+juice+sauce+hot}, depois só o líquido coado {do clam}. Mexa bem[ e decore com {o celery}]."
   tips: "Misture com colher: na coqueteleira fica espumoso e aguado."
 fr:
   title: Bloody César
@@ -42,5 +42,5 @@ de:
 it:
   title: Bloody Caesar
   edge: "Inumidite il bordo di bicchieri alti con {il lime}, passatelo {nel rim} e riempite con {il ice}."
-  stir: "Versate {il vodka+juice+sauce+hot} e solo il liquido filtrato {del clam}. Mescolate bene[ e decorate con {il celery}]."
+  stir: "Versate {il vodka+juice+sauce+hot}, poi solo il liquido filtrato {del clam}. Mescolate bene[ e decorate con {il celery}]."
   tips: "Mescolate con il cucchiaio: nello shaker diventa schiumoso e acquoso."

@@ -1,6 +1,7 @@
 home: [CA]
 family: dip
 serves: 8
+least: 4
 prep: 5
 aka: [cretons, creton]
 items:

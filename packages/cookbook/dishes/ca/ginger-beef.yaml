@@ -8,6 +8,7 @@ items:
   starch: cornstarch 90 g
   egg: 2
   ginger: 40 g, core, matchsticks
+  garlic: 3 clove, minor, chopped-fine
   carrot: 1, matchsticks
   capsicum: red-pepper 1, optional, strips
   soy: soy-sauce 4 tbsp
@@ -20,30 +21,30 @@ en:
   title: Calgary ginger beef
   aka: [ginger beef]
   fry: "Beat {the egg+starch} to a batter and stir in {the beef}. Fry in batches for {time}, separating the strips, until very crisp. Drain."
-  glaze: "Stir-fry {the ginger+carrot+capsicum} in a spoonful of the oil for {time}. Add {the soy+vinegar+sugar+flakes}, boil until syrupy and toss with the meat."
+  glaze: "Stir-fry {the ginger+garlic+carrot+capsicum} in a spoonful of the oil for {time}. Add {the soy+vinegar+sugar+flakes}, boil until syrupy and toss with the meat."
   tips: "Cut the meat across the grain while half frozen, and fry it a second time for a crust that survives the sauce."
 es:
   title: "Carne con {ginger} de Calgary"
   fry: "Bate {el egg+starch} y mezcla con {el beef}. Fríe por tandas de {time}, separando las tiras, hasta que crujan. Escurre."
-  glaze: "Saltea {el ginger+carrot+capsicum} {time} en una cucharada del aceite. Añade {el soy+vinegar+sugar+flakes}, reduce a un almíbar y mezcla con la carne."
+  glaze: "Saltea {el ginger+garlic+carrot+capsicum} {time} en una cucharada del aceite. Añade {el soy+vinegar+sugar+flakes}, reduce a un almíbar y mezcla con la carne."
   tips: "Corta la carne medio congelada y contra la fibra, y fríela por segunda vez para que siga crujiente con la salsa."
 pt:
   title: Carne com gengibre de Calgary
   fry: "Bata {o egg+starch} e envolva {o beef}. Frite aos poucos por {time}, separando as tiras, até ficarem crocantes. Escorra."
-  glaze: "Salteie {o ginger+carrot+capsicum} em uma colher do óleo por {time}. Junte {o soy+vinegar+sugar+flakes}, reduza até encorpar e misture a carne."
+  glaze: "Salteie {o ginger+garlic+carrot+capsicum} em uma colher do óleo por {time}. Junte {o soy+vinegar+sugar+flakes}, reduza até encorpar e misture a carne."
   tips: "Corte a carne meio congelada, contra as fibras, e frite de novo para a crosta resistir ao molho."
 fr:
   title: Bœuf au gingembre de Calgary
   fry: "Battez {le egg+starch} et enrobez-en {le beef}. Faites frire {time} par fournée en séparant les lanières, jusqu'à ce qu'elles croustillent. Égouttez."
-  glaze: "Faites sauter {le ginger+carrot+capsicum} {time} dans une cuillerée d'huile. Ajoutez {le soy+vinegar+sugar+flakes}, réduisez en sirop et enrobez-en la viande."
+  glaze: "Faites sauter {le ginger+garlic+carrot+capsicum} {time} dans une cuillerée d'huile. Ajoutez {le soy+vinegar+sugar+flakes}, réduisez en sirop et enrobez-en la viande."
   tips: "Tranchez la viande à demi congelée, contre le fil, et repassez-la dans la friture pour qu'elle reste croustillante en sauce."
 de:
   title: Ginger Beef aus Calgary
   fry: "{Den egg+starch} verquirlen und {den beef} darin wenden. Die Streifen einzeln ins Öl geben und portionsweise {time} kross frittieren. Abtropfen lassen."
-  glaze: "{Den ginger+carrot+capsicum} in einem Löffel Öl {time} braten. {Den soy+vinegar+sugar+flakes} zugeben, sirupartig einkochen und das Fleisch darin schwenken."
+  glaze: "{Den ginger+garlic+carrot+capsicum} in einem Löffel Öl {time} braten. {Den soy+vinegar+sugar+flakes} zugeben, sirupartig einkochen und das Fleisch darin schwenken."
   tips: "Das Fleisch angefroren quer zur Faser schneiden und ein zweites Mal frittieren, dann bleibt es in der Sauce kross."
 it:
   title: Manzo allo zenzero di Calgary
   fry: "Sbattete {il egg+starch} e unite {il beef}. Friggete poche striscioline alla volta per {time}, separandole, finché sono croccanti. Scolate."
-  glaze: "Saltate {il ginger+carrot+capsicum} per {time} in un cucchiaio d'olio. Unite {il soy+vinegar+sugar+flakes}, riducete a sciroppo e rigiratevi la carne."
+  glaze: "Saltate {il ginger+garlic+carrot+capsicum} per {time} in un cucchiaio d'olio. Unite {il soy+vinegar+sugar+flakes}, riducete a sciroppo e rigiratevi la carne."
   tips: "Tagliate la carne semicongelata, contro fibra, e friggetela una seconda volta perché resti croccante nella salsa."

@@ -13,6 +13,7 @@ items:
 steps: { dough: 5, poach: 4 + 15 }
 en:
   title: Grands-pères (maple dumplings)
+  aka: [maple dumplings]
   dough: "Rub {the butter} into {the flour+powder} and stir in {the milk} to make a sticky dough."
   poach: "Bring {the syrup+water} to the boil in a wide, deep pan and drop in spoonfuls of dough. Cover and simmer for {time2} without lifting the lid, until puffed and dry inside. Serve in the syrup."
   tips: "Stir the dough only until it holds together, or they turn heavy. Keep the heat low, as the liquid boils over easily."

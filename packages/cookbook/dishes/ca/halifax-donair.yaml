@@ -1,6 +1,7 @@
 home: [CA]
 family: wrap
 serves: 6
+least: 4
 prep: 10
 aka: [donair, Halifax donair]
 items:
@@ -8,6 +9,7 @@ items:
   breadcrumbs: 50 g
   oregano: 2 tsp, minor, dried
   paprika: 2 tsp, minor
+  cayenne: 0.5 tsp, optional
   garlic: garlic-powder 2 tsp, minor
   milk: condensed-milk 200 g, core
   vinegar: 4 tbsp
@@ -15,40 +17,46 @@ items:
   tomato: 2, diced
   onion: 1, chopped-fine
   salt: 1.5 tsp
-steps: { heat-oven: 160C, loaf: 8 + 75, sauce: 3 + 2h, build: 10 }
+steps: { heat-oven: 160C, loaf: 8 + 75, sauce: 3 + 2h, sear: 6, build: 4 }
 en:
   title: Halifax donair
-  loaf: "Knead {the beef+breadcrumbs+oregano+paprika+salt} with most of {the garlic} for {time}, until sticky. Shape a tight loaf and bake for {time2}, until cooked through."
+  loaf: "Knead {the beef+breadcrumbs+oregano+paprika+cayenne+salt} with most of {the garlic} for {time}, until sticky. Shape a tight loaf and bake for {time2}, until cooked through."
   sauce: "Fold {the vinegar} and the rest of {the garlic} gently into {the milk} until thick. Chill the sauce and the cooled loaf for {time2}."
-  build: "Shave the meat thinly and sear in a hot pan. Dampen and warm {the pitta}, fill with the meat, top with {the tomato+onion}, spoon on the sauce and roll up."
+  sear: "Slice the cold loaf as thinly as you can and sear the slices in a hot pan until the edges are crisp."
+  build: "Dampen and warm {the pitta}, fill with the meat, top with {the tomato+onion}, spoon on the sauce and roll up."
   tips: "Bake the meat the day before, as it slices thinnest when fully cold. Do not beat the sauce, or it turns runny."
 es:
   title: Donair de Halifax
-  loaf: "Amasa {el beef+breadcrumbs+oregano+paprika+salt} con tres cuartos {del garlic} {time}. Forma un rollo compacto y hornea {time2}, hasta que esté bien hecho."
+  loaf: "Amasa {el beef+breadcrumbs+oregano+paprika+cayenne+salt} con tres cuartos {del garlic} {time}. Forma un rollo compacto y hornea {time2}, hasta que esté bien hecho."
   sauce: "Mezcla con suavidad {el vinegar}, el resto {del garlic} y {el milk} hasta que espese. Refrigera {time2} la salsa y la carne ya templada."
-  build: "Corta la carne muy fina y dórala en una sartén. Humedece y calienta {el pitta}, rellena con la carne, {el tomato+onion}, añade la salsa y enrolla."
+  sear: "Corta la carne fría lo más fina que puedas y dórala en una sartén bien caliente, hasta que los bordes crujan."
+  build: "Humedece y calienta {el pitta}, rellena con la carne, {el tomato+onion}, añade la salsa y enrolla."
   tips: "Hornea la carne la víspera: bien fría se corta más fina. No batas la salsa, o se volverá líquida."
 pt:
   title: Donair de Halifax
-  loaf: "Amasse {o beef+breadcrumbs+oregano+paprika+salt} com três quartos {do garlic} por {time}. Modele um rolo firme e asse por {time2}, até cozinhar por completo."
+  loaf: "Amasse {o beef+breadcrumbs+oregano+paprika+cayenne+salt} com três quartos {do garlic} por {time}. Modele um rolo firme e asse por {time2}, até cozinhar por completo."
   sauce: "Misture de leve {o vinegar}, o restante {do garlic} e {o milk} até engrossar. Leve o molho e a carne já morna à geladeira por {time2}."
-  build: "Fatie a carne bem fina e doure na frigideira. Umedeça e aqueça {o pitta}, recheie com a carne, {o tomato+onion}, regue com o molho e enrole."
+  sear: "Fatie a carne fria o mais fino que puder e doure em uma frigideira bem quente, até as bordas ficarem crocantes."
+  build: "Umedeça e aqueça {o pitta}, recheie com a carne, {o tomato+onion}, regue com o molho e enrole."
   tips: "Asse a carne na véspera: bem fria, dá fatias mais finas. Não bata o molho, ou fica líquido."
 fr:
   title: Donair d'Halifax
-  loaf: "Malaxez {le beef+breadcrumbs+oregano+paprika+salt} {time} avec les trois quarts {du garlic}. Façonnez un cylindre serré et enfournez {time2}, jusqu'à cuisson à cœur."
+  loaf: "Malaxez {le beef+breadcrumbs+oregano+paprika+cayenne+salt} {time} avec les trois quarts {du garlic}. Façonnez un cylindre serré et enfournez {time2}, jusqu'à cuisson à cœur."
   sauce: "Incorporez doucement {le vinegar} et le reste {du garlic} {au milk}, jusqu'à épaississement. Réfrigérez {time2} la sauce et la viande tiédie."
-  build: "Émincez la viande et saisissez-la à la poêle. Humectez et chauffez {le pitta}, garnissez de viande, ajoutez {le tomato+onion}, nappez de sauce et roulez."
+  sear: "Tranchez la viande froide le plus finement possible et saisissez-la dans une poêle bien chaude, jusqu'à ce que les bords croustillent."
+  build: "Humectez et chauffez {le pitta}, garnissez de viande, ajoutez {le tomato+onion}, nappez de sauce et roulez."
   tips: "Cuisez la viande la veille : bien froide, elle se tranche plus fin. Ne fouettez pas la sauce, elle se liquéfierait."
 de:
   title: Halifax Donair
-  loaf: "{Den beef+breadcrumbs+oregano+paprika+salt} mit drei Vierteln {vom garlic} {time} klebrig kneten. Einen festen Laib formen und {time2} backen, bis er durchgegart ist."
+  loaf: "{Den beef+breadcrumbs+oregano+paprika+cayenne+salt} mit drei Vierteln {vom garlic} {time} klebrig kneten. Einen festen Laib formen und {time2} backen, bis er durchgegart ist."
   sauce: "{Den vinegar} und den Rest {vom garlic} behutsam unter {den milk} ziehen, bis die Sauce andickt. Sauce und abgekühlten Laib {time2} kalt stellen."
-  build: "Das Fleisch dünn aufschneiden und scharf anbraten. {Den pitta} anfeuchten, erwärmen, mit dem Fleisch belegen, {den tomato+onion} daraufgeben, mit Sauce beträufeln und aufrollen."
+  sear: "Den kalten Laib möglichst dünn aufschneiden und die Scheiben in einer heißen Pfanne anbraten, bis die Ränder knusprig sind."
+  build: "{Den pitta} anfeuchten, erwärmen, mit dem Fleisch belegen, {den tomato+onion} daraufgeben, mit Sauce beträufeln und aufrollen."
   tips: "Das Fleisch am Vortag backen, ganz kalt lässt es sich am dünnsten schneiden. Die Sauce nicht schlagen, sonst wird sie dünn."
 it:
   title: Donair di Halifax
-  loaf: "Impastate {il beef+breadcrumbs+oregano+paprika+salt} con tre quarti {del garlic} per {time}. Formate un polpettone compatto e infornate {time2}, finché è ben cotto."
+  loaf: "Impastate {il beef+breadcrumbs+oregano+paprika+cayenne+salt} con tre quarti {del garlic} per {time}. Formate un polpettone compatto e infornate {time2}, finché è ben cotto."
   sauce: "Incorporate piano {il vinegar} e il resto {del garlic} {al milk}, finché si addensa. Lasciate {time2} in frigorifero la salsa e la carne intiepidita."
-  build: "Affettate la carne sottile e rosolatela in padella. Inumidite e scaldate {il pitta}, farcite con la carne, {il tomato+onion}, condite con la salsa e arrotolate."
+  sear: "Affettate la carne fredda il più sottile possibile e rosolatela in una padella ben calda, finché i bordi sono croccanti."
+  build: "Inumidite e scaldate {il pitta}, farcite con la carne, {il tomato+onion}, condite con la salsa e arrotolate."
   tips: "Cuocete la carne il giorno prima: ben fredda si affetta più sottile. Non sbattete la salsa, o diventa liquida."

@@ -1,6 +1,7 @@
 home: [CA]
 family: pickle
 serves: 12
+least: 6
 prep: 25
 aka: [ketchup aux fruits, ketchup maison aux fruits]
 items:

@@ -2,7 +2,7 @@ home: [CA]
 family: doughnut
 serves: 8
 prep: 5
-aka: [queues de castor, beaver tails, beavertails]
+aka: [queues de castor, beaver tails, beavertails, queue de castor]
 items:
   flour: 320 g, core
   yeast: 5 g, core

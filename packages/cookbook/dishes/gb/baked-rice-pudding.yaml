@@ -45,6 +45,6 @@ de:
 it:
   title: Budino di riso al forno inglese
   mix: "Ungete una pirofila con {il butter}, mescolatevi {il rice+sugar+milk+cream} e spolverate con {il nutmeg}."
-  bake: "Infornate per {time}, mescolate e lasciate altri {time2}, finché ha una pellicola dorata e trema ancora."
+  bake: "Infornate per {time}, mescolate e proseguite per {time2}, finché ha una pellicola dorata e trema ancora."
   tips: "Non sciacquate i chicchi: il loro amido addensa il dolce, che si rassoda ancora raffreddandosi."
   serve: "Con un cucchiaio di {strawberry-jam}."

@@ -15,40 +15,46 @@ items:
   flour: 225 g, core
   spice: mixed-spice 2 tsp, minor
   treacle: molasses 1 tbsp, optional
-steps: { steep: 12h, heat-oven: 140C, mix: 12, bake: 210-240 }
+steps: { steep: 12h, heat-oven: 140C, mix: 12, bake: 210-240, feed: 2h }
 en:
   title: Christmas cake
   steep: "Steep {the fruit+cherry} in two thirds of {the brandy} for {time}."
   mix: "Beat {the butter+sugar+treacle} until light and add {the egg} gradually. Fold in {the flour+spice} with the steeped mixture. Level in a deep, double-lined {pan 20} tin."
-  bake: "Bake for {time}, until a skewer comes out clean, covering the top if it darkens. Prick, spoon over the rest of {the brandy} and cool in the tin."
+  bake: "Bake for {time}, until a skewer comes out clean, covering the top if it darkens."
+  feed: "Prick, spoon over the rest of {the brandy} and cool in the tin."
   tips: "Cover with {marzipan} and icing a few days before serving."
 es:
   title: Pastel de Navidad inglés
   steep: "Macera {el fruit+cherry} {time} en dos tercios {del brandy}."
   mix: "Bate {el butter+sugar+treacle} y añade {el egg} poco a poco. Incorpora {el flour+spice} con lo macerado. Alisa en un molde alto de {pan 20} con doble papel."
-  bake: "Hornea {time}, hasta que un palillo salga limpio; tapa si se oscurece. Pincha, riega con el resto {del brandy} y deja enfriar en el molde."
+  bake: "Hornea {time}, hasta que un palillo salga limpio; tapa si se oscurece."
+  feed: "Pincha, riega con el resto {del brandy} y deja enfriar en el molde."
   tips: "Cubre con {marzipan} y glaseado unos días antes de servir."
 pt:
   title: Bolo de Natal inglês
   steep: "Deixe {o fruit+cherry} macerar em dois terços {do brandy} por {time}."
   mix: "Bata {o butter+sugar+treacle} e junte {o egg} aos poucos. Envolva {o flour+spice} com as frutas. Nivele em uma forma alta de {pan 20} com papel duplo."
-  bake: "Asse por {time}, até um palito sair limpo; cubra se escurecer. Fure, regue com o restante {do brandy} e deixe esfriar na forma."
+  bake: "Asse por {time}, até um palito sair limpo; cubra se escurecer."
+  feed: "Fure, regue com o restante {do brandy} e deixe esfriar na forma."
   tips: "Cubra com {marzipan} e glacê alguns dias antes de servir."
 fr:
   title: Gâteau de Noël anglais
   steep: "Faites macérer {le fruit+cherry} {time} dans les deux tiers {du brandy}."
   mix: "Battez {le butter+sugar+treacle} et ajoutez {le egg} peu à peu. Incorporez {le flour+spice} avec les fruits. Lissez dans un moule haut de {pan 20} doublement chemisé."
-  bake: "Enfournez {time}, jusqu'à ce qu'une pique ressorte sèche, en couvrant si le dessus fonce. Piquez, arrosez du reste {du brandy} et laissez refroidir dans le moule."
+  bake: "Enfournez {time}, jusqu'à ce qu'une pique ressorte sèche, en couvrant si le dessus fonce."
+  feed: "Piquez, arrosez du reste {du brandy} et laissez refroidir dans le moule."
   tips: "Couvrez {de marzipan} et de glaçage quelques jours avant de servir."
 de:
   title: Englischer Weihnachtskuchen
   steep: "{Den fruit+cherry} {time} in zwei Dritteln {vom brandy} ziehen lassen."
   mix: "{Den butter+sugar+treacle} cremig schlagen, {den egg} nach und nach zugeben. {Den flour+spice} sowie die Früchte unterheben. In eine hohe, doppelt ausgelegte Form ({pan 20}) streichen."
-  bake: "{time} backen, bis ein Stäbchen sauber bleibt, bei Bedarf abdecken. Einstechen, mit dem Rest {vom brandy} tränken und in der Form abkühlen lassen."
+  bake: "{time} backen, bis ein Stäbchen sauber bleibt, bei Bedarf abdecken."
+  feed: "Einstechen, mit dem Rest {vom brandy} tränken und in der Form abkühlen lassen."
   tips: "Einige Tage vor dem Fest mit {marzipan} und Guss überziehen."
 it:
   title: Torta di Natale inglese
   steep: "Fate macerare {il fruit+cherry} per {time} in due terzi {del brandy}."
   mix: "Montate {il butter+sugar+treacle} e unite {il egg} poco alla volta. Incorporate {il flour+spice} con la frutta. Livellate in uno stampo alto da {pan 20} con doppia carta."
-  bake: "Infornate per {time}, finché uno stecchino esce pulito, coprendo se scurisce. Bucherellate, bagnate con il resto {del brandy} e fate raffreddare nello stampo."
+  bake: "Infornate per {time}, finché uno stecchino esce pulito, coprendo se scurisce."
+  feed: "Bucherellate, bagnate con il resto {del brandy} e fate raffreddare nello stampo."
   tips: "Ricoprite con {marzipan} e glassa qualche giorno prima di servire."

@@ -14,35 +14,35 @@ en:
   title: Cranachan
   toast: "Toast {the oats} in a dry pan over a medium heat for {time}, until fragrant, and cool."
   whip: "Whip {the cream} to soft peaks and fold in {the honey+whisky}. Crush half of {the raspberry}."
-  layer: "Layer everything in glasses and top with the whole fruit. Serve soon, while there is still some crunch."
+  layer: "Layer the crushed fruit, the whipped mixture and {the oats} in glasses, and top with the whole fruit. Serve soon, while there is still some crunch."
   tips: "Stop whipping early, as the mixture stiffens further with folding."
 es:
   title: Cranachan
   toast: "Tuesta {el oats} en seco {time} a fuego medio, hasta que perfume, y deja enfriar."
   whip: "Bate {el cream} a picos suaves e incorpora {el honey+whisky}. Aplasta la mitad {del raspberry}."
-  layer: "Alterna capas en vasos y corona con la fruta entera. Sirve pronto, mientras aún cruja."
+  layer: "Alterna en vasos capas de fruta aplastada, mezcla batida y {oats}, y corona con la fruta entera. Sirve pronto, mientras aún cruja."
   tips: "Deja de batir pronto: la mezcla se endurece más al incorporar el resto."
 pt:
   title: Cranachan
   toast: "Toste {o oats} a seco em fogo médio por {time}, até perfumar, e deixe esfriar."
   whip: "Bata {o cream} em picos moles e envolva {o honey+whisky}. Amasse metade {do raspberry}."
-  layer: "Alterne camadas em taças e finalize com as frutas inteiras. Sirva logo, ainda crocante."
+  layer: "Alterne em taças camadas de fruta esmagada, mistura batida e {oats}, e termine com as frutas inteiras. Sirva logo, ainda crocante."
   tips: "Pare de bater cedo: a mistura ainda encorpa ao envolver o resto."
 fr:
   title: Cranachan
   toast: "Torréfiez {le oats} à sec {time} à feu moyen, puis laissez refroidir."
   whip: "Montez {le cream} en pics souples et incorporez {le honey+whisky}. Écrasez la moitié {du raspberry}."
-  layer: "Alternez les couches dans des verres et terminez par les fruits entiers. Servez vite, pour garder le croquant."
+  layer: "Alternez dans des verres les fruits écrasés, le mélange fouetté et {le oats}, et terminez par les fruits entiers. Servez vite, pour garder le croquant."
   tips: "Cessez de fouetter tôt : le mélange se raffermit encore quand on incorpore le reste."
 de:
   title: Cranachan
   toast: "{Den oats} ohne Fett bei mittlerer Hitze {time} duftend rösten und abkühlen lassen."
   whip: "{Den cream} halbsteif schlagen und {den honey+whisky} unterziehen. {Den raspberry} zur Hälfte zerdrücken."
-  layer: "Alles in Gläser schichten und mit den ganzen Früchten krönen. Bald servieren, solange es knuspert."
+  layer: "Das Fruchtmus, die Creme und {den oats} abwechselnd in Gläser schichten und mit den ganzen Früchten krönen. Bald servieren, solange es knuspert."
   tips: "Lieber zu kurz schlagen, beim Unterziehen wird die Masse noch fester."
 it:
   title: Cranachan
   toast: "Tostate {il oats} a secco per {time} a fuoco medio e fate raffreddare."
   whip: "Montate {il cream} non troppo e incorporate {il honey+whisky}. Schiacciate metà {del raspberry}."
-  layer: "Alternate gli strati nei bicchieri e finite con i frutti interi. Servite presto, finché è croccante."
+  layer: "Alternate nei bicchieri la frutta schiacciata, il composto montato e {il oats}, e finite con i frutti interi. Servite presto, finché è croccante."
   tips: "Smettete presto di montare: il composto si rassoda ancora incorporando il resto."

@@ -11,34 +11,40 @@ items:
   sugar: demerara-sugar or brown-sugar 100 g
   spice: mixed-spice 1 tsp, minor
   milk: 2 tbsp, minor, for-brushing
-steps: { heat-oven: 210C, shape: 15, bake: 18-20 }
+steps: { heat-oven: 210C, mix: 3, shape: 12, bake: 18-20 }
 en:
   title: Eccles cakes
-  shape: "Mix {the currant+peel+butter+spice} with three quarters of {the sugar}. Cut {the pastry} into thin {12 cm} rounds, fill and gather the edges to seal. Turn over and roll gently until the fruit just shows."
+  mix: "Mix {the currant+peel+butter+spice} with three quarters of {the sugar}."
+  shape: "Cut {the pastry} into thin {12 cm} rounds, fill and gather the edges to seal. Turn over and roll gently until the fruit just shows."
   bake: "Slash the tops, brush with {the milk} and sprinkle with the rest of {the sugar}. Bake for {time}, until deep gold, and cool before eating."
   tips: "Chill the shaped cakes briefly before baking: they leak less and come out flakier."
 es:
   title: Pastelitos de Eccles
-  shape: "Mezcla {el currant+peel+butter+spice} con tres cuartos {del sugar}. Corta {el pastry} en discos finos de {12 cm}, rellena y cierra juntando los bordes. Voltea y aplana hasta que se transparente la fruta."
+  mix: "Mezcla {el currant+peel+butter+spice} con tres cuartos {del sugar}."
+  shape: "Corta {el pastry} en discos finos de {12 cm}, rellena y cierra juntando los bordes. Voltea y aplana hasta que se transparente la fruta."
   bake: "Haz unos cortes, pinta con {el milk} y espolvorea el resto {del sugar}. Hornea {time}, hasta dorar, y deja enfriar."
   tips: "Refrigéralos un rato antes de hornear: pierden menos relleno y suben mejor."
 pt:
   title: Folhados de Eccles
-  shape: "Misture {o currant+peel+butter+spice} com três quartos {do sugar}. Corte {o pastry} em discos finos de {12 cm}, recheie e feche juntando as bordas. Vire e achate até entrever as frutas."
+  mix: "Misture {o currant+peel+butter+spice} com três quartos {do sugar}."
+  shape: "Corte {o pastry} em discos finos de {12 cm}, recheie e feche juntando as bordas. Vire e achate até entrever as frutas."
   bake: "Faça cortes, pincele {o milk} e polvilhe o restante {do sugar}. Asse por {time}, até dourar bem, e deixe esfriar."
   tips: "Leve um pouco à geladeira antes de assar: perdem menos recheio e folham melhor."
 fr:
   title: Eccles cakes
-  shape: "Mélangez {le currant+peel+butter+spice} avec les trois quarts {du sugar}. Découpez {le pastry} en disques fins de {12 cm}, garnissez et fermez en bourse. Retournez et aplatissez jusqu'à deviner les fruits."
+  mix: "Mélangez {le currant+peel+butter+spice} avec les trois quarts {du sugar}."
+  shape: "Découpez {le pastry} en disques fins de {12 cm}, garnissez et fermez en bourse. Retournez et aplatissez jusqu'à deviner les fruits."
   bake: "Incisez, badigeonnez avec {le milk} et poudrez du reste {du sugar}. Faites dorer {time} au four et laissez refroidir."
   tips: "Passez-les au frais avant la cuisson : ils fuient moins et feuillettent mieux."
 de:
   title: Eccles Cakes
-  shape: "{Den currant+peel+butter+spice} mit drei Vierteln {vom sugar} mischen. Aus {dem pastry} dünne Kreise von {12 cm} ausstechen, füllen und zusammenraffen. Umdrehen und flach rollen, bis die Früchte durchscheinen."
+  mix: "{Den currant+peel+butter+spice} mit drei Vierteln {vom sugar} mischen."
+  shape: "Aus {dem pastry} dünne Kreise von {12 cm} ausstechen, füllen und zusammenraffen. Umdrehen und flach rollen, bis die Früchte durchscheinen."
   bake: "Einschneiden, mit {dem milk} bestreichen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen und abkühlen lassen."
   tips: "Vor dem Backen kurz kühlen, dann laufen sie weniger aus und blättern besser."
 it:
   title: Eccles cakes
-  shape: "Mescolate {il currant+peel+butter+spice} con tre quarti {del sugar}. Ricavate {dal pastry} dischi sottili di {12 cm}, farcite e chiudete a fagotto. Capovolgete e appiattite finché si intravede la frutta."
+  mix: "Mescolate {il currant+peel+butter+spice} con tre quarti {del sugar}."
+  shape: "Ricavate {dal pastry} dischi sottili di {12 cm}, farcite e chiudete a fagotto. Capovolgete e appiattite finché si intravede la frutta."
   bake: "Incidete, spennellate con {il milk} e cospargete con il resto {del sugar}. Fate dorare in forno {time} e lasciate raffreddare."
   tips: "Passateli in frigorifero prima di infornare: perdono meno ripieno e sfogliano meglio."

@@ -25,7 +25,7 @@ es:
   mash: "Haz cada puré con la mitad {del butter}, añade {el milk} al de {potato} y sazona con {salt+pepper}. Abre la tripa y sirve el relleno al lado."
   tips: "No pinches la tripa ni dejes que el agua hierva fuerte, o reventará. Si el envase indica más tiempo, respétalo."
 pt:
-  title: Haggis com purês escoceses
+  title: Haggis à escocesa
   poach: "Embrulhe {o haggis} em alumínio e deixe em água quase fervente por {time}, até aquecer e cozinhar por completo."
   boil: "Cozinhe separadamente {o swede} por {time} e {o potato} por {time2}. Escorra bem."
   mash: "Faça cada purê com metade {do butter}, junte {o milk} ao de {potato} e tempere com {salt+pepper}. Abra a tripa e sirva o recheio ao lado."

@@ -13,8 +13,8 @@ items:
 steps: { heat-oven: 180C, roll: 12, bake: 60 + 5 }
 en:
   title: Jam roly-poly
-  roll: "Mix {the flour+fat+sugar+milk} to a soft dough and roll to a {25 cm} square. Spread with {the jam}, leaving a border, roll up and pinch shut."
-  bake: "Wrap loosely in greased baking paper and foil. Bake on a rack above a tin of boiling water for {time}, until firm. Rest for {time2} and slice."
+  roll: "Mix {the flour+fat+sugar+milk} to a soft dough and roll into a square {25 cm} wide. Spread with {the jam}, leaving a border, roll up and pinch shut."
+  bake: "Wrap loosely in greased baking paper and foil. Bake on a rack above a roasting tin filled with boiling water for {time}, until firm. Rest for {time2} and slice."
   tips: "Dampen the border before rolling and bake seam down, so that the filling stays in."
   serve: "With hot {custard}."
 es:

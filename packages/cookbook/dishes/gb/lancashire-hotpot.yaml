@@ -13,45 +13,51 @@ items:
   sauce: worcestershire-sauce 1 tbsp, optional
   butter: 40 g, melted
   salt: to-taste
-steps: { heat-oven: 160C, brown: 8 + 5, layer: 90, crisp: "30, 200C" }
+steps: { heat-oven: 160C, brown: 8, soften: 5, layer: 90, crisp: "30, 200C" }
 en:
   title: Lancashire hotpot
-  brown: "Season {the lamb} with {salt} and brown in a casserole in half of {the butter} for {time}. Add {the onion+carrot} for {time2}, then stir in {the flour} and finally {the stock+sauce}."
+  brown: "Season {the lamb} with {salt} and brown in a flameproof casserole in half of {the butter} for {time}."
+  soften: "Add {the onion+carrot} and soften for {time}. Stir in {the flour}, then gradually {the stock+sauce}, scraping the bottom."
   layer: "Overlap {the potato} on top like tiles and brush with the rest of {the butter}. Cover and bake for {time}."
   crisp: "Uncover and bake at {temp} for {time}, until the top is crisp and the meat tender."
   tips: "The liquid should stop just below the top layer, or the slices boil instead of crisping."
   serve: "With pickled {red-cabbage}."
 es:
   title: Lancashire hotpot de cordero
-  brown: "Sazona {el lamb} con {salt} y dora {time} en una cazuela con la mitad {del butter}. Rehoga {el onion+carrot} {time2}, añade {el flour} y por último {el stock+sauce}."
+  brown: "Sazona {el lamb} con {salt} y dora {time} en una cazuela con la mitad {del butter}."
+  soften: "Rehoga {el onion+carrot} {time}, añade {el flour} y por último {el stock+sauce}."
   layer: "Cubre con {el potato} a modo de tejas y pinta con el resto {del butter}. Tapa y hornea {time}."
   crisp: "Destapa y hornea {time} a {temp}, hasta que la superficie cruja y la carne esté tierna."
   tips: "El líquido debe quedar justo bajo la capa superior, o las láminas hervirán en vez de dorarse."
   serve: "Con {red-cabbage} en vinagre."
 pt:
   title: Hotpot de Lancashire
-  brown: "Tempere {o lamb} com {salt} e doure por {time} em uma caçarola com metade {do butter}. Refogue {o onion+carrot} por {time2}, junte {o flour} e por fim {o stock+sauce}."
+  brown: "Tempere {o lamb} com {salt} e doure por {time} em uma caçarola com metade {do butter}."
+  soften: "Refogue {o onion+carrot} por {time}, junte {o flour} e por fim {o stock+sauce}."
   layer: "Cubra com {o potato} em escamas e pincele o restante {do butter}. Tampe e asse por {time}."
   crisp: "Destampe e asse a {temp} por {time}, até a cobertura ficar crocante e a carne macia."
   tips: "O líquido deve ficar logo abaixo da camada de cima, ou as fatias cozem em vez de dourar."
   serve: "Com {red-cabbage} em conserva."
 fr:
   title: Hotpot du Lancashire
-  brown: "Assaisonnez {le lamb} {de salt} et faites dorer {time} en cocotte dans la moitié {du butter}. Faites suer {le onion+carrot} {time2}, ajoutez {le flour} et enfin {le stock+sauce}."
+  brown: "Assaisonnez {le lamb} {de salt} et faites dorer {time} en cocotte dans la moitié {du butter}."
+  soften: "Faites suer {le onion+carrot} {time}, ajoutez {le flour} et enfin {le stock+sauce}."
   layer: "Disposez {le potato} en écailles et badigeonnez du reste {du butter}. Couvrez et enfournez {time}."
   crisp: "Découvrez et poursuivez {time} à {temp}, jusqu'à ce que le dessus croustille et que la viande soit tendre."
   tips: "Le liquide doit s'arrêter juste sous la couche du dessus, sinon les tranches bouillent au lieu de dorer."
   serve: "Avec {du red-cabbage} au vinaigre."
 de:
   title: Lancashire Hotpot
-  brown: "{Den butter} zur Hälfte im Bräter erhitzen, {den lamb} mit {salt} würzen und {time} anbraten. {Den onion+carrot} {time2} mitbraten, {den flour} und zuletzt {den stock+sauce} einrühren."
+  brown: "{Den butter} zur Hälfte im Bräter erhitzen, {den lamb} mit {salt} würzen und {time} anbraten."
+  soften: "{Den onion+carrot} {time} mitbraten, {den flour} und zuletzt {den stock+sauce} einrühren."
   layer: "{Den potato} dachziegelartig darauflegen und mit dem restlichen Fett bestreichen. Zugedeckt {time} im Ofen schmoren."
   crisp: "Offen bei {temp} noch {time} backen, bis die Decke knusprig und das Fleisch zart ist."
   tips: "Die Flüssigkeit soll knapp unter der obersten Schicht enden, sonst kochen die Scheiben, statt zu bräunen."
   serve: "Mit {red-cabbage}, sauer eingelegt."
 it:
   title: Hotpot del Lancashire
-  brown: "Condite {il lamb} con {salt} e rosolate {time} in casseruola con metà {del butter}. Fate appassire {il onion+carrot} per {time2}, unite {il flour} e infine {il stock+sauce}."
+  brown: "Condite {il lamb} con {salt} e rosolate {time} in casseruola con metà {del butter}."
+  soften: "Fate appassire {il onion+carrot} per {time}, unite {il flour} e infine {il stock+sauce}."
   layer: "Coprite con {il potato} a scaglie e spennellate con il resto {del butter}. Infornate con il coperchio per {time}."
   crisp: "Scoprite e cuocete {time} a {temp}, finché la superficie è croccante e la carne tenera."
   tips: "Il liquido deve fermarsi appena sotto l'ultimo strato, o le fette lessano invece di dorare."

@@ -22,7 +22,7 @@ pt:
   title: Pigs in blankets ingleses
   wrap: "Torça e corte {o sausage} em pedaços de {5 cm}. Estique {o bacon} com as costas da faca e enrole cada pedaço."
   bake: "Asse com a emenda para baixo por {time}, até dourar e cozinhar por completo[, pincelando {o honey} perto do fim]."
-  tips: "Ficam melhores com gomos finos."
+  tips: "Ficam melhores com as mais finas."
 fr:
   title: Pigs in blankets anglais
   wrap: "Vrillez et coupez {le sausage} en tronçons de {5 cm}. Étirez {le bacon} avec le dos d'un couteau et enveloppez chaque tronçon."

@@ -17,19 +17,22 @@ en:
   bake: "Pour into the case and bake for {time}, until golden and just set. Cool for {time2} before slicing."
   tips: "Grate the crumbs from a day-old white loaf: the dried, packet kind sets hard."
 es:
-  title: Tarta de melaza inglesa
+  title: Tarta inglesa treacle
+  aka: [tarta de melaza]
   blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
-  fill: "Entibia {el syrup}. Fuera del fuego, añade la ralladura {del lemon}, exprime encima e incorpora {el breadcrumbs+egg}."
+  fill: "Entibia {el syrup}. Fuera del fuego, añade la ralladura {del lemon}, exprime la fruta encima e incorpora {el breadcrumbs+egg}."
   bake: "Vierte en la base y hornea {time}, hasta que se dore y cuaje. Espera {time2} antes de cortar."
   tips: "Ralla la miga de un pan blanco del día anterior: el seco de paquete deja duro el relleno."
 pt:
   title: Treacle tart inglesa
+  aka: [torta de melaço]
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
   fill: "Amorne {o syrup}. Fora do fogo, junte as raspas e o suco {do lemon}, depois {o breadcrumbs+egg}."
   bake: "Despeje na base e asse por {time}, até dourar e firmar. Espere {time2} para cortar."
   tips: "Rale o miolo de um pão branco da véspera: a versão seca, de pacote, endurece o recheio."
 fr:
-  title: Tarte à la mélasse anglaise
+  title: Tarte anglaise au golden syrup
+  aka: [tarte à la mélasse]
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez à blanc {time} sous du papier lesté, puis {time2} à découvert."
   fill: "Tiédissez {le syrup}. Hors du feu, ajoutez le zeste et le jus {du lemon}, puis {le breadcrumbs+egg}."
   bake: "Versez sur le fond et enfournez {time}, jusqu'à ce que la garniture soit dorée et juste prise. Attendez {time2} pour couper."
@@ -41,7 +44,8 @@ de:
   bake: "Einfüllen und {time} backen, bis die Füllung goldbraun und gerade fest ist. Vor dem Anschneiden {time2} abkühlen lassen."
   tips: "Die Brösel aus Weißbrot vom Vortag reiben, mit trockenen aus der Packung wird die Füllung hart."
 it:
-  title: Crostata alla melassa inglese
+  title: Crostata inglese al golden syrup
+  aka: [torta di melassa]
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco {time} con carta e pesi, poi {time2} senza."
   fill: "Intiepidite {il syrup}. Fuori dal fuoco unite scorza e succo {del lemon}, poi {il breadcrumbs+egg}."
   bake: "Versate nel guscio e infornate {time}, finché il ripieno è dorato e appena rappreso. Attendete {time2} prima di tagliare."

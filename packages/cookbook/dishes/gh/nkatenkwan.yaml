@@ -13,47 +13,53 @@ items:
   puree: tomato-paste 1 tbsp, optional
   water: 1.2 l
   salt: 1.5 tsp
-steps: { steam: 10 + 10, blend: 5, simmer: 35 }
+steps: { steam: 10, boil: 10, blend: 5, simmer: 35 }
 en:
   title: Ghanaian groundnut soup
   aka: [groundnut soup]
-  steam: "Cook {the chicken+ginger+salt} with a splash of {the water}, covered, for {time}. Add {the onion+tomato+hot} with the remaining water and boil for {time2}."
-  blend: "Lift out the vegetables, blend with {the paste+puree} and a ladleful of the liquid, and pour back."
+  steam: "Cook {the chicken+ginger+salt} with a splash of {the water}, covered, for {time}."
+  boil: "Add {the onion+tomato+hot} with the remaining water and boil for {time}."
+  blend: "Lift out the vegetables and blend with a ladleful of the liquid until smooth. Blend in {the paste+puree} and pour back into the pot."
   simmer: "Simmer for {time}, stirring often, until the meat is cooked through and red oil rises to the top."
   tips: "Use an unsweetened paste, and scrape the bottom of the pot as you stir: it catches easily."
   serve: "With fufu or balls of soft {rice}."
 es:
   title: Sopa ghanesa nkatenkwan
-  steam: "Cocina {el chicken+ginger+salt} {time} con tapa y un chorrito {del water}. Añade {el onion+tomato+hot} con el resto del agua y hierve {time2}."
-  blend: "Saca las verduras, tritúralas con {el paste+puree} y un poco del líquido y devuélvelas a la olla."
+  steam: "Cocina {el chicken+ginger+salt} {time} con tapa y un chorrito {del water}."
+  boil: "Añade {el onion+tomato+hot} con el resto del agua y hierve {time}."
+  blend: "Saca las verduras y tritúralas con un poco del líquido. Añade {el paste+puree}, tritura de nuevo y devuelve todo a la olla."
   simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la carne esté bien hecha y suba un aceite rojizo."
   tips: "Usa una pasta sin endulzar y raspa el fondo de la olla al mezclar: se pega con facilidad."
   serve: "Con fufu o bolas de {rice}."
 pt:
   title: Sopa de amendoim ganesa
-  steam: "Cozinhe {o chicken+ginger+salt} com um pouco {do water} por {time}, com tampa. Junte {o onion+tomato+hot} com o restante da água e ferva por {time2}."
-  blend: "Retire os legumes, bata com {o paste+puree} e uma concha do líquido e devolva à panela."
+  steam: "Cozinhe {o chicken+ginger+salt} com um pouco {do water} por {time}, com tampa."
+  boil: "Junte {o onion+tomato+hot} com o restante da água e ferva por {time}."
+  blend: "Retire os legumes e bata com uma concha do líquido até ficar liso. Junte {o paste+puree}, bata de novo e devolva à panela."
   simmer: "Deixe em fogo baixo por {time}, mexendo sempre, até a carne cozinhar por completo e subir um óleo avermelhado."
   tips: "Use uma pasta não adoçada e raspe o fundo da panela ao mexer: queima com facilidade."
   serve: "Com fufu ou bolinhos de {rice}."
 fr:
   title: Soupe d'arachide ghanéenne
-  steam: "Étuvez {le chicken+ginger+salt} {time} à couvert avec un peu {de water}. Ajoutez {le onion+tomato+hot} avec le reste de l'eau, puis faites bouillir {time2}."
-  blend: "Retirez les légumes, mixez-les avec {le paste+puree} et une louche de liquide, puis reversez."
+  steam: "Étuvez {le chicken+ginger+salt} {time} à couvert avec un peu {de water}."
+  boil: "Ajoutez {le onion+tomato+hot} avec le reste de l'eau, puis faites bouillir {time}."
+  blend: "Retirez les légumes et mixez-les finement avec une louche de liquide. Ajoutez {le paste+puree}, mixez encore et reversez."
   simmer: "Laissez mijoter {time} en remuant souvent, jusqu'à ce que la viande soit cuite à cœur et qu'une huile rouge remonte."
   tips: "Prenez une pâte non sucrée et raclez le fond en remuant : la soupe attache vite."
   serve: "Avec du foufou ou des boules {de rice}."
 de:
   title: Ghanaische Erdnusssuppe
-  steam: "{Den chicken+ginger+salt} mit einem Schuss {water} zugedeckt {time} dünsten. {Den onion+tomato+hot} sowie das übrige Wasser zugeben und {time2} kochen."
-  blend: "Das Gemüse herausheben, mit {dem paste+puree} und einer Kelle Sud pürieren und zurückgießen."
+  steam: "{Den chicken+ginger+salt} mit einem Schuss {water} zugedeckt {time} dünsten."
+  boil: "{Den onion+tomato+hot} sowie das übrige Wasser zugeben und {time} kochen."
+  blend: "Das Gemüse herausheben und mit einer Kelle Sud fein pürieren. {Den paste+puree} untermixen und alles zurückgießen."
   simmer: "Unter häufigem Rühren {time} köcheln lassen, bis das Fleisch durchgegart ist und rotes Öl aufsteigt."
   tips: "Ungesüßtes Mus verwenden und beim Rühren über den Topfboden schaben, die Suppe brennt leicht an."
   serve: "Mit Fufu oder {rice~bällchen}."
 it:
   title: Zuppa di arachidi ghanese
-  steam: "Stufate {il chicken+ginger+salt} per {time} con il coperchio e un goccio {del water}. Unite {il onion+tomato+hot} con l'acqua rimasta e fate bollire {time2}."
-  blend: "Prelevate le verdure, frullatele con {il paste+puree} e un mestolo di liquido e rimettetele in pentola."
+  steam: "Stufate {il chicken+ginger+salt} per {time} con il coperchio e un goccio {del water}."
+  boil: "Unite {il onion+tomato+hot} con l'acqua rimasta e fate bollire {time}."
+  blend: "Prelevate le verdure e frullatele con un mestolo di liquido. Unite {il paste+puree}, frullate ancora e rimettete in pentola."
   simmer: "Fate sobbollire {time}, mescolando spesso, finché la carne è ben cotta e affiora un olio rosso."
   tips: "Usate una pasta non zuccherata e raschiate il fondo mescolando: si attacca facilmente."
   serve: "Con fufu o palline di {rice}."

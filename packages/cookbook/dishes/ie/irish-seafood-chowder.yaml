@@ -14,40 +14,42 @@ items:
   stock: fish-stock 650 ml
   cream: 200 ml
   dill: or parsley 10 g, optional, chopped
+  salt: to-taste
+  pepper: to-taste
 steps: { soften: 4, simmer: 11, poach: 5 }
 en:
   title: Irish seafood chowder
   soften: "Soften {the leek} in {the butter} for {time}, then stir in {the flour}."
   simmer: "Gradually add {the stock}, then {the potato}, and simmer for {time}, until tender."
-  poach: "Add {the cream+fish+salmon+smoked} and poach without boiling for {time}, until the flesh flakes.[ Finish with {the dill}.]"
+  poach: "Add {the cream+fish+salmon+smoked} and poach without boiling for {time}, until the flesh flakes.[ Finish with {the dill}.] Season with {salt+pepper}."
   tips: "Keep the pieces fairly large and hardly stir once they are in, or they fall apart."
 es:
   title: Chowder irlandés de pescado
   soften: "Rehoga {el leek} en {el butter} {time} y añade {el flour}."
   simmer: "Vierte {el stock} poco a poco, agrega {el potato} y cuece {time}, hasta que todo esté tierno."
-  poach: "Añade {el cream+fish+salmon+smoked} y cocina {time} sin hervir, hasta que se separe en lascas.[ Termina con {el dill}.]"
+  poach: "Añade {el cream+fish+salmon+smoked} y cocina {time} sin hervir, hasta que se separe en lascas.[ Termina con {el dill}.] Sazona con {salt+pepper}."
   tips: "Deja los trozos más bien grandes y muévelos lo mínimo, o se desharán."
 pt:
   title: Chowder irlandês de peixe
   soften: "Refogue {o leek} {no butter} por {time} e misture {o flour}."
   simmer: "Junte {o stock} aos poucos, depois {o potato}, e cozinhe por {time}, até amaciar."
-  poach: "Acrescente {o cream+fish+salmon+smoked} e cozinhe sem ferver por {time}, até soltar em lascas.[ Finalize com {o dill}.]"
+  poach: "Acrescente {o cream+fish+salmon+smoked} e cozinhe sem ferver por {time}, até soltar em lascas.[ Finalize com {o dill}.] Tempere com {salt+pepper}."
   tips: "Deixe os pedaços mais para grandes e mexa o mínimo, ou eles se desfazem."
 fr:
   title: Chaudrée irlandaise
   soften: "Faites fondre {le leek} {time} dans {le butter}, puis ajoutez {le flour}."
   simmer: "Versez {le stock} peu à peu, ajoutez {le potato} et cuisez {time}, jusqu'à tendreté."
-  poach: "Ajoutez {le cream+fish+salmon+smoked} et pochez {time} sans bouillir, jusqu'à ce que la chair s'effeuille.[ Terminez par {le dill}.]"
+  poach: "Ajoutez {le cream+fish+salmon+smoked} et pochez {time} sans bouillir, jusqu'à ce que la chair s'effeuille.[ Terminez par {le dill}.] Assaisonnez avec {le salt+pepper}."
   tips: "Gardez des morceaux assez gros et remuez à peine, sinon ils se défont."
 de:
   title: Irische Fischsuppe
   soften: "{Den leek} mit {dem butter} {time} dünsten und {den flour} einrühren."
   simmer: "Nach und nach {den stock} angießen, {den potato} zugeben und {time} weich köcheln."
-  poach: "{Den cream+fish+salmon+smoked} zugeben und {time} gar ziehen lassen, nicht kochen.[ Mit {dem dill} bestreuen.]"
+  poach: "{Den cream+fish+salmon+smoked} zugeben und {time} gar ziehen lassen, nicht kochen.[ Mit {dem dill} bestreuen.] Mit {salt+pepper} abschmecken."
   tips: "Die Stücke nicht zu klein schneiden und kaum noch rühren, sonst zerfallen sie."
 it:
   title: Zuppa di pesce irlandese
   soften: "Fate appassire {il leek} {nel butter} per {time} e unite {il flour}."
   simmer: "Versate {il stock} poco alla volta, aggiungete {il potato} e cuocete {time}, finché tutto è tenero."
-  poach: "Unite {il cream+fish+salmon+smoked} e cuocete {time} senza far bollire, finché la polpa si sfalda.[ Completate con {il dill}.]"
+  poach: "Unite {il cream+fish+salmon+smoked} e cuocete {time} senza far bollire, finché la polpa si sfalda.[ Completate con {il dill}.] Regolate di {salt+pepper}."
   tips: "Lasciate i pezzi piuttosto grandi e mescolate il meno possibile, o si disfano."

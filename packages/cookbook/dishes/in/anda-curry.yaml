@@ -36,7 +36,7 @@ fr:
   title: Curry d'œufs à l'indienne
   fry: "Dorez {le onion} {time} dans {le oil} à feu assez vif. Ajoutez {le paste+turmeric+masala+cayenne}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."
   simmer: "Incisez légèrement {le egg}, ajoutez avec {le water} et laissez mijoter {time} en nappant de sauce."
-  tips: "Pour plus de goût, piquez {le egg} après écalage et faites dorer à la poêle avant d'ajouter à la sauce."
+  tips: "Pour plus de goût, piquez {le egg} et {egg=faites-le} dorer à la poêle avant de finir la cuisson dans la sauce."
 de:
   title: Indisches Eiercurry
   aka: [Eiercurry]

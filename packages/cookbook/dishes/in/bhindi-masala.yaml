@@ -36,7 +36,7 @@ pt:
   tips: "Seque tudo muito bem antes de cortar e não junte água nem tampe: é a água que solta a baba."
 fr:
   title: Bhindi masala
-  sear: "Saisissez {le okra} {time} dans la moitié {du oil} à feu assez vif, jusqu'à ce que rien ne file. Réservez."
+  sear: "Saisissez {le okra} {time} dans la moitié {du oil} à feu assez vif, jusqu'à ce qu'il ne reste plus de filaments. Réservez."
   fry: "Dorez {le onion} {time} dans le reste d'huile. Ajoutez {le paste+coriander+turmeric+cayenne}, puis {le tomato}, et cuisez {time2}."
   finish: "Ajoutez {le okra+masala+salt} et faites sauter {time} à découvert, jusqu'à tendreté."
   tips: "Séchez parfaitement les gousses avant de les couper, et cuisez sans eau ni couvercle : l'humidité les rend gluantes."

@@ -4,7 +4,7 @@ classic: true
 serves: 4
 difficulty: medium
 prep: 10
-aka: [chole bhature, chana bhatura, bhatura, bhature]
+aka: [chole bhature, chana bhatura, bhatura, bhature, chhole bhature]
 items:
   flour: 300 g, core
   yogurt: 200 g

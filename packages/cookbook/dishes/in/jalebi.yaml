@@ -2,6 +2,7 @@ home: [IN, PK]
 family: sweets
 classic: true
 serves: 6
+least: 3
 difficulty: medium
 prep: 5
 aka: [jalebi, jilebi]
@@ -16,40 +17,46 @@ items:
   saffron: 1 pinch, optional
   lemon: lemon-juice 1 tsp, minor
   oil: for-frying
-steps: { batter: 12h, syrup: 7, heat-frying-oil: "5, 170C, of oil", fry: 15 }
+steps: { batter: 12h, syrup: 7, heat-frying-oil: "5, 170C, of oil", fry: 10, dip: 5 }
 en:
   title: Jalebi
   batter: "Whisk {the flour+starch+yogurt+warm} to a thick, flowing batter. Cover and leave for {time}, until bubbly and slightly sour."
   syrup: "Boil {the sugar+water+saffron+lemon} for {time}, until a cooled drop pulls into a thread. Keep warm."
-  fry: "Beat {the soda} into the batter and pipe thin spirals into the oil. Fry until crisp on both sides, dip briefly in the syrup and eat warm."
+  fry: "Beat {the soda} into the batter and fill a piping bag with a fine tip. Pipe a few spirals at a time into the oil, from the centre outwards, and fry until crisp on both sides."
+  dip: "Drain each batch, turn briefly in the warm syrup and eat straight away."
   tips: "Keep the syrup warm, not hot: hot syrup softens the spirals, and cold syrup does not soak in."
 es:
   title: Jalebi
   batter: "Bate {el flour+starch+yogurt+warm} hasta obtener una masa espesa pero fluida. Tapa y deja fermentar {time}, hasta que burbujee."
   syrup: "Hierve {el sugar+water+saffron+lemon} {time}, hasta el punto de hebra. Mantén templado."
-  fry: "Añade {el soda} a la masa y, con una manga, traza espirales finas en el aceite. Fríe hasta que crujan, pásalas por el almíbar y sirve."
+  fry: "Añade {el soda} a la masa y pásala a una manga de boquilla fina. Traza unas pocas espirales en el aceite, del centro hacia fuera, y fríelas hasta que crujan por ambos lados."
+  dip: "Escurre cada tanda, pásala un momento por el almíbar tibio y sirve enseguida."
   tips: "Mantén el almíbar tibio: muy caliente ablanda las espirales, y frío no penetra."
 pt:
   title: Jalebi
   batter: "Bata {o flour+starch+yogurt+warm} até obter uma massa grossa, mas fluida. Cubra e deixe fermentar por {time}, até borbulhar."
   syrup: "Ferva {o sugar+water+saffron+lemon} por {time}, até o ponto de fio. Mantenha a calda morna."
-  fry: "Misture {o soda} à massa e, com uma bisnaga, desenhe espirais finas no óleo. Frite até ficarem crocantes, passe pela calda e sirva."
+  fry: "Misture {o soda} à massa e passe para uma bisnaga de bico fino. Desenhe poucas espirais por vez no óleo, do centro para fora, e frite até ficarem crocantes dos dois lados."
+  dip: "Escorra cada leva, passe rapidamente pela calda morna e sirva logo."
   tips: "Mantenha a calda morna: muito quente amolece as espirais, e fria não penetra."
 fr:
   title: Jalebi
   batter: "Fouettez {le flour+starch+yogurt+warm} en une pâte épaisse mais coulante. Couvrez et laissez fermenter {time}, jusqu'à ce qu'elle bulle."
   syrup: "Faites bouillir {le sugar+water+saffron+lemon} {time}, jusqu'au filé. Gardez au chaud."
-  fry: "Ajoutez {le soda} à la pâte et pochez de fines spirales dans l'huile. Faites frire jusqu'à ce qu'elles croustillent, passez-les dans le sirop et servez tiède."
+  fry: "Incorporez {le soda} à la pâte et remplissez une poche à douille fine. Tracez quelques spirales dans l'huile, du centre vers l'extérieur, et faites-les frire jusqu'à ce que les deux faces croustillent."
+  dip: "Égouttez chaque fournée, retournez-la brièvement dans le sirop tiède et servez aussitôt."
   tips: "Gardez le sirop tiède : brûlant, il ramollit les spirales, et froid, il ne pénètre pas."
 de:
   title: Jalebi
   batter: "{Den flour+starch+yogurt+warm} zu einem dickflüssigen Teig rühren. Zugedeckt {time} stehen lassen, bis er Blasen wirft."
   syrup: "{Den sugar+water+saffron+lemon} {time} kochen, bis ein abgekühlter Tropfen einen Faden zieht. Warm halten."
-  fry: "{Den soda} unter den Teig schlagen und dünne Spiralen ins Öl spritzen. Beidseitig knusprig frittieren, kurz in den Sirup tauchen und warm essen."
+  fry: "{Den soda} unter den Teig schlagen und in einen Spritzbeutel mit feiner Tülle füllen. Wenige Spiralen von innen nach außen ins Öl spritzen und beidseitig knusprig frittieren."
+  dip: "Jede Portion abtropfen lassen, kurz im warmen Sirup wenden und gleich essen."
   tips: "Den Sirup nur warm halten: Heiß weicht er die Spiralen auf, kalt zieht er nicht ein."
 it:
   title: Jalebi
   batter: "Sbattete {il flour+starch+yogurt+warm} in una pastella densa ma fluida. Coprite e lasciate fermentare {time}, finché fa le bolle."
   syrup: "Fate bollire {il sugar+water+saffron+lemon} per {time}, finché lo sciroppo fa il filo. Tenete in caldo."
-  fry: "Unite {il soda} alla pastella e con una tasca disegnate spirali sottili nell'olio. Friggete finché sono croccanti, passatele nello sciroppo e servite."
+  fry: "Unite {il soda} alla pastella e versatela in una tasca con bocchetta fine. Disegnate poche spirali alla volta nell'olio, dal centro verso l'esterno, e friggetele finché sono croccanti sui due lati."
+  dip: "Scolatele man mano, rigiratele un attimo nello sciroppo tiepido e servite subito."
   tips: "Tenete lo sciroppo tiepido: bollente ammorbidisce le spirali, freddo non penetra."

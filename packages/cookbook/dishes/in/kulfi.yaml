@@ -1,6 +1,7 @@
 home: [IN, PK]
 family: ice-cream
 serves: 6
+least: 3
 prep: 5
 aka: [kulfi, malai kulfi, pista kulfi]
 items:

@@ -2,7 +2,7 @@ home: [IN]
 family: curry
 serves: 4
 prep: 8
-aka: [meen moilee, fish molee, Kerala fish curry]
+aka: [meen moilee, fish molee, fish moilee, meen molee, Kerala fish curry]
 items:
   fish: white-fish 600 g, core, chunks
   milk: coconut-milk 400 ml, core

@@ -2,9 +2,10 @@ home: [IN]
 family: snack
 classic: true
 serves: 6
+least: 3
 difficulty: hard
 prep: 10
-aka: [pani puri, golgappa, gol gappe, puchka]
+aka: [pani puri, golgappa, gol gappe, puchka, panipuri, phuchka]
 items:
   semolina: 170 g, core
   warm: water 90 ml, lukewarm, for-dough
@@ -18,46 +19,52 @@ items:
   water: 700 ml, ice-cold, for-sauce
   salt: 1.5 tsp
   oil: for-frying
-steps: { knead: 8 + 30, pani: "8, during", heat-frying-oil: "5, 195C, of oil", fry: 25, fill: 5 }
+steps: { knead: 8 + 30, pani: "8, during", roll: 10, heat-frying-oil: "5, 195C, of oil, during", fry: 15, fill: 5 }
 en:
   title: Pani puri
   knead: "Knead {the semolina+warm} for {time} to a stiff, elastic dough. Rest under a damp cloth for {time2}."
   pani: "Blend {the mint+cilantro+hot+tamarind+cumin+water} with most of {the salt}. Strain and chill."
-  fry: "Roll the dough to {1 mm} and cut {4 cm} rounds. Fry a few at a time, pressing them under so that they puff, until crisp. Cool."
+  roll: "Roll the dough to {1 mm} and cut {4 cm} rounds."
+  fry: "Fry a few at a time, pressing them under so that they puff, until crisp. Cool."
   fill: "Mix {the potato+chickpea} with the rest of {the salt}. Crack a hole in each shell, add a little filling, dip in the spiced water and eat whole."
   tips: "Keep the cut rounds under a damp cloth: once dry, they will not puff. Fill each shell only as you eat it."
 es:
   title: Pani puri
   knead: "Amasa {el semolina+warm} {time}, hasta obtener una masa firme y elástica. Deja reposar {time2} bajo un paño húmedo."
   pani: "Tritura {el mint+cilantro+hot+tamarind+cumin+water} con dos tercios {del salt}. Cuela y refrigera."
-  fry: "Estira la masa a {1 mm} y corta discos de {4 cm}. Fríe pocos cada vez, hundiéndolos para que se inflen, hasta que crujan. Deja enfriar."
+  roll: "Estira la masa a {1 mm} y corta discos de {4 cm}."
+  fry: "Fríe pocos cada vez, hundiéndolos para que se inflen, hasta que crujan. Deja enfriar."
   fill: "Mezcla {el potato+chickpea} con el resto {del salt}. Agujerea cada esfera, rellena, sumerge en el agua especiada y come de un bocado."
   tips: "Guarda los discos bajo un paño húmedo: si se secan, no se inflan. Rellena cada uno justo al comerlo."
 pt:
   title: Pani puri
   knead: "Sove {o semolina+warm} por {time}, até a massa ficar firme e elástica. Deixe descansar sob um pano úmido por {time2}."
   pani: "Bata {o mint+cilantro+hot+tamarind+cumin+water} com dois terços {do salt}. Coe e leve à geladeira."
-  fry: "Abra a massa com {1 mm} e corte discos de {4 cm}. Frite poucos por vez, afundando para inflarem, até ficarem crocantes. Deixe esfriar."
+  roll: "Abra a massa com {1 mm} e corte discos de {4 cm}."
+  fry: "Frite poucos por vez, afundando para inflarem, até ficarem crocantes. Deixe esfriar."
   fill: "Misture {o potato+chickpea} com o restante {do salt}. Fure cada bolinha, recheie, mergulhe na água temperada e coma de uma vez."
   tips: "Deixe os discos sob um pano úmido: se secarem, não inflam. Recheie cada um só na hora de comer."
 fr:
   title: Pani puri
   knead: "Pétrissez {le semolina+warm} {time} en une pâte ferme et élastique. Laissez reposer {time2} sous un linge humide."
   pani: "Mixez {le mint+cilantro+hot+tamarind+cumin+water} avec les deux tiers {du salt}. Filtrez et réfrigérez."
-  fry: "Abaissez la pâte à {1 mm} et découpez des disques de {4 cm}. Faites-les frire en les immergeant pour qu'ils gonflent, jusqu'à ce qu'ils croustillent. Laissez refroidir."
+  roll: "Abaissez la pâte à {1 mm} et découpez des disques de {4 cm}."
+  fry: "Faites-les frire en les immergeant pour qu'ils gonflent, jusqu'à ce qu'ils croustillent. Laissez refroidir."
   fill: "Mélangez {le potato+chickpea} avec le reste {du salt}. Percez chaque sphère, garnissez, plongez dans l'eau épicée et mangez d'une bouchée."
   tips: "Gardez les disques sous un linge humide : secs, ils ne gonflent pas. Garnissez chacun au moment de le manger."
 de:
   title: Pani Puri
   knead: "{Den semolina+warm} {time} zu einem festen, elastischen Teig kneten. Unter einem feuchten Tuch {time2} ruhen lassen."
   pani: "{Den mint+cilantro+hot+tamarind+cumin+water} mit zwei Dritteln {vom salt} mixen. Abseihen und kalt stellen."
-  fry: "Den Teig {1 mm} dünn ausrollen und Kreise von {4 cm} ausstechen. Portionsweise knusprig frittieren und untertauchen, damit sie aufgehen. Abkühlen lassen."
+  roll: "Den Teig {1 mm} dünn ausrollen und Kreise von {4 cm} ausstechen."
+  fry: "Portionsweise knusprig frittieren und untertauchen, damit sie aufgehen. Abkühlen lassen."
   fill: "{Den potato+chickpea} mit dem Rest {vom salt} mischen. Jede Kugel aufstechen, füllen, ins Würzwasser tauchen und im Ganzen essen."
   tips: "Die Kreise unter einem feuchten Tuch lassen, trocken gehen sie nicht auf. Jede Kugel erst direkt vor dem Essen füllen."
 it:
   title: Pani puri
   knead: "Lavorate {il semolina+warm} per {time} in un impasto sodo ed elastico. Fate riposare {time2} sotto un telo umido."
   pani: "Frullate {il mint+cilantro+hot+tamarind+cumin+water} con due terzi {del salt}. Filtrate e mettete al fresco."
-  fry: "Stendete l'impasto a {1 mm} e ricavate dischi di {4 cm}. Friggeteli immergendoli perché si gonfino, finché sono croccanti. Fate raffreddare."
+  roll: "Stendete l'impasto a {1 mm} e ricavate dischi di {4 cm}."
+  fry: "Friggeteli immergendoli perché si gonfino, finché sono croccanti. Fate raffreddare."
   fill: "Mescolate {il potato+chickpea} con il resto {del salt}. Forate ogni sfera, farcite, tuffate nell'acqua speziata e mangiate in un boccone."
   tips: "Tenete i dischi sotto un telo umido: se seccano non si gonfiano. Farciteli solo al momento di mangiarli."

@@ -11,40 +11,46 @@ items:
   sugar: 300 g, core
   water: 1 l
   cardamom: cardamom-pod 3, optional
-steps: { curdle: 12 + 45, knead: 8, boil: 15 + 3h }
+steps: { curdle: 12 + 45, knead: 8, boil: 15, cool: 3h }
 en:
   title: Rasgulla
   curdle: "Bring {the milk} to the boil, take off the heat and stir in {the lemon} until it splits. Strain through muslin, rinse, squeeze and hang for {time2}."
   knead: "Knead the curds with the heel of your hand for {time}, until smooth. Roll into {25 mm} balls with no cracks."
-  boil: "Boil {the sugar+water+cardamom} in a wide pan. Add the balls, cover and boil for {time}, until doubled. Cool and chill in the syrup for {time2}."
+  boil: "Boil {the sugar+water+cardamom} in a wide pan. Add the balls, cover and boil for {time}, until doubled."
+  cool: "Cool and chill in the syrup for {time}."
   tips: "The curds should be moist but not dripping: too wet and the balls break up, too dry and they turn rubbery."
 es:
   title: Rasgulla
   curdle: "Hierve {el milk}, retira del fuego y añade {el lemon} hasta que se corte. Cuela con un paño, enjuaga, exprime y cuelga {time2}."
   knead: "Amasa la cuajada con la palma {time}, hasta que quede lisa. Forma bolas de {25 mm} sin grietas."
-  boil: "Hierve {el sugar+water+cardamom} en una olla ancha. Añade las bolas, tapa y hierve {time}, hasta que doblen su tamaño. Enfría y refrigera {time2} en el almíbar."
+  boil: "Hierve {el sugar+water+cardamom} en una olla ancha. Añade las bolas, tapa y hierve {time}, hasta que doblen su tamaño."
+  cool: "Enfría y refrigera {time} en el almíbar."
   tips: "La cuajada debe estar húmeda sin gotear: muy mojada, las bolas se deshacen, y muy seca, quedan gomosas."
 pt:
   title: Rasgulla
   curdle: "Ferva {o milk}, tire do fogo e junte {o lemon} até talhar. Coe em um pano, enxágue, esprema e pendure por {time2}."
   knead: "Sove a massa com a palma da mão por {time}, até alisar. Faça bolinhas de {25 mm} sem rachaduras."
-  boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem. Deixe esfriar e gelar na calda por {time2}."
+  boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem."
+  cool: "Deixe esfriar e gelar na calda por {time}."
   tips: "A massa deve estar úmida, sem pingar: molhada demais, as bolinhas se desfazem, e seca demais, ficam duras."
 fr:
   title: Rasgulla
   curdle: "Faites bouillir {le milk}, puis ajoutez {le lemon} hors du feu pour faire cailler. Filtrez dans une étamine, rincez, pressez et suspendez {time2}."
-  knead: "Fraisez la pâte obtenue {time}, jusqu'à ce qu'elle soit lisse. Roulez des boules de {25 mm} sans fissures."
-  boil: "Faites bouillir {le sugar+water+cardamom} dans une large casserole. Plongez-y les boules et faites bouillir {time} à couvert : elles doublent. Laissez refroidir et réfrigérez {time2} dans le sirop."
-  tips: "Le caillé doit être humide sans goutter : trop mouillé, les boules se défont, et trop sec, elles durcissent."
+  knead: "Écrasez la pâte obtenue sous la paume {time}, jusqu'à ce qu'elle soit lisse. Roulez des boules de {25 mm} sans fissures."
+  boil: "Faites bouillir {le sugar+water+cardamom} dans une large casserole. Plongez-y les boules et faites bouillir {time} à couvert : elles doublent."
+  cool: "Laissez refroidir et réfrigérez {time} dans le sirop."
+  tips: "La pâte doit être humide sans goutter : trop mouillée, les boules se défont, et trop sèche, elles durcissent."
 de:
   title: Rasgulla
   curdle: "{Den milk} aufkochen, vom Herd nehmen und mit {dem lemon} gerinnen lassen. Durch ein Tuch abseihen, abspülen, ausdrücken und {time2} aufhängen."
   knead: "Den Bruch mit dem Handballen {time} glatt kneten. Rissfreie Kugeln von {25 mm} rollen."
-  boil: "{Den sugar+water+cardamom} in einem weiten Topf aufkochen. Die Kugeln darin zugedeckt {time} kochen, bis sie doppelt so groß sind. Im Sirup abkühlen lassen und {time2} kalt stellen."
+  boil: "{Den sugar+water+cardamom} in einem weiten Topf aufkochen. Die Kugeln darin zugedeckt {time} kochen, bis sie doppelt so groß sind."
+  cool: "Im Sirup abkühlen lassen und {time} kalt stellen."
   tips: "Der Bruch soll feucht sein, aber nicht tropfen: Zu nass zerfallen die Kugeln, zu trocken werden sie zäh."
 it:
   title: Rasgulla
   curdle: "Fate bollire {il milk}, spegnete e unite {il lemon} per far cagliare. Filtrate in un telo, sciacquate, strizzate e appendete per {time2}."
   knead: "Lavorate la cagliata con il palmo per {time}, finché è liscia. Formate palline di {25 mm} senza crepe."
-  boil: "Fate bollire {il sugar+water+cardamom} in una pentola larga. Unite le palline, coprite e cuocete {time}, finché raddoppiano. Fate raffreddare nello sciroppo e lasciate {time2} in frigorifero."
+  boil: "Fate bollire {il sugar+water+cardamom} in una pentola larga. Unite le palline, coprite e cuocete {time}, finché raddoppiano."
+  cool: "Fate raffreddare nello sciroppo e lasciate {time} in frigorifero."
   tips: "La cagliata deve essere umida senza gocciolare: troppo bagnata, le palline si disfano, troppo asciutta, diventano gommose."

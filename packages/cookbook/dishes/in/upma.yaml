@@ -20,7 +20,7 @@ en:
   title: Upma
   toast: "Stir {the semolina} in a dry pan over a medium heat for {time}, until fragrant but still pale. Tip out."
   fry: "Let {the seed} pop in {the oil}, then fry {the cashew+onion+ginger+hot+leaf} for {time}. Add {the water+salt} and bring to the boil."
-  cook: "Rain in {the semolina}, stirring constantly. Cover and cook over a low heat for {time}, rest for {time2} and fluff up."
+  cook: "Pour in {the semolina} in a thin stream, stirring constantly. Cover and cook over a low heat for {time}, rest for {time2} and fluff up."
   tips: "Roast a large batch and store it airtight once cool: upma then takes only minutes."
 es:
   title: Upma

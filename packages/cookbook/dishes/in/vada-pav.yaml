@@ -14,40 +14,46 @@ items:
   water: 130 ml
   salt: 1 tsp
   oil: for-frying
-steps: { boil-until-tender: "18, of potato", fill: 10, heat-frying-oil: "5, 180C, of oil", fry: 4 + 5 }
+steps: { boil-until-tender: "18, of potato", fill: 10, heat-frying-oil: "5, 180C, of oil", batter: "3, during", fry: 4 + 5 }
 en:
   title: Vada pav
   fill: "Let {the seed} pop in a spoonful of {the oil} and stir in {the garlic+hot+turmeric}. Mash with {the potato} and two thirds of {the salt}, cool a little and shape into {6 cm} balls."
-  fry: "Whisk {the besan+water} with the rest of {the salt} to a thick batter. Dip the balls and fry for {time}, until golden. Press into {the roll}."
+  batter: "Whisk {the besan} with the rest of {the salt}, adding {the water} gradually, to a thick, smooth batter."
+  fry: "Dip the balls and fry for {time}, until golden. Press into {the roll}."
   tips: "The batter should coat a finger without running off. Fry the leftover drips too, and tuck them in for crunch."
   serve: "With green chutney and dry garlic chutney."
 es:
   title: Vada pav
   fill: "Haz saltar {el seed} en una cucharada {del oil} y añade {el garlic+hot+turmeric}. Aplasta con {el potato} y dos tercios {del salt}, deja templar y forma bolas de {6 cm}."
-  fry: "Bate {el besan+water} con el resto {del salt}. Baña las bolas y fríelas {time}, hasta dorar. Sirve dentro {del roll}."
+  batter: "Mezcla {el besan} con el resto {del salt} y añade {el water} poco a poco, hasta obtener una masa espesa y lisa."
+  fry: "Baña las bolas y fríelas {time}, hasta dorar. Sirve dentro {del roll}."
   tips: "La masa debe cubrir el dedo sin escurrirse. Fríe también las gotas que sobren y añádelas como toque crujiente."
   serve: "Con chutney verde y chutney seco de ajo."
 pt:
   title: Vada pav
   fill: "Estoure {o seed} em uma colher {do oil} e junte {o garlic+hot+turmeric}. Amasse com {o potato} e dois terços {do salt}, deixe amornar e faça bolas de {6 cm}."
-  fry: "Bata {o besan+water} com o restante {do salt}. Passe as bolas na massa e frite por {time}, até dourar. Sirva dentro {do roll}."
+  batter: "Misture {o besan} com o restante {do salt} e junte {o water} aos poucos, até obter uma massa grossa e lisa."
+  fry: "Passe as bolas na massa e frite por {time}, até dourar. Sirva dentro {do roll}."
   tips: "A massa deve cobrir o dedo sem escorrer. Frite também os pingos que sobrarem e junte ao recheio, para dar crocância."
   serve: "Com chutney verde e chutney seco de alho."
 fr:
   title: Vada pav
   fill: "Faites éclater {le seed} dans une cuillerée {de oil} et ajoutez {le garlic+hot+turmeric}. Écrasez avec {le potato} et les deux tiers {du salt}, laissez tiédir et formez des boules de {6 cm}."
-  fry: "Fouettez {le besan+water} avec le reste {du salt} en pâte épaisse. Trempez-y les boules et faites-les dorer {time}. Glissez-les dans {le roll}."
+  batter: "Mélangez {le besan} avec le reste {du salt} et ajoutez {le water} peu à peu, pour obtenir une pâte épaisse et lisse."
+  fry: "Trempez-y les boules et faites-les dorer {time}. Glissez-les dans {le roll}."
   tips: "La pâte doit napper le doigt sans couler. Faites frire le reste en gouttes et ajoutez-les pour le croquant."
   serve: "Avec du chutney vert et du chutney sec à l'ail."
 de:
   title: Vada Pav
   fill: "{Den seed} in einem Löffel {oil} springen lassen, {den garlic+hot+turmeric} einrühren. Mit {dem potato} und zwei Dritteln {vom salt} zerdrücken, etwas abkühlen lassen und Kugeln von {6 cm} formen."
-  fry: "{Den besan+water} mit dem Rest {vom salt} dick anrühren. Die Kugeln eintauchen, {time} goldgelb frittieren und in {den roll} drücken."
+  batter: "{Den besan} mit dem Rest {vom salt} mischen und nach und nach mit {dem water} zu einem dicken, glatten Teig rühren."
+  fry: "Die Kugeln eintauchen, {time} goldgelb frittieren und in {den roll} drücken."
   tips: "Der Teig soll am Finger haften, ohne abzulaufen. Reste tropfenweise frittieren und als Knusper mit hineingeben."
   serve: "Mit grünem Chutney und trockenem Knoblauchchutney."
 it:
   title: Vada pav
   fill: "Fate scoppiettare {il seed} in un cucchiaio {del oil} e unite {il garlic+hot+turmeric}. Schiacciate con {il potato} e due terzi {del salt}, fate intiepidire e formate palline di {6 cm}."
-  fry: "Sbattete {il besan+water} con il resto {del salt}. Tuffate le palline nella pastella e friggetele {time}, finché sono dorate. Servitele {nel roll}."
+  batter: "Mescolate {il besan} con il resto {del salt} e unite {il water} poco alla volta, fino a una pastella densa e liscia."
+  fry: "Tuffate le palline nella pastella e friggetele {time}, finché sono dorate. Servitele {nel roll}."
   tips: "La pastella deve velare il dito senza colare. Friggete a gocce quella avanzata e aggiungetela per dare croccantezza."
   serve: "Con chutney verde e chutney secco all'aglio."

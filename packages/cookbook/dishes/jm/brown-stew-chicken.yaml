@@ -22,7 +22,7 @@ en:
   title: Jamaican brown stew chicken
   marinate: "Toss {the chicken} with {the onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} and chill for {time}."
   brown: "Scrape off and keep the marinade. Fry the meat in {the oil} over a medium-high heat for {time}, until very dark brown all over."
-  stew: "Stir in the marinade for {time}, then add {the ketchup+water}. Simmer half covered for {time2}, until cooked through and the sauce is thick."
+  stew: "Add the marinade and fry for {time}, then add {the ketchup+water}. Simmer half covered for {time2}, until cooked through and the sauce is thick."
   tips: "Pat the pieces dry and brown only a few at a time: the colour of the sauce comes from this crust."
 es:
   title: Pollo guisado jamaicano
@@ -43,7 +43,7 @@ fr:
   stew: "Faites revenir la marinade {time}, puis ajoutez {le ketchup+water}. Laissez mijoter {time2} à demi couvert, jusqu'à ce que la viande soit cuite à cœur et la sauce épaisse."
   tips: "Épongez les morceaux et colorez-en peu à la fois : la couleur de la sauce vient de cette croûte."
 de:
-  title: Jamaikanisches Schmorhähnchen
+  title: Brown Stew Chicken aus Jamaika
   marinate: "{Den chicken} mit {dem onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} mischen und {time} kalt stellen."
   brown: "Die Marinade abstreifen und aufheben. Das Fleisch {im oil} bei guter Hitze {time} rundum dunkel anbraten."
   stew: "Die Marinade {time} mitbraten, dann {den ketchup+water} zugeben. Halb zugedeckt {time2} schmoren, bis das Fleisch durchgegart und die Sauce sämig ist."

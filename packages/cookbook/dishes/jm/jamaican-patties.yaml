@@ -2,6 +2,7 @@ home: [JM]
 family: empanada
 classic: true
 serves: 8
+least: 4
 difficulty: medium
 prep: 10
 aka: [Jamaican patty, Jamaican patties, beef patties]
@@ -15,6 +16,7 @@ items:
   hot: habanero 1, minor, seeded-chopped
   curry: curry-powder 2 tsp, minor
   allspice: 0.5 tsp, optional
+  thyme: 1 tsp, optional, dried
   breadcrumbs: 40 g
   stock: 250 ml
   salt: 1.5 tsp
@@ -22,42 +24,42 @@ steps: { dough: 10 + 60, filling: "8 + 10, during", heat-oven: 200C, shape: 20, 
 en:
   title: Jamaican beef patties
   dough: "Rub {the butter} roughly into {the flour+turmeric} with half of {the salt}. Bind with {the cold} and chill for {time2}."
-  filling: "Fry {the beef+onion+hot} for {time}, until no pink remains. Add {the curry+allspice+breadcrumbs+stock} with the rest of {the salt}, simmer for {time2} until thick, and cool."
+  filling: "Fry {the beef+onion+hot} for {time}, until no pink remains. Add {the curry+allspice+thyme+breadcrumbs+stock} with the rest of {the salt}, simmer for {time2} until thick, and cool."
   shape: "Roll the dough out to {3 mm} and cut {15 cm} rounds. Fill, dampen the edges, fold over and seal with a fork."
   bake: "Prick the tops and bake on a lined tray for {time}, until crisp."
   tips: "For a flakier crust, roll the dough out and fold it like a letter a few times before chilling."
 es:
   title: Empanadas jamaicanas
-  dough: "Frota {el butter} con {el flour+turmeric} y la mitad {del salt}, dejando trocitos. Liga con {el cold} y refrigera {time2}."
-  filling: "Sofríe {el beef+onion+hot} {time}, hasta que no quede nada rosado. Añade {el curry+allspice+breadcrumbs+stock} con el resto {del salt}, deja espesar {time2} y enfría."
+  dough: "Frota {el butter} con {el flour+turmeric}, añadiendo la mitad {del salt}, sin deshacer del todo los trocitos. Liga con {el cold} y refrigera {time2}."
+  filling: "Sofríe {el beef+onion+hot} {time}, hasta que no quede nada rosado. Añade {el curry+allspice+thyme+breadcrumbs+stock} con el resto {del salt}, deja espesar {time2} y enfría."
   shape: "Estira la masa a {3 mm} y corta discos de {15 cm}. Rellena, humedece el borde, dobla y sella con un tenedor."
   bake: "Pínchalas y hornea {time} sobre papel, hasta que estén crujientes."
   tips: "Para una masa más hojaldrada, estírala y dóblala como una carta varias veces antes de refrigerarla."
 pt:
   title: Pastéis de forno jamaicanos
-  dough: "Esfarele {o butter} com {o flour+turmeric} e metade {do salt}. Dê liga com {o cold} e leve à geladeira por {time2}."
-  filling: "Refogue {o beef+onion+hot} por {time}, até não restar nada rosado. Junte {o curry+allspice+breadcrumbs+stock} com o restante {do salt}, deixe engrossar por {time2} e esfriar."
+  dough: "Esfarele {o butter} com {o flour+turmeric}, juntando metade {do salt}. Dê liga com {o cold} e leve à geladeira por {time2}."
+  filling: "Refogue {o beef+onion+hot} por {time}, até não restar nada rosado. Junte {o curry+allspice+thyme+breadcrumbs+stock} com o restante {do salt}, deixe engrossar por {time2} e esfriar."
   shape: "Abra a massa com {3 mm} e corte discos de {15 cm}. Recheie, umedeça a borda, dobre e feche com um garfo."
   bake: "Fure por cima e asse em assadeira forrada por {time}, até ficarem crocantes."
   tips: "Para uma massa mais folhada, abra e dobre como uma carta algumas vezes antes de refrigerar."
 fr:
   title: Pâtés jamaïcains
-  dough: "Sablez grossièrement {le butter} avec {le flour+turmeric} et la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."
-  filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que rien ne soit rosé. Ajoutez {le curry+allspice+breadcrumbs+stock} avec le reste {du salt}, laissez épaissir {time2}, puis refroidir."
+  dough: "Sablez grossièrement {le butter} avec {le flour+turmeric}, en ajoutant la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."
+  filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que rien ne soit rosé. Ajoutez {le curry+allspice+thyme+breadcrumbs+stock} avec le reste {du salt}, laissez épaissir {time2}, puis refroidir."
   shape: "Abaissez la pâte à {3 mm} et découpez des disques de {15 cm}. Garnissez, humectez le bord, repliez et soudez à la fourchette."
   bake: "Piquez le dessus et enfournez {time} sur une plaque chemisée, jusqu'à ce qu'ils croustillent."
   tips: "Pour une pâte plus feuilletée, abaissez-la et pliez-la plusieurs fois en portefeuille avant de la réfrigérer."
 de:
   title: Jamaikanische Patties
-  dough: "{Den butter} grob mit {dem flour+turmeric} und der Hälfte {vom salt} verreiben. Mit {dem cold} binden und {time2} kühlen."
-  filling: "{Den beef+onion+hot} {time} braten, bis nichts mehr rosa ist. {Den curry+allspice+breadcrumbs+stock} sowie den Rest {vom salt} zugeben, {time2} eindicken und abkühlen lassen."
+  dough: "{Den butter} grob mit {dem flour+turmeric} sowie der Hälfte {vom salt} verreiben. Mit {dem cold} binden und {time2} kühlen."
+  filling: "{Den beef+onion+hot} {time} braten, bis nichts mehr rosa ist. {Den curry+allspice+thyme+breadcrumbs+stock} sowie den Rest {vom salt} zugeben, {time2} eindicken und abkühlen lassen."
   shape: "Den Teig {3 mm} dünn ausrollen und Kreise von {15 cm} ausstechen. Füllen, den Rand anfeuchten, zuklappen und mit einer Gabel festdrücken."
   bake: "Einstechen und auf Backpapier {time} knusprig backen."
   tips: "Blättriger wird der Teig, wenn er vor dem Kühlen mehrmals ausgerollt und wie ein Brief gefaltet wird."
 it:
   title: Fagottini giamaicani
-  dough: "Sabbiate {il butter} con {il flour+turmeric} e metà {del salt}. Legate con {il cold} e lasciate {time2} in frigorifero."
-  filling: "Rosolate {il beef+onion+hot} per {time}, finché nulla è più rosa. Unite {il curry+allspice+breadcrumbs+stock} con il resto {del salt}, fate addensare {time2} e raffreddare."
+  dough: "Sabbiate {il butter} con {il flour+turmeric}, unendo metà {del salt}. Legate con {il cold} e lasciate {time2} in frigorifero."
+  filling: "Rosolate {il beef+onion+hot} per {time}, finché nulla è più rosa. Unite {il curry+allspice+thyme+breadcrumbs+stock} con il resto {del salt}, fate addensare {time2} e raffreddare."
   shape: "Stendete l'impasto a {3 mm} e ricavate dischi di {15 cm}. Farcite, inumidite il bordo, piegate e sigillate con una forchetta."
   bake: "Bucherellate e infornate su carta forno per {time}, finché sono croccanti."
   tips: "Per un impasto più sfogliato, stendetelo e piegatelo a portafoglio più volte prima del riposo."

@@ -38,12 +38,12 @@ fr:
 de:
   title: Kachumbari
   tame: "{Den onion} mit der Hälfte {vom salt} kneten, {time} ziehen lassen, abspülen und ausdrücken."
-  toss: "Kurz vor dem Servieren mit {dem tomato+hot+cilantro+lime} und dem übrigen Salz mischen."
+  toss: "Kurz vor dem Servieren mit {dem tomato+hot+cilantro+lime} mischen und das übrige Salz zugeben."
   tips: "Bei viel Saft {den tomato} entkernen, damit der Salat nicht verwässert."
   serve: "Zu Pilau oder Ugali."
 it:
   title: Kachumbari
   tame: "Massaggiate {il onion} con metà {del salt}, lasciate {time}, sciacquate e strizzate."
-  toss: "Mescolate con {il tomato+hot+cilantro+lime} e il sale rimasto appena prima di servire."
+  toss: "Mescolate con {il tomato+hot+cilantro+lime} appena prima di servire e unite il sale rimasto."
   tips: "Se c'è molto succo, togliete i semi {dal tomato}, perché l'insalata non si annacqui."
   serve: "Con pilau o ugali."

@@ -2,7 +2,7 @@ home: [KE, TZ]
 family: rice
 serves: 4
 prep: 15
-aka: [pilau ya nyama, Swahili pilau]
+aka: [pilau ya nyama, Swahili pilau, Kenyan pilau]
 items:
   rice: basmati-rice 300 g, core, rinsed
   beef: stewing-beef or goat 450 g, core, bite-size
@@ -19,7 +19,7 @@ steps: { boil: 60, fry: "15 + 3, during", cook: 15 + 10 }
 en:
   title: Kenyan pilau
   boil: "Simmer {the beef} in {the water} with {the salt}, covered, for {time}, until tender. Drain, keeping the liquid."
-  fry: "Fry {the onion} in {the oil} for {time}, until deep brown: this gives the colour. Stir in {the cumin+cardamom+cinnamon+clove+paste} with the meat for {time2}."
+  fry: "Fry {the onion} in {the oil} for {time}, until deep brown: this gives the colour. Stir in {the cumin+cardamom+cinnamon+clove+paste} with the meat and fry for {time2}."
   cook: "Add {the rice} and enough of the liquid to cover by {15 mm}. Bring to the boil, cover and cook over a very low heat for {time}, then rest for {time2}."
   tips: "If the cooking liquid runs short, make it up with hot water. Do not stir once the lid is on, or the grains break."
 es:

@@ -17,36 +17,36 @@ en:
   title: Akara
   aka: [Nigerian bean cakes]
   peel: "Soak {the beans} for {time}, rub hard between your palms and float off the skins in several changes of water."
-  blend: "Blend with {the onion+hot} and as little {water} as possible to a thick, smooth paste. Whisk for {time2}, until fluffy, then add {the salt}."
+  blend: "Blend with {the onion+hot}, adding as little {water} as possible, to a thick, smooth paste. Whisk for {time2}, until fluffy, then add {the salt}."
   fry: "Fry spoonfuls in batches for {time}, turning once, until deep gold and cooked through. Drain on kitchen paper."
   tips: "To loosen the skins faster, pulse {the beans} briefly in a blender with plenty of water."
 es:
   title: Akara
   peel: "Remoja {el beans} {time}, frota con fuerza entre las manos y retira las pieles cambiando varias veces el agua."
-  blend: "Tritura con {el onion+hot} y el mínimo de {water} hasta obtener una masa espesa y lisa. Bate {time2} para airearla y añade {el salt}."
+  blend: "Tritura con {el onion+hot}, usando el mínimo de {water}, hasta obtener una masa espesa y lisa. Bate {time2} para airearla y añade {el salt}."
   fry: "Fríe a cucharadas, {time} por tanda y volteando una vez, hasta que estén dorados y hechos por dentro. Escurre sobre papel."
   tips: "Para soltar antes las pieles, tritura {el beans} a golpes muy cortos con abundante agua."
 pt:
   title: Akara nigeriano
   peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas trocando a água várias vezes."
-  blend: "Triture com {o onion+hot} e o mínimo de {water} até obter uma pasta grossa e lisa. Bata por {time2}, até ficar fofa, e junte {o salt}."
+  blend: "Triture com {o onion+hot}, usando o mínimo de {water}, até obter uma pasta grossa e lisa. Bata por {time2}, até ficar fofa, e junte {o salt}."
   fry: "Frite às colheradas por {time}, virando uma vez, até dourar e cozinhar por dentro. Escorra em papel."
   tips: "Para soltar as cascas mais depressa, pulse {o beans} rapidamente no liquidificador com bastante água."
 fr:
   title: Akara
   peel: "Faites tremper {le beans} {time}, frottez entre les paumes et éliminez les peaux dans plusieurs eaux."
-  blend: "Mixez avec {le onion+hot} et le moins possible {de water}, en pâte épaisse et lisse. Fouettez {time2} pour l'aérer, puis ajoutez {le salt}."
+  blend: "Mixez avec {le onion+hot}, en ajoutant le moins {de water} possible, en une pâte épaisse et lisse. Fouettez {time2} pour l'aérer, puis ajoutez {le salt}."
   fry: "Faites frire par cuillerées, {time} par fournée, en retournant, jusqu'à ce que les beignets soient dorés et cuits à cœur. Égouttez."
   tips: "Pour décoller les peaux plus vite, mixez {le beans} par très brefs à-coups dans beaucoup d'eau."
 de:
   title: Akara
   peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die Häute mit reichlich Wasser abschwemmen."
-  blend: "Mit {dem onion+hot} und möglichst wenig {water} dick und glatt pürieren. {time2} luftig schlagen, dann {den salt} zugeben."
+  blend: "Mit {dem onion+hot} sowie möglichst wenig {water} dick und glatt pürieren. {time2} luftig schlagen, dann {den salt} zugeben."
   fry: "Löffelweise {time} frittieren, bis die Bällchen goldbraun und durchgegart sind, einmal wenden. Abtropfen lassen."
   tips: "Die Häute lösen sich schneller, wenn man {den beans} mit viel Wasser ganz kurz anmixt."
 it:
   title: Akara
   peel: "Ammollate {il beans} per {time}, strofinate tra le mani ed eliminate le bucce cambiando più volte l'acqua."
-  blend: "Frullate con {il onion+hot} e il minimo di {water} in un composto denso e liscio. Montate {time2}, poi unite {il salt}."
+  blend: "Frullate con {il onion+hot}, usando meno {water} possibile, in un composto denso e liscio. Montate {time2}, poi unite {il salt}."
   fry: "Friggete a cucchiaiate per {time}, girando una volta, finché le frittelle sono dorate e cotte dentro. Scolate su carta."
   tips: "Per staccare prima le bucce, frullate {il beans} a brevissimi impulsi con molta acqua."

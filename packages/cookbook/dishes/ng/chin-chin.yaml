@@ -1,6 +1,7 @@
 home: [NG, GH]
 family: snack
 serves: 10
+least: 5
 prep: 5
 aka: [chin chin, chinchin]
 items:

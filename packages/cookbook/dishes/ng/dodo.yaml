@@ -10,6 +10,7 @@ items:
 steps: { cut: 2, fry: 10 }
 en:
   title: Dodo (Nigerian fried plantain)
+  aka: [Nigerian fried plantain]
   cut: "Peel {the plantain}, cut on the slant into {1 cm} slices and sprinkle with {the salt}."
   fry: "Heat {the oil} over a medium heat and fry in batches for {time} in all, turning once, until deep gold. Drain on kitchen paper."
   tips: "The skins should be yellow with plenty of black patches."

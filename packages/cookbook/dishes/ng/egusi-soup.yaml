@@ -2,6 +2,7 @@ home: [NG, GH]
 family: stew
 classic: true
 serves: 6
+least: 3
 prep: 15
 aka: [egusi, egusi soup, ofe egusi]
 items:
@@ -21,13 +22,13 @@ en:
   title: Egusi soup
   boil: "Simmer {the meat+salt} in {the water} with half of {the onion}, covered, for {time}, until tender. Keep the broth."
   fry: "Blend {the capsicum+hot} with the rest of {the onion} and fry in {the palm} over a medium heat for {time}. Add half of the broth."
-  curds: "Wet {the egusi} to a thick paste and drop in by the spoonful. Cover and simmer for {time} without stirring, so that it sets in curds."
-  finish: "Add {the meat+shrimp+fish}, loosen with more broth and simmer for {time}. Stir in {the spinach} for {time2}."
+  curds: "Mix {the egusi} with a little water to a thick paste and drop in by the spoonful. Cover and simmer for {time} without stirring, so that it sets in curds."
+  finish: "Add {the meat+shrimp+fish}, loosen with more broth and simmer for {time}. Stir in {the spinach} and cook for {time2}."
   tips: "The paste should be stiff enough to hold on a spoon. A wet one dissolves instead of setting."
   serve: "With pounded yam or eba."
 es:
   title: Sopa de egusi
-  boil: "Cuece {el meat} con {el water+salt} y la mitad {del onion} {time} con tapa, hasta que se ablande. Guarda el caldo."
+  boil: "Cuece {el meat} con {el water}, {el salt} y la mitad {del onion} {time} con tapa, hasta que se ablande. Guarda el caldo."
   fry: "Tritura {el capsicum+hot} con el resto {del onion} y sofríe {time} en {el palm} a fuego medio. Añade la mitad del caldo."
   curds: "Humedece {el egusi} hasta formar una masa espesa y échala a cucharadas. Tapa y cuece {time} sin remover, para que cuaje en grumos."
   finish: "Agrega {el meat+shrimp+fish}, aligera con más caldo y cuece {time}. Incorpora {el spinach} y cocina {time2}."
@@ -35,7 +36,7 @@ es:
   serve: "Con ñame machacado o eba."
 pt:
   title: Sopa de egusi
-  boil: "Cozinhe {o meat} com {o water+salt} e metade {do onion} por {time}, com tampa, até amaciar. Guarde o caldo."
+  boil: "Cozinhe {o meat} com {o water}, {o salt} e metade {do onion} por {time}, com tampa, até amaciar. Guarde o caldo."
   fry: "Bata {o capsicum+hot} com o restante {do onion} e refogue {no palm} em fogo médio por {time}. Junte metade do caldo."
   curds: "Umedeça {o egusi} até formar uma pasta grossa e junte às colheradas. Tampe e cozinhe por {time} sem mexer, para firmar em grumos."
   finish: "Acrescente {o meat+shrimp+fish} e mais um pouco de caldo e cozinhe por {time}. Junte {o spinach} e deixe mais {time2}."
@@ -44,7 +45,7 @@ pt:
 fr:
   title: Sauce egusi
   aka: [soupe egusi, sauce pistache]
-  boil: "Faites mijoter {le meat} {time} à couvert avec {le water+salt} et la moitié {du onion}, jusqu'à tendreté. Gardez le bouillon."
+  boil: "Faites mijoter {le meat} {time} à couvert avec {le water}, {le salt} et la moitié {du onion}, jusqu'à tendreté. Gardez le bouillon."
   fry: "Mixez {le capsicum+hot} avec le reste {du onion} et faites revenir {time} dans {le palm} à feu moyen. Mouillez avec la moitié du bouillon."
   curds: "Humectez {le egusi} en pâte épaisse et déposez-la par cuillerées. Couvrez et laissez prendre {time} sans remuer."
   finish: "Ajoutez {le meat+shrimp+fish}, détendez au bouillon et laissez mijoter {time}. Incorporez {le spinach} et cuisez {time2}."
@@ -60,7 +61,7 @@ de:
   serve: "Mit gestampftem Yams oder Eba."
 it:
   title: Zuppa di egusi
-  boil: "Lessate {il meat} con {il water+salt} e metà {del onion} per {time} con il coperchio, finché si ammorbidisce. Tenete il brodo."
+  boil: "Lessate {il meat} con {il water}, {il salt} e metà {del onion} per {time} con il coperchio, finché si ammorbidisce. Tenete il brodo."
   fry: "Frullate {il capsicum+hot} con il resto {del onion} e soffriggete {time} {nel palm} a fuoco medio. Unite metà del brodo."
   curds: "Inumidite {il egusi} fino a un composto denso e versatelo a cucchiaiate. Coprite e fate rapprendere {time} senza mescolare."
   finish: "Aggiungete {il meat+shrimp+fish} con altro brodo e cuocete {time}. Unite {il spinach} per gli ultimi {time2}."

@@ -5,7 +5,7 @@ serves: 6
 least: 3
 difficulty: medium
 prep: 10
-aka: [moi moi, moin moin, moimoi]
+aka: [moi moi, moin moin, moimoi, moinmoin]
 items:
   beans: dried-black-eyed-pea 350 g, core
   capsicum: red-pepper 2, core, chopped

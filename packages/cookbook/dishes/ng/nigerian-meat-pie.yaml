@@ -1,6 +1,7 @@
 home: [NG, GH]
 family: empanada
 serves: 8
+least: 4
 difficulty: medium
 prep: 15
 aka: [Nigerian meat pie]
@@ -20,29 +21,29 @@ steps: { dough: 10 + 45, filling: "8 + 15, during", heat-oven: 180C, shape: 20, 
 en:
   title: Nigerian meat pies
   dough: "Set aside a spoonful of {the flour}. Rub {the butter} into the rest with half of {the salt}, bind with {the cold} and chill for {time2}."
-  filling: "Fry {the beef+onion} for {time}, until no pink remains. Stir in the spoonful you kept, then {the potato+carrot+curry+stock} with the rest of {the salt}. Simmer for {time2}, until tender, and cool."
-  shape: "Roll out to {4 mm} and cut {15 cm} rounds. Fill, fold over, seal with a fork and prick the tops."
+  filling: "Fry {the beef+onion} for {time}, until no pink remains. Stir in the reserved spoonful of {flour}, then {the potato+carrot+curry+stock} with the rest of {the salt}. Simmer for {time2}, until tender, and cool."
+  shape: "Roll the dough out to {4 mm} and cut {15 cm} rounds. Fill, fold over, seal with a fork and prick the tops."
   bake: "Brush with {the egg} and bake for {time}, until pale gold."
   tips: "The filling should be moist but fully cold, or it melts the dough and the seams open."
 es:
   title: Empanadas nigerianas
   dough: "Aparta una cucharada {del flour}. Frota el resto con {el butter} y la mitad {del salt}, liga con {el cold} y refrigera {time2}."
-  filling: "Sofríe {el beef+onion} {time}, hasta que no quede nada rosado. Añade la cucharada reservada, luego {el potato+carrot+curry+stock} con el resto {del salt}. Cuece {time2} y deja enfriar."
-  shape: "Estira a {4 mm} y corta discos de {15 cm}. Rellena, dobla, sella con un tenedor y pincha."
+  filling: "Sofríe {el beef+onion} {time}, hasta que no quede nada rosado. Añade la cucharada reservada de {flour}, luego {el potato+carrot+curry+stock} con el resto {del salt}. Cuece {time2} y deja enfriar."
+  shape: "Estira la masa a {4 mm} y corta discos de {15 cm}. Rellena, dobla, sella con un tenedor y pincha."
   bake: "Pinta con {el egg} y hornea {time}, hasta que se doren ligeramente."
   tips: "El relleno debe estar jugoso pero bien frío, o ablandará la masa y se abrirán los bordes."
 pt:
   title: Pastéis de forno nigerianos
   dough: "Separe uma colher {do flour}. Esfarele o restante com {o butter} e metade {do salt}, dê liga com {o cold} e leve à geladeira por {time2}."
-  filling: "Refogue {o beef+onion} por {time}, até não restar nada rosado. Junte a colherada reservada, depois {o potato+carrot+curry+stock} com o restante {do salt}. Cozinhe por {time2} e deixe esfriar."
-  shape: "Abra com {4 mm} e corte discos de {15 cm}. Recheie, dobre, feche com um garfo e fure por cima."
+  filling: "Refogue {o beef+onion} por {time}, até não restar nada rosado. Junte a colherada reservada de {flour}, depois {o potato+carrot+curry+stock} com o restante {do salt}. Cozinhe por {time2} e deixe esfriar."
+  shape: "Abra a massa com {4 mm} e corte discos de {15 cm}. Recheie, dobre, feche com um garfo e fure por cima."
   bake: "Pincele com {o egg} e asse por {time}, até dourar de leve."
   tips: "O recheio deve estar suculento, mas bem frio, ou amolece a massa e as bordas abrem."
 fr:
   title: Chaussons à la viande nigérians
   dough: "Réservez une cuillerée {de flour}. Sablez le reste avec {le butter} et la moitié {du salt}, liez avec {le cold} et réfrigérez {time2}."
-  filling: "Faites revenir {le beef+onion} {time}, jusqu'à ce que rien ne soit rosé. Ajoutez la cuillerée réservée, puis {le potato+carrot+curry+stock} avec le reste {du salt}. Cuisez {time2} et laissez refroidir."
-  shape: "Abaissez à {4 mm} et découpez des disques de {15 cm}. Garnissez, repliez, soudez à la fourchette et piquez."
+  filling: "Faites revenir {le beef+onion} {time}, jusqu'à ce que rien ne soit rosé. Ajoutez la cuillerée {de flour} réservée, puis {le potato+carrot+curry+stock} avec le reste {du salt}. Cuisez {time2} et laissez refroidir."
+  shape: "Abaissez la pâte à {4 mm} et découpez des disques de {15 cm}. Garnissez, repliez, soudez à la fourchette et piquez."
   bake: "Dorez avec {le egg} et enfournez {time}, jusqu'à ce qu'ils blondissent."
   tips: "La farce doit être moelleuse mais bien froide, sinon elle ramollit la pâte et les bords s'ouvrent."
 de:
@@ -55,7 +56,7 @@ de:
 it:
   title: Fagottini di carne nigeriani
   dough: "Tenete da parte un cucchiaio {del flour}. Sabbiate il resto con {il butter} e metà {del salt}, legate con {il cold} e lasciate {time2} in frigorifero."
-  filling: "Rosolate {il beef+onion} per {time}, finché nulla è più rosa. Unite il cucchiaio tenuto da parte, poi {il potato+carrot+curry+stock} con il resto {del salt}. Cuocete {time2} e fate raffreddare."
-  shape: "Stendete a {4 mm} e ricavate dischi di {15 cm}. Farcite, piegate, sigillate con una forchetta e bucherellate."
+  filling: "Rosolate {il beef+onion} per {time}, finché nulla è più rosa. Unite il cucchiaio di {flour} tenuto da parte, poi {il potato+carrot+curry+stock} con il resto {del salt}. Cuocete {time2} e fate raffreddare."
+  shape: "Stendete l'impasto a {4 mm} e ricavate dischi di {15 cm}. Farcite, piegate, sigillate con una forchetta e bucherellate."
   bake: "Spennellate con {il egg} e infornate per {time}, finché sono appena dorati."
   tips: "Il ripieno deve essere morbido ma ben freddo, o scioglie l'impasto e i bordi si aprono."

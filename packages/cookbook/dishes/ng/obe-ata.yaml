@@ -18,42 +18,42 @@ steps: { boil: 20, brown: 8, fry: 25, finish: 12 }
 en:
   title: Nigerian red stew
   boil: "Simmer {the chicken} with {the curry+thyme+salt+water}, covered, for {time}. Meanwhile, blend {the tomato+capsicum+hot+onion}."
-  brown: "Keep the liquid. Pat the meat dry, brown in {the oil} for {time} and lift out."
+  brown: "Lift out the meat, keeping the cooking liquid, and pat dry. Brown in {the oil} for {time} and set aside, leaving the oil in the pan."
   fry: "Carefully pour the purée into the oil and fry over a medium heat for {time}, stirring, until dark red with the oil on top."
   finish: "Add the meat and its liquid and simmer for {time}, until cooked through."
   tips: "If the sauce still tastes sour, it needs more frying. Half cover the pot, as it spits."
 es:
   title: Obe ata (guiso rojo nigeriano)
   boil: "Cuece {el chicken} con {el curry+thyme+salt+water} {time}, con tapa. Mientras, tritura {el tomato+capsicum+hot+onion}."
-  brown: "Guarda el líquido. Seca la carne, dórala {time} en {el oil} y sácala."
+  brown: "Saca la carne, guarda el líquido y sécala. Dórala {time} en {el oil} y resérvala, dejando la grasa en la olla."
   fry: "Vierte el puré con cuidado en el aceite y fríelo {time} a fuego medio, removiendo, hasta que oscurezca y suba el aceite."
   finish: "Añade la carne y su líquido y cuece {time}, hasta que esté bien hecha."
   tips: "Si la salsa sigue ácida, necesita freírse más. Tapa la olla a medias, porque salpica."
 pt:
   title: Obe ata (ensopado nigeriano)
   boil: "Cozinhe {o chicken} com {o curry+thyme+salt+water} por {time}, com tampa. Enquanto isso, bata {o tomato+capsicum+hot+onion}."
-  brown: "Guarde o líquido. Seque a carne, doure {no oil} por {time} e retire."
+  brown: "Retire a carne, guarde o líquido e seque-a. Doure {no oil} por {time} e reserve, deixando a gordura na panela."
   fry: "Despeje o purê no óleo com cuidado e frite em fogo médio por {time}, mexendo, até escurecer e o óleo subir."
   finish: "Junte a carne e o líquido e deixe por {time}, até cozinhar por completo."
   tips: "Se o molho ainda estiver ácido, precisa fritar mais. Tampe a panela pela metade, pois espirra."
 fr:
   title: Obe ata (ragoût rouge nigérian)
   boil: "Faites mijoter {le chicken} {time} à couvert avec {le curry+thyme+salt+water}. Pendant ce temps, mixez {le tomato+capsicum+hot+onion}."
-  brown: "Gardez le liquide. Épongez la viande, dorez-la {time} dans {le oil} et retirez-la."
+  brown: "Sortez la viande en gardant le liquide, et épongez-la. Dorez-la {time} dans {le oil}, puis réservez-la en laissant le gras dans la cocotte."
   fry: "Versez prudemment la purée dans l'huile et faites réduire {time} à feu moyen en remuant, jusqu'à ce que l'huile remonte."
   finish: "Ajoutez la viande et son liquide et laissez mijoter {time}, jusqu'à ce qu'elle soit cuite à cœur."
   tips: "Si la sauce reste acide, faites-la réduire encore. Couvrez à demi, car elle éclabousse."
 de:
   title: Obe Ata (nigerianischer Schmortopf)
   boil: "{Den chicken} mit {dem curry+thyme+salt+water} zugedeckt {time} köcheln. Inzwischen {den tomato+capsicum+hot+onion} pürieren."
-  brown: "Den Sud aufheben. Das Fleisch trocken tupfen, {im oil} {time} bräunen und herausnehmen."
+  brown: "Das Fleisch herausheben und trocken tupfen, den Sud aufheben. {Im oil} {time} bräunen und herausnehmen, das Fett bleibt im Topf."
   fry: "Das Püree vorsichtig ins Öl gießen und bei mittlerer Hitze {time} unter Rühren einkochen, bis sich das Öl absetzt."
   finish: "Fleisch und Sud zugeben und {time} köcheln lassen, bis es durchgegart ist."
   tips: "Schmeckt die Sauce noch sauer, länger einkochen. Den Topf halb zudecken, es spritzt."
 it:
   title: Obe ata (stufato rosso nigeriano)
   boil: "Lessate {il chicken} con {il curry+thyme+salt+water} per {time}, con il coperchio. Intanto frullate {il tomato+capsicum+hot+onion}."
-  brown: "Tenete il liquido. Asciugate la carne, doratela {nel oil} per {time} e toglietela."
+  brown: "Prelevate la carne, tenendo il liquido, e asciugatela. Doratela {nel oil} per {time} e toglietela, lasciando il grasso in pentola."
   fry: "Versate con cautela la purea nell'olio e fate restringere {time} a fuoco medio, mescolando, finché l'olio affiora."
   finish: "Unite la carne e il suo liquido e fate sobbollire {time}, finché è ben cotta."
   tips: "Se il sugo è ancora acido, fatelo restringere di più. Coprite a metà, perché schizza."

@@ -17,8 +17,8 @@ en:
   title: Nigerian okra soup
   aka: [okra soup]
   base: "Soften {the onion+hot} in {the palm} for {time}. Add {the stock+fish} and simmer for {time2}."
-  cook: "Stir in {the okra+shrimp} and simmer uncovered for {time}, until the soup draws in threads and everything is just cooked.[ Wilt in {the spinach}.]"
-  tips: "The finer you chop, the more the soup draws. Leave the lid off."
+  cook: "Stir in {the okra+shrimp} and simmer uncovered for {time}, until the soup pulls into threads and everything is just cooked.[ Wilt in {the spinach}.]"
+  tips: "The finer you chop, the more viscous the soup. Leave the lid off."
 es:
   title: "Sopa nigeriana de {okra}"
   base: "Sofríe {el onion+hot} en {el palm} {time}. Añade {el stock+fish} y cuece {time2}."

@@ -18,46 +18,52 @@ items:
   sauce: hot-sauce 2 tsp, optional
   salt: 1.5 tsp
   oil: for-frying
-steps: { dough: 5, rise: 90, channa: "5 + 25, during", heat-frying-oil: "5, 190C, of oil", fry: 15 }
+steps: { dough: 5, rise: 90, channa: "5 + 25, during", heat-frying-oil: "5, 190C, of oil", fry: 12, build: 3 }
 en:
   title: Trinidad doubles
   dough: "Work {the flour+yeast+turmeric+warm} with half of {the salt} into a soft, sticky dough."
   channa: "Fry {the onion+garlic+curry} in a spoonful of {the oil} for {time}. Add {the chickpea+water} with the rest of {the salt} and simmer for {time2}, crushing some, until soft and thick."
-  fry: "With greased hands, pat out two very thin {12 cm} rounds per person. Fry for a few seconds a side, stack under a cloth, then overlap in pairs and top with the stew[ and {the sauce}]."
+  fry: "With greased hands, pat out two very thin {12 cm} rounds per person. Fry one at a time for a few seconds a side, until puffed, and stack under a cloth."
+  build: "Overlap the breads in pairs and top with the stew[ and {the sauce}]."
   tips: "The bara should be pale and floppy, not crisp: take them out before they brown."
   serve: "With grated {cucumber.sg} and tamarind chutney."
 es:
   title: Doubles de Trinidad
   dough: "Amasa {el flour+yeast+turmeric+warm} con la mitad {del salt} hasta obtener una masa blanda y pegajosa."
   channa: "Sofríe {el onion+garlic+curry} {time} en una cucharada {del oil}. Añade {el chickpea+water} con el resto {del salt} y cuece {time2}, aplastando una parte, hasta que espese."
-  fry: "Con las manos engrasadas, forma dos discos muy finos de {12 cm} por persona. Fríe unos segundos por lado, apila bajo un paño y sirve de dos en dos con el guiso[ y {el sauce}]."
+  fry: "Con las manos engrasadas, forma dos discos muy finos de {12 cm} por persona. Fríelos de uno en uno unos segundos por lado, hasta que se inflen, y apílalos bajo un paño."
+  build: "Solapa los discos de dos en dos y cubre con el guiso[ y {el sauce}]."
   tips: "Los bara deben quedar pálidos y flexibles, no crujientes: sácalos antes de que se doren."
   serve: "Con {cucumber.sg} en juliana y chutney de tamarindo."
 pt:
   title: Doubles de Trinidad
   dough: "Amasse {o flour+yeast+turmeric+warm} com metade {do salt} até obter uma massa mole e pegajosa."
   channa: "Refogue {o onion+garlic+curry} em uma colher {do oil} por {time}. Junte {o chickpea+water} com o restante {do salt} e cozinhe por {time2}, amassando uma parte, até engrossar."
-  fry: "Com as mãos untadas, abra dois discos bem finos de {12 cm} por pessoa. Frite alguns segundos de cada lado, empilhe sob um pano e sirva aos pares com o recheio[ e {o sauce}]."
+  fry: "Com as mãos untadas, abra dois discos bem finos de {12 cm} por pessoa. Frite um por vez, alguns segundos de cada lado, até inflar, e empilhe sob um pano."
+  build: "Sobreponha os discos aos pares e cubra com o recheio[ e {o sauce}]."
   tips: "Os bara devem ficar claros e maleáveis, não crocantes: retire antes de dourarem."
   serve: "Com {cucumber.sg} em tirinhas e chutney de tamarindo."
 fr:
   title: Doubles de Trinité
   dough: "Travaillez {le flour+yeast+turmeric+warm} avec la moitié {du salt} en une pâte souple et collante."
   channa: "Faites revenir {le onion+garlic+curry} {time} dans une cuillerée {de oil}. Ajoutez {le chickpea+water} avec le reste {du salt}, puis laissez épaissir {time2} en écrasant un peu."
-  fry: "Les mains huilées, étirez deux disques très fins de {12 cm} par personne. Faites frire quelques secondes par face, empilez sous un linge et servez par deux avec la garniture[ et {le sauce}]."
+  fry: "Les mains huilées, étirez deux disques très fins de {12 cm} par personne. Faites-les frire un à un, quelques secondes par face, et empilez-les sous un linge."
+  build: "Faites chevaucher les galettes par deux et ajoutez la garniture[ et {le sauce}]."
   tips: "Les baras doivent rester pâles et souples : sortez-les avant qu'ils ne dorent."
   serve: "Avec {du cucumber.sg} en julienne et un chutney de tamarin."
 de:
   title: Doubles aus Trinidad
   dough: "{Den flour+yeast+turmeric+warm} mit der Hälfte {vom salt} zu einem weichen, klebrigen Teig kneten."
   channa: "{Den onion+garlic+curry} in einem Löffel {oil} {time} braten. {Den chickpea+water} sowie den Rest {vom salt} zugeben und {time2} dick einkochen, einen Teil zerdrücken."
-  fry: "Mit geölten Händen pro Person zwei hauchdünne Fladen von {12 cm} formen. Wenige Sekunden pro Seite frittieren, unter einem Tuch stapeln und paarweise mit der Füllung[ und {dem sauce}] anrichten."
+  fry: "Mit geölten Händen pro Person zwei hauchdünne Fladen von {12 cm} formen. Einzeln wenige Sekunden pro Seite frittieren und unter einem Tuch stapeln."
+  build: "Je zwei Fladen überlappend auslegen und mit der Füllung[ und {dem sauce}] anrichten."
   tips: "Die Bara sollen hell und weich bleiben, deshalb herausnehmen, bevor sie bräunen."
   serve: "Mit {cucumber~raspeln} und Tamarindenchutney."
 it:
   title: Doubles di Trinidad
   dough: "Lavorate {il flour+yeast+turmeric+warm} con metà {del salt} in un impasto morbido e appiccicoso."
   channa: "Soffriggete {il onion+garlic+curry} per {time} in un cucchiaio {del oil}. Unite {il chickpea+water} con il resto {del salt} e fate addensare {time2}, schiacciando un po'."
-  fry: "Con le mani unte stendete due dischi sottilissimi di {12 cm} a persona. Friggete pochi secondi per lato, impilate sotto un telo e servite a coppie con il ripieno[ e {il sauce}]."
+  fry: "Con le mani unte stendete due dischi sottilissimi di {12 cm} a persona. Friggeteli uno alla volta, pochi secondi per lato, e impilateli sotto un telo."
+  build: "Sovrapponete i dischi a coppie e completate con il ripieno[ e {il sauce}]."
   tips: "I bara devono restare chiari e morbidi, non croccanti: scolateli prima che dorino."
   serve: "Con {cucumber.sg} a julienne e chutney di tamarindo."

@@ -23,7 +23,7 @@ en:
   fry: "Brown {the onion+leaf} in {the oil} for {time}. Stir in {the paste+curry+cayenne}, add {the meat} and fry for {time2}."
   simmer: "Add {the tomato+water+salt}, cover and simmer for {time}. Add {the potato} and cook for {time2}, until everything is tender."
   fill: "Cut {the bread} into one deep block per person and hollow out, leaving a base. Fill with the curry and put the soft centre on top for dipping."
-  tips: "Use an unsliced white tin loaf."
+  tips: "Use a square white loaf, unsliced."
 es:
   title: Bunny chow
   fry: "Dora {el onion+leaf} en {el oil} {time}. Añade {el paste+curry+cayenne}, luego {el meat}, y rehoga {time2}."

@@ -1,6 +1,7 @@
 home: [ZA, NA]
 family: stew
 serves: 6
+least: 4
 prep: 20
 aka: [potjiekos, potjie]
 items:
