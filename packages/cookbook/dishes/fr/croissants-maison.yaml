@@ -20,7 +20,7 @@ en:
   knead: "Knead {the flour+sugar+yeast+salt+milk+water} for {time}, until smooth. Flatten, wrap and chill for {time2}."
   lock: "Beat {the butter} between sheets of baking paper into a pliable square {1 cm} thick. Roll the dough twice as long, fold it over the square and seal."
   turns: "Roll out three times as long as wide, fold in three, wrap and chill for {time2}. Do this twice more, giving it a quarter turn each time."
-  shape: "Roll out {4 mm} thick, cut one long triangle per serving and roll up from the base. Prove, covered, on lined trays for {time2}, until puffy and wobbly."
+  shape: "Roll out {4 mm} thick, cut long triangles {10 cm} wide at the base and roll them up. Prove, covered, on lined trays for {time2}, until puffy and wobbly."
   bake: "Brush with {the egg} and bake for {time}, until deep golden."
   tips: "Prove at cool room temperature: warmth melts the layers."
 es:
@@ -29,7 +29,7 @@ es:
   knead: "Amasa {el flour+sugar+yeast+salt+milk+water} {time}. Aplana, envuelve y refrigera {time2}."
   lock: "Golpea {el butter} entre papeles hasta formar un cuadrado flexible de {1 cm} de grosor. Estira la masa al doble de largo, envuelve el cuadrado y sella."
   turns: "Estira hasta que sea tres veces más larga que ancha, pliega en tres, envuelve y enfría {time2}. Repite dos veces, girándola un cuarto de vuelta."
-  shape: "Estira a {4 mm}, corta un triángulo largo por ración y enrolla desde la base. Tapa y deja crecer {time2} en bandejas con papel, hasta que tiemblen."
+  shape: "Estira a {4 mm}, corta triángulos largos de {10 cm} de base y enróllalos. Tapa y deja crecer {time2} en bandejas con papel, hasta que tiemblen."
   bake: "Pinta con {el egg} y hornea {time}, hasta que estén bien dorados."
   tips: "Déjalos crecer lejos del calor, que funde las capas."
 pt:
@@ -37,7 +37,7 @@ pt:
   knead: "Sove {o flour+sugar+yeast+salt+milk+water} por {time}. Achate, embrulhe e leve à geladeira por {time2}."
   lock: "Bata {o butter} entre folhas de papel até formar um quadrado maleável com {1 cm} de espessura. Abra a massa com o dobro do comprimento, envolva o quadrado e feche."
   turns: "Abra até ficar três vezes mais comprida que larga, dobre em três, embrulhe e refrigere por {time2}. Repita duas vezes, girando um quarto de volta."
-  shape: "Abra com {4 mm}, corte um triângulo comprido por porção e enrole a partir da base. Cubra e deixe crescer por {time2} em assadeiras forradas, até ficarem fofos."
+  shape: "Abra com {4 mm}, corte triângulos compridos com {10 cm} de base e enrole-os. Cubra e deixe crescer por {time2} em assadeiras forradas, até ficarem fofos."
   bake: "Pincele {o egg} e asse por {time}, até dourarem bem."
   tips: "Deixe crescer longe do calor, que derrete as camadas."
 fr:
@@ -46,7 +46,7 @@ fr:
   knead: "Pétrissez {le flour+sugar+yeast+salt+milk+water} {time}. Aplatissez, filmez et réfrigérez {time2}."
   lock: "Tapez {le butter} entre deux papiers en un carré souple épais de {1 cm}. Étalez la pâte deux fois plus longue, enfermez-y le carré et soudez."
   turns: "Abaissez trois fois plus long que large, pliez en trois, filmez et réfrigérez {time2}. Recommencez deux fois, en tournant d'un quart de tour."
-  shape: "Abaissez à {4 mm}, taillez un long triangle par personne et roulez depuis la base. Couvrez et laissez pousser {time2} sur plaques chemisées, jusqu'à ce qu'ils tremblotent."
+  shape: "Abaissez à {4 mm}, taillez de longs triangles de {10 cm} de base et roulez-les. Couvrez et laissez pousser {time2} sur plaques chemisées, jusqu'à ce qu'ils tremblotent."
   bake: "Dorez avec {le egg} et enfournez {time}, jusqu'à ce qu'ils soient bien colorés."
   tips: "Faites pousser loin de toute source de chaleur, qui ferait fondre le feuilletage."
 de:
@@ -55,7 +55,7 @@ de:
   knead: "{Den flour+sugar+yeast+salt+milk+water} {time} glatt kneten. Flach drücken, einwickeln und {time2} kühlen."
   lock: "{Den butter} zwischen Backpapier zu einem biegsamen, {1 cm} dicken Quadrat klopfen. Den Teig doppelt so lang ausrollen, das Quadrat einschlagen und verschließen."
   turns: "Dreimal so lang wie breit ausrollen, dreilagig falten und eingewickelt {time2} kühlen. Zweimal wiederholen, jeweils um ein Viertel gedreht."
-  shape: "{4 mm} dick ausrollen, pro Portion ein langes Dreieck schneiden und aufrollen. Auf Backpapier zugedeckt {time2} gehen lassen, bis sie wackeln."
+  shape: "{4 mm} dick ausrollen, lange Dreiecke mit {10 cm} breiter Basis schneiden und aufrollen. Auf Backpapier zugedeckt {time2} gehen lassen, bis sie wackeln."
   bake: "Mit {dem egg} bestreichen und {time} goldbraun backen."
   tips: "Nicht warm gehen lassen, sonst schmelzen die Schichten."
 it:
@@ -64,6 +64,6 @@ it:
   knead: "Impastate {il flour+sugar+yeast+salt+milk+water} per {time}. Appiattite, avvolgete e tenete in frigo {time2}."
   lock: "Battete {il butter} tra due fogli in un quadrato flessibile spesso {1 cm}. Stendete l'impasto lungo il doppio, racchiudetevi il quadrato e sigillate."
   turns: "Stendete tre volte più lungo che largo, piegate in tre, avvolgete e raffreddate {time2}. Ripetete due volte, ruotando di un quarto di giro."
-  shape: "Stendete a {4 mm}, tagliate un triangolo lungo a porzione e arrotolate dalla base. Coprite e fate lievitare {time2} su teglie foderate, finché sono ben gonfi."
+  shape: "Stendete a {4 mm}, tagliate triangoli lunghi con la base di {10 cm} e arrotolateli. Coprite e fate lievitare {time2} su teglie foderate, finché sono ben gonfi."
   bake: "Spennellate con {il egg} e infornate per {time}, fino a piena doratura."
   tips: "Fateli lievitare lontano dal calore, che scioglie gli strati."
