@@ -1,0 +1,53 @@
+home: [AT, DE]
+family: dumpling
+serves: 4
+prep: 5
+aka: [Mohnnudeln]
+items:
+  potato: 500 g, core, peeled-chunks
+  flour: 150 g, core
+  semolina: 30 g, minor
+  yolk: egg-yolk 1
+  poppy: poppy-seed 100 g, core, ground
+  butter: 70 g
+  sugar: icing-sugar 60 g
+  salt: 1 pinch
+steps: { boil-until-tender: "18, of potato", dough: 15 + 10, poach: 4, toss: 3 }
+en:
+  title: Mohnnudeln
+  aka: [poppy seed noodles]
+  dough: "Mash {the potato} finely and cool for {time}. Knead briefly with {the flour+semolina+yolk+salt}, and roll small pieces into tapered fingers."
+  poach: "Simmer in lightly salted water for {time}, until they float. Lift out."
+  toss: "Melt {the butter}, stir in {the poppy} and half of {the sugar}, and toss the dumplings in it. Dust with the rest."
+  tips: "Cook them straight away, since the dough softens as it stands."
+es:
+  title: Mohnnudeln
+  dough: "Aplasta bien {el potato} y deja enfriar {time}. Amasa brevemente con {el flour+semolina+yolk+salt} y forma rollitos de un dedo, con las puntas finas."
+  poach: "Cuécelos {time} en agua con poca sal, hasta que floten. Sácalos."
+  toss: "Funde {el butter}, añade {el poppy} y la mitad {del sugar} y saltea ahí los rollitos. Espolvorea con el resto."
+  tips: "Cuécelos enseguida: la masa se ablanda si espera."
+pt:
+  title: Mohnnudeln
+  dough: "Esprema {o potato} e deixe esfriar por {time}. Amasse rapidamente com {o flour+semolina+yolk+salt} e faça rolinhos do tamanho de um dedo, com as pontas finas."
+  poach: "Cozinhe em água com pouco sal por {time}, até subirem. Retire."
+  toss: "Derreta {o butter}, junte {o poppy} e metade {do sugar} e envolva os rolinhos. Polvilhe o restante."
+  tips: "Cozinhe logo, pois a massa amolece se esperar."
+fr:
+  title: Mohnnudeln
+  dough: "Écrasez finement {le potato} et laissez refroidir {time}. Pétrissez brièvement avec {le flour+semolina+yolk+salt}, puis roulez de petits fuseaux."
+  poach: "Pochez-les {time} à l'eau peu salée, jusqu'à ce qu'ils remontent. Égouttez."
+  toss: "Faites fondre {le butter}, ajoutez {le poppy} et la moitié {du sugar}, et roulez-y les fuseaux. Saupoudrez du reste."
+  tips: "Pochez-les sans attendre : la pâte ramollit vite."
+de:
+  title: Waldviertler Mohnnudeln
+  dough: "{Den potato} durchpressen und {time} abkühlen lassen. Rasch mit {dem flour+semolina+yolk+salt} verkneten und fingerdicke, spitze Röllchen formen."
+  poach: "In leicht gesalzenem Wasser {time} sieden lassen, bis sie aufsteigen. Herausheben."
+  toss: "{Den butter} zerlassen, {den poppy} und die Hälfte {vom sugar} einrühren und die Röllchen darin schwenken. Mit dem Rest bestäuben."
+  tips: "Gleich garen, denn der Teig wird beim Liegen weich."
+it:
+  title: Mohnnudeln
+  aka: [gnocchi al papavero]
+  dough: "Schiacciate {il potato} e fate raffreddare {time}. Impastate brevemente con {il flour+semolina+yolk+salt} e formate dei rotolini affusolati."
+  poach: "Lessateli {time} in acqua poco salata, finché vengono a galla. Scolateli."
+  toss: "Sciogliete {il butter}, unite {il poppy} e metà {del sugar} e saltatevi i rotolini. Spolverate con il resto."
+  tips: "Cuoceteli subito: riposando l'impasto si ammorbidisce."

@@ -1,0 +1,59 @@
+home: [AT, DE, IT]
+family: dumpling
+serves: 4
+prep: 10
+aka: [Spinatknödel]
+items:
+  bread: 250 g, core, stale, diced-small
+  spinach: 400 g, core, washed
+  onion: 1, chopped-fine
+  milk: 125 ml
+  egg: 2, core
+  flour: 2 tbsp, minor
+  butter: 80 g
+  cheese: parmesan or alpine-cheese 50 g, optional, grated
+  salt: 1 tsp
+steps: { wilt: 7, mix: 15, poach: 15, finish: "4, during" }
+en:
+  title: Spinatknödel (spinach dumplings)
+  aka: [spinach dumplings]
+  wilt: "Soften {the onion} in a little of {the butter}. Wilt {the spinach} in it, then squeeze dry and blend with {the milk+egg}."
+  mix: "Knead with {the bread+flour+salt} and leave for {time}."
+  poach: "With wet hands, shape firm balls of {5 cm}. Poach in barely simmering salted water for {time}."
+  finish: "Brown the rest of {the butter} and spoon it over the drained dumplings.[ Sprinkle with {the cheese}.]"
+  tips: "Poach a test one first; if it falls apart, work in some {breadcrumbs}."
+es:
+  title: Spinatknödel tiroleses
+  wilt: "Pocha {el onion} con un poco {del butter}. Rehoga ahí {el spinach}, exprime bien y tritura con {el milk+egg}."
+  mix: "Amasa con {el bread+flour+salt} y deja reposar {time}."
+  poach: "Con las manos mojadas, forma bolas firmes de {5 cm}. Cuécelas {time} en agua con sal, sin que borbotee."
+  finish: "Tuesta el resto {del butter} y riega las bolas escurridas.[ Espolvorea {el cheese}.]"
+  tips: "Cuece primero una de prueba; si se deshace, añade algo de {breadcrumbs}."
+pt:
+  title: Spinatknödel do Tirol
+  wilt: "Refogue {o onion} em um pouco {do butter}. Junte {o spinach} até murchar, esprema bem e bata com {o milk+egg}."
+  mix: "Amasse com {o bread+flour+salt} e deixe descansar por {time}."
+  poach: "Com as mãos molhadas, faça bolas firmes de {5 cm}. Cozinhe por {time} em água com sal, sem deixar borbulhar."
+  finish: "Doure o resto {do butter} e regue as bolas escorridas.[ Polvilhe {o cheese}.]"
+  tips: "Cozinhe uma de teste; se desmanchar, junte um pouco de {breadcrumbs}."
+fr:
+  title: Knödel aux épinards
+  wilt: "Faites fondre {le onion} dans une partie {du butter}. Faites-y tomber {le spinach}, pressez bien et mixez avec {le milk+egg}."
+  mix: "Malaxez avec {le bread+flour+salt} et laissez reposer {time}."
+  poach: "Les mains mouillées, formez des boules fermes de {5 cm}. Pochez-les {time} à l'eau salée à peine frémissante."
+  finish: "Faites blondir le reste {du butter} et arrosez-en les knödel égouttés.[ Parsemez {de cheese}.]"
+  tips: "Pochez-en un pour essayer ; s'il se défait, ajoutez un peu {de breadcrumbs}."
+de:
+  title: Tiroler Spinatknödel
+  wilt: "{Den onion} in etwas {butter} glasig dünsten. {Den spinach} darin zusammenfallen lassen, gut ausdrücken und mit {dem milk+egg} pürieren."
+  mix: "Mit {dem bread+flour+salt} verkneten und {time} ruhen lassen."
+  poach: "Mit nassen Händen feste Knödel von {5 cm} formen und in leise siedendem Salzwasser {time} ziehen lassen."
+  finish: "Den Rest {vom butter} bräunen und über die abgetropften Knödel geben.[ Mit {dem cheese} bestreuen.]"
+  tips: "Erst einen Probeknödel garen; zerfällt er, noch {breadcrumbs} einarbeiten."
+it:
+  title: Canederli agli spinaci
+  wilt: "Fate appassire {il onion} in una parte {del butter}. Saltatevi {il spinach}, strizzate bene e frullate con {il milk+egg}."
+  mix: "Impastate con {il bread+flour+salt} e lasciate riposare {time}."
+  poach: "Con le mani bagnate formate palle compatte di {5 cm}. Cuocetele {time} in acqua salata che freme appena."
+  finish: "Fate dorare il resto {del butter} e condite i canederli scolati.[ Cospargete con {il cheese}.]"
+  tips: "Cuocetene uno di prova; se si sfalda, aggiungete un po' di {breadcrumbs}."

@@ -1,0 +1,47 @@
+home: [BR]
+family: rice
+classic: true
+serves: 4
+prep: 8
+aka: [arroz à grega]
+items:
+  rice: 280 g, core
+  carrot: 1, core, diced-small
+  pepper: bell-pepper 1, diced-small
+  pea: 100 g
+  raisin: 50 g, optional
+  onion: 0.5, chopped-fine
+  butter: 30 g
+  water: 560 ml, boiling
+  salt: 1 tsp
+steps: { fry: 3, simmer: 14 + 5, saute: "5, during" }
+en:
+  title: Arroz à grega
+  fry: "Soften {the onion} in half of {the butter} for {time}, then stir in {the rice+carrot}."
+  simmer: "Add {the water+salt}, cover and cook over a low heat for {time}, until dry. Rest for {time2}."
+  saute: "Fry {the pepper+pea+raisin} in the rest of {the butter} for {time}, and fork through {the rice}."
+es:
+  title: Arroz a la griega brasileño
+  fry: "Pocha {el onion} {time} con la mitad {del butter} y rehoga ahí {el rice+carrot}."
+  simmer: "Añade {el water+salt}, tapa y cuece {time} a fuego suave, hasta que se seque. Deja reposar {time2}."
+  saute: "Saltea {el pepper+pea+raisin} {time} con el resto {del butter} y mezcla con {el rice} usando un tenedor."
+pt:
+  title: Arroz à grega
+  fry: "Refogue {o onion} em metade {do butter} por {time} e junte {o rice+carrot}, mexendo."
+  simmer: "Acrescente {o water+salt}, tampe e cozinhe em fogo baixo por {time}, até secar. Deixe descansar por {time2}."
+  saute: "Salteie {o pepper+pea+raisin} no resto {do butter} por {time} e misture {ao rice} com um garfo."
+fr:
+  title: Riz à la grecque brésilien
+  fry: "Faites fondre {le onion} {time} dans la moitié {du butter}, puis ajoutez {le rice+carrot} en remuant."
+  simmer: "Ajoutez {le water+salt}, couvrez et cuisez {time} à feu doux, jusqu'à absorption. Laissez reposer {time2}."
+  saute: "Faites sauter {le pepper+pea+raisin} {time} dans le reste {du butter} et mélangez {au rice} à la fourchette."
+de:
+  title: Arroz à grega
+  fry: "{Den butter} zur Hälfte zerlassen und {den onion} darin {time} dünsten. {Den rice+carrot} einrühren."
+  simmer: "{Den water+salt} zugeben und zugedeckt bei milder Hitze {time} garen, bis alles aufgesogen ist. {time2} ruhen lassen."
+  saute: "{Den pepper+pea+raisin} im übrigen Fett {time} schwenken und mit einer Gabel unter {den rice} heben."
+it:
+  title: Arroz à grega
+  fry: "Fate appassire {il onion} in metà {del butter} per {time}, poi tostatevi {il rice+carrot}."
+  simmer: "Unite {il water+salt}, coprite e cuocete {time} a fuoco dolce, fino ad assorbimento. Fate riposare {time2}."
+  saute: "Saltate {il pepper+pea+raisin} nel resto {del butter} per {time} e mescolate {al rice} con una forchetta."

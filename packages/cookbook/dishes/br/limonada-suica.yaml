@@ -1,0 +1,38 @@
+home: [BR]
+family: drink
+classic: true
+serves: 4
+prep: 3
+aka: [limonada suíça]
+items:
+  lime: 3, core, scrubbed
+  water: 1 l, cold
+  sugar: 80 g
+  condensed: condensed-milk 100 g, optional
+  ice: 200 g
+steps: { trim: 3, blend: 2 }
+en:
+  title: Brazilian lemonade
+  trim: "Quarter {the lime}, unpeeled. Cut away the ends and the white core, which are bitter."
+  blend: "Pulse with {the water+sugar} for just a few seconds and strain.[ Stir in {the condensed}.] Pour over {the ice} and drink at once, since it turns bitter on standing."
+es:
+  title: Limonada brasileña
+  aka: [limonada suiza]
+  trim: "Corta {el lime} en cuartos, sin pelar. Quita las puntas y el centro blanco, que amargan."
+  blend: "Tritura con {el water+sugar} solo unos segundos y cuela.[ Incorpora {el condensed}.] Sirve enseguida con {el ice}, porque amarga al reposar."
+pt:
+  title: Limonada suíça
+  trim: "Corte {o lime} em quartos, com casca. Retire as pontas e o miolo branco, que amargam."
+  blend: "Bata com {o water+sugar} no modo pulsar, só por alguns segundos, e coe.[ Misture {o condensed}.] Sirva na hora com {o ice}, pois amarga se esperar."
+fr:
+  title: Limonada suíça
+  trim: "Coupez {le lime} en quartiers, sans peler. Retirez les extrémités et le cœur blanc, qui sont amers."
+  blend: "Mixez quelques secondes seulement avec {le water+sugar} et filtrez.[ Incorporez {le condensed}.] Servez aussitôt sur {le ice} : l'amertume vient en attendant."
+de:
+  title: Brasilianische Limonade
+  trim: "{Den lime} ungeschält vierteln. Die Enden und die bittere weiße Mitte wegschneiden."
+  blend: "Mit {dem water+sugar} nur wenige Sekunden mixen und durch ein Sieb gießen.[ {Den condensed} einrühren.] Mit {dem ice} sofort servieren, beim Stehen wird das Getränk bitter."
+it:
+  title: Limonata brasiliana
+  trim: "Tagliate {il lime} in quarti, con la buccia. Eliminate le estremità e il cuore bianco, che sono amari."
+  blend: "Frullate solo pochi secondi con {il water+sugar} e filtrate.[ Unite {il condensed}.] Servite subito con {il ice}: riposando diventa amara."

@@ -1,0 +1,42 @@
+home: [BR]
+family: sweets
+serves: 10
+prep: 5
+aka: [palha italiana]
+items:
+  condensed: condensed-milk 395 g, core
+  cocoa: 30 g, core
+  butter: 20 g
+  biscuit: plain-biscuit 150 g, core, chopped-rough
+  sugar: icing-sugar or sugar 40 g, minor
+steps: { cook: 10, press: 3, chill: 3h, cut: 5 }
+en:
+  title: Palha italiana
+  cook: "Stir {the condensed+cocoa+butter} over a medium-low heat for {time}, until the mixture pulls away from the bottom of the pan."
+  press: "Off the heat, fold in {the biscuit}. Press {2 cm} thick into a lined tin."
+  cut: "Cut into squares and toss in {the sugar}."
+es:
+  title: Palha italiana
+  cook: "Remueve {el condensed+cocoa+butter} {time} a fuego medio-bajo, hasta que la mezcla se despegue del fondo."
+  press: "Fuera del fuego, incorpora {el biscuit}. Extiende en un molde forrado, con {2 cm} de grosor."
+  cut: "Corta en cuadrados y pásalos por {el sugar}."
+pt:
+  title: Palha italiana
+  cook: "Mexa {o condensed+cocoa+butter} em fogo baixo por {time}, até desgrudar do fundo da panela."
+  press: "Fora do fogo, misture {o biscuit}. Espalhe em uma forma forrada, com {2 cm} de altura."
+  cut: "Corte em quadrados e passe {no sugar}."
+fr:
+  title: Palha italiana
+  cook: "Remuez {le condensed+cocoa+butter} {time} à feu assez doux, jusqu'à ce que le mélange se détache du fond."
+  press: "Hors du feu, incorporez {le biscuit}. Tassez sur {2 cm} dans un moule chemisé."
+  cut: "Coupez en carrés et roulez-les dans {le sugar}."
+de:
+  title: Palha italiana
+  cook: "{Den condensed+cocoa+butter} bei mäßiger Hitze {time} rühren, bis sich die Masse vom Topfboden löst."
+  press: "Vom Herd nehmen und {den biscuit} unterheben. {2 cm} hoch in eine ausgelegte Form drücken."
+  cut: "In Quadrate schneiden und {im sugar} wenden."
+it:
+  title: Palha italiana
+  cook: "Mescolate {il condensed+cocoa+butter} per {time} a fuoco medio-basso, finché il composto si stacca dal fondo."
+  press: "Fuori dal fuoco unite {il biscuit}. Livellate a {2 cm} in uno stampo foderato."
+  cut: "Tagliate a quadretti e passateli {nel sugar}."

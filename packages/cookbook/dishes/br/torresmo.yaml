@@ -1,0 +1,43 @@
+home: [BR, PT]
+family: snack
+classic: true
+serves: 6
+prep: 10
+aka: [torresmo, torresmos]
+items:
+  pork: pork-belly 1 kg, core, cubed, patted-dry
+  salt: 1.5 tsp
+  fat: lard or oil 200 g
+steps: { render: 35-40, cool: 30, crisp: "3-4, 200C" }
+en:
+  title: Torresmo (Brazilian crackling)
+  render: "Rub {the pork}, skin on, with {the salt}. Cook with {the fat} in a deep pot over a medium-low heat for {time}, stirring now and then, until pale gold and cooked through."
+  cool: "Lift out and leave to cool and dry for {time}."
+  crisp: "Heat the fat to {temp} and fry in small batches for {time}, until the skin puffs. It spits, so use a splatter guard and stand back. Drain."
+es:
+  title: Torresmo brasileño
+  render: "Frota {el pork}, con su piel, con {el salt}. Cocina con {el fat} en una olla honda {time} a fuego medio-bajo, removiendo a ratos, hasta que la carne esté bien hecha y apenas dorada."
+  cool: "Saca los trozos y déjalos enfriar y secar {time}."
+  crisp: "Calienta la grasa a {temp} y fríe en tandas pequeñas {time}, hasta que la piel se infle. Salpica mucho: usa una tapa antisalpicaduras y apártate. Escurre."
+pt:
+  title: Torresmo pururuca
+  aka: [torresmo mineiro]
+  render: "Tempere {o pork}, com a pele, com {o salt}. Cozinhe com {o fat} em uma panela funda por {time} em fogo baixo, mexendo às vezes, até a carne cozinhar por dentro e começar a dourar."
+  cool: "Retire os pedaços e deixe esfriar e secar por {time}."
+  crisp: "Aqueça a gordura a {temp} e frite aos poucos por {time}, até a pele inchar. Espirra muito: use uma tela de proteção e mantenha distância. Escorra."
+pt-PT: { title: Torresmos estaladiços }
+fr:
+  title: Torresmo (grattons brésiliens)
+  render: "Frottez {le pork}, avec sa peau, avec {le salt}. Faites cuire {time} à feu assez doux dans une marmite avec {le fat}, en remuant parfois, jusqu'à ce que la viande soit blonde et cuite à cœur."
+  cool: "Sortez les morceaux et laissez-les refroidir et sécher {time}."
+  crisp: "Chauffez la graisse à {temp} et faites frire {time} par petites quantités, jusqu'à ce que la peau souffle. Protégez-vous des projections avec une grille. Égouttez."
+de:
+  title: Brasilianischer Torresmo
+  render: "{Den pork} samt Haut mit {dem salt} einreiben. Mit {dem fat} in einem hohen Topf bei mäßiger Hitze {time} auslassen und ab und zu rühren, bis die Stücke hellgolden und durchgegart sind."
+  cool: "Herausheben und {time} abkühlen und trocknen lassen."
+  crisp: "Das Fett auf {temp} erhitzen und die Stücke portionsweise {time} frittieren, bis die Haut aufpoppt. Spritzschutz auflegen und Abstand halten. Abtropfen lassen."
+it:
+  title: Torresmo (ciccioli brasiliani)
+  render: "Strofinate {il pork}, con la pelle, con {il salt}. Cuocete con {il fat} in una pentola alta per {time} a fuoco medio-basso, mescolando ogni tanto, finché la carne è ben cotta e appena dorata."
+  cool: "Prelevate i pezzi e lasciateli raffreddare e asciugare {time}."
+  crisp: "Portate il grasso a {temp} e friggete pochi pezzi alla volta per {time}, finché la pelle si gonfia. Usate un paraschizzi e state a distanza. Scolate."

@@ -1,0 +1,47 @@
+home: [CH, AT, DE, FR]
+family: cutlet
+classic: true
+serves: 4
+difficulty: medium
+prep: 8
+aka: [cordon bleu]
+items:
+  meat: pork-escalope or veal-escalope or chicken-breast 600 g, core, pounded
+  ham: 100 g, core, sliced
+  cheese: emmental or gruyere or cheese 120 g, core, sliced
+  flour: or gluten-free-flour 40 g, minor
+  egg: 2, beaten
+  crumbs: breadcrumbs 120 g
+  oil: for-frying
+  salt: 0.25 tsp
+steps: { fill: 5, coat: 5, fry: 6 + 6 }
+en:
+  title: Cordon bleu
+  fill: "Season {the meat} with {the salt}. Wrap {the cheese} in {the ham}, lay a parcel on each piece, fold over and pin shut with toothpicks."
+  coat: "Coat in {the flour}, then {the egg}, then {the crumbs}, sealing the edges."
+  fry: "Fry in {1 cm} of {oil} over a medium heat for {time} a side, until golden and cooked through. Drain and remove the toothpicks."
+es:
+  title: Cordon bleu
+  fill: "Sazona {el meat} con {el salt}. Envuelve {el cheese} en {el ham}, pon un paquetito en cada pieza, dobla y cierra con palillos."
+  coat: "Pasa por {el flour+egg+crumbs}, en ese orden, sellando los bordes."
+  fry: "Fríe en {1 cm} de {oil} a fuego medio, {time} por lado, hasta que la carne esté dorada y bien hecha. Escurre y quita los palillos."
+pt:
+  title: Cordon bleu
+  fill: "Tempere {o meat} com {o salt}. Embrulhe {o cheese} {no ham}, ponha um pacotinho em cada peça, dobre e feche com palitos."
+  coat: "Passe {no flour}, {no egg} e {no crumbs}, fechando bem as bordas."
+  fry: "Frite em {1 cm} de {oil} em fogo médio, por {time} de cada lado, até dourar e cozinhar por dentro. Escorra e tire os palitos."
+fr:
+  title: Cordon bleu
+  fill: "Assaisonnez {le meat} avec {le salt}. Enveloppez {le cheese} dans {le ham}, posez un paquet sur chaque pièce, repliez et fermez avec des piques."
+  coat: "Passez dans {le flour+egg+crumbs}, dans cet ordre, en soignant les bords."
+  fry: "Faites dorer dans {1 cm} {de oil} à feu moyen, {time} par face, jusqu'à cuisson à cœur. Égouttez et retirez les piques."
+de:
+  title: Cordon bleu
+  fill: "{Den meat} mit {dem salt} würzen. {Den cheese} in {den ham} wickeln, auf das Fleisch legen, zuklappen und mit Holzspießchen feststecken."
+  coat: "Nacheinander in {flour+egg+crumbs} wenden, auch die Ränder."
+  fry: "{Oil} {1 cm} hoch erhitzen und das Fleisch bei mittlerer Hitze pro Seite {time} goldbraun backen, bis es durchgegart ist. Abtropfen lassen und die Spießchen entfernen."
+it:
+  title: Cordon bleu
+  fill: "Condite {il meat} con {il salt}. Avvolgete {il cheese} {nel ham}, mettete un pacchetto su ogni fetta, ripiegate e chiudete con stecchini."
+  coat: "Passate {nel flour}, {nel egg} e {nel crumbs}, sigillando i bordi."
+  fry: "Friggete in {1 cm} di {oil} a fuoco medio, {time} per lato, finché la carne è dorata e ben cotta. Scolate e togliete gli stecchini."

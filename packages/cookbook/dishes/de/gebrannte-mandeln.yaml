@@ -1,0 +1,52 @@
+home: [DE, AT, ES]
+family: sweets
+classic: true
+serves: 6
+prep: 1
+aka: [gebrannte Mandeln]
+items:
+  almond: 200 g, core, whole
+  sugar: 150 g, core
+  water: 80 ml
+  cinnamon: 0.5 tsp, optional
+steps: { boil: 8-10, glaze: 3-4, cool: 15 }
+en:
+  title: German candied almonds
+  aka: [candied almonds, sugared almonds]
+  boil: "Bring {the water+sugar+cinnamon} to the boil in a frying pan. Add {the almond} and stir over a fairly high heat for {time}, until the coating turns dry and sandy."
+  glaze: "Lower the heat and stir for {time}, until it partly melts again and shines."
+  cool: "Tip onto baking paper and pull apart with forks; the coating is scalding hot. Cool for {time}."
+  tips: "To clean the pan, boil water in it."
+es:
+  title: Almendras garrapiñadas
+  aka: [garrapiñadas]
+  boil: "Hierve {el water+sugar+cinnamon} en una sartén. Añade {el almond} y remueve {time} a fuego vivo, hasta que el almíbar se vuelva seco y arenoso."
+  glaze: "Baja el fuego y remueve {time}, hasta que vuelva a fundirse en parte y brille."
+  cool: "Vuelca sobre papel de horno y separa con tenedores, porque quema mucho. Deja enfriar {time}."
+  tips: "Para limpiar la sartén, hierve agua en ella."
+pt:
+  title: Amêndoas caramelizadas
+  boil: "Ferva {o water+sugar+cinnamon} em uma frigideira. Junte {o almond} e mexa por {time} em fogo médio-alto, até a calda secar e virar areia."
+  glaze: "Abaixe o fogo e mexa por {time}, até voltar a derreter em parte e brilhar."
+  cool: "Despeje sobre um tapete de silicone e separe com garfos, pois queima muito. Deixe esfriar por {time}."
+  tips: "Para limpar a frigideira, ferva água nela."
+fr:
+  title: Amandes caramélisées
+  aka: [chouchous aux amandes]
+  boil: "Portez {le water+sugar+cinnamon} à ébullition dans une poêle. Ajoutez {le almond} et remuez {time} à feu assez vif, jusqu'à ce que le sirop devienne sableux."
+  glaze: "Baissez le feu et remuez {time}, jusqu'à ce qu'il refonde en partie et brille."
+  cool: "Versez sur du papier cuisson et séparez à la fourchette, car c'est brûlant. Laissez refroidir {time}."
+  tips: "Pour nettoyer la poêle, faites-y bouillir de l'eau."
+de:
+  title: Gebrannte Mandeln
+  boil: "{Den water+sugar+cinnamon} in einer Pfanne aufkochen. {Den almond} zugeben und bei kräftiger Hitze {time} rühren, bis der Überzug trocken und krümelig wird."
+  glaze: "Die Hitze senken und {time} weiterrühren, bis er wieder leicht schmilzt und glänzt."
+  cool: "Auf Backpapier geben und mit Gabeln trennen, die Masse ist sehr heiß. {time} abkühlen lassen."
+  tips: "Zum Reinigen Wasser in der Pfanne aufkochen."
+it:
+  title: Mandorle pralinate
+  aka: [mandorle caramellate]
+  boil: "Portate a bollore {il water+sugar+cinnamon} in padella. Unite {il almond} e mescolate {time} a fuoco vivace, finché lo sciroppo diventa sabbioso."
+  glaze: "Abbassate il fuoco e mescolate {time}, finché torna in parte a sciogliersi e a brillare."
+  cool: "Versate su carta forno e separate con le forchette, perché scotta molto. Fate raffreddare {time}."
+  tips: "Per pulire la padella, fatevi bollire dell'acqua."

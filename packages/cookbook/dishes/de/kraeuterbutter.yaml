@@ -1,0 +1,48 @@
+home: [DE, AT, CH]
+family: dip
+classic: true
+serves: 8
+prep: 8
+aka: [Kräuterbutter]
+items:
+  butter: 125 g, core, softened
+  parsley: 2 tbsp, core, chopped-fine
+  chives: or dill or basil 2 tbsp, chopped-fine
+  garlic: 1 clove, optional, crushed
+  lemon: lemon-juice 1 tsp, optional
+  salt: 0.5 tsp
+steps: { mix: 3, roll: 2, chill: 1h }
+en:
+  title: Homemade herb butter
+  aka: [herb butter, garlic butter]
+  mix: "Beat {the butter} with {the salt+garlic+lemon} until light. Work in {the parsley+chives}, which must be dry."
+  roll: "Roll into a log in baking paper and twist the ends."
+  tips: "Freeze it in slices, to take out as needed."
+es:
+  title: "{Butter} de hierbas casera"
+  mix: "Bate {el butter} con {el salt+garlic+lemon} hasta que esponje. Incorpora {el parsley+chives}, sin rastro de humedad."
+  roll: "Forma un rulo con papel de horno y retuerce los extremos."
+  tips: "Congela en rodajas y saca solo las que necesites."
+pt:
+  title: Manteiga de ervas caseira
+  aka: [manteiga temperada]
+  mix: "Bata {o butter} com {o salt+garlic+lemon} até ficar leve. Misture {o parsley+chives}, com as folhas bem secas."
+  roll: "Forme um rolo em filme plástico e torça as pontas."
+  tips: "Congele em rodelas e tire só as que for usar."
+fr:
+  title: Beurre aux herbes maison
+  aka: [beurre maître d'hôtel, beurre persillé]
+  mix: "Travaillez {le butter} en pommade avec {le salt+garlic+lemon}. Incorporez {le parsley+chives}, sans trace d'humidité."
+  roll: "Roulez en cylindre dans du papier cuisson et torsadez les bouts."
+  tips: "Congelez-le en rondelles, à sortir au besoin."
+de:
+  title: Selbst gemachte Kräuterbutter
+  mix: "{Den butter} mit {dem salt+garlic+lemon} cremig rühren. {Den parsley+chives} gut trocken untermischen."
+  roll: "In Backpapier zu einer Rolle formen und die Enden eindrehen."
+  tips: "In Scheiben einfrieren und nach Bedarf entnehmen."
+it:
+  title: Burro alle erbe fatto in casa
+  aka: [burro aromatizzato]
+  mix: "Lavorate {il butter} a crema con {il salt+garlic+lemon}. Incorporate {il parsley+chives}, senza tracce di umidità."
+  roll: "Formate un cilindro nella carta forno e chiudete le estremità."
+  tips: "Congelatelo a rondelle, da usare all'occorrenza."

@@ -1,0 +1,35 @@
+home: [DE, AT, CH]
+family: sausage
+serves: 2
+prep: 2
+aka: [Leberkäse, Leberkäs, Fleischkäse]
+items:
+  loaf: leberkaese 300 g, core, sliced-thick
+  egg: 2, core
+  oil: 1 tbsp
+  mustard: sweet-mustard or mustard 2 tbsp, minor
+steps: { brown: 3 + 3, eggs: 4 }
+en:
+  title: Leberkäse with fried egg
+  brown: "Nick the edges of {the loaf} so that the slices stay flat. Brown in {the oil} over a medium heat for {time} a side and keep warm."
+  eggs: "Fry {the egg} in the same pan for {time}, until the white is set. Slide onto the slices and serve with {the mustard}."
+es:
+  title: Leberkäse con huevo frito
+  brown: "Haz unos cortes en el borde {del loaf} para que no se curve. Dora en {el oil} a fuego medio {time} por lado y reserva al calor."
+  eggs: "Fríe {el egg} {time} en la misma sartén, hasta que cuaje la clara. Coloca encima y sirve con {el mustard}."
+pt:
+  title: Leberkäse com ovo
+  brown: "Faça pequenos cortes na borda {do loaf} para não enrolar. Doure {no oil} em fogo médio por {time} de cada lado e mantenha quente."
+  eggs: "Frite {o egg} na mesma frigideira por {time}, até a clara firmar. Coloque sobre as fatias e sirva com {o mustard}."
+fr:
+  title: Leberkäse et œuf au plat
+  brown: "Entaillez le bord {du loaf} pour que les tranches restent plates. Faites dorer dans {le oil} à feu moyen, {time} par face, et gardez au chaud."
+  eggs: "Cassez {le egg} dans la poêle et laissez cuire {time}, jusqu'à ce que le blanc soit pris. Déposez sur les tranches et servez avec {le mustard}."
+de:
+  title: "{Leberkaese} mit Spiegelei"
+  brown: "{Den loaf} am Rand einschneiden, damit sich die Scheiben nicht wölben. {Im oil} bei mittlerer Hitze pro Seite {time} braten und warm halten."
+  eggs: "{Den egg} in die Pfanne schlagen und {time} braten, bis das Weiße fest ist. Auf die Scheiben setzen und mit {dem mustard} servieren."
+it:
+  title: Leberkäse con uovo al tegamino
+  brown: "Incidete il bordo {del loaf} perché le fette restino piatte. Rosolate {nel oil} a fuoco medio {time} per lato e tenete in caldo."
+  eggs: "Rompete {il egg} nella padella e cuocete {time}, finché il bianco è rappreso. Adagiate sulle fette e servite con {il mustard}."

@@ -1,0 +1,47 @@
+home: [DE, AT]
+family: doughnut
+serves: 6
+prep: 3
+aka: [Quarkbällchen]
+items:
+  quark: or ricotta 250 g, core
+  flour: 250 g, core
+  egg: 2, core
+  sugar: 70 g
+  powder: baking-powder 2 tsp, minor
+  coat: sugar 60 g, for-coating
+  cinnamon: 1 tsp, optional
+  oil: for-frying
+steps: { mix: 5, heat-frying-oil: "5, 165C, of oil, during", fry: 5-6 + 12, coat: 2 }
+en:
+  title: Quarkbällchen
+  aka: [quark doughnuts]
+  mix: "Whisk {the egg+sugar} until frothy. Stir in {the quark}, then {the flour+powder}, to a sticky dough."
+  fry: "Drop in heaped teaspoonfuls, a few at a time, and fry for {time}, turning, until deep golden. Split one to check that the middle is dry."
+  coat: "Drain and roll in {the coat+cinnamon} while warm."
+es:
+  title: Quarkbällchen (buñuelos alemanes)
+  mix: "Bate {el egg+sugar} hasta que espume. Añade {el quark} y luego {el flour+powder}; la masa queda pegajosa."
+  fry: "Echa cucharaditas colmadas, pocas cada vez, y fríe {time}, girándolas, hasta que estén bien doradas. Abre una para ver si el centro está hecho."
+  coat: "Escurre los buñuelos y pásalos en caliente por {coat+cinnamon}."
+pt:
+  title: Quarkbällchen (bolinhos fritos alemães)
+  mix: "Bata {o egg+sugar} até espumar. Junte {o quark} e depois {o flour+powder}; a massa fica pegajosa."
+  fry: "Coloque pequenas colheradas, poucas por vez, e frite por {time}, virando, até dourar bem. Abra um bolinho para ver se o centro está cozido."
+  coat: "Escorra e, ainda quentes, envolva com {o coat+cinnamon}."
+fr:
+  title: Quarkbällchen (beignets allemands)
+  mix: "Fouettez {le egg+sugar} en mousse. Ajoutez {le quark}, puis {le flour+powder} : la pâte reste collante."
+  fry: "Faites frire de petites cuillerées de pâte {time}, par fournées, en les retournant. Ouvrez un beignet bien doré pour vérifier la cuisson."
+  coat: "Égouttez-les et roulez-les encore chauds dans {le coat+cinnamon}."
+de:
+  title: "{Quark~bällchen}"
+  aka: [Topfenbällchen, Quarkini]
+  mix: "{Den egg+sugar} schaumig schlagen. {Den quark}, dann {den flour+powder} zu einem zähen Teig unterrühren."
+  fry: "Mit einem Teelöffel Bällchen abstechen und portionsweise unter Wenden {time} goldbraun ausbacken. Eines zur Probe aufschneiden."
+  coat: "Abtropfen lassen und noch warm in {coat+cinnamon} wälzen."
+it:
+  title: Quarkbällchen (frittelle tedesche)
+  mix: "Montate {il egg+sugar}. Unite {il quark}, poi {il flour+powder}: l'impasto resta appiccicoso."
+  fry: "Friggete pochi cucchiaini di impasto alla volta per {time}, girando, fino a doratura. Aprite una frittella per controllare il centro."
+  coat: "Scolatele e passatele ancora calde in {coat+cinnamon}."

@@ -1,0 +1,44 @@
+home: [DE, AT, CH]
+family: custard
+classic: true
+serves: 4
+prep: 2
+aka: [Vanillesoße, Vanillesauce]
+items:
+  milk: 500 ml, core
+  yolk: egg-yolk 2, optional
+  sugar: 40 g
+  starch: cornstarch 15 g
+  vanilla: vanilla-paste or vanilla 2 tsp, core
+steps: { mix: 2, cook: 5 + 2 }
+en:
+  title: German vanilla sauce
+  aka: [vanilla sauce]
+  mix: "Whisk {the starch+sugar+yolk} smooth with a few spoonfuls of {the milk}."
+  cook: "Bring the rest to the boil with {the vanilla}. Off the heat, whisk in the mixture, then stir over a low heat for {time2}, until it coats the spoon."
+  tips: "Stir now and then as it cools, so that no skin forms."
+es:
+  title: Salsa de vainilla
+  mix: "Bate {el starch+sugar+yolk} con unas cucharadas {del milk}, sin dejar grumos."
+  cook: "Lleva el resto a hervor con {el vanilla}. Fuera del fuego, incorpora la mezcla y remueve {time2} a fuego suave, hasta que cubra la cuchara."
+  tips: "Remueve a ratos mientras se enfría, para que no forme costra."
+pt:
+  title: Calda de baunilha
+  mix: "Misture {o starch+sugar+yolk} com algumas colheres {do milk}, até ficar liso."
+  cook: "Ferva o restante com {o vanilla}. Fora do fogo, junte a mistura e mexa em fogo baixo por {time2}, até cobrir a colher."
+  tips: "Mexa de vez em quando enquanto esfria, para não formar película."
+fr:
+  title: Sauce à la vanille
+  mix: "Délayez {le starch+sugar+yolk} avec quelques cuillerées {de milk}."
+  cook: "Portez le reste à ébullition avec {le vanilla}. Hors du feu, incorporez le mélange au fouet, puis remuez {time2} à feu doux, jusqu'à ce que la sauce nappe la cuillère."
+  tips: "Remuez pendant qu'elle refroidit, pour éviter qu'une peau se forme."
+de:
+  title: Vanillesauce
+  mix: "{Den starch+sugar+yolk} mit ein paar Löffeln {milk} glatt rühren."
+  cook: "Den Rest mit {dem vanilla} aufkochen. Vom Herd nehmen, die Mischung einrühren und bei milder Hitze {time2} rühren, bis die Sauce den Löffel überzieht."
+  tips: "Beim Abkühlen ab und zu umrühren, damit sich keine Haut bildet."
+it:
+  title: Salsa alla vaniglia
+  mix: "Stemperate {il starch+sugar+yolk} con qualche cucchiaio di {milk}."
+  cook: "Portate a bollore il resto con {il vanilla}. Fuori dal fuoco unite il composto, poi mescolate {time2} a fuoco dolce, finché vela il cucchiaio."
+  tips: "Mescolate ogni tanto mentre si raffredda, così non fa la pellicina."

@@ -1,0 +1,36 @@
+home: [DE, AT]
+family: sausage
+classic: true
+serves: 4
+prep: 1
+aka: [Weißwurst, Weisswurst]
+items:
+  wurst: weisswurst 600 g, core
+  mustard: sweet-mustard 4 tbsp
+  pretzel: 4
+steps: { boil: 8, steep: 12-15 }
+en:
+  title: Weisswurst with pretzels
+  boil: "Bring a large pot of lightly salted water to the boil, take it off the heat and let the bubbling stop."
+  steep: "Add {the wurst}, cover and leave for {time}, until piping hot and cooked through; boiling would split the skins. Slit lengthwise, peel and eat with {the mustard+pretzel}."
+es:
+  title: Weisswurst con pretzels
+  boil: "Hierve abundante agua ligeramente salada, retírala del fuego y espera a que deje de burbujear."
+  steep: "Mete {el wurst}, tapa y deja {time}, hasta que el centro esté bien caliente; si hierve, la piel revienta. Abre a lo largo, pela y sirve con {el mustard+pretzel}."
+pt:
+  title: Weisswurst com pretzel
+  boil: "Ferva bastante água levemente salgada, tire do fogo e espere parar de borbulhar."
+  steep: "Junte {o wurst}, tampe e deixe por {time}, até o centro ficar bem quente; se ferver, a pele estoura. Abra no comprimento, tire a pele e sirva com {o mustard+pretzel}."
+fr:
+  title: Weisswurst et bretzels
+  boil: "Portez à ébullition une grande casserole d'eau légèrement salée, retirez du feu et attendez qu'elle ne bouille plus."
+  steep: "Plongez-y {le wurst}, couvrez et laissez chauffer à cœur {time} : l'ébullition ferait éclater la peau. Fendez, pelez et servez avec {le mustard+pretzel}."
+de:
+  title: Weißwurstfrühstück
+  aka: [Weißwürste, Münchner Weißwurst]
+  boil: "Reichlich leicht gesalzenes Wasser aufkochen, vom Herd nehmen und warten, bis es nicht mehr sprudelt."
+  steep: "{Den wurst} darin zugedeckt {time} durch und durch heiß ziehen lassen. Nicht kochen, sonst platzt die Haut. Längs einschneiden, häuten und mit {dem mustard+pretzel} essen."
+it:
+  title: Weisswurst con brezel
+  boil: "Portate a bollore abbondante acqua poco salata, togliete dal fuoco e aspettate che smetta di bollire."
+  steep: "Immergete {il wurst}, coprite e lasciate scaldare fino al cuore per {time}: il bollore spaccherebbe la pelle. Incidete, spellate e servite con {il mustard+pretzel}."

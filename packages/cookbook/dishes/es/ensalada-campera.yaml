@@ -1,0 +1,50 @@
+home: [ES]
+family: salad
+classic: true
+serves: 4
+prep: 8
+aka: [ensalada campera]
+items:
+  potato: waxy-potato or potato 700 g, core, peeled-chunks
+  tomato: 2, core, chunks
+  pepper: green-pepper 1, diced
+  onion: 0.5, sliced-thin
+  tuna: 160 g, optional, drained
+  egg: 2, optional, hard-boiled, quartered
+  olive: 60 g, optional
+  oil: olive-oil 5 tbsp
+  vinegar: sherry-vinegar or vinegar 2 tbsp, minor
+  salt: 0.75 tsp
+steps: { boil-until-tender: "15, of potato", dress: 30, mix: 2 }
+en:
+  title: Ensalada campera
+  aka: [Spanish potato salad]
+  dress: "Whisk {the oil+vinegar+salt}, pour over {the potato} while still warm and leave to cool for {time}."
+  mix: "Gently fold in {the tomato+pepper+onion+tuna+olive}[ and top with {the egg}]."
+  tips: "A couple of hours in the fridge improves it."
+es:
+  title: Ensalada campera
+  dress: "Bate {el oil+vinegar+salt}, vierte sobre {el potato} aún en caliente y deja enfriar {time}."
+  mix: "Incorpora con cuidado {el tomato+pepper+onion+tuna+olive}[ y corona con {el egg}]."
+  tips: "Gana con un par de horas en frío."
+pt:
+  title: Salada campera espanhola
+  dress: "Bata {o oil+vinegar+salt}, despeje sobre {o potato} ainda {potato=morno} e deixe esfriar por {time}."
+  mix: "Misture com cuidado {o tomato+pepper+onion+tuna+olive}[ e finalize com {o egg}]."
+  tips: "Fica melhor depois de algumas horas na geladeira."
+fr:
+  title: Salade campera espagnole
+  dress: "Fouettez {le oil+vinegar+salt}, versez sur {le potato} encore {potato=chaud} et laissez refroidir {time}."
+  mix: "Incorporez délicatement {le tomato+pepper+onion+tuna+olive}[ et garnissez avec {le egg}]."
+  tips: "Elle gagne à reposer quelques heures au frais."
+de:
+  title: Ensalada campera
+  aka: [spanischer Kartoffelsalat]
+  dress: "{Den oil+vinegar+salt} verrühren. {Den potato} noch warm damit übergießen und {time} abkühlen lassen."
+  mix: "{Den tomato+pepper+onion+tuna+olive} vorsichtig unterheben[ und {den egg} darauflegen]."
+  tips: "Gekühlt durchgezogen schmeckt der Salat noch besser."
+it:
+  title: Insalata campera spagnola
+  dress: "Sbattete {il oil+vinegar+salt}, versate {sul potato} ancora {potato=caldo} e lasciate raffreddare {time}."
+  mix: "Unite con delicatezza {il tomato+pepper+onion+tuna+olive}[ e completate con {il egg}]."
+  tips: "Migliora con un paio d'ore in frigorifero."

@@ -1,0 +1,55 @@
+home: [ES]
+family: cutlet
+serves: 4
+prep: 10
+aka: [flamenquín, flamenquines]
+items:
+  pork: pork-escalope or pork-loin 500 g, core, pounded
+  ham: serrano-ham or cured-ham 120 g, core, strips
+  flour: or gluten-free-flour 40 g, minor
+  egg: 2, beaten
+  crumbs: breadcrumbs 120 g
+  oil: for-frying
+steps: { roll: 6, coat: 4, heat-frying-oil: "5, 170C, of oil, during", fry: 8-10 }
+en:
+  title: Flamenquín
+  roll: "Overlap {the pork} into one thin rectangle per person. Lay {the ham} along it and roll up tightly, about {3 cm} thick."
+  coat: "Coat the rolls in {the flour}, then {the egg}, then {the crumbs}, sealing the ends."
+  fry: "Fry for {time}, turning, until golden and cooked through, with no pink in the fresh meat. Drain and slice at an angle."
+  serve: "With {fries} and {mayonnaise}."
+  tips: "Chilling the coated rolls for half an hour keeps them from opening."
+es:
+  title: Flamenquín cordobés
+  roll: "Solapa {el pork} formando un rectángulo fino por persona. Reparte {el ham} a lo largo y enrolla apretando, con unos {3 cm} de grosor."
+  coat: "Pasa los rollos por {el flour+egg+crumbs}, en ese orden, sellando bien las puntas."
+  fry: "Fríe {time}, dándoles vueltas, hasta que estén dorados y bien hechos por dentro. Escurre y corta al bies."
+  serve: "Con {fries} y {mayonnaise}."
+  tips: "Media hora de frío antes de freírlos evita que se abran."
+pt:
+  title: Flamenquín de Córdoba
+  roll: "Sobreponha {o pork} formando um retângulo fino por pessoa. Distribua {o ham} e enrole bem apertado, com uns {3 cm} de espessura."
+  coat: "Passe os rolos {no flour}, {no egg} e {no crumbs}, fechando bem as pontas."
+  fry: "Frite por {time}, virando, até ficarem dourados e bem cozidos por dentro. Escorra e corte na diagonal."
+  serve: "Com {fries} e {mayonnaise}."
+  tips: "Meia hora na geladeira antes de fritar evita que abram."
+fr:
+  title: Flamenquín de Cordoue
+  roll: "Disposez {le pork} en un fin rectangle par personne. Répartissez {le ham} dessus et roulez serré, sur {3 cm} d'épaisseur."
+  coat: "Passez les rouleaux dans {le flour+egg+crumbs}, dans cet ordre, en fermant bien les bouts."
+  fry: "Faites frire {time} en les tournant, jusqu'à ce qu'ils soient dorés et cuits à cœur. Égouttez et tranchez en biais."
+  serve: "Avec {du fries} et {du mayonnaise}."
+  tips: "Une demi-heure au frais avant la friture les empêche de s'ouvrir."
+de:
+  title: Flamenquín aus Córdoba
+  roll: "{Den pork} überlappend zu einem dünnen Rechteck pro Person auslegen. {Den ham} darauf verteilen und straff etwa {3 cm} dick aufrollen."
+  coat: "Die Rollen nacheinander in {flour+egg+crumbs} wenden, auch die Enden."
+  fry: "Unter Wenden {time} ausbacken, bis sie goldbraun und durchgegart sind. Abtropfen lassen und schräg aufschneiden."
+  serve: "Mit {fries} und {mayonnaise}."
+  tips: "Eine halbe Stunde gekühlt, gehen die Rollen beim Ausbacken nicht auf."
+it:
+  title: Flamenquín di Cordova
+  roll: "Sovrapponete {il pork} formando un rettangolo sottile a persona. Distribuite {il ham} e arrotolate stretto, a circa {3 cm} di spessore."
+  coat: "Passate i rotoli {nel flour}, {nel egg} e {nel crumbs}, sigillando le estremità."
+  fry: "Friggete {time}, girandoli, finché sono dorati e ben cotti al centro. Scolate e tagliate di sbieco."
+  serve: "Con {fries} e {mayonnaise}."
+  tips: "Mezz'ora in frigorifero prima di friggerli evita che si aprano."

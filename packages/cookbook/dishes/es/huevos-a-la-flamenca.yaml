@@ -1,0 +1,41 @@
+home: [ES]
+family: eggs
+serves: 2
+prep: 5
+aka: [huevos a la flamenca, huevos al plato]
+items:
+  egg: 4, core
+  tomato: canned-tomato 400 g, core
+  pea: 100 g
+  onion: 1, chopped-fine
+  chorizo: 50 g, optional, sliced
+  ham: serrano-ham 40 g, optional, diced
+  oil: olive-oil 2 tbsp
+  salt: to-taste
+steps: { heat-oven: 200C, sauce: 5 + 10, bake: 8-10 }
+en:
+  title: Huevos a la flamenca
+  aka: [flamenco eggs]
+  sauce: "Fry {the onion+ham} in {the oil} for {time}. Add {the tomato+pea}, simmer for {time2}, until thick, and season with {salt}."
+  bake: "Divide between small baking dishes, make hollows and crack in {the egg}.[ Tuck {the chorizo} around.] Bake for {time}, until the whites are set."
+es:
+  title: Huevos a la flamenca
+  sauce: "Sofríe {el onion+ham} en {el oil} {time}. Añade {el tomato+pea}, cocina {time2}, hasta que espese, y ajusta de {salt}."
+  bake: "Reparte en cazuelitas, haz unos huecos y casca dentro {el egg}.[ Coloca {el chorizo} alrededor.] Hornea {time}, hasta que cuajen las claras."
+pt:
+  title: Ovos à flamenca
+  sauce: "Refogue {o onion+ham} {no oil} por {time}. Junte {o tomato+pea}, cozinhe por {time2}, até engrossar, e acerte {o salt}."
+  bake: "Divida em refratários pequenos, abra covas e quebre nelas {o egg}.[ Arrume {o chorizo} em volta.] Asse por {time}, até as claras firmarem."
+fr:
+  title: Œufs à la flamenca
+  sauce: "Faites revenir {le onion+ham} {time} dans {le oil}. Ajoutez {le tomato+pea}, laissez réduire {time2} et rectifiez en {salt}."
+  bake: "Répartissez dans des cassolettes, creusez des puits et cassez-y {le egg}.[ Disposez {le chorizo} autour.] Enfournez {time}, jusqu'à ce que les blancs soient pris."
+de:
+  title: Huevos a la flamenca
+  aka: [Flamenco-Eier]
+  sauce: "{Den onion+ham} {im oil} {time} anbraten. {Den tomato+pea} zugeben, {time2} dicklich einkochen und mit {salt} abschmecken."
+  bake: "Auf Förmchen verteilen, Mulden eindrücken und {den egg} hineinschlagen.[ {Den chorizo} darum verteilen.] {time} backen, bis das Weiße gestockt ist."
+it:
+  title: Uova alla flamenca
+  sauce: "Soffriggete {il onion+ham} {nel oil} per {time}. Unite {il tomato+pea}, fate restringere {time2} e regolate di {salt}."
+  bake: "Dividete in tegamini da forno, formate degli incavi e rompetevi {il egg}.[ Disponete intorno {il chorizo}.] Infornate per {time}, finché il bianco è rappreso."

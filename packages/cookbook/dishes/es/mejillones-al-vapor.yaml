@@ -1,0 +1,37 @@
+home: [ES]
+family: seafood
+classic: true
+serves: 4
+prep: 15
+aka: [mejillones al vapor]
+items:
+  mussel: 1.5 kg, core, scrubbed
+  wine: white-wine or water 100 ml
+  bay: bay-leaf 2, optional
+  lemon: 1, wedges
+steps: { sort: 3, steam: 5-6 }
+en:
+  title: Galician steamed mussels
+  aka: [steamed mussels]
+  sort: "Pull the beards from {the mussel}. Discard any that are cracked, or stay open when tapped."
+  steam: "Boil {the wine+bay} in a wide pot, add the shellfish, cover and cook over a high heat for {time}, shaking once. Discard any that stay shut, and serve on the half shell with {the lemon}."
+es:
+  title: "{Mussel.pl} al vapor"
+  sort: "Quita las barbas {al mussel}. Desecha las piezas rotas y las que no se cierren al darles un golpecito."
+  steam: "Pon a hervir {el wine+bay} en una olla ancha, añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo una vez. Desecha las piezas que no se abran y sirve en media valva con {el lemon}."
+pt:
+  title: Mexilhões ao vapor
+  sort: "Retire as barbas {do mussel}. Descarte as conchas quebradas e as que não fecharem com uma batidinha."
+  steam: "Ferva {o wine+bay} em uma panela larga, junte as conchas, tampe e cozinhe por {time} em fogo alto, sacudindo uma vez. Descarte as que não abrirem e sirva com {o lemon}."
+fr:
+  title: Moules à la vapeur
+  sort: "Ébarbez {le mussel}. Jetez les coquilles cassées et celles qui restent ouvertes quand on les tapote."
+  steam: "Faites bouillir {le wine+bay} dans un faitout, ajoutez les coquillages, couvrez et cuisez {time} à feu vif en secouant une fois. Jetez ceux qui restent fermés et servez avec {le lemon}."
+de:
+  title: Gedämpfte Miesmuscheln
+  sort: "{Den mussel} entbarten. Beschädigte aussortieren, ebenso alle, die sich beim Anklopfen nicht schließen."
+  steam: "{Den wine+bay} in einem weiten Topf aufkochen. Die Muscheln darin zugedeckt bei starker Hitze {time} garen, einmal rütteln. Geschlossene wegwerfen, die übrigen mit {dem lemon} servieren."
+it:
+  title: Cozze al vapore
+  sort: "Togliete il bisso {al mussel}. Scartate i gusci rotti e quelli che non si chiudono con un colpetto."
+  steam: "Fate bollire {il wine+bay} in una pentola larga, unite i molluschi, coprite e cuocete {time} a fuoco vivo, scuotendo una volta. Scartate quelli rimasti chiusi e servite a mezzo guscio con {il lemon}."

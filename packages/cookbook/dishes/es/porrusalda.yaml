@@ -1,0 +1,44 @@
+home: [ES]
+family: soup
+serves: 4
+prep: 10
+aka: [porrusalda, purrusalda]
+items:
+  leek: 500 g, core, sliced-thick
+  potato: 600 g, core, peeled
+  carrot: 2, rounds
+  cod: salt-cod 200 g, optional, desalted, pulled
+  stock: vegetable-stock 1 l
+  oil: olive-oil 3 tbsp
+  salt: to-taste
+steps: { sweat: 7, simmer: 25, finish: 4 }
+en:
+  title: Porrusalda
+  sweat: "Soften {the leek+carrot} in {the oil} over a low heat for {time}, without browning."
+  simmer: "Half cut and half snap {the potato} into chunks; the rough edges thicken the soup. Add with {the stock} and simmer for {time}, until tender."
+  finish: "[Add {the cod}. ]Crush a few chunks, simmer for {time} more and season with {salt}."
+es:
+  title: Porrusalda
+  sweat: "Rehoga {el leek+carrot} en {el oil} {time} a fuego suave, sin dorar."
+  simmer: "Chasca {el potato} en trozos, para que el guiso espese. Añade con {el stock} y cuece {time}, hasta que todo esté tierno."
+  finish: "[Incorpora {el cod}. ]Aplasta unos trozos, cuece {time} más y ajusta de {salt}."
+pt:
+  title: Porrusalda basca
+  sweat: "Refogue {o leek+carrot} {no oil} por {time} em fogo baixo, sem dourar."
+  simmer: "Parta {o potato} em lascas grossas, que ajudam a engrossar a sopa. Junte com {o stock} e cozinhe por {time}, até amaciar."
+  finish: "[Acrescente {o cod}. ]Amasse alguns pedaços, cozinhe por mais {time} e acerte {o salt}."
+fr:
+  title: Porrusalda basque
+  sweat: "Faites suer {le leek+carrot} {time} à feu doux dans {le oil}."
+  simmer: "Entaillez {le potato} et cassez en morceaux : la soupe se liera mieux. Ajoutez avec {le stock} et laissez mijoter {time}."
+  finish: "[Ajoutez {le cod}. ]Écrasez quelques morceaux, laissez frémir encore {time} et rectifiez en {salt}."
+de:
+  title: Baskische Porrusalda
+  sweat: "{Den leek+carrot} {im oil} bei milder Hitze {time} ohne Farbe dünsten."
+  simmer: "{Den potato} anschneiden und in Stücke brechen, so bindet die Suppe besser. Mit {dem stock} zugeben und {time} weich köcheln."
+  finish: "[{Den cod} zugeben. ]Ein paar Stücke zerdrücken, noch {time} köcheln lassen und mit {salt} abschmecken."
+it:
+  title: Porrusalda basca
+  sweat: "Fate appassire {il leek+carrot} {nel oil} per {time} a fuoco dolce."
+  simmer: "Incidete {il potato} e spezzate a tocchi: la zuppa legherà meglio. Unite con {il stock} e fate sobbollire {time}."
+  finish: "[Aggiungete {il cod}. ]Schiacciate qualche pezzo, cuocete altri {time} e regolate di {salt}."

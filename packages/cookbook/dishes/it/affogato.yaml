@@ -1,0 +1,35 @@
+home: [IT]
+family: ice-cream
+classic: true
+serves: 2
+prep: 3
+aka: [affogato, affogato al caffè]
+items:
+  gelato: ice-cream 200 g, core
+  espresso: or coffee 80 ml, core, hot
+  amaretti: 20 g, optional, crumbled
+steps: { scoop: 10, pour: 1 }
+en:
+  title: Affogato
+  scoop: "Scoop {the gelato} into small heatproof cups and freeze for {time}, so that it melts slowly."
+  pour: "At the table, pour over {the espresso}[, scatter with {the amaretti}] and eat at once."
+es:
+  title: Affogato
+  scoop: "Reparte {el gelato} en bolas en tazas pequeñas y congela {time}, para que tarde más en fundirse."
+  pour: "Ya en la mesa, vierte encima {el espresso}[, esparce {el amaretti}] y sirve al momento."
+pt:
+  title: Affogato
+  scoop: "Distribua {o gelato} em bolas em xícaras pequenas e congele por {time}, para derreter mais devagar."
+  pour: "À mesa, despeje {o espresso} por cima[, espalhe {o amaretti}] e sirva na hora."
+fr:
+  title: Affogato
+  scoop: "Répartissez {le gelato} en boules dans de petites tasses et placez {time} au congélateur."
+  pour: "À table, versez {le espresso} dessus[, parsemez {de amaretti}] et dégustez aussitôt."
+de:
+  title: Affogato
+  scoop: "{Den gelato} in Kugeln auf kleine Tassen verteilen und {time} ins Gefrierfach stellen."
+  pour: "Am Tisch mit {dem espresso} übergießen[, mit {dem amaretti} bestreuen] und sofort löffeln."
+it:
+  title: Affogato al caffè
+  scoop: "Distribuite {il gelato} a palline nelle tazze e lasciate {time} in congelatore, così si scioglierà più piano."
+  pour: "A tavola versate sopra {il espresso}[, cospargete con {il amaretti}] e servite subito."

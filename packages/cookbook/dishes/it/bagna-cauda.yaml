@@ -1,0 +1,42 @@
+home: [IT, AR]
+family: dip
+serves: 4
+prep: 15
+aka: [bagna cauda, bagna caoda]
+items:
+  garlic: 16 clove, core, sliced-thin
+  milk: 250 ml
+  anchovy: 120 g, core, drained
+  oil: olive-oil 200 ml
+steps: { poach: 15, melt: 20 }
+en:
+  title: Bagna cauda
+  poach: "Simmer {the garlic} in {the milk} for {time}, until soft. Drain and mash."
+  melt: "Add {the anchovy+oil} and stir over the lowest heat for {time}, until melted to a smooth sauce. It must never sizzle. Keep hot at the table."
+  serve: "With {bell-pepper+celery+boiled-potato+bread} for dipping."
+es:
+  title: Bagna cauda
+  aka: [baña cauda]
+  poach: "Cuece {el garlic} en {el milk} {time} a fuego suave, hasta que ceda al tenedor. Escurre y aplasta."
+  melt: "Añade {el anchovy+oil} y remueve {time} a fuego mínimo, sin que llegue a freír, hasta obtener una salsa. Mantenla caliente en la mesa."
+  serve: "Con {bell-pepper+celery+boiled-potato+bread} para mojar."
+pt:
+  title: Bagna cauda
+  poach: "Cozinhe {o garlic} {no milk} por {time} em fogo baixo, até amaciar. Escorra e amasse."
+  melt: "Junte {o anchovy+oil} e mexa por {time} em fogo mínimo, sem deixar fritar, até virar um molho. Mantenha quente à mesa."
+  serve: "Com {bell-pepper+celery+boiled-potato+bread} para mergulhar."
+fr:
+  title: Bagna cauda
+  poach: "Faites frémir {le garlic} {time} dans {le milk}. Égouttez et écrasez."
+  melt: "Ajoutez {le anchovy+oil} et remuez {time} à feu très doux, sans jamais laisser frire, jusqu'à obtenir une sauce fondue. Gardez au chaud à table."
+  serve: "Pour y tremper {bell-pepper+celery+boiled-potato+bread}."
+de:
+  title: Bagna cauda
+  poach: "{Den garlic} {im milk} {time} weich köcheln. Abgießen und zerdrücken."
+  melt: "{Den anchovy+oil} zugeben und bei kleinster Hitze {time} rühren, bis alles zu einer Sauce zerfällt. Sie darf nie brutzeln. Am Tisch warm halten."
+  serve: "Zum Eintunken {bell-pepper+celery+boiled-potato+bread} reichen."
+it:
+  title: Bagna cauda
+  poach: "Fate sobbollire {il garlic} {nel milk} per {time}. Scolate e schiacciate."
+  melt: "Unite {il anchovy+oil} e mescolate {time} a fuoco bassissimo, senza mai far friggere, finché tutto si scioglie in una salsa. Tenetela in caldo a tavola."
+  serve: "Con {bell-pepper+celery+boiled-potato+bread} da intingere."

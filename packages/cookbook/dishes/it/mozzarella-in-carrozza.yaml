@@ -1,0 +1,51 @@
+home: [IT]
+family: sandwich
+classic: true
+serves: 4
+prep: 5
+aka: [mozzarella in carrozza]
+items:
+  bread: sandwich-bread 8 slice, core
+  mozzarella: 250 g, core, sliced, patted-dry
+  egg: 3, core
+  milk: 3 tbsp, minor
+  flour: 50 g, minor
+  crumbs: breadcrumbs 120 g
+  oil: for-frying
+steps: { fill: 5, coat: 5, heat-frying-oil: "5, 175C, of oil, during", fry: 8 }
+en:
+  title: Mozzarella in carrozza
+  fill: "Trim the crusts from {the bread}. Sandwich {the mozzarella} between the slices, leaving a border, then press shut and cut into triangles."
+  coat: "Beat {the egg} with {the milk}. Dip the triangles in {the flour}, the beaten mixture and {the crumbs}, sealing every edge."
+  fry: "Fry a few at a time, turning once, until golden. Drain and eat hot."
+  tips: "Coat them twice and nothing leaks out."
+es:
+  title: Mozzarella in carrozza
+  fill: "Quita la corteza {al bread}. Pon {el mozzarella} entre las rebanadas, sin llegar al borde, presiona y corta en triángulos."
+  coat: "Bate {el egg} con {el milk}. Pasa los triángulos por {el flour}, el batido y {el crumbs}, sellando bien los lados."
+  fry: "Fríelos por tandas, por ambas caras, hasta que se doren. Escurre y sirve caliente."
+  tips: "Con un doble rebozado no se escapa el relleno."
+pt:
+  title: Mozzarella in carrozza
+  fill: "Tire a casca {do bread}. Ponha {o mozzarella} entre as fatias, sem chegar à borda, aperte e corte em triângulos."
+  coat: "Bata {o egg} com {o milk}. Passe os triângulos {no flour}, nessa mistura e {no crumbs}, fechando bem os lados."
+  fry: "Frite poucos por vez, dos dois lados, até dourar. Escorra e sirva quente."
+  tips: "Empanados duas vezes, não vazam."
+fr:
+  title: Mozzarella in carrozza
+  fill: "Écroûtez {le bread}. Glissez {le mozzarella} entre les tranches en laissant un bord libre, pressez et coupez en triangles."
+  coat: "Battez {le egg} avec {le milk}. Passez les triangles dans {le flour}, dans ce mélange, puis dans {le crumbs}, sans oublier les côtés."
+  fry: "Faites-les dorer par petites fournées, en les retournant une fois. Égouttez et servez chaud."
+  tips: "Avec une double panure, rien ne s'échappe."
+de:
+  title: Mozzarella in carrozza
+  fill: "{Den bread} entrinden. {Den mozzarella} zwischen die Scheiben legen, einen Rand frei lassen, andrücken und in Dreiecke schneiden."
+  coat: "{Den egg} mit {dem milk} verquirlen. Die Dreiecke {im flour}, in dieser Mischung und {im crumbs} wenden, auch die Kanten."
+  fry: "Portionsweise von beiden Seiten goldbraun ausbacken. Abtropfen lassen und heiß essen."
+  tips: "Doppelt paniert läuft nichts aus."
+it:
+  title: Mozzarella in carrozza
+  fill: "Togliete la crosta {al bread}. Chiudete {il mozzarella} tra le fette lasciando libero il bordo, premete e tagliate a triangoli."
+  coat: "Sbattete {il egg} con {il milk}. Passate i triangoli {nel flour}, nel composto e {nel crumbs}, sigillando bene i lati."
+  fry: "Friggetene pochi alla volta, girandoli, finché sono dorati. Scolate e servite caldi."
+  tips: "Con la doppia panatura il ripieno non esce."

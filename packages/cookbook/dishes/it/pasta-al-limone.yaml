@@ -1,0 +1,45 @@
+home: [IT]
+family: pasta
+serves: 4
+prep: 5
+aka: [pasta al limone, spaghetti al limone]
+items:
+  pasta: long-pasta 360 g, core
+  lemon: 2, core, zested-juiced
+  butter: 60 g
+  cheese: parmesan 60 g, optional, grated
+  pepper: to-taste
+steps: { boil-pasta: "15, of pasta", infuse: "3, during", toss: 2 }
+en:
+  title: Pasta al limone
+  aka: [lemon pasta, lemon spaghetti]
+  infuse: "Melt {the butter} in a wide pan over a low heat and warm the zest of {the lemon} in it for {time}, without browning."
+  toss: "Add {the pasta} and a ladleful of cooking water, and toss for {time}, until glossy. Off the heat, stir in half of the juice with {the cheese+pepper}. Taste before adding more."
+  tips: "Grate only the yellow skin; the white beneath is bitter."
+es:
+  title: Pasta al limón
+  infuse: "Funde {el butter} a fuego suave en una sartén amplia y calienta ahí la ralladura {del lemon} {time}, sin dorar."
+  toss: "Añade {el pasta} y un cucharón del agua de cocción, y saltea {time}, hasta que ligue. Fuera del fuego, incorpora la mitad del zumo con {el cheese+pepper}. Prueba antes de añadir más."
+  tips: "Ralla solo la superficie de la piel; lo blanco amarga."
+pt:
+  title: Massa ao limão
+  aka: [macarrão ao limão, espaguete ao limão]
+  infuse: "Derreta {o butter} em fogo baixo em uma frigideira larga e aqueça nela as raspas {do lemon} por {time}, sem dourar."
+  toss: "Junte {o pasta} e uma concha da água do cozimento e mexa por {time}, até ficar cremoso. Fora do fogo, misture metade do suco com {o cheese+pepper}. Prove antes de pôr mais."
+  tips: "Raspe só a superfície da casca; a parte branca amarga."
+fr:
+  title: Pâtes au citron
+  infuse: "Faites fondre {le butter} à feu doux dans une sauteuse et laissez-y infuser le zeste {du lemon} {time}."
+  toss: "Ajoutez {le pasta} et une louche d'eau de cuisson, puis remuez {time} pour lier. Hors du feu, incorporez la moitié du jus avec {le cheese+pepper}. Goûtez avant d'en ajouter."
+  tips: "Ne râpez que le jaune de l'écorce : le blanc est amer."
+de:
+  title: Pasta al limone
+  aka: [Zitronenpasta, Zitronenspaghetti, Zitronennudeln]
+  infuse: "{Den butter} in einer großen Pfanne bei milder Hitze zerlassen und den {lemon~abrieb} darin {time} ziehen lassen."
+  toss: "{Den pasta} und eine Kelle Kochwasser zugeben und {time} cremig schwenken. Vom Herd nehmen und den halben Saft mit {dem cheese+pepper} unterrühren. Mit dem übrigen Saft abschmecken."
+  tips: "Nur die gelbe Schale abreiben, das Weiße ist bitter."
+it:
+  title: Pasta al limone
+  infuse: "Sciogliete {il butter} a fuoco dolce in una padella ampia e scaldatevi la scorza {del lemon} per {time}, senza farla colorire."
+  toss: "Unite {il pasta} e un mestolo di acqua di cottura e saltate per {time}. Fuori dal fuoco mantecate con metà del succo, {il cheese+pepper}. Assaggiate prima di aggiungerne altro."
+  tips: "Grattugiate solo la parte gialla: quella bianca è amara."

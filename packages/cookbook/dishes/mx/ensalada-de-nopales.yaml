@@ -1,0 +1,43 @@
+home: [MX]
+family: salad
+classic: true
+serves: 4
+prep: 10
+aka: [ensalada de nopales, ensalada de nopal, nopalitos]
+items:
+  nopal: 500 g, core, cleaned, strips
+  tomato: 2, diced
+  onion: 0.5, chopped-fine
+  chilli: serrano-chilli 1, optional, chopped-fine
+  cilantro: 1 handful, optional, chopped
+  cheese: fresh-cheese 80 g, optional, crumbled
+  lime: 1, juiced
+  oil: olive-oil 2 tbsp
+  salt: to-taste
+steps: { boil: 12, mix: 3 }
+en:
+  title: Ensalada de nopales
+  aka: [cactus salad]
+  boil: "Boil {the nopal} in salted water for {time}, until tender and dull green. Rinse in cold water until no longer slippery, and drain well."
+  mix: "Toss with {the tomato+onion+chilli+cilantro}. Dress with {the lime+oil+salt}[ and scatter with {the cheese}]."
+es:
+  title: Ensalada de nopales
+  boil: "Hierve {el nopal} {time} en agua con sal, hasta que las tiras estén tiernas y de un verde apagado. Enjuaga con agua fría para quitar la baba y escurre bien."
+  mix: "Mezcla con {el tomato+onion+chilli+cilantro}. Adereza con {el lime+oil+salt}[ y esparce {el cheese}]."
+pt:
+  title: Salada de nopales
+  boil: "Ferva {o nopal} em água com sal por {time}, até amaciar. Lave em água fria para tirar a baba e escorra bem."
+  mix: "Misture com {o tomato+onion+chilli+cilantro}. Tempere com {o lime+oil+salt}[ e espalhe {o cheese}]."
+fr:
+  title: Salade de nopales
+  aka: [salade de cactus]
+  boil: "Faites cuire {le nopal} {time} à l'eau bouillante salée. Rincez à l'eau froide jusqu'à ce que les lanières ne soient plus visqueuses, puis égouttez."
+  mix: "Mélangez avec {le tomato+onion+chilli+cilantro}. Assaisonnez avec {le lime+oil+salt}[ et parsemez {de cheese}]."
+de:
+  title: Mexikanischer Kaktussalat
+  boil: "{Den nopal} in Salzwasser {time} weich kochen. Kalt abspülen, bis die Streifen nicht mehr schleimig sind, und gut abtropfen lassen."
+  mix: "Mit {dem tomato+onion+chilli+cilantro} mischen. Mit {lime+oil+salt} anmachen[ und mit {dem cheese} bestreuen]."
+it:
+  title: Insalata di nopales
+  boil: "Lessate {il nopal} in acqua salata per {time}. Sciacquate in acqua fredda finché le strisce non sono più viscide e scolate bene."
+  mix: "Mescolate con {il tomato+onion+chilli+cilantro}. Condite con {il lime+oil+salt}[ e cospargete con {il cheese}]."

@@ -1,0 +1,60 @@
+home: [MX]
+family: taco
+classic: true
+serves: 4
+prep: 5
+aka: [entomatadas]
+items:
+  tortilla: corn-tortilla 12, core
+  tomato: 700 g, core
+  onion: 0.5
+  garlic: 1 clove
+  chilli: serrano-chilli 1, optional
+  cheese: fresh-cheese or feta 200 g, crumbled
+  cream: sour-cream 100 g, optional
+  oil: 5 tbsp
+  salt: 0.75 tsp
+steps: { boil: 8, sauce: 10, soften: "6, during", fold: 5 }
+en:
+  title: Entomatadas
+  boil: "Boil {the tomato+chilli} for {time}, until the skins split. Drain and blend with {the onion+garlic+salt}."
+  sauce: "Pour into a pan with a spoonful of {the oil} and simmer for {time}, until the colour deepens."
+  soften: "Pass {the tortilla} through the remaining hot oil for a few seconds a side, keeping them soft."
+  fold: "Dip each in the sauce, fill with a little of {the cheese} and fold. Cover with the remaining sauce and filling[, and with {the cream}]."
+  tips: "Assemble them at the last moment, or they fall apart."
+es:
+  title: Entomatadas
+  aka: [enjitomatadas]
+  boil: "Hierve {el tomato+chilli} {time}, hasta que se abra la piel. Escurre y tritura con {el onion+garlic+salt}."
+  sauce: "Vierte en una sartén con una cucharada {del oil} y cocina {time}, hasta que suba el color."
+  soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, sin que se endurezcan."
+  fold: "Báñalas en la salsa, rellénalas con parte {del cheese} y dóblalas. Cubre con la salsa y el relleno restantes[, y con {el cream}]."
+  tips: "Ármalas justo al servir, o se deshacen."
+pt:
+  title: Entomatadas mexicanas
+  boil: "Ferva {o tomato+chilli} por {time}, até a pele rachar. Escorra e bata com {o onion+garlic+salt}."
+  sauce: "Despeje em uma frigideira com uma colher {do oil} e cozinhe por {time}, até a cor ficar mais viva."
+  soften: "Passe {o tortilla} na gordura restante, bem quente, alguns segundos de cada lado, sem endurecer."
+  fold: "Mergulhe no molho, recheie com parte {do cheese} e dobre. Cubra com o resto do molho e do recheio[, e com {o cream}]."
+  tips: "Monte na hora de servir, ou elas desmancham."
+fr:
+  title: Entomatadas
+  boil: "Faites bouillir {le tomato+chilli} {time}, jusqu'à ce que la peau se fende. Égouttez et mixez avec {le onion+garlic+salt}."
+  sauce: "Versez dans une poêle avec une cuillerée {de oil} et laissez mijoter {time}."
+  soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude, en les gardant souples."
+  fold: "Trempez-les dans la sauce, garnissez d'une partie {du cheese} et pliez. Couvrez du reste de sauce et de garniture[, puis {de cream}]."
+  tips: "Montez-les au dernier moment, sinon elles se défont."
+de:
+  title: Entomatadas
+  boil: "{Den tomato+chilli} {time} kochen, bis die Haut platzt. Abgießen und mit {dem onion+garlic+salt} pürieren."
+  sauce: "Mit einem Löffel {oil} in einer Pfanne {time} köcheln lassen, bis die Farbe kräftiger wird."
+  soften: "{Den tortilla} im übrigen heißen Öl pro Seite wenige Sekunden braten; sie sollen weich bleiben."
+  fold: "Durch die Sauce ziehen, mit etwas {cheese} füllen und zusammenklappen. Den Rest von Sauce und Füllung darübergeben[, dann {den cream}]."
+  tips: "Erst kurz vor dem Essen füllen, sonst zerfallen sie."
+it:
+  title: Entomatadas
+  boil: "Lessate {il tomato+chilli} per {time}, finché la buccia si apre. Scolate e frullate con {il onion+garlic+salt}."
+  sauce: "Versate in padella con un cucchiaio {del oil} e fate sobbollire {time}."
+  soften: "Passate {il tortilla} nell'olio rimasto, ben caldo, pochi secondi per lato: devono restare morbide."
+  fold: "Immergetele nella salsa, farcite con parte {del cheese} e piegate. Coprite con la salsa e il ripieno rimasti[, poi con {il cream}]."
+  tips: "Componetele all'ultimo, altrimenti si disfano."

@@ -1,0 +1,39 @@
+home: [MX]
+family: drink
+classic: true
+serves: 2
+prep: 2
+aka: [michelada, micheladas]
+items:
+  beer: 660 ml, core, cold
+  lime: lime-juice 60 ml, core
+  hot: hot-sauce 1 tsp, minor
+  dark: worcestershire-sauce or soy-sauce 2 tsp, minor
+  tomato: tomato-juice 120 ml, optional
+  ice: 150 g
+  salt: 0.5 tsp
+steps: { rim: 1, pour: 2 }
+en:
+  title: Michelada
+  rim: "Wet the rims of tall glasses with a little of {the lime} and dip them in {the salt}."
+  pour: "Stir the rest in the glasses with {the hot+dark+tomato}. Add {the ice} and top up slowly with {the beer}."
+es:
+  title: Michelada
+  rim: "Moja el borde de unos vasos altos con un poco {del lime} y escárchalo con {el salt}."
+  pour: "Mezcla el resto en los vasos con {el hot+dark+tomato}. Añade {el ice} y completa despacio con {el beer}."
+pt:
+  title: Michelada
+  rim: "Molhe a borda de copos altos com um pouco {do lime} e passe {no salt}."
+  pour: "Misture o restante nos copos com {o hot+dark+tomato}. Junte {o ice} e complete devagar com {o beer}."
+fr:
+  title: Michelada
+  rim: "Mouillez le bord de grands verres avec un peu {de lime} et trempez-le dans {le salt}."
+  pour: "Mélangez le reste dans les verres avec {le hot+dark+tomato}. Ajoutez {le ice} et complétez doucement avec {le beer}."
+de:
+  title: Michelada
+  rim: "Den Rand hoher Gläser mit etwas {lime} befeuchten und in {den salt} tauchen."
+  pour: "Den Rest in den Gläsern mit {dem hot+dark+tomato} verrühren. {Den ice} zugeben und langsam mit {dem beer} auffüllen."
+it:
+  title: Michelada
+  rim: "Bagnate il bordo di bicchieri alti con un po' di {lime} e passatelo {nel salt}."
+  pour: "Mescolate il resto nei bicchieri con {il hot+dark+tomato}. Unite {il ice} e colmate piano con {il beer}."

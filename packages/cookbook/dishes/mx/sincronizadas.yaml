@@ -1,0 +1,35 @@
+home: [MX]
+family: quesadilla
+serves: 2
+prep: 3
+aka: [sincronizadas, sincronizada]
+items:
+  tortilla: flour-tortilla 4, core
+  ham: or turkey-ham 80 g, core, sliced
+  cheese: 120 g, core, grated
+  salsa: 60 g, optional
+steps: { fill: 2, toast: 3 + 3 }
+en:
+  title: Sincronizadas
+  fill: "Cover half of {the tortilla} with {the cheese+ham}, with the meat in the middle, and top with the others."
+  toast: "Toast in a dry pan over a medium-low heat for {time} a side, pressing lightly, until spotted and melted. Cut into quarters[ and serve with {the salsa}]."
+es:
+  title: Sincronizadas
+  fill: "Cubre la mitad {del tortilla} con {el cheese+ham}, con la carne en medio, y tapa con las demás."
+  toast: "Dora en una sartén sin grasa a fuego medio-bajo, {time} por lado y presionando un poco, hasta que se funda el relleno. Corta en cuartos[ y sirve con {el salsa}]."
+pt:
+  title: Sincronizadas mexicanas
+  fill: "Cubra metade {do tortilla} com {o cheese+ham}, com a carne no meio, e feche com as outras."
+  toast: "Doure em frigideira seca, em fogo baixo, por {time} de cada lado, apertando de leve, até o recheio derreter. Corte em quartos[ e sirva com {o salsa}]."
+fr:
+  title: Sincronizadas
+  fill: "Garnissez la moitié {du tortilla} avec {le cheese+ham}, la viande au milieu, et couvrez avec les autres."
+  toast: "Faites dorer à sec à feu assez doux, {time} par face, en appuyant un peu, jusqu'à ce que la garniture fonde. Coupez en quartiers[ et servez avec {le salsa}]."
+de:
+  title: Sincronizadas
+  fill: "Die Hälfte der {tortilla.pl} mit {dem cheese+ham} belegen und mit den übrigen abdecken."
+  toast: "Ohne Fett bei mäßiger Hitze pro Seite {time} rösten und leicht andrücken, bis die Füllung schmilzt. Vierteln[ und mit {dem salsa} servieren]."
+it:
+  title: Sincronizadas
+  fill: "Farcite metà {del tortilla} con {il cheese+ham} e coprite con le altre."
+  toast: "Dorate in padella senza grassi a fuoco medio-basso, {time} per lato, premendo un po', finché il ripieno fonde. Tagliate a spicchi[ e servite con {il salsa}]."

@@ -1,0 +1,52 @@
+home: [PT]
+family: fritter
+classic: true
+serves: 4
+prep: 8
+aka: [pataniscas de bacalhau, pataniscas]
+items:
+  cod: salt-cod 350 g, core, desalted
+  flour: 150 g, core
+  egg: 3, core
+  onion: 1, chopped-fine
+  parsley: 3 tbsp, optional, chopped
+  water: 150 ml, cold
+  oil: for-frying
+  pepper: to-taste
+steps: { poach: 6, batter: 4, fry: 12 }
+en:
+  title: Pataniscas de bacalhau
+  poach: "Simmer {the cod} in a pan of water for {time}. Drain and flake, removing skin and bones."
+  batter: "Whisk {the flour+egg+water} to a thick batter. Stir in the fish with {the onion+parsley+pepper}."
+  fry: "Heat {1 cm} of {oil} over a medium-high heat. Drop in spoonfuls, flatten and fry in batches until golden on both sides and cooked through. Drain."
+  tips: "Taste the first one before salting the batter."
+es:
+  title: Pataniscas portuguesas
+  poach: "Cuece {el cod} {time} en agua a fuego suave. Escurre y desmiga, sin piel ni espinas."
+  batter: "Bate {el flour+egg+water} hasta tener una masa espesa. Añade el pescado con {el onion+parsley+pepper}."
+  fry: "Calienta {1 cm} de {oil} a fuego medio-alto. Echa cucharadas de masa, aplánalas y fríelas por tandas, hasta que estén doradas por ambos lados. Escurre."
+  tips: "Prueba la primera antes de salar la masa."
+pt:
+  title: Pataniscas de bacalhau
+  poach: "Cozinhe {o cod} em água por {time}, em fogo baixo. Escorra e desfie, sem pele nem espinhas."
+  batter: "Bata {o flour+egg+water} até formar um polme espesso. Junte o peixe com {o onion+parsley+pepper}."
+  fry: "Aqueça {1 cm} de {oil} em fogo médio-alto. Coloque colheradas de massa, achate e frite aos poucos, até dourar dos dois lados. Escorra."
+  tips: "Prove a primeira antes de salgar a massa."
+fr:
+  title: Pataniscas de morue
+  poach: "Pochez {le cod} {time} à l'eau frémissante. Égouttez et effeuillez, sans peau ni arêtes."
+  batter: "Fouettez {le flour+egg+water} en une pâte épaisse. Ajoutez le poisson avec {le onion+parsley+pepper}."
+  fry: "Chauffez {1 cm} {de oil} à feu assez vif. Déposez des cuillerées de pâte, aplatissez-les et faites-les dorer des deux côtés, par fournées. Égouttez."
+  tips: "Goûtez la première avant de saler la pâte."
+de:
+  title: Pataniscas de bacalhau
+  poach: "{Den cod} {time} in siedendem Wasser garen. Abgießen und ohne Haut und Gräten zerpflücken."
+  batter: "{Den flour+egg+water} zu einem dicken Teig verrühren. Den Fisch mit {dem onion+parsley+pepper} untermischen."
+  fry: "{Oil} {1 cm} hoch in einer Pfanne erhitzen. Den Teig löffelweise hineingeben, flach drücken und von beiden Seiten goldbraun ausbacken. Abtropfen lassen."
+  tips: "Erst eines probieren, dann den Teig nach Bedarf salzen."
+it:
+  title: Pataniscas di baccalà
+  poach: "Lessate {il cod} per {time} a fuoco dolce. Scolate e sfaldate, togliendo pelle e lische."
+  batter: "Sbattete {il flour+egg+water} in una pastella densa. Unite il pesce con {il onion+parsley+pepper}."
+  fry: "Scaldate {1 cm} di {oil} a fuoco medio-alto. Versate la pastella a cucchiaiate, appiattite e friggete fino a doratura sui due lati. Scolate."
+  tips: "Assaggiate la prima, poi salate la pastella se serve."

@@ -1,0 +1,43 @@
+home: [PT]
+family: dessert
+classic: true
+serves: 6
+prep: 2
+aka: [serradura]
+items:
+  cream: 400 ml, core, cold, keep
+  condensed: condensed-milk 250 g, core
+  biscuit: plain-biscuit 200 g, core
+steps: { crush: 3, whip: 5, layer: 6, chill: 3h }
+en:
+  title: Serradura
+  aka: [sawdust pudding]
+  crush: "Grind {the biscuit} as fine as sawdust."
+  whip: "Whip {the cream} to firm peaks and fold in {the condensed}."
+  layer: "Layer the mixture and the crumbs in glasses, ending with crumbs."
+es:
+  title: Serradura portuguesa
+  crush: "Tritura {el biscuit} hasta obtener un polvo fino."
+  whip: "Bate {el cream} a picos firmes e incorpora {el condensed} con suavidad."
+  layer: "Alterna en vasos capas de la mezcla y del polvo, terminando con este."
+pt:
+  title: Serradura
+  aka: [doce de serradura]
+  crush: "Triture {o biscuit} até virar um pó fino."
+  whip: "Bata {o cream} em picos firmes e envolva {o condensed}."
+  layer: "Alterne em taças camadas da mistura e do pó, terminando com ele."
+fr:
+  title: Serradura
+  crush: "Mixez {le biscuit} en poudre fine comme de la sciure."
+  whip: "Montez {le cream} bien ferme et incorporez délicatement {le condensed}."
+  layer: "Alternez le mélange et la poudre dans des verres, en terminant par la poudre."
+de:
+  title: Serradura
+  crush: "{Den biscuit} fein wie Sägespäne mahlen."
+  whip: "{Den cream} steif schlagen und {den condensed} unterheben."
+  layer: "Creme und Krümel abwechselnd in Gläser schichten, mit Krümeln abschließen."
+it:
+  title: Serradura
+  crush: "Tritate {il biscuit} fino a ottenere una polvere fine."
+  whip: "Montate {il cream} a neve ferma e incorporate {il condensed}."
+  layer: "Alternate nei bicchieri crema e briciole, finendo con le briciole."

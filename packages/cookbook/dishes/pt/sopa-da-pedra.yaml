@@ -1,0 +1,60 @@
+home: [PT]
+family: soup
+classic: true
+serves: 6
+prep: 15
+aka: [sopa da pedra, sopa de pedra]
+items:
+  pork: pork-belly or pig-ear 400 g, core
+  chorizo: 150 g, core
+  morcela: black-pudding 150 g, optional
+  beans: kidney-bean or borlotti-bean 720 g, core, drained
+  potato: 500 g, peeled-diced
+  onion: 1, chopped
+  garlic: 3 clove, chopped
+  bay: bay-leaf 1, optional
+  cilantro: 1 handful, optional, chopped
+  water: 2 l
+  salt: to-taste
+steps: { meats: 60 + 15, simmer: 20, finish: 5 }
+en:
+  title: Sopa da pedra
+  aka: [stone soup]
+  meats: "Simmer {the pork+onion+garlic+bay} in {the water}, covered, for {time}. Add {the chorizo+morcela} and cook for {time2} more, until the meat is tender. Lift out all the meats."
+  simmer: "Mash a third of {the beans}. Add to the pot with the rest and {the potato}, and simmer for {time}, until soft."
+  finish: "Cut up the meats, return to the pot for {time} and finish with {salt+cilantro}."
+  tips: "Prick the sausages so that they do not burst."
+es:
+  title: Sopa da pedra
+  aka: [sopa de piedra]
+  meats: "Cuece {el pork+onion+garlic+bay} en {el water} {time}, con tapa. Añade {el chorizo+morcela} y sigue {time2}, hasta que la carne esté tierna. Saca todas las carnes."
+  simmer: "Aplasta un tercio {del beans}. Echa a la olla con el resto y {el potato}, y cuece {time}, hasta que todo esté tierno."
+  finish: "Trocea las carnes, caliéntalas {time} en la sopa y termina con {salt+cilantro}."
+  tips: "Pincha los embutidos para que no revienten."
+pt:
+  title: Sopa da pedra
+  meats: "Cozinhe {o pork+onion+garlic+bay} {no water} por {time}, com tampa. Junte {o chorizo+morcela} e deixe mais {time2}, até a carne amaciar. Retire todas as carnes."
+  simmer: "Amasse um terço {do beans}. Junte à panela com o restante e {o potato} e cozinhe por {time}, até amaciar."
+  finish: "Corte as carnes, deixe-as apurar na sopa por {time} e finalize com {salt+cilantro}."
+  tips: "Fure os embutidos para não estourarem."
+fr:
+  title: Sopa da pedra
+  aka: [soupe à la pierre, soupe au caillou]
+  meats: "Faites mijoter {le pork+onion+garlic+bay} {time} à couvert dans {le water}. Ajoutez {le chorizo+morcela} et poursuivez {time2}, jusqu'à ce que la viande soit tendre. Sortez les viandes."
+  simmer: "Écrasez un tiers {du beans}. Versez dans la marmite avec le reste et {le potato}, puis laissez cuire {time}."
+  finish: "Découpez les viandes, réchauffez-les {time} dans la soupe et terminez avec {le salt+cilantro}."
+  tips: "Piquez la charcuterie pour qu'elle n'éclate pas."
+de:
+  title: Sopa da pedra
+  aka: [Steinsuppe]
+  meats: "{Den pork+onion+garlic+bay} {im water} zugedeckt {time} köcheln lassen. {Den chorizo+morcela} noch {time2} mitgaren, bis das Fleisch weich ist. Fleisch und Wurst herausnehmen."
+  simmer: "{Den beans} zu einem Drittel zerdrücken, alles mit {dem potato} in den Topf geben und {time} weich köcheln."
+  finish: "Fleisch und Wurst klein schneiden, {time} in der Suppe erhitzen und mit {salt+cilantro} abschmecken."
+  tips: "Die Würste anstechen, damit sie nicht platzen."
+it:
+  title: Sopa da pedra
+  aka: [zuppa di pietra]
+  meats: "Fate sobbollire {il pork+onion+garlic+bay} {nel water} per {time}, con il coperchio. Unite {il chorizo+morcela} e cuocete altri {time2}, finché la carne è tenera. Prelevate le carni."
+  simmer: "Schiacciate un terzo {del beans}. Versate in pentola con il resto e {il potato} e cuocete {time}."
+  finish: "Tagliate le carni, scaldatele {time} nella zuppa e completate con {salt+cilantro}."
+  tips: "Bucherellate gli insaccati perché non scoppino."

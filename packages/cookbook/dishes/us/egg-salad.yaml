@@ -1,0 +1,42 @@
+home: [US, DE, GB, CA]
+family: salad
+classic: true
+serves: 4
+prep: 5
+aka: [egg salad]
+items:
+  egg: 8, core
+  mayo: mayonnaise 80 g, core
+  mustard: 2 tsp, minor
+  celery: 1 stalk, optional, diced-small
+  chives: 2 tbsp, optional, chopped
+  salt: to-taste
+  pepper: to-taste
+steps: { hard-boil: "10, of egg", mix: 8 }
+en:
+  title: Classic egg salad
+  aka: [egg salad sandwich, egg mayonnaise, egg mayo]
+  mix: "Once they are cold, mash the yolks with {the mayo+mustard}. Chop the whites, fold in with {the celery+chives+pepper} and season with {salt}. Keep chilled."
+  serve: "Between slices of {sandwich-bread}, with {lettuce}."
+es:
+  title: Ensalada de huevo
+  mix: "Ya en frío, aplasta las yemas con {el mayo+mustard}. Pica las claras, incorpóralas con {el celery+chives+pepper} y ajusta de {salt}. Guarda en frío."
+  serve: "Entre rebanadas de {sandwich-bread}, con {lettuce}."
+pt:
+  title: Salada de ovo
+  aka: [patê de ovo]
+  mix: "Depois de frias, amasse as gemas com {o mayo+mustard}. Pique as claras, misture com {o celery+chives+pepper} e acerte {o salt}. Guarde na geladeira."
+  serve: "Entre fatias de {sandwich-bread}, com {lettuce}."
+fr:
+  title: Salade aux œufs à l'américaine
+  aka: [salade d'œufs]
+  mix: "Une fois froids, écrasez les jaunes avec {le mayo+mustard}. Hachez les blancs, incorporez-les avec {le celery+chives+pepper} et rectifiez en {salt}. Gardez au frais."
+  serve: "Entre des tranches {de sandwich-bread}, avec {du lettuce}."
+de:
+  title: Eiersalat
+  mix: "Die erkalteten Dotter mit {dem mayo+mustard} zerdrücken. Das Weiße hacken, mit {dem celery+chives+pepper} unterheben und mit {salt} abschmecken. Kühl aufbewahren."
+  serve: "Auf {sandwich-bread}, mit {lettuce}."
+it:
+  title: Insalata di uova
+  mix: "Una volta freddi, schiacciate i tuorli con {il mayo+mustard}. Tritate gli albumi, uniteli con {il celery+chives+pepper} e regolate di {salt}. Conservate al fresco."
+  serve: "Tra fette di {sandwich-bread}, con {lettuce}."

@@ -1,0 +1,53 @@
+home: [US]
+family: seafood
+classic: true
+serves: 4
+prep: 10
+aka: [shrimp scampi]
+items:
+  shrimp: 600 g, core, deveined, patted-dry
+  garlic: 5 clove, core, chopped-fine
+  butter: 60 g
+  wine: white-wine or stock 120 ml
+  lemon: lemon-juice 2 tbsp
+  chilli: chilli-flakes 0.25 tsp, optional
+  parsley: 3 tbsp, optional, chopped
+  oil: olive-oil 2 tbsp
+  salt: 0.5 tsp
+steps: { sear: 3-4, sauce: 4, finish: 1 }
+en:
+  title: Shrimp scampi
+  sear: "Season {the shrimp} with {the salt} and sear in {the oil} over a high heat for {time}, turning once, until opaque. Lift out."
+  sauce: "Lower the heat and stir {the garlic+chilli} in the pan until fragrant. Add {the wine} and boil down by half."
+  finish: "Off the heat, swirl in {the butter}. Toss in {the shrimp+lemon+parsley}."
+  serve: "Over {linguine}, or with {bread}."
+es:
+  title: Shrimp scampi
+  sear: "Sazona {el shrimp} con {el salt} y saltea en {el oil} {time} a fuego fuerte, hasta que la carne esté opaca. Reserva."
+  sauce: "Baja el fuego y rehoga {el garlic+chilli} sin dorar. Añade {el wine} y reduce a la mitad."
+  finish: "Fuera del fuego, liga la salsa con {el butter}. Incorpora {el shrimp+lemon+parsley}."
+  serve: "Sobre {linguine} o con {bread}."
+pt:
+  title: Shrimp scampi
+  sear: "Tempere {o shrimp} com {o salt} e salteie {no oil} por {time} em fogo alto, até a carne ficar opaca. Reserve."
+  sauce: "Abaixe o fogo e refogue {o garlic+chilli} sem dourar. Junte {o wine} e reduza à metade."
+  finish: "Fora do fogo, incorpore {o butter}. Misture {o shrimp+lemon+parsley}."
+  serve: "Sobre {linguine} ou com {bread}."
+fr:
+  title: Shrimp scampi
+  sear: "Assaisonnez {le shrimp} avec {le salt} et saisissez {time} à feu vif dans {le oil}, jusqu'à ce que la chair soit opaque. Réservez."
+  sauce: "Baissez le feu et faites revenir {le garlic+chilli} sans colorer. Versez {le wine} et réduisez de moitié."
+  finish: "Hors du feu, montez la sauce avec {le butter}. Ajoutez {le shrimp+lemon+parsley}."
+  serve: "Sur {du linguine} ou avec {du bread}."
+de:
+  title: Shrimp Scampi
+  sear: "{Den shrimp} mit {dem salt} würzen und {im oil} bei starker Hitze {time} braten, bis nichts mehr glasig ist. Herausnehmen."
+  sauce: "Die Hitze senken und {den garlic+chilli} kurz andünsten. Mit {dem wine} ablöschen und auf die Hälfte einkochen."
+  finish: "Vom Herd nehmen und {den butter} einrühren. {Den shrimp+lemon+parsley} darin schwenken."
+  serve: "Auf {linguine} oder mit {bread}."
+it:
+  title: Shrimp scampi
+  sear: "Condite {il shrimp} con {il salt} e scottate {nel oil} per {time} a fuoco vivo, finché la polpa è opaca. Tenete da parte."
+  sauce: "Abbassate il fuoco e fate insaporire {il garlic+chilli}. Sfumate con {il wine} e riducete della metà."
+  finish: "Fuori dal fuoco legate con {il butter}. Unite {il shrimp+lemon+parsley}."
+  serve: "Con {linguine} o {bread}."

@@ -1,0 +1,44 @@
+home: [US, BR, MX, GB, ES, DE, FR, IT, PT]
+family: snack
+classic: true
+serves: 4
+prep: 1
+aka: [popcorn, pop-corn]
+items:
+  kernels: popcorn-kernels 100 g, core
+  oil: 3 tbsp
+  butter: 30 g, optional, melted
+  salt: 0.5 tsp
+steps: { test: 2, pop: 3-4, season: 1 }
+en:
+  title: Stovetop popcorn
+  test: "Heat {the oil} in a large, covered pot over a medium heat with a few of {the kernels}, until they pop."
+  pop: "Add the rest and cook for {time} with the lid just ajar, shaking often, until the pops are a few seconds apart."
+  season: "Tip into a bowl at once and toss with {the butter+salt}."
+es:
+  title: "{Popcorn} en olla"
+  aka: [palomitas, palomitas de maíz, pochoclo, cabritas, crispetas]
+  test: "Calienta {el oil} a fuego medio en una olla grande tapada, con unos granos {del kernels}, hasta que revienten."
+  pop: "Añade el resto y cocina {time} con la tapa apenas entreabierta, sacudiendo a menudo, hasta que pasen unos segundos entre estallidos."
+  season: "Vuelca enseguida en un bol y mezcla con {el butter+salt}."
+pt:
+  title: "{Popcorn} de panela"
+  aka: [pipoca, pipocas]
+  test: "Aqueça {o oil} em fogo médio em uma panela grande tampada, com alguns grãos {do kernels}, até estourarem."
+  pop: "Junte o restante e deixe por {time} com uma fresta na tampa, sacudindo sempre, até os estouros ficarem espaçados."
+  season: "Passe logo para uma tigela e misture com {o butter+salt}."
+fr:
+  title: "{Popcorn} à la casserole"
+  test: "Chauffez {le oil} à feu moyen dans une grande casserole couverte, avec quelques grains {de kernels}, jusqu'à ce qu'ils éclatent."
+  pop: "Ajoutez le reste et laissez {time}, couvercle à peine entrouvert, en secouant souvent, jusqu'à ce que les éclatements s'espacent."
+  season: "Versez aussitôt dans un saladier et mélangez avec {le butter+salt}."
+de:
+  title: Popcorn aus dem Topf
+  test: "{Den oil} mit ein paar Körnern {vom kernels} in einem großen Topf zugedeckt bei mittlerer Hitze erhitzen, bis sie platzen."
+  pop: "Den Rest zugeben und {time} aufplatzen lassen, den Deckel einen Spalt offen. Oft rütteln, bis es nur noch alle paar Sekunden knallt."
+  season: "Sofort in eine Schüssel geben und mit {dem butter+salt} mischen."
+it:
+  title: Popcorn in pentola
+  test: "Scaldate {il oil} a fuoco medio in una pentola grande coperta, con qualche chicco di {kernels}, finché scoppia."
+  pop: "Unite il resto e cuocete {time} con il coperchio appena scostato, scuotendo spesso, finché gli scoppi si diradano."
+  season: "Versate subito in una ciotola e condite con {il butter+salt}."
