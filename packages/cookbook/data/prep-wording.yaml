@@ -56,5 +56,9 @@ for-frying:
   - { for: [fats], fr: pour la friture }
 for-coating:
   - { for: [sugar, icing-sugar, cocoa, desiccated-coconut], es: para cubrir, pt: para envolver, it: per ricoprire }
+desalted:
+  - { for: [salt-cod], es: "previamente {x=remojado}", pt: "já {x=demolhado}", fr: "préalablement {x=trempé}" }
+for-batter:
+  - { for: [butter], it: per l'impasto }
 pulled:
   - { for: [meat], es-MX: "{x=deshebrado}" }

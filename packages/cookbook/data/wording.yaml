@@ -296,6 +296,7 @@ es-MX:
   píntalos: barnízalos
   pintando: barnizando
   a punto de nieve: a punto de turrón
+  tritura: muele
 
 es-AR:
   la nevera: la heladera
@@ -688,6 +689,9 @@ pt-PT:
   em uma assadeira untada e enfarinhada: num tabuleiro untado e enfarinhado
   deixe crescer: deixe levedar
   cozinhe em água: coza em água
+  de leve: ligeiramente
+  molho branco: molho béchamel
+  sorveteira: máquina de gelados
 
 fr-CA:
   papier sulfurisé: papier parchemin
@@ -723,6 +727,7 @@ fr-CA:
   chaque pique trempée: chaque brochette trempée
   une pique doit ressortir sèche: un cure-dent doit ressortir sec
   retirez la pique: retirez la brochette
+  donuts: beignes
 
 de-AT:
   den Backofen: das Backrohr
@@ -777,7 +782,7 @@ de-AT:
   zugeben: dazugeben
   Kohlrouladen: Krautrouladen
   Butterplätzchen: Butterkekse
-  mit Klößchen: mit Knöderln
+  mit Klößchen: mit Nockerln
   Pellkartoffeln: Erdäpfel in der Schale
   jedes Brötchen: jedes Weckerl
   Schweinebauch: Schweinsbauch

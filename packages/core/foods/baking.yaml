@@ -168,13 +168,22 @@ glucose-syrup:
   contains: []
   cupG: 330
   en: glucose syrup | liquid glucose
-  en-US: corn syrup | light corn syrup
-  es: jarabe de glucosa m | glucosa, glucosa líquida, jarabe de maíz, miel de maíz
-  pt: xarope de glicose m | glucose de milho, xarope de milho, glucose, Karo
+  es: jarabe de glucosa m | glucosa, glucosa líquida
+  pt: xarope de glicose m | glucose
   fr: sirop de glucose m | glucose
-  fr-CA: sirop de maïs m
-  de: Glukosesirup m | Maissirup, Glucosesirup
-  it: sciroppo di glucosio m | glucosio, sciroppo di mais
+  de: Glukosesirup m | Glucosesirup
+  it: sciroppo di glucosio m | glucosio
+corn-syrup:
+  is: glucose-syrup
+  contains: []
+  cupG: 330
+  sold: [US, CA, MX, BR]
+  en: corn syrup | light corn syrup, dark corn syrup
+  es: jarabe de maíz m | miel de maíz
+  pt: xarope de milho m | glucose de milho, Karo
+  fr: sirop de maïs m
+  de: Maissirup m
+  it: sciroppo di mais m
 date-syrup:
   contains: []
   cupG: 330
@@ -660,15 +669,29 @@ sprinkles:
   contains: []
   maybe: [gluten, milk, meat]
   cupG: 190
-  en: sprinkles p | hundreds and thousands, sugar strands, nonpareils, chocolate sprinkles, jimmies
-  es: fideos de colores mp | fideos de chocolate, sprinkles, virutas de colores
+  en: sprinkles p | hundreds and thousands, sugar strands, nonpareils, jimmies
+  es: fideos de colores mp | sprinkles, virutas de colores
   es-419: grageas de colores fp | chispas de colores
   es-AR: granas fp
   es-CL: mostacillas fp
-  pt: granulado m | chocolate granulado, granulado colorido, confeitos
-  fr: vermicelles en sucre mp | vermicelles en chocolat, vermicelles colorés, perles de sucre
-  de: Zuckerstreusel p | bunte Streusel, Schokostreusel, Zuckerperlen
+  pt: granulado colorido m > granulado m | confeitos
+  fr: vermicelles en sucre mp | vermicelles colorés, perles de sucre
+  de: Zuckerstreusel p | bunte Streusel, Zuckerperlen
   it: codette di zucchero fp > codette fp | zuccherini, confettini, codette colorate
+chocolate-sprinkles:
+  is: sprinkles
+  contains: []
+  maybe: [gluten, milk, meat]
+  cupG: 190
+  en: chocolate sprinkles p > sprinkles p | chocolate vermicelli, chocolate strands, hagelslag
+  es: fideos de chocolate mp
+  es-419: granillo de chocolate m
+  es-AR: granas de chocolate fp
+  es-CL: mostacillas de chocolate fp
+  pt: chocolate granulado m > granulado m | granulado, granulado de chocolate
+  fr: vermicelles en chocolat mp | vermicelles de chocolat
+  de: Schokostreusel p | Schokoladenstreusel
+  it: codette di cioccolato fp > codette fp
 marshmallow:
   contains: [meat]
   maybe: [egg]

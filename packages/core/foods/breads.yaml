@@ -493,7 +493,7 @@ shortcrust-pastry:
   en: shortcrust pastry > pastry | shortcrust, pastry, pastry case, pie dough, pie shell
   en-US: pie crust > crust
   es: masa quebrada f > masa f | masa brisa, pasta brisa, pasta quebrada, masa para tarta
-  es-AR: masa para tarta f > masa f | tapa de tarta, tapa de pascualina
+  es-AR: masa para tarta f > masa f | masa de tarta, tapa de tarta, tapa de pascualina
   es-MX: masa para pay f > masa f
   pt: massa podre f > massa f | massa para torta, massa de torta, massa brisée
   pt-PT: massa quebrada f > massa f

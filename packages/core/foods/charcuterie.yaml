@@ -314,11 +314,24 @@ chorizo:
   es-CO: chorizo español/chorizos españoles m > chorizo m
   es-MX: chorizo español/chorizos españoles m > chorizo/chorizos m
   es-AR: chorizo colorado/chorizos colorados m > chorizo/chorizos m
-  pt: chorizo espanhol/chorizos espanhóis m > chorizo/chorizos m | chorizo, chouriço português, linguiça portuguesa
+  pt: chorizo espanhol/chorizos espanhóis m > chorizo/chorizos m | chorizo
   pt-PT: chouriço/chouriços m | chouriço de carne, chouriça
   fr: chorizo/chorizos m | chorizo doux, chorizo fort
   de: Chorizo/Chorizos f | Paprikawurst
   it: chorizo/chorizo m
+portuguese-chorizo:
+  is: chorizo
+  contains: [meat]
+  maybe: [milk, gluten]
+  pieceG: 200
+  sold: [BR]
+  en: Portuguese chorizo/Portuguese chorizos > chorizo/chorizos
+  es: chorizo portugués/chorizos portugueses m > chorizo/chorizos m
+  pt: linguiça portuguesa/linguiças portuguesas f > linguiça/linguiças f | chouriço português
+  pt-PT: chouriço português/chouriços portugueses m > chouriço/chouriços m
+  fr: chorizo portugais/chorizos portugais m > chorizo/chorizos m
+  de: portugiesische Chorizo/portugiesische Chorizos f > Chorizo/Chorizos f
+  it: chorizo portoghese/chorizo portoghesi m > chorizo/chorizo m
 fresh-chorizo:
   contains: [meat]
   maybe: [gluten]

@@ -72,6 +72,7 @@ buttermilk:
   contains: [milk]
   en: buttermilk | cultured buttermilk
   es: suero de mantequilla m | buttermilk, mazada
+  es-AR: suero de manteca m
   pt: leitelho m | buttermilk
   fr: lait fermenté m | lait ribot, buttermilk, lben
   fr-CA: babeurre m | lait de beurre
@@ -183,7 +184,7 @@ sour-cream:
   en-AU: sour cream
   es: nata agria f | suero costeño
   es-419: crema agria f
-  es-MX: crema ácida f | crema mexicana, crema de rancho
+  es-MX: crema ácida f
   es-CL: crema ácida f
   pt: creme azedo m | sour cream, creme de leite azedo
   pt-PT: natas ácidas fp | natas azedas
@@ -193,6 +194,20 @@ sour-cream:
   de-AT: Sauerrahm m
   de-CH: Sauerrahm m | saurer Halbrahm
   it: panna acida f
+mexican-crema:
+  is: sour-cream
+  contains: [milk]
+  soldAs: [lactoseFree]
+  covers: [cooking-cream]
+  cupG: 230
+  sold: [MX, US]
+  en: Mexican crema > crema
+  es: crema mexicana f > crema f
+  es-MX: crema f | crema de rancho, crema de mesa, crema entera
+  pt: creme de leite mexicano m > creme de leite m
+  fr: crème mexicaine f > crème f
+  de: mexikanische Crema f > Crema f
+  it: panna acida messicana f > panna acida f
 creme-fraiche:
   is: sour-cream
   contains: [milk]

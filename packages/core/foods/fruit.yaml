@@ -56,6 +56,8 @@ lime:
   es-CO: limón/limones m | limón Tahití, limón criollo
   es-PE: limón/limones m
   es-CL: limón sutil/limones sutiles m | limón de Pica
+  es-419: limón verde/limones verdes m > limón/limones m
+  es-AR: lima/limas f
   pt: limão/limões m | limão-taiti, limão tahiti, limão-galego, limão verde, limão-cravo
   pt-PT: lima/limas f
   fr: citron vert/citrons verts m
@@ -811,6 +813,9 @@ canned-apricot:
   en: tinned apricots p > apricots p | apricots in syrup
   en-US: canned apricots p > apricots p
   es: albaricoques en almíbar mp > albaricoques mp | damascos en almíbar, chabacanos en almíbar
+  es-MX: chabacanos en almíbar mp > chabacanos mp
+  es-AR: damascos en almíbar mp > damascos mp
+  es-CL: damascos en almíbar mp > damascos mp
   pt: damasco em calda m > damasco m
   pt-PT: alperce em calda m > alperce m
   fr: abricots au sirop mp > abricots mp | oreillons d'abricots

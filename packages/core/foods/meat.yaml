@@ -364,12 +364,12 @@ ground-meat:
   safety: done
   en: mince | minced meat
   en-US: ground meat > meat
-  es: carne picada f > carne f | carne para hamburguesa, carne de hamburguesa
-  es-419: carne molida f > carne f
-  es-AR: carne picada f > carne f
-  pt: carne moída f > carne f | carne de hambúrguer
-  pt-PT: carne picada f > carne f
-  fr: viande hachée f > viande f
+  es: carne picada f | carne para hamburguesa, carne de hamburguesa
+  es-419: carne molida f
+  es-AR: carne picada f
+  pt: carne moída f | carne de hambúrguer
+  pt-PT: carne picada f
+  fr: viande hachée f
   de: Hackfleisch n | Hack, Gehacktes
   de-AT: Faschiertes n
   it: carne macinata f > carne f | macinato, carne trita, carne tritata, macinato di carne, trito di carne
@@ -379,13 +379,13 @@ ground-beef:
   safety: done
   en: beef mince > mince | minced beef, lean beef mince, steak mince, lean mince
   en-US: ground beef > beef | hamburger meat, ground chuck, lean ground beef, ground sirloin
-  es: carne picada de ternera f > carne f | ternera picada, carne picada de vacuno, carne de ternera picada, carne de vacuno picada, carne de res molida, carne de vaca picada, carne de vacuno molida, picadillo de res
-  es-419: carne molida de res f > carne f | molida de res, res molida
-  es-AR: carne picada de vaca f > carne f | picada especial
-  es-CL: carne molida de vacuno f > carne f
-  pt: carne bovina moída f > carne f | patinho moído, acém moído, carne moída bovina, carne de boi moída, carne moída de boi, carne moída de patinho, carne de vaca moída
-  pt-PT: carne de vaca picada f > carne f | carne picada de vaca, carne picada de novilho
-  fr: bœuf haché m > viande f | viande hachée de bœuf, steak haché, steaks hachés, haché de bœuf, viande de bœuf hachée
+  es: carne picada de ternera f > carne picada f | ternera picada, carne picada de vacuno, carne de ternera picada, carne de vacuno picada, carne de res molida, carne de vaca picada, carne de vacuno molida, picadillo de res
+  es-419: carne molida de res f > carne molida f | molida de res, res molida
+  es-AR: carne picada de vaca f > carne picada f | picada especial
+  es-CL: carne molida de vacuno f > carne molida f
+  pt: carne bovina moída f > carne moída f | patinho moído, acém moído, carne moída bovina, carne de boi moída, carne moída de boi, carne moída de patinho, carne de vaca moída
+  pt-PT: carne de vaca picada f > carne picada f | carne picada de vaca, carne picada de novilho
+  fr: bœuf haché m > viande hachée f | viande hachée de bœuf, steak haché, steaks hachés, haché de bœuf, viande de bœuf hachée
   de: Rinderhackfleisch n > Hackfleisch n | Rinderhack, Rindergehacktes, Hackfleisch vom Rind, Rindertatar, Beefhack, gehacktes Rindfleisch, Rindfleisch gehackt
   de-AT: Rinderfaschiertes n > Faschiertes n
   de-CH: Rindshackfleisch n > Hackfleisch n
@@ -394,14 +394,14 @@ ground-pork:
   is: ground-meat
   contains: [meat]
   safety: done
-  en: pork mince > mince | minced pork
+  en: pork mince | minced pork
   en-US: ground pork > pork
-  es: carne picada de cerdo f > carne f | cerdo picado, carne de cerdo picada, carne de cerdo molida, carne de puerco molida
-  es-419: carne molida de cerdo f > carne f | cerdo molido, molida de cerdo, carne molida de puerco
-  es-AR: carne picada de cerdo f > carne f
-  pt: carne de porco moída f > carne f | carne suína moída, pernil moído, carne moída de porco, carne moída suína, porco moído
-  pt-PT: carne de porco picada f > carne f | carne picada de porco
-  fr: porc haché m > viande f | viande hachée de porc, haché de porc, viande de porc hachée
+  es: carne picada de cerdo f > carne picada f | cerdo picado, carne de cerdo picada, carne de cerdo molida, carne de puerco molida
+  es-419: carne molida de cerdo f > carne molida f | cerdo molido, molida de cerdo, carne molida de puerco
+  es-AR: carne picada de cerdo f > carne picada f
+  pt: carne de porco moída f > carne moída f | carne suína moída, pernil moído, carne moída de porco, carne moída suína, porco moído
+  pt-PT: carne de porco picada f > carne picada f | carne picada de porco
+  fr: porc haché m > viande hachée f | viande hachée de porc, haché de porc, viande de porc hachée
   de: Schweinehackfleisch n > Hackfleisch n | Schweinehack, Mett, Schweinemett, Hackepeter, Hackfleisch vom Schwein, gehacktes Schweinefleisch, Schweinegehacktes
   de-AT: Schweinsfaschiertes n > Faschiertes n
   de-CH: Schweinshackfleisch n > Hackfleisch n
@@ -412,12 +412,12 @@ ground-mixed:
   safety: done
   en: mixed beef and pork mince > mince | mixed mince, beef and pork mince, pork and beef mince
   en-US: ground beef and pork > meat | meatloaf mix
-  es: carne picada mixta f > carne f | carne picada de cerdo y ternera
-  es-419: carne molida mixta f > carne f
-  es-AR: carne picada mixta f > carne f
-  pt: carne moída mista f > carne f
-  pt-PT: carne picada mista f > carne f
-  fr: viande hachée porc et bœuf f > viande f | haché porc et bœuf, viande hachée mixte, haché mixte
+  es: carne picada mixta f > carne picada f | carne picada de cerdo y ternera
+  es-419: carne molida mixta f > carne molida f
+  es-AR: carne picada mixta f > carne picada f
+  pt: carne moída mista f > carne moída f
+  pt-PT: carne picada mista f > carne picada f
+  fr: viande hachée porc et bœuf f > viande hachée f | haché porc et bœuf, viande hachée mixte, haché mixte
   de: gemischtes Hackfleisch n > Hackfleisch n | gemischtes Hack, Hackfleisch gemischt, Hackfleisch halb und halb
   de-AT: gemischtes Faschiertes n > Faschiertes n
   it: macinato misto m > carne f | carne macinata mista, trita mista
@@ -427,12 +427,12 @@ ground-veal:
   safety: done
   en: veal mince > mince | minced veal
   en-US: ground veal > veal
-  es: carne picada de ternera blanca f > carne f
-  es-419: carne molida de ternera f > carne f
-  es-AR: carne picada de ternera f > carne f
-  pt: vitela moída f > carne f | carne de vitela picada, carne de vitela moída
-  pt-PT: vitela picada f > carne f
-  fr: veau haché m > viande f | haché de veau, viande hachée de veau, viande de veau hachée
+  es: carne picada de ternera blanca f > carne picada f
+  es-419: carne molida de ternera f > carne molida f
+  es-AR: carne picada de ternera f > carne picada f
+  pt: vitela moída f > carne moída f | carne de vitela picada, carne de vitela moída
+  pt-PT: vitela picada f > carne picada f
+  fr: veau haché m > viande hachée f | haché de veau, viande hachée de veau, viande de veau hachée
   de: Kalbshackfleisch n > Hackfleisch n | Kalbshack, Hackfleisch vom Kalb
   de-AT: Kalbsfaschiertes n > Faschiertes n
   it: macinato di vitello m > carne f | carne macinata di vitello, vitello macinato, carne di vitello macinata
@@ -441,12 +441,12 @@ ground-lamb:
   safety: done
   en: lamb mince > lamb | minced lamb, mutton mince
   en-US: ground lamb > lamb
-  es: carne picada de cordero f > carne f | cordero picado, carne de cordero picada, carne de cordero molida
-  es-419: carne molida de cordero f > carne f | cordero molido
-  es-AR: carne picada de cordero f > carne f
-  pt: carne de cordeiro moída f > carne f | cordeiro moído, carne moída de cordeiro
-  pt-PT: carne de borrego picada f > carne f | borrego picado
-  fr: agneau haché m > viande f | viande hachée d'agneau, haché d'agneau, viande d'agneau hachée
+  es: carne picada de cordero f > carne picada f | cordero picado, carne de cordero picada, carne de cordero molida
+  es-419: carne molida de cordero f > carne molida f | cordero molido
+  es-AR: carne picada de cordero f > carne picada f
+  pt: carne de cordeiro moída f > carne moída f | cordeiro moído, carne moída de cordeiro
+  pt-PT: carne de borrego picada f > carne picada f | borrego picado
+  fr: agneau haché m > viande hachée f | viande hachée d'agneau, haché d'agneau, viande d'agneau hachée
   de: Lammhackfleisch n > Hackfleisch n | Lammhack, Hackfleisch vom Lamm
   de-AT: Lammfaschiertes n > Faschiertes n
   it: macinato di agnello m > carne f | agnello macinato, carne macinata di agnello, carne di agnello macinata
@@ -813,6 +813,7 @@ veal-roast:
   en: veal roasting joint/veal roasting joints > veal | veal joint, veal loin
   en-US: veal roast/veal roasts > veal
   es: redondo de ternera blanca m > ternera f | aleta de ternera
+  es-AR: peceto de ternera m > peceto m
   pt: vitela para assar f > vitela f | lombo de vitela
   fr: rôti de veau/rôtis de veau m > rôti/rôtis m | noix de veau, quasi de veau
   de: Kalbsbraten/Kalbsbraten m > Fleisch n ^Kalbs | Kalbsnuss, Kalbsrücken
@@ -833,8 +834,8 @@ veal-shank:
   safety: cook
   en: veal shin/veal shins > veal | osso buco, ossobuco
   en-US: veal shank/veal shanks > veal
-  es: osobuco/osobucos m | ossobuco, osobuco de ternera
-  pt: ossobuco/ossobucos m | ossobuco de vitela
+  es: osobuco m | ossobuco, osobuco de ternera
+  pt: ossobuco m | ossobuco de vitela
   fr: jarret de veau/jarrets de veau m > veau m | osso buco
   de: Kalbsbeinscheibe/Kalbsbeinscheiben f > Fleisch n ^Kalbs | Kalbshaxe, Ossobuco, Kalbsstelze
   it: ossobuco/ossibuchi m | ossobuco di vitello, ossibuchi di vitello, stinco di vitello

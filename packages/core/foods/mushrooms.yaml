@@ -3,7 +3,7 @@ mushroom:
   alike: true
   pieceG: 20
   en: mushroom/mushrooms | button mushrooms, white mushrooms, closed cup mushrooms
-  es: champiñón/champiñones m | setas, hongos, champiñón blanco, champis, champiñones de París
+  es: champiñón/champiñones m | hongos, champiñón blanco, champis, champiñones de París
   pt: cogumelo/cogumelos m | champignon, cogumelo paris, cogumelos de Paris, cogumelos brancos
   fr: champignon de Paris/champignons de Paris m > champignon/champignons m | champignons, champignons blancs
   de: Champignon/Champignons m | Pilze, Pilz, weiße Champignons, Schwammerl, Champignons aus der Dose, Champignons aus dem Glas
@@ -94,7 +94,7 @@ wild-mushroom:
   contains: []
   safety: cook
   en: mixed wild mushrooms p > mushrooms p | wild mushrooms, mixed mushrooms, exotic mushrooms
-  es: setas variadas fp > setas fp | setas silvestres, mezcla de setas
+  es: setas variadas fp > setas fp | setas, setas silvestres, mezcla de setas
   es-419: hongos variados mp > hongos mp
   pt: cogumelos variados mp > cogumelos mp | mix de cogumelos, cogumelos silvestres
   fr: champignons des bois mp > champignons mp | mélange forestier, champignons sauvages, trompettes de la mort, pieds de mouton

@@ -1,6 +1,6 @@
 beans:
   contains: []
-  covers: [white-bean, black-bean, kidney-bean, pinto-bean, borlotti-bean, butter-bean, dried-white-bean, dried-black-bean, dried-kidney-bean, dried-pinto-bean]
+  covers: [white-bean, black-bean, kidney-bean, pinto-bean, borlotti-bean, butter-bean, flageolet-bean, black-eyed-pea, dried-white-bean, dried-black-bean, dried-kidney-bean, dried-pinto-bean, dried-borlotti-bean]
   cupG: 175
   en: cooked beans p > beans p | beans, canned beans, tinned beans, mixed beans
   es: alubias cocidas fp > alubias fp | alubias, judías, judías cocidas, habichuelas, alubias de bote
@@ -104,6 +104,17 @@ kidney-bean:
   fr: haricot rouge cuit/haricots rouges cuits m > haricot rouge/haricots rouges m | haricots rouges, haricots rouges en conserve
   de: gekochte Kidneybohne/gekochte Kidneybohnen f > Kidneybohne/Kidneybohnen f | Kidneybohnen, Kidney Bohnen, rote Bohnen, Indianerbohnen, Kidneybohnen aus der Dose
   it: fagiolo rosso lessato/fagioli rossi lessati m > fagiolo/fagioli m | fagioli rossi, fagioli red kidney
+scarlet-runner-bean:
+  is: kidney-bean
+  contains: []
+  cupG: 177
+  sold: [AT]
+  en: cooked scarlet runner bean/cooked scarlet runner beans > bean/beans | scarlet runner beans
+  es: ayocote cocido/ayocotes cocidos m > ayocote/ayocotes m | ayocotes
+  pt: feijão-da-espanha cozido m > feijão m | feijão-da-espanha
+  fr: haricot d'Espagne cuit/haricots d'Espagne cuits m > haricot/haricots m | haricots d'Espagne
+  de: gekochte Käferbohne/gekochte Käferbohnen f > Käferbohne/Käferbohnen f | Käferbohnen, Feuerbohnen
+  it: fagiolo scarlatto lessato/fagioli scarlatti lessati m > fagiolo/fagioli m | fagioli scarlatti
 dried-kidney-bean:
   contains: []
   cupG: 185

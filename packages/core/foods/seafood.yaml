@@ -114,6 +114,7 @@ crab:
   safety: cook
   en: crab/crabs | whole crab, crab legs, crab claws, blue crab, king crab, snow crab
   es: cangrejo/cangrejos m | buey de mar, centollo, centolla, nécora, jaiba
+  es-CL: jaiba/jaibas f
   pt: caranguejo/caranguejos m | siri, sapateira, santola
   fr: crabe/crabes m | tourteau, araignée de mer, pinces de crabe, étrille
   de: Taschenkrebs/Taschenkrebse m | Königskrabbe
@@ -122,6 +123,8 @@ crab-meat:
   contains: [fish]
   en: crab meat > crab | crabmeat, white crab meat, lump crab meat, tinned crab, canned crab
   es: carne de cangrejo f > cangrejo m | carne de jaiba, pulpa de cangrejo, pulpa de jaiba
+  es-CL: carne de jaiba f > jaiba f
+  es-MX: pulpa de jaiba f > jaiba f
   pt: carne de siri f > siri m | carne de caranguejo
   pt-PT: miolo de sapateira m > sapateira f
   fr: chair de crabe f > crabe m | miettes de crabe, crabe en boîte

@@ -64,12 +64,21 @@ sichuan-pepper:
 seasoned-salt:
   contains: []
   maybe: [gluten]
-  en: seasoned salt | seasoning salt, garlic salt, celery salt, herb salt, all-purpose seasoning, adobo seasoning, lemon pepper, steak seasoning, Old Bay, Old Bay seasoning, chicken seasoning, Tajín
-  es: sal con especias f | sal de ajo, sal de apio, sal de hierbas, sazonador completo, sazón, aliño completo, Tajín
-  pt: sal temperado m | tempero completo, tempero pronto, sal de ervas, alho e sal, Sazón, lemon pepper, tempero baiano
-  fr: sel aux herbes m | sel de céleri, sel aromatisé
-  de: Kräutersalz n | Gewürzsalz, Selleriesalz, Knoblauchsalz, Brathähnchengewürz, Gyrosgewürz, Steakgewürz, Pommesgewürz
-  it: sale aromatizzato m | sale alle erbe, insaporitore
+  en: seasoned salt | seasoning salt, garlic salt, celery salt, all-purpose seasoning, adobo seasoning, lemon pepper, steak seasoning, Old Bay, Old Bay seasoning, chicken seasoning, Tajín
+  es: sal con especias f | sal de ajo, sal de apio, sazonador completo, sazón, aliño completo, Tajín
+  pt: sal temperado m | tempero completo, tempero pronto, alho e sal, Sazón, lemon pepper, tempero baiano
+  fr: sel aromatisé m | sel de céleri
+  de: Gewürzsalz n | Selleriesalz, Knoblauchsalz, Brathähnchengewürz, Gyrosgewürz, Steakgewürz, Pommesgewürz
+  it: sale aromatizzato m | insaporitore
+herb-salt:
+  is: seasoned-salt
+  contains: []
+  en: herb salt
+  es: sal de hierbas f
+  pt: sal de ervas m
+  fr: sel aux herbes m
+  de: Kräutersalz n
+  it: sale alle erbe m
 msg:
   contains: []
   en: MSG | monosodium glutamate
@@ -162,7 +171,7 @@ curry-powder:
   fr: curry en poudre m > curry m | poudre de curry, curry Madras
   fr-CA: poudre de cari f > cari m
   de: Currypulver n ^Curry | Curry, Currygewürz
-  it: curry in polvere m > curry m
+  it: curry in polvere m > curry m | curry
 garam-masala:
   contains: []
   en: garam masala
@@ -216,14 +225,25 @@ mace:
   it: macis m
 clove:
   contains: []
-  en: clove/cloves | whole cloves, ground cloves
-  es: clavo/clavos m | clavo molido, clavo de especia, clavo en polvo
+  covers: [ground-clove]
+  en: clove/cloves | whole cloves
+  es: clavo/clavos m | clavo de especia
   es-419: clavo de olor/clavos de olor m
-  pt: cravo-da-índia/cravos-da-índia m > cravo/cravos m | cravo em pó
+  pt: cravo-da-índia/cravos-da-índia m > cravo/cravos m
   pt-PT: cravinho/cravinhos m
-  fr: clou de girofle/clous de girofle m | girofle, girofle moulu, girofle en poudre
-  de: Gewürznelke/Gewürznelken f > Nelke/Nelken f | Nelkenpulver
-  it: chiodo di garofano/chiodi di garofano m | chiodi di garofano in polvere
+  fr: clou de girofle/clous de girofle m | girofle
+  de: Gewürznelke/Gewürznelken f > Nelke/Nelken f
+  it: chiodo di garofano/chiodi di garofano m
+ground-clove:
+  contains: []
+  en: ground cloves p | clove powder
+  es: clavo molido m > clavo m | clavo en polvo
+  es-419: clavo de olor molido m > clavo de olor m | clavo de olor en polvo
+  pt: cravo em pó m > cravo m | cravo moído, cravo-da-índia em pó
+  pt-PT: cravinho em pó m > cravinho m | cravinho moído
+  fr: girofle moulu m > girofle m | girofle en poudre, clou de girofle moulu
+  de: gemahlene Nelken p > Nelken p | Nelkenpulver, gemahlene Gewürznelken
+  it: chiodi di garofano in polvere mp > chiodi di garofano mp | chiodi di garofano macinati
 allspice:
   contains: []
   en: ground allspice > allspice | allspice berries, Jamaica pepper
@@ -389,7 +409,7 @@ chilli-flakes:
   fr: flocons de piment mp | piment en flocons, piment concassé
   fr-CA: flocons de piment fort mp | piment broyé
   de: Chiliflocken p | Pul Biber, geschroteter Chili
-  it: peperoncino in fiocchi m | fiocchi di peperoncino, peperoncino frantumato
+  it: peperoncino in fiocchi m > peperoncino m | fiocchi di peperoncino, peperoncino frantumato
 chilli-powder:
   contains: []
   en: chilli powder | chili powder, chile powder, ground chilli, hot chilli powder, mild chilli powder, Kashmiri chilli powder

@@ -969,6 +969,7 @@ savoy-cabbage:
   pieceG: 800
   en: Savoy cabbage/Savoy cabbages > cabbage/cabbages
   es: col rizada/coles rizadas f > col/coles f | col de Milán, repollo rizado
+  es-AR: repollo crespo/repollos crespos m > repollo/repollos m
   pt: repolho crespo/repolhos crespos m > repolho/repolhos m
   pt-PT: couve-lombarda/couves-lombardas f > couve/couves f | lombardo
   fr: chou vert/choux verts m > chou/choux m | chou de Milan, chou vert frisé
@@ -1233,7 +1234,7 @@ lettuce:
   es: lechuga/lechugas f | hojas de lechuga, lechuga batavia, lechuga hoja de roble, lechuga crespa, lechuga criolla
   pt: alface/alfaces f | alface crespa, alface roxa, folhas de alface, pé de alface
   fr: laitue/laitues f | salade, salade verte, batavia, feuille de chêne, feuilles de salade
-  de: Blattsalat/Blattsalate m > Salat/Salate m | Salat, grüner Salat, Salatblätter, Eichblattsalat, Lollo rosso, Lollo bionda, Bataviasalat
+  de: grüner Salat/grüne Salate m > Salat/Salate m | Salat, Blattsalat, Salatblätter, Eichblattsalat, Lollo rosso, Lollo bionda, Bataviasalat
   it: lattuga/lattughe f | insalata, insalata verde, foglie di lattuga, insalata gentile
 romaine:
   is: lettuce
@@ -1555,7 +1556,7 @@ sweetcorn:
   en-US: corn kernels p > corn | corn
   en-AU: corn kernels p > corn | corn
   es: maíz dulce m > maíz m | maíz, maíz en grano, maíz en lata, granos de maíz
-  es-MX: granos de elote mp > elote m | elote desgranado, elotitos
+  es-MX: granos de elote mp > elote m | elote desgranado, elotitos, elote en lata, elote de lata
   es-AR: choclo en granos m > choclo m | granos de choclo, choclo en lata, choclo desgranado
   es-CL: choclo en granos m > choclo m | granos de choclo, choclo en lata, choclo desgranado
   es-PE: choclo en granos m > choclo m | granos de choclo, choclo en lata, choclo desgranado
@@ -1570,6 +1571,7 @@ sweetcorn:
   it: mais m | mais dolce, mais in scatola, chicchi di mais
 corn-cob:
   contains: []
+  covers: [sweetcorn]
   pieceG: 250
   en: corn on the cob/corn on the cob > corn | corn cob, cob of corn
   en-US: ear of corn/ears of corn > corn

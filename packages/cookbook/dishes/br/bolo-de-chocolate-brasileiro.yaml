@@ -13,7 +13,7 @@ items:
   powder: baking-powder 1 tbsp, minor
   condensed: condensed-milk 395 g
   butter: 20 g, minor
-  sprinkles: 50 g, optional
+  sprinkles: chocolate-sprinkles 50 g, optional
 steps: { heat-oven: 180C, mix: 6, bake: 35, top: 7 + 20 }
 en:
   title: Brazilian chocolate cake

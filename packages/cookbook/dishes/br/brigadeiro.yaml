@@ -9,7 +9,7 @@ items:
   milk: condensed-milk 395 g, core
   cocoa: or drinking-chocolate 3 tbsp, core
   butter: 15 g
-  sprinkles: 80 g, optional
+  sprinkles: chocolate-sprinkles 80 g, optional
 steps: { cook: 12, cool: 60, roll: 15 }
 en:
   title: Brigadeiros

@@ -5,7 +5,7 @@ serves: 4
 prep: 5
 aka: [amatriciana, matriciana, pasta all'amatriciana, spaghetti all'amatriciana, bucatini all'amatriciana]
 items:
-  pasta: long-pasta or rigatoni 360 g, core
+  pasta: bucatini or spaghetti or rigatoni 360 g, core
   guanciale: or pancetta or bacon 150 g, core, strips
   tomato: canned-tomato 400 g, core
   wine: white-wine 50 ml, optional

@@ -8,7 +8,7 @@ aka: [pasta fresca, pasta all'uovo]
 items:
   flour: 300 g, core
   egg: 3, core
-  semolina: 2 tbsp, optional, for-dusting
+  semolina: durum-flour or semolina 2 tbsp, optional, for-dusting
 steps: { knead: 12, rest: 30, roll: 20, cut: 10 + 5, boil: 2-3 }
 en:
   title: "Fresh egg pasta"

@@ -13,10 +13,11 @@ items:
   filling: cooked-chicken 400 g, core, pulled
   sauce: salsa-verde 350 g
   salt: 1.5 tsp
+  husk: corn-husk 18, minor
 steps: { husks: 30, beat: "5 + 10, during", wrap: 25, steam: 75, rest: 15 }
 en:
   title: Mexican chicken tamales
-  husks: "For wrappers, soak a dried corn husk per tamal in hot water for {time}, or cut squares of baking paper."
+  husks: "Soak {the husk} in hot water for {time}, or cut squares of baking paper as wrappers instead."
   beat: "Whip {the fat} for {time}, until fluffy. Beat in {the masa+powder+salt+stock} for {time2}, until a pinch floats in water."
   wrap: "Spread a heaped spoonful on each wrapper and top with {the filling+sauce}. Fold the sides over and the bottom up."
   steam: "Stand in a steamer, open end up, cover and steam for {time}, topping up with boiling water, until the wrapper peels off cleanly."
@@ -25,7 +26,7 @@ en:
 es:
   title: Tamales verdes de pollo
   aka: [tamales mexicanos, tamales de pollo]
-  husks: "Para envolver, remoja {time} en agua caliente una hoja seca de mazorca por tamal, o corta cuadros de papel de horno."
+  husks: "Remoja {el husk} {time} en agua caliente o, en su lugar, corta cuadros de papel de horno."
   beat: "Bate {el fat} {time}, hasta que esponje. Añade {el masa+powder+salt+stock} y bate {time2}, hasta que una bolita flote en agua."
   wrap: "Unta una cucharada grande en cada hoja y rellena con {el filling+sauce}. Dobla los lados y luego la punta."
   steam: "Acomódalos de pie en una vaporera, tapa y cuece {time}, reponiendo agua hirviendo, hasta que se despeguen de la hoja."
@@ -33,7 +34,7 @@ es:
   tips: "Se congelan bien y se recalientan al vapor."
 pt:
   title: Tamales mexicanos de frango
-  husks: "Para embrulhar, deixe uma palha seca de espiga por tamal em água quente por {time}, ou corte quadrados de papel-manteiga."
+  husks: "Deixe {o husk} em água quente por {time} ou, na falta, corte quadrados de papel-manteiga."
   beat: "Bata {o fat} por {time}, até aerar. Junte {o masa+powder+salt+stock} e bata por {time2}, até uma bolinha boiar na água."
   wrap: "Espalhe uma colherada em cada palha e recheie com {o filling+sauce}. Dobre as laterais e depois a ponta."
   steam: "Cozinhe em pé, no vapor, com tampa, por {time}, repondo água fervente, até a massa soltar da palha."
@@ -41,7 +42,7 @@ pt:
   tips: "Podem ser congelados e reaquecidos no vapor."
 fr:
   title: Tamales mexicains au poulet
-  husks: "Pour emballer, trempez {time} dans l'eau chaude une feuille d'épi séchée par tamal, ou découpez des carrés de papier cuisson."
+  husks: "Faites tremper {le husk} {time} dans l'eau chaude ou, à défaut, découpez des carrés de papier cuisson."
   beat: "Fouettez {le fat} {time} pour l'aérer. Ajoutez {le masa+powder+salt+stock} et battez {time2}, jusqu'à ce qu'une boulette flotte dans l'eau."
   wrap: "Étalez une grosse cuillerée sur chaque feuille et garnissez avec {le filling+sauce}. Rabattez les côtés, puis la pointe."
   steam: "Cuisez debout à la vapeur {time}, à couvert, en remettant de l'eau bouillante, jusqu'à ce que la feuille se décolle."
@@ -49,7 +50,7 @@ fr:
   tips: "Ils se congèlent bien et se réchauffent à la vapeur."
 de:
   title: "Mexikanische Tamales mit {chicken}"
-  husks: "Zum Einwickeln je Tamal ein getrocknetes Maisblatt {time} in heißem Wasser einweichen oder Backpapier zuschneiden."
+  husks: "{Den husk} {time} in heißem Wasser einweichen oder ersatzweise Backpapier zuschneiden."
   beat: "{Den fat} {time} luftig schlagen. {Den masa+powder+salt+stock} {time2} unterschlagen, bis ein Klümpchen Teig in Wasser schwimmt."
   wrap: "Je einen gehäuften Löffel auf die Blätter streichen und mit {dem filling+sauce} belegen. Die Seiten und das untere Ende einschlagen."
   steam: "Aufrecht und zugedeckt {time} dämpfen, bis sich das Blatt sauber löst. Zwischendurch kochendes Wasser nachfüllen."
@@ -57,7 +58,7 @@ de:
   tips: "Sie lassen sich gut einfrieren und im Dampf aufwärmen."
 it:
   title: Tamales messicani di pollo
-  husks: "Per avvolgere, ammollate {time} in acqua calda una foglia secca di pannocchia per ogni tamal, o ritagliate quadrati di carta forno."
+  husks: "Ammollate {il husk} in acqua calda per {time} o, in mancanza, ritagliate quadrati di carta forno."
   beat: "Montate {il fat} per {time}. Unite {il masa+powder+salt+stock} e sbattete {time2}, finché una pallina galleggia in acqua."
   wrap: "Spalmate una cucchiaiata su ogni foglia e farcite con {il filling+sauce}. Ripiegate i lati e poi la punta."
   steam: "Cuoceteli in piedi al vapore per {time}, coperti, rabboccando con acqua bollente, finché la foglia si stacca."

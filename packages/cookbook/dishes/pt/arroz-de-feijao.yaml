@@ -10,7 +10,7 @@ items:
   garlic: 2 clove, minor, chopped-fine
   tomato: passata 4 tbsp, minor
   bay: bay-leaf 1, optional
-  chorizo: 60 g, optional, diced
+  chorizo: portuguese-chorizo or chorizo 60 g, optional, diced
   oil: olive-oil 3 tbsp
   water: 850 ml, boiling
   salt: 1 tsp

@@ -9,7 +9,7 @@ aka: [arroz de pato, arroz de pato à antiga]
 items:
   duck: duck-leg 1.2 kg, core
   rice: 450 g, core
-  chorizo: 150 g
+  chorizo: portuguese-chorizo or chorizo 150 g
   onion: 2
   garlic: 3 clove, minor, chopped-fine
   bay: bay-leaf 2, optional

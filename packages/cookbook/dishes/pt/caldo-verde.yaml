@@ -9,7 +9,7 @@ items:
   onion: 1, chopped
   garlic: 2 clove, minor
   water: 1.4 l
-  chorizo: or paio or calabresa 120 g, optional
+  chorizo: portuguese-chorizo or chorizo or paio or calabresa 120 g, optional
   greens: collard-greens or kale 200 g, core
   oil: olive-oil 4 tbsp
   salt: 1.25 tsp

@@ -9,7 +9,7 @@ aka: [cozido à portuguesa, cozido português]
 items:
   beef: beef-shin 800 g, core
   pork: pork-rib or pork-belly 800 g, core
-  chorizo: 250 g
+  chorizo: portuguese-chorizo or chorizo 250 g
   blood: black-pudding 200 g, optional
   farinheira: 1, optional
   cabbage: savoy-cabbage or cabbage 1 kg, core, wedges

@@ -8,7 +8,7 @@ aka: [feijoada, feijoada à transmontana, feijoada à portuguesa]
 items:
   beans: kidney-bean or white-bean 950 g, core, drained
   pork: pork-rib or pork-belly 800 g, core, chunks
-  chorizo: 200 g
+  chorizo: portuguese-chorizo or chorizo 200 g
   blood: black-pudding 150 g, optional
   cabbage: savoy-cabbage or cabbage 500 g, chopped-rough
   carrot: 2, optional, rounds

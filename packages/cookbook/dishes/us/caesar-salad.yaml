@@ -13,7 +13,7 @@ items:
   mayonnaise: 100 g
   lemon: lemon-juice 2 tbsp, minor
   mustard: dijon-mustard 1 tsp, optional
-  parmesan: or hard-cheese 60 g, core, grated
+  parmesan: 60 g, core, grated
   pepper: to-taste
   chicken: cooked-chicken 300 g, optional, sliced
 steps: { crisp: 6, dress: 4, toss: 2 }

@@ -11,7 +11,7 @@ items:
   butter: 50 g
   garlic: 2 clove, minor, chopped-fine
   cream: 350 ml, core
-  parmesan: or hard-cheese 100 g, grated-fine
+  parmesan: 100 g, grated-fine
   salt: to-taste
   pepper: to-taste
 steps: { boil-pasta: "15, of pasta", sear: "5 + 5, during", sauce: 4, toss: 2 }

@@ -7,7 +7,7 @@ items:
   pastry: shortcrust-pastry 250 g, core
   pecan: or walnut 220 g, core
   egg: 3, core
-  syrup: golden-syrup or maple-syrup 240 ml
+  syrup: corn-syrup or golden-syrup or maple-syrup 240 ml
   sugar: brown-sugar 120 g
   butter: 60 g, melted
   vanilla: 2 tsp, optional

@@ -4,7 +4,7 @@ serves: 4
 prep: 5
 aka: [shrimp and grits]
 items:
-  grits: polenta 180 g, core
+  grits: or polenta 180 g, core
   water: 950 ml
   salt: 0.75 tsp
   butter: 50 g
