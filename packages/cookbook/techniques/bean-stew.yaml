@@ -80,8 +80,8 @@ en:
   simmer: "Add {the firm}, cover and simmer for {time}, until tender."
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
-  finish: "Crush a ladleful against the side of the pan and simmer for {time} to thicken. Season with {salt+pepper}.[ Scatter with {the herb}.]"
-  tips: "It tastes even better the next day, and keeps for three days in the fridge."
+  finish: "Crush a few spoonfuls against the side of the pan and simmer for {time} to thicken. Season with {salt+pepper}.[ Scatter with {the herb}.]"
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+paprika} in the fat before the liquid goes in.", "It tastes even better the next day, and keeps for three days in the fridge."]
   serve: "With rice or {bread}."
 es:
   aka: ["guiso", "potaje", "guisado"]
@@ -93,8 +93,8 @@ es:
   simmer: "Incorpora {el firm}, tapa y cuece {time} a fuego suave, hasta que {firm=esté tierno}."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
-  finish: "Aplasta un cucharón del guiso y cuece {time} más para que espese. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
-  tips: "Está aún mejor al día siguiente y aguanta tres días en la nevera."
+  finish: "Aplasta unas cucharadas del guiso y cuece {time} más para que espese. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+paprika} antes de añadir el líquido.", "Está aún mejor al día siguiente y aguanta tres días en la nevera."]
   serve: "Con arroz o {bread}."
 pt:
   aka: ["ensopado", "guisado", "estufado"]
@@ -106,8 +106,8 @@ pt:
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
-  finish: "Amasse uma concha dos grãos e deixe apurar por {time} para engrossar. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: "Fica ainda melhor no dia seguinte e dura três dias na geladeira."
+  finish: "Amasse algumas colheradas dos grãos e deixe apurar por {time} para engrossar. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+paprika} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura três dias na geladeira."]
   serve: "Com arroz ou {bread}."
 fr:
   aka: ["mijoté", "ragoût"]
@@ -119,21 +119,21 @@ fr:
   simmer: "Ajoutez {le firm}, couvrez et laissez mijoter {time}, jusqu'à ce {firm=qu'il soit tendre}."
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
-  finish: "Écrasez-en une louche contre la paroi et laissez épaissir {time}. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
-  tips: "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."
+  finish: "Écrasez-en quelques cuillerées contre la paroi et laissez épaissir {time}. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+paprika} avant de verser le liquide.", "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."]
   serve: "Avec du riz ou {du bread}."
 de:
   aka: ["Eintopf"]
   title: "{pulse~eintopf}[ mit {protein.sg} und {veg}// mit {protein.sg}// mit {veg}]"
   boil: "{Den soaked} mit reichlich frischem Wasser {time2} sprudelnd kochen. Dann bei kleiner Hitze etwa {time} weich garen und abgießen."
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} unter Wenden anbraten."
   soften: "[{!protein}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den pulse+tomatoes+liquid} zugeben und {time} köcheln lassen[, bis {der protein} durchgegart {protein=ist/sind}]."
   simmer: "{Den firm} zugeben und zugedeckt {time} weich köcheln lassen."
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
-  finish: "Eine Kelle voll am Topfrand zerdrücken und {time} sämig einkochen. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
-  tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
+  finish: "Ein paar Löffel voll am Topfrand zerdrücken und {time} sämig einkochen. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+paprika}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."]
   serve: "Mit Reis oder {bread}."
 it:
   aka: ["in umido", "stufato"]
@@ -145,12 +145,10 @@ it:
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
-  finish: "Schiacciatene un mestolo contro il bordo e fate addensare per {time}. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
-  tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
+  finish: "Schiacciatene qualche cucchiaiata contro il bordo e fate addensare per {time}. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+paprika} prima di versare il liquido.", "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."]
   serve: "Con riso o {bread}."
 pt-PT:
   title: "Guisado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
-es-419:
-  title: "Guiso de {pulse}[ con {protein+veg.sg}]"
 es-MX:
   serve: "Con arroz y tortillas calientes."

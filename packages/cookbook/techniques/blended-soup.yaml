@@ -65,17 +65,17 @@ en:
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
   blend: "Take off the heat and blend until smooth, thinning with hot water if needed. [Stir in {the rich} and season//Season] with {salt+pepper}.[ Scatter with {the herb}.]"
-  tips: "Hot soup expands in a jug blender: fill it only halfway, and hold the lid down with a cloth."
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+thyme} in the fat before the liquid goes in.", "Hot soup expands in a jug blender: fill it only halfway, and hold the lid down with a cloth."]
   serve: "With {bread} or a handful of toasted {pumpkin-seed}."
 es:
-  title: "Crema de {veg.sg}"
+  title: "Crema de {veg}"
   soften: "Calienta {el oil} en una olla y sofríe {el base} {time} a fuego medio."
   start: "[Añade {el aromatic+spice} y remueve un minuto. ][Incorpora {el firm} y rehoga unos minutos. ]Vierte {el liquid} y lleva a ebullición."
   simmer: "Tapa y cuece {time} a fuego suave, hasta que todo esté tierno."
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cuece {time}."
   blend: "Fuera del fuego, tritura hasta obtener una crema fina; aligérala con agua caliente si hace falta. [Incorpora {el rich} y sazona//Sazona] con {salt+pepper}.[ Termina con {el herb}.]"
-  tips: "Si trituras en vaso, llénalo solo hasta la mitad y sujeta la tapa con un paño."
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Si trituras en vaso, llénalo solo hasta la mitad y sujeta la tapa con un paño."]
   serve: "Con {bread} o un puñado de {pumpkin-seed}."
 pt:
   title: "Creme de {veg.sg}"
@@ -85,7 +85,7 @@ pt:
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Adicione {o quick} e cozinhe por {time}."
   blend: "Fora do fogo, triture até obter um creme liso, juntando água quente se ficar espesso. [Misture {o rich} e tempere//Tempere] com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: "Se usar o liquidificador, encha só até a metade e segure a tampa com um pano."
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Se usar o liquidificador, encha só até a metade e segure a tampa com um pano."]
   serve: "Com {bread} ou um punhado de {pumpkin-seed}."
 fr:
   title: "Velouté {de veg}"
@@ -95,7 +95,7 @@ fr:
   greens: "Ajoutez {le green} et laissez cuire {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et comptez {time} de cuisson."
   blend: "Hors du feu, mixez finement, en allongeant d'eau chaude si besoin. [Incorporez {le rich} et assaisonnez//Assaisonnez] {de salt+pepper}.[ Parsemez {de herb}.]"
-  tips: "Au blender, ne remplissez le bol qu'à moitié et tenez le couvercle avec un torchon."
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Au blender, ne remplissez le bol qu'à moitié et tenez le couvercle avec un torchon."]
   serve: "Avec {du bread} ou une poignée {de pumpkin-seed}."
 de:
   title: "{veg~suppe}"
@@ -105,7 +105,7 @@ de:
   greens: "{Den green} zugeben und {time} weich garen."
   last: "{Den quick} zugeben und {time} garen."
   blend: "Vom Herd nehmen und fein pürieren, bei Bedarf mit heißem Wasser verdünnen. [{Den rich} einrühren und mit//Mit] {salt+pepper} abschmecken.[ Mit {herb} bestreuen.]"
-  tips: "Einen Standmixer nur zur Hälfte füllen und den Deckel mit einem Tuch festhalten."
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Einen Standmixer nur zur Hälfte füllen und den Deckel mit einem Tuch festhalten."]
   serve: "Mit {bread} oder einer Handvoll {pumpkin-seed}."
 it:
   title: "Vellutata di {veg}"
@@ -115,5 +115,7 @@ it:
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
   blend: "Fuori dal fuoco frullate fino a ottenere una crema liscia, allungando con acqua calda se serve. [Incorporate {il rich} e regolate//Regolate] di {salt+pepper}.[ Completate con {il herb}.]"
-  tips: "Se usate il frullatore a bicchiere, riempitelo solo a metà e tenete il coperchio con un canovaccio."
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Se usate il frullatore a bicchiere, riempitelo solo a metà e tenete il coperchio con un canovaccio."]
   serve: "Con {bread} o una manciata di {pumpkin-seed}."
+pt-PT:
+  title: "Creme de {veg}"

@@ -146,10 +146,10 @@ en:
   greens: "Add {the green+medley+leafy} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
   finish: "[Add {the sea+ready} and simmer very gently for {time}, until [{?sea}just cooked through//hot]. ]Thin with hot water if needed, and season with {salt+pepper}.[ Scatter with {the topping+herb}.]"
-  tips: "For a thicker soup, crush a ladleful of the vegetables and stir it back in."
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+thyme} in the fat before the liquid goes in.", "Cut everything to a similar size, so that it cooks evenly and fits on a spoon."]
   serve: "With toasted {bread}."
 es:
-  title: "Sopa de [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{meaty+bony.sg} con {veg}//[{!quick}{veg.sg}//{veg}][ con {protein.sg}]]"
+  title: "Sopa de [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{meaty+bony.sg} con {veg}//{veg}[ con {protein.sg}]]"
   brown: "Calienta {el oil} en una cazuela. Dora {el meaty+bony+cured} {time} a fuego medio-alto, removiendo."
   soften: "[{!meaty+bony+cured}Calienta {el oil} en una cazuela. ]Añade {el base} y sofríe {time} a fuego medio."
   start: "[Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el liquid+tomatoes+pulse}, sazona con {salt} y lleva a ebullición.[{!meaty+bony+firm} Cuece {time}.]"
@@ -158,7 +158,7 @@ es:
   greens: "Agrega {el green+medley+leafy} y cuece {time}, hasta que {green+medley+leafy=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
   finish: "[Añade {el sea+ready} y cuece {time} a fuego muy suave[{?sea}, hasta que {sea=esté} en su punto]. ]Aligera con agua caliente si hace falta y rectifica de {salt+pepper}.[ Termina con {el topping+herb}.]"
-  tips: "Para una sopa más espesa, aplasta un cucharón de verduras y devuélvelo a la olla."
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Corta todo de un tamaño parecido, para que se haga por igual y quepa en la cuchara."]
   serve: "Con {bread} tostado."
 pt:
   title: "Sopa de [{pulse} com {protein.sg}//{meaty+bony+sea.sg} com {veg.sg}//{veg.sg}[ com {protein.sg}// com {pulse}]]"
@@ -168,9 +168,9 @@ pt:
   stew: "Tampe e cozinhe por {time} em fogo baixo, até {o meaty+bony} {meaty+bony=estar} bem {meaty+bony=cozido}.[ Retire {o bony}, desfie a carne e devolva à panela.]"
   simmer: "Acrescente {o firm}, tampe e cozinhe por {time} em fogo baixo, até {firm=ficar macio}."
   greens: "Junte {o green+medley+leafy} e cozinhe por {time}, até {green+medley+leafy=ficar macio}."
-  last: "Acrescente {o quick} e cozinhe por {time}."
-  finish: "[Junte {o sea+ready} e cozinhe por {time} em fogo bem baixo[{?sea}, até perder a transparência]. ]Acrescente água quente se for preciso e ajuste {o salt+pepper}.[ Finalize com {o topping+herb}.]"
-  tips: "Para uma sopa mais encorpada, amasse uma concha dos legumes e devolva à panela."
+  last: "Adicione {o quick} e cozinhe por {time}."
+  finish: "[Junte {o sea+ready} e cozinhe por {time} em fogo bem baixo[{?sea}, até perder a transparência]. ]Se for preciso, dilua com água quente. Ajuste {o salt+pepper}.[ Finalize com {o topping+herb}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Corte tudo em tamanho parecido, para cozinhar por igual e caber na colher."]
   serve: "Com {bread} torrado."
 fr:
   title: "Soupe [{de pulse} {au protein}//{de pulse} {au veg}//{de sea} {au veg}//{de veg}[ {au protein}]]"
@@ -182,12 +182,12 @@ fr:
   greens: "Ajoutez {le green+medley+leafy} et laissez frémir {time}, jusqu'à ce {green+medley+leafy=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "[Ajoutez {le sea+ready} et laissez à peine frémir {time}[{?sea}, jusqu'à ce que la chair soit opaque]. ]Allongez d'eau chaude si besoin et assaisonnez {de salt+pepper}.[ Parsemez {de topping+herb}.]"
-  tips: "Pour une soupe plus épaisse, écrasez une louche de légumes et remettez-la dans la cocotte."
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "Taillez tout en morceaux réguliers, pour une cuisson uniforme."]
   serve: "Avec {du bread} grillé."
 de:
   title: "[{pulse~suppe} mit {protein}//{veg~suppe} mit {protein}//{veg~suppe} mit {pulse}//{?medley}Bunte Gemüsesuppe//Gemüsesuppe mit {veg}]"
   aka: [Gemüsesuppe]
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+bony+cured} darin bei kräftiger Hitze {time} rundum anbraten."
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den meaty+bony+cured} darin bei kräftiger Hitze {time} unter Wenden anbraten."
   soften: "[{!meaty+bony+cured}{Den oil} in einem großen Topf erhitzen. ]{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den liquid+tomatoes+pulse} zugeben, mit {salt} würzen und aufkochen.[{!meaty+bony+firm} {time} köcheln lassen.]"
   stew: "Zugedeckt {time} köcheln lassen, bis {der meaty+bony} durchgegart {meaty+bony=ist/sind}.[ {Den bony} herausnehmen, auslösen und zerpflückt zurückgeben.]"
@@ -195,22 +195,22 @@ de:
   greens: "{Den green+medley+leafy} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
   finish: "[{Den sea+ready} zugeben und {time} [{?sea}gar ]ziehen lassen. ]Bei Bedarf mit heißem Wasser verdünnen und mit {salt+pepper} abschmecken.[ Mit {topping+herb} bestreuen.]"
-  tips: "Für eine sämigere Suppe eine Kelle Gemüse zerdrücken und wieder einrühren."
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Alles etwa gleich groß schneiden, damit es gleichmäßig gart und auf den Löffel passt."]
   serve: "Mit geröstetem {bread}."
 it:
   title: "Zuppa di [{pulse} con {protein.sg}//{pulse} con {veg}//{sea} con {veg}//{veg}[ con {protein.sg}]]"
   brown: "Scaldate {il oil} in una casseruola. Rosolate {il meaty+bony+cured} per {time} a fuoco vivace, mescolando."
   soften: "[{!meaty+bony+cured}Scaldate {il oil} in una casseruola. ]Unite {il base} e fate appassire per {time} a fuoco medio."
-  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Versate {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!meaty+bony+firm} Fate sobbollire per {time}.]"
+  start: "[Unite {il aromatic+spice} e mescolate per un minuto. ]Unite {il liquid+tomatoes+pulse}, aggiungete un po' di {salt} e portate a bollore.[{!meaty+bony+firm} Fate sobbollire per {time}.]"
   stew: "Coprite e fate sobbollire per {time}, finché {il meaty+bony} {meaty+bony=è} ben {meaty+bony=cotto}.[ Prelevate {il bony}, sfilacciate la carne e rimettetela nella zuppa.]"
   simmer: "Aggiungete {il firm}, coprite e fate sobbollire per {time}, finché {firm=è tenero}."
   greens: "Unite {il green+medley+leafy} e cuocete per {time}, finché {green+medley+leafy=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
   finish: "[Unite {il sea+ready} e fate sobbollire appena per {time}[{?sea}, finché la polpa è opaca]. ]Allungate con acqua calda se serve e regolate di {salt+pepper}.[ Completate con {il topping+herb}.]"
-  tips: "Per una zuppa più densa, schiacciate un mestolo di verdure e rimettetelo in pentola."
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Tagliate tutto in pezzi di grandezza simile, per una cottura uniforme."]
   serve: "Con {bread} tostato."
 es-MX:
-  title: "Sopa de [{pulse} con {protein.sg}//{meaty+bony+sea.sg} con {veg.sg}//{veg.sg}[ con {protein.sg}// con {pulse}]]"
+  title: "Sopa de [{pulse} con {protein.sg}//{meaty+bony+sea.sg} con {veg}//{veg}[ con {protein.sg}// con {pulse}]]"
   serve: "Con tortillas calientes."
 pt-PT:
   title: "Sopa de [{pulse} com {protein.sg}//{pulse} com {veg}//{meaty+bony+sea.sg} com {veg}//{veg}[ com {protein.sg}]]"

@@ -44,7 +44,7 @@ en:
   tips: "Half an hour in the fridge, well covered, rounds out the flavour."
   serve: "With toasted {bread} or sticks of {carrot.sg}."
 es:
-  title: "Dip de {star.sg}[ con {creamy}]"
+  title: "Dip de {star}[ con {creamy}]"
   roast: "Mezcla {el roasted} con la mitad {del oil} en una bandeja de horno. Asa {time}, hasta que {roasted=esté tierno}, y deja templar {time2}."
   blanch: "Cuece {el blanched} {time} en agua hirviendo con sal, hasta que {blanched=esté tierno}. Enfría con agua y escurre bien."
   blend: "Tritura {el star+creamy+acid+spice} hasta que quede fino, con unas cucharadas de agua fría si está muy espeso."

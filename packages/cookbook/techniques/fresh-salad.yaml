@@ -138,16 +138,16 @@ en:
   top: "[Arrange {the protein+boiled+cheese} on top. ][Scatter with {the nut+herb}. ]Taste for seasoning and serve."
   soften: "Scrunch {the sturdy} with a pinch of {salt} and leave for {time} to soften."
   toss: "Add {the veg+extra+fruit+allium} and toss gently until everything is coated.[ Quarter {the boiled}.]"
-  tips: "Dry everything well after washing and dress at the last moment, so the salad stays crisp."
+  tips: "Dry everything well after washing and dress at the last moment, so the salad does not turn watery."
   serve: "With {bread} to mop up the juices."
 es:
-  title: "Ensalada de {veg.sg}[ con {seafood+seared}// con {protein.sg}// con {cheese}// con {fruit.sg}]"
+  title: "Ensalada de {veg}[ con {seafood+seared}// con {protein.sg}// con {cheese}// con {fruit}]"
   sear: "Saltea {el seared} con un poco {del oil} {time} a fuego medio-alto, hasta que {seared=esté dorado} y bien {seared=hecho} por dentro. Deja templar."
   dress: "En un bol grande, bate {el oil} con {el acid+creamy+accent+salt+pepper}."
   top: "[Reparte por encima {el protein+boiled+cheese}. ][Termina con {el nut+herb}. ]Rectifica la sazón y sirve."
   soften: "Masajea {el sturdy} con una pizca de {salt} y deja reposar {time} para que {sturdy=se ablande/ablanden}."
   toss: "Añade {el veg+extra+fruit+allium} y mezcla con suavidad.[ Corta {el boiled} en cuartos.]"
-  tips: "Seca todo bien después de lavarlo y aliña en el último momento: así queda crujiente."
+  tips: "Seca todo bien después de lavarlo y aliña en el último momento: así no suelta agua."
   serve: "Con {bread} para mojar."
 pt:
   title: "Salada de {veg.sg}[ com {protein.sg}// com {cheese}// com {fruit.sg}]"
@@ -156,7 +156,7 @@ pt:
   top: "[Distribua por cima {o protein+boiled+cheese}. ][Finalize com {o nut+herb}. ]Acerte o tempero e sirva."
   soften: "Aperte {o sturdy} com uma pitada de {salt} e deixe descansar por {time} para amaciar."
   toss: "Junte {o veg+extra+fruit+allium} e misture com delicadeza.[ Corte {o boiled} em quartos.]"
-  tips: "Seque tudo bem depois de lavar e tempere só na hora de servir, para a salada não murchar."
+  tips: "Seque tudo bem depois de lavar e tempere só na hora de servir, para a salada não soltar água."
   serve: "Com {bread} para aproveitar o molho."
 fr:
   title: "Salade {de veg}[ {au protein}// {au cheese}// {au fruit}]"
@@ -165,7 +165,7 @@ fr:
   top: "[Répartissez {le protein+boiled+cheese} par-dessus. ][Parsemez {de nut+herb}. ]Rectifiez l'assaisonnement et servez."
   soften: "Malaxez {le sturdy} avec une pincée {de salt} et laissez attendrir {time}."
   toss: "Ajoutez {le veg+extra+fruit+allium} et mélangez délicatement.[ Coupez {le boiled} en quartiers.]"
-  tips: "Séchez tout soigneusement après lavage et assaisonnez au dernier moment pour garder du croquant."
+  tips: "Séchez tout après lavage et assaisonnez au dernier moment, pour que la salade ne rende pas d'eau."
   serve: "Avec {du bread} pour saucer."
 de:
   title: "[{?leaves}Grüner Salat[ mit {partner+sturdy+protein}{?protein}// mit {partner+sturdy+cheese}{?cheese}// mit {partner+sturdy+fruit}]//{veg~salat}[ mit {protein}// mit {cheese}// mit {fruit}]]"
@@ -174,7 +174,7 @@ de:
   top: "[{Den protein+boiled+cheese} darauf verteilen. ][Mit {nut+herb} bestreuen. ]Abschmecken und servieren."
   soften: "{Den sturdy} mit einer Prise {salt} kräftig durchkneten und {time} ziehen lassen."
   toss: "{Den veg+extra+fruit+allium} zugeben und locker mischen.[ {Den boiled} vierteln.]"
-  tips: "Nach dem Waschen alles gut trocknen und erst kurz vor dem Essen anmachen, dann bleibt es knackig."
+  tips: "Nach dem Waschen alles gut trocknen und erst kurz vor dem Essen anmachen, dann zieht der Salat kein Wasser."
   serve: "Mit {bread} zum Auftunken."
 it:
   title: "Insalata di {veg}[ con {protein}// con {cheese}// con {fruit}]"
@@ -183,7 +183,9 @@ it:
   top: "[Distribuite sopra {il protein+boiled+cheese}. ][Completate con {il nut+herb}. ]Assaggiate, regolate di sale e servite."
   soften: "Massaggiate {il sturdy} con un pizzico di {salt} e lasciate ammorbidire per {time}."
   toss: "Unite {il veg+extra+fruit+allium} e mescolate con delicatezza.[ Dividete {il boiled} in spicchi.]"
-  tips: "Asciugate tutto bene dopo il lavaggio e condite all'ultimo, così resta croccante."
+  tips: "Asciugate tutto bene dopo il lavaggio e condite all'ultimo, perché l'insalata non rilasci acqua."
   serve: "Con {bread} per raccogliere il condimento."
 es-MX:
   serve: "Con tostadas."
+pt-PT:
+  title: "Salada de {veg}[ com {protein.sg}// com {cheese}// com {fruit.sg}]"

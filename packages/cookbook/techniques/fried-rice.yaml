@@ -121,7 +121,7 @@ en:
   last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. //{?firm+quick}Push everything to one side. ]Pour in {the eggs} and stir until just set."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Heat {the oil} in a wok or large frying pan until very hot. ][Add {the aromatic} and stir for a minute. ]Add {the grain+protein} and toss over a high heat for {time}, breaking up any lumps, until piping hot. [Stir in {the soy-sauce+sauce}. ]Season with {salt+pepper}.[ Scatter with {the herb}.]"
-  tips: "Yesterday's rice fries best. Chill it within an hour of cooking, and reheat it only once."
+  tips: ["{!aromatic}For more flavour, fry a little {garlic+ginger} in the pan for the last minute.", "Yesterday's rice fries best. Chill it within an hour of cooking, and reheat it only once."]
   serve: "With sliced {cucumber.sg} and something spicy on the side."
 es:
   title: "Arroz frito[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
@@ -131,7 +131,7 @@ es:
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //{?firm+quick}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Calienta muy bien {el oil} en un wok o una sartén grande. ][Añade {el aromatic} y remueve un minuto. ]Agrega {el grain+protein} y saltea {time} a fuego fuerte, soltando los granos, hasta que todo esté muy caliente. [Incorpora {el soy-sauce+sauce}. ]Sazona con {salt+pepper}.[ Termina con {el herb}.]"
-  tips: "El arroz del día anterior queda más suelto. Refrigéralo antes de una hora y recaliéntalo solo una vez."
+  tips: ["{!aromatic}Para darle más sabor, saltea un poco de {garlic+ginger} en el último minuto.", "El arroz del día anterior queda más suelto. Refrigéralo antes de una hora y recaliéntalo solo una vez."]
   serve: "Con {cucumber.sg} en rodajas y un toque de picante."
 pt:
   title: "Arroz frito[ com {protein+veg.sg}// com {eggs.sg}]"
@@ -141,7 +141,7 @@ pt:
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //{?firm+quick}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Aqueça bem {o oil} em um wok ou frigideira grande. ][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o grain+protein} e salteie por {time} em fogo alto, soltando os grãos, até ficar tudo bem quente. [Misture {o soy-sauce+sauce}. ]Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: "O arroz da véspera fica mais solto. Leve-o à geladeira em até uma hora e requente só uma vez."
+  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "O arroz da véspera fica mais solto. Leve-o à geladeira em até uma hora e requente só uma vez."]
   serve: "Com {cucumber.sg} em rodelas e um toque picante."
 fr:
   title: "Riz sauté[ {au protein+veg}// {au eggs}]"
@@ -151,7 +151,7 @@ fr:
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?firm+quick}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ][Ajoutez {le aromatic} et remuez une minute. ]Versez {le grain+protein} et faites sauter {time} à feu vif en égrainant, jusqu'à ce que tout soit brûlant. [Incorporez {le soy-sauce+sauce}. ]Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
-  tips: "Le riz de la veille est idéal. Mettez-le au frais dans l'heure et ne le réchauffez qu'une fois."
+  tips: ["{!aromatic}Pour plus de goût, ajoutez un peu {de garlic+ginger} à la dernière minute de cuisson.", "Le riz de la veille est idéal. Mettez-le au frais dans l'heure et ne le réchauffez qu'une fois."]
   serve: "Avec des rondelles {de cucumber.sg} et une pointe de piquant."
 de:
   title: "Gebratener Reis[ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}// mit {eggs.sg}]"
@@ -161,7 +161,7 @@ de:
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
   scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?firm+quick}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
   toss: "[{!raw+seared+sea+firm+quick+eggs}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ][{Den aromatic} zugeben und eine Minute rühren. ]{Den grain+protein} zugeben und bei starker Hitze {time} locker braten, bis alles dampfend heiß ist. [{Den soy-sauce+sauce} untermischen. ]Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
-  tips: "Reis vom Vortag brät am besten. Innerhalb einer Stunde kalt stellen und nur einmal aufwärmen."
+  tips: ["{!aromatic}Würziger wird es mit etwas {garlic+ginger}: in der letzten Minute mitbraten.", "Reis vom Vortag brät am besten. Innerhalb einer Stunde kalt stellen und nur einmal aufwärmen."]
   serve: "Mit {cucumber.sg} in Scheiben und etwas Scharfem."
 it:
   title: "Riso saltato[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
@@ -171,7 +171,7 @@ it:
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. //{?firm+quick}Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
   toss: "[{!raw+seared+sea+firm+quick+eggs}Scaldate bene {il oil} in un wok o in una padella ampia. ][Unite {il aromatic} e mescolate per un minuto. ]Aggiungete {il grain+protein} e saltate per {time} a fuoco alto, sgranando bene, finché tutto è bollente. [Condite con {il soy-sauce+sauce}. ]Regolate di {salt+pepper}.[ Completate con {il herb}.]"
-  tips: "Il riso del giorno prima è l'ideale. Mettetelo in frigo entro un'ora e riscaldatelo una volta sola."
+  tips: ["{!aromatic}Per dare più sapore, unite un po' di {garlic+ginger} nell'ultimo minuto di cottura.", "Il riso del giorno prima è l'ideale. Mettetelo in frigo entro un'ora e riscaldatelo una volta sola."]
   serve: "Con {cucumber.sg} a fettine e un tocco piccante."
 pt-PT:
   title: "Arroz frito[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {eggs.sg}]"

@@ -99,7 +99,7 @@ en:
   serve: "With a crisp green salad."
 es:
   aka: ["tortilla", "frittata"]
-  title: "Tortilla de [{!quick}{veg.sg}//{veg}][ con {sea+ready}// con {protein.sg}]"
+  title: "Tortilla de {veg}[ con {sea+ready}// con {protein.sg}]"
   sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."
   last: "[{!raw+seared+sea+firm}Calienta {el oil} en una sartén antiadherente. ]Añade {el quick} y cocina {time}."
@@ -153,9 +153,9 @@ it:
   tips: "Se la padella va in forno, dorate la superficie sotto il grill invece di girarla."
   serve: "Con un'insalata verde."
 es-419:
-  title: "Frittata de [{!quick}{veg.sg}//{veg}][ con {sea+ready}// con {protein.sg}]"
+  title: "Frittata de {veg}[ con {sea+ready}// con {protein.sg}]"
 es-AR:
-  title: "Tortilla de [{!quick}{veg.sg}//{veg}][ con {sea+ready}// con {protein.sg}]"
+  title: "Tortilla de {veg}[ con {sea+ready}// con {protein.sg}]"
 pt-PT:
   title: "Frittata de {veg}[ com {protein.sg}]"
 es-MX:

@@ -57,7 +57,7 @@ en:
   repeat: "Drain on kitchen paper and fry the rest in the same way.[ Serve with {the dip}.]"
   tips: "Fry a small one first. If it falls apart, stir in another spoonful of {flour}."
 es:
-  title: "Tortitas de {star.sg}[ con {cheese}]"
+  title: "Tortitas de {star}[ con {cheese}]"
   wring: "Mezcla {el wrung} con {el salt} y deja reposar {time}. Exprime con fuerza en un paño limpio."
   parboil: "Cuece {el parboiled} {time} en agua hirviendo. Escurre, deja enfriar {time2}, presiona para quitar el agua y pica."
   mix: "[Aplasta un poco {el crushed} con un tenedor. ]Bate {el egg} con {el flour} e incorpora {el star+cheese+meat+allium+spice+herb}. Sazona con [{!wrung}{salt+pepper}//{pepper}]."
@@ -96,3 +96,5 @@ it:
   fry: "Scaldate metà {del oil} in padella a fuoco medio. Versate cucchiaiate colme, appiattite a {1 cm} e friggete {time} per lato, finché sono dorate e cotte all'interno."
   repeat: "Scolate su carta da cucina e friggete il resto allo stesso modo.[ Servite con {il dip}.]"
   tips: "Fate prima una piccola prova. Se si sfalda, aggiungete un cucchiaio di {flour}."
+pt-PT:
+  title: "Bolinhos de {star}[ com {cheese}]"

@@ -37,7 +37,7 @@ en:
   layer: "Layer the mixture in glasses with the fruit and its juices.[ Top with {the crunch}.]"
   tips: "They can wait a few hours in the fridge. Add anything crunchy at the last moment."
 es:
-  title: "Vasitos de {creamy} con {fruit.sg}"
+  title: "Vasitos de {creamy} con {fruit}"
   steep: "Mezcla {el fruit} con la mitad {del sweet} y deja macerar {time}."
   beat: "Bate {el creamy+spice} con el resto {del sweet} hasta tener una crema lisa."
   layer: "Alterna en vasitos capas de crema y de fruta.[ Termina con {el crunch}.]"

@@ -21,7 +21,7 @@ es:
   finish: "Remueve de nuevo y reparte en copas.[ Espolvorea con {el nut}.][ Sirve con {el side}.]"
   tips: "Corta todo de un tamaño parecido y añade al final la fruta más blanda para que no se deshaga."
 es-419:
-  title: "Ensalada de frutas con {fruit.sg}"
+  title: "Ensalada de frutas con {fruit}"
 pt:
   title: "Salada de frutas com {fruit.sg}"
   gather: "Coloque {o fruit+more} em uma tigela grande com o líquido que soltarem ao cortar.[ Junte {o juice+sweet+scent}.] Misture com cuidado."

@@ -45,7 +45,7 @@ slots:
       belgian-endive: 750 g, halved, 6 min, as boiled
       cabbage: 750 g, shredded, 4 min, as boiled
       chard: 750 g, shredded, 4 min, as boiled
-      asparagus: 700 g, trimmed, 5 min, as boiled
+      asparagus: 700 g, trimmed, 2 min, as boiled
       white-asparagus: 800 g, peeled, 8 min, as boiled
       green-bean: 700 g, trimmed, 5 min, as boiled
       cassava: 800 g, peeled-chunks, 22 min, as boiled

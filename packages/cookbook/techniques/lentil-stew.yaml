@@ -92,7 +92,7 @@ en:
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
   finish: "Season with {salt+pepper+acid}.[ Scatter with {the herb}.]"
-  tips: "It tastes even better the next day, and keeps for three days in the fridge."
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+cumin} in the fat before the liquid goes in.", "It tastes even better the next day, and keeps for three days in the fridge."]
   serve: "With {bread} to mop up the juices."
 es:
   aka: ["guiso", "potaje"]
@@ -104,7 +104,7 @@ es:
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
   finish: "Sazona con {salt+pepper+acid}.[ Termina con {el herb}.]"
-  tips: "Está aún mejor al día siguiente y aguanta tres días en la nevera."
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+cumin} antes de añadir el líquido.", "Está aún mejor al día siguiente y aguanta tres días en la nevera."]
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "estufado"]
@@ -116,7 +116,7 @@ pt:
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
   finish: "Tempere com {salt+pepper+acid}.[ Finalize com {o herb}.]"
-  tips: "Fica ainda melhor no dia seguinte e dura três dias na geladeira."
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura três dias na geladeira."]
   serve: "Com {bread} para aproveitar o molho."
 fr:
   aka: ["mijoté"]
@@ -128,7 +128,7 @@ fr:
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "Assaisonnez {de salt+pepper+acid}.[ Parsemez {de herb}.]"
-  tips: "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+cumin} avant de verser le liquide.", "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."]
   serve: "Avec {du bread} pour saucer."
 de:
   aka: ["Eintopf"]
@@ -140,7 +140,7 @@ de:
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
   finish: "Mit {salt+pepper+acid} abschmecken.[ Mit {herb} bestreuen.]"
-  tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+cumin}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."]
   serve: "Mit {bread} zum Auftunken."
 it:
   aka: ["in umido"]
@@ -152,11 +152,9 @@ it:
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
   finish: "Regolate di {salt+pepper}[ e profumate con {il acid}].[ Completate con {il herb}.]"
-  tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."]
   serve: "Con {bread} per fare la scarpetta."
 pt-PT:
   title: "Estufado de {pulse}[ com {protein.sg} e {veg}// com {protein.sg}// com {veg}]"
-es-419:
-  title: "Guiso de {pulse}[ con {protein+veg.sg}]"
 es-MX:
   serve: "Con tortillas calientes."

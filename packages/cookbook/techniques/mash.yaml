@@ -43,16 +43,16 @@ en:
   fry: "Meanwhile, fry {the crisp} in a little of {the fat} for {time}, until golden and crisp at the edges."
   mash: "Drain {the veg}, saving a cup of the water, and leave to steam dry for a minute. Mash with {the fat}[, then beat in {the dairy+cheese} over a low heat]. Loosen with the saved water as needed."
   finish: "Season with {salt+pepper+spice}.[ Top with {the crisp+herb}.]"
-  tips: "Mash while everything is hot. Use a masher rather than a blender, which makes starchy vegetables gluey."
+  tips: "Mash while everything is still hot, and add liquid only a little at a time."
   serve: "Beside a roast, a stew or anything with a sauce."
 es:
-  title: "Puré de [{!quick}{veg.sg}//{veg}][ con {cheese}]"
+  title: "Puré de {veg}[ con {cheese}]"
   boil: "Cubre {el firm} con agua fría con sal, lleva a ebullición y cuece {time}, hasta que {firm=esté tierno}."
   add: "[{?firm}Añade {el quick} a la misma olla y cuece//Cuece {el quick} en agua hirviendo con sal] {time}."
   fry: "Mientras, fríe {el crisp} con un poco {del fat} {time}, hasta que {crisp=esté dorado}."
   mash: "Escurre {el veg}, reservando una taza del agua, y deja salir el vapor. Aplasta con {el fat}[ e incorpora {el dairy+cheese} a fuego suave]. Aligera con el agua reservada si hace falta."
   finish: "Sazona con {salt+pepper+spice}.[ Termina con {el crisp+herb}.]"
-  tips: "Aplasta en caliente y a mano: con la batidora, las verduras harinosas quedan gomosas."
+  tips: "Aplasta en caliente y añade el líquido poco a poco."
   serve: "Con un asado, un guiso o cualquier plato con salsa."
 pt:
   title: "Purê de {veg.sg}[ com {cheese}]"
@@ -61,10 +61,10 @@ pt:
   fry: "Enquanto isso, frite {o crisp} em um pouco {do fat} por {time}, até dourar."
   mash: "Escorra {o veg}, guardando uma xícara da água, e deixe sair o vapor. Amasse com {o fat}[ e misture {o dairy+cheese} em fogo baixo]. Ajuste o ponto com a água reservada."
   finish: "Tempere com {salt+pepper+spice}.[ Finalize com {o crisp+herb}.]"
-  tips: "Amasse ainda quente e à mão: no liquidificador, legumes ricos em amido viram cola."
+  tips: "Amasse ainda quente e junte o líquido aos poucos."
   serve: "Com um assado, um ensopado ou qualquer prato com molho."
 pt-PT:
-  title: "Puré de [{!quick}{veg.sg}//{veg}][ com {cheese}]"
+  title: "Puré de {veg}[ com {cheese}]"
 fr:
   title: "Purée {de veg}[ {au cheese}]"
   boil: "Couvrez {le firm} d'eau froide salée, portez à ébullition et laissez cuire {time}, jusqu'à ce {firm=qu'il soit tendre}."
@@ -72,7 +72,7 @@ fr:
   fry: "Pendant ce temps, faites dorer {le crisp} {time} avec un peu {de fat}."
   mash: "Égouttez {le veg} en gardant une tasse d'eau de cuisson et laissez la vapeur s'échapper. Écrasez avec {le fat}[, puis incorporez {le dairy+cheese} à feu doux]. Détendez avec l'eau réservée si besoin."
   finish: "Assaisonnez {de salt+pepper+spice}.[ Parsemez {de crisp+herb}.]"
-  tips: "Écrasez à chaud et à la main : le mixeur rend les légumes farineux collants."
+  tips: "Écrasez à chaud et ajoutez le liquide petit à petit."
   serve: "Avec un plat mijoté ou tout ce qui a de la sauce."
 de:
   title: "{veg~stampf}[ mit {cheese}]"
@@ -81,7 +81,7 @@ de:
   fry: "Inzwischen {den crisp} in etwas {fat} {time} goldbraun braten."
   mash: "{Den veg} abgießen, dabei eine Tasse Kochwasser auffangen, und kurz ausdampfen lassen. Mit {dem fat} zerstampfen[ und bei kleiner Hitze {den dairy+cheese} unterrühren]. Nach Bedarf mit Kochwasser lockern."
   finish: "Mit {salt+pepper+spice} abschmecken.[ {Den crisp+herb} darübergeben.]"
-  tips: "Heiß und von Hand stampfen: Im Mixer wird stärkereiches Gemüse zu Kleister."
+  tips: "Noch heiß stampfen und Flüssigkeit nur nach und nach zugeben."
   serve: "Zu Geschmortem und allem, was Soße hat."
 it:
   title: "Purè di {veg}[ con {cheese}]"
@@ -90,5 +90,5 @@ it:
   fry: "Intanto rosolate {il crisp} con un po' di {fat} per {time}."
   mash: "Scolate {il veg} tenendo una tazza di acqua di cottura e lasciate uscire il vapore. Schiacciate con {il fat}[, poi incorporate {il dairy+cheese} a fuoco basso]. Ammorbidite con l'acqua tenuta da parte, se serve."
   finish: "Condite con {salt+pepper+spice}.[ Completate con {il crisp+herb}.]"
-  tips: "Schiacciate a caldo e a mano: il frullatore rende collose le verdure ricche di amido."
+  tips: "Schiacciate a caldo e aggiungete il liquido poco per volta."
   serve: "Con un arrosto, uno stufato o qualsiasi piatto con del sugo."

@@ -148,7 +148,7 @@ en:
   greens: "Add {the green} and simmer for {time}, until just tender."
   last: "Add {the quick} and cook for {time}."
   finish: "[Stir in {the accent}. ]Simmer uncovered for {time} or a little longer, until the sauce thickens and {the protein} {protein=is/are} tender and cooked through.[ Scatter with {the herb}.]"
-  tips: "It tastes even better the next day, and keeps for three days in the fridge."
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+thyme} in the fat before the liquid goes in.", "It tastes even better the next day, and keeps for three days in the fridge."]
   serve: "With {bread} to mop up the juices."
 es:
   aka: ["estofado", "guiso", "guisado"]
@@ -161,7 +161,7 @@ es:
   greens: "Agrega {el green} y cuece {time}, hasta que {green=esté tierno}."
   last: "Añade {el quick} y cocina {time}."
   finish: "[Añade {el accent}. ]Cuece sin tapa {time} o algo más, hasta que la salsa espese y {el protein} {protein=esté tierno} y bien {protein=hecho}.[ Termina con {el herb}.]"
-  tips: "Está aún mejor al día siguiente y aguanta tres días en la nevera."
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+thyme} antes de añadir el líquido.", "Está aún mejor al día siguiente y aguanta tres días en la nevera."]
   serve: "Con {bread} para mojar."
 pt:
   aka: ["ensopado", "de panela", "estufado"]
@@ -174,7 +174,7 @@ pt:
   greens: "Junte {o green} e cozinhe por {time}, até {green=ficar macio}."
   last: "Acrescente {o quick} e cozinhe por {time}."
   finish: "[Junte {o accent}. ]Deixe apurar sem tampa por {time} ou um pouco mais, até o molho encorpar e {o protein} {protein=ficar macio} e bem {protein=cozido}.[ Finalize com {o herb}.]"
-  tips: "Fica ainda melhor no dia seguinte e dura três dias na geladeira."
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+thyme} antes de juntar o líquido.", "Fica ainda melhor no dia seguinte e dura três dias na geladeira."]
   serve: "Com arroz, ou com {bread} para aproveitar o molho."
 fr:
   aka: ["mijoté", "ragoût"]
@@ -187,12 +187,12 @@ fr:
   greens: "Ajoutez {le green} et laissez frémir {time}, jusqu'à ce {green=qu'il soit tendre}."
   last: "Ajoutez {le quick} et laissez cuire {time}."
   finish: "[Ajoutez {le accent}. ]Laissez réduire à découvert {time} ou un peu plus : la sauce doit être nappante et {le protein} {protein=tendre} et bien {protein=cuit}.[ Parsemez {de herb}.]"
-  tips: "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+thyme} avant de verser le liquide.", "C'est encore meilleur réchauffé, et cela se garde trois jours au réfrigérateur."]
   serve: "Avec {du bread} pour saucer."
 de:
   aka: ["Schmortopf", "Gulasch", "geschmort"]
   title: "Schmortopf mit {protein+veg}"
-  brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} rundum anbraten."
+  brown: "{Den oil} in einem großen Topf erhitzen. {Den protein} darin bei kräftiger Hitze {time} unter Wenden anbraten."
   soften: "{Den base} zugeben und bei mittlerer Hitze {time} dünsten."
   start: "[{Den aromatic+spice+flour} eine Minute mitrösten. ][Mit {dem wine} ablöschen und zwei Minuten einkochen. ]{Den liquid+tomatoes} zugeben, den Bratensatz lösen und aufkochen. Mit [{?salted}{pepper}//{salt+pepper}] würzen."
   stew: "Zugedeckt bei kleiner Hitze {time} schmoren, bei Bedarf Wasser nachgießen."
@@ -200,7 +200,7 @@ de:
   greens: "{Den green} zugeben und {time} mitköcheln lassen."
   last: "{Den quick} zugeben und {time} garen."
   finish: "[{Den accent} zugeben. ]Offen {time} oder etwas länger einkochen, bis die Soße sämig ist und {der protein} zart und durchgegart {protein=ist/sind}.[ Mit {herb} bestreuen.]"
-  tips: "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+thyme}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Aufgewärmt schmeckt es noch besser, im Kühlschrank hält es sich drei Tage."]
   serve: "Mit {bread} zum Auftunken."
 it:
   aka: ["spezzatino", "in umido"]
@@ -213,11 +213,11 @@ it:
   greens: "Unite {il green} e cuocete per {time}, finché {green=è tenero}."
   last: "Aggiungete {il quick} e cuocete per {time}."
   finish: "[Unite {il accent}. ]Fate restringere senza coperchio per {time} o poco più, finché il sugo è denso e {il protein} {protein=è tenero} e ben {protein=cotto}.[ Completate con {il herb}.]"
-  tips: "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+thyme} prima di versare il liquido.", "Il giorno dopo è ancora meglio, e si conserva tre giorni in frigorifero."]
   serve: "Con {bread} per fare la scarpetta."
 pt-PT:
   title: "Estufado de {protein}[ com {veg}]"
   serve: "Com {bread} para aproveitar o molho."
 es-MX:
-  title: "Guisado de {protein}[ con {veg.sg}]"
+  title: "Guisado de {protein}[ con {veg}]"
   serve: "Con arroz y tortillas calientes."

@@ -36,7 +36,7 @@ en:
   garnish: "Top with {the fruit} just before serving."
   tips: "Press cling film onto the surface to stop a skin forming. It is also good eaten warm."
 es:
-  title: "Crema dulce[ de {flavour+tropical.sg}// de {spice}][ con {fruit.sg}]"
+  title: "Crema dulce[ de {flavour+tropical.sg}// de {spice}][ con {fruit}]"
   aka: [natillas, natilla, crema dulce, postre de maicena]
   slake: "Disuelve {el starch+sugar+powder+yolk} en un poco {del liquid}, sin dejar grumos."
   heat: "Calienta el resto {del liquid} en una olla pequeña[ con la ralladura {del citrus}] hasta que empiece a hervir."

@@ -16,7 +16,7 @@ en:
   title: "[{cheese+herb.sg} flatbreads//{seed.sg} flatbreads//Quick pan flatbreads]"
   knead: "Mix {the flour+baking-powder+salt+herb+seed}. Add {the liquid} and half {the fat}, and knead for {time} to a soft, smooth dough."
   rest: "Cover with the bowl and rest for {time}."
-  roll: "Divide into one ball per person[, tuck {the cheese} inside and pinch shut]. Roll out on a floured surface to {3 mm} thick."
+  roll: "Shape into balls about {5 cm} across[, tuck {the cheese} inside and pinch shut]. Roll out on a floured surface to {3 mm} thick."
   cook: "Heat a dry frying pan over a medium-high heat. Cook one at a time for about {time} on each side, until puffed and spotted brown."
   repeat: "Brush with the remaining {fat} and stack under a cloth while you cook the rest."
   tips: "If the dough springs back as you roll, give it five more minutes of rest."
@@ -26,7 +26,7 @@ es:
   aka: [pan de sartén, pan a la sartén]
   knead: "Mezcla {el flour+baking-powder+salt+herb+seed}. Añade {el liquid} y la mitad {del fat}, y amasa {time}, hasta tener una masa suave y lisa."
   rest: "Tapa con el bol y deja reposar {time}."
-  roll: "Forma una bola por persona[, rellena con {el cheese} y cierra bien]. Estira sobre la mesa enharinada hasta {3 mm} de grosor."
+  roll: "Forma bolas de unos {5 cm}[, rellena con {el cheese} y cierra bien]. Estira sobre la mesa enharinada hasta {3 mm} de grosor."
   cook: "Calienta una sartén sin grasa a fuego medio-alto. Cocina cada pieza {time} por lado, hasta que se infle y tenga manchas doradas."
   repeat: "Pinta con el resto {del fat} y apila bajo un paño mientras haces las demás."
   tips: "Si la masa se encoge al estirarla, déjala reposar cinco minutos más."
@@ -35,7 +35,7 @@ pt:
   title: "Pão de frigideira[ com {cheese+herb}// com {seed}]"
   knead: "Misture {o flour+baking-powder+salt+herb+seed}. Junte {o liquid} e metade {do fat} e sove por {time}, até a massa ficar lisa e macia."
   rest: "Cubra com a tigela e deixe descansar por {time}."
-  roll: "Faça uma bola por pessoa[, recheie com {o cheese} e feche bem]. Abra em superfície enfarinhada até {3 mm} de espessura."
+  roll: "Faça bolas de cerca de {5 cm}[, recheie com {o cheese} e feche bem]. Abra em superfície enfarinhada até {3 mm} de espessura."
   cook: "Aqueça uma frigideira seca em fogo médio-alto. Cozinhe um disco por vez, cerca de {time} de cada lado, até estufar e ganhar manchas douradas."
   repeat: "Pincele com o restante {do fat} e empilhe sob um pano enquanto faz os outros."
   tips: "Se a massa encolher ao abrir, deixe descansar mais cinco minutos."
@@ -45,7 +45,7 @@ fr:
   aka: [pain à la poêle]
   knead: "Mélangez {le flour+baking-powder+salt+herb+seed}. Ajoutez {le liquid} et la moitié {du fat}, puis pétrissez {time}, jusqu'à obtenir une pâte souple et lisse."
   rest: "Couvrez avec le saladier et laissez reposer {time}."
-  roll: "Formez une boule par personne[, glissez-y {le cheese} et refermez bien]. Étalez sur un plan fariné à {3 mm} d'épaisseur."
+  roll: "Formez des boules d'environ {5 cm}[, glissez-y {le cheese} et refermez bien]. Étalez sur un plan fariné à {3 mm} d'épaisseur."
   cook: "Faites chauffer une poêle à sec, à feu assez vif. Faites cuire chaque disque environ {time} par face, jusqu'à ce qu'il gonfle et se tache de brun."
   repeat: "Badigeonnez avec le reste {de fat} et empilez sous un torchon au fur et à mesure."
   tips: "Si la pâte se rétracte sous le rouleau, laissez-la reposer cinq minutes de plus."
@@ -55,7 +55,7 @@ de:
   aka: [Pfannenbrot]
   knead: "{Den flour+baking-powder+salt+herb+seed} mischen. {Den liquid} und die Hälfte {vom fat} zugeben und {time} zu einem weichen, glatten Teig kneten."
   rest: "Mit der Schüssel abdecken und {time} ruhen lassen."
-  roll: "Pro Person eine Kugel formen[, mit {dem cheese} füllen und gut verschließen]. Auf bemehlter Fläche {3 mm} dünn ausrollen."
+  roll: "Kugeln von etwa {5 cm} formen[, mit {dem cheese} füllen und gut verschließen]. Auf bemehlter Fläche {3 mm} dünn ausrollen."
   cook: "Eine Pfanne ohne Fett gut erhitzen. Die Fladen einzeln je Seite etwa {time} backen, bis sie Blasen werfen und braune Flecken haben."
   repeat: "Mit dem Rest {vom fat} bestreichen und unter einem Tuch stapeln, bis alle fertig sind."
   tips: "Zieht sich der Teig beim Ausrollen zusammen, noch fünf Minuten ruhen lassen."
@@ -65,7 +65,7 @@ it:
   aka: [pane in padella, focaccina]
   knead: "Mescolate {il flour+baking-powder+salt+herb+seed}. Unite {il liquid} e metà {del fat} e impastate per {time}, fino a ottenere un panetto morbido e liscio."
   rest: "Coprite con la ciotola e lasciate riposare per {time}."
-  roll: "Formate una pallina a persona[, farcitela con {il cheese} e sigillate]. Stendete sul piano infarinato a {3 mm} di spessore."
+  roll: "Formate palline di circa {5 cm}[, farcitele con {il cheese} e sigillate]. Stendete sul piano infarinato a {3 mm} di spessore."
   cook: "Scaldate una padella asciutta a fuoco vivace. Cuocete un disco alla volta, circa {time} per lato, finché si gonfia e si macchia di bruno."
   repeat: "Spennellate con il resto {del fat} e impilate sotto un canovaccio man mano."
   tips: "Se l'impasto si ritira mentre lo stendete, fatelo riposare altri cinque minuti."

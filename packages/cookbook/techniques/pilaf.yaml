@@ -140,7 +140,7 @@ en:
   toast: "[{!meaty+firm}Heat {the oil} in a large, heavy pan. ]Add {the grain+aromatic+spice} and stir for a minute. Add {the liquid+tomatoes+fruit}, season with {the salt+pepper} and bring to the boil."
   simmer: "Cover and cook over a low heat for {time}[, laying {the sea+ready+quick} on top for the last six minutes]. The liquid should be absorbed[ and {the meaty+sea} cooked through]."
   rest: "Leave covered off the heat for {time}, then fluff with a fork.[ Scatter with {the topping+herb}.]"
-  tips: "Don't stir once the lid is on, and the grains will stay separate."
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic+cumin} in the fat before the liquid goes in.", "Don't stir once the lid is on, and the grains will stay separate."]
   serve: "With a crisp green salad."
 es:
   aka: ["arroz", "pilaf"]
@@ -150,7 +150,7 @@ es:
   toast: "[{!meaty+firm}Calienta {el oil} en una cazuela. ]Rehoga {el grain+aromatic+spice} un minuto. Agrega {el liquid+tomatoes+fruit}, sazona con {salt+pepper} y lleva a ebullición."
   simmer: "Tapa y cocina {time} a fuego suave[; seis minutos antes del final, reparte por encima {el sea+ready+quick}]. Apaga cuando se absorba el líquido[ y {el meaty+sea} {meaty+sea=esté} bien {meaty+sea=hecho}]."
   rest: "Deja reposar {time} fuera del fuego, sin destapar, y suelta los granos con un tenedor.[ Termina con {el topping+herb}.]"
-  tips: "No remuevas después de tapar: así el grano queda suelto."
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe un poco de {garlic+cumin} antes de añadir el líquido.", "No remuevas después de tapar: así el grano queda suelto."]
   serve: "Con una ensalada verde."
 pt:
   aka: ["arroz", "pilaf"]
@@ -160,7 +160,7 @@ pt:
   toast: "[{!meaty+firm}Aqueça {o oil} em uma panela grande. ]Refogue {o grain+aromatic+spice} por um minuto. Acrescente {o liquid+tomatoes+fruit}, tempere com {salt+pepper} e deixe ferver."
   simmer: "Tampe e cozinhe por {time} em fogo baixo[; seis minutos antes do fim, espalhe por cima {o sea+ready+quick}]. Deixe até o líquido secar[ e {o meaty+sea} {meaty+sea=estar} bem {meaty+sea=cozido}]."
   rest: "Deixe descansar por {time} fora do fogo, sem abrir, e solte os grãos com um garfo.[ Finalize com {o topping+herb}.]"
-  tips: "Não mexa depois de tampar: assim os grãos ficam soltos."
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue um pouco de {garlic+cumin} antes de juntar o líquido.", "Não mexa depois de tampar: assim os grãos ficam soltos."]
   serve: "Com uma salada verde."
 fr:
   aka: ["pilaf"]
@@ -170,7 +170,7 @@ fr:
   toast: "[{!meaty+firm}Faites chauffer {le oil} dans une cocotte. ]Versez {le grain+aromatic+spice} et remuez une minute. Ajoutez {le liquid+tomatoes+fruit}, assaisonnez {de salt+pepper} et portez à ébullition."
   simmer: "Couvrez et laissez cuire {time} à feu doux[, en déposant {le sea+ready+quick} sur le dessus six minutes avant la fin]. Le liquide doit être absorbé[ et {le meaty+sea} {meaty+sea=cuit} à cœur]."
   rest: "Laissez reposer {time} à couvert hors du feu, puis égrainez à la fourchette.[ Parsemez {de topping+herb}.]"
-  tips: "Ne remuez plus une fois le couvercle posé : les grains resteront bien détachés."
+  tips: ["{!aromatic+spice}Pour plus de goût, faites revenir un peu {de garlic+cumin} avant de verser le liquide.", "Ne remuez plus une fois le couvercle posé : les grains resteront bien détachés."]
   serve: "Avec une salade verte."
 de:
   aka: ["Pilaw", "Reistopf"]
@@ -180,7 +180,7 @@ de:
   toast: "[{!meaty+firm}{Den oil} in einem großen Topf erhitzen. ]{Den grain+aromatic+spice} eine Minute anschwitzen. {Den liquid+tomatoes+fruit} zugeben, mit {salt+pepper} würzen und aufkochen."
   simmer: "Zugedeckt bei kleiner Hitze {time} garen[, dabei sechs Minuten vor Schluss {den sea+ready+quick} darauf verteilen]. Am Ende soll die Flüssigkeit aufgesogen[ und {der meaty+sea} durchgegart] sein."
   rest: "Neben dem Herd zugedeckt {time} ruhen lassen, dann mit einer Gabel auflockern.[ Mit {topping+herb} bestreuen.]"
-  tips: "Nach dem Aufkochen nicht mehr rühren, dann bleibt alles schön körnig."
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+cumin}: kurz mitdünsten, bevor die Flüssigkeit dazukommt.", "Nach dem Aufkochen nicht mehr rühren, dann bleibt alles schön körnig."]
   serve: "Dazu passt ein grüner Salat."
 it:
   aka: ["pilaf"]
@@ -190,7 +190,7 @@ it:
   toast: "[{!meaty+firm}Scaldate {il oil} in una casseruola. ]Tostate {il grain+aromatic+spice} per un minuto. Aggiungete {il liquid+tomatoes+fruit}, condite con {salt+pepper} e portate a bollore."
   simmer: "Coprite e cuocete per {time} a fuoco basso[, distribuendo sopra {il sea+ready+quick} a sei minuti dalla fine]. Spegnete quando il liquido è assorbito[ e {il meaty+sea} {meaty+sea=è} ben {meaty+sea=cotto}]."
   rest: "Fate riposare per {time} a fuoco spento senza scoprire, poi sgranate con una forchetta.[ Completate con {il topping+herb}.]"
-  tips: "Non mescolate dopo aver coperto: i chicchi resteranno ben separati."
+  tips: ["{!aromatic+spice}Per dare più sapore, fate soffriggere un po' di {garlic+cumin} prima di versare il liquido.", "Non mescolate dopo aver coperto: i chicchi resteranno ben separati."]
   serve: "Con un'insalata verde."
 pt-PT:
   title: "{grain}[ de {protein+veg}// de {tomatoes.sg}// de {aromatic+spice.sg}// {grain=solto}]"

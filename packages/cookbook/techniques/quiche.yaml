@@ -61,7 +61,7 @@ en:
   tips: "A wet filling makes a soggy base, so drain or squeeze it well first."
   serve: "Warm or cold, with a green salad."
 es:
-  title: "Quiche de [{?veg}{veg+meat.sg}//{meat+cheese.sg}]"
+  title: "Quiche de [{?veg}{veg+meat}//{meat+cheese.sg}]"
   blind: "Engrasa un molde de tarta de {pan 26} con un poco {del oil}, fórralo con {el pastry} y pincha el fondo. Cubre con papel para hornear y un peso, y hornea {time}; destapa y deja {time2} más."
   crisp: "Mientras, dora {el fried} {time} en una sartén sin grasa. Retira."
   soften: "Rehoga {el cooked} con el resto {del oil} {time} a fuego medio, hasta que {cooked=esté tierno} y no quede líquido."
@@ -145,3 +145,5 @@ variants:
       title: "Torta rustica con [{?veg}{veg+meat}//{meat+cheese}]"
       dough: "Sabbiate {il butter} con {il flour} e un pizzico di {salt}. Legate con {il water} senza impastare, avvolgete e mettete in frigorifero per {time}, poi stendete a {3 mm} di spessore."
       blind: "Ungete uno stampo da crostata di {pan 26} con un po' di {oil}, foderatelo con l'impasto e bucherellate il fondo. Coprite con carta forno e pesi e cuocete per {time}, poi altri {time2} senza."
+pt-PT:
+  title: "Quiche de [{?veg}{veg+meat}//{meat+cheese.sg}]"

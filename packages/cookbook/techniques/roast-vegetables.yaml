@@ -11,6 +11,7 @@ apart:
   - [beetroot, asparagus]
   - [beetroot, green-bean]
   - [halloumi, topping]
+  - [brief, cured]
 palettes: [french, italian, spanish, portuguese, german, british, nordic, east-european, greek, american, argentine, brazilian, levantine, maghreb, mexican, andean, caribbean, west-african, indian]
 items:
   oil: olive-oil or oil 3 tbsp, minor
@@ -76,59 +77,66 @@ steps:
   heat-oven: 210C
   toss: 3
   head: firm, if firm
-  roast: 20-25
+  roast: 20-25, if firm tender
+  spears: 10-12, during, if brief
   finish: 1
 en:
   aka: ["roasted", "roast", "baked"]
-  title: "Roasted {veg}[ with {protein}]"
-  toss: "[Mix {the oil+aromatic+spice} with {salt+pepper}. Toss {the firm} with half of it, and {the tender} with the rest in another bowl.//Toss {the firm+tender} with {the oil+aromatic+spice}. Season with {salt+pepper}.]"
+  title: "Roasted {veg}[ with {protein}// with {topping}]"
+  toss: "[Mix {the oil+aromatic+spice} with {salt+pepper}. Toss {the firm} with half of it, and {the tender+brief} with the rest in another bowl.//Toss {the firm+tender+brief} with {the oil+aromatic+spice}. Season with {salt+pepper}.][{?firm+tender} Set {the brief} aside.]"
   head: "Spread {the firm} on a large baking tray and roast for {time}."
   roast: "[{?firm}Turn[, add {the tender+cured}] and roast for {time} more//Spread on a large baking tray[ with {the cured}] and roast for {time}], until tender and browned at the edges."
+  spears: "[{?firm+tender}Add {the brief} to the tray for the last {time}.//Spread on a large baking tray and roast for {time}, until just tender.]"
   finish: "[Drizzle with {the drizzle}.][ Scatter with {the topping+herb}.]"
   tips: "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."
   serve: "As a side dish, or as a light meal with a green salad."
 es:
   aka: ["al horno", "asado", "asada"]
-  title: "{veg} al horno[ con {protein}]"
-  toss: "[Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el firm} con la mitad y, aparte, {el tender} con el resto.//Mezcla {el firm+tender} con {el oil+aromatic+spice}. Sazona con {salt+pepper}.]"
+  title: "{veg} al horno[ con {protein}// con {topping}]"
+  toss: "[Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el firm} con la mitad y, aparte, {el tender+brief} con el resto.//Mezcla {el firm+tender+brief} con {el oil+aromatic+spice}. Sazona con {salt+pepper}.][{?firm+tender} Reserva {el brief} aparte.]"
   head: "Extiende {el firm} en una bandeja de horno y hornea {time}."
   roast: "[{?firm}Remueve[, añade {el tender+cured}] y hornea {time} más//Extiende en una bandeja de horno[ con {el cured}] y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
+  spears: "[{?firm+tender}Añade {el brief} a la bandeja en los últimos {time}.//Extiende en una bandeja de horno y hornea {time}, hasta que {brief=esté tierno}.]"
   finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
   tips: "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."
   serve: "Como guarnición o como plato ligero, con una ensalada verde."
 pt:
   aka: ["assado", "assada", "ao forno"]
-  title: "{veg} {veg=assado}[ com {protein}]"
-  toss: "[Misture {o oil+aromatic+spice} com {salt+pepper}. Envolva {o firm} em metade do tempero e, à parte, {o tender} no restante.//Misture {o firm+tender} com {o oil+aromatic+spice}. Tempere com {salt+pepper}.]"
+  title: "{veg} {veg=assado}[ com {protein}// com {topping}]"
+  toss: "[Misture {o oil+aromatic+spice} com {salt+pepper}. Envolva {o firm} em metade do tempero e, à parte, {o tender+brief} no restante.//Misture {o firm+tender+brief} com {o oil+aromatic+spice}. Tempere com {salt+pepper}.][{?firm+tender} Reserve {o brief}.]"
   head: "Espalhe {o firm} em uma assadeira e asse por {time}."
   roast: "[{?firm}Mexa[, junte {o tender+cured}] e asse por mais {time}//Espalhe em uma assadeira[ com {o cured}] e asse por {time}], até tudo ficar macio e dourado nas bordas."
+  spears: "[{?firm+tender}Junte {o brief} à assadeira nos últimos {time}.//Espalhe em uma assadeira e asse por {time}, até {brief=ficar macio}.]"
   finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
   tips: "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."
   serve: "Como acompanhamento ou como refeição leve, com uma salada verde."
 fr:
   aka: ["rôti", "rôtie", "au four"]
-  title: "{veg} {veg=rôti} [{au protein}//au four]"
-  toss: "[Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le firm} de la moitié puis, à part, {le tender} du reste.//Mélangez {le firm+tender} avec {le oil+aromatic+spice}. Assaisonnez {de salt+pepper}.]"
+  title: "{veg} {veg=rôti} [{au protein}//{au topping}//au four]"
+  toss: "[Mélangez {le oil+aromatic+spice} avec {du salt+pepper}. Enrobez {le firm} de la moitié puis, à part, {le tender+brief} du reste.//Mélangez {le firm+tender+brief} avec {le oil+aromatic+spice}. Assaisonnez {de salt+pepper}.][{?firm+tender} Réservez {le brief}.]"
   head: "Étalez {le firm} sur une grande plaque et enfournez {time}."
   roast: "[{?firm}Remuez[, ajoutez {le tender+cured}] et poursuivez la cuisson {time}//Étalez sur une grande plaque[ avec {le cured}] et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
+  spears: "[{?firm+tender}Ajoutez {le brief} sur la plaque {time} avant la fin.//Étalez sur une grande plaque et enfournez {time}, jusqu'à ce {brief=qu'il soit tendre}.]"
   finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
   tips: "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."
   serve: "En accompagnement, ou en plat léger avec une salade verte."
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
-  title: "{veg} aus dem Ofen[ mit {protein}]"
-  toss: "[{Den oil+aromatic+spice} mit {salt+pepper} verrühren. {Den firm} mit der Hälfte mischen, in einer zweiten Schüssel {den tender} mit dem Rest.//{Den firm+tender} mit {dem oil+aromatic+spice} mischen. Mit {salt+pepper} würzen.]"
+  title: "{veg} aus dem Ofen[ mit {protein}// mit {topping}]"
+  toss: "[{Den oil+aromatic+spice} mit {salt+pepper} verrühren. {Den firm} mit der Hälfte mischen, in einer zweiten Schüssel {den tender+brief} mit dem Rest.//{Den firm+tender+brief} mit {dem oil+aromatic+spice} mischen. Mit {salt+pepper} würzen.][{?firm+tender} {Den brief} beiseitelegen.]"
   head: "{Den firm} auf einem Blech verteilen und {time} backen."
   roast: "[{?firm}Wenden[, {den tender+cured} zugeben] und {time} weiterbacken//[Mit {dem cured} auf//Auf] einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
+  spears: "[{?firm+tender}{Den brief} für die letzten {time} mit auf das Blech legen.//Auf einem Blech verteilen und {time} bissfest backen.]"
   finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
   tips: "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."
   serve: "Als Beilage oder mit grünem Salat als leichtes Hauptgericht."
 it:
   aka: ["al forno", "arrosto"]
-  title: "{veg} al forno[ con {protein}]"
-  toss: "[Mescolate {il oil+aromatic+spice} con {salt+pepper}. Condite {il firm} con metà del composto e, a parte, {il tender} con il resto.//Condite {il firm+tender} con {il oil+aromatic+spice}. Regolate di {salt+pepper}.]"
+  title: "{veg} al forno[ con {protein}// con {topping}]"
+  toss: "[Mescolate {il oil+aromatic+spice} con {salt+pepper}. Condite {il firm} con metà del composto e, a parte, {il tender+brief} con il resto.//Condite {il firm+tender+brief} con {il oil+aromatic+spice}. Regolate di {salt+pepper}.][{?firm+tender} Tenete da parte {il brief}.]"
   head: "Allargate {il firm} su una teglia e infornate per {time}."
   roast: "[{?firm}Mescolate[, unite {il tender+cured}] e cuocete ancora per {time}//Allargate su una teglia[ con {il cured}] e infornate per {time}], finché tutto è tenero e dorato ai bordi."
+  spears: "[{?firm+tender}Aggiungete {il brief} nella teglia per gli ultimi {time}.//Allargate su una teglia e infornate per {time}, finché {brief=è tenero}.]"
   finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"
   tips: "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."
   serve: "Come contorno o come piatto leggero, con un'insalata verde."

@@ -77,7 +77,7 @@ en:
   tips: "Take the pan off the heat a moment early, as the eggs keep cooking."
   serve: "With toasted {bread}."
 es:
-  title: "Huevos revueltos[{!quick+sea+ready} con {protein+veg.sg}// con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {topping+base.sg}]"
+  title: "Huevos revueltos[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {topping+base.sg}]"
   beat: "Bate {el eggs+dairy} con {salt+pepper+spice}."
   sear: "Calienta {el oil} en una sartén antiadherente. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   fry: "[{!raw+seared+sea}Calienta {el oil} en una sartén antiadherente. ]Sofríe {el firm} {time} a fuego medio, hasta que {firm=esté tierno}[{?veg}; añade un chorrito de agua si hace falta]."

@@ -68,7 +68,7 @@ en:
   last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. //{?firm+quick}Push everything to one side. ]Pour in {the eggs} and stir until just set."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Heat {the oil} in a wok or large frying pan until very hot. ]][Add {the aromatic} and stir for a minute. ]Tip in {the strands+protein}, then {the soy+sauce+sweet} and a splash of water. Toss over a high heat for {time}, until hot and evenly coated.[ Scatter with {the herb}.]"
-  tips: "After draining, toss {the strands} with a few drops of oil to prevent sticking."
+  tips: ["{!aromatic}For more flavour, fry a little {garlic+ginger} in the pan for the last minute.", "After draining, toss {the strands} with a few drops of oil to prevent sticking."]
   serve: "Straight away, in warm bowls."
 es:
   title: "{strands} al wok[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs.sg}]"
@@ -77,7 +77,7 @@ es:
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. //{?firm+quick}Haz un hueco en el centro. ]Vierte {el eggs} y remueve hasta que {eggs=cuaje/cuajen}."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Calienta muy bien {el oil} en un wok o una sartén grande. ]][Añade {el aromatic} y remueve un minuto. ]Agrega {el strands+protein} y después {el soy+sauce+sweet} con un chorrito de agua. Saltea {time} a fuego fuerte, hasta que todo esté caliente y bien impregnado.[ Termina con {el herb}.]"
-  tips: "Tras escurrir, mezcla {el strands} con unas gotas de aceite para que no {strands=se pegue/peguen}."
+  tips: ["{!aromatic}Para darle más sabor, saltea un poco de {garlic+ginger} en el último minuto.", "Tras escurrir, mezcla {el strands} con unas gotas de aceite para que no {strands=se pegue/peguen}."]
   serve: "Al momento, en platos calientes."
 pt:
   title: "{strands} {strands=salteado}[ com {protein+veg.sg}// com {eggs.sg}]"
@@ -86,7 +86,7 @@ pt:
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. //{?firm+quick}Abra espaço no centro. ]Junte {o eggs} e mexa até firmar."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Aqueça bem {o oil} em um wok ou frigideira grande. ]][Junte {o aromatic} e mexa por um minuto. ]Acrescente {o strands+protein} e depois {o soy+sauce+sweet} com um pouco de água. Salteie por {time} em fogo alto, até o molho envolver tudo.[ Finalize com {o herb}.]"
-  tips: "Depois de escorrer, misture {o strands} com um fio de óleo para não grudar."
+  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "Depois de escorrer, misture {o strands} com um fio de óleo para não grudar."]
   serve: "Na hora, em pratos aquecidos."
 fr:
   title: "{strands} {strands=sauté}[ {au protein+veg}// {au eggs}]"
@@ -95,7 +95,7 @@ fr:
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. //{?firm+quick}Dégagez le centre. ]Versez {le eggs} et remuez jusqu'à ce {eggs=qu'il soit} juste {eggs=cuit}."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]][Ajoutez {le aromatic} et remuez une minute. ]Versez {le strands+protein}, puis {le soy+sauce+sweet} et un filet d'eau. Faites sauter {time} à feu vif, pour que tout soit chaud et bien enrobé.[ Parsemez {de herb}.]"
-  tips: "Après égouttage, mélangez {le strands} avec un filet d'huile pour que rien ne colle."
+  tips: ["{!aromatic}Pour plus de goût, ajoutez un peu {de garlic+ginger} à la dernière minute de cuisson.", "Après égouttage, mélangez {le strands} avec un filet d'huile pour que rien ne colle."]
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   title: "{strands} aus dem Wok[ mit {protein+veg}// mit {eggs.sg}]"
@@ -104,7 +104,7 @@ de:
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
   scramble: "[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. //{?firm+quick}In der Mitte Platz schaffen. ]{Den eggs} hineingeben und unter Rühren stocken lassen."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]][{Den aromatic} zugeben und eine Minute rühren. ]{Den strands+protein} untermischen, dann {den soy+sauce+sweet} und einen Schuss Wasser. Bei starker Hitze {time} schwenken, bis alles heiß und gut überzogen ist.[ Mit {herb} bestreuen.]"
-  tips: "{Den strands} nach dem Abgießen mit ein paar Tropfen Öl mischen, dann klebt nichts zusammen."
+  tips: ["{!aromatic}Würziger wird es mit etwas {garlic+ginger}: in der letzten Minute mitbraten.", "{Den strands} nach dem Abgießen mit ein paar Tropfen Öl mischen, dann klebt nichts zusammen."]
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   title: "{strands} {strands=saltato}[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}// con {eggs}]"
@@ -113,7 +113,7 @@ it:
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
   scramble: "[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. //{?firm+quick}Fate spazio al centro. ]Versate {il eggs} e mescolate fino a far rapprendere."
   toss: "[{!eggs}[{!raw+seared+sea+firm+quick}Scaldate bene {il oil} in un wok o in una padella ampia. ]][Unite {il aromatic} e mescolate per un minuto. ]Aggiungete {il strands+protein}, poi {il soy+sauce+sweet} e un goccio d'acqua. Saltate per {time} a fuoco alto, finché tutto è caldo e ben condito.[ Completate con {il herb}.]"
-  tips: "Dopo aver scolato, condite {il strands} con un filo d'olio perché non {strands=si attacchi/attacchino}."
+  tips: ["{!aromatic}Per dare più sapore, unite un po' di {garlic+ginger} nell'ultimo minuto di cottura.", "Dopo aver scolato, condite {il strands} con un filo d'olio perché non {strands=si attacchi/attacchino}."]
   serve: "Subito, in piatti caldi."
 pt-PT:
   title: "{strands} {strands=salteado}[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}// com {eggs.sg}]"

@@ -57,7 +57,7 @@ en:
   fry: "[{!raw+seared+sea}Heat {the oil} in a wok or large frying pan until very hot. ]Stir-fry {the firm} over a high heat for {time}, until just tender. Add a splash of water if anything catches."
   last: "[{!raw+seared+sea+firm}Heat {the oil} in a wok or large frying pan until very hot. ]Add {the quick} and cook for {time}."
   toss: "[Add {the aromatic} and stir for a minute. ][Add {the protein}. ]Pour in the sauce and toss for {time}, until everything is hot and glossy.[ Scatter with {the herb}.][ Serve with {the grain}.]"
-  tips: "Cut everything before you heat the pan: once you start, there is no time."
+  tips: ["{!aromatic}For more flavour, fry a little {garlic+ginger} in the pan for the last minute.", "Cut everything before you heat the pan: once you start, there is no time."]
   serve: "{!grain}With steamed rice."
 es:
   title: "Wok de [{protein}[ con {veg}]//{veg}]"
@@ -66,7 +66,7 @@ es:
   fry: "[{!raw+seared+sea}Calienta muy bien {el oil} en un wok o una sartén grande. ]Saltea {el firm} {time} a fuego fuerte, hasta que {firm=esté} en su punto. Si se pega, añade un chorrito de agua."
   last: "[{!raw+seared+sea+firm}Calienta muy bien {el oil} en un wok o una sartén grande. ]Añade {el quick} y cocina {time}."
   toss: "[Añade {el aromatic} y remueve un minuto. ][Agrega {el protein}. ]Vierte la salsa y saltea {time}, hasta que todo quede caliente y brillante.[ Termina con {el herb}.][ Sirve con {el grain}.]"
-  tips: "Ten todo cortado antes de encender el fuego: después no da tiempo."
+  tips: ["{!aromatic}Para darle más sabor, saltea un poco de {garlic+ginger} en el último minuto.", "Ten todo cortado antes de encender el fuego: después no da tiempo."]
   serve: "{!grain}Con arroz blanco."
 pt:
   title: "[{protein} {protein=salteado}[ com {veg.sg}]//{veg} {veg=salteado}] no wok"
@@ -75,7 +75,7 @@ pt:
   fry: "[{!raw+seared+sea}Aqueça bem {o oil} em um wok ou frigideira grande. ]Salteie {o firm} por {time} em fogo alto, até {firm=ficar} no ponto. Se pegar no fundo, junte um pouco de água."
   last: "[{!raw+seared+sea+firm}Aqueça bem {o oil} em um wok ou frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
   toss: "[Junte {o aromatic} e mexa por um minuto. ][Acrescente {o protein}. ]Regue com o molho e salteie por {time}, até ficar tudo quente e brilhante.[ Finalize com {o herb}.][ Sirva com {o grain}.]"
-  tips: "Deixe tudo cortado antes de acender o fogo: depois não dá tempo."
+  tips: ["{!aromatic}Para dar mais sabor, junte um pouco de {garlic+ginger} no último minuto.", "Deixe tudo cortado antes de acender o fogo: depois não dá tempo."]
   serve: "{!grain}Com arroz soltinho."
 fr:
   title: "Wok [{de protein}[ {au veg}]//{de veg}]"
@@ -84,7 +84,7 @@ fr:
   fry: "[{!raw+seared+sea}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Faites sauter {le firm} {time} à feu vif, jusqu'à ce {firm=qu'il soit} juste {firm=tendre}. Ajoutez un filet d'eau si cela attache."
   last: "[{!raw+seared+sea+firm}Faites chauffer {le oil} à feu vif dans un wok ou une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   toss: "[Ajoutez {le aromatic} et remuez une minute. ][Incorporez {le protein}. ]Versez la sauce et faites sauter {time}, jusqu'à ce que tout soit chaud et bien enrobé.[ Parsemez {de herb}.][ Servez avec {le grain}.]"
-  tips: "Découpez tout avant d'allumer le feu : ensuite, tout va très vite."
+  tips: ["{!aromatic}Pour plus de goût, ajoutez un peu {de garlic+ginger} à la dernière minute de cuisson.", "Découpez tout avant d'allumer le feu : ensuite, tout va très vite."]
   serve: "{!grain}Avec du riz nature."
 de:
   title: "[{protein}[ mit {veg}]//{veg}] aus dem Wok"
@@ -93,7 +93,7 @@ de:
   fry: "[{!raw+seared+sea}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den firm} bei starker Hitze {time} unter Rühren gerade gar braten. Setzt etwas an, einen Schuss Wasser zugeben."
   last: "[{!raw+seared+sea+firm}{Den oil} im Wok oder in einer großen Pfanne stark erhitzen. ]{Den quick} zugeben und {time} garen."
   toss: "[{Den aromatic} zugeben und eine Minute rühren. ][{Den protein} untermischen. ]Die Soße angießen und {time} schwenken, bis alles heiß ist und glänzt.[ Mit {herb} bestreuen.][ Mit {dem grain} servieren.]"
-  tips: "Alles fertig schneiden, bevor der Wok heiß wird: Danach geht es sehr schnell."
+  tips: ["{!aromatic}Würziger wird es mit etwas {garlic+ginger}: in der letzten Minute mitbraten.", "Alles fertig schneiden, bevor der Wok heiß wird: Danach geht es sehr schnell."]
   serve: "{!grain}Dazu passt Reis."
 it:
   title: "[{protein} {protein=saltato}[ con {veg}]//{veg} {veg=saltato}] al wok"
@@ -102,5 +102,5 @@ it:
   fry: "[{!raw+seared+sea}Scaldate bene {il oil} in un wok o in una padella ampia. ]Saltate {il firm} per {time} a fuoco alto, senza cuocere troppo. Se attacca, unite un goccio d'acqua."
   last: "[{!raw+seared+sea+firm}Scaldate bene {il oil} in un wok o in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
   toss: "[Unite {il aromatic} e mescolate per un minuto. ][Aggiungete {il protein}. ]Versate la salsa e saltate per {time}, finché tutto è caldo e lucido.[ Completate con {il herb}.][ Servite con {il grain}.]"
-  tips: "Tagliate tutto prima di accendere il fuoco: dopo non ce n'è il tempo."
+  tips: ["{!aromatic}Per dare più sapore, unite un po' di {garlic+ginger} nell'ultimo minuto di cottura.", "Tagliate tutto prima di accendere il fuoco: dopo non ce n'è il tempo."]
   serve: "{!grain}Con riso bianco."

@@ -72,7 +72,7 @@ slots:
       carrot: 600 g, peeled-sliced-thin, 12 min, as firm
       leek: 700 g, sliced-thin, 12 min, as firm
       fennel: 700 g, sliced-thin, 12 min, as firm
-      asparagus: 600 g, trimmed, bite-size, 9 min, as firm
+      asparagus: 600 g, trimmed, bite-size, 6 min, as firm
       white-asparagus: 700 g, peeled, bite-size, 9 min, as firm
       pumpkin: 800 g, peeled-diced, 14 min, as firm
       boiled-potato: 800 g, sliced, 10 min, as firm
@@ -184,7 +184,7 @@ steps:
   nest: 5, if eggs
 en:
   aka: ["hash", "sautéed", "skillet"]
-  title: "[{?starchy}{veg+pulse+protein.sg} hash//Sautéed {veg}[ with {pulse} and {raw+seared.sg}// with {raw+seared.sg}// with {pulse+protein}// with {eggs}]]"
+  title: "[{?starchy}{veg+pulse+protein.sg} hash//Sautéed {veg}[ with {pulse} and {raw+seared.sg}// with {raw+seared.sg}// with {pulse+protein}// with {eggs}// with {topping}]]"
   parboil: "Bring a pan of salted water to the boil and cook {the starchy} for {time}, until almost tender. Drain and leave to steam dry."
   sear: "Heat {the oil} in a large frying pan. Fry {the protein} over a medium-high heat for {time}, until [{?raw}golden and cooked through//{?sea}just opaque//lightly browned]. Transfer to a plate."
   crisp: "[{!raw+seared+sea}Heat {the oil} in a large frying pan. ]Fry {the starchy} over a medium-high heat for {time}, turning only now and then, until browned at the edges."
@@ -192,11 +192,11 @@ en:
   last: "[{!starchy}[{!raw+seared+sea+firm}Heat {the oil} in a large frying pan. ]][Add {the aromatic+spice} and stir for a minute. ]Add {the quick} and cook for {time}."
   finish: "[{!quick}Add {the aromatic+spice} and stir for a minute. ][Add {the protein+pulse} and heat through. ]Season with {salt+pepper+acid}.[{!eggs}[ Scatter with {the topping+herb}.]]"
   nest: "Make hollows and crack in {the eggs}. Cover and cook over a low heat for {time}, until the whites are set.[ Scatter with {the topping+herb}.]"
-  tips: "Use your widest pan: crowded vegetables steam instead of browning."
-  serve: "[{?protein+eggs}With {bread} and a green salad.//As a side dish, or as a light meal with {bread}.]"
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic} in the pan for the last minute.", "Use your widest pan: crowded vegetables steam instead of browning."]
+  serve: "[{?starchy}With a green salad.//{?protein+eggs}With {bread} and a green salad.//As a side dish, or as a light meal with {bread}.]"
 es:
   aka: ["salteado", "rehogado"]
-  title: "Salteado de {veg}[ con {pulse} y {raw+seared.sg}// con {raw+seared.sg}// con {pulse+protein}// con {eggs.sg}]"
+  title: "Salteado de {veg}[ con {pulse} y {raw+seared.sg}// con {raw+seared.sg}// con {pulse+protein}// con {eggs.sg}// con {topping}]"
   parboil: "Cuece {el starchy} {time} en agua hirviendo con sal, hasta que {starchy=esté} casi {starchy=tierno}. Escurre bien."
   sear: "Calienta {el oil} en una sartén grande. Saltea {el protein} {time} a fuego medio-alto, hasta que [{?raw}{protein=esté dorado} y bien {protein=hecho} por dentro//{?sea}{protein=esté opaco}//{protein=se dore/doren}]. Reserva en un plato."
   crisp: "[{!raw+seared+sea}Calienta {el oil} en una sartén grande. ]Dora {el starchy} {time} a fuego medio-alto, removiendo solo de vez en cuando."
@@ -204,23 +204,23 @@ es:
   last: "[{!starchy}[{!raw+seared+sea+firm}Calienta {el oil} en una sartén grande. ]][Añade {el aromatic+spice} y remueve un minuto. ]Agrega {el quick} y cocina {time}."
   finish: "[{!quick}Añade {el aromatic+spice} y remueve un minuto. ][Agrega {el protein+pulse} y calienta bien. ]Sazona con {salt+pepper+acid}.[{!eggs}[ Termina con {el topping+herb}.]]"
   nest: "Haz unos huecos y casca dentro {el eggs}. Tapa y cocina {time} a fuego suave, hasta que cuaje la clara.[ Termina con {el topping+herb}.]"
-  tips: "Usa la sartén más ancha que tengas: amontonadas, las verduras se cuecen en vez de dorarse."
-  serve: "[{?protein+eggs}Con {bread} y una ensalada verde.//Como guarnición o como plato ligero, con {bread}.]"
+  tips: ["{!aromatic+spice}Para darle más sabor, saltea un poco de {garlic} en el último minuto.", "Usa la sartén más ancha que tengas: amontonadas, las verduras se cuecen en vez de dorarse."]
+  serve: "[{?starchy}Con una ensalada verde.//{?protein+eggs}Con {bread} y una ensalada verde.//Como guarnición o como plato ligero, con {bread}.]"
 pt:
   aka: ["refogado", "refogada"]
-  title: "Refogado de {veg.sg}[ com {pulse+protein.sg}// com {eggs}]"
+  title: "Refogado de {veg.sg}[ com {pulse+protein.sg}// com {eggs}// com {topping}]"
   parboil: "Cozinhe {o starchy} por {time} em água fervente com sal, até {starchy=ficar} quase {starchy=macio}. Escorra bem."
   sear: "Aqueça {o oil} em uma frigideira grande. Frite {o protein} por {time} em fogo médio-alto, até [{?raw}dourar e cozinhar por dentro//{?sea}perder a transparência//dourar]. Reserve em um prato."
   crisp: "[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]Doure {o starchy} por {time} em fogo médio-alto, mexendo só de vez em quando."
   fry: "[{!starchy}[{!raw+seared+sea}Aqueça {o oil} em uma frigideira grande. ]]Junte {o firm} e refogue por {time} em fogo médio, até {firm=ficar macio}. Se pegar no fundo, pingue um pouco de água."
-  last: "[{!starchy}[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira grande. ]][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o quick} e cozinhe por {time}."
+  last: "[{!starchy}[{!raw+seared+sea+firm}Aqueça {o oil} em uma frigideira grande. ]][Junte {o aromatic+spice} e mexa por um minuto. ]Adicione {o quick} e cozinhe por {time}."
   finish: "[{!quick}Junte {o aromatic+spice} e mexa por um minuto. ][Acrescente {o protein+pulse} e deixe aquecer bem. ]Tempere com {salt+pepper+acid}.[{!eggs}[ Finalize com {o topping+herb}.]]"
   nest: "Abra cavidades e quebre nelas {o eggs}. Tampe e cozinhe por {time} em fogo baixo, até a clara firmar.[ Finalize com {o topping+herb}.]"
-  tips: "Use a frigideira mais larga que tiver: amontoados, os legumes soltam água em vez de dourar."
-  serve: "[{?protein+eggs}Com arroz ou {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
+  tips: ["{!aromatic+spice}Para dar mais sabor, junte um pouco de {garlic} no último minuto.", "Use a frigideira mais larga que tiver: amontoados, os legumes soltam água em vez de dourar."]
+  serve: "[{?starchy}Com uma salada verde.//{?protein+eggs}Com arroz ou {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 fr:
   aka: ["poêlée"]
-  title: "Poêlée {de veg}[ {au pulse+protein}// {au eggs}]"
+  title: "Poêlée {de veg}[ {au pulse+protein}// {au eggs}// {au topping}]"
   parboil: "Faites cuire {le starchy} {time} à l'eau bouillante salée, jusqu'à ce {starchy=qu'il soit} presque {starchy=tendre}. Égouttez bien."
   sear: "Faites chauffer {le oil} dans une grande poêle. Faites-y revenir {le protein} {time} à feu assez vif, jusqu'à ce [{?raw}{protein=qu'il soit doré} et {protein=cuit} à cœur//{?sea}{protein=qu'il soit} juste {protein=opaque}//{protein=qu'il soit doré}]. Réservez sur une assiette."
   crisp: "[{!raw+seared+sea}Faites chauffer {le oil} dans une grande poêle. ]Faites dorer {le starchy} {time} à feu assez vif, sans trop remuer."
@@ -228,11 +228,11 @@ fr:
   last: "[{!starchy}[{!raw+seared+sea+firm}Faites chauffer {le oil} dans une grande poêle. ]][Faites revenir {le aromatic+spice} une minute. ]Ajoutez {le quick} et laissez cuire {time}."
   finish: "[{!quick}Ajoutez {le aromatic+spice} et remuez une minute. ][Incorporez {le protein+pulse} et réchauffez bien. ]Assaisonnez {de salt+pepper+acid}.[{!eggs}[ Parsemez {de topping+herb}.]]"
   nest: "Creusez des puits et cassez-y {le eggs}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que le blanc soit pris.[ Parsemez {de topping+herb}.]"
-  tips: "Prenez votre plus grande poêle : entassés, les légumes rendent de l'eau au lieu de dorer."
-  serve: "[{?protein+eggs}Avec {du bread} et une salade verte.//En accompagnement, ou en plat léger avec {du bread}.]"
+  tips: ["{!aromatic+spice}Pour plus de goût, ajoutez un peu {de garlic} à la dernière minute de cuisson.", "Prenez votre plus grande poêle : entassés, les légumes rendent de l'eau au lieu de dorer."]
+  serve: "[{?starchy}Avec une salade verte.//{?protein+eggs}Avec {du bread} et une salade verte.//En accompagnement, ou en plat léger avec {du bread}.]"
 de:
   aka: ["Pfanne"]
-  title: "{veg~pfanne}[ mit {raw.sg} und {pulse}// mit {raw.sg}// mit {pulse+protein}// mit {eggs.sg}]"
+  title: "{veg~pfanne}[ mit {raw.sg} und {pulse}// mit {raw.sg}// mit {pulse+protein}// mit {eggs.sg}// mit {topping}]"
   parboil: "{Den starchy} in kochendem Salzwasser {time} vorgaren, abgießen und ausdampfen lassen."
   sear: "{Den oil} in einer großen Pfanne erhitzen. {Den protein} darin bei kräftiger Hitze {time} [{?raw}goldbraun braten und ganz durchgaren//{?sea}braten, bis nichts mehr glasig ist//anbraten]. Herausnehmen."
   crisp: "[{!raw+seared+sea}{Den oil} in einer großen Pfanne erhitzen. ]{Den starchy} bei kräftiger Hitze {time} anbraten, dabei nur ab und zu wenden."
@@ -240,11 +240,11 @@ de:
   last: "[{!starchy}[{!raw+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ]][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den quick} zugeben und {time} garen."
   finish: "[{!quick}{Den aromatic+spice} zugeben und eine Minute rühren. ][{Den protein+pulse} zugeben und heiß werden lassen. ]Mit {salt+pepper+acid} abschmecken.[{!eggs}[ Mit {topping+herb} bestreuen.]]"
   nest: "Mulden formen und {den eggs} hineinschlagen. Zugedeckt bei kleiner Hitze {time} stocken lassen.[ Mit {topping+herb} bestreuen.]"
-  tips: "Die größte Pfanne nehmen: Liegt das Gemüse zu dicht, dünstet es, statt zu bräunen."
-  serve: "[{?protein+eggs}Mit {bread} oder einem grünen Salat.//Als Beilage oder mit {bread} als leichtes Hauptgericht.]"
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic}: in der letzten Minute mitbraten.", "Die größte Pfanne nehmen: Liegt das Gemüse zu dicht, dünstet es, statt zu bräunen."]
+  serve: "[{?starchy}Mit einem grünen Salat.//{?protein+eggs}Mit {bread} oder einem grünen Salat.//Als Beilage oder mit {bread} als leichtes Hauptgericht.]"
 it:
   aka: ["in padella"]
-  title: "{veg} in padella[ con {raw.sg} e {pulse}// con {raw.sg}// con {pulse+protein}// con {eggs}]"
+  title: "{veg} in padella[ con {raw.sg} e {pulse}// con {raw.sg}// con {pulse+protein}// con {eggs}// con {topping}]"
   parboil: "Lessate {il starchy} per {time} in acqua bollente salata, finché {starchy=è} quasi {starchy=tenero}. Scolate bene."
   sear: "Scaldate {il oil} in una padella ampia. Rosolate {il protein} per {time} a fuoco vivace, finché [{?raw}{protein=è dorato} e ben {protein=cotto} all'interno//{?sea}{protein=è} appena {protein=cotto}//{protein=è dorato}]. Tenete da parte in un piatto."
   crisp: "[{!raw+seared+sea}Scaldate {il oil} in una padella ampia. ]Fate dorare {il starchy} per {time} a fuoco vivace, mescolando solo ogni tanto."
@@ -252,11 +252,11 @@ it:
   last: "[{!starchy}[{!raw+seared+sea+firm}Scaldate {il oil} in una padella ampia. ]][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il quick} e cuocete per {time}."
   finish: "[{!quick}Unite {il aromatic+spice} e mescolate per un minuto. ][Aggiungete {il protein+pulse} e fate scaldare bene. ]Regolate di {salt+pepper}[ e profumate con {il acid}].[{!eggs}[ Completate con {il topping+herb}.]]"
   nest: "Formate degli incavi e rompetevi {il eggs}. Coprite e cuocete per {time} a fuoco basso, finché l'albume è rappreso.[ Completate con {il topping+herb}.]"
-  tips: "Usate la padella più larga che avete: ammassate, le verdure si lessano invece di dorarsi."
-  serve: "[{?protein+eggs}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
+  tips: ["{!aromatic+spice}Per dare più sapore, unite un po' di {garlic} nell'ultimo minuto di cottura.", "Usate la padella più larga che avete: ammassate, le verdure si lessano invece di dorarsi."]
+  serve: "[{?starchy}Con un'insalata verde.//{?protein+eggs}Con {bread} e un'insalata verde.//Come contorno o come piatto leggero, con {bread}.]"
 pt-PT:
-  title: "Salteado de [{?starchy}{!firm+quick}{veg.sg}//{veg}][ com {pulse+protein}// com {eggs}]"
-  serve: "[{?protein+eggs}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
+  title: "Salteado de {veg}[ com {pulse+protein}// com {eggs}// com {topping}]"
+  serve: "[{?starchy}Com uma salada verde.//{?protein+eggs}Com {bread} e uma salada verde.//Como acompanhamento ou como refeição leve, com {bread}.]"
 es-MX:
-  title: "Salteado de [{!quick}{?starchy}{veg.sg}//{veg}][ con {pulse} y {raw+seared.sg}// con {raw+seared.sg}// con {pulse+protein}// con {eggs.sg}]"
+  title: "Salteado de {veg}[ con {pulse} y {raw+seared.sg}// con {raw+seared.sg}// con {pulse+protein}// con {eggs.sg}// con {topping}]"
   serve: "Con tortillas calientes y salsa."

@@ -54,7 +54,7 @@ en:
   roll: "Fold in the sides, roll up tightly and cut in half on the diagonal."
   tips: "For a packed lunch, let the filling cool first and keep anything juicy in the very middle."
 es:
-  title: "Wraps de {filling.sg} con {veg.sg}"
+  title: "Wraps de {filling.sg} con {veg}"
   fry: "Saltea {el seared+seafood} en una sartén apenas engrasada {time} a fuego medio-alto, hasta que todo esté dorado y bien hecho."
   warm: "Calienta {el tortilla} en una sartén seca unos segundos por lado para que {tortilla=se ablande/ablanden}.[ Unta con {el spread}.]"
   fill: "[Corta {el boiled} en rodajas. ]Reparte {el filling+veg+allium+cheese} por el centro, sin llegar a los bordes. Sazona con {salt+pepper+herb}."
@@ -88,3 +88,5 @@ it:
   fill: "[Affettate {il boiled}. ]Disponete {il filling+veg+allium+cheese} al centro, lasciando liberi i bordi. Condite con {salt+pepper+herb}."
   roll: "Ripiegate i lati, arrotolate ben stretto e dividete a metà in diagonale."
   tips: "Se li portate con voi, fate raffreddare il ripieno e mettete al centro ciò che è più succoso."
+pt-PT:
+  title: "Wraps de {filling.sg} com {veg}"

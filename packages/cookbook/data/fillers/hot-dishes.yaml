@@ -36,6 +36,7 @@ saute-veg:
   broccoli: 350 g, florets, 8 min, as firm
   leek: 300 g, sliced-thin, 8 min, as firm
   asparagus: 300 g, bite-size, 6 min, as firm
+  white-asparagus: 400 g, peeled, bite-size, 10 min, as firm
   green-bean: 250 g, bite-size, 10 min, as firm
   spinach: 250 g, washed, 2 min, as quick
   pea: 200 g, 4 min, as quick
@@ -208,6 +209,7 @@ omelette-veg:
   bell-pepper: 320 g, diced, 8 min, as firm
   zucchini: 440 g, diced, 8 min, as firm
   asparagus: 250 g, bite-size, 7 min, as quick
+  white-asparagus: 300 g, peeled, bite-size, 10 min, as firm
   leek: 250 g, sliced-thin, 8 min, as firm
   broccoli: 280 g, chopped, 7 min, as firm
   kale: 120 g, shredded, 5 min, as firm
@@ -334,7 +336,7 @@ roast-veg:
   mushroom: 900 g, halved, as tender
   tomato: 900 g, halved, as tender
   green-bean: 750 g, trimmed, as tender
-  asparagus: 700 g, trimmed, as tender
+  asparagus: 700 g, trimmed, as brief
 roast-garlic:
   garlic: 3 clove, crushed
 
