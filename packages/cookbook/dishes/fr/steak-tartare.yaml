@@ -5,7 +5,7 @@ serves: 2
 prep: 10
 aka: [steak tartare, tartare de bœuf, filet américain]
 items:
-  beef: beef-fillet or rump-steak 300 g, core, cold
+  beef: beef-fillet 300 g, core, cold
   yolk: egg-yolk 2
   mustard: dijon-mustard 2 tsp, minor
   shallot: 1, chopped-fine
@@ -22,38 +22,38 @@ en:
   cut: "Trim the outside off {the beef} and cut the rest into {4 mm} dice with a clean, sharp knife."
   dress: "Whisk {the yolk+mustard+worcester}, trickle in {the oil}, then add {the shallot+caper+gherkin}."
   mix: "Fold in the meat, season with {salt+pepper}, shape on cold plates and serve at once."
-  tips: "This is eaten raw: buy the meat the same day, and do not serve it to children or anyone pregnant, elderly or frail."
+  tips: "This is eaten raw: buy meat fit for eating raw, on the day, and do not serve it to children or anyone pregnant, elderly or frail."
 es:
   title: "Steak tartar"
   aka: [tartar de ternera]
   cut: "Retira la superficie {del beef} y corta el resto en dados de {4 mm} con un cuchillo limpio y afilado."
   dress: "Bate {el yolk+mustard+worcester}, añade {el oil} en hilo y luego {el shallot+caper+gherkin}."
   mix: "Incorpora la carne, sazona con {salt+pepper}, moldea en platos fríos y sirve al momento."
-  tips: "Se come crudo: compra la carne el mismo día y no lo sirvas a niños, embarazadas ni personas mayores o frágiles."
+  tips: "Se come crudo: compra el mismo día carne apta para ello y no lo sirvas a niños, embarazadas ni personas mayores o frágiles."
 pt:
   title: "Steak tartare"
   aka: [bife tártaro]
   cut: "Apare a superfície {do beef} e corte o resto em cubos de {4 mm} com uma faca limpa e afiada."
   dress: "Bata {o yolk+mustard+worcester}, junte {o oil} em fio e depois {o shallot+caper+gherkin}."
   mix: "Misture a carne, tempere com {salt+pepper}, molde em pratos frios e sirva na hora."
-  tips: "Come-se cru: compre a carne no dia e não sirva a crianças, grávidas, idosos ou pessoas frágeis."
+  tips: "Come-se cru: compre no dia carne própria para isso e não sirva a crianças, grávidas, idosos ou pessoas frágeis."
 fr:
   title: "Steak tartare"
   aka: [tartare]
   cut: "Parez {le beef} sur toutes les faces et taillez en dés de {4 mm} avec un couteau propre et bien affûté."
   dress: "Fouettez {le yolk+mustard+worcester}, versez {le oil} en filet, puis ajoutez {le shallot+caper+gherkin}."
   mix: "Incorporez la viande, assaisonnez {de salt+pepper}, dressez sur des assiettes froides et servez aussitôt."
-  tips: "Il se mange cru : achetez la viande le jour même et évitez-le pour les enfants, les femmes enceintes et les personnes âgées ou fragiles."
+  tips: "Il se mange cru : achetez le jour même une viande à tartare et évitez-le pour les enfants, les femmes enceintes et les personnes âgées ou fragiles."
 de:
   title: "Beefsteak Tatar"
   aka: [Tatar, Rindertatar]
   cut: "{Den beef} rundum parieren und mit einem sauberen, scharfen Messer in Würfel von {4 mm} schneiden."
   dress: "{Den yolk+mustard+worcester} verrühren, {den oil} einlaufen lassen und {den shallot+caper+gherkin} zugeben."
   mix: "Das Fleisch untermischen, mit {salt+pepper} würzen und sofort auf kalten Tellern anrichten."
-  tips: "Tatar ist roh: das Fleisch am selben Tag kaufen und nicht Kindern, Schwangeren, Älteren oder Geschwächten servieren."
+  tips: "Tatar ist roh: zum Rohverzehr geeignetes Fleisch am selben Tag kaufen und nicht Kindern, Schwangeren, Älteren oder Geschwächten servieren."
 it:
   title: "Tartare di manzo"
   cut: "Rifilate {il beef} su ogni lato e tagliate a dadini di {4 mm} con un coltello pulito e affilato."
   dress: "Sbattete {il yolk+mustard+worcester}, versate {il oil} a filo e unite {il shallot+caper+gherkin}."
   mix: "Incorporate la carne, condite con {salt+pepper}, date forma su piatti freddi e servite subito."
-  tips: "Si mangia cruda: comprate la carne in giornata e non servitela a bambini, donne incinte, anziani o persone fragili."
+  tips: "Si mangia cruda: comprate in giornata carne adatta al consumo a crudo e non servitela a bambini, donne incinte, anziani o persone fragili."

@@ -56,3 +56,37 @@ it:
   curd: "Sbattete {il egg+sugar+starch} con {il lemon+zest}. Fate addensare a fuoco medio-basso, mescolando, fino al primo bollore."
   fill: "Filtrate, fate intiepidire e incorporate {il butter} con la frusta. Versate nel guscio, livellate e fate raffreddare."
   tips: "Un minuto di frullatore a immersione rende la crema più setosa."
+variants:
+  meringue:
+    aka: [tarte au citron meringuée]
+    items:
+      whites: egg-white 3, core
+      sweet: sugar 150 g, for-topping
+    steps:
+      { heat-oven: 180C, blind: 15 + 12, curd: "10, during", fill: 15, chill: 3h, whip: 5 + 6, top: 5 }
+    en:
+      title: French lemon meringue tart
+      aka: [lemon meringue tart]
+      whip: "Whisk {the whites+sweet} over simmering water for {time}, until hot and no longer gritty. Beat off the heat for {time2}, until stiff and glossy."
+      top: "Pipe over the tart and brown with a blowtorch, or briefly under a hot grill."
+    es:
+      title: Tarta francesa de limón con merengue
+      whip: "Bate {el whites+sweet} {time} al baño maría, hasta que la mezcla esté caliente y sin granos. Monta {time2} fuera del fuego, hasta que quede firme y brillante."
+      top: "Cubre la tarta con una manga y dora con soplete o un momento bajo el grill."
+    pt:
+      title: Torta francesa de limão com merengue
+      whip: "Mexa {o whites+sweet} em banho-maria por {time}, até aquecer bem e não sentir os grãos. Bata fora do fogo por {time2}, até ficar firme e brilhante."
+      top: "Espalhe por cima, formando picos, e doure com maçarico ou rapidamente sob o grill."
+    pt-PT: { title: Tarte de limão merengada }
+    fr:
+      title: Tarte au citron meringuée
+      whip: "Fouettez {le whites+sweet} {time} au bain-marie, jusqu'à ce que le mélange soit chaud et lisse. Montez {time2} hors du feu en une meringue ferme et brillante."
+      top: "Pochez sur la tarte et dorez au chalumeau, ou un instant sous le gril."
+    de:
+      title: Zitronentarte mit Baiser
+      whip: "{Den whites+sweet} über dem Wasserbad {time} rühren, bis die Masse heiß und glatt ist. Vom Herd nehmen und {time2} steif und glänzend schlagen."
+      top: "Auf die Tarte spritzen und mit dem Brenner oder kurz unter dem Grill bräunen."
+    it:
+      title: Crostata meringata al limone
+      whip: "Mescolate {il whites+sweet} a bagnomaria per {time}, finché il composto è caldo e liscio. Montate {time2} fuori dal fuoco, finché è sodo e lucido."
+      top: "Distribuite a ciuffi sulla crostata e dorate con il cannello o brevemente sotto il grill."

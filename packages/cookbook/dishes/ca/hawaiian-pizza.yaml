@@ -1,0 +1,50 @@
+home: [CA, US, AU, GB, DE, MX, CO]
+family: pizza
+classic: true
+serves: 2
+prep: 3
+aka: [pizza Hawaii]
+items:
+  dough: pizza-dough 350 g, core
+  sauce: passata or tomato-sauce 120 g
+  cheese: mozzarella 150 g, grated
+  ham: 100 g, core, strips
+  pineapple: canned-pineapple or pineapple 120 g, core, diced
+  oregano: 0.5 tsp, optional
+steps: { heat-oven: 240C, top: 6, bake: 10-12 }
+en:
+  title: Hawaiian pizza
+  aka: [ham and pineapple pizza, pineapple pizza]
+  top: "Stretch {the dough} thin on a lined tray and spread with {the sauce}. Pat {the pineapple} dry, then top the base with {the cheese+ham+pineapple+oregano}."
+  bake: "Bake on the lowest shelf for {time}, until the crust is brown and the top bubbles."
+  tips: "Sear the fruit in a dry pan first for a sweeter, crisper pizza."
+es:
+  title: Pizza hawaiana
+  aka: [pizza de jamón y piña, pizza con piña, pizza de ananá]
+  top: "Estira {el dough} en una bandeja con papel y unta con {el sauce}. Seca bien {el pineapple} y cubre la base con {el cheese+ham+pineapple+oregano}."
+  bake: "Hornea {time} en la parte baja, hasta que el borde se dore y la superficie burbujee."
+  tips: "Dora antes la fruta en una sartén: la pizza queda más dulce y crujiente."
+pt:
+  title: Pizza havaiana
+  aka: [pizza de presunto com abacaxi, pizza de ananás]
+  top: "Abra {o dough} em uma assadeira forrada e espalhe {o sauce}. Seque bem {o pineapple} e cubra a base com {o cheese+ham+pineapple+oregano}."
+  bake: "Asse na parte baixa do forno por {time}, até a borda dourar e a cobertura borbulhar."
+  tips: "Doure antes a fruta na frigideira: a pizza fica mais doce e crocante."
+fr:
+  title: Pizza hawaïenne
+  aka: [pizza jambon ananas, pizza à l'ananas]
+  top: "Étalez finement {le dough} sur une plaque chemisée et nappez avec {le sauce}. Épongez {le pineapple}, puis garnissez avec {le cheese+ham+pineapple+oregano}."
+  bake: "Enfournez {time} tout en bas, jusqu'à ce que le bord soit doré et que le dessus bouillonne."
+  tips: "Poêlez d'abord les fruits à sec : la pizza sera plus croustillante."
+de:
+  title: Pizza Hawaii
+  aka: [Hawaiipizza, Ananaspizza]
+  top: "{Den dough} auf einem Blech mit Backpapier dünn ausziehen und mit {dem sauce} bestreichen. {Den pineapple} trocken tupfen und den Boden mit {cheese+ham+pineapple+oregano} belegen."
+  bake: "Auf der untersten Schiene {time} backen, bis der Rand braun ist und der Belag Blasen wirft."
+  tips: "Die Früchte vorher ohne Fett anbraten, dann wird die Pizza knuspriger."
+it:
+  title: Pizza hawaiana
+  aka: [pizza all'ananas]
+  top: "Stendete {il dough} su una teglia foderata e distribuite {il sauce}. Asciugate {il pineapple} e farcite con {il cheese+ham+pineapple+oregano}."
+  bake: "Infornate {time} sul ripiano più basso, finché il bordo è dorato e la superficie sobbolle."
+  tips: "Scottate prima la frutta in padella: la pizza resta più croccante."

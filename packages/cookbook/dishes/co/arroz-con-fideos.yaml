@@ -1,0 +1,49 @@
+home: [CO, PE]
+family: rice
+serves: 4
+prep: 2
+aka: [arroz con fideos, arroz con fideos colombiano]
+items:
+  rice: 250 g, core
+  noodles: vermicelli 60 g, core
+  onion: spring-onion 1, optional, chopped-fine
+  water: 600 ml, hot
+  oil: 2 tbsp
+  salt: 1 tsp
+steps: { toast: 3, boil: 5, steam: 15 }
+en:
+  title: Colombian rice with toasted vermicelli
+  toast: "Break {the noodles} into short pieces and stir in {the oil} over a medium heat for {time}, until nut brown."
+  boil: "Stir in {the rice+onion}, add {the water+salt} and boil uncovered until holes appear on the surface."
+  steam: "Cover and cook over the lowest heat for {time}, until tender, then fluff with a fork."
+  tips: "The strands go from brown to burnt in seconds, so keep stirring."
+es:
+  title: Arroz con fideos colombiano
+  toast: "Parte {el noodles} en trozos cortos y dora en {el oil} {time} a fuego medio, removiendo."
+  boil: "Añade {el rice+onion}, luego {el water+salt}, y hierve sin tapar hasta que se formen huecos en la superficie."
+  steam: "Tapa, cocina {time} a fuego mínimo y suelta con un tenedor."
+  tips: "De dorado a quemado hay segundos: no dejes de remover."
+pt:
+  title: Arroz colombiano com aletria
+  toast: "Quebre {o noodles} em pedaços curtos e doure {no oil} por {time} em fogo médio, mexendo."
+  boil: "Junte {o rice+onion}, depois {o water+salt}, e ferva sem tampa até surgirem furos na superfície."
+  steam: "Tampe, cozinhe em fogo baixo por {time} e solte com um garfo."
+  tips: "Os fios queimam em segundos: não pare de mexer."
+fr:
+  title: Riz colombien aux vermicelles
+  toast: "Brisez {le noodles} et faites brunir {time} dans {le oil} à feu moyen, en remuant."
+  boil: "Ajoutez {le rice+onion}, puis {le water+salt}, et faites bouillir à découvert jusqu'à ce que des trous se forment en surface."
+  steam: "Couvrez, cuisez {time} à tout petit feu et égrenez à la fourchette."
+  tips: "Ils brûlent en quelques secondes : remuez sans cesse."
+de:
+  title: Kolumbianischer Reis mit Fadennudeln
+  toast: "{Den noodles} klein brechen und {im oil} bei mittlerer Hitze {time} unter Rühren braun rösten."
+  boil: "{Den rice+onion} einrühren, {den water+salt} zugeben und offen kochen, bis sich oben Löcher bilden."
+  steam: "Zugedeckt bei kleinster Hitze {time} garen und mit einer Gabel lockern."
+  tips: "Beim Rösten ständig rühren, sonst verbrennt alles in Sekunden."
+it:
+  title: Riso colombiano con capellini
+  toast: "Spezzettate {il noodles} e dorate {nel oil} per {time} a fuoco medio, mescolando."
+  boil: "Unite {il rice+onion}, poi {il water+salt}, e fate bollire scoperto finché in superficie si formano dei buchi."
+  steam: "Coprite, cuocete {time} al minimo e sgranate con la forchetta."
+  tips: "Bruciano in pochi secondi: mescolate sempre."

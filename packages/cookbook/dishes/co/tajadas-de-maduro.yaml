@@ -1,0 +1,41 @@
+home: [CO, VE, PA, EC, PE]
+family: fried
+classic: true
+serves: 4
+prep: 0
+aka: [tajadas de maduro, tajadas, tajadas de plátano maduro, maduros, plátano maduro frito]
+items:
+  plantain: 2, core, very-ripe
+  oil: 120 ml
+steps: { cut: 4, fry: 10 }
+en:
+  title: Tajadas (fried sweet plantain)
+  aka: [fried sweet plantains]
+  cut: "Peel {the plantain} and cut on the slant into long slices, {1 cm} thick."
+  fry: "Heat {the oil} over a medium heat and fry in batches, turning once, until soft and deep golden at the edges. Drain on kitchen paper."
+  tips: "Wait until the skins are mostly black."
+es:
+  title: Tajadas de maduro
+  cut: "Pela {el plantain} y corta al sesgo en tajadas largas de {1 cm}."
+  fry: "Calienta {el oil} a fuego medio y fríelas por tandas, con una vuelta, hasta que estén blandas y con los bordes bien dorados. Escurre sobre papel."
+  tips: "Espera a que la cáscara esté casi negra."
+pt:
+  title: Tajadas colombianas
+  cut: "Descasque {o plantain} e corte na diagonal em fatias compridas de {1 cm}."
+  fry: "Aqueça {o oil} em fogo médio e frite aos poucos, virando uma vez, até amaciar e dourar bem nas bordas. Escorra em papel."
+  tips: "Espere a casca ficar quase preta."
+fr:
+  title: Tajadas (plantains mûrs frits)
+  cut: "Pelez {le plantain} et coupez en biais, en longues tranches de {1 cm}."
+  fry: "Chauffez {le oil} à feu moyen et faites-les frire en plusieurs fois, en les retournant, jusqu'à ce que les bords caramélisent. Égouttez sur du papier."
+  tips: "Attendez que la peau soit presque noire."
+de:
+  title: Tajadas (gebratene reife Kochbananen)
+  cut: "{Den plantain} schälen und schräg in lange, {1 cm} dicke Scheiben schneiden."
+  fry: "{Den oil} auf mittlerer Stufe erhitzen und die Scheiben portionsweise beidseitig weich und goldbraun braten. Auf Küchenpapier abtropfen lassen."
+  tips: "Warten, bis die Schale fast schwarz ist."
+it:
+  title: Tajadas (platano maturo fritto)
+  cut: "Sbucciate {il plantain} e tagliate in sbieco a fette lunghe, spesse {1 cm}."
+  fry: "Scaldate {il oil} a fuoco medio e friggetele poche alla volta, girandole, finché sono morbide e ben dorate ai bordi. Scolate su carta."
+  tips: "Aspettate che la buccia sia quasi nera."

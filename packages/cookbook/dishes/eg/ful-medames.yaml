@@ -1,0 +1,55 @@
+home: [EG, SD, LB, SY, JO]
+family: beans
+classic: true
+serves: 4
+prep: 8
+aka: [ful medames, foul medames, ful mudammas, foul moudammas, ful]
+items:
+  beans: cooked-fava-bean or borlotti-bean or pinto-bean 720 g, core, drained
+  water: 200 ml
+  garlic: 2 clove, crushed
+  cumin: 1.5 tsp, minor
+  lemon: lemon-juice 3 tbsp
+  oil: olive-oil 4 tbsp
+  tomato: 2, optional, diced-small
+  parsley: 2 tbsp, optional, chopped
+  salt: 0.5 tsp
+steps: { simmer: 10, mash: 3 }
+en:
+  title: Ful medames
+  aka: [Egyptian fava beans]
+  simmer: "Simmer {the beans} with {the water+cumin+salt} for {time}, until very soft."
+  mash: "Off the heat, mash roughly with {the garlic+lemon}. Spoon into bowls and top with {the oil+tomato+parsley}."
+  tips: "It thickens as it stands, so keep it loose."
+  serve: "For breakfast, with warm {pitta.sg}."
+es:
+  title: Ful medames
+  simmer: "Cuece {el beans} con {el water+cumin+salt} {time} a fuego suave, hasta ablandar bien."
+  mash: "Fuera del fuego, aplasta a medias con {el garlic+lemon}. Reparte en platos hondos y termina con {el oil+tomato+parsley}."
+  tips: "Espesa al reposar: déjalo jugoso."
+  serve: "En el desayuno, con {pitta.sg}."
+pt:
+  title: Ful medames
+  simmer: "Cozinhe {o beans} com {o water+cumin+salt} em fogo baixo por {time}, até amaciar bem."
+  mash: "Fora do fogo, amasse grosseiramente com {o garlic+lemon}. Distribua em tigelas e finalize com {o oil+tomato+parsley}."
+  tips: "Engrossa ao descansar: deixe bem cremoso."
+  serve: "De manhã, com {pitta.sg}."
+fr:
+  title: Foul medames
+  aka: [foul égyptien]
+  simmer: "Faites mijoter {le beans} {time} avec {le water+cumin+salt}, jusqu'à ce que tout soit fondant."
+  mash: "Hors du feu, écrasez grossièrement avec {le garlic+lemon}. Répartissez dans des bols et terminez avec {le oil+tomato+parsley}."
+  tips: "Il épaissit en reposant : gardez-le souple."
+  serve: "Le matin, avec {du pitta}."
+de:
+  title: Ful medames
+  simmer: "{Den beans} mit {water+cumin+salt} {time} sehr weich köcheln."
+  mash: "Vom Herd nehmen und mit {garlic+lemon} grob zerdrücken. In Schalen füllen und {den oil+tomato+parsley} darübergeben."
+  tips: "Es dickt nach, also eher flüssig lassen."
+  serve: "Zum Frühstück, mit {pitta.sg}."
+it:
+  title: Ful medames
+  simmer: "Fate sobbollire {il beans} con {il water+cumin+salt} per {time}, finché tutto è morbidissimo."
+  mash: "Fuori dal fuoco schiacciate grossolanamente con {il garlic+lemon}. Dividete nelle ciotole e completate con {il oil+tomato+parsley}."
+  tips: "Riposando si addensa: tenetelo morbido."
+  serve: "A colazione, con {pitta.sg}."

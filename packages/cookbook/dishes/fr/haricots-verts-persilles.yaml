@@ -1,0 +1,43 @@
+home: [FR, BE]
+family: vegetables
+serves: 4
+prep: 10
+aka: [haricots verts persillés, haricots verts à l'ail]
+items:
+  beans: green-bean 700 g, core, trimmed
+  garlic: 3 clove, chopped-fine
+  parsley: 3 tbsp, chopped
+  oil: olive-oil or butter 2 tbsp
+  salt: to-taste
+steps: { boil: 10, toss: 4 }
+en:
+  title: Green beans with garlic and parsley
+  boil: "Boil {the beans} uncovered in salted water for {time}, until just tender. Cool in cold water and drain."
+  toss: "Warm {the garlic} in {the oil} without browning. Add {the beans}, toss for {time} over a medium heat and finish with {the parsley+salt}."
+  tips: "Plenty of fast-boiling water keeps the colour bright."
+es:
+  title: "{Beans} con ajo y perejil"
+  boil: "Hierve {el beans} {time} en agua con sal, sin tapar, hasta ablandar. Enfría en agua y escurre."
+  toss: "Calienta {el garlic} en {el oil} sin dorar. Añade {el beans}, saltea {time} a fuego medio y termina con {el parsley+salt}."
+  tips: "Mucha agua y un hervor fuerte conservan el color."
+pt:
+  title: "{Beans} com alho à francesa"
+  boil: "Cozinhe {o beans} em água fervente com sal por {time}, sem tampa, até amaciar. Passe por água fria e escorra."
+  toss: "Aqueça {o garlic} {no oil} sem dourar. Junte {o beans}, salteie por {time} em fogo médio e finalize com {o parsley+salt}."
+  tips: "Muita água e fervura forte conservam a cor."
+fr:
+  title: Haricots verts persillés
+  aka: [haricots verts en persillade]
+  boil: "Cuisez {le beans} {time} à l'eau bouillante salée, à découvert. Rafraîchissez et égouttez."
+  toss: "Faites suer {le garlic} dans {le oil} sans colorer. Ajoutez {le beans}, faites sauter {time} à feu moyen et terminez avec {le parsley+salt}."
+  tips: "Beaucoup d'eau à gros bouillons garde la couleur bien verte."
+de:
+  title: "Grüne {beans} mit Knoblauch und {parsley}"
+  boil: "{Den beans} in Salzwasser offen {time} gar kochen, abschrecken und abtropfen lassen."
+  toss: "{Den garlic} {im oil} farblos andünsten. {Den beans} darin bei mittlerer Hitze {time} schwenken und mit {parsley+salt} würzen."
+  tips: "Viel sprudelndes Wasser erhält die Farbe."
+it:
+  title: Fagiolini aglio e prezzemolo
+  boil: "Lessate {il beans} per {time} in acqua salata, senza coperchio. Raffreddate in acqua e scolate."
+  toss: "Scaldate {il garlic} {nel oil} senza colorire. Unite {il beans}, saltate {time} a fuoco medio e completate con {il parsley+salt}."
+  tips: "Tanta acqua a bollore vivace mantiene il colore."

@@ -1,0 +1,44 @@
+home: [FR, BE]
+family: vegetables
+serves: 4
+prep: 6
+aka: [petits pois à la française]
+items:
+  pea: 600 g, core
+  lettuce: lettuce 150 g, core, shredded
+  onion: spring-onion 4, sliced-thick
+  butter: 30 g
+  sugar: 1 tsp, minor
+  water: 120 ml
+  salt: 0.5 tsp
+steps: { soften: 4, braise: 14 }
+en:
+  title: French peas with lettuce
+  soften: "Soften {the onion} in {the butter} over a low heat for {time}, then stir in {the lettuce} until wilted."
+  braise: "Add {the pea+sugar+salt+water}, cover and simmer for {time}, until tender. Uncover at the end so that the juices reduce to a glaze."
+  tips: "Frozen ones need only half the time."
+es:
+  title: "{Pea} a la francesa"
+  soften: "Rehoga {el onion} en {el butter} {time} a fuego suave, añade {el lettuce} y deja ablandar."
+  braise: "Agrega {el pea+sugar+salt+water}, tapa y cocina {time}, hasta que todo esté tierno. Destapa al final para reducir el jugo."
+  tips: "Con verdura congelada basta la mitad del tiempo."
+pt:
+  title: Ervilhas à francesa
+  soften: "Refogue {o onion} {no butter} por {time} em fogo baixo, junte {o lettuce} e deixe murchar."
+  braise: "Acrescente {o pea+sugar+salt+water}, tampe e cozinhe por {time}, até amaciar. Destampe no fim para reduzir o líquido."
+  tips: "Com as congeladas, basta metade do tempo."
+fr:
+  title: Petits pois à la française
+  soften: "Faites suer {le onion} {time} dans {le butter} à feu doux, puis faites tomber {le lettuce}."
+  braise: "Ajoutez {le pea+sugar+salt+water}, couvrez et laissez étuver {time}. Découvrez à la fin pour réduire le jus."
+  tips: "Surgelés, ils cuisent deux fois plus vite."
+de:
+  title: Erbsen auf französische Art
+  soften: "{Den onion} {im butter} {time} sanft dünsten und {den lettuce} darin zusammenfallen lassen."
+  braise: "{Den pea+sugar+salt+water} zugeben und zugedeckt {time} weich dünsten. Zuletzt den Sud offen einkochen."
+  tips: "Tiefkühlware braucht nur die halbe Zeit."
+it:
+  title: Piselli alla francese
+  soften: "Fate appassire {il onion} {nel butter} per {time} a fuoco dolce, poi unite {il lettuce} e fate afflosciare."
+  braise: "Aggiungete {il pea+sugar+salt+water}, coprite e stufate {time}. Scoprite alla fine per restringere il fondo."
+  tips: "Se sono surgelati basta metà del tempo."

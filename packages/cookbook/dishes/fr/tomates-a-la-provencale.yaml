@@ -1,0 +1,44 @@
+home: [FR]
+family: vegetables
+classic: true
+serves: 4
+prep: 6
+aka: [tomates à la provençale, tomates provençales]
+items:
+  tomato: 6, core, halved
+  garlic: 3 clove, chopped-fine
+  parsley: 3 tbsp, chopped
+  crumbs: breadcrumbs 3 tbsp, optional
+  oil: olive-oil 3 tbsp
+  salt: 0.5 tsp
+steps: { sear: 7, finish: 14 }
+en:
+  title: Provençal tomatoes
+  sear: "Squeeze the seeds from {the tomato}. Fry cut side down in {the oil} over a medium heat for {time}, until browned."
+  finish: "Turn, sprinkle with {the salt+garlic+parsley+crumbs} and baste with the pan juices. Cook gently, half covered, for {time}, until soft and wrinkled."
+  tips: "Out of season, a pinch of sugar helps."
+es:
+  title: "{Tomato.pl} a la provenzal"
+  sear: "Quita las semillas {del tomato} y dora en {el oil} {time} a fuego medio, con el corte hacia abajo."
+  finish: "Da la vuelta, reparte {el salt+garlic+parsley+crumbs} y baña con el jugo de la sartén. Cocina {time} a fuego suave, a medio tapar, hasta que la piel se arrugue."
+  tips: "Fuera de temporada ayuda una pizca de azúcar."
+pt:
+  title: Tomates à provençal
+  sear: "Tire as sementes {do tomato} e doure {no oil} por {time} em fogo médio, com o corte para baixo."
+  finish: "Vire, espalhe {o salt+garlic+parsley+crumbs} e regue com o líquido da frigideira. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a pele enrugar."
+  tips: "Fora da época, uma pitada de açúcar ajuda."
+fr:
+  title: Tomates à la provençale
+  sear: "Épépinez {le tomato} et faites dorer {time} dans {le oil} à feu moyen, côté coupé dessous."
+  finish: "Retournez, répartissez {le salt+garlic+parsley+crumbs} et arrosez du jus de la poêle. Laissez confire {time} à feu doux, à demi couvert."
+  tips: "Hors saison, ajoutez une pincée de sucre."
+de:
+  title: "{Tomato.pl} auf provenzalische Art"
+  sear: "{Den tomato} entkernen und auf der Schnittfläche {im oil} bei mittlerer Hitze {time} bräunen."
+  finish: "Wenden, mit {salt+garlic+parsley+crumbs} bestreuen und mit dem Bratsaft beträufeln. Halb zugedeckt {time} sanft weich schmoren."
+  tips: "Außerhalb der Saison hilft eine Prise Zucker."
+it:
+  title: Pomodori alla provenzale
+  sear: "Private {il tomato} dei semi e rosolate {nel oil} per {time} a fuoco medio, con il taglio in basso."
+  finish: "Girate, distribuite {il salt+garlic+parsley+crumbs} e irrorate con il fondo. Cuocete {time} a fuoco dolce, semicoperto, finché la buccia raggrinzisce."
+  tips: "Fuori stagione aiuta un pizzico di zucchero."

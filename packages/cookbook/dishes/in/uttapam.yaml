@@ -1,0 +1,59 @@
+home: [IN]
+family: pancake
+serves: 4
+least: 2
+prep: 10
+aka: [uttapam, uthappam, uttappa, onion uttapam]
+items:
+  rice: parboiled-rice or rice 250 g, core
+  dal: urad-dal 80 g, core
+  water: 300 ml
+  salt: 1 tsp
+  onion: 1, chopped-fine
+  tomato: 2, diced-small
+  chilli: green-chilli 1, optional, chopped-fine
+  cilantro: 2 tbsp, optional, chopped
+  oil: 3 tbsp
+steps: { steep: 5h, grind: 10 + 10h, spread: 12, turn: 8 }
+en:
+  title: Uttapam
+  steep: "Rinse {the rice+dal} and soak in plenty of water for {time}. Drain."
+  grind: "Blend with {the water+salt} to a thick, smooth batter. Cover and leave somewhere warm for {time2}, until risen and bubbly."
+  spread: "Grease a pan with a little of {the oil} and spread a ladleful {1 cm} thick. Press in some of {the onion+tomato+chilli+cilantro} and cook over a medium heat until golden underneath."
+  turn: "Drizzle with more oil, turn and cook until the topping browns and the middle is set. Repeat with the rest."
+  tips: "Leftover dosa batter, a little sour, is ideal."
+es:
+  title: Uttapam
+  steep: "Lava {el rice+dal} y deja en remojo {time} en abundante agua. Escurre."
+  grind: "Tritura con {el water+salt} hasta tener una masa espesa y lisa. Tapa y deja fermentar {time2} en un lugar templado, hasta que suba y burbujee."
+  spread: "Engrasa una sartén con un poco {del oil} y extiende un cucharón a {1 cm} de grosor. Reparte encima parte {del onion+tomato+chilli+cilantro}, presiona y dora la base a fuego medio."
+  turn: "Rocía con más aceite, da la vuelta y cocina hasta que se dore y cuaje el centro. Repite con el resto."
+  tips: "La masa de dosa que sobra, algo ácida, es ideal."
+pt:
+  title: Uttapam
+  steep: "Lave {o rice+dal} e deixe de molho em bastante água por {time}. Escorra."
+  grind: "Bata com {o water+salt} até obter uma massa grossa e lisa. Cubra e deixe fermentar em lugar morno por {time2}, até crescer e formar bolhas."
+  spread: "Unte uma frigideira com um pouco {do oil} e espalhe uma concha com {1 cm} de altura. Cubra com parte {do onion+tomato+chilli+cilantro}, aperte e doure a base em fogo médio."
+  turn: "Regue com mais um fio, vire e deixe dourar e firmar no centro. Repita com o resto."
+  tips: "A sobra de massa de dosa, já um pouco ácida, é ideal."
+fr:
+  title: Uttapam
+  steep: "Rincez {le rice+dal} et laissez tremper {time} à grande eau. Égouttez."
+  grind: "Mixez avec {le water+salt} en une pâte épaisse et lisse. Couvrez et laissez fermenter {time2} au chaud, jusqu'à ce qu'elle gonfle et bulle."
+  spread: "Graissez une poêle avec un peu {de oil} et étalez une louche sur {1 cm}. Parsemez d'une partie {du onion+tomato+chilli+cilantro}, appuyez et faites dorer le dessous à feu moyen."
+  turn: "Arrosez d'un filet d'huile, retournez et laissez dorer jusqu'à ce que le centre soit pris. Recommencez avec le reste."
+  tips: "Un reste de pâte à dosa, un peu acide, est idéal."
+de:
+  title: Uttapam
+  steep: "{Den rice+dal} waschen, {time} in reichlich Wasser einweichen und abgießen."
+  grind: "Mit {dem water+salt} zu einem dicken, glatten Teig mixen. Zugedeckt {time2} warm stellen, bis er aufgeht und Blasen wirft."
+  spread: "Eine Pfanne mit etwas {oil} fetten und eine Kelle Teig {1 cm} dick verstreichen. Etwas {onion+tomato+chilli+cilantro} hineindrücken und die Unterseite bei mittlerer Hitze goldbraun backen."
+  turn: "Mit Öl beträufeln, wenden und backen, bis der Belag bräunt und die Mitte fest ist. Mit dem Rest ebenso verfahren."
+  tips: "Übriger, leicht säuerlicher Dosa-Teig ist ideal."
+it:
+  title: Uttapam
+  steep: "Sciacquate {il rice+dal} e lasciate in ammollo {time} in molta acqua. Scolate."
+  grind: "Frullate con {il water+salt} fino a una pastella densa e liscia. Coprite e fate fermentare {time2} al caldo, finché è gonfia e piena di bolle."
+  spread: "Ungete una padella con un po' {del oil} e stendete un mestolo a {1 cm}. Cospargete con parte {del onion+tomato+chilli+cilantro}, premete e dorate la base a fuoco medio."
+  turn: "Irrorate con un filo d'olio, girate e cuocete finché è dorato e sodo al centro. Ripetete con il resto."
+  tips: "La pastella per dosa avanzata, un po' acidula, è ideale."

@@ -1,0 +1,57 @@
+home: [MX]
+family: flatbread
+classic: true
+serves: 4
+prep: 3
+aka: [gorditas, gorditas de maíz, gorditas de frijol]
+items:
+  masa: masa-harina 300 g, core
+  water: 400 ml, lukewarm
+  salt: 0.5 tsp
+  beans: refried-beans 350 g
+  cheese: fresh-cheese 120 g, optional, crumbled
+  salsa: salsa-verde or salsa 120 g
+steps: { dough: 5, shape: 5, cook: 12, fill: 4 }
+en:
+  title: Gorditas
+  dough: "Knead {the masa+salt} with {the water} to a soft dough that does not crack when pressed."
+  shape: "Make two balls per person and pat them out {8 mm} thick."
+  cook: "Cook in a wide dry pan over a medium heat for {time}, turning a few times, until speckled and slightly puffed. Meanwhile heat {the beans}."
+  fill: "Slit each one halfway round while hot, and fill with {the beans+cheese+salsa}."
+  tips: "Keep them wrapped in a cloth, so that they open without breaking."
+es:
+  title: Gorditas
+  aka: [gorditas de masa, gorditas rellenas]
+  dough: "Amasa {el masa+salt} con {el water} hasta tener una masa suave que no se agriete al apretarla."
+  shape: "Haz dos bolas por persona y aplánalas a {8 mm} de grosor."
+  cook: "Cuécelas {time} en un comal a fuego medio, con varias vueltas, hasta que tengan manchitas y se inflen un poco. Mientras, calienta {el beans}."
+  fill: "Ábrelas por un costado aún calientes y rellénalas con {el beans+cheese+salsa}."
+  tips: "Guárdalas envueltas en un paño para que se abran sin romperse."
+pt:
+  title: Gorditas mexicanas
+  dough: "Amasse {o masa+salt} com {o water} até obter uma massa macia, que não rache ao apertar."
+  shape: "Faça duas bolas por pessoa e achate-as com {8 mm} de espessura."
+  cook: "Asse em uma chapa seca em fogo médio por {time}, virando algumas vezes, até ganharem pintas e estufarem um pouco. Enquanto isso, aqueça {o beans}."
+  fill: "Abra-as de lado ainda quentes e recheie com {o beans+cheese+salsa}."
+  tips: "Guarde-as em um pano para abrirem sem quebrar."
+fr:
+  title: Gorditas mexicaines
+  dough: "Pétrissez {le masa+salt} avec {le water} en une pâte souple, qui ne se fend pas sous le doigt."
+  shape: "Formez deux boules par personne et aplatissez-les sur {8 mm}."
+  cook: "Faites-les cuire {time} à sec dans une grande poêle à feu moyen, en les retournant, jusqu'à ce qu'elles soient tachetées et un peu gonflées. Réchauffez {le beans}."
+  fill: "Fendez-les encore chaudes sur le côté et garnissez-les avec {le beans+cheese+salsa}."
+  tips: "Gardez-les dans un torchon : elles s'ouvriront sans casser."
+de:
+  title: Mexikanische Gorditas
+  dough: "{Den masa+salt} mit {dem water} zu einem weichen Teig kneten, der beim Drücken nicht reißt."
+  shape: "Pro Person zwei Kugeln formen und {8 mm} dick flach drücken."
+  cook: "In einer großen Pfanne ohne Fett bei mittlerer Hitze {time} backen und mehrmals wenden, bis sie Flecken bekommen und leicht aufgehen. Inzwischen {den beans} erhitzen."
+  fill: "Noch heiß seitlich aufschneiden und mit {beans+cheese+salsa} füllen."
+  tips: "In ein Tuch gewickelt lassen sie sich öffnen, ohne zu brechen."
+it:
+  title: Gorditas messicane
+  dough: "Impastate {il masa+salt} con {il water} fino a un impasto morbido, che premuto non si crepa."
+  shape: "Formate due palline a testa e appiattitele a {8 mm}."
+  cook: "Cuocetele {time} in una padella larga a secco, a fuoco medio, girandole più volte, finché sono macchiate e un po' gonfie. Intanto scaldate {il beans}."
+  fill: "Apritele di lato ancora calde e farcitele con {il beans+cheese+salsa}."
+  tips: "Tenetele in un canovaccio: si apriranno senza rompersi."

@@ -1,0 +1,53 @@
+home: [PE, CL, EC]
+family: ceviche
+classic: true
+serves: 4
+prep: 12
+aka: [leche de tigre]
+items:
+  fish: white-fish 300 g, core, diced-small
+  lime: lime-juice 180 ml, core
+  stock: fish-stock 150 ml, cold
+  celery: 0.5 stalk, chopped
+  garlic: 1 clove
+  ginger: 5 g, minor
+  onion: red-onion 0.5, chopped-fine
+  chilli: aji-limo or red-chilli 1, seeded-chopped
+  cilantro: 2 tbsp, chopped
+  salt: 1 tsp
+steps: { blend: 3, mix: 5 }
+en:
+  title: Leche de tigre
+  aka: [tiger's milk]
+  blend: "Blend a quarter of {the fish} briefly with {the lime+stock+celery+garlic+ginger+salt}, and strain."
+  mix: "Stir in the rest of {the fish}, then {the onion+chilli+cilantro}. Chill for {time} and serve in glasses, with spoons."
+  tips: "The fish stays raw: buy it fit for eating raw and previously frozen."
+es:
+  title: Leche de tigre
+  blend: "Tritura unos segundos la cuarta parte {del fish} con {el lime+stock+celery+garlic+ginger+salt} y cuela."
+  mix: "Añade el resto {del fish} y luego {el onion+chilli+cilantro}. Enfría {time} y sirve en copas, con cuchara."
+  tips: "El pescado queda crudo: cómpralo apto para comer así y previamente congelado."
+pt:
+  title: Leche de tigre
+  aka: [leite de tigre]
+  blend: "Bata rapidamente um quarto {do fish} com {o lime+stock+celery+garlic+ginger+salt} e coe."
+  mix: "Junte o resto {do fish} e depois {o onion+chilli+cilantro}. Leve à geladeira por {time} e sirva em copos, com colher."
+  tips: "O peixe fica cru: compre-o próprio para isso e previamente congelado."
+fr:
+  title: Leche de tigre
+  aka: [lait de tigre]
+  blend: "Mixez brièvement un quart {du fish} avec {le lime+stock+celery+garlic+ginger+salt}, puis filtrez."
+  mix: "Ajoutez le reste {du fish}, puis {le onion+chilli+cilantro}. Laissez {time} au frais et servez en verres, avec une cuillère."
+  tips: "Le poisson reste cru : achetez-le prévu pour cela et préalablement congelé."
+de:
+  title: Leche de tigre
+  aka: [Tigermilch]
+  blend: "Ein Viertel {vom fish} mit {lime+stock+celery+garlic+ginger+salt} kurz pürieren und durch ein Sieb gießen."
+  mix: "Den Rest {vom fish} einrühren, dann {den onion+chilli+cilantro}. {time} kühlen und in Gläsern mit Löffeln servieren."
+  tips: "Der Fisch bleibt roh: nur dafür geeignete, zuvor tiefgefrorene Ware kaufen."
+it:
+  title: Leche de tigre
+  aka: [latte di tigre]
+  blend: "Frullate brevemente un quarto {del fish} con {il lime+stock+celery+garlic+ginger+salt} e filtrate."
+  mix: "Unite il resto {del fish}, poi {il onion+chilli+cilantro}. Tenete in frigo {time} e servite nei bicchieri, con il cucchiaio."
+  tips: "Il pesce resta crudo: compratelo abbattuto e adatto al consumo a crudo."

@@ -1,0 +1,45 @@
+home: [PE, BO]
+family: drink
+classic: true
+serves: 4
+prep: 5
+aka: [quinua con manzana, quinua carretillera]
+items:
+  quinoa: 100 g, core, rinsed
+  apple: 2, core, peeled-diced
+  cinnamon: cinnamon-stick 1, minor
+  clove: 2, optional
+  sugar: or panela 50 g
+  starch: potato-starch or cornstarch 1 tbsp, optional
+  water: 1200 ml
+steps: { simmer: 20, finish: 3 }
+en:
+  title: Peruvian quinoa and apple drink
+  simmer: "Simmer {the quinoa+apple+cinnamon+clove} in {the water} for {time}, until the grains burst."
+  finish: "Remove the spices and stir in {the sugar}.[ Mix {the starch} with a little cold water, add and boil until slightly thick.] Serve hot, in glasses."
+  tips: "Rinse the grains until they stop foaming, or they taste bitter."
+es:
+  title: Quinua con manzana
+  simmer: "Hierve {el quinoa+apple+cinnamon+clove} en {el water} {time} a fuego suave, hasta que el grano reviente."
+  finish: "Retira las especias y endulza con {el sugar}.[ Disuelve {el starch} en un poco de agua fría, añade y hierve hasta que tome cuerpo.] Sirve caliente, en vasos."
+  tips: "Lava el grano hasta que no haga espuma, o amargará."
+pt:
+  title: Bebida peruana de quinoa e maçã
+  simmer: "Cozinhe {o quinoa+apple+cinnamon+clove} {no water} por {time} em fogo baixo, até os grãos abrirem."
+  finish: "Retire as especiarias e adoce com {o sugar}.[ Dissolva {o starch} em um pouco de água fria, junte e ferva até encorpar.] Sirva quente, em copos."
+  tips: "Lave os grãos até não fazerem espuma, ou ficam amargos."
+fr:
+  title: Boisson péruvienne au quinoa et à la pomme
+  simmer: "Faites frémir {le quinoa+apple+cinnamon+clove} {time} dans {le water}, jusqu'à ce que les grains éclatent."
+  finish: "Retirez les épices et ajoutez {le sugar}.[ Délayez {le starch} dans un peu d'eau froide, versez et faites épaissir légèrement.] Servez chaud, dans des verres."
+  tips: "Rincez les grains jusqu'à ce qu'ils ne moussent plus, sinon ils sont amers."
+de:
+  title: Peruanisches Quinoa-Apfel-Getränk
+  simmer: "{Den quinoa+apple+cinnamon+clove} {im water} {time} köcheln, bis die Körner aufplatzen."
+  finish: "Die Gewürze entfernen und {den sugar} einrühren.[ {Den starch} kalt anrühren, zugeben und kurz aufkochen.] Heiß in Gläsern servieren."
+  tips: "Die Körner spülen, bis nichts mehr schäumt, sonst schmecken sie bitter."
+it:
+  title: Bevanda peruviana di quinoa e mela
+  simmer: "Fate sobbollire {il quinoa+apple+cinnamon+clove} {nel water} per {time}, finché i chicchi si aprono."
+  finish: "Togliete le spezie e unite {il sugar}.[ Stemperate {il starch} in poca acqua fredda, versate e fate addensare appena.] Servite calda, nei bicchieri."
+  tips: "Sciacquate i chicchi finché non fanno più schiuma, o saranno amari."

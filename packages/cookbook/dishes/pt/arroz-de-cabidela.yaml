@@ -1,0 +1,64 @@
+home: [PT, AO]
+family: rice
+classic: true
+serves: 4
+least: 2
+difficulty: medium
+prep: 10
+aka: [arroz de cabidela, cabidela, arroz pica no chão]
+items:
+  chicken: chicken-pieces 1000 g, core
+  rice: short-grain-rice or rice 300 g, core
+  blood: chicken-blood 120 ml, core
+  vinegar: red-wine-vinegar 3 tbsp
+  onion: 1, chopped-fine
+  garlic: 3 clove, chopped
+  bay: bay-leaf 1 leaf, minor
+  wine: white-wine 100 ml, optional
+  water: 1100 ml, hot
+  oil: olive-oil 3 tbsp
+  salt: 1.5 tsp
+steps: { brown: 5 + 8, stew: 30, grains: 14, finish: 4 }
+en:
+  title: Arroz de cabidela (chicken and blood rice)
+  brown: "Stir {the vinegar} into {the blood} and keep chilled. Soften {the onion+garlic+bay} in {the oil} for {time}, then brown {the chicken} for {time2}."
+  stew: "Add {the wine+water+salt}, cover and simmer for {time}, until the meat is cooked through."
+  grains: "Add {the rice} and simmer for {time}, until nearly tender and still soupy."
+  finish: "Stir in the chilled mixture and boil gently for {time}, until the sauce is dark brown all through. Serve at once."
+  tips: "Order the blood from a butcher. If it comes already soured, add vinegar only to taste."
+es:
+  title: Arroz de cabidela
+  brown: "Mezcla {el blood} con {el vinegar} y guarda en frío. Sofríe {el onion+garlic+bay} en {el oil} {time} y dora {el chicken} {time2}."
+  stew: "Añade {el wine+water+salt}, tapa y guisa {time}, hasta que la carne esté bien cocida."
+  grains: "Agrega {el rice} y cuece {time}, hasta que esté casi tierno y aún caldoso."
+  finish: "Incorpora la mezcla reservada y hierve suavemente {time}, removiendo, hasta que toda la salsa se oscurezca. Sirve enseguida."
+  tips: "Encarga la sangre en la carnicería. Si ya viene avinagrada, añade vinagre solo al gusto."
+pt:
+  title: Arroz de cabidela
+  aka: [cabidela de galinha, arroz de frango ao molho pardo]
+  brown: "Misture {o blood} com {o vinegar} e guarde no frio. Refogue {o onion+garlic+bay} {no oil} por {time} e doure {o chicken} por {time2}."
+  stew: "Junte {o wine+water+salt}, tampe e cozinhe por {time}, até a carne ficar bem cozida."
+  grains: "Acrescente {o rice} e cozinhe por {time}, até ficar quase no ponto e ainda com bastante caldo."
+  finish: "Junte a mistura reservada e ferva por {time}, mexendo, até o molho escurecer por igual. Sirva logo."
+  tips: "Encomende o sangue com antecedência. Se já vier avinagrado, junte vinagre só a gosto."
+fr:
+  title: Arroz de cabidela (riz au poulet et au sang)
+  brown: "Mélangez {le blood} avec {le vinegar} et gardez au frais. Faites fondre {le onion+garlic+bay} {time} dans {le oil}, puis dorez {le chicken} {time2}."
+  stew: "Ajoutez {le wine+water+salt}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur."
+  grains: "Versez {le rice} et cuisez {time} : il doit rester un peu ferme et baigner dans le jus."
+  finish: "Incorporez le mélange réservé et laissez bouillonner {time} en remuant, jusqu'à ce que toute la sauce brunisse. Servez aussitôt."
+  tips: "Commandez le sang au volailler. S'il est déjà vinaigré, n'ajoutez du vinaigre qu'au goût."
+de:
+  title: Arroz de cabidela (Hühnerreis mit Blut)
+  brown: "{Den blood} mit {dem vinegar} verrühren und kalt stellen. {Den onion+garlic+bay} {im oil} {time} dünsten, dann {den chicken} {time2} anbraten."
+  stew: "{Den wine+water+salt} zugeben und zugedeckt {time} köcheln, bis das Fleisch durchgegart ist."
+  grains: "{Den rice} zugeben und {time} köcheln, bis er fast gar und noch suppig ist."
+  finish: "Die gekühlte Mischung einrühren und {time} sanft kochen, bis die Sauce durchgehend dunkelbraun ist. Sofort servieren."
+  tips: "Das Blut beim Metzger vorbestellen. Ist es schon gesäuert, Essig nur nach Geschmack zugeben."
+it:
+  title: Arroz de cabidela (riso con pollo e sangue)
+  brown: "Mescolate {il blood} con {il vinegar} e tenete in frigo. Fate appassire {il onion+garlic+bay} {nel oil} per {time} e rosolate {il chicken} per {time2}."
+  stew: "Unite {il wine+water+salt}, coprite e stufate {time}, finché la carne è ben cotta."
+  grains: "Versate {il rice} e cuocete {time}, finché è quasi pronto e ancora brodoso."
+  finish: "Incorporate il composto tenuto da parte e fate bollire piano {time}, finché tutto il sugo è bruno. Servite subito."
+  tips: "Ordinate il sangue al macellaio. Se è già acidulato, aggiungete aceto solo a piacere."

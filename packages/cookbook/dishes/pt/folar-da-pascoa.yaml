@@ -1,0 +1,57 @@
+home: [PT]
+family: sweet-bread
+classic: true
+serves: 8
+least: 8
+difficulty: medium
+prep: 5
+aka: [folar da Páscoa, folar de Páscoa, folar, folar doce]
+items:
+  flour: 500 g, core
+  yeast: 7 g, core
+  milk: 150 ml, lukewarm
+  sugar: 120 g
+  butter: 80 g, softened
+  egg: 3, core, beaten
+  aniseed: 1 tsp, minor, ground
+  cinnamon: 1 tsp, minor
+  salt: 0.5 tsp
+  whole: egg 2, hard-boiled
+steps: { knead: 15, rise: 2h, shape: 10 + 45, heat-oven: "180C, during", bake: 35 }
+en:
+  title: Folar (Portuguese Easter bread)
+  aka: [Portuguese Easter bread]
+  knead: "Keep back a spoonful of {the egg} for the glaze. Knead the rest with {the flour+yeast+milk+sugar+aniseed+cinnamon+salt}, then work in {the butter}, for {time} in all, until elastic."
+  shape: "Set a piece of dough aside and shape the rest into a round on a lined tray. Press in {the whole}, boiled and still in the shell, and cross with strips of the spare dough. Leave to rise for {time2}."
+  bake: "Brush with the glaze and bake for {time}, until deep brown and hollow-sounding."
+  tips: "A rich dough rises slowly, so go by its size."
+es:
+  title: Folar (pan de Pascua portugués)
+  knead: "Reserva una cucharada {del egg} para pintar. Amasa el resto con {el flour+yeast+milk+sugar+aniseed+cinnamon+salt} e integra {el butter}, {time} en total, hasta tener una masa elástica."
+  shape: "Aparta un trozo de masa y forma una bola con el resto en una bandeja con papel. Hunde {el whole}, ya {whole=cocido} y con cáscara, y sujeta con tiras de masa en cruz. Deja crecer {time2}."
+  bake: "Pinta y hornea {time}, hasta que esté bien dorado y suene hueco."
+  tips: "Las masas dulces crecen despacio: guíate por el volumen."
+pt:
+  title: Folar da Páscoa
+  knead: "Reserve uma colher {do egg} para pincelar. Amasse o resto com {o flour+yeast+milk+sugar+aniseed+cinnamon+salt} e incorpore {o butter}, por {time} ao todo, até a massa ficar elástica."
+  shape: "Separe um pedaço de massa e molde o resto em bola, em uma assadeira forrada. Afunde {o whole}, já {whole=cozido} e com casca, e prenda com tiras de massa em cruz. Deixe crescer por {time2}."
+  bake: "Pincele e asse por {time}, até ficar bem dourado e soar oco."
+  tips: "A massa doce cresce devagar: guie-se pelo volume."
+fr:
+  title: Folar (brioche de Pâques portugaise)
+  knead: "Gardez une cuillerée {du egg} pour la dorure. Pétrissez le reste avec {le flour+yeast+milk+sugar+aniseed+cinnamon+salt}, puis incorporez {le butter}, {time} en tout, jusqu'à obtenir une pâte élastique."
+  shape: "Réservez un morceau de pâte et boulez le reste sur une plaque chemisée. Enfoncez-y {le whole} {whole=dur}, en coquille, et croisez dessus des bandes de pâte. Laissez lever {time2}."
+  bake: "Dorez et enfournez {time}, jusqu'à ce que le folar soit bien brun et sonne creux."
+  tips: "Une pâte riche lève lentement : fiez-vous à son volume."
+de:
+  title: Folar (portugiesisches Osterbrot)
+  knead: "{Den egg} bis auf einen Löffel zum Bestreichen mit {flour+yeast+milk+sugar+aniseed+cinnamon+salt} verkneten. {Den butter} einarbeiten und insgesamt {time} elastisch kneten."
+  shape: "Ein Stück Teig abnehmen und den Rest auf Backpapier rund formen. {Den whole} hart gekocht und mit Schale hineindrücken und über Kreuz mit Teigstreifen belegen. {time2} gehen lassen."
+  bake: "Bestreichen und {time} backen, bis der Laib kräftig braun ist und hohl klingt."
+  tips: "Schwerer Teig geht langsam, deshalb auf das Volumen achten."
+it:
+  title: Folar (pane di Pasqua portoghese)
+  knead: "Tenete un cucchiaio {del egg} per spennellare. Impastate il resto con {il flour+yeast+milk+sugar+aniseed+cinnamon+salt} e incorporate {il butter}, per {time} in tutto, finché l'impasto è elastico."
+  shape: "Mettete da parte un pezzo d'impasto e formate una pagnotta su una teglia foderata. Affondatevi {il whole} {whole=sodo}, con il guscio, e fermate con strisce d'impasto a croce. Fate lievitare {time2}."
+  bake: "Spennellate e infornate per {time}, finché è ben dorato e suona vuoto."
+  tips: "Un impasto ricco lievita piano: regolatevi sul volume."
