@@ -15,26 +15,26 @@ items:
 steps: { simmer: 90, heat-oven: 220C, brown: 10, top: 10 }
 en:
   title: "Matambre a la pizza"
-  simmer: "Put {the beef} in a wide pan with {the milk+salt} and water to cover. Simmer gently for {time}, until a fork slides in."
+  simmer: "Put {the beef} in a wide pan with {the milk+salt}, adding water to cover. Simmer gently for {time}, until a fork slides in."
   brown: "Drain, pat dry and roast fat side up for {time}."
   top: "Turn, spread with {the sauce} and top with {the cheese+oregano+olive}. Bake for {time}, until bubbling."
   tips: "Slice across the grain."
 es:
   title: "Matambre a la pizza"
-  simmer: "Pon {el beef} en una olla ancha con {el milk+salt} y agua hasta cubrir. Cocina {time} a fuego suave, hasta que el tenedor entre fácil."
+  simmer: "Pon {el beef} en una olla ancha con {el milk+salt} y añade agua hasta cubrir. Cocina {time} a fuego suave, hasta que el tenedor entre fácil."
   brown: "Escurre, seca y hornea {time} con la grasa hacia arriba."
   top: "Gira la carne, unta con {el sauce} y cubre con {el cheese+oregano+olive}. Hornea {time}, hasta que burbujee."
   tips: "Pide al carnicero el corte fino que cubre el costillar, el matambre, y córtalo a contrafibra."
 pt:
   title: "Matambre a la pizza"
   aka: [matambre à pizzaiolo]
-  simmer: "Ponha {o beef} em uma panela larga com {o milk+salt} e água até cobrir. Cozinhe em fogo baixo por {time}, até o garfo entrar fácil."
+  simmer: "Ponha {o beef} em uma panela larga com {o milk+salt} e junte água até cobrir. Cozinhe em fogo baixo por {time}, até o garfo entrar fácil."
   brown: "Escorra, seque e asse por {time} com a gordura para cima."
   top: "Vire, espalhe {o sauce} e cubra com {o cheese+oregano+olive}. Asse por {time}, até borbulhar."
   tips: "Fatie contra as fibras."
 fr:
   title: "Matambre a la pizza"
-  simmer: "Mettez {le beef} dans une large cocotte avec {le milk+salt} et de l'eau à hauteur. Laissez frémir {time}, jusqu'à ce que la viande soit tendre."
+  simmer: "Mettez {le beef} dans une large cocotte avec {le milk+salt}, puis versez de l'eau à hauteur. Laissez frémir {time}, jusqu'à ce que la viande soit tendre."
   brown: "Égouttez, épongez et enfournez {time}, côté gras dessus."
   top: "Retournez, étalez {le sauce} et ajoutez {le cheese+oregano+olive}. Faites gratiner {time}."
   tips: "Tranchez en travers des fibres."
@@ -46,7 +46,7 @@ de:
   tips: "Quer zur Faser aufschneiden."
 it:
   title: "Matambre a la pizza"
-  simmer: "Mettete {il beef} in una pentola larga con {il milk+salt} e acqua a coprire. Fate sobbollire {time}, finché la carne è tenera."
+  simmer: "Mettete {il beef} in una pentola larga con {il milk+salt}, poi aggiungete acqua a coprire. Fate sobbollire {time}, finché la carne è tenera."
   brown: "Scolate, asciugate e infornate per {time} con il grasso in alto."
   top: "Girate, spalmate {il sauce} e coprite con {cheese+oregano+olive}. Gratinate per {time}."
   tips: "Tagliate contro fibra."

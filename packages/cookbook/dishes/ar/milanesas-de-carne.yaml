@@ -56,3 +56,46 @@ it:
   fry: "Scaldate {il oil} in due padelle a fuoco medio-alto e friggete {time}, girando una volta, fino a doratura. Scolate su carta."
   tips: "Incidete i bordi perché non si arriccino."
   serve: "Con {lemon.sg} e {mashed-potato}."
+variants:
+  vegetarian:
+    aka: [milanesas de berenjena]
+    drop: [beef]
+    items:
+      eggplant: 2, core, sliced
+    steps: { sweat: 10, dip: 6, sizzle: 8 }
+    en:
+      title: "{Eggplant.sg} milanesas"
+      sweat: "Sprinkle {the eggplant} with {the salt}, leave for {time} and pat dry."
+      dip: "Beat {the egg} with {the garlic+parsley}. Dip each slice and press into {the crumbs}."
+      sizzle: "Fry in {the oil} over a medium heat for {time}, turning once, until golden and soft inside."
+      tips: "Keep the slices thin, so that they soften in time."
+    es:
+      title: "Milanesas de berenjena"
+      sweat: "Espolvorea {el eggplant} con {el salt}, deja {time} y seca."
+      dip: "Bate {el egg} con {el garlic+parsley}. Moja cada rodaja y pásala por {el crumbs}, apretando."
+      sizzle: "Fríe en {el oil} {time} a fuego medio, con una vuelta, hasta que estén doradas y tiernas."
+      tips: "Corta las rodajas finas para que se ablanden a tiempo."
+    pt:
+      title: "Milanesas argentinas de {eggplant.sg}"
+      sweat: "Polvilhe {o eggplant} com {o salt}, deixe por {time} e seque."
+      dip: "Bata {o egg} com {o garlic+parsley}. Mergulhe cada fatia e passe {no crumbs}, apertando."
+      sizzle: "Frite {no oil} em fogo médio por {time}, virando uma vez, até dourar e amaciar."
+      tips: "Corte fatias finas, para amaciarem a tempo."
+    fr:
+      title: "Milanesas d'aubergine"
+      sweat: "Faites dégorger {le eggplant} {time} avec {le salt}, puis épongez."
+      dip: "Battez {le egg} avec {le garlic+parsley}. Trempez-y chaque tranche et pressez-la dans {le crumbs}."
+      sizzle: "Faites dorer {time} dans {le oil} à feu moyen, en retournant une fois, jusqu'à ce que le cœur soit fondant."
+      tips: "Taillez des tranches fines pour qu'elles cuisent à temps."
+    de:
+      title: "Milanesas aus {eggplant.pl}"
+      sweat: "{Den eggplant} mit {dem salt} bestreuen, {time} ziehen lassen und trocken tupfen."
+      dip: "{Den egg} mit {garlic+parsley} verquirlen. Jede Scheibe durchziehen und in {dem crumbs} wenden."
+      sizzle: "{Im oil} bei mittlerer Hitze {time} goldbraun und weich braten, einmal wenden."
+      tips: "Dünn schneiden, damit die Scheiben rechtzeitig weich werden."
+    it:
+      title: "Milanesas di melanzane"
+      sweat: "Cospargete {il eggplant} con {il salt}, lasciate {time} e asciugate."
+      dip: "Sbattete {il egg} con {il garlic+parsley}. Immergete ogni fetta e premetela {nel crumbs}."
+      sizzle: "Friggete {nel oil} per {time} a fuoco medio, girando una volta, finché sono dorate e tenere."
+      tips: "Tagliate fette sottili, perché cuociano in tempo."

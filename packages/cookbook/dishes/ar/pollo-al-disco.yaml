@@ -10,7 +10,7 @@ items:
   red-pepper: 2, strips
   carrot: 2, rounds
   garlic: 3 clove, minor, chopped
-  wine: white-wine or beer 400 ml, core
+  wine: white-wine or beer 400 ml
   tomato: canned-tomato 400 g
   potato: 700 g, peeled-sliced
   pea: 150 g, optional
@@ -24,6 +24,7 @@ en:
   fry: "Fry {the onion+red-pepper+carrot+garlic} in the middle for {time}. Add {the wine} and let it boil up."
   simmer: "Add {the tomato+potato+paprika+salt} with a glass of water. Cover and simmer for {time}, until the meat is cooked through to the bone[, adding {the pea} near the end]."
   tips: "Serve from the pan, with {bread} for the sauce."
+en-US: { title: "Pollo al disco (Argentine plow-disc chicken)" }
 es:
   title: "Pollo al disco"
   brown: "Dora bien {el chicken} en {el oil} a fuego fuerte, en un disco de arado o en tu cazuela más ancha. Aparta hacia el borde."

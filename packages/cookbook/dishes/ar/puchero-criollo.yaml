@@ -26,13 +26,13 @@ es:
   title: "Puchero criollo"
   simmer: "Hierve {el water+salt}, añade {el beef} y espuma. Agrega {el onion+leek} y cocina {time} a fuego suave, a medio tapar."
   veg: "Añade {el carrot+corn+potato} y cocina {time}; suma {el sweet+pumpkin} y cocina {time2} más, hasta que todo esté tierno. Pasa a una fuente."
-  tips: "Cuela el líquido y haz con él una sopa con {soup-pasta}."
+  tips: "Cuela el líquido y cuece en él, como primer plato, {soup-pasta}."
   serve: "Con {mustard} y un hilo de aceite."
 pt:
   title: "Puchero argentino"
   simmer: "Ferva {o water+salt}, junte {o beef} e retire a espuma. Acrescente {o onion+leek} e cozinhe em fogo baixo por {time}, com a tampa entreaberta."
   veg: "Junte {o carrot+corn+potato} e cozinhe por {time}; ponha {o sweet+pumpkin} e cozinhe por mais {time2}, até tudo amaciar. Passe para uma travessa."
-  tips: "Coe o líquido e faça uma sopa com {soup-pasta}."
+  tips: "Coe o líquido e cozinhe nele {soup-pasta} para a entrada."
   serve: "Com {mustard} e um fio de óleo."
 fr:
   title: "Puchero (pot-au-feu argentin)"

@@ -53,3 +53,21 @@ it:
   simmer: "[Sfumate con {il wine}. ]Aggiungete {il tomato+oregano+bay+salt} con un bicchiere d'acqua. Fate sobbollire {time} semicoperto, finché il sugo è denso[ e {il beef} si {beef=sfalda/sfaldano}]."
   tips: "Aggiungete acqua calda se tende ad attaccare."
   serve: "Su {gnocchi} o {tagliatelle}."
+variants:
+  quick:
+    least: 1
+    prep: 5
+    drop: [beef, wine]
+    steps: { fry: 7, simmer: 18 }
+    en:
+      title: "Quick meatless tuco"
+    es:
+      title: "Tuco rápido sin carne"
+    pt:
+      title: "Tuco rápido sem carne"
+    fr:
+      title: "Tuco express sans viande"
+    de:
+      title: "Schneller Tuco ohne Fleisch"
+    it:
+      title: "Tuco veloce senza carne"

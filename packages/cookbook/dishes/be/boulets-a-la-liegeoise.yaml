@@ -20,7 +20,7 @@ items:
 steps: { shape: 8, brown: 10, sauce: 10, simmer: 35 }
 en:
   title: "Liège meatballs"
-  shape: "Soak {the bread} in {the milk} and knead with {the meat+egg+salt}. Shape two large balls each and roll in {the flour}."
+  shape: "Soak {the bread} in {the milk} and knead with {the meat+egg+salt}. Shape two large balls per person and roll in {the flour}."
   brown: "Brown all over in {the butter} over a medium heat and lift out."
   sauce: "Brown {the onion} in the pan, then stir in {the vinegar+beer+syrup+raisin} with a glass of water."
   simmer: "Return the meatballs and simmer half covered for {time}, until cooked through and the sauce is glossy."

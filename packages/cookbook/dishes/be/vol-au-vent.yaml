@@ -19,7 +19,7 @@ items:
 steps: { heat-oven: 200C, cases: 8 + 20, poach: "25, during", sauce: 15, fill: 3 }
 en:
   title: "Chicken vol-au-vent"
-  cases: "Cut {10 cm} rounds from {the pastry}, two each. Cut half into rings, stick on the rest with water and bake for {time2}, until risen and golden."
+  cases: "Cut {10 cm} rounds from {the pastry}, two per person. Cut half into rings, stick on the rest with water and bake for {time2}, until risen and golden."
   poach: "Simmer {the chicken} in {the stock} for {time}. Roll {the mince} into tiny balls and add halfway, until all is cooked through. Strain, keeping the liquid, and shred {the chicken}."
   sauce: "Brown {the mushroom} in {the butter}. Stir in {the flour}, then the liquid gradually, and simmer until thick. Add the meats and {the cream}, and season with {salt}[ and the juice of {the lemon}]."
   fill: "Spoon generously into and over the hot cases."

@@ -47,7 +47,7 @@ de:
   plate: "Auf {dem pasta} anrichten[ und mit {cheese} bestreuen].[ {Den apple} dazu reichen.]"
   tips: "Erst bräunen lassen, dann rühren: So wird die Sauce dunkler."
 it:
-  title: "Cornetti svizzeri con carne"
+  title: "Hörnli svizzeri al ragù"
   brown: "Rosolate {il beef} {nel oil} a fuoco vivo, finché tutto è ben cotto. Unite {il onion+paste+paprika} e soffriggete brevemente."
   simmer: "Bagnate con {il wine+stock} e fate sobbollire {time}, finché il sugo si lega."
   plate: "Servite {sul pasta}[ e cospargete di {cheese}].[ Accompagnate con {il apple}.]"

@@ -18,7 +18,7 @@ steps: { knead: 10, rise: 90, shape: 15 + 20, heat-oven: 180C, bake: 25 }
 en:
   title: "Grittibänz (St Nicholas bread men)"
   knead: "Knead {the flour+milk+yeast+butter+sugar+salt} for {time}, until smooth and elastic."
-  shape: "Roll into one thick log each and pinch off a neck. Snip arms and legs and spread them on a lined tray.[ Press in {the raisin} as eyes and buttons.] Leave for {time2}."
+  shape: "Roll into one thick log per person and pinch off a neck. Snip arms and legs and spread them on a lined tray.[ Press in {the raisin} as eyes and buttons.] Leave for {time2}."
   bake: "Brush with {the egg}[, sprinkle with {the pearl}] and bake for {time}, until golden."
   tips: "Shape them slim: they fatten in the oven."
 es:

@@ -1,7 +1,7 @@
 home: [CH]
 family: quiche
 classic: true
-serves: 4
+serves: 6
 prep: 8
 aka: [Käsewähe, Chäschüechli, Chäswähe]
 items:
@@ -38,6 +38,7 @@ fr:
   mix: "Fouettez {le flour+milk+cream+egg+nutmeg} et versez dessus."
   bake: "Enfournez {time} en bas du four, jusqu'à ce que le dessus soit gonflé et bien doré."
   tips: "Mélangez un fromage corsé et un doux."
+fr-CA: { title: "Tarte suisse au fromage" }
 de:
   title: "Käsewähe"
   aka: [Käsefladen]

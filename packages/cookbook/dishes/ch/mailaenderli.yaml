@@ -19,6 +19,7 @@ en:
   cut: "Roll out {7 mm} thick, cut out shapes and put on lined trays. Chill briefly, then brush with {the yolk}."
   bake: "Bake for {time}, until pale gold, and cool on a rack."
   tips: "Roll out a little at a time and keep the rest cold."
+en-US: { title: "Mailänderli (Swiss Christmas cookies)" }
 es:
   title: "Mailänderli (galletas suizas de Navidad)"
   mix: "Bate {el butter+sugar+salt} y añade {el egg}, hasta que la mezcla blanquee. Une sin amasar con {el flour} y la ralladura {del lemon}."

@@ -29,6 +29,7 @@ pt:
   bake: "Espalhe em uma assadeira forrada de {pan 30x40} e asse por {time}, até firmar. Vire sobre um pano úmido, tire o papel, enrole e deixe esfriar por {time2}."
   fill: "Desenrole, espalhe {o filling} e enrole de novo. Apare as pontas[ e polvilhe {o icing}]."
   tips: "Não asse demais, ou racha ao enrolar."
+pt-PT: { title: "Torta enrolada de doce de leite" }
 fr:
   title: "Brazo de reina (roulé chilien)"
   whisk: "Fouettez {le egg} avec {le sugar} jusqu'à tripler de volume. Tamisez {le flour} et incorporez délicatement."

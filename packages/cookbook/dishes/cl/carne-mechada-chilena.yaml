@@ -24,7 +24,7 @@ en:
   brown: "Brown on all sides in {the oil} over a high heat, then add {the onion} and the rest of {the carrot}."
   braise: "Add {the wine+stock+oregano+bay}. Cover and simmer for {time}, turning now and then, until very tender."
   slice: "Rest the meat while the sauce boils down, then slice and warm through in it."
-  tips: "Shred what is left for sandwiches with {avocado}."
+  tips: "Shred what is left for sandwiches with {avocado.sg}."
   serve: "With {mashed-potato} or {spaghetti}."
 es:
   title: "Carne mechada chilena"
@@ -32,7 +32,7 @@ es:
   brown: "Sella por todos lados en {el oil} a fuego fuerte y añade {el onion} y el resto {del carrot}."
   braise: "Agrega {el wine+stock+oregano+bay}. Tapa y cocina {time} a fuego suave, girando a ratos, hasta que la carne esté muy blanda."
   slice: "Déjala reposar mientras reduces el jugo, córtala y caliéntala en él."
-  tips: "Deshilacha lo que sobre para un sándwich con {avocado}."
+  tips: "Deshilacha lo que sobre para un sándwich con {avocado.sg}."
   serve: "Con {mashed-potato} o {spaghetti}."
 pt:
   title: "Carne mechada chilena"
@@ -40,7 +40,7 @@ pt:
   brown: "Sele de todos os lados {no oil} em fogo alto e junte {o onion} e o resto {do carrot}."
   braise: "Acrescente {o wine+stock+oregano+bay}. Tampe e cozinhe em fogo baixo por {time}, virando às vezes, até ficar bem macia."
   slice: "Deixe a carne descansar enquanto o molho reduz, fatie e aqueça nele."
-  tips: "Desfie as sobras para um sanduíche com {avocado}."
+  tips: "Desfie as sobras para um sanduíche com {avocado.sg}."
   serve: "Com {mashed-potato} ou {spaghetti}."
 fr:
   title: "Carne mechada chilienne"
@@ -56,7 +56,7 @@ de:
   brown: "{Im oil} rundum scharf anbraten, dann {den onion} und das übrige Gemüse zugeben."
   braise: "{Den wine+stock+oregano+bay} zugeben. Zugedeckt {time} sehr weich schmoren, ab und zu wenden."
   slice: "Das Fleisch ruhen lassen und die Sauce einkochen. Aufschneiden und darin erwärmen."
-  tips: "Reste zerzupfen und mit {avocado} ins Sandwich legen."
+  tips: "Reste zerzupfen und mit {avocado.sg} ins Sandwich legen."
   serve: "Mit {mashed-potato} oder {spaghetti}."
 it:
   title: "Carne mechada cilena"
@@ -64,5 +64,5 @@ it:
   brown: "Rosolate su ogni lato {nel oil} a fuoco vivo, poi unite {il onion} e il resto {del carrot}."
   braise: "Aggiungete {il wine+stock+oregano+bay}. Coprite e stufate {time}, girando ogni tanto, finché la carne è tenerissima."
   slice: "Fatela riposare mentre il sugo si restringe, affettatela e scaldatela nel sugo."
-  tips: "Sfilacciate gli avanzi per un sandwich con {avocado}."
+  tips: "Sfilacciate gli avanzi per un sandwich con {avocado.sg}."
   serve: "Con {mashed-potato} o {spaghetti}."

@@ -2,6 +2,7 @@ home: [CL, EC, PE, BO]
 family: tamale
 classic: true
 serves: 6
+least: 4
 difficulty: medium
 prep: 25
 aka: [humitas, humitas chilenas, humitas en chala]

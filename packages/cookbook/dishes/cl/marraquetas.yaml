@@ -16,7 +16,7 @@ en:
   title: "Marraquetas (Chilean rolls)"
   knead: "Knead {the flour+water+yeast+salt} for {time}, until smooth and elastic."
   shape: "Shape into balls of {6 cm} and join in pairs. Brush with {the oil} and press a wooden spoon handle along each pair, almost through. Rest groove down on a cloth for {time2}."
-  bake: "Turn groove up onto a tray. Bake for {time} above a tin of boiling water, until golden and crackling."
+  bake: "Turn groove up onto a tray. Bake for {time} above a dish of boiling water, until golden and crackling."
   tips: "Take the water out halfway for a crisper crust."
 es:
   title: "Marraquetas"

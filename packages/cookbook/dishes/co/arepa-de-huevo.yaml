@@ -35,7 +35,7 @@ fr:
   dough: "Pétrissez {le flour+water+salt} en pâte lisse. Réservez-en un peu et formez des disques de {5 mm}, un par œuf."
   puff: "Faites-les frire un à un en les arrosant d'huile, jusqu'à ce qu'ils gonflent sans colorer. Égouttez et laissez tiédir."
   fill: "Fendez le côté, versez-y {le egg} à l'aide d'une tasse, un par arepa, et rebouchez avec la pâte réservée. Faites dorer {time} dans la friture en retournant, jusqu'à ce que l'intérieur soit pris."
-  tips: "Lissez toute fissure, sinon elles ne gonflent pas."
+  tips: "Lissez toute fissure, sinon la pâte ne gonfle pas."
 de:
   title: "Arepa de huevo (Arepa mit Ei)"
   dough: "{Den flour+water+salt} glatt kneten. Etwas Teig zurückbehalten und pro Ei einen {5 mm} dicken Fladen formen."

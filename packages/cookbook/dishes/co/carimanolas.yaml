@@ -18,7 +18,7 @@ en:
   filling: "Brown {the beef} in a pan, add {the onion+tomato+garlic+cumin} and cook for {time}, until dry and no longer pink."
   shape: "Remove the woody cores from {the cassava}, mash while warm and knead with {the salt}. Hollow out egg-sized balls, fill and close into pointed ovals."
   fry: "Fry in batches, turning, until golden and crisp."
-  tips: "Let the root steam dry well: a wet dough bursts in the oil."
+  tips: "Let {the cassava} steam dry well: a wet dough bursts in the oil."
 es:
   title: "Carimañolas"
   filling: "Dora {el beef} en una sartén, añade {el onion+tomato+garlic+cumin} y cocina {time}, hasta que la carne esté seca y bien cocida."
@@ -28,7 +28,7 @@ es:
 pt:
   title: "Carimañolas"
   filling: "Doure {o beef} em uma frigideira, junte {o onion+tomato+garlic+cumin} e cozinhe por {time}, até a carne ficar seca e bem cozida."
-  shape: "Tire o fio central {do cassava}, amasse antes de esfriar e sove com {o salt}. Faça bolas, cave, recheie e feche com as pontas afinadas."
+  shape: "Tire o fio central {do cassava}, esmague antes de esfriar e sove com {o salt}. Faça bolas, cave, recheie e feche com as pontas afinadas."
   fry: "Frite aos poucos, virando, até ficarem douradas e crocantes."
   tips: "Deixe o vapor sair bem: massa úmida estoura no óleo."
 fr:

@@ -5,7 +5,7 @@ serves: 4
 prep: 5
 aka: [chicharrón, chicharrones, chicharrón colombiano]
 items:
-  pork: pork-belly 800 g, core, strips
+  pork: pork-belly 800 g, core, sliced-thick
   soda: baking-soda 0.5 tsp, optional
   water: 400 ml
   salt: 1.5 tsp
@@ -28,7 +28,7 @@ es:
   serve: "Con {arepa} o {cassava}."
 pt:
   title: "Chicharrón colombiano"
-  score: "Faça cortes {no pork} a cada {2 cm}, pelo lado da carne, sem chegar à pele. Esfregue a pele com {o salt+soda}."
+  score: "Faça cortes {no pork} a cada {2 cm}, sem chegar à pele. Esfregue a pele com {o salt+soda}."
   simmer: "Ponha em uma panela funda com {o water} e cozinhe sem tampa por {time}, até secar."
   fry: "Deixe fritar na própria gordura por {time} em fogo médio, virando, até a carne ficar bem cozida e a pele pururucar. Escorra[ e sirva com {o lime}]."
   tips: "Espirra muito: use uma tela de proteção."

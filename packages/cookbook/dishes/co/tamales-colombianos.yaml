@@ -2,6 +2,7 @@ home: [CO]
 family: tamale
 classic: true
 serves: 8
+least: 4
 difficulty: medium
 prep: 40
 aka: [tamales colombianos, tamal colombiano, tamal antioqueño]

@@ -60,3 +60,20 @@ it:
   simmer: "Versate {il water}, coprite e fate sobbollire {time}."
   finish: "Aggiungete {il frik+chickpea} e cuocete {time} mescolando spesso, finché tutto è tenero. Completate con il resto {del cilantro}[ e {il mint}]."
   tips: "Usate grano spezzato fine, o frullatelo un attimo."
+variants:
+  vegan:
+    drop: [lamb]
+    items:
+      chickpea: 400 g, core, drained
+    en:
+      title: "Meatless chorba frik"
+    es:
+      title: "Chorba frik sin carne"
+    pt:
+      title: "Chorba frik sem carne"
+    fr:
+      title: "Chorba frik sans viande"
+    de:
+      title: "Chorba frik ohne Fleisch"
+    it:
+      title: "Chorba frik senza carne"

@@ -6,7 +6,7 @@ difficulty: medium
 prep: 10
 aka: [bûche de Noël]
 items:
-  egg: 4, core, separated
+  egg: 4, core
   sugar: 100 g
   flour: or gluten-free-flour 100 g
   chocolate: dark-chocolate 250 g, core, chopped

@@ -7,7 +7,7 @@ aka: [cannelés, canelés, cannelés bordelais, canelés de Bordeaux]
 items:
   milk: 500 ml, core
   butter: 50 g
-  vanilla: vanilla-pod 1, minor
+  vanilla: vanilla-pod 1, minor, halved-lengthwise
   flour: 125 g, core
   sugar: 230 g
   egg: 2, core

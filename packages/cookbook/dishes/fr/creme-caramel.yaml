@@ -8,7 +8,7 @@ items:
   milk: 600 ml, core
   egg: 5, core
   sugar: 80 g
-  vanilla: vanilla-pod 1, minor
+  vanilla: vanilla-pod 1, minor, halved-lengthwise
   caramel: sugar 120 g, for-caramel
 steps: { heat-oven: 150C, melt: 8, mix: 8, bake: 40 + 40, chill: 4h }
 en:

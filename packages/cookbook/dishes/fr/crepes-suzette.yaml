@@ -18,7 +18,7 @@ en:
 es:
   title: "Crepes Suzette"
   sauce: "Funde {el sugar} en una sartén amplia a fuego medio hasta un dorado claro. Añade {el butter} y, con cuidado, la ralladura y el zumo {del orange}. Reduce {time2}, hasta que tenga punto de jarabe."
-  fold: "Baña {el crepe} en la salsa por turnos y dobla en cuatro.[ Fuera del fuego y con la campana apagada, riega con {el liqueur} y flambea con una cerilla larga.]"
+  fold: "Baña {el crepe} en la salsa y dobla en cuatro.[ Fuera del fuego y con la campana apagada, riega con {el liqueur} y flambea con una cerilla larga.]"
   tips: "Si el caramelo se endurece, sigue removiendo: volverá a fundirse."
 pt:
   title: "Crepe Suzette"

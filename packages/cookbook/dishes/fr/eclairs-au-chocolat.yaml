@@ -52,7 +52,7 @@ de:
   title: "Schokoladen-Éclairs"
   aka: [Liebesknochen]
   custard: "{Den yolk+sugar+starch} mit {dem milk} verrühren und unter Rühren dick aufkochen. {Den chocolate} zur Hälfte darin schmelzen, direkt abdecken und kühlen."
-  choux: "{Den water} mit {dem butter} aufkochen. {Den flour} auf einmal zugeben und rühren, bis sich ein Kloß bildet. Etwas abkühlen lassen und {den egg} nach und nach einarbeiten."
+  choux: "{Den water} mit {dem butter} aufkochen. {Den flour} auf einmal zugeben und rühren, bis sich eine Kugel bildet. Etwas abkühlen lassen und {den egg} nach und nach einarbeiten."
   bake: "Streifen von {12 cm} auf Backpapier spritzen. {time} braun und fest backen, ohne den Ofen zu öffnen, dann {time2} auskühlen lassen."
   fill: "Von unten einstechen und füllen. {Den cream} erhitzen, die übrige Schokolade darin schmelzen und die Oberseiten eintauchen."
   tips: "Kühl stellen und am selben Tag essen."

@@ -24,7 +24,7 @@ es:
   fill: "Usa {el snail} en conserva. Reparte en conchas limpias o en una fuente con huecos y tapa con la mezcla."
   bake: "Hornea {time} con la abertura hacia arriba, hasta que burbujee sin tostarse."
   tips: "Una cama de sal gruesa mantiene derechas las conchas."
-  serve: "Con {baguette.sg}."
+  serve: "Con {bread}."
 pt:
   title: "Escargots à moda da Borgonha"
   mix: "Amasse {o butter} com {o garlic+shallot+parsley+salt}."
@@ -54,4 +54,4 @@ it:
   fill: "Usate {il snail} in conserva. Inseritele in gusci puliti o nell'apposito tegamino e chiudete con il composto."
   bake: "Infornate per {time} con l'apertura in alto, finché spumeggia senza scurire."
   tips: "Un letto di sale grosso tiene dritti i gusci."
-  serve: "Con {baguette.sg}."
+  serve: "Con {bread}."

@@ -11,7 +11,7 @@ items:
   egg: 4, core
   sugar: 160 g
   starch: cornstarch 90 g
-  vanilla: vanilla-pod 1, minor
+  vanilla: vanilla-pod 1, minor, halved-lengthwise
 steps: { line: 8, heat-oven: 180C, cook: 10, bake: 45 + 60, chill: 4h }
 en:
   title: "Parisian flan"

@@ -16,20 +16,20 @@ en:
   title: "Gougères"
   aka: [cheese puffs]
   paste: "Boil {the water+butter+salt}. Tip in {the flour} and stir over a low heat until the paste leaves the sides of the pan."
-  beat: "Cool a little, then beat in {the egg} gradually, until glossy. Add {the cheese+nutmeg}, keeping a handful back."
+  beat: "Cool a little, then beat in {the egg} gradually, until glossy. Add {the cheese+nutmeg}, keeping a handful of the cheese back."
   bake: "Spoon small mounds well apart on a lined tray and sprinkle with the rest. Bake for {time}, until puffed and well browned."
   tips: "Keep the oven shut, or they will sink."
 es:
   title: "Gougères de queso"
   paste: "Hierve {el water+butter+salt}. Echa {el flour} de golpe y remueve a fuego suave hasta que la masa se despegue."
-  beat: "Deja templar e incorpora {el egg} poco a poco, hasta que brille. Añade {el cheese+nutmeg}, reservando un puñado."
+  beat: "Deja templar e incorpora {el egg} poco a poco, hasta que brille. Añade {el cheese+nutmeg}, reservando un puñado de queso."
   bake: "Forma montoncitos separados en una bandeja con papel y espolvorea con lo reservado. Hornea {time}, hasta que se inflen y se doren bien."
   tips: "No abras el horno o se bajarán."
 pt:
   title: "Gougères de queijo"
   aka: [carolinas de queijo]
   paste: "Ferva {o water+butter+salt}. Junte {o flour} de uma vez e mexa em fogo baixo até a massa soltar da panela."
-  beat: "Deixe amornar e incorpore {o egg} aos poucos, até ficar brilhante. Junte {o cheese+nutmeg}, reservando um punhado."
+  beat: "Deixe amornar e incorpore {o egg} aos poucos, até ficar brilhante. Junte {o cheese+nutmeg}, reservando um punhado de queijo."
   bake: "Faça montinhos espaçados em uma assadeira forrada e salpique o que reservou. Asse por {time}, até crescer e dourar bem."
   tips: "Não abra o forno, ou elas murcham."
 fr:

@@ -10,7 +10,7 @@ items:
   yolk: egg-yolk 4, core
   white: egg-white 4
   sugar: 110 g
-  vanilla: vanilla-pod 1, minor
+  vanilla: vanilla-pod 1, minor, halved-lengthwise
   caramel: sugar 80 g, for-caramel
   almond: flaked-almond 20 g, optional, toasted
 steps: { custard: 10, poach: 5 + 4, chill: 2h, finish: 6 }
@@ -44,7 +44,7 @@ de:
   title: "Île flottante (Schnee-Eier)"
   aka: [Schneeeier]
   custard: "{Den milk} mit {dem vanilla} erhitzen. {Den yolk} mit zwei Dritteln {vom sugar} verrühren, alles vermischen und bei milder Hitze dicklich rühren, nicht kochen. Durchsieben."
-  poach: "{Den white} mit dem übrigen Zucker steif schlagen. Große Nocken in siedendem Wasser {time2} ziehen lassen, einmal wenden und abtropfen lassen."
+  poach: "{Den white} mit dem übrigen Zucker steif schlagen. Große Nocken in heißem, nicht kochendem Wasser {time2} ziehen lassen, einmal wenden und abtropfen lassen."
   finish: "{Den caramel} bernsteinfarben schmelzen. Die Nocken auf die Creme setzen und damit beträufeln[, dann mit {almond} bestreuen]."
   tips: "Kocht das Wasser, fallen die Nocken zusammen."
 it:

@@ -17,7 +17,7 @@ steps: { brown: 10, braise: 50, sauce: 5 }
 en:
   title: "Rabbit in mustard sauce"
   brown: "Brown {the rabbit} in {the oil} over a medium-high heat for {time}. Lift out and brush with half of {the mustard}."
-  braise: "Soften {the shallot} in the pan, add {the wine+thyme} with a glass of water, and return the meat. Cover and simmer for {time}, until cooked through and leaving the bone."
+  braise: "Soften {the shallot} in the pan, add {the wine+thyme} with a glass of water, and return the meat. Cover and simmer for {time}, until cooked through and coming away from the bone."
   sauce: "Stir in {the cream} and the remaining mustard. Warm for {time} without boiling and season with {salt}."
   tips: "Take the saddle out early, as it dries sooner than the legs."
   serve: "With {tagliatelle}."

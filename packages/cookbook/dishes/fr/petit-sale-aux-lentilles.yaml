@@ -50,3 +50,45 @@ it:
   simmer: "Coprite d'acqua pulita, portate a bollore e schiumate. Unite {il onion+clove+bouquet} e fate sobbollire {time}."
   finish: "Lasciate solo il liquido necessario a coprire e unite {il lentil+carrot+sausage}. Cuocete {time}, finché tutto è tenero e ben cotto, allungando se serve. Condite con {pepper} e servite con la carne a fette."
   tips: "Se il liquido è molto salato, sostituitene metà con acqua prima delle lenticchie."
+variants:
+  quick:
+    least: 1
+    prep: 5
+    aka: [saucisses lentilles]
+    drop: [pork, clove]
+    items:
+      lentil: cooked-lentil 1000 g, core, drained
+      sausage: smoked-sausage 600 g, core, sliced-thick
+      onion: 1, chopped
+      water: 400 ml
+    steps: { brown: 6, stew: 18 }
+    en:
+      title: "Quick French sausages and lentils"
+      brown: "Brown {the sausage} in a casserole over a medium heat, then soften {the onion+carrot} in the fat."
+      stew: "Add {the lentil+bouquet+water}, cover and simmer for {time}, until all is tender and cooked through. Season with {pepper}."
+      tips: "Taste before adding any salt."
+    es:
+      title: "Lentejas rápidas con embutido a la francesa"
+      brown: "Dora {el sausage} en una cazuela a fuego medio y rehoga {el onion+carrot} en su grasa."
+      stew: "Añade {el lentil+bouquet+water}, tapa y cocina {time}, hasta que todo esté tierno y bien cocido. Sazona con {pepper}."
+      tips: "Prueba antes de salar."
+    pt:
+      title: "Lentilhas rápidas com linguiça à francesa"
+      brown: "Doure {o sausage} em uma panela em fogo médio e refogue {o onion+carrot} na gordura."
+      stew: "Junte {o lentil+bouquet+water}, tampe e cozinhe por {time}, até tudo ficar macio e bem cozido. Tempere com {pepper}."
+      tips: "Prove antes de salgar."
+    fr:
+      title: "Saucisses aux lentilles express"
+      brown: "Faites dorer {le sausage} en cocotte à feu moyen, puis faites revenir {le onion+carrot} dans la graisse."
+      stew: "Ajoutez {le lentil+bouquet+water}, couvrez et laissez mijoter {time}, jusqu'à ce que tout soit tendre et cuit à cœur. Assaisonnez {de pepper}."
+      tips: "Goûtez avant de saler."
+    de:
+      title: "Schnelle französische Linsen mit Wurst"
+      brown: "{Den sausage} in einem Topf bei mittlerer Hitze anbraten und {den onion+carrot} im Fett andünsten."
+      stew: "{Den lentil+bouquet+water} zugeben und zugedeckt {time} köcheln, bis alles weich und durchgegart ist. Mit {pepper} würzen."
+      tips: "Vor dem Salzen probieren."
+    it:
+      title: "Salsiccia e lenticchie veloci alla francese"
+      brown: "Rosolate {il sausage} in casseruola a fuoco medio e fate appassire {il onion+carrot} nel grasso."
+      stew: "Unite {il lentil+bouquet+water}, coprite e cuocete {time}, finché tutto è tenero e ben cotto. Condite con {pepper}."
+      tips: "Assaggiate prima di salare."

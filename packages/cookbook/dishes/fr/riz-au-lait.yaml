@@ -8,7 +8,7 @@ items:
   rice: short-grain-rice or risotto-rice 120 g, core
   milk: 1 l, core
   sugar: 70 g
-  vanilla: vanilla-pod 1, minor
+  vanilla: vanilla-pod 1, minor, halved-lengthwise
 steps: { blanch: 5, simmer: 35, finish: 5 }
 en:
   title: "French vanilla rice pudding"

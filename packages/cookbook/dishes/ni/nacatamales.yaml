@@ -2,6 +2,7 @@ home: [NI, HN]
 family: tamale
 classic: true
 serves: 8
+least: 4
 difficulty: medium
 prep: 40
 aka: [nacatamal, nacatamales]

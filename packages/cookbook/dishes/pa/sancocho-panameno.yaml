@@ -20,7 +20,7 @@ en:
   sweat: "Rub {the chicken} with {the garlic+salt}, plus half of {the culantro}. Sweat covered in {the oil} with {the onion} for {time}."
   simmer: "Add {the water} and half of {the yam}, skim and simmer for {time}."
   finish: "Add the rest of {the yam} and cook for {time}, until the meat is cooked through and the soup has body. Stir in {the oregano} and the remaining herb."
-  tips: "Cut the first batch of root small, so that it melts into the soup."
+  tips: "Cut the first batch small, so that it melts into the soup."
   serve: "With {rice}."
 es:
   title: "Sancocho panameño"

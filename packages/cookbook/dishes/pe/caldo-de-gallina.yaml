@@ -27,7 +27,7 @@ es:
   title: "Caldo de gallina peruano"
   simmer: "Lleva a hervor {el hen+water} y espuma. Añade {el celery+ginger+salt} y cocina {time} a fuego suave, a medio tapar, hasta que la carne esté tierna y bien cocida. Retira los aromáticos."
   cook: "Agrega {el potato} y cocina {time}; añade {el pasta} y cocina {time2} más."
-  finish: "Sirve en platos hondos, con una presa en cada uno[, y acompaña con {el egg+onion+lime}]."
+  finish: "Sirve en platos hondos, con un trozo de carne en cada uno[, y acompaña con {el egg+onion+lime}]."
   tips: "No quites toda la grasa dorada: ahí está el sabor."
 pt:
   title: "Caldo de gallina peruano"

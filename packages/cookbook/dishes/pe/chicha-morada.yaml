@@ -16,17 +16,17 @@ items:
 steps: { boil: 50 + 45, chill: 2h, finish: 3 }
 en:
   title: "Chicha morada"
-  boil: "Scrub and chop {the pineapple}, skin and all. Simmer with {the corn+cinnamon+clove+water}, plus half of {the apple} for {time}, until the kernels split. Strain, stir in {the sugar} and cool."
+  boil: "Scrub and chop {the pineapple}, skin and all. Simmer with {the corn+cinnamon+clove+water}, plus half of {the apple}, for {time}, until the kernels split. Strain, stir in {the sugar} and cool."
   finish: "Stir in the juice of {the lime}. Dice the rest of {the apple} finely and share among the glasses."
   tips: "Put the bare cobs in too: they hold most of the colour."
 es:
   title: "Chicha morada"
-  boil: "Lava y trocea {el pineapple} con su cáscara. Hierve con {el corn+cinnamon+clove+water}, más la mitad {del apple} {time}, hasta que los granos se abran. Cuela, endulza con {el sugar} y deja enfriar."
+  boil: "Lava y trocea {el pineapple} con su cáscara. Hierve con {el corn+cinnamon+clove+water}, más la mitad {del apple}, durante {time}, hasta que los granos se abran. Cuela, endulza con {el sugar} y deja enfriar."
   finish: "Añade el zumo {del lime}. Pica en cubitos el resto {del apple} y reparte en los vasos."
-  tips: "Hierve también las corontas: dan casi todo el color."
+  tips: "Hierve también el corazón de las mazorcas, la coronta: da casi todo el color."
 pt:
   title: "Chicha morada"
-  boil: "Lave e pique {o pineapple} com casca. Ferva com {o corn+cinnamon+clove+water}, mais metade {do apple} por {time}, até os grãos abrirem. Coe, adoce com {o sugar} e deixe esfriar."
+  boil: "Lave e pique {o pineapple} com casca. Ferva com {o corn+cinnamon+clove+water}, mais metade {do apple}, por {time}, até os grãos abrirem. Coe, adoce com {o sugar} e deixe esfriar."
   finish: "Junte o suco {do lime}. Pique o resto {do apple} em cubinhos e distribua nos copos."
   tips: "Ferva também os sabugos: eles dão quase toda a cor."
 fr:
@@ -41,6 +41,6 @@ de:
   tips: "Die leeren Kolben mitkochen, sie geben die meiste Farbe."
 it:
   title: "Chicha morada"
-  boil: "Lavate e tagliate {il pineapple} con la buccia. Fate sobbollire con {corn+cinnamon+clove+water}, più metà {del apple} per {time}, finché i chicchi si aprono. Filtrate, unite {il sugar} e fate raffreddare."
+  boil: "Lavate e tagliate {il pineapple} con la buccia. Fate sobbollire con {corn+cinnamon+clove+water}, più metà {del apple}, per {time}, finché i chicchi si aprono. Filtrate, unite {il sugar} e fate raffreddare."
   finish: "Aggiungete il succo {del lime}. Tagliate a dadini il resto {del apple} e distribuite nei bicchieri."
   tips: "Bollite anche i tutoli: danno quasi tutto il colore."

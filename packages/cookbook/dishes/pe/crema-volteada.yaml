@@ -19,7 +19,7 @@ en:
   tips: "To serve, run a knife round the edge and turn it onto a rimmed plate."
 es:
   title: "Crema volteada"
-  caramel: "Funde {el sugar} a fuego medio hasta que tome color ámbar y cubre con ello un molde de {pan 20}."
+  caramel: "Funde {el sugar} a fuego medio hasta que tome color ámbar y baña con el caramelo un molde de {pan 20}."
   mix: "Mezcla {el egg+condensed+evaporated+vanilla} sin hacer espuma y cuela sobre el molde."
   bake: "Tapa con papel de aluminio y hornea {time} al baño maría, hasta que cuaje y apenas tiemble. Deja enfriar {time2}."
   tips: "Para servir, pasa un cuchillo por el borde y voltéala sobre un plato hondo."

@@ -30,7 +30,7 @@ es:
   title: "Estofado de pollo peruano"
   brown: "Dora {el chicken} en {el oil} {time} a fuego medio-alto y retira."
   fry: "Sofríe {el onion+garlic+panca}, añade {el tomato+bay+mushroom} y cocina hasta que el aderezo espese."
-  simmer: "Devuelve las presas con {el potato+carrot+water+salt}. Tapa y cocina {time} a fuego suave, hasta que estén bien cocidas[, con {el pea} al final]."
+  simmer: "Devuelve la carne con {el potato+carrot+water+salt}. Tapa y cocina {time} a fuego suave, hasta que esté bien cocida[, con {el pea} al final]."
   tips: "Aplasta un trozo de {potato.sg} en el jugo para espesarlo."
   serve: "Con {rice}."
 pt:

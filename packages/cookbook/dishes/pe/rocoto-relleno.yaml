@@ -21,37 +21,37 @@ items:
 steps: { blanch: 20, filling: "15, during", heat-oven: 180C, bake: 30 }
 en:
   title: "Rocoto relleno"
-  blanch: "Wearing gloves, cut lids from {the rocoto} and scrape out seeds and veins. Blanch three times, briefly, in fresh water with a share of {the vinegar}."
+  blanch: "Cut lids from {the rocoto} and scrape out seeds and veins. Blanch briefly in water with {the vinegar}. With a hot variety, wear gloves and blanch twice more in fresh water."
   filling: "Soften {the onion+panca} in {the oil}. Add {the beef} and fry until no longer pink, then stir in {the salt+peanut+raisin}."
   bake: "Fill, top with {the cheese} and replace the lids. Stand in a dish, pour round {the egg} beaten with {the milk} and bake for {time}, until set and browned."
   tips: "Every change of water takes away more heat."
 es:
   title: "Rocoto relleno"
-  blanch: "Con guantes, corta una tapa {al rocoto} y quita semillas y venas. Da tres hervores cortos, cambiando el agua y repartiendo {el vinegar}."
+  blanch: "Corta una tapa {al rocoto} y quita semillas y venas. Da un hervor corto en agua con {el vinegar}. Si la variedad pica, usa guantes y repite dos veces con agua nueva."
   filling: "Sofríe {el onion+panca} en {el oil}. Añade {el beef}, fríe hasta que todo esté bien cocido e incorpora {el salt+peanut+raisin}."
   bake: "Rellena, cubre con {el cheese} y pon las tapas. Coloca en una fuente, bate {el egg} con {el milk}, vierte alrededor y hornea {time}, hasta que cuaje y se dore."
   tips: "Con cada cambio de agua pican menos."
 pt:
   title: "Rocoto relleno"
-  blanch: "De luvas, corte uma tampa {do rocoto} e tire sementes e nervuras. Afervente três vezes, trocando a água e repartindo {o vinegar}."
+  blanch: "Corte uma tampa {do rocoto} e tire sementes e nervuras. Afervente em água com {o vinegar}. Se a variedade for picante, use luvas e repita duas vezes, trocando a água."
   filling: "Refogue {o onion+panca} {no oil}. Junte {o beef}, frite até tudo ficar bem cozido e misture {o salt+peanut+raisin}."
   bake: "Recheie, cubra com {o cheese} e tampe. Ponha em um refratário, bata {o egg} com {o milk}, despeje em volta e asse por {time}, até firmar e dourar."
   tips: "Cada troca de água tira mais ardor."
 fr:
   title: "Rocoto relleno"
-  blanch: "Avec des gants, décalottez {le rocoto} et ôtez graines et membranes. Blanchissez trois fois, en changeant l'eau et en répartissant {le vinegar}."
+  blanch: "Décalottez {le rocoto} et ôtez graines et membranes. Blanchissez à l'eau avec {le vinegar}. Pour une variété piquante, mettez des gants et recommencez deux fois en changeant l'eau."
   filling: "Faites fondre {le onion+panca} dans {le oil}. Ajoutez {le beef}, faites cuire à cœur, puis incorporez {le salt+peanut+raisin}."
   bake: "Farcissez, couvrez avec {le cheese} et remettez les chapeaux. Rangez dans un plat, battez {le egg} avec {le milk}, versez autour et faites dorer {time} au four."
   tips: "Chaque changement d'eau ôte du piquant."
 de:
   title: "Rocoto relleno"
-  blanch: "Mit Handschuhen {vom rocoto} Deckel abschneiden, Kerne und Trennwände entfernen. Dreimal kurz in frischem Wasser mit etwas {vinegar} blanchieren."
+  blanch: "{Vom rocoto} Deckel abschneiden, Kerne und Trennwände entfernen. Kurz in Wasser mit {dem vinegar} blanchieren. Bei scharfen Sorten Handschuhe tragen und noch zweimal in frischem Wasser blanchieren."
   filling: "{Den onion+panca} {im oil} andünsten. {Den beef} zugeben und braten, bis alles durchgegart ist, dann {den salt+peanut+raisin} einrühren."
   bake: "Füllen, mit {dem cheese} belegen und die Deckel aufsetzen. In eine Form stellen, {den egg} mit {dem milk} verquirlen, angießen und {time} goldbraun backen."
   tips: "Jeder Wasserwechsel nimmt mehr Schärfe."
 it:
   title: "Rocoto relleno"
-  blanch: "Con i guanti, tagliate la calotta {del rocoto} e togliete semi e filamenti. Sbollentate tre volte, cambiando l'acqua e dividendo {il vinegar}."
+  blanch: "Tagliate la calotta {del rocoto} e togliete semi e filamenti. Sbollentate in acqua con {il vinegar}. Se la varietà è piccante, usate i guanti e ripetete due volte cambiando l'acqua."
   filling: "Fate appassire {il onion+panca} {nel oil}. Unite {il beef}, rosolate finché tutto è ben cotto e aggiungete {il salt+peanut+raisin}."
   bake: "Farcite, coprite con {il cheese} e richiudete. Mettete in una pirofila, sbattete {il egg} con {il milk}, versate intorno e infornate per {time}, fino a doratura."
   tips: "Ogni cambio d'acqua toglie piccantezza."

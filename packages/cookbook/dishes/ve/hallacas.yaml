@@ -2,6 +2,7 @@ home: [VE]
 family: tamale
 classic: true
 serves: 10
+least: 4
 difficulty: medium
 prep: 45
 aka: [hallacas, hallaca, hayacas]
