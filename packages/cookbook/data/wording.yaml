@@ -192,6 +192,10 @@ en-US:
   a griddle pan or barbecue: a grill pan or grill
   away from the base: away from the bottom
   pan catches: pan scorches
+  extractor: exhaust fan
+  tin of hot water: pan of hot water
+  tin of boiling water: pan of boiling water
+  roasting tin of: roasting pan of
 
 es-419:
   la nevera: el refrigerador
@@ -279,6 +283,8 @@ es-419:
   riega: rocía
   de uno en uno: uno por uno
   meloso: cremoso
+  cerilla: fósforo
+  una cerilla: un fósforo
 
 es-MX:
   bandeja de horno: charola para hornear
@@ -297,6 +303,8 @@ es-MX:
   pintando: barnizando
   a punto de nieve: a punto de turrón
   tritura: muele
+  cerilla: cerillo
+  una cerilla: un cerillo
 
 es-AR:
   la nevera: la heladera
@@ -690,6 +698,10 @@ pt-PT:
   deixe crescer: deixe levedar
   cozinhe em água: coza em água
   de leve: ligeiramente
+  volte a carne: junte de novo a carne
+  volte as almôndegas: junte de novo as almôndegas
+  volte os legumes: junte de novo os legumes
+  volte o peixe: junte de novo o peixe
   molho branco: molho béchamel
   sorveteira: máquina de gelados
 
@@ -726,6 +738,7 @@ fr-CA:
   filmez au contact: couvrez d'une pellicule plastique posée sur la surface
   chaque pique trempée: chaque brochette trempée
   une pique doit ressortir sèche: un cure-dent doit ressortir sec
+  une pique ressorte sèche: un cure-dent ressorte sec
   retirez la pique: retirez la brochette
   donuts: beignes
 

@@ -1,6 +1,7 @@
 ackee:
   contains: []
-  en: canned ackee > ackee | tinned ackee, akee
+  en: tinned ackee > ackee | akee
+  en-US: canned ackee > ackee
   es: akí en conserva m > akí m | ackee, seso vegetal
   pt: ackee em conserva m > ackee m | aqui em lata
   fr: akée en conserve m > akée m | ackee, aki

@@ -599,17 +599,17 @@ beef-steak:
   pieceG: 220
   safety: cook
   en: beef steak/beef steaks > beef | steak, frying steak, beef strips, stir-fry beef
-  es: filete de ternera/filetes de ternera m > carne f | bistec de ternera, bistec, tiras de ternera, carne para asar
+  es: filete de ternera/filetes de ternera m > ternera f | bistec de ternera, bistec, tiras de ternera, carne para asar
   es-419: bistec de res/bistecs de res m > carne f | bisteces, bisté
   es-AR: bife/bifes m > carne f | churrasco
   es-CL: bistec de vacuno/bistecs de vacuno m > carne f
   pt: bife/bifes m > carne f | bife bovino, bife de vaca, bifes de vaca, iscas de carne
   pt-PT: bife de vaca/bifes de vaca m > carne f
-  fr: steak de bœuf/steaks de bœuf m > viande f | steak, bifteck, pavé de bœuf, émincé de bœuf
+  fr: steak de bœuf/steaks de bœuf m > bœuf m | steak, bifteck, pavé de bœuf, émincé de bœuf
   de: Rindersteak/Rindersteaks n > Fleisch n ^Rindfleisch | Steak, Rindergeschnetzeltes, Rindfleischstreifen
   de-CH: Rindssteak/Rindssteaks n > Fleisch n ^Rindfleisch | Rindsgeschnetzeltes
   de-AT: Rindssteak/Rindssteaks n > Fleisch n ^Rindfleisch
-  it: bistecca di manzo/bistecche di manzo f > carne f | bistecca, bistecche, tagliata, straccetti di manzo
+  it: bistecca di manzo/bistecche di manzo f > manzo m | bistecca, bistecche, tagliata, straccetti di manzo
 sirloin-steak:
   is: beef-steak
   contains: [meat]
@@ -651,7 +651,7 @@ rump-steak:
   en: rump steak/rump steaks > steak/steaks | rump
   en-US: top sirloin steak/top sirloin steaks > steak/steaks | top sirloin, sirloin steak, sirloin
   es: filete de cadera/filetes de cadera m > carne f | cadera de ternera
-  es-MX: bistec de aguayón/bisteces de aguayón m > carne f | aguayón, sirloin
+  es-MX: bistec de aguayón/bistecs de aguayón m > carne f | aguayón, sirloin
   es-AR: bife de cuadril/bifes de cuadril m > bife/bifes m | cuadril
   es-419: bistec de cadera/bistecs de cadera m > carne f
   es-CL: bistec de asiento/bistecs de asiento m > carne f

@@ -408,6 +408,6 @@ refried-beans:
   en: refried beans p | frijoles refritos
   es: frijoles refritos mp | frijoles molidos, frijoles volteados
   pt: feijão refrito m | frijoles refritos, pasta de feijão
-  fr: purée de haricots mexicaine f | frijoles refritos, haricots frits
+  fr: purée de haricots mexicaine f > purée de haricots f | frijoles refritos, haricots frits
   de: Bohnenmus n | Refried Beans, Bohnenpüree
   it: fagioli rifritti mp | frijoles refritos

@@ -390,7 +390,7 @@ salsa-verde:
   es: salsa verde mexicana f
   es-MX: salsa verde f
   pt: molho verde mexicano m
-  fr: salsa verde mexicaine f
+  fr: salsa verde mexicaine f > salsa f
   de: Tomatillo-Salsa f
   it: salsa verde messicana f
 enchilada-sauce:

@@ -595,7 +595,7 @@ green-chilli:
   es: guindilla verde/guindillas verdes f > guindilla/guindillas f
   es-419: ají verde/ajíes verdes m > ají/ajíes m
   es-MX: chile verde/chiles verdes m > chile/chiles m
-  pt: pimenta verde fresca/pimentas verdes frescas f
+  pt: pimenta verde fresca/pimentas verdes frescas f > pimenta verde/pimentas verdes f
   pt-PT: malagueta verde/malaguetas verdes f > malagueta/malaguetas f
   fr: piment vert/piments verts m > piment/piments m
   de: grüne Chilischote/grüne Chilischoten f > Chili/Chilis f ^Chili | grüne Chili, grüne Peperoni
@@ -736,7 +736,9 @@ round-zucchini:
   en-AU: round zucchini/round zucchini > zucchini/zucchini
   es: calabacín redondo/calabacines redondos m > calabacín/calabacines m
   es-AR: zapallito/zapallitos m | zapallito redondo, zapallito de tronco
+  es-MX: calabacita redonda/calabacitas redondas f > calabacita/calabacitas f
   pt: abobrinha redonda/abobrinhas redondas f > abobrinha/abobrinhas f
+  pt-PT: curgete redonda/curgetes redondas f > curgete/curgetes f
   fr: courgette ronde/courgettes rondes f > courgette/courgettes f
   de: runde Zucchini/runde Zucchini f > Zucchini/Zucchini f | Rondini
   it: zucchina tonda/zucchine tonde f > zucchina/zucchine f
