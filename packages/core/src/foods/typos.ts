@@ -14,8 +14,11 @@ function slips(typed: string, known: string): number {
   return typed.slice(first + 2) === known.slice(first + 2) ? 1 : 2;
 }
 
-/** Finds what a misspelt key means, when it clearly means one thing. */
-export function createSpeller<T>(entries: Iterable<[string, T]>): (typed: string) => T | undefined {
+/** Finds what a misspelt key clearly means. A word of `longWord` letters may hold two slips. */
+export function createSpeller<T>(
+  entries: Iterable<[string, T]>,
+  longWord = 10,
+): (typed: string) => T | undefined {
   const buckets = new Map<string, [string, T][]>();
   for (const entry of entries) {
     const bucket = `${entry[0][0]}${entry[0].length}`;
@@ -24,7 +27,7 @@ export function createSpeller<T>(entries: Iterable<[string, T]>): (typed: string
   return (typed) => {
     // Short words lie one letter from other real words: soap and soup.
     if (typed.length < 5) return undefined;
-    let best = /\S{10}/.test(typed) ? 2 : 1;
+    let best = typed.split(" ").some((word) => word.length >= longWord) ? 2 : 1;
     const meanings = new Set<T>();
     for (let length = typed.length - best; length <= typed.length + best; length++) {
       for (const [known, value] of buckets.get(`${typed[0]}${length}`) ?? []) {

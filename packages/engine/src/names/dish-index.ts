@@ -33,7 +33,11 @@ function indexLanguage({ cookbook }: Kitchen, language: Language) {
     const title = stemsOf(own[0] ?? []);
     for (const word of new Set(title)) append(byWord, word, { formula, stems: title });
   }
-  const speller = createSpeller([...dishes.keys(), ...heads.keys()].map((key) => [key, key]));
+  // Spaghettieis is two letters from spaghetti, so only a long name may hold two slips.
+  const speller = createSpeller(
+    [...dishes.keys(), ...heads.keys()].map((key) => [key, key]),
+    16,
+  );
   const techniques = cookbook.recipes.filter(({ kind }) => kind === "technique");
   return {
     language,

@@ -60,10 +60,13 @@ function merit(situation: Situation, plan: Plan, reading: Reading): number {
   const adapted = choices.filter(
     ({ product, asked }) => product.food !== asked || product.labels[0],
   );
+  // "Rührei" is plain scrambled eggs before it is any named dish of that family.
+  const isPlainForm = (): boolean => likeness(situation, plan, reading) === 1;
+  const kind = formula.kind === "dish" ? 1 : isPlainForm() ? 4 : 0;
   const fit =
     reading.foods.length > 0 && !reading.specific
       ? 6 * likeness(situation, plan, reading) + closeness
-      : (echoes(formula, reading) ? 1.5 : 0) + (formula.kind === "dish" ? 1 : 0) + 2 * closeness;
+      : (echoes(formula, reading) ? 1.5 : 0) + kind + 2 * closeness;
   return (
     (reading.specific ? 8 : 0) +
     fit +

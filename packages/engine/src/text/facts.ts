@@ -95,14 +95,15 @@ const inchFigure = (value: number): string =>
 const NOT_A_NOUN =
   /^(?:$|[^ ]| (?:thick|thin|wide|long|deep|high|tall|apart|across|of|from|in|and|or|above|below|under|beneath|beyond|larger|wider|clear|off|per|so|then|each|square|round\b(?! )|between|to|on|at|up|over|all|around|short|by|with|free)\b)/;
 
-/** A length, or the two sides of a pan. `after` is the text that follows it. */
-export function formatLength(sides: number[], place: Place, after: string): string {
+/** A length, or the two sides of a pan, between the texts `before` and `after`. */
+export function formatLength(sides: number[], place: Place, before: string, after: string): string {
   const longest = Math.max(...sides);
   if (!usesImperial(place.country)) {
     const [scale, unit] = longest < 1 ? [10, "mm"] : [1, "cm"];
     return `${sides.map((cm) => formatNumber(cm * scale, place)).join(" × ")} ${unit}`;
   }
   const size = sides.map((cm) => inchFigure(inches(cm))).join(" × ");
-  if (place.language === "en" && !NOT_A_NOUN.test(after)) return `${size}-inch`;
+  const isAdjective = /\ban? $/.test(before) || !NOT_A_NOUN.test(after);
+  if (place.language === "en" && isAdjective) return `${size}-inch`;
   return `${size} ${word("inch", inches(longest), place.language)}`;
 }

@@ -57,11 +57,12 @@ function writeNode(node: Node, scope: Scope, before: string, rest: Node[]): stri
     case "temp":
       return formatTemperature(fact(scope.temps, node), place.country);
     case "length":
-      return formatLength([node.cm], place, after);
+      return formatLength([node.cm], place, before, after);
     case "pan":
       return formatLength(
         node.cm.map((cm) => panSide(cm, scope.batch)),
         place,
+        before,
         after,
       );
     case "options":
