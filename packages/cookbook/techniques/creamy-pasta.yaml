@@ -84,7 +84,7 @@ en:
   last: "[{!raw+seared+sea+firm}Meanwhile, heat {the oil} in a large frying pan. ]Add {the quick} and cook for {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Meanwhile, heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ]Lower the heat, stir in {the rich} with a splash of the cooking water and warm for {time}, without boiling.[ Stir in {the topping}.]"
   toss: "[Add {the protein} and heat through. ]Toss {the shape} in the pan for a minute, with enough of the cooking water to make a glossy sauce. Season with {salt+pepper}.[ Scatter with {the herb}.]"
-  tips: "Leave the sauce a little runny: it thickens quickly on the plate."
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic} in the pan first.", "Leave the sauce a little runny: it thickens quickly on the plate."]
   serve: "Straight away, in warm bowls."
 es:
   aka: ["pasta cremosa", "pasta con nata", "pasta a la crema"]
@@ -94,7 +94,7 @@ es:
   last: "[{!raw+seared+sea+firm}Mientras tanto, calienta {el oil} en una sartén grande. ]Añade {el quick} y cocina {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Mientras tanto, calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ]Baja el fuego, incorpora {el rich} con un poco del agua de cocción y calienta {time} sin que hierva.[ Añade {el topping} y remueve.]"
   toss: "[Agrega {el protein} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con el agua de cocción necesaria para que todo quede bien ligado. Sazona con {salt+pepper}.[ Termina con {el herb}.]"
-  tips: "Deja la salsa algo ligera: espesa enseguida en el plato."
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe antes un poco de {garlic}.", "Deja la salsa algo ligera: espesa enseguida en el plato."]
   serve: "Al momento, en platos calientes."
 pt:
   aka: ["macarrão cremoso"]
@@ -104,7 +104,7 @@ pt:
   last: "[{!raw+seared+sea+firm}Enquanto isso, aqueça {o oil} em uma frigideira grande. ]Acrescente {o quick} e cozinhe por {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Enquanto isso, aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Abaixe o fogo, misture {o rich} com um pouco da água reservada e aqueça por {time}, sem ferver.[ Incorpore {o topping}.]"
   toss: "[Junte {o protein} e deixe aquecer bem. ]Misture {o shape} na frigideira por um minuto, com um pouco da água reservada, até o molho envolver tudo. Tempere com {salt+pepper}.[ Finalize com {o herb}.]"
-  tips: "Deixe o molho um pouco mais líquido: ele engrossa depressa no prato."
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue antes um pouco de {garlic}.", "Deixe o molho um pouco mais líquido: ele engrossa depressa no prato."]
   serve: "Na hora, em pratos aquecidos."
 fr:
   aka: ["pâtes à la crème"]
@@ -114,7 +114,7 @@ fr:
   last: "[{!raw+seared+sea+firm}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ]Ajoutez {le quick} et laissez cuire {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Pendant ce temps, faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Baissez le feu, ajoutez {le rich} avec un peu d'eau de cuisson et chauffez {time} sans faire bouillir.[ Incorporez {le topping}.]"
   toss: "[Incorporez {le protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier. Assaisonnez {de salt+pepper}.[ Parsemez {de herb}.]"
-  tips: "Gardez la sauce un peu fluide : elle épaissit vite dans l'assiette."
+  tips: ["{!aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Gardez la sauce un peu fluide : elle épaissit vite dans l'assiette."]
   serve: "Sans attendre, dans des assiettes chaudes."
 de:
   aka: ["Sahnenudeln", "Rahmnudeln"]
@@ -124,7 +124,7 @@ de:
   last: "[{!raw+seared+sea+firm}Inzwischen {den oil} in einer großen Pfanne erhitzen. ]{Den quick} zugeben und {time} garen."
   sauce: "[{!raw+seared+sea+firm+quick}Inzwischen {den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]Die Hitze reduzieren, {den rich} mit etwas Kochwasser einrühren und {time} erwärmen, nicht kochen.[ {Den topping} unterrühren.]"
   toss: "[{Den protein} zugeben und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und so viel Kochwasser zugeben, dass alles sämig überzogen ist. Mit {salt+pepper} würzen.[ Mit {herb} bestreuen.]"
-  tips: "Die Soße eher flüssig lassen, sie dickt auf dem Teller schnell nach."
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic}: kurz in der Pfanne mitdünsten.", "Die Soße eher flüssig lassen, sie dickt auf dem Teller schnell nach."]
   serve: "Sofort in vorgewärmten Tellern servieren."
 it:
   aka: ["pasta cremosa", "pasta alla panna"]
@@ -134,7 +134,7 @@ it:
   last: "[{!raw+seared+sea+firm}Intanto scaldate {il oil} in una padella ampia. ]Aggiungete {il quick} e cuocete per {time}."
   sauce: "[{!raw+seared+sea+firm+quick}Intanto scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Abbassate la fiamma, stemperate {il rich} con poca acqua di cottura e scaldate per {time} senza far bollire.[ Incorporate {il topping}.]"
   toss: "[Unite {il protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento. Regolate di {salt+pepper}.[ Completate con {il herb}.]"
-  tips: "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."
+  tips: ["{!aromatic+spice}Per dare più sapore, fate prima soffriggere un po' di {garlic}.", "Lasciate la salsa un po' fluida: nel piatto si addensa in fretta."]
   serve: "Subito, in piatti caldi."
 pt-PT:
   title: "{shape} em molho cremoso[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]"

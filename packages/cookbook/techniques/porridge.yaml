@@ -44,7 +44,7 @@ es:
   title: "Gachas de {grain}[ con {flavour+fruit}// con {spice}]"
   start: "Mezcla {el grain+salt} con {el liquid} en una olla y lleva a ebullición sin dejar de remover."
   simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la mezcla esté cremosa. Añade un chorrito de agua si espesa demasiado."
-  finish: "[Incorpora {el flavour+spice+sweet+rich}. ][{!sweet}Endulza al gusto. ]Reparte en tazones[ y corona con {el fruit+nut}]."
+  finish: "[Incorpora {el flavour+spice+sweet+rich}. ][{!sweet}Endulza al gusto. ]Sirve caliente[, con {el fruit+nut} por encima]."
   tips: "Espesa al reposar, así que apaga el fuego cuando aún esté algo suelta."
 es-419:
   title: "{grain} {grain=cremoso}[ con {flavour+fruit}// con {spice}]"

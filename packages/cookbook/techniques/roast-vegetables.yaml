@@ -88,17 +88,17 @@ en:
   roast: "[{?firm}Turn[, add {the tender+cured}] and roast for {time} more//Spread on a large baking tray[ with {the cured}] and roast for {time}], until tender and browned at the edges."
   spears: "[{?firm+tender}Add {the brief} to the tray for the last {time}.//Spread on a large baking tray and roast for {time}, until just tender.]"
   finish: "[Drizzle with {the drizzle}.][ Scatter with {the topping+herb}.]"
-  tips: "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."
+  tips: ["{!aromatic+spice}For more flavour, add a little {garlic+paprika} to the oil.", "Keep everything in one layer, on two trays if needed, so that it browns instead of steaming."]
   serve: "As a side dish, or as a light meal with a green salad."
 es:
   aka: ["al horno", "asado", "asada"]
   title: "{veg} al horno[ con {protein}// con {topping}]"
-  toss: "[Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el firm} con la mitad y, aparte, {el tender+brief} con el resto.//Mezcla {el firm+tender+brief} con {el oil+aromatic+spice}. Sazona con {salt+pepper}.][{?firm+tender} Reserva {el brief} aparte.]"
+  toss: "[Mezcla {el oil+aromatic+spice} con {salt+pepper}. Aliña {el firm} con la mitad y, aparte, {el tender+brief} con el resto.//Mezcla {el firm+tender+brief} con {el oil+aromatic+spice}. Sazona con {salt+pepper}.][{?firm+tender} Reserva {el brief}.]"
   head: "Extiende {el firm} en una bandeja de horno y hornea {time}."
   roast: "[{?firm}Remueve[, añade {el tender+cured}] y hornea {time} más//Extiende en una bandeja de horno[ con {el cured}] y hornea {time}], hasta que todo esté tierno y con los bordes dorados."
   spears: "[{?firm+tender}Añade {el brief} a la bandeja en los últimos {time}.//Extiende en una bandeja de horno y hornea {time}, hasta que {brief=esté tierno}.]"
   finish: "[Riega con {el drizzle}.][ Termina con {el topping+herb}.]"
-  tips: "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."
+  tips: ["{!aromatic+spice}Para darle más sabor, añade al aceite un poco de {garlic+paprika}.", "Coloca todo en una sola capa, sin amontonar, para que se dore en vez de cocerse."]
   serve: "Como guarnición o como plato ligero, con una ensalada verde."
 pt:
   aka: ["assado", "assada", "ao forno"]
@@ -108,7 +108,7 @@ pt:
   roast: "[{?firm}Mexa[, junte {o tender+cured}] e asse por mais {time}//Espalhe em uma assadeira[ com {o cured}] e asse por {time}], até tudo ficar macio e dourado nas bordas."
   spears: "[{?firm+tender}Junte {o brief} à assadeira nos últimos {time}.//Espalhe em uma assadeira e asse por {time}, até {brief=ficar macio}.]"
   finish: "[Regue com {o drizzle}.][ Finalize com {o topping+herb}.]"
-  tips: "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."
+  tips: ["{!aromatic+spice}Para dar mais sabor, junte ao tempero um pouco de {garlic+paprika}.", "Deixe tudo em uma só camada, sem amontoar, para dourar em vez de cozinhar no vapor."]
   serve: "Como acompanhamento ou como refeição leve, com uma salada verde."
 fr:
   aka: ["rôti", "rôtie", "au four"]
@@ -118,7 +118,7 @@ fr:
   roast: "[{?firm}Remuez[, ajoutez {le tender+cured}] et poursuivez la cuisson {time}//Étalez sur une grande plaque[ avec {le cured}] et enfournez {time}], jusqu'à ce que tout soit tendre et doré sur les bords."
   spears: "[{?firm+tender}Ajoutez {le brief} sur la plaque {time} avant la fin.//Étalez sur une grande plaque et enfournez {time}, jusqu'à ce {brief=qu'il soit tendre}.]"
   finish: "[Arrosez {de drizzle}.][ Parsemez {de topping+herb}.]"
-  tips: "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."
+  tips: ["{!aromatic+spice}Pour plus de goût, ajoutez à l'huile un peu {de garlic+paprika}.", "Gardez tout en une seule couche, sur deux plaques au besoin, pour que cela dore bien."]
   serve: "En accompagnement, ou en plat léger avec une salade verte."
 de:
   aka: ["aus dem Ofen", "Ofengemüse", "geröstet"]
@@ -128,7 +128,7 @@ de:
   roast: "[{?firm}Wenden[, {den tender+cured} zugeben] und {time} weiterbacken//[Mit {dem cured} auf//Auf] einem Blech verteilen und {time} backen], bis alles weich und an den Rändern gebräunt ist."
   spears: "[{?firm+tender}{Den brief} für die letzten {time} mit auf das Blech legen.//Auf einem Blech verteilen und {time} bissfest backen.]"
   finish: "[Mit {drizzle} beträufeln.][ Mit {topping+herb} bestreuen.]"
-  tips: "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic+paprika} im Öl.", "Alles in einer Lage verteilen, notfalls auf zwei Blechen, damit es röstet statt zu dünsten."]
   serve: "Als Beilage oder mit grünem Salat als leichtes Hauptgericht."
 it:
   aka: ["al forno", "arrosto"]
@@ -138,5 +138,5 @@ it:
   roast: "[{?firm}Mescolate[, unite {il tender+cured}] e cuocete ancora per {time}//Allargate su una teglia[ con {il cured}] e infornate per {time}], finché tutto è tenero e dorato ai bordi."
   spears: "[{?firm+tender}Aggiungete {il brief} nella teglia per gli ultimi {time}.//Allargate su una teglia e infornate per {time}, finché {brief=è tenero}.]"
   finish: "[Irrorate con {il drizzle}.][ Completate con {il topping+herb}.]"
-  tips: "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."
+  tips: ["{!aromatic+spice}Per dare più sapore, aggiungete all'olio un po' di {garlic+paprika}.", "Tenete tutto in un solo strato, se serve su due teglie, perché si rosoli bene."]
   serve: "Come contorno o come piatto leggero, con un'insalata verde."

@@ -7,7 +7,6 @@ palettes: [chinese, japanese, korean, thai]
 items:
   oil: 3 tbsp, minor
   soy: soy-sauce or tamari or teriyaki-sauce or oyster-sauce 4 tbsp
-  sweet: sugar or honey or brown-sugar 2 tsp, optional
 slots:
   strands:
     pick: 1
@@ -54,6 +53,11 @@ slots:
     role: minor
     usually: 1
     use: [stir-fry-garnish]
+  sweet:
+    pick: 0-1
+    role: minor
+    usually: 1
+    from: { sugar: 2 tsp, honey: 2 tsp, brown-sugar: 2 tsp }
 steps:
   boil-noodles: 10, of strands
   sear: protein, if raw seared sea

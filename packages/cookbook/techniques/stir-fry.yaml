@@ -9,7 +9,6 @@ items:
   soy: soy-sauce or tamari or teriyaki-sauce or oyster-sauce 3 tbsp
   water: 5 tbsp, minor
   starch: cornstarch or potato-starch 2 tsp, optional
-  sweet: sugar or honey or brown-sugar 1 tsp, optional
 slots:
   protein:
     pick: 0-1
@@ -43,6 +42,11 @@ slots:
     usually: 1
     use: [stir-fry-garnish]
   grain: { pick: 0-1, role: minor, from: { rice: 280 g } }
+  sweet:
+    pick: 0-1
+    role: minor
+    usually: 1
+    from: { sugar: 1 tsp, honey: 1 tsp, brown-sugar: 1 tsp }
 steps:
   cook-rice: 12 + 5, of rice, if grain
   mix: 1, during

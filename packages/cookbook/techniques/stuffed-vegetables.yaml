@@ -39,7 +39,7 @@ slots:
   herb: { pick: 0-1, seasoning: true, use: [salad-herbs] }
 steps: { heat-oven: 200C, prebake: shell, boil: "uncooked, during, if uncooked", soften: "6, during, if base fleshy", fry: "raw, if raw", mix: 3, bake: 20-25 }
 en:
-  title: "Stuffed {shell.pl} with {filling+uncooked}"
+  title: "{shell.pl} stuffed with {filling+uncooked}"
   prebake: "[Hollow out {the fleshy}, leaving a thick wall, and chop the flesh. ]Brush {the shell} with half {the oil}, season lightly and bake in an ovenproof dish for {time}."
   boil: "Meanwhile, boil {the uncooked} in salted water for {time} and drain."
   soften: "Heat the rest of {the oil} in a frying pan and soften [{?fleshy}the chopped flesh[ with {the base}]//{the base}] for {time} over a medium heat."

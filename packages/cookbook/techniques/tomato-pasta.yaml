@@ -86,7 +86,7 @@ en:
   sauce: "[{!raw+balls+seared+sea+firm}Heat {the oil} in a large frying pan. ][Add {the aromatic+spice} and stir for a minute. ]Add {the tomatoes+briny} and simmer gently for {time}, stirring now and then, until thick. Season with {salt+pepper}."
   last: "Stir {the quick} into the sauce and cook for {time}."
   toss: "[Add {the protein} and heat through. ]Toss {the shape} in the pan for a minute, with enough of the cooking water to make a glossy sauce.[ Scatter with {the topping+herb}.]"
-  tips: "If the sauce tastes sharp, add a pinch of sugar and simmer a little longer."
+  tips: ["{!aromatic+spice}For more flavour, fry a little {garlic} in the pan first.", "If the sauce tastes sharp, add a pinch of sugar and simmer a little longer."]
   serve: "With a crisp green salad."
 es:
   title: "{shape} en salsa de {tomato.sg}[ con {veg} y {raw.sg}// con {raw.sg}// con {protein+veg}]"
@@ -95,7 +95,7 @@ es:
   sauce: "[{!raw+balls+seared+sea+firm}Calienta {el oil} en una sartén grande. ][Añade {el aromatic+spice} y remueve un minuto. ]Incorpora {el tomatoes+briny} y cocina {time} a fuego suave, removiendo de vez en cuando, hasta que espese. Sazona con {salt+pepper}."
   last: "Añade {el quick} a la salsa y cocina {time}."
   toss: "[Agrega {el protein} y calienta bien. ]Mezcla {el shape} en la sartén un minuto, con el agua de cocción necesaria para que todo quede bien ligado.[ Termina con {el topping+herb}.]"
-  tips: "Si la salsa queda ácida, añade una pizca de azúcar y cocínala un poco más."
+  tips: ["{!aromatic+spice}Para darle más sabor, sofríe antes un poco de {garlic}.", "Si la salsa queda ácida, añade una pizca de azúcar y cocínala un poco más."]
   serve: "Con una ensalada verde."
 pt:
   title: "{shape} ao molho de tomate[ com {protein+veg.sg}]"
@@ -104,7 +104,7 @@ pt:
   sauce: "[{!raw+balls+seared+sea+firm}Aqueça {o oil} em uma frigideira grande. ][Junte {o aromatic+spice} e mexa por um minuto. ]Acrescente {o tomatoes+briny} e cozinhe por {time} em fogo baixo, mexendo de vez em quando, até encorpar. Tempere com {salt+pepper}."
   last: "Junte {o quick} ao molho e cozinhe por {time}."
   toss: "[Junte {o protein} e deixe aquecer bem. ]Misture {o shape} na frigideira por um minuto, com um pouco da água reservada, até o molho envolver tudo.[ Finalize com {o topping+herb}.]"
-  tips: "Se o molho ficar ácido, junte uma pitada de açúcar e deixe apurar mais um pouco."
+  tips: ["{!aromatic+spice}Para dar mais sabor, refogue antes um pouco de {garlic}.", "Se o molho ficar ácido, junte uma pitada de açúcar e deixe apurar mais um pouco."]
   serve: "Com uma salada verde."
 fr:
   title: "{shape}[ {au protein+veg}, sauce tomate// à la tomate]"
@@ -113,7 +113,7 @@ fr:
   sauce: "[{!raw+balls+seared+sea+firm}Faites chauffer {le oil} dans une grande poêle. ][Ajoutez {le aromatic+spice} et remuez une minute. ]Incorporez {le tomatoes+briny} et laissez mijoter {time} en remuant de temps en temps, jusqu'à épaississement. Assaisonnez {de salt+pepper}."
   last: "Ajoutez {le quick} à la sauce et laissez cuire {time}."
   toss: "[Incorporez {le protein} et réchauffez bien. ]Mélangez {le shape} dans la poêle une minute, avec juste assez d'eau de cuisson pour bien lier.[ Parsemez {de topping+herb}.]"
-  tips: "Si la sauce est acide, ajoutez une pincée de sucre et prolongez un peu la cuisson."
+  tips: ["{!aromatic+spice}Pour plus de goût, faites d'abord revenir un peu {de garlic}.", "Si la sauce est acide, ajoutez une pincée de sucre et prolongez un peu la cuisson."]
   serve: "Avec une salade verte."
 de:
   title: "{shape} in [{tomato-sauce}//{tomato~sugo}][ mit {veg} und {raw.sg}// mit {raw.sg}// mit {protein+veg}]"
@@ -122,7 +122,7 @@ de:
   sauce: "[{!raw+balls+seared+sea+firm}{Den oil} in einer großen Pfanne erhitzen. ][{Den aromatic+spice} zugeben und eine Minute rühren. ]{Den tomatoes+briny} einrühren und {time} sanft einkochen lassen, dabei ab und zu umrühren. Mit {salt+pepper} würzen."
   last: "{Den quick} in die Soße geben und {time} garen."
   toss: "[{Den protein} zugeben und heiß werden lassen. ]{Den shape} eine Minute in der Pfanne schwenken und so viel Kochwasser zugeben, dass alles sämig überzogen ist.[ Mit {topping+herb} bestreuen.]"
-  tips: "Schmeckt die Soße zu sauer, eine Prise Zucker zugeben und etwas länger köcheln lassen."
+  tips: ["{!aromatic+spice}Würziger wird es mit etwas {garlic}: kurz in der Pfanne mitdünsten.", "Schmeckt die Soße zu sauer, eine Prise Zucker zugeben und etwas länger köcheln lassen."]
   serve: "Dazu passt ein grüner Salat."
 it:
   title: "{shape} al pomodoro[ con {veg} e {raw.sg}// con {raw.sg}// con {protein+veg}]"
@@ -131,7 +131,7 @@ it:
   sauce: "[{!raw+balls+seared+sea+firm}Scaldate {il oil} in una padella ampia. ][Unite {il aromatic+spice} e mescolate per un minuto. ]Aggiungete {il tomatoes+briny} e fate restringere per {time} a fuoco dolce, mescolando ogni tanto. Regolate di {salt+pepper}."
   last: "Unite {il quick} al sugo e cuocete per {time}."
   toss: "[Unite {il protein} e fate scaldare bene. ]Saltate {il shape} in padella per un minuto, con l'acqua di cottura che serve a legare il condimento.[ Completate con {il topping+herb}.]"
-  tips: "Se il sugo è acido, aggiungete un pizzico di zucchero e cuocete ancora un po'."
+  tips: ["{!aromatic+spice}Per dare più sapore, fate prima soffriggere un po' di {garlic}.", "Se il sugo è acido, aggiungete un pizzico di zucchero e cuocete ancora un po'."]
   serve: "Con un'insalata verde."
 pt-PT:
   title: "{shape} em molho de tomate[ com {veg} e {protein.sg}// com {protein.sg}// com {veg}]"
