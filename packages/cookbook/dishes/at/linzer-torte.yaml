@@ -10,7 +10,7 @@ items:
   sugar: 150 g
   egg: 1
   cinnamon: 2 tsp, minor
-  clove: 1 pinch, optional, ground
+  clove: ground-clove 1 pinch, optional
   jam: redcurrant-jelly or raspberry-jam 300 g, core
   flakes: flaked-almond 30 g, optional
 steps: { knead: 6, chill: 60, heat-oven: 175C, fill: 4, lattice: 10, bake: 40-45 + 2h }

@@ -13,7 +13,7 @@ items:
   potato: 1, peeled-grated
   stock: or water 200 ml
   cinnamon: 0.5 tsp, minor
-  clove: or allspice 0.25 tsp, minor, ground
+  clove: ground-clove or allspice 0.25 tsp, minor
   salt: 1 tsp
   pepper: to-taste
   egg: 1, optional, for-brushing

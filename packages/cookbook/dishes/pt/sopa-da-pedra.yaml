@@ -6,7 +6,7 @@ prep: 15
 aka: [sopa da pedra, sopa de pedra]
 items:
   pork: pork-belly or pig-ear 400 g, core
-  chorizo: 150 g, core
+  chorizo: portuguese-chorizo or chorizo 150 g, core
   morcela: black-pudding 150 g, optional
   beans: kidney-bean or borlotti-bean 720 g, core, drained
   potato: 500 g, peeled-diced

@@ -63,7 +63,10 @@ export function createNamePlanner(kitchen: Kitchen) {
 
   return (dishName: string, diets: readonly Diet[], request: Request): Outcome => {
     const { country, maxMinutes, exclude } = request;
-    const { rest } = takeLabels(kitchen.lexicon, wordsOf(dishName), request.language);
+    const words = wordsOf(dishName);
+    // A diet label is a filter, unless it is part of a title.
+    const isTitle = indexFor(request.language).spelt.has(words.join(" "));
+    const rest = isTitle ? words : takeLabels(kitchen.lexicon, words, request.language).rest;
 
     for (const readings of readName(kitchen, indexFor, rest, localeOf(request))) {
       const suitable = options(readings, diets, country);

@@ -62,7 +62,7 @@ function merit(situation: Situation, plan: Plan, reading: Reading): number {
   );
   // "Rührei" is plain scrambled eggs before it is any named dish of that family.
   const isPlainForm = (): boolean => likeness(situation, plan, reading) === 1;
-  const kind = formula.kind === "dish" ? 1 : isPlainForm() ? 4 : 0;
+  const kind = formula.kind === "dish" ? 1 : isPlainForm() ? 6 : 0;
   const fit =
     reading.foods.length > 0 && !reading.specific
       ? 6 * likeness(situation, plan, reading) + closeness

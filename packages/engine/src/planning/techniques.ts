@@ -18,8 +18,10 @@ const inSlot = (choice: Choice, slot: Slot): Choice => ({ ...choice, slot: slot.
 /** The fillers of a slot that the cook has; an entry takes the filler that is closest to it. */
 function heldFillers(situation: Situation, slot: Slot): Choice[] {
   const byEntry = new Map<string | undefined, Choice>();
-  const closeness = ({ product, asked, entry }: Choice): number =>
-    Number(product.food === asked) + 2 * Number(product.food.id === entry);
+  // "Feijão" is whichever bean the country keeps at home.
+  const usual = situation.kitchen.cuisineOf(situation.country)?.starters ?? [];
+  const closeness = ({ product: { food }, asked, entry }: Choice): number =>
+    4 * Number(food.id === entry) + 2 * Number(food === asked) + Number(usual.includes(food.id));
   for (const filler of slot.fillers) {
     const choice = chooseHeld(situation, filler);
     const rival = choice && byEntry.get(choice.entry);
