@@ -6,14 +6,15 @@ en: >-
   rouille seasonings sofrito spoonable spurtle trancapecho unburst unmoulding unsliced vacherin
   valparaíso
 es: >-
-  achar afrutado agujeritos amani antiadherente assam bara bogotá bolita borbotee borbotones budare
-  budinera canelé cazuelitas chiclosa chifa chorrito chorritos cochabamba comal compango contrafibra
-  corontas cremosidad cuadraditos cuadritos cucharitas dangmyeon descongelación desgasifica desglasa
-  desmecha dublineses ehuru especiada figurita flambea flanera flaneras fribourgeois fufu ganache
-  gofrera gratinador gremolata grill halloween huesitos infusiona infusionar injera kebabs licúa
-  licúes limu lupuladas malsuka manchitas masajea moldecitos montoncitos nápoles néré paellera
-  pasapurés pegao pizzera precalentada procesadora rouille roux russet sartencitas semicongelada
-  socarrat tartaleta trancapecho vacherin valparaíso vaporera vasito vasitos wafflera wantanes yufka
+  achar afrutado agujeritos amani antiadherente antisalpicaduras assam bara bogotá bolita borbotee
+  borbotones budare budinera canelé cazuelitas chiclosa chifa chorrito chorritos cochabamba comal
+  compango contrafibra coronta corontas cremosidad cuadraditos cuadritos cucharitas dangmyeon
+  descongelación desgasifica desglasa desmecha dublineses ehuru especiada figurita flambea flanera
+  flaneras fribourgeois fufu ganache gofrera golpecito gratinador gremolata grill halloween huesitos
+  infusiona infusionar injera kebabs licúa licúes limu lupuladas malsuka manchitas masajea
+  moldecitos montoncitos nápoles néré paellera paquetito pasapurés pegao pizzera precalentada
+  procesadora rouille roux russet sartencitas semicongelada socarrat tartaleta trancapecho vacherin
+  valparaíso vaporera vasito vasitos wafflera wantanes yufka
 pt: >-
   aerar atta caballo canelé crocância crostinha dangmyeon ehuru fribourgeois ganache grill halloween
   injera kebabs limu lupuladas malsouka mixer néré paellera pururucar ramequins rouille roux réchaud
@@ -26,11 +27,11 @@ de: >-
   abgeflämmt abhebeln abschäumen abseihen agria amani anmixen anmixt anschwitzen antippen atta
   ausrädeln bara bemehlte bemehltem bemehlten bemehlter bintje bogotá caballo cannelé caquelon
   chipolatas cochabamba cremigsten dangmyeon darüberseihen dazuraffeln dazuseihen dickt dunkelt
-  ehuru eimasse fleckerl fufu ganache gepalte gremolata grießig injera knusper köftelik limu
-  malsouka mehlieren musig mürb mürbsten néré pattys pegao pfannenwender pistous raffeln rouille
-  saftigsten schroten seihen shaker simmern stückig suds suppig sämigere tamarindenchutney
-  tamarindenpasten trancapecho unaufgetaut ungebacken ungewürzt vacherin valparaíso verkneten
-  verkocht wähenblech zerblättert zerkleinerer zerzupfen zufalten
+  ehuru eimasse fleckerl fufu ganache gepalte gremolata grießig holzspießchen injera knusper
+  köftelik limu malsouka mehlieren musig mürb mürbsten néré pattys pegao pfannenwender pistous
+  raffeln rouille saftigsten schroten seihen shaker simmern spießchen stückig suds suppig sämigere
+  tamarindenchutney tamarindenpasten trancapecho tumbler unaufgetaut ungebacken ungewürzt vacherin
+  valparaíso verkneten verkocht wähenblech zerblättert zerkleinerer zerzupfen zufalten
 it: >-
   agria amani antillana assam bintje caballo cannelé caquelon chincha ciambelline ciotolina
   cochabamba cocotte cocottine controfibra coppapasta cordoncini couscoussiera croccantezza
