@@ -48,6 +48,6 @@ de:
 it:
   title: Crêpe al dulce de leche
   batter: "Sbattete {il egg+flour+salt} versando {il milk} poco alla volta, poi metà {del butter}. Fate riposare {time}."
-  cook: "Ungete con il resto una padella da {pan 22} a fuoco medio. Distribuite un mestolino di pastella e dorate {time} per lato. Ripetete."
-  roll: "Spalmatele ancora tiepide con {il dulce} e arrotolatele."
+  cook: "Scaldate a fuoco medio una padella da {pan 22} e ungetela con il resto {del butter}. Distribuitevi un mestolino di pastella e dorate {time} per lato. Ripetete fino a esaurire la pastella."
+  roll: "Spalmate le crêpe ancora tiepide con {il dulce} e arrotolatele."
   tips: "Al ristorante si cospargono di {sugar} e si passano al cannello."

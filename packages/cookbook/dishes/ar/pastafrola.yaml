@@ -51,5 +51,5 @@ it:
   title: Pastafrola argentina
   dough: "Montate {il butter+sugar+zest} e unite {il egg}. Incorporate {il flour+baking-powder} senza lavorare troppo."
   fill: "Schiacciate {il quince} con {il water}. Foderate uno stampo unto da {pan 26} con due terzi dell'impasto e farcite."
-  bake: "Ricavate dal resto delle strisce e disponetele a griglia. Infornate {time}, fino a leggera doratura.[ Cospargete il bordo con {il coconut}.]"
+  bake: "Stendete l'impasto rimasto, tagliatelo a strisce e disponetele a griglia sul ripieno. Infornate {time}, fino a leggera doratura.[ Cospargete il bordo con {il coconut}.]"
   tips: "Se le strisce si spezzano, rimettete l'impasto al freddo."

@@ -56,7 +56,7 @@ de:
   tips: "Bei sauren Früchten den Kern durch einen Würfel {sugar} ersetzen."
 it:
   title: Canederli alle albicocche
-  dough: "Lavorate {il quark+butter+egg+flour+semolina+salt} in un impasto morbido."
+  dough: "Lavorate {il quark+butter+egg+flour+semolina+salt} fino a ottenere un impasto morbido."
   wrap: "Aprite {il apricot} quanto basta per snocciolare. Avvolgete ogni frutto in un velo di impasto e sigillate bene."
   poach: "Cuocete {time} in acqua che sobbolle, finché galleggiano."
   toast: "Dorate {il crumbs+sugar} {nel fat} per friggere per {time} e rotolatevi i canederli scolati."

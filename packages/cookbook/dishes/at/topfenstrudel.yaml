@@ -57,7 +57,7 @@ it:
   title: Strudel di quark
   aka: [strudel di ricotta]
   mix: "Separate {il egg}. Mescolate i tuorli con {il quark+cream+semolina+raisin+zest}. Montate gli albumi con {il sugar} e incorporateli."
-  roll: "Sovrapponete {il filo} su un telo, spennellando ogni strato con {il butter}. Distribuite il ripieno sul primo terzo, ripiegate i lati e arrotolate senza stringere."
-  bake: "Adagiate in una pirofila unta con la chiusura sotto, spennellate ancora e dorate in forno per {time}. Aspettate {time2} prima di affettare."
+  roll: "Sovrapponete i fogli di {filo} su un telo, spennellando ogni strato con {il butter}. Distribuite il ripieno sul primo terzo, ripiegate i lati e arrotolate senza stringere."
+  bake: "Adagiate lo strudel in una pirofila unta, con la chiusura verso il basso, spennellatelo ancora e fatelo dorare in forno per {time}. Aspettate {time2} prima di affettare."
   tips: "Lasciate un po' di spazio nel rotolo: il ripieno si gonfia."
   serve: "Tiepido, con {custard}."

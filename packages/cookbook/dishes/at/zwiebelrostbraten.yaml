@@ -60,7 +60,7 @@ it:
   title: Bistecca alle cipolle alla viennese
   aka: [costata alle cipolle]
   onions: "Passate due terzi {del onion} {nel flour} e friggete in più riprese {nel oil} a fuoco medio-alto, fino a doratura. Scolate e lasciate in padella solo un velo di grasso."
-  sear: "Battete appena {il beef}, incidete il bordo, condite con {il salt+pepper} e spalmate con {il mustard}. Scottate {time} per lato a fuoco vivo e togliete."
+  sear: "Battete appena {il beef}, incidete il bordo, {beef=conditelo} con {il salt+pepper} e {beef=spalmatelo} con {il mustard}. Scottate la carne {time} per lato a fuoco vivo e toglietela dalla padella."
   sauce: "Doratevi il resto {del onion} per {time}. Bagnate con {il wine+stock} e fate ridurre della metà per {time2}."
   finish: "Legate con {il butter} e scaldate la carne nel sugo per {time}. Coprite con il fritto solo all'ultimo."
   serve: "Con {potato.pl} saltate e {gherkin.pl}."

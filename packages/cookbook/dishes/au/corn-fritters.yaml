@@ -49,8 +49,8 @@ de:
   serve: "Dazu {avocado} und {sweet-chilli-sauce}."
 it:
   title: Frittelle australiane di mais
-  mix: "Sbattete {il flour+baking-powder+salt+egg+milk} in una pastella densa e incorporate {il corn+spring-onion+cilantro}."
-  fry: "Scaldate {il oil} a fuoco medio, versate cucchiaiate colme e appiattite un poco. Dorate a più riprese, {time} per lato."
+  mix: "Sbattete {il flour+baking-powder+salt+egg+milk} fino a ottenere una pastella densa e incorporate {il corn+spring-onion+cilantro}."
+  fry: "Scaldate {il oil} a fuoco medio, versate la pastella a cucchiaiate colme e appiattitela un poco. Dorate le frittelle a più riprese, {time} per lato."
   tips: "Asciugate bene i chicchi per evitare schizzi."
   serve: "Con {avocado} e {sweet-chilli-sauce}."
 variants:

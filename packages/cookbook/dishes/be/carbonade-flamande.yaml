@@ -61,6 +61,6 @@ it:
   aka: [spezzatino alla birra]
   brown: "In una casseruola rosolate {il beef} {nel butter}, in più riprese, e tenete da parte."
   onions: "Doratevi {il onion} con {il sugar} per {time}. Rimettete la carne con {il beer+herbs+salt}."
-  stew: "Spalmate {il bread} con {il mustard} e adagiate sopra. Coprite e cuocete {time} al minimo, mescolando ogni tanto, finché la carne è tenera."
+  stew: "Spalmate {il bread} con {il mustard} e {bread=adagiatelo} sulla carne. Coprite e cuocete {time} al minimo, mescolando ogni tanto, finché la carne è tenera."
   finish: "Fate addensare {time} senza coperchio.[ Ravvivate con {il vinegar}.]"
   tips: "Scegliete una bruna d'abbazia: troppo luppolo rende amaro il sugo."

@@ -47,7 +47,7 @@ de:
 it:
   title: Patate fritte alla belga
   aka: [patatine fritte, patate fritte]
-  cut: "Tagliate {il potato} a bastoncini di {1 cm}, sciacquate e asciugate benissimo con un canovaccio."
-  blanch: "Friggete in più riprese, finché sono teneri ma ancora chiari. Allargateli e fate raffreddare {time2}."
-  crisp: "Portate a {temp} e friggete di nuovo, pochi alla volta, finché sono dorati e croccanti. Scolate e condite con {salt}."
+  cut: "Tagliate {il potato} a bastoncini di {1 cm}, sciacquateli e asciugateli benissimo con un canovaccio."
+  blanch: "Friggete i bastoncini in più riprese, finché sono teneri ma ancora chiari. Allargateli su un vassoio e fateli raffreddare per {time2}."
+  crisp: "Portate la temperatura a {temp} e friggeteli di nuovo, pochi alla volta, finché sono dorati e croccanti. Scolateli e conditeli con {salt}."
   tips: "Usate una varietà farinosa, come Bintje o Agria."

@@ -40,6 +40,6 @@ de:
 it:
   title: Açaí bowl
   aka: [ciotola di açaí]
-  blend: "Spezzate {il acai} e frullate, senza scongelare, con {il honey} e metà {del banana}, fino alla densità di un sorbetto."
+  blend: "Spezzate {il acai} e {acai=frullatelo}, senza {acai=scongelarlo}, con {il honey} e metà {del banana}, fino a ottenere la consistenza di un sorbetto."
   top: "Dividete in ciotole fredde. Guarnite con il resto {del banana} a rondelle[, aggiungete {il granola+strawberry}] e servite subito."
   tips: "Se le lame si bloccano, unite acqua a cucchiaiate, il meno possibile."

@@ -48,7 +48,7 @@ de:
   serve: "Mit {rice}, {beans} und {fries}."
 it:
   title: Bistecca con cipolle alla brasiliana
-  season: "Asciugate {il steak} e condite con {il garlic+salt+pepper}."
+  season: "Asciugate {il steak} e {steak=conditelo} con {il garlic+salt+pepper}."
   sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate la carne in più riprese, {time} per lato, senza muoverla. Tenete in caldo."
   onions: "Unite {il onion+butter+vinegar}, più un goccio d'acqua. Fate dorare {time}, staccando il fondo. Aggiungete il succo del piatto e versate sulla carne."
   serve: "Con {rice}, {beans} e {fries}."

@@ -59,8 +59,8 @@ it:
   title: Feijão tropeiro
   aka: [fagioli tropeiro]
   meats: "Rosolate {il bacon+sausage} {nel oil} per {time}, in una padella larga."
-  soften: "Fatevi dorare {il onion+garlic}. Spostate di lato, rompete {il egg} e strapazzate a pezzi grossi e sodi."
-  beans: "Unite {il beans+greens} e scaldate {time}, senza rompere i chicchi."
+  soften: "Fatevi dorare {il onion+garlic}. Spostate tutto di lato, rompete {il egg} in padella e {egg=strapazzatelo} grossolanamente, facendo rapprendere bene."
+  beans: "Unite {il beans+greens} e scaldate {time}, mescolando con delicatezza."
   finish: "Versate {il flour} a pioggia e mescolate {time} a fuoco basso: il tutto deve restare sgranato ma umido. Regolate di {salt}."
   serve: "Con {rice} e {pork-crackling}."
 variants:

@@ -38,6 +38,6 @@ de:
   crisp: "Das Fett auf {temp} erhitzen und die Stücke portionsweise {time} frittieren, bis die Haut aufpoppt. Spritzschutz auflegen und Abstand halten. Abtropfen lassen."
 it:
   title: Torresmo (ciccioli brasiliani)
-  render: "Strofinate {il pork}, con la pelle, con {il salt}. Cuocete con {il fat} in una pentola alta per {time} a fuoco medio-basso, mescolando ogni tanto, finché la carne è ben cotta e appena dorata."
+  render: "Strofinate {il pork} con {il salt}, senza togliere la cotenna. Cuocete i pezzi con {il fat} in una pentola alta per {time} a fuoco medio-basso, mescolando ogni tanto, finché la carne è ben cotta e appena dorata."
   cool: "Prelevate i pezzi e lasciateli raffreddare e asciugare {time}."
-  crisp: "Portate il grasso a {temp} e friggete pochi pezzi alla volta per {time}, finché la pelle si gonfia. Usate un paraschizzi e state a distanza. Scolate."
+  crisp: "Portate il grasso a {temp} e friggete pochi pezzi alla volta per {time}, finché la cotenna si gonfia. Usate un paraschizzi e state a distanza. Scolate."

@@ -53,5 +53,5 @@ it:
   title: Caldillo de congrio
   base: "Fate appassire {il onion+carrot+garlic} {nel oil} per {time}. Unite {il tomato+paprika+wine} e fate bollire {time2}."
   simmer: "Aggiungete {il potato+stock} e fate sobbollire {time}."
-  poach: "Condite {il fish} con {salt} e cuocete nella zuppa per {time} a fuoco dolce, finché la polpa è opaca.[ Completate con {il cream+cilantro}.]"
+  poach: "Condite {il fish} con {salt} e {fish=cuocetelo} nella zuppa per {time} a fuoco dolce, finché la polpa è opaca.[ Completate con {il cream+cilantro}.]"
   tips: "Fatevi dare testa e lische: danno il brodo migliore."

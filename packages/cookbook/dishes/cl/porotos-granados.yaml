@@ -56,5 +56,5 @@ it:
   base: "Fate appassire {il onion+garlic} {nel oil} per {time} e unite {il paprika}."
   simmer: "Aggiungete {il pumpkin+beans+water+salt} e fate sobbollire {time}, finché tutto è tenero."
   thicken: "Frullate {il corn+basil} con un mestolo di liquido e versate in pentola. Fate addensare {time} a fuoco basso, mescolando spesso."
-  tips: "D'estate usateli appena sgranati, lessandoli prima finché sono teneri."
+  tips: "D'estate usate legumi freschi appena sgranati, lessandoli prima finché sono teneri."
   serve: "Con ensalada chilena."

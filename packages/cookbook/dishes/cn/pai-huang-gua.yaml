@@ -51,7 +51,7 @@ de:
 it:
   title: "Insalata cinese di cetrioli"
   aka: [cetrioli schiacciati]
-  smash: "Battete {il cucumber} con un matterello fino a spaccare la polpa, poi tagliate a pezzi irregolari."
-  drain: "Mescolate con {il salt}, lasciate {time} ed eliminate il liquido."
-  dress: "Riunite {il garlic+vinegar+soy+sugar+sesame+chilli} e condite al momento di servire."
+  smash: "Battete {il cucumber} con un matterello fino a spaccare la polpa, poi {cucumber=tagliatelo} a pezzi irregolari."
+  drain: "Mescolate i pezzi con {il salt}, lasciateli spurgare per {time} ed eliminate il liquido."
+  dress: "Mescolate {il garlic+vinegar+soy+sugar+sesame+chilli} e condite {il cucumber} al momento di servire."
   tips: "I bordi spezzati trattengono il condimento meglio delle fette."

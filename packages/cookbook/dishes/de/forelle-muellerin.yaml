@@ -49,7 +49,7 @@ de:
   tips: "Der Fisch ist gar, wenn sich die Rückenflosse leicht herausziehen lässt."
 it:
   title: Trota alla mugnaia
-  dust: "Asciugate {il trout}, condite dentro e fuori con {il salt+pepper} e passate {nel flour}."
-  fry: "Rosolate {nel oil} in una padella larga per {time} a fuoco medio. Girate con delicatezza e proseguite {time2}, finché la pelle è croccante e la polpa è opaca alla lisca."
-  sauce: "Mettete su piatti caldi e pulite la padella. Fatevi imbiondire {il butter}, unite {il lemon+parsley} e versate sul pesce."
+  dust: "Asciugate {il trout}, {trout=conditelo} dentro e fuori con {il salt+pepper} e {trout=passatelo} {nel flour}."
+  fry: "Rosolate il pesce {nel oil} in una padella larga per {time} a fuoco medio. Giratelo con delicatezza e proseguite per {time2}, finché la pelle è croccante e la polpa è opaca fino alla lisca."
+  sauce: "Trasferite il pesce su piatti caldi e pulite la padella. Fatevi imbiondire {il butter}, unite {il lemon+parsley} e versate sul pesce."
   tips: "Il pesce è cotto quando la pinna dorsale si sfila facilmente."

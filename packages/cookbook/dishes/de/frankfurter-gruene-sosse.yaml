@@ -49,7 +49,7 @@ de:
   serve: "Mit gekochten {potato.pl}."
 it:
   title: Salsa verde di Francoforte
-  blend: "Tritate {il parsley+chives+chervil+sorrel+cress} e frullate brevemente con {il yogurt}."
+  blend: "Tritate {il parsley+chives+chervil+sorrel+cress} e frullate brevemente il trito con {il yogurt}."
   stir: "Incorporate a mano {il cream+mustard+vinegar}, regolate di {salt} e tenete in frigorifero {time}."
-  finish: "Servite fredda[, con {il egg} a metà]."
+  finish: "Servite la salsa fredda[, con {il egg} {egg=tagliato} a metà]."
   serve: "Con {potato.pl} lesse."

@@ -44,6 +44,6 @@ de:
 it:
   title: Toast Hawaii
   aka: [toast hawaiano]
-  build: "Tostate appena {il bread}, spalmate con {il butter} e mettete su una teglia foderata. Coprite ogni fetta con {il ham}, un anello di {pineapple} e {il cheese}."
+  build: "Tostate appena {il bread}, {bread=spalmatelo} con {il butter} e {bread=disponetelo} su una teglia foderata. Coprite ogni fetta con {il ham}, un anello di {pineapple} e {il cheese}."
   bake: "Fate gratinare in forno per {time}.[ Sistemate {il cherry} al centro.]"
   tips: "Asciugate bene la frutta, così la base resta croccante."

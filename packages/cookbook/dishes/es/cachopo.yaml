@@ -45,6 +45,6 @@ de:
 it:
   title: "Cachopo asturiano"
   fill: "Distribuite {il ham+cheese} su metà {del beef}, lasciando un margine. Coprite con le altre fette e premete i bordi."
-  coat: "Passate {nel flour}, {nel egg} e {nel breadcrumbs}."
-  fry: "Scaldate {2 cm} di {oil} a {temp} e friggetene uno alla volta sui due lati, finché è dorato. Scolate."
+  coat: "Passate ogni cachopo {nel flour}, {nel egg} e {nel breadcrumbs}."
+  fry: "Scaldate {2 cm} di {oil} a {temp} e friggete un cachopo alla volta sui due lati, finché è dorato. Scolate."
   tips: "Impanate di nuovo i bordi, così il ripieno non esce."

@@ -64,4 +64,4 @@ it:
   sauce: "Versate {il milk} poco alla volta e mescolate {time}, finché il composto si stacca dalle pareti. Condite con {salt+nutmeg} e stendete in una pirofila."
   shape: "Formate dei cilindretti. Passateli {nel egg} e poi {nel breadcrumbs}, coprendoli bene."
   fry: "Friggetene pochi alla volta per {time}, fino a doratura, e scolate su carta da cucina."
-  tips: "Se sono troppe, l'olio si raffredda e si aprono."
+  tips: "Se friggete troppe crocchette insieme, l'olio si raffredda e si aprono."

@@ -68,7 +68,7 @@ it:
   title: Paella valenciana
   aka: [paella di carne, paella di pollo]
   brown: "Scaldate {il oil} in un'ampia paellera. Condite {il chicken+rabbit} con {il salt} e rosolate bene {time} a fuoco medio."
-  fry: "Spostate la carne sul bordo e saltate {il green} per {time}. Unite {il paprika}, subito dopo {il tomato}, e cuocete {time2}."
+  fry: "Spostate la carne sul bordo e saltate {il green} per {time}. Unite {il paprika} e, subito dopo, {il tomato}; cuocete per {time2}."
   broth: "Aggiungete {il water+saffron+butter-bean} e fate sobbollire {time}, finché la carne è ben cotta e il brodo è calato di un terzo."
   cook: "Distribuite {il rice} e non mescolate più. Cuocete {time} a fuoco vivo e {time2} a fuoco basso, finché il fondo è asciutto e sfrigola."
   rest: "Fate riposare {time} fuori dal fuoco."

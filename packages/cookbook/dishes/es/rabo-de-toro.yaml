@@ -57,8 +57,8 @@ de:
   tips: "Nach einer Nacht im Kühlschrank lässt sich das Fett leicht abheben."
 it:
   title: "Coda di toro alla cordovese"
-  brown: "Passate {il oxtail} {nel flour+salt}, rosolate bene {nel oil} e togliete."
+  brown: "Passate {il oxtail} {nel flour+salt}, {oxtail=rosolatelo} bene {nel oil} e {oxtail=toglietelo} dalla pentola."
   soften: "Fate appassire {il onion+carrot+garlic+tomato} nella stessa pentola per {time}."
   braise: "Rimettete la carne con {il wine} e fate bollire {time}. Unite {il water+bay}, coprite e cuocete piano per {time2}, finché si stacca dall'osso."
-  sauce: "Togliete la carne e sgrassate. Passate il fondo, restringetelo e versatelo sopra."
+  sauce: "Togliete la carne. Sgrassate il fondo, passatelo al passaverdure, fatelo restringere e versatelo sulla carne."
   tips: "Dopo una notte al freddo il grasso si toglie facilmente."

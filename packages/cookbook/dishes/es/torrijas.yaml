@@ -56,7 +56,7 @@ de:
 it:
   title: Torrijas
   infuse: "Scaldate {il milk+stick} con metà {del sugar}[ e qualche striscia di scorza {del lemon}]. Fate intiepidire {time2}."
-  steep: "Filtrate {sul bread} in una pirofila e lasciate inzuppare {time}, girando una volta."
-  fry: "Scaldate bene {il oil}. Passate ogni fetta {nel egg} e friggete {time} per lato, fino a doratura."
-  coat: "Scolate e passate nel resto {del sugar} con {il cinnamon}."
+  steep: "Disponete {il bread} in una pirofila, versatevi sopra {il milk} attraverso un colino e lasciate inzuppare per {time}, girando le fette una volta."
+  fry: "Scaldate bene {il oil}. Passate ogni fetta {nel egg} e friggetela {time} per lato, fino a doratura."
+  coat: "Scolate le fette e passatele nel resto {del sugar} mescolato con {il cinnamon}."
   tips: "Dopo una notte in frigo sono ancora più cremose."

@@ -37,6 +37,6 @@ de:
   tips: "Wird der Karamell hart, weiterrühren: Er löst sich wieder."
 it:
   title: "Crêpes Suzette"
-  sauce: "Fate imbiondire {il sugar} a fuoco medio in una padella larga. Unite {il butter} e, con cautela, scorza e succo {del orange}. Fate restringere {time2} a sciroppo."
-  fold: "Passate {il crepe} nella salsa e piegate in quattro.[ Fuori dal fuoco e a cappa spenta, bagnate con {il liqueur} e fiammeggiate con un fiammifero lungo.]"
+  sauce: "Fate imbiondire {il sugar} a fuoco medio in una padella larga. Unite {il butter} e, con cautela, scorza e succo {del orange}. Fate restringere per {time2}, fino a ottenere uno sciroppo."
+  fold: "Passate {il crepe} nella salsa e {crepe=piegatelo} in quattro.[ Fuori dal fuoco e a cappa spenta, bagnate con {il liqueur} e fiammeggiate con un fiammifero lungo.]"
   tips: "Se il caramello indurisce, continuate a mescolare: si scioglierà."

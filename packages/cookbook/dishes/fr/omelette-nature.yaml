@@ -50,6 +50,6 @@ it:
   title: Omelette alla francese
   aka: [omelette classica]
   beat: "Sbattete {il egg} con {chives+salt+pepper} fino a ottenere un composto uniforme."
-  stir: "Fate un'omelette a testa, dividendo {il butter} e il composto. Scaldate il grasso a fuoco medio in un padellino antiaderente. Versate il composto e mescolate in fretta finché si rapprende restando cremoso."
-  roll: "Livellate e fate rassodare la base senza colorirla. Inclinate la padella, arrotolate e rovesciate nel piatto."
+  stir: "Fate un'omelette a testa. Per ciascuna scaldate una parte {del butter} a fuoco medio in un padellino antiaderente, versate una porzione di composto e mescolate in fretta finché si rapprende restando cremoso."
+  roll: "Livellate e fate rassodare la base senza colorirla. Inclinate la padella, arrotolate l'omelette e rovesciatela nel piatto."
   tips: "Fermatevi quando è ancora umida: finisce di cuocere nel piatto."

@@ -39,6 +39,6 @@ de:
   tips: "Tiefkühlware braucht nur die halbe Zeit."
 it:
   title: Piselli alla francese
-  soften: "Fate appassire {il onion} {nel butter} per {time} a fuoco dolce, poi unite {il lettuce} e fate afflosciare."
+  soften: "Fate appassire {il onion} {nel butter} per {time} a fuoco dolce, poi unite {il lettuce} e {lettuce=lasciatelo} ammorbidire."
   braise: "Aggiungete {il pea+sugar+salt+water}, coprite e stufate {time}. Scoprite alla fine per restringere il fondo."
   tips: "Se sono surgelati basta metà del tempo."

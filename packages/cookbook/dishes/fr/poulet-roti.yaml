@@ -52,7 +52,7 @@ de:
   tips: "Die weichen Zehen in den Bratensaft drücken."
 it:
   title: Pollo arrosto alla francese
-  rub: "Massaggiate {il chicken} con {butter+salt+pepper} e adagiate su un fianco in una teglia stretta con {il garlic+thyme}."
+  rub: "Massaggiate {il chicken} con {butter+salt+pepper} e {chicken=adagiatelo} su un fianco in una teglia stretta con {il garlic+thyme}."
   sides: "Infornate per {time}; a metà girate sull'altro fianco e irrorate."
   breast: "Mettete il petto in alto e cuocete ancora {time}, finché dalla coscia esce un succo chiaro. Se è grande, serve più tempo."
   jus: "Fate riposare {time}. Sgrassate in parte la teglia, deglassate con {il water} e fate bollire il sugo."

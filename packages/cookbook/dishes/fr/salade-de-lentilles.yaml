@@ -48,7 +48,7 @@ de:
   tips: "Grüne Puy-Linsen behalten ihre Form am besten."
 it:
   title: Insalata di lenticchie alla francese
-  simmer: "Lessate {il lentil+carrot+bay} {nel water} per {time}, a bollore leggero perché nulla si sfaldi. Scolate."
+  simmer: "Lessate {il lentil+carrot+bay} {nel water} per {time}, a bollore leggero perché non si sfaldino. Scolate."
   dress: "Sbattete {il mustard+vinegar+salt} con {il oil} e unite {il shallot}."
   toss: "Mescolate tutto ancora caldo.[ Unite {il parsley}.] Servite tiepida o fredda."
   tips: "Quelle verdi di Puy tengono meglio la cottura."

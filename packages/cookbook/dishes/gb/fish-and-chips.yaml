@@ -61,9 +61,9 @@ de:
   serve: "Mit {malt-vinegar} und {tartare-sauce}."
 it:
   title: Fish and chips
-  blanch: "Scaldate {il oil} a {temp} in una pentola piena per un terzo. Sciacquate e asciugate {il potato} e friggete in più riprese, {time} in tutto, senza far colorire. Scolate."
-  batter: "Passate {il fish} in un po' {del flour}. Sbattete il resto con {il powder+beer} e metà {del salt}."
-  fry: "Portate a {temp}. Immergete i filetti nella pastella e friggeteli pochi alla volta, {time} in tutto, finché sono ben dorati. Scolateli su una griglia."
+  blanch: "Scaldate {il oil} a {temp} in una pentola piena per un terzo. Sciacquate e asciugate {il potato} e {potato=friggetelo} in più riprese, {time} in tutto, senza {potato=farlo} colorire. Scolate."
+  batter: "Passate {il fish} in un po' {del flour}. Sbattete il resto con metà {del salt}, {il powder+beer}."
+  fry: "Portate {il oil} a {temp}. Immergete i filetti nella pastella e friggeteli pochi alla volta, {time} in tutto, finché sono ben dorati. Scolateli su una griglia."
   crisp: "Friggete di nuovo {il potato} per {time}, fino a doratura, e condite con il resto {del salt}."
-  tips: "Preparate la pastella all'ultimo, finché è ancora frizzante."
+  tips: "Preparate la pastella all'ultimo, così resta frizzante."
   serve: "Con {malt-vinegar} e {tartare-sauce}."

@@ -50,6 +50,6 @@ it:
   title: Victoria sponge
   aka: [torta Victoria]
   mix: "Montate {il butter+sugar} per {time}, finché il composto è chiaro. Unite {il egg} poco alla volta e incorporate {il flour+powder}."
-  bake: "Dividete a metà in tortiere foderate da {pan 20} e infornate {time}, finché i dischi sono dorati ed elastici. Sformate e fate raffreddare {time2}."
+  bake: "Dividete l'impasto in due tortiere foderate da {pan 20} e infornate per {time}, finché i dischi sono dorati ed elastici. Sformate e fate raffreddare {time2}."
   fill: "Spalmate {il jam} su un disco[, aggiungete {il cream} {cream=montato}] e coprite con l'altro.[ Spolverate con {il icing}.]"
   tips: "Tenete tutto a temperatura ambiente, così l'impasto non impazzisce."

@@ -54,8 +54,8 @@ de:
   tips: "Nicht sprudelnd kochen, sonst gerinnt die Sauce."
 it:
   title: Pollo korma
-  fry: "Dorate {il onion} {nel ghee} per {time} e togliete dal tegame, lasciando il grasso."
-  blend: "Frullate finemente con {il cashew+yogurt+water}."
+  fry: "Dorate {il onion} {nel ghee} per {time} e {onion=toglietelo} dal tegame, lasciandovi il condimento."
+  blend: "Frullate finemente {il onion} con {il cashew+yogurt+water}."
   sear: "Rosolate {il main+cardamom+garlic+ginger} nello stesso tegame per {time}, senza far colorire."
   simmer: "Abbassate il fuoco, unite la crema con {il masala+salt}, coprite e fate sobbollire {time}, fino a cottura completa."
   tips: "Non fate bollire forte, o la salsa si separa."

@@ -49,6 +49,6 @@ de:
 it:
   title: Pakora di cipolle
   draw: "Massaggiate {il onion} con {il salt} e lasciate spurgare {time}."
-  batter: "Unite {il flour+cumin+turmeric+hot+cilantro} e, poco alla volta, {il water}, fino a una pastella densa."
+  batter: "Unite {il flour+cumin+turmeric+hot+cilantro} e, poco alla volta, {il water}, fino a ottenere una pastella densa."
   fry: "Friggete a cucchiaiate, poche per volta, finché sono ben dorate, {time} in tutto. Scolate su una griglia."
   tips: "Non compattatele, o restano crude dentro."

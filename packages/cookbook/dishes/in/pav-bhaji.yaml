@@ -58,6 +58,6 @@ it:
   title: Pav bhaji
   boil: "Lessate {il potato+cauliflower+pea} {nel water} per {time} con il coperchio, finché tutto è morbidissimo."
   fry: "Intanto fate appassire {il onion+capsicum} per {time} in due terzi {del butter}. Unite {il paste+tomato+masala+paprika+salt} e cuocete {time2}."
-  mash: "Aggiungete le verdure con il loro liquido e cuocete {time}, schiacciando fino a una purea densa."
+  mash: "Aggiungete le verdure con il loro liquido e cuocete {time}, schiacciando fino a ottenere una purea densa."
   toast: "Tostate {il roll} in padella con il resto {del butter} e servite a parte."
   tips: "Usate il masala per pav bhaji, se lo trovate, e finite con qualche goccia di {lime.sg}."

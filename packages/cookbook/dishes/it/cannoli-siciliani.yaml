@@ -58,7 +58,7 @@ de:
   tips: "Erst kurz vor dem Servieren füllen, so bleiben sie knusprig."
 it:
   title: "Cannoli siciliani"
-  knead: "Impastate {il flour+lard+marsala+cocoa} con un cucchiaio di {sugar} per {time}, fino a un panetto sodo. Avvolgete e fate riposare per {time2}."
+  knead: "Impastate {il flour+lard+marsala+cocoa} con un cucchiaio di {sugar} per {time}, fino a ottenere un panetto sodo. Avvolgetelo e fatelo riposare per {time2}."
   cream: "Passate {il ricotta} al setaccio e lavorate con il resto {del sugar} finché la crema è liscia.[ Unite {il chips}.] Tenete in frigorifero fino al momento di farcire."
   roll: "Tirate la sfoglia a {1 mm} e ritagliate dischi di {10 cm}. Avvolgeteli sui cilindri di metallo, bagnando e premendo bene la giuntura."
   fry: "Friggete poche scorze alla volta, finché sono dorate e piene di bolle. Fate raffreddare per {time2} e sfilatele."

@@ -57,7 +57,7 @@ it:
   title: "Piadina romagnola"
   aka: [piadine, impasto piadina]
   knead: "Lavorate {il fat} con {il flour+salt+soda}, unite {il water} e impastate per {time}, finché il panetto è liscio."
-  rest: "Formate una pallina a testa, coprite e fate riposare per {time}."
+  rest: "Dividete l'impasto in palline, una a testa, copritele e fatele riposare per {time}."
   roll: "Stendetele in dischi spessi {2 mm}. Scaldate un testo o una padella larga a fuoco medio-alto, senza ungere."
-  cook: "Cuocete circa {time} per lato, bucando le bolle, finché è macchiettata ma ancora morbida.[ Farcite con {il ham+cheese+rocket} e piegate a metà.]"
+  cook: "Cuocete ogni piadina circa {time} per lato, bucando le bolle, finché è macchiettata ma ancora morbida.[ Farcitela con {il ham+cheese+rocket} e piegatela a metà.]"
   tips: "Impilatele sotto un canovaccio, così restano morbide."

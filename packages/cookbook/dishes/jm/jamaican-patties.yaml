@@ -59,7 +59,7 @@ de:
 it:
   title: Fagottini giamaicani
   dough: "Sabbiate {il butter} con {il flour+turmeric}, unendo metà {del salt}. Legate con {il cold} e lasciate {time2} in frigorifero."
-  filling: "Rosolate {il beef+onion+hot} per {time}, finché nulla è più rosa. Unite {il curry+allspice+thyme+breadcrumbs+stock} con il resto {del salt}, fate addensare {time2} e raffreddare."
+  filling: "Rosolate {il beef+onion+hot} per {time}, finché la carne non è più rosa. Unite {il curry+allspice+thyme+breadcrumbs+stock} con il resto {del salt}, fate addensare {time2} e raffreddare."
   shape: "Stendete l'impasto a {3 mm} e ricavate dischi di {15 cm}. Farcite, inumidite il bordo, piegate e sigillate con una forchetta."
-  bake: "Bucherellate e infornate su carta forno per {time}, finché sono croccanti."
+  bake: "Bucherellate i fagottini e infornateli su carta forno per {time}, finché sono croccanti."
   tips: "Per un impasto più sfogliato, stendetelo e piegatelo a portafoglio più volte prima del riposo."

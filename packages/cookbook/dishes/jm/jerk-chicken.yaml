@@ -60,8 +60,8 @@ de:
 it:
   title: "Pollo jerk giamaicano"
   aka: [pollo jerk]
-  marinate: "Frullate {il chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Incidete {il chicken}, massaggiate con il composto usando i guanti e lasciate almeno {time} in frigorifero."
+  marinate: "Frullate {il chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Incidete {il chicken}, {chicken=massaggiatelo} con il composto usando i guanti e fate marinare almeno {time} in frigorifero."
   roast: "Arrostite {time} con la pelle in su, irrorando una volta, finché la carne è cotta fino all'osso."
-  char: "Finite sulla brace o sotto il grill per {time}, finché è abbrustolita a tratti. Fate riposare {time2}."
+  char: "Finite sulla brace o sotto il grill per {time}, finché la pelle è abbrustolita qua e là. Fate riposare {time2}."
   tips: "Lasciate i semi per tutta la piccantezza giamaicana."
   serve: "Con {rice} e {plantain.sg} fritto."

@@ -61,7 +61,7 @@ it:
   title: "Mujaddara"
   aka: [riso e lenticchie alla libanese]
   simmer: "Fate sobbollire {il lentil} {nel water} per {time} con il coperchio, fino a metà cottura."
-  fry: "Intanto friggete {il onion} {nel oil} per {time} a fuoco medio, mescolando, fino a un bruno intenso. Scolatene metà su carta."
+  fry: "Intanto friggete {il onion} {nel oil} per {time} a fuoco medio, mescolando, fino a ottenere un colore bruno intenso. Scolatene metà su carta."
   cook: "Versate in pentola l'altra metà con il suo olio, poi {il rice+cumin+salt}. Coprite e cuocete {time} a fuoco dolce, finché tutto è tenero e asciutto."
   rest: "Fate riposare {time}, sgranate e completate con il resto {del onion}."
   tips: "Andate oltre la doratura: il sapore viene tutto da lì."

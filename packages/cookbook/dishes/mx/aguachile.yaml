@@ -45,7 +45,7 @@ de:
   serve: "Mit {avocado} und {tortilla-chips}."
 it:
   title: Aguachile messicano
-  poach: "Aprite {il shrimp} a libro e lessate per {time}, finché la polpa è opaca. Passate in acqua freddissima e scolate."
+  poach: "Aprite {il shrimp} a libro e {shrimp=lessatelo} per {time}, finché la polpa è opaca. {shrimp=Passatelo} in acqua freddissima e {shrimp=scolatelo}."
   blend: "Frullate {il lime+chilli+cilantro+salt} con qualche fetta di {cucumber.sg}."
   dress: "Disponete {il shrimp+cucumber+onion} su un vassoio, irrorate con la salsa e lasciate {time} in frigorifero."
   serve: "Con {avocado} e {tortilla-chips}."

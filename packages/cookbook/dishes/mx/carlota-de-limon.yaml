@@ -15,32 +15,32 @@ en:
   title: Carlota de limón
   aka: [Mexican icebox cake]
   blend: "Blend {the condensed+evaporated}. With the motor running, trickle in {the lime}; the mixture thickens at once."
-  layer: "In a {pan 20x20} dish, alternate single layers of {the biscuit} and thin layers of the mixture, ending with the mixture. Cover."
+  layer: "In a {pan 20x20} dish, alternate single layers of {the biscuit} and thin layers of the mixture, ending with the mixture."
   tips: "Left overnight, it cuts like a cake."
 es:
   title: Carlota de limón
   aka: [carlota, postre de limón]
   blend: "Bate {el condensed+evaporated}. Sin dejar de batir, añade {el lime} en hilo; la mezcla espesa enseguida."
-  layer: "En un molde de {pan 20x20}, alterna capas de {biscuit} y capas finas de la mezcla, terminando con esta. Tapa."
+  layer: "En un molde de {pan 20x20}, alterna capas de {biscuit} y capas finas de la mezcla, terminando con esta."
   tips: "De un día para otro se corta mucho mejor."
 pt:
   title: Carlota de limão
   aka: [pavê de limão]
   blend: "Bata {o condensed+evaporated} no liquidificador. Sem desligar, junte {o lime} em fio; a mistura engrossa na hora."
-  layer: "Em um refratário de {pan 20x20}, alterne camadas de {biscuit} e camadas finas da mistura, terminando com ela. Cubra."
+  layer: "Em um refratário de {pan 20x20}, alterne camadas de {biscuit} e camadas finas da mistura, terminando com ela."
   tips: "De um dia para o outro, corta como bolo."
 fr:
   title: "Carlota mexicaine {au lime}"
   blend: "Mixez {le condensed+evaporated}. Sans arrêter l'appareil, versez {le lime} en filet : le mélange épaissit aussitôt."
-  layer: "Dans un plat de {pan 20x20}, alternez des couches {de biscuit} et de fines couches du mélange, en terminant par celui-ci. Couvrez."
+  layer: "Dans un plat de {pan 20x20}, alternez des couches {de biscuit} et de fines couches du mélange, en terminant par celui-ci."
   tips: "Après une nuit au frais, elle se tranche comme un gâteau."
 de:
   title: Carlota de limón
   blend: "{Den condensed+evaporated} mixen. Bei laufendem Gerät {den lime} einlaufen lassen; die Masse dickt sofort an."
-  layer: "{Den biscuit} und die Creme abwechselnd dünn in eine Form ({pan 20x20}) schichten, mit Creme abschließen und abdecken."
+  layer: "{Den biscuit} und die Creme abwechselnd dünn in eine Form ({pan 20x20}) schichten und mit Creme abschließen."
   tips: "Über Nacht wird sie schnittfest wie ein Kuchen."
 it:
   title: Carlota messicana al lime
   blend: "Frullate {il condensed+evaporated}. Senza spegnere, versate {il lime} a filo: il composto si addensa subito."
-  layer: "In una pirofila da {pan 20x20} alternate strati di {biscuit} e strati sottili di crema, finendo con la crema. Coprite."
+  layer: "In una pirofila da {pan 20x20} alternate strati di {biscuit} e strati sottili di crema, finendo con la crema."
   tips: "Dopo una notte si taglia come una torta."

@@ -58,7 +58,7 @@ it:
   title: Pan de muerto
   aka: [pane dei morti messicano]
   knead: "Impastate {il flour+yeast+egg+milk+zest+blossom+salt} con due terzi {del sugar} per {time}, poi con tre quarti {del butter} per {time2}."
-  shape: "Tenete da parte un quarto e formate due pagnotte su una teglia foderata. Con la pasta tenuta da parte modellate cordoni nodosi da incrociare sopra e una pallina per ogni cima. Fate lievitare {time2}."
+  shape: "Con tre quarti dell'impasto formate due pagnotte su una teglia foderata. Con il resto modellate dei cordoni nodosi da incrociare sopra e una pallina da mettere in cima a ciascuna. Fate lievitare {time2}."
   bake: "Infornate {time}, finché sono dorate e suonano vuote sul fondo."
-  coat: "Fate intiepidire {time}. Sciogliete il resto {del butter}, spennellate e coprite con il resto {del sugar}."
+  coat: "Fate intiepidire {time}. Sciogliete il resto {del butter}, spennellate le pagnotte e cospargetele con il resto {del sugar}."
   tips: "All'inizio la pasta appiccica: continuate a lavorarla senza aggiungere nulla."

@@ -41,6 +41,6 @@ de:
   tips: "Die leeren Kolben mitkochen, sie geben die meiste Farbe."
 it:
   title: "Chicha morada"
-  boil: "Lavate e tagliate {il pineapple} con la buccia. Fate sobbollire con {corn+cinnamon+clove+water}, più metà {del apple}, per {time}, finché i chicchi si aprono. Filtrate, unite {il sugar} e fate raffreddare."
-  finish: "Aggiungete il succo {del lime}. Tagliate a dadini il resto {del apple} e distribuite nei bicchieri."
+  boil: "Lavate {il pineapple} e {pineapple=tagliatelo} a pezzi con la buccia. {pineapple=Mettetelo} in pentola con metà {del apple}, unite {il corn+cinnamon+clove+water} e fate sobbollire per {time}, finché i chicchi si aprono. Filtrate, unite {il sugar} e fate raffreddare."
+  finish: "Aggiungete il succo {del lime}. Tagliate a dadini il resto {del apple}, distribuite i dadini nei bicchieri e versate la bevanda."
   tips: "Bollite anche i tutoli: danno quasi tutto il colore."

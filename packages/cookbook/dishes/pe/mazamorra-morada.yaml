@@ -48,7 +48,7 @@ de:
   tips: "In Peru bindet man mit Süßkartoffelstärke."
 it:
   title: "Mazamorra morada"
-  boil: "Lavate e sbucciate {il pineapple}. Bollite la buccia con {corn+cinnamon+clove+water} per {time}, fino a un viola intenso, e filtrate."
+  boil: "Lavate e sbucciate {il pineapple}. Bollite la buccia con {corn+cinnamon+clove+water} per {time}, finché il liquido è di un viola intenso, e filtrate."
   fruit: "Tagliate la polpa a dadini e cuocetela {time} nel liquido con {apple+prune+sugar}."
-  thicken: "Stemperate {il starch} in acqua fredda, versate e mescolate {time}, finché è densa e lucida. Unite il succo {del lime} e servite tiepida o fredda."
+  thicken: "Stemperate {il starch} in acqua fredda, {starch=versatelo} in pentola e mescolate per {time}, finché la crema è densa e lucida. Unite il succo {del lime} e servite tiepida o fredda."
   tips: "In Perù si addensa con fecola di {sweet-potato.sg}: usatela se la trovate."

@@ -56,7 +56,7 @@ it:
   title: Vongole alla Bulhão Pato
   aka: [vongole alla portoghese]
   check: "Lavate {il clam} in più acque. Scartate i gusci rotti e quelli che non si chiudono al tocco."
-  fry: "Scaldate {il garlic} {nel oil} per {time} in una padella larga, senza colorire."
+  fry: "Scaldate {il garlic} {nel oil} per {time} in una padella larga, senza {garlic=farlo} colorire."
   steam: "Unite {il clam+wine}, coprite e fate aprire {time} a fuoco vivo; scartate i gusci rimasti chiusi. Aggiungete {il cilantro+pepper} e spremete {il lemon}."
   tips: "Se non sono già spurgate, tenetele prima un paio d'ore in acqua fredda salata."
   serve: "Con {bread} per la scarpetta."

@@ -57,6 +57,6 @@ it:
   aka: [minestra di pollo portoghese]
   simmer: "Portate piano a bollore {il chicken+onion} {nel water} con {il salt}. Schiumate e fate sobbollire {time}, finché la carne si stacca dall'osso."
   shred: "Filtrate il brodo e rimettetelo in pentola. Sfilacciate la carne, senza pelle né ossa."
-  cook: "Unite {il rice+carrot} e cuocete al massimo {time}, finché tutto è tenero."
+  cook: "Unite {il rice+carrot} e cuocete per non più di {time}, finché tutto è tenero."
   finish: "Rimettete la carne e scaldate.[ Mettete {il mint} nei piatti e versatevi la minestra.]"
   tips: "In una notte si addensa: allungatela con acqua."

@@ -45,7 +45,7 @@ de:
   serve: "Mit Curtido und {tomato-sauce}."
 it:
   title: Pupusas
-  dough: "Lavorate {il masa+salt} con {il water} in un impasto molto morbido e liscio. Fate riposare {time}."
-  shape: "Bagnate le mani con acqua e {il oil}. Formate due palline a testa, incavatele e farcite con {il beans+cheese}. Chiudete e appiattite a {1 cm}."
-  cook: "Cuocete sulla piastra a fuoco medio-alto, {time} per lato, finché sono maculate e un po' gonfie."
+  dough: "Lavorate {il masa+salt} con {il water} fino a ottenere un impasto molto morbido e liscio. Fate riposare {time}."
+  shape: "Inumiditevi le mani e ungetele con {il oil}. Formate due palline a testa, incavatele e farcitele con {il beans+cheese}. Richiudetele e appiattitele a {1 cm} di spessore."
+  cook: "Cuocetele sulla piastra a fuoco medio-alto, {time} per lato, finché sono macchiettate e un po' gonfie."
   serve: "Con curtido e {tomato-sauce}."

@@ -61,7 +61,7 @@ de:
   serve: "Mit {cucumber~raspeln} und Tamarindenchutney."
 it:
   title: Doubles di Trinidad
-  dough: "Lavorate {il flour+yeast+turmeric+warm} con metà {del salt} in un impasto morbido e appiccicoso."
+  dough: "Lavorate {il flour+yeast+turmeric+warm} con metà {del salt} fino a ottenere un impasto morbido e appiccicoso."
   channa: "Soffriggete {il onion+garlic+curry} per {time} in un cucchiaio {del oil}. Unite {il chickpea+water} con il resto {del salt} e fate addensare {time2}, schiacciando un po'."
   fry: "Con le mani unte stendete due dischi sottilissimi di {12 cm} a persona. Friggeteli uno alla volta, pochi secondi per lato, e impilateli sotto un telo."
   build: "Sovrapponete i dischi a coppie e completate con il ripieno[ e {il sauce}]."

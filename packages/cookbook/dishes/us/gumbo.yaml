@@ -62,9 +62,9 @@ de:
   serve: "Auf {rice}."
 it:
   title: Gumbo della Louisiana
-  roux: "Mescolate senza sosta {il oil+flour} in una casseruola a fuoco medio-basso per {time}, fino a un colore bruno scuro."
+  roux: "Mescolate senza sosta {il oil+flour} in una casseruola a fuoco medio-basso per {time}, finché il roux è di un bruno scuro."
   soften: "Unite con cautela {il onion+peppers+celery}, mescolate per {time} e aggiungete {il garlic+spice}."
   simmer: "Versate {il stock} a poco a poco. Unite {il chicken+sausage} e fate sobbollire per {time}, sgrassando, finché la carne è ben cotta."
-  finish: "Sfilacciate {il chicken} e rimettete in pentola[ con {il okra}]. Cuocete per {time} e regolate di {salt}."
+  finish: "Sfilacciate {il chicken} e {chicken=rimettetelo} in pentola[ con {il okra}]. Cuocete per {time} e regolate di {salt}."
   tips: "Se vedete puntini neri il roux è bruciato: ricominciate."
   serve: "Con {rice}."
