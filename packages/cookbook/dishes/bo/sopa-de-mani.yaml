@@ -44,7 +44,7 @@ pt:
   tips: "Doure antes {o macaroni} em um pouco de óleo, como em Cochabamba."
 fr:
   title: Sopa de maní
-  base: "Faites revenir {le beef+onion+carrot+garlic+cumin} {time} dans un tiers {du oil}. Mixez {le peanut}, nature, avec un peu {de water}."
+  base: "Faites revenir {le beef+onion+carrot+garlic+cumin} {time} dans un tiers {du oil}. Mixez {le peanut}, ni {peanut=grillé} ni {peanut=salé}, avec un peu {de water}."
   simmer: "Ajoutez cette purée, le reste de l'eau et {le salt}. Laissez mijoter {time} en remuant souvent, car cela mousse et attache."
   finish: "Coupez les deux tiers {du potato} en quartiers et ajoutez-les avec {le pasta+pea}. Cuisez {time}, jusqu'à ce que tout soit tendre."
   straws: "Taillez le reste en allumettes et faites-les frire dans l'huile restante. Parsemez-en chaque bol[ avec {le parsley}]."

@@ -41,7 +41,7 @@ pt:
   serve: "Com {rice} e {fries}."
 fr:
   title: Steak à la parmegiana
-  sauce: "Faites revenir {le garlic} dans une cuillerée {du oil}, ajoutez {le sauce} et une pincée {du salt} et laissez mijoter {time}."
+  sauce: "Faites revenir {le garlic} dans une cuillerée {de oil}, ajoutez {le sauce} et une pincée {de salt} et laissez mijoter {time}."
   coat: "Aplatissez {le meat} à {1 cm} et assaisonnez du reste {du salt}. Passez dans {le flour}, {le egg}, puis {le crumbs}."
   fry: "Faites dorer en plusieurs fois dans le reste {du oil}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Égouttez."
   bake: "Rangez dans un plat sur un peu de sauce. Couvrez du reste, ajoutez {le cheese+oregano}, puis faites gratiner {time}."

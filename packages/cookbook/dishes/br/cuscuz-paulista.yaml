@@ -40,8 +40,8 @@ pt:
 fr:
   title: "Cuscuz paulista"
   base: "Faites fondre {le onion} {time} dans {le oil}. Ajoutez {le sauce+stock+pea+salt}, puis l'essentiel {du palm+sardine}, et laissez cuire {time2}."
-  thicken: "Versez {le meal} en pluie et remuez {time}, jusqu'à ce que la masse se détache."
-  mould: "Tapissez un moule à savarin graissé avec {le tomato+egg} en rondelles et le reste {du palm+sardine}. Tassez, laissez refroidir {time2} et démoulez."
+  thicken: "Versez {le meal} en pluie et remuez {time}, jusqu'à ce que la préparation se détache des parois."
+  mould: "Tapissez un moule à savarin graissé avec {le tomato+egg} en rondelles et le reste {du palm+sardine}. Remplissez-le de la préparation en tassant, laissez refroidir {time2} et démoulez."
   tips: "Moulez à chaud pour que le décor adhère."
 de:
   title: "Cuscuz paulista"

@@ -43,7 +43,7 @@ fr:
   title: Panquecas à la viande
   aka: [crêpes brésiliennes à la viande]
   batter: "Mixez {le milk+egg+flour} avec un tiers {du oil+salt}."
-  filling: "Faites dorer {le meat} dans une cuillerée {du oil}. Ajoutez {le onion+garlic}, le reste {du salt} et un quart {du sauce}, et laissez réduire jusqu'à cuisson complète."
+  filling: "Faites dorer {le meat} dans une cuillerée {de oil}. Ajoutez {le onion+garlic}, le reste {du salt} et un quart {du sauce}, et laissez réduire jusqu'à cuisson complète."
   fry: "Graissez une poêle de {20 cm} et étalez une petite louche de pâte. Faites cuire une minute par face à feu moyen et recommencez."
   bake: "Garnissez, roulez et rangez dans un plat. Nappez du reste {du sauce}[, parsemez {de cheese}] et enfournez {time}."
   serve: "Avec {du rice}."

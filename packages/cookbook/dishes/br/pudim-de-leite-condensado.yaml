@@ -39,7 +39,7 @@ pt:
 fr:
   title: Flan brésilien au lait concentré
   aka: [flan brésilien, flan au lait concentré]
-  caramel: "Faites fondre {le sugar} à feu moyen-doux jusqu'à une couleur ambrée. Ajoutez {le water}, en prenant garde aux projections, et lissez. Chemisez de caramel un moule à savarin de {pan 20}."
+  caramel: "Faites fondre {le sugar} à feu moyen-doux jusqu'à obtenir une couleur ambrée. Ajoutez {le water}, en prenant garde aux projections, et lissez. Chemisez de caramel un moule à savarin de {pan 20}."
   mix: "Mixez brièvement {le condensed+milk+egg} et filtrez dans le moule."
   bake: "Couvrez d'aluminium et enfournez {time} au bain-marie, jusqu'à ce que le flan soit pris et à peine tremblotant."
   set: "Laissez refroidir, puis réfrigérez {time}. Trempez le fond dans l'eau chaude, décollez le bord et démoulez sur un plat creux."

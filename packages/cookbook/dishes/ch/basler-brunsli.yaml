@@ -33,7 +33,7 @@ pt:
   tips: "Passe o cortador no açúcar para não grudar."
 fr:
   title: "Bruns de Bâle"
-  mix: "Mélangez {le almond+sugar+cocoa+cinnamon}. Faites mousser {le white} et incorporez avec {le chocolate+kirsch}."
+  mix: "Mélangez {le almond+sugar+cocoa+cinnamon}. Faites mousser {le white} et {white=incorporez-le} avec {le chocolate+kirsch}."
   cut: "Abaissez à {1 cm} entre deux papiers cuisson et découpez à l'emporte-pièce. Laissez sécher {time2} sur des plaques chemisées."
   bake: "Enfournez {time} seulement, pour garder le cœur moelleux, et laissez refroidir sur la plaque."
   tips: "Trempez l'emporte-pièce dans du sucre pour qu'il ne colle pas."

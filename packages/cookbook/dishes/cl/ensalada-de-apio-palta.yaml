@@ -29,7 +29,7 @@ pt:
   tips: "Os talos claros do centro são os mais doces."
 fr:
   title: Salade chilienne de céleri et d'avocat
-  crisp: "Effilez {le celery} et émincez finement. Laissez {time} dans de l'eau très froide, égouttez et séchez."
+  crisp: "Effilez {le celery} et {celery=émincez-le} finement. Laissez tremper {time} dans de l'eau très froide, égouttez et séchez."
   toss: "Assaisonnez avec {le lemon+oil+salt} et incorporez délicatement {le avocado}."
   tips: "Les branches pâles du cœur sont les plus douces."
 de:

@@ -32,7 +32,7 @@ pt:
 fr:
   title: Tomaticán
   fry: "Chauffez {le oil} dans une sauteuse.[ Saisissez {le beef} à feu vif.] Ajoutez {le onion+garlic} et faites fondre {time} à feu moyen."
-  simmer: "Ajoutez {le tomato+corn+paprika+oregano+salt}. Laissez épaissir {time} à demi couvert, sans dessécher."
+  simmer: "Ajoutez {le tomato+corn+paprika+oregano+salt}. Laissez épaissir {time} à demi couvert, sans laisser sécher."
   serve: "Avec {du potato.pl} à l'eau ou {du rice}."
 de:
   title: Tomaticán

@@ -41,8 +41,8 @@ fr:
   dough: "Mélangez {le water} et {le flour}. Laissez tiédir, pétrissez {time}, couvrez et laissez reposer {time2}."
   coil: "Faites un pâton par personne et étalez-le très finement. Badigeonnez de la moitié {du oil}, répartissez {le salt+green}, roulez en boudin puis en spirale."
   flatten: "Laissez reposer {time} et étalez sur {5 mm} d'épaisseur."
-  fry: "Dorez-les une à une dans le reste d'huile, {time} à feu moyen, en les retournant une fois."
-  tips: "Froissez-les dans un linge pour détacher les feuillets."
+  fry: "Dorez les galettes une à une dans le reste d'huile, {time} à feu moyen, en les retournant une fois."
+  tips: "Froissez les galettes chaudes dans un linge pour détacher les feuillets."
 de:
   title: "Chinesische {green~fladen}"
   aka: [Frühlingszwiebelpfannkuchen]

@@ -31,7 +31,7 @@ pt:
 fr:
   title: "Arepas de choclo"
   blend: "Mixez grossièrement {le corn+milk+sugar+salt}. Ajoutez {le flour} et laissez épaissir quelques minutes."
-  cook: "Faites fondre {le butter} dans deux poêles à feu moyen-doux. Étalez des louches sur {1 cm} et faites dorer {time} en retournant une fois.[ Garnissez à chaud avec {le cheese}.]"
+  cook: "Faites fondre {le butter} dans deux poêles à feu moyen-doux. Versez la pâte à la louche, en galettes de {1 cm} d'épaisseur, et faites dorer {time} en retournant une fois.[ Garnissez à chaud avec {le cheese}.]"
   tips: "Attendez que le dessus soit sec pour les retourner."
 de:
   title: "Arepas de choclo (süße Maisfladen)"

@@ -43,7 +43,7 @@ pt:
 fr:
   title: Pain de viande à l'allemande
   mix: "Trempez {le roll} dans l'eau et essorez. Malaxez avec {le meat+onion+egg+mustard+paprika+salt+pepper} jusqu'à ce que la farce colle."
-  shape: "Les mains mouillées, façonnez un rôti bien lisse dans un plat.[ Écalez {le boiled} {boiled=dur}, alignez au centre et refermez bien.]"
+  shape: "Les mains mouillées, façonnez un rôti bien lisse dans un plat.[ Écalez {le boiled} {boiled=dur}, {boiled=placez-le} au centre et refermez bien.]"
   bake: "Enfournez {time}, versez {le stock} autour et poursuivez {time2} en arrosant, jusqu'à cuisson à cœur, sans trace rosée."
   sauce: "Laissez reposer {time}. Faites bouillir le jus[ et {le cream}] avec {le starch} {starch=délayé} à l'eau froide et servez avec la viande en tranches."
   serve: "Avec {du mashed-potato}, {du pea} et {du carrot.pl}."

@@ -42,7 +42,7 @@ fr:
   title: Marbré allemand
   aka: [gâteau marbré]
   beat: "Battez {le butter+sugar+vanilla+salt} {time} pour faire blanchir, puis ajoutez {le egg} un à un."
-  mix: "Incorporez rapidement {le flour+powder} et les deux tiers {du milk}."
+  mix: "Incorporez rapidement {le flour+powder}, ainsi que les deux tiers {du milk}."
   swirl: "Versez les deux tiers de la pâte dans un moule à kouglof graissé de {pan 24}. Mélangez le reste avec {le cocoa} et le reste {du milk}, étalez dessus et tracez des spirales à la fourchette."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
   tips: "Avec des ingrédients à température ambiante, la pâte ne tranche pas."

@@ -34,7 +34,7 @@ pt:
 fr:
   title: Asperges blanches sauce hollandaise
   cook: "Coupez le talon {du asparagus}. Cuisez {time} à l'eau frémissante avec {le sugar} et l'essentiel {du salt}, jusqu'à ce qu'une lame y entre sans résistance."
-  whisk: "Pendant ce temps, fouettez {le yolk+wine} {time} au bain-marie, en une mousse épaisse."
+  whisk: "Pendant ce temps, fouettez {le yolk+wine} {time} au bain-marie, jusqu'à obtenir une mousse épaisse."
   mount: "Hors du feu, incorporez {le butter} en mince filet. Relevez avec {le lemon} et le reste du sel. Égouttez {le asparagus} et nappez de sauce."
   tips: "Si la sauce tranche, fouettez-la avec une cuillerée d'eau très froide."
 de:

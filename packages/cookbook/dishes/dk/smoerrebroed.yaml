@@ -37,7 +37,7 @@ fr:
   title: Smørrebrød danois
   aka: [tartines danoises]
   spread: "Tartinez {le bread} {de butter}, jusqu'aux bords."
-  pile: "[Tranchez {le egg} et répartissez. ]Disposez généreusement {le top}, pour cacher la base."
+  pile: "[Tranchez {le egg} et {egg=répartissez-le} sur les tartines. ]Disposez généreusement {le top}, de façon à cacher le pain."
   finish: "Ajoutez des pointes {de mayo} et terminez avec {le onion+dill+pepper}."
   tips: "Dressez au dernier moment et mangez avec des couverts."
 de:

@@ -38,7 +38,7 @@ pt:
 fr:
   title: Flan aux œufs espagnol
   aka: [flan espagnol]
-  caramel: "Faites fondre {le burnt} du caramel à feu moyen, sans remuer, jusqu'à une couleur ambrée. Versez avec précaution dans un moule de {pan 18} et nappez le fond."
+  caramel: "Faites fondre {le burnt} du caramel à feu moyen, sans remuer, jusqu'à obtenir une couleur ambrée. Versez avec précaution dans un moule de {pan 18} et nappez le fond."
   mix: "Tiédissez {le milk+vanilla}. Mélangez {le egg} et le reste {du sugar} sans faire mousser, délayez avec le liquide et filtrez dans le moule."
   bake: "Couvrez de papier d'aluminium et enfournez {time} au bain-marie : une lame doit ressortir propre."
   cool: "Laissez refroidir, puis réfrigérez {time}. Décollez le bord au couteau et démoulez sur un plat creux."

@@ -36,9 +36,9 @@ pt:
   tips: "Se a água ferver, as ilhas incham e murcham."
 fr:
   title: "Île flottante"
-  custard: "Chauffez {le milk} avec {le vanilla}. Versez en fouettant sur {le yolk} et les deux tiers {du sugar}, puis cuisez à feu doux à la nappe, sans bouillir. Filtrez."
+  custard: "Chauffez {le milk} avec {le vanilla}. Versez en fouettant sur {le yolk} et les deux tiers {du sugar}, puis cuisez à feu doux à la nappe, sans laisser bouillir. Filtrez."
   poach: "Montez {le white} en neige ferme avec le reste du sucre. Pochez-en de grosses cuillerées {time2} à l'eau à peine frémissante, en retournant une fois. Égouttez sur un linge."
-  finish: "Faites fondre {le caramel} à sec jusqu'à une couleur ambrée. Posez les îles sur la crème et arrosez de caramel[, puis parsemez {de almond}]."
+  finish: "Faites fondre {le caramel} à sec jusqu'à obtenir une couleur ambrée. Posez les îles sur la crème et arrosez de caramel[, puis parsemez {de almond}]."
   tips: "Si l'eau bout, les îles gonflent puis retombent."
 de:
   title: "Île flottante (Schnee-Eier)"

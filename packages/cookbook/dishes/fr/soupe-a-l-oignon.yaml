@@ -39,9 +39,9 @@ pt:
 fr:
   title: Soupe à l'oignon
   aka: [gratinée à l'oignon, soupe à l'oignon gratinée, gratinée lyonnaise]
-  brown: "Faites fondre {le onion} dans {le butter} {time} à feu moyen-doux, en remuant souvent, jusqu'à une belle couleur caramel.[ Incorporez {le flour}.]"
+  brown: "Faites fondre {le onion} dans {le butter} {time} à feu moyen-doux, en remuant souvent, jusqu'à obtenir une belle couleur caramel.[ Incorporez {le flour}.]"
   simmer: "Mouillez avec {le wine+stock} en grattant les sucs. Laissez frémir {time} et rectifiez en {salt+pepper}."
-  top: "Versez dans des bols allant au four et posez {le bread} dessus.[ Couvrez avec {le cheese} et gratinez {time} sous le gril.]"
+  top: "Versez dans des bols allant au four et posez les tranches {de bread.sg} dessus.[ Couvrez avec {le cheese} et gratinez {time} sous le gril.]"
   tips: "Tout le goût vient de la coloration lente. Si le fond attache, ajoutez un trait d'eau."
 de:
   title: Französische Zwiebelsuppe

@@ -31,7 +31,7 @@ fr:
   title: Lemon curd
   aka: [crème au citron]
   melt: "Faites fondre {le sugar+butter} au bain-marie avec le zeste et le jus {du lemon}."
-  thicken: "Ajoutez {le egg} en fouettant et remuez {time} sans bouillir, jusqu'à ce que la préparation nappe bien. Filtrez dans des pots propres et laissez refroidir."
+  thicken: "Ajoutez {le egg} en fouettant et remuez {time} sans laisser bouillir, jusqu'à ce que la préparation nappe bien. Filtrez dans des pots propres et laissez refroidir."
   tips: "Gardez-le au frais et consommez-le dans la semaine."
 de:
   title: Lemon Curd

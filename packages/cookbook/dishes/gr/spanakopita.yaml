@@ -82,7 +82,7 @@ variants:
       fill: "Esfregue {o leek} com {o salt} até murchar. Misture com a verdura, {o semolina+dill+pepper}."
     fr:
       title: "Spanakopita de carême"
-      fill: "Malaxez {le leek} avec {le salt} pour attendrir. Mélangez avec les légumes, {le semolina+dill+pepper}."
+      fill: "Malaxez {le leek} avec {le salt} pour {leek|l'attendrir|l'attendrir|les attendrir|les attendrir}. Mélangez avec les légumes, {le semolina+dill+pepper}."
     de:
       title: "Fasten-Spanakopita"
       fill: "{Den leek} mit {dem salt} weich kneten. Mit dem Gemüse, {dem semolina+dill+pepper} mischen."

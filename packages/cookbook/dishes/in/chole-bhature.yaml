@@ -42,7 +42,7 @@ fr:
   knead: "Pétrissez {le flour+yogurt+powder} {time} avec un tiers {du salt}, et un filet d'eau au besoin. Couvrez et laissez reposer {time2}."
   chole: "Faites brunir {le onion} {time} dans quelques cuillerées {de oil}. Ajoutez {le paste+masala}, puis {le tomato+chickpea+tamarind+water} avec le reste {du salt}. Laissez épaissir {time2}."
   fry: "Étalez la pâte en ovales de {15 cm}. Faites-les frire un à un en appuyant pour qu'ils gonflent, puis retournez-les. Servez aussitôt avec le curry."
-  tips: "Étalez sur une planche huilée, d'épaisseur égale : les zones minces et les plis les empêchent de gonfler."
+  tips: "Étalez la pâte bien régulièrement sur une planche huilée : les zones minces et les plis l'empêchent de gonfler."
 de:
   title: Chole Bhature
   knead: "{Den flour+yogurt+powder} mit einem Drittel {vom salt} {time} kneten, bei Bedarf etwas Wasser zugeben. Zugedeckt {time2} ruhen lassen."

@@ -9,7 +9,7 @@ items:
   water: 350 ml, lukewarm
   yeast: 1.5 tsp, core
   oil: olive-oil 80 ml
-  salt: 2.5 tsp
+  salt: 2 tsp
   rosemary: 2 sprig, optional, leaves
 steps: { knead: 10, rise: 90, spread: 30, dimple: 45, heat-oven: 230C, bake: 18-20 }
 en:

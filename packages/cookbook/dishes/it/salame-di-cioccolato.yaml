@@ -34,7 +34,7 @@ pt:
 fr:
   title: "Saucisson au chocolat"
   melt: "Faites fondre {le chocolate+butter} avec {le milk} à feu très doux. Ajoutez l'essentiel {du sugar} et laissez tiédir."
-  shape: "Cassez {le biscuit} en petits morceaux et incorporez[ avec {le hazelnut}]. Roulez serré dans du papier cuisson, sur {6 cm} d'épaisseur."
+  shape: "Cassez {le biscuit} en petits morceaux et {biscuit=incorporez-le}[ avec {le hazelnut}]. Roulez serré dans du papier cuisson, en un boudin de {6 cm} de diamètre."
   slice: "Déballez, frottez avec le reste {du sugar} et tranchez."
   tips: "Gardez de vrais morceaux pour une tranche bien marbrée."
 de:

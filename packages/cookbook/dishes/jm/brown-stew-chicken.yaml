@@ -39,9 +39,9 @@ pt:
 fr:
   title: Ragoût de poulet jamaïcain
   marinate: "Mélangez {le chicken} avec {le onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} et réfrigérez {time}."
-  brown: "Retirez la marinade et gardez-la. Faites bien brunir la viande {time} dans {le oil} à feu assez vif."
-  stew: "Faites revenir la marinade {time}, puis ajoutez {le ketchup+water}. Laissez mijoter {time2} à demi couvert, jusqu'à ce que la viande soit cuite à cœur et la sauce épaisse."
-  tips: "Épongez les morceaux et colorez-en peu à la fois : la couleur de la sauce vient de cette croûte."
+  brown: "Égouttez les morceaux en réservant la marinade et ses légumes. Faites bien brunir la viande {time} dans {le oil} à feu assez vif."
+  stew: "Ajoutez la marinade et ses légumes, faites revenir {time}, puis versez {le ketchup+water}. Laissez mijoter {time2} à demi couvert, jusqu'à ce que la viande soit cuite à cœur et la sauce épaisse."
+  tips: "Épongez les morceaux et faites-les dorer par petites quantités : la couleur de la sauce vient de cette croûte."
 de:
   title: Brown Stew Chicken aus Jamaika
   marinate: "{Den chicken} mit {dem onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} mischen und {time} kalt stellen."

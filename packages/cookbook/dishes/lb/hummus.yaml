@@ -43,11 +43,11 @@ pt:
 fr:
   title: "Houmous maison"
   aka: [hoummous]
-  simmer: "Faites frémir {le chickpea} {time} dans de l'eau, pour bien attendrir. Égouttez et ôtez les peaux détachées."
+  simmer: "Faites frémir {le chickpea} {time} dans de l'eau, pour bien {chickpea|l'attendrir|l'attendrir|les attendrir|les attendrir}. Égouttez et ôtez les peaux détachées."
   cream: "Mixez {le garlic+lemon+tahini+salt+cumin} avec la moitié {du water}, jusqu'à ce que le mélange pâlisse."
-  blend: "Ajoutez {le chickpea} et mixez {time} en versant le reste d'eau, jusqu'à une texture soyeuse."
+  blend: "Ajoutez {le chickpea} et mixez {time} en versant le reste d'eau, jusqu'à obtenir une texture soyeuse."
   plate: "Étalez dans une assiette creuse, tracez un sillon et versez-y {le oil}."
-  tips: "Gardez-le un peu souple : il raffermit en refroidissant."
+  tips: "Gardez-le un peu souple : il se raffermit en refroidissant."
   serve: "Avec {du pitta.sg} tiède."
 de:
   title: "Selbst gemachter Hummus"

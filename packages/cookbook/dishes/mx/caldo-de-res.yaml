@@ -38,7 +38,7 @@ fr:
   title: "Caldo de res"
   aka: [pot-au-feu mexicain]
   simmer: "Portez {le beef+onion+garlic+salt} à ébullition dans {le water}. Écumez et laissez frémir {time}, à demi couvert."
-  veg: "Ajoutez {le corn+carrot+potato} pour {time}, puis {le zucchini+cabbage+cilantro} pour {time2}, jusqu'à ce que tout soit tendre.[ Servez avec {le lime}.]"
+  veg: "Ajoutez {le corn+carrot+potato} et laissez cuire {time}. Ajoutez ensuite {le zucchini+cabbage+cilantro} et poursuivez {time2}, jusqu'à ce que tout soit tendre.[ Servez avec {le lime}.]"
   tips: "Un os à moelle donne plus de corps."
 de:
   title: "Caldo de res"

@@ -42,10 +42,10 @@ fr:
   title: Soupe aztèque
   aka: [soupe de tortillas]
   fry: "Faites frire {le tortilla} dans {le oil} jusqu'à ce qu'elles croustillent, puis {le chilli} quelques secondes. Égouttez."
-  base: "Mixez {le tomato+onion+garlic} avec la moitié {du chilli}. Faites revenir {time} dans une cuillerée de l'huile."
+  base: "Mixez {le tomato+onion+garlic} avec la moitié {du chilli}. Faites revenir {time} dans une cuillerée de l'huile de friture."
   simmer: "Ajoutez {le stock}, laissez frémir {time} et rectifiez en {salt}."
   assemble: "Versez sur les lanières[, ajoutez {le avocado+cheese}] et émiettez dessus le reste {du chilli}."
-  tips: "Celles de la veille croustillent mieux et boivent moins d'huile."
+  tips: "Les tortillas de la veille croustillent mieux et boivent moins d'huile."
 de:
   title: Tortillasuppe
   aka: [Aztekensuppe]

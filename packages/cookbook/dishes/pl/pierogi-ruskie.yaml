@@ -46,7 +46,7 @@ fr:
   knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
   fill: "Faites dorer {le onion} {time} dans {le butter}, à feu doux. Écrasez-en la moitié avec {le potato+cheese+pepper}, puis le reste du sel, puis laissez refroidir."
   shape: "Abaissez la pâte à {2 mm} et découpez des disques de {8 cm}. Garnissez d'une cuillerée de farce, pliez et pincez bien."
-  boil: "Pochez par fournées dans l'eau salée, {time} après leur remontée. Servez avec le reste {du onion}."
+  boil: "Pochez les pierogi par fournées dans de l'eau salée, en comptant {time} une fois qu'ils sont remontés à la surface. Servez avec le reste {du onion}."
   tips: "Le lendemain, faites dorer les restes à la poêle."
 de:
   title: Pierogi ruskie

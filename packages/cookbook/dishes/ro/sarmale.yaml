@@ -45,7 +45,7 @@ fr:
   title: Sarmale roumains
   blanch: "Blanchissez les feuilles {du cabbage} {time}. Ôtez les côtes et recoupez les plus grandes."
   filling: "Faites fondre {le onion} {time} dans {le oil}, laissez refroidir et mêlez avec {le meat+rice+paprika+thyme+salt}."
-  roll: "Roulez sans serrer une cuillerée dans chaque feuille, en rentrant les bouts. Rangez en cocotte entre des couches {de kraut+bacon}."
+  roll: "Roulez sans serrer une cuillerée de farce dans chaque feuille, en rentrant les bouts. Rangez en cocotte entre des couches {de kraut+bacon}."
   stew: "Versez {le passata+water}, lestez d'une assiette, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
   serve: "Avec {du polenta} et {du sour-cream}."
 de:

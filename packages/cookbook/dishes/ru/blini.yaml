@@ -15,30 +15,30 @@ steps: { mix: 4, rise: 60, fold: 4, fry: 2 + 1, repeat: 15 }
 en:
   title: Buckwheat blini
   mix: "Whisk {the flour+buckwheat+yeast+salt+milk} with the {egg=yolk/yolks} of {the egg} and half of {the butter}."
-  fold: "Beat the whites to soft peaks and fold into the bubbly batter."
+  fold: "Beat the {egg=white/whites} to soft peaks and fold into the bubbly batter."
   fry: "Grease a frying pan with some of {the butter} over a medium heat. Cook spoonfuls for {time}, until holes appear, then turn and cook for {time2}."
   repeat: "Cook the rest, keeping them warm under a cloth."
   serve: "With {sour-cream} and {smoked-salmon}, or with {jam}."
 es:
   title: Blinis rusos
   mix: "Bate {el flour+buckwheat+yeast+salt+milk} con {egg|la yema|la yema|las yemas|las yemas} {del egg} y la mitad {del butter}."
-  fold: "Bate las claras a punto de nieve e incorpóralas a la masa."
+  fold: "Bate {egg|la clara|la clara|las claras|las claras} a punto de nieve e {egg|incorpórala|incorpórala|incorpóralas|incorpóralas} a la masa."
   fry: "Engrasa una sartén con parte {del butter} a fuego medio. Cocina cucharadas de masa {time}, hasta que salgan agujeros; gira y deja {time2}."
   repeat: "Haz el resto y mantenlos calientes bajo un paño."
   serve: "Con {sour-cream} y {smoked-salmon}, o con {jam}."
 pt:
   title: Blinis russos
   mix: "Bata {o flour+buckwheat+yeast+salt+milk} com {egg|a gema|a gema|as gemas|as gemas} {do egg} e metade {do butter}."
-  fold: "Bata as claras em neve e incorpore à massa."
+  fold: "Bata {egg|a clara|a clara|as claras|as claras} em neve e incorpore à massa."
   fry: "Unte uma frigideira com parte {do butter}, em fogo médio. Cozinhe colheradas por {time}, até surgirem furinhos; vire e deixe {time2}."
   repeat: "Faça o restante, mantendo-os quentes sob um pano."
   serve: "Com {sour-cream} e {smoked-salmon}, ou com {jam}."
 fr:
   title: Blinis maison
   mix: "Fouettez {le flour+buckwheat+yeast+salt+milk} avec {egg|le jaune|le jaune|les jaunes|les jaunes} {du egg} et la moitié {du butter}."
-  fold: "Montez les blancs en neige souple et incorporez-les à la pâte."
+  fold: "Montez {egg|le blanc|le blanc|les blancs|les blancs} en neige souple et {egg|incorporez-le|incorporez-le|incorporez-les|incorporez-les} à la pâte."
   fry: "Graissez une poêle avec un peu {de butter}, à feu moyen. Cuisez des cuillerées de pâte {time}, jusqu'à l'apparition de trous, puis {time2} sur l'autre face."
-  repeat: "Cuisez le reste en les gardant au chaud sous un torchon."
+  repeat: "Cuisez le reste de la pâte en gardant les blinis au chaud sous un torchon."
   serve: "Avec {du sour-cream} et {du smoked-salmon}, ou {du jam}."
 de:
   title: Russische Blini
@@ -51,7 +51,7 @@ de:
 it:
   title: Blinis russi
   mix: "Sbattete {il flour+buckwheat+yeast+salt+milk} con {egg|il tuorlo|il tuorlo|i tuorli|i tuorli} {del egg} e metà {del butter}."
-  fold: "Montate gli albumi e incorporateli alla pastella."
+  fold: "Montate {egg|l'albume|l'albume|gli albumi|gli albumi} e {egg|incorporatelo|incorporatelo|incorporateli|incorporateli} alla pastella."
   fry: "Ungete una padella con un po' di {butter} a fuoco medio. Cuocete cucchiaiate di pastella per {time}, finché si bucherellano; girate e cuocete ancora {time2}."
   repeat: "Proseguite con il resto, tenendoli in caldo sotto un telo."
   serve: "Con {sour-cream} e {smoked-salmon}, oppure con {jam}."

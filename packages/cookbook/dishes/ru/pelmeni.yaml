@@ -45,7 +45,7 @@ fr:
   knead: "Pétrissez {le flour+egg+water} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
   filling: "Mélangez {le meat+onion+pepper} avec le reste du sel et un trait d'eau froide."
   shape: "Abaissez à {2 mm} et découpez des disques de {6 cm}. Garnissez d'une petite cuillerée, fermez en demi-lune et joignez les pointes."
-  boil: "Faites bouillir à l'eau salée {time} après leur remontée, jusqu'à cuisson à cœur. Mêlez avec {le butter}.[ Servez avec {le cream}.]"
+  boil: "Plongez les pelmeni dans de l'eau bouillante salée. Quand ils remontent à la surface, comptez {time}, jusqu'à cuisson à cœur. Égouttez et mélangez avec {le butter}.[ Servez avec {le cream}.]"
   tips: "Congelez le surplus cru et cuisez-le sans décongeler, un peu plus longtemps."
 de:
   title: Pelmeni

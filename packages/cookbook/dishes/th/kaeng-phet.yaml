@@ -47,9 +47,9 @@ fr:
   title: "Curry rouge thaï"
   aka: [curry rouge, poulet au curry rouge]
   fry: "Faites revenir {le paste} dans {le oil} {time} à feu moyen, en ajoutant peu à peu une louche {de coconut}, jusqu'à ce qu'une huile rouge perle."
-  coat: "Enrobez-y {le chicken} pendant {time}."
+  coat: "Ajoutez {le chicken} et remuez {time} pour bien {chicken|l'enrober|l'enrober|les enrober|les enrober}."
   simmer: "Versez le reste {du coconut}, puis ajoutez {le water+bamboo+bell+leaf}. Laissez frémir {time}, jusqu'à cuisson complète."
-  finish: "Assaisonnez avec {le fish+sugar} : salé d'abord, à peine sucré.[ Ajoutez {le basil}.]"
+  finish: "Assaisonnez avec {le fish+sugar} : la sauce doit être bien salée et à peine sucrée.[ Ajoutez {le basil}.]"
   tips: "La sauce doit rester fluide pour imbiber le riz."
   serve: "Avec {du jasmine-rice}."
 de:

@@ -44,7 +44,7 @@ fr:
   aka: [pain de viande]
   mix: "Faites gonfler {le breadcrumbs} {time} dans {le milk}. Ajoutez {le meat+egg+onion+worcester+salt+pepper} et mélangez à la main sans tasser."
   bake: "Façonnez un pain de {6 cm} de haut sur une plaque chemisée et enfournez {time}."
-  glaze: "Mélangez {le ketchup+sugar+mustard} et nappez-en le dessus. Remettez au four {time}, jusqu'à ce qu'il soit cuit à cœur, et attendez {time2} avant de trancher."
+  glaze: "Mélangez {le ketchup+sugar+mustard} et nappez-en le dessus. Remettez au four {time}, jusqu'à ce que le pain soit cuit à cœur, et attendez {time2} avant de trancher."
   tips: "Cuit sans moule, il a plus de croûte."
   serve: "Avec {du mashed-potato} et {du green-bean}."
 de:

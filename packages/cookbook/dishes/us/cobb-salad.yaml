@@ -35,7 +35,7 @@ pt:
 fr:
   title: "Salade Cobb"
   fry: "Faites dorer {le bacon} à feu moyen, égouttez et émiettez."
-  build: "Fouettez {le oil+vinegar+mustard} avec {du salt} et mêlez-en la moitié {au romaine}. Hachez {le egg} et disposez en rangées avec {le chicken+bacon+avocado+tomato+cheese}. Arrosez du reste de sauce."
+  build: "Fouettez {le oil+vinegar+mustard} avec {du salt} et mêlez-en la moitié {au romaine}. Hachez {le egg} et {egg=disposez-le} en rangées avec {le chicken+bacon+avocado+tomato+cheese}. Arrosez du reste de sauce."
   tips: "Coupez tout à la même taille et mélangez à table."
 de:
   title: "Cobb-Salat"

@@ -36,7 +36,7 @@ fr:
   aka: [pogos]
   batter: "Fouettez {le cornmeal+flour+powder+sugar+salt} avec {le egg+milk} et versez cette pâte épaisse dans un grand verre. Piquez {le sausage} sur des bâtonnets."
   fry: "Trempez dans la pâte en tournant et faites frire par fournées jusqu'à belle coloration. Égouttez sur une grille."
-  tips: "La pâte glisse sur l'humidité : épongez bien avant."
+  tips: "Épongez bien les saucisses : la pâte n'adhère pas si elles sont humides."
 de:
   title: "Corn Dogs"
   batter: "{Den cornmeal+flour+powder+sugar+salt} mit {dem egg+milk} zu einem dicken Teig rühren und in ein hohes Glas füllen. {Den sausage} auf Holzspieße stecken."

@@ -26,7 +26,7 @@ pt:
 fr:
   title: "S'mores"
   lay: "Disposez la moitié {du biscuit} sur un plat et répartissez {le chocolate} dessus."
-  toast: "Faites dorer {le marshmallow} sur des piques au-dessus des braises, en tournant. Posez dessus, refermez avec le reste {du biscuit} et retirez la pique."
+  toast: "Faites dorer {le marshmallow} sur des piques au-dessus des braises, en tournant. {marshmallow=Posez-le} sur le chocolat, refermez avec le reste {du biscuit} et retirez les piques."
   tips: "Patientez avant de croquer : le cœur est brûlant."
 de:
   title: "S'mores"

@@ -36,9 +36,9 @@ pt:
 fr:
   title: Cachapas
   batter: "Mixez brièvement {le corn+meal+egg+milk+sugar+salt} en une pâte épaisse et granuleuse. Laissez reposer {time}."
-  cook: "Graissez une poêle avec un peu {de butter} à feu moyen. Étalez une grosse louche sur {1 cm} et dorez {time} par face."
+  cook: "Graissez une poêle avec un peu {de butter} à feu moyen. Étalez une grosse louche de pâte sur {1 cm} d'épaisseur et dorez {time} par face."
   fill: "Tartinez avec le reste {du butter}, posez {le cheese} sur une moitié et repliez."
-  tips: "Attendez que le dessus soit sec pour retourner, sinon elle casse."
+  tips: "Attendez que le dessus soit sec pour retourner la galette, sinon elle casse."
 de:
   title: Cachapas
   batter: "{Den corn+meal+egg+milk+sugar+salt} kurz zu einem dicken, groben Teig mixen. {time} ruhen lassen."
