@@ -23,8 +23,10 @@ es:
   title: "Gofres de Bruselas"
   aka: [waffles de Bruselas]
   mix: "Separa {el egg}. Bate las yemas con {el flour+yeast+milk+water} y añade {el butter}. Monta las claras con {el salt} e incorpóralas."
-  cook: "Vierte en una gofrera honda, engrasada y muy caliente, y cocina unos minutos cada uno, hasta que estén dorados y crujientes.[ Espolvorea con {el icing}.]"
+  cook: "Vierte la masa por tandas en una gofrera honda, engrasada y muy caliente, y cocina unos minutos, hasta que esté dorada y crujiente.[ Espolvorea con {el icing}.]"
   tips: "Déjalos en una rejilla: apilados se ablandan."
+es-419:
+  title: "Waffles de Bruselas"
 pt:
   title: "Waffles de Bruxelas"
   mix: "Separe {o egg}. Bata as gemas com {o flour+yeast+milk+water} e junte {o butter}. Bata as claras em neve com {o salt} e envolva."

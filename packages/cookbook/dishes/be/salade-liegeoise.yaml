@@ -21,7 +21,7 @@ en:
 es:
   title: "Ensalada de Lieja"
   boil: "Hierve {el potato+bean} {time} en agua con sal, hasta que todo esté tierno, y escurre."
-  fry: "Dora {el lardons} en {el oil}, añade {el onion} y rehoga hasta ablandar. Vuelca sobre las verduras."
+  fry: "Dora {el lardons} en {el oil}, añade {el onion} y rehoga hasta que {onion=esté tierno}. Vuelca sobre las verduras."
   toss: "Desglasa la sartén con {el vinegar}, vierte encima y mezcla con {pepper}. Sirve tibia."
   tips: "Aliña en caliente para que se impregne bien."
 pt:

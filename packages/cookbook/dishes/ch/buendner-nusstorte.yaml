@@ -25,7 +25,7 @@ en:
 es:
   title: "Tarta de nueces de Engadina"
   dough: "Frota {el butter} con {el flour+sugar}, une con {el egg} y refrigera {time2}."
-  filling: "Funde {el caramel} hasta un color ámbar. Añade con cuidado {el cream}, hierve hasta que quede liso, incorpora {el walnut+honey} y deja enfriar."
+  filling: "Para el caramelo, funde {el caramel} hasta que tome un color ámbar. Añade con cuidado {el cream}, hierve hasta que quede liso, incorpora {el walnut+honey} y deja enfriar."
   fill: "Forra un molde desmontable de {pan 24} con dos tercios de la masa, con {4 cm} de borde. Rellena, dobla el borde, humedécelo y tapa con el resto. Sella y pincha."
   bake: "Hornea {time}, hasta dorar, y deja enfriar del todo en el molde."
   tips: "Está mejor al cabo de un par de días, bien envuelta."

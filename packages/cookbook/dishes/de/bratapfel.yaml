@@ -23,10 +23,10 @@ en:
 es:
   title: Manzanas asadas rellenas a la alemana
   aka: [manzanas rellenas al horno]
-  fill: "Corta una tapa {del apple} y vacía el corazón sin perforar la base. Mezcla {el almond+raisin+marzipan+honey+cinnamon} y rellena."
+  fill: "Corta la parte superior {del apple} a modo de tapa y vacía el corazón sin perforar la base. Mezcla {el almond+raisin+marzipan+honey+cinnamon} y rellena."
   bake: "Coloca en una fuente pequeña, reparte {el butter}, pon las tapas y vierte {el juice}. Hornea {time}, hasta que la fruta esté tierna."
   tips: "Marca la piel alrededor con un cuchillo para que no reviente."
-  serve: "En caliente, con {custard}."
+  serve: "Recién salidas del horno, con {custard}."
 pt:
   title: Maçãs assadas recheadas à alemã
   aka: [maçã assada recheada]

@@ -24,8 +24,8 @@ es:
   title: Bratkartoffeln
   aka: [patatas salteadas alemanas, papas salteadas alemanas]
   slice: "Deja enfriar {el potato} {time}, pela y corta en rodajas de {5 mm}."
-  fry: "Calienta {el oil} en tu sartén más ancha a fuego medio-alto y extiende las rodajas. No las toques en {time}; gíralas y dóralas {time2} más."
-  finish: "Añade {el onion+bacon} y saltea {time}, hasta que tome color. Sazona solo al final con {el salt+pepper+marjoram}."
+  fry: "Calienta {el oil} en tu sartén más ancha a fuego medio-alto y extiende las rodajas. No las muevas durante {time}; gíralas y dóralas {time2} más."
+  finish: "Añade {el onion+bacon} y saltea {time}, hasta que todo tome color. Sazona solo al final con {el salt+pepper+marjoram}."
   tips: "Quedan más crujientes si las hierves la víspera. No tapes la sartén."
 pt:
   title: Batatas salteadas alemãs

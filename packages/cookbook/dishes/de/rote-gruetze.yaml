@@ -23,9 +23,9 @@ es:
   title: Rote Grütze
   aka: [compota alemana de frutos rojos]
   mix: "Disuelve {el starch} en un poco {del juice}. Hierve el resto con {el sugar+vanilla}."
-  thicken: "Añade batiendo la mezcla fría y hierve {time}, hasta que espese y se aclare."
+  thicken: "Añade la mezcla fría, sin dejar de batir, y hierve {time}, hasta que espese y se aclare."
   fruit: "Incorpora {el berries}, deja que vuelva a hervir y pasa a un bol."
-  pour: "Sirve en frío[, con {el cream} por encima]."
+  pour: "Sirve la compota fría[, con {el cream} por encima]."
   tips: "La fruta congelada se añade sin descongelar; dale un buen hervor."
 pt:
   title: Rote Grütze

@@ -30,15 +30,15 @@ es:
   aka: [habichuelas dominicanas, habichuelas rojas guisadas]
   sofrito: "Sofríe {el onion+bell+garlic} en {el oil} {time} a fuego medio y añade {el paste+oregano}."
   simmer: "Agrega {el beans+pumpkin+water+salt} y cuece {time}, hasta que todo esté tierno."
-  finish: "Aplasta un cucharón contra la olla y deja espesar. Incorpora {el cilantro+vinegar}."
-  tips: "Déjalas caldosas, para que empapen el arroz."
+  finish: "Aplasta una parte {del beans} contra la pared de la olla y deja espesar. Incorpora {el cilantro+vinegar}."
+  tips: "Deja el guiso caldoso, para que empape el arroz."
   serve: "Sobre {rice}, con {avocado.sg}."
 pt:
   title: "Habichuelas guisadas"
   aka: [feijão dominicano]
   sofrito: "Refogue {o onion+bell+garlic} {no oil} por {time} em fogo médio e junte {o paste+oregano}."
   simmer: "Acrescente {o beans+pumpkin+water+salt} e cozinhe por {time}, até tudo ficar macio."
-  finish: "Amasse uma concha contra a panela e deixe engrossar. Misture {o cilantro+vinegar}."
+  finish: "Amasse uma concha {do beans} contra a panela e deixe engrossar. Misture {o cilantro+vinegar}."
   tips: "Deixe bastante caldo, para molhar o arroz."
   serve: "Sobre {rice}, com {avocado.sg}."
 fr:

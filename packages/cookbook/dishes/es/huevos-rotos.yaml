@@ -21,7 +21,7 @@ es:
   title: Huevos rotos
   aka: [huevos rotos con jamón]
   fry: "Fríe {el potato} en {el oil} {time} a fuego medio, hasta que se ablanden, y {time2} a fuego fuerte para dorar. Pasa a una fuente y añade {salt}."
-  eggs: "Retira con cuidado casi todo el aceite y fríe {el egg} en el resto, con puntilla y el centro líquido."
+  eggs: "Retira con cuidado casi todo el aceite y fríe {el egg} en el resto, hasta que tengan puntilla y la yema siga líquida."
   break: "Ponlos encima[, reparte {el ham}] y rómpelos en la mesa."
   tips: "Calienta antes la fuente: se enfrían enseguida."
 pt:

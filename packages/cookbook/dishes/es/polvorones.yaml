@@ -20,7 +20,7 @@ en:
   tips: "Do not touch them while warm, or they will fall apart."
 es:
   title: "Polvorones de almendra"
-  toast: "Tuesta {el flour+almond} en una bandeja {time}, removiendo a menudo, hasta un tono marfil. Enfría {time2}."
+  toast: "Tuesta {el flour+almond} en una bandeja {time}, removiendo a menudo, hasta obtener un tono marfil. Enfría {time2}."
   shape: "Une con {el lard}, {el cinnamon} y la mayor parte {del sugar}. Aplana a {1.5 cm}, corta discos de {4 cm} y refrigera {time2} en una bandeja forrada."
   bake: "Hornea {time} a {temp}, hasta que apenas tomen color."
   cool: "Deja enfriar del todo en la bandeja y espolvorea el resto {del sugar}."

@@ -23,7 +23,7 @@ es:
   aka: [crema brulee]
   mix: "Calienta {el cream+vanilla} sin que hierva. Mezcla {el yolk} con {el sugar} y vierte el líquido caliente sin hacer espuma."
   bake: "Cuela en cazuelitas y hornea {time} a baño maría, hasta que cuaje pero tiemble un poco. Deja enfriar {time2}."
-  burn: "Seca la superficie, espolvorea {el top} {top=reservado} y quema con soplete o bajo el gratinador. Deja que la costra endurezca."
+  burn: "Seca la superficie, espolvorea con {el top} y quema con soplete o bajo el gratinador. Deja que la costra endurezca."
   tips: "Quémala justo antes de servir: en frío la costra se ablanda."
 pt:
   title: Crème brûlée

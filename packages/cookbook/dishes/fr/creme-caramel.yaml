@@ -19,7 +19,7 @@ en:
   tips: "To serve, run a knife round the edge and turn out."
 es:
   title: "Crème caramel francesa"
-  melt: "Calienta {el caramel} con una cucharada de agua, sin remover, hasta un color ámbar. Reparte enseguida en flaneras."
+  melt: "Para el caramelo, calienta {el caramel} con una cucharada de agua, sin remover, hasta que tome un color ámbar. Reparte enseguida en flaneras."
   mix: "Calienta {el milk} con {el vanilla}. Mezcla {el egg+sugar}, añade el líquido poco a poco y cuela sobre los moldes."
   bake: "Hornea {time} al baño maría, hasta que apenas cuaje, y deja enfriar."
   tips: "Para servir, pasa un cuchillo por el borde y desmolda."

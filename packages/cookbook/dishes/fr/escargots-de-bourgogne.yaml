@@ -21,8 +21,8 @@ en:
 es:
   title: "Caracoles a la borgoñona"
   mix: "Trabaja {el butter} con {el garlic+shallot+parsley+salt}."
-  fill: "Usa {el snail} en conserva. Reparte en conchas limpias o en una fuente con huecos y tapa con la mezcla."
-  bake: "Hornea {time} con la abertura hacia arriba, hasta que burbujee sin tostarse."
+  fill: "Reparte {el snail} (en conserva) en conchas limpias o en una fuente con huecos y tapa con la mezcla."
+  bake: "Hornea {time} con la abertura hacia arriba, hasta que {el butter} burbujee sin tostarse."
   tips: "Una cama de sal gruesa mantiene derechas las conchas."
   serve: "Con {bread}."
 pt:

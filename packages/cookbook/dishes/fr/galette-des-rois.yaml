@@ -26,7 +26,7 @@ es:
   aka: [galette de reyes, roscón francés]
   beat: "Bate {el butter} con {el sugar} e incorpora {el almond+egg+rum}."
   fill: "Corta dos discos de {pan 28} {del pastry}. Extiende el relleno sobre uno, en una bandeja con papel, dejando {2 cm} de borde. Moja el borde, cubre con el otro y sella."
-  score: "Pinta con {el yolk}, sin tocar el canto, y enfría {time2}. Marca un dibujo con un cuchillo y pincha unas veces."
+  score: "Pinta con {el yolk}, sin tocar el canto, y enfría {time2}. Marca un dibujo con un cuchillo y pincha la superficie varias veces."
   bake: "Hornea {time}, hasta que suba y se dore bien. Sirve tibia."
   tips: "Si escondes una figurita, avisa a todos y revisa las porciones de los niños."
 pt:

@@ -17,7 +17,7 @@ en:
   tips: "Plenty of fast-boiling water keeps the colour bright."
 es:
   title: "{Beans} con ajo y perejil"
-  boil: "Hierve {el beans} {time} en agua con sal, sin tapar, hasta ablandar. Enfría en agua y escurre."
+  boil: "Hierve {el beans} {time} en agua con sal, sin tapar, hasta que {beans=esté tierno}. Pasa por agua fría y escurre."
   toss: "Calienta {el garlic} en {el oil} sin dorar. Añade {el beans}, saltea {time} a fuego medio y termina con {el parsley+salt}."
   tips: "Mucha agua y un hervor fuerte conservan el color."
 pt:

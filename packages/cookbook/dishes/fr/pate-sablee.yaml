@@ -21,7 +21,7 @@ en:
 es:
   title: Masa sablé
   aka: [masa sablée, masa dulce para tartas]
-  rub: "Frota {el butter} con {el flour+sugar+salt} hasta obtener una arena fina."
+  rub: "Frota {el butter} con {el flour+sugar+salt} hasta obtener una textura de arena fina."
   bind: "Añade {el egg}, mezcla lo justo para unir y forma un disco."
   bake: "Estira a {3 mm}, forra un molde de {pan 26} y pincha. Hornea {time} con papel y un peso, y {time2} más sin ellos, hasta que se dore."
   tips: "Es frágil: estírala entre hojas de papel de horno y repara las grietas con los dedos."

@@ -28,7 +28,7 @@ es:
   aka: [ensalada niçoise]
   drain: "Sazona {el tomato} con {salt} y deja escurrir.[ Frota una fuente con {el garlic}.]"
   arrange: "Corta {el egg} en cuartos. Coloca {el tomato+bell+onion+radish} en la fuente, reparte {el tuna+egg+anchovy+olive+basil} y riega con {el oil}."
-  tips: "En Niza todas las verduras van crudas; fuera se cuecen y añaden {green-bean} y {potato}."
+  tips: "En Niza todas las verduras van crudas; en otros lugares también lleva {green-bean} y {potato}, que se cuecen antes."
 pt:
   title: Salada niçoise
   drain: "Tempere {o tomato} com {salt} e deixe escorrer.[ Esfregue uma travessa com {o garlic}.]"

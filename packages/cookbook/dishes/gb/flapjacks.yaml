@@ -23,7 +23,7 @@ es:
   aka: [barritas de avena]
   melt: "Derrite {el butter+sugar+syrup} a fuego suave y añade {el oats+raisin+salt}."
   bake: "Presiona bien en un molde forrado de {pan 20x30} y hornea {time}, hasta que los bordes se doren y el centro siga blando."
-  cool: "Marca cuadrados en tibio y deja endurecer {time} en el molde."
+  cool: "Marca cuadrados con un cuchillo antes de que se enfríe y deja endurecer {time} en el molde."
   tips: "Si los prefieres crujientes, hornea unos minutos más."
 pt:
   title: Flapjacks de aveia

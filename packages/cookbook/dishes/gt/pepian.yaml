@@ -11,7 +11,7 @@ items:
   chayote: or green-bean 300 g, chunks
   tomato: 5
   tomatillo: 150 g, optional
-  onion: 1, quartered
+  onion: 1, chunks
   chilli: guajillo-chilli or pasilla-chilli 3, seeded
   pepita: pumpkin-seed 60 g, core
   sesame: sesame-seed 50 g, core
@@ -29,7 +29,7 @@ en:
 es:
   title: "Pepián de pollo"
   simmer: "Cocina {el chicken} en {el water} con {el salt} {time}, espumando."
-  char: "Tuesta en seco {el pepita+sesame} hasta dorar y, un instante, {el chilli+tortilla}. Asa {el tomato+tomatillo+onion} hasta que aparezcan manchas negras."
+  char: "Tuesta en seco {el pepita+sesame} hasta que se doren; después, tuesta {el chilli+tortilla} solo un instante. Asa {el tomato+tomatillo+onion} hasta que aparezcan manchas negras."
   blend: "Tritura todo lo tostado con dos cucharones del líquido, hasta tener un recado fino."
   finish: "Viértelo en la olla con {el potato+chayote}. Cocina {time} a fuego suave, hasta que espese y la carne esté bien cocida."
   tips: "Mueve las semillas sin parar: quemadas amargan."

@@ -21,8 +21,8 @@ en:
 es:
   title: "Carne a la pizzaiola"
   sauce: "Dora {el garlic} en {el oil} en una sartén amplia. Añade {el tomato+oregano+caper+salt} y cuece {time2}, hasta espesar."
-  meat: "Pon {el beef} en la salsa y cocina {time}, girando una vez, solo hasta que la carne pierda el rojo."
-  tips: "Haz unos cortes en los bordes para que no se encoja."
+  meat: "Pon {el beef} en la salsa y cocina {time}, girando una vez, solo hasta que la carne pierda el color rojo."
+  tips: "Haz unos cortes en los bordes para que la carne no se encoja."
 pt:
   title: "Bife à pizzaiola"
   sauce: "Doure {o garlic} {no oil} em frigideira larga. Junte {o tomato+oregano+caper+salt} e cozinhe por {time2}, até encorpar."

@@ -11,19 +11,19 @@ items:
 steps: { fill: 2, toast: 3 + 3 }
 en:
   title: Sincronizadas
-  fill: "Cover half of {the tortilla} with {the cheese+ham}, with the meat in the middle, and top with the others."
+  fill: "Cover half of {the tortilla} with {the cheese+ham} and top with the others."
   toast: "Toast in a dry pan over a medium-low heat for {time} a side, pressing lightly, until spotted and melted. Cut into quarters[ and serve with {the salsa}]."
 es:
   title: Sincronizadas
-  fill: "Cubre la mitad {del tortilla} con {el cheese+ham}, con la carne en medio, y tapa con las demás."
+  fill: "Cubre la mitad {del tortilla} con {el cheese+ham} y tapa con las demás."
   toast: "Dora en una sartén sin grasa a fuego medio-bajo, {time} por lado y presionando un poco, hasta que se funda el relleno. Corta en cuartos[ y sirve con {el salsa}]."
 pt:
   title: Sincronizadas mexicanas
-  fill: "Cubra metade {do tortilla} com {o cheese+ham}, com a carne no meio, e feche com as outras."
+  fill: "Cubra metade {do tortilla} com {o cheese+ham} e feche com as outras."
   toast: "Doure em frigideira seca, em fogo baixo, por {time} de cada lado, apertando de leve, até o recheio derreter. Corte em quartos[ e sirva com {o salsa}]."
 fr:
   title: Sincronizadas
-  fill: "Garnissez la moitié {du tortilla} avec {le cheese+ham}, la viande au milieu, et couvrez avec les autres."
+  fill: "Garnissez la moitié {du tortilla} avec {le cheese+ham} et couvrez avec les autres."
   toast: "Faites dorer à sec à feu assez doux, {time} par face, en appuyant un peu, jusqu'à ce que la garniture fonde. Coupez en quartiers[ et servez avec {le salsa}]."
 de:
   title: Sincronizadas

@@ -23,7 +23,7 @@ en:
 es:
   title: Stamppot holandés
   boil: "Cubre apenas {el potato} con agua en una olla grande, añade {el salt} y pon encima {el kale}[ y {el sausage}]. Tapa y hierve {time}, hasta que todo esté tierno."
-  mash: "Escurre[, aparta {el sausage}] y aplasta sin afinar con {el milk+butter+vinegar+pepper}.[ Sirve con {el sausage} en rodajas.]"
+  mash: "Escurre[, aparta {el sausage}] y aplasta las verduras con {el milk+butter+vinegar+pepper}, hasta obtener un puré rústico.[ Sirve con {el sausage} en rodajas.]"
   serve: "Con {mustard} y {gherkin.pl}."
 pt:
   title: Stamppot holandês

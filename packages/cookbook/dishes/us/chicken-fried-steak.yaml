@@ -22,8 +22,8 @@ en:
 es:
   title: "Chicken fried steak"
   coat: "Mezcla {el flour+paprika+salt+pepper} y aparta unas cucharadas. Pasa {el steak} por el resto, por {el egg} y otra vez por la mezcla, apretando."
-  fry: "Calienta {1 cm} de {oil} a {temp} y fríe por tandas, por ambos lados, hasta dorar. Escurre."
-  gravy: "Deja una capa fina de grasa y tuesta la mezcla apartada. Añade {el milk} batiendo, cuece hasta espesar y sirve por encima."
+  fry: "Calienta {1 cm} de {oil} a {temp} y fríe la carne por tandas, unos minutos por lado, hasta que esté bien dorada. Escurre."
+  gravy: "Deja una capa fina de grasa y tuesta la mezcla apartada. Añade {el milk} batiendo, cuece hasta que espese y sirve la salsa sobre la carne."
   tips: "No limpies el fondo tostado: da sabor a la salsa."
 pt:
   title: "Chicken fried steak"

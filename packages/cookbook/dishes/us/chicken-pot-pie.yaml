@@ -31,7 +31,7 @@ es:
   soften: "Sofríe {el onion+carrot+celery} en {el butter} {time} a fuego medio y añade {el flour}."
   sauce: "Vierte {el stock+milk} poco a poco y deja espesar {time}. Incorpora {el filling+pea+salt+pepper} y deja enfriar {time2}."
   fill: "Forra un molde de {pan 23} con la mitad {del pastry}. Rellena, cubre con el resto, sella el borde y haz unos cortes."
-  bake: "Hornea abajo {time}, hasta que se dore y burbujee. Espera {time2} antes de cortar."
+  bake: "Hornea {time} en la parte baja del horno, hasta que se dore y burbujee. Espera {time2} antes de cortar."
   tips: "El relleno caliente reblandece la base: déjalo enfriar."
 pt:
   title: Torta de frango americana

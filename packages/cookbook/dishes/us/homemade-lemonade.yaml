@@ -19,7 +19,7 @@ en:
 es:
   title: "Limonada casera"
   aka: [limonada, agua de limón]
-  syrup: "Calienta {el sugar} con un vaso {del water} {time}, hasta disolver. Deja enfriar {time2}."
+  syrup: "Calienta {el sugar} con una cuarta parte {del water} {time}, hasta obtener un almíbar ligero. Deja enfriar {time2}."
   mix: "Cuela el jugo {del lemon} en una jarra y mezcla con el almíbar y el resto del agua, muy fría.[ Añade {el ice+mint}.]"
   tips: "Unas tiras de cáscara en el almíbar caliente dan más aroma."
 pt:

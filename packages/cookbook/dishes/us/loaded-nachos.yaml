@@ -24,9 +24,9 @@ es:
   title: "{tortilla-chips} tex-mex al horno"
   aka: [nachos con queso]
   layer: "Extiende la mitad {del chips} en una bandeja con papel de horno y cubre con la mitad {del beans+cheese+jalapeno}. Repite."
-  bake: "Hornea {time}, hasta que se funda y burbujee."
+  bake: "Hornea {time}, hasta que {el cheese} se funda y burbujee."
   top: "Reparte por encima {el tomato+onion+avocado+sour-cream} y sirve enseguida."
-  tips: "Lo húmedo va después del horno, para que nada se ablande."
+  tips: "Añade los ingredientes jugosos después de hornear, para que nada se ablande."
 pt:
   title: Nachos gratinados
   layer: "Espalhe metade {do chips} em uma assadeira forrada e cubra com metade {do beans+cheese+jalapeno}. Repita."

@@ -21,7 +21,7 @@ en:
 es:
   title: "Sándwich Reuben"
   build: "Mezcla {el mayonnaise+ketchup+gherkin} y unta {el bread}. Rellena con {el cheese+beef+sauerkraut}, cierra y unta por fuera {el butter}."
-  toast: "Dora en una sartén a fuego medio-bajo {time} por lado, presionando, hasta que cruja y se funda."
+  toast: "Dora en una sartén a fuego medio-bajo {time} por lado, presionando, hasta que el pan esté crujiente y el relleno, fundido."
   tips: "Tapa la sartén al principio para que se caliente el centro."
 pt:
   title: "Sanduíche Reuben"
