@@ -21,7 +21,7 @@ en:
   peel: "Crack {the beans} in a food processor and soak in plenty of water for {time} in the fridge. Rub off the skins, float them away and drain well."
   beat: "Grind to a smooth paste with {the salt} and half of {the onion}, then beat hard until light and fluffy."
   filling: "[Fry {the shrimp} briefly in a spoonful of {the palm}. ]Mix the remaining {onion} with {the tomato+cilantro}."
-  fry: "Heat {the palm} to {temp}. Fry spoon-shaped ovals in batches for about {time}, turning once, until deep orange and cooked through. Split and fill with the salad[ and {the shrimp}]."
+  fry: "Heat {the palm} to {temp}. Shape the batter into ovals with a large spoon and fry in batches for about {time}, turning once, until deep orange and cooked through. Split and fill with the salad[ and {the shrimp}]."
   tips: "Beat the batter again before each batch to keep it airy."
 es:
   title: "Acarajé"

@@ -19,7 +19,7 @@ en:
   aka: [Swiss Alpine macaroni, Swiss mac and cheese]
   onions: "Fry {the onion} in {the butter} over a medium heat for {time}, stirring now and then, until deep brown."
   boil: "Meanwhile, boil {the potato} in salted water for a few minutes, add {the pasta} and cook until both are just tender. Drain."
-  melt: "Bring {the cream} to a simmer in the same pan with {the pepper+nutmeg}. Fold in everything you drained and {the cheese}, and cover until melted. Top with {the onion}[ and serve with {the apple}]."
+  melt: "Bring {the cream} to a simmer in the same pan with {the pepper+nutmeg}. Fold in {the potato+pasta+cheese}, cover and let the cheese melt. Top with {the onion}[ and serve with {the apple}]."
   tips: "Keep a little cooking water to loosen the sauce."
 es:
   title: "Älplermagronen"

@@ -17,7 +17,7 @@ steps: { steep: 15, grate: 5, finish: 1 }
 en:
   title: "Bircher muesli"
   aka: [Swiss muesli]
-  steep: "Stir {the oats} into {the milk} and leave to swell for {time}, or overnight in the fridge."
+  steep: "Stir {the oats} into {the milk} and leave to soak for {time}, or overnight in the fridge."
   grate: "Mix in {the yogurt+lemon+honey}. Coarsely grate in {the apple}, skin and all, stirring as you go to prevent browning."
   finish: "Spoon into bowls[ and top with {the nuts+berries}]."
   tips: "It thickens as it stands, so loosen it with a splash more liquid."

@@ -15,8 +15,8 @@ en:
   title: Completo italiano
   aka: [Chilean hot dog]
   heat: "Heat {the sausage} in barely simmering water for {time}, until piping hot, and warm {the bun}."
-  mash: "Mash {the avocado} smooth with half {the salt}. Season {the tomato} with the rest and drain."
-  build: "Fill each bun with {the sausage.sg}, then {the tomato}, a thick layer of {avocado.sg} and a stripe of {mayonnaise}."
+  mash: "Mash {the avocado} with half {the salt} until smooth. Season {the tomato} with the rest and drain."
+  build: "Put {the sausage} in {the bun} and top with {the tomato}, a thick layer of {avocado.sg} and a stripe of {mayonnaise}."
   tips: "For the classic completo, swap the green layer for {sauerkraut}."
 es:
   title: Completo italiano

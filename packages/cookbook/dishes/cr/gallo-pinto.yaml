@@ -20,7 +20,7 @@ en:
   aka: [Costa Rican rice and beans]
   base: "Soften {the onion+bell+garlic} in {the oil} over a medium heat for {time}."
   warm: "Add {the beans+sauce} with a ladleful of the cooking liquid and simmer for {time}, until nearly dry."
-  toss: "Fold in {the rice} and fry for {time}, until evenly stained and piping hot. Season with {salt} and stir in {the cilantro}."
+  toss: "Fold in {the rice} and fry for {time}, until evenly coated and piping hot. Season with {salt} and stir in {the cilantro}."
   serve: "For breakfast, with fried {plantain.sg} and {egg.pl}."
 es:
   title: Gallo pinto

@@ -25,11 +25,11 @@ en:
   title: Bee sting cake
   aka: [German bee sting cake]
   knead: "Knead {the flour+milk+yeast+sugar+butter+salt} for the dough for {time}, until smooth."
-  top: "Press into a lined {pan 26} springform tin. Boil {the fat+honey} for the topping briefly, stir in {the almond} and spread on lukewarm. Leave for {time2}."
+  top: "Press into a lined {pan 26} springform tin. Boil {the fat+honey} for the topping briefly, stir in {the almond}, cool until lukewarm and spread over the dough. Leave for {time2}."
   bake: "Bake for {time}, until the top is amber. Cool for {time2}."
   custard: "Meanwhile whisk {the base+powder+sweet} for the filling over a medium heat until boiling and thick. Cover the surface and leave until cold."
-  fill: "Whip {the cream} stiff and fold into the beaten filling. Split the cake, spread the base, cut the lid into wedges and lay them on."
-  tips: "Cutting the lid first stops the filling from squeezing out."
+  fill: "Beat the cold filling until smooth. Whip {the cream} until stiff and fold it in. Split the cake and spread the filling over the bottom half. Cut the top half into wedges and lay them on the filling."
+  tips: "Cutting the top first stops the filling from squeezing out."
 es:
   title: Bienenstich
   aka: [pastel picadura de abeja]

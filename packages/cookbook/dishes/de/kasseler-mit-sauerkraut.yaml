@@ -18,7 +18,7 @@ en:
   aka: [smoked pork chops with sauerkraut]
   brown: "Brown {the pork} lightly in {the fat} in a wide pot for {time} and lift out."
   kraut: "Soften {the onion+apple} in the pot for {time}. Add {the kraut+juice+bay+juniper}, cover and simmer for {time2}."
-  braise: "Bed the meat on top, cover and cook over a low heat for {time}, until cooked through. Remove the whole spices."
+  braise: "Lay the meat on top, cover and cook over a low heat for {time}, until cooked through. Remove the whole spices."
   tips: "The meat is cured, so taste before adding any {salt}."
   serve: "With {mashed-potato} and {mustard}."
 es:

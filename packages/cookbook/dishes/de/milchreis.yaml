@@ -15,8 +15,8 @@ items:
 steps: { boil: 5, swell: 25, top: 0.5 }
 en:
   title: German rice pudding
-  boil: "Bring {the milk+butter+vanilla+salt} and half of {the sugar} to the boil in a heavy pan, and stir in {the rice}."
-  swell: "Cover and leave to swell over the lowest heat for {time}, stirring along the base now and then, until soft and creamy."
+  boil: "Bring {the milk+butter+vanilla+salt} to the boil in a heavy pan with half of {the sugar}, then stir in {the rice}."
+  swell: "Cover and cook over the lowest heat for {time}, stirring now and then to prevent sticking, until soft and creamy."
   top: "Mix the rest of {the sugar} with {the cinnamon} and sprinkle over each bowl."
   serve: "Warm, with {apple-sauce} or stewed {sour-cherry.pl}."
 es:

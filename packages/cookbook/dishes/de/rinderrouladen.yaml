@@ -25,7 +25,7 @@ en:
   aka: [beef olives, beef roulades]
   roll: "Flatten {the beef} into long slices, season with {the salt+pepper} and spread with {the mustard}. Top with {the bacon+gherkin}, plus half of {the onion}, roll up tightly and tie."
   sear: "Brown the rolls in {the oil} in a heavy pot over a high heat for {time} and lift out. Fry the rest of {the onion} with {the carrot+paste} for {time2}."
-  braise: "Scrape up the base with {the wine+stock}, return the rolls, cover and braise gently for {time}, until a fork slides in easily."
+  braise: "Pour in {the wine+stock} and scrape up the browned bits. Return the rolls, cover and braise gently for {time}, until a fork slides in easily."
   sauce: "Lift out and untie. Strain the sauce, whisk in {the starch} mixed with cold water and boil until glossy."
   tips: "Brown them really dark: that is where the gravy gets its flavour."
 es:

@@ -19,7 +19,7 @@ en:
   title: Swabian potato salad
   aka: [German potato salad]
   slice: "Peel {the potato} while still warm and slice thinly into a bowl."
-  dress: "Simmer {the onion} in {the stock} for {time}. Stir in {the vinegar+mustard+salt+pepper}, pour hot over the slices and turn gently."
+  dress: "Simmer {the onion} in {the stock} for {time}. Stir in {the vinegar+mustard+salt+pepper}, pour the hot dressing over the slices and turn gently."
   steep: "Leave for {time} to soak up the liquid, and only then fold in {the oil+chives}."
   tips: "The salad should be glossy and squelch when stirred; if it looks dry, add a little hot water."
 es:

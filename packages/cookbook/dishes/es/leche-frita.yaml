@@ -16,34 +16,34 @@ steps: { cook: 14, chill: 4h, fry: "12, 180C" }
 en:
   title: "Leche frita"
   aka: [Spanish fried milk]
-  cook: "Dissolve {the starch} in a glass of {the milk}. Heat the rest with {the zest} and most of {the sugar}, whisk in the mixture and stir over a low heat until very thick. Spread {2 cm} deep in a greased dish."
+  cook: "Dissolve {the starch} in a quarter of {the milk}. Heat the rest with {the zest} and most of {the sugar}, whisk in the mixture and stir over a low heat until very thick. Spread {2 cm} deep in a greased dish."
   fry: "Cut into squares and dip in {the flour}, then {the egg}. Fry in {the oil} at {temp} until golden, drain and roll in {the cinnamon} mixed with the remaining {sugar}."
   tips: "Fry the squares cold so that they hold their shape."
 es:
   title: "Leche frita"
-  cook: "Disuelve {el starch} en un vaso {del milk}. Calienta el resto con {el zest} y la mayor parte {del sugar}, añade la mezcla y remueve a fuego suave hasta que espese mucho. Extiende una capa de {2 cm} en una fuente engrasada."
+  cook: "Disuelve {el starch} en una cuarta parte {del milk}. Calienta el resto con {el zest} y la mayor parte {del sugar}, añade la mezcla y remueve a fuego suave hasta que espese mucho. Extiende una capa de {2 cm} en una fuente engrasada."
   fry: "Corta en cuadrados y pasa por {el flour+egg}. Dora en {el oil} a {temp}, escurre y reboza en {el cinnamon} con el resto {del sugar}."
   tips: "Fríe las porciones bien frías para que no se rompan."
 pt:
   title: "Leite frito"
-  cook: "Dissolva {o starch} em um copo {do milk}. Aqueça o restante com {o zest} e a maior parte {do sugar}, junte a mistura e mexa em fogo baixo até engrossar bem. Espalhe uma camada de {2 cm} em travessa untada."
+  cook: "Dissolva {o starch} em um quarto {do milk}. Aqueça o restante com {o zest} e a maior parte {do sugar}, junte a mistura e mexa em fogo baixo até engrossar bem. Espalhe uma camada de {2 cm} em travessa untada."
   fry: "Corte em quadrados e passe {no flour} e {no egg}. Doure {no oil} a {temp}, escorra e passe {no cinnamon} com o restante {do sugar}."
   tips: "Frite os quadrados bem gelados para não quebrarem."
 fr:
   title: "Leche frita"
   aka: [lait frit]
-  cook: "Délayez {le starch} dans un verre {de milk}. Chauffez le reste avec {le zest} et l'essentiel {du sugar}, ajoutez le mélange et faites bien épaissir à feu doux. Étalez sur {2 cm} dans un plat graissé."
+  cook: "Délayez {le starch} dans un quart {du milk}. Chauffez le reste avec {le zest} et l'essentiel {du sugar}, ajoutez le mélange et faites bien épaissir à feu doux. Étalez sur {2 cm} dans un plat graissé."
   fry: "Coupez en carrés, passez dans {le flour}, puis {le egg}. Faites dorer dans {le oil} à {temp}, égouttez et roulez dans {le cinnamon} et le reste {du sugar}."
   tips: "Plongez les carrés bien froids pour qu'ils se tiennent."
 de:
   title: "Leche frita"
   aka: [frittierte Milch]
-  cook: "{Den starch} mit einem Glas {milk} glatt rühren. Den Rest mit {dem zest} und dem Großteil {vom sugar} erhitzen, die Mischung einrühren und sanft sehr dick kochen. {2 cm} hoch in eine gefettete Form streichen."
+  cook: "{Den starch} mit einem Viertel {vom milk} glatt rühren. Den Rest mit {dem zest} und dem Großteil {vom sugar} erhitzen, die Mischung einrühren und sanft sehr dick kochen. {2 cm} hoch in eine gefettete Form streichen."
   fry: "In Quadrate schneiden, {im flour} und {im egg} wenden. {Im oil} bei {temp} goldbraun ausbacken und {im cinnamon} mit dem Rest {vom sugar} wälzen."
   tips: "Die Stücke gut gekühlt ausbacken, so bleiben sie in Form."
 it:
   title: "Latte fritto spagnolo"
   aka: [latte fritto]
-  cook: "Stemperate {il starch} in un bicchiere di {milk}. Scaldate il resto con {il zest} e gran parte {del sugar}, unite il composto e addensate bene a fuoco dolce. Stendete uno strato di {2 cm} in una pirofila unta."
+  cook: "Stemperate {il starch} in un quarto {del milk}. Scaldate il resto con {il zest} e gran parte {del sugar}, unite il composto e addensate bene a fuoco dolce. Stendete uno strato di {2 cm} in una pirofila unta."
   fry: "Tagliate a quadrati e passate {nel flour} e {nel egg}. Dorate {nel oil} a {temp}, scolate e rotolate {nel cinnamon} con il resto {del sugar}."
   tips: "Friggete i quadrati ben freddi, così non si rompono."

@@ -21,8 +21,8 @@ en:
   title: Potaje de vigilia
   aka: [Spanish Lenten stew]
   fry: "Fry {the bread+garlic} in {the oil} in a large pot until golden. Lift out and pound to a paste."
-  simmer: "Soften {the onion} in the pot for {time}. Stir in {the paprika}, then at once {the water+chickpea}, along with the paste. Simmer for {time2}."
-  finish: "Add {the spinach+cod} and cook gently for {time}, until the fish flakes. Only now season with {salt}[, and top with {the egg}]."
+  simmer: "Soften {the onion} in the pot for {time}. Stir in {the paprika}, then immediately add {the water+chickpea}, along with the paste. Simmer for {time2}."
+  finish: "Add {the spinach+cod} and cook gently for {time}, until the fish flakes. Taste, then season with {salt}[ and top with {the egg}]."
   tips: "It tastes better the next day."
 es:
   title: Potaje de vigilia

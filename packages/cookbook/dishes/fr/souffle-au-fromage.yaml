@@ -17,7 +17,7 @@ steps: { heat-oven: 190C, base: 8, enrich: 5, fold: 5, bake: 28-32 }
 en:
   title: Cheese soufflé
   base: "Grease a {pan 18} soufflé dish with a little of {the butter}. Melt the rest, stir in {the flour}, whisk in {the milk} and boil until very thick."
-  enrich: "Off the heat, beat in the yolks of {the egg}, then {the cheese+nutmeg}. Cool until warm."
+  enrich: "Separate {the egg}. Off the heat, beat the yolks into the sauce, followed by {the cheese+nutmeg}. Cool until just warm."
   fold: "Whisk the whites with {the salt} to firm peaks. Stir in a third, fold in the rest and fill the dish three quarters full."
   bake: "Bake low in the oven for {time}, without opening the door, until tall and browned. Serve at once."
   tips: "Grease the sides in upward strokes to help it climb."

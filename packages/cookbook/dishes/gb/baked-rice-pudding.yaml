@@ -15,7 +15,7 @@ en:
   title: Baked rice pudding
   aka: [rice pudding]
   mix: "Grease a baking dish with {the butter}, stir in {the rice+sugar+milk+cream} and dust with {the nutmeg}."
-  bake: "Bake for {time}, stir once, then leave for {time2} more, until it has a brown skin and still wobbles."
+  bake: "Bake for {time}, stir once, then bake for {time2} more, until it has a brown skin and still wobbles."
   tips: "Do not rinse the grains: their starch thickens the pudding, which firms up further as it cools."
   serve: "With a spoonful of {strawberry-jam}."
 es:

@@ -21,7 +21,7 @@ en:
   boil: "Add {the onion+tomato+hot} with the remaining water and boil for {time}."
   blend: "Lift out the vegetables and blend with a ladleful of the liquid until smooth. Blend in {the paste+puree} and pour back into the pot."
   simmer: "Simmer for {time}, stirring often, until the meat is cooked through and red oil rises to the top."
-  tips: "Use an unsweetened paste, and scrape the bottom of the pot as you stir: it catches easily."
+  tips: "Use unsweetened {peanut-butter}, and scrape the bottom of the pot as you stir: it catches easily."
   serve: "With fufu or balls of soft {rice}."
 es:
   title: Sopa ghanesa nkatenkwan
@@ -29,7 +29,7 @@ es:
   boil: "Añade {el onion+tomato+hot} con el resto del agua y hierve {time}."
   blend: "Saca las verduras y tritúralas con un poco del líquido. Añade {el paste+puree}, tritura de nuevo y devuelve todo a la olla."
   simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la carne esté bien hecha y suba un aceite rojizo."
-  tips: "Usa una pasta sin endulzar y raspa el fondo de la olla al mezclar: se pega con facilidad."
+  tips: "Usa {peanut-butter} sin endulzar y raspa el fondo de la olla al mezclar: se pega con facilidad."
   serve: "Con fufu o bolas de {rice}."
 pt:
   title: Sopa de amendoim ganesa
@@ -37,7 +37,7 @@ pt:
   boil: "Junte {o onion+tomato+hot} com o restante da água e ferva por {time}."
   blend: "Retire os legumes e bata com uma concha do líquido até ficar liso. Junte {o paste+puree}, bata de novo e devolva à panela."
   simmer: "Deixe em fogo baixo por {time}, mexendo sempre, até a carne cozinhar por completo e subir um óleo avermelhado."
-  tips: "Use uma pasta não adoçada e raspe o fundo da panela ao mexer: queima com facilidade."
+  tips: "Use {peanut-butter} sem açúcar e raspe o fundo da panela ao mexer: queima com facilidade."
   serve: "Com fufu ou bolinhos de {rice}."
 fr:
   title: Soupe d'arachide ghanéenne
@@ -45,7 +45,7 @@ fr:
   boil: "Ajoutez {le onion+tomato+hot} avec le reste de l'eau, puis faites bouillir {time}."
   blend: "Retirez les légumes et mixez-les finement avec une louche de liquide. Ajoutez {le paste+puree}, mixez encore et reversez."
   simmer: "Laissez mijoter {time} en remuant souvent, jusqu'à ce que la viande soit cuite à cœur et qu'une huile rouge remonte."
-  tips: "Prenez une pâte non sucrée et raclez le fond en remuant : la soupe attache vite."
+  tips: "Prenez {du peanut-butter} sans sucre et raclez le fond en remuant : la soupe attache vite."
   serve: "Avec du foufou ou des boules {de rice}."
 de:
   title: Ghanaische Erdnusssuppe
@@ -61,5 +61,5 @@ it:
   boil: "Unite {il onion+tomato+hot} con l'acqua rimasta e fate bollire {time}."
   blend: "Prelevate le verdure e frullatele con un mestolo di liquido. Unite {il paste+puree}, frullate ancora e rimettete in pentola."
   simmer: "Fate sobbollire {time}, mescolando spesso, finché la carne è ben cotta e affiora un olio rosso."
-  tips: "Usate una pasta non zuccherata e raschiate il fondo mescolando: si attacca facilmente."
+  tips: "Usate {peanut-butter} senza zucchero e raschiate il fondo mescolando: si attacca facilmente."
   serve: "Con fufu o palline di {rice}."

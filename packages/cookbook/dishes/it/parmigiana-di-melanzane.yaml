@@ -21,9 +21,9 @@ en:
   title: "{eggplant.sg} parmigiana"
   aka: [aubergine parmigiana, eggplant Parmesan, eggplant parmigiana, eggplant parm, aubergine bake]
   drain: "Sprinkle {the eggplant} with most of {the salt} and leave under a weight in a colander for {time}. Rinse and pat very dry."
-  sauce: "Meanwhile, colour {the garlic} in {the oil}, add {the tomato} and the remaining salt, and simmer for {time}. Remove {the garlic}."
+  sauce: "Meanwhile, lightly brown {the garlic} in {the oil}, add {the tomato} and the remaining salt, and simmer for {time}. Remove {the garlic}."
   fry: "Heat {the frying} in a wide pan over a medium-high heat and fry the slices in batches until golden on both sides. Drain on kitchen paper."
-  layer: "Spread a little sauce in a {pan 20x30} dish. Layer the slices, sauce, {the mozzarella+cheese+basil}, ending with sauce and {the cheese}."
+  layer: "Spread a little sauce in a {pan 20x30} dish. Layer the slices with more sauce and {the mozzarella+cheese+basil}, finishing with sauce and {cheese}."
   bake: "Bake for {time}, until browned and bubbling. Rest for {time2} before cutting."
   tips: "For a lighter dish, brush the slices with oil and roast them instead."
 es:

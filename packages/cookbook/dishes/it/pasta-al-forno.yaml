@@ -21,7 +21,7 @@ en:
   sauce: "Fry {the onion+mince} in {the oil} for {time}, until browned with no pink left. Add {the tomato+salt} and simmer for {time2}."
   boil: "Boil {the pasta} in salted water for two-thirds of the time on the packet. Drain and mix with most of the sauce."
   layer: "Spread half in a {pan 23x33} dish and scatter with {the mozzarella.sg}[ and {the egg}, sliced]. Cover with the other half, the remaining sauce and {the cheese}."
-  bake: "Bake for {time}, until the top is crisp at the tips. Rest for {time2}."
+  bake: "Bake for {time}, until browned and crisp on top. Rest for {time2}."
   tips: "You can assemble it the day before and bake it a little longer from the fridge."
 es:
   title: "Pasta al horno a la italiana"

@@ -16,7 +16,7 @@ steps: { sauce: 20, fry: "15, during", boil-pasta: "15, of pasta, during", toss:
 en:
   title: "Pasta alla Norma"
   aka: [Sicilian aubergine pasta, Sicilian eggplant pasta]
-  sauce: "Colour {the garlic} in a little of {the oil}. Add {the tomato} and half of {the salt} and simmer for {time}, then remove {the garlic}."
+  sauce: "Lightly brown {the garlic} in a little of {the oil}. Add {the tomato} and half of {the salt} and simmer for {time}, then remove {the garlic}."
   fry: "Meanwhile, fry {the eggplant} in the rest of the oil over a medium-high heat, in batches, until deep gold and soft inside. Drain on kitchen paper and season with the remaining salt."
   toss: "Toss {the pasta} with the sauce, half of {the eggplant} and a splash of cooking water. Top with the other half[, then {the basil+cheese}]."
   tips: "Let the oil get properly hot first, and less of it will be absorbed."

@@ -23,7 +23,7 @@ en:
   marinate: "Rub {the chicken} with {the garlic+salt}, half of {the curry} and half the juice of {the lime}. Chill for {time}."
   brown: "Brown in {the oil} over a medium heat for {time}, adding {the onion} and the remaining spice towards the end."
   simmer: "Add {the water+potato+thyme}, cover and simmer for {time}."
-  finish: "Add {the zucchini+chilli} and cook for {time}, until the meat is cooked through to the bone. Stir in the remaining juice[ and remove {the chilli} unburst]."
+  finish: "Add {the zucchini+chilli} and cook for {time}, until the meat is cooked through to the bone. Stir in the remaining juice[ and lift out {the chilli}, taking care not to burst {chilli=it/them}]."
   tips: "Use colombo powder, the mild Antillean blend, if you can find it."
   serve: "With {rice}."
 es:

@@ -17,8 +17,8 @@ en:
   title: Huevos rancheros
   char: "Char {the tomato+chilli} in a dry pan for {time}, then blend roughly with {the onion+garlic+salt}."
   sauce: "Fry the sauce in a third of {the oil} for {time}, until darker and thick."
-  soften: "In another pan, pass {the tortilla} through the remaining hot oil for a few seconds a side. Lay them on plates."
-  fry: "Fry {the egg} in that pan for {time}, until the whites set. Put on top and spoon the sauce over."
+  soften: "In another pan, fry {the tortilla} in the remaining oil for a few seconds a side. Lay them on plates."
+  fry: "Fry {the egg} in that pan for {time}, until the whites set. Slide onto {the tortilla} and spoon the sauce over."
   serve: "With {refried-beans}."
 es:
   title: Huevos rancheros

@@ -19,7 +19,7 @@ en:
   title: Asaro (yam porridge)
   boil: "Blend {the capsicum+tomato+onion+hot} and pour over {the yam} in a pot. Add {the stock+palm+salt}, cover and boil gently for {time}, until soft."
   mash: "Crush about a third of the pieces into the sauce.[ Stir in {the fish+spinach}.] Cook over a low heat for {time}, until thick."
-  tips: "Use the white West African tuber with bark-like skin, and peel it in gloves: raw, it can make your hands itch."
+  tips: "Use the white West African tuber with bark-like skin, and wear gloves to peel it, as the raw flesh can make your hands itch."
 es:
   title: Asaro (guiso de ñame)
   boil: "Tritura {el capsicum+tomato+onion+hot} y vierte sobre {el yam} en una olla. Añade {el stock+palm+salt}, tapa y cuece {time}, hasta que se ablande."

@@ -23,8 +23,8 @@ en:
   aka: [Nigerian jollof, party rice]
   blend: "Blend {the tomato+bell+chilli} with half of {the onion} until smooth."
   fry: "Soften the rest of {the onion} in {the oil} in a heavy pot. Add {the paste+curry+thyme+bay} and fry until brick red."
-  reduce: "Pour in the purée and cook over a medium heat for {time}, until thick and the oil rises."
-  steam: "Add {the stock+salt+rice} and bring to the boil. Seal with foil and the lid and cook over a low heat for {time}, turning once, until tender."
+  reduce: "Pour in the blended mixture and cook over a medium heat for {time}, until it thickens and the oil rises."
+  steam: "Add {the stock+salt+rice} and bring to the boil. Seal with foil and the lid and cook over a low heat for {time}, stirring once, until tender."
   finish: "Raise the heat for {time} to scorch the bottom lightly, then rest, covered, for {time2}."
   serve: "With fried {plantain}."
 es:

@@ -17,7 +17,7 @@ items:
 steps: { cook: 18 + 10, fry: "5 + 4, during", toss: 5 }
 en:
   title: Nigerian fried rice
-  cook: "Simmer {the rice} in {the stock} with {the curry+thyme+salt}, covered, for {time}, until dry and just tender. Spread out to steam off for {time2}."
+  cook: "Simmer {the rice} in {the stock} with {the curry+thyme+salt}, covered, for {time}, until dry and just tender. Spread out to cool for {time2}."
   fry: "Fry {the onion+liver} in {the oil} over a high heat for {time}[, until {the liver} {liver=is/are} cooked through]. Add {the veg+capsicum} and stir-fry for {time2}."
   toss: "Add {the rice} a little at a time and toss for {time}, until hot, with every grain separate."
   tips: "Fry in batches in a wide pan, so that nothing steams. Cool leftovers quickly and chill them: this dish spoils fast."

@@ -17,7 +17,7 @@ steps: { boil-until-tender: "25, of cassava", slaw: "15, during", plate: 3 }
 en:
   title: "Vigorón"
   slaw: "Toss {the cabbage+tomato+onion+chilli} with {the vinegar+salt} and leave for {time}."
-  plate: "Pull the woody cores from {the cassava} and pile on plates. Top with {the crackling}, then the salad and its juices."
+  plate: "Discard the woody cores from {the cassava} and pile the pieces on plates. Top with {the crackling}, then the salad and its juices."
   tips: "Assemble at the last moment, to keep the crunch."
 es:
   title: "Vigorón"

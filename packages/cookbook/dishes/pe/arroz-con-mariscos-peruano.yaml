@@ -23,7 +23,7 @@ en:
   title: "Peruvian seafood rice"
   fry: "Soften {the onion+garlic+red-pepper} in {the oil} over a medium heat. Add {the amarillo+panca} and fry until the oil separates."
   cook: "Raise the heat, add {the seafood+wine+stock+pea} and cook for {time}, until opaque and cooked through."
-  mix: "Fold in {the rice} for {time}, until moist but not soupy. Season with {salt}[ and add {the cilantro}]."
+  mix: "Fold in {the rice} and cook for {time}, until moist but not soupy. Season with {salt}[ and add {the cilantro}]."
   tips: "Keep the rice firm, since it drinks up the sauce."
 es:
   title: "Arroz con mariscos peruano"

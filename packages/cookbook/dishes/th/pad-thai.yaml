@@ -21,11 +21,11 @@ steps: { steep: 10, fry: "4, during", toss: 3, finish: 3 }
 en:
   title: "Pad thai"
   aka: [Thai fried noodles]
-  steep: "Soak {the noodles} in hot water for {time}, until pliable but still firm, and drain. Stir {the tamarind+fish+sugar} with a few spoonfuls of water."
+  steep: "Soak {the noodles} in hot water for {time}, until pliable but still firm, and drain. For the sauce, mix {the tamarind+fish+sugar} with a few spoonfuls of water."
   fry: "Heat {the oil} in a wok over a high heat. Fry {the shallot+tofu+shrimp} for {time}, until cooked through."
-  toss: "Add {the noodles} and the sauce and toss for {time}, until absorbed, adding a splash of water if still firm."
+  toss: "Add {the noodles} and the sauce and toss for {time}, until the sauce is absorbed, adding a splash of water if needed."
   finish: "[Push aside, scramble {the egg} in the gap and fold in. ]Toss once more[ with {the sprout+green}] until piping hot.[ Top with {the peanut}.]"
-  tips: "Cook for more people in batches: a crowded wok turns it sticky."
+  tips: "Cook larger amounts in batches, as everything sticks together in a crowded wok."
   serve: "With wedges of {lime.sg} and {chilli-flakes}."
 es:
   title: "Pad thai"
@@ -78,7 +78,9 @@ variants:
     items:
       tofu: 250 g, core, diced
       fish: soy-sauce 3 tbsp
-    en: { title: "Tofu pad thai" }
+    en:
+      title: "Tofu pad thai"
+      fry: "Heat {the oil} in a wok over a high heat. Fry {the shallot+tofu} for {time}, until golden."
     es: { title: "Pad thai de tofu" }
     pt: { title: "Pad thai de tofu" }
     fr: { title: "Pad thaï au tofu" }

@@ -23,7 +23,7 @@ en:
   poach: "Add {the stock+chicken+thyme} and simmer gently for {time}, until the meat is cooked through. Lift it out."
   noodles: "Add {the noodles} and simmer for about {time}, while you shred the meat."
   finish: "Return the meat to the pot and season with {salt+pepper+parsley}."
-  tips: "If making it ahead, cook {the noodles} separately to prevent swelling."
+  tips: "If making it ahead, cook {the noodles} separately to avoid a mushy soup."
 es:
   title: Sopa americana de pollo y fideos
   soften: "Sofríe {el onion+carrot+celery} en {el butter} {time} a fuego medio."
