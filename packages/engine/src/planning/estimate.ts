@@ -7,8 +7,7 @@ import { type Candidate, localness, scoreOf, WEIGHT } from "./rank";
 
 /** An item or a slot, reduced to what a count needs. */
 type Part = {
-  /** Its place in the table of all parts. */
-  at: number;
+  foods: Set<string>;
   least: number;
   most: number;
   weight: number;
@@ -19,32 +18,43 @@ type Part = {
 // Between a plain technique's localness and that of one seasoned in the country's style.
 const LIKELY_LOCAL = 0.6;
 
+function partsOf(kitchen: Kitchen, { items, slots, needs }: Formula): Part[] {
+  const partOf = (from: Item[], least: number, most: number, needed: boolean): Part => ({
+    foods: new Set(from.flatMap(({ foods }) => foods)),
+    least: kitchen.food(from[0]?.foods[0] ?? "water").staple ? 0 : least,
+    most,
+    weight: WEIGHT[from[0]?.role ?? "minor"],
+    needed,
+  });
+  return [
+    ...items.map((item) => partOf([item], item.role === "optional" ? 0 : 1, 1, false)),
+    ...slots.map(({ key, fillers, min, max }) => partOf(fillers, min, max, needs.includes(key))),
+  ];
+}
+
 /**
  * Counts, for every formula at once, what a pantry would give it and what it would lack. That is
  * far cheaper than planning, so that only the few formulas that could win a card are planned.
  */
 export function createEstimator(kitchen: Kitchen) {
   const { recipes } = kitchen.cookbook;
-  const partsByFood = new Map<string, number[]>();
   let partCount = 0;
-
-  function partOf(items: Item[], least: number, most: number, needed: boolean): Part {
-    for (const id of new Set(items.flatMap(({ foods }) => foods)))
-      append(partsByFood, id, partCount);
-    const isStaple = kitchen.food(items[0]?.foods[0] ?? "water").staple;
-    const weight = WEIGHT[items[0]?.role ?? "minor"];
-    return { at: partCount++, least: isStaple ? 0 : least, most, weight, needed };
-  }
-  const outlines = recipes.map((formula) => ({
-    formula,
-    minutes: minutesOf({ formula, choices: [], extras: [] }),
-    parts: [
-      ...formula.items.map((item) => partOf([item], item.role === "optional" ? 0 : 1, 1, false)),
-      ...formula.slots.map(({ key, fillers, min, max }) =>
-        partOf(fillers, min, max, formula.needs.includes(key)),
-      ),
-    ],
-  }));
+  // For each food, the parts that take it: pairs of a place among all parts and a formula's index.
+  const partsByFood = new Map<string, number[]>();
+  const outlines = recipes.map((formula, index) => {
+    const firstPart = partCount;
+    const parts = partsOf(kitchen, formula).map(({ foods, ...part }) => {
+      for (const id of foods)
+        for (const value of [partCount, index]) append(partsByFood, id, value);
+      partCount++;
+      return part;
+    });
+    return { formula, firstPart, parts, minutes: minutesOf({ formula, choices: [], extras: [] }) };
+  });
+  const required = Uint8Array.from(outlines, ({ parts }) =>
+    parts.reduce((sum, { least }) => sum + least, 0),
+  );
+  const leastOf = Uint8Array.from(outlines.flatMap(({ parts }) => parts.map(({ least }) => least)));
   const localIn = memo((country: string) =>
     Float32Array.from(recipes, (formula: Formula) => {
       const local = localness(formula, kitchen.closeness(formula.home, country), false);
@@ -52,58 +62,72 @@ export function createEstimator(kitchen: Kitchen) {
     }),
   );
 
+  // Scratch space: the entries that could fill each part, and how many parts each formula lacks.
+  const offered = new Int32Array(partCount);
+  const lacking = new Uint8Array(recipes.length);
+
+  function estimate(index: number, local: number): Candidate | undefined {
+    const { formula, firstPart, parts, minutes } = outlines[index] as (typeof outlines)[number];
+    const fit: Candidate = {
+      formula,
+      used: 0,
+      has: 0,
+      lacks: 0,
+      missing: lacking[index] as number,
+      missingCore: 0,
+      hardToGet: 0,
+      anchored: false,
+      local,
+      minutes,
+      score: 0,
+      plan: undefined,
+    };
+    let applies = formula.needs.length === 0;
+    let at = firstPart;
+    for (const { least, most, weight, needed } of parts) {
+      const bits = offered[at++] as number;
+      if (bits === 0) {
+        fit.lacks += least * weight;
+        if (weight === WEIGHT.core) fit.missingCore += least;
+        continue;
+      }
+      let free = bits & ~fit.used;
+      for (let taken = 0; free !== 0 && taken < most; taken++) {
+        fit.used |= free & -free;
+        free &= free - 1;
+        fit.has += weight;
+      }
+      fit.anchored ||= weight >= WEIGHT.main;
+      applies ||= needed;
+    }
+    return applies && fit.used !== 0 ? fit : undefined;
+  }
+
   return ({ pantry, country }: Situation, mostMissing: number): Candidate[] => {
-    const offered = new Int32Array(partCount);
+    offered.fill(0);
+    lacking.set(required);
+    const touched = new Uint8Array(recipes.length);
     for (const [id, { entry }] of pantry.holdings) {
       const bit = pantry.entries.get(entry) ?? 0;
-      for (const at of partsByFood.get(id) ?? []) offered[at] = (offered[at] as number) | bit;
+      const pairs = bit === 0 ? [] : (partsByFood.get(id) ?? []);
+      for (let pair = 0; pair < pairs.length; pair += 2) {
+        const part = pairs[pair] as number;
+        const index = pairs[pair + 1] as number;
+        if (offered[part] === 0)
+          lacking[index] = (lacking[index] as number) - (leastOf[part] as number);
+        offered[part] = (offered[part] as number) | bit;
+        touched[index] = 1;
+      }
     }
     const local = localIn(country);
     const estimates: Candidate[] = [];
-    outlines.forEach(({ formula, parts, minutes }, index) => {
-      let used = 0;
-      let has = 0;
-      let lacks = 0;
-      let missing = 0;
-      let missingCore = 0;
-      let heaviest = 0;
-      let applies = formula.needs.length === 0;
-      for (const { at, least, most, weight, needed } of parts) {
-        const bits = offered[at] as number;
-        if (bits === 0) {
-          lacks += least * weight;
-          missing += least;
-          if (weight === WEIGHT.core) missingCore += least;
-          if (missing > mostMissing) return;
-          continue;
-        }
-        let free = bits & ~used;
-        for (let taken = 0; free !== 0 && taken < most; taken++) {
-          used |= free & -free;
-          free &= free - 1;
-          has += weight;
-        }
-        heaviest = Math.max(heaviest, weight);
-        applies ||= needed;
-      }
-      if (!applies || used === 0) return;
-      const estimate: Candidate = {
-        formula,
-        used,
-        has,
-        lacks,
-        missing,
-        missingCore,
-        hardToGet: 0,
-        anchored: heaviest >= WEIGHT.main,
-        local: local[index] as number,
-        minutes,
-        score: 0,
-        plan: undefined,
-      };
-      estimate.score = scoreOf(estimate, pantry);
-      estimates.push(estimate);
-    });
+    for (let index = 0; index < recipes.length; index++) {
+      if (!touched[index] || (lacking[index] as number) > mostMissing) continue;
+      const candidate = estimate(index, local[index] as number);
+      if (!candidate) continue;
+      candidate.score = scoreOf(candidate, pantry);
+      estimates.push(candidate);
+    }
     return estimates;
   };
 }
