@@ -26,7 +26,7 @@ es:
 pt:
   title: Fugazzeta
   steep: "Cubra {o onion} com água quente e {o salt} por {time}. Escorra, seque e misture com {o oregano} e metade {do oil}."
-  fill: "Unte com o resto {do oil} uma forma de {pan 30}. Abra nela dois terços {do dough}, espalhe {o mozzarella}, cubra com a massa restante bem fina e feche."
+  fill: "Unte com o resto {do oil} uma forma de {pan 30}. Estenda nela dois terços {do dough}, espalhe {o mozzarella}, cubra com a massa restante bem fina e feche."
   bake: "Fure a tampa, cubra com {o onion} e asse na parte baixa do forno por {time}, até a base ficar crocante e as pontas tostarem. Espere {time2} para cortar."
 fr:
   title: Fugazzeta

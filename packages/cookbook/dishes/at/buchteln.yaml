@@ -33,9 +33,9 @@ es:
 pt:
   title: Buchteln
   aka: [pãezinhos austríacos recheados]
-  knead: "Sove {o flour+milk+yeast+sugar+egg+butter+salt} por {time}, até a massa ficar macia e brilhante."
-  fill: "Abra com {1 cm} e corte quadrados de {7 cm}. Ponha um pouco {do jam} em cada um e feche bem."
-  pack: "Passe {no dip} {dip=derretido} e arrume bem juntos, com a emenda para baixo, em uma forma de {pan 20x30}. Cubra e deixe crescer por {time}."
+  knead: "Sove {o flour+milk+yeast+sugar+egg+salt} com {o butter} {butter=amolecido} por {time}, até a massa ficar macia e brilhante."
+  fill: "Estenda a massa com {1 cm} de espessura e corte quadrados de {7 cm}. Ponha um pouco {do jam} em cada um e feche bem."
+  pack: "Passe os pãezinhos {no dip} {dip=derretido} e disponha-os bem juntos, com o lado fechado para baixo, em uma forma de {pan 20x30}. Cubra e deixe crescer por {time}."
   bake: "Asse por {time}, até dourar."
   serve: "Mornos, com {custard}."
 fr:

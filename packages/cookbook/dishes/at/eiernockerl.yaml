@@ -32,7 +32,7 @@ pt:
   title: Eiernockerl
   aka: [nhoque vienense com ovos]
   mix: "Misture rapidamente {o flour+milk+egg+salt} até obter uma massa mole e pegajosa."
-  boil: "De uma tábua molhada, raspe pedacinhos para água fervente com sal, aos poucos. Cozinhe por {time}, até boiarem, escorra e enxágue."
+  boil: "Ponha a massa em uma tábua molhada e, com uma faca, deixe cair pedacinhos em água fervente com sal. Cozinhe por {time}, até subirem à superfície, escorra e passe por água fria."
   toss: "Salteie {no butter} em uma frigideira grande."
   set: "Despeje {o more} e mexa por {time} em fogo médio, até firmar. Finalize com {o pepper+chives}."
   serve: "Com salada de {lettuce.sg}."

@@ -37,7 +37,7 @@ pt:
   title: Gugelhupf vienense
   aka: [bolo vienense]
   beat: "Bata {o butter+sugar+zest+salt} por {time}, até ficar fofo, e junte {o egg} um a um."
-  fold: "Misture {o flour+baking} alternando com {o milk}.[ Acrescente {o raisin}.] Despeje em uma forma de furo de {pan 22}, bem untada e enfarinhada."
+  fold: "Misture {o flour+baking} alternando com {o milk}.[ Acrescente {o raisin}.] Despeje em uma forma com furo no meio de {pan 22}, bem untada e enfarinhada."
   bake: "Asse na parte baixa do forno por {time}, até um palito sair limpo."
   dust: "Deixe esfriar por mais {time}.[ Polvilhe com {o icing}.]"
   tips: "Se não soltar, envolva a forma virada em um pano frio e molhado."

@@ -29,7 +29,7 @@ es:
   serve: "En {vegetable-stock} caliente con {chives}, o con {sauerkraut}."
 pt:
   title: Knödel tirolês de queijo
-  moisten: "Refogue {o onion} em um terço {do butter} por {time}. Aqueça ali {o milk}, despeje sobre {o bread} e espere {time2}."
+  moisten: "Refogue {o onion} em um terço {do butter} por {time}. Aqueça {o milk} na mesma panela, despeje sobre {o bread} e espere {time2}."
   shape: "Amasse com {o cheese+egg+parsley+salt+pepper}. Com as mãos molhadas, faça bolas e achate até {2 cm}."
   fry: "Doure no resto {do butter} por {time}, em fogo médio, vire e deixe mais {time2}, até firmarem e criarem crosta."
   serve: "Em {vegetable-stock} quente com {chives}, ou com {sauerkraut}."

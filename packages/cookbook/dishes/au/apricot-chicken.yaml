@@ -28,7 +28,7 @@ es:
 pt:
   title: "Frango australiano com {apricot}"
   brown: "Doure {o chicken} {no oil} por {time}. Junte {o onion} e refogue por {time2}."
-  simmer: "Escorra {o apricot} e guarde a calda. Bata metade da fruta com essa calda, junte {o mix+water} e despeje sobre a carne. Tampe e deixe por {time}, até cozinhar por completo."
+  simmer: "Escorra {o apricot} e guarde a calda. Triture metade da fruta com essa calda, junte {o mix+water} e despeje sobre a carne. Tampe e deixe por {time}, até cozinhar por completo."
   reduce: "Junte o restante da fruta e reduza sem tampa por {time}."
   tips: "Se o molho ficar doce demais, equilibre com gotas de {vinegar}."
   serve: "Sobre {rice}."

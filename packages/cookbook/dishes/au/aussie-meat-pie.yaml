@@ -40,7 +40,7 @@ pt:
   title: Torta de carne australiana
   brown: "Doure {o onion+meat} {no oil} por {time}, em fogo alto, e misture {o flour}."
   simmer: "Junte {o stock+paste+worcester+extract+pepper}. Deixe apurar por {time}, até estar espesso e bem cozido, e esfriar por {time2}."
-  fill: "Forre forminhas untadas com {o base} e recheie. Cubra com {o lid}, feche com um garfo e faça um corte[; pincele {o egg}]."
+  fill: "Forre forminhas untadas com {o base} e recheie. Cubra com {o lid}, feche com um garfo e faça um corte[; pincele com {o egg}]."
   bake: "Asse na parte baixa do forno por {time}, até crescer e dourar."
   tips: "Sobre uma assadeira já quente, a base fica crocante."
   serve: "Com {ketchup}."

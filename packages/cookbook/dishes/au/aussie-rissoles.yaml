@@ -30,7 +30,7 @@ pt:
   title: Bolinhos de carne australianos
   shape: "Misture {o onion+carrot+breadcrumbs} e junte {o meat+egg+ketchup+worcester+salt}. Molde discos pequenos de {2 cm} de altura."
   fry: "Frite {no oil} em fogo médio por {time} de cada lado, até ficarem dourados e bem cozidos."
-  tips: "Afunde o centro para não estufarem."
+  tips: "Faça uma pequena cova no centro de cada um, para não incharem."
   serve: "Com {mashed-potato} e {pea}."
 fr:
   title: Galettes de bœuf australiennes

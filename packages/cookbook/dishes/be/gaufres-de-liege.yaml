@@ -34,7 +34,7 @@ pt:
   aka: [waffle belga, gofres]
   knead: "Sove {o flour+yeast+milk+egg+vanilla+salt} e incorpore {o butter} aos poucos, até obter uma massa pegajosa e elástica."
   shape: "Misture {o pearl}, forme uma bola por porção e deixe descansar por {time}."
-  cook: "Asse cada bola por alguns minutos na máquina de waffle, em temperatura média, até caramelizar. Retire com um garfo e deixe amornar: a superfície queima."
+  cook: "Asse cada bola por alguns minutos na máquina de waffles, em temperatura média, até caramelizar. Retire com um garfo e deixe amornar: o caramelo fica muito quente."
   tips: "Baixe a temperatura aos poucos, para não queimar a calda que fica nas placas."
 fr:
   title: Gaufres de Liège

@@ -34,11 +34,11 @@ es:
   tips: "Rellénalos al final para que sigan crujientes."
 pt:
   title: "Vol-au-vent de frango"
-  cases: "Corte {o pastry} em discos de {10 cm}, dois por pessoa. Vaze metade em aros, cole com água sobre os outros e asse por {time2}, até crescer e dourar."
-  poach: "Cozinhe {o chicken} {no stock} por {time}. Faça bolinhas com {o mince} e junte na metade do tempo, até tudo ficar bem cozido. Coe, guarde o líquido e desfie {o chicken}."
+  cases: "Corte {o pastry} em discos de {10 cm}, dois por pessoa. Recorte o centro de metade deles, cole esses aros com água sobre os outros e asse por {time2}, até crescer e dourar."
+  poach: "Cozinhe {o chicken} {no stock} por {time}. Faça bolinhas com {o mince} e junte-as quando tiver passado metade do tempo; tudo deve ficar bem cozido. Coe, guarde o líquido e desfie {o chicken}."
   sauce: "Doure {o mushroom} {no butter}. Junte {o flour} e, aos poucos, o líquido, até engrossar. Acrescente as carnes e {o cream} e tempere com {salt}[ e o suco {do lemon}]."
   fill: "Recheie as massas quentes com fartura."
-  tips: "Recheie na última hora para manter a crocância."
+  tips: "Recheie só no momento de servir, para a massa continuar crocante."
 fr:
   title: "Vol-au-vent"
   aka: [bouchée à la reine]

@@ -32,7 +32,7 @@ pt:
   pound: "Tempere {o beef} com quase todo {o salt}. Bata sobre {o breadcrumbs}, virando sempre, até a carne ficar bem fina e quase do tamanho do prato."
   fry: "Fatie {o potato} e doure em parte {do oil}. Frite a carne em fogo alto por {time} de cada lado e, depois, {o egg}."
   plate: "Misture {o tomato+onion+rocoto} com o resto do sal. Ponha a carne sobre {o rice+potato} e cubra com {o egg} e a salada."
-  tips: "Dentro de um pão, vira trancapecho."
+  tips: "Servido dentro de um pão, recebe o nome de trancapecho."
 fr:
   title: Silpancho
   pound: "Assaisonnez {le beef} avec presque tout {le salt}. Aplatissez sur {le breadcrumbs} en retournant souvent, jusqu'à obtenir des tranches très fines, larges comme l'assiette."

@@ -49,7 +49,7 @@ pt:
   aka: [coxinha de galinha, coxinha com catupiry]
   poach: "Cozinhe {o chicken} {no stock} por {time}, com tampa, até não estar mais rosado. Desfie bem e guarde o líquido."
   filling: "Refogue {o onion} em metade {do butter}. Junte a carne com {o salt+cheese+parsley}, umedeça com um pouco do líquido e deixe esfriar."
-  dough: "Ferva o líquido que sobrou do cozimento com o resto {do butter}. Junte {o flour} de uma vez e mexa em fogo baixo por {time}, até soltar da panela. Deixe amornar por {time2} e sove até alisar."
+  dough: "Ferva o líquido que sobrou do cozimento com o resto {do butter}. Junte {o flour} de uma vez e mexa em fogo baixo por {time}, até soltar da panela. Deixe amornar por {time2} e sove até a massa ficar lisa."
   shape: "Abra porções de massa na palma da mão, recheie e feche em formato de gota. Passe {no egg} e {no crumbs}."
   fry: "Frite poucas de cada vez por {time}, até dourarem bem, e escorra em papel-toalha."
   tips: "Feche bem qualquer rachadura, ou elas estouram na fritura."

@@ -15,41 +15,41 @@ en:
   title: Crepioca
   aka: [tapioca omelette]
   mix: "Beat {the egg+starch+water+salt} with a fork until no lumps remain."
-  cook: "Wipe a small non-stick frying pan with {the oil}, pour in the batter and cook over a medium-low heat for {time}, until set."
+  cook: "Wipe a small non-stick frying pan with {the oil}, pour in one portion of batter at a time and cook over a medium-low heat for {time}, until set."
   fold: "Flip[, add {the cheese}] and fold in half. Cover and cook for {time} more."
   tips: "Stir again just before pouring, as the starch sinks."
 es:
   title: Crepioca
   aka: [crepe de huevo y tapioca]
   mix: "Bate {el egg+starch+water+salt} con un tenedor hasta que no haya grumos."
-  cook: "Unta una sartén antiadherente pequeña con {el oil}, vierte la mezcla y cuájala {time} a fuego medio-bajo."
+  cook: "Unta una sartén antiadherente pequeña con {el oil}, vierte una ración de mezcla cada vez y cuájala {time} a fuego medio-bajo."
   fold: "Dale la vuelta[, añade {el cheese}] y dóblala. Tapa y cocina {time} más."
   tips: "Remueve justo antes de verter, porque el almidón se va al fondo."
 pt:
   title: Crepioca
   aka: [crepioca de queijo, crepioca simples]
   mix: "Bata {o egg+starch+water+salt} com um garfo até não haver grumos."
-  cook: "Unte uma frigideira antiaderente pequena com {o oil}, despeje a massa e cozinhe em fogo médio-baixo por {time}, até firmar."
+  cook: "Unte uma frigideira antiaderente pequena com {o oil}, despeje uma porção de massa por vez e cozinhe em fogo médio-baixo por {time}, até firmar."
   fold: "Vire[, recheie com {o cheese}] e dobre ao meio. Tampe e deixe por mais {time}."
   tips: "Mexa de novo antes de despejar, pois a massa assenta no fundo."
 fr:
   title: Crepioca
   aka: [omelette au tapioca]
   mix: "Battez {le egg+starch+water+salt} à la fourchette, sans laisser de grumeaux."
-  cook: "Graissez une petite poêle antiadhésive avec {le oil}, versez la pâte et laissez prendre {time} à feu moyen-doux."
+  cook: "Graissez une petite poêle antiadhésive avec {le oil}, versez une portion de pâte à la fois et laissez prendre {time} à feu moyen-doux."
   fold: "Retournez[, ajoutez {le cheese}] et pliez en deux. Couvrez et poursuivez {time}."
   tips: "Remuez juste avant de verser, car l'amidon retombe."
 de:
   title: Crepioca
   aka: [Tapioka-Omelett]
   mix: "{Den egg+starch+water+salt} mit einer Gabel klümpchenfrei verquirlen."
-  cook: "Eine kleine beschichtete Pfanne mit {dem oil} ausreiben, den Teig hineingießen und bei mäßiger Hitze {time} stocken lassen."
+  cook: "Eine kleine beschichtete Pfanne mit {dem oil} ausreiben, jeweils eine Portion Teig hineingießen und bei mäßiger Hitze {time} stocken lassen."
   fold: "Wenden[, mit {dem cheese} belegen] und zusammenklappen. Zugedeckt noch {time} backen."
   tips: "Kurz vor dem Eingießen noch einmal rühren, der Teig setzt sich ab."
 it:
   title: Crepioca
   aka: [omelette di tapioca]
   mix: "Sbattete {il egg+starch+water+salt} con una forchetta, eliminando i grumi."
-  cook: "Ungete un padellino antiaderente con {il oil}, versate la pastella e fate rapprendere {time} a fuoco medio-basso."
+  cook: "Ungete un padellino antiaderente con {il oil}, versate una porzione di pastella alla volta e fate rapprendere {time} a fuoco medio-basso."
   fold: "Girate[, farcite con {il cheese}] e piegate a metà. Coprite e cuocete ancora {time}."
   tips: "Mescolate subito prima di versare, perché l'amido si deposita."

@@ -36,11 +36,11 @@ es:
   tips: "La masa debe ser quebradiza: repara las grietas con los dedos."
 pt:
   title: Empadão de palmito
-  dough: "Esfarele {o butter} com {o flour} e dois terços {do salt}. Bata {o egg}, guarde uma colherada para pincelar e una a massa com o restante, sem sovar. Leve à geladeira por {time2}."
+  dough: "Esfarele {o butter} com {o flour} e dois terços {do salt}. Bata {o egg}, guarde uma colherada para pincelar e ligue a massa com o restante, sem sovar. Leve à geladeira por {time2}."
   fry: "Refogue {o onion+tomato} {no oil} e junte {o filling+olive}. Dissolva {o starch} {no milk}, acrescente e mexa até engrossar. Ponha o resto {do salt} e deixe esfriar."
-  line: "Forre com dois terços da massa uma forma de fundo removível de {pan 24} e recheie. Abra o restante entre dois plásticos, cubra, feche as bordas e pincele."
+  line: "Forre com dois terços da massa uma forma de fundo removível de {pan 24} e recheie. Estenda o restante entre duas folhas de plástico, cubra, feche as bordas e pincele."
   bake: "Asse por {time}, até dourar bem. Espere {time2} para desenformar."
-  tips: "Esta massa quebra mesmo: remende com os dedos."
+  tips: "É normal esta massa rachar: remende-a com os dedos."
 fr:
   title: Empadão de palmito
   aka: [tourte aux cœurs de palmier]

@@ -38,7 +38,7 @@ pt:
   pods: "Frite {o okra} em metade {do oil}, em fogo médio-alto, por {time}, mexendo pouco, até dourar e perder a baba. Reserve."
   brown: "Tempere {o chicken} com {o salt} e doure bem no resto {do oil} por {time}."
   simmer: "Junte {o onion+garlic+annatto} e refogue por {time}. Acrescente {o water}, tampe e cozinhe por {time2}, até a carne ficar macia e bem cozida."
-  finish: "Volte {o okra} à panela e cozinhe sem tampa por {time}, sem mexer.[ Finalize com {o parsley}.]"
+  finish: "Junte de novo {o okra} e cozinhe sem tampa por {time}, sem mexer.[ Finalize com {o parsley}.]"
   tips: "Seque muito bem {o okra} antes de cortar: é a água que puxa a baba."
   serve: "Com angu ou {rice}."
 fr:

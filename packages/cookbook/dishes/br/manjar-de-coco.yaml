@@ -28,10 +28,10 @@ es:
 pt:
   title: "Manjar de coco"
   aka: [manjar, manjar com calda de ameixa]
-  cook: "Misture a frio {o milk+coconut+starch} com pouco mais da metade {do sugar}. Mexa em fogo médio até engrossar, ferva por alguns minutos e passe para uma forma de furo molhada."
-  syrup: "Derreta o restante {do sugar} até dourar. Junte {o water+prune} com cuidado, pois espirra, e cozinhe até formar uma calda rala."
+  cook: "Misture a frio {o milk+coconut+starch} com pouco mais da metade {do sugar}. Mexa em fogo médio até engrossar, ferva por alguns minutos e passe para uma forma com furo no meio, passada por água."
+  syrup: "Derreta o restante {do sugar} até dourar. Junte {o water+prune} com cuidado, pois pode respingar, e cozinhe até formar uma calda leve."
   turn: "Desenforme e regue com a calda fria."
-  tips: "Não encurte a fervura, ou ele não firma."
+  tips: "Não encurte a fervura, senão o manjar não fica firme."
 fr:
   title: "Blanc-manger coco brésilien"
   cook: "Fouettez à froid {le milk+coconut+starch} avec une bonne moitié {du sugar}. Faites épaissir à feu moyen, laissez bouillir quelques minutes et versez dans un moule à savarin mouillé."

@@ -27,7 +27,7 @@ es:
   serve: "Con unas gotas de {lemon.sg}."
 pt:
   title: Caudas de castor canadenses
-  knead: "Sove {o flour+yeast+milk+butter+salt} com um quarto {do sugar} por {time}, até alisar."
+  knead: "Sove {o flour+yeast+milk+butter+salt} com um quarto {do sugar} por {time}, até a massa ficar lisa."
   fry: "Estique porções em ovais finos de {18 cm} e doure um por vez, {time} de cada lado. Escorra e passe ainda quentes {no cinnamon} com o restante {do sugar}."
   tips: "Mantenha a massa submersa com uma pinça, para ficar plana e dourar por igual."
   serve: "Com gotas de {lemon.sg}."

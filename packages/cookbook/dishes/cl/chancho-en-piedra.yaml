@@ -25,10 +25,15 @@ es:
   serve: "En el mismo mortero, con {bread}."
 pt:
   title: "Chancho en piedra"
-  pound: "Soque {o garlic+chilli+salt} em um pilão grande até virar pasta."
+  pound: "Soque {o garlic+chilli+salt} em um pilão grande até obter uma pasta."
   crush: "Pele e pique {o tomato}, junte aos poucos e amasse até obter um molho rústico. Misture {o oil+oregano}."
   tips: "Batido à máquina fica pálido e espumoso: prefira o pilão."
   serve: "No próprio pilão, com {bread}."
+pt-PT:
+  pound: "Pise {o garlic+chilli+salt} num almofariz grande até obter uma pasta."
+  crush: "Pele e pique {o tomato}, junte aos poucos e esmague até obter um molho rústico. Misture {o oil+oregano}."
+  tips: "Triturado na máquina, fica pálido e espumoso: prefira o almofariz."
+  serve: "No próprio almofariz, com {bread}."
 fr:
   title: "Chancho en piedra"
   pound: "Pilez {le garlic+chilli+salt} en pâte dans un grand mortier."

@@ -37,8 +37,8 @@ pt:
   aka: [macarrão chinês, massa chinesa]
   fry: "Aqueça metade {do oil} em uma wok em fogo alto.[ Salteie {o chicken} até cozinhar por completo.] Junte {o garlic+carrot+cabbage}, mexa só até murchar e retire tudo."
   crisp: "Ponha o resto do óleo, espalhe {o noodles} e frite por {time}, virando uma vez, até tostar em alguns pontos."
-  toss: "Volte tudo à panela com {o sprout+green+soy+oyster+sugar+sesame} e salteie por {time}, até a cor ficar uniforme."
-  tips: "Deixe a massa secar antes de fritar, para não embolar."
+  toss: "Ponha tudo de novo na panela com {o sprout+green+soy+oyster+sugar+sesame} e salteie por {time}, até a cor ficar uniforme."
+  tips: "Deixe a massa secar antes de fritar, para não grudar."
 fr:
   title: "Chow mein"
   aka: [nouilles sautées chinoises, nouilles chinoises]

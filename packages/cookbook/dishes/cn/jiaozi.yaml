@@ -38,9 +38,9 @@ pt:
   title: "Jiaozi"
   aka: [dumplings chineses, guioza chinês]
   dough: "Sove {o flour} com {o water} por {time}, até a massa ficar firme e lisa. Cubra e deixe descansar por {time2}."
-  fill: "Misture {o cabbage} com {o salt}, deixe murchar e esprema. Mexa {o pork+soy+ginger+sesame} em um só sentido até dar liga e junte {o cabbage+green}."
-  shape: "Faça rolos de massa, corte pedacinhos e abra discos de {8 cm}, mais finos na borda. Recheie, dobre e feche bem."
-  boil: "Cozinhe aos poucos em bastante água fervente por {time}, mexendo no início, até estufarem e o recheio cozinhar por completo."
+  fill: "Misture {o cabbage} com {o salt}, deixe murchar e esprema. Mexa {o pork+soy+ginger+sesame} em um só sentido até ficar bem ligado e junte {o cabbage+green}."
+  shape: "Faça rolos de massa, corte pedacinhos e estenda discos de {8 cm}, mais finos na borda. Recheie, dobre e feche bem."
+  boil: "Cozinhe aos poucos em bastante água fervente por {time}, mexendo no início, até incharem e o recheio cozinhar por completo."
   tips: "Junte um pouco de água fria quando a fervura subir, para a massa não rasgar."
   serve: "Com {black-vinegar} para molhar."
 fr:

@@ -31,7 +31,7 @@ pt:
   title: "Caldo de costilla colombiano"
   aka: [caldo de costela]
   simmer: "Ferva {o rib+water} e retire a espuma. Junte {o garlic+salt} com metade {do onion} e cozinhe tampado, em fogo baixo, por {time}."
-  cook: "Retire os talos, acrescente {o potato} e cozinhe por {time}, até quase desmanchar."
+  cook: "Retire os talos, acrescente {o potato} e cozinhe por {time}, até {potato=começar/começarem} a perder a forma."
   finish: "Pique o resto {do onion}, distribua nos pratos com {o cilantro} e sirva a sopa por cima."
   tips: "Cozinhe a carne na véspera e sirva logo de manhã."
   serve: "Com {arepa}."

@@ -25,8 +25,8 @@ es:
 pt:
   title: Purê de maçã caseiro
   aka: [purê de maçã]
-  stew: "Ferva {o apple+water+lemon+cinnamon}, tampe e cozinhe em fogo baixo por {time}, mexendo às vezes, até a fruta desmanchar."
-  mash: "[Retire {o cinnamon}. ]Amasse ou bata até ficar liso.[ Adoce a gosto com {o sugar}.] Sirva morno ou frio."
+  stew: "Ferva {o apple+water+lemon+cinnamon}, tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até a fruta se desfazer."
+  mash: "[Retire {o cinnamon}. ]Esmague ou triture até ficar liso.[ Adoce a gosto com {o sugar}.] Sirva morno ou frio."
   tips: "Fica mais saboroso com variedades ácidas e doces misturadas."
 fr:
   title: Purée de pommes maison

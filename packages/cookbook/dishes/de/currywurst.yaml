@@ -34,7 +34,7 @@ pt:
   title: Currywurst
   aka: [salsicha com curry]
   soften: "Refogue {o onion} em metade {do oil} por {time} e junte a maior parte {do curry}, até soltar o aroma."
-  simmer: "Acrescente {o passata+ketchup+sugar+vinegar}, cozinhe por {time} até engrossar e bata até ficar liso."
+  simmer: "Acrescente {o passata+ketchup+sugar+vinegar}, cozinhe por {time} até engrossar e triture até ficar liso."
   fry: "Enquanto isso, doure {o sausage} na gordura restante por {time} em fogo médio, até cozinhar por completo."
   dish: "Corte em rodelas grossas, cubra com o molho e polvilhe o resto {do curry}."
   serve: "Com {fries}."

@@ -29,7 +29,7 @@ pt:
   aka: [bolinhos de batata alemães]
   press: "Descasque {o potato} ainda {potato=quente}, passe pelo espremedor e espalhe por {time} para soltar o vapor."
   shape: "Amasse rapidamente com {o starch+yolk+butter+nutmeg+salt} e molde bolas lisas de {6 cm}."
-  poach: "Ponha em água fervente com sal, reduza ao mínimo e cozinhe sem tampa por {time}, até boiarem."
+  poach: "Ponha em água fervente com sal, reduza ao mínimo e cozinhe sem tampa por {time}, até subirem à superfície."
   tips: "Use uma variedade farinhenta e não deixe a água voltar a ferver."
 fr:
   title: Knödel de pommes de terre

@@ -29,8 +29,8 @@ es:
   tips: "Prueba antes de sazonar: la carne y el líquido ya aportan mucho sabor."
 pt:
   title: Labskaus de Hamburgo
-  fry: "Enquanto isso, refogue {o onion} em metade {do butter} por {time}. Junte {o beef} e mexa por {time2}, até desmanchar e cozinhar por completo."
-  mash: "Amasse {o potato} grosseiramente e misture com a carne, {o beet+pepper}. Amoleça com líquido {do gherkin} e aqueça bem."
+  fry: "Enquanto isso, refogue {o onion} em metade {do butter} por {time}. Junte {o beef} e mexa por {time2}, até se desfazer e cozinhar por completo."
+  mash: "Esmague {o potato} grosseiramente e misture com {o beef+beet+pepper}. Junte um pouco do líquido {do gherkin}, até ficar cremoso, e aqueça bem."
   eggs: "Frite {o egg} no resto {do butter} por {time} e ponha por cima. Sirva com {o gherkin+herring}."
   tips: "Prove antes de temperar mais: a carne e a conserva são salgadas."
 fr:

@@ -27,6 +27,8 @@ pt:
   mix: "Misture {o starch+sugar+yolk} com algumas colheres {do milk}, até ficar liso."
   cook: "Ferva o restante com {o vanilla}. Fora do fogo, junte a mistura e mexa em fogo baixo por {time2}, até cobrir a colher."
   tips: "Mexa de vez em quando enquanto esfria, para não formar película."
+pt-PT:
+  title: "Molho de baunilha"
 fr:
   title: Sauce à la vanille
   mix: "Délayez {le starch+sugar+yolk} avec quelques cuillerées {de milk}."

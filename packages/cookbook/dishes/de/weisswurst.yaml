@@ -20,7 +20,7 @@ es:
 pt:
   title: Weisswurst com pretzel
   boil: "Ferva bastante água levemente salgada, tire do fogo e espere parar de borbulhar."
-  steep: "Junte {o wurst}, tampe e deixe por {time}, até o centro ficar bem quente; se ferver, a pele estoura. Abra no comprimento, tire a pele e sirva com {o mustard+pretzel}."
+  steep: "Junte {o wurst}, tampe e deixe por {time}, até o centro ficar bem quente; se ferver, a pele estoura. Corte ao comprido, tire a pele e sirva com {o mustard+pretzel}."
 fr:
   title: Weisswurst et bretzels
   boil: "Portez à ébullition une grande casserole d'eau légèrement salée, retirez du feu et attendez qu'elle ne bouille plus."

@@ -32,7 +32,9 @@ pt:
   batter: "Passe {o squid} em uma colher {do flour}. Bata o restante com {o powder+salt+fizz} até ter uma massa espessa."
   fry: "Mergulhe os anéis na massa e frite aos poucos por {time}, até dourar."
   drain: "Escorra sobre uma grade e sirva logo[, com {o lemon}]."
-  tips: "Seque muito bem os anéis, senão espirram e soltam a massa."
+  tips: "Seque muito bem os anéis, senão a gordura salta e a massa se solta."
+pt-PT:
+  tips: "Seque muito bem os anéis, senão a gordura salta e a massa não agarra."
 fr:
   title: Calamars à la romaine
   aka: [beignets de calamars, calamars frits]

@@ -26,10 +26,10 @@ es:
   tips: "No peles la verdura bajo el agua: pierde sabor."
 pt:
   title: Escalivada
-  roast: "Fure {o eggplant}. Unte com um pouco {do oil}, assim como {o red-pepper+onion}, e asse sem cortar por {time}, virando uma vez, até tostar e amaciar."
+  roast: "Fure {o eggplant}. Unte {o eggplant+red-pepper+onion} com um pouco {do oil} e asse sem cortar por {time}, virando uma vez, até tostar e amaciar."
   sweat: "Abafe em uma tigela tampada por {time}."
   dress: "Tire a pele e as sementes e rasgue em tiras. Tempere com {o salt}[, {o garlic}], o restante do azeite e o líquido do assado."
-  tips: "Não descasque sob a torneira, que leva o sabor."
+  tips: "Não tire a pele em água corrente, para não perder sabor."
 fr:
   title: Escalivade
   roast: "Piquez {le eggplant}. Enduisez d'un peu {de oil}, de même que {le red-pepper+onion}, et enfournez {time} en retournant une fois, jusqu'à ce que tout soit tendre et noirci."

@@ -28,7 +28,7 @@ es:
 pt:
   title: "Molho romesco"
   roast: "Hidrate {o nora} em água quente. Enquanto isso, asse {o tomato+garlic} por {time} e tire a pele."
-  blend: "Raspe a polpa {do nora} e bata com {o tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Junte {o oil} em fio, mantendo alguma textura."
+  blend: "Raspe a polpa {do nora} e triture com {o tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Junte {o oil} em fio, mantendo alguma textura."
   tips: "Fica melhor depois de algumas horas na geladeira."
 fr:
   title: "Sauce romesco"

@@ -35,10 +35,10 @@ es:
 pt:
   title: Croissants caseiros
   knead: "Sove {o flour+sugar+yeast+salt+milk+water} por {time}. Achate, embrulhe e leve à geladeira por {time2}."
-  lock: "Bata {o butter} entre folhas de papel até formar um quadrado maleável com {1 cm} de espessura. Abra a massa com o dobro do comprimento, envolva o quadrado e feche."
-  turns: "Abra até ficar três vezes mais comprida que larga, dobre em três, embrulhe e refrigere por {time2}. Repita duas vezes, girando um quarto de volta."
-  shape: "Abra com {4 mm}, corte triângulos compridos com {10 cm} de base e enrole-os. Cubra e deixe crescer por {time2} em assadeiras forradas, até ficarem fofos."
-  bake: "Pincele {o egg} e asse por {time}, até dourarem bem."
+  lock: "Bata {o butter} entre folhas de papel até formar um quadrado maleável com {1 cm} de espessura. Estenda a massa com o dobro do comprimento, envolva o quadrado e feche."
+  turns: "Estenda até ficar três vezes mais comprida que larga, dobre em três, embrulhe e refrigere por {time2}. Repita duas vezes, girando um quarto de volta."
+  shape: "Estenda a massa com {4 mm} de espessura, corte triângulos compridos com {10 cm} de base e enrole-os. Cubra e deixe crescer por {time2} em assadeiras forradas, até ficarem fofos."
+  bake: "Pincele com {o egg} e asse por {time}, até dourarem bem."
   tips: "Deixe crescer longe do calor, que derrete as camadas."
 fr:
   title: Croissants maison

@@ -31,7 +31,7 @@ es:
 pt:
   title: Frango à basca
   brown: "Tempere {o chicken} com {o salt}, doure bem {no oil} em uma panela grossa e reserve."
-  soften: "Refogue ali {o onion+bell+garlic+ham} por {time}, em fogo médio, e junte {o wine+tomato+spice}."
+  soften: "Na mesma panela, refogue {o onion+bell+garlic+ham} por {time}, em fogo médio, e junte {o wine+tomato+spice}."
   braise: "Junte a carne, tampe e cozinhe por {time}, até ficar macia. Tire a tampa e reduza o molho por {time2}."
   serve: "Com {rice}."
 fr:

@@ -29,9 +29,9 @@ pt:
   title: Molho bechamel
   aka: [molho branco]
   roux: "Derreta {o butter} em fogo médio, junte {o flour} e mexa por {time} sem deixar dourar."
-  whisk: "Acrescente {o milk} aos poucos, batendo bem a cada adição para não empelotar."
+  whisk: "Acrescente {o milk} aos poucos, batendo bem a cada adição para não formar grumos."
   simmer: "Cozinhe em fogo baixo por {time}, mexendo, até cobrir a colher. Tempere com {o salt+nutmeg}."
-  tips: "Se formar grumos, passe por uma peneira."
+  tips: "Se o molho não ficar liso, passe-o por uma peneira."
 fr:
   title: Sauce béchamel
   aka: [sauce blanche]

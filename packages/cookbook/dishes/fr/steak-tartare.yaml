@@ -36,7 +36,7 @@ pt:
   cut: "Apare a superfície {do beef} e corte o resto em cubos de {4 mm} com uma faca limpa e afiada."
   dress: "Bata {o yolk+mustard+worcester}, junte {o oil} em fio e depois {o shallot+caper+gherkin}."
   mix: "Misture a carne, tempere com {salt+pepper}, molde em pratos frios e sirva na hora."
-  tips: "Come-se cru: compre no dia carne própria para isso e não sirva a crianças, grávidas, idosos ou pessoas frágeis."
+  tips: "Come-se cru: compre no dia carne própria para isso e não sirva a crianças, grávidas, idosos ou pessoas com imunidade baixa."
 fr:
   title: "Steak tartare"
   aka: [tartare]

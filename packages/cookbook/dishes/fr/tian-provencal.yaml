@@ -29,7 +29,7 @@ es:
 pt:
   title: Tian de legumes provençal
   base: "Refogue {o onion+garlic} em um terço {do oil} por {time} e espalhe em uma travessa."
-  arrange: "Arrume em pé {o zucchini+eggplant+tomato}, alternando em fileiras apertadas. Tempere com {o herbs}, {o salt} e o azeite restante."
+  arrange: "Disponha em pé {o zucchini+eggplant+tomato}, alternando em fileiras apertadas. Tempere com {o herbs}, {o salt} e o azeite restante."
   bake: "Asse por {time} com papel-alumínio e mais {time2} sem ele, até ficar bem macio e dourado nas bordas."
   tips: "Escolha legumes de diâmetro parecido."
 fr:

@@ -25,9 +25,9 @@ es:
   serve: "Caliente, con {custard}."
 pt:
   title: Roly-poly inglês
-  roll: "Amasse {o flour+fat+sugar+milk} e abra um quadrado de {25 cm}. Espalhe {o jam} sem chegar à borda, enrole e feche."
+  roll: "Amasse {o flour+fat+sugar+milk} e estenda um quadrado de {25 cm}. Espalhe {o jam} sem chegar à borda, enrole e feche."
   bake: "Embrulhe com folga em papel untado e alumínio. Asse na grade, sobre uma assadeira com água fervente, por {time}, até firmar. Espere {time2} e fatie."
-  tips: "Umedeça a borda antes de enrolar e asse com a emenda para baixo, para o recheio não escapar."
+  tips: "Umedeça a borda antes de enrolar e asse com o lado fechado para baixo, para o recheio não escapar."
   serve: "Quente, com {custard}."
 fr:
   title: Roly-poly à la confiture

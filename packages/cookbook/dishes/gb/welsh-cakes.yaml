@@ -25,10 +25,10 @@ es:
   tips: "Haz uno de prueba y ábrelo: si está oscuro por fuera y crudo por dentro, baja el fuego."
 pt:
   title: Bolinhos galeses
-  dough: "Esfarele {o butter} com {o flour+spice}. Junte {o currant} e três quartos {do sugar} e dê liga com {o egg}."
-  cut: "Abra com {7 mm} e corte discos de {6 cm}."
+  dough: "Esfarele {o butter} com {o flour+spice}. Junte {o currant} e três quartos {do sugar} e ligue a massa com {o egg}."
+  cut: "Estenda a massa com {7 mm} de espessura e corte discos de {6 cm}."
   griddle: "Doure aos poucos em uma frigideira grossa untada, em fogo baixo, {time} de cada lado. Polvilhe o restante {do sugar}."
-  tips: "Faça um de teste e abra: se estiver escuro por fora e cru por dentro, reduza o calor."
+  tips: "Faça primeiro um e parta-o ao meio: se estiver escuro por fora e cru por dentro, reduza o calor."
 fr:
   title: Welsh cakes
   dough: "Sablez {le butter} avec {le flour+spice}. Ajoutez {le currant} et les trois quarts {du sugar}, puis liez avec {le egg}."

@@ -38,8 +38,8 @@ pt:
   aka: [salada indonésia]
   blanch: "Ferva {o bean} por {time}, junte {o cabbage+sprout} e deixe por mais {time2}. Passe por água fria e escorra bem."
   fry: "Doure {o tofu} {no oil} por {time} em fogo médio-alto."
-  sauce: "Bata {o peanut+garlic+chilli+sugar+lime+salt} com {o water} até obter um molho grosso, mas fluido. Arrume nos pratos os legumes e {o tofu}[, com {o egg} em metades,] e regue."
-  tips: "O molho engrossa ao descansar: afine com mais água quente."
+  sauce: "Bata {o peanut+garlic+chilli+sugar+lime+salt} com {o water} até obter um molho grosso, mas fluido. Disponha nos pratos os legumes e {o tofu}[, com {o egg} em metades,] e regue."
+  tips: "O molho engrossa ao descansar: dilua com mais água quente."
 fr:
   title: "Gado-gado"
   aka: [salade indonésienne]

@@ -34,7 +34,7 @@ pt:
   soften: "Refogue {o leek} {no butter} por {time} e misture {o flour}."
   simmer: "Junte {o stock} aos poucos, depois {o potato}, e cozinhe por {time}, até amaciar."
   poach: "Acrescente {o cream+fish+salmon+smoked} e cozinhe sem ferver por {time}, até soltar em lascas.[ Finalize com {o dill}.] Tempere com {salt+pepper}."
-  tips: "Deixe os pedaços mais para grandes e mexa o mínimo, ou eles se desfazem."
+  tips: "Mexa o mínimo possível, para os pedaços não se desfazerem."
 fr:
   title: Chaudrée irlandaise
   soften: "Faites fondre {le leek} {time} dans {le butter}, puis ajoutez {le flour}."

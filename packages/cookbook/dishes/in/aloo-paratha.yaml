@@ -30,7 +30,7 @@ es:
 pt:
   title: Aloo paratha
   dough: "Sove {o flour} com {o water} e metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
-  fill: "Amasse {o potato} com {o masala}[, {o hot}][, {o cilantro}] e o resto do sal e deixe esfriar. Envolva bolas de recheio em discos de massa, feche e abra com cuidado até {18 cm}."
+  fill: "Esmague {o potato} com {o masala}[, {o hot}][, {o cilantro}] e o resto do sal e deixe esfriar. Envolva bolas de recheio em discos de massa, feche e estenda com cuidado até {18 cm}."
   cook: "Toste cada um em uma frigideira seca e quente, de ambos os lados. Pincele com {o ghee} e deixe dourar."
   serve: "Com {yogurt} e picles."
 fr:

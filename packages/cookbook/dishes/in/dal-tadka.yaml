@@ -36,7 +36,7 @@ es:
 pt:
   title: Dal tadka de lentilha vermelha
   aka: [dal de lentilha, curry de lentilha]
-  simmer: "Ferva {o lentil+turmeric} com {o water}. Retire a espuma e cozinhe em fogo baixo por {time}, até desmanchar. Junte {o salt} e bata."
+  simmer: "Ferva {o lentil+turmeric} com {o water}. Retire a espuma e cozinhe em fogo baixo por {time}, até obter um creme. Junte {o salt} e bata."
   tadka: "Enquanto isso, deixe chiar {o cumin+hot} {no ghee}. Doure {o onion+garlic} por {time}, junte {o tomato} e cozinhe por {time2}."
   finish: "Despeje o refogado bem quente no dal e abafe por {time}.[ Finalize com {o cilantro}.]"
   tips: "Ele engrossa ao descansar: dilua com água quente."

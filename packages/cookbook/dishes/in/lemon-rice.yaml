@@ -31,7 +31,7 @@ pt:
   aka: [arroz de limão]
   temper: "Aqueça {o oil} e deixe estalar {o mustard}.[ Frite {o peanut+leaf+hot} até perfumar.] Junte {o turmeric}."
   toss: "Acrescente {o rice+salt} e mexa por {time}, até ficar amarelo e bem quente. Desligue e misture {o lemon}."
-  tips: "O cítrico amarga se cozinhar: junte só no fim."
+  tips: "Junte o suco só no fim, porque amarga com o calor."
 fr:
   title: Riz au citron de l'Inde du Sud
   aka: [riz au citron]

@@ -24,7 +24,7 @@ es:
 pt:
   title: Raita de pepino
   toast: "Toste {o cumin} em uma frigideira seca, em fogo baixo, por {time}."
-  mix: "Bata {o yogurt} com {o salt} e a maior parte {do cumin}. Esprema de leve {o cucumber}, misture[ com {o mint}] e polvilhe com o resto da especiaria."
+  mix: "Bata {o yogurt} com {o salt} e a maior parte {do cumin}. Esprema de leve {o cucumber}, junte {ao yogurt}[ com {o mint}] e polvilhe com o resto da especiaria."
   serve: "Bem fria, com biryani ou qualquer prato picante."
 fr:
   title: Raïta de concombre

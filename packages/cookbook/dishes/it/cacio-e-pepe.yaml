@@ -31,9 +31,9 @@ pt:
   aka: [macarrão cacio e pepe]
   boil: "Cozinhe {o pasta} em metade da água habitual, com pouco sal, para concentrar o amido. Retire pouco antes do ponto e guarde a água."
   toast: "Toste {o pepper} em uma frigideira grande por {time}, em fogo médio, e junte uma concha da água do cozimento."
-  paste: "Deixe amornar outra concha e misture {ao cheese} o suficiente para formar um creme espesso."
+  paste: "Deixe amornar outra concha e junte {ao cheese} o suficiente para formar um creme espesso."
   toss: "Termine de cozinhar {o pasta} na frigideira. Tire do fogo, espere parar de chiar e misture com vigor o creme de queijo, juntando água até ficar cremoso."
-  tips: "Se a frigideira estiver quente demais, o molho empelota: espere um pouco."
+  tips: "Se a frigideira estiver quente demais, o molho forma grumos: espere um pouco."
 fr:
   title: "Pâtes cacio e pepe"
   boil: "Faites cuire {le pasta} dans moitié moins d'eau que d'habitude, à peine salée, pour concentrer l'amidon. Arrêtez juste avant la cuisson al dente et gardez l'eau."

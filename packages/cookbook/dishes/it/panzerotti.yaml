@@ -27,9 +27,9 @@ pt:
   title: "Panzerotti"
   aka: [fogazza]
   balls: "Divida {o dough} em bolinhas, cubra e deixe descansar por {time2}. Enquanto isso, escorra {o mozzarella+tomato} e misture com {o oregano+salt}."
-  fill: "Abra discos de {15 cm} e ponha uma colherada em cada um. Dobre, tire o ar e feche bem."
-  fry: "Frite aos poucos, virando, até estufarem e dourarem. Escorra."
-  tips: "Mantenha as bordas secas, ou eles abrem e espirram."
+  fill: "Estenda discos de {15 cm} e ponha uma colherada em cada um. Dobre, tire o ar e feche bem."
+  fry: "Frite aos poucos, virando, até incharem e dourarem. Escorra."
+  tips: "Mantenha as bordas secas, senão abrem durante a fritura."
 fr:
   title: "Panzerotti des Pouilles"
   balls: "Divisez {le dough} en petites boules, couvrez et laissez reposer {time2}. Égouttez {le mozzarella+tomato} et mélangez avec {le oregano+salt}."

@@ -36,7 +36,7 @@ pt:
   aka: [macarrão com grão-de-bico, massa com grão]
   infuse: "Aqueça {o garlic+rosemary+anchovy} em quase todo {o oil} por {time}, em fogo baixo. Misture {o paste}."
   simmer: "Junte {o chickpea+water+salt} e cozinhe por {time}. Retire {o garlic+rosemary} e esmague um terço {do chickpea} na panela."
-  cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até ficar al dente e o caldo, cremoso."
+  cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até {pasta=ficar/ficarem} al dente e o caldo, cremoso."
   finish: "Espere {time} e sirva com o azeite restante e {pepper}."
   tips: "É ótima para aproveitar restos de pacotes, partidos em pedacinhos."
 fr:

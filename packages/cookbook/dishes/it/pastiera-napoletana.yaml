@@ -36,8 +36,8 @@ pt:
   title: "Pastiera napolitana"
   aka: [pastiera di grano]
   grain: "Cozinhe {o wheat} em bastante água por {time}, até os grãos abrirem. Escorra, cozinhe {no milk} por {time2} e deixe esfriar."
-  dough: "Esfarele {o butter} com {o flour} e um terço {do sugar}. Bata {o egg} e junte só o bastante para dar liga. Gele por {time2}."
-  fill: "Peneire {o ricotta} e misture com o restante {do sugar+egg}, os grãos e {o peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa, recheie e cruze tiras em losangos."
+  dough: "Esfarele {o butter} com {o flour} e um terço {do sugar}. Bata {o egg} e junte só o bastante para ligar a massa. Leve à geladeira por {time2}."
+  fill: "Peneire {o ricotta} e misture com o restante {do sugar+egg}. Junte {o wheat+peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa, recheie e cruze tiras em losangos."
   bake: "Asse na parte baixa por {time}, até firmar e dourar. Deixe esfriar na forma por {time2}."
   tips: "Fica melhor depois de um dia na geladeira."
 fr:

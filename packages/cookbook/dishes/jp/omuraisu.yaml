@@ -35,7 +35,7 @@ pt:
   fry: "Refogue {o onion+chicken} em metade {do butter} por {time} em fogo médio, até cozinhar por completo."
   season: "Junte a maior parte {do ketchup} e frite por {time}. Salteie {o rice+pea} por {time2}, até aquecer bem, e reserve."
   wrap: "Bata {o egg} com {o salt}. Para cada porção, derreta mais um pouco de {butter} e espalhe uma camada fina; quando firmar, ponha arroz no centro e dobre os lados."
-  plate: "Vire no prato com a emenda para baixo e decore com o resto {do ketchup}."
+  plate: "Vire no prato com o lado fechado para baixo e decore com o resto {do ketchup}."
   tips: "Cubra com papel absorvente e modele em formato oval."
 fr:
   title: "Omurice"

@@ -33,7 +33,7 @@ pt:
   aka: [pão folhado marroquino]
   knead: "Sove {o flour}, três quartos {do semolina}, {o salt} e {o water} por {time}, até a massa ficar bem macia e elástica."
   rest: "Forme bolas do tamanho das de golfe, unte com parte {do oil}, cubra e deixe descansar por {time}."
-  fold: "Na bancada untada, abra cada bola até ficar transparente. Pincele {o butter}, polvilhe o restante {do semolina} e dobre em três nos dois sentidos, formando um quadrado."
+  fold: "Na bancada untada, estique cada bola até ficar transparente. Pincele com {o butter}, polvilhe o restante {do semolina} e dobre em três nos dois sentidos, formando um quadrado."
   cook: "Achate cada quadrado até dobrar de largura e doure em uma frigideira, em fogo médio, virando várias vezes."
   serve: "Quente, com {honey} ou {jam}."
 fr:

@@ -34,9 +34,9 @@ es:
 pt:
   title: "Conchas mexicanas"
   knead: "Sove {o flour+yeast+sugar+salt+milk+egg} e incorpore {o butter}, até a massa ficar elástica e soltar da tigela."
-  shape: "Faça bolas do tamanho de um punho em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}, abra discos finos e cubra cada bola. Risque o desenho e deixe dobrar por {time2}."
+  shape: "Faça bolas do tamanho de um punho em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}, estenda discos finos e cubra cada bola. Risque o desenho e deixe dobrar por {time2}."
   bake: "Asse por {time}, até a base dourar, com a crosta ainda pálida."
-  tips: "Abra os discos entre plásticos para não grudarem."
+  tips: "Estenda os discos entre plásticos para não grudarem."
 fr:
   title: "Conchas mexicaines"
   knead: "Pétrissez {le flour+yeast+sugar+salt+milk+egg}, puis incorporez {le butter}, jusqu'à ce que la pâte se décolle."

@@ -23,9 +23,9 @@ es:
   tips: "Báñalas justo antes de hornear, o se deshacen."
 pt:
   title: "Enchiladas suíças"
-  roll: "Bata {o salsa+cream}. Passe {o tortilla} por alguns segundos {no oil} em fogo médio, recheie com {o chicken} em pedacinhos, enrole e arrume em um refratário."
+  roll: "Bata {o salsa+cream}. Passe {o tortilla} por alguns segundos {no oil} em fogo médio, recheie com {o chicken} em pedacinhos, enrole e disponha em um refratário."
   bake: "Cubra com o molho e {o cheese} e gratine por {time}, até borbulhar."
-  tips: "Ponha o molho só na hora de assar, ou elas desmancham."
+  tips: "Ponha o molho só na hora de assar, para não se desfazerem."
 fr:
   title: "Enchiladas suizas"
   roll: "Mixez {le salsa+cream}. Passez {le tortilla} quelques secondes dans {le oil} à feu moyen, garnissez avec {le chicken} en petits morceaux, roulez et rangez dans un plat."

@@ -31,7 +31,7 @@ pt:
   title: Gorditas mexicanas
   dough: "Amasse {o masa+salt} com {o water} até obter uma massa macia, que não rache ao apertar."
   shape: "Faça duas bolas por pessoa e achate-as com {8 mm} de espessura."
-  cook: "Asse em uma chapa seca em fogo médio por {time}, virando algumas vezes, até ganharem pintas e estufarem um pouco. Enquanto isso, aqueça {o beans}."
+  cook: "Asse em uma chapa seca em fogo médio por {time}, virando algumas vezes, até ganharem pintas e incharem um pouco. Enquanto isso, aqueça {o beans}."
   fill: "Abra-as de lado ainda quentes e recheie com {o beans+cheese+salsa}."
   tips: "Guarde-as em um pano para abrirem sem quebrar."
 fr:

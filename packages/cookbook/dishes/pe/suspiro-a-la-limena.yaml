@@ -28,8 +28,8 @@ es:
 pt:
   title: Suspiro limenho
   reduce: "Mexa {o condensed+evaporated} em fogo baixo por {time}, até dourar de leve e aparecer o fundo da panela."
-  yolks: "Bata as gemas {do egg} com uma colherada da mistura, volte à panela e mexa por {time} sem ferver.[ Junte {o vanilla}.] Distribua em taças."
-  top: "Ferva {o sugar+port} por {time}, até {temp}. Bata metade das claras em neve, despeje a calda em fio e bata até esfriar. Cubra as taças.[ Polvilhe {o cinnamon}.]"
+  yolks: "Separe {o egg}. Bata as gemas com uma colherada da mistura, despeje na panela e mexa por {time} sem ferver.[ Junte {o vanilla}.] Distribua em taças."
+  top: "Ferva {o sugar+port} por {time}, até {temp}. Bata metade das claras em neve, despeje a calda em fio e bata até esfriar. Ponha o merengue sobre o creme.[ Polvilhe com {o cinnamon}.]"
   tips: "É bem doce: use taças pequenas."
 fr:
   title: Suspiro a la limeña

@@ -40,6 +40,8 @@ pt:
   finish: "Acrescente {o oyster+soy+fish+sugar}, mais um pouco de água. Desligue o fogo e misture {o basil}.[ Cubra com {o egg}.]"
   tips: "Se encontrar, use a variedade sagrada (kaphrao), mais picante."
   serve: "Sobre {jasmine-rice}."
+pt-PT:
+  pound: "Pise {o garlic+chilli} num almofariz. Aqueça {o oil} num wok em lume forte.[ Frite {o egg} até dourar nas bordas e retire.]"
 fr:
   title: "Pad kra pao"
   aka: [porc au basilic thaï, poulet au basilic thaï]

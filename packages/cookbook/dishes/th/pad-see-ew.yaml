@@ -31,9 +31,9 @@ es:
 pt:
   title: "Pad see ew"
   aka: [macarrão tailandês com shoyu]
-  fry: "Aqueça metade {do oil} em uma wok em fogo alto. Salteie {o meat+garlic} por {time}, até cozinhar por completo, e depois {o greens} por {time2}.[ Mexa ali {o egg}.] Retire."
+  fry: "Aqueça metade {do oil} em uma wok em fogo alto. Salteie {o meat+garlic} por {time}, até cozinhar por completo, e depois {o greens} por {time2}.[ Junte {o egg} e mexa até firmar.] Retire."
   char: "Aqueça ao máximo o resto do óleo. Junte {o noodles+soy+sweet}, misture e deixe tostar por {time} sem mexer."
-  toss: "Volte tudo à panela e salteie[ com {o vinegar}]."
+  toss: "Ponha tudo de novo na panela e salteie[ com {o vinegar}]."
   tips: "Compre a massa mais larga que encontrar e mexa o mínimo."
 fr:
   title: "Pad see ew"

@@ -33,7 +33,7 @@ pt:
   aka: [costelinha barbecue, costela barbecue, entrecosto barbecue]
   rub: "Retire a membrana do lado do osso {do rib}. Misture {o sugar+paprika+garlic-powder+salt+pepper} e esfregue na carne."
   bake: "Embrulhe bem em papel-alumínio e asse por {time}, até a carne estar bem cozida e soltando do osso."
-  glaze: "Aumente o forno para {temp}. Abra, pincele {o sauce} e asse por {time}, pincelando de novo na metade, até caramelizar."
+  glaze: "Aumente o forno para {temp}. Abra, pincele com {o sauce} e asse por {time}, até caramelizar, pincelando mais uma vez durante esse tempo."
   tips: "Segure a membrana com papel de cozinha e ela sai inteira."
 pt-PT: { title: Entrecosto com molho barbecue }
 fr:

@@ -35,8 +35,8 @@ pt:
   title: Salada Caesar
   aka: [salada César]
   crisp: "Doure {o bread} {no oil} em fogo médio por {time}, mexendo."
-  dress: "Amasse {o anchovy+garlic} e misture com {o mayonnaise+lemon+mustard}, metade {do parmesan} e uma colherada de água."
-  toss: "Envolva {o romaine} no molho. Finalize com {o bread+chicken}, o restante {do parmesan} e bastante {pepper}."
+  dress: "Esmague {o anchovy+garlic} e misture com {o mayonnaise+lemon+mustard}. Junte metade {do parmesan} e uma colherada de água."
+  toss: "Envolva {o romaine} no molho. Junte {o bread+chicken}. Finalize com o restante {do parmesan} e bastante {pepper}."
   tips: "Seque bem as folhas para o molho aderir."
 fr:
   title: Salade César

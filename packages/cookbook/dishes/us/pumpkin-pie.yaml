@@ -33,11 +33,11 @@ es:
 pt:
   title: Torta de abóbora americana
   aka: [tarte de abóbora]
-  roast: "Asse {o pumpkin.sg} sob papel-alumínio por {time}, até amaciar bem."
+  roast: "Asse {o pumpkin.sg} por {time}, com papel-alumínio por cima, até ficar bem {pumpkin.sg=macio}."
   blind: "Forre uma forma de {pan 23} com {o pastry}. Asse por {time} com papel e pesos, e por {time2} sem eles."
-  blend: "Deixe {o pumpkin.sg} amornar, bata com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e despeje na base."
+  blend: "Deixe {o pumpkin.sg} amornar, triture com {o egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e despeje na base."
   bake: "Asse a {temp} por {time}, até só o centro tremer. Deixe esfriar por {time2} e guarde na geladeira."
-  tips: "Se rachar, passou do ponto: o recheio termina de firmar ao esfriar."
+  tips: "Se rachar, passou do ponto: o recheio acaba de ganhar consistência ao esfriar."
 pt-PT: { title: Tarte de abóbora americana }
 fr:
   title: Pumpkin pie

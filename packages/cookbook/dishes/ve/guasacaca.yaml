@@ -27,8 +27,8 @@ es:
   serve: "Con la parrilla o con {cassava}."
 pt:
   title: Guasacaca
-  blend: "Bata {o onion+bell+garlic+cilantro+parsley+vinegar+salt} até ficar bem fino."
-  finish: "Junte {o avocado} e bata de novo, com {o oil} em fio e água suficiente para um molho cremoso."
+  blend: "Triture {o onion+bell+garlic+cilantro+parsley+vinegar+salt} até ficar bem fino."
+  finish: "Junte {o avocado} e triture de novo, com {o oil} em fio e água suficiente para um molho cremoso."
   serve: "Com grelhados ou {cassava} cozida."
 fr:
   title: Guasacaca

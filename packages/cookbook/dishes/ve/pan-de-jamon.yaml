@@ -33,7 +33,7 @@ es:
 pt:
   title: "Pan de jamón venezuelano"
   knead: "Sove {o flour+milk+yeast+sugar+butter+salt} com metade {do egg} por {time}, até a massa ficar lisa e elástica."
-  roll: "[Frite de leve {o bacon}. ]Abra a massa em um retângulo de {5 mm} e cubra com {o ham+bacon+raisin+olive}. Enrole, feche as pontas e deixe por {time2} em uma assadeira forrada, com a emenda para baixo."
+  roll: "[Frite de leve {o bacon}. ]Estenda a massa em um retângulo com {5 mm} de espessura e cubra com {o ham+bacon+raisin+olive}. Enrole, feche as pontas e deixe por {time2} em uma assadeira forrada, com o lado fechado para baixo."
   bake: "Fure, pincele com o resto {do egg} e asse por {time}, até ficar dourado e bem cozido."
   tips: "Deixe amornar antes de fatiar, para não desmontar."
 fr:

@@ -34,8 +34,8 @@ pt:
   aka: [rolinho de papel de arroz, rolinhos de verão]
   sauce: "Bata {o hoisin+peanut} com {o water} para o molho."
   fill: "Molhe {o paper.pl} rapidamente em água morna, uma por vez, e estenda em uma tábua úmida. Ponha junto à borda um pouco de {lettuce+noodles+carrot+mint} e, mais acima, uma fileira de {shrimp}."
-  roll: "Dobre a borda sobre o recheio, feche os lados e enrole firme. Mantenha-os separados sob um pano úmido e sirva com o molho."
-  tips: "Tire cada folha da água ainda firme: ela amolece enquanto você recheia."
+  roll: "Dobre a borda sobre o recheio, feche os lados e enrole, apertando bem. Mantenha os rolinhos separados sob um pano úmido e sirva com o molho."
+  tips: "Tire cada folha da água ainda firme: acaba de amolecer na tábua."
 fr:
   title: "Rouleaux de printemps"
   aka: [rouleaux d'été]
