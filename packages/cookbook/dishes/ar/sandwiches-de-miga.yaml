@@ -33,7 +33,7 @@ fr:
   tips: "Gardez-les au frais sous un linge à peine humide."
 de:
   title: "Sándwiches de miga"
-  spread: "{Den bread} entrinden und jede Scheibe dünn rollen. Bis zum Rand mit {mayo+butter} bestreichen."
+  spread: "{Den bread} entrinden und jede Scheibe mit dem Nudelholz flach rollen. Bis zum Rand mit {mayo+butter} bestreichen."
   stack: "Je drei Scheiben stapeln, eine Lage mit {dem ham}, die andere mit {dem cheese} belegen. Andrücken, begradigen und halbieren."
   tips: "Unter einem leicht feuchten Tuch kühl halten."
 it:

@@ -51,8 +51,8 @@ de:
   title: Germknödel
   aka: [Germknödel mit Powidl, Hefeknödel]
   knead: "{Den flour+milk+yeast+salt} mit je einem Viertel von {butter+sugar} {time} glatt kneten."
-  fill: "Pro Person ein Stück flach drücken, einen Löffel {jam} daraufsetzen und verschließen. Mit der Naht nach unten auf Backpapierstücken zugedeckt {time2} gehen lassen."
-  steam: "Samt Papier mit Abstand zugedeckt {time} dämpfen, bis sie prall sind und federn. Sofort mit einem Spieß einstechen, damit sie nicht zusammenfallen."
+  fill: "Pro Person ein Stück Teig flach drücken, einen Löffel {jam} daraufsetzen und zu einem Knödel verschließen. Mit der Naht nach unten auf Backpapierstücken zugedeckt {time2} gehen lassen."
+  steam: "Die Knödel samt Papier mit Abstand in einen Dämpfeinsatz setzen und zugedeckt {time} dämpfen, bis sie prall sind und federn. Sofort mit einem Spieß einstechen, damit sie nicht zusammenfallen."
   top: "Mit dem Rest {butter} übergießen. {Den poppy} mit dem Rest {sugar} mischen und dick darüberstreuen."
   tips: "Den Deckel in ein Tuch wickeln, damit nichts herabtropft."
 it:

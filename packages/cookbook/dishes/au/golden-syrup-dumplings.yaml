@@ -37,8 +37,8 @@ fr:
   tips: "Espacez les boules et ne soulevez pas le couvercle : c'est la vapeur qui cuit le dessus."
 de:
   title: Australische Sirupklößchen
-  dough: "{Den butter} zur Hälfte mit {dem flour} verreiben, {den milk} einrühren und lockere Kugeln von {3 cm} rollen."
-  sauce: "{Den syrup+sugar+water} mit dem übrigen Fett in einem weiten Topf aufkochen."
+  dough: "Die Hälfte {vom butter} mit {dem flour} verreiben, {den milk} einrühren und lockere Kugeln von {3 cm} rollen."
+  sauce: "{Den syrup+sugar+water} mit dem Rest {vom butter} in einem weiten Topf aufkochen."
   poach: "Die Kugeln darin zugedeckt {time} leise köcheln, bis sie doppelt so groß sind und ein Stäbchen sauber bleibt. In der Sauce servieren."
   tips: "Die Kugeln mit Abstand einlegen und den Deckel nicht heben: Der Dampf gart die Oberseite."
 it:

@@ -34,9 +34,9 @@ fr:
   tips: "Meilleures le lendemain, elles se gardent une semaine au frais. L'alcool ne s'évapore pas : réservez-les aux adultes."
 de:
   title: Australische Rumkugeln
-  mix: "{Den coconut} zur Hälfte mit {dem biscuit+cocoa+milk+rum} verrühren. Im Kühlschrank {time2} anziehen lassen."
+  mix: "Die Hälfte {vom coconut} mit {dem biscuit+cocoa+milk+rum} verrühren. Im Kühlschrank {time2} anziehen lassen."
   roll: "Mit feuchten Händen Kugeln von {3 cm} rollen und im Rest {vom coconut} wälzen."
-  tips: "Sie schmecken am nächsten Tag besser und halten gekühlt eine Woche. Der Alkohol bleibt erhalten, also nichts für Kinder."
+  tips: "Die Kugeln schmecken am nächsten Tag besser und halten gekühlt eine Woche. Der Alkohol bleibt erhalten, sie sind also nichts für Kinder."
 it:
   title: Palline al rum australiane
   mix: "Mescolate {il biscuit+cocoa+milk+rum} con metà {del coconut}. Fate rassodare {time2} in frigorifero."

@@ -41,8 +41,8 @@ de:
   title: Avocado-Toast
   aka: [Avocadobrot]
   toast: "{Den bread} knusprig rösten und mit {dem oil} beträufeln."
-  smash: "Das Fruchtfleisch {vom avocado} mit {dem lemon+salt} grob zerdrücken, daraufhäufen und mit {dem feta+chilli-flakes+pepper} bestreuen."
-  tips: "Stückig lassen und erst kurz vorher zubereiten, damit es grün bleibt."
+  smash: "{Den avocado} schälen, entkernen und mit {dem lemon+salt} grob zerdrücken. Auf die Scheiben häufen und mit {dem feta+chilli-flakes+pepper} bestreuen."
+  tips: "Das Mus stückig lassen und erst kurz vor dem Essen zubereiten, damit es grün bleibt."
 it:
   title: Avocado toast
   toast: "Tostate {il bread} e irrorate con {il oil}."

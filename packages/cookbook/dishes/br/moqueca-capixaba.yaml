@@ -41,7 +41,7 @@ fr:
 de:
   title: "Moqueca capixaba"
   season: "{Den fish} mit {dem lime+garlic+salt} würzen und {time} ziehen lassen."
-  layer: "{Den oil+annatto} in einem weiten Topf erwärmen. {Den onion+tomato+cilantro} zur Hälfte einschichten, darauf den Fisch und den Rest."
+  layer: "{Den oil+annatto} in einem weiten Topf erwärmen. Jeweils die Hälfte von {onion+tomato+cilantro} einschichten, darauf den Fisch und den Rest."
   simmer: "Zugedeckt ohne Wasser {time} köcheln, bis der Fisch gar ist."
   tips: "Den Topf rütteln statt rühren, so bleiben die Stücke ganz."
 it:

@@ -38,7 +38,7 @@ de:
   title: "Pé de moleque"
   aka: [Erdnusskrokant]
   melt: "Ein Blech mit {dem oil} fetten. {Den sugar+water} ohne Rühren bernsteinfarben kochen."
-  spread: "Abseits der Hitze {den peanut+soda} einrühren und {1 cm} dick verstreichen. Warm schneiden und {time2} aushärten lassen."
+  spread: "Vom Herd nehmen, {den peanut+soda} einrühren und die Masse {1 cm} dick auf dem Blech verstreichen. Warm schneiden und {time2} aushärten lassen."
   tips: "Die Masse ist extrem heiß, nur mit dem Spatel verstreichen."
 it:
   title: "Pé de moleque"

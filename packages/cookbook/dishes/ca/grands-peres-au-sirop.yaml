@@ -36,7 +36,7 @@ de:
   title: Grands-pères in Ahornsirup
   dough: "{Den butter} mit {dem flour+powder} verreiben und mit {dem milk} zu einem klebrigen Teig rühren."
   poach: "{Den syrup+water} in einem weiten, hohen Topf aufkochen und den Teig löffelweise hineinsetzen. Zugedeckt {time2} leise köcheln, ohne den Deckel zu heben. Im Sirup servieren."
-  tips: "Den Teig nur kurz rühren, sonst werden sie schwer. Die Hitze klein halten, der Sirup kocht leicht über."
+  tips: "Den Teig nur kurz rühren, sonst werden die Klößchen fest. Die Hitze klein halten, der Sirup kocht leicht über."
 it:
   title: Grands-pères allo sciroppo d'acero
   dough: "Sabbiate {il butter} con {il flour+powder} e unite {il milk} fino a un impasto appiccicoso."

@@ -57,7 +57,7 @@ de:
   title: "Poutine"
   rinse: "{Den potato} {time} in kaltes Wasser legen und gründlich abtrocknen."
   gravy: "{Den butter+flour} bei mittlerer Hitze unter Rühren {time} nussbraun rösten. {Den stock+soy} einrühren, {time2} köcheln und mit {pepper} würzen."
-  fry: "{Den potato} portionsweise {time} hell vorfrittieren. Das Öl auf {temp} erhitzen, nochmals {time2} knusprig frittieren und mit {salt} bestreuen."
+  fry: "{Den potato} portionsweise {time} hell vorfrittieren. Das Öl auf {temp} erhitzen, die Stifte nochmals {time2} knusprig frittieren und mit {salt} bestreuen."
   build: "In Schalen häufen, {den curd} in groben Stücken darauf verteilen und die kochend heiße Sauce darübergießen."
   tips: "Der Käse soll weich werden, aber stückig bleiben, also nicht reiben."
 it:

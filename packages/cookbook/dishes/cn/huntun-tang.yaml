@@ -49,7 +49,7 @@ fr:
 de:
   title: "Wan-Tan-Suppe"
   aka: [Wontonsuppe]
-  fill: "{Den ginger} zur Hälfte reiben. Mit {dem pork+shrimp+sesame} sowie jeweils der Hälfte von {soy+green} klebrig rühren."
+  fill: "Die Hälfte {vom ginger} reiben. Mit {dem pork+shrimp+sesame} sowie jeweils der Hälfte von {soy+green} klebrig rühren."
   fold: "Je einen kleinen Löffel Füllung auf {den wrapper} setzen. Die Ränder befeuchten, ohne Luft zuklappen und die Spitzen zusammendrücken."
   broth: "{Den stock} mit dem Rest {ginger+soy} {time} köcheln lassen.[ Gegen Ende {den greens} zugeben.]"
   boil: "Die Wan Tan separat in Wasser {time} kochen, bis sie aufsteigen und durchgegart sind. In der Suppe mit dem Rest {green} servieren."

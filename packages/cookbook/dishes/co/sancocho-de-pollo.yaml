@@ -51,7 +51,7 @@ de:
   title: Kolumbianischer Sancocho
   broth: "{Den water} mit {dem chicken+scallion+garlic+cumin+annatto+salt} aufkochen und abschäumen. {Den plantain+corn} zugeben und {time2} köcheln lassen."
   roots: "{Den cassava+potato} halb zugedeckt {time} mitkochen, bis das Fleisch durchgegart und das Gemüse weich ist."
-  finish: "{Den cilantro} einrühren und zugedeckt {time} neben dem Herd ziehen lassen."
+  finish: "{Den cilantro} einrühren und zugedeckt {time} ohne Hitze ziehen lassen."
   tips: "Den holzigen Strang vorher aus {dem cassava} schneiden."
   serve: "Mit {rice} und {avocado.sg}."
 it:

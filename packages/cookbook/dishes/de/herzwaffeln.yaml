@@ -48,7 +48,7 @@ de:
   title: Klassische Waffeln
   aka: [Waffelteig, Omas Waffeln]
   beat: "{Den butter+sugar+vanilla+salt} schaumig schlagen, dann {den egg} einzeln unterrühren."
-  mix: "{Den flour+powder} abwechselnd mit {dem milk} zu einem dickflüssigen Teig unterrühren."
+  mix: "{Den flour+powder} abwechselnd mit {dem milk} unterrühren, bis ein dickflüssiger Teig entsteht."
   bake: "Das heiße Waffeleisen mit {dem oil} fetten, eine kleine Kelle Teig einfüllen und in {time} goldbraun backen."
   repeat: "Den übrigen Teig ebenso backen und die Waffeln nebeneinander auf ein Gitter legen, damit sie knusprig bleiben."
   serve: "Mit {icing-sugar} oder mit heißen {sour-cherry.pl} und {whipped-cream}."

@@ -47,8 +47,8 @@ fr:
 de:
   title: "Bacalao al pil pil"
   infuse: "{Den garlic+chilli} {im oil} {time} sanft hellgolden braten und herausnehmen. Das Öl {time2} abkühlen lassen."
-  confit: "{Den cod} mit der Haut nach oben bei kleinster Hitze {time} ziehen lassen, bis er blättrig wird. Herausheben und das Öl abgießen, den weißen Saft im Topf lassen."
-  emulsify: "Abseits der Hitze ein kleines Sieb im Saft kreisen lassen und das lauwarme Öl einträufeln, bis die Sauce bindet. Den Fisch einlegen, {den garlic+chilli} daraufgeben."
+  confit: "{Den cod} mit der Haut nach oben ins Öl legen und bei kleinster Hitze {time} ziehen lassen, bis er blättrig wird. Herausheben und das Öl in eine Kanne abgießen, den weißen Saft im Topf lassen."
+  emulsify: "Vom Herd nehmen, ein kleines Sieb im Saft kreisen lassen und das lauwarme Öl einträufeln, bis die Sauce bindet. Den Fisch einlegen, {den garlic+chilli} daraufgeben."
   tips:
     - "Stücke mit Haut kaufen, sie bindet die Sauce. Noch gesalzene Ware vorher zwei Tage im Kühlschrank wässern und das Wasser oft wechseln."
     - "Gerinnt die Sauce, einen Löffel kaltes Wasser einrühren."

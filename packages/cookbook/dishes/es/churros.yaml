@@ -16,7 +16,7 @@ steps: { dough: 5 + 5, heat-frying-oil: "5, 190C, of oil, during", pipe: 4, fry:
 en:
   title: Churros
   dough: "Boil {the water} with {the salt}. Off the heat, add {the flour} all at once and beat to a stiff, smooth dough. Cool for {time2}."
-  pipe: "Pack into a churro press or strong piping bag with a star nozzle, squeezing out all the air. Pipe {12 cm} lengths onto a board."
+  pipe: "Pack the dough into a churro press or strong piping bag with a star nozzle, squeezing out all the air. Pipe {12 cm} lengths onto a board."
   fry: "Fry a few at a time for {time}, turning once and standing well back, until golden and crisp."
   coat: "Drain on kitchen paper and roll in {the sugar+cinnamon}."
   tips: "Always use a star nozzle: smooth churros trap steam and can burst in the oil."
@@ -24,14 +24,14 @@ es:
   title: Churros
   aka: [churros con chocolate, churros caseros]
   dough: "Hierve {el water} con {el salt}. Fuera del fuego, añade {el flour} de golpe y remueve hasta tener una masa firme y lisa. Deja entibiar {time2}."
-  pipe: "Llena una churrera o una manga resistente con boquilla de estrella, sin dejar aire dentro. Forma tiras de {12 cm} sobre una tabla."
+  pipe: "Llena con la masa una churrera o una manga resistente con boquilla de estrella, sin dejar aire dentro. Forma tiras de {12 cm} sobre una tabla."
   fry: "Fríelos por tandas {time}, sin acercar la cara y girándolos una vez, hasta que estén dorados y crujientes."
   coat: "Escúrrelos sobre papel de cocina y pásalos por {el sugar+cinnamon}."
   tips: "Usa siempre boquilla de estrella: los churros lisos retienen vapor y pueden estallar."
 pt:
   title: Churros espanhóis
   dough: "Ferva {o water} com {o salt}. Fora do fogo, junte {o flour} de uma vez e mexa até ter uma massa firme e lisa. Deixe amornar por {time2}."
-  pipe: "Encha um saco de confeitar resistente com bico estrela, tirando todo o ar. Forme tiras de {12 cm} sobre uma tábua."
+  pipe: "Encha com a massa um saco de confeitar resistente com bico estrela, tirando todo o ar. Forme tiras de {12 cm} sobre uma tábua."
   fry: "Frite aos poucos por {time}, mantendo distância e virando uma vez, até ficarem dourados e crocantes."
   coat: "Escorra em papel-toalha e passe {no sugar+cinnamon}."
   tips: "Use sempre o bico estrela: churros lisos prendem vapor e podem estourar."
@@ -39,21 +39,21 @@ fr:
   title: Churros
   aka: [chichis]
   dough: "Faites bouillir {le water} avec {le salt}. Hors du feu, versez {le flour} d'un coup et travaillez en une pâte ferme et lisse. Laissez tiédir {time2}."
-  pipe: "Tassez dans une poche solide à douille cannelée, en chassant tout l'air. Formez des bâtons de {12 cm} sur une planche."
+  pipe: "Tassez la pâte dans une poche solide à douille cannelée, en chassant tout l'air. Formez des bâtons de {12 cm} sur une planche."
   fry: "Faites-les frire {time} par petites fournées, en gardant vos distances, jusqu'à ce qu'ils soient dorés et croustillants."
   coat: "Égouttez sur du papier absorbant et roulez dans {le sugar+cinnamon}."
   tips: "La douille cannelée est indispensable : un churro lisse peut éclater dans l'huile."
 de:
   title: Churros
-  dough: "{Den water} mit {dem salt} aufkochen. Neben dem Herd {den flour} auf einmal zugeben und zu einem festen, glatten Teig rühren. {time2} abkühlen lassen."
-  pipe: "Ohne Luftblasen in einen stabilen Spritzbeutel mit Sterntülle füllen. Streifen von {12 cm} auf ein Brett spritzen."
+  dough: "{Den water} mit {dem salt} aufkochen. Vom Herd nehmen, {den flour} auf einmal zugeben und zu einem festen, glatten Teig rühren. {time2} abkühlen lassen."
+  pipe: "Den Teig ohne Luftblasen in einen stabilen Spritzbeutel mit Sterntülle füllen. Streifen von {12 cm} auf ein Brett spritzen."
   fry: "Portionsweise {time} goldbraun und knusprig frittieren, einmal wenden und Abstand halten."
   coat: "Auf Küchenpapier abtropfen lassen und in {sugar+cinnamon} wälzen."
   tips: "Immer eine Sterntülle nehmen: Glatte Churros können im Öl platzen."
 it:
   title: Churros
   dough: "Fate bollire {il water} con {il salt}. Fuori dal fuoco versate {il flour} in una volta e mescolate fino a un impasto sodo e liscio. Fate intiepidire {time2}."
-  pipe: "Riempite una tasca robusta con bocchetta a stella, senza lasciare aria. Formate bastoncini di {12 cm} su un tagliere."
+  pipe: "Riempite con l'impasto una tasca robusta con bocchetta a stella, senza lasciare aria. Formate bastoncini di {12 cm} su un tagliere."
   fry: "Friggetene pochi alla volta per {time}, tenendovi a distanza, finché sono dorati e croccanti."
   coat: "Scolateli su carta da cucina e passateli {nel sugar+cinnamon}."
   tips: "Usate sempre la bocchetta a stella: i churros lisci possono scoppiare nell'olio."

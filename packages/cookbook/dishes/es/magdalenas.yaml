@@ -41,7 +41,7 @@ fr:
 de:
   title: Magdalenas
   aka: [spanische Muffins]
-  whisk: "Einen Löffel {vom sugar} beiseitestellen. Den Rest mit {dem egg} {time} hell und dickschaumig schlagen."
+  whisk: "Einen Löffel {sugar} beiseitestellen. Den Rest mit {dem egg} {time} hell und dickschaumig schlagen."
   mix: "{Den oil+milk+zest} einrühren, {den flour+powder} darübersieben und unterheben."
   bake: "Papierförmchen im Muffinblech zu drei Vierteln füllen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen."
   tips: "Kalter Teig im heißen Ofen ergibt die typische Kuppe."

@@ -48,7 +48,7 @@ de:
   title: Spanische Migas
   damp: "{Den salt} {im water} auflösen und {den bread} damit nur anfeuchten. Unter einem Tuch {time} ziehen lassen."
   fry: "{Den garlic+pancetta+chorizo} in einer tiefen Pfanne {im oil} {time} bräunen. Herausheben, das Fett bleibt in der Pfanne."
-  stir: "Neben dem Herd {den paprika}, dann {den bread} zugeben. Bei mäßiger Hitze {time} wenden und zerstoßen, bis die Krumen locker und goldbraun sind."
+  stir: "Vom Herd nehmen und erst {den paprika}, dann {den bread} zugeben. Bei mäßiger Hitze {time} wenden und zerstoßen, bis die Krumen locker und goldbraun sind."
   finish: "{Den garlic+pancetta+chorizo} wieder untermischen und heiß[ mit {dem grape}] servieren."
   tips: "Am besten eignet sich ein festes Landbrot, zwei bis drei Tage alt."
 it:

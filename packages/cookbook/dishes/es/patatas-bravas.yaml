@@ -50,7 +50,7 @@ de:
   sauce: "Inzwischen {den onion} {im olive} {time} dünsten. {Den flour+paprika+cayenne}, dann {den stock} einrühren, {time2} köcheln lassen und pürieren."
   crisp: "Das Frittieröl auf {temp} erhitzen und {den potato} in {time} knusprig frittieren."
   dress: "Abtropfen lassen, mit {salt} bestreuen und die Sauce darübergeben."
-  tips: "Die Gewürze neben dem Herd einrühren, sie werden schnell bitter."
+  tips: "Vor dem Würzen die Pfanne vom Herd nehmen: Die Gewürze werden schnell bitter."
 it:
   title: Patatas bravas
   aka: [patate bravas]

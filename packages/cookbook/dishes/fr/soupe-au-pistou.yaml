@@ -5,7 +5,7 @@ prep: 20
 aka: [soupe au pistou]
 items:
   beans: white-bean or borlotti-bean 480 g, core, drained
-  green: green-bean 250 g, chopped
+  green: green-bean 250 g, bite-size
   zucchini: 2, diced
   potato: 300 g, peeled-diced
   tomato: 3, minor, chopped
@@ -54,7 +54,7 @@ de:
   simmer: "{Den green+zucchini+potato+tomato} {im water} mit {salt} {time} köcheln lassen."
   pound: "{Den garlic+basil} im Mörser zerreiben und nach und nach {den oil+cheese} einarbeiten."
   add: "{Den beans+pasta} in die Suppe geben und {time} garen. Etwas Gemüse zum Binden zerdrücken."
-  finish: "Abseits vom Herd die Hälfte des Pistous einrühren, den Rest dazu reichen."
+  finish: "Vom Herd nehmen und die Hälfte des Pistous einrühren, den Rest dazu reichen."
   tips: "Das Pistou nie kochen, sonst verliert es sein Aroma."
 it:
   title: Zuppa al pistou

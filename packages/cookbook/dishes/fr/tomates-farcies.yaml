@@ -45,8 +45,8 @@ de:
   aka: [gefüllte Tomaten mit Hackfleisch]
   hollow: "{Vom tomato} Deckel abschneiden und das Innere herauslöffeln. Innen mit {salt} bestreuen und kopfüber abtropfen lassen."
   mix: "{Den bread} {im milk} einweichen. {Den onion+garlic} in der Hälfte {vom oil} dünsten, alles mit {dem meat+parsley} verkneten und würzen."
-  bake: "Füllen, die Deckel aufsetzen und auf das gehackte Innere in eine Form stellen. Mit dem übrigen Öl beträufeln und {time} backen, bis die Füllung durchgegart ist."
-  serve: "Mit {rice} für den Saft."
+  bake: "Das Fruchtfleisch hacken und in einer Form verteilen. {Den tomato} füllen, hineinsetzen und die Deckel auflegen. Mit dem übrigen Öl beträufeln und {time} backen, bis die Füllung durchgegart ist."
+  serve: "Mit {rice}, der den Saft aufnimmt."
 it:
   title: Pomodori ripieni alla francese
   aka: [pomodori ripieni di carne]

@@ -39,7 +39,7 @@ de:
   aka: [Vinaigrette, Senfdressing, Essig-Öl-Dressing, Salatsoße]
   mix: "{Den salt} {im vinegar} auflösen, dann {den mustard+shallot+pepper} einrühren."
   whisk: "{Den oil} in dünnem Strahl unterschlagen, bis das Dressing cremig ist."
-  tips: "Die Blätter gut trocknen und erst kurz vor dem Essen anmachen."
+  tips: "Die Salatblätter gut trocknen und erst kurz vor dem Essen anmachen."
 it:
   title: Vinaigrette classica
   aka: [vinaigrette, vinaigrette alla senape]

@@ -36,9 +36,9 @@ fr:
   tips: "Cessez de fouetter tôt : le mélange se raffermit encore quand on incorpore le reste."
 de:
   title: Cranachan
-  toast: "{Den oats} ohne Fett bei mittlerer Hitze {time} duftend rösten und abkühlen lassen."
-  whip: "{Den cream} halbsteif schlagen und {den honey+whisky} unterziehen. {Den raspberry} zur Hälfte zerdrücken."
-  layer: "Das Fruchtmus, die Creme und {den oats} abwechselnd in Gläser schichten und mit den ganzen Früchten krönen. Bald servieren, solange es knuspert."
+  toast: "{Den oats} ohne Fett bei mittlerer Hitze {time} goldbraun rösten und abkühlen lassen."
+  whip: "{Den cream} halbsteif schlagen und {den honey+whisky} unterziehen. Die Hälfte {vom raspberry} zerdrücken."
+  layer: "Das Fruchtmus, die Creme und {den oats} abwechselnd in Gläser schichten und mit den ganzen Früchten krönen. Bald servieren, solange die Flocken knusprig sind."
   tips: "Lieber zu kurz schlagen, beim Unterziehen wird die Masse noch fester."
 it:
   title: Cranachan

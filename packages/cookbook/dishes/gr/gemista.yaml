@@ -51,11 +51,11 @@ fr:
 de:
   title: "Gemista"
   aka: [griechisches gefülltes Gemüse, gefüllte Tomaten mit Reis]
-  hollow: "{Vom tomato+sweet} Deckel abschneiden und das Gemüse aushöhlen. Trockene Kerne wegwerfen, das saftige Fruchtfleisch pürieren."
+  hollow: "{Vom tomato+sweet} Deckel abschneiden und das Gemüse aushöhlen. Das {tomato~fruchtfleisch} pürieren."
   filling: "{Den onion+garlic} in der Hälfte {vom oil} {time} dünsten. {Den rice}, fast das ganze Püree, die Hälfte {vom water} und den Großteil {vom salt} zugeben. {time2} köcheln lassen und {den parsley+mint} einrühren."
-  stuff: "Das Gemüse zu drei Vierteln füllen, die Deckel auflegen und in eine Form setzen[, {den potato} dazwischen verteilen]. Den Rest von Püree, Wasser, Öl und Salz darübergeben."
+  stuff: "Das Gemüse zu drei Vierteln füllen, in eine Form setzen und die Deckel auflegen[, {den potato} dazwischen verteilen]. Den Rest von Püree, Wasser, Öl und Salz darübergeben."
   bake: "Mit Alufolie bedeckt {time} backen, dann offen weitere {time2}, bis die Füllung weich und die Deckel gebräunt sind."
-  tips: "Am besten schmecken sie zimmerwarm oder am nächsten Tag."
+  tips: "Am besten schmeckt das Gemüse zimmerwarm oder am nächsten Tag."
 it:
   title: "Gemista"
   aka: [verdure ripiene alla greca, ghemistà]

@@ -40,8 +40,8 @@ fr:
 de:
   title: Irisches Pökelfleisch mit Kohl
   simmer: "{Den joint} kalt aufsetzen, aufkochen und abgießen. In frischem Wasser {time2} köcheln, bis das Fleisch durchgegart ist. Herausheben."
-  greens: "{Den cabbage} im Sud {time} kochen und abgießen, eine Kelle aufheben."
-  sauce: "{Den flour} mit {dem butter} anschwitzen, {den milk} und den Sud einrühren und sämig köcheln. {Den parsley} zugeben und über das aufgeschnittene Fleisch gießen."
+  greens: "{Den cabbage} im Sud {time} kochen und abgießen, dabei eine Kelle Sud aufheben."
+  sauce: "{Den flour} mit {dem butter} anschwitzen, {den milk} und den Sud einrühren und sämig köcheln. {Den parsley} zugeben und die Sauce über das aufgeschnittene Fleisch gießen."
   tips: "Ein sehr salziges Stück über Nacht im Kühlschrank wässern und den Sud kosten, bevor er in die Sauce kommt."
 it:
   title: Maiale salato e cavolo all'irlandese

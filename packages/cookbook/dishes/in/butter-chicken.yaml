@@ -52,11 +52,11 @@ fr:
 de:
   title: Butter Chicken
   aka: [Butterhähnchen, Butterhuhn]
-  marinate: "{Den masala+paprika+garlic+ginger} zur Hälfte mit {dem yogurt+salt} verrühren. {Den main} darin {time} im Kühlschrank marinieren."
+  marinate: "Jeweils die Hälfte von {masala+paprika+garlic+ginger} mit {dem yogurt+salt} verrühren. {Den main} darin {time} im Kühlschrank marinieren."
   sear: "Die Stücke in etwas {butter} bei starker Hitze {time} kräftig anbraten und herausnehmen."
   sauce: "Die übrigen Gewürze im restlichen Fett {time} anrösten. {Den tomato+cashew} mit einem Schuss Wasser zugeben, {time2} köcheln lassen und fein pürieren."
   finish: "Die Stücke mit {dem cream+methi} in der Sauce {time} sanft köcheln lassen, bis sie durchgegart sind."
-  serve: "Mit {naan} oder {basmati-rice}."
+  serve: "Mit {naan.sg} oder {basmati-rice}."
 it:
   title: Butter chicken (pollo al burro indiano)
   aka: [pollo al burro]

@@ -50,7 +50,7 @@ de:
   title: Jalebi
   batter: "{Den flour+starch+yogurt+warm} zu einem dickflüssigen Teig rühren. Zugedeckt {time} stehen lassen, bis er Blasen wirft."
   syrup: "{Den sugar+water+saffron+lemon} {time} kochen, bis ein abgekühlter Tropfen einen Faden zieht. Warm halten."
-  fry: "{Den soda} unter den Teig schlagen und in einen Spritzbeutel mit feiner Tülle füllen. Wenige Spiralen von innen nach außen ins Öl spritzen und beidseitig knusprig frittieren."
+  fry: "{Den soda} unter den Teig schlagen und diesen in einen Spritzbeutel mit feiner Tülle füllen. Portionsweise Spiralen von innen nach außen ins Öl spritzen und beidseitig knusprig frittieren."
   dip: "Jede Portion abtropfen lassen, kurz im warmen Sirup wenden und gleich essen."
   tips: "Den Sirup nur warm halten: Heiß weicht er die Spiralen auf, kalt zieht er nicht ein."
 it:

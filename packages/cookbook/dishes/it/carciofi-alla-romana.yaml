@@ -39,9 +39,9 @@ fr:
   tips: "Un papier cuisson sous le couvercle retient la vapeur."
 de:
   title: "Artischocken auf römische Art"
-  trim: "{Den artichoke} von harten Blättern, Spitzen und Heu befreien, die Stiele schälen. In Wasser mit {dem lemon} legen."
-  stuff: "{Den garlic+mint+parsley+salt} mischen und in die Mitte drücken."
-  braise: "Kopfüber dicht in einen Topf setzen, {den oil+water} angießen. Zugedeckt {time} schmoren, bis ein Messer leicht in den Boden gleitet."
+  trim: "{Den artichoke} von harten Blättern, Spitzen und Heu befreien, die Stiele schälen. In eine Schüssel mit Wasser und dem Saft {vom lemon} legen."
+  stuff: "{Den garlic+mint+parsley+salt} mischen und zwischen die Blätter drücken."
+  braise: "{Den artichoke} kopfüber dicht in einen Topf setzen, {den oil+water} angießen. Zugedeckt {time} schmoren, bis ein Messer leicht in den Boden gleitet."
   tips: "Backpapier unter dem Deckel hält den Dampf im Topf."
 it:
   title: "Carciofi alla romana"

@@ -43,7 +43,7 @@ de:
   title: "Gnocchi alla romana"
   aka: [Grießgnocchi]
   cook: "{Den milk+salt+nutmeg} mit der Hälfte {vom butter} aufkochen. {Den semolina} einrieseln lassen und bei schwacher Hitze {time2} dick rühren."
-  spread: "Abseits der Hitze {den yolk} und die Hälfte {vom parmesan} einrühren. {1 cm} dick auf ein nasses Blech streichen, {time2} abkühlen lassen."
+  spread: "Vom Herd nehmen, {den yolk} und die Hälfte {vom parmesan} einrühren. {1 cm} dick auf ein nasses Blech streichen, {time2} abkühlen lassen."
   bake: "Taler von {5 cm} ausstechen und überlappend in eine gefettete Form legen. Mit dem Rest {vom butter+parmesan} {time} goldbraun überbacken."
   tips: "Die Reste unter den Talern verstecken."
 it:

@@ -44,7 +44,7 @@ de:
   aka: [Pitabrot, arabisches Fladenbrot]
   knead: "{Den flour+yeast+sugar+salt+water+oil} mischen und {time} glatt und elastisch kneten."
   shape: "Ein umgedrehtes Blech im Ofen erhitzen. Pro Person eine Kugel formen und gleichmäßig {5 mm} dick ausrollen. Zugedeckt {time2} ruhen lassen."
-  bake: "Jeweils wenige auf dem heißen Blech {time} backen, bis sie aufgebläht und kaum gebräunt sind. In ein Tuch wickeln."
+  bake: "Die Fladen portionsweise auf dem heißen Blech {time} backen, bis sie aufgebläht und kaum gebräunt sind. In ein Tuch wickeln."
   tips: "Bei Falten oder dünnen Stellen bildet sich keine Tasche."
 it:
   title: "Pane pita fatto in casa"

@@ -52,7 +52,7 @@ de:
   swell: "{Den bulgur} mit {dem lemon+tomato} mischen und {time} im Saft quellen lassen."
   chop: "{Den parsley+mint} waschen und gründlich trocknen. Fest bündeln und mit einem scharfen Messer sehr fein schneiden."
   toss: "Erst vor dem Servieren alles mit {dem green+oil+salt} mischen."
-  tips: "Die feine Körnung nehmen, grobe muss erst in kochendem Wasser quellen."
+  tips: "Feinen Bulgur nehmen, grober muss erst in kochendem Wasser quellen."
   serve: "Mit {romaine~blättern} zum Löffeln."
 it:
   title: "Tabbouleh"

@@ -40,7 +40,7 @@ fr:
   tips: "Elle dépose : remuez avant de verser."
 de:
   title: "Mexikanische Horchata"
-  steep: "{Den rice+cinnamon} mit der Hälfte {vom water} kochend übergießen. Abkühlen und {time} im Kühlschrank ziehen lassen."
+  steep: "Die Hälfte {vom water} aufkochen und über {den rice+cinnamon} gießen. Abkühlen und {time} im Kühlschrank ziehen lassen."
   blend: "Sehr fein mixen und durch ein Tuch in einen Krug seihen."
   finish: "Das übrige Wasser mit {dem milk+sugar+vanilla} einrühren. Sehr kalt[ auf {ice}] servieren."
   tips: "Vor dem Einschenken umrühren, sie setzt sich ab."

@@ -41,7 +41,7 @@ de:
   title: Agua de Jamaica
   aka: [Hibiskus-Eistee]
   boil: "{Den hibiscus} mit einem Drittel {vom water} aufkochen und {time2} köcheln lassen."
-  steep: "Neben dem Herd {den sugar} einrühren und zugedeckt {time} ziehen lassen."
+  steep: "Vom Herd nehmen, {den sugar} einrühren und zugedeckt {time} ziehen lassen."
   dilute: "In einen Krug seihen, das übrige Wasser kalt zugießen und {den ice} zugeben."
   tips: "Längeres Kochen macht das Getränk bitter."
 it:

@@ -55,7 +55,7 @@ de:
   broth: "{Den chicken+onion+garlic+salt} {im water} aufkochen, abschäumen und {time2} köcheln lassen."
   roots: "{Den carrot+potato+corn} zugeben und {time} mitgaren."
   soft: "{Den zucchini+cilantro} zugeben und {time} köcheln, bis das Gemüse weich und das Fleisch durchgegart ist."
-  finish: "{Den onion+garlic} entfernen und in tiefen Tellern servieren[, {den lime} dazu reichen]."
+  finish: "{Den onion+garlic} entfernen und die Suppe in tiefen Tellern servieren[, {den lime} dazu reichen]."
   serve: "Mit einem Löffel {rice} und {avocado.sg} im Teller."
 it:
   title: Zuppa di pollo messicana

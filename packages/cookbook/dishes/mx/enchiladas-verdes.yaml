@@ -53,9 +53,9 @@ de:
   title: Enchiladas verdes
   aka: [Hähnchen-Enchiladas]
   boil: "{Den tomatillo+chilli+garlic} {time} in Wasser köcheln. Mit {dem salt}[, {dem cilantro}], der Hälfte {vom onion} und einer Kelle Kochwasser pürieren."
-  sauce: "Die Sauce in einem Löffel {vom oil} {time} einkochen. {Den filling} in etwas Sauce gut erhitzen."
+  sauce: "Die Sauce in etwas {oil} {time} einkochen. {Den filling} in etwas Sauce gut erhitzen."
   soften: "{Den tortilla} je Seite wenige Sekunden durch das übrige heiße Öl ziehen, damit sie nicht brechen."
-  roll: "Füllen, aufrollen und mit der heißen Sauce übergießen. Zuletzt[ {den cream+cheese} sowie] den Rest {vom onion} daraufgeben."
+  roll: "{Den tortilla} füllen, aufrollen und mit der heißen Sauce übergießen. Zuletzt[ {den cream+cheese} sowie] den Rest {vom onion} daraufgeben."
   tips: "Nur leise köcheln lassen: Geplatzte Früchte machen die Sauce bitter."
 it:
   title: Enchiladas verdes

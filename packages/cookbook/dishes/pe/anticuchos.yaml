@@ -40,9 +40,9 @@ fr:
   serve: "Avec des rondelles dorées {de potato} et {du corn-cob}."
 de:
   title: Anticuchos
-  marinate: "{Den panca+vinegar+garlic+cumin+oregano+oil+salt} verrühren und ein Viertel beiseitestellen. {Den heart} in Stücke von {4 cm} schneiden, {1 cm} dick, und im Rest {time} gekühlt marinieren."
+  marinate: "{Den panca+vinegar+garlic+cumin+oregano+oil+salt} verrühren und ein Viertel beiseitestellen. {Den heart} in {4 cm} große, {1 cm} dicke Stücke schneiden und im Rest {time} gekühlt marinieren."
   thread: "Je drei bis vier Stücke flach auf gewässerte Holzspieße stecken."
-  grill: "Bei starker Hitze je Seite {time} grillen und mit der übrigen Marinade bestreichen, bis die Ränder rösten."
+  grill: "Bei starker Hitze je Seite {time} grillen und dabei mit der beiseitegestellten Marinade bestreichen, bis die Ränder kräftig gebräunt sind."
   serve: "Mit gebratenen {potato~scheiben} und {corn-cob}."
 it:
   title: Anticuchos

@@ -53,7 +53,7 @@ de:
   aka: [philippinische saure Suppe]
   simmer: "{Den pork} mit {dem water} aufkochen und gut abschäumen. {Den onion+tomato} zugeben und zugedeckt {time} köcheln, bis das Fleisch weich ist."
   veg: "{Den tamarind+daikon+bean+eggplant} zufügen und {time} köcheln, bis das Gemüse gar ist."
-  finish: "Mit {dem fish} abschmecken, die Suppe soll deutlich sauer sein. {Den greens} hineindrücken und zugedeckt {time} neben dem Herd ziehen lassen."
+  finish: "Mit {dem fish} abschmecken, die Suppe soll deutlich sauer sein. {Den greens} hineindrücken und zugedeckt {time} ohne Hitze ziehen lassen."
   tips: "Pasten sind unterschiedlich sauer: erst die Hälfte zugeben und probieren."
   serve: "Mit {rice}."
 it:

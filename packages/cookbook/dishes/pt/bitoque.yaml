@@ -49,7 +49,7 @@ fr:
 de:
   title: "Bitoque"
   sear: "{Den steak} mit {dem salt} würzen. In der Hälfte {vom oil} mit {dem garlic+bay} beidseitig scharf braten und anrichten."
-  sauce: "Mit {dem wine+mustard} ablöschen, auf die Hälfte einkochen und {den butter} einschwenken."
+  sauce: "Den Bratsatz mit {dem wine} ablöschen[, {den mustard} einrühren], auf die Hälfte einkochen und {den butter} einschwenken."
   fry: "{Den egg} im Rest {vom oil} braten, auf das Fleisch setzen und die Sauce angießen."
   tips: "Die Beilagen vorher fertig machen."
   serve: "Mit {fries} und {rice}."

@@ -41,7 +41,7 @@ de:
   blanch: "{Den greens} {time} knapp gar kochen und abgießen. {Den bread} grob zerbröseln."
   fry: "{Den garlic} in einer großen Pfanne {im oil} erwärmen und die Krümel darin bei mittlerer Hitze {time} leicht rösten."
   toss: "{Den greens+beans+salt} zugeben und {time} schwenken, bis alles heiß, saftig und locker ist."
-  tips: "Am besten passt Broa, der dichte portugiesische Maislaib."
+  tips: "Am besten passt Broa, das feste portugiesische Maisbrot."
 it:
   title: Migas portoghesi al cavolo
   blanch: "Lessate {il greens} per {time} e scolate. Sbriciolate grossolanamente {il bread}."

@@ -47,7 +47,7 @@ de:
   title: Polvo à lagareiro
   aka: [portugiesischer Oktopus aus dem Ofen]
   simmer: "{Den octopus+onion} in ungesalzenem Wasser zugedeckt {time} köcheln lassen, bis eine Gabel leicht in die dickste Stelle gleitet. Abgießen und die Arme abtrennen."
-  potatoes: "{Den potato} mit {dem salt} mischen und {time} weich backen. Durch ein Tuch mit der Faust aufdrücken."
+  potatoes: "{Den potato} mit {dem salt} mischen und {time} weich backen. Ein Tuch darüberlegen und mit der Faust andrücken, bis die Schale aufplatzt."
   roast: "Die Arme mit {dem garlic+bay} zugeben, {den oil} darübergießen und {time} backen, bis die Spitzen knusprig sind.[ Mit {dem cilantro} bestreuen.]"
   tips: "Tiefkühlware wird zarter als frische."
 it:

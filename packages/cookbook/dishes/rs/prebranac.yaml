@@ -43,7 +43,7 @@ fr:
 de:
   title: Serbischer Prebranac
   aka: [serbische Ofenbohnen]
-  soften: "{Den onion} {im oil} bei mäßiger Hitze {time} goldgelb schmoren. Neben dem Herd {den paprika+garlic+salt} einrühren."
+  soften: "{Den onion} {im oil} bei mäßiger Hitze {time} goldgelb schmoren. Vom Herd nehmen und {den paprika+garlic+salt} einrühren."
   layer: "Abwechselnd mit {dem beans+bay} in eine Form schichten und knapp mit {dem water} bedecken."
   bake: "{time} backen, bis alles sämig ist und eine braune Kruste hat."
   serve: "Warm oder kalt, mit {bread}."

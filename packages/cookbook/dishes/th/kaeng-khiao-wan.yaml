@@ -58,7 +58,7 @@ de:
   fry: "Eine Kelle {coconut} mit {dem oil} einkochen. {Den paste} darin bei mittlerer Hitze braten, bis sich das Fett absetzt, insgesamt {time}."
   coat: "{Den chicken} zugeben und {time} darin wenden."
   simmer: "Den Rest {coconut} sowie {den water+eggplant+leaf} zufügen. {time} sanft köcheln, bis alles weich und durchgegart ist."
-  finish: "Mit {dem fish+sugar} abschmecken.[ Neben dem Herd {den basil} unterrühren.]"
+  finish: "Mit {dem fish+sugar} abschmecken.[ Vom Herd nehmen und {den basil} unterrühren.]"
   tips: "Pasten sind unterschiedlich scharf und salzig, also vor dem Würzen probieren."
   serve: "Mit {jasmine-rice}."
 it:

@@ -60,9 +60,9 @@ de:
   aka: [türkische Pizza]
   dough: "{Den flour+yeast+water} mit der Hälfte {vom salt} {time} glatt kneten."
   topping: "{Den onion+tomato+bell+garlic+parsley} sehr fein hacken und abtropfen lassen. Mit {dem meat+paste+flakes} sowie dem übrigen Salz streichfähig verkneten."
-  shape: "Ein Blech im Ofen erhitzen. Kleine Teigkugeln auf Backpapier {2 mm} dünn ausrollen und bis zum Rand dünn bestreichen."
+  shape: "Ein Blech im Ofen erhitzen. Den Teig in kleine Kugeln teilen, auf Backpapier {2 mm} dünn ausrollen und bis zum Rand dünn mit der Masse bestreichen."
   bake: "Nacheinander auf dem heißen Blech je {time} backen, bis das Fleisch durchgegart ist. Unter einem Tuch stapeln."
-  tips: "Herausnehmen, solange sie sich noch biegen lassen."
+  tips: "Herausnehmen, solange sich die Fladen noch biegen lassen."
   serve: "Mit {parsley}, {onion.sg} und einem Spritzer {lemon.sg} aufgerollt."
 it:
   title: "Lahmacun"

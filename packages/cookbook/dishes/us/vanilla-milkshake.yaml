@@ -36,8 +36,8 @@ de:
   title: "Vanille-Milchshake"
   aka: [Milchshake]
   soften: "{Den icecream} {time} antauen lassen und die Gläser ins Gefrierfach stellen."
-  blend: "Kurz mit {dem milk+vanilla} mixen und sofort einschenken.[ Mit {dem top} krönen.]"
-  tips: "Langes Mixen macht ihn warm und dünn."
+  blend: "{Den icecream} kurz mit {dem milk+vanilla} mixen und sofort einschenken.[ Mit {dem top} krönen.]"
+  tips: "Langes Mixen macht den Shake warm und dünn."
 it:
   title: "Milkshake alla vaniglia"
   aka: [frappè]

@@ -54,10 +54,10 @@ fr:
 de:
   title: "Bánh mì"
   aka: [vietnamesisches Sandwich]
-  pickle: "Den Großteil {vom sugar} {im vinegar} auflösen. Mit {dem carrot+daikon} mischen, {time} ziehen und abtropfen lassen."
+  pickle: "Den Großteil {vom sugar} {im vinegar} auflösen. Mit {dem carrot+daikon} mischen, {time} ziehen lassen und abgießen."
   marinate: "Inzwischen {den meat} mit {dem soy+garlic} sowie dem übrigen Zucker marinieren."
   fry: "Die Scheiben {im oil} bei starker Hitze {time} braten, bis sie karamellisiert und durchgegart sind."
-  build: "{Den bread} aufbacken, teilen und aufschneiden. Mit {dem mayo} bestreichen und mit dem Gebratenen, dem eingelegten Gemüse sowie {dem cucumber+cilantro+chilli} füllen."
+  build: "{Den bread} aufbacken, teilen und aufschneiden. Mit {dem mayo} bestreichen und mit den gebratenen Scheiben, dem eingelegten Gemüse sowie {dem cucumber+cilantro+chilli} füllen."
   tips: "Ein luftiges Brot mit dünner Kruste wählen und etwas Krume herauszupfen."
 it:
   title: "Bánh mì"
