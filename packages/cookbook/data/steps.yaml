@@ -29,7 +29,7 @@ cook-rice:
   es: "Lava {el x} y ponlo en una olla con una vez y media su volumen de agua ligeramente salada. Cuando hierva, tapa y cocina {time} a fuego muy bajo; deja reposar {time2} sin destapar."
   pt: "Lave {o x} e coloque em uma panela com uma vez e meia o seu volume de água levemente salgada. Quando ferver, tampe e cozinhe por {time} em fogo baixo; deixe descansar {time2} sem abrir."
   fr: "Rincez {le x} et mettez-le dans une casserole avec une fois et demie son volume d'eau légèrement salée. Portez à ébullition, couvrez et laissez cuire {time} à feu très doux, puis laissez reposer {time2} à couvert."
-  de: "{Den x} waschen und mit der anderthalbfachen Menge leicht gesalzenem Wasser aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
+  de: "{Den x} waschen und mit der anderthalbfachen Menge leicht gesalzenem Wasser aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} ohne Hitze ausquellen lassen."
   it: "Sciacquate {il x} e mettetelo in un pentolino con una volta e mezza il suo volume di acqua leggermente salata. Al bollore coprite e cuocete {time} a fuoco bassissimo, poi lasciate riposare {time2} senza scoprire."
 boil-until-tender:
   en: "Cover {the x} with cold salted water, bring to the boil and simmer for {time}, until a knife slides in easily. Drain well."

@@ -197,6 +197,10 @@ en-US:
   tin of boiling water: pan of boiling water
   roasting tin of: roasting pan of
 
+en-AU:
+  cling film: plastic wrap
+  kitchen paper: paper towel
+
 es-419:
   la nevera: el refrigerador
   una nevera: un refrigerador
@@ -384,6 +388,12 @@ es-PE:
   papel vegetal: papel manteca
 
 pt-PT:
+  no pilão: no almofariz
+  num pilão: num almofariz
+  em um pilão: num almofariz
+  empelotar: formar grumos
+  empelota: forma grumos
+  abra a massa: estenda a massa
   "por {time}": "durante {time}"
   "por cerca de": "durante cerca de"
   "por pelo menos": "durante pelo menos"

@@ -553,6 +553,7 @@ empanada-wrapper:
   es-419: disco de empanada/discos de empanada m > disco/discos m | masa para empanadas
   es-AR: tapa de empanada/tapas de empanada f > tapa/tapas f | tapas para empanadas
   pt: disco de massa de pastel/discos de massa de pastel m > disco/discos m | massa de pastel, massa para pastel, massa de empanada
+  pt-PT: disco de massa para empanadas/discos de massa para empanadas m > disco/discos m
   fr: disque de pâte à empanadas/disques de pâte à empanadas m > disque/disques m | pâte à empanadas
   de: Empanada-Teigblatt/Empanada-Teigblätter n > Teigblatt/Teigblätter n | Empanadateig
   it: disco per empanadas/dischi per empanadas m > disco/dischi m | pasta per empanadas

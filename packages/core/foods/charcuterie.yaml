@@ -486,7 +486,7 @@ bologna:
   en: bologna sausage > sausage | polony, baloney
   en-US: bologna
   es: chóped m | chopped de cerdo, salchichón cervecero
-  es-419: mortadela Bolonia f
+  es-419: mortadela de Bolonia f
   es-AR: salchichón primavera m
   pt: salsichão m
   fr: cervelas m | saucisse de Lyon

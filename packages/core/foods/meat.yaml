@@ -249,7 +249,7 @@ cooked-turkey:
   contains: [meat]
   cupG: 140
   en: cooked turkey > turkey | leftover turkey, roast turkey
-  es: pavo cocinado m > pavo m | pavo asado, sobras de pavo
+  es: pavo cocido m > pavo m | pavo cocinado, pavo asado, sobras de pavo
   pt: peru assado m > peru m | sobras de peru, peru desfiado
   fr: dinde cuite f > dinde f | restes de dinde, dinde rôtie
   de: gegartes Putenfleisch n > Putenfleisch n ^Puten | Putenreste

@@ -218,6 +218,7 @@ butter-bean:
   en: cooked butter bean/cooked butter beans > butter bean/butter beans | butter beans, butterbeans, lima beans, gigantes
   es: judión cocido/judiones cocidos m > judión/judiones m | judiones, garrofón
   es-419: pallar cocido/pallares cocidos m > pallar/pallares m | pallares, porotos pallares, porotos manteca
+  es-MX: frijol lima cocido/frijoles lima cocidos m > frijol/frijoles m
   pt: feijão-de-lima cozido m > feijão m | feijão-de-lima, feijão-fava
   pt-PT: feijoca cozida/feijocas cozidas f > feijoca/feijocas f | feijocas
   fr: haricot de Soissons cuit/haricots de Soissons cuits m > haricot/haricots m | haricots de Soissons, haricots de Lima, haricots géants

@@ -9,7 +9,7 @@ soy-sauce:
   pt: molho de soja m | shoyu, molho shoyu
   fr: sauce soja f | sauce de soja, sauce soja salée, sauce soja claire, sauce soja foncée
   fr-CA: sauce soya f
-  de: Sojasoße f | Sojasauce, helle Sojasoße, dunkle Sojasoße, helle Sojasauce, dunkle Sojasauce, Shoyu
+  de: Sojasauce f | Sojasoße, helle Sojasoße, dunkle Sojasoße, helle Sojasauce, dunkle Sojasauce, Shoyu
   de-AT: Sojasauce f
   de-CH: Sojasauce f
   it: salsa di soia f | salsa soia, shoyu, salsa di soia chiara, salsa di soia scura

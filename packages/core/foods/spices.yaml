@@ -491,7 +491,7 @@ guajillo-chilli:
   sold: [MX, US]
   en: guajillo chilli/guajillo chillies | guajillo
   en-US: guajillo chile/guajillo chiles | guajillo chili
-  es: chile guajillo/chiles guajillos m | guajillo
+  es: chile guajillo/chiles guajillo m | chiles guajillos, guajillo
   pt: pimenta guajillo/pimentas guajillo f
   fr: piment guajillo/piments guajillo m
   de: Guajillo-Chili/Guajillo-Chilis f

@@ -1346,7 +1346,7 @@ belgian-endive:
   pt: endívia/endívias f
   fr: endive/endives f | chicon
   de: Chicorée m
-  it: indivia belga/indivie belghe f | insalata belga
+  it: indivia belga f | indivie belghe, insalata belga
 escarole:
   contains: []
   pieceG: 400
@@ -1575,7 +1575,7 @@ corn-cob:
   contains: []
   covers: [sweetcorn]
   pieceG: 250
-  en: corn on the cob/corn on the cob > corn | corn cob, cob of corn
+  en: corn cob/corn cobs > corn | corn on the cob, cob of corn
   en-US: ear of corn/ears of corn > corn
   es: mazorca de maíz/mazorcas de maíz f > mazorca/mazorcas f
   es-MX: elote/elotes m

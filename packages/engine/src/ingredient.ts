@@ -28,19 +28,20 @@ import { PHRASES } from "./text/phrases";
 import { type Scope, writePhrase } from "./text/sentence";
 import { termOf } from "./text/term";
 
-const GRAMS_PER: Record<string, number> = { g: 1, kg: 1000, oz: 28, lb: 454 };
+const WEIGHTS = ["g", "kg", "oz", "lb"];
+const MEASURES = ["tsp", "tbsp", "cup", "ml", "l", "can", "handful", "bunch"];
 
 /** "2 onions" and "600 g potatoes", but "1 onion" and "600 g pumpkin". */
 export function isSeveral({ quantity, unit }: Amount, food: Food): boolean {
   const { pieceG = 0 } = food;
   if (quantity === null) return !isLarge(food);
-  if (unit === null || (unit === "sheet" && pieceG < 60)) return quantity > 1;
-  const grams = GRAMS_PER[unit];
+  if (unit === null || (["sheet", "leaf"].includes(unit) && pieceG < 60)) return quantity > 1;
+  if (!WEIGHTS.includes(unit)) return MEASURES.includes(unit) && pieceG < 60;
   // "200 g of chorizo" or "of chicken breast", though they come in pieces.
-  const isSoldByWeight = food.group === "charcuterie" || /breast$|fillet$|^salmon$/.test(food.id);
-  if (grams && isSoldByWeight && pieceG > 100) return false;
-  if (grams) return !isLarge(food) && quantity * grams > 0.9 * pieceG;
-  return ["tsp", "tbsp", "cup", "ml", "l", "can", "handful", "bunch"].includes(unit) && pieceG < 60;
+  const isSoldByWeight =
+    ["charcuterie", "breads"].includes(food.group) ||
+    /breast$|fillet$|steak$|^salmon$/.test(food.id);
+  return !isLarge(food) && !(isSoldByWeight && pieceG > 100);
 }
 
 // A note agrees with these units, not with the food: "2 dientes de ajo, picados".

@@ -13,7 +13,8 @@ const PRODUCE = ["vegetables", "fruit"];
 const toStep = (value: number, step: number): number =>
   twoFigures(Math.max(step, Math.round(value / step) * step));
 
-const isClose = (rounded: number, exact: number): boolean => Math.abs(rounded / exact - 1) <= 0.08;
+const isClose = (rounded: number, exact: number, within = 0.08): boolean =>
+  Math.abs(rounded / exact - 1) <= within;
 
 function spoons(ml: number, food: Food): Amount {
   const tsp = ml / ML_PER.tsp;
@@ -23,7 +24,7 @@ function spoons(ml: number, food: Food): Amount {
   return { quantity: toStep(tsp, tsp < 1 ? 0.25 : tsp < 3 ? 0.5 : 1), unit: "tsp" };
 }
 
-/** A measure that a set of cups and spoons can make within 8%, if there is one. */
+/** A measure that a set of cups and spoons can make closely enough, if there is one. */
 function cups(ml: number, food: Food): Amount | undefined {
   const exact = ml / ML_PER.cup;
   if (exact < 0.23) return spoons(ml, food);
@@ -34,7 +35,8 @@ function cups(ml: number, food: Food): Amount | undefined {
   const nearest = (whole >= 4 ? [0, 1 / 2, 1] : parts)
     .map((part) => whole + part)
     .reduce((a, b) => (Math.abs(b - exact) < Math.abs(a - exact) ? b : a));
-  if (isClose(nearest, exact)) return { quantity: twoFigures(nearest), unit: "cup" };
+  if (isClose(nearest, exact, exact < 1 ? 0.13 : 0.08))
+    return { quantity: twoFigures(nearest), unit: "cup" };
   return exact < 0.5 ? spoons(ml, food) : undefined;
 }
 
@@ -46,7 +48,13 @@ function ounces(grams: number): Amount {
 
 function metric(value: number, unit: "g" | "ml", food: Food): Amount {
   const step =
-    value < (food.group in SPOONED_CUP_G ? 20 : 8) ? 1 : value < 100 ? 5 : value < 500 ? 10 : 50;
+    value < (["baking", "spices"].includes(food.group) ? 20 : 8)
+      ? 1
+      : value < 100
+        ? 5
+        : value < 500
+          ? 10
+          : 50;
   const [quantity, handy] = inHandyUnit(toStep(value, step), unit);
   return { quantity, unit: handy };
 }
@@ -117,7 +125,7 @@ export function measure(
   }
   // A piece of cheese or a slice of ginger fills no cup.
   const isLoose = item.preps.some((prep) => /grated|crumbled|chopped/.test(prep));
-  const isSolid = (food.group === "cheeses" || food.id === "ginger") && !isLoose;
+  const isSolid = (food.group === "cheeses" || (food.id === "ginger" && value >= 28)) && !isLoose;
   if (item.unit === "g" && isSolid && usesImperial(country)) return ounces(value);
   const { pieceG = 0 } = food;
   if (slot && item.unit === "g" && PRODUCE.includes(food.group) && pieceG >= 60 && pieceG <= 320) {

@@ -114,5 +114,9 @@ export function writeRecipe(
     country: place.country,
     sourceRef: sourceRefOf(plan),
   };
-  return locale === "de-CH" ? JSON.parse(JSON.stringify(recipe).replaceAll("ß", "ss")) : recipe;
+  return locale === "de-CH"
+    ? JSON.parse(
+        JSON.stringify(recipe).replaceAll("ß", "ss").replaceAll("„", "«").replaceAll("“", "»"),
+      )
+    : recipe;
 }

@@ -10,7 +10,10 @@ import { isUnit, unitName } from "./units";
 /** `text` is the whole line; the parts are for showing the amount in bold. */
 export type IngredientLine = { amount: string; name: string; note: string | null; text: string };
 
-const DECIMAL_UNITS = ["g", "kg", "ml", "l", "oz", "lb", "floz"];
+const DECIMAL_UNITS = ["g", "kg", "ml", "l"];
+
+// "¼ de cebolla", but "½ cebolla".
+const PARTS = ["¼", "⅓", "⅔", "¾"];
 
 /** The word between a unit and its food: "200 g de riz", "2 gousses d'ail". */
 function linkTo(name: string, language: Language): string {
@@ -50,9 +53,14 @@ export function ingredientLine(
       : asFraction(value, (quantity * servings) / baseServings);
     amount = fraction ?? formatNumber(value, recipe);
     note = noteForms?.[plural ? "many" : "one"] ?? note;
-    if (unit === null) name = counted(lexicon, name, plural, recipe);
-    else amount += ` ${unitName(unit, plural, recipe)}`;
-    if (unit !== null && isUnit(unit)) name = linkTo(name, language) + name;
+    const linked = (word: string): string =>
+      (PARTS.includes(amount) ? linkTo(word, language) : "") + word;
+    if (unit === null) name = linked(counted(lexicon, name, plural, recipe));
+    else if (unit === "leaf" && language === "en") name += ` ${unitName(unit, plural, recipe)}`;
+    else {
+      amount += ` ${linked(unitName(unit, plural, recipe))}`;
+      if (isUnit(unit)) name = linkTo(name, language) + name;
+    }
   }
   const text = `${amount} ${name}`.trim() + (note ? `, ${note}` : "");
   return { amount, name, note, text };

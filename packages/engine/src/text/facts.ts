@@ -61,7 +61,11 @@ export function formatDuration([from, to]: [number, number], language: Language)
     from < 1 ? ["second", 60] : inHours ? ["hour", 1 / 60] : ["minute", 1];
   const range = from === to ? [to] : [from, to];
   // Only English and German write "1½ hours".
-  if (inHours && range.some((minutes) => minutes % 60 > 0) && !["en", "de"].includes(language)) {
+  if (
+    (inHours || from >= 90) &&
+    range.some((minutes) => minutes % 60 > 0) &&
+    !["en", "de"].includes(language)
+  ) {
     const clock = (minutes: number): string =>
       `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60}${language === "fr" ? "" : " min"}` : ""}`;
     return range.map(clock).join("–");

@@ -64,7 +64,7 @@ export const PHRASES: Record<Language, Phrases> = {
       glutenFree: "sans gluten",
       lactoseFree: "sans lactose",
     },
-    brand: "à choisir %",
+    brand: "vérifiez la mention « % »",
     extras: "C'est encore meilleur avec {du x}, si vous en avez.",
     smallestBatch: "C'est la plus petite quantité qui réussit bien. Elle donne environ % parts.",
     otherPan: "Le temps peut varier avec la quantité : fiez-vous à l'aspect et à la texture.",
