@@ -17,7 +17,7 @@ const foods: Food[] = [
   { id: "stock", group: "test", contains: [], maybe: ["gluten"], names: { en: "stock" } },
 ];
 const wordLists = {
-  ...{ neutral: "", homonyms: "", inedible: "" },
+  ...{ neutral: "", homonyms: "", inedible: "", uncooked: "", negations: "" },
   ...{ vegan: "vegan", vegetarian: "", glutenFree: "gluten-free", lactoseFree: "" },
 };
 const words = Object.fromEntries(LANGUAGES.map((language) => [language, wordLists]));
