@@ -32,8 +32,8 @@ es:
 pt:
   title: Alfajores argentinos
   aka: [alfajor de maisena]
-  dough: "Bata {o butter} com {o sugar} e junte {o yolk+zest}. Peneire {o starch+flour+baking-powder} por cima e una sem sovar."
-  bake: "Abra com {6 mm} e corte discos de {5 cm}. Asse em assadeira forrada por {time2}: devem ficar secos, mas claros."
+  dough: "Bata {o butter} com {o sugar} e junte {o yolk+zest}. Peneire {o starch+flour+baking-powder} por cima e misture sem sovar."
+  bake: "Estenda a massa com {6 mm} de espessura e corte discos de {5 cm}. Asse em assadeira forrada por {time2}: devem ficar secos, mas claros."
   fill: "Deixe esfriar e una os discos dois a dois com {o dulce}.[ Passe as laterais {no coconut}.]"
   tips: "Ficam mais macios depois de uma noite em pote fechado."
 fr:
@@ -45,12 +45,12 @@ fr:
 de:
   title: Alfajores
   dough: "{Den butter} mit {dem sugar} cremig schlagen, {den yolk+zest} einrühren. {Den starch+flour+baking-powder} darübersieben und nur kurz zusammendrücken."
-  bake: "{6 mm} dick ausrollen und Kreise von {5 cm} ausstechen. Auf Backpapier {time2} backen; sie sollen hell bleiben."
+  bake: "Den Teig {6 mm} dick ausrollen und Kreise von {5 cm} ausstechen. Auf Backpapier {time2} backen; sie sollen hell bleiben."
   fill: "Auskühlen lassen und je zwei mit {dem dulce} zusammensetzen.[ Die Ränder {im coconut} rollen.]"
   tips: "Nach einer Nacht in der Dose sind sie noch zarter."
 it:
   title: Alfajores
   dough: "Montate {il butter} con {il sugar} e unite {il yolk+zest}. Setacciate sopra {il starch+flour+baking-powder} e compattate senza impastare."
   bake: "Stendete a {6 mm} e ritagliate dischi di {5 cm}. Infornate su carta forno per {time2}: devono restare chiari."
-  fill: "Fate raffreddare e accoppiateli con {il dulce}.[ Rotolate i bordi {nel coconut}.]"
+  fill: "Fateli raffreddare e accoppiateli con {il dulce}.[ Rotolate i bordi {nel coconut}.]"
   tips: "Dopo una notte in una scatola chiusa sono più teneri."

@@ -22,8 +22,8 @@ es:
   title: Asado de tira a la parrilla
   aka: [asado a la parrilla]
   fire: "Prende leña o carbón y espera a tener brasas grises. Extiende una capa fina a {15 cm} de la parrilla y guarda el resto a un lado. Frota {el ribs}, en tiras, con {el salt}."
-  bone: "Asa {time} del lado del hueso, reponiendo brasas para mantener un chirrido suave, hasta que asome jugo por arriba."
-  turn: "Da vuelta la carne una sola vez y dórala {time}. Deja reposar {time2} y corta entre los huesos.[ Sirve con {el chimichurri}.]"
+  bone: "Asa {time} del lado del hueso, reponiendo brasas para mantener un chisporroteo suave, hasta que asome jugo por arriba."
+  turn: "Da la vuelta a la carne una sola vez y dórala {time}. Deja reposar {time2} y corta entre los huesos.[ Sirve con {el chimichurri}.]"
   tips: "El calor es el justo si aguantas la mano sobre la parrilla mientras cuentas hasta diez."
 pt:
   title: Assado de tira argentino
@@ -31,7 +31,7 @@ pt:
   fire: "Queime lenha ou carvão até formar brasas. Espalhe uma camada fina a {15 cm} da grelha e reserve o resto ao lado. Esfregue {o ribs}, em tiras, com {o salt}."
   bone: "Asse com o osso para baixo por {time}, repondo as brasas, até brotar líquido na superfície."
   turn: "Vire uma só vez e doure por {time}. Deixe descansar {time2} e corte entre os ossos.[ Sirva com {o chimichurri}.]"
-  tips: "O calor está certo se você aguenta a mão sobre a grelha contando até dez."
+  tips: "O calor está certo se conseguir manter a mão sobre a grelha enquanto conta até dez."
 fr:
   title: Asado argentin
   aka: [barbecue argentin]
@@ -49,6 +49,6 @@ it:
   title: Asado argentino
   aka: [grigliata argentina]
   fire: "Preparate una brace ben grigia. Stendetene uno strato sottile a {15 cm} dalla griglia e tenete il resto da un lato. Strofinate {il ribs}, a strisce, con {il salt}."
-  bone: "Cuocete {time} dalla parte dell'osso, aggiungendo brace, finché in superficie affiora il succo."
+  bone: "Cuocete la carne per {time} dalla parte dell'osso, aggiungendo brace, finché in superficie affiora il succo."
   turn: "Girate una sola volta e dorate {time}. Fate riposare {time2} e tagliate tra le ossa.[ Servite con {il chimichurri}.]"
   tips: "Il calore è giusto se resistete con la mano sopra la griglia contando fino a dieci."

@@ -36,7 +36,7 @@ fr:
   title: Aubergines en escabèche
   drain: "Faites dégorger {le eggplant} {time} avec {le salt} dans une passoire, sous un poids. Rincez et pressez."
   simmer: "Faites bouillir {le vinegar+water+bay-leaf} et pochez-y les tranches {time}, en plusieurs fois : elles doivent être translucides mais fermes. Égouttez et laissez refroidir."
-  pack: "Rangez dans un bocal propre avec {le garlic+oregano+chilli-flakes}, couvrez avec {le oil} et réfrigérez {time}."
+  pack: "Rangez-les dans un bocal propre avec {le garlic+oregano+chilli-flakes}, couvrez avec {le oil} et réfrigérez {time}."
   tips: "Ce n'est pas une conserve : gardez-les au frais, quatre jours au plus."
 de:
   title: "Eingelegte {eggplant.pl} auf argentinische Art"

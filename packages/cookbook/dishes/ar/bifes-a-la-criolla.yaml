@@ -24,7 +24,7 @@ en:
   tips: "Shake the pan instead of stirring, to keep the layers."
 es:
   title: "Bifes a la criolla"
-  sear: "Sella {el beef} en {el oil} en una cazuela ancha y retira."
+  sear: "Sella {el beef} en {el oil} en una cazuela ancha y retira la carne."
   layer: "Pon en capas {el onion+red-pepper}, la carne y luego {el potato+tomato}, condimentando con {el garlic+oregano+salt}."
   simmer: "Vierte {el stock}, tapa y cocina {time} a fuego suave, hasta que todo esté tierno[, con {el pea} al final]."
   tips: "Sacude la cazuela en vez de remover, para no deshacer las capas."
@@ -32,7 +32,7 @@ pt:
   title: "Bifes a la criolla"
   sear: "Sele {o beef} {no oil} em uma panela larga e retire."
   layer: "Faça camadas com {o onion+red-pepper}, a carne e depois {o potato+tomato}, temperando com {o garlic+oregano+salt}."
-  simmer: "Regue com {o stock}, tampe e cozinhe em fogo baixo por {time}, até tudo amaciar[, pondo {o pea} no fim]."
+  simmer: "Regue com {o stock}, tampe e cozinhe em fogo baixo por {time}, até tudo amaciar[, juntando {o pea} no fim]."
   tips: "Sacuda a panela em vez de mexer, para manter as camadas."
 fr:
   title: "Bifes a la criolla"
@@ -44,11 +44,11 @@ de:
   title: "Bifes a la criolla"
   sear: "{Den beef} in einem weiten Topf {im oil} kurz anbraten und herausnehmen."
   layer: "Erst {den onion+red-pepper}, dann das Fleisch, dann {den potato+tomato} einschichten und dabei mit {garlic+oregano+salt} würzen."
-  simmer: "{Den stock} angießen und zugedeckt {time} weich schmoren[, gegen Ende {den pea} zugeben]."
+  simmer: "{Den stock} angießen und alles zugedeckt {time} weich schmoren[, gegen Ende {den pea} zugeben]."
   tips: "Den Topf rütteln statt umrühren, so bleiben die Schichten erhalten."
 it:
   title: "Bifes a la criolla"
-  sear: "Scottate {il beef} {nel oil} in un tegame largo e togliete."
+  sear: "Scottate {il beef} {nel oil} in un tegame largo e tenete da parte."
   layer: "Disponete a strati {il onion+red-pepper}, la carne, poi {il potato+tomato}, condendo con {garlic+oregano+salt}."
   simmer: "Versate {il stock}, coprite e stufate {time}, finché tutto è tenero[, unendo {il pea} verso la fine]."
   tips: "Scuotete il tegame invece di mescolare, per mantenere gli strati."

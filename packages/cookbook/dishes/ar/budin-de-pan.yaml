@@ -24,9 +24,9 @@ en:
 es:
   title: Budín de pan
   aka: [budín de pan casero]
-  steep: "Remoja {el bread} en {el milk} {time}. Deshaz bien y bate con {el egg+sugar+vanilla+zest}.[ Agrega {el raisin}.]"
+  steep: "Remoja {el bread} en {el milk} {time}. Deshaz bien la miga y bátela con {el egg+sugar+vanilla+zest}.[ Agrega {el raisin}.]"
   melt: "Para el caramelo, derrite {el burnt} a fuego medio hasta que tome color ámbar y cubre con cuidado una budinera de {pan 24}."
-  bake: "Vierte la mezcla y hornea a baño maría {time}, hasta que un cuchillo salga limpio."
+  bake: "Vierte la mezcla y hornea al baño maría {time}, hasta que un cuchillo salga limpio."
   set: "Deja enfriar, refrigera {time} y desmolda en un plato hondo."
   serve: "Con una cucharada de {dulce-de-leche}."
 pt:
@@ -52,8 +52,8 @@ de:
   serve: "Mit einem Löffel {dulce-de-leche}."
 it:
   title: Budino di pane argentino
-  steep: "Ammollate {il bread} {nel milk} per {time}. Schiacciate e sbattete con {il egg+sugar+vanilla+zest}.[ Unite {il raisin}.]"
-  melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e rivestite con cautela uno stampo a ciambella da {pan 24}."
+  steep: "Ammollate {il bread} {nel milk} per {time}. Schiacciate il tutto e sbattetelo con {il egg+sugar+vanilla+zest}.[ Unite {il raisin}.]"
+  melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e usatelo, con cautela, per rivestire uno stampo a ciambella da {pan 24}."
   bake: "Versate il composto e infornate a bagnomaria per {time}, finché una lama esce pulita."
   set: "Fate intiepidire, tenete in frigorifero {time} e sformate."
   serve: "Con un cucchiaio di {dulce-de-leche}."

@@ -30,7 +30,7 @@ pt:
   title: Molho chimichurri
   steep: "Coloque {o oregano+chilli-flakes+salt} em um pote, junte {o water} e deixe hidratar por {time}."
   mix: "Misture {o parsley+garlic+vinegar} e, por último, {o oil}. Deixe descansar ao menos {time}; dura até quatro dias na geladeira."
-  tips: "Pique na faca: batido, vira uma pasta amarga."
+  tips: "Pique tudo com a faca: triturado, o molho fica pastoso e amargo."
 fr:
   title: Sauce chimichurri
   steep: "Mettez {le oregano+chilli-flakes+salt} dans un bocal, versez {le water} et laissez gonfler {time}."
@@ -45,4 +45,4 @@ it:
   title: Salsa chimichurri
   steep: "Mettete {il oregano+chilli-flakes+salt} in un vasetto, versate {il water} e lasciate reidratare {time}."
   mix: "Unite {il parsley+garlic+vinegar} e per ultimo {il oil}. Fate riposare almeno {time}; in frigorifero dura quattro giorni."
-  tips: "Tritate al coltello: frullata diventa amara."
+  tips: "Tritate tutto al coltello: se frullata, la salsa diventa amara."

@@ -17,31 +17,31 @@ en:
   tips: "Do not prick the skins, or the juices run out."
 es:
   title: Choripán
-  grill: "Asa {el sausage} a la parrilla o a la plancha {time} a fuego medio-bajo, girando seguido, hasta que el centro esté bien cocido y no quede rosado."
+  grill: "Asa {el sausage} a la parrilla o a la plancha {time} a fuego medio-bajo, dando vueltas a menudo, hasta que el centro esté bien cocido y no quede rosado."
   split: "Abre a lo largo, en mariposa, y dora {time} del lado del corte. Abre {el roll} y tuesta la miga al lado."
-  fill: "Arma los choripanes, baña con {el chimichurri} y sirve enseguida."
+  fill: "Arma los choripanes, báñalos con {el chimichurri} y sírvelos enseguida."
   tips: "No pinches la piel: se escapa el jugo."
 pt:
   title: Choripán
   grill: "Asse {o sausage} na grelha ou na chapa, em fogo moderado, por {time}, virando sempre, até cozinhar por completo, sem partes rosadas."
-  split: "Abra ao comprido e doure o lado do corte por {time}. Abra {o roll} e toste ao lado."
+  split: "Corte ao meio, ao comprido, e doure o lado do corte por {time}. Abra {o roll} e toste ao lado."
   fill: "Recheie, regue com {o chimichurri} e sirva na hora."
   tips: "Não fure a pele, para não ressecar."
 fr:
   title: Choripán
-  grill: "Faites griller {le sausage} {time} à feu modéré, en retournant souvent, jusqu'à cuisson à cœur, sans trace rosée."
-  split: "Fendez en portefeuille et saisissez {time} côté chair. Ouvrez {le roll} et faites griller la mie à côté."
+  grill: "Faites griller {le sausage} {time} à feu modéré, en retournant souvent les pièces, jusqu'à ce qu'elles soient cuites à cœur, sans trace rosée."
+  split: "Fendez-les en portefeuille et saisissez-les {time} côté chair. Ouvrez {le roll} et faites griller la mie à côté."
   fill: "Garnissez, arrosez avec {le chimichurri} et servez aussitôt."
   tips: "Ne piquez pas la peau : le jus s'échapperait."
 de:
   title: Choripán
   grill: "{Den sausage} bei mäßiger Hitze {time} grillen und oft wenden, bis alles durchgegart und innen nicht mehr rosa ist."
-  split: "Längs aufklappen und die Schnittfläche {time} bräunen. {Den roll} aufschneiden und daneben anrösten."
-  fill: "Füllen, mit {dem chimichurri} beträufeln und sofort essen."
+  split: "Jede Wurst längs aufklappen und die Schnittfläche {time} bräunen. {Den roll} aufschneiden und daneben anrösten."
+  fill: "Die Wurst hineinlegen, mit {dem chimichurri} beträufeln und sofort essen."
   tips: "Die Haut nicht einstechen, sonst läuft der Saft aus."
 it:
   title: Choripán
   grill: "Grigliate {il sausage} per {time} a calore moderato, girando spesso, finché l'interno è ben cotto e non più rosa."
-  split: "Aprite a libro e rosolate {time} dal lato del taglio. Tagliate {il roll} e tostate la mollica accanto."
+  split: "{sausage=Apritelo} a libro e {sausage=rosolatelo} per {time} dal lato del taglio. Tagliate {il roll} e tostate lì accanto il lato della mollica."
   fill: "Farcite, condite con {il chimichurri} e servite subito."
   tips: "Non bucate il budello, o i succhi escono."

@@ -19,7 +19,7 @@ en:
 es:
   title: "{Dulce-de-leche} casero"
   dissolve: "Calienta {el milk+sugar} en una olla alta y gruesa, removiendo para disolver. Justo antes del hervor agrega {el soda}; hará espuma."
-  reduce: "Cocina {time} a fuego bajo y sin tapar; remueve cada tanto al principio y sin parar cuando espese. Está listo cuando es marrón y una gota no corre en un plato frío."
+  reduce: "Cocina {time} a fuego bajo y sin tapar; remueve cada tanto al principio y sin parar cuando espese. Está listo cuando esté marrón y una gota no se deslice en un plato frío."
   cool: "Fuera del fuego,[ agrega {el vanilla} y] remueve hasta que se entibie. Refrigerado en un frasco limpio dura dos semanas."
   tips: "Retíralo cuando aún fluya: espesa mucho al enfriarse."
 pt:
@@ -28,21 +28,21 @@ pt:
   dissolve: "Aqueça {o milk+sugar} em panela alta e grossa, mexendo para dissolver. Pouco antes de ferver, junte {o soda}; vai espumar."
   reduce: "Cozinhe sem tampa em fogo baixo por {time}, mexendo de vez em quando e, ao engrossar, sem parar. Está pronto quando fica castanho e uma gota não escorre em um pires frio."
   cool: "Fora do fogo,[ junte {o vanilla} e] mexa até amornar. Dura duas semanas na geladeira, em pote limpo."
-  tips: "Desligue ainda fluido: engrossa muito ao esfriar."
+  tips: "Retire do fogo com o doce ainda fluido: engrossa muito ao esfriar."
 fr:
   title: Dulce de leche maison
   aka: [confiture de lait]
-  dissolve: "Chauffez {le milk+sugar} dans une haute casserole épaisse en remuant. Juste avant l'ébullition, ajoutez {le soda} : cela mousse."
+  dissolve: "Chauffez {le milk+sugar} dans une casserole haute à fond épais, en remuant. Juste avant l'ébullition, ajoutez {le soda} : cela mousse."
   reduce: "Laissez frémir {time} à découvert en remuant de temps en temps, puis sans cesse dès que cela épaissit. C'est prêt quand une goutte bien brune fige sur une soucoupe froide."
-  cool: "Hors du feu,[ ajoutez {le vanilla} et] remuez jusqu'à tiédissement. Gardez deux semaines au frais dans un bocal propre."
+  cool: "Hors du feu,[ ajoutez {le vanilla} et] remuez jusqu'à tiédissement. Il se garde deux semaines au frais dans un bocal propre."
   tips: "Arrêtez quand il coule encore : il épaissit beaucoup en refroidissant."
 de:
   title: Selbst gemachte Dulce de Leche
   aka: [Milchkaramell]
   dissolve: "{Den milk+sugar} in einem hohen, schweren Topf unter Rühren erhitzen. Kurz vor dem Kochen {den soda} zugeben; es schäumt auf."
   reduce: "Offen {time} köcheln lassen, anfangs gelegentlich, später ständig rühren, bis die Masse braun ist und ein Tropfen auf einem kalten Teller nicht verläuft."
-  cool: "Vom Herd nehmen[, {den vanilla} zugeben] und lauwarm rühren. Im sauberen Glas gekühlt zwei Wochen haltbar."
-  tips: "Noch fließend vom Herd nehmen, es dickt stark nach."
+  cool: "Vom Herd nehmen[, {den vanilla} zugeben] und lauwarm rühren. In einem sauberen Glas hält die Creme gekühlt zwei Wochen."
+  tips: "Die Creme vom Herd nehmen, solange sie noch fließt, denn sie dickt stark nach."
 it:
   title: Dulce de leche fatto in casa
   dissolve: "Scaldate {il milk+sugar} in una pentola alta e pesante, mescolando. Poco prima del bollore unite {il soda}: farà schiuma."

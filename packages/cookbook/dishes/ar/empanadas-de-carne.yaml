@@ -52,14 +52,14 @@ de:
   aka: [Empanadas mit Hackfleisch]
   fry: "{Den onion} {im fat} bei mittlerer Hitze {time} dünsten. {Den beef+paprika+cumin+salt} zugeben und {time2} braten, bis das Fleisch nicht mehr rosa, aber noch saftig ist."
   cool: "In einer Form ausbreiten und {time} kalt stellen.[ {Den egg} hacken und unterheben.][ {Den olive} zugeben.]"
-  fill: "Die Füllung auf {den discs} verteilen. Den Rand anfeuchten, zusammenklappen und in kleinen Falten verschließen."
+  fill: "Die Füllung auf {den discs} verteilen. Den Rand anfeuchten, den Teig zusammenklappen und mit kleinen Falten verschließen."
   bake: "Auf einem gefetteten Blech {time} goldbraun backen."
   tips: "Eine kalte Füllung weicht den Teig nicht auf."
 it:
   title: Empanadas argentine di carne
   aka: [empanadas di carne]
   fry: "Fate appassire {il onion} {nel fat} per {time} a fuoco medio. Unite {il beef+paprika+cumin+salt} e cuocete {time2}, finché la carne non è più rosa ma resta succosa."
-  cool: "Allargate in un piatto e tenete in frigorifero {time}.[ Tritate e incorporate {il egg}.][ Unite {il olive}.]"
+  cool: "Allargate il ripieno in un piatto e tenetelo in frigorifero per {time}.[ Tritate e incorporate {il egg}.][ Unite {il olive}.]"
   fill: "Distribuite il ripieno {sul discs}. Inumidite il bordo, piegate a metà e chiudete a cordoncino."
   bake: "Infornate su una teglia unta per {time}, fino a doratura."
   tips: "Il ripieno freddo non inzuppa la pasta."

@@ -20,14 +20,14 @@ en:
 es:
   title: Fugazzeta rellena
   aka: [fugazeta]
-  steep: "Cubre {el onion} con agua caliente y {el salt} {time}. Escurre, seca y mezcla con {el oregano} y la mitad {del oil}."
+  steep: "Deja {el onion} en agua caliente con {el salt} durante {time}. Escurre, seca y mezcla con {el oregano} y la mitad {del oil}."
   fill: "Engrasa con el aceite restante una pizzera de {pan 30}. Estira en ella dos tercios {del dough}, reparte {el mozzarella}, tapa con la masa restante bien fina y sella."
   bake: "Pincha la tapa, cubre con {el onion} y hornea {time} en la parte baja, hasta que la base esté crujiente y las puntas, tostadas. Espera {time2} antes de cortar."
 pt:
   title: Fugazzeta
   steep: "Cubra {o onion} com água quente e {o salt} por {time}. Escorra, seque e misture com {o oregano} e metade {do oil}."
   fill: "Unte com o resto {do oil} uma forma de {pan 30}. Estenda nela dois terços {do dough}, espalhe {o mozzarella}, cubra com a massa restante bem fina e feche."
-  bake: "Fure a tampa, cubra com {o onion} e asse na parte baixa do forno por {time}, até a base ficar crocante e as pontas tostarem. Espere {time2} para cortar."
+  bake: "Fure a massa de cima, cubra com {o onion} e asse na parte baixa do forno por {time}, até a base ficar crocante e as pontas tostarem. Espere {time2} para cortar."
 fr:
   title: Fugazzeta
   steep: "Couvrez {le onion} d'eau chaude avec {le salt} pendant {time}. Égouttez, séchez et mélangez avec {le oregano} et la moitié {du oil}."
@@ -37,9 +37,9 @@ de:
   title: Fugazzeta
   steep: "{Den onion} mit {dem salt} {time} in heißes Wasser legen. Abtropfen lassen, trocknen, mit {dem oregano} und der Hälfte {vom oil} mischen."
   fill: "Ein Blech ({pan 30}) mit dem übrigen Öl fetten. Zwei Drittel {vom dough} darauf ausziehen, mit {dem mozzarella} belegen und mit dem übrigen, dünn ausgerollten Teig verschließen."
-  bake: "Einstechen, mit {dem onion} bedecken und unten im Ofen {time} backen, bis der Boden knusprig ist und die Spitzen bräunen. {time2} ruhen lassen."
+  bake: "Einstechen, mit {dem onion} bedecken und unten im Ofen {time} backen, bis der Boden knusprig ist und die Zwiebelspitzen bräunen. {time2} ruhen lassen."
 it:
   title: Fugazzeta
   steep: "Coprite {il onion} di acqua calda con {il salt} per {time}. Scolate, asciugate e condite con {il oregano} e metà {del oil}."
-  fill: "Ungete con l'olio rimasto una teglia da {pan 30}. Stendetevi due terzi {del dough}, distribuite {il mozzarella}, coprite con il resto tirato sottile e sigillate."
-  bake: "Bucherellate, coprite con {il onion} e cuocete {time} nella parte bassa del forno, finché il fondo è croccante e le punte abbrustolite. Attendete {time2} prima di tagliare."
+  fill: "Ungete con l'olio rimasto una teglia da {pan 30}. Stendetevi due terzi {del dough}, distribuite {il mozzarella}, coprite con il resto dell'impasto tirato sottile e sigillate."
+  bake: "Bucherellate, coprite con {il onion} e cuocete {time} nella parte bassa del forno, finché il fondo è croccante e la superficie è abbrustolita. Attendete {time2} prima di tagliare."

@@ -48,10 +48,10 @@ de:
   fry: "{Den oil} in einem großen Topf erhitzen und {den bacon+chorizo+onion+bell+carrot} bei mittlerer Hitze {time} anbraten."
   simmer: "{Den paprika} einrühren, dann {den passata+lentil+bay-leaf+stock}. Halb zugedeckt {time} köcheln lassen."
   finish: "{Den potato+pumpkin} {time} mitkochen, bis alles weich und sämig ist. Mit {salt} abschmecken und {time2} ruhen lassen."
-  tips: "Er dickt über Nacht nach; beim Aufwärmen Wasser zugeben."
+  tips: "Der Eintopf dickt über Nacht nach; beim Aufwärmen Wasser zugeben."
 it:
   title: Stufato di lenticchie argentino
   fry: "Scaldate {il oil} in una pentola e rosolate {il bacon+chorizo+onion+bell+carrot} per {time} a fuoco medio."
   simmer: "Unite {il paprika}, poi {il passata+lentil+bay-leaf+stock}. Fate sobbollire {time} con il coperchio socchiuso."
   finish: "Aggiungete {il potato+pumpkin} e cuocete {time}, finché tutto è tenero e denso. Regolate di {salt} e fate riposare {time2}."
-  tips: "Di notte si addensa: allungatelo con acqua quando lo scaldate."
+  tips: "Riposando una notte si addensa: allungatelo con acqua quando lo scaldate."

@@ -32,7 +32,7 @@ es:
 pt:
   title: Humita en olla
   aka: [creme de milho argentino]
-  fry: "Refogue {o onion+bell} {no oil} por {time} e junte {o paprika}. Enquanto isso, bata {o corn} com {o milk} grosseiramente."
+  fry: "Refogue {o onion+bell} {no oil} por {time} e junte {o paprika}. Enquanto isso, triture grosseiramente {o corn} com {o milk}."
   simmer: "Acrescente esse purê com {o pumpkin+salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, até engrossar e perder o gosto de cru."
   finish: "Tire do fogo[, misture {o cheese}] e sirva em tigelas[ com {o basil}]."
   tips: "Com espigas frescas, rale os grãos e raspe bem o sabugo."
@@ -48,7 +48,7 @@ de:
   fry: "{Den onion+bell} {im oil} {time} dünsten und {den paprika} einrühren. Inzwischen {den corn} mit {dem milk} grob pürieren."
   simmer: "Das Püree sowie {den pumpkin+salt} zugeben. Bei milder Hitze unter häufigem Rühren {time} dick einkochen."
   finish: "Vom Herd nehmen[, {den cheese} unterheben] und in Schalen[ mit {dem basil}] servieren."
-  tips: "Frische Kolben reiben und den Saft gründlich abschaben."
+  tips: "Frische Kolben abreiben und den Saft gründlich herausschaben."
 it:
   title: Humita en olla
   fry: "Fate appassire {il onion+bell} {nel oil} per {time} e unite {il paprika}. Intanto frullate grossolanamente {il corn} con {il milk}."

@@ -28,7 +28,7 @@ es:
   title: Locro criollo
   aka: [locro patrio]
   steep: "Remoja {el corn+beans} {time} en abundante agua fría y escurre."
-  boil: "Pasa a una olla grande con {el water}, hierve {time} a fuego fuerte y espuma.[ Agrega {el pork+bacon}.] Cocina {time2} a fuego bajo."
+  boil: "Pasa a una olla grande con {el water}, hierve {time} a fuego fuerte y retira la espuma.[ Agrega {el pork+bacon}.] Cocina {time2} a fuego bajo."
   stew: "Suma {el pumpkin+chorizo} y cocina {time}, removiendo seguido, hasta que todo esté bien cocido y tierno y el guiso quede cremoso. Sazona con {el salt}."
   sauce: "Rehoga {el scallion} en {el oil} {time}, agrega {el paprika+chilli-flakes} fuera del fuego y sirve una cucharada sobre cada plato."
   tips: "Al final se pega con facilidad: raspa el fondo y agrega agua caliente si hace falta."
@@ -38,7 +38,7 @@ pt:
   boil: "Leve a uma panela grande com {o water}, ferva em fogo alto por {time} e retire a espuma.[ Junte {o pork+bacon}.] Cozinhe em fogo baixo por {time2}."
   stew: "Acrescente {o pumpkin+chorizo} e cozinhe por {time}, mexendo sempre, até tudo estar bem cozido e o caldo, cremoso. Tempere com {o salt}."
   sauce: "Refogue {o scallion} {no oil} por {time}, junte {o paprika+chilli-flakes} fora do fogo e regue cada prato."
-  tips: "No final gruda fácil: raspe o fundo e junte água quente se precisar."
+  tips: "No final, gruda com facilidade: raspe o fundo e junte água quente se precisar."
 fr:
   title: Locro argentin
   steep: "Faites tremper {le corn+beans} {time} dans beaucoup d'eau froide, puis égouttez."
@@ -51,14 +51,14 @@ de:
   steep: "{Den corn+beans} {time} in reichlich kaltem Wasser einweichen und abgießen."
   boil: "Mit {dem water} in einem großen Topf {time} sprudelnd kochen und abschäumen.[ {Den pork+bacon} zugeben.] {time2} köcheln lassen."
   stew: "{Den pumpkin+chorizo} zugeben und unter häufigem Rühren {time} köcheln, bis alles durchgegart und der Eintopf sämig ist. Mit {dem salt} würzen."
-  sauce: "{Den scallion} {im oil} {time} dünsten, abseits der Hitze {den paprika+chilli-flakes} einrühren und über jede Portion löffeln."
-  tips: "Gegen Ende setzt er leicht an: am Boden rühren und bei Bedarf heißes Wasser zugießen."
+  sauce: "{Den scallion} {im oil} {time} dünsten, abseits der Hitze {den paprika+chilli-flakes} einrühren und etwas davon auf jede Portion geben."
+  tips: "Gegen Ende setzt der Eintopf leicht an: am Boden rühren und bei Bedarf heißes Wasser zugießen."
 it:
   title: Locro argentino
   steep: "Lasciate {il corn+beans} in ammollo per {time} e scolate."
-  boil: "Mettete in una pentola capiente con {il water}, fate bollire {time} a fuoco vivo e schiumate.[ Unite {il pork+bacon}.] Fate sobbollire {time2}."
+  boil: "Mettete tutto in una pentola capiente con {il water}, fate bollire {time} a fuoco vivo e schiumate.[ Unite {il pork+bacon}.] Fate sobbollire {time2}."
   stew: "Aggiungete {il pumpkin+chorizo} e cuocete {time} mescolando spesso, finché tutto è ben cotto e cremoso. Condite con {il salt}."
-  sauce: "Fate appassire {il scallion} {nel oil} per {time}, unite {il paprika+chilli-flakes} fuori dal fuoco e versatene un cucchiaio su ogni piatto."
+  sauce: "Fate appassire {il scallion} {nel oil} per {time}, unite {il paprika+chilli-flakes} fuori dal fuoco e versate un cucchiaio di questa salsa su ogni piatto."
   tips: "Verso la fine si attacca: raschiate il fondo e allungate con acqua calda."
 variants:
   vegan:

@@ -21,22 +21,22 @@ en:
   tips: "Slice across the grain."
 es:
   title: "Matambre a la pizza"
-  simmer: "Pon {el beef} en una olla ancha con {el milk+salt} y añade agua hasta cubrir. Cocina {time} a fuego suave, hasta que el tenedor entre fácil."
+  simmer: "Pon {el beef} en una olla ancha con {el milk+salt} y añade agua hasta cubrir. Cocina {time} a fuego suave, hasta que el tenedor entre con facilidad."
   brown: "Escurre, seca y hornea {time} con la grasa hacia arriba."
-  top: "Gira la carne, unta con {el sauce} y cubre con {el cheese+oregano+olive}. Hornea {time}, hasta que burbujee."
+  top: "Da la vuelta a la carne, úntala con {el sauce} y cúbrela con {el cheese+oregano+olive}. Hornea {time}, hasta que burbujee."
   tips: "Pide al carnicero el corte fino que cubre el costillar, el matambre, y córtalo a contrafibra."
 pt:
   title: "Matambre a la pizza"
   aka: [matambre à pizzaiolo]
-  simmer: "Ponha {o beef} em uma panela larga com {o milk+salt} e junte água até cobrir. Cozinhe em fogo baixo por {time}, até o garfo entrar fácil."
+  simmer: "Ponha {o beef} em uma panela larga com {o milk+salt} e junte água até cobrir. Cozinhe em fogo baixo por {time}, até o garfo entrar com facilidade."
   brown: "Escorra, seque e asse por {time} com a gordura para cima."
   top: "Vire, espalhe {o sauce} e cubra com {o cheese+oregano+olive}. Asse por {time}, até borbulhar."
   tips: "Fatie contra as fibras."
 fr:
   title: "Matambre a la pizza"
   simmer: "Mettez {le beef} dans une large cocotte avec {le milk+salt}, puis versez de l'eau à hauteur. Laissez frémir {time}, jusqu'à ce que la viande soit tendre."
-  brown: "Égouttez, épongez et enfournez {time}, côté gras dessus."
-  top: "Retournez, étalez {le sauce} et ajoutez {le cheese+oregano+olive}. Faites gratiner {time}."
+  brown: "Égouttez la viande, épongez-la et enfournez-la {time}, côté gras dessus."
+  top: "Retournez-la, étalez {le sauce} et ajoutez {le cheese+oregano+olive}. Faites gratiner {time}."
   tips: "Tranchez en travers des fibres."
 de:
   title: "Matambre a la pizza"
@@ -47,6 +47,6 @@ de:
 it:
   title: "Matambre a la pizza"
   simmer: "Mettete {il beef} in una pentola larga con {il milk+salt}, poi aggiungete acqua a coprire. Fate sobbollire {time}, finché la carne è tenera."
-  brown: "Scolate, asciugate e infornate per {time} con il grasso in alto."
+  brown: "Scolatela, asciugatela e infornatela per {time} con il grasso verso l'alto."
   top: "Girate, spalmate {il sauce} e coprite con {cheese+oregano+olive}. Gratinate per {time}."
   tips: "Tagliate contro fibra."

@@ -29,7 +29,7 @@ es:
   marinate: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} y refrigera {time}."
   coat: "Pasa cada pieza por {el breadcrumbs}, apretando fuerte con la palma."
   fry: "Calienta {1 cm} de {oil} en una sartén a fuego medio-alto. Fríe las milanesas {time} por lado, hasta que estén doradas, y escúrrelas."
-  top: "Ponlas en una bandeja y cubre con {el sauce+ham+mozzarella+oregano}, en ese orden. Gratina {time}, hasta que burbujeen."
+  top: "Ponlas en una bandeja y cúbrelas con {el sauce+ham+mozzarella+oregano}, en ese orden. Gratina {time}, hasta que burbujeen."
   tips: "Para una milanesa clásica, sírvela recién frita, con {lemon.sg}."
 pt:
   title: Milanesa à napolitana
@@ -42,8 +42,8 @@ fr:
   title: Milanesa napolitana
   marinate: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et réfrigérez {time}."
   coat: "Passez chaque tranche dans {le breadcrumbs} en appuyant fort avec la paume."
-  fry: "Chauffez {1 cm} {de oil} dans une poêle à feu assez vif. Faites dorer {time} par face et égouttez."
-  top: "Posez sur une plaque et couvrez avec {le sauce+ham+mozzarella+oregano}, dans cet ordre. Gratinez {time}."
+  fry: "Chauffez {1 cm} {de oil} dans une poêle à feu assez vif. Faites dorer les tranches {time} par face et égouttez-les."
+  top: "Posez-les sur une plaque et couvrez-les avec {le sauce+ham+mozzarella+oregano}, dans cet ordre. Gratinez {time}."
   tips: "Pour une milanesa nature, servez dès la sortie de la poêle, avec {du lemon.sg}."
 de:
   title: Milanesa napolitana
@@ -56,6 +56,6 @@ it:
   title: Milanesa napolitana
   marinate: "Sbattete {il egg} con {il garlic+parsley+salt}. Immergetevi {il beef} e tenete in frigorifero {time}."
   coat: "Passate ogni fetta {nel breadcrumbs}, premendo forte con il palmo."
-  fry: "Scaldate {1 cm} di {oil} in padella a fuoco medio-alto. Dorate {time} per lato e scolate."
-  top: "Disponete su una teglia e coprite con {il sauce+ham+mozzarella+oregano}, in quest'ordine. Gratinate {time}."
+  fry: "Scaldate {1 cm} di {oil} in padella a fuoco medio-alto. Dorate le fette {time} per lato e scolatele."
+  top: "Disponetele su una teglia e copritele con {il sauce+ham+mozzarella+oregano}, in quest'ordine. Gratinate {time}."
   tips: "Per la milanesa semplice, servitela appena fritta con {lemon.sg}."

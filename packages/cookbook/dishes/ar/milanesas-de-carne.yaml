@@ -24,7 +24,7 @@ es:
   title: "Milanesas de carne"
   dip: "Bate {el egg} con {el garlic+parsley+salt}. Sumerge {el beef} y deja reposar {time}."
   coat: "Pasa cada pieza por {el crumbs}, apretando bien con la palma."
-  fry: "Calienta {el oil} en dos sartenes a fuego medio-alto y fríe {time}, con una sola vuelta, hasta dorar bien. Escurre sobre papel."
+  fry: "Calienta {el oil} en dos sartenes a fuego medio-alto y fríe las milanesas {time}, dándoles la vuelta una sola vez, hasta que se doren bien. Escúrrelas sobre papel."
   tips: "Haz unos cortes en los bordes para que no se arqueen."
   serve: "Con {lemon.sg} y {mashed-potato}."
 pt:
@@ -33,13 +33,13 @@ pt:
   dip: "Bata {o egg} com {o garlic+parsley+salt}. Mergulhe {o beef} e deixe por {time}."
   coat: "Passe cada peça {no crumbs}, apertando bem com a palma da mão."
   fry: "Aqueça {o oil} em duas frigideiras em fogo médio-alto e frite por {time}, virando uma vez, até dourar bem. Escorra em papel."
-  tips: "Dê piques nas bordas para não encurvarem."
+  tips: "Faça pequenos cortes nas bordas, para não encurvarem."
   serve: "Com {lemon.sg} e {mashed-potato}."
 fr:
   title: "Milanesas argentines"
   dip: "Battez {le egg} avec {le garlic+parsley+salt}. Plongez-y {le beef} et laissez reposer {time}."
   coat: "Passez chaque tranche dans {le crumbs} en appuyant fort avec la paume."
-  fry: "Chauffez {le oil} dans deux poêles à feu assez vif et faites bien dorer {time} en retournant une fois. Égouttez sur du papier."
+  fry: "Chauffez {le oil} dans deux poêles à feu assez vif et faites bien dorer les tranches {time} en les retournant une fois. Égouttez sur du papier."
   tips: "Entaillez les bords pour qu'ils ne se recourbent pas."
   serve: "Avec {du lemon.sg} et {du mashed-potato}."
 de:
@@ -47,13 +47,13 @@ de:
   dip: "{Den egg} mit {garlic+parsley+salt} verquirlen. {Den beef} darin {time} ziehen lassen."
   coat: "Jede Scheibe in {dem crumbs} wenden und die Panade fest andrücken."
   fry: "{Den oil} in zwei Pfannen kräftig erhitzen und das Fleisch {time} goldbraun ausbacken, einmal wenden. Auf Küchenpapier abtropfen lassen."
-  tips: "Die Ränder einschneiden, damit sie sich nicht wölben."
+  tips: "Die Ränder einschneiden, damit sich die Scheiben nicht wölben."
   serve: "Mit {lemon.sg} und {mashed-potato}."
 it:
   title: "Milanesas argentine"
   dip: "Sbattete {il egg} con {garlic+parsley+salt}. Immergetevi {il beef} per {time}."
   coat: "Passate ogni fetta {nel crumbs}, premendo bene con il palmo."
-  fry: "Scaldate {il oil} in due padelle a fuoco medio-alto e friggete {time}, girando una volta, fino a doratura. Scolate su carta."
+  fry: "Scaldate {il oil} in due padelle a fuoco medio-alto e friggete le fette per {time}, girandole una volta, fino a doratura. Scolate su carta."
   tips: "Incidete i bordi perché non si arriccino."
   serve: "Con {lemon.sg} e {mashed-potato}."
 variants:
@@ -71,9 +71,9 @@ variants:
       tips: "Keep the slices thin, so that they soften in time."
     es:
       title: "Milanesas de berenjena"
-      sweat: "Espolvorea {el eggplant} con {el salt}, deja {time} y seca."
+      sweat: "Espolvorea {el eggplant} con {el salt}, deja reposar {time} y seca las rodajas."
       dip: "Bate {el egg} con {el garlic+parsley}. Moja cada rodaja y pásala por {el crumbs}, apretando."
-      sizzle: "Fríe en {el oil} {time} a fuego medio, con una vuelta, hasta que estén doradas y tiernas."
+      sizzle: "Fríelas en {el oil} {time} a fuego medio, dándoles la vuelta una vez, hasta que estén doradas y tiernas."
       tips: "Corta las rodajas finas para que se ablanden a tiempo."
     pt:
       title: "Milanesas argentinas de {eggplant.sg}"
@@ -85,7 +85,7 @@ variants:
       title: "Milanesas d'aubergine"
       sweat: "Faites dégorger {le eggplant} {time} avec {le salt}, puis épongez."
       dip: "Battez {le egg} avec {le garlic+parsley}. Trempez-y chaque tranche et pressez-la dans {le crumbs}."
-      sizzle: "Faites dorer {time} dans {le oil} à feu moyen, en retournant une fois, jusqu'à ce que le cœur soit fondant."
+      sizzle: "Faites-les dorer {time} dans {le oil} à feu moyen, en les retournant une fois, jusqu'à ce que le cœur soit fondant."
       tips: "Taillez des tranches fines pour qu'elles cuisent à temps."
     de:
       title: "Milanesas aus {eggplant.pl}"
@@ -95,7 +95,7 @@ variants:
       tips: "Dünn schneiden, damit die Scheiben rechtzeitig weich werden."
     it:
       title: "Milanesas di melanzane"
-      sweat: "Cospargete {il eggplant} con {il salt}, lasciate {time} e asciugate."
+      sweat: "Cospargete {il eggplant} con {il salt}, lasciate spurgare per {time} e asciugate."
       dip: "Sbattete {il egg} con {il garlic+parsley}. Immergete ogni fetta e premetela {nel crumbs}."
       sizzle: "Friggete {nel oil} per {time} a fuoco medio, girando una volta, finché sono dorate e tenere."
       tips: "Tagliate fette sottili, perché cuociano in tempo."

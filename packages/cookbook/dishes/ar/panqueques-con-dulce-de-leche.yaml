@@ -23,26 +23,26 @@ es:
   aka: [panqueques celestinos]
   batter: "Bate {el egg+flour+salt}, agregando {el milk} de a poco y, al final, la mitad {del butter}. Deja reposar {time}."
   cook: "Engrasa con el resto una sartén de {pan 22} a fuego medio. Extiende un cucharón pequeño de mezcla y cocina {time} por lado, hasta que tenga manchas doradas. Repite."
-  roll: "Úntalos tibios con {el dulce} y enróllalos."
+  roll: "Unta los panqueques tibios con {el dulce} y enróllalos."
   tips: "En los restaurantes se espolvorean con {sugar} y se queman con soplete."
 pt:
   title: Panquecas de doce de leite
   batter: "Bata {o egg+flour+salt}, juntando {o milk} aos poucos e, por fim, metade {do butter}. Deixe descansar por {time}."
   cook: "Unte com o restante uma frigideira de {pan 22} em fogo médio. Espalhe uma concha pequena de massa e doure por {time} de cada lado. Repita."
-  roll: "Recheie ainda mornas com {o dulce} e enrole."
+  roll: "Recheie as panquecas ainda mornas com {o dulce} e enrole."
   tips: "Nos restaurantes, polvilha-se {sugar} e queima-se com maçarico."
 fr:
   title: "Crêpes {au dulce-de-leche}"
   aka: [crêpes argentines]
   batter: "Fouettez {le egg+flour+salt} en versant {le milk} peu à peu, puis la moitié {du butter}. Laissez reposer {time}."
   cook: "Graissez avec le reste une poêle de {pan 22} sur feu moyen. Étalez une petite louche de pâte et dorez {time} par face. Recommencez."
-  roll: "Tartinez-les encore tièdes avec {le dulce} et roulez-les."
+  roll: "Tartinez les crêpes encore tièdes avec {le dulce} et roulez-les."
   tips: "Au restaurant, on les saupoudre {de sugar} avant de les passer au chalumeau."
 de:
   title: Panqueques mit Dulce de Leche
   aka: [argentinische Pfannkuchen]
-  batter: "{Den egg+flour+salt} verrühren, nach und nach {den milk} zugießen, dann {den butter} zur Hälfte. {time} ruhen lassen."
-  cook: "Eine Pfanne ({pan 22}) mit dem Rest fetten. Je eine kleine Kelle Teig darin verteilen und bei mittlerer Hitze pro Seite {time} backen."
+  batter: "{Den egg+flour+salt} verrühren, nach und nach {den milk} zugießen, dann {den butter} zur Hälfte unterrühren. {time} ruhen lassen."
+  cook: "Eine Pfanne ({pan 22}) mit der übrigen Butter fetten. Je eine kleine Kelle Teig darin verteilen und bei mittlerer Hitze pro Seite {time} backen."
   roll: "Noch warm mit {dem dulce} bestreichen und aufrollen."
   tips: "Im Restaurant werden sie mit {sugar} bestreut und abgeflämmt."
 it:

@@ -25,15 +25,15 @@ es:
   title: Pastafrola
   aka: [pasta frola de membrillo]
   dough: "Bate {el butter+sugar+zest} y agrega {el egg}. Suma {el flour+baking-powder} y une sin amasar."
-  fill: "Aplasta {el quince} con {el water} hasta poder untar. Forra un molde engrasado de {pan 26} con dos tercios de la masa y rellena."
+  fill: "Aplasta {el quince} con {el water} hasta obtener una pasta untable. Forra un molde engrasado de {pan 26} con dos tercios de la masa y rellena."
   bake: "Haz tiras finas con el resto y arma un enrejado. Hornea {time}, hasta que esté apenas dorada.[ Decora el borde con {el coconut}.]"
   tips: "Si las tiras se rompen, enfría de nuevo la masa y córtalas sobre papel de horno."
 pt:
   title: Pastafrola
-  dough: "Bata {o butter+sugar+zest} e junte {o egg}. Acrescente {o flour+baking-powder} e una sem sovar."
+  dough: "Bata {o butter+sugar+zest} e junte {o egg}. Acrescente {o flour+baking-powder} e misture sem sovar."
   fill: "Amasse {o quince} com {o water} até dar para espalhar. Forre uma forma untada de {pan 26} com dois terços da massa e recheie."
   bake: "Faça tiras finas com o resto e monte uma grade. Asse por {time}, até dourar de leve.[ Polvilhe a borda com {o coconut}.]"
-  tips: "Se as tiras quebrarem, gele a massa de novo."
+  tips: "Se as tiras quebrarem, leve a massa de novo à geladeira."
 fr:
   title: Pastafrola
   dough: "Crémez {le butter+sugar+zest} et ajoutez {le egg}. Incorporez {le flour+baking-powder} sans pétrir."
@@ -45,7 +45,7 @@ de:
   aka: [argentinischer Quittenkuchen]
   dough: "{Den butter+sugar+zest} cremig schlagen, {den egg} einrühren. {Den flour+baking-powder} nur kurz unterarbeiten."
   fill: "{Den quince} mit {dem water} streichfähig zerdrücken. Eine gefettete Form ({pan 26}) mit zwei Dritteln des Teigs auslegen und füllen."
-  bake: "Den Rest in Streifen als Gitter auflegen. {time} hellgolden backen.[ Den Rand mit {dem coconut} bestreuen.]"
+  bake: "Den übrigen Teig in Streifen schneiden und als Gitter auflegen. {time} goldgelb backen.[ Den Rand mit {dem coconut} bestreuen.]"
   tips: "Brechen die Streifen, den Teig noch einmal kühlen."
 it:
   title: Pastafrola argentina

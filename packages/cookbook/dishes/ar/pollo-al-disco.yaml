@@ -27,20 +27,20 @@ en:
 en-US: { title: "Pollo al disco (Argentine plow-disc chicken)" }
 es:
   title: "Pollo al disco"
-  brown: "Dora bien {el chicken} en {el oil} a fuego fuerte, en un disco de arado o en tu cazuela más ancha. Aparta hacia el borde."
+  brown: "Dora bien {el chicken} en {el oil} a fuego fuerte, en un disco de arado o en tu cazuela más ancha. Aparta la carne hacia el borde."
   fry: "Rehoga en el centro {el onion+red-pepper+carrot+garlic} {time}. Vierte {el wine} y deja que hierva."
   simmer: "Añade {el tomato+potato+paprika+salt} con un vaso de agua. Tapa y cocina {time} a fuego suave, hasta que la carne esté bien cocida[, con {el pea} al final]."
-  tips: "Sirve directo del disco, con {bread} para la salsa."
+  tips: "Sirve directamente del disco, con {bread} para la salsa."
 pt:
   title: "Frango no disco argentino"
   aka: [frango no disco de arado]
   brown: "Doure bem {o chicken} {no oil} em fogo alto, em um disco de arado ou na panela mais larga. Afaste para a borda."
   fry: "Refogue no centro {o onion+red-pepper+carrot+garlic} por {time}. Regue com {o wine} e deixe ferver."
-  simmer: "Junte {o tomato+potato+paprika+salt} com um copo de água. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, pondo {o pea} no fim]."
+  simmer: "Junte {o tomato+potato+paprika+salt} com um copo de água. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, juntando {o pea} no fim]."
   tips: "Sirva no próprio disco, com {bread} para o molho."
 fr:
   title: "Pollo al disco"
-  brown: "Faites bien dorer {le chicken} dans {le oil} à feu vif, dans votre plus large sauteuse. Poussez vers le bord."
+  brown: "Faites bien dorer {le chicken} dans {le oil} à feu vif, dans votre plus large sauteuse. Poussez les morceaux vers le bord."
   fry: "Faites revenir au centre {le onion+red-pepper+carrot+garlic} {time}. Versez {le wine} et portez à ébullition."
   simmer: "Ajoutez {le tomato+potato+paprika+salt} avec un verre d'eau. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur[, avec {le pea} vers la fin]."
   tips: "Servez dans la sauteuse, avec {du bread} pour la sauce."
@@ -52,7 +52,7 @@ de:
   tips: "Aus der Pfanne servieren, mit {bread} für die Sauce."
 it:
   title: "Pollo al disco"
-  brown: "Rosolate bene {il chicken} {nel oil} a fuoco vivo, nel tegame più largo che avete. Spostate verso il bordo."
+  brown: "Rosolate bene {il chicken} {nel oil} a fuoco vivo, nel tegame più largo che avete. Spostate la carne verso il bordo."
   fry: "Soffriggete al centro {il onion+red-pepper+carrot+garlic} per {time}. Sfumate con {il wine}."
   simmer: "Unite {il tomato+potato+paprika+salt} con un bicchiere d'acqua. Coprite e stufate {time}, finché la carne è ben cotta[, aggiungendo {il pea} verso la fine]."
   tips: "Servite nel tegame, con {bread} per il sugo."

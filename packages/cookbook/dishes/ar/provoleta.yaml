@@ -20,7 +20,7 @@ en:
 es:
   title: Provoleta
   dust: "Seca {el provolone} y espolvorea ambas caras con {el flour}. Calienta muy bien una sartén de hierro."
-  sear: "Dora {time} sin mover, hasta que se forme costra. Da vuelta, condimenta con {el oregano+chilli-flakes+oil} y cocina {time2}, hasta que el centro esté blando."
+  sear: "Dora {time} sin mover, hasta que se forme costra. Dale la vuelta, condimenta con {el oregano+chilli-flakes+oil} y cocina {time2}, hasta que el centro esté blando."
   tips: "Las rodajas de {2 cm}, oreadas una noche en la nevera, no se desarman."
   serve: "En la misma sartén, con {bread}."
 pt:
@@ -38,12 +38,12 @@ fr:
 de:
   title: Provoleta
   dust: "{Den provolone} trocken tupfen und beidseitig mit {dem flour} bestäuben. Eine Eisenpfanne stark erhitzen."
-  sear: "{time} unbewegt braten, bis sich eine Kruste bildet. Wenden, mit {dem oregano+chilli-flakes+oil} würzen und in {time2} innen weich werden lassen."
+  sear: "Den Käse {time} braten, ohne ihn zu bewegen, bis sich eine Kruste bildet. Wenden, mit {dem oregano+chilli-flakes+oil} würzen und in {time2} innen weich werden lassen."
   tips: "Scheiben von {2 cm}, über Nacht offen gekühlt, halten die Form am besten."
   serve: "Direkt aus der Pfanne, mit {bread}."
 it:
   title: Provoleta
   dust: "Asciugate {il provolone} e spolverate i due lati con {il flour}. Scaldate molto bene una padella di ghisa."
   sear: "Rosolate {time} senza toccare, finché si forma la crosta. Girate, condite con {il oregano+chilli-flakes+oil} e cuocete {time2}, finché il cuore è morbido."
-  tips: "Fette di {2 cm}, lasciate scoperte una notte in frigorifero, tengono meglio la forma."
-  serve: "Nella padella stessa, con {bread}."
+  tips: "Le fette di {2 cm}, lasciate scoperte una notte in frigorifero, tengono meglio la forma."
+  serve: "Direttamente nella padella, con {bread}."

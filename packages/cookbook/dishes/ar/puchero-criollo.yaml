@@ -24,7 +24,7 @@ en:
   serve: "With {mustard} and a thread of oil."
 es:
   title: "Puchero criollo"
-  simmer: "Hierve {el water+salt}, añade {el beef} y espuma. Agrega {el onion+leek} y cocina {time} a fuego suave, a medio tapar."
+  simmer: "Hierve {el water+salt}, añade {el beef} y retira la espuma. Agrega {el onion+leek} y cocina {time} a fuego suave, a medio tapar."
   veg: "Añade {el carrot+corn+potato} y cocina {time}; suma {el sweet+pumpkin} y cocina {time2} más, hasta que todo esté tierno. Pasa a una fuente."
   tips: "Cuela el líquido y cuece en él, como primer plato, {soup-pasta}."
   serve: "Con {mustard} y un hilo de aceite."
@@ -37,7 +37,7 @@ pt:
 fr:
   title: "Puchero (pot-au-feu argentin)"
   simmer: "Portez {le water+salt} à ébullition, plongez-y {le beef} et écumez. Ajoutez {le onion+leek} et laissez frémir {time} à demi couvert."
-  veg: "Ajoutez {le carrot+corn+potato} pour {time}, puis {le sweet+pumpkin} pour {time2} de plus, jusqu'à ce que tout soit tendre. Dressez sur un plat."
+  veg: "Ajoutez {le carrot+corn+potato} et laissez cuire {time}, puis ajoutez {le sweet+pumpkin} et poursuivez {time2}, jusqu'à ce que tout soit tendre. Dressez sur un plat."
   tips: "Filtrez le liquide et cuisez-y {du soup-pasta} pour l'entrée."
   serve: "Avec {du mustard} et un filet d'huile."
 de:
@@ -48,7 +48,7 @@ de:
   serve: "Mit {mustard} und etwas Öl."
 it:
   title: "Puchero (bollito argentino)"
-  simmer: "Portate a bollore {il water+salt}, immergete {il beef} e schiumate. Unite {il onion+leek} e fate sobbollire semicoperto per {time}."
-  veg: "Aggiungete {il carrot+corn+potato} per {time}, poi {il sweet+pumpkin} per altri {time2}, finché tutto è tenero. Disponete su un vassoio."
+  simmer: "Portate a bollore {il water+salt}, immergete {il beef} e schiumate. Unite {il onion+leek} e fate sobbollire con il coperchio socchiuso per {time}."
+  veg: "Aggiungete {il carrot+corn+potato} e cuocete per {time}, poi unite {il sweet+pumpkin} e proseguite per altri {time2}, finché tutto è tenero. Disponete su un vassoio."
   tips: "Filtrate il liquido e cuocetevi {il soup-pasta} come primo."
   serve: "Con {mustard} e un filo d'olio."

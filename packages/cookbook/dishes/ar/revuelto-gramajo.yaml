@@ -20,10 +20,10 @@ en:
   tips: "Serve at once, while there is still some crunch."
 es:
   title: "Revuelto Gramajo"
-  fry: "Enjuaga y seca {el potato}. Fríe en {el oil} {time} a fuego fuerte, hasta que {potato=cruja/crujan}, y escurre."
+  fry: "Enjuaga y seca {el potato}. Fríe en {el oil} {time} a fuego fuerte, hasta que {potato=esté crujiente}, y escurre."
   soften: "Deja una cucharada de aceite en la sartén y saltea {el onion+ham+pea} {time} a fuego medio."
   set: "Añade {el egg} y remueve {time}, hasta que apenas cuaje todo. Incorpora {el potato} y sazona con {salt}."
-  tips: "Sírvelo enseguida, antes de que pierda el crujiente."
+  tips: "Sírvelo enseguida, antes de que deje de estar crujiente."
 pt:
   title: "Revuelto Gramajo"
   fry: "Lave e seque {o potato}. Frite {no oil} em fogo alto por {time}, até dourar bem, e escorra."
@@ -34,7 +34,7 @@ fr:
   title: "Revuelto Gramajo"
   fry: "Rincez et séchez {le potato}. Faites frire {time} dans {le oil} à feu vif, puis égouttez."
   soften: "Gardez une cuillerée d'huile dans la poêle et faites revenir {le onion+ham+pea} {time} à feu moyen."
-  set: "Versez {le egg} et remuez {time}, juste pour faire prendre. Incorporez {le potato} et assaisonnez {de salt}."
+  set: "Versez {le egg} et remuez {time}, juste le temps que cela prenne. Incorporez {le potato} et assaisonnez {de salt}."
   tips: "Servez aussitôt, tant que c'est croustillant."
 de:
   title: "Revuelto Gramajo"
@@ -44,7 +44,7 @@ de:
   tips: "Sofort servieren, solange alles knusprig ist."
 it:
   title: "Revuelto Gramajo"
-  fry: "Sciacquate e asciugate {il potato}. Friggete {nel oil} per {time} a fuoco vivo, fino a doratura, e scolate."
+  fry: "Sciacquate e asciugate {il potato}. {potato=Friggetelo} {nel oil} per {time} a fuoco vivo, fino a doratura, e scolate."
   soften: "Lasciate un cucchiaio d'olio in padella e rosolate {il onion+ham+pea} per {time} a fuoco medio."
   set: "Versate {il egg} e mescolate {time}, finché tutto si rapprende appena. Unite {il potato} e regolate di {salt}."
   tips: "Servite subito, finché è croccante."

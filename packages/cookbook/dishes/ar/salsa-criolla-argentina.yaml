@@ -21,7 +21,7 @@ en:
 es:
   title: Salsa criolla argentina
   aka: [criolla para asado]
-  steep: "Mezcla {el onion} con {el salt+vinegar} y deja {time} para suavizar su sabor."
+  steep: "Mezcla {el onion} con {el salt+vinegar} y deja reposar {time} para suavizar su sabor."
   mix: "Agrega {el red+green+tomato+oregano+oil} y deja reposar al menos {time}."
   serve: "Con todo lo que salga de la parrilla."
 pt:
@@ -32,7 +32,7 @@ pt:
   serve: "Com tudo o que sair da churrasqueira."
 fr:
   title: Salsa criolla argentine
-  steep: "Mélangez {le onion} avec {le salt+vinegar} et laissez adoucir {time}."
+  steep: "Mélangez {le onion} avec {le salt+vinegar} et laissez macérer {time}."
   mix: "Ajoutez {le red+green+tomato+oregano+oil} et laissez reposer au moins {time}."
   serve: "Avec toutes les grillades."
 de:

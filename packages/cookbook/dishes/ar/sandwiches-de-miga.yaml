@@ -19,25 +19,25 @@ en:
 es:
   title: "Sándwiches de miga"
   spread: "Quita la corteza {al bread} y afina cada rebanada con el rodillo. Unta hasta los bordes con {el mayo+butter}."
-  stack: "Arma de a tres capas, con {el ham} en un piso y {el cheese} en el otro. Presiona, empareja y corta por la mitad."
+  stack: "Monta sándwiches de tres rebanadas, con {el ham} en un piso y {el cheese} en el otro. Presiona, empareja y corta por la mitad."
   tips: "Guárdalos en frío bajo un paño apenas húmedo."
 pt:
   title: "Sanduíches de miga"
   spread: "Tire a casca {do bread} e afine cada fatia com o rolo. Passe {o mayo+butter} até as bordas."
-  stack: "Monte em três camadas, com {o ham} em um andar e {o cheese} no outro. Aperte, apare e corte ao meio."
+  stack: "Monte em três camadas, com {o ham} entre as duas primeiras e {o cheese} sob a última. Aperte, apare e corte ao meio."
   tips: "Guarde no frio sob um pano levemente úmido."
 fr:
   title: "Sandwichs de miga"
   spread: "Écroûtez {le bread} et affinez chaque tranche au rouleau. Tartinez jusqu'aux bords avec {le mayo+butter}."
-  stack: "Empilez par trois, avec {le ham} à un étage et {le cheese} à l'autre. Pressez, égalisez et coupez en deux."
+  stack: "Empilez les tranches par trois, avec {le ham} à un étage et {le cheese} à l'autre. Pressez, égalisez et coupez en deux."
   tips: "Gardez-les au frais sous un linge à peine humide."
 de:
   title: "Sándwiches de miga"
   spread: "{Den bread} entrinden und jede Scheibe mit dem Nudelholz flach rollen. Bis zum Rand mit {mayo+butter} bestreichen."
-  stack: "Je drei Scheiben stapeln, eine Lage mit {dem ham}, die andere mit {dem cheese} belegen. Andrücken, begradigen und halbieren."
+  stack: "Je drei Scheiben stapeln, eine Lage mit {dem ham}, die andere mit {dem cheese} belegen. Andrücken, die Ränder gerade schneiden und die Sandwiches halbieren."
   tips: "Unter einem leicht feuchten Tuch kühl halten."
 it:
   title: "Sándwiches de miga (tramezzini argentini)"
-  spread: "Togliete la crosta {al bread} e assottigliate le fette con il matterello. Spalmate fino ai bordi con {il mayo+butter}."
-  stack: "Impilate a tre a tre, con {il ham} in uno strato e {il cheese} nell'altro. Premete, rifilate e tagliate a metà."
+  spread: "Togliete la crosta {al bread} e assottigliate le fette con il matterello. Spalmatele fino ai bordi con {il mayo+butter}."
+  stack: "Impilatele a tre a tre, con {il ham} in uno strato e {il cheese} nell'altro. Premete, rifilate e tagliate a metà."
   tips: "Teneteli in frigo sotto un telo appena umido."

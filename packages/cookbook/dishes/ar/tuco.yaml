@@ -33,7 +33,7 @@ pt:
   title: "Tuco (molho de tomate argentino)"
   fry: "Aqueça {o oil} em uma panela grossa[ e doure {o beef}]. Junte {o onion+red-pepper+carrot} e refogue por {time} em fogo médio."
   simmer: "[Regue com {o wine} e deixe evaporar. ]Acrescente {o tomato+oregano+bay+salt} com um copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até encorpar[ e {o beef} {beef=desmanchar/desmancharem}]."
-  tips: "Pingue água quente se começar a pegar."
+  tips: "Junte um pouco de água quente se começar a pegar."
   serve: "Sobre {gnocchi} ou {tagliatelle}."
 fr:
   title: "Tuco (sauce tomate argentine)"
@@ -50,7 +50,7 @@ de:
 it:
   title: "Tuco (sugo argentino)"
   fry: "Scaldate {il oil} in una casseruola[ e rosolate {il beef}]. Unite {il onion+red-pepper+carrot} e fate appassire {time} a fuoco medio."
-  simmer: "[Sfumate con {il wine}. ]Aggiungete {il tomato+oregano+bay+salt} con un bicchiere d'acqua. Fate sobbollire {time} semicoperto, finché il sugo è denso[ e {il beef} si {beef=sfalda/sfaldano}]."
+  simmer: "[Sfumate con {il wine}. ]Aggiungete {il tomato+oregano+bay+salt} con un bicchiere d'acqua. Fate sobbollire {time} con il coperchio socchiuso, finché il sugo è denso[ e {il beef} si {beef=sfalda/sfaldano}]."
   tips: "Aggiungete acqua calda se tende ad attaccare."
   serve: "Su {gnocchi} o {tagliatelle}."
 variants:

@@ -26,7 +26,7 @@ pt:
   title: "{Squash} à moda argentina"
   soften: "Refogue {o onion+pepper+garlic} {no oil} por {time} em fogo médio, em uma frigideira larga."
   fry: "Aumente o fogo, junte {o squash} e salteie por {time}, até amaciar e o líquido secar. Tempere com {o oregano+salt}."
-  tips: "Salgue só no fim, para não juntar água."
+  tips: "Salgue só no fim, para não soltar água."
 pt-PT: { title: Curgetes salteadas à argentina }
 fr:
   title: Courgettes sautées à l'argentine

@@ -29,7 +29,7 @@ es:
   title: Strudel de manzana
   knead: "Amasa {el flour+water+oil+salt} {time}, hasta obtener una masa sedosa. Deja reposar {time2} bajo un bol tibio."
   filling: "Dora {el crumbs} en la mitad {del butter}. Mezcla {el apple} con {el sugar+cinnamon+raisin}."
-  stretch: "Extiende la masa sobre un paño enharinado y estírala con el dorso de las manos hasta que transparente. Recorta los bordes gruesos."
+  stretch: "Extiende la masa sobre un paño enharinado y estírala con el dorso de las manos hasta que se transparente. Recorta los bordes gruesos."
   roll: "Pinta con parte {del butter} y pon en un extremo {el crumbs} y, encima, el relleno. Dobla los lados y enrolla levantando el paño."
   bake: "Pasa a una bandeja con papel, con el cierre abajo, pinta con el resto {del butter} y hornea {time}, hasta que se dore."
   serve: "Tibio, con {icing-sugar}."
@@ -37,7 +37,7 @@ pt:
   title: Strudel de maçã
   knead: "Sove {o flour+water+oil+salt} por {time}, até a massa ficar sedosa. Deixe descansar por {time2} sob uma tigela morna."
   filling: "Doure {o crumbs} em metade {do butter}. Misture {o apple} com {o sugar+cinnamon+raisin}."
-  stretch: "Abra a massa sobre um pano enfarinhado e estique com as costas das mãos até ficar transparente. Apare as bordas grossas."
+  stretch: "Estenda a massa sobre um pano enfarinhado e estique com as costas das mãos até ficar transparente. Apare as bordas grossas."
   roll: "Pincele com parte {do butter} e ponha em uma ponta {o crumbs} e, por cima, o recheio. Dobre as laterais e enrole levantando o pano."
   bake: "Passe para uma assadeira forrada, com a emenda para baixo, pincele com o resto {do butter} e asse por {time}, até dourar."
   serve: "Morno, com {icing-sugar}."
@@ -47,7 +47,7 @@ fr:
   filling: "Faites dorer {le crumbs} dans la moitié {du butter}. Mélangez {le apple} avec {le sugar+cinnamon+raisin}."
   stretch: "Abaissez la pâte sur un torchon fariné, puis étirez-la sur le dos des mains jusqu'à voir au travers. Coupez les bords épais."
   roll: "Badigeonnez d'un peu {de butter} et disposez à un bout {le crumbs}, puis la garniture. Rabattez les côtés et roulez en soulevant le torchon."
-  bake: "Posez sur une plaque chemisée, soudure dessous, badigeonnez du reste {de butter} et faites dorer {time} au four."
+  bake: "Posez le strudel sur une plaque chemisée, soudure dessous, badigeonnez-le du reste {de butter} et faites dorer {time} au four."
   serve: "Tiède, saupoudré {de icing-sugar}."
 de:
   title: Wiener Apfelstrudel

@@ -24,23 +24,23 @@ en:
 es:
   title: Pollo frito vienés
   aka: [pollo empanado vienés]
-  season: "Haz cortes hasta el hueso en las partes gruesas {del chicken}, frota con {el salt} y deja reposar {time}."
+  season: "Haz cortes hasta el hueso en las partes gruesas {del chicken}, frota la carne con {el salt} y deja reposar {time}."
   coat: "Pasa cada pieza por {el flour}, luego por {el egg} y al final por {el crumbs}."
-  fry: "Fríe en dos tandas de {time}, girando una vez, hasta que la carne esté dorada y bien hecha, sin partes rosadas. Escurre en una rejilla.[ Sirve con {el lemon}.]"
+  fry: "Fríe las piezas en dos tandas de {time}, dándoles la vuelta una vez, hasta que la carne esté dorada y bien hecha, sin partes rosadas. Escurre en una rejilla.[ Sirve con {el lemon}.]"
   tips: "Mantén el fuego moderado, o se dorará antes de hacerse por dentro."
 pt:
   title: Frango frito vienense
   aka: [frango empanado vienense]
   season: "Faça cortes até o osso nas partes grossas {do chicken}, esfregue {o salt} e deixe descansar por {time}."
   coat: "Passe cada pedaço {no flour}, depois {no egg} e por fim {no crumbs}."
-  fry: "Frite em duas levas de {time}, virando uma vez, até dourar bem e cozinhar por completo, sem partes rosadas. Escorra sobre uma grade.[ Sirva com {o lemon}.]"
+  fry: "Frite em duas vezes, por {time} cada, virando uma vez, até dourar bem e cozinhar por completo, sem partes rosadas. Escorra sobre uma grade.[ Sirva com {o lemon}.]"
   tips: "Mantenha o calor moderado, ou a crosta doura antes de o interior ficar pronto."
 fr:
   title: Poulet frit à la viennoise
   aka: [poulet pané viennois]
   season: "Entaillez jusqu'à l'os les parties épaisses {du chicken}, frottez avec {le salt} et laissez reposer {time}."
   coat: "Passez chaque morceau dans {le flour}, puis {le egg} et enfin {le crumbs}."
-  fry: "Faites frire en deux fournées de {time}, en retournant une fois, jusqu'à belle coloration et cuisson à cœur. Égouttez sur une grille.[ Servez avec {le lemon}.]"
+  fry: "Faites-les frire en deux fournées de {time}, en les retournant une fois, jusqu'à belle coloration et cuisson à cœur. Égouttez sur une grille.[ Servez avec {le lemon}.]"
   tips: "Gardez un feu modéré, sinon la panure brunit avant que l'intérieur soit cuit."
 de:
   title: Wiener Backhendl

@@ -42,7 +42,7 @@ fr:
   title: Buchteln
   aka: [brioche Buchty]
   knead: "Pétrissez {le flour+milk+yeast+sugar+egg+butter+salt} {time}, en une pâte souple et brillante."
-  fill: "Abaissez à {1 cm} et taillez des carrés de {7 cm}. Déposez un peu {de jam} sur chacun et refermez."
+  fill: "Abaissez-la à {1 cm} et taillez des carrés de {7 cm}. Déposez un peu {de jam} sur chacun et refermez."
   pack: "Roulez-les dans {le dip} {dip=fondu} et serrez-les, soudure dessous, dans un plat de {pan 20x30}. Laissez lever {time} à couvert."
   bake: "Faites dorer {time} au four."
   serve: "Tièdes, avec {du custard}."
@@ -50,7 +50,7 @@ de:
   title: Buchteln
   aka: [Wuchteln, Ofennudeln]
   knead: "{Den flour+milk+yeast+sugar+egg+butter+salt} {time} zu einem weichen, glänzenden Teig kneten."
-  fill: "{1 cm} dick ausrollen und in Quadrate von {7 cm} schneiden. Je etwas {jam} daraufsetzen und gut verschließen."
+  fill: "Den Teig {1 cm} dick ausrollen und in Quadrate von {7 cm} schneiden. Je etwas {jam} daraufsetzen und gut verschließen."
   pack: "In der geschmolzenen {dip} wenden und mit der Naht nach unten dicht in eine Form ({pan 20x30}) setzen. Zugedeckt {time} gehen lassen."
   bake: "In {time} goldbraun backen."
   serve: "Lauwarm, mit {custard}."

@@ -24,7 +24,7 @@ es:
   title: Eiernockerl
   aka: [ñoquis vieneses con huevo]
   mix: "Mezcla brevemente {el flour+milk+egg+salt} hasta obtener una masa blanda y pegajosa."
-  boil: "Desde una tabla mojada, echa trocitos en agua hirviendo con sal, por tandas. Cuece {time}, hasta que floten, escurre y enjuaga."
+  boil: "Desde una tabla mojada, echa trocitos en agua hirviendo con sal, por tandas. Cuécelos {time}, hasta que floten, escúrrelos y enjuágalos."
   toss: "Saltéalos en una sartén grande con {el butter}."
   set: "Vierte {el more} y remueve {time} a fuego medio, hasta que todo cuaje. Termina con {el pepper+chives}."
   serve: "Con ensalada de {lettuce.sg}."
@@ -39,7 +39,7 @@ pt:
 fr:
   title: Nockerl viennois aux œufs
   mix: "Mélangez brièvement {le flour+milk+egg+salt} en une pâte molle et collante."
-  boil: "D'une planche mouillée, faites-en tomber de petits morceaux dans l'eau bouillante salée. Cuisez {time} par fournée, égouttez et rincez."
+  boil: "Posez-la sur une planche mouillée et faites-en tomber de petits morceaux dans l'eau bouillante salée. Cuisez {time} par fournée, égouttez et rincez."
   toss: "Faites-les sauter dans {le butter}, dans une grande poêle."
   set: "Versez {le more} et remuez {time} à feu moyen, jusqu'à ce que tout soit juste pris. Terminez avec {le pepper+chives}."
   serve: "Avec une salade {de lettuce.sg}."
@@ -48,12 +48,12 @@ de:
   aka: [Eierspätzle]
   mix: "{Den flour+milk+egg+salt} nur kurz zu einem weichen, zähen Teig verrühren."
   boil: "Portionsweise kleine Stücke vom nassen Brett in kochendes Salzwasser schaben. {time} kochen, bis sie aufsteigen, abseihen und abschrecken."
-  toss: "In einer großen Pfanne {im butter} heiß schwenken."
+  toss: "Die Nockerl in einer großen Pfanne {im butter} heiß schwenken."
   set: "{Den more} darübergießen und bei mittlerer Hitze unter Rühren {time} cremig stocken lassen. Mit {pepper+chives} bestreuen."
   serve: "Mit {lettuce} in süßsaurer Marinade."
 it:
   title: Gnocchetti viennesi alle uova
-  mix: "Mescolate brevemente {il flour+milk+egg+salt} in un impasto morbido e appiccicoso."
+  mix: "Mescolate brevemente {il flour+milk+egg+salt} fino a ottenere un impasto morbido e appiccicoso."
   boil: "Da un tagliere bagnato fatene cadere pezzetti in acqua bollente salata, in più riprese. Cuocete {time}, finché affiorano, scolate e sciacquate."
   toss: "Saltateli {nel butter} in una padella larga."
   set: "Versate {il more} e mescolate {time} a fuoco medio, finché tutto si rapprende. Completate con {il pepper+chives}."

@@ -25,18 +25,18 @@ es:
   title: "Ensalada vienesa de {potato}"
   slice: "Pela {el potato} en caliente, corta en rodajas y añade {el onion}."
   dress: "Bate {el stock+vinegar+sugar+mustard+salt}, vierte encima y remueve {time}, hasta que ligue. Deja reposar {time2}."
-  finish: "Incorpora {el oil} y sirve tibia[, sobre {el leaves}]."
+  finish: "Incorpora {el oil} y sirve la ensalada tibia[, sobre {el leaves}]."
   tips: "Debe quedar claramente agridulce."
 pt:
   title: Salada de batata vienense
   slice: "Descasque {o potato} ainda {potato=quente}, corte em rodelas e junte {o onion}."
   dress: "Misture {o stock+vinegar+sugar+mustard+salt}, despeje por cima e mexa por {time}, até ficar cremoso. Deixe descansar por {time2}."
-  finish: "Junte {o oil} e sirva morna[, sobre {o leaves}]."
+  finish: "Junte {o oil} e sirva a salada morna[, sobre {o leaves}]."
   tips: "O sabor deve ser bem agridoce."
 fr:
   title: Salade de pommes de terre viennoise
   slice: "Pelez {le potato} à chaud, coupez en rondelles et ajoutez {le onion}."
-  dress: "Fouettez {le stock+vinegar+sugar+mustard+salt}, versez dessus et remuez {time}, jusqu'à ce que la sauce se lie. Laissez reposer {time2}."
+  dress: "Fouettez {le stock+vinegar+sugar+mustard+salt}, versez sur la salade et remuez {time}, jusqu'à ce que la sauce se lie. Laissez reposer {time2}."
   finish: "Incorporez {le oil} et servez tiède[, sur {le leaves}]."
   tips: "Elle doit être franchement aigre-douce."
 de:
@@ -45,10 +45,10 @@ de:
   slice: "{Den potato} heiß schälen, in Scheiben schneiden und {den onion} zugeben."
   dress: "{Den stock+vinegar+sugar+mustard+salt} verrühren, darübergießen und {time} mischen, bis die Marinade sämig wird. {time2} ziehen lassen."
   finish: "{Den oil} unterrühren und lauwarm[ auf {dem leaves}] anrichten."
-  tips: "Er soll deutlich süßsauer schmecken."
+  tips: "Der Salat soll deutlich süßsauer schmecken."
 it:
   title: Insalata di patate viennese
-  slice: "Pelate {il potato} a caldo, affettate e unite {il onion}."
-  dress: "Sbattete {il stock+vinegar+sugar+mustard+salt}, versate sopra e mescolate {time}, finché il condimento lega. Fate riposare {time2}."
+  slice: "Pelate {il potato} a caldo, {potato=affettatelo} e unite {il onion}."
+  dress: "Sbattete {il stock+vinegar+sugar+mustard+salt}, versate il tutto sull'insalata e mescolate per {time}, finché il condimento lega. Fate riposare {time2}."
   finish: "Incorporate {il oil} e servite tiepida[, {sul leaves}]."
   tips: "Deve risultare decisamente agrodolce."

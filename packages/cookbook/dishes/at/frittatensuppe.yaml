@@ -26,9 +26,9 @@ es:
   aka: [sopa de crepes]
   batter: "Bate {el flour+milk+salt} hasta que no queden grumos, añade {el egg} y deja reposar {time2}."
   fry: "Engrasa una sartén con un poco {del butter} a fuego medio-alto y dora capas finas de masa por ambos lados, una tras otra."
-  slice: "Deja templar, enrolla y corta en tiras de {5 mm}. Reparte en los platos."
+  slice: "Deja templar las crepes, enróllalas y córtalas en tiras de {5 mm}. Reparte en los platos."
   ladle: "Lleva a ebullición {el stock} y vierte encima.[ Espolvorea con {el chives}.]"
-  tips: "Pon las tiras solo en el plato, o se ablandan."
+  tips: "Añade las tiras directamente en el plato, o se ablandarán."
 pt:
   title: Sopa austríaca de tiras de panqueca
   aka: [sopa de panqueca]
@@ -42,8 +42,8 @@ fr:
   aka: [consommé célestine, soupe aux crêpes]
   batter: "Fouettez {le flour+milk+salt}, ajoutez {le egg} et laissez reposer {time2}."
   fry: "Graissez une poêle avec un peu {de butter}, à feu assez vif, et faites dorer de fins disques de pâte sur les deux faces."
-  slice: "Laissez tiédir, roulez et taillez en lanières de {5 mm}. Répartissez dans les assiettes."
-  ladle: "Portez {le stock} à ébullition et versez dessus.[ Parsemez {de chives}.]"
+  slice: "Laissez-les tiédir, roulez-les et taillez-les en lanières de {5 mm}. Répartissez dans les assiettes."
+  ladle: "Portez {le stock} à ébullition et versez sur les lanières.[ Parsemez {de chives}.]"
   tips: "N'ajoutez les lanières que dans l'assiette, sinon elles se détrempent."
 de:
   title: Frittatensuppe
@@ -58,6 +58,6 @@ it:
   aka: [minestra di frittatine]
   batter: "Sbattete {il flour+milk+salt}, unite {il egg} e fate riposare {time2}."
   fry: "Ungete una padella con un po' di {butter} a fuoco medio-alto e dorate sui due lati dischi sottili di pastella, uno dopo l'altro."
-  slice: "Fate intiepidire, arrotolate e tagliate a striscioline di {5 mm}. Distribuite nei piatti."
-  ladle: "Portate a bollore {il stock} e versate sopra.[ Cospargete con {il chives}.]"
+  slice: "Fateli intiepidire, arrotolateli e tagliateli a striscioline di {5 mm}. Distribuitele nei piatti."
+  ladle: "Portate a bollore {il stock} e {stock=versatelo} sopra.[ Cospargete con {il chives}.]"
   tips: "Unite le striscioline solo nel piatto, o si ammollano."

@@ -28,7 +28,7 @@ es:
   aka: [bollos austriacos al vapor]
   knead: "Amasa {el flour+milk+yeast+salt} con un cuarto {del butter+sugar} {time}, hasta obtener una masa lisa."
   fill: "Aplana una porción por persona, pon en el centro una cucharada {del jam} y cierra. Tapa y deja {time2} sobre cuadrados de papel de horno, con el cierre abajo."
-  steam: "Cuece al vapor sobre el papel {time}, separados y bien tapados, hasta que estén hinchados y elásticos. Pínchalos enseguida para que no se bajen."
+  steam: "Cuece los bollos al vapor sobre el papel {time}, separados y bien tapados, hasta que estén hinchados y elásticos. Pínchalos enseguida para que no se bajen."
   top: "Riega con el resto {del butter}. Mezcla {el poppy} con el resto {del sugar} y espolvorea."
   tips: "Envuelve la tapa en un paño para que no gotee."
 pt:
@@ -36,16 +36,16 @@ pt:
   aka: [bolinhos austríacos no vapor]
   knead: "Sove {o flour+milk+yeast+salt} com um quarto {do butter+sugar} por {time}, até a massa ficar lisa."
   fill: "Achate uma porção por pessoa, ponha no centro uma colherada {do jam} e feche. Cubra e deixe por {time2} sobre quadrados de papel, com a emenda para baixo."
-  steam: "Cozinhe no vapor sobre o papel por {time}, afastados e com tampa, até crescerem e firmarem. Fure logo com um palito, para não murcharem."
+  steam: "Cozinhe os bolinhos no vapor, sobre o papel, por {time}, afastados e com tampa, até crescerem e firmarem. Fure logo com um palito, para não murcharem."
   top: "Regue com o resto {do butter}. Misture {o poppy} com o resto {do sugar} e polvilhe."
   tips: "Envolva a tampa em um pano, para não pingar."
 fr:
   title: Germknödel
   aka: [brioches vapeur au pavot]
   knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec un quart {du butter+sugar}, en une pâte lisse."
-  fill: "Aplatissez un pâton par personne, garnissez d'une cuillerée {de jam} et refermez. Laissez lever {time2} à couvert sur des carrés de papier cuisson, soudure dessous."
-  steam: "Cuisez {time} à la vapeur sur le papier, à couvert et en les espaçant, jusqu'à ce qu'ils soient gonflés et souples. Piquez aussitôt pour qu'ils ne retombent pas."
-  top: "Arrosez du reste {du butter}. Mêlez {le poppy} au reste {du sugar} et saupoudrez."
+  fill: "Aplatissez un pâton par personne, garnissez-le d'une cuillerée {de jam} et refermez-le. Laissez lever {time2} à couvert sur des carrés de papier cuisson, soudure dessous."
+  steam: "Cuisez les knödel {time} à la vapeur sur le papier, à couvert et en les espaçant, jusqu'à ce qu'ils soient gonflés et souples. Piquez-les aussitôt pour qu'ils ne retombent pas."
+  top: "Arrosez du reste {du butter}. Mêlez {le poppy} au reste {du sugar} et saupoudrez-en les knödel."
   tips: "Enveloppez le couvercle d'un torchon pour éviter les gouttes."
 de:
   title: Germknödel
@@ -59,7 +59,7 @@ it:
   title: Germknödel
   aka: [canederli dolci lievitati]
   knead: "Impastate {il flour+milk+yeast+salt} con un quarto {del butter+sugar} per {time}, finché l'impasto è liscio."
-  fill: "Appiattite un pezzo a persona, farcite con un cucchiaio di {jam} e chiudete. Fate lievitare {time2}, coperti, su quadrati di carta forno con la chiusura sotto."
-  steam: "Cuocete a vapore sulla carta per {time}, distanziati e coperti, finché sono gonfi ed elastici. Bucateli subito, così non si sgonfiano."
+  fill: "Appiattite un pezzo di impasto a persona, farcitelo con un cucchiaio di {jam} e chiudete. Fate lievitare {time2}, coperti, su quadrati di carta forno con la chiusura sotto."
+  steam: "Cuoceteli a vapore sulla carta per {time}, distanziati e coperti, finché sono gonfi ed elastici. Bucateli subito, così non si sgonfiano."
   top: "Irrorate con il resto {del butter}. Mescolate {il poppy} con il resto {del sugar} e cospargete."
   tips: "Avvolgete il coperchio in un telo, così non gocciola."

@@ -25,7 +25,7 @@ es:
   shape: "Forma óvalos pequeños con dos cucharitas mojadas."
   poach: "Cuécelos {time} a fuego suave en agua con sal; tapa y déjalos hincharse {time2} fuera del fuego."
   ladle: "Calienta {el stock} y sirve con las bolitas.[ Espolvorea con {el chives}.]"
-  tips: "Abre una: no debe tener el centro duro."
+  tips: "Abre una bolita: no debe tener el centro duro."
 pt:
   title: "Sopa de bolinhos de {semolina}"
   mix: "Bata {o butter} até ficar leve e junte {o egg+semolina+salt+nutmeg}. Deixe descansar por {time2}."
@@ -53,5 +53,5 @@ it:
   mix: "Montate {il butter}, poi unite {il egg+semolina+salt+nutmeg}. Fate riposare {time2}."
   shape: "Formate piccoli ovali con due cucchiaini bagnati."
   poach: "Fateli sobbollire {time} in acqua salata, poi coprite e lasciateli gonfiare {time2} a fuoco spento."
-  ladle: "Scaldate {il stock} e versate nei piatti.[ Cospargete con {il chives}.]"
+  ladle: "Scaldate {il stock} e {stock=versatelo} nei piatti con gli gnocchetti.[ Cospargete con {il chives}.]"
   tips: "Apritene uno: il cuore non deve essere duro."

@@ -36,14 +36,14 @@ es:
 pt:
   title: Gugelhupf vienense
   aka: [bolo vienense]
-  beat: "Bata {o butter+sugar+zest+salt} por {time}, até ficar fofo, e junte {o egg} um a um."
+  beat: "Bata {o butter+sugar+zest+salt} por {time}, até ficar fofo, e junte {o egg} aos poucos."
   fold: "Misture {o flour+baking} alternando com {o milk}.[ Acrescente {o raisin}.] Despeje em uma forma com furo no meio de {pan 22}, bem untada e enfarinhada."
   bake: "Asse na parte baixa do forno por {time}, até um palito sair limpo."
   dust: "Deixe esfriar por mais {time}.[ Polvilhe com {o icing}.]"
   tips: "Se não soltar, envolva a forma virada em um pano frio e molhado."
 fr:
   title: Gugelhupf viennois
-  beat: "Battez {le butter+sugar+zest+salt} {time} pour faire blanchir, puis ajoutez {le egg} un à un."
+  beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} un à un."
   fold: "Incorporez {le flour+baking} en alternant avec {le milk}.[ Ajoutez {le raisin}.] Versez dans un moule à kouglof de {pan 22}, soigneusement graissé."
   bake: "Enfournez {time} en bas du four, jusqu'à ce qu'une lame ressorte sèche."
   dust: "Laissez refroidir encore {time}.[ Saupoudrez {de icing}.]"
@@ -62,5 +62,5 @@ it:
   beat: "Montate {il butter+sugar+zest+salt} per {time}, poi unite {il egg} poco per volta."
   fold: "Incorporate {il flour+baking} alternando con {il milk}.[ Aggiungete {il raisin}.] Versate in uno stampo a ciambella da {pan 22}, ben unto e infarinato."
   bake: "Cuocete {time} nella parte bassa del forno, finché uno stecchino esce asciutto."
-  dust: "Fate raffreddare altri {time}.[ Spolverate con {il icing}.]"
+  dust: "Fate raffreddare per {time}.[ Spolverate con {il icing}.]"
   tips: "Se non si stacca, avvolgete lo stampo capovolto in un telo freddo e bagnato."

@@ -33,16 +33,16 @@ es:
 pt:
   title: Kaiserschmarrn
   aka: [panqueca do imperador]
-  mix: "Bata {o flour+milk} com as gemas até ficar liso."
-  fold: "Bata as claras {do egg} em neve com {o salt} e metade {do sugar} e incorpore com delicadeza."
+  mix: "Bata {o flour+milk} com as gemas {do egg} até ficar liso."
+  fold: "Bata as claras em neve com {o salt} e metade {do sugar} e incorpore com delicadeza."
   cook: "Derreta metade {do butter} em uma frigideira grande e despeje a massa[, com {o raisin} por cima]. Tampe e cozinhe por {time} em fogo baixo; corte em quartos, vire e deixe mais {time2}."
   tear: "Rasgue em pedaços com garfos. Junte o resto {do butter+sugar} e salteie por {time} em fogo alto para caramelizar.[ Polvilhe com {o icing-sugar}.]"
   tips: "Comece com pouco calor, ou a base queima antes de o centro firmar."
 fr:
   title: Kaiserschmarrn
   aka: [crêpe de l'empereur]
-  mix: "Fouettez {le flour+milk} avec les jaunes en une pâte lisse."
-  fold: "Montez les blancs {du egg} en neige avec {le salt} et la moitié {du sugar}, puis incorporez-les délicatement."
+  mix: "Fouettez {le flour+milk} avec les jaunes {du egg} en une pâte lisse."
+  fold: "Montez les blancs en neige avec {le salt} et la moitié {du sugar}, puis incorporez-les délicatement."
   cook: "Faites fondre la moitié {du butter} dans une grande poêle et versez la pâte[, puis {le raisin}]. Couvrez et cuisez {time} à feu moyen-doux ; coupez en quartiers, retournez et comptez encore {time2}."
   tear: "Déchirez à la fourchette. Ajoutez le reste {du butter+sugar} et faites caraméliser {time} à feu vif.[ Saupoudrez {de icing-sugar}.]"
   tips: "Commencez doucement, sinon le dessous brûle avant que le centre ne prenne."

@@ -25,7 +25,7 @@ es:
   title: Knödel tiroleses de queso
   moisten: "Sofríe {el onion} en un tercio {del butter} {time}. Calienta ahí {el milk}, vierte sobre {el bread} y deja reposar {time2}."
   shape: "Amasa con {el cheese+egg+parsley+salt+pepper}. Con las manos mojadas, forma bolas y aplánalas a {2 cm}."
-  fry: "Dóralas en el resto {del butter} {time} a fuego medio y {time2} por el otro lado, hasta que estén firmes y con costra."
+  fry: "Dóralas en el resto {del butter} {time} a fuego medio y {time2} por el otro lado, hasta que estén firmes y tengan costra."
   serve: "En {vegetable-stock} caliente con {chives}, o con {sauerkraut}."
 pt:
   title: Knödel tirolês de queijo
@@ -37,7 +37,7 @@ fr:
   title: Knödel tyroliens au fromage
   moisten: "Faites fondre {le onion} {time} dans un tiers {du butter}. Chauffez-y {le milk}, versez sur {le bread} et laissez gonfler {time2}."
   shape: "Malaxez avec {le cheese+egg+parsley+salt+pepper}. Les mains mouillées, formez des boules et aplatissez-les à {2 cm}."
-  fry: "Faites dorer {time} dans le reste {du butter}, à feu moyen, puis {time2} sur l'autre face, jusqu'à obtenir une belle croûte."
+  fry: "Faites-les dorer {time} dans le reste {du butter}, à feu moyen, puis {time2} sur l'autre face, jusqu'à obtenir une belle croûte."
   serve: "Dans {du vegetable-stock} avec {du chives}, ou avec {du sauerkraut}."
 de:
   title: Tiroler Kaspressknödel
@@ -49,7 +49,7 @@ de:
 it:
   title: Canederli pressati al formaggio
   aka: [canederli pressati, canederli al formaggio]
-  moisten: "Fate appassire {il onion} in un terzo {del butter} per {time}. Scaldatevi {il milk}, versate {sul bread} e fate riposare {time2}."
+  moisten: "Fate appassire {il onion} in un terzo {del butter} per {time}. Scaldate {il milk} nella stessa padella, versate tutto {sul bread} e fate riposare {time2}."
   shape: "Impastate con {il cheese+egg+parsley+salt+pepper}. Con le mani bagnate formate palline e schiacciatele a {2 cm}."
   fry: "Doratele nel resto {del butter} per {time} a fuoco medio e {time2} sull'altro lato, finché hanno una bella crosta."
   serve: "In {vegetable-stock} caldo con {chives}, oppure con {sauerkraut}."

@@ -26,12 +26,12 @@ es:
   caramel: "Carameliza {el sugar} con {el fat} en una olla ancha y dora ahí {el onion}."
   braise: "Añade {el cabbage+salt+caraway} y rehoga {time} a fuego medio, removiendo, hasta que tome un color tostado. Agrega un poco de agua si se pega."
   toss: "Saltea con {el pasta} {time} y sazona generosamente con {pepper}."
-  tips: "La forma tradicional son cuadraditos; valen cintas anchas partidas."
+  tips: "La pasta tradicional tiene forma de cuadraditos; también valen cintas anchas partidas."
 pt:
   title: Krautfleckerl
   aka: [macarrão com repolho]
   caramel: "Caramelize {o sugar} {no fat} em uma panela larga e doure ali {o onion}."
-  braise: "Junte {o cabbage+salt+caraway} e refogue por {time} em fogo médio, mexendo, até amaciar e dourar bem. Pingue água se pegar no fundo."
+  braise: "Junte {o cabbage+salt+caraway} e refogue por {time} em fogo médio, mexendo, até amaciar e dourar bem. Junte um pouco de água se pegar no fundo."
   toss: "Salteie com {o pasta} por {time} e tempere com bastante {pepper}."
   tips: "O formato tradicional é em quadradinhos; fitas largas quebradas também servem."
 fr:

@@ -25,14 +25,14 @@ en:
 es:
   title: Tarta Linzer
   knead: "Amasa rápido {el flour+nuts+butter+sugar+egg+cinnamon+clove}."
-  fill: "Presiona dos tercios en un molde forrado de {pan 26} y unta con {el jam}, sin llegar al borde."
+  fill: "Presiona dos tercios de la masa en un molde forrado de {pan 26} y unta con {el jam}, sin llegar al borde."
   lattice: "Forma cordones finos con el resto y colócalos en rejilla y alrededor.[ Esparce {el flakes} por el borde.]"
-  bake: "Hornea {time}, hasta que se dore, y enfría {time2} en el molde."
+  bake: "Hornea {time}, hasta que se dore, y deja enfriar {time2} en el molde."
   tips: "Envuélvela y espera un par de días: queda más tierna y aromática."
 pt:
   title: Torta Linzer
   knead: "Amasse rapidamente {o flour+nuts+butter+sugar+egg+cinnamon+clove}."
-  fill: "Pressione dois terços em uma forma forrada de {pan 26} e espalhe {o jam}, sem chegar à borda."
+  fill: "Pressione dois terços da massa em uma forma forrada de {pan 26} e espalhe {o jam}, sem chegar à borda."
   lattice: "Faça cordões finos com o resto e disponha em grade e ao redor.[ Espalhe {o flakes} pela borda.]"
   bake: "Asse por {time}, até dourar, e deixe esfriar na forma por {time2}."
   tips: "Embrulhe e espere alguns dias: fica mais macia e perfumada."

@@ -28,7 +28,7 @@ es:
   title: "Knödel de {apricot.sg}"
   dough: "Mezcla {el quark+butter+egg+flour+semolina+salt} hasta obtener una masa blanda."
   wrap: "Abre {el apricot} lo justo para deshuesar. Envuelve cada fruta en una capa fina de masa y sella bien."
-  poach: "Cuece {time} en agua a hervor suave, hasta que floten."
+  poach: "Cuece las bolas {time} en agua que hierva suavemente, hasta que floten."
   toast: "Dora {el crumbs+sugar} en {el fat} para freír {time} y reboza ahí las bolas escurridas."
   tips: "Si la fruta es ácida, rellénala con un terrón de {sugar}."
 pt:
@@ -36,14 +36,14 @@ pt:
   dough: "Misture {o quark+butter+egg+flour+semolina+salt} até obter uma massa macia."
   wrap: "Abra {o apricot} só o bastante para tirar o caroço. Envolva cada fruta em uma camada fina de massa e feche bem."
   poach: "Cozinhe por {time} em fervura branda, até boiarem."
-  toast: "Doure {o crumbs+sugar} {no fat} para fritar por {time} e role ali as bolas escorridas."
+  toast: "Doure {o crumbs+sugar} {no fat} por {time} e passe nessa mistura as bolas escorridas."
   tips: "Se a fruta for ácida, ponha um cubo de {sugar} no lugar do caroço."
 fr:
   title: Knödel aux abricots
   aka: [quenelles aux abricots]
   dough: "Travaillez {le quark+butter+egg+flour+semolina+salt} en une pâte souple."
-  wrap: "Fendez {le apricot} juste assez pour dénoyauter. Enveloppez chaque fruit d'une fine couche de pâte, bien soudée."
-  poach: "Pochez {time} à l'eau frémissante, jusqu'à ce que les boules flottent."
+  wrap: "Fendez {le apricot} juste assez pour retirer le noyau. Enveloppez chaque fruit d'une fine couche de pâte, bien soudée."
+  poach: "Pochez les boules {time} à l'eau frémissante, jusqu'à ce qu'elles flottent."
   toast: "Faites dorer {le crumbs+sugar} {time} dans {le fat} de cuisson et roulez-y les boules égouttées."
   tips: "Si les fruits sont acides, remplacez le noyau par un morceau {de sugar}."
 de:
@@ -51,13 +51,13 @@ de:
   aka: [Aprikosenknödel, Zwetschkenknödel]
   dough: "{Den quark+butter+egg+flour+semolina+salt} zu einem weichen Teig verarbeiten."
   wrap: "{Den apricot} nur so weit aufschneiden, dass sich der Kern lösen lässt. Jede Frucht dünn und lückenlos mit Teig umhüllen."
-  poach: "In leise siedendem Wasser {time} ziehen lassen, bis sie aufsteigen und sich drehen."
-  toast: "{Den crumbs+sugar} {im fat} zum Ausbacken {time} goldbraun rösten und die abgetropften Knödel darin wälzen."
+  poach: "Die Knödel in leise siedendem Wasser {time} ziehen lassen, bis sie aufsteigen und sich drehen."
+  toast: "{Den crumbs+sugar} {im fat} {time} goldbraun rösten und die abgetropften Knödel darin wälzen."
   tips: "Bei sauren Früchten den Kern durch einen Würfel {sugar} ersetzen."
 it:
   title: Canederli alle albicocche
   dough: "Lavorate {il quark+butter+egg+flour+semolina+salt} fino a ottenere un impasto morbido."
-  wrap: "Aprite {il apricot} quanto basta per snocciolare. Avvolgete ogni frutto in un velo di impasto e sigillate bene."
-  poach: "Cuocete {time} in acqua che sobbolle, finché galleggiano."
-  toast: "Dorate {il crumbs+sugar} {nel fat} per friggere per {time} e rotolatevi i canederli scolati."
+  wrap: "Aprite {il apricot} quanto basta per togliere il nocciolo. Avvolgete ogni frutto in un velo di impasto e sigillate bene."
+  poach: "Cuocete i canederli per {time} in acqua che sobbolle, finché galleggiano."
+  toast: "Dorate {il crumbs+sugar} in padella {nel fat} per {time} e rotolatevi i canederli scolati."
   tips: "Se la frutta è aspra, mettete una zolletta di {sugar} al posto del nocciolo."

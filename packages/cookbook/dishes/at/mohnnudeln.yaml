@@ -42,7 +42,7 @@ de:
   title: Waldviertler Mohnnudeln
   dough: "{Den potato} durchpressen und {time} abkühlen lassen. Rasch mit {dem flour+semolina+yolk+salt} verkneten und fingerdicke, spitze Röllchen formen."
   poach: "In leicht gesalzenem Wasser {time} sieden lassen, bis sie aufsteigen. Herausheben."
-  toss: "{Den butter} zerlassen, {den poppy} und die Hälfte {vom sugar} einrühren und die Röllchen darin schwenken. Mit dem Rest bestäuben."
+  toss: "{Den butter} zerlassen, {den poppy} und die Hälfte {vom sugar} einrühren und die Röllchen darin schwenken. Mit dem übrigen Zucker bestäuben."
   tips: "Gleich garen, denn der Teig wird beim Liegen weich."
 it:
   title: Mohnnudeln

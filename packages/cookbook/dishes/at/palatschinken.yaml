@@ -24,7 +24,7 @@ es:
   title: Palatschinken
   aka: [crepes austriacas]
   mix: "Bate {el flour+milk+salt} hasta que no queden grumos, añade {el egg} y deja reposar {time}."
-  fry: "Calienta un poco {del butter} en una sartén a fuego medio-alto y reparte una capa muy fina de masa. Cocina {time}, gira y deja {time2}."
+  fry: "Calienta un poco {del butter} en una sartén a fuego medio-alto y reparte una capa muy fina de masa. Cocina {time}, dale la vuelta y déjala {time2} más."
   fill: "Haz el resto, unta con {el jam} y enrolla.[ Espolvorea con {el icing}.]"
   tips: "Si sobran sin rellenar, córtalas en tiras para una sopa."
 pt:
@@ -32,7 +32,7 @@ pt:
   aka: [panquecas austríacas]
   mix: "Bata {o flour+milk+salt} até ficar liso, junte {o egg} e deixe descansar por {time}."
   fry: "Aqueça um pouco {do butter} em uma frigideira, em fogo médio-alto, e espalhe uma camada bem fina de massa. Cozinhe por {time}, vire e deixe {time2}."
-  fill: "Faça o restante, espalhe {o jam} e enrole.[ Polvilhe com {o icing}.]"
+  fill: "Repita com o resto da massa, espalhe {o jam} e enrole.[ Polvilhe com {o icing}.]"
   tips: "Corte as sobras sem recheio em tiras, para uma sopa."
 fr:
   title: Palatschinken
@@ -45,7 +45,7 @@ de:
   title: Wiener Palatschinken
   aka: [Marmeladepalatschinken]
   mix: "{Den flour+milk+salt} glatt rühren, {den egg} unterschlagen und {time} rasten lassen."
-  fry: "Etwas {butter} in einer Pfanne gut erhitzen und den Teig hauchdünn darin verlaufen lassen. {time} backen, wenden und noch {time2} backen."
+  fry: "Etwas {butter} in einer Pfanne gut erhitzen und eine Kelle Teig hauchdünn darin verlaufen lassen. {time} backen, wenden und noch {time2} backen."
   fill: "Den übrigen Teig ebenso backen, alles mit {dem jam} bestreichen und einrollen.[ Mit {icing} bestäuben.]"
   tips: "Ungefüllte Reste in Streifen schneiden und als Frittaten in die Suppe geben."
 it:
@@ -53,5 +53,5 @@ it:
   aka: [palacinche]
   mix: "Sbattete {il flour+milk+salt}, unite {il egg} e fate riposare {time}."
   fry: "Scaldate un po' di {butter} in padella a fuoco medio-alto e distribuite un velo di pastella. Cuocete {time}, girate e cuocete ancora {time2}."
-  fill: "Cuocete il resto, spalmate con {il jam} e arrotolate.[ Spolverate con {il icing}.]"
-  tips: "Tagliate a striscioline quelle avanzate senza ripieno e servitele in minestra."
+  fill: "Cuocete le altre crespelle, spalmatele con {il jam} e arrotolatele.[ Spolverate con {il icing}.]"
+  tips: "Tagliate a striscioline quelle avanzate senza ripieno e servitele in brodo."

@@ -29,15 +29,15 @@ es:
   title: Tarta Sacher
   aka: [torta Sacher, pastel Sacher]
   batter: "Bate {el butter} con la mitad {del sugar} y añade {el chocolate} {chocolate=derretido} y las yemas {del egg}. Bate las claras a punto de nieve con la otra mitad e incorpóralas con {el flour}."
-  bake: "Hornea {time} en un molde forrado de {pan 24}, hasta que un palillo salga limpio. Enfría boca abajo {time2}."
-  fill: "Abre por la mitad. Calienta y cuela {el jam}, rellena, cubre y deja secar {time}."
+  bake: "Hornea {time} en un molde forrado de {pan 24}, hasta que un palillo salga limpio. Deja enfriar el bizcocho boca abajo {time2}."
+  fill: "Ábrelo por la mitad. Calienta y cuela {el jam}, rellena y cubre la tarta y déjala secar {time}."
   ice: "Hierve {el syrup+water} {time}, deja templar y mezcla poco a poco con {el glaze}, hasta que brille. Vierte de una vez, alisa los lados y deja endurecer {time2}."
   serve: "Con {whipped-cream} sin endulzar."
 pt:
   title: Torta Sacher
   aka: [bolo Sacher]
   batter: "Bata {o butter} com metade {do sugar} e junte {o chocolate} {chocolate=derretido} e as gemas {do egg}. Bata as claras em neve com a outra metade e incorpore com {o flour}."
-  bake: "Asse por {time} em uma forma forrada de {pan 24}, até um palito sair limpo. Deixe esfriar virado por {time2}."
+  bake: "Asse por {time} em uma forma forrada de {pan 24}, até um palito sair limpo. Deixe esfriar o bolo, virado para baixo, por {time2}."
   fill: "Corte ao meio. Aqueça e peneire {o jam}, recheie, cubra e deixe secar por {time}."
   ice: "Ferva {o syrup+water} por {time}, deixe amornar e misture aos poucos {ao glaze}, até brilhar. Despeje de uma vez, alise as laterais e deixe firmar por {time2}."
   serve: "Com {whipped-cream} sem adoçar."
@@ -46,7 +46,7 @@ fr:
   aka: [gâteau Sacher]
   batter: "Battez {le butter} avec la moitié {du sugar}, puis ajoutez {le chocolate} {chocolate=fondu} et les jaunes {du egg}. Montez les blancs avec l'autre moitié et incorporez-les avec {le flour}."
   bake: "Cuisez {time} dans un moule chemisé de {pan 24}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir à l'envers {time2}."
-  fill: "Coupez en deux disques. Chauffez et tamisez {le jam}, fourrez et nappez le gâteau, puis laissez sécher {time}."
+  fill: "Coupez le gâteau en deux disques. Chauffez et tamisez {le jam}, fourrez-en et nappez-en le gâteau, puis laissez sécher {time}."
   ice: "Faites bouillir {le syrup+water} {time}, laissez tiédir et mêlez peu à peu {au glaze}, jusqu'à ce que le glaçage brille. Versez d'un coup, lissez le tour et laissez prendre {time2}."
   serve: "Avec {du whipped-cream} sans sucre."
 de:
@@ -54,12 +54,12 @@ de:
   batter: "{Den egg} trennen. {Den butter} mit der halben Menge {sugar} schaumig rühren, die Dotter und die geschmolzene {chocolate} einrühren. Das Eiweiß mit dem übrigen Zucker zu Schnee schlagen und mit {dem flour} unterheben."
   bake: "In einer ausgelegten Springform ({pan 24}) {time} backen, bis ein Stäbchen sauber bleibt. Gestürzt {time2} auskühlen lassen."
   fill: "Waagerecht halbieren. {Den jam} erwärmen und passieren, die Torte damit füllen und rundum bestreichen. {time} antrocknen lassen."
-  ice: "{Den syrup+water} {time} sprudelnd kochen, überkühlen lassen und nach und nach mit {dem glaze} glänzend rühren. In einem Zug übergießen, den Rand glätten und {time2} fest werden lassen."
+  ice: "{Den syrup+water} {time} sprudelnd kochen, überkühlen lassen und nach und nach mit {dem glaze} glänzend rühren. Die Torte in einem Zug damit übergießen, den Rand glätten und {time2} fest werden lassen."
   serve: "Dazu {whipped-cream} ohne Zucker."
 it:
   title: Torta Sacher
   batter: "Montate {il butter} con metà {del sugar}, poi unite {il chocolate} {chocolate=fuso} e i tuorli {del egg}. Montate gli albumi con l'altra metà e incorporateli con {il flour}."
-  bake: "Cuocete {time} in uno stampo foderato da {pan 24}, finché uno stecchino esce asciutto. Fate raffreddare capovolta {time2}."
-  fill: "Tagliate in due dischi. Scaldate e setacciate {il jam}, farcite e rivestite la torta e lasciate asciugare {time}."
-  ice: "Bollite {il syrup+water} per {time}, fate intiepidire e unite a filo {al glaze}, finché la glassa è lucida. Versatela in una volta, lisciate i lati e fate rapprendere {time2}."
+  bake: "Cuocete {time} in uno stampo foderato da {pan 24}, finché uno stecchino esce asciutto. Fate raffreddare la torta capovolta per {time2}."
+  fill: "Tagliatela in due dischi. Scaldate e setacciate {il jam}, farcite e rivestite la torta e lasciate asciugare {time}."
+  ice: "Bollite {il syrup+water} per {time}, fate intiepidire e unite a filo {al glaze}, finché la glassa è lucida. Versatela sulla torta in una sola volta, lisciate i lati e fate rapprendere {time2}."
   serve: "Con {whipped-cream} senza zucchero."

@@ -27,7 +27,7 @@ es:
   title: Salzburger Nockerl
   aka: [suflé de Salzburgo]
   whisk: "Unta una fuente de {pan 18x26} con {el butter} y cubre el fondo con {el milk+jam}. Bate {el white} a punto de nieve, añadiendo {el sugar} poco a poco."
-  fold: "Mezcla {el yolk+vanilla} e incorpora con {el flour} en pocos movimientos. Forma en la fuente tres picos altos."
+  fold: "Mezcla {el yolk+vanilla} e incorpora la mezcla a las claras junto con {el flour}, con pocos movimientos. Forma en la fuente tres picos altos."
   bake: "Hornea {time}, hasta que esté dorado por fuera y cremoso por dentro.[ Espolvorea con {el icing}.] Sirve al momento."
   tips: "No abras el horno y ten a todos en la mesa: se baja en minutos."
 pt:
@@ -41,15 +41,15 @@ fr:
   title: Soufflé de Salzbourg
   aka: [nockerl de Salzbourg]
   whisk: "Graissez un plat de {pan 18x26} avec {le butter} et couvrez le fond avec {le milk+jam}. Montez {le white} en neige ferme en ajoutant peu à peu {le sugar}."
-  fold: "Mélangez {le yolk+vanilla} et incorporez avec {le flour} en quelques gestes. Dressez trois hauts sommets dans le plat."
+  fold: "Mélangez {le yolk+vanilla} et incorporez ce mélange aux blancs avec {le flour}, en quelques gestes. Dressez trois hauts sommets dans le plat."
   bake: "Enfournez {time} : le dessus doit être doré et le cœur crémeux.[ Saupoudrez {de icing}.] Servez aussitôt."
-  tips: "N'ouvrez pas le four et passez à table avant : il retombe en quelques minutes."
+  tips: "N'ouvrez pas le four et passez à table avant la fin de la cuisson : il retombe en quelques minutes."
 de:
   title: Salzburger Nockerl
   whisk: "Eine Auflaufform ({pan 18x26}) mit {dem butter} fetten und den Boden mit {dem milk+jam} bedecken. {Den white} steif schlagen, dabei {den sugar} einrieseln lassen."
   fold: "{Den yolk+vanilla} verrühren und mit {dem flour} in wenigen Zügen unterheben. Als drei hohe Gipfel in die Form setzen."
   bake: "{time} backen, bis sie außen goldbraun und innen cremig sind.[ Mit {icing} bestäuben.] Sofort servieren."
-  tips: "Die Ofentür geschlossen halten und alle vorher an den Tisch holen, sie fallen schnell zusammen."
+  tips: "Die Ofentür geschlossen halten und alle vorher an den Tisch holen, denn die Nockerl fallen schnell zusammen."
 it:
   title: Salzburger Nockerl
   aka: [soufflé di Salisburgo]

@@ -28,7 +28,7 @@ es:
   fry: "Mientras, rehoga {el onion+ham} en {el butter} {time}."
   mix: "Bate {el egg+cream+nutmeg+salt+pepper}, mezcla con {el pasta} y el sofrito y extiende en una fuente engrasada de {pan 20x30}."
   bake: "[Reparte {el cheese}. ]Hornea {time}, hasta que cuaje y se dore."
-  tips: "La forma tradicional son cuadraditos planos."
+  tips: "La pasta tradicional tiene forma de cuadraditos planos."
   serve: "Con ensalada de {lettuce}."
 pt:
   title: Massa de forno com presunto à vienense
@@ -38,7 +38,7 @@ pt:
   tips: "O formato tradicional é em quadradinhos."
   serve: "Com salada de {lettuce}."
 fr:
-  title: Gratin de pâtes au jambon viennois
+  title: Gratin viennois de pâtes au jambon
   fry: "Pendant ce temps, faites revenir {le onion+ham} {time} dans {le butter}."
   mix: "Fouettez {le egg+cream+nutmeg+salt+pepper}, ajoutez {le pasta} et le contenu de la poêle, puis étalez dans un plat graissé de {pan 20x30}."
   bake: "[Parsemez {de cheese}. ]Enfournez {time}, jusqu'à ce que le dessus soit pris et doré."

@@ -31,11 +31,11 @@ es:
   tips: "Cuece primero una de prueba; si se deshace, añade algo de {breadcrumbs}."
 pt:
   title: Spinatknödel do Tirol
-  wilt: "Refogue {o onion} em um pouco {do butter}. Junte {o spinach} até murchar, esprema bem e bata com {o milk+egg}."
+  wilt: "Refogue {o onion} em um pouco {do butter}. Junte {o spinach} e deixe murchar; esprema bem e triture com {o milk+egg}."
   mix: "Amasse com {o bread+flour+salt} e deixe descansar por {time}."
   poach: "Com as mãos molhadas, faça bolas firmes de {5 cm}. Cozinhe por {time} em água com sal, sem deixar borbulhar."
   finish: "Doure o resto {do butter} e regue as bolas escorridas.[ Polvilhe {o cheese}.]"
-  tips: "Cozinhe uma de teste; se desmanchar, junte um pouco de {breadcrumbs}."
+  tips: "Cozinhe primeiro uma bola, para testar; se desmanchar, junte um pouco de {breadcrumbs}."
 fr:
   title: Knödel aux épinards
   wilt: "Faites fondre {le onion} dans une partie {du butter}. Faites-y tomber {le spinach}, pressez bien et mixez avec {le milk+egg}."
@@ -54,6 +54,6 @@ it:
   title: Canederli agli spinaci
   wilt: "Fate appassire {il onion} in una parte {del butter}. Saltatevi {il spinach}, strizzate bene e frullate con {il milk+egg}."
   mix: "Impastate con {il bread+flour+salt} e lasciate riposare {time}."
-  poach: "Con le mani bagnate formate palle compatte di {5 cm}. Cuocetele {time} in acqua salata che freme appena."
+  poach: "Con le mani bagnate formate palline compatte di {5 cm}. Cuocetele {time} in acqua salata che freme appena."
   finish: "Fate dorare il resto {del butter} e condite i canederli scolati.[ Cospargete con {il cheese}.]"
   tips: "Cuocetene uno di prova; se si sfalda, aggiungete un po' di {breadcrumbs}."

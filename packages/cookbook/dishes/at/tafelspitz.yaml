@@ -35,7 +35,7 @@ es:
   simmer: "Agrega {el beef} y cuece {time} sin tapar, a fuego mínimo, espumando a menudo."
   veg: "Añade {el carrot+celeriac+leek+salt} y cuece {time}, hasta que la carne esté muy tierna."
   relish: "Mezcla {el apple+kren+lemon}."
-  carve: "Corta la carne a contrafibra, mójala con el caldo y sirve con las verduras y la salsa."
+  carve: "Corta la carne a contrafibra, mójala con el caldo y sírvela con las verduras y la salsa."
   tips: "Sirve el caldo colado como primer plato."
 pt:
   title: Tafelspitz
@@ -68,7 +68,7 @@ it:
   title: Tafelspitz
   aka: [bollito viennese]
   char: "Fate quasi annerire {il onion} dal lato tagliato in una pentola asciutta. Unite {il water+bone+peppercorn} e portate a bollore."
-  simmer: "Immergete {il beef} e fate appena fremere per {time} senza coperchio, schiumando spesso."
+  simmer: "Immergete {il beef} e fate sobbollire appena per {time} senza coperchio, schiumando spesso."
   veg: "Aggiungete {il carrot+celeriac+leek+salt} e cuocete {time}, finché la carne è tenerissima."
   relish: "Mescolate {il apple+kren+lemon}."
   carve: "Affettate la carne controfibra, bagnatela con il brodo e servite con le verdure e la salsa."

@@ -25,7 +25,7 @@ es:
   title: Gröstl tirolés
   fry: "Dora {el potato} con la mayor parte {del oil} {time} a fuego medio-alto, removiendo poco."
   add: "Añade {el onion+meat} y saltea {time}, hasta que todo esté dorado y bien hecho. Sazona con {el marjoram+caraway+salt+pepper}."
-  top: "[Fríe {el egg} {time} en el resto del aceite y coloca encima. ]Sirve en la misma sartén."
+  top: "[Fríe {el egg} {time} en el resto del aceite y {egg=colócalo} encima. ]Sirve en la misma sartén."
   tips: "Admite cualquier resto de asado."
 pt:
   title: Gröstl tirolês
@@ -38,7 +38,7 @@ fr:
   aka: [poêlée tyrolienne]
   fry: "Faites rissoler {le potato} {time} dans l'essentiel {du oil}, à feu assez vif, en remuant peu."
   add: "Ajoutez {le onion+meat} et faites dorer {time}, jusqu'à cuisson à cœur. Assaisonnez avec {le marjoram+caraway+salt+pepper}."
-  top: "[Cuisez {le egg} au plat {time} dans le reste d'huile et posez dessus. ]Servez dans la poêle."
+  top: "[Cuisez {le egg} au plat {time} dans le reste d'huile et garnissez-en le gröstl. ]Servez dans la poêle."
   tips: "Tout reste de rôti y trouve sa place."
 de:
   title: Tiroler Gröstl

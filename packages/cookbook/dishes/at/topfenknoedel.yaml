@@ -30,7 +30,7 @@ pt:
   title: Knödel doce de quark
   mix: "Misture {o quark+egg+semolina+zest+salt} com metade {do sugar}."
   poach: "Molde bolas de {5 cm} com as mãos molhadas e cozinhe por {time} em água quase fervendo, até boiarem."
-  toast: "Doure {o crumbs} {no butter} por {time}. Junte o resto {do sugar}[ e {o cinnamon}] e role ali as bolas escorridas."
+  toast: "Doure {o crumbs} {no butter} por {time}. Junte o resto {do sugar}[ e {o cinnamon}] e passe nessa mistura as bolas escorridas."
   serve: "Com {plum.pl} em calda."
 fr:
   title: Knödel au fromage blanc

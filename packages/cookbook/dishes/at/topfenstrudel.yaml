@@ -40,9 +40,9 @@ pt:
   serve: "Morno, com {custard}."
 fr:
   title: Strudel au fromage blanc
-  mix: "Séparez {le egg}. Mélangez les jaunes avec {le quark+cream+semolina+raisin+zest}. Montez les blancs avec {le sugar} et incorporez-les."
+  mix: "Séparez les blancs et les jaunes {du egg}. Mélangez les jaunes avec {le quark+cream+semolina+raisin+zest}. Montez les blancs avec {le sugar} et incorporez-les."
   roll: "Superposez {le filo} sur un torchon en badigeonnant chaque couche {de butter}. Étalez la garniture sur le premier tiers, rabattez les côtés et roulez sans serrer."
-  bake: "Posez dans un plat graissé, soudure dessous, badigeonnez encore et faites dorer {time} au four. Attendez {time2} avant de trancher."
+  bake: "Posez le strudel dans un plat graissé, soudure dessous, badigeonnez-le encore et faites dorer {time} au four. Attendez {time2} avant de trancher."
   tips: "Laissez du jeu en roulant : la garniture gonfle."
   serve: "Tiède, avec {du custard}."
 de:
@@ -50,13 +50,13 @@ de:
   aka: [Wiener Topfenstrudel]
   mix: "{Den egg} trennen. Das Eigelb mit {dem quark+cream+semolina+raisin+zest} verrühren. Das Eiweiß mit {dem sugar} steif schlagen und unterheben."
   roll: "{Den filo} auf einem Tuch übereinanderlegen und jede Lage mit {butter} bestreichen. Die Füllung auf das vordere Drittel geben, die Seiten einschlagen und locker aufrollen."
-  bake: "Mit der Naht nach unten in eine gefettete Form legen, nochmals bestreichen und in {time} goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
+  bake: "Den Strudel mit der Naht nach unten in eine gefettete Form legen, nochmals bestreichen und in {time} goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
   tips: "Nicht zu straff rollen, die Füllung geht auf."
   serve: "Lauwarm, mit {custard}."
 it:
   title: Strudel di quark
   aka: [strudel di ricotta]
-  mix: "Separate {il egg}. Mescolate i tuorli con {il quark+cream+semolina+raisin+zest}. Montate gli albumi con {il sugar} e incorporateli."
+  mix: "Separate {il egg}. Mescolate i tuorli con {il quark+cream+semolina+raisin+zest}. Montate gli albumi con {il sugar} e incorporateli al composto."
   roll: "Sovrapponete i fogli di {filo} su un telo, spennellando ogni strato con {il butter}. Distribuite il ripieno sul primo terzo, ripiegate i lati e arrotolate senza stringere."
   bake: "Adagiate lo strudel in una pirofila unta, con la chiusura verso il basso, spennellatelo ancora e fatelo dorare in forno per {time}. Aspettate {time2} prima di affettare."
   tips: "Lasciate un po' di spazio nel rotolo: il ripieno si gonfia."

@@ -55,7 +55,7 @@ de:
 it:
   title: Vanillekipferl
   aka: [cornetti alla vaniglia]
-  knead: "Impastate in fretta {il flour+butter+nuts+sugar+salt} fino a un panetto liscio."
+  knead: "Impastate in fretta {il flour+butter+nuts+sugar+salt} fino a ottenere un panetto liscio."
   shape: "Formate rotolini di {6 cm} con le punte sottili e curvateli su teglie foderate."
   bake: "Cuocete {time}: solo le punte devono colorire."
   toss: "Aspettate {time}, poi passateli con delicatezza in un misto di {coat+vanilla}."

@@ -28,7 +28,7 @@ es:
   coat: "Pasa cada pieza por {el flour}, luego por {el egg} y al final por {el breadcrumbs}, sin apretar."
   fry: "Calienta {el fat} en una sartén honda hasta que una miga chisporrotee. Fríe una pieza {time}, moviendo la sartén para que la grasa la bañe, y {time2} por el otro lado, hasta que esté dorada y bien hecha."
   drain: "Escurre sobre papel de cocina y fríe las demás. Sirve enseguida[ con {el lemon}]."
-  tips: "Empana en el último momento y deja que floten: así la costra se ondula."
+  tips: "Empana en el último momento y deja que los filetes floten: así la costra se ondula."
 pt:
   title: Schnitzel vienense
   aka: [escalope vienense]
@@ -41,7 +41,7 @@ fr:
   title: Escalope viennoise
   pound: "Aplatissez {le meat} à {4 mm} entre deux feuilles de papier cuisson et assaisonnez avec {le salt}."
   coat: "Passez chaque pièce dans {le flour}, puis {le egg} et enfin {le breadcrumbs}, sans appuyer."
-  fry: "Chauffez {le fat} dans une sauteuse jusqu'à ce qu'une miette y grésille. Faites frire une escalope {time} en agitant pour la napper de gras, puis {time2} sur l'autre face : elle doit être dorée et cuite à cœur."
+  fry: "Chauffez {le fat} dans une sauteuse jusqu'à ce qu'une miette y grésille. Faites frire une escalope {time} en agitant la sauteuse pour la napper de gras, puis {time2} sur l'autre face : elle doit être dorée et cuite à cœur."
   drain: "Égouttez sur du papier absorbant et faites frire les suivantes. Servez aussitôt[ avec {le lemon}]."
   tips: "Panez au dernier moment et laissez-les flotter : la croûte gonflera en vagues."
 de:
@@ -50,7 +50,7 @@ de:
   pound: "{Den meat} zwischen Backpapier {4 mm} dünn klopfen und mit {dem salt} würzen."
   coat: "Jedes Stück {im flour} wenden, durch {den egg} ziehen und locker mit {dem breadcrumbs} panieren, nicht andrücken."
   fry: "{Den fat} in einer tiefen Pfanne erhitzen, bis ein Krümel sofort zischt. Ein Schnitzel {time} backen und die Pfanne schwenken, damit Fett darüberschwappt. Wenden und in {time2} goldbraun durchgaren."
-  drain: "Auf Küchenpapier abtropfen lassen und die übrigen ausbacken. Sofort[ mit {dem lemon}] servieren."
+  drain: "Auf Küchenpapier abtropfen lassen und die übrigen Schnitzel ebenso ausbacken. Sofort[ mit {dem lemon}] servieren."
   tips: "Erst kurz vorher panieren und schwimmend backen, dann wirft die Panade Wellen."
 it:
   title: Wiener Schnitzel
@@ -59,4 +59,4 @@ it:
   coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel breadcrumbs}, senza premere."
   fry: "Scaldate {il fat} in una padella alta finché una briciola sfrigola. Friggete una fetta {time}, muovendo la padella perché il grasso la ricopra, e {time2} sull'altro lato, finché è dorata e ben cotta."
   drain: "Scolate su carta da cucina e friggete le altre. Servite subito[ con {il lemon}]."
-  tips: "Impanate all'ultimo e fatele galleggiare: così la crosta si gonfia a onde."
+  tips: "Impanate le fette all'ultimo e fatele galleggiare nel grasso: così la crosta si gonfia a onde."

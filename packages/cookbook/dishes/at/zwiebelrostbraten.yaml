@@ -28,7 +28,7 @@ en:
 es:
   title: Zwiebelrostbraten
   aka: [filete con cebolla crujiente]
-  onions: "Mezcla dos tercios {del onion} con {el flour} y fríe por tandas en {el oil} a fuego medio-alto, hasta que todo cruja. Escurre y deja solo un velo de grasa en la sartén."
+  onions: "Mezcla dos tercios {del onion} con {el flour} y fríe por tandas en {el oil} a fuego medio-alto, hasta que todo esté crujiente. Escurre y deja solo un velo de grasa en la sartén."
   sear: "Aplana un poco {el beef}, haz cortes en el borde, sazona con {el salt+pepper} y unta con {el mustard}. Sella {time} por lado a fuego fuerte y reserva."
   sauce: "Dora ahí el resto {del onion} {time}. Añade {el wine+stock} y reduce a la mitad {time2}."
   finish: "Liga con {el butter} y calienta la carne en la salsa {time}. Corona con la fritura en el último momento."
@@ -45,15 +45,15 @@ fr:
   title: Steak aux oignons à la viennoise
   onions: "Passez les deux tiers {du onion} dans {le flour} et faites frire en plusieurs fois dans {le oil}, à feu assez vif. Égouttez et ne gardez qu'un film de gras dans la poêle."
   sear: "Aplatissez un peu {le beef}, entaillez le bord, assaisonnez avec {le salt+pepper} et tartinez {de mustard}. Saisissez {time} par face à feu vif et réservez."
-  sauce: "Faites-y dorer le reste {du onion} {time}. Déglacez avec {le wine+stock} et faites réduire de moitié, {time2}."
-  finish: "Liez avec {le butter} et réchauffez la viande {time} dans la sauce. Couvrez de la friture au dernier moment."
+  sauce: "Dans la même poêle, faites dorer le reste {du onion} {time}. Déglacez avec {le wine+stock} et faites réduire de moitié, {time2}."
+  finish: "Liez avec {le butter} et réchauffez la viande {time} dans la sauce. Couvrez-la des rondelles frites au dernier moment."
   serve: "Avec {du potato.pl} sautées et {du gherkin.pl}."
 de:
   title: Zwiebelrostbraten
   aka: [Wiener Zwiebelrostbraten, schwäbischer Zwiebelrostbraten]
   onions: "Zwei Drittel {vom onion} {im flour} wenden und portionsweise {im oil} goldbraun und knusprig backen. Abtropfen lassen und das Fett bis auf einen Film abgießen."
   sear: "{Den beef} leicht klopfen, am Rand einschneiden, mit {salt+pepper} würzen und mit {dem mustard} bestreichen. Pro Seite {time} scharf anbraten und herausnehmen."
-  sauce: "Den Rest {onion} darin {time} rösten. Mit {dem wine+stock} ablöschen und in {time2} auf die Hälfte einkochen."
+  sauce: "Den Rest {vom onion} im Bratfett {time} rösten. Mit {dem wine+stock} ablöschen und in {time2} auf die Hälfte einkochen."
   finish: "{Den butter} einschwenken und das Fleisch {time} in der Sauce ziehen lassen. Die knusprigen {onion.pl} erst beim Anrichten daraufhäufen."
   serve: "Mit gebratenen {potato.pl} und {gherkin.pl}."
 it:
@@ -61,6 +61,6 @@ it:
   aka: [costata alle cipolle]
   onions: "Passate due terzi {del onion} {nel flour} e friggete in più riprese {nel oil} a fuoco medio-alto, fino a doratura. Scolate e lasciate in padella solo un velo di grasso."
   sear: "Battete appena {il beef}, incidete il bordo, {beef=conditelo} con {il salt+pepper} e {beef=spalmatelo} con {il mustard}. Scottate la carne {time} per lato a fuoco vivo e toglietela dalla padella."
-  sauce: "Doratevi il resto {del onion} per {time}. Bagnate con {il wine+stock} e fate ridurre della metà per {time2}."
+  sauce: "Dorate nella stessa padella il resto {del onion} per {time}. Bagnate con {il wine+stock} e fate ridurre della metà per {time2}."
   finish: "Legate con {il butter} e scaldate la carne nel sugo per {time}. Coprite con il fritto solo all'ultimo."
   serve: "Con {potato.pl} saltate e {gherkin.pl}."

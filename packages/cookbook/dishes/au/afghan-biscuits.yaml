@@ -25,12 +25,12 @@ es:
   tips: "En caliente son frágiles: no las muevas antes de tiempo."
 pt:
   title: Biscoitos Afghan da Nova Zelândia
-  mix: "Bata {o butter+sugar}, junte {o flour+cocoa} e incorpore {o cornflakes}. Aperte montinhos em uma assadeira forrada e achate um pouco."
+  mix: "Bata {o butter+sugar}, junte {o flour+cocoa} e incorpore {o cornflakes}. Disponha montinhos bem apertados em uma assadeira forrada e achate um pouco."
   bake: "Asse por {time}, até firmar, e deixe esfriar na assadeira por {time2}.[ Cubra com {o chocolate}[ e enfeite com {o walnut}].]"
   tips: "Quentes, são frágeis: não mexa antes da hora."
 fr:
   title: Biscuits Afghan de Nouvelle-Zélande
-  mix: "Battez {le butter+sugar}, ajoutez {le flour+cocoa}, puis {le cornflakes}. Formez de petits tas serrés sur une plaque chemisée et aplatissez un peu."
+  mix: "Battez {le butter+sugar}, ajoutez {le flour+cocoa}, puis {le cornflakes}. Formez de petits tas serrés sur une plaque chemisée et aplatissez-les un peu."
   bake: "Enfournez {time} et laissez refroidir {time2} sur la plaque.[ Nappez {de chocolate}[ et décorez {de walnut}].]"
   tips: "Tièdes, ils sont fragiles : ne les déplacez pas trop tôt."
 de:

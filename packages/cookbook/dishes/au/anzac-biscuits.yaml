@@ -23,20 +23,20 @@ en:
   tips: "Bake a little less for chewy, a little more for crunchy."
 es:
   title: Galletas Anzac
-  melt: "Derrite {el butter+syrup} a fuego suave. Disuelve {el soda} en {el water} y añade: hará espuma."
+  melt: "Derrite {el butter+syrup} a fuego suave. Disuelve {el soda} en {el water} y añade la mezcla: hará espuma."
   shape: "Mezcla con {el oats+flour+coconut+sugar}. Pon cucharadas a {5 cm} de distancia sobre papel de horno y aplánalas un poco."
-  bake: "Hornea {time}, hasta que se doren bien, y deja que endurezcan en la bandeja."
+  bake: "Hornea {time}, hasta que se doren bien, y deja que se endurezcan en la bandeja."
   tips: "Con menos horno quedan tiernas; con más, crujientes."
 pt:
   title: Biscoitos Anzac
   melt: "Derreta {o butter+syrup} em fogo baixo. Dissolva {o soda} {no water} e junte: vai espumar."
   shape: "Misture com {o oats+flour+coconut+sugar}. Disponha colheradas a {5 cm} de distância em assadeiras forradas e achate um pouco."
   bake: "Asse por {time}, até dourar bem, e deixe firmar na assadeira."
-  tips: "Com menos forno ficam macios; com mais, crocantes."
+  tips: "Com menos tempo de forno ficam macios; com mais, crocantes."
 fr:
   title: Biscuits Anzac
-  melt: "Faites fondre {le butter+syrup} à feu doux. Délayez {le soda} dans {le water} et ajoutez : le mélange mousse."
-  shape: "Mélangez avec {le oats+flour+coconut+sugar}. Déposez des cuillerées à {5 cm} d'écart sur des plaques chemisées et aplatissez un peu."
+  melt: "Faites fondre {le butter+syrup} à feu doux. Délayez {le soda} dans {le water} et versez dans la casserole : le mélange mousse."
+  shape: "Mélangez avec {le oats+flour+coconut+sugar}. Déposez des cuillerées à {5 cm} d'écart sur des plaques chemisées et aplatissez-les un peu."
   bake: "Faites dorer {time} au four et laissez durcir sur la plaque."
   tips: "Moins cuits, ils sont moelleux ; plus cuits, croquants."
 de:
@@ -44,10 +44,10 @@ de:
   melt: "{Den butter+syrup} sanft schmelzen. {Den soda} {im water} auflösen und einrühren, es schäumt auf."
   shape: "Mit {dem oats+flour+coconut+sugar} mischen. Löffelweise mit {5 cm} Abstand auf Backpapier setzen und etwas flach drücken."
   bake: "{time} goldbraun backen und auf dem Blech fest werden lassen."
-  tips: "Kürzer gebacken bleiben sie weich, länger werden sie knusprig."
+  tips: "Kürzer gebacken bleiben sie weich, länger gebacken werden sie knusprig."
 it:
   title: Biscotti Anzac
-  melt: "Sciogliete {il butter+syrup} a fuoco dolce. Stemperate {il soda} {nel water} e unite: farà la schiuma."
+  melt: "Sciogliete {il butter+syrup} a fuoco dolce. Stemperate {il soda} {nel water} e unite al composto: farà la schiuma."
   shape: "Mescolate con {il oats+flour+coconut+sugar}. Disponete cucchiaiate a {5 cm} di distanza su teglie foderate e appiattite un poco."
   bake: "Fate dorare in forno per {time} e lasciate rassodare sulla teglia."
   tips: "Con meno cottura restano morbidi, con più diventano croccanti."

@@ -48,7 +48,7 @@ de:
   serve: "Mit {rice}."
 it:
   title: Pollo alle albicocche australiano
-  brown: "Rosolate {il chicken} {nel oil} per {time} in casseruola. Unite {il onion} per {time2}."
+  brown: "Rosolate {il chicken} {nel oil} per {time} in casseruola. Unite {il onion} e cuocete per {time2}."
   simmer: "Scolate {il apricot} tenendo lo sciroppo. Frullate metà della frutta con lo sciroppo, unite {il mix+water} e versate sulla carne. Coprite e cuocete {time}, finché è ben cotta."
   reduce: "Unite la frutta rimasta e fate restringere {time}."
   tips: "Se il sugo è troppo dolce, correggetelo con qualche goccia di {vinegar}."

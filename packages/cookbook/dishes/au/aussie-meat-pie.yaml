@@ -32,14 +32,14 @@ es:
   title: Pastel de carne australiano
   brown: "Dora {el onion+meat} en {el oil} {time} a fuego fuerte y añade {el flour}."
   simmer: "Agrega {el stock+paste+worcester+extract+pepper}. Cuece {time}, hasta que esté espeso y bien cocido, y deja enfriar {time2}."
-  fill: "Forra moldes individuales engrasados con {el base} y rellena. Cubre con {el lid}, sella con un tenedor y haz un corte[; pinta con {el egg}]."
+  fill: "Forra moldes individuales engrasados con {el base} y rellénalos. Cúbrelos con {el lid}, sella con un tenedor y haz un corte[; pinta con {el egg}]."
   bake: "Hornea {time} en la parte baja, hasta que suban y se doren."
   tips: "Sobre una bandeja ya caliente, la base queda crujiente."
   serve: "Con {ketchup}."
 pt:
   title: Torta de carne australiana
   brown: "Doure {o onion+meat} {no oil} por {time}, em fogo alto, e misture {o flour}."
-  simmer: "Junte {o stock+paste+worcester+extract+pepper}. Deixe apurar por {time}, até estar espesso e bem cozido, e esfriar por {time2}."
+  simmer: "Junte {o stock+paste+worcester+extract+pepper}. Deixe apurar por {time}, até estar espesso e bem cozido, e depois deixe esfriar por {time2}."
   fill: "Forre forminhas untadas com {o base} e recheie. Cubra com {o lid}, feche com um garfo e faça um corte[; pincele com {o egg}]."
   bake: "Asse na parte baixa do forno por {time}, até crescer e dourar."
   tips: "Sobre uma assadeira já quente, a base fica crocante."
@@ -64,8 +64,8 @@ de:
 it:
   title: Meat pie australiane
   brown: "Rosolate {il onion+meat} {nel oil} per {time} a fuoco vivo e unite {il flour}."
-  simmer: "Aggiungete {il stock+paste+worcester+extract+pepper}. Fate sobbollire {time}, finché è denso e ben cotto, e raffreddare {time2}."
+  simmer: "Aggiungete {il stock+paste+worcester+extract+pepper}. Fate sobbollire {time}, finché il ripieno è denso e ben cotto, e lasciatelo raffreddare per {time2}."
   fill: "Foderate degli stampini unti con {il base} e farcite. Coprite con {il lid}, sigillate con la forchetta e incidete[, poi spennellate con {il egg}]."
-  bake: "Cuocete {time} nella parte bassa del forno, finché sono gonfie e dorate."
+  bake: "Cuocete le tortine per {time} nella parte bassa del forno, finché sono gonfie e dorate."
   tips: "Su una teglia già calda la base viene croccante."
   serve: "Con {ketchup}."

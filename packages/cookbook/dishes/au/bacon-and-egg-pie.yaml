@@ -35,17 +35,17 @@ fr:
   title: "Tourte néo-zélandaise aux œufs et au bacon"
   fill: "Foncez un moule de {pan 20x30} avec une bonne moitié {du pastry} et répartissez {le bacon+onion+pea}. Cassez {le egg} dessus, percez les jaunes sans mélanger et relevez {de pepper}."
   close: "Couvrez du reste {du pastry}, soudez, entaillez et badigeonnez {de milk}."
-  bake: "Faites cuire {time} en bas du four, jusqu'à ce qu'elle soit dorée et prise. Laissez reposer {time2}."
+  bake: "Faites cuire {time} en bas du four, jusqu'à ce que la tourte soit dorée et prise. Laissez reposer {time2}."
   tips: "Elle se transporte bien et se mange volontiers froide."
 de:
   title: Neuseeländischer Bacon and Egg Pie
   fill: "Eine Form ({pan 20x30}) mit gut der Hälfte {vom pastry} auslegen und {den bacon+onion+pea} darin verteilen. {Den egg} hineinschlagen, nur anstechen und mit {pepper} würzen."
   close: "Mit dem Rest {vom pastry} bedecken, andrücken, einschneiden und mit {dem milk} bestreichen."
-  bake: "Unten im Ofen {time} backen, bis er goldbraun und gestockt ist. {time2} ruhen lassen."
+  bake: "Unten im Ofen {time} backen, bis der Pie goldbraun und die Füllung gestockt ist. {time2} ruhen lassen."
   tips: "Er wird gern kalt beim Picknick gegessen."
 it:
   title: Torta neozelandese di uova e bacon
   fill: "Foderate una teglia da {pan 20x30} con poco più di metà {del pastry} e distribuite {il bacon+onion+pea}. Rompetevi {il egg}, bucate i tuorli senza mescolare e condite con {pepper}."
   close: "Coprite con il resto {del pastry}, sigillate, incidete e spennellate con {il milk}."
-  bake: "Cuocete {time} nella parte bassa del forno, finché è dorata e rappresa. Fate riposare {time2}."
+  bake: "Cuocete {time} nella parte bassa del forno, finché la torta è dorata e rappresa. Fate riposare {time2}."
   tips: "Si trasporta bene e di solito si mangia fredda."

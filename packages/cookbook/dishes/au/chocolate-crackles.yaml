@@ -18,7 +18,7 @@ en:
   tips: "Copha is the traditional fat. Keep them in the fridge, as they soften in the warmth."
 es:
   title: Crujientes australianos de cacao
-  mix: "Mezcla {el puffed+cocoa+sugar+coconut} en un bol grande. Funde {el fat} a fuego suave e incorpora hasta cubrirlo todo."
+  mix: "Mezcla {el puffed+cocoa+sugar+coconut} en un bol grande. Funde {el fat} a fuego suave y mezcla hasta que todo quede bien impregnado."
   spoon: "Reparte en cápsulas de papel, removiendo desde el fondo."
   tips: "Guárdalos en frío: se ablandan con el calor."
 pt:
@@ -34,7 +34,7 @@ fr:
 de:
   title: Australische Schoko-Crackles
   mix: "{Den puffed+cocoa+sugar+coconut} in einer großen Schüssel mischen. {Den fat} sanft schmelzen und gründlich unterrühren."
-  spoon: "In Papierförmchen füllen, dabei immer wieder vom Boden her umrühren."
+  spoon: "Die Masse in Papierförmchen füllen, dabei immer wieder vom Boden her umrühren."
   tips: "Kühl lagern, in der Wärme werden sie weich."
 it:
   title: Croccantini australiani al cacao

@@ -31,20 +31,20 @@ pt:
   title: Panquequinhas australianas de milho
   mix: "Bata {o flour+baking-powder+salt+egg+milk} até formar uma massa grossa e junte {o corn+spring-onion+cilantro}."
   fry: "Aqueça {o oil} em fogo médio, ponha colheradas cheias e achate um pouco. Frite aos poucos, {time} de cada lado, até dourar."
-  tips: "Seque bem os grãos para não espirrar."
+  tips: "Seque bem os grãos para não espirrarem."
   serve: "Com {avocado} e {sweet-chilli-sauce}."
 fr:
   title: Galettes de maïs australiennes
   aka: [beignets de maïs]
   mix: "Fouettez {le flour+baking-powder+salt+egg+milk} en pâte épaisse et incorporez {le corn+spring-onion+cilantro}."
-  fry: "Chauffez {le oil} à feu moyen, déposez de grosses cuillerées et aplatissez un peu. Faites dorer par fournées, {time} par face."
+  fry: "Chauffez {le oil} à feu moyen, déposez de grosses cuillerées et aplatissez-les un peu. Faites dorer par fournées, {time} par face."
   tips: "Séchez bien les grains pour éviter les projections."
   serve: "Avec {du avocado} et {du sweet-chilli-sauce}."
 de:
   title: "Australische {sweetcorn~puffer}"
   aka: [Maispuffer]
   mix: "{Den flour+baking-powder+salt+egg+milk} zu einem dicken Teig rühren und {den corn+spring-onion+cilantro} unterheben."
-  fry: "{Den oil} mittelstark erhitzen, gehäufte Löffel hineinsetzen und etwas flach drücken. Portionsweise pro Seite {time} goldbraun braten."
+  fry: "{Den oil} mittelstark erhitzen, je einen gehäuften Löffel Teig hineinsetzen und etwas flach drücken. Portionsweise pro Seite {time} goldbraun braten."
   tips: "Die Körner gut abtrocknen, sonst spritzt es."
   serve: "Dazu {avocado} und {sweet-chilli-sauce}."
 it:

@@ -22,21 +22,21 @@ en:
   serve: "Over {mashed-potato} or {rice}."
 es:
   title: "{sausage} al curry a la australiana"
-  brown: "Dora {el sausage} en {el oil} {time}, saca y corta en rodajas gruesas."
+  brown: "Dora {el sausage} en {el oil} {time}, {sausage=sácalo} y {sausage=córtalo} en rodajas gruesas."
   fry: "Rehoga {el onion+carrot} {time} en esa grasa. Añade {el curry+flour} y, poco a poco, {el stock}."
-  simmer: "Devuelve las rodajas y cuece {time}, hasta que estén bien hechas. Agrega {el pea} y sigue {time2}."
+  simmer: "Devuelve las rodajas y cuece {time}, hasta que estén bien hechas. Agrega {el pea} y cuece {time2} más."
   tips: "Sazona solo al final: la carne y el líquido ya son salados."
   serve: "Sobre {mashed-potato} o {rice}."
 pt:
   title: "{sausage} à australiana com {curry}"
   brown: "Doure {o sausage} {no oil} por {time}, retire e corte em rodelas grossas."
   fry: "Refogue {o onion+carrot} na gordura por {time}. Misture {o curry+flour} e, aos poucos, {o stock}."
-  simmer: "Devolva as rodelas e deixe por {time}, até cozinhar por completo. Junte {o pea} e deixe mais {time2}."
+  simmer: "Junte de novo as rodelas e deixe por {time}, até cozinhar por completo. Junte {o pea} e deixe mais {time2}."
   tips: "Tempere só no fim: a carne e o líquido já são salgados."
   serve: "Sobre {mashed-potato} ou {rice}."
 fr:
   title: Saucisses au curry à l'australienne
-  brown: "Dorez {le sausage} {time} dans {le oil}, retirez et coupez en tronçons."
+  brown: "Dorez {le sausage} {time} dans {le oil}, puis retirez du feu et détaillez en tronçons."
   fry: "Faites fondre {le onion+carrot} {time} dans la graisse. Ajoutez {le curry+flour}, puis {le stock} peu à peu."
   simmer: "Remettez les tronçons et laissez mijoter {time}, jusqu'à cuisson à cœur. Ajoutez {le pea} et poursuivez {time2}."
   tips: "N'assaisonnez qu'à la fin : la viande et le liquide sont déjà salés."
@@ -50,8 +50,8 @@ de:
   serve: "Mit {mashed-potato} oder {rice}."
 it:
   title: Salsicce al curry australiane
-  brown: "Rosolate {il sausage} {nel oil} per {time}, prelevate e tagliate a rondelle spesse."
+  brown: "Rosolate {il sausage} {nel oil} per {time}, poi {sausage=toglietelo} dalla padella e {sausage=tagliatelo} a rondelle spesse."
   fry: "Fate appassire {il onion+carrot} nel fondo per {time}. Unite {il curry+flour} e, poco alla volta, {il stock}."
-  simmer: "Rimettete le rondelle e fate sobbollire {time}, finché sono ben cotte. Aggiungete {il pea} per {time2}."
+  simmer: "Rimettete le rondelle e fate sobbollire {time}, finché sono ben cotte. Aggiungete {il pea} e cuocete per {time2}."
   tips: "Salate solo alla fine: la carne e il liquido sono già saporiti."
   serve: "Con {mashed-potato} o {rice}."

@@ -24,14 +24,14 @@ es:
   serve: "Con {golden-syrup}."
 pt:
   title: Damper (pão australiano do campo)
-  mix: "Misture {o flour+baking-powder+salt}, esfregue com {o butter} e junte {o milk}. Amasse rapidamente e forme um disco de {5 cm} de altura em uma assadeira forrada."
+  mix: "Misture {o flour+baking-powder+salt}, incorpore {o butter} com a ponta dos dedos e junte {o milk}. Amasse rapidamente e forme um disco de {5 cm} de altura em uma assadeira forrada."
   bake: "Marque as fatias e asse por {time}, até dourar e soar oco."
   tips: "Coma morno, no mesmo dia."
   serve: "Com {golden-syrup}."
 fr:
   title: Damper (pain du bush australien)
   mix: "Mélangez {le flour+baking-powder+salt}, sablez avec {le butter} et ajoutez {le milk}. Pétrissez à peine et formez une miche de {5 cm} de haut sur une plaque chemisée."
-  bake: "Entaillez en étoile et enfournez {time}, jusqu'à ce qu'elle soit dorée et sonne creux."
+  bake: "Entaillez-la en étoile et enfournez-la {time}, jusqu'à ce qu'elle soit dorée et sonne creux."
   tips: "Mangez-le tiède, le jour même."
   serve: "Avec {du golden-syrup}."
 de:
@@ -43,6 +43,6 @@ de:
 it:
   title: Damper (pane australiano)
   mix: "Mescolate {il flour+baking-powder+salt}, sabbiate con {il butter} e unite {il milk}. Impastate appena e formate una pagnotta alta {5 cm} su una teglia foderata."
-  bake: "Incidete a spicchi e infornate per {time}, finché è dorata e suona vuota."
+  bake: "Incidetela a spicchi e infornatela per {time}, finché è dorata e suona vuota."
   tips: "Mangiatelo tiepido, in giornata."
   serve: "Con {golden-syrup}."

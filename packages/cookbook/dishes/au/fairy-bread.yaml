@@ -28,12 +28,12 @@ fr:
   title: Pain des fées australien
   spread: "Tartinez {le bread} jusqu'aux bords avec {le butter}."
   press: "Versez {le sprinkles} dans une assiette, pressez-y la face tartinée et coupez en triangles."
-  tips: "Prenez les toutes petites billes et tartinez au dernier moment, avant qu'elles ne déteignent."
+  tips: "Prenez les toutes petites billes et tartinez au dernier moment, pour qu'elles ne déteignent pas."
 de:
   title: Australisches Feenbrot
   spread: "{Den bread} bis zum Rand mit {dem butter} bestreichen."
-  press: "{Den sprinkles} auf einen Teller geben, die bestrichene Seite hineindrücken und in Dreiecke schneiden."
-  tips: "Am besten winzige Perlen nehmen und erst kurz vorher bestreuen, sonst verlaufen die Farben."
+  press: "{Den sprinkles} auf einen Teller geben, die Scheiben mit der bestrichenen Seite hineindrücken und in Dreiecke schneiden."
+  tips: "Am besten winzige Perlen nehmen und die Brote erst kurz vor dem Servieren bestreuen, sonst verlaufen die Farben."
 it:
   title: Pane delle fate australiano
   spread: "Spalmate {il butter} {sul bread} fino ai bordi."

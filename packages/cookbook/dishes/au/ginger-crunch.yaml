@@ -20,7 +20,7 @@ en:
   tips: "Make the topping while the base bakes: they only bond if both are hot."
 es:
   title: Ginger crunch neozelandés
-  base: "Bate {el butter+sugar}. Añade {el flour+powder} con un cuarto {del ginger}. Compacta en un molde forrado de {pan 20x30} y hornea {time2}, hasta dorar."
+  base: "Bate {el butter+sugar}. Añade {el flour+powder} con un cuarto {del ginger}. Compacta en un molde forrado de {pan 20x30} y hornea {time2}, hasta que se dore."
   top: "Funde {el fat+syrup} con {el icing} y el resto {del ginger}. Vierte sobre la base caliente, corta en barritas y deja endurecer {time2}."
   tips: "Prepara la cobertura mientras se hornea la base: solo se unen si ambas están calientes."
 pt:
@@ -36,7 +36,7 @@ fr:
 de:
   title: Neuseeländische Ingwerschnitten
   base: "{Den butter+sugar} hell schlagen. {Den flour+powder} sowie ein Viertel {vom ginger} unterkneten. In eine ausgelegte Form ({pan 20x30}) drücken und {time2} hellbraun backen."
-  top: "{Den fat+syrup} mit {dem icing} und dem Rest {vom ginger} schmelzen. Auf den heißen Boden gießen, warm in Riegel schneiden und {time2} fest werden lassen."
+  top: "{Den fat+syrup} mit {dem icing} und dem Rest {vom ginger} schmelzen. Auf den heißen Boden gießen, den Kuchen noch warm in Riegel schneiden und {time2} fest werden lassen."
   tips: "Den Guss kochen, während der Boden backt: Beide verbinden sich nur heiß."
 it:
   title: Ginger crunch neozelandese

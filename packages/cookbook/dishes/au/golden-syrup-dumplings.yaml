@@ -27,13 +27,13 @@ pt:
   title: Bolinhos australianos em calda
   dough: "Esfarele metade {do butter} com {o flour}, junte {o milk} e faça bolinhas de {3 cm} sem apertar."
   sauce: "Ferva {o syrup+sugar+water} com o restante {do butter} em uma panela larga."
-  poach: "Junte as bolinhas, tampe e cozinhe em fogo baixo por {time}, até dobrarem e um palito sair limpo. Sirva com a calda."
+  poach: "Junte as bolinhas, tampe e cozinhe em fogo baixo por {time}, até dobrarem de tamanho e um palito sair limpo. Sirva com a calda."
   tips: "Deixe espaço entre as bolinhas e não abra a panela: é o vapor que cozinha a parte de cima."
 fr:
   title: Dumplings australiens au sirop
   dough: "Sablez la moitié {du butter} avec {le flour}, ajoutez {le milk} et roulez des boules de {3 cm} sans tasser."
   sauce: "Faites bouillir {le syrup+sugar+water} avec le reste {du butter} dans une sauteuse."
-  poach: "Ajoutez les boules, couvrez et laissez frémir {time}, jusqu'à ce qu'elles doublent et qu'une lame ressorte propre. Servez dans la sauce."
+  poach: "Ajoutez les boules, couvrez et laissez frémir {time}, jusqu'à ce qu'elles doublent de volume et qu'une lame ressorte propre. Servez dans la sauce."
   tips: "Espacez les boules et ne soulevez pas le couvercle : c'est la vapeur qui cuit le dessus."
 de:
   title: Australische Sirupklößchen
@@ -43,7 +43,7 @@ de:
   tips: "Die Kugeln mit Abstand einlegen und den Deckel nicht heben: Der Dampf gart die Oberseite."
 it:
   title: Gnocchi dolci australiani allo sciroppo
-  dough: "Sabbiate metà {del butter} con {il flour}, unite {il milk} e formate palline di {3 cm} senza pressare."
+  dough: "Sabbiate metà {del butter} con {il flour}, unite {il milk} e formate palline di {3 cm} senza pressarle."
   sauce: "Fate bollire {il syrup+sugar+water} con il resto {del butter} in un tegame largo."
   poach: "Unite le palline, coprite e fate sobbollire {time}, finché raddoppiano e uno stecchino esce pulito. Servite con la salsa."
   tips: "Distanziate le palline e non sollevate il coperchio: è il vapore a cuocerle in superficie."

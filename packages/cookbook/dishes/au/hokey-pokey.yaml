@@ -16,23 +16,23 @@ en:
   tips: "Store airtight, or it turns sticky."
 es:
   title: Hokey pokey
-  boil: "Forra una bandeja. Funde {el sugar+syrup} a fuego suave en una olla honda y hierve hasta {temp}, cuando una gota se quiebre en agua fría."
+  boil: "Forra una bandeja. Funde {el sugar+syrup} a fuego suave en una olla honda y hierve hasta alcanzar {temp} o hasta que una gota se quiebre en agua fría."
   foam: "Fuera del fuego, añade rápido {el soda}: cuidado, sube mucho y está muy caliente. Vuelca sin extender, deja endurecer {time} y trocea."
   tips: "Guárdalo en un recipiente hermético o se vuelve pegajoso."
 pt:
   title: Hokey pokey
-  boil: "Forre uma assadeira. Derreta {o sugar+syrup} em fogo baixo em uma panela funda e ferva até {temp}, quando uma gota quebrar em água fria."
-  foam: "Fora do fogo, misture rápido {o soda}: cuidado, a calda sobe e está muito quente. Despeje sem espalhar, espere {time} e quebre."
+  boil: "Forre uma assadeira. Derreta {o sugar+syrup} em fogo baixo em uma panela funda e ferva até {temp}, quando uma gota ficar quebradiça em água fria."
+  foam: "Fora do fogo, misture rapidamente {o soda}: cuidado, a calda sobe e está muito quente. Despeje sem espalhar, espere {time} e quebre."
   tips: "Guarde bem fechado, ou fica pegajoso."
 fr:
   title: Hokey pokey
-  boil: "Chemisez une plaque. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis bouillir jusqu'à {temp} : une goutte casse dans l'eau froide."
-  foam: "Hors du feu, incorporez vite {le soda} : attention, la masse gonfle et elle est brûlante. Versez sans étaler, laissez durcir {time} et cassez."
+  boil: "Chemisez une plaque. Faites fondre {le sugar+syrup} à feu doux dans une casserole haute, puis faites bouillir jusqu'à {temp} : une goutte doit devenir cassante dans l'eau froide."
+  foam: "Hors du feu, incorporez vite {le soda} : attention, la masse gonfle et elle est brûlante. Versez sans étaler, laissez durcir {time} et cassez en morceaux."
   tips: "Gardez-le en boîte hermétique, sinon il colle."
 de:
   title: Hokey Pokey
-  boil: "Ein Blech auslegen. {Den sugar+syrup} in einem hohen Topf sanft schmelzen und auf {temp} kochen, bis ein Tropfen in kaltem Wasser bricht."
-  foam: "Neben dem Herd rasch {den soda} einrühren. Vorsicht, die Masse schäumt und ist sehr heiß. Ausgießen, nicht verstreichen und nach {time} zerbrechen."
+  boil: "Ein Blech mit Backpapier auslegen. {Den sugar+syrup} in einem hohen Topf sanft schmelzen und auf {temp} erhitzen, bis ein Tropfen in kaltem Wasser hart und spröde wird."
+  foam: "Neben dem Herd rasch {den soda} einrühren. Vorsicht, die Masse schäumt und ist sehr heiß. Auf das Blech gießen, nicht verstreichen und nach {time} zerbrechen."
   tips: "Luftdicht lagern, sonst wird es klebrig."
 it:
   title: Hokey pokey

@@ -40,9 +40,9 @@ pt:
 fr:
   title: Pavlova
   aka: [pavlova aux fruits rouges]
-  whisk: "Montez {le white} en neige. Ajoutez {le sugar} cuillerée par cuillerée et fouettez jusqu'à une texture ferme, brillante et sans grains. Incorporez {le cornstarch+vinegar}."
+  whisk: "Montez {le white} en neige. Ajoutez {le sugar} cuillerée par cuillerée et fouettez jusqu'à obtenir une texture ferme, brillante et sans grains. Incorporez {le cornstarch+vinegar}."
   shape: "Dressez un disque épais de {pan 20} sur une plaque chemisée et aplanissez le dessus."
-  bake: "Enfournez {time}, jusqu'à ce qu'il soit sec au toucher, puis laissez {time2} dans le four éteint."
+  bake: "Enfournez {time}, jusqu'à ce qu'il soit sec au toucher, puis laissez-le {time2} dans le four éteint."
   top: "Au moment de servir, fouettez {le cream}, garnissez-en le dessus et ajoutez {le berry+kiwi}[, puis la pulpe {du passion-fruit}]."
   tips: "Frottez un peu d'appareil entre vos doigts : si vous sentez du sucre, fouettez encore."
 de:
@@ -59,5 +59,5 @@ it:
   whisk: "Montate {il white} a neve morbida. Unite {il sugar} a cucchiaiate e montate finché la massa è soda, lucida e senza granelli. Incorporate {il cornstarch+vinegar}."
   shape: "Formate un disco alto da {pan 20} su una teglia foderata e livellate la cima."
   bake: "Infornate per {time}, finché è asciutto al tatto, e lasciate {time2} nel forno spento."
-  top: "Al momento di servire montate {il cream}, distribuite sopra e completate con {il berry+kiwi}.[ Irrorate con la polpa {del passion-fruit}.]"
+  top: "Al momento di servire montate {il cream}, {cream=distribuitelo} sulla meringa e completate con {il berry+kiwi}.[ Irrorate con la polpa {del passion-fruit}.]"
   tips: "Strofinate un po' di composto tra le dita: se sentite lo zucchero, montate ancora."

@@ -19,13 +19,13 @@ en:
 es:
   title: Pikelets
   mix: "Bate {el egg+milk+flour+sugar} hasta obtener una masa espesa y lisa."
-  fry: "Unta una sartén con {el butter} a fuego medio y echa la masa a cucharadas. Voltea cuando revienten las burbujas y dora el otro lado."
+  fry: "Unta una sartén con {el butter} a fuego medio y echa la masa a cucharadas. Da la vuelta a las tortitas cuando revienten las burbujas y dóralas por el otro lado."
   tips: "Deja caer la masa desde la punta de la cuchara para que salgan redondos, y tápalos con un paño para que no se sequen."
   serve: "Con {strawberry-jam} y {whipped-cream}."
 pt:
   title: Pikelets
   mix: "Bata {o egg+milk+flour+sugar} até obter uma massa grossa e lisa."
-  fry: "Unte uma frigideira com {o butter} em fogo médio e pingue colheradas de massa. Vire quando as bolhas estourarem e doure o outro lado."
+  fry: "Unte uma frigideira com {o butter} em fogo médio e ponha colheradas de massa. Vire quando as bolhas estourarem e doure o outro lado."
   tips: "Deixe a massa cair da ponta da colher para saírem redondos e cubra os prontos com um pano, para não secarem."
   serve: "Com {strawberry-jam} e {whipped-cream}."
 fr:
@@ -37,12 +37,12 @@ fr:
 de:
   title: Pikelets
   mix: "{Den egg+milk+flour+sugar} zu einem dicken, glatten Teig verquirlen."
-  fry: "Eine Pfanne bei mittlerer Hitze mit {dem butter} fetten und den Teig löffelweise hineinsetzen. Wenden, sobald Blasen platzen, und goldgelb backen."
+  fry: "Eine Pfanne bei mittlerer Hitze mit {dem butter} fetten und den Teig löffelweise hineinsetzen. Wenden, sobald Blasen platzen, und die Küchlein goldgelb backen."
   tips: "Den Teig von der Löffelspitze laufen lassen, so werden sie rund. Unter einem Tuch bleiben sie weich."
   serve: "Mit {strawberry-jam} und {whipped-cream}."
 it:
   title: Pikelets
-  mix: "Sbattete {il egg+milk+flour+sugar} in una pastella densa e liscia."
+  mix: "Sbattete {il egg+milk+flour+sugar} fino a ottenere una pastella densa e liscia."
   fry: "Ungete una padella con {il butter} a fuoco medio e versate la pastella a cucchiaiate. Girate quando le bolle scoppiano e dorate l'altro lato."
   tips: "Fate cadere la pastella dalla punta del cucchiaio perché vengano tondi, e teneteli morbidi sotto un telo."
   serve: "Con {strawberry-jam} e {whipped-cream}."

@@ -24,7 +24,7 @@ es:
   aka: [tostada de aguacate, tostada con palta]
   toast: "Tuesta {el bread} y rocía con {el oil}."
   smash: "Aplasta la pulpa {del avocado} con {el lemon+salt}, reparte por encima y termina con {el feta+chilli-flakes+pepper}."
-  tips: "Deja trozos y prepárala al momento para que no se oscurezca."
+  tips: "Deja algunos trozos y prepara la tostada al momento para que no se oscurezca."
 pt:
   title: Torrada com abacate
   aka: [tosta de abacate]
@@ -35,7 +35,7 @@ fr:
   title: Avocado toast
   aka: [tartine à l'avocat, toast à l'avocat]
   toast: "Faites griller {le bread} et arrosez {de oil}."
-  smash: "Écrasez grossièrement la chair {du avocado} avec {le lemon+salt}, répartissez dessus et terminez par {le feta+chilli-flakes+pepper}."
+  smash: "Écrasez grossièrement la chair {du avocado} avec {le lemon+salt}, répartissez-la sur les tartines et terminez par {le feta+chilli-flakes+pepper}."
   tips: "Gardez des morceaux et préparez-le au dernier moment, pour qu'il reste vert."
 de:
   title: Avocado-Toast

@@ -26,10 +26,10 @@ en:
   tips: "Cut the top sheet into portions before laying it on, and the filling will not squeeze out when you slice."
 es:
   title: Milhojas australiano de vainilla
-  bake: "Corta {el pastry} en dos láminas para un molde de {pan 22x22}. Pincha y hornea {time} entre dos bandejas, hasta dorar bien."
+  bake: "Corta {el pastry} en dos láminas para un molde de {pan 22x22}. Pínchalas y hornéalas {time} entre dos bandejas, hasta que se doren bien."
   thicken: "Bate {el yolk+sugar+starch} con {el cream} y añade {el milk+vanilla}. Cuece {time} a fuego medio, batiendo, hasta que espese mucho y borbotee."
   set: "Pon una lámina en el molde forrado, extiende el relleno caliente y cubre con la otra. Deja enfriar y refrigera {time}."
-  glaze: "Mezcla {el icing} con [la pulpa {del passion}//un poco de agua] y extiende encima. Cuando seque, corta con un cuchillo de sierra."
+  glaze: "Mezcla {el icing} con [la pulpa {del passion}//un poco de agua] y extiende encima. Cuando se seque, corta con un cuchillo de sierra."
   tips: "Corta la lámina de arriba en porciones antes de colocarla y el relleno no se saldrá al servir."
 pt:
   title: Mil-folhas australiano de baunilha
@@ -40,22 +40,22 @@ pt:
   tips: "Corte a placa de cima em porções antes de a colocar, e o recheio não escapa ao servir."
 fr:
   title: Millefeuille australien à la vanille
-  bake: "Taillez {le pastry} en deux abaisses pour un moule de {pan 22x22}. Piquez et faites bien dorer {time} entre deux plaques."
+  bake: "Taillez {le pastry} en deux abaisses pour un moule de {pan 22x22}. Piquez-les et faites-les bien dorer {time} entre deux plaques."
   thicken: "Fouettez {le yolk+sugar+starch} avec {le cream}, puis ajoutez {le milk+vanilla}. Fouettez {time} à feu moyen, jusqu'à ce que l'appareil soit très épais et bouillonne."
   set: "Posez une abaisse dans le moule chemisé, étalez l'appareil chaud et couvrez de l'autre. Laissez refroidir et réfrigérez {time}."
-  glaze: "Délayez {le icing} avec [la pulpe {du passion}//un peu d'eau] et étalez dessus. Une fois le glaçage pris, coupez au couteau-scie."
+  glaze: "Délayez {le icing} avec [la pulpe {du passion}//un peu d'eau] et étalez ce glaçage sur le dessus. Une fois le glaçage pris, coupez au couteau-scie."
   tips: "Prédécoupez l'abaisse du dessus avant de la poser : la garniture ne s'échappera pas à la coupe."
 de:
   title: Australische Vanilleschnitten
   bake: "Aus {dem pastry} zwei Platten für eine Form ({pan 22x22}) schneiden. Einstechen und zwischen zwei Blechen {time} goldbraun backen."
   thicken: "{Den yolk+sugar+starch} mit {dem cream} glatt rühren, {den milk+vanilla} zugeben. Bei mittlerer Hitze {time} rühren, bis die Masse sehr dick ist und blubbert."
-  set: "Eine Platte in die ausgelegte Form legen, die heiße Masse aufstreichen und die zweite andrücken. Abkühlen lassen und {time} kalt stellen."
+  set: "Eine Platte in die ausgelegte Form legen, die heiße Masse aufstreichen, die zweite Platte auflegen und andrücken. Abkühlen lassen und {time} kalt stellen."
   glaze: "{Den icing} mit [dem Mark {vom passion}//wenig Wasser] anrühren und aufstreichen. Fest werden lassen und mit dem Sägemesser schneiden."
   tips: "Die obere Platte vor dem Auflegen in Portionen teilen, dann quillt beim Schneiden nichts heraus."
 it:
   title: Millefoglie australiana alla vaniglia
-  bake: "Ricavate {dal pastry} due fogli per uno stampo da {pan 22x22}. Bucherellate e dorate in forno {time} tra due teglie."
-  thicken: "Sbattete {il yolk+sugar+starch} con {il cream} e unite {il milk+vanilla}. Mescolate {time} a fuoco medio, finché è molto denso e sobbolle."
+  bake: "Ricavate {dal pastry} due fogli per uno stampo da {pan 22x22}. Bucherellateli e dorateli in forno per {time} tra due teglie."
+  thicken: "Sbattete {il yolk+sugar+starch} con {il cream} e unite {il milk+vanilla}. Mescolate {time} a fuoco medio, finché il composto è molto denso e sobbolle."
   set: "Mettete un foglio nello stampo foderato, stendete il ripieno caldo e coprite con l'altro. Fate raffreddare e lasciate {time} in frigorifero."
-  glaze: "Stemperate {il icing} con [la polpa {del passion}//poca acqua] e spalmate sopra. Quando è asciutta, tagliate con un coltello seghettato."
+  glaze: "Stemperate {il icing} con [la polpa {del passion}//poca acqua] e spalmate la glassa in superficie. Quando è asciutta, tagliate con un coltello seghettato."
   tips: "Tagliate in porzioni il foglio superiore prima di posarlo: il ripieno non uscirà al taglio."

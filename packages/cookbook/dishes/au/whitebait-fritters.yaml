@@ -18,25 +18,25 @@ en:
 es:
   title: Tortitas neozelandesas de pescaditos
   mix: "Bate {el egg+flour+salt} e incorpora {el whitebait}."
-  fry: "Fríe a cucharadas en {el butter} a fuego medio, {time} por lado, hasta que cuajen y el pescado se vuelva blanco."
-  tips: "Usa los diminutos y translúcidos."
+  fry: "Fríe a cucharadas en {el butter} a fuego medio, {time} por lado, hasta que las tortitas cuajen y el pescado se vuelva blanco."
+  tips: "Usa pescaditos diminutos y translúcidos."
 pt:
   title: Bolinhos neozelandeses de peixinhos
   mix: "Bata {o egg+flour+salt} e envolva {o whitebait}."
   fry: "Frite às colheradas {no butter} em fogo médio, {time} de cada lado, até firmar e o peixe ficar branco."
-  tips: "Use os minúsculos e translúcidos."
+  tips: "Use peixinhos minúsculos e translúcidos."
 fr:
   title: Galettes de blanchaille néo-zélandaises
   mix: "Battez {le egg+flour+salt} et incorporez {le whitebait}."
-  fry: "Poêlez par grosses cuillerées dans {le butter} à feu moyen, {time} par face, jusqu'à ce que tout soit pris et le poisson blanc."
+  fry: "Poêlez par grosses cuillerées dans {le butter} à feu moyen, {time} par face, jusqu'à ce que les galettes soient prises et que le poisson soit opaque."
   tips: "Choisissez des poissons minuscules et translucides."
 de:
   title: Neuseeländische Whitebait-Puffer
   mix: "{Den egg+flour+salt} verquirlen und {den whitebait} unterheben."
-  fry: "Löffelweise mit {dem butter} bei mittlerer Hitze {time} pro Seite braten, bis die Masse fest und der Fisch weiß ist."
+  fry: "Löffelweise in {dem butter} bei mittlerer Hitze {time} pro Seite braten, bis die Masse fest und der Fisch weiß ist."
   tips: "Nur winzige, durchscheinende Fischchen verwenden."
 it:
   title: Frittelle neozelandesi di pesciolini
   mix: "Sbattete {il egg+flour+salt} e incorporate {il whitebait}."
-  fry: "Friggete a cucchiaiate {nel butter} a fuoco medio, {time} per lato, finché sono rapprese e il pesce è bianco."
-  tips: "Usate quelli minuscoli e traslucidi."
+  fry: "Friggete a cucchiaiate {nel butter} a fuoco medio, {time} per lato, finché le frittelle sono rapprese e il pesce è bianco."
+  tips: "Usate pesciolini minuscoli e traslucidi."

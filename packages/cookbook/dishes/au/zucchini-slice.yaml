@@ -22,7 +22,7 @@ en:
   tips: "It is as good cold, and freezes well for lunchboxes."
 es:
   title: "Pastel australiano de {zucchini.sg}"
-  mix: "Bate {el egg+flour+baking-powder+oil+salt}. Escurre {el zucchini} apretando e incorpora con {el onion+bacon+cheese}."
+  mix: "Bate {el egg+flour+baking-powder+oil+salt}. Escurre {el zucchini} apretando e {zucchini=incorpóralo} junto con {el onion+bacon+cheese}."
   bake: "Vierte en un molde forrado de {pan 20x30} y hornea {time}, hasta que esté dorado y firme. Espera {time2} y corta en cuadrados."
   tips: "Frío está igual de bueno, y se congela bien."
 pt:
@@ -32,7 +32,7 @@ pt:
   tips: "Fria também é ótima, e congela bem."
 fr:
   title: Carrés australiens aux courgettes
-  mix: "Fouettez {le egg+flour+baking-powder+oil+salt}. Pressez bien {le zucchini} et incorporez avec {le onion+bacon+cheese}."
+  mix: "Fouettez {le egg+flour+baking-powder+oil+salt}. Pressez bien {le zucchini} et incorporez à la pâte avec {le onion+bacon+cheese}."
   bake: "Versez dans un moule chemisé de {pan 20x30} et enfournez {time}, jusqu'à ce que le centre soit ferme. Attendez {time2} et coupez en carrés."
   tips: "Ils sont aussi bons froids et se congèlent bien."
 de:
@@ -42,6 +42,6 @@ de:
   tips: "Sie schmecken auch kalt und lassen sich gut einfrieren."
 it:
   title: Quadrotti australiani di zucchine
-  mix: "Sbattete {il egg+flour+baking-powder+oil+salt}. Strizzate bene {il zucchini} e incorporate con {il onion+bacon+cheese}."
+  mix: "Sbattete {il egg+flour+baking-powder+oil+salt}. Strizzate bene {il zucchini} e {zucchini=incorporatelo} insieme con {il onion+bacon+cheese}."
   bake: "Versate in una teglia foderata da {pan 20x30} e infornate per {time}, finché il centro è sodo. Attendete {time2} e tagliate a quadrotti."
   tips: "Sono buoni anche freddi e si congelano bene."

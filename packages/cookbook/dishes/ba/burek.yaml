@@ -28,24 +28,24 @@ es:
 pt:
   title: Burek bósnio
   filling: "Misture {o meat+onion+salt+pepper}. À parte, bata {o oil+water}."
-  roll: "Abra {o filo} em camadas duplas, pincelando cada uma com o líquido. Ponha um cordão de recheio no lado comprido, enrole sem apertar e disponha em espiral em uma forma untada de {pan 30}."
+  roll: "Estenda {o filo} em camadas duplas, pincelando cada uma com o líquido. Ponha um cordão de recheio no lado comprido, enrole sem apertar e disponha em espiral em uma forma untada de {pan 30}."
   bake: "Pincele e asse por {time}, até dourar e cozinhar por completo. Borrife água quente e cubra com um pano por {time2}."
   serve: "Com {yogurt} para beber."
 fr:
   title: Burek bosniaque
   filling: "Mélangez {le meat+onion+salt+pepper}. À part, fouettez {le oil+water}."
   roll: "Étalez {le filo} en double épaisseur, en badigeonnant chaque feuille. Déposez un cordon de farce sur un grand côté, roulez sans serrer et lovez dans un moule graissé de {pan 30}."
-  bake: "Badigeonnez et enfournez {time}, jusqu'à belle coloration et cuisson à cœur. Aspergez d'eau chaude et couvrez {time2} d'un torchon."
+  bake: "Badigeonnez le burek et enfournez-le {time}, jusqu'à belle coloration et cuisson à cœur. Aspergez-le d'eau chaude et couvrez-le {time2} d'un torchon."
   serve: "Avec {du yogurt} à boire."
 de:
   title: Bosnischer Burek
   filling: "{Den meat+onion+salt+pepper} vermengen. In einer Tasse {den oil+water} verquirlen."
   roll: "{Den filo} doppellagig auslegen und jedes Blatt mit der Mischung bepinseln. Einen dünnen Streifen Füllung auf die Längsseite geben, locker aufrollen und die Rollen als Schnecke in eine gefettete Form ({pan 30}) legen."
-  bake: "Bepinseln und {time} backen, bis alles goldbraun und durchgegart ist. Mit heißem Wasser besprenkeln und {time2} mit einem Tuch abdecken."
+  bake: "Die Schnecke bepinseln und {time} backen, bis alles goldbraun und durchgegart ist. Mit heißem Wasser besprenkeln und {time2} mit einem Tuch abdecken."
   serve: "Dazu {yogurt} zum Trinken."
 it:
   title: Burek bosniaco
   filling: "Mescolate {il meat+onion+salt+pepper}. A parte emulsionate {il oil+water}."
   roll: "Stendete {il filo} in doppio strato, spennellando ogni foglio. Mettete un cordone di ripieno sul lato lungo, arrotolate senza stringere e avvolgete a chiocciola in una teglia unta da {pan 30}."
-  bake: "Spennellate e infornate {time}, finché è dorato e ben cotto. Spruzzate di acqua calda e coprite con un telo per {time2}."
+  bake: "Spennellate e infornate {time}, finché il burek è dorato e ben cotto. Spruzzatelo di acqua calda e copritelo con un telo per {time2}."
   serve: "Con {yogurt} da bere."

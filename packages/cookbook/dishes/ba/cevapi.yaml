@@ -30,7 +30,7 @@ es:
   serve: "En {pitta}, con {ajvar}."
 pt:
   title: Ćevapi
-  knead: "Amasse {o meat+garlic+water+soda+paprika+salt+pepper} por {time}, até dar liga."
+  knead: "Amasse {o meat+garlic+water+soda+paprika+salt+pepper} por {time}, até a mistura ficar homogênea."
   shape: "Com as mãos molhadas, molde rolinhos de {8 cm} por {2 cm} e pincele com {o oil}."
   grill: "Grelhe por {time} em fogo médio-alto, virando sempre, até cozinharem por completo. Sirva com {o onion}."
   serve: "Com {pitta} e {ajvar}."
@@ -38,7 +38,7 @@ fr:
   title: Ćevapi
   knead: "Malaxez {le meat+garlic+water+soda+paprika+salt+pepper} {time}, jusqu'à ce que la farce colle."
   shape: "Les mains mouillées, roulez des bâtonnets de {8 cm} sur {2 cm} et badigeonnez-les {de oil}."
-  grill: "Grillez {time} à feu assez vif en les retournant souvent, jusqu'à cuisson à cœur. Servez avec {le onion}."
+  grill: "Faites-les griller {time} à feu assez vif en les retournant souvent, jusqu'à cuisson à cœur. Servez avec {le onion}."
   serve: "Avec {du pitta} et {du ajvar}."
 de:
   title: Ćevapčići

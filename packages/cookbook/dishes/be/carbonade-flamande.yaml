@@ -29,23 +29,23 @@ es:
   aka: [estofado a la cerveza, estofado belga]
   brown: "Dora {el beef} por tandas con {el butter} en una olla y reserva."
   onions: "Rehoga ahí {el onion} con {el sugar} {time}, hasta que {onion=tome/tomen} color. Devuelve la carne con {el beer+herbs+salt}."
-  stew: "Unta {el bread} con {el mustard} y pon encima. Tapa y cuece {time} a fuego mínimo, removiendo a ratos, hasta que la carne esté tierna."
-  finish: "Cuece {time} sin tapa, hasta que espese.[ Aviva con {el vinegar}.]"
-  tips: "Elige una tostada belga: las muy lupuladas amargan."
+  stew: "Unta {el bread} con {el mustard} y {bread=ponlo} encima. Tapa y cuece {time} a fuego mínimo, removiendo a ratos, hasta que la carne esté tierna."
+  finish: "Cuece {time} sin tapa, hasta que espese.[ Realza el sabor con {el vinegar}.]"
+  tips: "Elige una cerveza tostada belga: las muy lupuladas amargan."
 pt:
   title: Carbonnade flamande
   aka: [carne na cerveja belga]
   brown: "Doure {o beef} aos poucos {no butter}, em uma panela grossa, e reserve."
-  onions: "Refogue ali {o onion} com {o sugar} por {time}, até dourar. Volte a carne à panela com {o beer+herbs+salt}."
-  stew: "Passe {o mustard} {no bread} e coloque por cima. Tampe e cozinhe em fogo baixo por {time}, mexendo às vezes, até a carne amaciar."
+  onions: "Refogue ali {o onion} com {o sugar} por {time}, até dourar. Ponha a carne de novo na panela com {o beer+herbs+salt}."
+  stew: "Passe {o mustard} {no bread} e coloque por cima. Tampe e cozinhe em fogo baixo por {time}, mexendo de vez em quando, até a carne amaciar."
   finish: "Cozinhe sem tampa por {time}, até engrossar.[ Finalize com {o vinegar}.]"
-  tips: "Prefira uma belga maltada: as muito lupuladas amargam."
+  tips: "Prefira uma cerveja belga maltada: as muito lupuladas amargam."
 fr:
   title: Carbonade flamande
   aka: [carbonnades à la flamande, bœuf à la bière]
   brown: "Dans une cocotte, saisissez {le beef} dans {le butter}, en plusieurs fois, puis réservez."
   onions: "Faites-y blondir {le onion} {time} avec {le sugar}. Remettez la viande avec {le beer+herbs+salt}."
-  stew: "Tartinez {le bread} avec {le mustard} et posez dessus. Couvrez et laissez mijoter {time} à tout petit feu en remuant parfois, jusqu'à ce que la viande soit fondante."
+  stew: "Tartinez {le bread} avec {le mustard} et déposez le tout sur la viande. Couvrez et laissez mijoter {time} à tout petit feu en remuant de temps en temps, jusqu'à ce que la viande soit fondante."
   finish: "Laissez épaissir {time} à découvert.[ Relevez avec {le vinegar}.]"
   tips: "Choisissez une brune d'abbaye : trop de houblon rend la sauce amère."
 de:
@@ -60,7 +60,7 @@ it:
   title: Carbonade fiamminga
   aka: [spezzatino alla birra]
   brown: "In una casseruola rosolate {il beef} {nel butter}, in più riprese, e tenete da parte."
-  onions: "Doratevi {il onion} con {il sugar} per {time}. Rimettete la carne con {il beer+herbs+salt}."
+  onions: "Nella stessa casseruola dorate {il onion} con {il sugar} per {time}. Rimettete la carne con {il beer+herbs+salt}."
   stew: "Spalmate {il bread} con {il mustard} e {bread=adagiatelo} sulla carne. Coprite e cuocete {time} al minimo, mescolando ogni tanto, finché la carne è tenera."
   finish: "Fate addensare {time} senza coperchio.[ Ravvivate con {il vinegar}.]"
   tips: "Scegliete una bruna d'abbazia: troppo luppolo rende amaro il sugo."

@@ -19,9 +19,9 @@ en:
 es:
   title: "{potato} fritas belgas"
   aka: [patatas fritas, papas fritas, papas a la francesa]
-  cut: "Corta {el potato} en bastones de {1 cm}, enjuaga y seca muy bien con un paño."
-  blanch: "Fríe por tandas hasta que se ablanden sin tomar color. Extiende y deja enfriar {time2}."
-  crisp: "Sube a {temp} y fríe de nuevo en tandas pequeñas, hasta que estén doradas y crujientes. Escurre y añade {salt}."
+  cut: "Corta {el potato} en bastones de {1 cm}, enjuágalos y sécalos muy bien con un paño."
+  blanch: "Fríelos por tandas hasta que se ablanden sin tomar color. Extiéndelos y déjalos enfriar {time2}."
+  crisp: "Sube la temperatura a {temp} y fríelos de nuevo en tandas pequeñas, hasta que estén dorados y crujientes. Escúrrelos y añade {salt}."
   tips: "Usa una variedad harinosa, como la agria o la russet."
 pt:
   title: Batata frita belga
@@ -42,7 +42,7 @@ de:
   aka: [Pommes, Pommes frites, Fritten]
   cut: "{Den potato} in {1 cm} dicke Stäbe schneiden, kurz abspülen und sehr gut trocknen."
   blanch: "Portionsweise vorfrittieren, bis sie weich, aber noch blass sind. Ausbreiten und {time2} abkühlen lassen."
-  crisp: "Auf {temp} erhitzen und in kleinen Portionen goldbraun und knusprig frittieren. Abtropfen lassen und mit {salt} bestreuen."
+  crisp: "Das Fett auf {temp} erhitzen und die Fritten in kleinen Portionen goldbraun und knusprig frittieren. Abtropfen lassen und mit {salt} bestreuen."
   tips: "Eine mehligkochende Sorte wie Bintje oder Agria nehmen."
 it:
   title: Patate fritte alla belga

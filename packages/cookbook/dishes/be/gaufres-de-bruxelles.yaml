@@ -36,15 +36,15 @@ fr:
   title: "Gaufres de Bruxelles"
   aka: [gaufre bruxelloise]
   mix: "Clarifiez {le egg}. Fouettez les jaunes avec {le flour+yeast+milk+water}, puis ajoutez {le butter}. Montez les blancs avec {le salt} et incorporez-les."
-  cook: "Versez dans un gaufrier profond, graissé et très chaud, et cuisez chacune quelques minutes, jusqu'à ce qu'elle soit dorée et croustillante.[ Saupoudrez {de icing}.]"
+  cook: "Versez la pâte dans un gaufrier profond, graissé et très chaud, et cuisez chaque gaufre quelques minutes, jusqu'à ce qu'elle soit dorée et croustillante.[ Saupoudrez {de icing}.]"
   tips: "Posez-les sur une grille : empilées, elles ramollissent."
 de:
   title: "Brüsseler Waffeln"
   mix: "{Den egg} trennen. Das Eigelb mit {flour+yeast+milk+water} verrühren, dann {den butter} zugeben. Das Eiweiß mit {dem salt} steif schlagen und unterheben."
-  cook: "Im sehr heißen, gefetteten, tiefen Waffeleisen je einige Minuten goldbraun und knusprig backen.[ Mit {icing} bestäuben.]"
+  cook: "Ein tiefes Waffeleisen stark erhitzen und fetten. Die Waffeln darin je einige Minuten goldbraun und knusprig backen.[ Mit {icing} bestäuben.]"
   tips: "Auf ein Gitter legen, gestapelt werden sie weich."
 it:
   title: "Gaufre di Bruxelles"
   mix: "Separate {il egg}. Sbattete i tuorli con {flour+yeast+milk+water}, poi unite {il butter}. Montate gli albumi con {il salt} e incorporateli."
-  cook: "Versate nella piastra unta e ben calda e cuocete ciascuna qualche minuto, finché è dorata e croccante.[ Spolverate con {il icing}.]"
+  cook: "Versate la pastella nella piastra unta e ben calda e cuocete ogni gaufre per qualche minuto, finché è dorata e croccante.[ Spolverate con {il icing}.]"
   tips: "Posatele su una griglia: impilate si ammorbidiscono."

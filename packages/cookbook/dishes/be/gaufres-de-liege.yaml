@@ -26,7 +26,7 @@ es:
   aka: [gofres belgas, gofres, waffles belgas]
   knead: "Amasa {el flour+yeast+milk+egg+vanilla+salt} e incorpora poco a poco {el butter}, hasta obtener una masa pegajosa y elástica."
   shape: "Incorpora {el pearl}, forma una bola por ración y deja reposar {time}."
-  cook: "Cocina cada bola unos minutos en la gofrera a temperatura media, hasta que caramelice. Saca con un tenedor y deja entibiar: la superficie quema."
+  cook: "Cocina cada bola unos minutos en la gofrera a temperatura media, hasta que caramelice. Saca el gofre con un tenedor y déjalo entibiar: la superficie quema."
   tips: "Baja la temperatura según avanzas, para que no se queme el almíbar de las placas."
 es-419: { title: Waffles de Lieja, cook: "Cocina cada bola unos minutos en la wafflera a temperatura media, hasta que caramelice. Saca con un tenedor y deja entibiar: la superficie quema." }
 pt:
@@ -41,19 +41,19 @@ fr:
   aka: [gaufres liégeoises, gaufres au sucre]
   knead: "Pétrissez {le flour+yeast+milk+egg+vanilla+salt}, puis incorporez {le butter} peu à peu, jusqu'à obtenir une pâte collante et élastique."
   shape: "Incorporez {le pearl}, formez un pâton par personne et laissez reposer {time}."
-  cook: "Faites cuire chaque pâton quelques minutes au gaufrier à chaleur moyenne, jusqu'à caramélisation. Sortez à la fourchette et laissez tiédir : la surface est brûlante."
+  cook: "Faites cuire chaque pâton quelques minutes au gaufrier à chaleur moyenne, jusqu'à caramélisation. Sortez les gaufres à la fourchette et laissez-les tiédir : la surface est brûlante."
   tips: "Baissez le thermostat au fil des fournées, sinon le sirop brûle sur les plaques."
 de:
   title: Lütticher Waffeln
   aka: [belgische Waffeln]
   knead: "{Den flour+yeast+milk+egg+vanilla+salt} glatt kneten, dann {den butter} stückweise einarbeiten, bis der Teig klebrig und elastisch ist."
   shape: "{Den pearl} unterkneten, pro Portion eine Kugel formen und {time} ruhen lassen."
-  cook: "Im Waffeleisen bei mittlerer Hitze je einige Minuten backen, bis sie karamellisieren. Mit einer Gabel herausheben und kurz abkühlen lassen: Die Kruste ist sehr heiß."
+  cook: "Die Waffeln im Waffeleisen bei mittlerer Hitze je einige Minuten backen, bis sie karamellisieren. Mit einer Gabel herausheben und kurz abkühlen lassen: Die Kruste ist sehr heiß."
   tips: "Die Hitze nach und nach senken, sonst verbrennt der Sirup im Eisen."
 it:
   title: Gaufre di Liegi
   aka: [waffle belgi, gaufre]
-  knead: "Impastate {il flour+yeast+milk+egg+vanilla+salt}, poi incorporate {il butter} poco alla volta, fino a un impasto appiccicoso ed elastico."
+  knead: "Impastate {il flour+yeast+milk+egg+vanilla+salt}, poi incorporate {il butter} poco alla volta, fino a ottenere un impasto appiccicoso ed elastico."
   shape: "Incorporate {il pearl}, formate una pallina a porzione e fate riposare {time}."
-  cook: "Cuocete ogni pallina qualche minuto nella piastra a calore medio, finché caramella. Prelevate con una forchetta e fate intiepidire: la superficie scotta."
+  cook: "Cuocete ogni pallina qualche minuto nella piastra a calore medio, finché caramella. Prelevatela con una forchetta e fatela intiepidire: la superficie scotta."
   tips: "Abbassate man mano la temperatura, o lo sciroppo sulle piastre brucia."

@@ -22,7 +22,7 @@ es:
   title: "Ensalada de Lieja"
   boil: "Hierve {el potato+bean} {time} en agua con sal, hasta que todo esté tierno, y escurre."
   fry: "Dora {el lardons} en {el oil}, añade {el onion} y rehoga hasta que {onion=esté tierno}. Vuelca sobre las verduras."
-  toss: "Desglasa la sartén con {el vinegar}, vierte encima y mezcla con {pepper}. Sirve tibia."
+  toss: "Desglasa la sartén con {el vinegar}, vierte encima y mezcla con {pepper}. Sirve la ensalada tibia."
   tips: "Aliña en caliente para que se impregne bien."
 pt:
   title: "Salada de Liège"
@@ -40,11 +40,11 @@ de:
   title: "Lütticher Salat"
   boil: "{Den potato+bean} in Salzwasser {time} weich kochen und abgießen."
   fry: "{Den lardons} {im oil} bräunen und {den onion} darin weich dünsten. Über das Gemüse geben."
-  toss: "Die Pfanne mit {dem vinegar} ablöschen, darübergießen und mit {pepper} mischen. Warm servieren."
+  toss: "Den Bratensatz mit {dem vinegar} ablöschen und über den Salat gießen. Mit {pepper} würzen und mischen. Warm servieren."
   tips: "Heiß anmachen, dann zieht alles gut ein."
 it:
   title: "Insalata di Liegi"
   boil: "Lessate {il potato+bean} in acqua salata per {time}, finché tutto è tenero, e scolate."
   fry: "Rosolate {il lardons} {nel oil}, unite {il onion} e fate appassire. Versate sulle verdure."
-  toss: "Deglassate la padella con {il vinegar}, irrorate e condite con {pepper}. Servite tiepida."
+  toss: "Deglassate la padella con {il vinegar}, versate il fondo sull'insalata e condite con {pepper}. Servitela tiepida."
   tips: "Condite a caldo, così si insaporisce bene."

@@ -24,7 +24,7 @@ es:
   title: Stoemp
   aka: [puré belga]
   stew: "Rehoga {el leek+carrot} con la mitad {del butter}. Añade un chorrito de agua, tapa y cocina a fuego suave hasta que todo esté tierno."
-  mash: "Añade {el potato}, {el milk} y el resto {del butter} y aplasta sin afinar, a fuego suave. Sazona con {salt+pepper+nutmeg}."
+  mash: "Añade {el potato}, {el milk} y el resto {del butter} y aplástalo todo a fuego suave, sin que quede fino. Sazona con {salt+pepper+nutmeg}."
   tips: "Déjalo rústico: deben verse las verduras."
   serve: "Con {sausage} o {bacon}."
 pt:

@@ -27,9 +27,9 @@ en:
 es:
   title: "Volovanes de pollo"
   aka: [volovanes]
-  cases: "Corta {el pastry} en discos de {10 cm}, dos por persona. Vacía la mitad en aros, pégalos con agua sobre el resto y hornea {time2}, hasta que suban y se doren."
-  poach: "Cocina {el chicken} en {el stock} {time}. Haz bolitas con {el mince} y añádelas a media cocción, hasta que todo esté bien cocido. Cuela, guarda el líquido y desmenuza {el chicken}."
-  sauce: "Dora {el mushroom} en {el butter}. Añade {el flour} y, poco a poco, el líquido, hasta espesar. Agrega las carnes y {el cream} y sazona con {salt}[ y el zumo {del lemon}]."
+  cases: "Corta {el pastry} en discos de {10 cm}, dos por persona. Recorta el centro de la mitad de ellos para formar aros, pégalos con agua sobre el resto y hornea {time2}, hasta que suban y se doren."
+  poach: "Cocina {el chicken} en {el stock} {time}. Haz bolitas con {el mince} y añádelas a media cocción y sigue hasta que todo esté bien cocido. Cuela, guarda el líquido y desmenuza {el chicken}."
+  sauce: "Dora {el mushroom} en {el butter}. Añade {el flour} y, poco a poco, el líquido, hasta que espese. Agrega las carnes y {el cream} y sazona con {salt}[ y el zumo {del lemon}]."
   fill: "Rellena con generosidad los volovanes calientes."
   tips: "Rellénalos al final para que sigan crujientes."
 pt:
@@ -43,7 +43,7 @@ fr:
   title: "Vol-au-vent"
   aka: [bouchée à la reine]
   cases: "Découpez dans {le pastry} des disques de {10 cm}, deux par personne. Évidez-en la moitié en anneaux, collez-les à l'eau sur les autres et faites dorer {time2} au four."
-  poach: "Pochez {le chicken} {time} dans {le stock}. Roulez {le mince} en petites boulettes et ajoutez-les à mi-cuisson, jusqu'à ce que tout soit cuit à cœur. Filtrez en gardant le liquide et effilochez {le chicken}."
+  poach: "Pochez {le chicken} {time} dans {le stock}. Roulez {le mince} en petites boulettes et ajoutez-les à mi-cuisson ; poursuivez jusqu'à ce que tout soit cuit à cœur. Filtrez en gardant le liquide et effilochez {le chicken}."
   sauce: "Dorez {le mushroom} dans {le butter}. Ajoutez {le flour}, mouillez peu à peu avec le liquide et laissez épaissir. Ajoutez les viandes et {le cream}, puis assaisonnez {de salt}[ et du jus {du lemon}]."
   fill: "Garnissez généreusement les croûtes chaudes."
   tips: "Garnissez au dernier moment pour garder le croustillant."
@@ -51,9 +51,9 @@ de:
   title: "Königinpastetchen"
   aka: [Königinpastete, Pastetli]
   cases: "Aus {dem pastry} pro Person zwei Kreise von {10 cm} stechen. Die Hälfte zu Ringen ausstechen, mit Wasser auf die übrigen kleben und {time2} goldbraun backen."
-  poach: "{Den chicken} in {dem stock} {time} köcheln. {Den mince} zu Kügelchen rollen und ab der Halbzeit mitkochen, bis alles durchgegart ist. Den Sud auffangen und {den chicken} zerpflücken."
-  sauce: "{Den mushroom} in {dem butter} anbraten. {Den flour} und nach und nach den Sud einrühren und dick kochen. Fleisch, Kügelchen und {den cream} zugeben und mit {salt}[ und {lemon~saft}] abschmecken."
-  fill: "Großzügig in die heißen Pastetchen füllen."
+  poach: "{Den chicken} in {dem stock} {time} köcheln. {Den mince} zu Kügelchen rollen und nach der Hälfte der Zeit mitkochen, bis alles durchgegart ist. Den Sud auffangen und {den chicken} zerpflücken."
+  sauce: "{Den mushroom} in {dem butter} anbraten. {Den flour} einrühren, nach und nach den Sud zugießen und dicklich einkochen. Fleisch, Kügelchen und {den cream} zugeben und mit {salt}[ und {lemon~saft}] abschmecken."
+  fill: "Das Ragout großzügig in die heißen Pastetchen füllen."
   tips: "Erst zuletzt füllen, damit sie knusprig bleiben."
 it:
   title: "Vol-au-vent di pollo"

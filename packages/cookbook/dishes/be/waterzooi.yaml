@@ -40,7 +40,7 @@ fr:
   aka: [waterzooi à la gantoise]
   sweat: "Faites suer {le leek+carrot+celery} {time} à feu doux dans {le butter}."
   poach: "Ajoutez {le stock+potato+chicken}, couvrez et laissez frémir {time}, jusqu'à cuisson à cœur. Sortez la viande et coupez-la en gros morceaux."
-  enrich: "Fouettez {le cream+yolk} avec une louche de bouillon, versez dans la cocotte et chauffez sans bouillir. Remettez la viande et ajoutez {du salt+parsley}."
+  enrich: "Fouettez {le cream+yolk} avec une louche de bouillon, versez dans la cocotte et chauffez sans faire bouillir. Remettez la viande et ajoutez {du salt+parsley}."
   serve: "En assiette creuse, avec {du bread}."
 de:
   title: Genter Waterzooi

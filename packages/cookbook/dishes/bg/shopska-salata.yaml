@@ -29,13 +29,13 @@ es:
 pt:
   title: Salada shopska
   aka: [salada búlgara]
-  toss: "Misture {o tomato+cucumber+bell+onion} com {o oil+vinegar}, mais um pouco de {salt} e distribua em tigelas."
+  toss: "Misture {o tomato+cucumber+bell+onion} com {o oil+vinegar}, tempere com um pouco de {salt} e distribua em tigelas."
   top: "Rale {o feta} por cima, em camada grossa, sem mexer.[ Decore com {o parsley}.]"
   tips: "Tempere só na hora, para não soltar água."
 fr:
   title: Salade chopska
   aka: [salade bulgare]
-  toss: "Mélangez {le tomato+cucumber+bell+onion} avec {le oil+vinegar}, puis un peu {de salt}, puis dressez en dôme."
+  toss: "Mélangez {le tomato+cucumber+bell+onion} avec {le oil+vinegar}, ajoutez un peu {de salt}, puis dressez en dôme."
   top: "Râpez {le feta} dessus en couche épaisse, sans remuer.[ Parsemez {de parsley}.]"
   tips: "Assaisonnez au dernier moment, sinon elle rend de l'eau."
 de:
@@ -43,10 +43,10 @@ de:
   aka: [Schopskasalat, bulgarischer Salat]
   toss: "{Den tomato+cucumber+bell+onion} mit {dem oil+vinegar} sowie wenig {salt} mischen und in Schalen häufen."
   top: "{Den feta} als dicke Haube darüberreiben, nicht unterrühren.[ Mit {dem parsley} bestreuen.]"
-  tips: "Erst im letzten Moment anmachen, sonst zieht er Wasser."
+  tips: "Erst im letzten Moment anmachen, sonst zieht der Salat Wasser."
 it:
   title: Insalata shopska
   aka: [insalata bulgara]
-  toss: "Condite {il tomato+cucumber+bell+onion} con {il oil+vinegar}, più poco {salt} e distribuite nelle ciotole."
+  toss: "Condite {il tomato+cucumber+bell+onion} con {il oil+vinegar}, aggiungete poco {salt} e distribuite nelle ciotole."
   top: "Grattugiate sopra {il feta} in uno strato spesso, senza mescolare.[ Completate con {il parsley}.]"
   tips: "Condite all'ultimo, o farà acqua."

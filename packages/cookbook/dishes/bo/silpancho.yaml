@@ -23,7 +23,7 @@ en:
   tips: "Stuffed into a roll, it becomes a trancapecho."
 es:
   title: Silpancho
-  pound: "Sazona {el beef} con casi toda {el salt}. Golpea sobre {el breadcrumbs}, volteando seguido, hasta que la carne quede muy fina y casi del tamaño del plato."
+  pound: "Sazona {el beef} con la mayor parte {del salt}. Golpea la carne sobre {el breadcrumbs}, dándole la vuelta a menudo, hasta que quede muy fina y casi del tamaño del plato."
   fry: "Corta {el potato} en rodajas y dóralas en parte {del oil}. Fríe la carne con otro poco, {time} por lado a fuego fuerte, y después {el egg}."
   plate: "Mezcla {el tomato+onion+rocoto} con la sal restante. Pon la carne sobre {el rice+potato} y corona con {el egg} y la ensalada."
   tips: "Metido en un pan se convierte en trancapecho."
@@ -35,19 +35,19 @@ pt:
   tips: "Servido dentro de um pão, recebe o nome de trancapecho."
 fr:
   title: Silpancho
-  pound: "Assaisonnez {le beef} avec presque tout {le salt}. Aplatissez sur {le breadcrumbs} en retournant souvent, jusqu'à obtenir des tranches très fines, larges comme l'assiette."
-  fry: "Tranchez {le potato} et dorez dans une partie {du oil}. Saisissez la viande {time} par face à feu vif, puis cuisez {le egg} au plat."
+  pound: "Assaisonnez {le beef} avec presque tout {le salt}. Aplatissez la viande sur {le breadcrumbs} en la retournant souvent, jusqu'à obtenir des tranches très fines, larges comme l'assiette."
+  fry: "Tranchez {le potato} et faites dorer les tranches dans une partie {du oil}. Saisissez la viande {time} par face à feu vif, puis cuisez {le egg} au plat."
   plate: "Mélangez {le tomato+onion+rocoto} avec le reste du sel. Posez la viande sur {le rice+potato}, puis {le egg} et les crudités."
   tips: "Glissé dans un pain, il devient un trancapecho."
 de:
   title: Silpancho
   pound: "{Den beef} mit dem Großteil {vom salt} würzen. Auf {dem breadcrumbs} unter häufigem Wenden hauchdünn und fast tellergroß klopfen."
-  fry: "{Den potato} in Scheiben in einem Teil {vom oil} bräunen. Im Rest das Fleisch je Seite {time} scharf braten, danach {den egg}."
+  fry: "{Den potato} in Scheiben in einem Teil {vom oil} bräunen. Im übrigen Öl das Fleisch je Seite {time} scharf braten, danach {den egg}."
   plate: "{Den tomato+onion+rocoto} mit dem übrigen Salz mischen. Das Fleisch auf {den rice+potato} legen, darauf {den egg} und den Salat geben."
   tips: "In Brot gepackt heißt es Trancapecho."
 it:
   title: Silpancho
-  pound: "Condite {il beef} con quasi tutto {il salt}. Battete {sul breadcrumbs}, girando spesso, finché la carne è sottilissima e larga quasi come il piatto."
-  fry: "Affettate {il potato} e dorate in parte {del oil}. Friggete la carne {time} per lato a fuoco vivo, poi {il egg}."
+  pound: "Condite {il beef} con quasi tutto {il salt}. {beef=Battetelo} {sul breadcrumbs}, girando spesso, finché la carne è sottilissima e larga quasi come il piatto."
+  fry: "Affettate {il potato} e {potato=doratelo} in una parte {del oil}. Friggete la carne {time} per lato a fuoco vivo, poi {il egg}."
   plate: "Mescolate {il tomato+onion+rocoto} con il sale rimasto. Adagiate la carne sopra {il rice+potato} e completate con {il egg} e l'insalata."
   tips: "Dentro un panino diventa un trancapecho."

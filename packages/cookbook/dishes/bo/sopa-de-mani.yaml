@@ -32,12 +32,12 @@ es:
   aka: [sopa de maní boliviana]
   base: "Sofríe {el beef+onion+carrot+garlic+cumin} en un tercio {del oil} {time}. Licúa {el peanut}, sin tostar ni salar, con un poco {del water}."
   simmer: "Agrega lo licuado, el resto del agua y {el salt}. Cocina {time} a fuego bajo, removiendo seguido, porque sube y se pega."
-  finish: "Corta dos tercios {del potato} en gajos y agrega con {el pasta+pea}. Cocina {time}, hasta que todo esté tierno."
+  finish: "Corta dos tercios {del potato} en gajos y agrégalos con {el pasta+pea}. Cocina {time}, hasta que todo esté tierno."
   straws: "Corta el resto en hilos y fríelos en el aceite restante hasta que estén crujientes. Repártelos sobre cada plato[ con {el parsley}]."
   tips: "Dora antes {el macaroni} en un poco de aceite, como en Cochabamba."
 pt:
   title: Sopa de amendoim boliviana
-  base: "Refogue {o beef+onion+carrot+garlic+cumin} em um terço {do oil} por {time}. Bata {o peanut}, sem torrar nem salgar, com um pouco {do water}."
+  base: "Refogue {o beef+onion+carrot+garlic+cumin} em um terço {do oil} por {time}. Triture {o peanut}, sem torrar nem salgar, com um pouco {do water}."
   simmer: "Junte o purê, o resto da água e {o salt}. Cozinhe em fogo baixo por {time}, mexendo sempre, pois sobe e gruda."
   finish: "Corte dois terços {do potato} em gomos e junte com {o pasta+pea}. Cozinhe por {time}, até tudo amaciar."
   straws: "Corte o resto em palitos finos e frite no óleo restante até ficarem crocantes. Espalhe sobre cada prato[ com {o parsley}]."
@@ -53,14 +53,14 @@ de:
   title: Sopa de maní
   aka: [bolivianische Erdnusssuppe]
   base: "{Den beef+onion+carrot+garlic+cumin} in einem Drittel {vom oil} {time} anbraten. {Den peanut} ungeröstet und ungesalzen mit etwas {water} fein pürieren."
-  simmer: "Das Püree, das übrige Wasser und {den salt} zugeben. {time} köcheln lassen und oft rühren, da es schäumt und ansetzt."
+  simmer: "Das Püree, das übrige Wasser und {den salt} zugeben. {time} köcheln lassen und oft rühren, da die Suppe schäumt und ansetzt."
   finish: "{Den potato} zu zwei Dritteln in Spalten schneiden und mit {dem pasta+pea} {time} mitkochen, bis alles weich ist."
-  straws: "Den Rest in feine Stifte schneiden und im übrigen Öl knusprig braten.[ Mit {dem parsley} mischen.] Über die Suppe streuen."
+  straws: "Den Rest {vom potato} in feine Stifte schneiden und im übrigen Öl knusprig braten.[ Mit {dem parsley} mischen.] Über die Suppe streuen."
   tips: "In Cochabamba röstet man {den macaroni} vorher in etwas Öl."
 it:
   title: Sopa de maní
   base: "Rosolate {il beef+onion+carrot+garlic+cumin} in un terzo {del oil} per {time}. Frullate {il peanut}, al naturale, con un po' {del water}."
   simmer: "Unite la purea, l'acqua rimasta e {il salt}. Fate sobbollire {time} mescolando spesso, perché schiuma e si attacca."
   finish: "Tagliate a spicchi due terzi {del potato} e uniteli con {il pasta+pea}. Cuocete {time}, finché tutto è tenero."
-  straws: "Tagliate il resto a fiammifero e friggetelo nell'olio rimasto. Distribuite su ogni piatto[ con {il parsley}]."
+  straws: "Tagliate il resto a fiammifero e friggetelo nell'olio rimasto. Distribuitelo su ogni piatto[ con {il parsley}]."
   tips: "Tostate prima {il macaroni} in poco olio, come a Cochabamba."

@@ -24,12 +24,12 @@ es:
 pt:
   title: Açaí na tigela
   aka: [creme de açaí, açaí com banana]
-  blend: "Quebre {o acai} em pedaços e bata, sem descongelar, com {o honey} e metade {do banana}, até ficar bem espesso e cremoso."
+  blend: "Quebre {o acai} em pedaços e triture, sem descongelar, com {o honey} e metade {do banana}, até ficar bem espesso e cremoso."
   top: "Passe para tigelas geladas. Cubra com o resto {do banana} em rodelas[, junte {o granola+strawberry}] e sirva na hora."
   tips: "Se as lâminas travarem, junte água às colheradas, o mínimo possível."
 fr:
   title: Bol d'açaï
-  blend: "Cassez {le acai} en morceaux et mixez, sans décongeler, avec {le honey} et la moitié {du banana}, jusqu'à une texture de sorbet."
+  blend: "Cassez {le acai} en morceaux et mixez, sans décongeler, avec {le honey} et la moitié {du banana}, jusqu'à obtenir une texture de sorbet."
   top: "Répartissez dans des bols froids. Garnissez du reste {du banana} en rondelles[, ajoutez {le granola+strawberry}] et servez aussitôt."
   tips: "Si les lames bloquent, ajoutez de l'eau à la cuillère, le moins possible."
 de:

@@ -23,7 +23,7 @@ en:
 es:
   title: Arroz a la griega brasileño
   fry: "Pocha {el onion} {time} con la mitad {del butter} y rehoga ahí {el rice+carrot}."
-  simmer: "Añade {el water+salt}, tapa y cuece {time} a fuego suave, hasta que se seque. Deja reposar {time2}."
+  simmer: "Añade {el water+salt}, tapa y cuece {time} a fuego suave, hasta que se absorba el líquido. Deja reposar {time2}."
   saute: "Saltea {el pepper+pea+raisin} {time} con el resto {del butter} y mezcla con {el rice} usando un tenedor."
 pt:
   title: Arroz à grega
@@ -37,11 +37,11 @@ fr:
   saute: "Faites sauter {le pepper+pea+raisin} {time} dans le reste {du butter} et mélangez {au rice} à la fourchette."
 de:
   title: Arroz à grega
-  fry: "{Den butter} zur Hälfte zerlassen und {den onion} darin {time} dünsten. {Den rice+carrot} einrühren."
+  fry: "Die Hälfte {vom butter} zerlassen und {den onion} darin {time} dünsten. {Den rice+carrot} einrühren."
   simmer: "{Den water+salt} zugeben und zugedeckt bei milder Hitze {time} garen, bis alles aufgesogen ist. {time2} ruhen lassen."
   saute: "{Den pepper+pea+raisin} im übrigen Fett {time} schwenken und mit einer Gabel unter {den rice} heben."
 it:
   title: Arroz à grega
   fry: "Fate appassire {il onion} in metà {del butter} per {time}, poi tostatevi {il rice+carrot}."
   simmer: "Unite {il water+salt}, coprite e cuocete {time} a fuoco dolce, fino ad assorbimento. Fate riposare {time2}."
-  saute: "Saltate {il pepper+pea+raisin} nel resto {del butter} per {time} e mescolate {al rice} con una forchetta."
+  saute: "Saltate {il pepper+pea+raisin} nel resto {del butter} per {time} e mescolate il tutto {al rice} con una forchetta."

@@ -24,7 +24,7 @@ es:
   aka: [arroz brasileño]
   fry: "Sofríe {el onion+garlic} en {el oil} a fuego medio. Añade {el rice} y remueve hasta que los granos brillen y se vuelvan opacos."
   cook: "Agrega {el water+salt} y remueve una vez. Cuece {time} a fuego suave, medio tapado, hasta que no quede líquido en el fondo."
-  rest: "Tapa, deja reposar {time} fuera del fuego y suelta con un tenedor."
+  rest: "Tapa, deja reposar {time} fuera del fuego y suelta los granos con un tenedor."
   tips: "Si remueves durante la cocción, se apelmaza."
 pt:
   title: Arroz soltinho
@@ -51,6 +51,6 @@ it:
   title: Riso bianco alla brasiliana
   aka: [riso brasiliano]
   fry: "Soffriggete {il onion+garlic} {nel oil} a fuoco medio. Unite {il rice} e tostate finché i chicchi sono lucidi e bianchi."
-  cook: "Aggiungete {il water+salt} e mescolate una volta. Cuocete {time} a fuoco basso, semicoperto, finché sul fondo non resta liquido."
+  cook: "Aggiungete {il water+salt} e mescolate una volta. Cuocete {time} a fuoco basso, con il coperchio socchiuso, finché sul fondo non resta liquido."
   rest: "Coprite, fate riposare {time} a fuoco spento e sgranate con una forchetta."
   tips: "Non mescolate in cottura, o i chicchi si incollano."

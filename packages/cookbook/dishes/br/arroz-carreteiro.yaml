@@ -34,7 +34,7 @@ pt:
   aka: [carreteiro gaúcho, carreteiro de churrasco, carreteiro de charque]
   brown: "Doure {o meat+sausage} {no oil} em fogo alto por {time}, em uma panela pesada."
   soften: "Junte {o onion+garlic+tomato} e refogue por {time}, raspando o fundo. Misture {o rice}."
-  cook: "Acrescente {o water}, prove e acerte {o salt}. Tampe e cozinhe em fogo baixo por {time}, até ficar macio e molhadinho. Abafe por {time2}.[ Misture {o parsley}.]"
+  cook: "Acrescente {o water}, prove e acerte {o salt}. Tampe e cozinhe em fogo baixo por {time}, até ficar macio e molhadinho. Deixe descansar com tampa por {time2}.[ Misture {o parsley}.]"
   tips: "Use as sobras do churrasco ou {carne-seca}, depois de dessalgar de véspera e cozinhar até amaciar."
 fr:
   title: Arroz carreteiro

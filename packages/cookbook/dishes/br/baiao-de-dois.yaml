@@ -28,19 +28,19 @@ es:
   aka: [arroz con frijoles del nordeste de Brasil]
   fry: "Derrite {el butter} en una olla a fuego medio[ y dora {el sausage}]. Sofríe {el onion+garlic+pepper}."
   cook: "Rehoga {el rice} y añade {el beans+water+salt}. Tapa y cuece {time} a fuego suave, hasta que el grano esté tierno y húmedo."
-  rest: "[Incorpora {el cheese}. ]Deja reposar {time} con tapa y suelta con un tenedor.[ Termina con {el cilantro}.]"
+  rest: "[Incorpora {el cheese}. ]Deja reposar {time} con la olla tapada y suelta los granos con un tenedor.[ Termina con {el cilantro}.]"
   tips: "Si cueces tú las legumbres, usa su líquido en lugar del agua."
 pt:
   title: Baião de dois
   aka: [baião, baião de dois nordestino]
   fry: "Derreta {o butter} em fogo médio[ e doure {o sausage}]. Junte {o onion+garlic+pepper} e refogue até murchar."
   cook: "Misture {o rice} e depois {o beans+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até os grãos ficarem macios e ainda úmidos."
-  rest: "[Misture {o cheese}. ]Abafe por {time} fora do fogo e solte com um garfo.[ Finalize com {o cilantro}.]"
+  rest: "[Misture {o cheese}. ]Deixe descansar com tampa por {time} fora do fogo e solte com um garfo.[ Finalize com {o cilantro}.]"
   tips: "Se cozinhar o feijão em casa, use o caldo dele no lugar da água."
 fr:
   title: Baião de dois
   aka: [riz aux haricots du Nordeste]
-  fry: "Faites fondre {le butter} à feu moyen dans une cocotte[ et dorer {le sausage}]. Faites-y revenir {le onion+garlic+pepper}."
+  fry: "Faites fondre {le butter} à feu moyen dans une cocotte[ et faites dorer {le sausage}]. Faites-y revenir {le onion+garlic+pepper}."
   cook: "Ajoutez {le rice}, remuez, puis ajoutez {le beans+water+salt}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les grains soient tendres."
   rest: "[Incorporez {le cheese}. ]Laissez reposer {time} à couvert et égrainez.[ Parsemez {de cilantro}.]"
   tips: "Si vous cuisez vous-même les légumes secs, leur jus remplace l'eau."

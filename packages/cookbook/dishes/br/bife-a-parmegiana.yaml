@@ -27,9 +27,9 @@ es:
   title: Bife a la parmegiana
   aka: [filete a la parmesana brasileño]
   sauce: "Sofríe {el garlic} en una cucharada {del oil}, añade {el sauce} y una pizca {del salt} y cuece {time}."
-  coat: "Aplana {el meat} a {1 cm} y sazona con el resto {del salt}. Pasa por {el flour}, {el egg} y {el crumbs}."
-  fry: "Fríe por tandas en el resto {del oil} a fuego medio-alto, {time} por lado, hasta dorar y cocinar por dentro. Escurre."
-  bake: "Coloca en una fuente de horno sobre un poco de salsa. Cubre con el resto, reparte {el cheese+oregano} y hornea {time}, hasta que burbujee."
+  coat: "Aplana {el meat} a {1 cm} y sazona con el resto {del salt}. Pasa cada pieza por {el flour}, {el egg} y {el crumbs}."
+  fry: "Fríe por tandas en el resto {del oil} a fuego medio-alto, {time} por lado, hasta que las piezas estén doradas y hechas por dentro. Escúrrelas."
+  bake: "Colócalas en una fuente de horno sobre un poco de salsa. Cúbrelas con el resto, reparte {el cheese+oregano} y hornea {time}, hasta que burbujee."
   serve: "Con {rice} y {fries}."
 pt:
   title: Bife à parmegiana
@@ -42,9 +42,9 @@ pt:
 fr:
   title: Steak à la parmegiana
   sauce: "Faites revenir {le garlic} dans une cuillerée {de oil}, ajoutez {le sauce} et une pincée {de salt} et laissez mijoter {time}."
-  coat: "Aplatissez {le meat} à {1 cm} et assaisonnez du reste {du salt}. Passez dans {le flour}, {le egg}, puis {le crumbs}."
-  fry: "Faites dorer en plusieurs fois dans le reste {du oil}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Égouttez."
-  bake: "Rangez dans un plat sur un peu de sauce. Couvrez du reste, ajoutez {le cheese+oregano}, puis faites gratiner {time}."
+  coat: "Aplatissez {le meat} à {1 cm} et assaisonnez du reste {du salt}. Passez les tranches dans {le flour}, {le egg}, puis {le crumbs}."
+  fry: "Faites-les dorer en plusieurs fois dans le reste {du oil}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Égouttez."
+  bake: "Rangez-les dans un plat sur un peu de sauce. Couvrez du reste, ajoutez {le cheese+oregano}, puis faites gratiner {time}."
   serve: "Avec {du rice} et {du fries}."
 de:
   title: Bife à parmegiana
@@ -52,15 +52,15 @@ de:
   sauce: "{Den garlic} in einem Löffel {vom oil} andünsten, {den sauce} und eine Prise {vom salt} zugeben und {time} köcheln lassen."
   coat: "{Den meat} {1 cm} dünn klopfen und mit dem Rest {vom salt} würzen. In {dem flour}, {dem egg} und {dem crumbs} wenden."
   fry: "Portionsweise im Rest {vom oil} pro Seite {time} goldbraun und gar braten. Abtropfen lassen."
-  bake: "Auf etwas Sauce in eine Auflaufform legen. Mit dem Rest bedecken, {den cheese+oregano} daraufgeben und {time} überbacken."
+  bake: "Auf etwas Sauce in eine Auflaufform legen. Mit der übrigen Sauce bedecken, {den cheese+oregano} daraufgeben und {time} überbacken."
   serve: "Mit {rice} und {fries}."
 it:
   title: Bife à parmegiana
   aka: [cotoletta alla parmigiana brasiliana]
   sauce: "Soffriggete {il garlic} in un cucchiaio {del oil}, unite {il sauce} e un pizzico {del salt} e cuocete {time}."
-  coat: "Battete {il meat} a {1 cm} e condite con il resto {del salt}. Passate {nel flour}, {nel egg} e {nel crumbs}."
+  coat: "Battete {il meat} a {1 cm} e condite con il resto {del salt}. Passate le fette {nel flour}, {nel egg} e {nel crumbs}."
   fry: "Friggete in più riprese nel resto {del oil}, {time} per lato, fino a doratura e cottura completa. Scolate."
-  bake: "Disponete in una pirofila su poco sugo. Coprite con il resto, distribuite {il cheese+oregano} e gratinate {time}."
+  bake: "Disponete le fette in una pirofila su poco sugo. Coprite con il resto, distribuite {il cheese+oregano} e gratinate {time}."
   serve: "Con {rice} e {fries}."
 variants:
   chicken:

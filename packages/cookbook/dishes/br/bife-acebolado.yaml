@@ -38,7 +38,7 @@ fr:
   title: Steak aux oignons à la brésilienne
   season: "Épongez {le steak} et frottez avec {le garlic+salt+pepper}."
   sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez la viande en plusieurs fois, {time} par face, sans la bouger. Réservez au chaud."
-  onions: "Ajoutez {le onion+butter+vinegar} ainsi qu'un filet d'eau. Faites dorer {time} en grattant les sucs. Ajoutez le jus de repos et versez sur la viande."
+  onions: "Ajoutez {le onion+butter+vinegar} ainsi qu'un filet d'eau. Faites dorer {time} en grattant les sucs. Ajoutez le jus rendu au repos et versez sur la viande."
   serve: "Avec {du rice}, {du beans} et {du fries}."
 de:
   title: Brasilianisches Zwiebelsteak
@@ -50,5 +50,5 @@ it:
   title: Bistecca con cipolle alla brasiliana
   season: "Asciugate {il steak} e {steak=conditelo} con {il garlic+salt+pepper}."
   sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate la carne in più riprese, {time} per lato, senza muoverla. Tenete in caldo."
-  onions: "Unite {il onion+butter+vinegar}, più un goccio d'acqua. Fate dorare {time}, staccando il fondo. Aggiungete il succo del piatto e versate sulla carne."
+  onions: "Unite {il onion+butter+vinegar}, più un goccio d'acqua. Fate dorare {time}, staccando il fondo. Aggiungete i succhi rimasti nel piatto e versate sulla carne."
   serve: "Con {rice}, {beans} e {fries}."

@@ -34,9 +34,9 @@ es:
 pt:
   title: Bobó de camarão
   aka: [bobó baiano]
-  blend: "Retire o fio central {do cassava} e bata com {o coconut} e um copo de água quente até virar um creme grosso."
+  blend: "Retire o fio central {do cassava} e triture com {o coconut} e um copo de água quente até obter um creme grosso."
   sear: "Sele {o main} {no oil} em fogo alto por {time} e reserve. Refogue {o onion+garlic+pepper+tomato} por {time2}, até desmanchar."
-  finish: "Junte o creme e {o salt} e mexa até ferver. Volte {o main} à panela e termine de cozinhar em fogo baixo.[ Finalize com {o cilantro}.]"
+  finish: "Junte o creme e {o salt} e mexa até ferver. Ponha {o main} de novo na panela e termine de cozinhar em fogo baixo.[ Finalize com {o cilantro}.]"
   tips: "O bobó engrossa ao descansar: acerte o ponto com água quente."
   serve: "Com {rice}."
 fr:
@@ -57,7 +57,7 @@ de:
   serve: "Mit {rice}."
 it:
   title: Bobó di gamberi
-  blend: "Togliete la fibra centrale {al cassava} e frullate con {il coconut} e un bicchiere d'acqua calda in una crema densa."
+  blend: "Togliete la fibra centrale {al cassava} e {cassava=frullatelo} con {il coconut} e un bicchiere d'acqua calda fino a ottenere una crema densa."
   sear: "Scottate {il main} {nel oil} {time} a fuoco vivo e tenete da parte. Stufate {il onion+garlic+pepper+tomato} per {time2}."
   finish: "Unite la crema e {il salt} e mescolate fino al bollore. Rimettete {il main} e finite la cottura a fuoco basso.[ Completate con {il cilantro}.]"
   tips: "Riposando si addensa: allungatelo con acqua calda."

@@ -23,7 +23,7 @@ es:
   title: Buñuelos de arroz brasileños
   aka: [bolitas de arroz fritas]
   mix: "Aplasta un poco {el rice} con {el egg}. Añade {el flour+salt+cheese+parsley+powder}, hasta que la mezcla se sostenga en la cuchara."
-  fry: "Forma porciones con dos cucharas y fríe por tandas {time}, hasta que estén doradas y calientes por dentro. Escurre sobre papel de cocina."
+  fry: "Forma porciones con dos cucharas y fríelas por tandas {time}, hasta que estén doradas y calientes por dentro. Escurre sobre papel de cocina."
   tips: "Fríe uno de prueba: si se deshace, añade otra cucharada de {flour}."
 pt:
   title: Bolinho de arroz
@@ -35,7 +35,7 @@ fr:
   title: Beignets de riz brésiliens
   mix: "Écrasez grossièrement {le rice} avec {le egg}. Ajoutez {le flour+salt+cheese+parsley+powder} : la pâte doit tenir sur la cuillère."
   fry: "Formez des quenelles et faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez."
-  tips: "Faites un essai : s'il se défait, ajoutez une cuillerée {de flour}."
+  tips: "Faites frire un beignet d'essai : s'il se défait, ajoutez une cuillerée {de flour}."
 de:
   title: Brasilianische Reisbällchen
   mix: "{Den rice} mit {dem egg} grob zerdrücken. {Den flour+salt+cheese+parsley+powder} unterrühren, bis die Masse auf dem Löffel hält."

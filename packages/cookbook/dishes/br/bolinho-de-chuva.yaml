@@ -26,12 +26,12 @@ es:
   batter: "Bate {el egg+milk+salt} con la mitad {del sugar}. Añade {el flour+powder}, hasta que la masa caiga despacio de la cuchara."
   fry: "Fríe cucharaditas de masa por tandas {time}, girándolas, hasta que estén doradas y hechas por dentro."
   roll: "Escúrrelas y pásalas en caliente por el resto {del sugar} con {el cinnamon}."
-  tips: "Hazlos pequeños y a fuego moderado, o quedarán crudos por dentro."
+  tips: "Haz los buñuelos pequeños y fríelos a fuego moderado, o quedarán crudos por dentro."
 pt:
   title: Bolinho de chuva
   aka: [bolinho de chuva simples]
   batter: "Bata {o egg+milk+salt} com metade {do sugar}. Misture {o flour+powder}, até a massa cair devagar da colher."
-  fry: "Pingue pequenas porções com duas colheres e frite aos poucos por {time}, virando, até dourarem e cozinharem por dentro."
+  fry: "Forme pequenas porções com duas colheres e frite aos poucos por {time}, virando, até dourarem e cozinharem por dentro."
   roll: "Escorra em papel-toalha e passe, ainda quentes, no resto {do sugar} com {o cinnamon}."
   tips: "Faça-os pequenos e em fogo moderado, senão douram por fora e ficam crus por dentro."
 fr:
@@ -45,7 +45,7 @@ de:
   title: Bolinhos de chuva
   aka: [brasilianische Regenkrapfen]
   batter: "{Den egg+milk+salt} mit der Hälfte {vom sugar} verquirlen. {Den flour+powder} einrühren, bis der Teig schwer vom Löffel fällt."
-  fry: "Teelöffelgroße Portionen nach und nach {time} frittieren und wenden, bis sie goldbraun und innen gar sind."
+  fry: "Teelöffelgroße Teigportionen nach und nach {time} frittieren und wenden, bis sie goldbraun und innen gar sind."
   roll: "Abtropfen lassen und noch warm im Rest {vom sugar} mit {dem cinnamon} wälzen."
   tips: "Klein formen und nicht zu heiß backen, sonst bleiben sie innen roh."
 it:

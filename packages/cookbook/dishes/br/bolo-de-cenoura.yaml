@@ -37,17 +37,17 @@ pt:
       bolo de cenoura de liquidificador,
       bolo de cenoura com cobertura de chocolate,
     ]
-  blend: "Bata {o carrot+egg+oil+sugar} no liquidificador por {time}, até ficar bem liso."
+  blend: "Triture {o carrot+egg+oil+sugar} no liquidificador por {time}, até ficar bem liso."
   mix: "Passe para uma tigela, misture {o flour} à mão, sem bater demais, e por último {o powder}."
   bake: "Asse em uma forma untada de {pan 20x30} por {time}, até o palito sair limpo."
   top: "Deixe amornar por {time}.[ Derreta {o chocolate+cream} em fogo bem baixo e espalhe sobre o bolo.]"
-  tips: "Pese {o carrot}: com excesso, o bolo fica solado."
+  tips: "Pese {o carrot}: com excesso, o bolo fica pesado e não cresce."
 fr:
   title: Gâteau à la carotte brésilien
   blend: "Mixez {le carrot+egg+oil+sugar} {time}, jusqu'à obtenir une crème bien lisse."
-  mix: "Versez dans un saladier, incorporez {le flour} sans trop travailler, puis {le powder}."
+  mix: "Versez dans un saladier, incorporez {le flour} sans trop travailler la pâte, puis {le powder}."
   bake: "Enfournez {time} dans un moule graissé de {pan 20x30} : une lame doit ressortir sèche."
-  top: "Laissez tiédir {time}.[ Faites fondre {le chocolate+cream} à feu très doux et nappez le gâteau.]"
+  top: "Laissez tiédir {time}.[ Faites fondre {le chocolate+cream} à feu très doux et nappez-en le gâteau.]"
   tips: "Pesez {le carrot} : un excès fait retomber le gâteau."
 de:
   title: Brasilianischer Karottenkuchen

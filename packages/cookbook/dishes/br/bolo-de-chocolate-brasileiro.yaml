@@ -25,7 +25,7 @@ en:
 es:
   title: Bizcocho de chocolate brasileño
   aka: [torta de brigadeiro, pastel de brigadeiro]
-  mix: "Bate {el egg+sugar+oil} con tres cuartos {del cocoa}. Añade {el flour} y {el water} alternando, y al final {el powder}."
+  mix: "Bate {el egg+sugar+oil} con tres cuartos {del cocoa}. Añade {el flour} y {el water} de forma alterna, y al final {el powder}."
   bake: "Hornea {time} en un molde engrasado de {pan 20x30}, hasta que un palillo salga limpio."
   top: "Remueve {el condensed+butter} con el resto {del cocoa} durante {time} a fuego suave, hasta que espese pero aún fluya. Extiende por encima[, reparte {el sprinkles}] y deja reposar {time2}."
   tips: "Pincha antes la superficie con un tenedor, para que entre algo de cobertura."
@@ -53,7 +53,7 @@ de:
 it:
   title: Torta al cioccolato brasiliana
   aka: [torta brigadeiro]
-  mix: "Sbattete {il egg+sugar+oil} con tre quarti {del cocoa}. Unite {il flour} e {il water} alternando, infine {il powder}."
+  mix: "Sbattete {il egg+sugar+oil} con tre quarti {del cocoa}. Unite {il flour} alternando con {il water}, e infine {il powder}."
   bake: "Infornate {time} in una teglia unta da {pan 20x30}, finché uno stecchino esce asciutto."
-  top: "Mescolate {il condensed+butter} con il resto {del cocoa} per {time} a fuoco basso, finché la glassa è densa ma fluida. Spalmate sulla torta tiepida[, cospargete con {il sprinkles}] e aspettate {time2}."
+  top: "Mescolate {il condensed+butter} con il resto {del cocoa} per {time} a fuoco basso, finché la glassa è densa ma fluida. Spalmatela sulla torta tiepida[, cospargete con {il sprinkles}] e aspettate {time2}."
   tips: "Bucherellate prima la torta, perché assorba un po' di glassa."

@@ -32,7 +32,7 @@ es:
 pt:
   title: Bolo de fubá
   aka: [bolo de fubá fofinho, bolo de fubá com erva-doce, bolo de fubá simples]
-  blend: "Bata {o egg+sugar+milk+oil+cornmeal+salt} no liquidificador por {time}, até ficar liso."
+  blend: "Triture {o egg+sugar+milk+oil+cornmeal+salt} no liquidificador por {time}, até ficar liso."
   mix: "Passe para uma tigela, misture {o flour} e, por último, {o powder+aniseed}. A massa é bem líquida."
   bake: "Asse em uma forma com furo no meio de {pan 24}, bem untada, por {time}, até dourar e o palito sair limpo."
   tips: "Espalhe cubinhos de {guava-paste} enfarinhados sobre a massa antes de assar."

@@ -27,7 +27,7 @@ pt:
   title: "Bolo de mandioca"
   mix: "Esprema {o cassava} em um pano. Bata {o egg+sugar+butter+milk+salt} e misture {o cassava+coconut}."
   bake: "Asse em forma untada de {pan 20x30} por {time}, até dourar bem e firmar no centro."
-  tips: "Ele fica úmido mesmo, e corta melhor frio."
+  tips: "É normal o bolo ficar úmido; frio, é mais fácil de cortar."
 fr:
   title: "Gâteau de manioc brésilien"
   mix: "Pressez {le cassava} dans un torchon. Fouettez {le egg+sugar+butter+milk+salt} et ajoutez {le cassava+coconut}."
@@ -41,5 +41,5 @@ de:
 it:
   title: "Torta brasiliana di manioca"
   mix: "Strizzate {il cassava} in un canovaccio. Sbattete {il egg+sugar+butter+milk+salt} e unite {il cassava+coconut}."
-  bake: "Infornate in una teglia unta da {pan 20x30} per {time}, finché è ben dorata e soda al centro."
+  bake: "Infornate in una teglia unta da {pan 20x30} per {time}, finché la torta è ben dorata e soda al centro."
   tips: "Resta umida e si taglia meglio da fredda."

@@ -26,12 +26,12 @@ es:
   blend: "Tritura {el corn+egg+milk+oil+sugar} {time}, hasta que no se vean pieles."
   mix: "Añade {el cornmeal}, tritura de nuevo y mezcla con {el powder+coconut}. La masa queda muy líquida."
   bake: "Hornea {time} en un molde de corona de {pan 22} bien engrasado, hasta que se dore y un palillo salga húmedo pero limpio."
-  tips: "En caliente es frágil: no te apresures a desmoldar."
+  tips: "En caliente es frágil: no te apresures a desmoldarlo."
 pt:
   title: Bolo de milho
   aka: [bolo de milho cremoso, bolo de milho de lata]
-  blend: "Bata {o corn+egg+milk+oil+sugar} no liquidificador por {time}, até sumirem as casquinhas."
-  mix: "Junte {o cornmeal}, bata de novo e misture {o powder+coconut} com uma colher. A massa fica bem líquida."
+  blend: "Triture {o corn+egg+milk+oil+sugar} no liquidificador por {time}, até não se notarem as casquinhas."
+  mix: "Junte {o cornmeal}, triture de novo e misture {o powder+coconut} com uma colher. A massa fica bem líquida."
   bake: "Asse em uma forma com furo no meio de {pan 22}, bem untada, por {time}, até dourar e o palito sair úmido, mas limpo."
   tips: "Quente, ele quebra: não tenha pressa de desenformar."
 fr:
@@ -46,7 +46,7 @@ de:
   aka: [brasilianischer Maiskuchen]
   blend: "{Den corn+egg+milk+oil+sugar} {time} mixen, bis keine Schalen mehr zu sehen sind."
   mix: "{Den cornmeal} untermixen, dann {den powder+coconut} einrühren. Der Teig ist sehr flüssig."
-  bake: "In einer gut gefetteten Kranzform ({pan 22}) {time} goldbraun backen, bis ein Holzstäbchen feucht, aber sauber bleibt."
+  bake: "In einer gut gefetteten Kranzform ({pan 22}) {time} goldbraun backen, bis ein Holzstäbchen feucht, aber ohne Teigreste herauskommt."
   tips: "Heiß bricht der Kuchen leicht, also nicht zu früh stürzen."
 it:
   title: Bolo de milho

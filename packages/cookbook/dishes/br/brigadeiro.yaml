@@ -21,10 +21,10 @@ en:
 es:
   title: Brigadeiros
   aka: [trufas brasileñas, brigadeiro de chocolate]
-  cook: "Cuece {el milk+cocoa+butter} {time} a fuego medio-bajo en una olla de fondo grueso, sin dejar de remover, hasta que la mezcla se despegue en bloque al inclinarla."
+  cook: "Cuece {el milk+cocoa+butter} {time} a fuego medio-bajo en una olla de fondo grueso, sin dejar de remover, hasta que la mezcla se despegue en bloque al inclinar la olla."
   cool: "Extiende en un plato engrasado, cubre con film transparente y deja enfriar {time}."
   roll: "Con las manos engrasadas, forma bolitas de {3 cm}[, pásalas por {el sprinkles}] y ponlas en cápsulas de papel."
-  tips: "Para comerlo con cuchara, apaga en cuanto la espátula deje un surco."
+  tips: "Para comerlo con cuchara, apaga el fuego en cuanto la espátula deje un surco."
 pt:
   title: Brigadeiro
   aka: [negrinho, brigadeiro de panela, brigadeiro de colher]
@@ -45,7 +45,7 @@ de:
   cook: "{Den milk+cocoa+butter} in einem schweren Topf bei mäßiger Hitze etwa {time} ständig rühren, bis sich die Masse beim Kippen am Stück vom Boden löst."
   cool: "Auf einen gefetteten Teller streichen, Folie direkt auflegen und {time} abkühlen lassen."
   roll: "Mit gefetteten Händen Kugeln von {3 cm} rollen[, in {dem sprinkles} wälzen] und in Papierförmchen setzen."
-  tips: "Zum Löffeln schon vom Herd nehmen, sobald der Spatel eine Spur zieht."
+  tips: "Zum Löffeln die Masse schon vom Herd nehmen, wenn der Spatel eine Spur zieht."
 it:
   title: Brigadeiros
   aka: [tartufini brasiliani]

@@ -29,7 +29,7 @@ pt:
 fr:
   title: "Caïpirinha"
   muddle: "Retirez le cœur blanc {du lime}. Répartissez dans des verres bas avec {le sugar} et pilez juste assez pour extraire le jus."
-  stir: "Remplissez {de ice}, versez {le cachaca} et remuez bien."
+  stir: "Remplissez les verres {de ice}, versez {le cachaca} et remuez bien."
   tips: "Trop écrasée, l'écorce rend le cocktail amer."
 de:
   title: "Caipirinha"
@@ -39,6 +39,6 @@ de:
   tips: "Zu stark gequetschte Schale macht den Drink bitter."
 it:
   title: "Caipirinha"
-  muddle: "Eliminate la parte bianca centrale {del lime}. Distribuite nei bicchieri con {il sugar} e pestate quanto basta a estrarre il succo."
+  muddle: "Eliminate la parte bianca centrale {del lime}. Distribuite i pezzi nei bicchieri con {il sugar} e pestate quanto basta a estrarre il succo."
   stir: "Riempite di {ice}, versate {il cachaca} e mescolate bene."
   tips: "Se pestate troppo la buccia, il cocktail diventa amaro."

@@ -21,22 +21,22 @@ en:
   tips: "Sieve it for the silky texture served in bars."
 es:
   title: "Caldinho de feijão"
-  fry: "Calienta {el oil}[, dora {el bacon} y retira]. Sofríe {el onion+garlic} hasta dorar."
+  fry: "Calienta {el oil}[, dora {el bacon} y {bacon=retíralo}]. Sofríe {el onion+garlic} hasta que tomen color."
   simmer: "Tritura {el beans+stock}, vierte en la olla y cuece {time}. Ajusta de {salt} y sirve en tazas[ con {el bacon+green}]."
   tips: "Cuélalo para que quede tan fino como en los bares."
 pt:
   title: "Caldinho de feijão"
   fry: "Aqueça {o oil}[, doure {o bacon} e reserve]. Refogue {o onion+garlic} até dourar."
-  simmer: "Bata {o beans+stock} até ficar liso, despeje na panela e cozinhe por {time}. Acerte {o salt} e sirva em copinhos[ com {o bacon+green}]."
+  simmer: "Triture {o beans+stock} até ficar liso, despeje na panela e cozinhe por {time}. Acerte {o salt} e sirva em copinhos[ com {o bacon+green}]."
   tips: "Peneire para ficar lisinho como o de boteco."
 fr:
   title: "Caldinho de feijão"
   fry: "Chauffez {le oil}[, faites-y dorer {le bacon} et réservez]. Faites blondir {le onion+garlic}."
-  simmer: "Mixez {le beans+stock}, versez et laissez frémir {time}. Rectifiez en {salt} et servez en tasses[ avec {le bacon+green}]."
-  tips: "Passez-le pour une texture soyeuse."
+  simmer: "Mixez {le beans+stock}, versez dans la casserole et laissez frémir {time}. Rectifiez en {salt} et servez en tasses[ avec {le bacon+green}]."
+  tips: "Passez-le au tamis pour une texture soyeuse."
 de:
   title: "Caldinho de feijão"
-  fry: "{Den oil} erhitzen[, {den bacon} darin knusprig braten und herausnehmen]. {Den onion+garlic} goldgelb braten."
+  fry: "{Den oil} erhitzen[, {den bacon} darin knusprig braten und herausnehmen]. {Den onion+garlic} im Topf goldgelb braten."
   simmer: "{Den beans+stock} fein pürieren, zugießen und {time} köcheln. Mit {salt} abschmecken und in Tassen[ mit {dem bacon+green}] servieren."
   tips: "Durch ein Sieb gestrichen wird die Suppe samtig."
 it:

@@ -51,7 +51,7 @@ de:
 it:
   title: Canjica
   aka: [dolce di mais bianco brasiliano]
-  boil: "Fate sobbollire {il corn+stick+clove} {nel water} per {time}, finché i chicchi sono teneri e resta poco liquido. Rabboccate se asciuga prima."
-  simmer: "Unite {il milk+coconut+sugar} e cuocete {time} senza coperchio, mescolando spesso, finché è cremosa."
+  boil: "Fate sobbollire {il corn+stick+clove} {nel water} per {time}, finché i chicchi sono teneri e resta poco liquido. Aggiungete acqua se si asciuga troppo presto."
+  simmer: "Unite {il milk+coconut+sugar} e cuocete {time} senza coperchio, mescolando spesso, finché la canjica è cremosa."
   finish: "Togliete le spezie e servite tiepida o fredda[, con {il peanut}]."
   tips: "È più ricca se la dolcificate con {condensed-milk}."

@@ -23,7 +23,7 @@ es:
   syrup: "Disuelve {el sugar} en {el water}[ con {el clove}] y hierve {time} sin remover, hasta que el almíbar forme un hilo."
   cook: "Añade {el coconut} y remueve {time} a fuego medio, hasta que se vea el fondo y los bordes se blanqueen."
   set: "Fuera del fuego, bate un minuto hasta que pierda el brillo. Pon cucharadas en una bandeja untada con {el oil} y deja endurecer {time}."
-  tips: "El almíbar quema y endurece rápido: ten la bandeja lista y usa dos cucharas."
+  tips: "El almíbar quema y se endurece rápido: ten la bandeja lista y usa dos cucharas."
 pt:
   title: Cocada branca
   aka: [cocada, cocada caseira, cocada de corte]
@@ -33,10 +33,10 @@ pt:
   tips: "A calda queima e endurece depressa: deixe tudo pronto e use duas colheres."
 fr:
   title: Cocada brésilienne
-  syrup: "Dissolvez {le sugar} dans {le water}[ avec {le clove}] et faites bouillir {time} sans remuer, jusqu'à ce que le sirop file."
-  cook: "Ajoutez {le coconut} et remuez {time} à feu moyen, jusqu'à voir le fond et que les bords blanchissent."
+  syrup: "Faites dissoudre {le sugar} dans {le water}[ avec {le clove}] et faites bouillir {time} sans remuer, jusqu'à ce que le sirop file."
+  cook: "Ajoutez {le coconut} et remuez {time} à feu moyen, jusqu'à ce que le fond apparaisse et que les bords blanchissent."
   set: "Hors du feu, battez une minute pour ternir la masse. Déposez des cuillerées sur une plaque graissée avec {le oil} et laissez durcir {time}."
-  tips: "Le sirop brûle et fige vite : préparez la plaque et prenez deux cuillères."
+  tips: "Le sirop est brûlant et fige vite : préparez la plaque et prenez deux cuillères."
 de:
   title: Brasilianische Cocada
   aka: [brasilianisches Kokoskonfekt]
@@ -48,5 +48,5 @@ it:
   title: Cocada brasiliana
   syrup: "Sciogliete {il sugar} {nel water}[ con {il clove}] e bollite {time} senza mescolare, finché lo sciroppo fa il filo."
   cook: "Unite {il coconut} e mescolate {time} a fuoco medio, finché si vede il fondo e i bordi sbiancano."
-  set: "Fuori dal fuoco sbattete un minuto, finché diventa opaco. Mettete a cucchiaiate su una teglia unta con {il oil} e fate indurire {time}."
+  set: "Fuori dal fuoco sbattete un minuto, finché il composto diventa opaco. Mettetelo a cucchiaiate su una teglia unta con {il oil} e fate indurire {time}."
   tips: "Lo sciroppo scotta e indurisce in fretta: tenete pronti teglia e due cucchiai."

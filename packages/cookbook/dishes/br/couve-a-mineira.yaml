@@ -29,7 +29,7 @@ pt:
   shred: "Retire os talos grossos {do greens}. Empilhe as folhas, enrole como um charuto e fatie o mais fino que conseguir."
   fry: "Doure de leve {o garlic} {no oil} por {time}, em uma frigideira larga."
   toss: "Junte {o greens} e mexa em fogo alto por {time}, só até murchar e ficar verde-vivo. Tempere com {o salt} fora do fogo."
-  tips: "Seque bem as folhas, para refogarem sem juntar água."
+  tips: "Seque bem as folhas, para refogarem sem soltar água."
 fr:
   title: Chou sauté à la brésilienne
   shred: "Ôtez les grosses côtes {du greens}. Empilez les feuilles, roulez-les serré et taillez-les en très fins rubans."
@@ -47,4 +47,4 @@ it:
   shred: "Togliete le coste grosse {al greens}. Impilate le foglie, arrotolatele strette e tagliatele a nastri sottilissimi."
   fry: "Fate imbiondire {il garlic} {nel oil} per {time}, in una padella larga."
   toss: "Unite {il greens} e saltate {time} a fuoco vivo, finché le foglie sono appena appassite. Aggiungete {il salt} fuori dal fuoco."
-  tips: "Asciugate bene le foglie, perché saltino senza lessarsi."
+  tips: "Asciugate bene le foglie, altrimenti in padella si lessano."

@@ -38,11 +38,11 @@ en:
 es:
   title: Coxinhas de pollo
   aka: [croquetas de pollo brasileñas]
-  poach: "Cuece {el chicken} en {el stock} {time} con tapa, hasta que no quede rosa por dentro. Desmenuza y guarda el líquido."
+  poach: "Cuece {el chicken} en {el stock} {time} con tapa, hasta que la carne no esté rosada por dentro. Desmenúzala y guarda el líquido."
   filling: "Sofríe {el onion} en la mitad {del butter}. Añade la carne con {el salt+cheese+parsley}, humedece con un poco del líquido y deja enfriar."
   dough: "Hierve el líquido de cocción que queda con el resto {del butter}. Echa {el flour} de golpe y remueve {time} a fuego suave, hasta que la masa se despegue. Deja templar {time2} y amasa."
   shape: "Aplana porciones del tamaño de una nuez grande, rellénalas y ciérralas en forma de gota. Pásalas por {el egg} y por {el crumbs}."
-  fry: "Fríe por tandas {time}, hasta que estén bien doradas, y escurre sobre papel de cocina."
+  fry: "Fríelas por tandas {time}, hasta que estén bien doradas, y escúrrelas sobre papel de cocina."
   tips: "Sella bien las grietas o se abrirán al freír."
 pt:
   title: Coxinha de frango
@@ -50,7 +50,7 @@ pt:
   poach: "Cozinhe {o chicken} {no stock} por {time}, com tampa, até não estar mais rosado. Desfie bem e guarde o líquido."
   filling: "Refogue {o onion} em metade {do butter}. Junte a carne com {o salt+cheese+parsley}, umedeça com um pouco do líquido e deixe esfriar."
   dough: "Ferva o líquido que sobrou do cozimento com o resto {do butter}. Junte {o flour} de uma vez e mexa em fogo baixo por {time}, até soltar da panela. Deixe amornar por {time2} e sove até a massa ficar lisa."
-  shape: "Abra porções de massa na palma da mão, recheie e feche em formato de gota. Passe {no egg} e {no crumbs}."
+  shape: "Achate porções de massa na palma da mão, recheie e feche em formato de gota. Passe {no egg} e {no crumbs}."
   fry: "Frite poucas de cada vez por {time}, até dourarem bem, e escorra em papel-toalha."
   tips: "Feche bem qualquer rachadura, ou elas estouram na fritura."
 fr:
@@ -67,16 +67,16 @@ de:
   aka: [brasilianische Hähnchenkroketten]
   poach: "{Den chicken} {im stock} zugedeckt {time} durchgaren. Fein zerzupfen und den Sud aufheben."
   filling: "{Den onion} in der Hälfte {vom butter} dünsten. Das Fleisch, {den salt+cheese+parsley} sowie etwas Sud unterrühren und abkühlen lassen."
-  dough: "Den übrigen Sud mit dem Rest {vom butter} aufkochen. {Den flour} auf einmal zugeben und bei kleiner Hitze {time} rühren, bis sich der Teig löst. {time2} abkühlen lassen und glatt kneten."
+  dough: "Den übrigen Sud mit dem Rest {vom butter} aufkochen. {Den flour} auf einmal zugeben und bei kleiner Hitze {time} rühren, bis sich der Teig vom Topfboden löst. {time2} abkühlen lassen und glatt kneten."
   shape: "Golfballgroße Stücke flach drücken, füllen und zu Tropfen verschließen. In {dem egg} und dann in {dem crumbs} wenden."
   fry: "Portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
   tips: "Alle Risse gut verschließen, sonst platzen sie auf."
 it:
   title: Coxinhas di pollo
   aka: [crocchette di pollo brasiliane]
-  poach: "Lessate {il chicken} {nel stock} per {time} con il coperchio, fino a completa cottura. Sfilacciate e tenete il liquido."
+  poach: "Lessate {il chicken} {nel stock} per {time} con il coperchio, fino a completa cottura. Sfilacciate la carne e tenete da parte il liquido."
   filling: "Fate appassire {il onion} in metà {del butter}. Unite la carne con {il salt+cheese+parsley}, bagnate con poco liquido, poi fate raffreddare."
   dough: "Bollite il liquido di cottura rimasto con il resto {del butter}. Versate {il flour} in un colpo e mescolate {time} a fuoco basso, finché l'impasto si stacca. Fate intiepidire {time2} e impastate."
-  shape: "Appiattite grosse noci di impasto, farcitele e chiudetele a goccia. Passatele {nel egg} e poi {nel crumbs}."
+  shape: "Appiattite porzioni di impasto grandi come una grossa noce, farcitele e chiudetele a goccia. Passatele {nel egg} e poi {nel crumbs}."
   fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e scolate su carta da cucina."
   tips: "Sigillate ogni crepa, o si apriranno in frittura."

@@ -28,7 +28,7 @@ es:
 pt:
   title: Curau de milho
   aka: [mingau de milho verde, canjica nordestina]
-  blend: "Bata muito bem {o corn} com {o milk} no liquidificador. Passe pela peneira para uma panela, apertando o bagaço."
+  blend: "Triture muito bem {o corn} com {o milk} no liquidificador. Passe pela peneira para uma panela, apertando o bagaço."
   cook: "Junte {o sugar+salt+butter} e mexa em fogo médio-baixo por {time}, até engrossar e perder o gosto de cru."
   pour: "Distribua em tigelinhas[ e polvilhe {o cinnamon}]. Sirva morno ou gelado."
   tips: "Grãos muito novos ou de lata engrossam pouco: ajude com duas colheres de {cornstarch} em um pouco de água fria."
@@ -36,9 +36,9 @@ fr:
   title: Curau
   aka: [entremets au maïs brésilien]
   blend: "Mixez très finement {le corn} avec {le milk}. Filtrez au-dessus d'une casserole en pressant bien."
-  cook: "Ajoutez {le sugar+salt+butter} et remuez {time} à feu moyen-doux, jusqu'à ce que le mélange épaississe et perde son goût cru."
+  cook: "Ajoutez {le sugar+salt+butter} et remuez {time} à feu moyen-doux, jusqu'à ce que le mélange épaississe et perde son goût de cru."
   pour: "Versez dans des coupelles[ et saupoudrez {de cinnamon}]. Servez tiède ou bien froid."
-  tips: "Les grains très sucrés ou en conserve lient peu : ajoutez deux cuillerées {de cornstarch} dans un peu d'eau froide."
+  tips: "Les grains très sucrés ou en conserve lient peu : ajoutez deux cuillerées {de cornstarch}, à délayer dans un peu d'eau froide."
 de:
   title: Curau
   aka: [brasilianischer Maispudding]
@@ -52,4 +52,4 @@ it:
   blend: "Frullate finemente {il corn} con {il milk}. Filtrate in una pentola, premendo bene."
   cook: "Unite {il sugar+salt+butter} e mescolate {time} a fuoco medio-basso, finché si addensa e non sa più di crudo."
   pour: "Versate in coppette[ e spolverate con {il cinnamon}]. Servite tiepido o freddo."
-  tips: "I chicchi molto dolci o in scatola legano poco: aggiungete due cucchiai di {cornstarch} in poca acqua fredda."
+  tips: "I chicchi molto dolci o in scatola legano poco: aggiungete due cucchiai di {cornstarch} dopo averli stemperati in poca acqua fredda."

@@ -22,7 +22,7 @@ es:
   aka: [cuscús de maíz brasileño]
   wet: "Mezcla {el corn+salt} con {el water} hasta que parezca arena húmeda. Deja hidratar {time}."
   steam: "Pon la mezcla, sin apretar, en una vaporera o en un colador con un paño sobre agua hirviendo. Tapa y cuece al vapor {time}, hasta que esté tierna."
-  finish: "Desmolda y reparte {el butter} en caliente."
+  finish: "Desmolda en caliente y reparte {el butter} por encima."
   serve: "En el desayuno, con {egg} o {coalho-cheese} a la plancha."
 pt:
   title: Cuscuz nordestino
@@ -48,7 +48,7 @@ de:
 it:
   title: Cuscuz nordestino
   aka: [cuscus di mais brasiliano]
-  wet: "Mescolate {il corn+salt} con {il water} fino ad avere una sabbia umida. Fate gonfiare {time}."
+  wet: "Mescolate {il corn+salt} con {il water} fino a ottenere la consistenza della sabbia umida. Fate gonfiare {time}."
   steam: "Versate senza premere in una couscoussiera, o in un colino foderato con un telo sopra acqua bollente. Coprite e cuocete a vapore {time}, finché è soffice."
   finish: "Sformate e condite subito con {il butter}."
   serve: "A colazione, con {egg} o {coalho-cheese} alla piastra."

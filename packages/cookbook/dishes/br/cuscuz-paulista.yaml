@@ -28,7 +28,7 @@ es:
   title: "Cuscuz paulista"
   base: "Sofríe {el onion} en {el oil} {time}. Añade {el sauce+stock+pea+salt}, luego la mayor parte {del palm+sardine}, y cuece {time2}."
   thicken: "Agrega {el meal} poco a poco y remueve {time}, hasta que se despegue de la olla."
-  mould: "Decora un molde de corona engrasado con rodajas de {tomato.sg}[ y {egg.sg}] y con el resto {del palm+sardine}. Rellena apretando, enfría {time2} y desmolda."
+  mould: "Decora un molde de corona engrasado con rodajas de {tomato.sg}[ y {egg.sg}] y con el resto {del palm+sardine}. Rellénalo apretando, deja enfriar {time2} y desmolda."
   tips: "Rellena en caliente para que se pegue la decoración."
 pt:
   title: "Cuscuz paulista"
@@ -45,13 +45,13 @@ fr:
   tips: "Moulez à chaud pour que le décor adhère."
 de:
   title: "Cuscuz paulista"
-  base: "{Den onion} {im oil} {time} dünsten. {Den sauce+stock+pea+salt} sowie den Großteil {vom palm+sardine} zugeben, {time2} köcheln."
+  base: "{Den onion} {im oil} {time} dünsten. {Den sauce+stock+pea+salt} sowie den Großteil {vom palm+sardine} zugeben und {time2} köcheln lassen."
   thicken: "{Den meal} einrieseln lassen und {time} rühren, bis sich die Masse vom Topf löst."
   mould: "Eine gefettete Kranzform mit {dem tomato+egg} in Scheiben und dem Rest {vom palm+sardine} auslegen. Die Masse hineindrücken, {time2} abkühlen lassen und stürzen."
   tips: "Heiß einfüllen, damit die Verzierung haftet."
 it:
   title: "Cuscuz paulista"
   base: "Fate appassire {il onion} {nel oil} per {time}. Unite {il sauce+stock+pea+salt}, poi gran parte {del palm+sardine}, e cuocete {time2}."
-  thicken: "Versate {il meal} a pioggia e mescolate {time}, finché si stacca dalla pentola."
+  thicken: "Versate {il meal} a pioggia e mescolate {time}, finché il tutto si stacca dalla pentola."
   mould: "Foderate uno stampo a ciambella unto con {il tomato+egg} a fette e il resto {del palm+sardine}. Pressate il composto, fate raffreddare {time2} e sformate."
-  tips: "Riempite a caldo, così la decorazione aderisce."
+  tips: "Riempite lo stampo a caldo, così la decorazione aderisce."

@@ -30,7 +30,7 @@ es:
   title: Empadão de palmito
   aka: [pastel de palmitos brasileño]
   dough: "Frota {el butter} con {el flour} y dos tercios {del salt}. Bate {el egg}, guarda una cucharada para pintar y une la masa con el resto, sin amasar. Refrigera {time2}."
-  fry: "Sofríe {el onion+tomato} en {el oil} y añade {el filling+olive}. Disuelve {el starch} en {el milk}, vierte y deja espesar. Agrega el resto {del salt} y deja enfriar."
+  fry: "Sofríe {el onion+tomato} en {el oil} y añade {el filling+olive}. Disuelve {el starch} en {el milk}, vierte la mezcla sobre el sofrito y deja espesar. Agrega el resto {del salt} y deja enfriar."
   line: "Forra con dos tercios de la masa un molde desmontable de {pan 24} y rellena. Estira el resto entre dos plásticos, tapa, sella y pinta."
   bake: "Hornea {time}, hasta que esté bien dorado. Espera {time2} antes de desmoldar."
   tips: "La masa debe ser quebradiza: repara las grietas con los dedos."
@@ -45,23 +45,23 @@ fr:
   title: Empadão de palmito
   aka: [tourte aux cœurs de palmier]
   dough: "Sablez {le butter} avec {le flour} et les deux tiers {du salt}. Battez {le egg}, gardez-en une cuillerée pour dorer et liez la pâte avec le reste, sans pétrir. Réfrigérez {time2}."
-  fry: "Faites fondre {le onion+tomato} dans {le oil} et ajoutez {le filling+olive}. Délayez {le starch} dans {le milk}, versez et laissez épaissir. Ajoutez le reste {du salt} et laissez refroidir."
+  fry: "Faites fondre {le onion+tomato} dans {le oil} et ajoutez {le filling+olive}. Délayez {le starch} dans {le milk}, versez sur la garniture et laissez épaissir. Ajoutez le reste {du salt} et laissez refroidir."
   line: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte et garnissez. Étalez le reste entre deux films, couvrez, soudez et dorez."
   bake: "Enfournez {time}, jusqu'à belle coloration. Attendez {time2} avant de démouler."
   tips: "La pâte est friable : réparez les fissures du bout des doigts."
 de:
   title: Empadão de palmito
   aka: [brasilianische Palmherzenpastete]
-  dough: "{Den butter} mit {dem flour} und zwei Dritteln {vom salt} verreiben. {Den egg} verquirlen, einen Löffel zum Bestreichen aufheben und den Teig mit dem Rest nur zusammendrücken. {time2} kalt stellen."
+  dough: "{Den butter} mit {dem flour} und zwei Dritteln {vom salt} verreiben. {Den egg} verquirlen, einen Löffel zum Bestreichen aufheben und den Teig mit dem Rest nur kurz zusammendrücken. {time2} kalt stellen."
   fry: "{Den onion+tomato} {im oil} dünsten, {den filling+olive} zugeben. {Den starch} mit {dem milk} anrühren, zugießen und dick einkochen. Den Rest {vom salt} zugeben und abkühlen lassen."
-  line: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auskleiden und füllen. Den Rest zwischen Folie ausrollen, auflegen, andrücken und bestreichen."
+  line: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auskleiden und füllen. Den übrigen Teig zwischen Folie ausrollen, auflegen, andrücken und bestreichen."
   bake: "{time} goldbraun backen und erst nach {time2} aus der Form lösen."
   tips: "Der Teig ist brüchig, Risse einfach mit den Fingern flicken."
 it:
   title: Empadão de palmito
   aka: [torta salata ai cuori di palma]
   dough: "Sabbiate {il butter} con {il flour} e due terzi {del salt}. Sbattete {il egg}, tenetene un cucchiaio per spennellare e legate l'impasto con il resto, senza lavorarlo. Tenete in frigorifero {time2}."
-  fry: "Fate appassire {il onion+tomato} {nel oil} e unite {il filling+olive}. Stemperate {il starch} {nel milk}, versate e addensate. Unite il resto {del salt} e fate raffreddare."
+  fry: "Fate appassire {il onion+tomato} {nel oil} e unite {il filling+olive}. Stemperate {il starch} {nel milk}, versate sul ripieno e fate addensare. Unite il resto {del salt} e fate raffreddare."
   line: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto e farcite. Stendete il resto tra due pellicole, coprite, sigillate e spennellate."
   bake: "Infornate {time}, finché è ben dorato. Aspettate {time2} prima di sformare."
   tips: "L'impasto è friabile: chiudete le crepe con le dita."

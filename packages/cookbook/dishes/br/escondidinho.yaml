@@ -48,14 +48,14 @@ de:
   aka: [brasilianischer Maniokauflauf]
   filling: "{Den meat} {im oil} scharf anbraten. {Den onion+garlic+tomato} sowie die Hälfte {vom salt} zugeben und einkochen, bis alles durchgegart ist."
   mash: "{Den root} heiß zerstampfen und harte Fasern entfernen. {Den butter+milk} sowie den Rest {vom salt} unterrühren."
-  bake: "Die Hälfte des Pürees in eine Auflaufform streichen, die Füllung daraufgeben und mit dem Rest bedecken.[ Mit {dem cheese} bestreuen.] {time} goldbraun backen."
+  bake: "Die Hälfte des Pürees in eine Auflaufform streichen, die Füllung daraufgeben und mit dem übrigen Püree bedecken.[ Mit {dem cheese} bestreuen.] {time} goldbraun backen."
   tips: "Das Püree weich halten, es wird im Ofen fester."
 it:
   title: Escondidinho
   aka: [sformato di manioca brasiliano]
   filling: "Rosolate {il meat} {nel oil} a fuoco vivo. Unite {il onion+garlic+tomato} con metà {del salt} e fate restringere fino a completa cottura."
   mash: "Schiacciate {il root} a caldo, togliendo le fibre dure. Incorporate {il butter+milk}, più il resto {del salt}."
-  bake: "Stendete metà del purè in una pirofila, aggiungete il ripieno e nascondetelo con il resto.[ Cospargete con {il cheese}.] Infornate {time}, fino a doratura."
+  bake: "Stendete metà del purè in una pirofila, aggiungete il ripieno e nascondetelo sotto il purè rimasto.[ Cospargete con {il cheese}.] Infornate {time}, fino a doratura."
   tips: "Tenete il purè morbido, perché in forno si rassoda."
 variants:
   vegan:

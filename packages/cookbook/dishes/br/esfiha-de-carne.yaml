@@ -34,7 +34,7 @@ pt:
   title: "Esfiha de carne"
   aka: [esfiha aberta, esfirra de carne]
   knead: "Sove {o flour+yeast+sugar+water+oil} com metade {do salt} por {time}."
-  fill: "Misture {o meat+onion+tomato+lime+spice} com o restante {do salt} e escorra na peneira. Abra bolinhas de massa em discos de {10 cm} com borda e cubra com uma camada fina de recheio."
+  fill: "Misture {o meat+onion+tomato+lime+spice} com o restante {do salt} e escorra na peneira. Estenda bolinhas de massa em discos de {10 cm} com borda e cubra com uma camada fina de recheio."
   bake: "Asse por {time}, até a borda dourar e a carne ficar bem cozida."
   tips: "Esprema bem o recheio para não encharcar a massa."
 fr:
@@ -46,12 +46,12 @@ fr:
 de:
   title: "Brasilianische Esfihas"
   knead: "{Den flour+yeast+sugar+water+oil} mit der Hälfte {vom salt} {time} kneten."
-  fill: "{Den meat+onion+tomato+lime+spice} mit dem Rest {vom salt} mischen und abtropfen lassen. Teigkugeln zu Fladen von {10 cm} mit Rand drücken und dünn belegen."
+  fill: "{Den meat+onion+tomato+lime+spice} mit dem Rest {vom salt} mischen und abtropfen lassen. Den Teig zu Kugeln formen, diese zu Fladen von {10 cm} mit Rand drücken und dünn belegen."
   bake: "{time} backen, bis der Rand goldbraun und das Fleisch durchgegart ist."
   tips: "Die Füllung gut ausdrücken, sonst weicht der Boden durch."
 it:
   title: "Sfiha di carne"
   knead: "Impastate {il flour+yeast+sugar+water+oil} con metà {del salt} per {time}."
-  fill: "Mescolate {il meat+onion+tomato+lime+spice} con il resto {del salt} e scolate. Schiacciate palline di impasto in dischi di {10 cm} con il bordo e coprite con poco ripieno."
+  fill: "Mescolate {il meat+onion+tomato+lime+spice} con il resto {del salt} e scolate. Schiacciate palline di impasto in dischi di {10 cm} con il bordo rialzato e copriteli con poco ripieno."
   bake: "Infornate per {time}, finché il bordo è dorato e la carne è ben cotta."
   tips: "Strizzate bene il ripieno, o bagnerà la base."

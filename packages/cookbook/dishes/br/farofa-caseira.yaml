@@ -25,7 +25,7 @@ es:
   title: Farofa brasileña
   aka: [harina de mandioca tostada]
   fry: "Derrite {el butter} en una sartén amplia a fuego medio[ y dora {el bacon}]. Sofríe {el onion+garlic} hasta que tomen color.[ Añade {el egg} y remueve hasta que cuaje.]"
-  toast: "Baja el fuego, echa {el flour} en forma de lluvia y remueve {time}, hasta que la mezcla esté suelta, crujiente y huela a tostado."
+  toast: "Baja el fuego, echa {el flour} en forma de lluvia y remueve {time}, hasta que la mezcla esté suelta y crujiente y huela a tostado."
   finish: "Añade {el salt+parsley} y pasa enseguida a un bol para que no se queme."
   serve: "Sobre {rice} y {beans}."
 pt:
@@ -38,7 +38,7 @@ pt:
 fr:
   title: Farofa brésilienne
   aka: [farine de manioc grillée]
-  fry: "Faites fondre {le butter} à feu moyen dans une grande poêle[ et rissoler {le bacon}]. Ajoutez {le onion+garlic} et laissez dorer.[ Versez {le egg} et brouillez jusqu'à ce que tout soit pris.]"
+  fry: "Faites fondre {le butter} à feu moyen dans une grande poêle[ et faites rissoler {le bacon}]. Ajoutez {le onion+garlic} et laissez dorer.[ Versez {le egg} et brouillez jusqu'à ce que tout soit pris.]"
   toast: "Baissez le feu, versez {le flour} en pluie et remuez {time}, jusqu'à obtenir un sable croustillant qui sent le grillé."
   finish: "Ajoutez {le salt+parsley} et transvasez aussitôt, pour que rien ne brûle."
   serve: "Sur {du rice} et {du beans}."

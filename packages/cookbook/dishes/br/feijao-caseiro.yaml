@@ -32,7 +32,7 @@ es:
 pt:
   title: Feijão caseiro
   aka: [arroz e feijão, arroz com feijão, feijão simples, feijão preto, feijão de panela de pressão]
-  boil: "Coloque {o beans+bay} na panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por cerca de {time2}, até o grão amassar entre os dedos."
+  boil: "Coloque {o beans+bay} na panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por cerca de {time2}, até os grãos se desfazerem entre os dedos."
   fry: "Doure {o onion} {no oil} em fogo médio por {time}, juntando {o garlic} no último minuto."
   finish: "Amasse uma concha de grãos no refogado e passe tudo para a panela, com {o salt}. Ferva sem tampa por {time}, até o caldo encorpar."
   tips: "Na panela de pressão, basta um terço do tempo."
@@ -40,7 +40,7 @@ pt:
 fr:
   title: Haricots à la brésilienne
   aka: [haricots brésiliens]
-  boil: "Mettez {le beans+bay} dans un faitout avec {le water}. Faites bouillir {time} à gros bouillons, puis mijoter {time2}, jusqu'à ce qu'un grain s'écrase entre les doigts."
+  boil: "Mettez {le beans+bay} dans un faitout avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}, jusqu'à ce qu'un grain s'écrase entre les doigts."
   fry: "Faites dorer {le onion} {time} dans {le oil} à feu moyen, en ajoutant {le garlic} à la dernière minute."
   finish: "Écrasez une louche {de beans} dans la poêle et reversez dans le faitout avec {le salt}. Laissez mijoter {time} à découvert, jusqu'à ce que le jus soit crémeux."
   tips: "À l'autocuiseur, un tiers du temps suffit."
@@ -48,7 +48,7 @@ fr:
 de:
   title: Brasilianische Bohnen
   aka: [brasilianischer Reis mit Bohnen]
-  boil: "{Den beans+bay} mit {dem water} {time} sprudelnd kochen, dann halb zugedeckt etwa {time2} köcheln lassen, bis sich die Kerne leicht zerdrücken lassen."
+  boil: "{Den beans+bay} mit {dem water} {time} sprudelnd kochen, dann halb zugedeckt etwa {time2} köcheln lassen, bis die Bohnen leicht zu zerdrücken sind."
   fry: "{Den onion} {im oil} bei mittlerer Hitze {time} goldgelb braten, {den garlic} in der letzten Minute zugeben."
   finish: "Eine Kelle {beans} in der Pfanne zerdrücken und alles mit {dem salt} in den Topf geben. Offen {time} sämig einkochen."
   tips: "Im Schnellkochtopf genügt ein Drittel der Zeit."
@@ -84,7 +84,7 @@ variants:
     fr:
       title: Haricots à la brésilienne express
       tips: "Congelez les restes en portions, avec leur jus."
-      finish: "Ajoutez {le beans+bay+water+salt} et laissez mijoter {time}, en écrasant une louche pour lier le jus."
+      finish: "Ajoutez {le beans+bay+water+salt} et laissez mijoter {time}, en écrasant une louche de grains pour lier le jus."
     de:
       title: Schnelle brasilianische Bohnen
       tips: "Reste portionsweise mit dem Sud einfrieren."

@@ -27,7 +27,7 @@ es:
   title: Feijão tropeiro
   aka: [frijol tropeiro]
   meats: "Dora {el bacon+sausage} en {el oil} {time}, en una sartén amplia."
-  soften: "Sofríe ahí {el onion+garlic}. Aparta a un lado, añade {el egg} y remueve hasta que cuaje en trozos grandes."
+  soften: "Sofríe ahí {el onion+garlic}. Aparta todo a un lado, añade {el egg} y remueve hasta que cuaje en trozos grandes."
   beans: "Incorpora {el beans+greens} y calienta {time}, sin romper los granos."
   finish: "Echa {el flour} en forma de lluvia y mezcla {time} a fuego suave, hasta que quede suelto pero húmedo. Ajusta de {salt}."
   serve: "Con {rice} y {pork-crackling}."
@@ -43,7 +43,7 @@ fr:
   title: Feijão tropeiro
   aka: [haricots des muletiers]
   meats: "Faites rissoler {le bacon+sausage} {time} dans {le oil}, dans une grande sauteuse."
-  soften: "Faites-y dorer {le onion+garlic}. Poussez sur le côté, cassez {le egg} et brouillez en gros morceaux bien pris."
+  soften: "Faites-y dorer {le onion+garlic}. Poussez le tout sur le côté, cassez {le egg} et brouillez en gros morceaux bien pris."
   beans: "Ajoutez {le beans+greens} et chauffez {time}, sans écraser les grains."
   finish: "Versez {le flour} en pluie et mélangez {time} à feu doux : le tout doit rester moelleux. Rectifiez en {salt}."
   serve: "Avec {du rice} et {du pork-crackling}."

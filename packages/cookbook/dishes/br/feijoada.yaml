@@ -53,7 +53,7 @@ fr:
   title: Feijoada brésilienne
   steep: "Faites tremper {le beans}[ et {le cured}, séparément,] {time} au réfrigérateur dans beaucoup d'eau froide[, en changeant trois fois l'eau {du cured}]. Égouttez."
   boil: "Mettez {le beans+cured+ribs+bay} dans un faitout avec {le water}. Faites bouillir {time} à gros bouillons, écumez, puis laissez mijoter {time2} à demi couvert."
-  meats: "Ajoutez {le sausage} et laissez mijoter encore {time}, jusqu'à ce que tout soit tendre. Rajoutez de l'eau chaude dès que le liquide ne couvre plus."
+  meats: "Ajoutez {le sausage} et laissez mijoter encore {time}, jusqu'à ce que tout soit tendre. Rajoutez de l'eau chaude dès que le liquide ne couvre plus les ingrédients."
   fry: "Faites rissoler {le bacon} {time}. Ajoutez {le onion+garlic} et laissez dorer {time2}."
   finish: "Écrasez une louche de haricots dans la poêle et reversez le tout dans le faitout. Laissez épaissir {time} à découvert, et rectifiez seulement alors en {salt}."
   tips: "Elle est encore meilleure le lendemain."

@@ -33,11 +33,11 @@ pt:
   top: "Doure à parte o restante {do garlic} em uma colher do óleo e espalhe por cima[ com {o parsley}]."
   tips: "Pedaços pequenos e iguais cozinham enquanto douram."
 fr:
-  title: "Poulet frit à l'ail brésilien"
+  title: "Poulet frit à l'ail à la brésilienne"
   marinate: "Mélangez {le chicken} avec {le lime+salt}, puis ajoutez la moitié {du garlic}. Réservez {time} au froid, puis épongez[ et poudrez {de starch}]."
   fry: "Faites frire par fournées environ {time}, jusqu'à ce que la viande soit dorée et cuite à cœur. Égouttez."
   top: "Dorez à part le reste {du garlic} dans une cuillerée d'huile et parsemez-en le plat[ avec {le parsley}]."
-  tips: "De petits morceaux réguliers cuisent le temps de dorer."
+  tips: "Coupez de petits morceaux réguliers : ils seront cuits dès qu'ils seront dorés."
 de:
   title: "Frango a passarinho"
   marinate: "{Den chicken} mit {dem lime+salt} sowie der Hälfte {vom garlic} mischen. {time} kühlen, trocken tupfen[ und mit {dem starch} bestäuben]."
@@ -47,6 +47,6 @@ de:
 it:
   title: "Pollo fritto all'aglio brasiliano"
   marinate: "Condite {il chicken} con {il lime+salt} e unite metà {del garlic}. Tenete {time} in frigorifero, asciugate[ e spolverate con {il starch}]."
-  fry: "Friggete poco alla volta per circa {time}, finché la carne è dorata e ben cotta vicino all'osso. Scolate."
+  fry: "Friggete pochi pezzi alla volta per circa {time}, finché la carne è dorata e ben cotta vicino all'osso. Scolate."
   top: "Dorate a parte il resto {del garlic} in un cucchiaio d'olio e distribuite sopra[ con {il parsley}]."
-  tips: "I pezzi piccoli e regolari cuociono mentre dorano."
+  tips: "Se sono piccoli e regolari, i pezzi cuociono nel tempo che serve a dorarli."

@@ -39,7 +39,7 @@ pt:
   brown: "Tempere {o chicken} com {o salt} e doure bem no resto {do oil} por {time}."
   simmer: "Junte {o onion+garlic+annatto} e refogue por {time}. Acrescente {o water}, tampe e cozinhe por {time2}, até a carne ficar macia e bem cozida."
   finish: "Junte de novo {o okra} e cozinhe sem tampa por {time}, sem mexer.[ Finalize com {o parsley}.]"
-  tips: "Seque muito bem {o okra} antes de cortar: é a água que puxa a baba."
+  tips: "Seque muito bem {o okra} antes de cortar: é a água que faz soltar a baba."
   serve: "Com angu ou {rice}."
 fr:
   title: "Poulet aux {okra.pl} à la brésilienne"
@@ -57,7 +57,7 @@ de:
   brown: "{Den chicken} mit {dem salt} würzen und im Rest {vom oil} {time} kräftig anbraten."
   simmer: "{Den onion+garlic+annatto} {time} mitbraten. {Den water} angießen und zugedeckt {time2} schmoren, bis das Fleisch durchgegart ist."
   finish: "{Den okra} zugeben und offen {time} köcheln lassen, ohne zu rühren.[ Mit {dem parsley} bestreuen.]"
-  tips: "Die Schoten vor dem Schneiden ganz trocknen, Wasser macht sie schleimig."
+  tips: "Die Schoten vor dem Schneiden gründlich abtrocknen, Wasser macht sie schleimig."
   serve: "Mit {polenta} oder {rice}."
 it:
   title: Frango com quiabo

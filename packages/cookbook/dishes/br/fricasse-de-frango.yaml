@@ -25,12 +25,12 @@ es:
   title: Fricasé de pollo brasileño
   blend: "Tritura dos tercios {del corn} con {el cream+spread+salt}."
   fry: "Sofríe {el onion} en {el oil} {time}. Añade {el chicken}, el resto {del corn} y la salsa, y remueve {time2} a fuego medio, hasta que espese."
-  bake: "Pasa a una fuente de horno[, cubre con {el cheese}] y hornea {time}, hasta que burbujee.[ Reparte {el sticks} justo al servir.]"
+  bake: "Pasa a una fuente de horno[, cubre con {el cheese}] y hornea {time}, hasta que burbujee.[ Reparte {el sticks} justo antes de servir.]"
   serve: "Con {rice}."
 pt:
   title: Fricassê de frango
   aka: [fricassê, fricassé de frango cremoso]
-  blend: "Bata no liquidificador dois terços {do corn} com {o cream+spread+salt}, até ficar liso."
+  blend: "Triture no liquidificador dois terços {do corn} com {o cream+spread+salt}, até ficar liso."
   fry: "Refogue {o onion} {no oil} por {time}. Junte {o chicken}, o resto {do corn} e o creme e mexa em fogo médio por {time2}, até engrossar."
   bake: "Passe para um refratário[, cubra com {o cheese}] e asse por {time}, até borbulhar.[ Espalhe {o sticks} só na hora de servir, para não murchar.]"
   serve: "Com {rice}."
@@ -50,6 +50,6 @@ de:
 it:
   title: Fricassea di pollo brasiliana
   blend: "Frullate due terzi {del corn} con {il cream+spread+salt}."
-  fry: "Fate appassire {il onion} {nel oil} per {time}. Unite {il chicken}, il resto {del corn} e la salsa e addensate {time2} a fuoco medio, mescolando."
+  fry: "Fate appassire {il onion} {nel oil} per {time}. Unite {il chicken}, il resto {del corn} e la salsa e fate addensare per {time2} a fuoco medio, mescolando."
   bake: "Versate in una pirofila[, coprite con {il cheese}] e infornate {time}, finché sobbolle.[ Aggiungete {il sticks} solo al momento di servire.]"
   serve: "Con {rice}."

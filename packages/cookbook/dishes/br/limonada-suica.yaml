@@ -23,11 +23,11 @@ es:
 pt:
   title: Limonada suíça
   trim: "Corte {o lime} em quartos, com casca. Retire as pontas e o miolo branco, que amargam."
-  blend: "Bata com {o water+sugar} no modo pulsar, só por alguns segundos, e coe.[ Misture {o condensed}.] Sirva na hora com {o ice}, pois amarga se esperar."
+  blend: "Triture com {o water+sugar}, só por alguns segundos, e coe.[ Misture {o condensed}.] Sirva na hora com {o ice}, pois amarga se esperar."
 fr:
   title: Limonada suíça
-  trim: "Coupez {le lime} en quartiers, sans peler. Retirez les extrémités et le cœur blanc, qui sont amers."
-  blend: "Mixez quelques secondes seulement avec {le water+sugar} et filtrez.[ Incorporez {le condensed}.] Servez aussitôt sur {le ice} : l'amertume vient en attendant."
+  trim: "Coupez {le lime} en quartiers, en gardant l'écorce. Retirez les extrémités et le cœur blanc, qui sont amers."
+  blend: "Mixez quelques secondes seulement avec {le water+sugar} et filtrez.[ Incorporez {le condensed}.] Servez aussitôt sur {le ice} : la boisson devient amère si elle attend."
 de:
   title: Brasilianische Limonade
   trim: "{Den lime} ungeschält vierteln. Die Enden und die bittere weiße Mitte wegschneiden."
@@ -35,4 +35,4 @@ de:
 it:
   title: Limonata brasiliana
   trim: "Tagliate {il lime} in quarti, con la buccia. Eliminate le estremità e il cuore bianco, che sono amari."
-  blend: "Frullate solo pochi secondi con {il water+sugar} e filtrate.[ Unite {il condensed}.] Servite subito con {il ice}: riposando diventa amara."
+  blend: "Frullate i quarti solo per pochi secondi con {il water+sugar} e filtrate.[ Unite {il condensed}.] Servite subito con {il ice}: riposando diventa amara."

@@ -24,7 +24,7 @@ es:
   title: "Ensalada de {potato} brasileña"
   aka: [maionese brasileña]
   boil: "Cuece {el potato+carrot+egg} en agua con {el salt} {time}, hasta que los cubos estén tiernos pero enteros."
-  cool: "Escurre, rocía con {el vinegar} y extiende para enfriar {time}.[ Pela y pica {el egg}.]"
+  cool: "Escurre, rocía con {el vinegar} y extiéndelo todo y deja enfriar {time}.[ Pela y pica {el egg}.]"
   mix: "Aplasta unas cucharadas de verdura con {el mayo} y mezcla con el resto.[ Añade {el egg+corn+onion+parsley}.]"
   tips: "Mezcla solo en frío, o la salsa se corta."
 pt:
@@ -32,12 +32,12 @@ pt:
   aka: [maionese de legumes, salada de batata com maionese]
   boil: "Cozinhe {o potato+carrot+egg} em água com {o salt} por {time}, até os cubos ficarem macios, sem desmanchar."
   cool: "Escorra, regue com {o vinegar} e espalhe para esfriar por {time}.[ Descasque e pique {o egg}.]"
-  mix: "Amasse algumas colheradas dos legumes com {o mayo} e envolva o restante.[ Junte {o egg+corn+onion+parsley}.]"
+  mix: "Amasse algumas colheradas dos legumes com {o mayo} e envolva o restante nesse creme.[ Junte {o egg+corn+onion+parsley}.]"
   tips: "Só misture depois de esfriar, senão o molho talha."
 fr:
   title: Salade de pommes de terre brésilienne
   boil: "Faites cuire {le potato+carrot+egg} {time} à l'eau bouillante avec {le salt} : les dés doivent être tendres mais entiers."
-  cool: "Égouttez, arrosez {de vinegar} et laissez refroidir {time}, bien étalé.[ Écalez et hachez {le egg}.]"
+  cool: "Égouttez, arrosez {de vinegar} et laissez refroidir {time} en une couche bien étalée.[ Écalez et hachez {le egg}.]"
   mix: "Écrasez quelques cuillerées de légumes dans {le mayo}, puis incorporez le reste.[ Ajoutez {le egg+corn+onion+parsley}.]"
   tips: "Ne mélangez qu'à froid, sinon la sauce tranche."
 de:
@@ -45,10 +45,10 @@ de:
   boil: "{Den potato+carrot+egg} in Wasser mit {dem salt} {time} kochen, bis die Würfel gar, aber noch fest sind."
   cool: "Abgießen, mit {dem vinegar} beträufeln und ausgebreitet {time} abkühlen lassen.[ {Den egg} pellen und hacken.]"
   mix: "Einige Löffel Gemüse mit {dem mayo} zerdrücken und den Rest unterheben.[ {Den egg+corn+onion+parsley} zugeben.]"
-  tips: "Erst kalt mischen, sonst wird die Sauce ölig."
+  tips: "Erst nach dem Abkühlen mischen, sonst wird die Sauce ölig."
 it:
   title: Insalata di patate brasiliana
   boil: "Lessate {il potato+carrot+egg} in acqua con {il salt} per {time}, finché i dadini sono teneri ma interi."
-  cool: "Scolate, spruzzate con {il vinegar} e allargate a raffreddare {time}.[ Sgusciate e tritate {il egg}.]"
+  cool: "Scolate, spruzzate con {il vinegar} e allargate il tutto su un vassoio a raffreddare per {time}.[ Sgusciate e tritate {il egg}.]"
   mix: "Schiacciate qualche cucchiaiata di verdure con {il mayo} e incorporate il resto.[ Unite {il egg+corn+onion+parsley}.]"
   tips: "Condite solo a freddo, o la salsa si separa."

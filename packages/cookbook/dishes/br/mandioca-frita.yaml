@@ -17,7 +17,7 @@ en:
 es:
   title: "{cassava} frita a la brasileña"
   cut: "Deja que los trozos se sequen {time}. Ábrelos a lo largo, quita la fibra central y corta bastones gruesos."
-  fry: "Fríe por tandas {time}, hasta que estén dorados y crujientes. Escurre sobre papel de cocina y añade {el salt}."
+  fry: "Fríelos por tandas {time}, hasta que estén dorados y crujientes. Escurre sobre papel de cocina y añade {el salt}."
   tips: "Cuece hasta que los trozos empiecen a abrirse: las grietas quedan más crujientes."
 pt:
   title: Mandioca frita
@@ -28,9 +28,9 @@ pt:
 fr:
   title: Manioc frit à la brésilienne
   aka: [frites de manioc]
-  cut: "Laissez sécher les morceaux {time}. Fendez-les, ôtez la fibre centrale et coupez de gros bâtonnets."
+  cut: "Laissez sécher les morceaux {time}. Fendez-les, ôtez la fibre centrale et coupez-les en gros bâtonnets."
   fry: "Faites-les frire {time} en plusieurs fois, jusqu'à ce qu'ils soient dorés et croustillants. Égouttez et ajoutez {le salt}."
-  tips: "Attendez que les morceaux se fendent dans l'eau : les fissures croustillent le mieux."
+  tips: "Attendez que les morceaux se fendent dans l'eau : ce sont les fissures qui deviennent les plus croustillantes."
 de:
   title: Frittierter Maniok auf brasilianische Art
   aka: [Maniok-Pommes]
@@ -41,4 +41,4 @@ it:
   title: Manioca fritta alla brasiliana
   cut: "Fate asciugare i pezzi {time}. Apriteli per il lungo, togliete la fibra centrale e tagliate grossi bastoncini."
   fry: "Friggeteli in più riprese per {time}, finché sono dorati e croccanti. Scolate su carta da cucina e cospargete con {il salt}."
-  tips: "Lessate finché i pezzi iniziano ad aprirsi: le crepe diventano la parte più croccante."
+  tips: "Lessate i pezzi finché iniziano ad aprirsi: le crepe diventano la parte più croccante."

@@ -19,14 +19,14 @@ en:
 es:
   title: "Sándwich mixto"
   aka: [bikini, tostado de jamón y queso]
-  build: "Rellena {el bread} con {el ham+cheese} y unta por fuera {el butter}."
+  build: "Rellena {el bread} con {el ham+cheese} y unta el exterior con {el butter}."
   toast: "Dora en la sartén a fuego medio-bajo {time} por lado, presionando, hasta que se funda el interior."
   tips: "Con tapa, el centro se funde antes de que se queme el exterior."
 pt:
   title: "Misto-quente"
   build: "Recheie {o bread} com {o ham+cheese} e passe {o butter} por fora."
-  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, apertando, até derreter."
-  tips: "Com a tampa, o meio derrete antes de queimar por fora."
+  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, apertando, até o recheio derreter."
+  tips: "Com a tampa, o recheio derrete sem o pão queimar."
 fr:
   title: "Misto quente"
   aka: [sandwich grillé jambon-fromage]
@@ -41,6 +41,6 @@ de:
 it:
   title: "Toast prosciutto e formaggio"
   build: "Farcite {il bread} con {il ham+cheese} e spalmate {il butter} all'esterno."
-  toast: "Dorate in padella a fuoco medio-basso {time} per lato, premendo."
+  toast: "Dorate il toast in padella a fuoco medio-basso {time} per lato, premendo."
   tips: "Con il coperchio il centro fonde prima."
 pt-PT: { title: Tosta mista }

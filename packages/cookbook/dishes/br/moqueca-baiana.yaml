@@ -35,7 +35,7 @@ es:
 pt:
   title: Moqueca baiana
   aka: [peixada baiana, muqueca]
-  season: "Tempere {o fish} com {o garlic+salt}, mais o suco {do lime}. Deixe pegar gosto por {time}."
+  season: "Tempere {o fish} com {o garlic+salt}, mais o suco {do lime}. Deixe marinar por {time}."
   layer: "Ponha metade {do oil} em uma panela larga e faça camadas com metade {do onion+pepper+tomato}. Acomode {o fish} e cubra com o restante."
   simmer: "Regue com {o coconut}, tampe e cozinhe em fogo médio-baixo por {time}, até tudo ficar macio. Balance a panela em vez de mexer, para os pedaços não desmancharem."
   finish: "Junte o resto {do oil} e deixe ferver por {time}.[ Finalize com {o cilantro}.]"
@@ -52,7 +52,7 @@ de:
   title: Moqueca baiana
   aka: [brasilianischer Fischeintopf]
   season: "{Den fish} mit {dem garlic+salt} sowie dem Saft {vom lime} einreiben und {time} ziehen lassen."
-  layer: "Die Hälfte {vom oil} in einen weiten Topf geben und {den onion+pepper+tomato} zur Hälfte einschichten. {Den fish} darauflegen und mit dem Rest bedecken."
+  layer: "Die Hälfte {vom oil} in einen weiten Topf geben und {den onion+pepper+tomato} zur Hälfte einschichten. {Den fish} darauflegen und mit dem übrigen Gemüse bedecken."
   simmer: "{Den coconut} angießen und zugedeckt {time} sanft köcheln lassen, bis alles gar ist. Den Topf nur rütteln, damit die Stücke ganz bleiben."
   finish: "Den Rest {vom oil} zugeben und {time} köcheln lassen.[ Mit {dem cilantro} bestreuen.]"
   serve: "Mit {rice} und {farofa}."

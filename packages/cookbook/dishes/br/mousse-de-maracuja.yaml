@@ -18,25 +18,25 @@ es:
   title: "Mousse de {fruit.sg}"
   aka: [mousse de maracuyá, mousse de fruta de la pasión, mousse de parchita]
   juice: "Saca la pulpa {del fruit} y reserva dos cucharadas. Tritura el resto solo un instante, para soltar las semillas, y cuela."
-  blend: "Bate {el condensed+cream} con el zumo {time}, hasta que espese y esté aireado. Reparte en vasos y decora con la pulpa reservada."
+  blend: "Bate {el condensed+cream} con el zumo durante {time}, hasta que la mezcla espese y esté aireada. Reparte en vasos y decora con la pulpa reservada."
   tips: "Cuaja gracias a la acidez, así que no diluyas el zumo."
 pt:
   title: Mousse de maracujá
   aka: [mousse de maracujá simples, creme de maracujá]
-  juice: "Retire a polpa {do fruit} e reserve duas colheradas. Pulse o restante no liquidificador, só para soltar as sementes, e passe pela peneira."
+  juice: "Retire a polpa {do fruit} e reserve duas colheradas. Triture rapidamente o restante no liquidificador, só para soltar as sementes, e passe pela peneira."
   blend: "Bata {o condensed+cream} com o suco por {time}, até ficar espesso e aerado. Distribua em taças e decore com a polpa reservada."
   tips: "É a acidez que firma a mousse: não dilua o suco."
 fr:
   title: Mousse aux fruits de la passion
   aka: [mousse passion]
   juice: "Prélevez la pulpe {du fruit} et réservez-en deux cuillerées. Mixez le reste un instant, pour détacher les graines, puis filtrez."
-  blend: "Mixez {le condensed+cream} avec le jus {time}, jusqu'à ce que le mélange soit épais et aéré. Répartissez en verrines et décorez de la pulpe réservée."
+  blend: "Mixez {le condensed+cream} avec le jus pendant {time}, jusqu'à ce que le mélange soit épais et aéré. Répartissez en verrines et décorez de la pulpe réservée."
   tips: "C'est l'acidité qui fait prendre la mousse : ne diluez pas le jus."
 de:
   title: Maracujamousse
   aka: [Passionsfruchtmousse, Maracujacreme]
   juice: "{Den fruit} auskratzen und zwei Löffel Mark beiseitestellen. Den Rest nur kurz anmixen, damit sich die Kerne lösen, und durch ein Sieb streichen."
-  blend: "{Den condensed+cream} mit dem Saft {time} dick und luftig mixen. In Gläser füllen und das übrige Mark daraufgeben."
+  blend: "{Den condensed+cream} mit dem Saft {time} mixen, bis die Creme dick und luftig ist. In Gläser füllen und das übrige Mark daraufgeben."
   tips: "Die Säure macht die Creme fest, deshalb den Saft nie verdünnen."
 it:
   title: Mousse al frutto della passione

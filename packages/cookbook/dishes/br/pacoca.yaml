@@ -20,14 +20,14 @@ es:
   title: Paçoca
   aka: [dulce de maní brasileño, dulce de cacahuete brasileño]
   grind: "Muele {el peanut+sugar+salt+flour} en el robot de cocina unos {time}, hasta que empiece a salir la grasa y la mezcla se compacte al apretarla."
-  press: "Prénsala con fuerza en un aro pequeño, o en un molde forrado con {2 cm} de altura, y corta en cuadrados."
+  press: "Prénsala con fuerza en un aro pequeño, o en un molde forrado con {2 cm} de altura, y córtala en cuadrados."
   tips: "Si se desmorona, muele un poco más, sin llegar a hacer una crema."
 pt:
   title: Paçoca de amendoim
   aka: [paçoca caseira, paçoca rolha]
-  grind: "Triture {o peanut+sugar+salt+flour} no processador por cerca de {time}, raspando as laterais, até começar a soltar óleo e dar liga ao apertar."
+  grind: "Triture {o peanut+sugar+salt+flour} no processador por cerca de {time}, raspando as laterais, até começar a soltar óleo e a mistura ficar unida quando apertada."
   press: "Aperte com força em um aro pequeno, para fazer rolhas, ou em uma forma forrada, com {2 cm} de altura, e corte em quadrados."
-  tips: "Se esfarelar, triture um pouco mais, mas pare antes de virar pasta."
+  tips: "Se esfarelar, triture um pouco mais, mas pare antes de se formar uma pasta."
 fr:
   title: Paçoca
   aka: [confiserie brésilienne aux cacahuètes]
@@ -44,5 +44,5 @@ it:
   title: Paçoca
   aka: [dolcetti di arachidi brasiliani]
   grind: "Tritate {il peanut+sugar+salt+flour} nel mixer per circa {time}, finché inizia a uscire l'olio e il composto si compatta tra le dita."
-  press: "Pressate con forza in un piccolo coppapasta, o in uno stampo foderato a {2 cm} di altezza, e tagliate a quadretti."
+  press: "Pressatelo con forza in un piccolo coppapasta, o in uno stampo foderato a {2 cm} di altezza, e tagliate a quadretti."
   tips: "Se si sbriciola, tritate ancora un po', senza arrivare a una crema."

@@ -34,7 +34,7 @@ de:
   title: Palha italiana
   cook: "{Den condensed+cocoa+butter} bei mäßiger Hitze {time} rühren, bis sich die Masse vom Topfboden löst."
   press: "Vom Herd nehmen und {den biscuit} unterheben. {2 cm} hoch in eine ausgelegte Form drücken."
-  cut: "In Quadrate schneiden und {im sugar} wenden."
+  cut: "Die Masse in Quadrate schneiden und {im sugar} wenden."
 it:
   title: Palha italiana
   cook: "Mescolate {il condensed+cocoa+butter} per {time} a fuoco medio-basso, finché il composto si stacca dal fondo."

@@ -29,12 +29,12 @@ es:
   batter: "Tritura {el milk+egg+flour} con un tercio {del oil+salt}."
   filling: "Dora {el meat} en una cucharada {del oil}. Añade {el onion+garlic}, el resto {del salt} y un cuarto {del sauce}, y cuece hasta que el relleno esté espeso y bien hecho."
   fry: "Engrasa una sartén de {20 cm} y extiende un cucharón pequeño de masa. Cocina un minuto por lado a fuego medio y repite."
-  bake: "Rellena, enrolla y coloca en una fuente de horno. Cubre con el resto {del sauce}[ y {el cheese}] y hornea {time}."
+  bake: "Rellena los panqueques, enróllalos y colócalos en una fuente de horno. Cúbrelos con el resto {del sauce}[ y {el cheese}] y hornea {time}."
   serve: "Con {rice}."
 pt:
   title: Panqueca de carne
   aka: [panqueca, panqueca de liquidificador, panqueca salgada]
-  batter: "Bata no liquidificador {o milk+egg+flour} com um terço {do oil+salt}."
+  batter: "Triture no liquidificador {o milk+egg+flour} com um terço {do oil+salt}."
   filling: "Doure {o meat} em uma colher {do oil}. Junte {o onion+garlic}, o resto {do salt} e um quarto {do sauce} e refogue até o recheio ficar bem cozido e sequinho."
   fry: "Unte uma frigideira de {20 cm} e espalhe uma concha pequena de massa. Doure em fogo médio, um minuto de cada lado, e repita."
   bake: "Recheie, enrole e arrume em um refratário. Cubra com o resto {do sauce}[ e {o cheese}] e asse por {time}, até borbulhar."
@@ -52,8 +52,8 @@ de:
   aka: [brasilianische Hackpfannkuchen]
   batter: "{Den milk+egg+flour} mit je einem Drittel {vom oil+salt} glatt mixen."
   filling: "{Den meat} in einem Löffel {vom oil} anbraten. {Den onion+garlic}, den Rest {vom salt} und ein Viertel {vom sauce} zugeben und einkochen, bis alles durchgegart ist."
-  fry: "Eine Pfanne ({20 cm}) fetten und eine kleine Kelle Teig darin verteilen. Bei mittlerer Hitze pro Seite eine Minute backen, den Rest ebenso."
-  bake: "Füllen, aufrollen und in eine Auflaufform legen. Mit dem Rest {vom sauce}[ und {dem cheese}] bedecken und {time} überbacken."
+  fry: "Eine Pfanne ({20 cm}) fetten und eine kleine Kelle Teig darin verteilen. Bei mittlerer Hitze pro Seite eine Minute backen. Mit dem übrigen Teig ebenso verfahren."
+  bake: "Die Panquecas füllen, aufrollen und in eine Auflaufform legen. Mit dem Rest {vom sauce}[ und {dem cheese}] bedecken und {time} überbacken."
   serve: "Mit {rice}."
 it:
   title: Panquecas di carne
@@ -61,5 +61,5 @@ it:
   batter: "Frullate {il milk+egg+flour} con un terzo {del oil+salt}."
   filling: "Rosolate {il meat} in un cucchiaio {del oil}. Unite {il onion+garlic}, il resto {del salt} e un quarto {del sauce} e fate restringere fino a completa cottura."
   fry: "Ungete una padella da {20 cm} e stendete un mestolino di pastella. Cuocete un minuto per lato a fuoco medio e ripetete."
-  bake: "Farcite, arrotolate e allineate in una pirofila. Coprite con il resto {del sauce}[ e {il cheese}] e infornate {time}."
+  bake: "Farcite le crespelle, arrotolatele e allineatele in una pirofila. Coprite con il resto {del sauce}[ e {il cheese}] e infornate {time}."
   serve: "Con {rice}."

@@ -23,13 +23,13 @@ es:
   title: Pão de queijo
   aka: [pan de queso brasileño, panecillos de queso, pan de queso]
   scald: "Hierve {el milk+oil+salt}, vierte sobre {el starch} y remueve hasta formar grumos húmedos. Deja templar {time2}."
-  knead: "Bate {el egg} e incorpora poco a poco, amasando, solo hasta tener una masa blanda y algo pegajosa. Añade {el cheese}."
+  knead: "Bate {el egg} e {egg=incorpóralo} poco a poco, amasando, solo hasta tener una masa blanda y algo pegajosa. Añade {el cheese}."
   bake: "Con las manos aceitadas, forma bolas de {4 cm} y ponlas separadas en una bandeja de horno. Hornea {time}, hasta que se inflen y tengan motas doradas."
   tips: "Congela las bolas crudas y hornéalas sin descongelar, unos minutos más."
 pt:
   title: Pão de queijo
   aka: [pãozinho de queijo, pão de queijo caseiro]
-  scald: "Ferva {o milk+oil+salt}, despeje sobre {o starch} para escaldar e mexa até virar uma farofa úmida. Deixe amornar por {time2}."
+  scald: "Ferva {o milk+oil+salt}, despeje sobre {o starch} para escaldar e mexa até obter uma farofa úmida. Deixe amornar por {time2}."
   knead: "Bata {o egg} e junte aos poucos, sovando, só até a massa ficar macia e um pouco pegajosa. Incorpore {o cheese}."
   bake: "Com as mãos untadas, faça bolinhas de {4 cm} e disponha em uma assadeira, com espaço entre elas. Asse por {time}, até crescerem e ganharem pintinhas douradas."
   tips: "Congele as bolinhas cruas e asse sem descongelar, por alguns minutos a mais."
@@ -37,7 +37,7 @@ fr:
   title: Pão de queijo
   aka: [petits pains au fromage brésiliens, pain au fromage brésilien]
   scald: "Portez à ébullition {le milk+oil+salt}, versez sur {le starch} et remuez pour former des grumeaux humides. Laissez tiédir {time2}."
-  knead: "Battez {le egg} et incorporez peu à peu en pétrissant, juste assez pour une pâte souple et un peu collante. Ajoutez {le cheese}."
+  knead: "Battez {le egg} et incorporez peu à peu en pétrissant, juste assez pour obtenir une pâte souple et un peu collante. Ajoutez {le cheese}."
   bake: "Les mains huilées, roulez des boules de {4 cm} et espacez-les sur une plaque. Enfournez {time}, jusqu'à ce qu'elles soient gonflées et tachetées d'or."
   tips: "Congelez les boules crues et enfournez-les telles quelles, quelques minutes de plus."
 de:
@@ -51,6 +51,6 @@ it:
   title: Pão de queijo
   aka: [panini al formaggio brasiliani, pane al formaggio brasiliano]
   scald: "Portate a bollore {il milk+oil+salt}, versate {sul starch} e mescolate fino ad avere grumi umidi. Fate intiepidire {time2}."
-  knead: "Sbattete {il egg} e incorporate poco alla volta, quanto basta per un impasto morbido e un po' appiccicoso. Unite {il cheese}."
+  knead: "Sbattete {il egg} e {egg=incorporatelo} poco alla volta, quanto basta per ottenere un impasto morbido e un po' appiccicoso. Unite {il cheese}."
   bake: "Con le mani unte formate palline di {4 cm} e distanziatele su una teglia. Infornate {time}, finché sono gonfie e punteggiate d'oro."
   tips: "Congelate le palline crude e infornatele senza scongelarle, qualche minuto in più."

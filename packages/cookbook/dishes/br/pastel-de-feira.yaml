@@ -26,33 +26,33 @@ es:
   aka: [empanada frita brasileña]
   dough: "Amasa {el flour+salt+fat+spirit+water} {time}, hasta tener una masa firme y lisa. Tapa y deja reposar {time2}."
   shape: "Estírala a {1 mm} y corta cuadrados de {15 cm}. Pon {el cheese+oregano} en una mitad, moja los bordes, dobla y sella con un tenedor."
-  fry: "Fríe de uno en uno {time}, bañándolos con el aceite, hasta que se doren y hagan burbujas. Escúrrelos de pie."
+  fry: "Fríe los pasteles de uno en uno {time}, bañándolos con el aceite, hasta que se doren y hagan burbujas. Escúrrelos de pie."
   tips: "Sirve cualquier relleno cocinado, seco y frío."
 pt:
   title: Pastel de feira
   aka: [pastel, massa de pastel, pastel frito]
   dough: "Sove {o flour+salt+fat+spirit+water} por {time}, até a massa ficar firme e lisa. Cubra e deixe descansar por {time2}."
-  shape: "Abra com {1 mm} de espessura e corte quadrados de {15 cm}. Ponha {o cheese+oregano} em uma metade, molhe as bordas, dobre e feche com um garfo."
-  fry: "Frite um ou dois de cada vez por {time}, jogando óleo quente por cima, até dourar e formar bolhas. Escorra em pé."
+  shape: "Estenda com {1 mm} de espessura e corte quadrados de {15 cm}. Ponha {o cheese+oregano} em uma metade, molhe as bordas, dobre e feche com um garfo."
+  fry: "Frite um ou dois de cada vez por {time}, regando com o óleo quente, até dourar e formar bolhas. Escorra em pé."
   tips: "Vale qualquer recheio, desde que cozido, sequinho e frio."
 fr:
   title: Pastel de feira
   aka: [chaussons frits brésiliens]
-  dough: "Pétrissez {le flour+salt+fat+spirit+water} {time}, pour une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
+  dough: "Pétrissez {le flour+salt+fat+spirit+water} {time}, jusqu'à obtenir une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
   shape: "Abaissez à {1 mm} et coupez des carrés de {15 cm}. Posez {le cheese+oregano} sur une moitié, mouillez les bords, pliez et soudez à la fourchette."
-  fry: "Faites-les frire un à un {time}, en les arrosant d'huile, jusqu'à ce qu'ils soient cloqués et dorés. Égouttez-les debout."
+  fry: "Faites frire les chaussons un à un {time}, en les arrosant d'huile, jusqu'à ce qu'ils soient cloqués et dorés. Égouttez-les debout."
   tips: "Toute garniture convient, pourvu qu'elle soit cuite, sèche et froide."
 de:
   title: Pastel de feira
   aka: [brasilianische Teigtaschen]
   dough: "{Den flour+salt+fat+spirit+water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
-  shape: "{1 mm} dünn ausrollen und Quadrate von {15 cm} schneiden. {Den cheese+oregano} auf eine Hälfte geben, die Ränder anfeuchten, zuklappen und mit einer Gabel festdrücken."
-  fry: "Einzeln {time} frittieren und mit heißem Öl begießen, bis sie goldgelb sind und Blasen werfen. Aufrecht abtropfen lassen."
+  shape: "Den Teig {1 mm} dünn ausrollen und in Quadrate von {15 cm} schneiden. {Den cheese+oregano} auf eine Hälfte geben, die Ränder anfeuchten, zuklappen und mit einer Gabel festdrücken."
+  fry: "Die Taschen einzeln {time} frittieren und mit heißem Öl begießen, bis sie goldgelb sind und Blasen werfen. Aufrecht abtropfen lassen."
   tips: "Jede Füllung passt, wenn sie gegart, trocken und kalt ist."
 it:
   title: Pastel de feira
   aka: [fagottini fritti brasiliani]
   dough: "Impastate {il flour+salt+fat+spirit+water} per {time}, fino ad avere un panetto sodo e liscio. Coprite e fate riposare {time2}."
   shape: "Stendete a {1 mm} e tagliate quadrati di {15 cm}. Mettete {il cheese+oregano} su una metà, bagnate i bordi, piegate e sigillate con una forchetta."
-  fry: "Friggeteli uno alla volta per {time}, irrorandoli di olio, finché sono dorati e pieni di bolle. Scolateli in verticale."
-  tips: "Va bene ogni ripieno, purché cotto, asciutto e freddo."
+  fry: "Friggete i fagottini uno alla volta per {time}, irrorandoli di olio, finché sono dorati e pieni di bolle. Scolateli in verticale."
+  tips: "Va bene qualsiasi ripieno, purché cotto, asciutto e freddo."

@@ -32,7 +32,7 @@ pt:
   thicken: "Dissolva {o starch} em dois terços {do milk}, junte {o condensed+yolk} e mexa em fogo médio por {time}, até engrossar e ferver. Deixe amornar por {time2}."
   layer: "Molhe rapidamente {o biscuit} no resto {do milk} e alterne camadas com o creme em uma travessa de {pan 20x20}, terminando com creme."
   top: "Aqueça {o cream}, despeje sobre {o chocolate} e mexa até ficar brilhante. Espalhe por cima."
-  tips: "Corta melhor depois de uma noite na geladeira."
+  tips: "Fica mais fácil de cortar depois de uma noite na geladeira."
 fr:
   title: Pavê brésilien
   thicken: "Délayez {le starch} dans les deux tiers {du milk}, ajoutez {le condensed+yolk} et faites épaissir {time} à feu moyen en remuant. Laissez tiédir {time2}."
@@ -48,7 +48,7 @@ de:
   tips: "Nach einer Nacht im Kühlschrank lässt es sich am besten schneiden."
 it:
   title: Pavê brasiliano
-  thicken: "Stemperate {il starch} in due terzi {del milk}, unite {il condensed+yolk} e addensate {time} a fuoco medio, mescolando. Fate intiepidire {time2}."
-  layer: "Bagnate appena {il biscuit} nel resto {del milk} e alternate a strati con la crema in una pirofila da {pan 20x20}, finendo con la crema."
-  top: "Scaldate {il cream}, versate {sul chocolate} e mescolate finché la glassa è lucida. Stendetela in superficie."
+  thicken: "Stemperate {il starch} in due terzi {del milk}, unite {il condensed+yolk} e fate addensare per {time} a fuoco medio, mescolando. Fate intiepidire {time2}."
+  layer: "Bagnate appena {il biscuit} nel resto {del milk} e {biscuit=alternatelo} a strati con la crema in una pirofila da {pan 20x20}, finendo con la crema."
+  top: "Scaldate {il cream}, {cream=versatelo} {sul chocolate} e mescolate finché la glassa è lucida. Stendetela in superficie."
   tips: "Si taglia meglio dopo una notte in frigorifero."

@@ -20,7 +20,7 @@ en:
 es:
   title: "Pé de moleque"
   aka: [palanqueta, crocante de maní]
-  melt: "Engrasa una bandeja con {el oil}. Hierve {el sugar+water} sin remover hasta un tono ámbar."
+  melt: "Engrasa una bandeja con {el oil}. Hierve {el sugar+water} sin remover hasta que el almíbar tome un tono ámbar."
   spread: "Fuera del fuego, añade {el peanut+soda} y extiende con un grosor de {1 cm}. Corta antes de que se enfríe y deja endurecer {time2}."
   tips: "La mezcla quema mucho: extiéndela con espátula, nunca con las manos."
 pt:
@@ -31,8 +31,8 @@ pt:
 fr:
   title: "Pé de moleque"
   aka: [nougatine aux cacahuètes]
-  melt: "Graissez une plaque avec {le oil}. Faites bouillir {le sugar+water} sans remuer jusqu'à une teinte ambrée."
-  spread: "Hors du feu, ajoutez {le peanut+soda} et étalez sur {1 cm}. Coupez tiède et laissez durcir {time2}."
+  melt: "Graissez une plaque avec {le oil}. Faites bouillir {le sugar+water} sans remuer jusqu'à obtenir une teinte ambrée."
+  spread: "Hors du feu, ajoutez {le peanut+soda} et étalez sur {1 cm}. Coupez en morceaux tant que c'est tiède et laissez durcir {time2}."
   tips: "Le mélange est brûlant : étalez-le à la spatule, jamais à la main."
 de:
   title: "Pé de moleque"
@@ -43,6 +43,6 @@ de:
 it:
   title: "Pé de moleque"
   aka: [croccante di arachidi]
-  melt: "Ungete una teglia con {il oil}. Fate bollire {il sugar+water} senza mescolare fino a un colore ambrato."
-  spread: "Fuori dal fuoco unite {il peanut+soda} e stendete a {1 cm}. Tagliate da tiepido e fate indurire {time2}."
+  melt: "Ungete una teglia con {il oil}. Fate bollire {il sugar+water} senza mescolare fino a ottenere un colore ambrato."
+  spread: "Fuori dal fuoco unite {il peanut+soda} e stendete a {1 cm}. Tagliate il croccante ancora tiepido e fatelo indurire per {time2}."
   tips: "Il composto ustiona: stendetelo con la spatola, mai con le mani."

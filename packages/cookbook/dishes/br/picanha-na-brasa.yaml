@@ -23,8 +23,8 @@ es:
   aka: [picaña, picanha a la brasa, asado brasileño]
   fire: "Enciende la parrilla y espera unos {time}, hasta que las brasas se cubran de ceniza. Deja una zona con menos calor."
   cut: "Haz cortes en la grasa {del meat}, solo por encima. Corta piezas de {4 cm} siguiendo la fibra y reparte {el salt}, mejor gruesa."
-  grill: "Dora el borde de grasa {time} en la zona suave. Asa después sobre las brasas {time2} por lado, hasta tener costra y el centro rosado."
-  rest: "Deja reposar {time}, sacude el exceso de sal y corta fino, contra la fibra."
+  grill: "Dora el borde de grasa {time} en la zona suave. Asa después sobre las brasas {time2} por lado, hasta que la carne tenga costra y el centro rosado."
+  rest: "Deja reposar {time}, sacude el exceso de sal y corta la carne en lonchas finas, contra la fibra."
   tips: "La grasa aviva las llamas: aparta la carne hasta que bajen."
   serve: "Con {farofa} y {rice}."
 pt:
@@ -33,7 +33,7 @@ pt:
   fire: "Acenda a churrasqueira e espere cerca de {time}, até a brasa se cobrir de cinza. Deixe um lado com menos calor."
   cut: "Risque a gordura {do meat} sem atingir a carne. Corte postas de {4 cm} no sentido da fibra e tempere com {o salt}, de preferência grosso."
   grill: "Doure a borda de gordura por {time} no lado mais fraco. Depois grelhe sobre a brasa por {time2} de cada lado, até formar crosta, com o centro rosado."
-  rest: "Deixe descansar por {time}, bata o excesso de sal e fatie fino, contra a fibra."
+  rest: "Deixe descansar por {time}, sacuda o excesso de sal e fatie fino, contra a fibra."
   tips: "A gordura levanta labaredas: afaste a carne até baixarem."
   serve: "Com {farofa} e {rice}."
 fr:
@@ -49,7 +49,7 @@ de:
   title: Picanha vom Grill
   aka: [brasilianisches Churrasco, gegrillte Picanha]
   fire: "Den Grill anzünden und etwa {time} warten, bis die Glut weiß ist. Eine kühlere Zone frei lassen."
-  cut: "Die Fettschicht {vom meat} einritzen. Längs zur Faser in Stücke von {4 cm} schneiden und mit {dem salt} bestreuen, am besten grobem."
+  cut: "Die Fettschicht {vom meat} einritzen. Das Fleisch längs zur Faser in Stücke von {4 cm} schneiden und mit {dem salt} bestreuen, am besten mit grobem."
   grill: "Den Fettrand in der kühleren Zone {time} bräunen. Dann über der Glut pro Seite {time2} grillen, innen soll das Fleisch rosa bleiben."
   rest: "{time} ruhen lassen, überschüssiges Salz abklopfen und quer zur Faser dünn aufschneiden."
   tips: "Tropfendes Fett flammt auf: Das Fleisch dann kurz zur Seite ziehen."
@@ -59,7 +59,7 @@ it:
   aka: [picanha alla griglia, churrasco]
   fire: "Accendete il barbecue e aspettate circa {time}, finché la brace si vela di cenere. Lasciate una zona meno calda."
   cut: "Incidete il grasso {del meat} senza toccare la polpa. Tagliate tranci di {4 cm} lungo la fibra e cospargete con {il salt}, meglio se grosso."
-  grill: "Dorate il bordo di grasso {time} nella zona dolce, poi grigliate sulla brace {time2} per lato, lasciando il cuore rosato."
-  rest: "Fate riposare {time}, scuotete il sale in eccesso e affettate sottile, contro fibra."
+  grill: "Dorate il bordo di grasso per {time} nella zona meno calda, poi grigliate sulla brace {time2} per lato, lasciando il cuore rosato."
+  rest: "Fate riposare {time}, scuotete via il sale in eccesso e tagliate a fette sottili, contro fibra."
   tips: "Il grasso che cola alza la fiamma: spostate la carne finché si calma."
   serve: "Con {farofa} e {rice}."

@@ -21,13 +21,13 @@ en:
   tips: "It thickens as it cools, so leave it loose."
 es:
   title: "Pirão"
-  fry: "Sofríe {el onion+tomato+garlic+annatto} en {el oil} {time}. Humedece {el flour} con un vaso {del stock}; vierte el resto en la olla y hierve."
+  fry: "Sofríe {el onion+tomato+garlic+annatto} en {el oil} {time}. Humedece {el flour} con un vaso {del stock}; vierte el resto en la olla y lleva a ebullición."
   thicken: "Añade la mezcla batiendo y remueve {time} a fuego suave, hasta que brille. Termina con {salt+cilantro}."
   tips: "Espesa al enfriarse: déjalo suelto."
 pt:
   title: "Pirão de peixe"
   fry: "Refogue {o onion+tomato+garlic+annatto} {no oil} por {time}. Umedeça {o flour} com um copo {do stock}; junte o restante à panela e ferva."
-  thicken: "Acrescente a mistura batendo e mexa em fogo baixo por {time}, até ficar brilhante. Finalize com {salt+cilantro}."
+  thicken: "Acrescente a mistura, batendo bem, e mexa em fogo baixo por {time}, até ficar brilhante. Finalize com {salt+cilantro}."
   tips: "Ele engrossa ao esfriar: deixe mais mole."
 fr:
   title: "Pirão"
@@ -37,8 +37,8 @@ fr:
 de:
   title: "Pirão"
   fry: "{Den onion+tomato+garlic+annatto} {im oil} {time} dünsten. {Den flour} mit einem Glas {stock} anrühren, den Rest im Topf aufkochen."
-  thicken: "Die Paste einrühren und bei schwacher Hitze {time} glänzend rühren. Mit {salt+cilantro} abschmecken."
-  tips: "Er dickt nach, also eher weich lassen."
+  thicken: "Die Paste zugeben und bei schwacher Hitze {time} rühren, bis der Brei glänzt. Mit {salt+cilantro} abschmecken."
+  tips: "Der Pirão dickt nach, deshalb lieber etwas flüssiger lassen."
 it:
   title: "Pirão"
   fry: "Fate appassire {il onion+tomato+garlic+annatto} {nel oil} per {time}. Stemperate {il flour} in un bicchiere di {stock}; versate il resto in pentola e portate a bollore."

@@ -23,7 +23,7 @@ en:
 es:
   title: Flan brasileño de leche condensada
   aka: [pudín de leche condensada, flan brasileño]
-  caramel: "Funde {el sugar} a fuego medio-bajo hasta que tome color ámbar. Añade {el water} con cuidado, porque salpica, y remueve hasta disolver. Carameliza un molde de corona de {pan 20}."
+  caramel: "Funde {el sugar} a fuego medio-bajo hasta que tome color ámbar. Añade {el water} con cuidado, porque salpica, y remueve hasta que se disuelva el caramelo. Carameliza un molde de corona de {pan 20}."
   mix: "Bate un momento {el condensed+milk+egg} y cuela sobre el molde."
   bake: "Tapa con papel de aluminio y hornea al baño maría {time}, hasta que cuaje y apenas tiemble."
   set: "Deja enfriar y refrigera {time}. Sumerge la base en agua caliente, despega el borde y desmolda en un plato hondo."
@@ -42,7 +42,7 @@ fr:
   caramel: "Faites fondre {le sugar} à feu moyen-doux jusqu'à obtenir une couleur ambrée. Ajoutez {le water}, en prenant garde aux projections, et lissez. Chemisez de caramel un moule à savarin de {pan 20}."
   mix: "Mixez brièvement {le condensed+milk+egg} et filtrez dans le moule."
   bake: "Couvrez d'aluminium et enfournez {time} au bain-marie, jusqu'à ce que le flan soit pris et à peine tremblotant."
-  set: "Laissez refroidir, puis réfrigérez {time}. Trempez le fond dans l'eau chaude, décollez le bord et démoulez sur un plat creux."
+  set: "Laissez refroidir, puis réfrigérez {time}. Trempez le fond du moule dans l'eau chaude, décollez le bord et démoulez sur un plat creux."
   tips: "Pour un flan sans trous, l'eau du bain-marie ne doit pas bouillir."
 de:
   title: Brasilianischer Karamellpudding
@@ -50,13 +50,13 @@ de:
   caramel: "{Den sugar} bei mäßiger Hitze bernsteinfarben schmelzen. {Den water} vorsichtig zugießen, es spritzt, und glatt rühren. Eine Ringform ({pan 20}) damit ausschwenken."
   mix: "{Den condensed+milk+egg} kurz mixen und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie abdecken und im Wasserbad {time} backen, bis die Masse gestockt ist und nur noch leicht wackelt."
-  set: "Abkühlen lassen und {time} kalt stellen. Die Form in heißes Wasser tauchen, den Rand lösen und auf einen tiefen Teller stürzen."
+  set: "Abkühlen lassen und {time} kalt stellen. Die Form in heißes Wasser tauchen, den Rand lösen und den Pudding auf einen tiefen Teller stürzen."
   tips: "Das Wasserbad darf nicht kochen, sonst bilden sich Löcher."
 it:
   title: Budino brasiliano al latte condensato
   aka: [budino al latte condensato]
-  caramel: "Sciogliete {il sugar} a fuoco medio-basso fino al colore ambrato. Unite {il water}, attenti agli schizzi, e mescolate. Caramellate uno stampo a ciambella da {pan 20}."
+  caramel: "Sciogliete {il sugar} a fuoco medio-basso fino a ottenere un colore ambrato. Unite {il water}, facendo attenzione agli schizzi, e mescolate. Caramellate uno stampo a ciambella da {pan 20}."
   mix: "Frullate brevemente {il condensed+milk+egg} e filtrate nello stampo."
-  bake: "Coprite con alluminio e infornate a bagnomaria {time}, finché è rappreso e trema appena."
+  bake: "Coprite con alluminio e infornate a bagnomaria {time}, finché il budino è rappreso e trema appena."
   set: "Fate raffreddare e tenete in frigorifero {time}. Immergete il fondo in acqua calda, staccate il bordo e sformate su un piatto fondo."
   tips: "Per un budino senza buchi, l'acqua non deve bollire."

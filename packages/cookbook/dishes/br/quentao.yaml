@@ -19,7 +19,7 @@ en:
   tips: "Never pour spirits near a lit flame."
 es:
   title: "Quentão"
-  melt: "Funde {el sugar} hasta dorar y añade {el ginger+cinnamon+clove+orange}."
+  melt: "Funde {el sugar} hasta que se dore y añade {el ginger+cinnamon+clove+orange}."
   simmer: "Vierte {el water} con cuidado y cuece {time}. Fuera del fuego, añade {el cachaca}; calienta suavemente {time2} y cuela."
   tips: "Nunca viertas licor junto al fuego."
 pt:

@@ -24,30 +24,30 @@ en:
 es:
   title: "Kibbeh frito"
   aka: [quipe, kepe]
-  swell: "Cubre {el bulgur} con {el water} durante {time} y exprime con un paño."
+  swell: "Cubre {el bulgur} con {el water} durante {time} y {bulgur=exprímelo} con un paño."
   shape: "Amasa con {el meat+onion+garlic+mint+allspice+salt} hasta que ligue. Con las manos mojadas, forma óvalos pequeños y apretados, acabados en punta."
-  fry: "Fríe por tandas unos {time}, hasta que estén bien dorados y cocidos, sin partes rosadas. Escurre sobre una rejilla."
+  fry: "Fríelos por tandas unos {time}, hasta que estén bien dorados y cocidos, sin partes rosadas. Escúrrelos sobre una rejilla."
   tips: "Alisa cualquier grieta para que no se abran al freír."
 pt:
   title: "Quibe frito"
   aka: [kibe frito]
   swell: "Cubra {o bulgur} com {o water} por {time} e esprema bem em um pano."
-  shape: "Amasse com {o meat+onion+garlic+mint+allspice+salt} até dar liga. Com as mãos molhadas, modele quibes pequenos e firmes, com as pontas afinadas."
+  shape: "Amasse com {o meat+onion+garlic+mint+allspice+salt} até a mistura ficar homogênea. Com as mãos molhadas, modele quibes pequenos e firmes, com as pontas afinadas."
   fry: "Frite poucos por vez, por cerca de {time}, até ficarem bem dourados e cozidos, sem partes rosadas. Escorra sobre uma grade."
-  tips: "Alise qualquer rachadura para não abrirem na fritura."
+  tips: "Alise qualquer rachadura para não se abrirem na fritura."
 fr:
   title: "Kebbés frits"
   aka: [kebbé, kibbé]
   swell: "Couvrez {le bulgur} avec {le water} pendant {time}, puis pressez dans un torchon."
   shape: "Pétrissez avec {le meat+onion+garlic+mint+allspice+salt} jusqu'à ce que la farce colle. Les mains mouillées, façonnez de petits fuseaux bien serrés."
-  fry: "Faites frire par fournées environ {time}, jusqu'à ce qu'ils soient bruns et cuits à cœur, sans trace rosée. Égouttez sur une grille."
+  fry: "Faites-les frire par fournées environ {time}, jusqu'à ce qu'ils soient bruns et cuits à cœur, sans trace rosée. Égouttez sur une grille."
   tips: "Lissez les fissures, sinon ils éclatent à la cuisson."
 de:
   title: "Frittierte Kibbeh"
   swell: "{Den bulgur} mit {dem water} {time} quellen lassen und in einem Tuch ausdrücken."
   shape: "Mit {dem meat+onion+garlic+mint+allspice+salt} kneten, bis die Masse bindet. Mit nassen Händen kleine, feste Spindeln formen."
   fry: "Portionsweise etwa {time} frittieren, bis sie dunkelbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
-  tips: "Risse glatt streichen, sonst platzen sie auf."
+  tips: "Risse glatt streichen, sonst platzen die Kibbeh auf."
 it:
   title: "Kibbeh fritti"
   swell: "Coprite {il bulgur} con {il water} per {time}, poi strizzate in un canovaccio."

@@ -39,8 +39,8 @@ fr:
   title: Quindim
   aka: [flan coco brésilien]
   mix: "Passez {le yolk} au tamis sans racler. Ajoutez {le coconut+liquid}, presque tout {le sugar} et la moitié {du butter}, puis laissez reposer {time2}."
-  fill: "Enduisez de petits moules du reste {du butter} et chemisez-les du reste {du sugar}. Remuez l'appareil et remplissez-les."
-  bake: "Enfournez {time} au bain-marie, jusqu'à ce qu'ils soient fermes et dorés."
+  fill: "Enduisez de petits moules du reste {du butter} et chemisez-les du reste {du sugar}. Remuez l'appareil et versez-le dans les moules."
+  bake: "Enfournez {time} au bain-marie, jusqu'à ce que les flans soient fermes et dorés."
   turn: "Laissez tiédir, décollez les bords et démoulez. Réfrigérez {time}."
   tips: "Mélangez sans fouetter : les bulles ternissent le brillant."
 de:
@@ -49,12 +49,12 @@ de:
   mix: "{Den yolk} durch ein Sieb laufen lassen. {Den coconut+liquid}, den Großteil {vom sugar} und die Hälfte {vom butter} einrühren und {time2} ruhen lassen."
   fill: "Förmchen dick mit dem Rest {vom butter} fetten und mit dem Rest {vom sugar} ausstreuen. Die Masse umrühren und einfüllen."
   bake: "Im Wasserbad {time} backen, bis sie fest und oben goldbraun ist."
-  turn: "Lauwarm vom Rand lösen, stürzen und {time} kalt stellen."
+  turn: "Die Quindins lauwarm vom Rand lösen, stürzen und {time} kalt stellen."
   tips: "Nur rühren, nicht schlagen: Luftblasen nehmen den Glanz."
 it:
   title: Quindim
   aka: [budino al cocco brasiliano]
-  mix: "Passate {il yolk} al colino senza raschiare. Unite {il coconut+liquid}, quasi tutto {il sugar} e metà {del butter} e fate riposare {time2}."
+  mix: "Passate {il yolk} al colino senza raschiarne il fondo. Unite {il coconut+liquid}, quasi tutto {il sugar} e metà {del butter} e fate riposare {time2}."
   fill: "Ungete degli stampini con il resto {del butter} e spolverateli con il resto {del sugar}. Mescolate il composto e riempiteli."
   bake: "Infornate a bagnomaria {time}, finché sono sodi e dorati."
   turn: "Fate intiepidire, staccate i bordi e sformate. Tenete in frigorifero {time}."

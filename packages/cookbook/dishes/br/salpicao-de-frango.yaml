@@ -26,7 +26,7 @@ es:
   title: Salpicão brasileño
   aka: [ensalada de pollo brasileña]
   dress: "Mezcla {el mayo} con el zumo {del lime} y sazona con {salt+pepper}."
-  mix: "Escurre {el carrot} apretando con las manos y mezcla con la salsa, {el chicken+corn+apple+raisin}."
+  mix: "Escurre {el carrot} apretando con las manos y {carrot=mézclalo} con la salsa y con {el chicken+corn+apple+raisin}."
   top: "Refrigera al menos {time} y cubre con {el sticks} justo antes de servir."
   tips: "Puedes hacerlo la víspera, pero añade lo crujiente en la mesa."
 pt:
@@ -35,14 +35,14 @@ pt:
   dress: "Misture {o mayo} com o suco {do lime} e tempere com {salt+pepper}."
   mix: "Esprema {o carrot} para tirar a água e envolva no molho, com {o chicken+corn+apple+raisin}."
   top: "Leve à geladeira por pelo menos {time} e cubra com {o sticks} na hora de servir."
-  tips: "Pode ser feito de véspera, mas a cobertura só entra à mesa."
+  tips: "Pode ser feito de véspera, mas só junte a cobertura à mesa."
 fr:
   title: Salpicão
   aka: [salade de poulet brésilienne]
   dress: "Mélangez {le mayo} et le jus {du lime}, puis assaisonnez {de salt+pepper}."
   mix: "Pressez {le carrot} entre vos mains et mélangez à la sauce avec {le chicken+corn+apple+raisin}."
   top: "Réfrigérez au moins {time} et couvrez {de sticks} juste avant de servir."
-  tips: "Préparez-la la veille si vous voulez, mais ajoutez le croustillant à table."
+  tips: "Préparez la salade la veille si vous voulez, mais ajoutez le croustillant à table."
 de:
   title: Salpicão
   aka: [brasilianischer Geflügelsalat]
@@ -54,6 +54,6 @@ it:
   title: Salpicão
   aka: [insalata di pollo brasiliana]
   dress: "Mescolate {il mayo} con il succo {del lime} e insaporite con {salt+pepper}."
-  mix: "Strizzate {il carrot} e unite alla salsa con {il chicken+corn+apple+raisin}."
+  mix: "Strizzate {il carrot} e {carrot=unitelo} alla salsa con {il chicken+corn+apple+raisin}."
   top: "Tenete in frigorifero almeno {time} e coprite con {il sticks} al momento di servire."
   tips: "Si può preparare il giorno prima, ma la parte croccante va aggiunta in tavola."

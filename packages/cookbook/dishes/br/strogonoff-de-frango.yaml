@@ -37,11 +37,11 @@ es:
 pt:
   title: Strogonoff de frango
   aka: [estrogonofe de frango cremoso, strogonoff brasileiro, strogonofe de frango]
-  brown: "Tempere {o meat} com {o salt} e doure {no oil} em fogo alto por {time}, em duas levas. Reserve."
+  brown: "Tempere {o meat} com {o salt} e doure {no oil} em fogo alto por {time}, em duas vezes. Reserve."
   soften: "Na mesma panela, refogue {o onion+garlic+mushroom} em fogo médio por {time}, até murchar."
   simmer: "Junte {o meat+ketchup+mustard}, mais um pouco de água. Cozinhe por {time}, até a carne estar cozida por dentro."
   finish: "Abaixe o fogo, misture {o cream} e aqueça por {time}, sem deixar ferver.[ Sirva com {o sticks}.]"
-  tips: "Panela cheia demais junta água: nada doura e o molho fica ralo."
+  tips: "Com a panela cheia demais, acumula-se água: nada doura e o molho fica ralo."
   serve: "Com {rice} bem soltinho."
 fr:
   title: Stroganoff de poulet brésilien
@@ -68,7 +68,7 @@ it:
   soften: "Nella stessa padella fate appassire {il onion+garlic+mushroom} {time} a fuoco medio."
   simmer: "Unite {il meat+ketchup+mustard}, più un goccio d'acqua. Cuocete {time}, finché la carne è cotta all'interno."
   finish: "Abbassate la fiamma, incorporate {il cream} e scaldate {time} senza far bollire.[ Servite con {il sticks}.]"
-  tips: "In una padella troppo piena niente rosola e la salsa resta acquosa."
+  tips: "In una padella troppo piena gli ingredienti non rosolano e la salsa resta acquosa."
   serve: "Con {rice}."
 variants:
   beef:

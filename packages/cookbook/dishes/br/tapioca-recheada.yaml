@@ -21,14 +21,14 @@ en:
 es:
   title: Tapioca brasileña
   aka: [crepe de tapioca, tortilla de tapioca]
-  wet: "Frota {el starch+salt} con {el water}, añadiéndola poco a poco, hasta que se compacte al apretar y se desmigue al tocar."
+  wet: "Frota {el starch+salt} con {el water}, añadiéndola poco a poco, hasta que la mezcla se compacte al apretarla y se desmigue al tocarla."
   set: "Calienta una sartén antiadherente sin grasa a fuego medio. Tamiza encima una capa de {4 mm} y espera {time}, hasta que se una y el borde se levante."
   fill: "Dale la vuelta[, reparte {el cheese+coconut}] y dóblala. Calienta {time}, unta con {el butter} y repite con el resto."
   tips: "Debe quedar blanca: si se dora, se endurece. Con {hydrated-tapioca} no hace falta el agua."
 pt:
   title: Tapioca recheada
   aka: [tapioca, tapioca de queijo, tapioca de coco]
-  wet: "Junte {o water} aos poucos {ao starch+salt}, esfregando com os dedos, até formar um torrão quando apertado e esfarelar ao toque."
+  wet: "Junte {o water} aos poucos {ao starch+salt}, esfregando com os dedos, até a mistura formar um torrão quando apertada e se esfarelar ao toque."
   set: "Aqueça uma frigideira antiaderente, sem untar, em fogo médio. Peneire uma camada de {4 mm} e espere {time}, até os grãos se unirem e a borda soltar."
   fill: "Vire[, recheie com {o cheese+coconut}] e dobre ao meio. Aqueça por {time}, passe {o butter} e repita com o restante."
   tips: "Ela deve ficar branquinha: se dourar, endurece. Com {hydrated-tapioca} pronta, dispense a água."
@@ -37,19 +37,19 @@ fr:
   aka: [crêpe de tapioca]
   wet: "Sablez {le starch+salt} avec {le water}, versée peu à peu : le mélange doit s'agglomérer dans le poing et s'émietter au toucher."
   set: "Chauffez une poêle antiadhésive à sec, à feu moyen. Tamisez-y une couche de {4 mm} et attendez {time} qu'elle se tienne et que le bord se soulève."
-  fill: "Retournez[, garnissez {de cheese+coconut}] et pliez en deux. Chauffez {time}, badigeonnez {de butter} et recommencez."
+  fill: "Retournez la crêpe[, garnissez {de cheese+coconut}] et pliez-la en deux. Chauffez {time}, badigeonnez {de butter} et recommencez."
   tips: "Elle doit rester blanche : dorée, elle durcit. Avec {du hydrated-tapioca}, l'eau est inutile."
 de:
   title: Brasilianische Tapioka-Crêpes
   aka: [Tapioka-Fladen]
   wet: "{Den starch+salt} nach und nach mit {dem water} verreiben, bis die Masse in der Faust klumpt, aber leicht zerkrümelt."
-  set: "Eine beschichtete Pfanne ohne Fett mittelstark erhitzen. Eine Schicht von {4 mm} hineinsieben und {time} warten, bis sie zusammenhält und sich der Rand hebt."
+  set: "Eine beschichtete Pfanne ohne Fett mittelstark erhitzen. Die Masse {4 mm} hoch hineinsieben und {time} warten, bis sie zusammenhält und sich der Rand hebt."
   fill: "Wenden[, mit {dem cheese+coconut} bestreuen] und zusammenklappen. {time} erwärmen, mit {dem butter} bestreichen und den Rest ebenso backen."
   tips: "Der Fladen soll weiß bleiben, sonst wird er hart. Mit {hydrated-tapioca} entfällt das Wasser."
 it:
   title: Crêpe di tapioca brasiliane
   aka: [tapioca brasiliana]
   wet: "Sfregate {il starch+salt} con {il water}, versandola poco alla volta, finché il composto si compatta nel pugno ma si sbriciola al tocco."
-  set: "Scaldate una padella antiaderente asciutta a fuoco medio. Setacciatevi uno strato di {4 mm} e aspettate {time}, finché si lega e il bordo si alza."
+  set: "Scaldate una padella antiaderente asciutta a fuoco medio. Setacciatevi uno strato di {4 mm} e aspettate {time}, finché si compatta e il bordo si alza."
   fill: "Girate[, farcite con {il cheese+coconut}] e piegate a metà. Scaldate {time}, spennellate con {il butter} e ripetete."
   tips: "Deve restare bianca: se colorisce, indurisce. Con {il hydrated-tapioca} l'acqua non serve."

@@ -16,24 +16,24 @@ en:
   crisp: "Heat the fat to {temp} and fry in small batches for {time}, until the skin puffs. It spits, so use a splatter guard and stand back. Drain."
 es:
   title: Torresmo brasileño
-  render: "Frota {el pork}, con su piel, con {el salt}. Cocina con {el fat} en una olla honda {time} a fuego medio-bajo, removiendo a ratos, hasta que la carne esté bien hecha y apenas dorada."
+  render: "Frota {el pork}, sin quitar la piel, con {el salt}. Cocina con {el fat} en una olla honda {time} a fuego medio-bajo, removiendo a ratos, hasta que la carne esté bien hecha y apenas dorada."
   cool: "Saca los trozos y déjalos enfriar y secar {time}."
-  crisp: "Calienta la grasa a {temp} y fríe en tandas pequeñas {time}, hasta que la piel se infle. Salpica mucho: usa una tapa antisalpicaduras y apártate. Escurre."
+  crisp: "Calienta la grasa a {temp} y fríelos en tandas pequeñas {time}, hasta que la piel se infle. Salpica mucho: usa una tapa antisalpicaduras y apártate. Escurre."
 pt:
   title: Torresmo pururuca
   aka: [torresmo mineiro]
   render: "Tempere {o pork}, com a pele, com {o salt}. Cozinhe com {o fat} em uma panela funda por {time} em fogo baixo, mexendo às vezes, até a carne cozinhar por dentro e começar a dourar."
   cool: "Retire os pedaços e deixe esfriar e secar por {time}."
-  crisp: "Aqueça a gordura a {temp} e frite aos poucos por {time}, até a pele inchar. Espirra muito: use uma tela de proteção e mantenha distância. Escorra."
+  crisp: "Aqueça a gordura a {temp} e frite aos poucos por {time}, até a pele inchar. Espirra muito: use uma tampa de rede e mantenha distância. Escorra."
 pt-PT: { title: Torresmos estaladiços }
 fr:
   title: Torresmo (grattons brésiliens)
-  render: "Frottez {le pork}, avec sa peau, avec {le salt}. Faites cuire {time} à feu assez doux dans une marmite avec {le fat}, en remuant parfois, jusqu'à ce que la viande soit blonde et cuite à cœur."
+  render: "Frottez {le pork} avec {le salt}, sans retirer la couenne. Faites cuire {time} à feu assez doux dans une marmite avec {le fat}, en remuant parfois, jusqu'à ce que la viande soit blonde et cuite à cœur."
   cool: "Sortez les morceaux et laissez-les refroidir et sécher {time}."
-  crisp: "Chauffez la graisse à {temp} et faites frire {time} par petites quantités, jusqu'à ce que la peau souffle. Protégez-vous des projections avec une grille. Égouttez."
+  crisp: "Chauffez la graisse à {temp} et faites-les frire {time} par petites quantités, jusqu'à ce que la peau souffle. Protégez-vous des projections avec une grille. Égouttez."
 de:
   title: Brasilianischer Torresmo
-  render: "{Den pork} samt Haut mit {dem salt} einreiben. Mit {dem fat} in einem hohen Topf bei mäßiger Hitze {time} auslassen und ab und zu rühren, bis die Stücke hellgolden und durchgegart sind."
+  render: "{Den pork} samt Haut mit {dem salt} einreiben. Mit {dem fat} in einem hohen Topf bei mäßiger Hitze {time} auslassen und ab und zu rühren, bis die Stücke goldgelb und durchgegart sind."
   cool: "Herausheben und {time} abkühlen und trocknen lassen."
   crisp: "Das Fett auf {temp} erhitzen und die Stücke portionsweise {time} frittieren, bis die Haut aufpoppt. Spritzschutz auflegen und Abstand halten. Abtropfen lassen."
 it:

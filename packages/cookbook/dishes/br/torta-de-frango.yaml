@@ -26,21 +26,21 @@ en:
 es:
   title: Torta de frango
   aka: [pastel de pollo de licuadora, pastel salado brasileño]
-  fry: "Sofríe {el onion+tomato} en una cucharada {del oil}. Desmenuza {el filling}, añade a la sartén con una pizca {del salt}[ y {el corn}] y cocina hasta que esté casi seco."
+  fry: "Sofríe {el onion+tomato} en una cucharada {del oil}. Desmenuza {el filling}, {filling=añádelo} a la sartén con una pizca {del salt}[ y {el corn}] y cocina hasta que el relleno esté casi seco."
   batter: "Tritura {el egg+milk+flour} con el resto {del oil+salt} y añade al final {el powder}."
-  bake: "Vierte la mitad en un molde engrasado de {pan 20x30}, reparte el relleno y cubre con el resto[ y {el cheese}]. Hornea {time}, hasta que se dore y cuaje, y espera {time2} antes de cortar."
+  bake: "Vierte la mitad de la masa en un molde engrasado de {pan 20x30}, reparte el relleno y cubre con el resto[ y {el cheese}]. Hornea {time}, hasta que se dore y cuaje, y espera {time2} antes de cortar."
   tips: "Un relleno húmedo deja el centro crudo."
 pt:
   title: Torta de frango de liquidificador
   aka: [torta salgada, torta salgada de liquidificador]
   fry: "Refogue {o onion+tomato} em uma colher {do oil}. Desfie {o filling}, junte com uma pitada {do salt}[ e {o corn}] e cozinhe até quase secar."
-  batter: "Bata no liquidificador {o egg+milk+flour} com o resto {do oil+salt}. Por último, misture {o powder}."
+  batter: "Triture no liquidificador {o egg+milk+flour} com o resto {do oil+salt}. Por último, misture {o powder}."
   bake: "Despeje metade em uma forma untada de {pan 20x30}, espalhe o recheio e cubra com o restante[ e {o cheese}]. Asse por {time}, até dourar e firmar, e espere {time2} para cortar."
   tips: "Recheio com muito caldo deixa o meio cru."
 fr:
   title: Torta de frango
   aka: [tourte brésilienne au poulet]
-  fry: "Faites fondre {le onion+tomato} dans une cuillerée {du oil}. Émiettez-y {le filling}, ajoutez une pincée {du salt}[ et {le corn}] et laissez presque sécher."
+  fry: "Faites fondre {le onion+tomato} dans une cuillerée {du oil}. Émiettez-y {le filling}, ajoutez une pincée {du salt}[ et {le corn}] et laissez réduire presque à sec."
   batter: "Mixez {le egg+milk+flour} avec le reste {du oil+salt}, puis ajoutez {le powder}."
   bake: "Versez-en la moitié dans un moule graissé de {pan 20x30}, étalez la garniture et couvrez du reste[ et {de cheese}]. Faites dorer {time} au four et attendez {time2} avant de couper."
   tips: "Une garniture trop humide laisse le centre pâteux."
@@ -49,12 +49,12 @@ de:
   aka: [brasilianischer Hähnchenkuchen]
   fry: "{Den onion+tomato} in einem Löffel {vom oil} dünsten. {Den filling} hineinzupfen, eine Prise {vom salt}[ und {den corn}] zugeben und fast trocken einkochen."
   batter: "{Den egg+milk+flour} mit dem Rest {vom oil+salt} glatt mixen, zuletzt {den powder} untermischen."
-  bake: "Die Hälfte in eine gefettete Form ({pan 20x30}) gießen, die Füllung verteilen und mit dem Rest[ und {dem cheese}] bedecken. {time} goldbraun backen und vor dem Anschneiden {time2} warten."
+  bake: "Die Hälfte des Teigs in eine gefettete Form ({pan 20x30}) gießen, die Füllung darauf verteilen und mit dem übrigen Teig[ und {dem cheese}] bedecken. {time} goldbraun backen und vor dem Anschneiden {time2} warten."
   tips: "Mit nasser Füllung bleibt die Mitte teigig."
 it:
   title: Torta de frango
   aka: [torta salata di pollo brasiliana]
-  fry: "Fate appassire {il onion+tomato} in un cucchiaio {del oil}. Sfilacciatevi {il filling}, unite un pizzico {del salt}[ e {il corn}] e fate quasi asciugare."
+  fry: "Fate appassire {il onion+tomato} in un cucchiaio {del oil}. Aggiungete {il filling} a sfilacci, unite un pizzico {del salt}[ e {il corn}] e fate quasi asciugare."
   batter: "Frullate {il egg+milk+flour} con il resto {del oil+salt}, poi unite {il powder}."
-  bake: "Versatene metà in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto[ e {il cheese}]. Infornate {time}, fino a doratura, e aspettate {time2} prima di tagliare."
+  bake: "Versate metà della pastella in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto[ e {il cheese}]. Infornate {time}, fino a doratura, e aspettate {time2} prima di tagliare."
   tips: "Un ripieno umido lascia il centro crudo."

@@ -33,10 +33,10 @@ es:
 pt:
   title: Tutu de feijão
   aka: [tutu, tutu mineiro, virado de feijão]
-  blend: "Bata {o beans} com {o water} no liquidificador até ficar quase liso."
+  blend: "Triture {o beans} com {o water} no liquidificador até ficar quase liso."
   fry: "Doure {o bacon+onion+garlic} {no oil} em fogo médio por {time}. Junte o creme e deixe ferver."
   thicken: "Acrescente {o flour} em chuva, mexendo sem parar, e cozinhe em fogo baixo por {time}, até cair devagar da colher. Acerte {o salt}.[ Finalize com {o parsley}.]"
-  tips: "Desligue ainda meio mole, pois o tutu firma no prato."
+  tips: "Retire do fogo ainda um pouco mole, pois o tutu firma no prato."
   serve: "Com {rice} e {collard-greens} refogada."
 fr:
   title: Tutu de feijão
@@ -57,8 +57,8 @@ de:
 it:
   title: Tutu de feijão
   aka: [purè di fagioli brasiliano]
-  blend: "Frullate {il beans} con {il water} in una purea quasi liscia."
+  blend: "Frullate {il beans} con {il water} fino a ottenere una purea quasi liscia."
   fry: "Dorate {il bacon+onion+garlic} {nel oil} per {time} a fuoco medio. Unite la purea e portate a bollore."
-  thicken: "Versate {il flour} a pioggia, mescolando sempre, e addensate {time} a fuoco basso. Regolate di {salt}.[ Completate con {il parsley}.]"
+  thicken: "Versate {il flour} a pioggia, mescolando sempre, e fate addensare per {time} a fuoco basso. Regolate di {salt}.[ Completate con {il parsley}.]"
   tips: "Lasciatelo un po' morbido, perché nel piatto si rassoda."
   serve: "Con {rice} e {collard-greens} a striscioline."

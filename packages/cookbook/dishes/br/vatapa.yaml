@@ -25,7 +25,7 @@ en:
   serve: "With {rice}, or inside acarajé."
 es:
   title: Vatapá
-  steep: "Trocea {el bread} y deja {time} en remojo con {el coconut+water}."
+  steep: "Trocea {el bread} y {bread=déjalo} {time} en remojo con {el coconut+water}."
   blend: "Muele {el peanut+cashew+dried}, añade {el onion+ginger} con la mezcla remojada y tritura hasta que quede fino."
   cook: "Cuece {time} a fuego medio-bajo, sin dejar de remover y añadiendo {el palm} poco a poco, hasta que brille y se despegue del fondo. Prueba antes de añadir {salt}."
   tips: "Salpica al espesar: usa una cuchara larga."
@@ -34,7 +34,7 @@ pt:
   title: Vatapá
   aka: [vatapá de camarão, vatapá de pão]
   steep: "Pique {o bread} e deixe de molho {no coconut}, com {o water}, por {time}."
-  blend: "Triture {o peanut+cashew+dried}, junte {o onion+ginger} com a mistura que ficou de molho e bata até ficar liso."
+  blend: "Triture {o peanut+cashew+dried}, junte {o onion+ginger} com a mistura que ficou de molho e continue a triturar até ficar liso."
   cook: "Cozinhe em fogo médio-baixo por {time}, mexendo sem parar e juntando {o palm} aos poucos, até ficar brilhante e soltar do fundo. Prove antes de pôr {salt}."
   tips: "Ele espirra ao engrossar: use uma colher de cabo longo."
   serve: "Com {rice} ou no acarajé."
@@ -54,8 +54,8 @@ de:
   serve: "Mit {rice} oder in Acarajé."
 it:
   title: Vatapá
-  steep: "Spezzettate {il bread} e lasciate in ammollo {time} con {il coconut+water}."
+  steep: "Spezzettate {il bread} e {bread=lasciatelo} in ammollo per {time} con {il coconut+water}."
   blend: "Macinate {il peanut+cashew+dried}, unite {il onion+ginger} con il composto ammollato e frullate finemente."
-  cook: "Cuocete {time} a fuoco medio-basso, mescolando sempre e unendo {il palm} a filo, finché è lucido e si stacca dal fondo. Assaggiate prima di aggiungere {salt}."
+  cook: "Cuocete {time} a fuoco medio-basso, mescolando sempre e unendo {il palm} a filo, finché il composto è lucido e si stacca dal fondo. Assaggiate prima di aggiungere {salt}."
   tips: "Addensandosi schizza: usate un cucchiaio lungo."
   serve: "Con {rice} o nell'acarajé."

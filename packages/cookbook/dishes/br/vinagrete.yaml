@@ -29,7 +29,7 @@ es:
 pt:
   title: Vinagrete
   aka: [vinagrete para churrasco, molho vinagrete, vinagrete simples]
-  rinse: "Deixe {o onion} em água fria por {time}, para tirar a ardência, e escorra bem."
+  rinse: "Deixe {o onion} em água fria por {time}, para tirar o ardor, e escorra bem."
   mix: "Dissolva {o salt} {no vinegar}, bata com {o oil} e misture {o tomato+onion+pepper+parsley}."
   rest: "Deixe descansar por {time}, até formar caldo, e mexa de novo."
   serve: "No churrasco, ou com {rice} e {farofa}."
@@ -45,12 +45,12 @@ de:
   aka: [brasilianische Salsa, Vinagrete]
   rinse: "{Den onion} {time} in kaltes Wasser legen, das nimmt die Schärfe. Gut abtropfen lassen."
   mix: "{Den salt} {im vinegar} auflösen, {den oil} unterschlagen und {den tomato+onion+pepper+parsley} untermischen."
-  rest: "{time} Saft ziehen lassen und noch einmal umrühren."
+  rest: "Die Salsa {time} durchziehen lassen und noch einmal umrühren."
   serve: "Zu Gegrilltem oder zu {rice} und {farofa}."
 it:
   title: Vinagrete brasiliano
   aka: [salsa vinagrete]
-  rinse: "Lasciate {il onion} {time} in acqua fredda per addolcirne il sapore e scolate bene."
+  rinse: "Lasciate {il onion} in acqua fredda per {time} per addolcirne il sapore e scolate bene."
   mix: "Sciogliete {il salt} {nel vinegar}, emulsionate con {il oil} e unite {il tomato+onion+pepper+parsley}."
   rest: "Fate riposare {time}, finché si forma un sughetto, e mescolate di nuovo."
   serve: "Con le grigliate, o con {rice} e {farofa}."

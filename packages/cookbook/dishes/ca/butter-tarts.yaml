@@ -22,31 +22,31 @@ en:
   tips: "The shorter time gives a runny centre, the longer a set one."
 es:
   title: Butter tarts canadienses
-  line: "Corta discos de {10 cm} {del pastry}, forra un molde de muffins engrasado y refrigera {time2}."
-  fill: "Mezcla {el sugar+butter+syrup+egg+vinegar+salt}. [Reparte {el raisin} en las bases. ]Llénalas un poco más de la mitad."
+  line: "Corta discos de {10 cm} {del pastry}, forra con ellos un molde de muffins engrasado y refrigera {time2}."
+  fill: "Mezcla {el sugar+butter+syrup+egg+vinegar+salt}. [Reparte {el raisin} en las bases. ]Llena las tartaletas hasta un poco más de la mitad."
   bake: "Hornea {time} en la parte baja, hasta que se inflen y burbujeen. Despega los bordes y deja enfriar {time2} en el molde."
   tips: "Con menos horno el centro queda fluido; con más, cuajado."
 pt:
   title: Butter tarts do Canadá
   line: "Corte discos de {10 cm} {do pastry}, forre uma forma de muffins untada e leve à geladeira por {time2}."
-  fill: "Misture {o sugar+butter+syrup+egg+vinegar+salt}. [Distribua {o raisin} nas bases. ]Encha até pouco mais da metade."
-  bake: "Asse na parte baixa do forno por {time}, até estufar e borbulhar. Solte as bordas e deixe esfriar na forma por {time2}."
-  tips: "Com menos forno o centro fica cremoso; com mais, firme."
+  fill: "Misture {o sugar+butter+syrup+egg+vinegar+salt}. [Distribua {o raisin} nas bases. ]Encha as bases até pouco mais da metade."
+  bake: "Asse na parte baixa do forno por {time}, até crescer e borbulhar. Solte as bordas e deixe esfriar na forma por {time2}."
+  tips: "Com menos tempo de forno, o centro fica cremoso; com mais, firme."
 fr:
   title: Tartelettes au beurre
   line: "Découpez des disques de {10 cm} dans {le pastry}, foncez un moule à muffins graissé et réfrigérez {time2}."
-  fill: "Mélangez {le sugar+butter+syrup+egg+vinegar+salt}. [Répartissez {le raisin} dans les fonds. ]Remplissez un peu plus qu'à moitié."
+  fill: "Mélangez {le sugar+butter+syrup+egg+vinegar+salt}. [Répartissez {le raisin} dans les fonds. ]Remplissez les tartelettes un peu plus qu'à moitié."
   bake: "Faites cuire {time} en bas du four, jusqu'à ce que la garniture gonfle. Décollez les bords et laissez tiédir {time2} dans le moule."
   tips: "Moins cuites, elles restent coulantes ; plus cuites, elles se tiennent."
 de:
   title: Kanadische Butter Tarts
   line: "Aus {dem pastry} Kreise von {10 cm} ausstechen, in ein gefettetes Muffinblech drücken und {time2} kühlen."
-  fill: "{Den sugar+butter+syrup+egg+vinegar+salt} glatt rühren. [{Den raisin} auf die Mulden verteilen. ]Gut zur Hälfte füllen."
+  fill: "{Den sugar+butter+syrup+egg+vinegar+salt} glatt rühren. [{Den raisin} auf die Mulden verteilen. ]Die Törtchen gut zur Hälfte mit der Masse füllen."
   bake: "Unten im Ofen {time} backen, bis sich die Füllung wölbt. Die Ränder lösen und {time2} im Blech abkühlen lassen."
-  tips: "Kürzer gebacken bleibt der Kern flüssig, länger wird er fest."
+  tips: "Kürzer gebacken bleibt der Kern flüssig, länger gebacken wird er fest."
 it:
   title: Butter tarts canadesi
   line: "Ricavate {dal pastry} dischi di {10 cm}, foderate uno stampo da muffin unto e tenete in frigorifero {time2}."
-  fill: "Mescolate {il sugar+butter+syrup+egg+vinegar+salt}. [Distribuite {il raisin} nei gusci. ]Riempite poco oltre la metà."
+  fill: "Mescolate {il sugar+butter+syrup+egg+vinegar+salt}. [Distribuite {il raisin} nei gusci. ]Riempite i gusci fino a poco oltre la metà."
   bake: "Cuocete {time} nella parte bassa del forno, finché il ripieno si gonfia. Staccate i bordi e fate intiepidire {time2} nello stampo."
   tips: "Con meno cottura il cuore resta fluido, con più si rassoda."

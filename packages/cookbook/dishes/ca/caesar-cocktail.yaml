@@ -21,8 +21,8 @@ en:
   tips: "Stir rather than shake: shaking makes it frothy and thin."
 es:
   title: Cóctel Bloody Caesar
-  edge: "Moja el borde de vasos altos con {el lime}, pásalo por {el rim} y llena con {el ice}."
-  stir: "Añade {el vodka+juice+sauce+hot}, después solo el líquido colado {del clam}. Remueve bien[ y decora con {el celery}]."
+  edge: "Moja el borde de unos vasos altos con {el lime}, pásalo por {el rim} y llena los vasos con {el ice}."
+  stir: "Añade {el vodka+juice+sauce+hot}; después, solo el líquido colado {del clam}. Remueve bien[ y decora con {el celery}]."
   tips: "Mézclalo con cuchara: en coctelera queda espumoso y aguado."
 pt:
   title: Bloody Caesar
@@ -32,7 +32,7 @@ pt:
 fr:
   title: Bloody César
   edge: "Humectez le bord de grands verres avec {le lime}, passez-le dans {le rim} et ajoutez {le ice}."
-  stir: "Versez {le vodka+juice+sauce+hot}, ainsi que le seul jus filtré {du clam}. Remuez bien[ et décorez avec {le celery}]."
+  stir: "Versez {le vodka+juice+sauce+hot}, ainsi que le jus filtré {du clam}. Remuez bien[ et décorez avec {le celery}]."
   tips: "Mélangez à la cuillère : au shaker, il devient mousseux et aqueux."
 de:
   title: Bloody Caesar
@@ -41,6 +41,6 @@ de:
   tips: "Rühren statt schütteln, sonst wird der Drink schaumig und wässrig."
 it:
   title: Bloody Caesar
-  edge: "Inumidite il bordo di bicchieri alti con {il lime}, passatelo {nel rim} e riempite con {il ice}."
+  edge: "Inumidite il bordo di bicchieri alti con {il lime}, passatelo {nel rim} e riempite i bicchieri con {il ice}."
   stir: "Versate {il vodka+juice+sauce+hot}, poi solo il liquido filtrato {del clam}. Mescolate bene[ e decorate con {il celery}]."
   tips: "Mescolate con il cucchiaio: nello shaker diventa schiumoso e acquoso."

@@ -24,13 +24,13 @@ es:
   title: Cretons de Quebec
   simmer: "Deshaz {el pork+onion+cinnamon+allspice+salt+pepper} en {el milk}, en frío. Tapa y cuece {time} a fuego mínimo, removiendo a menudo, hasta que la carne esté bien hecha sin dorarse."
   thicken: "Añade {el breadcrumbs} y cuece {time} sin tapa. Aplasta bien, reparte en tarros y deja enfriar."
-  tips: "Sazona bien, porque el frío apaga el sabor. Consume en cuatro días o congela en porciones."
+  tips: "Sazona bien, porque el frío apaga el sabor. Consúmelos en un plazo de cuatro días o congélalos en porciones."
   serve: "En el desayuno, sobre {bread} con {mustard}."
 pt:
   title: Cretons do Quebec
   simmer: "Desmanche {o pork+onion+cinnamon+allspice+salt+pepper} {no milk}, a frio. Tampe e deixe em fogo mínimo por {time}, mexendo sempre, até cozinhar por completo sem dourar."
   thicken: "Junte {o breadcrumbs} e cozinhe sem tampa por {time}. Amasse bem, aperte em potinhos e deixe esfriar."
-  tips: "Tempere bem, pois o frio apaga o sabor. Consuma em quatro dias ou congele em porções."
+  tips: "Tempere bem, pois o frio atenua o sabor. Consuma em quatro dias ou congele em porções."
   serve: "De manhã, sobre {bread} com {mustard}."
 fr:
   title: Cretons

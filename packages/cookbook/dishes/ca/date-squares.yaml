@@ -29,7 +29,7 @@ es:
 pt:
   title: Quadrados de tâmara e aveia
   stew: "Cozinhe {o date+water+lemon} por {time}, amassando até formar uma pasta."
-  layer: "Esfregue {o butter} com {o oats+flour+sugar+soda}. Aperte pouco mais da metade em uma forma forrada de {pan 20x20}, cubra com a pasta e esfarele o restante por cima."
+  layer: "Esfarele {o butter} com {o oats+flour+sugar+soda}. Aperte pouco mais da metade em uma forma forrada de {pan 20x20}, cubra com a pasta e esfarele o restante por cima."
   bake: "Asse por {time}, até dourar. Deixe esfriar por {time2} e corte em quadrados."
   tips: "Gelados, ficam mais fáceis de cortar."
 fr:
@@ -46,7 +46,7 @@ de:
   tips: "Gekühlt lassen sie sich am saubersten schneiden."
 it:
   title: Quadrotti ai datteri
-  stew: "Cuocete {il date+water+lemon} per {time}, schiacciando fino a una purea densa."
+  stew: "Cuocete {il date+water+lemon} per {time}, schiacciando fino a ottenere una purea densa."
   layer: "Sabbiate {il butter} con {il oats+flour+sugar+soda}. Pressatene poco più di metà in uno stampo foderato da {pan 20x20}, spalmate la purea e sbriciolate sopra il resto."
   bake: "Fate dorare in forno per {time}. Lasciate raffreddare {time2} e tagliate a quadrotti."
   tips: "Ben freddi si tagliano meglio."

@@ -34,15 +34,15 @@ fr:
   title: "Fèves au lard"
   aka: [bines, fèves au lard à l'érable]
   boil: "Faites bouillir {le beans} {time} à gros bouillons dans {le water}, en cocotte, puis laissez mijoter {time2} à couvert."
-  bake: "Ajoutez {le pork+onion+syrup+mustard+salt+pepper}. Enfournez {time} à couvert, en gardant de l'eau chaude à hauteur, puis {time2} à découvert pour épaissir."
+  bake: "Ajoutez {le pork+onion+syrup+mustard+salt+pepper}. Enfournez {time} à couvert, en rajoutant de l'eau chaude à hauteur au besoin, puis {time2} à découvert pour épaissir."
   tips: "Ne sucrez qu'une fois les grains presque tendres, sinon ils restent fermes."
 de:
   title: Gebackene Bohnen mit Ahornsirup
   boil: "{Den beans} in einem Bräter {im water} {time} sprudelnd kochen, dann zugedeckt {time2} fast weich köcheln."
   bake: "{Den pork+onion+syrup+mustard+salt+pepper} einrühren. Zugedeckt {time} backen und mit heißem Wasser knapp bedeckt halten, dann offen {time2} eindicken lassen."
-  tips: "Erst süßen, wenn sie fast weich sind, sonst bleiben sie hart."
+  tips: "Erst süßen, wenn die Bohnen fast weich sind, sonst bleiben sie hart."
 it:
   title: Fagioli al forno all'acero
   boil: "Fate bollire {il beans} a fuoco vivo {nel water} per {time}, in una casseruola da forno, poi sobbollire {time2} con il coperchio."
-  bake: "Unite {il pork+onion+syrup+mustard+salt+pepper}. Infornate coperto per {time}, tenendo acqua calda a filo, poi scoperto per {time2}, finché si addensa."
-  tips: "Dolcificate solo quando sono quasi teneri, o restano duri."
+  bake: "Unite {il pork+onion+syrup+mustard+salt+pepper}. Infornate con il coperchio per {time}, mantenendo il liquido a filo con acqua calda, poi senza coperchio per {time2}, finché il sugo si addensa."
+  tips: "Dolcificate i fagioli solo quando sono quasi teneri, o restano duri."

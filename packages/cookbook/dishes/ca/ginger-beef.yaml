@@ -25,8 +25,8 @@ en:
   tips: "Cut the meat across the grain while half frozen, and fry it a second time for a crust that survives the sauce."
 es:
   title: "Carne con {ginger} de Calgary"
-  fry: "Bate {el egg+starch} y mezcla con {el beef}. Fríe por tandas de {time}, separando las tiras, hasta que crujan. Escurre."
-  glaze: "Saltea {el ginger+garlic+carrot+capsicum} {time} en una cucharada del aceite. Añade {el soy+vinegar+sugar+flakes}, reduce a un almíbar y mezcla con la carne."
+  fry: "Bate {el egg+starch} y mezcla con {el beef}. Fríe por tandas de {time}, separando las tiras, hasta que estén crujientes. Escurre."
+  glaze: "Saltea {el ginger+garlic+carrot+capsicum} {time} en una cucharada del aceite. Añade {el soy+vinegar+sugar+flakes}, reduce hasta obtener un almíbar y mezcla con la carne."
   tips: "Corta la carne medio congelada y contra la fibra, y fríela por segunda vez para que siga crujiente con la salsa."
 pt:
   title: Carne com gengibre de Calgary
@@ -46,5 +46,5 @@ de:
 it:
   title: Manzo allo zenzero di Calgary
   fry: "Sbattete {il egg+starch} e unite {il beef}. Friggete poche striscioline alla volta per {time}, separandole, finché sono croccanti. Scolate."
-  glaze: "Saltate {il ginger+garlic+carrot+capsicum} per {time} in un cucchiaio d'olio. Unite {il soy+vinegar+sugar+flakes}, riducete a sciroppo e rigiratevi la carne."
+  glaze: "Saltate {il ginger+garlic+carrot+capsicum} per {time} in un cucchiaio d'olio. Unite {il soy+vinegar+sugar+flakes}, fate restringere fino a una consistenza sciropposa e rigiratevi la carne."
   tips: "Tagliate la carne semicongelata, contro fibra, e friggetela una seconda volta perché resti croccante nella salsa."

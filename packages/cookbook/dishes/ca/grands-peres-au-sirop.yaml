@@ -20,17 +20,17 @@ en:
 es:
   title: Grands-pères en almíbar
   dough: "Frota {el butter} con {el flour+powder} y añade {el milk} hasta obtener una masa pegajosa."
-  poach: "Hierve {el syrup+water} en una olla ancha y honda y echa la masa a cucharadas. Tapa y cuece {time2} a fuego suave sin destapar, hasta que se inflen. Sirve con el almíbar."
-  tips: "Mezcla la masa lo justo, o quedarán pesados. Mantén el fuego suave: el almíbar se desborda con facilidad."
+  poach: "Hierve {el syrup+water} en una olla ancha y honda y echa la masa a cucharadas. Tapa y cuece {time2} a fuego suave sin destapar, hasta que las bolas se inflen. Sirve con el almíbar."
+  tips: "Mezcla la masa lo justo, o quedará pesada. Mantén el fuego suave: el almíbar se desborda con facilidad."
 pt:
   title: Grands-pères em calda
   dough: "Esfarele {o butter} com {o flour+powder} e junte {o milk} até obter uma massa pegajosa."
   poach: "Ferva {o syrup+water} em uma panela larga e funda e junte a massa às colheradas. Tampe e cozinhe em fogo baixo por {time2}, sem abrir, até crescerem. Sirva com a calda."
-  tips: "Misture a massa só até ligar, ou ficam pesados. Mantenha o fogo baixo: a calda transborda com facilidade."
+  tips: "Misture a massa só até ligar, ou os bolinhos ficam pesados. Mantenha o fogo baixo: a calda transborda com facilidade."
 fr:
   title: Grands-pères au sirop d'érable
   dough: "Sablez {le butter} avec {le flour+powder} et ajoutez {le milk} pour obtenir une pâte collante."
-  poach: "Faites bouillir {le syrup+water} dans une grande casserole et déposez-y la pâte par cuillerées. Laissez frémir {time2} sans soulever le couvercle, jusqu'à ce qu'ils soient gonflés. Servez dans le sirop."
+  poach: "Faites bouillir {le syrup+water} dans une grande casserole et déposez-y la pâte par cuillerées. Laissez frémir {time2} sans soulever le couvercle, jusqu'à ce que les grands-pères soient gonflés. Servez dans le sirop."
   tips: "Mélangez la pâte au minimum, sinon ils seront lourds. Gardez le feu doux : le sirop déborde vite."
 de:
   title: Grands-pères in Ahornsirup
@@ -39,6 +39,6 @@ de:
   tips: "Den Teig nur kurz rühren, sonst werden die Klößchen fest. Die Hitze klein halten, der Sirup kocht leicht über."
 it:
   title: Grands-pères allo sciroppo d'acero
-  dough: "Sabbiate {il butter} con {il flour+powder} e unite {il milk} fino a un impasto appiccicoso."
-  poach: "Fate bollire {il syrup+water} in una pentola larga e alta e tuffatevi l'impasto a cucchiaiate. Fate sobbollire {time2} senza sollevare il coperchio, finché sono gonfi. Servite con lo sciroppo."
-  tips: "Lavorate l'impasto il minimo, o verranno pesanti. Tenete il fuoco basso: lo sciroppo trabocca facilmente."
+  dough: "Sabbiate {il butter} con {il flour+powder} e unite {il milk} fino a ottenere un impasto appiccicoso."
+  poach: "Fate bollire {il syrup+water} in una pentola larga e alta e tuffatevi l'impasto a cucchiaiate. Fate sobbollire {time2} senza sollevare il coperchio, finché gli gnocchi sono gonfi. Servite con lo sciroppo."
+  tips: "Lavorate l'impasto il meno possibile, o verranno pesanti. Tenete il fuoco basso: lo sciroppo trabocca facilmente."

@@ -29,15 +29,15 @@ es:
   title: Donair de Halifax
   loaf: "Amasa {el beef+breadcrumbs+oregano+paprika+cayenne+salt} con tres cuartos {del garlic} {time}. Forma un rollo compacto y hornea {time2}, hasta que esté bien hecho."
   sauce: "Mezcla con suavidad {el vinegar}, el resto {del garlic} y {el milk} hasta que espese. Refrigera {time2} la salsa y la carne ya templada."
-  sear: "Corta la carne fría lo más fina que puedas y dórala en una sartén bien caliente, hasta que los bordes crujan."
-  build: "Humedece y calienta {el pitta}, rellena con la carne, {el tomato+onion}, añade la salsa y enrolla."
+  sear: "Corta la carne fría lo más fina que puedas y dórala en una sartén bien caliente, hasta que los bordes estén crujientes."
+  build: "Humedece y calienta {el pitta}, rellena con la carne y con {el tomato+onion}, añade la salsa y enrolla."
   tips: "Hornea la carne la víspera: bien fría se corta más fina. No batas la salsa, o se volverá líquida."
 pt:
   title: Donair de Halifax
   loaf: "Amasse {o beef+breadcrumbs+oregano+paprika+cayenne+salt} com três quartos {do garlic} por {time}. Modele um rolo firme e asse por {time2}, até cozinhar por completo."
   sauce: "Misture de leve {o vinegar}, o restante {do garlic} e {o milk} até engrossar. Leve o molho e a carne já morna à geladeira por {time2}."
   sear: "Fatie a carne fria o mais fino que puder e doure em uma frigideira bem quente, até as bordas ficarem crocantes."
-  build: "Umedeça e aqueça {o pitta}, recheie com a carne, {o tomato+onion}, regue com o molho e enrole."
+  build: "Umedeça e aqueça {o pitta}, recheie com a carne, junte {o tomato+onion}, regue com o molho e enrole."
   tips: "Asse a carne na véspera: bem fria, dá fatias mais finas. Não bata o molho, ou fica líquido."
 fr:
   title: Donair d'Halifax
@@ -48,15 +48,15 @@ fr:
   tips: "Cuisez la viande la veille : bien froide, elle se tranche plus fin. Ne fouettez pas la sauce, elle se liquéfierait."
 de:
   title: Halifax Donair
-  loaf: "{Den beef+breadcrumbs+oregano+paprika+cayenne+salt} mit drei Vierteln {vom garlic} {time} klebrig kneten. Einen festen Laib formen und {time2} backen, bis er durchgegart ist."
-  sauce: "{Den vinegar} und den Rest {vom garlic} behutsam unter {den milk} ziehen, bis die Sauce andickt. Sauce und abgekühlten Laib {time2} kalt stellen."
+  loaf: "{Den beef+breadcrumbs+oregano+paprika+cayenne+salt} mit drei Vierteln {vom garlic} {time} kneten, bis die Masse klebt. Einen festen Laib formen und {time2} backen, bis er durchgegart ist."
+  sauce: "{Den vinegar} und den Rest {vom garlic} behutsam unter {den milk} ziehen, bis die Sauce andickt. Die Sauce und den abgekühlten Laib {time2} kalt stellen."
   sear: "Den kalten Laib möglichst dünn aufschneiden und die Scheiben in einer heißen Pfanne anbraten, bis die Ränder knusprig sind."
   build: "{Den pitta} anfeuchten, erwärmen, mit dem Fleisch belegen, {den tomato+onion} daraufgeben, mit Sauce beträufeln und aufrollen."
   tips: "Das Fleisch am Vortag backen, ganz kalt lässt es sich am dünnsten schneiden. Die Sauce nicht schlagen, sonst wird sie dünn."
 it:
   title: Donair di Halifax
   loaf: "Impastate {il beef+breadcrumbs+oregano+paprika+cayenne+salt} con tre quarti {del garlic} per {time}. Formate un polpettone compatto e infornate {time2}, finché è ben cotto."
-  sauce: "Incorporate piano {il vinegar} e il resto {del garlic} {al milk}, finché si addensa. Lasciate {time2} in frigorifero la salsa e la carne intiepidita."
+  sauce: "Incorporate piano {il vinegar} e il resto {del garlic} {al milk}, finché la salsa si addensa. Lasciate {time2} in frigorifero la salsa e la carne intiepidita."
   sear: "Affettate la carne fredda il più sottile possibile e rosolatela in una padella ben calda, finché i bordi sono croccanti."
-  build: "Inumidite e scaldate {il pitta}, farcite con la carne, {il tomato+onion}, condite con la salsa e arrotolate."
+  build: "Inumidite e scaldate {il pitta}, farcite con la carne, aggiungete {il tomato+onion}, condite con la salsa e arrotolate."
   tips: "Cuocete la carne il giorno prima: ben fredda si affetta più sottile. Non sbattete la salsa, o diventa liquida."

@@ -27,7 +27,7 @@ es:
 pt:
   title: Pizza havaiana
   aka: [pizza de presunto com abacaxi, pizza de ananás]
-  top: "Abra {o dough} em uma assadeira forrada e espalhe {o sauce}. Seque bem {o pineapple} e cubra a base com {o cheese+ham+pineapple+oregano}."
+  top: "Estenda {o dough} em uma assadeira forrada e espalhe {o sauce}. Seque bem {o pineapple} e cubra a base com {o cheese+ham+pineapple+oregano}."
   bake: "Asse na parte baixa do forno por {time}, até a borda dourar e a cobertura borbulhar."
   tips: "Doure antes a fruta na frigideira: a pizza fica mais doce e crocante."
 fr:

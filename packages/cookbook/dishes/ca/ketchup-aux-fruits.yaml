@@ -24,7 +24,7 @@ en:
 es:
   title: Chutney de frutas de Quebec
   simmer: "Lleva a ebullición {el tomato+apple+peach+onion+celery+sugar+vinegar+allspice+salt}. Cuece {time} sin tapa, removiendo más al final, hasta que no quede líquido suelto."
-  pot: "Pasa a frascos escaldados y deja enfriar. Guarda en frío y consume antes de un mes."
+  pot: "Pasa a frascos escaldados y deja enfriar. Guárdalo en frío y consúmelo en el plazo de un mes."
   tips: "Espera unos días antes de probarlo: la acidez se suaviza."
   serve: "Con tourtière o pâté chinois."
 pt:

@@ -20,7 +20,7 @@ es:
   title: "Salmón glaseado con {maple-syrup}"
   aka: [salmón al maple]
   glaze: "Reduce {el syrup+soy+mustard+garlic} {time} a fuego suave. Pon {el salmon} en una bandeja con papel de horno, sazona con {pepper} y pinta con la mitad del glaseado."
-  bake: "Hornea {time}, hasta que se separe en lascas, y baña con el resto."
+  bake: "Hornea {time}, hasta que el pescado se separe en lascas, y báñalo con el resto."
   tips: "Seca bien el pescado para que el glaseado se adhiera."
 pt:
   title: "Salmão com {maple-syrup}"
@@ -36,7 +36,7 @@ fr:
 de:
   title: Lachs mit Ahornglasur
   glaze: "{Den syrup+soy+mustard+garlic} {time} einkochen. {Den salmon} auf ein Blech mit Backpapier legen, mit {pepper} würzen und mit der Hälfte der Glasur bestreichen."
-  bake: "{time} backen, bis sich der Fisch leicht zerteilen lässt, und den Rest darübergeben."
+  bake: "{time} backen, bis sich der Fisch leicht zerteilen lässt, und die übrige Glasur darübergeben."
   tips: "Den Fisch trocken tupfen, damit die Glasur haftet."
 it:
   title: Salmone glassato all'acero

@@ -27,8 +27,8 @@ es:
   title: Bagels de Montreal
   knead: "Amasa {el flour+yeast+sugar+egg+oil+warm+salt} {time}, hasta obtener una masa firme. Tapa y deja reposar {time2}."
   shape: "Forma cordones de {23 cm} de largo y {2 cm} de grosor. Une los extremos haciéndolos rodar y deja un agujero grande."
-  poach: "Hierve {el water+honey}. Escalda los aros {time} por lado, escurre y reboza en {el sesame}."
-  bake: "Hornea {time} sobre papel, volteando a la mitad, hasta que estén bien dorados."
+  poach: "Hierve {el water+honey}. Escalda los aros {time} por lado, escúrrelos y rebózalos en {el sesame}."
+  bake: "Hornea {time} sobre papel, dándoles la vuelta a media cocción, hasta que estén bien dorados."
   tips: "Se endurecen en un día. Congela abiertos los que sobren y tuéstalos sin descongelar."
 pt:
   title: Bagels de Montreal
@@ -40,21 +40,21 @@ pt:
 fr:
   title: Bagels de Montréal
   knead: "Pétrissez {le flour+yeast+sugar+egg+oil+warm+salt} {time} en une pâte ferme. Couvrez et laissez reposer {time2}."
-  shape: "Roulez des cordons de {23 cm} de long et {2 cm} d'épaisseur. Soudez les bouts en les roulant, en laissant un grand trou."
-  poach: "Faites bouillir {le water+honey}. Pochez les anneaux {time} par face, égouttez et passez dans {le sesame}."
-  bake: "Enfournez {time} sur une plaque chemisée, en retournant à mi-cuisson, jusqu'à belle coloration."
-  tips: "Ils rassissent en un jour. Congelez le surplus déjà tranché et grillez-le sans décongeler."
+  shape: "Roulez des cordons de {23 cm} de long et {2 cm} d'épaisseur. Soudez les bouts en les roulant et laissez un grand trou."
+  poach: "Faites bouillir {le water+honey}. Pochez les anneaux {time} par face, égouttez-les et passez-les dans {le sesame}."
+  bake: "Enfournez {time} sur une plaque chemisée, en les retournant à mi-cuisson, jusqu'à belle coloration."
+  tips: "Ils rassissent en un jour. Congelez le surplus déjà tranché et grillez-le sans le décongeler."
 de:
   title: Montreal-Bagels
   knead: "{Den flour+yeast+sugar+egg+oil+warm+salt} {time} zu einem festen Teig kneten. Zugedeckt {time2} ruhen lassen."
   shape: "Stränge von {23 cm} Länge und {2 cm} Dicke rollen und zu Ringen mit großem Loch schließen."
   poach: "{Den water+honey} aufkochen. Die Ringe {time} pro Seite darin sieden, abtropfen lassen und {im sesame} wenden."
   bake: "Auf Backpapier {time} kräftig braun backen, nach der Hälfte der Zeit wenden."
-  tips: "Sie werden binnen eines Tages hart. Übrige aufgeschnitten einfrieren und gefroren toasten."
+  tips: "Sie werden binnen eines Tages hart. Übrige Bagels aufgeschnitten einfrieren und gefroren toasten."
 it:
   title: Bagel di Montréal
-  knead: "Lavorate {il flour+yeast+sugar+egg+oil+warm+salt} per {time} in un impasto sodo. Coprite e fate riposare {time2}."
+  knead: "Lavorate {il flour+yeast+sugar+egg+oil+warm+salt} per {time} fino a ottenere un impasto sodo. Coprite e fate riposare {time2}."
   shape: "Formate cordoni lunghi {23 cm} e spessi {2 cm} e chiudeteli ad anello, lasciando un foro grande."
-  poach: "Fate bollire {il water+honey}. Scottate gli anelli {time} per lato, scolate e passateli {nel sesame}."
-  bake: "Infornate su carta forno per {time}, girando a metà, finché sono ben dorati."
+  poach: "Fate bollire {il water+honey}. Scottate gli anelli {time} per lato, scolateli e passateli {nel sesame}."
+  bake: "Infornateli su carta forno per {time}, girandoli a metà cottura, finché sono ben dorati."
   tips: "Induriscono in un giorno. Congelate quelli avanzati già tagliati e tostateli senza scongelarli."

@@ -33,7 +33,7 @@ es:
 pt:
   title: Barras de Nanaimo
   base: "Derreta {o butter+cocoa+sugar} em fogo baixo. Junte {o egg}, mexendo, e cozinhe até engrossar. Misture {o biscuit+coconut}, aperte em uma forma forrada de {pan 20x20} e leve à geladeira por {time2}."
-  fill: "Bata {o soft+icing+custard+milk} até ficar fofo, espalhe sobre a base e gele por {time2}."
+  fill: "Bata {o soft+icing+custard+milk} até ficar fofo, espalhe sobre a base e leve de novo à geladeira por {time2}."
   top: "Derreta {o chocolate} com {o oil}, deixe amornar e espalhe depressa por cima."
   tips: "Corte com faca quente e seca para não rachar a cobertura."
 fr:
@@ -42,16 +42,16 @@ fr:
   base: "Faites fondre {le butter+cocoa+sugar} à feu doux. Ajoutez {le egg} en fouettant et faites épaissir. Incorporez {le biscuit+coconut}, tassez dans un moule chemisé de {pan 20x20} et réfrigérez {time2}."
   fill: "Battez {le soft+icing+custard+milk} en mousse, étalez sur le fond et réfrigérez {time2}."
   top: "Faites fondre {le chocolate} avec {le oil}, laissez tiédir et étalez vite sur le dessus."
-  tips: "Coupez avec une lame chaude et sèche pour ne pas fendre le dessus."
+  tips: "Coupez avec une lame chaude et sèche pour ne pas fendre le glaçage."
 de:
   title: Nanaimo Bars
-  base: "{Den butter+cocoa+sugar} sanft schmelzen. {Den egg} einrühren und erhitzen, bis es bindet. {Den biscuit+coconut} untermischen, in eine ausgelegte Form ({pan 20x20}) drücken und {time2} kühlen."
+  base: "{Den butter+cocoa+sugar} sanft schmelzen. {Den egg} einrühren und erhitzen, bis die Masse bindet. {Den biscuit+coconut} untermischen, in eine ausgelegte Form ({pan 20x20}) drücken und {time2} kühlen."
   fill: "{Den soft+icing+custard+milk} luftig schlagen, auf den Boden streichen und {time2} kühlen."
   top: "{Den chocolate} mit {dem oil} schmelzen, lauwarm werden lassen und zügig daraufstreichen."
   tips: "Mit einem heißen, trockenen Messer schneiden, dann bricht der Guss nicht."
 it:
   title: Barrette Nanaimo
-  base: "Sciogliete {il butter+cocoa+sugar} a fuoco dolce. Unite {il egg} e cuocete finché si addensa. Incorporate {il biscuit+coconut}, pressate in uno stampo foderato da {pan 20x20} e raffreddate {time2}."
+  base: "Sciogliete {il butter+cocoa+sugar} a fuoco dolce. Unite {il egg} e cuocete finché il composto si addensa. Incorporate {il biscuit+coconut}, pressate in uno stampo foderato da {pan 20x20} e fate raffreddare per {time2}."
   fill: "Montate {il soft+icing+custard+milk}, spalmate sulla base e tenete in frigorifero {time2}."
   top: "Fondete {il chocolate} con {il oil}, fate intiepidire e stendete rapidamente in superficie."
   tips: "Tagliate con una lama calda e asciutta per non crepare la copertura."

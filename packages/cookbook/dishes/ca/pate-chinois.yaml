@@ -26,23 +26,23 @@ en:
 es:
   title: Pâté chinois de Quebec
   brown: "Dora {el onion+meat} {time} a fuego fuerte en un tercio {del butter}, hasta que todo esté bien cocido. Sazona con {pepper} y la mitad {del salt} y extiende en una fuente de {pan 20x30}."
-  mash: "Tritura la mitad {del corn} con la mitad {del milk}, mezcla con los granos enteros y reparte encima. Aplasta {el potato} con lo que queda de {milk+butter+salt} y cubre."
+  mash: "Tritura la mitad {del corn} con la mitad {del milk}, mezcla con los granos enteros y reparte encima. Aplasta {el potato} con lo que queda de {milk+butter+salt} y cubre la fuente con este puré."
   bake: "[Espolvorea con {el paprika}. ]Hornea {time}, hasta que se dore, y deja reposar {time2}."
   tips: "El reposo mantiene las capas separadas al cortar."
   serve: "Con {ketchup}."
 pt:
   title: Pâté chinois do Quebec
   brown: "Doure {o onion+meat} em um terço {do butter} por {time}, em fogo alto, até estar tudo bem cozido. Tempere com {pepper} e metade {do salt} e espalhe em uma travessa de {pan 20x30}."
-  mash: "Bata metade {do corn} com metade {do milk}, junte os grãos inteiros e espalhe por cima. Amasse {o potato} com o que resta de {milk+butter+salt} e cubra."
+  mash: "Triture metade {do corn} com metade {do milk}, junte os grãos inteiros e espalhe por cima. Amasse {o potato} com o que resta de {milk+butter+salt} e cubra."
   bake: "[Polvilhe {o paprika}. ]Asse por {time}, até dourar, e deixe descansar por {time2}."
   tips: "O descanso mantém as camadas no lugar ao cortar."
   serve: "Com {ketchup}."
 fr:
   title: Pâté chinois
   brown: "Faites revenir {le onion+meat} {time} à feu vif dans le tiers {du butter}, jusqu'à ce que tout soit bien cuit. Ajoutez {du pepper} et la moitié {du salt}, et tassez dans un plat de {pan 20x30}."
-  mash: "Mixez la moitié {du corn} avec la moitié {du milk}, ajoutez les grains entiers et étalez dans le plat. Écrasez {le potato} avec le reste {de milk+butter+salt} et couvrez."
+  mash: "Mixez la moitié {du corn} avec la moitié {du milk}, ajoutez les grains entiers et étalez dans le plat. Écrasez {le potato} avec le reste {de milk+butter+salt} et étalez cette purée par-dessus."
   bake: "[Saupoudrez {de paprika}. ]Faites dorer {time} au four et laissez reposer {time2}."
-  tips: "Le repos garde les étages bien nets à la découpe."
+  tips: "Grâce au repos, les couches restent bien nettes à la découpe."
   serve: "Avec {du ketchup}."
 de:
   title: Pâté chinois aus Québec
@@ -54,7 +54,7 @@ de:
 it:
   title: Pâté chinois del Québec
   brown: "Rosolate {il onion+meat} in un terzo {del butter} per {time} a fuoco vivo, finché tutto è ben cotto. Condite con {pepper} e metà {del salt} e pressate in una pirofila da {pan 20x30}."
-  mash: "Frullate metà {del corn} con metà {del milk}, unite i chicchi interi e distribuite sopra. Schiacciate {il potato} con quel che resta di {milk+butter+salt} e coprite."
+  mash: "Frullate metà {del corn} con metà {del milk}, unite i chicchi interi e distribuite il tutto sul primo strato. Schiacciate {il potato} con quel che resta di {milk+butter+salt} e stendete il purè in superficie."
   bake: "[Spolverate con {il paprika}. ]Fate dorare in forno {time} e lasciate riposare {time2}."
   tips: "Il riposo mantiene netti gli strati al taglio."
   serve: "Con {ketchup}."

@@ -43,12 +43,12 @@ fr:
 de:
   title: Pouding chômeur mit Ahornsirup
   boil: "{Den syrup+cream} einmal aufkochen und beiseitestellen."
-  batter: "{Den butter+sugar} cremig schlagen, {den egg} zugeben, dann {den flour+baking-powder+salt} abwechselnd mit {dem milk}. In eine hohe gefettete Form ({pan 23x23}) streichen."
+  batter: "{Den butter+sugar} cremig schlagen, {den egg} zugeben, dann {den flour+baking-powder+salt} abwechselnd mit {dem milk} unterrühren. In eine hohe gefettete Form ({pan 23x23}) streichen."
   bake: "Die heiße Sauce vorsichtig darübergießen, nicht rühren. {time} goldbraun backen und {time2} ruhen lassen."
   tips: "Ein Blech unterschieben, die Sauce kann überkochen."
 it:
   title: Pouding chômeur all'acero
   boil: "Portate a bollore {il syrup+cream} e tenete da parte."
   batter: "Montate {il butter+sugar}, unite {il egg}, poi {il flour+baking-powder+salt} alternando con {il milk}. Stendete in una pirofila alta e unta da {pan 23x23}."
-  bake: "Versate sopra la salsa calda senza mescolare. Infornate per {time}, finché è dorato e sodo, e fate riposare {time2}."
+  bake: "Versate sopra la salsa calda senza mescolare. Infornate per {time}, finché il dolce è dorato e sodo, e fate riposare {time2}."
   tips: "Mettete sotto una teglia: la salsa può traboccare."

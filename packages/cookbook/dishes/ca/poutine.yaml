@@ -32,9 +32,9 @@ en:
   tips: "The cheese should soften but keep its shape, so never grate it."
 es:
   title: "Poutine"
-  rinse: "Remoja {el potato} {time} en agua fría y seca muy bien."
+  rinse: "Remoja {el potato} {time} en agua fría y {potato=sécalo} muy bien."
   gravy: "Tuesta {el butter+flour} {time} a fuego medio, removiendo, hasta que tome color marrón. Añade {el stock+soy} batiendo, cuece {time2} y sazona con {pepper}."
-  fry: "Fríe {el potato} por tandas de {time}, sin dorar. Sube el aceite a {temp}, fríe de nuevo {time2}, hasta que {potato=cruja/crujan}, y añade {salt}."
+  fry: "Fríe {el potato} por tandas de {time}, sin dorar. Sube el aceite a {temp}, fríe de nuevo {time2}, hasta que {potato=esté crujiente}, y añade {salt}."
   build: "Reparte en platos hondos, cubre con {el curd} en trozos y baña con la salsa hirviendo."
   tips: "El queso debe ablandarse sin perder la forma: no lo ralles."
 pt:
@@ -63,7 +63,7 @@ de:
 it:
   title: "Poutine"
   rinse: "Lasciate {il potato} in acqua fredda per {time} e asciugate con cura."
-  gravy: "Tostate {il butter+flour} a fuoco medio per {time}, mescolando, fino a un colore bruno. Versate {il stock+soy}, fate sobbollire {time2} e insaporite con {pepper}."
-  fry: "Friggete {il potato} a più riprese per {time}, senza dorare. Portate l'olio a {temp}, friggete ancora {time2} e cospargete di {salt}."
+  gravy: "Tostate {il butter+flour} a fuoco medio per {time}, mescolando, fino a ottenere un colore bruno. Versate {il stock+soy}, fate sobbollire {time2} e insaporite con {pepper}."
+  fry: "Friggete {il potato} a più riprese per {time}, senza far dorare. Portate l'olio a {temp}, friggete ancora {time2} e cospargete di {salt}."
   build: "Distribuite nelle ciotole, unite {il curd} a pezzetti e irrorate con la salsa bollente."
   tips: "Il formaggio deve ammorbidirsi restando a pezzi: non grattugiatelo."

@@ -22,13 +22,13 @@ en:
 es:
   title: Colas de castor canadienses
   knead: "Amasa {el flour+yeast+milk+butter+salt} con un cuarto {del sugar} {time}, hasta que la masa quede lisa."
-  fry: "Estira porciones en óvalos finos de {18 cm} y dóralos de uno en uno, {time} por lado. Escurre y reboza en caliente con {el cinnamon} y el resto {del sugar}."
-  tips: "Mantenlas sumergidas con unas pinzas para que queden planas y se doren por igual."
+  fry: "Estira porciones en óvalos finos de {18 cm} y dóralos de uno en uno, {time} por lado. Escúrrelos y rebózalos en caliente con {el cinnamon} y el resto {del sugar}."
+  tips: "Mantén las piezas sumergidas con unas pinzas para que queden planas y se doren por igual."
   serve: "Con unas gotas de {lemon.sg}."
 pt:
   title: Caudas de castor canadenses
   knead: "Sove {o flour+yeast+milk+butter+salt} com um quarto {do sugar} por {time}, até a massa ficar lisa."
-  fry: "Estique porções em ovais finos de {18 cm} e doure um por vez, {time} de cada lado. Escorra e passe ainda quentes {no cinnamon} com o restante {do sugar}."
+  fry: "Estique porções de massa em ovais finas de {18 cm} e frite uma de cada vez, {time} de cada lado. Escorra e passe ainda quentes {no cinnamon} com o restante {do sugar}."
   tips: "Mantenha a massa submersa com uma pinça, para ficar plana e dourar por igual."
   serve: "Com gotas de {lemon.sg}."
 fr:
@@ -40,14 +40,14 @@ fr:
 de:
   title: Kanadische Biberschwänze
   knead: "{Den flour+yeast+milk+butter+salt} mit einem Viertel {vom sugar} {time} glatt kneten."
-  fry: "Teigstücke zu dünnen Ovalen von {18 cm} ziehen und einzeln {time} pro Seite goldbraun frittieren. Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und sie heiß darin wenden."
-  tips: "Mit einer Zange untertauchen, so bleiben sie flach und bräunen gleichmäßig."
+  fry: "Teigstücke zu dünnen Ovalen von {18 cm} ziehen und einzeln {time} pro Seite goldbraun frittieren. Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und das heiße Gebäck darin wenden."
+  tips: "Die Fladen mit einer Zange ins Öl drücken, so bleiben sie flach und bräunen gleichmäßig."
   serve: "Mit einem Spritzer {lemon.sg}."
 it:
   title: Code di castoro canadesi
   knead: "Impastate {il flour+yeast+milk+butter+salt} con un quarto {del sugar} per {time}, finché l'impasto è liscio."
-  fry: "Tirate ovali sottili di {18 cm} e dorateli uno alla volta, {time} per lato. Scolate e passateli caldi nel resto {del sugar} mescolato con {il cinnamon}."
-  tips: "Tenetele immerse con una pinza, perché restino piatte e dorino in modo uniforme."
+  fry: "Tirate ovali sottili di {18 cm} e dorateli uno alla volta, {time} per lato. Scolateli e passateli caldi nel resto {del sugar} mescolato con {il cinnamon}."
+  tips: "Tenete le frittelle immerse con una pinza, perché restino piatte e dorino in modo uniforme."
   serve: "Con qualche goccia di {lemon.sg}."
 pt-PT:
   title: Caudas de castor canadianas

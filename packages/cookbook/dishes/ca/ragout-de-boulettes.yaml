@@ -24,7 +24,7 @@ en:
   serve: "With boiled {potato} and {pickled-beetroot}."
 es:
   title: Guiso de albóndigas de Quebec
-  toast: "Tuesta {el flour} en seco {time} a fuego medio, removiendo, hasta que tome un color tostado. Deja enfriar."
+  toast: "Tuesta {el flour} en seco {time} a fuego medio, removiendo, hasta que tome un color marrón. Deja enfriar."
   brown: "Mezcla {el pork+onion+cinnamon+allspice+nutmeg+salt}, forma bolas de {3 cm} y dóralas {time2} en una olla con {el butter}."
   simmer: "Deslíe {el flour} con {el stock} y vierte en la olla. Cuece {time}, removiendo a ratos, hasta que la salsa espese y la carne esté bien hecha."
   tips: "Cuanto más intenso el tostado, más sabrosa y ligera la salsa. Si salen puntos negros, empieza de nuevo: amargan."
@@ -34,13 +34,13 @@ pt:
   toast: "Toste {o flour} a seco em fogo médio por {time}, mexendo, até escurecer. Deixe esfriar."
   brown: "Misture {o pork+onion+cinnamon+allspice+nutmeg+salt}, faça bolas de {3 cm} e doure {no butter} por {time2}."
   simmer: "Dissolva {o flour} {no stock} e despeje na panela. Deixe em fogo baixo por {time}, mexendo às vezes, até engrossar e a carne cozinhar por completo."
-  tips: "Quanto mais forte a tosta, mais saboroso e ralo o molho. Se surgirem pontos pretos, recomece: amargam."
+  tips: "Quanto mais tostar, mais saboroso e menos espesso fica o molho. Se surgirem pontos pretos, recomece: amargam."
   serve: "Com {potato} e {pickled-beetroot}."
 fr:
   title: Ragoût de boulettes québécois
-  toast: "Faites griller {le flour} à sec {time} à feu moyen, en remuant, jusqu'à une teinte brun clair. Laissez refroidir."
+  toast: "Faites griller {le flour} à sec {time} à feu moyen, en remuant, jusqu'à obtenir une teinte brun clair. Laissez refroidir."
   brown: "Mélangez {le pork+onion+cinnamon+allspice+nutmeg+salt}, roulez des boulettes de {3 cm} et dorez-les {time2} en cocotte dans {le butter}."
-  simmer: "Délayez {le flour} avec {le stock} et versez. Laissez mijoter {time} en remuant parfois, jusqu'à ce que la sauce nappe et que la viande soit cuite à cœur."
+  simmer: "Délayez {le flour} avec {le stock} et versez sur les boulettes. Laissez mijoter {time} en remuant parfois, jusqu'à ce que la sauce nappe et que la viande soit cuite à cœur."
   tips: "Plus la torréfaction est poussée, plus la sauce est corsée et fluide. Si des points noirs apparaissent, recommencez : ils sont amers."
   serve: "Avec {du potato} à l'eau et {du pickled-beetroot}."
 de:
@@ -48,12 +48,12 @@ de:
   toast: "{Den flour} ohne Fett bei mittlerer Hitze {time} unter Rühren nussbraun rösten. Abkühlen lassen."
   brown: "{Den pork+onion+cinnamon+allspice+nutmeg+salt} verkneten, Bällchen von {3 cm} rollen und im Bräter mit {dem butter} {time2} anbraten."
   simmer: "{Den flour} mit {dem stock} glatt rühren und angießen. {time} köcheln lassen und ab und zu rühren, bis die Sauce sämig und das Fleisch durchgegart ist."
-  tips: "Je dunkler geröstet, desto kräftiger und dünner die Sauce. Bei schwarzen Punkten neu anfangen, sie schmecken bitter."
+  tips: "Je dunkler das Mehl geröstet wird, desto kräftiger und dünner die Sauce. Bei schwarzen Punkten neu anfangen, sie schmecken bitter."
   serve: "Mit {potato} und {pickled-beetroot}."
 it:
   title: Polpette in umido del Québec
-  toast: "Tostate {il flour} a secco per {time} a fuoco medio, mescolando, fino a un bruno chiaro. Fate raffreddare."
+  toast: "Tostate {il flour} a secco per {time} a fuoco medio, mescolando, fino a ottenere un colore bruno chiaro. Fate raffreddare."
   brown: "Impastate {il pork+onion+cinnamon+allspice+nutmeg+salt}, formate polpette di {3 cm} e rosolatele {nel butter} per {time2}."
-  simmer: "Stemperate {il flour} con {il stock} e versate. Cuocete {time}, mescolando ogni tanto, finché il sugo è denso e la carne ben cotta."
+  simmer: "Stemperate {il flour} con {il stock} e versate il tutto sulle polpette. Cuocete {time}, mescolando ogni tanto, finché il sugo è denso e la carne ben cotta."
   tips: "Più è scura la tostatura, più il sugo è saporito e fluido. Se compaiono puntini neri, ricominciate: sono amari."
   serve: "Con {potato} e {pickled-beetroot}."

@@ -26,7 +26,7 @@ en:
 es:
   title: "Sopa quebequense de {pea.pl}"
   soften: "Sofríe {el pork+onion+carrot+celery} en {el butter} {time} a fuego medio."
-  simmer: "Añade {el peas+savory+bay+water}. Hierve {time} a fuego fuerte, espuma y cuece {time2} a fuego suave, removiendo a ratos, hasta que la legumbre se deshaga."
+  simmer: "Añade {el peas+savory+bay+water}. Hierve {time} a fuego fuerte, retira la espuma y cuece {time2} a fuego suave, removiendo a ratos, hasta que la legumbre se deshaga."
   finish: "[Retira {el bay}. ]Remueve con energía para espesar y sazona con {salt+pepper}."
   tips: "Al enfriarse espesa mucho: recaliéntala con agua."
 pt:
@@ -45,7 +45,7 @@ de:
   title: Erbsensuppe aus Québec
   soften: "{Den pork+onion+carrot+celery} {im butter} bei mittlerer Hitze {time} andünsten."
   simmer: "{Den peas+savory+bay+water} zugeben. {time} sprudelnd kochen, abschäumen und halb zugedeckt {time2} köcheln, bis alles zerfällt. Ab und zu umrühren."
-  finish: "[{Den bay} entfernen. ]Kräftig sämig rühren und mit {salt+pepper} abschmecken."
+  finish: "[{Den bay} entfernen. ]Die Suppe kräftig durchrühren, bis sie sämig ist, und mit {salt+pepper} abschmecken."
   tips: "Über Nacht wird sie fest, also mit etwas Wasser aufwärmen."
 it:
   title: Zuppa di piselli del Québec

@@ -21,31 +21,31 @@ en:
   tips: "If it turns grainy or will not set, melt it again with a splash of {cream} and boil once more."
 es:
   title: Sucre à la crème de Quebec
-  boil: "Disuelve al fuego {el brown+sugar+cream} en una olla honda. Hierve sin remover hasta {temp}, cuando una gota forme una bola blanda en agua fría."
+  boil: "Disuelve al fuego {el brown+sugar+cream} en una olla honda. Hierve sin remover hasta alcanzar {temp} o hasta que una gota forme una bola blanda en agua fría."
   cool: "Añade {el butter+vanilla} y deja templar {time} sin tocar."
   beat: "Bate hasta que espese y pierda el brillo. Extiende enseguida en un molde forrado de {pan 10x20}, espera {time2} y corta en cuadrados."
-  tips: "Si queda granuloso o no endurece, fúndelo con un chorrito de {cream} y vuelve a hervirlo."
+  tips: "Si queda granuloso o no se endurece, fúndelo con un chorrito de {cream} y vuelve a hervirlo."
 pt:
   title: Sucre à la crème do Quebec
-  boil: "Dissolva no fogo {o brown+sugar+cream} em uma panela funda. Ferva sem mexer até {temp}, quando uma gota formar uma bola mole em água fria."
+  boil: "Aqueça {o brown+sugar+cream} em uma panela funda, até dissolver. Ferva sem mexer até {temp}, quando uma gota formar uma bola mole em água fria."
   cool: "Junte {o butter+vanilla} e deixe amornar por {time}, sem mexer."
   beat: "Bata até engrossar e perder o brilho. Espalhe logo em uma forma forrada de {pan 10x20}, espere {time2} e corte em quadrados."
   tips: "Se açucarar ou não endurecer, derreta com um pouco de {cream} e ferva de novo."
 fr:
   title: Sucre à la crème
-  boil: "Chauffez {le brown+sugar+cream} dans une casserole haute, en remuant pour dissoudre. Faites bouillir sans remuer jusqu'à {temp} : une goutte forme une boule molle dans l'eau froide."
+  boil: "Chauffez {le brown+sugar+cream} dans une casserole haute, en remuant pour dissoudre les cristaux. Faites bouillir sans remuer jusqu'à {temp} : une goutte forme une boule molle dans l'eau froide."
   cool: "Ajoutez {le butter+vanilla} et laissez tiédir {time} sans y toucher."
   beat: "Battez jusqu'à ce que le mélange épaississe et perde son lustre. Étalez aussitôt dans un moule chemisé de {pan 10x20}, laissez figer {time2} et coupez en carrés."
   tips: "S'il est granuleux ou ne fige pas, refondez-le avec un trait {de cream} et faites-le bouillir de nouveau."
 de:
   title: Sucre à la crème aus Québec
-  boil: "{Den brown+sugar+cream} in einem hohen Topf unter Rühren auflösen. Ohne Rühren auf {temp} kochen, bis ein Tropfen in kaltem Wasser eine weiche Kugel bildet."
-  cool: "{Den butter+vanilla} zugeben und {time} ungestört abkühlen lassen."
+  boil: "{Den brown+sugar+cream} in einem hohen Topf unter Rühren auflösen. Ohne Rühren auf {temp} erhitzen, bis ein Tropfen in kaltem Wasser eine weiche Kugel bildet."
+  cool: "{Den butter+vanilla} zugeben und {time} ohne Rühren abkühlen lassen."
   beat: "Schlagen, bis die Masse dick und matt wird. Sofort in eine ausgelegte Form ({pan 10x20}) streichen und nach {time2} in Würfel schneiden."
   tips: "Wird die Masse körnig oder nicht fest, mit einem Schuss {cream} schmelzen und erneut kochen."
 it:
   title: Sucre à la crème del Québec
   boil: "Sciogliete sul fuoco {il brown+sugar+cream} in una pentola alta. Fate bollire senza mescolare fino a {temp}, quando una goccia forma una pallina morbida in acqua fredda."
   cool: "Unite {il butter+vanilla} e fate intiepidire {time} senza toccare."
-  beat: "Sbattete finché si addensa e diventa opaco. Stendete subito in uno stampo foderato da {pan 10x20}, attendete {time2} e tagliate a cubetti."
+  beat: "Sbattete finché il composto si addensa e diventa opaco. Stendetelo subito in uno stampo foderato da {pan 10x20}, attendete {time2} e tagliate a cubetti."
   tips: "Se viene granuloso o non solidifica, scioglietelo con un goccio di {cream} e fatelo bollire di nuovo."

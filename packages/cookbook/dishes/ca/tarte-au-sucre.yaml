@@ -20,7 +20,7 @@ en:
   tips: "Do not prick the base, or the filling seeps under it. Bake on a preheated tray to crisp the bottom and catch drips."
 es:
   title: Tarta de azúcar de Quebec
-  fill: "Forra un molde de {pan 23} con {el pastry}. Mezcla {el sugar+flour}, incorpora {el cream+egg+vanilla} sin dejar grumos y vierte."
+  fill: "Forra un molde de {pan 23} con {el pastry}. Mezcla {el sugar+flour}, incorpora {el cream+egg+vanilla} sin dejar grumos y vierte la mezcla en el molde."
   bake: "Hornea {time} en la parte baja, hasta que el borde burbujee y el centro tiemble apenas. Deja cuajar {time2}."
   tips: "No pinches la base, o el relleno se colará debajo. Hornea sobre una bandeja precalentada para que el fondo quede crujiente."
 pt:
@@ -30,7 +30,7 @@ pt:
   tips: "Não fure a base, ou o recheio escorre por baixo. Asse sobre uma assadeira já quente para o fundo ficar crocante."
 fr:
   title: Tarte au sucre québécoise
-  fill: "Foncez un moule de {pan 23} avec {le pastry}. Mélangez {le sugar+flour}, incorporez {le cream+egg+vanilla} au fouet et versez."
+  fill: "Foncez un moule de {pan 23} avec {le pastry}. Mélangez {le sugar+flour}, incorporez {le cream+egg+vanilla} au fouet et versez sur la pâte."
   bake: "Cuisez {time} dans le bas du four, jusqu'à ce que le bord bouillonne et que le centre tremble à peine. Laissez figer {time2}."
   tips: "Ne piquez pas le fond, la garniture passerait dessous. Cuisez sur une plaque préchauffée pour qu'il soit croustillant."
 de:
@@ -40,6 +40,6 @@ de:
   tips: "Den Boden nicht einstechen, sonst läuft die Füllung darunter. Auf einem vorgeheizten Blech wird er knusprig."
 it:
   title: Crostata allo zucchero del Québec
-  fill: "Foderate uno stampo da {pan 23} con {il pastry}. Mescolate {il sugar+flour}, incorporate {il cream+egg+vanilla} con la frusta e versate."
+  fill: "Foderate uno stampo da {pan 23} con {il pastry}. Mescolate {il sugar+flour}, incorporate {il cream+egg+vanilla} con la frusta e versate nello stampo."
   bake: "Cuocete {time} nella parte bassa del forno, finché il bordo sobbolle e il centro trema appena. Fate rassodare {time2}."
   tips: "Non bucherellate la base, o il ripieno cola sotto. Cuocete su una teglia già calda per un fondo croccante."

@@ -57,14 +57,14 @@ de:
   aka: [kanadische Fleischpastete]
   brown: "{Den onion+meat} {im oil} bei kräftiger Hitze {time} krümelig braten."
   simmer: "{Den potato+stock+cinnamon+clove+salt+pepper} zugeben. {time} köcheln, bis alles durchgegart und fast trocken ist, und {time2} abkühlen lassen."
-  fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen, füllen und mit dem Rest bedecken. Den Rand andrücken und ein Loch einschneiden[, dann mit {dem egg} bestreichen]."
+  fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen, füllen und mit dem übrigen Teig bedecken. Den Rand andrücken und ein Loch einschneiden[, dann mit {dem egg} bestreichen]."
   bake: "Unten im Ofen {time} goldbraun backen."
   tips: "Ungebacken lässt sie sich gut einfrieren."
   serve: "Dazu {ketchup} und {pickled-beetroot}."
 it:
   title: Tourtière del Québec
-  brown: "Rosolate {il onion+meat} {nel oil} per {time} a fuoco medio-alto, sgranando."
-  simmer: "Unite {il potato+stock+cinnamon+clove+salt+pepper}. Fate sobbollire {time}, finché è ben cotto e quasi asciutto, e lasciate raffreddare {time2}."
+  brown: "Rosolate {il onion+meat} {nel oil} per {time} a fuoco medio-alto, sgranando il composto."
+  simmer: "Unite {il potato+stock+cinnamon+clove+salt+pepper}. Fate sobbollire {time}, finché il ripieno è ben cotto e quasi asciutto, e lasciate raffreddare {time2}."
   fill: "Foderate uno stampo da {pan 23} con metà {del pastry}, farcite e coprite con il resto. Sigillate e praticate un foro[, poi spennellate con {il egg}]."
   bake: "Fate dorare nella parte bassa del forno per {time}."
   tips: "Si congela bene da cruda."

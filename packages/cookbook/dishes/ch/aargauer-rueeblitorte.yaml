@@ -41,10 +41,10 @@ pt:
 fr:
   title: "Gâteau aux carottes d'Argovie"
   aka: [tourte aux carottes, gâteau suisse aux carottes]
-  cream: "Séparez {le egg}. Blanchissez les jaunes avec {le sugar}, puis ajoutez {le carrot}, {le almond}, {le flour}, {le powder} et le zeste {du lemon}."
+  cream: "Séparez les blancs et les jaunes {du egg}. Blanchissez les jaunes avec {le sugar}, puis ajoutez {le carrot}, {le almond}, {le flour}, {le powder} et le zeste {du lemon}."
   fold: "Montez les blancs en neige avec {le salt} et incorporez-les délicatement. Versez dans un moule à charnière chemisé de {pan 24}."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2} sur une grille."
-  ice: "Délayez {le icing} avec juste assez de jus pour un glaçage épais et nappez-en le gâteau."
+  ice: "Délayez {le icing} avec juste assez de jus pour obtenir un glaçage épais et nappez-en le gâteau."
   tips: "Il est encore plus moelleux après un jour ou deux."
 de:
   title: "Aargauer Rüeblitorte"
@@ -60,5 +60,5 @@ it:
   cream: "Separate {il egg}. Montate i tuorli con {il sugar} finché sono chiari, poi unite {il carrot}, {il almond}, {il flour}, {il powder} e la scorza {del lemon}."
   fold: "Montate a neve gli albumi con {il salt} e incorporateli delicatamente. Versate in uno stampo a cerniera foderato da {pan 24}."
   bake: "Infornate per {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2} su una gratella."
-  ice: "Mescolate {il icing} con il succo che basta per una glassa densa e stendetela sulla torta."
+  ice: "Mescolate {il icing} con il succo necessario a ottenere una glassa densa e stendetela sulla torta."
   tips: "Dopo un giorno o due è ancora più morbida."

@@ -33,14 +33,14 @@ pt:
   aka: [macarrão dos Alpes, macarrão suíço]
   onions: "Frite {o onion} {no butter} por {time} em fogo médio, mexendo de vez em quando, até dourar bem."
   boil: "Enquanto isso, ferva {o potato} por alguns minutos em água com sal, junte {o pasta} e cozinhe até tudo ficar no ponto. Escorra."
-  melt: "Aqueça {o cream} na mesma panela com {o pepper+nutmeg}. Envolva o que escorreu e {o cheese} e tampe até derreter. Cubra com {o onion}[ e sirva com {o apple}]."
+  melt: "Aqueça {o cream} na mesma panela com {o pepper+nutmeg}. Junte os ingredientes escorridos, envolva {o cheese} e tampe até derreter. Cubra com {o onion}[ e sirva com {o apple}]."
   tips: "Guarde um pouco da água do cozimento para soltar o molho."
 fr:
   title: "Macaronis de l'alpage"
   aka: [macaronis du chalet, macaronis de l'armailli]
   onions: "Faites bien brunir {le onion} dans {le butter}, {time} à feu moyen, en remuant de temps en temps."
   boil: "Pendant ce temps, faites bouillir {le potato} quelques minutes à l'eau salée, ajoutez {le pasta} et cuisez jusqu'à ce que tout soit juste tendre. Égouttez."
-  melt: "Faites frémir {le cream} dans la même casserole avec {le pepper+nutmeg}. Remettez le tout avec {le cheese} et couvrez pour faire fondre. Garnissez avec {le onion}[ et servez avec {le apple}]."
+  melt: "Faites frémir {le cream} dans la même casserole avec {le pepper+nutmeg}. Remettez le tout avec {le cheese} et couvrez et laissez fondre. Garnissez avec {le onion}[ et servez avec {le apple}]."
   tips: "Gardez un peu d'eau de cuisson pour détendre la sauce."
 de:
   title: "Älplermagronen"
@@ -52,7 +52,7 @@ de:
 it:
   title: "Maccheroni dell'alpigiano"
   aka: [maccheroni dell'alpe]
-  onions: "Rosolate {il onion} {nel butter} per {time} a fuoco medio, mescolando ogni tanto, fino a un bel colore bruno."
+  onions: "Rosolate {il onion} {nel butter} per {time} a fuoco medio, mescolando ogni tanto, fino a ottenere un bel colore bruno."
   boil: "Intanto lessate {il potato} per qualche minuto in acqua salata, unite {il pasta} e portate tutto a cottura. Scolate."
-  melt: "Scaldate {il cream} nella stessa pentola con {il pepper+nutmeg}. Rimettete tutto con {il cheese} e coprite finché fonde. Guarnite con {il onion}[ e servite con {il apple}]."
+  melt: "Scaldate {il cream} nella stessa pentola con {il pepper+nutmeg}. Rimettete tutto con {il cheese} e coprite finché il formaggio fonde. Guarnite con {il onion}[ e servite con {il apple}]."
   tips: "Tenete un po' di acqua di cottura per allungare la salsa."

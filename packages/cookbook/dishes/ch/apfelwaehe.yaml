@@ -39,7 +39,7 @@ fr:
   aka: [gâteau aux pommes suisse]
   line: "Foncez un moule de {pan 28} avec {le pastry} et piquez le fond.[ Parsemez {de nuts}.] Rangez {le apple} en rosace serrée."
   custard: "Fouettez {le egg+cream+sugar+cinnamon} et versez sur les fruits."
-  bake: "Enfournez {time} tout en bas, jusqu'à ce que la liaison soit prise et dorée. Glissez sur une grille et laissez tiédir {time2}."
+  bake: "Enfournez {time} tout en bas, jusqu'à ce que la liaison soit prise et dorée. Faites glisser la tarte sur une grille et laissez-la tiédir {time2}."
   tips: "En été, faites-la avec {du apricot.pl} ou {du plum.pl}, face coupée dessus."
 de:
   title: "Apfelwähe"

@@ -27,12 +27,12 @@ es:
   dough: "Frota {el butter} con {el flour+sugar}, une con {el egg} y refrigera {time2}."
   filling: "Para el caramelo, funde {el caramel} hasta que tome un color ámbar. Añade con cuidado {el cream}, hierve hasta que quede liso, incorpora {el walnut+honey} y deja enfriar."
   fill: "Forra un molde desmontable de {pan 24} con dos tercios de la masa, con {4 cm} de borde. Rellena, dobla el borde, humedécelo y tapa con el resto. Sella y pincha."
-  bake: "Hornea {time}, hasta dorar, y deja enfriar del todo en el molde."
+  bake: "Hornea {time}, hasta que se dore, y deja enfriar del todo en el molde."
   tips: "Está mejor al cabo de un par de días, bien envuelta."
 pt:
   title: "Torta de nozes da Engadina"
   dough: "Esfarele {o butter} com {o flour+sugar}, ligue com {o egg} e leve à geladeira por {time2}."
-  filling: "Derreta {o caramel} até ficar âmbar. Junte com cuidado {o cream}, ferva até alisar, misture {o walnut+honey} e deixe esfriar."
+  filling: "Derreta {o caramel} até ficar âmbar. Junte com cuidado {o cream}, ferva até ficar liso, misture {o walnut+honey} e deixe esfriar."
   fill: "Forre uma forma de aro removível de {pan 24} com dois terços da massa, com {4 cm} de borda. Recheie, dobre a borda, umedeça e cubra com o resto. Feche e fure."
   bake: "Asse por {time}, até dourar, e deixe esfriar na forma."
   tips: "Fica melhor após uns dois dias, bem embrulhada."
@@ -40,7 +40,7 @@ fr:
   title: "Tourte aux noix des Grisons"
   aka: [tourte de l'Engadine]
   dough: "Sablez {le butter} avec {le flour+sugar}, liez avec {le egg} et réfrigérez {time2}."
-  filling: "Faites fondre {le caramel} jusqu'à une couleur ambrée. Versez prudemment {le cream}, laissez bouillir pour lisser, ajoutez {le walnut+honey} et laissez refroidir."
+  filling: "Faites fondre {le caramel} jusqu'à obtenir une couleur ambrée. Versez prudemment {le cream}, laissez bouillir pour lisser, ajoutez {le walnut+honey} et laissez refroidir."
   fill: "Foncez un moule à charnière de {pan 24} avec les deux tiers de la pâte, sur {4 cm} de haut. Garnissez, rabattez le bord, humectez-le et couvrez du reste. Soudez et piquez."
   bake: "Faites dorer {time} au four et laissez refroidir dans le moule."
   tips: "Elle est meilleure après deux jours, bien emballée."
@@ -49,14 +49,14 @@ de:
   aka: [Nusstorte]
   dough: "{Den butter} mit {flour+sugar} verreiben, mit {dem egg} zusammenfügen und {time2} kühlen."
   filling: "{Den caramel} bernsteinfarben schmelzen. Vorsichtig {den cream} zugießen, glatt köcheln, {den walnut+honey} einrühren und abkühlen lassen."
-  fill: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auslegen, den Rand {4 cm} hochziehen. Füllen, den Rand einklappen, befeuchten und den Rest als Deckel auflegen. Andrücken und einstechen."
+  fill: "Eine Springform ({pan 24}) mit zwei Dritteln des Teigs auslegen, den Rand {4 cm} hochziehen. Füllen, den Rand einklappen, befeuchten und den übrigen Teig als Deckel auflegen. Andrücken und einstechen."
   bake: "{time} goldgelb backen und in der Form ganz auskühlen lassen."
   tips: "Gut verpackt schmeckt sie nach zwei Tagen am besten."
 it:
   title: "Torta di noci engadinese"
   aka: [torta di noci grigionese]
   dough: "Sabbiate {il butter} con {il flour+sugar}, legate con {il egg} e tenete in frigo {time2}."
-  filling: "Sciogliete {il caramel} fino al colore ambrato. Versate con cautela {il cream}, fate bollire finché è liscio, unite {il walnut+honey} e fate raffreddare."
-  fill: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto, con un bordo di {4 cm}. Farcite, ripiegate il bordo, inumiditelo e coprite con il resto. Sigillate e bucherellate."
+  filling: "Sciogliete {il caramel} fino a ottenere un colore ambrato. Versate con cautela {il cream}, fate bollire finché il composto è liscio, unite {il walnut+honey} e fate raffreddare."
+  fill: "Foderate uno stampo a cerniera da {pan 24} con due terzi dell'impasto, formando un bordo di {4 cm}. Farcite, ripiegate il bordo, inumiditelo e coprite con il resto. Sigillate e bucherellate."
   bake: "Infornate per {time}, fino a doratura, e fate raffreddare nello stampo."
   tips: "È più buona dopo un paio di giorni, ben avvolta."

@@ -27,7 +27,7 @@ es:
   knead: "Mezcla {el flour+yeast+sugar+salt} con {el milk}. Incorpora {el butter} y amasa {time}, hasta que la masa esté suave y lisa."
   plait: "Forma dos tiras largas, más finas en las puntas, y ponlas en cruz. Cruza los extremos de la de abajo, luego los de la otra, y repite hasta el final. Esconde las puntas."
   prove: "Pasa a una bandeja forrada, tapa y deja reposar {time}.[ Pinta dos veces con {el egg}.]"
-  bake: "Hornea {time} en la parte baja, hasta que se dore y suene hueca al golpear la base. Enfría sobre una rejilla."
+  bake: "Hornea {time} en la parte baja, hasta que se dore y suene hueca al golpear la base. Déjala enfriar sobre una rejilla."
   tips: "Para el desayuno del domingo, deja levar la masa toda la noche en la nevera."
 pt:
   title: "Trança suíça Zopf"
@@ -42,7 +42,7 @@ fr:
   aka: [tresse du dimanche, tresse suisse]
   knead: "Mélangez {le flour+yeast+sugar+salt} avec {le milk}. Incorporez {le butter} et pétrissez {time}, jusqu'à ce que la pâte soit souple et lisse."
   plait: "Roulez deux longs boudins effilés et posez-les en croix. Croisez les bouts de celui du dessous, puis ceux de l'autre, et continuez jusqu'à la pointe. Repliez-la dessous."
-  prove: "Posez sur une plaque chemisée, couvrez et laissez lever {time}.[ Dorez deux fois avec {le egg}.]"
+  prove: "Posez la tresse sur une plaque chemisée, couvrez-la et laissez-la lever {time}.[ Dorez deux fois avec {le egg}.]"
   bake: "Enfournez {time} en bas du four, jusqu'à ce qu'elle soit dorée et sonne creux. Laissez refroidir sur une grille."
   tips: "Pour le dimanche matin, faites lever la pâte une nuit au réfrigérateur."
 de:
@@ -51,7 +51,7 @@ de:
   knead: "{Den flour+yeast+sugar+salt} mit {dem milk} mischen. {Den butter} einarbeiten und {time} zu einem weichen, glatten Teig kneten."
   plait: "Zwei lange, an den Enden dünnere Stränge rollen und über Kreuz legen. Abwechselnd die Enden des unteren und des oberen Strangs übereinanderschlagen. Die Spitze unterschieben."
   prove: "Auf ein Blech mit Backpapier legen und zugedeckt {time} gehen lassen.[ Zweimal mit {dem egg} bestreichen.]"
-  bake: "Unten im Ofen {time} backen, bis er goldbraun ist und beim Klopfen hohl klingt. Auf einem Gitter auskühlen lassen."
+  bake: "Unten im Ofen {time} backen, bis der Zopf goldbraun ist und beim Klopfen hohl klingt. Auf einem Gitter auskühlen lassen."
   tips: "Für den Sonntagmorgen den Teig über Nacht im Kühlschrank gehen lassen."
 it:
   title: "Treccia svizzera"
@@ -59,5 +59,5 @@ it:
   knead: "Mescolate {il flour+yeast+sugar+salt} con {il milk}. Incorporate {il butter} e lavorate {time}, finché l'impasto è morbido e liscio."
   plait: "Formate due lunghi filoni, più sottili alle estremità, e disponeteli a croce. Incrociate i capi di quello sotto, poi quelli dell'altro, fino in fondo. Ripiegate sotto la punta."
   prove: "Trasferite su una teglia foderata, coprite e fate riposare {time}.[ Spennellate due volte con {il egg}.]"
-  bake: "Cuocete {time} nella parte bassa del forno, finché è dorata e suona vuota battendo sul fondo. Fate raffreddare su una gratella."
+  bake: "Cuocete {time} nella parte bassa del forno, finché la treccia è dorata e, battuta sul fondo, suona vuota. Fate raffreddare su una gratella."
   tips: "Per la domenica mattina, fate lievitare l'impasto tutta la notte in frigorifero."

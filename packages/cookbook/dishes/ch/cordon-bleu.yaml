@@ -23,7 +23,7 @@ en:
 es:
   title: Cordon bleu
   fill: "Sazona {el meat} con {el salt}. Envuelve {el cheese} en {el ham}, pon un paquetito en cada pieza, dobla y cierra con palillos."
-  coat: "Pasa por {el flour+egg+crumbs}, en ese orden, sellando los bordes."
+  coat: "Pasa las piezas por {el flour+egg+crumbs}, en ese orden, sellando los bordes."
   fry: "Fríe en {1 cm} de {oil} a fuego medio, {time} por lado, hasta que la carne esté dorada y bien hecha. Escurre y quita los palillos."
 pt:
   title: Cordon bleu
@@ -33,8 +33,8 @@ pt:
 fr:
   title: Cordon bleu
   fill: "Assaisonnez {le meat} avec {le salt}. Enveloppez {le cheese} dans {le ham}, posez un paquet sur chaque pièce, repliez et fermez avec des piques."
-  coat: "Passez dans {le flour+egg+crumbs}, dans cet ordre, en soignant les bords."
-  fry: "Faites dorer dans {1 cm} {de oil} à feu moyen, {time} par face, jusqu'à cuisson à cœur. Égouttez et retirez les piques."
+  coat: "Passez les cordons bleus dans {le flour+egg+crumbs}, dans cet ordre, en soignant les bords."
+  fry: "Faites-les dorer dans {1 cm} {de oil} à feu moyen, {time} par face, jusqu'à cuisson à cœur. Égouttez et retirez les piques."
 de:
   title: Cordon bleu
   fill: "{Den meat} mit {dem salt} würzen. {Den cheese} in {den ham} wickeln, auf das Fleisch legen, zuklappen und mit Holzspießchen feststecken."
@@ -43,5 +43,5 @@ de:
 it:
   title: Cordon bleu
   fill: "Condite {il meat} con {il salt}. Avvolgete {il cheese} {nel ham}, mettete un pacchetto su ogni fetta, ripiegate e chiudete con stecchini."
-  coat: "Passate {nel flour}, {nel egg} e {nel crumbs}, sigillando i bordi."
+  coat: "Passate i cordon bleu {nel flour}, {nel egg} e {nel crumbs}, sigillando i bordi."
   fry: "Friggete in {1 cm} di {oil} a fuoco medio, {time} per lato, finché la carne è dorata e ben cotta. Scolate e togliete gli stecchini."

@@ -25,7 +25,7 @@ en:
 es:
   title: "Fondue suiza de queso"
   aka: [fondue de queso]
-  warm: "Frota la olla de fondue con {el garlic}. Disuelve {el starch} en {el wine}, vierte y lleva a un hervor suave."
+  warm: "Frota la olla de fondue con {el garlic}. Disuelve {el starch} en {el wine}, vierte la mezcla en la olla y lleva a un hervor suave."
   melt: "Añade {el gruyere} y funde a fuego medio sin dejar de remover. Baja el fuego, agrega {el soft}, que se funde antes, y remueve hasta que quede liso, sin que hierva."
   finish: "Sazona con {pepper}[ y {el kirsch}]. Mantén caliente sobre el hornillo y moja {el bread}, removiendo hasta el fondo."
   tips: "Para la auténtica moitié-moitié, el segundo queso es el Vacherin Fribourgeois."
@@ -39,9 +39,9 @@ pt:
 fr:
   title: "Fondue au fromage"
   aka: [fondue suisse, fondue fribourgeoise, fondue savoyarde]
-  warm: "Frottez le caquelon avec {le garlic}. Délayez {le starch} dans {le wine}, versez et portez à frémissement."
+  warm: "Frottez le caquelon avec {le garlic}. Délayez {le starch} dans {le wine}, versez dans le caquelon et portez à frémissement."
   melt: "Ajoutez {le gruyere} et faites fondre à feu moyen sans cesser de remuer. Baissez le feu, ajoutez {le soft}, qui fond plus vite, et remuez jusqu'à ce que la fondue soit lisse, sans faire bouillir."
-  finish: "Relevez {de pepper}[ et ajoutez {le kirsch}]. Posez sur le réchaud et trempez-y {le bread} en remuant jusqu'au fond."
+  finish: "Relevez {de pepper}[ et ajoutez {le kirsch}]. Posez le caquelon sur le réchaud et trempez-y {le bread} en remuant jusqu'au fond."
   tips: "Pour une vraie moitié-moitié, prenez du vacherin fribourgeois comme second fromage."
 de:
   title: "Käsefondue"
@@ -53,7 +53,7 @@ de:
 it:
   title: "Fondue svizzera al formaggio"
   aka: [fonduta svizzera, fondue di formaggio]
-  warm: "Strofinate il caquelon con {il garlic}. Stemperate {il starch} {nel wine}, versate e portate a leggero bollore."
+  warm: "Strofinate il caquelon con {il garlic}. Stemperate {il starch} {nel wine}, versate nel caquelon e portate a leggero bollore."
   melt: "Unite {il gruyere} e fate fondere a fuoco medio, mescolando sempre. Abbassate la fiamma, aggiungete {il soft}, che fonde prima, e mescolate finché la crema è liscia, senza far bollire."
   finish: "Insaporite con {pepper}[ e {il kirsch}]. Tenete in caldo sul fornelletto e intingete {il bread}, mescolando fino al fondo."
   tips: "Per la vera moitié-moitié, il secondo formaggio è il Vacherin friburghese."

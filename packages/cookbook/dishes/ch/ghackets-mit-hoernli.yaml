@@ -27,7 +27,7 @@ es:
   brown: "Dora {el beef} en {el oil} a fuego fuerte, hasta que todo esté bien cocido. Añade {el onion+paste+paprika} y sofríe un momento."
   simmer: "Vierte {el wine+stock} y cocina {time} a fuego suave, hasta que la salsa ligue."
   plate: "Sirve sobre {el pasta}[ y espolvorea con {el cheese}].[ Acompaña con {el apple}.]"
-  tips: "Deja dorar antes de remover: la salsa saldrá más oscura."
+  tips: "Deja que la carne se dore antes de removerla: la salsa saldrá más oscura."
 pt:
   title: "Hörnli suíço com carne"
   brown: "Doure {o beef} {no oil} em fogo alto, até tudo ficar bem cozido. Junte {o onion+paste+paprika} e refogue um pouco."
@@ -49,6 +49,6 @@ de:
 it:
   title: "Hörnli svizzeri al ragù"
   brown: "Rosolate {il beef} {nel oil} a fuoco vivo, finché tutto è ben cotto. Unite {il onion+paste+paprika} e soffriggete brevemente."
-  simmer: "Bagnate con {il wine+stock} e fate sobbollire {time}, finché il sugo si lega."
+  simmer: "Bagnate con {il wine+stock} e fate sobbollire {time}, finché il sugo si addensa."
   plate: "Servite {sul pasta}[ e cospargete di {cheese}].[ Accompagnate con {il apple}.]"
   tips: "Fate rosolare prima di mescolare: il sugo viene più scuro."

@@ -25,14 +25,14 @@ es:
   title: "Grittibänz (muñecos de San Nicolás)"
   knead: "Amasa {el flour+milk+yeast+butter+sugar+salt} {time}, hasta tener una masa lisa y elástica."
   shape: "Forma un cilindro por persona y estrecha el cuello. Corta brazos y piernas con tijeras y sepáralos en una bandeja con papel.[ Hunde {el raisin} como ojos y botones.] Deja reposar {time2}."
-  bake: "Pinta con {el egg}[, espolvorea con {el pearl}] y hornea {time}, hasta dorar."
+  bake: "Pinta con {el egg}[, espolvorea con {el pearl}] y hornea {time}, hasta que se doren."
   tips: "Hazlos delgados: engordan en el horno."
 pt:
   title: "Grittibänz (bonecos de São Nicolau)"
   knead: "Sove {o flour+milk+yeast+butter+sugar+salt} por {time}, até a massa ficar lisa e elástica."
-  shape: "Faça um rolo por pessoa e afine o pescoço. Corte braços e pernas com tesoura e abra-os em uma assadeira forrada.[ Afunde {o raisin} como olhos e botões.] Deixe por {time2}."
+  shape: "Faça um rolo por pessoa e afine o pescoço. Corte braços e pernas com tesoura e afaste-os sobre uma assadeira forrada.[ Afunde {o raisin} como olhos e botões.] Deixe por {time2}."
   bake: "Pincele com {o egg}[, salpique {o pearl}] e asse por {time}, até dourar."
-  tips: "Modele-os magros: engordam no forno."
+  tips: "Faça os bonecos finos: crescem no forno."
 fr:
   title: "Bonshommes de Saint-Nicolas"
   aka: [mannele, manala]
@@ -50,6 +50,6 @@ de:
 it:
   title: "Grittibänz (omini di San Nicolao)"
   knead: "Impastate {il flour+milk+yeast+butter+sugar+salt} per {time}, finché l'impasto è liscio ed elastico."
-  shape: "Formate un filone a testa e stringete il collo. Tagliate braccia e gambe con le forbici e allargatele su una teglia foderata.[ Affondate {il raisin} come occhi e bottoni.] Lasciate {time2}."
+  shape: "Formate un filone a testa e stringete il collo. Tagliate braccia e gambe con le forbici e allargatele su una teglia foderata.[ Affondate {il raisin} come occhi e bottoni.] Lasciate lievitare per {time2}."
   bake: "Spennellate con {il egg}[, cospargete di {pearl}] e infornate per {time}, fino a doratura."
   tips: "Fateli snelli: in forno ingrassano."

@@ -28,7 +28,7 @@ es:
 pt:
   title: "Torta suíça de queijo"
   line: "Forre uma forma de {pan 28} com {o pastry}, fure o fundo e espalhe {o cheese}."
-  mix: "Bata {o flour+milk+cream+egg+nutmeg} até alisar e despeje por cima."
+  mix: "Bata {o flour+milk+cream+egg+nutmeg} até ficar liso e despeje por cima."
   bake: "Asse na parte baixa do forno por {time}, até crescer e dourar bem."
   tips: "Combine um queijo curado com outro suave."
 fr:
@@ -50,5 +50,5 @@ it:
   title: "Torta svizzera al formaggio"
   line: "Foderate una tortiera da {pan 28} con {il pastry}, bucherellate il fondo e distribuite {il cheese}."
   mix: "Sbattete {il flour+milk+cream+egg+nutmeg} e versate sopra."
-  bake: "Cuocete nella parte bassa del forno per {time}, finché è gonfia e ben dorata."
+  bake: "Cuocete nella parte bassa del forno per {time}, finché la torta è gonfia e ben dorata."
   tips: "Mescolate un formaggio stagionato e uno dolce."

@@ -23,32 +23,32 @@ en-US: { title: "Mailänderli (Swiss Christmas cookies)" }
 es:
   title: "Mailänderli (galletas suizas de Navidad)"
   mix: "Bate {el butter+sugar+salt} y añade {el egg}, hasta que la mezcla blanquee. Une sin amasar con {el flour} y la ralladura {del lemon}."
-  cut: "Estira a {7 mm}, corta figuras y pásalas a bandejas con papel. Enfría un momento y pinta con {el yolk}."
-  bake: "Hornea {time}, hasta un dorado claro, y enfría en una rejilla."
+  cut: "Estira a {7 mm}, corta figuras y pásalas a bandejas con papel. Enfríalas un momento y píntalas con {el yolk}."
+  bake: "Hornea {time}, hasta que estén ligeramente doradas, y déjalas enfriar en una rejilla."
   tips: "Estira la masa por partes y guarda el resto en frío."
 pt:
   title: "Mailänderli de Natal"
-  mix: "Bata {o butter+sugar+salt} e junte {o egg}, até clarear. Una sem sovar com {o flour} e as raspas {do lemon}."
-  cut: "Abra com {7 mm}, corte formatos e ponha em assadeiras forradas. Gele um pouco e pincele com {o yolk}."
+  mix: "Bata {o butter+sugar+salt} e junte {o egg}, batendo até clarear. Incorpore, sem sovar, {o flour} e as raspas {do lemon}."
+  cut: "Estenda com {7 mm} de espessura, recorte figuras e ponha em assadeiras forradas. Leve um pouco à geladeira e pincele com {o yolk}."
   bake: "Asse por {time}, até dourar de leve, e deixe esfriar em uma grade."
-  tips: "Abra a massa aos poucos e mantenha o resto no frio."
+  tips: "Estenda a massa aos poucos e mantenha o resto no frio."
 fr:
   title: "Milanais de Noël"
   aka: [milanais]
   mix: "Battez {le butter+sugar+salt}, puis ajoutez {le egg} et faites blanchir. Incorporez {le flour} et le zeste {du lemon} sans pétrir."
-  cut: "Abaissez à {7 mm}, découpez à l'emporte-pièce et posez sur des plaques chemisées. Passez un moment au frais, puis dorez avec {le yolk}."
-  bake: "Enfournez {time}, jusqu'à un blond doré, et laissez refroidir sur une grille."
+  cut: "Abaissez la pâte à {7 mm}, découpez des biscuits à l'emporte-pièce et posez-les sur des plaques chemisées. Placez-les un moment au frais, puis dorez-les avec {le yolk}."
+  bake: "Enfournez {time}, jusqu'à ce qu'ils soient blond doré, et laissez refroidir sur une grille."
   tips: "Abaissez la pâte par portions et gardez le reste au frais."
 de:
   title: "Mailänderli"
-  mix: "{Den butter+sugar+salt} verrühren, {den egg} zugeben und hell rühren. {Den flour} und den Abrieb {vom lemon} zufügen und ohne Kneten zusammenfügen."
-  cut: "{7 mm} dick ausrollen, ausstechen und auf Bleche mit Backpapier legen. Kurz kühlen und mit {dem yolk} bestreichen."
+  mix: "{Den butter+sugar+salt} verrühren, {den egg} zugeben und hell rühren. {Den flour} und den Abrieb {vom lemon} zugeben und alles ohne Kneten zu einem Teig zusammenfügen."
+  cut: "Den Teig {7 mm} dick ausrollen, Plätzchen ausstechen und auf Bleche mit Backpapier legen. Kurz kühlen und mit {dem yolk} bestreichen."
   bake: "{time} goldgelb backen und auf einem Gitter auskühlen lassen."
   tips: "Portionsweise ausrollen und den übrigen Teig kühl halten."
 it:
   title: "Milanesini di Natale"
   aka: [milanesini]
   mix: "Lavorate {il butter+sugar+salt}, poi unite {il egg} e montate finché il composto è chiaro. Incorporate {il flour} e la scorza {del lemon} senza impastare."
-  cut: "Stendete a {7 mm}, ritagliate le forme e disponetele su teglie foderate. Passate un poco in frigo e spennellate con {il yolk}."
-  bake: "Infornate per {time}, finché sono appena dorati, e fate raffreddare su una griglia."
+  cut: "Stendete a {7 mm}, ritagliate le forme e disponetele su teglie foderate. Mettetele un poco in frigo e spennellatele con {il yolk}."
+  bake: "Infornate per {time}, finché i biscotti sono appena dorati, e fateli raffreddare su una griglia."
   tips: "Stendete poco impasto alla volta e tenete il resto al freddo."

@@ -22,8 +22,8 @@ es:
   aka: [rosti de patata, papas rosti]
   boil: "Hierve {el potato} {time}, de modo que el centro siga firme. Escurre y refrigera al menos {time2}, o toda la noche."
   grate: "Pela, ralla grueso y mezcla suavemente con {el salt}."
-  fry: "Calienta la mitad {del butter} en una sartén antiadherente de {pan 28}. Saltea lo rallado {time}, dale forma de disco y deja {time2} a fuego medio, hasta que la base se dore."
-  flip: "Dale la vuelta con un plato, derrite el resto {del butter} y deslízalo de nuevo en la sartén. Dora {time}, hasta que cruja."
+  fry: "Calienta la mitad {del butter} en una sartén antiadherente de {pan 28}. Saltea lo rallado {time}, dale forma de disco y déjalo {time2} a fuego medio, hasta que la base se dore."
+  flip: "Dale la vuelta con un plato, derrite el resto {del butter} y desliza el rösti de nuevo en la sartén. Dóralo {time}, hasta que esté crujiente."
   tips: "Una vez formado, no lo remuevas: así se hace la costra."
 pt:
   title: "Batata rösti"
@@ -39,8 +39,8 @@ fr:
   boil: "Faites bouillir {le potato} {time}, en gardant le cœur ferme. Égouttez et placez au frais au moins {time2}, ou toute la nuit."
   grate: "Pelez, râpez à la grosse grille et mélangez délicatement avec {le salt}."
   fry: "Chauffez la moitié {du butter} dans une poêle antiadhésive de {pan 28}. Faites sauter le tout {time}, tassez en galette et laissez dorer {time2} à feu moyen."
-  flip: "Retournez sur une assiette, faites fondre le reste {du butter} et glissez la galette dans la poêle. Laissez croustiller {time}."
-  tips: "Une fois la galette formée, n'y touchez plus : c'est ainsi que vient la croûte."
+  flip: "Retournez la galette sur une assiette, faites fondre le reste {du butter} et faites-la glisser dans la poêle. Laissez croustiller {time}."
+  tips: "Une fois la galette formée, n'y touchez plus : c'est ainsi que se forme la croûte."
 de:
   title: "Rösti"
   aka: [Kartoffelrösti, Berner Rösti, Schweizer Rösti]
@@ -53,7 +53,7 @@ it:
   title: "Rösti"
   aka: [rösti di patate]
   boil: "Lessate {il potato} per {time}, lasciando sodo il cuore. Scolate e tenete in frigorifero almeno {time2}, o tutta la notte."
-  grate: "Pelate, grattugiate a fori larghi e mescolate delicatamente con {il salt}."
+  grate: "{potato=Pelatelo}, {potato=grattugiatelo} a fori larghi e {potato=mescolatelo} delicatamente con {il salt}."
   fry: "Scaldate metà {del butter} in una padella antiaderente da {pan 28}. Rosolate il tutto {time}, compattate a tortino e fate dorare {time2} a fuoco medio."
   flip: "Capovolgete su un piatto, sciogliete il resto {del butter} e fate scivolare il rösti in padella. Cuocete {time}, finché è croccante."
   tips: "Una volta formato, non mescolatelo più: così nasce la crosta."

@@ -20,7 +20,7 @@ en:
 es:
   title: Arroz graneado
   toast: "Sofríe {el rice+garlic+carrot} en {el oil} {time} a fuego medio, removiendo, hasta que el grano se vea blanco."
-  steam: "Añade {el water+salt}, tapa y cocina {time} a fuego mínimo. Deja reposar {time2} y suelta con un tenedor."
+  steam: "Añade {el water+salt}, tapa y cocina {time} a fuego mínimo. Deja reposar {time2} y suelta los granos con un tenedor."
   tips: "Una vez tapado, no lo toques."
 pt:
   title: Arroz graneado chileno
@@ -41,4 +41,4 @@ it:
   title: Arroz graneado (riso all'aglio cileno)
   toast: "Tostate {il rice+garlic+carrot} {nel oil} per {time} a fuoco medio, finché i chicchi sono opachi."
   steam: "Unite {il water+salt}, coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate con la forchetta."
-  tips: "Messo il coperchio, non mescolate più."
+  tips: "Una volta messo il coperchio, non mescolate più."

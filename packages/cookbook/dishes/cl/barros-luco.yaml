@@ -21,9 +21,9 @@ en:
 es:
   title: "Barros Luco"
   toast: "Abre {el roll}[, unta con {el butter}] y tuesta por dentro en una sartén."
-  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, con una vuelta, y sazona con {salt}."
-  melt: "Haz un montón por sándwich, cubre con {el cheese} y tapa {time}, hasta fundir. Pasa al pan."
-  tips: "Una cucharada de agua bajo la tapa ayuda a fundir."
+  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, dando la vuelta una vez, y sazona con {salt}."
+  melt: "Haz un montón por sándwich, cubre con {el cheese} y tapa {time}, hasta que se funda. Pasa cada montón al pan."
+  tips: "Una cucharada de agua bajo la tapa ayuda a fundir el queso."
 pt:
   title: "Barros Luco"
   toast: "Abra {o roll}[, passe {o butter}] e toste por dentro em uma frigideira."
@@ -33,18 +33,18 @@ pt:
 fr:
   title: "Barros Luco"
   toast: "Ouvrez {le roll}[, tartinez avec {le butter}] et dorez côté mie à la poêle."
-  sear: "Saisissez {le beef} {time} dans {le oil} à feu vif, en retournant une fois, et assaisonnez {de salt}."
-  melt: "Faites une pile par sandwich, ajoutez {le cheese} et laissez fondre {time} à couvert. Glissez dans le pain."
+  sear: "Saisissez {le beef} {time} dans {le oil} à feu vif, en retournant les tranches une fois, et assaisonnez {de salt}."
+  melt: "Faites une pile par sandwich, ajoutez {le cheese} et laissez fondre {time} à couvert. Glissez le tout dans le pain."
   tips: "Une cuillerée d'eau sous le couvercle accélère la fonte."
 de:
   title: "Barros Luco"
   toast: "{Den roll} aufschneiden[, mit {dem butter} bestreichen] und in der Pfanne anrösten."
   sear: "{Den beef} {im oil} {time} scharf braten, einmal wenden und mit {salt} würzen."
-  melt: "Pro Sandwich einen Stapel bilden, {den cheese} auflegen und zugedeckt {time} schmelzen lassen. Zwischen die Hälften legen."
+  melt: "Pro Sandwich einen Stapel Fleisch bilden, {den cheese} auflegen und zugedeckt {time} schmelzen lassen. Zwischen die Brötchenhälften legen."
   tips: "Ein Löffel Wasser unter dem Deckel beschleunigt das Schmelzen."
 it:
   title: "Barros Luco"
   toast: "Aprite {il roll}[, spalmate con {il butter}] e tostate in padella dal lato della mollica."
   sear: "Scottate {il beef} {nel oil} per {time} a fuoco vivo, girando una volta, e condite con {salt}."
-  melt: "Fate una pila per porzione, unite {il cheese} e fate fondere {time} con il coperchio. Trasferite nel pane."
-  tips: "Un cucchiaio d'acqua sotto il coperchio aiuta a fondere."
+  melt: "Formate un mucchietto di carne per porzione, unite {il cheese} e fate fondere {time} con il coperchio. Trasferite nel pane."
+  tips: "Un cucchiaio d'acqua sotto il coperchio aiuta il formaggio a fondere."

@@ -19,8 +19,8 @@ en:
   tips: "Do not overbake, or it will crack as you roll."
 es:
   title: "Brazo de reina"
-  whisk: "Bate {el egg} con {el sugar} hasta triplicar el volumen. Tamiza {el flour} e incorpora con movimientos envolventes."
-  bake: "Extiende en una bandeja de {pan 30x40} con papel y hornea {time}, hasta que esté esponjoso. Vuelca sobre un paño húmedo, quita el papel, enrolla y deja enfriar {time2}."
+  whisk: "Bate {el egg} con {el sugar} hasta triplicar el volumen. Tamiza {el flour} e {flour=incorpóralo} con movimientos envolventes."
+  bake: "Extiende en una bandeja de {pan 30x40} con papel y hornea {time}, hasta que el bizcocho esté esponjoso. Vuélcalo sobre un paño húmedo, quita el papel, enróllalo y déjalo enfriar {time2}."
   fill: "Desenrolla, unta con {el filling} y vuelve a enrollar. Recorta las puntas[ y espolvorea con {el icing}]."
   tips: "No lo hornees de más o se quebrará al enrollar."
 pt:
@@ -32,9 +32,9 @@ pt:
 pt-PT: { title: "Torta enrolada de doce de leite" }
 fr:
   title: "Brazo de reina (roulé chilien)"
-  whisk: "Fouettez {le egg} avec {le sugar} jusqu'à tripler de volume. Tamisez {le flour} et incorporez délicatement."
-  bake: "Étalez sur une plaque chemisée de {pan 30x40} et enfournez {time}. Retournez sur un linge humide, ôtez le papier, roulez et laissez refroidir {time2}."
-  fill: "Déroulez, étalez {le filling} et roulez de nouveau. Égalisez les bouts[ et saupoudrez {de icing}]."
+  whisk: "Fouettez {le egg} avec {le sugar} jusqu'à ce que le mélange triple de volume. Tamisez {le flour} et incorporez délicatement."
+  bake: "Étalez la pâte sur une plaque chemisée de {pan 30x40} et enfournez {time}. Retournez le biscuit sur un linge humide, ôtez le papier, roulez-le et laissez-le refroidir {time2}."
+  fill: "Déroulez-le, étalez {le filling} et roulez-le de nouveau. Égalisez les bouts[ et saupoudrez {de icing}]."
   tips: "Trop cuit, le biscuit casse au roulage."
 de:
   title: "Brazo de reina (chilenische Biskuitrolle)"
@@ -44,7 +44,7 @@ de:
   tips: "Zu lange gebacken bricht der Biskuit beim Rollen."
 it:
   title: "Brazo de reina (rotolo cileno)"
-  whisk: "Montate {il egg} con {il sugar} fino a triplicare il volume. Setacciate {il flour} e incorporate con delicatezza."
+  whisk: "Montate {il egg} con {il sugar} fino a triplicare il volume. Setacciate {il flour} e {flour=incorporatelo} con delicatezza."
   bake: "Stendete in una teglia foderata da {pan 30x40} e infornate per {time}. Capovolgete su un telo umido, togliete la carta, arrotolate e fate raffreddare {time2}."
   fill: "Srotolate, spalmate {il filling} e riarrotolate. Pareggiate le estremità[ e spolverate con {il icing}]."
   tips: "Se cuoce troppo, si spezza quando lo arrotolate."

@@ -29,7 +29,7 @@ es:
   title: Caldillo de congrio
   base: "Sofríe {el onion+carrot+garlic} en {el oil} {time}. Agrega {el tomato+paprika+wine} y hierve {time2}."
   simmer: "Añade {el potato+stock} y cocina {time}, hasta que todo esté casi blando."
-  poach: "Sazona {el fish} con {salt}, pon en la olla y cocina {time} a fuego suave, hasta que la carne esté opaca.[ Termina con {el cream+cilantro}.]"
+  poach: "Sazona {el fish} con {salt}, {fish=ponlo} en la olla y cocina {time} a fuego suave, hasta que la carne esté opaca.[ Termina con {el cream+cilantro}.]"
   tips: "Pide la cabeza y las espinas: dan el mejor caldo."
 pt:
   title: Caldillo de congrio
@@ -48,10 +48,10 @@ de:
   base: "{Den onion+carrot+garlic} {im oil} {time} dünsten. {Den tomato+paprika+wine} zugeben und {time2} kochen."
   simmer: "{Den potato+stock} zufügen und in {time} fast weich köcheln."
   poach: "{Den fish} mit {salt} würzen und {time} in der Suppe gar ziehen lassen.[ Mit {dem cream+cilantro} vollenden.]"
-  tips: "Kopf und Gräten mitgeben lassen: Sie ergeben den besten Fond."
+  tips: "Sich beim Kauf Kopf und Gräten mitgeben lassen: Sie ergeben den besten Fond."
 it:
   title: Caldillo de congrio
   base: "Fate appassire {il onion+carrot+garlic} {nel oil} per {time}. Unite {il tomato+paprika+wine} e fate bollire {time2}."
   simmer: "Aggiungete {il potato+stock} e fate sobbollire {time}."
   poach: "Condite {il fish} con {salt} e {fish=cuocetelo} nella zuppa per {time} a fuoco dolce, finché la polpa è opaca.[ Completate con {il cream+cilantro}.]"
-  tips: "Fatevi dare testa e lische: danno il brodo migliore."
+  tips: "Fatevi dare dal pescivendolo testa e lische: danno il brodo migliore."

@@ -23,25 +23,25 @@ en:
 es:
   title: Calzones rotos
   dough: "Amasa {el flour+baking-powder+sugar+zest+butter+egg}, agregando {el milk} de a poco hasta tener una masa lisa y firme. Tapa y deja reposar {time2}."
-  shape: "Estira a {5 mm} y corta tiras de {5 cm} por {10 cm}. Hazles un corte al centro y pasa una punta por él."
-  fry: "Fríe en tandas, {time} por lado, hasta dorar. Escurre y espolvorea con {el icing}."
+  shape: "Estira a {5 mm} y corta tiras de {5 cm} por {10 cm}. Hazles un corte en el centro y pasa una punta por él."
+  fry: "Fríelas por tandas, {time} por lado, hasta que se doren. Escúrrelas y espolvoréalas con {el icing}."
   tips: "No calientes más el aceite, o el nudo quedará crudo."
 pt:
   title: Calzones rotos
   dough: "Amasse {o flour+baking-powder+sugar+zest+butter+egg}, juntando {o milk} aos poucos até a massa ficar lisa e firme. Cubra e espere {time2}."
-  shape: "Abra com {5 mm} e corte tiras de {5 cm} por {10 cm}. Faça um corte no centro e passe uma ponta por ele."
+  shape: "Estenda com {5 mm} de espessura e corte tiras de {5 cm} por {10 cm}. Faça um corte no centro e passe uma ponta por ele."
   fry: "Frite aos poucos, {time} de cada lado, até dourar. Escorra e polvilhe {o icing}."
   tips: "Não aqueça mais o óleo, ou o nó fica cru."
 fr:
   title: Calzones rotos
   dough: "Pétrissez {le flour+baking-powder+sugar+zest+butter+egg} en ajoutant {le milk} peu à peu, jusqu'à obtenir une pâte ferme. Couvrez et laissez reposer {time2}."
   shape: "Étalez sur {5 mm} et taillez des bandes de {5 cm} sur {10 cm}. Fendez-les au centre et passez une extrémité dans la fente."
-  fry: "Faites dorer par petites quantités, {time} par face. Égouttez et saupoudrez avec {le icing}."
+  fry: "Faites-les dorer par petites quantités, {time} par face. Égouttez et saupoudrez avec {le icing}."
   tips: "Dans une huile plus chaude, le nœud resterait cru."
 de:
   title: Calzones rotos
   dough: "{Den flour+baking-powder+sugar+zest+butter+egg} verkneten und {den milk} nach und nach zugeben, bis der Teig glatt und fest ist. Zugedeckt {time2} ruhen lassen."
-  shape: "{5 mm} dick ausrollen und Streifen von {5 cm} mal {10 cm} schneiden. Mittig einschlitzen und ein Ende durchziehen."
+  shape: "Den Teig {5 mm} dick ausrollen und in Streifen von {5 cm} mal {10 cm} schneiden. Mittig einschlitzen und ein Ende durchziehen."
   fry: "Portionsweise je Seite {time} goldbraun ausbacken. Abtropfen lassen und mit {dem icing} bestäuben."
   tips: "In heißerem Öl bleibt der Knoten roh."
 it:
@@ -49,4 +49,4 @@ it:
   dough: "Impastate {il flour+baking-powder+sugar+zest+butter+egg}, unendo {il milk} poco alla volta finché l'impasto è liscio e sodo. Coprite e fate riposare {time2}."
   shape: "Stendete a {5 mm} e tagliate strisce di {5 cm} per {10 cm}. Incidetele al centro e fate passare un'estremità nel taglio."
   fry: "Friggetene poche alla volta, {time} per lato. Scolate e spolverate con {il icing}."
-  tips: "Nell'olio più caldo il nodo resta crudo."
+  tips: "Se l'olio è troppo caldo il nodo resta crudo."

@@ -29,8 +29,8 @@ en:
 es:
   title: "Carne mechada chilena"
   stud: "Haz cortes profundos en {el beef} e introduce {el garlic} y la mitad {del carrot}. Frota con {el salt}."
-  brown: "Sella por todos lados en {el oil} a fuego fuerte y añade {el onion} y el resto {del carrot}."
-  braise: "Agrega {el wine+stock+oregano+bay}. Tapa y cocina {time} a fuego suave, girando a ratos, hasta que la carne esté muy blanda."
+  brown: "Sella la carne por todos lados en {el oil} a fuego fuerte y añade {el onion} y el resto {del carrot}."
+  braise: "Agrega {el wine+stock+oregano+bay}. Tapa y cocina {time} a fuego suave, dándole la vuelta a ratos, hasta que la carne esté muy blanda."
   slice: "Déjala reposar mientras reduces el jugo, córtala y caliéntala en él."
   tips: "Deshilacha lo que sobre para un sándwich con {avocado.sg}."
   serve: "Con {mashed-potato} o {spaghetti}."
@@ -39,15 +39,15 @@ pt:
   stud: "Faça furos fundos {no beef} e enfie {o garlic} e metade {do carrot}. Esfregue com {o salt}."
   brown: "Sele de todos os lados {no oil} em fogo alto e junte {o onion} e o resto {do carrot}."
   braise: "Acrescente {o wine+stock+oregano+bay}. Tampe e cozinhe em fogo baixo por {time}, virando às vezes, até ficar bem macia."
-  slice: "Deixe a carne descansar enquanto o molho reduz, fatie e aqueça nele."
+  slice: "Deixe a carne descansar enquanto o molho reduz, fatie-a e aqueça-a no molho."
   tips: "Desfie as sobras para um sanduíche com {avocado.sg}."
   serve: "Com {mashed-potato} ou {spaghetti}."
 fr:
   title: "Carne mechada chilienne"
   stud: "Incisez profondément {le beef} et glissez-y {le garlic} et la moitié {du carrot}. Frottez avec {le salt}."
-  brown: "Saisissez sur toutes les faces dans {le oil}, puis ajoutez {le onion} et le reste {du carrot}."
+  brown: "Saisissez la viande sur toutes les faces dans {le oil}, puis ajoutez {le onion} et le reste {du carrot}."
   braise: "Ajoutez {le wine+stock+oregano+bay}. Couvrez et laissez mijoter {time} en retournant parfois, jusqu'à ce que la viande soit fondante."
-  slice: "Laissez-la reposer pendant que la sauce réduit, tranchez et réchauffez dedans."
+  slice: "Laissez-la reposer pendant que la sauce réduit, puis tranchez-la et réchauffez-la dans la sauce."
   tips: "Effilochez les restes pour un sandwich avec {du avocado}."
   serve: "Avec {du mashed-potato} ou {du spaghetti}."
 de:
@@ -55,7 +55,7 @@ de:
   stud: "{Den beef} rundum tief einstechen, mit {dem garlic} und der Hälfte {vom carrot} spicken und mit {dem salt} einreiben."
   brown: "{Im oil} rundum scharf anbraten, dann {den onion} und das übrige Gemüse zugeben."
   braise: "{Den wine+stock+oregano+bay} zugeben. Zugedeckt {time} sehr weich schmoren, ab und zu wenden."
-  slice: "Das Fleisch ruhen lassen und die Sauce einkochen. Aufschneiden und darin erwärmen."
+  slice: "Das Fleisch ruhen lassen und die Sauce einkochen. Den Braten aufschneiden und darin erwärmen."
   tips: "Reste zerzupfen und mit {avocado.sg} ins Sandwich legen."
   serve: "Mit {mashed-potato} oder {spaghetti}."
 it:

@@ -30,7 +30,7 @@ en:
 es:
   title: Cazuela de vacuno
   brown: "Dora {el beef} en {el oil} {time} en una olla grande y agrega {el onion+carrot+oregano}."
-  simmer: "Añade {el water+salt}, deja que hierva y espuma. Tapa y cocina {time} a fuego bajo, hasta que la carne esté casi blanda."
+  simmer: "Añade {el water+salt}, deja que hierva y retira la espuma. Tapa y cocina {time} a fuego bajo, hasta que la carne esté casi blanda."
   veg: "Agrega {el potato+pumpkin+corn} y cocina {time}."
   finish: "Suma {el rice+green} y cocina {time} más, hasta que todo esté blando. Sirve un trozo de cada cosa por plato, con bastante caldo.[ Termina con {el cilantro}.]"
   tips: "Mantén un hervor suave para que el caldo quede claro."
@@ -54,7 +54,7 @@ de:
   brown: "{Den beef} in einem großen Topf {im oil} {time} anbraten, dann {den onion+carrot+oregano} zugeben."
   simmer: "Mit {dem water+salt} aufkochen und abschäumen. Zugedeckt {time} köcheln lassen."
   veg: "{Den potato+pumpkin+corn} {time} mitkochen."
-  finish: "{Den rice+green} zufügen und in {time} alles weich garen. In jeden Teller von allem ein Stück und reichlich Sud geben.[ Mit {dem cilantro} bestreuen.]"
+  finish: "{Den rice+green} zufügen und alles in {time} weich garen. In jeden Teller von allem ein Stück und reichlich Sud geben.[ Mit {dem cilantro} bestreuen.]"
   tips: "Nur leise köcheln lassen, dann bleibt die Suppe klar."
 it:
   title: Cazuela cilena

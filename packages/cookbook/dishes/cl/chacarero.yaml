@@ -21,8 +21,8 @@ en:
   tips: "Dry the vegetables well so that the bread stays crisp."
 es:
   title: "Chacarero"
-  boil: "Hierve {el bean} en agua con sal hasta ablandar, enfría en agua y escurre."
-  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, con una vuelta, y sazona con {salt}."
+  boil: "Hierve {el bean} en agua con sal hasta que {bean=esté tierno}, {bean=enfríalo} en agua y {bean=escúrrelo}."
+  sear: "Dora {el beef} en {el oil} {time} a fuego fuerte, dando la vuelta una vez, y sazona con {salt}."
   build: "Abre y calienta {el roll}. Rellena con la carne y luego con {el tomato+bean+chilli+mayo}."
   tips: "Seca bien las verduras para no mojar el pan."
 pt:
@@ -34,7 +34,7 @@ pt:
 fr:
   title: "Chacarero"
   boil: "Cuisez {le bean} à l'eau bouillante salée, rafraîchissez et égouttez."
-  sear: "Saisissez {le beef} {time} dans {le oil} à feu vif, en retournant une fois, et assaisonnez {de salt}."
+  sear: "Saisissez {le beef} {time} dans {le oil} à feu vif, en retournant les tranches une fois, et assaisonnez {de salt}."
   build: "Ouvrez et réchauffez {le roll}. Garnissez de viande, puis ajoutez {le tomato+bean+chilli+mayo}."
   tips: "Séchez bien les légumes pour ne pas détremper le pain."
 de:
@@ -45,7 +45,7 @@ de:
   tips: "Das Gemüse gut abtrocknen, damit nichts durchweicht."
 it:
   title: "Chacarero"
-  boil: "Lessate {il bean} in acqua salata, raffreddate in acqua e scolate."
+  boil: "Lessate {il bean} in acqua salata, {bean=passatelo} in acqua fredda e {bean=scolatelo}."
   sear: "Scottate {il beef} {nel oil} per {time} a fuoco vivo, girando una volta, e condite con {salt}."
   build: "Aprite e scaldate {il roll}. Farcite con la carne, poi con {tomato+bean+chilli+mayo}."
   tips: "Asciugate bene le verdure per non bagnare il pane."

@@ -20,14 +20,14 @@ en:
 es:
   title: "Chancho en piedra"
   pound: "Machaca {el garlic+chilli+salt} en un mortero grande hasta tener una pasta."
-  crush: "Pela y pica {el tomato}, añade poco a poco y muele hasta lograr una salsa rústica. Aliña con {el oil+oregano}."
+  crush: "Pela y pica {el tomato}, {tomato=añádelo} poco a poco y muele hasta lograr una salsa rústica. Aliña con {el oil+oregano}."
   tips: "A máquina queda pálido y espumoso: mejor el mortero."
   serve: "En el mismo mortero, con {bread}."
 pt:
   title: "Chancho en piedra"
   pound: "Soque {o garlic+chilli+salt} em um pilão grande até obter uma pasta."
   crush: "Pele e pique {o tomato}, junte aos poucos e amasse até obter um molho rústico. Misture {o oil+oregano}."
-  tips: "Batido à máquina fica pálido e espumoso: prefira o pilão."
+  tips: "Triturado, fica pálido e espumoso: prefira o pilão."
   serve: "No próprio pilão, com {bread}."
 pt-PT:
   pound: "Pise {o garlic+chilli+salt} num almofariz grande até obter uma pasta."
@@ -37,7 +37,7 @@ pt-PT:
 fr:
   title: "Chancho en piedra"
   pound: "Pilez {le garlic+chilli+salt} en pâte dans un grand mortier."
-  crush: "Pelez et concassez {le tomato}, ajoutez peu à peu et écrasez grossièrement. Incorporez {le oil+oregano}."
+  crush: "Pelez et concassez {le tomato}, ajoutez la chair peu à peu et écrasez-la grossièrement. Incorporez {le oil+oregano}."
   tips: "Au mixeur, la sauce pâlit et mousse : gardez le mortier."
   serve: "Dans le mortier, avec {du bread}."
 de:
@@ -48,7 +48,7 @@ de:
   serve: "Direkt aus dem Mörser, mit {bread}."
 it:
   title: "Chancho en piedra"
-  pound: "Pestate {il garlic+chilli+salt} in un mortaio grande fino a una crema."
-  crush: "Pelate e spezzettate {il tomato}, unite poco alla volta e pestate grossolanamente. Condite con {il oil+oregano}."
+  pound: "Pestate {il garlic+chilli+salt} in un mortaio grande fino a ottenere una crema."
+  crush: "Pelate e spezzettate {il tomato}, {tomato=unitelo} poco alla volta e pestate grossolanamente. Condite con {il oil+oregano}."
   tips: "Frullata, la salsa sbianca e fa schiuma: meglio il mortaio."
   serve: "Nel mortaio, con {bread}."

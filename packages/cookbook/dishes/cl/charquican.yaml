@@ -28,7 +28,7 @@ es:
   title: Charquicán
   base: "Sofríe {el onion+carrot} en {el oil} {time} con {el paprika+cumin}.[ Agrega {el beef} y cocina hasta que pierda el color rosado.]"
   simmer: "Añade {el potato+pumpkin+water+salt}. Tapa y cocina {time} a fuego bajo, hasta que todo esté muy blando."
-  mash: "Agrega {el corn+pea}, cocina {time} y aplasta un poco: debe quedar húmedo y con trozos.[ Fríe {el egg} y sirve encima.]"
+  mash: "Agrega {el corn+pea}, cocina {time} y aplasta un poco: debe quedar húmedo y con trozos.[ Fríe {el egg} y {egg=sírvelo} encima.]"
   serve: "Con {pickled-onion.pl} o pebre."
 pt:
   title: Charquicán
@@ -40,7 +40,7 @@ fr:
   title: Charquicán
   base: "Faites fondre {le onion+carrot} dans {le oil} {time} avec {le paprika+cumin}.[ Ajoutez {le beef} et cuisez à cœur.]"
   simmer: "Ajoutez {le potato+pumpkin+water+salt}. Couvrez et laissez mijoter {time}, jusqu'à ce que tout soit fondant."
-  mash: "Ajoutez {le corn+pea}, cuisez {time} et écrasez grossièrement.[ Cuisez {le egg} au plat et posez par-dessus.]"
+  mash: "Ajoutez {le corn+pea}, cuisez {time} et écrasez grossièrement.[ Cuisez {le egg} au plat et garnissez-en les assiettes.]"
   serve: "Avec {du pickled-onion.pl} ou du pebre."
 de:
   title: Charquicán
@@ -52,5 +52,5 @@ it:
   title: Charquicán
   base: "Fate appassire {il onion+carrot} {nel oil} per {time} con {il paprika+cumin}.[ Unite {il beef} e portate a completa cottura.]"
   simmer: "Aggiungete {il potato+pumpkin+water+salt}. Coprite e cuocete {time}, finché tutto è molto tenero."
-  mash: "Unite {il corn+pea}, cuocete {time} e schiacciate grossolanamente.[ Friggete {il egg} e servite sopra.]"
+  mash: "Unite {il corn+pea}, cuocete {time} e schiacciate grossolanamente.[ Friggete {il egg} e {egg=adagiatelo} sopra.]"
   serve: "Con {pickled-onion.pl} o pebre."

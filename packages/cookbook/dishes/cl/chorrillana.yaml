@@ -38,12 +38,12 @@ fr:
 de:
   title: Chorrillana
   crisp: "{Den fries} nebeneinander in {time} knusprig backen."
-  soften: "Inzwischen {den onion} in der Hälfte {vom oil} {time} goldbraun braten und herausnehmen. {Den beef} im Rest {time2} scharf anbraten. Beides mit {dem salt} würzen."
+  soften: "Inzwischen {den onion} in der Hälfte {vom oil} {time} goldbraun braten und herausnehmen. {Den beef} im übrigen Öl {time2} scharf anbraten. Beides mit {dem salt} würzen."
   pile: "{Den egg} in die Pfanne schlagen und braten. {Den fries} auf eine Platte häufen, darauf {den onion}, das Fleisch und zuletzt {den egg} geben."
   tips: "In Valparaíso werden {der egg.pl} mit {dem onion} verrührt."
 it:
   title: Chorrillana
   crisp: "Fate dorare {il fries} in forno per {time}, in un solo strato."
-  soften: "Intanto rosolate {il onion} in metà {del oil} per {time} e mettete da parte. Scottate {il beef} nel resto per {time2} a fuoco vivo. Condite con {il salt}."
+  soften: "Intanto rosolate {il onion} in metà {del oil} per {time} e mettete da parte. Scottate {il beef} nell'olio rimasto per {time2} a fuoco vivo. Condite con {il salt}."
   pile: "Friggete {il egg}. Ammucchiate {il fries} su un vassoio e coprite con {il onion}, la carne e infine {il egg}."
   tips: "A Valparaíso {il egg.pl} si strapazzano con {il onion}."

@@ -20,26 +20,26 @@ en:
   tips: "Add the spirit only once it is cold, or it may curdle."
 es:
   title: "Cola de mono"
-  heat: "Calienta {el milk+sugar+cinnamon+clove} {time} a fuego suave, sin hervir. Disuelve {el coffee} y deja enfriar del todo."
+  heat: "Calienta {el milk+sugar+cinnamon+clove} {time} a fuego suave, sin que llegue a hervir. Disuelve {el coffee} y deja enfriar del todo."
   mix: "Cuela, añade {el pisco+vanilla} y embotella."
   tips: "Añade el licor solo en frío, o puede cortarse."
 pt:
   title: "Cola de mono"
   heat: "Aqueça {o milk+sugar+cinnamon+clove} em fogo baixo por {time}, sem ferver. Dissolva {o coffee} e deixe esfriar."
   mix: "Coe, junte {o pisco+vanilla} e engarrafe."
-  tips: "Só junte o destilado a frio, ou pode talhar."
+  tips: "Só junte a bebida com a mistura fria, ou pode talhar."
 fr:
   title: "Cola de mono"
-  heat: "Chauffez {le milk+sugar+cinnamon+clove} {time} à feu doux, sans bouillir. Dissolvez-y {le coffee} et laissez refroidir."
+  heat: "Chauffez {le milk+sugar+cinnamon+clove} {time} à feu doux, sans faire bouillir. Dissolvez-y {le coffee} et laissez refroidir."
   mix: "Filtrez, ajoutez {le pisco+vanilla} et mettez en bouteille."
   tips: "N'ajoutez l'alcool qu'à froid, sinon le mélange peut tourner."
 de:
   title: "Cola de mono"
   heat: "{Den milk+sugar+cinnamon+clove} {time} sanft erhitzen, nicht kochen. {Den coffee} darin auflösen und erkalten lassen."
   mix: "Abseihen, {den pisco+vanilla} einrühren und in eine Flasche füllen."
-  tips: "Den Schnaps erst kalt zugeben, sonst kann es gerinnen."
+  tips: "Den Schnaps erst nach dem Abkühlen zugeben, sonst kann die Milch gerinnen."
 it:
   title: "Cola de mono"
-  heat: "Scaldate {il milk+sugar+cinnamon+clove} per {time} a fuoco dolce, senza bollire. Scioglietevi {il coffee} e fate raffreddare."
+  heat: "Scaldate {il milk+sugar+cinnamon+clove} per {time} a fuoco dolce, senza far bollire. Scioglietevi {il coffee} e fate raffreddare."
   mix: "Filtrate, unite {il pisco+vanilla} e imbottigliate."
-  tips: "Unite il distillato solo a freddo, o può cagliare."
+  tips: "Unite il distillato solo a freddo, o la bevanda può cagliare."

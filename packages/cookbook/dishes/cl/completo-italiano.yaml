@@ -27,7 +27,7 @@ es:
 pt:
   title: Completo italiano
   aka: [cachorro-quente chileno]
-  heat: "Aqueça {o sausage} em água quase fervente por {time} e amorne {o bun}."
+  heat: "Aqueça {o sausage} em água quase fervente por {time} e aqueça ligeiramente {o bun}."
   mash: "Amasse {o avocado} com metade {do salt}. Tempere {o tomato} com o resto e escorra."
   build: "Recheie cada pão com {o sausage.sg}, depois {o tomato}, uma camada farta de {avocado.sg} e uma faixa de {mayonnaise}."
   tips: "No completo clássico, a camada verde dá lugar {ao sauerkraut}."

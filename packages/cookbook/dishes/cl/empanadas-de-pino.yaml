@@ -32,12 +32,12 @@ es:
   aka: [empanadas de horno]
   pino: "Dora {el beef} en {el oil} {time}. Agrega {el onion+paprika+cumin}, la mitad {del salt} y un chorro de agua, y cocina {time2}, hasta que el pino esté bien cocido y jugoso."
   dough: "Amasa {el flour+fat+water} con el resto de la sal {time}. Forma dos bolas por persona y estíralas en discos de {20 cm}."
-  bake: "Rellena con el pino frío[ y reparte {el egg+olive+raisin}]. Humedece el borde, cierra y dobla los tres lados hacia dentro. Pinta con {el glaze} y hornea {time2}, hasta dorar."
+  bake: "Rellena con el pino frío[ y reparte {el egg+olive+raisin}]. Humedece el borde, cierra y dobla los tres lados hacia dentro. Pinta con {el glaze} y hornea {time2}, hasta que se doren."
   tips: "El pino queda mejor si lo haces el día anterior."
 pt:
   title: Empanadas de pino
   pino: "Doure {o beef} {no oil} por {time}. Junte {o onion+paprika+cumin}, metade {do salt} e um pouco de água e cozinhe por {time2}, até o recheio estar bem cozido e úmido."
-  dough: "Sove {o flour+fat+water} com o resto do sal por {time}. Faça duas bolas por pessoa e abra discos de {20 cm}."
+  dough: "Sove {o flour+fat+water} com o resto do sal por {time}. Faça duas bolas por pessoa e estenda-as em discos de {20 cm}."
   bake: "Ponha o recheio frio[ e distribua {o egg+olive+raisin}]. Umedeça a borda, feche e dobre os três lados para dentro. Pincele {o glaze} e asse por {time2}, até dourar."
   tips: "O recheio fica melhor feito na véspera."
 fr:
@@ -45,7 +45,7 @@ fr:
   aka: [empanadas chiliennes]
   pino: "Faites dorer {le beef} dans {le oil} {time}. Ajoutez {le onion+paprika+cumin}, la moitié {du salt} et un filet d'eau, et laissez mijoter {time2}, jusqu'à cuisson à cœur."
   dough: "Pétrissez {le flour+fat+water} {time} avec le reste du sel. Formez deux boules par personne et étalez-les en disques de {20 cm}."
-  bake: "Garnissez de farce froide[ et répartissez {le egg+olive+raisin}]. Humectez le bord, fermez et rabattez les trois côtés. Badigeonnez avec {le glaze} et faites dorer {time2} au four."
+  bake: "Garnissez-les de farce froide[ et répartissez {le egg+olive+raisin}]. Humectez le bord, fermez et rabattez les trois côtés. Badigeonnez avec {le glaze} et faites dorer {time2} au four."
   tips: "La farce est meilleure préparée la veille."
 de:
   title: Empanadas de pino
@@ -59,5 +59,5 @@ it:
   aka: [empanadas cilene]
   pino: "Rosolate {il beef} {nel oil} per {time}. Unite {il onion+paprika+cumin}, metà {del salt} e un goccio d'acqua e stufate {time2}, finché il ripieno è ben cotto."
   dough: "Impastate {il flour+fat+water} con il sale rimasto per {time}. Formate due palline a testa e stendetele in dischi di {20 cm}."
-  bake: "Farcite con il ripieno freddo[ e distribuite {il egg+olive+raisin}]. Inumidite il bordo, chiudete e ripiegate i tre lati. Spennellate con {il glaze} e infornate {time2}, fino a doratura."
+  bake: "Farciteli con il ripieno freddo[ e distribuite {il egg+olive+raisin}]. Inumidite il bordo, chiudete e ripiegate i tre lati. Spennellate con {il glaze} e infornate {time2}, fino a doratura."
   tips: "Il ripieno è più buono preparato il giorno prima."

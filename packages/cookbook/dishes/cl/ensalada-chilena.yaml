@@ -19,7 +19,7 @@ en:
   serve: "With humitas or anything from the barbecue."
 es:
   title: Ensalada chilena
-  mellow: "Frota {el onion} con la mitad {del salt}, cubre con agua caliente {time}, enjuaga con agua fría y estruja."
+  mellow: "Frota {el onion} con la mitad {del salt}, {onion=déjalo} {time} en agua caliente, {onion=enjuágalo} con agua fría y {onion=estrújalo}."
   toss: "Pela y corta {el tomato} en rodajas. Mezcla con {el onion+cilantro+chilli+oil}. Sazona con el resto de la sal justo antes de servir."
   serve: "Con humitas o con un asado."
 pt:
@@ -40,6 +40,6 @@ de:
   serve: "Zu Humitas oder Gegrilltem."
 it:
   title: Insalata cilena
-  mellow: "Strofinate {il onion} con metà {del salt}, coprite di acqua calda per {time}, sciacquate e strizzate."
+  mellow: "Strofinate {il onion} con metà {del salt}, {onion=copritelo} di acqua calda per {time}, poi {onion=sciacquatelo} e {onion=strizzatelo}."
   toss: "Pelate e affettate {il tomato}. Condite con {il onion+cilantro+chilli+oil}, poi unite il sale rimasto al momento di servire."
   serve: "Con humitas o una grigliata."

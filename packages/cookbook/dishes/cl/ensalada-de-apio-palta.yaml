@@ -18,7 +18,7 @@ en:
   tips: "The pale inner stalks are the sweetest."
 es:
   title: "Ensalada chilena de apio y {avocado.sg}"
-  crisp: "Quita las hebras {del celery} y corta fino. Deja {time} en agua muy fría, escurre y seca."
+  crisp: "Quita las hebras {del celery} y corta los tallos en rodajas finas. Déjalas {time} en agua muy fría, escúrrelas y sécalas."
   toss: "Aliña con {el lemon+oil+salt} e incorpora {el avocado} con cuidado."
   tips: "Los tallos claros del centro son los más dulces."
 es-CL: { title: Ensalada de apio palta }
@@ -39,6 +39,6 @@ de:
   tips: "Die hellen inneren Stangen sind am mildesten."
 it:
   title: Insalata cilena di sedano e avocado
-  crisp: "Togliete i fili {al celery} e affettate sottile. Lasciate {time} in acqua gelata, scolate e asciugate."
+  crisp: "Togliete i fili {al celery} e {celery=tagliatelo} a fettine sottili. Lasciatele per {time} in acqua gelata, scolatele e asciugatele."
   toss: "Condite con {il lemon+oil+salt} e unite con delicatezza {il avocado}."
   tips: "Le coste chiare del cuore sono le più dolci."

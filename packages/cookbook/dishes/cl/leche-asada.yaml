@@ -19,15 +19,15 @@ en:
   tips: "Small holes and a toasted skin are the mark of the dish, not a fault."
 es:
   title: Leche asada
-  melt: "Para el caramelo, derrite {el burnt} en una olla pequeña a fuego medio hasta que tome color ámbar y vierte en una fuente de {pan 20x30}."
+  melt: "Para el caramelo, derrite {el burnt} en una olla pequeña a fuego medio hasta que tome color ámbar y viértelo en una fuente de {pan 20x30}."
   mix: "Bate {el egg+sugar+vanilla} sin hacer espuma, agrega {el milk} y cuela sobre la fuente."
   bake: "Hornea {time}, sin tapar y sin baño maría, hasta que tenga manchas tostadas y el centro apenas tiemble. Deja enfriar."
   tips: "Los agujeritos y la capa tostada son su sello, no un defecto."
 pt:
   title: Leche asada
   melt: "Para o caramelo, derreta {o burnt} em fogo médio até ficar âmbar e despeje em uma travessa de {pan 20x30}."
-  mix: "Bata {o egg+sugar+vanilla} sem espumar, junte {o milk} e coe sobre a travessa."
-  bake: "Asse sem cobrir e sem banho-maria por {time}, até ganhar manchas tostadas e o centro mal tremer. Deixe esfriar."
+  mix: "Bata {o egg+sugar+vanilla} sem fazer espuma, junte {o milk} e coe sobre a travessa."
+  bake: "Asse sem cobrir e sem banho-maria por {time}, até ganhar manchas tostadas e o centro ficar quase firme. Deixe esfriar."
   tips: "Os furinhos e a película tostada são a marca do doce."
 fr:
   title: Leche asada
@@ -43,7 +43,7 @@ de:
   tips: "Kleine Löcher und die gebräunte Haut gehören dazu."
 it:
   title: Leche asada
-  melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e versate in una pirofila da {pan 20x30}."
+  melt: "Per il caramello, sciogliete {il burnt} a fuoco medio finché è ambrato e versatelo in una pirofila da {pan 20x30}."
   mix: "Sbattete {il egg+sugar+vanilla} senza fare schiuma, unite {il milk} e filtrate nella pirofila."
   bake: "Infornate {time}, senza bagnomaria, finché la superficie è chiazzata di bruno e il centro trema appena. Fate raffreddare."
-  tips: "I forellini e la pellicina tostata sono la sua firma."
+  tips: "I forellini e la pellicina tostata sono il suo tratto distintivo."

@@ -19,7 +19,7 @@ en:
   tips: "Serve with a spoon: it is half drink, half dessert."
 es:
   title: Mote con huesillo
-  steep: "Lava {el peach} y remoja en {el water} {time}, en la nevera."
+  steep: "Lava {el peach} y {peach=remójalo} en {el water} {time}, en la nevera."
   simmer: "Cocina en esa misma agua con {el panela+stick} {time} a fuego bajo, hasta que la fruta esté hinchada y blanda."
   grain: "Aparte, hierve {el wheat} en abundante agua unos {time}, hasta que el grano esté tierno. Escurre y enjuaga con agua fría."
   cool: "Refrigera todo {time}. Reparte el mote en vasos altos, agrega la fruta y llena con el almíbar bien frío."
@@ -47,7 +47,7 @@ de:
   tips: "Mit Löffel servieren: halb Getränk, halb Dessert."
 it:
   title: Mote con huesillo
-  steep: "Sciacquate {il peach} e lasciate in ammollo {nel water} per {time} in frigorifero."
+  steep: "Sciacquate {il peach} e {peach=lasciatelo} in ammollo {nel water} per {time} in frigorifero."
   simmer: "Fate sobbollire nella stessa acqua con {il panela+stick} per {time}, finché la frutta è gonfia e tenera."
   grain: "A parte lessate {il wheat} in abbondante acqua per circa {time}. Scolate e sciacquate."
   cool: "Tenete tutto in frigorifero {time}. Mettete i chicchi in bicchieri alti, unite la frutta e riempite con lo sciroppo freddo."

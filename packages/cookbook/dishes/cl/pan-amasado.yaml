@@ -34,8 +34,8 @@ pt:
 fr:
   title: Pan amasado
   knead: "Mélangez {le flour+yeast+sugar+salt}, ajoutez {le water+fat} et pétrissez {time}, jusqu'à obtenir une pâte ferme et lisse."
-  shape: "Formez des boules de {6 cm}, aplatissez à {2 cm} et piquez à la fourchette. Laissez {time2} sur une plaque, sous un linge."
-  bake: "Enfournez {time} : ils doivent être blonds et sonner creux. Enveloppez-les d'un linge pour les garder moelleux."
+  shape: "Formez des boules de {6 cm}, aplatissez-les à {2 cm} et piquez-les à la fourchette. Laissez-les reposer {time2} sur une plaque, sous un linge."
+  bake: "Enfournez {time} : les pains doivent être blonds et sonner creux. Enveloppez-les d'un linge pour les garder moelleux."
   serve: "Tiède, avec du pebre ou {du avocado.sg}."
 de:
   title: Pan amasado
@@ -46,6 +46,6 @@ de:
 it:
   title: Pan amasado
   knead: "Mescolate {il flour+yeast+sugar+salt}, unite {il water+fat} e lavorate {time}, finché l'impasto è sodo e liscio."
-  shape: "Formate palline di {6 cm}, schiacciatele a {2 cm} e bucherellatele. Lasciate coperto sulla teglia per {time2}."
-  bake: "Infornate {time}, finché sono appena dorati e suonano vuoti. Avvolgeteli in un telo perché restino morbidi."
+  shape: "Formate palline di {6 cm}, schiacciatele a {2 cm} e bucherellatele. Lasciatele riposare coperte sulla teglia per {time2}."
+  bake: "Infornate {time}, finché i panini sono appena dorati e suonano vuoti. Avvolgeteli in un telo perché restino morbidi."
   serve: "Caldo, con pebre o {avocado.sg}."

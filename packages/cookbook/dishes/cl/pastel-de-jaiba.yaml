@@ -32,9 +32,9 @@ es:
 pt:
   title: "Pastel de jaiba"
   fry: "Demolhe {o bread} {no milk}. Refogue {o onion+garlic+merken} {no butter} por {time}[, junte {o wine} e deixe evaporar]."
-  simmer: "Desmanche o miolo e acrescente com {o crab+cream}. Mexa em fogo baixo por {time}, até engrossar, e acerte {o salt}."
-  bake: "Distribua em cumbucas, cubra com {o cheese} e gratine por {time}."
-  tips: "Confira antes se não ficaram pedaços de casca na carne."
+  simmer: "Desmanche o miolo e acrescente-o com {o crab+cream}. Mexa em fogo baixo por {time}, até engrossar, e acerte {o salt}."
+  bake: "Distribua em tigelinhas que possam ir ao forno, cubra com {o cheese} e gratine por {time}."
+  tips: "Verifique antes se não ficaram pedaços de casca na carne."
 fr:
   title: "Pastel de jaiba (gratin de crabe chilien)"
   fry: "Faites tremper {le bread} dans {le milk}. Faites fondre {le onion+garlic+merken} {time} dans {le butter}[, puis versez {le wine} et laissez évaporer]."

@@ -43,5 +43,5 @@ de:
 it:
   title: Pebre cileno
   rinse: "Coprite {il onion} di acqua calda per {time} per addolcirne il sapore, sciacquate e scolate bene."
-  mix: "Mescolate con {il tomato+cilantro+chilli+garlic}, condite con {il salt+vinegar+oil} e fate riposare {time}."
+  mix: "{onion=Mescolatelo} con {il tomato+cilantro+chilli+garlic}, condite con {il salt+vinegar+oil} e fate riposare {time}."
   serve: "Con {bread} o sulle sopaipillas."

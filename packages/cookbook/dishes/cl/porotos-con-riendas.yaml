@@ -26,10 +26,10 @@ en:
   serve: "With pebre."
 es:
   title: Porotos con riendas
-  boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que el grano ablande."
+  boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que el grano se ablande."
   fry: "Mientras tanto, sofríe {el onion+garlic+sausage} en {el oil} {time} y agrega {el paprika+oregano}."
   stew: "Pasa el sofrito a la olla con {el pumpkin+salt}. Cocina {time} y aplasta parte {del pumpkin} para espesar."
-  finish: "Parte {el pasta} por la mitad, agrega y cocina {time}, revolviendo; añade agua caliente si se pega."
+  finish: "Parte {el pasta} por la mitad, {pasta=agrégalo} a la olla y cocina {time}, revolviendo; añade agua caliente si se pega."
   serve: "Con pebre."
 pt:
   title: Porotos con riendas
@@ -40,22 +40,22 @@ pt:
   serve: "Com pebre."
 fr:
   title: Porotos con riendas
-  boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis mijoter {time2}."
+  boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}."
   fry: "Pendant ce temps, faites revenir {le onion+garlic+sausage} dans {le oil} {time} et ajoutez {le paprika+oregano}."
   stew: "Versez dans la marmite avec {le pumpkin+salt}. Cuisez {time} en écrasant une partie {du pumpkin} pour lier."
-  finish: "Cassez {le pasta} en deux, ajoutez et cuisez {time} en remuant ; allongez d'eau chaude si cela attache."
+  finish: "Cassez {le pasta} en deux au-dessus de la marmite et cuisez {time} en remuant ; allongez d'eau chaude si cela attache."
   serve: "Avec du pebre."
 de:
   title: Porotos con riendas
   boil: "{Den beans} mit {dem water} {time} sprudelnd kochen, dann {time2} köcheln lassen."
   fry: "Inzwischen {den onion+garlic+sausage} {im oil} {time} braten und {den paprika+oregano} einrühren."
   stew: "Mit {dem pumpkin+salt} in den Topf geben. {time} köcheln und einen Teil {vom pumpkin} zum Binden zerdrücken."
-  finish: "{Den pasta} halbieren und unter Rühren {time} mitkochen; bei Bedarf heißes Wasser zugießen."
+  finish: "{Den pasta} in der Mitte durchbrechen und unter Rühren {time} mitkochen; bei Bedarf heißes Wasser zugießen."
   serve: "Mit Pebre."
 it:
   title: Porotos con riendas
   boil: "Mettete {il beans} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2}."
   fry: "Intanto rosolate {il onion+garlic+sausage} {nel oil} per {time} e unite {il paprika+oregano}."
-  stew: "Versate in pentola con {il pumpkin+salt}. Cuocete {time}, schiacciando parte {del pumpkin} per addensare."
-  finish: "Spezzate {il pasta} a metà, unite e cuocete {time} mescolando; allungate con acqua calda se si attacca."
+  stew: "Versate il soffritto in pentola con {il pumpkin+salt}. Cuocete {time}, schiacciando parte {del pumpkin} per addensare."
+  finish: "Spezzate {il pasta} a metà, {pasta=unitelo} alla zuppa e cuocete per {time} mescolando; allungate con acqua calda se si attacca."
   serve: "Con pebre."

@@ -28,13 +28,13 @@ es:
   base: "Sofríe {el onion+garlic} en {el oil} {time} y agrega {el paprika}."
   simmer: "Añade {el pumpkin+beans+water+salt} y cocina {time}, hasta que todo esté blando."
   thicken: "Muele {el corn+basil} con un cucharón del líquido y vierte en la olla. Cocina {time} a fuego bajo, revolviendo seguido, hasta que quede cremoso."
-  tips: "En verano úsalos recién desgranados y hiérvelos antes hasta que estén blandos."
+  tips: "En verano usa porotos recién desgranados y hiérvelos antes hasta que estén blandos."
   serve: "Con ensalada chilena."
 pt:
   title: Porotos granados
   base: "Refogue {o onion+garlic} {no oil} por {time} e junte {o paprika}."
   simmer: "Acrescente {o pumpkin+beans+water+salt} e cozinhe por {time}, até tudo amaciar."
-  thicken: "Bata {o corn+basil} com uma concha do líquido e despeje na panela. Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar cremoso."
+  thicken: "Triture {o corn+basil} com uma concha do líquido e despeje na panela. Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar cremoso."
   tips: "No verão, use grãos recém-debulhados, fervidos antes até amaciar."
   serve: "Com salada chilena."
 fr:

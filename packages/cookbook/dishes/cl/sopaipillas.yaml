@@ -19,13 +19,13 @@ en:
   serve: "Hot, with pebre or {mustard}."
 es:
   title: Sopaipillas chilenas
-  dough: "Haz puré {el pumpkin} y une con {el fat+flour+baking-powder+salt} hasta tener una masa suave; agrega agua tibia solo si está seca. Estira a {5 mm}, corta discos de {9 cm} y pínchalos con un tenedor."
-  fry: "Fríe en tandas, {time} por lado, hasta que se inflen y se doren. Escurre sobre papel absorbente."
+  dough: "Haz puré {el pumpkin} y únelo con {el fat+flour+baking-powder+salt} hasta tener una masa suave; agrega agua tibia solo si está seca. Estira a {5 mm}, corta discos de {9 cm} y pínchalos con un tenedor."
+  fry: "Fríelos por tandas, {time} por lado, hasta que se inflen y se doren. Escúrrelos sobre papel absorbente."
   serve: "Calientes, con pebre o {mustard}."
 pt:
   title: Sopaipillas chilenas
-  dough: "Amasse {o pumpkin} e misture {o fat+flour+baking-powder+salt} até obter uma massa macia; junte água morna só se estiver seca. Abra com {5 mm}, corte discos de {9 cm} e fure com um garfo."
-  fry: "Frite aos poucos, {time} de cada lado, até estufar e dourar. Escorra em papel-toalha."
+  dough: "Amasse {o pumpkin} e misture {o fat+flour+baking-powder+salt} até obter uma massa macia; junte água morna só se estiver seca. Estenda com {5 mm} de espessura, corte discos de {9 cm} e fure com um garfo."
+  fry: "Frite aos poucos, {time} de cada lado, até inchar e dourar. Escorra em papel-toalha."
   serve: "Quentes, com pebre ou {mustard}."
 fr:
   title: Sopaipillas chiliennes

@@ -42,5 +42,5 @@ de:
 it:
   title: Tomaticán
   fry: "Scaldate {il oil} in un tegame largo.[ Rosolate {il beef} a fuoco vivo.] Unite {il onion+garlic} e fate appassire {time}."
-  simmer: "Aggiungete {il tomato+corn+paprika+oregano+salt}. Cuocete {time} con il coperchio socchiuso, finché è denso ma ancora sugoso."
+  simmer: "Aggiungete {il tomato+corn+paprika+oregano+salt}. Cuocete {time} con il coperchio socchiuso, finché lo stufato è denso ma ancora sugoso."
   serve: "Con {potato.pl} lesse o {rice}."

@@ -29,7 +29,7 @@ es:
   title: "Chow mein"
   aka: [fideos chinos salteados, tallarines chinos]
   fry: "Calienta la mitad {del oil} en un wok a fuego fuerte.[ Saltea {el chicken} hasta que se haga por dentro.] Añade {el garlic+carrot+cabbage}, saltea sin que se ablanden del todo y retira."
-  crisp: "Agrega el resto del aceite, extiende {el noodles} y fríe {time}, dando una vuelta, hasta ver partes tostadas."
+  crisp: "Agrega el resto del aceite, extiende {el noodles} y fríe {time}, dando la vuelta una vez, hasta que haya partes tostadas."
   toss: "Devuelve todo al wok con {el sprout+green+soy+oyster+sugar+sesame} y saltea {time}, hasta que el color sea uniforme."
   tips: "Deja secar la pasta antes de saltearla para que no se apelmace."
 pt:
@@ -44,14 +44,14 @@ fr:
   aka: [nouilles sautées chinoises, nouilles chinoises]
   fry: "Chauffez la moitié {du oil} au wok, à feu vif.[ Faites sauter {le chicken} jusqu'à cuisson complète.] Ajoutez {le garlic+carrot+cabbage}, saisissez en gardant du croquant et réservez le tout."
   crisp: "Versez le reste d'huile, étalez {le noodles} et laissez griller {time} en retournant une fois."
-  toss: "Remettez le tout avec {le sprout+green+soy+oyster+sugar+sesame} et faites sauter {time}, jusqu'à ce que la couleur soit uniforme."
-  tips: "Laissez sécher les nouilles avant de les sauter : elles ne colleront pas."
+  toss: "Remettez la garniture avec {le sprout+green+soy+oyster+sugar+sesame} et faites sauter {time}, jusqu'à ce que la couleur soit uniforme."
+  tips: "Laissez sécher les nouilles avant de les faire sauter : elles ne colleront pas."
 de:
   title: "Chow Mein"
   aka: [chinesische Bratnudeln, gebratene Nudeln, Chinanudeln]
   fry: "{Den oil} zur Hälfte im Wok stark erhitzen.[ {Den chicken} darin unter Rühren durchgaren.] {Den garlic+carrot+cabbage} knackig anbraten und alles herausnehmen."
   crisp: "Das übrige Öl zugeben, {den noodles} im Wok verteilen und {time} stellenweise knusprig braten, einmal wenden."
-  toss: "Alles mit {dem sprout+green+soy+oyster+sugar+sesame} zurückgeben und {time} schwenken, bis es gleichmäßig gefärbt ist."
+  toss: "Alles zurück in den Wok geben, {den sprout+green+soy+oyster+sugar+sesame} zufügen und {time} schwenken, bis es gleichmäßig gefärbt ist."
   tips: "Die Nudeln vor dem Braten ausdampfen lassen, dann klumpen sie nicht."
 it:
   title: "Chow mein"

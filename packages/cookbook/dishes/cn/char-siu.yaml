@@ -24,8 +24,8 @@ en:
 es:
   title: "Char siu"
   aka: [cerdo asado cantonés, cerdo barbacoa chino]
-  marinate: "Corta {el pork} en tiras largas de {4 cm} de grosor. Unta con {el hoisin+soy+wine+spice+garlic}, más la mitad {del honey}, y refrigera {time}."
-  roast: "Asa {time} en una rejilla, sobre una bandeja con un poco de agua, girando a media cocción. Mientras, hierve bien la marinada con el resto {del honey} hasta que espese."
+  marinate: "Corta {el pork} en tiras largas de {4 cm} de grosor. Úntalas con {el hoisin+soy+wine+spice+garlic}, más la mitad {del honey}, y refrigera {time}."
+  roast: "Asa {time} en una rejilla, sobre una bandeja con un poco de agua, dándoles la vuelta a media cocción. Mientras, hierve bien la marinada con el resto {del honey} hasta que espese."
   glaze: "Sube el horno a {temp} y asa {time} más, pincelando a menudo con el glaseado, hasta que los bordes se tuesten y la carne esté bien hecha."
   rest: "Deja reposar {time} y corta a contrafibra."
   tips: "Las sobras, en dados, son ideales para un salteado."
@@ -42,8 +42,8 @@ pt:
 fr:
   title: "Porc laqué char siu"
   aka: [porc laqué]
-  marinate: "Coupez {le pork} en longues bandes de {4 cm} d'épaisseur. Enrobez avec {le hoisin+soy+wine+spice+garlic}, ainsi que la moitié {du honey}, et laissez {time} au frais."
-  roast: "Rôtissez {time} sur une grille, au-dessus d'un plat contenant un peu d'eau, en retournant à mi-cuisson. Faites bouillir la marinade avec le reste {du honey} jusqu'à ce qu'elle soit sirupeuse."
+  marinate: "Coupez {le pork} en longues bandes de {4 cm} d'épaisseur. Enrobez-les avec {le hoisin+soy+wine+spice+garlic}, ainsi que la moitié {du honey}, et laissez mariner {time} au frais."
+  roast: "Faites rôtir la viande {time} sur une grille, au-dessus d'un plat contenant un peu d'eau, en la retournant à mi-cuisson. Faites bouillir la marinade avec le reste {du honey} jusqu'à ce qu'elle soit sirupeuse."
   glaze: "Montez le four à {temp} et poursuivez {time} en laquant souvent, jusqu'à ce que la viande soit caramélisée et cuite à cœur."
   rest: "Laissez reposer {time} et tranchez en travers des fibres."
   tips: "Les restes, en dés, sont parfaits dans un sauté."
@@ -52,16 +52,16 @@ de:
   title: "Char Siu"
   aka: [kantonesisches Grillfleisch]
   marinate: "{Den pork} in lange, {4 cm} dicke Streifen schneiden. Mit {dem hoisin+soy+wine+spice+garlic} sowie der Hälfte {vom honey} mischen und {time} kalt stellen."
-  roast: "Auf dem Rost über einem Blech mit etwas Wasser {time} braten, einmal wenden. Inzwischen die Marinade mit dem Rest {honey} sprudelnd dicklich einkochen."
-  glaze: "Den Ofen auf {temp} stellen. Noch {time} braten und oft bestreichen, bis die Ränder dunkel sind und das Fleisch durchgegart ist."
+  roast: "Auf dem Rost über einem Blech mit etwas Wasser {time} braten, einmal wenden. Inzwischen die Marinade mit dem Rest {honey} sprudelnd kochen, bis sie dicklich ist."
+  glaze: "Den Ofen auf {temp} stellen. Noch {time} braten und oft mit der Marinade bestreichen, bis die Ränder dunkel sind und das Fleisch durchgegart ist."
   rest: "{time} ruhen lassen und quer zur Faser aufschneiden."
   tips: "Reste gewürfelt im Wok mitbraten."
   serve: "Auf {rice}."
 it:
   title: "Char siu"
   aka: [maiale laccato cantonese]
-  marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Condite con {il hoisin+soy+wine+spice+garlic}, più metà {del honey}, e lasciate {time} in frigorifero."
-  roast: "Arrostite {time} su una griglia, sopra una teglia con poca acqua, girando a metà. Intanto fate bollire bene la marinata con il resto {del honey}, finché è sciropposa."
+  marinate: "Tagliate {il pork} a lunghe strisce spesse {4 cm}. Condite con {il hoisin+soy+wine+spice+garlic}, più metà {del honey}, e lasciate marinare per {time} in frigorifero."
+  roast: "Arrostite la carne per {time} su una griglia, sopra una teglia con poca acqua, girandola a metà cottura. Intanto fate bollire bene la marinata con il resto {del honey}, finché è sciropposa."
   glaze: "Alzate il forno a {temp} e proseguite {time}, spennellando spesso, finché la carne è caramellata e ben cotta."
   rest: "Fate riposare {time} e affettate controfibra."
   tips: "Gli avanzi, a dadini, sono ottimi saltati nel wok."

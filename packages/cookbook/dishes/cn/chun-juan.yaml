@@ -27,9 +27,9 @@ en:
 es:
   title: "Rollitos de primavera"
   aka: [rollos primavera, arrollados primavera]
-  fill: "Saltea {el pork+mushroom+ginger} a fuego fuerte con una cucharada {del oil} y añade {el cabbage+carrot+soy}. Cocina {time} en total, hasta que todo esté hecho y seco. Enfría {time2} en un colador."
+  fill: "Saltea {el pork+mushroom+ginger} a fuego fuerte con una cucharada {del oil} y añade {el cabbage+carrot+soy}. Cocina {time} en total, hasta que todo esté hecho y seco. Deja enfriar {time2} en un colador."
   roll: "Disuelve {el starch} en un poco de agua. Reparte el relleno sobre {el wrapper}, cerca de una esquina; enrolla hasta la mitad, dobla los lados, termina de enrollar y sella con esa mezcla."
-  fry: "Fríe por tandas {time}, girándolos, hasta que estén dorados y crujientes. Escurre de pie."
+  fry: "Fríe los rollitos por tandas {time}, girándolos, hasta que estén dorados y crujientes. Escúrrelos de pie."
   tips: "Un relleno caliente o húmedo los hace reventar."
   serve: "Con {sweet-and-sour-sauce}."
 pt:
@@ -45,14 +45,14 @@ fr:
   aka: [rouleaux de printemps frits, rouleaux impériaux]
   fill: "Faites sauter {le pork+mushroom+ginger} à feu vif dans une cuillerée {de oil}, puis ajoutez {le cabbage+carrot+soy}. Comptez {time} en tout, jusqu'à ce que la farce soit cuite et sèche. Laissez refroidir {time2} dans une passoire."
   roll: "Délayez {le starch} dans un peu d'eau. Répartissez la farce sur {le wrapper}, près d'un coin ; roulez à moitié, rabattez les côtés, finissez de rouler serré et collez avec ce mélange."
-  fry: "Faites frire {time} par fournées, jusqu'à ce qu'ils soient dorés. Égouttez debout."
+  fry: "Faites frire les rouleaux {time} par fournées, jusqu'à ce qu'ils soient dorés. Égouttez-les debout."
   tips: "Une farce chaude ou humide les fait éclater."
   serve: "Avec {du sweet-and-sour-sauce}."
 de:
   title: "Frühlingsrollen"
   aka: [chinesische Frühlingsrollen]
   fill: "{Den pork+mushroom+ginger} in einem Löffel {oil} scharf anbraten, dann {den cabbage+carrot+soy} zugeben. Insgesamt {time} braten, bis alles durchgegart und trocken ist. {time2} im Sieb abkühlen lassen."
-  roll: "{Den starch} mit wenig Wasser anrühren. Die Füllung nahe einer Ecke auf {den wrapper} setzen, halb aufrollen, die Seiten einschlagen, fest zu Ende rollen und damit zukleben."
+  roll: "{Den starch} mit wenig Wasser anrühren. Die Füllung nahe einer Ecke auf {den wrapper} setzen, halb aufrollen, die Seiten einschlagen, fest zu Ende rollen und mit der angerührten Stärke zukleben."
   fry: "Portionsweise {time} goldbraun frittieren und aufrecht abtropfen lassen."
   tips: "Eine warme oder nasse Füllung lässt die Rollen platzen."
   serve: "Dazu passt {sweet-and-sour-sauce}."
@@ -61,6 +61,6 @@ it:
   aka: [involtini cinesi]
   fill: "Saltate {il pork+mushroom+ginger} a fuoco vivo in un cucchiaio di {oil}, poi unite {il cabbage+carrot+soy}. Calcolate {time} in tutto, finché il ripieno è cotto e asciutto. Fate raffreddare {time2} in un colino."
   roll: "Stemperate {il starch} in poca acqua. Distribuite il ripieno {sul wrapper}, vicino a un angolo; arrotolate a metà, ripiegate i lati, finite di arrotolare e sigillate con la pastella."
-  fry: "Friggete pochi alla volta per {time}, finché sono dorati. Scolateli in piedi."
+  fry: "Friggete pochi involtini alla volta per {time}, finché sono dorati. Scolateli in piedi."
   tips: "Un ripieno caldo o umido li fa scoppiare."
   serve: "Con {sweet-and-sour-sauce}."

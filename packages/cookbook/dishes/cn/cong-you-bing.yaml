@@ -25,14 +25,14 @@ es:
   dough: "Mezcla {el water} con {el flour}. Cuando no queme, amasa {time}, tapa y deja reposar {time2}."
   coil: "Haz una porción por persona y estírala muy fina. Pinta con la mitad {del oil}, reparte {el salt+green}, enrolla y enrosca en espiral."
   flatten: "Deja reposar {time} y estira hasta {5 mm} de grosor."
-  fry: "Fríelas de una en una en el resto del aceite, {time} a fuego medio y dándoles una vuelta, hasta que estén doradas y crujientes."
+  fry: "Fríe las tortas de una en una en el resto del aceite, {time} a fuego medio y dándoles la vuelta una vez, hasta que estén doradas y crujientes."
   tips: "Estrújalas dentro de un paño para separar las capas."
 pt:
   title: "Panqueca chinesa de {green.sg}"
   aka: [pão chinês de cebolinha]
   dough: "Misture {o water} com {o flour}. Quando amornar, sove por {time}, cubra e deixe descansar por {time2}."
-  coil: "Faça uma porção por pessoa e abra bem fino. Pincele com metade {do oil}, espalhe {o salt+green}, enrole e feche em espiral."
-  flatten: "Deixe descansar por {time} e abra com {5 mm} de espessura."
+  coil: "Faça uma porção por pessoa e estenda-a até ficar bem fina. Pincele com metade {do oil}, espalhe {o salt+green}, enrole e feche em espiral."
+  flatten: "Deixe descansar por {time} e estenda com {5 mm} de espessura."
   fry: "Frite uma por vez no resto do óleo por {time} em fogo médio, virando uma vez, até dourar."
   tips: "Amasse de leve dentro de um pano para soltar as camadas."
 fr:
@@ -40,22 +40,22 @@ fr:
   aka: [crêpes chinoises aux oignons verts]
   dough: "Mélangez {le water} et {le flour}. Laissez tiédir, pétrissez {time}, couvrez et laissez reposer {time2}."
   coil: "Faites un pâton par personne et étalez-le très finement. Badigeonnez de la moitié {du oil}, répartissez {le salt+green}, roulez en boudin puis en spirale."
-  flatten: "Laissez reposer {time} et étalez sur {5 mm} d'épaisseur."
+  flatten: "Laissez reposer les spirales {time} et étalez-les sur {5 mm} d'épaisseur."
   fry: "Dorez les galettes une à une dans le reste d'huile, {time} à feu moyen, en les retournant une fois."
   tips: "Froissez les galettes chaudes dans un linge pour détacher les feuillets."
 de:
   title: "Chinesische {green~fladen}"
   aka: [Frühlingszwiebelpfannkuchen]
-  dough: "{Den water} unter {den flour} rühren. Etwas abgekühlt {time} glatt kneten und zugedeckt {time2} ruhen lassen."
+  dough: "{Den water} unter {den flour} rühren. Den Teig etwas abkühlen lassen, {time} glatt kneten und zugedeckt {time2} ruhen lassen."
   coil: "Pro Person ein Stück sehr dünn ausrollen. Mit der Hälfte {vom oil} bestreichen, mit {dem salt+green} bestreuen, aufrollen und zur Spirale legen."
   flatten: "{time} ruhen lassen, dann {5 mm} dick ausrollen."
   fry: "Nacheinander im übrigen Öl bei mittlerer Hitze je {time} goldbraun braten, einmal wenden."
-  tips: "In einem Tuch kurz zusammenknautschen, damit sich die Schichten lösen."
+  tips: "Die fertigen Fladen in einem Tuch kurz zusammenknautschen, damit sich die Schichten lösen."
 it:
   title: "Focaccine cinesi al cipollotto"
   aka: [pancake cinesi al cipollotto]
   dough: "Mescolate {il water} con {il flour}. Fate intiepidire, impastate {time}, coprite e lasciate riposare {time2}."
-  coil: "Ricavate un pezzo a testa e stendetelo sottilissimo. Spennellate con metà {del oil}, distribuite {il salt+green}, arrotolate e avvolgete a spirale."
+  coil: "Ricavate un pezzo di impasto a testa e stendetelo sottilissimo. Spennellate con metà {del oil}, distribuite {il salt+green}, arrotolate e avvolgete a spirale."
   flatten: "Fate riposare {time} e stendete a {5 mm} di spessore."
-  fry: "Friggetele una alla volta nell'olio rimasto per {time} a fuoco medio, girando una volta, finché sono dorate."
+  fry: "Friggete le focaccine una alla volta nell'olio rimasto per {time} a fuoco medio, girandole una volta, finché sono dorate."
   tips: "Stropicciatele in un telo per separare gli strati."

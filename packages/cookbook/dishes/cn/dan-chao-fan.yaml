@@ -33,15 +33,15 @@ pt:
   aka: [arroz chop suey, arroz frito chinês, arroz chinês, yakimeshi]
   scramble: "Aqueça metade {do oil} em uma wok em fogo alto. Mexa {o egg} por {time}, só até firmar, e retire."
   fry: "Junte o resto do óleo e depois {o rice+pea+ham}. Salteie por {time}, desfazendo os grumos, até os grãos ficarem soltos e bem quentes."
-  finish: "Volte {o egg}, junte {o salt} e despeje {o soy} pela lateral da panela. Mexa com {o green} por {time}."
+  finish: "Junte de novo {o egg}, acrescente {o salt} e despeje {o soy} pela lateral da panela. Mexa com {o green} por {time}."
   tips: "Fica melhor com arroz da véspera, guardado logo na geladeira."
 fr:
   title: "Riz cantonais"
   aka: [riz sauté aux œufs, riz frit chinois]
-  scramble: "Chauffez la moitié {du oil} au wok, à feu vif. Brouillez-y {le egg} {time}, sans dessécher, et réservez."
+  scramble: "Chauffez la moitié {du oil} au wok, à feu vif. Brouillez-y {le egg} {time}, sans trop cuire, et réservez."
   fry: "Ajoutez le reste d'huile, puis {le rice+pea+ham}. Faites sauter {time} en écrasant les blocs, jusqu'à ce que les grains soient détachés et brûlants."
   finish: "Remettez {le egg}, ajoutez {le salt} et versez {le soy} sur la paroi du wok. Remuez {time} avec {le green}."
-  tips: "Le riz de la veille, vite refroidi et gardé au frais, saute le mieux."
+  tips: "Le riz de la veille, vite refroidi et gardé au frais, est celui qui convient le mieux."
 de:
   title: "Gebratener Eierreis"
   aka: [Eierreis, gebratener Reis mit Ei, chinesischer Bratreis]
@@ -52,7 +52,7 @@ de:
 it:
   title: "Riso alla cantonese"
   aka: [riso cantonese, riso saltato con uova]
-  scramble: "Scaldate metà {del oil} nel wok a fuoco vivo. Strapazzate {il egg} per {time}, senza far asciugare, e togliete."
+  scramble: "Scaldate metà {del oil} nel wok a fuoco vivo. Strapazzate {il egg} per {time}, senza far asciugare, e tenete da parte."
   fry: "Unite l'olio rimasto, poi {il rice+pea+ham}. Saltate {time}, rompendo i grumi, finché i chicchi sono sgranati e bollenti."
   finish: "Rimettete {il egg}, unite {il salt} e versate {il soy} lungo la parete del wok. Saltate {time} con {il green}."
   tips: "Riesce meglio con riso del giorno prima, raffreddato subito e tenuto in frigorifero."

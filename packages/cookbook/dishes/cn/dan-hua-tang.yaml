@@ -22,7 +22,7 @@ en:
 es:
   title: "Sopa china de huevo"
   aka: [sopa de flor de huevo]
-  thicken: "Lleva {el stock} a un hervor suave. Disuelve {el starch} en un poco de agua fría e incorpora, removiendo hasta que espese un poco."
+  thicken: "Lleva {el stock} a un hervor suave. Disuelve {el starch} en un poco de agua fría e incorpora la mezcla, removiendo hasta que espese un poco."
   drop: "Baja el fuego, remueve en círculo y vierte {el egg} en un hilo fino. Deja cuajar {time}."
   finish: "Sazona con {el salt+white+sesame}.[ Reparte {el green} por encima.]"
   tips: "Remueve despacio para obtener hebras anchas, y deprisa para hilos finos."
@@ -37,9 +37,9 @@ fr:
   title: "Soupe chinoise aux œufs"
   aka: [soupe aux fleurs d'œuf]
   thicken: "Portez {le stock} à frémissement. Délayez {le starch} dans un peu d'eau froide et versez en remuant, pour lier légèrement."
-  drop: "Baissez le feu, tournez lentement et versez {le egg} en mince filet. Laissez prendre {time}."
+  drop: "Baissez le feu, remuez lentement et versez {le egg} en mince filet. Laissez prendre {time}."
   finish: "Assaisonnez avec {le salt+white+sesame}.[ Parsemez {de green}.]"
-  tips: "Tournez lentement pour de larges rubans, vite pour de fins filaments."
+  tips: "Remuez lentement pour obtenir de larges rubans, vite pour de fins filaments."
 de:
   title: "Eierblumensuppe"
   aka: [chinesische Eiersuppe]
@@ -50,7 +50,7 @@ de:
 it:
   title: "Zuppa cinese all'uovo"
   aka: [zuppa di fiori d'uovo]
-  thicken: "Portate {il stock} a leggero bollore. Stemperate {il starch} in poca acqua fredda e versate mescolando, finché si addensa appena."
+  thicken: "Portate {il stock} a leggero bollore. Stemperate {il starch} in poca acqua fredda e versate in pentola mescolando, finché la zuppa si addensa appena."
   drop: "Abbassate il fuoco, girate in tondo e versate {il egg} a filo. Lasciate rapprendere {time}."
   finish: "Condite con {il salt+white+sesame}.[ Completate con {il green}.]"
   tips: "Girate piano per avere nastri larghi, in fretta per fili sottili."

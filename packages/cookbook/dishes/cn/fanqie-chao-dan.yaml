@@ -33,7 +33,7 @@ pt:
   aka: [ovo com tomate chinês]
   scramble: "Bata {o egg} com metade {do salt}. Aqueça bem a maior parte {do oil} em uma wok, despeje a mistura e mexa por {time}, formando pedaços grandes e macios. Retire."
   soften: "Refogue {o tomato} no óleo restante com {o sugar} e o resto do sal por {time}, até formar um molho."
-  finish: "Volte {o egg} e envolva por {time}.[ Finalize com {o green}.]"
+  finish: "Junte de novo {o egg} e envolva por {time}.[ Finalize com {o green}.]"
   tips: "Se secar, junte um pouco de água: o molho é a melhor parte."
   serve: "Sobre {rice}."
 fr:
@@ -50,13 +50,13 @@ de:
   scramble: "{Den egg} mit der Hälfte {vom salt} verquirlen. Den Großteil {vom oil} im Wok stark erhitzen und die Masse {time} zu großen, weichen Stücken stocken lassen. Herausnehmen."
   soften: "{Den tomato} im übrigen Öl mit {dem sugar} und dem restlichen Salz {time} weich und saftig braten."
   finish: "{Den egg} zurückgeben und {time} unterheben.[ Mit {dem green} bestreuen.]"
-  tips: "Wirkt es trocken, einen Schuss Wasser zugeben: Der Saft ist das Beste."
+  tips: "Wirkt das Gericht trocken, einen Schuss Wasser zugeben: Der Saft ist das Beste."
   serve: "Auf {rice}."
 it:
   title: "Uova e pomodoro alla cinese"
   aka: [uova saltate con pomodoro]
-  scramble: "Sbattete {il egg} con metà {del salt}. Scaldate bene gran parte {del oil} nel wok, versate il composto e rapprendetelo {time} in fiocchi grandi e morbidi. Togliete."
+  scramble: "Sbattete {il egg} con metà {del salt}. Scaldate bene gran parte {del oil} nel wok, versate il composto e fatelo rapprendere per {time} in fiocchi grandi e morbidi. Toglietelo dal wok."
   soften: "Saltate {il tomato} per {time} nell'olio rimasto con {il sugar} e il resto del sale, finché si forma un sughetto."
   finish: "Rimettete {il egg} e mescolate {time}.[ Completate con {il green}.]"
-  tips: "Se asciuga, unite un goccio d'acqua: il sughetto è la parte migliore."
+  tips: "Se si asciuga, unite un goccio d'acqua: il sughetto è la parte migliore."
   serve: "Con {rice}."

@@ -30,8 +30,8 @@ en:
 es:
   title: "Pollo kung pao"
   aka: [pollo gong bao]
-  marinate: "Mezcla {el chicken} con la mitad {del soy+starch} y deja {time}. Une la otra mitad con {el vinegar+sugar+water} para la salsa."
-  sizzle: "Fríe {el chilli+sichuan} con {el oil} {time} en un wok caliente, sin quemar."
+  marinate: "Mezcla {el chicken} con la mitad {del soy+starch} y deja reposar {time}. Une la otra mitad con {el vinegar+sugar+water} para la salsa."
+  sizzle: "Fríe {el chilli+sichuan} con {el oil} {time} en un wok caliente, sin que nada se queme."
   fry: "Añade {el chicken} y saltea {time} a fuego fuerte, hasta que se haga por dentro; a media cocción, agrega {el garlic+ginger+green}."
   finish: "Vierte la salsa, saltea hasta que brille e incorpora {el peanut}."
   tips: "Ten todo a mano antes de calentar el wok."
@@ -48,8 +48,8 @@ pt:
 fr:
   title: "Poulet kung pao"
   aka: [poulet impérial]
-  marinate: "Mélangez {le chicken} avec la moitié {du soy+starch} et laissez {time}. Délayez le reste avec {le vinegar+sugar+water} pour la sauce."
-  sizzle: "Faites grésiller {le chilli+sichuan} {time} au wok dans {le oil}, sans brûler."
+  marinate: "Mélangez {le chicken} avec la moitié {du soy+starch} et laissez mariner {time}. Délayez le reste avec {le vinegar+sugar+water} pour la sauce."
+  sizzle: "Faites grésiller {le chilli+sichuan} {time} au wok dans {le oil}, sans laisser brûler."
   fry: "Ajoutez {le chicken} et faites sauter {time} à feu vif, jusqu'à cuisson complète, en ajoutant {le garlic+ginger+green} à mi-cuisson."
   finish: "Versez la sauce, remuez jusqu'à ce qu'elle brille et ajoutez {le peanut}."
   tips: "Ayez tout sous la main avant de chauffer le wok."
@@ -66,8 +66,8 @@ de:
 it:
   title: "Pollo kung pao"
   aka: [pollo gong bao]
-  marinate: "Mescolate {il chicken} con metà {del soy+starch} e lasciate {time}. Stemperate il resto con {il vinegar+sugar+water} per la salsa."
-  sizzle: "Fate sfrigolare {il chilli+sichuan} {nel oil} per {time} nel wok caldo, senza bruciare."
+  marinate: "Mescolate {il chicken} con metà {del soy+starch} e lasciate marinare per {time}. Stemperate il resto con {il vinegar+sugar+water} per la salsa."
+  sizzle: "Fate sfrigolare {il chilli+sichuan} {nel oil} per {time} nel wok caldo, senza far bruciare."
   fry: "Unite {il chicken} e saltate {time} a fuoco vivo, fino a cottura completa; a metà aggiungete {il garlic+ginger+green}."
   finish: "Versate la salsa, saltate finché è lucida e unite {il peanut}."
   tips: "Tenete tutto a portata di mano prima di scaldare il wok."

@@ -30,10 +30,10 @@ en:
 es:
   title: "Cerdo agridulce"
   aka: [cerdo en salsa agridulce]
-  coat: "Mezcla {el meat} con {el soy+egg} y deja {time}. Reserva una cucharada {del starch} y reboza los trozos en el resto."
-  fry: "Fríe por tandas {time}, hasta que estén bien hechos. Recalienta el aceite y fríe otra vez {time2}, hasta que crujan."
-  sauce: "Saltea {el bell+onion+pineapple} {time} con una cucharada del aceite. Disuelve la cucharada de {starch} con {el water+ketchup+vinegar+sugar}, vierte y hierve {time2}, hasta que brille."
-  toss: "Envuelve la carne en la salsa y sirve enseguida."
+  coat: "Mezcla {el meat} con {el soy+egg} y deja reposar {time}. Reserva una cucharada {del starch} y reboza los trozos en el resto."
+  fry: "Fríelos por tandas {time}, hasta que estén bien hechos. Recalienta el aceite y fríelos otra vez {time2}, hasta que estén crujientes."
+  sauce: "Saltea {el bell+onion+pineapple} {time} con una cucharada del aceite. Disuelve la cucharada de {starch} con {el water+ketchup+vinegar+sugar}, vierte la salsa y hiérvela {time2}, hasta que brille."
+  toss: "Mezcla bien la carne con la salsa y sirve enseguida."
   tips: "La segunda fritura mantiene el rebozado crujiente bajo la salsa."
   serve: "Con {rice}."
 pt:
@@ -41,15 +41,15 @@ pt:
   aka: [carne de porco agridoce]
   coat: "Misture {o meat} com {o soy+egg} e deixe por {time}. Reserve uma colher {do starch} e passe os pedaços no resto."
   fry: "Frite aos poucos por {time}, até cozinhar por completo. Reaqueça o óleo e frite de novo por {time2}, até ficar crocante."
-  sauce: "Salteie {o bell+onion+pineapple} por {time} em uma colher do óleo. Dissolva a colher de {starch} com {o water+ketchup+vinegar+sugar}, despeje e ferva por {time2}, até brilhar."
+  sauce: "Salteie {o bell+onion+pineapple} por {time} em uma colher do óleo. Dissolva a colher reservada de {starch} com {o water+ketchup+vinegar+sugar}, despeje e ferva por {time2}, até brilhar."
   toss: "Envolva a carne no molho e sirva na hora."
   tips: "A segunda fritura mantém a casquinha crocante sob o molho."
   serve: "Com {rice}."
 fr:
   title: "Porc à l'aigre-douce"
   aka: [porc aigre-doux, porc sauce aigre-douce]
-  coat: "Mélangez {le meat} avec {le soy+egg} et laissez {time}. Réservez une cuillerée {de starch} et roulez les morceaux dans le reste."
-  fry: "Faites frire {time} par fournées, jusqu'à cuisson complète. Réchauffez l'huile et replongez-les {time2} pour qu'ils croustillent."
+  coat: "Mélangez {le meat} avec {le soy+egg} et laissez mariner {time}. Réservez une cuillerée {de starch} et roulez les morceaux dans le reste."
+  fry: "Faites-les frire {time} par fournées, jusqu'à cuisson complète. Réchauffez l'huile et replongez-les {time2} pour qu'ils croustillent."
   sauce: "Faites sauter {le bell+onion+pineapple} {time} dans une cuillerée d'huile. Délayez la cuillerée {de starch} avec {le water+ketchup+vinegar+sugar}, versez et faites bouillir {time2}."
   toss: "Enrobez la viande de sauce et servez aussitôt."
   tips: "La seconde friture garde la croûte croustillante sous la sauce."
@@ -59,16 +59,16 @@ de:
   aka: [Schwein süß-sauer]
   coat: "{Den meat} mit {dem soy+egg} mischen und {time} ziehen lassen. Einen Löffel {starch} beiseitestellen, die Stücke im Rest wälzen."
   fry: "Portionsweise {time} frittieren, bis sie durchgegart sind. Das Öl wieder erhitzen und nochmals {time2} knusprig frittieren."
-  sauce: "{Den bell+onion+pineapple} in einem Löffel Öl {time} anbraten. Den Rest {starch} mit {dem water+ketchup+vinegar+sugar} verrühren, angießen und {time2} kochen, bis es glänzt."
+  sauce: "{Den bell+onion+pineapple} in einem Löffel Öl {time} anbraten. Den Rest {starch} mit {dem water+ketchup+vinegar+sugar} verrühren, angießen und {time2} kochen, bis die Sauce glänzt."
   toss: "Das Fleisch kurz in der Sauce schwenken und sofort servieren."
   tips: "Das zweite Frittieren hält die Kruste unter der Sauce knusprig."
   serve: "Mit {rice}."
 it:
   title: "Maiale in agrodolce"
   aka: [maiale agrodolce]
-  coat: "Mescolate {il meat} con {il soy+egg} e lasciate {time}. Tenete da parte un cucchiaio di {starch} e passate i pezzi nel resto."
-  fry: "Friggete poco per volta per {time}, fino a cottura completa. Riscaldate l'olio e friggete ancora {time2}, finché sono croccanti."
-  sauce: "Saltate {il bell+onion+pineapple} per {time} in un cucchiaio d'olio. Stemperate il cucchiaio di {starch} con {il water+ketchup+vinegar+sugar}, versate e fate bollire {time2}."
+  coat: "Mescolate {il meat} con {il soy+egg} e lasciate marinare per {time}. Tenete da parte un cucchiaio di {starch} e passate i pezzi nel resto."
+  fry: "Friggetene pochi per volta per {time}, fino a cottura completa. Riscaldate l'olio e friggeteli ancora per {time2}, finché sono croccanti."
+  sauce: "Saltate {il bell+onion+pineapple} per {time} in un cucchiaio d'olio. Stemperate il cucchiaio di {starch} con {il water+ketchup+vinegar+sugar}, versate in padella e fate bollire {time2}."
   toss: "Rigirate la carne nella salsa e servite subito."
   tips: "La seconda frittura mantiene la crosta croccante sotto la salsa."
   serve: "Con {rice}."

@@ -27,10 +27,10 @@ en:
 es:
   title: "Panceta china caramelizada"
   aka: [panceta estofada china, cerdo estofado en rojo]
-  blanch: "Cubre {el pork} con agua fría, lleva a ebullición y espuma. Escurre, enjuaga y seca."
-  caramel: "Funde {el sugar} en {el oil} {time} a fuego suave, hasta lograr un color ámbar. Añade la carne, con cuidado porque salpica, y dórala {time2}."
-  braise: "Agrega {el wine+soy+ginger+anise+green+water}. Tapa y cuece {time} muy despacio, hasta que la carne esté tierna."
-  reduce: "Retira los aromáticos y reduce {time} sin tapa, girando los trozos, hasta obtener un glaseado pegajoso."
+  blanch: "Cubre {el pork} con agua fría, lleva a ebullición y retira la espuma. Escurre, enjuaga y seca la carne."
+  caramel: "Funde {el sugar} en {el oil} {time} a fuego suave, hasta lograr un color ámbar. Añádela, con cuidado porque salpica, y dórala {time2}."
+  braise: "Agrega {el wine+soy+ginger+anise+green+water}. Tapa y cuece {time} a fuego muy lento, hasta que la carne esté tierna."
+  reduce: "Retira los ingredientes aromáticos y reduce {time} sin tapa, girando los trozos, hasta obtener un glaseado pegajoso."
   tips: "No quites la piel: da cuerpo a la salsa."
   serve: "Con {rice} y {pak-choi}."
 pt:
@@ -39,14 +39,14 @@ pt:
   blanch: "Cubra {o pork} com água fria, ferva e retire a espuma. Escorra, lave e seque."
   caramel: "Derreta {o sugar} {no oil} por {time} em fogo baixo, até ficar âmbar. Junte a carne, com cuidado porque espirra, e doure por {time2}."
   braise: "Acrescente {o wine+soy+ginger+anise+green+water}. Tampe e cozinhe em fogo bem baixo por {time}, até a carne ficar macia."
-  reduce: "Retire os aromáticos e reduza sem tampa por {time}, virando os pedaços, até o molho virar uma calda."
+  reduce: "Retire os aromáticos e reduza sem tampa por {time}, virando os pedaços, até o molho ficar como uma calda."
   tips: "Mantenha a pele: ela dá corpo ao molho."
   serve: "Com {rice} e {pak-choi}."
 fr:
   title: "Porc braisé à la chinoise"
   aka: [poitrine de porc braisée à la chinoise, porc braisé au rouge]
   blanch: "Couvrez {le pork} d'eau froide, portez à ébullition et écumez. Égouttez, rincez et séchez."
-  caramel: "Faites fondre {le sugar} dans {le oil} {time} à feu doux, jusqu'à une couleur ambrée. Ajoutez la viande, gare aux projections, et dorez-la {time2}."
+  caramel: "Faites fondre {le sugar} dans {le oil} {time} à feu doux, jusqu'à obtenir une couleur ambrée. Ajoutez la viande en prenant garde aux projections, et dorez-la {time2}."
   braise: "Ajoutez {le wine+soy+ginger+anise+green+water}. Couvrez et laissez mijoter {time} tout doucement, jusqu'à ce que la viande soit fondante."
   reduce: "Retirez les aromates et faites réduire {time} à découvert, en retournant les morceaux pour les laquer."
   tips: "Gardez la couenne : elle donne du corps à la sauce."
@@ -64,7 +64,7 @@ it:
   title: "Maiale brasato alla cinese"
   aka: [pancetta brasata alla cinese, maiale brasato rosso]
   blanch: "Coprite {il pork} di acqua fredda, portate a bollore e schiumate. Scolate, sciacquate e asciugate."
-  caramel: "Sciogliete {il sugar} {nel oil} per {time} a fuoco dolce, fino a un colore ambrato. Unite la carne, attenti agli schizzi, e rosolatela {time2}."
+  caramel: "Sciogliete {il sugar} {nel oil} per {time} a fuoco dolce, fino a ottenere un colore ambrato. Unite la carne, facendo attenzione agli schizzi, e rosolatela {time2}."
   braise: "Aggiungete {il wine+soy+ginger+anise+green+water}. Coprite e cuocete pianissimo per {time}, finché la carne è tenera."
   reduce: "Togliete gli aromi e fate ridurre {time} senza coperchio, rigirando i pezzi per glassarli."
   tips: "Lasciate la cotenna: dà corpo alla salsa."

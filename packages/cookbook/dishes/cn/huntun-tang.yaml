@@ -28,12 +28,12 @@ es:
   fill: "Ralla la mitad {del ginger}. Amasa con {el pork+shrimp+sesame}, más la mitad {del soy+green}, hasta que ligue."
   fold: "Reparte el relleno sobre {el wrapper}, una cucharadita cada vez. Humedece los bordes, dobla sacando el aire y une las puntas."
   broth: "Cuece {el stock} {time} con el resto {del ginger+soy}.[ Añade {el greens} en los últimos minutos.]"
-  boil: "Hierve los wantanes aparte {time}, hasta que floten y estén bien hechos. Sirve en el caldo con el resto {del green}."
+  boil: "Hierve los wantanes aparte {time}, hasta que floten y estén bien hechos. Sírvelos en el caldo con el resto {del green}."
   tips: "Al hervirlos aparte, el caldo no se enturbia."
 pt:
   title: "Sopa de wonton"
   aka: [sopa wantan]
-  fill: "Rale metade {do ginger}. Amasse com {o pork+shrimp+sesame}, mais metade {do soy+green}, até dar liga."
+  fill: "Rale metade {do ginger}. Amasse com {o pork+shrimp+sesame}, mais metade {do soy+green}, até a mistura ficar homogênea."
   fold: "Distribua o recheio sobre {o wrapper}, uma colherinha por vez. Umedeça as bordas, dobre tirando o ar e una as pontas."
   broth: "Ferva {o stock} por {time} com o resto {do ginger+soy}.[ Junte {o greens} nos últimos minutos.]"
   boil: "Ferva os wontons à parte por {time}, até subirem e cozinharem por completo. Sirva no caldo com o resto {do green}."
@@ -49,16 +49,16 @@ fr:
 de:
   title: "Wan-Tan-Suppe"
   aka: [Wontonsuppe]
-  fill: "Die Hälfte {vom ginger} reiben. Mit {dem pork+shrimp+sesame} sowie jeweils der Hälfte von {soy+green} klebrig rühren."
-  fold: "Je einen kleinen Löffel Füllung auf {den wrapper} setzen. Die Ränder befeuchten, ohne Luft zuklappen und die Spitzen zusammendrücken."
+  fill: "Die Hälfte {vom ginger} reiben. Mit {dem pork+shrimp+sesame} sowie jeweils der Hälfte von {soy+green} zu einer klebrigen Masse verrühren."
+  fold: "Je einen kleinen Löffel Füllung auf {den wrapper} setzen. Die Ränder befeuchten, den Teig ohne Lufteinschlüsse zuklappen und die Spitzen zusammendrücken."
   broth: "{Den stock} mit dem Rest {ginger+soy} {time} köcheln lassen.[ Gegen Ende {den greens} zugeben.]"
   boil: "Die Wan Tan separat in Wasser {time} kochen, bis sie aufsteigen und durchgegart sind. In der Suppe mit dem Rest {green} servieren."
   tips: "Separat gegart trüben sie die Suppe nicht."
 it:
   title: "Zuppa di wonton"
   aka: [wonton in brodo]
-  fill: "Grattugiate metà {del ginger}. Impastate con {il pork+shrimp+sesame}, più metà {del soy+green}, finché il ripieno lega."
+  fill: "Grattugiate metà {del ginger}. {ginger=Impastatelo} con {il pork+shrimp+sesame}, più metà {del soy+green}, finché il ripieno lega."
   fold: "Distribuitelo {sul wrapper}, un cucchiaino alla volta. Inumidite i bordi, piegate facendo uscire l'aria e unite le punte."
   broth: "Fate sobbollire {il stock} per {time} con il resto {del ginger+soy}.[ Unite {il greens} verso la fine.]"
-  boil: "Lessate i wonton a parte per {time}, finché vengono a galla e sono ben cotti. Servite nel brodo con il resto {del green}."
+  boil: "Lessate i wonton a parte per {time}, finché vengono a galla e sono ben cotti. Serviteli nel brodo con il resto {del green}."
   tips: "Lessati a parte non intorbidiscono il brodo."

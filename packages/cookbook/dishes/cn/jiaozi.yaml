@@ -31,7 +31,7 @@ es:
   dough: "Amasa {el flour} con {el water} {time}, hasta tener una masa firme y lisa. Tapa y deja reposar {time2}."
   fill: "Mezcla {el cabbage} con {el salt}, deja sudar y exprime. Remueve {el pork+soy+ginger+sesame} en un solo sentido hasta que ligue y añade {el cabbage+green}."
   shape: "Forma cilindros de masa, corta porciones pequeñas y estíralas en discos de {8 cm}, más finos en el borde. Rellena, dobla y sella bien."
-  boil: "Hierve por tandas en abundante agua {time}, removiendo al principio, hasta que se hinchen y el relleno esté bien hecho."
+  boil: "Hierve los jiaozi por tandas en abundante agua {time}, removiendo al principio, hasta que se hinchen y el relleno esté bien hecho."
   tips: "Añade un chorrito de agua fría cuando suba el hervor, para que no se rompan."
   serve: "Con {black-vinegar} para mojar."
 pt:
@@ -47,10 +47,10 @@ fr:
   title: "Jiaozi"
   aka: [raviolis chinois]
   dough: "Pétrissez {le flour} et {le water} {time} en une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
-  fill: "Faites dégorger {le cabbage} avec {le salt} et pressez. Tournez {le pork+soy+ginger+sesame} dans un seul sens jusqu'à ce que la farce colle, puis ajoutez {le cabbage+green}."
+  fill: "Faites dégorger {le cabbage} avec {le salt} et pressez. Mélangez {le pork+soy+ginger+sesame} en tournant toujours dans le même sens, jusqu'à ce que la farce colle, puis ajoutez {le cabbage+green}."
   shape: "Roulez la pâte en boudins, coupez de petits tronçons et étalez-les en disques de {8 cm}, plus fins au bord. Garnissez, pliez et pincez fort."
   boil: "Pochez {time} par fournées dans beaucoup d'eau bouillante, en remuant au début, jusqu'à ce qu'ils gonflent et soient cuits à cœur."
-  tips: "Ajoutez un peu d'eau froide quand l'ébullition monte, pour qu'ils n'éclatent pas."
+  tips: "Ajoutez un peu d'eau froide quand l'ébullition s'emballe, pour qu'ils n'éclatent pas."
   serve: "Avec {du black-vinegar}."
 de:
   title: "Jiaozi"
@@ -64,8 +64,8 @@ de:
 it:
   title: "Jiaozi"
   aka: [ravioli cinesi]
-  dough: "Impastate {il flour} con {il water} per {time}, fino a una pasta soda e liscia. Coprite e fate riposare {time2}."
-  fill: "Fate spurgare {il cabbage} con {il salt} e strizzate. Mescolate {il pork+soy+ginger+sesame} in un solo verso finché lega, poi unite {il cabbage+green}."
+  dough: "Impastate {il flour} con {il water} per {time}, fino a ottenere una pasta soda e liscia. Coprite e fate riposare {time2}."
+  fill: "Fate spurgare {il cabbage} con {il salt} e strizzate. Mescolate {il pork+soy+ginger+sesame} in un solo verso finché il composto lega, poi unite {il cabbage+green}."
   shape: "Formate dei filoncini, tagliateli a tocchetti e stendete dischi di {8 cm}, più sottili al bordo. Farcite, piegate e sigillate bene."
   boil: "Lessate poco per volta in abbondante acqua per {time}, mescolando all'inizio, finché sono gonfi e ben cotti."
   tips: "Unite un goccio d'acqua fredda quando il bollore sale, perché non si rompano."

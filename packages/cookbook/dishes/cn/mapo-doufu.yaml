@@ -31,7 +31,7 @@ es:
   steep: "Deja {el tofu} {time} en agua muy caliente y escurre con cuidado."
   fry: "Dora {el meat} en {el oil} {time} a fuego fuerte, hasta que {meat=esté bien hecho}. Baja el fuego, añade {el paste+garlic+ginger} y remueve {time2}, hasta que el aceite se tiña de rojo."
   simmer: "Agrega {el stock+soy+tofu} y cuece {time}, moviendo la sartén sin remover."
-  thicken: "Disuelve {el starch} en un poco de agua fría y añade poco a poco, hasta que la salsa espese. Espolvorea con {el sichuan+green}."
+  thicken: "Disuelve {el starch} en un poco de agua fría y añade la mezcla poco a poco, hasta que la salsa espese. Espolvorea con {el sichuan+green}."
   tips: "El baño caliente ayuda a que los dados no se rompan."
   serve: "Con {rice}."
 pt:
@@ -64,9 +64,9 @@ it:
   title: "Mapo tofu"
   aka: [tofu piccante del Sichuan]
   steep: "Lasciate {il tofu} per {time} in acqua molto calda e scolate con delicatezza."
-  fry: "Rosolate {il meat} {nel oil} per {time} a fuoco vivo, fino a cottura completa. Abbassate, unite {il paste+garlic+ginger} e mescolate {time2}, finché l'olio è rosso."
+  fry: "Rosolate {il meat} {nel oil} per {time} a fuoco vivo, fino a cottura completa. Abbassate il fuoco, unite {il paste+garlic+ginger} e mescolate {time2}, finché l'olio è rosso."
   simmer: "Aggiungete {il stock+soy+tofu} e fate sobbollire {time}, mescolando il meno possibile."
-  thicken: "Stemperate {il starch} in poca acqua fredda e versate poco a poco, finché la salsa vela. Cospargete con {il sichuan+green}."
+  thicken: "Stemperate {il starch} in poca acqua fredda e versate a poco a poco, finché la salsa vela il cucchiaio. Cospargete con {il sichuan+green}."
   tips: "Il bagno caldo aiuta i cubetti a restare interi."
   serve: "Con {rice}."
 variants:

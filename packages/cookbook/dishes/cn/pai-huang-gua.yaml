@@ -23,8 +23,8 @@ en:
 es:
   title: "Ensalada china de pepino"
   aka: [pepino machacado]
-  smash: "Golpea {el cucumber} con un rodillo hasta abrir la pulpa y corta en trozos irregulares."
-  drain: "Mezcla con {el salt}, deja {time} y tira el líquido."
+  smash: "Golpea {el cucumber} con un rodillo hasta abrir la pulpa y {cucumber=córtalo} en trozos irregulares."
+  drain: "Mezcla con {el salt}, deja reposar {time} y tira el líquido."
   dress: "Une {el garlic+vinegar+soy+sugar+sesame+chilli} y adereza justo antes de servir."
   tips: "Los bordes rotos retienen mucho más sabor que las rodajas."
 pt:
@@ -44,7 +44,7 @@ fr:
 de:
   title: "Chinesischer Gurkensalat"
   aka: [geschlagene Gurken]
-  smash: "{Den cucumber} mit einem Teigroller der Länge nach aufplatzen lassen und in grobe Stücke schneiden."
+  smash: "{Den cucumber} mit einem Teigroller der Länge nach klopfen, bis die Schale aufplatzt, und in grobe Stücke schneiden."
   drain: "Mit {dem salt} mischen, {time} ziehen lassen und die Flüssigkeit abgießen."
   dress: "{Den garlic+vinegar+soy+sugar+sesame+chilli} verrühren und erst vor dem Servieren untermischen."
   tips: "An den Bruchkanten haftet die Sauce viel besser als an Scheiben."

@@ -25,7 +25,7 @@ es:
   title: "Sopa agripicante"
   aka: [sopa agria y picante]
   simmer: "Lleva {el stock} a ebullición. Añade {el mushroom+bamboo+tofu+soy} y cuece {time2}."
-  thicken: "Disuelve {el starch} en un poco de agua fría, incorpora y cuece hasta que espese.[ Vierte {el egg} en un hilo y deja cuajar antes de remover.]"
+  thicken: "Disuelve {el starch} en un poco de agua fría, incorpora la mezcla y cuece hasta que espese.[ Vierte {el egg} en un hilo y deja cuajar antes de remover.]"
   finish: "Fuera del fuego, añade {el vinegar+white} y prueba: debe quedar ácida y picante.[ Reparte {el green} por encima.]"
   tips: "Sazona justo al final: el hervor apaga la acidez y el picor."
 pt:
@@ -34,7 +34,7 @@ pt:
   simmer: "Ferva {o stock}. Junte {o mushroom+bamboo+tofu+soy} e cozinhe por {time2}."
   thicken: "Dissolva {o starch} em um pouco de água fria, misture à sopa e deixe engrossar.[ Despeje {o egg} em fio e espere firmar antes de mexer.]"
   finish: "Fora do fogo, junte {o vinegar+white} e prove: deve ficar ácida e picante.[ Finalize com {o green}.]"
-  tips: "Tempere só no fim: a fervura apaga a acidez e o ardor."
+  tips: "Tempere só no fim: a fervura atenua a acidez e o ardor."
 fr:
   title: "Potage pékinois"
   aka: [soupe aigre-piquante, soupe pékinoise]
@@ -53,6 +53,6 @@ it:
   title: "Zuppa agropiccante"
   aka: [zuppa pechinese]
   simmer: "Portate a bollore {il stock}. Unite {il mushroom+bamboo+tofu+soy} e fate sobbollire {time2}."
-  thicken: "Stemperate {il starch} in poca acqua fredda, versate e fate addensare.[ Aggiungete {il egg} a filo e lasciate rapprendere prima di mescolare.]"
-  finish: "Fuori dal fuoco unite {il vinegar+white} e assaggiate: deve essere acidula e piccante.[ Completate con {il green}.]"
+  thicken: "Stemperate {il starch} in poca acqua fredda, versate in pentola e fate addensare.[ Aggiungete {il egg} a filo e lasciate rapprendere prima di mescolare.]"
+  finish: "Fuori dal fuoco unite {il vinegar+white} e assaggiate: la zuppa deve essere acidula e piccante.[ Completate con {il green}.]"
   tips: "Condite solo alla fine: il bollore spegne acidità e piccantezza."

@@ -27,7 +27,7 @@ en:
 es:
   title: "Carne con {broccoli} al estilo chino"
   aka: [ternera con brócoli, ternera con salsa de ostras]
-  marinate: "Mezcla {el beef} con {el soy} y la mitad {del starch} y deja {time}. Disuelve el resto con {el oyster+sugar+water}."
+  marinate: "Mezcla {el beef} con {el soy} y la mitad {del starch} y deja reposar {time}. Disuelve el resto con {el oyster+sugar+water}."
   blanch: "Escalda {el broccoli} {time} en agua hirviendo y escurre bien."
   sear: "Calienta {el oil} en un wok hasta que casi humee. Dora la carne por tandas, en una sola capa."
   finish: "Devuélvela toda al wok con {el garlic+ginger} y añade {el broccoli} y la salsa. Saltea {time}, hasta que brille."
@@ -39,16 +39,16 @@ pt:
   marinate: "Misture {o beef} com {o soy} e metade {do starch} e deixe por {time}. Dissolva o resto com {o oyster+sugar+water}."
   blanch: "Escalde {o broccoli} por {time} em água fervente e escorra bem."
   sear: "Aqueça muito bem {o oil} em uma wok. Doure a carne aos poucos, em uma só camada."
-  finish: "Volte toda a carne com {o garlic+ginger} e junte {o broccoli} e o molho. Salteie por {time}, até brilhar."
+  finish: "Ponha toda a carne de novo na panela com {o garlic+ginger} e junte {o broccoli} e o molho. Salteie por {time}, até brilhar."
   tips: "Fatie a carne contra as fibras, para ficar macia."
   serve: "Com {rice}."
 fr:
   title: "Bœuf sauté au brocoli à la chinoise"
   aka: [bœuf au brocoli, bœuf sauce huître]
-  marinate: "Mélangez {le beef} avec {le soy} et la moitié {du starch} et laissez {time}. Délayez le reste avec {le oyster+sugar+water}."
+  marinate: "Mélangez {le beef} avec {le soy} et la moitié {du starch} et laissez mariner {time}. Délayez le reste avec {le oyster+sugar+water}."
   blanch: "Blanchissez {le broccoli} {time} à l'eau bouillante et égouttez bien."
   sear: "Chauffez fortement {le oil} au wok. Saisissez la viande par fournées, en une seule couche."
-  finish: "Remettez-la avec {le garlic+ginger}, puis ajoutez {le broccoli} et la sauce. Remuez {time}, jusqu'à ce qu'elle nappe."
+  finish: "Remettez-la avec {le garlic+ginger}, puis ajoutez {le broccoli} et la sauce. Remuez {time}, jusqu'à ce que celle-ci soit nappante."
   tips: "Tranchez la viande en travers des fibres pour qu'elle reste tendre."
   serve: "Avec {du rice}."
 de:
@@ -57,13 +57,13 @@ de:
   marinate: "{Den beef} mit {dem soy} und der Hälfte {vom starch} mischen und {time} ziehen lassen. Den Rest mit {dem oyster+sugar+water} verrühren."
   blanch: "{Den broccoli} {time} in kochendem Wasser blanchieren und gut abtropfen lassen."
   sear: "{Den oil} im Wok sehr stark erhitzen. Das Fleisch portionsweise nebeneinander scharf anbraten."
-  finish: "Alles mit {dem garlic+ginger} zurückgeben, dann {den broccoli} und die Sauce zufügen. {time} schwenken, bis es glänzt."
+  finish: "Das gesamte Fleisch mit {dem garlic+ginger} in den Wok geben, dann {den broccoli} und die Sauce zufügen. {time} schwenken, bis alles glänzt."
   tips: "Quer zur Faser geschnitten bleibt das Fleisch zart."
   serve: "Mit {rice}."
 it:
   title: "Manzo e broccoli alla cinese"
   aka: [manzo con broccoli, manzo in salsa di ostriche]
-  marinate: "Mescolate {il beef} con {il soy} e metà {del starch} e lasciate {time}. Stemperate il resto con {il oyster+sugar+water}."
+  marinate: "Mescolate {il beef} con {il soy} e metà {del starch} e lasciate marinare per {time}. Stemperate il resto con {il oyster+sugar+water}."
   blanch: "Sbollentate {il broccoli} per {time} e scolate bene."
   sear: "Scaldate molto bene {il oil} nel wok. Rosolate la carne poco per volta, in un solo strato."
   finish: "Rimettetela tutta con {il garlic+ginger}, poi unite {il broccoli} e la salsa. Saltate {time}, finché è lucida."

@@ -32,15 +32,15 @@ es:
   fry: "Fríe {el eggplant} por tandas en casi todo {el oil}, a fuego medio-alto, hasta que los trozos estén dorados y tiernos. Retira."
   base: "Añade el resto del aceite y sofríe {el paste+garlic+ginger} {time} a fuego medio, hasta que se tiña de rojo."
   simmer: "Vierte la salsa, devuelve {el eggplant} y cuece {time}, hasta que brille.[ Incorpora {el green}.]"
-  tips: "Calienta bien el aceite para que absorban menos."
+  tips: "Calienta bien el aceite para que los trozos absorban menos."
   serve: "Con {rice}."
 pt:
   title: "{Eggplant.sg} à moda de Sichuan"
   aka: [berinjela chinesa, berinjela yu xiang]
   mix: "Misture {o soy+vinegar+sugar+starch+water}."
   fry: "Frite {o eggplant} aos poucos na maior parte {do oil}, em fogo médio-alto, até dourar e amaciar. Retire."
-  base: "Junte o resto do óleo e refogue {o paste+garlic+ginger} por {time} em fogo médio, até avermelhar."
-  simmer: "Despeje o molho, volte {o eggplant} e cozinhe por {time}, até brilhar.[ Misture {o green}.]"
+  base: "Junte o resto do óleo e refogue {o paste+garlic+ginger} por {time} em fogo médio, até o óleo ficar vermelho."
+  simmer: "Despeje o molho, junte de novo {o eggplant} e cozinhe por {time}, até brilhar.[ Misture {o green}.]"
   tips: "Aqueça bem o óleo, para os pedaços não encharcarem."
   serve: "Com {rice}."
 fr:
@@ -48,25 +48,25 @@ fr:
   aka: [aubergines yu xiang, aubergines à la chinoise]
   mix: "Mélangez {le soy+vinegar+sugar+starch+water}."
   fry: "Faites frire {le eggplant} par fournées dans l'essentiel {du oil}, à feu assez vif, jusqu'à ce que les morceaux soient dorés et fondants. Réservez."
-  base: "Ajoutez le reste d'huile et faites revenir {le paste+garlic+ginger} {time} à feu moyen, jusqu'à ce qu'elle rougisse."
+  base: "Ajoutez le reste d'huile et faites revenir {le paste+garlic+ginger} {time} à feu moyen, jusqu'à ce que l'huile rougisse."
   simmer: "Versez la sauce, remettez {le eggplant} et laissez frémir {time}.[ Incorporez {le green}.]"
-  tips: "Chauffez bien l'huile : elles en boiront moins."
+  tips: "Chauffez bien l'huile : les morceaux en absorberont moins."
   serve: "Avec {du rice}."
 de:
   title: "{Eggplant.pl} nach Sichuan-Art"
   aka: [Yu Xiang Aubergine, chinesische Auberginen]
   mix: "{Den soy+vinegar+sugar+starch+water} verrühren."
   fry: "{Den eggplant} portionsweise im Großteil {vom oil} bei kräftiger Hitze goldbraun und ganz weich braten. Herausnehmen."
-  base: "{Den paste+garlic+ginger} im übrigen Öl bei mittlerer Hitze {time} anbraten, bis es rot ist."
+  base: "{Den paste+garlic+ginger} im übrigen Öl bei mittlerer Hitze {time} anbraten, bis das Öl rot ist."
   simmer: "Die Sauce angießen, {den eggplant} zurückgeben und {time} köcheln, bis alles glänzt.[ {Den green} unterheben.]"
-  tips: "Das Öl gut vorheizen, dann wird weniger aufgesogen."
+  tips: "Das Öl gut vorheizen, dann saugt das Gemüse weniger davon auf."
   serve: "Mit {rice}."
 it:
   title: "Melanzane alla sichuanese"
   aka: [melanzane yu xiang, melanzane alla cinese]
   mix: "Mescolate {il soy+vinegar+sugar+starch+water}."
-  fry: "Friggete {il eggplant} poco per volta in gran parte {del oil}, a fuoco vivace, finché i pezzi sono dorati e morbidi. Togliete."
-  base: "Unite l'olio rimasto e soffriggete {il paste+garlic+ginger} per {time} a fuoco medio, finché si tinge di rosso."
+  fry: "Friggete {il eggplant} poco per volta in gran parte {del oil}, a fuoco vivace, finché i pezzi sono dorati e morbidi. Teneteli da parte."
+  base: "Unite l'olio rimasto e soffriggete {il paste+garlic+ginger} per {time} a fuoco medio, finché l'olio si tinge di rosso."
   simmer: "Versate la salsa, rimettete {il eggplant} e fate sobbollire {time}.[ Incorporate {il green}.]"
-  tips: "Scaldate bene l'olio: ne assorbiranno meno."
+  tips: "Scaldate bene l'olio: le melanzane ne assorbiranno meno."
   serve: "Con {rice}."

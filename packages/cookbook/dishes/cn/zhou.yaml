@@ -33,25 +33,25 @@ pt:
   simmer: "Ferva {o water} com {o rice} e metade {do ginger}. Cozinhe em fogo baixo por {time}, com a panela semitampada e mexendo às vezes, até os grãos se abrirem."
   whisk: "Bata com força até ficar cremoso e junte {o salt}.[ Acrescente {o chicken} fatia por fatia e deixe cozinhar por completo.]"
   bowl: "Sirva em tigelas com o resto {do ginger} e finalize com {o soy+sesame+green}."
-  tips: "Engrossa ao descansar: afine com água fervente."
+  tips: "Engrossa ao descansar: dilua com água fervente."
 fr:
   title: "Congee"
   aka: [bouillie de riz chinoise, porridge de riz]
   simmer: "Portez {le water} à ébullition avec {le rice} et la moitié {du ginger}. Laissez frémir {time} à demi couvert, en remuant parfois, jusqu'à ce que les grains éclatent."
-  whisk: "Fouettez vivement pour rendre onctueux et ajoutez {le salt}.[ Plongez-y {le chicken} tranche par tranche et laissez cuire à cœur.]"
+  whisk: "Fouettez vivement pour rendre le congee onctueux et ajoutez {le salt}.[ Plongez-y {le chicken} tranche par tranche et laissez cuire à cœur.]"
   bowl: "Servez en bols avec le reste {du ginger}, puis ajoutez {le soy+sesame+green}."
   tips: "Il épaissit en reposant : détendez-le à l'eau bouillante."
 de:
   title: "Congee"
   aka: [chinesischer Reisbrei]
   simmer: "{Den water} mit {dem rice} und der Hälfte {vom ginger} aufkochen. Halb zugedeckt {time} köcheln und ab und zu rühren, bis die Körner aufplatzen."
-  whisk: "Kräftig cremig schlagen und mit {dem salt} würzen.[ {Den chicken} scheibenweise zugeben und durchgaren.]"
+  whisk: "Den Brei mit dem Schneebesen cremig schlagen und mit {dem salt} würzen.[ {Den chicken} scheibenweise zugeben und durchgaren.]"
   bowl: "In Schalen füllen und den Rest {ginger} sowie {den soy+sesame+green} daraufgeben."
   tips: "Der Brei dickt nach und lässt sich mit kochendem Wasser verdünnen."
 it:
   title: "Congee"
   aka: [porridge di riso cinese]
-  simmer: "Portate a bollore {il water} con {il rice} e metà {del ginger}. Fate sobbollire {time} semicoperto, mescolando ogni tanto, finché i chicchi si aprono."
-  whisk: "Sbattete con energia finché è cremoso e unite {il salt}.[ Aggiungete {il chicken} una fettina alla volta e portate a cottura completa.]"
+  simmer: "Portate a bollore {il water} con {il rice} e metà {del ginger}. Fate sobbollire per {time} con il coperchio socchiuso, mescolando ogni tanto, finché i chicchi si aprono."
+  whisk: "Sbattete con energia finché il congee è cremoso e unite {il salt}.[ Aggiungete {il chicken} una fettina alla volta e portate a cottura completa.]"
   bowl: "Servite nelle ciotole con il resto {del ginger} e completate con {il soy+sesame+green}."
   tips: "Riposando si addensa: allungatelo con acqua bollente."

@@ -17,7 +17,7 @@ en:
   tips: "Break the block up first and it melts in half the time."
 es:
   title: "Aguapanela"
-  boil: "Hierve {el panela+water+cinnamon} {time} a fuego medio, removiendo, hasta disolver."
+  boil: "Hierve {el panela+water+cinnamon} {time} a fuego medio, removiendo, hasta que se disuelva el bloque."
   finish: "Cuela[, añade el zumo {del lime}] y sirve caliente o bien fría."
   tips: "Si partes antes el bloque, se disuelve en la mitad de tiempo."
 pt:

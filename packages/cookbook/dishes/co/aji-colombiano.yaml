@@ -25,7 +25,7 @@ es:
   tips: "Refrigerado en un frasco dura tres días."
 pt:
   title: Ají colombiano
-  pound: "Soque {o chilli} com {o salt} e misture {o vinegar+water}.[ Esprema {o lime}.]"
+  pound: "Esmague {o chilli} com {o salt} e misture {o vinegar+water}.[ Esprema {o lime}.]"
   mix: "Junte {o scallion+cilantro+tomato} e deixe descansar por {time}. Deve ficar líquido, para regar empanadas."
   tips: "Dura três dias em pote fechado na geladeira."
 fr:
@@ -41,5 +41,5 @@ de:
 it:
   title: Ají colombiano
   pound: "Pestate {il chilli} con {il salt} e diluite con {il vinegar+water}.[ Spremetevi {il lime}.]"
-  mix: "Unite {il scallion+cilantro+tomato} e fate riposare {time}. Deve restare liquida, da versare nelle empanadas."
+  mix: "Unite {il scallion+cilantro+tomato} e fate riposare {time}. La salsa deve restare liquida, da versare nelle empanadas."
   tips: "In un vasetto dura tre giorni in frigorifero."

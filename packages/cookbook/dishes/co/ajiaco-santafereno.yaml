@@ -46,7 +46,7 @@ fr:
   tips: "Si la soupe reste claire, écrasez-en une louche et reversez-la."
 de:
   title: Kolumbianischer Ajiaco
-  poach: "{Den chicken+corn+scallion+garlic+salt} {im water} {time} köcheln lassen, bis das Fleisch durchgegart ist. Herausnehmen und zerzupfen, {den scallion} entfernen."
+  poach: "{Den chicken+corn+scallion+garlic+salt} {im water} {time} köcheln lassen, bis das Fleisch durchgegart ist. Das Fleisch herausnehmen und zerzupfen, {den scallion} entfernen."
   thicken: "{Den potato+criolla} zugeben und offen {time} kochen, dabei oft rühren, bis ein guter Teil zerfällt und die Suppe bindet."
   finish: "{Den guascas} noch {time} mitkochen. Mit dem Fleisch anrichten.[ {Den cream+caper+avocado} dazu reichen.]"
   tips: "Bleibt die Suppe dünn, eine Kelle davon zerstampfen und zurückgeben."

@@ -40,6 +40,6 @@ de:
   tips: "Reißt der Teig, einen Löffel Wasser einarbeiten."
 it:
   title: "Almojábanas"
-  knead: "Tritate finemente {il cheese} e impastate con {flour+egg+butter+sugar+powder+salt} fino a un impasto morbido e liscio."
+  knead: "Tritate finemente {il cheese} e {cheese=impastatelo} con {flour+egg+butter+sugar+powder+salt} fino a ottenere un composto morbido e liscio."
   bake: "Formate palline di {5 cm}, schiacciatele appena su una teglia foderata e infornate per {time}, finché sono gonfie e dorate."
   tips: "Se l'impasto si crepa, unite un cucchiaio d'acqua."

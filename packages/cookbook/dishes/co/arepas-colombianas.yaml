@@ -23,7 +23,7 @@ es:
   aka: [arepas con queso, arepas asadas]
   mix: "Disuelve {el salt} en {el water}, agrega {el meal} en forma de lluvia y deja reposar {time}."
   shape: "Amasa con {el butter+cheese} hasta que no queden grumos. Forma dos bolas por persona y aplánalas a {1 cm} de grosor."
-  cook: "Asa en una plancha apenas engrasada, a fuego medio, {time} por lado, hasta que tengan costra y manchas doradas."
+  cook: "Ásalas en una plancha apenas engrasada, a fuego medio, {time} por lado, hasta que tengan costra y manchas doradas."
   tips: "Si los bordes se agrietan, mójate las manos y vuelve a amasar."
 pt:
   title: Arepas colombianas
@@ -35,11 +35,11 @@ fr:
   title: Arepas colombiennes
   mix: "Dissolvez {le salt} dans {le water}, versez {le meal} en pluie et laissez gonfler {time}."
   shape: "Pétrissez avec {le butter+cheese}. Formez deux boules par personne et aplatissez-les à {1 cm}."
-  cook: "Cuisez à feu moyen dans une poêle à peine graissée, {time} par face, jusqu'à obtenir une croûte tachetée."
+  cook: "Cuisez-les à feu moyen dans une poêle à peine graissée, {time} par face, jusqu'à obtenir une croûte tachetée."
   tips: "Si les bords se fendent, mouillez vos mains et pétrissez de nouveau."
 de:
   title: Kolumbianische Arepas
-  mix: "{Den salt} {im water} auflösen, {den meal} einrieseln und {time} quellen lassen."
+  mix: "{Den salt} {im water} auflösen, {den meal} einrühren und {time} quellen lassen."
   shape: "Mit {dem butter+cheese} glatt kneten. Pro Person zwei Kugeln formen und {1 cm} dick flach drücken."
   cook: "In einer leicht gefetteten Pfanne bei mittlerer Hitze je Seite {time} backen, bis sich eine gefleckte Kruste bildet."
   tips: "Reißen die Ränder, mit nassen Händen nachkneten."
@@ -47,5 +47,5 @@ it:
   title: Arepas colombiane
   mix: "Sciogliete {il salt} {nel water}, versate {il meal} a pioggia e lasciate gonfiare {time}."
   shape: "Impastate con {il butter+cheese}. Formate due palline a testa e schiacciatele a {1 cm} di spessore."
-  cook: "Cuocete su una piastra appena unta a fuoco medio, {time} per lato, finché si forma una crosticina dorata."
+  cook: "Cuocetele su una piastra appena unta a fuoco medio, {time} per lato, finché si forma una crosticina dorata."
   tips: "Se i bordi si crepano, bagnate le mani e impastate ancora."

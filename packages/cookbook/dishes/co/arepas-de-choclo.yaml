@@ -20,18 +20,18 @@ en:
   tips: "Wait until the top looks dry before turning."
 es:
   title: "Arepas de choclo"
-  blend: "Tritura {el corn+milk+sugar+salt} sin afinar del todo. Añade {el flour} y deja espesar unos minutos."
-  cook: "Derrite {el butter} en dos sartenes a fuego medio-bajo. Extiende cucharones de {1 cm} de grosor y cocina {time}, con una vuelta, hasta dorar bien.[ Corona en caliente con {el cheese}.]"
+  blend: "Tritura {el corn+milk+sugar+salt} sin que la mezcla quede del todo fina. Añade {el flour} y deja espesar unos minutos."
+  cook: "Derrite {el butter} en dos sartenes a fuego medio-bajo. Extiende cucharones de masa en discos de {1 cm} de grosor y cocina las arepas {time}, dándoles la vuelta una vez, hasta que se doren bien.[ Corona en caliente con {el cheese}.]"
   tips: "Espera a que la superficie se vea seca para darles la vuelta."
 pt:
   title: "Arepas de choclo"
-  blend: "Bata {o corn+milk+sugar+salt} sem triturar demais. Junte {o flour} e deixe engrossar alguns minutos."
-  cook: "Derreta {o butter} em duas frigideiras em fogo médio-baixo. Espalhe conchas com {1 cm} de altura e doure por {time}, virando uma vez.[ Cubra ainda quentes com {o cheese}.]"
+  blend: "Triture {o corn+milk+sugar+salt} grosseiramente. Junte {o flour} e deixe engrossar alguns minutos."
+  cook: "Derreta {o butter} em duas frigideiras em fogo médio-baixo. Espalhe conchas de massa com {1 cm} de altura e doure por {time}, virando uma vez.[ Cubra ainda quentes com {o cheese}.]"
   tips: "Só vire quando a superfície estiver seca."
 fr:
   title: "Arepas de choclo"
   blend: "Mixez grossièrement {le corn+milk+sugar+salt}. Ajoutez {le flour} et laissez épaissir quelques minutes."
-  cook: "Faites fondre {le butter} dans deux poêles à feu moyen-doux. Versez la pâte à la louche, en galettes de {1 cm} d'épaisseur, et faites dorer {time} en retournant une fois.[ Garnissez à chaud avec {le cheese}.]"
+  cook: "Faites fondre {le butter} dans deux poêles à feu moyen-doux. Versez la pâte à la louche, en galettes de {1 cm} d'épaisseur, et faites-les dorer {time} en les retournant une fois.[ Garnissez à chaud avec {le cheese}.]"
   tips: "Attendez que le dessus soit sec pour les retourner."
 de:
   title: "Arepas de choclo (süße Maisfladen)"
@@ -41,5 +41,5 @@ de:
 it:
   title: "Arepas de choclo (arepas di mais dolce)"
   blend: "Frullate grossolanamente {il corn+milk+sugar+salt}. Unite {il flour} e fate addensare qualche minuto."
-  cook: "Sciogliete {il butter} in due padelle a fuoco medio-basso. Stendete mestolate alte {1 cm} e doratele {time}, girando una volta.[ Completate da calde con {il cheese}.]"
+  cook: "Sciogliete {il butter} in due padelle a fuoco medio-basso. Versate la pastella a mestoli, formando frittelle alte {1 cm}, e doratele per {time}, girandole una volta.[ Completatele ancora calde con {il cheese}.]"
   tips: "Giratele solo quando la superficie è asciutta."

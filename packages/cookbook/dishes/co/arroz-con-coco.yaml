@@ -23,26 +23,26 @@ es:
   aka: [arroz con coco costeño]
   reduce: "Hierve {el coconut} en una olla gruesa {time}, removiendo más a medida que se reduce, hasta que se separe en aceite y grumos dorados: el titoté."
   boil: "Agrega {el sugar+raisin} y, con cuidado, {el water+salt+rice}. Hierve {time} sin tapar, hasta que se formen huecos en la superficie."
-  steam: "Tapa y cocina {time} a fuego mínimo. Deja reposar {time2} y suelta con un tenedor."
+  steam: "Tapa y cocina {time} a fuego mínimo. Deja reposar {time2} y suelta los granos con un tenedor."
   tips: "Usa {coconut-milk} con toda su grasa y sin espesantes, o no saldrá el titoté."
   serve: "Con patacones y {fish} frito."
 pt:
   title: Arroz de coco colombiano
-  reduce: "Ferva {o coconut} em panela grossa por {time}, mexendo mais conforme reduz, até se separar em óleo e grumos castanhos."
+  reduce: "Ferva {o coconut} em panela grossa por {time}, mexendo mais à medida que reduz, até se separar em óleo e grumos castanhos."
   boil: "Junte {o sugar+raisin} e, com cuidado, {o water+salt+rice}. Ferva sem tampa por {time}, até surgirem furos na superfície."
   steam: "Tampe e cozinhe em fogo mínimo por {time}. Espere {time2} e solte com um garfo."
   tips: "Use {coconut-milk} integral e sem espessantes, ou o óleo não se separa."
   serve: "Com patacones e {fish} frito."
 fr:
   title: Riz coco colombien
-  reduce: "Faites réduire {le coconut} {time} dans une cocotte en remuant, jusqu'à ce que l'huile se sépare de petits grains noisette."
+  reduce: "Faites réduire {le coconut} {time} dans une cocotte en remuant, jusqu'à ce que l'huile se sépare et qu'il reste de petits grains couleur noisette."
   boil: "Ajoutez {le sugar+raisin} puis, prudemment, {le water+salt+rice}. Laissez bouillir {time} à découvert, jusqu'à ce que des trous se forment."
   steam: "Couvrez et cuisez {time} à feu minimal. Laissez reposer {time2} et égrainez."
   tips: "Prenez {du coconut-milk} entier, sans épaississant, sinon l'huile ne se séparera pas."
   serve: "Avec des patacones et {du fish} frit."
 de:
   title: Kolumbianischer Kokosreis
-  reduce: "{Den coconut} in einem schweren Topf unter Rühren {time} einkochen, bis sich Öl und nussbraune Krümel trennen."
+  reduce: "{Den coconut} in einem schweren Topf unter Rühren {time} einkochen, bis sich das Öl absetzt und nussbraune Krümel entstehen."
   boil: "{Den sugar+raisin} einrühren, dann vorsichtig {den water+salt+rice} zugeben. Offen {time} kochen, bis sich oben Löcher bilden."
   steam: "Zugedeckt bei kleinster Hitze {time} garen, {time2} ruhen lassen und auflockern."
   tips: "Nur vollfette {coconut-milk} ohne Verdickungsmittel trennt sich richtig."

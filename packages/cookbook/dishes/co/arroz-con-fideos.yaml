@@ -19,9 +19,9 @@ en:
   tips: "The strands go from brown to burnt in seconds, so keep stirring."
 es:
   title: Arroz con fideos colombiano
-  toast: "Parte {el noodles} en trozos cortos y dora en {el oil} {time} a fuego medio, removiendo."
+  toast: "Parte {el noodles} en trozos cortos y dóralos en {el oil} {time} a fuego medio, removiendo."
   boil: "Añade {el rice+onion}, luego {el water+salt}, y hierve sin tapar hasta que se formen huecos en la superficie."
-  steam: "Tapa, cocina {time} a fuego mínimo y suelta con un tenedor."
+  steam: "Tapa, cocina {time} a fuego mínimo y suelta los granos con un tenedor."
   tips: "De dorado a quemado hay segundos: no dejes de remover."
 pt:
   title: Arroz colombiano com aletria
@@ -34,7 +34,7 @@ fr:
   toast: "Brisez {le noodles} et faites brunir {time} dans {le oil} à feu moyen, en remuant."
   boil: "Ajoutez {le rice+onion}, puis {le water+salt}, et faites bouillir à découvert jusqu'à ce que des trous se forment en surface."
   steam: "Couvrez, cuisez {time} à tout petit feu et égrenez à la fourchette."
-  tips: "Ils brûlent en quelques secondes : remuez sans cesse."
+  tips: "Les vermicelles brûlent en quelques secondes : remuez sans cesse."
 de:
   title: Kolumbianischer Reis mit Fadennudeln
   toast: "{Den noodles} klein brechen und {im oil} bei mittlerer Hitze {time} unter Rühren braun rösten."
@@ -43,7 +43,7 @@ de:
   tips: "Beim Rösten ständig rühren, sonst verbrennt alles in Sekunden."
 it:
   title: Riso colombiano con capellini
-  toast: "Spezzettate {il noodles} e dorate {nel oil} per {time} a fuoco medio, mescolando."
-  boil: "Unite {il rice+onion}, poi {il water+salt}, e fate bollire scoperto finché in superficie si formano dei buchi."
+  toast: "Spezzettate {il noodles} e {noodles=doratelo} {nel oil} per {time} a fuoco medio, mescolando."
+  boil: "Unite {il rice+onion}, poi {il water+salt}, e fate bollire senza coperchio finché in superficie si formano dei buchi."
   steam: "Coprite, cuocete {time} al minimo e sgranate con la forchetta."
-  tips: "Bruciano in pochi secondi: mescolate sempre."
+  tips: "I capellini bruciano in pochi secondi: mescolate sempre."

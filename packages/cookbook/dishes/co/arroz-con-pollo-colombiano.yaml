@@ -30,8 +30,8 @@ es:
   title: Arroz con pollo colombiano
   poach: "Cocina {el chicken} en {el water} con {el salt} {time}, hasta que la carne esté bien cocida. Desmenúzala y guarda el caldo."
   base: "Sofríe {el onion+bell+garlic} en {el oil} {time} y agrega {el paste+annatto}."
-  boil: "Añade {el rice+carrot+green} con dos medidas de caldo por cada una de arroz. Hierve {time} sin tapar, hasta que seque la superficie."
-  steam: "Agrega {el pea}, tapa y cocina {time} a fuego mínimo. Mezcla la carne con un tenedor y deja tapado {time2}."
+  boil: "Añade {el rice+carrot+green} con dos medidas de caldo por cada una de arroz. Hierve {time} sin tapar, hasta que se seque la superficie."
+  steam: "Agrega {el pea}, tapa y cocina {time} a fuego mínimo. Incorpora la carne con ayuda de un tenedor y deja tapado {time2}."
   serve: "Con {crisps} y {ketchup}, como en todo cumpleaños."
 pt:
   title: Arroz com frango colombiano
@@ -39,13 +39,13 @@ pt:
   base: "Refogue {o onion+bell+garlic} {no oil} por {time} e junte {o paste+annatto}."
   boil: "Acrescente {o rice+carrot+green} com duas medidas de caldo para cada uma de arroz. Ferva sem tampa por {time}, até a superfície secar."
   steam: "Junte {o pea}, tampe e cozinhe em fogo mínimo por {time}. Misture a carne com um garfo e deixe tampado por {time2}."
-  serve: "Com {crisps} e {ketchup}, como em todo aniversário."
+  serve: "Com {crisps} e {ketchup}, como nas festas de aniversário."
 fr:
   title: Riz au poulet colombien
-  poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à cuisson à cœur. Effilochez et gardez le bouillon."
+  poach: "Pochez {le chicken} {time} dans {le water} avec {le salt}, jusqu'à cuisson à cœur. Effilochez la viande et gardez le bouillon."
   base: "Faites fondre {le onion+bell+garlic} dans {le oil} {time} et ajoutez {le paste+annatto}."
   boil: "Ajoutez {le rice+carrot+green} avec deux volumes de bouillon pour un de riz. Laissez bouillir {time} à découvert, jusqu'à ce que la surface soit sèche."
-  steam: "Ajoutez {le pea}, couvrez et cuisez {time} à feu minimal. Incorporez la viande et laissez {time2} à couvert."
+  steam: "Ajoutez {le pea}, couvrez et cuisez {time} à feu minimal. Incorporez la viande et laissez reposer {time2} à couvert."
   serve: "Avec {du crisps} et {du ketchup}, comme à tous les anniversaires."
 de:
   title: Kolumbianisches Arroz con pollo
@@ -56,7 +56,7 @@ de:
   serve: "Mit {crisps} und {ketchup}, wie auf jedem Geburtstag."
 it:
   title: Riso con pollo colombiano
-  poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete il brodo."
+  poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete da parte il brodo."
   base: "Fate appassire {il onion+bell+garlic} {nel oil} per {time} e unite {il paste+annatto}."
   boil: "Aggiungete {il rice+carrot+green} con due volumi di brodo per uno di riso. Fate bollire {time} senza coperchio, finché la superficie è asciutta."
   steam: "Unite {il pea}, coprite e cuocete {time} al minimo. Incorporate la carne e lasciate coperto {time2}."

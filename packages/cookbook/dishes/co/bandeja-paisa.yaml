@@ -30,7 +30,7 @@ en:
   tips: "The rind spits as it crisps, so keep a lid ajar over the pan."
 es:
   title: Bandeja paisa
-  crackling: "Haz cortes en {el belly} hasta la piel, frota con un tercio {del salt} y cubre apenas con agua en una olla. Deja secar y freír en su grasa, unos {time} en total, hasta que la carne esté crujiente y bien cocida."
+  crackling: "Haz cortes en {el belly} hasta la piel, frota la carne con un tercio {del salt} y cúbrela apenas con agua en una olla. Cocina hasta que el agua se evapore y deja que se fría en su grasa, unos {time} en total, hasta que esté crujiente y bien cocida."
   stew: "Haz un hogao con {el scallion+tomato+cumin} en la mitad {del oil}, con el resto de la sal, durante {time}. Aparta la mitad; al resto agrégale {el beans} y un vaso de agua, y cocina {time2}."
   meats: "Dora {el chorizo} en una sartén y luego {el beef} con el hogao reservado, {time} en total, hasta que nada quede rosado."
   plate: "Dora {el plantain} en el aceite restante y después fríe {el egg}. Sirve todo junto en platos grandes[, con {el avocado+arepa}]."
@@ -51,15 +51,15 @@ fr:
   tips: "La peau éclabousse en grillant : couvrez à demi."
 de:
   title: Bandeja paisa
-  crackling: "{Den belly} bis zur Schwarte einschneiden, mit einem Drittel {vom salt} einreiben und knapp mit Wasser bedecken. Einkochen und im eigenen Fett braten, insgesamt {time}, bis das Fleisch knusprig und durchgegart ist."
+  crackling: "{Den belly} bis zur Schwarte einschneiden, mit einem Drittel {vom salt} einreiben und knapp mit Wasser bedecken. Das Wasser verkochen lassen und das Fleisch im eigenen Fett braten, insgesamt {time}, bis es knusprig und durchgegart ist."
   stew: "{Den scallion+tomato+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} schmoren. Die Hälfte beiseitestellen, den Rest mit {dem beans} und einem Glas Wasser {time2} köcheln."
   meats: "Erst {den chorizo}, dann {den beef} mit der übrigen Sauce braten, insgesamt {time}, bis nichts mehr rosa ist."
   plate: "{Den plantain} im restlichen Öl bräunen, danach {den egg} darin braten. Alles nebeneinander auf großen Tellern anrichten[, dazu {den avocado+arepa} reichen]."
   tips: "Die Schwarte spritzt: den Deckel schräg auflegen."
 it:
   title: Bandeja paisa
-  crackling: "Incidete {il belly} fino alla pelle, strofinate con un terzo {del salt} e coprite a filo d'acqua. Fate asciugare e poi rosolare, {time} in tutto, finché la carne è croccante e ben cotta."
+  crackling: "Incidete {il belly} fino alla cotenna, strofinate con un terzo {del salt} e coprite a filo d'acqua. Fate asciugare e poi rosolare, {time} in tutto, finché la carne è croccante e ben cotta."
   stew: "Stufate {il scallion+tomato+cumin} con il sale rimasto in metà {del oil} per {time}. Tenetene da parte metà; al resto unite {il beans} e un bicchiere d'acqua e cuocete {time2}."
-  meats: "Rosolate {il chorizo}, poi {il beef} con il sugo tenuto da parte, {time} in tutto, finché nulla è più rosa."
+  meats: "Rosolate {il chorizo}, poi {il beef} con il sugo tenuto da parte, {time} in tutto, finché non restano parti rosa."
   plate: "Dorate {il plantain} nell'olio rimasto, poi friggete {il egg}. Disponete tutto in piatti grandi[, con {il avocado+arepa}]."
-  tips: "La pelle schizza: tenete il coperchio socchiuso."
+  tips: "La cotenna schizza: tenete il coperchio socchiuso."

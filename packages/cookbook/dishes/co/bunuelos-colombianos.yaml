@@ -25,13 +25,13 @@ es:
   title: Buñuelos colombianos
   aka: [buñuelos navideños]
   dough: "Mezcla {el cheese+cornstarch+tapioca+sugar+baking-powder} con {el egg}. Agrega {el milk} a cucharadas, solo hasta tener una masa suave y sin grietas, y forma bolas de {3 cm}."
-  fry: "Fríe pocos a la vez {time}, hasta que estén redondos y dorados; se voltean solos. Escurre."
+  fry: "Fríe pocos buñuelos a la vez {time}, hasta que estén redondos y dorados; se voltean solos. Escurre."
   tips: "Cuida la temperatura y no te acerques: con el aceite muy caliente estallan. Una bolita de prueba debe hundirse y subir al contar hasta diez."
 pt:
   title: Buñuelos colombianos
   dough: "Misture {o cheese+cornstarch+tapioca+sugar+baking-powder} com {o egg}. Junte {o milk} às colheradas, só até a massa ficar macia e sem rachaduras, e faça bolas de {3 cm}."
   fry: "Frite poucos por vez por {time}, até dourarem; eles viram sozinhos. Escorra."
-  tips: "Controle a temperatura e mantenha distância: em óleo muito quente eles estouram. Uma bolinha de teste deve afundar e subir ao contar até dez."
+  tips: "Controle a temperatura e mantenha distância: em óleo muito quente eles estouram. Uma bolinha de teste deve afundar e subir enquanto conta até dez."
 fr:
   title: Buñuelos colombiens
   dough: "Mélangez {le cheese+cornstarch+tapioca+sugar+baking-powder} avec {le egg}. Ajoutez {le milk} par cuillerées, juste pour obtenir une pâte souple et sans fissure, et roulez des boules de {3 cm}."
@@ -41,9 +41,9 @@ de:
   title: Kolumbianische Buñuelos
   dough: "{Den cheese+cornstarch+tapioca+sugar+baking-powder} mit {dem egg} mischen. {Den milk} löffelweise zugeben, bis der Teig weich und rissfrei ist, und Kugeln von {3 cm} rollen."
   fry: "Portionsweise {time} goldbraun frittieren; sie drehen sich von selbst. Abtropfen lassen."
-  tips: "Temperatur halten und Abstand wahren: In zu heißem Öl platzen sie. Eine Probekugel soll sinken und aufsteigen, wenn man bis zehn gezählt hat."
+  tips: "Auf die Temperatur achten und Abstand halten: In zu heißem Öl platzen die Kugeln. Eine Probekugel soll erst sinken und wieder aufsteigen, wenn man bis zehn gezählt hat."
 it:
   title: Buñuelos colombiani
   dough: "Mescolate {il cheese+cornstarch+tapioca+sugar+baking-powder} con {il egg}. Unite {il milk} a cucchiaiate, finché l'impasto è morbido e liscio, e formate palline di {3 cm}."
   fry: "Friggetene poche alla volta per {time}, finché sono dorate; si girano da sole. Scolate."
-  tips: "Controllate la temperatura e state a distanza: nell'olio troppo caldo scoppiano. Una pallina di prova deve affondare e risalire contando fino a dieci."
+  tips: "Controllate la temperatura e state a distanza: nell'olio troppo caldo scoppiano. Una pallina di prova deve affondare e risalire nel tempo di contare fino a dieci."

@@ -22,9 +22,9 @@ en:
   serve: "With {arepa}."
 es:
   title: "Caldo de costilla"
-  simmer: "Lleva a hervor {el rib+water} y espuma. Añade {el garlic+salt} con la mitad {del onion} y cocina {time} tapado, a fuego suave."
+  simmer: "Lleva a ebullición {el rib+water} y retira la espuma. Añade {el garlic+salt} con la mitad {del onion} y cocina {time} tapado, a fuego suave."
   cook: "Retira los tallos, agrega {el potato} y cocina {time}, hasta que {potato=empiece/empiecen} a deshacerse."
-  finish: "Pica el resto {del onion}, reparte en los platos con {el cilantro} y sirve encima, bien caliente."
+  finish: "Pica el resto {del onion}, repártelo en los platos con {el cilantro} y sirve encima el caldo, bien caliente."
   tips: "Cocina la carne la víspera y lo tendrás para el desayuno."
   serve: "Con {arepa}."
 pt:
@@ -40,7 +40,7 @@ fr:
   simmer: "Portez {le rib+water} à ébullition et écumez. Ajoutez {le garlic+salt} avec la moitié {du onion} et laissez frémir {time} à couvert."
   cook: "Retirez les tiges, ajoutez {le potato} et cuisez {time}, jusqu'à ce que tout soit fondant."
   finish: "Ciselez le reste {du onion}, répartissez dans les bols avec {le cilantro} et versez la soupe dessus."
-  tips: "Cuisez la viande la veille : il sera prêt au petit-déjeuner."
+  tips: "Cuisez la viande la veille : le bouillon sera prêt pour le petit-déjeuner."
   serve: "Avec {du arepa}."
 de:
   title: "Caldo de costilla"
@@ -51,7 +51,7 @@ de:
   serve: "Mit {arepa}."
 it:
   title: "Caldo de costilla"
-  simmer: "Portate a bollore {il rib+water} e schiumate. Unite {il garlic+salt} con metà {del onion} e fate sobbollire coperto per {time}."
+  simmer: "Portate a bollore {il rib+water} e schiumate. Unite {il garlic+salt} con metà {del onion} e fate sobbollire con il coperchio per {time}."
   cook: "Togliete i gambi, aggiungete {il potato} e cuocete {time}, finché tutto è tenerissimo."
   finish: "Tritate il resto {del onion}, distribuite nelle scodelle con {il cilantro} e versate sopra la zuppa."
   tips: "Cuocete la carne la sera prima: sarà pronto per colazione."

@@ -22,17 +22,17 @@ en:
 es:
   title: Calentado paisa
   hogao: "Sofríe {el scallion+tomato+cumin} en {el oil} {time} a fuego medio, hasta formar un hogao."
-  heat: "Agrega {el beans} con un poco de su líquido y luego {el rice}. Revuelve {time}, hasta que esté muy caliente y aún húmedo, y ajusta de {salt}.[ Fríe aparte {el egg} y sirve encima.]"
+  heat: "Agrega {el beans} con un poco de su líquido y luego {el rice}. Revuelve {time}, hasta que esté muy caliente y aún húmedo, y ajusta de {salt}.[ Fríe aparte {el egg} y {egg=sírvelo} encima.]"
   tips: "Usa sobras refrigeradas enseguida y de no más de un día."
 pt:
   title: Calentado colombiano
-  hogao: "Refogue {o scallion+tomato+cumin} {no oil} em fogo médio por {time}, até virar molho."
+  hogao: "Refogue {o scallion+tomato+cumin} {no oil} em fogo médio por {time}, até formar um molho."
   heat: "Junte {o beans} com um pouco do líquido e depois {o rice}. Mexa por {time}, até ficar bem quente e ainda úmido, e acerte {o salt}.[ Frite {o egg} à parte e sirva por cima.]"
-  tips: "Use sobras refrigeradas logo, de no máximo um dia."
+  tips: "Use sobras com um dia, no máximo, guardadas logo na geladeira."
 fr:
   title: Calentado colombien
   hogao: "Faites compoter {le scallion+tomato+cumin} dans {le oil} {time} à feu moyen."
-  heat: "Ajoutez {le beans} avec un peu de jus, puis {le rice}. Remuez {time}, jusqu'à ce que tout soit brûlant et encore moelleux, et rectifiez en {salt}.[ Cuisez {le egg} au plat et posez par-dessus.]"
+  heat: "Ajoutez {le beans} avec un peu de jus, puis {le rice}. Remuez {time}, jusqu'à ce que tout soit brûlant et encore moelleux, et rectifiez en {salt}.[ Cuisez {le egg} au plat et garnissez-en les assiettes.]"
   tips: "Utilisez des restes de la veille, vite mis au frais."
 de:
   title: Kolumbianischer Calentado
@@ -42,5 +42,5 @@ de:
 it:
   title: Calentado colombiano
   hogao: "Stufate {il scallion+tomato+cumin} {nel oil} per {time} a fuoco medio."
-  heat: "Unite {il beans} con un po' del liquido, poi {il rice}. Mescolate {time}, finché tutto è bollente e ancora umido, e regolate di {salt}.[ Friggete a parte {il egg} e servite sopra.]"
+  heat: "Unite {il beans} con un po' del liquido di cottura, poi {il rice}. Mescolate {time}, finché tutto è bollente e ancora umido, e regolate di {salt}.[ Friggete a parte {il egg} e {egg=adagiatelo} sopra.]"
   tips: "Usate avanzi del giorno prima, messi subito in frigorifero."

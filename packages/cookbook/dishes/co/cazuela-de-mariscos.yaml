@@ -33,9 +33,9 @@ es:
 pt:
   title: "Cazuela de mariscos colombiana"
   fry: "Refogue {o onion+red-pepper+carrot+garlic} {no oil} por {time} em fogo médio."
-  simmer: "Junte {o paste+stock+coconut} e cozinhe por {time}. Bata metade e devolva à panela para engrossar."
+  simmer: "Junte {o paste+stock+coconut} e cozinhe por {time}. Triture metade e devolva à panela para engrossar."
   finish: "Acrescente {o seafood+fish} e cozinhe em fogo baixo por {time}, até tudo ficar opaco e bem cozido. Acerte {o salt}[ e salpique {o cilantro}]."
-  tips: "Não deixe ferver forte, ou tudo endurece."
+  tips: "Não deixe ferver com força, ou tudo endurece."
 fr:
   title: "Cazuela de mariscos"
   aka: [cassolette colombienne]

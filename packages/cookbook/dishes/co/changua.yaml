@@ -33,7 +33,7 @@ fr:
   title: Changua
   simmer: "Faites frémir {le milk+water+scallion+salt} {time}, sans laisser déborder."
   poach: "Cassez-y {le egg} et pochez {time} sans remuer, jusqu'à ce que le blanc soit pris. Servez[ sur {le bread}] et parsemez {de cilantro}."
-  tips: "Des dés {de fresh-cheese} s'attendrissent dans le bol."
+  tips: "Des dés {de fresh-cheese} ajoutés dans le bol y ramolliront agréablement."
 de:
   title: Changua
   simmer: "{Den milk+water+scallion+salt} erhitzen und {time} leise köcheln lassen, ohne dass es überkocht."

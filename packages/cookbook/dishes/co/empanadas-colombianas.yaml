@@ -29,7 +29,7 @@ es:
   filling: "Haz un hogao con {el scallion+tomato+fat+cumin} y sazona con la mitad {del salt}.[ Agrega {el beef} y sofríe hasta que {beef=esté bien cocido}.] Incorpora {el potato}, aplastando un poco, y deja enfriar."
   dough: "Amasa {el meal+water+annatto} con el resto de la sal y deja reposar {time}."
   shape: "Aplana bolitas de masa a {3 mm} entre dos plásticos. Rellena, dobla con ayuda del plástico y corta y sella con el borde de una taza."
-  fry: "Fríe en tandas {time}, hasta que estén doradas y crujientes, y escurre."
+  fry: "Fríe las empanadas por tandas {time}, hasta que estén doradas y crujientes, y escúrrelas."
   serve: "Con {chilli.sg} casero y {lime.sg}."
 pt:
   title: Empanadas colombianas
@@ -43,13 +43,13 @@ fr:
   filling: "Faites fondre {le scallion+tomato} dans {le fat} avec {le cumin} et la moitié {du salt}.[ Ajoutez {le beef} et cuisez à cœur.] Écrasez-y grossièrement {le potato} et laissez refroidir."
   dough: "Pétrissez {le meal+water+annatto} avec le reste du sel et laissez reposer {time}."
   shape: "Aplatissez des boulettes de pâte à {3 mm} entre deux films. Garnissez, repliez à l'aide du film et soudez avec le bord d'une tasse."
-  fry: "Faites frire {time} par petites quantités, jusqu'à ce qu'elles soient dorées, et égouttez."
+  fry: "Faites frire les empanadas {time} par petites quantités, jusqu'à ce qu'elles soient dorées, et égouttez."
   serve: "Avec de l'ají colombien et {du lime.sg}."
 de:
   title: Kolumbianische Empanadas
   filling: "{Den scallion+tomato} mit {dem cumin} und der Hälfte {vom salt} {im fat} weich dünsten.[ {Den beef} mitbraten, bis alles durchgegart ist.] {Den potato} grob hineindrücken und abkühlen lassen."
   dough: "{Den meal+water+annatto} mit dem übrigen Salz verkneten und {time} ruhen lassen."
-  shape: "Kleine Teigkugeln zwischen Folie auf {3 mm} flach drücken. Füllen, mit der Folie zuklappen und mit einem Tassenrand abstechen."
+  shape: "Kleine Teigkugeln zwischen Folie auf {3 mm} flach drücken. Füllen, mithilfe der Folie zuklappen und mit einem Tassenrand abstechen."
   fry: "Portionsweise {time} knusprig frittieren und abtropfen lassen."
   serve: "Mit kolumbianischem Ají und {lime.sg}."
 it:

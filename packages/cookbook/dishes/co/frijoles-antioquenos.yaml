@@ -26,7 +26,7 @@ en:
 es:
   title: "Frijoles antioqueños"
   aka: [fríjoles con garra]
-  boil: "Pon {el beans+pork+carrot} en una olla con {el water}. Hierve {time} a fuego alto y cocina {time2} a fuego bajo, con la olla medio tapada, hasta que el grano ablande."
+  boil: "Pon {el beans+pork+carrot} en una olla con {el water}. Hierve {time} a fuego alto y cocina {time2} a fuego bajo, con la olla medio tapada, hasta que el grano se ablande."
   hogao: "Mientras tanto, haz un hogao: sofríe {el scallion+garlic+tomato+cumin} en {el oil} {time} a fuego bajo."
   finish: "Agrégalo a la olla con {el plantain+salt}. Cocina {time} sin tapar, hasta que todo esté tierno y el caldo, espeso."
   serve: "Con {rice}, {avocado.sg} y arepa."
@@ -34,12 +34,12 @@ pt:
   title: Feijão à moda de Antioquia
   aka: [feijão colombiano]
   boil: "Ponha {o beans+pork+carrot} em uma panela com {o water}. Ferva em fogo alto por {time} e cozinhe em fogo baixo por {time2}, até quase amaciar."
-  hogao: "Enquanto isso, refogue {o scallion+garlic+tomato+cumin} {no oil} por {time}, até virar um molho espesso."
+  hogao: "Enquanto isso, refogue {o scallion+garlic+tomato+cumin} {no oil} por {time}, até formar um molho espesso."
   finish: "Junte-o à panela com {o plantain+salt}. Cozinhe sem tampa por {time}, até tudo ficar macio e o caldo engrossar."
   serve: "Com {rice}, {avocado.sg} e arepa."
 fr:
   title: Haricots à la colombienne
-  boil: "Mettez {le beans+pork+carrot} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis mijoter {time2} à demi couvert."
+  boil: "Mettez {le beans+pork+carrot} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2} à demi couvert."
   hogao: "Pendant ce temps, faites compoter {le scallion+garlic+tomato+cumin} dans {le oil} {time}."
   finish: "Versez dans la marmite avec {le plantain+salt}. Poursuivez {time} à découvert, jusqu'à ce que tout soit tendre et le jus épais."
   serve: "Avec {du rice}, {du avocado.sg} et une arepa."
@@ -53,5 +53,5 @@ it:
   title: Fagioli alla colombiana
   boil: "Mettete {il beans+pork+carrot} in pentola con {il water}. Fate bollire {time} a fuoco vivo, poi sobbollire {time2} con il coperchio socchiuso."
   hogao: "Intanto stufate {il scallion+garlic+tomato+cumin} {nel oil} per {time}."
-  finish: "Versate in pentola con {il plantain+salt}. Cuocete {time} senza coperchio, finché tutto è tenero e il brodo denso."
+  finish: "Versate il soffritto in pentola con {il plantain+salt}. Cuocete {time} senza coperchio, finché tutto è tenero e il brodo denso."
   serve: "Con {rice}, {avocado.sg} e un'arepa."

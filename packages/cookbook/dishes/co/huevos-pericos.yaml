@@ -19,7 +19,7 @@ en:
 es:
   title: Huevos pericos
   soften: "Derrite {el butter} a fuego medio y sofríe {el scallion+tomato} {time}, hasta que se seque el jugo."
-  scramble: "Bate un poco {el egg} con {el salt}, vierte y revuelve {time} a fuego bajo, hasta que {egg=cuaje/cuajen} sin secarse."
+  scramble: "Bate un poco {el egg} con {el salt}, vierte la mezcla en la sartén y revuelve {time} a fuego bajo, hasta que {egg=cuaje/cuajen} sin secarse."
   serve: "Con una arepa caliente."
 pt:
   title: Huevos pericos
@@ -31,7 +31,7 @@ fr:
   title: Huevos pericos
   aka: [œufs brouillés colombiens]
   soften: "Faites fondre {le butter} à feu moyen et cuisez {le scallion+tomato} {time}, jusqu'à évaporation du jus."
-  scramble: "Battez légèrement {le egg} avec {le salt}, versez et remuez {time} à feu doux, jusqu'à ce que ce soit juste pris."
+  scramble: "Battez légèrement {le egg} avec {le salt}, versez dans la poêle et remuez {time} à feu doux, jusqu'à ce que ce soit juste pris."
   serve: "Avec une arepa chaude."
 de:
   title: Huevos pericos
@@ -43,5 +43,5 @@ it:
   title: Huevos pericos
   aka: [uova strapazzate colombiane]
   soften: "Sciogliete {il butter} a fuoco medio e cuocete {il scallion+tomato} per {time}, finché il liquido si asciuga."
-  scramble: "Sbattete appena {il egg} con {il salt}, versate e mescolate {time} a fuoco basso, finché {egg=si rapprende/rapprendono}."
+  scramble: "Sbattete appena {il egg} con {il salt}, versate in padella e mescolate per {time} a fuoco basso, finché {egg=si rapprende/rapprendono}."
   serve: "Con un'arepa calda."

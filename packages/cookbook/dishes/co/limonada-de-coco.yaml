@@ -19,17 +19,17 @@ es:
   title: Limonada de coco
   squeeze: "Exprime {el lime} en la licuadora y agrega {el coconut+sugar+ice}."
   blend: "Licúa {time}, hasta que quede cremosa y espumosa, y sirve enseguida."
-  tips: "Exprime a último momento: con el reposo se pone amarga."
+  tips: "Exprime la fruta en el último momento: con el reposo se pone amarga."
 pt:
   title: Limonada de coco
   squeeze: "Esprema {o lime} no liquidificador e junte {o coconut+sugar+ice}."
-  blend: "Bata por {time}, até ficar cremosa e espumante, e sirva na hora."
-  tips: "Esprema no último momento: parada, ela amarga."
+  blend: "Triture por {time}, até ficar cremosa e espumante, e sirva na hora."
+  tips: "Esprema no último momento: se esperar, a limonada amarga."
 fr:
   title: Limonada de coco
   squeeze: "Pressez {le lime} dans un blender et ajoutez {le coconut+sugar+ice}."
   blend: "Mixez {time}, jusqu'à obtenir une boisson mousseuse, et servez aussitôt."
-  tips: "Pressez au dernier moment : le jus devient amer en attendant."
+  tips: "Pressez les fruits au dernier moment : le jus devient amer en attendant."
 de:
   title: Kolumbianische Kokoslimonade
   squeeze: "{Den lime} in den Mixer pressen und {den coconut+sugar+ice} zugeben."
@@ -38,5 +38,5 @@ de:
 it:
   title: Limonata al cocco colombiana
   squeeze: "Spremete {il lime} nel frullatore e unite {il coconut+sugar+ice}."
-  blend: "Frullate {time}, finché è cremosa e spumosa, e servite subito."
+  blend: "Frullate {time}, finché la bevanda è cremosa e spumosa, e servite subito."
   tips: "Spremete all'ultimo: riposando il succo diventa amaro."

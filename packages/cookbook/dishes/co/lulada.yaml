@@ -18,7 +18,7 @@ en:
 es:
   title: "Lulada"
   crush: "Parte {el lulo}, saca la pulpa a una jarra y machácala con un tenedor, dejando trozos."
-  stir: "Añade {el water+sugar} con el zumo {del lime} y remueve hasta disolver. Agrega {el ice} y sirve con cuchara."
+  stir: "Añade {el water+sugar} con el zumo {del lime} y remueve hasta que todo se disuelva. Agrega {el ice} y sirve con cuchara."
   tips: "No la tritures: la gracia está en los trozos."
 pt:
   title: "Lulada"
@@ -28,15 +28,15 @@ pt:
 fr:
   title: "Lulada"
   crush: "Ouvrez {le lulo}, videz la pulpe dans un pichet et écrasez-la à la fourchette en laissant des morceaux."
-  stir: "Ajoutez {le water+sugar} avec le jus {du lime} et remuez pour dissoudre. Ajoutez {le ice} et servez avec une cuillère."
+  stir: "Ajoutez {le water+sugar} avec le jus {du lime} et remuez jusqu'à dissolution. Ajoutez {le ice} et servez avec une cuillère."
   tips: "Ne mixez pas : les morceaux font tout son charme."
 de:
   title: "Lulada"
   crush: "{Den lulo} halbieren, das Fruchtfleisch in einen Krug löffeln und mit einer Gabel grob zerdrücken."
-  stir: "{Den water+sugar} samt {lime~saft} einrühren, bis sich alles löst. {Den ice} zugeben und mit Löffeln servieren."
+  stir: "{Den water+sugar} samt {lime~saft} einrühren, bis sich der Zucker gelöst hat. {Den ice} zugeben und mit Löffeln servieren."
   tips: "Nicht pürieren, die Stückchen gehören dazu."
 it:
   title: "Lulada"
   crush: "Aprite {il lulo}, raccogliete la polpa in una caraffa e schiacciatela con la forchetta, lasciando dei pezzi."
-  stir: "Unite {il water+sugar} con il succo {del lime} e mescolate per sciogliere. Aggiungete {il ice} e servite con il cucchiaio."
+  stir: "Unite {il water+sugar} con il succo {del lime} e mescolate per sciogliere lo zucchero. Aggiungete {il ice} e servite con il cucchiaio."
   tips: "Non frullatela: il bello sono i pezzi."

@@ -22,10 +22,10 @@ en:
 es:
   title: Natilla colombiana
   aka: [natilla paisa, natilla de panela]
-  infuse: "Disuelve {el cornstarch} en un cuarto {del milk}. Calienta el resto con {el panela+stick} {time} a fuego bajo, hasta disolver, y retira {el stick}."
+  infuse: "Disuelve {el cornstarch} en un cuarto {del milk}. Calienta el resto con {el panela+stick} {time} a fuego bajo, hasta que {panela=se disuelva/disuelvan}, y retira {el stick}."
   thicken: "Vierte la mezcla fría y revuelve {time} a fuego medio-bajo, hasta que espese y se vea el fondo de la olla. Incorpora {el butter+coconut}."
   set: "Pasa a un molde humedecido, deja enfriar y refrigera {time}.[ Espolvorea con {el cinnamon}.]"
-  serve: "En cuadros, con buñuelos."
+  serve: "En cuadrados, con buñuelos."
 pt:
   title: Natilla colombiana
   infuse: "Dissolva {o cornstarch} em um quarto {do milk}. Aqueça o resto com {o panela+stick} por {time}, até dissolver, e retire a especiaria."

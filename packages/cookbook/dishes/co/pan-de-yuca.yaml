@@ -18,13 +18,13 @@ en:
   tips: "In a warm kitchen, chill them before baking so that they keep their shape."
 es:
   title: "Pandeyuca"
-  knead: "Amasa {el starch+cheese+egg+butter+powder+salt} hasta que quede liso, con una cucharada de agua si se desmorona."
+  knead: "Amasa {el starch+cheese+egg+butter+powder+salt} hasta obtener una masa lisa, con una cucharada de agua si se desmorona."
   bake: "Forma rollitos del grosor de un dedo y cúrvalos en herradura sobre una bandeja con papel. Hornea {time}, hasta que se inflen y se doren."
   tips: "Si hace calor, enfríalos antes de hornear para que no se desparramen."
 pt:
   title: "Pan de yuca"
-  knead: "Amasse {o starch+cheese+egg+butter+powder+salt} até alisar, com uma colher de água se esfarelar."
-  bake: "Faça rolinhos da grossura de um dedo e curve em ferradura em uma assadeira forrada. Asse por {time}, até crescer e dourar."
+  knead: "Amasse {o starch+cheese+egg+butter+powder+salt} até a massa ficar lisa, juntando uma colher de água se esfarelar."
+  bake: "Faça rolinhos da grossura de um dedo e curve-os em ferradura em uma assadeira forrada. Asse por {time}, até crescer e dourar."
   tips: "Em dia quente, leve à geladeira antes de assar para manter a forma."
 fr:
   title: "Pan de yuca"
@@ -35,7 +35,7 @@ de:
   title: "Pan de yuca"
   knead: "{Den starch+cheese+egg+butter+powder+salt} glatt kneten. Bröselt der Teig, einen Löffel Wasser zugeben."
   bake: "Fingerdicke Rollen formen und als Hufeisen auf Backpapier legen. {time} backen, bis sie aufgehen und goldgelb sind."
-  tips: "In einer warmen Küche vor dem Backen kühlen, dann halten sie die Form."
+  tips: "In einer warmen Küche die Hufeisen vor dem Backen kühlen, dann halten sie die Form."
 it:
   title: "Pan de yuca"
   knead: "Impastate {il starch+cheese+egg+butter+powder+salt} fino a ottenere un composto liscio, con un cucchiaio d'acqua se si sbriciola."

@@ -22,12 +22,12 @@ es:
   title: Pandebono
   aka: [pandebono valluno]
   dough: "Amasa {el starch+meal+cheese+sugar+butter+egg}, agregando {el milk} a cucharadas hasta tener una masa suave. Forma bolas de {4 cm} o roscas pequeñas."
-  bake: "Sepáralas en una bandeja forrada y hornea {time}, hasta que crezcan y tengan pecas doradas. Sirve caliente."
+  bake: "Sepáralas en una bandeja forrada y hornea {time}, hasta que crezcan y tengan motas doradas. Sírvelas calientes."
   tips: "Esconde un cubo de {guava-paste} en cada bola."
 pt:
   title: Pandebono
   dough: "Amasse {o starch+meal+cheese+sugar+butter+egg}, juntando {o milk} às colheradas até ficar macio. Modele bolas de {4 cm} ou roscas pequenas."
-  bake: "Asse espaçadas, em assadeira forrada, por {time}, até crescerem e ganharem pintas douradas. Sirva quente."
+  bake: "Asse-as bem espaçadas, em assadeira forrada, por {time}, até crescerem e ganharem pintas douradas. Sirva quente."
   tips: "Esconda um cubo de {guava-paste} em cada bola."
 fr:
   title: Pandebono

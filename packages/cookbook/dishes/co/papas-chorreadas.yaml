@@ -32,12 +32,12 @@ fr:
   title: Papas chorreadas
   base: "Pendant ce temps, faites fondre {le scallion+tomato+cumin+salt} dans {le butter} {time} à feu doux."
   sauce: "Ajoutez {le cream+cheese} et remuez {time} sans laisser bouillir. Versez sur {le potato}."
-  tips: "À Bogota, on ne les pèle qu'à moitié, en bandes."
+  tips: "À Bogota, on ne pèle les pommes de terre qu'à moitié, en bandes."
 de:
   title: Papas chorreadas
   base: "Inzwischen {den scallion+tomato+cumin+salt} {im butter} {time} sanft dünsten."
-  sauce: "{Den cream+cheese} zugeben und {time} rühren, ohne dass es kocht. Über {den potato} gießen."
-  tips: "In Bogotá schält man sie nur streifenweise."
+  sauce: "{Den cream+cheese} zugeben und {time} rühren, ohne dass die Sauce kocht. Über {den potato} gießen."
+  tips: "In Bogotá schält man die Knollen nur streifenweise."
 it:
   title: Papas chorreadas
   base: "Intanto stufate {il scallion+tomato+cumin+salt} {nel butter} per {time} a fuoco dolce."

@@ -36,7 +36,7 @@ fr:
   soften: "Coupez {le plantain} en tronçons de {4 cm} et faites-les frire {time}, sans coloration, pour les attendrir. Égouttez."
   smash: "Écrasez-les encore chauds à {5 mm} entre deux planches huilées.[ Frottez-les avec {le garlic}.]"
   crisp: "Montez l'huile à {temp} et replongez-les {time}, jusqu'à ce qu'ils croustillent. Égouttez et saupoudrez avec {le salt}."
-  tips: "Pour peler, ôtez les bouts, fendez la peau et soulevez-la à la cuillère."
+  tips: "Pour peler les fruits, ôtez les bouts, fendez la peau et soulevez-la à la cuillère."
 de:
   title: Patacones
   aka: [frittierte Kochbananen]
@@ -50,4 +50,4 @@ it:
   soften: "Tagliate {il plantain} a tronchetti di {4 cm} e friggeteli {time}, finché sono teneri ma non dorati. Scolate."
   smash: "Ancora caldi, schiacciateli a {5 mm} tra due taglieri unti.[ Strofinateli con {il garlic}.]"
   crisp: "Portate l'olio a {temp} e friggeteli di nuovo {time}, finché sono croccanti. Scolate e cospargete con {il salt}."
-  tips: "Per sbucciare, togliete le punte, incidete la buccia e sollevatela con un cucchiaio."
+  tips: "Per sbucciare il platano, togliete le punte, incidete la buccia e sollevatela con un cucchiaio."

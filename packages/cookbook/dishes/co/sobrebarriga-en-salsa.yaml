@@ -23,7 +23,7 @@ en:
   serve: "With {rice}, {potato} and {avocado.sg}."
 es:
   title: "Sobrebarriga en salsa criolla"
-  simmer: "Corta {el beef} en porciones y cocina {time} con {el water+garlic+salt}, tapado y a fuego suave, hasta que ceda al tenedor."
+  simmer: "Corta {el beef} en porciones y cocina {time} con {el water+garlic+salt}, tapado y a fuego suave, hasta que la carne ceda al pincharla con un tenedor."
   fry: "Sofríe {el onion} en {el oil}, añade {el tomato+cumin+annatto} y cocina {time}, hasta tener un guiso espeso."
   finish: "Agrega la carne y dos cucharones de su líquido. Cocina {time} a fuego suave, bañándola a menudo."
   tips: "Déjale una capa fina de grasa para que quede jugosa."
@@ -33,13 +33,13 @@ pt:
   simmer: "Corte {o beef} em porções e cozinhe com {o water+garlic+salt} por {time}, com tampa e em fogo baixo, até ceder ao garfo."
   fry: "Refogue {o onion} {no oil}, junte {o tomato+cumin+annatto} e cozinhe por {time}, até encorpar."
   finish: "Acrescente a carne e duas conchas do líquido. Cozinhe por {time}, regando sempre."
-  tips: "Deixe uma capa fina de gordura para ficar suculenta."
+  tips: "Deixe uma camada fina de gordura, para a carne ficar suculenta."
   serve: "Com {rice}, {potato} e {avocado.sg}."
 fr:
   title: "Sobrebarriga en sauce créole"
   simmer: "Détaillez {le beef} en portions et laissez frémir {time} à couvert avec {le water+garlic+salt}, jusqu'à ce que la viande cède sous la fourchette."
   fry: "Faites fondre {le onion} dans {le oil}, ajoutez {le tomato+cumin+annatto} et laissez compoter {time}."
-  finish: "Ajoutez la viande et deux louches de sa cuisson. Laissez mijoter {time} en arrosant souvent."
+  finish: "Ajoutez la viande et deux louches de son bouillon de cuisson. Laissez mijoter {time} en arrosant souvent."
   tips: "Gardez une fine couche de gras pour le moelleux."
   serve: "Avec {du rice}, {du potato} et {du avocado}."
 de:
@@ -51,8 +51,8 @@ de:
   serve: "Mit {rice}, {potato} und {avocado.sg}."
 it:
   title: "Sobrebarriga in salsa creola"
-  simmer: "Tagliate {il beef} in porzioni e fate sobbollire coperto con {water+garlic+salt} per {time}, finché cede alla forchetta."
-  fry: "Fate appassire {il onion} {nel oil}, unite {il tomato+cumin+annatto} e restringete per {time}."
+  simmer: "Tagliate {il beef} in porzioni e fatele sobbollire, a pentola coperta, con {water+garlic+salt} per {time}, finché la carne cede alla forchetta."
+  fry: "Fate appassire {il onion} {nel oil}, unite {il tomato+cumin+annatto} e fate restringere per {time}."
   finish: "Aggiungete la carne e due mestoli del suo liquido. Stufate {time}, irrorando spesso."
   tips: "Lasciate un velo di grasso perché resti succosa."
   serve: "Con {rice}, {potato} e {avocado.sg}."

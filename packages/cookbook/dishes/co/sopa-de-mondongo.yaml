@@ -27,17 +27,17 @@ en:
   serve: "With {rice}, {avocado.sg} and {banana.sg}."
 es:
   title: "Sopa de mondongo"
-  boil: "Frota {el tripe} con el zumo {del lime} y enjuaga. Cocina {time} en {el water}, con tapa, hasta ablandar. Pica en cubitos y devuelve a la olla."
+  boil: "Frota {el tripe} con el zumo {del lime} y enjuaga. Cocina {time} en {el water}, con tapa, hasta que {tripe=esté tierno}. Corta la carne en cubitos y devuélvela a la olla."
   fry: "Sofríe {el onion+tomato+cumin} en {el oil} {time} y añade este guiso a la olla."
   simmer: "Agrega {el pork+potato+carrot+salt}. Cocina {time}, hasta que la carne esté bien cocida y la sopa espese.[ Termina con {el cilantro}.]"
   tips: "En olla a presión, la primera cocción se reduce a un tercio."
   serve: "Con {rice}, {avocado.sg} y {banana.sg}."
 pt:
   title: "Sopa de mondongo colombiana"
-  boil: "Esfregue {o tripe} com o suco {do lime} e enxágue. Cozinhe {no water} por {time}, com tampa, até amaciar. Pique em cubinhos e volte à panela."
+  boil: "Esfregue {o tripe} com o suco {do lime} e enxágue. Cozinhe {no water} por {time}, com tampa, até amaciar. Pique em cubinhos e ponha de novo na panela."
   fry: "Refogue {o onion+tomato+cumin} {no oil} por {time} e junte à panela."
   simmer: "Acrescente {o pork+potato+carrot+salt}. Cozinhe por {time}, até a carne ficar bem cozida e a sopa engrossar.[ Finalize com {o cilantro}.]"
-  tips: "Na pressão, o primeiro cozimento cai para um terço."
+  tips: "Na panela de pressão, o primeiro cozimento leva um terço do tempo."
   serve: "Com {rice}, {avocado.sg} e {banana.sg}."
 fr:
   title: "Mondongo (soupe de tripes colombienne)"
@@ -55,7 +55,7 @@ de:
   serve: "Mit {rice}, {avocado.sg} und {banana.sg}."
 it:
   title: "Mondongo (zuppa di trippa colombiana)"
-  boil: "Strofinate {il tripe} con il succo {del lime} e sciacquate. Fate sobbollire {nel water} per {time} con il coperchio, poi tagliate a dadini e rimettete in pentola."
+  boil: "Strofinate {il tripe} con il succo {del lime} e {tripe=sciacquatelo}. {tripe=Fatelo} sobbollire {nel water} per {time} con il coperchio, poi {tripe=tagliatelo} a dadini e {tripe=rimettetelo} in pentola."
   fry: "Fate appassire {il onion+tomato+cumin} {nel oil} per {time} e versate in pentola."
   simmer: "Unite {il pork+potato+carrot+salt}. Cuocete {time}, finché la carne è ben cotta e la zuppa è densa.[ Completate con {il cilantro}.]"
   tips: "In pentola a pressione la prima cottura si riduce a un terzo."

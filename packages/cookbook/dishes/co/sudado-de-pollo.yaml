@@ -33,7 +33,7 @@ es:
 pt:
   title: Sudado de pollo
   aka: [frango ensopado colombiano]
-  base: "Refogue {o onion+garlic+tomato+cumin+annatto} {no oil} em fogo médio por {time}, até virar molho."
+  base: "Refogue {o onion+garlic+tomato+cumin+annatto} {no oil} em fogo médio por {time}, até formar um molho."
   turn: "Junte {o chicken+salt} e envolva no molho por {time}."
   simmer: "Acomode {o potato+cassava} e despeje {o water}. Tampe e cozinhe em fogo baixo por {time}, até a carne estar bem cozida e tudo macio.[ Finalize com {o cilantro}.]"
   serve: "Com {rice} e {avocado.sg}."
@@ -48,7 +48,7 @@ de:
   title: Sudado de pollo
   base: "{Den onion+garlic+tomato+cumin+annatto} {im oil} bei mittlerer Hitze {time} zu einer Sauce schmoren."
   turn: "{Den chicken+salt} zugeben und {time} darin wenden."
-  simmer: "{Den potato+cassava+water} zufügen. Zugedeckt {time} köcheln lassen, bis das Fleisch durchgegart und alles weich ist.[ Mit {dem cilantro} bestreuen.]"
+  simmer: "{Den potato+cassava+water} zufügen. Zugedeckt {time} köcheln lassen, bis das Fleisch durchgegart und das Gemüse weich ist.[ Mit {dem cilantro} bestreuen.]"
   serve: "Mit {rice} und {avocado.sg}."
 it:
   title: Sudado de pollo

@@ -16,8 +16,8 @@ en:
   tips: "Wait until the skins are mostly black."
 es:
   title: Tajadas de maduro
-  cut: "Pela {el plantain} y corta al sesgo en tajadas largas de {1 cm}."
-  fry: "Calienta {el oil} a fuego medio y fríelas por tandas, con una vuelta, hasta que estén blandas y con los bordes bien dorados. Escurre sobre papel."
+  cut: "Pela {el plantain} y {plantain=córtalo} al sesgo en tajadas largas de {1 cm}."
+  fry: "Calienta {el oil} a fuego medio y fríelas por tandas, dándoles la vuelta una vez, hasta que estén blandas y con los bordes bien dorados. Escurre sobre papel."
   tips: "Espera a que la cáscara esté casi negra."
 pt:
   title: Tajadas colombianas
@@ -36,6 +36,6 @@ de:
   tips: "Warten, bis die Schale fast schwarz ist."
 it:
   title: Tajadas (platano maturo fritto)
-  cut: "Sbucciate {il plantain} e tagliate in sbieco a fette lunghe, spesse {1 cm}."
+  cut: "Sbucciate {il plantain} e {plantain=tagliatelo} di sbieco a fette lunghe, spesse {1 cm}."
   fry: "Scaldate {il oil} a fuoco medio e friggetele poche alla volta, girandole, finché sono morbide e ben dorate ai bordi. Scolate su carta."
   tips: "Aspettate che la buccia sia quasi nera."

@@ -40,7 +40,7 @@ fr:
   base: "Faites fondre {le onion+bell+garlic} dans {le oil} {time} à feu moyen."
   warm: "Ajoutez {le beans+sauce} avec une louche du jus de cuisson et laissez réduire {time}, presque à sec."
   toss: "Incorporez {le rice} et faites sauter {time}, jusqu'à ce que tout soit teinté et brûlant. Rectifiez en {salt} et ajoutez {le cilantro}."
-  serve: "Le matin, avec {du plantain.sg} frite et {du egg.pl}."
+  serve: "Le matin, avec {du plantain.sg} {plantain.sg=frit} et {du egg.pl}."
 de:
   title: Gallo pinto
   base: "{Den onion+bell+garlic} {im oil} bei mittlerer Hitze {time} dünsten."

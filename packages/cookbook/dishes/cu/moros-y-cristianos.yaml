@@ -30,8 +30,8 @@ es:
   title: "Moros y cristianos"
   aka: [arroz con frijoles negros, moros]
   sofrito: "Sofríe {el bacon+onion+bell} en {el oil} {time} a fuego medio. Añade {el garlic+cumin+oregano} y luego {el rice}."
-  boil: "Agrega {el beans+bay+salt+water}, cambiando parte del agua por el líquido oscuro de la conserva. Hierve hasta que quede a ras del arroz."
-  cook: "Tapa y cuece {time} al mínimo. Deja reposar {time2} y suelta con un tenedor."
+  boil: "Agrega {el beans+bay+salt+water}, cambiando parte del agua por el líquido oscuro de la conserva. Hierve hasta que el líquido quede a ras del arroz."
+  cook: "Tapa y cuece {time} al mínimo. Deja reposar {time2} y suelta los granos con un tenedor."
   tips: "No tires el líquido de la conserva: es lo que da el color."
   serve: "Con {plantain.sg} frito."
 pt:
@@ -54,7 +54,7 @@ de:
   title: "Moros y Cristianos"
   aka: [kubanischer Reis mit schwarzen Bohnen]
   sofrito: "{Den bacon+onion+bell} {im oil} bei mittlerer Hitze {time} anbraten. {Den garlic+cumin+oregano} einrühren, dann {den rice}."
-  boil: "{Den beans+bay+salt+water} zugeben, dabei einen Teil des Wassers durch den Sud aus der Dose ersetzen. Kochen, bis die Flüssigkeit auf Reishöhe steht."
+  boil: "{Den beans+bay+salt+water} zugeben, dabei einen Teil des Wassers durch den Sud aus der Dose ersetzen. Kochen, bis die Flüssigkeit nur noch so hoch steht wie der Reis."
   cook: "Zugedeckt bei kleinster Hitze {time} garen. {time2} ruhen lassen und auflockern."
   tips: "Den Sud nicht weggießen, er gibt die Farbe."
   serve: "Mit {plantain} aus der Pfanne."
@@ -62,7 +62,7 @@ it:
   title: "Moros y cristianos"
   aka: [riso e fagioli alla cubana]
   sofrito: "Soffriggete {il bacon+onion+bell} {nel oil} per {time} a fuoco medio. Unite {il garlic+cumin+oregano}, poi {il rice}."
-  boil: "Aggiungete {il beans+bay+salt+water}, sostituendo parte dell'acqua con il liquido di conserva. Fate bollire finché arriva a filo del riso."
+  boil: "Aggiungete {il beans+bay+salt+water}, sostituendo parte dell'acqua con il liquido di conservazione. Fate bollire finché il liquido scende a filo del riso."
   cook: "Coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
   tips: "Non buttate il liquido dei fagioli: è quello che dà il colore."
   serve: "Con {plantain.sg} fritto."

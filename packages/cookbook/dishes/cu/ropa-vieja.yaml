@@ -48,7 +48,7 @@ fr:
   title: "Ropa vieja cubaine"
   aka: [bœuf effiloché à la cubaine]
   boil: "Couvrez {le beef} d'eau, ajoutez {le bay} et la moitié {du salt+onion}, et laissez frémir {time} à couvert, jusqu'à ce que la viande se défasse."
-  shred: "Laissez tiédir et effilochez. Gardez le bouillon."
+  shred: "Laissez-la tiédir et effilochez-la. Gardez le bouillon."
   sofrito: "Faites fondre {le bell} et le reste {du onion} dans {le oil}, {time} à feu moyen. Ajoutez {le garlic+cumin+oregano}."
   simmer: "Ajoutez la viande avec {le tomato+wine+olive}, puis le reste du sel et une bonne louche de bouillon. Laissez mijoter {time}, jusqu'à ce que la sauce soit courte."
   tips: "Le reste du bouillon fera une bonne soupe."
@@ -66,7 +66,7 @@ it:
   title: "Ropa vieja cubana"
   aka: [manzo sfilacciato alla cubana]
   boil: "Coprite {il beef} d'acqua, unite {il bay} e metà {del salt+onion} e fate sobbollire {time} con il coperchio, finché la carne si sfalda."
-  shred: "Fate intiepidire e sfilacciate. Conservate il brodo."
+  shred: "Fatela intiepidire e sfilacciatela. Conservate il brodo."
   sofrito: "Fate appassire {il bell} e il resto {del onion} {nel oil} per {time} a fuoco medio. Unite {il garlic+cumin+oregano}."
   simmer: "Aggiungete la carne con {il tomato+wine+olive}, poi il sale rimasto e un bel mestolo di brodo. Cuocete {time}, finché il sugo è ristretto."
   tips: "Il brodo avanzato è ottimo per una minestra."

@@ -60,6 +60,6 @@ it:
   title: Cavolo rosso stufato alle mele
   knead: "Massaggiate {il cabbage} con {il vinegar+salt} finché diventa lucido."
   fry: "Fate appassire {il onion+apple} con {il sugar} {nel fat} per {time}."
-  braise: "Unite {il cabbage+juice+bay+clove}, coprite e stufate {time} a fuoco dolce, mescolando ogni tanto, finché è tenero."
+  braise: "Unite {il cabbage+juice+bay+clove}, coprite e stufate {time} a fuoco dolce, mescolando ogni tanto, finché tutto è tenero."
   finish: "Fate evaporare il liquido ed eliminate le spezie.[ Incorporate {il jelly}.]"
   tips: "Riscaldato è più buono, e si congela bene."

@@ -41,14 +41,14 @@ fr:
   title: Arme Ritter
   aka: [pain perdu allemand]
   dip: "Fouettez {le milk+egg+salt} avec un tiers {du sugar} dans une assiette creuse. Imbibez bien {le bread} des deux côtés."
-  fry: "Faites dorer en plusieurs fois dans {le butter}, {time} par face à feu moyen, jusqu'à ce que le cœur soit pris."
-  finish: "Mêlez le reste {du sugar} {au cinnamon} et saupoudrez à chaud."
+  fry: "Faites dorer les tranches en plusieurs fois dans {le butter}, {time} par face à feu moyen, jusqu'à ce que le cœur soit pris."
+  finish: "Mêlez le reste {du sugar} {au cinnamon} et saupoudrez-en les tranches encore chaudes."
   tips: "Plus les tranches sont sèches, plus elles boivent sans se déchirer."
   serve: "Avec {du apple-sauce} ou {du custard}."
 de:
   title: Arme Ritter
   aka: [Fotzelschnitten]
-  dip: "{Den milk+egg+salt} mit einem Drittel {vom sugar} in einem tiefen Teller verquirlen. {Den bread} darin von beiden Seiten gut vollsaugen lassen."
+  dip: "{Den milk+egg+salt} mit einem Drittel {vom sugar} in einem tiefen Teller verquirlen. {Den bread} darin von beiden Seiten gut einweichen."
   fry: "Portionsweise {im butter} bei mittlerer Hitze pro Seite {time} goldbraun braten, bis das Innere gestockt ist."
   finish: "Den Rest {sugar} mit {dem cinnamon} mischen und über die heißen Scheiben streuen."
   tips: "Je trockener die Scheiben, desto mehr nehmen sie auf, ohne zu reißen."

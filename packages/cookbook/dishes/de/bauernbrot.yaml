@@ -27,23 +27,23 @@ es:
   aka: [pan alemán de centeno]
   knead: "Amasa {el flour+rye+yeast+water+vinegar+caraway+salt} {time}. La masa queda pegajosa."
   shape: "Forma una bola tensa y déjala {time2} con el cierre abajo en un bol con un paño enharinado. Mete en el horno una olla de hierro con tapa."
-  bake: "Vuelca en la olla caliente, tapa y hornea {time}. Destapa y sigue a {temp} {time2}, hasta que esté oscuro y suene hueco."
-  cool: "Enfría {time} en una rejilla antes de cortar."
+  bake: "Vuelca la masa en la olla caliente, tapa y hornea {time}. Destapa y sigue horneando a {temp} durante {time2}, hasta que el pan esté oscuro y suene hueco."
+  cool: "Déjalo enfriar {time} en una rejilla antes de cortarlo."
   tips: "Trabaja con las manos mojadas en vez de añadir más {flour}."
 pt:
   title: Pão camponês alemão
   aka: [pão alemão de centeio]
   knead: "Sove {o flour+rye+yeast+water+vinegar+caraway+salt} por {time}. A massa fica pegajosa."
   shape: "Forme uma bola firme e deixe por {time2}, com a emenda para baixo, em uma tigela com pano enfarinhado. Ponha no forno uma panela de ferro com tampa."
-  bake: "Vire na panela quente, tampe e asse por {time}. Destampe e asse a {temp} por {time2}, até escurecer e soar oco."
+  bake: "Vire a massa para dentro da panela quente, tampe e asse por {time}. Destampe e asse a {temp} por {time2}, até escurecer e soar oco."
   cool: "Deixe esfriar sobre uma grade por {time} antes de cortar."
   tips: "Trabalhe com as mãos molhadas em vez de juntar mais {flour}."
 fr:
   title: Pain paysan allemand
   aka: [pain de seigle allemand]
   knead: "Pétrissez {le flour+rye+yeast+water+vinegar+caraway+salt} {time}. La pâte reste collante."
-  shape: "Boulez bien serré et laissez lever {time2}, soudure dessous, dans un saladier garni d'un torchon fariné. Mettez au four une cocotte en fonte couverte."
-  bake: "Retournez dans la cocotte chaude, couvrez et enfournez {time}. Découvrez et poursuivez {time2} à {temp}, jusqu'à ce qu'il soit brun et sonne creux."
+  shape: "Formez une boule bien serrée et laissez-la lever {time2}, soudure dessous, dans un saladier garni d'un torchon fariné. Mettez au four une cocotte en fonte couverte."
+  bake: "Retournez le pâton dans la cocotte chaude, couvrez et enfournez {time}. Découvrez et poursuivez {time2} à {temp}, jusqu'à ce que le pain soit brun et sonne creux."
   cool: "Laissez refroidir {time} sur une grille avant de trancher."
   tips: "Mouillez-vous les mains plutôt que de rajouter {du flour}."
 de:
@@ -59,6 +59,6 @@ it:
   aka: [pane di segale tedesco]
   knead: "Impastate {il flour+rye+yeast+water+vinegar+caraway+salt} per {time}. L'impasto resta appiccicoso."
   shape: "Formate una palla ben tesa e lasciatela {time2}, con la chiusura sotto, in una ciotola con un telo infarinato. Mettete in forno una pentola di ghisa con il coperchio."
-  bake: "Rovesciate nella pentola calda, coprite e cuocete {time}. Scoprite e proseguite a {temp} per {time2}, finché è scuro e suona vuoto."
+  bake: "Rovesciate la pagnotta nella pentola calda, coprite e cuocete {time}. Scoprite e proseguite a {temp} per {time2}, finché il pane è scuro e suona vuoto."
   cool: "Fate raffreddare {time} su una gratella prima di affettare."
   tips: "Lavorate con le mani bagnate invece di aggiungere {flour}."

@@ -34,9 +34,9 @@ pt:
   serve: "Com {rye-bread}."
 fr:
   title: Omelette paysanne allemande
-  fry: "Faites rissoler {le potato} {time} dans {le oil}, à feu assez vif. Ajoutez {le onion+bacon} pour {time2}."
+  fry: "Faites rissoler {le potato} {time} dans {le oil}, à feu assez vif. Ajoutez {le onion+bacon} et poursuivez {time2}."
   set: "Battez {le egg+salt+pepper} et versez dessus. Laissez prendre {time} à feu doux, en ramenant les bords."
-  fold: "Pliez et faites glisser sur une assiette.[ Servez avec {le chives+gherkin}.]"
+  fold: "Pliez l'omelette et faites-la glisser sur une assiette.[ Servez avec {le chives+gherkin}.]"
   serve: "Avec {du rye-bread}."
 de:
   title: Bauernfrühstück
@@ -47,7 +47,7 @@ de:
   serve: "Mit {rye-bread}."
 it:
   title: Frittata contadina tedesca
-  fry: "Rosolate {il potato} {nel oil} per {time} a fuoco medio-alto. Unite {il onion+bacon} per altri {time2}."
-  set: "Sbattete {il egg+salt+pepper} e versate sopra. Fate rapprendere {time} a fuoco dolce, spingendo dai bordi."
-  fold: "Piegate e fate scivolare nel piatto.[ Servite con {il chives+gherkin}.]"
+  fry: "Rosolate {il potato} {nel oil} per {time} a fuoco medio-alto. Unite {il onion+bacon} e cuocete per altri {time2}."
+  set: "Sbattete {il egg+salt+pepper} e versate sopra. Fate rapprendere {time} a fuoco dolce, spingendo il composto dai bordi verso il centro."
+  fold: "Piegate la frittata e fatela scivolare nel piatto.[ Servite con {il chives+gherkin}.]"
   serve: "Con {rye-bread}."

@@ -30,7 +30,7 @@ es:
   knead: "Amasa {el flour+milk+yeast+sugar+egg+salt} con {el butter} {time}, hasta obtener una masa suave y brillante."
   shape: "Forma bolas lisas de {6 cm}, aplánalas un poco y déjalas {time2} bajo un paño, hasta que estén muy hinchadas."
   fry: "Fríe pocas a la vez, {time} por lado, hasta que se doren y quede una franja clara. Escurre."
-  fill: "Rellena por un lado con {el jam}, usando una boquilla larga, y espolvorea con {el icing}."
+  fill: "Rellénalas por un lado con {el jam}, usando una boquilla larga, y espolvoréalas con {el icing}."
   tips: "La franja clara indica que han crecido lo suficiente."
 pt:
   title: Berliner alemão
@@ -46,7 +46,7 @@ fr:
   knead: "Pétrissez {le flour+milk+yeast+sugar+egg+salt} avec {le butter} {time}, en une pâte souple et brillante."
   shape: "Formez des boules lisses de {6 cm}, aplatissez-les un peu et laissez bien gonfler {time2} sous un torchon."
   fry: "Faites-les frire par petites fournées, {time} par face, jusqu'à ce qu'elles soient dorées et ceinturées de blanc. Égouttez."
-  fill: "Fourrez par le côté avec {le jam}, à la douille longue, et saupoudrez {de icing}."
+  fill: "Fourrez-les par le côté avec {le jam}, à la douille longue, et saupoudrez {de icing}."
   tips: "La ceinture claire est le signe d'une pâte assez levée."
 de:
   title: Berliner
@@ -61,5 +61,5 @@ it:
   knead: "Impastate {il flour+milk+yeast+sugar+egg+salt} con {il butter} per {time}, finché l'impasto è morbido e lucido."
   shape: "Formate palline lisce di {6 cm}, schiacciatele appena e fatele gonfiare {time2} sotto un telo."
   fry: "Friggetene poche per volta, {time} per lato, finché sono dorate con un anello chiaro. Scolate."
-  fill: "Farcite di lato con {il jam}, usando una bocchetta lunga, e spolverate con {il icing}."
+  fill: "Farcite i krapfen di lato con {il jam}, usando una bocchetta lunga, e spolverate con {il icing}."
   tips: "L'anello chiaro indica che hanno lievitato abbastanza."

@@ -33,17 +33,17 @@ en:
 es:
   title: Bienenstich
   aka: [pastel picadura de abeja]
-  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} para la masa {time}, hasta que quede lisa."
-  top: "Extiende en un molde desmontable forrado de {pan 26}. Da un hervor {al fat+honey} para cubrir, añade {el almond}, deja templar y reparte encima. Deja crecer {time2}."
-  bake: "Hornea {time}, hasta que la superficie tome color ámbar. Enfría {time2}."
-  custard: "Mientras, bate a fuego medio {el base+powder+sweet} para el relleno hasta que hierva y espese. Cubre la superficie y enfría del todo."
-  fill: "Bate {el cream} a punto firme e incorpora al relleno removido. Abre por la mitad, rellena, corta la tapa en porciones y colócala."
+  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} durante {time}, hasta que la masa quede lisa."
+  top: "Extiende en un molde desmontable forrado de {pan 26}. Para la cobertura, da un hervor {al fat+honey}, añade {el almond}, deja templar y reparte encima. Deja crecer {time2}."
+  bake: "Hornea {time}, hasta que la superficie tome color ámbar. Deja enfriar {time2}."
+  custard: "Mientras, bate a fuego medio {el base+powder+sweet} para el relleno hasta que hierva y espese. Cubre la superficie y deja enfriar del todo."
+  fill: "Bate {el cream} a punto firme, remueve el relleno y une ambas preparaciones. Abre el pastel por la mitad, rellénalo, corta la tapa en porciones y colócala."
   tips: "Si cortas antes la tapa, el relleno no se sale al servir."
 pt:
   title: Bienenstich
   aka: [bolo picada de abelha]
   knead: "Sove {o flour+milk+yeast+sugar+butter+salt} para a massa por {time}, até ficar lisa."
-  top: "Abra em uma forma forrada de {pan 26}. Ferva rapidamente {o fat+honey} para a cobertura, junte {o almond}, deixe amornar e espalhe por cima. Deixe crescer por {time2}."
+  top: "Estenda em uma forma forrada de {pan 26}. Ferva rapidamente {o fat+honey} para a cobertura, junte {o almond}, deixe amornar e espalhe por cima. Deixe crescer por {time2}."
   bake: "Asse por {time}, até a cobertura ficar cor de âmbar. Deixe esfriar por {time2}."
   custard: "Enquanto isso, mexa em fogo médio {o base+powder+sweet} para o recheio, até ferver e engrossar. Cubra a superfície e deixe esfriar."
   fill: "Bata {o cream} em ponto firme e incorpore ao recheio batido. Corte o bolo ao meio, recheie, divida a tampa em fatias e ponha por cima."
@@ -52,8 +52,8 @@ fr:
   title: Nid d'abeille
   aka: [gâteau nid d'abeille]
   knead: "Pétrissez {time} {le flour+milk+yeast+sugar+butter+salt} pour la pâte, jusqu'à ce qu'elle soit lisse."
-  top: "Étalez dans un moule chemisé de {pan 26}. Faites bouillir un instant {le fat+honey} pour le dessus, ajoutez {le almond} et répartissez tiède. Laissez lever {time2}."
-  bake: "Enfournez {time}, jusqu'à une couleur ambrée. Laissez refroidir {time2}."
+  top: "Étalez-la dans un moule chemisé de {pan 26}. Faites bouillir un instant {le fat+honey} pour le dessus, ajoutez {le almond} et répartissez ce mélange tiède sur la pâte. Laissez lever {time2}."
+  bake: "Enfournez {time}, jusqu'à obtenir une couleur ambrée. Laissez refroidir {time2}."
   custard: "Pendant ce temps, fouettez à feu moyen {le base+powder+sweet} pour la garniture, jusqu'à ébullition. Filmez au contact et laissez refroidir."
   fill: "Montez {le cream} et incorporez à la garniture lissée. Coupez le gâteau en deux disques, garnissez, puis posez le dessus prédécoupé en parts."
   tips: "Prédécouper le dessus évite d'écraser la garniture."
@@ -61,17 +61,17 @@ de:
   title: Bienenstich
   aka: [Bienenstichkuchen, Bienenstich mit Hefeteig]
   knead: "{Den flour+milk+yeast+sugar+butter+salt} für den Teig {time} glatt kneten."
-  top: "In eine ausgelegte Springform ({pan 26}) drücken. {Den fat+honey} für den Belag kurz aufkochen, {den almond} einrühren und lauwarm aufstreichen. {time2} gehen lassen."
+  top: "In eine ausgelegte Springform ({pan 26}) drücken. {Den fat+honey} für den Belag kurz aufkochen, {den almond} einrühren und die Masse lauwarm aufstreichen. {time2} gehen lassen."
   bake: "{time} backen, bis der Belag bernsteinfarben ist. {time2} auskühlen lassen."
-  custard: "Inzwischen {den base+powder+sweet} für die Füllung verrühren und unter Rühren dick aufkochen. Direkt abdecken und kalt werden lassen."
+  custard: "Inzwischen {den base+powder+sweet} für die Füllung verrühren und unter Rühren dick aufkochen. Folie direkt auflegen und kalt werden lassen."
   fill: "{Den cream} steif schlagen und unter die glatt gerührte Creme heben. Den Kuchen waagerecht teilen und füllen. Den Deckel in Stücke schneiden und auflegen."
   tips: "Ist der Deckel vorgeschnitten, quillt die Füllung nicht heraus."
 it:
   title: Bienenstich
   aka: [torta puntura d'ape]
-  knead: "Lavorate {il flour+milk+yeast+sugar+butter+salt} per l'impasto per {time}, finché è liscio."
-  top: "Stendete in uno stampo foderato da {pan 26}. Bollite un attimo {il fat+honey} per la copertura, unite {il almond}, fate intiepidire e distribuite sopra. Fate lievitare {time2}."
+  knead: "Per l'impasto, lavorate {il flour+milk+yeast+sugar+butter+salt} per {time}, finché il composto è liscio."
+  top: "Stendetelo in uno stampo foderato da {pan 26}. Bollite un attimo {il fat+honey} per la copertura, unite {il almond}, fate intiepidire e distribuite sopra. Fate lievitare {time2}."
   bake: "Cuocete {time}, finché la superficie è ambrata. Fate raffreddare {time2}."
-  custard: "Intanto mescolate a fuoco medio {il base+powder+sweet} per il ripieno, finché bolle e si addensa. Coprite a contatto e fate raffreddare."
-  fill: "Montate {il cream} e incorporate al ripieno ben lavorato. Tagliate in due dischi, farcite e appoggiate il disco superiore già diviso a fette."
+  custard: "Intanto mescolate a fuoco medio {il base+powder+sweet} per il ripieno, finché il composto bolle e si addensa. Coprite con pellicola a contatto e fate raffreddare."
+  fill: "Montate {il cream} e {cream=incorporatelo} al ripieno ben lavorato. Tagliate la torta in due dischi, farcite e appoggiate il disco superiore già diviso a fette."
   tips: "Con il disco già tagliato il ripieno non esce."

@@ -23,8 +23,8 @@ en:
 es:
   title: Manzanas asadas rellenas a la alemana
   aka: [manzanas rellenas al horno]
-  fill: "Corta la parte superior {del apple} a modo de tapa y vacía el corazón sin perforar la base. Mezcla {el almond+raisin+marzipan+honey+cinnamon} y rellena."
-  bake: "Coloca en una fuente pequeña, reparte {el butter}, pon las tapas y vierte {el juice}. Hornea {time}, hasta que la fruta esté tierna."
+  fill: "Corta la parte superior {del apple} a modo de tapa y vacía el corazón sin perforar la base. Mezcla {el almond+raisin+marzipan+honey+cinnamon} y rellena la fruta."
+  bake: "Colócala en una fuente pequeña, reparte {el butter}, pon las tapas y vierte {el juice}. Hornea {time}, hasta que la fruta esté tierna."
   tips: "Marca la piel alrededor con un cuchillo para que no reviente."
   serve: "Recién salidas del horno, con {custard}."
 pt:
@@ -37,14 +37,14 @@ pt:
 fr:
   title: Pommes au four à l'allemande
   aka: [pommes farcies au four]
-  fill: "Découpez un chapeau sur {le apple} et évidez le cœur sans percer le fond. Mélangez {le almond+raisin+marzipan+honey+cinnamon} et garnissez."
-  bake: "Rangez dans un petit plat, répartissez {le butter}, remettez les chapeaux et versez {le juice}. Enfournez {time}, jusqu'à ce que la chair soit fondante."
+  fill: "Découpez un chapeau sur {le apple} et évidez le cœur sans percer le fond. Mélangez {le almond+raisin+marzipan+honey+cinnamon} et garnissez-en les fruits."
+  bake: "Rangez-les dans un petit plat, répartissez {le butter}, remettez les chapeaux et versez {le juice}. Enfournez {time}, jusqu'à ce que la chair soit fondante."
   tips: "Incisez la peau tout autour pour qu'elle n'éclate pas."
   serve: "Bien chaudes, avec {du custard}."
 de:
   title: Bratäpfel
   aka: [gefüllter Bratapfel, Bratapfel mit Marzipan]
-  fill: "{Vom apple} einen Deckel abschneiden und das Kerngehäuse aushöhlen, den Boden ganz lassen. {Den almond+raisin+marzipan+honey+cinnamon} vermengen und hineindrücken."
+  fill: "{Vom apple} einen Deckel abschneiden und das Kerngehäuse herauslösen, den Boden ganz lassen. {Den almond+raisin+marzipan+honey+cinnamon} vermengen und hineindrücken."
   bake: "In eine kleine Form setzen, {den butter} in Flöckchen daraufgeben, die Deckel auflegen und {den juice} angießen. {time} backen, bis das Fruchtfleisch weich ist."
   tips: "Die Schale rundum einritzen, dann platzt sie nicht."
   serve: "Heiß, mit {custard}."
@@ -52,6 +52,6 @@ it:
   title: Mele al forno ripiene alla tedesca
   aka: [mele ripiene al forno]
   fill: "Tagliate una calotta {dal apple} e togliete il torsolo senza bucare il fondo. Mescolate {il almond+raisin+marzipan+honey+cinnamon} e farcite."
-  bake: "Mettete in una piccola pirofila, distribuite {il butter}, rimettete le calotte e versate {il juice}. Cuocete {time}, finché la polpa è morbida."
+  bake: "Mettete la frutta in una piccola pirofila, distribuite {il butter}, rimettete le calotte e versate {il juice}. Cuocete {time}, finché la polpa è morbida."
   tips: "Incidete la buccia tutto intorno, così non scoppia."
   serve: "Calde, con {custard}."

@@ -23,7 +23,7 @@ en:
 es:
   title: Bratkartoffeln
   aka: [patatas salteadas alemanas, papas salteadas alemanas]
-  slice: "Deja enfriar {el potato} {time}, pela y corta en rodajas de {5 mm}."
+  slice: "Deja enfriar {el potato} {time}, {potato=pélalo} y {potato=córtalo} en rodajas de {5 mm}."
   fry: "Calienta {el oil} en tu sartén más ancha a fuego medio-alto y extiende las rodajas. No las muevas durante {time}; gíralas y dóralas {time2} más."
   finish: "Añade {el onion+bacon} y saltea {time}, hasta que todo tome color. Sazona solo al final con {el salt+pepper+marjoram}."
   tips: "Quedan más crujientes si las hierves la víspera. No tapes la sartén."
@@ -36,7 +36,7 @@ pt:
 fr:
   title: Pommes de terre sautées à l'allemande
   slice: "Laissez refroidir {le potato} {time}, pelez et coupez en rondelles de {5 mm}."
-  fry: "Chauffez {le oil} dans une très grande poêle à feu assez vif et étalez les rondelles. N'y touchez pas pendant {time}, puis retournez et laissez dorer {time2}."
+  fry: "Chauffez {le oil} dans une très grande poêle à feu assez vif et étalez les rondelles. N'y touchez pas pendant {time}, puis retournez-les et laissez-les dorer {time2}."
   finish: "Ajoutez {le onion+bacon} et faites revenir {time}. Assaisonnez seulement à la fin avec {le salt+pepper+marjoram}."
   tips: "Cuites la veille, elles seront plus croustillantes. Ne couvrez jamais la poêle."
 de:
@@ -48,8 +48,8 @@ de:
   tips: "Am Vortag gekocht werden sie am knusprigsten. Keinen Deckel auflegen."
 it:
   title: Patate saltate alla tedesca
-  slice: "Fate raffreddare {il potato} {time}, pelate e tagliate a fette di {5 mm}."
-  fry: "Scaldate {il oil} in una padella molto larga a fuoco medio-alto e distribuite le fette. Non toccatele per {time}, poi giratele e doratele altri {time2}."
+  slice: "Fate raffreddare {il potato} per {time}, poi {potato=pelatelo} e {potato=tagliatelo} a fette di {5 mm}."
+  fry: "Scaldate {il oil} in una padella molto larga a fuoco medio-alto e distribuite le fette. Non toccatele per {time}, poi giratele e doratele per altri {time2}."
   finish: "Unite {il onion+bacon} e rosolate {time}. Condite solo ora con {il salt+pepper+marjoram}."
   tips: "Lessate il giorno prima vengono più croccanti. Non coprite mai la padella."
 variants:

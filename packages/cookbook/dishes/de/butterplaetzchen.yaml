@@ -24,32 +24,32 @@ es:
   title: Galletas alemanas de Navidad
   knead: "Amasa rápido {el flour+butter+sugar+yolk+vanilla+salt} hasta obtener una masa lisa."
   cut: "Estira por partes a {4 mm}, corta figuras y pásalas a bandejas con papel."
-  bake: "Hornea {time}, hasta que los bordes se doren apenas, y enfría {time2}.[ Mezcla {el icing} con {el lemon} y píntalas.]"
+  bake: "Hornea {time}, hasta que los bordes se doren apenas, y deja enfriar {time2}.[ Mezcla {el icing} con {el lemon} y píntalas.]"
   tips: "Mantén en frío la masa que no estés estirando."
 pt:
   title: Amanteigados alemães de Natal
   aka: [bolacha pintada]
   knead: "Amasse rapidamente {o flour+butter+sugar+yolk+vanilla+salt} até a massa ficar lisa."
-  cut: "Abra aos poucos com {4 mm}, corte as figuras e passe para assadeiras forradas."
+  cut: "Estenda aos poucos, com {4 mm} de espessura, corte as figuras e passe para assadeiras forradas."
   bake: "Asse por {time}, até as bordas corarem, e deixe esfriar por {time2}.[ Misture {o icing} com {o lemon} e pincele.]"
-  tips: "Mantenha na geladeira a massa que não estiver abrindo."
+  tips: "Mantenha na geladeira a massa que ainda não for estender."
 fr:
   title: Sablés de Noël allemands
   aka: [sablés de Noël]
   knead: "Pétrissez rapidement {le flour+butter+sugar+yolk+vanilla+salt} en une pâte lisse."
-  cut: "Abaissez par portions à {4 mm}, découpez à l'emporte-pièce et posez sur des plaques chemisées."
-  bake: "Enfournez {time}, jusqu'à ce que les bords blondissent, et laissez refroidir {time2}.[ Délayez {le icing} avec {le lemon} et glacez.]"
+  cut: "Abaissez-la par portions à {4 mm}, découpez des sablés à l'emporte-pièce et posez-les sur des plaques chemisées."
+  bake: "Enfournez {time}, jusqu'à ce que les bords blondissent, et laissez refroidir {time2}.[ Délayez {le icing} avec {le lemon} et glacez les sablés.]"
   tips: "Gardez au froid la pâte en attente."
 de:
   title: Butterplätzchen zum Ausstechen
   aka: [Weihnachtsplätzchen, Mürbeteigplätzchen, Plätzchenteig, Ausstecherle]
   knead: "{Den flour+butter+sugar+yolk+vanilla+salt} rasch zu einem glatten Teig verkneten."
   cut: "Portionsweise {4 mm} dünn ausrollen, Formen ausstechen und auf Bleche mit Backpapier legen."
-  bake: "{time} backen, bis die Ränder hellgolden sind, und {time2} abkühlen lassen.[ {Den icing} mit {dem lemon} verrühren und aufpinseln.]"
+  bake: "{time} backen, bis die Ränder goldgelb sind, und {time2} abkühlen lassen.[ {Den icing} mit {dem lemon} verrühren und aufpinseln.]"
   tips: "Den Teig, der gerade nicht ausgerollt wird, im Kühlschrank lassen."
 it:
   title: Frollini di Natale tedeschi
-  knead: "Impastate in fretta {il flour+butter+sugar+yolk+vanilla+salt} fino a un panetto liscio."
-  cut: "Stendete poco per volta a {4 mm}, ritagliate le forme e mettetele su teglie foderate."
-  bake: "Cuocete {time}, finché i bordi sono appena dorati, e fate raffreddare {time2}.[ Stemperate {il icing} con {il lemon} e glassate.]"
+  knead: "Impastate in fretta {il flour+butter+sugar+yolk+vanilla+salt} fino a ottenere un panetto liscio."
+  cut: "Stendetene un po' per volta a {4 mm}, ritagliate le forme e mettetele su teglie foderate."
+  bake: "Cuocete {time}, finché i bordi sono appena dorati, e fate raffreddare {time2}.[ Stemperate {il icing} con {il lemon} e glassate i biscotti.]"
   tips: "Tenete in frigorifero l'impasto che non state stendendo."

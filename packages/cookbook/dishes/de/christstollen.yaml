@@ -32,15 +32,15 @@ es:
   aka: [pan de Navidad alemán]
   steep: "Macera {el raisin} en {el rum} {time}."
   knead: "Amasa {el flour+yeast+milk+sugar+cardamom+salt} con {el butter} {time}. Tapa y deja crecer {time2}."
-  shape: "Incorpora {el raisin+peel+almond}. Estira un óvalo grueso, dobla un lado largo hasta pasar el centro y deja {time2} en una bandeja con papel."
+  shape: "Incorpora {el raisin+peel+almond}. Estira un óvalo grueso, dobla un lado largo hasta pasar el centro y déjalo reposar {time2} en una bandeja con papel."
   bake: "Hornea {time}, hasta que un palillo salga limpio; cúbrelo si se oscurece."
-  coat: "Empápalo en caliente con {el brush} {brush=derretido} y espolvorea la mitad {del icing}. Enfría {time} y cubre con el resto."
+  coat: "Empápalo en caliente con {el brush} {brush=derretido} y espolvorea la mitad {del icing}. Déjalo enfriar {time} y cúbrelo con el resto."
   tips: "Envuélvelo bien y déjalo madurar un par de semanas en un lugar fresco."
 pt:
   title: Stollen de Natal
   steep: "Deixe {o raisin} de molho {no rum} por {time}."
   knead: "Sove {o flour+yeast+milk+sugar+cardamom+salt} com {o butter} por {time}. Cubra e deixe crescer por {time2}."
-  shape: "Incorpore {o raisin+peel+almond}. Abra um oval grosso, dobre um lado até passar do meio e deixe {time2} em uma assadeira forrada."
+  shape: "Incorpore {o raisin+peel+almond}. Estenda a massa em uma oval grossa, dobre um lado até passar do meio e deixe {time2} em uma assadeira forrada."
   bake: "Asse por {time}, até um palito sair limpo; cubra se escurecer."
   coat: "Pincele ainda quente com {o brush} {brush=derretido} e polvilhe metade {do icing}. Deixe esfriar por {time} e cubra com o resto."
   tips: "Embrulhe bem e deixe maturar por algumas semanas em lugar fresco."
@@ -48,24 +48,24 @@ fr:
   title: Stollen de Noël
   steep: "Faites macérer {le raisin} {time} dans {le rum}."
   knead: "Pétrissez {le flour+yeast+milk+sugar+cardamom+salt} {time} avec {le butter}. Laissez lever {time2} à couvert."
-  shape: "Incorporez {le raisin+peel+almond}. Étalez un ovale épais, rabattez un grand côté au-delà du milieu et laissez {time2} sur une plaque chemisée."
-  bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche ; couvrez s'il brunit trop."
+  shape: "Incorporez {le raisin+peel+almond}. Étalez la pâte en un ovale épais, rabattez un grand côté au-delà du milieu et laissez reposer {time2} sur une plaque chemisée."
+  bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche ; couvrez le stollen s'il brunit trop."
   coat: "Badigeonnez à chaud avec {le brush} {brush=fondu} et poudrez de la moitié {du icing}. Laissez refroidir {time} et poudrez du reste."
-  tips: "Bien emballé, laissez-le mûrir quelques semaines au frais."
+  tips: "Emballez-le bien et laissez-le mûrir quelques semaines au frais."
 de:
   title: Christstollen
   aka: [Weihnachtsstollen, Butterstollen, Dresdner Stollen]
   steep: "{Den raisin} {time} {im rum} ziehen lassen."
   knead: "{Den flour+yeast+milk+sugar+cardamom+salt} mit {dem butter} {time} kneten. Zugedeckt {time2} gehen lassen."
   shape: "{Den raisin+peel+almond} kurz unterkneten. Zu einem dicken Oval ausrollen, eine Längsseite bis über die Mitte klappen und auf Backpapier {time2} gehen lassen."
-  bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. Wird er zu dunkel, abdecken."
+  bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. Wird der Stollen zu dunkel, abdecken."
   coat: "Noch heiß mit der geschmolzenen {brush} tränken und mit der halben Menge {icing} bestäuben. {time} auskühlen lassen und den Rest darübersieben."
   tips: "Gut verpackt ein paar Wochen kühl reifen lassen."
 it:
   title: Stollen di Natale
   steep: "Fate macerare {il raisin} {nel rum} per {time}."
   knead: "Impastate {il flour+yeast+milk+sugar+cardamom+salt} con {il butter} per {time}. Coprite e fate lievitare {time2}."
-  shape: "Incorporate {il raisin+peel+almond}. Stendete un ovale spesso, ripiegate un lato lungo oltre la metà e lasciate {time2} su una teglia foderata."
+  shape: "Incorporate {il raisin+peel+almond}. Stendete un ovale spesso, ripiegate un lato lungo oltre la metà e lasciate lievitare per {time2} su una teglia foderata."
   bake: "Cuocete {time}, finché uno stecchino esce asciutto; coprite se scurisce."
   coat: "Spennellate a caldo con {il brush} {brush=fuso} e spolverate con metà {del icing}. Fate raffreddare {time} e coprite con il resto."
   tips: "Avvolgetelo bene e fatelo maturare un paio di settimane al fresco."

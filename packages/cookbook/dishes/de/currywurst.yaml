@@ -60,5 +60,5 @@ it:
   soften: "Fate appassire {il onion} {time} in metà {del oil}, poi tostatevi un attimo gran parte {del curry}."
   simmer: "Unite {il passata+ketchup+sugar+vinegar}, fate addensare {time} e frullate."
   fry: "Intanto rosolate {il sausage} nell'olio rimasto per {time} a fuoco medio, fino a completa cottura."
-  dish: "Tagliate a rondelle spesse, coprite di salsa e spolverate con il resto {del curry}."
+  dish: "{sausage=Tagliatelo} a rondelle spesse, copritele di salsa e spolveratele con il resto {del curry}."
   serve: "Con {fries}."

@@ -27,7 +27,7 @@ es:
   knead: "Amasa {el flour+milk+yeast+salt} con la mitad {del butter+sugar} {time}, hasta obtener una masa lisa y elástica."
   shape: "Forma bolas lisas de {5 cm} y déjalas {time2} bajo un paño."
   steam: "Hierve {el water} con el resto {del butter+sugar} en una olla ancha y gruesa y coloca las bolas. Tapa bien y cocina {time} a fuego suave, hasta oír que el fondo crepita. Deja {time2} fuera del fuego sin destapar."
-  tips: "No levantes la tapa durante la cocción, o se bajan."
+  tips: "No levantes la tapa durante la cocción, o las bolas se bajarán."
   serve: "Con la costra hacia arriba y {custard}."
 pt:
   title: Dampfnudeln
@@ -42,7 +42,7 @@ fr:
   aka: [dampfnudle]
   knead: "Pétrissez {le flour+milk+yeast+salt} {time} avec la moitié {du butter+sugar}, en une pâte lisse et élastique."
   shape: "Formez des boules lisses de {5 cm} et laissez gonfler {time2} sous un torchon."
-  steam: "Faites frémir {le water} avec le reste {du butter+sugar} dans une large cocotte et rangez-y les boules. Couvrez bien et cuisez {time} à feu doux, jusqu'à entendre le fond grésiller. Attendez {time2} hors du feu, sans ouvrir."
+  steam: "Faites frémir {le water} avec le reste {du butter+sugar} dans une large cocotte et rangez-y les boules. Couvrez bien et cuisez {time} à feu doux, jusqu'à ce que le fond grésille. Attendez {time2} hors du feu, sans ouvrir."
   tips: "Ne soulevez pas le couvercle pendant la cuisson : elles retomberaient."
   serve: "Croûte vers le haut, avec {du custard}."
 de:
@@ -60,4 +60,4 @@ it:
   shape: "Formate palline lisce di {5 cm} e fatele gonfiare {time2} sotto un telo."
   steam: "Fate fremere {il water} con il resto {del butter+sugar} in un tegame largo e spesso e sistematevi le palline. Coprite bene e cuocete {time} a fuoco dolce, finché il fondo sfrigola. Aspettate {time2} a fuoco spento, senza aprire."
   tips: "Non sollevate il coperchio in cottura, o si sgonfiano."
-  serve: "Con la crosticina in alto e {custard}."
+  serve: "Con la crosticina verso l'alto e {custard}."

@@ -35,11 +35,11 @@ es:
   aka: [pastel olas del Danubio]
   batter: "Bate {el butter} {butter=ablandado} con tres cuartos {del sugar} hasta que esponje. Añade {el egg} y luego {el flour+baking}."
   layer: "Extiende la mitad en un molde forrado de {pan 20x30}. Mezcla el resto con {el cocoa} y un chorrito {del milk}, reparte encima y hunde {el cherry}."
-  bake: "Hornea {time}, hasta que un palillo salga limpio. Enfría {time2} en el molde."
-  custard: "Mientras, mezcla {el powder} con el resto {del milk+sugar} y hierve batiendo hasta que espese. Cubre la superficie y deja a temperatura ambiente."
+  bake: "Hornea {time}, hasta que un palillo salga limpio. Deja enfriar {time2} en el molde."
+  custard: "Mientras, mezcla {el powder} con el resto {del milk+sugar} y hierve batiendo hasta que espese. Cubre la superficie y deja enfriar a temperatura ambiente."
   spread: "Bate {el fat} para el relleno hasta que blanquee y añade la mezcla a cucharadas. Extiende encima y refrigera {time2}."
   glaze: "Derrite {el chocolate} con {el oil}, deja templar, extiende y dibuja olas con un tenedor. Deja endurecer {time2}."
-  tips: "Las dos partes del relleno deben estar a la misma temperatura, o se corta."
+  tips: "Las dos partes del relleno deben estar a la misma temperatura, o se cortará."
 pt:
   title: Donauwelle
   aka: [bolo ondas do Danúbio]
@@ -57,16 +57,16 @@ fr:
   layer: "Étalez-en la moitié dans un moule chemisé de {pan 20x30}. Mêlez au reste {le cocoa} et un trait {de milk}, étalez dessus et enfoncez {le cherry}."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2} dans le moule."
   custard: "Pendant ce temps, délayez {le powder} avec le reste {du milk+sugar} et faites épaissir en fouettant. Filmez et laissez revenir à température ambiante."
-  spread: "Fouettez {le fat} pour la garniture en pommade, puis incorporez la préparation par cuillerées. Étalez sur le gâteau et réfrigérez {time2}."
-  glaze: "Faites fondre {le chocolate} avec {le oil}, étalez tiède et dessinez des vagues à la fourchette. Laissez prendre {time2}."
+  spread: "Pour la garniture, fouettez {le fat} en pommade, puis incorporez la préparation par cuillerées. Étalez sur le gâteau et réfrigérez {time2}."
+  glaze: "Faites fondre {le chocolate} avec {le oil}, étalez ce glaçage tiède et dessinez des vagues à la fourchette. Laissez prendre {time2}."
   tips: "Les deux éléments de la garniture doivent être à la même température, sinon elle tranche."
 de:
   title: Donauwelle
   aka: [Donauwellen]
   batter: "Die weiche {butter} mit drei Vierteln {vom sugar} schaumig schlagen. {Den egg} unterrühren, dann {den flour+baking}."
-  layer: "Die Hälfte in eine ausgelegte Form ({pan 20x30}) streichen. Den Rest mit {dem cocoa} und einem Schuss {milk} verrühren, daraufgeben und {den cherry} hineindrücken."
+  layer: "Die Hälfte des Teigs in eine ausgelegte Form ({pan 20x30}) streichen. Den Rest mit {dem cocoa} und einem Schuss {milk} verrühren, daraufgeben und {den cherry} hineindrücken."
   bake: "{time} backen, bis ein Holzstäbchen sauber bleibt. {time2} in der Form auskühlen lassen."
-  custard: "Inzwischen {den powder} mit dem Rest von {milk+sugar} verrühren und dick aufkochen. Direkt abdecken und auf Zimmertemperatur abkühlen lassen."
+  custard: "Inzwischen {den powder} mit dem Rest von {milk+sugar} verrühren und dick aufkochen. Folie direkt auflegen und auf Zimmertemperatur abkühlen lassen."
   spread: "{Den fat} für die Füllung hell aufschlagen und die Creme löffelweise unterrühren. Aufstreichen und {time2} kalt stellen."
   glaze: "{Den chocolate} mit {dem oil} schmelzen, lauwarm aufstreichen und mit einer Gabel Wellen ziehen. {time2} fest werden lassen."
   tips: "Beide Teile der Füllung müssen zimmerwarm sein, sonst gerinnt sie."
@@ -74,9 +74,9 @@ it:
   title: Donauwelle
   aka: [torta onde del Danubio]
   batter: "Montate {il butter} {butter=ammorbidito} con tre quarti {del sugar}. Unite {il egg}, poi {il flour+baking}."
-  layer: "Stendetene metà in una teglia foderata da {pan 20x30}. Mescolate il resto con {il cocoa} e un goccio di {milk}, distribuite sopra e affondate {il cherry}."
+  layer: "Stendetene metà in una teglia foderata da {pan 20x30}. Mescolate il resto con {il cocoa} e un goccio di {milk}, distribuitelo sopra e affondatevi {il cherry}."
   bake: "Cuocete {time}, finché uno stecchino esce asciutto. Fate raffreddare {time2} nella teglia."
-  custard: "Intanto stemperate {il powder} con il resto {del milk+sugar} e fate addensare mescolando. Coprite a contatto e portate a temperatura ambiente."
+  custard: "Intanto stemperate {il powder} con il resto {del milk+sugar} e fate addensare mescolando. Coprite con pellicola a contatto e portate a temperatura ambiente."
   spread: "Montate {il fat} per il ripieno e incorporate il composto a cucchiaiate. Spalmate sulla torta e tenete in frigorifero {time2}."
   glaze: "Sciogliete {il chocolate} con {il oil}, fate intiepidire, stendete e disegnate onde con una forchetta. Fate rapprendere {time2}."
-  tips: "Le due parti del ripieno devono avere la stessa temperatura, o si separa."
+  tips: "Le due parti del ripieno devono avere la stessa temperatura, o la crema si separa."

@@ -20,12 +20,12 @@ en:
 es:
   title: Eisbein (codillo cocido con chucrut)
   aka: [codillo con chucrut]
-  simmer: "Cubre {el hock} con agua fría, lleva a hervor y espuma. Añade {el onion+bay+allspice} y cuece {time} con tapa a fuego muy suave, hasta que la carne se separe del hueso. Al ser curada, no hace falta sazonarla."
+  simmer: "Cubre {el hock} con agua fría, lleva a ebullición y retira la espuma. Añade {el onion+bay+allspice} y cuece {time} con tapa a fuego muy suave, hasta que la carne se separe del hueso. Al ser curada, no hace falta sazonarla."
   kraut: "Hacia el final, estofa {el kraut} {time} con un cucharón del líquido de cocción. Sirve la carne encima."
   serve: "Con {boiled-potato} y {mustard}."
 pt:
   title: Eisbein com chucrute
-  simmer: "Cubra {o hock} com água fria, deixe ferver e retire a espuma. Junte {o onion+bay+allspice} e cozinhe com tampa por {time} em fogo baixo, até a carne soltar do osso. Por ser curada, dispensa mais tempero."
+  simmer: "Cubra {o hock} com água fria, deixe ferver e retire a espuma. Junte {o onion+bay+allspice} e cozinhe com tampa por {time} em fogo baixo, até a carne se soltar do osso. Por ser curada, dispensa mais tempero."
   kraut: "Perto do fim, cozinhe {o kraut} por {time} com uma concha do líquido da panela. Sirva a carne por cima."
   serve: "Com {boiled-potato} e {mustard}."
 fr:

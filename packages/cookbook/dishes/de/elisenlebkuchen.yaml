@@ -26,8 +26,8 @@ es:
   title: Lebkuchen de Núremberg
   aka: [galletas alemanas de especias]
   whisk: "Bate {el egg+sugar+salt} {time}, hasta que la mezcla esté espesa y pálida. Incorpora {el hazelnut+almond+peel+spice}."
-  shape: "Pon cucharadas en bandejas con papel y alisa con un cuchillo mojado en discos de {7 cm} por {1 cm} de alto. Deja secar {time2}."
-  bake: "Hornea {time}, hasta que estén secos por fuera y tiernos por dentro. Enfría {time2} sobre el papel."
+  shape: "Pon cucharadas en bandejas con papel y alísalas con un cuchillo mojado hasta formar discos de {7 cm} por {1 cm} de alto. Deja secar {time2}."
+  bake: "Hornea {time}, hasta que estén secos por fuera y tiernos por dentro. Déjalos enfriar {time2} sobre el papel."
   glaze: "[Pinta con {el chocolate} y deja endurecer. ]Guarda en una lata hermética."
   tips: "Están en su punto al cabo de una semana."
 pt:
@@ -49,7 +49,7 @@ de:
   title: Elisenlebkuchen
   aka: [Lebkuchen ohne Mehl, Oblatenlebkuchen, Pfefferkuchen]
   whisk: "{Den egg+sugar+salt} {time} hell und dickschaumig schlagen. {Den hazelnut+almond+peel+spice} unterheben."
-  shape: "Löffelweise auf Bleche mit Backpapier setzen und mit nassem Messer zu {7 cm} breiten, {1 cm} hohen Kuppeln streichen. {time2} antrocknen lassen."
+  shape: "Löffelweise auf Bleche mit Backpapier setzen und mit einem nassen Messer zu {7 cm} breiten, {1 cm} hohen Kuppeln streichen. {time2} antrocknen lassen."
   bake: "{time} backen, bis sie oben trocken und innen noch weich sind. {time2} auf dem Papier auskühlen lassen."
   glaze: "[Mit {dem chocolate} überziehen und fest werden lassen. ]In einer dicht schließenden Dose aufbewahren."
   tips: "Nach einer Woche schmecken sie am besten."
@@ -57,7 +57,7 @@ it:
   title: Lebkuchen di Norimberga
   aka: [panpepato di Norimberga]
   whisk: "Montate {il egg+sugar+salt} per {time}, finché il composto è chiaro e gonfio. Incorporate {il hazelnut+almond+peel+spice}."
-  shape: "Distribuite a cucchiaiate su teglie foderate e lisciate con un coltello bagnato in cupole di {7 cm}, alte {1 cm}. Fate asciugare {time2}."
-  bake: "Cuocete {time}, finché sono asciutti sopra e morbidi dentro. Fate raffreddare {time2} sulla carta."
+  shape: "Distribuitelo a cucchiaiate su teglie foderate e lisciatelo con un coltello bagnato, formando cupole di {7 cm}, alte {1 cm}. Fate asciugare {time2}."
+  bake: "Cuocete {time}, finché i biscotti sono asciutti sopra e morbidi dentro. Fate raffreddare {time2} sulla carta."
   glaze: "[Spennellate con {il chocolate} e fate rapprendere. ]Conservate in una scatola di latta."
   tips: "Dopo una settimana sono più buoni."

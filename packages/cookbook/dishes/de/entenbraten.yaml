@@ -27,9 +27,9 @@ es:
   title: Pato asado a la alemana
   aka: [pato asado, pato al horno]
   stuff: "Frota {el duck} por dentro y por fuera con {el salt+marjoram}. Rellena con {el apple+onion}, cierra con palillos y pincha la piel bajo los muslos."
-  roast: "Coloca boca abajo en una fuente con {el stock}. Asa {time}, dando la vuelta a la mitad y regando, hasta que los muslos estén tiernos y el jugo salga claro."
-  crisp: "Pasa los jugos a un cazo. Asa {el duck} {time} a {temp}, hasta que la piel cruja, y deja reposar."
-  gravy: "Desgrasa los jugos, hiérvelos y liga con {el starch} {starch=disuelto} en agua fría. Trincha y sirve con la salsa."
+  roast: "Coloca el ave boca abajo en una fuente con {el stock}. Ásala {time}, dándole la vuelta a media cocción y regándola con su jugo, hasta que los muslos estén tiernos y el jugo salga claro."
+  crisp: "Pasa los jugos a un cazo. Asa {el duck} {time} a {temp}, hasta que la piel esté crujiente, y deja reposar."
+  gravy: "Desgrasa los jugos, hiérvelos y lígalos con {el starch} {starch=disuelto} en agua fría. Trincha y sirve con la salsa."
   serve: "Con {red-cabbage} y {potato-dumpling}."
 pt:
   title: Pato assado à alemã
@@ -43,7 +43,7 @@ fr:
   title: Canard rôti à l'allemande
   aka: [canard rôti]
   stuff: "Frottez {le duck} dedans et dehors avec {le salt+marjoram}. Garnissez avec {le apple+onion}, fermez avec des piques et piquez la peau sous les cuisses."
-  roast: "Posez sur la poitrine dans un plat avec {le stock}. Enfournez {time}, en retournant à mi-cuisson et en arrosant, jusqu'à ce que les cuisses soient tendres et le jus clair."
+  roast: "Posez la volaille, poitrine dessous, dans un plat avec {le stock}. Enfournez {time}, en la retournant à mi-cuisson et en l'arrosant, jusqu'à ce que les cuisses soient tendres et le jus clair."
   crisp: "Versez le jus dans une casserole. Faites dorer {le duck} {time} à {temp}, jusqu'à ce que la peau croustille, puis laissez reposer."
   gravy: "Dégraissez le jus, portez à ébullition et liez avec {le starch} {starch=délayé} à l'eau froide. Découpez et servez avec la sauce."
   serve: "Avec {du red-cabbage} et {du potato-dumpling}."
@@ -51,7 +51,7 @@ de:
   title: Entenbraten
   aka: [Weihnachtsente, gebratene Ente, Ente im Ofen]
   stuff: "{Den duck} innen und außen mit {dem salt+marjoram} einreiben. Mit {dem apple+onion} füllen, zustecken und die Haut unter den Keulen einstechen."
-  roast: "Mit der Brust nach unten in einen Bräter legen und {den stock} angießen. {time} braten, nach der Hälfte wenden und öfter begießen, bis die Keulen weich sind und klarer Saft austritt."
+  roast: "Mit der Brust nach unten in einen Bräter legen und {den stock} angießen. {time} braten, nach der Hälfte der Zeit wenden und öfter begießen, bis die Keulen weich sind und klarer Saft austritt."
   crisp: "Den Bratensaft in einen Topf abgießen. Den Braten bei {temp} {time} knusprig bräunen, dann ruhen lassen."
   gravy: "Den Bratensaft entfetten und aufkochen. {Den starch} kalt anrühren und die Sauce damit binden. Den Braten tranchieren."
   serve: "Dazu passen {red-cabbage} und {potato-dumpling}."
@@ -59,7 +59,7 @@ it:
   title: Anatra arrosto alla tedesca
   aka: [anatra arrosto, anatra al forno]
   stuff: "Strofinate {il duck} dentro e fuori con {il salt+marjoram}. Farcite con {il apple+onion}, chiudete con stecchini e bucate la pelle sotto le cosce."
-  roast: "Adagiate a petto in giù in una teglia con {il stock}. Infornate per {time}, girando a metà e bagnando, finché le cosce sono tenere e i succhi limpidi."
+  roast: "{duck=Adagiatelo} con il petto verso il basso in una teglia con {il stock}. Infornate per {time}, girando a metà cottura e bagnando con il fondo, finché le cosce sono tenere e i succhi limpidi."
   crisp: "Versate il fondo in un pentolino. Rosolate {il duck} a {temp} per {time}, finché la pelle è croccante, poi lasciate riposare."
   gravy: "Sgrassate il fondo, portate a bollore e legate con {il starch} {starch=sciolto} in acqua fredda. Tagliate e servite con la salsa."
   serve: "Con {red-cabbage} e {potato-dumpling}."

@@ -26,7 +26,7 @@ en:
 es:
   title: "Sopa alemana de {pea}"
   fry: "Sofríe {el bacon+leek} en una olla con {el oil} {time}."
-  simmer: "Añade {el pea+stock}, hierve {time} a fuego fuerte y espuma. Tapa y cuece {time2} a fuego suave."
+  simmer: "Añade {el pea+stock}, hierve {time} a fuego fuerte y retira la espuma. Tapa y cuece {time2} a fuego suave."
   veg: "Agrega {el potato+carrot+celeriac+marjoram} y cuece {time}, removiendo a menudo, hasta que espese."
   finish: "[Calienta {el sausage} en la sopa. ]Ajusta de {salt}."
   tips: "Al enfriarse espesa mucho: recaliéntala con un poco de agua."
@@ -55,6 +55,6 @@ it:
   title: Zuppa di piselli secchi alla tedesca
   fry: "Rosolate {il bacon+leek} {nel oil} per {time}."
   simmer: "Unite {il pea+stock}, fate bollire {time} a fuoco vivo e schiumate. Coprite e fate sobbollire {time2}."
-  veg: "Aggiungete {il potato+carrot+celeriac+marjoram} e cuocete {time}, mescolando spesso, finché è densa."
+  veg: "Aggiungete {il potato+carrot+celeriac+marjoram} e cuocete {time}, mescolando spesso, finché la zuppa è densa."
   finish: "[Scaldate {il sausage} nella zuppa. ]Regolate di {salt}."
   tips: "Raffreddandosi si addensa: scaldatela con un po' d'acqua."

@@ -28,14 +28,14 @@ en:
 es:
   title: Pastel de carne alemán
   aka: [asado alemán]
-  mix: "Remoja {el roll} en agua y exprime. Amasa con {el meat+onion+egg+mustard+paprika+salt+pepper} hasta que ligue."
-  shape: "Con las manos mojadas, forma un rollo liso en una fuente.[ Pela {el boiled} {boiled=duro}, esconde en fila en el centro y cierra bien.]"
-  bake: "Hornea {time}, vierte {el stock} alrededor y sigue {time2}, regando a ratos, hasta que esté bien hecho, sin partes rosadas."
+  mix: "Remoja {el roll} en agua y {roll=exprímelo}. Amasa con {el meat+onion+egg+mustard+paprika+salt+pepper} hasta que ligue."
+  shape: "Con las manos mojadas, forma un rollo liso en una fuente.[ Pela {el boiled} {boiled=duro}, {boiled=escóndelo} en fila en el centro y cierra bien.]"
+  bake: "Hornea {time}, vierte {el stock} alrededor y sigue horneando {time2}, regando a ratos, hasta que esté bien hecho, sin partes rosadas."
   sauce: "Deja reposar {time}. Hierve el jugo[ y {el cream}] con {el starch} {starch=disuelto} en agua fría y sirve con la carne en rodajas."
   serve: "Con {mashed-potato}, {pea} y {carrot.pl}."
 pt:
   title: Bolo de carne alemão
-  mix: "Deixe {o roll} de molho em água e esprema. Amasse com {o meat+onion+egg+mustard+paprika+salt+pepper} até dar liga."
+  mix: "Deixe {o roll} de molho em água e esprema. Amasse com {o meat+onion+egg+mustard+paprika+salt+pepper} até a mistura ficar homogênea."
   shape: "Com as mãos molhadas, molde um rolo liso em uma assadeira.[ Descasque {o boiled} {boiled=cozido}, esconda em fila no centro e feche bem.]"
   bake: "Asse por {time}, despeje {o stock} ao redor e asse por mais {time2}, regando, até cozinhar por completo, sem partes rosadas."
   sauce: "Deixe descansar por {time}. Ferva o molho[ e {o cream}] com {o starch} {starch=dissolvido} em água fria e sirva com a carne fatiada."
@@ -52,13 +52,13 @@ de:
   aka: [Hackbraten mit Ei, faschierter Braten]
   mix: "{Den roll} in Wasser einweichen und ausdrücken. Mit {dem meat+onion+egg+mustard+paprika+salt+pepper} verkneten, bis die Masse bindet."
   shape: "Mit nassen Händen in einem Bräter zu einem glatten Laib formen.[ Die hart gekochten {boiled.pl} pellen, der Länge nach hineindrücken und gut umschließen.]"
-  bake: "{time} backen, {den stock} angießen und weitere {time2} braten, bis er durchgegart und innen nicht mehr rosa ist. Ab und zu begießen."
+  bake: "{time} backen, {den stock} angießen und weitere {time2} braten, bis der Hackbraten durchgegart und innen nicht mehr rosa ist. Ab und zu begießen."
   sauce: "{time} ruhen lassen. {Den starch} kalt anrühren, mit dem Bratensaft[ und {dem cream}] aufkochen und zu den dicken Scheiben reichen."
   serve: "Dazu {mashed-potato}, {pea} und {carrot.pl}."
 it:
   title: Polpettone alla tedesca
-  mix: "Ammollate {il roll} in acqua e strizzate. Impastate con {il meat+onion+egg+mustard+paprika+salt+pepper} finché il composto lega."
-  shape: "Con le mani bagnate formate un filone liscio in una teglia.[ Sgusciate {il boiled} {boiled=sodo}, disponete in fila al centro e richiudete bene.]"
-  bake: "Infornate {time}, versate intorno {il stock} e proseguite {time2}, bagnando, finché è ben cotto e non più rosa all'interno."
+  mix: "Ammollate {il roll} in acqua e {roll=strizzatelo}. {roll=Impastatelo} con {il meat+onion+egg+mustard+paprika+salt+pepper} finché il composto lega."
+  shape: "Con le mani bagnate formate un filone liscio in una teglia.[ Sgusciate {il boiled} {boiled=sodo}, {boiled=disponetelo} in fila al centro e richiudete bene.]"
+  bake: "Infornate {time}, versate intorno {il stock} e proseguite {time2}, bagnando con il fondo, finché il polpettone è ben cotto e non più rosa all'interno."
   sauce: "Fate riposare {time}. Bollite il fondo[ e {il cream}] con {il starch} {starch=sciolto} in acqua fredda e servite con le fette."
   serve: "Con {mashed-potato}, {pea} e {carrot.pl}."

@@ -26,22 +26,22 @@ es:
   title: Flammkuchen
   aka: [tarta flambeada alsaciana]
   knead: "Amasa {el flour+water+oil} con la mitad {del salt} {time}. Tapa y deja reposar {time2}. Mete una bandeja en el horno."
-  top: "Divide la masa en dos y estira a {2 mm} sobre papel de horno. Sazona {el cream} con {el pepper+nutmeg}, más la sal restante, unta una capa fina y reparte {el onion+bacon}."
-  bake: "Desliza una sobre la bandeja caliente y hornea {time} en la parte baja, hasta que el borde se tueste y todo esté bien hecho. Repite con la otra."
-  tips: "No la cargues demasiado, para que la base cruja."
+  top: "Divide la masa en dos y estira cada base a {2 mm} sobre papel de horno. Sazona {el cream} con {el pepper+nutmeg}, más la sal restante, unta una capa fina y reparte {el onion+bacon}."
+  bake: "Desliza una base sobre la bandeja caliente y hornea {time} en la parte baja, hasta que el borde se tueste y todo esté bien hecho. Repite con la otra."
+  tips: "No la cargues demasiado, para que la base quede crujiente."
 pt:
   title: Flammkuchen
   aka: [torta flambada alsaciana]
   knead: "Sove {o flour+water+oil} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}. Ponha uma assadeira no forno."
-  top: "Divida a massa ao meio e abra com {2 mm} sobre papel. Tempere {o cream} com {o pepper+nutmeg}, mais o sal restante, espalhe uma camada fina e distribua {o onion+bacon}."
-  bake: "Deslize uma para a assadeira quente e asse na parte baixa por {time}, até a borda tostar e a cobertura cozinhar por completo. Repita com a outra."
+  top: "Divida a massa ao meio e estenda cada parte sobre papel, com {2 mm} de espessura. Tempere {o cream} com {o pepper+nutmeg}, mais o sal restante, espalhe uma camada fina e distribua {o onion+bacon}."
+  bake: "Deslize uma das bases para a assadeira quente e asse na parte baixa do forno por {time}, até a borda tostar e a cobertura cozinhar por completo. Repita com a outra."
   tips: "Use pouca cobertura, para a base ficar crocante."
 fr:
   title: Tarte flambée
   aka: [flammekueche alsacienne, flamme]
   knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}. Glissez une plaque dans le four."
-  top: "Partagez la pâte en deux et abaissez à {2 mm} sur du papier cuisson. Assaisonnez {le cream} avec {le pepper+nutmeg}, puis le reste du sel, étalez finement et répartissez {le onion+bacon}."
-  bake: "Enfournez-en une {time} sur la plaque chaude, en bas du four, jusqu'à ce que le bord brunisse et que la garniture soit cuite à cœur. Cuisez l'autre de même."
+  top: "Partagez la pâte en deux et abaissez chaque moitié à {2 mm} sur du papier cuisson. Assaisonnez {le cream} avec {le pepper+nutmeg}, ajoutez le reste du sel, étalez finement ce mélange sur la pâte et répartissez {le onion+bacon}."
+  bake: "Enfournez une tarte {time} sur la plaque chaude, en bas du four, jusqu'à ce que le bord brunisse et que la garniture soit cuite à cœur. Cuisez l'autre de même."
   tips: "Garnissez peu, pour que la pâte croustille."
 de:
   title: Elsässer Flammkuchen
@@ -54,6 +54,6 @@ it:
   title: Flammkuchen
   aka: [tarte flambée alsaziana]
   knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare {time2}. Mettete una teglia nel forno."
-  top: "Dividete l'impasto in due e stendete a {2 mm} su carta forno. Condite {il cream} con {il pepper+nutmeg}, più il sale rimasto, spalmate un velo e distribuite {il onion+bacon}."
-  bake: "Fatene scivolare una sulla teglia calda e cuocete {time} in basso, finché il bordo è bruno e il condimento ben cotto. Ripetete con l'altra."
+  top: "Dividete l'impasto in due e stendetelo a {2 mm} su carta forno. Condite {il cream} con {il pepper+nutmeg}, più il sale rimasto, spalmatene un velo sulle basi e distribuite {il onion+bacon}."
+  bake: "Fatene scivolare una sulla teglia calda e cuocete per {time} nella parte bassa del forno, finché il bordo è bruno e il condimento ben cotto. Ripetete con l'altra."
   tips: "Condite poco, così la base diventa croccante."

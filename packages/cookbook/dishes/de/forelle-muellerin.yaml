@@ -24,8 +24,8 @@ es:
   title: Trucha a la molinera
   aka: [trucha meunière]
   dust: "Seca {el trout}, sazona por dentro y por fuera con {el salt+pepper} y pasa por {el flour}."
-  fry: "Fríe en una sartén grande con {el oil} {time} a fuego medio. Gira con cuidado y deja {time2}, hasta que la piel cruja y la carne esté opaca junto a la espina."
-  sauce: "Pasa a platos calientes y limpia la sartén. Tuesta ahí {el butter}, añade {el lemon+parsley} y vierte por encima."
+  fry: "Fríe en una sartén grande con {el oil} {time} a fuego medio. Da la vuelta al pescado con cuidado y déjalo {time2} más, hasta que la piel esté crujiente y la carne, opaca junto a la espina."
+  sauce: "Pásalo a platos calientes y limpia la sartén. Tuesta ahí {el butter}, añade {el lemon+parsley} y vierte por encima."
   tips: "Está en su punto cuando la aleta dorsal sale sin esfuerzo."
 pt:
   title: Truta à meunière
@@ -38,14 +38,14 @@ fr:
   title: Truite meunière
   dust: "Épongez {le trout}, assaisonnez dedans et dehors avec {le salt+pepper} et passez dans {le flour}."
   fry: "Faites dorer {time} dans {le oil}, dans une grande poêle à feu moyen. Retournez délicatement et comptez {time2}, jusqu'à ce que la chair soit opaque à l'arête."
-  sauce: "Dressez sur des assiettes chaudes et essuyez la poêle. Faites-y blondir {le butter}, ajoutez {le lemon+parsley} et nappez."
+  sauce: "Dressez sur des assiettes chaudes et essuyez la poêle. Faites-y blondir {le butter}, ajoutez {le lemon+parsley} et nappez-en le poisson."
   tips: "Le poisson est cuit quand la nageoire dorsale se détache sans effort."
 de:
   title: Forelle Müllerin
   aka: [gebratene Forelle, Forelle nach Müllerinart]
   dust: "{Den trout} trocken tupfen, innen und außen mit {salt+pepper} würzen und {im flour} wenden."
   fry: "In einer großen Pfanne {im oil} bei mittlerer Hitze {time} braten. Vorsichtig wenden und noch {time2} braten, bis die Haut knusprig und der Fisch an der Gräte nicht mehr glasig ist."
-  sauce: "Auf warme Teller legen und die Pfanne auswischen. {Den butter} darin nussbraun aufschäumen, {den lemon+parsley} zugeben und darüberlöffeln."
+  sauce: "Auf warme Teller legen und die Pfanne auswischen. {Den butter} darin nussbraun aufschäumen, {den lemon+parsley} zugeben und alles über den Fisch geben."
   tips: "Der Fisch ist gar, wenn sich die Rückenflosse leicht herausziehen lässt."
 it:
   title: Trota alla mugnaia

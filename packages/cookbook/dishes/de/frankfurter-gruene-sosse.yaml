@@ -26,11 +26,11 @@ es:
   title: Salsa verde de Fráncfort
   blend: "Pica {el parsley+chives+chervil+sorrel+cress} y tritura brevemente con {el yogurt}."
   stir: "Mezcla a mano con {el cream+mustard+vinegar}, ajusta de {salt} y refrigera {time}."
-  finish: "Sirve fría[, con {el egg} en mitades]."
+  finish: "Sirve la salsa fría[, con {el egg} en mitades]."
   serve: "Con {potato.pl} cocidas."
 pt:
   title: Molho verde de Frankfurt
-  blend: "Pique {o parsley+chives+chervil+sorrel+cress} e bata rapidamente com {o yogurt}."
+  blend: "Pique {o parsley+chives+chervil+sorrel+cress} e triture rapidamente com {o yogurt}."
   stir: "Misture à mão com {o cream+mustard+vinegar}, acerte {o salt} e leve à geladeira por {time}."
   finish: "Sirva frio[, com {o egg} em metades]."
   serve: "Com {potato.pl} cozidas."
@@ -38,7 +38,7 @@ fr:
   title: Sauce verte de Francfort
   blend: "Hachez {le parsley+chives+chervil+sorrel+cress} et mixez brièvement avec {le yogurt}."
   stir: "Incorporez à la cuillère {le cream+mustard+vinegar}, rectifiez en {salt} et réfrigérez {time}."
-  finish: "Servez froid[, avec {le egg} en moitiés]."
+  finish: "Servez froid[, avec {le egg} {egg=coupé} en deux]."
   serve: "Avec {du potato.pl} à l'eau."
 de:
   title: Frankfurter Grüne Soße

@@ -27,40 +27,40 @@ en:
 es:
   title: Corona de Fráncfort
   bake: "Bate la mitad {del butter} con la mitad {del sugar}. Añade {el egg} y luego {el flour+powder}. Hornea {time} en un molde de corona de {pan 24} engrasado, hasta que un palillo salga limpio. Desmolda y deja enfriar."
-  cook: "Disuelve {el custard} y la mitad del azúcar restante en {el milk} y hierve, removiendo, hasta que espese. Cubre a piel y deja a temperatura ambiente."
+  cook: "Disuelve {el custard} y la mitad del azúcar restante en {el milk} y hierve, removiendo, hasta que espese. Cubre con film pegado a la superficie y deja enfriar a temperatura ambiente."
   brittle: "Funde el azúcar que queda hasta que se dore y añade {el nuts}. Deja enfriar sobre papel de horno y machaca."
   whip: "Bate el resto {del butter} hasta que blanquee y añade la mezcla cocida a cucharadas. Todo debe estar a la misma temperatura, o se corta."
-  fill: "Corta la corona en tres capas y rellena con {el jelly} y la mitad del relleno. Cubre con el resto y pega el crocante."
+  fill: "Corta la corona en tres capas y rellénala con {el jelly} y la mitad del relleno. Cúbrela con el resto y pega el crocante."
   tips: "Se corta mejor al día siguiente."
 pt:
   title: Coroa de Frankfurt
   bake: "Bata metade {do butter} com metade {do sugar}. Junte {o egg} e depois {o flour+powder}. Asse por {time} em forma de anel de {pan 24} untada, até o palito sair limpo. Desenforme e deixe esfriar."
-  cook: "Dissolva {o custard} e metade do açúcar restante {no milk} e ferva, mexendo, até engrossar. Cubra rente e deixe chegar à temperatura ambiente."
+  cook: "Dissolva {o custard} e metade do açúcar restante {no milk} e ferva, mexendo, até engrossar. Cubra a superfície do creme e deixe chegar à temperatura ambiente."
   brittle: "Derreta o açúcar que sobrou até dourar e junte {o nuts}. Deixe esfriar sobre um tapete de silicone e quebre bem."
   whip: "Bata o resto {do butter} até clarear e junte a mistura cozida às colheradas. Tudo deve estar à mesma temperatura, ou talha."
   fill: "Corte o bolo em três camadas e recheie com {o jelly} e metade do recheio. Cubra com o resto e aplique o crocante."
-  tips: "No dia seguinte, corta melhor."
+  tips: "No dia seguinte, é mais fácil de cortar."
 fr:
   title: Couronne de Francfort
   bake: "Fouettez la moitié {du butter} avec la moitié {du sugar}. Ajoutez {le egg}, puis {le flour+powder}. Enfournez {time} dans un moule à savarin graissé de {pan 24} : une lame doit ressortir sèche. Démoulez et laissez refroidir."
   cook: "Délayez {le custard} et la moitié du sucre restant dans {le milk}, puis faites épaissir sur le feu en fouettant. Filmez au contact et laissez revenir à température ambiante."
   brittle: "Faites blondir le reste du sucre et ajoutez {le nuts}. Laissez durcir sur du papier cuisson et concassez."
   whip: "Fouettez le reste {du butter}, puis incorporez l'appareil cuillerée par cuillerée. Tout doit être à la même température, sinon le mélange tranche."
-  fill: "Coupez la couronne en trois disques et fourrez avec {le jelly} et la moitié de la garniture. Masquez avec le reste et couvrez de pralin."
+  fill: "Coupez la couronne en trois disques et fourrez-la avec {le jelly} et la moitié de la garniture. Masquez-la avec le reste et couvrez-la de pralin."
   tips: "Elle se tranche mieux le lendemain."
 de:
   title: Frankfurter Kranz
   bake: "{Den butter+sugar} je zur Hälfte schaumig schlagen. {Den egg}, dann {den flour+powder} unterrühren. In einer gefetteten Kranzform ({pan 24}) {time} backen, bis ein Stäbchen sauber bleibt. Stürzen und auskühlen lassen."
-  cook: "{Den custard} und die Hälfte des übrigen Zuckers in {den milk} rühren und unter Rühren dick kochen. Direkt abdecken und auf Zimmertemperatur abkühlen lassen."
-  brittle: "Den letzten Zucker goldbraun schmelzen und {den nuts} einrühren. Auf Backpapier erkalten lassen und zerstoßen."
+  cook: "{Den custard} und die Hälfte des übrigen Zuckers in {den milk} rühren und unter Rühren dick kochen. Folie direkt auflegen und auf Zimmertemperatur abkühlen lassen."
+  brittle: "Den restlichen Zucker goldbraun schmelzen und {den nuts} einrühren. Auf Backpapier erkalten lassen und zerstoßen."
   whip: "Den Rest {vom butter} hell aufschlagen und den Pudding löffelweise unterrühren. Beides muss gleich warm sein, sonst gerinnt die Creme."
-  fill: "Den Kranz zweimal durchschneiden und mit {dem jelly} und der halben Creme füllen. Mit dem Rest einstreichen und den Krokant andrücken."
+  fill: "Den Kranz zweimal durchschneiden und mit {dem jelly} und der Hälfte der Creme füllen. Mit dem Rest einstreichen und den Krokant andrücken."
   tips: "Am nächsten Tag lässt er sich am besten schneiden."
 it:
   title: Corona di Francoforte
   bake: "Montate metà {del butter} con metà {del sugar}. Unite {il egg}, poi {il flour+powder}. Infornate per {time} in uno stampo a ciambella unto da {pan 24}, finché uno stecchino esce asciutto. Sformate e fate raffreddare."
-  cook: "Sciogliete {il custard} e metà dello zucchero rimasto {nel milk} e fate addensare sul fuoco, mescolando. Coprite a contatto e portate a temperatura ambiente."
-  brittle: "Fate imbiondire l'ultimo zucchero e unite {il nuts}. Lasciate indurire su carta forno e tritate."
-  whip: "Montate il resto {del butter} e incorporate la crema a cucchiaiate. Tutto deve avere la stessa temperatura, altrimenti impazzisce."
+  cook: "Sciogliete {il custard} e metà dello zucchero rimasto {nel milk} e fate addensare sul fuoco, mescolando. Coprite con pellicola a contatto e portate a temperatura ambiente."
+  brittle: "Fate imbiondire lo zucchero restante e unite {il nuts}. Lasciate indurire su carta forno e tritate."
+  whip: "Montate il resto {del butter} e incorporate la crema a cucchiaiate. Tutto deve avere la stessa temperatura, altrimenti la crema impazzisce."
   fill: "Tagliate la ciambella in tre strati e farcite con {il jelly} e metà della crema. Rivestite con il resto e fate aderire il croccante."
   tips: "Si taglia meglio il giorno dopo."

@@ -33,7 +33,7 @@ pt:
   title: Frikadellen
   aka: [almôndegas alemãs, bolinho de carne alemão]
   soften: "Deixe {o roll} de molho em água morna. Enquanto isso, refogue {o onion} em um pouco {do oil} por {time}."
-  shape: "Esprema o pão e amasse com {o meat+onion+egg+mustard+marjoram+salt+pepper} até dar liga. Com as mãos molhadas, molde discos de {2 cm} de altura."
+  shape: "Esprema o pão e amasse com {o meat+onion+egg+mustard+marjoram+salt+pepper} até a mistura ficar homogênea. Com as mãos molhadas, molde discos de {2 cm} de altura."
   fry: "Frite na gordura restante por {time} em fogo médio, vire e deixe mais {time2}, até cozinharem por completo, sem partes rosadas."
   tips: "Só vire depois de formar crosta, para não quebrarem."
 fr:

@@ -29,8 +29,8 @@ es:
   title: Ganso asado a la alemana
   aka: [oca asada, ganso de Navidad]
   stuff: "Retira los menudos y la grasa suelta {del goose}. Frota por dentro y por fuera con {el salt+pepper}, rellena con {el apple+onion+marjoram} y cierra con palillos. Pincha la piel bajo las patas."
-  roast: "Asa {time} boca abajo en una fuente honda con {el stock}. Gira y asa {time2}, retirando la grasa a ratos, hasta que la carne esté bien hecha y el jugo salga claro."
-  crisp: "Pasa a una rejilla sobre una bandeja y asa a {temp} {time}, hasta que la piel cruja."
+  roast: "Asa el ave {time} boca abajo en una fuente honda con {el stock}. Dale la vuelta y ásala {time2} más, retirando la grasa a ratos, hasta que la carne esté bien hecha y el jugo salga claro."
+  crisp: "Pásala a una rejilla sobre una bandeja y ásala a {temp} durante {time}, hasta que la piel esté crujiente."
   sauce: "Deja reposar {time} antes de trinchar. Mientras, desgrasa y cuela el jugo y hiérvelo con {el starch} {starch=disuelto} en agua fría."
   tips: "Guarda la grasa para dorar {potato.pl}."
   serve: "Con {red-cabbage} y {potato-dumpling}."
@@ -38,7 +38,7 @@ pt:
   title: Ganso assado à alemã
   aka: [ganso de Natal]
   stuff: "Retire os miúdos e a gordura solta {do goose}. Esfregue por dentro e por fora com {o salt+pepper}, recheie com {o apple+onion+marjoram} e feche com palitos. Fure a pele sob as pernas."
-  roast: "Asse de costas para cima em uma assadeira com {o stock} por {time}. Vire e asse por {time2}, retirando a gordura às vezes, até cozinhar por completo e o líquido sair claro."
+  roast: "Asse de costas para cima em uma assadeira com {o stock} por {time}. Vire e asse por {time2}, retirando a gordura de vez em quando, até cozinhar por completo e o líquido sair claro."
   crisp: "Passe para uma grade sobre outra assadeira e asse a {temp} por {time}, até a pele ficar crocante."
   sauce: "Deixe descansar por {time} antes de trinchar. Enquanto isso, tire a gordura do molho, coe e ferva com {o starch} {starch=dissolvido} em água fria."
   tips: "Guarde a gordura para dourar {potato.pl}."
@@ -47,8 +47,8 @@ fr:
   title: Oie rôtie de Noël
   aka: [oie rôtie aux pommes, oie de la Saint-Martin]
   stuff: "Ôtez les abats et l'excès de gras {du goose}. Frottez dedans et dehors avec {le salt+pepper}, garnissez avec {le apple+onion+marjoram} et fermez avec des piques. Piquez la peau sous les cuisses."
-  roast: "Enfournez {time}, dos vers le haut, dans un plat creux avec {le stock}. Retournez et rôtissez {time2} en retirant parfois le gras, jusqu'à cuisson à cœur : le jus doit couler clair."
-  crisp: "Posez sur une grille au-dessus d'une plaque et faites croustiller {time} à {temp}."
+  roast: "Enfournez la volaille {time}, dos vers le haut, dans un plat creux avec {le stock}. Retournez-la et faites-la rôtir {time2} en retirant le gras de temps en temps, jusqu'à cuisson à cœur : le jus doit couler clair."
+  crisp: "Posez-la sur une grille au-dessus d'une plaque et faites croustiller {time} à {temp}."
   sauce: "Laissez reposer {time} avant de découper. Dégraissez et filtrez le jus, puis faites-le bouillir avec {le starch} {starch=délayé} à l'eau froide."
   tips: "Gardez le gras pour faire sauter {du potato.pl}."
   serve: "Avec {du red-cabbage} et {du potato-dumpling}."
@@ -64,8 +64,8 @@ de:
 it:
   title: Oca arrosto alla tedesca
   aka: [oca di San Martino, oca di Natale]
-  stuff: "Togliete le frattaglie e il grasso in eccesso {dal goose}. Strofinate dentro e fuori con {il salt+pepper}, farcite con {il apple+onion+marjoram} e chiudete con stecchini. Bucate la pelle sotto le cosce."
-  roast: "Infornate {time} con il dorso in alto, in una teglia fonda con {il stock}. Girate e arrostite {time2}, togliendo ogni tanto il grasso, finché la carne è ben cotta e il succo esce limpido."
+  stuff: "Togliete le frattaglie e il grasso in eccesso {dal goose}. {goose=Strofinatelo} dentro e fuori con {il salt+pepper}, {goose=farcitelo} con {il apple+onion+marjoram} e chiudete con stecchini. Bucate la pelle sotto le cosce."
+  roast: "Infornate {time} con il dorso verso l'alto, in una teglia fonda con {il stock}. Girate e arrostite {time2}, togliendo ogni tanto il grasso, finché la carne è ben cotta e il succo esce limpido."
   crisp: "Trasferite su una griglia sopra una leccarda e rendete croccante la pelle a {temp} per {time}."
   sauce: "Fate riposare {time} prima di tagliare. Sgrassate e filtrate il fondo e bollitelo con {il starch} {starch=sciolto} in acqua fredda."
   tips: "Conservate il grasso per rosolare {il potato.pl}."

@@ -22,11 +22,11 @@ es:
   aka: [garrapiñadas]
   boil: "Hierve {el water+sugar+cinnamon} en una sartén. Añade {el almond} y remueve {time} a fuego vivo, hasta que el almíbar se vuelva seco y arenoso."
   glaze: "Baja el fuego y remueve {time}, hasta que vuelva a fundirse en parte y brille."
-  cool: "Vuelca sobre papel de horno y separa con tenedores, porque quema mucho. Deja enfriar {time}."
+  cool: "Vuelca sobre papel de horno y separa las almendras con tenedores, porque queman mucho. Deja enfriar {time}."
   tips: "Para limpiar la sartén, hierve agua en ella."
 pt:
   title: Amêndoas caramelizadas
-  boil: "Ferva {o water+sugar+cinnamon} em uma frigideira. Junte {o almond} e mexa por {time} em fogo médio-alto, até a calda secar e virar areia."
+  boil: "Ferva {o water+sugar+cinnamon} em uma frigideira. Junte {o almond} e mexa por {time} em fogo médio-alto, até a calda secar e ficar arenosa."
   glaze: "Abaixe o fogo e mexa por {time}, até voltar a derreter em parte e brilhar."
   cool: "Despeje sobre um tapete de silicone e separe com garfos, pois queima muito. Deixe esfriar por {time}."
   tips: "Para limpar a frigideira, ferva água nela."
@@ -42,11 +42,11 @@ de:
   boil: "{Den water+sugar+cinnamon} in einer Pfanne aufkochen. {Den almond} zugeben und bei kräftiger Hitze {time} rühren, bis der Überzug trocken und krümelig wird."
   glaze: "Die Hitze senken und {time} weiterrühren, bis er wieder leicht schmilzt und glänzt."
   cool: "Auf Backpapier geben und mit Gabeln trennen, die Masse ist sehr heiß. {time} abkühlen lassen."
-  tips: "Zum Reinigen Wasser in der Pfanne aufkochen."
+  tips: "Zum Reinigen der Pfanne etwas Wasser darin aufkochen."
 it:
   title: Mandorle pralinate
   aka: [mandorle caramellate]
   boil: "Portate a bollore {il water+sugar+cinnamon} in padella. Unite {il almond} e mescolate {time} a fuoco vivace, finché lo sciroppo diventa sabbioso."
-  glaze: "Abbassate il fuoco e mescolate {time}, finché torna in parte a sciogliersi e a brillare."
-  cool: "Versate su carta forno e separate con le forchette, perché scotta molto. Fate raffreddare {time}."
+  glaze: "Abbassate il fuoco e mescolate {time}, finché lo zucchero torna in parte a sciogliersi e a brillare."
+  cool: "Versate su carta forno e separate le praline con le forchette, perché scottano molto. Fate raffreddare {time}."
   tips: "Per pulire la padella, fatevi bollire dell'acqua."

@@ -24,7 +24,7 @@ en:
 es:
   title: Chucrut estofado a la alemana
   fry: "Sofríe {el onion+bacon} en {el fat} {time} a fuego medio."
-  braise: "Suelta {el kraut} con un tenedor y añade con {el apple+stock+bay+juniper+caraway}. Tapa y estofa {time} a fuego suave."
+  braise: "Suelta {el kraut} con un tenedor y {kraut=añádelo} junto con {el apple+stock+bay+juniper+caraway}. Tapa y estofa {time} a fuego suave."
   finish: "Deja evaporar casi todo el líquido, suaviza con {el sugar} y retira {el bay}."
   serve: "Con {sausage.pl} y {mashed-potato}."
 pt:
@@ -49,6 +49,6 @@ de:
 it:
   title: Crauti stufati
   fry: "Fate imbiondire {il onion+bacon} {nel fat} per {time} a fuoco medio."
-  braise: "Sgranate {il kraut} con una forchetta e unite insieme {al apple+stock+bay+juniper+caraway}. Coprite e stufate {time}."
+  braise: "Sgranate {il kraut} con una forchetta e {kraut=aggiungetelo} insieme {al apple+stock+bay+juniper+caraway}. Coprite e stufate {time}."
   finish: "Fate evaporare quasi tutto il liquido, addolcite con {il sugar} ed eliminate {il bay}."
   serve: "Con {sausage.pl} e {mashed-potato}."

@@ -21,7 +21,7 @@ en:
 es:
   title: Vino caliente alemán
   aka: [vino caliente, vino especiado]
-  heat: "Calienta {el wine} con {el orange+sugar+cinnamon+clove+anise} {time} a fuego suave, hasta que humee, sin hervir."
+  heat: "Calienta {el wine} con {el orange+sugar+cinnamon+clove+anise} {time} a fuego suave, hasta que humee, sin que llegue a hervir."
   steep: "Tapa y deja reposar {time} fuera del fuego."
   strain: "Vuelve a calentar y cuela en tazas."
   tips: "Sin alcohol, hazlo con {grape-juice} y no lo endulces."
@@ -30,8 +30,8 @@ pt:
   aka: [vinho quente]
   heat: "Aqueça {o wine} com {o orange+sugar+cinnamon+clove+anise} por {time} em fogo baixo, sem deixar ferver."
   steep: "Tampe e deixe em infusão por {time}, fora do fogo."
-  strain: "Aqueça de novo e coe em canecas."
-  tips: "Sem álcool, faça com {grape-juice} e não adoce."
+  strain: "Aqueça de novo e coe para canecas."
+  tips: "Para uma versão sem álcool, faça com {grape-juice} e não adoce."
 fr:
   title: Vin chaud de Noël
   aka: [vin chaud]
@@ -42,7 +42,7 @@ fr:
 de:
   title: Glühwein
   aka: [Gewürzwein]
-  heat: "{Den wine} mit {dem orange+sugar+cinnamon+clove+anise} bei kleiner Hitze {time} erwärmen, bis es dampft. Nicht kochen."
+  heat: "{Den wine} mit {dem orange+sugar+cinnamon+clove+anise} bei kleiner Hitze {time} erwärmen, bis Dampf aufsteigt. Nicht kochen."
   steep: "Zugedeckt neben dem Herd {time} ziehen lassen."
   strain: "Nochmals erwärmen und durch ein Sieb in Becher gießen."
   tips: "Alkoholfrei gelingt er mit {grape-juice}, dann nicht süßen."

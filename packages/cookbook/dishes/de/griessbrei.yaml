@@ -22,7 +22,7 @@ es:
   title: Crema dulce de sémola
   aka: [sémola con leche]
   boil: "Lleva a ebullición {el milk+sugar+salt}."
-  cook: "Añade {el semolina} en lluvia, batiendo, y remueve {time} a fuego suave. Tapa y deja {time2} fuera del fuego."
+  cook: "Añade {el semolina} en forma de lluvia, batiendo, y remueve {time} a fuego suave. Tapa y deja {time2} fuera del fuego."
   finish: "Bate bien[ con {el butter}] y reparte en platos.[ Espolvorea con {el cinnamon}.]"
   serve: "Con {apple-sauce} o fruta cocida."
 pt:

@@ -47,13 +47,13 @@ de:
   aka: [Grünkohleintopf, Grünkohl mit Mettwurst, Braunkohl]
   wilt: "{Den onion} in einem großen Topf {im fat} {time} dünsten. {Den kale} nach und nach zugeben und {time2} zusammenfallen lassen."
   stew: "{Den stock} angießen und zugedeckt bei milder Hitze {time} schmoren."
-  meats: "{Den sausage+pork} darauflegen und zugedeckt {time} durchgaren. Herausnehmen und aufschneiden."
+  meats: "{Den sausage+pork} darauflegen und zugedeckt {time} durchgaren. Herausnehmen und in Scheiben schneiden."
   finish: "{Den mustard+oats} einrühren, {time} sämig kochen und mit {salt} abschmecken. Die Scheiben darauf anrichten."
   serve: "Mit gekochten oder gebratenen {potato.pl}."
 it:
   title: Cavolo riccio stufato alla tedesca
   wilt: "Fate appassire {il onion} {nel fat} per {time}. Unite {il kale} a manciate e mescolate {time2}."
   stew: "Versate {il stock}, coprite e stufate {time} a fuoco dolce."
-  meats: "Adagiate sopra {il sausage+pork}, coprite e cuocete {time}, fino a completa cottura. Togliete e affettate."
+  meats: "Adagiate sopra {il sausage+pork}, coprite e cuocete {time}, fino a completa cottura. Togliete le carni e affettatele."
   finish: "Incorporate {il mustard+oats}, fate addensare {time} e regolate di {salt}. Servite con le fette sopra."
   serve: "Con {potato.pl} lesse o saltate."

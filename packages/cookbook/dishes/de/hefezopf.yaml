@@ -26,35 +26,35 @@ en:
 es:
   title: Trenza dulce alemana
   aka: [trenza de Pascua alemana]
-  knead: "Amasa {el flour+milk+yeast+sugar+salt} {time}, añadiendo {el butter} a la mitad, hasta obtener una masa lisa y elástica.[ Incorpora {el raisin}.]"
-  plait: "Forma tres cordones de {40 cm}, trénzalos sin apretar y esconde las puntas. Tapa en una bandeja con papel y deja crecer {time2}."
-  bake: "[Pinta con {el egg}. ][Esparce {el pearl}. ]Hornea {time}, hasta que se dore y suene hueca. Enfría {time2} en una rejilla."
+  knead: "Amasa {el flour+milk+yeast+sugar+salt} {time}, añadiendo {el butter} a mitad del amasado, hasta obtener una masa lisa y elástica.[ Incorpora {el raisin}.]"
+  plait: "Forma tres cordones de {40 cm}, trénzalos sin apretar y esconde las puntas. Pon la trenza en una bandeja con papel, tápala y déjala crecer {time2}."
+  bake: "[Pinta con {el egg}. ][Esparce {el pearl}. ]Hornea {time}, hasta que se dore y suene hueca. Déjala enfriar {time2} en una rejilla."
   tips: "Si trenzas con fuerza, se rasga al crecer."
 pt:
   title: Trança doce alemã
   aka: [trança de Páscoa alemã]
   knead: "Sove {o flour+milk+yeast+sugar+salt} por {time}, juntando {o butter} na metade, até a massa ficar lisa e elástica.[ Incorpore {o raisin}.]"
-  plait: "Faça três cordões de {40 cm}, trance sem apertar e esconda as pontas. Cubra em uma assadeira forrada e deixe crescer por {time2}."
+  plait: "Faça três cordões de {40 cm}, trance sem apertar e esconda as pontas. Ponha em uma assadeira forrada, cubra e deixe crescer por {time2}."
   bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar e soar oca. Deixe esfriar sobre uma grade por {time2}."
   tips: "Se a trança ficar apertada, rasga ao crescer."
 fr:
   title: Tresse briochée allemande
   aka: [tresse de Pâques]
   knead: "Pétrissez {le flour+milk+yeast+sugar+salt} {time}, en ajoutant {le butter} à mi-parcours, en une pâte lisse et élastique.[ Incorporez {le raisin}.]"
-  plait: "Roulez trois cordons de {40 cm}, tressez sans serrer et rentrez les bouts. Laissez lever {time2} à couvert sur une plaque chemisée."
-  bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à ce qu'elle soit dorée et sonne creux. Laissez refroidir {time2} sur une grille."
+  plait: "Roulez trois cordons de {40 cm}, tressez-les sans serrer et rentrez les bouts. Laissez lever {time2} à couvert sur une plaque chemisée."
+  bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à ce que la tresse soit dorée et sonne creux. Laissez refroidir {time2} sur une grille."
   tips: "Trop serrée, la tresse se déchire en gonflant."
 de:
   title: Hefezopf
   aka: [Hefekranz, Striezel, Rosinenzopf, süßer Hefezopf]
   knead: "{Den flour+milk+yeast+sugar+salt} {time} zu einem glatten, elastischen Teig kneten, nach der halben Zeit {den butter} zugeben.[ {Den raisin} unterkneten.]"
   plait: "Drei Stränge von {40 cm} rollen, locker flechten und die Enden unterschlagen. Auf einem Blech mit Backpapier zugedeckt {time2} gehen lassen."
-  bake: "[Mit {dem egg} bestreichen. ][Mit {dem pearl} bestreuen. ]{time} backen, bis er goldbraun ist und hohl klingt. {time2} auf einem Gitter abkühlen lassen."
+  bake: "[Mit {dem egg} bestreichen. ][Mit {dem pearl} bestreuen. ]{time} backen, bis der Zopf goldbraun ist und hohl klingt. {time2} auf einem Gitter abkühlen lassen."
   tips: "Locker flechten, sonst reißt er beim Aufgehen."
 it:
   title: Treccia dolce tedesca
   aka: [treccia di Pasqua tedesca]
-  knead: "Impastate {il flour+milk+yeast+sugar+salt} per {time}, unendo a metà {il butter}, finché l'impasto è liscio ed elastico.[ Incorporate {il raisin}.]"
-  plait: "Formate tre cordoni di {40 cm}, intrecciate senza stringere e ripiegate sotto le punte. Coprite su una teglia foderata e fate lievitare {time2}."
+  knead: "Impastate {il flour+milk+yeast+sugar+salt} per {time}, unendo a metà lavorazione {il butter}, finché l'impasto è liscio ed elastico.[ Incorporate {il raisin}.]"
+  plait: "Formate tre cordoni di {40 cm}, intrecciateli senza stringere e ripiegate sotto le punte. Mettete la treccia su una teglia foderata, copritela e fatela lievitare per {time2}."
   bake: "[Spennellate con {il egg}. ][Cospargete con {il pearl}. ]Cuocete {time}, finché è dorata e suona vuota. Fate raffreddare {time2} su una gratella."
   tips: "Se è troppo stretta, si strappa lievitando."

@@ -28,21 +28,21 @@ es:
   beat: "Bate {el butter+sugar+vanilla+salt} hasta que esponje y añade {el egg} de uno en uno."
   mix: "Incorpora {el flour+powder} alternando con {el milk}, hasta obtener una masa espesa."
   bake: "Unta la gofrera caliente con {el oil}, vierte un cucharón pequeño y dora {time}."
-  repeat: "Haz el resto y colócalos en una rejilla, sin apilar, para que sigan crujientes."
+  repeat: "Haz el resto de los waffles y colócalos en una rejilla, sin apilar, para que sigan crujientes."
   serve: "Con {icing-sugar}, o con {sour-cherry.pl} calientes y {whipped-cream}."
 pt:
   title: Waffles alemães
-  beat: "Bata {o butter+sugar+vanilla+salt} até ficar fofo e junte {o egg} um a um."
+  beat: "Bata {o butter+sugar+vanilla+salt} até ficar fofo e junte {o egg} aos poucos."
   mix: "Misture {o flour+powder} alternando com {o milk}, até obter uma massa espessa."
   bake: "Unte a máquina quente com {o oil}, ponha uma concha pequena e doure por {time}."
-  repeat: "Faça o restante e deixe sobre uma grade, sem empilhar, para não amolecerem."
+  repeat: "Repita com o resto da massa e deixe os waffles sobre uma grade, sem empilhar, para não amolecerem."
   serve: "Com {icing-sugar}, ou com {sour-cherry.pl} quentes e {whipped-cream}."
 fr:
   title: Gaufres cœur allemandes
-  beat: "Battez {le butter+sugar+vanilla+salt} pour faire blanchir, puis ajoutez {le egg} un à un."
+  beat: "Battez {le butter+sugar+vanilla+salt} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} un à un."
   mix: "Incorporez {le flour+powder} en alternant avec {le milk}, pour obtenir une pâte épaisse."
   bake: "Graissez le gaufrier chaud avec {le oil}, versez une petite louche et faites dorer {time}."
-  repeat: "Cuisez le reste et posez côte à côte sur une grille pour garder le croustillant."
+  repeat: "Cuisez le reste de la pâte et posez les gaufres côte à côte sur une grille pour qu'elles restent croustillantes."
   serve: "Avec {du icing-sugar}, ou {du sour-cherry.pl} et {du whipped-cream}."
 de:
   title: Klassische Waffeln
@@ -55,7 +55,7 @@ de:
 it:
   title: Waffel tedeschi a cuore
   beat: "Montate {il butter+sugar+vanilla+salt}, poi unite {il egg} poco per volta."
-  mix: "Incorporate {il flour+powder} alternando con {il milk}, fino a una pastella densa."
+  mix: "Incorporate {il flour+powder} alternando con {il milk}, fino a ottenere una pastella densa."
   bake: "Ungete la piastra calda con {il oil}, versate un mestolino e dorate per {time}."
-  repeat: "Cuocete il resto e allineateli su una gratella, così restano croccanti."
+  repeat: "Cuocete gli altri waffel e allineateli su una gratella, così restano croccanti."
   serve: "Con {icing-sugar}, oppure con {sour-cherry.pl} e {whipped-cream}."

@@ -25,7 +25,7 @@ es:
   aka: [cielo y tierra]
   stew: "Mientras, cuece {el apple} con {el sugar} y un chorrito de agua {time} con tapa, hasta obtener una compota con trozos."
   fry: "Dora {el onion} en la mitad {del butter} {time} a fuego medio.[ Aparta a un lado y dora {el pudding} por ambas caras, hasta que el centro esté bien hecho.]"
-  mash: "Aplasta {el potato} con {el milk+salt}, más el resto {del butter}. Mezcla apenas con la fruta y reparte encima lo de la sartén."
+  mash: "Aplasta {el potato} con {el milk+salt}, más el resto {del butter}. Mezcla apenas con la fruta y reparte encima el contenido de la sartén."
   tips: "Con una variedad ácida de {apple.sg} no queda empalagoso."
 pt:
   title: Himmel und Erde
@@ -39,7 +39,7 @@ fr:
   aka: [ciel et terre]
   stew: "Pendant ce temps, faites compoter {le apple} {time} à couvert avec {le sugar} et un peu d'eau, en gardant des morceaux."
   fry: "Faites brunir {le onion} {time} dans la moitié {du butter}, à feu moyen.[ Poussez sur le côté et poêlez {le pudding} sur les deux faces, jusqu'à cuisson à cœur.]"
-  mash: "Écrasez {le potato} avec {le milk+salt}, puis le reste {du butter}. Mêlez à peine aux fruits et couvrez du contenu de la poêle."
+  mash: "Écrasez {le potato} avec {le milk+salt}, puis le reste {du butter}. Mêlez à peine cette purée aux fruits et couvrez du contenu de la poêle."
   tips: "Une variété de {apple.sg} acidulée évite que le plat soit trop doux."
 de:
   title: Himmel und Erde
@@ -52,6 +52,6 @@ it:
   title: Himmel und Erde
   aka: [cielo e terra]
   stew: "Intanto stufate {il apple} con {il sugar} e un goccio d'acqua per {time}, con il coperchio, lasciando qualche pezzo."
-  fry: "Fate brunire {il onion} in metà {del butter} per {time} a fuoco medio.[ Spostate di lato e rosolate {il pudding} sui due lati, fino a completa cottura.]"
+  fry: "Fate brunire {il onion} in metà {del butter} per {time} a fuoco medio.[ Spostate tutto di lato e rosolate {il pudding} sui due lati, fino a completa cottura.]"
   mash: "Schiacciate {il potato} con {il milk+salt}, più il resto {del butter}. Amalgamate appena con la frutta e completate con il contenuto della padella."
   tips: "Con una varietà di {apple.sg} acidula non risulta troppo dolce."

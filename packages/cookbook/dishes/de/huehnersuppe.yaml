@@ -27,7 +27,7 @@ en:
   tips: "Start cold and never let it boil hard, and the broth stays clear."
 es:
   title: Sopa de pollo alemana
-  simmer: "Lleva despacio a ebullición {el chicken+onion+bay+water+salt} y espuma. Cuece {time2} a fuego mínimo y a medio tapar, hasta que la carne esté bien hecha y se suelte del hueso."
+  simmer: "Lleva despacio a ebullición {el chicken+onion+bay+water+salt} y retira la espuma. Cuece {time2} a fuego mínimo y a medio tapar, hasta que la carne esté bien hecha y se suelte del hueso."
   pick: "Saca la carne y cuela el caldo. Quita la piel y los huesos y trocea la carne."
   veg: "Cuece {el carrot+celeriac+leek} en el caldo {time}, hasta que todo esté tierno.[ A media cocción, añade {el pasta}.]"
   finish: "Devuelve la carne, calienta bien y termina con {el pepper+parsley}."
@@ -37,8 +37,8 @@ pt:
   simmer: "Leve {o chicken+onion+bay+water+salt} ao fogo até ferver e retire a espuma. Deixe {time2} em fogo baixo, com a tampa entreaberta, até a carne cozinhar por completo e soltar do osso."
   pick: "Retire a carne e coe o caldo. Descarte a pele e os ossos e desfie a carne."
   veg: "Cozinhe {o carrot+celeriac+leek} no caldo por {time}, até amaciar.[ Na metade do tempo, junte {o pasta}.]"
-  finish: "Devolva a carne, aqueça bem e finalize com {o pepper+parsley}."
-  tips: "Comece a frio e evite a fervura forte, para o caldo ficar límpido."
+  finish: "Junte de novo a carne, aqueça bem e finalize com {o pepper+parsley}."
+  tips: "Comece com água fria e evite a fervura forte, para o caldo ficar límpido."
 fr:
   title: Soupe de poule à l'allemande
   simmer: "Portez lentement à ébullition {le chicken+onion+bay+water+salt} et écumez. Laissez à peine frémir {time2} à demi couvert, jusqu'à cuisson à cœur : la chair se détache."
@@ -50,9 +50,9 @@ de:
   title: Omas Hühnersuppe
   aka: [Hühnersuppe mit Nudeln, Nudelsuppe mit Huhn, Hühnereintopf]
   simmer: "{Den chicken+onion+bay+water+salt} langsam aufkochen und abschäumen. Halb zugedeckt {time2} ganz leise köcheln lassen, bis das Fleisch durchgegart ist und vom Knochen fällt."
-  pick: "Herausheben und den Sud durchsieben. Das Fleisch von Haut und Knochen lösen und klein schneiden."
+  pick: "Das Fleisch herausheben und den Sud durchsieben. Das Fleisch von Haut und Knochen lösen und klein schneiden."
   veg: "{Den carrot+celeriac+leek} im Sud {time} weich garen.[ Nach der halben Zeit {den pasta} zugeben.]"
-  finish: "Das Fleisch darin erhitzen und mit {pepper+parsley} bestreuen."
+  finish: "Das Fleisch darin erhitzen und die Suppe mit {pepper+parsley} bestreuen."
   tips: "Kalt aufsetzen und nie sprudelnd kochen, dann bleibt der Sud klar."
 it:
   title: Minestra di pollo alla tedesca

@@ -58,7 +58,7 @@ de:
 it:
   title: Jägerschnitzel
   aka: [scaloppina del cacciatore]
-  sear: "Condite {il pork} con {il salt+pepper} e passate {nel flour}. Rosolate in metà {del oil} {time} per lato a fuoco medio-alto, finché la carne è ben cotta. Tenete in caldo."
+  sear: "Condite {il pork} con {il salt+pepper} e {pork=passatelo} {nel flour}. Rosolate in metà {del oil} {time} per lato a fuoco medio-alto, finché la carne è ben cotta. Tenete in caldo."
   brown: "Dorate {il mushroom+onion} nell'olio rimasto per {time} a fuoco vivo.[ Unite {il paste}.]"
   sauce: "Versate {il stock+cream}, staccate il fondo e fate restringere {time}."
   finish: "Scaldate nella salsa la carne con il suo succo.[ Cospargete con {il parsley}.]"

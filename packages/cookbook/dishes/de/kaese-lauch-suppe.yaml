@@ -24,7 +24,7 @@ es:
   title: "Sopa alemana de queso y {leek.sg}"
   brown: "Dora {el meat} en una olla con {el oil} {time} a fuego fuerte, hasta que no quede nada rosado."
   simmer: "Añade {el leek} y rehoga {time}. Vierte {el stock}, tapa y cuece {time2}."
-  melt: "A fuego suave, incorpora {el cheese+cream} y remueve hasta fundir. Sazona con {salt+pepper+nutmeg}."
+  melt: "A fuego suave, incorpora {el cheese+cream} y remueve hasta que todo se funda. Sazona con {salt+pepper+nutmeg}."
   serve: "Con {baguette.sg}."
 pt:
   title: "Sopa alemã de queijo e {leek.sg}"

@@ -30,7 +30,7 @@ es:
   dough: "Amasa rápido {el flour+butter+sugar+yolk}. Forra con la masa el fondo y {4 cm} de pared de un molde desmontable de {pan 26}."
   fill: "Mezcla {el quark+egg+sweet+cream+starch+zest} sin meter aire y vierte en el molde."
   bake: "Hornea {time} en la parte baja, hasta que el borde se dore y el centro tiemble un poco."
-  cool: "Deja {time} en el horno apagado y entreabierto, y enfría {time2} antes de desmoldar."
+  cool: "Deja la tarta {time} en el horno apagado y entreabierto, y deja enfriar {time2} antes de desmoldar."
   tips: "Pasa un cuchillo por el borde a media cocción y no se agrietará."
 pt:
   title: Käsekuchen
@@ -46,7 +46,7 @@ fr:
   dough: "Pétrissez rapidement {le flour+butter+sugar+yolk}. Foncez-en un moule à charnière de {pan 26}, en remontant de {4 cm}."
   fill: "Mélangez {le quark+egg+sweet+cream+starch+zest} sans faire mousser et versez dans le moule."
   bake: "Enfournez {time} en bas du four : le bord doit dorer et le centre rester tremblotant."
-  cool: "Laissez {time} dans le four éteint et entrouvert, puis refroidir {time2} avant de démouler."
+  cool: "Laissez le gâteau {time} dans le four éteint et entrouvert, puis faites-le refroidir {time2} avant de le démouler."
   tips: "Passez une lame le long du bord à mi-cuisson pour éviter les fissures."
 de:
   title: Käsekuchen
@@ -59,8 +59,8 @@ de:
 it:
   title: Käsekuchen
   aka: [cheesecake tedesca, torta al quark]
-  dough: "Impastate in fretta {il flour+butter+sugar+yolk}. Rivestite uno stampo a cerniera da {pan 26}, con un bordo di {4 cm}."
+  dough: "Impastate in fretta {il flour+butter+sugar+yolk}. Rivestite con l'impasto uno stampo a cerniera da {pan 26}, formando un bordo di {4 cm}."
   fill: "Mescolate {il quark+egg+sweet+cream+starch+zest} senza montare e versate nello stampo."
   bake: "Cuocete {time} nella parte bassa del forno, finché il bordo è dorato e il centro trema appena."
-  cool: "Lasciate {time} nel forno spento e socchiuso, poi fate raffreddare {time2} prima di sformare."
+  cool: "Lasciate la torta per {time} nel forno spento e socchiuso, poi fate raffreddare {time2} prima di sformare."
   tips: "A metà cottura passate una lama lungo il bordo: non si creperà."

@@ -35,7 +35,7 @@ pt:
   aka: [spätzle com queijo]
   beat: "Bata {o flour+egg+water+salt} com uma colher de pau por {time}, até formar bolhas. Deixe descansar por {time2}."
   brown: "Enquanto isso, doure bem {o onion} {no butter} por {time}, em fogo médio."
-  boil: "Passe a massa aos poucos por um escorredor de furos grandes sobre água fervente com sal. Retire cada leva quando boiar."
+  boil: "Passe a massa aos poucos por um escorredor de furos grandes sobre água fervente com sal. Retire cada porção quando boiar."
   layer: "Alterne logo em uma travessa quente com {o cheese+pepper}, tampe por {time} para derreter e cubra com {o onion}."
   tips: "Uma colher da água do cozimento entre as camadas dá mais cremosidade."
 fr:
@@ -43,20 +43,20 @@ fr:
   beat: "Battez {le flour+egg+water+salt} {time} à la cuillère en bois, jusqu'à ce que la pâte fasse des bulles. Laissez reposer {time2}."
   brown: "Pendant ce temps, faites brunir {le onion} {time} dans {le butter}, à feu moyen."
   boil: "Pressez la pâte en plusieurs fois à travers une passoire à gros trous, au-dessus d'eau bouillante salée. Retirez chaque fournée dès qu'elle remonte."
-  layer: "Alternez aussitôt dans un plat chaud avec {le cheese+pepper}, couvrez {time} pour faire fondre et garnissez avec {le onion}."
+  layer: "Alternez aussitôt les spätzle dans un plat chaud avec {le cheese+pepper}, laissez fondre {time} à couvert et garnissez avec {le onion}."
   tips: "Une cuillerée d'eau de cuisson entre les couches apporte du crémeux."
 de:
   title: Käsespätzle
   aka: [Käsknöpfle, Kasnocken, Allgäuer Kässpatzen]
   beat: "{Den flour+egg+water+salt} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft. {time2} ruhen lassen."
   brown: "Inzwischen {den onion} {im butter} bei mittlerer Hitze {time} kräftig bräunen."
-  boil: "Den Teig portionsweise in siedendes Salzwasser hobeln oder pressen. Nach dem Aufsteigen mit der Schaumkelle herausheben."
+  boil: "Den Teig portionsweise in siedendes Salzwasser hobeln oder pressen. Die Spätzle nach dem Aufsteigen mit der Schaumkelle herausheben."
   layer: "Sofort abwechselnd mit {dem cheese+pepper} in eine heiße Form schichten, zugedeckt {time} schmelzen lassen und {den onion} darauf verteilen."
   tips: "Ein Löffel Kochwasser zwischen den Schichten macht alles cremiger."
 it:
   title: Spätzle al formaggio
   beat: "Sbattete {il flour+egg+water+salt} con un cucchiaio di legno per {time}, finché l'impasto fa le bolle. Fate riposare {time2}."
   brown: "Intanto fate brunire {il onion} {nel butter} per {time} a fuoco medio."
-  boil: "Fate cadere l'impasto, poco per volta, dall'apposita grattugia in acqua bollente salata. Scolate man mano che viene a galla."
-  layer: "Alternate subito in una pirofila calda con {il cheese+pepper}, coprite {time} per far fondere e completate con {il onion}."
+  boil: "Fate cadere l'impasto, poco per volta, dall'apposita grattugia in acqua bollente salata. Scolate gli spätzle man mano che vengono a galla."
+  layer: "Alternateli subito in una pirofila calda con {il cheese+pepper}, tenete coperto per {time}, perché il formaggio fonda, e completate con {il onion}."
   tips: "Un cucchiaio di acqua di cottura tra gli strati li rende più cremosi."

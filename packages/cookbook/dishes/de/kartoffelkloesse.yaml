@@ -29,14 +29,14 @@ pt:
   aka: [bolinhos de batata alemães]
   press: "Descasque {o potato} ainda {potato=quente}, passe pelo espremedor e espalhe por {time} para soltar o vapor."
   shape: "Amasse rapidamente com {o starch+yolk+butter+nutmeg+salt} e molde bolas lisas de {6 cm}."
-  poach: "Ponha em água fervente com sal, reduza ao mínimo e cozinhe sem tampa por {time}, até subirem à superfície."
+  poach: "Ponha em água fervente com sal, reduza o fogo ao mínimo e cozinhe sem tampa por {time}, até subirem à superfície."
   tips: "Use uma variedade farinhenta e não deixe a água voltar a ferver."
 fr:
   title: Knödel de pommes de terre
   aka: [quenelles de pommes de terre]
   press: "Pelez {le potato} à chaud, passez au presse-purée et étalez {time} pour laisser la vapeur s'échapper."
   shape: "Pétrissez brièvement avec {le starch+yolk+butter+nutmeg+salt} et formez des boules bien lisses de {6 cm}."
-  poach: "Plongez-les dans l'eau bouillante salée, baissez au minimum et pochez {time} à découvert, jusqu'à ce qu'elles flottent."
+  poach: "Plongez-les dans l'eau bouillante salée, baissez le feu au minimum et pochez {time} à découvert, jusqu'à ce qu'elles flottent."
   tips: "Choisissez une variété farineuse et ne laissez plus l'eau bouillir."
 de:
   title: Kartoffelklöße
@@ -47,7 +47,7 @@ de:
   tips: "Eine mehligkochende Sorte nehmen und das Wasser nicht mehr kochen lassen."
 it:
   title: Canederli di patate
-  press: "Pelate {il potato} a caldo, passate allo schiacciapatate e allargate per {time}, così il vapore esce."
+  press: "Pelate {il potato} a caldo, {potato=passatelo} allo schiacciapatate e lasciate la purea ben allargata per {time}, così il vapore esce."
   shape: "Impastate brevemente con {il starch+yolk+butter+nutmeg+salt} e formate palle di {6 cm}, ben lisce."
   poach: "Tuffatele in acqua bollente salata, abbassate al minimo e cuocete {time} senza coperchio, finché galleggiano."
   tips: "Usate una varietà farinosa e non fate più bollire l'acqua."

@@ -40,7 +40,7 @@ fr:
   title: Galettes de pommes de terre allemandes
   aka: [galettes de pommes de terre, grumbeerekiechle]
   mix: "Pressez {le potato} dans un torchon, puis mélangez avec {le onion+egg+flour+salt+nutmeg}."
-  fry: "Chauffez la moitié {du oil} dans une grande poêle à feu assez vif. Déposez de grosses cuillerées, aplatissez et faites dorer {time} par face."
+  fry: "Chauffez la moitié {du oil} dans une grande poêle à feu assez vif. Déposez de grosses cuillerées, aplatissez-les et faites-les dorer {time} par face."
   drain: "Égouttez sur du papier absorbant et cuisez le reste en rajoutant de l'huile."
   tips: "Recueillez le jus, laissez-le décanter et remettez l'amidon du fond dans la pâte."
   serve: "Avec {du apple-sauce}."
@@ -48,15 +48,15 @@ de:
   title: Kartoffelpuffer
   aka: [Reiberdatschi, Erdäpfelpuffer, Rievkooche, Reibeplätzchen]
   mix: "{Den potato} in einem Tuch kräftig ausdrücken und mit {dem onion+egg+flour+salt+nutmeg} vermengen."
-  fry: "{Den oil} zur Hälfte in einer großen Pfanne gut erhitzen. Gehäufte Löffel Teig hineinsetzen, flach drücken und pro Seite {time} knusprig goldbraun backen."
+  fry: "{Den oil} zur Hälfte in einer großen Pfanne gut erhitzen. Je einen gehäuften Löffel Teig hineinsetzen, flach drücken und pro Seite {time} knusprig goldbraun backen."
   drain: "Auf Küchenpapier abtropfen lassen. Den übrigen Teig ebenso ausbacken und dabei Öl nachgießen."
-  tips: "Die Flüssigkeit auffangen, abgießen und den weißen Bodensatz zurück in den Teig rühren."
+  tips: "Die Flüssigkeit auffangen, vorsichtig abgießen und den weißen Bodensatz zurück in den Teig rühren."
   serve: "Mit {apple-sauce}."
 it:
   title: Frittelle di patate tedesche
   aka: [frittelle di patate]
   mix: "Strizzate {il potato} in un canovaccio e mescolate con {il onion+egg+flour+salt+nutmeg}."
-  fry: "Scaldate metà {del oil} in una padella larga a fuoco medio-alto. Versate cucchiaiate colme, appiattitele e friggetele {time} per lato, finché sono dorate e croccanti."
+  fry: "Scaldate metà {del oil} in una padella larga a fuoco medio-alto. Versate cucchiaiate colme di impasto, appiattitele e friggetele {time} per lato, finché sono dorate e croccanti."
   drain: "Scolate su carta da cucina e friggete il resto, rabboccando l'olio."
   tips: "Raccogliete il liquido, fatelo decantare e rimettete nell'impasto l'amido sul fondo."
   serve: "Con {apple-sauce}."

@@ -22,7 +22,7 @@ en:
   serve: "With {frankfurter.pl}, as on Christmas Eve."
 es:
   title: "Ensalada alemana de {potato} con mayonesa"
-  slice: "Deja enfriar {el potato} {time}, pela y corta en rodajas."
+  slice: "Deja enfriar {el potato} {time}, {potato=pélalo} y {potato=córtalo} en rodajas."
   dress: "Mezcla {el mayo+yogurt+mustard+salt+pepper} con un buen chorro del líquido {del gherkin}."
   fold: "Incorpora con cuidado las rodajas con {el gherkin+onion}.[ Pica y añade {el egg}.]"
   serve: "Con {frankfurter.pl}, como en Nochebuena."
@@ -47,7 +47,7 @@ de:
   serve: "Dazu {frankfurter.pl}, wie an Heiligabend."
 it:
   title: Insalata di patate tedesca con maionese
-  slice: "Fate raffreddare {il potato} {time}, pelate e affettate."
+  slice: "Fate raffreddare {il potato} per {time}, poi {potato=pelatelo} e {potato=affettatelo}."
   dress: "Mescolate {il mayo+yogurt+mustard+salt+pepper} con un po' del liquido {del gherkin}."
   fold: "Incorporate con delicatezza le fette con {il gherkin+onion}.[ Tritate e unite {il egg}.]"
   serve: "Con {frankfurter.pl}, come alla vigilia di Natale."

@@ -54,8 +54,8 @@ de:
 it:
   title: Kassler con crauti
   aka: [carré affumicato con crauti]
-  brown: "Rosolate appena {il pork} in un tegame largo {nel fat} per {time} e togliete."
-  kraut: "Fatevi appassire {il onion+apple} per {time}. Unite {il kraut+juice+bay+juniper}, coprite e stufate {time2}."
+  brown: "Rosolate appena {il pork} in un tegame largo {nel fat} per {time} e tenete da parte."
+  kraut: "Nello stesso tegame fate appassire {il onion+apple} per {time}. Unite {il kraut+juice+bay+juniper}, coprite e stufate {time2}."
   braise: "Adagiate sopra la carne, coprite e proseguite {time} a fuoco dolce, finché è ben cotta. Eliminate le spezie."
   tips: "La carne è già sapida: assaggiate prima di aggiungere {salt}."
   serve: "Con {mashed-potato} e {mustard}."

@@ -29,11 +29,11 @@ en:
 es:
   title: Königsberger Klopse
   aka: [albóndigas con alcaparras]
-  shape: "Remoja {el roll} en agua y exprime. Amasa con {el meat+onion+egg+anchovy+salt} y forma bolas de {5 cm}."
+  shape: "Remoja {el roll} en agua y {roll=exprímelo}. Amasa con {el meat+onion+egg+anchovy+salt} y forma bolas de {5 cm}."
   poach: "Cuécelas en {el stock} {time} sin que llegue a hervir, hasta que estén bien hechas. Sácalas."
   sauce: "Rehoga {el flour} en {el butter} sin dorar, añade batiendo algo más de la mitad del caldo y cuece {time}."
   finish: "Agrega {el cream+caper+lemon} y calienta las albóndigas en la salsa."
-  tips: "Una cucharada del líquido del frasco aviva la salsa."
+  tips: "Una cucharada del líquido del frasco realza el sabor de la salsa."
 pt:
   title: Königsberger Klopse
   aka: [almôndegas com alcaparras]
@@ -61,8 +61,8 @@ de:
 it:
   title: Polpette di Königsberg
   aka: [polpette in salsa di capperi]
-  shape: "Ammollate {il roll} in acqua e strizzate. Impastate con {il meat+onion+egg+anchovy+salt} e formate palline di {5 cm}."
+  shape: "Ammollate {il roll} in acqua e {roll=strizzatelo}. {roll=Impastatelo} con {il meat+onion+egg+anchovy+salt} e formate palline di {5 cm}."
   poach: "Lessatele {nel stock} per {time} a bollore appena accennato, finché sono ben cotte. Scolatele."
-  sauce: "Cuocete {il flour} {nel butter} senza colorire, stemperate con poco più di metà del brodo e fate sobbollire {time}."
+  sauce: "Cuocete {il flour} {nel butter} senza far colorire, stemperate con poco più di metà del brodo e fate sobbollire {time}."
   finish: "Unite {il cream+caper+lemon} e scaldate le polpette nella salsa."
   tips: "Un cucchiaio del liquido del vasetto ravviva la salsa."

@@ -29,9 +29,9 @@ es:
   title: "Rollos de {cabbage.sg} alemanes"
   aka: [niños envueltos alemanes]
   blanch: "Escalda las hojas más grandes {del cabbage} {time} y rebaja los nervios. Pica el resto."
-  roll: "Amasa {el meat+crumbs+egg+onion+mustard+caraway+salt}. Envuelve porciones en hojas superpuestas, doblando los lados, y ata."
-  braise: "Dora bien en una olla ancha con {el oil} {time}. Añade las hojas picadas y {el stock}, tapa y guisa {time2}, hasta que el relleno esté bien hecho."
-  sauce: "Saca los rollos. Liga la salsa con {el starch} {starch=disuelto} en agua fría, hirviendo {time}."
+  roll: "Amasa {el meat+crumbs+egg+onion+mustard+caraway+salt}. Envuelve porciones en hojas superpuestas, doblando los lados, y ata los rollos."
+  braise: "Dóralos bien en una olla ancha con {el oil} {time}. Añade las hojas picadas y {el stock}, tapa y guisa {time2}, hasta que el relleno esté bien hecho."
+  sauce: "Saca los rollos. Liga la salsa con {el starch} {starch=disuelto} en agua fría y déjala hervir {time}."
   tips: "Deja que las hojas se tuesten: la salsa gana sabor."
 pt:
   title: "Charutos de {cabbage.sg} alemães"
@@ -45,7 +45,7 @@ fr:
   aka: [feuilles de chou farcies]
   blanch: "Blanchissez {time} les grandes feuilles {du cabbage} et amincissez les côtes. Hachez le reste."
   roll: "Malaxez {le meat+crumbs+egg+onion+mustard+caraway+salt}. Roulez des portions dans des feuilles superposées, côtés rabattus, et ficelez."
-  braise: "Faites bien dorer {time} en cocotte dans {le oil}. Ajoutez les feuilles hachées et {le stock}, couvrez et braisez {time2}, jusqu'à cuisson à cœur."
+  braise: "Faites bien dorer les roulades {time} en cocotte dans {le oil}. Ajoutez les feuilles hachées et {le stock}, couvrez et braisez {time2}, jusqu'à cuisson à cœur."
   sauce: "Retirez les roulades. Liez la sauce avec {le starch} {starch=délayé} à l'eau froide, en faisant bouillir {time}."
   tips: "Laissez brunir les feuilles : la sauce n'en sera que meilleure."
 de:
@@ -54,12 +54,12 @@ de:
   blanch: "Die größten Blätter {vom cabbage} {time} blanchieren und die Rippen flach schneiden. Den Rest hacken."
   roll: "{Den meat+crumbs+egg+onion+mustard+caraway+salt} verkneten. Portionen auf überlappende Blätter setzen, die Seiten einschlagen, aufrollen und binden."
   braise: "Im Bräter {im oil} {time} kräftig anbraten. Die gehackten Blätter und {den stock} zugeben und zugedeckt {time2} schmoren, bis die Füllung durchgegart ist."
-  sauce: "Herausheben. {Den starch} kalt anrühren, in den Sud geben und {time} kochen."
+  sauce: "Die Rouladen herausheben. {Den starch} kalt anrühren, in den Sud geben und {time} kochen."
   tips: "Die Blätter stellenweise dunkel werden lassen, das gibt die beste Sauce."
 it:
   title: Involtini di cavolo alla tedesca
   blanch: "Sbollentate le foglie più grandi {del cabbage} per {time} e assottigliate le coste. Tritate il resto."
   roll: "Impastate {il meat+crumbs+egg+onion+mustard+caraway+salt}. Avvolgete le porzioni in foglie sovrapposte, ripiegando i lati, e legate."
-  braise: "Rosolate bene {nel oil} per {time}. Unite le foglie tritate e {il stock}, coprite e stufate {time2}, finché il ripieno è ben cotto."
-  sauce: "Togliete gli involtini. Addensate il fondo con {il starch} {starch=sciolto} in acqua fredda, bollendo {time}."
+  braise: "Rosolate bene gli involtini {nel oil} per {time}. Unite le foglie tritate e {il stock}, coprite e stufate {time2}, finché il ripieno è ben cotto."
+  sauce: "Togliete gli involtini. Addensate il fondo con {il starch} {starch=sciolto} in acqua fredda, facendolo bollire per {time}."
   tips: "Lasciate brunire le foglie: il sugo sarà più saporito."

@@ -22,7 +22,7 @@ es:
   title: "{Butter} de hierbas casera"
   mix: "Bate {el butter} con {el salt+garlic+lemon} hasta que esponje. Incorpora {el parsley+chives}, sin rastro de humedad."
   roll: "Forma un rulo con papel de horno y retuerce los extremos."
-  tips: "Congela en rodajas y saca solo las que necesites."
+  tips: "Congela el rulo en rodajas y saca solo las que necesites."
 pt:
   title: Manteiga de ervas caseira
   aka: [manteiga temperada]
@@ -32,12 +32,12 @@ pt:
 fr:
   title: Beurre aux herbes maison
   aka: [beurre maître d'hôtel, beurre persillé]
-  mix: "Travaillez {le butter} en pommade avec {le salt+garlic+lemon}. Incorporez {le parsley+chives}, sans trace d'humidité."
+  mix: "Travaillez {le butter} en pommade avec {le salt+garlic+lemon}. Incorporez {le parsley+chives}, après un séchage soigneux."
   roll: "Roulez en cylindre dans du papier cuisson et torsadez les bouts."
   tips: "Congelez-le en rondelles, à sortir au besoin."
 de:
   title: Selbst gemachte Kräuterbutter
-  mix: "{Den butter} mit {dem salt+garlic+lemon} cremig rühren. {Den parsley+chives} gut trocken untermischen."
+  mix: "{Den butter} mit {dem salt+garlic+lemon} cremig rühren. {Den parsley+chives} gut trocken tupfen und untermischen."
   roll: "In Backpapier zu einer Rolle formen und die Enden eindrehen."
   tips: "In Scheiben einfrieren und nach Bedarf entnehmen."
 it:

@@ -31,13 +31,13 @@ pt:
   title: "Salada bávara de {cabbage.sg}"
   knead: "Amasse com força {o cabbage} com {o salt} por {time}, até murchar."
   dress: "Refogue {o onion+bacon} {no oil} por {time}. Junte {o vinegar+water+sugar+caraway} e deixe ferver."
-  steep: "Despeje quente sobre a salada, misture e espere pelo menos {time}."
+  steep: "Despeje ainda quente sobre a salada, misture e espere pelo menos {time}."
   tips: "Fica melhor depois de uma noite na geladeira."
 fr:
   title: Salade de chou bavaroise
   knead: "Malaxez vigoureusement {le cabbage} {time} avec {le salt}, pour l'attendrir."
   dress: "Faites revenir {le onion+bacon} {time} dans {le oil}. Ajoutez {le vinegar+water+sugar+caraway} et portez à ébullition."
-  steep: "Versez chaud sur la salade, mélangez et laissez reposer au moins {time}."
+  steep: "Versez cette sauce chaude sur la salade, mélangez et laissez reposer au moins {time}."
   tips: "Elle est plus douce après une nuit au frais."
 de:
   title: Bayerischer Krautsalat
@@ -50,5 +50,5 @@ it:
   title: Insalata di cavolo alla bavarese
   knead: "Massaggiate con forza {il cabbage} con {il salt} per {time}, finché si ammorbidisce."
   dress: "Rosolate {il onion+bacon} {nel oil} per {time}. Unite {il vinegar+water+sugar+caraway} e portate a bollore."
-  steep: "Versate bollente sull'insalata, mescolate e fate riposare almeno {time}."
+  steep: "Versate il condimento bollente sull'insalata, mescolate e fate riposare almeno {time}."
   tips: "Dopo una notte in frigorifero è ancora più buona."

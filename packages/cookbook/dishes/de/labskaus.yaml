@@ -24,8 +24,8 @@ en:
 es:
   title: Labskaus de Hamburgo
   fry: "Mientras, sofríe {el onion} en la mitad {del butter} {time}. Añade {el beef} y remueve {time2}, hasta que todo se deshaga y esté bien hecho."
-  mash: "Aplasta {el potato} sin afinar y mezcla con la carne, {el beet+pepper}. Aligera con líquido {del gherkin} y calienta bien."
-  eggs: "Fríe {el egg} {time} en el resto {del butter} y coloca encima. Sirve con {el gherkin+herring}."
+  mash: "Aplasta {el potato} sin hacer un puré fino y mezcla con la carne y con {el beet+pepper}. Aligera con líquido {del gherkin} y calienta bien."
+  eggs: "Fríe {el egg} {time} en el resto {del butter} y {egg=colócalo} encima. Sirve con {el gherkin+herring}."
   tips: "Prueba antes de sazonar: la carne y el líquido ya aportan mucho sabor."
 pt:
   title: Labskaus de Hamburgo
@@ -36,9 +36,9 @@ pt:
 fr:
   title: Labskaus de Hambourg
   fry: "Pendant ce temps, faites fondre {le onion} {time} dans la moitié {du butter}. Ajoutez {le beef} et remuez {time2}, jusqu'à cuisson à cœur : la viande doit se défaire."
-  mash: "Écrasez grossièrement {le potato} et incorporez la viande, {le beet+pepper}. Détendez avec du jus {du gherkin} et réchauffez."
-  eggs: "Cuisez {le egg} au plat {time} dans le reste {du butter} et posez dessus. Servez avec {le gherkin+herring}."
-  tips: "Goûtez avant de rectifier : la viande et la saumure sont bien relevées."
+  mash: "Écrasez grossièrement {le potato} et incorporez la viande, puis {le beet+pepper}. Détendez avec du jus {du gherkin} et réchauffez."
+  eggs: "Cuisez {le egg} au plat {time} dans le reste {du butter} et garnissez-en la purée. Servez avec {le gherkin+herring}."
+  tips: "Goûtez avant de rectifier l'assaisonnement : la viande et la saumure sont bien relevées."
 de:
   title: Hamburger Labskaus
   aka: [Seemannslabskaus]
@@ -49,6 +49,6 @@ de:
 it:
   title: Labskaus di Amburgo
   fry: "Intanto fate appassire {il onion} in metà {del butter} per {time}. Unite {il beef} e mescolate {time2}, finché la carne si sfalda ed è ben cotta."
-  mash: "Schiacciate grossolanamente {il potato} e incorporate la carne, {il beet+pepper}. Ammorbidite con il liquido {del gherkin} e scaldate bene."
-  eggs: "Cuocete {il egg} al tegamino nel resto {del butter} per {time} e adagiate sopra. Servite con {il gherkin+herring}."
+  mash: "Schiacciate grossolanamente {il potato} e incorporate la carne, poi {il beet+pepper}. Ammorbidite con il liquido {del gherkin} e scaldate bene."
+  eggs: "Cuocete {il egg} al tegamino nel resto {del butter} per {time} e {egg=adagiatelo} sopra. Servite con {il gherkin+herring}."
   tips: "Assaggiate prima di condire ancora: carne e salamoia sono già sapide."

@@ -38,14 +38,14 @@ pt:
   shape: "Faça cordões de {55 cm}, mais grossos no meio. Cruze as pontas e prenda no laço. Leve à geladeira sem cobrir por {time2}."
   dip: "Junte {o soda} aos poucos {ao bath} fervente em uma panela alta, pois faz espuma. Escalde cada peça por {time} e passe para uma assadeira forrada."
   bake: "Faça um corte na parte grossa, polvilhe o sal restante e asse por {time}, até dourar bem."
-  tips: "Não use panela de alumínio: o banho a corrói."
+  tips: "Não use panela de alumínio: este banho corrói o metal."
 fr:
   title: Bretzels maison
   aka: [bretzel]
   knead: "Pétrissez {le flour+water+yeast+butter+sugar} {time} avec l'essentiel {du salt}, en une pâte ferme et lisse."
   shape: "Roulez des cordons de {55 cm}, renflés au centre. Croisez les bouts et soudez-les sur la boucle. Réfrigérez {time2} à découvert."
-  dip: "Versez peu à peu {le soda} dans {le bath} bouillante, dans une casserole haute car cela mousse. Pochez chaque pièce {time} et posez sur une plaque chemisée."
-  bake: "Incisez la partie épaisse, parsemez du reste de sel et enfournez {time}, jusqu'à un beau brun."
+  dip: "Versez peu à peu {le soda} dans {le bath} bouillante, dans une casserole haute car cela mousse. Pochez chaque pièce {time} et posez-la sur une plaque chemisée."
+  bake: "Incisez la partie épaisse, parsemez du reste de sel et enfournez {time}, jusqu'à obtenir une belle couleur brune."
   tips: "Évitez l'aluminium : le bain l'attaque."
 de:
   title: Laugenbrezeln

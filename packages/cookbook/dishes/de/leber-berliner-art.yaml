@@ -25,8 +25,8 @@ es:
   title: Hígado a la berlinesa
   aka: [hígado con manzana y cebolla]
   onions: "Dora {el onion} en la mitad {del butter} {time} a fuego medio. Reserva al calor."
-  apples: "Dora {el apple} en el resto {del butter} {time}, girando una vez, y reserva también."
-  fry: "Seca {el liver}, pasa por {el flour} y fríe en {el oil} {time} por lado a fuego medio, hasta que esté bien hecho pero jugoso."
+  apples: "Dora {el apple} en el resto {del butter} {time}, dando la vuelta una vez, y reserva también."
+  fry: "Seca {el liver}, {liver=pásalo} por {el flour} y {liver=fríelo} en {el oil} {time} por lado a fuego medio, hasta que esté bien hecho pero jugoso."
   finish: "Sazona solo ahora con {el salt+pepper} y cubre con {el apple+onion}."
   serve: "Con {mashed-potato}."
 pt:
@@ -58,6 +58,6 @@ it:
   aka: [fegato con mele e cipolle]
   onions: "Dorate {il onion} in metà {del butter} per {time} a fuoco medio. Tenete in caldo."
   apples: "Rosolate {il apple} nel resto {del butter} per {time}, girando una volta, e tenete da parte."
-  fry: "Asciugate {il liver}, passate {nel flour} e rosolate {nel oil} {time} per lato a fuoco medio, finché è ben cotto ma morbido."
+  fry: "Asciugate {il liver}, {liver=passatelo} {nel flour} e {liver=rosolatelo} {nel oil} per {time} per lato a fuoco medio, finché è ben cotto ma morbido."
   finish: "Condite solo ora con {il salt+pepper} e coprite con {il apple+onion}."
   serve: "Con {mashed-potato}."

@@ -16,14 +16,14 @@ en:
 es:
   title: Leberkäse con huevo frito
   brown: "Haz unos cortes en el borde {del loaf} para que no se curve. Dora en {el oil} a fuego medio {time} por lado y reserva al calor."
-  eggs: "Fríe {el egg} {time} en la misma sartén, hasta que cuaje la clara. Coloca encima y sirve con {el mustard}."
+  eggs: "Fríe {el egg} {time} en la misma sartén, hasta que cuaje la clara, {egg=colócalo} encima y sirve con {el mustard}."
 pt:
   title: Leberkäse com ovo
   brown: "Faça pequenos cortes na borda {do loaf} para não enrolar. Doure {no oil} em fogo médio por {time} de cada lado e mantenha quente."
   eggs: "Frite {o egg} na mesma frigideira por {time}, até a clara firmar. Coloque sobre as fatias e sirva com {o mustard}."
 fr:
   title: Leberkäse et œuf au plat
-  brown: "Entaillez le bord {du loaf} pour que les tranches restent plates. Faites dorer dans {le oil} à feu moyen, {time} par face, et gardez au chaud."
+  brown: "Entaillez le bord {du loaf} pour que les tranches restent plates. Faites-les dorer dans {le oil} à feu moyen, {time} par face, et gardez au chaud."
   eggs: "Cassez {le egg} dans la poêle et laissez cuire {time}, jusqu'à ce que le blanc soit pris. Déposez sur les tranches et servez avec {le mustard}."
 de:
   title: "{Leberkaese} mit Spiegelei"
@@ -31,5 +31,5 @@ de:
   eggs: "{Den egg} in die Pfanne schlagen und {time} braten, bis das Weiße fest ist. Auf die Scheiben setzen und mit {dem mustard} servieren."
 it:
   title: Leberkäse con uovo al tegamino
-  brown: "Incidete il bordo {del loaf} perché le fette restino piatte. Rosolate {nel oil} a fuoco medio {time} per lato e tenete in caldo."
-  eggs: "Rompete {il egg} nella padella e cuocete {time}, finché il bianco è rappreso. Adagiate sulle fette e servite con {il mustard}."
+  brown: "Incidete il bordo {del loaf} perché le fette restino piatte. Rosolatele {nel oil} a fuoco medio {time} per lato e tenete in caldo."
+  eggs: "Rompete {il egg} nella padella e cuocete {time}, finché il bianco è rappreso. {egg=Adagiatelo} sulle fette e servite con {il mustard}."

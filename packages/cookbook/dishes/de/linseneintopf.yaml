@@ -54,11 +54,11 @@ de:
   simmer: "{Den lentil+stock} zugeben und zugedeckt {time} köcheln lassen."
   veg: "{Den potato+carrot+celeriac} zugeben und {time} garen, bis alles weich ist."
   finish: "[{Den sausage} im Eintopf erwärmen. ]Mit {vinegar+sugar+salt} kräftig abschmecken."
-  tips: "{Den vinegar} erst zum Schluss zugeben, Säure hält das Gemüse hart."
+  tips: "{Den vinegar} erst zum Schluss zugeben, denn mit Säure wird das Gemüse nicht weich."
 it:
   title: Zuppa di lenticchie alla tedesca
   fry: "Rosolate {il bacon+leek} {nel oil} per {time} a fuoco medio."
   simmer: "Unite {il lentil+stock}, coprite e fate sobbollire {time}."
   veg: "Aggiungete {il potato+carrot+celeriac} e cuocete {time}, finché tutto è tenero."
   finish: "[Scaldate {il sausage} nella zuppa. ]Insaporite con {il vinegar+sugar+salt}."
-  tips: "Tenete {il vinegar} per ultimo: l'acidità indurisce le verdure."
+  tips: "Aggiungete {il vinegar} solo alla fine: l'acidità indurisce le verdure."

@@ -47,7 +47,7 @@ de:
   aka: [Matjessalat, Heringsstipp, Heringssalat, Matjestopf]
   dress: "{Den cream+yogurt+sugar+pepper} mit einem guten Schuss Lake {vom gherkin} verrühren."
   fold: "{Den herring+apple+onion+gherkin+dill} unterheben."
-  tips: "Sehr salzige Filets vorher in kaltem Wasser wässern."
+  tips: "Sehr salzige Filets vorher in kaltes Wasser legen."
   serve: "Mit heißen gekochten {potato.pl}."
 it:
   title: Aringhe con panna e mele

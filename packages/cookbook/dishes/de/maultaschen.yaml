@@ -28,23 +28,23 @@ en:
 es:
   title: Maultaschen
   aka: [raviolis suabos]
-  knead: "Amasa {el flour+egg} {time}, con una cucharada de agua si hace falta. Envuelve y deja reposar {time2}."
-  filling: "Dora {el onion} en {el butter} {time}. Enfría la mitad y mezcla con {el meat+spinach+crumbs+bind+nutmeg+salt}."
+  knead: "Amasa {el flour+egg} {time}, con una cucharada de agua si hace falta. Envuelve la masa y déjala reposar {time2}."
+  filling: "Dora {el onion} en {el butter} {time}. Deja enfriar la mitad y mézclala con {el meat+spinach+crumbs+bind+nutmeg+salt}."
   shape: "Estira tiras finas de {15 cm} de ancho. Unta el relleno, humedece el borde y pliega en tres a lo largo. Presiona cada {6 cm} con el mango de una cuchara y corta."
-  poach: "Cuece en {el stock} {time} a fuego suave, hasta que el relleno esté bien hecho. Sirve en el caldo con el resto {del onion}."
+  poach: "Cuece la pasta en {el stock} {time} a fuego suave, hasta que el relleno esté bien hecho. Sírvela en el caldo con el resto {del onion}."
   tips: "Corta en tiras lo que sobre y saltéalo con {egg.sg}."
 pt:
   title: Maultaschen
   aka: [ravióli alemão]
   knead: "Sove {o flour+egg} por {time}, com uma colher de água se precisar. Embrulhe e deixe descansar por {time2}."
   filling: "Doure {o onion} {no butter} por {time}. Deixe metade esfriar e misture com {o meat+spinach+crumbs+bind+nutmeg+salt}."
-  shape: "Abra tiras finas de {15 cm} de largura. Espalhe o recheio, molhe a borda e dobre em três no comprimento. Aperte a cada {6 cm} com o cabo de uma colher e corte."
+  shape: "Estenda a massa em tiras finas de {15 cm} de largura. Espalhe o recheio, molhe a borda e dobre em três, no sentido do comprimento. Aperte a cada {6 cm} com o cabo de uma colher e corte."
   poach: "Escalde {no stock} por {time}, até o recheio cozinhar por completo. Sirva no caldo, com o resto {do onion}."
   tips: "Fatie as sobras e salteie com {egg.sg}."
 fr:
   title: Maultaschen
   aka: [ravioles souabes]
-  knead: "Pétrissez {le flour+egg} {time}, avec une cuillerée d'eau au besoin. Emballez et laissez reposer {time2}."
+  knead: "Pétrissez {le flour+egg} {time}, avec une cuillerée d'eau au besoin. Emballez la pâte et laissez-la reposer {time2}."
   filling: "Faites dorer {le onion} {time} dans {le butter}. Laissez-en refroidir la moitié et mêlez-la avec {le meat+spinach+crumbs+bind+nutmeg+salt}."
   shape: "Abaissez de fines bandes larges de {15 cm}. Étalez la farce, humectez le bord et pliez en trois dans la longueur. Marquez tous les {6 cm} avec un manche de cuillère et coupez."
   poach: "Pochez {time} dans {le stock}, jusqu'à cuisson à cœur. Servez dans le bouillon avec le reste {du onion}."
@@ -54,14 +54,14 @@ de:
   aka: [Herrgottsbscheißerle]
   knead: "{Den flour+egg} {time} kneten, bei Bedarf einen Löffel Wasser zugeben. Eingewickelt {time2} ruhen lassen."
   filling: "{Den onion} {im butter} {time} goldbraun braten. Die Hälfte abgekühlt mit {dem meat+spinach+crumbs+bind+nutmeg+salt} vermengen."
-  shape: "Den Teig zu dünnen, {15 cm} breiten Bahnen ausrollen. Die Füllung aufstreichen, den Rand befeuchten und längs dreilagig falten. Alle {6 cm} mit einem Kochlöffelstiel abdrücken und durchschneiden."
+  shape: "Den Teig zu dünnen, {15 cm} breiten Bahnen ausrollen. Die Füllung aufstreichen, den Rand befeuchten und die Bahnen längs dreilagig falten. Alle {6 cm} mit einem Kochlöffelstiel abdrücken und durchschneiden."
   poach: "{Im stock} {time} ziehen lassen, bis die Füllung durchgegart ist. Darin mit dem Rest {onion} servieren."
   tips: "Reste in Streifen schneiden und mit {egg.sg} braten."
 it:
   title: Maultaschen
   aka: [ravioli svevi]
-  knead: "Impastate {il flour+egg} per {time}, con un cucchiaio d'acqua se serve. Avvolgete e fate riposare {time2}."
-  filling: "Dorate {il onion} {nel butter} per {time}. Fatene raffreddare metà e amalgamate con {il meat+spinach+crumbs+bind+nutmeg+salt}."
+  knead: "Impastate {il flour+egg} per {time}, con un cucchiaio d'acqua se serve. Avvolgete l'impasto e fatelo riposare per {time2}."
+  filling: "Dorate {il onion} {nel butter} per {time}. Fatene raffreddare metà e amalgamatela con {il meat+spinach+crumbs+bind+nutmeg+salt}."
   shape: "Tirate strisce sottili larghe {15 cm}. Spalmate il ripieno, inumidite il bordo e piegate in tre per il lungo. Premete ogni {6 cm} con il manico di un cucchiaio e tagliate."
   poach: "Fate sobbollire {nel stock} per {time}, finché il ripieno è ben cotto. Servite nel brodo con il resto {del onion}."
   tips: "Affettate gli avanzi e saltateli con {egg.pl}."

@@ -22,20 +22,20 @@ en:
 es:
   title: Arroz con leche alemán
   boil: "Lleva a ebullición {el milk+butter+vanilla+salt} con la mitad {del sugar} en una olla gruesa y añade {el rice}."
-  swell: "Tapa y cuece {time} a fuego mínimo, removiendo el fondo de vez en cuando, hasta que esté tierno y cremoso."
+  swell: "Tapa y cuece {time} a fuego mínimo, removiendo desde el fondo de vez en cuando, hasta que esté tierno y cremoso."
   top: "Mezcla el resto {del sugar} con {el cinnamon} y espolvorea cada plato."
   serve: "Caliente, con {apple-sauce} o {sour-cherry.pl} en almíbar."
 pt:
   title: Arroz-doce alemão
   boil: "Ferva {o milk+butter+vanilla+salt} com metade {do sugar} em uma panela grossa e junte {o rice}."
-  swell: "Tampe e cozinhe no fogo mínimo por {time}, mexendo o fundo de vez em quando, até ficar macio e cremoso."
+  swell: "Tampe e cozinhe no fogo mínimo por {time}, raspando o fundo de vez em quando, até ficar macio e cremoso."
   top: "Misture o resto {do sugar} com {o cinnamon} e polvilhe cada prato."
   serve: "Quente, com {apple-sauce} ou {sour-cherry.pl} em calda."
 fr:
   title: Riz au lait à l'allemande
   boil: "Portez à ébullition {le milk+butter+vanilla+salt} avec la moitié {du sugar} dans une casserole épaisse et versez {le rice}."
   swell: "Couvrez et laissez gonfler {time} à feu très doux, en raclant parfois le fond, jusqu'à ce que le grain soit fondant."
-  top: "Mélangez le reste {du sugar} avec {le cinnamon} et saupoudrez chaque assiette."
+  top: "Mélangez le reste {du sugar} avec {le cinnamon} et saupoudrez-en chaque assiette."
   serve: "Chaud, avec {du apple-sauce} ou {du sour-cherry.pl} au sirop."
 de:
   title: Milchreis
@@ -47,6 +47,6 @@ de:
 it:
   title: Riso al latte alla tedesca
   boil: "Portate a bollore {il milk+butter+vanilla+salt} con metà {del sugar} in una pentola spessa e versate {il rice}."
-  swell: "Coprite e cuocete {time} a fuoco minimo, mescolando ogni tanto sul fondo, finché è morbido e cremoso."
+  swell: "Coprite e cuocete {time} a fuoco minimo, mescolando ogni tanto sul fondo, finché il tutto è morbido e cremoso."
   top: "Mescolate il resto {del sugar} con {il cinnamon} e spolverate ogni piatto."
   serve: "Caldo, con {apple-sauce} o {sour-cherry.pl} sciroppate."

@@ -52,4 +52,4 @@ it:
   boil: "Lessate {il pasta} in acqua salata per {time}, unite {il pea} e cuocete altri {time2}. Scolate e raffreddate sotto l'acqua."
   dress: "Mescolate {il mayo+yogurt+mustard} con un po' del liquido {del gherkin} e regolate di {salt+pepper}."
   toss: "Amalgamate tutto con {il gherkin+sausage}.[ Tritate e unite {il egg}.]"
-  tips: "Assorbe il condimento: prima di servire aggiungete altro liquido del vasetto."
+  tips: "L'insalata assorbe il condimento: prima di servire aggiungete altro liquido del vasetto."

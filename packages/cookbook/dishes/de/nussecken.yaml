@@ -28,7 +28,7 @@ es:
   base: "Amasa {el flour+baking+milk} con la mitad {del butter} y un tercio {del sugar}. Presiona en un molde forrado de {pan 20x30} y unta con {el jam}."
   top: "Hierve un momento el resto {del butter+sugar} con {el water}, añade {el hazelnut} y extiende encima."
   bake: "Hornea {time}, hasta que se dore. Deja templar {time2}, corta en cuadrados y estos en triángulos."
-  dip: "Ya fríos, baña las puntas en {el chocolate} y deja {time2} sobre papel de horno."
+  dip: "Cuando estén fríos, baña las puntas en {el chocolate} y déjalos {time2} sobre papel de horno."
   tips: "Córtalos tibios: en frío, la cobertura se quiebra."
 pt:
   title: Nussecken
@@ -43,8 +43,8 @@ fr:
   aka: [triangles aux noisettes]
   base: "Pétrissez {le flour+baking+milk} avec la moitié {du butter} et un tiers {du sugar}. Tassez dans un moule chemisé de {pan 20x30} et tartinez {de jam}."
   top: "Faites bouillir un instant le reste {du butter+sugar} avec {le water}, ajoutez {le hazelnut} et étalez dessus."
-  bake: "Faites dorer {time} au four. Laissez tiédir {time2}, puis coupez en carrés et ceux-ci en triangles."
-  dip: "Une fois froids, trempez les pointes dans {le chocolate} et laissez prendre {time2} sur du papier cuisson."
+  bake: "Faites dorer {time} au four. Laissez tiédir {time2}, puis coupez en carrés et recoupez-les en triangles."
+  dip: "Quand ils sont froids, trempez-en les pointes dans {le chocolate} et laissez prendre {time2} sur du papier cuisson."
   tips: "Découpez-les tièdes : à froid, le dessus se brise."
 de:
   title: Nussecken
@@ -57,7 +57,7 @@ it:
   title: Nussecken
   aka: [triangoli alle nocciole]
   base: "Impastate {il flour+baking+milk} con metà {del butter} e un terzo {del sugar}. Premete in una teglia foderata da {pan 20x30} e spalmate con {il jam}."
-  top: "Bollite un attimo il resto {del butter+sugar} con {il water}, unite {il hazelnut} e livellate sopra."
+  top: "Bollite un attimo il resto {del butter+sugar} con {il water}, unite {il hazelnut} e livellate il composto sulla base."
   bake: "Dorate in forno per {time}. Fate intiepidire {time2} e tagliate a quadrati, poi a triangoli."
   dip: "Una volta freddi, tuffate le punte {nel chocolate} e lasciate {time2} su carta forno."
   tips: "Tagliateli tiepidi: da fredda la copertura si spezza."

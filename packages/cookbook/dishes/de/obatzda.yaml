@@ -24,7 +24,7 @@ en:
 es:
   title: Obatzda
   aka: [crema de queso bávara]
-  mash: "Aplasta {el camembert} con un tenedor, con su corteza, y mezcla con {el butter+soft} sin afinar del todo."
+  mash: "Aplasta {el camembert} con un tenedor, sin quitar la corteza, y mezcla con {el butter+soft} sin que quede del todo fino."
   season: "Añade {el paprika+caraway+beer}, ajusta de {salt} y deja reposar {time}."
   finish: "Reparte {el onion+chives} por encima justo antes de servir."
   tips: "No mezcles {el onion} con antelación: amarga."
@@ -55,4 +55,4 @@ it:
   mash: "Schiacciate {il camembert} con una forchetta, crosta compresa, e amalgamate {il butter+soft} lasciando qualche pezzetto."
   season: "Unite {il paprika+caraway+beer}, regolate di {salt} e fate riposare {time}."
   finish: "Completate con {il onion+chives} solo al momento di servire."
-  tips: "Non unite {il onion} in anticipo: dà l'amaro."
+  tips: "Non unite {il onion} in anticipo: darebbe un sapore amaro."

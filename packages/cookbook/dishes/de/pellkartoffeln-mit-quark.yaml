@@ -23,7 +23,7 @@ es:
   title: "{Potato.pl} con quark a las hierbas"
   boil: "Hierve {el potato} con piel en agua con sal {time}, hasta que {potato=esté tierno}."
   stir: "Mientras, bate {el quark+milk} hasta que quede cremoso y añade {el onion+chives+salt+pepper}."
-  peel: "Escurre, deja salir el vapor y pela en la mesa. Sirve con la salsa[ y un hilo de {oil}]."
+  peel: "Escurre y deja salir el vapor; la piel se quita en la mesa. Sirve con la salsa[ y un hilo de {oil}]."
   tips: "Elige {potato.pl} del mismo tamaño para que se hagan a la vez."
 pt:
   title: Batatas com quark de ervas
@@ -37,13 +37,13 @@ fr:
   boil: "Cuisez {le potato} avec la peau {time} à l'eau salée, jusqu'à ce qu'une lame y entre facilement."
   stir: "Pendant ce temps, battez {le quark+milk} et ajoutez {le onion+chives+salt+pepper}."
   peel: "Égouttez, laissez la vapeur s'échapper et pelez à table. Servez avec la sauce[ et un filet {de oil}]."
-  tips: "Choisissez un même calibre pour une cuisson égale."
+  tips: "Choisissez des pommes de terre de même calibre pour une cuisson uniforme."
 de:
   title: Pellkartoffeln mit Kräuterquark
   aka: [Kartoffeln mit Quark, Quark mit Leinöl]
   boil: "{Den potato} mit Schale in Salzwasser {time} weich kochen."
   stir: "Inzwischen {den quark+milk} cremig rühren und {den onion+chives+salt+pepper} untermischen."
-  peel: "Abgießen, ausdampfen lassen und bei Tisch pellen. Mit {dem quark} servieren[ und {den oil} darüberträufeln]."
+  peel: "Die Knollen abgießen, ausdampfen lassen und bei Tisch pellen. Mit {dem quark} servieren[ und {den oil} darüberträufeln]."
   tips: "Gleich große Knollen wählen, damit alle gleichzeitig gar sind."
 it:
   title: Patate lesse con quark alle erbe

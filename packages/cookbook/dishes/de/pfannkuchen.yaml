@@ -25,7 +25,7 @@ es:
   aka: [crepes alemanas, panqueques alemanes]
   mix: "Bate {el flour+milk+sugar+salt} hasta que no queden grumos e incorpora {el egg}."
   rest: "Deja reposar la masa {time}."
-  fry: "Calienta un poco {del butter} en una sartén grande a fuego medio y reparte un cucharón de masa. Cocina {time}, hasta que cuaje, da la vuelta y deja {time2} más."
+  fry: "Calienta un poco {del butter} en una sartén grande a fuego medio y reparte un cucharón de masa. Cocina {time}, hasta que cuaje, dale la vuelta y déjala {time2} más."
   repeat: "Repite con el resto y ve apilando bajo un plato para conservar el calor."
   tips: "Un chorrito de {sparkling-water} aligera la masa."
   serve: "Con {apple-sauce}, o con {sugar} y {cinnamon}."

@@ -22,7 +22,7 @@ en:
 es:
   title: Quarkbällchen (buñuelos alemanes)
   mix: "Bate {el egg+sugar} hasta que espume. Añade {el quark} y luego {el flour+powder}; la masa queda pegajosa."
-  fry: "Echa cucharaditas colmadas, pocas cada vez, y fríe {time}, girándolas, hasta que estén bien doradas. Abre una para ver si el centro está hecho."
+  fry: "Echa cucharaditas colmadas, pocas cada vez, y fríelas {time}, girándolas, hasta que estén bien doradas. Abre una para ver si el centro está hecho."
   coat: "Escurre los buñuelos y pásalos en caliente por {coat+cinnamon}."
 pt:
   title: Quarkbällchen (bolinhos fritos alemães)
@@ -37,11 +37,11 @@ fr:
 de:
   title: "{Quark~bällchen}"
   aka: [Topfenbällchen, Quarkini]
-  mix: "{Den egg+sugar} schaumig schlagen. {Den quark}, dann {den flour+powder} zu einem zähen Teig unterrühren."
+  mix: "{Den egg+sugar} schaumig schlagen. {Den quark}, dann {den flour+powder} unterrühren, bis ein zäher Teig entsteht."
   fry: "Mit einem Teelöffel Bällchen abstechen und portionsweise unter Wenden {time} goldbraun ausbacken. Eines zur Probe aufschneiden."
   coat: "Abtropfen lassen und noch warm in {coat+cinnamon} wälzen."
 it:
   title: Quarkbällchen (frittelle tedesche)
   mix: "Montate {il egg+sugar}. Unite {il quark}, poi {il flour+powder}: l'impasto resta appiccicoso."
-  fry: "Friggete pochi cucchiaini di impasto alla volta per {time}, girando, fino a doratura. Aprite una frittella per controllare il centro."
+  fry: "Friggete pochi cucchiaini di impasto alla volta per {time}, girando le frittelle, fino a doratura. Aprite una frittella per controllare il centro."
   coat: "Scolatele e passatele ancora calde in {coat+cinnamon}."

@@ -28,9 +28,9 @@ es:
   serve: "Con {potato.pl} cocidas y {egg.pl} fritos."
 pt:
   title: Creme de espinafre à alemã
-  wilt: "Murche {o spinach} em uma panela grande tampada, em fogo alto. Passe em água fria, esprema e pique bem."
+  wilt: "Deixe murchar {o spinach} em uma panela grande tampada, em fogo alto. Passe em água fria, esprema e pique bem."
   sauce: "Refogue {o onion+garlic} {no butter} por {time}. Junte {o flour}, depois {o cream} e uma concha de água, e cozinhe por {time2}."
-  finish: "Acrescente a verdura, aqueça por {time} e tempere com {o salt+pepper+nutmeg}. Bata um pouco se quiser mais liso."
+  finish: "Acrescente a verdura, aqueça por {time} e tempere com {o salt+pepper+nutmeg}. Triture um pouco se quiser um creme mais liso."
   serve: "Com {potato.pl} cozidas e {egg.pl} fritos."
 fr:
   title: Épinards à la crème à l'allemande

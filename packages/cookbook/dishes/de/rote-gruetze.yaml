@@ -34,7 +34,7 @@ pt:
   thicken: "Junte a mistura fria, mexendo, e ferva por {time}, até engrossar."
   fruit: "Acrescente {o berries}, espere voltar a ferver e passe para uma tigela."
   pour: "Sirva bem frio[, com {o cream} por cima]."
-  tips: "Fruta congelada entra sem descongelar; deixe ferver bem."
+  tips: "Se usar fruta congelada, junte-a sem descongelar e deixe ferver bem."
 fr:
   title: Rote Grütze
   aka: [compotée de fruits rouges à l'allemande]

@@ -33,15 +33,15 @@ en:
 es:
   title: Sauerbraten
   aka: [asado agridulce alemán]
-  marinate: "Hierve {el wine+vinegar+water} con {el onion+carrot+bay+clove+juniper} y enfría del todo. Vierte sobre {el beef} y refrigera {time}, girando la pieza a diario."
-  sear: "Cuela y guarda el adobo. Seca la carne, frota con {el salt} y dórala en una olla con {el oil} {time}. Añade las verduras y sofríe {time2}."
+  marinate: "Hierve {el wine+vinegar+water} con {el onion+carrot+bay+clove+juniper} y deja enfriar del todo. Vierte sobre {el beef} y refrigera {time}, girando la pieza a diario."
+  sear: "Cuela y guarda el adobo. Seca la carne, frótala con {el salt} y dórala en una olla con {el oil} {time}. Añade las verduras y sofríe {time2}."
   braise: "Moja con el adobo hasta media altura, tapa y guisa {time} a fuego suave, girándola una vez, hasta que esté tierna."
   sauce: "Saca la carne. Cuela el jugo y cuécelo {time} con {el cake+sugar+raisin}, batiendo hasta que espese. Sirve la carne en rodajas con la salsa."
   serve: "Con {potato-dumpling.pl} y {red-cabbage}."
 pt:
   title: Sauerbraten
   aka: [carne marinada alemã]
-  marinate: "Ferva {o wine+vinegar+water} com {o onion+carrot+bay+clove+juniper} e deixe esfriar. Despeje sobre {o beef} e leve à geladeira por {time}, virando todo dia."
+  marinate: "Ferva {o wine+vinegar+water} com {o onion+carrot+bay+clove+juniper} e deixe esfriar. Despeje sobre {o beef} e leve à geladeira por {time}, virando todos os dias."
   sear: "Coe e guarde a marinada. Seque a carne, esfregue {o salt} e doure {no oil} por {time}. Junte os legumes e refogue por {time2}."
   braise: "Regue com a marinada até meia altura, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até ficar macia."
   sauce: "Retire a carne. Coe o líquido e ferva com {o cake+sugar+raisin} por {time}, mexendo até engrossar. Sirva a carne fatiada com o molho."
@@ -49,8 +49,8 @@ pt:
 fr:
   title: Sauerbraten
   aka: [rôti de bœuf mariné à l'allemande]
-  marinate: "Faites bouillir {le wine+vinegar+water} avec {le onion+carrot+bay+clove+juniper} et laissez refroidir. Versez sur {le beef} et réfrigérez {time}, en retournant chaque jour."
-  sear: "Égouttez en gardant la marinade. Séchez la viande, frottez avec {le salt} et saisissez {time} en cocotte dans {le oil}. Ajoutez les légumes pour {time2}."
+  marinate: "Faites bouillir {le wine+vinegar+water} avec {le onion+carrot+bay+clove+juniper} et laissez refroidir. Versez sur {le beef} et réfrigérez {time}, en retournant la viande chaque jour."
+  sear: "Égouttez en gardant la marinade. Séchez la viande, frottez-la avec {le salt} et saisissez-la {time} en cocotte dans {le oil}. Ajoutez les légumes et faites-les revenir {time2}."
   braise: "Mouillez de marinade à mi-hauteur, couvrez et laissez mijoter {time} en retournant une fois, jusqu'à ce que la viande soit tendre."
   sauce: "Retirez-la. Filtrez le jus et faites-le épaissir {time} avec {le cake+sugar+raisin}, en fouettant. Tranchez la viande et nappez-la."
   serve: "Avec {du potato-dumpling.pl} et {du red-cabbage}."
@@ -65,7 +65,7 @@ it:
   title: Sauerbraten
   aka: [brasato agrodolce tedesco]
   marinate: "Bollite {il wine+vinegar+water} con {il onion+carrot+bay+clove+juniper} e fate raffreddare. Versate {sul beef} e tenete in frigorifero {time}, girando ogni giorno."
-  sear: "Scolate conservando la marinata. Asciugate la carne, strofinatela con {il salt} e rosolatela {nel oil} per {time}. Unite le verdure per {time2}."
-  braise: "Bagnate a metà altezza con la marinata, coprite e stufate {time} a fuoco dolce, girando una volta, finché è tenera."
+  sear: "Scolate conservando la marinata. Asciugate la carne, strofinatela con {il salt} e rosolatela {nel oil} per {time}. Unite le verdure e cuocete per {time2}."
+  braise: "Bagnate fino a metà altezza con la marinata, coprite e stufate {time} a fuoco dolce, girando una volta, finché la carne è tenera."
   sauce: "Togliete la carne. Filtrate il fondo e addensatelo {time} con {il cake+sugar+raisin}, mescolando. Servite la carne a fette con la salsa."
   serve: "Con {potato-dumpling.pl} e {red-cabbage}."

@@ -25,7 +25,7 @@ en:
 es:
   title: "Ensalada alemana de {potato}"
   aka: [ensalada alemana]
-  slice: "Pela {el potato} aún en caliente y corta en rodajas finas sobre un bol."
+  slice: "Pela {el potato} aún en caliente y {potato=córtalo} en rodajas finas sobre un bol."
   dress: "Hierve {el onion} en {el stock} {time}. Añade {el vinegar+mustard+salt+pepper}, vierte bien caliente sobre las rodajas y mezcla con cuidado."
   steep: "Deja que se absorba {time} y solo entonces incorpora {el oil+chives}."
   tips: "Debe quedar brillante y jugosa; si la ves seca, añade un poco de agua caliente."
@@ -51,7 +51,7 @@ de:
   tips: "Der Salat soll glänzen und beim Rühren schmatzen. Wirkt er trocken, etwas heißes Wasser zugeben."
 it:
   title: Insalata di patate tedesca
-  slice: "Pelate {il potato} ancora {potato=caldo} e tagliate a fette sottili in una ciotola."
-  dress: "Fate sobbollire {il onion} {nel stock} per {time}. Unite {il vinegar+mustard+salt+pepper}, versate bollente sulle fette e mescolate con delicatezza."
+  slice: "Pelate {il potato} ancora {potato=caldo} e {potato=tagliatelo} a fette sottili in una ciotola."
+  dress: "Fate sobbollire {il onion} {nel stock} per {time}. Unite {il vinegar+mustard+salt+pepper}, versate il tutto bollente sulle fette e mescolate con delicatezza."
   steep: "Lasciate assorbire {time} e solo allora incorporate {il oil+chives}."
   tips: "Deve risultare lucida e morbida: se è asciutta, aggiungete poca acqua calda."

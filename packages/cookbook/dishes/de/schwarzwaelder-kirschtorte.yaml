@@ -33,8 +33,8 @@ es:
   title: Tarta Selva Negra
   aka: [selva negra, torta selva negra, pastel selva negra]
   sponge: "Bate {el egg+sugar} {time}, hasta que la mezcla esté pálida y muy espesa. Tamiza {el flour+cocoa+powder} e incorpora con suavidad."
-  bake: "Hornea {time} en un molde desmontable de {pan 26} con papel en la base, hasta que esté elástico. Enfría {time2} y corta en tres capas."
-  fruit: "Aparta un puñado {del cherry}. Cuece el resto {time} con {el starch} {starch=disuelto} en {el juice}, hasta que espese, y enfría."
+  bake: "Hornea {time} en un molde desmontable de {pan 26} con papel en la base, hasta que el bizcocho esté elástico. Déjalo enfriar {time2} y córtalo en tres capas."
+  fruit: "Aparta un puñado {del cherry}. Cuece el resto {time} con {el starch} {starch=disuelto} en {el juice}, hasta que espese, y deja enfriar."
   layer: "Bate {el cream+icing} a punto firme. [Moja las capas con {el kirsch}. ]Cubre la primera capa con la fruta y un cuarto {del cream}, la segunda con otro cuarto, y tapa con la tercera."
   coat: "Recubre con casi todo lo que queda y pega {el chocolate}. Decora con rosetones y la fruta reservada."
   tips: "Sirve también la fruta en conserva: usa su almíbar para el relleno."
@@ -51,10 +51,10 @@ fr:
   title: Forêt-noire
   aka: [gâteau forêt-noire]
   sponge: "Fouettez {le egg+sugar} {time}, jusqu'au ruban. Tamisez {le flour+cocoa+powder} et incorporez délicatement."
-  bake: "Cuisez {time} dans un moule de {pan 26} au fond chemisé, jusqu'à ce que le biscuit soit souple. Laissez refroidir {time2} et coupez en trois disques."
+  bake: "Cuisez {time} dans un moule de {pan 26} au fond chemisé, jusqu'à ce que le biscuit soit souple. Laissez refroidir {time2} et coupez-le en trois disques."
   fruit: "Réservez une poignée {de cherry}. Faites épaissir le reste {time} avec {le starch} {starch=délayé} dans {le juice}, puis laissez refroidir."
   layer: "Montez {le cream} avec {le icing}. [Imbibez les disques {de kirsch}. ]Garnissez le premier disque des fruits et d'un quart de la crème, le deuxième d'un autre quart, et couvrez du dernier."
-  coat: "Masquez avec presque tout le reste et appliquez {le chocolate}. Décorez de rosaces et des fruits réservés."
+  coat: "Masquez le gâteau avec presque tout le reste et appliquez {le chocolate}. Décorez de rosaces et des fruits réservés."
   tips: "Des fruits en bocal conviennent : utilisez leur jus pour la garniture."
 de:
   title: Schwarzwälder Kirschtorte
@@ -63,14 +63,14 @@ de:
   bake: "In einer Springform ({pan 26}) mit Backpapier {time} backen, bis der Boden federt. {time2} auskühlen lassen und in drei Böden schneiden."
   fruit: "Eine Handvoll {cherry} beiseitelegen. {Den starch} mit {dem juice} verrühren, mit den übrigen Früchten {time} dicklich kochen und abkühlen lassen."
   layer: "{Den cream} mit {dem icing} steif schlagen. [Die Böden mit {dem kirsch} tränken. ]Den ersten Boden mit den Früchten und einem Viertel {vom cream} bestreichen, den zweiten mit einem weiteren Viertel, den dritten auflegen."
-  coat: "Die Torte rundum einstreichen und mit {dem chocolate} bestreuen. Den Rest als Tupfen aufspritzen und mit den Früchten krönen."
+  coat: "Die Torte rundum einstreichen und mit {dem chocolate} bestreuen. Den Rest {vom cream} als Tupfen aufspritzen und mit den Früchten krönen."
   tips: "Früchte aus dem Glas eignen sich gut: ihren Saft für die Füllung nehmen."
 it:
   title: Torta Foresta Nera
   aka: [foresta nera]
-  sponge: "Montate {il egg+sugar} per {time}, finché il composto è chiaro e gonfio. Setacciate {il flour+cocoa+powder} e incorporate con delicatezza."
-  bake: "Cuocete {time} in uno stampo da {pan 26} con il fondo foderato, finché è elastico. Fate raffreddare {time2} e tagliate in tre dischi."
+  sponge: "Montate {il egg+sugar} per {time}, finché il composto è chiaro e gonfio. Setacciate {il flour+cocoa+powder} e incorporate il tutto con delicatezza."
+  bake: "Cuocete {time} in uno stampo da {pan 26} con il fondo foderato, finché la base è elastica al tatto. Fate raffreddare {time2} e tagliate in tre dischi."
   fruit: "Tenete da parte una manciata di {cherry}. Addensate il resto per {time} con {il starch} {starch=sciolto} {nel juice} e fate raffreddare."
   layer: "Montate {il cream} con {il icing}. [Bagnate i dischi con {il kirsch}. ]Farcite il primo disco con la frutta e un quarto della crema, il secondo con un altro quarto, e chiudete con il terzo."
-  coat: "Rivestite con quasi tutto il resto e applicate {il chocolate}. Decorate con ciuffi e la frutta tenuta da parte."
+  coat: "Rivestite la torta con quasi tutto il resto e applicate {il chocolate}. Decorate con ciuffi e la frutta tenuta da parte."
   tips: "Va bene anche la frutta sciroppata: usate il suo succo per la farcitura."

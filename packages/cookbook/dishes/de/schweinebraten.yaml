@@ -26,9 +26,9 @@ en:
   tips: "Ask for a joint with its rind, and never baste the top."
 es:
   title: Asado de cerdo bávaro
-  start: "Frota {el pork} con {el garlic+caraway}, más la mitad {del salt}. Coloca con la piel hacia abajo en una fuente con {el onion+carrot+stock} y hornea {time}."
+  start: "Frota {el pork} con {el garlic+caraway}, más la mitad {del salt}. Coloca la carne con la piel hacia abajo en una fuente con {el onion+carrot+stock} y hornea {time}."
   roast: "Gira la pieza, marca la piel en rombos y frótala con la sal restante. Hornea {time}, hasta que esté tierna y bien hecha[, añadiendo {el beer} a la fuente poco a poco]."
-  crisp: "Sube a {temp} y hornea {time}, hasta que la piel cruja."
+  crisp: "Sube el horno a {temp} y hornea {time}, hasta que la piel esté crujiente."
   gravy: "Deja reposar {time} sin tapar. Cuela el jugo, desgrásalo y redúcelo."
   tips: "Pide la pieza con piel y no la riegues por encima."
 pt:
@@ -37,12 +37,12 @@ pt:
   roast: "Vire, risque a pele em losangos e esfregue o sal restante. Asse por {time}, até amaciar e cozinhar por completo[, juntando {o beer} à assadeira aos poucos]."
   crisp: "Aumente para {temp} e asse por {time}, até a pele estalar."
   gravy: "Deixe descansar por {time} sem cobrir. Coe o molho, tire a gordura e reduza."
-  tips: "Peça a peça com pele e não regue por cima."
+  tips: "Compre a peça com pele e não a regue por cima."
 fr:
   title: Porc rôti à la bavaroise
-  start: "Frottez {le pork} avec {le garlic+caraway}, puis la moitié {du salt}. Posez couenne dessous dans un plat avec {le onion+carrot+stock} et enfournez {time}."
-  roast: "Retournez, quadrillez la couenne et frottez-la du reste de sel. Rôtissez {time}, jusqu'à cuisson à cœur[, en versant peu à peu {le beer} dans le plat]."
-  crisp: "Montez à {temp} pendant {time}, pour faire souffler la couenne."
+  start: "Frottez {le pork} avec {le garlic+caraway}, puis la moitié {du salt}. Posez le rôti, couenne dessous, dans un plat avec {le onion+carrot+stock} et enfournez {time}."
+  roast: "Retournez-le, quadrillez la couenne et frottez-la du reste de sel. Rôtissez {time}, jusqu'à cuisson à cœur[, en versant peu à peu {le beer} dans le plat]."
+  crisp: "Montez le four à {temp} pendant {time}, pour faire souffler la couenne."
   gravy: "Laissez reposer {time} à découvert. Filtrez le jus, dégraissez-le et faites-le réduire."
   tips: "Demandez un morceau avec sa couenne, et ne l'arrosez pas."
 de:
@@ -54,8 +54,8 @@ de:
   tips: "Ein Stück mit Schwarte kaufen und die Kruste nicht begießen."
 it:
   title: Arrosto di maiale alla bavarese
-  start: "Strofinate {il pork} con {il garlic+caraway}, più metà {del salt}. Mettete in teglia con la cotenna sotto, insieme {al onion+carrot+stock}, e infornate {time}."
+  start: "Strofinate {il pork} con {il garlic+caraway}, più metà {del salt}. Mettete la carne in teglia con la cotenna verso il basso, insieme {al onion+carrot+stock}, e infornate {time}."
   roast: "Girate, incidete la cotenna a rombi e cospargetela del sale rimasto. Arrostite {time}, finché la carne è tenera e ben cotta[, versando man mano {il beer} nella teglia]."
-  crisp: "Alzate a {temp} per {time}, finché la cotenna è croccante."
-  gravy: "Fate riposare {time} senza coprire. Filtrate il fondo, sgrassatelo e restringetelo."
+  crisp: "Alzate il forno a {temp} per {time}, finché la cotenna è croccante."
+  gravy: "Fate riposare {time} senza coprire. Filtrate il fondo, sgrassatelo e fatelo restringere."
   tips: "Chiedete un pezzo con la cotenna e non bagnatela mai."

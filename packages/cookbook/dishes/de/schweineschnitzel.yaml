@@ -63,7 +63,7 @@ it:
   title: Schnitzel di maiale
   aka: [cotoletta di maiale alla tedesca]
   pound: "Battete {il pork} sotto la carta forno fino a {5 mm} e condite con {il salt+pepper}."
-  coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel crumbs}, scuotendo l'eccesso."
+  coat: "Passate ogni fetta {nel flour}, poi {nel egg} e infine {nel crumbs}, scuotendo via l'eccesso."
   fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Friggete metà delle fette {time} da un lato e {time2} dall'altro, finché sono dorate e ben cotte."
   finish: "Scolate su carta da cucina e friggete le altre.[ Servite con {il lemon}.]"
   tips: "Non premete la panatura e muovete la padella perché il grasso la ricopra."

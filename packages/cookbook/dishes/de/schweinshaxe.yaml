@@ -28,8 +28,8 @@ es:
   title: Codillo asado a la bávara
   aka: [codillo alemán, codillo al horno, chamorro alemán]
   rub: "Marca en rombos la piel {del pork} y frótala con {el salt}. Unta la carne descubierta con {el garlic+caraway}."
-  roast: "Coloca con el hueso hacia arriba en una fuente con {el onion+carrot+water}. Asa {time}, añadiendo {el beer} al fondo poco a poco, hasta que la carne esté bien hecha y se suelte del hueso."
-  crisp: "Pasa a una rejilla sobre una bandeja y asa a {temp} {time}, hasta que la piel se infle."
+  roast: "Colócala con el hueso hacia arriba en una fuente con {el onion+carrot+water}. Asa {time}, añadiendo {el beer} al fondo poco a poco, hasta que la carne esté bien hecha y se suelte del hueso."
+  crisp: "Pásala a una rejilla sobre una bandeja y ásala a {temp} durante {time}, hasta que la piel se infle."
   sauce: "Mientras, cuela el jugo, desgrásalo y redúcelo."
   tips: "No mojes la piel, o quedará correosa."
 pt:
@@ -44,15 +44,15 @@ fr:
   title: Jarret de porc rôti à la bavaroise
   aka: [jarret de porc à la bière, jambonneau grillé]
   rub: "Quadrillez la couenne {du pork} et frottez-la avec {le salt}. Enduisez la chair avec {le garlic+caraway}."
-  roast: "Dressez, os vers le haut, dans un plat avec {le onion+carrot+water}. Rôtissez {time} en versant peu à peu {le beer} au fond, jusqu'à cuisson à cœur : la viande se détache de l'os."
+  roast: "Placez la viande debout, os vers le haut, dans un plat avec {le onion+carrot+water}. Rôtissez {time} en versant peu à peu {le beer} au fond, jusqu'à cuisson à cœur : la viande se détache de l'os."
   crisp: "Posez sur une grille au-dessus d'une plaque et enfournez {time} à {temp}, jusqu'à ce que la couenne souffle."
   sauce: "Pendant ce temps, filtrez le jus, dégraissez-le et faites-le réduire."
   tips: "N'arrosez pas la couenne : elle deviendrait coriace."
 de:
   title: "Knusprige {pork-knuckle.sg}"
   aka: [Schweinehaxe, Grillhaxe, Schweinshaxn, Schweinsstelze]
-  rub: "Die Schwarte {vom pork} rautenförmig einritzen und mit {dem salt} einreiben. Das offene Fleisch mit {dem garlic+caraway} würzen."
-  roast: "Mit dem Knochen nach oben mit {dem onion+carrot+water} in einen Bräter stellen. {time} braten und nach und nach {den beer} angießen, bis das Fleisch durchgegart ist und sich vom Knochen löst."
+  rub: "Die Schwarte {vom pork} rautenförmig einritzen und mit {dem salt} einreiben. Das Fleisch an den Stellen ohne Schwarte mit {dem garlic+caraway} würzen."
+  roast: "Mit dem Knochen nach oben in einen Bräter stellen und {den onion+carrot+water} zugeben. {time} braten und nach und nach {den beer} angießen, bis das Fleisch durchgegart ist und sich vom Knochen löst."
   crisp: "Auf einen Rost über einem Blech setzen und bei {temp} {time} braten, bis die Schwarte rundum Blasen wirft."
   sauce: "Inzwischen den Bratensaft durchsieben, entfetten und einkochen."
   tips: "Die Schwarte nicht begießen, sonst wird sie ledrig."
@@ -60,7 +60,7 @@ it:
   title: Stinco di maiale alla bavarese
   aka: [stinco alla birra, stinco di maiale al forno]
   rub: "Incidete a rombi la cotenna {del pork} e strofinatela con {il salt}. Insaporite la polpa scoperta con {il garlic+caraway}."
-  roast: "Mettete in teglia con l'osso in alto, con {il onion+carrot+water}. Arrostite {time}, versando man mano {il beer} sul fondo, finché la carne è ben cotta e si stacca dall'osso."
+  roast: "Mettete la carne in teglia, con l'osso verso l'alto, insieme con {il onion+carrot+water}. Arrostite {time}, versando man mano {il beer} sul fondo, finché la carne è ben cotta e si stacca dall'osso."
   crisp: "Trasferite su una griglia sopra una leccarda e infornate a {temp} per {time}, finché la cotenna fa le bolle."
-  sauce: "Intanto filtrate il fondo, sgrassatelo e restringetelo."
+  sauce: "Intanto filtrate il fondo, sgrassatelo e fatelo restringere."
   tips: "Non bagnate la cotenna, o resterà gommosa."

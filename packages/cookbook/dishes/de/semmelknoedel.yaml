@@ -23,9 +23,9 @@ en:
 es:
   title: Semmelknödel
   aka: [albóndigas de pan, knödel de pan]
-  steep: "Sofríe {el onion} en {el butter} {time}. Añade {el milk}, calienta sin hervir y vierte sobre {el roll}. Tapa {time2}."
+  steep: "Sofríe {el onion} en {el butter} {time}. Añade {el milk}, calienta sin hervir y vierte sobre {el roll}. Tapa y deja reposar {time2}."
   shape: "Mezcla sin apretar con {el egg+parsley+nutmeg+salt} y forma bolas firmes de {6 cm} con las manos mojadas."
-  poach: "Cuécelas {time} en agua con sal que apenas tiemble, sin tapar, hasta que floten y estén elásticas."
+  poach: "Cuécelas {time} en agua con sal que apenas hierva, sin tapar, hasta que floten y estén elásticas."
   tips: "Prueba antes con una pequeña; si se deshace, añade {breadcrumbs}."
 pt:
   title: Semmelknödel
@@ -33,13 +33,13 @@ pt:
   steep: "Refogue {o onion} {no butter} por {time}. Junte {o milk}, aqueça sem ferver e despeje sobre {o roll}. Tampe por {time2}."
   shape: "Misture de leve com {o egg+parsley+nutmeg+salt} e molde bolas firmes de {6 cm} com as mãos molhadas."
   poach: "Cozinhe por {time} em água com sal quase fervendo, sem tampa, até boiarem e firmarem."
-  tips: "Teste antes com uma pequena; se desmanchar, junte {breadcrumbs}."
+  tips: "Teste antes com uma bola pequena; se desmanchar, junte {breadcrumbs}."
 fr:
   title: Knödel au pain
   aka: [quenelles de pain]
-  steep: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le milk}, chauffez sans bouillir et versez sur {le roll}. Couvrez {time2}."
+  steep: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le milk}, chauffez sans faire bouillir et versez sur {le roll}. Laissez gonfler {time2} à couvert."
   shape: "Incorporez légèrement {le egg+parsley+nutmeg+salt} et façonnez des boules fermes de {6 cm}, les mains mouillées."
-  poach: "Pochez {time} à découvert dans l'eau salée à peine frémissante : elles doivent flotter et être souples."
+  poach: "Pochez-les {time} à découvert dans l'eau salée à peine frémissante : elles doivent flotter et être souples."
   tips: "Testez-en d'abord une petite ; si elle se défait, ajoutez {du breadcrumbs}."
 de:
   title: Semmelknödel
@@ -51,7 +51,7 @@ de:
 it:
   title: Canederli di pane
   aka: [canederli]
-  steep: "Fate appassire {il onion} {nel butter} per {time}. Unite {il milk}, scaldate senza bollire e versate {sul roll}. Coprite per {time2}."
+  steep: "Fate appassire {il onion} {nel butter} per {time}. Unite {il milk}, scaldate senza far bollire e versate {sul roll}. Coprite per {time2}."
   shape: "Amalgamate con {il egg+parsley+nutmeg+salt} e formate palle compatte di {6 cm} con le mani bagnate."
   poach: "Cuocetele {time} senza coperchio in acqua salata che freme appena, finché galleggiano e sono elastiche."
   tips: "Provatene prima una piccola: se si sfalda, aggiungete {breadcrumbs}."

@@ -26,7 +26,7 @@ es:
   boil: "Hierve {el egg} {time} y enfría con agua."
   roux: "Mientras, rehoga {el flour} en {el butter} sin dorar, añade batiendo {el stock+milk} y cuece {time}."
   season: "Fuera del fuego, incorpora {el mustard+sugar} y ajusta de {salt}."
-  finish: "Pela {el egg} y calienta en la salsa.[ Espolvorea con {el chives}.]"
+  finish: "Pela {el egg} y {egg=caliéntalo} en la salsa.[ Espolvorea con {el chives}.]"
   serve: "Con {potato.pl} cocidas."
 pt:
   title: Ovos ao molho de mostarda
@@ -53,7 +53,7 @@ de:
 it:
   title: Uova in salsa di senape
   boil: "Lessate {il egg} per {time} e raffreddate sotto l'acqua."
-  roux: "Intanto cuocete {il flour} {nel butter} senza colorire, stemperate con {il stock+milk} e fate sobbollire {time}."
+  roux: "Intanto cuocete {il flour} {nel butter} senza far colorire, stemperate con {il stock+milk} e fate sobbollire {time}."
   season: "Fuori dal fuoco unite {il mustard+sugar} e regolate di {salt}."
-  finish: "Sgusciate {il egg} e scaldate nella salsa.[ Cospargete con {il chives}.]"
+  finish: "Sgusciate {il egg} e {egg=scaldatelo} nella salsa.[ Cospargete con {il chives}.]"
   serve: "Con {potato.pl} lesse."

@@ -62,5 +62,5 @@ it:
   brown: "Rosolate {il sausage+salami} in pentola {nel oil} per {time} a fuoco medio-alto."
   fry: "Unite {il onion+bell} e soffriggete {time}; verso la fine incorporate {il paste+paprika}."
   simmer: "Aggiungete {il stock+gherkin} con un mestolo del liquido del vasetto, coprite e fate sobbollire {time}."
-  finish: "Regolate con {il sugar+salt}, più altro liquido, fino a un gusto agrodolce.[ Servite con {il cream}.]"
+  finish: "Regolate con {il sugar+salt}, più altro liquido, fino a ottenere un gusto agrodolce.[ Servite con {il cream}.]"
   tips: "Va bene qualsiasi avanzo di salumi, e il giorno dopo è più buona."

@@ -22,33 +22,33 @@ en:
 es:
   title: Spätzle caseros
   beat: "Bate {el flour+egg+water+salt+nutmeg} con una cuchara de madera {time}, hasta que la masa haga burbujas. Deja reposar {time2}."
-  boil: "Por tandas, raspa tiras finas desde una tabla mojada sobre agua hirviendo con sal. Sácalas en cuanto floten."
-  toss: "Escurre bien y saltea en {el butter} {time} a fuego medio."
-  tips: "Lava los utensilios con agua fría: la caliente pega la masa."
+  boil: "Por tandas, raspa tiras finas de masa desde una tabla mojada sobre agua hirviendo con sal. Sácalas en cuanto floten."
+  toss: "Escúrrelas bien y saltéalas en {el butter} {time} a fuego medio."
+  tips: "Lava los utensilios con agua fría: con la caliente, la masa se pega."
 pt:
   title: Spätzle caseiro
   beat: "Bata {o flour+egg+water+salt+nutmeg} com uma colher de pau por {time}, até formar bolhas. Deixe descansar por {time2}."
   boil: "Aos poucos, raspe tiras finas de uma tábua molhada para água fervente com sal. Retire assim que boiarem."
   toss: "Escorra bem e salteie {no butter} por {time}, em fogo médio."
-  tips: "Lave os utensílios com água fria: a quente cola a massa."
+  tips: "Lave os utensílios com água fria: a quente faz a massa colar."
 fr:
   title: Spätzle maison
   aka: [spaetzle, spaetzles]
   beat: "Battez {le flour+egg+water+salt+nutmeg} {time} à la cuillère en bois, jusqu'à ce que la pâte fasse des bulles. Laissez reposer {time2}."
-  boil: "D'une planche mouillée, raclez de fines lanières dans l'eau bouillante salée, en plusieurs fois. Retirez-les dès qu'elles remontent."
-  toss: "Égouttez et faites sauter {time} dans {le butter}, à feu moyen."
+  boil: "Étalez-la sur une planche mouillée et faites-en tomber de fines lanières dans l'eau bouillante salée, en plusieurs fois. Retirez-les dès qu'elles remontent."
+  toss: "Égouttez-les et faites-les sauter {time} dans {le butter}, à feu moyen."
   tips: "Rincez les ustensiles à l'eau froide : l'eau chaude fait coller la pâte."
 de:
   title: "Schwäbische {spaetzle}"
   aka: [Spätzleteig, Spätzli, Knöpfli, Spatzen]
   beat: "{Den flour+egg+water+salt+nutmeg} mit dem Kochlöffel {time} schlagen, bis der Teig Blasen wirft und zäh vom Löffel reißt. {time2} ruhen lassen."
-  boil: "Portionsweise vom nassen Brett in siedendes Salzwasser schaben oder durch die Presse drücken. Nach dem Aufsteigen mit der Schaumkelle herausheben."
+  boil: "Portionsweise vom nassen Brett in siedendes Salzwasser schaben oder durch die Presse drücken. Die Spätzle nach dem Aufsteigen mit der Schaumkelle herausheben."
   toss: "Gut abtropfen lassen und {im butter} bei mittlerer Hitze {time} schwenken."
   tips: "Brett und Presse kalt abspülen, mit heißem Wasser klebt der Teig fest."
 it:
   title: Spätzle fatti in casa
   aka: [spatzle]
   beat: "Sbattete {il flour+egg+water+salt+nutmeg} con un cucchiaio di legno per {time}, finché l'impasto fa le bolle. Fate riposare {time2}."
-  boil: "Fatelo cadere poco per volta dall'apposita grattugia in acqua bollente salata. Raccoglieteli appena affiorano."
-  toss: "Scolate bene e saltate {nel butter} per {time} a fuoco medio."
+  boil: "Fatelo cadere poco per volta dall'apposita grattugia in acqua bollente salata. Raccogliete gli spätzle appena affiorano."
+  toss: "Scolateli bene e saltateli {nel butter} per {time} a fuoco medio."
   tips: "Sciacquate gli utensili con acqua fredda: quella calda incolla l'impasto."

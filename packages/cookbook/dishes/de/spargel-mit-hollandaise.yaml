@@ -21,7 +21,7 @@ en:
   tips: "If the sauce splits, whisk in a spoonful of ice-cold water."
 es:
   title: Espárragos blancos con salsa holandesa
-  cook: "Corta la base dura {del asparagus}. Cuece {time} en agua con {el sugar} y la mayor parte {del salt}, hasta que un cuchillo entre fácil."
+  cook: "Corta la base dura {del asparagus}. Cuece {time} en agua con {el sugar} y la mayor parte {del salt}, hasta que un cuchillo entre con facilidad."
   whisk: "Mientras, bate {el yolk+wine} al baño maría {time}, hasta obtener una espuma espesa."
   mount: "Fuera del fuego, añade {el butter} en hilo fino sin dejar de batir. Sazona con {el lemon} y la sal restante. Escurre {el asparagus} y cubre con la salsa."
   tips: "Si la salsa se corta, bátela con una cucharada de agua muy fría."
@@ -40,13 +40,13 @@ fr:
 de:
   title: Spargel mit Sauce hollandaise
   aka: [weißer Spargel mit Hollandaise, Spargel kochen]
-  cook: "Die holzigen Enden {vom asparagus} abschneiden. In Wasser mit {dem sugar} und dem Großteil {vom salt} {time} sieden, bis ein Messer leicht hineingleitet."
+  cook: "Die holzigen Enden {vom asparagus} abschneiden. Die Stangen in Wasser mit {dem sugar} und dem Großteil {vom salt} {time} sieden, bis ein Messer leicht hineingleitet."
   whisk: "Inzwischen {den yolk} mit {dem wine} über dem heißen Wasserbad {time} dickschaumig schlagen."
   mount: "Vom Wasserbad nehmen und {den butter} erst tropfenweise, dann in dünnem Strahl unterschlagen. Mit {lemon} und dem übrigen Salz würzen und über die abgetropften Stangen geben."
   tips: "Gerinnt die Sauce, einen Löffel eiskaltes Wasser unterschlagen."
 it:
   title: Asparagi bianchi con salsa olandese
-  cook: "Eliminate la base dura {del asparagus}. Lessate {time} in acqua con {il sugar} e gran parte {del salt}, finché una lama entra facilmente."
-  whisk: "Intanto montate {il yolk+wine} a bagnomaria per {time}, fino a una spuma densa."
-  mount: "Fuori dal fuoco incorporate {il butter} a filo. Condite con {il lemon} e il sale rimasto. Scolate {il asparagus} e coprite di salsa."
+  cook: "Eliminate la base dura {del asparagus}. {asparagus=Lessatelo} per {time} in acqua con {il sugar} e gran parte {del salt}, finché una lama entra facilmente."
+  whisk: "Intanto montate {il yolk+wine} a bagnomaria per {time}, fino a ottenere una spuma densa."
+  mount: "Fuori dal fuoco incorporate {il butter} a filo. Condite con {il lemon} e il sale rimasto. Scolate {il asparagus} e {asparagus=copritelo} di salsa."
   tips: "Se la salsa impazzisce, sbattetela con un cucchiaio di acqua freddissima."

@@ -25,7 +25,7 @@ es:
   aka: [galletas spritz]
   beat: "Bate {el butter+sugar+vanilla+salt} {time}, hasta que blanquee. Incorpora brevemente {el flour+almond+milk}."
   pipe: "Con una boquilla de estrella grande, forma bastones, aros y eses de {6 cm} en bandejas con papel. Refrigera {time2}."
-  bake: "Hornea {time}, hasta que los bordes se doren, y enfría {time2} en una rejilla.[ Baña las puntas en {el chocolate} y deja endurecer.]"
+  bake: "Hornea {time}, hasta que los bordes se doren, y deja enfriar {time2} en una rejilla.[ Baña las puntas en {el chocolate} y deja endurecer.]"
   tips: "Llena poco la manga: cuesta mucho menos apretar."
 pt:
   title: Spritzgebäck
@@ -37,7 +37,7 @@ pt:
 fr:
   title: Sablés spritz
   aka: [spritz de Noël, spritzbredele]
-  beat: "Battez {le butter+sugar+vanilla+salt} {time} pour faire blanchir. Incorporez rapidement {le flour+almond+milk}."
+  beat: "Battez {le butter+sugar+vanilla+salt} {time} jusqu'à ce que le mélange blanchisse. Incorporez rapidement {le flour+almond+milk}."
   pipe: "À la grosse douille cannelée, dressez des bâtonnets, des anneaux et des S de {6 cm} sur des plaques chemisées. Réfrigérez {time2}."
   bake: "Enfournez {time}, jusqu'à ce que les bords dorent, et laissez refroidir {time2} sur une grille.[ Trempez les bouts dans {le chocolate} et laissez prendre.]"
   tips: "Remplissez peu la poche : elle sera bien plus facile à presser."

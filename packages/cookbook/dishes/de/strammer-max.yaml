@@ -21,8 +21,8 @@ en:
 es:
   title: Strammer Max
   aka: [tostada alemana de jamón y huevo]
-  toast: "Dora {el bread} en la mitad {del butter} {time} a fuego medio, girando una vez. Pasa a los platos y cubre con {el ham}."
-  fry: "Fríe {el egg} {time} en el resto {del butter}, hasta que cuaje la clara, y coloca encima. Termina con {el pepper+chives}.[ Sirve con {el gherkin}.]"
+  toast: "Dora {el bread} en la mitad {del butter} {time} a fuego medio, dando la vuelta una vez. Pasa a los platos y cubre con {el ham}."
+  fry: "Fríe {el egg} {time} en el resto {del butter}, hasta que cuaje la clara, y {egg=colócalo} encima. Termina con {el pepper+chives}.[ Sirve con {el gherkin}.]"
   tips: "Deja la yema líquida: hace de salsa."
 pt:
   title: Strammer Max
@@ -34,7 +34,7 @@ fr:
   title: Strammer Max
   aka: [tartine allemande au jambon et à l'œuf]
   toast: "Faites dorer {le bread} {time} dans la moitié {du butter}, à feu moyen, en retournant une fois. Dressez et couvrez avec {le ham}."
-  fry: "Cuisez {le egg} au plat {time} dans le reste {du butter}, jusqu'à ce que le blanc soit pris, et posez dessus. Terminez avec {le pepper+chives}.[ Servez avec {le gherkin}.]"
+  fry: "Cuisez {le egg} au plat {time} dans le reste {du butter}, jusqu'à ce que le blanc soit pris, et garnissez-en les tartines. Terminez avec {le pepper+chives}.[ Servez avec {le gherkin}.]"
   tips: "Gardez le jaune coulant : il sert de sauce."
 de:
   title: Strammer Max
@@ -44,6 +44,6 @@ de:
 it:
   title: Strammer Max
   aka: [crostone tedesco con prosciutto e uovo]
-  toast: "Dorate {il bread} in metà {del butter} per {time} a fuoco medio, girando una volta. Mettete nei piatti e coprite con {il ham}."
-  fry: "Cuocete {il egg} al tegamino nel resto {del butter} per {time}, finché l'albume è rappreso, e adagiate sopra. Completate con {il pepper+chives}.[ Servite con {il gherkin}.]"
+  toast: "Dorate {il bread} in metà {del butter} per {time} a fuoco medio, girando una volta. Mettete le fette nei piatti e copritele con {il ham}."
+  fry: "Cuocete {il egg} al tegamino nel resto {del butter} per {time}, finché l'albume è rappreso, e {egg=adagiatelo} sopra. Completate con {il pepper+chives}.[ Servite con {il gherkin}.]"
   tips: "Lasciate il tuorlo morbido: fa da salsa."

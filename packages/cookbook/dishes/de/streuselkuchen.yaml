@@ -26,23 +26,23 @@ en:
 es:
   title: Kuchen de miga alemán
   aka: [kuchen de migas, torta alemana]
-  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} para la masa {time}, hasta obtener una masa lisa."
-  crumbs: "Frota con los dedos {el top+fat+sweet+cinnamon} para cubrir y aprieta para formar migas gruesas."
+  knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} durante {time}, hasta obtener una masa lisa."
+  crumbs: "Para la cobertura, frota con los dedos {el top+fat+sweet+cinnamon} y aprieta hasta formar migas gruesas."
   spread: "Extiende la masa en un molde forrado de {pan 25x35}, humedécela y cúbrela con las migas. Deja reposar {time2}."
   bake: "Hornea {time}, hasta que se dore ligeramente."
   tips: "Queda más jugoso con una capa de {apple.pl} bajo las migas."
 pt:
   title: Cuca alemã
   aka: [cuca]
-  knead: "Sove {o flour+milk+yeast+sugar+butter+salt} para a massa por {time}, até a massa ficar lisa."
+  knead: "Sove {o flour+milk+yeast+sugar+butter+salt} para a massa por {time}, até ficar lisa."
   crumbs: "Esfregue com os dedos {o top+fat+sweet+cinnamon} para a cobertura e aperte para formar grumos grandes."
-  spread: "Abra a massa em uma forma forrada de {pan 25x35}, pincele com água e cubra com os grumos. Deixe crescer por {time2}."
+  spread: "Estenda a massa em uma forma forrada de {pan 25x35}, pincele com água e cubra com os grumos. Deixe crescer por {time2}."
   bake: "Asse por {time}, até dourar de leve."
   tips: "Fica mais úmida com uma camada de {apple.pl} sob a cobertura."
 fr:
   title: Gâteau au streusel
   aka: [streusel]
-  knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} pour la pâte {time}, en une pâte lisse."
+  knead: "Pour la pâte, pétrissez {le flour+milk+yeast+sugar+butter+salt} {time}, jusqu'à ce qu'elle soit lisse."
   crumbs: "Sablez {le top+fat+sweet+cinnamon} pour le dessus et pressez en grosses miettes."
   spread: "Étalez la pâte dans un moule chemisé de {pan 25x35}, humectez-la et couvrez de miettes. Laissez lever {time2}."
   bake: "Enfournez {time}, jusqu'à légère coloration."
@@ -54,12 +54,12 @@ de:
   crumbs: "{Den top+fat+sweet+cinnamon} für den Belag mit den Fingern zu dicken Streuseln verkneten."
   spread: "Den Teig in einer ausgelegten Form ({pan 25x35}) ausrollen, mit Wasser bepinseln und die Streusel darauf verteilen. {time2} gehen lassen."
   bake: "In {time} goldgelb backen."
-  tips: "Saftiger wird er mit einer Schicht {sour-cherry.pl} unter den Streuseln."
+  tips: "Saftiger wird der Kuchen mit einer Schicht {sour-cherry.pl} unter den Streuseln."
 it:
   title: Streuselkuchen
   aka: [torta tedesca con briciole]
-  knead: "Impastate {il flour+milk+yeast+sugar+butter+salt} per l'impasto per {time}, finché l'impasto è liscio."
-  crumbs: "Lavorate con le dita {il top+fat+sweet+cinnamon} per la copertura in grosse briciole."
+  knead: "Per la base, impastate {il flour+milk+yeast+sugar+butter+salt} per {time}, finché l'impasto è liscio."
+  crumbs: "Per la copertura, lavorate con le dita {il top+fat+sweet+cinnamon} fino a ottenere grosse briciole."
   spread: "Stendete l'impasto in una teglia foderata da {pan 25x35}, inumiditelo e copritelo di briciole. Fate lievitare {time2}."
   bake: "Cuocete {time}, fino a leggera doratura."
-  tips: "Con uno strato di {apple.pl} sotto le briciole resta più umida."
+  tips: "Con uno strato di {apple.pl} sotto le briciole la torta resta più umida."

@@ -21,7 +21,7 @@ en:
 es:
   title: Tostada Hawái
   aka: [tostada hawaiana]
-  build: "Tuesta un poco {el bread}, unta con {el butter} y pon en una bandeja con papel. Cubre cada rebanada con {el ham}, un aro de {pineapple} y {el cheese}."
+  build: "Tuesta un poco {el bread}, {bread=úntalo} con {el butter} y {bread=ponlo} en una bandeja con papel. Cubre cada rebanada con {el ham}, un aro de {pineapple} y {el cheese}."
   bake: "Hornea {time}, hasta que se funda y empiece a dorarse.[ Coloca {el cherry} en los huecos.]"
   tips: "Seca bien la fruta para que la base siga crujiente."
 pt:

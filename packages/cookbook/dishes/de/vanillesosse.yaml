@@ -20,7 +20,7 @@ en:
 es:
   title: Salsa de vainilla
   mix: "Bate {el starch+sugar+yolk} con unas cucharadas {del milk}, sin dejar grumos."
-  cook: "Lleva el resto a hervor con {el vanilla}. Fuera del fuego, incorpora la mezcla y remueve {time2} a fuego suave, hasta que cubra la cuchara."
+  cook: "Lleva el resto a ebullición con {el vanilla}. Fuera del fuego, incorpora la mezcla y remueve {time2} a fuego suave, hasta que cubra la cuchara."
   tips: "Remueve a ratos mientras se enfría, para que no forme costra."
 pt:
   title: Calda de baunilha
@@ -42,5 +42,5 @@ de:
 it:
   title: Salsa alla vaniglia
   mix: "Stemperate {il starch+sugar+yolk} con qualche cucchiaio di {milk}."
-  cook: "Portate a bollore il resto con {il vanilla}. Fuori dal fuoco unite il composto, poi mescolate {time2} a fuoco dolce, finché vela il cucchiaio."
+  cook: "Portate a bollore il resto con {il vanilla}. Fuori dal fuoco unite il composto, poi mescolate {time2} a fuoco dolce, finché la salsa vela il cucchiaio."
   tips: "Mescolate ogni tanto mentre si raffredda, così non fa la pellicina."

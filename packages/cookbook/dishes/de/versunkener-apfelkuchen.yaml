@@ -28,21 +28,21 @@ es:
   aka: [kuchen de manzana, tarta de manzana alemana]
   beat: "Bate {el butter+sugar+zest+salt} {time}, hasta que blanquee, y añade {el egg} de uno en uno."
   mix: "Incorpora {el flour+powder+milk} y extiende en un molde engrasado de {pan 26}."
-  top: "Descorazona {el apple}, haz cortes finos en el lado curvo y hunde un poco en la masa, con los cortes hacia arriba."
+  top: "Descorazona {el apple}, haz cortes finos en el lado curvo y hunde un poco la fruta en la masa, con los cortes hacia arriba."
   bake: "Hornea {time}, hasta que se dore y un palillo salga limpio."
   tips: "Píntalo con {apricot-jam} caliente para darle brillo."
 pt:
   title: Bolo de maçã alemão
-  beat: "Bata {o butter+sugar+zest+salt} por {time}, até clarear, e junte {o egg} um a um."
+  beat: "Bata {o butter+sugar+zest+salt} por {time}, até clarear, e junte {o egg} aos poucos."
   mix: "Misture {o flour+powder+milk} e espalhe em uma forma untada de {pan 26}."
   top: "Tire o miolo {do apple}, faça cortes finos no lado curvo e afunde de leve na massa, com os cortes para cima."
   bake: "Asse por {time}, até dourar e um palito sair limpo."
   tips: "Pincele com {apricot-jam} quente para dar brilho."
 fr:
   title: Gâteau aux pommes allemand
-  beat: "Battez {le butter+sugar+zest+salt} {time} pour faire blanchir, puis ajoutez {le egg} un à un."
+  beat: "Battez {le butter+sugar+zest+salt} {time} jusqu'à ce que le mélange blanchisse, puis ajoutez {le egg} un à un."
   mix: "Incorporez {le flour+powder+milk} et étalez dans un moule graissé de {pan 26}."
-  top: "Épépinez {le apple}, striez le côté bombé et enfoncez légèrement dans la pâte, stries vers le haut."
+  top: "Épépinez {le apple}, striez le côté bombé et enfoncez légèrement les morceaux dans la pâte, stries vers le haut."
   bake: "Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
   tips: "Lustrez avec {du apricot-jam} tiède."
 de:
@@ -52,11 +52,11 @@ de:
   mix: "{Den flour+powder+milk} kurz unterrühren und den Teig in eine gefettete Springform ({pan 26}) streichen."
   top: "{Den apple} entkernen, auf der runden Seite dicht einritzen und mit der Wölbung nach oben leicht in den Teig drücken."
   bake: "{time} goldbraun backen, bis ein Holzstäbchen sauber bleibt."
-  tips: "Für Glanz noch warm mit {apricot-jam} bestreichen."
+  tips: "Damit der Kuchen glänzt, ihn noch warm mit {apricot-jam} bestreichen."
 it:
   title: Torta di mele tedesca
   beat: "Montate {il butter+sugar+zest+salt} per {time}, poi unite {il egg} poco per volta."
   mix: "Incorporate {il flour+powder+milk} e livellate in uno stampo unto da {pan 26}."
-  top: "Togliete il torsolo {al apple}, incidete fitto il lato tondo e affondate appena nell'impasto, con i tagli in alto."
-  bake: "Cuocete {time}, finché è dorata e uno stecchino esce asciutto."
+  top: "Togliete il torsolo {al apple}, incidete fittamente il lato tondo e affondate appena i pezzi nell'impasto, con i tagli verso l'alto."
+  bake: "Cuocete {time}, finché la torta è dorata e uno stecchino esce asciutto."
   tips: "Lucidatela con {apricot-jam} tiepida."

@@ -16,7 +16,7 @@ en:
 es:
   title: Weisswurst con pretzels
   boil: "Hierve abundante agua ligeramente salada, retírala del fuego y espera a que deje de burbujear."
-  steep: "Mete {el wurst}, tapa y deja {time}, hasta que el centro esté bien caliente; si hierve, la piel revienta. Abre a lo largo, pela y sirve con {el mustard+pretzel}."
+  steep: "Mete {el wurst}, tapa y deja {time}, hasta que el centro esté bien caliente; si hierve, la piel revienta. Abre cada pieza a lo largo, pélala y sírvela con {el mustard+pretzel}."
 pt:
   title: Weisswurst com pretzel
   boil: "Ferva bastante água levemente salgada, tire do fogo e espere parar de borbulhar."
@@ -29,7 +29,7 @@ de:
   title: Weißwurstfrühstück
   aka: [Weißwürste, Münchner Weißwurst]
   boil: "Reichlich leicht gesalzenes Wasser aufkochen, vom Herd nehmen und warten, bis es nicht mehr sprudelt."
-  steep: "{Den wurst} darin zugedeckt {time} durch und durch heiß ziehen lassen. Nicht kochen, sonst platzt die Haut. Längs einschneiden, häuten und mit {dem mustard+pretzel} essen."
+  steep: "{Den wurst} darin zugedeckt {time} ziehen lassen, bis alles durch und durch heiß ist. Nicht kochen, sonst platzt die Haut. Längs einschneiden, häuten und mit {dem mustard+pretzel} essen."
 it:
   title: Weisswurst con brezel
   boil: "Portate a bollore abbondante acqua poco salata, togliete dal fuoco e aspettate che smetta di bollire."

@@ -30,27 +30,27 @@ pt:
   title: Estrelas de canela
   whisk: "Bata {o white+salt} em neve e junte aos poucos {o icing}, até brilhar. Reserve um quarto para a cobertura."
   mix: "Misture o resto com {o almond+cinnamon}, até obter uma massa firme."
-  cut: "Abra com {1 cm} entre folhas de papel. Corte estrelas com um cortador molhado, passe para assadeiras forradas e pincele a cobertura."
+  cut: "Estenda com {1 cm} de espessura entre folhas de papel. Corte estrelas com um cortador molhado, passe para assadeiras forradas e pincele a cobertura."
   bake: "Asse na parte baixa do forno por {time}: devem ficar brancas por cima e macias por dentro."
   tips: "Se a massa colar demais, junte mais {almond}."
 fr:
   title: Étoiles à la cannelle
   whisk: "Montez {le white} en neige avec {le salt}, puis serrez peu à peu avec {le icing}. Réservez-en un quart pour le glaçage."
   mix: "Mêlez au reste {le almond+cinnamon} pour obtenir une pâte ferme."
-  cut: "Abaissez à {1 cm} entre deux feuilles de papier cuisson. Découpez des étoiles à l'emporte-pièce mouillé, posez sur des plaques chemisées et glacez au pinceau."
+  cut: "Abaissez à {1 cm} entre deux feuilles de papier cuisson. Découpez des étoiles à l'emporte-pièce mouillé, posez-les sur des plaques chemisées et glacez-les au pinceau."
   bake: "Enfournez {time} en bas du four : le dessus doit rester blanc et le cœur moelleux."
   tips: "Si la pâte colle trop, ajoutez un peu {de almond}."
 de:
   title: Zimtsterne
   whisk: "{Den white.sg} mit {dem salt} steif schlagen und {den icing} nach und nach unterschlagen, bis die Masse glänzt. Ein Viertel für den Guss abnehmen."
   mix: "{Den almond+cinnamon} unter den Rest arbeiten, bis ein fester Teig entsteht."
-  cut: "Zwischen Backpapier {1 cm} dick ausrollen. Mit nassem Ausstecher Sterne ausstechen, auf ausgelegte Bleche setzen und mit dem Guss bestreichen."
+  cut: "Zwischen Backpapier {1 cm} dick ausrollen. Mit einem nassen Förmchen Sterne ausstechen, auf ausgelegte Bleche setzen und mit dem Guss bestreichen."
   bake: "Auf der unteren Schiene {time} backen. Der Guss soll weiß und das Innere weich bleiben."
   tips: "Klebt der Teig zu sehr, noch etwas {almond} unterkneten."
 it:
   title: Stelle alla cannella
   whisk: "Montate a neve {il white} con {il salt}, poi unite poco per volta {il icing}. Tenetene da parte un quarto per la glassa."
-  mix: "Incorporate al resto {il almond+cinnamon}, fino a un impasto sodo."
+  mix: "Incorporate al resto {il almond+cinnamon}, fino a ottenere un impasto sodo."
   cut: "Stendete a {1 cm} tra due fogli di carta forno. Ritagliate stelle con uno stampino bagnato, mettetele su teglie foderate e glassatele."
   bake: "Cuocete {time} nella parte bassa del forno: devono restare bianche sopra e morbide dentro."
   tips: "Se l'impasto appiccica troppo, aggiungete un po' di {almond}."

@@ -24,20 +24,20 @@ en:
 es:
   title: Kuchen de ciruelas
   knead: "Amasa {el flour+yeast+milk+butter+salt} con la mitad {del sugar} {time}."
-  top: "Extiende en una bandeja forrada de {pan 30x40}[ y espolvorea {el crumbs}]. Abre {el plum} y coloca en filas apretadas, con el corte hacia arriba."
+  top: "Extiende la masa en una bandeja forrada de {pan 30x40}[ y espolvorea {el crumbs}]. Abre {el plum} y {plum=colócalo} en filas apretadas, con el corte hacia arriba."
   bake: "Hornea {time}, hasta que el borde se dore. Mezcla el resto {del sugar} con {el cinnamon} y espolvorea en caliente."
   tips: "Elige fruta alargada y firme: la redonda suelta demasiado jugo."
 pt:
   title: Bolo de ameixa alemão
   knead: "Sove {o flour+yeast+milk+butter+salt} com metade {do sugar} por {time}."
-  top: "Abra em uma assadeira forrada de {pan 30x40}[ e polvilhe {o crumbs}]. Abra {o plum} e disponha em fileiras bem juntas, com o corte para cima."
+  top: "Estenda em uma assadeira forrada de {pan 30x40}[ e polvilhe {o crumbs}]. Abra {o plum} e disponha em fileiras bem juntas, com o corte para cima."
   bake: "Asse por {time}, até a borda dourar. Misture o resto {do sugar} com {o cinnamon} e polvilhe ainda quente."
   tips: "Prefira frutas ovais e firmes: as redondas encharcam a massa."
 fr:
   title: Gâteau aux quetsches à l'allemande
   knead: "Pétrissez {le flour+yeast+milk+butter+salt} {time} avec la moitié {du sugar}."
-  top: "Étalez sur une plaque chemisée de {pan 30x40}[ et parsemez {de crumbs}]. Ouvrez {le plum} et dressez en rangs serrés, chair vers le haut."
-  bake: "Enfournez {time}, jusqu'à ce que le bord brunisse. Mêlez le reste {du sugar} {au cinnamon} et saupoudrez à chaud."
+  top: "Étalez la pâte sur une plaque chemisée de {pan 30x40}[ et parsemez {de crumbs}]. Ouvrez {le plum} et disposez les fruits en rangs serrés, chair vers le haut."
+  bake: "Enfournez {time}, jusqu'à ce que le bord brunisse. Mêlez le reste {du sugar} {au cinnamon} et saupoudrez-en le gâteau encore chaud."
   tips: "Prenez des fruits ovales et fermes : les ronds détrempent la pâte."
 de:
   title: Zwetschgendatschi
@@ -49,6 +49,6 @@ de:
 it:
   title: Torta di prugne tedesca
   knead: "Impastate {il flour+yeast+milk+butter+salt} con metà {del sugar} per {time}."
-  top: "Stendete in una teglia foderata da {pan 30x40}[ e cospargete con {il crumbs}]. Aprite {il plum} e disponete in file fitte, con il taglio in alto."
+  top: "Stendete in una teglia foderata da {pan 30x40}[ e cospargete con {il crumbs}]. Aprite {il plum} e {plum=disponetelo} in file fitte, con il taglio verso l'alto."
   bake: "Cuocete {time}, finché il bordo è dorato. Mescolate il resto {del sugar} con {il cinnamon} e spolverate a caldo."
   tips: "Scegliete frutti ovali e sodi: quelli tondi bagnano la base."

@@ -27,34 +27,34 @@ es:
   title: Tarta alemana de cebolla
   knead: "Amasa {el flour+yeast+milk} con la mitad {del butter+salt} {time}. Tapa y deja crecer {time2}."
   soften: "Mientras, rehoga {el onion+bacon} en el resto {del butter} {time}, sin dorar. Deja templar."
-  fill: "Forra con la masa un molde de {pan 28}. Mezcla el sofrito con {el cream+egg+caraway}, más la sal restante, y rellena."
+  fill: "Forra con la masa un molde de {pan 28}. Mezcla el sofrito con {el cream+egg+caraway}, más la sal restante, y rellena la base."
   bake: "Hornea {time}, hasta que cuaje y se dore."
   serve: "Tibia, con una copa de {white-wine} joven."
 pt:
   title: Torta de cebola alemã
   knead: "Sove {o flour+yeast+milk} com metade {do butter+salt} por {time}. Cubra e deixe crescer por {time2}."
   soften: "Enquanto isso, refogue {o onion+bacon} no resto {do butter} por {time}, sem dourar. Deixe amornar."
-  fill: "Forre uma forma de {pan 28} com a massa. Misture o refogado com {o cream+egg+caraway}, mais o sal restante e recheie."
+  fill: "Forre uma forma de {pan 28} com a massa. Misture o refogado com {o cream+egg+caraway}, mais o sal restante, e recheie."
   bake: "Asse por {time}, até firmar e dourar."
-  serve: "Morna, com uma taça de {white-wine}."
+  serve: "Morna, com um copo de {white-wine}."
 fr:
   title: Tarte à l'oignon allemande
   knead: "Pétrissez {le flour+yeast+milk} {time} avec la moitié {du butter+salt}. Laissez lever {time2} à couvert."
   soften: "Pendant ce temps, faites fondre {le onion+bacon} {time} dans le reste {du butter}, sans colorer. Laissez tiédir."
-  fill: "Foncez un moule de {pan 28} avec la pâte. Mêlez à la garniture {le cream+egg+caraway}, puis le reste du sel, puis étalez-la."
+  fill: "Foncez un moule de {pan 28} avec la pâte. Mêlez à la garniture {le cream+egg+caraway}, ajoutez le reste du sel, puis étalez-la."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit pris et doré."
   serve: "Tiède, avec un verre {de white-wine} nouveau."
 de:
   title: Schwäbischer Zwiebelkuchen
   knead: "{Den flour+yeast+milk} mit der Hälfte von {butter+salt} {time} kneten. Zugedeckt {time2} gehen lassen."
   soften: "Inzwischen {den onion+bacon} im Rest {butter} {time} weich dünsten, nicht bräunen. Etwas abkühlen lassen."
-  fill: "Eine Springform ({pan 28}) mit dem Teig auskleiden. {Den cream+egg+caraway} sowie das übrige Salz unter den Belag rühren und einfüllen."
+  fill: "Eine Springform ({pan 28}) mit dem Teig auskleiden. {Den cream+egg+caraway} sowie das übrige Salz unter den Belag rühren und die Masse einfüllen."
   bake: "{time} backen, bis der Guss fest und goldbraun ist."
   serve: "Lauwarm, mit Federweißem."
 it:
   title: Torta di cipolle tedesca
   knead: "Impastate {il flour+yeast+milk} con metà {del butter+salt} per {time}. Coprite e fate lievitare {time2}."
-  soften: "Intanto stufate {il onion+bacon} nel resto {del butter} per {time}, senza colorire. Fate intiepidire."
-  fill: "Rivestite con l'impasto uno stampo da {pan 28}. Unite al ripieno {il cream+egg+caraway}, più il sale rimasto e versatelo nel guscio."
-  bake: "Cuocete {time}, finché è rappresa e dorata."
+  soften: "Intanto stufate {il onion+bacon} nel resto {del butter} per {time}, senza far colorire. Fate intiepidire."
+  fill: "Rivestite con l'impasto uno stampo da {pan 28}. Unite al ripieno {il cream+egg+caraway}, più il sale rimasto, e versate il tutto nel guscio."
+  bake: "Cuocete {time}, finché la torta è rappresa e dorata."
   serve: "Tiepida, con un bicchiere di {white-wine} giovane."

@@ -23,7 +23,7 @@ en:
 es:
   title: Smørrebrød danés
   spread: "Unta {el bread} con {el butter} hasta los bordes."
-  pile: "[Corta {el egg} en rodajas y reparte. ]Coloca {el top} con generosidad, hasta ocultar la base."
+  pile: "[Corta {el egg} en rodajas y repártelas por encima. ]Coloca {el top} con generosidad, hasta ocultar la base."
   finish: "Añade unos puntos de {mayo} y termina con {el onion+dill+pepper}."
   tips: "Prepáralos justo antes de servir y cómelos con cubiertos."
 pt:
@@ -44,13 +44,13 @@ de:
   title: Dänisches Smørrebrød
   aka: [Smörrebröd]
   spread: "{Den bread} bis zum Rand mit {dem butter} bestreichen."
-  pile: "[{Den egg} in Scheiben schneiden und auflegen. ]{Den top} so üppig darauf anrichten, dass vom Boden nichts mehr zu sehen ist."
+  pile: "[{Den egg} in Scheiben schneiden und auflegen. ]{Den top} so üppig darauf anrichten, dass vom Brot nichts mehr zu sehen ist."
   finish: "{Den mayo} in Tupfen daraufsetzen und mit {onion+dill+pepper} garnieren."
   tips: "Erst kurz vor dem Servieren belegen und mit Messer und Gabel essen."
 it:
   title: Smørrebrød danese
   aka: [tartine danesi]
   spread: "Spalmate {il butter} {sul bread}, fino ai bordi."
-  pile: "[Affettate {il egg} e distribuite. ]Disponete {il top} in abbondanza, fino a nascondere la base."
+  pile: "[Affettate {il egg} e distribuite sopra le fette. ]Disponete {il top} in abbondanza, fino a nascondere la base."
   finish: "Aggiungete ciuffi di {mayo} e completate con {il onion+dill+pepper}."
   tips: "Componeteli all'ultimo e mangiateli con le posate."

@@ -54,7 +54,7 @@ de:
   aka: [dominikanische Bohnen]
   sofrito: "{Den onion+bell+garlic} {im oil} bei mittlerer Hitze {time} dünsten, dann {den paste+oregano} einrühren."
   simmer: "{Den beans+pumpkin+water+salt} zugeben und {time} köcheln, bis alles weich ist."
-  finish: "Eine Kelle davon am Topfrand zerdrücken und sämig kochen. {Den cilantro+vinegar} einrühren."
+  finish: "Eine Kelle davon am Topfrand zerdrücken und alles sämig kochen. {Den cilantro+vinegar} einrühren."
   tips: "Reichlich Sauce lassen, sie soll in den Reis ziehen."
   serve: "Auf {rice}, mit {avocado.sg}."
 it:
@@ -63,5 +63,5 @@ it:
   sofrito: "Fate appassire {il onion+bell+garlic} {nel oil} per {time} a fuoco medio, poi unite {il paste+oregano}."
   simmer: "Aggiungete {il beans+pumpkin+water+salt} e fate sobbollire {time}, finché tutto è tenero."
   finish: "Schiacciatene un mestolo contro la pentola e fate addensare. Unite {il cilantro+vinegar}."
-  tips: "Lasciateli brodosi, perché bagnino il riso."
+  tips: "Lasciate i fagioli brodosi, perché bagnino il riso."
   serve: "Con {rice} e {avocado.sg}."

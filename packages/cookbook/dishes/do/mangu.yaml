@@ -38,20 +38,20 @@ fr:
   title: "Mangú"
   aka: [purée de plantain dominicaine]
   onions: "Faites macérer {le onion} dans {le vinegar} avec une pincée {de salt}, puis faites fondre dans {le oil} à feu doux, en ajoutant le liquide à la fin."
-  mash: "Écrasez {le plantain} à chaud avec {le butter}, en versant peu à peu {le water}, jusqu'à une texture bien lisse. Salez et garnissez avec {le onion} et le jus de la poêle."
+  mash: "Écrasez {le plantain} à chaud avec {le butter}, en versant peu à peu {le water}, jusqu'à obtenir une texture bien lisse. Salez et garnissez avec {le onion} et le jus de la poêle."
   tips: "L'eau froide garde la purée souple quand elle tiédit."
   serve: "Le matin, avec {du egg} au plat et {du salami}."
 de:
   title: "Mangú"
   aka: [dominikanisches Kochbananenpüree]
-  onions: "{Den onion} mit einer Prise {salt} {im vinegar} ziehen lassen, dann {im oil} bei milder Hitze weich dünsten und mit dem Sud ablöschen."
+  onions: "{Den onion} mit einer Prise {salt} {im vinegar} ziehen lassen, dann {im oil} bei milder Hitze weich dünsten und mit der Marinade ablöschen."
   mash: "{Den plantain} heiß mit {dem butter} stampfen und nach und nach {den water} einarbeiten, bis alles glatt ist. Abschmecken und {den onion} samt Sud daraufgeben."
   tips: "Kaltes Wasser hält die Masse beim Abkühlen weich."
   serve: "Zum Frühstück, mit {egg} und {salami} aus der Pfanne."
 it:
   title: "Mangú"
   aka: [purè di platano dominicano]
-  onions: "Fate macerare {il onion} {nel vinegar} con un pizzico di {salt}, poi stufate {nel oil} a fuoco dolce, unendo il liquido alla fine."
+  onions: "Fate macerare {il onion} {nel vinegar} con un pizzico di {salt}, poi {onion=stufatelo} {nel oil} a fuoco dolce, unendo il liquido alla fine."
   mash: "Schiacciate {il plantain} a caldo con {il butter}, versando poco a poco {il water}, finché il composto è liscio. Salate e completate con {il onion} e il fondo."
   tips: "L'acqua fredda lo mantiene morbido mentre si raffredda."
   serve: "A colazione, con {egg} al tegamino e {salami}."

@@ -27,30 +27,30 @@ es:
   title: "Ceviche ecuatoriano de {shrimp.sg}"
   aka: [ceviche de gambas]
   pickle: "Enjuaga {el onion}, agrega {el salt}, exprime encima {el lime} y deja encurtir {time}."
-  poach: "Mientras tanto, hierve {el shrimp} en poca agua {time}, hasta que la carne esté opaca. Enfría enseguida y guarda un cucharón del líquido."
+  poach: "Mientras tanto, hierve {el shrimp} en poca agua {time}, hasta que la carne esté opaca. Enfríala enseguida y guarda un cucharón del líquido."
   mix: "Mezcla todo con {el tomato+orange+ketchup+mustard+cilantro+oil}. Agrega el líquido ya frío. Refrigera al menos {time}."
   serve: "En plato hondo, con patacones o {popcorn}."
 pt:
   title: Ceviche equatoriano de camarão
   pickle: "Lave {o onion}, junte {o salt}, esprema {o lime} por cima e espere {time}."
-  poach: "Enquanto isso, ferva {o shrimp} em pouca água por {time}, até a carne ficar opaca. Esfrie logo e guarde uma concha do líquido."
+  poach: "Enquanto isso, ferva {o shrimp} em pouca água por {time}, até a carne ficar opaca. Deixe esfriar rapidamente e guarde uma concha do líquido."
   mix: "Misture tudo com {o tomato+orange+ketchup+mustard+cilantro+oil}. Junte o líquido frio. Leve à geladeira por ao menos {time}."
   serve: "Em tigelas, com patacones ou {popcorn}."
 fr:
   title: Ceviche de crevettes équatorien
   pickle: "Rincez {le onion}, ajoutez {le salt} et le jus {du lime}, et laissez mariner {time}."
-  poach: "Pendant ce temps, pochez {le shrimp} {time} dans un peu d'eau, jusqu'à ce que la chair soit opaque. Refroidissez vite et gardez une louche du liquide."
+  poach: "Pendant ce temps, pochez {le shrimp} {time} dans un peu d'eau, jusqu'à ce que la chair soit opaque. Faites-la vite refroidir et gardez une louche du liquide."
   mix: "Mélangez le tout avec {le tomato+orange+ketchup+mustard+cilantro+oil}, puis ajoutez le liquide refroidi. Réfrigérez au moins {time}."
   serve: "Dans des bols, avec des patacones ou {du popcorn}."
 de:
   title: "Ecuadorianisches Ceviche mit {shrimp}"
   pickle: "{Den onion} abspülen, mit {dem salt} mischen, {den lime} darüber auspressen und {time} ziehen lassen."
-  poach: "Inzwischen {den shrimp} in wenig Wasser {time} rosa garen. Rasch abkühlen und eine Kelle Sud aufheben."
+  poach: "Inzwischen {den shrimp} in wenig Wasser {time} rosa garen. Rasch abkühlen lassen und eine Kelle Sud aufheben."
   mix: "Alles mit {dem tomato+orange+ketchup+mustard+cilantro+oil} sowie dem kalten Sud mischen. Mindestens {time} kalt stellen."
   serve: "In Schalen, mit Patacones oder {popcorn}."
 it:
   title: Ceviche di gamberi ecuadoriano
   pickle: "Sciacquate {il onion}, condite con {il salt} e il succo {del lime} e lasciate marinare {time}."
-  poach: "Intanto lessate {il shrimp} in poca acqua per {time}, finché la polpa è opaca. Raffreddate subito e tenete un mestolo del liquido."
+  poach: "Intanto lessate {il shrimp} in poca acqua per {time}, finché la polpa è opaca. Raffreddate subito e tenete da parte un mestolo del liquido."
   mix: "Mescolate tutto con {il tomato+orange+ketchup+mustard+cilantro+oil}, poi unite il liquido freddo. Tenete in frigorifero almeno {time}."
   serve: "In ciotole, con patacones o {popcorn}."

@@ -29,35 +29,35 @@ en:
 es:
   title: Encebollado ecuatoriano
   base: "Sofríe un cuarto {del onion} con {el tomato+garlic+cumin+paprika} en {el oil} {time}."
-  poach: "Agrega {el water} y casi toda {el salt}. Cocina ahí {el fish} {time}, retira y separa en lascas."
-  roots: "Hierve {el cassava} en el caldo {time}, hasta que ablande. Retira, quita la vena y pica; licúa unos trozos con el caldo para espesarlo."
+  poach: "Agrega {el water} y la mayor parte {del salt}. Cocina ahí {el fish} {time}, {fish=retíralo} y {fish=sepáralo} en lascas."
+  roots: "Hierve {el cassava} en el caldo {time}, hasta que {cassava=esté tierno}. Saca los trozos, quítales la fibra central y pícalos; licúa algunos con el caldo para espesarlo."
   pickle: "Mientras tanto, enjuaga el resto {del onion}, exprime encima {el lime} y mezcla con {el cilantro} y la sal restante."
   plate: "Reparte {el cassava+fish} en platos hondos, cubre con el caldo hirviendo y corona con el curtido."
 pt:
   title: Encebollado equatoriano
   base: "Refogue um quarto {do onion} com {o tomato+garlic+cumin+paprika} {no oil} por {time}."
   poach: "Junte {o water} e quase todo {o salt}. Cozinhe ali {o fish} por {time}, retire e separe em lascas."
-  roots: "Ferva {o cassava} no caldo por {time}, até amaciar. Retire, tire o fio e pique; bata alguns pedaços com o caldo."
+  roots: "Ferva {o cassava} no caldo por {time}, até amaciar. Retire, tire o fio e pique; triture alguns pedaços com o caldo."
   pickle: "Enquanto isso, lave o resto {do onion}, esprema {o lime} por cima e misture {o cilantro} e o sal restante."
   plate: "Distribua {o cassava+fish} em tigelas, cubra com o caldo fervente e finalize com a conserva."
 fr:
   title: Encebollado équatorien
   base: "Faites fondre un quart {du onion} avec {le tomato+garlic+cumin+paprika} dans {le oil} {time}."
-  poach: "Ajoutez {le water} et presque tout {le salt}. Pochez-y {le fish} {time}, retirez et effeuillez."
-  roots: "Cuisez {le cassava} {time} dans le bouillon. Retirez, ôtez la fibre et coupez en dés ; mixez-en quelques-uns avec le bouillon."
+  poach: "Ajoutez {le water} et presque tout {le salt}. Pochez-y {le fish} {time}, puis sortez la chair et effeuillez-la."
+  roots: "Cuisez {le cassava} {time} dans le bouillon. Sortez les morceaux, ôtez la fibre et coupez-les en dés ; mixez-en quelques-uns avec le bouillon."
   pickle: "Pendant ce temps, rincez le reste {du onion} et faites mariner dans le jus {du lime} avec {le cilantro} et le sel restant."
   plate: "Répartissez {le cassava+fish} dans des bols, couvrez de bouillon brûlant et couronnez de la marinade."
 de:
   title: Encebollado
   base: "{Den onion} zu einem Viertel mit {dem tomato+garlic+cumin+paprika} {im oil} {time} dünsten."
   poach: "{Den water} und den Großteil {vom salt} zugeben. {Den fish} darin {time} gar ziehen lassen, herausheben und grob zerteilen."
-  roots: "{Den cassava} im Sud {time} weich kochen. Herausheben, ohne den Strang würfeln und einige Stücke mit dem Sud pürieren."
+  roots: "{Den cassava} im Sud {time} weich kochen. Herausheben, vom holzigen Strang befreien und würfeln. Einige Stücke mit dem Sud pürieren."
   pickle: "Inzwischen den Rest {vom onion} abspülen, {den lime} darüber auspressen und mit {dem cilantro} und dem übrigen Salz mischen."
-  plate: "{Den cassava+fish} auf Schalen verteilen, mit kochendem Sud übergießen und das Eingelegte daraufhäufen."
+  plate: "{Den cassava+fish} auf Schalen verteilen, mit kochendem Sud übergießen und die marinierten Zwiebeln daraufhäufen."
 it:
   title: Encebollado
   base: "Fate appassire un quarto {del onion} con {il tomato+garlic+cumin+paprika} {nel oil} per {time}."
-  poach: "Unite {il water} e quasi tutto {il salt}. Lessatevi {il fish} per {time}, togliete e dividete a scaglie."
-  roots: "Cuocete {il cassava} nel brodo per {time}. Togliete, eliminate il filamento e tagliate a dadi; frullatene alcuni con il brodo."
-  pickle: "Intanto sciacquate il resto {del onion} e marinate nel succo {del lime} con {il cilantro} e il sale rimasto."
+  poach: "Unite {il water} e quasi tutto {il salt}. Lessatevi {il fish} per {time}, poi {fish=scolatelo} e {fish=dividetelo} a scaglie."
+  roots: "Cuocete {il cassava} nel brodo per {time}. {cassava=Scolatelo}, eliminate il filamento e {cassava=tagliatelo} a dadi; frullatene alcuni con il brodo."
+  pickle: "Intanto sciacquate il resto {del onion} e fatelo marinare nel succo {del lime} con {il cilantro} e il sale rimasto."
   plate: "Dividete {il cassava+fish} nelle ciotole, coprite di brodo bollente e completate con la marinata."

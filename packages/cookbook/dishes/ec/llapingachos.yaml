@@ -23,14 +23,14 @@ en:
   serve: "With a fried {egg.sg} and {avocado.sg}."
 es:
   title: Llapingachos
-  base: "Haz un refrito con {el scallion+annatto} en la mitad {del oil}, {time}, y aparta la mitad. Agrega a la sartén {el peanut+milk} y remueve {time2}, hasta tener una salsa fluida."
+  base: "Haz un refrito con {el scallion+annatto} en la mitad {del oil} durante {time} y aparta la mitad. Agrega a la sartén {el peanut+milk} y remueve {time2}, hasta tener una salsa fluida."
   shape: "Haz un puré con {el potato}, el refrito reservado y {el salt}, y deja enfriar {time}. Forma bolas, rellénalas con {el cheese} y aplánalas."
   cook: "Dóralas en el aceite restante, {time} por lado a fuego medio-alto. Sirve con la salsa tibia."
-  tips: "Son frágiles: voltéalos una sola vez."
+  tips: "Son frágiles: voltea los llapingachos una sola vez."
   serve: "Con {egg.sg} frito y {avocado.sg}."
 pt:
   title: Llapingachos
-  base: "Refogue {o scallion+annatto} em metade {do oil} por {time} e separe metade. Junte à frigideira {o peanut+milk} e mexa por {time2}, até virar molho."
+  base: "Refogue {o scallion+annatto} em metade {do oil} por {time} e separe metade. Junte à frigideira {o peanut+milk} e mexa por {time2}, até formar um molho."
   shape: "Amasse {o potato} com o refogado reservado e {o salt} e deixe esfriar por {time}. Faça bolas, recheie com {o cheese} e achate."
   cook: "Doure no óleo restante, em fogo médio-alto, por {time} de cada lado. Sirva com o molho morno."
   tips: "São frágeis: vire uma só vez."
@@ -38,21 +38,21 @@ pt:
 fr:
   title: Llapingachos
   base: "Faites fondre {le scallion+annatto} {time} dans la moitié {du oil} et réservez-en la moitié. Ajoutez dans la poêle {le peanut+milk} et remuez {time2} pour obtenir une sauce."
-  shape: "Écrasez {le potato} avec la part réservée et {le salt}, puis laissez refroidir {time}. Formez des boules, fourrez-les avec {le cheese} et aplatissez."
-  cook: "Dorez {time} par face à feu assez vif dans le reste d'huile. Servez avec la sauce tiède."
+  shape: "Écrasez {le potato} avec la part réservée et {le salt}, puis laissez refroidir {time}. Formez des boules, fourrez-les avec {le cheese} et aplatissez-les."
+  cook: "Faites-les dorer {time} par face à feu assez vif dans le reste d'huile. Servez avec la sauce tiède."
   tips: "Ils sont fragiles : ne les retournez qu'une fois."
   serve: "Avec un {egg.sg} au plat et {du avocado.sg}."
 de:
   title: Llapingachos
-  base: "{Den scallion+annatto} in der Hälfte {vom oil} {time} dünsten und die Hälfte abnehmen. {Den peanut+milk} in die Pfanne geben und {time2} zu einer Sauce rühren."
+  base: "{Den scallion+annatto} in der Hälfte {vom oil} {time} dünsten und die Hälfte der Mischung abnehmen. {Den peanut+milk} in die Pfanne geben und {time2} zu einer Sauce rühren."
   shape: "{Den potato} mit der abgenommenen Mischung und {dem salt} stampfen und {time} abkühlen lassen. Kugeln formen, mit {dem cheese} füllen und flach drücken."
   cook: "Im übrigen Öl je Seite {time} knusprig braten. Mit der warmen Sauce servieren."
-  tips: "Sie zerbrechen leicht, daher nur einmal wenden."
+  tips: "Die Taler zerbrechen leicht, daher nur einmal wenden."
   serve: "Mit Spiegelei und {avocado.sg}."
 it:
   title: Llapingachos
   base: "Fate appassire {il scallion+annatto} in metà {del oil} per {time} e toglietene metà. Unite in padella {il peanut+milk} e mescolate {time2}, fino ad avere una salsa."
   shape: "Schiacciate {il potato} con il soffritto tenuto da parte e {il salt} e fate raffreddare {time}. Formate delle palline, farcitele con {il cheese} e appiattitele."
-  cook: "Dorate nell'olio rimasto {time} per lato, a fuoco medio-alto. Servite con la salsa tiepida."
+  cook: "Dorate i tortini nell'olio rimasto {time} per lato, a fuoco medio-alto. Servite con la salsa tiepida."
   tips: "Sono fragili: girateli una volta sola."
   serve: "Con un {egg.sg} fritto e {avocado.sg}."

@@ -26,7 +26,7 @@ en:
 es:
   title: Locro de papa
   aka: [locro ecuatoriano]
-  base: "Haz un refrito con {el onion+garlic+annatto+cumin} en {el oil}, {time}. Agrega {el potato} y remueve {time2}."
+  base: "Haz un refrito con {el onion+garlic+annatto+cumin} en {el oil} durante {time}. Agrega {el potato} y remueve {time2}."
   simmer: "Añade {el water+salt} y cocina {time}, hasta que los trozos se deshagan. Aplasta la mitad en la olla."
   finish: "Incorpora {el milk+cheese} y calienta {time} a fuego bajo.[ Sirve con {el avocado} encima.]"
   tips: "Corta unos trozos pequeños, para que espesen, y otros grandes, para que queden enteros."
@@ -44,7 +44,7 @@ fr:
   tips: "Taillez de petits morceaux pour lier, et de gros qui resteront entiers."
 de:
   title: Locro de papa
-  base: "{Den onion+garlic+annatto+cumin} {im oil} {time} dünsten. {Den potato} {time2} mitrühren."
+  base: "{Den onion+garlic+annatto+cumin} {im oil} {time} dünsten. {Den potato} {time2} unter Rühren mitdünsten."
   simmer: "{Den water+salt} zugeben und {time} köcheln lassen, bis die Stücke zerfallen. Etwa die Hälfte zerstampfen."
   finish: "{Den milk+cheese} einrühren und {time} sanft erhitzen.[ Mit {dem avocado} servieren.]"
   tips: "Kleine Stücke binden die Suppe, große bleiben ganz: am besten beides schneiden."

@@ -24,7 +24,7 @@ en:
   serve: "For breakfast, with warm {pitta.sg}."
 es:
   title: Ful medames
-  simmer: "Cuece {el beans} con {el water+cumin+salt} {time} a fuego suave, hasta ablandar bien."
+  simmer: "Cuece {el beans} con {el water+cumin+salt} {time} a fuego suave, hasta que los granos estén bien blandos."
   mash: "Fuera del fuego, aplasta a medias con {el garlic+lemon}. Reparte en platos hondos y termina con {el oil+tomato+parsley}."
   tips: "Espesa al reposar: déjalo jugoso."
   serve: "En el desayuno, con {pitta.sg}."
@@ -45,7 +45,7 @@ de:
   title: Ful medames
   simmer: "{Den beans} mit {water+cumin+salt} {time} sehr weich köcheln."
   mash: "Vom Herd nehmen und mit {garlic+lemon} grob zerdrücken. In Schalen füllen und {den oil+tomato+parsley} darübergeben."
-  tips: "Es dickt nach, also eher flüssig lassen."
+  tips: "Das Mus dickt nach, also eher flüssig lassen."
   serve: "Zum Frühstück, mit {pitta.sg}."
 it:
   title: Ful medames

@@ -29,8 +29,8 @@ en:
   tips: "Spread the onions out, and they crisp as they cool."
 es:
   title: "Koshari"
-  boil: "Hierve {el lentil} {time} en abundante agua, hasta casi ablandar, y escurre."
-  fry: "Fríe {el onion} en {el oil} a fuego medio hasta un dorado oscuro. Escurre sobre papel y guarda el aceite."
+  boil: "Hierve {el lentil} {time} en abundante agua, hasta que {lentil=esté casi tierno}, y escurre."
+  fry: "Fríe {el onion} en {el oil} a fuego medio hasta lograr un dorado oscuro. Escurre sobre papel y guarda el aceite."
   steam: "Pon {el rice+lentil+water} en una olla con una cucharada de ese aceite y la mitad {del cumin+salt}. Tapa y cocina {time} a fuego suave."
   sauce: "Sofríe {el garlic} en otra cucharada. Añade {el vinegar+tomato+chilli} con el resto del condimento y cocina {time}."
   plate: "Calienta {el chickpea}. Sirve sobre el arroz con {el pasta} y corona con la salsa y {el onion}."
@@ -56,7 +56,7 @@ de:
   title: "Koshari"
   aka: [Koschari]
   boil: "{Den lentil} in reichlich Wasser {time} knapp gar kochen und abgießen."
-  fry: "{Den onion} {im oil} bei mittlerer Hitze dunkelbraun braten. Auf Papier abtropfen lassen, das Öl aufheben."
+  fry: "{Den onion} {im oil} bei mittlerer Hitze dunkelbraun braten. Auf Küchenpapier abtropfen lassen, das Öl aufheben."
   steam: "{Den rice+lentil+water} mit einem Löffel des Öls und der Hälfte von {cumin+salt} zugedeckt {time} sanft garen."
   sauce: "{Den garlic} in einem weiteren Löffel Öl anbraten. {Den vinegar+tomato+chilli} mit den übrigen Gewürzen zugeben und {time} köcheln."
   plate: "{Den chickpea} erwärmen. Mit {dem pasta} auf den Reis schichten, die Sauce und {den onion} daraufgeben."
@@ -64,8 +64,8 @@ de:
 it:
   title: "Koshari"
   boil: "Lessate {il lentil} in molta acqua per {time}, fino quasi a cottura, e scolate."
-  fry: "Friggete {il onion} {nel oil} a fuoco medio fino a un bruno intenso. Scolate su carta e tenete l'olio."
+  fry: "Friggete {il onion} {nel oil} a fuoco medio fino a ottenere un colore bruno intenso. Scolate su carta e tenete l'olio."
   steam: "Mettete in pentola {il rice+lentil+water} con un cucchiaio di quell'olio e metà di {cumin+salt}. Coprite e cuocete {time} a fuoco dolce."
-  sauce: "Soffriggete {il garlic} in un altro cucchiaio. Unite {il vinegar+tomato+chilli} con il condimento rimasto e cuocete {time}."
-  plate: "Scaldate {il chickpea}. Disponete sul riso con {il pasta} e completate con il sugo e {il onion}."
+  sauce: "Soffriggete {il garlic} in un altro cucchiaio d'olio. Unite {il vinegar+tomato+chilli} con il condimento rimasto e cuocete {time}."
+  plate: "Scaldate {il chickpea}. {chickpea=Disponetelo} sul riso con {il pasta} e completate con il sugo e {il onion}."
   tips: "Allargate bene le cipolle: raffreddandosi diventano croccanti."

@@ -33,7 +33,7 @@ pt:
   title: Ajoblanco
   aka: [sopa fria de amêndoas]
   steep: "Deixe {o bread}, sem casca, e {o almond} de molho em metade {do water} por {time}."
-  blend: "Bata com {o garlic+vinegar+salt} por {time}, até ficar bem fino, e junte {o oil} em fio."
+  blend: "Triture com {o garlic+vinegar+salt} por {time}, até ficar bem fino, e junte {o oil} em fio."
   thin: "Acrescente o restante da água e coe."
   cool: "Leve à geladeira por {time} e sirva bem frio[, com {o grape}]."
   tips: "Tire o germe {do garlic} para um sabor mais suave."

@@ -37,7 +37,7 @@ pt:
   title: Almôndegas à espanhola
   shape: "Misture {o meat+breadcrumbs+egg+garlic+parsley+salt}. Faça bolas do tamanho de uma noz e passe {no flour}."
   brown: "Doure {no oil} por {time} e reserve."
-  sauce: "Refogue {o onion+carrot} na mesma panela por {time}. Junte {o wine}, ferva por {time2}, acrescente {o stock} e bata."
+  sauce: "Refogue {o onion+carrot} na mesma panela por {time}. Junte {o wine}, ferva por {time2}, acrescente {o stock} e triture."
   simmer: "Devolva as almôndegas ao molho, tampe e cozinhe por {time}, até ficarem bem cozidas por dentro."
   serve: "Com {fries} ou {rice}."
 fr:
@@ -53,7 +53,7 @@ de:
   aka: [spanische Hackbällchen]
   shape: "{Den meat+breadcrumbs+egg+garlic+parsley+salt} verkneten. Walnussgroße Bällchen formen und {im flour} wenden."
   brown: "{Im oil} {time} rundum anbraten und herausnehmen."
-  sauce: "{Den onion+carrot} im Bratfett {time} dünsten. Mit {dem wine} ablöschen, {time2} einkochen, {den stock} zugießen und pürieren."
+  sauce: "{Den onion+carrot} im Bratfett {time} dünsten. Mit {dem wine} ablöschen, {time2} einkochen, {den stock} zugießen und die Sauce pürieren."
   simmer: "Die Bällchen einlegen und zugedeckt {time} köcheln lassen, bis sie durchgegart sind."
   serve: "Mit {fries} oder {rice}."
 it:
@@ -61,6 +61,6 @@ it:
   aka: [polpette spagnole]
   shape: "Impastate {il meat+breadcrumbs+egg+garlic+parsley+salt}. Formate polpette grandi come noci e passatele {nel flour}."
   brown: "Rosolatele {nel oil} per {time} e tenetele da parte."
-  sauce: "Fate appassire {il onion+carrot} nello stesso tegame per {time}. Sfumate con {il wine} per {time2}, unite {il stock} e frullate."
+  sauce: "Fate appassire {il onion+carrot} nello stesso tegame per {time}. Sfumate con {il wine}, lasciate evaporare per {time2}, unite {il stock} e frullate."
   simmer: "Rimettete le polpette e cuocete {time} con il coperchio, finché sono ben cotte al centro."
   serve: "Con {fries} o {rice}."

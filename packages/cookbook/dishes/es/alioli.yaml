@@ -23,21 +23,21 @@ es:
   aka: [mayonesa de ajo, alioli casero]
   load: "Pon {el egg+garlic+lemon+salt} en un vaso alto y estrecho y vierte encima {el oil}."
   blend: "Apoya la batidora de mano en el fondo y bate {time} sin moverla, hasta que emulsione."
-  lift: "Súbela despacio para ligar el resto del aceite. Guarda en frío y consume en el día."
+  lift: "Súbela despacio para ligar el resto del aceite. Guarda el alioli en frío y consúmelo en el día."
   tips: "No se cocina: usa {egg.pl} pasteurizados para niños, embarazadas y personas delicadas."
 pt:
   title: Alioli espanhol
   aka: [maionese de alho]
   load: "Ponha {o egg+garlic+lemon+salt} em um copo alto e estreito e despeje {o oil} por cima."
-  blend: "Apoie o mixer no fundo e bata por {time} sem mexer, até emulsionar."
-  lift: "Suba devagar para ligar o restante do óleo. Guarde na geladeira e use no mesmo dia."
+  blend: "Apoie o mixer no fundo e triture por {time} sem o mover, até emulsionar."
+  lift: "Levante-o devagar para ligar o restante do óleo. Guarde na geladeira e use no mesmo dia."
   tips: "Não vai ao fogo: use {egg.pl} pasteurizados para crianças, grávidas e pessoas frágeis."
 fr:
   title: Allioli espagnol
   aka: [mayonnaise à l'ail]
   load: "Mettez {le egg+garlic+lemon+salt} dans un récipient haut et étroit, puis versez {le oil}."
-  blend: "Posez le mixeur plongeant au fond et mixez {time} sans bouger, jusqu'à ce que la sauce prenne."
-  lift: "Remontez lentement pour incorporer le reste d'huile. Gardez au frais et consommez dans la journée."
+  blend: "Posez le mixeur plongeant au fond et mixez {time} sans le bouger, jusqu'à ce que la sauce prenne."
+  lift: "Remontez-le lentement pour incorporer le reste d'huile. Gardez au frais et consommez dans la journée."
   tips: "Rien n'est cuit : prenez {du egg.pl} pasteurisés pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: Alioli
@@ -45,7 +45,7 @@ de:
   load: "{Den egg+garlic+lemon+salt} in einen hohen, schmalen Becher geben und {den oil} daraufgießen."
   blend: "Den Stabmixer auf den Boden stellen und {time} laufen lassen, ohne ihn zu bewegen."
   lift: "Langsam hochziehen, bis alles Öl gebunden ist. Kalt stellen und am selben Tag verbrauchen."
-  tips: "Die Sauce bleibt roh: Für Kinder, Schwangere und Geschwächte pasteurisierte {egg.pl} nehmen."
+  tips: "Die Sauce bleibt roh: Für Kinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."
 it:
   title: Alioli spagnola
   aka: [maionese all'aglio]

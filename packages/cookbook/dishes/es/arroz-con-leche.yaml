@@ -25,7 +25,7 @@ es:
   infuse: "Calienta {el milk} con {el stick}[ y unas tiras de piel {del lemon}] hasta que empiece a hervir."
   simmer: "Añade {el rice} y cuece {time} a fuego muy suave, removiendo a menudo, hasta que el grano esté muy tierno."
   sweeten: "Incorpora {el sugar} y cuece {time} más. Debe quedar algo caldoso, porque espesa al enfriarse."
-  cool: "Retira los aromas y reparte en cuencos[; espolvorea con {el cinnamon}]. Sírvelo tibio o refrigéralo pronto."
+  cool: "Retira los ingredientes aromáticos y reparte en cuencos[; espolvorea con {el cinnamon}]. Sírvelo tibio o refrigéralo pronto."
   tips: "Endulza solo al final para que no se pegue al fondo."
 pt:
   title: Arroz con leche
@@ -58,4 +58,4 @@ it:
   simmer: "Unite {il rice} e cuocete {time} a fuoco bassissimo, mescolando spesso, finché i chicchi sono morbidissimi."
   sweeten: "Aggiungete {il sugar} e cuocete altri {time}. Deve restare fluido, perché raffreddandosi si addensa."
   cool: "Togliete gli aromi e dividete in coppette[, poi spolverate con {il cinnamon}]. Servite tiepido o mettete presto in frigo."
-  tips: "Zuccherate solo alla fine, altrimenti si attacca."
+  tips: "Zuccherate solo alla fine, altrimenti il riso si attacca."

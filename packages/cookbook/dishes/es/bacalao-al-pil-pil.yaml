@@ -32,7 +32,7 @@ pt:
   title: "Bacalhau ao pil pil"
   infuse: "Doure {o garlic+chilli} {no oil} em fogo baixo por {time} e retire. Deixe o azeite amornar por {time2}."
   confit: "Cozinhe {o cod} com a pele para cima no fogo mínimo por {time}, até as lascas se soltarem. Retire e passe o azeite para uma jarra, deixando o líquido branco na panela."
-  emulsify: "Fora do fogo, gire o fundo de uma peneira sobre o líquido, juntando o azeite morno em fio até engrossar. Volte o peixe e cubra com {o garlic+chilli}."
+  emulsify: "Fora do fogo, gire o fundo de uma peneira sobre o líquido, juntando o azeite morno em fio até engrossar. Junte de novo o peixe e cubra com {o garlic+chilli}."
   tips:
     - "Compre com pele, que é o que liga o molho. Se não vier dessalgado, deixe antes de molho na geladeira por dois dias, trocando a água várias vezes."
     - "Se o molho talhar, misture uma colher de água fria."
@@ -40,13 +40,13 @@ fr:
   title: "Morue au pil-pil"
   infuse: "Faites blondir {le garlic+chilli} {time} dans {le oil} à feu doux et réservez. Laissez tiédir l'huile {time2}."
   confit: "Faites-y confire {le cod} {time} à feu minimal, peau dessus, jusqu'à ce que la chair s'effeuille. Réservez et transvasez l'huile, en laissant le jus blanc au fond."
-  emulsify: "Hors du feu, tournez le dos d'une passoire dans ce jus en versant l'huile tiède en filet, jusqu'à épaississement. Remettez le poisson et ajoutez {le garlic+chilli}."
+  emulsify: "Hors du feu, faites tourner le dos d'une passoire dans ce jus en versant l'huile tiède en filet, jusqu'à épaississement. Remettez le poisson et ajoutez {le garlic+chilli}."
   tips:
     - "Gardez la peau : c'est elle qui lie la sauce. Si le poisson n'est pas dessalé, faites-le d'abord tremper deux jours au frais en changeant souvent l'eau."
     - "Si la sauce tranche, ajoutez une cuillerée d'eau froide."
 de:
   title: "Bacalao al pil pil"
-  infuse: "{Den garlic+chilli} {im oil} {time} sanft hellgolden braten und herausnehmen. Das Öl {time2} abkühlen lassen."
+  infuse: "{Den garlic+chilli} {im oil} {time} sanft goldgelb braten und herausnehmen. Das Öl {time2} abkühlen lassen."
   confit: "{Den cod} mit der Haut nach oben ins Öl legen und bei kleinster Hitze {time} ziehen lassen, bis er blättrig wird. Herausheben und das Öl in eine Kanne abgießen, den weißen Saft im Topf lassen."
   emulsify: "Vom Herd nehmen, ein kleines Sieb im Saft kreisen lassen und das lauwarme Öl einträufeln, bis die Sauce bindet. Den Fisch einlegen, {den garlic+chilli} daraufgeben."
   tips:
@@ -54,9 +54,9 @@ de:
     - "Gerinnt die Sauce, einen Löffel kaltes Wasser einrühren."
 it:
   title: "Baccalà al pil pil"
-  infuse: "Imbiondite {il garlic+chilli} {nel oil} per {time} a fuoco dolce e togliete. Fate intiepidire l'olio {time2}."
-  confit: "Cuocetevi {il cod} con la pelle in su per {time} al minimo, finché si sfoglia. Toglietelo e travasate l'olio, lasciando il liquido bianco nel tegame."
-  emulsify: "Fuori dal fuoco, ruotate il fondo di un colino nel liquido versando l'olio tiepido a filo, finché si addensa. Rimettete il pesce e completate con {il garlic+chilli}."
+  infuse: "Imbiondite {il garlic+chilli} {nel oil} per {time} a fuoco dolce e tenete da parte. Fate intiepidire l'olio {time2}."
+  confit: "Cuocetevi {il cod} con la pelle in su per {time} al minimo, finché la polpa si sfalda. Toglietelo e travasate l'olio, lasciando il liquido bianco nel tegame."
+  emulsify: "Fuori dal fuoco, ruotate il fondo di un colino nel liquido versando l'olio tiepido a filo, finché la salsa si addensa. Rimettete il pesce e completate con {il garlic+chilli}."
   tips:
     - "Compratelo con la pelle, che lega la salsa. Se non è già dissalato, tenetelo prima in ammollo in frigo per due giorni, cambiando spesso l'acqua."
     - "Se la salsa impazzisce, unite un cucchiaio di acqua fredda."

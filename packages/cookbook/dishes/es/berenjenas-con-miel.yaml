@@ -17,8 +17,8 @@ en:
 es:
   title: Berenjenas con miel
   aka: [berenjenas fritas, berenjenas con miel de caña]
-  steep: "Deja {el eggplant} {time} en agua fría con {el salt}, para que {eggplant=absorba/absorban} menos grasa. Seca, pasa por {el flour} y sacude el exceso."
-  fry: "Fríe en tandas pequeñas, hasta que las rodajas estén doradas y crujientes. Escurre, riega con {el syrup} y sirve enseguida."
+  steep: "Deja {el eggplant} {time} en agua fría con {el salt}, para que {eggplant=absorba/absorban} menos grasa. Seca las rodajas, pásalas por {el flour} y sacude el exceso."
+  fry: "Fríelas en tandas pequeñas, hasta que estén doradas y crujientes. Escúrrelas, riégalas con {el syrup} y sírvelas enseguida."
 pt:
   title: Berenjenas con miel
   steep: "Deixe {o eggplant} em água fria com {o salt} por {time}, para não encharcar na fritura. Seque, passe {no flour} e sacuda o excesso."
@@ -26,7 +26,7 @@ pt:
 fr:
   title: Aubergines frites à l'andalouse
   aka: [aubergines au miel]
-  steep: "Laissez {le eggplant} {time} dans de l'eau froide avec {le salt}. Séchez, passez dans {le flour} et secouez l'excédent."
+  steep: "Faites tremper {le eggplant} {time} dans de l'eau froide avec {le salt}. Séchez les tranches, passez-les dans {le flour} et secouez l'excédent."
   fry: "Faites frire quelques tranches à la fois, jusqu'à ce qu'elles soient dorées et croustillantes. Égouttez, arrosez {de syrup} et servez aussitôt."
 de:
   title: Berenjenas con miel
@@ -35,5 +35,5 @@ de:
 it:
   title: Melanzane fritte all'andalusa
   aka: [melanzane al miele]
-  steep: "Lasciate {il eggplant} in acqua fredda con {il salt} per {time}. Asciugate, passate {nel flour} e scuotete l'eccesso."
+  steep: "Lasciate {il eggplant} in acqua fredda con {il salt} per {time}. Asciugate le fette, passatele {nel flour} e scuotete via l'eccesso."
   fry: "Friggete poche fette alla volta, finché sono dorate e croccanti. Scolate, irrorate con {il syrup} e servite subito."

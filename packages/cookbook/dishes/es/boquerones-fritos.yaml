@@ -27,7 +27,7 @@ pt:
   aka: [manjubinha frita]
   coat: "Seque {o fish}, tempere com {o salt} e passe {no flour}. Sacuda na peneira para deixar uma camada fina."
   fry: "Frite um punhado por vez até a crosta ficar crocante e dourada. Escorra e sirva na hora[ com {o lemon}]."
-  tips: "Deixe a gordura voltar a aquecer entre as levas."
+  tips: "Deixe a gordura voltar a aquecer entre uma fritura e outra."
 fr:
   title: "Friture d'anchois à l'andalouse"
   aka: [anchois frits]
@@ -38,11 +38,11 @@ de:
   title: "Boquerones fritos"
   aka: [frittierte Sardellen]
   coat: "{Den fish} trocken tupfen, mit {dem salt} würzen und {im flour} wenden. In einem Sieb abschütteln."
-  fry: "Portionsweise hellgolden und knusprig frittieren. Abtropfen lassen und sofort[ mit {dem lemon}] servieren."
+  fry: "Portionsweise goldgelb und knusprig frittieren. Abtropfen lassen und sofort[ mit {dem lemon}] servieren."
   tips: "Das Öl zwischen den Portionen wieder heiß werden lassen."
 it:
   title: "Alici fritte all'andalusa"
   aka: [alici fritte]
-  coat: "Asciugate {il fish}, condite con {il salt} e passate {nel flour}. Scuotete in un setaccio."
-  fry: "Friggete una manciata alla volta, fino a una doratura leggera e croccante. Scolate e servite subito[ con {il lemon}]."
+  coat: "Asciugate {il fish}, {fish=conditelo} con {il salt} e {fish=passatelo} {nel flour}. {fish=Scuotetelo} in un setaccio."
+  fry: "Friggetene una manciata alla volta, fino a una doratura leggera e croccante. Scolate e servite subito[ con {il lemon}]."
   tips: "Fate tornare l'olio a temperatura tra una frittura e l'altra."

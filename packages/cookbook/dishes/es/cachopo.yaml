@@ -21,26 +21,26 @@ en:
 es:
   title: "Cachopo asturiano"
   fill: "Reparte {el ham+cheese} sobre la mitad {del beef}, dejando un margen. Cubre con el resto y aprieta los bordes."
-  coat: "Pasa por {el flour}, por {el egg} y por {el breadcrumbs}."
-  fry: "Calienta {2 cm} de {oil} a {temp} y fríe de uno en uno, por ambos lados, hasta que esté dorado y fundido por dentro. Escurre."
+  coat: "Pasa cada cachopo por {el flour}, por {el egg} y por {el breadcrumbs}."
+  fry: "Calienta {2 cm} de {oil} a {temp} y fríelos de uno en uno, por ambos lados, hasta que estén dorados y el relleno se haya fundido. Escúrrelos."
   tips: "Empana los bordes otra vez para que no se salga el relleno."
 pt:
   title: "Cachopo asturiano"
   fill: "Distribua {o ham+cheese} sobre metade {do beef}, deixando uma margem. Cubra com o restante e aperte as bordas."
   coat: "Passe {no flour}, {no egg} e {no breadcrumbs}."
   fry: "Aqueça {2 cm} de {oil} a {temp} e frite um por vez, dos dois lados, até dourar e derreter por dentro. Escorra."
-  tips: "Empane as bordas de novo para o recheio não vazar."
+  tips: "Empane as bordas de novo para o recheio não escapar."
 fr:
   title: "Cachopo asturien"
   fill: "Répartissez {le ham+cheese} sur la moitié {du beef}, en laissant une marge. Couvrez des autres tranches et pressez les bords."
-  coat: "Passez dans {le flour}, {le egg}, puis {le breadcrumbs}."
-  fry: "Chauffez {2 cm} {de oil} à {temp} et faites dorer un par un, des deux côtés. Égouttez."
+  coat: "Passez les cachopos dans {le flour}, {le egg}, puis {le breadcrumbs}."
+  fry: "Chauffez {2 cm} {de oil} à {temp} et faites-les dorer un par un, des deux côtés. Égouttez."
   tips: "Panez à nouveau les bords pour que rien ne coule."
 de:
   title: "Asturischer Cachopo"
   fill: "Die Hälfte {vom beef} mit {dem ham+cheese} belegen, einen Rand frei lassen. Die übrigen Scheiben auflegen und die Ränder andrücken."
   coat: "{Im flour}, {im egg} und {im breadcrumbs} wenden."
-  fry: "{Den oil} {2 cm} hoch auf {temp} erhitzen. Einzeln beidseitig goldbraun ausbacken und abtropfen lassen."
+  fry: "{Den oil} {2 cm} hoch auf {temp} erhitzen. Die Cachopos einzeln von beiden Seiten goldbraun ausbacken und abtropfen lassen."
   tips: "Die Ränder doppelt panieren, damit nichts ausläuft."
 it:
   title: "Cachopo asturiano"

@@ -52,7 +52,7 @@ de:
 it:
   title: Calamari in pastella alla spagnola
   aka: [anelli di calamaro in pastella]
-  batter: "Passate {il squid} in un cucchiaio di {flour}. Sbattete il resto con {il powder+salt+fizz} fino a una pastella densa."
+  batter: "Passate {il squid} in un cucchiaio di {flour}. Sbattete il resto con {il powder+salt+fizz} fino a ottenere una pastella densa."
   fry: "Immergetevi gli anelli e friggeteli pochi alla volta per {time}, finché sono gonfi e dorati."
   drain: "Scolate su una gratella e servite subito[, con {il lemon}]."
   tips: "Asciugate benissimo gli anelli, o schizzano e perdono la pastella."

@@ -26,15 +26,15 @@ en:
   tips: "Make it a day ahead for a richer sauce."
 es:
   title: "Callos a la madrileña"
-  blanch: "Hierve {el tripe+trotter} {time} y escurre. Cubre justo con agua limpia, añade {el bay} y cuece {time2} a fuego suave, hasta que todo esté tierno y bien cocido. Deshuesa y trocea {el trotter}."
+  blanch: "Hierve {el tripe+trotter} {time} y escurre. Añade agua limpia, la justa para cubrir, agrega {el bay} y cuece {time2} a fuego suave, hasta que todo esté tierno y bien cocido. Deshuesa y trocea {el trotter}."
   fry: "Sofríe {el onion+garlic+ham} en {el oil} {time}. Añade {el paprika} fuera del fuego."
-  finish: "Vierte en la olla con {el chorizo+pudding} y cuece {time} sin tapar, hasta que la salsa esté melosa. Corta el embutido en rodajas y ajusta de {salt}."
+  finish: "Vierte el sofrito en la olla con {el chorizo+pudding} y cuece {time} sin tapar, hasta que la salsa esté melosa. Corta el embutido en rodajas y ajusta de {salt}."
   tips: "De un día para otro ganan mucho."
 pt:
   title: "Callos à madrilena"
   blanch: "Ferva {o tripe+trotter} por {time} e escorra. Cubra com água limpa, junte {o bay} e cozinhe em fogo baixo por {time2}, até tudo ficar macio e bem cozido. Desosse e pique {o trotter}."
   fry: "Refogue {o onion+garlic+ham} {no oil} por {time}. Misture {o paprika} fora do fogo."
-  finish: "Passe para a panela com {o chorizo+pudding} e cozinhe sem tampa por {time}, até o molho encorpar. Fatie os embutidos e acerte {o salt}."
+  finish: "Passe para a panela com {o chorizo+pudding} e cozinhe sem tampa por {time}, até o molho encorpar. Fatie as carnes e acerte {o salt}."
   tips: "Fica ainda melhor no dia seguinte."
 fr:
   title: "Tripes à la madrilène"
@@ -46,11 +46,11 @@ de:
   title: "Kutteln nach Madrider Art"
   blanch: "{Den tripe+trotter} {time} kochen und abgießen. Knapp mit frischem Wasser bedecken und mit {dem bay} {time2} köcheln, bis alles weich und durchgegart ist. {Den trotter} auslösen und klein schneiden."
   fry: "{Den onion+garlic+ham} {im oil} {time} dünsten. {Den paprika} abseits der Hitze einrühren."
-  finish: "Mit {dem chorizo+pudding} in den Topf geben und offen {time} sämig köcheln. Die Wurst in Scheiben schneiden und mit {salt} abschmecken."
-  tips: "Am nächsten Tag schmecken sie noch besser."
+  finish: "Mit {dem chorizo+pudding} in den Topf geben und offen {time} sämig köcheln. Die Wurst in Scheiben schneiden und den Eintopf mit {salt} abschmecken."
+  tips: "Am nächsten Tag schmecken die Kutteln noch besser."
 it:
   title: "Trippa alla madrilena"
   blanch: "Sbollentate {il tripe+trotter} per {time} e scolate. Coprite a filo con acqua pulita, unite {il bay} e fate sobbollire {time2}, finché tutto è tenero e ben cotto. Disossate e tagliate {il trotter}."
   fry: "Soffriggete {il onion+garlic+ham} {nel oil} per {time}. Unite {il paprika} fuori dal fuoco."
-  finish: "Versate in pentola con {il chorizo+pudding} e fate restringere {time}. Affettate gli insaccati e regolate di {salt}."
+  finish: "Versate il soffritto in pentola con {il chorizo+pudding} e fate restringere {time}. Affettate gli insaccati e regolate di {salt}."
   tips: "Il giorno dopo è ancora più buona."

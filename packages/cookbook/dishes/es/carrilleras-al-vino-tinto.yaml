@@ -28,22 +28,22 @@ es:
   aka: [carrilleras de cerdo, carrillada en salsa]
   brown: "Pasa {el cheek} por {el flour+salt}, dora {time} en {el oil} y reserva."
   fry: "Pocha {el onion+carrot+garlic} {time} en la misma olla. Añade {el wine} y hierve {time2}."
-  braise: "Devuelve la carne con {el stock+bay}. Tapa y cuece {time} a fuego suave, hasta que esté tierna y se corte con cuchara."
+  braise: "Devuelve la carne con {el stock+bay}. Tapa y cuece {time} a fuego suave, hasta que esté tierna y se pueda cortar con cuchara."
   sauce: "Saca {el cheek+bay}, tritura la salsa y redúcela hasta que brille. Calienta en ella la carne."
   serve: "Con {mashed-potato}."
 pt:
   title: Bochechas ao vinho tinto à espanhola
   brown: "Passe {o cheek} {no flour+salt}, doure {no oil} por {time} e reserve."
   fry: "Refogue {o onion+carrot+garlic} na mesma panela por {time}. Junte {o wine} e ferva por {time2}."
-  braise: "Devolva a carne com {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, até ficar macia a ponto de cortar com colher."
-  sauce: "Retire {o cheek+bay}, bata o molho e reduza até brilhar. Aqueça a carne nele."
+  braise: "Ponha a carne de novo na panela com {o stock+bay}. Tampe e cozinhe em fogo baixo por {time}, até ficar macia a ponto de cortar com colher."
+  sauce: "Retire {o cheek+bay}, triture o molho e reduza até brilhar. Aqueça a carne nele."
   serve: "Com {mashed-potato}."
 fr:
   title: Joues braisées au vin rouge à l'espagnole
   aka: [joues de porc au vin rouge]
   brown: "Passez {le cheek} dans {le flour+salt}, faites dorer {time} dans {le oil} et réservez."
   fry: "Faites fondre {le onion+carrot+garlic} {time} dans la cocotte. Versez {le wine} et faites bouillir {time2}."
-  braise: "Remettez la viande avec {le stock+bay}. Couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit tendre à couper à la cuillère."
+  braise: "Remettez la viande avec {le stock+bay}. Couvrez et laissez mijoter {time}, jusqu'à ce qu'elle se coupe à la cuillère."
   sauce: "Retirez {le cheek+bay}, mixez la sauce et faites-la réduire. Réchauffez-y la viande."
   serve: "Avec {du mashed-potato}."
 de:
@@ -52,12 +52,12 @@ de:
   brown: "{Den cheek} in {flour+salt} wenden, {im oil} {time} anbraten und herausnehmen."
   fry: "{Den onion+carrot+garlic} im selben Topf {time} dünsten. {Den wine} zugießen und {time2} kochen."
   braise: "Das Fleisch mit {dem stock+bay} zugeben und zugedeckt {time} sanft schmoren, bis es durchgegart und ganz weich ist."
-  sauce: "{Den cheek+bay} herausnehmen, die Sauce pürieren und glänzend einkochen. Das Fleisch darin erwärmen."
+  sauce: "{Den cheek+bay} herausnehmen, die Sauce pürieren und einkochen, bis sie glänzt. Das Fleisch darin erwärmen."
   serve: "Mit {mashed-potato}."
 it:
   title: Guance al vino rosso alla spagnola
-  brown: "Passate {il cheek} in {flour+salt}, rosolate {nel oil} per {time} e tenete da parte."
+  brown: "Passate {il cheek} in {flour+salt}, {cheek=rosolatelo} {nel oil} per {time} e {cheek=tenetelo} da parte."
   fry: "Fate appassire {il onion+carrot+garlic} nella stessa pentola per {time}. Versate {il wine} e fate bollire {time2}."
-  braise: "Rimettete la carne con {il stock+bay}. Coprite e cuocete {time} a fuoco dolce, finché è tenera da tagliare con il cucchiaio."
+  braise: "Rimettete la carne con {il stock+bay}. Coprite e cuocete {time} a fuoco dolce, finché è così tenera da poterla tagliare con il cucchiaio."
   sauce: "Togliete {il cheek+bay}, frullate il fondo e fatelo restringere. Scaldatevi la carne."
   serve: "Con {mashed-potato}."

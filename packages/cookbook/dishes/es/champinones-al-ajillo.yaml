@@ -22,7 +22,7 @@ en:
 es:
   title: "{mushroom} al ajillo"
   fry: "Dora ligeramente {el garlic} {time} en {el oil} y reserva."
-  brown: "Saltea {el mushroom} {time} a fuego fuerte, hasta que se evapore el agua y tomen color."
+  brown: "Saltea {el mushroom} {time} a fuego fuerte, hasta que se evapore el agua y {mushroom=tome/tomen} color."
   finish: "Añade {el garlic+chilli+wine+salt}, saltea {time} y espolvorea con {el parsley}."
   tips: "Sala al final, o se cocerán en su agua."
 pt:
@@ -35,19 +35,19 @@ pt:
 fr:
   title: Champignons à l'ail à l'espagnole
   fry: "Faites blondir {le garlic} {time} dans {le oil} et réservez."
-  brown: "Faites sauter {le mushroom} {time} à feu vif, jusqu'à ce que l'eau s'évapore et qu'ils dorent."
+  brown: "Faites sauter {le mushroom} {time} à feu vif, jusqu'à ce que l'eau s'évapore et que les morceaux dorent."
   finish: "Ajoutez {le garlic+chilli+wine+salt}, remuez {time} et parsemez {de parsley}."
-  tips: "Ne salez qu'à la fin, sinon ils bouillent dans leur eau."
+  tips: "Ne salez qu'à la fin, sinon les champignons cuisent dans leur eau."
 de:
   title: Spanische Knoblauchchampignons
   aka: [Knoblauchchampignons]
   fry: "{Den garlic} {im oil} in {time} hellgelb braten und herausnehmen."
-  brown: "{Den mushroom} bei starker Hitze {time} braten, bis der Saft verdampft ist und sie bräunen."
+  brown: "{Den mushroom} bei starker Hitze {time} braten, bis der Saft verdampft ist und die Pilze bräunen."
   finish: "{Den garlic+chilli+wine+salt} zugeben, {time} schwenken und mit {dem parsley} bestreuen."
   tips: "Erst am Ende salzen, sonst ziehen sie Wasser."
 it:
   title: Funghi all'aglio alla spagnola
   fry: "Fate imbiondire {il garlic} {nel oil} per {time} e tenete da parte."
-  brown: "Saltate {il mushroom} a fuoco vivo per {time}, finché l'acqua evapora e prendono colore."
+  brown: "Saltate {il mushroom} a fuoco vivo per {time}, finché l'acqua evapora e tutto prende colore."
   finish: "Unite {il garlic+chilli+wine+salt}, saltate {time} e cospargete con {il parsley}."
-  tips: "Salate solo alla fine, o si lessano nella loro acqua."
+  tips: "Salate solo alla fine, o i funghi si lessano nella loro acqua."

@@ -27,7 +27,7 @@ pt:
   aka: [chocolate quente]
   warm: "Dissolva {o starch} em um pouco {do milk}. Aqueça o restante com {o sugar} até soltar vapor."
   thicken: "Derreta ali {o chocolate}, junte a mistura fria e mexa em fogo baixo por {time}, até cobrir a colher."
-  tips: "Ele engrossa ao descansar: desligue ainda fluido."
+  tips: "Ele engrossa ao descansar: retire-o do fogo ainda fluido."
 fr:
   title: "Chocolat chaud à l'espagnole"
   aka: [chocolat chaud]
@@ -37,12 +37,12 @@ fr:
 de:
   title: "Spanische heiße Schokolade"
   aka: [heiße Schokolade]
-  warm: "{Den starch} mit etwas {milk} glatt rühren. Den Rest mit {dem sugar} erhitzen, bis es dampft."
+  warm: "{Den starch} mit etwas {milk} glatt rühren. Den Rest mit {dem sugar} erhitzen, bis Dampf aufsteigt."
   thicken: "{Den chocolate} darin schmelzen, die kalte Mischung zugeben und bei schwacher Hitze {time} dicklich rühren."
-  tips: "Sie dickt nach, also noch gut fließend vom Herd nehmen."
+  tips: "Die Schokolade dickt nach, also vom Herd nehmen, solange sie noch gut fließt."
 it:
   title: "Cioccolata calda densa"
   aka: [cioccolata calda, cioccolata in tazza]
   warm: "Stemperate {il starch} in un po' di {milk}. Scaldate il resto con {il sugar} fino a sfiorare il bollore."
-  thicken: "Scioglietevi {il chocolate}, unite il composto freddo e mescolate {time} a fuoco dolce, finché vela il cucchiaio."
+  thicken: "Scioglietevi {il chocolate}, unite il composto freddo e mescolate {time} a fuoco dolce, finché la cioccolata vela il cucchiaio."
   tips: "Riposando si addensa: spegnete quando è ancora fluida."

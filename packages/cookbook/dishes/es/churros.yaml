@@ -25,7 +25,7 @@ es:
   aka: [churros con chocolate, churros caseros]
   dough: "Hierve {el water} con {el salt}. Fuera del fuego, añade {el flour} de golpe y remueve hasta tener una masa firme y lisa. Deja entibiar {time2}."
   pipe: "Llena con la masa una churrera o una manga resistente con boquilla de estrella, sin dejar aire dentro. Forma tiras de {12 cm} sobre una tabla."
-  fry: "Fríelos por tandas {time}, sin acercar la cara y girándolos una vez, hasta que estén dorados y crujientes."
+  fry: "Fríe los churros por tandas {time}, sin acercar la cara y girándolos una vez, hasta que estén dorados y crujientes."
   coat: "Escúrrelos sobre papel de cocina y pásalos por {el sugar+cinnamon}."
   tips: "Usa siempre boquilla de estrella: los churros lisos retienen vapor y pueden estallar."
 pt:
@@ -52,7 +52,7 @@ de:
   tips: "Immer eine Sterntülle nehmen: Glatte Churros können im Öl platzen."
 it:
   title: Churros
-  dough: "Fate bollire {il water} con {il salt}. Fuori dal fuoco versate {il flour} in una volta e mescolate fino a un impasto sodo e liscio. Fate intiepidire {time2}."
+  dough: "Fate bollire {il water} con {il salt}. Fuori dal fuoco versate {il flour} in una sola volta e mescolate fino a ottenere un impasto sodo e liscio. Fate intiepidire {time2}."
   pipe: "Riempite con l'impasto una tasca robusta con bocchetta a stella, senza lasciare aria. Formate bastoncini di {12 cm} su un tagliere."
   fry: "Friggetene pochi alla volta per {time}, tenendovi a distanza, finché sono dorati e croccanti."
   coat: "Scolateli su carta da cucina e passateli {nel sugar+cinnamon}."

@@ -45,7 +45,7 @@ pt:
 fr:
   title: Cocido madrilène
   aka: [cocido, pot-au-feu espagnol]
-  boil: "Portez à ébullition {le beef+bone+pork} dans {le water} et écumez. Ajoutez {le chickpeas}, faites bouillir {time} à gros bouillons, puis mijoter {time2}."
+  boil: "Portez à ébullition {le beef+bone+pork} dans {le water} et écumez. Ajoutez {le chickpeas}, faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}."
   roots: "Ajoutez {le chicken+potato+carrot} et poursuivez {time}, jusqu'à ce que tout soit tendre et cuit à cœur. Rectifiez en {salt}."
   greens: "Pendant ce temps, cuisez {le cabbage+chorizo} {time} dans une autre casserole d'eau et égouttez."
   soup: "Filtrez le bouillon[ et cuisez-y {le vermicelli} {time}]. Servez-le d'abord, puis les légumes et les viandes tranchées."

@@ -22,8 +22,8 @@ en:
 es:
   title: "Cordero asado a la castellana"
   aka: [cordero al horno, lechazo]
-  roast: "Unta {el lamb} con {el lard+salt+garlic} y pon con la piel hacia abajo en una fuente con {el water+wine}. Asa {time}, gira y asa {time2} más, regando, hasta que se despegue del hueso."
-  crisp: "Sube el horno a {temp} {time}, hasta que la piel cruja. Sirve con su jugo."
+  roast: "Unta {el lamb} con {el lard+salt+garlic} y pon la carne con la piel hacia abajo en una fuente con {el water+wine}. Ásala {time}, dale la vuelta y ásala {time2} más, regándola con su jugo, hasta que se despegue del hueso."
+  crisp: "Sube el horno a {temp} y hornea {time}, hasta que la piel esté crujiente. Sirve con su jugo."
   tips: "Añade agua siempre que la fuente se seque."
 pt:
   title: "{lamb} assado à castelhana"
@@ -33,8 +33,8 @@ pt:
   tips: "Junte água sempre que a assadeira secar."
 fr:
   title: "Agneau rôti à la castillane"
-  roast: "Frottez {le lamb} avec {le lard+salt+garlic} et posez peau dessous dans un plat avec {le water+wine}. Enfournez {time}, retournez et poursuivez {time2} en arrosant, jusqu'à ce que la chair quitte l'os."
-  crisp: "Montez à {temp} pendant {time} pour faire croustiller la peau. Servez avec le jus."
+  roast: "Frottez {le lamb} avec {le lard+salt+garlic} et posez peau dessous dans un plat avec {le water+wine}. Enfournez {time}, retournez et poursuivez {time2} en arrosant, jusqu'à ce que la chair se détache de l'os."
+  crisp: "Montez le four à {temp} pendant {time} pour faire croustiller la peau. Servez avec le jus."
   tips: "Ajoutez de l'eau dès que le plat sèche."
 de:
   title: "Kastilischer Lammbraten"
@@ -43,6 +43,6 @@ de:
   tips: "Wasser nachgießen, sobald der Bräter trocken wird."
 it:
   title: "Agnello arrosto alla castigliana"
-  roast: "Massaggiate {il lamb} con {il lard+salt+garlic} e mettete in teglia con la pelle in giù, con {il water+wine}. Infornate per {time}, girate e cuocete ancora {time2}, bagnando, finché si stacca dall'osso."
-  crisp: "Alzate a {temp} per {time}, finché la pelle è croccante. Servite con il fondo."
+  roast: "Massaggiate {il lamb} con {il lard+salt+garlic} e {lamb=mettetelo} in teglia con la pelle in giù, con {il water+wine}. Infornate per {time}, girate e cuocete ancora {time2}, bagnando con il fondo, finché la carne si stacca dall'osso."
+  crisp: "Alzate il forno a {temp} per {time}, finché la pelle è croccante. Servite con il fondo."
   tips: "Aggiungete acqua quando la teglia si asciuga."

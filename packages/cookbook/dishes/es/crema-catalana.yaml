@@ -21,15 +21,15 @@ en:
   tips: "Blot the surface dry first for a crisper crust."
 es:
   title: Crema catalana
-  infuse: "Calienta {el milk} con {el stick} y unas tiras de piel {del lemon}. Cuando vaya a hervir, apaga, tapa y deja {time2}."
+  infuse: "Calienta {el milk} con {el stick} y unas tiras de piel {del lemon}. Cuando vaya a hervir, apaga, tapa y deja reposar {time2}."
   whisk: "Bate {el yolk+cornstarch} con dos tercios {del sugar} y añade la infusión colada."
   thicken: "Remueve {time} a fuego suave, sin que hierva, hasta que espese. Reparte en cazuelitas."
-  burn: "Justo antes de servir, espolvorea el resto {del sugar} y quema con un soplete."
+  burn: "Justo antes de servir, espolvorea el resto {del sugar} y quémalo con un soplete."
   tips: "Seca antes la superficie con papel y la costra quedará más crujiente."
 pt:
   title: Crema catalana
   aka: [creme catalão]
-  infuse: "Aqueça {o milk} com {o stick} e tiras da casca {do lemon}. Quando for ferver, desligue, tampe e espere {time2}."
+  infuse: "Aqueça {o milk} com {o stick} e tiras da casca {do lemon}. Quando estiver quase a ponto de ferver, desligue, tampe e espere {time2}."
   whisk: "Bata {o yolk+cornstarch} com dois terços {do sugar} e junte a infusão coada."
   thicken: "Mexa em fogo baixo por {time}, sem ferver, até engrossar. Distribua em tigelas rasas."
   burn: "Na hora de servir, polvilhe o restante {do sugar} e queime com um maçarico."
@@ -38,8 +38,8 @@ fr:
   title: Crème catalane
   infuse: "Portez {le milk} à frémissement avec {le stick} et des rubans de zeste {de lemon.sg}. Couvrez et laissez infuser {time2}."
   whisk: "Fouettez {le yolk+cornstarch} avec les deux tiers {du sugar}, puis versez l'infusion filtrée."
-  thicken: "Faites épaissir {time} à feu doux en remuant, sans bouillir. Répartissez dans des ramequins plats."
-  burn: "Au moment de servir, saupoudrez du reste {de sugar} et brûlez au chalumeau."
+  thicken: "Faites épaissir {time} à feu doux en remuant, sans faire bouillir. Répartissez dans des ramequins plats."
+  burn: "Au moment de servir, saupoudrez du reste {de sugar} et caramélisez au chalumeau."
   tips: "Épongez d'abord la surface pour une croûte plus craquante."
 de:
   title: Crema catalana
@@ -53,6 +53,6 @@ it:
   title: Crema catalana
   infuse: "Portate quasi a bollore {il milk} con {il stick} e qualche striscia di scorza {del lemon}. Coprite e lasciate in infusione {time2}."
   whisk: "Sbattete {il yolk+cornstarch} con due terzi {del sugar} e versate l'infuso filtrato."
-  thicken: "Fate addensare {time} a fuoco dolce, mescolando, senza bollire. Dividete in cocotte basse."
+  thicken: "Fate addensare {time} a fuoco dolce, mescolando, senza far bollire. Dividete in cocotte basse."
   burn: "Al momento di servire cospargete con il resto {del sugar} e caramellate con il cannello."
   tips: "Tamponate prima la superficie: la crosta sarà più croccante."

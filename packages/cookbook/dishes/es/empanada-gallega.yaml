@@ -36,7 +36,7 @@ pt:
   title: Empanada galega de atum
   fry: "Refogue {o onion+red-pepper} {no oil} por {time}. Escorra, guarde o azeite e cozinhe com {o passata} por {time2}. Junte {o tuna} e deixe esfriar."
   knead: "Sove {o flour+yeast+paprika+salt+water} com dois terços do azeite já morno, até a massa ficar lisa."
-  fill: "Abra duas placas finas de {pan 30x35}. Ponha uma na assadeira forrada, espalhe o recheio, cubra com a outra e feche torcendo a borda."
+  fill: "Estenda a massa em duas placas finas de {pan 30x35}. Ponha uma na assadeira forrada, espalhe o recheio, cubra com a outra e feche torcendo a borda."
   bake: "Faça um furo no centro[, pincele com {o egg}] e asse por {time}, até dourar. Sirva morna ou fria."
   tips: "Recheio quente deixa a base encharcada."
 fr:
@@ -50,13 +50,13 @@ de:
   title: Galicische Thunfisch-Empanada
   fry: "{Den onion+red-pepper} {im oil} {time} dünsten. Abgießen, das Öl auffangen und das Gemüse mit {dem passata} {time2} einkochen. {Den tuna} untermischen, abkühlen lassen."
   knead: "{Den flour+yeast+paprika+salt+water} mit zwei Dritteln des lauwarmen Öls glatt kneten."
-  fill: "Zwei dünne Platten ({pan 30x35}) ausrollen. Eine auf Backpapier legen, die Füllung verteilen, die zweite auflegen und den Rand einrollen."
+  fill: "Den Teig zu zwei dünnen Platten ({pan 30x35}) ausrollen. Eine auf Backpapier legen, die Füllung darauf verteilen, die zweite Platte auflegen und den Rand einrollen."
   bake: "Mittig ein Loch stechen[, mit {dem egg} bestreichen] und {time} goldbraun backen. Lauwarm oder kalt servieren."
   tips: "Heiße Füllung weicht den Boden auf."
 it:
   title: Empanada galiziana al tonno
   fry: "Stufate {il onion+red-pepper} {nel oil} per {time}. Scolate tenendo l'olio e cuocete {time2} con {il passata}. Unite {il tuna} e fate raffreddare."
-  knead: "Impastate {il flour+yeast+paprika+salt+water} con due terzi dell'olio intiepidito, fino a una pasta liscia."
-  fill: "Stendete due sfoglie sottili di {pan 30x35}. Mettetene una su una teglia foderata, farcite, coprite con l'altra e arrotolate i bordi."
+  knead: "Impastate {il flour+yeast+paprika+salt+water} con due terzi dell'olio intiepidito, fino a ottenere una pasta liscia."
+  fill: "Stendete due sfoglie sottili da {pan 30x35}. Mettetene una su una teglia foderata, farcite, coprite con l'altra e arrotolate i bordi."
   bake: "Fate un foro al centro[, spennellate con {il egg}] e infornate {time}, fino a doratura. Servite tiepida o fredda."
   tips: "Il ripieno caldo inumidisce il fondo."

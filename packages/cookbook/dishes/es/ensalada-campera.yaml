@@ -26,7 +26,7 @@ es:
   title: Ensalada campera
   dress: "Bate {el oil+vinegar+salt}, vierte sobre {el potato} aún en caliente y deja enfriar {time}."
   mix: "Incorpora con cuidado {el tomato+pepper+onion+tuna+olive}[ y corona con {el egg}]."
-  tips: "Gana con un par de horas en frío."
+  tips: "Gana con un par de horas de reposo en frío."
 pt:
   title: Salada campera espanhola
   dress: "Bata {o oil+vinegar+salt}, despeje sobre {o potato} ainda {potato=morno} e deixe esfriar por {time}."

@@ -37,7 +37,7 @@ pt:
 fr:
   title: Ensaladilla rusa
   aka: [salade russe espagnole]
-  boil: "Cuisez {le potato+carrot} à l'eau {time}, sans les couper, jusqu'à ce qu'une lame y entre sans résistance[ ; ajoutez {le pea} {time2} avant la fin]."
+  boil: "Cuisez {le potato+carrot} à l'eau {time}, sans rien couper, jusqu'à ce qu'une lame y entre sans résistance[ ; ajoutez {le pea} {time2} avant la fin]."
   dice: "Égouttez, laissez refroidir, pelez et taillez en petits dés, en écrasant un peu à la fourchette."
   mix: "Incorporez {le egg+tuna+green-olive+mayonnaise} et rectifiez en {salt}."
   tips: "Attendez que les légumes soient froids, sinon la sauce tourne."
@@ -51,7 +51,7 @@ de:
 it:
   title: Ensaladilla spagnola
   aka: [insalata russa spagnola]
-  boil: "Lessate {il potato+carrot} senza tagliare per {time}, finché tutto è tenero[; unite {il pea} negli ultimi {time2}]."
+  boil: "Lessate {il potato+carrot} senza tagliare le verdure, per {time}, finché tutto è tenero[; unite {il pea} negli ultimi {time2}]."
   dice: "Scolate, fate raffreddare, pelate e tagliate a dadini, schiacciando un poco con la forchetta."
   mix: "Incorporate {il egg+tuna+green-olive+mayonnaise} e regolate di {salt}."
   tips: "Condite solo a verdure fredde, o la salsa si separa."

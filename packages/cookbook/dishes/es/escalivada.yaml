@@ -20,22 +20,22 @@ en:
   tips: "Never peel under the tap, which washes off the flavour."
 es:
   title: Escalivada
-  roast: "Pincha {el eggplant}. Unta con un poco {del oil}, igual que {el red-pepper+onion}, y asa sin trocear {time}, girando una vez, hasta que todo esté tostado y tierno."
+  roast: "Pincha {el eggplant}. Unta con un poco {del oil}, igual que {el red-pepper+onion}, y asa sin trocear {time}, dando la vuelta a las verduras una vez, hasta que todo esté tostado y tierno."
   sweat: "Deja sudar {time} en un recipiente tapado."
-  dress: "Pela, quita las semillas y separa en tiras. Aliña con {el salt}[, {el garlic}], el resto del aceite y el jugo del asado."
+  dress: "Pela las verduras, quítales las semillas y sepáralas en tiras. Aliña con {el salt}[, {el garlic}], el resto del aceite y el jugo del asado."
   tips: "No peles la verdura bajo el agua: pierde sabor."
 pt:
   title: Escalivada
   roast: "Fure {o eggplant}. Unte {o eggplant+red-pepper+onion} com um pouco {do oil} e asse sem cortar por {time}, virando uma vez, até tostar e amaciar."
-  sweat: "Abafe em uma tigela tampada por {time}."
+  sweat: "Deixe descansar em uma tigela tampada por {time}."
   dress: "Tire a pele e as sementes e rasgue em tiras. Tempere com {o salt}[, {o garlic}], o restante do azeite e o líquido do assado."
   tips: "Não tire a pele em água corrente, para não perder sabor."
 fr:
   title: Escalivade
   roast: "Piquez {le eggplant}. Enduisez d'un peu {de oil}, de même que {le red-pepper+onion}, et enfournez {time} en retournant une fois, jusqu'à ce que tout soit tendre et noirci."
-  sweat: "Laissez {time} dans un saladier couvert."
-  dress: "Pelez, épépinez et déchirez en lanières. Assaisonnez avec {le salt}[, {le garlic}], le reste d'huile et le jus de cuisson."
-  tips: "Ne pelez pas sous le robinet, le goût partirait avec l'eau."
+  sweat: "Laissez reposer les légumes {time} dans un saladier couvert."
+  dress: "Pelez-les, épépinez-les et déchirez-les en lanières. Assaisonnez avec {le salt}[, {le garlic}], le reste d'huile et le jus de cuisson."
+  tips: "Ne les pelez pas sous le robinet, le goût partirait avec l'eau."
 de:
   title: Escalivada
   aka: [katalanisches Ofengemüse]
@@ -45,7 +45,7 @@ de:
   tips: "Nicht unter Wasser häuten, das spült den Geschmack weg."
 it:
   title: Escalivada
-  roast: "Bucherellate {il eggplant}. Ungete con poco {oil}, come {il red-pepper+onion}, e infornate {time} girando una volta, finché tutto è morbido e abbrustolito."
-  sweat: "Lasciate {time} in una ciotola coperta."
+  roast: "Bucherellate {il eggplant}. {eggplant=Ungetelo} con poco {oil}, fate lo stesso con {il red-pepper+onion}, e infornate {time} girando una volta, finché tutto è morbido e abbrustolito."
+  sweat: "Lasciate riposare le verdure per {time} in una ciotola coperta."
   dress: "Spellate, togliete i semi e dividete a falde. Condite con {il salt}[, {il garlic}], l'olio rimasto e il succo di cottura."
-  tips: "Non spellate sotto l'acqua: porta via il sapore."
+  tips: "Non spellate le verdure sotto l'acqua, che porta via il sapore."

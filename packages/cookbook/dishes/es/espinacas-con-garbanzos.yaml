@@ -33,15 +33,15 @@ es:
 pt:
   title: Grão-de-bico com espinafre à sevilhana
   fry: "Doure {o garlic+bread} {no oil} por {time} e retire."
-  pound: "Soque no pilão com {o cumin}, {o vinegar}, {o salt} e um pouco {do water}."
+  pound: "Esmague no pilão com {o cumin}, {o vinegar}, {o salt} e um pouco {do water}."
   wilt: "Ponha {o paprika} no azeite morno, junte logo {o spinach} e refogue por {time}."
   simmer: "Acrescente {o chickpea}, a pasta e o restante da água. Cozinhe por {time}, até encorpar."
   serve: "Com fatias de {bread} frito."
 fr:
   title: Épinards aux pois chiches à la sévillane
-  fry: "Faites dorer {le garlic+bread} {time} dans {le oil} et retirez."
-  pound: "Pilez au mortier avec {le cumin}, {le vinegar}, {le salt} et un peu {de water}."
-  wilt: "Jetez {le paprika} dans l'huile tiède, ajoutez aussitôt {le spinach} et faites tomber {time}."
+  fry: "Faites dorer {le garlic+bread} {time} dans {le oil} et retirez de la poêle."
+  pound: "Pilez le tout au mortier avec {le cumin}, {le vinegar}, {le salt} et un peu {de water}."
+  wilt: "Versez {le paprika} dans l'huile tiède, ajoutez aussitôt {le spinach} et faites tomber {time}."
   simmer: "Ajoutez {le chickpea}, la pâte et le reste d'eau. Laissez mijoter {time}, jusqu'à ce que le jus soit lié."
   serve: "Avec {du bread} frit."
 de:
@@ -54,7 +54,7 @@ de:
 it:
   title: Ceci e spinaci alla sivigliana
   fry: "Dorate {il garlic+bread} {nel oil} per {time} e togliete dalla padella."
-  pound: "Pestate nel mortaio con {il cumin}, {il vinegar}, {il salt} e un po' {del water}."
+  pound: "Pestate il tutto nel mortaio con {il cumin}, {il vinegar}, {il salt} e un po' {del water}."
   wilt: "Versate {il paprika} nell'olio tiepido, unite subito {il spinach} e fate appassire {time}."
   simmer: "Aggiungete {il chickpea}, il pestato e l'acqua rimasta. Cuocete {time}, finché il fondo è cremoso."
   serve: "Con fette di {bread} fritto."

@@ -43,7 +43,7 @@ de:
   aka: [asturischer Bohneneintopf]
   boil: "{Den beans} mit {dem water} in einem weiten Topf {time} sprudelnd kochen und abschäumen."
   simmer: "{Den chorizo+black-pudding+pork+saffron} zugeben und {time} ganz leise köcheln lassen, bis alles weich ist. Ab und zu einen Schuss kaltes Wasser zugießen."
-  rest: "Mit {salt} abschmecken und {time} ruhen lassen. Fleisch und Wurst aufschneiden und darauf anrichten."
+  rest: "Mit {salt} abschmecken und {time} ruhen lassen. Fleisch und Wurst aufschneiden und auf den Bohnen anrichten."
   tips: "Den Topf rütteln statt rühren, dann zerfällt nichts."
 it:
   title: Fabada asturiana

@@ -27,9 +27,9 @@ en:
 es:
   title: Fideuá
   aka: [fideuá de marisco]
-  toast: "Marca {el shrimp} {time} en una paellera con la mitad {del oil} y reserva. Tuesta {el noodles} {time2}, hasta dorar, y reserva también."
+  toast: "Marca {el shrimp} {time} en una paellera con la mitad {del oil} y reserva. Tuesta {el noodles} {time2}, hasta que {noodles=se dore/doren}, y reserva también."
   fry: "Sofríe {el squid} {time} en el resto del aceite. Añade {el garlic+paprika+tomato} y cocina {time2}."
-  cook: "Incorpora {el noodles+stock+saffron} y ajusta de {salt}. Cuece {time} sin remover, hasta que se seque; a media cocción, pon encima {el shrimp}."
+  cook: "Incorpora {el noodles+stock+saffron} y ajusta de {salt}. Cuece {time} sin remover, hasta que se absorba el líquido; a media cocción, pon encima {el shrimp}."
   rest: "Deja reposar {time} bajo un paño, para que las puntas se levanten."
   serve: "Con {aioli}."
 pt:
@@ -43,7 +43,7 @@ pt:
 fr:
   title: Fideuà
   aka: [paella de pâtes]
-  toast: "Saisissez {le shrimp} {time} dans la moitié {du oil}, en poêle à paella, et réservez. Faites dorer {le noodles} {time2} et réservez aussi."
+  toast: "Saisissez {le shrimp} {time} dans la moitié {du oil}, dans une poêle à paella, et réservez. Faites dorer {le noodles} {time2} et réservez aussi."
   fry: "Faites revenir {le squid} {time} dans le reste d'huile. Ajoutez {le garlic+paprika+tomato} et cuisez {time2}."
   cook: "Ajoutez {le noodles+stock+saffron} et rectifiez en {salt}. Laissez bouillir {time} sans remuer, jusqu'à absorption ; posez {le shrimp} dessus à mi-cuisson."
   rest: "Laissez reposer {time} sous un linge."
@@ -53,7 +53,7 @@ de:
   aka: [Nudelpaella]
   toast: "{Den shrimp} in einer Paellapfanne in der Hälfte {vom oil} {time} anbraten und herausnehmen. {Den noodles} {time2} goldbraun rösten, ebenfalls herausnehmen."
   fry: "{Den squid} im übrigen Öl {time} braten. {Den garlic+paprika+tomato} zugeben und {time2} einkochen."
-  cook: "{Den noodles+stock+saffron} zugeben, mit {salt} abschmecken und ohne Rühren {time} trocken kochen. Nach der halben Zeit {den shrimp} auflegen."
+  cook: "{Den noodles+stock+saffron} zugeben, mit {salt} abschmecken und ohne Rühren {time} kochen, bis die Flüssigkeit aufgesogen ist. Nach der halben Zeit {den shrimp} auflegen."
   rest: "Unter einem Tuch {time} ruhen lassen."
   serve: "Mit {aioli}."
 it:

@@ -22,7 +22,7 @@ es:
   title: Flamenquín cordobés
   roll: "Solapa {el pork} formando un rectángulo fino por persona. Reparte {el ham} a lo largo y enrolla apretando, con unos {3 cm} de grosor."
   coat: "Pasa los rollos por {el flour+egg+crumbs}, en ese orden, sellando bien las puntas."
-  fry: "Fríe {time}, dándoles vueltas, hasta que estén dorados y bien hechos por dentro. Escurre y corta al bies."
+  fry: "Fríelos {time}, dándoles vueltas, hasta que estén dorados y bien hechos por dentro. Escúrrelos y córtalos al bies."
   serve: "Con {fries} y {mayonnaise}."
   tips: "Media hora de frío antes de freírlos evita que se abran."
 pt:
@@ -31,12 +31,12 @@ pt:
   coat: "Passe os rolos {no flour}, {no egg} e {no crumbs}, fechando bem as pontas."
   fry: "Frite por {time}, virando, até ficarem dourados e bem cozidos por dentro. Escorra e corte na diagonal."
   serve: "Com {fries} e {mayonnaise}."
-  tips: "Meia hora na geladeira antes de fritar evita que abram."
+  tips: "Meia hora na geladeira antes de fritar evita que se abram."
 fr:
   title: Flamenquín de Cordoue
   roll: "Disposez {le pork} en un fin rectangle par personne. Répartissez {le ham} dessus et roulez serré, sur {3 cm} d'épaisseur."
   coat: "Passez les rouleaux dans {le flour+egg+crumbs}, dans cet ordre, en fermant bien les bouts."
-  fry: "Faites frire {time} en les tournant, jusqu'à ce qu'ils soient dorés et cuits à cœur. Égouttez et tranchez en biais."
+  fry: "Faites-les frire {time} en les tournant, jusqu'à ce qu'ils soient dorés et cuits à cœur. Égouttez-les et tranchez-les en biais."
   serve: "Avec {du fries} et {du mayonnaise}."
   tips: "Une demi-heure au frais avant la friture les empêche de s'ouvrir."
 de:
@@ -50,6 +50,6 @@ it:
   title: Flamenquín di Cordova
   roll: "Sovrapponete {il pork} formando un rettangolo sottile a persona. Distribuite {il ham} e arrotolate stretto, a circa {3 cm} di spessore."
   coat: "Passate i rotoli {nel flour}, {nel egg} e {nel crumbs}, sigillando le estremità."
-  fry: "Friggete {time}, girandoli, finché sono dorati e ben cotti al centro. Scolate e tagliate di sbieco."
+  fry: "Friggeteli per {time}, girandoli, finché sono dorati e ben cotti al centro. Scolate e tagliate di sbieco."
   serve: "Con {fries} e {mayonnaise}."
   tips: "Mezz'ora in frigorifero prima di friggerli evita che si aprano."

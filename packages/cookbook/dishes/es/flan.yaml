@@ -31,7 +31,7 @@ pt:
   title: Flan de ovos
   aka: [flan, pudim flan]
   caramel: "Derreta {o burnt} do caramelo em fogo médio, sem mexer, até ficar âmbar. Despeje com cuidado em uma forma de {pan 18} e espalhe pelo fundo."
-  mix: "Amorne {o milk+vanilla}. Misture {o egg} com o restante {do sugar} sem fazer espuma, junte o líquido e coe sobre a forma."
+  mix: "Aqueça ligeiramente {o milk+vanilla}. Misture {o egg} com o restante {do sugar} sem fazer espuma, junte o líquido e coe sobre a forma."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até uma faca sair limpa."
   cool: "Deixe esfriar e leve à geladeira por {time}. Passe uma faca pela borda e desenforme em um prato fundo."
   tips: "A água do banho-maria não deve ferver, senão o flan fica com furinhos."
@@ -49,12 +49,12 @@ de:
   caramel: "{Den burnt} für den Karamell bei mittlerer Hitze ohne Rühren bernsteinfarben schmelzen. Vorsichtig in eine Form ({pan 18}) gießen und schwenken."
   mix: "{Den milk+vanilla} erwärmen. {Den egg} mit dem Rest {vom sugar} verrühren, nicht schaumig schlagen. Beides mischen und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie abdecken und im heißen Wasserbad {time} im Ofen garen, bis ein Messer sauber herauskommt."
-  cool: "Abkühlen lassen und {time} kalt stellen. Den Rand lösen und auf einen tiefen Teller stürzen."
+  cool: "Abkühlen lassen und {time} kalt stellen. Den Rand lösen und den Flan auf einen tiefen Teller stürzen."
   tips: "Das Wasserbad darf nicht kochen, sonst bekommt der Flan Löcher."
 it:
   title: Flan spagnolo
   aka: [flan di uova]
-  caramel: "Sciogliete {il burnt} per il caramello a fuoco medio, senza mescolare, finché è ambrato. Versatelo con cautela in uno stampo da {pan 18} e rivestite il fondo."
+  caramel: "Per il caramello, sciogliete {il burnt} a fuoco medio, senza mescolare, finché è ambrato. Versatelo con cautela in uno stampo da {pan 18} e rivestite il fondo."
   mix: "Intiepidite {il milk+vanilla}. Mescolate {il egg} con il resto {del sugar} senza montare, unite il liquido e filtrate nello stampo."
   bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché una lama esce pulita."
   cool: "Fate raffreddare e tenete in frigo {time}. Staccate il bordo e sformate su un piatto fondo."

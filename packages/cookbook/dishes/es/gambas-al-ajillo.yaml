@@ -23,7 +23,7 @@ es:
   title: "{shrimp} al ajillo"
   aka: [langostinos al ajillo, gambas al pil pil]
   infuse: "Pon {el garlic+chilli} en una sartén con {el oil} y calienta {time} a fuego suave, hasta que empiece a tomar color."
-  cook: "Sube el fuego, añade {el shrimp+salt} y cocina {time}, dando una vuelta, hasta que pierdan la transparencia."
+  cook: "Sube el fuego, añade {el shrimp+salt} y cocina {time}, dando la vuelta una vez, hasta que {shrimp=pierda/pierdan} la transparencia."
   finish: "[Espolvorea con {el parsley}. ]Lleva a la mesa mientras aún chisporrotea."
   serve: "Con {bread} para mojar en el aceite."
 pt:
@@ -52,5 +52,5 @@ it:
   aka: [gamberi all'aglio]
   infuse: "Mettete {il garlic+chilli} in un tegame con {il oil} e fate imbiondire {time} a fuoco dolce."
   cook: "Alzate la fiamma, unite {il shrimp+salt} e cuocete {time}, girando una volta, finché la polpa è opaca."
-  finish: "[Cospargete con {il parsley}. ]Portate in tavola mentre ancora sfrigola."
+  finish: "[Cospargete con {il parsley}. ]Portate in tavola il tegame mentre ancora sfrigola."
   serve: "Con {bread} per la scarpetta."

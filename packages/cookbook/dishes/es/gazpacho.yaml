@@ -31,8 +31,8 @@ es:
 pt:
   title: Gaspacho andaluz
   aka: [gaspacho, sopa fria de tomate]
-  blend: "Bata {o tomato+cucumber+green-pepper+garlic+bread} com {o vinegar+salt} no liquidificador por {time}."
-  emulsify: "Sem parar de bater, junte {o oil} em fio, até a sopa ficar alaranjada e cremosa."
+  blend: "Triture {o tomato+cucumber+green-pepper+garlic+bread} com {o vinegar+salt} no liquidificador por {time}."
+  emulsify: "Sem parar de triturar, junte {o oil} em fio, até a sopa ficar alaranjada e cremosa."
   strain: "Passe por uma peneira e dilua a gosto com {o water}."
   tips: "Prove de novo antes de servir: o frio suaviza o tempero."
 fr:

@@ -24,13 +24,13 @@ pt:
   tips: "Tire uma lasquinha da base para não tombarem."
 fr:
   title: "Œufs farcis au thon"
-  fill: "Fendez {le egg} en long et écrasez presque tous les jaunes avec {le tuna}, {le sauce} et une cuillerée {de mayonnaise}. Garnissez les blancs, nappez du reste {du mayonnaise} et râpez les derniers jaunes dessus.[ Décorez avec {le olive}.]"
+  fill: "Fendez {le egg} dans la longueur et écrasez presque tous les jaunes avec {le tuna}, {le sauce} et une cuillerée {de mayonnaise}. Garnissez les blancs, nappez du reste {du mayonnaise} et râpez les derniers jaunes dessus.[ Décorez avec {le olive}.]"
   tips: "Ôtez une lamelle dessous pour qu'ils tiennent en place."
 de:
   title: "Gefüllte Eier mit Thunfisch"
-  fill: "{Den egg} längs halbieren. Die meisten Dotter mit {dem tuna}, {dem sauce} und einem Löffel {mayonnaise} zerdrücken und einfüllen. Den Rest {vom mayonnaise} daraufgeben und die übrigen Dotter darüberreiben.[ Mit {dem olive} garnieren.]"
-  tips: "Unten etwas abschneiden, damit sie nicht kippen."
+  fill: "{Den egg} längs halbieren. Die meisten Dotter mit {dem tuna}, {dem sauce} und einem Löffel {mayonnaise} zerdrücken und in die Hälften füllen. Den Rest {vom mayonnaise} daraufgeben und die übrigen Dotter darüberreiben.[ Mit {dem olive} garnieren.]"
+  tips: "Unten etwas abschneiden, damit die Hälften nicht kippen."
 it:
   title: "Uova ripiene al tonno"
   fill: "Tagliate {il egg} per il lungo e schiacciate quasi tutti i tuorli con {il tuna}, {il sauce} e un cucchiaio di {mayonnaise}. Riempite gli albumi, coprite con il resto {del mayonnaise} e grattugiate sopra i tuorli rimasti.[ Decorate con {il olive}.]"
-  tips: "Togliete una fettina dalla base, così stanno ferme."
+  tips: "Togliete una fettina dalla base, così le uova stanno ferme."

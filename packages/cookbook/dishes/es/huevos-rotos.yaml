@@ -20,7 +20,7 @@ en:
 es:
   title: Huevos rotos
   aka: [huevos rotos con jamón]
-  fry: "Fríe {el potato} en {el oil} {time} a fuego medio, hasta que se ablanden, y {time2} a fuego fuerte para dorar. Pasa a una fuente y añade {salt}."
+  fry: "Fríe {el potato} en {el oil} {time} a fuego medio, hasta que {potato=esté tierno}, y {time2} a fuego fuerte para {potato=dorarlo}. Pasa a una fuente y añade {salt}."
   eggs: "Retira con cuidado casi todo el aceite y fríe {el egg} en el resto, hasta que tengan puntilla y la yema siga líquida."
   break: "Ponlos encima[, reparte {el ham}] y rómpelos en la mesa."
   tips: "Calienta antes la fuente: se enfrían enseguida."
@@ -29,24 +29,24 @@ pt:
   fry: "Frite {o potato} {no oil} em fogo médio por {time}, até amaciar, e em fogo alto por {time2}, para dourar. Passe para uma travessa e tempere com {salt}."
   eggs: "Retire com cuidado quase todo o azeite e frite {o egg} no restante, com a borda crocante e o centro mole."
   break: "Ponha por cima[, junte {o ham}] e corte tudo à mesa."
-  tips: "Aqueça a travessa antes, pois o prato esfria rápido."
+  tips: "Aqueça a travessa antes, pois o prato esfria depressa."
 fr:
   title: Huevos rotos
   aka: [œufs cassés à l'espagnole]
   fry: "Faites frire {le potato} dans {le oil} {time} à feu moyen, puis {time2} à feu vif pour dorer. Égouttez sur un plat et saupoudrez {de salt}."
   eggs: "Retirez prudemment presque toute l'huile et faites frire {le egg} dans le reste : bords dentelés, cœur coulant."
-  break: "Posez-les dessus[, ajoutez {le ham}] et cassez-les à table."
+  break: "Déposez le tout sur le plat[, ajoutez {le ham}] et crevez les jaunes à table."
   tips: "Chauffez le plat, car tout refroidit vite."
 de:
   title: Huevos rotos
   fry: "{Den potato} {im oil} bei mittlerer Hitze {time} weich garen, dann bei starker Hitze {time2} bräunen. Auf eine Platte heben und mit {salt} bestreuen."
   eggs: "Das Öl vorsichtig fast ganz abgießen und {den egg} im Rest braten, bis der Rand kross und die Mitte noch flüssig ist."
-  break: "Daraufsetzen[, {den ham} verteilen] und bei Tisch grob zerschneiden."
+  break: "Die Eier auf die Platte setzen[, {den ham} darüber verteilen] und alles bei Tisch grob zerschneiden."
   tips: "Die Platte vorwärmen, das Gericht kühlt schnell aus."
 it:
   title: Huevos rotos
   aka: [uova rotte alla spagnola]
   fry: "Friggete {il potato} {nel oil} per {time} a fuoco medio, poi {time2} a fuoco vivo per dorare. Scolate su un piatto e cospargete di {salt}."
-  eggs: "Togliete con cautela quasi tutto l'olio e friggete {il egg} nel resto, con il bordo croccante e il centro liquido."
-  break: "Adagiatele sopra[, unite {il ham}] e rompetele in tavola."
+  eggs: "Togliete con cautela quasi tutto l'olio e friggete {il egg} in quello rimasto, lasciando il bordo croccante e il centro liquido."
+  break: "{egg=Adagiatelo} sopra[, unite {il ham}] e {egg=rompetelo} in tavola."
   tips: "Scaldate prima il piatto: si raffreddano in fretta."

@@ -22,7 +22,7 @@ en:
 es:
   title: "Leche frita"
   cook: "Disuelve {el starch} en una cuarta parte {del milk}. Calienta el resto con {el zest} y la mayor parte {del sugar}, añade la mezcla y remueve a fuego suave hasta que espese mucho. Extiende una capa de {2 cm} en una fuente engrasada."
-  fry: "Corta en cuadrados y pasa por {el flour+egg}. Dora en {el oil} a {temp}, escurre y reboza en {el cinnamon} con el resto {del sugar}."
+  fry: "Corta la crema en cuadrados y pásalos por {el flour+egg}. Dóralos en {el oil} a {temp}, escúrrelos y rebózalos en {el cinnamon} con el resto {del sugar}."
   tips: "Fríe las porciones bien frías para que no se rompan."
 pt:
   title: "Leite frito"
@@ -33,17 +33,17 @@ fr:
   title: "Leche frita"
   aka: [lait frit]
   cook: "Délayez {le starch} dans un quart {du milk}. Chauffez le reste avec {le zest} et l'essentiel {du sugar}, ajoutez le mélange et faites bien épaissir à feu doux. Étalez sur {2 cm} dans un plat graissé."
-  fry: "Coupez en carrés, passez dans {le flour}, puis {le egg}. Faites dorer dans {le oil} à {temp}, égouttez et roulez dans {le cinnamon} et le reste {du sugar}."
+  fry: "Coupez en carrés, passez-les dans {le flour}, puis {le egg}. Faites-les dorer dans {le oil} à {temp}, égouttez-les et roulez-les dans {le cinnamon} et le reste {du sugar}."
   tips: "Plongez les carrés bien froids pour qu'ils se tiennent."
 de:
   title: "Leche frita"
   aka: [frittierte Milch]
-  cook: "{Den starch} mit einem Viertel {vom milk} glatt rühren. Den Rest mit {dem zest} und dem Großteil {vom sugar} erhitzen, die Mischung einrühren und sanft sehr dick kochen. {2 cm} hoch in eine gefettete Form streichen."
-  fry: "In Quadrate schneiden, {im flour} und {im egg} wenden. {Im oil} bei {temp} goldbraun ausbacken und {im cinnamon} mit dem Rest {vom sugar} wälzen."
+  cook: "{Den starch} mit einem Viertel {vom milk} glatt rühren. Den Rest mit {dem zest} und dem Großteil {vom sugar} erhitzen, die Mischung einrühren und bei milder Hitze zu einer sehr dicken Creme kochen. {2 cm} hoch in eine gefettete Form streichen."
+  fry: "Die Masse in Quadrate schneiden, {im flour} und {im egg} wenden. {Im oil} bei {temp} goldbraun ausbacken und {im cinnamon} mit dem Rest {vom sugar} wälzen."
   tips: "Die Stücke gut gekühlt ausbacken, so bleiben sie in Form."
 it:
   title: "Latte fritto spagnolo"
   aka: [latte fritto]
-  cook: "Stemperate {il starch} in un quarto {del milk}. Scaldate il resto con {il zest} e gran parte {del sugar}, unite il composto e addensate bene a fuoco dolce. Stendete uno strato di {2 cm} in una pirofila unta."
-  fry: "Tagliate a quadrati e passate {nel flour} e {nel egg}. Dorate {nel oil} a {temp}, scolate e rotolate {nel cinnamon} con il resto {del sugar}."
+  cook: "Stemperate {il starch} in un quarto {del milk}. Scaldate il resto con {il zest} e gran parte {del sugar}, unite il composto e fate addensare bene a fuoco dolce. Stendete uno strato di {2 cm} in una pirofila unta."
+  fry: "Tagliate a quadrati e passateli {nel flour} e {nel egg}. Dorateli {nel oil} a {temp}, scolateli e rotolateli {nel cinnamon} con il resto {del sugar}."
   tips: "Friggete i quadrati ben freddi, così non si rompono."

@@ -47,7 +47,7 @@ pt:
   fry: "Refogue {o onion+green-pepper+garlic+carrot} {no oil} por {time}. Junte {o paprika} fora do fogo."
   start: "Acrescente {o lentil+chorizo+bay+water}. Deixe ferver, retire a espuma e cozinhe em fogo baixo por {time}, com a tampa entreaberta."
   simmer: "Junte {o potato+salt} e cozinhe por mais {time}, até tudo ficar macio. Ponha mais água se secar."
-  rest: "Amasse uma concha, devolva à panela para engrossar o caldo e deixe descansar por {time}."
+  rest: "Amasse uma concha das lentilhas, devolva à panela para engrossar o caldo e deixe descansar por {time}."
   tips: "Umas gotas de {vinegar} no prato realçam o sabor."
 fr:
   title: Lentilles à l'espagnole
@@ -70,7 +70,7 @@ it:
   aka: [lenticchie con chorizo]
   fry: "Soffriggete {il onion+green-pepper+garlic+carrot} {nel oil} per {time}. Unite {il paprika} fuori dal fuoco."
   start: "Aggiungete {il lentil+chorizo+bay+water}. Portate a bollore, schiumate e cuocete {time} a fuoco basso con il coperchio socchiuso."
-  simmer: "Unite {il potato+salt} e cuocete altri {time}, finché tutto è tenero. Se asciuga, aggiungete acqua."
+  simmer: "Unite {il potato+salt} e cuocete altri {time}, finché tutto è tenero. Se si asciuga, aggiungete acqua."
   rest: "Schiacciate un mestolo di zuppa, rimettetelo in pentola per addensare e fate riposare {time}."
   tips: "Qualche goccia di {vinegar} nel piatto ravviva il sapore."
 variants:

@@ -30,24 +30,24 @@ pt:
   whisk: "Reserve uma colher {do sugar}. Bata o restante com {o egg} por {time}, até clarear e triplicar de volume."
   mix: "Junte {o oil+milk+zest}, peneire {o flour+powder} por cima e misture com delicadeza."
   bake: "Encha três quartos de cada forminha e polvilhe {o sugar} que reservou. Asse por {time}, até crescerem e dourarem."
-  tips: "Massa gelada em forno quente é o que forma o topete."
+  tips: "É a massa bem fria no forno quente que as faz crescer em bico."
 fr:
   title: Magdalenas espagnoles
   aka: [madeleines espagnoles]
   whisk: "Réservez une cuillerée {de sugar}. Fouettez le reste avec {le egg} {time}, jusqu'à ce que le mélange triple de volume."
   mix: "Ajoutez {le oil+milk+zest}, tamisez {le flour+powder} dessus et mélangez délicatement."
-  bake: "Remplissez aux trois quarts des caissettes posées dans un moule à muffins et saupoudrez du reste {de sugar}. Enfournez {time}, jusqu'à ce qu'elles soient bombées et dorées."
+  bake: "Remplissez aux trois quarts des caissettes posées dans un moule à muffins et saupoudrez du reste {de sugar}. Enfournez {time}, jusqu'à ce que les magdalenas soient bombées et dorées."
   tips: "C'est le choc entre pâte froide et four chaud qui fait la bosse."
 de:
   title: Magdalenas
   aka: [spanische Muffins]
   whisk: "Einen Löffel {sugar} beiseitestellen. Den Rest mit {dem egg} {time} hell und dickschaumig schlagen."
   mix: "{Den oil+milk+zest} einrühren, {den flour+powder} darübersieben und unterheben."
-  bake: "Papierförmchen im Muffinblech zu drei Vierteln füllen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen."
+  bake: "Papierförmchen im Muffinblech zu drei Vierteln mit Teig füllen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen."
   tips: "Kalter Teig im heißen Ofen ergibt die typische Kuppe."
 it:
   title: Magdalenas spagnole
-  whisk: "Tenete da parte un cucchiaio di {sugar}. Montate il resto con {il egg} per {time}, finché triplica di volume."
+  whisk: "Tenete da parte un cucchiaio di {sugar}. Montate il resto con {il egg} per {time}, finché il composto triplica di volume."
   mix: "Unite {il oil+milk+zest}, setacciate sopra {il flour+powder} e amalgamate con delicatezza."
-  bake: "Riempite per tre quarti i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}. Infornate {time}, finché sono gonfie e dorate."
+  bake: "Riempite per tre quarti i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}. Infornate {time}, finché le magdalenas sono gonfie e dorate."
   tips: "La cupola nasce dall'impasto freddo nel forno ben caldo."

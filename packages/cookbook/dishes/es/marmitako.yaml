@@ -27,18 +27,18 @@ es:
   title: Marmitako
   aka: [marmitako de atún]
   fry: "Pocha {el onion+green-pepper+garlic} {time} en {el oil}. Añade {el paprika+tomato} y cocina {time2}."
-  crack: "Chasca {el potato} en trozos, para que suelten almidón, y rehoga."
+  crack: "Chasca {el potato} en trozos, para que estos suelten almidón, y rehoga."
   simmer: "Cubre con {el stock} y cuece {time}, hasta que todo esté tierno. Aplasta unos trozos para espesar."
-  finish: "Incorpora {el fish+salt}, tapa y apaga el fuego. Deja reposar {time}: se hace con el calor del guiso."
+  finish: "Incorpora {el fish+salt}, tapa y apaga el fuego. Deja reposar {time}: el pescado se hace con el calor del guiso."
   tips: "Al recalentarlo, que no hierva, o el pescado quedará seco."
 pt:
   title: Marmitako
   aka: [ensopado basco de atum]
   fry: "Refogue {o onion+green-pepper+garlic} {no oil} por {time}. Junte {o paprika+tomato} e cozinhe por {time2}."
-  crack: "Lasque {o potato} em pedaços, para soltar amido, e misture."
+  crack: "Parta {o potato} em pedaços irregulares, para soltar amido, e misture."
   simmer: "Cubra com {o stock} e cozinhe por {time}, até amaciar. Amasse alguns pedaços para engrossar."
   finish: "Junte {o fish+salt}, tampe e desligue o fogo. Espere {time}: o calor da panela basta."
-  tips: "Ao requentar, não deixe ferver, senão o peixe resseca."
+  tips: "Ao reaquecer, não deixe ferver, senão o peixe resseca."
 fr:
   title: Marmitako
   aka: [ragoût de thon basque]
@@ -61,5 +61,5 @@ it:
   fry: "Fate appassire {il onion+green-pepper+garlic} {nel oil} per {time}. Unite {il paprika+tomato} e cuocete {time2}."
   crack: "Incidete {il potato}, staccate dei pezzi facendo leva e uniteli."
   simmer: "Coprite con {il stock} e cuocete {time}, finché tutto è tenero. Schiacciate qualche pezzo per addensare."
-  finish: "Aggiungete {il fish+salt}, coprite e spegnete. Lasciate {time}: basta il calore della pentola."
+  finish: "Aggiungete {il fish+salt}, coprite e spegnete. Lasciate riposare per {time}: basta il calore della pentola."
   tips: "Riscaldatelo senza far bollire, o il pesce si asciuga."

@@ -29,8 +29,8 @@ fr:
   steam: "Faites bouillir {le wine+bay} dans un faitout, ajoutez les coquillages, couvrez et cuisez {time} à feu vif en secouant une fois. Jetez ceux qui restent fermés et servez avec {le lemon}."
 de:
   title: Gedämpfte Miesmuscheln
-  sort: "{Den mussel} entbarten. Beschädigte aussortieren, ebenso alle, die sich beim Anklopfen nicht schließen."
-  steam: "{Den wine+bay} in einem weiten Topf aufkochen. Die Muscheln darin zugedeckt bei starker Hitze {time} garen, einmal rütteln. Geschlossene wegwerfen, die übrigen mit {dem lemon} servieren."
+  sort: "{Den mussel} entbarten. Beschädigte Muscheln aussortieren, ebenso alle, die sich beim Anklopfen nicht schließen."
+  steam: "{Den wine+bay} in einem weiten Topf aufkochen. Die Muscheln darin zugedeckt bei starker Hitze {time} garen, einmal rütteln. Geschlossene Muscheln wegwerfen, die übrigen mit {dem lemon} servieren."
 it:
   title: Cozze al vapore
   sort: "Togliete il bisso {al mussel}. Scartate i gusci rotti e quelli che non si chiudono con un colpetto."

@@ -26,14 +26,14 @@ es:
   title: Merluza en salsa verde
   fry: "Sofríe {el garlic} {time} en una cazuela ancha con {el oil}, sin dorar. Añade {el flour} y rehoga {time2}."
   sauce: "Agrega {el wine}, {el stock}[, {el pea}] y la mitad {del parsley}. Cuece {time}, removiendo."
-  poach: "Incorpora {el fish+clam+salt}, tapa y cocina {time} a fuego suave, dando una vuelta, hasta que se separen las lascas.[ Desecha las conchas cerradas{?clam}.]"
+  poach: "Incorpora {el fish+clam+salt}, tapa y cocina {time} a fuego suave, dando la vuelta al pescado una vez, hasta que se separen las lascas.[ Desecha las conchas cerradas{?clam}.]"
   finish: "Añade el resto {del parsley} y mueve la cazuela en vaivén para ligar la salsa."
   tips: "No quites la piel: da cuerpo a la salsa."
 pt:
   title: Pescada em molho verde à basca
   fry: "Refogue {o garlic} {no oil} por {time}, em uma panela larga, sem dourar. Junte {o flour} e mexa por {time2}."
   sauce: "Acrescente {o wine}, {o stock}[, {o pea}] e metade {do parsley}. Cozinhe por {time}, mexendo."
-  poach: "Junte {o fish+clam+salt}, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até soltar lascas.[ Descarte as conchas fechadas{?clam}.]"
+  poach: "Junte {o fish+clam+salt}, tampe e cozinhe em fogo baixo por {time}, virando uma vez, até o peixe se separar em lascas.[ Descarte as conchas fechadas{?clam}.]"
   finish: "Ponha o restante {do parsley} e balance a panela para ligar o molho."
   tips: "Deixe a pele, que dá corpo ao molho."
 fr:
@@ -54,7 +54,7 @@ de:
 it:
   title: Nasello alla basca
   aka: [nasello in salsa verde]
-  fry: "Scaldate {il garlic} {nel oil} per {time} in un tegame largo, senza dorare. Unite {il flour} e mescolate {time2}."
+  fry: "Scaldate {il garlic} {nel oil} per {time} in un tegame largo, senza far dorare. Unite {il flour} e mescolate {time2}."
   sauce: "Aggiungete {il wine}, {il stock}[, {il pea}] e metà {del parsley}. Fate sobbollire {time}."
   poach: "Unite {il fish+clam+salt}, coprite e cuocete {time} a fuoco dolce, girando una volta, finché la polpa si sfalda.[ Scartate i gusci rimasti chiusi{?clam}.]"
   finish: "Aggiungete il resto {del parsley} e roteate il tegame per legare la salsa."

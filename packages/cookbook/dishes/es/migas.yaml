@@ -26,7 +26,7 @@ es:
   title: Migas de pastor
   aka: [migas del pastor, migas con chorizo]
   damp: "Disuelve {el salt} en {el water} y salpica {el bread}: debe quedar húmedo, no empapado. Deja reposar {time} bajo un paño."
-  fry: "Dora {el garlic+pancetta+chorizo} {time} en una sartén honda con {el oil}. Reserva y deja la grasa."
+  fry: "Dora {el garlic+pancetta+chorizo} {time} en una sartén honda con {el oil}. Resérvalo todo y deja la grasa en la sartén."
   stir: "Fuera del fuego, añade {el paprika} y luego {el bread}. Remueve y pica con la espumadera {time} a fuego medio-bajo, hasta que las migas estén sueltas y doradas."
   finish: "Incorpora de nuevo {el garlic+pancetta+chorizo} y sirve bien caliente[, con {el grape}]."
   tips: "Lo mejor es una hogaza de miga prieta, de dos o tres días."
@@ -48,13 +48,13 @@ de:
   title: Spanische Migas
   damp: "{Den salt} {im water} auflösen und {den bread} damit nur anfeuchten. Unter einem Tuch {time} ziehen lassen."
   fry: "{Den garlic+pancetta+chorizo} in einer tiefen Pfanne {im oil} {time} bräunen. Herausheben, das Fett bleibt in der Pfanne."
-  stir: "Vom Herd nehmen und erst {den paprika}, dann {den bread} zugeben. Bei mäßiger Hitze {time} wenden und zerstoßen, bis die Krumen locker und goldbraun sind."
+  stir: "Vom Herd nehmen und erst {den paprika}, dann {den bread} zugeben. Bei mäßiger Hitze {time} wenden und dabei zerteilen, bis die Krumen locker und goldbraun sind."
   finish: "{Den garlic+pancetta+chorizo} wieder untermischen und heiß[ mit {dem grape}] servieren."
   tips: "Am besten eignet sich ein festes Landbrot, zwei bis drei Tage alt."
 it:
   title: Migas spagnole
-  damp: "Sciogliete {il salt} {nel water} e spruzzate {il bread}, senza inzuppare. Lasciate {time} sotto un telo."
-  fry: "Rosolate {il garlic+pancetta+chorizo} {nel oil} per {time}, in una padella alta. Togliete lasciando il grasso."
+  damp: "Sciogliete {il salt} {nel water} e spruzzate {il bread}, senza {bread=inzupparlo}. Lasciate riposare per {time} sotto un telo."
+  fry: "Rosolate {il garlic+pancetta+chorizo} {nel oil} per {time}, in una padella alta. Togliete il tutto, lasciando il grasso sul fondo."
   stir: "Fuori dal fuoco unite {il paprika}, poi {il bread}. Girate e sminuzzate {time} a fuoco medio-basso, finché le briciole sono sgranate e dorate."
   finish: "Rimettete {il garlic+pancetta+chorizo} e servite ben caldo[, con {il grape}]."
   tips: "Usate una pagnotta a mollica fitta, di due o tre giorni."

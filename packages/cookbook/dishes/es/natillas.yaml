@@ -38,7 +38,7 @@ fr:
   title: Natillas
   warm: "Chauffez {le milk+vanilla} sans faire bouillir."
   whisk: "Fouettez {le yolk+sugar+cornstarch}, puis versez peu à peu le liquide chaud en fouettant."
-  thicken: "Remuez {time} à feu doux, sans bouillir, jusqu'à ce que le mélange nappe bien la cuillère."
+  thicken: "Remuez {time} à feu doux, sans laisser bouillir, jusqu'à ce que le mélange nappe bien la cuillère."
   top: "Répartissez dans des coupelles[, posez {le biscuit} dessus] et saupoudrez {de cinnamon}."
   tips: "En cas de grumeaux, donnez un coup de mixeur."
 de:
@@ -53,6 +53,6 @@ it:
   title: Natillas
   warm: "Scaldate {il milk+vanilla} senza far bollire."
   whisk: "Sbattete {il yolk+sugar+cornstarch} e versate a poco a poco il liquido caldo, mescolando."
-  thicken: "Mescolate {time} a fuoco dolce, senza bollire, finché la crema vela bene il cucchiaio."
+  thicken: "Mescolate {time} a fuoco dolce, senza far bollire, finché la crema vela bene il cucchiaio."
   top: "Dividete in coppette[, appoggiate sopra {il biscuit}] e spolverate con {il cinnamon}."
   tips: "Se si formano grumi, basta un colpo di frullatore."

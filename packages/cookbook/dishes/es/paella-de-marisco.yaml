@@ -32,7 +32,7 @@ es:
   sear: "Calienta {el oil} en una paellera amplia, marca {el shrimp} {time} y reserva."
   fry: "Sofríe {el squid} {time}. Añade {el garlic+paprika}, luego {el tomato}, y cocina {time2}, hasta tener un sofrito oscuro."
   cook: "Rehoga {el rice}, agrega {el stock+saffron} y ajusta de {salt}. Cuece {time} a fuego vivo sin remover."
-  finish: "Coloca encima {el shrimp+mussel} y sigue {time} a fuego suave, hasta que se seque. Deja reposar {time2} bajo un paño[ y desecha las conchas cerradas{?mussel}]."
+  finish: "Coloca encima {el shrimp+mussel} y cuece {time} más a fuego suave, hasta que se absorba el líquido. Deja reposar {time2} bajo un paño[ y desecha las conchas cerradas{?mussel}]."
   tips: "Hierve antes las cabezas y las cáscaras en el caldo: ganará mucho sabor."
 es-419: { title: Paella de mariscos }
 pt:

@@ -31,7 +31,7 @@ es:
   brown: "Dora {el green+red-pepper+artichoke} {time} en una paellera amplia con {el oil}."
   fry: "Añade {el garlic+paprika}, luego {el tomato}, y sofríe {time}, hasta que se evapore el agua."
   cook: "Incorpora {el rice+stock+saffron} y ajusta de {salt}. Sin remover más, cuece {time} a fuego fuerte y {time2} a fuego suave."
-  rest: "Cuando esté seca y el fondo crepite, deja reposar {time} fuera del fuego."
+  rest: "Cuando la paella esté seca y el fondo crepite, deja reposar {time} fuera del fuego."
   tips: "Dora bien la verdura: de ahí sale todo el sabor."
 pt:
   title: Paella de legumes

@@ -34,7 +34,7 @@ es:
   brown: "Calienta {el oil} en una paellera amplia. Sazona {el chicken+rabbit} con {el salt} y dora bien la carne {time} a fuego medio."
   fry: "Apártala hacia el borde y sofríe {el green} {time}. Añade {el paprika}, enseguida {el tomato}, y cocina {time2}."
   broth: "Agrega {el water+saffron+butter-bean} y cuece {time}, hasta que la carne esté bien cocida y el caldo se reduzca un tercio."
-  cook: "Reparte {el rice} y ya no remuevas. Cuece {time} a fuego fuerte y {time2} a fuego suave, hasta que se seque y el fondo crepite: es el socarrat."
+  cook: "Reparte {el rice} y ya no remuevas. Cuece {time} a fuego fuerte y {time2} a fuego suave, hasta que se absorba el caldo y el fondo crepite: es el socarrat."
   rest: "Deja reposar {time} fuera del fuego."
   tips: "La capa de arroz no debe pasar de un dedo; si hace falta, usa dos sartenes."
 pt:
@@ -50,7 +50,7 @@ fr:
   title: Paella valencienne
   aka: [paella au poulet]
   brown: "Chauffez {le oil} dans une grande poêle à paella. Assaisonnez {le chicken+rabbit} avec {le salt} et faites bien dorer {time} à feu moyen."
-  fry: "Poussez la viande vers le bord et faites revenir {le green} {time}. Ajoutez {le paprika}, aussitôt {le tomato}, et cuisez {time2}."
+  fry: "Poussez la viande vers le bord et faites revenir {le green} {time}. Ajoutez {le paprika}, puis aussitôt {le tomato}, et cuisez {time2}."
   broth: "Ajoutez {le water+saffron+butter-bean}. Laissez frémir {time}, jusqu'à ce que la viande soit cuite à cœur et le bouillon réduit d'un tiers."
   cook: "Répartissez {le rice} et ne remuez plus. Cuisez {time} à feu vif, puis {time2} à feu doux, jusqu'à ce que le fond soit sec et crépite."
   rest: "Laissez reposer {time} hors du feu."
@@ -69,7 +69,7 @@ it:
   aka: [paella di carne, paella di pollo]
   brown: "Scaldate {il oil} in un'ampia paellera. Condite {il chicken+rabbit} con {il salt} e rosolate bene {time} a fuoco medio."
   fry: "Spostate la carne sul bordo e saltate {il green} per {time}. Unite {il paprika} e, subito dopo, {il tomato}; cuocete per {time2}."
-  broth: "Aggiungete {il water+saffron+butter-bean} e fate sobbollire {time}, finché la carne è ben cotta e il brodo è calato di un terzo."
+  broth: "Aggiungete {il water+saffron+butter-bean} e fate sobbollire {time}, finché la carne è ben cotta e il brodo si è ridotto di un terzo."
   cook: "Distribuite {il rice} e non mescolate più. Cuocete {time} a fuoco vivo e {time2} a fuoco basso, finché il fondo è asciutto e sfrigola."
   rest: "Fate riposare {time} fuori dal fuoco."
   tips: "Lo strato di riso non deve superare un dito: se serve, usate due padelle."

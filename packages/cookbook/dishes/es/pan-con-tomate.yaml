@@ -20,7 +20,7 @@ en:
 es:
   title: Pan con tomate
   aka: [tostada con tomate, pantumaca]
-  toast: "Tuesta {el bread} hasta que cruja por fuera[ y frota ligeramente con {el garlic}]."
+  toast: "Tuesta {el bread} hasta que {bread=esté crujiente} por fuera[ y {bread=frótalo} ligeramente con {el garlic}]."
   rub: "Restriega {el tomato} por el lado del corte, apretando hasta que solo quede la piel."
   dress: "Reparte {el salt}, riega con {el oil} y sirve enseguida."
   serve: "Tal cual o con {serrano-ham}."
@@ -34,7 +34,7 @@ fr:
   title: Pan con tomate
   aka: [pain à la tomate]
   toast: "Faites griller {le bread}[, puis frottez légèrement avec {le garlic}]."
-  rub: "Frottez avec {le tomato}, côté chair, en pressant jusqu'à ce qu'il ne reste que la peau."
+  rub: "Frottez les tranches avec {le tomato}, côté chair, en pressant jusqu'à ce qu'il ne reste que la peau."
   dress: "Saupoudrez {de salt}, arrosez avec {le oil} et servez aussitôt."
   serve: "Nature ou avec {du serrano-ham}."
 de:
@@ -48,6 +48,6 @@ it:
   title: Pan con tomate
   aka: [pane e pomodoro alla catalana]
   toast: "Tostate {il bread} finché è croccante fuori[ e strofinate appena con {il garlic}]."
-  rub: "Sfregate {il tomato} dal lato del taglio, premendo finché resta solo la buccia."
+  rub: "Sfregatevi sopra {il tomato} dal lato del taglio, premendo finché resta solo la buccia."
   dress: "Condite con {il salt+oil} e servite subito."
   serve: "Così com'è o con {serrano-ham}."

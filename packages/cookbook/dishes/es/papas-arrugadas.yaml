@@ -30,13 +30,13 @@ pt:
   title: Papas arrugadas com mojo picón
   aka: [batatas das Canárias]
   boil: "Ponha água só até cobrir {o potato}, junte um bom punhado de {salt} e cozinhe por {time}, até amaciar."
-  mojo: "Soque {o garlic+chilli+cumin} com uma pitada de {salt}. Junte {o paprika+vinegar} e ligue com {o oil}."
+  mojo: "Esmague {o garlic+chilli+cumin} com uma pitada de {salt}. Junte {o paprika+vinegar} e ligue com {o oil}."
   dry: "Escorra e sacuda a panela em fogo baixo por {time}, até a casca enrugar e ficar branca. Sirva com o molho."
-  tips: "Escolha as pequenas, do mesmo tamanho e com a casca inteira."
+  tips: "Escolha batatas pequenas, do mesmo tamanho e com a casca inteira."
 fr:
   title: Papas arrugadas au mojo picón
   aka: [pommes de terre canariennes]
-  boil: "Couvrez {le potato} d'eau à hauteur, ajoutez une bonne poignée {de salt} et cuisez {time}, jusqu'à ce qu'elles soient tendres."
+  boil: "Couvrez {le potato} d'eau à hauteur, ajoutez une bonne poignée {de salt} et cuisez {time}, jusqu'à ce que la chair soit tendre."
   mojo: "Pilez {le garlic+chilli+cumin} avec une pincée {de salt}. Ajoutez {le paprika+vinegar} et montez avec {le oil}."
   dry: "Égouttez et secouez la casserole {time} à feu doux, jusqu'à ce que la peau se ride et blanchisse. Servez avec la sauce."
   tips: "Choisissez-les petites, de même taille, à la peau intacte."
@@ -45,7 +45,7 @@ de:
   aka: [Runzelkartoffeln, kanarische Kartoffeln]
   boil: "{Den potato} knapp mit Wasser bedecken, eine gute Handvoll {salt} zugeben und {time} weich kochen."
   mojo: "{Den garlic+chilli+cumin} mit einer Prise {salt} zerstoßen. {Den paprika+vinegar}, dann {den oil} einarbeiten."
-  dry: "Abgießen und den Topf bei schwacher Hitze {time} rütteln, bis die Schale runzlig und weiß wird. Mit der Sauce servieren."
+  dry: "Das Kochwasser abgießen und den Topf bei schwacher Hitze {time} rütteln, bis die Schale runzlig und weiß wird. Mit der Sauce servieren."
   tips: "Kleine, gleich große Knollen mit unverletzter Schale wählen."
 it:
   title: Papas arrugadas con mojo picón

@@ -32,7 +32,7 @@ es:
 pt:
   title: Batatas à riojana
   fry: "Refogue {o onion+green-pepper+garlic} {no oil} por {time}. Junte {o chorizo} e frite por {time2}."
-  crack: "Lasque {o potato}: enfie a faca e quebre cada pedaço, para soltar amido. Misture na panela com {o paprika}."
+  crack: "Parta {o potato} em lascas: enfie a faca e quebre cada pedaço, para soltar amido. Misture na panela com {o paprika}."
   simmer: "Acrescente {o water+bay+salt} e cozinhe com a tampa entreaberta por {time}, até ficar bem macio."
   rest: "Amasse alguns pedaços no caldo e deixe descansar por {time}."
   serve: "Com {pickled-chilli}."

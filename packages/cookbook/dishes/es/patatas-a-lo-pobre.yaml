@@ -22,7 +22,7 @@ en:
 es:
   title: "{potato} a lo pobre"
   start: "Calienta {el oil} en una sartén amplia y añade {el potato+green-pepper+onion+garlic+salt}."
-  cook: "Tapa y cocina {time} a fuego medio-bajo, girando con cuidado de vez en cuando, hasta que todo esté muy tierno."
+  cook: "Tapa y cocina {time} a fuego medio-bajo, removiendo con cuidado de vez en cuando, hasta que todo esté muy tierno."
   brown: "Retira casi todo el aceite y dora {time} a fuego fuerte, sin tapa.[ Rocía con {el vinegar}.]"
   serve: "Con {egg.pl} fritos."
 pt:

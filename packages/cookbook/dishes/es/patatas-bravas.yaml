@@ -25,23 +25,23 @@ en:
 es:
   title: "{potato} bravas"
   aka: [salsa brava]
-  poach: "Confita {el potato} {time}, hasta que se ablanden sin tomar color, y sácalas."
+  poach: "Confita {el potato} {time}, hasta que {potato=esté tierno}, sin tomar color, y {potato=sácalo}."
   sauce: "Mientras, pocha {el onion} {time} en {el olive}. Añade {el flour+paprika+cayenne}, luego {el stock}, cuece {time2} y tritura."
-  crisp: "Sube el aceite de freír a {temp} y fríe de nuevo {el potato} {time}, hasta que estén crujientes."
+  crisp: "Sube el aceite de freír a {temp} y fríe de nuevo {el potato} {time}, hasta que {potato=esté crujiente}."
   dress: "Escurre, sazona con {salt} y reparte la salsa por encima."
   tips: "Añade las especias fuera del fuego: se queman y amargan en segundos."
 pt:
   title: Batatas bravas
   poach: "Frite {o potato} devagar por {time}, até amaciar sem dourar, e retire."
-  sauce: "Enquanto isso, refogue {o onion} {no olive} por {time}. Junte {o flour+paprika+cayenne}, depois {o stock}, cozinhe por {time2} e bata."
+  sauce: "Enquanto isso, refogue {o onion} {no olive} por {time}. Junte {o flour+paprika+cayenne}, depois {o stock}, cozinhe por {time2} e triture."
   crisp: "Aqueça o óleo da fritura a {temp} e frite de novo {o potato} por {time}, até dourar bem."
   dress: "Escorra, tempere com {salt} e cubra com o molho."
   tips: "Junte as especiarias fora do fogo: elas amargam em segundos."
 fr:
   title: Patatas bravas
-  poach: "Faites frire doucement {le potato} {time}, pour les attendrir sans colorer, puis égouttez."
+  poach: "Faites frire doucement {le potato} {time}, pour attendrir les morceaux sans les colorer, puis égouttez."
   sauce: "Pendant ce temps, faites suer {le onion} {time} dans {le olive}. Ajoutez {le flour+paprika+cayenne}, puis {le stock}, laissez frémir {time2} et mixez."
-  crisp: "Montez la friture à {temp} et replongez-y {le potato} {time}, jusqu'à ce qu'elles croustillent."
+  crisp: "Montez la friture à {temp} et replongez-y {le potato} {time}, jusqu'à ce que les morceaux croustillent."
   dress: "Égouttez, saupoudrez {de salt} et nappez de sauce."
   tips: "Ajoutez les épices hors du feu : elles deviennent vite amères."
 de:
@@ -50,7 +50,7 @@ de:
   sauce: "Inzwischen {den onion} {im olive} {time} dünsten. {Den flour+paprika+cayenne}, dann {den stock} einrühren, {time2} köcheln lassen und pürieren."
   crisp: "Das Frittieröl auf {temp} erhitzen und {den potato} in {time} knusprig frittieren."
   dress: "Abtropfen lassen, mit {salt} bestreuen und die Sauce darübergeben."
-  tips: "Vor dem Würzen die Pfanne vom Herd nehmen: Die Gewürze werden schnell bitter."
+  tips: "Vor dem Würzen der Sauce die Pfanne vom Herd nehmen: Die Gewürze werden schnell bitter."
 it:
   title: Patatas bravas
   aka: [patate bravas]

@@ -25,7 +25,7 @@ pt:
   heat: "Aqueça bem {o oil} em uma frigideira larga."
   fry: "Frite {o padron} por {time}, mexendo, até a pele formar bolhas e murchar."
   finish: "Escorra, salpique {o salt} e sirva quente."
-  tips: "Quase todos são suaves, mas um ou outro arde."
+  tips: "Quase todos são suaves, mas um ou outro é picante."
 fr:
   title: Piments de Padrón poêlés
   heat: "Chauffez bien {le oil} dans une grande poêle."
@@ -41,6 +41,6 @@ de:
 it:
   title: Peperoncini di Padrón fritti
   heat: "Scaldate bene {il oil} in una padella ampia."
-  fry: "Saltate {il padron} per {time}, finché la pelle fa le bolle e si affloscia."
+  fry: "Saltate {il padron} per {time}, finché la pelle fa le bolle e raggrinzisce."
   finish: "Scolate, cospargete con {il salt} e servite subito."
   tips: "Quasi tutti sono dolci, ma qualcuno è molto piccante."

@@ -23,17 +23,17 @@ en:
 es:
   title: "Pinchos morunos"
   marinate: "Mezcla {el pork} con {el paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} y refrigera {time}."
-  grill: "Ensarta y asa en la plancha caliente {time}, girando, hasta que la carne esté dorada y bien cocida."
+  grill: "Ensarta los dados en brochetas y ásalas en la plancha caliente {time}, dándoles vueltas, hasta que la carne esté dorada y bien cocida."
   tips: "Corta dados pequeños para que se hagan antes de que se queme el adobo."
 pt:
   title: "Pinchos morunos"
-  marinate: "Misture {o pork} com {o paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e gele por {time}."
+  marinate: "Misture {o pork} com {o paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e leve à geladeira por {time}."
   grill: "Monte os espetos e grelhe em chapa quente por {time}, virando, até a carne ficar dourada e bem cozida."
   tips: "Corte cubos pequenos, para cozinharem antes de o tempero queimar."
 fr:
   title: "Pinchos morunos"
   marinate: "Mélangez {le pork} avec {le paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} et réservez {time} au froid."
-  grill: "Embrochez et grillez {time} à feu vif en retournant, jusqu'à ce que la viande soit dorée et cuite à cœur."
+  grill: "Embrochez les morceaux et faites-les griller {time} à feu vif en les retournant, jusqu'à ce que la viande soit dorée et cuite à cœur."
   tips: "De petits cubes cuisent avant que les épices ne brûlent."
 de:
   title: "Pinchos morunos"
@@ -44,5 +44,5 @@ de:
 it:
   title: "Pinchos morunos"
   marinate: "Mescolate {il pork} con {il paprika+cumin+turmeric+oregano+garlic+lemon+oil+salt} e tenete in frigorifero {time}."
-  grill: "Infilzate e cuocete sulla piastra calda per {time}, girando, finché la carne è dorata e ben cotta."
+  grill: "Infilzate i cubetti sugli spiedini e cuoceteli sulla piastra calda per {time}, girando, finché la carne è dorata e ben cotta."
   tips: "I cubetti piccoli cuociono prima che le spezie brucino."

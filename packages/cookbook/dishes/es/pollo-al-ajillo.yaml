@@ -34,7 +34,7 @@ pt:
   brown: "Tempere {o chicken} com {o salt} e frite em fogo alto por {time}, até dourar bem."
   simmer: "Junte {o garlic+wine+bay}, tampe e cozinhe por {time}, até a carne estar bem cozida junto ao osso."
   reduce: "Destampe e reduza por {time}, balançando a panela para ligar o molho.[ Salpique {o parsley}.]"
-  tips: "Pedaços pequenos douram melhor e pegam mais sabor."
+  tips: "Pedaços pequenos douram melhor e ganham mais sabor."
 fr:
   title: Poulet à l'ail à l'espagnole
   infuse: "Faites blondir {le garlic} {time} dans {le oil}, à feu doux, et réservez."

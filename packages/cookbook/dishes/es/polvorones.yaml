@@ -20,7 +20,7 @@ en:
   tips: "Do not touch them while warm, or they will fall apart."
 es:
   title: "Polvorones de almendra"
-  toast: "Tuesta {el flour+almond} en una bandeja {time}, removiendo a menudo, hasta obtener un tono marfil. Enfría {time2}."
+  toast: "Tuesta {el flour+almond} en una bandeja {time}, removiendo a menudo, hasta obtener un tono marfil. Deja enfriar {time2}."
   shape: "Une con {el lard}, {el cinnamon} y la mayor parte {del sugar}. Aplana a {1.5 cm}, corta discos de {4 cm} y refrigera {time2} en una bandeja forrada."
   bake: "Hornea {time} a {temp}, hasta que apenas tomen color."
   cool: "Deja enfriar del todo en la bandeja y espolvorea el resto {del sugar}."
@@ -28,15 +28,15 @@ es:
 pt:
   title: "Polvorones espanhóis"
   toast: "Toste {o flour+almond} em assadeira por {time}, mexendo sempre, até ficar cor de marfim. Deixe esfriar por {time2}."
-  shape: "Una com {o lard}, {o cinnamon} e a maior parte {do sugar}. Abra com {1.5 cm}, corte discos de {4 cm} e gele em assadeira forrada por {time2}."
+  shape: "Misture com {o lard}, {o cinnamon} e a maior parte {do sugar}. Estenda com {1.5 cm} de espessura, corte discos de {4 cm} e leve à geladeira, em assadeira forrada, por {time2}."
   bake: "Asse a {temp} por {time}, até corarem de leve."
   cool: "Deixe esfriar por completo na assadeira e polvilhe o restante {do sugar}."
-  tips: "Não mexa neles quentes: desmancham."
+  tips: "Não mexa neles enquanto estiverem quentes, pois se desfazem."
 fr:
   title: "Polvorones espagnols"
   toast: "Torréfiez {le flour+almond} {time} sur une plaque, en remuant souvent. Laissez refroidir {time2}."
   shape: "Amalgamez avec {le lard}, {le cinnamon} et l'essentiel {du sugar}. Aplatissez à {1.5 cm}, découpez des disques de {4 cm} et réservez {time2} au froid sur une plaque."
-  bake: "Enfournez {time} à {temp} : ils doivent à peine colorer."
+  bake: "Enfournez {time} à {temp} : les biscuits doivent à peine colorer."
   cool: "Laissez refroidir sur la plaque et poudrez du reste {du sugar}."
   tips: "N'y touchez pas à chaud : ils s'effritent."
 de:
@@ -45,7 +45,7 @@ de:
   shape: "Mit {dem lard}, {dem cinnamon} und dem Großteil {vom sugar} verkneten. {1.5 cm} dick flach drücken, Taler von {4 cm} ausstechen und auf einem Blech {time2} kühlen."
   bake: "Bei {temp} {time} hell backen."
   cool: "Auf dem Blech ganz auskühlen lassen und mit dem Rest {vom sugar} bestäuben."
-  tips: "Warm nicht anfassen, sie zerfallen sonst."
+  tips: "Die Plätzchen nicht anfassen, solange sie warm sind, sie zerfallen sonst."
 it:
   title: "Polvorones spagnoli"
   toast: "Tostate {il flour+almond} in teglia per {time}, mescolando spesso. Fate raffreddare {time2}."

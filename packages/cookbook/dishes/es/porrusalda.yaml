@@ -20,7 +20,7 @@ en:
 es:
   title: Porrusalda
   sweat: "Rehoga {el leek+carrot} en {el oil} {time} a fuego suave, sin dorar."
-  simmer: "Chasca {el potato} en trozos, para que el guiso espese. Añade con {el stock} y cuece {time}, hasta que todo esté tierno."
+  simmer: "Chasca {el potato} en trozos, para que el guiso espese. Añádelos con {el stock} y cuece {time}, hasta que todo esté tierno."
   finish: "[Incorpora {el cod}. ]Aplasta unos trozos, cuece {time} más y ajusta de {salt}."
 pt:
   title: Porrusalda basca
@@ -30,15 +30,15 @@ pt:
 fr:
   title: Porrusalda basque
   sweat: "Faites suer {le leek+carrot} {time} à feu doux dans {le oil}."
-  simmer: "Entaillez {le potato} et cassez en morceaux : la soupe se liera mieux. Ajoutez avec {le stock} et laissez mijoter {time}."
+  simmer: "Entaillez {le potato} et détachez-en des morceaux en cassant la chair : la soupe se liera mieux. Ajoutez-les avec {le stock} et laissez mijoter {time}."
   finish: "[Ajoutez {le cod}. ]Écrasez quelques morceaux, laissez frémir encore {time} et rectifiez en {salt}."
 de:
   title: Baskische Porrusalda
-  sweat: "{Den leek+carrot} {im oil} bei milder Hitze {time} ohne Farbe dünsten."
+  sweat: "{Den leek+carrot} {im oil} bei milder Hitze {time} farblos dünsten."
   simmer: "{Den potato} anschneiden und in Stücke brechen, so bindet die Suppe besser. Mit {dem stock} zugeben und {time} weich köcheln."
   finish: "[{Den cod} zugeben. ]Ein paar Stücke zerdrücken, noch {time} köcheln lassen und mit {salt} abschmecken."
 it:
   title: Porrusalda basca
   sweat: "Fate appassire {il leek+carrot} {nel oil} per {time} a fuoco dolce."
-  simmer: "Incidete {il potato} e spezzate a tocchi: la zuppa legherà meglio. Unite con {il stock} e fate sobbollire {time}."
+  simmer: "Incidete {il potato} e {potato=spezzatelo} a tocchi: la zuppa legherà meglio. Unite i tocchi con {il stock} e fate sobbollire {time}."
   finish: "[Aggiungete {il cod}. ]Schiacciate qualche pezzo, cuocete altri {time} e regolate di {salt}."

@@ -27,19 +27,19 @@ en:
 es:
   title: Potaje de vigilia
   aka: [potaje, potaje de Semana Santa, potaje de garbanzos, garbanzos con bacalao]
-  fry: "Dora {el bread+garlic} en una olla con {el oil}. Saca y maja en el mortero."
+  fry: "Dora {el bread+garlic} en una olla con {el oil}. Sácalo todo y májalo en el mortero."
   simmer: "Pocha {el onion} {time} en la olla. Añade {el paprika} y, enseguida, {el water+chickpea}, junto con el majado. Cuece {time2} a fuego suave."
   finish: "Incorpora {el spinach+cod} y cuece {time}, hasta que el pescado se separe en lascas. Ajusta de {salt} solo al final[ y sirve con {el egg}]."
   tips: "Está mejor de un día para otro."
 pt:
   title: Potaje de vigilia
-  fry: "Doure {o bread+garlic} {no oil}, em uma panela grande. Retire e amasse até virar uma pasta."
+  fry: "Doure {o bread+garlic} {no oil}, em uma panela grande. Retire e amasse até obter uma pasta."
   simmer: "Refogue {o onion} na panela por {time}. Junte {o paprika} e, logo depois, {o water+chickpea}, com a pasta. Cozinhe por {time2} em fogo baixo."
-  finish: "Acrescente {o spinach+cod} e cozinhe por {time}, até o peixe soltar lascas. Só então acerte {o salt}[ e sirva com {o egg}]."
+  finish: "Acrescente {o spinach+cod} e cozinhe por {time}, até o peixe se separar em lascas. Só então acerte {o salt}[ e sirva com {o egg}]."
   tips: "Fica melhor no dia seguinte."
 fr:
   title: Potaje de vigilia
-  fry: "Faites dorer {le bread+garlic} dans une cocotte avec {le oil}. Retirez et pilez au mortier."
+  fry: "Faites dorer {le bread+garlic} dans une cocotte avec {le oil}. Retirez le tout et pilez-le au mortier."
   simmer: "Faites fondre {le onion} {time} dans la cocotte. Ajoutez {le paprika} puis, aussitôt, {le water+chickpea}, avec le contenu du mortier. Laissez mijoter {time2}."
   finish: "Ajoutez {le spinach+cod} et laissez frémir {time}, jusqu'à ce que le poisson s'effeuille. Rectifiez alors en {salt}[ et servez avec {le egg}]."
   tips: "Il est meilleur le lendemain."
@@ -48,11 +48,11 @@ de:
   aka: [spanischer Fasteneintopf]
   fry: "{Den bread+garlic} in einem Topf {im oil} goldbraun braten. Herausnehmen und im Mörser zerstoßen."
   simmer: "{Den onion} im Topf {time} dünsten. {Den paprika} einrühren, sofort {den water+chickpea} sowie die Paste zugeben und {time2} köcheln lassen."
-  finish: "{Den spinach+cod} zugeben und {time} sanft garen, bis der Fisch zerblättert. Erst jetzt mit {salt} abschmecken[ und {den egg} darauflegen]."
-  tips: "Aufgewärmt schmeckt er noch besser."
+  finish: "{Den spinach+cod} zugeben und {time} sanft garen, bis der Fisch blättrig zerfällt. Erst jetzt mit {salt} abschmecken[ und {den egg} darauflegen]."
+  tips: "Aufgewärmt schmeckt der Eintopf noch besser."
 it:
   title: Potaje de vigilia
-  fry: "Dorate {il bread+garlic} in una pentola con {il oil}. Prelevate e pestate nel mortaio."
+  fry: "Dorate {il bread+garlic} in una pentola con {il oil}. Prelevate il tutto e pestatelo nel mortaio."
   simmer: "Fate appassire {il onion} nella pentola per {time}. Unite {il paprika} e subito dopo {il water+chickpea}, insieme al trito. Fate sobbollire {time2}."
   finish: "Aggiungete {il spinach+cod} e cuocete {time}, finché il pesce si sfalda. Solo ora regolate di {salt}[ e servite con {il egg}]."
   tips: "Il giorno dopo è ancora più buono."

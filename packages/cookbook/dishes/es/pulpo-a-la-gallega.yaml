@@ -22,21 +22,21 @@ en:
 es:
   title: Pulpo a la gallega
   dip: "Hierve agua sin sal en una olla grande. Con unas pinzas, mete y saca {el octopus} tres veces, para que se ricen los tentáculos."
-  simmer: "Sumérgelo y cuece {time}, hasta que un palillo entre fácil en la parte más gruesa[; añade {el potato} a media cocción]. Deja reposar {time2} en el agua."
+  simmer: "Sumérgelo y cuece {time}, hasta que un palillo entre con facilidad en la parte más gruesa[; añade {el potato} a media cocción]. Deja reposar {time2} en el agua."
   slice: "Corta con tijeras rodajas de {1 cm} y ponlas en un plato caliente[, sobre {el potato} en rodajas]."
   dress: "Espolvorea con {el salt+paprika} y riega con {el oil}."
   tips: "Si es fresco, congélalo dos días antes para ablandarlo."
 pt:
   title: Polvo à galega
   dip: "Ferva água sem sal em uma panela grande. Com uma pinça, mergulhe e retire {o octopus} três vezes, para os tentáculos enrolarem."
-  simmer: "Cozinhe por {time}, até um palito entrar fácil na parte mais grossa[; junte {o potato} na metade do tempo]. Deixe na água por {time2}."
+  simmer: "Cozinhe por {time}, até um palito entrar com facilidade na parte mais grossa[; junte {o potato} na metade do tempo]. Deixe na água por {time2}."
   slice: "Corte com tesoura em rodelas de {1 cm} e ponha em um prato quente[, sobre {o potato} em fatias]."
   dress: "Polvilhe {o salt+paprika} e regue com {o oil}."
   tips: "Se for fresco, congele por dois dias antes, para amaciar."
 fr:
   title: Poulpe à la galicienne
   dip: "Faites bouillir une marmite d'eau non salée. À la pince, plongez-y trois fois {le octopus}, pour enrouler les tentacules."
-  simmer: "Immergez et laissez frémir {time}, jusqu'à ce qu'une pique entre sans effort[ ; ajoutez {le potato} à mi-cuisson]. Laissez {time2} dans l'eau."
+  simmer: "Immergez entièrement le poulpe et laissez frémir {time}, jusqu'à ce qu'une pique entre sans effort[ ; ajoutez {le potato} à mi-cuisson]. Laissez reposer {time2} dans l'eau."
   slice: "Coupez aux ciseaux des rondelles de {1 cm} et dressez sur un plat chaud[, sur {le potato} en tranches]."
   dress: "Saupoudrez avec {le salt+paprika} et arrosez avec {le oil}."
   tips: "S'il est frais, congelez-le deux jours pour l'attendrir."
@@ -44,7 +44,7 @@ de:
   title: Pulpo a la gallega
   aka: [galicischer Oktopus]
   dip: "Einen großen Topf ungesalzenes Wasser aufkochen. {Den octopus} mit einer Zange dreimal eintauchen, bis sich die Arme kringeln."
-  simmer: "Hineinlegen und {time} köcheln lassen, bis ein Spieß leicht hineingleitet[; {den potato} nach der halben Zeit zugeben]. {time2} im Wasser ruhen lassen."
+  simmer: "Dann ganz hineinlegen und {time} köcheln lassen, bis ein Spieß leicht hineingleitet[; {den potato} nach der halben Zeit zugeben]. {time2} im Wasser ruhen lassen."
   slice: "Mit der Schere in Scheiben von {1 cm} schneiden und warm anrichten[, darunter {den potato} in Scheiben]."
   dress: "Mit {dem salt+paprika} bestreuen und mit {dem oil} beträufeln."
   tips: "Frische Ware vorher zwei Tage einfrieren, das macht sie zart."
@@ -52,7 +52,7 @@ it:
   title: Polpo alla gallega
   aka: [polpo alla galiziana]
   dip: "Fate bollire una pentola d'acqua non salata. Con le pinze immergete tre volte {il octopus}, per arricciare i tentacoli."
-  simmer: "Calatelo e fate sobbollire {time}, finché uno stecchino entra facilmente[; unite {il potato} a metà cottura]. Lasciate {time2} nell'acqua."
+  simmer: "{octopus=Calatelo} in pentola e fate sobbollire per {time}, finché uno stecchino entra facilmente[; unite {il potato} a metà cottura]. Lasciate riposare per {time2} nell'acqua."
   slice: "Tagliate con le forbici rondelle di {1 cm} e disponetele su un piatto caldo[, sopra {il potato} a fette]."
   dress: "Cospargete con {il salt+paprika} e irrorate con {il oil}."
   tips: "Se è fresco, congelatelo due giorni per intenerirlo."

@@ -26,8 +26,8 @@ es:
   tips: "No lleva agua: si queda muy espeso, añade más {tomato.sg}."
 pt:
   title: Salmorejo
-  puree: "Bata {o tomato}, coe sobre {o bread} e deixe amolecer por {time2}."
-  blend: "Bata de novo com {o garlic+salt} por {time}, juntando {o oil} em fio, até ter um creme liso e espesso."
+  puree: "Triture {o tomato}, coe sobre {o bread} e deixe amolecer por {time2}."
+  blend: "Triture de novo com {o garlic+salt} por {time}, juntando {o oil} em fio, até ter um creme liso e espesso."
   cool: "Leve à geladeira por {time} e sirva em tigelas[, com {o egg+ham} por cima]."
   tips: "Não leva água: se ficar muito grosso, junte mais {tomato.sg}."
 fr:
@@ -44,7 +44,7 @@ de:
   tips: "Kein Wasser zugeben: Ist die Creme zu dick, mehr {tomato} untermixen."
 it:
   title: Salmorejo
-  puree: "Frullate {il tomato}, setacciate {sul bread} e lasciate ammorbidire {time2}."
-  blend: "Frullate di nuovo {time} con {il garlic+salt}, versando {il oil} a filo, fino a una crema liscia e densa."
+  puree: "Frullate {il tomato}, {tomato=passatelo} al setaccio {sul bread} e lasciate ammorbidire {time2}."
+  blend: "Frullate di nuovo {time} con {il garlic+salt}, versando {il oil} a filo, fino a ottenere una crema liscia e densa."
   cool: "Tenete in frigo {time} e servite in ciotole[, guarnendo con {il egg+ham}]."
   tips: "Niente acqua: se è troppo denso, aggiungete altro {tomato.sg}."

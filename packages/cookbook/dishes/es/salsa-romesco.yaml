@@ -22,8 +22,8 @@ en:
 es:
   title: "Salsa romesco"
   aka: [salsa de calçots]
-  roast: "Remoja {el nora} en agua caliente. Mientras, asa {el tomato+garlic} {time} y pela."
-  blend: "Raspa la pulpa {del nora} y tritura con {el tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Añade {el oil} en hilo, dejando algo de textura."
+  roast: "Remoja {el nora} en agua caliente. Mientras, asa {el tomato+garlic} {time} y quita las pieles."
+  blend: "Raspa la pulpa {del nora} y tritúrala con {el tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Añade {el oil} en hilo, dejando algo de textura."
   tips: "Mejora tras unas horas en la nevera."
 pt:
   title: "Molho romesco"
@@ -42,6 +42,6 @@ de:
   tips: "Nach einigen Stunden im Kühlschrank schmeckt sie runder."
 it:
   title: "Salsa romesco"
-  roast: "Ammollate {il nora} in acqua calda. Intanto arrostite {il tomato+garlic} per {time} e spellate."
-  blend: "Raschiate la polpa {del nora} e frullate con {il tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Versate {il oil} a filo, lasciando un po' di grana."
+  roast: "Ammollate {il nora} in acqua calda. Intanto arrostite {il tomato+garlic} per {time} ed eliminate le bucce."
+  blend: "Raschiate la polpa {del nora} e frullatela con {il tomato+garlic+almond+hazelnut+bread+vinegar+salt}. Versate {il oil} a filo, lasciando la salsa un po' granulosa."
   tips: "Migliora dopo qualche ora in frigorifero."

@@ -41,7 +41,7 @@ fr:
 de:
   title: Sangria
   dissolve: "Ein Drittel {vom orange} in Scheiben schneiden. Den Rest in einen Krug pressen und {den sugar} darin auflösen."
-  mix: "Die Scheiben mit {dem wine+lemon+peach+brandy+stick} zugeben."
+  mix: "Die Scheiben sowie {den wine+lemon+peach+brandy+stick} zugeben."
   pour: "Erst zum Servieren {den soda+ice} unterrühren."
   tips: "Ein junger, fruchtiger Tropfen passt besser als einer aus dem Holzfass."
 it:

@@ -49,7 +49,7 @@ de:
   toast: "{Den bread} {time} mitrösten. {Den paprika} neben dem Herd einrühren."
   simmer: "{Den stock} zugießen und {time} köcheln lassen, dabei die Scheiben zerteilen."
   finish: "[{Den egg} einlaufen und unter Rühren stocken lassen. ]Mit {salt} abschmecken und sehr heiß servieren."
-  tips: "Eine feste Krume wird seidig, eine lockere zerfällt."
+  tips: "Brot mit fester Krume wird seidig, lockeres zerfällt."
 it:
   title: Zuppa d'aglio castigliana
   fry: "Fate imbiondire {il garlic+ham} {nel oil} per {time}, a fuoco dolce."

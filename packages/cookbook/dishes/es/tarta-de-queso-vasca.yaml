@@ -23,14 +23,14 @@ es:
   aka: [tarta de queso al horno, tarta de queso cremosa]
   line: "Moja y arruga un papel de horno y forra un molde desmontable de {pan 20}, dejando que sobresalga."
   mix: "Bate {el cheese+sugar} hasta que no haya grumos. Añade {el egg} de uno en uno y después {el cream+flour}."
-  bake: "Vierte en el molde y hornea {time}, hasta que esté muy tostada y el centro aún tiemble."
+  bake: "Vierte en el molde y hornea {time}, hasta que la tarta esté muy tostada y el centro aún tiemble."
   cool: "Deja enfriar {time} en el molde y refrigera {time2}. Es normal que baje."
   tips: "Sácala del frío una hora antes y estará más cremosa."
 pt:
   title: Cheesecake basco
   aka: [torta basca, tarte de queijo basca]
   line: "Molhe e amasse uma folha de papel-manteiga e forre uma forma de fundo removível de {pan 20}, deixando sobrar nas bordas."
-  mix: "Bata {o cheese+sugar} até ficar liso. Junte {o egg} um a um e depois {o cream+flour}."
+  mix: "Bata {o cheese+sugar} até ficar liso. Junte {o egg} aos poucos e depois {o cream+flour}."
   bake: "Despeje na forma e asse por {time}, até ficar bem tostado, com o centro ainda mole."
   cool: "Deixe esfriar na forma por {time} e leve à geladeira por {time2}. É normal afundar."
   tips: "Tire da geladeira uma hora antes, para ficar mais cremoso."
@@ -38,20 +38,20 @@ fr:
   title: Cheesecake basque
   line: "Mouillez et froissez du papier cuisson, puis chemisez-en un moule à charnière de {pan 20} en le laissant dépasser."
   mix: "Lissez {le cheese+sugar} au fouet. Ajoutez {le egg} un à un, puis {le cream+flour}."
-  bake: "Versez et enfournez {time} : le dessus doit être brun foncé et le centre tremblotant."
+  bake: "Versez dans le moule et enfournez {time} : le dessus doit être brun foncé et le centre tremblotant."
   cool: "Laissez refroidir {time} dans le moule, puis réfrigérez {time2}. Il est normal qu'il retombe."
   tips: "Sortez-le une heure avant de servir, il sera plus crémeux."
 de:
   title: Baskischer Käsekuchen
   line: "Backpapier anfeuchten, zerknüllen und eine Springform ({pan 20}) so auslegen, dass es übersteht."
   mix: "{Den cheese+sugar} glatt rühren. {Den egg} einzeln unterrühren, dann {den cream+flour}."
-  bake: "Einfüllen und {time} backen, bis die Oberfläche dunkelbraun ist und die Mitte noch wackelt."
+  bake: "Die Masse einfüllen und {time} backen, bis die Oberfläche dunkelbraun ist und die Mitte noch wackelt."
   cool: "In der Form {time} abkühlen lassen, dann {time2} kalt stellen. Der Kuchen sinkt dabei ein."
-  tips: "Eine Stunde vor dem Servieren herausnehmen, dann ist er am cremigsten."
+  tips: "Eine Stunde vor dem Servieren aus dem Kühlschrank nehmen, dann ist er am cremigsten."
 it:
   title: Cheesecake basca
   line: "Bagnate e strizzate un foglio di carta forno e foderate uno stampo a cerniera da {pan 20}, lasciandolo sporgere."
-  mix: "Lavorate {il cheese+sugar} fino a un composto liscio. Unite {il egg} uno alla volta, poi {il cream+flour}."
-  bake: "Versate e infornate {time}, finché la superficie è scura e il centro trema ancora."
+  mix: "Lavorate {il cheese+sugar} fino a ottenere un composto liscio. Unite {il egg} uno alla volta, poi {il cream+flour}."
+  bake: "Versate nello stampo e infornate per {time}, finché la superficie è scura e il centro trema ancora."
   cool: "Fate raffreddare {time} nello stampo e tenete in frigo {time2}. È normale che si abbassi."
   tips: "Toglietela dal frigo un'ora prima: sarà più cremosa."

@@ -24,13 +24,13 @@ es:
   aka: [tarta de almendra]
   mix: "Bate {el egg} con {el sugar} solo hasta mezclar, sin montar."
   fold: "Incorpora {el almond+zest+cinnamon} y vierte en un molde forrado de {pan 24}."
-  bake: "Hornea {time}, hasta que esté dorada y un palillo salga húmedo pero limpio."
+  bake: "Hornea {time}, hasta que la tarta esté dorada y un palillo salga húmedo pero limpio."
   cool: "Deja enfriar y desmolda.[ Pon una cruz de papel en el centro, espolvorea con {el icing} y retírala.]"
   tips: "Bien envuelta, sigue jugosa cuatro días."
 pt:
   title: Torta de Santiago
   aka: [tarte de Santiago]
-  mix: "Bata {o egg} com {o sugar} só até misturar, sem aerar."
+  mix: "Bata {o egg} com {o sugar} só até misturar, sem incorporar ar."
   fold: "Envolva {o almond+zest+cinnamon} e despeje em uma forma forrada de {pan 24}."
   bake: "Asse por {time}, até dourar e um palito sair limpo."
   cool: "Deixe esfriar e desenforme.[ Ponha uma cruz de papel no centro, polvilhe {o icing} e retire-a.]"
@@ -40,14 +40,14 @@ fr:
   aka: [gâteau de Saint-Jacques]
   mix: "Fouettez {le egg} avec {le sugar}, juste pour mélanger."
   fold: "Incorporez {le almond+zest+cinnamon} et versez dans un moule chemisé de {pan 24}."
-  bake: "Enfournez {time} : le dessus doit être doré et une pique ressortir humide mais propre."
+  bake: "Enfournez {time} : le dessus doit être doré et une pique doit ressortir humide mais propre."
   cool: "Laissez refroidir et démoulez.[ Posez une croix en papier au centre, saupoudrez {de icing} et retirez-la.]"
   tips: "Bien emballée, elle reste moelleuse quatre jours."
 de:
   title: Tarta de Santiago
   aka: [spanischer Mandelkuchen]
   mix: "{Den egg} mit {dem sugar} nur verrühren, nicht schaumig schlagen."
-  fold: "{Den almond+zest+cinnamon} unterheben und in eine ausgelegte Form ({pan 24}) füllen."
+  fold: "{Den almond+zest+cinnamon} unterheben und den Teig in eine ausgelegte Form ({pan 24}) füllen."
   bake: "{time} goldbraun backen, bis an einem Stäbchen kein Teig mehr klebt."
   cool: "Auskühlen lassen und aus der Form lösen.[ Ein Papierkreuz auflegen, mit {dem icing} bestäuben und das Kreuz abheben.]"
   tips: "Eingepackt bleibt der Kuchen vier Tage saftig."
@@ -55,6 +55,6 @@ it:
   title: Torta di Santiago
   mix: "Sbattete {il egg} con {il sugar} quanto basta ad amalgamare, senza montare."
   fold: "Incorporate {il almond+zest+cinnamon} e versate in uno stampo foderato da {pan 24}."
-  bake: "Infornate {time}, finché è dorata e uno stecchino esce umido ma pulito."
+  bake: "Infornate {time}, finché la torta è dorata e uno stecchino esce umido ma pulito."
   cool: "Fate raffreddare e sformate.[ Appoggiate al centro una croce di carta, spolverate con {il icing} e sollevatela.]"
   tips: "Ben avvolta, resta morbida quattro giorni."

@@ -25,9 +25,9 @@ es:
   title: Torrijas
   aka: [torrijas de leche]
   infuse: "Calienta {el milk+stick} con la mitad {del sugar}[ y unas tiras de piel {del lemon}]. Deja entibiar {time2}."
-  steep: "Cuela sobre {el bread} en una fuente honda y deja que se empape {time}, girando una vez."
-  fry: "Calienta {el oil} a fuego medio-alto. Pasa cada rebanada por {el egg} y fríe {time} por lado, hasta dorar."
-  coat: "Escurre y reboza en el resto {del sugar} con {el cinnamon}."
+  steep: "Cuela sobre {el bread} en una fuente honda y deja que se empape {time}, dando la vuelta a las rebanadas una vez."
+  fry: "Calienta {el oil} a fuego medio-alto. Pasa cada rebanada por {el egg} y fríela {time} por lado, hasta que se dore."
+  coat: "Escurre las torrijas y rebózalas en el resto {del sugar} con {el cinnamon}."
   tips: "Tras una noche en frío están aún más jugosas."
 pt:
   title: Torrijas
@@ -42,14 +42,14 @@ fr:
   aka: [pain perdu espagnol]
   infuse: "Chauffez {le milk+stick} avec la moitié {du sugar}[ et des rubans de zeste {de lemon.sg}]. Laissez tiédir {time2}."
   steep: "Filtrez sur {le bread}, dans un plat creux, et laissez tremper {time} en retournant une fois."
-  fry: "Chauffez {le oil} à feu assez vif. Passez chaque tranche dans {le egg} et faites dorer {time} par face."
-  coat: "Égouttez et roulez dans le reste {du sugar} avec {le cinnamon}."
+  fry: "Chauffez {le oil} à feu assez vif. Passez chaque tranche dans {le egg} et faites-la dorer {time} par face."
+  coat: "Égouttez les tranches et roulez-les dans le reste {du sugar} avec {le cinnamon}."
   tips: "Elles sont encore plus fondantes après une nuit au frais."
 de:
   title: Torrijas
   aka: [spanische Arme Ritter]
   infuse: "{Den milk+stick} mit der Hälfte {vom sugar}[ und Schalenstreifen {vom lemon}] erhitzen. {time2} abkühlen lassen."
-  steep: "In einer Form über {den bread} seihen und {time} einweichen, einmal wenden."
+  steep: "{Den bread} in eine Form legen, die Milch durch ein Sieb darübergießen und {time} einziehen lassen, einmal wenden."
   fry: "{Den oil} gut erhitzen. Die Scheiben durch {den egg} ziehen und je Seite {time} goldbraun ausbacken."
   coat: "Abtropfen lassen. Den Rest {vom sugar} mit {dem cinnamon} mischen und die Scheiben darin wenden."
   tips: "Nach einer Nacht im Kühlschrank sind sie noch saftiger."

@@ -22,7 +22,7 @@ en:
 es:
   title: "Tortillitas de camarones"
   batter: "Bate {el gram+flour+salt} con {el water} hasta tener una masa líquida. Añade {el shrimp+onion+parsley}."
-  fry: "Calienta {1 cm} de {oil} a {temp}. Vierte cucharadas bien extendidas y fríe por ambos lados hasta que estén doradas y con puntilla. Escurre."
+  fry: "Calienta {1 cm} de {oil} a {temp}. Vierte cucharadas bien extendidas y fríelas por ambos lados hasta que estén doradas y con puntilla. Escurre."
   tips: "Si no salen agujeritos, aclara la masa con más agua."
 pt:
   title: "Tortillitas de camarão"
@@ -41,6 +41,6 @@ de:
   tips: "Bilden sich keine Löcher, den Teig mit Wasser verdünnen."
 it:
   title: "Frittelle di gamberetti andaluse"
-  batter: "Sbattete {il gram+flour+salt} con {il water} in una pastella fluida. Unite {il shrimp+onion+parsley}."
-  fry: "Scaldate {1 cm} di {oil} a {temp}. Versate cucchiaiate ben allargate e friggete sui due lati finché sono dorate e traforate. Scolate."
+  batter: "Sbattete {il gram+flour+salt} con {il water} fino a ottenere una pastella fluida. Unite {il shrimp+onion+parsley}."
+  fry: "Scaldate {1 cm} di {oil} a {temp}. Versate la pastella a cucchiaiate, allargandole bene, e friggete sui due lati finché le frittelle sono dorate e traforate. Scolate."
   tips: "Se non si formano i buchi, allungate la pastella con acqua."

@@ -28,15 +28,15 @@ es:
   title: Doro wat
   aka: [pollo etíope]
   sweat: "Cocina {el onion} sin grasa en una olla gruesa {time} a fuego medio-bajo, removiendo a menudo, hasta formar una pasta dorada."
-  fry: "Añade {el fat+spice+garlic+ginger} y sofríe {time} a fuego suave, con chorritos de agua, hasta que oscurezca."
-  simmer: "Haz unos cortes {al chicken} y agrega con {el water+salt}. Tapa y cuece {time}, hasta que la carne esté tierna."
-  finish: "[Pincha {el egg} y añade a la olla. ]Cuece {time} sin tapa, hasta que la salsa espese y brille.[ Incorpora {el cardamom}.]"
+  fry: "Añade {el fat+spice+garlic+ginger} y sofríe {time} a fuego suave, con chorritos de agua, hasta que la mezcla se oscurezca."
+  simmer: "Haz unos cortes {al chicken} y {chicken=agrégalo} junto con {el water+salt}. Tapa y cuece {time}, hasta que la carne esté tierna."
+  finish: "[Pincha {el egg} y {egg=añádelo} a la olla. ]Cuece {time} sin tapa, hasta que la salsa espese y brille.[ Incorpora {el cardamom}.]"
   serve: "Sobre injera o con {rice}."
 pt:
   title: Doro wat
   aka: [frango etíope]
   sweat: "Cozinhe {o onion} sem gordura em uma panela grossa por {time}, em fogo baixo, mexendo com frequência, até desmanchar e dourar."
-  fry: "Junte {o fat+spice+garlic+ginger} e refogue por {time}, pingando água, até escurecer."
+  fry: "Junte {o fat+spice+garlic+ginger} e refogue por {time}, juntando umas gotas de água, até escurecer."
   simmer: "Faça cortes {no chicken} e junte com {o water+salt}. Tampe e cozinhe por {time}, até a carne amaciar."
   finish: "[Fure {o egg} e junte à panela. ]Cozinhe sem tampa por {time}, até o molho engrossar e brilhar.[ Misture {o cardamom}.]"
   serve: "Sobre injera ou com {rice}."
@@ -44,7 +44,7 @@ fr:
   title: Doro wat
   aka: [poulet à l'éthiopienne]
   sweat: "Dans une cocotte, faites fondre {le onion} à sec {time} à feu moyen-doux, en remuant souvent, jusqu'à obtenir une compotée blonde."
-  fry: "Ajoutez {le fat+spice+garlic+ginger} et laissez cuire {time} à feu doux, avec quelques traits d'eau, jusqu'à une couleur rouge sombre."
+  fry: "Ajoutez {le fat+spice+garlic+ginger} et laissez cuire {time} à feu doux, avec quelques traits d'eau, jusqu'à obtenir une couleur rouge sombre."
   simmer: "Entaillez {le chicken} et {chicken=ajoutez-le} avec {le water+salt}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre."
   finish: "[Incisez {le egg} et {egg=plongez-le} dans la sauce. ]Faites réduire {time} à découvert, jusqu'à ce que la sauce soit épaisse.[ Ajoutez {le cardamom}.]"
   serve: "Sur une injera ou avec {du rice}."
@@ -52,15 +52,15 @@ de:
   title: Doro Wat
   aka: [äthiopischer Hühnereintopf]
   sweat: "{Den onion} ohne Fett im Schmortopf bei mäßiger Hitze {time} musig und hellbraun garen, dabei oft rühren."
-  fry: "{Den fat+spice+garlic+ginger} zugeben und {time} sanft dunkelrot schmoren, ab und zu etwas Wasser angießen."
+  fry: "{Den fat+spice+garlic+ginger} zugeben und {time} sanft schmoren, bis die Masse dunkelrot ist, dabei ab und zu etwas Wasser angießen."
   simmer: "{Den chicken} einschneiden und mit {dem water+salt} zugeben. Zugedeckt {time} weich schmoren."
   finish: "[{Den egg} einritzen und einlegen. ]Offen {time} dick einkochen.[ {Den cardamom} einrühren.]"
   serve: "Auf Injera oder mit {rice}."
 it:
   title: Doro wat
   aka: [zighinì di pollo, pollo all'etiope]
-  sweat: "In una casseruola stufate {il onion} senza grassi per {time} a fuoco medio-basso, mescolando spesso, fino a una crema dorata."
-  fry: "Unite {il fat+spice+garlic+ginger} e cuocete piano per {time}, con poca acqua alla volta, fino a un rosso scuro."
-  simmer: "Incidete {il chicken} e unite con {il water+salt}. Coprite e cuocete {time}, finché la carne è tenera."
-  finish: "[Incidete {il egg} e immergete nel sugo. ]Fate restringere {time} senza coperchio.[ Profumate con {il cardamom}.]"
+  sweat: "In una casseruola stufate {il onion} senza grassi per {time} a fuoco medio-basso, mescolando spesso, fino a ottenere una crema dorata."
+  fry: "Unite {il fat+spice+garlic+ginger} e cuocete piano per {time}, aggiungendo poca acqua alla volta, fino a ottenere un colore rosso scuro."
+  simmer: "Incidete {il chicken} e {chicken=aggiungetelo} insieme con {il water+salt}. Coprite e cuocete {time}, finché la carne è tenera."
+  finish: "[Incidete {il egg} e {egg=immergetelo} nel sugo. ]Fate restringere {time} senza coperchio.[ Profumate con {il cardamom}.]"
   serve: "Su injera o con {rice}."

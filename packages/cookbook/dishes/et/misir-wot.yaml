@@ -47,12 +47,12 @@ de:
   aka: [äthiopischer Linseneintopf]
   sweat: "{Den onion} ohne Fett bei mäßiger Hitze rühren, bis die Feuchtigkeit verdampft ist. {Den oil} zugeben und goldgelb braten."
   fry: "{Den garlic+ginger+spice+paste} {time} sanft mitrösten, bei Bedarf mit einem Schuss Wasser."
-  simmer: "{Den lentil+water+salt} zugeben und {time} weich und dick köcheln, dabei oft rühren."
+  simmer: "{Den lentil+water+salt} zugeben und {time} köcheln lassen, bis alles weich und sämig ist, dabei oft rühren."
   serve: "Auf Injera oder mit {rice}."
 it:
   title: Misir wot
   aka: [lenticchie all'etiope]
   sweat: "Fate asciugare {il onion} senza grassi a fuoco medio-basso, mescolando. Unite {il oil} e fate dorare."
   fry: "Aggiungete {il garlic+ginger+spice+paste} e soffriggete piano per {time}, con un goccio d'acqua se attacca."
-  simmer: "Unite {il lentil+water+salt} e cuocete {time}, mescolando spesso, fino a uno stufato morbido e denso."
+  simmer: "Unite {il lentil+water+salt} e cuocete {time}, mescolando spesso, fino a ottenere uno stufato morbido e denso."
   serve: "Su injera o con {rice}."

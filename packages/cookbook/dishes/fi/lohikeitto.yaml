@@ -25,19 +25,19 @@ es:
   title: Sopa finlandesa de salmón
   soften: "Rehoga {el leek} en {el butter} {time} a fuego medio."
   simmer: "Añade {el potato+carrot+stock} y cuece {time}, hasta que todo esté tierno."
-  poach: "Agrega {el cream+salmon} y cocina {time} sin hervir, hasta que el pescado se abra en lascas. Incorpora {el dill} y sazona con {salt+pepper}."
+  poach: "Agrega {el cream+salmon} y cocina {time} sin que llegue a hervir, hasta que el pescado se abra en lascas. Incorpora {el dill} y sazona con {salt+pepper}."
   serve: "Con {rye-bread}."
 pt:
   title: Sopa finlandesa de salmão
   soften: "Refogue {o leek} {no butter} por {time}, em fogo médio."
   simmer: "Junte {o potato+carrot+stock} e cozinhe por {time}, até amaciar."
-  poach: "Acrescente {o cream+salmon} e cozinhe por {time} sem ferver, até o peixe lascar. Misture {o dill} e tempere com {salt+pepper}."
+  poach: "Acrescente {o cream+salmon} e cozinhe por {time} sem ferver, até o peixe se separar em lascas. Misture {o dill} e tempere com {salt+pepper}."
   serve: "Com {rye-bread}."
 fr:
   title: Soupe finlandaise au saumon
   soften: "Faites fondre {le leek} {time} dans {le butter}, à feu moyen."
   simmer: "Ajoutez {le potato+carrot+stock} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
-  poach: "Ajoutez {le cream+salmon} et pochez {time} sans bouillir, jusqu'à ce que le poisson s'effeuille. Incorporez {le dill} et assaisonnez avec {le salt+pepper}."
+  poach: "Ajoutez {le cream+salmon} et pochez {time} sans faire bouillir, jusqu'à ce que le poisson s'effeuille. Incorporez {le dill} et assaisonnez avec {le salt+pepper}."
   serve: "Avec {du rye-bread}."
 de:
   title: Finnische Lachssuppe
@@ -49,5 +49,5 @@ it:
   title: Zuppa finlandese di salmone
   soften: "Fate appassire {il leek} {nel butter} per {time} a fuoco medio."
   simmer: "Unite {il potato+carrot+stock} e fate sobbollire {time}, finché tutto è tenero."
-  poach: "Aggiungete {il cream+salmon} e cuocete {time} senza bollire, finché il pesce si sfalda. Unite {il dill} e regolate di {salt+pepper}."
+  poach: "Aggiungete {il cream+salmon} e cuocete {time} senza far bollire, finché il pesce si sfalda. Unite {il dill} e regolate di {salt+pepper}."
   serve: "Con {rye-bread}."

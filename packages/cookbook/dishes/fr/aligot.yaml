@@ -25,7 +25,7 @@ pt:
   title: "Aligot"
   mash: "Passe {o potato} pelo espremedor sobre a panela. Misture {o butter+cream+garlic} e tempere com {salt}."
   stretch: "Em fogo baixo, junte {o cheese} aos punhados. Bata e levante com uma colher de pau por {time}, até formar fios longos."
-  tips: "Use um queijo bem jovem e pare assim que esticar."
+  tips: "Use um queijo bem jovem e pare assim que formar fios."
 fr:
   title: "Aligot"
   aka: [aligot de l'Aubrac]
@@ -40,5 +40,5 @@ de:
 it:
   title: "Aligot"
   mash: "Passate {il potato} allo schiacciapatate nella pentola. Incorporate {il butter+cream+garlic} e regolate di {salt}."
-  stretch: "A fuoco dolce unite {il cheese} a manciate. Lavorate {time} con un cucchiaio di legno, sollevando, finché fila in lunghi nastri."
+  stretch: "A fuoco dolce unite {il cheese} a manciate. Lavorate {time} con un cucchiaio di legno, sollevando il composto, finché fila in lunghi nastri."
   tips: "Usate un formaggio giovanissimo e fermatevi appena fila."

@@ -21,8 +21,8 @@ es:
   title: Baguette casera
   aka: [pan francés, barra de pan]
   mix: "Mezcla {el flour+yeast+salt+water} y tapa. Durante {time2}, estira y pliega la masa sobre sí misma tres veces."
-  shape: "Divide en una pieza por cada dos raciones y deja reposar {time}. Aplana, enrolla apretando y alarga al tamaño de la bandeja. Deja crecer {time2} entre los pliegues de un paño enharinado."
-  bake: "Pasa a una bandeja caliente y haz unos cortes. Echa una taza de agua caliente en un molde metálico en la base del horno, sin acercarte al vapor, y hornea {time}, hasta que se doren bien."
+  shape: "Divídela en una pieza por cada dos raciones y deja reposar {time}. Aplana las piezas, enróllalas apretando y alárgalas hasta el tamaño de la bandeja. Déjalas crecer {time2} entre los pliegues de un paño enharinado."
+  bake: "Pásalas a una bandeja caliente y hazles unos cortes. Echa una taza de agua caliente en un molde metálico en la base del horno, sin acercarte al vapor, y hornea {time}, hasta que se doren bien."
   tips: "Gana sabor si la primera fermentación dura toda la noche en frío."
 pt:
   title: Baguete caseira
@@ -35,20 +35,20 @@ fr:
   title: Baguettes maison
   aka: [baguette tradition, pain français]
   mix: "Mélangez {le flour+yeast+salt+water} et couvrez. Pendant {time2}, étirez et rabattez la pâte sur elle-même à trois reprises."
-  shape: "Divisez en pâtons, un pour deux personnes, et laissez détendre {time}. Aplatissez, roulez serré et allongez à la taille de la plaque. Laissez pousser {time2} dans les plis d'un linge fariné."
-  bake: "Déposez sur une plaque chaude et grignez. Versez une tasse d'eau chaude dans un plat en métal au bas du four, en prenant garde à la vapeur, et faites cuire {time}, jusqu'à une croûte bien dorée."
+  shape: "Divisez en pâtons, un pour deux personnes, et laissez détendre {time}. Aplatissez-les, roulez-les serré et allongez-les à la taille de la plaque. Laissez pousser {time2} dans les plis d'un linge fariné."
+  bake: "Déposez les baguettes sur une plaque chaude et grignez-les. Versez une tasse d'eau chaude dans un plat en métal au bas du four, en prenant garde à la vapeur, et faites cuire {time}, jusqu'à obtenir une croûte bien dorée."
   tips: "Pour plus de goût, faites la première pousse une nuit au réfrigérateur."
 de:
   title: Selbst gebackenes Baguette
   aka: [Stangenbrot]
   mix: "{Den flour+yeast+salt+water} zu einem klebrigen Teig mischen und abdecken. Im Lauf von {time2} dreimal dehnen und falten."
   shape: "Für je zwei Portionen ein Stück abstechen und {time} ruhen lassen. Flach drücken, straff aufrollen und auf Blechlänge rollen. In den Falten eines bemehlten Tuchs {time2} gehen lassen."
-  bake: "Auf ein heißes Blech setzen und einschneiden. Eine Tasse heißes Wasser in eine Metallform am Ofenboden gießen, Vorsicht vor dem Dampf, und {time} goldbraun backen."
+  bake: "Auf ein heißes Blech setzen und einschneiden. Eine Tasse heißes Wasser in eine Metallform auf dem Ofenboden gießen (Vorsicht, heißer Dampf) und die Baguettes {time} goldbraun backen."
   tips: "Mehr Aroma gibt es, wenn der Teig über Nacht im Kühlschrank geht."
 it:
   title: Baguette fatte in casa
   aka: [pane francese]
   mix: "Mescolate {il flour+yeast+salt+water} e coprite. Nell'arco di {time2} fate tre giri di pieghe."
-  shape: "Dividete in un pezzo ogni due porzioni e fate riposare {time}. Appiattite, arrotolate stretto e allungate quanto la teglia. Fate lievitare {time2} tra le pieghe di un telo infarinato."
-  bake: "Trasferite su una teglia calda e incidete. Versate una tazza di acqua calda in un recipiente di metallo sul fondo del forno, attenti al vapore, e cuocete {time}, fino a piena doratura."
+  shape: "Dividete l'impasto calcolando un pezzo ogni due porzioni e fate riposare per {time}. Appiattite i pezzi, arrotolateli stretti e allungateli quanto la teglia. Fate lievitare {time2} tra le pieghe di un telo infarinato."
+  bake: "Trasferite i filoni su una teglia calda e incideteli. Versate una tazza di acqua calda in un recipiente di metallo sul fondo del forno, facendo attenzione al vapore, e cuocete {time}, fino a piena doratura."
   tips: "Per più sapore fate la prima lievitazione in frigo, tutta la notte."

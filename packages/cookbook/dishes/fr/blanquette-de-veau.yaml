@@ -28,7 +28,7 @@ en:
   serve: "With {rice}."
 es:
   title: Blanqueta de ternera
-  poach: "Lleva a ebullición {el veal} con {el water} y espuma bien. Añade {el carrot+onion+herbs+salt}, tapa y cuece {time2} a fuego suave, hasta que la carne esté tierna. Cuela y guarda el caldo."
+  poach: "Lleva a ebullición {el veal} con {el water} y retira bien la espuma. Añade {el carrot+onion+herbs+salt}, tapa y cuece {time2} a fuego suave, hasta que la carne esté tierna. Cuela y guarda el caldo."
   sauce: "Derrite {el butter}, rehoga {el flour} sin que tome color y vierte dos tercios del caldo, batiendo.[ Añade {el mushroom}.] Cuece {time}."
   finish: "Calienta la carne y las verduras en la salsa. Fuera del fuego, incorpora {el cream+yolk+lemon}."
   tips: "No dejes que hierva la salsa terminada: puede cortarse."
@@ -61,5 +61,5 @@ it:
   poach: "Portate a bollore {il veal} con {il water} e schiumate. Unite {il carrot+onion+herbs+salt}, coprite e fate sobbollire {time2}, finché la carne è tenera. Scolate conservando il brodo."
   sauce: "Sciogliete {il butter}, unite {il flour} senza far colorire e versate due terzi del brodo, mescolando con la frusta.[ Aggiungete {il mushroom}.] Cuocete {time}."
   finish: "Scaldate carne e verdure nella salsa. Fuori dal fuoco incorporate {il cream+yolk+lemon}."
-  tips: "La salsa legata non deve più bollire."
+  tips: "Una volta legata, la salsa non deve più bollire."
   serve: "Con {rice}."

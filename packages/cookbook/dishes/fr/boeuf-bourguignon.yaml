@@ -41,7 +41,7 @@ pt:
   title: Boeuf bourguignon
   aka: [carne à borgonhesa, carne ao vinho tinto]
   brown: "Doure {o beef} aos poucos {no oil}, em uma panela grossa e em fogo alto, e reserve."
-  soften: "Refogue ali {o onion+carrot+garlic} por {time}. Volte a carne à panela e misture {o flour}."
+  soften: "Refogue ali {o onion+carrot+garlic} por {time}. Ponha a carne de novo na panela e misture {o flour}."
   stew: "Junte {o wine+water+herbs+salt}. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar macia."
   garnish: "Doure bem {o lardons+mushroom} em uma frigideira por {time} e junte à panela."
   finish: "Cozinhe sem tampa por {time}, até o molho cobrir a colher. Tempere com {pepper}."
@@ -68,7 +68,7 @@ it:
   title: Boeuf bourguignon
   aka: [manzo alla borgognona]
   brown: "In una casseruola rosolate {il beef} {nel oil} a fuoco vivo, in più riprese, e tenete da parte."
-  soften: "Soffriggetevi {il onion+carrot+garlic} per {time}. Rimettete la carne e incorporate {il flour}."
+  soften: "Nella stessa casseruola soffriggete {il onion+carrot+garlic} per {time}. Rimettete la carne e incorporate {il flour}."
   stew: "Unite {il wine+water+herbs+salt}. Coprite e cuocete {time} al minimo, finché la carne è tenera."
   garnish: "Dorate {il lardons+mushroom} in padella per {time} e versate nella casseruola."
   finish: "Fate restringere {time} senza coperchio, finché il sugo vela il cucchiaio. Completate con {pepper}."

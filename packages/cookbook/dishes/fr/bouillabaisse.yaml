@@ -56,7 +56,7 @@ de:
   title: Bouillabaisse
   aka: [französische Fischsuppe]
   base: "{Den onion+fennel+garlic} in der Hälfte {vom oil} dünsten. {Den tomato+bones} zugeben und bei starker Hitze rühren, bis alles zerfällt."
-  broth: "{Den water+salt} zufügen und {time} köcheln lassen. Durch ein feines Sieb gießen und gut ausdrücken."
+  broth: "{Den water+salt} zufügen und {time} köcheln lassen. Durch ein feines Sieb gießen und die Rückstände gut ausdrücken."
   boil: "{Den potato}, {den saffron} und das übrige Öl in den Sud geben und {time} sprudelnd kochen."
   poach: "Die Hitze senken, {den fish} einlegen und {time} gar ziehen lassen."
   tips: "Mehrere Fischarten mischen, am besten mit Knurrhahn oder Drachenkopf."

@@ -23,9 +23,9 @@ es:
   title: "Brandada de bacalao"
   aka: [brandada]
   desalt: "Remoja {el cod} {time} en agua fría en la nevera, cambiándola varias veces."
-  poach: "Escalfa el pescado con {el garlic} en {el milk} {time}, sin que llegue a hervir. Guarda el líquido y desmiga sin piel ni espinas."
+  poach: "Escalfa el pescado con {el garlic} en {el milk} {time}, sin que llegue a hervir. Guarda el líquido y desmiga el pescado, sin piel ni espinas."
   beat: "Machaca el pescado y el ajo a fuego suave, añadiendo {el oil} en hilo. Aplasta dentro {el potato}, aligera con el líquido y sazona con {pepper}."
-  bake: "Extiende en una fuente[, espolvorea con {el crumbs}] y hornea {time}, hasta dorar."
+  bake: "Extiende en una fuente[, espolvorea con {el crumbs}] y hornea {time}, hasta que se dore."
   tips: "Prueba antes de salar."
 pt:
   title: "Brandade de bacalhau"
@@ -38,7 +38,7 @@ fr:
   title: "Brandade de morue"
   aka: [brandade parmentière]
   desalt: "Faites dessaler {le cod} {time} au frais, en changeant l'eau plusieurs fois."
-  poach: "Pochez le poisson avec {le garlic} dans {le milk} {time}, à peine frémissant. Gardez le liquide et effeuillez la chair, sans peau ni arêtes."
+  poach: "Pochez le poisson avec {le garlic} dans {le milk} {time}, à tout petit frémissement. Gardez le liquide et effeuillez la chair, sans peau ni arêtes."
   beat: "Écrasez le poisson et l'ail à feu doux en versant {le oil} en filet. Écrasez-y {le potato}, détendez avec le liquide et assaisonnez {de pepper}."
   bake: "Étalez dans un plat[, parsemez {de crumbs}] et faites gratiner {time}."
   tips: "Goûtez avant de saler."
@@ -52,7 +52,7 @@ de:
 it:
   title: "Brandade di baccalà"
   desalt: "Tenete {il cod} in ammollo in frigo per {time}, cambiando l'acqua più volte."
-  poach: "Cuocete il pesce con {il garlic} {nel milk} per {time}, senza far bollire. Tenete il liquido e sfaldate la polpa, senza pelle né lische."
+  poach: "Cuocete il pesce con {il garlic} {nel milk} per {time}, senza far bollire. Tenete da parte il liquido e sfaldate la polpa, senza pelle né lische."
   beat: "Pestate pesce e aglio a fuoco dolce, versando {il oil} a filo. Schiacciatevi {il potato}, ammorbidite con il liquido e condite con {pepper}."
   bake: "Stendete in una pirofila[, cospargete con {il crumbs}] e gratinate per {time}."
   tips: "Assaggiate prima di salare."

@@ -27,14 +27,14 @@ es:
   aka: [pan brioche]
   knead: "Amasa {el flour+sugar+yeast+salt+egg+milk} {time}, mejor a máquina. Añade {el butter} poco a poco y amasa {time2}, hasta que la masa se despegue del bol."
   cold: "Desgasifica, tapa y refrigera al menos {time}."
-  shape: "Forma bolas tensas y colócalas juntas en un molde alargado engrasado de {pan 25}. Tapa y deja crecer {time2}, hasta el borde."
+  shape: "Forma bolas tensas y colócalas juntas en un molde alargado engrasado de {pan 25}. Tapa y deja crecer {time2}, hasta que la masa llegue al borde."
   bake: "Pinta con {el yolk} y hornea {time}, hasta que se dore bien y un palillo salga seco."
   tips: "Al principio la masa se pega mucho: sigue amasando sin añadir nada."
 pt:
   title: Brioche caseiro
   aka: [pão brioche]
   knead: "Sove {o flour+sugar+yeast+salt+egg+milk} por {time}, de preferência na batedeira. Junte {o butter} aos poucos e sove por {time2}, até soltar da tigela."
-  cold: "Abaixe a massa, cubra e leve à geladeira por pelo menos {time}."
+  cold: "Pressione a massa para tirar o ar, cubra e leve à geladeira por pelo menos {time}."
   shape: "Forme bolas firmes e arrume lado a lado em uma forma retangular untada de {pan 25}. Cubra e deixe crescer por {time2}, até a borda."
   bake: "Pincele {o yolk} e asse por {time}, até dourar bem e um palito sair seco."
   tips: "No início a massa é muito pegajosa: continue a sovar sem juntar nada."
@@ -44,20 +44,20 @@ fr:
   knead: "Pétrissez {le flour+sugar+yeast+salt+egg+milk} {time}, de préférence au robot. Ajoutez {le butter} peu à peu et pétrissez {time2}, jusqu'à ce que la pâte se décolle de la cuve."
   cold: "Dégazez, couvrez et réfrigérez au moins {time}."
   shape: "Façonnez des boules serrées et rangez-les dans un moule à cake graissé de {pan 25}. Couvrez et laissez pousser {time2}, jusqu'au bord."
-  bake: "Dorez avec {le yolk} et enfournez {time} : la brioche doit être bien dorée et une lame ressortir sèche."
+  bake: "Dorez avec {le yolk} et enfournez {time} : la brioche doit être bien dorée et une lame doit ressortir sèche."
   tips: "La pâte colle beaucoup au début : continuez de pétrir sans rien ajouter."
 de:
   title: Selbst gebackene Brioche
-  knead: "{Den flour+sugar+yeast+salt+egg+milk} {time} kneten, am besten mit der Maschine. {Den butter} stückweise zugeben und {time2} weiterkneten, bis sich der Teig löst."
+  knead: "{Den flour+sugar+yeast+salt+egg+milk} {time} kneten, am besten mit der Maschine. {Den butter} stückweise zugeben und {time2} weiterkneten, bis sich der Teig von der Schüssel löst."
   cold: "Zusammendrücken und zugedeckt mindestens {time} kalt stellen."
   shape: "Straffe Kugeln formen und in eine gefettete Kastenform ({pan 25}) setzen. Zugedeckt {time2} bis zum Rand gehen lassen."
   bake: "Mit {dem yolk} bestreichen und {time} goldbraun backen, bis ein Stäbchen trocken bleibt."
-  tips: "Anfangs klebt der Teig stark: weiterkneten und nichts zugeben."
+  tips: "Anfangs klebt der Teig stark: weiterkneten und kein Mehl zugeben."
 it:
   title: Pan brioche francese
   aka: [pan brioche]
-  knead: "Impastate {il flour+sugar+yeast+salt+egg+milk} per {time}, meglio in planetaria. Unite {il butter} poco alla volta e lavorate {time2}, finché l'impasto incorda."
-  cold: "Sgonfiate, coprite e tenete in frigo almeno {time}."
+  knead: "Impastate {il flour+sugar+yeast+salt+egg+milk} per {time}, meglio in planetaria. Unite {il butter} poco alla volta e lavorate {time2}, finché l'impasto si incorda."
+  cold: "Sgonfiatelo, copritelo e tenetelo in frigo almeno {time}."
   shape: "Formate palline ben strette e affiancatele in uno stampo da plumcake unto da {pan 25}. Coprite e fate lievitare {time2}, fino al bordo."
-  bake: "Spennellate con {il yolk} e infornate per {time}, finché è ben dorato e uno stecchino esce asciutto."
-  tips: "All'inizio è molto appiccicoso: continuate a impastare senza aggiungere nulla."
+  bake: "Spennellate con {il yolk} e infornate per {time}, finché il pan brioche è ben dorato e uno stecchino esce asciutto."
+  tips: "All'inizio l'impasto è molto appiccicoso: continuate a impastare senza aggiungere nulla."

@@ -22,26 +22,26 @@ en:
   tips: "Let them cool on a rack, which is when the crust hardens."
 es:
   title: "Canelés de Burdeos"
-  mix: "Calienta {el milk+butter+vanilla} hasta el hervor y deja templar. Mezcla {el flour+sugar+egg+yolk}, añade el líquido poco a poco, sin hacer espuma, y luego {el rum}."
-  bake: "Unta moldes de canelé con {el grease}, remueve la masa y llénalos casi hasta arriba. Hornea {time} y después {time2} a {temp}, hasta un color caoba. Desmolda en caliente."
+  mix: "Calienta {el milk+butter+vanilla} hasta que rompa a hervir y deja templar. Mezcla {el flour+sugar+egg+yolk}, añade el líquido poco a poco, sin hacer espuma, y luego {el rum}."
+  bake: "Unta moldes de canelé con {el grease}, remueve la masa y llénalos casi hasta arriba. Hornea {time} y después {time2} a {temp}, hasta que tomen un color caoba. Desmolda en caliente."
   tips: "Déjalos enfriar en una rejilla: así se endurece la corteza."
 pt:
   title: "Canelés de Bordéus"
-  mix: "Aqueça {o milk+butter+vanilla} até ferver e deixe amornar. Misture {o flour+sugar+egg+yolk}, junte o líquido aos poucos, sem espumar, e depois {o rum}."
+  mix: "Aqueça {o milk+butter+vanilla} até ferver e deixe amornar. Misture {o flour+sugar+egg+yolk}, junte o líquido aos poucos, sem fazer espuma, e depois {o rum}."
   bake: "Unte forminhas de canelé com {o grease}, mexa a massa e encha quase até a borda. Asse por {time} e mais {time2} a {temp}, até ficarem bem escuros. Desenforme ainda quentes."
   tips: "Deixe esfriar sobre uma grade, para a casca endurecer."
 fr:
   title: "Cannelés bordelais"
   mix: "Faites frémir {le milk+butter+vanilla} et laissez tiédir. Mélangez {le flour+sugar+egg+yolk}, délayez peu à peu avec le liquide sans faire mousser, puis ajoutez {le rum}."
-  bake: "Graissez des moules à cannelés avec {le grease}, remuez la pâte et remplissez-les presque à ras. Enfournez {time}, puis {time2} à {temp}, jusqu'à une couleur acajou. Démoulez à chaud."
+  bake: "Graissez des moules à cannelés avec {le grease}, remuez la pâte et remplissez-en les moules presque à ras. Enfournez {time}, puis {time2} à {temp}, jusqu'à obtenir une couleur acajou. Démoulez à chaud."
   tips: "Laissez-les refroidir sur une grille : c'est là que la croûte durcit."
 de:
   title: "Cannelés"
   mix: "{Den milk+butter+vanilla} aufkochen und etwas abkühlen lassen. {Den flour+sugar+egg+yolk} verrühren, die Flüssigkeit langsam einrühren, ohne Schaum zu schlagen, dann {den rum} zugeben."
-  bake: "Cannelé-Förmchen mit {dem grease} fetten, den Teig umrühren und fast randvoll einfüllen. {time} backen, dann {time2} bei {temp}, bis sie dunkelbraun sind. Heiß stürzen."
+  bake: "Cannelé-Förmchen mit {dem grease} fetten, den Teig umrühren und fast randvoll einfüllen. {time} backen, dann {time2} bei {temp}, bis die Cannelés dunkelbraun sind. Heiß stürzen."
   tips: "Auf einem Gitter abkühlen lassen, erst dann wird die Kruste hart."
 it:
   title: "Cannelés di Bordeaux"
   mix: "Portate a bollore {il milk+butter+vanilla} e fate intiepidire. Mescolate {il flour+sugar+egg+yolk}, unite il liquido poco alla volta senza fare schiuma, poi {il rum}."
-  bake: "Ungete gli stampini da cannelé con {il grease}, mescolate la pastella e riempiteli quasi fino all'orlo. Infornate per {time}, poi {time2} a {temp}, fino a un color mogano. Sformate da caldi."
-  tips: "Fateli raffreddare su una griglia: la crosta indurisce allora."
+  bake: "Ungete gli stampini da cannelé con {il grease}, mescolate la pastella e riempiteli quasi fino all'orlo. Infornate per {time}, poi {time2} a {temp}, fino a ottenere un color mogano. Sformate i cannelé ancora caldi."
+  tips: "Fateli raffreddare su una griglia: è allora che la crosta si indurisce."

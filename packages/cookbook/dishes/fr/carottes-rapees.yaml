@@ -21,12 +21,12 @@ es:
   title: Ensalada francesa de zanahoria rallada
   dress: "Bate {el lemon+mustard+salt} en una ensaladera y liga con {el oil}."
   toss: "Mezcla con {el carrot+parsley} y deja reposar {time}."
-  tips: "Cuanto más fino el rallado, más jugosa queda."
+  tips: "Cuanto más fino el rallado, más jugosa queda la ensalada."
 pt:
   title: Salada francesa de cenoura ralada
   dress: "Bata {o lemon+mustard+salt} em uma saladeira e incorpore {o oil}."
   toss: "Misture com {o carrot+parsley} e deixe descansar por {time}."
-  tips: "Quanto mais fino o ralado, mais suculenta fica."
+  tips: "Quanto mais fino ralar, mais suculenta fica a salada."
 fr:
   title: Carottes râpées
   aka: [salade de carottes râpées]

@@ -37,14 +37,14 @@ pt:
   aka: [feijoada francesa]
   simmer: "Ferva {o beans} {no water} em fogo alto por {time}. Junte {o carrot+herbs} e cozinhe em fogo baixo por {time2}. Escorra e guarde o caldo."
   brown: "Aqueça {o duck} em uma frigideira para soltar a gordura e reserve. Doure nela {o pork+sausage}, retire e refogue {o onion+garlic+paste}."
-  layer: "Misture {o beans} com o refogado e {o salt}. Alterne com as carnes em uma travessa funda e cubra rente com o caldo."
+  layer: "Misture {o beans} com o refogado e {o salt}. Alterne com as carnes em uma travessa funda e junte caldo só até cobrir."
   bake: "Asse sem cobrir por {time}, até as carnes amaciarem. Afunde a crosta sempre que se formar e junte caldo se secar."
   tips: "Fica melhor no dia seguinte, aquecido com mais um pouco de caldo."
 fr:
   title: Cassoulet
   aka: [cassoulet toulousain, cassoulet de Castelnaudary]
   simmer: "Faites bouillir {le beans} {time} à gros bouillons dans {le water}. Ajoutez {le carrot+herbs} et laissez frémir {time2}. Égouttez en gardant le jus."
-  brown: "Chauffez {le duck} à la poêle pour en fondre la graisse et réservez. Faites-y dorer {le pork+sausage}, retirez, puis faites revenir {le onion+garlic+paste}."
+  brown: "Chauffez {le duck} à la poêle pour en faire fondre la graisse et réservez. Faites-y dorer {le pork+sausage}, retirez la viande, puis faites revenir {le onion+garlic+paste}."
   layer: "Mélangez {le beans} avec le contenu de la poêle et {le salt}. Alternez avec les viandes dans une cassole et mouillez à hauteur avec le jus."
   bake: "Enfournez {time} à découvert, jusqu'à ce que les viandes soient fondantes. Enfoncez la croûte dès qu'elle se forme et rajoutez du jus au besoin."
   tips: "Il est meilleur le lendemain, réchauffé avec un peu de jus."
@@ -58,7 +58,7 @@ de:
 it:
   title: Cassoulet
   simmer: "Fate bollire forte {il beans} {nel water} per {time}. Unite {il carrot+herbs} e fate sobbollire {time2}. Scolate conservando il brodo."
-  brown: "Scaldate {il duck} in padella per scioglierne il grasso e tenete da parte. Rosolatevi {il pork+sausage}, togliete e soffriggete {il onion+garlic+paste}."
+  brown: "Scaldate {il duck} in padella per scioglierne il grasso e tenete da parte. Nella stessa padella rosolate {il pork+sausage}, togliete le carni e soffriggete {il onion+garlic+paste}."
   layer: "Mescolate {il beans} con il soffritto e {il salt}. Alternate con le carni in una pirofila alta e coprite a filo di brodo."
-  bake: "Infornate per {time} senza coprire, finché le carni sono tenere. Affondate la crosta ogni volta che si forma e aggiungete brodo se asciuga."
-  tips: "Il giorno dopo, scaldato con poco brodo, è ancora meglio."
+  bake: "Infornate per {time} senza coprire, finché le carni sono tenere. Affondate la crosta ogni volta che si forma e aggiungete brodo se il cassoulet si asciuga."
+  tips: "Il giorno dopo, scaldato con poco brodo, è ancora più buono."

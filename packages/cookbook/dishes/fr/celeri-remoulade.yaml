@@ -19,7 +19,7 @@ en:
 es:
   title: "{celeriac} en rémoulade"
   rest: "Mezcla enseguida {el celeriac} con {el salt} y el zumo {del lemon}. Deja ablandar {time} y escurre apretando un poco."
-  mix: "Liga {el mayo+mustard}, mezcla con todo[ y espolvorea con {el parsley}]."
+  mix: "Liga {el mayo+mustard}, mézclalo todo[ y espolvorea con {el parsley}]."
   tips: "Mejora tras unas horas en la nevera."
 pt:
   title: "{celeriac} com molho rémoulade"
@@ -40,5 +40,5 @@ de:
 it:
   title: "Sedano rapa in rémoulade"
   rest: "Mescolate subito {il celeriac} con {il salt} e il succo {del lemon}. Lasciate ammorbidire {time} e strizzate appena."
-  mix: "Amalgamate {il mayo+mustard}, condite[ e cospargete di {parsley}]."
+  mix: "Amalgamate {il mayo+mustard}, condite l'insalata[ e cospargete di {parsley}]."
   tips: "Dopo qualche ora in frigo è ancora più buono."

@@ -22,7 +22,7 @@ en:
   tips: "They are better still the next day, cold."
 es:
   title: Champiñones a la griega
-  base: "Rehoga {el onion+coriander} en {el oil} {time}. Añade {el wine+paste+lemon+bay+salt} y lleva a hervor."
+  base: "Rehoga {el onion+coriander} en {el oil} {time}. Añade {el wine+paste+lemon+bay+salt} y lleva a ebullición."
   simmer: "Agrega {el mushroom}, tapa y cocina {time}. Destapa y reduce {time2}, hasta que la salsa ligue."
   cool: "Pasa a una fuente y sirve tibio, o refrigera."
   tips: "Fríos, al día siguiente, están aún mejor."
@@ -43,7 +43,7 @@ de:
   base: "{Den onion+coriander} {im oil} {time} dünsten. {Den wine+paste+lemon+bay+salt} zugeben und aufkochen."
   simmer: "{Den mushroom} darin zugedeckt {time} köcheln. Offen {time2} sämig einkochen."
   cool: "In eine flache Schale füllen und lauwarm servieren oder kalt stellen."
-  tips: "Kalt schmecken sie am nächsten Tag noch besser."
+  tips: "Kalt schmecken die Pilze am nächsten Tag noch besser."
 it:
   title: Funghi alla greca
   base: "Fate appassire {il onion+coriander} {nel oil} per {time}. Unite {il wine+paste+lemon+bay+salt} e portate a bollore."

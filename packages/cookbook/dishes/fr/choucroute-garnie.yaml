@@ -35,7 +35,7 @@ pt:
   braise: "Regue com {o wine} e dois copos de água. Tampe e cozinhe em fogo baixo por {time}."
   add: "Ponha por cima {o smoked+potato} e cozinhe tampado por {time}, até tudo ficar macio e bem cozido."
   warm: "Aqueça {o frankfurter} por {time} em água sem ferver. Fatie as carnes e sirva tudo em uma travessa."
-  tips: "Não salgue: as carnes já bastam."
+  tips: "Não salgue: o sal das carnes já basta."
 fr:
   title: "Choucroute garnie"
   aka: [choucroute]
@@ -55,6 +55,6 @@ it:
   title: "Choucroute alsaziana"
   layer: "Fate appassire {il onion} {nel fat} in una casseruola. Unite {il kraut+juniper} e affondate {il pork} al centro."
   braise: "Bagnate con {il wine} e due bicchieri d'acqua. Coprite e fate sobbollire {time}."
-  add: "Adagiate sopra {il smoked+potato} e cuocete coperto {time}, finché tutto è tenero e ben cotto."
+  add: "Adagiate sopra {il smoked+potato} e cuocete con il coperchio per {time}, finché tutto è tenero e ben cotto."
   warm: "Scaldate {il frankfurter} per {time} in acqua appena fremente. Affettate le carni e servite su un vassoio."
   tips: "Non salate: bastano le carni."

@@ -47,5 +47,5 @@ it:
   title: "Clafoutis di {cherry.pl}"
   dish: "Ungete una pirofila da {pan 26} con metà {del butter} e distribuitevi {il cherry}."
   batter: "Sbattete {il egg} con {il sugar}, unite {il flour} e poi, a filo, {il milk}[, {il vanilla}] e il resto {del butter}."
-  bake: "Versate sulla frutta e infornate per {time}, finché è gonfio, dorato e rappreso. Fate intiepidire {time2}."
+  bake: "Versate sulla frutta e infornate per {time}, finché il dolce è gonfio, dorato e rappreso. Fate intiepidire {time2}."
   tips: "È normale che si sgonfi raffreddandosi."

@@ -21,14 +21,14 @@ es:
   title: "Confit de pato"
   aka: [pato confitado]
   cure: "Frota {el duck} con {el salt+thyme}. Tapa, refrigera {time} y seca bien."
-  cook: "Funde {el fat} en una cazuela justa y sumerge la carne con {el garlic}. Hornea {time}, hasta que se separe del hueso."
-  crisp: "Escurre y dora {time} por el lado de la piel en una sartén a fuego medio."
+  cook: "Funde {el fat} en una cazuela del tamaño justo y sumerge la carne con {el garlic}. Hornea {time}, hasta que se separe del hueso."
+  crisp: "Escúrrela y dórala {time} por el lado de la piel en una sartén a fuego medio."
   tips: "Cuela la grasa y guárdala en frío para saltear {potato}."
 pt:
   title: "Confit de pato"
   aka: [pato confitado]
   cure: "Esfregue {o duck} com {o salt+thyme}. Cubra, leve à geladeira por {time} e seque bem."
-  cook: "Derreta {o fat} em uma panela justa e mergulhe a carne com {o garlic}. Leve ao forno por {time}, até soltar do osso."
+  cook: "Derreta {o fat} em uma panela não muito larga e mergulhe a carne com {o garlic}. Leve ao forno por {time}, até soltar do osso."
   crisp: "Escorra e doure com a pele para baixo em uma frigideira, por {time} em fogo médio."
   tips: "Coe a gordura e guarde no frio para dourar {potato}."
 fr:
@@ -37,18 +37,18 @@ fr:
   cure: "Frottez {le duck} avec {le salt+thyme}. Couvrez, réservez {time} au frais, puis essuyez."
   cook: "Faites fondre {le fat} dans une petite cocotte et immergez la viande avec {le garlic}. Enfournez {time}, jusqu'à ce qu'elle se détache de l'os."
   crisp: "Égouttez et faites croustiller {time} côté peau dans une poêle à feu moyen."
-  tips: "Filtrez la graisse et gardez-la au frais pour sauter {du potato}."
+  tips: "Filtrez la graisse et gardez-la au frais pour faire sauter {du potato}."
 de:
   title: "Entenconfit"
   aka: [confierte Entenkeulen]
   cure: "{Den duck} mit {salt+thyme} einreiben. Zugedeckt {time} kühlen, dann trocken reiben."
   cook: "{Den fat} in einem engen Bräter schmelzen und das Fleisch mit {dem garlic} ganz eintauchen. {time} im Ofen garen, bis es sich vom Knochen löst."
   crisp: "Abtropfen lassen und auf der Hautseite bei mittlerer Hitze {time} knusprig braten."
-  tips: "Das Fett sieben, kühlen und zum Braten von {potato} nehmen."
+  tips: "Das Fett durch ein Sieb gießen, kühlen und zum Braten von {potato} nehmen."
 it:
   title: "Confit d'anatra"
   aka: [anatra confit]
   cure: "Strofinate {il duck} con {salt+thyme}. Coprite, tenete in frigo {time} e asciugate."
-  cook: "Sciogliete {il fat} in una casseruola stretta e immergete la carne con {il garlic}. Infornate per {time}, finché si stacca dall'osso."
-  crisp: "Scolate e rosolate {time} dal lato della pelle in padella a fuoco medio."
+  cook: "Sciogliete {il fat} in una casseruola stretta e immergete la carne con {il garlic}. Infornate per {time}, finché la polpa si stacca dall'osso."
+  crisp: "Scolate la carne e rosolatela per {time} dal lato della pelle in padella a fuoco medio."
   tips: "Filtrate il grasso e tenetelo in frigo per rosolare {il potato}."

@@ -38,7 +38,7 @@ pt:
   garnish: "Doure {o lardons+onion+mushroom} {no oil} por {time}, em uma panela grossa, e reserve."
   brown: "Tempere {o chicken} com {o salt+pepper} e doure de todos os lados na panela. Misture {o garlic+flour}."
   braise: "Junte {o wine+herbs} e deixe ferver. Tampe e cozinhe em fogo baixo por {time}."
-  finish: "Volte a guarnição à panela e cozinhe sem tampa por {time}, até a carne amaciar e o molho brilhar."
+  finish: "Ponha a guarnição de novo na panela e cozinhe sem tampa por {time}, até a carne amaciar e o molho brilhar."
   tips: "Para mais sabor, marine a carne no vinho de véspera, na geladeira, e seque bem antes de dourar."
 fr:
   title: Coq au vin
@@ -62,5 +62,5 @@ it:
   garnish: "In una casseruola dorate {il lardons+onion+mushroom} {nel oil} per {time} e tenete da parte."
   brown: "Condite {il chicken} con {salt+pepper} e rosolate su tutti i lati. Incorporate {il garlic+flour}."
   braise: "Unite {il wine+herbs} e portate a bollore. Coprite e cuocete {time} a fuoco dolce."
-  finish: "Rimettete la guarnizione e cuocete {time} senza coperchio, finché la carne è tenera e il sugo lucido."
+  finish: "Rimettete gli ingredienti tenuti da parte e cuocete {time} senza coperchio, finché la carne è tenera e il sugo lucido."
   tips: "Per più sapore marinate la carne nel vino una notte in frigo e asciugatela bene prima di rosolarla."

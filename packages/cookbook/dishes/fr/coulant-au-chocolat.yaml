@@ -32,7 +32,7 @@ pt:
   melt: "Unte uma forminha por pessoa com um pouco {do butter}. Derreta o restante com {o chocolate} em fogo baixo."
   mix: "Bata {o egg} com {o sugar} até espumar. Envolva a mistura derretida e {o flour} e encha três quartos das forminhas."
   bake: "Asse por {time}, até a borda firmar e o centro ainda tremer. Espere {time2} e desenforme."
-  tips: "Um minuto faz diferença: se puder, asse um de teste."
+  tips: "Um minuto faz diferença: se puder, asse primeiro um, para testar."
 fr:
   title: "Fondant au chocolat"
   aka: [moelleux au chocolat, mi-cuit au chocolat, cœur coulant au chocolat]
@@ -45,7 +45,7 @@ de:
   aka: [Lava Cake, Lavakuchen, Schokofondant]
   melt: "Pro Person ein Förmchen mit etwas {butter} fetten. Den Rest mit {dem chocolate} sanft schmelzen."
   mix: "{Den egg} mit {dem sugar} schaumig schlagen. Die geschmolzene Masse und {den flour} unterheben und die Förmchen zu drei Vierteln füllen."
-  bake: "{time} backen, bis der Rand fest ist und die Mitte noch wackelt. {time2} warten und stürzen."
+  bake: "{time} backen, bis der Rand fest ist und die Mitte noch wackelt. Die Küchlein {time2} ruhen lassen und stürzen."
   tips: "Es kommt auf die Minute an, am besten eines zur Probe backen."
 it:
   title: Tortino al cioccolato dal cuore morbido

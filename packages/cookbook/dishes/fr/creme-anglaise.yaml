@@ -21,8 +21,8 @@ es:
   title: Crema inglesa
   aka: [salsa de vainilla]
   warm: "Calienta {el milk+vanilla} hasta que empiece a hervir."
-  whisk: "Bate {el yolk} con {el sugar} hasta blanquear."
-  cook: "Añade el líquido caliente y remueve a fuego suave, sin hervir, hasta que al pasar el dedo por la cuchara quede un surco."
+  whisk: "Bate {el yolk} con {el sugar} hasta que la mezcla blanquee."
+  cook: "Añade el líquido caliente y remueve a fuego suave, sin que hierva, hasta que al pasar el dedo por la cuchara quede un surco."
   cool: "Cuela enseguida en un bol sobre agua helada y remueve a ratos hasta que se enfríe."
   tips: "Si se corta un poco, tritúrala de inmediato."
 pt:
@@ -31,13 +31,13 @@ pt:
   warm: "Aqueça {o milk+vanilla} até começar a ferver."
   whisk: "Bata {o yolk} com {o sugar} até clarear."
   cook: "Junte o líquido quente e mexa em fogo baixo, sem ferver, até o dedo deixar um risco nas costas da colher."
-  cool: "Coe logo em uma tigela sobre água gelada e mexa de vez em quando até esfriar."
-  tips: "Se começar a talhar, bata imediatamente no liquidificador."
+  cool: "Coe logo para uma tigela sobre água gelada e mexa de vez em quando até esfriar."
+  tips: "Se começar a talhar, triture imediatamente no liquidificador."
 fr:
   title: Crème anglaise
   warm: "Portez {le milk+vanilla} à frémissement."
   whisk: "Blanchissez {le yolk} avec {le sugar} au fouet."
-  cook: "Délayez avec le liquide chaud, puis remuez à feu doux, sans bouillir, jusqu'à ce que le doigt laisse une trace nette sur la spatule."
+  cook: "Délayez avec le liquide chaud, puis remuez à feu doux, sans faire bouillir, jusqu'à ce que le doigt laisse une trace nette sur la spatule."
   cool: "Filtrez aussitôt dans un bol posé sur de l'eau glacée et laissez refroidir en remuant de temps en temps."
   tips: "Si elle graine, mixez-la tout de suite."
 de:
@@ -45,14 +45,14 @@ de:
   aka: [englische Creme, echte Vanillesauce]
   warm: "{Den milk+vanilla} bis kurz vor den Siedepunkt erhitzen."
   whisk: "{Den yolk} mit {dem sugar} hell aufschlagen."
-  cook: "Die heiße Flüssigkeit einrühren und bei kleiner Hitze rühren, ohne zu kochen, bis ein Finger auf dem Löffelrücken eine Spur hinterlässt."
+  cook: "Die heiße Flüssigkeit einrühren und bei kleiner Hitze rühren, ohne die Creme kochen zu lassen, bis ein Finger auf dem Löffelrücken eine Spur hinterlässt."
   cool: "Sofort durch ein Sieb in eine Schüssel im Eiswasser gießen und kalt rühren."
-  tips: "Wird sie grießig, sofort kurz pürieren."
+  tips: "Wird die Creme grießig, sofort kurz pürieren."
 it:
   title: Crema inglese
   aka: [salsa alla vaniglia]
   warm: "Portate {il milk+vanilla} a sfiorare il bollore."
   whisk: "Sbattete {il yolk} con {il sugar} finché il composto schiarisce."
-  cook: "Unite il liquido caldo e mescolate a fuoco basso, senza bollire, finché un dito lascia una traccia netta sul cucchiaio."
+  cook: "Unite il liquido caldo e mescolate a fuoco basso, senza far bollire, finché un dito lascia una traccia netta sul cucchiaio."
   cool: "Filtrate subito in una ciotola immersa in acqua ghiacciata e fate raffreddare mescolando ogni tanto."
-  tips: "Se straccia, frullatela immediatamente."
+  tips: "Se la crema si straccia, frullatela immediatamente."

@@ -22,13 +22,13 @@ es:
   title: Crème brûlée
   aka: [crema brulee]
   mix: "Calienta {el cream+vanilla} sin que hierva. Mezcla {el yolk} con {el sugar} y vierte el líquido caliente sin hacer espuma."
-  bake: "Cuela en cazuelitas y hornea {time} a baño maría, hasta que cuaje pero tiemble un poco. Deja enfriar {time2}."
-  burn: "Seca la superficie, espolvorea con {el top} y quema con soplete o bajo el gratinador. Deja que la costra endurezca."
+  bake: "Cuela en cazuelitas y hornea {time} al baño maría, hasta que cuaje pero tiemble un poco. Deja enfriar {time2}."
+  burn: "Seca la superficie, espolvorea con {el top} y quema con soplete o bajo el gratinador. Deja que la costra se endurezca."
   tips: "Quémala justo antes de servir: en frío la costra se ablanda."
 pt:
   title: Crème brûlée
   mix: "Aqueça {o cream+vanilla} sem ferver. Misture {o yolk} com {o sugar} e junte o líquido quente sem fazer espuma."
-  bake: "Coe em ramequins e asse em banho-maria por {time}, até firmar mas ainda tremer no centro. Deixe esfriar por {time2}."
+  bake: "Coe para ramequins e asse em banho-maria por {time}, até firmar mas ainda tremer no centro. Deixe esfriar por {time2}."
   burn: "Seque a superfície, polvilhe {o top} {top=reservado} e queime com maçarico ou sob o grill do forno. Espere a crosta endurecer."
   tips: "Queime só na hora de servir: no frio a crosta amolece."
 fr:
@@ -41,7 +41,7 @@ de:
   title: Crème brûlée
   mix: "{Den cream+vanilla} erhitzen, nicht kochen. {Den yolk} mit {dem sugar} verrühren und die heiße Flüssigkeit einrühren, ohne Schaum zu schlagen."
   bake: "Durch ein Sieb in Förmchen gießen und im heißen Wasserbad im Ofen {time} stocken lassen, bis nur die Mitte leicht wackelt. {time2} abkühlen lassen."
-  burn: "Trocken tupfen, mit {dem top} für die Kruste bestreuen und mit dem Brenner oder unter dem Grill karamellisieren. Fest werden lassen."
+  burn: "Die Oberfläche trocken tupfen, mit {dem top} für die Kruste bestreuen und mit dem Brenner oder unter dem Grill karamellisieren. Fest werden lassen."
   tips: "Erst kurz vor dem Servieren karamellisieren, sonst weicht die Kruste auf."
 it:
   title: Crème brûlée

@@ -32,20 +32,20 @@ pt:
 fr:
   title: "Crème caramel"
   aka: [œufs au lait, crème aux œufs, flan au caramel]
-  melt: "Cuisez {le caramel} avec une cuillerée d'eau, sans remuer, jusqu'à une couleur ambrée. Versez aussitôt dans des ramequins."
+  melt: "Cuisez {le caramel} avec une cuillerée d'eau, sans remuer, jusqu'à obtenir une couleur ambrée. Versez aussitôt dans des ramequins."
   mix: "Chauffez {le milk} avec {le vanilla}. Mélangez {le egg+sugar}, versez le liquide peu à peu et filtrez dans les ramequins."
   bake: "Enfournez {time} au bain-marie, jusqu'à ce que ce soit juste pris, puis laissez refroidir."
-  tips: "Pour servir, passez une lame sur le pourtour et retournez."
+  tips: "Pour servir, passez une lame sur le pourtour et retournez le ramequin sur une assiette."
 de:
   title: "Crème caramel"
   aka: [Karamellköpfli]
   melt: "{Den caramel} mit einem Löffel Wasser ohne Rühren bernsteinfarben kochen. Sofort in Förmchen gießen."
-  mix: "{Den milk} mit {dem vanilla} erhitzen. {Den egg+sugar} verrühren, die Flüssigkeit langsam zugießen und durch ein Sieb einfüllen."
+  mix: "{Den milk} mit {dem vanilla} erhitzen. {Den egg+sugar} verrühren, die Flüssigkeit langsam zugießen und alles durch ein Sieb in die Förmchen füllen."
   bake: "Im heißen Wasserbad {time} backen, bis die Masse gerade stockt, und abkühlen lassen."
-  tips: "Zum Servieren den Rand lösen und stürzen."
+  tips: "Zum Servieren den Rand lösen und die Creme stürzen."
 it:
   title: "Crème caramel"
-  melt: "Cuocete {il caramel} con un cucchiaio d'acqua, senza mescolare, fino al colore ambrato. Versate subito negli stampini."
+  melt: "Cuocete {il caramel} con un cucchiaio d'acqua, senza mescolare, fino a ottenere un colore ambrato. Versate subito negli stampini."
   mix: "Scaldate {il milk} con {il vanilla}. Mescolate {il egg+sugar}, unite il liquido poco alla volta e filtrate negli stampini."
-  bake: "Infornate a bagnomaria per {time}, finché è appena rappreso, e fate raffreddare."
+  bake: "Infornate a bagnomaria per {time}, finché il composto è appena rappreso, e fate raffreddare."
   tips: "Per servire, passate una lama sul bordo e capovolgete."

@@ -22,16 +22,16 @@ es:
   title: Crema pastelera
   warm: "Calienta {el milk+vanilla} hasta que empiece a hervir."
   whisk: "Bate {el yolk} con {el sugar} hasta que la mezcla blanquee e incorpora {el starch}."
-  cook: "Vierte el líquido caliente batiendo, devuelve al fuego medio y lleva a ebullición sin dejar de batir. Deja hervir {time2}, hasta que espese y brille."
-  cool: "Pásala a una fuente, cubre con film pegado a la superficie y enfría {time}. Bátela antes de usarla."
+  cook: "Vierte el líquido caliente batiendo, vuelve a poner la mezcla a fuego medio y lleva a ebullición sin dejar de batir. Deja hervir {time2}, hasta que espese y brille."
+  cool: "Pásala a una fuente, cubre con film pegado a la superficie y deja enfriar {time}. Bátela antes de usarla."
   tips: "Tiene que hervir de verdad; si no, se afloja al enfriarse."
 pt:
   title: Creme de confeiteiro
   aka: [creme pasteleiro, creme de pasteleiro]
   warm: "Aqueça {o milk+vanilla} até começar a ferver."
   whisk: "Bata {o yolk} com {o sugar} até clarear e misture {o starch}."
-  cook: "Junte o líquido quente, batendo, volte ao fogo médio e deixe ferver sem parar de bater. Cozinhe por {time2}, até engrossar e brilhar."
-  cool: "Passe para uma travessa, cubra com filme plástico em contato e leve à geladeira por {time}. Bata antes de usar."
+  cook: "Junte o líquido quente, batendo, leve de novo ao fogo médio e deixe ferver sem parar de bater. Cozinhe por {time2}, até engrossar e brilhar."
+  cool: "Passe para uma travessa, cubra com filme plástico rente ao creme e leve à geladeira por {time}. Bata antes de usar."
   tips: "Precisa mesmo ferver, senão amolece depois de frio."
 pt-PT: { title: Creme de pasteleiro }
 fr:
@@ -54,6 +54,6 @@ it:
   aka: [crema pasticciera]
   warm: "Portate {il milk+vanilla} a sfiorare il bollore."
   whisk: "Sbattete {il yolk} con {il sugar} finché il composto schiarisce e incorporate {il starch}."
-  cook: "Versate il liquido caldo mescolando, rimettete su fuoco medio e portate a bollore lavorando con la frusta. Cuocete {time2}, finché è densa e lucida."
+  cook: "Versate il liquido caldo mescolando, rimettete su fuoco medio e portate a bollore lavorando con la frusta. Cuocete {time2}, finché la crema è densa e lucida."
   cool: "Stendete in una pirofila, coprite con pellicola a contatto e tenete in frigo {time}. Lisciate con la frusta prima dell'uso."
-  tips: "Deve bollire davvero, altrimenti raffreddandosi si smolla."
+  tips: "Deve bollire davvero, altrimenti raffreddandosi torna liquida."

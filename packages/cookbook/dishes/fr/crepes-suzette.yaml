@@ -17,12 +17,12 @@ en:
   tips: "If the caramel seizes, keep stirring: it will melt again."
 es:
   title: "Crepes Suzette"
-  sauce: "Funde {el sugar} en una sartén amplia a fuego medio hasta un dorado claro. Añade {el butter} y, con cuidado, la ralladura y el zumo {del orange}. Reduce {time2}, hasta que tenga punto de jarabe."
-  fold: "Baña {el crepe} en la salsa y dobla en cuatro.[ Fuera del fuego y con la campana apagada, riega con {el liqueur} y flambea con una cerilla larga.]"
+  sauce: "Funde {el sugar} en una sartén amplia a fuego medio hasta que tome un color dorado claro. Añade {el butter} y, con cuidado, la ralladura y el zumo {del orange}. Reduce {time2}, hasta que tenga punto de jarabe."
+  fold: "Baña {el crepe} en la salsa y {crepe=dóblalo} en cuatro.[ Fuera del fuego y con la campana apagada, riega con {el liqueur} y flambea con una cerilla larga.]"
   tips: "Si el caramelo se endurece, sigue removiendo: volverá a fundirse."
 pt:
   title: "Crepe Suzette"
-  sauce: "Derreta {o sugar} em uma frigideira larga em fogo médio até dourar de leve. Junte {o butter} e, com cuidado, as raspas e o suco {do orange}. Ferva por {time2}, até virar calda."
+  sauce: "Derreta {o sugar} em uma frigideira larga em fogo médio até dourar de leve. Junte {o butter} e, com cuidado, as raspas e o suco {do orange}. Ferva por {time2}, até formar uma calda."
   fold: "Passe {o crepe} pela calda e dobre em quatro.[ Fora do fogo e com o exaustor desligado, regue com {o liqueur} e flambe com um fósforo longo.]"
   tips: "Se a calda endurecer, continue mexendo: ela derrete de novo."
 fr:

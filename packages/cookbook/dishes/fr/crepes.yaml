@@ -39,7 +39,7 @@ fr:
   aka: [pâte à crêpes, crêpes sucrées, crêpes de la Chandeleur]
   mix: "Mettez {le flour+sugar+salt} dans un saladier, ajoutez {le egg} et un tiers {du milk}, et fouettez jusqu'à ce que la pâte soit lisse."
   thin: "Délayez peu à peu avec le reste {du milk}, puis ajoutez {le butter}. La pâte doit à peine napper la louche."
-  cook: "Graissez une poêle avec {le oil} et chauffez-la à feu assez vif. Étalez une petite louche de pâte, attendez que le bord dore et se décolle, puis retournez quelques secondes. Empilez les crêpes au fur et à mesure."
+  cook: "Graissez une poêle avec {le oil} et chauffez-la à feu assez vif. Étalez une petite louche de pâte, attendez que le bord dore et se décolle, puis retournez la crêpe et laissez-la cuire quelques secondes. Empilez les crêpes au fur et à mesure."
   tips: "Si vous avez le temps, une heure de repos au frais les rend plus moelleuses."
 de:
   title: Crêpes
@@ -53,5 +53,5 @@ it:
   aka: [crespelle, impasto per crêpes, crepes dolci]
   mix: "Mettete {il flour+sugar+salt} in una ciotola, unite {il egg} e un terzo {del milk} e lavorate con la frusta fino a eliminare i grumi."
   thin: "Aggiungete a filo il resto {del milk} e {il butter}. La pastella deve essere molto fluida."
-  cook: "Ungete una padella con {il oil} e scaldatela bene. Distribuite un mestolino di pastella, aspettate che il bordo dori e si stacchi, poi girate per pochi secondi. Continuate impilandole."
+  cook: "Ungete una padella con {il oil} e scaldatela bene. Distribuite un mestolino di pastella, aspettate che il bordo dori e si stacchi, poi girate per pochi secondi. Continuate così, impilando le crêpes."
   tips: "Se avete tempo, un'ora di riposo in frigo le rende più morbide."

@@ -26,9 +26,9 @@ en:
 es:
   title: "{croissant.pl} de hojaldre"
   aka: [cruasán, cuernitos]
-  knead: "Amasa {el flour+sugar+yeast+salt+milk+water} {time}. Aplana, envuelve y refrigera {time2}."
+  knead: "Amasa {el flour+sugar+yeast+salt+milk+water} {time}. Aplana la masa, envuélvela y refrigérala {time2}."
   lock: "Golpea {el butter} entre papeles hasta formar un cuadrado flexible de {1 cm} de grosor. Estira la masa al doble de largo, envuelve el cuadrado y sella."
-  turns: "Estira hasta que sea tres veces más larga que ancha, pliega en tres, envuelve y enfría {time2}. Repite dos veces, girándola un cuarto de vuelta."
+  turns: "Estira hasta que sea tres veces más larga que ancha, pliégala en tres, envuélvela y enfríala {time2}. Repite dos veces, girándola un cuarto de vuelta."
   shape: "Estira a {4 mm}, corta triángulos largos de {10 cm} de base y enróllalos. Tapa y deja crecer {time2} en bandejas con papel, hasta que tiemblen."
   bake: "Pinta con {el egg} y hornea {time}, hasta que estén bien dorados."
   tips: "Déjalos crecer lejos del calor, que funde las capas."
@@ -44,26 +44,26 @@ fr:
   title: Croissants maison
   aka: [croissants au beurre]
   knead: "Pétrissez {le flour+sugar+yeast+salt+milk+water} {time}. Aplatissez, filmez et réfrigérez {time2}."
-  lock: "Tapez {le butter} entre deux papiers en un carré souple épais de {1 cm}. Étalez la pâte deux fois plus longue, enfermez-y le carré et soudez."
-  turns: "Abaissez trois fois plus long que large, pliez en trois, filmez et réfrigérez {time2}. Recommencez deux fois, en tournant d'un quart de tour."
-  shape: "Abaissez à {4 mm}, taillez de longs triangles de {10 cm} de base et roulez-les. Couvrez et laissez pousser {time2} sur plaques chemisées, jusqu'à ce qu'ils tremblotent."
+  lock: "Tapez {le butter} entre deux papiers en un carré souple épais de {1 cm}. Étalez la pâte en un rectangle deux fois plus long, enfermez-y le carré et soudez."
+  turns: "Abaissez la pâte en un rectangle trois fois plus long que large, pliez en trois, filmez et réfrigérez {time2}. Recommencez deux fois, en tournant d'un quart de tour."
+  shape: "Abaissez à {4 mm}, taillez de longs triangles de {10 cm} de base et roulez-les. Couvrez et laissez pousser {time2} sur des plaques chemisées, jusqu'à ce qu'ils tremblotent."
   bake: "Dorez avec {le egg} et enfournez {time}, jusqu'à ce qu'ils soient bien colorés."
-  tips: "Faites pousser loin de toute source de chaleur, qui ferait fondre le feuilletage."
+  tips: "Faites-les pousser loin de toute source de chaleur, qui ferait fondre le feuilletage."
 de:
   title: "Selbst gemachte {croissant.pl}"
   aka: [Gipfeli, Buttercroissants]
   knead: "{Den flour+sugar+yeast+salt+milk+water} {time} glatt kneten. Flach drücken, einwickeln und {time2} kühlen."
   lock: "{Den butter} zwischen Backpapier zu einem biegsamen, {1 cm} dicken Quadrat klopfen. Den Teig doppelt so lang ausrollen, das Quadrat einschlagen und verschließen."
-  turns: "Dreimal so lang wie breit ausrollen, dreilagig falten und eingewickelt {time2} kühlen. Zweimal wiederholen, jeweils um ein Viertel gedreht."
-  shape: "{4 mm} dick ausrollen, lange Dreiecke mit {10 cm} breiter Basis schneiden und aufrollen. Auf Backpapier zugedeckt {time2} gehen lassen, bis sie wackeln."
+  turns: "Dreimal so lang wie breit ausrollen, dreilagig falten und eingewickelt {time2} kühlen. Zweimal wiederholen, jeweils um eine Vierteldrehung versetzt."
+  shape: "{4 mm} dick ausrollen, lange Dreiecke mit {10 cm} breiter Basis schneiden und aufrollen. Auf Backpapier zugedeckt {time2} gehen lassen, bis die Hörnchen beim Rütteln am Blech wackeln."
   bake: "Mit {dem egg} bestreichen und {time} goldbraun backen."
   tips: "Nicht warm gehen lassen, sonst schmelzen die Schichten."
 it:
   title: Croissant fatti in casa
   aka: [cornetti sfogliati]
   knead: "Impastate {il flour+sugar+yeast+salt+milk+water} per {time}. Appiattite, avvolgete e tenete in frigo {time2}."
-  lock: "Battete {il butter} tra due fogli in un quadrato flessibile spesso {1 cm}. Stendete l'impasto lungo il doppio, racchiudetevi il quadrato e sigillate."
-  turns: "Stendete tre volte più lungo che largo, piegate in tre, avvolgete e raffreddate {time2}. Ripetete due volte, ruotando di un quarto di giro."
+  lock: "Battete {il butter} tra due fogli fino a ottenere un quadrato flessibile spesso {1 cm}. Stendete l'impasto in un rettangolo lungo il doppio, racchiudetevi il quadrato e sigillate."
+  turns: "Stendete una sfoglia tre volte più lunga che larga, piegatela in tre, avvolgetela e fatela raffreddare per {time2}. Ripetete due volte, ruotando di un quarto di giro."
   shape: "Stendete a {4 mm}, tagliate triangoli lunghi con la base di {10 cm} e arrotolateli. Coprite e fate lievitare {time2} su teglie foderate, finché sono ben gonfi."
   bake: "Spennellate con {il egg} e infornate per {time}, fino a piena doratura."
   tips: "Fateli lievitare lontano dal calore, che scioglie gli strati."

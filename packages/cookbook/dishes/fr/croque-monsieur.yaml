@@ -23,7 +23,7 @@ es:
   title: Croque monsieur
   sauce: "Derrite {el butter}, incorpora {el flour} y vierte {el milk} poco a poco, batiendo. Cuece hasta que espese y sazona con {pepper}."
   build: "Unta {el bread} con la mitad de la salsa y forma sándwiches con {el ham} y la mitad {del cheese}. Cubre con el resto de la salsa y del queso."
-  bake: "Hornea {time} en una bandeja con papel, hasta gratinar."
+  bake: "Hornea {time} en una bandeja con papel, hasta que se gratinen."
   tips: "Con un {egg.sg} frito encima es un croque madame."
 pt:
   title: Croque monsieur

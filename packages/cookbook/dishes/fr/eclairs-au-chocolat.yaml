@@ -27,15 +27,15 @@ en:
 es:
   title: "Éclairs de chocolate"
   aka: [palos de crema]
-  custard: "Bate {el yolk+sugar+starch}, añade {el milk} y lleva a hervor, batiendo, hasta que espese. Funde dentro la mitad {del chocolate}, tapa a ras y refrigera."
+  custard: "Bate {el yolk+sugar+starch}, añade {el milk} y lleva a ebullición, batiendo, hasta que espese. Funde dentro la mitad {del chocolate}, cubre con film pegado a la superficie y refrigera."
   choux: "Hierve {el water} con {el butter}. Echa {el flour} de golpe y remueve al fuego hasta formar una bola. Deja templar e incorpora {el egg} poco a poco."
-  bake: "Forma con la manga tiras de {12 cm} en una bandeja con papel. Hornea {time} sin abrir, hasta que estén doradas y firmes, y deja enfriar {time2}."
+  bake: "Forma con la manga tiras de {12 cm} en una bandeja con papel. Hornea {time} sin abrir el horno, hasta que estén doradas y firmes, y deja enfriar {time2}."
   fill: "Agujerea la base y rellena con la manga. Calienta {el cream}, funde dentro el chocolate restante y baña la parte de arriba."
   tips: "Guárdalos en frío y cómelos en el día."
 pt:
   title: "Éclair de chocolate"
   aka: [bomba de chocolate]
-  custard: "Bata {o yolk+sugar+starch}, junte {o milk} e ferva, mexendo, até engrossar. Derreta aí metade {do chocolate}, cubra rente e leve à geladeira."
+  custard: "Bata {o yolk+sugar+starch}, junte {o milk} e ferva, mexendo, até engrossar. Derreta aí metade {do chocolate}, cubra a superfície do creme e leve à geladeira."
   choux: "Ferva {o water} com {o butter}. Junte {o flour} de uma vez e mexa no fogo até formar uma bola. Deixe amornar e incorpore {o egg} aos poucos."
   bake: "Com o saco de confeitar, faça tiras de {12 cm} em uma assadeira forrada. Asse por {time} sem abrir o forno, até dourar e firmar, e deixe esfriar por {time2}."
   fill: "Fure a base e recheie. Aqueça {o cream}, junte o chocolate restante, mexa até derreter e banhe a parte de cima."
@@ -44,22 +44,22 @@ fr:
   title: "Éclairs au chocolat"
   aka: [éclair au chocolat]
   custard: "Fouettez {le yolk+sugar+starch}, ajoutez {le milk} et faites épaissir en fouettant jusqu'à ébullition. Faites-y fondre la moitié {du chocolate}, filmez au contact et réfrigérez."
-  choux: "Portez {le water+butter} à ébullition. Versez {le flour} d'un coup et desséchez sur le feu jusqu'à former une boule. Laissez tiédir et incorporez {le egg} peu à peu."
-  bake: "Pochez des bâtons de {12 cm} sur une plaque chemisée. Enfournez {time} sans ouvrir, jusqu'à ce qu'ils soient dorés et fermes, puis laissez refroidir {time2}."
-  fill: "Percez le dessous et garnissez à la poche. Chauffez {le cream}, faites-y fondre le reste du chocolat et trempez-y le dessus."
+  choux: "Portez {le water+butter} à ébullition. Versez {le flour} d'un coup et desséchez sur le feu jusqu'à ce que la pâte forme une boule. Laissez tiédir et incorporez {le egg} peu à peu."
+  bake: "Pochez des bâtons de {12 cm} sur une plaque chemisée. Enfournez {time} sans ouvrir le four, jusqu'à ce qu'ils soient dorés et fermes, puis laissez refroidir {time2}."
+  fill: "Percez le dessous des éclairs et garnissez-les à la poche. Chauffez {le cream}, faites-y fondre le reste du chocolat et trempez-y le dessus."
   tips: "Gardez-les au frais et dégustez le jour même."
 de:
   title: "Schokoladen-Éclairs"
   aka: [Liebesknochen]
-  custard: "{Den yolk+sugar+starch} mit {dem milk} verrühren und unter Rühren dick aufkochen. {Den chocolate} zur Hälfte darin schmelzen, direkt abdecken und kühlen."
+  custard: "{Den yolk+sugar+starch} mit {dem milk} verrühren und unter Rühren dick aufkochen. {Den chocolate} zur Hälfte darin schmelzen, Folie direkt auflegen und die Creme kühlen."
   choux: "{Den water} mit {dem butter} aufkochen. {Den flour} auf einmal zugeben und rühren, bis sich eine Kugel bildet. Etwas abkühlen lassen und {den egg} nach und nach einarbeiten."
   bake: "Streifen von {12 cm} auf Backpapier spritzen. {time} braun und fest backen, ohne den Ofen zu öffnen, dann {time2} auskühlen lassen."
-  fill: "Von unten einstechen und füllen. {Den cream} erhitzen, die übrige Schokolade darin schmelzen und die Oberseiten eintauchen."
+  fill: "Die Éclairs von unten einstechen und mit der Creme füllen. {Den cream} erhitzen, die übrige Schokolade darin schmelzen und die Oberseiten eintauchen."
   tips: "Kühl stellen und am selben Tag essen."
 it:
   title: "Éclair al cioccolato"
-  custard: "Sbattete {il yolk+sugar+starch}, unite {il milk} e portate a bollore mescolando, finché si addensa. Scioglietevi metà {del chocolate}, coprite a contatto e mettete in frigo."
+  custard: "Sbattete {il yolk+sugar+starch}, unite {il milk} e portate a bollore mescolando, finché la crema si addensa. Scioglietevi metà {del chocolate}, coprite con pellicola a contatto e mettete in frigo."
   choux: "Fate bollire {il water} con {il butter}. Versate {il flour} in un colpo e mescolate sul fuoco fino a formare una palla. Fate intiepidire e incorporate {il egg} poco alla volta."
   bake: "Con la tasca formate bastoncini di {12 cm} su una teglia foderata. Cuoceteli {time} senza aprire il forno, finché sono dorati e sodi, e fate raffreddare {time2}."
-  fill: "Forate la base e farcite. Scaldate {il cream}, scioglietevi il cioccolato rimasto e intingete la superficie."
+  fill: "Forate la base degli éclair e farciteli. Scaldate {il cream}, scioglietevi il cioccolato rimasto e intingete la superficie."
   tips: "Teneteli in frigo e mangiateli in giornata."

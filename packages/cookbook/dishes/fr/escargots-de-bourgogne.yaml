@@ -44,14 +44,14 @@ de:
   title: "Schnecken auf Burgunder Art"
   aka: [Weinbergschnecken]
   mix: "{Den butter} mit {garlic+shallot+parsley+salt} verkneten."
-  fill: "{Den snail} vorgegart aus der Dose nehmen, in saubere Häuschen oder ein Schneckenpfännchen setzen und mit der Mischung verschließen."
-  bake: "Mit der Öffnung nach oben {time} backen, bis es schäumt, aber nicht bräunt."
+  fill: "{Den snail} (vorgegart, aus der Dose) in saubere Häuschen oder ein Schneckenpfännchen setzen und mit der Mischung verschließen."
+  bake: "Mit der Öffnung nach oben {time} backen, bis die Butter schäumt, aber nicht bräunt."
   tips: "Auf grobem Salz kippen die Häuschen nicht um."
   serve: "Mit {baguette.sg}."
 it:
   title: "Lumache alla borgognona"
   mix: "Lavorate {il butter} con {garlic+shallot+parsley+salt}."
-  fill: "Usate {il snail} in conserva. Inseritele in gusci puliti o nell'apposito tegamino e chiudete con il composto."
-  bake: "Infornate per {time} con l'apertura in alto, finché spumeggia senza scurire."
+  fill: "Usate {il snail} in conserva. {snail=Inseritelo} in gusci puliti o nell'apposito tegamino e chiudete con il composto."
+  bake: "Infornate per {time} con l'apertura verso l'alto, finché il condimento spumeggia senza scurire."
   tips: "Un letto di sale grosso tiene dritti i gusci."
   serve: "Con {bread}."

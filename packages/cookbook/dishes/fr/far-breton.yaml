@@ -40,13 +40,13 @@ fr:
   tips: "Farinez les fruits pour qu'ils restent bien répartis."
 de:
   title: "Far breton"
-  mix: "{Den egg+sugar+salt} verquirlen, {den flour} und nach und nach {den milk+rum} zu einem dünnen Teig einrühren."
+  mix: "{Den egg+sugar+salt} verquirlen, {den flour} und nach und nach {den milk+rum} einrühren, bis ein dünner Teig entsteht."
   bake: "Eine Form ({pan 20x30}) mit {dem butter} fetten, {den prune} darin verteilen und den Teig angießen. {time} backen, bis er gebräunt und gestockt ist."
-  cool: "{time} in der Form abkühlen lassen, dabei sinkt er und wird fest."
+  cool: "{time} in der Form abkühlen lassen, dabei sinkt er ein und wird fest."
   tips: "Die Früchte in Mehl wenden, dann bleiben sie gut verteilt."
 it:
   title: "Far bretone"
-  mix: "Sbattete {il egg+sugar+salt}, unite {il flour} e poco alla volta {il milk+rum}, fino a una pastella fluida e liscia."
-  bake: "Ungete una pirofila da {pan 20x30} con {il butter}, distribuite {il prune} e versate la pastella. Infornate per {time}, finché è dorato e rappreso."
+  mix: "Sbattete {il egg+sugar+salt}, unite {il flour} e poco alla volta {il milk+rum}, fino a ottenere una pastella fluida e liscia."
+  bake: "Ungete una pirofila da {pan 20x30} con {il butter}, distribuite {il prune} e versate la pastella. Infornate per {time}, finché il dolce è dorato e rappreso."
   cool: "Fate intiepidire {time}: si abbassa e si rassoda."
   tips: "Infarinate la frutta perché resti ben distribuita."

@@ -21,7 +21,7 @@ es:
   aka: [financieros]
   brown: "Calienta {el butter} {time} a fuego medio, hasta que se tueste y huela bien. Pasa a un bol y deja templar."
   mix: "Mezcla {el almond+sugar+flour}, añade {el white} sin montar y después {el butter}."
-  bake: "Llena tres cuartos de unos moldecitos engrasados y hornea {time}, hasta dorar los bordes."
+  bake: "Llena tres cuartos de unos moldecitos engrasados y hornea {time}, hasta que se doren los bordes."
   tips: "Sirve cualquier molde de cavidades pequeñas."
 pt:
   title: "Financiers"
@@ -32,7 +32,7 @@ pt:
 fr:
   title: "Financiers"
   aka: [financiers aux amandes]
-  brown: "Chauffez {le butter} {time} à feu moyen, jusqu'à une couleur ambrée. Versez dans un bol et laissez tiédir."
+  brown: "Chauffez {le butter} {time} à feu moyen, jusqu'à obtenir une couleur ambrée. Versez dans un bol et laissez tiédir."
   mix: "Mélangez {le almond+sugar+flour}, ajoutez {le white} sans les monter, puis {le butter}."
   bake: "Remplissez aux trois quarts des moules à financiers graissés et enfournez {time}, jusqu'à ce que les bords brunissent."
   tips: "Des moules à mini-muffins conviennent aussi."
@@ -40,11 +40,11 @@ de:
   title: "Financiers"
   brown: "{Den butter} bei mittlerer Hitze {time} nussbraun werden lassen. Umfüllen und etwas abkühlen lassen."
   mix: "{Den almond+sugar+flour} mischen, {den white} ungeschlagen einrühren, dann {den butter}."
-  bake: "Gefettete Förmchen zu drei Vierteln füllen und {time} backen, bis die Ränder bräunen."
+  bake: "Gefettete Förmchen zu drei Vierteln mit Teig füllen und {time} backen, bis die Ränder bräunen."
   tips: "Ein Blech für Mini-Muffins geht auch."
 it:
   title: "Financier"
-  brown: "Scaldate {il butter} per {time} a fuoco medio, fino a un colore ambrato. Versate in una ciotola e fate intiepidire."
+  brown: "Scaldate {il butter} per {time} a fuoco medio, fino a ottenere un colore ambrato. Versate in una ciotola e fate intiepidire."
   mix: "Mescolate {il almond+sugar+flour}, unite {il white} senza montare, poi {il butter}."
   bake: "Riempite per tre quarti gli stampini unti e infornate per {time}, finché i bordi imbruniscono."
   tips: "Vanno bene anche stampi da mini muffin."

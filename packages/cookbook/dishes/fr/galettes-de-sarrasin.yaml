@@ -23,8 +23,8 @@ en:
 es:
   title: Galettes bretonas
   aka: [crepes de trigo sarraceno, crepes salados]
-  mix: "Bate con fuerza {el flour+salt} con la mitad {del water} hasta que la masa esté lisa y elástica, y aligera con el resto."
-  cook: "Engrasa una sartén grande muy caliente con un poco {del butter}. Extiende un cucharón de masa, espera a que se despegue el borde y voltea un momento. Repite."
+  mix: "Bate con fuerza {el flour+salt} con la mitad {del water} hasta que la masa esté lisa y elástica, y aligérala con el resto."
+  cook: "Engrasa una sartén grande muy caliente con un poco {del butter}. Extiende un cucharón de masa, espera a que se despegue el borde y cocina un momento el otro lado. Repite."
   fill: "Dora cada galette con el resto {del butter}[, repartiendo encima {el egg+ham+cheese}, hasta que el relleno esté hecho]. Dobla los lados formando un cuadrado."
   tips: "Si no salen agujeritos enseguida, aligera la masa y calienta más la sartén."
 pt:
@@ -38,7 +38,7 @@ fr:
   title: Galettes de sarrasin
   aka: [galettes de blé noir, crêpes salées, crêpes au sarrasin]
   mix: "Battez énergiquement {le flour+salt} avec la moitié {du water}, jusqu'à ce que la pâte fasse le ruban, puis délayez avec le reste."
-  cook: "Graissez une grande poêle très chaude avec un peu {de butter}. Étalez une louche de pâte, attendez que le bord se décolle et retournez un instant. Recommencez."
+  cook: "Graissez une grande poêle très chaude avec un peu {de butter}. Étalez une louche de pâte, attendez que le bord se décolle et retournez la galette un instant. Recommencez."
   fill: "Faites croustiller chaque galette dans le reste {du butter}[, en répartissant dessus {le egg+ham+cheese}, jusqu'à ce que la garniture soit cuite]. Repliez les bords en carré."
   tips: "Si la pâte ne fait pas aussitôt de petits trous, allongez-la et chauffez davantage."
 de:
@@ -47,11 +47,11 @@ de:
   mix: "{Den flour+salt} mit der Hälfte {vom water} kräftig zu einem zähen Teig schlagen, dann mit dem Rest verdünnen."
   cook: "Eine große, sehr heiße Pfanne mit etwas {butter} fetten. Eine Kelle Teig darin verteilen, backen, bis sich der Rand löst, und kurz wenden. Den übrigen Teig ebenso backen."
   fill: "Jede Galette im Rest {vom butter} knusprig braten[, dabei mit {egg+ham+cheese} belegen und den Belag garen]. Die Seiten zum Quadrat einschlagen."
-  tips: "Bilden sich nicht sofort kleine Löcher, den Teig verdünnen und stärker heizen."
+  tips: "Bilden sich nicht sofort kleine Löcher, den Teig verdünnen und die Hitze erhöhen."
 it:
   title: Galette bretoni
   aka: [crêpes di grano saraceno]
-  mix: "Sbattete con forza {il flour+salt} con metà {del water} fino a una pastella liscia ed elastica, poi diluite con il resto."
+  mix: "Sbattete con forza {il flour+salt} con metà {del water} fino a ottenere una pastella liscia ed elastica, poi diluite con il resto."
   cook: "Ungete una padella grande e rovente con un po' {del butter}. Stendete un mestolo di pastella, aspettate che il bordo si stacchi e girate un attimo. Ripetete."
   fill: "Rendete croccante ogni galette nel resto {del butter}[, distribuendovi sopra {il egg+ham+cheese}, finché il ripieno è cotto]. Ripiegate i lati a quadrato."
-  tips: "Se non si formano subito dei forellini, diluite la pastella e scaldate di più."
+  tips: "Se non si formano subito dei forellini, diluite la pastella e scaldate di più la padella."

@@ -42,11 +42,11 @@ de:
   whisk: "{Den egg} mit {dem sugar} schaumig schlagen und {den yogurt+zest} einrühren."
   fold: "Erst {den flour+baking-powder}, dann {den oil} kurz unterrühren."
   bake: "In eine gefettete Form ({pan 22}) füllen und {time} backen, bis an einem Stäbchen nichts mehr klebt."
-  tips: "Mit gewürfeltem {apple.sg} wird er noch saftiger."
+  tips: "Mit gewürfeltem {apple.sg} wird der Kuchen noch saftiger."
 it:
   title: Torta allo yogurt francese
   aka: [torta 7 vasetti, torta dei sette vasetti]
-  whisk: "Sbattete {il egg} con {il sugar} fino a un composto spumoso e unite {il yogurt+zest}."
-  fold: "Incorporate {il flour+baking-powder} e poi {il oil}, mescolando il minimo."
+  whisk: "Sbattete {il egg} con {il sugar} fino a ottenere un composto spumoso e unite {il yogurt+zest}."
+  fold: "Incorporate {il flour+baking-powder} e poi {il oil}, mescolando il meno possibile."
   bake: "Versate in uno stampo unto da {pan 22} e infornate per {time}, finché uno stecchino esce asciutto."
   tips: "Con qualche dadino di {apple.sg} resta più umida."

@@ -22,7 +22,7 @@ en:
 es:
   title: "Gougères de queso"
   paste: "Hierve {el water+butter+salt}. Echa {el flour} de golpe y remueve a fuego suave hasta que la masa se despegue."
-  beat: "Deja templar e incorpora {el egg} poco a poco, hasta que brille. Añade {el cheese+nutmeg}, reservando un puñado de queso."
+  beat: "Deja templar e incorpora {el egg} poco a poco, hasta que la masa brille. Añade {el cheese+nutmeg}, reservando un puñado de queso."
   bake: "Forma montoncitos separados en una bandeja con papel y espolvorea con lo reservado. Hornea {time}, hasta que se inflen y se doren bien."
   tips: "No abras el horno o se bajarán."
 pt:
@@ -34,21 +34,21 @@ pt:
   tips: "Não abra o forno, ou elas murcham."
 fr:
   title: "Gougères au fromage"
-  paste: "Portez à ébullition {le water+butter+salt}. Versez {le flour} d'un coup et desséchez à feu doux, jusqu'à ce que la pâte se détache."
+  paste: "Portez à ébullition {le water+butter+salt}. Versez {le flour} d'un coup et desséchez à feu doux, jusqu'à ce que la pâte se détache des parois."
   beat: "Laissez tiédir et incorporez {le egg} peu à peu, jusqu'à ce que la pâte brille. Ajoutez {le cheese+nutmeg} en réservant une poignée de fromage."
   bake: "Dressez de petits tas espacés sur une plaque chemisée et parsemez du reste. Enfournez {time}, jusqu'à ce qu'ils soient gonflés et bien dorés."
-  tips: "N'ouvrez pas le four, elles retomberaient."
+  tips: "N'ouvrez pas le four, les gougères retomberaient."
 de:
   title: "Gougères"
   aka: [Käsewindbeutel]
   paste: "{Den water+butter+salt} aufkochen. {Den flour} auf einmal zugeben und bei milder Hitze rühren, bis sich der Teig vom Topf löst."
   beat: "Etwas abkühlen lassen und {den egg} nach und nach einarbeiten, bis der Teig glänzt. {Den cheese+nutmeg} zugeben, eine Handvoll Käse zurückbehalten."
-  bake: "Häufchen mit Abstand auf Backpapier setzen und mit dem Rest bestreuen. {time} goldbraun backen."
+  bake: "Häufchen mit Abstand auf Backpapier setzen und mit dem übrigen Käse bestreuen. {time} goldbraun backen."
   tips: "Den Ofen nicht öffnen, sonst fallen sie zusammen."
 it:
   title: "Gougères"
   aka: [bignè al formaggio]
   paste: "Portate a bollore {il water+butter+salt}. Versate {il flour} in un colpo e mescolate a fuoco dolce finché l'impasto si stacca."
-  beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché è lucido. Unite {il cheese+nutmeg}, tenendo da parte una manciata di formaggio."
-  bake: "Formate mucchietti distanziati su una teglia foderata e cospargete con il resto. Infornate per {time}, finché sono gonfi e ben dorati."
+  beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché il composto è lucido. Unite {il cheese+nutmeg}, tenendo da parte una manciata di formaggio."
+  bake: "Formate mucchietti distanziati su una teglia foderata e cospargeteli con il formaggio rimasto. Infornate per {time}, finché sono gonfi e ben dorati."
   tips: "Non aprite il forno, o si sgonfiano."

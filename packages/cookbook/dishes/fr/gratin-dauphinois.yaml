@@ -35,7 +35,7 @@ fr:
   title: Gratin dauphinois
   aka: [pommes de terre dauphinoises]
   simmer: "Faites frémir {le milk+cream+garlic+nutmeg+salt}. Ajoutez {le potato} et laissez cuire {time} à feu doux, en remuant pour que rien n'attache."
-  bake: "Graissez un plat de {pan 20x30} avec {le butter}, versez-y le tout et égalisez. Enfournez {time} : le dessus doit être doré et un couteau s'enfoncer sans résistance. Laissez reposer {time2}."
+  bake: "Graissez un plat de {pan 20x30} avec {le butter}, versez-y le tout et égalisez. Enfournez {time} : le dessus doit être doré et un couteau doit s'enfoncer sans résistance. Laissez reposer {time2}."
   tips: "Ne rincez pas les rondelles : leur amidon lie le gratin."
 de:
   title: Gratin dauphinois
@@ -47,5 +47,5 @@ it:
   title: Gratin dauphinois
   aka: [patate alla delfinese, patate dauphinoise]
   simmer: "Portate a leggero bollore {il milk+cream+garlic+nutmeg+salt}. Unite {il potato} e cuocete {time} a fuoco dolce, mescolando perché non attacchi."
-  bake: "Ungete una pirofila da {pan 20x30} con {il butter}, versate tutto e livellate. Infornate per {time}, finché è dorato e il coltello entra senza fatica. Fate riposare {time2}."
+  bake: "Ungete una pirofila da {pan 20x30} con {il butter}, versate tutto e livellate. Infornate per {time}, finché il gratin è dorato e il coltello entra senza fatica. Fate riposare {time2}."
   tips: "Non sciacquate le fette: l'amido addensa la salsa."

@@ -37,7 +37,7 @@ pt:
   meat: "Refogue {o onion+garlic} em um terço {do butter}. Junte {o meat} e frite até perder o tom rosado. Acrescente {o stock}, cozinhe por {time2} e tempere com {salt+pepper}."
   mash: "Aqueça {o milk} e amasse com {o potato} e o restante {do butter}. Tempere com {salt+nutmeg}."
   bake: "Espalhe a carne em uma travessa, cubra com o purê e risque com um garfo.[ Polvilhe {o cheese}.] Asse por {time}, até dourar."
-  tips: "Fica ótimo com sobras de carne cozida ou assada, picadas na faca."
+  tips: "Fica ótimo com sobras de carne cozida ou assada, picadas com a faca."
 fr:
   title: Hachis parmentier
   aka: [parmentier de bœuf]

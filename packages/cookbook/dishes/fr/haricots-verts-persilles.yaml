@@ -30,7 +30,7 @@ fr:
   aka: [haricots verts en persillade]
   boil: "Cuisez {le beans} {time} à l'eau bouillante salée, à découvert. Rafraîchissez et égouttez."
   toss: "Faites suer {le garlic} dans {le oil} sans colorer. Ajoutez {le beans}, faites sauter {time} à feu moyen et terminez avec {le parsley+salt}."
-  tips: "Beaucoup d'eau à gros bouillons garde la couleur bien verte."
+  tips: "Cuits à gros bouillons dans beaucoup d'eau, ils restent bien verts."
 de:
   title: "Grüne {beans} mit Knoblauch und {parsley}"
   boil: "{Den beans} in Salzwasser offen {time} gar kochen, abschrecken und abtropfen lassen."
@@ -38,6 +38,6 @@ de:
   tips: "Viel sprudelndes Wasser erhält die Farbe."
 it:
   title: Fagiolini aglio e prezzemolo
-  boil: "Lessate {il beans} per {time} in acqua salata, senza coperchio. Raffreddate in acqua e scolate."
-  toss: "Scaldate {il garlic} {nel oil} senza colorire. Unite {il beans}, saltate {time} a fuoco medio e completate con {il parsley+salt}."
+  boil: "Lessate {il beans} per {time} in acqua salata, senza coperchio. {beans=Passatelo} in acqua fredda e {beans=scolatelo}."
+  toss: "Scaldate {il garlic} {nel oil} senza far colorire. Unite {il beans}, saltate {time} a fuoco medio e completate con {il parsley+salt}."
   tips: "Tanta acqua a bollore vivace mantiene il colore."

@@ -23,8 +23,8 @@ en:
 es:
   title: "Isla flotante"
   aka: [huevos a la nieve]
-  custard: "Calienta {el milk} con {el vanilla}. Vierte sobre {el yolk} con dos tercios {del sugar}, batiendo, y remueve a fuego suave hasta que cubra la cuchara, sin hervir. Cuela."
-  poach: "Monta {el white} con el resto del azúcar. Escalfa cucharadas grandes {time2} en agua que apenas tiemble, con una vuelta, y escurre sobre un paño."
+  custard: "Calienta {el milk} con {el vanilla}. Vierte sobre {el yolk} con dos tercios {del sugar}, batiendo, y remueve a fuego suave hasta que cubra la cuchara, sin que hierva. Cuela."
+  poach: "Monta {el white} con el resto del azúcar. Escalfa cucharadas grandes {time2} en agua que apenas hierva, dándoles la vuelta una vez, y escúrrelas sobre un paño."
   finish: "Funde {el caramel} en seco hasta que tome color ámbar. Pon las islas sobre la crema y riégalas con el caramelo[ y {el almond}]."
   tips: "Si el agua hierve, las islas se hinchan y se desploman."
 pt:
@@ -37,7 +37,7 @@ pt:
 fr:
   title: "Île flottante"
   custard: "Chauffez {le milk} avec {le vanilla}. Versez en fouettant sur {le yolk} et les deux tiers {du sugar}, puis cuisez à feu doux à la nappe, sans laisser bouillir. Filtrez."
-  poach: "Montez {le white} en neige ferme avec le reste du sucre. Pochez-en de grosses cuillerées {time2} à l'eau à peine frémissante, en retournant une fois. Égouttez sur un linge."
+  poach: "Montez {le white} en neige ferme avec le reste du sucre. Pochez-en de grosses cuillerées {time2} à l'eau à peine frémissante, en les retournant une fois. Égouttez sur un linge."
   finish: "Faites fondre {le caramel} à sec jusqu'à obtenir une couleur ambrée. Posez les îles sur la crème et arrosez de caramel[, puis parsemez {de almond}]."
   tips: "Si l'eau bout, les îles gonflent puis retombent."
 de:
@@ -45,12 +45,12 @@ de:
   aka: [Schneeeier]
   custard: "{Den milk} mit {dem vanilla} erhitzen. {Den yolk} mit zwei Dritteln {vom sugar} verrühren, alles vermischen und bei milder Hitze dicklich rühren, nicht kochen. Durchsieben."
   poach: "{Den white} mit dem übrigen Zucker steif schlagen. Große Nocken in heißem, nicht kochendem Wasser {time2} ziehen lassen, einmal wenden und abtropfen lassen."
-  finish: "{Den caramel} bernsteinfarben schmelzen. Die Nocken auf die Creme setzen und damit beträufeln[, dann mit {almond} bestreuen]."
+  finish: "{Den caramel} bernsteinfarben schmelzen. Die Nocken auf die Creme setzen und mit dem Karamell beträufeln[, dann mit {almond} bestreuen]."
   tips: "Kocht das Wasser, fallen die Nocken zusammen."
 it:
   title: "Île flottante (uova alla neve)"
   aka: [isola galleggiante]
-  custard: "Scaldate {il milk} con {il vanilla}. Versate {sul yolk} con due terzi {del sugar}, sbattendo, e mescolate a fuoco dolce finché vela il cucchiaio, senza bollire. Filtrate."
+  custard: "Scaldate {il milk} con {il vanilla}. Versate {sul yolk} con due terzi {del sugar}, sbattendo, e mescolate a fuoco dolce finché la crema vela il cucchiaio, senza farla bollire. Filtrate."
   poach: "Montate {il white} a neve con lo zucchero rimasto. Cuocetene grosse cucchiaiate per {time2} in acqua appena fremente, girando una volta, e scolate su un telo."
-  finish: "Sciogliete {il caramel} a secco fino al colore ambrato. Posate le isole sulla crema e irrorate di caramello[, poi cospargete di {almond}]."
+  finish: "Sciogliete {il caramel} a secco fino a ottenere un colore ambrato. Posate le isole sulla crema e irrorate di caramello[, poi cospargete di {almond}]."
   tips: "Se l'acqua bolle, le isole si gonfiano e crollano."

@@ -28,8 +28,8 @@ es:
   aka: [macarons de chocolate]
   sift: "Tritura un momento {el almond+icing} y tamiza."
   whip: "Bate {el white} hasta que {white=espume/espumen}, añade {el sugar} poco a poco y sigue hasta lograr picos firmes y brillantes."
-  fold: "Incorpora los secos con una espátula, aplastando contra el bol, solo hasta que la masa caiga en una cinta lenta y continua."
-  pipe: "Forma discos de {3 cm} con la manga en bandejas con papel, golpéalas y espera {time2}, hasta que no se peguen al dedo."
+  fold: "Incorpora los ingredientes secos con una espátula, aplastando contra el bol, solo hasta que la masa caiga en una cinta lenta y continua."
+  pipe: "Forma discos de {3 cm} con la manga en bandejas con papel, golpéalas y espera {time2}, hasta que los discos no se peguen al dedo."
   bake: "Hornea {time}, hasta que no se muevan al tocarlos. Deja enfriar sobre el papel."
   fill: "Calienta {el cream}, funde dentro {el chocolate} y deja espesar. Une las tapas de dos en dos con el relleno."
   tips: "Pésalo todo: aquí se nota cualquier error."
@@ -38,16 +38,16 @@ pt:
   aka: [macaron de chocolate]
   sift: "Triture rapidamente {o almond+icing} e peneire."
   whip: "Bata {o white} até espumar, junte {o sugar} aos poucos e continue até formar picos firmes e brilhantes."
-  fold: "Envolva os secos, pressionando contra a tigela, só até a massa cair em uma fita lenta e contínua."
+  fold: "Envolva os ingredientes secos, pressionando contra a tigela, só até a massa cair em uma fita lenta e contínua."
   pipe: "Faça discos de {3 cm} em assadeiras forradas, bata-as na bancada e espere {time2}, até secarem ao toque."
   bake: "Asse por {time}, até não se mexerem ao toque. Deixe esfriar no papel."
   fill: "Aqueça {o cream}, derreta ali {o chocolate} e deixe engrossar. Una os discos aos pares com o recheio."
-  tips: "Pese tudo: aqui qualquer erro aparece."
+  tips: "Pese tudo: aqui qualquer erro se nota."
 fr:
   title: Macarons parisiens
   aka: [macarons au chocolat]
   sift: "Mixez brièvement {le almond+icing} et tamisez."
-  whip: "Faites mousser {le white}, ajoutez {le sugar} peu à peu et fouettez jusqu'à un bec ferme et brillant."
+  whip: "Faites mousser {le white}, ajoutez {le sugar} peu à peu et fouettez jusqu'à obtenir un bec ferme et brillant."
   fold: "Incorporez les poudres et macaronnez à la maryse, juste jusqu'à ce que la pâte retombe en ruban continu."
   pipe: "Pochez des ronds de {3 cm} sur des plaques chemisées, tapez-les et laissez croûter {time2}."
   bake: "Enfournez {time} : les macarons ne doivent plus bouger sous le doigt. Laissez refroidir sur le papier."
@@ -57,11 +57,11 @@ de:
   title: Französische Macarons
   aka: [Schoko-Macarons]
   sift: "{Den almond+icing} kurz fein mixen und sieben."
-  whip: "{Den white} schaumig schlagen, {den sugar} einrieseln lassen und steif und glänzend schlagen."
+  whip: "{Den white} schaumig schlagen, {den sugar} einrieseln lassen und weiterschlagen, bis der Schnee steif ist und glänzt."
   fold: "Die trockene Mischung unterheben und am Schüsselrand ausstreichen, bis die Masse gerade als zähes Band fließt."
-  pipe: "{3 cm} große Tupfen auf Backpapier spritzen, das Blech aufklopfen und {time2} antrocknen lassen."
+  pipe: "{3 cm} große Tupfen auf Backpapier spritzen, das Blech auf die Arbeitsfläche klopfen und die Tupfen {time2} antrocknen lassen."
   bake: "{time} backen, bis die Schalen beim Antippen nicht mehr wackeln. Auf dem Papier abkühlen lassen."
-  fill: "{Den cream} erhitzen, {den chocolate} darin schmelzen und dicklich abkühlen lassen. Je zwei Schalen damit zusammensetzen."
+  fill: "{Den cream} erhitzen, {den chocolate} darin schmelzen und abkühlen lassen, bis die Creme dicklich ist. Je zwei Schalen damit zusammensetzen."
   tips: "Alles genau abwiegen, hier zählt jedes Gramm."
 it:
   title: Macaron francesi

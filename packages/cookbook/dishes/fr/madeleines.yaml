@@ -21,8 +21,8 @@ en:
 es:
   title: Madeleines francesas
   aka: [magdalenas francesas]
-  mix: "Bate {el egg} con {el sugar+honey+zest} hasta blanquear. Incorpora {el flour+baking-powder} y luego {el butter}, menos una cucharada."
-  fill: "Unta moldes de concha con el resto {del butter} y llena tres cuartos, sin extender la masa."
+  mix: "Bate {el egg} con {el sugar+honey+zest} hasta que la mezcla blanquee. Incorpora {el flour+baking-powder} y luego {el butter}, menos una cucharada."
+  fill: "Unta moldes de concha con el resto {del butter} y llénalos hasta tres cuartos, sin extender la masa."
   bake: "Hornea {time}, hasta que salga el copete y se doren los bordes. Desmolda enseguida."
   tips: "El copete sale del choque entre la masa fría y el horno caliente."
 pt:
@@ -42,7 +42,7 @@ fr:
 de:
   title: Madeleines
   mix: "{Den egg} mit {dem sugar+honey+zest} hell aufschlagen. {Den flour+baking-powder} und dann {den butter} bis auf einen Löffel unterheben."
-  fill: "Eine Madeleineform mit dem Rest {vom butter} auspinseln und die Mulden zu drei Vierteln füllen."
+  fill: "Eine Madeleineform mit dem Rest {vom butter} auspinseln und die Mulden zu drei Vierteln mit Teig füllen."
   bake: "{time} backen, bis sich ein Buckel wölbt und die Ränder bräunen. Sofort aus der Form lösen."
   tips: "Der Buckel entsteht, wenn kalter Teig in den heißen Ofen kommt."
 it:

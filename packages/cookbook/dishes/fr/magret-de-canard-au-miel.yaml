@@ -20,8 +20,8 @@ en:
 es:
   title: "Magret de pato con miel"
   aka: [magret de pato]
-  render: "Marca en rombos la piel {del duck} y sazona con {salt+pepper}. Pon en una sartén fría, con la piel abajo, y cocina {time} a fuego medio, retirando la grasa, hasta que cruja."
-  turn: "Gira y cocina {time}, o más si quieres la carne bien cocida. Deja reposar {time2}."
+  render: "Marca en rombos la piel {del duck} y sazona con {salt+pepper}. Pon la carne en una sartén fría, con la piel hacia abajo, y cocina {time} a fuego medio, retirando la grasa, hasta que la piel esté crujiente."
+  turn: "Dale la vuelta y cocina {time}, o más si quieres la carne bien cocida. Deja reposar {time2}."
   sauce: "Quita la grasa de la sartén y reduce en ella {el honey+vinegar}. Corta la carne y salsea."
   tips: "Guarda la grasa para saltear {potato}."
 pt:
@@ -33,10 +33,10 @@ pt:
   tips: "Guarde a gordura para dourar {potato}."
 fr:
   title: "Magret de canard au miel"
-  render: "Quadrillez la peau {du duck} et assaisonnez {de salt+pepper}. Posez côté peau dans une poêle froide et cuisez {time} à feu moyen, en vidant la graisse, jusqu'à ce qu'elle croustille."
+  render: "Quadrillez la peau {du duck} et assaisonnez {de salt+pepper}. Posez côté peau dans une poêle froide et cuisez {time} à feu moyen, en retirant la graisse, jusqu'à ce que la peau croustille."
   turn: "Retournez et cuisez {time}, ou davantage pour une viande cuite à cœur. Laissez reposer {time2}."
-  sauce: "Dégraissez la poêle et faites-y réduire {le honey+vinegar} en sirop. Tranchez la viande et nappez."
-  tips: "Gardez la graisse pour sauter {du potato}."
+  sauce: "Dégraissez la poêle et faites-y réduire {le honey+vinegar} en sirop. Tranchez la viande et nappez-la de sauce."
+  tips: "Gardez la graisse pour faire sauter {du potato}."
 de:
   title: "Entenbrust mit Honig"
   render: "Die Haut {vom duck} rautenförmig einritzen und mit {salt+pepper} würzen. Auf der Hautseite in eine kalte Pfanne legen und bei mittlerer Hitze {time} knusprig braten, das Fett abgießen."
@@ -45,7 +45,7 @@ de:
   tips: "Das Fett zum Braten von {potato} aufheben."
 it:
   title: "Petto d'anatra al miele"
-  render: "Incidete a rombi la pelle {del duck} e condite con {salt+pepper}. Mettete in padella fredda dal lato della pelle e cuocete {time} a fuoco medio, scolando il grasso, finché è croccante."
+  render: "Incidete a rombi la pelle {del duck} e condite con {salt+pepper}. Mettete la carne in una padella fredda dal lato della pelle e cuocete {time} a fuoco medio, scolando il grasso, finché la pelle è croccante."
   turn: "Girate e cuocete {time}, o di più per una carne ben cotta. Fate riposare {time2}."
-  sauce: "Sgrassate la padella e fatevi restringere {il honey+vinegar}. Affettate la carne e irrorate."
+  sauce: "Sgrassate la padella e fatevi restringere {il honey+vinegar}. Affettate la carne e irroratela con la salsa."
   tips: "Tenete il grasso per rosolare {il potato}."

@@ -45,7 +45,7 @@ de:
   start: "{Den yolk} mit {mustard+salt} in einer Schüssel verrühren, die auf einem feuchten Tuch steht."
   whisk: "{Den oil} tropfenweise unterschlagen. Sobald die Masse bindet, den Rest in dünnem Strahl einrühren."
   finish: "{Den vinegar} unterrühren. Kühl stellen und am selben Tag verbrauchen."
-  tips: ["Gerinnt sie, tropfenweise in einen Löffel warmes Wasser schlagen.", "Die Sauce ist roh: für Kleinkinder, Schwangere und Geschwächte pasteurisierte {egg.pl} nehmen."]
+  tips: ["Geronnene Mayonnaise tropfenweise unter einen Löffel warmes Wasser schlagen.", "Die Sauce ist roh: für Kleinkinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."]
 it:
   title: Maionese fatta in casa
   aka: [maionese]

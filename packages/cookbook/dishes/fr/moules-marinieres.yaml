@@ -21,7 +21,7 @@ en:
 es:
   title: "{mussel} a la marinera francesa"
   aka: [mejillones al vino blanco]
-  clean: "Limpia {el mussel} y quita las barbas. Desecha las piezas rotas o que no se cierren al golpearlas."
+  clean: "Limpia {el mussel} y quita las barbas. Desecha las piezas rotas y las que no se cierren al golpearlas."
   sweat: "Rehoga {el shallot} con {el butter} en una olla grande, vierte {el wine} y lleva a ebullición."
   steam: "Añade {el mussel}, tapa y cuece {time} a fuego fuerte, sacudiendo la olla, hasta que se abran. Desecha las piezas cerradas y añade {el parsley+pepper}."
   serve: "Con su caldo y {potato.pl} fritas."
@@ -42,9 +42,9 @@ fr:
 de:
   title: Miesmuscheln in Weißwein
   aka: [Muscheln in Weißweinsud]
-  clean: "{Den mussel} abbürsten und entbarten. Beschädigte und solche, die sich beim Klopfen nicht schließen, wegwerfen."
+  clean: "{Den mussel} abbürsten und entbarten. Beschädigte Muscheln und solche, die sich beim Klopfen nicht schließen, wegwerfen."
   sweat: "{Den shallot} in einem großen Topf {im butter} glasig dünsten, {den wine} angießen und aufkochen."
-  steam: "{Den mussel} zugeben und zugedeckt bei starker Hitze {time} garen, dabei rütteln. Geschlossene wegwerfen und {den parsley+pepper} zugeben."
+  steam: "{Den mussel} zugeben und zugedeckt bei starker Hitze {time} garen, dabei den Topf rütteln. Geschlossene Muscheln wegwerfen und {den parsley+pepper} zugeben."
   serve: "Im Sud, mit {fries}."
 it:
   title: "Cozze alla marinière"

@@ -18,7 +18,7 @@ en:
   tips: "It is not cooked: eat it within a day, and use pasteurised {egg.pl} for young children and anyone pregnant or frail."
 es:
   title: Mousse de chocolate
-  melt: "Funde {el chocolate} a baño maría y deja entibiar. Incorpora las yemas {del egg}."
+  melt: "Funde {el chocolate} al baño maría y deja entibiar. Incorpora las yemas {del egg}."
   whip: "Bate las claras con {el salt+sugar} hasta que formen picos suaves y brillantes."
   fold: "Mezcla un tercio de la espuma con el chocolate para aligerarlo y añade el resto con movimientos envolventes. Reparte en vasos."
   tips: "No se cocina: consúmela en un día y usa {egg.pl} pasteurizados para niños, embarazadas y personas delicadas."
@@ -33,15 +33,15 @@ fr:
   title: Mousse au chocolat
   melt: "Faites fondre {le chocolate} au bain-marie et laissez tiédir. Incorporez les jaunes {du egg}."
   whip: "Montez les blancs en neige souple avec {le salt+sugar}."
-  fold: "Détendez le chocolat avec un tiers de la neige, puis incorporez le reste délicatement à la maryse. Répartissez dans des ramequins."
-  tips: "Elle est crue : mangez-la sous un jour, et prenez des {egg.pl} pasteurisés pour les jeunes enfants, les femmes enceintes et les personnes fragiles."
+  fold: "Détendez le chocolat avec un tiers des blancs, puis incorporez le reste délicatement à la maryse. Répartissez dans des ramequins."
+  tips: "Elle est crue : mangez-la dans les vingt-quatre heures, et prenez des {egg.pl} pasteurisés pour les jeunes enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: Mousse au Chocolat
   aka: [Schokoladenmousse, Schokomousse]
   melt: "{Den chocolate} über dem Wasserbad schmelzen und lauwarm abkühlen lassen. {Den egg} trennen und die Eigelbe unterrühren."
   whip: "Das Eiweiß mit {salt+sugar} cremig-steif schlagen."
   fold: "Ein Drittel des Schnees unter die Schokolade rühren, den Rest behutsam unterheben. In Gläser füllen."
-  tips: "Die Mousse ist roh: binnen eines Tages essen und für Kleinkinder, Schwangere und Geschwächte pasteurisierte {egg.pl} nehmen."
+  tips: "Die Mousse ist roh: binnen eines Tages essen und für Kleinkinder, Schwangere und geschwächte Personen pasteurisierte {egg.pl} nehmen."
 it:
   title: Mousse al cioccolato
   melt: "Fondete {il chocolate} a bagnomaria e fate intiepidire. Incorporate i tuorli {del egg}."

@@ -17,26 +17,26 @@ en:
   tips: "Trim a sliver from each base so that they sit still."
 es:
   title: "Huevos mimosa"
-  mix: "Corta a lo largo y saca las yemas. Aplasta dos tercios con {el mayo+mustard+salt}."
+  mix: "Corta los huevos a lo largo y saca las yemas. Aplasta dos tercios con {el mayo+mustard+salt}."
   fill: "Rellena las claras y pasa por encima el resto de las yemas con un colador[; termina con {el chives}]."
   tips: "Recorta un poco la base para que no bailen."
 pt:
   title: "Ovos mimosa"
-  mix: "Corte ao comprido e retire as gemas. Amasse dois terços com {o mayo+mustard+salt}."
+  mix: "Corte os ovos ao comprido e retire as gemas. Amasse dois terços delas com {o mayo+mustard+salt}."
   fill: "Recheie as claras e passe as gemas restantes por uma peneira, por cima[; salpique {o chives}]."
   tips: "Apare a base para que não tombem."
 fr:
   title: "Œufs mimosa"
-  mix: "Coupez en deux dans la longueur et retirez les jaunes. Écrasez-en les deux tiers avec {le mayo+mustard+salt}."
+  mix: "Coupez les œufs en deux dans la longueur et retirez les jaunes. Écrasez-en les deux tiers avec {le mayo+mustard+salt}."
   fill: "Garnissez les blancs et passez le reste des jaunes au tamis par-dessus[, puis parsemez {de chives}]."
   tips: "Taillez un peu la base pour qu'ils tiennent droit."
 de:
   title: "Mimosa-Eier"
-  mix: "Längs halbieren und die Dotter herauslösen. Zwei Drittel davon mit {mayo+mustard+salt} zerdrücken."
-  fill: "Die Hälften füllen und die übrigen Dotter durch ein Sieb darüberstreichen[, mit {chives} bestreuen]."
-  tips: "Unten etwas flach schneiden, dann kippen sie nicht."
+  mix: "Die Eier längs halbieren und die Dotter herauslösen. Zwei Drittel davon mit {mayo+mustard+salt} zerdrücken."
+  fill: "Die Hälften mit der Masse füllen und die übrigen Dotter durch ein Sieb darüberstreichen[, mit {chives} bestreuen]."
+  tips: "Die Hälften unten etwas flach schneiden, dann kippen sie nicht."
 it:
   title: "Uova mimosa"
-  mix: "Tagliate per il lungo ed estraete i tuorli. Schiacciatene due terzi con {mayo+mustard+salt}."
+  mix: "Tagliate le uova per il lungo ed estraete i tuorli. Schiacciatene due terzi con {mayo+mustard+salt}."
   fill: "Riempite gli albumi e setacciatevi sopra i tuorli rimasti[, poi cospargete di {chives}]."
   tips: "Pareggiate la base perché stiano ferme."

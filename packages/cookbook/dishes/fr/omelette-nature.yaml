@@ -22,8 +22,8 @@ es:
   aka: [omelette francés, omelet francés]
   beat: "Bate {el egg} con {el chives+salt+pepper} hasta que la mezcla sea uniforme."
   stir: "Cuaja cada ración por separado, repartiendo {el butter} y la mezcla. Calienta la grasa a fuego medio en una sartén antiadherente pequeña. Vierte la mezcla y remueve deprisa hasta que empiece a cuajar, aún cremosa."
-  roll: "Extiende y deja que cuaje la base sin dorarse. Inclina la sartén, enrolla y pasa al plato."
-  tips: "Retira con la superficie aún húmeda: termina de cuajar en el plato."
+  roll: "Extiende y deja que cuaje la base sin dorarse. Inclina la sartén, enrolla la tortilla y pásala al plato."
+  tips: "Retírala con la superficie aún húmeda: termina de cuajar en el plato."
 es-419: { title: Omelette francés }
 pt:
   title: Omelete francesa
@@ -44,7 +44,7 @@ de:
   aka: [Omelett natur, klassisches Omelett]
   beat: "{Den egg} mit {chives+salt+pepper} gleichmäßig verquirlen."
   stir: "Pro Person ein Omelett backen, {den butter} und die Masse entsprechend aufteilen. Das Fett in einer kleinen beschichteten Pfanne bei mittlerer Hitze erwärmen. Die Masse hineingießen und zügig rühren, bis sie cremig stockt."
-  roll: "Glatt streichen und die Unterseite ohne Farbe fest werden lassen. Die Pfanne schräg halten, das Omelett aufrollen und auf den Teller stürzen."
+  roll: "Glatt streichen und die Unterseite fest werden lassen, ohne dass sie bräunt. Die Pfanne schräg halten, das Omelett aufrollen und auf den Teller stürzen."
   tips: "Die Oberfläche darf noch feucht sein, sie gart auf dem Teller nach."
 it:
   title: Omelette alla francese

@@ -23,19 +23,19 @@ en:
 es:
   title: "Pan de especias francés"
   aka: [pan de especias]
-  warm: "Calienta {el honey+milk+butter+sugar} hasta fundir, sin que hierva."
+  warm: "Calienta {el honey+milk+butter+sugar} hasta que todo se funda, sin que hierva."
   mix: "Mezcla {el flour+soda+spice+aniseed} y añade el líquido poco a poco, batiendo hasta que no haya grumos."
   bake: "Vierte en un molde alargado de {pan 24} con papel y hornea {time}, hasta que un palillo salga limpio."
   tips: "Envuélvelo y espera un par de días: se vuelve más tierno."
 pt:
   title: "Pão de especiarias francês"
   warm: "Aqueça {o honey+milk+butter+sugar} até derreter, sem ferver."
-  mix: "Misture {o flour+soda+spice+aniseed} e junte o líquido aos poucos, batendo até alisar."
+  mix: "Misture {o flour+soda+spice+aniseed} e junte o líquido aos poucos, batendo até a massa ficar lisa."
   bake: "Despeje em uma forma retangular forrada de {pan 24} e asse por {time}, até o palito sair limpo."
   tips: "Embrulhe e espere um ou dois dias: fica mais macio."
 fr:
   title: "Pain d'épices"
-  warm: "Faites fondre {le honey+milk+butter+sugar} à feu doux, sans bouillir."
+  warm: "Faites fondre {le honey+milk+butter+sugar} à feu doux, sans faire bouillir."
   mix: "Mélangez {le flour+soda+spice+aniseed} et délayez peu à peu avec le liquide, jusqu'à obtenir une pâte lisse."
   bake: "Versez dans un moule à cake chemisé de {pan 24} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
   tips: "Emballez-le et patientez un jour ou deux : il gagne en moelleux."
@@ -50,6 +50,6 @@ it:
   title: "Pain d'épices"
   aka: [pan di spezie]
   warm: "Scaldate {il honey+milk+butter+sugar} finché tutto è sciolto, senza far bollire."
-  mix: "Mescolate {il flour+soda+spice+aniseed} e unite il liquido poco alla volta, fino a un impasto liscio."
+  mix: "Mescolate {il flour+soda+spice+aniseed} e unite il liquido poco alla volta, fino a ottenere un impasto liscio."
   bake: "Versate in uno stampo da plumcake foderato da {pan 24} e infornate per {time}, finché uno stecchino esce asciutto."
   tips: "Avvolgetelo e aspettate un paio di giorni: si ammorbidisce."

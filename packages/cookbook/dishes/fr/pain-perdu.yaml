@@ -23,7 +23,7 @@ es:
   aka: [pan francés dulce, french toast, pan perdido]
   mix: "Bate {el egg} con {el milk}[, {el vanilla}] y la mitad {del sugar} en un plato hondo."
   dip: "Empapa {el bread} por ambos lados, sin que llegue a romperse."
-  fry: "Dora por tandas con {el butter} a fuego medio. Espolvorea el resto {del sugar} y voltea una vez más para caramelizar."
+  fry: "Dora las rebanadas por tandas con {el butter} a fuego medio. Espolvorea el resto {del sugar} y dales la vuelta una vez más para caramelizarlas."
   tips: "Cuanto más secas estén las rebanadas, más remojo necesitan."
 pt:
   title: Pain perdu
@@ -37,7 +37,7 @@ fr:
   aka: [pain doré, brioche perdue]
   mix: "Battez {le egg} avec {le milk}[, {le vanilla}] et la moitié {du sugar} dans un plat creux."
   dip: "Trempez-y {le bread} des deux côtés : les tranches doivent être imbibées sans se défaire."
-  fry: "Faites-les dorer dans {le butter} à feu moyen, en plusieurs fois. Saupoudrez du reste {du sugar} et retournez encore pour caraméliser."
+  fry: "Faites-les dorer dans {le butter} à feu moyen, en plusieurs fois. Saupoudrez du reste {du sugar} et retournez-les encore pour les caraméliser."
   tips: "Plus les tranches sont sèches, plus elles doivent tremper."
 fr-CA: { title: Pain doré }
 de:
@@ -51,5 +51,5 @@ it:
   aka: [toast alla francese]
   mix: "Sbattete {il egg} con {il milk}[, {il vanilla}] e metà {del sugar} in un piatto fondo."
   dip: "Inzuppate {il bread} sui due lati, senza che le fette si rompano."
-  fry: "Doratele {nel butter} a fuoco medio, poche alla volta. Cospargete con il resto {del sugar} e girate ancora per caramellare."
+  fry: "Doratele {nel butter} a fuoco medio, poche alla volta. Cospargete con il resto {del sugar} e giratele ancora per farle caramellare."
   tips: "Più le fette sono secche, più a lungo vanno inzuppate."

@@ -23,22 +23,22 @@ en:
 es:
   title: Pasta choux
   aka: [masa choux, masa bomba, petisús]
-  panade: "Hierve {el water+butter+salt}. Fuera del fuego, echa {el flour} de golpe; vuelve a fuego medio y remueve {time2}, hasta formar una bola."
+  panade: "Hierve {el water+butter+salt}. Fuera del fuego, echa {el flour} de golpe; vuelve a poner la mezcla a fuego medio y remueve {time2}, hasta formar una bola."
   beat: "Deja entibiar e incorpora {el egg} poco a poco, hasta que la masa brille y caiga de la cuchara formando un pico."
   pipe: "Forma con la manga montoncitos de {3 cm}, bien separados, en bandejas con papel.[ Para hacer chouquettes, reparte {el pearl}.]"
-  bake: "Hornea {time}, hasta que estén inflados, dorados y firmes. Enfría sobre una rejilla."
-  tips: "No abras el horno hasta que tomen color, o se bajan."
+  bake: "Hornea {time}, hasta que estén inflados, dorados y firmes. Déjalos enfriar sobre una rejilla."
+  tips: "No abras el horno hasta que tomen color, o se bajarán."
 pt:
   title: Massa choux
   aka: [carolinas, massa de carolina]
-  panade: "Ferva {o water+butter+salt}. Fora do fogo, junte {o flour} de uma vez; volte ao fogo médio e mexa por {time2}, até formar uma bola."
+  panade: "Ferva {o water+butter+salt}. Fora do fogo, junte {o flour} de uma vez; leve de novo ao fogo médio e mexa por {time2}, até formar uma bola."
   beat: "Deixe amornar e incorpore {o egg} aos poucos, até a massa brilhar e cair da colher formando um bico."
   pipe: "Faça montinhos de {3 cm}, bem afastados, em assadeiras forradas.[ Para chouquettes, polvilhe {o pearl}.]"
   bake: "Asse por {time}, até crescerem, dourarem e firmarem. Deixe esfriar sobre uma grade."
   tips: "Não abra o forno antes de dourarem, senão murcham."
 fr:
   title: Pâte à choux et chouquettes
-  panade: "Portez {le water+butter+salt} à ébullition. Hors du feu, jetez-y {le flour} d'un coup, puis desséchez {time2} à feu moyen, jusqu'à former une boule."
+  panade: "Portez {le water+butter+salt} à ébullition. Hors du feu, jetez-y {le flour} d'un coup, puis desséchez {time2} à feu moyen, jusqu'à ce que la pâte forme une boule."
   beat: "Laissez tiédir et incorporez {le egg} peu à peu, jusqu'à ce que la pâte soit brillante et forme un bec en tombant de la spatule."
   pipe: "Pochez des choux de {3 cm}, bien espacés, sur des plaques chemisées.[ Pour des chouquettes, parsemez avec {le pearl}.]"
   bake: "Enfournez {time}, jusqu'à ce qu'ils soient gonflés, dorés et fermes. Laissez refroidir sur une grille."
@@ -49,13 +49,13 @@ de:
   panade: "{Den water+butter+salt} aufkochen. Abseits vom Herd {den flour} auf einmal einrühren, dann bei mittlerer Hitze {time2} zu einem Kloß abbrennen."
   beat: "Etwas abkühlen lassen und {den egg} nach und nach einrühren, bis der Teig glänzt und in Spitzen vom Löffel hängt."
   pipe: "Mit Abstand {3 cm} große Tupfen auf Backpapier spritzen.[ Für Chouquettes mit {dem pearl} bestreuen.]"
-  bake: "{time} backen, bis sie aufgegangen, gebräunt und fest sind. Auf einem Gitter abkühlen lassen."
+  bake: "{time} backen, bis die Windbeutel aufgegangen, gebräunt und fest sind. Auf einem Gitter abkühlen lassen."
   tips: "Den Ofen erst öffnen, wenn sie Farbe haben, sonst fallen sie zusammen."
 it:
   title: Bignè di pasta choux
   aka: [pasta choux, bignè]
   panade: "Portate a bollore {il water+butter+salt}. Fuori dal fuoco versate {il flour} in un colpo, poi mescolate {time2} a fuoco medio, finché si forma una palla."
-  beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché l'impasto è lucido e scende dal cucchiaio a punta."
+  beat: "Fate intiepidire e incorporate {il egg} poco alla volta, finché l'impasto è lucido e scende dal cucchiaio formando una punta."
   pipe: "Formate ciuffi di {3 cm}, ben distanziati, su teglie foderate.[ Per le chouquettes cospargete con {il pearl}.]"
   bake: "Infornate per {time}, finché sono gonfi, dorati e sodi. Fate raffreddare su una griglia."
   tips: "Non aprite il forno prima che siano coloriti, o si sgonfiano."

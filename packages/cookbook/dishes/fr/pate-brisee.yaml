@@ -26,9 +26,9 @@ es:
 pt:
   title: Massa brisée
   aka: [massa podre, massa quebrada, massa para quiche]
-  rub: "Esfregue {o butter} com {o flour+salt} na ponta dos dedos até obter uma areia grossa."
-  bind: "Junte {o water} e una sem sovar. Esmague a massa uma vez com a palma da mão e forme um disco."
-  roll: "Abra com {3 mm}, forre uma forma de {pan 26} e fure o fundo. Recheie e asse conforme a receita."
+  rub: "Esfregue {o butter} com {o flour+salt} com a ponta dos dedos até obter uma areia grossa."
+  bind: "Junte {o water} e misture sem sovar. Esmague a massa uma vez com a palma da mão e forme um disco."
+  roll: "Estenda com {3 mm} de espessura, forre uma forma de {pan 26} e fure o fundo. Recheie e asse conforme a receita."
   tips: "Quanto menos trabalhar a massa, menos ela encolhe no forno."
 fr:
   title: Pâte brisée maison
@@ -41,13 +41,13 @@ de:
   title: Herzhafter Mürbeteig
   aka: [Quicheteig, Tarteteig]
   rub: "{Den butter} mit {dem flour+salt} zwischen den Fingern zu groben Bröseln verreiben."
-  bind: "{Den water} zugeben und ohne Kneten zusammenfügen. Einmal mit dem Handballen ausstreichen und zu einer Scheibe formen."
-  roll: "{3 mm} dick ausrollen, eine Tarteform ({pan 26}) auslegen und den Boden einstechen. Nach Rezept belegen und backen."
+  bind: "{Den water} zugeben und alles ohne Kneten zu einem Teig zusammenfügen. Einmal mit dem Handballen ausstreichen und zu einer Scheibe formen."
+  roll: "Den Teig {3 mm} dick ausrollen, eine Tarteform ({pan 26}) damit auslegen und den Boden einstechen. Nach Rezept belegen und backen."
   tips: "Je weniger der Teig bearbeitet wird, desto weniger schrumpft er."
 it:
   title: Pasta brisée fatta in casa
   aka: [pasta brisée, pasta brisè]
-  rub: "Lavorate {il butter} con {il flour+salt} con la punta delle dita, fino a un composto sabbioso."
+  rub: "Lavorate {il butter} con {il flour+salt} con la punta delle dita, fino a ottenere un composto sabbioso."
   bind: "Unite {il water} e compattate senza impastare. Schiacciate una volta con il palmo e formate un disco."
   roll: "Stendete a {3 mm}, foderate uno stampo da {pan 26} e bucherellate il fondo. Farcite e cuocete secondo la ricetta."
   tips: "Meno la lavorate, meno si ritira in forno."

@@ -23,15 +23,15 @@ es:
   aka: [masa sablée, masa dulce para tartas]
   rub: "Frota {el butter} con {el flour+sugar+salt} hasta obtener una textura de arena fina."
   bind: "Añade {el egg}, mezcla lo justo para unir y forma un disco."
-  bake: "Estira a {3 mm}, forra un molde de {pan 26} y pincha. Hornea {time} con papel y un peso, y {time2} más sin ellos, hasta que se dore."
+  bake: "Estira a {3 mm}, forra un molde de {pan 26} y pincha el fondo. Hornea {time} con papel y un peso, y {time2} más sin ellos, hasta que se dore."
   tips: "Es frágil: estírala entre hojas de papel de horno y repara las grietas con los dedos."
 pt:
   title: Massa sablée
   aka: [massa areada, massa para torta doce]
   rub: "Esfregue {o butter} com {o flour+sugar+salt} até obter uma areia fina."
-  bind: "Junte {o egg}, misture só até unir e forme um disco."
-  bake: "Abra com {3 mm}, forre uma forma de {pan 26} e fure. Asse por {time} com papel e um peso, e mais {time2} sem eles, até dourar."
-  tips: "A massa é frágil: abra entre folhas de papel-manteiga e remende com os dedos."
+  bind: "Junte {o egg}, misture só até ligar e forme um disco."
+  bake: "Estenda com {3 mm} de espessura, forre uma forma de {pan 26} e fure. Asse por {time} com papel e um peso, e mais {time2} sem eles, até dourar."
+  tips: "A massa é frágil: estenda-a entre folhas de papel-manteiga e remende com os dedos."
 fr:
   title: Pâte sablée maison
   aka: [fond de tarte sucré]
@@ -44,7 +44,7 @@ de:
   aka: [süßer Tarteteig, Tarteboden]
   rub: "{Den butter} mit {dem flour+sugar+salt} zu feinen Bröseln verreiben."
   bind: "{Den egg} zugeben, nur kurz zusammenkneten und flach drücken."
-  bake: "{3 mm} dick ausrollen, eine Tarteform ({pan 26}) auslegen und einstechen. Mit Backpapier und Gewicht {time} blindbacken, dann offen {time2} goldgelb backen."
+  bake: "Den Teig {3 mm} dick ausrollen, eine Tarteform ({pan 26}) damit auslegen und den Boden einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} goldgelb backen."
   tips: "Den zarten Teig zwischen Backpapier ausrollen und Risse mit den Fingern schließen."
 it:
   title: Pasta sablée

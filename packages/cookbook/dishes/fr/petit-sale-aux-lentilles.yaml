@@ -23,7 +23,7 @@ en:
 es:
   title: "Petit salé (lentejas con cerdo salado)"
   desalt: "Remoja {el pork} {time} en agua fría en la nevera, cambiándola una vez."
-  simmer: "Cubre con agua limpia, lleva a hervor y espuma. Añade {el onion+clove+bouquet} y cocina {time} a fuego suave."
+  simmer: "Cubre con agua limpia, lleva a ebullición y retira la espuma. Añade {el onion+clove+bouquet} y cocina {time} a fuego suave."
   finish: "Deja solo el líquido justo para cubrir y agrega {el lentil+carrot+sausage}. Cocina {time}, hasta que todo esté tierno y bien cocido, con más líquido si hace falta. Sazona con {pepper} y sirve la carne cortada encima."
   tips: "Si el líquido está muy salado, cambia la mitad por agua antes de echar las lentejas."
 pt:
@@ -36,20 +36,20 @@ fr:
   title: "Petit salé aux lentilles"
   desalt: "Faites dessaler {le pork} {time} dans de l'eau froide, au frais, en la changeant une fois."
   simmer: "Couvrez d'eau fraîche, portez à ébullition et écumez. Ajoutez {le onion+clove+bouquet} et laissez frémir {time}."
-  finish: "Ne gardez du liquide qu'à hauteur et ajoutez {le lentil+carrot+sausage}. Laissez mijoter {time}, jusqu'à ce que tout soit tendre et cuit à cœur, en mouillant au besoin. Assaisonnez {de pepper} et servez la viande tranchée dessus."
+  finish: "Ne gardez que le liquide nécessaire pour couvrir la viande et ajoutez {le lentil+carrot+sausage}. Laissez mijoter {time}, jusqu'à ce que tout soit tendre et cuit à cœur, en mouillant au besoin. Assaisonnez {de pepper} et servez la viande tranchée dessus."
   tips: "Si le liquide est très salé, remplacez-en la moitié par de l'eau avant d'ajouter les lentilles."
 de:
   title: "Petit salé (Pökelfleisch mit Linsen)"
   desalt: "{Den pork} {time} im Kühlschrank wässern, das Wasser einmal wechseln."
   simmer: "Mit frischem Wasser bedeckt aufkochen und abschäumen. {Den onion+clove+bouquet} zugeben und {time} köcheln lassen."
-  finish: "Nur so viel Sud im Topf lassen, dass alles bedeckt ist, und {den lentil+carrot+sausage} zugeben. {time} köcheln, bis alles weich und durchgegart ist, bei Bedarf nachgießen. Mit {pepper} würzen und das Fleisch in Scheiben darauflegen."
-  tips: "Sehr salzigen Sud vor den Linsen zur Hälfte durch Wasser ersetzen."
+  finish: "Nur so viel Sud im Topf lassen, dass alles bedeckt ist, und {den lentil+carrot+sausage} zugeben. {time} köcheln, bis alles weich und durchgegart ist, bei Bedarf Sud nachgießen. Mit {pepper} würzen und das Fleisch in Scheiben darauflegen."
+  tips: "Sehr salzigen Sud vor dem Zugeben der Linsen zur Hälfte durch Wasser ersetzen."
 it:
   title: "Petit salé (maiale salato con lenticchie)"
-  desalt: "Tenete {il pork} in acqua fredda in frigo per {time}, cambiandola una volta."
+  desalt: "Tenete {il pork} in acqua fredda in frigo per {time}, cambiando l'acqua una volta."
   simmer: "Coprite d'acqua pulita, portate a bollore e schiumate. Unite {il onion+clove+bouquet} e fate sobbollire {time}."
   finish: "Lasciate solo il liquido necessario a coprire e unite {il lentil+carrot+sausage}. Cuocete {time}, finché tutto è tenero e ben cotto, allungando se serve. Condite con {pepper} e servite con la carne a fette."
-  tips: "Se il liquido è molto salato, sostituitene metà con acqua prima delle lenticchie."
+  tips: "Se il liquido è molto salato, sostituitene metà con acqua prima di unire le lenticchie."
 variants:
   quick:
     least: 1

@@ -26,7 +26,7 @@ pt:
   title: Ervilhas à francesa
   soften: "Refogue {o onion} {no butter} por {time} em fogo baixo, junte {o lettuce} e deixe murchar."
   braise: "Acrescente {o pea+sugar+salt+water}, tampe e cozinhe por {time}, até amaciar. Destampe no fim para reduzir o líquido."
-  tips: "Com as congeladas, basta metade do tempo."
+  tips: "Com ervilhas congeladas, basta metade do tempo."
 fr:
   title: Petits pois à la française
   soften: "Faites suer {le onion} {time} dans {le butter} à feu doux, puis faites tomber {le lettuce}."

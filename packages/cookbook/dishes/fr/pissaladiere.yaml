@@ -29,13 +29,13 @@ es:
 pt:
   title: Pissaladière
   stew: "Cozinhe {o onion} com {o oil+thyme+salt} em fogo baixo, por {time} com tampa e {time2} sem, até amaciar e secar."
-  spread: "Abra {o dough} com {5 mm} em uma assadeira untada, espere {time} e cubra com o refogado."
+  spread: "Estenda {o dough} com {5 mm} de espessura em uma assadeira untada, espere {time} e cubra com o refogado."
   bake: "Distribua {o anchovy+olive} e asse por {time}, até a base dourar por baixo."
   tips: "A cobertura deve amaciar sem tostar e ficar tão alta quanto a base."
 fr:
   title: Pissaladière
   stew: "Faites compoter {le onion} à feu doux avec {le oil+thyme+salt}, {time} à couvert puis {time2} à découvert, jusqu'à évaporation du jus."
-  spread: "Étalez {le dough} sur {5 mm} sur une plaque huilée, laissez reposer {time} et couvrez de la compotée."
+  spread: "Étalez {le dough} à {5 mm} d'épaisseur sur une plaque huilée, laissez reposer {time} et couvrez de la compotée."
   bake: "Disposez {le anchovy+olive} et enfournez {time}, jusqu'à ce que le dessous soit doré."
   tips: "La compotée doit blondir sans brunir, et être aussi épaisse que la pâte."
 de:
@@ -44,7 +44,7 @@ de:
   stew: "{Den onion} mit {dem oil+thyme+salt} bei kleiner Hitze zugedeckt {time} schmoren, dann offen {time2}, bis der Saft verdampft ist."
   spread: "{Den dough} auf einem geölten Blech {5 mm} dick ausziehen, {time} ruhen lassen und den Belag darauf verteilen."
   bake: "Mit {dem anchovy+olive} belegen und {time} backen, bis der Boden unten goldbraun ist."
-  tips: "Der Belag soll schmelzen, nicht bräunen, und so dick sein wie der Boden."
+  tips: "Der Belag soll ganz weich werden, nicht bräunen, und so dick sein wie der Boden."
 it:
   title: Pissaladière
   stew: "Stufate {il onion} con {il oil+thyme+salt} a fuoco basso, {time} con il coperchio e {time2} senza, finché il fondo è asciutto."

@@ -19,7 +19,7 @@ en:
   serve: "With {duck-confit} or a green salad."
 es:
   title: "{potato} a la sarladesa"
-  fry: "Enjuaga {el potato} y seca bien. Saltea {time} con {el fat} en una sartén ancha a fuego medio-alto, volteando solo cuando la base esté dorada."
+  fry: "Enjuaga {el potato} y seca bien las rodajas. Saltéalas {time} con {el fat} en una sartén ancha a fuego medio-alto, dándoles la vuelta solo cuando la base esté dorada."
   cover: "Añade {el salt}, tapa y cocina {time} a fuego suave, hasta que las rodajas estén tiernas."
   finish: "Añade {el garlic+parsley} y saltea {time} sin tapa, a fuego medio."
   serve: "Con {duck-confit} o una ensalada verde."

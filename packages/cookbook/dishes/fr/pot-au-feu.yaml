@@ -27,7 +27,7 @@ en:
 es:
   title: Pot-au-feu
   aka: [cocido francés, puchero francés]
-  skim: "Pon {el beef} en una olla grande con {el water}, lleva despacio a ebullición y espuma hasta que el caldo quede limpio."
+  skim: "Pon {el beef} en una olla grande con {el water}, lleva despacio a ebullición y retira la espuma hasta que el caldo quede limpio."
   simmer: "Añade {el onion+clove+herbs+salt} y cuece {time} a fuego mínimo, a medio tapar."
   veg: "Agrega {el carrot+leek+turnip} y cuece {time} más, hasta que la carne esté muy tierna."
   plate: "Corta la carne, rodéala con todas las verduras y riega con caldo."

@@ -50,6 +50,6 @@ de:
 it:
   title: Pollo alla basca
   brown: "Condite {il chicken} con {il salt}, rosolate {nel oil} in una casseruola e tenete da parte."
-  soften: "Fatevi appassire {il onion+bell+garlic+ham} per {time} a fuoco medio, poi unite {il wine+tomato+spice}."
+  soften: "Nella stessa casseruola fate appassire {il onion+bell+garlic+ham} per {time} a fuoco medio, poi unite {il wine+tomato+spice}."
   braise: "Rimettete la carne, coprite e cuocete {time}, finché è ben cotta. Scoprite e fate restringere {time2}."
   serve: "Con {rice}."

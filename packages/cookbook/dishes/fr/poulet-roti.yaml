@@ -22,14 +22,14 @@ en:
   tips: "Squeeze the soft roasted cloves into the jus."
 es:
   title: Pollo asado a la francesa
-  rub: "Unta {el chicken} con {el butter+salt+pepper} y coloca de lado en una fuente justa con {el garlic+thyme}."
-  sides: "Asa {time}; a la mitad, cambia de lado y riega con la grasa."
+  rub: "Unta {el chicken} con {el butter+salt+pepper} y coloca el ave de lado en una fuente del tamaño justo con {el garlic+thyme}."
+  sides: "Asa {time}; a media cocción, cámbiala de lado y riégala con la grasa."
   breast: "Pon la pechuga hacia arriba y asa {time} más, hasta que al pinchar el muslo salga un líquido claro. Un ave grande tarda más."
   jus: "Deja reposar {time}. Retira parte de la grasa, añade {el water} a la fuente, raspa bien y hierve para hacer la salsa."
   tips: "Aplasta en la salsa la pulpa de los dientes asados."
 pt:
   title: Frango assado à francesa
-  rub: "Esfregue {o chicken} com {o butter+salt+pepper} e deite de lado em uma assadeira justa, com {o garlic+thyme}."
+  rub: "Esfregue {o chicken} com {o butter+salt+pepper} e deite de lado em uma assadeira não muito grande, com {o garlic+thyme}."
   sides: "Asse por {time}; na metade, vire para o outro lado e regue."
   breast: "Vire o peito para cima e asse por mais {time}, até sair um líquido claro ao furar a coxa. Uma ave grande demora mais."
   jus: "Deixe descansar por {time}. Retire parte da gordura, junte {o water} à assadeira, raspe bem e ferva para fazer o molho."
@@ -37,23 +37,23 @@ pt:
 fr:
   title: "Poulet rôti"
   aka: [poulet au four]
-  rub: "Massez {le chicken} avec {le butter+salt+pepper} et couchez sur une cuisse dans un plat à sa taille, avec {le garlic+thyme}."
-  sides: "Enfournez {time} ; à mi-cuisson, retournez sur l'autre cuisse et arrosez."
+  rub: "Massez {le chicken} avec {le butter+salt+pepper} et couchez la volaille sur une cuisse dans un plat à sa taille, avec {le garlic+thyme}."
+  sides: "Enfournez {time} ; à mi-cuisson, retournez-la sur l'autre cuisse et arrosez-la."
   breast: "Mettez la volaille sur le dos et poursuivez {time}, jusqu'à ce que le jus de la cuisse soit clair. Une grosse volaille demande plus de temps."
   jus: "Laissez reposer {time}. Dégraissez en partie le plat, déglacez avec {le water} et faites bouillir ce jus."
   tips: "Pressez les gousses confites dans le jus."
 de:
   title: Französisches Brathuhn
   aka: [französisches Brathähnchen]
-  rub: "{Den chicken} mit {butter+salt+pepper} einreiben und seitlich mit {dem garlic+thyme} in einen knappen Bräter legen."
-  sides: "{time} braten, nach der Hälfte auf die andere Seite drehen und begießen."
+  rub: "{Den chicken} mit {butter+salt+pepper} einreiben und seitlich mit {dem garlic+thyme} in einen nicht zu großen Bräter legen."
+  sides: "{time} braten, nach der Hälfte der Zeit auf die andere Seite drehen und begießen."
   breast: "Mit der Brust nach oben noch {time} braten, bis an der Keule klarer Saft austritt. Ein großes Tier braucht länger."
   jus: "{time} ruhen lassen. Etwas Fett abschöpfen, den Bratsatz mit {dem water} loskochen und dazu reichen."
   tips: "Die weichen Zehen in den Bratensaft drücken."
 it:
   title: Pollo arrosto alla francese
   rub: "Massaggiate {il chicken} con {butter+salt+pepper} e {chicken=adagiatelo} su un fianco in una teglia stretta con {il garlic+thyme}."
-  sides: "Infornate per {time}; a metà girate sull'altro fianco e irrorate."
-  breast: "Mettete il petto in alto e cuocete ancora {time}, finché dalla coscia esce un succo chiaro. Se è grande, serve più tempo."
+  sides: "Infornate per {time}; a metà cottura {chicken=giratelo} sull'altro fianco e irrorate."
+  breast: "Rivolgete il petto verso l'alto e cuocete ancora {time}, finché dalla coscia esce un succo chiaro. Se è grande, serve più tempo."
   jus: "Fate riposare {time}. Sgrassate in parte la teglia, deglassate con {il water} e fate bollire il sugo."
   tips: "Spremete nel sugo la polpa degli spicchi arrostiti."

@@ -30,7 +30,7 @@ pt:
   beat: "Separe {o egg}. Bata as gemas com {o sugar} até clarear e junte {o butter+flour+powder}."
   fold: "Bata as claras em neve com {o salt} e envolva com delicadeza."
   bake: "Despeje em uma forma retangular untada de {pan 26} e asse por {time}, até o palito sair limpo."
-  tips: "Pese os ovos com casca e use o mesmo peso nos outros três quartos."
+  tips: "Pese os ovos com casca e use o mesmo peso de cada um dos outros três ingredientes principais."
 fr:
   title: "Quatre-quarts"
   beat: "Clarifiez {le egg}. Blanchissez les jaunes avec {le sugar}, puis ajoutez {le butter+flour+powder}."

@@ -24,10 +24,10 @@ es:
   tips: "Retíralo aún algo líquido, porque espesa al enfriarse."
 pt:
   title: "Arroz-doce francês"
-  blanch: "Afervente {o rice} em água e escorra."
+  blanch: "Ferva rapidamente {o rice} em água e escorra."
   simmer: "Aqueça {o milk} com {o vanilla}. Junte os grãos e cozinhe em fogo bem baixo por {time}, mexendo sempre, até amaciar."
   finish: "Misture {o sugar} e cozinhe por mais {time}. Sirva morno ou gelado."
-  tips: "Desligue ainda ralo, pois engrossa ao esfriar."
+  tips: "Retire do fogo ainda bem cremoso, pois engrossa ao esfriar."
 fr:
   title: "Riz au lait"
   blanch: "Blanchissez {le rice} un instant à l'eau bouillante et égouttez."
@@ -39,7 +39,7 @@ de:
   blanch: "{Den rice} kurz in Wasser aufkochen und abgießen."
   simmer: "{Den milk} mit {dem vanilla} erhitzen. Die Körner zugeben und bei kleinster Hitze {time} weich köcheln, oft umrühren."
   finish: "{Den sugar} einrühren und noch {time} köcheln. Lauwarm oder kalt servieren."
-  tips: "Noch flüssig vom Herd nehmen, er dickt nach."
+  tips: "Den Milchreis noch flüssig vom Herd nehmen, er dickt nach."
 it:
   title: "Riso al latte alla francese"
   blanch: "Sbollentate {il rice} in acqua e scolate."

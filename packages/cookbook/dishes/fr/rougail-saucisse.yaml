@@ -25,14 +25,14 @@ en:
   serve: "With {rice} and {lentil}."
 es:
   title: "Rougail saucisse de Reunión"
-  blanch: "Pincha {el sausage}, hierve {time}, escurre y corta en rodajas gruesas."
-  brown: "Dora en {el oil} {time} a fuego medio-alto. Añade {el onion+garlic+ginger+chilli+turmeric+thyme} y sofríe {time2}."
+  blanch: "Pincha {el sausage}, {sausage=hiérvelo} {time}, {sausage=escúrrelo} y {sausage=córtalo} en rodajas gruesas."
+  brown: "Dóralas en {el oil} {time} a fuego medio-alto. Añade {el onion+garlic+ginger+chilli+turmeric+thyme} y sofríe {time2}."
   simmer: "Agrega {el tomato}, tapa y guisa {time} a fuego suave, hasta que la carne esté bien cocida. Destapa al final para reducir."
   tips: "Prueba antes de salar."
   serve: "Con {rice} y {lentil}."
 pt:
   title: "Rougail de linguiça da Reunião"
-  blanch: "Fure {o sausage}, afervente por {time}, escorra e corte em rodelas grossas."
+  blanch: "Fure {o sausage}, ferva por {time}, escorra e corte em rodelas grossas."
   brown: "Doure {no oil} por {time} em fogo médio-alto. Junte {o onion+garlic+ginger+chilli+turmeric+thyme} e refogue por {time2}."
   simmer: "Acrescente {o tomato}, tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida. Destampe no fim para apurar."
   tips: "Prove antes de salgar."
@@ -41,8 +41,8 @@ fr:
   title: "Rougail saucisse"
   aka: [rougail]
   blanch: "Piquez {le sausage}, faites blanchir {time}, égouttez et coupez en tronçons."
-  brown: "Faites roussir {time} dans {le oil} à feu assez vif. Ajoutez {le onion+garlic+ginger+chilli+turmeric+thyme} et faites revenir {time2}."
-  simmer: "Ajoutez {le tomato}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Découvrez à la fin pour réduire."
+  brown: "Faites-les roussir {time} dans {le oil} à feu assez vif. Ajoutez {le onion+garlic+ginger+chilli+turmeric+thyme} et faites revenir {time2}."
+  simmer: "Ajoutez {le tomato}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur. Découvrez à la fin pour faire réduire la sauce."
   tips: "Goûtez avant de saler."
   serve: "Avec {du rice} et {du lentil}."
 de:
@@ -54,8 +54,8 @@ de:
   serve: "Mit {rice} und {lentil}."
 it:
   title: "Rougail di salsiccia della Riunione"
-  blanch: "Bucherellate {il sausage}, sbollentate {time}, scolate e tagliate a tocchi."
-  brown: "Rosolate {nel oil} per {time} a fuoco vivace. Unite {il onion+garlic+ginger+chilli+turmeric+thyme} e soffriggete {time2}."
-  simmer: "Aggiungete {il tomato}, coprite e stufate {time}, finché la carne è ben cotta. Scoprite alla fine per restringere."
+  blanch: "Bucherellate {il sausage}, {sausage=sbollentatelo} per {time}, {sausage=scolatelo} e {sausage=tagliatelo} a tocchi."
+  brown: "Rosolate i tocchi {nel oil} per {time} a fuoco vivace. Unite {il onion+garlic+ginger+chilli+turmeric+thyme} e soffriggete {time2}."
+  simmer: "Aggiungete {il tomato}, coprite e stufate {time}, finché la carne è ben cotta. Scoprite alla fine per far restringere il sugo."
   tips: "Assaggiate prima di salare."
   serve: "Con {rice} e {lentil}."

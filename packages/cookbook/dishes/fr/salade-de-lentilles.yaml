@@ -25,7 +25,7 @@ es:
   title: Ensalada francesa de lentejas
   simmer: "Cuece {el lentil+carrot+bay} {time} en {el water}, hasta que se ablanden sin romperse. Escurre."
   dress: "Bate {el mustard+vinegar+salt} con {el oil} y añade {el shallot}."
-  toss: "Mezcla todo en caliente.[ Añade {el parsley}.] Sirve tibia o fría."
+  toss: "Mezcla todo en caliente.[ Añade {el parsley}.] Sirve la ensalada tibia o fría."
   tips: "La variedad verde de Puy es la que mejor conserva la forma."
 pt:
   title: Salada francesa de lentilhas
@@ -48,7 +48,7 @@ de:
   tips: "Grüne Puy-Linsen behalten ihre Form am besten."
 it:
   title: Insalata di lenticchie alla francese
-  simmer: "Lessate {il lentil+carrot+bay} {nel water} per {time}, a bollore leggero perché non si sfaldino. Scolate."
+  simmer: "Lessate {il lentil+carrot+bay} {nel water} per {time}, a bollore leggero perché le lenticchie non si sfaldino. Scolate."
   dress: "Sbattete {il mustard+vinegar+salt} con {il oil} e unite {il shallot}."
   toss: "Mescolate tutto ancora caldo.[ Unite {il parsley}.] Servite tiepida o fredda."
-  tips: "Quelle verdi di Puy tengono meglio la cottura."
+  tips: "Le lenticchie verdi di Puy tengono meglio la cottura."

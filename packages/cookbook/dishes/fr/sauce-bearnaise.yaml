@@ -25,13 +25,13 @@ es:
   title: Salsa bearnesa
   aka: [bearnesa]
   reduce: "Cuece {el shallot+vinegar} con la mitad {del tarragon} hasta que quede una cucharada de líquido. Cuela en un bol."
-  whisk: "Añade {el yolk+water} y bate a baño maría suave hasta que la mezcla espese y haga surcos."
-  mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Añade el resto {del tarragon}, sazona con {salt+pepper} y sirve tibia."
-  tips: "Si empieza a cortarse, bate con una cucharada de agua fría."
+  whisk: "Añade {el yolk+water} y bate al baño maría, a fuego suave, hasta que la mezcla espese y haga surcos."
+  mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Añade el resto {del tarragon}, sazona con {salt+pepper} y sirve la salsa tibia."
+  tips: "Si empieza a cortarse, bátela con una cucharada de agua fría."
 pt:
   title: Molho béarnaise
   aka: [molho bearnês]
-  reduce: "Ferva {o shallot+vinegar} com metade {do tarragon} até restar uma colher de líquido. Coe em uma tigela."
+  reduce: "Ferva {o shallot+vinegar} com metade {do tarragon} até restar uma colher de líquido. Coe para uma tigela."
   whisk: "Junte {o yolk+water} e bata em banho-maria brando até engrossar e o batedor deixar marcas."
   mount: "Fora do fogo, junte {o butter} em fio, batendo. Misture o restante {do tarragon}, tempere com {salt+pepper} e sirva morno."
   tips: "Se começar a talhar, bata com uma colher de água fria."
@@ -44,9 +44,9 @@ fr:
 de:
   title: Sauce béarnaise
   reduce: "{Den shallot+vinegar} mit der Hälfte {vom tarragon} bis auf einen Löffel Flüssigkeit einkochen. In eine Schüssel abseihen."
-  whisk: "{Den yolk+water} zugeben und über dem sanften Wasserbad dickschaumig aufschlagen."
+  whisk: "{Den yolk+water} zugeben und über dem nicht zu heißen Wasserbad dickschaumig aufschlagen."
   mount: "Abseits vom Herd {den butter} in dünnem Strahl unterschlagen. Den Rest {vom tarragon} zugeben, mit {salt+pepper} würzen und warm servieren."
-  tips: "Droht sie zu gerinnen, einen Löffel kaltes Wasser unterschlagen."
+  tips: "Droht die Sauce zu gerinnen, einen Löffel kaltes Wasser unterschlagen."
 it:
   title: Salsa bernese
   aka: [bernese]

@@ -51,5 +51,5 @@ it:
   aka: [salsa besciamella]
   roux: "Sciogliete {il butter} a fuoco medio, unite {il flour} e mescolate {time} senza far colorire."
   whisk: "Versate {il milk} poco alla volta, lavorando bene con la frusta."
-  simmer: "Cuocete {time} a fuoco dolce, mescolando, finché vela il cucchiaio. Condite con {salt+nutmeg}."
+  simmer: "Cuocete {time} a fuoco dolce, mescolando, finché la salsa vela il cucchiaio. Condite con {salt+nutmeg}."
   tips: "Se restano grumi, frullatela o passatela al colino."

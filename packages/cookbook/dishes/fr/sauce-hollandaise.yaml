@@ -22,8 +22,8 @@ en:
 es:
   title: Salsa holandesa
   melt: "Derrite {el butter} a fuego suave y retira la espuma."
-  whisk: "Bate {el yolk+water} a baño maría suave hasta que la mezcla espese y haga surcos."
-  mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Sazona con {el lemon+salt} y sirve tibia."
+  whisk: "Bate {el yolk+water} al baño maría, a fuego suave, hasta que la mezcla espese y haga surcos."
+  mount: "Fuera del fuego, vierte {el butter} en hilo, batiendo. Sazona con {el lemon+salt} y sirve la salsa tibia."
   tips: "Si se corta, bátela poco a poco sobre una cucharada de agua tibia."
   serve: "Con {asparagus}."
 pt:
@@ -44,9 +44,9 @@ de:
   title: Sauce hollandaise
   aka: [holländische Soße]
   melt: "{Den butter} sanft zerlassen und abschäumen."
-  whisk: "{Den yolk+water} über dem sanften Wasserbad dickschaumig aufschlagen."
+  whisk: "{Den yolk+water} über dem nicht zu heißen Wasserbad dickschaumig aufschlagen."
   mount: "Abseits vom Herd {den butter} in dünnem Strahl unterschlagen. Mit {lemon+salt} abschmecken und warm servieren."
-  tips: "Gerinnt sie, langsam in einen Löffel warmes Wasser schlagen."
+  tips: "Geronnene Sauce langsam unter einen Löffel warmes Wasser schlagen."
   serve: "Zu {asparagus}."
 it:
   title: Salsa olandese

@@ -22,7 +22,7 @@ es:
   title: Lenguado meunière
   aka: [lenguado a la menier, pescado a la molinera]
   coat: "Seca {el fish}, sazona con {el salt} y pasa por {el flour}, sacudiendo el exceso."
-  fry: "Calienta {el oil} con un tercio {del butter} a fuego medio-alto. Dora por ambos lados, regando con la grasa, hasta que el centro esté opaco. Pasa a platos calientes."
+  fry: "Calienta {el oil} con un tercio {del butter} a fuego medio-alto. Dora el pescado por ambos lados, regando con la grasa, hasta que el centro esté opaco. Pasa a platos calientes."
   sauce: "Limpia la sartén y calienta el resto {del butter} hasta que se tueste. Fuera del fuego, añade {el lemon+parsley} y vierte por encima."
   tips: "Enharina en el último momento para que la costra no quede pastosa."
 pt:
@@ -36,19 +36,19 @@ fr:
   title: Sole meunière
   aka: [poisson meunière]
   coat: "Épongez {le fish}, assaisonnez avec {le salt}, passez dans {le flour} et tapotez."
-  fry: "Chauffez {le oil} avec un tiers {du butter} à feu assez vif. Faites dorer des deux côtés en arrosant, jusqu'à ce que la chair soit opaque. Dressez sur assiettes chaudes."
-  sauce: "Essuyez la poêle et faites-y blondir le reste {du butter}. Hors du feu, ajoutez {le lemon+parsley} et nappez."
+  fry: "Chauffez {le oil} avec un tiers {du butter} à feu assez vif. Faites dorer des deux côtés en arrosant, jusqu'à ce que la chair soit opaque. Dressez sur des assiettes chaudes."
+  sauce: "Essuyez la poêle et faites-y blondir le reste {du butter}. Hors du feu, ajoutez {le lemon+parsley} et nappez-en le poisson."
   tips: "Farinez au dernier moment, sinon la croûte sera pâteuse."
 de:
   title: Seezunge Müllerin
   aka: [Seezunge nach Müllerinart]
   coat: "{Den fish} trocken tupfen, mit {salt} würzen, {im flour} wenden und abklopfen."
   fry: "{Den oil} mit einem Drittel {vom butter} gut erhitzen. Den Fisch beidseitig goldbraun und gar braten, dabei begießen. Auf warme Teller legen."
-  sauce: "Die Pfanne auswischen und den Rest {vom butter} darin bräunen. Abseits vom Herd {den lemon+parsley} zugeben und darübergießen."
+  sauce: "Die Pfanne auswischen und den Rest {vom butter} darin bräunen. Abseits vom Herd {den lemon+parsley} zugeben und alles über den Fisch gießen."
   tips: "Erst direkt vor dem Braten mehlieren, sonst wird die Kruste pappig."
 it:
   title: Sogliola alla mugnaia
-  coat: "Asciugate {il fish}, condite con {il salt} e passate {nel flour}, scuotendo l'eccesso."
-  fry: "Scaldate bene {il oil} con un terzo {del butter}. Dorate sui due lati, irrorando, finché la polpa è opaca. Trasferite in piatti caldi."
+  coat: "Asciugate {il fish}, {fish=conditelo} con {il salt} e {fish=passatelo} {nel flour}, scuotendo via l'eccesso."
+  fry: "Scaldate bene {il oil} con un terzo {del butter}. Dorate il pesce sui due lati, irrorandolo con il fondo, finché la polpa è opaca. Trasferite in piatti caldi."
   sauce: "Pulite la padella e fatevi imbiondire il resto {del butter}. Fuori dal fuoco unite {il lemon+parsley} e versate sopra."
   tips: "Infarinate all'ultimo, o la crosticina risulterà collosa."

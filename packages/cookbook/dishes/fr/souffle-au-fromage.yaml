@@ -26,7 +26,7 @@ es:
   aka: [soufflé de queso]
   base: "Unta un molde alto de {pan 18} con un poco {del butter}. Derrite el resto, añade {el flour}, vierte {el milk} batiendo y cuece hasta que espese mucho."
   enrich: "Fuera del fuego, incorpora las yemas {del egg} y después {el cheese+nutmeg}. Deja entibiar."
-  fold: "Bate las claras a punto de nieve con {el salt}. Mezcla un tercio, envuelve el resto y llena tres cuartos del molde."
+  fold: "Bate las claras a punto de nieve con {el salt}. Mezcla un tercio con la base, incorpora el resto con movimientos envolventes y llena tres cuartos del molde."
   bake: "Hornea {time} en la parte baja, sin abrir la puerta, hasta que suba y se dore. Sirve al momento."
   tips: "Engrasa las paredes de abajo arriba para ayudarlo a subir."
 pt:
@@ -43,7 +43,7 @@ fr:
   base: "Graissez un moule à soufflé de {pan 18} avec un peu {de butter}. Faites un roux avec le reste et {le flour}, versez {le milk} en fouettant et laissez bien épaissir."
   enrich: "Hors du feu, incorporez les jaunes {du egg}, puis {le cheese+nutmeg}. Laissez tiédir."
   fold: "Montez les blancs en neige ferme avec {le salt}. Mélangez-en un tiers, incorporez délicatement le reste et remplissez le moule aux trois quarts."
-  bake: "Faites cuire {time} dans le bas du four, sans ouvrir, jusqu'à ce qu'il soit gonflé et doré. Servez aussitôt."
+  bake: "Faites cuire {time} dans le bas du four, sans ouvrir la porte, jusqu'à ce que le soufflé soit gonflé et doré. Servez aussitôt."
   tips: "Graissez les parois de bas en haut pour l'aider à monter."
 de:
   title: Käsesoufflé
@@ -51,11 +51,11 @@ de:
   enrich: "{Den egg} trennen. Abseits vom Herd erst die Eigelbe, dann {den cheese+nutmeg} einrühren. Lauwarm abkühlen lassen."
   fold: "Das Eiweiß mit {salt} steif schlagen. Ein Drittel einrühren, den Rest unterheben und die Form zu drei Vierteln füllen."
   bake: "Unten im Ofen {time} goldbraun backen, ohne die Tür zu öffnen. Sofort servieren."
-  tips: "Den Rand von unten nach oben fetten, dann steigt es besser."
+  tips: "Den Rand von unten nach oben fetten, dann geht das Soufflé besser auf."
 it:
   title: Soufflé al formaggio
   base: "Ungete uno stampo alto da {pan 18} con un po' {del butter}. Sciogliete il resto, unite {il flour}, versate {il milk} mescolando e fate addensare bene."
   enrich: "Fuori dal fuoco incorporate i tuorli {del egg}, poi {il cheese+nutmeg}. Fate intiepidire."
-  fold: "Montate gli albumi a neve con {il salt}. Mescolatene un terzo, incorporate il resto con delicatezza e riempite lo stampo per tre quarti."
-  bake: "Cuocete {time} nella parte bassa del forno, senza aprire, finché è gonfio e dorato. Servite subito."
+  fold: "Montate gli albumi a neve con {il salt}. Mescolatene un terzo al composto, incorporate il resto con delicatezza e riempite lo stampo per tre quarti."
+  bake: "Cuocete {time} nella parte bassa del forno, senza aprire, finché il soufflé è gonfio e dorato. Servite subito."
   tips: "Ungete le pareti dal basso verso l'alto per aiutarlo a salire."

@@ -37,7 +37,7 @@ pt:
   title: Sopa ao pistou
   aka: [sopa provençal]
   simmer: "Cozinhe {o green+zucchini+potato+tomato} {no water} com {o salt} por {time}."
-  pound: "Soque {o garlic+basil} até formar uma pasta e incorpore aos poucos {o oil+cheese}."
+  pound: "Esmague {o garlic+basil} até formar uma pasta e incorpore aos poucos {o oil+cheese}."
   add: "Junte {o beans+pasta} à sopa e cozinhe por {time}. Amasse alguns legumes para engrossar."
   finish: "Fora do fogo, misture metade do pistou e sirva o restante à mesa."
   tips: "O pistou não deve ferver, ou perde o perfume."

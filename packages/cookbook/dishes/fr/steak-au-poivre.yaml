@@ -44,15 +44,15 @@ fr:
   coat: "Épongez {le steak}, assaisonnez avec {le salt} et faites adhérer {le corns} sur les deux faces."
   sear: "Faites mousser {le oil+butter} dans une poêle épaisse. Saisissez la viande environ {time} par face pour une cuisson saignante."
   rest: "Réservez-la sur une assiette chaude et jetez le gras.[ Hors du feu, déglacez avec {le brandy} en vous écartant : il peut s'enflammer.]"
-  sauce: "Versez {le stock} et réduisez de moitié en grattant les sucs. Ajoutez {le cream} et le jus de repos, laissez épaissir et nappez."
+  sauce: "Versez {le stock} et réduisez de moitié en grattant les sucs. Ajoutez {le cream} et le jus rendu par la viande, laissez épaissir et nappez-en les steaks."
   serve: "Avec {du fries}."
 de:
   title: Pfeffersteak
   aka: [Steak mit Pfeffersauce, Pfeffersauce]
   coat: "{Den steak} trocken tupfen, mit {salt} würzen und {den corns} auf beiden Seiten andrücken."
   sear: "{Den oil+butter} in einer schweren Pfanne aufschäumen lassen. Das Fleisch je Seite etwa {time} rosa braten."
-  rest: "Auf einem warmen Teller ruhen lassen und das Fett abgießen.[ Abseits vom Herd mit {dem brandy} ablöschen, Abstand halten: Es kann aufflammen.]"
-  sauce: "{Den stock} angießen und auf die Hälfte einkochen. {Den cream} und den Fleischsaft zugeben, sämig kochen und darübergeben."
+  rest: "Auf einem warmen Teller ruhen lassen und das Fett aus der Pfanne abgießen.[ Abseits vom Herd mit {dem brandy} ablöschen, Abstand halten: Es kann aufflammen.]"
+  sauce: "{Den stock} angießen und auf die Hälfte einkochen. {Den cream} und den Fleischsaft zugeben, sämig kochen und die Sauce über das Fleisch geben."
   serve: "Mit {fries}."
 it:
   title: Bistecca al pepe
@@ -60,5 +60,5 @@ it:
   coat: "Asciugate {il steak}, condite con {il salt} e fate aderire {il corns} sui due lati."
   sear: "Fate spumeggiare {il oil+butter} in una padella pesante. Rosolate la carne circa {time} per lato, per averla al sangue."
   rest: "Tenetela su un piatto caldo ed eliminate il grasso.[ Fuori dal fuoco unite {il brandy}, stando lontani: può infiammarsi.]"
-  sauce: "Versate {il stock} e riducete della metà raschiando il fondo. Unite {il cream} e i succhi del riposo, fate addensare e nappate."
+  sauce: "Versate {il stock} e riducete della metà raschiando il fondo. Unite {il cream} e i succhi rilasciati dalla carne, fate addensare e nappate."
   serve: "Con patatine fritte."

@@ -29,7 +29,7 @@ es:
   cut: "Retira la superficie {del beef} y corta el resto en dados de {4 mm} con un cuchillo limpio y afilado."
   dress: "Bate {el yolk+mustard+worcester}, añade {el oil} en hilo y luego {el shallot+caper+gherkin}."
   mix: "Incorpora la carne, sazona con {salt+pepper}, moldea en platos fríos y sirve al momento."
-  tips: "Se come crudo: compra el mismo día carne apta para ello y no lo sirvas a niños, embarazadas ni personas mayores o frágiles."
+  tips: "Se come crudo: compra el mismo día carne apta para ello y no lo sirvas a niños, embarazadas ni personas mayores o delicadas."
 pt:
   title: "Steak tartare"
   aka: [bife tártaro]
@@ -50,10 +50,10 @@ de:
   cut: "{Den beef} rundum parieren und mit einem sauberen, scharfen Messer in Würfel von {4 mm} schneiden."
   dress: "{Den yolk+mustard+worcester} verrühren, {den oil} einlaufen lassen und {den shallot+caper+gherkin} zugeben."
   mix: "Das Fleisch untermischen, mit {salt+pepper} würzen und sofort auf kalten Tellern anrichten."
-  tips: "Tatar ist roh: zum Rohverzehr geeignetes Fleisch am selben Tag kaufen und nicht Kindern, Schwangeren, Älteren oder Geschwächten servieren."
+  tips: "Tatar ist roh: zum Rohverzehr geeignetes Fleisch am selben Tag kaufen und nicht Kindern, Schwangeren, Älteren oder geschwächten Personen servieren."
 it:
   title: "Tartare di manzo"
   cut: "Rifilate {il beef} su ogni lato e tagliate a dadini di {4 mm} con un coltello pulito e affilato."
   dress: "Sbattete {il yolk+mustard+worcester}, versate {il oil} a filo e unite {il shallot+caper+gherkin}."
-  mix: "Incorporate la carne, condite con {salt+pepper}, date forma su piatti freddi e servite subito."
+  mix: "Incorporate la carne, condite con {salt+pepper}, date forma alla tartare su piatti freddi e servite subito."
   tips: "Si mangia cruda: comprate in giornata carne adatta al consumo a crudo e non servitela a bambini, donne incinte, anziani o persone fragili."

@@ -26,7 +26,7 @@ es:
 pt:
   title: "Tapenade"
   aka: [pasta de azeitona, patê de azeitona]
-  chop: "Soque ou triture {o olive+caper+anchovy+garlic} até obter uma pasta grossa."
+  chop: "Esmague ou triture {o olive+caper+anchovy+garlic} até obter uma pasta grossa."
   loosen: "Incorpore {o oil+lemon} aos poucos, até dar para espalhar sem perder a textura."
   serve: "Sobre {bread} torrado ou com legumes crus."
 fr:
@@ -44,6 +44,6 @@ de:
 it:
   title: "Tapenade"
   aka: [patè di olive]
-  chop: "Pestate o frullate a impulsi {il olive+caper+anchovy+garlic} in una pasta grossolana."
-  loosen: "Incorporate {il oil+lemon} poco alla volta, finché è spalmabile ma ancora granulosa."
+  chop: "Pestate o frullate a impulsi {il olive+caper+anchovy+garlic} fino a ottenere una pasta grossolana."
+  loosen: "Incorporate {il oil+lemon} poco alla volta, finché la salsa è spalmabile ma ancora granulosa."
   serve: "Su {bread} tostato o con verdure crude."

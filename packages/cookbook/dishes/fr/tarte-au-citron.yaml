@@ -24,8 +24,8 @@ en:
 es:
   title: Tarta de limón francesa
   aka: [tarta de limón]
-  blind: "Forra un molde de {pan 24} con {el pastry} y pincha. Hornea {time} con papel y un peso, y {time2} sin ellos, hasta que se dore."
-  curd: "Bate {el egg+sugar+starch} con {el lemon+zest}. Cuece a fuego medio-bajo, batiendo, hasta que espese y asome el hervor."
+  blind: "Forra un molde de {pan 24} con {el pastry} y pincha el fondo. Hornea {time} con papel y un peso, y {time2} sin ellos, hasta que se dore."
+  curd: "Bate {el egg+sugar+starch} con {el lemon+zest}. Cuece a fuego medio-bajo, batiendo, hasta que espese y empiece a hervir."
   fill: "Cuela, deja entibiar e incorpora {el butter} batiendo. Vierte en la base, alisa y deja enfriar."
   tips: "Un minuto de batidora deja el relleno más sedoso."
 pt:
@@ -34,7 +34,7 @@ pt:
   blind: "Forre uma forma de {pan 24} com {o pastry} e fure. Asse por {time} com papel e um peso, e mais {time2} sem eles, até dourar."
   curd: "Bata {o egg+sugar+starch} com {o lemon+zest}. Cozinhe em fogo baixo, batendo, até engrossar e começar a borbulhar."
   fill: "Coe, deixe amornar e incorpore {o butter}, batendo. Despeje na base, alise e deixe esfriar."
-  tips: "Um minuto de mixer deixa o recheio mais sedoso."
+  tips: "Triturado por um minuto, o recheio fica mais sedoso."
 pt-PT: { title: Tarte de limão francesa }
 fr:
   title: Tarte au citron
@@ -45,7 +45,7 @@ fr:
 de:
   title: Tarte au citron
   aka: [Zitronentarte]
-  blind: "Eine Tarteform ({pan 24}) mit {dem pastry} auslegen und einstechen. Mit Backpapier und Gewicht {time} blindbacken, dann offen {time2} goldgelb backen."
+  blind: "Eine Tarteform ({pan 24}) mit {dem pastry} auslegen und einstechen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} goldgelb backen."
   curd: "{Den egg+sugar+starch} mit {dem lemon+zest} verquirlen. Bei mäßiger Hitze rühren, bis die Creme dick wird und einmal aufwallt."
   fill: "Durch ein Sieb streichen, etwas abkühlen lassen und {den butter} einrühren. Auf dem Boden glatt streichen und auskühlen lassen."
   tips: "Kurz mit dem Stabmixer bearbeitet wird die Creme seidiger."
@@ -72,7 +72,7 @@ variants:
     es:
       title: Tarta francesa de limón con merengue
       whip: "Bate {el whites+sweet} {time} al baño maría, hasta que la mezcla esté caliente y sin granos. Monta {time2} fuera del fuego, hasta que quede firme y brillante."
-      top: "Cubre la tarta con una manga y dora con soplete o un momento bajo el grill."
+      top: "Cubre la tarta con el merengue usando una manga y dóralo con soplete o un momento bajo el grill."
     pt:
       title: Torta francesa de limão com merengue
       whip: "Mexa {o whites+sweet} em banho-maria por {time}, até aquecer bem e não sentir os grãos. Bata fora do fogo por {time2}, até ficar firme e brilhante."
@@ -81,7 +81,7 @@ variants:
     fr:
       title: Tarte au citron meringuée
       whip: "Fouettez {le whites+sweet} {time} au bain-marie, jusqu'à ce que le mélange soit chaud et lisse. Montez {time2} hors du feu en une meringue ferme et brillante."
-      top: "Pochez sur la tarte et dorez au chalumeau, ou un instant sous le gril."
+      top: "Pochez-la sur la tarte et dorez-la au chalumeau, ou un instant sous le gril."
     de:
       title: Zitronentarte mit Baiser
       whip: "{Den whites+sweet} über dem Wasserbad {time} rühren, bis die Masse heiß und glatt ist. Vom Herd nehmen und {time2} steif und glänzend schlagen."

@@ -21,8 +21,8 @@ en:
 es:
   title: "Tarta francesa de {apple.sg}"
   aka: [tarta de manzana, tarta fina de manzana]
-  stew: "Descorazona {el apple}. Trocea un tercio y cuece {time} con tapa, con {el water} y la mitad {del sugar}. Aplasta y deja enfriar."
-  fill: "Forra un molde de {pan 26} con {el pastry}, pincha y extiende el puré. Corta el resto de la fruta en láminas finas y colócalas en círculos apretados."
+  stew: "Descorazona {el apple}. Trocea un tercio y cuécelo tapado {time} con {el water} y la mitad {del sugar}. Aplasta y deja enfriar."
+  fill: "Forra un molde de {pan 26} con {el pastry}, pincha el fondo y extiende el puré. Corta el resto de la fruta en láminas finas y colócalas en círculos apretados."
   bake: "Reparte {el butter} y el resto {del sugar}. Hornea {time} en la parte baja, hasta que los bordes se doren.[ Calienta {el jam} y pinta la superficie.]"
   tips: "Solapa bien las láminas, porque encogen."
 pt:
@@ -48,7 +48,7 @@ de:
   tips: "Die Spalten weit überlappen lassen, sie schrumpfen."
 it:
   title: Crostata di mele alla francese
-  stew: "Togliete il torsolo {al apple}. Tagliatene un terzo a dadini e cuocete {time} con il coperchio, con {il water} e metà {del sugar}. Schiacciate e fate intiepidire."
-  fill: "Foderate uno stampo da {pan 26} con {il pastry}, bucherellate e stendete la purea. Affettate sottile la frutta rimasta e disponetela a raggiera."
-  bake: "Distribuite {il butter} e il resto {del sugar}. Cuocete {time} nella parte bassa del forno, finché i bordi dorano.[ Scaldate {il jam} e spennellate.]"
+  stew: "Togliete il torsolo {al apple}. Tagliatene un terzo a dadini e cuoceteli per {time}, a tegame coperto, con {il water} e metà {del sugar}. Schiacciate e fate intiepidire."
+  fill: "Foderate uno stampo da {pan 26} con {il pastry}, bucherellate e stendete la purea. Affettate sottilmente la frutta rimasta e disponetela a raggiera."
+  bake: "Distribuite {il butter} e il resto {del sugar}. Cuocete {time} nella parte bassa del forno, finché i bordi dorano.[ Scaldate {il jam} e spennellate la crostata.]"
   tips: "Sovrapponete bene le fettine, perché si ritirano."

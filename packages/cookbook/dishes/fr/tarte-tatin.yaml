@@ -24,7 +24,7 @@ es:
   caramel: "Funde {el sugar} a fuego medio y sin remover en una sartén de {pan 24} apta para horno, hasta que tome color ámbar. Fuera del fuego, incorpora {el butter}."
   stew: "Coloca {el apple} sin dejar huecos y cocina {time} a fuego medio-bajo, hasta que el líquido parezca almíbar."
   bake: "Cubre con un disco {del pastry}, mete el borde hacia dentro y pincha. Hornea {time}, hasta que se dore bien."
-  turn: "Espera {time}, tapa con un plato y voltea con guantes: el almíbar quema."
+  turn: "Espera {time}, tapa con un plato y da la vuelta a la tarta usando guantes: el almíbar quema."
   tips: "Elige una variedad firme que no se deshaga, como la golden."
 pt:
   title: Tarte Tatin
@@ -37,7 +37,7 @@ pt:
 fr:
   title: Tarte Tatin
   aka: [tatin de pommes, tarte renversée aux pommes]
-  caramel: "Dans une poêle de {pan 24} allant au four, faites fondre {le sugar} à feu moyen sans remuer, jusqu'à une couleur ambrée. Hors du feu, incorporez {le butter}."
+  caramel: "Dans une poêle de {pan 24} allant au four, faites fondre {le sugar} à feu moyen sans remuer, jusqu'à obtenir une couleur ambrée. Hors du feu, incorporez {le butter}."
   stew: "Rangez {le apple} en serrant bien et laissez cuire {time} à feu moyen-doux, jusqu'à ce que le jus soit sirupeux."
   bake: "Couvrez d'un disque {de pastry}, rentrez le bord et piquez. Enfournez {time}, jusqu'à ce que la pâte soit bien dorée."
   turn: "Attendez {time}, couvrez d'un plat et retournez avec des gants : le jus est brûlant."
@@ -48,12 +48,12 @@ de:
   caramel: "{Den sugar} in einer ofenfesten Pfanne ({pan 24}) bei mittlerer Hitze ohne Rühren bernsteinfarben schmelzen. Vom Herd nehmen und {den butter} einrühren."
   stew: "{Den apple} dicht an dicht einschichten und bei mäßiger Hitze {time} garen, bis der Saft sirupartig ist."
   bake: "{Den pastry} rund zuschneiden, auflegen, den Rand nach innen drücken und einstechen. {time} goldbraun backen."
-  turn: "{time} warten und mit Ofenhandschuhen auf eine Platte stürzen: Der Sirup ist sehr heiß."
+  turn: "Die Tarte {time} ruhen lassen und mit Ofenhandschuhen auf eine Platte stürzen: Der Sirup ist sehr heiß."
   tips: "Eine feste Sorte nehmen, die nicht zerfällt, etwa Braeburn."
 it:
   title: Tarte Tatin
   aka: [tatin di mele, torta di mele rovesciata]
-  caramel: "In una padella da {pan 24} adatta al forno sciogliete {il sugar} a fuoco medio, senza mescolare, fino a un colore ambrato. Fuori dal fuoco unite {il butter}."
+  caramel: "In una padella da {pan 24} adatta al forno sciogliete {il sugar} a fuoco medio, senza mescolare, fino a ottenere un colore ambrato. Fuori dal fuoco unite {il butter}."
   stew: "Disponete {il apple} senza lasciare spazi e cuocete {time} a fuoco medio-basso, finché il succo è sciropposo."
   bake: "Coprite con un disco di {pastry}, rimboccate il bordo e bucherellate. Infornate per {time}, fino a piena doratura."
   turn: "Aspettate {time}, coprite con un piatto e capovolgete con i guanti: lo sciroppo scotta."

@@ -24,7 +24,7 @@ es:
   title: Tian de verduras provenzal
   base: "Sofríe {el onion+garlic} {time} con un tercio {del oil} y extiende en una fuente."
   arrange: "Coloca de canto {el zucchini+eggplant+tomato}, alternando en filas apretadas. Reparte {el herbs}, {el salt} y el resto del aceite."
-  bake: "Hornea {time} con papel de aluminio y {time2} sin él, hasta que todo esté muy tierno y los bordes dorados."
+  bake: "Hornea {time} con la fuente cubierta con papel de aluminio y {time2} sin él, hasta que todo esté muy tierno y los bordes dorados."
   tips: "Elige verduras de un diámetro parecido."
 pt:
   title: Tian de legumes provençal
@@ -48,6 +48,6 @@ de:
 it:
   title: Tian di verdure provenzale
   base: "Fate appassire {il onion+garlic} in un terzo {del oil} per {time} e stendete in una pirofila."
-  arrange: "Disponete in piedi {il zucchini+eggplant+tomato}, alternando in file strette. Condite con {il herbs}, {il salt} e l'olio rimasto."
-  bake: "Infornate per {time} coperto con alluminio e {time2} scoperto, finché tutto è morbido e dorato ai bordi."
+  arrange: "Disponete in piedi {il zucchini+eggplant+tomato}, alternando le verdure in file strette. Condite con {il herbs}, {il salt} e l'olio rimasto."
+  bake: "Infornate per {time} coprendo con alluminio e per {time2} senza, finché tutto è morbido e dorato ai bordi."
   tips: "Scegliete verdure dello stesso diametro."

@@ -19,8 +19,8 @@ en:
   tips: "Out of season, a pinch of sugar helps."
 es:
   title: "{Tomato.pl} a la provenzal"
-  sear: "Quita las semillas {del tomato} y dora en {el oil} {time} a fuego medio, con el corte hacia abajo."
-  finish: "Da la vuelta, reparte {el salt+garlic+parsley+crumbs} y baña con el jugo de la sartén. Cocina {time} a fuego suave, a medio tapar, hasta que la piel se arrugue."
+  sear: "Quita las semillas {del tomato} y dora las mitades en {el oil} {time} a fuego medio, con el corte hacia abajo."
+  finish: "Dales la vuelta, reparte {el salt+garlic+parsley+crumbs} y baña con el jugo de la sartén. Cocina {time} a fuego suave, a medio tapar, hasta que la piel se arrugue."
   tips: "Fuera de temporada ayuda una pizca de azúcar."
 pt:
   title: Tomates à provençal
@@ -30,7 +30,7 @@ pt:
 fr:
   title: Tomates à la provençale
   sear: "Épépinez {le tomato} et faites dorer {time} dans {le oil} à feu moyen, côté coupé dessous."
-  finish: "Retournez, répartissez {le salt+garlic+parsley+crumbs} et arrosez du jus de la poêle. Laissez confire {time} à feu doux, à demi couvert."
+  finish: "Retournez les moitiés, répartissez {le salt+garlic+parsley+crumbs} et arrosez du jus de la poêle. Laissez confire {time} à feu doux, à demi couvert."
   tips: "Hors saison, ajoutez une pincée de sucre."
 de:
   title: "{Tomato.pl} auf provenzalische Art"
@@ -39,6 +39,6 @@ de:
   tips: "Außerhalb der Saison hilft eine Prise Zucker."
 it:
   title: Pomodori alla provenzale
-  sear: "Private {il tomato} dei semi e rosolate {nel oil} per {time} a fuoco medio, con il taglio in basso."
-  finish: "Girate, distribuite {il salt+garlic+parsley+crumbs} e irrorate con il fondo. Cuocete {time} a fuoco dolce, semicoperto, finché la buccia raggrinzisce."
+  sear: "Private {il tomato} dei semi e {tomato=rosolatelo} {nel oil} per {time} a fuoco medio, con il taglio verso il basso."
+  finish: "Girate, distribuite {il salt+garlic+parsley+crumbs} e irrorate con il fondo. Cuocete {time} a fuoco dolce, con il coperchio socchiuso, finché la buccia raggrinzisce."
   tips: "Fuori stagione aiuta un pizzico di zucchero."

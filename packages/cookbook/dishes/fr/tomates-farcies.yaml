@@ -25,12 +25,12 @@ es:
   aka: [tomates rellenos de carne]
   hollow: "Corta una tapa {al tomato} y vacía el interior; guarda la pulpa. Pon {salt} dentro y deja escurrir boca abajo."
   mix: "Remoja {el bread} en {el milk}. Sofríe {el onion+garlic} con la mitad {del oil}, mezcla todo con {el meat+parsley} y sazona."
-  bake: "Rellena, pon las tapas y coloca en una fuente sobre la pulpa picada. Riega con el resto del aceite y hornea {time}, hasta que la carne esté bien hecha."
+  bake: "Rellena las piezas, ponles las tapas y colócalas en una fuente sobre la pulpa picada. Riega con el resto del aceite y hornea {time}, hasta que la carne esté bien hecha."
   serve: "Con {rice}, para aprovechar la salsa."
 pt:
   title: Tomates recheados à francesa
   aka: [tomate recheado com carne]
-  hollow: "Corte uma tampa {do tomato} e retire a polpa, reservando-a. Polvilhe {salt} por dentro e deixe escorrer de cabeça para baixo."
+  hollow: "Corte uma tampa {do tomato} e retire a polpa, reservando-a. Polvilhe {salt} por dentro e deixe escorrer com a abertura para baixo."
   mix: "Molhe {o bread} {no milk}. Refogue {o onion+garlic} em metade {do oil}, misture tudo com {o meat+parsley} e tempere."
   bake: "Recheie, tampe e arrume em uma travessa sobre a polpa picada. Regue com o azeite restante e asse por {time}, até a carne cozinhar por dentro."
   serve: "Com {rice}, para aproveitar o molho."
@@ -38,7 +38,7 @@ fr:
   title: Tomates farcies
   hollow: "Coupez un chapeau {au tomato} et évidez en gardant la pulpe. Mettez {du salt} à l'intérieur et laissez dégorger à l'envers."
   mix: "Faites tremper {le bread} dans {le milk}. Faites fondre {le onion+garlic} dans la moitié {du oil}, mélangez le tout avec {le meat+parsley} et assaisonnez."
-  bake: "Farcissez, remettez les chapeaux et rangez dans un plat sur la pulpe hachée. Arrosez du reste d'huile et enfournez {time}, jusqu'à ce que la farce soit cuite à cœur."
+  bake: "Farcissez les tomates, remettez les chapeaux et rangez-les dans un plat sur la pulpe hachée. Arrosez du reste d'huile et enfournez {time}, jusqu'à ce que la farce soit cuite à cœur."
   serve: "Avec {du rice} pour boire le jus."
 de:
   title: "Gefüllte {tomato.pl} auf französische Art"
@@ -50,7 +50,7 @@ de:
 it:
   title: Pomodori ripieni alla francese
   aka: [pomodori ripieni di carne]
-  hollow: "Tagliate la calotta {al tomato} e svuotate, conservando la polpa. Cospargete l'interno di {salt} e fate scolare a testa in giù."
+  hollow: "Tagliate la calotta {al tomato} e {tomato=svuotatelo}, conservando la polpa. Cospargete l'interno di {salt} e fate scolare a testa in giù."
   mix: "Ammollate {il bread} {nel milk}. Fate appassire {il onion+garlic} in metà {del oil}, mescolate tutto con {il meat+parsley} e condite."
   bake: "Farcite, rimettete le calotte e disponete in pirofila sulla polpa tritata. Irrorate con l'olio rimasto e infornate per {time}, finché il ripieno è ben cotto."
   serve: "Con {rice}, per raccogliere il sugo."

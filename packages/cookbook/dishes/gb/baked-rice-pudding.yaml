@@ -21,7 +21,7 @@ en:
 es:
   title: Arroz con leche al horno inglés
   mix: "Unta una fuente con {el butter}, mezcla en ella {el rice+sugar+milk+cream} y espolvorea {el nutmeg}."
-  bake: "Hornea {time}, remueve y deja {time2} más, hasta que tenga una piel dorada y aún tiemble."
+  bake: "Hornea {time}, remueve y deja {time2} más, hasta que tenga una costra dorada y aún tiemble."
   tips: "No laves los granos: su almidón espesa el postre, que toma más cuerpo al enfriarse."
   serve: "Con una cucharada de {strawberry-jam}."
 pt:
@@ -33,7 +33,7 @@ pt:
 fr:
   title: Riz au lait au four à l'anglaise
   mix: "Graissez un plat avec {le butter}, mélangez-y {le rice+sugar+milk+cream} et poudrez avec {le nutmeg}."
-  bake: "Enfournez {time}, remuez, puis laissez encore {time2}, jusqu'à ce qu'une peau dorée couvre un cœur tremblotant."
+  bake: "Enfournez {time}, remuez, puis laissez cuire encore {time2}, jusqu'à ce qu'une peau dorée couvre un cœur tremblotant."
   tips: "Ne rincez pas les grains : leur amidon lie le dessert, qui épaissit encore en tiédissant."
   serve: "Avec une cuillerée {de strawberry-jam}."
 de:
@@ -45,6 +45,6 @@ de:
 it:
   title: Budino di riso al forno inglese
   mix: "Ungete una pirofila con {il butter}, mescolatevi {il rice+sugar+milk+cream} e spolverate con {il nutmeg}."
-  bake: "Infornate per {time}, mescolate e proseguite per {time2}, finché ha una pellicola dorata e trema ancora."
+  bake: "Infornate per {time}, mescolate e proseguite per {time2}, finché il budino ha una pellicola dorata e trema ancora."
   tips: "Non sciacquate i chicchi: il loro amido addensa il dolce, che si rassoda ancora raffreddandosi."
   serve: "Con un cucchiaio di {strawberry-jam}."

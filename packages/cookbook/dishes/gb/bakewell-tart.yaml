@@ -40,7 +40,7 @@ fr:
   tips: "Déposez l'appareil par petites cuillerées et étalez du bord vers le centre, pour ne pas mêler les couches."
 de:
   title: Bakewell Tart
-  blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Papier und Gewichten {time} blindbacken, dann {time2} ohne."
+  blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, beschweren und {time} blindbacken, dann offen {time2} weiterbacken."
   fill: "{Den butter+sugar} cremig schlagen, {den egg+almond+extract} unterrühren. {Den jam} auf den Boden streichen und bis zum Rand mit der Masse bedecken."
   bake: "[Mit {dem flakes} bestreuen. ]{time} goldbraun backen, bis die Füllung federt. In der Form abkühlen lassen."
   tips: "Die Masse in Klecksen verteilen und vom Rand zur Mitte streichen, so mischen sich die Schichten nicht."
@@ -48,5 +48,5 @@ it:
   title: Crostata Bakewell
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco {time} con carta e pesi, poi {time2} senza."
   fill: "Montate {il butter+sugar} e unite {il egg+almond+extract}. Spalmate {il jam} sul fondo e coprite fino al bordo con il composto."
-  bake: "[Distribuite {il flakes}. ]Infornate per {time}, finché è dorata ed elastica. Fate raffreddare nello stampo."
+  bake: "[Distribuite {il flakes}. ]Infornate per {time}, finché la superficie è dorata ed elastica. Fate raffreddare nello stampo."
   tips: "Distribuite il composto a cucchiaini e stendetelo dal bordo al centro, perché gli strati non si mescolino."

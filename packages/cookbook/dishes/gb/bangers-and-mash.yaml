@@ -25,7 +25,7 @@ en:
 es:
   title: Bangers and mash
   aka: [salchichas con puré]
-  fry: "Dora {el sausage} en {el oil} {time} a fuego medio, girando a menudo, hasta que el interior esté cocido. Reserva al calor."
+  fry: "Dora {el sausage} en {el oil} {time} a fuego medio, dando vueltas a menudo, hasta que el interior esté cocido. Reserva al calor."
   gravy: "Dora {el onion} {time} en la misma sartén. Añade {el flour}, luego {el stock}, y deja espesar {time2}."
   mash: "Aplasta {el potato} con {el butter+milk} y ajusta de {salt}. Sirve con {el sausage} y la salsa por encima."
   serve: "Con {pea.pl} y {mustard}."
@@ -34,7 +34,7 @@ pt:
   aka: [linguiça com purê]
   fry: "Frite {o sausage} {no oil} em fogo médio por {time}, virando sempre, até dourar e cozinhar por dentro. Reserve."
   gravy: "Doure {o onion} na mesma frigideira por {time}. Junte {o flour}, depois {o stock}, e deixe engrossar por {time2}."
-  mash: "Amasse {o potato} com {o butter+milk} e acerte {o salt}. Sirva com {o sausage} e o molho por cima."
+  mash: "Amasse {o potato} com {o butter+milk} e acerte {o salt}. Sirva o purê com {o sausage} e o molho por cima."
   serve: "Com {pea.pl} e {mustard}."
 fr:
   title: Bangers and mash (saucisses-purée à l'anglaise)

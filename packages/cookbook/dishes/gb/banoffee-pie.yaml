@@ -22,7 +22,7 @@ es:
   aka: [tarta banoffee]
   base: "Mezcla {el biscuit} con {el butter}, forra el fondo y las paredes de un molde desmontable de {pan 23} y refrigera {time2}."
   fill: "Extiende {el toffee} y refrigera {time2} más."
-  top: "Cubre con {el banana}. Bate {el cream} a picos suaves y reparte por encima.[ Termina con {el chocolate}.]"
+  top: "Cubre con {el banana}. Bate {el cream} hasta que forme picos suaves y reparte por encima.[ Termina con {el chocolate}.]"
   tips: "Tapa bien la fruta y no se oscurecerá."
 pt:
   title: Banoffee
@@ -36,7 +36,7 @@ fr:
   aka: [tarte banoffee]
   base: "Mélangez {le biscuit} avec {le butter}, tassez sur le fond et les bords d'un moule à fond amovible de {pan 23} et réservez {time2} au frais."
   fill: "Étalez {le toffee} et remettez {time2} au frais."
-  top: "Couvrez avec {le banana}. Montez {le cream} en chantilly souple et déposez dessus.[ Parsemez {de chocolate}.]"
+  top: "Couvrez avec {le banana}. Montez {le cream} en chantilly souple et déposez-la dessus.[ Parsemez {de chocolate}.]"
   tips: "Bien recouverts, les fruits ne noircissent pas."
 de:
   title: Banoffee Pie
@@ -49,5 +49,5 @@ it:
   aka: [torta banoffee]
   base: "Mescolate {il biscuit} con {il butter}, pressate su fondo e bordi di uno stampo apribile da {pan 23} e lasciate in frigorifero {time2}."
   fill: "Spalmate {il toffee} e rimettete in frigorifero per {time2}."
-  top: "Coprite con {il banana}. Semimontate {il cream} e distribuite sopra.[ Completate con {il chocolate}.]"
+  top: "Coprite con {il banana}. Semimontate {il cream} e {cream=distribuitelo} sopra.[ Completate con {il chocolate}.]"
   tips: "Se è ben coperta, la frutta non annerisce."

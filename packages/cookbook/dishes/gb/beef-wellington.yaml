@@ -29,7 +29,7 @@ es:
   sear: "Sazona {el beef} con {el salt} y sella por todos lados en {el oil} {time} a fuego fuerte. Pinta con {el mustard}."
   paste: "Saltea {el mushroom} {time} en la misma sartén, hasta que no quede líquido. Deja enfriar {time2}."
   roll: "Extiende {el ham} sobre film y cubre con el salteado. Enrolla la carne bien apretada y refrigera {time2}."
-  wrap: "Quita el film y envuelve en {el pastry}, sellando bien. Pon en una bandeja con la unión hacia abajo y pinta con {el egg}."
+  wrap: "Quita el film y envuelve la carne en {el pastry}, sellando bien. Pon el rollo en una bandeja con la unión hacia abajo y pinta con {el egg}."
   bake: "Hornea {time}, hasta que esté bien dorado, con el centro rosado. Deja reposar {time2} antes de cortar."
   tips: "Si queda humedad en el relleno, la base se ablanda."
 es-419: { title: Filete Wellington }
@@ -48,15 +48,15 @@ fr:
   sear: "Assaisonnez {le beef} avec {le salt} et saisissez {time} sur toutes les faces dans {le oil}. Badigeonnez {de mustard}."
   paste: "Faites dessécher {le mushroom} {time} dans la même poêle. Laissez refroidir {time2}."
   roll: "Étalez {le ham} sur du film alimentaire et couvrez de cette duxelles. Roulez bien serré autour de la viande et réservez {time2} au frais."
-  wrap: "Ôtez le film et enveloppez dans {le pastry} en soudant bien. Posez sur une plaque, soudure dessous, et dorez avec {le egg}."
+  wrap: "Ôtez le film et enveloppez le rôti dans {le pastry} en soudant bien. Posez-le sur une plaque, soudure dessous, et dorez avec {le egg}."
   bake: "Enfournez {time} pour une croûte dorée et un cœur rosé. Laissez reposer {time2} avant de trancher."
   tips: "La moindre humidité dans la duxelles détrempe le dessous."
 de:
   title: Beef Wellington
   aka: [Filet Wellington]
   sear: "{Den beef} mit {dem salt} würzen und {im oil} {time} rundum scharf anbraten. Mit {dem mustard} bestreichen."
-  paste: "{Den mushroom} in derselben Pfanne {time} ganz trocken braten und {time2} abkühlen lassen."
-  roll: "{Den ham} überlappend auf Frischhaltefolie legen und mit der Masse bestreichen. Das Fleisch straff einrollen und {time2} kalt stellen."
+  paste: "{Den mushroom} in derselben Pfanne {time} braten, bis alle Flüssigkeit verdampft ist, und {time2} abkühlen lassen."
+  roll: "{Den ham} überlappend auf Frischhaltefolie legen und mit der Masse bestreichen. Das Fleisch straff darin einrollen und {time2} kalt stellen."
   wrap: "Ohne Folie in {den pastry} einschlagen und gut verschließen. Mit der Naht nach unten auf ein Blech legen und mit {dem egg} bestreichen."
   bake: "{time} goldbraun backen, der Kern bleibt rosa. Vor dem Anschneiden {time2} ruhen lassen."
   tips: "Restfeuchte in der Füllung weicht den Boden auf."
@@ -66,6 +66,6 @@ it:
   sear: "Condite {il beef} con {il salt} e rosolate su ogni lato {nel oil} per {time} a fuoco vivo. Spennellate con {il mustard}."
   paste: "Saltate {il mushroom} nella stessa padella per {time}, finché non resta liquido. Fate raffreddare {time2}."
   roll: "Stendete {il ham} sulla pellicola e coprite con il trito. Avvolgete stretta la carne e lasciate in frigorifero {time2}."
-  wrap: "Togliete la pellicola e chiudete bene {nel pastry}. Mettete su una teglia con la giuntura sotto e spennellate con {il egg}."
+  wrap: "Togliete la pellicola e chiudete bene il rotolo {nel pastry}. Mettetelo su una teglia con la giuntura sotto e spennellate con {il egg}."
   bake: "Infornate {time}, per una crosta dorata e un cuore rosa. Fate riposare {time2} prima di affettare."
   tips: "Se il trito è umido, il fondo si inzuppa."

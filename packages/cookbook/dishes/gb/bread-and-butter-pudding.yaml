@@ -23,7 +23,7 @@ es:
   title: Bread and butter pudding
   aka: [pudin inglés de pan]
   layer: "Unta {el bread} con {el butter}, corta triángulos y solápalos en una fuente de {pan 20x25}[, con {el sultana} entre ellos]."
-  steep: "Bate {el egg+milk+nutmeg} con la mayor parte {del sugar}, vierte encima y deja {time2}."
+  steep: "Bate {el egg+milk+nutmeg} con la mayor parte {del sugar}, vierte encima y deja reposar {time2}."
   bake: "Espolvorea con el resto del azúcar y hornea {time}, hasta que esté dorado y apenas cuajado."
   tips: "Deja las puntas hacia arriba para que queden crujientes."
 pt:
@@ -36,7 +36,7 @@ pt:
 fr:
   title: Bread and butter pudding
   layer: "Tartinez {le bread} avec {le butter}, coupez en triangles et faites-les se chevaucher dans un plat de {pan 20x25}[, en intercalant {le sultana}]."
-  steep: "Fouettez {le egg+milk+nutmeg} avec l'essentiel {du sugar}, versez et laissez imbiber {time2}."
+  steep: "Fouettez {le egg+milk+nutmeg} avec l'essentiel {du sugar}, versez dans le plat et laissez imbiber {time2}."
   bake: "Saupoudrez du reste de sucre et enfournez {time}, jusqu'à ce que ce soit doré et juste pris."
   tips: "Laissez dépasser les pointes : elles croustilleront."
 de:
@@ -47,7 +47,7 @@ de:
   tips: "Die Spitzen herausstehen lassen, dann werden sie knusprig."
 it:
   title: Bread and butter pudding
-  layer: "Spalmate {il butter} {sul bread}, tagliate a triangoli e sovrapponeteli in una pirofila da {pan 20x25}[, alternando con {il sultana}]."
+  layer: "Spalmate {il butter} {sul bread}, ricavate dei triangoli e sovrapponeteli in una pirofila da {pan 20x25}[, alternando con {il sultana}]."
   steep: "Sbattete {il egg+milk+nutmeg} con gran parte {del sugar}, versate sopra e attendete {time2}."
-  bake: "Cospargete con lo zucchero rimasto e infornate {time}, finché è dorato e appena rappreso."
+  bake: "Cospargete con lo zucchero rimasto e infornate {time}, finché il dolce è dorato e appena rappreso."
   tips: "Lasciate le punte in su: diventeranno croccanti."

@@ -19,7 +19,7 @@ en:
 es:
   title: Bubble and squeak
   soften: "Sofríe {el onion+cabbage} en {el butter} {time} en una sartén antiadherente. Aplasta con {el potato} en un bol y ajusta de {salt}."
-  fry: "Calienta {el oil}, presiona la mezcla en la sartén y cocina {time} sin tocarla, hasta que haga costra. Gírala con un plato y dora {time2} más."
+  fry: "Calienta {el oil}, presiona la mezcla en la sartén y cocina {time} sin tocarla, hasta que haga costra. Dale la vuelta con un plato y dórala {time2} más."
   tips: "Admite cualquier verdura que haya sobrado de un asado."
 pt:
   title: Bubble and squeak
@@ -29,15 +29,15 @@ pt:
 fr:
   title: Bubble and squeak
   soften: "Faites fondre {le onion+cabbage} {time} dans une poêle antiadhésive avec {le butter}. Écrasez avec {le potato} et rectifiez en {salt}."
-  fry: "Chauffez {le oil}, tassez le mélange dans la poêle et laissez croûter {time} sans remuer. Retournez avec une assiette et faites dorer encore {time2}."
+  fry: "Chauffez {le oil}, tassez le mélange dans la poêle et laissez une croûte se former pendant {time}, sans remuer. Retournez la galette à l'aide d'une assiette et faites dorer encore {time2}."
   tips: "Tous les restes de légumes d'un rôti y trouvent leur place."
 de:
   title: Bubble and Squeak
   soften: "{Den onion+cabbage} in einer beschichteten Pfanne {time} {im butter} weich braten. In einer Schüssel mit {dem potato} zerdrücken und mit {salt} abschmecken."
-  fry: "{Den oil} erhitzen, die Masse in die Pfanne drücken und {time} ungestört knusprig braten. Mit einem Teller wenden und weitere {time2} braten."
+  fry: "{Den oil} erhitzen, die Masse in die Pfanne drücken und {time} ohne Rühren knusprig braten. Mithilfe eines Tellers wenden und weitere {time2} braten."
   tips: "Jedes Gemüse vom Sonntagsessen darf mit hinein."
 it:
   title: Bubble and squeak
   soften: "Fate appassire {il onion+cabbage} {nel butter} per {time} in una padella antiaderente. Schiacciate con {il potato} in una ciotola e regolate di {salt}."
-  fry: "Scaldate {il oil}, pressate il composto in padella e cuocete {time} senza toccarlo, finché fa la crosta. Giratelo con un piatto e dorate altri {time2}."
+  fry: "Scaldate {il oil}, pressate il composto in padella e cuocete {time} senza toccarlo, finché fa la crosta. Giratelo con un piatto e doratelo per altri {time2}."
   tips: "Va bene qualsiasi verdura avanzata da un arrosto."

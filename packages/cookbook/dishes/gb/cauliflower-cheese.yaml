@@ -35,7 +35,7 @@ pt:
 fr:
   title: Cauliflower cheese (chou-fleur gratiné à l'anglaise)
   boil: "Faites bouillir {le cauliflower} {time}, égouttez bien et disposez dans un plat de {pan 20x25}."
-  sauce: "Faites fondre {le butter} et cuire {le flour} {time}. Versez {le milk} en fouettant et laissez épaissir {time2}. Hors du feu, ajoutez[ {le mustard} et] l'essentiel {du cheese}, puis rectifiez en {salt}."
+  sauce: "Faites fondre {le butter} et faites-y cuire {le flour} {time}. Versez {le milk} en fouettant et laissez épaissir {time2}. Hors du feu, ajoutez[ {le mustard} et] l'essentiel {du cheese}, puis rectifiez en {salt}."
   bake: "Nappez, parsemez du reste {du cheese} et faites gratiner {time}."
   tips: "Laissez bien sécher les bouquets pour ne pas détremper la sauce."
 de:
@@ -46,7 +46,7 @@ de:
   tips: "Die Röschen gut ausdampfen lassen, sonst wird die Sauce wässrig."
 it:
   title: Cauliflower cheese (cavolfiore gratinato all'inglese)
-  boil: "Lessate {il cauliflower} per {time}, scolate bene e disponete in una pirofila da {pan 20x25}."
+  boil: "Lessate {il cauliflower} per {time}, {cauliflower=scolatelo} bene e {cauliflower=disponetelo} in una pirofila da {pan 20x25}."
   sauce: "Sciogliete {il butter} e tostate {il flour} per {time}. Versate {il milk} mescolando e fate addensare {time2}. A fuoco spento unite[ {il mustard} e] gran parte {del cheese} e regolate di {salt}."
   bake: "Coprite con la salsa e il resto {del cheese} e gratinate {time}."
   tips: "Fate asciugare bene le cimette, o annacqueranno la salsa."

@@ -22,8 +22,8 @@ en:
   serve: "The next day, with {bread} and a wedge of {cheese}."
 es:
   title: Cawl galés
-  simmer: "Hierve {el lamb} en {el water} con {el salt}. Espuma, tapa y cuece {time}, hasta que se ablande. Saca y deshuesa."
-  roots: "Desgrasa, añade {el potato+swede+carrot} y cuece {time}."
+  simmer: "Hierve {el lamb} en {el water} con {el salt}. Retira la espuma, tapa y cuece {time}, hasta que la carne se ablande. Sácala y deshuésala."
+  roots: "Desgrasa el caldo, añade {el potato+swede+carrot} y cuece {time}."
   finish: "Devuelve la carne con {el leek+parsley} y cuece {time}."
   tips: "Refrigéralo toda la noche: gana sabor y la grasa se retira de una pieza."
   serve: "Al día siguiente, con {bread} y {cheese}."
@@ -31,12 +31,12 @@ pt:
   title: Cawl galês
   simmer: "Ferva {o lamb} {no water} com {o salt}. Retire a espuma, tampe e cozinhe por {time}, até amaciar. Retire e desosse."
   roots: "Tire a gordura, junte {o potato+swede+carrot} e cozinhe por {time}."
-  finish: "Devolva a carne com {o leek+parsley} e cozinhe por {time}."
+  finish: "Ponha a carne de novo na panela com {o leek+parsley} e cozinhe por {time}."
   tips: "Deixe na geladeira de um dia para o outro: ganha sabor e a gordura sai inteira."
   serve: "No dia seguinte, com {bread} e {cheese}."
 fr:
   title: Cawl gallois
-  simmer: "Portez {le lamb} à ébullition dans {le water} avec {le salt}. Écumez, couvrez et laissez frémir {time}, jusqu'à tendreté. Sortez la viande et désossez-la."
+  simmer: "Portez {le lamb} à ébullition dans {le water} avec {le salt}. Écumez, couvrez et laissez frémir {time}, jusqu'à ce que la viande soit tendre. Sortez-la et désossez-la."
   roots: "Dégraissez, ajoutez {le potato+swede+carrot} et cuisez {time}."
   finish: "Remettez la viande avec {le leek+parsley} et cuisez {time}."
   tips: "Réfrigérez-le une nuit : il gagne en goût et la graisse se retire d'un bloc."
@@ -44,7 +44,7 @@ fr:
 de:
   title: Walisischer Cawl
   simmer: "{Den lamb} {im water} mit {dem salt} aufkochen, abschäumen und zugedeckt {time} weich köcheln. Herausheben und vom Knochen lösen."
-  roots: "Entfetten, {den potato+swede+carrot} zugeben und {time} köcheln lassen."
+  roots: "Den Sud entfetten, {den potato+swede+carrot} zugeben und {time} köcheln lassen."
   finish: "Das Fleisch mit {dem leek+parsley} zugeben und {time} garen."
   tips: "Über Nacht kalt stellen: Der Geschmack wird voller, und das Fett lässt sich am Stück abheben."
   serve: "Am nächsten Tag, mit {bread} und {cheese}."

@@ -24,7 +24,7 @@ en:
 es:
   title: "Pastel inglés de pollo y {leek.sg}"
   fry: "Dora {el chicken} en {el butter} {time}. Añade {el leek} y rehoga {time2}."
-  sauce: "Agrega {el flour} y luego {el stock+cream+mustard}. Cuece {time}, hasta que espese y la carne esté bien hecha. Ajusta de {salt} y enfría {time2} en una fuente."
+  sauce: "Agrega {el flour} y luego {el stock+cream+mustard}. Cuece {time}, hasta que espese y la carne esté bien hecha. Ajusta de {salt} y deja enfriar {time2} en una fuente."
   bake: "Cubre con {el pastry}, sella y haz un corte.[ Pinta con {el egg}.] Hornea {time}, hasta que suba y se dore."
   tips: "Guarda la masa en frío hasta que el relleno se enfríe: sobre uno caliente se derrite en vez de subir."
 pt:
@@ -49,5 +49,5 @@ it:
   title: Pasticcio inglese di pollo e porri
   fry: "Rosolate {il chicken} {nel butter} per {time}. Unite {il leek} e fate appassire {time2}."
   sauce: "Aggiungete {il flour}, poi {il stock+cream+mustard}. Fate addensare {time}, finché la carne è ben cotta. Regolate di {salt} e fate raffreddare {time2} in una pirofila."
-  bake: "Coprite con {il pastry}, sigillate e incidete al centro.[ Spennellate con {il egg}.] Infornate per {time}, finché è gonfio e dorato."
+  bake: "Coprite con {il pastry}, sigillate e incidete al centro.[ Spennellate con {il egg}.] Infornate per {time}, finché il pasticcio è gonfio e dorato."
   tips: "Tenete la pasta in frigorifero finché il ripieno è freddo: su un ripieno caldo si scioglie invece di gonfiarsi."

@@ -51,7 +51,7 @@ de:
   marinate: "{Den masala+garlic+ginger} zur Hälfte mit {dem yogurt+salt} verrühren. {Den main} darin {time} im Kühlschrank marinieren."
   sauce: "{Den onion} {time} {im oil} goldgelb braten. {Den paprika} und die übrigen Gewürze einrühren, {den tomato} zugeben und {time2} köcheln lassen."
   char: "Inzwischen die marinierten Stücke auf einem Blech unter dem heißen Backofengrill {time} kräftig bräunen, einmal wenden."
-  finish: "Mit {dem cream} in die Sauce geben und {time} köcheln lassen, bis sie durchgegart sind."
+  finish: "Mit {dem cream} in die Sauce geben und {time} köcheln lassen, bis die Stücke durchgegart sind."
   serve: "Mit {basmati-rice} oder {naan.sg}."
 it:
   title: Pollo tikka masala

@@ -26,9 +26,9 @@ en:
 es:
   title: Pastel de Navidad inglés
   steep: "Macera {el fruit+cherry} {time} en dos tercios {del brandy}."
-  mix: "Bate {el butter+sugar+treacle} y añade {el egg} poco a poco. Incorpora {el flour+spice} con lo macerado. Alisa en un molde alto de {pan 20} con doble papel."
+  mix: "Bate {el butter+sugar+treacle} y añade {el egg} poco a poco. Incorpora {el flour+spice} con lo macerado. Pasa la masa a un molde alto de {pan 20} con doble papel y alísala."
   bake: "Hornea {time}, hasta que un palillo salga limpio; tapa si se oscurece."
-  feed: "Pincha, riega con el resto {del brandy} y deja enfriar en el molde."
+  feed: "Pincha el pastel, riégalo con el resto {del brandy} y deja enfriar en el molde."
   tips: "Cubre con {marzipan} y glaseado unos días antes de servir."
 pt:
   title: Bolo de Natal inglês
@@ -42,19 +42,19 @@ fr:
   steep: "Faites macérer {le fruit+cherry} {time} dans les deux tiers {du brandy}."
   mix: "Battez {le butter+sugar+treacle} et ajoutez {le egg} peu à peu. Incorporez {le flour+spice} avec les fruits. Lissez dans un moule haut de {pan 20} doublement chemisé."
   bake: "Enfournez {time}, jusqu'à ce qu'une pique ressorte sèche, en couvrant si le dessus fonce."
-  feed: "Piquez, arrosez du reste {du brandy} et laissez refroidir dans le moule."
-  tips: "Couvrez {de marzipan} et de glaçage quelques jours avant de servir."
+  feed: "Piquez le gâteau, arrosez-le du reste {du brandy} et laissez refroidir dans le moule."
+  tips: "Couvrez-le {de marzipan} et de glaçage quelques jours avant de servir."
 de:
   title: Englischer Weihnachtskuchen
   steep: "{Den fruit+cherry} {time} in zwei Dritteln {vom brandy} ziehen lassen."
   mix: "{Den butter+sugar+treacle} cremig schlagen, {den egg} nach und nach zugeben. {Den flour+spice} sowie die Früchte unterheben. In eine hohe, doppelt ausgelegte Form ({pan 20}) streichen."
   bake: "{time} backen, bis ein Stäbchen sauber bleibt, bei Bedarf abdecken."
-  feed: "Einstechen, mit dem Rest {vom brandy} tränken und in der Form abkühlen lassen."
+  feed: "Den Kuchen einstechen, mit dem Rest {vom brandy} tränken und in der Form abkühlen lassen."
   tips: "Einige Tage vor dem Fest mit {marzipan} und Guss überziehen."
 it:
   title: Torta di Natale inglese
   steep: "Fate macerare {il fruit+cherry} per {time} in due terzi {del brandy}."
-  mix: "Montate {il butter+sugar+treacle} e unite {il egg} poco alla volta. Incorporate {il flour+spice} con la frutta. Livellate in uno stampo alto da {pan 20} con doppia carta."
-  bake: "Infornate per {time}, finché uno stecchino esce pulito, coprendo se scurisce."
+  mix: "Montate {il butter+sugar+treacle} e unite {il egg} poco alla volta. Incorporate {il flour+spice} con la frutta. Livellate in uno stampo alto da {pan 20} foderato con un doppio strato di carta forno."
+  bake: "Infornate per {time}, finché uno stecchino esce pulito, coprendo la torta se scurisce."
   feed: "Bucherellate, bagnate con il resto {del brandy} e fate raffreddare nello stampo."
   tips: "Ricoprite con {marzipan} e glassa qualche giorno prima di servire."

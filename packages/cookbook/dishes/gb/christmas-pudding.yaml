@@ -41,19 +41,19 @@ fr:
   aka: [pudding de Noël]
   steep: "Faites macérer {le fruit+peel+apple} {time} dans {le brandy}."
   mix: "Incorporez {le fat+sugar+breadcrumbs+flour+spice+egg}. Tassez dans un moule à pudding graissé de {pan 18}, couvrez de papier cuisson et d'aluminium plissés, et ficelez."
-  steam: "Posez sur une soucoupe retournée dans un faitout, avec de l'eau bouillante à mi-hauteur. Couvrez et laissez frémir {time} en complétant l'eau, jusqu'à ce qu'il soit sombre et ferme. Démoulez."
-  tips: "Préparez-le des semaines avant, gardez-le au frais et réchauffez-le à cœur à la vapeur."
+  steam: "Posez le moule sur une soucoupe retournée dans un faitout, avec de l'eau bouillante à mi-hauteur. Couvrez et laissez frémir {time} en complétant l'eau, jusqu'à ce que le pudding soit foncé et ferme. Démoulez."
+  tips: "Préparez-le plusieurs semaines à l'avance, gardez-le au frais et réchauffez-le à cœur à la vapeur."
 de:
   title: Christmas Pudding
   aka: [Plumpudding, englischer Weihnachtspudding]
   steep: "{Den fruit+peel+apple} {time} {im brandy} ziehen lassen."
   mix: "{Den fat+sugar+breadcrumbs+flour+spice+egg} unterrühren. In eine gefettete Puddingform ({pan 18}) drücken, mit gefaltetem Backpapier und Alufolie abdecken und zubinden."
-  steam: "Auf einer umgedrehten Untertasse in einen Topf stellen und halbhoch kochendes Wasser angießen. Zugedeckt {time} dunkel und fest garen, dabei Wasser nachfüllen. Stürzen."
+  steam: "Auf einer umgedrehten Untertasse in einen Topf stellen und bis zur halben Höhe der Form kochendes Wasser angießen. Zugedeckt {time} garen, bis der Pudding dunkel und fest ist, dabei Wasser nachfüllen. Dann stürzen."
   tips: "Wochen vorher zubereiten, im Kühlschrank lagern und im Wasserbad gut durcherhitzen."
 it:
   title: Christmas pudding
   aka: [pudding di Natale]
   steep: "Fate macerare {il fruit+peel+apple} {nel brandy} per {time}."
-  mix: "Incorporate {il fat+sugar+breadcrumbs+flour+spice+egg}. Pressate in uno stampo a cupola unto da {pan 18}, coprite con carta forno e alluminio con una piega, e legate."
-  steam: "Ponetelo su un piattino capovolto in una pentola con acqua bollente a metà altezza. Coprite e cuocete {time}, rabboccando, finché è scuro e sodo. Sformate."
+  mix: "Incorporate {il fat+sugar+breadcrumbs+flour+spice+egg}. Pressate in uno stampo a cupola unto da {pan 18}, coprite con carta forno e alluminio, facendo una piega al centro, e legate."
+  steam: "Ponetelo su un piattino capovolto in una pentola con acqua bollente fino a metà altezza. Coprite e cuocete {time}, rabboccando l'acqua, finché il dolce è scuro e sodo. Sformate."
   tips: "Preparatelo settimane prima, tenetelo in frigorifero e riscaldatelo bene a vapore."

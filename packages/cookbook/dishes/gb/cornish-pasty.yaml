@@ -25,11 +25,11 @@ es:
   title: Cornish pasty (empanada de Cornualles)
   fill: "Estira {el pastry} a {4 mm} y corta discos de {22 cm}. Pon en la mitad de cada uno capas con {el potato+swede+onion+beef} y sazona con {el salt+pepper}.[ Reparte {el butter}.]"
   crimp: "Humedece el borde, dobla y haz un repulgo. Abre un corte y pinta con {el egg}."
-  bake: "Hornea {time} en una bandeja con papel, hasta que estén doradas y el relleno tierno. Deja reposar {time2}."
+  bake: "Hornea {time} en una bandeja con papel, hasta que las empanadas estén doradas y el relleno tierno. Deja reposar {time2}."
   tips: "El relleno va crudo y se cuece en su propio vapor."
 pt:
   title: Cornish pasty
-  fill: "Abra {o pastry} com {4 mm} e corte discos de {22 cm}. Na metade de cada um, faça camadas com {o potato+swede+onion+beef} e tempere com {o salt+pepper}.[ Distribua {o butter}.]"
+  fill: "Estenda {o pastry} com {4 mm} de espessura e corte discos de {22 cm}. Na metade de cada um, faça camadas com {o potato+swede+onion+beef} e tempere com {o salt+pepper}.[ Distribua {o butter}.]"
   crimp: "Molhe a borda, dobre e feche torcendo em cordão. Faça um corte por cima e pincele com {o egg}."
   bake: "Asse em uma assadeira forrada por {time}, até dourar e o recheio ficar macio. Espere {time2}."
   tips: "O recheio vai cru e cozinha no próprio vapor."
@@ -42,12 +42,12 @@ fr:
 de:
   title: Cornish Pasty
   fill: "{Den pastry} {4 mm} dick ausrollen und Kreise von {22 cm} ausschneiden. {Den potato+swede+onion+beef} jeweils auf eine Hälfte schichten und mit {salt+pepper} würzen.[ {Den butter} daraufsetzen.]"
-  crimp: "Den Rand befeuchten, zuklappen und zur Kordel drehen. Oben einschneiden und mit {dem egg} bestreichen."
+  crimp: "Den Rand befeuchten, den Teig zuklappen und die Naht zur Kordel drehen. Oben einschneiden und mit {dem egg} bestreichen."
   bake: "Auf Backpapier {time} backen, bis der Teig goldbraun und die Füllung weich ist. {time2} ruhen lassen."
   tips: "Die Füllung kommt roh hinein und gart im eigenen Saft."
 it:
   title: Cornish pasty
   fill: "Stendete {il pastry} a {4 mm} e ritagliate dischi di {22 cm}. Su metà di ognuno disponete a strati {il potato+swede+onion+beef} e condite con {il salt+pepper}.[ Aggiungete {il butter} a fiocchetti.]"
   crimp: "Inumidite il bordo, ripiegate e chiudete a cordoncino. Incidete e spennellate con {il egg}."
-  bake: "Infornate {time} su carta forno, finché sono dorati e il ripieno è tenero. Fate riposare {time2}."
+  bake: "Infornate {time} su carta forno, finché i fagotti sono dorati e il ripieno è tenero. Fate riposare {time2}."
   tips: "Il ripieno va messo crudo e cuoce nel proprio succo."

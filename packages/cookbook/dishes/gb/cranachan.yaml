@@ -18,13 +18,13 @@ en:
   tips: "Stop whipping early, as the mixture stiffens further with folding."
 es:
   title: Cranachan
-  toast: "Tuesta {el oats} en seco {time} a fuego medio, hasta que perfume, y deja enfriar."
-  whip: "Bate {el cream} a picos suaves e incorpora {el honey+whisky}. Aplasta la mitad {del raspberry}."
-  layer: "Alterna en vasos capas de fruta aplastada, mezcla batida y {oats}, y corona con la fruta entera. Sirve pronto, mientras aún cruja."
+  toast: "Tuesta {el oats} en seco {time} a fuego medio, hasta que {oats=desprenda/desprendan} aroma, y deja enfriar."
+  whip: "Bate {el cream} hasta que forme picos suaves e incorpora {el honey+whisky}. Aplasta la mitad {del raspberry}."
+  layer: "Alterna en vasos capas de fruta aplastada, mezcla batida y {oats}, y corona con la fruta entera. Sirve pronto, mientras siga crujiente."
   tips: "Deja de batir pronto: la mezcla se endurece más al incorporar el resto."
 pt:
   title: Cranachan
-  toast: "Toste {o oats} a seco em fogo médio por {time}, até perfumar, e deixe esfriar."
+  toast: "Toste {o oats} a seco em fogo médio por {time}, até soltar o aroma, e deixe esfriar."
   whip: "Bata {o cream} em picos moles e envolva {o honey+whisky}. Amasse metade {do raspberry}."
   layer: "Alterne em taças camadas de fruta esmagada, mistura batida e {oats}, e termine com as frutas inteiras. Sirva logo, ainda crocante."
   tips: "Pare de bater cedo: a mistura ainda encorpa ao envolver o resto."
@@ -43,6 +43,6 @@ de:
 it:
   title: Cranachan
   toast: "Tostate {il oats} a secco per {time} a fuoco medio e fate raffreddare."
-  whip: "Montate {il cream} non troppo e incorporate {il honey+whisky}. Schiacciate metà {del raspberry}."
+  whip: "Montate leggermente {il cream} e incorporate {il honey+whisky}. Schiacciate metà {del raspberry}."
   layer: "Alternate nei bicchieri la frutta schiacciata, il composto montato e {il oats}, e finite con i frutti interi. Servite presto, finché è croccante."
-  tips: "Smettete presto di montare: il composto si rassoda ancora incorporando il resto."
+  tips: "Smettete presto di montare: il composto si rassoda ancora mentre incorporate il resto."

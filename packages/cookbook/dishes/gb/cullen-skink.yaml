@@ -23,7 +23,7 @@ en:
 es:
   title: Cullen skink
   simmer: "Sofríe {el onion} en {el butter} {time}. Añade {el potato+water}, tapa y cuece {time2}."
-  poach: "Mientras, escalfa {el fish} en {el milk} {time} a fuego suave. Saca y desmiga, sin piel ni espinas."
+  poach: "Mientras, escalfa {el fish} en {el milk} {time} a fuego suave. Saca el pescado y desmígalo, sin piel ni espinas."
   finish: "Aplasta parte de las verduras, añade {el fish} con su líquido y calienta sin que hierva. Sazona con {pepper}.[ Termina con {el chives}.]"
   tips: "Prueba antes de salar: el ahumado ya aporta bastante."
 pt:
@@ -37,7 +37,7 @@ fr:
   aka: [soupe écossaise au haddock]
   simmer: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le potato+water}, couvrez et faites cuire {time2}."
   poach: "Pendant ce temps, pochez {le fish} {time} dans {le milk}. Effeuillez en ôtant peau et arêtes."
-  finish: "Écrasez une partie des légumes, ajoutez {le fish} avec son liquide et chauffez sans bouillir. Relevez {de pepper}.[ Parsemez {de chives}.]"
+  finish: "Écrasez une partie des légumes, ajoutez {le fish} avec son liquide et chauffez sans faire bouillir. Relevez {de pepper}.[ Parsemez {de chives}.]"
   tips: "Goûtez avant de saler : le fumage s'en est chargé."
 de:
   title: Cullen Skink
@@ -49,6 +49,6 @@ de:
 it:
   title: Cullen skink
   simmer: "Fate appassire {il onion} {nel butter} per {time}. Unite {il potato+water}, coprite e cuocete {time2}."
-  poach: "Intanto fate sobbollire {il fish} {nel milk} per {time}. Sfaldate, eliminando pelle e lische."
+  poach: "Intanto fate sobbollire {il fish} {nel milk} per {time}. Sfaldate la polpa, eliminando pelle e lische."
   finish: "Schiacciate parte delle verdure, unite {il fish} con il suo liquido e scaldate senza far bollire. Condite con {pepper}.[ Completate con {il chives}.]"
   tips: "Assaggiate prima di salare: l'affumicatura dà già sapore."

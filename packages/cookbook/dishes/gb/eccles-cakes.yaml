@@ -21,30 +21,30 @@ en:
 es:
   title: Pastelitos de Eccles
   mix: "Mezcla {el currant+peel+butter+spice} con tres cuartos {del sugar}."
-  shape: "Corta {el pastry} en discos finos de {12 cm}, rellena y cierra juntando los bordes. Voltea y aplana hasta que se transparente la fruta."
-  bake: "Haz unos cortes, pinta con {el milk} y espolvorea el resto {del sugar}. Hornea {time}, hasta dorar, y deja enfriar."
+  shape: "Corta {el pastry} en discos finos de {12 cm}, rellénalos y ciérralos juntando los bordes. Dales la vuelta y aplánalos hasta que se transparente la fruta."
+  bake: "Haz unos cortes, pinta con {el milk} y espolvorea el resto {del sugar}. Hornea {time}, hasta que se doren, y deja enfriar."
   tips: "Refrigéralos un rato antes de hornear: pierden menos relleno y suben mejor."
 pt:
   title: Folhados de Eccles
   mix: "Misture {o currant+peel+butter+spice} com três quartos {do sugar}."
   shape: "Corte {o pastry} em discos finos de {12 cm}, recheie e feche juntando as bordas. Vire e achate até entrever as frutas."
   bake: "Faça cortes, pincele {o milk} e polvilhe o restante {do sugar}. Asse por {time}, até dourar bem, e deixe esfriar."
-  tips: "Leve um pouco à geladeira antes de assar: perdem menos recheio e folham melhor."
+  tips: "Leve um pouco à geladeira antes de assar: perdem menos recheio e ficam mais folhados."
 fr:
   title: Eccles cakes
   mix: "Mélangez {le currant+peel+butter+spice} avec les trois quarts {du sugar}."
-  shape: "Découpez {le pastry} en disques fins de {12 cm}, garnissez et fermez en bourse. Retournez et aplatissez jusqu'à deviner les fruits."
-  bake: "Incisez, badigeonnez avec {le milk} et poudrez du reste {du sugar}. Faites dorer {time} au four et laissez refroidir."
+  shape: "Découpez {le pastry} en disques fins de {12 cm}, garnissez-les et fermez-les en bourse. Retournez-les et aplatissez-les jusqu'à ce qu'on devine les fruits."
+  bake: "Incisez-les, badigeonnez-les avec {le milk} et poudrez du reste {du sugar}. Faites dorer {time} au four et laissez refroidir."
   tips: "Passez-les au frais avant la cuisson : ils fuient moins et feuillettent mieux."
 de:
   title: Eccles Cakes
   mix: "{Den currant+peel+butter+spice} mit drei Vierteln {vom sugar} mischen."
   shape: "Aus {dem pastry} dünne Kreise von {12 cm} ausstechen, füllen und zusammenraffen. Umdrehen und flach rollen, bis die Früchte durchscheinen."
   bake: "Einschneiden, mit {dem milk} bestreichen und mit dem Rest {vom sugar} bestreuen. {time} goldbraun backen und abkühlen lassen."
-  tips: "Vor dem Backen kurz kühlen, dann laufen sie weniger aus und blättern besser."
+  tips: "Vor dem Backen kurz kühlen, dann laufen die Küchlein weniger aus und werden blättriger."
 it:
   title: Eccles cakes
   mix: "Mescolate {il currant+peel+butter+spice} con tre quarti {del sugar}."
-  shape: "Ricavate {dal pastry} dischi sottili di {12 cm}, farcite e chiudete a fagotto. Capovolgete e appiattite finché si intravede la frutta."
+  shape: "Ricavate {dal pastry} dischi sottili di {12 cm}, farciteli e chiudeteli a fagotto. Capovolgeteli e appiattiteli finché si intravede la frutta."
   bake: "Incidete, spennellate con {il milk} e cospargete con il resto {del sugar}. Fate dorare in forno {time} e lasciate raffreddare."
   tips: "Passateli in frigorifero prima di infornare: perdono meno ripieno e sfogliano meglio."

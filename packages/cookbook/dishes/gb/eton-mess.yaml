@@ -17,7 +17,7 @@ en:
 es:
   title: Eton mess
   crush: "Aplasta la mitad {del strawberry} con {el sugar} y trocea el resto."
-  fold: "Bate {el cream} a picos suaves. Desmenuza encima {el meringue}, añade la fruta sin mezclar del todo y reparte en copas."
+  fold: "Bate {el cream} hasta que forme picos suaves. Desmenuza encima {el meringue}, añade la fruta sin mezclar del todo y reparte en copas."
   tips: "Prepáralo en el último momento para que siga crujiente."
 pt:
   title: Eton mess
@@ -33,7 +33,7 @@ de:
   title: Eton Mess
   crush: "{Den strawberry} zur Hälfte mit {dem sugar} zerdrücken, den Rest halbieren."
   fold: "{Den cream} halbsteif schlagen. {Den meringue} hineinbröckeln, die Früchte locker unterziehen und in Gläser füllen."
-  tips: "Erst kurz vor dem Essen mischen, damit es knusprig bleibt."
+  tips: "Erst kurz vor dem Essen mischen, damit das Baiser knusprig bleibt."
 it:
   title: Eton mess
   crush: "Schiacciate metà {del strawberry} con {il sugar} e tagliate il resto a pezzi."

@@ -26,10 +26,10 @@ en:
 es:
   title: Fish and chips
   aka: [pescado con patatas fritas, pescado con papas fritas]
-  blanch: "Calienta {el oil} a {temp} en una olla llena solo hasta un tercio. Lava y seca {el potato} y fríe por tandas, {time} en total, sin dorar. Escurre."
+  blanch: "Calienta {el oil} a {temp} en una olla llena solo hasta un tercio. Lava y seca {el potato} y {potato=fríelo} por tandas, {time} en total, sin que {potato=se dore/doren}. Escurre."
   batter: "Pasa {el fish} por un poco {del flour}. Bate el resto con {el powder}, {el beer} y la mitad {del salt}."
   fry: "Sube la temperatura a {temp}. Baña los filetes en la masa y fríelos por tandas, {time} en total, hasta que estén bien dorados. Escúrrelos en una rejilla."
-  crisp: "Fríe de nuevo {el potato} {time}, hasta que {potato=cruja/crujan}, y sazona con el resto {del salt}."
+  crisp: "Fríe de nuevo {el potato} {time}, hasta que {potato=esté crujiente}, y sazona con el resto {del salt}."
   tips: "Prepara la masa en el último momento, para que conserve las burbujas."
   serve: "Con {malt-vinegar} y {tartare-sauce}."
 pt:
@@ -46,7 +46,7 @@ fr:
   aka: [poisson-frites]
   blanch: "Chauffez {le oil} à {temp} dans un faitout rempli au tiers. Rincez et séchez {le potato}, puis faites frire par fournées, {time} en tout, sans colorer. Égouttez."
   batter: "Passez {le fish} dans un peu {de flour}. Fouettez le reste avec {le powder}, {le beer} et la moitié {du salt}."
-  fry: "Montez à {temp}. Trempez les filets dans la pâte et faites-les bien dorer par fournées, {time} en tout. Égouttez sur une grille."
+  fry: "Montez l'huile à {temp}. Trempez les filets dans la pâte et faites-les bien dorer par fournées, {time} en tout. Égouttez sur une grille."
   crisp: "Replongez les frites {time} pour qu'elles croustillent et saupoudrez du reste {du salt}."
   tips: "Préparez la pâte au dernier moment, pour garder ses bulles."
   serve: "Avec {du malt-vinegar} et {du tartare-sauce}."
@@ -55,14 +55,14 @@ de:
   aka: [Backfisch mit Pommes]
   blanch: "{Den oil} in einem zu einem Drittel gefüllten Topf auf {temp} erhitzen. {Den potato} abspülen, trocknen und portionsweise in insgesamt {time} hell vorfrittieren."
   batter: "{Den fish} leicht mit {flour} bestäuben. Den Rest mit {dem powder}, {dem beer} und etwas {salt} glatt rühren."
-  fry: "Auf {temp} erhitzen. Die Filets durch den Teig ziehen und portionsweise in insgesamt {time} goldbraun ausbacken. Auf einem Gitter abtropfen lassen."
+  fry: "Das Öl auf {temp} erhitzen. Die Filets durch den Teig ziehen und portionsweise in insgesamt {time} goldbraun ausbacken. Auf einem Gitter abtropfen lassen."
   crisp: "{Den potato} nochmals {time} knusprig frittieren und mit {salt} bestreuen."
   tips: "Den Teig erst im letzten Moment anrühren, damit er noch perlt."
   serve: "Mit {malt-vinegar} und {tartare-sauce}."
 it:
   title: Fish and chips
   blanch: "Scaldate {il oil} a {temp} in una pentola piena per un terzo. Sciacquate e asciugate {il potato} e {potato=friggetelo} in più riprese, {time} in tutto, senza {potato=farlo} colorire. Scolate."
-  batter: "Passate {il fish} in un po' {del flour}. Sbattete il resto con metà {del salt}, {il powder+beer}."
+  batter: "Passate {il fish} in un po' {del flour}. Sbattete il resto con metà {del salt}, poi unite {il powder+beer}."
   fry: "Portate {il oil} a {temp}. Immergete i filetti nella pastella e friggeteli pochi alla volta, {time} in tutto, finché sono ben dorati. Scolateli su una griglia."
   crisp: "Friggete di nuovo {il potato} per {time}, fino a doratura, e condite con il resto {del salt}."
   tips: "Preparate la pastella all'ultimo, così resta frizzante."

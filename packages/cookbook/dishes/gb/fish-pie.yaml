@@ -36,7 +36,7 @@ pt:
   serve: "Com {pea.pl}."
 fr:
   title: Fish pie (parmentier de poisson à l'anglaise)
-  sauce: "Faites fondre la moitié {du butter} et cuire {le flour} {time}. Versez {le milk} en fouettant, sauf quelques cuillerées, et laissez épaissir {time2}. Rectifiez en {salt}."
+  sauce: "Faites fondre la moitié {du butter} et faites-y cuire {le flour} {time}. Versez {le milk} en fouettant, sauf quelques cuillerées, et laissez épaissir {time2}. Rectifiez en {salt}."
   top: "Mêlez {le fish+smoked+shrimp+parsley} à la sauce dans un plat de {pan 20x25}. Écrasez {le potato} avec le reste {du butter+milk} et étalez dessus.[ Parsemez {de cheese}.]"
   bake: "Enfournez {time}, jusqu'à ce que le gratin soit doré et bouillonnant."
   serve: "Avec {du pea.pl}."
@@ -49,7 +49,7 @@ de:
   serve: "Mit {pea.pl}."
 it:
   title: Fish pie (pasticcio inglese di pesce)
-  sauce: "Sciogliete metà {del butter} e tostate {il flour} per {time}. Versate {il milk} mescolando, tenendone un goccio, e fate addensare {time2}. Regolate di {salt}."
-  top: "Unite {il fish+smoked+shrimp+parsley} alla salsa in una pirofila da {pan 20x25}. Schiacciate {il potato} con il resto {del butter+milk} e coprite.[ Cospargete con {il cheese}.]"
-  bake: "Infornate {time}, finché è dorato e sobbolle."
+  sauce: "Sciogliete metà {del butter} e tostate {il flour} per {time}. Versate {il milk} mescolando, tenendone da parte un goccio, e fate addensare {time2}. Regolate di {salt}."
+  top: "Unite {il fish+smoked+shrimp+parsley} alla salsa in una pirofila da {pan 20x25}. Schiacciate {il potato} con il resto {del butter+milk} e stendete il purè sul ripieno.[ Cospargete con {il cheese}.]"
+  bake: "Infornate {time}, finché il pasticcio è dorato e sobbolle."
   serve: "Con {pea.pl}."

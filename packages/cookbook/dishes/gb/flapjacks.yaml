@@ -30,14 +30,14 @@ pt:
   aka: [barrinhas de aveia]
   melt: "Derreta {o butter+sugar+syrup} em fogo baixo e junte {o oats+raisin+salt}."
   bake: "Aperte bem em uma forma forrada de {pan 20x30} e asse por {time}, até as bordas dourarem, com o centro ainda macio."
-  cool: "Marque quadrados ainda morno e deixe firmar na forma por {time}."
+  cool: "Marque os quadrados com a massa ainda morna e deixe firmar na forma por {time}."
   tips: "Para ficarem crocantes, asse mais alguns minutos."
 fr:
   title: Flapjacks à l'avoine
   aka: [barres à l'avoine]
   melt: "Faites fondre {le butter+sugar+syrup} à feu doux, puis ajoutez {le oats+raisin+salt}."
   bake: "Tassez bien dans un moule chemisé de {pan 20x30} et enfournez {time} : les bords doivent dorer et le centre rester tendre."
-  cool: "Prédécoupez en carrés à tiède et laissez durcir {time} dans le moule."
+  cool: "Prédécoupez des carrés tant que c'est tiède et laissez durcir {time} dans le moule."
   tips: "Pour plus de croquant, prolongez la cuisson de quelques minutes."
 de:
   title: Flapjacks
@@ -51,5 +51,5 @@ it:
   aka: [barrette di avena]
   melt: "Sciogliete {il butter+sugar+syrup} a fuoco dolce e unite {il oats+raisin+salt}."
   bake: "Pressate bene in una teglia foderata da {pan 20x30} e infornate {time}, finché i bordi sono dorati e il centro è ancora morbido."
-  cool: "Incidete dei quadrati da tiepido e fate rassodare {time} nella teglia."
+  cool: "Incidete dei quadrati quando il dolce è ancora tiepido e fate rassodare {time} nella teglia."
   tips: "Per averli croccanti, cuocete qualche minuto in più."

@@ -31,7 +31,7 @@ pt:
   mix: "Amasse {o butter} com {o garlic+parsley+salt}."
   fill: "Faça cortes {no bread} a cada {2 cm}, sem chegar à base, e recheie com a pasta."
   bake: "Embrulhe em papel-alumínio e asse por {time}. Abra o papel e asse por mais {time2}, até dourar."
-  tips: "Congele já recheado e leve direto ao forno, por um pouco mais de tempo."
+  tips: "Congele já recheado e leve diretamente ao forno, por um pouco mais de tempo."
 fr:
   title: Pain à l'ail
   aka: [baguette à l'ail]
@@ -45,10 +45,10 @@ de:
   mix: "{Den butter} mit {dem garlic+parsley+salt} verkneten."
   fill: "{Den bread} alle {2 cm} tief einschneiden und die Mischung in die Schnitte streichen."
   bake: "In Alufolie {time} backen. Die Folie öffnen und weitere {time2} knusprig backen."
-  tips: "Gefüllt einfrieren und später gefroren etwas länger backen."
+  tips: "Das gefüllte Brot einfrieren und später gefroren etwas länger backen."
 it:
   title: Pane all'aglio
   mix: "Lavorate {il butter} con {il garlic+parsley+salt}."
   fill: "Incidete {il bread} ogni {2 cm} senza arrivare in fondo e spalmate il composto nei tagli."
-  bake: "Avvolgete nell'alluminio e infornate per {time}. Aprite il cartoccio e fate dorare altri {time2}."
+  bake: "Avvolgete nell'alluminio e infornate per {time}. Aprite il cartoccio e fate dorare per altri {time2}."
   tips: "Congelatelo già farcito e infornatelo senza scongelare, un po' più a lungo."

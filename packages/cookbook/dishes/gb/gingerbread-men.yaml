@@ -33,21 +33,21 @@ pt:
   title: Bonecos de gengibre
   aka: [biscoitos de gengibre, bolachas de gengibre]
   dough: "Derreta {o butter+sugar+syrup} em fogo baixo e deixe amornar. Junte {o egg} e incorpore {o flour+ginger+cinnamon+soda}."
-  cut: "Abra com {5 mm}, corte os bonecos e distribua com espaço em assadeiras forradas."
+  cut: "Estenda com {5 mm} de espessura, corte os bonecos e distribua com espaço em assadeiras forradas."
   bake: "Asse por {time}, até as bordas escurecerem, e deixe esfriar.[ Misture {o icing} com gotas de água e desenhe rostos e botões.]"
-  tips: "Abra a massa entre duas folhas de papel para os braços não se soltarem."
+  tips: "Estenda a massa entre duas folhas de papel para os braços não se soltarem."
 fr:
   title: Bonshommes de pain d'épices
   aka: [bonhomme en pain d'épices, biscuits au gingembre]
   dough: "Faites fondre {le butter+sugar+syrup} à feu doux et laissez tiédir. Ajoutez {le egg}, puis incorporez {le flour+ginger+cinnamon+soda}."
-  cut: "Abaissez sur {5 mm}, découpez les bonshommes et espacez-les sur des plaques chemisées."
+  cut: "Abaissez la pâte sur {5 mm}, découpez les bonshommes et espacez-les sur des plaques chemisées."
   bake: "Enfournez {time}, jusqu'à ce que les bords foncent, et laissez refroidir.[ Délayez {le icing} avec quelques gouttes d'eau et dessinez visages et boutons.]"
-  tips: "Étalez entre deux feuilles de papier cuisson pour ne pas casser les bras."
+  tips: "Étalez la pâte entre deux feuilles de papier cuisson pour ne pas casser les bras."
 de:
   title: Lebkuchenmännchen
   aka: [Lebkuchenmann, Lebkuchenmänner]
   dough: "{Den butter+sugar+syrup} bei milder Hitze schmelzen und lauwarm abkühlen lassen. {Den egg} einrühren und {den flour+ginger+cinnamon+soda} unterkneten."
-  cut: "{5 mm} dick ausrollen, Männchen ausstechen und mit Abstand auf Backpapier legen."
+  cut: "Den Teig {5 mm} dick ausrollen, Männchen ausstechen und mit Abstand auf Backpapier legen."
   bake: "{time} backen, bis die Ränder dunkler werden, und auskühlen lassen.[ {Den icing} mit wenigen Tropfen Wasser dick anrühren und Gesichter und Knöpfe aufspritzen.]"
   tips: "Zwischen Backpapier ausrollen, dann bleiben die Arme dran."
 it:
@@ -56,4 +56,4 @@ it:
   dough: "Sciogliete {il butter+sugar+syrup} a fuoco dolce e fate intiepidire. Unite {il egg} e incorporate {il flour+ginger+cinnamon+soda}."
   cut: "Stendete a {5 mm}, ritagliate gli omini e distanziateli su teglie foderate."
   bake: "Infornate per {time}, finché i bordi scuriscono, e fate raffreddare.[ Stemperate {il icing} con poche gocce d'acqua e disegnate visi e bottoni.]"
-  tips: "Stendete tra due fogli di carta forno per non staccare le braccia."
+  tips: "Stendete l'impasto tra due fogli di carta forno, così agli omini non si staccano le braccia."

@@ -20,7 +20,7 @@ en:
   tips: "Never prick the casing or let the water boil hard, or it bursts. If the pack gives a longer time, follow it."
 es:
   title: Haggis con purés escoceses
-  poach: "Envuelve {el haggis} en aluminio y cuece {time} en agua apenas hirviendo, hasta que esté bien hecho y muy caliente."
+  poach: "Envuelve {el haggis} en papel de aluminio y cuécelo {time} en agua que apenas hierva, hasta que esté bien hecho y muy caliente."
   boil: "Hierve por separado {el swede} {time} y {el potato} {time2}. Escurre bien."
   mash: "Haz cada puré con la mitad {del butter}, añade {el milk} al de {potato} y sazona con {salt+pepper}. Abre la tripa y sirve el relleno al lado."
   tips: "No pinches la tripa ni dejes que el agua hierva fuerte, o reventará. Si el envase indica más tiempo, respétalo."
@@ -29,13 +29,13 @@ pt:
   poach: "Embrulhe {o haggis} em alumínio e deixe em água quase fervente por {time}, até aquecer e cozinhar por completo."
   boil: "Cozinhe separadamente {o swede} por {time} e {o potato} por {time2}. Escorra bem."
   mash: "Faça cada purê com metade {do butter}, junte {o milk} ao de {potato} e tempere com {salt+pepper}. Abra a tripa e sirva o recheio ao lado."
-  tips: "Não fure a tripa nem deixe a água ferver forte, ou ela se rompe. Se a embalagem indicar mais tempo, siga-a."
+  tips: "Não fure a tripa nem deixe a água ferver com força, ou ela se rompe. Se a embalagem indicar mais tempo, siga-a."
 fr:
   title: Haggis et ses deux purées
-  poach: "Emballez {le haggis} d'aluminium et pochez {time} à l'eau frémissante, jusqu'à ce qu'il soit brûlant et cuit à cœur."
+  poach: "Emballez {le haggis} dans du papier d'aluminium et pochez {time} à l'eau frémissante, jusqu'à ce qu'il soit brûlant et cuit à cœur."
   boil: "Faites bouillir séparément {le swede} {time} et {le potato} {time2}. Égouttez bien."
-  mash: "Écrasez chaque purée avec la moitié {du butter}, ajoutez {le milk} à celle {de potato} et assaisonnez avec {le salt+pepper}. Fendez la panse et servez la farce à côté."
-  tips: "Ne piquez pas la panse et évitez les gros bouillons, elle éclaterait. Si l'emballage indique plus longtemps, suivez-le."
+  mash: "Écrasez chaque légume en purée avec la moitié {du butter}, ajoutez {le milk} à celle {de potato} et assaisonnez avec {le salt+pepper}. Fendez la panse et servez la farce à côté."
+  tips: "Ne piquez pas la panse et évitez les gros bouillons, elle éclaterait. Si l'emballage indique un temps plus long, respectez-le."
 de:
   title: Haggis mit Neeps and Tatties
   poach: "{Den haggis} in Alufolie wickeln und in siedendem Wasser {time} ziehen lassen, bis alles heiß und durchgegart ist."
@@ -44,7 +44,7 @@ de:
   tips: "Die Hülle nicht einstechen und nie sprudelnd kochen, sonst platzt sie. Nennt die Packung eine längere Zeit, gilt diese."
 it:
   title: Haggis con i due purè
-  poach: "Avvolgete {il haggis} nell'alluminio e fate sobbollire in acqua per {time}, finché è bollente e ben cotto."
+  poach: "Avvolgete {il haggis} nell'alluminio e {haggis=fatelo} sobbollire in acqua per {time}, finché è bollente e ben cotto."
   boil: "Lessate separatamente {il swede} per {time} e {il potato} per {time2}. Scolate bene."
-  mash: "Schiacciate ogni purè con metà {del butter}, unite {il milk} a quello di {potato} e condite con {salt+pepper}. Incidete il budello e servite il ripieno accanto."
+  mash: "Schiacciate ciascuna verdura con metà {del butter}, unite {il milk} al purè di {potato} e condite con {salt+pepper}. Incidete il budello e servite il ripieno accanto."
   tips: "Non forate il budello ed evitate il bollore forte, o scoppia. Se la confezione indica più tempo, seguitela."

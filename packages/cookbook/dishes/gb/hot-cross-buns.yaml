@@ -29,8 +29,8 @@ es:
   title: Hot cross buns
   aka: [panecillos de Pascua]
   knead: "Amasa {el flour+yeast+sugar+spice+salt+milk+egg+butter} {time}, hasta que la masa esté elástica, e incorpora {el fruit}."
-  shape: "Forma bolas de {6 cm} y colócalas casi juntas en una bandeja con papel. Tapa y deja {time2}."
-  cross: "Mezcla {el paste} para cubrir con {el water} y dibuja con manga una cruz sobre cada una."
+  shape: "Forma bolas de {6 cm} y colócalas casi juntas en una bandeja con papel. Tapa y deja reposar {time2}."
+  cross: "Para las cruces, mezcla {el paste} con {el water} y dibuja con manga una cruz sobre cada una."
   bake: "Hornea {time}, hasta que estén bien doradas.[ Pinta en caliente con {el jam}.]"
   serve: "Abiertos y tostados, con {butter}."
 pt:

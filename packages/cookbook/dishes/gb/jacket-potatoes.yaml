@@ -23,7 +23,7 @@ es:
   title: "{Potato.pl} asadas con piel"
   aka: [patatas asadas, papas asadas, patata asada rellena]
   rub: "Seca {el potato}, pincha la piel con un tenedor y frótala con {el oil+salt}."
-  bake: "Hornea sobre la rejilla {time}, hasta que la piel cruja y un cuchillo entre sin resistencia."
+  bake: "Hornea sobre la rejilla {time}, hasta que la piel esté crujiente y un cuchillo entre sin resistencia."
   fill: "Haz enseguida un corte en cruz, aprieta para abrir y rellena con {el butter+cheese}."
   tips: "Elígelas grandes y harinosas, y no las envuelvas: el aluminio ablanda la piel."
   serve: "Con {baked-beans} o {tuna}."
@@ -31,7 +31,7 @@ pt:
   title: Batata assada com casca
   aka: [batata recheada, batata assada recheada]
   rub: "Seque {o potato}, fure a casca com um garfo e esfregue com {o oil+salt}."
-  bake: "Asse direto na grade por {time}, até a casca ficar crocante e a faca entrar com facilidade."
+  bake: "Asse diretamente na grade por {time}, até a casca ficar crocante e a faca entrar com facilidade."
   fill: "Faça logo um corte em cruz, aperte para abrir e recheie com {o butter+cheese}."
   tips: "Escolha as maiores e não as embrulhe: o alumínio amolece a casca."
   serve: "Com {baked-beans} ou {tuna}."

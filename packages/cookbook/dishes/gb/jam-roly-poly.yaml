@@ -20,7 +20,7 @@ en:
 es:
   title: Roly-poly de mermelada
   roll: "Amasa {el flour+fat+sugar+milk} y estira un cuadrado de {25 cm}. Unta con {el jam} sin llegar al borde, enrolla y sella."
-  bake: "Envuelve con holgura en papel engrasado y aluminio. Hornea {time} en la rejilla, sobre una fuente con agua hirviendo, hasta que esté firme. Espera {time2} y corta."
+  bake: "Envuelve el rollo con holgura en papel engrasado y aluminio. Hornea {time} en la rejilla, sobre una fuente con agua hirviendo, hasta que esté firme. Espera {time2} y corta."
   tips: "Humedece el borde antes de enrollar y hornea con la unión hacia abajo, para que no se salga el relleno."
   serve: "Caliente, con {custard}."
 pt:
@@ -32,18 +32,18 @@ pt:
 fr:
   title: Roly-poly à la confiture
   roll: "Amalgamez {le flour+fat+sugar+milk} et abaissez en un carré de {25 cm}. Étalez {le jam} en laissant une marge, roulez et soudez."
-  bake: "Emballez sans serrer de papier graissé et d'aluminium. Cuisez {time} sur la grille, au-dessus d'un plat d'eau bouillante, jusqu'à ce qu'il soit ferme. Attendez {time2} et tranchez."
+  bake: "Enveloppez le rouleau, sans serrer, de papier graissé et d'aluminium. Cuisez-le {time} sur la grille, au-dessus d'un plat d'eau bouillante, jusqu'à ce qu'il soit ferme. Attendez {time2} et tranchez."
   tips: "Humectez la marge avant de rouler et cuisez soudure dessous, pour que rien ne coule."
   serve: "Chaud, avec {du custard}."
 de:
   title: Jam Roly-Poly
   roll: "{Den flour+fat+sugar+milk} verkneten und zu einem Quadrat von {25 cm} ausrollen. Mit {dem jam} bestreichen, dabei einen Rand lassen, aufrollen und zudrücken."
-  bake: "Locker in gefettetes Backpapier und Alufolie wickeln. Auf dem Rost über einer Form mit kochendem Wasser {time} fest backen. Nach {time2} aufschneiden."
+  bake: "Locker in gefettetes Backpapier und Alufolie wickeln. Auf dem Rost über einer Form mit kochendem Wasser {time} backen, bis die Rolle fest ist. Nach {time2} aufschneiden."
   tips: "Den Rand vor dem Aufrollen anfeuchten und mit der Naht nach unten backen, dann läuft nichts aus."
   serve: "Heiß mit {custard}."
 it:
   title: Roly-poly alla confettura
   roll: "Impastate {il flour+fat+sugar+milk} e stendete un quadrato di {25 cm}. Spalmate {il jam} lasciando un bordo, arrotolate e sigillate."
-  bake: "Avvolgete senza stringere in carta unta e alluminio. Cuocete {time} sulla griglia, sopra una teglia d'acqua bollente, finché è sodo. Attendete {time2} e affettate."
+  bake: "Avvolgete senza stringere in carta unta e alluminio. Cuocete {time} sulla griglia, sopra una teglia d'acqua bollente, finché il rotolo è sodo. Attendete {time2} e affettate."
   tips: "Inumidite il bordo prima di arrotolare e cuocete con la chiusura in basso, perché il ripieno non esca."
   serve: "Caldo, con {custard}."

@@ -21,7 +21,7 @@ en:
   serve: "With wedges of {lemon.sg}."
 es:
   title: Kedgeree
-  poach: "Mientras, escalfa {el fish} en {el water} {time}. Saca y desmiga, guardando el líquido."
+  poach: "Mientras, escalfa {el fish} en {el water} {time}. Saca el pescado y desmígalo, guardando el líquido."
   steam: "Sofríe {el onion} en {el butter} {time}. Añade {el curry}, {el rice} y el líquido, tapa y cuece {time2} a fuego mínimo."
   fold: "Incorpora {el fish}[ y {el parsley}], tapa y deja reposar {time}. Sirve con {el egg} en cuartos."
   serve: "Con gajos de {lemon.sg}."
@@ -29,11 +29,11 @@ pt:
   title: Kedgeree
   poach: "Enquanto isso, cozinhe {o fish} {no water} em fogo baixo por {time}. Retire e desfaça em lascas, guardando o líquido."
   steam: "Refogue {o onion} {no butter} por {time}. Junte {o curry}, {o rice} e o líquido e cozinhe com tampa, em fogo baixo, por {time2}."
-  fold: "Misture {o fish}[ e {o parsley}] e abafe por {time}. Sirva com {o egg} em quartos."
+  fold: "Misture {o fish}[ e {o parsley}] e deixe descansar com tampa por {time}. Sirva com {o egg} em quartos."
   serve: "Com gomos de {lemon.sg}."
 fr:
   title: Kedgeree
-  poach: "Pendant ce temps, pochez {le fish} {time} dans {le water}. Effeuillez et gardez le liquide."
+  poach: "Pendant ce temps, pochez {le fish} {time} dans {le water}. Effeuillez la chair et gardez le liquide."
   steam: "Faites fondre {le onion} {time} dans {le butter}. Ajoutez {le curry}, {le rice} et le liquide, couvrez et faites cuire {time2} à feu très doux."
   fold: "Incorporez {le fish}[ et {le parsley}] et laissez reposer {time} à couvert. Servez avec {le egg} en quartiers."
   serve: "Avec des quartiers {de lemon.sg}."
@@ -45,7 +45,7 @@ de:
   serve: "Mit {lemon~spalten}."
 it:
   title: Kedgeree
-  poach: "Intanto fate sobbollire {il fish} {nel water} per {time}. Sfaldate e tenete il liquido."
+  poach: "Intanto fate sobbollire {il fish} {nel water} per {time}. Sfaldate la polpa e tenete da parte il liquido."
   steam: "Fate appassire {il onion} {nel butter} per {time}. Unite {il curry}, {il rice} e il liquido, coprite e cuocete {time2} al minimo."
   fold: "Incorporate {il fish}[ e {il parsley}] e fate riposare {time} con il coperchio. Servite con {il egg} a spicchi."
   serve: "Con spicchi di {lemon.sg}."

@@ -27,7 +27,7 @@ es:
   brown: "Sazona {el lamb} con {salt} y dora {time} en una cazuela con la mitad {del butter}."
   soften: "Rehoga {el onion+carrot} {time}, añade {el flour} y por último {el stock+sauce}."
   layer: "Cubre con {el potato} a modo de tejas y pinta con el resto {del butter}. Tapa y hornea {time}."
-  crisp: "Destapa y hornea {time} a {temp}, hasta que la superficie cruja y la carne esté tierna."
+  crisp: "Destapa y hornea {time} a {temp}, hasta que la superficie esté crujiente y la carne, tierna."
   tips: "El líquido debe quedar justo bajo la capa superior, o las láminas hervirán en vez de dorarse."
   serve: "Con {red-cabbage} en vinagre."
 pt:
@@ -58,7 +58,7 @@ it:
   title: Hotpot del Lancashire
   brown: "Condite {il lamb} con {salt} e rosolate {time} in casseruola con metà {del butter}."
   soften: "Fate appassire {il onion+carrot} per {time}, unite {il flour} e infine {il stock+sauce}."
-  layer: "Coprite con {il potato} a scaglie e spennellate con il resto {del butter}. Infornate con il coperchio per {time}."
+  layer: "Coprite con {il potato} a fette sovrapposte e spennellate con il resto {del butter}. Infornate con il coperchio per {time}."
   crisp: "Scoprite e cuocete {time} a {temp}, finché la superficie è croccante e la carne tenera."
-  tips: "Il liquido deve fermarsi appena sotto l'ultimo strato, o le fette lessano invece di dorare."
+  tips: "Il liquido deve fermarsi appena sotto l'ultimo strato, o le fette si lessano invece di dorare."
   serve: "Con {red-cabbage} sott'aceto."

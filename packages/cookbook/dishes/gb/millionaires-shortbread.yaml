@@ -24,7 +24,7 @@ es:
   base: "Frota {el butter} con {el flour+sugar}. Compacta en un molde forrado de {pan 20x20}, pincha y hornea {time2}, hasta que tome color."
   boil: "Funde {el fat+brown} con {el milk} y hierve suavemente {time2}, sin dejar de remover, hasta que espese y se dore. Extiende sobre la base y deja enfriar."
   top: "Cubre con {el chocolate} y deja endurecer {time}. Corta en cuadrados con un cuchillo caliente."
-  tips: "Marca la cobertura antes de que endurezca del todo y corta a temperatura ambiente, para que no se agriete."
+  tips: "Marca la cobertura antes de que se endurezca del todo y corta a temperatura ambiente, para que no se agriete."
 pt:
   title: Shortbread milionário
   base: "Esfarele {o butter} com {o flour+sugar}. Aperte em uma forma forrada de {pan 20x20}, fure e asse por {time2}, até dourar de leve."
@@ -34,18 +34,18 @@ pt:
 fr:
   title: Shortbread millionnaire
   base: "Sablez {le butter} avec {le flour+sugar}. Tassez dans un moule chemisé de {pan 20x20}, piquez et faites blondir {time2} au four."
-  boil: "Faites fondre {le fat+brown} avec {le milk}, puis laissez bouillonner {time2} sans cesser de remuer, jusqu'à une teinte ambrée. Étalez sur le fond et laissez refroidir."
+  boil: "Faites fondre {le fat+brown} avec {le milk}, puis laissez bouillonner {time2} sans cesser de remuer, jusqu'à obtenir une teinte ambrée. Étalez sur le fond et laissez refroidir."
   top: "Nappez avec {le chocolate} et laissez figer {time}. Coupez en carrés avec une lame chaude."
   tips: "Marquez les parts avant que le nappage ne durcisse et coupez à température ambiante, pour ne pas le fendre."
 de:
   title: Millionaire's Shortbread
   base: "{Den butter} mit {dem flour+sugar} verreiben. In eine ausgelegte Form ({pan 20x20}) drücken, einstechen und {time2} hellgelb backen."
-  boil: "{Den fat+brown} mit {dem milk} schmelzen und unter ständigem Rühren {time2} dick und bernsteinfarben köcheln. Auf den Boden streichen und abkühlen lassen."
+  boil: "{Den fat+brown} mit {dem milk} schmelzen und unter ständigem Rühren {time2} köcheln lassen, bis der Karamell dick und bernsteinfarben ist. Auf den Boden streichen und abkühlen lassen."
   top: "Mit {dem chocolate} überziehen und {time} fest werden lassen. Mit einem heißen Messer in Quadrate schneiden."
   tips: "Den Guss anritzen, bevor er ganz fest ist, und bei Zimmertemperatur schneiden, dann bricht er nicht."
 it:
   title: Shortbread del milionario
-  base: "Sabbiate {il butter} con {il flour+sugar}. Pressate in uno stampo foderato da {pan 20x20}, bucherellate e infornate {time2}, finché è appena dorato."
-  boil: "Sciogliete {il fat+brown} con {il milk} e fate sobbollire {time2}, mescolando sempre, finché è denso e ambrato. Stendete sulla base e fate raffreddare."
+  base: "Sabbiate {il butter} con {il flour+sugar}. Pressate in uno stampo foderato da {pan 20x20}, bucherellate e infornate {time2}, finché la base è appena dorata."
+  boil: "Sciogliete {il fat+brown} con {il milk} e fate sobbollire {time2}, mescolando sempre, finché il caramello è denso e ambrato. Stendetelo sulla base e fate raffreddare."
   top: "Coprite con {il chocolate} e fate solidificare {time}. Tagliate a quadrotti con una lama calda."
   tips: "Incidete la copertura prima che indurisca e tagliate a temperatura ambiente, perché non si crepi."

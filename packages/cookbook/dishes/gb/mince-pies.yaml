@@ -22,7 +22,7 @@ en:
 es:
   title: Mince pies navideños
   simmer: "Cuece {el fruit+apple+sugar+butter+spice} {time} con la ralladura y el zumo {del orange}, hasta que espese.[ Añade {el brandy}.] Deja enfriar {time2}."
-  fill: "Estira {el pastry} a {3 mm} y forra moldes de tartaleta con discos de {8 cm}. Rellena y cubre con estrellas hechas con los recortes."
+  fill: "Estira {el pastry} a {3 mm} y forra moldes de tartaleta con discos de {8 cm}. Rellénalos y cúbrelos con estrellas hechas con los recortes."
   bake: "Hornea {time}, hasta que se doren."
   tips: "No los llenes demasiado o se pegarán al molde."
 pt:
@@ -35,7 +35,7 @@ fr:
   title: Mince pies de Noël
   simmer: "Faites compoter {le fruit+apple+sugar+butter+spice} {time} avec le zeste et le jus {du orange}.[ Ajoutez {le brandy}.] Laissez refroidir {time2}."
   fill: "Étalez {le pastry} sur {3 mm} et foncez des moules à tartelettes de disques de {8 cm}. Garnissez et couvrez d'étoiles découpées dans les chutes."
-  bake: "Enfournez {time}, jusqu'à ce qu'elles soient dorées."
+  bake: "Enfournez {time}, jusqu'à ce que les tartelettes soient dorées."
   tips: "Ne les remplissez pas trop, elles colleraient au moule."
 de:
   title: Mince Pies
@@ -45,7 +45,7 @@ de:
   tips: "Nicht zu voll füllen, sonst kleben sie in der Form."
 it:
   title: Mince pies di Natale
-  simmer: "Cuocete {il fruit+apple+sugar+butter+spice} con scorza e succo {del orange} per {time}, finché si addensa.[ Unite {il brandy}.] Fate raffreddare {time2}."
+  simmer: "Cuocete {il fruit+apple+sugar+butter+spice} con scorza e succo {del orange} per {time}, finché il composto si addensa.[ Unite {il brandy}.] Fate raffreddare {time2}."
   fill: "Stendete {il pastry} a {3 mm} e foderate degli stampini con dischi da {8 cm}. Farcite e coprite con stelle ricavate dai ritagli."
   bake: "Infornate {time}, fino a doratura."
   tips: "Non riempitele troppo, o si attaccano allo stampo."

@@ -18,8 +18,8 @@ en:
 es:
   title: Mushy peas
   aka: [puré de guisantes]
-  boil: "Hierve {el pea} {time}. Escurre y guarda una taza del agua."
-  mash: "Aplasta con {el butter+mint+lemon+salt}, añadiendo agua hasta tener un puré rústico."
+  boil: "Hierve {el pea} {time}. Escurre y guarda una taza del agua de cocción."
+  mash: "Aplasta todo con {el butter+mint+lemon+salt}, añadiendo agua hasta tener un puré rústico."
   tips: "Tritura la mitad si lo quieres más cremoso."
 pt:
   title: Mushy peas
@@ -31,7 +31,7 @@ fr:
   title: Mushy peas
   aka: [écrasée de petits pois]
   boil: "Faites bouillir {le pea} {time}. Égouttez en gardant une tasse d'eau."
-  mash: "Écrasez grossièrement avec {le butter+mint+lemon+salt}, en détendant avec l'eau."
+  mash: "Écrasez grossièrement avec {le butter+mint+lemon+salt}, en détendant avec l'eau réservée."
   tips: "Mixez-en la moitié pour plus d'onctuosité."
 de:
   title: Mushy Peas
@@ -42,6 +42,6 @@ de:
 it:
   title: Mushy peas
   aka: [purè di piselli]
-  boil: "Lessate {il pea} per {time}. Scolate tenendo una tazza d'acqua."
+  boil: "Lessate {il pea} per {time}. Scolate tenendo da parte una tazza d'acqua."
   mash: "Schiacciate grossolanamente con {il butter+mint+lemon+salt}, allungando con l'acqua."
   tips: "Frullatene metà per un risultato più cremoso."

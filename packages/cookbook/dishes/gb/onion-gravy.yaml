@@ -33,7 +33,7 @@ fr:
   title: Gravy anglais aux oignons
   aka: [sauce gravy]
   brown: "Faites brunir {le onion+sugar} {time} dans {le butter} à feu moyen, en remuant souvent."
-  simmer: "Ajoutez {le flour}, remuez {time}, puis versez peu à peu {le stock+vinegar}. Laissez frémir {time2}, jusqu'à ce que la sauce nappe, et relevez {de pepper}."
+  simmer: "Ajoutez {le flour}, remuez {time}, puis versez peu à peu {le stock+vinegar}. Laissez frémir {time2}, jusqu'à ce que la sauce nappe la cuillère, et relevez {de pepper}."
   serve: "Sur {du mashed-potato}."
 de:
   title: Onion Gravy (englische Zwiebelsauce)
@@ -44,5 +44,5 @@ it:
   title: Gravy inglese alle cipolle
   aka: [salsa gravy]
   brown: "Fate brunire {il onion+sugar} {nel butter} per {time} a fuoco medio, mescolando spesso."
-  simmer: "Unite {il flour}, mescolate {time} e versate a filo {il stock+vinegar}. Fate sobbollire {time2}, finché vela il cucchiaio, e condite con {pepper}."
+  simmer: "Unite {il flour}, mescolate {time} e versate a filo {il stock+vinegar}. Fate sobbollire {time2}, finché la salsa vela il cucchiaio, e condite con {pepper}."
   serve: "Su {mashed-potato}."

@@ -16,7 +16,7 @@ en:
 es:
   title: Pigs in blankets ingleses
   wrap: "Retuerce y corta {el sausage} en trozos de {5 cm}. Estira {el bacon} con el dorso de un cuchillo y envuelve cada trozo."
-  bake: "Asa {time} con el cierre hacia abajo, hasta que estén crujientes y bien hechos[; pinta con {el honey} casi al final]."
+  bake: "Asa los rollitos {time} con el cierre hacia abajo, hasta que estén crujientes y bien hechos[; pinta con {el honey} casi al final]."
   tips: "Quedan mejor con piezas finas."
 pt:
   title: Pigs in blankets ingleses
@@ -26,8 +26,8 @@ pt:
 fr:
   title: Pigs in blankets anglais
   wrap: "Vrillez et coupez {le sausage} en tronçons de {5 cm}. Étirez {le bacon} avec le dos d'un couteau et enveloppez chaque tronçon."
-  bake: "Rôtissez {time}, jointure dessous, jusqu'à ce qu'ils soient croustillants et cuits à cœur[, en laquant avec {le honey} vers la fin]."
-  tips: "Des chipolatas fines conviennent le mieux."
+  bake: "Faites-les rôtir {time}, jointure dessous, jusqu'à ce qu'ils soient croustillants et cuits à cœur[, en les laquant avec {le honey} vers la fin]."
+  tips: "Ce sont les chipolatas fines qui conviennent le mieux."
 de:
   title: Englische Pigs in Blankets
   wrap: "{Den sausage} alle {5 cm} abdrehen und durchschneiden. {Den bacon} mit dem Messerrücken dehnen und jedes Stück umwickeln."
@@ -35,6 +35,6 @@ de:
   tips: "Dünne Chipolatas eignen sich am besten."
 it:
   title: Pigs in blankets inglesi
-  wrap: "Torcete e tagliate {il sausage} a pezzi di {5 cm}. Tirate {il bacon} con il dorso di un coltello e avvolgete ogni pezzo."
+  wrap: "Torcete e tagliate {il sausage} a pezzi di {5 cm}. Assottigliate {il bacon} con il dorso di un coltello e avvolgete ogni pezzo."
   bake: "Infornate per {time} con la chiusura in basso, finché sono croccanti e ben cotti[, spennellando con {il honey} verso la fine]."
   tips: "Vengono meglio con la luganega sottile."

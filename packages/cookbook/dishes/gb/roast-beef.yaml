@@ -25,9 +25,9 @@ en:
 es:
   title: Rosbif con su salsa
   aka: [rosbif]
-  rub: "Frota {el beef} con {el oil+mustard+salt+pepper} y coloca sobre {el onion} en una bandeja metálica."
-  roast: "Asa {time}, baja el horno a {temp} y sigue {time2}, hasta que el centro marque {temp2} para una carne rosada."
-  rest: "Pasa a una tabla, cubre y deja reposar {time} antes de cortar fino."
+  rub: "Frota {el beef} con {el oil+mustard+salt+pepper} y coloca la pieza sobre {el onion} en una bandeja metálica."
+  roast: "Asa {time}, baja el horno a {temp} y sigue asando {time2}, hasta que el centro marque {temp2} para una carne rosada."
+  rest: "Pasa la carne a una tabla, cúbrela y déjala reposar {time} antes de cortarla fina."
   gravy: "Mientras, pon la bandeja a fuego medio y añade {el flour} y luego {el stock}. Cuece {time} y cuela."
   tips: "El tiempo depende de la forma de la pieza: confía más en el termómetro que en el reloj."
 pt:
@@ -41,8 +41,8 @@ pt:
 fr:
   title: Rosbif à l'anglaise
   aka: [rosbif]
-  rub: "Frottez {le beef} avec {le oil+mustard+salt+pepper} et posez sur {le onion} dans un plat en métal."
-  roast: "Enfournez {time}, baissez à {temp} et poursuivez {time2}, jusqu'à {temp2} à cœur pour une viande rosée."
+  rub: "Frottez {le beef} avec {le oil+mustard+salt+pepper} et posez la viande sur {le onion} dans un plat en métal."
+  roast: "Enfournez {time}, baissez à {temp} et poursuivez la cuisson {time2}, jusqu'à {temp2} à cœur pour une viande rosée."
   rest: "Laissez reposer {time} à couvert sur une planche avant de trancher finement."
   gravy: "Pendant ce temps, mettez le plat sur feu moyen et ajoutez {le flour}, puis {le stock}. Laissez frémir {time} et filtrez."
   tips: "La durée dépend de la forme du rôti : fiez-vous au thermomètre."
@@ -56,8 +56,8 @@ de:
   tips: "Die Garzeit hängt von der Form des Stücks ab, daher dem Thermometer vertrauen."
 it:
   title: Roast beef all'inglese
-  rub: "Massaggiate {il beef} con {il oil+mustard+salt+pepper} e adagiate {sul onion} in una teglia."
+  rub: "Massaggiate {il beef} con {il oil+mustard+salt+pepper} e adagiate la carne {sul onion} in una teglia."
   roast: "Infornate {time}, abbassate a {temp} e proseguite {time2}, fino a {temp2} al cuore per una carne rosata."
-  rest: "Coprite e fate riposare {time} su un tagliere prima di affettare sottile."
+  rest: "Coprite e fate riposare {time} su un tagliere prima di tagliare a fette sottili."
   gravy: "Intanto mettete la teglia sul fuoco e unite {il flour}, poi {il stock}. Fate sobbollire {time} e filtrate."
   tips: "Il tempo dipende dalla forma del pezzo: fidatevi del termometro."

@@ -19,7 +19,7 @@ en:
   tips: "Floury varieties give the thickest crust."
 es:
   title: "{Potato.pl} asadas crujientes a la inglesa"
-  parboil: "Hierve {el potato} en agua con sal {time}. Escurre, deja evaporar {time2} y sacude con fuerza para que la superficie quede rugosa."
+  parboil: "Hierve {el potato} en agua con sal {time}. Escurre, deja que salga el vapor {time2} y sacude con fuerza para que la superficie quede rugosa."
   coat: "Calienta bien {el fat} en una bandeja dentro del horno. Añade los trozos con cuidado, gíralos para engrasarlos y sepáralos."
   roast: "Hornea {time}, girándolos un par de veces, hasta que estén dorados y crujientes.[ Añade {el rosemary} en la última vuelta.] Sazona con {el salt}."
   tips: "Las variedades harinosas dan la mejor costra."

@@ -35,7 +35,7 @@ fr:
   title: Sausage rolls (friands à l'anglaise)
   fill: "Mélangez {le meat} avec {le sage+pepper}. Coupez {le pastry} en bandes de {12 cm} de large et déposez un cordon de farce sur chacune."
   cut: "Badigeonnez un bord avec {le egg}, refermez et soudez à la fourchette. Coupez en tronçons de {6 cm}, entaillez et dorez."
-  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce qu'ils soient dorés et cuits à cœur."
+  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que les friands soient dorés et cuits à cœur."
   tips: "Un court passage au congélateur facilite la découpe."
 de:
   title: Sausage Rolls
@@ -48,5 +48,5 @@ it:
   aka: [rotolini di sfoglia e salsiccia]
   fill: "Mescolate {il meat} con {il sage+pepper}. Tagliate {il pastry} a strisce larghe {12 cm} e disponete su ognuna un cordone di ripieno."
   cut: "Spennellate un bordo con {il egg}, chiudete e sigillate con la forchetta. Tagliate a pezzi di {6 cm}, incidete e spennellate."
-  bake: "Infornate {time} su carta forno, finché sono dorati e cotti all'interno."
+  bake: "Infornate {time} su carta forno, finché i rotolini sono dorati e cotti all'interno."
   tips: "Si tagliano meglio dopo un breve passaggio in congelatore."

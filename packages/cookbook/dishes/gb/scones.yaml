@@ -41,7 +41,7 @@ fr:
   rub: "Mélangez {le flour+powder+salt} et sablez du bout des doigts avec {le butter}. Ajoutez {le sugar+sultana}."
   cut: "Incorporez {le milk} au couteau, sauf une cuillerée. Aplatissez la pâte sur {3 cm} sans la pétrir et découpez des disques de {6 cm}."
   bake: "Posez-les sur une plaque chemisée, badigeonnez avec la cuillerée réservée et faites dorer {time} au four."
-  tips: "Enfoncez l'emporte-pièce sans le tourner : ils lèveront droit."
+  tips: "Enfoncez l'emporte-pièce sans le tourner : les scones lèveront droit."
   serve: "Tièdes, avec {du jam} et {du clotted-cream}."
 de:
   title: Scones
@@ -53,7 +53,7 @@ de:
 it:
   title: Scones
   rub: "Mescolate {il flour+powder+salt} e sabbiate con {il butter}. Unite {il sugar+sultana}."
-  cut: "Incorporate {il milk} con un coltello, tenendone un cucchiaio. Appiattite l'impasto a {3 cm} senza lavorarlo e ricavate dischi da {6 cm}."
+  cut: "Incorporate {il milk} con un coltello, tenendone da parte un cucchiaio. Appiattite l'impasto a {3 cm} senza lavorarlo e ricavate dischi da {6 cm}."
   bake: "Disponeteli su una teglia foderata, spennellate con quanto avete tenuto da parte e infornate {time}, finché sono gonfi e dorati."
   tips: "Affondate il coppapasta senza ruotarlo: cresceranno dritti."
   serve: "Tiepidi, con {jam} e {clotted-cream}."

@@ -24,7 +24,7 @@ es:
   title: Sopa escocesa de cebada
   simmer: "Hierve {el lamb+barley+peas} en {el stock} {time}, espumando. Tapa y cuece {time2} a fuego suave."
   veg: "Añade {el carrot+swede+leek} y cuece {time}, hasta que todo esté tierno."
-  finish: "[Saca {el lamb}, desmenuza y devuelve a la olla. ][Agrega {el kale}. ]Cuece {time} más y ajusta de {salt}."
+  finish: "[Saca {el lamb}, desmenuza la carne y devuélvela a la olla. ][Agrega {el kale}. ]Cuece {time} más y ajusta de {salt}."
   tips: "Espesa mucho de un día para otro: aligérala con agua al recalentar."
 pt:
   title: Sopa escocesa de cevada
@@ -36,8 +36,8 @@ fr:
   title: Soupe écossaise à l'orge
   simmer: "Faites bouillir {le lamb+barley+peas} {time} dans {le stock} en écumant. Couvrez et laissez frémir {time2}."
   veg: "Ajoutez {le carrot+swede+leek} et cuisez {time}, jusqu'à ce que tout soit tendre."
-  finish: "[Sortez {le lamb}, effilochez et remettez dans la soupe. ][Ajoutez {le kale}. ]Cuisez encore {time} et rectifiez en {salt}."
-  tips: "Elle épaissit beaucoup en une nuit : allongez-la d'eau en la réchauffant."
+  finish: "[Sortez {le lamb}, effilochez la viande et remettez-la dans la soupe. ][Ajoutez {le kale}. ]Cuisez encore {time} et rectifiez en {salt}."
+  tips: "La soupe épaissit beaucoup en une nuit : allongez-la d'eau en la réchauffant."
 de:
   title: Schottische Graupensuppe
   simmer: "{Den lamb+barley+peas} {im stock} {time} kochen und abschäumen. Zugedeckt {time2} köcheln lassen."
@@ -48,5 +48,5 @@ it:
   title: Zuppa scozzese d'orzo
   simmer: "Fate bollire {il lamb+barley+peas} {nel stock} per {time}, schiumando. Coprite e fate sobbollire {time2}."
   veg: "Unite {il carrot+swede+leek} e cuocete {time}, finché tutto è tenero."
-  finish: "[Prelevate {il lamb}, sfilacciate e rimettete in pentola. ][Unite {il kale}. ]Cuocete altri {time} e regolate di {salt}."
+  finish: "[Prelevate {il lamb}, sfilacciate la carne e rimettetela in pentola. ][Unite {il kale}. ]Cuocete altri {time} e regolate di {salt}."
   tips: "In una notte si addensa molto: allungatela con acqua quando la scaldate."

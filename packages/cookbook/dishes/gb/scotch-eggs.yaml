@@ -22,8 +22,8 @@ es:
   title: Huevos a la escocesa
   aka: [huevos escoceses]
   boil: "Cuece {el egg} {time} en agua hirviendo, enfría {time2} en agua helada y pela."
-  wrap: "Aplana {el meat} en discos finos y envuelve cada {egg.sg} sin dejar huecos. Pasa por {el flour}, baña en {el wash} {wash=batido} y cubre con {el crumbs}."
-  fry: "Fríe {time}, girando, hasta que estén bien dorados y la carne cocida."
+  wrap: "Aplana {el meat} en discos finos y envuelve cada {egg.sg} sin dejar huecos. Pasa las bolas por {el flour}, báñalas en {el wash} {wash=batido} y cúbrelas con {el crumbs}."
+  fry: "Fríelas {time}, dándoles vueltas, hasta que estén bien doradas y la carne, hecha."
   serve: "Tibios o fríos, con {mustard}."
 pt:
   title: Ovos escoceses
@@ -36,7 +36,7 @@ fr:
   title: Œufs à l'écossaise
   boil: "Plongez {le egg} {time} dans l'eau bouillante, refroidissez {time2} dans l'eau glacée et écalez."
   wrap: "Aplatissez {le meat} en fines galettes et enveloppez-en chaque {egg.sg} sans laisser de trou. Roulez dans {le flour}, trempez dans {le wash} {wash=battu} et enrobez {de crumbs}."
-  fry: "Faites frire {time} en tournant, jusqu'à ce qu'ils soient bien dorés et la viande cuite à cœur."
+  fry: "Faites-les frire {time} en les retournant, jusqu'à ce qu'ils soient bien dorés et la viande cuite à cœur."
   serve: "Tièdes ou froids, avec {du mustard}."
 de:
   title: Schottische Eier

@@ -40,5 +40,5 @@ de:
 it:
   title: Porridge scozzese
   toast: "Tostate {il oats} a secco in un pentolino per {time} a fuoco medio."
-  simmer: "Unite {il water+milk+salt} e cuocete {time} mescolando, finché è cremoso. Coprite e attendete {time2}.[ Completate con {il syrup}.]"
+  simmer: "Unite {il water+milk+salt} e cuocete {time} mescolando, finché il porridge è cremoso. Coprite e attendete {time2}.[ Completate con {il syrup}.]"
   tips: "In Scozia si mescola con un bastoncino: va bene il manico di un cucchiaio di legno."

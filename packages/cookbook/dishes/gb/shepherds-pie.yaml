@@ -43,7 +43,7 @@ pt:
 fr:
   title: Shepherd's pie (parmentier d'agneau)
   aka: [tourte du berger]
-  fry: "Faites revenir {le onion+carrot} {time} dans {le oil}. Ajoutez {le meat} et saisissez {time2} à feu vif, jusqu'à ce que plus rien ne soit rosé."
+  fry: "Faites revenir {le onion+carrot} {time} dans {le oil}. Ajoutez {le meat} et saisissez {time2} à feu vif, jusqu'à ce que la viande ne soit plus rosée."
   simmer: "Ajoutez {le paste+worcester+stock} et laissez épaissir {time} à feu doux. Rectifiez en {salt}."
   top: "Écrasez {le potato} avec {le butter+milk}. Étalez la garniture dans un plat de {pan 20x25}, couvrez de purée et striez à la fourchette."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit doré."

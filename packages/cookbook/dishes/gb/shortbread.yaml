@@ -21,7 +21,7 @@ es:
   aka: [galletas escocesas]
   mix: "Bate {el butter+sugar} e incorpora {el flour+salt}, lo justo para unir la masa."
   shape: "Presiónala en un molde forrado de {pan 20x20}, pínchala y refrigera {time2}."
-  bake: "Hornea {time}, hasta que esté apenas dorada. Corta barritas en caliente y deja enfriar {time2} en el molde."
+  bake: "Hornea {time}, hasta que esté apenas dorada. Córtala en barritas aún caliente y déjalas enfriar {time2} en el molde."
   tips: "Trabaja la masa lo menos posible para que no se endurezca."
 pt:
   title: Shortbread escocês

@@ -32,9 +32,9 @@ pt:
   serve: "Quente, com {custard}."
 fr:
   title: Spotted dick
-  mix: "Mélangez {le flour+fat+currant+sugar+zest} avec {le milk}. Formez un gros rouleau, emballez-le sans serrer de papier cuisson et d'aluminium, et ficelez les bouts."
-  steam: "Cuisez {time} à la vapeur en complétant l'eau, jusqu'à ce qu'il soit gonflé et ferme. Coupez en tranches épaisses."
-  tips: "Travaillez peu la pâte et ne complétez qu'à l'eau bouillante, sinon il sera lourd."
+  mix: "Mélangez {le flour+fat+currant+sugar+zest} avec {le milk}. Formez un gros rouleau, emballez-le sans serrer dans du papier cuisson puis de l'aluminium, et ficelez les bouts."
+  steam: "Faites-le cuire {time} à la vapeur en rajoutant de l'eau au besoin, jusqu'à ce qu'il soit gonflé et ferme. Coupez en tranches épaisses."
+  tips: "Travaillez peu la pâte et ne rajoutez que de l'eau bouillante, sinon le pudding sera lourd."
   serve: "Chaud, avec {du custard}."
 de:
   title: Spotted Dick
@@ -45,6 +45,6 @@ de:
 it:
   title: Spotted dick
   mix: "Mescolate {il flour+fat+currant+sugar+zest} con {il milk}. Formate un grosso rotolo, avvolgetelo senza stringere in carta forno e alluminio e legate le estremità."
-  steam: "Cuocete a vapore {time}, rabboccando l'acqua, finché è gonfio e sodo. Tagliate a fette spesse."
+  steam: "Cuocete a vapore {time}, rabboccando l'acqua, finché il dolce è gonfio e sodo. Tagliate a fette spesse."
   tips: "Lavorate poco l'impasto e rabboccate solo con acqua bollente, o verrà pesante."
   serve: "Caldo, con {custard}."

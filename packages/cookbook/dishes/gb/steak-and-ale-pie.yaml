@@ -25,10 +25,10 @@ en:
   tips: "Make the filling the day before: a cold filling gives a crisper lid."
 es:
   title: Steak and ale pie
-  brown: "Pasa {el beef} por {el flour+salt} y dora por tandas en {el oil}, {time} en total. Añade {el onion+mushroom} y sofríe {time2}."
+  brown: "Pasa {el beef} por {el flour+salt} y dora la carne por tandas en {el oil}, {time} en total. Añade {el onion+mushroom} y sofríe {time2}."
   simmer: "Vierte {el ale+stock}, tapa y cuece {time} a fuego suave, hasta que la carne esté tierna; destapa al final para espesar. Deja enfriar {time2} en una fuente de {pan 20x25}."
   bake: "Cubre con {el pastry}, sella el borde, abre una chimenea y pinta con {el egg}. Hornea {time}, hasta que se dore."
-  tips: "Haz el relleno la víspera: en frío, la cubierta queda más crujiente."
+  tips: "Haz el relleno la víspera: si está frío, la cubierta queda más crujiente."
 pt:
   title: Steak and ale pie
   brown: "Passe {o beef} {no flour+salt} e doure aos poucos {no oil}, {time} ao todo. Junte {o onion+mushroom} e refogue por {time2}."
@@ -50,7 +50,7 @@ de:
   tips: "Die Füllung am Vortag kochen, dann wird der Deckel knuspriger."
 it:
   title: Steak and ale pie
-  brown: "Passate {il beef} {nel flour+salt} e rosolate in più riprese {nel oil}, {time} in tutto. Unite {il onion+mushroom} e cuocete {time2}."
+  brown: "Passate {il beef} {nel flour+salt} e rosolate la carne in più riprese {nel oil}, {time} in tutto. Unite {il onion+mushroom} e cuocete {time2}."
   simmer: "Versate {il ale+stock}, coprite e fate sobbollire {time}, finché la carne è tenera; alla fine scoprite per addensare. Fate raffreddare {time2} in una pirofila da {pan 20x25}."
   bake: "Coprite con {il pastry}, sigillate il bordo, praticate un foro e spennellate con {il egg}. Infornate {time}, fino a doratura."
   tips: "Preparate il ripieno il giorno prima: la crosta verrà più croccante."

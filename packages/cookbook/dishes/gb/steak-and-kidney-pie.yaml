@@ -26,7 +26,7 @@ es:
   brown: "Dora {el beef+kidney} por tandas en {el oil} {time}. Añade {el onion} y rehoga {time2}."
   stew: "Agrega {el flour} y luego {el stock+sauce}. Cuece {time} a medio tapar, hasta que todo esté tierno. Ajusta de {salt} y enfría {time2} en una fuente."
   bake: "Cubre con {el pastry}, sella y haz un corte.[ Pinta con {el egg}.] Hornea {time}, hasta que se dore y burbujee."
-  tips: "Para un sabor más suave, quita toda la parte blanca {del kidney} y deja antes en remojo en agua fría."
+  tips: "Para un sabor más suave, quita toda la parte blanca {del kidney} y deja antes los trozos en remojo en agua fría."
 pt:
   title: Torta inglesa de carne e rim
   brown: "Doure {o beef+kidney} aos poucos {no oil} por {time}. Junte {o onion} e refogue por {time2}."
@@ -36,9 +36,9 @@ pt:
 fr:
   title: Tourte au bœuf et aux rognons
   brown: "Colorez {le beef+kidney} {time} dans {le oil}, en plusieurs fois. Ajoutez {le onion} et faites revenir {time2}."
-  stew: "Ajoutez {le flour}, puis {le stock+sauce}. Laissez mijoter {time} à demi couvert, jusqu'à tendreté. Rectifiez en {salt} et laissez refroidir {time2} dans un plat."
-  bake: "Couvrez avec {le pastry}, soudez et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à belle coloration."
-  tips: "Pour un goût plus doux, ôtez toute la partie blanche {du kidney} et faites d'abord dégorger à l'eau froide."
+  stew: "Ajoutez {le flour}, puis {le stock+sauce}. Laissez mijoter {time} à demi couvert, jusqu'à ce que la viande soit tendre. Rectifiez en {salt} et laissez refroidir {time2} dans un plat."
+  bake: "Couvrez avec {le pastry}, soudez et percez une cheminée.[ Dorez avec {le egg}.] Enfournez {time}, jusqu'à ce que la pâte soit bien dorée."
+  tips: "Pour un goût plus doux, ôtez toute la partie blanche {du kidney} et faites d'abord dégorger les morceaux à l'eau froide."
 de:
   title: Steak and Kidney Pie
   brown: "{Den beef+kidney} portionsweise {im oil} {time} anbraten. {Den onion} {time2} mitbraten."
@@ -47,7 +47,7 @@ de:
   tips: "Für milderen Geschmack {den kidney} von allem Weißen befreien und vorher kalt wässern."
 it:
   title: Pasticcio di manzo e rognone
-  brown: "Rosolate {il beef+kidney} {nel oil} in più riprese, per {time}. Unite {il onion} per {time2}."
+  brown: "Rosolate {il beef+kidney} {nel oil} in più riprese, per {time}. Unite {il onion} e cuocete per {time2}."
   stew: "Aggiungete {il flour}, poi {il stock+sauce}. Cuocete {time} con il coperchio socchiuso, finché tutto è tenero. Regolate di {salt} e fate raffreddare {time2} in una pirofila."
-  bake: "Coprite con {il pastry}, sigillate e incidete al centro.[ Spennellate con {il egg}.] Infornate per {time}, finché è ben dorato."
-  tips: "Per un gusto più delicato, eliminate tutta la parte bianca {dal kidney} e lasciate prima a bagno in acqua fredda."
+  bake: "Coprite con {il pastry}, sigillate e incidete al centro.[ Spennellate con {il egg}.] Infornate per {time}, finché il pasticcio è ben dorato."
+  tips: "Per un gusto più delicato, eliminate tutta la parte bianca {dal kidney} e {kidney=lasciatelo} prima a bagno in acqua fredda."

@@ -21,7 +21,7 @@ es:
   aka: [tarta de melaza]
   blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
   fill: "Entibia {el syrup}. Fuera del fuego, añade la ralladura {del lemon}, exprime la fruta encima e incorpora {el breadcrumbs+egg}."
-  bake: "Vierte en la base y hornea {time}, hasta que se dore y cuaje. Espera {time2} antes de cortar."
+  bake: "Vierte el relleno en la base y hornea {time}, hasta que se dore y cuaje. Espera {time2} antes de cortar."
   tips: "Ralla la miga de un pan blanco del día anterior: el seco de paquete deja duro el relleno."
 pt:
   title: Treacle tart inglesa
@@ -35,7 +35,7 @@ fr:
   aka: [tarte à la mélasse]
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Cuisez à blanc {time} sous du papier lesté, puis {time2} à découvert."
   fill: "Tiédissez {le syrup}. Hors du feu, ajoutez le zeste et le jus {du lemon}, puis {le breadcrumbs+egg}."
-  bake: "Versez sur le fond et enfournez {time}, jusqu'à ce que la garniture soit dorée et juste prise. Attendez {time2} pour couper."
+  bake: "Versez sur le fond et enfournez {time}, jusqu'à ce que la garniture soit dorée et juste prise. Attendez {time2} avant de couper."
   tips: "Émiettez la mie d'un pain blanc de la veille : la version sèche en paquet durcit la garniture."
 de:
   title: Englische Siruptarte

@@ -23,9 +23,9 @@ en:
     - "Build it the day before and add the top layer just before serving."
 es:
   title: Trifle inglés
-  base: "Unta {el sponge} con {el jam}, trocea en un bol de cristal y rocía con {el sherry}."
+  base: "Unta {el sponge} con {el jam}, corta en trozos, ponlos en un bol de cristal y rocíalos con {el sherry}."
   layer: "Reparte {el raspberry}, cubre con {el custard} y refrigera {time2}."
-  top: "Bate {el cream} a picos suaves y extiende por encima.[ Termina con {el almond}.]"
+  top: "Bate {el cream} hasta formar picos suaves y extiende una capa por encima.[ Termina con {el almond}.]"
   tips:
     - "La capa de {custard} debe ser espesa para sostener la cobertura."
     - "Prepáralo la víspera y añade la última capa justo antes de servir."
@@ -39,12 +39,12 @@ pt:
     - "Monte na véspera e ponha a última camada só antes de servir."
 fr:
   title: Trifle anglais
-  base: "Tartinez {le sponge} avec {le jam}, disposez en morceaux dans une coupe en verre et arrosez avec {le sherry}."
+  base: "Tartinez {le sponge} avec {le jam}, disposez le tout en morceaux dans une coupe en verre et arrosez avec {le sherry}."
   layer: "Répartissez {le raspberry}, couvrez avec {le custard} et réservez {time2} au frais."
-  top: "Montez {le cream} en chantilly souple et déposez dessus.[ Parsemez {de almond}.]"
+  top: "Montez {le cream} en chantilly souple et déposez celle-ci sur le dessus.[ Parsemez {de almond}.]"
   tips:
     - "La couche {de custard} doit être bien épaisse pour soutenir le dessus."
-    - "Montez-le la veille et ajoutez la dernière couche au moment de servir."
+    - "Montez le trifle la veille et ajoutez la dernière couche au moment de servir."
 de:
   title: Englisches Trifle
   base: "{Den sponge} mit {dem jam} bestreichen, in Stücken in eine Glasschüssel legen und mit {dem sherry} tränken."
@@ -55,9 +55,9 @@ de:
     - "Am Vortag schichten und die oberste Lage erst vor dem Servieren zugeben."
 it:
   title: Trifle inglese
-  base: "Spalmate {il jam} {sul sponge}, spezzettate in una coppa di vetro e bagnate con {il sherry}."
+  base: "Spalmate {il jam} {sul sponge}, {sponge=spezzettatelo} in una coppa di vetro e bagnate con {il sherry}."
   layer: "Distribuite {il raspberry}, coprite con {il custard} e lasciate in frigorifero {time2}."
-  top: "Semimontate {il cream} e distribuite sopra.[ Completate con {il almond}.]"
+  top: "Semimontate {il cream} e {cream=distribuitelo} sopra.[ Completate con {il almond}.]"
   tips:
     - "Lo strato di {custard} deve essere ben denso per reggere la copertura."
     - "Preparatelo il giorno prima e aggiungete l'ultimo strato prima di servire."

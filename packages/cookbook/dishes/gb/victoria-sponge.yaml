@@ -24,7 +24,7 @@ es:
   title: Bizcocho Victoria
   aka: [tarta Victoria]
   mix: "Bate {el butter+sugar} {time}, hasta que la mezcla blanquee. Añade {el egg} poco a poco e incorpora {el flour+powder} con suavidad."
-  bake: "Reparte en un par de moldes forrados de {pan 20} y hornea {time}, hasta que estén dorados y elásticos. Desmolda y deja enfriar {time2}."
+  bake: "Reparte la masa en un par de moldes forrados de {pan 20} y hornea {time}, hasta que los bizcochos estén dorados y elásticos. Desmolda y deja enfriar {time2}."
   fill: "Cubre una capa con {el jam}[ y con {el cream} {cream=batido}] y coloca la otra encima.[ Espolvorea con {el icing}.]"
   tips: "Ten todo a temperatura ambiente para que la masa no se corte."
 pt:
@@ -37,7 +37,7 @@ fr:
   title: Victoria sponge cake
   aka: [gâteau Victoria]
   mix: "Battez {le butter+sugar} {time}, jusqu'à ce que le mélange blanchisse. Ajoutez peu à peu {le egg}, puis incorporez {le flour+powder}."
-  bake: "Répartissez dans une paire de moules chemisés de {pan 20} et enfournez {time}, jusqu'à ce que le dessus soit doré et souple. Démoulez et laissez refroidir {time2}."
+  bake: "Répartissez dans deux moules chemisés de {pan 20} et enfournez {time}, jusqu'à ce que le dessus soit doré et souple. Démoulez et laissez refroidir {time2}."
   fill: "Étalez {le jam} sur un disque[, puis {le cream} en chantilly,] et posez l'autre dessus.[ Saupoudrez {de icing}.]"
   tips: "Sortez tout à l'avance : à température ambiante, la pâte ne tranche pas."
 de:

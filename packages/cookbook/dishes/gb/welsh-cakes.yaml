@@ -20,8 +20,8 @@ en:
 es:
   title: Pastelitos galeses
   dough: "Frota {el butter} con {el flour+spice}. Añade {el currant} y tres cuartos {del sugar}, y liga con {el egg}."
-  cut: "Estira a {7 mm} y corta discos de {6 cm}."
-  griddle: "Hazlos por tandas en una sartén gruesa apenas engrasada, a fuego medio-bajo, {time} por lado, hasta dorar. Espolvorea con el resto {del sugar}."
+  cut: "Estira la masa a {7 mm} y corta discos de {6 cm}."
+  griddle: "Hazlos por tandas en una sartén gruesa apenas engrasada, a fuego medio-bajo, {time} por lado, hasta que se doren. Espolvoréalos con el resto {del sugar}."
   tips: "Haz uno de prueba y ábrelo: si está oscuro por fuera y crudo por dentro, baja el fuego."
 pt:
   title: Bolinhos galeses
@@ -32,7 +32,7 @@ pt:
 fr:
   title: Welsh cakes
   dough: "Sablez {le butter} avec {le flour+spice}. Ajoutez {le currant} et les trois quarts {du sugar}, puis liez avec {le egg}."
-  cut: "Abaissez à {7 mm} et découpez des disques de {6 cm}."
+  cut: "Abaissez la pâte à {7 mm} et découpez des disques de {6 cm}."
   griddle: "Dorez-les par fournées dans une poêle épaisse à peine graissée, à feu moyen-doux, {time} par face. Poudrez du reste {du sugar}."
   tips: "Cuisez-en un d'abord et ouvrez-le : s'il est foncé dehors et pâteux dedans, baissez le feu."
 de:

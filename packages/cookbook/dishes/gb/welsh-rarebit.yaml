@@ -20,7 +20,7 @@ en:
 es:
   title: Welsh rarebit
   sauce: "Derrite {el butter}, cocina {el flour} {time} y vierte {el beer}. Añade {el cheese+mustard+worcester} y remueve a fuego suave hasta que quede espeso y liso."
-  toast: "Deja templar, extiende sobre {el bread} y gratina {time}, hasta que burbujee y se dore."
+  toast: "Deja templar la mezcla, extiéndela sobre {el bread} y gratina {time}, hasta que burbujee y se dore."
   tips: "Cubre bien los bordes para que la corteza no se queme."
 pt:
   title: Welsh rarebit
@@ -30,7 +30,7 @@ pt:
 fr:
   title: Welsh rarebit
   aka: [welsh]
-  sauce: "Faites fondre {le butter}, cuire {le flour} {time}, puis versez {le beer}. Ajoutez {le cheese+mustard+worcester} et remuez à feu doux jusqu'à ce que tout soit lisse."
+  sauce: "Faites fondre {le butter}, faites-y cuire {le flour} {time}, puis versez {le beer}. Ajoutez {le cheese+mustard+worcester} et remuez à feu doux jusqu'à ce que tout soit lisse."
   toast: "Laissez tiédir, étalez sur {le bread} et faites gratiner {time} sous le gril."
   tips: "Étalez jusqu'aux bords pour que la croûte ne brûle pas."
 de:
@@ -40,6 +40,6 @@ de:
   tips: "Bis ganz zum Rand streichen, damit die Rinde nicht verbrennt."
 it:
   title: Welsh rarebit
-  sauce: "Sciogliete {il butter}, tostate {il flour} per {time} e versate {il beer}. Unite {il cheese+mustard+worcester} e mescolate a fuoco dolce finché è denso e liscio."
+  sauce: "Sciogliete {il butter}, tostate {il flour} per {time} e versate {il beer}. Unite {il cheese+mustard+worcester} e mescolate a fuoco dolce finché il composto è denso e liscio."
   toast: "Fate intiepidire, spalmate {sul bread} e gratinate {time} sotto il grill."
   tips: "Coprite bene i bordi perché la crosta non bruci."

@@ -35,7 +35,7 @@ fr:
   title: Yorkshire puddings
   batter: "Fouettez {le egg} avec {le flour+salt}, puis délayez peu à peu avec {le milk}. Laissez reposer {time2} dans un pichet."
   heat: "Répartissez {le fat} dans un moule à muffins et faites-le chauffer {time} au four."
-  bake: "Vite et avec précaution, remplissez les alvéoles à moitié. Enfournez {time} sans ouvrir la porte, jusqu'à ce qu'ils soient gonflés et bien dorés."
+  bake: "Vite et avec précaution, remplissez les alvéoles à moitié. Enfournez {time} sans ouvrir la porte, jusqu'à ce que les puddings soient gonflés et bien dorés."
   tips: "La pâte doit grésiller dans le moule, sinon elle ne montera pas."
 de:
   title: Yorkshire Pudding
@@ -47,5 +47,5 @@ it:
   title: Yorkshire pudding
   batter: "Sbattete {il egg} con {il flour+salt} e unite {il milk} a filo. Fate riposare {time2} in una caraffa."
   heat: "Distribuite {il fat} in uno stampo da muffin e scaldatelo in forno per {time}."
-  bake: "In fretta e con cautela riempite le cavità a metà. Infornate {time} senza aprire, finché sono gonfi e ben dorati."
+  bake: "In fretta e con cautela riempite le cavità a metà. Infornate {time} senza aprire, finché i pudding sono gonfi e ben dorati."
   tips: "La pastella deve sfrigolare nello stampo, altrimenti non si gonfia."

@@ -23,7 +23,7 @@ es:
   title: Kelewele
   aka: [plátano frito picante]
   coat: "Maja {el ginger+onion+cayenne+nutmeg+salt}, mezcla con {el plantain} y deja reposar {time}."
-  fry: "Fríe por tandas, volteando, hasta que los bordes estén oscuros y caramelizados. Escurre sobre papel."
+  fry: "Fríe los trozos por tandas, dándoles la vuelta, hasta que los bordes estén oscuros y caramelizados. Escurre sobre papel."
   tips: "La piel debe estar amarilla y con muchas manchas negras."
   serve: "Caliente, con un puñado de {peanut}."
 pt:

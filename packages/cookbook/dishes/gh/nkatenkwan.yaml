@@ -25,7 +25,7 @@ en:
   serve: "With fufu or balls of soft {rice}."
 es:
   title: Sopa ghanesa nkatenkwan
-  steam: "Cocina {el chicken+ginger+salt} {time} con tapa y un chorrito {del water}."
+  steam: "Cocina {el chicken+ginger+salt} {time} en una olla tapada, con un chorrito {del water}."
   boil: "Añade {el onion+tomato+hot} con el resto del agua y hierve {time}."
   blend: "Saca las verduras y tritúralas con un poco del líquido. Añade {el paste+puree}, tritura de nuevo y devuelve todo a la olla."
   simmer: "Cuece {time} a fuego suave, removiendo a menudo, hasta que la carne esté bien hecha y suba un aceite rojizo."
@@ -43,7 +43,7 @@ fr:
   title: Soupe d'arachide ghanéenne
   steam: "Étuvez {le chicken+ginger+salt} {time} à couvert avec un peu {de water}."
   boil: "Ajoutez {le onion+tomato+hot} avec le reste de l'eau, puis faites bouillir {time}."
-  blend: "Retirez les légumes et mixez-les finement avec une louche de liquide. Ajoutez {le paste+puree}, mixez encore et reversez."
+  blend: "Retirez les légumes et mixez-les finement avec une louche de liquide. Ajoutez {le paste+puree}, mixez encore et reversez le tout dans la marmite."
   simmer: "Laissez mijoter {time} en remuant souvent, jusqu'à ce que la viande soit cuite à cœur et qu'une huile rouge remonte."
   tips: "Prenez {du peanut-butter} sans sucre et raclez le fond en remuant : la soupe attache vite."
   serve: "Avec du foufou ou des boules {de rice}."

@@ -51,5 +51,5 @@ it:
   title: Red red ghanese
   fry: "Fate appassire {il onion+ginger+hot} {nel palm} per {time} a fuoco medio. Unite {il tomato+salt} e cuocete {time2}, finché l'olio affiora."
   simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, schiacciando qualche cucchiaiata per addensare."
-  brown: "Intanto friggete {il plantain} {nel oil} per {time}, dorando i due lati, e servite accanto."
+  brown: "Intanto friggete {il plantain} {nel oil} per {time}, dorando i due lati, e servite come contorno."
   tips: "Scegliete frutti dalla buccia quasi nera: fritti sono morbidi e dolci, e smorzano il piccante."

@@ -31,7 +31,7 @@ es:
   filling: "Sofríe {el onion+garlic} en la mitad {del oil} {time}. Añade {el rice}, casi toda la pulpa, la mitad {del water} y casi toda {el salt}. Cuece {time2} e incorpora {el parsley+mint}."
   stuff: "Rellena las verduras hasta tres cuartos, tápalas y colócalas en una fuente[ con {el potato} en los huecos]. Reparte por encima la pulpa, el agua, el aceite y la sal restantes."
   bake: "Cubre con papel de aluminio y hornea {time}. Destapa y hornea {time2} más, hasta que el relleno esté tierno y la superficie dorada."
-  tips: "Están mejor a temperatura ambiente o al día siguiente."
+  tips: "Las verduras rellenas están mejor a temperatura ambiente o al día siguiente."
 pt:
   title: "Gemista"
   aka: [legumes recheados à grega, tomates recheados à grega]
@@ -43,11 +43,11 @@ pt:
 fr:
   title: "Gemista"
   aka: [légumes farcis à la grecque, tomates farcies au riz]
-  hollow: "Découpez un chapeau sur {le tomato+sweet} et évidez. Jetez les graines sèches et mixez la pulpe."
+  hollow: "Découpez un chapeau sur {le tomato+sweet} et évidez-les. Jetez les graines sèches et mixez la pulpe."
   filling: "Faites fondre {le onion+garlic} {time} dans la moitié {du oil}. Ajoutez {le rice}, presque toute la pulpe, la moitié {du water} et presque tout {le salt}. Laissez mijoter {time2} et incorporez {le parsley+mint}."
-  stuff: "Farcissez les légumes aux trois quarts, remettez les chapeaux et rangez dans un plat[ avec {le potato} dans les creux]. Répartissez dessus le reste de pulpe, d'eau, d'huile et de sel."
+  stuff: "Farcissez les légumes aux trois quarts, remettez les chapeaux et rangez-les dans un plat[ avec {le potato} dans les creux]. Répartissez dessus le reste de pulpe, d'eau, d'huile et de sel."
   bake: "Couvrez d'aluminium et enfournez {time}. Découvrez et poursuivez {time2}, jusqu'à ce que la farce soit tendre et le dessus doré."
-  tips: "Ils sont meilleurs à température ambiante, ou le lendemain."
+  tips: "Ces légumes farcis sont meilleurs à température ambiante, ou le lendemain."
 de:
   title: "Gemista"
   aka: [griechisches gefülltes Gemüse, gefüllte Tomaten mit Reis]
@@ -59,7 +59,7 @@ de:
 it:
   title: "Gemista"
   aka: [verdure ripiene alla greca, ghemistà]
-  hollow: "Tagliate la calotta {al tomato+sweet} e svuotate. Eliminate i semi asciutti e frullate la polpa."
+  hollow: "Tagliate la calotta {al tomato+sweet} e svuotate le verdure. Eliminate i semi non succosi e frullate la polpa."
   filling: "Fate appassire {il onion+garlic} in metà {del oil} per {time}. Unite {il rice}, quasi tutta la polpa, metà {del water} e quasi tutto {il salt}. Cuocete {time2} e aggiungete {il parsley+mint}."
   stuff: "Riempite le verdure per tre quarti, richiudetele e sistematele in teglia[ con {il potato} negli spazi]. Distribuite sopra la polpa, l'acqua, l'olio e il sale rimasti."
   bake: "Coprite con alluminio e infornate per {time}. Scoprite e proseguite {time2}, finché il ripieno è tenero e la superficie colorita."

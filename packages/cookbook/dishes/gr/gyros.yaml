@@ -30,7 +30,7 @@ es:
   title: "Gyros"
   aka: [gyros de cerdo, gyros de pollo]
   marinate: "Mezcla {el meat} con {el garlic+oregano+paprika+cumin+vinegar+oil+salt}. Tapa y refrigera {time}."
-  fry: "Dora en dos tandas en una sartén muy caliente, {time} cada una, hasta que los bordes crujan y no queden partes rosadas. Corta en tiras finas."
+  fry: "Dora la carne en dos tandas en una sartén muy caliente, {time} cada una, hasta que los bordes estén crujientes y no queden partes rosadas. Córtala en tiras finas."
   warm: "Calienta {el pitta} por ambos lados en la grasa de la sartén."
   wrap: "Unta con {el tzatziki}, rellena con la carne, {el tomato+onion} y enrolla bien apretado en papel."
   tips: "La carne a medio congelar se corta fina con más facilidad."
@@ -48,7 +48,7 @@ fr:
   marinate: "Mélangez {le meat} avec {le garlic+oregano+paprika+cumin+vinegar+oil+salt}. Couvrez et laissez mariner {time} au frais."
   fry: "Saisissez en deux fournées de {time} dans une poêle très chaude, jusqu'à ce que la viande soit croustillante et cuite à cœur. Émincez finement."
   warm: "Réchauffez {le pitta} des deux côtés dans le gras de la poêle."
-  wrap: "Tartinez avec {le tzatziki}, garnissez avec la viande, {le tomato+onion}, puis roulez serré dans du papier."
+  wrap: "Tartinez avec {le tzatziki}, garnissez avec la viande, ajoutez {le tomato+onion}, puis roulez serré dans du papier."
   tips: "Une viande à demi congelée se tranche plus finement."
 de:
   title: "Gyros im Pitabrot"
@@ -64,5 +64,5 @@ it:
   marinate: "Mescolate {il meat} con {il garlic+oregano+paprika+cumin+vinegar+oil+salt}. Coprite e lasciate {time} in frigorifero."
   fry: "Rosolate in due riprese in una padella rovente, {time} per volta, finché la carne è croccante ai bordi e ben cotta. Tagliate a striscioline."
   warm: "Scaldate {il pitta} sui due lati nel grasso della padella."
-  wrap: "Spalmate {il tzatziki}, farcite con la carne, {il tomato+onion} e arrotolate stretto nella carta."
+  wrap: "Spalmate {il tzatziki}, farcite con la carne, aggiungete {il tomato+onion} e arrotolate stretto nella carta."
   tips: "La carne semicongelata si affetta sottile più facilmente."

@@ -37,7 +37,7 @@ pt:
   serve: "Com {bread} para aproveitar o molho."
 fr:
   title: "Salade grecque"
-  toss: "Mélangez délicatement {le tomato+cucumber+onion+sweet} avec {le salt+vinegar} dans un plat creux. Laissez rendre un peu de jus {time}."
+  toss: "Mélangez délicatement {le tomato+cucumber+onion+sweet} avec {le salt+vinegar} dans un plat creux. Laissez dégorger légèrement pendant {time}."
   top: "Ajoutez {le olive} et posez {le feta} dessus, en un seul morceau. Arrosez avec {le oil} et parsemez {de oregano}."
   tips: "Utilisez des légumes à température ambiante, jamais glacés."
   serve: "Avec {du bread} pour saucer."

@@ -50,10 +50,10 @@ fr:
   title: "Moussaka"
   aka: [moussaka grecque]
   roast: "Badigeonnez {le eggplant+potato} avec presque toute {le oil} et assaisonnez d'un tiers {du salt}. Faites rôtir {time} sur des plaques, en retournant une fois, jusqu'à ce que tout soit tendre et doré."
-  sauce: "Pendant ce temps, faites revenir {le onion+garlic+mince} {time} dans le reste d'huile, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato}, {le cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
+  sauce: "Pendant ce temps, faites revenir {le onion+garlic+mince} {time} dans le reste d'huile, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato}, {le cinnamon} et un autre tiers du sel, et laissez réduire {time2} presque à sec."
   white: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Laissez épaissir et, hors du feu, ajoutez le sel restant[ et {le yolk}]."
   bake: "Dans un plat de {pan 20x30}, superposez [{le potato}, ]la moitié {du eggplant}, la farce et l'autre moitié. Couvrez avec la sauce[ et {le cheese}]. Faites gratiner {time} à {temp} et laissez reposer {time2}."
-  tips: "Respectez le repos : elle ne se découpe bien que tiède."
+  tips: "Respectez le temps de repos : la moussaka ne se découpe bien que tiède."
 de:
   title: "Moussaka"
   aka: [griechischer Auberginenauflauf]

@@ -47,7 +47,7 @@ pt:
 fr:
   title: "Pastitsio"
   aka: [gratin de pâtes grec, lasagnes grecques]
-  sauce: "Faites revenir {le onion+mince} {time} dans {le oil}, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato+cinnamon+allspice}, ainsi que la moitié {du salt}, et laissez réduire {time2}."
+  sauce: "Faites revenir {le onion+mince} {time} dans {le oil}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato+cinnamon+allspice}, ainsi que la moitié {du salt}, et laissez réduire {time2}."
   white: "Faites fondre {le butter}, ajoutez {le flour}, puis {le milk} peu à peu en fouettant. Faites épaissir, laissez tiédir et incorporez {le egg}, le sel restant et la moitié {du cheese}."
   layer: "Mélangez {le pasta} avec une louche de cette sauce. Dans un plat de {pan 23x33}, étalez-en la moitié, puis la viande et l'autre moitié. Couvrez du reste de sauce et de fromage."
   bake: "Enfournez {time}, jusqu'à ce que le dessus soit pris et doré. Laissez reposer {time2} avant de couper."

@@ -26,8 +26,8 @@ es:
   title: "Souvlaki"
   aka: [brochetas griegas, souvlaki de cerdo, souvlaki de pollo]
   marinate: "Bate el zumo {del lemon} con {el oil+oregano+pepper} y aparta un tercio. Mezcla el resto con {el meat+garlic} y refrigera {time}."
-  thread: "Ensarta en brochetas y sazona con {el salt}. Calienta bien la plancha o la parrilla."
-  grill: "Asa {time}, girando a menudo, hasta que los bordes se tuesten y el interior esté hecho, sin partes rosadas."
+  thread: "Ensarta la carne en brochetas y sazónala con {el salt}. Calienta bien la plancha o la parrilla."
+  grill: "Asa las brochetas {time}, girándolas a menudo, hasta que los bordes se tuesten y el interior esté hecho, sin partes rosadas."
   finish: "Riega con el aliño reservado y deja reposar {time}."
   tips: "Remoja las brochetas de madera para que no se quemen."
   serve: "Con {pitta}, {tzatziki}, {tomato} y {onion}."
@@ -44,7 +44,7 @@ fr:
   title: "Souvlaki"
   aka: [brochettes grecques, souvlaki de porc, souvlaki de poulet]
   marinate: "Fouettez le jus {du lemon} avec {le oil+oregano+pepper} et réservez-en un tiers. Mélangez le reste avec {le meat+garlic} et laissez mariner {time} au frais."
-  thread: "Enfilez sur des brochettes et assaisonnez avec {le salt}. Faites bien chauffer un gril ou le barbecue."
+  thread: "Enfilez les morceaux sur des brochettes et assaisonnez avec {le salt}. Faites bien chauffer un gril ou le barbecue."
   grill: "Faites griller {time} en retournant souvent, jusqu'à ce que la viande soit bien colorée et cuite à cœur."
   finish: "Arrosez de la marinade réservée et laissez reposer {time}."
   tips: "Faites tremper les piques en bois pour qu'elles ne brûlent pas."

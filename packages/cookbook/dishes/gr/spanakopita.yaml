@@ -58,7 +58,7 @@ de:
 it:
   title: "Spanakopita"
   aka: [torta greca di spinaci e feta]
-  wilt: "Fate appassire {il onion} in un filo {del oil} per {time}. Unite {il spinach}, fate perdere volume, lasciate intiepidire in un colino e strizzate bene."
+  wilt: "Fate appassire {il onion} in un filo {del oil} per {time}. Unite {il spinach}, fate ridurre di volume, lasciate intiepidire in un colino e strizzate bene."
   fill: "Mescolate le verdure con {il cheese+binder+dill+pepper}."
   layer: "Foderate una teglia unta da {pan 23x33} con metà {del filo}, ungendo ogni foglio e lasciandolo sbordare. Farcite, ripiegate i bordi e coprite con gli altri fogli, sempre unti."
   bake: "Incidete la superficie a quadrati e spruzzate d'acqua. Cuocete {time} nella parte bassa del forno, fino a doratura, e fate riposare {time2} senza coprire."
@@ -76,16 +76,16 @@ variants:
       fill: "Rub {the leek} with {the salt} until limp. Add to the greens with {the semolina+dill+pepper}."
     es:
       title: "Spanakopita de Cuaresma"
-      fill: "Frota {el leek} con {el salt} para ablandar. Mezcla con la verdura, {el semolina+dill+pepper}."
+      fill: "Frota {el leek} con {el salt} hasta que {leek=se ablande/ablanden}. Mezcla con la verdura y añade {el semolina+dill+pepper}."
     pt:
       title: "Spanakopita da Quaresma"
       fill: "Esfregue {o leek} com {o salt} até murchar. Misture com a verdura, {o semolina+dill+pepper}."
     fr:
       title: "Spanakopita de carême"
-      fill: "Malaxez {le leek} avec {le salt} pour {leek|l'attendrir|l'attendrir|les attendrir|les attendrir}. Mélangez avec les légumes, {le semolina+dill+pepper}."
+      fill: "Malaxez {le leek} avec {le salt} pour {leek|l'attendrir|l'attendrir|les attendrir|les attendrir}. Mélangez avec les légumes, puis ajoutez {le semolina+dill+pepper}."
     de:
       title: "Fasten-Spanakopita"
       fill: "{Den leek} mit {dem salt} weich kneten. Mit dem Gemüse, {dem semolina+dill+pepper} mischen."
     it:
       title: "Spanakopita di Quaresima"
-      fill: "Strofinate {il leek} con {il salt} per ammorbidire. Mescolate con le verdure, {il semolina+dill+pepper}."
+      fill: "Strofinate {il leek} con {il salt} per {leek=ammorbidirlo}. Mescolate con le verdure e unite {il semolina+dill+pepper}."

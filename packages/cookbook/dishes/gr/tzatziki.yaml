@@ -40,7 +40,7 @@ fr:
   drain: "Mélangez {le cucumber} avec {le salt} et laissez dégorger {time} dans une passoire. Pressez fortement dans un torchon."
   mix: "Mélangez avec {le yogurt+garlic+vinegar+dill}, ainsi que la moitié {du oil}."
   finish: "Placez au frais au moins {time}, puis arrosez du reste d'huile."
-  tips: "Il se corse en une nuit : si vous le préparez la veille, mettez moins {de garlic}."
+  tips: "Le tzatziki se corse en une nuit : si vous le préparez la veille, mettez moins {de garlic}."
 de:
   title: "Tzatziki"
   drain: "{Den cucumber} mit {dem salt} mischen und {time} in einem Sieb abtropfen lassen. In einem Küchentuch kräftig ausdrücken."

@@ -32,7 +32,7 @@ es:
   char: "Tuesta en seco {el pepita+sesame} hasta que se doren; después, tuesta {el chilli+tortilla} solo un instante. Asa {el tomato+tomatillo+onion} hasta que aparezcan manchas negras."
   blend: "Tritura todo lo tostado con dos cucharones del líquido, hasta tener un recado fino."
   finish: "Viértelo en la olla con {el potato+chayote}. Cocina {time} a fuego suave, hasta que espese y la carne esté bien cocida."
-  tips: "Mueve las semillas sin parar: quemadas amargan."
+  tips: "Mueve las semillas sin parar: si se queman, amargan."
   serve: "Con {rice}."
 pt:
   title: "Pepián de frango"
@@ -64,5 +64,5 @@ it:
   char: "Tostate a secco {il pepita+sesame}, poi per un attimo {il chilli+tortilla}. Abbrustolite {il tomato+tomatillo+onion}."
   blend: "Frullate finemente tutto ciò che avete tostato con due mestoli del liquido."
   finish: "Versate in pentola con {il potato+chayote}. Cuocete {time}, finché la salsa è densa e la carne ben cotta."
-  tips: "Muovete sempre i semi: bruciati diventano amari."
+  tips: "Mescolate di continuo i semi: se bruciano diventano amari."
   serve: "Con {rice}."

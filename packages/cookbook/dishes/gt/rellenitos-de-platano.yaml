@@ -21,11 +21,11 @@ en:
   tips: "Choose yellow fruit with black spots: any riper and the dough is too soft."
 es:
   title: "Rellenitos guatemaltecos"
-  boil: "Trocea {el plantain} y hierve {time} con cáscara. Pela, aplasta y deja enfriar."
+  boil: "Trocea {el plantain} y hierve los trozos {time} con cáscara. Pélalos, aplástalos y déjalos enfriar."
   paste: "Tritura {el beans} con {el cinnamon} y dos tercios {del sugar}. Remueve a fuego medio[ con {el chocolate}] hasta tener una pasta firme."
   shape: "Aplana bolas de la masa, pon una cucharadita de relleno y cierra en forma de óvalo."
-  fry: "Fríe en {el oil} {time} a fuego medio, girándolos, hasta dorar. Espolvorea con el azúcar restante."
-  tips: "Elige fruta amarilla con pintas: más madura, la masa queda blanda."
+  fry: "Fríelos en {el oil} {time} a fuego medio, girándolos, hasta que se doren. Espolvoréalos con el azúcar restante."
+  tips: "Elige fruta amarilla con pintas: si está más madura, la masa queda blanda."
 pt:
   title: "Rellenitos da Guatemala"
   boil: "Corte {o plantain} e ferva com casca por {time}. Descasque, amasse e deixe esfriar."
@@ -35,11 +35,11 @@ pt:
   tips: "Escolha fruta amarela com pintas: mais madura, a massa fica mole."
 fr:
   title: "Rellenitos du Guatemala"
-  boil: "Tronçonnez {le plantain} et faites bouillir {time} avec la peau. Pelez, écrasez et laissez refroidir."
-  paste: "Mixez {le beans} avec {le cinnamon} et les deux tiers {du sugar}. Desséchez à feu moyen[ avec {le chocolate}] en une pâte ferme."
-  shape: "Aplatissez des boules de purée, garnissez d'une petite cuillerée et refermez en ovales."
+  boil: "Tronçonnez {le plantain} et faites bouillir les morceaux {time} avec la peau. Pelez, écrasez et laissez refroidir."
+  paste: "Mixez {le beans} avec {le cinnamon} et les deux tiers {du sugar}. Desséchez à feu moyen[ avec {le chocolate}] jusqu'à obtenir une pâte ferme."
+  shape: "Aplatissez des boules de purée, garnissez d'une petite cuillerée de cette pâte et refermez en ovales."
   fry: "Faites dorer {time} dans {le oil} à feu moyen, en retournant. Saupoudrez du reste de sucre."
-  tips: "Choisissez des fruits jaunes tachetés : plus mûrs, la pâte est trop molle."
+  tips: "Choisissez des fruits jaunes tachetés : s'ils sont plus mûrs, la pâte sera trop molle."
 de:
   title: "Rellenitos aus Guatemala"
   boil: "{Den plantain} in Stücken mit Schale {time} kochen. Schälen, zerstampfen und abkühlen lassen."
@@ -49,8 +49,8 @@ de:
   tips: "Gelbe, gefleckte Früchte nehmen, reifere machen den Teig zu weich."
 it:
   title: "Rellenitos del Guatemala"
-  boil: "Tagliate a tocchi {il plantain} e lessate con la buccia per {time}. Sbucciate, schiacciate e fate raffreddare."
-  paste: "Frullate {il beans} con {il cinnamon} e due terzi {del sugar}. Fate asciugare a fuoco medio[ con {il chocolate}] fino a una crema soda."
-  shape: "Appiattite palline d'impasto, farcite con un cucchiaino e chiudete a ovale."
+  boil: "Tagliate a tocchi {il plantain} e {plantain=lessatelo} con la buccia per {time}. Sbucciate, schiacciate e fate raffreddare."
+  paste: "Frullate {il beans} con {il cinnamon} e due terzi {del sugar}. Fate asciugare a fuoco medio[ con {il chocolate}] fino a ottenere una crema soda."
+  shape: "Appiattite palline d'impasto, farcitele con un cucchiaino di crema e richiudetele dando una forma ovale."
   fry: "Dorate {nel oil} per {time} a fuoco medio, girando. Cospargete con lo zucchero rimasto."
-  tips: "Scegliete frutti gialli e macchiati: più maturi, l'impasto è molle."
+  tips: "Scegliete frutti gialli e macchiati: se sono più maturi, l'impasto viene molle."

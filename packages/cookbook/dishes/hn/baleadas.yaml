@@ -25,8 +25,8 @@ es:
   title: Baleadas
   aka: [baleadas hondureñas]
   dough: "Amasa {el flour+baking-powder+salt+water+oil} {time}, hasta que la masa esté suave. Forma dos bolas por persona, tapa y deja reposar {time2}."
-  cook: "Estira cada una a {20 cm} y cocina en un comal caliente, {time} por lado, hasta que se ampolle. Guárdalas en un paño."
-  fill: "Calienta {el beans} y unta en una mitad de cada una. Agrega {el cream+cheese+avocado} y dobla."
+  cook: "Estira cada una a {20 cm} y cocínala en un comal caliente, {time} por lado, hasta que se ampolle. Guárdalas en un paño."
+  fill: "Calienta {el beans} y unta una capa en una mitad de cada tortilla. Agrega {el cream+cheese+avocado} y dobla."
   tips: "Para el desayuno, agrega {egg.pl} revueltos."
 pt:
   title: Baleadas
@@ -37,7 +37,7 @@ pt:
 fr:
   title: Baleadas
   dough: "Pétrissez {le flour+baking-powder+salt+water+oil} {time}. Formez deux boules par personne, couvrez et laissez reposer {time2}."
-  cook: "Étirez-les à {20 cm} et cuisez à sec dans une poêle chaude, {time} par face, jusqu'à ce qu'elles cloquent. Gardez dans un linge."
+  cook: "Étirez-les à {20 cm} et faites-les cuire à sec dans une poêle chaude, {time} par face, jusqu'à ce qu'elles cloquent. Gardez-les dans un linge."
   fill: "Réchauffez {le beans} et tartinez une moitié de chaque galette. Ajoutez {le cream+cheese+avocado} et repliez."
   tips: "Le matin, ajoutez {du egg.pl} brouillés."
 de:
@@ -50,5 +50,5 @@ it:
   title: Baleadas
   dough: "Impastate {il flour+baking-powder+salt+water+oil} per {time}. Formate due palline a testa, coprite e fate riposare {time2}."
   cook: "Stendetele a {20 cm} e cuocetele su una piastra calda, {time} per lato, finché fanno le bolle. Tenetele in un telo."
-  fill: "Scaldate {il beans} e spalmate su metà di ogni disco. Aggiungete {il cream+cheese+avocado} e ripiegate."
+  fill: "Scaldate {il beans} e {beans=spalmatelo} su metà di ogni disco. Aggiungete {il cream+cheese+avocado} e ripiegate."
   tips: "A colazione aggiungete {egg.pl} strapazzate."

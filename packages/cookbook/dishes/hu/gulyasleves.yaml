@@ -65,4 +65,4 @@ it:
   sear: "Unite {il beef} e mescolate {time} a fuoco vivo. Fuori dal fuoco aggiungete {il paprika+caraway+garlic}."
   simmer: "Unite {il tomato+bell+salt+water}, coprite e fate sobbollire {time}, finché la carne è quasi tenera."
   veg: "Aggiungete {il carrot+potato} e cuocete {time}, finché tutto è morbido."
-  tips: "Unite sempre {il paprika} fuori dal fuoco: se brucia, dà l'amaro."
+  tips: "Unite sempre {il paprika} fuori dal fuoco: se brucia, diventa {paprika=amaro}."

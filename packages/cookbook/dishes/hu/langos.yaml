@@ -28,8 +28,8 @@ es:
   knead: "Amasa {el flour+yeast+water+sugar+salt} {time}, hasta obtener una masa blanda y pegajosa."
   stretch: "Con las manos aceitadas, estira discos de {18 cm}, finos en el centro y con el borde grueso."
   fry: "Fríelos de uno en uno, {time} por lado, hasta que se inflen y se doren. Escurre."
-  top: "Mezcla {el garlic} con un poco de agua y píntalos.[ Cubre con {el cream+cheese}.]"
-  tips: "Cómelos recién hechos, mientras crujen."
+  top: "Mezcla {el garlic} con un poco de agua y pinta los panes con la mezcla.[ Cubre con {el cream+cheese}.]"
+  tips: "Cómelos recién hechos, mientras estén crujientes."
 pt:
   title: Lángos húngaro
   aka: [pão frito húngaro]
@@ -40,10 +40,10 @@ pt:
   tips: "Coma na hora, enquanto estão crocantes."
 fr:
   title: Lángos hongrois
-  knead: "Pétrissez {le flour+yeast+water+sugar+salt} {time}, en une pâte molle et collante."
+  knead: "Pétrissez {le flour+yeast+water+sugar+salt} {time}, jusqu'à obtenir une pâte molle et collante."
   stretch: "Les mains huilées, étirez des disques de {18 cm}, fins au centre et épais au bord."
   fry: "Faites-les frire un à un, {time} par face, jusqu'à ce qu'ils gonflent et dorent. Égouttez."
-  top: "Délayez {le garlic} dans un peu d'eau et badigeonnez-les.[ Garnissez avec {le cream+cheese}.]"
+  top: "Délayez {le garlic} dans un peu d'eau et badigeonnez-en les lángos.[ Garnissez avec {le cream+cheese}.]"
   tips: "Mangez-les sans attendre, bien croustillants."
 de:
   title: Ungarischer Lángos
@@ -55,8 +55,8 @@ de:
   tips: "Sofort essen, solange sie knusprig sind."
 it:
   title: Lángos ungherese
-  knead: "Impastate {il flour+yeast+water+sugar+salt} per {time}, fino a un impasto morbido e appiccicoso."
+  knead: "Impastate {il flour+yeast+water+sugar+salt} per {time}, fino a ottenere un impasto morbido e appiccicoso."
   stretch: "Con le mani unte allargate dischi di {18 cm}, sottili al centro e spessi al bordo."
   fry: "Friggeteli uno alla volta, {time} per lato, finché sono gonfi e dorati. Scolate."
-  top: "Stemperate {il garlic} in poca acqua e spennellateli.[ Completate con {il cream+cheese}.]"
+  top: "Stemperate {il garlic} in poca acqua e spennellate i dischi.[ Completate con {il cream+cheese}.]"
   tips: "Mangiateli subito, finché sono croccanti."

@@ -27,7 +27,7 @@ es:
   aka: [pollo a la húngara, pollo a la páprika]
   soften: "Sofríe {el onion} en {el fat} {time} a fuego medio. Añade {el chicken} y dora ligeramente {time2}."
   stew: "Fuera del fuego, agrega {el paprika} y luego {el bell+tomato+water+salt}. Tapa y guisa {time}, hasta que la carne esté tierna y bien hecha."
-  finish: "Bate {el cream+flour} con un cucharón de salsa caliente, vierte en la olla y cuece {time}."
+  finish: "Bate {el cream+flour} con un cucharón de salsa caliente, vierte la mezcla en la olla y cuece {time}."
   serve: "Con {spaetzle} y ensalada de {cucumber.sg}."
 pt:
   title: Frango paprikash

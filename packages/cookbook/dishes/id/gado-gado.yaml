@@ -31,7 +31,7 @@ es:
   aka: [ensalada indonesia]
   blanch: "Hierve {el bean} {time}, añade {el cabbage+sprout} y deja {time2} más. Refresca y escurre bien."
   fry: "Dora {el tofu} en {el oil} {time} a fuego medio-alto."
-  sauce: "Bate {el peanut+garlic+chilli+sugar+lime+salt} con {el water} hasta tener una salsa espesa pero fluida. Reparte en platos las verduras y {el tofu}[, con {el egg} en mitades,] y riega con ella."
+  sauce: "Bate {el peanut+garlic+chilli+sugar+lime+salt} con {el water} hasta tener una salsa espesa pero fluida. Reparte en platos las verduras y {el tofu}[, con {el egg} en mitades,] y riega con la salsa."
   tips: "La salsa espesa al reposar: aligérala con más agua caliente."
 pt:
   title: "Gado-gado"
@@ -59,5 +59,5 @@ it:
   aka: [insalata indonesiana]
   blanch: "Lessate {il bean} per {time}, unite {il cabbage+sprout} e lasciate ancora {time2}. Raffreddate e scolate bene."
   fry: "Dorate {il tofu} {nel oil} per {time} a fuoco vivace."
-  sauce: "Sbattete {il peanut+garlic+chilli+sugar+lime+salt} con {il water} fino a una salsa densa ma fluida. Disponete nei piatti le verdure e {il tofu}[, con {il egg} a metà,] e nappate."
+  sauce: "Sbattete {il peanut+garlic+chilli+sugar+lime+salt} con {il water} fino a ottenere una salsa densa ma fluida. Disponete nei piatti le verdure e {il tofu}[, con {il egg} {egg=tagliato} a metà,] e nappate."
   tips: "La salsa si addensa riposando: allungatela con acqua calda."

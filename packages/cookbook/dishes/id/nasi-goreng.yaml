@@ -29,7 +29,7 @@ es:
   title: "Nasi goreng"
   aka: [arroz frito indonesio]
   pound: "Machaca o tritura {el shallot+garlic+chilli+paste+salt}."
-  fry: "Sofríe el majado con {el oil} en un wok a fuego medio, hasta que perfume.[ Añade {el chicken} y saltea hasta que se haga por dentro.]"
+  fry: "Sofríe el majado con {el oil} en un wok a fuego medio, hasta que desprenda su aroma.[ Añade {el chicken} y saltea hasta que se haga por dentro.]"
   toss: "Sube el fuego, agrega {el rice+kecap} y saltea {time}, hasta que esté muy caliente y de color uniforme."
   top: "Deja que se tueste un poco y reparte en platos.[ Fríe {el egg} y sirve encima.]"
   tips: "El arroz frío de la nevera queda suelto; el recién hecho se apelmaza."
@@ -49,7 +49,7 @@ fr:
   pound: "Pilez ou mixez {le shallot+garlic+chilli+paste+salt}."
   fry: "Faites revenir cette pâte au wok dans {le oil}, à feu moyen, jusqu'à ce qu'elle embaume.[ Ajoutez {le chicken} et faites sauter jusqu'à cuisson complète.]"
   toss: "À feu vif, ajoutez {le rice+kecap} et remuez {time}, jusqu'à ce que tout soit brun et brûlant."
-  top: "Laissez attacher un peu, puis dressez.[ Cuisez {le egg} au plat et posez dessus.]"
+  top: "Laissez attacher un peu, puis dressez.[ Cuisez {le egg} au plat et garnissez-en chaque assiette.]"
   tips: "Le riz bien froid s'égrène ; tout juste cuit, il s'écrase."
   serve: "Avec des rondelles {de cucumber.sg} et {de tomato.sg}."
 de:
@@ -67,6 +67,6 @@ it:
   pound: "Pestate o frullate {il shallot+garlic+chilli+paste+salt}."
   fry: "Soffriggete il trito nel wok con {il oil}, a fuoco medio, finché profuma.[ Unite {il chicken} e saltate fino a cottura completa.]"
   toss: "Alzate la fiamma, aggiungete {il rice+kecap} e saltate {time}, finché tutto è bruno e bollente."
-  top: "Lasciate tostare un poco e impiattate.[ Friggete {il egg} e servite sopra.]"
+  top: "Lasciate tostare un poco e impiattate.[ Friggete {il egg} e {egg=adagiatelo} sopra.]"
   tips: "Il riso freddo di frigorifero resta sgranato; appena cotto si impasta."
   serve: "Con fette di {cucumber.sg} e {tomato.sg}."

@@ -33,7 +33,7 @@ es:
   aka: [rendang de ternera]
   paste: "Tritura {el shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Sofríe la pasta {time} con {el oil} en una olla ancha y gruesa."
   simmer: "Añade {el beef+coconut+grass+leaf+salt}. Cuece {time} sin tapa, a fuego suave y removiendo a ratos, hasta que espese y suelte el aceite."
-  dry-fry: "[Tuesta bien {el dry}, machaca e incorpora. ]Cocina {time} más, removiendo a menudo, hasta que la carne esté tierna y la salsa, oscura y casi seca."
+  dry-fry: "[Tuesta bien {el dry}, machaca hasta obtener una pasta e incorpórala. ]Cocina {time} más, removiendo a menudo, hasta que la carne esté tierna y la salsa, oscura y casi seca."
   tips: "Si se seca antes de que la carne se ablande, añade un poco de agua caliente."
   serve: "Con {rice}."
 pt:
@@ -48,7 +48,7 @@ fr:
   aka: [rendang de bœuf]
   paste: "Mixez {le shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Faites revenir cette pâte {time} dans {le oil}, dans une large cocotte."
   simmer: "Ajoutez {le beef+coconut+grass+leaf+salt}. Laissez mijoter {time} à découvert, en remuant parfois, jusqu'à ce que l'huile se sépare."
-  dry-fry: "[Faites bien brunir {le dry} à sec, pilez et incorporez. ]Poursuivez {time} en remuant souvent, jusqu'à ce que la viande soit fondante et la sauce sombre, presque sèche."
+  dry-fry: "[Faites bien brunir {le dry} à sec, pilez et incorporez. ]Poursuivez la cuisson {time} en remuant souvent, jusqu'à ce que la viande soit fondante et la sauce sombre, presque sèche."
   tips: "Si le fond sèche trop tôt, ajoutez un peu d'eau chaude."
   serve: "Avec {du rice}."
 de:
@@ -63,6 +63,6 @@ it:
   title: "Rendang di manzo"
   paste: "Frullate {il shallot+garlic+chilli+ginger+galangal+coriander+turmeric}. Soffriggete il composto {nel oil} per {time} in una casseruola larga."
   simmer: "Unite {il beef+coconut+grass+leaf+salt}. Fate sobbollire {time} senza coperchio, mescolando ogni tanto, finché l'olio si separa."
-  dry-fry: "[Tostate bene {il dry}, pestate e unite. ]Proseguite {time}, mescolando spesso, finché la carne è tenera e la salsa scura e quasi asciutta."
+  dry-fry: "[Tostate bene {il dry}, {dry=pestatelo} e {dry=unitelo} al resto. ]Proseguite {time}, mescolando spesso, finché la carne è tenera e la salsa scura e quasi asciutta."
   tips: "Se asciuga troppo presto, aggiungete poca acqua calda."
   serve: "Con {rice}."

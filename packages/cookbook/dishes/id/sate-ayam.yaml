@@ -60,8 +60,8 @@ de:
 it:
   title: "Satay di pollo"
   aka: [pollo satay, spiedini satay]
-  marinate: "Mescolate {il chicken} con {il coriander+salt}, più metà {del kecap+garlic+oil}. Lasciate {time} in frigorifero e ammollate degli stecchi di legno."
-  sauce: "Soffriggete {il shallot+chilli} per {time} con il resto {del garlic+oil}. Unite {il peanut+water}, più il resto {del kecap}, fate addensare {time2} e aggiungete {il lime}."
+  marinate: "Mescolate {il chicken} con {il coriander+salt}, poi unite metà {del kecap+garlic+oil}. Lasciate {time} in frigorifero e ammollate degli stecchi di legno."
+  sauce: "Soffriggete {il shallot+chilli} per {time} con il resto {del garlic+oil}. Unite {il peanut+water} con il resto {del kecap}, fate addensare {time2} e aggiungete {il lime}."
   grill: "Infilzate la carne e grigliatela {time} a fuoco vivo, girando spesso, finché è dorata e ben cotta. Servite con la salsa."
   tips: "I pezzi piccoli cuociono in fretta e restano più succosi."
   serve: "Con {rice} e {cucumber.sg}."

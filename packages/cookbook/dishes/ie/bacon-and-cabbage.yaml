@@ -21,10 +21,10 @@ en:
   tips: "Soak a very salty joint overnight in the fridge, and taste the cooking water before it goes into the sauce."
 es:
   title: "Lacón irlandés con {cabbage.sg}"
-  simmer: "Cubre {el joint} con agua fría, hierve y escurre. Cuece {time2} a fuego suave en agua limpia, hasta que la carne esté bien hecha, y sácala."
+  simmer: "Cubre {el joint} con agua fría, lleva a ebullición y escurre. Cuece {time2} a fuego suave en agua limpia, hasta que la carne esté bien hecha, y sácala."
   greens: "Hierve {el cabbage} {time} en esa agua y escurre, guardando una taza."
-  sauce: "Rehoga {el flour} en {el butter}, añade batiendo {el milk} y el líquido reservado y deja espesar. Agrega {el parsley} y sirve sobre la carne cortada."
-  tips: "Si la pieza es muy salada, remójala en frío toda la noche, y prueba el agua de cocción antes de añadirla a la salsa."
+  sauce: "Rehoga {el flour} en {el butter}, añade batiendo {el milk} y el líquido reservado y deja espesar. Agrega {el parsley} y sirve la salsa sobre la carne cortada."
+  tips: "Si la pieza es muy salada, remójala en agua fría toda la noche, y prueba el agua de cocción antes de añadirla a la salsa."
 pt:
   title: "Porco curado irlandês com {cabbage.sg}"
   simmer: "Cubra {o joint} com água fria, ferva e escorra. Deixe em água nova em fogo baixo por {time2}, até cozinhar por completo, e retire."
@@ -33,7 +33,7 @@ pt:
   tips: "Se a peça for muito salgada, deixe de molho na geladeira durante a noite, e prove a água antes de a juntar ao molho."
 fr:
   title: Porc salé au chou à l'irlandaise
-  simmer: "Couvrez {le joint} d'eau froide, faites bouillir et égouttez. Laissez frémir {time2} dans une nouvelle eau, jusqu'à cuisson à cœur, puis réservez."
+  simmer: "Couvrez {le joint} d'eau froide, faites bouillir et égouttez. Laissez frémir {time2} dans une eau renouvelée, jusqu'à cuisson à cœur, puis réservez."
   greens: "Faites bouillir {le cabbage} {time} dans cette eau et égouttez en réservant une louche de liquide."
   sauce: "Faites un roux avec {le butter+flour}, ajoutez {le milk} et l'eau réservée au fouet, et laissez épaissir. Ajoutez {le parsley} et nappez la viande tranchée."
   tips: "Dessalez une nuit au frais une pièce très salée, et goûtez l'eau de cuisson avant de l'ajouter à la sauce."
@@ -46,6 +46,6 @@ de:
 it:
   title: Maiale salato e cavolo all'irlandese
   simmer: "Coprite {il joint} d'acqua fredda, fate bollire e scolate. Fate sobbollire {time2} in acqua pulita, finché la carne è ben cotta, e prelevatela."
-  greens: "Lessate {il cabbage} per {time} nella stessa acqua e scolate, tenendone un mestolo."
+  greens: "Lessate {il cabbage} per {time} nella stessa acqua e scolate, tenendo da parte un mestolo di liquido."
   sauce: "Tostate {il flour} {nel butter}, unite {il milk} e l'acqua tenuta da parte e fate addensare. Aggiungete {il parsley} e versate sulla carne affettata."
   tips: "Se il pezzo è molto salato, ammollatelo una notte in frigorifero, e assaggiate l'acqua prima di unirla alla salsa."

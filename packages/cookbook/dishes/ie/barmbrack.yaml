@@ -22,9 +22,9 @@ en:
   serve: "Sliced and spread with {butter}, at Halloween."
 es:
   title: Barmbrack irlandés
-  steep: "Infusiona {el tea} en {el water} {time} y cuela sobre {el fruit}. Tapa y deja {time2}."
+  steep: "Infusiona {el tea} en {el water} {time} y cuela la infusión sobre {el fruit}. Tapa y deja reposar {time2}."
   mix: "Añade {el sugar+egg} a la fruta con su líquido e incorpora {el flour+powder+spice}."
-  bake: "Vierte en un molde forrado de {pan 11x21} y hornea {time}, hasta que un palillo salga limpio."
+  bake: "Vierte la masa en un molde forrado de {pan 11x21} y hornea {time}, hasta que un palillo salga limpio."
   serve: "En rebanadas con {butter}, por Halloween."
 pt:
   title: Barmbrack irlandês

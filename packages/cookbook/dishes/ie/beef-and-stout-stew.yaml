@@ -23,9 +23,9 @@ en:
   tips: "If it tastes too bitter, add a pinch of {brown-sugar}."
 es:
   title: "Estofado irlandés de {beef} con {stout}"
-  brown: "Sazona {el beef} con {el salt} y dora por tandas en una olla con {el oil}, {time} en total. Retira."
+  brown: "Sazona {el beef} con {el salt} y dora la carne por tandas en una olla con {el oil}, {time} en total. Retira."
   base: "Sofríe {el onion} {time} en la olla. Añade {el flour+paste}, luego {el stout}, raspando el fondo."
-  simmer: "Devuelve la carne con {el carrot+stock+thyme}. Tapa y cuece {time} a fuego muy suave, hasta que esté tierna, y {time2} más sin tapa."
+  simmer: "Devuelve la carne a la olla con {el carrot+stock+thyme}. Tapa y cuece {time} a fuego muy suave, hasta que esté tierna, y {time2} más sin tapa."
   tips: "Si amarga demasiado, añade una pizca de {brown-sugar}."
 pt:
   title: Ensopado irlandês de carne com cerveja preta
@@ -50,7 +50,7 @@ de:
 it:
   title: Spezzatino irlandese alla birra scura
   aka: [stufato alla Guinness]
-  brown: "Condite {il beef} con {il salt} e rosolate in più riprese {nel oil}, {time} in tutto. Mettete da parte."
+  brown: "Condite {il beef} con {il salt} e rosolate la carne in più riprese {nel oil}, {time} in tutto. Mettete da parte."
   base: "Fate appassire {il onion} nella pentola per {time}. Unite {il flour+paste}, poi {il stout}, raschiando il fondo."
   simmer: "Rimettete la carne con {il carrot+stock+thyme}. Fate sobbollire {time} con il coperchio, finché è tenera, e altri {time2} senza."
   tips: "Se è troppo amaro, aggiungete un pizzico di {brown-sugar}."

@@ -21,7 +21,7 @@ en:
 es:
   title: Boxty irlandés
   mix: "Exprime {el potato} en un paño. Mezcla con {el mash+flour+powder+salt} y añade {el milk} hasta tener una masa espesa."
-  fry: "Cocina cucharadas grandes, aplanadas a {1 cm}, en {el butter} a fuego medio. Dóralas por ambos lados hasta que cuaje el centro, {time} en total."
+  fry: "Cocina cucharadas grandes de masa, aplanadas a {1 cm}, en {el butter} a fuego medio. Dóralas por ambos lados hasta que cuaje el centro, {time} en total."
   serve: "Con {bacon} y {egg.pl} fritos."
 pt:
   title: Boxty irlandês
@@ -32,7 +32,7 @@ fr:
   title: Boxty irlandais
   aka: [galettes irlandaises]
   mix: "Essorez {le potato} dans un linge. Mélangez avec {le mash+flour+powder+salt}, puis délayez avec {le milk} en pâte épaisse."
-  fry: "Faites cuire de grosses cuillerées aplaties à {1 cm} dans {le butter}, à feu moyen. Dorez chaque face jusqu'à ce que le centre soit pris, {time} en tout."
+  fry: "Faites cuire de grosses cuillerées de pâte aplaties à {1 cm} dans {le butter}, à feu moyen. Dorez chaque face jusqu'à ce que le centre soit pris, {time} en tout."
   serve: "Avec {du bacon} et {du egg.pl} au plat."
 de:
   title: Boxty

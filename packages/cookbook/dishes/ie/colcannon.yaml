@@ -20,7 +20,7 @@ en:
 es:
   title: Colcannon
   aka: [puré irlandés]
-  greens: "Mientras, cocina {el kale} {time} con tapa, con un tercio {del butter} y un chorrito de agua. Añade {el milk+spring-onion} y calienta."
+  greens: "Mientras, cocina {el kale} {time} en una olla tapada, con un tercio {del butter} y un chorrito de agua. Añade {el milk+spring-onion} y calienta."
   mash: "Aplasta {el potato}, incorpora la verdura con su líquido y ajusta de {salt}. Haz un hueco en el centro y derrite en él el resto {del butter}."
   serve: "Con {ham}."
 pt:
@@ -44,5 +44,5 @@ it:
   title: Colcannon
   aka: [purè irlandese]
   greens: "Intanto stufate {il kale} con il coperchio per {time}, con un terzo {del butter} e un goccio d'acqua. Unite {il milk+spring-onion} e scaldate."
-  mash: "Schiacciate {il potato}, incorporate la verdura con il suo liquido e regolate di {salt}. Fate un incavo al centro e scioglietevi il resto {del butter}."
+  mash: "Schiacciate {il potato}, incorporate la verdura con il suo liquido e regolate di {salt}. Fate un incavo al centro e fatevi sciogliere il resto {del butter}."
   serve: "Con {ham}."

@@ -17,7 +17,7 @@ en:
 es:
   title: Café irlandés
   stir: "Templa las copas con agua caliente y vacíalas. Disuelve {el sugar} en {el coffee} y añade {el whisky}."
-  float: "Bate {el cream} hasta que espese sin llegar a montar y vierte sobre el dorso de una cuchara para que flote. No remuevas."
+  float: "Bate {el cream} hasta que espese sin llegar a montar y vierte una capa sobre el dorso de una cuchara para que flote. No remuevas."
   tips: "No dejes de endulzarlo: así la bebida es más densa y la capa de arriba flota."
 pt:
   title: Café irlandês
@@ -27,7 +27,7 @@ pt:
 fr:
   title: Irish coffee
   stir: "Chauffez des verres à pied à l'eau chaude et videz-les. Dissolvez {le sugar} dans {le coffee} et ajoutez {le whisky}."
-  float: "Fouettez à peine {le cream} et versez sur le dos d'une cuillère pour former une couche. Ne remuez pas."
+  float: "Fouettez à peine {le cream} et {cream=versez-le} sur le dos d'une cuillère pour former une couche. Ne remuez pas."
   tips: "Ne renoncez pas à sucrer : la boisson devient plus dense et la couche du dessus flotte mieux."
 de:
   title: Irish Coffee
@@ -37,5 +37,5 @@ de:
 it:
   title: Irish coffee
   stir: "Scaldate i calici con acqua calda e svuotateli. Sciogliete {il sugar} {nel coffee} e unite {il whisky}."
-  float: "Montate appena {il cream} e versate sul dorso di un cucchiaio, perché galleggi. Non mescolate."
+  float: "Montate appena {il cream} e {cream=versatelo} sul dorso di un cucchiaio, perché galleggi. Non mescolate."
   tips: "Non rinunciate a zuccherare: la bevanda diventa più densa e lo strato superiore galleggia."

@@ -27,7 +27,7 @@ es:
   title: Chowder irlandés de pescado
   soften: "Rehoga {el leek} en {el butter} {time} y añade {el flour}."
   simmer: "Vierte {el stock} poco a poco, agrega {el potato} y cuece {time}, hasta que todo esté tierno."
-  poach: "Añade {el cream+fish+salmon+smoked} y cocina {time} sin hervir, hasta que se separe en lascas.[ Termina con {el dill}.] Sazona con {salt+pepper}."
+  poach: "Añade {el cream+fish+salmon+smoked} y cocina {time} sin hervir, hasta que el pescado se separe en lascas.[ Termina con {el dill}.] Sazona con {salt+pepper}."
   tips: "Deja los trozos más bien grandes y muévelos lo mínimo, o se desharán."
 pt:
   title: Chowder irlandês de peixe
@@ -38,7 +38,7 @@ pt:
 fr:
   title: Chaudrée irlandaise
   soften: "Faites fondre {le leek} {time} dans {le butter}, puis ajoutez {le flour}."
-  simmer: "Versez {le stock} peu à peu, ajoutez {le potato} et cuisez {time}, jusqu'à tendreté."
+  simmer: "Versez {le stock} peu à peu, ajoutez {le potato} et cuisez {time}, jusqu'à ce que les légumes soient tendres."
   poach: "Ajoutez {le cream+fish+salmon+smoked} et pochez {time} sans bouillir, jusqu'à ce que la chair s'effeuille.[ Terminez par {le dill}.] Assaisonnez avec {le salt+pepper}."
   tips: "Gardez des morceaux assez gros et remuez à peine, sinon ils se défont."
 de:

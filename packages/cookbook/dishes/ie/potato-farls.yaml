@@ -29,7 +29,7 @@ fr:
   title: Farls irlandais à la pomme de terre
   dough: "Écrasez {le potato} avec {le butter+salt} et incorporez {le flour} à chaud. Étalez en disques de {8 mm} d'épaisseur et coupez-les en quartiers."
   cook: "Faites dorer {time} à sec dans une poêle épaisse, à feu moyen, en retournant une fois."
-  tips: "Ils sont encore meilleurs poêlés le lendemain matin."
+  tips: "Les farls sont encore meilleurs poêlés le lendemain matin."
 de:
   title: Irische Potato Farls
   dough: "{Den potato} mit {dem butter+salt} stampfen und noch warm {den flour} einarbeiten. Zu {8 mm} dicken Fladen ausrollen und vierteln."

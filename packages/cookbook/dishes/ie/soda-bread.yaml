@@ -36,7 +36,7 @@ fr:
   mix: "Mélangez {le flour+soda+salt}. Ajoutez {le buttermilk} et amalgamez à la main, juste assez pour former une pâte souple."
   shape: "Sans pétrir, façonnez une miche de {4 cm} de haut sur une plaque farinée et entaillez-la profondément en croix."
   bake: "Enfournez {time}, jusqu'à ce que le dessous sonne creux. Laissez refroidir {time2} sur une grille."
-  tips: "Enveloppé chaud dans un linge, il garde une croûte plus tendre."
+  tips: "Enveloppé chaud dans un linge, le pain garde une croûte plus tendre."
 de:
   title: Irisches Sodabrot
   aka: [Sodabrot]

@@ -25,7 +25,7 @@ es:
   title: Aloo paratha
   dough: "Amasa {el flour} con {el water} y la mitad {del salt} {time}. Tapa y deja reposar {time2}."
   fill: "Aplasta {el potato} con {el masala}[, {el hot}][, {el cilantro}] y el resto de la sal, y deja enfriar. Envuelve bolas de relleno en discos de masa, cierra y estira con cuidado hasta {18 cm}."
-  cook: "Cocina cada pieza en una sartén seca y caliente hasta que se manche por ambos lados. Pinta con {el ghee} y dora cada cara."
+  cook: "Cocina cada pieza en una sartén seca y caliente hasta que le salgan manchas tostadas por ambos lados. Pinta con {el ghee} y dora cada cara."
   serve: "Con {yogurt} y achar."
 pt:
   title: Aloo paratha
@@ -48,6 +48,6 @@ de:
 it:
   title: Aloo paratha
   dough: "Impastate {il flour} con {il water} e metà {del salt} per {time}. Coprite e fate riposare {time2}."
-  fill: "Schiacciate {il potato} con {il masala}[, {il hot}][, {il cilantro}] e il sale rimasto e fate raffreddare. Chiudete palline di ripieno in dischi di impasto e stendete con delicatezza a {18 cm}."
+  fill: "Schiacciate {il potato} con {il masala}[, {il hot}][, {il cilantro}] e il sale rimasto e fate raffreddare. Chiudete palline di ripieno in dischi di impasto e stendeteli con delicatezza a {18 cm}."
   cook: "Cuoceteli a secco in una padella calda su entrambi i lati, poi spennellate con {il ghee} e fate dorare."
   serve: "Con {yogurt} e sottaceti."

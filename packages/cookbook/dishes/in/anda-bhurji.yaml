@@ -33,7 +33,7 @@ pt:
 fr:
   title: Anda bhurji (œufs brouillés à l'indienne)
   fry: "Faites revenir {le onion+hot} {time} dans {le oil}. Ajoutez {le tomato+turmeric+masala+salt} et laissez compoter {time2}."
-  scramble: "Versez {le egg} et remuez vivement {time} à feu moyen, jusqu'à obtenir de petits grains.[ Ajoutez {le cilantro}.]"
+  scramble: "Versez {le egg} et remuez vivement {time} à feu moyen, jusqu'à obtenir de petits morceaux.[ Ajoutez {le cilantro}.]"
   serve: "Avec {du chapati} ou {du bread}."
 de:
   title: Anda Bhurji (indisches Rührei)

@@ -24,8 +24,8 @@ en:
 es:
   title: Curry indio de huevos
   fry: "Dora {el onion} en {el oil} {time} a fuego medio-alto. Añade {el paste+turmeric+masala+cayenne}, luego {el tomato+salt}, y cocina {time2}, hasta que se separe el aceite."
-  simmer: "Haz unos cortes en {el egg}, añade con {el water} y cuece {time}, bañando con la salsa."
-  tips: "Para más sabor, pincha {el egg} tras pelar y dora en la sartén antes de añadir a la salsa."
+  simmer: "Haz unos cortes en {el egg}, pasa a la salsa junto con {el water} y cuece {time}, regando de vez en cuando."
+  tips: "Para más sabor, pela, pincha y dora {el egg} en la sartén antes de que {egg=pase/pasen} a la salsa."
 pt:
   title: Anda curry de ovos
   aka: [curry de ovos, caril de ovos]
@@ -35,7 +35,7 @@ pt:
 fr:
   title: Curry d'œufs à l'indienne
   fry: "Dorez {le onion} {time} dans {le oil} à feu assez vif. Ajoutez {le paste+turmeric+masala+cayenne}, puis {le tomato+salt}, et cuisez {time2}, jusqu'à ce que l'huile se sépare."
-  simmer: "Incisez légèrement {le egg}, ajoutez avec {le water} et laissez mijoter {time} en nappant de sauce."
+  simmer: "Incisez légèrement {le egg}, {egg=ajoutez-le} avec {le water} et laissez mijoter {time} en nappant de sauce."
   tips: "Pour plus de goût, piquez {le egg} et {egg=faites-le} dorer à la poêle avant de finir la cuisson dans la sauce."
 de:
   title: Indisches Eiercurry
@@ -46,5 +46,5 @@ de:
 it:
   title: Curry di uova all'indiana
   fry: "Dorate {il onion} {nel oil} per {time} a fuoco vivace. Unite {il paste+turmeric+masala+cayenne}, poi {il tomato+salt}, e cuocete {time2}, finché l'olio affiora."
-  simmer: "Incidete appena {il egg}, unite con {il water} e fate sobbollire {time}, irrorando con il sugo."
-  tips: "Per più sapore, dopo aver tolto il guscio bucherellate {il egg} e dorate in padella prima di unire al sugo."
+  simmer: "Incidete appena {il egg}, {egg=unitelo} al tegame con {il water} e fate sobbollire {time}, irrorando con il sugo."
+  tips: "Per più sapore, dopo aver tolto il guscio bucherellate {il egg} e {egg=doratelo} in padella prima di {egg=unirlo} al sugo."

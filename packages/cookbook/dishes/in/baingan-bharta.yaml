@@ -38,7 +38,7 @@ pt:
 fr:
   title: Baingan bharta
   aka: [curry d'aubergines]
-  char: "Piquez {le eggplant} et faites griller {time} sur la flamme ou sous le gril, en tournant, jusqu'à ce que la peau soit noire. Laissez tiédir, pelez et hachez la chair."
+  char: "Piquez {le eggplant} et {eggplant=faites-le} griller {time} sur la flamme ou sous le gril, en tournant, jusqu'à ce que la peau soit noire. Laissez tiédir, pelez et hachez la chair."
   fry: "Faites revenir {le cumin+onion+garlic+hot} {time} dans {le oil}. Ajoutez {le tomato+salt} et laissez compoter {time2}."
   finish: "Ajoutez la chair[ et {le masala}] et faites cuire {time} en écrasant."
   tips: "Plus la peau noircit, plus le plat est fumé."
@@ -52,7 +52,7 @@ de:
 it:
   title: Baingan bharta
   aka: [curry di melanzane]
-  char: "Bucherellate {il eggplant} e arrostite sulla fiamma o sotto il grill per {time}, girando, finché la buccia è nera. Fate intiepidire, spellate e tritate la polpa."
+  char: "Bucherellate {il eggplant} e {eggplant=arrostitelo} sulla fiamma o sotto il grill per {time}, girando, finché la buccia è nera. Fate intiepidire, spellate e tritate la polpa."
   fry: "Soffriggete {il cumin+onion+garlic+hot} {nel oil} per {time}. Unite {il tomato+salt} e cuocete {time2}."
   finish: "Aggiungete la polpa[ e {il masala}] e cuocete {time}, schiacciando."
   tips: "Più la buccia è nera, più il sapore è affumicato."

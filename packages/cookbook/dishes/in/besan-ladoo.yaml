@@ -19,9 +19,9 @@ en:
 es:
   title: Besan ladoo
   roast: "Funde {el ghee}, añade {el besan} y tuesta {time} a fuego suave sin dejar de remover, hasta que la mezcla esté fluida, dorada y fragante."
-  cool: "Pasa a un bol y deja templar {time}."
+  cool: "Pásala a un bol y déjala templar {time}."
   shape: "Incorpora {el sugar+cardamom+nuts} y forma bolas de {3 cm}. Si se aplastan, enfríalas un poco y vuelve a redondearlas."
-  tips: "Prueba una pizca fría antes de apagar: si sabe a crudo, sigue tostando. Duran dos semanas en un recipiente hermético."
+  tips: "Prueba una pizca fría antes de apagar el fuego: si sabe a crudo, sigue tostando. Duran dos semanas en un recipiente hermético."
 pt:
   title: Besan ladoo
   roast: "Derreta {o ghee}, junte {o besan} e toste em fogo baixo por {time}, mexendo sempre, até a mistura ficar fluida, dourada e perfumada."
@@ -33,7 +33,7 @@ fr:
   roast: "Faites fondre {le ghee}, ajoutez {le besan} et torréfiez {time} à feu doux sans cesser de remuer, jusqu'à obtenir une pâte fluide, dorée et parfumée."
   cool: "Versez dans un bol et laissez tiédir {time}."
   shape: "Incorporez {le sugar+cardamom+nuts} et formez des boules de {3 cm}. Si elles s'affaissent, passez-les au frais et roulez-les de nouveau."
-  tips: "Goûtez une pincée refroidie avant d'arrêter : tout goût de cru resterait. Ils se gardent deux semaines en boîte hermétique."
+  tips: "Goûtez une pincée refroidie avant d'arrêter : elle ne doit plus avoir le goût de cru. Les laddus se gardent deux semaines en boîte hermétique."
 de:
   title: Besan Laddu
   roast: "{Den ghee} schmelzen und {den besan} darin bei milder Hitze {time} unter ständigem Rühren rösten, bis die Masse fließt, goldbraun ist und duftet."
@@ -44,5 +44,5 @@ it:
   title: Besan laddu
   roast: "Sciogliete {il ghee}, unite {il besan} e tostate {time} a fuoco basso, mescolando sempre, finché il composto è fluido, dorato e profumato."
   cool: "Trasferite in una ciotola e fate intiepidire {time}."
-  shape: "Incorporate {il sugar+cardamom+nuts} e formate palline di {3 cm}. Se si siedono, raffreddatele un poco e arrotondatele di nuovo."
-  tips: "Assaggiate un pizzico freddo prima di spegnere: se sa di crudo, tostate ancora. Ben chiusi durano due settimane."
+  shape: "Incorporate {il sugar+cardamom+nuts} e formate palline di {3 cm}. Se si appiattiscono, raffreddatele un poco e arrotondatele di nuovo."
+  tips: "Prima di spegnere, fatene raffreddare un pizzico e assaggiatelo: se sa di crudo, tostate ancora. Ben chiusi durano due settimane."

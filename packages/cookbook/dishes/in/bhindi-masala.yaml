@@ -38,7 +38,7 @@ fr:
   title: Bhindi masala
   sear: "Saisissez {le okra} {time} dans la moitié {du oil} à feu assez vif, jusqu'à ce qu'il ne reste plus de filaments. Réservez."
   fry: "Dorez {le onion} {time} dans le reste d'huile. Ajoutez {le paste+coriander+turmeric+cayenne}, puis {le tomato}, et cuisez {time2}."
-  finish: "Ajoutez {le okra+masala+salt} et faites sauter {time} à découvert, jusqu'à tendreté."
+  finish: "Ajoutez {le okra+masala+salt} et faites sauter {time} à découvert, jusqu'à ce que les légumes soient tendres."
   tips: "Séchez parfaitement les gousses avant de les couper, et cuisez sans eau ni couvercle : l'humidité les rend gluantes."
 de:
   title: Bhindi Masala
@@ -48,7 +48,7 @@ de:
   tips: "Die Schoten vor dem Schneiden ganz trocknen und ohne Wasser und Deckel garen, Feuchtigkeit macht sie schleimig."
 it:
   title: Bhindi masala
-  sear: "Rosolate {il okra} in metà {del oil} per {time} a fuoco vivace, finché non ci sono più fili. Tenete da parte."
+  sear: "Rosolate {il okra} in metà {del oil} per {time} a fuoco vivace, finché non si formano più filamenti. Tenete da parte."
   fry: "Dorate {il onion} nell'olio rimasto per {time}. Unite {il paste+coriander+turmeric+cayenne}, poi {il tomato}, e cuocete {time2}."
   finish: "Aggiungete {il okra+masala+salt} e saltate {time} senza coperchio, finché tutto è tenero."
   tips: "Asciugate bene i baccelli prima di tagliarli e cuocete senza acqua né coperchio: l'umidità li rende viscidi."

@@ -59,5 +59,5 @@ it:
   aka: [curry di ceci, ceci al curry]
   fry: "Fate dorare {il onion} {nel oil} per {time} a fuoco vivace. Unite {il garlic+ginger+hot+cumin+coriander} e mescolate {time2}."
   reduce: "Aggiungete {il tomato+salt} e cuocete {time}, finché l'olio affiora."
-  simmer: "Unite {il chickpea+water} e fate sobbollire {time}, schiacciandone un mestolo per addensare. Completate con {il masala+lemon}."
+  simmer: "Unite {il chickpea+water} e fate sobbollire {time}, schiacciando un mestolo di legumi per addensare. Completate con {il masala+lemon}."
   serve: "Con {chapati} o {basmati-rice} e anelli di {onion.sg}."

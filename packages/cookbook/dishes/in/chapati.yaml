@@ -21,7 +21,7 @@ es:
   title: Chapati
   knead: "Amasa {el flour+salt} con {el water} {time}, hasta tener una masa blanda. Tapa y deja reposar {time2}."
   roll: "Forma bolas como pelotas de golf y estíralas a {2 mm} sobre la mesa enharinada."
-  cook: "Pon cada disco en una sartén seca muy caliente y gíralo cuando salgan burbujas. Al mancharse, gíralo de nuevo y presiona con un paño hasta que se infle.[ Pinta con {el ghee}.]"
+  cook: "Pon cada disco en una sartén seca muy caliente y gíralo cuando salgan burbujas. Cuando tenga manchas tostadas, gíralo de nuevo y presiónalo con un paño hasta que se infle.[ Pinta con {el ghee}.]"
   tips: "Con atta, de molienda muy fina, quedan más tiernos."
 pt:
   title: Chapati
@@ -32,9 +32,9 @@ pt:
 fr:
   title: Chapatis
   knead: "Pétrissez {le flour+salt} {time} avec {le water} en une pâte souple. Couvrez et laissez reposer {time2}."
-  roll: "Formez des boules grosses comme des balles de golf et étalez-les sur {2 mm} sur un plan fariné."
-  cook: "Posez chaque galette dans une poêle sèche très chaude et retournez-la aux premières bulles. Une fois tachetée, retournez-la encore et pressez avec un linge pour qu'elle gonfle.[ Badigeonnez {de ghee}.]"
-  tips: "L'atta, moulue très fin, donne les plus souples."
+  roll: "Formez des boules grosses comme des balles de golf et étalez-les à {2 mm} d'épaisseur sur un plan fariné."
+  cook: "Posez chaque galette dans une poêle sèche très chaude et retournez-la aux premières bulles. Quand elle est tachetée, retournez-la encore et pressez avec un linge pour qu'elle gonfle.[ Badigeonnez {de ghee}.]"
+  tips: "L'atta, de mouture très fine, donne les galettes les plus souples."
 de:
   title: Chapati
   knead: "{Den flour+salt} mit {dem water} {time} weich kneten und zugedeckt {time2} ruhen lassen."

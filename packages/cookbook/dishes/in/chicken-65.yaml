@@ -26,7 +26,7 @@ es:
   title: Pollo 65
   marinate: "Mezcla {el chicken} con {el yogurt+paste+paprika+cayenne+masala+salt} y refrigera {time}."
   fry: "Añade {el starch} y mezcla. Fríe por tandas de {time}, hasta que la carne esté crujiente y bien hecha, y escurre."
-  toss: "Fríe {el leaf+hot} en una sartén con una cucharada del aceite y saltea con la carne."
+  toss: "Fríe {el leaf+hot} en una sartén con una cucharada del aceite y saltea todo con la carne."
   tips: "La cobertura debe ser una pasta espesa que se adhiera. Si gotea, añade un poco más de {starch}."
 pt:
   title: Frango 65
@@ -51,4 +51,4 @@ it:
   marinate: "Mescolate {il chicken} con {il yogurt+paste+paprika+cayenne+masala+salt} e lasciate {time} in frigorifero."
   fry: "Incorporate {il starch}. Friggete pochi pezzi alla volta per {time}, finché sono croccanti e ben cotti, e scolate."
   toss: "Soffriggete {il leaf+hot} in padella con un cucchiaio d'olio e saltatevi la carne."
-  tips: "Il rivestimento deve essere una pasta densa che aderisce. Se cola, aggiungete un po' di {starch}."
+  tips: "La pastella deve essere densa e aderire bene. Se cola, aggiungete un po' di {starch}."

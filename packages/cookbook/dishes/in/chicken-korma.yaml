@@ -26,7 +26,7 @@ en:
 es:
   title: Pollo korma
   fry: "Dora {el onion} en {el ghee} {time} y retira, dejando la grasa."
-  blend: "Tritura con {el cashew+yogurt+water} hasta que quede fino."
+  blend: "Tritura el sofrito con {el cashew+yogurt+water} hasta que quede fino."
   sear: "Saltea {el main+cardamom+garlic+ginger} {time} en la misma sartén, sin dorar."
   simmer: "Baja el fuego, añade la salsa con {el masala+salt}, tapa y cuece {time}, hasta que todo esté bien cocido."
   tips: "Que no hierva fuerte, o la salsa puede cortarse."
@@ -39,7 +39,7 @@ pt:
   tips: "Não deixe ferver forte, ou o molho pode talhar."
 fr:
   title: Poulet korma
-  fry: "Faites dorer {le onion} {time} dans {le ghee} et retirez en laissant le gras."
+  fry: "Faites dorer {le onion} {time} dans {le ghee} et {onion=retirez-le} en laissant le gras dans la sauteuse."
   blend: "Mixez finement avec {le cashew+yogurt+water}."
   sear: "Faites revenir {le main+cardamom+garlic+ginger} {time} dans la même sauteuse, sans colorer."
   simmer: "Baissez le feu, ajoutez la sauce avec {le masala+salt}, couvrez et laissez frémir {time}, jusqu'à cuisson à cœur."

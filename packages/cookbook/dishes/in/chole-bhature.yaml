@@ -30,7 +30,7 @@ es:
   knead: "Amasa {el flour+yogurt+powder} con un tercio {del salt} {time}, con un chorrito de agua si hace falta. Tapa y deja reposar {time2}."
   chole: "Dora bien {el onion} {time} en unas cucharadas {del oil}. Añade {el paste+masala}, luego {el tomato+chickpea+tamarind+water} con el resto {del salt}. Deja espesar {time2}."
   fry: "Estira la masa en óvalos de {15 cm}. Fríelos de uno en uno, presionando hasta que se inflen, y voltéalos. Sirve enseguida con el guiso."
-  tips: "Estira sobre una tabla engrasada con un grosor uniforme: con zonas finas o pliegues no se inflan."
+  tips: "Estira los óvalos sobre una tabla engrasada y dales un grosor uniforme: con zonas finas o pliegues no se inflan."
 pt:
   title: Chole bhature
   knead: "Sove {o flour+yogurt+powder} com um terço {do salt} por {time}, com um pouco de água se precisar. Cubra e deixe descansar por {time2}."
@@ -54,4 +54,4 @@ it:
   knead: "Impastate {il flour+yogurt+powder} con un terzo {del salt} per {time}, con un goccio d'acqua se serve. Coprite e fate riposare {time2}."
   chole: "Rosolate bene {il onion} per {time} in qualche cucchiaio {del oil}. Unite {il paste+masala}, poi {il tomato+chickpea+tamarind+water} con il resto {del salt}. Fate addensare {time2}."
   fry: "Stendete l'impasto in ovali di {15 cm}. Friggeteli uno alla volta, premendo finché si gonfiano, e girateli. Servite subito con il curry."
-  tips: "Stendete su un piano unto a spessore uniforme: con punti sottili o pieghe non si gonfiano."
+  tips: "Stendeteli in uno spessore uniforme su un piano unto: con punti sottili o pieghe non si gonfiano."

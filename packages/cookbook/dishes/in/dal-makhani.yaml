@@ -23,7 +23,7 @@ en:
   tips: "The creaminess comes from the long simmer; it is better still the next day."
 es:
   title: Dal makhani
-  boil: "Hierve {el dal} en {el water} {time} a fuego fuerte, tapa y cuece {time2} a fuego suave, hasta que se aplaste con los dedos."
+  boil: "Hierve {el dal} en {el water} {time} a fuego fuerte, tapa y cuece {time2} a fuego suave, hasta que los granos se aplasten con los dedos."
   base: "Sofríe {el garlic+ginger} en {el butter} {time}. Añade {el tomato+masala+salt} y reduce {time2}."
   simmer: "Pásalo a la olla[ con {el beans}]. Cuece {time} a fuego mínimo, removiendo y aplastando a menudo, con más agua caliente si hace falta. Incorpora {el cream}."
   tips: "La cremosidad viene de la cocción lenta; al día siguiente está aún mejor."
@@ -38,7 +38,7 @@ fr:
   boil: "Faites bouillir {le dal} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à couvert, jusqu'à ce que tout soit fondant."
   base: "Faites revenir {le garlic+ginger} {time} dans {le butter}. Ajoutez {le tomato+masala+salt} et laissez réduire {time2}."
   simmer: "Versez dans la casserole[ avec {le beans}]. Laissez frémir {time} en remuant et en écrasant souvent, avec un peu d'eau chaude au besoin. Incorporez {le cream}."
-  tips: "Son onctuosité vient de la cuisson lente ; il est encore meilleur le lendemain."
+  tips: "Ce dal doit son onctuosité à la cuisson lente ; il est encore meilleur le lendemain."
 de:
   title: Dal Makhani
   boil: "{Den dal} {im water} {time} sprudelnd kochen, dann zugedeckt {time2} sehr weich köcheln."

@@ -47,7 +47,7 @@ fr:
   simmer: "Portez à ébullition {le lentil+turmeric} avec {le water}. Écumez et laissez fondre {time} à demi couvert. Ajoutez {le salt} et fouettez."
   tadka: "Pendant ce temps, faites grésiller {le cumin+hot} dans {le ghee}. Faites-y dorer {le onion+garlic} {time}, puis fondre {le tomato} {time2}."
   finish: "Versez ce mélange brûlant sur le dal et couvrez {time}.[ Parsemez {de cilantro}.]"
-  tips: "Il épaissit en reposant : détendez-le à l'eau chaude."
+  tips: "Le dal épaissit en reposant : détendez-le à l'eau chaude."
   serve: "Avec {du basmati-rice} ou {du chapati}."
 de:
   title: Dal Tadka aus roten Linsen

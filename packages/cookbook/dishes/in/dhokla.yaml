@@ -24,9 +24,9 @@ en:
   tips: "Grease the tin before the batter foams, and wrap the lid in a cloth, ends tied on top, so that nothing drips on it."
 es:
   title: Khaman dhokla
-  mix: "Pon a hervir una vaporera. Bate {el besan+lemon+salt} con dos tercios {del water} y la mitad {del oil}, sin dejar grumos."
-  steam: "Añade {el soda} y, en cuanto espume, vierte en un molde engrasado de {pan 18}. Cuece al vapor {time}, hasta que un palillo salga limpio."
-  temper: "Haz crepitar {el seed+hot+leaf} en el resto del aceite. Fuera del fuego, añade con cuidado {el sugar} y el agua restante, y da un hervor. Riega y corta en cuadrados."
+  mix: "Pon agua a hervir en una vaporera. Bate {el besan+lemon+salt} con dos tercios {del water} y la mitad {del oil}, sin dejar grumos."
+  steam: "Añade {el soda} y, en cuanto espume, vierte la masa en un molde engrasado de {pan 18}. Cuece al vapor {time}, hasta que un palillo salga limpio."
+  temper: "Haz crepitar {el seed+hot+leaf} en el resto del aceite. Fuera del fuego, añade con cuidado {el sugar} y el agua restante, y da un hervor. Riega el dhokla con este líquido y córtalo en cuadrados."
   tips: "Engrasa el molde antes de que la masa espume y envuelve la tapa en un paño, anudado arriba, para que no gotee."
 pt:
   title: Khaman dhokla
@@ -38,7 +38,7 @@ fr:
   title: Khaman dhokla
   mix: "Faites chauffer un cuit-vapeur. Fouettez {le besan+lemon+salt} avec les deux tiers {du water} et la moitié {du oil}."
   steam: "Ajoutez {le soda} et, dès que la pâte mousse, versez dans un moule huilé de {pan 18}. Cuisez {time} à la vapeur, jusqu'à ce qu'une pique ressorte sèche."
-  temper: "Faites crépiter {le seed+hot+leaf} dans le reste d'huile. Hors du feu, ajoutez prudemment {le sugar} et l'eau restante, puis faites bouillir. Arrosez et coupez en carrés."
+  temper: "Faites crépiter {le seed+hot+leaf} dans le reste d'huile. Hors du feu, ajoutez prudemment {le sugar} et l'eau restante, puis faites bouillir. Arrosez-en le dhokla et coupez-le en carrés."
   tips: "Huilez le moule avant que la pâte ne mousse, et nouez un linge sur le couvercle pour qu'il ne goutte pas."
 de:
   title: Khaman Dhokla
@@ -49,6 +49,6 @@ de:
 it:
   title: Khaman dhokla
   mix: "Scaldate una vaporiera. Sbattete {il besan+lemon+salt} con due terzi {del water} e metà {del oil}, senza lasciare grumi."
-  steam: "Unite {il soda} e, appena fa la schiuma, versate in uno stampo unto da {pan 18}. Cuocete a vapore {time}, finché uno stecchino esce pulito."
+  steam: "Unite {il soda} e, appena il composto fa la schiuma, versate in uno stampo unto da {pan 18}. Cuocete a vapore {time}, finché uno stecchino esce pulito."
   temper: "Fate scoppiettare {il seed+hot+leaf} nell'olio rimasto. Fuori dal fuoco unite con cautela {il sugar} e l'acqua rimasta, poi fate bollire. Irrorate e tagliate a quadrotti."
   tips: "Ungete lo stampo prima che la pastella faccia la schiuma e annodate un telo sul coperchio, perché non goccioli."

@@ -22,8 +22,8 @@ es:
   title: Gajar ka halwa
   aka: [halwa de zanahoria]
   simmer: "Cuece {el carrot} en {el milk} {time} en una cazuela amplia, removiendo a menudo, hasta que no quede líquido."
-  fry: "Añade {el sugar+ghee} y remueve {time} a fuego medio, hasta que brille y se despegue. Incorpora {el cardamom+cashew+raisin} y sirve tibio."
-  tips: "Ralla grueso para que conserve algo de textura."
+  fry: "Añade {el sugar+ghee} y remueve {time} a fuego medio, hasta que la mezcla brille y se despegue de la cazuela. Incorpora {el cardamom+cashew+raisin} y sirve tibio."
+  tips: "Usa el lado grueso del rallador para que el dulce conserve algo de textura."
 pt:
   title: Gajar ka halwa
   aka: [halwa de cenoura]
@@ -33,9 +33,9 @@ pt:
 fr:
   title: Gajar ka halwa
   aka: [halwa de carottes]
-  simmer: "Faites cuire {le carrot} {time} dans {le milk} dans une sauteuse, en remuant souvent, jusqu'à évaporation."
-  fry: "Ajoutez {le sugar+ghee} et remuez {time} à feu moyen, jusqu'à ce que la masse brille et se détache. Incorporez {le cardamom+cashew+raisin} et servez tiède."
-  tips: "Râpez gros pour garder de la texture."
+  simmer: "Faites cuire {le carrot} {time} avec {le milk} dans une sauteuse, en remuant souvent, jusqu'à évaporation."
+  fry: "Ajoutez {le sugar+ghee} et remuez {time} à feu moyen, jusqu'à ce que la masse brille et se détache des parois. Incorporez {le cardamom+cashew+raisin} et servez tiède."
+  tips: "Utilisez une râpe à gros trous pour garder de la texture."
 de:
   title: Gajar ka Halwa
   aka: [Karotten-Halwa]
@@ -46,5 +46,5 @@ it:
   title: Gajar ka halwa
   aka: [halwa di carote]
   simmer: "Cuocete {il carrot} {nel milk} per {time} in un tegame ampio, mescolando spesso, finché il liquido è evaporato."
-  fry: "Unite {il sugar+ghee} e mescolate {time} a fuoco medio, finché è lucido e si stacca dalle pareti. Incorporate {il cardamom+cashew+raisin} e servite tiepido."
-  tips: "Grattugiate a fori larghi, per mantenere un po' di consistenza."
+  fry: "Unite {il sugar+ghee} e mescolate {time} a fuoco medio, finché il composto è lucido e si stacca dalle pareti. Incorporate {il cardamom+cashew+raisin} e servite tiepido."
+  tips: "Usate una grattugia a fori larghi, per mantenere un po' di consistenza."

@@ -56,7 +56,7 @@ de:
 it:
   title: Gulab jamun
   syrup: "Fate bollire {il sugar+cardamom} {nel water} per {time}.[ Unite {il rose}.] Tenete in caldo lo sciroppo."
-  shape: "Sfregate {il ghee} con {il powder+flour+raising} e unite {il milk} poco alla volta, fino a un impasto morbido. Formate palline di {25 mm} senza crepe."
+  shape: "Sfregate {il ghee} con {il powder+flour+raising} e unite {il milk} poco alla volta, fino a ottenere un impasto morbido. Formate palline di {25 mm} senza crepe."
   fry: "Friggetele {time} girandole di continuo, finché sono ben brunite."
   steep: "Immergetele nello sciroppo tiepido e lasciatele gonfiare {time}."
   tips: "Se scuriscono subito, il fuoco è troppo alto e resteranno crude."

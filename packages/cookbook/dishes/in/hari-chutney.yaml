@@ -23,7 +23,7 @@ es:
   title: Chutney verde
   aka: [chutney de menta, chutney de cilantro]
   pack: "Pon {el lemon+water+hot+ginger+cumin+salt} en la batidora y, encima, {el cilantro+mint}."
-  blend: "Tritura a golpes cortos, bajando lo de las paredes, hasta que quede fino. Guarda en frío."
+  blend: "Tritura a golpes cortos, rebañando las paredes del vaso, hasta que quede fino. Guarda en frío."
   serve: "Con samosas, pakoras o kebabs."
 pt:
   title: Chutney verde
@@ -47,5 +47,5 @@ it:
   title: Chutney verde
   aka: [chutney alla menta, chutney al coriandolo]
   pack: "Mettete nel frullatore {il lemon+water+hot+ginger+cumin+salt} e, sopra, {il cilantro+mint}."
-  blend: "Frullate a impulsi, pulendo le pareti, finché è liscio. Tenete al fresco."
+  blend: "Frullate a impulsi, pulendo le pareti, finché il chutney è liscio. Tenete al fresco."
   serve: "Con samosa, pakora o kebab."

@@ -25,7 +25,7 @@ es:
   grind: "Remoja {el rice+dal} por separado {time} y escurre. Tritura {el dal} con la mitad {del water} hasta que espume, y {el rice} con el resto hasta lograr un grano fino."
   ferment: "Mezcla todo a mano con {el salt}. Tapa y deja fermentar {time} en un lugar cálido, hasta que casi doble su volumen."
   steam: "Engrasa moldes pequeños con {el oil}, llénalos a dos tercios y cuece al vapor {time}, hasta que un palillo salga limpio. Desmolda con una cuchara mojada."
-  tips: "Si hace frío, fermenta en el horno con solo la luz encendida. Después, mezcla la masa lo menos posible."
+  tips: "Si hace frío, deja fermentar la masa en el horno con solo la luz encendida. Después, mézclala lo menos posible."
   serve: "Con sambar y chutney de coco."
 pt:
   title: Idli
@@ -51,7 +51,7 @@ de:
 it:
   title: Idli
   grind: "Ammollate separatamente {il rice+dal} per {time} e scolate. Frullate {il dal} con metà {del water} fino a ottenere una crema spumosa, poi {il rice} con il resto, lasciando una grana fine."
-  ferment: "Mescolate tutto a mano con {il salt}. Coprite e lasciate fermentare {time} al caldo, finché quasi raddoppia."
+  ferment: "Mescolate tutto a mano con {il salt}. Coprite e lasciate fermentare {time} al caldo, finché la pastella è quasi raddoppiata."
   steam: "Ungete degli stampini con {il oil}, riempiteli per due terzi e cuocete a vapore {time}, finché uno stecchino esce pulito. Sformate con un cucchiaio bagnato."
   tips: "Se fa fresco, fate fermentare nel forno spento con la luce accesa. Poi mescolate la pastella il meno possibile."
   serve: "Con sambar e chutney di cocco."

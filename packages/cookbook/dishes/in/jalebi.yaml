@@ -28,8 +28,8 @@ en:
 es:
   title: Jalebi
   batter: "Bate {el flour+starch+yogurt+warm} hasta obtener una masa espesa pero fluida. Tapa y deja fermentar {time}, hasta que burbujee."
-  syrup: "Hierve {el sugar+water+saffron+lemon} {time}, hasta el punto de hebra. Mantén templado."
-  fry: "Añade {el soda} a la masa y pásala a una manga de boquilla fina. Traza unas pocas espirales en el aceite, del centro hacia fuera, y fríelas hasta que crujan por ambos lados."
+  syrup: "Hierve {el sugar+water+saffron+lemon} {time}, hasta el punto de hebra. Mantén el almíbar templado."
+  fry: "Añade {el soda} a la masa y pásala a una manga de boquilla fina. Traza unas pocas espirales en el aceite, del centro hacia fuera, y fríelas hasta que estén crujientes por ambos lados."
   dip: "Escurre cada tanda, pásala un momento por el almíbar tibio y sirve enseguida."
   tips: "Mantén el almíbar tibio: muy caliente ablanda las espirales, y frío no penetra."
 pt:
@@ -41,7 +41,7 @@ pt:
   tips: "Mantenha a calda morna: muito quente amolece as espirais, e fria não penetra."
 fr:
   title: Jalebi
-  batter: "Fouettez {le flour+starch+yogurt+warm} en une pâte épaisse mais coulante. Couvrez et laissez fermenter {time}, jusqu'à ce qu'elle bulle."
+  batter: "Fouettez {le flour+starch+yogurt+warm} en une pâte épaisse mais coulante. Couvrez et laissez fermenter {time}, jusqu'à ce qu'elle fasse des bulles."
   syrup: "Faites bouillir {le sugar+water+saffron+lemon} {time}, jusqu'au filé. Gardez au chaud."
   fry: "Incorporez {le soda} à la pâte et remplissez une poche à douille fine. Tracez quelques spirales dans l'huile, du centre vers l'extérieur, et faites-les frire jusqu'à ce que les deux faces croustillent."
   dip: "Égouttez chaque fournée, retournez-la brièvement dans le sirop tiède et servez aussitôt."
@@ -55,7 +55,7 @@ de:
   tips: "Den Sirup nur warm halten: Heiß weicht er die Spiralen auf, kalt zieht er nicht ein."
 it:
   title: Jalebi
-  batter: "Sbattete {il flour+starch+yogurt+warm} in una pastella densa ma fluida. Coprite e lasciate fermentare {time}, finché fa le bolle."
+  batter: "Sbattete {il flour+starch+yogurt+warm} fino a ottenere una pastella densa ma fluida. Coprite e lasciate fermentare {time}, finché fa le bolle."
   syrup: "Fate bollire {il sugar+water+saffron+lemon} per {time}, finché lo sciroppo fa il filo. Tenete in caldo."
   fry: "Unite {il soda} alla pastella e versatela in una tasca con bocchetta fine. Disegnate poche spirali alla volta nell'olio, dal centro verso l'esterno, e friggetele finché sono croccanti sui due lati."
   dip: "Scolatele man mano, rigiratele un attimo nello sciroppo tiepido e servite subito."

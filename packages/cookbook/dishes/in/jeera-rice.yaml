@@ -19,9 +19,9 @@ en:
   tips: "Rinse until the water runs clear and drain well, so that the grains stay separate."
 es:
   title: Arroz jeera con comino
-  fry: "Fríe {el cumin+bay} en {el fat} a fuego medio hasta que perfume y rehoga {el rice} con suavidad."
-  cook: "Añade {el water+salt} y lleva a ebullición. Tapa y cuece {time} a fuego mínimo. Deja reposar {time2} sin destapar y suelta con un tenedor."
-  tips: "Lava hasta que el agua salga clara y escurre bien, para que los granos queden sueltos."
+  fry: "Fríe {el cumin+bay} en {el fat} a fuego medio hasta que se note el aroma y rehoga {el rice} con suavidad."
+  cook: "Añade {el water+salt} y lleva a ebullición. Tapa y cuece {time} a fuego mínimo. Deja reposar {time2} sin destapar y suelta los granos con un tenedor."
+  tips: "Lava los granos hasta que el agua salga clara y escúrrelos bien para que queden sueltos."
 pt:
   title: Arroz jeera com cominho
   fry: "Frite {o cumin+bay} {no fat} em fogo médio até perfumar e refogue {o rice} com delicadeza."

@@ -25,8 +25,8 @@ en:
 es:
   title: Kadhi
   whisk: "Bate {el yogurt+besan+turmeric+ginger+salt} sin dejar grumos y aligera con {el water}."
-  simmer: "Lleva a ebullición removiendo siempre, para que no se corte. Cuece {time2} a fuego suave, hasta que cubra la cuchara."
-  temper: "Fríe {el cumin+fenugreek+hot} en {el fat} y vierte por encima."
+  simmer: "Lleva a ebullición sin dejar de remover, para que no se corte. Cuece {time2} a fuego suave, hasta que cubra la cuchara."
+  temper: "Fríe {el cumin+fenugreek+hot} en {el fat} y vierte el sofrito por encima."
   tips: "Debe ser claramente ácido. Si queda suave, añade unas gotas de {lemon.sg} al final."
   serve: "Sobre {rice}. Para un kadhi pakora, añade pakoras al final."
 pt:
@@ -39,9 +39,9 @@ pt:
 fr:
   title: Kadhi
   whisk: "Fouettez {le yogurt+besan+turmeric+ginger+salt} sans laisser de grumeaux, puis délayez avec {le water}."
-  simmer: "Portez à ébullition en remuant sans cesse, pour que rien ne tranche. Laissez frémir {time2}, jusqu'à ce que la sauce nappe."
+  simmer: "Portez à ébullition en remuant sans cesse, pour que rien ne tranche. Laissez frémir {time2}, jusqu'à ce que la sauce nappe la cuillère."
   temper: "Faites grésiller {le cumin+fenugreek+hot} dans {le fat} et versez dessus."
-  tips: "Il doit être franchement acidulé. S'il est trop doux, ajoutez un filet {de lemon.sg} à la fin."
+  tips: "Le kadhi doit être franchement acidulé. S'il est trop doux, ajoutez un filet {de lemon.sg} à la fin."
   serve: "Sur {du rice}. Pour un kadhi pakora, ajoutez des pakoras à la fin."
 de:
   title: Kadhi
@@ -53,7 +53,7 @@ de:
 it:
   title: Kadhi
   whisk: "Sbattete {il yogurt+besan+turmeric+ginger+salt} senza lasciare grumi e diluite con {il water}."
-  simmer: "Portate a bollore mescolando sempre, perché non si separi. Fate sobbollire {time2}, finché vela il cucchiaio."
+  simmer: "Portate a bollore mescolando sempre, perché non si separi. Fate sobbollire {time2}, finché la salsa vela il cucchiaio."
   temper: "Fate sfrigolare {il cumin+fenugreek+hot} {nel fat} e versate sopra."
-  tips: "Deve essere decisamente acidulo. Se è blando, unite alla fine qualche goccia di {lemon.sg}."
+  tips: "Deve essere decisamente acidulo. Se sa di poco, unite alla fine qualche goccia di {lemon.sg}."
   serve: "Con {rice}. Per il kadhi pakora, unite dei pakora alla fine."

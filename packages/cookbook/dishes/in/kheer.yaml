@@ -35,7 +35,7 @@ fr:
   aka: [riz au lait indien]
   simmer: "Portez {le milk} à ébullition et ajoutez {le rice}. Laissez frémir {time} en raclant souvent le fond et les parois, jusqu'à ce que les grains soient fondants."
   sweeten: "Ajoutez {le sugar+cardamom+saffron} et poursuivez {time}. Servez tiède ou froid[, parsemé {de nuts}]."
-  tips: "Arrêtez quand il est encore coulant : il épaissit en refroidissant."
+  tips: "Arrêtez la cuisson quand le kheer est encore coulant : il épaissit en refroidissant."
 de:
   title: Kheer (indischer Milchreis)
   aka: [indischer Milchreis]

@@ -41,5 +41,5 @@ de:
 it:
   title: Khichdi
   fry: "Fate sfrigolare {il cumin+ginger} in metà {del ghee}, unite {il rice+lentil+turmeric} e tostate {time}."
-  simmer: "Aggiungete {il water+salt} e fate sobbollire {time}, mescolando ogni tanto, finché è morbido e cremoso. Condite con il resto {del ghee}."
+  simmer: "Aggiungete {il water+salt} e fate sobbollire {time}, mescolando ogni tanto, finché il tutto è morbido e cremoso. Condite con il resto {del ghee}."
   serve: "Con {yogurt} e sottaceti."

@@ -20,7 +20,7 @@ en:
   tips: "Small cups work as moulds. Push in the sticks when the mixture is half frozen."
 es:
   title: Kulfi
-  reduce: "Cuece {el milk+cream} {time} a fuego suave en una olla ancha, removiendo y raspando los lados, hasta reducir a un tercio."
+  reduce: "Cuece {el milk+cream} {time} a fuego suave en una olla ancha, removiendo y raspando los lados, hasta que el líquido se reduzca a un tercio."
   sweeten: "Añade {el sugar+cardamom+pistachio+saffron}, cuece {time} y deja enfriar del todo."
   freeze: "Congela {time} en moldes tapados. Para desmoldar, pásalos por agua tibia."
   tips: "Unos vasitos sirven de molde. Clava los palitos cuando la mezcla esté medio congelada."
@@ -34,7 +34,7 @@ fr:
   title: Kulfi
   reduce: "Faites frémir {le milk+cream} {time} dans une large casserole, en remuant et en raclant les parois, jusqu'à ce qu'il en reste un tiers."
   sweeten: "Ajoutez {le sugar+cardamom+pistachio+saffron}, cuisez {time} et laissez refroidir."
-  freeze: "Congelez {time} dans des moules couverts. Trempez-les dans l'eau tiède pour démouler."
+  freeze: "Congelez {time} dans des moules couverts. Trempez ceux-ci dans l'eau tiède pour démouler."
   tips: "De petits gobelets font de bons moules. Plantez les bâtonnets quand le mélange est à demi pris."
 de:
   title: Kulfi
@@ -46,5 +46,5 @@ it:
   title: Kulfi
   reduce: "Fate sobbollire {il milk+cream} per {time} in una pentola larga, mescolando e raschiando i bordi, finché ne resta un terzo."
   sweeten: "Unite {il sugar+cardamom+pistachio+saffron}, cuocete {time} e fate raffreddare."
-  freeze: "Congelate {time} in stampini coperti. Per sformare, immergeteli un attimo in acqua tiepida."
+  freeze: "Congelate {time} in stampini coperti. Per sformare i kulfi, immergete gli stampini un attimo in acqua tiepida."
   tips: "Dei bicchierini vanno bene come stampi. Infilate gli stecchi quando il composto è semicongelato."

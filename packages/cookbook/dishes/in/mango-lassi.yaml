@@ -38,6 +38,6 @@ de:
   tips: "Außerhalb der Saison ist tiefgekühltes Fruchtfleisch aromatischer als harte Früchte."
 it:
   title: Lassi al mango
-  blend: "Frullate {il mango+yogurt+sugar+cardamom} per {time}, finché è ben liscio."
+  blend: "Frullate {il mango+yogurt+sugar+cardamom} per {time}, finché il composto è ben liscio."
   pour: "Allungate con {il milk}, frullate fino a fare schiuma e versate in bicchieri freddi."
   tips: "Fuori stagione, la polpa surgelata è più saporita di un frutto duro."

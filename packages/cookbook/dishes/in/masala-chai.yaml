@@ -48,5 +48,5 @@ it:
   title: Masala chai
   aka: [tè chai]
   spice: "Fate sobbollire {il ginger+cardamom+cinnamon+clove} {nel water} per {time}. Unite {il tea} e fate bollire {time2}."
-  boil: "Aggiungete {il milk+sugar}. Quando sale, abbassate il fuoco, cuocete {time} e filtrate nelle tazze."
+  boil: "Aggiungete {il milk+sugar}. Quando il liquido sale, abbassate il fuoco, cuocete {time} e filtrate nelle tazze."
   tips: "Un Assam robusto regge meglio le spezie."

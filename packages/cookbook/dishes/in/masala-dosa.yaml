@@ -28,7 +28,7 @@ en:
     - "Wipe the pan with a wet cloth each time, or the batter will not spread."
 es:
   title: Masala dosa
-  grind: "Remoja {el rice+dal} {time} y escurre. Tritura con {el water} y la mitad {del salt}. Tapa y deja {time2} en un lugar cálido, hasta que burbujee."
+  grind: "Remoja {el rice+dal} {time} y escurre. Tritura con {el water} y la mitad {del salt}. Tapa y deja reposar {time2} en un lugar cálido, hasta que burbujee."
   fill: "Haz saltar {el mustard} en un tercio {del oil} y sofríe {el onion+hot+leaf} {time}. Añade {el potato}, {el turmeric}, el resto de la sal y un chorrito de agua, aplasta y cocina {time2}."
   cook: "Extiende en espiral un cucharón de masa, muy fina, en una sartén caliente. Rocía con aceite, cocina hasta que esté dorada y crujiente y dóblala sobre el relleno. Repite."
   tips:
@@ -61,7 +61,7 @@ de:
 it:
   title: Masala dosa
   grind: "Lasciate in ammollo {il rice+dal} per {time} e scolate. Frullate con {il water} e metà {del salt}. Coprite e fate fermentare {time2} al caldo."
-  fill: "Fate scoppiettare {il mustard} in un terzo {del oil} e appassire {il onion+hot+leaf} per {time}. Unite {il potato}, {il turmeric}, il sale rimasto e poca acqua, schiacciate e cuocete {time2}."
+  fill: "Fate scoppiettare {il mustard} in un terzo {del oil} e fate appassire {il onion+hot+leaf} per {time}. Unite {il potato}, {il turmeric}, il sale rimasto e poca acqua, schiacciate e cuocete {time2}."
   cook: "Stendete a spirale un mestolo di pastella, sottilissima, in una padella calda. Ungete, fate dorare finché è croccante e ripiegate sul ripieno. Ripetete."
   tips:
     - "Usate la varietà bianca di {dal}, decorticata."

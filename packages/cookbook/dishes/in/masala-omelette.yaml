@@ -24,7 +24,7 @@ es:
   title: Omelette masala
   aka: [tortilla india, tortilla masala]
   beat: "Bate {el egg} con {el turmeric+salt} hasta que haga espuma e incorpora {el onion+tomato+chilli+cilantro}."
-  fry: "Por cada persona, calienta parte {del oil} a fuego medio y vierte una capa fina. Dora la base, da la vuelta, deja cuajar y dobla."
+  fry: "Por cada persona, calienta parte {del oil} a fuego medio y vierte una capa fina. Dora la base, da la vuelta al omelette, deja que cuaje y dóblalo."
   tips: "Pica todo muy fino, porque tiene poco tiempo para hacerse."
 pt:
   title: Omelete masala
@@ -35,7 +35,7 @@ pt:
 fr:
   title: Omelette masala
   aka: [omelette indienne]
-  beat: "Battez {le egg} avec {le turmeric+salt} jusqu'à faire mousser, puis ajoutez {le onion+tomato+chilli+cilantro}."
+  beat: "Battez {le egg} avec {le turmeric+salt} jusqu'à ce que le mélange mousse, puis ajoutez {le onion+tomato+chilli+cilantro}."
   fry: "Pour chaque omelette, chauffez un peu {de oil} à feu moyen et versez une fine couche. Faites dorer le dessous, retournez, laissez prendre et pliez."
   tips: "Hachez tout très fin, car la cuisson est courte."
 de:
@@ -47,6 +47,6 @@ de:
 it:
   title: Omelette masala
   aka: [frittata indiana]
-  beat: "Sbattete {il egg} con {il turmeric+salt} fino a fare schiuma e unite {il onion+tomato+chilli+cilantro}."
+  beat: "Sbattete {il egg} con {il turmeric+salt} fino a ottenere un composto spumoso e unite {il onion+tomato+chilli+cilantro}."
   fry: "Per ogni omelette scaldate parte {del oil} a fuoco medio e versate uno strato sottile. Dorate la base, girate, fate rapprendere e piegate."
   tips: "Tritate tutto finissimo, perché la cottura è breve."

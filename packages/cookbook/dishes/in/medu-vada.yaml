@@ -23,7 +23,7 @@ en:
 es:
   title: Medu vada
   grind: "Tritura {el dal} con solo unas cucharadas de {water} hasta obtener una masa espesa y lisa. Bate hasta que una pizca flote en agua y añade {el hot+ginger+leaf+peppercorn+salt}."
-  fry: "Con las manos mojadas, aplana una bola de masa, hazle un agujero y deslízala en el aceite. Fríe por tandas de {time}, volteando, hasta dorar."
+  fry: "Con las manos mojadas, aplana una bola de masa, hazle un agujero y deslízala en el aceite. Fríe por tandas de {time}, dándoles la vuelta, hasta que se doren."
   tips: "Si la masa no mantiene la forma, añade una cucharada de {rice-flour}. Haz siempre el agujero, o pueden reventar al freírse."
   serve: "Con sambar y chutney de coco."
 pt:
@@ -36,7 +36,7 @@ fr:
   title: Medu vada
   grind: "Mixez {le dal} en pâte épaisse et lisse avec quelques cuillerées {de water}. Battez jusqu'à ce qu'un peu de pâte flotte dans l'eau, puis ajoutez {le hot+ginger+leaf+peppercorn+salt}."
   fry: "Les mains mouillées, aplatissez une boule de pâte, percez-la et glissez-la dans l'huile. Faites dorer {time} par fournée, en retournant."
-  tips: "Si la pâte ne se tient pas, ajoutez une cuillerée {de rice-flour}. Percez-les toujours, sinon ils peuvent éclater à la friture."
+  tips: "Si la pâte ne se tient pas, ajoutez une cuillerée {de rice-flour}. Percez toujours les beignets, sinon ils peuvent éclater à la friture."
   serve: "Avec du sambar et du chutney de coco."
 de:
   title: Medu Vada
@@ -46,7 +46,7 @@ de:
   serve: "Mit Sambar und Kokoschutney."
 it:
   title: Medu vada
-  grind: "Frullate {il dal} con pochi cucchiai di {water} in un composto denso e liscio. Sbattete finché un fiocco galleggia in acqua, poi unite {il hot+ginger+leaf+peppercorn+salt}."
+  grind: "Frullate {il dal} con pochi cucchiai di {water} fino a ottenere un composto denso e liscio. Sbattete finché un fiocco galleggia in acqua, poi unite {il hot+ginger+leaf+peppercorn+salt}."
   fry: "Con le mani bagnate appiattite una pallina, foratela e fatela scivolare nell'olio. Friggetene poche alla volta per {time}, girando, finché sono dorate."
   tips: "Se l'impasto non tiene la forma, unite un cucchiaio di {rice-flour}. Fate sempre il foro, o possono scoppiare friggendo."
   serve: "Con sambar e chutney di cocco."

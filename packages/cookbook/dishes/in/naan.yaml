@@ -38,7 +38,7 @@ fr:
   aka: [pain naan, pain indien]
   knead: "Mélangez {le flour+yeast+sugar+salt} avec {le yogurt+water} et pétrissez {time}, jusqu'à obtenir une pâte souple."
   shape: "Formez une boule par personne et étalez-la en goutte de {5 mm} d'épaisseur."
-  cook: "Faites-les cuire un par un à sec dans une poêle épaisse très chaude, en les retournant quand de grosses bulles se forment. Badigeonnez avec {le butter+garlic}."
+  cook: "Faites cuire les naans un par un à sec dans une poêle épaisse très chaude, en les retournant quand de grosses bulles se forment. Badigeonnez avec {le butter+garlic}."
   tips: "Empilez-les dans un linge pour les garder moelleux."
 de:
   title: Naan-Brot
@@ -51,5 +51,5 @@ it:
   aka: [pane indiano]
   knead: "Impastate {il flour+yeast+sugar+salt} con {il yogurt+water} per {time}, finché l'impasto è morbido e liscio."
   shape: "Formate una pallina a testa e stendetela a goccia, spessa {5 mm}."
-  cook: "Cuoceteli uno alla volta in una padella pesante rovente, senza grassi, girandoli quando si formano grosse bolle. Spennellate con {il butter+garlic}."
+  cook: "Cuocete i naan uno alla volta in una padella pesante rovente, senza grassi, girandoli quando si formano grosse bolle. Spennellate con {il butter+garlic}."
   tips: "Impilateli in un telo perché restino morbidi."

@@ -22,7 +22,7 @@ en:
 es:
   title: Chutney de coco
   blend: "Tritura {el coconut+hot+ginger+salt} con {el water} hasta obtener una crema fina."
-  temper: "Calienta {el oil}, añade {el seed+leaf} y deja crepitar. Vierte sobre el chutney y mezcla."
+  temper: "Calienta {el oil}, añade {el seed+leaf} y deja crepitar. Vierte el sofrito sobre el chutney y mezcla."
   tips: "Si usas ralladura seca, remójala en el agua de la receta antes de triturar, o el chutney quedará arenoso."
   serve: "Con idli o dosa, el mismo día."
 pt:
@@ -35,7 +35,7 @@ fr:
   title: Chutney de coco
   blend: "Mixez {le coconut+hot+ginger+salt} avec {le water} en une crème fine."
   temper: "Chauffez {le oil}, ajoutez {le seed+leaf} et laissez crépiter. Versez sur le chutney et mélangez."
-  tips: "Avec des copeaux séchés, faites-les gonfler dans l'eau de la recette avant de mixer, sinon le chutney est granuleux."
+  tips: "Si vous utilisez des copeaux séchés, faites-les gonfler dans l'eau de la recette avant de mixer, sinon le chutney est granuleux."
   serve: "Le jour même, avec des idlis ou des dosas."
 de:
   title: Kokoschutney

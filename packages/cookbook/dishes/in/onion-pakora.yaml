@@ -23,9 +23,9 @@ en:
   tips: "Keep them ragged: tight balls stay doughy inside."
 es:
   title: Pakoras de cebolla
-  draw: "Estruja {el onion} con {el salt} y deja {time} para que salga el líquido."
+  draw: "Estruja {el onion} con {el salt} y deja reposar {time} para que salga el líquido."
   batter: "Añade {el flour+cumin+turmeric+hot+cilantro} y, poco a poco, {el water}, hasta tener una masa espesa."
-  fry: "Fríe cucharadas sueltas por tandas, girándolas una vez, hasta que estén bien doradas, {time} en total. Escurre en una rejilla."
+  fry: "Fríe cucharadas sueltas de masa por tandas, girándolas una vez, hasta que estén bien doradas, {time} en total. Escurre en una rejilla."
   tips: "No las aprietes o quedarán crudas por dentro."
 pt:
   title: Pakoras de cebola
@@ -39,7 +39,7 @@ fr:
   draw: "Malaxez {le onion} avec {le salt} et laissez dégorger {time}."
   batter: "Ajoutez {le flour+cumin+turmeric+hot+cilantro}, puis {le water} peu à peu, pour obtenir un enrobage épais."
   fry: "Faites frire des cuillerées peu tassées par fournées, jusqu'à ce qu'elles soient bien dorées, {time} en tout. Égouttez sur une grille."
-  tips: "Trop serrés, ils restent pâteux à l'intérieur."
+  tips: "Trop serrés, les pakoras restent pâteux à l'intérieur."
 de:
   title: Zwiebel-Pakoras
   draw: "{Den onion} mit {dem salt} durchkneten und {time} Saft ziehen lassen."
@@ -50,5 +50,5 @@ it:
   title: Pakora di cipolle
   draw: "Massaggiate {il onion} con {il salt} e lasciate spurgare {time}."
   batter: "Unite {il flour+cumin+turmeric+hot+cilantro} e, poco alla volta, {il water}, fino a ottenere una pastella densa."
-  fry: "Friggete a cucchiaiate, poche per volta, finché sono ben dorate, {time} in tutto. Scolate su una griglia."
+  fry: "Friggete il composto a cucchiaiate, poche per volta, finché le frittelle sono ben dorate, {time} in tutto. Scolate su una griglia."
   tips: "Non compattatele, o restano crude dentro."

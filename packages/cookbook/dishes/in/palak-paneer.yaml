@@ -25,9 +25,9 @@ en:
   tips: "Leave the pan uncovered and the sauce stays bright green."
 es:
   title: Palak paneer
-  blanch: "Escalda {el spinach} {time} y enfría en agua fría. Tritura[ con {el hot}] hasta obtener un puré, añadiendo un chorrito de agua."
+  blanch: "Escalda {el spinach} {time} y refresca en agua fría. Tritura[ con {el hot}] hasta obtener un puré, añadiendo un chorrito de agua."
   fry: "Deja chisporrotear {el cumin} en {el ghee} y dora {el onion} {time}. Añade {el garlic+ginger} y remueve {time2}."
-  simmer: "Agrega el puré, {el main+masala+salt}, y cuece {time} a fuego suave.[ Termina con {el cream}.]"
+  simmer: "Agrega el puré junto con {el main+masala+salt} y cuece {time} a fuego suave.[ Termina con {el cream}.]"
   tips: "Cocina sin tapar y la salsa seguirá bien verde."
 pt:
   title: Palak paneer
@@ -39,7 +39,7 @@ fr:
   title: Palak paneer
   blanch: "Blanchissez {le spinach} {time} et rafraîchissez à l'eau froide. Mixez[ avec {le hot}] en purée, en ajoutant un peu d'eau."
   fry: "Faites grésiller {le cumin} dans {le ghee} et faites-y dorer {le onion} {time}. Ajoutez {le garlic+ginger} et remuez {time2}."
-  simmer: "Ajoutez la purée, {le main+masala+salt}, et laissez frémir {time}.[ Terminez par {le cream}.]"
+  simmer: "Ajoutez la purée, puis {le main+masala+salt}, et laissez frémir {time}.[ Terminez par {le cream}.]"
   tips: "Ne couvrez pas : la sauce restera bien verte."
 de:
   title: Palak Paneer
@@ -51,7 +51,7 @@ it:
   title: Palak paneer
   blanch: "Sbollentate {il spinach} per {time} e raffreddate in acqua fredda. Frullate con[ {il hot} e] un goccio d'acqua."
   fry: "Fate sfrigolare {il cumin} {nel ghee} e dorate {il onion} per {time}. Unite {il garlic+ginger} e mescolate {time2}."
-  simmer: "Aggiungete la purea, {il main+masala+salt}, e fate sobbollire {time}.[ Completate con {il cream}.]"
+  simmer: "Aggiungete la purea con {il main+masala+salt} e fate sobbollire {time}.[ Completate con {il cream}.]"
   tips: "Cuocete senza coperchio e la salsa resterà verde brillante."
 variants:
   vegan:

@@ -28,7 +28,7 @@ en:
 es:
   title: Paneer butter masala
   fry: "Sofríe {el onion+garlic+ginger} en {el butter} {time}."
-  simmer: "Añade {el paprika+tomato+cashew+water+salt} y cuece {time}. Tritura muy fino y devuelve a la sartén."
+  simmer: "Añade {el paprika+tomato+cashew+water+salt} y cuece {time}. Tritura muy fino y devuelve la salsa a la sartén."
   finish: "Agrega {el main+masala+cream} y calienta {time} a fuego suave."
   serve: "Con {naan}."
 pt:

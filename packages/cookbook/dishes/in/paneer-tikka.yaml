@@ -22,8 +22,8 @@ en:
   tips: "Go for high heat and a short time, or the cubes turn rubbery."
 es:
   title: Paneer tikka
-  marinate: "Mezcla {el yogurt+besan+paste+masala+lemon+salt}. Envuelve con cuidado {el paneer+capsicum+onion} y deja marinar {time}."
-  bake: "Ensarta en brochetas, apóyalas sobre una fuente y pinta con {el oil}. Asa {time} en lo alto del horno, girando una vez, hasta que se tuesten los bordes."
+  marinate: "Mezcla {el yogurt+besan+paste+masala+lemon+salt}. Cubre bien con esta mezcla, con cuidado, {el paneer+capsicum+onion} y deja marinar {time}."
+  bake: "Ensarta los trozos en brochetas, apóyalas sobre una fuente y píntalas con {el oil}. Ásalas {time} en la parte alta del horno, girándolas una vez, hasta que se tuesten los bordes."
   tips: "Mucho calor y poco tiempo, o los dados quedan gomosos."
 pt:
   title: Paneer tikka
@@ -34,7 +34,7 @@ fr:
   title: Paneer tikka
   marinate: "Mélangez {le yogurt+besan+paste+masala+lemon+salt}. Enrobez-en délicatement {le paneer+capsicum+onion} et laissez mariner {time}."
   bake: "Montez en brochettes, posez-les en travers d'un plat et badigeonnez avec {le oil}. Rôtissez {time} en haut du four, en retournant une fois, jusqu'à ce que les bords grillent."
-  tips: "Cuisez fort et vite, sinon les cubes deviennent caoutchouteux."
+  tips: "Faites cuire rapidement à four très chaud, sinon les cubes deviennent caoutchouteux."
 de:
   title: Paneer Tikka
   marinate: "{Den yogurt+besan+paste+masala+lemon+salt} verrühren. {Den paneer+capsicum+onion} vorsichtig darin wenden und {time} marinieren."
@@ -44,4 +44,4 @@ it:
   title: Paneer tikka
   marinate: "Mescolate {il yogurt+besan+paste+masala+lemon+salt}. Rigiratevi con cura {il paneer+capsicum+onion} e fate marinare {time}."
   bake: "Formate gli spiedini, appoggiateli su una teglia e spennellate con {il oil}. Cuocete {time} nella parte alta del forno, girando una volta, finché i bordi sono abbrustoliti."
-  tips: "Calore forte e poco tempo, o i cubetti diventano gommosi."
+  tips: "Cuocete a calore forte e per poco tempo, o i cubetti diventano gommosi."

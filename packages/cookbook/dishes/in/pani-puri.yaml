@@ -33,8 +33,8 @@ es:
   knead: "Amasa {el semolina+warm} {time}, hasta obtener una masa firme y elástica. Deja reposar {time2} bajo un paño húmedo."
   pani: "Tritura {el mint+cilantro+hot+tamarind+cumin+water} con dos tercios {del salt}. Cuela y refrigera."
   roll: "Estira la masa a {1 mm} y corta discos de {4 cm}."
-  fry: "Fríe pocos cada vez, hundiéndolos para que se inflen, hasta que crujan. Deja enfriar."
-  fill: "Mezcla {el potato+chickpea} con el resto {del salt}. Agujerea cada esfera, rellena, sumerge en el agua especiada y come de un bocado."
+  fry: "Fríe pocos cada vez, hundiéndolos para que se inflen, hasta que estén crujientes. Deja enfriar."
+  fill: "Mezcla {el potato+chickpea} con el resto {del salt}. Agujerea cada esfera, rellénala, sumérgela en el agua especiada y cómela de un bocado."
   tips: "Guarda los discos bajo un paño húmedo: si se secan, no se inflan. Rellena cada uno justo al comerlo."
 pt:
   title: Pani puri
@@ -46,11 +46,11 @@ pt:
   tips: "Deixe os discos sob um pano úmido: se secarem, não inflam. Recheie cada um só na hora de comer."
 fr:
   title: Pani puri
-  knead: "Pétrissez {le semolina+warm} {time} en une pâte ferme et élastique. Laissez reposer {time2} sous un linge humide."
+  knead: "Pétrissez {le semolina+warm} {time} jusqu'à obtenir une pâte ferme et élastique. Laissez reposer {time2} sous un linge humide."
   pani: "Mixez {le mint+cilantro+hot+tamarind+cumin+water} avec les deux tiers {du salt}. Filtrez et réfrigérez."
   roll: "Abaissez la pâte à {1 mm} et découpez des disques de {4 cm}."
   fry: "Faites-les frire en les immergeant pour qu'ils gonflent, jusqu'à ce qu'ils croustillent. Laissez refroidir."
-  fill: "Mélangez {le potato+chickpea} avec le reste {du salt}. Percez chaque sphère, garnissez, plongez dans l'eau épicée et mangez d'une bouchée."
+  fill: "Mélangez {le potato+chickpea} avec le reste {du salt}. Percez chaque sphère, garnissez-la, plongez-la dans l'eau épicée et mangez-la en une bouchée."
   tips: "Gardez les disques sous un linge humide : secs, ils ne gonflent pas. Garnissez chacun au moment de le manger."
 de:
   title: Pani Puri
@@ -62,9 +62,9 @@ de:
   tips: "Die Kreise unter einem feuchten Tuch lassen, trocken gehen sie nicht auf. Jede Kugel erst direkt vor dem Essen füllen."
 it:
   title: Pani puri
-  knead: "Lavorate {il semolina+warm} per {time} in un impasto sodo ed elastico. Fate riposare {time2} sotto un telo umido."
+  knead: "Lavorate {il semolina+warm} per {time} fino a ottenere un impasto sodo ed elastico. Fate riposare {time2} sotto un telo umido."
   pani: "Frullate {il mint+cilantro+hot+tamarind+cumin+water} con due terzi {del salt}. Filtrate e mettete al fresco."
   roll: "Stendete l'impasto a {1 mm} e ricavate dischi di {4 cm}."
   fry: "Friggeteli immergendoli perché si gonfino, finché sono croccanti. Fate raffreddare."
-  fill: "Mescolate {il potato+chickpea} con il resto {del salt}. Forate ogni sfera, farcite, tuffate nell'acqua speziata e mangiate in un boccone."
+  fill: "Mescolate {il potato+chickpea} con il resto {del salt}. Forate ogni sfera, farcitela, tuffatela nell'acqua speziata e mangiatela in un boccone."
   tips: "Tenete i dischi sotto un telo umido: se seccano non si gonfiano. Farciteli solo al momento di mangiarli."

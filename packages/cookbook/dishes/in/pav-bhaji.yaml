@@ -60,4 +60,4 @@ it:
   fry: "Intanto fate appassire {il onion+capsicum} per {time} in due terzi {del butter}. Unite {il paste+tomato+masala+paprika+salt} e cuocete {time2}."
   mash: "Aggiungete le verdure con il loro liquido e cuocete {time}, schiacciando fino a ottenere una purea densa."
   toast: "Tostate {il roll} in padella con il resto {del butter} e servite a parte."
-  tips: "Usate il masala per pav bhaji, se lo trovate, e finite con qualche goccia di {lime.sg}."
+  tips: "Usate il masala per pav bhaji, se lo trovate, e completate con qualche goccia di {lime.sg}."

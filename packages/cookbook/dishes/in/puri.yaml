@@ -22,8 +22,8 @@ es:
   title: Puri (pan frito indio)
   knead: "Amasa {el flour+semolina+salt+water} {time}, hasta obtener una masa firme y lisa. Tapa y deja reposar {time2}."
   roll: "Forma bolitas y estíralas en discos de {10 cm} sobre una tabla engrasada, sin enharinar."
-  fry: "Fríelos de uno en uno, presionando con la espumadera hasta que se inflen. Voltea, dora unos segundos y escurre."
-  tips: "Prueba el calor con un trocito de masa: debe subir enseguida. Si tarda, saldrán planos y grasientos."
+  fry: "Fríelos de uno en uno, presionando con la espumadera hasta que se inflen. Dales la vuelta, dóralos unos segundos y escúrrelos."
+  tips: "Comprueba la temperatura con un trocito de masa: debe subir enseguida. Si tarda, saldrán planos y grasientos."
   serve: "Al momento, con aloo sabzi o chana masala."
 pt:
   title: Puri (pão frito indiano)
@@ -34,10 +34,10 @@ pt:
   serve: "Na hora, com aloo sabzi ou chana masala."
 fr:
   title: Puri (pain frit indien)
-  knead: "Pétrissez {le flour+semolina+salt+water} {time} en une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
+  knead: "Pétrissez {le flour+semolina+salt+water} {time} jusqu'à obtenir une pâte ferme et lisse. Couvrez et laissez reposer {time2}."
   roll: "Formez de petites boules et étalez-les en disques de {10 cm} sur une planche huilée, sans fariner."
   fry: "Faites-les frire un à un en appuyant avec l'écumoire pour qu'ils gonflent. Retournez, dorez quelques secondes et égouttez."
-  tips: "Testez la friture avec un bout de pâte : il doit remonter aussitôt. Sinon, ils seront plats et gras."
+  tips: "Testez la friture avec un bout de pâte : il doit remonter aussitôt. Sinon, les puris seront plats et gras."
   serve: "Aussitôt, avec un aloo sabzi ou un chana masala."
 de:
   title: Puri (indisches Ballonbrot)
@@ -48,8 +48,8 @@ de:
   serve: "Sofort, zu Aloo Sabzi oder Chana Masala."
 it:
   title: Puri (pane fritto indiano)
-  knead: "Lavorate {il flour+semolina+salt+water} per {time} in un impasto sodo e liscio. Coprite e fate riposare {time2}."
+  knead: "Lavorate {il flour+semolina+salt+water} per {time} fino a ottenere un impasto sodo e liscio. Coprite e fate riposare {time2}."
   roll: "Formate delle palline e stendetele in dischi di {10 cm} su un piano unto, senza infarinare."
   fry: "Friggeteli uno alla volta, premendo con la schiumarola finché si gonfiano. Girate, dorate pochi secondi e scolate."
-  tips: "Provate il calore con un pezzetto di impasto: deve salire subito. Altrimenti verranno piatti e unti."
+  tips: "Provate il calore con un pezzetto di impasto: deve salire subito. Altrimenti i puri verranno piatti e unti."
   serve: "Subito, con aloo sabzi o chana masala."

@@ -19,7 +19,7 @@ en:
 es:
   title: Raita de pepino
   toast: "Tuesta {el cumin} {time} en una sartén seca a fuego suave."
-  mix: "Bate {el yogurt} con {el salt} y la mayor parte {del cumin}. Escurre {el cucumber}, incorpora[ con {el mint}] y espolvorea con el resto de la especia."
+  mix: "Bate {el yogurt} con {el salt} y la mayor parte {del cumin}. Escurre {el cucumber}, incorpora a la mezcla[ con {el mint}] y espolvorea con el resto de la especia."
   serve: "Fría, con biryani o cualquier plato picante."
 pt:
   title: Raita de pepino
@@ -29,7 +29,7 @@ pt:
 fr:
   title: Raïta de concombre
   toast: "Faites griller {le cumin} {time} à sec, à feu doux."
-  mix: "Fouettez {le yogurt} avec {le salt} et l'essentiel {du cumin}. Pressez un peu {le cucumber}, incorporez[ avec {le mint}] et saupoudrez du reste d'épice."
+  mix: "Fouettez {le yogurt} avec {le salt} et l'essentiel {du cumin}. Pressez un peu {le cucumber}, {cucumber=incorporez-le}[ avec {le mint}] et saupoudrez du reste d'épice."
   serve: "Bien frais, avec un biryani ou un plat relevé."
 de:
   title: Gurken-Raita
@@ -40,5 +40,5 @@ de:
 it:
   title: Raita di cetrioli
   toast: "Tostate {il cumin} a secco per {time} a fuoco basso."
-  mix: "Sbattete {il yogurt} con {il salt} e gran parte {del cumin}. Strizzate {il cucumber}, incorporate[ con {il mint}] e spolverate con la spezia rimasta."
+  mix: "Sbattete {il yogurt} con {il salt} e gran parte {del cumin}. Strizzate {il cucumber}, {cucumber=incorporatelo}[ con {il mint}] e spolverate con la spezia rimasta."
   serve: "Fredda, con biryani o piatti piccanti."

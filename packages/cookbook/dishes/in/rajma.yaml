@@ -57,5 +57,5 @@ it:
   aka: [curry di fagioli]
   fry: "Fate sfrigolare {il cumin} {nel oil}, unite {il onion} e dorate {time}."
   reduce: "Aggiungete {il garlic+ginger+masala+cayenne}, poi {il tomato+salt}. Cuocete {time}, finché l'olio affiora."
-  simmer: "Unite {il beans+water} e fate sobbollire {time}, schiacciandone un mestolo, finché la salsa è cremosa."
+  simmer: "Unite {il beans+water} e fate sobbollire {time}, schiacciando un mestolo di legumi, finché la salsa è cremosa."
   serve: "Su {basmati-rice}."

@@ -27,7 +27,7 @@ en:
 es:
   title: Rasam
   temper: "Machaca {el peppercorn+cumin+garlic}. Haz crepitar {el seed+leaf} en {el oil} a fuego medio y añade el majado."
-  soften: "Agrega {el tomato+turmeric+salt} y cocina {time}, aplastando hasta deshacer."
+  soften: "Agrega {el tomato+turmeric+salt} y cocina {time}, aplastando hasta que todo se deshaga."
   heat: "Añade {el tamarind+water} y calienta {time}, hasta que espume. Retira justo antes de que hierva[ y agrega {el cilantro}]."
   tips: "La acidez de la pasta de tamarindo varía mucho: añade la mitad, prueba y ajusta."
   serve: "Sobre {rice} o en taza."
@@ -42,7 +42,7 @@ fr:
   title: Rasam
   temper: "Pilez grossièrement {le peppercorn+cumin+garlic}. Faites crépiter {le seed+leaf} dans {le oil} à feu moyen, puis ajoutez les épices pilées."
   soften: "Ajoutez {le tomato+turmeric+salt} et faites fondre {time} en écrasant."
-  heat: "Ajoutez {le tamarind+water} et chauffez {time}, jusqu'à ce que la surface mousse. Retirez juste avant l'ébullition[ et ajoutez {le cilantro}]."
+  heat: "Ajoutez {le tamarind+water} et chauffez {time}, jusqu'à ce que la surface mousse. Retirez du feu juste avant l'ébullition[ et ajoutez {le cilantro}]."
   tips: "L'acidité des pâtes de tamarin varie beaucoup : mettez-en la moitié, goûtez et ajustez."
   serve: "Sur {du rice}, ou à boire dans une tasse."
 de:
@@ -56,6 +56,6 @@ it:
   title: Rasam
   temper: "Pestate {il peppercorn+cumin+garlic}. Fate scoppiettare {il seed+leaf} {nel oil} a fuoco medio e unite le spezie pestate."
   soften: "Aggiungete {il tomato+turmeric+salt} e cuocete {time}, schiacciando bene."
-  heat: "Unite {il tamarind+water} e scaldate {time}, finché fa la schiuma. Spegnete prima del bollore[ e aggiungete {il cilantro}]."
+  heat: "Unite {il tamarind+water} e scaldate {time}, finché si forma la schiuma. Spegnete prima del bollore[ e aggiungete {il cilantro}]."
   tips: "L'acidità della pasta di tamarindo varia molto: unitene metà, assaggiate e regolate."
   serve: "Con {rice}, o da bere in tazza."

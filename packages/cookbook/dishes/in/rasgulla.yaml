@@ -21,11 +21,11 @@ en:
   tips: "The curds should be moist but not dripping: too wet and the balls break up, too dry and they turn rubbery."
 es:
   title: Rasgulla
-  curdle: "Hierve {el milk}, retira del fuego y añade {el lemon} hasta que se corte. Cuela con un paño, enjuaga, exprime y cuelga {time2}."
+  curdle: "Hierve {el milk}, retira del fuego y añade {el lemon} hasta que se corte. Cuela con un paño, enjuaga la cuajada, exprímela y déjala colgada {time2}."
   knead: "Amasa la cuajada con la palma {time}, hasta que quede lisa. Forma bolas de {25 mm} sin grietas."
   boil: "Hierve {el sugar+water+cardamom} en una olla ancha. Añade las bolas, tapa y hierve {time}, hasta que doblen su tamaño."
-  cool: "Enfría y refrigera {time} en el almíbar."
-  tips: "La cuajada debe estar húmeda sin gotear: muy mojada, las bolas se deshacen, y muy seca, quedan gomosas."
+  cool: "Déjalas enfriar y refrigéralas {time} en el almíbar."
+  tips: "La cuajada debe estar húmeda sin gotear: si está muy mojada, las bolas se deshacen, y si está muy seca, quedan gomosas."
 pt:
   title: Rasgulla
   curdle: "Ferva {o milk}, tire do fogo e junte {o lemon} até talhar. Coe em um pano, enxágue, esprema e pendure por {time2}."
@@ -37,9 +37,9 @@ fr:
   title: Rasgulla
   curdle: "Faites bouillir {le milk}, puis ajoutez {le lemon} hors du feu pour faire cailler. Filtrez dans une étamine, rincez, pressez et suspendez {time2}."
   knead: "Écrasez la pâte obtenue sous la paume {time}, jusqu'à ce qu'elle soit lisse. Roulez des boules de {25 mm} sans fissures."
-  boil: "Faites bouillir {le sugar+water+cardamom} dans une large casserole. Plongez-y les boules et faites bouillir {time} à couvert : elles doublent."
+  boil: "Faites bouillir {le sugar+water+cardamom} dans une large casserole. Plongez-y les boules et faites bouillir {time} à couvert : elles doublent de volume."
   cool: "Laissez refroidir et réfrigérez {time} dans le sirop."
-  tips: "La pâte doit être humide sans goutter : trop mouillée, les boules se défont, et trop sèche, elles durcissent."
+  tips: "La pâte doit être humide sans goutter : si elle est trop mouillée, les boules se défont ; si elle est trop sèche, elles durcissent."
 de:
   title: Rasgulla
   curdle: "{Den milk} aufkochen, vom Herd nehmen und mit {dem lemon} gerinnen lassen. Durch ein Tuch abseihen, abspülen, ausdrücken und {time2} aufhängen."
@@ -53,4 +53,4 @@ it:
   knead: "Lavorate la cagliata con il palmo per {time}, finché è liscia. Formate palline di {25 mm} senza crepe."
   boil: "Fate bollire {il sugar+water+cardamom} in una pentola larga. Unite le palline, coprite e cuocete {time}, finché raddoppiano."
   cool: "Fate raffreddare nello sciroppo e lasciate {time} in frigorifero."
-  tips: "La cagliata deve essere umida senza gocciolare: troppo bagnata, le palline si disfano, troppo asciutta, diventano gommose."
+  tips: "La cagliata deve essere umida senza gocciolare: se è troppo bagnata le palline si disfano, se è troppo asciutta diventano gommose."

@@ -28,7 +28,7 @@ es:
   title: Sambar
   boil: "Hierve {el dal+turmeric} en {el water} {time} a fuego fuerte y cuece {time2} más a medio tapar. Bate hasta que se deshaga."
   veg: "Añade {el onion+carrot+tomato+spice+salt} y cuece {time}, hasta que todo esté tierno. Agrega {el tamarind}, aligera con agua caliente y cuece {time2}."
-  temper: "Calienta {el oil} aparte, deja chisporrotear {el mustard+hot+leaf} y vierte en la olla."
+  temper: "Calienta {el oil} aparte, deja chisporrotear {el mustard+hot+leaf} y vierte el sofrito en la olla."
   tips: "Si encuentras la mezcla de especias para sambar, úsala en la misma cantidad."
 pt:
   title: Sambar
@@ -38,7 +38,7 @@ pt:
   tips: "Se encontrar a mistura de especiarias para sambar, use a mesma quantidade."
 fr:
   title: Sambar
-  boil: "Faites bouillir {le dal+turmeric} {time} à gros bouillons dans {le water}, puis mijoter {time2} à demi couvert. Fouettez pour lisser."
+  boil: "Faites bouillir {le dal+turmeric} {time} à gros bouillons dans {le water}, puis laissez mijoter {time2} à demi couvert. Fouettez pour lisser."
   veg: "Ajoutez {le onion+carrot+tomato+spice+salt} et faites cuire {time}. Ajoutez {le tamarind}, détendez à l'eau chaude et laissez frémir {time2}."
   temper: "Chauffez {le oil} à part, faites-y crépiter {le mustard+hot+leaf} et versez dans la casserole."
   tips: "Si vous trouvez du mélange à sambar, utilisez-le dans la même quantité."

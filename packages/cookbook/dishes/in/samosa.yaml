@@ -30,7 +30,7 @@ es:
   dough: "Frota {el fat} con {el flour} y un tercio {del salt}. Añade {el water}, amasa hasta tener una masa dura y déjala tapada {time2}."
   fill: "Sofríe {el cumin+ginger} en una cucharada de {oil}. Añade {el potato}[, {el pea}], {el masala}[, {el lemon}] y el resto de la sal, aplasta un poco y cocina {time}. Deja enfriar."
   shape: "Estira óvalos finos de {18 cm} y pártelos por la mitad. Forma conos, rellénalos y sella los bordes humedecidos."
-  fry: "Fríe por tandas {time}, girándolas, hasta que estén doradas y crujientes."
+  fry: "Fríe las samosas por tandas {time}, girándolas, hasta que estén doradas y crujientes."
   tips: "Fríe a fuego moderado o la masa hará ampollas y se ablandará."
 pt:
   title: Samosas de legumes
@@ -47,7 +47,7 @@ fr:
   dough: "Sablez {le flour} avec {le fat} et un tiers {du salt}. Ajoutez {le water}, pétrissez en pâte ferme et laissez reposer {time2} à couvert."
   fill: "Faites revenir {le cumin+ginger} dans une cuillerée {de oil}. Ajoutez {le potato}[, {le pea}], {le masala}[, {le lemon}] et le reste du sel, écrasez grossièrement et faites cuire {time}. Laissez refroidir."
   shape: "Étalez des ovales fins de {18 cm} et coupez-les par le milieu. Formez des cornets, garnissez-les et soudez les bords humectés."
-  fry: "Faites frire {time} par fournées, jusqu'à ce qu'ils soient dorés et croustillants."
+  fry: "Faites frire {time} par fournées, jusqu'à ce que les samoussas soient dorés et croustillants."
   tips: "Gardez un feu modéré, sinon la pâte cloque et ramollit."
 de:
   title: Gemüse-Samosas
@@ -58,7 +58,7 @@ de:
   tips: "Nicht zu heiß frittieren, sonst wirft der Teig Blasen und wird weich."
 it:
   title: Samosa di verdure
-  dough: "Sfregate {il flour} con {il fat} e un terzo {del salt}. Unite {il water}, lavorate un impasto sodo e lasciatelo coperto {time2}."
+  dough: "Sfregate {il flour} con {il fat} e un terzo {del salt}. Unite {il water}, lavorate fino a ottenere un impasto sodo e lasciatelo coperto {time2}."
   fill: "Soffriggete {il cumin+ginger} in un cucchiaio di {oil}. Unite {il potato}[, {il pea}], {il masala}[, {il lemon}] e il sale rimasto, schiacciate un po' e cuocete {time}. Fate raffreddare."
   shape: "Stendete degli ovali sottili di {18 cm} e tagliateli a metà. Formate dei coni, farciteli e sigillate i bordi inumiditi."
   fry: "Friggeteli pochi alla volta per {time}, finché sono dorati e croccanti."

@@ -21,7 +21,7 @@ en:
   tips: "Do not hurry the roasting, or the halwa turns gluey. Take it off while still soft, as it firms on standing."
 es:
   title: Sooji halwa
-  roast: "Tuesta {el semolina+cashew} en {el ghee} {time} a fuego medio-bajo, removiendo, hasta que se dore y perfume."
+  roast: "Tuesta {el semolina+cashew} en {el ghee} {time} a fuego medio-bajo, removiendo, hasta que la mezcla se dore y desprenda su aroma."
   syrup: "Mientras, hierve {el water+sugar+cardamom+saffron+raisin}."
   cook: "Vierte el almíbar despacio, porque salpica. Remueve {time}, hasta que se despegue de los lados. Tapa y deja reposar {time2}."
   tips: "No acortes el tostado, o quedará pegajoso. Retíralo aún blando, porque se endurece al reposar."
@@ -47,5 +47,5 @@ it:
   title: Sooji halwa
   roast: "Tostate {il semolina+cashew} {nel ghee} per {time} a fuoco medio-basso, mescolando, fino a doratura."
   syrup: "Intanto portate a bollore {il water+sugar+cardamom+saffron+raisin}."
-  cook: "Versate lo sciroppo piano, perché schizza. Mescolate {time}, finché si stacca dai bordi. Coprite e fate riposare {time2}."
+  cook: "Versate lo sciroppo piano, perché schizza. Mescolate {time}, finché il composto si stacca dai bordi. Coprite e fate riposare {time2}."
   tips: "Non accorciate la tostatura, o diventa colloso. Spegnete quando è ancora morbido: riposando si rassoda."

@@ -35,7 +35,7 @@ pt:
   serve: "Com {naan} e rodelas de {red-onion.sg}."
 fr:
   title: Poulet tandoori
-  rub: "Entaillez {le chicken} jusqu'à l'os et frottez avec {le lemon+salt}."
+  rub: "Entaillez {le chicken} jusqu'à l'os et frottez la viande avec {le lemon+salt}."
   marinate: "Mélangez {le yogurt+masala+paprika+garlic+ginger+oil}, enrobez-en la viande et réservez au moins {time} au frais."
   roast: "Faites rôtir {time} sur une grille au-dessus d'une plaque, en retournant une fois, jusqu'à ce que les bords noircissent et que le jus soit clair."
   serve: "Avec {du naan} et des rondelles {de red-onion.sg}."
@@ -48,7 +48,7 @@ de:
   serve: "Mit {naan} und {onion~ringen}."
 it:
   title: Pollo tandoori
-  rub: "Incidete {il chicken} fino all'osso e strofinate con {il lemon+salt}."
+  rub: "Incidete {il chicken} fino all'osso e strofinate la carne con {il lemon+salt}."
   marinate: "Mescolate {il yogurt+masala+paprika+garlic+ginger+oil}, massaggiate la carne e lasciate in frigorifero almeno {time}."
   roast: "Arrostite su una griglia sopra una teglia per {time}, girando una volta, finché i bordi sono abbrustoliti e i succhi escono limpidi."
   serve: "Con {naan} e anelli di {red-onion.sg}."

@@ -22,7 +22,7 @@ en:
 es:
   title: "Thayir sadam (arroz con {yogurt})"
   mash: "Aplasta un poco {el rice} con {el milk} y mezcla con {el yogurt+salt} hasta que quede cremoso."
-  temper: "Haz saltar {el seed} en {el oil}[ y fríe un instante {el hot+ginger+leaf}]. Incorpora al bol y sirve fresco."
+  temper: "Haz saltar {el seed} en {el oil}[ y fríe un instante {el hot+ginger+leaf}]. Incorpora el sofrito al bol y sirve fresco."
   tips: "Cuece el grano muy blando, enfríalo pronto y guárdalo en frío."
 pt:
   title: Thayir sadam (arroz com iogurte)
@@ -33,7 +33,7 @@ fr:
   title: "Thayir sadam (riz {au yogurt})"
   mash: "Écrasez légèrement {le rice} avec {le milk}, puis incorporez {le yogurt+salt}."
   temper: "Faites éclater {le seed} dans {le oil}[ et saisissez-y {le hot+ginger+leaf}]. Mélangez au reste et servez frais."
-  tips: "Cuisez les grains très tendres, refroidissez-les vite et gardez-les au frais."
+  tips: "Faites cuire les grains jusqu'à ce qu'ils soient très tendres, refroidissez-les vite et gardez-les au frais."
 de:
   title: Südindischer Joghurtreis
   mash: "{Den rice} mit {dem milk} leicht zerdrücken und mit {dem yogurt+salt} cremig rühren."
@@ -41,6 +41,6 @@ de:
   tips: "Die Körner sehr weich kochen, rasch abkühlen und im Kühlschrank aufbewahren."
 it:
   title: Thayir sadam (riso allo yogurt)
-  mash: "Schiacciate un poco {il rice} con {il milk} e mescolate con {il yogurt+salt} finché è cremoso."
+  mash: "Schiacciate un poco {il rice} con {il milk} e mescolate con {il yogurt+salt} finché il composto è cremoso."
   temper: "Fate scoppiettare {il seed} {nel oil}[ e soffriggete un attimo {il hot+ginger+leaf}]. Unite al resto e servite fresco."
   tips: "Cuocete bene i chicchi, raffreddateli in fretta e teneteli in frigorifero."

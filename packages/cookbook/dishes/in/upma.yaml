@@ -26,7 +26,7 @@ es:
   title: Upma
   toast: "Tuesta {el semolina} en seco {time} a fuego medio, sin que tome color, y reserva."
   fry: "Haz saltar {el seed} en {el oil} y sofríe {el cashew+onion+ginger+hot+leaf} {time}. Añade {el water+salt} y lleva a ebullición."
-  cook: "Echa {el semolina} en lluvia sin dejar de remover. Tapa, cuece {time} a fuego suave, deja reposar {time2} y ahueca."
+  cook: "Echa {el semolina} en lluvia sin dejar de remover. Tapa, cuece {time} a fuego suave, deja reposar {time2} y suelta con un tenedor."
   tips: "Tuesta una buena cantidad y, ya fría, guárdala bien cerrada: tendrás upma en pocos minutos."
 pt:
   title: Upma
@@ -51,4 +51,4 @@ it:
   toast: "Tostate {il semolina} a secco per {time} a fuoco medio, senza far colorire, e tenete da parte."
   fry: "Fate scoppiettare {il seed} {nel oil} e rosolate {il cashew+onion+ginger+hot+leaf} per {time}. Unite {il water+salt} e portate a bollore."
   cook: "Versate {il semolina} a pioggia, mescolando. Coprite, cuocete {time} a fuoco basso, fate riposare {time2} e sgranate."
-  tips: "Tostatene una buona scorta e, fredda, conservatela ben chiusa: l'upma sarà pronto in pochi minuti."
+  tips: "Tostatene una buona scorta e, una volta fredda, conservatela ben chiusa: l'upma sarà pronto in pochi minuti."

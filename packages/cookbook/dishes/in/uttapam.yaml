@@ -26,8 +26,8 @@ es:
   title: Uttapam
   steep: "Lava {el rice+dal} y deja en remojo {time} en abundante agua. Escurre."
   grind: "Tritura con {el water+salt} hasta tener una masa espesa y lisa. Tapa y deja fermentar {time2} en un lugar templado, hasta que suba y burbujee."
-  spread: "Engrasa una sartén con un poco {del oil} y extiende un cucharón a {1 cm} de grosor. Reparte encima parte {del onion+tomato+chilli+cilantro}, presiona y dora la base a fuego medio."
-  turn: "Rocía con más aceite, da la vuelta y cocina hasta que se dore y cuaje el centro. Repite con el resto."
+  spread: "Engrasa una sartén con un poco {del oil} y extiende un cucharón de masa a {1 cm} de grosor. Reparte encima parte {del onion+tomato+chilli+cilantro}, presiona y dora la base a fuego medio."
+  turn: "Rocía con más aceite, dale la vuelta y cocínalo hasta que se dore y cuaje el centro. Repite con el resto."
   tips: "La masa de dosa que sobra, algo ácida, es ideal."
 pt:
   title: Uttapam
@@ -39,8 +39,8 @@ pt:
 fr:
   title: Uttapam
   steep: "Rincez {le rice+dal} et laissez tremper {time} à grande eau. Égouttez."
-  grind: "Mixez avec {le water+salt} en une pâte épaisse et lisse. Couvrez et laissez fermenter {time2} au chaud, jusqu'à ce qu'elle gonfle et bulle."
-  spread: "Graissez une poêle avec un peu {de oil} et étalez une louche sur {1 cm}. Parsemez d'une partie {du onion+tomato+chilli+cilantro}, appuyez et faites dorer le dessous à feu moyen."
+  grind: "Mixez avec {le water+salt} en une pâte épaisse et lisse. Couvrez et laissez fermenter {time2} au chaud, jusqu'à ce qu'elle gonfle et fasse des bulles."
+  spread: "Graissez une poêle avec un peu {de oil} et étalez une louche de pâte sur {1 cm}. Parsemez d'une partie {du onion+tomato+chilli+cilantro}, appuyez et faites dorer le dessous à feu moyen."
   turn: "Arrosez d'un filet d'huile, retournez et laissez dorer jusqu'à ce que le centre soit pris. Recommencez avec le reste."
   tips: "Un reste de pâte à dosa, un peu acide, est idéal."
 de:
@@ -53,7 +53,7 @@ de:
 it:
   title: Uttapam
   steep: "Sciacquate {il rice+dal} e lasciate in ammollo {time} in molta acqua. Scolate."
-  grind: "Frullate con {il water+salt} fino a una pastella densa e liscia. Coprite e fate fermentare {time2} al caldo, finché è gonfia e piena di bolle."
-  spread: "Ungete una padella con un po' {del oil} e stendete un mestolo a {1 cm}. Cospargete con parte {del onion+tomato+chilli+cilantro}, premete e dorate la base a fuoco medio."
-  turn: "Irrorate con un filo d'olio, girate e cuocete finché è dorato e sodo al centro. Ripetete con il resto."
+  grind: "Frullate con {il water+salt} fino a ottenere una pastella densa e liscia. Coprite e fate fermentare {time2} al caldo, finché è gonfia e piena di bolle."
+  spread: "Ungete una padella con un po' {del oil} e stendete un mestolo di pastella allo spessore di {1 cm}. Cospargete con parte {del onion+tomato+chilli+cilantro}, premete e dorate la base a fuoco medio."
+  turn: "Irrorate con un filo d'olio, girate e cuocete finché l'uttapam è dorato e sodo al centro. Ripetete con il resto."
   tips: "La pastella per dosa avanzata, un po' acidula, è ideale."

@@ -24,9 +24,9 @@ en:
   serve: "With green chutney and dry garlic chutney."
 es:
   title: Vada pav
-  fill: "Haz saltar {el seed} en una cucharada {del oil} y añade {el garlic+hot+turmeric}. Aplasta con {el potato} y dos tercios {del salt}, deja templar y forma bolas de {6 cm}."
+  fill: "Haz saltar {el seed} en una cucharada {del oil} y añade {el garlic+hot+turmeric}. Aplasta el sofrito con {el potato} y dos tercios {del salt}, deja templar y forma bolas de {6 cm}."
   batter: "Mezcla {el besan} con el resto {del salt} y añade {el water} poco a poco, hasta obtener una masa espesa y lisa."
-  fry: "Baña las bolas y fríelas {time}, hasta dorar. Sirve dentro {del roll}."
+  fry: "Baña las bolas y fríelas {time}, hasta que se doren. Sírvelas dentro {del roll}."
   tips: "La masa debe cubrir el dedo sin escurrirse. Fríe también las gotas que sobren y añádelas como toque crujiente."
   serve: "Con chutney verde y chutney seco de ajo."
 pt:
@@ -53,7 +53,7 @@ de:
 it:
   title: Vada pav
   fill: "Fate scoppiettare {il seed} in un cucchiaio {del oil} e unite {il garlic+hot+turmeric}. Schiacciate con {il potato} e due terzi {del salt}, fate intiepidire e formate palline di {6 cm}."
-  batter: "Mescolate {il besan} con il resto {del salt} e unite {il water} poco alla volta, fino a una pastella densa e liscia."
+  batter: "Mescolate {il besan} con il resto {del salt} e unite {il water} poco alla volta, fino a ottenere una pastella densa e liscia."
   fry: "Tuffate le palline nella pastella e friggetele {time}, finché sono dorate. Servitele {nel roll}."
   tips: "La pastella deve velare il dito senza colare. Friggete a gocce quella avanzata e aggiungetela per dare croccantezza."
   serve: "Con chutney verde e chutney secco all'aglio."

@@ -28,7 +28,7 @@ en:
 es:
   title: Vindaloo de Goa
   aka: [cerdo vindaloo]
-  marinate: "Tritura {el garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {el vinegar}. Unta {el pork} y refrigera {time2}."
+  marinate: "Tritura {el garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {el vinegar}. Unta {el pork} con este adobo y refrigera {time2}."
   fry: "Dora {el onion} en {el oil} {time}. Añade la carne con su adobo y sofríe {time2}."
   simmer: "Agrega {el water+sugar}, tapa y cuece {time}, hasta que esté tierna; destapa al final para espesar."
   tips: "La acidez se suaviza de un día para otro."
@@ -43,7 +43,7 @@ fr:
   title: Porc vindaloo de Goa
   marinate: "Mixez {le garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} avec {le vinegar}. Enrobez {le pork} et réservez {time2} au frais."
   fry: "Faites dorer {le onion} {time} dans {le oil}. Ajoutez la viande et sa marinade et faites revenir {time2}."
-  simmer: "Ajoutez {le water+sugar}, couvrez et laissez mijoter {time}, jusqu'à ce qu'elle soit tendre ; découvrez à la fin pour épaissir."
+  simmer: "Ajoutez {le water+sugar}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre ; découvrez à la fin pour épaissir."
   tips: "L'acidité s'arrondit en une nuit."
 de:
   title: Vindaloo aus Goa
@@ -56,5 +56,5 @@ it:
   title: Maiale vindaloo di Goa
   marinate: "Frullate {il garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} con {il vinegar}. Condite {il pork} e lasciate in frigorifero {time2}."
   fry: "Dorate {il onion} {nel oil} per {time}. Unite la carne con la marinata e rosolate {time2}."
-  simmer: "Aggiungete {il water+sugar}, coprite e cuocete {time}, finché è tenera; alla fine scoprite per addensare."
+  simmer: "Aggiungete {il water+sugar}, coprite e cuocete {time}, finché la carne è tenera; alla fine scoprite per addensare."
   tips: "L'acidità si smorza dopo una notte."

@@ -24,7 +24,7 @@ en:
 es:
   title: "Arroz persa con tahdig"
   aka: [arroz persa]
-  steep: "Lava {el rice} hasta que el agua salga limpia y remoja {time}. Infusiona {el saffron} en unas cucharadas de agua caliente."
+  steep: "Lava {el rice} hasta que el agua salga limpia y deja en remojo {time}. Infusiona {el saffron} en unas cucharadas de agua caliente."
   parboil: "Hierve el arroz {time} en abundante agua con {salt}, hasta que esté blando por fuera y firme por dentro. Escurre y enjuaga."
   mound: "Pon {el oil} y la mitad de la infusión en una olla antiadherente. Aprieta una capa de arroz, amontona el resto encima y haz unos agujeros."
   steam: "Tapa y cocina {time} a fuego medio. Riega con {el butter} y el resto de la infusión, envuelve la tapa en un paño, atado lejos de la llama, y deja {time2} al mínimo."
@@ -42,7 +42,7 @@ pt:
 fr:
   title: "Riz iranien au tahdig"
   aka: [riz iranien, riz persan]
-  steep: "Lavez {le rice} jusqu'à ce que l'eau soit claire et laissez tremper {time}. Infusez {le saffron} dans quelques cuillerées d'eau chaude."
+  steep: "Lavez {le rice} jusqu'à ce que l'eau soit claire et laissez tremper {time}. Faites infuser {le saffron} dans quelques cuillerées d'eau chaude."
   parboil: "Faites bouillir le riz {time} dans beaucoup d'eau avec {du salt} : le cœur doit rester ferme. Égouttez et rincez."
   mound: "Versez {le oil} et la moitié de l'infusion dans une casserole antiadhésive. Tassez une couche de riz, montez le reste en dôme et percez quelques cheminées."
   steam: "Couvrez et cuisez {time} à feu moyen. Arrosez avec {le butter} et le reste d'infusion, nouez un linge autour du couvercle, loin de la flamme, et laissez {time2} à feu très doux."
@@ -60,7 +60,7 @@ de:
 it:
   title: "Riso persiano con tahdig"
   aka: [riso persiano]
-  steep: "Lavate {il rice} finché l'acqua è limpida e ammollate {time}. Mettete {il saffron} in infusione in poca acqua calda."
+  steep: "Lavate {il rice} finché l'acqua è limpida e {rice=lasciatelo} in ammollo {time}. Mettete {il saffron} in infusione in poca acqua calda."
   parboil: "Lessate il riso per {time} in abbondante acqua con {salt}: il cuore deve restare sodo. Scolate e sciacquate."
   mound: "Versate {il oil} e metà dell'infuso in una pentola antiaderente. Pressate uno strato di riso, ammucchiate sopra il resto e fate qualche foro."
   steam: "Coprite e cuocete {time} a fuoco medio. Irrorate con {il butter} e l'infuso rimasto, annodate un telo sul coperchio, lontano dalla fiamma, e lasciate {time2} al minimo."

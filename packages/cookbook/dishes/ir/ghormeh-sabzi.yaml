@@ -33,7 +33,7 @@ es:
   aka: [guiso persa de hierbas]
   brown: "Dora {el onion} {time} en un tercio {del oil}. Añade {el meat+turmeric} y dora {time2}."
   herbs: "En una sartén amplia, sofríe {el parsley+cilantro+green} {time} en el resto del aceite, a fuego medio, hasta lograr un verde muy oscuro. Agrega {el fenugreek}."
-  simmer: "Añade las hierbas y {el water} a la carne. Tapa y cuece {time} muy despacio, hasta que esté tierna."
+  simmer: "Añade las hierbas y {el water} a la carne. Tapa y cuece {time} a fuego muy suave, hasta que esté tierna."
   finish: "Incorpora {el beans+lime+salt} y cuece {time}, hasta que espese y asome un aceite verde."
   tips: "Si encuentras limu amani, pincha unos cuantos y cuécelos en el guiso para darle acidez."
   serve: "Con {basmati-rice}."
@@ -50,7 +50,7 @@ fr:
   title: "Ghormeh sabzi"
   aka: [ragoût persan aux herbes]
   brown: "Dorez {le onion} {time} dans un tiers {du oil}. Ajoutez {le meat+turmeric} et colorez {time2}."
-  herbs: "Dans une grande poêle, faites revenir {le parsley+cilantro+green} {time} dans le reste d'huile, à feu moyen, jusqu'à un vert très sombre. Ajoutez {le fenugreek}."
+  herbs: "Dans une grande poêle, faites revenir {le parsley+cilantro+green} {time} dans le reste d'huile, à feu moyen, jusqu'à ce que les herbes soient d'un vert très sombre. Ajoutez {le fenugreek}."
   simmer: "Versez les herbes et {le water} sur la viande. Couvrez et laissez mijoter {time} tout doucement, jusqu'à ce qu'elle soit tendre."
   finish: "Ajoutez {le beans+lime+salt} et poursuivez {time}, jusqu'à ce qu'une huile verte remonte."
   tips: "Si vous trouvez des limou amani, percez-en quelques-uns et faites-les mijoter à la place du jus."
@@ -68,8 +68,8 @@ it:
   title: "Ghormeh sabzi"
   aka: [stufato persiano alle erbe]
   brown: "Dorate {il onion} per {time} in un terzo {del oil}. Unite {il meat+turmeric} e rosolate {time2}."
-  herbs: "In un'ampia padella soffriggete {il parsley+cilantro+green} nell'olio rimasto per {time}, a fuoco medio, fino a un verde scurissimo. Unite {il fenugreek}."
-  simmer: "Aggiungete alla carne le erbe e {il water}. Coprite e cuocete pianissimo per {time}, finché è tenera."
+  herbs: "In un'ampia padella soffriggete {il parsley+cilantro+green} nell'olio rimasto per {time}, a fuoco medio, finché le erbe diventano di un verde scurissimo. Unite {il fenugreek}."
+  simmer: "Aggiungete alla carne le erbe e {il water}. Coprite e cuocete pianissimo per {time}, finché la carne è tenera."
   finish: "Unite {il beans+lime+salt} e proseguite {time}, finché affiora un olio verde."
   tips: "Se trovate i limu amani, bucatene qualcuno e cuoceteli al posto del succo."
   serve: "Con {basmati-rice}."

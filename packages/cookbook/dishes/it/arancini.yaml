@@ -36,10 +36,10 @@ es:
   aka: [bolas de arroz sicilianas]
   boil: "Cuece {el rice} en {el stock}[ con {el saffron}] {time}, hasta que absorba el líquido. Añade {el butter}, extiende en una bandeja y enfría {time2} en la nevera."
   filling: "Mientras, sofríe {el onion+mince} en una cucharada {del oil} hasta que no queden partes rosadas. Agrega {el tomato+pea+salt}, cuece {time2}, hasta que espese mucho, y deja enfriar."
-  shape: "Con las manos mojadas, ahueca un puñado {del rice} en la palma. Rellena con una cucharada de salsa y un poco {del cheese}, cierra y aprieta en una bola."
+  shape: "Con las manos mojadas, ahueca un puñado {del rice} en la palma. Rellena con una cucharada de salsa y un poco {del cheese}, cierra y aprieta hasta formar una bola."
   coat: "Bate {el flour+water} hasta que no haya grumos. Baña cada bola y pásala por {el crumbs}."
-  fry: "Fríe por tandas {time}, hasta que estén doradas y calientes por dentro. Escurre sobre papel de cocina."
-  tips: "Sella bien todas las grietas, o se abrirán al freír."
+  fry: "Fríelas por tandas {time}, hasta que estén doradas y calientes por dentro. Escurre sobre papel de cocina."
+  tips: "Sella bien todas las grietas, o se abrirán al freírlas."
 pt:
   title: "Arancini sicilianos"
   aka: [bolinho de risoto]
@@ -53,10 +53,10 @@ fr:
   title: "Arancini siciliens"
   aka: [boulettes de riz siciliennes]
   boil: "Faites cuire {le rice} {time} dans {le stock}[ avec {le saffron}], jusqu'à absorption. Incorporez {le butter}, étalez sur un plateau et laissez refroidir {time2} au frais."
-  filling: "Pendant ce temps, faites revenir {le onion+mince} dans une cuillerée {de oil}, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato+pea+salt}, faites bien réduire {time2} et laissez refroidir."
+  filling: "Pendant ce temps, faites revenir {le onion+mince} dans une cuillerée {de oil}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato+pea+salt}, faites bien réduire {time2} et laissez refroidir."
   shape: "Les mains mouillées, creusez une poignée {de rice} dans la paume. Garnissez d'une cuillerée de sauce et d'un peu {de cheese}, refermez et serrez en boule."
   coat: "Fouettez {le flour+water} en une pâte lisse. Trempez-y chaque boule, puis roulez-la dans {le crumbs}."
-  fry: "Faites frire {time} en plusieurs fois, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez sur du papier absorbant."
+  fry: "Faites frire les boules {time} en plusieurs fois, jusqu'à ce qu'elles soient dorées et chaudes à cœur. Égouttez sur du papier absorbant."
   tips: "Colmatez la moindre fissure, sinon elles éclatent dans l'huile."
 de:
   title: "Sizilianische Arancini"

@@ -17,8 +17,8 @@ en:
 es:
   title: Bagna cauda
   aka: [baña cauda]
-  poach: "Cuece {el garlic} en {el milk} {time} a fuego suave, hasta que ceda al tenedor. Escurre y aplasta."
-  melt: "Añade {el anchovy+oil} y remueve {time} a fuego mínimo, sin que llegue a freír, hasta obtener una salsa. Mantenla caliente en la mesa."
+  poach: "Cuece {el garlic} en {el milk} {time} a fuego suave, hasta que un tenedor entre con facilidad. Escurre y aplasta."
+  melt: "Añade {el anchovy+oil} y remueve {time} a fuego mínimo, sin que llegue a freírse, hasta obtener una salsa. Mantenla caliente en la mesa."
   serve: "Con {bell-pepper+celery+boiled-potato+bread} para mojar."
 pt:
   title: Bagna cauda

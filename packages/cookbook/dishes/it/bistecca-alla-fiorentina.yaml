@@ -21,7 +21,7 @@ en:
 es:
   title: "Bistec a la florentina"
   temper: "Saca {el steak}, de {5 cm} de grosor, de la nevera {time} antes. Prepara unas brasas muy vivas."
-  sear: "Asa sin sazonar ni mover {time}, gira con pinzas y asa {time2} más."
+  sear: "Asa la pieza {time} sin sazonarla ni moverla, dale la vuelta con pinzas y ásala {time2} más."
   stand: "Pon la carne de pie sobre el hueso {time}; debe quedar roja por dentro. Deja reposar {time2}, corta y termina con {el salt+pepper+oil}."
   tips: "Compra una pieza gruesa para compartir: las finas se pasan antes de dorarse."
 pt:
@@ -33,8 +33,8 @@ pt:
 fr:
   title: "Bifteck à la florentine"
   temper: "Sortez {le steak}, de {5 cm} d'épaisseur, {time} à l'avance. Préparez des braises très vives."
-  sear: "Grillez {time} sans assaisonner ni bouger, retournez à la pince et grillez {time2}."
-  stand: "Dressez la viande sur l'os {time} ; elle doit rester saignante. Laissez reposer {time2}, tranchez et terminez avec {le salt+pepper+oil}."
+  sear: "Grillez {time} sans assaisonner ni déplacer la viande, retournez-la à la pince et grillez {time2}."
+  stand: "Faites-la cuire debout sur l'os pendant {time} ; elle doit rester saignante. Laissez reposer {time2}, tranchez et terminez avec {le salt+pepper+oil}."
   tips: "Prenez une pièce épaisse à partager : fine, elle cuit trop avant de dorer."
 de:
   title: "Bistecca alla fiorentina"

@@ -28,8 +28,8 @@ es:
   title: "Brasato al Barolo"
   marinate: "Marina {el beef} en {el wine} con {el onion+carrot+celery+rosemary+clove} {time} en la nevera."
   brown: "Escurre y guarda todo. Seca la carne, dórala en {el oil} {time} y sofríe las verduras {time2}."
-  braise: "Añade la marinada y {el salt}, hierve, tapa y cuece {time} a fuego suave, girando a ratos, hasta que esté muy tierna."
-  sauce: "Saca la carne y los aromáticos. Tritura y reduce la salsa, y sírvela sobre rodajas gruesas."
+  braise: "Añade la marinada y {el salt}, lleva a ebullición, tapa y cuece {time} a fuego suave, girando la carne a ratos, hasta que esté muy tierna."
+  sauce: "Saca la carne y los aromáticos. Tritura y reduce la salsa, y sírvela sobre la carne cortada en rodajas gruesas."
   tips: "En frío se corta mejor."
   serve: "Con {polenta}."
 pt:
@@ -43,7 +43,7 @@ pt:
 fr:
   title: "Bœuf braisé au barolo"
   marinate: "Faites mariner {le beef} {time} au frais dans {le wine} avec {le onion+carrot+celery+rosemary+clove}."
-  brown: "Égouttez en gardant tout. Épongez la viande, dorez-la {time} dans {le oil}, puis faites revenir les légumes {time2}."
+  brown: "Égouttez en gardant la marinade et les légumes. Épongez la viande, dorez-la {time} dans {le oil}, puis faites revenir les légumes {time2}."
   braise: "Ajoutez la marinade et {le salt}, portez à ébullition, couvrez et laissez mijoter {time} en retournant parfois."
   sauce: "Retirez la viande, fondante, et les aromates. Mixez et réduisez la sauce, puis nappez-en des tranches épaisses."
   tips: "Refroidie, la viande se tranche mieux."

@@ -21,7 +21,7 @@ en:
 es:
   title: "Pasta a la amatriciana"
   aka: [salsa amatriciana, espaguetis a la amatriciana]
-  crisp: "Dora {el guanciale}[ con {el chilli}] sin aceite {time} a fuego medio-bajo, hasta que cruja. Retira y deja la grasa en la sartén."
+  crisp: "Dora {el guanciale}[ con {el chilli}] sin aceite {time} a fuego medio-bajo, hasta que esté crujiente. Retira y deja la grasa en la sartén."
   sauce: "[Vierte {el wine} y deja que se evapore. ]Añade {el tomato}, aplasta con un tenedor y cuece {time}, hasta que la salsa espese y brille."
   toss: "Saltea {el pasta} y {el guanciale} en la salsa con un poco del agua de cocción. Fuera del fuego, incorpora {el cheese}."
   tips: "Prueba antes de salar: los demás ingredientes ya aportan bastante sal."
@@ -48,7 +48,7 @@ de:
 it:
   title: "Pasta all'amatriciana"
   aka: [sugo all'amatriciana]
-  crisp: "Rosolate {il guanciale}[ con {il chilli}] senza grassi per {time} a fuoco medio-basso, finché è croccante. Mettete da parte, lasciando il grasso in padella."
+  crisp: "Rosolate {il guanciale}[ con {il chilli}] senza grassi per {time} a fuoco medio-basso, fino a {guanciale=renderlo} croccante. Mettete da parte, lasciando il grasso in padella."
   sauce: "[Sfumate con {il wine}. ]Unite {il tomato}, schiacciate con la forchetta e cuocete per {time}, finché il sugo è denso e lucido."
   toss: "Saltate nel sugo {il pasta} e {il guanciale} con poca acqua di cottura. Fuori dal fuoco mantecate con {il cheese}."
   tips: "Assaggiate prima di salare: gli altri ingredienti sono già sapidi."

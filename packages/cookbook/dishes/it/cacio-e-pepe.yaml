@@ -23,7 +23,7 @@ es:
   aka: [pasta con queso y pimienta]
   boil: "Cuece {el pasta} en la mitad del agua habitual, con muy poca sal, para concentrar el almidón. Detén la cocción algo antes del punto y guarda el agua."
   toast: "Tuesta {el pepper} en una sartén grande {time} a fuego medio y añade un cucharón del agua de cocción."
-  paste: "Deja templar otro cucharón y mezcla con {el cheese} lo justo para formar una crema espesa."
+  paste: "Deja templar otro cucharón de agua y mezcla con {el cheese} la cantidad justa para formar una crema espesa."
   toss: "Termina de cocer {el pasta} en la sartén. Aparta del fuego, espera a que deje de hervir y remueve enérgicamente con la crema, añadiendo agua hasta que ligue."
   tips: "Si la sartén está demasiado caliente se forman grumos: déjala enfriar un momento."
 pt:

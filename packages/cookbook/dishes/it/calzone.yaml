@@ -23,8 +23,8 @@ es:
   title: "Calzone"
   aka: [pizza cerrada]
   stretch: "Divide {el dough} en una porción por persona y estira cada una en un disco de {24 cm}."
-  fill: "Aplasta {el ricotta} con {pepper} y extiende sobre la mitad de cada disco, dejando un borde. Añade {el mozzarella+ham} y después una cucharada {del tomato}, dobla y sella bien."
-  bake: "Pasa a una bandeja forrada, pincha la superficie y pinta con {el oil} y el resto {del tomato}. Hornea {time}, hasta que se inflen y se doren."
+  fill: "Aplasta {el ricotta} con {pepper} y extiende la mezcla sobre la mitad de cada disco, dejando un borde. Añade {el mozzarella+ham} y después una cucharada {del tomato}, dobla y sella bien."
+  bake: "Pasa los calzones a una bandeja forrada, pincha la superficie y pinta con {el oil} y el resto {del tomato}. Hornea {time}, hasta que se inflen y se doren."
   tips: "Mantén el borde limpio y seco, o se abrirá en el horno."
 pt:
   title: "Calzone"
@@ -39,7 +39,7 @@ fr:
   stretch: "Divisez {le dough} en un pâton par personne et étirez chacun en un disque de {24 cm}."
   fill: "Écrasez {le ricotta} avec {du pepper} et étalez sur la moitié de chaque disque, en laissant un bord. Ajoutez {le mozzarella+ham}, puis une cuillerée {de tomato}, repliez et soudez bien."
   bake: "Posez sur une plaque chemisée, piquez le dessus et badigeonnez avec {le oil} et le reste {du tomato}. Enfournez {time}, jusqu'à ce que la pâte soit gonflée et dorée."
-  tips: "Gardez le bord propre et sec, sinon il s'ouvrira à la cuisson."
+  tips: "Gardez le bord propre et sec, sinon le chausson s'ouvrira à la cuisson."
 de:
   title: "Calzone"
   aka: [Pizzatasche]
@@ -51,6 +51,6 @@ it:
   title: "Calzone al forno"
   aka: [calzone napoletano, pizza ripiena]
   stretch: "Dividete {il dough} in un panetto a testa e stendete dei dischi di {24 cm}."
-  fill: "Lavorate {il ricotta} con {pepper} e spalmate su metà di ogni disco, lasciando libero il bordo. Unite {il mozzarella+ham}, poi un cucchiaio di {tomato}, ripiegate e sigillate bene."
-  bake: "Trasferite su una teglia foderata, bucate la superficie e spennellate con {il oil} e il resto {del tomato}. Infornate per {time}, finché sono gonfi e ben dorati."
+  fill: "Lavorate {il ricotta} con {pepper} e spalmate la crema su metà di ogni disco, lasciando libero il bordo. Unite {il mozzarella+ham}, poi un cucchiaio di {tomato}, ripiegate e sigillate bene."
+  bake: "Trasferite su una teglia foderata, bucate la superficie e spennellate con {il oil} e il resto {del tomato}. Infornate per {time}, finché i calzoni sono gonfi e ben dorati."
   tips: "Tenete il bordo pulito e asciutto, o si aprirà in cottura."

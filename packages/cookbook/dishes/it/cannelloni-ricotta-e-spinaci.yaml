@@ -28,7 +28,7 @@ es:
   aka: [canelones de espinacas, canelones de ricota]
   sauce: "Sofríe {el garlic} en {el oil}. Añade {el tomato}, la mitad {del salt} y un vaso de agua, y cuece {time}."
   filling: "Cocina {el spinach} en una olla tapada, deja enfriar, exprime y pica. Mezcla con {el ricotta+egg+nutmeg}, la mitad {del cheese} y la sal restante."
-  fill: "Rellena {el tubes} sin cocer con una manga. Coloca en una capa sobre un tercio de la salsa, en una fuente de {pan 20x30}, y cubre con el resto de la salsa y {del cheese}."
+  fill: "Con una manga pastelera, rellena {el tubes} sin cocer. Coloca en una capa sobre un tercio de la salsa, en una fuente de {pan 20x30}, y cubre con el resto de la salsa y {del cheese}."
   bake: "Hornea {time} con papel de aluminio y {time2} sin tapar, hasta que la superficie se dore y un cuchillo entre con facilidad."
   tips: "Cubre bien los extremos con salsa, o quedarán duros."
 pt:
@@ -44,7 +44,7 @@ fr:
   aka: [cannellonis aux épinards]
   sauce: "Faites revenir {le garlic} dans {le oil}. Ajoutez {le tomato}, la moitié {du salt} et un verre d'eau, et laissez mijoter {time}."
   filling: "Faites tomber {le spinach} à couvert, laissez tiédir, pressez et hachez. Mélangez avec {le ricotta+egg+nutmeg}, la moitié {du cheese} et le sel restant."
-  fill: "Garnissez {le tubes} à la poche, sans précuisson. Rangez sur un tiers de la sauce dans un plat de {pan 20x30} et couvrez du reste de sauce et {de cheese}."
+  fill: "Garnissez {le tubes} à la poche, sans précuisson. Rangez-les sur un tiers de la sauce dans un plat de {pan 20x30} et couvrez du reste de sauce et {de cheese}."
   bake: "Enfournez {time} sous une feuille d'aluminium, puis {time2} à découvert, jusqu'à ce que le dessus soit gratiné et la pâte tendre."
   tips: "Nappez bien les extrémités, sinon elles resteront dures."
 de:
@@ -61,5 +61,5 @@ it:
   sauce: "Soffriggete {il garlic} {nel oil}. Unite {il tomato}, metà {del salt} e un bicchiere d'acqua e cuocete per {time}."
   filling: "Fate appassire {il spinach} per qualche minuto in un tegame coperto. Lasciate intiepidire, strizzate bene le foglie e tritatele. Mescolatele con {il ricotta+egg+nutmeg}, poi unite metà {del cheese} e il sale rimasto."
   fill: "Farcite {il tubes} a crudo con una tasca da pasticciere. Versate un terzo del sugo sul fondo di una pirofila da {pan 20x30}, adagiatevi la pasta in un solo strato e coprite con il resto del sugo e {del cheese}."
-  bake: "Infornate per {time} con un foglio di alluminio e {time2} senza, finché sono gratinati e teneri."
+  bake: "Infornate per {time} con un foglio di alluminio e {time2} senza, finché i cannelloni sono gratinati e teneri."
   tips: "Coprite bene di sugo le estremità, o resteranno dure."

@@ -26,11 +26,11 @@ en:
   tips: "Fill just before serving to keep the shells crisp."
 es:
   title: "Cannoli sicilianos"
-  knead: "Amasa {el flour+lard+marsala+cocoa} con una cucharada {del sugar} {time}, hasta tener una masa firme. Envuelve y deja reposar {time2}."
+  knead: "Amasa {el flour+lard+marsala+cocoa} con una cucharada {del sugar} {time}, hasta tener una masa firme. Envuélvela y déjala reposar {time2}."
   cream: "Tamiza {el ricotta}, mezcla con el resto {del sugar}[ y {el chips}] y refrigera."
   roll: "Estira la masa a {1 mm} y corta discos de {10 cm}. Enróllalos en tubos metálicos, mojando y apretando bien la unión."
-  fry: "Fríe por tandas hasta que estén dorados y con burbujas. Deja enfriar {time2} y saca los tubos."
-  fill: "Rellena con manga por ambos extremos[ y decora con {el peel}]."
+  fry: "Fríelos por tandas hasta que estén dorados y con burbujas. Deja enfriar {time2} y saca los tubos."
+  fill: "Rellénalos con una manga por ambos extremos[ y decora con {el peel}]."
   tips: "Rellénalos justo antes de servir para que sigan crujientes."
 pt:
   title: "Cannoli sicilianos"
@@ -42,10 +42,10 @@ pt:
   tips: "Recheie só na hora de servir, para ficarem crocantes."
 fr:
   title: "Cannoli siciliens"
-  knead: "Pétrissez {le flour+lard+marsala+cocoa} {time} avec une cuillerée {de sugar}, en une pâte ferme. Filmez et laissez reposer {time2}."
+  knead: "Pétrissez {le flour+lard+marsala+cocoa} {time} avec une cuillerée {de sugar}, jusqu'à obtenir une pâte ferme. Filmez et laissez reposer {time2}."
   cream: "Tamisez {le ricotta}, mélangez avec le reste {du sugar}[ et {le chips}] et réservez au froid."
   roll: "Étalez la pâte sur {1 mm} et découpez des disques de {10 cm}. Enroulez-les sur des tubes en métal, en mouillant et pressant la jointure."
-  fry: "Faites frire par fournées jusqu'à ce qu'ils soient dorés et cloqués. Laissez refroidir {time2} et retirez les tubes."
+  fry: "Faites-les frire par fournées jusqu'à ce qu'ils soient dorés et cloqués. Laissez refroidir {time2} et retirez les tubes."
   fill: "Garnissez à la poche par les deux bouts[ et décorez avec {le peel}]."
   tips: "Garnissez au dernier moment pour garder le croustillant."
 de:
@@ -59,7 +59,7 @@ de:
 it:
   title: "Cannoli siciliani"
   knead: "Impastate {il flour+lard+marsala+cocoa} con un cucchiaio di {sugar} per {time}, fino a ottenere un panetto sodo. Avvolgetelo e fatelo riposare per {time2}."
-  cream: "Passate {il ricotta} al setaccio e lavorate con il resto {del sugar} finché la crema è liscia.[ Unite {il chips}.] Tenete in frigorifero fino al momento di farcire."
+  cream: "Passate {il ricotta} al setaccio e {ricotta=lavoratelo} con il resto {del sugar} finché la crema è liscia.[ Unite {il chips}.] Tenete in frigorifero fino al momento di farcire."
   roll: "Tirate la sfoglia a {1 mm} e ritagliate dischi di {10 cm}. Avvolgeteli sui cilindri di metallo, bagnando e premendo bene la giuntura."
   fry: "Friggete poche scorze alla volta, finché sono dorate e piene di bolle. Fate raffreddare per {time2} e sfilatele."
   fill: "Con una tasca da pasticciere riempite di crema i cannoli da entrambe le estremità[ e decorate con {il peel}]."

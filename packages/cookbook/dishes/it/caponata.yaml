@@ -47,7 +47,7 @@ fr:
   sauce: "Faites fondre {le onion+celery} {time} dans le reste d'huile. Ajoutez {le olive+caper+tomato} et laissez mijoter {time2}."
   sour: "Ajoutez {le sugar+vinegar} et laissez évaporer un instant. Incorporez {le eggplant} et faites cuire {time} à feu doux."
   cool: "Laissez reposer {time} et servez à température ambiante[, avec {le nuts+basil}]."
-  tips: "Elle est encore meilleure après une nuit au frais."
+  tips: "La caponata est encore meilleure après une nuit au frais."
 de:
   title: "Sizilianische Caponata"
   fry: "{Den eggplant} portionsweise im Großteil {vom oil} bei kräftiger Hitze goldbraun und weich braten. Abtropfen lassen und mit {dem salt} würzen."

@@ -23,7 +23,7 @@ es:
   title: "{Artichoke} a la romana"
   trim: "Quita las hojas duras {del artichoke}, corta las puntas, pela los tallos y retira la pelusa. Reserva en agua con {el lemon}."
   stuff: "Mezcla {el garlic+mint+parsley+salt} y rellena los centros."
-  braise: "Coloca con el tallo hacia arriba en una olla estrecha con {el oil+water}. Tapa y cuece {time} a fuego suave, hasta que un cuchillo entre en la base."
+  braise: "Coloca las piezas con el tallo hacia arriba en una olla estrecha con {el oil+water}. Tapa y cuece {time} a fuego suave, hasta que un cuchillo entre en la base."
   tips: "Un papel de horno bajo la tapa retiene el vapor."
 pt:
   title: "Alcachofras à romana"
@@ -35,7 +35,7 @@ fr:
   title: "Artichauts à la romaine"
   trim: "Ôtez les feuilles dures {du artichoke}, coupez les pointes, pelez les tiges et retirez le foin. Réservez dans de l'eau avec {le lemon}."
   stuff: "Mélangez {le garlic+mint+parsley+salt} et garnissez-en les cœurs."
-  braise: "Serrez tige en l'air dans une casserole avec {le oil+water}. Couvrez et laissez mijoter {time}, jusqu'à ce qu'une lame entre dans le fond."
+  braise: "Rangez-les bien serrés, tige en l'air, dans une casserole avec {le oil+water}. Couvrez et laissez mijoter {time}, jusqu'à ce qu'une lame entre facilement dans le fond."
   tips: "Un papier cuisson sous le couvercle retient la vapeur."
 de:
   title: "Artischocken auf römische Art"
@@ -45,7 +45,7 @@ de:
   tips: "Backpapier unter dem Deckel hält den Dampf im Topf."
 it:
   title: "Carciofi alla romana"
-  trim: "Togliete le foglie più dure {al artichoke}, tagliate le punte, pelate i gambi ed eliminate la barba interna. Man mano, immergete in una ciotola di acqua con {il lemon}, per evitare l'ossidazione."
+  trim: "Togliete le foglie più dure {al artichoke}, tagliate le punte, pelate i gambi ed eliminate la barba interna. Man mano, {artichoke=immergetelo} in una ciotola di acqua con {il lemon}, per evitare l'ossidazione."
   stuff: "Mescolate {il garlic+mint+parsley+salt}. Allargate un poco le foglie e inserite al centro un po' di questo trito."
-  braise: "Sistemate a testa in giù in un tegame stretto con {il oil+water}. Coprite e cuocete piano per {time}, finché un coltello entra nel fondo."
+  braise: "{artichoke=Sistematelo} a testa in giù in un tegame stretto con {il oil+water}. Coprite e cuocete piano per {time}, finché un coltello entra nel fondo."
   tips: "Un foglio di carta forno sotto il coperchio trattiene il vapore."

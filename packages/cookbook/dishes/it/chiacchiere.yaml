@@ -23,9 +23,9 @@ en:
   tips: "The thinner the dough, the more it blisters."
 es:
   title: "Chiacchiere de carnaval"
-  knead: "Amasa {el flour+egg+sugar+butter+grappa+zest} {time}, hasta que quede liso. Tapa y deja reposar {time2}."
-  roll: "Estira, pliega y vuelve a estirar a {1 mm}. Corta rectángulos de {5 cm} de ancho con un corte en el centro."
-  fry: "Fríe por tandas, girando, hasta que se inflen y se doren apenas. Escurre, enfría y espolvorea con {el icing}."
+  knead: "Amasa {el flour+egg+sugar+butter+grappa+zest} {time}, hasta que la masa quede lisa. Tapa y deja reposar {time2}."
+  roll: "Estira la masa, pliégala y vuelve a estirarla a {1 mm}. Corta rectángulos de {5 cm} de ancho con un corte en el centro."
+  fry: "Fríelos por tandas, dándoles la vuelta, hasta que se inflen y se doren apenas. Escúrrelos, déjalos enfriar y espolvoréalos con {el icing}."
   tips: "Cuanto más fina la masa, más burbujas."
 pt:
   title: "Chiacchiere"
@@ -38,8 +38,8 @@ fr:
   title: "Chiacchiere"
   aka: [oreillettes, bugnes italiennes]
   knead: "Pétrissez {le flour+egg+sugar+butter+grappa+zest} {time}. Couvrez et laissez reposer {time2}."
-  roll: "Étalez, pliez et étalez de nouveau sur {1 mm}. Découpez à la roulette des rectangles larges de {5 cm}, fendus au milieu."
-  fry: "Faites frire par fournées, en retournant, jusqu'à ce qu'ils cloquent et blondissent. Égouttez, laissez refroidir et poudrez {de icing}."
+  roll: "Étalez la pâte, pliez-la et étalez-la de nouveau sur {1 mm}. Découpez à la roulette des rectangles larges de {5 cm}, fendus au milieu."
+  fry: "Faites-les frire par fournées, en les retournant, jusqu'à ce qu'ils cloquent et blondissent. Égouttez, laissez refroidir et poudrez {de icing}."
   tips: "Plus la pâte est fine, plus elle cloque."
 de:
   title: "Chiacchiere"

@@ -25,7 +25,7 @@ es:
   aka: [rosca italiana, bizcocho italiano de desayuno]
   whisk: "Bate {el egg+sugar+salt+zest} {time}, hasta que la mezcla blanquee y triplique su volumen."
   batter: "Añade {el oil+milk} en hilo sin dejar de batir. Tamiza encima {el flour+powder} y mezcla con suavidad."
-  bake: "Vierte en un molde de corona de {pan 24}, engrasado y enharinado. Hornea {time}, hasta que un palillo salga limpio."
+  bake: "Vierte la masa en un molde de corona de {pan 24}, engrasado y enharinado. Hornea {time}, hasta que un palillo salga limpio."
   tips: "Para un efecto marmolado, mezcla un poco de {cocoa} con un tercio de la masa."
 pt:
   title: "Ciambellone"
@@ -40,7 +40,7 @@ fr:
   whisk: "Fouettez {le egg+sugar+salt+zest} {time}, jusqu'à ce que le mélange blanchisse et triple de volume."
   batter: "Versez {le oil+milk} en filet sans cesser de fouetter. Tamisez dessus {le flour+powder} et mélangez délicatement."
   bake: "Versez dans un moule à couronne de {pan 24}, graissé et poudré {de flour}. Enfournez {time}, jusqu'à ce qu'une lame ressorte sèche."
-  tips: "Pour le marbrer, ajoutez un peu {de cocoa} à un tiers de la pâte."
+  tips: "Pour un gâteau marbré, ajoutez un peu {de cocoa} à un tiers de la pâte."
 de:
   title: "Ciambellone"
   aka: [italienischer Frühstückskuchen]

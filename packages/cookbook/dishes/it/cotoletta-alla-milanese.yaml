@@ -22,8 +22,8 @@ en:
 es:
   title: "Cotoletta a la milanesa"
   aka: [chuleta a la milanesa]
-  flatten: "Haz unos cortes en el borde {del veal}, sin quitar el hueso, y aplana hasta {15 mm}."
-  coat: "Pasa por {el egg} y después por {el crumbs}, presionando bien con la palma."
+  flatten: "Haz unos cortes en el borde {del veal}, sin quitar el hueso, y aplana la carne hasta {15 mm}."
+  coat: "Pásala por {el egg} y después por {el crumbs}, presionando bien con la palma."
   fry: "Calienta {el butter} en una sartén amplia a fuego medio. Fríe por tandas {time} por lado, regando la zona del hueso, hasta que la carne esté dorada y hecha por dentro."
   finish: "Escurre sobre una rejilla y sazona con {salt}.[ Sirve con {el lemon}.]"
   tips: "Sala solo después de freír, o se despegará la costra."
@@ -38,8 +38,8 @@ pt:
 fr:
   title: "Côte de veau à la milanaise"
   aka: [côtelette milanaise, escalope milanaise]
-  flatten: "Entaillez le bord {du veal} en gardant l'os, et aplatissez à {15 mm}."
-  coat: "Passez dans {le egg}, puis dans {le crumbs}, en appuyant bien avec la paume."
+  flatten: "Entaillez le bord {du veal} en gardant l'os, et aplatissez la viande à {15 mm}."
+  coat: "Passez-la dans {le egg}, puis dans {le crumbs}, en appuyant bien avec la paume."
   fry: "Chauffez {le butter} à feu moyen dans une grande poêle. Faites dorer en plusieurs fois, {time} par face, en arrosant près de l'os, jusqu'à cuisson à cœur."
   finish: "Égouttez sur une grille et saupoudrez {de salt}.[ Servez avec {le lemon}.]"
   tips: "Ne salez qu'après la cuisson, sinon la croûte se décolle."

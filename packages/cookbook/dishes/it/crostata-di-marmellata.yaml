@@ -25,7 +25,7 @@ en:
 es:
   title: "Crostata de mermelada"
   aka: [tarta italiana de mermelada]
-  dough: "Frota {el butter} con {el flour+salt} hasta lograr un arenado. Añade {el sugar+egg+yolk+zest} y une deprisa en un disco."
+  dough: "Frota {el butter} con {el flour+salt} hasta lograr una textura arenosa. Añade {el sugar+egg+yolk+zest} y une la masa deprisa hasta formar un disco."
   line: "Estira dos tercios de la masa a {5 mm} y forra un molde engrasado de {pan 24}. Pincha el fondo y extiende {el jam}."
   lattice: "Estira el resto, corta tiras y colócalas en forma de rejilla, pegando los extremos al borde."
   bake: "Hornea {time} en la parte baja, hasta que se dore. Deja enfriar {time2} antes de desmoldar."

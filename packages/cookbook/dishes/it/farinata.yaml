@@ -21,7 +21,7 @@ en:
 es:
   title: "Farinata genovesa"
   aka: [torta de garbanzos italiana]
-  whisk: "Vierte {el water} poco a poco sobre {el flour}, batiendo hasta que no haya grumos. Tapa y deja {time} en un lugar fresco."
+  whisk: "Vierte {el water} poco a poco sobre {el flour}, batiendo hasta que no haya grumos. Tapa y deja reposar {time} en un lugar fresco."
   pour: "Retira la espuma y añade {el salt}. Cubre un molde metálico de {pan 30x40} con {el oil}, vierte la mezcla y remueve apenas con un tenedor.[ Reparte {el rosemary}.]"
   bake: "Hornea {time}, primero abajo y luego arriba, hasta que cuaje y se dore. Deja reposar {time2} y sirve con bastante {pepper}."
   tips: "El molde debe quedar bien nivelado, porque la capa es muy fina."
@@ -37,7 +37,7 @@ fr:
   aka: [galette de pois chiches ligure]
   whisk: "Versez {le water} peu à peu sur {le flour} en fouettant pour éviter les grumeaux. Couvrez et laissez reposer {time} au frais."
   pour: "Écumez et ajoutez {le salt}. Versez {le oil} dans un moule en métal de {pan 30x40}, puis la pâte, et mêlez à peine à la fourchette.[ Parsemez {de rosemary}.]"
-  bake: "Enfournez {time}, d'abord en bas puis en haut, jusqu'à ce qu'elle soit prise et dorée. Attendez {time2} et servez avec beaucoup {de pepper}."
+  bake: "Enfournez {time}, d'abord en bas puis en haut, jusqu'à ce que la farinata soit prise et dorée. Attendez {time2} et servez avec beaucoup {de pepper}."
   tips: "Le moule doit être bien à plat, car la couche est très fine."
 de:
   title: "Farinata"
@@ -51,5 +51,5 @@ it:
   aka: [torta di ceci, farinata ligure]
   whisk: "Versate {il water} a filo {sul flour}, mescolando con la frusta per evitare grumi. Coprite e fate riposare per {time} al fresco."
   pour: "Schiumate e unite {il salt}. Distribuite {il oil} in una teglia di metallo da {pan 30x40}, versate la pastella e mescolate appena con una forchetta.[ Spargete {il rosemary}.]"
-  bake: "Infornate per {time}, prima in basso e poi in alto, finché è rappresa e dorata. Aspettate {time2} e servite con abbondante {pepper}."
+  bake: "Infornate per {time}, prima in basso e poi in alto, finché la farinata è rappresa e dorata. Aspettate {time2} e servite con abbondante {pepper}."
   tips: "La teglia deve stare bene in piano, perché lo strato è molto sottile."

@@ -40,9 +40,9 @@ fr:
   title: "Focaccia"
   aka: [focaccia au romarin]
   knead: "Mélangez {le flour+yeast+water}, puis incorporez un tiers {du oil} et presque tout {le salt}. Pétrissez {time}, jusqu'à obtenir une pâte souple et élastique."
-  spread: "Huilez bien une plaque à rebords de {pan 30x40} et étalez-y la pâte. Couvrez {time}, puis étirez-la jusqu'aux coins."
+  spread: "Huilez bien une plaque à rebords de {pan 30x40} et étalez-y la pâte. Couvrez-la et laissez-la reposer {time}, puis étirez-la jusqu'aux coins."
   dimple: "Dissolvez le sel restant dans un demi-verre d'eau et versez sur la pâte avec le reste d'huile. Creusez toute la surface du bout des doigts[, répartissez {le rosemary}] et laissez lever {time}."
-  bake: "Faites dorer {time} en bas du four. Glissez sur une grille pour que le dessous reste croustillant."
+  bake: "Faites dorer {time} en bas du four. Glissez la focaccia sur une grille pour que le dessous reste croustillant."
   tips: "La saumure semble trop abondante, mais c'est elle qui garde les creux moelleux."
 de:
   title: "Focaccia"
@@ -56,7 +56,7 @@ it:
   title: "Focaccia genovese"
   aka: [focaccia ligure, focaccia al rosmarino]
   knead: "Mescolate {il flour+yeast+water}, poi incorporate un terzo {del oil} e quasi tutto {il salt}. Lavorate per {time}, finché l'impasto è morbido ed elastico."
-  spread: "Ungete bene una teglia da {pan 30x40} e allargatevi l'impasto. Coprite per {time}, poi stendetelo fino agli angoli."
+  spread: "Ungete bene una teglia da {pan 30x40} e allargatevi l'impasto. Coprite e fate riposare per {time}, poi stendetelo fino agli angoli."
   dimple: "Sciogliete il sale rimasto in mezzo bicchiere scarso d'acqua e versatelo sopra con il resto dell'olio. Affondate i polpastrelli su tutta la superficie[, spargete {il rosemary}] e fate lievitare per {time}."
   bake: "Cuocete nella parte bassa del forno per {time}, fino a doratura. Trasferite su una gratella, così il fondo resta croccante."
   tips: "La salamoia sembra troppa, ma è quella che lascia morbidi i buchi."

@@ -21,7 +21,7 @@ en:
 es:
   title: "Gattò napolitano de {potato}"
   layer: "Aplasta {el potato} con la mayor parte {del butter} y añade {el egg+parmesan+ham+salt}. Extiende la mitad en una fuente engrasada de {pan 24}, reparte {el mozzarella} y cubre con el resto."
-  bake: "Termina con {el breadcrumbs} y el resto {del butter}. Hornea {time}, hasta dorar, y deja reposar {time2}."
+  bake: "Termina con {el breadcrumbs} y el resto {del butter}. Hornea {time}, hasta que se dore, y deja reposar {time2}."
   tips: "Escurre bien {el mozzarella} para que no suelte agua."
 pt:
   title: "Gattò napolitano de batata"

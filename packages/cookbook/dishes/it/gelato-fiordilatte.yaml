@@ -21,7 +21,7 @@ es:
   title: "Helado fior di latte"
   aka: [helado casero, helado de nata]
   cook: "Disuelve {el sugar+starch+powder} en {el milk} y remueve a fuego medio hasta que empiece a hervir y espese un poco. Añade {el cream} y deja enfriar."
-  churn: "Pasa por la heladera unos {time}, hasta que espese, y congela {time2}."
+  churn: "Pasa la mezcla por la heladera unos {time}, hasta que espese, y congela {time2}."
   tips: "Sin máquina, congela en un recipiente bajo y bate cada media hora."
 pt:
   title: "Gelato fior di latte"
@@ -45,5 +45,5 @@ it:
   title: "Gelato fiordilatte"
   aka: [gelato fatto in casa]
   cook: "Sciogliete {il sugar+starch+powder} {nel milk} e scaldate a fuoco medio, mescolando, finché il composto accenna a bollire e si addensa un poco. Unite {il cream} e fate raffreddare."
-  churn: "Mantecate in gelatiera per circa {time}, poi rassodate per {time2} nel congelatore."
+  churn: "Mantecate in gelatiera per circa {time}, poi fate rassodare per {time2} nel congelatore."
   tips: "Senza gelatiera, congelate in una vaschetta bassa e mescolate ogni mezz'ora."

@@ -25,7 +25,7 @@ es:
   aka: [ñoquis gratinados]
   sauce: "Dora {el garlic} en {el oil}, añade {el tomato+salt+basil} y cuece {time}. Retira {el garlic}."
   boil: "Mientras, hierve {el gnocchi} en agua con sal y pásalos a la salsa a medida que floten."
-  bake: "Alterna en una fuente de horno con {el mozzarella+cheese}. Gratina {time} en la parte alta, hasta que burbujee y se dore."
+  bake: "Altérnalos en una fuente de horno con {el mozzarella+cheese}. Gratina {time} en la parte alta, hasta que burbujee y se dore."
   tips: "Escurre bien {el mozzarella.sg} para no aguar la salsa."
 pt:
   title: "Nhoque à sorrentina"
@@ -39,7 +39,7 @@ fr:
   aka: [gratin de gnocchis tomate mozzarella]
   sauce: "Faites blondir {le garlic} dans {le oil}, ajoutez {le tomato+salt+basil} et laissez mijoter {time}. Retirez {le garlic}."
   boil: "Pendant ce temps, pochez {le gnocchi} à l'eau salée et déposez-les dans la sauce dès qu'ils remontent."
-  bake: "Alternez dans un plat avec {le mozzarella+cheese}. Faites gratiner {time} en haut du four."
+  bake: "Disposez-les dans un plat en alternant avec {le mozzarella+cheese}. Faites gratiner {time} en haut du four."
   tips: "Égouttez bien {le mozzarella.sg} pour ne pas détremper la sauce."
 de:
   title: "Gnocchi alla sorrentina"

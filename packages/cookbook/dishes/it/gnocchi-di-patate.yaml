@@ -24,7 +24,7 @@ en:
 es:
   title: "Ñoquis de {potato.sg}"
   aka: [ñoquis, ñoquis caseros, ñoquis de papa]
-  rice: "Pela {el potato} en caliente y pasa por el pasapurés sobre la mesa. Extiende y deja que salga el vapor {time}."
+  rice: "Pela {el potato} en caliente y pasa la pulpa por el pasapurés sobre la mesa. Extiéndela y deja que salga el vapor {time}."
   dough: "Añade {el egg+salt+nutmeg}, más casi toda {el flour}. Une deprisa, sin amasar, hasta tener una masa blanda."
   shape: "Con el resto {del flour}, forma rollos de {2 cm} de grosor y córtalos en trocitos. Márcalos con un tenedor."
   cook: "Cuécelos por tandas en agua con sal que hierva suavemente y sácalos poco después de que floten."
@@ -42,10 +42,10 @@ pt:
 fr:
   title: "Gnocchis de pommes de terre"
   aka: [gnocchis, gnocchis maison]
-  rice: "Pelez {le potato} à chaud et passez au presse-purée sur le plan de travail. Étalez et laissez la vapeur s'échapper {time}."
+  rice: "Pelez {le potato} à chaud et passez la chair au presse-purée sur le plan de travail. Étalez et laissez la vapeur s'échapper {time}."
   dough: "Ajoutez {le egg+salt+nutmeg}, ainsi que presque toute {le flour}. Rassemblez vite en une pâte souple, sans pétrir."
   shape: "Avec le reste {du flour}, roulez des boudins de {2 cm} d'épaisseur et coupez-les en tronçons. Striez-les sur le dos d'une fourchette."
-  cook: "Pochez-les en plusieurs fois dans de l'eau salée frémissante et retirez-les peu après qu'ils remontent."
+  cook: "Pochez-les en plusieurs fois dans de l'eau salée frémissante et retirez-les peu après qu'ils sont remontés à la surface."
   tips: "Une variété farineuse donne une pâte plus légère."
   serve: "Avec {du butter} et {du sage}, ou {du tomato-sauce}."
 de:
@@ -60,8 +60,8 @@ de:
 it:
   title: "Gnocchi di patate"
   aka: [gnocchi fatti in casa]
-  rice: "Pelate {il potato} ancora {potato=caldo} e passate allo schiacciapatate sulla spianatoia. Allargate e fate uscire il vapore per {time}."
-  dough: "Unite {il egg+salt+nutmeg}, più quasi tutta {il flour}. Impastate in fretta, solo finché il composto sta insieme."
+  rice: "Pelate {il potato} ancora {potato=caldo} e {potato=passatelo} allo schiacciapatate sulla spianatoia. Allargate e fate uscire il vapore per {time}."
+  dough: "Unite {il egg+salt+nutmeg}, poi quasi tutta {il flour}. Impastate in fretta, solo finché il composto sta insieme."
   shape: "Con il resto {del flour} formate dei filoncini spessi {2 cm} e tagliateli a tocchetti. Rigateli sui rebbi di una forchetta."
   cook: "Tuffateli pochi alla volta in acqua salata che sobbolle e scolateli poco dopo che vengono a galla."
   tips: "Le patate vecchie e farinose danno un impasto più leggero."

@@ -16,7 +16,7 @@ en:
 es:
   title: "Granizado de limón siciliano"
   aka: [granizado de limón]
-  syrup: "Calienta {el water+sugar} hasta disolver y enfría {time2}. Añade el zumo {del lemon}, colado."
+  syrup: "Calienta {el water+sugar} hasta obtener un almíbar y déjalo enfriar {time2}. Añade el zumo {del lemon}, colado."
   freeze: "Congela unas {time} en un recipiente bajo, batiendo cada media hora, hasta que quede como nieve fina."
   tips: "Si se endurece, trocéalo y tritúralo unos segundos."
 pt:
@@ -28,9 +28,9 @@ pt:
 fr:
   title: "Granité sicilien au citron"
   aka: [granité au citron]
-  syrup: "Chauffez {le water+sugar} pour dissoudre et laissez refroidir {time2}. Ajoutez le jus {du lemon}, filtré."
+  syrup: "Chauffez {le water+sugar} jusqu'à dissolution et laissez refroidir {time2}. Ajoutez le jus {du lemon}, filtré."
   freeze: "Congelez environ {time} dans un bac plat, en fouettant toutes les demi-heures, jusqu'à obtenir une neige fine."
-  tips: "S'il durcit, cassez-le et mixez quelques secondes."
+  tips: "Si le granité durcit, cassez-le et mixez-le quelques secondes."
 de:
   title: "Sizilianische Zitronengranita"
   syrup: "{Den water+sugar} erwärmen, bis alles gelöst ist, und {time2} abkühlen lassen. Den Saft {vom lemon} dazuseihen."
@@ -39,5 +39,5 @@ de:
 it:
   title: "Granita al limone"
   syrup: "Scaldate {il water} con {il sugar} finché lo sciroppo è limpido, poi fatelo raffreddare per {time2}. Unite il succo {del lemon}, filtrandolo con un colino."
-  freeze: "Congelate in una vaschetta bassa per circa {time}, mescolando con la frusta ogni mezz'ora, finché è fine e cremosa."
+  freeze: "Congelate in una vaschetta bassa per circa {time}, mescolando con la frusta ogni mezz'ora, finché la granita è fine e cremosa."
   tips: "Se indurisce, spezzatela e frullatela per pochi secondi."

@@ -25,7 +25,7 @@ es:
   mix: "Disuelve {el yeast} en {el water} y mezcla con {el flour} hasta que no quede nada seco. Tapa y espera {time}."
   knead: "Añade {el salt+oil} y amasa {time}, hasta que la masa esté lisa y se estire sin romperse."
   ball: "Forma una bola bien tensa por persona, tapa y deja reposar {time}."
-  bake: "Estira con las manos del centro hacia fuera y cubre a tu gusto. Hornea {time} a {temp} sobre una bandeja precalentada, hasta que el borde se dore."
+  bake: "Estira cada bola con las manos, del centro hacia fuera, y cúbrela a tu gusto. Hornea {time} a {temp} sobre una bandeja precalentada, hasta que el borde se dore."
   tips: "Tendrá más sabor si leva toda la noche en la nevera."
 pt:
   title: "Massa de pizza caseira"
@@ -38,11 +38,11 @@ pt:
 fr:
   title: "Pâte à pizza maison"
   aka: [pâte à pizza, pâte à pizza italienne]
-  mix: "Délayez {le yeast} dans {le water} et mélangez avec {le flour} jusqu'à ce qu'il ne reste rien de sec. Couvrez {time}."
+  mix: "Délayez {le yeast} dans {le water} et mélangez avec {le flour} jusqu'à ce qu'il ne reste rien de sec. Couvrez et laissez reposer {time}."
   knead: "Ajoutez {le salt+oil} et pétrissez {time}, jusqu'à ce que la pâte soit lisse et s'étire sans se déchirer."
   ball: "Façonnez une boule bien serrée par personne, couvrez et laissez reposer {time}."
-  bake: "Étirez à la main du centre vers le bord et garnissez. Faites cuire {time} à {temp} sur une plaque préchauffée, jusqu'à ce que le bord soit doré."
-  tips: "Elle aura plus de goût si elle lève une nuit au réfrigérateur."
+  bake: "Étirez chaque boule à la main du centre vers le bord et garnissez. Faites cuire {time} à {temp} sur une plaque préchauffée, jusqu'à ce que le bord soit doré."
+  tips: "La pâte aura plus de goût si elle lève une nuit au réfrigérateur."
 de:
   title: "Italienischer Pizzateig"
   aka: [Pizzateig, Pizzaboden]
@@ -54,7 +54,7 @@ de:
 it:
   title: "Impasto per la pizza"
   aka: [pasta per pizza]
-  mix: "Sciogliete {il yeast} {nel water} e unite {il flour}, mescolando finché non restano parti asciutte. Coprite per {time}."
+  mix: "Sciogliete {il yeast} {nel water} e unite {il flour}, mescolando finché non restano parti asciutte. Coprite e fate riposare per {time}."
   knead: "Aggiungete {il salt+oil} e impastate per {time}, finché l'impasto è liscio e si allunga senza strapparsi."
   ball: "Formate un panetto ben teso a testa, coprite e lasciate riposare per {time}."
   bake: "Stendete con le mani dal centro verso il bordo e condite a piacere. Cuocete per {time} a {temp} su una teglia già calda, finché il cornicione è dorato."

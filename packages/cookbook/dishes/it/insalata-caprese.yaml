@@ -21,7 +21,7 @@ en:
 es:
   title: "Ensalada caprese"
   aka: [ensalada de tomate y mozzarella, ensalada capresse]
-  drain: "Corta {el mozzarella.sg} en rodajas y deja escurrir {time} sobre papel de cocina. Mientras, sazona {el tomato} con {el salt}."
+  drain: "Corta {el mozzarella.sg} en rodajas y déjalas escurrir {time} sobre papel de cocina. Mientras, sazona {el tomato} con {el salt}."
   plate: "Alterna las rodajas en un plato e intercala {el basil}. Termina con {el oil+oregano}."
   tips: "Sírvela a temperatura ambiente: el frío apaga el sabor."
 pt:
@@ -33,7 +33,7 @@ pt:
 fr:
   title: "Salade caprese"
   aka: [tomates mozzarella, salade tomate mozzarella, tomate mozza]
-  drain: "Tranchez {le mozzarella.sg} et laissez égoutter {time} sur du papier absorbant. Pendant ce temps, assaisonnez {le tomato} avec {le salt}."
+  drain: "Tranchez {le mozzarella.sg} et laissez égoutter les tranches {time} sur du papier absorbant. Pendant ce temps, assaisonnez {le tomato} avec {le salt}."
   plate: "Alternez les tranches sur un plat en glissant {le basil} entre elles. Terminez avec {le oil+oregano}."
   tips: "Servez à température ambiante : le froid éteint les saveurs."
 de:
@@ -45,6 +45,6 @@ de:
 it:
   title: "Insalata caprese"
   aka: [pomodoro e mozzarella]
-  drain: "Affettate {il mozzarella.sg} e fate scolare per {time} su carta da cucina. Intanto condite {il tomato} con {il salt}."
+  drain: "Affettate {il mozzarella.sg} e fate scolare le fette per {time} su carta da cucina. Intanto condite {il tomato} con {il salt}."
   plate: "Disponete le fette su un piatto da portata, alternandole, e infilate {il basil} tra l'una e l'altra. Completate con {il oil+oregano}."
   tips: "Servitela a temperatura ambiente: il freddo spegne i sapori."

@@ -26,7 +26,7 @@ es:
   title: "Ensalada de arroz italiana"
   aka: [arroz frío a la italiana]
   boil: "Hierve {el rice} en abundante agua con sal hasta que esté al dente[, con {el pea} en los últimos minutos]. Escurre, enfría con agua y vuelve a escurrir bien."
-  cut: "Mientras, trocea {el pickles+olive+egg} y pon en un bol grande con {el tomato+tuna+cheese}."
+  cut: "Mientras, trocea {el pickles+olive+egg} y ponlo todo en un bol grande con {el tomato+tuna+cheese}."
   toss: "Añade {el rice+oil}, mezcla y ajusta de {salt}."
   tips: "Guárdala en la nevera y consúmela como tarde al día siguiente."
 pt:
@@ -40,9 +40,9 @@ fr:
   title: "Salade de riz à l'italienne"
   aka: [salade de riz italienne]
   boil: "Faites cuire {le rice} al dente dans beaucoup d'eau salée[, en ajoutant {le pea} les dernières minutes]. Rafraîchissez à l'eau froide et égouttez bien."
-  cut: "Pendant ce temps, coupez {le pickles+olive+egg} en petits morceaux et mettez dans un saladier avec {le tomato+tuna+cheese}."
+  cut: "Pendant ce temps, coupez {le pickles+olive+egg} en petits morceaux et mettez le tout dans un saladier avec {le tomato+tuna+cheese}."
   toss: "Ajoutez {le rice+oil}, mélangez et rectifiez en {salt}."
-  tips: "Gardez-la au frais et mangez-la au plus tard le lendemain."
+  tips: "Gardez la salade au frais et mangez-la au plus tard le lendemain."
 de:
   title: "Italienischer Reissalat"
   boil: "{Den rice} in reichlich Salzwasser bissfest kochen[, {den pea} in den letzten Minuten mitgaren]. Kalt abspülen und gut abtropfen lassen."

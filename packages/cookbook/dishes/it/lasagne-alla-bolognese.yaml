@@ -52,7 +52,7 @@ pt:
 fr:
   title: "Lasagnes à la bolognaise"
   aka: [lasagnes, lasagnes bolognaise, lasagnes à la viande]
-  brown: "Faites revenir {le onion+carrot+celery} dans {le oil} {time} à feu moyen. Ajoutez {le meat} et faites dorer {time2}, jusqu'à ce qu'il ne reste plus de rose."
+  brown: "Faites revenir {le onion+carrot+celery} dans {le oil} {time} à feu moyen. Ajoutez {le meat} et faites dorer {time2}, jusqu'à ce que la viande ne soit plus rosée."
   simmer: "[Versez {le wine} et laissez évaporer. ]Ajoutez {le tomato}, un verre d'eau et la moitié {du salt}. Laissez mijoter {time} à demi couvert."
   white: "Pour la béchamel, faites fondre {le butter}, ajoutez {le flour}, laissez mousser, puis versez {le milk} peu à peu en fouettant. Faites épaissir et assaisonnez avec le reste {du salt}[ et {le nutmeg}]."
   layer: "Étalez un peu de bolognaise dans un plat de {pan 20x30}. Alternez {le sheets}, la viande, la béchamel et {le cheese}, en finissant par la béchamel et le fromage."

@@ -22,8 +22,8 @@ en:
 es:
   title: Mozzarella in carrozza
   fill: "Quita la corteza {al bread}. Pon {el mozzarella} entre las rebanadas, sin llegar al borde, presiona y corta en triángulos."
-  coat: "Bate {el egg} con {el milk}. Pasa los triángulos por {el flour}, el batido y {el crumbs}, sellando bien los lados."
-  fry: "Fríelos por tandas, por ambas caras, hasta que se doren. Escurre y sirve caliente."
+  coat: "Bate {el egg} con {el milk}. Pasa los triángulos por {el flour}, la mezcla batida y {el crumbs}, sellando bien los lados."
+  fry: "Fríelos por tandas, por ambas caras, hasta que se doren. Escúrrelos y sírvelos calientes."
   tips: "Con un doble rebozado no se escapa el relleno."
 pt:
   title: Mozzarella in carrozza
@@ -47,5 +47,5 @@ it:
   title: Mozzarella in carrozza
   fill: "Togliete la crosta {al bread}. Chiudete {il mozzarella} tra le fette lasciando libero il bordo, premete e tagliate a triangoli."
   coat: "Sbattete {il egg} con {il milk}. Passate i triangoli {nel flour}, nel composto e {nel crumbs}, sigillando bene i lati."
-  fry: "Friggetene pochi alla volta, girandoli, finché sono dorati. Scolate e servite caldi."
+  fry: "Friggetene pochi alla volta, girandoli, finché sono dorati. Scolateli e serviteli caldi."
   tips: "Con la doppia panatura il ripieno non esce."

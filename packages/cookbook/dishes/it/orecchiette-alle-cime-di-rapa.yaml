@@ -22,7 +22,7 @@ en:
 es:
   title: "Orecchiette con cime di rapa"
   aka: [pasta con grelos, orecchiette con brócoli]
-  boil: "Hierve {el greens} un par de minutos en abundante agua con sal. Añade {el pasta} y cuece todo junto al dente. Escurre y guarda una taza del agua."
+  boil: "Hierve {el greens} un par de minutos en abundante agua con sal. Añade {el pasta} y cuece todo junto al dente. Escurre y guarda una taza del agua de cocción."
   sizzle: "Mientras, [tuesta {el crumbs} en una sartén grande, reserva y ]sofríe {el garlic+anchovy+chilli} en {el oil} a fuego suave, sin que se queme."
   toss: "Saltea la pasta y la verdura en el aceite a fuego fuerte con un poco del agua, hasta que la verdura se deshaga en una salsa.[ Espolvorea con {el crumbs}.]"
   tips: "Usa solo hojas, brotes y tallos finos; los gruesos quedan fibrosos."
@@ -38,7 +38,7 @@ fr:
   aka: [orecchiette aux brocolis]
   boil: "Plongez {le greens} quelques minutes dans beaucoup d'eau bouillante salée. Ajoutez {le pasta} et cuisez le tout al dente. Égouttez en gardant une louche d'eau."
   sizzle: "Pendant ce temps, [faites griller {le crumbs} dans une grande poêle, réservez, puis ]faites blondir {le garlic+anchovy+chilli} à feu doux dans {le oil}."
-  toss: "Faites sauter le tout dans l'huile à feu vif avec un peu d'eau de cuisson, jusqu'à ce que les légumes fondent en sauce.[ Parsemez {de crumbs}.]"
+  toss: "Faites sauter le tout dans l'huile à feu vif avec un peu d'eau de cuisson, jusqu'à ce que les légumes fondent et forment une sauce.[ Parsemez {de crumbs}.]"
   tips: "Ne gardez que les feuilles, les fleurs et les tiges fines : les grosses sont filandreuses."
 de:
   title: "Orecchiette mit Cime di rapa"
@@ -50,7 +50,7 @@ de:
 it:
   title: "Orecchiette alle cime di rapa"
   aka: [pasta con le cime di rapa, orecchiette con i broccoli]
-  boil: "Lessate {il greens} per un paio di minuti in abbondante acqua salata. Buttate {il pasta} e cuocete tutto insieme al dente. Scolate tenendo un mestolo d'acqua."
+  boil: "Lessate {il greens} per un paio di minuti in abbondante acqua salata. Buttate {il pasta} e cuocete tutto insieme al dente. Scolate tenendo da parte un mestolo d'acqua."
   sizzle: "Intanto [tostate {il crumbs} in una padella larga, tenete da parte e ]soffriggete dolcemente {il garlic+anchovy+chilli} {nel oil}."
   toss: "Saltate il tutto nel soffritto a fuoco vivo con poca acqua di cottura, finché la verdura diventa cremosa.[ Cospargete con {il crumbs}.]"
   tips: "Usate solo foglie, cimette e gambi sottili: quelli grossi restano filosi."

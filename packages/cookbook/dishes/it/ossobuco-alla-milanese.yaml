@@ -31,9 +31,9 @@ en:
 es:
   title: "Osobuco a la milanesa"
   aka: [osobuco]
-  brown: "Haz unos cortes en el borde {del veal} para que la carne no se curve. Sazona con {el salt}, pasa por {el flour} y dora por ambos lados en {el butter} a fuego medio-alto. Retira."
+  brown: "Haz unos cortes en el borde {del veal} para que la carne no se curve. Sazónala con {el salt}, pásala por {el flour} y dórala por ambos lados en {el butter} a fuego medio-alto. Retira."
   soften: "Sofríe {el onion+carrot} en la misma cazuela {time}. Coloca la carne en una capa, vierte {el wine} y deja reducir."
-  braise: "Añade {el stock+tomato}. Tapa y guisa {time} a fuego suave, dando la vuelta una vez, hasta que la carne se separe del hueso."
+  braise: "Añade {el stock+tomato}. Tapa y guisa {time} a fuego suave, dando la vuelta a las piezas una vez, hasta que la carne se separe del hueso."
   gremolata: "Pica fino {el parsley+garlic} con la ralladura {del lemon}. Esparce esta gremolata justo antes de servir."
   tips: "Gira las piezas con una espátula ancha para no perder el tuétano."
   serve: "Con risotto de azafrán o {polenta}."
@@ -49,10 +49,10 @@ pt:
 fr:
   title: "Osso buco à la milanaise"
   aka: [osso buco de veau]
-  brown: "Entaillez le pourtour {du veal} pour que les tranches restent plates. Assaisonnez avec {le salt}, passez dans {le flour} et dorez des deux côtés dans {le butter} à feu assez vif. Réservez."
+  brown: "Entaillez le pourtour {du veal} pour que les tranches restent plates. Assaisonnez-les avec {le salt}, passez-les dans {le flour} et dorez-les des deux côtés dans {le butter} à feu assez vif. Réservez."
   soften: "Faites fondre {le onion+carrot} {time} dans la même cocotte. Remettez la viande à plat, versez {le wine} et laissez réduire."
   braise: "Ajoutez {le stock+tomato}. Couvrez et laissez mijoter {time} en retournant une fois, jusqu'à ce que la viande se détache de l'os."
-  gremolata: "Hachez finement {le parsley+garlic} avec le zeste {du lemon}. Parsemez de cette gremolata au moment de servir."
+  gremolata: "Hachez finement {le parsley+garlic} avec le zeste {du lemon}. Parsemez la viande de cette gremolata au moment de servir."
   tips: "Retournez les tranches à la spatule large pour garder la moelle."
   serve: "Avec un risotto au safran ou {du polenta}."
 de:

@@ -29,10 +29,10 @@ en:
 es:
   title: "Panettone casero"
   aka: [pan dulce navideño]
-  sponge: "Mezcla {el yeast+milk} con un tercio {del flour}. Tapa y deja {time2}."
-  knead: "Añade el resto {del flour} con {el egg+sugar+salt} y amasa a máquina {time}, hasta que esté elástica. Integra {el butter} poco a poco y luego {el zest+vanilla+raisin+peel}. Tapa y refrigera {time2}."
+  sponge: "Mezcla {el yeast+milk} con un tercio {del flour}. Tapa y deja reposar {time2}."
+  knead: "Añade el resto {del flour} con {el egg+sugar+salt} y amasa a máquina {time}, hasta que la masa esté elástica. Integra {el butter} poco a poco y luego {el zest+vanilla+raisin+peel}. Tapa y refrigera {time2}."
   shape: "Forma una bola tensa, ponla en un molde alto de papel de {pan 18} y deja crecer unas {time2}, casi hasta el borde."
-  bake: "Corta una cruz y hornea abajo {time}, hasta que un palillo salga seco. Atraviesa la base con pinchos largos y cuelga boca abajo {time2}."
+  bake: "Hazle un corte en cruz y hornea {time} en la parte baja del horno, hasta que un palillo salga seco. Atraviesa la base con pinchos largos y cuelga el panettone boca abajo {time2}."
   tips: "Cubre con papel de aluminio si se oscurece pronto."
 pt:
   title: "Panetone caseiro"
@@ -43,11 +43,11 @@ pt:
   tips: "Cubra com papel-alumínio se escurecer cedo."
 fr:
   title: "Panettone maison"
-  sponge: "Mélangez {le yeast+milk} avec un tiers {du flour}. Couvrez et laissez {time2}."
+  sponge: "Mélangez {le yeast+milk} avec un tiers {du flour}. Couvrez et laissez lever {time2}."
   knead: "Ajoutez le reste {du flour} avec {le egg+sugar+salt} et pétrissez {time} au robot. Incorporez {le butter} peu à peu, puis {le zest+vanilla+raisin+peel}. Couvrez et réservez {time2} au froid."
-  shape: "Boulez, déposez dans un moule haut en papier de {pan 18} et laissez lever environ {time2}, presque jusqu'au bord."
-  bake: "Incisez en croix et enfournez {time} en bas du four : une pique doit ressortir sèche. Embrochez la base et suspendez {time2} à l'envers."
-  tips: "Couvrez d'aluminium s'il colore trop vite."
+  shape: "Boulez la pâte, déposez-la dans un moule haut en papier de {pan 18} et laissez lever environ {time2}, presque jusqu'au bord."
+  bake: "Incisez en croix et enfournez {time} en bas du four : une pique doit ressortir sèche. Embrochez la base et suspendez le panettone {time2} à l'envers."
+  tips: "Couvrez le panettone d'aluminium s'il colore trop vite."
 de:
   title: "Hausgemachter Panettone"
   sponge: "{Den yeast+milk} mit einem Drittel {vom flour} verrühren. Abgedeckt {time2} gehen lassen."
@@ -60,5 +60,5 @@ it:
   sponge: "Mescolate {il yeast+milk} con un terzo {del flour}. Coprite la ciotola e lasciate lievitare per {time2}."
   knead: "Unite il resto {del flour} con {il egg+sugar+salt} e incordate in planetaria per {time}. Incorporate {il butter} poco alla volta, poi {il zest+vanilla+raisin+peel}. Coprite e tenete per {time2} in frigorifero."
   shape: "Arrotondate l'impasto sul piano di lavoro finché è una palla ben tesa. Mettetelo in un pirottino alto da {pan 18} e fatelo lievitare per circa {time2}, finché arriva quasi al bordo."
-  bake: "Incidete a croce e infornate in basso per {time}, finché uno stecco esce asciutto. Infilzate la base con i ferri e appendete capovolto per {time2}."
+  bake: "Incidete a croce e infornate in basso per {time}, finché uno stecco esce asciutto. Infilzate la base con i ferri e appendete il panettone capovolto per {time2}."
   tips: "Copritelo con l'alluminio se scurisce presto."

@@ -28,7 +28,7 @@ es:
   heat: "Calienta {el cream+sugar+vanilla} a fuego suave hasta que humee, sin que hierva."
   pour: "Fuera del fuego, disuelve bien {el gelatine} en la mezcla. Deja templar {time}, remueve y reparte en moldes individuales."
   turn: "Sumerge un instante los moldes en agua caliente y desmolda.[ Sirve con {el berries}.]"
-  tips: "Si la preparas en vasos, no hace falta desmoldar."
+  tips: "Si la preparas en vasos, no hace falta desmoldarla."
 pt:
   title: "Panna cotta"
   aka: [panacota, panna cotta de baunilha]
@@ -82,7 +82,7 @@ variants:
     fr:
       title: "Panna cotta à la noix de coco"
       heat: "Fouettez à froid {le gelatine} avec {le cream+sugar+vanilla}. Portez à ébullition en remuant et laissez frémir {time2}."
-      pour: "Versez aussitôt dans des ramequins, car le mélange prend encore tiède."
+      pour: "Versez aussitôt dans des ramequins, car le mélange prend alors qu'il est encore tiède."
     de:
       title: "Kokos-Panna-cotta"
       heat: "{Den gelatine} kalt mit {dem cream+sugar+vanilla} verrühren. Unter Rühren aufkochen und {time2} köcheln lassen."

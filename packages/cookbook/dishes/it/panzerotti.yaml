@@ -20,8 +20,8 @@ en:
 es:
   title: "Panzerotti de Apulia"
   balls: "Divide {el dough} en bolitas, tapa y deja reposar {time2}. Mientras, escurre {el mozzarella+tomato} y mezcla con {el oregano+salt}."
-  fill: "Estira discos de {15 cm} y pon una cucharada en cada uno. Dobla, saca el aire y sella bien."
-  fry: "Fríe por tandas, girando, hasta que se inflen y se doren. Escurre."
+  fill: "Estira discos de {15 cm} y pon una cucharada de relleno en cada uno. Dóblalos, saca el aire y séllalos bien."
+  fry: "Fríelos por tandas, dándoles la vuelta, hasta que se inflen y se doren. Escurre."
   tips: "Mantén secos los bordes, o se abrirán y salpicarán."
 pt:
   title: "Panzerotti"
@@ -33,9 +33,9 @@ pt:
 fr:
   title: "Panzerotti des Pouilles"
   balls: "Divisez {le dough} en petites boules, couvrez et laissez reposer {time2}. Égouttez {le mozzarella+tomato} et mélangez avec {le oregano+salt}."
-  fill: "Étalez des disques de {15 cm} et garnissez d'une cuillerée. Pliez, chassez l'air et soudez bien."
-  fry: "Faites frire par fournées, en retournant, jusqu'à ce qu'ils soient gonflés et dorés. Égouttez."
-  tips: "Gardez les bords secs, sinon ils s'ouvrent et éclaboussent."
+  fill: "Étalez des disques de {15 cm} et garnissez-les d'une cuillerée de farce. Pliez, chassez l'air et soudez bien."
+  fry: "Faites frire les chaussons par fournées, en les retournant, jusqu'à ce qu'ils soient gonflés et dorés. Égouttez."
+  tips: "Gardez les bords secs, sinon les chaussons s'ouvrent et éclaboussent."
 de:
   title: "Apulische Panzerotti"
   balls: "{Den dough} zu kleinen Kugeln formen und abgedeckt {time2} ruhen lassen. {Den mozzarella+tomato} abtropfen lassen und mit {dem oregano+salt} mischen."
@@ -45,6 +45,6 @@ de:
 it:
   title: "Panzerotti pugliesi"
   balls: "Dividete {il dough} in palline, coprite e fate riposare per {time2}. Intanto scolate {il mozzarella+tomato} e condite con {il oregano+salt}."
-  fill: "Stendete dischi di {15 cm} e farciteli con una cucchiaiata. Chiudete a mezzaluna, togliete l'aria e sigillate bene."
+  fill: "Stendete dischi di {15 cm} e farciteli con una cucchiaiata di ripieno. Chiudete a mezzaluna, togliete l'aria e sigillate bene."
   fry: "Friggetene pochi alla volta, girandoli, finché sono gonfi e dorati. Scolate."
   tips: "Tenete i bordi asciutti, o si apriranno schizzando."

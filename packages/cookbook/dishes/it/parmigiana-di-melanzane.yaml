@@ -29,10 +29,10 @@ en:
 es:
   title: "{eggplant.pl} a la parmesana"
   aka: [parmesana de berenjenas, berenjenas a la parmigiana]
-  drain: "Espolvorea {el eggplant} con casi toda {el salt} y deja {time} en un colador con un peso encima. Enjuaga y seca muy bien."
+  drain: "Espolvorea {el eggplant} con casi toda {el salt} y deja escurrir {time} en un colador con un peso encima. Enjuaga y seca muy bien."
   sauce: "Mientras, dora {el garlic} en {el oil}, añade {el tomato} y la sal restante y cuece {time}. Retira {el garlic}."
   fry: "Calienta {el frying} en una sartén amplia a fuego medio-alto y fríe las láminas por tandas hasta dorar ambos lados. Escurre sobre papel de cocina."
-  layer: "Extiende algo de salsa en una fuente de {pan 20x30}. Alterna láminas, salsa, {el mozzarella+cheese+basil}, y termina con salsa y {el cheese}."
+  layer: "Extiende algo de salsa en una fuente de {pan 20x30}. Alterna capas de láminas y de salsa con {el mozzarella+cheese+basil}, y termina con salsa y {el cheese}."
   bake: "Hornea {time}, hasta que se dore y burbujee. Deja reposar {time2} antes de cortar."
   tips: "Para una versión más ligera, pinta las láminas con aceite y ásalas al horno."
 pt:
@@ -50,9 +50,9 @@ fr:
   drain: "Saupoudrez {le eggplant} avec presque tout {le salt} et laissez dégorger {time} sous un poids. Rincez et épongez bien."
   sauce: "Pendant ce temps, faites blondir {le garlic} dans {le oil}, ajoutez {le tomato} et le sel restant, et laissez mijoter {time}. Retirez {le garlic}."
   fry: "Chauffez {le frying} à feu assez vif dans une grande poêle et dorez-y les tranches des deux côtés, en plusieurs fois. Égouttez sur du papier absorbant."
-  layer: "Étalez un peu de sauce dans un plat de {pan 20x30}. Alternez les tranches, la sauce, {le mozzarella+cheese+basil}, en finissant par la sauce et {le cheese}."
+  layer: "Étalez un peu de sauce dans un plat de {pan 20x30}. Alternez les tranches, la sauce, puis {le mozzarella+cheese+basil}, en finissant par la sauce et {le cheese}."
   bake: "Faites gratiner {time}. Laissez reposer {time2} avant de couper."
-  tips: "Pour alléger, huilez les tranches et faites-les rôtir au four."
+  tips: "Pour alléger le plat, huilez les tranches et faites-les rôtir au four."
 de:
   title: "Parmigiana di melanzane"
   aka: [Auberginen-Parmigiana, italienischer Auberginenauflauf]
@@ -67,6 +67,6 @@ it:
   drain: "Cospargete {il eggplant} con quasi tutto {il salt} e fate spurgare per {time} in un colapasta, sotto un peso. Sciacquate e asciugate bene."
   sauce: "Intanto dorate {il garlic} {nel oil}, unite {il tomato} e il sale rimasto e cuocete per {time}. Eliminate {il garlic}."
   fry: "Scaldate {il frying} in una padella larga a fuoco vivace e friggete poche fette alla volta, dorandole sui due lati. Scolate su carta da cucina."
-  layer: "Velate di sugo una pirofila da {pan 20x30}. Alternate le fette, il sugo, {il mozzarella+cheese+basil}, terminando con il sugo e {il cheese}."
+  layer: "Velate di sugo una pirofila da {pan 20x30}. Alternate le fette e il sugo con {il mozzarella+cheese+basil}, terminando con il sugo e {il cheese}."
   bake: "Infornate per {time}, finché si forma la crosticina. Fate riposare per {time2} prima di tagliare."
   tips: "Per una versione più leggera, ungete le fette e cuocetele in forno."

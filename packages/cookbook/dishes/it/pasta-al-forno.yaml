@@ -27,7 +27,7 @@ es:
   title: "Pasta al horno a la italiana"
   aka: [pasta al horno, ziti al horno]
   sauce: "Sofríe {el onion+mince} en {el oil} {time}, hasta que no queden partes rosadas. Añade {el tomato+salt} y cuece {time2}."
-  boil: "Hierve {el pasta} en agua con sal dos tercios del tiempo del paquete. Escurre y mezcla con casi toda la salsa."
+  boil: "Hierve {el pasta} en agua con sal dos tercios del tiempo que indique el paquete. Escurre y mezcla con casi toda la salsa."
   layer: "Extiende la mitad en una fuente de {pan 23x33} y reparte {el mozzarella.sg}[ y {el egg} en rodajas]. Cubre con la otra mitad, la salsa restante y {el cheese}."
   bake: "Hornea {time}, hasta que las puntas estén crujientes. Deja reposar {time2}."
   tips: "Puedes dejarla montada la víspera en la nevera y hornearla algo más."
@@ -42,8 +42,8 @@ pt:
 fr:
   title: "Pâtes au four à l'italienne"
   aka: [pâtes au four, gratin de pâtes à l'italienne]
-  sauce: "Faites revenir {le onion+mince} {time} dans {le oil}, jusqu'à ce qu'il ne reste plus de rose. Ajoutez {le tomato+salt} et laissez mijoter {time2}."
-  boil: "Faites cuire {le pasta} à l'eau salée les deux tiers du temps indiqué. Égouttez et mélangez avec presque toute la sauce."
+  sauce: "Faites revenir {le onion+mince} {time} dans {le oil}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le tomato+salt} et laissez mijoter {time2}."
+  boil: "Faites cuire {le pasta} à l'eau salée pendant les deux tiers du temps indiqué. Égouttez et mélangez avec presque toute la sauce."
   layer: "Étalez-en la moitié dans un plat de {pan 23x33} et répartissez {le mozzarella.sg}[ et {le egg} en rondelles]. Couvrez avec l'autre moitié, la sauce restante et {le cheese}."
   bake: "Enfournez {time}, jusqu'à ce que le dessus croustille. Laissez reposer {time2}."
   tips: "Vous pouvez monter le plat la veille, le garder au frais et le cuire un peu plus longtemps."

@@ -41,5 +41,5 @@ de:
 it:
   title: Pasta al limone
   infuse: "Sciogliete {il butter} a fuoco dolce in una padella ampia e scaldatevi la scorza {del lemon} per {time}, senza farla colorire."
-  toss: "Unite {il pasta} e un mestolo di acqua di cottura e saltate per {time}. Fuori dal fuoco mantecate con metà del succo, {il cheese+pepper}. Assaggiate prima di aggiungerne altro."
+  toss: "Unite {il pasta} e un mestolo di acqua di cottura e saltate per {time}. Fuori dal fuoco mantecate con metà del succo e con {il cheese+pepper}. Assaggiate prima di aggiungere altro succo."
   tips: "Grattugiate solo la parte gialla: quella bianca è amara."

@@ -48,7 +48,7 @@ de:
 it:
   title: "Pasta al pesto"
   aka: [pasta con pesto patate e fagiolini, linguine al pesto]
-  boil: "Portate a bollore abbondante acqua salata.[ Tuffatevi {il potato+beans} per qualche minuto.] Buttate {il pasta} e cuocete al dente."
+  boil: "Portate a bollore abbondante acqua salata.[ Tuffatevi {il potato+beans} e cuocete per qualche minuto.] Buttate {il pasta} e cuocete al dente."
   loosen: "In una zuppiera stemperate {il pesto} con qualche cucchiaio di acqua di cottura."
   toss: "Scolate, tenendo da parte ancora un po' di acqua, e mescolate tutto nella zuppiera finché la pasta è ben condita.[ Servite con {il cheese}.]"
   tips: "Condite lontano dal fuoco, per non perdere colore e profumo."

@@ -24,7 +24,7 @@ es:
   title: "Pasta con atún a la italiana"
   aka: [pasta con atún, espaguetis con atún, fideos con atún]
   sauce: "Sofríe {el onion+chilli} en {el oil} {time} a fuego medio. Añade {el tomato+caper+salt} y cuece {time2}."
-  toss: "Desmenuza {el tuna} en la salsa y calienta apenas. Mezcla con {el pasta} y un poco del agua de cocción[ y termina con {el parsley}]."
+  toss: "Desmenuza {el tuna} en la salsa y calienta solo un momento. Mezcla con {el pasta} y un poco del agua de cocción[ y termina con {el parsley}]."
   tips: "Añade el pescado al final: si se cuece mucho, se seca."
 pt:
   title: "Massa com atum à italiana"

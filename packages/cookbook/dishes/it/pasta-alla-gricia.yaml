@@ -18,7 +18,7 @@ es:
   title: "Pasta a la gricia"
   render: "Dora {el guanciale} {time} en una sartén sin grasa, a fuego medio-bajo. Retira y tuesta {el pepper} en la grasa que haya soltado."
   toss: "Saltea ahí {el pasta} con un cucharón del agua de cocción. Fuera del fuego, mezcla con {el pecorino} hasta formar una salsa cremosa y añade {el guanciale}."
-  tips: "Deja templar un poco la sartén antes de ligar, o saldrán grumos."
+  tips: "Deja templar un poco la sartén antes de ligar la salsa, o saldrán grumos."
 pt:
   title: "Massa à gricia"
   render: "Doure {o guanciale} em frigideira seca, em fogo baixo, por {time}. Retire e toste {o pepper} na gordura."

@@ -40,7 +40,7 @@ fr:
   sauce: "Faites blondir {le garlic} dans un peu {de oil}. Ajoutez {le tomato} et la moitié {du salt}, laissez mijoter {time}, puis retirez {le garlic}."
   fry: "Pendant ce temps, faites bien dorer {le eggplant} en plusieurs fois dans le reste d'huile, à feu assez vif. Égouttez sur du papier absorbant et ajoutez le sel restant."
   toss: "Mélangez {le pasta} avec la sauce, la moitié {du eggplant} et un peu d'eau de cuisson. Répartissez le reste dessus[, puis {le basil+cheese}]."
-  tips: "Attendez que l'huile soit bien chaude : la friture en boira moins."
+  tips: "Attendez que l'huile soit bien chaude : les morceaux en absorberont moins."
 de:
   title: "Pasta alla Norma"
   aka: [sizilianische Auberginenpasta]

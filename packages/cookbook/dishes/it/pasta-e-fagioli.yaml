@@ -49,7 +49,7 @@ fr:
   simmer: "Ajoutez {le beans+tomato+rosemary+water+salt} et laissez mijoter {time}. [Retirez {le rosemary}. ]Mixez un tiers de la soupe et reversez-le."
   cook: "Ajoutez {le pasta} et faites cuire al dente, environ {time}, en remuant souvent. Allongez d'eau chaude si nécessaire."
   finish: "Servez avec le reste d'huile et beaucoup {de pepper}."
-  tips: "Gardez-la un peu liquide : elle épaissit vite dans l'assiette."
+  tips: "Gardez la soupe un peu liquide : elle épaissit vite dans l'assiette."
 de:
   title: "Pasta e fagioli"
   aka: [italienische Bohnensuppe mit Nudeln]

@@ -59,7 +59,7 @@ de:
 it:
   title: "Pasta e patate alla napoletana"
   soften: "Fate appassire {il onion+carrot+celery+pork} {nel oil} per {time} a fuoco medio."
-  simmer: "Unite {il potato+paste+salt}, più metà {del water}. Coprite, cuocete per {time} e schiacciate qualche pezzo."
+  simmer: "Unite {il potato+paste+salt} con metà {del water}. Coprite, cuocete per {time} e schiacciate qualche pezzo."
   cook: "Versate il resto dell'acqua e al bollore buttate {il pasta}. Cuocete per circa {time} mescolando spesso, finché il tutto è al dente e ben legato."
   finish: "Spegnete[, mantecate con {il cheese}] e fate riposare per {time} con il coperchio."
   tips: "Mettete in pentola una crosta di {parmesan}, come si fa a Napoli."

@@ -23,10 +23,10 @@ es:
   title: "Pasta fresca al huevo"
   aka: [pasta casera, masa para pasta, tallarines caseros, fideos caseros]
   knead: "Forma un volcán con {el flour} y pon {el egg} en el centro. Mezcla con un tenedor y amasa {time}, hasta que la masa esté lisa y firme."
-  rest: "Envuélvela y deja reposar {time} a temperatura ambiente."
+  rest: "Envuélvela y déjala reposar {time} a temperatura ambiente."
   roll: "Estírala por porciones, con máquina o rodillo, hasta {1 mm} de grosor. Mantén tapado el resto."
   cut: "Deja orear las láminas {time}[ y espolvorea con {el semolina}]. Enróllalas sin apretar, corta cintas de {7 mm} y forma nidos."
-  boil: "Cuece {time} en abundante agua hirviendo con sal y mezcla enseguida con la salsa."
+  boil: "Cuece la pasta {time} en abundante agua hirviendo con sal y mézclala enseguida con la salsa."
   tips: "Si la masa se desmiga, mójate las manos y sigue amasando; con el reposo se ablanda."
 pt:
   title: "Massa fresca com ovos"
@@ -41,7 +41,7 @@ fr:
   title: "Pâtes fraîches aux œufs"
   aka: [pâtes maison, pâte à pâtes, tagliatelles maison]
   knead: "Versez {le flour} en fontaine et cassez-y {le egg}. Mélangez à la fourchette, puis pétrissez {time}, jusqu'à ce que la pâte soit lisse et ferme."
-  rest: "Emballez et laissez reposer {time} à température ambiante."
+  rest: "Emballez-la et laissez-la reposer {time} à température ambiante."
   roll: "Abaissez un morceau à la fois, au laminoir ou au rouleau, à {1 mm} d'épaisseur. Gardez le reste couvert."
   cut: "Laissez sécher les feuilles {time}[ et saupoudrez {de semolina}]. Roulez-les sans serrer, coupez des rubans de {7 mm} et formez des nids."
   boil: "Faites cuire {time} dans beaucoup d'eau bouillante salée et mélangez aussitôt à votre sauce."

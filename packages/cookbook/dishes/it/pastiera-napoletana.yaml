@@ -28,9 +28,9 @@ en:
 es:
   title: "Pastiera napolitana"
   grain: "Hierve {el wheat} en abundante agua {time}, hasta que el grano se abra. Escurre, cuece en {el milk} {time2} y deja enfriar."
-  dough: "Frota {el butter} con {el flour} y un tercio {del sugar}. Bate {el egg} y añade lo justo para unir. Refrigera {time2}."
-  fill: "Tamiza {el ricotta} y mezcla con el resto {del sugar+egg}, el grano y {el peel+blossom+cinnamon}. Forra un molde hondo de {pan 26} con casi toda la masa, rellena y cruza tiras formando rombos."
-  bake: "Hornea abajo {time}, hasta que cuaje y tome color ámbar. Enfría {time2} en el molde."
+  dough: "Frota {el butter} con {el flour} y un tercio {del sugar}. Bate {el egg} y añade lo justo para unir la masa. Refrigera {time2}."
+  fill: "Tamiza {el ricotta} y mezcla con el resto {del sugar+egg}; añade el grano junto con {el peel+blossom+cinnamon}. Forra un molde hondo de {pan 26} con casi toda la masa, rellena y cruza encima tiras de masa formando rombos."
+  bake: "Hornea {time} en la parte baja del horno, hasta que cuaje y tome color ámbar. Enfría {time2} en el molde."
   tips: "Mejora tras un día en la nevera."
 pt:
   title: "Pastiera napolitana"
@@ -42,10 +42,10 @@ pt:
   tips: "Fica melhor depois de um dia na geladeira."
 fr:
   title: "Pastiera napolitaine"
-  grain: "Cuisez {le wheat} {time} à grande eau, jusqu'à ce que les grains éclatent. Égouttez, laissez mijoter {time2} dans {le milk} et refroidir."
+  grain: "Cuisez {le wheat} {time} à grande eau, jusqu'à ce que les grains éclatent. Égouttez, laissez mijoter {time2} dans {le milk}, puis laissez refroidir."
   dough: "Sablez {le butter} avec {le flour} et un tiers {du sugar}. Battez {le egg} et ajoutez-en juste assez pour lier. Réservez {time2} au froid."
   fill: "Tamisez {le ricotta} et mélangez avec le reste {du sugar+egg}, les grains et {le peel+blossom+cinnamon}. Foncez un moule haut de {pan 26}, garnissez et croisez des bandes de pâte en losanges."
-  bake: "Enfournez {time} en bas du four, jusqu'à ce qu'elle soit prise et ambrée. Laissez refroidir {time2} dans le moule."
+  bake: "Enfournez {time} en bas du four, jusqu'à ce que la pastiera soit prise et ambrée. Laissez refroidir {time2} dans le moule."
   tips: "Elle est meilleure après un jour au réfrigérateur."
 de:
   title: "Neapolitanische Pastiera"
@@ -58,6 +58,6 @@ it:
   title: "Pastiera napoletana"
   grain: "Lessate {il wheat} in acqua abbondante per {time}, finché i chicchi si aprono. Scolate, cuocete {nel milk} per {time2} e fate raffreddare."
   dough: "Lavorate {il butter} con {il flour} e un terzo {del sugar}, finché il composto è sabbioso. Sbattete {il egg} e unitene quanto basta per legare la pasta frolla. Fatela riposare in frigorifero per {time2}."
-  fill: "Passate {il ricotta} al setaccio e mescolate con il resto {del sugar+egg}. Unite i chicchi cotti, poi {il peel+blossom+cinnamon}. Foderate una teglia alta da {pan 26} con gran parte della pasta frolla e versatevi il ripieno. Dal resto ricavate delle strisce e incrociatele sopra per formare delle losanghe."
-  bake: "Infornate in basso per {time}, finché è ambrata e soda. Fate raffreddare per {time2} nello stampo."
+  fill: "Passate {il ricotta} al setaccio e {ricotta=mescolatelo} con il resto {del sugar+egg}. Unite i chicchi cotti, poi {il peel+blossom+cinnamon}. Foderate una teglia alta da {pan 26} con gran parte della pasta frolla e versatevi il ripieno. Dal resto ricavate delle strisce e incrociatele sopra per formare delle losanghe."
+  bake: "Infornate in basso per {time}, finché la pastiera è ambrata e soda. Fate raffreddare per {time2} nello stampo."
   tips: "Dà il meglio dopo un giorno in frigorifero."

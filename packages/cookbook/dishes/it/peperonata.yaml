@@ -26,7 +26,7 @@ es:
   soften: "Sofríe {el onion+garlic} en {el oil} {time} a fuego medio-bajo."
   stew: "Añade {el sweet+salt}, tapa y cocina {time}, removiendo de vez en cuando."
   simmer: "Agrega {el tomato} y cuece {time} sin tapar, hasta que todo esté meloso.[ Incorpora {el vinegar+basil}.] Sirve templada o fría."
-  tips: "Elige los rojos y amarillos: los verdes amargan."
+  tips: "Elige las variedades rojas y amarillas: las verdes amargan."
 pt:
   title: "Peperonata"
   aka: [pimentões à italiana]
@@ -40,7 +40,7 @@ fr:
   soften: "Faites fondre {le onion+garlic} {time} dans {le oil} à feu moyen-doux."
   stew: "Ajoutez {le sweet+salt}, couvrez et laissez cuire {time} en remuant de temps en temps."
   simmer: "Ajoutez {le tomato} et laissez compoter {time} à découvert.[ Incorporez {le vinegar+basil}.] Servez tiède ou froid."
-  tips: "Choisissez-les rouges et jaunes : les verts deviennent amers."
+  tips: "Choisissez des légumes rouges et jaunes : les verts deviennent amers."
 de:
   title: "Peperonata"
   aka: [italienisches Paprikagemüse]
@@ -54,4 +54,4 @@ it:
   soften: "Fate appassire {il onion+garlic} {nel oil} per {time} a fuoco medio-basso."
   stew: "Unite {il sweet+salt}, coprite e cuocete per {time}, mescolando ogni tanto."
   simmer: "Aggiungete {il tomato} e fate restringere per {time} senza coperchio, finché tutto è morbido.[ Completate con {il vinegar+basil}.] Servite tiepida o fredda."
-  tips: "Sceglieteli rossi e gialli: quelli verdi diventano amari."
+  tips: "Scegliete le varietà rosse e gialle: quelle verdi diventano amare."

@@ -24,7 +24,7 @@ es:
   title: "Pesto genovés"
   aka: [pesto de albahaca, salsa pesto]
   pound: "Machaca {el garlic+nuts+salt} en un mortero hasta formar una pasta, o tritura a golpes cortos."
-  leaves: "Seca bien {el basil} y añade a puñados. Sigue machacando hasta obtener una crema de color verde vivo."
+  leaves: "Seca bien {el basil} y añade las hojas a puñados. Sigue machacando hasta obtener una crema de color verde vivo."
   finish: "Incorpora {el cheese+sharp} y después {el oil} en hilo. No calientes el pesto."
   tips: "Si trituras, enfría antes el vaso y la cuchilla: el calor oscurece las hojas."
 pt:
@@ -38,7 +38,7 @@ fr:
   title: "Pesto à la génoise"
   aka: [pesto au basilic, sauce pesto, pesto vert]
   pound: "Pilez {le garlic+nuts+salt} au mortier pour obtenir une pâte, ou mixez par à-coups."
-  leaves: "Séchez bien {le basil} et ajoutez par poignées. Continuez jusqu'à obtenir une crème d'un vert vif."
+  leaves: "Séchez bien {le basil} et ajoutez les feuilles par poignées. Continuez jusqu'à obtenir une crème d'un vert vif."
   finish: "Incorporez {le cheese+sharp}, puis {le oil} en filet. Ne chauffez pas le pesto."
   tips: "Refroidissez le bol et la lame du mixeur : la chaleur noircit les feuilles."
 de:

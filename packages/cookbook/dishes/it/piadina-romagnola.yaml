@@ -27,7 +27,7 @@ es:
   knead: "Frota {el fat} con {el flour+salt+soda}, añade {el water} y amasa {time}, hasta que la masa esté lisa."
   rest: "Forma una bola por persona, tapa y deja reposar {time}."
   roll: "Estira cada una en un disco de {2 mm} de grosor. Calienta una sartén amplia sin aceite a fuego medio-alto."
-  cook: "Cocina unos {time} por lado, pinchando las burbujas, hasta que tenga manchas doradas y siga flexible.[ Rellena con {el ham+cheese+rocket} y dobla.]"
+  cook: "Cocina cada disco unos {time} por lado, pinchando las burbujas, hasta que tenga manchas doradas y siga flexible.[ Rellena con {el ham+cheese+rocket} y dobla.]"
   tips: "Apílalas bajo un paño para que no se endurezcan."
 pt:
   title: "Piadina romanhola"
@@ -43,8 +43,8 @@ fr:
   knead: "Sablez {le fat} avec {le flour+salt+soda}, ajoutez {le water} et pétrissez {time}, jusqu'à ce que la pâte soit lisse."
   rest: "Formez une boule par personne, couvrez et laissez reposer {time}."
   roll: "Abaissez chacune en un disque de {2 mm} d'épaisseur. Chauffez une grande poêle à sec, à feu assez vif."
-  cook: "Faites cuire environ {time} par face en piquant les bulles, jusqu'à ce qu'elle soit tachetée mais souple.[ Garnissez avec {le ham+cheese+rocket} et pliez.]"
-  tips: "Empilez-les sous un linge pour qu'elles restent souples."
+  cook: "Faites cuire chaque galette environ {time} par face en piquant les bulles, jusqu'à ce qu'elle soit tachetée mais souple.[ Garnissez avec {le ham+cheese+rocket} et pliez.]"
+  tips: "Empilez les galettes sous un linge pour qu'elles restent souples."
 de:
   title: "Piadina romagnola"
   aka: [italienisches Fladenbrot]

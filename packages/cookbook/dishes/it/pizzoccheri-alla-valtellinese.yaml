@@ -23,7 +23,7 @@ es:
   title: "Pizzoccheri de la Valtelina"
   boil: "Hierve {el potato+cabbage} en abundante agua con {salt} {time}. Añade {el pasta} y cuece {time2} más."
   melt: "Derrite {el butter} con {el garlic} a fuego suave hasta que se tueste."
-  layer: "Pasa todo con espumadera a una fuente caliente, en capas con {el cheese+grana}. Cuela encima {el butter} bien caliente."
+  layer: "Pasa todo con una espumadera a una fuente caliente, en capas con {el cheese+grana}. Cuela encima {el butter} bien caliente."
   tips: "No remuevas: tapa un momento y deja que se funda."
 pt:
   title: "Pizzoccheri da Valtellina"
@@ -33,7 +33,7 @@ pt:
   tips: "Não mexa: tampe um instante e deixe derreter."
 fr:
   title: "Pizzoccheri de la Valteline"
-  boil: "Cuisez {le potato+cabbage} {time} à grande eau avec {du salt}. Ajoutez {le pasta} et poursuivez {time2}."
+  boil: "Cuisez {le potato+cabbage} {time} à grande eau avec {du salt}. Ajoutez {le pasta} et poursuivez la cuisson {time2}."
   melt: "Faites blondir {le butter} avec {le garlic} à feu doux."
   layer: "Égouttez à l'écumoire dans un plat chaud, en alternant avec {le cheese+grana}. Filtrez dessus {le butter} encore {butter=brûlant}."
   tips: "Ne remuez pas : couvrez un instant et laissez fondre."

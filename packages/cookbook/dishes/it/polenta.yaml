@@ -23,7 +23,7 @@ es:
   aka: [polenta cremosa]
   whisk: "Hierve {el water} con {el salt} en una olla de fondo grueso. Añade {el polenta} en lluvia, batiendo hasta que espese."
   cook: "Cuece {time} a fuego mínimo, removiendo bien cada pocos minutos, hasta que se despegue de las paredes y no esté arenosa. Añade agua hirviendo si se endurece."
-  finish: "[Incorpora {el butter+cheese}. ]Sirve enseguida, o vuelca sobre una tabla y corta cuando esté firme."
+  finish: "[Incorpora {el butter+cheese}. ]Sírvela enseguida, o vuélcala sobre una tabla y córtala cuando esté firme."
   tips: "Lo que sobre se corta al día siguiente y se dora a la plancha."
 pt:
   title: "Polenta italiana"
@@ -36,8 +36,8 @@ fr:
   title: "Polenta à l'italienne"
   aka: [polenta crémeuse]
   whisk: "Portez {le water} à ébullition avec {le salt} dans une casserole à fond épais. Versez {le polenta} en pluie en fouettant jusqu'à épaississement."
-  cook: "Laissez cuire {time} à feu très doux en remuant souvent, jusqu'à ce qu'elle se détache des parois et ne soit plus sableuse. Détendez à l'eau bouillante au besoin."
-  finish: "[Incorporez {le butter+cheese}. ]Servez aussitôt, ou renversez sur une planche et tranchez une fois ferme."
+  cook: "Laissez cuire {time} à feu très doux en remuant souvent, jusqu'à ce que la préparation se détache des parois et ne soit plus sableuse. Détendez à l'eau bouillante au besoin."
+  finish: "[Incorporez {le butter+cheese}. ]Servez aussitôt, ou renversez-la sur une planche et tranchez-la une fois qu'elle est ferme."
   tips: "Le lendemain, tranchez les restes et faites-les griller."
 de:
   title: "Italienische Polenta"
@@ -50,6 +50,6 @@ it:
   title: "Polenta"
   aka: [polenta morbida, polenta gialla]
   whisk: "Portate a bollore {il water} con {il salt} in un paiolo o in una pentola dal fondo spesso. Versate {il polenta} a pioggia, mescolando con la frusta."
-  cook: "Cuocete per {time} a fuoco bassissimo, rimestando spesso, finché si stacca dalle pareti e non è più granulosa. Se indurisce troppo, unite acqua bollente."
+  cook: "Cuocete per {time} a fuoco bassissimo, rimestando spesso, finché la polenta si stacca dalle pareti e non è più granulosa. Se indurisce troppo, unite acqua bollente."
   finish: "[Mantecate con {il butter+cheese}. ]Servite subito, oppure rovesciate su un tagliere e affettate quando è soda."
   tips: "Il giorno dopo affettate quella che avanza e abbrustolitela."

@@ -29,7 +29,7 @@ en:
 es:
   title: "Pollo a la cazadora"
   aka: [pollo a la cacciatora]
-  brown: "Sazona {el chicken} con {el salt} y dora bien en {el oil} {time} a fuego medio-alto, primero por la piel."
+  brown: "Sazona {el chicken} con {el salt} y dora bien las piezas en {el oil} {time} a fuego medio-alto, primero por la piel."
   soften: "Baja el fuego, añade {el onion+carrot+celery+garlic+rosemary} y sofríe {time}. Vierte {el wine} y deja que se evapore."
   braise: "Agrega {el tomato}, tapa y guisa {time}, hasta que la carne esté tierna y suelte jugo claro junto al hueso."
   reduce: "[Añade {el olive}. ]Cuece {time} sin tapar, hasta que la salsa espese."
@@ -50,7 +50,7 @@ fr:
   brown: "Assaisonnez {le chicken} avec {le salt} et faites bien dorer {time} dans {le oil} à feu assez vif, côté peau d'abord."
   soften: "Baissez le feu, ajoutez {le onion+carrot+celery+garlic+rosemary} et faites revenir {time}. Versez {le wine} et laissez évaporer."
   braise: "Ajoutez {le tomato}, couvrez et laissez mijoter {time}, jusqu'à ce que la chair soit tendre et le jus clair près de l'os."
-  reduce: "[Ajoutez {le olive}. ]Laissez réduire {time} à découvert, jusqu'à ce que la sauce nappe."
+  reduce: "[Ajoutez {le olive}. ]Laissez réduire {time} à découvert, jusqu'à ce que la sauce soit nappante."
   tips: "Les cuisses restent plus juteuses que les blancs."
   serve: "Avec {du polenta} ou {du bread}."
 de:
@@ -65,7 +65,7 @@ de:
 it:
   title: "Pollo alla cacciatora"
   aka: [pollo in umido]
-  brown: "Condite {il chicken} con {il salt} e rosolate bene {nel oil} per {time} a fuoco vivace, prima dalla parte della pelle."
+  brown: "Condite {il chicken} con {il salt} e rosolate bene la carne {nel oil} per {time} a fuoco vivace, prima dalla parte della pelle."
   soften: "Abbassate la fiamma, unite {il onion+carrot+celery+garlic+rosemary} e fate appassire per {time}. Sfumate con {il wine}."
   braise: "Aggiungete {il tomato}, coprite e cuocete per {time}, finché la carne è tenera e non è più rosa vicino all'osso."
   reduce: "[Unite {il olive}. ]Fate restringere il sugo per {time} senza coperchio."

@@ -55,7 +55,7 @@ de:
 it:
   title: "Polpette al sugo"
   aka: [polpette al pomodoro, polpette di carne]
-  shape: "Ammollate {il bread} {nel milk} per {time} e strizzate. Impastate con {il mince+egg+cheese+parsley}, più metà {del garlic+salt}, poi formate delle palline di {4 cm}."
+  shape: "Ammollate {il bread} {nel milk} per {time} e {bread=strizzatelo}. Impastate con {il mince+egg+cheese+parsley}, unendo metà {del garlic+salt}, poi formate delle palline di {4 cm}."
   brown: "Rosolate le polpette {nel oil} in un tegame largo a fuoco vivace, finché sono dorate su tutti i lati, poi unite il resto {del garlic}."
   simmer: "Aggiungete {il tomato}, il sale rimasto e mezzo bicchiere d'acqua. Fate sobbollire per {time} con il coperchio socchiuso, finché il sugo è denso e l'interno non è più rosa.[ Completate con {il basil}.]"
   tips: "Formatele con le mani bagnate e senza stringere: resteranno morbide."

@@ -69,7 +69,7 @@ fr:
       sauce à spaghetti,
     ]
   soften: "Chauffez {le oil} dans une cocotte et faites fondre {le pork+onion+carrot+celery} {time} à feu doux."
-  brown: "Montez le feu, ajoutez {le mince} et faites dorer {time} en égrenant, jusqu'à ce qu'il ne reste plus de rose.[ Versez {le wine} et laissez évaporer.]"
+  brown: "Montez le feu, ajoutez {le mince} et faites dorer {time} en égrenant la viande, jusqu'à ce qu'elle ne soit plus rosée.[ Versez {le wine} et laissez évaporer.]"
   simmer: "Ajoutez {le tomato+water+salt}. Laissez mijoter {time} à feu doux et à demi couvert, en rajoutant de l'eau si la sauce attache.[ Incorporez {le dairy} à mi-cuisson.]"
   toss: "Mélangez {le pasta} à la sauce avec un peu d'eau de cuisson[ et servez avec {le topping}]."
   tips: "Doublez les quantités : la sauce se congèle très bien."

@@ -28,11 +28,11 @@ en:
 es:
   title: "Ravioli de {ricotta} y {spinach}"
   aka: [raviolis caseros, ravioles de ricota y espinaca, ravioles caseros]
-  dough: "Amasa {el flour} con {el egg} {time}, hasta que la masa esté lisa y firme. Envuelve y deja reposar {time2}."
+  dough: "Amasa {el flour} con {el egg} {time}, hasta que la masa esté lisa y firme. Envuélvela y déjala reposar {time2}."
   filling: "Mientras, cocina {el spinach} en una olla tapada, deja enfriar, exprime bien y pica. Mezcla con {el ricotta+nutmeg+salt}, más la mitad {del cheese}."
   roll: "Estira la masa en láminas largas de {1 mm}. Sobre la mitad, pon cucharaditas de relleno cada {4 cm}."
   seal: "Humedece los huecos y cubre con las otras láminas. Saca el aire alrededor del relleno y corta cuadrados."
-  cook: "Cuece {time} en agua con sal a hervor suave. Derrite {el butter}[ con {el sage}], mezcla con cuidado y sirve con el resto {del cheese}."
+  cook: "Cuécelos {time} en agua con sal que hierva suavemente. Derrite {el butter}[ con {el sage}], mezcla con cuidado y sirve con el resto {del cheese}."
   tips: "Estira y rellena las láminas de una en una: si se secan, no se pegan."
 pt:
   title: "Ravióli de {ricotta} e espinafre"
@@ -48,9 +48,9 @@ fr:
   aka: [raviolis maison]
   dough: "Pétrissez {le flour} avec {le egg} {time}, jusqu'à ce que la pâte soit lisse et ferme. Emballez et laissez reposer {time2}."
   filling: "Pendant ce temps, faites tomber {le spinach} à couvert, laissez tiédir, pressez bien et hachez. Mélangez avec {le ricotta+nutmeg+salt}, ainsi que la moitié {du cheese}."
-  roll: "Abaissez la pâte en longues bandes de {1 mm} d'épaisseur. Sur la moitié, déposez de petits tas de farce tous les {4 cm}."
+  roll: "Abaissez la pâte en longues bandes de {1 mm} d'épaisseur. Sur la moitié d'entre elles, déposez de petits tas de farce tous les {4 cm}."
   seal: "Humectez les intervalles et couvrez des autres bandes. Chassez l'air autour de la farce et découpez en carrés."
-  cook: "Pochez {time} à l'eau salée frémissante. Faites fondre {le butter}[ avec {le sage}], enrobez-les et servez avec le reste {du cheese}."
+  cook: "Pochez les raviolis {time} à l'eau salée frémissante. Faites fondre {le butter}[ avec {le sage}], enrobez-en les raviolis et servez avec le reste {du cheese}."
   tips: "Abaissez et garnissez une bande à la fois : sèche, la pâte ne se soude plus."
 de:
   title: "Ravioli mit Ricotta und Spinat"

@@ -30,9 +30,9 @@ es:
   title: "Ribollita"
   aka: [sopa toscana de pan y verduras]
   soften: "Sofríe {el onion+carrot+celery} en la mitad {del oil} {time} a fuego medio-bajo. Incorpora {el paste}."
-  simmer: "Tritura la mitad {del beans} con {el water} y añade con {el kale+cabbage+potato+salt}. Tapa y cuece {time} a fuego suave."
+  simmer: "Tritura la mitad {del beans} con {el water} y añade el puré a la olla con {el kale+cabbage+potato+salt}. Tapa y cuece {time} a fuego suave."
   steep: "Agrega el resto {del beans} y {el bread} en rebanadas finas. Deja reposar {time} fuera del fuego."
-  reboil: "Vuelve a hervir {time}, removiendo, hasta que quede muy espesa. Sirve con el resto del aceite y {pepper}."
+  reboil: "Vuelve a hervir la sopa {time}, removiendo, hasta que quede muy espesa. Sirve con el resto del aceite y {pepper}."
   tips: "Su nombre significa rehervida: está mejor al día siguiente."
 pt:
   title: "Ribollita"
@@ -62,7 +62,7 @@ it:
   title: "Ribollita toscana"
   aka: [zuppa di pane toscana]
   soften: "Fate appassire {il onion+carrot+celery} in metà {del oil} per {time} a fuoco medio-basso. Stemperatevi {il paste}."
-  simmer: "Frullate metà {del beans} con {il water} e unite con {il kale+cabbage+potato+salt}. Coprite e fate sobbollire per {time}."
+  simmer: "Frullate metà {del beans} con {il water} e versate in pentola con {il kale+cabbage+potato+salt}. Coprite e fate sobbollire per {time}."
   steep: "Aggiungete il resto {del beans} e {il bread} a fette sottili. Fate riposare per {time} a fuoco spento."
   reboil: "Fate ribollire per {time} mescolando, finché il cucchiaio sta in piedi. Servite con l'olio rimasto e {pepper}."
   tips: "Dà il meglio il giorno dopo, ribollita ancora una volta."

@@ -61,7 +61,7 @@ de:
 it:
   title: "Risotto ai funghi"
   aka: [risotto ai funghi porcini]
-  brown: "[Ammollate {il dried} in un mestolo di {stock} e tritate. ]Rosolate {il mushroom} {mushroom|fresco|fresca|freschi|fresche} in metà {del oil} per {time} a fuoco vivo, unendo {il garlic} alla fine. Tenete da parte."
+  brown: "[Ammollate {il dried} in un mestolo di {stock} e {dried=tritatelo}. ]Rosolate {il mushroom} {mushroom|fresco|fresca|freschi|fresche} in metà {del oil} per {time} a fuoco vivo, unendo {il garlic} alla fine. Tenete da parte."
   toast: "Fate appassire {il onion} nell'olio rimasto per {time} a fuoco dolce. Unite {il rice}[ con {il dried} {dried=ammollato}] e tostate per {time2}.[ Sfumate con {il wine}.]"
   ladle: "Cuocete per {time} a fuoco medio, aggiungendo {il stock} un mestolo alla volta, finché il chicco è al dente. A metà cottura unite {il mushroom} {mushroom=rosolato}."
   finish: "Fuori dal fuoco mantecate con {il butter+cheese+parsley}. Regolate di {salt}, coprite e fate riposare per {time}."

@@ -26,8 +26,8 @@ es:
   title: "Risotto a la pescadora"
   aka: [risotto de marisco]
   open: "Abre {el mussel} al vapor en una olla tapada y desecha las piezas cerradas. Quita casi todas las conchas y cuela el jugo."
-  toast: "Sofríe {el garlic+squid} en la mitad {del oil} {time}. Rehoga {el rice}, añade {el wine} y deja evaporar."
-  cook: "Agrega el jugo y luego {el stock} poco a poco, removiendo, {time}. Cuece {el shrimp} {time2} y termina con {el mussel+parsley}, más el resto {del oil}."
+  toast: "Sofríe {el garlic+squid} en la mitad {del oil} {time}. Rehoga {el rice}, añade {el wine} y deja que se evapore."
+  cook: "Agrega el jugo y luego {el stock} poco a poco, removiendo, durante {time}. Cuece {el shrimp} {time2} y termina con {el mussel+parsley}, más el resto {del oil}."
   tips: "El jugo ya es salado: prueba antes de sazonar."
 pt:
   title: "Risoto à pescadora"
@@ -39,7 +39,7 @@ pt:
 fr:
   title: "Risotto alla pescatora"
   aka: [risotto aux fruits de mer]
-  open: "Faites ouvrir {le mussel} à couvert et jetez les coquilles restées fermées. Décoquillez presque tout et filtrez le jus."
+  open: "Faites ouvrir {le mussel} à couvert et jetez les coquilles restées fermées. Décoquillez-en la plupart et filtrez le jus."
   toast: "Faites revenir {le garlic+squid} {time} dans la moitié {du oil}. Nacrez {le rice}, versez {le wine} et laissez évaporer."
   cook: "Ajoutez le jus, puis {le stock} louche par louche pendant {time}. Cuisez-y {le shrimp} {time2}, puis ajoutez {le mussel+parsley}, ainsi que le reste {du oil}."
   tips: "Le jus est déjà salé : goûtez avant d'assaisonner."

@@ -22,8 +22,8 @@ es:
   title: "Salchichón de chocolate"
   aka: [salame de chocolate]
   melt: "Funde {el chocolate+butter} con {el milk} a fuego muy suave. Añade la mayor parte {del sugar} y deja templar."
-  shape: "Trocea {el biscuit} e incorpora[ junto con {el hazelnut}]. Enrolla en papel de horno, apretando, en un cilindro de {6 cm} de grosor."
-  slice: "Desenvuelve, frota con el resto {del sugar} y corta en rodajas."
+  shape: "Trocea {el biscuit} e incorpora los trozos[ junto con {el hazelnut}]. Enrolla la mezcla en papel de horno, apretando, hasta formar un cilindro de {6 cm} de grosor."
+  slice: "Desenvuélvelo, frótalo con el resto {del sugar} y córtalo en rodajas."
   tips: "Deja trozos y no polvo, para que se vean al corte."
 pt:
   title: "Salame de chocolate"
@@ -48,6 +48,6 @@ it:
   title: "Salame di cioccolato"
   aka: [salame dolce, salame turco]
   melt: "Sciogliete {il chocolate+butter} con {il milk} a fuoco dolcissimo. Unite gran parte {del sugar} e fate intiepidire."
-  shape: "Spezzettate {il biscuit} e incorporate[ insieme {al hazelnut}]. Arrotolate stretto nella carta forno, in un cilindro di {6 cm}."
+  shape: "Spezzettate {il biscuit} e {biscuit=incorporatelo}[ insieme {al hazelnut}]. Arrotolate stretto il composto nella carta forno, formando un cilindro di {6 cm}."
   slice: "Togliete la carta, passate il rotolo nel resto {del sugar} e tagliatelo a fette al momento di servire."
   tips: "Lasciate pezzetti e non briciole, per una fetta ben marmorizzata."

@@ -24,7 +24,7 @@ es:
   title: "Saltimbocca a la romana"
   aka: [saltimbocca de ternera, saltimbocca de pollo]
   pin: "Aplana {el meat} hasta {4 mm} y sazona con {pepper}. Pon {el ham} y {el sage} sobre cada pieza, sujeta con un palillo y pasa la base por {el flour}."
-  fry: "Dora en la mitad {del butter} a fuego medio-alto, {time} por el lado enharinado. Da la vuelta, cocina {time2}, hasta que no quede rosado, y pasa a un plato caliente."
+  fry: "Dora las piezas en la mitad {del butter} a fuego medio-alto, {time} por el lado enharinado. Dales la vuelta, cocínalas {time2}, hasta que no queden rosadas, y pásalas a un plato caliente."
   sauce: "Vierte {el wine} en la sartén y reduce a la mitad. Liga con el resto {del butter} y riega la carne."
   tips: "No añadas sal: la cobertura ya aporta suficiente."
 pt:
@@ -38,7 +38,7 @@ fr:
   title: "Saltimbocca à la romaine"
   aka: [saltimbocca de veau]
   pin: "Aplatissez {le meat} à {4 mm} et relevez {de pepper}. Posez {le ham} et {le sage} sur chaque tranche, fixez avec une pique et passez le dessous dans {le flour}."
-  fry: "Dorez {time} sur cette face dans la moitié {du butter}, à feu assez vif. Retournez {time2}, jusqu'à cuisson à cœur, et réservez au chaud."
+  fry: "Dorez {time} sur cette face dans la moitié {du butter}, à feu assez vif. Retournez les tranches, laissez-les cuire {time2}, jusqu'à ce qu'elles soient cuites à cœur, et réservez au chaud."
   sauce: "Déglacez avec {le wine} et réduisez de moitié. Montez avec le reste {du butter} et nappez la viande."
   tips: "Ne salez pas : la garniture s'en charge."
 de:
@@ -51,6 +51,6 @@ de:
 it:
   title: "Saltimbocca alla romana"
   pin: "Battete {il meat} a {4 mm} di spessore e insaporite con {pepper}. Fermate su ogni fetta {il ham} e {il sage} con uno stecchino e passate il lato di sotto {nel flour}."
-  fry: "Rosolate in metà {del butter} a fuoco vivace, {time} dal lato infarinato. Girate per {time2}, finché la carne è cotta, e tenete in caldo."
+  fry: "Rosolate in metà {del butter} a fuoco vivace, {time} dal lato infarinato. Girate e proseguite per {time2}, finché la carne è cotta, e tenete in caldo."
   sauce: "Sfumate il fondo di cottura con {il wine} e fatelo ridurre della metà. Unite il resto {del butter} per legare la salsa e versatela sulla carne."
   tips: "Non salate: sono già saporiti."

@@ -24,9 +24,9 @@ es:
   title: "Escalopines al limón"
   aka: [escalopes al limón]
   dust: "Aplana {el meat} hasta {5 mm}, sazona con {el salt} y pasa por {el flour}, sacudiendo el exceso."
-  fry: "Dora por tandas en {el oil} y la mitad {del butter} a fuego medio-alto, {time} por lado, hasta que no quede rosado. Retira."
+  fry: "Dora la carne por tandas en {el oil} y la mitad {del butter} a fuego medio-alto, {time} por lado, hasta que no quede rosada. Retírala."
   sauce: "Vierte {el lemon+water}, raspa el fondo y añade el resto {del butter}. Calienta la carne en la salsa hasta que ligue[ y espolvorea con {el parsley}]."
-  tips: "Enharina en el último momento para que no quede pegajoso."
+  tips: "Enharina la carne en el último momento para que no quede pegajosa."
 pt:
   title: "Escalopes ao limão"
   aka: [escalopinho ao limão, escalopes com molho de limão]
@@ -38,8 +38,8 @@ fr:
   title: "Escalopes au citron à l'italienne"
   aka: [escalopes de veau au citron, piccata au citron]
   dust: "Aplatissez {le meat} à {5 mm}, assaisonnez avec {le salt} et passez dans {le flour} en secouant l'excédent."
-  fry: "Dorez en plusieurs fois dans {le oil} et la moitié {du butter}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Réservez."
-  sauce: "Déglacez avec {le lemon+water} et ajoutez le reste {du butter}. Retournez la viande dans la sauce jusqu'à ce qu'elle nappe[, et parsemez {de parsley}]."
+  fry: "Dorez les escalopes en plusieurs fois dans {le oil} et la moitié {du butter}, {time} par face à feu assez vif, jusqu'à cuisson à cœur. Réservez."
+  sauce: "Déglacez avec {le lemon+water} et ajoutez le reste {du butter}. Retournez la viande dans la sauce jusqu'à ce que celle-ci soit nappante[, et parsemez {de parsley}]."
   tips: "Farinez au dernier moment, sinon l'enrobage devient collant."
 de:
   title: "Scaloppine al limone"
@@ -51,7 +51,7 @@ de:
 it:
   title: "Scaloppine al limone"
   aka: [scaloppine di pollo al limone, scaloppine di vitello]
-  dust: "Battete {il meat} a {5 mm} di spessore, condite con {il salt} e passate {nel flour}, scuotendo l'eccesso."
+  dust: "Battete {il meat} a {5 mm} di spessore, condite le fette con {il salt} e passatele {nel flour}, eliminando l'eccesso."
   fry: "Rosolate in più riprese {nel oil} con metà {del butter} a fuoco vivace, {time} per lato, finché la carne è dorata e cotta. Tenete da parte."
   sauce: "Deglassate con {il lemon+water} e unite il resto {del butter}. Rigirate la carne nella salsa finché si addensa[ e cospargete con {il parsley}]."
   tips: "Infarinate all'ultimo momento, o la superficie diventa collosa."

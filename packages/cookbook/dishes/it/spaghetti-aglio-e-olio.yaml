@@ -20,7 +20,7 @@ en:
 es:
   title: "{pasta} aglio e olio"
   aka: [espaguetis al ajillo, pasta al ajillo, pasta con ajo y aceite, fideos al ajo]
-  infuse: "Mientras, pon {el oil+garlic+chilli} en una sartén fría. Cocina {time} a fuego suave, hasta que apenas tome color, y aparta."
+  infuse: "Mientras, pon {el oil+garlic+chilli} en una sartén fría. Cocina {time} a fuego suave, hasta que el sofrito empiece a tomar color, y aparta la sartén del fuego."
   toss: "Añade {el pasta} y la mitad del agua reservada. Saltea {time} a fuego fuerte, hasta que la salsa ligue[, y termina con {el parsley}]."
   tips: "No dejes que {el garlic} se tueste, porque amarga."
 pt:

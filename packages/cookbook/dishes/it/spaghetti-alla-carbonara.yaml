@@ -20,7 +20,7 @@ en:
 es:
   title: "{pasta} a la carbonara"
   aka: [espaguetis carbonara, pasta a la carbonara, tallarines a la carbonara]
-  crisp: "Mientras, dora {el guanciale} en una sartén sin aceite {time} a fuego medio-bajo, hasta que cruja. Aparta del fuego sin retirar la grasa."
+  crisp: "Mientras, dora {el guanciale} en una sartén sin aceite {time} a fuego medio-bajo, hasta que esté crujiente. Aparta del fuego sin retirar la grasa."
   beat: "Bate {el yolk} con {el cheese+pepper} hasta formar una crema espesa y aligérala con una cucharada del agua de la pasta."
   toss: "Saltea {el pasta} en la sartén. Vierte la crema y un chorrito del agua de cocción y remueve sin parar a fuego mínimo, hasta que la salsa esté caliente y cremosa. Sirve enseguida."
   tips: "Retira del fuego en cuanto la salsa envuelva la pasta, o se cuajará."
@@ -50,7 +50,7 @@ de:
 it:
   title: "Spaghetti alla carbonara"
   aka: [rigatoni alla carbonara]
-  crisp: "Intanto rosolate {il guanciale} in padella senza grassi per {time} a fuoco medio-basso, finché è croccante. Spegnete e lasciate il grasso in padella."
+  crisp: "Intanto rosolate {il guanciale} in padella senza grassi per {time} a fuoco medio-basso, fino a {guanciale=renderlo} croccante. Spegnete e lasciate il grasso in padella."
   beat: "Sbattete {il yolk} con {il cheese+pepper} fino a ottenere una crema densa e stemperatela con un cucchiaio di acqua di cottura."
   toss: "Saltate {il pasta} in padella. Versate la crema e poca acqua di cottura e mantecate a fuoco bassissimo, senza fermarvi, finché la salsa è calda e vellutata. Servite subito."
   tips: "Togliete dal fuoco appena la crema vela la pasta, o diventerà una frittata."

@@ -27,8 +27,8 @@ es:
   aka: [espaguetis con almejas, pasta con almejas]
   purge: "Deja {el clam} {time} en agua fría bien salada para quitar la arena y enjuaga. Desecha las piezas rotas y las que no se cierren al golpearlas."
   boil: "Cuece {el pasta} en agua con poca sal hasta algo antes del punto. Escurre y guarda una taza del agua."
-  open: "Mientras, sofríe {el garlic+chilli} en {el oil} {time}. Añade {el clam+wine}, tapa y cocina {time2} a fuego fuerte, hasta que se abran. Sácalas y desecha las cerradas."
-  toss: "Termina {el pasta} en el jugo de la sartén, salteando con algo del agua reservada hasta que ligue. Incorpora {el clam+parsley}."
+  open: "Mientras, sofríe {el garlic+chilli} en {el oil} {time}. Añade {el clam+wine}, tapa y cocina {time2} a fuego fuerte, hasta que se abran las conchas. Sácalas y desecha las cerradas."
+  toss: "Termina de cocer {el pasta} en el jugo de la sartén, salteando con algo del agua reservada hasta que ligue. Incorpora {el clam+parsley}."
   tips: "Si ves arena en el jugo, pásalo antes por un colador fino."
 pt:
   title: "{pasta} com {clam}"
@@ -58,7 +58,7 @@ it:
   title: "Spaghetti alle vongole"
   aka: [spaghetti con le vongole]
   purge: "Fate spurgare {il clam} per {time} in acqua fredda ben salata e sciacquate. Scartate i gusci rotti e quelli che non si chiudono se li battete."
-  boil: "Lessate {il pasta} in acqua poco salata e scolate molto al dente, tenendo un mestolo d'acqua."
+  boil: "Lessate {il pasta} in acqua poco salata e scolate molto al dente, tenendo da parte un mestolo d'acqua."
   open: "Intanto soffriggete {il garlic+chilli} {nel oil} per {time}. Unite {il clam+wine}, coprite e cuocete per {time2} a fuoco vivo, finché i gusci si aprono. Prelevateli e scartate quelli chiusi."
   toss: "Risottate {il pasta} nel fondo con poca acqua di cottura, finché si forma una cremina. Unite {il clam+parsley}."
   tips: "Se il fondo è sabbioso, filtratelo prima con un colino fitto."

@@ -28,7 +28,7 @@ en:
 es:
   title: "Spezzatino (estofado italiano)"
   aka: [estofado italiano]
-  brown: "Mezcla {el meat} con {el flour+salt} y dora por tandas en {el oil} a fuego fuerte. Retira."
+  brown: "Mezcla {el meat} con {el flour+salt} y dora los trozos por tandas en {el oil} a fuego fuerte. Retira."
   soften: "Sofríe {el onion+carrot+celery} en la misma cazuela a fuego medio y devuelve la carne.[ Vierte {el wine} y deja que se evapore.]"
   simmer: "Añade {el paste+stock+rosemary}. Tapa y guisa {time} a fuego suave."
   finish: "Agrega {el potato} y cuece {time} a medio tapar, hasta que todo esté muy tierno y la salsa espese."

@@ -20,7 +20,7 @@ es:
   title: "Spritz veneciano"
   pour: "Llena copas grandes con {el ice}. Vierte {el wine} y después {el bitter}."
   stir: "Completa con {el soda} y remueve una vez, con suavidad.[ Añade {el orange}.]"
-  tips: "Vierte por la pared de la copa para conservar las burbujas."
+  tips: "Vierte las bebidas por la pared de la copa para conservar las burbujas."
 pt:
   title: "Spritz veneziano"
   pour: "Encha taças grandes com {o ice}. Despeje {o wine} e depois {o bitter}."

@@ -24,8 +24,8 @@ en:
 es:
   title: "Supplì romanos"
   cook: "Rehoga {el rice} en {el butter}, añade {el passata} y agrega {el stock} poco a poco durante {time}, hasta que quede al dente y seco. Añade {el parmesan}, extiende y enfría {time2} en la nevera."
-  shape: "Forma óvalos con {el mozzarella} en el centro. Pasa por {el egg} y por {el breadcrumbs}."
-  fry: "Fríe por tandas hasta que estén bien dorados y escurre."
+  shape: "Forma óvalos con {el mozzarella} en el centro. Pásalos por {el egg} y por {el breadcrumbs}."
+  fry: "Fríelos por tandas hasta que estén bien dorados y escúrrelos."
   tips: "Cómelos enseguida, cuando el centro hace hilo."
 pt:
   title: "Supplì romanos"
@@ -36,9 +36,9 @@ pt:
 fr:
   title: "Supplì romains"
   cook: "Nacrez {le rice} dans {le butter}, ajoutez {le passata}, puis {le stock} louche par louche pendant {time}, jusqu'à ce que ce soit al dente et sec. Ajoutez {le parmesan}, étalez et réservez {time2} au froid."
-  shape: "Façonnez des ovales en enfermant {le mozzarella} au centre. Passez dans {le egg}, puis dans {le breadcrumbs}."
-  fry: "Faites frire par fournées jusqu'à belle coloration et égouttez."
-  tips: "Mangez aussitôt, tant que le cœur file."
+  shape: "Façonnez des ovales en enfermant {le mozzarella} au centre. Passez-les dans {le egg}, puis dans {le breadcrumbs}."
+  fry: "Faites-les frire par fournées jusqu'à ce qu'ils soient bien dorés, puis égouttez-les."
+  tips: "Mangez-les aussitôt, tant que le cœur file."
 de:
   title: "Römische Supplì"
   cook: "{Den rice} {im butter} andünsten, {den passata} zugeben und {den stock} in {time} kellenweise einrühren, bis alles bissfest und trocken ist. {Den parmesan} zugeben, ausbreiten und {time2} kühlen."
@@ -47,7 +47,7 @@ de:
   tips: "Sofort essen, solange die Mitte Fäden zieht."
 it:
   title: "Supplì al telefono"
-  cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché è al dente e asciutto. Mantecate con {il parmesan}, allargate e raffreddate per {time2} in frigorifero."
+  cook: "Tostate {il rice} {nel butter}, unite {il passata} e aggiungete {il stock} a mestoli per {time}, finché è al dente e asciutto. Mantecate con {il parmesan}, allargate su un vassoio e fate raffreddare per {time2} in frigorifero."
   shape: "Con le mani umide formate delle crocchette ovali, racchiudendo al centro {il mozzarella}. Per impanarle, passatele prima {nel egg} e poi {nel breadcrumbs}."
-  fry: "Friggetene pochi alla volta finché sono ben dorati e scolate."
+  fry: "Friggete pochi supplì alla volta, finché sono ben dorati, e scolateli."
   tips: "Mangiateli subito, finché filano."

@@ -23,7 +23,7 @@ en:
   tips: "The eggs stay raw, so use pasteurised ones for children and anyone pregnant, elderly or unwell."
 es:
   title: "Tiramisú"
-  cream: "Separa {el egg} y bate las claras con la mitad {del sugar} a punto de nieve. Aparte, bate las yemas con el resto hasta que blanqueen y espesen."
+  cream: "Separa las yemas {del egg} y bate las claras con la mitad {del sugar} a punto de nieve. Aparte, bate las yemas con el resto hasta que blanqueen y espesen."
   fold: "Mezcla {el mascarpone} con las yemas, solo hasta que no haya grumos, e incorpora las claras con movimientos envolventes."
   layer: "Moja un instante {el ladyfinger} en {el coffee}[ con {el marsala}] y cubre con la mitad una fuente de {pan 20x30}. Extiende la mitad de la crema y repite."
   dust: "Tamiza {el cocoa} por encima justo antes de servir."

@@ -24,8 +24,8 @@ es:
   title: "Torta caprese"
   aka: [tarta caprese, pastel de chocolate y almendra sin harina]
   melt: "Derrite {el chocolate+butter} al baño maría y deja templar."
-  whisk: "Separa {el egg}. Bate las claras con {el salt} y la mitad {del sugar} hasta formar picos suaves, y las yemas con el resto hasta que blanqueen."
-  fold: "Añade a las yemas la mezcla derretida y {el almond}, e incorpora las claras con suavidad. Vierte en un molde desmontable forrado de {pan 24}."
+  whisk: "Separa las yemas {del egg}. Bate las claras con {el salt} y la mitad {del sugar} hasta formar picos suaves, y las yemas con el resto hasta que blanqueen."
+  fold: "Añade a las yemas la mezcla derretida y {el almond}, e incorpora las claras con suavidad. Vierte la masa en un molde desmontable forrado de {pan 24}."
   bake: "Hornea {time}, hasta que tenga una costra fina y un palillo salga con migas húmedas. Deja enfriar {time2} y desmolda boca abajo.[ Espolvorea con {el icing}.]"
   tips: "En caliente es frágil: no tengas prisa por desmoldar."
 pt:
@@ -43,7 +43,7 @@ fr:
   whisk: "Séparez {le egg}. Montez les blancs en neige souple avec {le salt} et la moitié {du sugar}, puis blanchissez les jaunes avec le reste."
   fold: "Ajoutez aux jaunes le mélange fondu et {le almond}, puis incorporez les blancs. Versez dans un moule à charnière chemisé de {pan 24}."
   bake: "Enfournez {time}, jusqu'à ce qu'une fine croûte se forme et qu'une lame ressorte un peu humide. Laissez refroidir {time2} et démoulez à l'envers.[ Saupoudrez {de icing}.]"
-  tips: "Tiède, elle est fragile : ne la démoulez pas trop tôt."
+  tips: "Tiède, la torta est fragile : ne la démoulez pas trop tôt."
 de:
   title: "Torta caprese"
   aka: [Schoko-Mandel-Kuchen ohne Mehl]

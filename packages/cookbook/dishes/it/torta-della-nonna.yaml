@@ -23,9 +23,9 @@ en:
   tips: "Wet {the pine} first to prevent burning."
 es:
   title: "Torta della nonna"
-  cook: "Calienta {el milk+zest} y vierte, batiendo, sobre {el yolk+sugar+starch}. Remueve a fuego medio hasta que espese y hierva; tapa a ras y enfría {time2}."
+  cook: "Calienta {el milk+zest} y vierte el líquido, batiendo, sobre {el yolk+sugar+starch}. Remueve a fuego medio hasta que espese y hierva; tapa a ras y enfría {time2}."
   fill: "Forra un molde de {pan 24} con algo más de la mitad {del pastry} y rellena. Cubre con el resto, sella, pincha y reparte {el pine}."
-  bake: "Hornea {time}, hasta dorar. Enfría {time2} antes de desmoldar.[ Espolvorea {el icing}.]"
+  bake: "Hornea {time}, hasta que se dore. Enfría {time2} antes de desmoldar.[ Espolvorea {el icing}.]"
   tips: "Moja antes {el pine} para evitar que {pine=se queme/quemen}."
 pt:
   title: "Torta della nonna"
@@ -36,7 +36,7 @@ pt:
 fr:
   title: "Torta della nonna"
   cook: "Chauffez {le milk+zest} et versez en fouettant sur {le yolk+sugar+starch}. Faites épaissir à feu moyen jusqu'à ébullition, filmez au contact et laissez refroidir {time2}."
-  fill: "Foncez un moule de {pan 24} avec une bonne moitié {du pastry} et garnissez. Couvrez du reste, soudez, piquez et parsemez {de pine}."
+  fill: "Foncez un moule de {pan 24} avec une bonne moitié {du pastry} et garnissez de crème. Couvrez du reste de pâte, soudez, piquez et parsemez {de pine}."
   bake: "Enfournez {time}. Laissez refroidir {time2} avant de démouler.[ Poudrez {de icing}.]"
   tips: "Mouillez d'abord {le pine} pour éviter que le dessus ne brûle."
 de:

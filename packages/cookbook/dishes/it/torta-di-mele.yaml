@@ -28,7 +28,7 @@ es:
   aka: [bizcocho italiano de manzana, torta de manzana italiana]
   cut: "Corta la mitad {del apple} en dados y el resto en láminas.[ Rocía con el zumo {del lemon}.]"
   batter: "Bate {el egg+salt} con {el sugar}, menos una cucharada, {time}, hasta que la mezcla blanquee. Añade {el butter+milk}[ con la ralladura {del lemon}] y después {el flour+powder}; termina con los dados de fruta."
-  top: "Vierte en un molde desmontable forrado de {pan 24}. Coloca las láminas en abanico y espolvorea con el resto {del sugar}."
+  top: "Vierte la masa en un molde desmontable forrado de {pan 24}. Coloca las láminas en abanico y espolvorea con el resto {del sugar}."
   bake: "Hornea {time}, hasta que un palillo salga limpio."
   tips: "Si se dora pronto, cubre con papel de aluminio."
 pt:

@@ -26,7 +26,7 @@ es:
   title: "Tortellini en caldo"
   broth: "Lleva despacio a ebullición {el beef+chicken+onion+carrot+celery} en {el water}. Espuma y cuece {time2} al mínimo, hasta que la carne esté bien cocida y se deshaga."
   strain: "Cuela, desgrasa y añade {el salt}."
-  cook: "Cuece {el tortellini} en el caldo {time}, a hervor suave. Sirve en platos calientes[ con {el parmesan}]."
+  cook: "Cuece {el tortellini} en el caldo {time}, con un hervor suave. Sirve en platos calientes[ con {el parmesan}]."
   tips: "Sirve la carne cocida como segundo plato."
 pt:
   title: "Tortellini in brodo"

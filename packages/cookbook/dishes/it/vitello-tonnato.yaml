@@ -30,7 +30,7 @@ es:
   title: "Vitello tonnato"
   aka: [ternera con salsa de atún]
   poach: "Hierve {el onion+carrot+celery+wine+salt} con agua suficiente para cubrir la pieza. Añade {el veal} y cuece {time2} a fuego mínimo, hasta que esté firme y el centro apenas rosado."
-  cool: "Deja templar {time} en el líquido, saca y refrigera {time2}. Guarda una taza del líquido."
+  cool: "Deja templar la carne {time} en el líquido, sácala y refrigérala {time2}. Guarda una taza del líquido."
   sauce: "Tritura {el tuna+anchovy+lemon} con la mitad {del caper} y unas cucharadas del líquido. Incorpora {el mayonnaise}."
   plate: "Corta la carne lo más fina posible y extiéndela en una fuente. Cubre con la salsa y el resto {del caper}."
   tips: "Mejora tras unas horas en la nevera con su salsa."
@@ -49,7 +49,7 @@ fr:
   cool: "Laissez tiédir {time} dans le liquide, égouttez et placez {time2} au frais. Gardez une louche de liquide."
   sauce: "Mixez {le tuna+anchovy+lemon} avec la moitié {du caper} et quelques cuillerées de liquide. Incorporez {le mayonnaise}."
   plate: "Tranchez la viande le plus finement possible et étalez-la sur un plat. Nappez de sauce et parsemez du reste {du caper}."
-  tips: "Il gagne à passer quelques heures au frais sous sa sauce."
+  tips: "Ce plat gagne à passer quelques heures au frais sous sa sauce."
 de:
   title: "Vitello tonnato"
   aka: [Kalbfleisch mit Thunfischsauce]

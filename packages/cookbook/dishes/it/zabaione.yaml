@@ -20,7 +20,7 @@ es:
   title: "Zabaione"
   aka: [sabayón, sambayón]
   whisk: "Bate {el yolk+sugar} en un bol resistente al calor {time}, hasta que la mezcla blanquee, y añade {el marsala}."
-  cook: "Pon al baño maría suave, sin que el bol toque el agua. Bate sin parar {time}, hasta que esté caliente, triplique su volumen y deje rastro."
+  cook: "Pon el bol al baño maría suave, sin que toque el agua. Bate sin parar {time}, hasta que la crema esté caliente, triplique su volumen y deje rastro."
   pour: "Reparte en copas y sirve tibio[, con {el biscuits}]."
   tips: "Si empieza a cuajarse en el borde, retira el bol y sigue batiendo."
 pt:
@@ -34,9 +34,9 @@ fr:
   title: "Sabayon italien"
   aka: [sabayon, sabayon au marsala]
   whisk: "Fouettez {le yolk+sugar} {time} dans un bol résistant à la chaleur, jusqu'à ce que le mélange blanchisse, puis ajoutez {le marsala}."
-  cook: "Posez sur un bain-marie frémissant, sans toucher l'eau. Fouettez sans arrêt {time}, jusqu'à ce qu'il soit chaud, triple de volume et fasse le ruban."
+  cook: "Posez le bol sur un bain-marie frémissant, sans qu'il touche l'eau. Fouettez sans arrêt {time}, jusqu'à ce que le sabayon soit chaud, triple de volume et fasse le ruban."
   pour: "Versez dans des coupes et servez tiède[, avec {le biscuits}]."
-  tips: "S'il prend sur les bords, retirez du bain-marie et continuez de fouetter."
+  tips: "Si le sabayon prend sur les bords, retirez-le du bain-marie et continuez de fouetter."
 de:
   title: "Zabaione"
   aka: [italienische Weinschaumcreme, Weinschaumcreme]
@@ -48,6 +48,6 @@ it:
   title: "Zabaione"
   aka: [zabaione al marsala, crema allo zabaione]
   whisk: "Montate {il yolk+sugar} in una bastardella per {time}, finché il composto è chiaro, poi unite {il marsala}."
-  cook: "Mettete su un bagnomaria appena fremente, senza toccare l'acqua. Montate senza fermarvi per {time}, finché è caldo, triplicato e scrive."
+  cook: "Mettete su un bagnomaria appena fremente, senza che il fondo tocchi l'acqua. Montate senza fermarvi per {time}, finché il composto è caldo, è triplicato di volume e scrive."
   pour: "Versate lo zabaione nelle coppette e servitelo ancora tiepido[, con {il biscuits}]."
   tips: "Se si rapprende ai bordi, togliete dal bagnomaria e continuate a montare."

@@ -23,7 +23,7 @@ en:
   tips: "Use only the canned fruit: fresh ackee is poisonous unless fully ripe and properly cleaned."
 es:
   title: Akí con bacalao
-  desalt: "Remoja {el cod} {time} en frío, cambiando el agua dos veces. Cuece {time2} en agua limpia, escurre y desmiga sin piel ni espinas."
+  desalt: "Remoja {el cod} {time} en agua fría, cambiando el agua dos veces. Cuece {time2} en agua limpia, escurre y desmiga sin piel ni espinas."
   fry: "Sofríe {el onion+capsicum+hot+thyme} en {el oil} {time} a fuego medio. Añade {el tomato} y el pescado y cocina {time2}."
   fold: "Pon encima {el ackee}, tapa y calienta {time} a fuego suave. Mezcla una sola vez, para no deshacer los trozos, y sazona con {pepper}."
   tips: "Usa solo la fruta en conserva: fresca es tóxica si no está bien madura y limpia."
@@ -35,7 +35,7 @@ pt:
   tips: "Use só a fruta em conserva: fresca, ela é tóxica se não estiver bem madura e limpa."
 fr:
   title: Akée à la morue
-  desalt: "Dessalez {le cod} {time} au réfrigérateur en changeant l'eau deux fois. Pochez {time2}, égouttez et effeuillez sans peau ni arêtes."
+  desalt: "Dessalez {le cod} {time} au réfrigérateur en changeant l'eau deux fois. Pochez le poisson {time2}, égouttez-le et effeuillez-le en retirant la peau et les arêtes."
   fry: "Faites fondre {le onion+capsicum+hot+thyme} {time} dans {le oil} à feu moyen. Ajoutez {le tomato} et le poisson et faites revenir {time2}."
   fold: "Déposez {le ackee}, couvrez et chauffez {time} à feu doux. Mélangez une seule fois, sans briser les morceaux, et relevez {de pepper}."
   tips: "N'utilisez que le fruit en conserve : frais, il est toxique s'il n'est pas bien mûr et paré."
@@ -47,7 +47,7 @@ de:
   tips: "Nur Dosenware verwenden: Die frische Frucht ist unreif oder falsch geputzt giftig."
 it:
   title: Ackee e baccalà
-  desalt: "Ammollate {il cod} in frigorifero per {time}, cambiando l'acqua due volte. Lessate {time2}, scolate e sfaldate senza pelle né lische."
+  desalt: "Ammollate {il cod} in frigorifero per {time}, cambiando l'acqua due volte. Lessate {time2}, scolate e sfaldate la polpa, eliminando pelle e lische."
   fry: "Fate appassire {il onion+capsicum+hot+thyme} {nel oil} per {time} a fuoco medio. Unite {il tomato} e il pesce e rosolate {time2}."
   fold: "Adagiate sopra {il ackee}, coprite e scaldate {time} a fuoco dolce. Mescolate una sola volta, senza rompere i pezzi, e condite con {pepper}."
   tips: "Usate solo il frutto in scatola: fresco è tossico se non è ben maturo e pulito."

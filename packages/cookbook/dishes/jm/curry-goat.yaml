@@ -65,7 +65,7 @@ de:
 it:
   title: "Curry di capra giamaicano"
   aka: [capra al curry]
-  marinate: "Massaggiate {il meat} con {il garlic+ginger+allspice+salt}, più gran parte {del curry}. Lasciate almeno {time} in frigorifero."
+  marinate: "Massaggiate {il meat} con {il garlic+ginger+allspice+salt}, unendo gran parte {del curry}. Lasciate almeno {time} in frigorifero."
   brown: "Tostate il resto {del curry} {nel oil} per pochi secondi. Unite la carne e rosolatela {time} a fuoco vivace."
   simmer: "Aggiungete {il onion+thyme+chilli+water}. Coprite e fate sobbollire {time}, bagnando se serve."
   thicken: "Unite {il potato} e cuocete {time} senza coperchio, finché la carne è tenera e il sugo denso. Togliete {il chilli}."

@@ -44,7 +44,7 @@ fr:
   marinate: "Frottez {le oxtail} avec {le garlic+allspice+soy+salt} et réfrigérez {time}."
   brown: "Faites brunir {le sugar} dans {le oil} en cocotte. Ajoutez la viande avec précaution et colorez-la {time}."
   stew: "Ajoutez {le onion+thyme+hot+water}. Couvrez et laissez mijoter {time}, jusqu'à ce que la viande se détache de l'os."
-  finish: "Dégraissez[ et retirez {le hot}]. Ajoutez {le beans+carrot} et faites réduire {time} à découvert, en sauce nappante."
+  finish: "Dégraissez[ et retirez {le hot}]. Ajoutez {le beans+carrot} et faites réduire {time} à découvert, jusqu'à obtenir une sauce nappante."
   tips: "Évitez de percer {le hot} en remuant, sinon le plat devient très piquant."
 de:
   title: "{oxtail} auf jamaikanische Art"

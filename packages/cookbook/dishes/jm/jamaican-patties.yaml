@@ -33,7 +33,7 @@ es:
   dough: "Frota {el butter} con {el flour+turmeric}, añadiendo la mitad {del salt}, sin deshacer del todo los trocitos. Liga con {el cold} y refrigera {time2}."
   filling: "Sofríe {el beef+onion+hot} {time}, hasta que no quede nada rosado. Añade {el curry+allspice+thyme+breadcrumbs+stock} con el resto {del salt}, deja espesar {time2} y enfría."
   shape: "Estira la masa a {3 mm} y corta discos de {15 cm}. Rellena, humedece el borde, dobla y sella con un tenedor."
-  bake: "Pínchalas y hornea {time} sobre papel, hasta que estén crujientes."
+  bake: "Pincha las empanadas y hornéalas {time} sobre papel, hasta que estén crujientes."
   tips: "Para una masa más hojaldrada, estírala y dóblala como una carta varias veces antes de refrigerarla."
 pt:
   title: Pastéis de forno jamaicanos
@@ -45,9 +45,9 @@ pt:
 fr:
   title: Pâtés jamaïcains
   dough: "Sablez grossièrement {le butter} avec {le flour+turmeric}, en ajoutant la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."
-  filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que rien ne soit rosé. Ajoutez {le curry+allspice+thyme+breadcrumbs+stock} avec le reste {du salt}, laissez épaissir {time2}, puis refroidir."
+  filling: "Faites revenir {le beef+onion+hot} {time}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez {le curry+allspice+thyme+breadcrumbs+stock} avec le reste {du salt}, laissez épaissir {time2}, puis refroidir."
   shape: "Abaissez la pâte à {3 mm} et découpez des disques de {15 cm}. Garnissez, humectez le bord, repliez et soudez à la fourchette."
-  bake: "Piquez le dessus et enfournez {time} sur une plaque chemisée, jusqu'à ce qu'ils croustillent."
+  bake: "Piquez le dessus et enfournez {time} sur une plaque chemisée, jusqu'à ce que les pâtés croustillent."
   tips: "Pour une pâte plus feuilletée, abaissez-la et pliez-la plusieurs fois en portefeuille avant de la réfrigérer."
 de:
   title: Jamaikanische Patties

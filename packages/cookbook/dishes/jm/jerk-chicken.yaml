@@ -28,9 +28,9 @@ en:
 es:
   title: "Pollo jerk jamaicano"
   aka: [pollo jerk, pollo jamaicano]
-  marinate: "Tritura {el chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Haz unos cortes en {el chicken}, unta con la pasta, usando guantes, y refrigera al menos {time}."
+  marinate: "Tritura {el chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Haz unos cortes en {el chicken}, ponte guantes, unta la carne con la pasta y refrigera al menos {time}."
   roast: "Asa {time} con la piel hacia arriba, regando una vez, hasta que la carne esté bien hecha junto al hueso."
-  char: "Termina {time} a la brasa o bajo el gratinador, hasta ver zonas muy tostadas. Deja reposar {time2}."
+  char: "Termina de asar la carne {time} a la brasa o bajo el gratinador, hasta ver zonas muy tostadas. Deja reposar {time2}."
   tips: "Deja las semillas si lo quieres tan picante como en Jamaica."
   serve: "Con {rice} y {plantain.sg} frito."
 pt:
@@ -44,9 +44,9 @@ pt:
 fr:
   title: "Poulet jerk"
   aka: [poulet jamaïcain]
-  marinate: "Mixez {le chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Entaillez {le chicken}, frottez de cette pâte avec des gants et laissez au moins {time} au frais."
-  roast: "Rôtissez {time}, peau dessus, en arrosant une fois, jusqu'à ce que la viande soit cuite à l'os."
-  char: "Terminez {time} sur la braise ou sous le gril, jusqu'à noircir par endroits. Laissez reposer {time2}."
+  marinate: "Mixez {le chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Entaillez {le chicken}, frottez la viande de cette pâte en portant des gants et laissez au moins {time} au frais."
+  roast: "Rôtissez {time}, peau dessus, en arrosant une fois, jusqu'à ce que la viande soit cuite jusqu'à l'os."
+  char: "Terminez {time} sur la braise ou sous le gril, jusqu'à ce que la peau noircisse par endroits. Laissez reposer {time2}."
   tips: "Gardez les graines pour retrouver tout le feu jamaïcain."
   serve: "Avec {du rice} et {du plantain} à la poêle."
 de:
@@ -63,5 +63,5 @@ it:
   marinate: "Frullate {il chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Incidete {il chicken}, {chicken=massaggiatelo} con il composto usando i guanti e fate marinare almeno {time} in frigorifero."
   roast: "Arrostite {time} con la pelle in su, irrorando una volta, finché la carne è cotta fino all'osso."
   char: "Finite sulla brace o sotto il grill per {time}, finché la pelle è abbrustolita qua e là. Fate riposare {time2}."
-  tips: "Lasciate i semi per tutta la piccantezza giamaicana."
+  tips: "Lasciate i semi se lo volete piccante come in Giamaica."
   serve: "Con {rice} e {plantain.sg} fritto."

@@ -26,8 +26,8 @@ es:
   title: "Arroz jamaicano con {beans}"
   aka: [arroz jamaicano]
   infuse: "Cuece {el beans+coconut+water+green+garlic+thyme+allspice+salt} {time} a fuego suave."
-  cook: "Añade {el rice}[ y coloca encima {el chilli}, sin romper]. Tapa bien y cuece {time} al mínimo, hasta que se absorba el líquido."
-  rest: "Deja reposar {time} fuera del fuego. Retira los aromáticos y suelta con un tenedor."
+  cook: "Añade {el rice}[ y coloca encima {el chilli}, sin que se rompa]. Tapa bien y cuece {time} al mínimo, hasta que se absorba el líquido."
+  rest: "Deja reposar {time} fuera del fuego. Retira los aromáticos y suelta los granos con un tenedor."
   tips: "Cambia parte del agua por el líquido de la conserva para dar más color."
 pt:
   title: "Arroz jamaicano com feijão e coco"
@@ -40,7 +40,7 @@ fr:
   title: "Riz jamaïcain aux haricots rouges"
   aka: [riz jamaïcain]
   infuse: "Faites frémir {le beans+coconut+water+green+garlic+thyme+allspice+salt} pendant {time}."
-  cook: "Ajoutez {le rice}[ et posez {le chilli} dessus, sans percer]. Couvrez bien et cuisez {time} à feu minimal, jusqu'à absorption."
+  cook: "Ajoutez {le rice}[ et posez {le chilli} dessus, sans {chilli=le} percer]. Couvrez bien et cuisez {time} à feu minimal, jusqu'à absorption."
   rest: "Laissez reposer {time} hors du feu. Retirez les aromates et égrenez."
   tips: "Remplacez une partie de l'eau par le jus de la conserve, pour la couleur."
 de:
@@ -54,6 +54,6 @@ it:
   title: "Riso e fagioli alla giamaicana"
   aka: [riso giamaicano]
   infuse: "Fate sobbollire {il beans+coconut+water+green+garlic+thyme+allspice+salt} per {time}."
-  cook: "Unite {il rice}[ e posate sopra {il chilli}, senza rompere]. Coprite bene e cuocete {time} al minimo, finché il liquido è assorbito."
+  cook: "Unite {il rice}[ e posate sopra {il chilli}, senza {chilli=romperlo}]. Coprite bene e cuocete {time} al minimo, finché il liquido è assorbito."
   rest: "Fate riposare {time} a fuoco spento. Togliete gli aromi e sgranate."
   tips: "Sostituite parte dell'acqua con il liquido di conserva, per dare colore."

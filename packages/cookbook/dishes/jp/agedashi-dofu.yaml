@@ -25,7 +25,7 @@ es:
   title: "Tofu agedashi"
   aka: [tofu frito japonés]
   drain: "Envuelve {el tofu} en papel de cocina, pon un plato encima y deja escurrir {time}. Corta en dados grandes."
-  sauce: "Da un hervor {al dashi+soy+mirin} y mantén caliente."
+  sauce: "Da un hervor {al dashi+soy+mirin} y mantén el caldo caliente."
   fry: "Pasa los dados por {el starch} y fríelos enseguida {time}, girándolos con cuidado, hasta que estén crujientes y apenas dorados."
   bowl: "Ponlos en cuencos y vierte el caldo alrededor.[ Corona con {el daikon+green}.]"
   tips: "Mantén los dados separados en el aceite para que no se peguen."

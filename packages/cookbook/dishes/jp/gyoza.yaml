@@ -33,7 +33,7 @@ es:
   fill: "Mezcla {el cabbage} con {el salt}, espera {time} y exprime bien. Amasa con {el meat+green+garlic+ginger+soy+sesame} hasta que el relleno ligue."
   fold: "Reparte el relleno sobre {el wrapper}, una cucharadita cada vez. Humedece el borde, dobla por la mitad y cierra formando pliegues."
   fry: "Dora la base {time} con {el oil} en una sartén antiadherente grande. Añade {el water}, tapa y cocina {time2} a fuego medio, hasta que el relleno esté bien hecho."
-  crisp: "Destapa y deja {time}, hasta que la sartén quede seca y la base, crujiente."
+  crisp: "Destapa y cocina {time}, hasta que la sartén quede seca y la base, crujiente."
   tips: "Se congelan bien en crudo y van directas a la sartén."
   serve: "Con {soy-sauce} y {rice-vinegar} a partes iguales para mojar."
 pt:
@@ -51,8 +51,8 @@ fr:
   fill: "Mélangez {le cabbage} et {le salt}, laissez dégorger {time} et pressez. Malaxez avec {le meat+green+garlic+ginger+soy+sesame} jusqu'à ce que la farce se tienne."
   fold: "Répartissez la farce sur {le wrapper}, une petite cuillerée à la fois. Mouillez le bord, pliez en deux et fermez en plissant."
   fry: "Dorez la base {time} dans {le oil}, dans une grande poêle antiadhésive. Versez {le water}, couvrez et comptez {time2} à feu moyen, jusqu'à ce que la farce soit cuite à cœur."
-  crisp: "Découvrez et laissez {time}, jusqu'à ce que la poêle soit sèche et le dessous croustillant."
-  tips: "Ils se congèlent crus et se cuisent sans décongélation."
+  crisp: "Découvrez et laissez cuire {time}, jusqu'à ce que la poêle soit sèche et le dessous croustillant."
+  tips: "Les gyozas se congèlent crus et se cuisent sans décongélation."
   serve: "Avec {du soy-sauce} et {du rice-vinegar} à parts égales."
 de:
   title: "Gyoza"
@@ -67,7 +67,7 @@ it:
   title: "Gyoza"
   aka: [ravioli giapponesi]
   fill: "Mescolate {il cabbage} con {il salt}, attendete {time} e strizzate. Impastate con {il meat+green+garlic+ginger+soy+sesame} finché il ripieno lega."
-  fold: "Distribuite il ripieno {sul wrapper}, un cucchiaino alla volta. Inumidite il bordo, piegate a metà e chiudete a pieghe."
+  fold: "Distribuite il ripieno {sul wrapper}, un cucchiaino alla volta. Inumidite il bordo, piegate a metà e chiudete formando delle piegoline."
   fry: "Dorate la base {nel oil} per {time} in un'ampia padella antiaderente. Versate {il water}, coprite e lasciate {time2} a fuoco medio, finché il ripieno è ben cotto."
   crisp: "Scoprite e proseguite {time}, finché la padella è asciutta e la base croccante."
   tips: "Si congelano crudi e si cuociono senza scongelarli."

@@ -24,7 +24,7 @@ es:
   title: "Pollo karaage"
   aka: [pollo frito japonés]
   marinate: "Mezcla {el chicken} con {el soy+sake+ginger+garlic} y marina {time} en la nevera."
-  fry: "Escurre y pasa cada trozo por {el starch}. Fríe por tandas {time}, sin dorar mucho, y deja reposar {time2} en una rejilla."
+  fry: "Escurre y pasa cada trozo por {el starch}. Fríelos por tandas {time}, sin dorarlos mucho, y déjalos reposar {time2} en una rejilla."
   crisp: "Sube el aceite a {temp} y fríe de nuevo {time}, hasta que la carne esté dorada y bien hecha."
   tips: "Reboza justo antes de freír para que la costra quede ligera."
   serve: "Con gajos de {lemon.sg}."
@@ -42,7 +42,7 @@ fr:
   marinate: "Mélangez {le chicken} avec {le soy+sake+ginger+garlic} et laissez mariner {time} au frais."
   fry: "Égouttez et roulez chaque morceau dans {le starch}. Faites frire {time} par fournées, puis laissez reposer {time2} sur une grille."
   crisp: "Montez l'huile à {temp} et replongez-y la viande {time}, jusqu'à ce qu'elle soit dorée et cuite à cœur."
-  tips: "Enrobez au dernier moment pour une croûte légère."
+  tips: "Enrobez les morceaux au dernier moment pour une croûte légère."
   serve: "Avec des quartiers {de lemon.sg}."
 de:
   title: "Karaage"
@@ -56,7 +56,7 @@ it:
   title: "Pollo karaage"
   aka: [pollo fritto giapponese]
   marinate: "Mescolate {il chicken} con {il soy+sake+ginger+garlic} e fate marinare {time} in frigorifero."
-  fry: "Sgocciolate e passate ogni pezzo {nel starch}. Friggete poco per volta per {time}, poi fate riposare {time2} su una griglia."
+  fry: "Sgocciolate e passate ogni pezzo {nel starch}. Friggete pochi pezzi alla volta per {time}, poi fate riposare {time2} su una griglia."
   crisp: "Portate l'olio a {temp} e friggete ancora {time}, finché la carne è dorata e ben cotta."
   tips: "Impanate all'ultimo momento: la crosta resta leggera."
   serve: "Con spicchi di {lemon.sg}."

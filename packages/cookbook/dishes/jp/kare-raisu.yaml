@@ -28,7 +28,7 @@ es:
   fry: "Sofríe {el onion} en {el oil} {time} a fuego medio. Añade {el meat} y dora {time2}."
   simmer: "Agrega {el potato+carrot+water}. Lleva a ebullición, espuma y cuece {time} a medio tapar, hasta que todo esté tierno y bien hecho."
   steam: "Mientras, lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
-  thicken: "Fuera del fuego, disuelve {el roux} en la olla. Espesa {time} a fuego suave, removiendo, y sirve junto {al rice}."
+  thicken: "Fuera del fuego, disuelve {el roux} en la olla. Deja espesar {time} a fuego suave, removiendo, y sirve junto {al rice}."
   tips: "Ralla un poco de {apple.sg} en la salsa para darle su dulzor casero."
 pt:
   title: "Karê japonês"
@@ -58,7 +58,7 @@ it:
   title: "Curry giapponese"
   aka: [riso al curry giapponese]
   fry: "Fate appassire {il onion} {nel oil} per {time} a fuoco medio. Unite {il meat} e rosolate {time2}."
-  simmer: "Aggiungete {il potato+carrot+water}. Portate a bollore, schiumate e cuocete {time} semicoperto, finché tutto è tenero e ben cotto."
+  simmer: "Aggiungete {il potato+carrot+water}. Portate a bollore, schiumate e cuocete {time} con il coperchio socchiuso, finché tutto è tenero e ben cotto."
   steam: "Intanto lavate {il rice} finché l'acqua è limpida e mettetelo in un pentolino con pari volume di acqua più un quarto, senza sale. Al bollore coprite e cuocete {time} al minimo, poi lasciate riposare {time2} a fuoco spento, senza scoprire."
   thicken: "Fuori dal fuoco sciogliete {il roux} nella pentola. Fate addensare {time} a fuoco dolce, mescolando, e servite accanto {al rice}."
   tips: "Grattugiate un po' di {apple.sg} nella salsa per addolcirla."

@@ -31,7 +31,7 @@ es:
   cook: "Lava {el rice} hasta que el agua salga limpia. Hierve con {el water}, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego."
   season: "Disuelve {el sugar+salt} en {el vinegar}. Mezcla con el arroz caliente en una fuente y deja templar {time} bajo un paño húmedo."
   roll: "[{?fish}El pescado crudo debe ser apto para sushi y haberse congelado antes; mantenlo en frío hasta el último momento. ]Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {fish+cucumber+avocado}, enrolla apretando y repite."
-  cut: "Deja asentar con el cierre abajo y corta con un cuchillo afilado y húmedo."
+  cut: "Deja reposar los rollos con el cierre hacia abajo y córtalos con un cuchillo afilado y húmedo."
   tips: "Cómelos recién hechos: el frío endurece el arroz."
   serve: "Con {soy-sauce}, {wasabi} y {pickled-ginger}."
 pt:
@@ -49,7 +49,7 @@ fr:
   cook: "Lavez {le rice} jusqu'à ce que l'eau soit claire. Portez à ébullition avec {le water}, couvrez et cuisez {time} à feu minimal, puis laissez reposer {time2}."
   season: "Dissolvez {le sugar+salt} dans {le vinegar}. Incorporez au riz chaud dans un grand plat et laissez tiédir {time} sous un linge humide."
   roll: "[{?fish}Le poisson cru doit être de qualité sushi et avoir été congelé ; gardez-le au frais jusqu'au dernier moment. ]Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de fish+cucumber+avocado}, roulez serré et recommencez."
-  cut: "Laissez reposer soudure dessous, puis tranchez avec une lame mouillée."
+  cut: "Laissez reposer les rouleaux, soudure dessous, puis tranchez-les avec une lame mouillée."
   tips: "Dégustez sans attendre : le froid durcit le riz."
   serve: "Avec {du soy-sauce}, {du wasabi} et {du pickled-ginger}."
 de:

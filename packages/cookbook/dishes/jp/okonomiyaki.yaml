@@ -28,7 +28,7 @@ es:
   aka: [tortilla japonesa de col]
   mix: "Bate {el flour} con {el dashi} e incorpora {el egg+cabbage+green}."
   fry: "Calienta {el oil} a fuego medio en una sartén grande. Forma discos de {2 cm} de grosor[, cubre con {el bacon}] y cocina {time}, hasta que se doren por debajo."
-  flip: "Dales la vuelta, tapa y cocina {time}, hasta que cuajen por dentro. Gíralos otra vez y deja {time2} sin tapa."
+  flip: "Dales la vuelta, tapa y cocina {time}, hasta que cuajen por dentro. Gíralos otra vez y déjalos {time2} sin tapa."
   top: "Mezcla {el ketchup+worcester} y pinta la superficie.[ Dibuja un zigzag con {el mayo}.]"
   tips: "No los aplastes con la espátula o quedarán apelmazados."
 pt:

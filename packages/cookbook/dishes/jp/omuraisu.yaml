@@ -27,8 +27,8 @@ es:
   fry: "Sofríe {el onion+chicken} con la mitad {del butter} {time} a fuego medio, hasta que todo esté bien hecho."
   season: "Añade casi {ketchup=todo} {el ketchup} y rehoga {time}. Saltea {el rice+pea} {time2}, hasta que humee, y reserva."
   wrap: "Bate {el egg} con {el salt}. Para cada ración, funde un poco más de {butter} y extiende una capa fina; cuando cuaje, pon arroz en el centro y dobla los lados encima."
-  plate: "Vuelca en el plato con el cierre abajo y decora con el resto {del ketchup}."
-  tips: "Cubre con papel de cocina y dale forma ovalada con las manos."
+  plate: "Vuelca el omurice en el plato con el cierre hacia abajo y decóralo con el resto {del ketchup}."
+  tips: "Cúbrelo con papel de cocina y dale forma ovalada con las manos."
 pt:
   title: "Omurice"
   aka: [omelete japonesa com arroz]
@@ -42,9 +42,9 @@ fr:
   aka: [omelette japonaise au riz]
   fry: "Faites revenir {le onion+chicken} dans la moitié {du butter} {time} à feu moyen, jusqu'à cuisson complète."
   season: "Ajoutez l'essentiel {du ketchup} et laissez grésiller {time}. Faites-y sauter {le rice+pea} {time2}, puis réservez."
-  wrap: "Battez {le egg} avec {le salt}. Pour chaque part, fondez un peu {de butter} et étalez une fine omelette ; dès qu'elle est prise, garnissez de riz et rabattez les côtés."
+  wrap: "Battez {le egg} avec {le salt}. Pour chaque part, faites fondre un peu {de butter} et étalez une fine omelette ; dès qu'elle est prise, garnissez-la de riz et rabattez les côtés."
   plate: "Retournez sur l'assiette et décorez avec le reste {du ketchup}."
-  tips: "Couvrez de papier absorbant et façonnez un bel ovale."
+  tips: "Couvrez l'omelette de papier absorbant et façonnez un bel ovale."
 de:
   title: "Omurice"
   aka: [japanisches Reisomelett]

@@ -43,7 +43,7 @@ fr:
   cook: "Lavez bien {le rice} et portez à ébullition avec {le water}. Couvrez, cuisez {time} à feu minimal et laissez reposer {time2}."
   cool: "Aérez les grains[, ajoutez {le sesame}] et laissez à peine tiédir.[ Écrasez {le tuna}[ avec {le mayo}].]"
   shape: "Mouillez vos mains et frottez-les d'un peu {de salt}. Prenez une poignée de riz[, glissez au centre une cuillerée {de tuna}] et pressez doucement en tournant pour former un triangle."
-  wrap: "Entourez chacun d'une bande {de nori} au dernier moment."
+  wrap: "Entourez chaque triangle d'une bande {de nori} au dernier moment."
   tips: "Façonnez le riz encore chaud : froid, il ne colle plus."
 de:
   title: "Onigiri"
@@ -59,5 +59,5 @@ it:
   cook: "Lavate bene {il rice} e portate a bollore con {il water}. Coprite, cuocete {time} al minimo e fate riposare {time2}."
   cool: "Sgranate[, unite {il sesame}] e fate appena intiepidire.[ Schiacciate {il tuna}[ con {il mayo}].]"
   shape: "Bagnate le mani e strofinatele con poco {salt}. Prendete una manciata di riso[, nascondete al centro un cucchiaino di {tuna}] e premete piano, ruotando, fino a formare un triangolo."
-  wrap: "Avvolgete ciascuno in una striscia di {nori} all'ultimo momento."
+  wrap: "Avvolgete ogni triangolo in una striscia di {nori} all'ultimo momento."
   tips: "Modellate il riso ancora caldo: da freddo non si compatta."

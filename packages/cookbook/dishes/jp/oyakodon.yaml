@@ -26,7 +26,7 @@ es:
   aka: [arroz japonés con pollo y huevo]
   steam: "Lava {el rice} hasta que el agua salga limpia y ponlo en una olla con su volumen de agua y un cuarto más, sin sal. Cuando hierva, tapa y cuece {time} al mínimo; deja reposar {time2} fuera del fuego, sin destapar."
   simmer: "Cuece {el onion} con {el dashi+soy+mirin+sugar} {time} en una sartén pequeña. Añade {el chicken} y cuece {time2}, hasta que la carne esté bien hecha."
-  set: "Bate apenas {el egg}. Vierte casi todo en la sartén y cuaja {time}; añade el resto, tapa y deja {time2} más."
+  set: "Bate ligeramente {el egg}. Vierte casi todo en la sartén y cuaja {time}; añade el resto, tapa y deja {time2} más."
   bowl: "Reparte {el rice} en cuencos y desliza encima el guiso con su caldo."
   tips: "Deja vetas de clara y yema al batir: la textura queda más sedosa."
 pt:

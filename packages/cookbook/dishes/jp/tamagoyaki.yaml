@@ -28,7 +28,7 @@ es:
   beat: "Bate {el egg} con {el dashi+sugar+soy+salt}, sin hacer espuma."
   first: "Unta una sartén antiadherente pequeña con parte {del oil} y ponla a fuego medio. Vierte una capa fina y, cuando esté casi cuajada, enróllala hacia un lado."
   layers: "Engrasa de nuevo y vierte otra capa, levantando el rollo para que pase por debajo. Enróllala sobre la primera y repite hasta terminar."
-  rest: "Envuelve {time} en una esterilla o en papel para fijar la forma y corta en rodajas gruesas."
+  rest: "Envuelve el rollo en una esterilla o en papel durante {time} para fijar la forma y córtalo en rodajas gruesas."
   tips: "No importa que se rompan las primeras capas: solo se ve la última."
 pt:
   title: "Tamagoyaki"
@@ -42,9 +42,9 @@ fr:
   title: "Tamagoyaki"
   aka: [omelette japonaise]
   beat: "Battez {le egg} avec {le dashi+sugar+soy+salt}, sans faire mousser."
-  first: "Graissez une petite poêle antiadhésive d'un peu {de oil}, à feu moyen. Versez une fine couche et, dès qu'elle est presque prise, roulez-la vers un bord."
+  first: "Graissez une petite poêle antiadhésive d'un peu {de oil}, à feu moyen. Versez une fine couche du mélange et, dès qu'elle est presque prise, roulez-la vers un bord."
   layers: "Graissez de nouveau et versez une autre couche en soulevant le rouleau. Enroulez-la autour de la première et recommencez jusqu'à épuisement."
-  rest: "Serrez {time} dans une natte ou du papier pour fixer la forme, puis coupez en tranches épaisses."
+  rest: "Serrez le rouleau {time} dans une natte ou du papier pour fixer la forme, puis coupez en tranches épaisses."
   tips: "Peu importe si les premières couches se déchirent : seule la dernière se voit."
 de:
   title: "Tamagoyaki"
@@ -60,5 +60,5 @@ it:
   beat: "Sbattete {il egg} con {il dashi+sugar+soy+salt}, senza fare schiuma."
   first: "Ungete un padellino antiaderente con parte {del oil}, a fuoco medio. Versate uno strato sottile e, quando è quasi rappreso, arrotolatelo verso un lato."
   layers: "Ungete ancora e versate un altro strato, sollevando il rotolo perché scorra sotto. Avvolgetelo sul primo e ripetete fino alla fine."
-  rest: "Stringete {time} in una stuoia o nella carta per fissare la forma, poi tagliate a fette spesse."
+  rest: "Stringete il rotolo per {time} in una stuoia o nella carta per fissare la forma, poi tagliate a fette spesse."
   tips: "Non importa se i primi strati si rompono: si vede solo l'ultimo."

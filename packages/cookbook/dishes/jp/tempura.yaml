@@ -44,7 +44,7 @@ fr:
   title: "Tempura"
   aka: [tempura de légumes, tempura de crevettes]
   batter: "Mélangez {le water+yolk} et {le flour} en quelques coups de baguettes, en laissant des grumeaux."
-  dust: "Séchez bien {le sweet+eggplant+bell+shrimp} et poudrez {de starch}."
+  dust: "Séchez bien {le sweet+eggplant+bell+shrimp} et poudrez le tout {de starch}."
   fry: "Trempez quelques morceaux à la fois dans la pâte et faites-les frire jusqu'à ce qu'ils soient croustillants, pâles et cuits. Égouttez sur une grille et parsemez {de salt}."
   tips: "Gardez la pâte glacée et à peine mélangée, sinon elle s'alourdit."
   serve: "Aussitôt, avec une sauce à base {de dashi}, {de soy-sauce} et {de mirin}."

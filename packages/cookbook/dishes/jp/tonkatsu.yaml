@@ -25,8 +25,8 @@ es:
   title: "Tonkatsu"
   aka: [cerdo empanado japonés]
   coat: "Haz unos cortes en el borde graso {del pork}, aplana un poco y sazona con {el salt}. Pasa por {flour}, luego por {egg.sg} y por último por {panko}, apretando bien."
-  fry: "Fríe {time}, dando una vuelta, hasta que la carne esté dorada y bien hecha."
-  rest: "Deja reposar {time} en una rejilla y corta en tiras. Mezcla {el ketchup+worcester} para la salsa."
+  fry: "Fríe las piezas {time}, dándoles la vuelta una vez, hasta que la carne esté dorada y bien hecha."
+  rest: "Déjala reposar {time} en una rejilla y córtala en tiras. Mezcla {el ketchup+worcester} para la salsa."
   tips: "Escurre las piezas de canto y no se ablandarán por debajo."
   serve: "Con {rice} y {cabbage} en juliana fina."
 pt:
@@ -40,7 +40,7 @@ pt:
 fr:
   title: "Tonkatsu"
   aka: [porc pané japonais]
-  coat: "Entaillez le bord gras {du pork}, aplatissez un peu et assaisonnez avec {le salt}. Passez dans {le flour}, {le egg} puis {le panko}, en pressant bien."
+  coat: "Entaillez le bord gras {du pork}, aplatissez un peu la viande et assaisonnez-la avec {le salt}. Passez-la dans {le flour}, {le egg} puis {le panko}, en pressant bien."
   fry: "Faites frire {time} en retournant une fois, jusqu'à ce que la viande soit dorée et cuite à cœur."
   rest: "Laissez reposer {time} sur une grille et coupez en lanières. Mélangez {le ketchup+worcester} pour la sauce."
   tips: "Égouttez les pièces sur la tranche : le dessous restera croustillant."
@@ -56,7 +56,7 @@ de:
 it:
   title: "Tonkatsu"
   aka: [cotoletta giapponese]
-  coat: "Incidete il bordo grasso {del pork}, battete leggermente e insaporite con {il salt}. Passate {nel flour}, {nel egg} e infine {nel panko}, premendo bene."
+  coat: "Incidete il bordo grasso {del pork}, battete leggermente la carne e insaporitela con {il salt}. Passatela {nel flour}, {nel egg} e infine {nel panko}, premendo bene."
   fry: "Friggete {time}, girando una volta, finché la carne è dorata e ben cotta."
   rest: "Fate riposare {time} su una griglia e tagliate a strisce. Mescolate {il ketchup+worcester} per la salsa."
   tips: "Scolate le cotolette in verticale: restano croccanti anche sotto."

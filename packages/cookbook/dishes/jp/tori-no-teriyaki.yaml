@@ -24,7 +24,7 @@ es:
   title: "Pollo teriyaki"
   mix: "Mezcla {el soy+mirin+sugar+ginger}. Haz unos cortes en las partes gruesas {del chicken} para igualar el grosor."
   fry: "Dora la carne en {el oil} {time} a fuego medio-alto. Dale la vuelta, tapa y cocina {time2} más, hasta que no quede rosada por dentro."
-  glaze: "Retira la grasa, vierte la salsa y redúcela {time}, bañando la carne, hasta que espese y brille. Corta en tiras y riega con el glaseado."
+  glaze: "Retira la grasa, vierte la salsa y redúcela {time}, bañando la carne, hasta que espese y brille. Corta la carne en tiras y riégala con el glaseado."
   tips: "Vigila el último minuto: el glaseado se quema enseguida."
   serve: "Con {rice} y {cabbage} en juliana."
 pt:
@@ -38,7 +38,7 @@ fr:
   title: "Poulet teriyaki"
   mix: "Mélangez {le soy+mirin+sugar+ginger}. Entaillez les parties épaisses {du chicken} pour égaliser l'épaisseur."
   fry: "Dorez la viande dans {le oil} {time} à feu assez vif. Retournez, couvrez et poursuivez {time2}, jusqu'à ce qu'elle ne soit plus rosée à cœur."
-  glaze: "Épongez le gras, versez la sauce et faites réduire {time} en arrosant, jusqu'à ce qu'elle nappe et brille. Tranchez et nappez."
+  glaze: "Épongez le gras, versez la sauce et faites réduire {time} en arrosant, jusqu'à ce qu'elle soit sirupeuse et brillante. Tranchez la viande et nappez-la de sauce."
   tips: "Surveillez la dernière minute : la laque brûle vite."
   serve: "Avec {du rice} et {du cabbage} en fines lanières."
 de:
@@ -53,6 +53,6 @@ it:
   title: "Pollo teriyaki"
   mix: "Mescolate {il soy+mirin+sugar+ginger}. Incidete le parti più spesse {del chicken} per pareggiare lo spessore."
   fry: "Rosolate la carne {nel oil} per {time} a fuoco vivace. Girate, coprite e cuocete altri {time2}, finché non è più rosa all'interno."
-  glaze: "Asciugate il grasso, versate la salsa e fatela ridurre {time}, irrorando, finché è densa e lucida. Affettate e nappate."
+  glaze: "Asciugate il grasso, versate la salsa e fatela ridurre {time}, irrorando, finché è densa e lucida. Affettate la carne e nappatela."
   tips: "Attenzione all'ultimo minuto: la glassa brucia in fretta."
   serve: "Con {rice} e {cabbage} a julienne."

@@ -29,7 +29,7 @@ es:
   aka: [fideos fritos japoneses]
   mix: "Mezcla {el worcester+soy+ketchup+sugar}."
   fry: "Dora {el meat} con {el oil} en un wok {time} a fuego fuerte, hasta que {meat=esté bien hecho}. Añade {el onion+carrot+cabbage} y saltea {time2}."
-  toss: "Agrega {el noodles} y deja tostar un poco {time}. Vierte la salsa y saltea {time2}, hasta que se absorba."
+  toss: "Agrega {el noodles} y deja que se tueste todo ligeramente durante {time}. Vierte la salsa y saltea {time2}, hasta que se absorba."
   tips: "Escurre todo muy bien: con humedad se cuece en vez de saltearse."
   serve: "Con {pickled-ginger}."
 pt:
@@ -45,7 +45,7 @@ fr:
   aka: [nouilles sautées japonaises]
   mix: "Mélangez {le worcester+soy+ketchup+sugar}."
   fry: "Dorez {le meat} au wok dans {le oil} {time} à feu vif, jusqu'à cuisson complète. Ajoutez {le onion+carrot+cabbage} et faites sauter {time2}."
-  toss: "Ajoutez {le noodles} et laissez griller un peu {time}. Versez la sauce et remuez {time2}, jusqu'à absorption."
+  toss: "Ajoutez {le noodles} et laissez légèrement griller pendant {time}. Versez la sauce et remuez {time2}, jusqu'à absorption."
   tips: "Égouttez tout avec soin : l'humidité empêche de saisir."
   serve: "Avec {du pickled-ginger}."
 de:

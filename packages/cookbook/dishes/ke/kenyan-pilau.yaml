@@ -25,8 +25,8 @@ en:
 es:
   title: Pilau keniano
   boil: "Cuece {el beef} en {el water} con {el salt} {time}, con tapa, hasta que se ablande. Escurre y guarda el líquido."
-  fry: "Fríe {el onion} en {el oil} {time}, hasta un dorado oscuro, que dará el color. Añade {el cumin+cardamom+cinnamon+clove+paste} con la carne y rehoga {time2}."
-  cook: "Agrega {el rice} y líquido hasta cubrir por {15 mm}. Cuando hierva, tapa y cuece {time} a fuego mínimo. Deja reposar {time2}."
+  fry: "Fríe {el onion} en {el oil} {time}, hasta lograr un dorado oscuro, que dará el color. Añade {el cumin+cardamom+cinnamon+clove+paste} con la carne y rehoga {time2}."
+  cook: "Agrega {el rice} y líquido hasta que quede {15 mm} por encima. Cuando hierva, tapa y cuece {time} a fuego mínimo. Deja reposar {time2}."
   tips: "Si falta líquido de cocción, completa con agua caliente. Una vez tapado, no lo muevas, o se romperá el grano."
 pt:
   title: Pilau queniano
@@ -36,10 +36,10 @@ pt:
   tips: "Se faltar líquido, complete com água quente. Depois de tampar, não mexa, ou os grãos se partem."
 fr:
   title: Pilau kényan
-  boil: "Faites mijoter {le beef} {time} à couvert dans {le water} avec {le salt}, jusqu'à tendreté. Égouttez en gardant le liquide."
+  boil: "Faites mijoter {le beef} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que la viande soit tendre. Égouttez en gardant le liquide."
   fry: "Faites bien brunir {le onion} {time} dans {le oil} : la couleur du plat en dépend. Ajoutez {le cumin+cardamom+cinnamon+clove+paste} avec la viande, et remuez {time2}."
   cook: "Ajoutez {le rice} et du liquide jusqu'à {15 mm} au-dessus. À ébullition, couvrez et cuisez {time} à feu très doux, puis laissez reposer {time2}."
-  tips: "S'il manque du liquide, complétez à l'eau chaude. Ne remuez plus une fois couvert, les grains se briseraient."
+  tips: "S'il manque du liquide, complétez à l'eau chaude. Ne remuez plus après avoir couvert : les grains se briseraient."
 de:
   title: Kenianischer Pilau
   boil: "{Den beef} {im water} mit {dem salt} zugedeckt {time} weich köcheln. Abgießen und den Sud auffangen."
@@ -48,7 +48,7 @@ de:
   tips: "Reicht der Sud nicht, mit heißem Wasser ergänzen. Danach nicht mehr rühren, sonst brechen die Körner."
 it:
   title: Pilau keniota
-  boil: "Lessate {il beef} {nel water} con {il salt} per {time}, con il coperchio, finché si ammorbidisce. Scolate tenendo il liquido."
+  boil: "Lessate {il beef} {nel water} con {il salt} per {time}, con il coperchio, finché la carne si ammorbidisce. Scolate tenendo da parte il liquido."
   fry: "Fate scurire bene {il onion} {nel oil} per {time}: darà il colore. Unite {il cumin+cardamom+cinnamon+clove+paste} con la carne e rosolate {time2}."
   cook: "Aggiungete {il rice} e liquido fino a coprire di {15 mm}. Al bollore coprite, cuocete {time} al minimo e fate riposare {time2}."
-  tips: "Se il liquido non basta, completate con acqua calda. Una volta coperto non mescolate, o i chicchi si spezzano."
+  tips: "Se il liquido non basta, completate con acqua calda. Dopo aver coperto non mescolate, o i chicchi si spezzano."

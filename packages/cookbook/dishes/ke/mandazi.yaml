@@ -21,9 +21,9 @@ en:
 es:
   title: Mandazi
   knead: "Amasa {el flour+sugar+yeast+cardamom} con {el milk} {time}, hasta obtener una masa suave y lisa."
-  cut: "Divide en bolas, estira discos de {6 mm} de grosor y córtalos en cuartos. Deja reposar {time2} bajo un paño."
+  cut: "Divide la masa en bolas, estira discos de {6 mm} de grosor y córtalos en cuartos. Déjalos reposar {time2} bajo un paño."
   fry: "Fríe pocos cada vez, bañándolos con el aceite para que se inflen. Dora ambos lados y escurre."
-  tips: "Sacúdelos antes de freír y báñalos desde el primer momento: solo se inflan antes de que se forme costra."
+  tips: "Sacúdelos antes de freírlos y báñalos desde el primer momento: solo se inflan antes de que se forme costra."
 pt:
   title: Mandazi
   knead: "Sove {o flour+sugar+yeast+cardamom} com {o milk} por {time}, até a massa ficar macia e lisa."
@@ -32,10 +32,10 @@ pt:
   tips: "Sacuda-os antes de fritar e regue desde o início: só inflam antes de criar crosta."
 fr:
   title: Mandazi
-  knead: "Pétrissez {le flour+sugar+yeast+cardamom} avec {le milk} {time}, en une pâte souple et lisse."
-  cut: "Divisez en boules, étalez en disques de {6 mm} d'épaisseur et coupez en quartiers. Laissez reposer {time2} sous un linge."
+  knead: "Pétrissez {le flour+sugar+yeast+cardamom} avec {le milk} {time}, jusqu'à obtenir une pâte souple et lisse."
+  cut: "Divisez-la en boules, étalez-les en disques de {6 mm} d'épaisseur et coupez en quartiers. Laissez reposer {time2} sous un linge."
   fry: "Faites-les frire par petites fournées en les arrosant d'huile pour qu'ils gonflent. Dorez les deux faces et égouttez."
-  tips: "Époussetez-les avant de les frire et arrosez-les aussitôt : ils ne gonflent qu'avant que la croûte se forme."
+  tips: "Brossez les beignets avant de les faire frire et arrosez-les aussitôt : ils ne gonflent qu'avant que la croûte se forme."
 de:
   title: Mandazi
   knead: "{Den flour+sugar+yeast+cardamom} mit {dem milk} {time} weich und glatt kneten."
@@ -47,4 +47,4 @@ it:
   knead: "Impastate {il flour+sugar+yeast+cardamom} con {il milk} per {time}, finché l'impasto è morbido e liscio."
   cut: "Dividete in palline, stendete dischi spessi {6 mm} e tagliateli in quarti. Fate riposare {time2} sotto un telo."
   fry: "Friggetene pochi alla volta, irrorandoli d'olio perché si gonfino. Dorate i due lati e scolate."
-  tips: "Spolverateli prima di friggerli e irrorateli subito: si gonfiano solo prima che si formi la crosta."
+  tips: "Scuoteteli bene prima di friggerli e irrorateli subito: si gonfiano solo prima che si formi la crosta."

@@ -19,7 +19,7 @@ es:
   title: Ugali
   start: "Hierve {el water}, añade un cuarto {del meal} batiendo y deja burbujear {time2}."
   beat: "A fuego medio, agrega el resto a puñados, aplastando los grumos con una cuchara de madera, hasta que la masa esté muy firme."
-  steam: "Tapa y cocina {time} a fuego suave, volteando una vez, hasta que huela a tostado. Vuelca en un plato y da forma de cúpula."
+  steam: "Tapa y cocina {time} a fuego suave, dándole la vuelta una vez, hasta que huela a tostado. Vuelca la masa en un plato y dale forma de cúpula."
   serve: "Se toman pellizcos con la mano para acompañar verduras o guisos."
 pt:
   title: Ugali
@@ -32,7 +32,7 @@ fr:
   aka: [ougali]
   start: "Faites bouillir {le water}, versez-y un quart {du meal} en fouettant et laissez cuire {time2}."
   beat: "À feu moyen, ajoutez le reste par poignées en écrasant les grumeaux à la cuillère en bois, jusqu'à obtenir une pâte très ferme."
-  steam: "Couvrez et laissez cuire {time} à feu doux en retournant une fois, jusqu'à une odeur de grillé. Renversez et formez un dôme."
+  steam: "Couvrez et laissez cuire {time} à feu doux en retournant une fois, jusqu'à ce qu'une odeur de grillé se dégage. Renversez et formez un dôme."
   serve: "À la main, par bouchées, avec des légumes ou un ragoût."
 de:
   title: Ugali
@@ -45,5 +45,5 @@ it:
   title: Ugali
   start: "Portate a bollore {il water}, versate un quarto {del meal} mescolando e fate sobbollire {time2}."
   beat: "A fuoco medio unite il resto a manciate, schiacciando i grumi con un cucchiaio di legno, finché l'impasto è molto sodo."
-  steam: "Coprite e cuocete {time} a fuoco basso, girando una volta, finché profuma di tostato. Rovesciate e formate una cupola."
+  steam: "Coprite e cuocete {time} a fuoco basso, girando una volta, finché l'impasto profuma di tostato. Rovesciate e formate una cupola."
   serve: "A bocconi, con le mani, insieme a verdure o stufati."

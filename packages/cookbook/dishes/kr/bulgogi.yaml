@@ -28,8 +28,8 @@ en:
 es:
   title: "Bulgogi"
   aka: [carne marinada coreana]
-  marinate: "Mezcla {el soy+pear+sugar+garlic+sesame+pepper}. Masajea con ello {el beef+onion} y refrigera al menos {time}."
-  sear: "Calienta mucho {el oil} en una sartén gruesa. Dora en tandas pequeñas de {time}, hasta que el líquido se evapore y los bordes se caramelicen."
+  marinate: "Mezcla {el soy+pear+sugar+garlic+sesame+pepper}. Masajea con este adobo {el beef+onion} y refrigera al menos {time}."
+  sear: "Calienta mucho {el oil} en una sartén gruesa. Dora la carne en tandas pequeñas, {time} cada una, hasta que el líquido se evapore y los bordes se caramelicen."
   finish: "Devuelve todo a la sartén[ con {el green}] y saltea un instante.[ Espolvorea con {el seeds}.]"
   tips: "Congela la carne a medias para cortarla muy fina."
   serve: "En hojas de {lettuce}, con {rice} y {kimchi}."
@@ -45,7 +45,7 @@ fr:
   title: "Bœuf bulgogi"
   aka: [barbecue coréen, bœuf coréen]
   marinate: "Mélangez {le soy+pear+sugar+garlic+sesame+pepper}. Massez-en {le beef+onion} et laissez au moins {time} au frais."
-  sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez par petites fournées de {time}, jusqu'à ce que le jus s'évapore et que les bords caramélisent."
+  sear: "Chauffez fortement {le oil} dans une poêle épaisse. Saisissez la viande par petites fournées, {time} chacune, jusqu'à ce que le jus s'évapore et que les bords caramélisent."
   finish: "Remettez le tout dans la poêle[ avec {le green}] et remuez un instant.[ Parsemez {de seeds}.]"
   tips: "Congelez la viande à demi pour la trancher très fin."
   serve: "Dans des feuilles {de lettuce}, avec {du rice} et {du kimchi}."
@@ -61,7 +61,7 @@ it:
   title: "Bulgogi"
   aka: [manzo marinato coreano]
   marinate: "Mescolate {il soy+pear+sugar+garlic+sesame+pepper}. Massaggiatevi {il beef+onion} e lasciate almeno {time} in frigorifero."
-  sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate poco per volta per {time}, finché il liquido evapora e i bordi caramellano."
+  sear: "Scaldate molto bene {il oil} in una padella pesante. Rosolate poca carne alla volta per {time}, finché il liquido evapora e i bordi caramellano."
   finish: "Rimettete tutto in padella[ con {il green}] e saltate un istante.[ Cospargete con {il seeds}.]"
-  tips: "Congelate a metà la carne per affettarla sottilissima."
+  tips: "Fate congelare parzialmente la carne per affettarla sottilissima."
   serve: "In foglie di {lettuce}, con {rice} e {kimchi}."

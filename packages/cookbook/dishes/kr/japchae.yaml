@@ -55,7 +55,7 @@ de:
 it:
   title: "Japchae"
   aka: [noodles coreani saltati]
-  dress: "Mescolate {il soy+sugar+sesame+garlic}. Accorciate {il noodles} con le forbici e condite in una ciotola con metà della salsa."
-  fry: "Saltate separatamente {il onion+carrot+mushroom+beef} {nel oil}, a fuoco vivo, versando man mano nella ciotola. Per finire fate appassire {il spinach} e strizzate."
+  dress: "Mescolate {il soy+sugar+sesame+garlic}. Accorciate {il noodles} con le forbici e {noodles=conditelo} in una ciotola con metà della salsa."
+  fry: "Saltate separatamente {il onion+carrot+mushroom+beef} {nel oil}, a fuoco vivo, trasferendo man mano il tutto nella ciotola. Per finire fate appassire {il spinach} e {spinach=strizzatelo}."
   toss: "Mescolate tutto con la salsa rimasta[ e {il seeds}]. Servite tiepido."
   tips: "Cercate il tipo coreano (dangmyeon), che resta più elastico."

@@ -37,7 +37,7 @@ fr:
   aka: [riz frit au kimchi]
   fry: "Faites revenir {le kimchi+green} dans {le oil} {time} à feu assez vif, jusqu'à ce que les bords colorent."
   toss: "Ajoutez {le soy+paste}, ainsi que quelques cuillerées de jus du bocal. Faites-y sauter {le rice} {time}, jusqu'à ce qu'il soit rouge et brûlant."
-  crust: "Ajoutez {le sesame}, tassez et laissez croûter {time}.[ Cuisez {le egg} au plat et posez dessus.][ Parsemez {de nori}.]"
+  crust: "Ajoutez {le sesame}, tassez et laissez croûter {time}.[ Cuisez {le egg} au plat et garnissez-en chaque assiette.][ Parsemez {de nori}.]"
   tips: "Une pincée {de sugar} corrige un excès d'acidité."
 de:
   title: "Gebratener Kimchi-Reis"
@@ -50,6 +50,6 @@ it:
   title: "Riso saltato al kimchi"
   aka: [riso fritto al kimchi]
   fry: "Rosolate {il kimchi+green} {nel oil} per {time} a fuoco vivace, finché i bordi scuriscono."
-  toss: "Unite {il soy+paste}, più qualche cucchiaio del liquido del barattolo. Saltatevi {il rice} per {time}, finché è rosso e bollente."
-  crust: "Aggiungete {il sesame}, compattate e lasciate {time} perché faccia la crosta.[ Friggete a parte {il egg} e servite sopra.][ Cospargete con {il nori}.]"
+  toss: "Unite {il soy+paste} con qualche cucchiaio del liquido del barattolo. Saltatevi {il rice} per {time}, finché il tutto è rosso e bollente."
+  crust: "Aggiungete {il sesame}, compattate e lasciate {time} perché faccia la crosta.[ Friggete a parte {il egg} e {egg=adagiatelo} sopra.][ Cospargete con {il nori}.]"
   tips: "Un pizzico di {sugar} smorza l'acidità."

@@ -60,7 +60,7 @@ it:
   title: "Kimchi jjigae"
   aka: [stufato di kimchi, zuppa di kimchi]
   fry: "Rosolate {il pork+kimchi+onion} {nel oil} per {time} a fuoco vivace."
-  simmer: "Unite {il garlic+chilli+sugar+water}, più il liquido del barattolo. Coprite e fate sobbollire {time}, finché tutto è tenero."
+  simmer: "Unite {il garlic+chilli+sugar+water} con il liquido del barattolo. Coprite e fate sobbollire {time}, finché tutto è tenero."
   finish: "Adagiate sopra {il tofu+green} e cuocete {time}, irrorando con il brodo."
   tips: "Più il {kimchi} è maturo e acido, più il piatto è buono."
   serve: "Bollente, con {rice}."

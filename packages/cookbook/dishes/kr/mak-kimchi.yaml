@@ -27,10 +27,10 @@ en:
 es:
   title: "Kimchi casero"
   aka: [kimchi coreano]
-  brine: "Moja {el cabbage}, mezcla con {el salt} y deja {time} bajo un plato con peso, removiendo a ratos, hasta que los tallos se doblen sin partirse."
+  brine: "Moja {el cabbage}, mezcla con {el salt} y deja reposar {time} bajo un plato con peso, removiendo a ratos, hasta que los tallos se doblen sin partirse."
   rinse: "Enjuaga en varias aguas y deja escurrir {time}."
-  pack: "Haz una pasta con {el chilli+garlic+ginger+fish+sugar}. Con guantes, unta {el cabbage+daikon+green}. Aprieta en un frasco muy limpio hasta que el líquido lo cubra, dejando espacio arriba."
-  ferment: "Deja {time} en un lugar fresco, sin cerrar del todo y presionando a diario, hasta que burbujee y sepa ácido. Después, refrigera."
+  pack: "Haz una pasta con {el chilli+garlic+ginger+fish+sugar}. Con guantes, unta {el cabbage+daikon+green}. Aprieta todo en un frasco muy limpio hasta que el líquido lo cubra, dejando espacio arriba."
+  ferment: "Deja el frasco {time} en un lugar fresco, sin cerrarlo del todo y presionando a diario, hasta que burbujee y sepa ácido. Después, refrigera."
   tips: "Dura un mes en la nevera, cubierto por su líquido. Deséchalo si aparece moho."
 pt:
   title: "Kimchi caseiro"
@@ -45,8 +45,8 @@ fr:
   aka: [kimchi coréen]
   brine: "Mouillez {le cabbage}, mélangez avec {le salt} et laissez {time} sous une assiette lestée, en remuant parfois, jusqu'à ce que les côtes plient sans casser."
   rinse: "Rincez dans plusieurs eaux et égouttez {time}."
-  pack: "Mélangez {le chilli+garlic+ginger+fish+sugar}. Avec des gants, enduisez-en {le cabbage+daikon+green}. Tassez dans un bocal très propre jusqu'à ce que le jus recouvre, sans remplir à ras bord."
-  ferment: "Laissez {time} dans une pièce fraîche, couvercle posé, en tassant chaque jour, jusqu'à ce qu'il pétille. Réfrigérez ensuite."
+  pack: "Mélangez {le chilli+garlic+ginger+fish+sugar}. Avec des gants, enduisez-en {le cabbage+daikon+green}. Tassez dans un bocal très propre jusqu'à ce que le jus recouvre le tout, sans remplir à ras bord."
+  ferment: "Laissez {time} dans une pièce fraîche, couvercle simplement posé, en tassant chaque jour, jusqu'à ce que le kimchi pétille. Réfrigérez ensuite."
   tips: "Il se garde un mois au frais, sous son jus. Jetez-le s'il moisit."
 de:
   title: "Selbst gemachtes Kimchi"
@@ -62,5 +62,5 @@ it:
   brine: "Bagnate {il cabbage}, mescolate con {il salt} e lasciate {time} sotto un peso, rigirando ogni tanto, finché le coste si piegano senza spezzarsi."
   rinse: "Sciacquate più volte e fate sgocciolare {time}."
   pack: "Amalgamate {il chilli+garlic+ginger+fish+sugar}. Con i guanti, massaggiatevi {il cabbage+daikon+green}. Pressate in un barattolo pulitissimo finché il liquido copre tutto, lasciando spazio in alto."
-  ferment: "Lasciate {time} in un luogo fresco, senza chiudere del tutto e pressando ogni giorno, finché frizza ed è acidulo. Poi mettete in frigorifero."
+  ferment: "Lasciate {time} in un luogo fresco, senza chiudere del tutto e pressando ogni giorno, finché il kimchi frizza ed è acidulo. Poi mettete in frigorifero."
   tips: "Dura un mese in frigorifero, coperto dal suo liquido. Buttatelo se compare muffa."

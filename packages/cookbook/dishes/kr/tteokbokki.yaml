@@ -41,7 +41,7 @@ fr:
   steep: "Faites tremper {le cakes} {time} dans de l'eau tiède, séparez et égouttez."
   sauce: "Portez {le stock} à ébullition dans une sauteuse et délayez-y {le paste+chilli+sugar+soy+garlic}."
   simmer: "Ajoutez {le cakes+cabbage} et laissez mijoter {time} en remuant souvent, jusqu'à ce que tout soit moelleux et la sauce épaisse.[ Incorporez {le green}.]"
-  tips: "Dégustez aussitôt : ils durcissent en refroidissant."
+  tips: "Dégustez aussitôt : les tteokbokki durcissent en refroidissant."
 de:
   title: "Tteokbokki"
   aka: [scharfe koreanische Reiskuchen]

@@ -25,8 +25,8 @@ es:
   title: "Baba ganush"
   aka: [paté de berenjena, hummus de berenjena]
   char: "Pincha {el eggplant} y asa {time} sobre la llama o bajo el gratinador, girando, hasta que la piel esté negra y la pulpa se hunda."
-  drain: "Abre, pasa la pulpa a un colador y deja escurrir {time}."
-  mash: "Aplasta con un tenedor y mezcla con {el tahini+lemon+garlic+salt}. Extiende en un plato y termina con {el oil+seeds}."
+  drain: "Abre la piel, pasa la pulpa a un colador y déjala escurrir {time}."
+  mash: "Aplástala con un tenedor y mézclala con {el tahini+lemon+garlic+salt}. Extiende en un plato y termina con {el oil+seeds}."
   tips: "Quema bien la piel: de ahí sale el sabor ahumado."
   serve: "Con {pitta.sg}."
 pt:
@@ -40,7 +40,7 @@ pt:
 fr:
   title: "Baba ganoush"
   aka: [caviar d'aubergine libanais]
-  char: "Piquez {le eggplant} et grillez {time} sur la flamme ou sous le gril, en retournant, jusqu'à ce que la peau noircisse et que la chair s'affaisse."
+  char: "Piquez {le eggplant} et {eggplant=faites-le} griller {time} sur la flamme ou sous le gril, en retournant, jusqu'à ce que la peau noircisse et que la chair s'affaisse."
   drain: "Ouvrez, recueillez la chair dans une passoire et laissez égoutter {time}."
   mash: "Écrasez à la fourchette avec {le tahini+lemon+garlic+salt}. Étalez sur une assiette et terminez par {le oil+seeds}."
   tips: "Brûlez franchement la peau : tout le goût fumé vient de là."
@@ -56,8 +56,8 @@ de:
 it:
   title: "Baba ganoush"
   aka: [crema di melanzane libanese]
-  char: "Bucherellate {il eggplant} e arrostite {time} sulla fiamma o sotto il grill, rigirando, finché la buccia è nera e la polpa cede."
-  drain: "Aprite, raccogliete la polpa in un colino e fate sgocciolare {time}."
+  char: "Bucherellate {il eggplant} e {eggplant=arrostitelo} {time} sulla fiamma o sotto il grill, rigirando, finché la buccia è nera e la polpa cede."
+  drain: "{eggplant=Apritelo}, raccogliete la polpa in un colino e fate sgocciolare {time}."
   mash: "Schiacciate con una forchetta e unite {il tahini+lemon+garlic+salt}. Stendete su un piatto e completate con {il oil+seeds}."
   tips: "Bruciate bene la buccia: l'affumicato viene tutto da lì."
   serve: "Con {pitta.sg}."

@@ -28,8 +28,8 @@ es:
   aka: [falafel de garbanzos]
   grind: "Seca bien {el chickpea}. Pica en un procesador con {el onion+garlic+parsley+cumin+coriander+salt} hasta lograr una mezcla granulosa que ligue al apretarla. Refrigera {time2}."
   shape: "[Añade {el powder}. ]Forma discos pequeños de {2 cm} de grosor, sin apretar mucho."
-  fry: "Fríe por tandas {time}, girándolos, hasta que estén bien dorados y hechos por dentro. Escurre en una rejilla."
-  tips: "Se usan remojados, sin cocer: los de conserva se deshacen en el aceite."
+  fry: "Fríelos por tandas {time}, girándolos, hasta que estén bien dorados y hechos por dentro. Escurre en una rejilla."
+  tips: "Los granos se usan remojados, sin cocer: los de conserva se deshacen en el aceite."
   serve: "En {pitta}, con {tomato.sg} y {tahini}."
 pt:
   title: "Falafel caseiro"
@@ -44,8 +44,8 @@ fr:
   aka: [boulettes de pois chiches]
   grind: "Séchez bien {le chickpea}. Hachez au robot avec {le onion+garlic+parsley+cumin+coriander+salt} en un gros sable qui se tient quand on le presse. Laissez {time2} au frais."
   shape: "[Incorporez {le powder}. ]Formez de petits palets de {2 cm} d'épaisseur, sans trop tasser."
-  fry: "Faites frire {time} par fournées, en les retournant, jusqu'à ce qu'ils soient bruns et cuits à cœur. Égouttez sur une grille."
-  tips: "Utilisez-les trempés mais non cuits : ceux en conserve se défont dans l'huile."
+  fry: "Faites-les frire {time} par fournées, en les retournant, jusqu'à ce qu'ils soient bruns et cuits à cœur. Égouttez sur une grille."
+  tips: "Utilisez des pois trempés mais non cuits : ceux en conserve se défont dans l'huile."
   serve: "Dans {du pitta}, avec {du tomato} et {du tahini}."
 de:
   title: "Selbst gemachte Falafel"
@@ -58,8 +58,8 @@ de:
 it:
   title: "Falafel di ceci"
   aka: [polpette di ceci]
-  grind: "Asciugate bene {il chickpea}. Tritate nel mixer con {il onion+garlic+parsley+cumin+coriander+salt} fino a una sabbia grossa che si compatta se stretta. Lasciate {time2} in frigorifero."
+  grind: "Asciugate bene {il chickpea}. Tritate nel mixer con {il onion+garlic+parsley+cumin+coriander+salt} fino a ottenere un composto granuloso che si compatta se lo stringete. Lasciate {time2} in frigorifero."
   shape: "[Unite {il powder}. ]Formate dei dischetti spessi {2 cm}, senza premere troppo."
-  fry: "Friggete pochi alla volta per {time}, girandoli, finché sono bruni e cotti dentro. Scolate su una griglia."
-  tips: "Si usano ammollati ma non lessati: quelli in scatola si sfaldano nell'olio."
+  fry: "Friggetene pochi alla volta per {time}, girandoli, finché sono bruni e cotti dentro. Scolate su una griglia."
+  tips: "I legumi si usano ammollati ma non lessati: quelli in scatola si sfaldano nell'olio."
   serve: "In {pitta}, con {tomato} e {tahini}."

@@ -27,7 +27,7 @@ en:
 es:
   title: "Fattoush"
   aka: [ensalada libanesa]
-  crisp: "Dora {el bread} {time} en la mitad {del oil}, a fuego medio, hasta que los trozos crujan."
+  crisp: "Dora {el bread} {time} en la mitad {del oil}, a fuego medio, hasta que los trozos estén crujientes."
   dress: "Bate el resto del aceite con {el lemon+molasses+garlic+sumac+salt}."
   toss: "Adereza {el lettuce+tomato+cucumber+radish+mint} y añade los trozos crujientes en el último momento."
   tips: "Separa antes las capas del pan y quedará más crujiente."

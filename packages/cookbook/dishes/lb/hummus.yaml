@@ -47,7 +47,7 @@ fr:
   cream: "Mixez {le garlic+lemon+tahini+salt+cumin} avec la moitié {du water}, jusqu'à ce que le mélange pâlisse."
   blend: "Ajoutez {le chickpea} et mixez {time} en versant le reste d'eau, jusqu'à obtenir une texture soyeuse."
   plate: "Étalez dans une assiette creuse, tracez un sillon et versez-y {le oil}."
-  tips: "Gardez-le un peu souple : il se raffermit en refroidissant."
+  tips: "Gardez le houmous un peu souple : il se raffermit en refroidissant."
   serve: "Avec {du pitta.sg} tiède."
 de:
   title: "Selbst gemachter Hummus"
@@ -60,9 +60,9 @@ de:
   serve: "Mit {pitta.sg}."
 it:
   title: "Hummus di ceci"
-  simmer: "Fate sobbollire {il chickpea} per {time} in acqua pulita, per ammorbidire bene. Scolate ed eliminate le pellicine."
+  simmer: "Fate sobbollire {il chickpea} per {time} in acqua pulita, per {chickpea=ammorbidirlo} bene. Scolate ed eliminate le pellicine."
   cream: "Frullate {il garlic+lemon+tahini+salt+cumin} con metà {del water}, finché il composto schiarisce."
-  blend: "Unite {il chickpea} e frullate {time}, versando l'acqua rimasta, finché è vellutato."
+  blend: "Unite {il chickpea} e frullate {time}, versando l'acqua rimasta, finché l'hummus è vellutato."
   plate: "Stendete in un piatto fondo, tracciate un solco e versatevi {il oil}."
   tips: "Lasciatelo un po' morbido: raffreddandosi si rassoda."
   serve: "Con {pitta.sg}."

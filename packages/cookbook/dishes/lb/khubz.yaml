@@ -23,7 +23,7 @@ es:
   aka: [pan de pita, pan árabe]
   knead: "Mezcla {el flour+yeast+sugar+salt+water+oil} y amasa {time}, hasta tener una masa lisa y elástica."
   shape: "Calienta en el horno una bandeja boca abajo. Forma una bola por persona y estírala de manera uniforme hasta {5 mm}. Tapa y deja reposar {time2}."
-  bake: "Pon pocos cada vez en la bandeja caliente y hornea {time}, hasta que se inflen sin apenas dorarse. Envuélvelos en un paño."
+  bake: "Pon pocos panes cada vez en la bandeja caliente y hornéalos {time}, hasta que se inflen sin apenas dorarse. Envuélvelos en un paño."
   tips: "Un pliegue o una zona fina impiden que se forme el bolsillo."
 pt:
   title: "{Pitta.sg} caseiro"
@@ -37,7 +37,7 @@ fr:
   aka: [pain pita, pain libanais]
   knead: "Mélangez {le flour+yeast+sugar+salt+water+oil} et pétrissez {time}, jusqu'à obtenir une pâte lisse et élastique."
   shape: "Chauffez au four une plaque retournée. Formez une boule par personne et étalez-la régulièrement sur {5 mm}. Couvrez et laissez reposer {time2}."
-  bake: "Déposez-en quelques-uns sur la plaque brûlante et cuisez {time}, jusqu'à ce qu'ils gonflent sans presque colorer. Enveloppez-les d'un linge."
+  bake: "Déposez quelques pains sur la plaque brûlante et cuisez {time}, jusqu'à ce qu'ils gonflent en colorant à peine. Enveloppez-les d'un linge."
   tips: "Un pli ou un endroit trop fin empêche la poche de se former."
 de:
   title: "Selbst gebackenes Pitabrot"
@@ -49,7 +49,7 @@ de:
 it:
   title: "Pane pita fatto in casa"
   aka: [pane pita, pane arabo]
-  knead: "Mescolate {il flour+yeast+sugar+salt+water+oil} e impastate {time}, fino a una pasta liscia ed elastica."
+  knead: "Mescolate {il flour+yeast+sugar+salt+water+oil} e impastate {time}, fino a ottenere una pasta liscia ed elastica."
   shape: "Scaldate in forno una teglia capovolta. Formate una pallina a testa e stendetela in modo uniforme a {5 mm}. Coprite e fate riposare {time2}."
   bake: "Posate pochi dischi alla volta sulla teglia rovente e cuocete {time}, finché si gonfiano senza quasi colorire. Avvolgeteli in un telo."
   tips: "Una piega o un punto sottile impediscono alla tasca di formarsi."

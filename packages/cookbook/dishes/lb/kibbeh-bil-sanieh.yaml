@@ -49,9 +49,9 @@ fr:
   aka: [kebbé au plateau]
   steep: "Faites tremper {le bulgur} {time} à l'eau froide et pressez."
   filling: "Dorez {time} un tiers {du meat} avec la moitié {du onion+spice+salt} dans une cuillerée {de oil}.[ Ajoutez {le pine}.]"
-  knead: "Pétrissez la viande crue avec {le bulgur+mint}, ainsi que le reste {du onion+spice+salt}, les mains mouillées d'eau glacée, en une pâte fine."
+  knead: "Pétrissez la viande crue avec {le bulgur+mint}, ainsi que le reste {du onion+spice+salt}, les mains mouillées d'eau glacée, jusqu'à obtenir une pâte fine."
   layer: "Tassez-en la moitié dans un plat huilé de {pan 20x30}, étalez la farce et couvrez du reste. Lissez, tracez des losanges et arrosez du reste d'huile."
-  bake: "Enfournez {time}, jusqu'à ce qu'il soit doré et cuit à cœur. Attendez {time2} avant de couper."
+  bake: "Enfournez {time}, jusqu'à ce que le kebbé soit doré et cuit à cœur. Attendez {time2} avant de couper."
   tips: "Prenez le grain le plus fin, sinon les couches s'émiettent."
   serve: "Avec {du yogurt} et {du cucumber.sg}."
 de:
@@ -68,8 +68,8 @@ it:
   title: "Kibbeh al forno"
   steep: "Ammollate {il bulgur} per {time} in acqua fredda e strizzate."
   filling: "Rosolate per {time} un terzo {del meat} con metà {del onion+spice+salt} in un cucchiaio di {oil}.[ Unite {il pine}.]"
-  knead: "Impastate la carne cruda con {il bulgur+mint}, più il resto {del onion+spice+salt}, bagnando le mani in acqua gelata, finché è omogenea."
+  knead: "Impastate la carne cruda con {il bulgur+mint}, unendo il resto {del onion+spice+salt}, bagnando le mani in acqua gelata, finché il composto è omogeneo."
   layer: "Pressatene metà in una teglia unta da {pan 20x30}, distribuite il ripieno e coprite con il resto. Livellate, incidete a rombi e irrorate con l'olio rimasto."
-  bake: "Infornate per {time}, finché è dorato e ben cotto. Attendete {time2} prima di tagliare."
+  bake: "Infornate per {time}, finché il kibbeh è dorato e ben cotto. Attendete {time2} prima di tagliare."
   tips: "Usate la grana più fine, o gli strati si sbriciolano."
   serve: "Con {yogurt} e {cucumber.sg}."

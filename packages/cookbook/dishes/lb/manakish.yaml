@@ -24,8 +24,8 @@ es:
   title: "Manakish de zaatar"
   aka: [pan con zaatar]
   knead: "Amasa {el flour+yeast+sugar+salt+water} con una cucharada {del oil} {time}, hasta tener una masa suave y elástica."
-  top: "Calienta una bandeja en el horno. Estira un disco de {5 mm} de grosor por persona y húndelo con los dedos. Mezcla {el zaatar} con el resto del aceite y úntalo."
-  bake: "Hornea por tandas de {time} en la bandeja caliente, hasta que el borde se dore y aún se puedan doblar."
+  top: "Calienta una bandeja en el horno. Estira un disco de {5 mm} de grosor por persona y húndelo con los dedos. Mezcla {el zaatar} con el resto del aceite y unta los discos con la mezcla."
+  bake: "Hornéalos por tandas de {time} en la bandeja caliente, hasta que el borde se dore y aún se puedan doblar."
   tips: "Los hoyuelos evitan que se inflen y pierdan la cobertura."
   serve: "Doblado, con {tomato.sg}, {cucumber.sg} y {mint}."
 pt:
@@ -40,8 +40,8 @@ fr:
   title: "Manouché au zaatar"
   aka: [galette au zaatar]
   knead: "Pétrissez {le flour+yeast+sugar+salt+water} avec une cuillerée {de oil} pendant {time}, jusqu'à obtenir une pâte souple."
-  top: "Chauffez une plaque au four. Étalez un disque de {5 mm} par personne et creusez-le du bout des doigts. Mélangez {le zaatar} au reste d'huile et tartinez."
-  bake: "Enfournez par fournées de {time} sur la plaque chaude : le bord doit blondir et la galette rester souple."
+  top: "Chauffez une plaque au four. Étalez un disque de {5 mm} par personne et creusez-le du bout des doigts. Mélangez {le zaatar} au reste d'huile et tartinez-en les disques."
+  bake: "Faites cuire les galettes par fournées, {time} chacune, sur la plaque chaude : le bord doit blondir et la galette rester souple."
   tips: "Les creux empêchent la pâte de gonfler en ballon."
   serve: "Pliée, avec {du tomato}, {du cucumber.sg} et {du mint}."
 de:
@@ -55,8 +55,8 @@ de:
 it:
   title: "Manakish allo zaatar"
   aka: [focaccia libanese]
-  knead: "Impastate {il flour+yeast+sugar+salt+water} con un cucchiaio di {oil} per {time}, fino a una pasta morbida ed elastica."
-  top: "Scaldate una teglia in forno. Stendete un disco di {5 mm} a testa e affondatevi i polpastrelli. Mescolate {il zaatar} con l'olio rimasto e spalmate."
+  knead: "Impastate {il flour+yeast+sugar+salt+water} con un cucchiaio di {oil} per {time}, fino a ottenere una pasta morbida ed elastica."
+  top: "Scaldate una teglia in forno. Stendete un disco di {5 mm} a testa e affondatevi i polpastrelli. Mescolate {il zaatar} con l'olio rimasto e spalmate il composto sui dischi."
   bake: "Infornate in più riprese per {time} sulla teglia rovente, finché il bordo è appena dorato."
   tips: "Le fossette impediscono ai dischi di gonfiarsi."
   serve: "Piegato, con {tomato}, {cucumber.sg} e {mint}."

@@ -25,7 +25,7 @@ es:
   title: "Mujaddara"
   aka: [arroz con lentejas libanés]
   simmer: "Cuece {el lentil} en {el water} {time} con tapa, hasta media cocción."
-  fry: "Mientras, fríe {el onion} en {el oil} {time} a fuego medio, removiendo, hasta un dorado oscuro. Escurre la mitad sobre papel."
+  fry: "Mientras, fríe {el onion} en {el oil} {time} a fuego medio, removiendo, hasta lograr un dorado oscuro. Escurre la mitad sobre papel."
   cook: "Añade a la olla la otra mitad con su aceite, y luego {el rice+cumin+salt}. Tapa y cuece {time} a fuego suave, hasta que todo esté tierno y seco."
   rest: "Deja reposar {time}, suelta con un tenedor y corona con el resto {del onion}."
   tips: "No temas tostar bien el sofrito: de ahí sale todo el sabor."

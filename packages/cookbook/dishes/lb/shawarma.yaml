@@ -30,9 +30,9 @@ es:
   aka: [shawerma, shawarma árabe]
   marinate: "Unta {el chicken} con {el spice+paprika+oil+salt}, más la mitad {del yogurt+lemon+garlic}. Refrigera al menos {time}. Mezcla la otra mitad[ con {el tahini}] para la salsa."
   roast: "Asa {time} en una bandeja, hasta que la carne esté dorada y bien hecha."
-  crisp: "Corta en tiras finas y saltea {time} a fuego fuerte con lo que haya soltado, hasta que los bordes crujan."
+  crisp: "Córtala en tiras finas y saltéala {time} a fuego fuerte con el jugo que haya soltado, hasta que los bordes estén crujientes."
   roll: "Unta {el bread} con salsa, añade la carne con {el tomato+pickle} y enrolla. Tuesta un momento en la sartén."
-  tips: "Si puedes, marina toda la noche."
+  tips: "Si puedes, deja marinar la carne toda la noche."
 pt:
   title: "Shawarma de frango"
   marinate: "Envolva {o chicken} com {o spice+paprika+oil+salt}, mais metade {do yogurt+lemon+garlic}. Leve à geladeira por pelo menos {time}. Misture a outra metade[ com {o tahini}] para o molho."
@@ -45,7 +45,7 @@ fr:
   aka: [shawarma de poulet]
   marinate: "Enrobez {le chicken} avec {le spice+paprika+oil+salt}, ainsi que la moitié {du yogurt+lemon+garlic}. Laissez au moins {time} au frais. Mélangez l'autre moitié[ avec {le tahini}] pour la sauce."
   roast: "Rôtissez {time} sur une plaque, jusqu'à ce que la viande soit dorée et cuite à cœur."
-  crisp: "Émincez et saisissez {time} à la poêle avec le jus, jusqu'à ce que les bords croustillent."
+  crisp: "Émincez-la et saisissez-la {time} à la poêle avec le jus, jusqu'à ce que les bords croustillent."
   roll: "Tartinez {le bread} de sauce, ajoutez la viande avec {le tomato+pickle}, puis roulez serré. Dorez un instant à la poêle."
   tips: "Faites mariner toute une nuit si possible."
 de:
@@ -58,8 +58,8 @@ de:
   tips: "Am besten über Nacht marinieren."
 it:
   title: "Shawarma di pollo"
-  marinate: "Condite {il chicken} con {il spice+paprika+oil+salt}, più metà {del yogurt+lemon+garlic}. Lasciate almeno {time} in frigorifero. Mescolate l'altra metà[ con {il tahini}] per la salsa."
+  marinate: "Condite {il chicken} con {il spice+paprika+oil+salt}, unendo metà {del yogurt+lemon+garlic}. Lasciate almeno {time} in frigorifero. Mescolate l'altra metà[ con {il tahini}] per la salsa."
   roast: "Arrostite {time} su una teglia, finché la carne è dorata e ben cotta."
-  crisp: "Affettate sottile e saltate {time} in padella con il fondo, finché i bordi sono croccanti."
+  crisp: "Tagliatela a fettine sottili e saltatela {time} in padella con il fondo, finché i bordi sono croccanti."
   roll: "Spalmate la salsa {sul bread}, unite la carne con {il tomato+pickle} e arrotolate stretto. Tostate un attimo in padella."
   tips: "Se potete, marinate per tutta la notte."

@@ -25,8 +25,8 @@ en:
 es:
   title: "Tabulé libanés"
   aka: [tabulé, taboulé]
-  swell: "Mezcla {el bulgur} con {el lemon+tomato} y deja {time} para que se ablande."
-  chop: "Lava y seca muy bien {el parsley+mint}. Forma manojos apretados y corta muy fino con un cuchillo afilado."
+  swell: "Mezcla {el bulgur} con {el lemon+tomato} y deja reposar {time} para que se ablande."
+  chop: "Lava y seca muy bien {el parsley+mint}. Forma manojos apretados y pícalos muy fino con un cuchillo afilado."
   toss: "Mezcla todo con {el green+oil+salt} justo antes de servir."
   tips: "Usa grano fino; el grueso necesita antes un remojo en agua hirviendo."
   serve: "Con hojas de {romaine} a modo de cuchara."
@@ -42,7 +42,7 @@ fr:
   title: "Taboulé libanais"
   aka: [taboulé au persil]
   swell: "Mélangez {le bulgur} avec {le lemon+tomato} et laissez gonfler {time}."
-  chop: "Lavez et séchez soigneusement {le parsley+mint}. Serrez en bottes et ciselez très fin avec un bon couteau."
+  chop: "Lavez et séchez soigneusement {le parsley+mint}. Serrez les herbes en bottes et ciselez-les très finement avec un bon couteau."
   toss: "Mélangez le tout avec {le green+oil+salt} au moment de servir."
   tips: "Prenez du grain fin ; le gros doit d'abord tremper dans l'eau bouillante."
   serve: "Avec des feuilles {de romaine} en guise de cuillère."
@@ -58,7 +58,7 @@ it:
   title: "Tabbouleh"
   aka: [tabulè, taboulé libanese]
   swell: "Mescolate {il bulgur} con {il lemon+tomato} e fate ammorbidire {time}."
-  chop: "Lavate e asciugate con cura {il parsley+mint}. Stringete a mazzetti e tagliate finissimo con un coltello affilato."
+  chop: "Lavate e asciugate con cura {il parsley+mint}. Stringete le erbe a mazzetti e tagliatele finissime con un coltello affilato."
   toss: "Mescolate tutto con {il green+oil+salt} al momento di servire."
   tips: "Usate la grana fine; quella grossa va prima ammollata in acqua bollente."
   serve: "Con foglie di {romaine} da usare come cucchiaio."

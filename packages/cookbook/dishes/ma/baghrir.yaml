@@ -22,9 +22,9 @@ en:
   tips: "If few holes form, thin the batter with a little water."
 es:
   title: "Baghrir (crepes de mil agujeros)"
-  blend: "Tritura {el semolina+flour+yeast+powder+water+salt} {time}, hasta que quede muy fino. Tapa y deja {time2}, hasta que espume."
-  cook: "Vierte cucharones pequeños en una sartén antiadherente seca, a fuego medio. Cocina por un solo lado, hasta que se llenen de agujeros y se sequen."
-  dress: "Derrite {el butter} con {el honey} y riega por encima."
+  blend: "Tritura {el semolina+flour+yeast+powder+water+salt} {time}, hasta que quede muy fino. Tapa y deja reposar {time2}, hasta que espume."
+  cook: "Vierte cucharones pequeños de masa en una sartén antiadherente seca, a fuego medio. Cocina los baghrir por un solo lado, hasta que se llenen de agujeros y se sequen."
+  dress: "Derrite {el butter} con {el honey} y vierte la mezcla por encima."
   tips: "Si salen pocos agujeros, aligera la masa con un poco de agua."
 pt:
   title: "Baghrir (panquecas de mil furos)"
@@ -49,5 +49,5 @@ it:
   title: "Baghrir (crespelle dai mille buchi)"
   blend: "Frullate {il semolina+flour+yeast+powder+water+salt} per {time}, finché la pastella è liscissima. Coprite e lasciate {time2}, finché fa la schiuma."
   cook: "Versate piccoli mestoli in una padella antiaderente asciutta, a fuoco medio. Cuocete da un solo lato, finché la superficie è bucherellata e asciutta."
-  dress: "Sciogliete {il butter} con {il honey} e irrorate."
+  dress: "Sciogliete {il butter} con {il honey} e irrorate le crespelle."
   tips: "Se si formano pochi buchi, allungate con un po' d'acqua."

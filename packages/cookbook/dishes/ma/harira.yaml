@@ -32,7 +32,7 @@ es:
   aka: [sopa marroquí]
   base: "Sofríe {el lamb+onion+celery} en {el oil} {time} a fuego medio e incorpora {el ginger+turmeric+salt}."
   simmer: "Añade {el tomato}, {el lentil}, {el chickpea}, {el water} y la mitad {del cilantro}. Tapa y cuece {time}, hasta que todo esté tierno."
-  thicken: "Disuelve {el flour} en un vaso de agua fría y vierte en hilo, removiendo.[ Añade {el vermicelli}.] Cuece {time}, hasta que espese, y agrega el resto de las hierbas."
+  thicken: "Disuelve {el flour} en un vaso de agua fría y vierte la mezcla en hilo, removiendo.[ Añade {el vermicelli}.] Cuece {time}, hasta que espese, y agrega el resto de las hierbas."
   serve: "Con {lemon.sg} para exprimir y {date}."
 pt:
   title: Harira

@@ -26,7 +26,7 @@ es:
   knead: "Amasa {el flour}, tres cuartos {del semolina}, {el salt} y {el water} {time}, hasta que la masa esté muy blanda y elástica."
   rest: "Forma bolas como pelotas de golf, úntalas con parte {del oil}, tapa y deja reposar {time}."
   fold: "Sobre la mesa aceitada, estira cada bola hasta que se transparente. Unta con {el butter}, espolvorea el resto {del semolina} y pliega en tres en ambos sentidos para formar un cuadrado."
-  cook: "Aplana cada cuadrado al doble de su ancho y cocina en una sartén a fuego medio, volteando varias veces, hasta que se dore."
+  cook: "Aplana cada cuadrado al doble de su ancho y cocínalo en una sartén a fuego medio, dándole la vuelta varias veces, hasta que se dore."
   serve: "Caliente, con {honey} o {jam}."
 pt:
   title: Msemen
@@ -42,7 +42,7 @@ fr:
   knead: "Pétrissez {le flour}, les trois quarts {du semolina}, {le salt} et {le water} {time}, jusqu'à ce que la pâte soit très souple et élastique."
   rest: "Formez des boules grosses comme des balles de golf, enduisez-les d'une partie {du oil}, couvrez et laissez reposer {time}."
   fold: "Sur le plan huilé, étirez chaque boule jusqu'à voir au travers. Badigeonnez avec {le butter}, saupoudrez du reste {du semolina} et pliez en trois dans les deux sens pour former un carré."
-  cook: "Aplatissez chaque carré au double de sa largeur et faites dorer à la poêle à feu moyen, en retournant plusieurs fois."
+  cook: "Aplatissez chaque carré pour doubler sa largeur et faites-le dorer à la poêle à feu moyen, en le retournant plusieurs fois."
   serve: "Bien chauds, avec {du honey} ou {du jam}."
 de:
   title: Msemen

@@ -28,10 +28,10 @@ en:
 es:
   title: "Pastela de pollo"
   aka: [pastela, pastela marroquí]
-  braise: "Guisa {el chicken+onion+cilantro+spice+salt} {time}, con tapa, con un tercio {del butter} y un vaso de agua, hasta que la carne esté bien cocida. Sácala y desmenúzala."
+  braise: "Guisa {el chicken+onion+cilantro+spice+salt} {time} en una olla tapada, con un tercio {del butter} y un vaso de agua, hasta que la carne esté bien cocida. Sácala y desmenúzala."
   reduce: "Reduce la salsa casi del todo, cuaja en ella {el egg} y deja enfriar. Machaca {el almond} con la mitad {del sugar+cinnamon}."
-  build: "Pinta {el pastry} con el resto {del butter} y solapa en un molde de {pan 26}, dejando que sobresalga; reserva dos hojas. Pon en capas la carne, el huevo y las almendras, cierra y cubre con las reservadas."
-  bake: "Hornea {time}, hasta dorar. Desmolda y decora con el resto {del sugar+cinnamon}."
+  build: "Pinta {el pastry} con el resto {del butter} y solapa las hojas en un molde de {pan 26}, dejando que sobresalgan; reserva dos. Pon en capas la carne, el huevo y las almendras, cierra y cubre con las hojas reservadas."
+  bake: "Hornea {time}, hasta que se dore. Desmolda y decora con el resto {del sugar+cinnamon}."
   tips: "El relleno debe quedar seco, o la base se ablanda."
 pt:
   title: "Pastilla de frango"
@@ -44,7 +44,7 @@ fr:
   title: "Pastilla au poulet"
   braise: "Faites mijoter {le chicken+onion+cilantro+spice+salt} {time} à couvert, avec un tiers {du butter} et un verre d'eau, jusqu'à ce que la viande soit cuite à cœur. Retirez-la et effilochez-la."
   reduce: "Réduisez la sauce presque à sec, brouillez-y {le egg} et laissez refroidir. Concassez {le almond} avec la moitié {du sugar+cinnamon}."
-  build: "Badigeonnez {le pastry} du reste {du butter} et disposez en rosace dans un moule de {pan 26}, en laissant déborder ; gardez-en deux. Superposez viande, œufs et amandes, rabattez et couvrez des deux dernières."
+  build: "Badigeonnez {le pastry} du reste {du butter} et disposez les feuilles en rosace dans un moule de {pan 26}, en laissant déborder ; gardez-en deux. Superposez viande, œufs et amandes, rabattez et couvrez des deux dernières."
   bake: "Faites dorer {time} au four. Démoulez et décorez avec le reste {du sugar+cinnamon}."
   tips: "La farce doit être sèche, sinon le fond ramollit."
 de:
@@ -56,8 +56,8 @@ de:
   tips: "Die Füllung muss trocken sein, sonst weicht der Boden durch."
 it:
   title: "Pastilla di pollo"
-  braise: "Stufate coperto {il chicken+onion+cilantro+spice+salt} per {time}, con un terzo {del butter} e un bicchiere d'acqua, finché la carne è ben cotta. Toglietela e sfilacciatela."
-  reduce: "Fate quasi asciugare il fondo, rapprendetevi {il egg} e fate raffreddare. Pestate {il almond} con metà di {sugar+cinnamon}."
-  build: "Spennellate {il pastry} con il resto {del butter} e sovrapponete in uno stampo da {pan 26}, lasciando sbordare; tenete due fogli. Fate strati di carne, uova e mandorle, richiudete e coprite con gli ultimi fogli."
+  braise: "Stufate in un tegame coperto {il chicken+onion+cilantro+spice+salt} per {time}, con un terzo {del butter} e un bicchiere d'acqua, finché la carne è ben cotta. Toglietela e sfilacciatela."
+  reduce: "Fate quasi asciugare il fondo, fatevi rapprendere {il egg} e fate raffreddare. Pestate {il almond} con metà di {sugar+cinnamon}."
+  build: "Spennellate {il pastry} con il resto {del butter} e sovrapponete i fogli in uno stampo da {pan 26}, lasciandoli sbordare; tenetene da parte due. Fate strati di carne, uova e mandorle, richiudete e coprite con gli ultimi fogli."
   bake: "Infornate per {time}, fino a doratura. Sformate e decorate con il resto di {sugar+cinnamon}."
   tips: "Il ripieno deve essere asciutto, o la base si inzuppa."

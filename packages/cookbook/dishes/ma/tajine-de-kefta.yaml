@@ -27,8 +27,8 @@ es:
   title: "Tajín de kefta"
   sauce: "Cocina {el tomato+garlic+oil} con la mitad {del cumin+paprika+salt} {time} en un tajín o una cazuela ancha."
   shape: "Amasa {el meat+onion+herb} con el resto del condimento y forma bolitas de {3 cm}."
-  simmer: "Añádelas a la salsa, tapa y guisa {time}, con una vuelta, hasta que estén bien cocidas.[ Hacia el final, casca {el egg} y deja cuajar las claras.]"
-  tips: "Escurre bien la cebolla para que no se deshagan."
+  simmer: "Añádelas a la salsa, tapa y guisa {time}, dándoles la vuelta una vez, hasta que estén bien cocidas.[ Hacia el final, casca {el egg} y deja cuajar las claras.]"
+  tips: "Escurre bien la cebolla para que las bolitas no se deshagan."
   serve: "Con {bread}."
 pt:
   title: "Tajine de kefta"

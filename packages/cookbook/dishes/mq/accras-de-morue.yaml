@@ -32,7 +32,7 @@ es:
   poach: "Cuece {time} en agua limpia. Escurre, quita la piel y las espinas y desmiga fino."
   batter: "Bate {el flour+powder+water} hasta tener una masa espesa. Añade el pescado con {el green+garlic+parsley+chilli+lime}, y deja reposar {time2}."
   fry: "Fríe cucharaditas de masa por tandas {time}, girándolas, hasta que se inflen y se doren. Escurre sobre papel."
-  tips: "Prueba el primero antes de salar la masa: puede que no haga falta."
+  tips: "Prueba el primer buñuelo antes de salar la masa: puede que no haga falta."
 pt:
   title: "Acras de bacalhau"
   aka: [bolinhos de bacalhau antilhanos]
@@ -45,10 +45,10 @@ fr:
   title: "Accras de morue"
   aka: [accras antillais, beignets de morue]
   desalt: "Dessalez {le cod} {time} à l'eau froide, au réfrigérateur, en changeant l'eau plusieurs fois."
-  poach: "Pochez {time} dans une eau propre. Égouttez, ôtez peau et arêtes et émiettez finement."
+  poach: "Pochez le poisson {time} dans une eau renouvelée. Égouttez, ôtez peau et arêtes et émiettez finement."
   batter: "Fouettez {le flour+powder+water} en une pâte épaisse. Ajoutez le poisson avec {le green+garlic+parsley+chilli+lime}, puis laissez reposer {time2}."
-  fry: "Faites frire de petites cuillerées {time}, par fournées, jusqu'à ce qu'elles soient gonflées et dorées. Égouttez sur du papier."
-  tips: "Goûtez le premier avant de saler la pâte : c'est souvent inutile."
+  fry: "Faites frire de petites cuillerées de pâte {time}, par fournées, jusqu'à ce qu'elles soient gonflées et dorées. Égouttez sur du papier."
+  tips: "Goûtez le premier accra avant de saler la pâte : c'est souvent inutile."
 de:
   title: "Karibische Accras"
   aka: [Stockfischbällchen]
@@ -61,7 +61,7 @@ it:
   title: "Accras di baccalà"
   aka: [frittelle di baccalà antillane]
   desalt: "Dissalate {il cod} per {time} in acqua fredda, in frigorifero, cambiandola più volte."
-  poach: "Lessate {time} in acqua pulita. Scolate, togliete pelle e lische e sbriciolate fine."
-  batter: "Sbattete {il flour+powder+water} in una pastella densa. Unite il pesce con {il green+garlic+parsley+chilli+lime} e fate riposare {time2}."
-  fry: "Friggete a cucchiaini, pochi alla volta, per {time}, finché sono gonfi e dorati. Scolate su carta."
+  poach: "Lessate {time} in acqua pulita. Scolate, togliete pelle e lische e sbriciolate finemente la polpa."
+  batter: "Sbattete {il flour+powder+water} fino a ottenere una pastella densa. Unite il pesce con {il green+garlic+parsley+chilli+lime} e fate riposare {time2}."
+  fry: "Friggete a cucchiaini, pochi alla volta, per {time}, finché gli accras sono gonfi e dorati. Scolate su carta."
   tips: "Assaggiate il primo prima di salare la pastella: spesso non serve."

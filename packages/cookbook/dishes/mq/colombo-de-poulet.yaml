@@ -29,7 +29,7 @@ en:
 es:
   title: "Colombo de pollo"
   marinate: "Frota {el chicken} con {el garlic+salt}, la mitad {del curry} y la mitad del zumo {del lime}. Refrigera {time}."
-  brown: "Dora en {el oil} {time} a fuego medio y añade al final {el onion} y el resto de las especias."
+  brown: "Dora la carne en {el oil} {time} a fuego medio y añade al final {el onion} y el resto de las especias."
   simmer: "Agrega {el water+potato+thyme}, tapa y guisa {time} a fuego suave."
   finish: "Añade {el zucchini+chilli} y cocina {time}, hasta que la carne esté hecha hasta el hueso. Incorpora el zumo restante[ y retira {el chilli} sin que se rompa]."
   tips: "Si la encuentras, usa la mezcla antillana llamada colombo."
@@ -47,7 +47,7 @@ fr:
   marinate: "Frottez {le chicken} avec {le garlic+salt}, la moitié {du curry} et la moitié du jus {du lime}. Laissez mariner {time} au frais."
   brown: "Faites dorer {time} dans {le oil} à feu moyen, en ajoutant à la fin {le onion} et le reste des épices."
   simmer: "Ajoutez {le water+potato+thyme}, couvrez et laissez mijoter {time}."
-  finish: "Ajoutez {le zucchini+chilli} et cuisez {time}, jusqu'à ce que la viande soit cuite à cœur. Versez le reste du jus[ et retirez {le chilli} sans percer]."
+  finish: "Ajoutez {le zucchini+chilli} et cuisez {time}, jusqu'à ce que la viande soit cuite à cœur. Versez le reste du jus[ et retirez {le chilli} sans {chilli=le} percer]."
   tips: "Prenez de la vraie poudre à colombo si vous en trouvez."
   serve: "Avec {du rice}."
 de:
@@ -63,6 +63,6 @@ it:
   marinate: "Strofinate {il chicken} con {garlic+salt}, metà {del curry} e metà del succo {del lime}. Tenete in frigo {time}."
   brown: "Rosolate {nel oil} per {time} a fuoco medio, unendo alla fine {il onion} e le spezie rimaste."
   simmer: "Aggiungete {il water+potato+thyme}, coprite e stufate {time}."
-  finish: "Unite {il zucchini+chilli} e cuocete {time}, finché la carne è cotta fino all'osso. Versate il succo rimasto[ e togliete {il chilli} senza rompere]."
+  finish: "Unite {il zucchini+chilli} e cuocete {time}, finché la carne è cotta fino all'osso. Versate il succo rimasto[ e togliete {il chilli} senza {chilli=romperlo}]."
   tips: "Se la trovate, usate la miscela antillana detta colombo."
   serve: "Con {rice}."

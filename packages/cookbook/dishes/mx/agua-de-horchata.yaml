@@ -37,7 +37,7 @@ fr:
   steep: "Versez la moitié {du water}, bouillante, sur {le rice+cinnamon}. Laissez refroidir, puis tremper {time} au réfrigérateur."
   blend: "Mixez très finement et filtrez dans un linge au-dessus d'une carafe."
   finish: "Ajoutez le reste de l'eau avec {le milk+sugar+vanilla}. Servez très frais[ avec {du ice}]."
-  tips: "Elle dépose : remuez avant de verser."
+  tips: "La boisson forme un dépôt : remuez-la avant de verser."
 de:
   title: "Mexikanische Horchata"
   steep: "Die Hälfte {vom water} aufkochen und über {den rice+cinnamon} gießen. Abkühlen und {time} im Kühlschrank ziehen lassen."

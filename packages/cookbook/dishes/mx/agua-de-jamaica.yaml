@@ -21,7 +21,7 @@ es:
   aka: [agua fresca de jamaica]
   boil: "Lleva a ebullición {el hibiscus} con un tercio {del water} y cuece {time2} a fuego suave."
   steep: "Fuera del fuego, disuelve {el sugar}, tapa y deja reposar {time}."
-  dilute: "Cuela sobre una jarra y añade el resto del agua, bien fría, con {el ice}."
+  dilute: "Cuela la infusión en una jarra y añade el resto del agua, bien fría, con {el ice}."
   tips: "Si hierve más tiempo, amarga."
 pt:
   title: Refresco mexicano de hibisco
@@ -36,7 +36,7 @@ fr:
   boil: "Portez à ébullition {le hibiscus} dans un tiers {du water} et laissez frémir {time2}."
   steep: "Hors du feu, ajoutez {le sugar}, couvrez et laissez infuser {time}."
   dilute: "Filtrez dans un pichet et ajoutez le reste d'eau, bien froide, avec {le ice}."
-  tips: "Une ébullition plus longue la rend amère."
+  tips: "Une ébullition plus longue rend la boisson amère."
 de:
   title: Agua de Jamaica
   aka: [Hibiskus-Eistee]

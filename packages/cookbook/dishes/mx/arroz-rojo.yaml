@@ -30,7 +30,7 @@ es:
   blend: "Licúa {el tomato+onion+garlic+salt}."
   fry: "Vierte el caldillo en la cazuela y cocina {time}, hasta que se absorba."
   steam: "Añade {el stock+carrot+pea}, tapa y cuece {time} a fuego mínimo. Deja reposar {time2} y esponja con un tenedor."
-  tips: "Una vez tapado no lo muevas, o se bate."
+  tips: "Una vez tapado no lo muevas, o se apelmaza."
 pt:
   title: Arroz vermelho mexicano
   aka: [arroz mexicano]
@@ -46,7 +46,7 @@ fr:
   blend: "Mixez finement {le tomato+onion+garlic+salt}."
   fry: "Versez le coulis dans la casserole et cuisez {time}, jusqu'à absorption."
   steam: "Ajoutez {le stock+carrot+pea}, couvrez et cuisez {time} à feu très doux. Laissez reposer {time2} et égrainez."
-  tips: "Ne remuez plus une fois couvert, sinon il colle."
+  tips: "Ne remuez plus après avoir couvert, sinon les grains collent."
 de:
   title: Mexikanischer roter Reis
   aka: [mexikanischer Reis]
@@ -62,4 +62,4 @@ it:
   blend: "Frullate {il tomato+onion+garlic+salt}."
   fry: "Versate il frullato nel tegame e fate assorbire {time}."
   steam: "Unite {il stock+carrot+pea}, coprite e cuocete {time} al minimo. Fate riposare {time2} e sgranate."
-  tips: "Una volta coperto non mescolate, o diventa colloso."
+  tips: "Dopo aver coperto non mescolate, o diventa colloso."

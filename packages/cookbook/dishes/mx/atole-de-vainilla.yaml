@@ -19,7 +19,7 @@ en:
 es:
   title: "Atole de vainilla"
   warm: "Calienta {el milk+cinnamon+sugar} hasta que humee. Disuelve {el masa} en {el water}."
-  thicken: "Cuela sobre la olla y remueve {time} a fuego suave, hasta que espese un poco. Añade {el vanilla}."
+  thicken: "Cuela esta mezcla sobre la olla y remueve {time} a fuego suave, hasta que espese un poco. Añade {el vanilla}."
   tips: "Guarda mucho el calor: cuidado con el primer sorbo."
 pt:
   title: "Atole de baunilha"
@@ -30,7 +30,7 @@ fr:
   title: "Atole à la vanille"
   warm: "Faites frémir {le milk+cinnamon+sugar}. Délayez {le masa} dans {le water}."
   thicken: "Filtrez au-dessus de la casserole et remuez {time} à feu doux pour épaissir. Ajoutez {le vanilla}."
-  tips: "Il reste brûlant longtemps : attention à la première gorgée."
+  tips: "L'atole reste brûlant longtemps : attention à la première gorgée."
 de:
   title: "Vanille-Atole"
   warm: "{Den milk+cinnamon+sugar} erhitzen. {Den masa} mit {dem water} glatt rühren."
@@ -39,5 +39,5 @@ de:
 it:
   title: "Atole alla vaniglia"
   warm: "Scaldate {il milk+cinnamon+sugar}. Stemperate {il masa} {nel water}."
-  thicken: "Filtrate nella pentola e mescolate {time} a fuoco dolce, finché si addensa un poco. Unite {il vanilla}."
+  thicken: "Filtrate nella pentola e mescolate {time} a fuoco dolce, finché la bevanda si addensa un poco. Unite {il vanilla}."
   tips: "Resta bollente a lungo: attenzione al primo sorso."

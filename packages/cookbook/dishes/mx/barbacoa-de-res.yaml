@@ -26,7 +26,7 @@ es:
   title: "Barbacoa de res"
   aka: [barbacoa mexicana]
   braise: "Pon {el beef+garlic+bay+oregano+salt+water} en una olla pesada con la mitad {del onion}. Sella con papel de aluminio, tapa y hornea {time}, hasta que la carne se deshaga."
-  shred: "Deshebra y humedece con el jugo desgrasado. Calienta {el tortilla} y sirve en tacos con el resto {del onion}.[ Acompaña con {el cilantro+lime}.]"
+  shred: "Deshébrala y humedécela con el jugo desgrasado. Calienta {el tortilla} y sirve en tacos con el resto {del onion}.[ Acompaña con {el cilantro+lime}.]"
   tips: "Sirve el jugo sobrante en tazas, como consomé."
 pt:
   title: "Barbacoa mexicana"
@@ -36,8 +36,8 @@ pt:
 fr:
   title: "Barbacoa de bœuf"
   aka: [barbacoa]
-  braise: "Mettez {le beef+garlic+bay+oregano+salt+water} en cocotte avec la moitié {du onion}. Fermez d'aluminium, couvrez et enfournez {time}, jusqu'à ce que la viande se défasse."
-  shred: "Effilochez et arrosez de jus dégraissé. Chauffez {le tortilla} et garnissez de viande et du reste {du onion}.[ Servez avec {le cilantro+lime}.]"
+  braise: "Mettez {le beef+garlic+bay+oregano+salt+water} en cocotte avec la moitié {du onion}. Couvrez d'aluminium, posez le couvercle et enfournez {time}, jusqu'à ce que la viande se défasse."
+  shred: "Effilochez-la et arrosez-la de jus dégraissé. Chauffez {le tortilla} et garnissez de viande et du reste {du onion}.[ Servez avec {le cilantro+lime}.]"
   tips: "Servez le reste du jus en tasses."
 de:
   title: "Barbacoa vom Rind"
@@ -49,6 +49,6 @@ it:
   title: "Barbacoa di manzo"
   aka: [barbacoa]
   braise: "Mettete {il beef+garlic+bay+oregano+salt+water} in una casseruola con metà {del onion}. Sigillate con alluminio e coperchio e infornate per {time}, finché la carne si sfalda."
-  shred: "Sfilacciate e bagnate con il fondo sgrassato. Scaldate {il tortilla} e farcite con la carne e il resto {del onion}.[ Servite con {il cilantro+lime}.]"
+  shred: "Sfilacciatela e bagnatela con il fondo sgrassato. Scaldate {il tortilla} e {tortilla=farcitelo} con la carne e il resto {del onion}.[ Servite con {il cilantro+lime}.]"
   tips: "Servite il fondo avanzato in tazza."
 es-MX: { aka: [barbacoa] }

@@ -22,8 +22,8 @@ en:
   tips: "Cook the filling until nearly dry so that it does not leak."
 es:
   title: "Burritos norteños"
-  fry: "Dora {el beef} en {el oil} {time} a fuego fuerte. Añade {el onion+tomato+chilli+salt} y cocina {time2}, hasta espesar."
-  roll: "Calienta {el tortilla} en el comal y unta {el beans}. Añade el guiso[ y {el cheese}], dobla los extremos, enrolla y dora con el cierre hacia abajo."
+  fry: "Dora {el beef} en {el oil} {time} a fuego fuerte. Añade {el onion+tomato+chilli+salt} y cocina {time2}, hasta que espese."
+  roll: "Calienta {el tortilla} en el comal y unta con {el beans}. Añade el guiso[ y {el cheese}], dobla los extremos, enrolla y dora con el cierre hacia abajo."
   tips: "Deja el guiso casi seco para que no escurra."
 pt:
   title: "Burritos mexicanos"
@@ -33,7 +33,7 @@ pt:
 fr:
   title: "Burritos mexicains"
   fry: "Saisissez {le beef} {time} dans {le oil}. Ajoutez {le onion+tomato+chilli+salt} et laissez réduire {time2}."
-  roll: "Chauffez {le tortilla} à la poêle et étalez {le beans}. Ajoutez la garniture[ et {le cheese}], rabattez les bouts, roulez et dorez côté jointure."
+  roll: "Chauffez {le tortilla} à la poêle et étalez {le beans}. Ajoutez la garniture[ et {le cheese}], rabattez les bouts, roulez et faites dorer les burritos côté jointure."
   tips: "Une garniture presque sèche ne coule pas."
 de:
   title: "Mexikanische Burritos"
@@ -43,5 +43,5 @@ de:
 it:
   title: "Burritos messicani"
   fry: "Rosolate {il beef} {nel oil} per {time} a fuoco vivo. Unite {il onion+tomato+chilli+salt} e fate restringere {time2}."
-  roll: "Scaldate {il tortilla} sulla piastra e spalmate {il beans}. Aggiungete il ripieno[ e {il cheese}], ripiegate le estremità, arrotolate e tostate sulla chiusura."
+  roll: "Scaldate {il tortilla} sulla piastra e spalmatevi {il beans}. Aggiungete il ripieno[ e {il cheese}], ripiegate le estremità, arrotolate e tostate dal lato della chiusura."
   tips: "Fate asciugare bene il ripieno, così non cola."

@@ -28,7 +28,7 @@ fr:
   title: Café de olla
   aka: [café mexicain]
   simmer: "Portez {le water} à ébullition avec {le sugar+cinnamon+clove} et laissez frémir {time}."
-  steep: "Hors du feu, ajoutez {le coffee}. Couvrez, laissez infuser {time} et filtrez. Ne refaites pas bouillir, il deviendrait amer."
+  steep: "Hors du feu, ajoutez {le coffee}. Couvrez, laissez infuser {time} et filtrez. Ne refaites pas bouillir la boisson : elle deviendrait amère."
 de:
   title: Café de olla
   aka: [mexikanischer Kaffee]

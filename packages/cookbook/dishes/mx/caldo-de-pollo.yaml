@@ -45,7 +45,7 @@ fr:
   title: Soupe de poulet mexicaine
   aka: [caldo de pollo]
   broth: "Portez à ébullition {le chicken+onion+garlic+salt} dans {le water}. Écumez et laissez frémir {time2}."
-  roots: "Ajoutez {le carrot+potato+corn} et poursuivez {time}."
+  roots: "Ajoutez {le carrot+potato+corn} et poursuivez la cuisson {time}."
   soft: "Ajoutez {le zucchini+cilantro} et cuisez {time}, jusqu'à ce que les légumes soient tendres et la viande cuite à cœur."
   finish: "Retirez {le onion+garlic} et servez dans des bols[, avec {le lime} à presser]."
   serve: "Avec une cuillerée {de rice} et {du avocado.sg} dans chaque bol."

@@ -49,5 +49,5 @@ de:
 it:
   title: "Caldo de res"
   simmer: "Portate a bollore {il beef+onion+garlic+salt} {nel water}. Schiumate e fate sobbollire {time}, finché la carne è quasi tenera."
-  veg: "Unite {il corn+carrot+potato} per {time}, poi {il zucchini+cabbage+cilantro} per altri {time2}.[ Servite con {il lime}.]"
+  veg: "Unite {il corn+carrot+potato} e cuocete per {time}, poi aggiungete {il zucchini+cabbage+cilantro} e proseguite per altri {time2}.[ Servite con {il lime}.]"
   tips: "Un osso con il midollo dà più corpo."

@@ -26,7 +26,7 @@ es:
   toast: "Unta {el bread} con {el butter} y tuesta {time} en el horno."
   syrup: "Hierve {el panela+cinnamon+clove} en {el water} {time} y cuela."
   bake: "Acomoda las rebanadas en una fuente honda, en capas con {el raisin+peanut+cheese}, bañando cada una con el almíbar. Hornea {time} con tapa y {time2} sin ella."
-  tips: "Vierte despacio para que se empape también lo de arriba."
+  tips: "Vierte el almíbar despacio para que se empape también lo de arriba."
 pt:
   title: "Capirotada"
   toast: "Pincele {o bread} com {o butter} e toste no forno por {time}."

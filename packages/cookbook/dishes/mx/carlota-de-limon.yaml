@@ -33,7 +33,7 @@ fr:
   title: "Carlota mexicaine {au lime}"
   blend: "Mixez {le condensed+evaporated}. Sans arrêter l'appareil, versez {le lime} en filet : le mélange épaissit aussitôt."
   layer: "Dans un plat de {pan 20x20}, alternez des couches {de biscuit} et de fines couches du mélange, en terminant par celui-ci."
-  tips: "Après une nuit au frais, elle se tranche comme un gâteau."
+  tips: "Après une nuit au frais, la carlota se tranche comme un gâteau."
 de:
   title: Carlota de limón
   blend: "{Den condensed+evaporated} mixen. Bei laufendem Gerät {den lime} einlaufen lassen; die Masse dickt sofort an."

@@ -24,9 +24,9 @@ en:
 es:
   title: Carnitas estilo Michoacán
   aka: [carnitas de puerco]
-  brown: "Calienta {el fat} en una olla gruesa. Frota {el pork} con {el salt} y dora ligeramente {time}."
+  brown: "Calienta {el fat} en una olla gruesa. Frota {el pork} con {el salt} y dora ligeramente la carne {time}."
   simmer: "Deja que baje el calor y añade con cuidado {el water+onion+garlic+bay}; exprime {el orange}. Cuece {time} a fuego suave, a medio tapar, hasta que la carne esté muy tierna."
-  crisp: "Retira los aromas y sube el fuego. Cuando se evapore el agua, deja freír {time}, girando, hasta que se dore bien."
+  crisp: "Retira los aromáticos y sube el fuego. Cuando se evapore el agua, deja que la carne se fría {time}, dándole vueltas, hasta que se dore bien."
   chop: "Escurre y pica la carne."
   serve: "En {corn-tortilla}, con {onion.sg}, {cilantro} y {salsa-verde}."
 pt:
@@ -42,7 +42,7 @@ fr:
   brown: "Chauffez {le fat} en cocotte. Frottez {le pork} avec {le salt} et faites colorer {time}."
   simmer: "Laissez retomber la chaleur, ajoutez prudemment {le water+onion+garlic+bay} et pressez {le orange}. Laissez confire {time} à demi couvert, jusqu'à ce que la viande soit très tendre."
   crisp: "Retirez les aromates et montez le feu. Une fois l'eau évaporée, laissez rissoler {time} en retournant."
-  chop: "Égouttez et hachez grossièrement."
+  chop: "Égouttez la viande et hachez-la grossièrement."
   serve: "Dans {du corn-tortilla}, avec {du onion.sg}, {du cilantro} et {du salsa-verde}."
 de:
   title: Carnitas
@@ -53,8 +53,8 @@ de:
   serve: "In {corn-tortilla}, mit {onion}, {cilantro} und {salsa-verde}."
 it:
   title: Carnitas
-  brown: "Scaldate {il fat} in una casseruola pesante. Strofinate {il pork} con {il salt} e rosolate {time}."
-  simmer: "Fate calare il calore, unite con cautela {il water+onion+garlic+bay} e spremete {il orange}. Cuocete {time} con il coperchio socchiuso, finché la carne è molto tenera."
+  brown: "Scaldate {il fat} in una casseruola pesante. Strofinate {il pork} con {il salt} e rosolate la carne {time}."
+  simmer: "Abbassate la fiamma, unite con cautela {il water+onion+garlic+bay} e spremete {il orange}. Cuocete {time} con il coperchio socchiuso, finché la carne è molto tenera."
   crisp: "Togliete gli aromi e alzate la fiamma. Evaporata l'acqua, lasciate friggere {time}, girando, fino a doratura."
   chop: "Scolate e tritate grossolanamente."
   serve: "In {corn-tortilla}, con {onion.sg}, {cilantro} e {salsa-verde}."

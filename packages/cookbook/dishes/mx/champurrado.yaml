@@ -32,7 +32,7 @@ fr:
   title: "Champurrado"
   infuse: "Faites frémir {le cinnamon+panela} {time} dans la moitié {du water}. Délayez {le masa} à froid dans le reste."
   thicken: "Filtrez au-dessus de la casserole et ajoutez {le milk+chocolate}. Remuez {time} à feu doux pour épaissir, puis faites mousser au fouet."
-  tips: "Raclez bien la casserole : il attache vite."
+  tips: "Raclez bien la casserole : le champurrado attache vite."
 de:
   title: "Champurrado"
   infuse: "{Den cinnamon+panela} in der Hälfte {vom water} {time} köcheln. {Den masa} kalt mit dem Rest verrühren."
@@ -41,5 +41,5 @@ de:
 it:
   title: "Champurrado"
   infuse: "Fate sobbollire {il cinnamon+panela} in metà {del water} per {time}. Stemperate {il masa} a freddo nel resto."
-  thicken: "Filtrate nella pentola e unite {il milk+chocolate}. Mescolate {time} a fuoco dolce, finché si addensa, poi montate con la frusta."
-  tips: "Raschiate sempre la pentola: tende ad attaccare."
+  thicken: "Filtrate nella pentola e unite {il milk+chocolate}. Mescolate {time} a fuoco dolce, finché la bevanda si addensa, poi montate con la frusta."
+  tips: "Raschiate di continuo il fondo della pentola: la bevanda tende ad attaccarsi."

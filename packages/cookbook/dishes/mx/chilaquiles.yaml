@@ -25,8 +25,8 @@ en:
 es:
   title: Chilaquiles
   boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}, hasta que se ablanden."
-  fry: "Mientras, fríe {el tortilla} por tandas en {el oil} hasta que crujan. Escurre y deja una cucharada de aceite en la sartén."
-  sauce: "Licúa lo cocido con {el salt} y un cucharón de su agua. Vierte con cuidado en la sartén y deja sazonar {time2}."
+  fry: "Mientras, fríe {el tortilla} por tandas en {el oil} hasta que los trozos estén crujientes. Escurre y deja una cucharada de aceite en la sartén."
+  sauce: "Licúa lo cocido con {el salt} y un cucharón de su agua. Vierte la salsa con cuidado en la sartén y deja sazonar {time2}."
   toss: "Revuelve los totopos {time} en la salsa y sirve enseguida con {el cream+cheese+onion}."
   serve: "Con un {egg.sg} estrellado o {refried-beans}."
 pt:

@@ -46,7 +46,7 @@ pt:
   tips: "Bata o molho na última hora para não escurecer."
 fr:
   title: "Chiles en nogada"
-  char: "Grillez {le poblano} {time} sur la flamme et laissez {time2} à couvert. Pelez, fendez d'un côté et épépinez."
+  char: "Grillez {le poblano} {time} sur la flamme et laissez reposer {time2} à couvert. Pelez, fendez d'un côté et épépinez."
   fry: "Faites revenir {le onion+meat} {time} dans {le oil}, jusqu'à ce que la viande soit cuite à cœur. Ajoutez {le tomato+apple+peach+raisin+cinnamon+salt} et laissez réduire {time2}."
   nogada: "Ébouillantez et pelez {le walnut}. Mixez avec {le cheese+milk+sugar} en une sauce épaisse et lisse."
   fill: "Farcissez {le poblano}, nappez de sauce froide et décorez avec {le seeds+parsley}."
@@ -60,8 +60,8 @@ de:
   tips: "Die Sauce erst zuletzt mixen, damit sie hell bleibt."
 it:
   title: "Chiles en nogada"
-  char: "Abbrustolite {il poblano} sulla fiamma per {time} e coprite per {time2}. Spellate, incidete su un lato e togliete i semi."
+  char: "Abbrustolite {il poblano} sulla fiamma per {time} e lasciate riposare al coperto per {time2}. {poblano=Spellatelo}, {poblano=incidetelo} su un lato e togliete i semi."
   fry: "Rosolate {il onion+meat} {nel oil} per {time}, finché la carne è ben cotta. Unite {il tomato+apple+peach+raisin+cinnamon+salt} e fate asciugare {time2}."
-  nogada: "Sbollentate e spellate {il walnut}. Frullate con {il cheese+milk+sugar} fino a una salsa densa e liscia."
+  nogada: "Sbollentate e spellate {il walnut}. Frullate con {il cheese+milk+sugar} fino a ottenere una salsa densa e liscia."
   fill: "Farcite {il poblano}, coprite con la salsa fredda e decorate con {il seeds+parsley}."
   tips: "Frullate la salsa all'ultimo, così resta bianca."

@@ -31,7 +31,7 @@ es:
   sauce: "Licúa {el tomato+onion+garlic+salt} con un vaso de agua y cocina el caldillo {time} en una cucharada {del oil}."
   stuff: "Pela {el poblano}, abre por un lado y quita las semillas. Rellena con {el cheese}, cierra y pasa por {el flour}."
   whip: "Bate las claras {del egg} a punto de nieve e incorpora las yemas."
-  fry: "Capéalos y fríelos en el resto del aceite caliente {time} por lado, hasta dorar. Escurre y sirve con el caldillo."
+  fry: "Capea los chiles y fríelos en el resto del aceite caliente {time} por lado, hasta que se doren. Escúrrelos y sírvelos con el caldillo."
   tips: "Sécalos bien, o el capeado se resbala."
 pt:
   title: Chiles rellenos
@@ -44,12 +44,12 @@ pt:
 fr:
   title: Chiles rellenos
   aka: [piments farcis mexicains]
-  char: "Noircissez {le poblano} à la flamme ou sous le gril, puis laissez {time2} à couvert."
+  char: "Noircissez {le poblano} à la flamme ou sous le gril, puis laissez reposer {time2} à couvert."
   sauce: "Mixez {le tomato+onion+garlic+salt} avec un verre d'eau et laissez mijoter {time} dans une cuillerée {de oil}."
   stuff: "Pelez {le poblano}, fendez un côté et épépinez. Farcissez avec {le cheese}, refermez et passez dans {le flour}."
   whip: "Montez les blancs {du egg} en neige ferme et incorporez les jaunes."
-  fry: "Enrobez-les de cette pâte et dorez-les {time} par face dans le reste d'huile chaude. Égouttez et servez dans la sauce."
-  tips: "Séchez-les bien, sinon la pâte glisse."
+  fry: "Enrobez les légumes farcis de cette pâte et dorez-les {time} par face dans le reste d'huile chaude. Égouttez et servez dans la sauce."
+  tips: "Séchez bien les légumes, sinon la pâte glisse."
 de:
   title: Chiles rellenos
   char: "{Den poblano} über der Flamme oder unter dem Grill schwärzen und zugedeckt {time2} schwitzen lassen."
@@ -60,9 +60,9 @@ de:
   tips: "Die Schoten gut trocknen, sonst rutscht der Teig ab."
 it:
   title: Chiles rellenos
-  char: "Annerite {il poblano} sulla fiamma o sotto il grill e lasciate {time2} in una ciotola coperta."
+  char: "Annerite {il poblano} sulla fiamma o sotto il grill e {poblano=lasciatelo} {time2} in una ciotola coperta."
   sauce: "Frullate {il tomato+onion+garlic+salt} con un bicchiere d'acqua e cuocete {time} in un cucchiaio di {oil}."
   stuff: "Spellate {il poblano}, incidete un lato e togliete i semi. Farcite con {il cheese}, chiudete e passate {nel flour}."
   whip: "Separate {il egg}, montate a neve gli albumi e incorporate i tuorli."
-  fry: "Passateli nella pastella e friggeteli nel resto dell'olio caldo {time} per lato. Scolate e servite con il sugo."
+  fry: "Passate i chiles nella pastella e friggeteli nel resto dell'olio caldo {time} per lato. Scolate e servite con il sugo."
   tips: "Asciugateli bene, o la pastella scivola via."

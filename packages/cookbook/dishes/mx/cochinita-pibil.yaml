@@ -26,7 +26,7 @@ en:
 es:
   title: Cochinita pibil
   aka: [tacos de cochinita]
-  marinate: "Licúa {el achiote+orange+garlic+oregano+salt} con la mitad {del vinegar}. Baña {el pork} y refrigera {time}."
+  marinate: "Licúa {el achiote+orange+garlic+oregano+salt} con la mitad {del vinegar}. Baña {el pork} con este adobo y refrigera {time}."
   bake: "Pasa la carne con su adobo a una olla[ y envuélvela en {el leaf}]. Tapa muy bien y hornea {time}, hasta que esté tierna y se deshaga."
   pickle: "Deja encurtir {el onion+chilli} {time} en el resto {del vinegar}."
   shred: "Deshebra la carne en su jugo y sirve con el encurtido."
@@ -54,8 +54,8 @@ de:
   serve: "In warmen {corn-tortilla}."
 it:
   title: Cochinita pibil
-  marinate: "Frullate {il achiote+orange+garlic+oregano+salt} con metà {del vinegar}. Cospargete {il pork} e tenete in frigo {time}."
-  bake: "Mettete carne e marinata in una casseruola[, avvolgendo {nel leaf}]. Chiudete bene e infornate {time}, finché la carne è tenera e si sfalda."
+  marinate: "Frullate {il achiote+orange+garlic+oregano+salt} con metà {del vinegar}. Cospargete con il composto {il pork} e tenete in frigo {time}."
+  bake: "Mettete carne e marinata in una casseruola[, avvolgendole {nel leaf}]. Chiudete bene e infornate {time}, finché la carne è tenera e si sfalda."
   pickle: "Marinate {il onion+chilli} per {time} nel resto {del vinegar}."
   shred: "Sfilacciate la carne nel suo sugo e servite con la verdura marinata."
   serve: "In {corn-tortilla} calde."

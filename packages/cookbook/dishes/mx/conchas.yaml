@@ -28,7 +28,7 @@ en:
 es:
   title: "Conchas de vainilla"
   knead: "Amasa {el flour+yeast+sugar+salt+milk+egg} e integra {el butter}, hasta que la masa esté elástica y se despegue."
-  shape: "Forma bolas como un puño en bandejas forradas. Para la costra, une {el top+icing+fat+vanilla}, haz discos finos y cubre cada bola. Marca el dibujo y deja {time2}, hasta que doblen."
+  shape: "Forma bolas del tamaño de un puño y ponlas en bandejas forradas. Para la costra, une {el top+icing+fat+vanilla}, haz discos finos y cubre cada bola. Marca el dibujo y deja reposar {time2}, hasta que doblen su tamaño."
   bake: "Hornea {time}, hasta que la base esté dorada y la costra siga pálida."
   tips: "Aplana los discos entre plásticos para que no se peguen."
 pt:
@@ -39,8 +39,8 @@ pt:
   tips: "Estenda os discos entre plásticos para não grudarem."
 fr:
   title: "Conchas mexicaines"
-  knead: "Pétrissez {le flour+yeast+sugar+salt+milk+egg}, puis incorporez {le butter}, jusqu'à ce que la pâte se décolle."
-  shape: "Façonnez des boules de la taille d'un poing sur des plaques. Pour le dessus, amalgamez {le top+icing+fat+vanilla}, aplatissez en disques fins et coiffez-en les boules. Striez et laissez doubler {time2}."
+  knead: "Pétrissez {le flour+yeast+sugar+salt+milk+egg}, puis incorporez {le butter}, jusqu'à ce que la pâte se décolle des parois."
+  shape: "Façonnez des boules de la taille d'un poing sur des plaques. Pour le dessus, amalgamez {le top+icing+fat+vanilla}, aplatissez en disques fins et coiffez-en les boules. Striez et laissez doubler de volume {time2}."
   bake: "Enfournez {time} : le dessous doit dorer et la croûte rester claire."
   tips: "Aplatissez les disques sous un film plastique."
 de:
@@ -51,7 +51,7 @@ de:
   tips: "Die Scheiben zwischen Folie flach drücken."
 it:
   title: "Conchas messicane"
-  knead: "Impastate {il flour+yeast+sugar+salt+milk+egg}, poi incorporate {il butter} fino a incordare."
+  knead: "Impastate {il flour+yeast+sugar+salt+milk+egg}, poi incorporate {il butter} finché l'impasto è incordato."
   shape: "Formate palline grandi come un pugno su teglie foderate. Per la copertura amalgamate {il top+icing+fat+vanilla}, fate dischi sottili e adagiateli sulle palline. Incidete a conchiglia e fate raddoppiare per {time2}."
   bake: "Infornate per {time}: la base deve dorare e la crosta restare pallida."
   tips: "Appiattite i dischi tra fogli di pellicola."

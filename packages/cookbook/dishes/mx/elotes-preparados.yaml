@@ -20,8 +20,8 @@ en:
 es:
   title: "Elotes preparados"
   boil: "Hierve {el corn} {time}, hasta que el grano esté tierno. Escurre y clava un palito en cada pieza."
-  dress: "Unta {el mayonnaise}, pasa por {el cheese} y espolvorea {el chilli+salt}. Exprime encima {el lime}."
-  tips: "Deja secar un momento para que se adhiera todo."
+  dress: "Unta las piezas con {el mayonnaise}, pásalas por {el cheese} y espolvoréalas con {el chilli+salt}. Exprime encima {el lime}."
+  tips: "Deja secar las piezas un momento para que se adhiera todo."
 pt:
   title: "Milho à mexicana"
   boil: "Cozinhe {o corn} por {time}, até amaciar. Escorra e espete um palito em cada espiga."
@@ -30,7 +30,7 @@ pt:
 fr:
   title: Épis de maïs à la mexicaine
   boil: "Cuisez {le corn} {time} à l'eau bouillante. Égouttez et piquez un bâtonnet dans chaque épi."
-  dress: "Enduisez {de mayonnaise}, roulez dans {le cheese} et saupoudrez avec {le chilli+salt}. Pressez {le lime} dessus."
+  dress: "Enduisez les épis {de mayonnaise}, roulez-les dans {le cheese} et saupoudrez-les avec {le chilli+salt}. Pressez {le lime} dessus."
   tips: "Laissez sécher un instant pour que l'enrobage tienne."
 de:
   title: "Mexikanische Elotes"
@@ -39,6 +39,6 @@ de:
   tips: "Kurz ausdampfen lassen, damit alles haftet."
 it:
   title: "Pannocchie alla messicana"
-  boil: "Lessate {il corn} per {time}. Scolate e infilzate su stecchi."
-  dress: "Spalmate {il mayonnaise}, rotolate {nel cheese} e cospargete con {il chilli+salt}. Spremete sopra {il lime}."
+  boil: "Lessate {il corn} per {time}. {corn=Scolatelo} e {corn=infilzatelo} su stecchi."
+  dress: "Spalmatevi {il mayonnaise}, {corn=passatelo} {nel cheese} e cospargete con {il chilli+salt}. Spremete sopra {il lime}."
   tips: "Fate asciugare un momento, così il condimento aderisce."

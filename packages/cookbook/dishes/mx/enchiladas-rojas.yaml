@@ -40,7 +40,7 @@ fr:
   simmer: "Cuisez {le chilli+tomato} {time} dans {le water}. Mixez le tout avec {le garlic+salt} et filtrez."
   sauce: "Faites revenir la sauce {time} dans une cuillerée {de oil}. Réchauffez {le filling} en petits morceaux."
   roll: "Passez {le tortilla} dans le reste {du oil} bien chaude, puis dans la sauce. Garnissez, roulez, nappez et ajoutez {le cheese+onion}."
-  tips: "Ce passage à la poêle les empêche de se déchirer."
+  tips: "Le passage à la poêle empêche les galettes de se déchirer."
 de:
   title: "Rote Enchiladas"
   simmer: "{Den chilli+tomato} {time} {im water} köcheln. Alles mit {dem garlic+salt} pürieren und passieren."
@@ -52,4 +52,4 @@ it:
   simmer: "Cuocete {il chilli+tomato} {nel water} per {time}. Frullate tutto con {il garlic+salt} e filtrate."
   sauce: "Fate restringere la salsa in un cucchiaio di {oil} per {time}. Scaldate {il filling} a pezzetti."
   roll: "Passate {il tortilla} nel resto {del oil} ben caldo, poi nella salsa. Farcite, arrotolate e coprite con altra salsa; completate con {il cheese+onion}."
-  tips: "Il passaggio in padella evita che si rompano."
+  tips: "Il passaggio in padella evita che le enchiladas si rompano."

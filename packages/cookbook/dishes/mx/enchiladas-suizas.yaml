@@ -30,7 +30,7 @@ fr:
   title: "Enchiladas suizas"
   roll: "Mixez {le salsa+cream}. Passez {le tortilla} quelques secondes dans {le oil} à feu moyen, garnissez avec {le chicken} en petits morceaux, roulez et rangez dans un plat."
   bake: "Nappez de sauce, couvrez avec {le cheese} et gratinez {time}."
-  tips: "Nappez juste avant d'enfourner, sinon elles se défont."
+  tips: "Nappez juste avant d'enfourner, sinon les enchiladas se défont."
 de:
   title: "Enchiladas suizas"
   roll: "{Den salsa+cream} mixen. {Den tortilla} bei mittlerer Hitze kurz {im oil} wenden, {den chicken} klein geschnitten darin einrollen und in eine Form legen."
@@ -38,6 +38,6 @@ de:
   tips: "Die Sauce erst kurz vor dem Backen zugeben, sonst zerfallen sie."
 it:
   title: "Enchiladas suizas"
-  roll: "Frullate {il salsa+cream}. Passate {il tortilla} per pochi secondi {nel oil} a fuoco medio, farcite con {il chicken} a pezzetti, arrotolate e disponete in una pirofila."
+  roll: "Frullate {il salsa+cream}. Passate {il tortilla} per pochi secondi {nel oil} a fuoco medio, farcitele con {il chicken} a pezzetti, arrotolatele e disponetele in una pirofila."
   bake: "Coprite con la salsa e {il cheese} e gratinate {time}."
-  tips: "Versate la salsa solo prima di infornare, o si sfaldano."
+  tips: "Versate la salsa solo prima di infornare, o le enchiladas si sfaldano."

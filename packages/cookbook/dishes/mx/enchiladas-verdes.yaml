@@ -28,10 +28,10 @@ en:
 es:
   title: Enchiladas verdes
   aka: [enchiladas de pollo]
-  boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}. Licúa con {el salt}[, {el cilantro}], la mitad {del onion} y un cucharón del agua."
+  boil: "Cuece {el tomatillo+chilli+garlic} en agua {time}. Licúa con {el salt}[, {el cilantro}], la mitad {del onion} y un cucharón del agua de cocción."
   sauce: "Fríe la salsa {time} en una cucharada {del oil}. Calienta bien {el filling} con un poco de ella."
   soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, para que no se rompan."
-  roll: "Rellena, enrolla y baña con la salsa caliente. Termina con[ {el cream+cheese}, y] el resto {del onion}."
+  roll: "Rellénalas, enróllalas y báñalas con la salsa caliente. Termina con[ {el cream+cheese}, y] el resto {del onion}."
   tips: "Cuece a fuego suave: si la verdura revienta, la salsa amarga."
 pt:
   title: Enchiladas verdes
@@ -60,7 +60,7 @@ de:
 it:
   title: Enchiladas verdes
   aka: [enchiladas di pollo]
-  boil: "Lessate {il tomatillo+chilli+garlic} per {time}. Frullate con {il salt}[, {il cilantro}], metà {del onion} e un mestolo dell'acqua."
+  boil: "Lessate {il tomatillo+chilli+garlic} per {time}. Frullate con {il salt}[, {il cilantro}], metà {del onion} e un mestolo dell'acqua di cottura."
   sauce: "Cuocete la salsa {time} in un cucchiaio di {oil}. Scaldate bene {il filling} in un po' di salsa."
   soften: "Passate {il tortilla} nel resto dell'olio caldo, pochi secondi per lato, perché non si spezzino."
   roll: "Farcite, arrotolate e coprite di salsa calda. Completate con[ {il cream+cheese}, poi] il resto {del onion}."

@@ -25,9 +25,9 @@ en:
 es:
   title: Enfrijoladas
   blend: "Dora {el garlic} y la mitad {del onion} {time} en una cucharada {del oil}. Licúa con {el beans+chipotle+water+salt}."
-  simmer: "Devuelve a la sartén y cocina {time}, hasta que cubra la cuchara."
+  simmer: "Devuelve la salsa a la sartén y cocina {time}, hasta que cubra la cuchara."
   soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado."
-  fold: "Sumérgelas en la salsa, dóblalas en el plato y báñalas con más. Termina con[ {el cheese+avocado}, más] el resto {del onion}."
+  fold: "Sumérgelas en la salsa, dóblalas en el plato y báñalas con un poco más. Termina con[ {el cheese+avocado}, más] el resto {del onion}."
   tips: "La salsa espesa rápido: ten agua caliente a mano."
 pt:
   title: Enfrijoladas
@@ -39,9 +39,9 @@ pt:
 fr:
   title: Enfrijoladas
   blend: "Dorez {le garlic} et la moitié {du onion} {time} dans une cuillerée {de oil}. Mixez avec {le beans+chipotle+water+salt}."
-  simmer: "Reversez dans la poêle et laissez mijoter {time}, jusqu'à ce que la sauce nappe."
+  simmer: "Reversez dans la poêle et laissez mijoter {time}, jusqu'à ce que la sauce nappe la cuillère."
   soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude."
-  fold: "Trempez-les dans la sauce, pliez-les sur les assiettes et nappez. Terminez par[ {le cheese+avocado}, puis] le reste {du onion}."
+  fold: "Trempez-les dans la sauce, pliez-les sur les assiettes et nappez-les. Terminez par[ {le cheese+avocado}, puis] le reste {du onion}."
   tips: "La sauce épaissit vite : gardez de l'eau chaude à portée de main."
 de:
   title: Enfrijoladas
@@ -53,7 +53,7 @@ de:
 it:
   title: Enfrijoladas
   blend: "Dorate {il garlic} e metà {del onion} per {time} in un cucchiaio di {oil}. Frullate con {il beans+chipotle+water+salt}."
-  simmer: "Rimettete in padella e cuocete {time}, finché vela il cucchiaio."
+  simmer: "Rimettete in padella e cuocete {time}, finché la salsa vela il cucchiaio."
   soften: "Passate {il tortilla} nel resto dell'olio caldo, pochi secondi per lato."
   fold: "Immergetele nella salsa, piegatele nei piatti e coprite con altra salsa. Completate con[ {il cheese+avocado}, poi] il resto {del onion}."
   tips: "La salsa si addensa in fretta: tenete pronta dell'acqua calda."

@@ -26,10 +26,10 @@ es:
   title: Entomatadas
   aka: [enjitomatadas]
   boil: "Hierve {el tomato+chilli} {time}, hasta que se abra la piel. Escurre y tritura con {el onion+garlic+salt}."
-  sauce: "Vierte en una sartén con una cucharada {del oil} y cocina {time}, hasta que suba el color."
+  sauce: "Vierte la salsa en una sartén con una cucharada {del oil} y cocina {time}, hasta que tome un color más intenso."
   soften: "Pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, sin que se endurezcan."
   fold: "Báñalas en la salsa, rellénalas con parte {del cheese} y dóblalas. Cubre con la salsa y el relleno restantes[, y con {el cream}]."
-  tips: "Ármalas justo al servir, o se deshacen."
+  tips: "Ármalas justo antes de servir, o se deshacen."
 pt:
   title: Entomatadas mexicanas
   boil: "Ferva {o tomato+chilli} por {time}, até a pele rachar. Escorra e bata com {o onion+garlic+salt}."
@@ -43,7 +43,7 @@ fr:
   sauce: "Versez dans une poêle avec une cuillerée {de oil} et laissez mijoter {time}."
   soften: "Passez {le tortilla} quelques secondes par face dans le reste d'huile chaude, en les gardant souples."
   fold: "Trempez-les dans la sauce, garnissez d'une partie {du cheese} et pliez. Couvrez du reste de sauce et de garniture[, puis {de cream}]."
-  tips: "Montez-les au dernier moment, sinon elles se défont."
+  tips: "Montez les entomatadas au dernier moment, sinon elles se défont."
 de:
   title: Entomatadas
   boil: "{Den tomato+chilli} {time} kochen, bis die Haut platzt. Abgießen und mit {dem onion+garlic+salt} pürieren."

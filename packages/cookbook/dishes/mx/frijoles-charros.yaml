@@ -34,9 +34,9 @@ pt:
   tips: "Amasse uma colherada para encorpar o caldo."
 fr:
   title: "Frijoles charros"
-  fry: "Faites rissoler {le bacon+chorizo+sausage} {time}, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+tomato+chilli} pour {time2}."
+  fry: "Faites rissoler {le bacon+chorizo+sausage} {time}, jusqu'à ce que tout soit cuit à cœur. Ajoutez {le onion+tomato+chilli} et poursuivez la cuisson {time2}."
   simmer: "Ajoutez {le beans+water} et laissez mijoter {time}, en gardant du jus. Terminez avec {du salt+cilantro}."
-  tips: "Écrasez-en une cuillerée pour lier."
+  tips: "Écrasez une cuillerée de la préparation pour lier le jus."
 de:
   title: "Frijoles charros"
   fry: "{Den bacon+chorizo+sausage} {time} braten, bis alles gebräunt und durchgegart ist. {Den onion+tomato+chilli} {time2} mitbraten."
@@ -44,6 +44,6 @@ de:
   tips: "Einen Löffel voll zerdrücken, das bindet."
 it:
   title: "Frijoles charros"
-  fry: "Rosolate {il bacon+chorizo+sausage} per {time}, finché tutto è ben cotto. Unite {il onion+tomato+chilli} per {time2}."
-  simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, lasciando brodoso. Completate con {salt+cilantro}."
-  tips: "Schiacciatene un cucchiaio per dare corpo."
+  fry: "Rosolate {il bacon+chorizo+sausage} per {time}, finché tutto è ben cotto. Unite {il onion+tomato+chilli} e cuocete per {time2}."
+  simmer: "Aggiungete {il beans+water} e fate sobbollire {time}, lasciando il tutto brodoso. Completate con {salt+cilantro}."
+  tips: "Schiacciate un cucchiaio di legumi per dare corpo al brodo."

@@ -22,9 +22,9 @@ en:
 es:
   title: Frijoles de la olla
   boil: "Pon {el beans+onion+garlic+oil} en una olla con {el water} y hierve {time} a fuego fuerte."
-  simmer: "Cuece {time} a fuego suave, a medio tapar, hasta que el grano esté blando. Añade agua caliente si asoma."
-  season: "Agrega {el salt+epazote} y cuece {time}, hasta que el caldo tome cuerpo. Retira los aromas."
-  tips: "Congela una parte con su caldo, para refreír otro día."
+  simmer: "Cuece {time} a fuego suave, a medio tapar, hasta que el grano esté blando. Añade agua caliente si queda al descubierto."
+  season: "Agrega {el salt+epazote} y cuece {time}, hasta que el caldo tome cuerpo. Retira los aromáticos."
+  tips: "Congela una parte con su caldo, para refreírla otro día."
 pt:
   title: Feijão de panela mexicano
   boil: "Ponha {o beans+onion+garlic+oil} em uma panela com {o water} e ferva em fogo alto por {time}."
@@ -49,6 +49,6 @@ it:
   title: Frijoles de la olla
   aka: [fagioli in pentola alla messicana]
   boil: "Mettete {il beans+onion+garlic+oil} in pentola con {il water} e fate bollire {time} a fuoco vivo."
-  simmer: "Fate sobbollire {time} con il coperchio socchiuso, finché sono teneri. Teneteli coperti di acqua calda."
+  simmer: "Fate sobbollire {time} con il coperchio socchiuso, finché i legumi sono teneri. Teneteli coperti di acqua calda."
   season: "Unite {il salt+epazote} e cuocete {time}, finché il brodo prende corpo. Togliete gli aromi."
   tips: "Congelatene una parte nel brodo, da schiacciare e ripassare."

@@ -21,7 +21,7 @@ en:
 es:
   title: Frijoles refritos
   fry: "Fríe {el onion} {time} en {el fat}, a fuego medio, hasta que se dore."
-  mash: "Añade {el beans+water} y machaca mientras se calienta, hasta la textura que te guste."
+  mash: "Añade {el beans+water} y machaca mientras se calienta, hasta lograr la textura que te guste."
   thicken: "Remueve {time}, hasta que la pasta se despegue de la sartén. Ajusta de {salt}[ y sirve con {el cheese}]."
   tips: "Si tienes su caldo de cocción, úsalo en lugar del agua."
 pt:

@@ -24,7 +24,7 @@ es:
   aka: [gorditas de masa, gorditas rellenas]
   dough: "Amasa {el masa+salt} con {el water} hasta tener una masa suave que no se agriete al apretarla."
   shape: "Haz dos bolas por persona y aplánalas a {8 mm} de grosor."
-  cook: "Cuécelas {time} en un comal a fuego medio, con varias vueltas, hasta que tengan manchitas y se inflen un poco. Mientras, calienta {el beans}."
+  cook: "Cuécelas {time} en un comal a fuego medio, dándoles la vuelta varias veces, hasta que tengan manchitas y se inflen un poco. Mientras, calienta {el beans}."
   fill: "Ábrelas por un costado aún calientes y rellénalas con {el beans+cheese+salsa}."
   tips: "Guárdalas envueltas en un paño para que se abran sin romperse."
 pt:
@@ -50,7 +50,7 @@ de:
   tips: "In ein Tuch gewickelt lassen sie sich öffnen, ohne zu brechen."
 it:
   title: Gorditas messicane
-  dough: "Impastate {il masa+salt} con {il water} fino a un impasto morbido, che premuto non si crepa."
+  dough: "Impastate {il masa+salt} con {il water} fino a ottenere un impasto morbido, che non si crepi quando lo premete."
   shape: "Formate due palline a testa e appiattitele a {8 mm}."
   cook: "Cuocetele {time} in una padella larga a secco, a fuoco medio, girandole più volte, finché sono macchiate e un po' gonfie. Intanto scaldate {il beans}."
   fill: "Apritele di lato ancora calde e farcitele con {il beans+cheese+salsa}."

@@ -36,7 +36,7 @@ fr:
   pound: "Pilez {le onion+chilli} avec {le salt} au mortier pour en faire sortir le jus."
   mash: "Ajoutez la chair {du avocado} et écrasez-la en laissant des morceaux."
   finish: "[Incorporez {le tomato+cilantro}. ]Pressez {le lime} peu à peu, en goûtant, et servez aussitôt."
-  tips: "S'il doit attendre, filmez-le au contact pour qu'il reste vert."
+  tips: "Si le guacamole doit attendre, filmez-le au contact pour qu'il reste vert."
 de:
   title: Guacamole
   aka: [Avocadodip, Avocadocreme]

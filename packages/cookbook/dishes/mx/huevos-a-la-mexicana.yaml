@@ -22,7 +22,7 @@ es:
   title: Huevos a la mexicana
   fry: "Sofríe {el onion+chilli} {time} en {el oil}, a fuego medio."
   reduce: "Añade {el tomato} y cocina {time}, hasta que se seque el jugo."
-  scramble: "Bate ligeramente {el egg} con {el salt}, vierte y revuelve {time}, hasta que {egg=cuaje/cuajen}."
+  scramble: "Bate ligeramente {el egg} con {el salt}, vierte la mezcla en la sartén y revuelve {time}, hasta que {egg=cuaje/cuajen}."
   serve: "Con {refried-beans} y {corn-tortilla} calientes."
 pt:
   title: Ovos mexidos à mexicana
@@ -46,5 +46,5 @@ it:
   title: Uova strapazzate alla messicana
   fry: "Fate appassire {il onion+chilli} {nel oil} per {time}, a fuoco medio."
   reduce: "Unite {il tomato} e fate asciugare {time}."
-  scramble: "Sbattete appena {il egg} con {il salt}, versate e mescolate {time}, finché il composto è rappreso."
+  scramble: "Sbattete appena {il egg} con {il salt}, versate in padella e mescolate {time}, finché il composto è rappreso."
   serve: "Con {refried-beans} e {corn-tortilla} calde."

@@ -25,7 +25,7 @@ es:
   char: "Asa {el tomato+chilli} {time} en un comal o sartén y licúa brevemente con {el onion+garlic+salt}."
   sauce: "Fríe la salsa {time} en un tercio {del oil}, hasta que oscurezca y espese."
   soften: "En otra sartén, pasa {el tortilla} por el resto del aceite caliente, unos segundos por lado, y ponlas en los platos."
-  fry: "En la misma sartén, fríe {el egg} {time}, hasta que cuaje la clara. Coloca encima y baña con la salsa."
+  fry: "En la misma sartén, fríe {el egg} {time}, hasta que cuaje la clara. Sirve sobre las tortillas y baña con la salsa."
   serve: "Con {refried-beans}."
 pt:
   title: Huevos rancheros
@@ -41,7 +41,7 @@ fr:
   char: "Grillez {le tomato+chilli} à sec {time}, puis mixez grossièrement avec {le onion+garlic+salt}."
   sauce: "Faites épaissir la sauce {time} dans un tiers {du oil}."
   soften: "Dans une autre poêle, passez {le tortilla} quelques secondes dans le reste d'huile chaude et posez-les sur les assiettes."
-  fry: "Dans la même poêle, cuisez {le egg} au plat {time}, jusqu'à ce que le blanc soit pris. Déposez dessus et nappez de sauce."
+  fry: "Dans la même poêle, cuisez {le egg} au plat {time}, jusqu'à ce que le blanc soit pris. Déposez sur les galettes et nappez de sauce."
   serve: "Avec {du refried-beans}."
 de:
   title: Huevos rancheros
@@ -56,5 +56,5 @@ it:
   char: "Abbrustolite {il tomato+chilli} in padella per {time} e frullate grossolanamente con {il onion+garlic+salt}."
   sauce: "Fate addensare la salsa {time} in un terzo {del oil}."
   soften: "In un'altra padella passate {il tortilla} per pochi secondi nel resto dell'olio caldo e mettetele nei piatti."
-  fry: "Nella stessa padella friggete {il egg} per {time}, finché l'albume è rappreso. Adagiate sopra e coprite di salsa."
+  fry: "Nella stessa padella friggete {il egg} per {time}, finché l'albume è rappreso. {egg=Adagiatelo} nei piatti e coprite di salsa."
   serve: "Con {refried-beans}."

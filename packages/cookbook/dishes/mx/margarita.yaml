@@ -19,7 +19,7 @@ en:
 es:
   title: "Margarita"
   rim: "Moja el borde de las copas con un poco {del lime} y escárchalo con {salt}."
-  shake: "Agita con fuerza {el tequila+liqueur+lime} con la mitad {del ice}, hasta que la coctelera se empañe. Cuela en las copas sobre el resto."
+  shake: "Agita con fuerza {el tequila+liqueur+lime} con la mitad {del ice}, hasta que la coctelera se empañe. Cuela el cóctel en las copas sobre el resto."
   tips: "Enfría antes las copas en el congelador."
 pt:
   title: "Margarita"
@@ -39,5 +39,5 @@ de:
 it:
   title: "Margarita"
   rim: "Inumidite il bordo dei bicchieri con un po' di {lime} e passatelo {nel salt}."
-  shake: "Agitate con forza {il tequila+liqueur+lime} con metà {del ice}, finché lo shaker si appanna. Filtrate nei bicchieri sul resto."
+  shake: "Agitate con forza {il tequila+liqueur+lime} con metà {del ice}, finché lo shaker si appanna. Filtrate nei bicchieri, sui cubetti rimasti."
   tips: "Raffreddate prima i bicchieri nel congelatore."

@@ -23,9 +23,9 @@ en:
   tips: "It is even better reheated the next morning."
 es:
   title: "Menudo rojo"
-  boil: "Blanquea {el tripe} {time} y enjuaga. Cuece en {el water} con {el salt} y la mitad {del onion} {time2}, espumando, hasta ablandar."
+  boil: "Blanquea {el tripe} {time} y enjuaga. Cuece en {el water} con {el salt} y la mitad {del onion} {time2}, espumando, hasta que la carne esté tierna."
   sauce: "Remoja {el chilli} en un cucharón de caldo caliente {time} y tritura con {el garlic}."
-  finish: "Cuela sobre la olla[, añade {el hominy}] y cuece {time}. Sirve con {el oregano}, {el lime} y el resto {del onion}."
+  finish: "Cuela la salsa sobre la olla[, añade {el hominy}] y cuece {time}. Sirve con {el oregano}, {el lime} y el resto {del onion}."
   tips: "Recalentado a la mañana siguiente sabe aún mejor."
 pt:
   title: "Menudo mexicano"
@@ -38,7 +38,7 @@ fr:
   boil: "Blanchissez {le tripe} {time} et rincez. Laissez mijoter {time2} dans {le water} avec {le salt} et la moitié {du onion}, en écumant."
   sauce: "Faites tremper {le chilli} {time} dans une louche de bouillon chaud et mixez avec {le garlic}."
   finish: "Filtrez dans la marmite[, ajoutez {le hominy}] et cuisez {time}. Servez avec {le oregano}, {le lime} et le reste {du onion}."
-  tips: "Il est encore meilleur réchauffé le lendemain."
+  tips: "Le menudo est encore meilleur réchauffé le lendemain."
 de:
   title: "Menudo"
   aka: [mexikanische Kuttelsuppe]

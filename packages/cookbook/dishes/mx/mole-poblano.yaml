@@ -60,7 +60,7 @@ fr:
   chillies: "Faites frire {le ancho+pasilla} quelques secondes dans la moitié {du fat}. Laissez tremper {time2} dans l'eau chaude et égouttez."
   fry: "Dans la même poêle, dorez tour à tour {le almond+raisin+tortilla}, puis {le onion+garlic+tomato}."
   blend: "Mixez finement tout ce qui a frit avec {le cinnamon+aniseed}, les trois quarts {du sesame} et la moitié du bouillon. Tamisez."
-  simmer: "Faites revenir la purée {time} dans le reste {du fat}, en remuant. Ajoutez {le chocolate+sugar} et laissez mijoter {time2}, en détendant de bouillon pour qu'elle nappe."
+  simmer: "Faites revenir la purée {time} dans le reste {du fat}, en remuant. Ajoutez {le chocolate+sugar} et laissez mijoter {time2}, en détendant la sauce avec du bouillon pour qu'elle soit nappante."
   finish: "Réchauffez la viande {time} dans la sauce et parsemez du reste {de sesame}."
   tips: "Jetez tout ce qui brûle, sinon la sauce sera amère."
 de:
@@ -74,7 +74,7 @@ de:
   tips: "Angebranntes wegwerfen, es macht die ganze Sauce bitter."
 it:
   title: Pollo al mole poblano
-  poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Tenete il brodo."
+  poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Tenete da parte il brodo."
   chillies: "Friggete {il ancho+pasilla} per pochi secondi in metà {del fat}. Ammollate {time2} in acqua calda e scolate."
   fry: "Nella stessa padella dorate separatamente {il almond+raisin+tortilla}, poi {il onion+garlic+tomato}."
   blend: "Frullate finemente tutto ciò che avete fritto con {il cinnamon+aniseed}, gran parte {del sesame} e metà del brodo. Setacciate."

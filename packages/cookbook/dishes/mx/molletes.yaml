@@ -23,9 +23,9 @@ en:
   tips: "Cover right to the edges so that they do not burn."
 es:
   title: "Molletes mexicanos"
-  toast: "Quita un poco de miga {al bread}, unta {el butter} y tuesta {time} en el horno."
+  toast: "Quita un poco de miga {al bread}, unta con {el butter} y tuesta {time} en el horno."
   melt: "Extiende {el beans}, cubre con {el cheese} y gratina {time}."
-  top: "Mezcla {el tomato+onion+chilli+cilantro} con {salt} y reparte por encima."
+  top: "Mezcla {el tomato+onion+chilli+cilantro} con {salt} y reparte la mezcla por encima."
   tips: "Cubre bien hasta las orillas para que no se quemen."
 es-MX: { title: Molletes }
 pt:
@@ -48,7 +48,7 @@ de:
   tips: "Bis zum Rand belegen, damit nichts verbrennt."
 it:
   title: "Molletes messicani"
-  toast: "Togliete un po' di mollica {dal bread}, spalmate {il butter} e tostate in forno per {time}."
+  toast: "Togliete un po' di mollica {dal bread}, spalmatevi {il butter} e tostate in forno per {time}."
   melt: "Stendete {il beans}, coprite con {il cheese} e gratinate {time}."
   top: "Mescolate {il tomato+onion+chilli+cilantro} con {salt} e distribuite sopra."
   tips: "Farcite fino ai bordi, così non bruciano."

@@ -25,10 +25,10 @@ en:
   tips: "The dough starts sticky: keep kneading rather than adding more to it."
 es:
   title: Pan de muerto
-  knead: "Amasa {el flour+yeast+egg+milk+zest+blossom+salt} con dos tercios {del sugar} durante {time}. Añade tres cuartos {del butter} y sigue {time2}, hasta que la masa esté lisa y elástica."
-  shape: "Aparta un cuarto y forma dos bolas con el resto, en una bandeja con papel. Con lo apartado haz huesitos y dos bolitas; crúzalos encima y corona con la bolita. Deja crecer {time2}."
+  knead: "Amasa {el flour+yeast+egg+milk+zest+blossom+salt} con dos tercios {del sugar} durante {time}. Añade tres cuartos {del butter} y sigue amasando {time2}, hasta que la masa esté lisa y elástica."
+  shape: "Aparta un cuarto y forma dos bolas con el resto, en una bandeja con papel. Con la masa apartada haz huesitos y dos bolitas; cruza los huesitos sobre cada pan y corónalo con una bolita. Deja crecer {time2}."
   bake: "Hornea {time}, hasta que estén dorados y suenen huecos por abajo."
-  coat: "Deja entibiar {time}. Derrite el resto {del butter}, barniza y cubre con el resto {del sugar}."
+  coat: "Deja entibiar {time}. Derrite el resto {del butter}, barniza los panes y cúbrelos con el resto {del sugar}."
   tips: "Al principio la masa se pega: sigue amasando sin añadirle nada."
 pt:
   title: Pan de muerto
@@ -42,9 +42,9 @@ fr:
   title: Pan de muerto
   aka: [pain des morts]
   knead: "Pétrissez {le flour+yeast+egg+milk+zest+blossom+salt} {time} avec les deux tiers {du sugar}, puis {time2} avec les trois quarts {du butter}."
-  shape: "Réservez un quart de la pâte et formez deux boules sur une plaque chemisée. Avec la réserve, façonnez des boudins noueux à croiser dessus, et une bille pour chaque sommet. Laissez lever {time2}."
+  shape: "Réservez un quart de la pâte et formez deux boules sur une plaque chemisée. Avec la pâte réservée, façonnez des boudins noueux à croiser dessus, et une bille pour chaque sommet. Laissez lever {time2}."
   bake: "Enfournez {time}, jusqu'à ce que les pains soient dorés et sonnent creux."
-  coat: "Laissez tiédir {time}. Faites fondre le reste {du butter}, badigeonnez et couvrez du reste {de sugar}."
+  coat: "Laissez tiédir {time}. Faites fondre le reste {du butter}, badigeonnez-en les pains et couvrez-les du reste {de sugar}."
   tips: "La pâte colle au début : continuez de pétrir sans rien ajouter."
 de:
   title: Pan de muerto

@@ -26,9 +26,9 @@ en:
 es:
   title: Pastel de tres leches
   aka: [tarta tres leches, torta de tres leches]
-  whisk: "Bate las claras {del egg} a punto de nieve y añade {el sugar} poco a poco. Agrega las yemas y {el vanilla}, y envuelve {el flour+powder}."
+  whisk: "Bate las claras {del egg} a punto de nieve y añade {el sugar} poco a poco. Agrega las yemas y {el vanilla}, e incorpora {el flour+powder} con movimientos envolventes."
   bake: "Hornea {time} en un molde forrado de {pan 23x33}, hasta que esté esponjoso. Deja entibiar {time2} y pincha toda la superficie."
-  drench: "Mezcla {el condensed+evaporated} con un tercio {del cream} y vierte despacio, también por las orillas."
+  drench: "Mezcla {el condensed+evaporated} con un tercio {del cream} y vierte la mezcla despacio sobre el pastel, también por las orillas."
   top: "Bate el resto {del cream} hasta que forme picos y cubre el pastel[; espolvorea con {el cinnamon}]."
   tips: "Mezcla con suavidad: el aire de la masa es lo que retiene el líquido."
 pt:
@@ -42,8 +42,8 @@ fr:
   title: Gâteau tres leches
   aka: [gâteau aux trois laits]
   whisk: "Montez les blancs {du egg} en neige et serrez-les avec {le sugar}. Ajoutez les jaunes et {le vanilla}, puis incorporez {le flour+powder}."
-  bake: "Enfournez {time} dans un moule chemisé de {pan 23x33}, jusqu'à ce que le gâteau soit souple. Laissez tiédir {time2} et piquez partout."
-  drench: "Mélangez {le condensed+evaporated} avec un tiers {du cream} et versez lentement, bords compris."
+  bake: "Enfournez {time} dans un moule chemisé de {pan 23x33}, jusqu'à ce que le gâteau soit souple. Laissez tiédir {time2} et piquez toute la surface."
+  drench: "Mélangez {le condensed+evaporated} avec un tiers {du cream} et versez lentement sur le gâteau, bords compris."
   top: "Fouettez le reste {du cream} et étalez dessus[, puis saupoudrez {de cinnamon}]."
   tips: "Mélangez délicatement : c'est l'air de la pâte qui retient le liquide."
 de:
@@ -56,7 +56,7 @@ de:
 it:
   title: Torta tres leches
   whisk: "Separate {il egg} e montate gli albumi unendo {il sugar} poco alla volta. Aggiungete i tuorli e {il vanilla}, poi incorporate {il flour+powder}."
-  bake: "Infornate {time} in una teglia foderata di {pan 23x33}, finché è elastica al tatto. Fate intiepidire {time2} e bucherellate."
+  bake: "Infornate {time} in una teglia foderata da {pan 23x33}, finché la torta è elastica al tatto. Fate intiepidire {time2} e bucherellate."
   drench: "Mescolate {il condensed+evaporated} con un terzo {del cream} e versate lentamente, anche sui bordi."
-  top: "Montate il resto {del cream} e spalmate sulla torta[, poi spolverate con {il cinnamon}]."
+  top: "Montate il resto {del cream} e {cream=spalmatelo} sulla torta[, poi spolverate con {il cinnamon}]."
   tips: "Mescolate con delicatezza: è l'aria dell'impasto a trattenere la bagna."

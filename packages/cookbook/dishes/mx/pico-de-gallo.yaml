@@ -19,7 +19,7 @@ en:
   tips: "Chop by hand with a sharp knife: a processor turns it to water."
 es:
   title: Pico de gallo
-  steep: "Exprime {el lime} sobre {el onion+chilli}, añade {el salt} y deja {time} para suavizar el sabor."
+  steep: "Exprime {el lime} sobre {el onion+chilli}, añade {el salt} y deja macerar {time} para suavizar el sabor."
   mix: "Incorpora {el tomato+cilantro} y deja reposar {time} antes de servir."
   tips: "Pica todo a cuchillo: con máquina se hace agua."
 pt:
@@ -30,7 +30,7 @@ pt:
   tips: "Pique tudo à faca: no processador vira água."
 fr:
   title: Pico de gallo
-  steep: "Pressez {le lime} sur {le onion+chilli}, ajoutez {le salt} et laissez {time} pour en adoucir le piquant."
+  steep: "Pressez {le lime} sur {le onion+chilli}, ajoutez {le salt} et laissez reposer {time} pour en adoucir le piquant."
   mix: "Incorporez {le tomato+cilantro} et attendez {time} avant de servir."
   tips: "Taillez tout au couteau : au robot, tout rend de l'eau."
 de:

@@ -46,7 +46,7 @@ fr:
   paste: "Faites tremper {le guajillo} {time} dans l'eau chaude. Mixez avec {le onion+garlic} de la marmite et une louche de bouillon."
   simmer: "Tamisez la purée dans la marmite, ajoutez {le hominy} et laissez mijoter {time}, jusqu'à ce que tout soit très tendre."
   finish: "Effilochez les morceaux et servez dans des bols. Émiettez {le oregano} dessus[ et accompagnez avec {le lettuce+radish+lime}]."
-  tips: "Il est encore meilleur réchauffé le lendemain."
+  tips: "Le pozole est encore meilleur réchauffé le lendemain."
 de:
   title: Pozole rojo
   aka: [mexikanischer Maiseintopf]

@@ -23,7 +23,7 @@ es:
   char: "Asa {el poblano} sobre la llama {time} y deja sudar {time2}. Pela, desvena y corta en rajas."
   soften: "Sofríe {el onion+corn} en {el oil} {time}."
   finish: "Añade las rajas con {el cream+salt} y cocina {time} a fuego suave.[ Funde encima {el cheese}.]"
-  tips: "Pela sin enjuagar para conservar el sabor ahumado."
+  tips: "Quita la piel sin enjuagar para conservar el sabor ahumado."
 pt:
   title: "Rajas con crema"
   char: "Toste {o poblano} na chama por {time} e abafe por {time2}. Tire a pele e as sementes e corte em tiras."
@@ -32,7 +32,7 @@ pt:
   tips: "Tire a pele sem lavar, para manter o defumado."
 fr:
   title: "Rajas con crema"
-  char: "Grillez {le poblano} {time} sur la flamme et couvrez {time2}. Pelez, épépinez et coupez en lanières."
+  char: "Grillez {le poblano} {time} sur la flamme et laissez reposer {time2} à couvert. Pelez, épépinez et coupez en lanières."
   soften: "Faites fondre {le onion+corn} {time} dans {le oil}."
   finish: "Ajoutez les lanières avec {le cream+salt} et laissez frémir {time}.[ Faites-y fondre {le cheese}.]"
   tips: "Pelez sans rincer pour garder le goût fumé."
@@ -44,7 +44,7 @@ de:
   tips: "Beim Häuten nicht abspülen, so bleibt das Röstaroma."
 it:
   title: "Rajas con crema"
-  char: "Abbrustolite {il poblano} sulla fiamma per {time} e coprite per {time2}. Spellate, togliete i semi e tagliate a strisce."
+  char: "Abbrustolite {il poblano} sulla fiamma per {time} e lasciate riposare al coperto per {time2}. {poblano=Spellatelo}, togliete i semi e {poblano=tagliatelo} a strisce."
   soften: "Fate appassire {il onion+corn} {nel oil} per {time}."
   finish: "Unite le strisce con {il cream+salt} e cuocete piano per {time}.[ Fatevi fondere {il cheese}.]"
   tips: "Spellate senza sciacquare, per non perdere l'affumicato."

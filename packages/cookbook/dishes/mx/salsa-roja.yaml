@@ -22,7 +22,7 @@ es:
   title: Salsa roja
   aka: [salsa mexicana, salsa tatemada, salsa para tacos, salsa molcajeteada]
   char: "Asa {el tomato+chilli+onion+garlic} en un comal o sartén sin grasa {time}, girando. Retira cada pieza cuando esté blanda y con manchas negras."
-  grind: "Pela {el garlic} y muele con {el chilli+onion+salt} en el molcajete, o a pulsos en la licuadora."
+  grind: "Pela {el garlic} y muele con {el chilli+onion+salt} en el molcajete, o a golpes cortos en la licuadora."
   finish: "Añade {el tomato} con su piel y machaca dejando trocitos.[ Incorpora {el cilantro}.]"
   tips: "Aguanta tres días en frío."
 pt:
@@ -38,7 +38,7 @@ fr:
   char: "Grillez {le tomato+chilli+onion+garlic} à sec {time}, en retournant. Retirez chaque légume dès qu'il est tendre et noirci par endroits."
   grind: "Pelez {le garlic} et pilez avec {le chilli+onion+salt} au mortier, ou mixez par à-coups."
   finish: "Écrasez-y {le tomato} avec la peau, en gardant des morceaux.[ Ajoutez {le cilantro}.]"
-  tips: "Elle se garde trois jours au frais."
+  tips: "Cette sauce se garde trois jours au frais."
 de:
   title: Salsa roja
   aka: [mexikanische Salsa, Tomatensalsa]
@@ -50,6 +50,6 @@ it:
   title: Salsa roja
   aka: [salsa messicana]
   char: "Abbrustolite {il tomato+chilli+onion+garlic} in una padella asciutta per {time}, girando. Togliete ogni pezzo quando è morbido e annerito a chiazze."
-  grind: "Sbucciate {il garlic} e pestate con {il chilli+onion+salt} nel mortaio, o frullate a impulsi."
+  grind: "Sbucciate {il garlic} e {garlic=pestatelo} con {il chilli+onion+salt} nel mortaio, o frullate a impulsi."
   finish: "Unite {il tomato} con la buccia e schiacciate grossolanamente.[ Aggiungete {il cilantro}.]"
   tips: "Si conserva tre giorni in frigo."

@@ -36,10 +36,10 @@ pt:
   tips: "Para um sabor defumado, toste em frigideira seca em vez de ferver."
 fr:
   title: Salsa verde mexicaine
-  boil: "Pochez {le tomatillo+chilli} {time} dans l'eau frémissante, jusqu'à une teinte vert olive, sans les faire éclater."
+  boil: "Pochez {le tomatillo+chilli} {time} dans l'eau frémissante, jusqu'à obtenir une teinte vert olive, sans les faire éclater."
   cool: "Égouttez en gardant l'eau et laissez tiédir {time}."
   blend: "Mixez par à-coups avec {le garlic+onion+cilantro+salt}, en détendant d'un peu d'eau de cuisson."
-  tips: "Pour un goût fumé, grillez-les à sec au lieu de les pocher."
+  tips: "Pour un goût fumé, grillez les légumes à sec au lieu de les pocher."
 de:
   title: Mexikanische Salsa verde
   aka: [grüne Salsa]
@@ -50,6 +50,6 @@ de:
 it:
   title: Salsa verde messicana
   boil: "Fate sobbollire {il tomatillo+chilli} in acqua per {time}, finché cambiano colore senza spaccarsi."
-  cool: "Scolate tenendo l'acqua e fate intiepidire {time}."
+  cool: "Scolate tenendo da parte l'acqua e fate intiepidire {time}."
   blend: "Frullate a impulsi con {il garlic+onion+cilantro+salt}, allungando con poca acqua di cottura."
   tips: "Per un gusto affumicato, abbrustoliteli in padella invece di lessarli."

@@ -16,7 +16,7 @@ en:
 es:
   title: Sincronizadas
   fill: "Cubre la mitad {del tortilla} con {el cheese+ham} y tapa con las demás."
-  toast: "Dora en una sartén sin grasa a fuego medio-bajo, {time} por lado y presionando un poco, hasta que se funda el relleno. Corta en cuartos[ y sirve con {el salsa}]."
+  toast: "Dóralas en una sartén sin grasa a fuego medio-bajo, {time} por lado y presionando un poco, hasta que se funda el relleno. Córtalas en cuartos[ y sírvelas con {el salsa}]."
 pt:
   title: Sincronizadas mexicanas
   fill: "Cubra metade {do tortilla} com {o cheese+ham} e feche com as outras."

@@ -24,7 +24,7 @@ es:
   title: Sopa de fideo mexicana
   aka: [sopa de pasta]
   blend: "Licúa {el tomato+onion+garlic} con un cucharón {del stock}."
-  toast: "Fríe {el pasta} {time} en {el oil}, a fuego medio y sin dejar de mover, hasta dorar."
+  toast: "Fríe {el pasta} {time} en {el oil}, a fuego medio y sin dejar de mover, hasta que la pasta se dore."
   fry: "Cuela encima el caldillo y deja sazonar {time}, hasta que cambie de color."
   simmer: "Añade el resto {del stock} y cuece {time}, hasta que la pasta esté suave. Ajusta de {salt}."
   serve: "Con {avocado.sg} y unas gotas de {lime.sg}."
@@ -54,6 +54,6 @@ it:
   title: Minestrina messicana
   blend: "Frullate {il tomato+onion+garlic} con un mestolo di {stock}."
   toast: "Dorate {il pasta} {nel oil} per {time} a fuoco medio, mescolando."
-  fry: "Setacciate sopra il frullato e fate restringere {time}."
+  fry: "Unite il frullato passandolo al setaccio e fate restringere {time}."
   simmer: "Unite il resto {del stock} e cuocete {time}. Regolate di {salt}."
   serve: "Con {avocado.sg} e qualche goccia di {lime.sg}."

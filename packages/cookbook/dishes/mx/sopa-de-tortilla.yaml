@@ -25,11 +25,11 @@ en:
   tips: "Day-old ones fry crisper and take up less oil."
 es:
   title: Sopa de tortilla
-  fry: "Fríe {el tortilla} por tandas en {el oil} hasta que crujan, y luego {el chilli} unos segundos. Escurre."
-  base: "Licúa {el tomato+onion+garlic} con la mitad {del chilli}. Fríe {time} en una cucharada del aceite, hasta que oscurezca."
+  fry: "Fríe {el tortilla} por tandas en {el oil} hasta que las tiras estén crujientes, y luego {el chilli} unos segundos. Escurre."
+  base: "Licúa {el tomato+onion+garlic} con la mitad {del chilli}. Fríe la salsa {time} en una cucharada del aceite, hasta que oscurezca."
   simmer: "Añade {el stock}, cuece {time} y ajusta de {salt}."
-  assemble: "Sirve sobre las tiras[, añade {el avocado+cheese}] y desmorona encima el resto {del chilli}."
-  tips: "Las del día anterior quedan más crujientes y absorben menos aceite."
+  assemble: "Sirve la sopa sobre las tiras[, añade {el avocado+cheese}] y desmorona encima el resto {del chilli}."
+  tips: "Las tortillas del día anterior quedan más crujientes y absorben menos aceite."
 pt:
   title: Sopa de tortilha
   aka: [sopa asteca]

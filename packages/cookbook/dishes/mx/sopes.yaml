@@ -24,8 +24,8 @@ en:
 es:
   title: "Sopes"
   knead: "Amasa {el masa+water+salt} hasta tener una masa suave. Forma discos de {8 cm} de diámetro y {6 mm} de grosor."
-  griddle: "Cuécelos por tandas en un comal a fuego medio, hasta que se manchen por ambos lados. Aún calientes, pellizca la orilla para formar un borde."
-  top: "Dora la base en {el oil}. Unta {el beans} y termina con {el salsa+lettuce+cheese+cream}."
+  griddle: "Cuécelos por tandas en un comal a fuego medio, hasta que tengan manchas tostadas por ambos lados. Aún calientes, pellizca la orilla para formar un borde."
+  top: "Dora la base en {el oil}. Úntalos con {el beans} y termina con {el salsa+lettuce+cheese+cream}."
   tips: "Si las orillas se agrietan, añade un poco más de agua a la masa."
 pt:
   title: "Sopes mexicanos"
@@ -47,7 +47,7 @@ de:
   tips: "Reißen die Ränder, etwas mehr Wasser einkneten."
 it:
   title: "Sopes messicani"
-  knead: "Lavorate {il masa+water+salt} in un impasto morbido. Formate dischi di {8 cm}, spessi {6 mm}."
+  knead: "Lavorate {il masa+water+salt} fino a ottenere un impasto morbido. Formate dischi di {8 cm}, spessi {6 mm}."
   griddle: "Cuoceteli su una piastra a fuoco medio, pochi alla volta, finché si macchiano sui due lati. Ancora caldi, pizzicate il contorno per formare un bordo."
   top: "Dorate la base {nel oil}. Spalmate {il beans} e completate con {il salsa+lettuce+cheese+cream}."
   tips: "Se i bordi si crepano, aggiungete poca acqua all'impasto."

@@ -56,7 +56,7 @@ de:
   serve: "Mit {lime~spalten} und {salsa-verde}."
 it:
   title: Tacos al pastor
-  paste: "Ammollate {il chilli} in acqua calda per {time}. Frullate con {il achiote}, {il garlic}, {il vinegar}, {il salt}[, {il oregano}] e l'acqua che basta per una pasta."
+  paste: "Ammollate {il chilli} in acqua calda per {time}. Frullate con {il achiote}, {il garlic}, {il vinegar}, {il salt}[, {il oregano}] e l'acqua che basta per ottenere una pasta."
   marinate: "Spalmatela {sul pork} e tenete in frigo {time}."
   sear: "Rosolate a più riprese {nel oil} per {time} a fuoco vivo, finché la carne è ben cotta e abbrustolita ai bordi. Dorate {il pineapple} per {time2} e sminuzzate tutto."
   fill: "Scaldate {il tortilla} in padella, farcite e completate con {il onion+cilantro}."

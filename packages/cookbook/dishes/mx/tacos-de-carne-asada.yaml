@@ -42,10 +42,10 @@ pt:
 fr:
   title: Tacos de carne asada
   aka: [tacos au bœuf grillé, tacos mexicains]
-  season: "Frottez {le steak} avec {le garlic+oil+salt} et pressez dessus un tiers {du lime}. Laissez {time}."
-  sear: "Épongez et saisissez {time} par face, sur la braise ou dans une poêle brûlante."
-  rest: "Laissez reposer {time} en chauffant {le tortilla}, puis tranchez contre les fibres et hachez."
-  fill: "Garnissez, ajoutez {le onion+cilantro+sauce} et pressez le reste {du lime}."
+  season: "Frottez {le steak} avec {le garlic+oil+salt} et pressez dessus un tiers {du lime}. Laissez mariner {time}."
+  sear: "Épongez la viande et saisissez-la {time} par face, sur la braise ou dans une poêle brûlante."
+  rest: "Laissez reposer {time} en chauffant {le tortilla}, puis tranchez la viande perpendiculairement aux fibres et hachez-la."
+  fill: "Garnissez les galettes, ajoutez {le onion+cilantro+sauce} et pressez le reste {du lime}."
   serve: "Avec {du guacamole} et {du spring-onion} à la braise."
 de:
   title: Tacos de carne asada
@@ -58,8 +58,8 @@ de:
 it:
   title: Tacos di carne asada
   aka: [tacos di manzo]
-  season: "Strofinate {il steak} con {il garlic+oil+salt} e spremete sopra un terzo {del lime}. Lasciate {time}."
-  sear: "Asciugate e scottate sulla brace o in una padella rovente {time} per lato."
-  rest: "Fate riposare {time} mentre scaldate {il tortilla}, poi affettate controfibra e sminuzzate."
+  season: "Strofinate {il steak} con {il garlic+oil+salt} e spremete sopra un terzo {del lime}. Lasciate marinare {time}."
+  sear: "Asciugate la carne e scottatela sulla brace o in una padella rovente {time} per lato."
+  rest: "Fate riposare {time} mentre scaldate {il tortilla}, poi affettate la carne controfibra e sminuzzatela."
   fill: "Farcite, completate con {il onion+cilantro+sauce} e spremete il resto {del lime}."
   serve: "Con {guacamole} e {spring-onion} alla brace."

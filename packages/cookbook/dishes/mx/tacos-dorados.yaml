@@ -24,7 +24,7 @@ es:
   aka: [flautas de pollo]
   warm: "Calienta {el tortilla} en un comal o sartén y guárdalas en un paño, para que no se quiebren."
   roll: "Sazona {el filling} con {el salt}. Rellena, enrolla apretando y sujeta con un palillo."
-  fry: "Calienta bien {el oil} y fríe por tandas {time}, primero con el cierre hacia abajo, hasta que estén dorados y crujientes."
+  fry: "Calienta bien {el oil} y fríe los tacos por tandas {time}, primero con el cierre hacia abajo, hasta que estén dorados y crujientes."
   top: "Escurre, quita los palillos y sirve con {el lettuce+cheese+sauce}."
   tips: "Escúrrelos de pie para que salga el aceite."
 pt:

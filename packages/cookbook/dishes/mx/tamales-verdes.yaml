@@ -28,9 +28,9 @@ es:
   aka: [tamales mexicanos, tamales de pollo]
   husks: "Remoja {el husk} {time} en agua caliente o, en su lugar, corta cuadros de papel de horno."
   beat: "Bate {el fat} {time}, hasta que esponje. Añade {el masa+powder+salt+stock} y bate {time2}, hasta que una bolita flote en agua."
-  wrap: "Unta una cucharada grande en cada hoja y rellena con {el filling+sauce}. Dobla los lados y luego la punta."
-  steam: "Acomódalos de pie en una vaporera, tapa y cuece {time}, reponiendo agua hirviendo, hasta que se despeguen de la hoja."
-  rest: "Deja reposar {time} para que tomen firmeza."
+  wrap: "Unta una cucharada grande de masa en cada hoja y rellena con {el filling+sauce}. Dobla los lados y luego la punta."
+  steam: "Acomoda los tamales de pie en una vaporera, tapa y cuece {time}, reponiendo agua hirviendo, hasta que se despeguen de la hoja."
+  rest: "Déjalos reposar {time} para que tomen firmeza."
   tips: "Se congelan bien y se recalientan al vapor."
 pt:
   title: Tamales mexicanos de frango
@@ -45,9 +45,9 @@ fr:
   husks: "Faites tremper {le husk} {time} dans l'eau chaude ou, à défaut, découpez des carrés de papier cuisson."
   beat: "Fouettez {le fat} {time} pour l'aérer. Ajoutez {le masa+powder+salt+stock} et battez {time2}, jusqu'à ce qu'une boulette flotte dans l'eau."
   wrap: "Étalez une grosse cuillerée sur chaque feuille et garnissez avec {le filling+sauce}. Rabattez les côtés, puis la pointe."
-  steam: "Cuisez debout à la vapeur {time}, à couvert, en remettant de l'eau bouillante, jusqu'à ce que la feuille se décolle."
+  steam: "Faites cuire les tamales debout, à la vapeur, {time}, à couvert, en remettant de l'eau bouillante, jusqu'à ce que la feuille se décolle."
   rest: "Laissez raffermir {time}."
-  tips: "Ils se congèlent bien et se réchauffent à la vapeur."
+  tips: "Les tamales se congèlent bien et se réchauffent à la vapeur."
 de:
   title: "Mexikanische Tamales mit {chicken}"
   husks: "{Den husk} {time} in heißem Wasser einweichen oder ersatzweise Backpapier zuschneiden."
@@ -60,8 +60,8 @@ it:
   title: Tamales messicani di pollo
   husks: "Ammollate {il husk} in acqua calda per {time} o, in mancanza, ritagliate quadrati di carta forno."
   beat: "Montate {il fat} per {time}. Unite {il masa+powder+salt+stock} e sbattete {time2}, finché una pallina galleggia in acqua."
-  wrap: "Spalmate una cucchiaiata su ogni foglia e farcite con {il filling+sauce}. Ripiegate i lati e poi la punta."
-  steam: "Cuoceteli in piedi al vapore per {time}, coperti, rabboccando con acqua bollente, finché la foglia si stacca."
+  wrap: "Spalmate una cucchiaiata di impasto su ogni foglia e farcite con {il filling+sauce}. Ripiegate i lati e poi la punta."
+  steam: "Cuocete i tamales in piedi al vapore per {time}, coperti, rabboccando con acqua bollente, finché la foglia si stacca."
   rest: "Fate rassodare {time}."
   tips: "Si congelano bene e si riscaldano al vapore."
 variants:

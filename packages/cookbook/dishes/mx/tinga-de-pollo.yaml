@@ -36,7 +36,7 @@ pt:
   serve: "Sobre {corn-tortilla} fritas, com {lettuce} e {avocado.sg}."
 fr:
   title: Tinga de poulet
-  poach: "Pochez {le base} {time} dans l'eau, jusqu'à ce que la chair soit cuite à cœur. Effilochez et gardez le bouillon."
+  poach: "Pochez {le base} {time} dans l'eau, jusqu'à ce que la chair soit cuite à cœur. Effilochez-la et gardez le bouillon."
   fry: "Faites fondre {le onion} {time} dans {le oil}, sans colorer."
   blend: "Mixez {le tomato+chipotle+garlic+salt} avec une louche de bouillon."
   simmer: "Ajoutez la sauce et {le base} dans la poêle et laissez réduire {time}, jusqu'à ce que tout soit bien enrobé."
@@ -51,7 +51,7 @@ de:
   serve: "Auf knusprigen {corn-tortilla}, mit {lettuce} und {avocado.sg}."
 it:
   title: Tinga di pollo
-  poach: "Lessate {il base} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete il brodo."
+  poach: "Lessate {il base} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete da parte il brodo."
   fry: "Fate appassire {il onion} {nel oil} per {time}."
   blend: "Frullate {il tomato+chipotle+garlic+salt} con un mestolo di brodo."
   simmer: "Unite in padella la salsa e {il base} e fate restringere {time}, finché tutto è sugoso ma non brodoso."

@@ -38,7 +38,7 @@ fr:
   knead: "Sablez {le fat} avec {le flour+powder+salt}. Ajoutez {le water} et pétrissez {time}, jusqu'à obtenir une pâte lisse."
   rest: "Formez des boules grosses comme une balle de golf, couvrez et laissez reposer {time}."
   roll: "Étalez chacune en un disque de {20 cm}, presque translucide."
-  cook: "Cuisez {time} par face dans une poêle sèche bien chaude, jusqu'à ce qu'elles cloquent. Empilez-les dans un linge."
+  cook: "Faites cuire les galettes {time} par face dans une poêle sèche bien chaude, jusqu'à ce qu'elles cloquent. Empilez-les dans un linge."
   tips: "Si la pâte se rétracte, laissez-la reposer davantage."
 de:
   title: Selbst gemachte Weizentortillas
@@ -50,8 +50,8 @@ de:
   tips: "Zieht sich der Teig zusammen, braucht er mehr Ruhe."
 it:
   title: Tortillas di farina fatte in casa
-  knead: "Sfregate {il fat} con {il flour+powder+salt}. Unite {il water} e impastate {time}, fino a una pasta liscia."
+  knead: "Sfregate {il fat} con {il flour+powder+salt}. Unite {il water} e impastate {time}, fino a ottenere una pasta liscia."
   rest: "Formate palline grandi come una palla da golf, coprite e fate riposare {time}."
   roll: "Stendete ognuna in un disco di {20 cm}, quasi trasparente."
-  cook: "Cuocete in una padella asciutta e calda {time} per lato, finché fanno bolle e macchie. Impilatele in un telo."
+  cook: "Cuocete le tortillas in una padella asciutta e calda {time} per lato, finché fanno bolle e macchie. Impilatele in un telo."
   tips: "Se la pasta si ritira, fatela riposare ancora."

@@ -37,7 +37,7 @@ fr:
   aka: [galettes de maïs mexicaines]
   knead: "Pétrissez {le masa+salt} avec {le water} pendant {time} : la pâte doit être souple sans coller. Couvrez et laissez reposer {time2}."
   press: "Formez des boules grosses comme une balle de golf. Aplatissez-les à {2 mm} entre deux feuilles de plastique, à la presse ou sous une casserole."
-  cook: "Posez-les dans une poêle sèche bien chaude et retournez dès que le bord sèche. Retournez encore quand le dessous se tache, et appuyez un peu pour les faire gonfler."
+  cook: "Posez-les dans une poêle sèche bien chaude et retournez-les dès que le bord sèche. Retournez encore quand le dessous se tache, et appuyez un peu pour les faire gonfler."
   wrap: "Empilez-les dans un linge pour qu'elles restent souples."
   tips: "Si le bord se fendille, ajoutez un peu d'eau à la pâte."
 de:

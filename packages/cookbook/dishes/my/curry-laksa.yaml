@@ -67,7 +67,7 @@ it:
   fry: "Frullate {il shallot+garlic+chilli+grass+ginger+paste+curry} con un goccio d'acqua. Soffriggete {nel oil} per {time} a fuoco medio-basso, finché l'olio si separa."
   simmer: "Versate {il stock} e fate sobbollire {time}. Unite {il coconut+sugar+salt+shrimp+sprout} e lasciate {time2} a fuoco dolce, fino a cottura completa."
   bowl: "Dividete {il noodles} in ciotole fonde e versate la zuppa."
-  tips: "Non affrettate il soffritto, o saprà di crudo."
+  tips: "Non affrettate il soffritto, o la zuppa saprà di crudo."
   serve: "Con {lime.sg} e {mint}."
 variants:
   vegan:

@@ -24,7 +24,7 @@ es:
   title: Akara
   peel: "Remoja {el beans} {time}, frota con fuerza entre las manos y retira las pieles cambiando varias veces el agua."
   blend: "Tritura con {el onion+hot}, usando el mínimo de {water}, hasta obtener una masa espesa y lisa. Bate {time2} para airearla y añade {el salt}."
-  fry: "Fríe a cucharadas, {time} por tanda y volteando una vez, hasta que estén dorados y hechos por dentro. Escurre sobre papel."
+  fry: "Fríe la masa a cucharadas, {time} por tanda, dando la vuelta a los buñuelos una vez, hasta que estén dorados y hechos por dentro. Escurre sobre papel."
   tips: "Para soltar antes las pieles, tritura {el beans} a golpes muy cortos con abundante agua."
 pt:
   title: Akara nigeriano
@@ -34,8 +34,8 @@ pt:
   tips: "Para soltar as cascas mais depressa, pulse {o beans} rapidamente no liquidificador com bastante água."
 fr:
   title: Akara
-  peel: "Faites tremper {le beans} {time}, frottez entre les paumes et éliminez les peaux dans plusieurs eaux."
-  blend: "Mixez avec {le onion+hot}, en ajoutant le moins {de water} possible, en une pâte épaisse et lisse. Fouettez {time2} pour l'aérer, puis ajoutez {le salt}."
+  peel: "Faites tremper {le beans} {time}, frottez les grains entre les paumes et éliminez les peaux dans plusieurs eaux."
+  blend: "Mixez avec {le onion+hot}, en ajoutant le moins {de water} possible, jusqu'à obtenir une pâte épaisse et lisse. Fouettez {time2} pour l'aérer, puis ajoutez {le salt}."
   fry: "Faites frire par cuillerées, {time} par fournée, en retournant, jusqu'à ce que les beignets soient dorés et cuits à cœur. Égouttez."
   tips: "Pour décoller les peaux plus vite, mixez {le beans} par très brefs à-coups dans beaucoup d'eau."
 de:
@@ -46,7 +46,7 @@ de:
   tips: "Die Häute lösen sich schneller, wenn man {den beans} mit viel Wasser ganz kurz anmixt."
 it:
   title: Akara
-  peel: "Ammollate {il beans} per {time}, strofinate tra le mani ed eliminate le bucce cambiando più volte l'acqua."
-  blend: "Frullate con {il onion+hot}, usando meno {water} possibile, in un composto denso e liscio. Montate {time2}, poi unite {il salt}."
+  peel: "Ammollate {il beans} per {time}, {beans=strofinatelo} tra le mani ed eliminate le bucce cambiando più volte l'acqua."
+  blend: "Frullate con {il onion+hot}, usando meno {water} possibile, fino a ottenere un composto denso e liscio. Montate {time2}, poi unite {il salt}."
   fry: "Friggete a cucchiaiate per {time}, girando una volta, finché le frittelle sono dorate e cotte dentro. Scolate su carta."
   tips: "Per staccare prima le bucce, frullate {il beans} a brevissimi impulsi con molta acqua."

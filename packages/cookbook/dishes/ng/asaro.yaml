@@ -22,7 +22,7 @@ en:
   tips: "Use the white West African tuber with bark-like skin, and wear gloves to peel it, as the raw flesh can make your hands itch."
 es:
   title: Asaro (guiso de ñame)
-  boil: "Tritura {el capsicum+tomato+onion+hot} y vierte sobre {el yam} en una olla. Añade {el stock+palm+salt}, tapa y cuece {time}, hasta que se ablande."
+  boil: "Tritura {el capsicum+tomato+onion+hot} y vierte el puré sobre {el yam} en una olla. Añade {el stock+palm+salt}, tapa y cuece {time}, hasta que se ablande."
   mash: "Aplasta un tercio de los trozos en la salsa.[ Incorpora {el fish+spinach}.] Deja espesar {time} a fuego suave."
   tips: "Usa el tubérculo africano, blanco y de piel leñosa, y pélalo con guantes: crudo puede irritar las manos."
 pt:
@@ -32,7 +32,7 @@ pt:
   tips: "Use o tubérculo africano, branco e de casca grossa, e descasque com luvas: cru, pode irritar as mãos."
 fr:
   title: Asaro (ragoût d'igname)
-  boil: "Mixez {le capsicum+tomato+onion+hot} et versez sur {le yam} dans une cocotte. Ajoutez {le stock+palm+salt}, couvrez et cuisez {time}, jusqu'à tendreté."
+  boil: "Mixez {le capsicum+tomato+onion+hot} et versez sur {le yam} dans une cocotte. Ajoutez {le stock+palm+salt}, couvrez et cuisez {time}, jusqu'à ce que les morceaux soient tendres."
   mash: "Écrasez un tiers des morceaux dans la sauce.[ Incorporez {le fish+spinach}.] Laissez épaissir {time} à feu doux."
   tips: "Prenez le tubercule blanc d'Afrique de l'Ouest et pelez-le avec des gants : cru, il peut irriter les mains."
 de:

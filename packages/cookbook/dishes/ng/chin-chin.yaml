@@ -22,8 +22,8 @@ en:
 es:
   title: Chin chin
   dough: "Frota {el butter} con {el flour+sugar+nutmeg+powder}. Añade {el milk}, forma una masa firme, tapa y deja reposar {time2}."
-  cut: "Estira a {5 mm} y corta cuadraditos de {1 cm}, sin que se peguen."
-  fry: "Fríe en tandas pequeñas de {time}, removiendo, hasta dorar. Extiende sobre papel: quedan crujientes al enfriarse."
+  cut: "Estírala a {5 mm} y corta cuadraditos de {1 cm}, sin que se peguen."
+  fry: "Fríelos en tandas pequeñas, {time} cada una, removiendo, hasta que se doren. Extiéndelos sobre papel: quedan crujientes al enfriarse."
   tips: "Sácalos algo claros, porque siguen dorándose. Ya fríos, duran semanas en un frasco."
 pt:
   title: Chin chin
@@ -33,9 +33,9 @@ pt:
   tips: "Retire ainda um pouco claros, pois continuam a dourar. Frios, duram semanas bem fechados."
 fr:
   title: Chin chin
-  dough: "Sablez {le butter} avec {le flour+sugar+nutmeg+powder}. Incorporez {le milk} en une pâte ferme, couvrez et laissez reposer {time2}."
+  dough: "Sablez {le butter} avec {le flour+sugar+nutmeg+powder}. Incorporez {le milk} pour obtenir une pâte ferme, couvrez et laissez reposer {time2}."
   cut: "Abaissez à {5 mm} et détaillez en carrés de {1 cm}, bien séparés."
-  fry: "Faites dorer par petites fournées de {time}, en remuant. Étalez sur du papier : ils durcissent en refroidissant."
+  fry: "Faites-les dorer par petites fournées, {time} chacune, en remuant. Étalez-les sur du papier : ils durcissent en refroidissant."
   tips: "Sortez-les un peu pâles, car ils foncent encore. Une fois froids, ils se gardent des semaines en bocal."
 de:
   title: Chin-Chin

@@ -17,7 +17,7 @@ en:
 es:
   title: Dodo (plátano frito nigeriano)
   cut: "Pela {el plantain}, corta al bies en rodajas de {1 cm} y espolvorea con {el salt}."
-  fry: "Calienta {el oil} a fuego medio y fríe por tandas, {time} en total, hasta dorar bien ambos lados. Escurre sobre papel."
+  fry: "Calienta {el oil} a fuego medio y fríe las rodajas por tandas, {time} en total, hasta dorar bien ambos lados. Escurre sobre papel."
   tips: "La piel debe estar amarilla y con muchas manchas negras."
 pt:
   title: Dodo (banana frita nigeriana)

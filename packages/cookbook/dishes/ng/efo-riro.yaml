@@ -24,7 +24,7 @@ en:
 es:
   title: Efo riro
   blanch: "Escalda {el greens} con agua hirviendo, enfría y exprime muy bien."
-  fry: "Tritura grueso {el capsicum+onion+hot} y sofríe {time} en {el palm} a fuego medio-alto, hasta que se separe el aceite."
+  fry: "Tritura ligeramente {el capsicum+onion+hot} y sofríe {time} en {el palm} a fuego medio-alto, hasta que se separe el aceite."
   finish: "Añade {el stock+meat+fish+salt} y cuece {time}. Incorpora las hojas y cocina solo {time2}, sin tapar."
   tips: "Una cucharada de iru (semillas de néré fermentadas) le da su sabor auténtico."
 pt:
@@ -38,7 +38,7 @@ fr:
   blanch: "Ébouillantez {le greens}, rafraîchissez et pressez fortement."
   fry: "Mixez grossièrement {le capsicum+onion+hot} et faites revenir {time} dans {le palm} à feu assez vif, jusqu'à ce que l'huile se sépare."
   finish: "Ajoutez {le stock+meat+fish+salt} et laissez mijoter {time}. Incorporez les feuilles et cuisez seulement {time2}, à découvert."
-  tips: "Une cuillerée d'iru (soumbala) lui donne son vrai goût."
+  tips: "Une cuillerée d'iru (soumbala) donne au plat son vrai goût."
 de:
   title: Efo Riro
   blanch: "{Den greens} mit kochendem Wasser übergießen, abschrecken und gut ausdrücken."
@@ -47,7 +47,7 @@ de:
   tips: "Ein Löffel Iru (fermentierte Néré-Samen) gibt den typischen Geschmack."
 it:
   title: Efo riro
-  blanch: "Scottate {il greens} con acqua bollente, raffreddate e strizzate bene."
+  blanch: "Scottate {il greens} con acqua bollente, poi raffreddate le foglie e strizzatele bene."
   fry: "Frullate grossolanamente {il capsicum+onion+hot} e soffriggete {time} {nel palm} a fuoco vivace, finché l'olio affiora."
   finish: "Unite {il stock+meat+fish+salt} e cuocete {time}. Incorporate le foglie e lasciate solo {time2}, senza coperchio."
   tips: "Un cucchiaio di iru (semi di néré fermentati) dà il sapore autentico."

@@ -45,9 +45,9 @@ pt:
 fr:
   title: Sauce egusi
   aka: [soupe egusi, sauce pistache]
-  boil: "Faites mijoter {le meat} {time} à couvert avec {le water}, {le salt} et la moitié {du onion}, jusqu'à tendreté. Gardez le bouillon."
+  boil: "Faites mijoter {le meat} {time} à couvert avec {le water}, {le salt} et la moitié {du onion}, jusqu'à ce que la viande soit tendre. Gardez le bouillon."
   fry: "Mixez {le capsicum+hot} avec le reste {du onion} et faites revenir {time} dans {le palm} à feu moyen. Mouillez avec la moitié du bouillon."
-  curds: "Humectez {le egusi} en pâte épaisse et déposez-la par cuillerées. Couvrez et laissez prendre {time} sans remuer."
+  curds: "Humectez {le egusi} pour obtenir une pâte épaisse et déposez-la par cuillerées. Couvrez et laissez prendre {time} sans remuer."
   finish: "Ajoutez {le meat+shrimp+fish}, détendez au bouillon et laissez mijoter {time}. Incorporez {le spinach} et cuisez {time2}."
   tips: "La pâte doit tenir sur la cuillère. Trop humide, elle se dissout au lieu de prendre."
   serve: "Avec de l'igname pilée ou de l'eba."
@@ -61,9 +61,9 @@ de:
   serve: "Mit gestampftem Yams oder Eba."
 it:
   title: Zuppa di egusi
-  boil: "Lessate {il meat} con {il water}, {il salt} e metà {del onion} per {time} con il coperchio, finché si ammorbidisce. Tenete il brodo."
+  boil: "Lessate {il meat} con {il water}, {il salt} e metà {del onion} per {time} con il coperchio, finché la carne si ammorbidisce. Tenete da parte il brodo."
   fry: "Frullate {il capsicum+hot} con il resto {del onion} e soffriggete {time} {nel palm} a fuoco medio. Unite metà del brodo."
-  curds: "Inumidite {il egusi} fino a un composto denso e versatelo a cucchiaiate. Coprite e fate rapprendere {time} senza mescolare."
+  curds: "Inumidite {il egusi} fino a ottenere un composto denso e versatelo a cucchiaiate. Coprite e fate rapprendere {time} senza mescolare."
   finish: "Aggiungete {il meat+shrimp+fish} con altro brodo e cuocete {time}. Unite {il spinach} per gli ultimi {time2}."
   tips: "Il composto deve reggersi sul cucchiaio. Se è troppo umido, si scioglie invece di rapprendersi."
   serve: "Con igname pestato o eba."

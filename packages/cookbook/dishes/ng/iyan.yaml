@@ -28,8 +28,8 @@ pt:
 fr:
   title: Igname pilée
   aka: [foutou igname]
-  boil: "Faites cuire {le yam} {time} dans {le water}, sans saler, jusqu'à parfaite tendreté. Égouttez en gardant un peu de liquide."
-  pound: "Pilez à chaud au mortier ou au robot, en ajoutant des cuillerées de liquide, en une pâte lisse et élastique. Formez des boules, les mains mouillées."
+  boil: "Faites cuire {le yam} {time} dans {le water}, sans saler, jusqu'à ce que les morceaux soient bien tendres. Égouttez en gardant un peu de liquide."
+  pound: "Pilez à chaud au mortier ou au robot, en ajoutant des cuillerées de liquide, jusqu'à obtenir une pâte lisse et élastique. Formez des boules, les mains mouillées."
   tips: "Écrasez tous les grumeaux avant d'ajouter du liquide : dans une pâte mouillée, ils ne partent plus."
   serve: "Avec une sauce egusi ou un efo riro."
 de:
@@ -40,7 +40,7 @@ de:
   serve: "Zu Egusi oder Efo Riro."
 it:
   title: Iyan (igname pestato)
-  boil: "Lessate {il yam} {nel water} per {time}, senza salare, finché cede del tutto. Scolate tenendo un po' di liquido."
-  pound: "Pestate a caldo nel mortaio o nel mixer, unendo il liquido a cucchiaiate, fino a un impasto liscio ed elastico. Formate delle palle con le mani bagnate."
-  tips: "Eliminate ogni grumo prima di unire il liquido: nell'impasto bagnato non si sciolgono più."
+  boil: "Lessate {il yam} {nel water} per {time}, senza salare, finché la polpa è tenerissima. Scolate tenendo da parte un po' di liquido."
+  pound: "Pestate a caldo nel mortaio o nel mixer, unendo il liquido a cucchiaiate, fino a ottenere un impasto liscio ed elastico. Formate delle palle con le mani bagnate."
+  tips: "Eliminate tutti i grumi prima di unire il liquido: nell'impasto bagnato non si sciolgono più."
   serve: "Con egusi o efo riro."

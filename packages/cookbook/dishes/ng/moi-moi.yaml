@@ -27,8 +27,8 @@ es:
   title: Moi moi
   peel: "Remoja {el beans} {time}, frota con fuerza entre las manos y retira las pieles cambiando varias veces el agua."
   blend: "Tritura muy fino con {el capsicum+onion+hot+shrimp+water}. Incorpora {el oil+salt} y reparte en moldes engrasados[, con {el egg} dentro]."
-  steam: "Cubre con aluminio y ponlos en una olla con agua hirviendo hasta un tercio de su altura. Tapa, hierve {time2} a fuego fuerte y sigue {time} a fuego medio, reponiendo agua, hasta que un cuchillo salga limpio."
-  tips: "Deja espacio en los moldes, porque crece, y espera un poco antes de desmoldar: se afirma al enfriarse."
+  steam: "Cúbrelos con papel de aluminio y ponlos en una olla con agua hirviendo hasta un tercio de su altura. Tapa, hierve {time2} a fuego fuerte y sigue cociendo {time} a fuego medio, reponiendo agua, hasta que un cuchillo salga limpio."
+  tips: "Deja espacio en los moldes, porque la masa crece, y espera un poco antes de desmoldar: se vuelve firme al enfriarse."
 pt:
   title: Moi moi
   peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas trocando a água várias vezes."
@@ -37,10 +37,10 @@ pt:
   tips: "Deixe espaço nas forminhas, pois cresce, e espere um pouco antes de desenformar: ganha firmeza ao amornar."
 fr:
   title: Moi moi
-  peel: "Faites tremper {le beans} {time}, frottez entre les paumes et éliminez les peaux dans plusieurs eaux."
+  peel: "Faites tremper {le beans} {time}, frottez les grains entre les paumes et éliminez les peaux dans plusieurs eaux."
   blend: "Mixez très finement avec {le capsicum+onion+hot+shrimp+water}. Incorporez {le oil+salt} et versez dans des ramequins graissés[, en y glissant {le egg}]."
-  steam: "Couvrez d'aluminium et placez dans un faitout, avec de l'eau bouillante au tiers de leur hauteur. Faites bouillir {time2} à couvert à feu vif, puis {time} à feu moyen en complétant l'eau, jusqu'à ce qu'une lame ressorte propre."
-  tips: "Ne remplissez pas les moules à ras, car il gonfle, et attendez un peu pour démouler : il se raffermit en tiédissant."
+  steam: "Couvrez d'aluminium et placez dans un faitout, avec de l'eau bouillante au tiers de leur hauteur. Faites bouillir {time2} à couvert à feu vif, puis {time} à feu moyen en rajoutant de l'eau au besoin, jusqu'à ce qu'une lame ressorte propre."
+  tips: "Ne remplissez pas les moules à ras, car le moi moi gonfle, et attendez un peu pour démouler : il se raffermit en tiédissant."
 de:
   title: Moi-Moi
   peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die Häute mit reichlich Wasser abschwemmen."
@@ -49,7 +49,7 @@ de:
   tips: "In den Förmchen Platz zum Aufgehen lassen und vor dem Stürzen kurz warten, beim Abkühlen wird die Masse fester."
 it:
   title: Moi moi
-  peel: "Ammollate {il beans} per {time}, strofinate tra le mani ed eliminate le bucce cambiando più volte l'acqua."
-  blend: "Frullate finissimo con {il capsicum+onion+hot+shrimp+water}. Incorporate {il oil+salt} e versate in stampini unti[, affondandovi {il egg}]."
+  peel: "Ammollate {il beans} per {time}, {beans=strofinatelo} tra le mani ed eliminate le bucce cambiando più volte l'acqua."
+  blend: "Frullate molto finemente con {il capsicum+onion+hot+shrimp+water}. Incorporate {il oil+salt} e versate in stampini unti[, affondandovi {il egg}]."
   steam: "Coprite con alluminio e mettete in pentola con acqua bollente a un terzo dell'altezza. Fate bollire {time2} a fuoco vivo con il coperchio, poi {time} a fuoco medio, rabboccando, finché una lama esce pulita."
-  tips: "Lasciate spazio negli stampini, perché cresce, e attendete un po' prima di sformare: intiepidendo si rassoda."
+  tips: "Lasciate spazio negli stampini, perché il composto cresce, e attendete un po' prima di sformare: intiepidendo si rassoda."

@@ -36,7 +36,7 @@ pt:
 fr:
   title: Riz sauté nigérian
   cook: "Cuisez {le rice} {time} à couvert dans {le stock} avec {le curry+thyme+salt}, jusqu'à absorption. Étalez et laissez sécher {time2}."
-  fry: "Saisissez {le onion+liver} {time} dans {le oil} à feu vif[{?liver}, jusqu'à ce que rien ne soit rosé]. Ajoutez {le veg+capsicum} et faites sauter {time2}."
+  fry: "Saisissez {le onion+liver} {time} dans {le oil} à feu vif[{?liver}, jusqu'à ce que les morceaux ne soient plus rosés]. Ajoutez {le veg+capsicum} et faites sauter {time2}."
   toss: "Incorporez {le rice} peu à peu et faites sauter {time}, jusqu'à ce que les grains se détachent."
   tips: "Faites sauter en plusieurs fois dans une grande poêle. Réfrigérez vite les restes : ce plat tourne rapidement."
 de:
@@ -47,7 +47,7 @@ de:
   tips: "Portionsweise in einer weiten Pfanne braten. Reste rasch abkühlen und kalt stellen, das Gericht verdirbt schnell."
 it:
   title: Riso saltato nigeriano
-  cook: "Cuocete {il rice} {nel stock} con {il curry+thyme+salt} per {time}, con il coperchio, finché è asciutto. Allargate e fate svaporare {time2}."
-  fry: "Rosolate {il onion+liver} {nel oil} per {time} a fuoco vivo[{?liver}, finché nulla è più rosa]. Unite {il veg+capsicum} e saltate {time2}."
+  cook: "Cuocete {il rice} {nel stock} con {il curry+thyme+salt} per {time}, con il coperchio, finché il liquido è assorbito. Allargate i chicchi e fate uscire il vapore per {time2}."
+  fry: "Rosolate {il onion+liver} {nel oil} per {time} a fuoco vivo[{?liver}, finché non restano parti rosa]. Unite {il veg+capsicum} e saltate {time2}."
   toss: "Aggiungete {il rice} poco alla volta e saltate {time}, finché è caldo e sgranato."
   tips: "Saltate in più riprese in una padella larga. Mettete presto gli avanzi in frigorifero: si guastano in fretta."

@@ -30,7 +30,7 @@ es:
   dough: "Aparta una cucharada {del flour}. Frota el resto con {el butter} y la mitad {del salt}, liga con {el cold} y refrigera {time2}."
   filling: "Sofríe {el beef+onion} {time}, hasta que no quede nada rosado. Añade la cucharada reservada de {flour}, luego {el potato+carrot+curry+stock} con el resto {del salt}. Cuece {time2} y deja enfriar."
   shape: "Estira la masa a {4 mm} y corta discos de {15 cm}. Rellena, dobla, sella con un tenedor y pincha."
-  bake: "Pinta con {el egg} y hornea {time}, hasta que se doren ligeramente."
+  bake: "Pinta las empanadas con {el egg} y hornéalas {time}, hasta que se doren ligeramente."
   tips: "El relleno debe estar jugoso pero bien frío, o ablandará la masa y se abrirán los bordes."
 pt:
   title: Pastéis de forno nigerianos
@@ -42,9 +42,9 @@ pt:
 fr:
   title: Chaussons à la viande nigérians
   dough: "Réservez une cuillerée {de flour}. Sablez le reste avec {le butter} et la moitié {du salt}, liez avec {le cold} et réfrigérez {time2}."
-  filling: "Faites revenir {le beef+onion} {time}, jusqu'à ce que rien ne soit rosé. Ajoutez la cuillerée {de flour} réservée, puis {le potato+carrot+curry+stock} avec le reste {du salt}. Cuisez {time2} et laissez refroidir."
+  filling: "Faites revenir {le beef+onion} {time}, jusqu'à ce que la viande ne soit plus rosée. Ajoutez la cuillerée {de flour} réservée, puis {le potato+carrot+curry+stock} avec le reste {du salt}. Cuisez {time2} et laissez refroidir."
   shape: "Abaissez la pâte à {4 mm} et découpez des disques de {15 cm}. Garnissez, repliez, soudez à la fourchette et piquez."
-  bake: "Dorez avec {le egg} et enfournez {time}, jusqu'à ce qu'ils blondissent."
+  bake: "Dorez avec {le egg} et enfournez {time}, jusqu'à ce que les chaussons blondissent."
   tips: "La farce doit être moelleuse mais bien froide, sinon elle ramollit la pâte et les bords s'ouvrent."
 de:
   title: Nigerianische Fleischtaschen
@@ -56,7 +56,7 @@ de:
 it:
   title: Fagottini di carne nigeriani
   dough: "Tenete da parte un cucchiaio {del flour}. Sabbiate il resto con {il butter} e metà {del salt}, legate con {il cold} e lasciate {time2} in frigorifero."
-  filling: "Rosolate {il beef+onion} per {time}, finché nulla è più rosa. Unite il cucchiaio di {flour} tenuto da parte, poi {il potato+carrot+curry+stock} con il resto {del salt}. Cuocete {time2} e fate raffreddare."
+  filling: "Rosolate {il beef+onion} per {time}, finché non restano parti rosa. Unite il cucchiaio di {flour} tenuto da parte, poi {il potato+carrot+curry+stock} con il resto {del salt}. Cuocete {time2} e fate raffreddare."
   shape: "Stendete l'impasto a {4 mm} e ricavate dischi di {15 cm}. Farcite, piegate, sigillate con una forchetta e bucherellate."
-  bake: "Spennellate con {il egg} e infornate per {time}, finché sono appena dorati."
+  bake: "Spennellate con {il egg} e infornate per {time}, finché i fagottini sono appena dorati."
   tips: "Il ripieno deve essere morbido ma ben freddo, o scioglie l'impasto e i bordi si aprono."

@@ -25,7 +25,7 @@ en:
 es:
   title: Obe ata (guiso rojo nigeriano)
   boil: "Cuece {el chicken} con {el curry+thyme+salt+water} {time}, con tapa. Mientras, tritura {el tomato+capsicum+hot+onion}."
-  brown: "Saca la carne, guarda el líquido y sécala. Dórala {time} en {el oil} y resérvala, dejando la grasa en la olla."
+  brown: "Saca la carne, sécala y guarda el líquido. Dórala {time} en {el oil} y resérvala, dejando la grasa en la olla."
   fry: "Vierte el puré con cuidado en el aceite y fríelo {time} a fuego medio, removiendo, hasta que oscurezca y suba el aceite."
   finish: "Añade la carne y su líquido y cuece {time}, hasta que esté bien hecha."
   tips: "Si la salsa sigue ácida, necesita freírse más. Tapa la olla a medias, porque salpica."
@@ -53,7 +53,7 @@ de:
 it:
   title: Obe ata (stufato rosso nigeriano)
   boil: "Lessate {il chicken} con {il curry+thyme+salt+water} per {time}, con il coperchio. Intanto frullate {il tomato+capsicum+hot+onion}."
-  brown: "Prelevate la carne, tenendo il liquido, e asciugatela. Doratela {nel oil} per {time} e toglietela, lasciando il grasso in pentola."
+  brown: "Prelevate la carne, tenendo da parte il liquido, e asciugatela. Doratela {nel oil} per {time} e toglietela, lasciando il grasso in pentola."
   fry: "Versate con cautela la purea nell'olio e fate restringere {time} a fuoco medio, mescolando, finché l'olio affiora."
   finish: "Unite la carne e il suo liquido e fate sobbollire {time}, finché è ben cotta."
   tips: "Se il sugo è ancora acido, fatelo restringere di più. Coprite a metà, perché schizza."

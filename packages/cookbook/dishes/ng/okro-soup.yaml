@@ -23,7 +23,7 @@ es:
   title: "Sopa nigeriana de {okra}"
   base: "Sofríe {el onion+hot} en {el palm} {time}. Añade {el stock+fish} y cuece {time2}."
   cook: "Agrega {el okra+shrimp} y cuece {time} sin tapa, hasta que la sopa haga hilos y todo esté hecho.[ Incorpora {el spinach} al final.]"
-  tips: "Cuanto más fino piques, más ligada queda la sopa."
+  tips: "Cuanto más fina piques la verdura, más ligada queda la sopa."
 pt:
   title: Sopa de quiabo nigeriana
   base: "Refogue {o onion+hot} {no palm} por {time}. Junte {o stock+fish} e cozinhe por {time2}."

@@ -27,7 +27,7 @@ es:
   title: Sopa picante nigeriana
   sweat: "Cocina {el meat+onion+salt} {time} con tapa a fuego medio-bajo, hasta que suelte líquido."
   simmer: "Añade {el water+ginger+garlic}, espuma y cuece {time}, hasta que la carne esté casi tierna."
-  spice: "Machaca {el peppercorn+nutmeg+allspice}, añade con {el hot} y cuece {time}. La sopa debe quedar ligera.[ Agrega {el basil} fuera del fuego.]"
+  spice: "Machaca {el peppercorn+nutmeg+allspice}, añade el majado con {el hot} y cuece {time}. La sopa debe quedar ligera.[ Agrega {el basil} fuera del fuego.]"
   tips: "Si puedes, usa ehuru y uda como especias."
 pt:
   title: Sopa apimentada nigeriana
@@ -40,7 +40,7 @@ fr:
   aka: [pépé soupe]
   sweat: "Faites suer {le meat+onion+salt} {time} à couvert, à feu moyen-doux."
   simmer: "Ajoutez {le water+ginger+garlic}, écumez et laissez frémir {time}, jusqu'à ce que la viande soit presque tendre."
-  spice: "Pilez {le peppercorn+nutmeg+allspice}, ajoutez avec {le hot} et laissez frémir {time}. La soupe doit rester claire.[ Ajoutez {le basil} hors du feu.]"
+  spice: "Pilez {le peppercorn+nutmeg+allspice}, ajoutez-les avec {le hot} et laissez frémir {time}. La soupe doit rester claire.[ Ajoutez {le basil} hors du feu.]"
   tips: "Si possible, épicez avec de l'ehuru (pèbè) et de l'uda."
 de:
   title: Nigerianische Pfeffersuppe
@@ -52,5 +52,5 @@ it:
   title: Zuppa piccante nigeriana
   sweat: "Stufate {il meat+onion+salt} per {time} con il coperchio, a fuoco medio-basso."
   simmer: "Unite {il water+ginger+garlic}, schiumate e fate sobbollire {time}, finché la carne è quasi tenera."
-  spice: "Pestate {il peppercorn+nutmeg+allspice}, unite con {il hot} e cuocete {time}. La zuppa deve restare liquida.[ Aggiungete {il basil} a fuoco spento.]"
+  spice: "Pestate {il peppercorn+nutmeg+allspice}, versate in pentola con {il hot} e cuocete {time}. La zuppa deve restare liquida.[ Aggiungete {il basil} a fuoco spento.]"
   tips: "Se potete, usate ehuru e uda come spezie."

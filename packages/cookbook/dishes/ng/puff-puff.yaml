@@ -22,7 +22,7 @@ es:
   title: Puff-puff
   aka: [buñuelos africanos]
   mix: "Bate {el flour+sugar+yeast+nutmeg+salt} con {el water} hasta obtener una masa espesa, lisa y elástica."
-  fry: "Con una cuchara húmeda, suelta bolitas cerca de la superficie. Fríe por tandas, girándolas, hasta que estén doradas y hechas por dentro. Escurre."
+  fry: "Con una cuchara húmeda, deja caer bolitas de masa desde cerca de la superficie del aceite. Fríelas por tandas, girándolas, hasta que estén doradas y hechas por dentro. Escurre."
   tips: "Deben flotar en el aceite; si no, salen planas."
 pt:
   title: Puff-puff
@@ -35,7 +35,7 @@ fr:
   aka: [beignets africains, gbofloto]
   mix: "Battez {le flour+sugar+yeast+nutmeg+salt} avec {le water} en une pâte épaisse, lisse et élastique."
   fry: "Avec une cuillère humide, déposez de petites boules au ras de l'huile. Faites frire en plusieurs fois en les retournant, jusqu'à ce qu'elles soient dorées et cuites à cœur. Égouttez."
-  tips: "Elles doivent flotter dans l'huile, sinon elles s'aplatissent."
+  tips: "Les boules doivent flotter dans l'huile, sinon elles s'aplatissent."
 de:
   title: Puff-Puff
   aka: [afrikanische Teigbällchen]
@@ -45,6 +45,6 @@ de:
 it:
   title: Puff-puff
   aka: [frittelle africane]
-  mix: "Sbattete {il flour+sugar+yeast+nutmeg+salt} con {il water} fino a una pastella densa, liscia ed elastica."
-  fry: "Con un cucchiaio umido fate scivolare delle palline a filo dell'olio. Friggetene poche alla volta, girandole, finché sono dorate e cotte al centro. Scolate."
+  mix: "Sbattete {il flour+sugar+yeast+nutmeg+salt} con {il water} fino a ottenere una pastella densa, liscia ed elastica."
+  fry: "Con un cucchiaio umido fate scivolare delle palline nell'olio, tenendovi vicini alla superficie. Friggetene poche alla volta, girandole, finché sono dorate e cotte al centro. Scolate."
   tips: "Devono galleggiare nell'olio, altrimenti restano piatte."

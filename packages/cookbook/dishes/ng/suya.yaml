@@ -24,8 +24,8 @@ en:
 es:
   title: Suya (brochetas nigerianas)
   spice: "Muele {el peanut} a golpes cortos, seca con papel y mezcla con {el cayenne+paprika+ginger+garlic+salt}. Aparta una cucharada."
-  coat: "Ensarta {el beef} en zigzag, pinta con {el oil} y reboza en las especias. Refrigera {time}."
-  grill: "Asa {time} a la brasa o a la plancha, girando, hasta que se tuesten los bordes. Espolvorea con las especias reservadas."
+  coat: "Ensarta {el beef} en zigzag, pinta las brochetas con {el oil} y rebózalas en las especias. Refrigera {time}."
+  grill: "Ásalas {time} a la brasa o a la plancha, girándolas, hasta que se tuesten los bordes. Espolvorea con las especias reservadas."
   tips: "Congela a medias la carne para cortarla muy fina y remoja los palitos de madera para que no se quemen."
   serve: "Con rodajas de {onion.sg} y {tomato.sg}."
 pt:
@@ -52,7 +52,7 @@ de:
 it:
   title: Suya (spiedini nigeriani)
   spice: "Tritate {il peanut} a impulsi, tamponate e mescolate con {il cayenne+paprika+ginger+garlic+salt}. Tenetene da parte un cucchiaio."
-  coat: "Infilzate {il beef} a fisarmonica, spennellate con {il oil} e premete nelle spezie. Lasciate {time} in frigorifero."
+  coat: "Infilzate {il beef} a fisarmonica, spennellate gli spiedini con {il oil} e premeteli nelle spezie. Lasciate {time} in frigorifero."
   grill: "Cuocete {time} sulla brace o alla piastra, girando, finché i bordi sono croccanti. Spolverate con le spezie rimaste."
-  tips: "Semicongelate la carne per affettarla sottilissima e ammollate gli stecchi di legno perché non brucino."
+  tips: "Fate congelare parzialmente la carne per affettarla sottilissima e ammollate gli stecchi di legno perché non brucino."
   serve: "Con fette di {onion.sg} e {tomato.sg}."

@@ -32,8 +32,8 @@ es:
   title: "Nacatamales"
   marinate: "Adoba {el pork} con {el achiote+salt}, más la mitad del zumo {del orange}. Refrigera {time}."
   dough: "Cocina {el masa+stock+lard} con el zumo restante {time} a fuego medio, removiendo, hasta que espese."
-  wrap: "Pasa {el leaf} por la llama para ablandar. Pon masa en cada una y encima carne con {el rice+potato+tomato+onion+mint}. Dobla, envuelve en aluminio y amarra."
-  boil: "Apila sobre una rejilla en una olla, añade agua hirviendo hasta media altura y cocina {time} con tapa, reponiéndola, hasta que la carne esté tierna y bien cocida."
+  wrap: "Pasa {el leaf} por la llama para dar flexibilidad a las hojas. Pon masa en cada una y, encima, carne con {el rice+potato+tomato+onion+mint}. Dobla, envuelve en papel de aluminio y amarra."
+  boil: "Apila los nacatamales sobre una rejilla en una olla, añade agua hirviendo hasta media altura y cocina {time} con tapa, reponiendo el agua, hasta que la carne esté tierna y bien cocida."
   tips: "Déjalos reposar un poco antes de abrirlos, para que la masa se asiente."
 pt:
   title: "Nacatamales"
@@ -47,7 +47,7 @@ fr:
   marinate: "Frottez {le pork} avec {le achiote+salt}, plus la moitié du jus {du orange}. Laissez {time} au frais."
   dough: "Faites épaissir {le masa+stock+lard} avec le reste du jus {time} à feu moyen, en remuant."
   wrap: "Assouplissez {le leaf} sur une flamme. Déposez de la pâte sur chacune, puis de la viande avec {le rice+potato+tomato+onion+mint}. Pliez, doublez d'aluminium et ficelez."
-  boil: "Empilez sur une grille dans une marmite, versez de l'eau bouillante à mi-hauteur et laissez frémir {time} à couvert, en complétant, jusqu'à ce que la viande soit cuite à cœur."
+  boil: "Empilez sur une grille dans une marmite, versez de l'eau bouillante à mi-hauteur et laissez frémir {time} à couvert, en rajoutant de l'eau au besoin, jusqu'à ce que la viande soit cuite à cœur."
   tips: "Patientez un peu avant d'ouvrir : la pâte se raffermit."
 de:
   title: "Nacatamales"
@@ -58,8 +58,8 @@ de:
   tips: "Vor dem Öffnen kurz ruhen lassen, damit der Teig fest wird."
 it:
   title: "Nacatamales"
-  marinate: "Condite {il pork} con {achiote+salt}, più metà del succo {del orange}. Tenete in frigo {time}."
+  marinate: "Condite {il pork} con {achiote+salt} e con metà del succo {del orange}. Tenete in frigo {time}."
   dough: "Fate addensare {il masa+stock+lard} con il succo rimasto per {time} a fuoco medio, mescolando."
-  wrap: "Ammorbidite {il leaf} sulla fiamma. Mettete impasto su ognuna, poi carne con {rice+potato+tomato+onion+mint}. Chiudete, avvolgete nell'alluminio e legate."
-  boil: "Impilate su una griglia in pentola, versate acqua bollente fino a metà e fate sobbollire coperto per {time}, rabboccando, finché la carne è ben cotta."
+  wrap: "Ammorbidite {il leaf} sulla fiamma. Mettete un po' di impasto su ognuna, poi la carne con {rice+potato+tomato+onion+mint}. Chiudete, avvolgete nell'alluminio e legate."
+  boil: "Impilate i fagottini su una griglia in pentola, versate acqua bollente fino a metà e fate sobbollire con il coperchio per {time}, rabboccando, finché la carne è ben cotta."
   tips: "Aspettate un po' prima di aprirli: l'impasto si rassoda."

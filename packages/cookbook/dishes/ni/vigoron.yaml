@@ -43,4 +43,4 @@ it:
   title: "Vigorón"
   slaw: "Condite {il cabbage+tomato+onion+chilli} con {vinegar+salt} e lasciate riposare {time}."
   plate: "Togliete la fibra centrale {del cassava} e distribuite nei piatti. Aggiungete {il crackling} e l'insalata con il suo succo."
-  tips: "Componete all'ultimo, perché resti croccante."
+  tips: "Componete all'ultimo, perché tutto resti croccante."

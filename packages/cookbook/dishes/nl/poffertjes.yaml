@@ -24,9 +24,9 @@ es:
   title: Poffertjes
   aka: [minitortitas holandesas]
   mix: "Bate {el flour+buckwheat+yeast+salt} con {el milk+egg} hasta obtener una masa lisa y espesa."
-  fry: "Engrasa una sartén de huecos con un poco {del butter} a fuego medio y llénalos casi hasta el borde. Cocina {time}, gira con un tenedor cuando aún estén húmedos y deja {time2}."
-  finish: "Haz los demás y sirve en caliente con el resto {del butter} y {el icing}."
-  tips: "Sin la sartén especial, echa cucharaditas en una normal."
+  fry: "Engrasa una sartén de huecos con un poco {del butter} a fuego medio y llena los huecos casi hasta el borde. Cocina {time}, gira los poffertjes con un tenedor cuando aún estén húmedos y déjalos {time2}."
+  finish: "Haz los demás y sírvelos calientes con el resto {del butter} y {el icing}."
+  tips: "Sin la sartén especial, echa cucharaditas de masa en una normal."
 pt:
   title: Poffertjes
   aka: [minipanquecas holandesas]
@@ -38,7 +38,7 @@ fr:
   title: Poffertjes
   aka: [mini-crêpes hollandaises]
   mix: "Fouettez {le flour+buckwheat+yeast+salt} avec {le milk+egg} en une pâte lisse et épaisse."
-  fry: "Graissez une poêle à alvéoles avec un peu {de butter}, à feu moyen, et remplissez-les presque à ras bord. Cuisez {time}, retournez à la fourchette quand le dessus est encore humide et comptez {time2}."
+  fry: "Graissez une poêle à alvéoles avec un peu {de butter}, à feu moyen, et remplissez les alvéoles presque à ras bord. Cuisez {time}, retournez à la fourchette quand le dessus est encore humide et comptez {time2}."
   finish: "Cuisez les suivants et servez chaud avec le reste {du butter} et {le icing}."
   tips: "Sans poêle spéciale, déposez de petites cuillerées dans une poêle ordinaire."
 de:
@@ -51,7 +51,7 @@ de:
 it:
   title: Poffertjes
   aka: [frittelline olandesi]
-  mix: "Sbattete {il flour+buckwheat+yeast+salt} con {il milk+egg} in una pastella liscia e densa."
-  fry: "Ungete una padella a incavi con un po' di {butter} a fuoco medio e riempiteli quasi fino al bordo. Cuocete {time}, girate con una forchetta quando sono ancora umidi e cuocete {time2}."
-  finish: "Cuocete gli altri e servite caldi con il resto {del butter} e {il icing}."
+  mix: "Sbattete {il flour+buckwheat+yeast+salt} con {il milk+egg} fino a ottenere una pastella liscia e densa."
+  fry: "Ungete una padella a incavi con un po' di {butter} a fuoco medio e riempite gli incavi quasi fino al bordo. Cuocete {time}, girate i poffertjes con una forchetta quando sono ancora umidi e cuocete {time2}."
+  finish: "Cuocete gli altri e serviteli caldi con il resto {del butter} e {il icing}."
   tips: "Senza la padella apposita, versate cucchiaini di pastella in una normale."

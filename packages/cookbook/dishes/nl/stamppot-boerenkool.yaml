@@ -32,7 +32,7 @@ pt:
   serve: "Com {mustard} e {gherkin.pl}."
 fr:
   title: Stamppot hollandais
-  boil: "Couvrez d'eau à hauteur {le potato}, ajoutez {le salt} et posez dessus {le kale}[, puis {le sausage}]. Cuisez {time} à couvert, jusqu'à ce que tout soit tendre."
+  boil: "Couvrez {le potato} d'eau à hauteur, ajoutez {le salt} et posez dessus {le kale}[, puis {le sausage}]. Cuisez {time} à couvert, jusqu'à ce que tout soit tendre."
   mash: "Égouttez[, réservez {le sausage}] et écrasez grossièrement avec {le milk+butter+vinegar+pepper}.[ Servez avec {le sausage} en tranches.]"
   serve: "Avec {du mustard} et {du gherkin.pl}."
 de:

@@ -21,7 +21,7 @@ en:
 es:
   title: "Hojaldras panameñas"
   knead: "Amasa {el flour+powder+sugar+salt+water+fat} {time}, hasta tener una masa suave. Forma bolas pequeñas, tapa y deja reposar {time2}."
-  fry: "Estira cada una con las manos hasta dejarla fina y haz un corte en el centro. Fríe de una en una, con una vuelta, hasta que se inflen y se doren."
+  fry: "Estira cada una con las manos hasta dejarla fina y haz un corte en el centro. Fríelas de una en una, dándoles la vuelta una vez, hasta que se inflen y se doren."
   tips: "Si la masa se encoge, déjala reposar más."
 pt:
   title: "Hojaldras do Panamá"
@@ -31,7 +31,7 @@ pt:
 fr:
   title: "Hojaldras du Panama"
   knead: "Pétrissez {le flour+powder+sugar+salt+water+fat} {time}, jusqu'à obtenir une pâte souple. Divisez en petites boules, couvrez et laissez reposer {time2}."
-  fry: "Étirez chacune à la main en un disque fin et fendez le centre. Faites frire une à une, en retournant, jusqu'à ce qu'elles cloquent et dorent."
+  fry: "Étirez chacune à la main en un disque fin et fendez le centre. Faites frire les galettes une à une, en les retournant, jusqu'à ce qu'elles cloquent et dorent."
   tips: "Si la pâte se rétracte, laissez-la reposer encore."
 de:
   title: "Hojaldras aus Panama"

@@ -24,10 +24,10 @@ en:
   serve: "With {rice}."
 es:
   title: "Sancocho panameño"
-  sweat: "Adoba {el chicken} con {el garlic+salt}, más la mitad {del culantro}. Suda {time} con tapa en {el oil} con {el onion}."
+  sweat: "Adoba {el chicken} con {el garlic+salt}, más la mitad {del culantro}. Rehoga la carne {time}, con la olla tapada, en {el oil} con {el onion}."
   simmer: "Añade {el water} y la mitad {del yam}, espuma y cocina {time} a fuego suave."
   finish: "Agrega el resto {del yam} y cocina {time}, hasta que la carne esté bien cocida y la sopa tome cuerpo. Termina con {el oregano} y la hierba restante."
-  tips: "Corta pequeña la primera tanda para que se deshaga y espese."
+  tips: "Corta la primera tanda en trozos pequeños para que se deshaga y espese la sopa."
   serve: "Con {rice}."
 pt:
   title: "Sancocho do Panamá"
@@ -52,8 +52,8 @@ de:
   serve: "Mit {rice}."
 it:
   title: "Sancocho panamense"
-  sweat: "Condite {il chicken} con {garlic+salt}, più metà {del culantro}. Stufate coperto {nel oil} con {il onion} per {time}."
+  sweat: "Condite {il chicken} con {garlic+salt} e con metà {del culantro}. Stufate a pentola coperta {nel oil} con {il onion} per {time}."
   simmer: "Unite {il water} e metà {del yam}, schiumate e fate sobbollire {time}."
   finish: "Aggiungete il resto {del yam} e cuocete {time}, finché la carne è ben cotta e la zuppa ha corpo. Completate con {il oregano} e le erbe rimaste."
-  tips: "Tagliate piccola la prima metà del tubero, così si scioglie e addensa."
+  tips: "Tagliate a pezzetti la prima metà del tubero, così si scioglie e addensa."
   serve: "Con {rice}."

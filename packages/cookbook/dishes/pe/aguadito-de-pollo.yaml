@@ -38,10 +38,10 @@ pt:
   tips: "Engrossa ao descansar: solte com água quente."
 fr:
   title: "Aguadito (soupe verte péruvienne)"
-  brown: "Mixez {le cilantro} avec un peu {de water}. Faites dorer {le chicken} {time} dans {le oil}, ajoutez {le onion+garlic+amarillo} et faites revenir {time2}, avec la purée verte à la fin."
+  brown: "Mixez {le cilantro} avec un peu {de water}. Faites dorer {le chicken} {time} dans {le oil}, ajoutez {le onion+garlic+amarillo} et faites revenir {time2}, en incorporant la purée verte à la fin."
   simmer: "Ajoutez le reste de l'eau et {le salt}, puis laissez frémir {time}."
   finish: "Ajoutez {le rice+potato+carrot+pea} et cuisez {time}, jusqu'à ce que tout soit tendre et la viande cuite à cœur."
-  tips: "Elle épaissit en reposant : détendez à l'eau chaude."
+  tips: "La soupe épaissit en reposant : détendez-la à l'eau chaude."
 de:
   title: "Aguadito (grüne Hühnersuppe aus Peru)"
   brown: "{Den cilantro} mit etwas {water} pürieren. {Den chicken} {im oil} {time} anbraten, {den onion+garlic+amarillo} {time2} mitbraten, zuletzt auch das grüne Püree."

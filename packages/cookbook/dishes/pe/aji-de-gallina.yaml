@@ -31,7 +31,7 @@ es:
   poach: "Cocina {el chicken} en {el water} con {el salt} {time}, hasta que la carne esté bien cocida. Deshiláchala y guarda el caldo."
   base: "Mientras tanto, sofríe {el onion+garlic} en {el oil} {time}. Agrega {el paste} y cocina {time2} a fuego bajo, hasta que el aceite se separe."
   blend: "Licúa {el bread+milk+nuts} con la mitad del caldo."
-  finish: "Vierte sobre el aderezo y remueve {time} a fuego bajo, hasta que espese. Incorpora la carne[ y {el parmesan}] y aligera con más caldo.[ Decora con {el olive}.]"
+  finish: "Vierte la mezcla sobre el aderezo y remueve {time} a fuego bajo, hasta que espese. Incorpora la carne[ y {el parmesan}] y aligera con más caldo.[ Decora con {el olive}.]"
   serve: "Sobre rodajas de {potato.sg}, con {rice} y {egg.sg} duro."
 pt:
   title: Ají de gallina
@@ -57,7 +57,7 @@ de:
   serve: "Auf gekochten {potato~scheiben}, mit {rice} und hart gekochtem {egg.sg}."
 it:
   title: Ají de gallina
-  poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete il brodo."
+  poach: "Lessate {il chicken} {nel water} con {il salt} per {time}, finché la carne è ben cotta. Sfilacciatela e tenete da parte il brodo."
   base: "Intanto fate appassire {il onion+garlic} {nel oil} per {time}. Unite {il paste} e cuocete {time2} a fuoco dolce, finché l'olio si separa."
   blend: "Frullate {il bread+milk+nuts} con metà del brodo."
   finish: "Versate sul soffritto e fate addensare {time} a fuoco basso, mescolando. Unite la carne[ e {il parmesan}] e allungate con altro brodo.[ Decorate con {il olive}.]"

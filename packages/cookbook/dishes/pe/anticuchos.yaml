@@ -24,7 +24,7 @@ es:
   title: Anticuchos
   marinate: "Mezcla {el panca+vinegar+garlic+cumin+oregano+oil+salt} y aparta un cuarto. Corta {el heart} en trozos de {4 cm} y {1 cm} de grosor, y refrigera {time} en el resto del adobo."
   thread: "Ensarta tres o cuatro trozos, bien extendidos, en cada palito remojado."
-  grill: "Asa a fuego muy fuerte {time} por lado, pintando con el adobo reservado, hasta que se tuesten los bordes sin secarse."
+  grill: "Asa los anticuchos a fuego muy fuerte {time} por lado, pintándolos con el adobo reservado, hasta que se tuesten los bordes sin secarse."
   serve: "Con rodajas doradas de {potato.sg} y {corn-cob}."
 pt:
   title: Anticuchos
@@ -34,7 +34,7 @@ pt:
   serve: "Com rodelas douradas de {potato.sg} e {corn-cob}."
 fr:
   title: Anticuchos
-  marinate: "Mélangez {le panca+vinegar+garlic+cumin+oregano+oil+salt} et réservez-en un quart. Taillez {le heart} en morceaux de {4 cm}, épais de {1 cm}, et faites mariner {time} au frais dans le reste."
+  marinate: "Mélangez {le panca+vinegar+garlic+cumin+oregano+oil+salt} et réservez-en un quart. Taillez {le heart} en morceaux de {4 cm}, épais de {1 cm}, et faites-les mariner {time} au frais dans le reste."
   thread: "Enfilez trois ou quatre morceaux à plat sur chaque pique trempée."
   grill: "Grillez à feu très vif {time} par face, en badigeonnant de marinade réservée : les bords doivent griller sans sécher."
   serve: "Avec des rondelles dorées {de potato} et {du corn-cob}."
@@ -46,7 +46,7 @@ de:
   serve: "Mit gebratenen {potato~scheiben} und {corn-cob}."
 it:
   title: Anticuchos
-  marinate: "Mescolate {il panca+vinegar+garlic+cumin+oregano+oil+salt} e tenetene da parte un quarto. Tagliate {il heart} a pezzi di {4 cm}, spessi {1 cm}, e marinate nel resto per {time} in frigorifero."
+  marinate: "Mescolate {il panca+vinegar+garlic+cumin+oregano+oil+salt} e tenetene da parte un quarto. Tagliate {il heart} a pezzi di {4 cm}, spessi {1 cm}, e marinateli nel resto per {time} in frigorifero."
   thread: "Infilate tre o quattro pezzi ben distesi su ogni stecco bagnato."
   grill: "Grigliate a fuoco molto vivo {time} per lato, spennellando con la marinata tenuta da parte, finché i bordi sono abbrustoliti."
   serve: "Con fette dorate di {potato} e {corn-cob}."

@@ -53,7 +53,7 @@ de:
 it:
   title: Arroz chaufa
   aka: [riso saltato peruviano]
-  first: "Scaldate {il oil} nel wok.[ Fate rapprendere {il egg} in uno strato sottile, togliete e tritate.] Saltate {il chicken} per {time2} a fuoco vivo, fino a completa cottura."
+  first: "Scaldate {il oil} nel wok.[ Fate rapprendere {il egg} in uno strato sottile, poi togliete la frittatina e tritatela.] Saltate {il chicken} per {time2} a fuoco vivo, fino a completa cottura."
   fry: "Unite {il ginger+garlic+bell} e, dopo {time}, {il rice}. Saltate {time2} sgranando, finché tutto è bollente."
   finish: "Versate {il soy-sauce} lungo il bordo e mescolate con {il egg+scallion+sesame-oil}."
   tips: "Lasciate tostare i chicchi contro il metallo caldo, per il sapore affumicato."

@@ -53,5 +53,5 @@ it:
   title: "Riso peruviano ai frutti di mare"
   fry: "Fate appassire {il onion+garlic+red-pepper} {nel oil} a fuoco medio. Unite {il amarillo+panca} e soffriggete finché l'olio si separa."
   cook: "Alzate il fuoco, aggiungete {il seafood+wine+stock+pea} e cuocete {time}, finché tutto è opaco e ben cotto."
-  mix: "Incorporate {il rice} e mescolate {time}: deve restare morbido. Regolate di {salt}[ e unite {il cilantro}]."
+  mix: "Incorporate {il rice} e mescolate {time}: il tutto deve restare morbido. Regolate di {salt}[ e unite {il cilantro}]."
   tips: "Tenete il riso al dente, perché assorbe il sugo."

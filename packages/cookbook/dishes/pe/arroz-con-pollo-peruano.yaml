@@ -32,7 +32,7 @@ es:
   brown: "Sazona {el chicken} con la mitad {del salt}, dora en {el oil} {time} y retira. Licúa {el cilantro} con un poco {del water}."
   base: "Haz un aderezo en la misma olla con {el onion+garlic+paste} durante {time}. Agrega lo licuado y deja que oscurezca."
   simmer: "Devuelve las presas con el resto del agua y de la sal.[ Vierte {el beer}.] Tapa, cocina {time}, hasta que estén bien cocidas, y sácalas."
-  steam: "Agrega {el rice+carrot+pea+bell}; el líquido debe cubrir apenas. Tapa y cocina {time} a fuego bajo. Pon las presas encima y deja reposar {time2}."
+  steam: "Agrega {el rice+carrot+pea+bell}; el líquido apenas debe cubrirlo todo. Tapa y cocina {time} a fuego bajo. Pon las presas encima y deja reposar {time2}."
   serve: "Con sarza criolla."
 pt:
   title: Arroz com frango peruano
@@ -45,8 +45,8 @@ fr:
   title: Riz au poulet péruvien
   brown: "Assaisonnez {le chicken} avec la moitié {du salt}, dorez {time} dans {le oil} et réservez. Mixez {le cilantro} avec un peu {de water}."
   base: "Faites revenir {le onion+garlic+paste} {time} dans la cocotte, ajoutez la purée verte et laissez-la foncer."
-  simmer: "Remettez la viande avec le reste de l'eau et du sel.[ Versez {le beer}.] Couvrez, laissez mijoter {time}, jusqu'à cuisson à cœur, puis sortez-la."
-  steam: "Ajoutez {le rice+carrot+pea+bell} : le liquide doit juste couvrir. Cuisez {time} à couvert et à feu doux, posez la viande dessus et attendez {time2}."
+  simmer: "Remettez la viande avec le reste de l'eau et du sel.[ Versez {le beer}.] Couvrez, laissez mijoter {time}, jusqu'à cuisson à cœur, puis sortez la viande."
+  steam: "Ajoutez {le rice+carrot+pea+bell} : le liquide doit tout juste couvrir le tout. Cuisez {time} à couvert et à feu doux, posez la viande dessus et attendez {time2}."
   serve: "Avec de la sarza criolla."
 de:
   title: Peruanisches Arroz con pollo
@@ -57,8 +57,8 @@ de:
   serve: "Mit Sarza criolla."
 it:
   title: Riso con pollo peruviano
-  brown: "Condite {il chicken} con metà {del salt}, rosolate {nel oil} per {time} e togliete. Frullate {il cilantro} con un po' {del water}."
+  brown: "Condite {il chicken} con metà {del salt}, rosolate la carne {nel oil} per {time} e toglietela. Frullate {il cilantro} con un po' {del water}."
   base: "Soffriggete {il onion+garlic+paste} nella stessa pentola per {time}, unite la purea verde e fatela scurire."
   simmer: "Rimettete la carne con l'acqua e il sale rimasti.[ Versate {il beer}.] Coprite, cuocete {time}, finché è ben cotta, e toglietela."
-  steam: "Unite {il rice+carrot+pea+bell}: il liquido deve coprire a filo. Cuocete coperto {time} a fuoco basso, adagiate sopra la carne e attendete {time2}."
+  steam: "Unite {il rice+carrot+pea+bell}: il liquido deve coprire a filo. Cuocete con il coperchio {time} a fuoco basso, adagiate sopra la carne e attendete {time2}."
   serve: "Con sarza criolla."

@@ -25,7 +25,7 @@ en:
   tips: "Leave some of the golden fat: it carries the flavour."
 es:
   title: "Caldo de gallina peruano"
-  simmer: "Lleva a hervor {el hen+water} y espuma. Añade {el celery+ginger+salt} y cocina {time} a fuego suave, a medio tapar, hasta que la carne esté tierna y bien cocida. Retira los aromáticos."
+  simmer: "Lleva a ebullición {el hen+water} y espuma. Añade {el celery+ginger+salt} y cocina {time} a fuego suave, a medio tapar, hasta que la carne esté tierna y bien cocida. Retira los aromáticos."
   cook: "Agrega {el potato} y cocina {time}; añade {el pasta} y cocina {time2} más."
   finish: "Sirve en platos hondos, con un trozo de carne en cada uno[, y acompaña con {el egg+onion+lime}]."
   tips: "No quites toda la grasa dorada: ahí está el sabor."
@@ -38,9 +38,9 @@ pt:
 fr:
   title: "Caldo de gallina (soupe de poule péruvienne)"
   simmer: "Portez {le hen+water} à ébullition et écumez. Ajoutez {le celery+ginger+salt} et laissez frémir {time} à demi couvert, jusqu'à ce que la viande soit tendre et cuite à cœur. Retirez les aromates."
-  cook: "Ajoutez {le potato} et cuisez {time}, puis {le pasta} pour {time2} de plus."
-  finish: "Servez dans de grands bols, avec un morceau de viande chacun[, et ajoutez {le egg+onion+lime}]."
-  tips: "Gardez un peu de gras doré : il porte le goût."
+  cook: "Ajoutez {le potato} et cuisez {time}, puis ajoutez {le pasta} et comptez {time2} de plus."
+  finish: "Servez dans de grands bols, avec un morceau de viande dans chacun[, et ajoutez {le egg+onion+lime}]."
+  tips: "Gardez un peu de gras doré : c'est lui qui donne du goût."
 de:
   title: "Caldo de gallina (peruanische Hühnersuppe)"
   simmer: "{Den hen} {im water} aufkochen und abschäumen. {Den celery+ginger+salt} zugeben und halb zugedeckt {time} köcheln, bis das Fleisch weich und durchgegart ist. Die Würzzutaten entfernen."
@@ -49,7 +49,7 @@ de:
   tips: "Etwas goldenes Fett in der Suppe lassen, es trägt den Geschmack."
 it:
   title: "Caldo de gallina (zuppa di gallina peruviana)"
-  simmer: "Portate a bollore {il hen+water} e schiumate. Unite {il celery+ginger+salt} e fate sobbollire semicoperto per {time}, finché la carne è tenera e ben cotta. Togliete gli odori."
-  cook: "Aggiungete {il potato} e cuocete {time}, poi {il pasta} per altri {time2}."
+  simmer: "Portate a bollore {il hen+water} e schiumate. Unite {il celery+ginger+salt} e fate sobbollire con il coperchio socchiuso per {time}, finché la carne è tenera e ben cotta. Togliete gli odori."
+  cook: "Aggiungete {il potato} e cuocete {time}, poi buttate {il pasta} e proseguite per altri {time2}."
   finish: "Servite in scodelle, con un pezzo di carne ciascuna[, e completate con {egg+onion+lime}]."
   tips: "Lasciate un po' di grasso dorato: lì sta il sapore."

@@ -27,7 +27,7 @@ es:
   title: "Carapulcra chinchana"
   brown: "Dora bien {el pork} en {el oil} {time}. Añade {el onion+garlic+panca+cumin+clove} y sofríe {time2} a fuego medio."
   simmer: "Agrega {el stock}, tapa y cocina {time} a fuego suave."
-  add: "Añade {el potato} y cocina {time}, hasta que la carne esté tierna y bien cocida. Muele {el peanut}, incorpora y cocina {time2}, raspando el fondo. Ajusta de {salt}."
+  add: "Añade {el potato} y cocina {time}, hasta que la carne esté tierna y bien cocida. Muele {el peanut}, incorpora al guiso y cocina {time2}, raspando el fondo. Ajusta de {salt}."
   tips: "Así se hace en Chincha, con {potato.pl} frescas; en la capital se usan secas."
   serve: "Con {rice}."
 pt:
@@ -41,7 +41,7 @@ fr:
   title: "Carapulcra"
   brown: "Faites bien dorer {le pork} {time} dans {le oil}. Ajoutez {le onion+garlic+panca+cumin+clove} et faites revenir {time2} à feu moyen."
   simmer: "Versez {le stock}, couvrez et laissez mijoter {time}."
-  add: "Ajoutez {le potato} et cuisez {time}, jusqu'à ce que la viande soit tendre et cuite à cœur. Broyez {le peanut}, incorporez et cuisez {time2} en raclant le fond. Rectifiez en {salt}."
+  add: "Ajoutez {le potato} et cuisez {time}, jusqu'à ce que la viande soit tendre et cuite à cœur. Broyez {le peanut}, {peanut=incorporez-le} et cuisez {time2} en raclant le fond. Rectifiez en {salt}."
   tips: "C'est la version de Chincha, aux pommes de terre fraîches ; à Lima, elles sont séchées."
   serve: "Avec {du rice}."
 de:
@@ -55,6 +55,6 @@ it:
   title: "Carapulcra"
   brown: "Rosolate bene {il pork} {nel oil} per {time}. Unite {il onion+garlic+panca+cumin+clove} e soffriggete {time2} a fuoco medio."
   simmer: "Versate {il stock}, coprite e stufate {time}."
-  add: "Aggiungete {il potato} e cuocete {time}, finché la carne è tenera e ben cotta. Macinate {il peanut}, unite e cuocete {time2} raschiando il fondo. Regolate di {salt}."
+  add: "Aggiungete {il potato} e cuocete {time}, finché la carne è tenera e ben cotta. Macinate {il peanut}, {peanut=unitelo} allo stufato e cuocete {time2} raschiando il fondo. Regolate di {salt}."
   tips: "È la versione di Chincha, con patate fresche; a Lima si usano secche."
   serve: "Con {rice}."

@@ -25,9 +25,9 @@ en:
   serve: "With {rice}."
 es:
   title: "Cau cau"
-  boil: "Cocina {el tripe} {time} en abundante agua con la mitad {del mint}, hasta ablandar. Escurre y corta en cuadritos de {1 cm}."
+  boil: "Cocina {el tripe} {time} en abundante agua con la mitad {del mint}, hasta que la carne esté tierna. Escúrrela y córtala en cuadritos de {1 cm}."
   fry: "Haz un aderezo con {el onion+garlic+amarillo+turmeric} en {el oil}, {time} a fuego medio."
-  simmer: "Añade {el tripe+potato+pea+water+salt} y cocina {time}, hasta que todo esté tierno y espese. Pica el resto {del mint} e incorpora."
+  simmer: "Añade {el tripe+potato+pea+water+salt} y cocina {time}, hasta que todo esté tierno y el guiso espese. Pica el resto {del mint} e incorpóralo."
   tips: "Corta todo del mismo tamaño."
   serve: "Con {rice}."
 pt:
@@ -41,7 +41,7 @@ fr:
   title: "Cau cau"
   boil: "Faites frémir {le tripe} {time} à grande eau avec la moitié {du mint}. Égouttez et coupez en carrés de {1 cm}."
   fry: "Faites revenir {le onion+garlic+amarillo+turmeric} {time} dans {le oil} à feu moyen."
-  simmer: "Ajoutez {le tripe+potato+pea+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre et lié. Ciselez le reste {du mint} et incorporez."
+  simmer: "Ajoutez {le tripe+potato+pea+water+salt} et laissez mijoter {time}, jusqu'à ce que tout soit tendre et lié. Ciselez le reste {du mint} et incorporez-le."
   tips: "Coupez tout à la même taille."
   serve: "Avec {du rice}."
 de:
@@ -55,6 +55,6 @@ it:
   title: "Cau cau"
   boil: "Lessate {il tripe} per {time} in molta acqua con metà {del mint}. Scolate e tagliate a quadretti di {1 cm}."
   fry: "Soffriggete {il onion+garlic+amarillo+turmeric} {nel oil} per {time} a fuoco medio."
-  simmer: "Unite {il tripe+potato+pea+water+salt} e cuocete {time}, finché tutto è tenero e denso. Tritate il resto {del mint} e mescolate."
+  simmer: "Unite {il tripe+potato+pea+water+salt} e cuocete {time}, finché tutto è tenero e denso. Tritate il resto {del mint} e {mint=unitelo} al tutto."
   tips: "Tagliate tutto della stessa misura."
   serve: "Con {rice}."

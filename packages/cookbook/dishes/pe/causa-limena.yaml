@@ -39,7 +39,7 @@ pt:
 fr:
   title: Causa limeña
   aka: [causa péruvienne]
-  mash: "Pelez {le potato} et passez au presse-purée à chaud. Laissez refroidir, puis travaillez avec {le paste+oil+salt}. Incorporez le jus {du lime}."
+  mash: "Pelez {le potato} et passez la chair au presse-purée à chaud. Laissez refroidir, puis travaillez avec {le paste+oil+salt}. Incorporez le jus {du lime}."
   layer: "Mélangez {le filling} et {le mayonnaise}. Tassez la moitié de la purée dans un cercle huilé de {pan 20}, ajoutez {le avocado}, puis la garniture, et couvrez du reste."
   set: "Réfrigérez {time} et démoulez.[ Décorez avec {le olive}.]"
   tips: "Ne mixez jamais la purée : elle deviendrait collante."

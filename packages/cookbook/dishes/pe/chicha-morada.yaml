@@ -22,7 +22,7 @@ en:
 es:
   title: "Chicha morada"
   boil: "Lava y trocea {el pineapple} con su cáscara. Hierve con {el corn+cinnamon+clove+water}, más la mitad {del apple}, durante {time}, hasta que los granos se abran. Cuela, endulza con {el sugar} y deja enfriar."
-  finish: "Añade el zumo {del lime}. Pica en cubitos el resto {del apple} y reparte en los vasos."
+  finish: "Añade el zumo {del lime}. Pica en cubitos el resto {del apple} y repártelo en los vasos."
   tips: "Hierve también el corazón de las mazorcas, la coronta: da casi todo el color."
 pt:
   title: "Chicha morada"
@@ -43,4 +43,4 @@ it:
   title: "Chicha morada"
   boil: "Lavate {il pineapple} e {pineapple=tagliatelo} a pezzi con la buccia. {pineapple=Mettetelo} in pentola con metà {del apple}, unite {il corn+cinnamon+clove+water} e fate sobbollire per {time}, finché i chicchi si aprono. Filtrate, unite {il sugar} e fate raffreddare."
   finish: "Aggiungete il succo {del lime}. Tagliate a dadini il resto {del apple}, distribuite i dadini nei bicchieri e versate la bevanda."
-  tips: "Bollite anche i tutoli: danno quasi tutto il colore."
+  tips: "Fate bollire anche i tutoli: danno quasi tutto il colore."

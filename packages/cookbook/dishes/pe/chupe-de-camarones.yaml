@@ -48,7 +48,7 @@ fr:
   base: "Faites fondre {le onion+garlic+panca+oregano} dans {le oil} {time} à feu doux."
   simmer: "Ajoutez {le stock+potato+rice+corn} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
   poach: "Ajoutez {le shrimp+pea}.[ Cassez-y {le egg} en espaçant bien.] Pochez {time} sans remuer."
-  finish: "Incorporez {le milk+cheese}, réchauffez sans bouillir et rectifiez en {salt}."
+  finish: "Incorporez {le milk+cheese}, réchauffez sans faire bouillir et rectifiez en {salt}."
   tips: "Faites d'abord infuser têtes et carapaces dans le bouillon."
 de:
   title: Chupe de camarones

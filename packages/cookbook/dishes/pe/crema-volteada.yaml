@@ -20,7 +20,7 @@ en:
 es:
   title: "Crema volteada"
   caramel: "Funde {el sugar} a fuego medio hasta que tome color ámbar y baña con el caramelo un molde de {pan 20}."
-  mix: "Mezcla {el egg+condensed+evaporated+vanilla} sin hacer espuma y cuela sobre el molde."
+  mix: "Mezcla {el egg+condensed+evaporated+vanilla} sin hacer espuma y cuela la mezcla sobre el molde."
   bake: "Tapa con papel de aluminio y hornea {time} al baño maría, hasta que cuaje y apenas tiemble. Deja enfriar {time2}."
   tips: "Para servir, pasa un cuchillo por el borde y voltéala sobre un plato hondo."
 pt:
@@ -45,5 +45,5 @@ it:
   title: "Crema volteada (flan peruviano)"
   caramel: "Sciogliete {il sugar} a fuoco medio fino al colore ambrato e rivestitene uno stampo da {pan 20}."
   mix: "Mescolate {il egg+condensed+evaporated+vanilla} senza fare schiuma e filtrate nello stampo."
-  bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché è appena rappresa. Fate raffreddare {time2}."
+  bake: "Coprite con alluminio e infornate a bagnomaria per {time}, finché la crema è appena rappresa. Fate raffreddare {time2}."
   tips: "Per servire, passate una lama sul bordo e capovolgete su un piatto fondo."

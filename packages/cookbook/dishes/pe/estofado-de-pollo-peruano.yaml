@@ -30,7 +30,7 @@ es:
   title: "Estofado de pollo peruano"
   brown: "Dora {el chicken} en {el oil} {time} a fuego medio-alto y retira."
   fry: "Sofríe {el onion+garlic+panca}, añade {el tomato+bay+mushroom} y cocina hasta que el aderezo espese."
-  simmer: "Devuelve la carne con {el potato+carrot+water+salt}. Tapa y cocina {time} a fuego suave, hasta que esté bien cocida[, con {el pea} al final]."
+  simmer: "Devuelve la carne a la olla con {el potato+carrot+water+salt}. Tapa y cocina {time} a fuego suave, hasta que esté bien cocida[, con {el pea} al final]."
   tips: "Aplasta un trozo de {potato.sg} en el jugo para espesarlo."
   serve: "Con {rice}."
 pt:
@@ -56,7 +56,7 @@ de:
   serve: "Mit {rice}."
 it:
   title: "Stufato di pollo peruviano"
-  brown: "Rosolate {il chicken} {nel oil} per {time} a fuoco vivace e togliete."
+  brown: "Rosolate {il chicken} {nel oil} per {time} a fuoco vivace e togliete la carne dal tegame."
   fry: "Fate appassire {il onion+garlic+panca}, unite {il tomato+bay+mushroom} e fate restringere."
   simmer: "Rimettete la carne con {potato+carrot+water+salt}. Coprite e stufate {time}, finché è ben cotta[, unendo {il pea} verso la fine]."
   tips: "Schiacciate un pezzo di {potato.sg} nel sugo per addensarlo."

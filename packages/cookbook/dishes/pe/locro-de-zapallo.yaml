@@ -29,7 +29,7 @@ es:
   title: Locro de zapallo
   base: "Haz un aderezo con {el onion+garlic+paste} en {el oil} durante {time}."
   stew: "Agrega {el pumpkin+potato+water+salt}. Tapa y cocina {time} a fuego bajo, hasta que {el pumpkin} se deshaga."
-  finish: "Aplasta un poco, añade {el corn+pea+huacatay} y cocina {time}, moviendo.[ Fuera del fuego, incorpora {el milk+cheese}.]"
+  finish: "Aplasta un poco, añade {el corn+pea+huacatay} y cocina {time}, removiendo.[ Fuera del fuego, incorpora {el milk+cheese}.]"
   serve: "Con {rice}."
 pt:
   title: Locro de zapallo
@@ -40,7 +40,7 @@ pt:
 fr:
   title: Locro de zapallo
   base: "Faites fondre {le onion+garlic+paste} dans {le oil} {time}."
-  stew: "Ajoutez {le pumpkin+potato+water+salt}. Couvrez et laissez mijoter {time}, jusqu'à pouvoir écraser {le pumpkin} à la cuillère."
+  stew: "Ajoutez {le pumpkin+potato+water+salt}. Couvrez et laissez mijoter {time}, jusqu'à ce que vous puissiez écraser {le pumpkin} à la cuillère."
   finish: "Écrasez grossièrement, ajoutez {le corn+pea+huacatay} et cuisez {time} en remuant.[ Hors du feu, incorporez {le milk+cheese}.]"
   serve: "Avec {du rice}."
 de:

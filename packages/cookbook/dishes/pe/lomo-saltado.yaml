@@ -60,7 +60,7 @@ it:
   title: Lomo saltado
   aka: [manzo saltato peruviano]
   crisp: "Fate dorare {il fries} in forno per {time}."
-  sear: "Intanto condite {il beef} con {pepper}. Scaldate molto bene {il oil} nel wok, scottate la carne poca alla volta per {time} e toglietela."
+  sear: "Intanto condite {il beef} con {pepper}. Scaldate molto bene {il oil} nel wok, scottate la carne in più riprese per {time} e toglietela."
   toss: "Saltate {il onion+chilli+garlic} per {time}. Unite {il tomato+vinegar+soy-sauce}, rimettete la carne con il suo fondo e saltate ancora {time2}. Fuori dal fuoco aggiungete {il fries+cilantro}."
   tips: "Non riempite il wok: il sapore affumicato nasce dalla fiamma alta."
   serve: "Con {rice}."

@@ -24,9 +24,9 @@ en:
   tips: "In Peru it is thickened with sweet potato starch; use that if you find it."
 es:
   title: "Mazamorra morada"
-  boil: "Lava y pela {el pineapple}. Hierve la cáscara con {el corn+cinnamon+clove+water} {time}, hasta un morado intenso, y cuela."
+  boil: "Lava y pela {el pineapple}. Hierve la cáscara con {el corn+cinnamon+clove+water} {time}, hasta lograr un morado intenso, y cuela."
   fruit: "Pica la pulpa y cocínala {time} en el líquido con {el apple+prune+sugar}."
-  thicken: "Disuelve {el starch} en agua fría, vierte y remueve {time}, hasta que espese y brille. Añade el zumo {del lime} y sirve tibia o fría."
+  thicken: "Disuelve {el starch} en agua fría, vierte la mezcla en la olla y remueve {time}, hasta que espese y brille. Añade el zumo {del lime} y sirve tibia o fría."
   tips: "En Perú se espesa con harina de {sweet-potato.sg}; úsala si la encuentras."
 pt:
   title: "Mazamorra morada"
@@ -36,7 +36,7 @@ pt:
   tips: "No Peru, engrossa-se com fécula de {sweet-potato.sg}; use se encontrar."
 fr:
   title: "Mazamorra morada"
-  boil: "Brossez et pelez {le pineapple}. Faites bouillir la peau {time} avec {le corn+cinnamon+clove+water}, jusqu'à un violet profond, puis filtrez."
+  boil: "Brossez et pelez {le pineapple}. Faites bouillir la peau {time} avec {le corn+cinnamon+clove+water}, jusqu'à ce que le liquide soit d'un violet profond, puis filtrez."
   fruit: "Coupez la chair en dés et cuisez-la {time} dans le liquide avec {le apple+prune+sugar}."
   thicken: "Délayez {le starch} à l'eau froide, versez et remuez {time}, jusqu'à épaississement. Ajoutez le jus {du lime} et servez tiède ou froid."
   tips: "Au Pérou, on la lie à la fécule {de sweet-potato.sg} : prenez-en si vous en trouvez."

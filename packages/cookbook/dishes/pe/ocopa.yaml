@@ -50,6 +50,6 @@ de:
 it:
   title: "Ocopa"
   fry: "Dorate {il aji+onion+garlic} {nel oil} per {time} a fuoco medio. Unite {il huacatay} fuori dal fuoco."
-  blend: "Frullate con {peanut+cheese+milk+cracker} fino a una salsa densa e liscia e regolate di {salt}."
-  plate: "Pelate {il potato}, tagliate a fette e coprite di salsa[, poi guarnite con {il olive}]."
+  blend: "Frullate con {peanut+cheese+milk+cracker} fino a ottenere una salsa densa e liscia e regolate di {salt}."
+  plate: "Pelate {il potato}, {potato=tagliatelo} a fette e {potato=copritelo} di salsa[, poi guarnite con {il olive}]."
   tips: "Usate solo le foglie dell'erba: i gambi sono amari."

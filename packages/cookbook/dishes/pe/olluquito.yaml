@@ -23,7 +23,7 @@ en:
 es:
   title: "Olluquito"
   fry: "Calienta {el oil}[ y dora {el beef}]. Añade {el onion+garlic+panca+cumin} y sofríe {time} a fuego medio."
-  simmer: "Enjuaga {el ulluco} y agrega con {el salt} y un chorrito de agua. Tapa y cocina {time} a fuego suave, hasta ablandar.[ Incorpora {el parsley}.]"
+  simmer: "Enjuaga {el ulluco} y agrega a la olla con {el salt} y un chorrito de agua. Tapa y cocina {time} a fuego suave, hasta que todo esté tierno.[ Incorpora {el parsley}.]"
   tips: "Pon poca agua: el guiso suelta bastante."
   serve: "Con {rice}."
 pt:
@@ -35,7 +35,7 @@ pt:
 fr:
   title: "Olluquito"
   fry: "Chauffez {le oil}[ et faites dorer {le beef}]. Ajoutez {le onion+garlic+panca+cumin} et faites revenir {time} à feu moyen."
-  simmer: "Rincez {le ulluco} et ajoutez avec {le salt} et un filet d'eau. Couvrez et cuisez {time} à feu doux, jusqu'à ce que tout soit tendre.[ Incorporez {le parsley}.]"
+  simmer: "Rincez {le ulluco} et {ulluco=ajoutez-le} avec {le salt} et un filet d'eau. Couvrez et cuisez {time} à feu doux, jusqu'à ce que tout soit tendre.[ Incorporez {le parsley}.]"
   tips: "Mouillez peu : les tubercules rendent beaucoup d'eau."
   serve: "Avec {du rice}."
 de:
@@ -47,6 +47,6 @@ de:
 it:
   title: "Olluquito"
   fry: "Scaldate {il oil}[ e rosolate {il beef}]. Unite {il onion+garlic+panca+cumin} e soffriggete {time} a fuoco medio."
-  simmer: "Sciacquate {il ulluco} e aggiungete con {il salt} e un goccio d'acqua. Coprite e cuocete {time} a fuoco dolce, finché tutto è tenero.[ Unite {il parsley}.]"
+  simmer: "Sciacquate {il ulluco} e {ulluco=aggiungetelo} con {il salt} e un goccio d'acqua. Coprite e cuocete {time} a fuoco dolce, finché tutto è tenero.[ Unite {il parsley}.]"
   tips: "Mettete poca acqua: i tuberi ne rilasciano molta."
   serve: "Con {rice}."

@@ -45,6 +45,6 @@ de:
   tips: "Ohne die weißen Trennwände der Schoten wird die Sauce milder."
 it:
   title: Papa a la huancaína
-  blend: "Rosolate {il aji+garlic} {nel oil} per {time} a fuoco medio. Frullate con {il cheese+milk+cracker} in una salsa liscia che veli il cucchiaio e regolate di {salt}."
-  plate: "Fate intiepidire {il potato}, tagliate a fette spesse e disponete nei piatti[ {sul lettuce}]. Coprite con la salsa.[ Decorate con {il egg+olive}.]"
+  blend: "Rosolate {il aji+garlic} {nel oil} per {time} a fuoco medio. Frullate con {il cheese+milk+cracker} fino a ottenere una salsa liscia che veli il cucchiaio e regolate di {salt}."
+  plate: "Fate intiepidire {il potato}, {potato=tagliatelo} a fette spesse e disponetele nei piatti[ {sul lettuce}]. Coprite con la salsa.[ Decorate con {il egg+olive}.]"
   tips: "Per una salsa più delicata eliminate bene i filamenti bianchi."

@@ -28,8 +28,8 @@ es:
   title: Papa rellena
   filling: "Sofríe {el onion+garlic+panca} en {el fat} {time}. Agrega {el beef} y la mitad {del salt} y cocina {time2}, hasta que todo esté bien cocido.[ Añade {el raisin+olive}.]"
   shape: "Pela y prensa {el potato}, deja enfriar y amasa con el resto de la sal. Aplana porciones en la palma, rellena, cierra en forma de óvalo y pasa por {el flour}."
-  fry: "Calienta {2 cm} de {oil} a fuego medio-alto. Fríe de dos en dos {time}, girando con cuidado, hasta formar una costra dorada."
-  tips: "Ármalas justo antes de freír: la masa se ablanda con la espera."
+  fry: "Calienta {2 cm} de {oil} a fuego medio-alto. Fríe las piezas de dos en dos {time}, girándolas con cuidado, hasta que se forme una costra dorada."
+  tips: "Ármalas justo antes de freírlas: la masa se ablanda con la espera."
 pt:
   title: Papa rellena
   aka: [batata recheada peruana]
@@ -41,7 +41,7 @@ fr:
   title: Papa rellena
   filling: "Faites fondre {le onion+garlic+panca} dans {le fat} {time}. Ajoutez {le beef} et la moitié {du salt} et faites revenir {time2}, jusqu'à cuisson à cœur.[ Ajoutez {le raisin+olive}.]"
   shape: "Pelez et écrasez {le potato}, laissez refroidir et pétrissez avec le reste du sel. Aplatissez des portions dans la main, garnissez, refermez en ovales et roulez dans {le flour}."
-  fry: "Chauffez {2 cm} {de oil} à feu assez vif. Faites dorer deux par deux pendant {time}, en retournant délicatement."
+  fry: "Chauffez {2 cm} {de oil} à feu assez vif. Faites dorer les croquettes deux par deux pendant {time}, en les retournant délicatement."
   tips: "Façonnez au dernier moment : la purée ramollit en attendant."
 de:
   title: Papa rellena
@@ -52,6 +52,6 @@ de:
 it:
   title: Papa rellena
   filling: "Fate appassire {il onion+garlic+panca} {nel fat} per {time}. Unite {il beef} e metà {del salt} e rosolate {time2}, finché tutto è ben cotto.[ Aggiungete {il raisin+olive}.]"
-  shape: "Pelate e schiacciate {il potato}, fate raffreddare e impastate con il sale rimasto. Appiattite delle porzioni sul palmo, farcite, chiudete a ovale e passate {nel flour}."
+  shape: "Pelate e schiacciate {il potato}, fate raffreddare e impastate con il sale rimasto. Appiattite delle porzioni sul palmo, farcitele, richiudetele dando una forma ovale e passatele {nel flour}."
   fry: "Scaldate {2 cm} di {oil} a fuoco medio-alto. Friggetene due alla volta per {time}, girando con delicatezza, fino a doratura."
   tips: "Formatele all'ultimo: aspettando, l'impasto si ammorbidisce."

@@ -28,9 +28,9 @@ en:
 es:
   title: Picarones
   boil: "Hierve {el pumpkin+sweet+aniseed} {time}, hasta que todo esté blando. Escurre, guarda el líquido, haz un puré y deja entibiar."
-  dough: "Agrega {el yeast+flour+salt} y bate a mano, con el líquido tibio necesario para una masa pegajosa y elástica."
+  dough: "Agrega {el yeast+flour+salt} y bate a mano, con el líquido tibio necesario para obtener una masa pegajosa y elástica."
   syrup: "Hierve {el panela+stick+clove} en {el water} {time}, hasta tener un almíbar espeso, y cuela."
-  fry: "Con los dedos húmedos, toma un poco de masa, abre un hueco con el pulgar y suéltala con cuidado en el aceite. Dora {time} por lado y sirve con el almíbar."
+  fry: "Con los dedos húmedos, toma un poco de masa, abre un hueco con el pulgar y suéltala con cuidado en el aceite. Dora los picarones {time} por lado y sírvelos con el almíbar."
   tips: "Gira un palito dentro del hueco para que no se cierre."
 pt:
   title: Picarones
@@ -55,7 +55,7 @@ de:
   tips: "Einen Kochlöffelstiel im Loch kreisen lassen, damit es offen bleibt."
 it:
   title: Picarones
-  boil: "Lessate {il pumpkin+sweet+aniseed} per {time}. Scolate tenendo il liquido, schiacciate e fate intiepidire."
+  boil: "Lessate {il pumpkin+sweet+aniseed} per {time}. Scolate tenendo da parte il liquido, schiacciate e fate intiepidire."
   dough: "Incorporate {il yeast+flour+salt} battendo a mano, con il liquido tiepido che serve per un impasto appiccicoso ed elastico."
   syrup: "Fate sobbollire {il panela+stick+clove} {nel water} per {time}, fino a ottenere uno sciroppo, e filtrate."
   fry: "Con le dita umide prendete un po' di impasto, bucatelo con il pollice e calatelo piano nell'olio. Dorate {time} per lato e irrorate di sciroppo."

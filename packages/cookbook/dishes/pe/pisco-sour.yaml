@@ -20,7 +20,7 @@ en:
 es:
   title: Pisco sour
   syrup: "Disuelve {el sugar} en {el water} y deja enfriar."
-  shake: "Agita fuerte en una coctelera con {el pisco+lime+white} hasta que espume. Agrega {el ice}, agita de nuevo y cuela en vasos fríos.[ Espolvorea con {el cinnamon}.]"
+  shake: "Agita con fuerza el almíbar en una coctelera con {el pisco+lime+white} hasta que espume. Agrega {el ice}, agita de nuevo y cuela en vasos fríos.[ Espolvorea con {el cinnamon}.]"
   tips: "La clara queda cruda: úsala pasteurizada. En Perú se termina con unas gotas de amargo de angostura."
 pt:
   title: Pisco sour
@@ -40,5 +40,5 @@ de:
 it:
   title: Pisco sour
   syrup: "Sciogliete {il sugar} {nel water} e fate raffreddare."
-  shake: "Agitate con forza nello shaker con {il pisco+lime+white} finché fa schiuma. Unite {il ice}, agitate ancora e filtrate in bicchieri freddi.[ Spolverate con {il cinnamon}.]"
+  shake: "Agitate con forza lo sciroppo nello shaker con {il pisco+lime+white} finché fa schiuma. Unite {il ice}, agitate ancora e filtrate in bicchieri freddi.[ Spolverate con {il cinnamon}.]"
   tips: "L'albume resta crudo: usatelo pastorizzato. A Lima si completa con qualche goccia di angostura."

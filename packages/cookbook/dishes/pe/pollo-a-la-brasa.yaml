@@ -30,8 +30,8 @@ es:
   title: Pollo a la brasa
   aka: [pollo a la brasa peruano]
   marinate: "Licúa {el panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Unta {el chicken} por fuera, por dentro y bajo la piel, y refrigera {time}."
-  roast: "Hornea {time} en una rejilla sobre una bandeja con agua; a la mitad, voltea y baña con su jugo. Está listo cuando la piel es oscura y el jugo del muslo sale transparente."
-  rest: "Deja reposar {time} y corta en cuartos."
+  roast: "Hornea {time} en una rejilla sobre una bandeja con agua; a media cocción, da la vuelta al ave y báñala con su jugo. Está lista cuando la piel está oscura y el jugo del muslo sale transparente."
+  rest: "Déjala reposar {time} y córtala en cuartos."
   tips: "Si la piel se oscurece muy rápido, cúbrela con papel de aluminio. Para más comensales, hornea dos aves pequeñas en vez de una grande."
   serve: "Con {potato.pl} fritas y ensalada."
 pt:
@@ -61,7 +61,7 @@ de:
 it:
   title: Pollo a la brasa
   aka: [pollo arrosto peruviano]
-  marinate: "Frullate {il panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Massaggiate {il chicken} fuori, dentro e sotto la pelle e tenete in frigorifero {time}."
+  marinate: "Frullate {il panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Massaggiate con il composto {il chicken} fuori, dentro e sotto la pelle e tenete in frigorifero {time}."
   roast: "Arrostite {time} su una griglia sopra una teglia con acqua, girando e bagnando a metà cottura, finché dalla coscia esce un succo limpido."
   rest: "Fate riposare {time} e tagliate in quarti."
   tips: "Se la pelle scurisce troppo in fretta, copritela con alluminio. Per molti commensali arrostitene due piccoli anziché uno grande."

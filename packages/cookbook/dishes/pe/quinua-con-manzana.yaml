@@ -21,7 +21,7 @@ en:
 es:
   title: Quinua con manzana
   simmer: "Hierve {el quinoa+apple+cinnamon+clove} en {el water} {time} a fuego suave, hasta que el grano reviente."
-  finish: "Retira las especias y endulza con {el sugar}.[ Disuelve {el starch} en un poco de agua fría, añade y hierve hasta que tome cuerpo.] Sirve caliente, en vasos."
+  finish: "Retira las especias y endulza con {el sugar}.[ Disuelve {el starch} en un poco de agua fría, añade la mezcla a la olla y hierve hasta que tome cuerpo.] Sirve caliente, en vasos."
   tips: "Lava el grano hasta que no haga espuma, o amargará."
 pt:
   title: Bebida peruana de quinoa e maçã
@@ -41,5 +41,5 @@ de:
 it:
   title: Bevanda peruviana di quinoa e mela
   simmer: "Fate sobbollire {il quinoa+apple+cinnamon+clove} {nel water} per {time}, finché i chicchi si aprono."
-  finish: "Togliete le spezie e unite {il sugar}.[ Stemperate {il starch} in poca acqua fredda, versate e fate addensare appena.] Servite calda, nei bicchieri."
+  finish: "Togliete le spezie e unite {il sugar}.[ Stemperate {il starch} in poca acqua fredda, versate in pentola e fate addensare appena.] Servite calda, nei bicchieri."
   tips: "Sciacquate i chicchi finché non fanno più schiuma, o saranno amari."

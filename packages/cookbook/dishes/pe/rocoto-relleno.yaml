@@ -29,7 +29,7 @@ es:
   title: "Rocoto relleno"
   blanch: "Corta una tapa {al rocoto} y quita semillas y venas. Da un hervor corto en agua con {el vinegar}. Si la variedad pica, usa guantes y repite dos veces con agua nueva."
   filling: "Sofríe {el onion+panca} en {el oil}. Añade {el beef}, fríe hasta que todo esté bien cocido e incorpora {el salt+peanut+raisin}."
-  bake: "Rellena, cubre con {el cheese} y pon las tapas. Coloca en una fuente, bate {el egg} con {el milk}, vierte alrededor y hornea {time}, hasta que cuaje y se dore."
+  bake: "Rellena, cubre con {el cheese} y pon las tapas. Coloca las piezas en una fuente, bate {el egg} con {el milk}, vierte la mezcla alrededor y hornea {time}, hasta que cuaje y se dore."
   tips: "Con cada cambio de agua pican menos."
 pt:
   title: "Rocoto relleno"
@@ -41,7 +41,7 @@ fr:
   title: "Rocoto relleno"
   blanch: "Décalottez {le rocoto} et ôtez graines et membranes. Blanchissez à l'eau avec {le vinegar}. Pour une variété piquante, mettez des gants et recommencez deux fois en changeant l'eau."
   filling: "Faites fondre {le onion+panca} dans {le oil}. Ajoutez {le beef}, faites cuire à cœur, puis incorporez {le salt+peanut+raisin}."
-  bake: "Farcissez, couvrez avec {le cheese} et remettez les chapeaux. Rangez dans un plat, battez {le egg} avec {le milk}, versez autour et faites dorer {time} au four."
+  bake: "Farcissez, couvrez avec {le cheese} et remettez les chapeaux. Rangez le tout dans un plat, battez {le egg} avec {le milk}, versez autour et faites dorer {time} au four."
   tips: "Chaque changement d'eau ôte du piquant."
 de:
   title: "Rocoto relleno"
@@ -51,7 +51,7 @@ de:
   tips: "Jeder Wasserwechsel nimmt mehr Schärfe."
 it:
   title: "Rocoto relleno"
-  blanch: "Tagliate la calotta {del rocoto} e togliete semi e filamenti. Sbollentate in acqua con {il vinegar}. Se la varietà è piccante, usate i guanti e ripetete due volte cambiando l'acqua."
+  blanch: "Tagliate la calotta {del rocoto} e togliete semi e filamenti. {rocoto=Sbollentatelo} in acqua con {il vinegar}. Se la varietà è piccante, usate i guanti e ripetete due volte cambiando l'acqua."
   filling: "Fate appassire {il onion+panca} {nel oil}. Unite {il beef}, rosolate finché tutto è ben cotto e aggiungete {il salt+peanut+raisin}."
   bake: "Farcite, coprite con {il cheese} e richiudete. Mettete in una pirofila, sbattete {il egg} con {il milk}, versate intorno e infornate per {time}, fino a doratura."
   tips: "Ogni cambio d'acqua toglie piccantezza."

@@ -23,7 +23,7 @@ es:
   title: Suspiro a la limeña
   reduce: "Cocina {el condensed+evaporated} {time} a fuego bajo, sin dejar de mover, hasta que tome color y se vea el fondo de la olla."
   yolks: "Bate las yemas {del egg} con una cucharada de la mezcla, viértelas en la olla y mueve {time} sin que hierva.[ Agrega {el vanilla}.] Reparte en copas."
-  top: "Hierve {el sugar+port} {time}, hasta los {temp}. Bate la mitad de las claras a punto de nieve, agrega el almíbar en hilo y sigue hasta que enfríe. Corona las copas.[ Espolvorea con {el cinnamon}.]"
+  top: "Hierve {el sugar+port} {time}, hasta alcanzar los {temp}. Bate la mitad de las claras a punto de nieve, agrega el almíbar en hilo y sigue batiendo hasta que se enfríe. Corona las copas con el merengue.[ Espolvorea con {el cinnamon}.]"
   tips: "Es muy dulce: sírvelo en copas pequeñas."
 pt:
   title: Suspiro limenho
@@ -34,9 +34,9 @@ pt:
 fr:
   title: Suspiro a la limeña
   aka: [soupir de Lima]
-  reduce: "Remuez {le condensed+evaporated} {time} à feu doux, jusqu'à ce que le mélange blondisse et découvre le fond de la casserole."
-  yolks: "Battez les jaunes {du egg} avec une cuillerée du mélange, reversez et remuez {time} sans bouillir.[ Ajoutez {le vanilla}.] Répartissez en verrines."
-  top: "Faites bouillir {le sugar+port} {time}, jusqu'à {temp}. Montez la moitié des blancs, versez le sirop en filet et fouettez jusqu'à refroidissement. Pochez sur les verrines.[ Saupoudrez {de cinnamon}.]"
+  reduce: "Remuez {le condensed+evaporated} {time} à feu doux, jusqu'à ce que le mélange blondisse et laisse voir le fond de la casserole."
+  yolks: "Battez les jaunes {du egg} avec une cuillerée du mélange, reversez et remuez {time} sans faire bouillir.[ Ajoutez {le vanilla}.] Répartissez en verrines."
+  top: "Faites bouillir {le sugar+port} {time}, jusqu'à {temp}. Montez la moitié des blancs, versez le sirop en filet et fouettez jusqu'à refroidissement. Dressez cette meringue à la poche sur les verrines.[ Saupoudrez {de cinnamon}.]"
   tips: "C'est très sucré : choisissez de petits verres."
 de:
   title: Suspiro a la limeña
@@ -48,5 +48,5 @@ it:
   title: Suspiro a la limeña
   reduce: "Mescolate {il condensed+evaporated} a fuoco basso per {time}, finché il composto imbiondisce e si vede il fondo della pentola."
   yolks: "Sbattete i tuorli {del egg} con un cucchiaio del composto, versateli in pentola e mescolate {time} senza far bollire.[ Unite {il vanilla}.] Dividete in bicchierini."
-  top: "Fate bollire {il sugar+port} per {time}, fino a {temp}. Montate metà degli albumi, versate lo sciroppo a filo e montate finché è freddo. Decorate i bicchieri.[ Spolverate con {il cinnamon}.]"
+  top: "Fate bollire {il sugar+port} per {time}, fino a {temp}. Montate metà degli albumi, versate lo sciroppo a filo e montate finché la meringa è fredda. Decorate i bicchieri.[ Spolverate con {il cinnamon}.]"
   tips: "È molto dolce: bastano porzioni piccole."

@@ -23,7 +23,7 @@ es:
   title: Tacu tacu
   base: "Sofríe {el onion+garlic+paste} en un tercio {del oil} {time}."
   mix: "Agrega {el beans}, aplasta con un chorrito de agua y mezcla con {el rice+salt} hasta tener una masa firme."
-  crust: "Dora cada porción en el aceite restante {time} a fuego medio-alto, dándole forma ovalada y volteando una vez, hasta que tenga costra y esté muy caliente.[ Fríe {el egg} y sirve encima.]"
+  crust: "Dora cada porción en el aceite restante {time} a fuego medio-alto, dándole forma ovalada y volteándola una vez, hasta que tenga costra y esté muy caliente.[ Fríe {el egg} y sirve encima.]"
   serve: "Con sarza criolla y {plantain.sg} frito."
 pt:
   title: Tacu tacu
@@ -35,7 +35,7 @@ fr:
   title: Tacu tacu
   base: "Faites fondre {le onion+garlic+paste} {time} dans un tiers {du oil}."
   mix: "Ajoutez {le beans}, écrasez avec un filet d'eau et incorporez {le rice+salt} pour obtenir une masse ferme."
-  crust: "Dorez chaque portion {time} à feu assez vif dans le reste d'huile, en formant un ovale et en retournant une fois : il doit être croustillant et brûlant.[ Cuisez {le egg} au plat et posez par-dessus.]"
+  crust: "Dorez chaque portion {time} à feu assez vif dans le reste d'huile, en formant un ovale et en retournant une fois : il doit être croustillant et brûlant.[ Cuisez {le egg} au plat et garnissez-en chaque portion.]"
   serve: "Avec de la sarza criolla et {du plantain.sg} frite."
 de:
   title: Tacu tacu
@@ -47,5 +47,5 @@ it:
   title: Tacu tacu
   base: "Fate appassire {il onion+garlic+paste} in un terzo {del oil} per {time}."
   mix: "Unite {il beans}, schiacciate con un goccio d'acqua e incorporate {il rice+salt} fino ad avere un composto sodo."
-  crust: "Rosolate ogni porzione nell'olio rimasto per {time}, dandole forma ovale e girandola una volta, finché è croccante e bollente.[ Friggete {il egg} e servite sopra.]"
+  crust: "Rosolate ogni porzione nell'olio rimasto per {time}, dandole forma ovale e girandola una volta, finché è croccante e bollente.[ Friggete {il egg} e {egg=adagiatelo} sopra.]"
   serve: "Con sarza criolla e {plantain.sg} fritto."

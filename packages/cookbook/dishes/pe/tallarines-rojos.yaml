@@ -27,7 +27,7 @@ en:
 es:
   title: Tallarines rojos
   brown: "Sazona {el chicken} con {el salt}, dora en {el oil} {time} y retira."
-  base: "Sofríe {el onion+garlic+panca} en la misma olla {time}. Licúa {el tomato+carrot} con un chorro de agua y agrega."
+  base: "Sofríe {el onion+garlic+panca} en la misma olla {time}. Licúa {el tomato+carrot} con un chorro de agua y agrega la mezcla a la olla."
   simmer: "Devuelve las presas con {el bay-leaf+porcini}. Cocina {time} con la olla medio tapada, hasta que estén bien cocidas y la salsa espese."
   toss: "Mezcla {el pasta} con la salsa y sirve con las presas encima."
   serve: "Con salsa huancaína en el mismo plato."
@@ -54,8 +54,8 @@ de:
   serve: "Mit Papa a la huancaína auf demselben Teller."
 it:
   title: Tallarines rojos
-  brown: "Condite {il chicken} con {il salt}, rosolate {nel oil} per {time} e togliete."
-  base: "Fate appassire {il onion+garlic+panca} nella stessa pentola per {time}. Frullate {il tomato+carrot} con un goccio d'acqua e versate."
+  brown: "Condite {il chicken} con {il salt}, rosolate la carne {nel oil} per {time} e toglietela."
+  base: "Fate appassire {il onion+garlic+panca} nella stessa pentola per {time}. Frullate {il tomato+carrot} con un goccio d'acqua e versate il frullato sul soffritto."
   simmer: "Rimettete la carne con {il bay-leaf+porcini}. Cuocete {time} con il coperchio socchiuso, finché è ben cotta e il sugo è denso."
   toss: "Condite {il pasta} con il sugo e servite con la carne sopra."
   serve: "Con papa a la huancaína nello stesso piatto."

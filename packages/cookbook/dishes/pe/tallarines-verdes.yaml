@@ -26,7 +26,7 @@ es:
   title: Tallarines verdes
   wilt: "Mientras tanto, sofríe {el onion+garlic} en {el oil} {time}. Agrega {el spinach+basil} y saltea {time2}."
   blend: "Licúa con {el cheese+milk+nuts} hasta que no queden grumos y ajusta de {salt}."
-  toss: "Mezcla con {el pasta} {time} a fuego bajo, sin que la salsa hierva."
+  toss: "Mezcla la salsa con {el pasta} {time} a fuego bajo, sin que hierva."
   serve: "Solos o con {beef-steak.sg} a la sartén."
 pt:
   title: Tallarines verdes
@@ -40,7 +40,7 @@ fr:
   wilt: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le spinach+basil} et laissez tomber {time2}."
   blend: "Mixez finement avec {le cheese+milk+nuts} et rectifiez en {salt}."
   toss: "Mélangez avec {le pasta} {time} à feu doux, sans faire bouillir."
-  serve: "Tels quels, ou avec un {beef-steak.sg} poêlé."
+  serve: "Nature, ou avec un {beef-steak.sg} poêlé."
 de:
   title: Tallarines verdes
   wilt: "Inzwischen {den onion+garlic} {im oil} {time} dünsten. {Den spinach+basil} {time2} darin zusammenfallen lassen."

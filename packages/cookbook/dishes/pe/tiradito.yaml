@@ -21,8 +21,8 @@ en:
 es:
   title: "Tiradito de pescado"
   blend: "Tritura el zumo {del lime} con {el amarillo+garlic+ginger+oil}, más la mitad {del salt}. Cuela y guarda en frío."
-  slice: "Corta {el fish} al sesgo en láminas de {3 mm} y extiende en platos fríos. Sazona con la sal restante, baña con la salsa[, añade {el cilantro}] y sirve al momento."
-  tips: "El pescado queda crudo: cómpralo congelado y apto para ello, y no lo sirvas a niños, embarazadas ni personas frágiles."
+  slice: "Corta {el fish} al sesgo en láminas de {3 mm} y extiéndelas en platos fríos. Sazona con la sal restante, baña con la salsa[, añade {el cilantro}] y sirve al momento."
+  tips: "El pescado queda crudo: cómpralo congelado y apto para ello, y no lo sirvas a niños, embarazadas ni personas delicadas de salud."
 pt:
   title: "Tiradito"
   blend: "Bata o suco {do lime} com {o amarillo+garlic+ginger+oil}, mais metade {do salt}. Coe e mantenha gelado."
@@ -31,8 +31,8 @@ pt:
 fr:
   title: "Tiradito"
   blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil}, plus la moitié {du salt}. Filtrez et gardez au frais."
-  slice: "Tranchez {le fish} en biais, sur {3 mm}, et étalez sur des assiettes froides. Ajoutez le reste du sel, nappez de sauce[, parsemez {de cilantro}] et servez aussitôt."
-  tips: "Le poisson reste cru : prenez-le congelé à cet effet, et évitez-le pour les enfants, les femmes enceintes et les personnes fragiles."
+  slice: "Tranchez {le fish} en biais, sur {3 mm} d'épaisseur, et étalez les tranches sur des assiettes froides. Ajoutez le reste du sel, nappez de sauce[, parsemez {de cilantro}] et servez aussitôt."
+  tips: "Le poisson reste cru : choisissez-le préalablement congelé, et évitez-le pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: "Tiradito"
   blend: "Den Saft {vom lime} mit {amarillo+garlic+ginger+oil} sowie der Hälfte {vom salt} pürieren. Durchsieben und kalt stellen."
@@ -40,6 +40,6 @@ de:
   tips: "Der Fisch bleibt roh: tiefgekühlte Ware zum Rohverzehr kaufen und nicht Kindern, Schwangeren oder Geschwächten servieren."
 it:
   title: "Tiradito"
-  blend: "Frullate il succo {del lime} con {amarillo+garlic+ginger+oil}, più metà {del salt}. Filtrate e tenete al freddo."
-  slice: "Affettate {il fish} in sbieco a {3 mm} e stendete su piatti freddi. Condite con il sale rimasto, irrorate di salsa[, unite {il cilantro}] e servite subito."
+  blend: "Frullate il succo {del lime} con {amarillo+garlic+ginger+oil}, unendo metà {del salt}. Filtrate e tenete al freddo."
+  slice: "Affettate {il fish} in sbieco a {3 mm} e stendete le fettine su piatti freddi. Condite con il sale rimasto, irrorate di salsa[, unite {il cilantro}] e servite subito."
   tips: "Il pesce resta crudo: compratelo abbattuto e non servitelo a bambini, donne incinte o persone fragili."

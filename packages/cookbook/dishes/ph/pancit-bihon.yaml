@@ -28,7 +28,7 @@ en:
 es:
   title: "Pancit bihon"
   aka: [fideos filipinos]
-  fry: "Remoja {el noodles} en agua tibia, sin ablandar del todo, y escurre. Sofríe {el onion+garlic} con {el oil} en un wok.[ Añade {el meat} y saltea hasta que se haga por dentro.]"
+  fry: "Remoja {el noodles} en agua tibia, sin que {noodles=se ablande/ablanden} del todo, y escurre. Sofríe {el onion+garlic} con {el oil} en un wok.[ Añade {el meat} y saltea hasta que se haga por dentro.]"
   veg: "Agrega {el carrot+bean+cabbage}, saltea {time} a fuego fuerte y retira todo."
   simmer: "Hierve {el stock+soy} en el wok. Añade {el noodles} y remueve {time}, hasta que se absorba el líquido."
   toss: "Incorpora el salteado y sazona con {pepper}."

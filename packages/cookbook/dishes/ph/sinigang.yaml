@@ -29,7 +29,7 @@ es:
   aka: [sopa agria filipina]
   simmer: "Lleva {el pork} a ebullición con {el water} y espuma bien. Añade {el onion+tomato}, tapa y cuece {time}, hasta que la carne esté tierna."
   veg: "Agrega {el tamarind+daikon+bean+eggplant} y cuece {time}, hasta que las verduras estén en su punto."
-  finish: "Sazona con {el fish} y prueba: debe quedar bien ácida. Sumerge {el greens}, tapa y deja {time} fuera del fuego."
+  finish: "Sazona con {el fish} y prueba: la sopa debe quedar bien ácida. Sumerge {el greens}, tapa y deja reposar {time} fuera del fuego."
   tips: "La acidez varía según la marca: añade primero la mitad y prueba."
   serve: "Con {rice}."
 pt:
@@ -61,6 +61,6 @@ it:
   aka: [zuppa acida filippina]
   simmer: "Portate a bollore {il pork} con {il water} e schiumate bene. Unite {il onion+tomato}, coprite e fate sobbollire {time}, finché la carne è tenera."
   veg: "Aggiungete {il tamarind+daikon+bean+eggplant} e cuocete {time}, finché le verdure sono morbide."
-  finish: "Condite con {il fish} e assaggiate: deve essere ben acida. Immergete {il greens}, coprite e lasciate {time} a fuoco spento."
-  tips: "L'acidità cambia con la marca: unitene metà e assaggiate."
+  finish: "Condite con {il fish} e assaggiate: la zuppa deve essere ben acida. Immergete {il greens}, coprite e lasciate {time} a fuoco spento."
+  tips: "L'acidità cambia da una marca all'altra: cominciate con metà dose e assaggiate."
   serve: "Con {rice}."

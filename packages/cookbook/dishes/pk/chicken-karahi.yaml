@@ -39,7 +39,7 @@ fr:
   title: Poulet karahi
   sear: "Saisissez {le chicken} {time} dans un wok avec {le oil}. Ajoutez {le garlic}, {le salt} et la moitié {du ginger}."
   soften: "Ajoutez {le tomato+cumin+coriander}, couvrez et faites cuire {time} à feu moyen."
-  reduce: "Découvrez[, incorporez {le yogurt}] et faites réduire {time} à feu vif, jusqu'à ce que la sauce nappe et que la viande soit cuite à cœur. Ajoutez {le hot}, {le pepper} et le reste {du ginger}."
+  reduce: "Découvrez[, incorporez {le yogurt}] et faites réduire {time} à feu vif, jusqu'à ce que la sauce soit nappante et que la viande soit cuite à cœur. Ajoutez {le hot}, {le pepper} et le reste {du ginger}."
   serve: "Dans le wok, avec {du naan}."
 de:
   title: Chicken Karahi

@@ -23,8 +23,8 @@ en:
 es:
   title: Seekh kebab
   knead: "Amasa {el meat} con {el onion+garlic+ginger+hot+cilantro+masala+salt} {time}, hasta que la mezcla se pegue. Refrigera {time2}."
-  shape: "Con las manos mojadas, forma cilindros de {25 mm} de grosor sobre brochetas y pinta con {el oil}."
-  cook: "Asa {time} a la brasa o bajo el grill, girándolos, hasta que estén tostados y cocidos por dentro."
+  shape: "Con las manos mojadas, forma cilindros de {25 mm} de grosor sobre brochetas y píntalos con {el oil}."
+  cook: "Ásalos {time} a la brasa o bajo el grill, girándolos, hasta que estén tostados y cocidos por dentro."
   tips: "Con carne grasa y una mezcla seca no se caen de la brocheta."
 pt:
   title: Seekh kebab

@@ -46,10 +46,10 @@ fr:
   title: Bigos
   aka: [choucroute polonaise]
   boil: "Faites mijoter {le kraut+cabbage+porcini+bay} {time} à couvert dans {le water}."
-  brown: "Pendant ce temps, faites dorer {le pork} {time} dans {le fat}. Ajoutez {le sausage+onion} pour {time2}."
+  brown: "Pendant ce temps, faites dorer {le pork} {time} dans {le fat}. Ajoutez {le sausage+onion} et poursuivez la cuisson {time2}."
   stew: "Versez dans la marmite[ avec {le prune}] et laissez mijoter {time} en remuant, jusqu'à ce que la viande soit cuite à cœur et fondante."
   finish: "Ajoutez {le paste}, faites réduire {time} à découvert et assaisonnez avec {le salt+pepper}."
-  tips: "Préparez-le la veille : il fonce et s'adoucit."
+  tips: "Préparez le bigos la veille : il fonce et s'adoucit."
 de:
   title: Bigos
   aka: [polnischer Krauteintopf]
@@ -62,7 +62,7 @@ it:
   title: Bigos
   aka: [stufato polacco del cacciatore]
   boil: "Fate sobbollire {il kraut+cabbage+porcini+bay} {nel water} per {time}, con il coperchio."
-  brown: "Intanto rosolate {il pork} {nel fat} per {time}. Unite {il sausage+onion} per altri {time2}."
+  brown: "Intanto rosolate {il pork} {nel fat} per {time}. Unite {il sausage+onion} e cuocete per altri {time2}."
   stew: "Versate nella pentola[ con {il prune}] e stufate {time}, mescolando, finché la carne è ben cotta e tenerissima."
   finish: "Aggiungete {il paste}, fate restringere {time} senza coperchio e regolate di {salt+pepper}."
   tips: "Preparatelo il giorno prima: diventa più scuro e dolce."

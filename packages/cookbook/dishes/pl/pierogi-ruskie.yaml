@@ -44,7 +44,7 @@ fr:
   title: Pierogi ruskie
   aka: [raviolis polonais, pierogis]
   knead: "Pétrissez {le flour+water+oil} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
-  fill: "Faites dorer {le onion} {time} dans {le butter}, à feu doux. Écrasez-en la moitié avec {le potato+cheese+pepper}, puis le reste du sel, puis laissez refroidir."
+  fill: "Faites dorer {le onion} {time} dans {le butter}, à feu doux. Écrasez-en la moitié avec {le potato+cheese+pepper}, ajoutez le reste du sel, puis laissez refroidir."
   shape: "Abaissez la pâte à {2 mm} et découpez des disques de {8 cm}. Garnissez d'une cuillerée de farce, pliez et pincez bien."
   boil: "Pochez les pierogi par fournées dans de l'eau salée, en comptant {time} une fois qu'ils sont remontés à la surface. Servez avec le reste {du onion}."
   tips: "Le lendemain, faites dorer les restes à la poêle."
@@ -60,7 +60,7 @@ it:
   title: Pierogi ruskie
   aka: [ravioli polacchi]
   knead: "Impastate {il flour+water+oil} con metà {del salt} per {time}. Coprite e fate riposare {time2}."
-  fill: "Dorate {il onion} {nel butter} per {time} a fuoco dolce. Schiacciatene metà con {il potato+cheese+pepper}, più il sale rimasto e fate raffreddare."
+  fill: "Dorate {il onion} {nel butter} per {time} a fuoco dolce. Schiacciatene metà con {il potato+cheese+pepper}, unite il sale rimasto e fate raffreddare."
   shape: "Stendete l'impasto a {2 mm} e ricavate dischi di {8 cm}. Farcite con un cucchiaio di ripieno, piegate e sigillate bene."
-  boil: "Lessateli pochi per volta in acqua salata, per {time} da quando affiorano. Condite con il resto {del onion}."
+  boil: "Lessate i pierogi pochi per volta in acqua salata, per {time} da quando affiorano. Condite con il resto {del onion}."
   tips: "Il giorno dopo ripassate gli avanzi in padella."

@@ -58,6 +58,6 @@ it:
   title: "Arroz con gandules"
   aka: [riso portoricano]
   sofrito: "Frullate grossolanamente {il onion+bell+garlic+herb}. Soffriggete {time} in una casseruola con {il oil+annatto+ham}, a fuoco medio."
-  boil: "Unite {il tomato+peas+olive+water+salt} e portate a bollore. Versate {il rice} e fate bollire scoperto finché la superficie è asciutta."
+  boil: "Unite {il tomato+peas+olive+water+salt} e portate a bollore. Versate {il rice} e fate bollire senza coperchio finché la superficie è asciutta."
   cook: "Raccogliete a cupola, coprite e cuocete {time} a fuoco dolce, rigirando una volta. Fate riposare {time2}."
   tips: "Raschiate la crosta sul fondo, il pegao, e dividetela."

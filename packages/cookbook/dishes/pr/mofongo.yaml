@@ -25,7 +25,7 @@ es:
   aka: [mofongo puertorriqueño]
   fry: "Fríe {el plantain} {time}, hasta que los trozos estén tiernos y apenas dorados. Escurre."
   pound: "Maja {el garlic+salt} en un pilón o mortero grande y añade {el olive}."
-  mash: "Maja ahí los trozos calientes por tandas[ con {el crackling}], añadiendo cucharadas de {stock} hasta que liguen. Moldea en tazas, desmolda y sirve con el caldo restante."
+  mash: "Maja ahí los trozos calientes por tandas[ con {el crackling}], añadiendo cucharadas de {stock} hasta que liguen. Moldea la masa en tazas, desmóldala y sírvela con el caldo restante."
   tips: "Májalo en caliente y cómelo enseguida: se endurece al enfriarse."
 pt:
   title: "Mofongo"
@@ -40,7 +40,7 @@ fr:
   fry: "Faites frire {le plantain} {time}, jusqu'à ce que les morceaux soient tendres et blonds. Égouttez."
   pound: "Pilez {le garlic+salt} dans un grand mortier et ajoutez {le olive}."
   mash: "Pilez-y les morceaux chauds, par fournées[, avec {le crackling}], en mouillant de cuillerées {de stock} pour lier. Tassez dans des tasses, démoulez et servez avec le reste du bouillon."
-  tips: "Pilez à chaud et mangez aussitôt : il durcit en refroidissant."
+  tips: "Pilez à chaud et mangez aussitôt : le mofongo durcit en refroidissant."
 de:
   title: "Mofongo"
   aka: [Kochbananenstampf]
@@ -53,5 +53,5 @@ it:
   aka: [purè di platano portoricano]
   fry: "Friggete {il plantain} per {time}, finché i pezzi sono teneri e appena dorati. Scolate."
   pound: "Pestate {il garlic+salt} in un grande mortaio e unite {il olive}."
-  mash: "Pestatevi i pezzi caldi, poco per volta[, con {il crackling}], bagnando con cucchiaiate di {stock} finché lega. Pressate in tazze, sformate e servite con il brodo rimasto."
+  mash: "Pestatevi i pezzi caldi, poco per volta[, con {il crackling}], bagnando con cucchiaiate di {stock} finché il composto lega. Pressate in tazze, sformate e servite con il brodo rimasto."
   tips: "Pestate a caldo e mangiate subito: raffreddandosi indurisce."

@@ -22,9 +22,9 @@ en:
 es:
   title: Açorda alentejana
   aka: [sopa de ajo y cilantro portuguesa]
-  pound: "Machaca {el garlic+cilantro+salt} en el mortero. Pasa a una sopera y mezcla con {el oil}."
+  pound: "Machaca {el garlic+cilantro+salt} en el mortero. Pasa el majado a una sopera y mézclalo con {el oil}."
   boil: "Lleva {el water} a ebullición.[ Baja el fuego, escalfa {el egg} hasta que cuaje la clara y reserva.]"
-  pour: "Vierte el líquido hirviendo en la sopera y remueve. Rebana {el bread}, sumerge, tapa y espera {time}.[ Sirve con {el egg} encima.]"
+  pour: "Vierte el líquido hirviendo en la sopera y remueve. Rebana {el bread}, sumerge las rebanadas, tapa y espera {time}.[ Sirve con {el egg} encima.]"
   tips: "Usa una hogaza de miga densa: la blanda se deshace."
 pt:
   title: Açorda à alentejana
@@ -38,7 +38,7 @@ fr:
   aka: [soupe au pain portugaise]
   pound: "Pilez {le garlic+cilantro+salt} au mortier. Mettez dans une soupière et ajoutez {le oil}."
   boil: "Portez {le water} à ébullition.[ Baissez le feu, pochez {le egg} jusqu'à ce que le blanc soit pris et réservez.]"
-  pour: "Versez le liquide bouillant dans la soupière et remuez. Tranchez {le bread}, immergez, couvrez et attendez {time}.[ Servez avec {le egg}.]"
+  pour: "Versez le liquide bouillant dans la soupière et remuez. Tranchez {le bread}, plongez les tranches dans la soupe, couvrez et attendez {time}.[ Servez avec {le egg}.]"
   tips: "Choisissez une miche à mie dense, qui ne se délite pas."
 de:
   title: Açorda alentejana
@@ -51,6 +51,6 @@ it:
   title: Açorda alentejana
   aka: [zuppa di pane portoghese]
   pound: "Pestate {il garlic+cilantro+salt} nel mortaio. Trasferite in una zuppiera e unite {il oil}."
-  boil: "Portate a bollore {il water}.[ Abbassate la fiamma, cuocete {il egg} in camicia finché il bianco è sodo e prelevate.]"
-  pour: "Versate il liquido bollente nella zuppiera e mescolate. Affettate {il bread}, immergete, coprite e aspettate {time}.[ Servite con {il egg}.]"
+  boil: "Portate a bollore {il water}.[ Abbassate la fiamma, cuocete {il egg} in camicia finché il bianco è sodo e {egg=prelevatelo}.]"
+  pour: "Versate il liquido bollente nella zuppiera e mescolate. Affettate {il bread}, immergete le fette, coprite e aspettate {time}.[ Servite con {il egg}.]"
   tips: "Scegliete una pagnotta dalla mollica fitta, che non si disfa."

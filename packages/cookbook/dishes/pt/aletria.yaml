@@ -21,8 +21,8 @@ en:
   tips: "Stop while it is still runny: it sets as it cools."
 es:
   title: "Aletria portuguesa"
-  cook: "Lleva a hervor suave {el milk+sugar+zest+butter}. Añade {el pasta} en trozos y remueve {time2} a fuego suave, hasta que quede cremoso."
-  finish: "[Templa {el yolk} con un cucharón del líquido, incorpora y espesa sin hervir. ]Extiende en una fuente, enfría {time2} y decora con {el cinnamon}."
+  cook: "Lleva a ebullición suave {el milk+sugar+zest+butter}. Añade {el pasta} en trozos y remueve {time2} a fuego suave, hasta que quede cremoso."
+  finish: "[Templa {el yolk} con un cucharón del líquido, incorpora la mezcla y deja que espese sin hervir. ]Extiende en una fuente, enfría {time2} y decora con {el cinnamon}."
   tips: "Apártala aún caldosa: cuaja al enfriarse."
 pt:
   title: "Aletria"
@@ -33,8 +33,8 @@ fr:
   title: "Aletria"
   aka: [vermicelles au lait portugais]
   cook: "Faites frémir {le milk+sugar+zest+butter}. Brisez-y {le pasta} et remuez {time2} à feu doux."
-  finish: "[Détendez {le yolk} avec une louche du liquide, incorporez et faites épaissir sans bouillir. ]Étalez sur un plat, laissez refroidir {time2} et décorez {de cinnamon}."
-  tips: "Arrêtez quand c'est encore fluide : elle prend en refroidissant."
+  finish: "[Détendez {le yolk} avec une louche du liquide, incorporez et faites épaissir sans faire bouillir. ]Étalez sur un plat, laissez refroidir {time2} et décorez {de cinnamon}."
+  tips: "Arrêtez la cuisson quand la préparation est encore fluide : elle prend en refroidissant."
 de:
   title: "Aletria"
   cook: "{Den milk+sugar+zest+butter} aufkochen. {Den pasta} hineinbrechen und bei schwacher Hitze {time2} cremig rühren."
@@ -43,5 +43,5 @@ de:
 it:
   title: "Aletria"
   cook: "Portate a bollore {il milk+sugar+zest+butter}. Spezzatevi {il pasta} e mescolate {time2} a fuoco dolce."
-  finish: "[Stemperate {il yolk} con un mestolo del liquido, unite e addensate senza bollire. ]Stendete su un vassoio, fate raffreddare {time2} e decorate con {il cinnamon}."
-  tips: "Spegnete quando è ancora fluida: rassoda raffreddandosi."
+  finish: "[Stemperate {il yolk} con un mestolo del liquido, versate in pentola e fate addensare senza far bollire. ]Stendete su un vassoio, fate raffreddare {time2} e decorate con {il cinnamon}."
+  tips: "Spegnete quando è ancora fluida: si rassoda raffreddandosi."

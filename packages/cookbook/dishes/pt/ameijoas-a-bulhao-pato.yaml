@@ -42,7 +42,7 @@ fr:
   check: "Lavez {le clam} dans plusieurs eaux. Jetez les coquilles cassées et celles qui ne se referment pas."
   fry: "Chauffez {le garlic} {time} dans {le oil}, dans une sauteuse, sans colorer."
   steam: "Ajoutez {le clam+wine}, couvrez et faites ouvrir {time} à feu vif ; jetez les coquilles restées fermées. Ajoutez {le cilantro+pepper} et pressez {le lemon}."
-  tips: "Si elles sont sableuses, faites-les d'abord dégorger deux heures dans l'eau froide salée."
+  tips: "Si les coquillages sont sableux, faites-les d'abord dégorger deux heures dans l'eau froide salée."
   serve: "Avec {du bread} pour saucer."
 de:
   title: Venusmuscheln à Bulhão Pato

@@ -47,7 +47,7 @@ fr:
   stew: "Ajoutez {le wine+water+salt}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit cuite à cœur."
   grains: "Versez {le rice} et cuisez {time} : il doit rester un peu ferme et baigner dans le jus."
   finish: "Incorporez le mélange réservé et laissez bouillonner {time} en remuant, jusqu'à ce que toute la sauce brunisse. Servez aussitôt."
-  tips: "Commandez le sang au volailler. S'il est déjà vinaigré, n'ajoutez du vinaigre qu'au goût."
+  tips: "Commandez le sang au volailler. S'il est déjà vinaigré, goûtez avant d'ajouter du vinaigre."
 de:
   title: Arroz de cabidela (Hühnerreis mit Blut)
   brown: "{Den blood} mit {dem vinegar} verrühren und kalt stellen. {Den onion+garlic+bay} {im oil} {time} dünsten, dann {den chicken} {time2} anbraten."

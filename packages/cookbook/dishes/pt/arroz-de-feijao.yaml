@@ -25,7 +25,7 @@ es:
   title: "Arroz con {beans} a la portuguesa"
   soften: "Sofríe {el onion+garlic+bay+chorizo} en {el oil} {time} a fuego medio."
   beans: "Añade {el beans+tomato}, aplasta unas cucharadas para espesar y lleva a ebullición con {el water+salt}."
-  cook: "Agrega {el rice} y cuece {time} medio tapado, removiendo a ratos, hasta que esté a punto y caldoso. Sirve enseguida."
+  cook: "Agrega {el rice} y cuece {time} a medio tapar, removiendo a ratos, hasta que esté en su punto y caldoso. Sirve enseguida."
   tips: "Si se seca, añade un cucharón de agua hirviendo."
 pt:
   title: Arroz de feijão malandrinho
@@ -38,7 +38,7 @@ fr:
   soften: "Faites blondir {le onion+garlic+bay+chorizo} {time} dans {le oil} à feu moyen."
   beans: "Ajoutez {le beans+tomato}, écrasez-en quelques cuillerées pour lier et portez à ébullition avec {le water+salt}."
   cook: "Versez {le rice} et laissez mijoter {time} à demi couvert, en remuant parfois : il doit rester du jus. Servez aussitôt."
-  tips: "S'il sèche, ajoutez une louche d'eau bouillante."
+  tips: "Si le plat se dessèche, ajoutez une louche d'eau bouillante."
 de:
   title: Portugiesischer Bohnenreis
   soften: "{Den onion+garlic+bay+chorizo} {im oil} bei mittlerer Hitze {time} hellgelb braten."
@@ -49,5 +49,5 @@ it:
   title: Riso e fagioli alla portoghese
   soften: "Soffriggete {il onion+garlic+bay+chorizo} {nel oil} per {time} a fuoco medio."
   beans: "Unite {il beans+tomato}, schiacciatene qualche cucchiaiata per legare e portate a bollore con {il water+salt}."
-  cook: "Versate {il rice} e fate sobbollire {time}, mescolando ogni tanto, finché è cotto e ancora brodoso. Servite subito."
+  cook: "Versate {il rice} e fate sobbollire {time}, mescolando ogni tanto, finché il tutto è cotto e ancora brodoso. Servite subito."
   tips: "Se si asciuga, unite un mestolo di acqua bollente."

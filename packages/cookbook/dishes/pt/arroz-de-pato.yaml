@@ -26,7 +26,7 @@ en:
   serve: "With slices of {orange.sg}."
 es:
   title: Arroz de pato portugués
-  simmer: "Cuece {el duck+chorizo+bay} con la mitad {del onion}, {el water+salt} {time}, con tapa, hasta que la carne se separe del hueso."
+  simmer: "Cuece {el duck+chorizo+bay} y la mitad {del onion} con {el water+salt} durante {time}, con tapa, hasta que la carne se separe del hueso."
   shred: "Cuela el caldo y separa la grasa; guarda ambos. Desmenuza la carne y corta {el chorizo} en rodajas."
   rice: "Pica el resto {del onion} y sofríe con {el garlic} en un poco de la grasa. Rehoga {el rice}, añade el doble de su volumen de caldo, tapa y cuece {time2} a fuego suave."
   bake: "En una fuente de horno, pon la carne entre dos capas de {rice}. Cubre con {el chorizo} y hornea {time}, hasta que se tueste."
@@ -42,9 +42,9 @@ pt:
 fr:
   title: Riz au canard à la portugaise
   aka: [riz au canard]
-  simmer: "Faites mijoter {le duck+chorizo+bay} {time} à couvert avec la moitié {du onion}, {le water+salt}, jusqu'à ce que la chair se détache."
+  simmer: "Faites mijoter {le duck+chorizo+bay} {time} à couvert avec la moitié {du onion}, ainsi que {le water+salt}, jusqu'à ce que la chair se détache."
   shred: "Filtrez et dégraissez le bouillon, en gardant la graisse. Effilochez la viande et tranchez {le chorizo}."
-  rice: "Hachez le reste {du onion} et faites revenir avec {le garlic} dans un peu de graisse. Ajoutez {le rice} et deux fois son volume de bouillon, couvrez et laissez cuire {time2} à feu doux."
+  rice: "Hachez le reste {du onion} et faites-le revenir avec {le garlic} dans un peu de graisse. Ajoutez {le rice} et deux fois son volume de bouillon, couvrez et laissez cuire {time2} à feu doux."
   bake: "Dans un plat, étalez la viande entre deux couches {de rice}. Couvrez avec {le chorizo} et enfournez {time}, jusqu'à ce que le dessus croustille."
   serve: "Avec des tranches {de orange.sg}."
 de:
@@ -58,8 +58,8 @@ de:
 it:
   title: Riso all'anatra portoghese
   aka: [riso all'anatra]
-  simmer: "Lessate {il duck+chorizo+bay} con metà {del onion}, {il water+salt} per {time}, con il coperchio, finché la carne si stacca dall'osso."
-  shred: "Filtrate e sgrassate il brodo, tenendo il grasso. Sfilacciate la carne e affettate {il chorizo}."
+  simmer: "Lessate {il duck+chorizo+bay} con {il water+salt} per {time}, unendo metà {del onion}, a pentola coperta, finché la carne si stacca dall'osso."
+  shred: "Filtrate e sgrassate il brodo, tenendo da parte il grasso. Sfilacciate la carne e affettate {il chorizo}."
   rice: "Tritate il resto {del onion} e soffriggete con {il garlic} in poco grasso. Unite {il rice} e il doppio del suo volume di brodo, coprite e cuocete {time2} a fuoco basso."
   bake: "In una pirofila stendete la carne tra due strati di {rice}. Coprite con {il chorizo} e infornate {time}, finché si forma la crosticina."
   serve: "Con fette di {orange.sg}."

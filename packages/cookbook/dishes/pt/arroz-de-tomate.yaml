@@ -25,7 +25,7 @@ es:
   aka: [arroz de tomate]
   soften: "Pocha {el onion+garlic+bay} en {el oil} {time} a fuego medio."
   sauce: "Añade {el tomato+salt} y cocina {time}, aplastando con la cuchara, hasta tener una salsa."
-  cook: "Agrega {el rice+water}. Cuece {time} medio tapado, removiendo a ratos, hasta que el grano esté a punto y quede caldoso. Sirve enseguida."
+  cook: "Agrega {el rice+water}. Cuece {time} a medio tapar, removiendo a ratos, hasta que el grano esté en su punto y quede caldoso. Sirve enseguida."
   tips: "No laves el grano: su almidón liga el caldo."
 pt:
   title: Arroz de tomate
@@ -39,7 +39,7 @@ fr:
   aka: [arroz de tomate]
   soften: "Faites fondre {le onion+garlic+bay} {time} dans {le oil} à feu moyen."
   sauce: "Ajoutez {le tomato+salt} et laissez compoter {time} en écrasant à la cuillère."
-  cook: "Ajoutez {le rice+water}. Laissez mijoter {time} à demi couvert, en remuant parfois : les grains doivent être tendres et baigner encore. Servez aussitôt."
+  cook: "Ajoutez {le rice+water}. Laissez mijoter {time} à demi couvert, en remuant parfois : les grains doivent être tendres et baigner encore dans le jus. Servez aussitôt."
   tips: "Ne rincez pas les grains, leur amidon lie le jus."
 de:
   title: "Portugiesischer {tomato~reis}"

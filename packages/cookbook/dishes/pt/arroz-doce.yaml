@@ -28,8 +28,8 @@ es:
   aka: [arroz con leche portugués]
   open: "Corta dos tiras de piel {del lemon}. Cuécelas con {el rice+water+salt+stick} {time}, hasta que casi no quede líquido."
   simmer: "Añade {el milk} poco a poco y cuece {time} a fuego suave, removiendo a menudo, hasta que esté cremoso."
-  sweeten: "Agrega {el sugar}, cuece {time} y retira los aromas.[ Bate {el yolk} con una cucharada de la mezcla, incorpora y espesa un minuto sin hervir.]"
-  cool: "Reparte en platos mientras sigue fluido y deja enfriar {time}. Dibuja encima con pellizcos de {cinnamon}."
+  sweeten: "Agrega {el sugar}, cuece {time} y retira los aromáticos.[ Bate {el yolk} con una cucharada de la mezcla, incorpora a la olla y deja que espese un minuto sin hervir.]"
+  cool: "Reparte en platos mientras sigue fluido y deja enfriar {time}. Haz dibujos por encima con pellizcos de {cinnamon}."
   tips: "Endulza solo cuando el grano esté tierno."
 pt:
   title: Arroz-doce
@@ -44,7 +44,7 @@ fr:
   open: "Prélevez deux rubans de zeste {du lemon}. Faites-les frémir {time} avec {le rice+water+salt+stick}, presque à sec."
   simmer: "Versez {le milk} louche par louche et laissez cuire {time} à feu doux, en remuant souvent, jusqu'à consistance crémeuse."
   sweeten: "Ajoutez {le sugar}, laissez cuire {time} et ôtez les aromates.[ Battez {le yolk} avec une cuillerée de la préparation, incorporez et laissez épaissir une minute sans bouillir.]"
-  cool: "Versez encore coulant dans des assiettes et laissez refroidir {time}. Dessinez un motif avec {le cinnamon}."
+  cool: "Versez la préparation encore coulante dans des assiettes et laissez refroidir {time}. Dessinez un motif avec {le cinnamon}."
   tips: "Ne sucrez que lorsque les grains sont tendres."
 de:
   title: Portugiesischer Milchreis
@@ -55,8 +55,8 @@ de:
   tips: "Erst süßen, wenn die Körner weich sind."
 it:
   title: Riso al latte portoghese
-  open: "Prelevate due strisce di scorza {dal lemon}. Fatele sobbollire con {il rice+water+salt+stick} per {time}, finché è quasi asciutto."
-  simmer: "Unite {il milk} un mestolo alla volta e cuocete {time} a fuoco basso, mescolando spesso, finché è cremoso."
-  sweeten: "Aggiungete {il sugar}, cuocete {time} e togliete gli aromi.[ Sbattete {il yolk} con un cucchiaio del composto, incorporate e addensate un minuto senza bollire.]"
-  cool: "Versate ancora fluido in piattini e fate raffreddare {time}. Disegnate un motivo con {il cinnamon}."
+  open: "Prelevate due strisce di scorza {dal lemon}. Fatele sobbollire con {il rice+water+salt+stick} per {time}, finché il liquido è quasi assorbito."
+  simmer: "Unite {il milk} un mestolo alla volta e cuocete {time} a fuoco basso, mescolando spesso, finché il tutto è cremoso."
+  sweeten: "Aggiungete {il sugar}, cuocete {time} e togliete gli aromi.[ Sbattete {il yolk} con un cucchiaio del composto, versate in pentola e fate addensare un minuto senza far bollire.]"
+  cool: "Versate il dolce ancora fluido in piattini e fate raffreddare {time}. Disegnate un motivo con {il cinnamon}."
   tips: "Zuccherate solo quando i chicchi sono teneri."

@@ -15,7 +15,7 @@ en:
   tips: "It is not cooked, so use pasteurised {egg.pl} and eat it within a day."
 es:
   title: "Baba de camelo"
-  mix: "Separa {el egg} y bate las yemas con {el dulce}. Bate las claras a punto de nieve, incorpóralas con suavidad y reparte en copas.[ Decora con {el almond}.]"
+  mix: "Separa las yemas {del egg} y bátelas con {el dulce}. Bate las claras a punto de nieve, incorpóralas con suavidad y reparte en copas.[ Decora con {el almond}.]"
   tips: "No se cocina: usa {egg.pl} pasteurizados y consúmela en un día."
 pt:
   title: "Baba de camelo"

@@ -52,7 +52,7 @@ de:
 it:
   title: Baccalà à Brás
   aka: [baccalà alla portoghese]
-  soften: "Fate appassire {il onion+garlic} {nel oil} {time} a fuoco medio-basso. Intanto sfilacciate {il cod}, senza pelle né lische."
+  soften: "Fate appassire {il onion+garlic} {nel oil} per {time} a fuoco medio-basso. Intanto sfilacciate {il cod}, senza pelle né lische."
   fish: "Unite {il cod}, cuocete {time} e incorporate {il sticks}."
   eggs: "Versate {il egg} e mescolate {time} a fuoco basso, finché il composto è appena rappreso e cremoso. Insaporite con {pepper}.[ Completate con {il olive+parsley}.]"
   tips: "Per dissalare {il salt-cod}, tenetelo in acqua in frigorifero uno o due giorni, cambiandola spesso."
@@ -88,5 +88,5 @@ variants:
       fish: "{Den leek+salt} zugeben, {time} weich dünsten und {den sticks} unterheben."
     it:
       title: Porri à Brás
-      soften: "Fate appassire {il onion+garlic} {nel oil} {time} a fuoco medio."
+      soften: "Fate appassire {il onion+garlic} {nel oil} per {time} a fuoco medio."
       fish: "Unite {il leek+salt}, stufate {time} e incorporate {il sticks}."

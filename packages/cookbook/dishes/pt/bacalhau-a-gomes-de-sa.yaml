@@ -24,8 +24,8 @@ en:
   tips: "Never let the fish boil, or the flakes turn dry and stringy."
 es:
   title: Bacalao a la Gomes de Sá
-  scald: "Cubre {el cod} con agua hirviendo y deja {time} con tapa, fuera del fuego. Separa en lascas, sin piel ni espinas.[ Déjalas {time2} en {el milk} y escurre.]"
-  onions: "Pocha {el onion+garlic} en {el oil} {time}. Pela y corta en rodajas {el potato} y añade con {el cod} y algo de {pepper}."
+  scald: "Cubre {el cod} con agua hirviendo y deja reposar {time} con tapa, fuera del fuego. Separa en lascas, sin piel ni espinas.[ Déjalas {time2} en {el milk} y escurre.]"
+  onions: "Pocha {el onion+garlic} en {el oil} {time}. Pela {el potato}, corta en rodajas y añádelas con {el cod} y algo de {pepper}."
   bake: "Hornea {time} en una fuente, hasta que chisporrotee. Decora con {el egg} en rodajas[ y termina con {el olive+parsley}]."
   tips: "No dejes hervir el pescado, o quedará seco."
 pt:
@@ -36,8 +36,8 @@ pt:
   tips: "Não deixe o peixe ferver, ou as lascas ficam secas."
 fr:
   title: Morue à la Gomes de Sá
-  scald: "Couvrez {le cod} d'eau bouillante et laissez {time} à couvert, hors du feu. Effeuillez sans peau ni arêtes.[ Laissez tremper {time2} dans {le milk} et égouttez.]"
-  onions: "Faites blondir {le onion+garlic} {time} dans {le oil}. Pelez et tranchez {le potato}, puis ajoutez avec {le cod} et un peu {de pepper}."
+  scald: "Couvrez {le cod} d'eau bouillante et laissez {time} à couvert, hors du feu. Effeuillez la chair en retirant la peau et les arêtes.[ Laissez tremper {time2} dans {le milk} et égouttez.]"
+  onions: "Faites blondir {le onion+garlic} {time} dans {le oil}. Pelez et tranchez {le potato}, puis ajoutez les rondelles avec {le cod} et un peu {de pepper}."
   bake: "Enfournez {time} dans un plat, jusqu'à ce que tout grésille. Garnissez avec {le egg} en rondelles[, puis ajoutez {le olive+parsley}]."
   tips: "Ne faites jamais bouillir le poisson, il deviendrait sec."
 de:
@@ -49,7 +49,7 @@ de:
   tips: "Den Fisch nie kochen lassen, sonst wird er trocken."
 it:
   title: Baccalà alla Gomes de Sá
-  scald: "Coprite {il cod} di acqua bollente e lasciate {time} con il coperchio, a fuoco spento. Sfaldate senza pelle né lische.[ Lasciate {time2} {nel milk} e scolate.]"
-  onions: "Fate imbiondire {il onion+garlic} {nel oil} per {time}. Pelate e affettate {il potato} e unite con {il cod} e poco {pepper}."
-  bake: "Infornate {time} in una pirofila, finché sfrigola. Guarnite con {il egg} a fette[ e completate con {il olive+parsley}]."
+  scald: "Coprite {il cod} di acqua bollente e lasciate {time} con il coperchio, a fuoco spento. Sfaldate la polpa, eliminando pelle e lische.[ Lasciate {time2} {nel milk} e scolate.]"
+  onions: "Fate imbiondire {il onion+garlic} {nel oil} per {time}. Pelate e affettate {il potato} e unite le fette al soffritto con {il cod} e poco {pepper}."
+  bake: "Infornate {time} in una pirofila, finché il tutto sfrigola. Guarnite con {il egg} a fette[ e completate con {il olive+parsley}]."
   tips: "Non fate bollire il pesce, o diventa stopposo."

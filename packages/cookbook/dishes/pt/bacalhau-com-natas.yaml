@@ -30,10 +30,10 @@ es:
   title: Bacalhau com natas
   aka: [bacalao con nata, bacalao con crema, bacalao gratinado portugués]
   potatoes: "Fríe {el potato} en dos tercios {del oil} {time} a fuego medio, sin dorar demasiado."
-  poach: "Cuece {el cod} en {el milk} {time} a fuego suave. Cuela, guarda el líquido y desmiga sin piel ni espinas."
+  poach: "Cuece {el cod} en {el milk} {time} a fuego suave. Cuela, guarda el líquido y desmiga el pescado, sin piel ni espinas."
   onions: "Pocha {el onion} {time} en el resto {del oil} y añade {el cod+potato}."
   sauce: "Derrite {el butter}, añade {el flour} y, batiendo, el líquido reservado. Deja espesar, agrega {el cream+nutmeg} y ajusta de {salt}."
-  bake: "Mezcla con dos tercios de la salsa, pasa a una fuente de horno y cubre con el resto[ y {el cheese}]. Gratina {time}."
+  bake: "Mezcla el sofrito con dos tercios de la salsa, pásalo a una fuente de horno y cúbrelo con el resto[ y {el cheese}]. Gratina {time}."
   serve: "Con una ensalada de {lettuce.sg}."
 pt:
   title: Bacalhau com natas
@@ -48,7 +48,7 @@ fr:
   title: Bacalhau com natas
   aka: [morue à la crème, gratin de morue portugais]
   potatoes: "Faites rissoler {le potato} {time} à feu moyen dans les deux tiers {du oil}, sans trop colorer."
-  poach: "Pochez {le cod} {time} dans {le milk}. Filtrez, gardez le liquide et effeuillez sans peau ni arêtes."
+  poach: "Pochez {le cod} {time} dans {le milk}. Filtrez, gardez le liquide et effeuillez la chair en retirant la peau et les arêtes."
   onions: "Faites fondre {le onion} {time} dans le reste {du oil}, puis ajoutez {le cod+potato}."
   sauce: "Faites fondre {le butter}, ajoutez {le flour}, puis le liquide réservé en fouettant. Laissez épaissir, ajoutez {le cream+nutmeg} et rectifiez en {salt}."
   bake: "Incorporez les deux tiers de la sauce, étalez dans un plat et couvrez du reste[ et {de cheese}]. Faites gratiner {time}."
@@ -65,9 +65,9 @@ de:
 it:
   title: Bacalhau com natas
   aka: [baccalà alla panna, baccalà gratinato portoghese]
-  potatoes: "Rosolate {il potato} in due terzi {del oil} per {time} a fuoco medio, senza colorire troppo."
-  poach: "Fate sobbollire {il cod} {nel milk} per {time}. Filtrate, tenete il liquido e sfaldate senza pelle né lische."
+  potatoes: "Rosolate {il potato} in due terzi {del oil} per {time} a fuoco medio, senza far colorire troppo."
+  poach: "Fate sobbollire {il cod} {nel milk} per {time}. Filtrate, conservate il liquido e sfaldate la polpa, eliminando pelle e lische."
   onions: "Stufate {il onion} nel resto {del oil} per {time}, poi unite {il cod+potato}."
-  sauce: "Sciogliete {il butter}, unite {il flour} e, con la frusta, il liquido tenuto da parte. Addensate, aggiungete {il cream+nutmeg} e regolate di {salt}."
+  sauce: "Sciogliete {il butter}, unite {il flour} e, con la frusta, il liquido tenuto da parte. Fate addensare, aggiungete {il cream+nutmeg} e regolate di {salt}."
   bake: "Incorporate due terzi della salsa, versate in una pirofila e coprite con il resto[ e {il cheese}]. Gratinate {time}."
   serve: "Con {lettuce}."

@@ -34,7 +34,7 @@ pt:
 fr:
   title: Batatas a murro
   aka: [pommes de terre au coup de poing]
-  roast: "Roulez {le potato}, sans couper ni sécher, dans {le salt}. Enfournez {time}, jusqu'à ce qu'une lame entre facilement."
+  roast: "Roulez {le potato}, sans les couper ni les sécher, dans {le salt}. Enfournez {time}, jusqu'à ce qu'une lame entre facilement."
   punch: "Secouez l'excès de sel. Couvrez d'un torchon épais et donnez un léger coup de poing sur chacune, pour la fendre."
   finish: "Ajoutez {le garlic+bay}, arrosez {de oil} et enfournez encore {time}, jusqu'à ce que les bords croustillent."
   tips: "Choisissez-les petites et de même taille."
@@ -48,7 +48,7 @@ de:
 it:
   title: Batatas a murro
   aka: [patate schiacciate alla portoghese]
-  roast: "Mescolate {il potato}, senza tagliare né asciugare, con {il salt}. Infornate {time}, finché un coltello entra facilmente."
+  roast: "Mescolate {il potato}, senza {potato=tagliarlo} né {potato=asciugarlo}, con {il salt}. Infornate {time}, finché un coltello entra facilmente."
   punch: "Scuotete il sale in eccesso. Coprite con un telo piegato e date a ciascuna un leggero pugno, per aprirla."
   finish: "Unite {il garlic+bay}, irrorate con {il oil} e infornate altri {time}, finché i bordi sono croccanti."
   tips: "Sceglietele piccole e della stessa misura."

@@ -25,7 +25,7 @@ en:
   serve: "With {fries} and {rice}."
 es:
   title: "Bitoque"
-  sear: "Sazona {el steak} con {el salt}. Dora a fuego fuerte en la mitad {del oil} con {el garlic+bay}, por ambos lados, y emplata."
+  sear: "Sazona {el steak} con {el salt}. Dora la carne a fuego fuerte en la mitad {del oil} con {el garlic+bay}, por ambos lados, y emplata."
   sauce: "Añade {el wine+mustard}, reduce a la mitad y liga con {el butter}."
   fry: "Fríe {el egg} en el resto {del oil}, pon sobre la carne y riega con la salsa."
   tips: "Ten lista antes la guarnición."
@@ -41,9 +41,9 @@ pt:
 fr:
   title: "Bitoque"
   aka: [steak à cheval portugais]
-  sear: "Assaisonnez {le steak} avec {le salt}. Saisissez des deux côtés dans la moitié {du oil} avec {le garlic+bay}, puis dressez."
+  sear: "Assaisonnez {le steak} avec {le salt}. Saisissez la viande des deux côtés dans la moitié {du oil} avec {le garlic+bay}, puis dressez."
   sauce: "Déglacez avec {le wine+mustard}, réduisez de moitié et montez avec {le butter}."
-  fry: "Faites frire {le egg} dans le reste {du oil}, posez sur la viande et entourez de sauce."
+  fry: "Faites frire {le egg} dans le reste {du oil}, {egg=posez-le} sur la viande et entourez de sauce."
   tips: "Préparez d'abord les accompagnements."
   serve: "Avec {du fries} et {du rice}."
 de:
@@ -55,8 +55,8 @@ de:
   serve: "Mit {fries} und {rice}."
 it:
   title: "Bitoque"
-  sear: "Condite {il steak} con {il salt}. Scottate sui due lati in metà {del oil} con {il garlic+bay} e impiattate."
-  sauce: "Sfumate con {il wine+mustard}, riducete della metà e legate con {il butter}."
-  fry: "Friggete {il egg} nel resto {del oil}, adagiate sulla carne e irrorate con la salsa."
+  sear: "Condite {il steak} con {il salt}. Scottate la carne sui due lati in metà {del oil} con {il garlic+bay} e impiattate."
+  sauce: "Sfumate con {il wine+mustard}, fate ridurre della metà e legate con {il butter}."
+  fry: "Friggete {il egg} nel resto {del oil}, {egg=adagiatelo} sulla carne e irrorate con la salsa."
   tips: "Preparate prima i contorni."
   serve: "Con {fries} e {rice}."

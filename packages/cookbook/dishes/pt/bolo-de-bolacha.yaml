@@ -19,10 +19,10 @@ en:
 es:
   title: Bolo de bolacha
   aka: [tarta de galletas portuguesa]
-  beat: "Bate {el butter+sugar} {time}, hasta que blanquee, y añade gota a gota dos cucharadas {del coffee}."
+  beat: "Bate {el butter+sugar} {time}, hasta que la mezcla blanquee, y añade gota a gota dos cucharadas {del coffee}."
   layer: "Reserva una parte pequeña {del biscuit}. Moja el resto en {el coffee}, pieza a pieza, y coloca siete en forma de flor en un plato. Unta una capa fina de relleno y repite."
   cover: "Cubre con el relleno restante y desmenuza por encima lo reservado."
-  tips: "Moja apenas un segundo, o las capas se hunden."
+  tips: "Moja cada pieza apenas un segundo, o las capas se hunden."
 pt:
   title: Bolo de bolacha
   aka: [bolo de bolacha tradicional]
@@ -50,4 +50,4 @@ it:
   beat: "Montate {il butter+sugar} per {time}, finché la crema è chiara e soffice, poi unite a gocce due cucchiai {del coffee}."
   layer: "Tenete da parte una piccola parte {del biscuit}. Bagnate il resto {nel coffee}, un pezzo alla volta, e disponetene sette a fiore su un piatto. Spalmate un velo di crema e ripetete."
   cover: "Rivestite con la crema rimasta e sbriciolate sopra i pezzi tenuti da parte."
-  tips: "Bagnate solo un secondo, o gli strati cedono."
+  tips: "Inzuppate ogni pezzo solo per un secondo, o gli strati cedono."

@@ -28,7 +28,7 @@ en:
 es:
   title: "Bolo-rei portugués"
   knead: "Pica la mitad {del fruit} y mezcla con {el raisin+port}. Amasa {el flour+yeast+milk+sugar+salt} con la mayor parte {del egg}. Integra {el butter}, lo picado y la mayor parte {del nuts}."
-  shape: "Forma una corona de agujero amplio en una bandeja forrada y deja {time2}. Pinta con el resto {del egg} y decora con el resto {del fruit+nuts}."
+  shape: "Forma una corona de agujero amplio en una bandeja forrada y déjala crecer {time2}. Pinta con el resto {del egg} y decora con el resto {del fruit+nuts}."
   bake: "Hornea {time}, hasta que esté bien dorado."
   tips: "Un aro engrasado en el centro evita que se cierre."
 pt:
@@ -42,7 +42,7 @@ fr:
   aka: [couronne des rois portugaise]
   knead: "Hachez la moitié {du fruit} et mêlez avec {le raisin+port}. Pétrissez {le flour+yeast+milk+sugar+salt} avec l'essentiel {du egg}. Incorporez {le butter}, le mélange haché et l'essentiel {du nuts}."
   shape: "Formez une large couronne sur une plaque et laissez lever {time2}. Dorez avec le reste {du egg} et décorez avec le reste {du fruit+nuts}."
-  bake: "Enfournez {time}, jusqu'à belle coloration."
+  bake: "Enfournez {time}, jusqu'à ce que la couronne soit bien dorée."
   tips: "Un ramequin graissé au centre garde le trou ouvert."
 de:
   title: "Bolo-rei"
@@ -55,5 +55,5 @@ it:
   title: "Bolo-rei"
   knead: "Tritate metà {del fruit} e mescolate con {il raisin+port}. Impastate {il flour+yeast+milk+sugar+salt} con gran parte {del egg}. Incorporate {il butter}, il trito e gran parte {del nuts}."
   shape: "Formate una corona dal foro largo su una teglia e fate lievitare {time2}. Spennellate con il resto {del egg} e decorate con il resto {del fruit+nuts}."
-  bake: "Infornate per {time}, finché è ben dorato."
+  bake: "Infornate per {time}, finché il dolce è ben dorato."
   tips: "Uno stampino unto al centro tiene aperto il foro."

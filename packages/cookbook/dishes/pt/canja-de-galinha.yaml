@@ -25,7 +25,7 @@ es:
   aka: [sopa de pollo portuguesa]
   simmer: "Lleva despacio a ebullición {el chicken+onion} en {el water} con {el salt}. Espuma y cuece {time}, hasta que la carne se separe del hueso."
   shred: "Cuela el caldo y devuélvelo a la olla. Desmenuza la carne, sin piel ni huesos."
-  cook: "Añade {el rice+carrot} y cuece hasta {time}, lo justo para que todo esté tierno."
+  cook: "Añade {el rice+carrot} y cuece {time} como máximo, lo justo para que todo esté tierno."
   finish: "Incorpora la carne y calienta.[ Pon {el mint} en los platos y sirve la sopa encima.]"
   tips: "Espesa de un día para otro: aligérala con agua."
 pt:
@@ -43,7 +43,7 @@ fr:
   shred: "Filtrez le bouillon et remettez-le sur le feu. Effilochez la viande, sans peau ni os."
   cook: "Ajoutez {le rice+carrot} et laissez cuire {time} au plus, jusqu'à ce que tout soit tendre."
   finish: "Remettez la viande et réchauffez.[ Déposez {le mint} dans les assiettes et versez la soupe dessus.]"
-  tips: "Elle épaissit en une nuit : allongez-la d'eau."
+  tips: "La soupe épaissit en une nuit : allongez-la d'eau."
 de:
   title: Canja
   aka: [portugiesische Hühnersuppe]

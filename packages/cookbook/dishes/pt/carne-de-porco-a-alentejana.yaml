@@ -28,7 +28,7 @@ es:
   title: Cerdo a la alentejana
   aka: [cerdo con almejas]
   marinate: "Adoba {el pork} con {el paste+garlic+bay+wine} {time} en la nevera."
-  potatoes: "Fríe {el potato} en dos tercios {del fat} {time} a fuego medio-alto, hasta dorar."
+  potatoes: "Fríe {el potato} en dos tercios {del fat} {time} a fuego medio-alto, hasta que los trozos se doren."
   brown: "Escurre y seca la carne y dórala {time} en el resto {del fat}. Añade el adobo, lleva a ebullición y cuece {time2} con tapa, hasta que esté tierna y bien hecha."
   clams: "Agrega {el clam}, tapa y cuece {time}; desecha las conchas que no se abran. Ajusta de {salt} y mezcla con {el potato+cilantro}."
   tips: "Deja {el clam} en agua fría con sal durante el adobo, para quitar la arena."

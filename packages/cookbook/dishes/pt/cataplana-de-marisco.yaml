@@ -25,7 +25,7 @@ es:
   title: "Cataplana de marisco"
   base: "Sofríe {el onion+pepper+garlic} en {el oil} {time}, en una cataplana u olla con tapa. Añade {el tomato+wine+salt} y cuece {time2}."
   steam: "Coloca encima {el fish+shrimp+clam}, cierra y cuece {time} a fuego medio. Desecha las piezas que no se abran.[ Termina con {el cilantro}.]"
-  tips: "Ábrela en la mesa, con cuidado del vapor."
+  tips: "Ábrela en la mesa, con cuidado de no quemarte con el vapor."
 pt:
   title: "Cataplana de marisco"
   aka: [cataplana algarvia]
@@ -34,7 +34,7 @@ pt:
   tips: "Abra à mesa, com cuidado com o vapor."
 fr:
   title: "Cataplana de fruits de mer"
-  base: "Faites fondre {le onion+pepper+garlic} {time} dans {le oil}, en cataplana ou en cocotte. Ajoutez {le tomato+wine+salt} et cuisez {time2}."
+  base: "Faites fondre {le onion+pepper+garlic} {time} dans {le oil}, dans une cataplana ou une cocotte. Ajoutez {le tomato+wine+salt} et cuisez {time2}."
   steam: "Disposez {le fish+shrimp+clam}, fermez et cuisez {time} à feu moyen. Jetez les coquilles restées fermées.[ Parsemez {de cilantro}.]"
   tips: "Ouvrez à table, en prenant garde à la vapeur."
 de:
@@ -46,4 +46,4 @@ it:
   title: "Cataplana di frutti di mare"
   base: "Fate appassire {il onion+pepper+garlic} {nel oil} per {time}, nella cataplana o in un tegame. Unite {il tomato+wine+salt} e cuocete {time2}."
   steam: "Adagiate {il fish+shrimp+clam}, chiudete e cuocete {time} a fuoco medio. Scartate i gusci chiusi.[ Completate con {il cilantro}.]"
-  tips: "Apritela in tavola, attenti al vapore."
+  tips: "Apritela in tavola, facendo attenzione al vapore."

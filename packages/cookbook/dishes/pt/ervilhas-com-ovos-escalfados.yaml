@@ -35,7 +35,7 @@ fr:
   title: "{Pea.pl} aux œufs pochés à la portugaise"
   fry: "Faites revenir {le onion+garlic+chorizo} {time} à feu moyen dans une sauteuse avec {le oil}."
   simmer: "Ajoutez {le tomato+pea+water+salt}, couvrez et laissez mijoter {time}."
-  poach: "Creusez des puits et cassez-y {le egg}. Couvrez et laissez {time} à feu doux, jusqu'à ce que les blancs soient pris.[ Parsemez {de cilantro}.]"
+  poach: "Creusez des puits et cassez-y {le egg}. Couvrez et laissez cuire {time} à feu doux, jusqu'à ce que les blancs soient pris.[ Parsemez {de cilantro}.]"
 de:
   title: Portugiesische Erbsen mit pochierten Eiern
   fry: "{Den onion+garlic+chorizo} in einem weiten Topf {im oil} bei mittlerer Hitze {time} anbraten."

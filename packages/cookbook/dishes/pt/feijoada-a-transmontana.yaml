@@ -54,7 +54,7 @@ fr:
   simmer: "Ajoutez {le tomato+water+chorizo}, couvrez et laissez mijoter {time}, jusqu'à ce que la viande soit tendre."
   greens: "Ajoutez {le cabbage+carrot+blood} et laissez cuire {time}. Retirez et tranchez {le chorizo+blood}."
   finish: "Incorporez {le beans+cumin} et laissez épaissir {time} à découvert. Rectifiez en {salt} et disposez les rondelles dessus."
-  tips: "Elle est meilleure réchauffée le lendemain."
+  tips: "La feijoada est meilleure réchauffée le lendemain."
   serve: "Avec {du rice}."
 de:
   title: Portugiesische Feijoada

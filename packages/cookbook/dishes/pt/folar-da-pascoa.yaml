@@ -29,7 +29,7 @@ es:
   title: Folar (pan de Pascua portugués)
   knead: "Reserva una cucharada {del egg} para pintar. Amasa el resto con {el flour+yeast+milk+sugar+aniseed+cinnamon+salt} e integra {el butter}, {time} en total, hasta tener una masa elástica."
   shape: "Aparta un trozo de masa y forma una bola con el resto en una bandeja con papel. Hunde {el whole}, ya {whole=cocido} y con cáscara, y sujeta con tiras de masa en cruz. Deja crecer {time2}."
-  bake: "Pinta y hornea {time}, hasta que esté bien dorado y suene hueco."
+  bake: "Pinta el pan y hornéalo {time}, hasta que esté bien dorado y suene hueco."
   tips: "Las masas dulces crecen despacio: guíate por el volumen."
 pt:
   title: Folar da Páscoa
@@ -40,7 +40,7 @@ pt:
 fr:
   title: Folar (brioche de Pâques portugaise)
   knead: "Gardez une cuillerée {du egg} pour la dorure. Pétrissez le reste avec {le flour+yeast+milk+sugar+aniseed+cinnamon+salt}, puis incorporez {le butter}, {time} en tout, jusqu'à obtenir une pâte élastique."
-  shape: "Réservez un morceau de pâte et boulez le reste sur une plaque chemisée. Enfoncez-y {le whole} {whole=dur}, en coquille, et croisez dessus des bandes de pâte. Laissez lever {time2}."
+  shape: "Réservez un morceau de pâte et boulez le reste sur une plaque chemisée. Enfoncez-y {le whole} {whole=dur}, sans retirer la coquille, et croisez dessus des bandes de pâte. Laissez lever {time2}."
   bake: "Dorez et enfournez {time}, jusqu'à ce que le folar soit bien brun et sonne creux."
   tips: "Une pâte riche lève lentement : fiez-vous à son volume."
 de:
@@ -51,7 +51,7 @@ de:
   tips: "Schwerer Teig geht langsam, deshalb auf das Volumen achten."
 it:
   title: Folar (pane di Pasqua portoghese)
-  knead: "Tenete un cucchiaio {del egg} per spennellare. Impastate il resto con {il flour+yeast+milk+sugar+aniseed+cinnamon+salt} e incorporate {il butter}, per {time} in tutto, finché l'impasto è elastico."
-  shape: "Mettete da parte un pezzo d'impasto e formate una pagnotta su una teglia foderata. Affondatevi {il whole} {whole=sodo}, con il guscio, e fermate con strisce d'impasto a croce. Fate lievitare {time2}."
-  bake: "Spennellate e infornate per {time}, finché è ben dorato e suona vuoto."
+  knead: "Tenete da parte un cucchiaio {del egg} per spennellare. Impastate il resto con {il flour+yeast+milk+sugar+aniseed+cinnamon+salt} e incorporate {il butter}, per {time} in tutto, finché l'impasto è elastico."
+  shape: "Mettete da parte un pezzo d'impasto e formate una pagnotta su una teglia foderata. Affondatevi {il whole} {whole=sodo}, con il guscio, e {whole=fermatelo} con strisce d'impasto a croce. Fate lievitare {time2}."
+  bake: "Spennellate e infornate per {time}, finché il pane è ben dorato e suona vuoto."
   tips: "Un impasto ricco lievita piano: regolatevi sul volume."

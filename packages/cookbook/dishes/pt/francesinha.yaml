@@ -31,7 +31,7 @@ es:
   title: Francesinha
   aka: [sándwich de Oporto]
   sauce: "Dora {el onion} en la mitad {del oil} {time}. Añade {el tomato+beer+stock+port+hot} y cuece {time2}."
-  thicken: "Tritura. Diluye {el starch} en agua fría, añade a la olla y hierve hasta que la salsa cubra apenas la cuchara."
+  thicken: "Tritura la salsa. Diluye {el starch} en agua fría, añade a la olla y hierve hasta que la salsa cubra apenas la cuchara."
   meats: "Tuesta {el bread}. Dora {el sausage} en el resto {del oil} y marca {el steak} un minuto por lado."
   bake: "Arma los sándwiches con {el ham+steak+sausage} en platos hondos de horno y cúbrelos del todo con {el cheese}. Hornea {time} y baña con la salsa hirviendo."
   serve: "Con {fries} y, si quieres, un {egg.sg} frito encima."
@@ -47,7 +47,7 @@ fr:
   title: Francesinha
   aka: [croque-monsieur portugais]
   sauce: "Faites dorer {le onion} {time} dans la moitié {du oil}. Ajoutez {le tomato+beer+stock+port+hot} et laissez mijoter {time2}."
-  thicken: "Mixez. Délayez {le starch} dans de l'eau froide, versez et faites bouillir jusqu'à ce que la sauce nappe à peine."
+  thicken: "Mixez. Délayez {le starch} dans de l'eau froide, versez et faites bouillir jusqu'à ce que la sauce soit à peine nappante."
   meats: "Toastez {le bread}. Dorez {le sausage} dans le reste {du oil}, puis saisissez {le steak} une minute par face."
   bake: "Montez les sandwichs avec {le ham+steak+sausage} dans des assiettes creuses allant au four et enveloppez-les {de cheese}. Enfournez {time} et arrosez de sauce bouillante."
   serve: "Avec {du fries} et, au choix, un {egg.sg} au plat."
@@ -63,7 +63,7 @@ it:
   title: Francesinha
   aka: [panino di Porto]
   sauce: "Dorate {il onion} in metà {del oil} per {time}. Unite {il tomato+beer+stock+port+hot} e fate sobbollire {time2}."
-  thicken: "Frullate. Stemperate {il starch} in acqua fredda, unite e bollite finché la salsa vela il cucchiaio."
+  thicken: "Frullate. Stemperate {il starch} in acqua fredda, versate in pentola e fate bollire finché la salsa vela il cucchiaio."
   meats: "Tostate {il bread}. Rosolate {il sausage} nel resto {del oil} e scottate {il steak} un minuto per lato."
   bake: "Componete i sandwich con {il ham+steak+sausage} in piatti fondi da forno e avvolgeteli con {il cheese}. Infornate {time} e coprite di salsa bollente."
   serve: "Con {fries} e, a piacere, un {egg.sg} al tegamino."

@@ -29,9 +29,9 @@ es:
   aka: [pollo peri peri, pollo a la brasa portugués]
   paste: "Tritura {el chilli+garlic+paprika+salt+oil} con el zumo {del lemon}. Guarda un tercio en la nevera para el final."
   marinate: "Abre {el chicken} por el espinazo, aplana y haz cortes en los muslos. Unta con el resto del adobo[, añade {el bay}] y refrigera {time}."
-  grill: "Asa a brasa media {time}, primero por el lado del hueso y girando a menudo, hasta que la piel se tueste y el jugo del muslo salga transparente."
+  grill: "Asa la carne {time} sobre brasas a fuego medio, primero por el lado del hueso y girando a menudo, hasta que la piel se tueste y el jugo del muslo salga transparente."
   brush: "Hierve un minuto el adobo reservado y úntalo con un pincel limpio. Deja reposar {time} y trocea."
-  tips: "Sin parrilla, asa con la piel hacia arriba en horno fuerte, un tiempo parecido."
+  tips: "Si no tienes parrilla, asa la carne en el horno fuerte, con la piel hacia arriba, durante un tiempo parecido."
   serve: "Con {fries} y ensalada de {tomato.sg}."
 pt:
   title: Frango de churrasco com piri-piri
@@ -46,7 +46,7 @@ fr:
   title: Poulet piri-piri
   aka: [poulet grillé à la portugaise, poulet portugais]
   paste: "Mixez {le chilli+garlic+paprika+salt+oil} avec le jus {du lemon}. Réservez-en un tiers au frais pour la fin."
-  marinate: "Fendez {le chicken} par le dos, aplatissez et entaillez les cuisses. Enduisez du reste de marinade[, ajoutez {le bay}] et réfrigérez {time}."
+  marinate: "Fendez {le chicken} par le dos, aplatissez la volaille et entaillez les cuisses. Enduisez-la du reste de marinade[, ajoutez {le bay}] et réfrigérez {time}."
   grill: "Grillez {time} sur des braises modérées, côté os d'abord, en retournant souvent, jusqu'à ce que le jus de la cuisse soit clair."
   brush: "Faites bouillir une minute la marinade réservée et appliquez-la avec un pinceau propre. Laissez reposer {time} et découpez."
   tips: "Sans barbecue, faites rôtir à four chaud, peau dessus, à peu près aussi longtemps."
@@ -64,8 +64,8 @@ it:
   title: Pollo piri-piri
   aka: [pollo alla portoghese]
   paste: "Frullate {il chilli+garlic+paprika+salt+oil} con il succo {del lemon}. Tenetene un terzo in frigorifero per la fine."
-  marinate: "Aprite {il chicken} lungo la schiena, appiattite e incidete le cosce. Spalmate con il resto della marinata[, unite {il bay}] e tenete al fresco {time}."
+  marinate: "Aprite {il chicken} lungo la schiena, {chicken=appiattitelo} e incidete le cosce. Spalmate con il resto della marinata[, unite {il bay}] e tenete al fresco {time}."
   grill: "Grigliate {time} su brace media, prima dal lato delle ossa e girando spesso, finché dalla coscia esce un succo limpido."
-  brush: "Bollite un minuto la marinata tenuta da parte e stendetela con un pennello pulito. Fate riposare {time} e tagliate a pezzi."
+  brush: "Fate bollire per un minuto la marinata tenuta da parte e stendetela con un pennello pulito. Fate riposare {time} e tagliate a pezzi."
   tips: "Senza brace, arrostite in forno caldo con la pelle in alto, all'incirca per lo stesso tempo."
   serve: "Con {fries} e insalata di {tomato}."

@@ -24,9 +24,9 @@ es:
   aka: [crema quemada portuguesa]
   infuse: "Calienta {el milk+stick} con dos tiras de piel {del lemon} hasta que humee, y cuela."
   mix: "Bate {el yolk+starch} con dos tercios {del sugar} y añade poco a poco el líquido caliente."
-  thicken: "Remueve {time} a fuego suave, hasta que espese y asome el hervor. Reparte en platos bajos y deja enfriar {time2}."
-  burn: "Espolvorea el resto {del sugar} y quema con un soplete o una pala."
-  tips: "Quémala justo al servir, porque la costra se ablanda pronto."
+  thicken: "Remueve {time} a fuego suave, hasta que espese y esté a punto de hervir. Reparte en platos bajos y deja enfriar {time2}."
+  burn: "Espolvorea el resto {del sugar} y quémalo con un soplete o una pala."
+  tips: "Quema la superficie justo antes de servir, porque la costra se ablanda pronto."
 pt:
   title: Leite-creme
   aka: [leite creme caseiro]
@@ -42,7 +42,7 @@ fr:
   mix: "Fouettez {le yolk+starch} avec les deux tiers {du sugar} et versez le liquide chaud en filet."
   thicken: "Faites épaissir {time} à feu doux en remuant, jusqu'au premier bouillon. Versez dans des coupelles et laissez refroidir {time2}."
   burn: "Saupoudrez du reste {du sugar} et caramélisez au chalumeau ou au fer."
-  tips: "Caramélisez au dernier moment, la croûte ramollit vite."
+  tips: "Caramélisez au dernier moment : la croûte ramollit vite."
 de:
   title: Leite-creme
   aka: [portugiesische Crème brûlée]
@@ -54,8 +54,8 @@ de:
 it:
   title: Leite-creme
   aka: [crema bruciata portoghese]
-  infuse: "Scaldate {il milk+stick} con due strisce di scorza {del lemon} finché fuma, poi filtrate."
+  infuse: "Scaldate {il milk+stick} con due strisce di scorza {del lemon} finché il liquido fuma, poi filtrate."
   mix: "Sbattete {il yolk+starch} con due terzi {del sugar} e unite a filo il liquido caldo."
-  thicken: "Addensate {time} a fuoco basso, mescolando, fino al primo bollore. Versate in cocotte basse e fate raffreddare {time2}."
+  thicken: "Fate addensare per {time} a fuoco basso, mescolando, fino al primo bollore. Versate in cocotte basse e fate raffreddare {time2}."
   burn: "Cospargete con il resto {del sugar} e caramellate con il cannello."
   tips: "Caramellate all'ultimo, perché la crosta si ammorbidisce presto."

@@ -21,8 +21,8 @@ en:
 es:
   title: "Pão de ló"
   aka: [bizcocho portugués, bizcochuelo]
-  whisk: "Bate {el egg+sugar+salt+zest} {time} a velocidad alta, hasta que la mezcla triplique y haga cinta."
-  fold: "Tamiza {el flour} por tandas e integra con movimientos envolventes. Vierte en un molde forrado de {pan 24}."
+  whisk: "Bate {el egg+sugar+salt+zest} {time} a velocidad alta, hasta que la mezcla triplique su volumen y alcance el punto de cinta."
+  fold: "Tamiza {el flour} por tandas e integra con movimientos envolventes. Vierte la masa en un molde forrado de {pan 24}."
   bake: "Hornea {time}, hasta que esté dorado y elástico al tacto."
   tips: "No abras el horno hasta el final, o se hundirá."
 pt:
@@ -34,10 +34,10 @@ pt:
 fr:
   title: "Pão de ló"
   aka: [génoise, génoise portugaise]
-  whisk: "Fouettez {le egg+sugar+salt+zest} {time} à grande vitesse, jusqu'à ce que le mélange triple et fasse le ruban."
+  whisk: "Fouettez {le egg+sugar+salt+zest} {time} à grande vitesse, jusqu'à ce que le mélange triple de volume et fasse le ruban."
   fold: "Tamisez {le flour} en plusieurs fois, en soulevant délicatement la masse. Versez dans un moule chemisé de {pan 24}."
   bake: "Enfournez {time}, jusqu'à ce que le gâteau soit doré et souple."
-  tips: "N'ouvrez pas le four avant la fin, il retomberait."
+  tips: "N'ouvrez pas le four avant la fin : le gâteau retomberait."
 de:
   title: "Pão de ló"
   aka: [Biskuit, Biskuitboden]
@@ -49,5 +49,5 @@ it:
   title: "Pan di Spagna"
   whisk: "Montate {il egg+sugar+salt+zest} per {time} ad alta velocità, finché il composto triplica e scrive."
   fold: "Setacciate {il flour} in più volte, mescolando dal basso verso l'alto. Versate in uno stampo foderato da {pan 24}."
-  bake: "Infornate per {time}, finché è dorato ed elastico al tatto."
+  bake: "Infornate per {time}, finché il dolce è dorato ed elastico al tatto."
   tips: "Non aprite il forno prima della fine, o si sgonfierà."

@@ -24,10 +24,10 @@ en:
 es:
   title: Buñuelos de bacalao portugueses
   aka: [bolitas de bacalao]
-  poach: "Cuece {el cod} {time}. Quita piel y espinas y frota dentro de un paño hasta obtener hebras finas."
+  poach: "Cuece {el cod} {time}. Quita piel y espinas y frota el pescado dentro de un paño hasta obtener hebras finas."
   mix: "Pela y aplasta {el potato}. Mezcla con {el cod+onion+parsley+pepper} y añade {el egg} poco a poco, sin que la masa pierda firmeza. Forma óvalos con dos cucharas."
-  fry: "Fríe por tandas {time}, girándolos, hasta que estén bien dorados. Escurre sobre papel de cocina."
-  tips: "Una masa húmeda revienta al freír: deja que todo pierda el vapor antes de mezclar."
+  fry: "Fríelos por tandas {time}, girándolos, hasta que estén bien dorados. Escurre sobre papel de cocina."
+  tips: "Una masa húmeda revienta al freírse: deja que todo pierda el vapor antes de mezclar."
 pt:
   title: Bolinhos de bacalhau
   aka: [pastel de bacalhau]
@@ -40,8 +40,8 @@ pt-PT:
 fr:
   title: Beignets de morue portugais
   aka: [croquettes de morue]
-  poach: "Pochez {le cod} {time}. Ôtez peau et arêtes, puis frottez dans un torchon pour obtenir de fins filaments."
-  mix: "Pelez et écrasez {le potato}. Mélangez avec {le cod+onion+parsley+pepper} et ajoutez {le egg} peu à peu, en gardant une pâte ferme. Formez des quenelles à deux cuillères."
+  poach: "Pochez {le cod} {time}. Ôtez peau et arêtes, puis frottez la chair dans un torchon pour obtenir de fins filaments."
+  mix: "Pelez et écrasez {le potato}. Mélangez avec {le cod+onion+parsley+pepper} et ajoutez {le egg} peu à peu, en gardant une pâte ferme. Formez des quenelles à l'aide de deux cuillères."
   fry: "Faites-les frire {time} par petites quantités, jusqu'à ce qu'elles soient bien dorées. Égouttez."
   tips: "Une pâte humide éclate à la friture : laissez la vapeur s'échapper avant de mélanger."
 de:
@@ -54,7 +54,7 @@ de:
 it:
   title: Crocchette di baccalà portoghesi
   aka: [polpette di baccalà portoghesi]
-  poach: "Lessate {il cod} per {time}. Togliete pelle e lische e strofinate in un canovaccio fino ad avere fili sottili."
+  poach: "Lessate {il cod} per {time}. Togliete pelle e lische e strofinate la polpa in un canovaccio fino ad avere fili sottili."
   mix: "Pelate e schiacciate {il potato}. Mescolate con {il cod+onion+parsley+pepper} e unite {il egg} poco alla volta, mantenendo il composto sodo. Formate quenelle con due cucchiai."
   fry: "Friggetene poche alla volta per {time}, finché sono ben dorate, e scolate su carta da cucina."
-  tips: "Un impasto umido si apre in frittura: fate evaporare bene tutto prima di mescolare."
+  tips: "Un impasto umido si apre in frittura: fate asciugare bene tutto prima di mescolare."

@@ -28,9 +28,9 @@ es:
   title: Pastéis de nata
   aka: [pasteles de Belém, pasteles de nata, pastelitos de Belém]
   syrup: "Hierve {el sugar+water+stick} tres minutos sin remover, hasta obtener un almíbar ligero."
-  custard: "Mezcla {el flour+zest} con {el milk} y espesa a fuego medio, removiendo. Añade el almíbar, deja templar {time2}, incorpora {el yolk} y cuela."
+  custard: "Mezcla {el flour+zest} con {el milk} y deja que espese a fuego medio, removiendo. Añade el almíbar, deja templar {time2}, incorpora {el yolk} y cuela."
   line: "Enrolla {el pastry} apretando y corta rodajas de {2 cm}. Ponlas en moldecitos engrasados, con la espiral hacia arriba, y estíralas hasta el borde con los pulgares mojados."
-  bake: "Llena tres cuartas partes y hornea {time} en la parte alta, hasta que la masa esté crujiente y salgan manchas oscuras."
+  bake: "Llena los moldes hasta tres cuartas partes y hornea {time} en la parte alta, hasta que la masa esté crujiente y salgan manchas oscuras."
   tips: "Calienta la bandeja con el horno para que la base quede crujiente."
   serve: "Tibios, con {cinnamon}."
 pt:
@@ -45,9 +45,9 @@ pt:
 fr:
   title: Pastéis de nata
   aka: [petits flans portugais, flans portugais]
-  syrup: "Faites bouillir {le sugar+water+stick} trois minutes sans remuer, pour un sirop léger."
+  syrup: "Faites bouillir {le sugar+water+stick} trois minutes sans remuer, pour obtenir un sirop léger."
   custard: "Délayez {le flour+zest} dans {le milk} et faites épaissir à feu moyen en fouettant. Versez le sirop, laissez tiédir {time2}, ajoutez {le yolk} et filtrez."
-  line: "Roulez {le pastry} en rouleau serré et coupez des tronçons de {2 cm}. Posez-les à plat dans des moules à muffins graissés et étirez-les jusqu'au bord, les pouces mouillés."
+  line: "Roulez {le pastry} en un boudin serré et coupez des tronçons de {2 cm}. Posez-les à plat dans des moules à muffins graissés et étirez-les jusqu'au bord, les pouces mouillés."
   bake: "Remplissez aux trois quarts et enfournez {time} en haut du four, jusqu'à ce que la pâte croustille et que la crème se tache de brun."
   tips: "Préchauffez la plaque avec le four, pour des fonds croustillants."
   serve: "Tièdes, saupoudrés {de cinnamon}."
@@ -63,8 +63,8 @@ de:
 it:
   title: Pastéis de nata
   aka: [pasticcini portoghesi alla crema]
-  syrup: "Bollite {il sugar+water+stick} per tre minuti senza mescolare, per uno sciroppo leggero."
-  custard: "Stemperate {il flour+zest} {nel milk} e addensate a fuoco medio, mescolando. Unite lo sciroppo, fate intiepidire {time2}, aggiungete {il yolk} e filtrate."
+  syrup: "Fate bollire {il sugar+water+stick} per tre minuti senza mescolare, per ottenere uno sciroppo leggero."
+  custard: "Stemperate {il flour+zest} {nel milk} e fate addensare a fuoco medio, mescolando. Unite lo sciroppo, fate intiepidire {time2}, aggiungete {il yolk} e filtrate."
   line: "Arrotolate {il pastry} stringendo bene e tagliate rondelle di {2 cm}. Mettetele di piatto in stampini unti e stendetele fino al bordo con i pollici bagnati."
   bake: "Riempite per tre quarti e infornate in alto {time}, finché la sfoglia è croccante e la crema ha macchie scure."
   tips: "Scaldate la teglia insieme al forno, per avere il fondo croccante."

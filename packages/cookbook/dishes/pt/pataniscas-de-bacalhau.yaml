@@ -34,10 +34,10 @@ pt:
   tips: "Prove a primeira antes de salgar a massa."
 fr:
   title: Pataniscas de morue
-  poach: "Pochez {le cod} {time} à l'eau frémissante. Égouttez et effeuillez, sans peau ni arêtes."
+  poach: "Pochez {le cod} {time} à l'eau frémissante. Égouttez et effeuillez la chair en retirant la peau et les arêtes."
   batter: "Fouettez {le flour+egg+water} en une pâte épaisse. Ajoutez le poisson avec {le onion+parsley+pepper}."
   fry: "Chauffez {1 cm} {de oil} à feu assez vif. Déposez des cuillerées de pâte, aplatissez-les et faites-les dorer des deux côtés, par fournées. Égouttez."
-  tips: "Goûtez la première avant de saler la pâte."
+  tips: "Goûtez le premier beignet avant de saler la pâte."
 de:
   title: Pataniscas de bacalhau
   poach: "{Den cod} {time} in siedendem Wasser garen. Abgießen und ohne Haut und Gräten zerpflücken."
@@ -47,6 +47,6 @@ de:
 it:
   title: Pataniscas di baccalà
   poach: "Lessate {il cod} per {time} a fuoco dolce. Scolate e sfaldate, togliendo pelle e lische."
-  batter: "Sbattete {il flour+egg+water} in una pastella densa. Unite il pesce con {il onion+parsley+pepper}."
+  batter: "Sbattete {il flour+egg+water} fino a ottenere una pastella densa. Unite il pesce con {il onion+parsley+pepper}."
   fry: "Scaldate {1 cm} di {oil} a fuoco medio-alto. Versate la pastella a cucchiaiate, appiattite e friggete fino a doratura sui due lati. Scolate."
   tips: "Assaggiate la prima, poi salate la pastella se serve."

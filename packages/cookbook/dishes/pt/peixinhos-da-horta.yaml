@@ -21,9 +21,9 @@ en:
 es:
   title: Peixinhos da horta
   aka: [judías verdes rebozadas, ejotes rebozados]
-  blanch: "Hierve {el beans} {time}, dejando un punto firme. Enfría en agua y seca bien."
+  blanch: "Hierve {el beans} {time}, hasta que las vainas estén tiernas pero firmes. Enfríalas en agua y sécalas bien."
   batter: "Bate {el flour+salt+egg} añadiendo {el water} poco a poco, hasta que la masa cubra la cuchara."
-  fry: "Reboza las vainas, de una en una o por pares, y fríe por tandas {time}, hasta que estén doradas. Escurre sobre papel de cocina."
+  fry: "Reboza las vainas, de una en una o por pares, y fríelas por tandas {time}, hasta que estén doradas. Escurre sobre papel de cocina."
   tips: "Si están húmedas, la masa resbala: sécalas con un paño."
 pt:
   title: Peixinhos da horta
@@ -37,7 +37,7 @@ fr:
   aka: [beignets de haricots verts]
   blanch: "Faites bouillir {le beans} {time}, en gardant du croquant. Rafraîchissez et séchez bien."
   batter: "Fouettez {le flour+salt+egg} en versant {le water} peu à peu, jusqu'à ce que la pâte nappe la cuillère."
-  fry: "Trempez-y {le beans} et faites frire {time} par petites quantités, jusqu'à belle coloration. Égouttez."
+  fry: "Trempez-y {le beans} et faites frire {time} par petites quantités, jusqu'à ce que les beignets soient bien dorés. Égouttez."
   tips: "La pâte glisse sur des légumes humides : séchez-les dans un torchon."
 de:
   title: Peixinhos da horta

@@ -26,7 +26,7 @@ es:
   title: Pulpo a lagareiro
   aka: [pulpo al horno portugués]
   simmer: "Cuece {el octopus+onion} {time} en agua hirviendo sin sal, con tapa, hasta que un tenedor entre en la parte más gruesa. Escurre y separa los tentáculos."
-  potatoes: "Mezcla {el potato} con {el salt} y hornea {time}. Abre cada pieza con un golpe de puño, protegido con un paño."
+  potatoes: "Mezcla {el potato} con {el salt} y hornea {time}. Abre cada pieza de un golpe con el puño, protegiéndote la mano con un paño."
   roast: "Añade los tentáculos con {el garlic+bay}, riega con {el oil} y hornea {time}, hasta que las puntas estén crujientes.[ Termina con {el cilantro}.]"
   tips: "Cómpralo congelado: queda más tierno."
 pt:
@@ -39,7 +39,7 @@ pt:
 fr:
   title: Polvo à lagareiro
   aka: [poulpe à la lagareiro, poulpe au four à la portugaise]
-  simmer: "Faites frémir {le octopus+onion} {time} à couvert dans de l'eau non salée, jusqu'à ce qu'une fourchette entre au plus épais. Égouttez et séparez les tentacules."
+  simmer: "Faites frémir {le octopus+onion} {time} à couvert dans de l'eau non salée, jusqu'à ce qu'une fourchette entre dans la partie la plus épaisse. Égouttez et séparez les tentacules."
   potatoes: "Roulez {le potato} dans {le salt} et enfournez {time}. Fendez-les d'un coup de poing, à travers un torchon."
   roast: "Ajoutez les tentacules avec {le garlic+bay}, arrosez {de oil} et faites rôtir {time}, jusqu'à ce que les pointes croustillent.[ Parsemez {de cilantro}.]"
   tips: "La congélation attendrit la chair : achetez du surgelé."
@@ -56,4 +56,4 @@ it:
   simmer: "Lessate {il octopus+onion} in acqua non salata per {time}, con il coperchio, finché una forchetta entra nella parte più spessa. Scolate e separate i tentacoli."
   potatoes: "Mescolate {il potato} con {il salt} e infornate {time}. Apritele con un pugno, attraverso un telo."
   roast: "Unite i tentacoli con {il garlic+bay}, irrorate con {il oil} e infornate {time}, finché le punte sono croccanti.[ Completate con {il cilantro}.]"
-  tips: "Compratelo surgelato: è più tenero."
+  tips: "Comprate il polpo surgelato: è più tenero."

@@ -39,7 +39,7 @@ pt:
 fr:
   title: Rabanadas
   aka: [pain perdu portugais]
-  warm: "Chauffez {le milk} avec un tiers {du sugar}[ et un ruban de zeste {du lemon.sg}], sans bouillir, et versez dans un plat."
+  warm: "Chauffez {le milk} avec un tiers {du sugar}[ et un ruban de zeste {du lemon.sg}], sans faire bouillir, et versez dans un plat."
   dip: "Coupez {le bread} en tranches de {2 cm}. Imbibez-les un instant, égouttez-les et passez-les dans {le egg}."
   fry: "Faites-les frire en plusieurs fois dans {le oil} à feu moyen, {time} par face. Égouttez."
   coat: "Roulez-les dans le reste {du sugar} avec {le cinnamon}."
@@ -55,7 +55,7 @@ de:
 it:
   title: Rabanadas
   aka: [pane fritto dolce portoghese]
-  warm: "Scaldate {il milk} con un terzo {del sugar}[ e una striscia di scorza {del lemon.sg}], senza bollire, e versate in un piatto fondo."
+  warm: "Scaldate {il milk} con un terzo {del sugar}[ e una striscia di scorza {del lemon.sg}], senza far bollire, e versate in un piatto fondo."
   dip: "Tagliate {il bread} a fette di {2 cm}. Inzuppatele un attimo, sgocciolatele e passatele {nel egg}."
   fry: "Friggetene poche alla volta {nel oil} a fuoco medio, {time} per lato. Scolate su carta da cucina."
   coat: "Passatele nel resto {del sugar} con {il cinnamon}."

@@ -30,10 +30,10 @@ en:
 es:
   title: "Rissóis portugueses"
   dough: "Hierve {el water} con la mitad {del butter+salt}. Echa de golpe {el flour} para la masa y remueve hasta formar una bola. Amásala aún tibia y tapa."
-  filling: "Sofríe {el onion} en el resto {del butter}. Añade {el thick+milk} y espesa bien. Cuece ahí {el shrimp+parsley} con el resto {del salt} y enfría {time2}."
-  shape: "Estira la masa a {3 mm}, dóblala sobre cucharadas de relleno y corta medias lunas con un vaso. Sella y pasa por {el egg+breadcrumbs}."
-  fry: "Fríe por tandas unos {time}, hasta dorar, y escurre."
-  tips: "Se congelan bien antes de freír."
+  filling: "Sofríe {el onion} en el resto {del butter}. Añade {el thick+milk} y deja que espese bien. Cuece ahí {el shrimp+parsley} con el resto {del salt} y enfría {time2}."
+  shape: "Estira la masa a {3 mm}, dóblala sobre cucharadas de relleno y corta medias lunas con un vaso. Séllalas y pásalas por {el egg+breadcrumbs}."
+  fry: "Fríelas por tandas unos {time}, hasta que se doren, y escúrrelas."
+  tips: "Se congelan bien antes de freírlas."
 pt:
   title: "Rissóis de camarão"
   aka: [risole de camarão]
@@ -44,11 +44,11 @@ pt:
   tips: "Congelam bem antes de fritar."
 fr:
   title: "Rissoles portugaises aux crevettes"
-  dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} pour la pâte et remuez jusqu'à former une boule. Pétrissez tiède et couvrez."
+  dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} pour la pâte et remuez jusqu'à former une boule. Pétrissez-la encore tiède et couvrez-la."
   filling: "Faites fondre {le onion} dans le reste {du butter}. Ajoutez {le thick}, puis {le milk}, et faites bien épaissir. Cuisez-y {le shrimp+parsley} avec le reste {du salt} et laissez refroidir {time2}."
   shape: "Étalez la pâte sur {3 mm}, repliez-la sur des cuillerées de farce et découpez des demi-lunes. Soudez, passez dans {le egg}, puis {le breadcrumbs}."
   fry: "Faites dorer par fournées environ {time} et égouttez."
-  tips: "Elles se congèlent bien avant friture."
+  tips: "Les rissoles se congèlent bien avant friture."
 de:
   title: "Portugiesische Rissóis"
   dough: "{Den water} mit der Hälfte {vom butter+salt} aufkochen. {Den flour} für den Teig auf einmal einrühren, bis eine Kugel entsteht. Warm kneten und abdecken."
@@ -58,8 +58,8 @@ de:
   tips: "Vor dem Frittieren lassen sie sich gut einfrieren."
 it:
   title: "Rissóis di gamberi"
-  dough: "Fate bollire {il water} con metà {del butter+salt}. Versate in una volta {il flour} per l'impasto e mescolate finché si forma una palla. Lavoratela tiepida e coprite."
-  filling: "Fate appassire {il onion} nel resto {del butter}. Unite {il thick+milk} e addensate bene. Cuocetevi {il shrimp+parsley} con il resto {del salt} e fate raffreddare {time2}."
-  shape: "Stendete a {3 mm}, ripiegate su cucchiaiate di ripieno e ritagliate mezzelune. Sigillate e passate {nel egg} e {nel breadcrumbs}."
-  fry: "Friggete poco alla volta per circa {time}, fino a doratura, e scolate."
+  dough: "Fate bollire {il water} con metà {del butter+salt}. Versate in una sola volta {il flour} per l'impasto e mescolate finché si forma una palla. Lavoratela tiepida e coprite."
+  filling: "Fate appassire {il onion} nel resto {del butter}. Unite {il thick+milk} e fate addensare bene. Cuocetevi {il shrimp+parsley} con il resto {del salt} e fate raffreddare {time2}."
+  shape: "Stendete l'impasto a {3 mm}, ripiegatelo su cucchiaiate di ripieno e ritagliate mezzelune. Sigillatele e passatele {nel egg} e {nel breadcrumbs}."
+  fry: "Friggete pochi rissóis alla volta per circa {time}, fino a doratura, e scolate."
   tips: "Si congelano bene prima di friggerli."

@@ -50,4 +50,4 @@ it:
   marinate: "Marinate {il pork} con {il wine+garlic+bay+paprika+salt} per {time} in frigorifero."
   cook: "Cuocete tutto con {il lard} per {time}, finché la carne è tenera e ben cotta e il liquido è evaporato. Rosolatela {time2} e toglietela."
   fry: "Dorate {il potato} nello stesso grasso per {time}. Rimettete la carne e spolverate con {il cumin}."
-  tips: "Scegliete un taglio venato: il magro si asciuga."
+  tips: "Scegliete un taglio venato di grasso: il magro si asciuga."

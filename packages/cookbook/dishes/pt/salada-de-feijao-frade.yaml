@@ -40,7 +40,7 @@ fr:
   steep: "Faites macérer {le onion} {time} avec {le vinegar+salt}.[ Pendant ce temps, faites durcir {le egg}, rafraîchissez et écalez.]"
   mix: "Ajoutez {le oil} et un peu {de pepper}, puis {le beans+parsley}.[ Incorporez {le tuna} en gros morceaux.]"
   rest: "Laissez reposer {time}.[ Garnissez avec {le egg} en quartiers.]"
-  tips: "Elle se garde une nuit au frais, mais se sert à température ambiante."
+  tips: "Cette salade se garde une nuit au frais, mais se sert à température ambiante."
 de:
   title: Portugiesischer Augenbohnensalat
   steep: "{Den onion} mit {dem vinegar+salt} {time} ziehen lassen.[ Inzwischen {den egg} hart kochen, abschrecken und pellen.]"
@@ -49,7 +49,7 @@ de:
   tips: "Der Salat hält sich über Nacht im Kühlschrank, schmeckt aber zimmerwarm am besten."
 it:
   title: Insalata portoghese di fagioli dall'occhio
-  steep: "Fate macerare {il onion} con {il vinegar+salt} per {time}.[ Intanto rassodate {il egg}, raffreddate e sgusciate.]"
+  steep: "Fate macerare {il onion} con {il vinegar+salt} per {time}.[ Intanto rassodate {il egg}, {egg=raffreddatelo} e {egg=sgusciatelo}.]"
   mix: "Unite {il oil} e poco {pepper}, poi {il beans+parsley}.[ Aggiungete {il tuna} a pezzi grossi.]"
   rest: "Fate insaporire {time}.[ Guarnite con {il egg} a spicchi.]"
   tips: "Si conserva una notte in frigorifero, ma va servita a temperatura ambiente."

@@ -26,7 +26,7 @@ es:
   season: "Espolvorea {el sardine} con {el salt} y deja reposar {time}."
   char: "Asa {el pepper} en la parrilla, pela y corta en tiras. Mezcla con {el onion+oil+vinegar}."
   grill: "Asa el pescado sobre brasas sin llama {time} por un lado y {time2} por el otro, hasta que se despegue de la espina. Sirve[ sobre {el bread}] con la ensalada."
-  tips: "No quites las escamas: evitan que se peguen."
+  tips: "No quites las escamas: evitan que el pescado se pegue."
 pt:
   title: "Sardinhas assadas"
   aka: [sardinha na brasa, sardinhas grelhadas]
@@ -39,7 +39,7 @@ fr:
   aka: [sardines grillées]
   season: "Saupoudrez {le sardine} avec {le salt} et laissez reposer {time}."
   char: "Grillez {le pepper} au barbecue, pelez et coupez en lanières. Mélangez avec {le onion+oil+vinegar}."
-  grill: "Grillez le poisson sur des braises sans flamme, {time} d'un côté et {time2} de l'autre, jusqu'à ce que la chair quitte l'arête. Servez[ sur {le bread}] avec la salade."
+  grill: "Grillez le poisson sur des braises sans flamme, {time} d'un côté et {time2} de l'autre, jusqu'à ce que la chair se détache de l'arête. Servez[ sur {le bread}] avec la salade."
   tips: "Gardez les écailles : elles empêchent la peau d'attacher."
 de:
   title: "Portugiesische gegrillte Sardinen"
@@ -52,6 +52,6 @@ it:
   title: "Sardine alla brace"
   aka: [sarde alla griglia]
   season: "Cospargete {il sardine} con {il salt} e lasciate riposare {time}."
-  char: "Arrostite {il pepper} sulla griglia, spellate e tagliate a strisce. Condite con {il onion+oil+vinegar}."
+  char: "Arrostite {il pepper} sulla griglia, {pepper=spellatelo} e {pepper=tagliatelo} a strisce. Condite con {il onion+oil+vinegar}."
   grill: "Grigliate il pesce sulla brace senza fiamma, {time} da un lato e {time2} dall'altro, finché si stacca dalla lisca. Servite[ {sul bread}] con l'insalata."
-  tips: "Non squamatele: così non si attaccano."
+  tips: "Non squamate il pesce: così non si attacca."

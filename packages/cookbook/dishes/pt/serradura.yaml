@@ -18,7 +18,7 @@ en:
 es:
   title: Serradura portuguesa
   crush: "Tritura {el biscuit} hasta obtener un polvo fino."
-  whip: "Bate {el cream} a picos firmes e incorpora {el condensed} con suavidad."
+  whip: "Bate {el cream} hasta formar picos firmes e incorpora {el condensed} con suavidad."
   layer: "Alterna en vasos capas de la mezcla y del polvo, terminando con este."
 pt:
   title: Serradura

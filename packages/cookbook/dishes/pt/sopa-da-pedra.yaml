@@ -27,8 +27,8 @@ en:
 es:
   title: Sopa da pedra
   aka: [sopa de piedra]
-  meats: "Cuece {el pork+onion+garlic+bay} en {el water} {time}, con tapa. Añade {el chorizo+morcela} y sigue {time2}, hasta que la carne esté tierna. Saca todas las carnes."
-  simmer: "Aplasta un tercio {del beans}. Echa a la olla con el resto y {el potato}, y cuece {time}, hasta que todo esté tierno."
+  meats: "Cuece {el pork+onion+garlic+bay} en {el water} {time}, con tapa. Añade {el chorizo+morcela} y sigue cociendo {time2}, hasta que la carne esté tierna. Saca todas las carnes."
+  simmer: "Aplasta un tercio {del beans}. Échalo a la olla con el resto y {el potato}, y cuece {time}, hasta que todo esté tierno."
   finish: "Trocea las carnes, caliéntalas {time} en la sopa y termina con {salt+cilantro}."
   tips: "Pincha los embutidos para que no revienten."
 pt:

@@ -25,7 +25,7 @@ es:
   title: Sopa de verduras portuguesa
   boil: "Cuece {el potato+carrot+pumpkin+onion+turnip} en {el water} con {el salt} {time}, con tapa, hasta que todo esté muy tierno."
   blend: "Tritura bien, aligera con agua caliente si hace falta y lleva de nuevo a ebullición."
-  finish: "Añade {el greens} y cuece hasta {time}, lo justo para ablandar las hojas. Agrega {el oil} fuera del fuego."
+  finish: "Añade {el greens} y cuece {time} como máximo, lo justo para ablandar las hojas. Agrega {el oil} fuera del fuego."
   tips: "El aceite va en crudo, al final, para que se note."
 pt:
   title: Sopa de legumes à portuguesa
@@ -39,7 +39,7 @@ fr:
   boil: "Faites cuire {le potato+carrot+pumpkin+onion+turnip} {time} à couvert dans {le water} avec {le salt}, jusqu'à ce que tout soit très tendre."
   blend: "Mixez finement, allongez d'eau chaude au besoin et ramenez à ébullition."
   finish: "Ajoutez {le greens} et laissez cuire {time} au plus, pour attendrir les feuilles. Versez {le oil} hors du feu."
-  tips: "L'huile s'ajoute crue, à la fin, pour qu'on la sente."
+  tips: "L'huile s'ajoute crue, à la fin, pour garder tout son goût."
 de:
   title: Portugiesische Gemüsesuppe
   boil: "{Den potato+carrot+pumpkin+onion+turnip} {im water} mit {dem salt} zugedeckt {time} sehr weich kochen."

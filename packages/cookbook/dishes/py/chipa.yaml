@@ -23,7 +23,7 @@ en:
 es:
   title: Chipa
   aka: [chipa paraguaya, chipá correntino]
-  dough: "Bate {el fat+egg+cheese+aniseed+salt}. Incorpora {el starch+baking-powder} y agrega {el milk} de a poco, hasta tener una masa lisa que no se pegue."
+  dough: "Bate {el fat+egg+cheese+aniseed+salt}. Incorpora {el starch+baking-powder} y agrega {el milk} poco a poco, hasta tener una masa lisa que no se pegue."
   bake: "Forma bolitas de {4 cm} o argollas y hornea {time} en una bandeja, hasta que se agrieten y se doren apenas. Sirve caliente."
   tips: "Puedes congelarlas crudas y hornearlas sin descongelar, unos minutos más."
 pt:
@@ -35,7 +35,7 @@ fr:
   title: Chipa
   dough: "Battez {le fat+egg+cheese+aniseed+salt}. Incorporez {le starch+baking-powder} en versant {le milk} peu à peu, jusqu'à obtenir une pâte lisse qui ne colle pas."
   bake: "Formez des boules de {4 cm} ou des anneaux et enfournez {time}, jusqu'à ce qu'ils craquellent et blondissent. Servez chaud."
-  tips: "Congelez-les crus et enfournez-les tels quels, quelques minutes de plus."
+  tips: "Congelez-les crus et enfournez-les tels quels, en comptant quelques minutes de plus."
 de:
   title: Chipa
   dough: "{Den fat+egg+cheese+aniseed+salt} verrühren. {Den starch+baking-powder} einarbeiten und {den milk} nach und nach zugeben, bis der Teig glatt ist und nicht klebt."
@@ -44,5 +44,5 @@ de:
 it:
   title: Chipa
   dough: "Lavorate {il fat+egg+cheese+aniseed+salt}. Incorporate {il starch+baking-powder}, versando {il milk} poco alla volta, finché l'impasto è liscio e non appiccica."
-  bake: "Formate palline di {4 cm} o ciambelline e infornate {time}, finché si screpolano e dorano appena. Servite caldo."
+  bake: "Formate palline di {4 cm} o ciambelline e infornate {time}, finché si screpolano e dorano appena. Servitele calde."
   tips: "Congelatele crude e infornatele senza scongelare, qualche minuto in più."

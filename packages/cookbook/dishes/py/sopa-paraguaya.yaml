@@ -24,7 +24,7 @@ es:
   title: Sopa paraguaya
   soften: "Rehoga {el onion} en {el fat} con {el salt} {time} a fuego bajo, sin dorar. Deja entibiar {time2}."
   mix: "Bate {el egg} hasta que {egg=espume/espumen} y agrega {el onion+cheese}. Incorpora {el cornmeal+milk}, alternando, hasta tener una mezcla fluida."
-  bake: "Vierte en una asadera engrasada de {pan 20x30} y hornea {time}, hasta que esté dorada y apenas firme. Espera {time2} y corta en cuadrados."
+  bake: "Viértela en una asadera engrasada de {pan 20x30} y hornea {time}, hasta que esté dorada y apenas firme. Espera {time2} y corta en cuadrados."
   tips: "La mezcla debe parecer demasiado líquida: así queda húmeda."
 pt:
   title: Sopa paraguaia
@@ -48,5 +48,5 @@ it:
   title: Sopa paraguaya
   soften: "Stufate {il onion} {nel fat} con {il salt} per {time}, senza far colorire. Fate intiepidire {time2}."
   mix: "Montate {il egg} e unite {il onion+cheese}. Incorporate {il cornmeal+milk}, alternando."
-  bake: "Versate in una teglia unta da {pan 20x30} e infornate {time}, finché è dorata e appena soda. Attendete {time2} e tagliate a quadrotti."
-  tips: "La pastella deve sembrare troppo liquida: così resta umida."
+  bake: "Versate in una teglia unta da {pan 20x30} e infornate {time}, finché la torta è dorata e appena soda. Attendete {time2} e tagliate a quadrotti."
+  tips: "La pastella deve sembrare troppo liquida: così la torta resta umida."

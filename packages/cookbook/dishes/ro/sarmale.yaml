@@ -31,7 +31,7 @@ es:
   title: Sarmale rumanos
   blanch: "Escalda las hojas {del cabbage} {time}. Quita los nervios y parte las grandes."
   filling: "Sofríe {el onion} en {el oil} {time}, enfría y mezcla con {el meat+rice+paprika+thyme+salt}."
-  roll: "Enrolla sin apretar una cucharada en cada hoja, metiendo las puntas. Acomoda en una olla entre capas de {kraut+bacon}."
+  roll: "Enrolla sin apretar una cucharada de relleno en cada hoja, metiendo las puntas. Acomoda los rollos en una olla entre capas de {kraut+bacon}."
   stew: "Vierte {el passata+water}, pon un plato encima, tapa y cuece {time} a fuego muy suave, hasta que estén bien hechos y muy tiernos."
   serve: "Con {polenta} y {sour-cream}."
 pt:
@@ -60,6 +60,6 @@ it:
   title: Sarmale rumene
   blanch: "Sbollentate le foglie {del cabbage} per {time}. Togliete le coste e dividete le più grandi."
   filling: "Fate appassire {il onion} {nel oil} per {time}, raffreddate e amalgamate con {il meat+rice+paprika+thyme+salt}."
-  roll: "Arrotolate senza stringere un cucchiaio di ripieno in ogni foglia, chiudendo le estremità. Sistemate in pentola tra strati di {kraut+bacon}."
+  roll: "Arrotolate senza stringere un cucchiaio di ripieno in ogni foglia, chiudendo le estremità. Sistemate le sarmale in pentola tra strati di {kraut+bacon}."
   stew: "Versate {il passata+water}, appoggiate sopra un piatto, coprite e fate sobbollire {time}, finché sono ben cotte e tenerissime."
   serve: "Con polenta e {sour-cream}."

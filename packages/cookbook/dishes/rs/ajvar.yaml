@@ -20,10 +20,10 @@ en:
   tips: "Keep it in the fridge and eat it within the week, or freeze it."
 es:
   title: Ajvar casero
-  roast: "Pincha {el bell+eggplant} y asa {time}, girando una vez, hasta que la piel ennegrezca. Tapa en un bol {time2}."
-  peel: "Pela, quita las semillas y escurre {time}. Pica muy fino."
-  cook: "Cocina con {el oil+garlic} {time} a fuego suave, removiendo, hasta que la cuchara deje un surco. Sazona con {el vinegar+salt}."
-  tips: "Guárdalo en frío y consúmelo en la semana, o congélalo."
+  roast: "Pincha {el bell+eggplant} y asa {time}, girando una vez, hasta que la piel ennegrezca. Deja reposar las verduras en un bol tapado {time2}."
+  peel: "Pélalas, quita las semillas y déjalas escurrir {time}. Pícalas muy finas."
+  cook: "Cocínalas con {el oil+garlic} {time} a fuego suave, removiendo, hasta que la cuchara deje un surco. Sazona con {el vinegar+salt}."
+  tips: "Guárdalo en frío y consúmelo en menos de una semana, o congélalo."
 pt:
   title: Ajvar caseiro
   roast: "Fure {o bell+eggplant} e asse por {time}, virando uma vez, até a pele escurecer. Abafe em uma tigela por {time2}."
@@ -33,10 +33,10 @@ pt:
 fr:
   title: Ajvar maison
   aka: [caviar de poivrons]
-  roast: "Piquez {le bell+eggplant} et enfournez {time} en retournant une fois, jusqu'à ce que la peau noircisse. Couvrez {time2} dans un saladier."
+  roast: "Piquez {le bell+eggplant} et enfournez {time} en retournant une fois, jusqu'à ce que la peau noircisse. Laissez reposer {time2} à couvert dans un saladier."
   peel: "Pelez, épépinez et égouttez {time}, puis hachez très fin."
   cook: "Faites réduire {time} à feu doux avec {le oil+garlic}, en remuant, jusqu'à ce que la cuillère laisse un sillon. Assaisonnez avec {le vinegar+salt}."
-  tips: "Gardez-le au frais et mangez-le dans la semaine, ou congelez-le."
+  tips: "Gardez l'ajvar au frais et mangez-le dans la semaine, ou congelez-le."
 de:
   title: Selbst gemachtes Ajvar
   aka: [Aivar]
@@ -46,7 +46,7 @@ de:
   tips: "Im Kühlschrank binnen einer Woche verbrauchen oder einfrieren."
 it:
   title: Ajvar fatto in casa
-  roast: "Bucate {il bell+eggplant} e arrostite {time}, girando una volta, finché la pelle annerisce. Coprite in una ciotola per {time2}."
-  peel: "Spellate, togliete i semi e fate scolare {time}. Tritate finissimo."
+  roast: "Bucate {il bell+eggplant} e arrostite le verdure {time}, girando una volta, finché la pelle annerisce. Lasciatele in una ciotola coperta per {time2}."
+  peel: "Spellatele, togliete i semi e fatele scolare {time}. Tritatele molto finemente."
   cook: "Cuocete con {il oil+garlic} per {time} a fuoco dolce, mescolando, finché il cucchiaio lascia un solco. Condite con {il vinegar+salt}."
   tips: "Tenetelo in frigorifero e consumatelo in settimana, oppure congelatelo."

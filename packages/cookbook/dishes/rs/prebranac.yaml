@@ -23,7 +23,7 @@ en:
 es:
   title: Prebranac serbio
   soften: "Dora {el onion} en {el oil} {time} a fuego medio-bajo. Fuera del fuego, añade {el paprika+garlic+salt}."
-  layer: "Alterna en una fuente con {el beans+bay} y vierte {el water}, hasta casi cubrir."
+  layer: "Alterna el sofrito en una fuente con {el beans+bay} y vierte {el water}, hasta casi cubrirlo todo."
   bake: "Hornea {time}, hasta que espese y se forme costra."
   serve: "Caliente o frío, con {bread}."
 pt:
@@ -37,7 +37,7 @@ fr:
   title: Prebranac serbe
   aka: [haricots au four à la serbe]
   soften: "Faites confire {le onion} {time} dans {le oil}, à feu moyen-doux. Hors du feu, ajoutez {le paprika+garlic+salt}."
-  layer: "Alternez dans un plat avec {le beans+bay} et versez {le water} à hauteur."
+  layer: "Disposez ce mélange dans un plat en alternant avec {le beans+bay} et versez {le water} à hauteur."
   bake: "Enfournez {time}, jusqu'à formation d'une croûte brune."
   serve: "Chaud ou froid, avec {du bread}."
 de:

@@ -28,7 +28,7 @@ en:
 es:
   title: Carne stroganoff
   aka: [ternera stroganoff, lomo strogonoff, solomillo stroganoff]
-  sear: "Sella {el beef} por tandas en {el oil} {time} a fuego muy fuerte. Saca y sazona con {el salt+pepper}."
+  sear: "Sella {el beef} por tandas en {el oil} {time} a fuego muy fuerte. Saca la carne y sazónala con {el salt+pepper}."
   fry: "Dora {el onion+mushroom} en {el butter} {time} a fuego medio."
   sauce: "Añade {el flour}, luego {el stock+mustard}, y cuece {time}."
   finish: "Baja el fuego, incorpora {el cream} y la carne con su jugo, y calienta {time} sin hervir."
@@ -47,7 +47,7 @@ fr:
   sear: "Saisissez {le beef} {time} dans {le oil}, en plusieurs fois et à feu très vif. Réservez et assaisonnez avec {le salt+pepper}."
   fry: "Faites dorer {le onion+mushroom} {time} dans {le butter}, à feu moyen."
   sauce: "Ajoutez {le flour}, puis {le stock+mustard}, et laissez frémir {time}."
-  finish: "Baissez le feu, ajoutez {le cream} et la viande avec son jus, et chauffez {time} sans bouillir."
+  finish: "Baissez le feu, ajoutez {le cream} et la viande avec son jus, et chauffez {time} sans faire bouillir."
   serve: "Avec {du mashed-potato} ou {du rice}."
 de:
   title: Boeuf Stroganoff
@@ -60,8 +60,8 @@ de:
 it:
   title: Manzo alla Stroganoff
   aka: [filetto alla Stroganoff]
-  sear: "Scottate {il beef} {nel oil} per {time}, in più riprese e a fuoco molto vivo. Togliete e condite con {il salt+pepper}."
+  sear: "Scottate {il beef} {nel oil} per {time}, in più riprese e a fuoco molto vivo. Togliete la carne e conditela con {il salt+pepper}."
   fry: "Dorate {il onion+mushroom} {nel butter} per {time} a fuoco medio."
   sauce: "Unite {il flour}, poi {il stock+mustard}, e fate sobbollire {time}."
-  finish: "Abbassate il fuoco, aggiungete {il cream} e la carne con il suo succo e scaldate {time} senza bollire."
+  finish: "Abbassate il fuoco, aggiungete {il cream} e la carne con il suo succo e scaldate {time} senza far bollire."
   serve: "Con {mashed-potato} o {rice}."

@@ -23,8 +23,8 @@ es:
   title: Blinis rusos
   mix: "Bate {el flour+buckwheat+yeast+salt+milk} con {egg|la yema|la yema|las yemas|las yemas} {del egg} y la mitad {del butter}."
   fold: "Bate {egg|la clara|la clara|las claras|las claras} a punto de nieve e {egg|incorpórala|incorpórala|incorpóralas|incorpóralas} a la masa."
-  fry: "Engrasa una sartén con parte {del butter} a fuego medio. Cocina cucharadas de masa {time}, hasta que salgan agujeros; gira y deja {time2}."
-  repeat: "Haz el resto y mantenlos calientes bajo un paño."
+  fry: "Engrasa una sartén con parte {del butter} a fuego medio. Cocina cucharadas de masa {time}, hasta que salgan agujeros; dales la vuelta y déjalas {time2}."
+  repeat: "Haz el resto de los blinis y mantenlos calientes bajo un paño."
   serve: "Con {sour-cream} y {smoked-salmon}, o con {jam}."
 pt:
   title: Blinis russos
@@ -53,5 +53,5 @@ it:
   mix: "Sbattete {il flour+buckwheat+yeast+salt+milk} con {egg|il tuorlo|il tuorlo|i tuorli|i tuorli} {del egg} e metà {del butter}."
   fold: "Montate {egg|l'albume|l'albume|gli albumi|gli albumi} e {egg|incorporatelo|incorporatelo|incorporateli|incorporateli} alla pastella."
   fry: "Ungete una padella con un po' di {butter} a fuoco medio. Cuocete cucchiaiate di pastella per {time}, finché si bucherellano; girate e cuocete ancora {time2}."
-  repeat: "Proseguite con il resto, tenendoli in caldo sotto un telo."
+  repeat: "Proseguite con il resto, tenendo i blinis in caldo sotto un telo."
   serve: "Con {sour-cream} e {smoked-salmon}, oppure con {jam}."

@@ -28,9 +28,9 @@ es:
   aka: [raviolis rusos]
   knead: "Amasa {el flour+egg+water} con la mitad {del salt} {time}. Tapa y deja reposar {time2}."
   filling: "Mezcla {el meat+onion+pepper} con la sal restante y un chorrito de agua fría."
-  shape: "Estira a {2 mm} y corta discos de {6 cm}. Rellena con una cucharadita, cierra en media luna y une las puntas."
+  shape: "Estira la masa a {2 mm} y corta discos de {6 cm}. Pon una cucharadita de relleno en cada uno, ciérralos en forma de media luna y une las puntas."
   boil: "Hiérvelos en agua con sal {time} desde que floten, hasta que estén bien hechos. Mezcla con {el butter}.[ Sirve con {el cream}.]"
-  tips: "Congela los que sobren crudos y hiérvelos sin descongelar, algo más de tiempo."
+  tips: "Congela crudos los que sobren y hiérvelos sin descongelar, algo más de tiempo."
 pt:
   title: Pelmeni
   aka: [ravióli russo]
@@ -44,7 +44,7 @@ fr:
   aka: [raviolis russes]
   knead: "Pétrissez {le flour+egg+water} {time} avec la moitié {du salt}. Couvrez et laissez reposer {time2}."
   filling: "Mélangez {le meat+onion+pepper} avec le reste du sel et un trait d'eau froide."
-  shape: "Abaissez à {2 mm} et découpez des disques de {6 cm}. Garnissez d'une petite cuillerée, fermez en demi-lune et joignez les pointes."
+  shape: "Abaissez la pâte à {2 mm} et découpez des disques de {6 cm}. Garnissez d'une petite cuillerée de farce, fermez en demi-lune et joignez les pointes."
   boil: "Plongez les pelmeni dans de l'eau bouillante salée. Quand ils remontent à la surface, comptez {time}, jusqu'à cuisson à cœur. Égouttez et mélangez avec {le butter}.[ Servez avec {le cream}.]"
   tips: "Congelez le surplus cru et cuisez-le sans décongeler, un peu plus longtemps."
 de:
@@ -60,6 +60,6 @@ it:
   aka: [ravioli russi]
   knead: "Impastate {il flour+egg+water} con metà {del salt} per {time}. Coprite e fate riposare {time2}."
   filling: "Mescolate {il meat+onion+pepper} con il sale rimasto e un goccio d'acqua fredda."
-  shape: "Stendete a {2 mm} e ricavate dischi di {6 cm}. Farcite con un cucchiaino di ripieno, chiudete a mezzaluna e unite le punte."
-  boil: "Lessateli in acqua salata per {time} da quando affiorano, finché sono ben cotti. Condite con {il butter}.[ Servite con {il cream}.]"
+  shape: "Stendete l'impasto a {2 mm} e ricavate dischi di {6 cm}. Farcite con un cucchiaino di ripieno, chiudete a mezzaluna e unite le punte."
+  boil: "Lessate i pelmeni in acqua salata per {time} da quando affiorano, finché sono ben cotti. Condite con {il butter}.[ Servite con {il cream}.]"
   tips: "Congelate da crudi quelli in più e lessateli ancora surgelati, un po' più a lungo."

@@ -29,9 +29,9 @@ es:
   title: Bollos de canela suecos
   knead: "Amasa {el flour+milk+yeast+sugar+cardamom+salt} con {el butter} {time}, hasta obtener una masa brillante y elástica."
   fill: "Estira un rectángulo de {5 mm} de grosor. Mezcla {el spread+sweet+cinnamon} para el relleno, unta la masa y dóblala en tres."
-  twist: "Corta tiras de {2 cm}, retuércelas y anúdalas. Tápalas en una bandeja con papel y deja reposar {time2}."
+  twist: "Corta tiras de {2 cm}, retuércelas y anúdalas. Ponlas en una bandeja con papel, tápalas y déjalas reposar {time2}."
   bake: "[Pinta con {el egg}. ][Esparce {el pearl}. ]Hornea {time}, hasta que se doren."
-  tips: "Enfríalos bajo un paño para que sigan tiernos."
+  tips: "Deja enfriar los bollos bajo un paño para que sigan tiernos."
 pt:
   title: Pãezinhos de canela suecos
   knead: "Sove {o flour+milk+yeast+sugar+cardamom+salt} com {o butter} por {time}, até a massa ficar lisa e elástica."
@@ -45,7 +45,7 @@ fr:
   knead: "Pétrissez {le flour+milk+yeast+sugar+cardamom+salt} avec {le butter} {time}, jusqu'à obtenir une pâte lisse et élastique."
   fill: "Étalez un rectangle de {5 mm} d'épaisseur. Mélangez {le spread+sweet+cinnamon} pour la garniture, tartinez-en la pâte et pliez-la en trois."
   twist: "Taillez des bandes de {2 cm}, torsadez-les et nouez-les. Laissez lever {time2} à couvert sur une plaque chemisée."
-  bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à belle coloration."
+  bake: "[Dorez avec {le egg}. ][Parsemez {de pearl}. ]Enfournez {time}, jusqu'à ce que les roulés soient bien dorés."
   tips: "Laissez refroidir sous un torchon pour garder le moelleux."
 de:
   title: Schwedische Zimtschnecken

@@ -29,7 +29,7 @@ es:
   aka: [guiso de cacahuete, guiso de maní, mafe senegalés]
   brown: "Dora {el meat} en {el oil} a fuego fuerte. Añade {el onion+garlic+paste} y sofríe hasta que oscurezca."
   simmer: "Agrega {el water+salt}, tapa y cuece {time}."
-  thicken: "Diluye {el peanut} con un cucharón de caldo e incorpora. Añade {el sweet+carrot+chilli} y cuece {time} a fuego suave, removiendo a menudo, hasta que todo esté tierno y aflore el aceite."
+  thicken: "Diluye {el peanut} con un cucharón de caldo e incorpora la mezcla al guiso. Añade {el sweet+carrot+chilli} y cuece {time} a fuego suave, removiendo a menudo, hasta que todo esté tierno y aflore el aceite."
   serve: "Sobre {rice}."
 pt:
   title: Mafé

@@ -26,7 +26,7 @@ en:
   serve: "With {rice}."
 es:
   title: Pollo yassa
-  marinate: "Mezcla {el chicken+onion} con {el lemon+mustard+garlic+salt} y deja al menos {time} en frío."
+  marinate: "Mezcla {el chicken+onion} con {el lemon+mustard+garlic+salt} y deja marinar al menos {time} en frío."
   brown: "Saca la carne, sécala y dórala bien con {el oil} en una olla. Reserva."
   melt: "Escurre {el onion}, guardando el adobo, y cocina en la olla {time} a fuego medio, hasta que {onion=tome/tomen} color."
   simmer: "Añade la carne y el adobo junto con {el water+chilli+olive}. Lleva a ebullición, tapa y cuece {time}, hasta que esté bien hecha."
@@ -43,7 +43,7 @@ fr:
   aka: [yassa au poulet]
   marinate: "Mélangez {le chicken+onion} avec {le lemon+mustard+garlic+salt} et laissez mariner au moins {time} au frais."
   brown: "Sortez la viande, épongez-la et faites-la bien dorer dans {le oil}, en cocotte. Réservez."
-  melt: "Égouttez {le onion} en gardant la marinade et faites fondre {time} dans la cocotte à feu moyen, jusqu'à une couleur blonde."
+  melt: "Égouttez {le onion} en gardant la marinade et faites fondre {time} dans la cocotte à feu moyen, jusqu'à obtenir une couleur blonde."
   simmer: "Ajoutez la viande et la marinade avec {le water+chilli+olive}. Portez à ébullition, couvrez et laissez mijoter {time}, jusqu'à cuisson à cœur."
   serve: "Avec {du rice}."
 de:
@@ -59,5 +59,5 @@ it:
   marinate: "Mescolate {il chicken+onion} con {il lemon+mustard+garlic+salt} e marinate in frigo almeno {time}."
   brown: "Prelevate la carne, asciugatela e rosolatela bene {nel oil} in una casseruola. Tenete da parte."
   melt: "Scolate {il onion} conservando la marinata e stufate {time} a fuoco medio, fino a doratura."
-  simmer: "Unite la carne e la marinata con {il water+chilli+olive}. Portate a bollore, coprite e cuocete {time}, finché è ben cotta."
+  simmer: "Unite la carne e la marinata con {il water+chilli+olive}. Portate a bollore, coprite e cuocete {time}, finché la carne è ben cotta."
   serve: "Con {rice}."

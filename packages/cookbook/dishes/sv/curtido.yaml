@@ -31,9 +31,9 @@ pt:
   tips: "Fica melhor no dia seguinte e dura cinco dias na geladeira."
 fr:
   title: Curtido salvadorien
-  scald: "Couvrez {le cabbage} d'eau bouillante {time}, puis égouttez bien."
+  scald: "Couvrez {le cabbage} d'eau bouillante, laissez reposer {time}, puis égouttez bien."
   steep: "Mélangez avec {le carrot+onion+jalapeno+oregano+salt+vinegar+water}. Tassez dans un bocal et réfrigérez au moins {time}."
-  tips: "Meilleur le lendemain, il se garde cinq jours au frais."
+  tips: "Meilleur le lendemain, le curtido se garde cinq jours au frais."
 de:
   title: Curtido
   scald: "{Den cabbage} mit kochendem Wasser übergießen, nach {time} gut abtropfen lassen."

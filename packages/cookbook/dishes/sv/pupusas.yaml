@@ -22,8 +22,8 @@ es:
   title: Pupusas
   aka: [pupusas salvadoreñas]
   dough: "Amasa {el masa+salt} con {el water} hasta tener una masa muy suave que no se agriete. Deja reposar {time}."
-  shape: "Mójate las manos con agua y {el oil}. Forma dos bolas por persona, ahuécalas y rellena con {el beans+cheese}. Cierra y palmea hasta dejarlas de {1 cm}."
-  cook: "Cocina en un comal a fuego medio-alto, {time} por lado, hasta que tengan manchas doradas y se inflen un poco."
+  shape: "Mójate las manos con agua y {el oil}. Forma dos bolas por persona, ahuécalas y rellénalas con {el beans+cheese}. Ciérralas y palméalas hasta dejarlas de {1 cm}."
+  cook: "Cocínalas en un comal a fuego medio-alto, {time} por lado, hasta que tengan manchas doradas y se inflen un poco."
   serve: "Con curtido y una salsa ligera de {tomato.sg}."
 pt:
   title: Pupusas
@@ -35,7 +35,7 @@ fr:
   title: Pupusas
   dough: "Pétrissez {le masa+salt} avec {le water} en une pâte très souple qui ne se fend pas. Laissez reposer {time}."
   shape: "Humectez vos mains avec de l'eau et {le oil}. Formez deux boules par personne, creusez-les et garnissez avec {le beans+cheese}. Refermez et aplatissez à {1 cm}."
-  cook: "Cuisez à la poêle à feu assez vif, {time} par face, jusqu'à ce qu'elles soient tachetées et un peu gonflées."
+  cook: "Faites cuire les pupusas à la poêle à feu assez vif, {time} par face, jusqu'à ce qu'elles soient tachetées et un peu gonflées."
   serve: "Avec du curtido et {du tomato-sauce}."
 de:
   title: Pupusas

@@ -32,7 +32,7 @@ es:
   coat: "Agrega {el chicken} y rehoga {time}."
   simmer: "Vierte el resto {del coconut} y añade {el water+eggplant+leaf}. Cuece {time} a fuego suave, hasta que todo esté tierno y bien hecho."
   finish: "Sazona con {el fish+sugar}.[ Incorpora {el basil} fuera del fuego.]"
-  tips: "Cada marca pica y sala distinto: prueba antes de sazonar."
+  tips: "El picante y la sal varían según la marca: prueba antes de sazonar."
   serve: "Con {jasmine-rice}."
 pt:
   title: "Curry verde tailandês"
@@ -47,10 +47,10 @@ fr:
   title: "Curry vert thaï"
   aka: [curry vert, poulet au curry vert, curry thaï]
   fry: "Faites réduire une louche {de coconut} avec {le oil}. Ajoutez {le paste} et faites revenir à feu moyen jusqu'à ce que le gras se sépare, {time} en tout."
-  coat: "Ajoutez {le chicken} et enrobez {time}."
+  coat: "Ajoutez {le chicken} et remuez {time} pour bien enrober les morceaux."
   simmer: "Versez le reste {du coconut}, puis ajoutez {le water+eggplant+leaf}. Laissez frémir {time}, jusqu'à ce que tout soit tendre et cuit à cœur."
   finish: "Assaisonnez avec {le fish+sugar}.[ Ajoutez {le basil} hors du feu.]"
-  tips: "La force varie selon les marques : goûtez avant d'assaisonner."
+  tips: "La force de la pâte varie selon les marques : goûtez avant d'assaisonner."
   serve: "Avec {du jasmine-rice}."
 de:
   title: "Grünes Thai-Curry"

@@ -63,8 +63,8 @@ de:
 it:
   title: "Curry massaman"
   fry: "Fate ridurre un mestolo di {coconut}. Unite {il paste+cumin+cinnamon+cardamom} e soffriggete a fuoco medio finché il grasso si separa."
-  braise: "Insaporitevi {il beef}, versate {il water} e il resto {del coconut} e fate sobbollire {time} semicoperto."
+  braise: "Insaporitevi {il beef}, versate {il water} e il resto {del coconut} e fate sobbollire {time} con il coperchio socchiuso."
   simmer: "Aggiungete {il potato+onion+peanut+fish+sugar} e cuocete {time}, finché tutto è tenero."
-  finish: "Unite {il tamarind} e assaggiate: deve essere ricco, dolce e appena acidulo."
+  finish: "Unite {il tamarind} e assaggiate: il curry deve essere ricco, dolce e appena acidulo."
   tips: "Se trovate la pasta massaman pronta, usatela e omettete le spezie."
   serve: "Con {jasmine-rice}."

@@ -67,7 +67,7 @@ it:
   fry: "Soffriggete {il paste} {nel oil} per {time} a fuoco medio, unendo poco a poco un mestolo di {coconut}, finché affiora un olio rosso."
   coat: "Fatevi insaporire {il chicken} per {time}."
   simmer: "Versate il resto {del coconut} e unite {il water+bamboo+bell+leaf}. Fate sobbollire {time}, fino a cottura completa."
-  finish: "Condite con {il fish+sugar}: deve essere sapido e appena dolce.[ Unite {il basil}.]"
+  finish: "Condite con {il fish+sugar}: il curry deve essere sapido e appena dolce.[ Unite {il basil}.]"
   tips: "La salsa deve restare fluida, per bagnare il riso."
   serve: "Con {jasmine-rice}."
 variants:

@@ -25,7 +25,7 @@ es:
   aka: [arroz pegajoso con mango]
   steam: "Cuece {el rice} al vapor sobre un paño {time}, hasta que esté translúcido y tierno."
   warm: "Calienta {el coconut} con {el sugar+salt} sin que hierva. Reserva un cucharón para la salsa."
-  absorb: "Mezcla el resto con el arroz caliente, tapa y deja {time} para que lo absorba."
+  absorb: "Mezcla el resto con el arroz caliente, tapa y deja reposar {time} para que lo absorba."
   plate: "[Disuelve {el starch} en un poco de agua y espesa con ello la salsa al fuego. ]Sirve el arroz con {el mango} y riega con la salsa.[ Espolvorea con {el seeds}.]"
   tips: "Sírvelo tibio: el frío endurece los granos."
 pt:
@@ -58,5 +58,5 @@ it:
   steam: "Cuocete {il rice} a vapore in un telo per {time}, finché è traslucido e tenero."
   warm: "Scaldate {il coconut} con {il sugar+salt} senza far bollire. Tenetene da parte un mestolo per la salsa."
   absorb: "Mescolate il resto al riso caldo, coprite e fate assorbire {time}."
-  plate: "[Stemperate {il starch} in poca acqua e addensate la salsa sul fuoco. ]Servite il riso con {il mango} e nappate con la salsa.[ Cospargete con {il seeds}.]"
+  plate: "[Stemperate {il starch} in poca acqua e fate addensare la salsa sul fuoco. ]Servite il riso con {il mango} e nappate con la salsa.[ Cospargete con {il seeds}.]"
   tips: "Servite tiepido: il freddo indurisce i chicchi."

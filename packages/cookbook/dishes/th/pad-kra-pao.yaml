@@ -27,7 +27,7 @@ en:
 es:
   title: "Pad kra pao"
   aka: [salteado tailandés con albahaca]
-  pound: "Machaca {el garlic+chilli} en un mortero. Calienta {el oil} en un wok a fuego fuerte.[ Fríe {el egg} con puntilla y retira.]"
+  pound: "Machaca {el garlic+chilli} en un mortero. Calienta {el oil} en un wok a fuego fuerte.[ Fríe {el egg} hasta que se formen puntillas y retira.]"
   fry: "Sofríe el majado unos segundos, añade {el meat} y saltea {time}, desmenuzando, hasta que se haga del todo."
   finish: "Agrega {el oyster+soy+fish+sugar}, más un chorrito de agua. Apaga el fuego e incorpora {el basil}.[ Corona con {el egg}.]"
   tips: "Si la encuentras, usa la variedad sagrada (kaphrao), más picante."
@@ -61,8 +61,8 @@ de:
 it:
   title: "Pad kra pao"
   aka: [maiale al basilico thai, pollo al basilico thai]
-  pound: "Pestate {il garlic+chilli} nel mortaio. Scaldate {il oil} nel wok a fuoco vivo.[ Friggete {il egg} finché i bordi sono croccanti e togliete.]"
+  pound: "Pestate {il garlic+chilli} nel mortaio. Scaldate {il oil} nel wok a fuoco vivo.[ Friggete {il egg} finché i bordi sono croccanti e {egg=toglietelo} dal wok.]"
   fry: "Soffriggete il trito pochi secondi, unite {il meat} e saltate {time}, sgranando, fino a cottura completa."
-  finish: "Aggiungete {il oyster+soy+fish+sugar}, più un goccio d'acqua. Spegnete e unite {il basil}.[ Completate con {il egg}.]"
+  finish: "Aggiungete {il oyster+soy+fish+sugar} con un goccio d'acqua. Spegnete e unite {il basil}.[ Completate con {il egg}.]"
   tips: "Se lo trovate, usate il basilico sacro, più pepato."
   serve: "Con {jasmine-rice}."

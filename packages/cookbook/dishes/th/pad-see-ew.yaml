@@ -39,7 +39,7 @@ fr:
   title: "Pad see ew"
   aka: [nouilles thaïes à la sauce soja]
   fry: "Chauffez la moitié {du oil} au wok, à feu vif. Faites sauter {le meat+garlic} {time}, jusqu'à cuisson complète, puis {le greens} {time2}.[ Brouillez-y {le egg}.] Réservez."
-  char: "Chauffez le reste d'huile au maximum. Ajoutez {le noodles+soy+sweet}, mélangez et laissez griller {time} sans toucher."
+  char: "Chauffez le reste d'huile au maximum. Ajoutez {le noodles+soy+sweet}, mélangez et laissez griller {time} sans y toucher."
   toss: "Remettez le tout dans le wok et faites sauter[ avec {le vinegar}]."
   tips: "Choisissez les nouilles les plus larges et remuez-les le moins possible."
 de:
@@ -52,7 +52,7 @@ de:
 it:
   title: "Pad see ew"
   aka: [noodles thai alla soia]
-  fry: "Scaldate metà {del oil} nel wok a fuoco vivo. Saltate {il meat+garlic} per {time}, fino a cottura completa, poi {il greens} per {time2}.[ Strapazzatevi {il egg}.] Togliete."
+  fry: "Scaldate metà {del oil} nel wok a fuoco vivo. Saltate {il meat+garlic} per {time}, fino a cottura completa, poi {il greens} per {time2}.[ Strapazzatevi {il egg}.] Togliete tutto dal wok."
   char: "Scaldate al massimo l'olio rimasto. Unite {il noodles+soy+sweet}, mescolate e lasciate tostare {time} senza toccare."
   toss: "Rimettete tutto nel wok e saltate[ con {il vinegar}]."
   tips: "Scegliete il formato più largo che trovate e mescolate il meno possibile."

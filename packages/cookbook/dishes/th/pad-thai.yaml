@@ -30,7 +30,7 @@ en:
 es:
   title: "Pad thai"
   aka: [fideos tailandeses]
-  steep: "Remoja {el noodles} {time} en agua caliente, sin ablandar del todo, y escurre. Mezcla {el tamarind+fish+sugar} con unas cucharadas de agua."
+  steep: "Remoja {el noodles} {time} en agua caliente, sin que {noodles=se ablande/ablanden} del todo, y escurre. Mezcla {el tamarind+fish+sugar} con unas cucharadas de agua."
   fry: "Calienta {el oil} en un wok a fuego fuerte. Saltea {el shallot+tofu+shrimp} {time}, hasta que todo esté hecho."
   toss: "Añade {el noodles} y la salsa y saltea {time}, hasta que se absorba; agrega un chorrito de agua si hace falta."
   finish: "[Haz un hueco, revuelve en él {el egg} y mezcla. ]Da un último salteado[ con {el sprout+green}].[ Reparte {el peanut} por encima.]"
@@ -52,7 +52,7 @@ fr:
   fry: "Chauffez {le oil} au wok, à feu vif. Faites sauter {le shallot+tofu+shrimp} {time}, jusqu'à cuisson complète."
   toss: "Ajoutez {le noodles} et la sauce et remuez {time}, jusqu'à absorption, avec un filet d'eau au besoin."
   finish: "[Dégagez un côté, brouillez-y {le egg} et mélangez. ]Faites sauter un dernier instant[ avec {le sprout+green}].[ Parsemez {de peanut}.]"
-  tips: "Pour plus de convives, procédez par fournées : un wok trop plein fait coller."
+  tips: "Si les convives sont plus nombreux, procédez par fournées : dans un wok trop plein, les nouilles collent."
   serve: "Avec des quartiers {de lime.sg} et {du chilli-flakes}."
 de:
   title: "Pad Thai"
@@ -66,11 +66,11 @@ de:
 it:
   title: "Pad thai"
   aka: [noodles thailandesi]
-  steep: "Ammollate {il noodles} per {time} in acqua calda, senza ammorbidire del tutto, e scolate. Mescolate {il tamarind+fish+sugar} con qualche cucchiaio d'acqua."
+  steep: "Ammollate {il noodles} per {time} in acqua calda, senza {noodles=farlo} ammorbidire del tutto, e scolate. Mescolate {il tamarind+fish+sugar} con qualche cucchiaio d'acqua."
   fry: "Scaldate {il oil} nel wok a fuoco vivo. Saltate {il shallot+tofu+shrimp} per {time}, fino a cottura completa."
   toss: "Unite {il noodles} e la salsa e saltate {time}, finché è assorbita; se serve, aggiungete un goccio d'acqua."
   finish: "[Fate spazio, strapazzate {il egg} e mescolate. ]Saltate ancora un istante[ con {il sprout+green}].[ Completate con {il peanut}.]"
-  tips: "Per più persone procedete in più riprese: nel wok pieno si incolla."
+  tips: "Per più persone procedete in più riprese: nel wok troppo pieno la pasta si incolla."
   serve: "Con spicchi di {lime.sg} e {chilli-flakes}."
 variants:
   vegan:

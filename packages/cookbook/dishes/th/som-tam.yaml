@@ -25,9 +25,9 @@ en:
 es:
   title: "Som tam"
   aka: [ensalada de papaya verde]
-  pound: "Machaca {el garlic+chilli} en un mortero grande.[ Cuece {el bean} unos minutos, añade y golpea un poco.]"
-  dress: "Incorpora {el sugar+fish+lime} hasta disolver y aplasta ligeramente {el tomato}."
-  toss: "Agrega {el papaya} y golpea con suavidad, volteando con una cuchara, sin que pierda el crujiente.[ Reparte {el peanut}.]"
+  pound: "Machaca {el garlic+chilli} en un mortero grande.[ Cuece {el bean} unos minutos, añade al mortero y golpea un poco.]"
+  dress: "Incorpora {el sugar+fish+lime}, mezcla hasta que todo se disuelva y aplasta ligeramente {el tomato}."
+  toss: "Agrega {el papaya} y golpea con suavidad, volteando con una cuchara, sin que pierda su textura crujiente.[ Reparte {el peanut}.]"
   tips: "Un bol y la punta de un rodillo sirven de mortero."
   serve: "Con {glutinous-rice}."
 pt:
@@ -41,7 +41,7 @@ pt:
 fr:
   title: "Som tam"
   aka: [salade de papaye verte]
-  pound: "Pilez {le garlic+chilli} dans un grand mortier.[ Blanchissez {le bean} quelques minutes, ajoutez et écrasez un peu.]"
+  pound: "Pilez {le garlic+chilli} dans un grand mortier.[ Blanchissez {le bean} quelques minutes, {bean=ajoutez-le} et écrasez un peu.]"
   dress: "Incorporez {le sugar+fish+lime}, puis écrasez légèrement {le tomato}."
   toss: "Ajoutez {le papaya} et pilez doucement en retournant à la cuillère, pour garder du croquant.[ Parsemez {de peanut}.]"
   tips: "Un saladier et le bout d'un rouleau remplacent le mortier."
@@ -57,7 +57,7 @@ de:
 it:
   title: "Som tam"
   aka: [insalata di papaya verde]
-  pound: "Pestate {il garlic+chilli} in un grande mortaio.[ Sbollentate {il bean} per qualche minuto, unite e schiacciate appena.]"
+  pound: "Pestate {il garlic+chilli} in un grande mortaio.[ Sbollentate {il bean} per qualche minuto, {bean=unitelo} al trito e {bean=schiacciatelo} appena.]"
   dress: "Incorporate {il sugar+fish+lime}, poi schiacciate leggermente {il tomato}."
   toss: "Aggiungete {il papaya} e pestate piano, rigirando con un cucchiaio, senza perdere la croccantezza.[ Cospargete con {il peanut}.]"
   tips: "Una ciotola e la punta di un matterello sostituiscono il mortaio."

@@ -42,9 +42,9 @@ fr:
   title: "Tom kha kaï"
   aka: [soupe thaïe au lait de coco]
   infuse: "Faites frémir {le stock} {time} avec {le galangal+grass+leaf+chilli}."
-  simmer: "Ajoutez {le coconut+chicken+mushroom} et laissez {time} à tout petit feu, jusqu'à cuisson complète."
+  simmer: "Ajoutez {le coconut+chicken+mushroom} et laissez cuire {time} à tout petit feu, jusqu'à cuisson complète."
   finish: "Hors du feu, assaisonnez avec {le fish+sugar+lime}.[ Parsemez {de cilantro}.] Les aromates fibreux ne se mangent pas."
-  tips: "À gros bouillons, la soupe se sépare."
+  tips: "Évitez les gros bouillons : la soupe trancherait."
 de:
   title: "Tom Kha Gai"
   aka: [thailändische Kokossuppe]

@@ -30,7 +30,7 @@ es:
   aka: [sopa tailandesa picante]
   infuse: "Cuece {el stock} {time} con {el grass+galangal+leaf+chilli}."
   simmer: "Añade {el mushroom+tomato} y cuece {time}. Agrega {el shrimp} y deja {time2}, solo hasta que cambien de color."
-  finish: "Fuera del fuego, sazona con {el fish+sugar+lime}, hasta que quede bien ácida y sabrosa.[ Añade {el cilantro}.] Los aromáticos leñosos no se comen."
+  finish: "Fuera del fuego, sazona con {el fish+sugar+lime}, hasta que la sopa quede bien ácida y sabrosa.[ Añade {el cilantro}.] Los aromáticos leñosos no se comen."
   tips: "Si tienes las cabezas y las cáscaras, cuécelas antes en el caldo y cuela."
 pt:
   title: "Sopa tom yum"
@@ -43,7 +43,7 @@ fr:
   title: "Soupe tom yum"
   aka: [soupe thaïe aux crevettes, soupe de crevettes à la citronnelle]
   infuse: "Faites frémir {le stock} {time} avec {le grass+galangal+leaf+chilli}."
-  simmer: "Ajoutez {le mushroom+tomato} et comptez {time}. Ajoutez {le shrimp} et laissez {time2}, le temps que la chair devienne opaque."
+  simmer: "Ajoutez {le mushroom+tomato} et comptez {time}. Ajoutez {le shrimp} et laissez cuire {time2}, le temps que la chair devienne opaque."
   finish: "Hors du feu, assaisonnez avec {le fish+sugar+lime} : la soupe doit être franchement acidulée.[ Ajoutez {le cilantro}.] Les aromates fibreux ne se mangent pas."
   tips: "Si vous avez têtes et carapaces, faites-les d'abord infuser dans le bouillon."
 de:
@@ -58,5 +58,5 @@ it:
   aka: [zuppa thailandese piccante]
   infuse: "Fate sobbollire {il stock} per {time} con {il grass+galangal+leaf+chilli}."
   simmer: "Unite {il mushroom+tomato} e cuocete {time}. Aggiungete {il shrimp} e lasciate {time2}, finché la polpa è opaca."
-  finish: "A fuoco spento condite con {il fish+sugar+lime}: deve essere decisamente acidula.[ Unite {il cilantro}.] Gli aromi legnosi non si mangiano."
+  finish: "A fuoco spento condite con {il fish+sugar+lime}: la zuppa deve essere decisamente acidula.[ Unite {il cilantro}.] Gli aromi legnosi non si mangiano."
   tips: "Se avete teste e gusci, fateli prima bollire nel brodo e filtrate."

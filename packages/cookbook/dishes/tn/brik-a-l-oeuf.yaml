@@ -27,8 +27,8 @@ es:
   mix: "Mezcla {el tuna+onion+parsley+caper} y sazona con {salt}."
   heat: "Calienta {el oil} en una sartén ancha a fuego medio-alto."
   fill: "Trabaja de uno en uno: extiende {el wrapper} en un plato hondo, forma un aro de relleno en una mitad, casca dentro {el egg.sg} y dobla en triángulo."
-  fry: "Desliza enseguida en el aceite, presiona los bordes y fríe por ambos lados hasta que se dore y cuaje la clara. Escurre."
-  tips: "Usa hojas de brik (malsuka) si las encuentras, y rellena cada una justo antes de freír."
+  fry: "Desliza enseguida el brik en el aceite, presiona los bordes y fríelo por ambos lados hasta que se dore y cuaje la clara. Escurre."
+  tips: "Usa hojas de brik (malsuka) si las encuentras, y rellena cada una justo antes de freírla."
 pt:
   title: Brik tunisiano
   aka: [brik de ovo, brik de atum]
@@ -44,7 +44,7 @@ fr:
   heat: "Chauffez {le oil} dans une grande poêle à feu assez vif."
   fill: "Procédez brick par brick : étalez {le wrapper} dans une assiette creuse, formez un anneau de farce sur une moitié, cassez-y {le egg.sg} et pliez en triangle."
   fry: "Glissez aussitôt dans l'huile, pressez les bords et faites dorer des deux côtés en arrosant, jusqu'à ce que le blanc soit pris. Égouttez."
-  tips: "Prenez de préférence des feuilles rondes à brick (malsouka), et ne les garnissez que juste avant de les frire."
+  tips: "Prenez de préférence des feuilles de brick rondes (malsouka), et ne les garnissez que juste avant de les frire."
 de:
   title: Tunesisches Brik
   aka: [Brik mit Ei, Brik mit Thunfisch]
@@ -58,6 +58,6 @@ it:
   aka: [brik all'uovo, brik al tonno]
   mix: "Mescolate {il tuna+onion+parsley+caper} e regolate di {salt}."
   heat: "Scaldate bene {il oil} in una padella larga."
-  fill: "Preparatene uno alla volta: stendete {il wrapper} in un piatto fondo, formate un anello di ripieno su una metà, rompetevi {il egg.sg} e piegate a triangolo."
-  fry: "Fate scivolare subito nell'olio, premete i bordi e dorate sui due lati, finché l'albume è rappreso. Scolate."
+  fill: "Preparate un brik alla volta: stendete {il wrapper} in un piatto fondo, formate un anello di ripieno su una metà, rompetevi {il egg.sg} e piegate a triangolo."
+  fry: "Fatelo scivolare subito nell'olio, premete i bordi e doratelo sui due lati, finché l'albume è rappreso. Scolate."
   tips: "Se li trovate usate i fogli di brik (malsouka), e farciteli solo al momento di friggere."

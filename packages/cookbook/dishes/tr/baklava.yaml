@@ -27,7 +27,7 @@ es:
   syrup: "Hierve {el sugar+water} {time} a fuego suave, añade {el lemon} y deja enfriar del todo."
   layer: "Recorta {el filo} a la medida de un molde de {pan 20x30}. Apila la mitad de las hojas, pintando cada una con {el butter}. Extiende {el nuts} y cubre igual con el resto."
   bake: "Corta en rombos hasta el fondo, riega con lo que quede {del butter} y hornea {time}, hasta que esté bien dorado."
-  steep: "Vierte el almíbar frío sobre el baklava caliente y deja al menos {time} sin tapar."
+  steep: "Vierte el almíbar frío sobre el baklava caliente y déjalo reposar al menos {time} sin tapar."
   tips: "Guárdalo a temperatura ambiente: en la nevera se ablanda."
 pt:
   title: "Baklava"
@@ -43,7 +43,7 @@ fr:
   syrup: "Faites frémir {le sugar+water} {time}, ajoutez {le lemon} et laissez refroidir complètement."
   layer: "Recoupez {le filo} à la taille d'un moule de {pan 20x30}. Superposez la moitié des feuilles en badigeonnant chacune {de butter}. Étalez {le nuts} et couvrez de même avec le reste."
   bake: "Coupez en losanges jusqu'au fond, arrosez du reste {du butter} et enfournez {time}, jusqu'à ce que le dessus soit bien doré."
-  steep: "Versez le sirop froid sur le baklava brûlant et laissez au moins {time} à découvert."
+  steep: "Versez le sirop froid sur le baklava brûlant et laissez reposer au moins {time} à découvert."
   tips: "Gardez-le à température ambiante : au froid, il ramollit."
 de:
   title: "Baklava"

@@ -31,7 +31,7 @@ es:
   aka: [kebab casero]
   knead: "Exprime {el onion}. Amasa {time} con {el meat+cumin+paprika+oregano+salt}, una cucharada {del yogurt} y la mayor parte {del garlic}, hasta que la mezcla se pegue."
   bake: "Forma un cilindro compacto, envuélvelo en papel de aluminio y hornea {time} en una fuente, hasta que esté bien hecho. Deja reposar {time2}."
-  crisp: "Corta en láminas finas y dóralas en {el oil} a fuego fuerte, hasta que los bordes crujan."
+  crisp: "Córtalo en láminas finas y dóralas en {el oil} a fuego fuerte, hasta que los bordes estén crujientes."
   fill: "Mezcla el resto {del yogurt+garlic}. Calienta {el bread} y rellena con la carne y la salsa; termina con {el lettuce+tomato}."
   tips: "Tras una noche en la nevera se corta aún más fino."
 pt:
@@ -47,7 +47,7 @@ fr:
   aka: [sandwich kebab]
   knead: "Pressez {le onion}. Pétrissez {time} avec {le meat+cumin+paprika+oregano+salt}, une cuillerée {de yogurt} et l'essentiel {du garlic}, jusqu'à ce que la farce colle."
   bake: "Formez un rouleau compact, serrez-le dans de l'aluminium et enfournez {time} dans un plat, jusqu'à ce qu'il soit cuit à cœur. Laissez reposer {time2}."
-  crisp: "Taillez en fines lamelles et saisissez-les dans {le oil} à feu vif, jusqu'à ce que les bords croustillent."
+  crisp: "Taillez-le en fines lamelles et saisissez-les dans {le oil} à feu vif, jusqu'à ce que les bords croustillent."
   fill: "Mélangez le reste {du yogurt+garlic}. Réchauffez {le bread} et garnissez avec la viande et la sauce, puis {le lettuce+tomato}."
   tips: "Après une nuit au frais, la viande se tranche encore plus fin."
 de:
@@ -62,7 +62,7 @@ it:
   title: "Döner kebab fatto in casa"
   aka: [kebab fatto in casa]
   knead: "Strizzate {il onion}. Impastate {time} con {il meat+cumin+paprika+oregano+salt}, un cucchiaio di {yogurt} e gran parte {del garlic}, finché il composto lega."
-  bake: "Formate un cilindro compatto, stringetelo nell'alluminio e infornate in una teglia per {time}, finché è ben cotto. Fate riposare {time2}."
-  crisp: "Tagliate a fettine sottili e rosolatele {nel oil} a fuoco vivo, finché i bordi sono croccanti."
+  bake: "Formate un cilindro compatto, stringetelo nell'alluminio e infornate in una teglia per {time}, finché il rotolo è ben cotto. Fate riposare {time2}."
+  crisp: "Tagliatelo a fettine sottili e rosolatele {nel oil} a fuoco vivo, finché i bordi sono croccanti."
   fill: "Mescolate il resto {del yogurt+garlic}. Scaldate {il bread} e farcite con la carne e la salsa, poi con {il lettuce+tomato}."
   tips: "Dopo una notte in frigorifero si affetta ancora più sottile."

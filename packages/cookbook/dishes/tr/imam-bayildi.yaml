@@ -25,9 +25,9 @@ en:
 es:
   title: "İmam bayıldı"
   aka: [berenjenas rellenas turcas]
-  fry: "Pela {el eggplant} a franjas. Fríe sin cortar {time} en la mitad {del oil}, a fuego medio y girando, hasta dorar."
+  fry: "Pela {el eggplant} a franjas. Fríe las piezas enteras {time} en la mitad {del oil}, a fuego medio y dándoles vueltas, hasta que se doren."
   filling: "Sofríe {el onion+garlic} {time} en el resto del aceite, sin que tomen color. Añade {el tomato+sugar+salt} y cocina {time2}."
-  simmer: "Haz un corte a lo largo en {el eggplant}, abre y rellena. Coloca en una olla ancha con {el water}, tapa y cuece {time} a fuego suave, hasta que todo esté muy tierno."
+  simmer: "Haz un corte a lo largo en {el eggplant}, abre y rellena. Coloca las piezas en una olla ancha con {el water}, tapa y cuece {time} a fuego suave, hasta que todo esté muy tierno."
   cool: "Deja enfriar en la olla y sirve a temperatura ambiente[, con {el parsley}]."
   tips: "Elige piezas pequeñas y alargadas y, si puedes, hazlo la víspera."
 pt:
@@ -41,11 +41,11 @@ pt:
 fr:
   title: "İmam bayıldı"
   aka: [aubergines farcies à la turque]
-  fry: "Pelez {le eggplant} une bande sur deux. Dorez sans couper {time} dans la moitié {du oil}, à feu moyen, en retournant."
+  fry: "Pelez {le eggplant} en retirant une bande de peau sur deux. Faites dorer les légumes entiers {time} dans la moitié {du oil}, à feu moyen, en retournant."
   filling: "Faites fondre {le onion+garlic} {time} dans le reste d'huile, sans colorer. Ajoutez {le tomato+sugar+salt} et cuisez {time2}."
   simmer: "Fendez {le eggplant} en long, écartez et farcissez. Rangez dans une sauteuse avec {le water}, couvrez et laissez confire {time} à feu doux."
   cool: "Laissez refroidir dans la sauteuse et servez à température ambiante[, avec {le parsley}]."
-  tips: "Choisissez-les petites et fines, et préparez le plat la veille si possible."
+  tips: "Choisissez des légumes petits et fins, et préparez le plat la veille si possible."
 de:
   title: "İmam bayıldı"
   aka: [türkische gefüllte Auberginen]
@@ -57,8 +57,8 @@ de:
 it:
   title: "İmam bayıldı"
   aka: [melanzane ripiene alla turca]
-  fry: "Sbucciate {il eggplant} a strisce. Rosolate senza tagliare in metà {del oil} per {time} a fuoco medio, rigirando."
+  fry: "Sbucciate {il eggplant} a strisce. {eggplant=Rosolatelo} {eggplant=intero} in metà {del oil} per {time} a fuoco medio, rigirando."
   filling: "Stufate {il onion+garlic} nell'olio rimasto per {time}, senza far colorire. Unite {il tomato+sugar+salt} e cuocete {time2}."
-  simmer: "Incidete {il eggplant} per il lungo, allargate e farcite. Disponete in un tegame con {il water}, coprite e cuocete {time} a fuoco dolce, finché tutto è morbidissimo."
+  simmer: "Incidete {il eggplant} per il lungo, allargate il taglio e farcite. {eggplant=Disponetelo} in un tegame con {il water}, coprite e cuocete {time} a fuoco dolce, finché tutto è morbidissimo."
   cool: "Fate raffreddare nel tegame e servite a temperatura ambiente[, con {il parsley}]."
   tips: "Sceglietele piccole e affusolate e, se potete, preparatele il giorno prima."

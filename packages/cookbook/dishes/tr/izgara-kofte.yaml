@@ -29,7 +29,7 @@ es:
   aka: [albóndigas turcas]
   knead: "Exprime bien {el onion}. Amasa {time} con {el meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, hasta que la mezcla se pegue."
   shape: "Con las manos mojadas, forma óvalos planos de {1.5 cm} de grosor. Refrigera {time2}."
-  grill: "Pinta con {el oil} y asa {time} en una plancha caliente, dando una vuelta, hasta que estén dorados y bien hechos."
+  grill: "Píntalos con {el oil} y ásalos {time} en una plancha caliente, dándoles la vuelta una vez, hasta que estén dorados y bien hechos."
   tips: "Un buen amasado los deja elásticos y evita que se agrieten."
   serve: "Con {bulgur}, {tomato.sg} y {yogurt}."
 pt:
@@ -45,8 +45,8 @@ fr:
   aka: [boulettes turques]
   knead: "Pressez bien {le onion}. Pétrissez {time} avec {le meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, jusqu'à ce que la farce colle."
   shape: "Les mains mouillées, formez de petits ovales plats de {1.5 cm} d'épaisseur. Laissez {time2} au frais."
-  grill: "Badigeonnez {de oil} et grillez {time} à feu vif, en retournant une fois, jusqu'à ce qu'ils soient dorés et cuits à cœur."
-  tips: "Un long pétrissage les empêche de se fendre."
+  grill: "Badigeonnez-les {de oil} et faites-les griller {time} à feu vif, en retournant une fois, jusqu'à ce qu'ils soient dorés et cuits à cœur."
+  tips: "Un long pétrissage empêche les köfte de se fendre."
   serve: "Avec {du bulgur}, {du tomato} et {du yogurt}."
 de:
   title: "Köfte"
@@ -61,6 +61,6 @@ it:
   aka: [polpette turche]
   knead: "Strizzate bene {il onion}. Impastate {time} con {il meat+crumbs+egg+garlic+parsley+cumin+flakes+salt}, finché il composto lega."
   shape: "Con le mani bagnate formate piccoli ovali piatti, spessi {1.5 cm}. Lasciate {time2} in frigorifero."
-  grill: "Spennellate con {il oil} e grigliate {time} a fuoco vivo, girando una volta, finché sono dorati e ben cotti."
+  grill: "Spennellateli con {il oil} e grigliateli {time} a fuoco vivo, girando una volta, finché sono dorati e ben cotti."
   tips: "Impastare a lungo li rende elastici ed evita le crepe."
   serve: "Con {bulgur}, {tomato} e {yogurt}."

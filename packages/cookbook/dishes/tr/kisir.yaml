@@ -28,7 +28,7 @@ en:
 es:
   title: "Kısır"
   aka: [ensalada turca de bulgur]
-  swell: "Vierte {el water} sobre {el bulgur+salt}, tapa y deja {time}, hasta que se ablande."
+  swell: "Vierte {el water} sobre {el bulgur+salt}, tapa y deja reposar {time}, hasta que se ablande."
   knead: "Añade {el paste+red+cumin+oil} y frota con las manos hasta que todos los granos queden rojos."
   fold: "Deja templar e incorpora {el green+parsley+cucumber+lemon+molasses}."
   tips: "Compra el de grano fino: el grueso hay que hervirlo."
@@ -47,7 +47,7 @@ fr:
   swell: "Versez {le water} sur {le bulgur+salt}, couvrez et laissez gonfler {time}."
   knead: "Ajoutez {le paste+red+cumin+oil} et frottez à la main jusqu'à ce que chaque grain soit rouge."
   fold: "Laissez tiédir et incorporez {le green+parsley+cucumber+lemon+molasses}."
-  tips: "Choisissez le grain fin : le gros doit bouillir."
+  tips: "Choisissez le grain fin : le gros doit être cuit à l'eau bouillante."
   serve: "Dans des feuilles {de lettuce}."
 de:
   title: "Kısır"

@@ -34,7 +34,7 @@ es:
   dough: "Amasa {el flour+yeast+water} con la mitad {del salt} {time}, hasta tener una masa lisa."
   topping: "Pica muy fino {el onion+tomato+bell+garlic+parsley} y escurre el líquido. Mezcla con {el meat+paste+flakes}, más el resto de la sal, hasta obtener una pasta."
   shape: "Calienta una bandeja en el horno. Estira bolitas de masa hasta {2 mm} de grosor sobre papel de horno y unta una capa fina de carne hasta el borde."
-  bake: "Hornea por tandas de {time} en la bandeja caliente, hasta que la carne esté bien hecha. Apila bajo un paño."
+  bake: "Hornea por tandas de {time} en la bandeja caliente, hasta que la carne esté bien hecha. Apila los lahmacun bajo un paño."
   tips: "Sácalos cuando aún se puedan doblar."
   serve: "Enrollado con {parsley}, {onion.sg} y unas gotas de {lemon.sg}."
 pt:
@@ -50,10 +50,10 @@ fr:
   title: "Lahmacun"
   aka: [pizza turque]
   dough: "Pétrissez {le flour+yeast+water} avec la moitié {du salt} pendant {time}, jusqu'à obtenir une pâte lisse."
-  topping: "Hachez très fin {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes}, ainsi que le reste du sel, en une farce à tartiner."
+  topping: "Hachez très fin {le onion+tomato+bell+garlic+parsley} et égouttez. Malaxez avec {le meat+paste+flakes}, ainsi que le reste du sel, pour obtenir une farce à tartiner."
   shape: "Chauffez une plaque au four. Étalez de petites boules de pâte sur {2 mm}, sur du papier cuisson, et couvrez d'une fine couche de farce jusqu'au bord."
-  bake: "Enfournez par fournées de {time} sur la plaque chaude, jusqu'à ce que la viande soit bien cuite. Empilez sous un linge."
-  tips: "Sortez-les tant qu'ils sont encore souples."
+  bake: "Faites cuire les galettes par fournées, {time} chacune, sur la plaque chaude, jusqu'à ce que la viande soit bien cuite. Empilez sous un linge."
+  tips: "Sortez les lahmacuns tant qu'ils sont encore souples."
   serve: "Roulé avec {du parsley}, {du onion.sg} et un filet {de lemon.sg}."
 de:
   title: "Lahmacun"
@@ -67,9 +67,9 @@ de:
 it:
   title: "Lahmacun"
   aka: [pizza turca]
-  dough: "Impastate {il flour+yeast+water} con metà {del salt} per {time}, fino a una pasta liscia."
-  topping: "Tritate finissimi {il onion+tomato+bell+garlic+parsley} e scolate il liquido. Amalgamate con {il meat+paste+flakes}, più il sale rimasto."
+  dough: "Impastate {il flour+yeast+water} con metà {del salt} per {time}, fino a ottenere una pasta liscia."
+  topping: "Tritate molto finemente {il onion+tomato+bell+garlic+parsley} e scolate il liquido. Amalgamate con {il meat+paste+flakes} e con il sale rimasto."
   shape: "Scaldate una teglia in forno. Stendete delle palline di pasta a {2 mm} su carta forno e spalmate un velo di carne fino al bordo."
-  bake: "Infornate in più riprese per {time} sulla teglia rovente, finché la carne è ben cotta. Impilate sotto un telo."
+  bake: "Infornate in più riprese per {time} sulla teglia rovente, finché la carne è ben cotta. Impilate i lahmacun sotto un telo."
   tips: "Sfornateli quando si piegano ancora."
   serve: "Arrotolato con {parsley}, {onion.sg} e qualche goccia di {lemon.sg}."

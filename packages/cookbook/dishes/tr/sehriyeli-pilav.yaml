@@ -21,8 +21,8 @@ es:
   title: "Arroz pilaf turco"
   aka: [arroz pilaf, arroz árabe, arroz con fideos]
   toast: "Lava {el rice} hasta que el agua salga limpia y escurre. Tuesta {el orzo} en {el butter} {time} a fuego medio; añade el arroz y rehoga {time2}."
-  simmer: "Agrega {el stock+salt} y lleva a ebullición. Tapa y cuece {time} al mínimo, hasta que se absorba."
-  rest: "Pon un paño bajo la tapa y deja reposar {time} fuera del fuego. Suelta con un tenedor."
+  simmer: "Agrega {el stock+salt} y lleva a ebullición. Tapa y cuece {time} al mínimo, hasta que se absorba el líquido."
+  rest: "Pon un paño bajo la tapa y deja reposar {time} fuera del fuego. Suelta los granos con un tenedor."
   tips: "No remuevas tras añadir el líquido o los granos se pegarán."
 pt:
   title: "Arroz pilaf turco"

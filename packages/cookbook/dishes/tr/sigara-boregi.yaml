@@ -22,7 +22,7 @@ es:
   aka: [rollitos turcos de queso]
   mix: "Aplasta {el feta} con {el parsley+pepper}."
   roll: "Corta {el filo} en triángulos largos, dobles si las hojas son muy finas. Pon un poco de relleno en la base, dobla los lados, enrolla y pega la punta con agua."
-  fry: "Calienta {1 cm} de {oil} a fuego medio y fríe por tandas {time}, girándolos, hasta que se doren. Escurre sobre papel."
+  fry: "Calienta {1 cm} de {oil} a fuego medio y fríe los rollitos por tandas {time}, girándolos, hasta que se doren. Escurre sobre papel."
   tips: "Cubre las hojas con un paño húmedo. La yufka turca es la más fácil de enrollar."
 pt:
   title: "Sigara böreği"
@@ -36,7 +36,7 @@ fr:
   aka: [cigares turcs au fromage]
   mix: "Écrasez {le feta} avec {le parsley+pepper}."
   roll: "Coupez {le filo} en longs triangles, doublés si les feuilles sont très fines. Déposez un peu de farce à la base, repliez les côtés, roulez serré et collez la pointe à l'eau."
-  fry: "Chauffez {1 cm} {de oil} à feu moyen et dorez-les {time} par fournées, en les tournant. Égouttez sur du papier absorbant."
+  fry: "Chauffez {1 cm} {de oil} à feu moyen et dorez les rouleaux {time} par fournées, en les tournant. Égouttez sur du papier absorbant."
   tips: "Gardez les feuilles sous un linge humide. La yufka turque est la plus facile à rouler."
 de:
   title: "Sigara Böreği"
@@ -50,5 +50,5 @@ it:
   aka: [sigari turchi al formaggio]
   mix: "Schiacciate {il feta} con {il parsley+pepper}."
   roll: "Tagliate {il filo} a lunghi triangoli, doppi se i fogli sono sottilissimi. Mettete poco ripieno alla base, ripiegate i lati, arrotolate e sigillate la punta con acqua."
-  fry: "Scaldate {1 cm} di {oil} a fuoco medio e friggete pochi alla volta per {time}, finché sono dorati. Scolate su carta da cucina."
+  fry: "Scaldate {1 cm} di {oil} a fuoco medio e friggete pochi rotolini alla volta per {time}, finché sono dorati. Scolate su carta da cucina."
   tips: "Tenete i fogli sotto un telo umido. La yufka turca è la più facile da arrotolare."

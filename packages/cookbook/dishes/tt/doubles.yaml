@@ -48,7 +48,7 @@ fr:
   dough: "Travaillez {le flour+yeast+turmeric+warm} avec la moitié {du salt} en une pâte souple et collante."
   channa: "Faites revenir {le onion+garlic+curry} {time} dans une cuillerée {de oil}. Ajoutez {le chickpea+water} avec le reste {du salt}, puis laissez épaissir {time2} en écrasant un peu."
   fry: "Les mains huilées, étirez deux disques très fins de {12 cm} par personne. Faites-les frire un à un, quelques secondes par face, et empilez-les sous un linge."
-  build: "Faites chevaucher les galettes par deux et ajoutez la garniture[ et {le sauce}]."
+  build: "Disposez les galettes deux par deux en les faisant se chevaucher et ajoutez la garniture[ et {le sauce}]."
   tips: "Les baras doivent rester pâles et souples : sortez-les avant qu'ils ne dorent."
   serve: "Avec {du cucumber.sg} en julienne et un chutney de tamarin."
 de:

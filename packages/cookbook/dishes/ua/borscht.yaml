@@ -34,7 +34,7 @@ es:
   simmer: "Mientras, cuece {el potato} en {el stock} {time}. Agrega {el cabbage} y cuece {time2}."
   join: "Incorpora el sofrito y deja {time} a fuego muy suave. Añade {el garlic} y ajusta de {salt}."
   rest: "Tapa y deja reposar {time} fuera del fuego.[ Sirve con {el cream+dill}.]"
-  tips: "No dejes que hierva fuerte al final, o perderá el rojo."
+  tips: "No dejes que hierva fuerte al final, o perderá el color rojo."
 pt:
   title: Borsch ucraniano
   aka: [sopa de beterraba]
@@ -62,7 +62,7 @@ de:
 it:
   title: Borsch ucraino
   aka: [zuppa di barbabietole]
-  fry: "Soffriggete {il onion+carrot} {nel oil} per {time}. Unite {il beet+paste+vinegar}, più un mestolo d'acqua, coprite e stufate {time2}."
+  fry: "Soffriggete {il onion+carrot} {nel oil} per {time}. Unite {il beet+paste+vinegar} con un mestolo d'acqua, coprite e stufate {time2}."
   simmer: "Intanto lessate {il potato} {nel stock} per {time}. Aggiungete {il cabbage} e cuocete {time2}."
   join: "Versatevi le verdure stufate e fate appena sobbollire {time}. Unite {il garlic} e regolate di {salt}."
   rest: "Coprite e lasciate riposare {time} a fuoco spento.[ Servite con {il cream+dill}.]"

@@ -24,7 +24,7 @@ es:
   aka: [tortitas de requesón]
   mix: "Exprime {el quark} en un paño y mezcla con {el egg+sugar+salt+raisin}, más dos tercios {del flour}."
   shape: "Forma discos de {2 cm} de grosor y pásalos por el resto {del flour}."
-  fry: "Dóralos en {el oil} {time} a fuego medio-bajo. Gíralos, tapa y deja {time2}, hasta que estén firmes."
+  fry: "Dóralos en {el oil} {time} a fuego medio-bajo. Gíralos, tapa y cocínalos {time2}, hasta que estén firmes."
   serve: "Con {sour-cream} y {jam}."
 pt:
   title: Syrniki
@@ -50,7 +50,7 @@ de:
 it:
   title: Syrniki
   aka: [frittelle di ricotta russe]
-  mix: "Strizzate {il quark} in un telo e amalgamate con {il egg+sugar+salt+raisin}, più due terzi {del flour}."
+  mix: "Strizzate {il quark} in un telo e amalgamate con {il egg+sugar+salt+raisin}, unendo due terzi {del flour}."
   shape: "Formate dischi alti {2 cm} e passateli nel resto {del flour}."
   fry: "Dorateli {nel oil} per {time} a fuoco medio-basso. Girate, coprite e cuocete altri {time2}."
   serve: "Con {sour-cream} e {jam}."

@@ -30,8 +30,8 @@ es:
   aka: [tarta de manzana americana, pay de manzana, pie de manzana]
   dough: "Frota {el butter} con {el flour+salt}, dejando trocitos visibles. Une con {el water}, forma dos discos y refrigera {time2}."
   fill: "Estira un disco y forra un molde de {pan 23}. Mezcla {el apple} con {el sugar+cornstarch+cinnamon+lemon} y rellena sin dejar huecos."
-  close: "Estira el otro disco, cubre, sella el borde y haz unos cortes para el vapor."
-  bake: "Hornea abajo {time} y luego {time2} a {temp}, hasta que se dore y el relleno burbujee por los cortes."
+  close: "Estira el otro disco, cubre, sella el borde y haz unos cortes para que salga el vapor."
+  bake: "Hornea en la parte baja del horno {time} y luego {time2} a {temp}, hasta que se dore y el relleno burbujee por los cortes."
   rest: "Deja enfriar {time} para que el relleno se asiente."
   tips: "Combina variedades ácidas y dulces, y pon una bandeja debajo por si gotea."
 pt:
@@ -67,6 +67,6 @@ it:
   dough: "Lavorate {il butter} con {il flour+salt} con la punta delle dita, lasciando dei pezzetti visibili. Unite {il water} per legare l'impasto, dividetelo a metà e appiattitelo in dischi. Fateli riposare in frigorifero per {time2}."
   fill: "Stendete un disco di pasta e foderate uno stampo da {pan 23}. Mescolate {il apple} con {il sugar+cornstarch+cinnamon+lemon} e riempite il guscio senza lasciare vuoti."
   close: "Stendete l'altro disco e adagiatelo sul ripieno. Pizzicate il bordo per sigillarlo e fate qualche taglio in superficie, per far uscire il vapore."
-  bake: "Cuocete in basso per {time}, poi {time2} a {temp}, finché è dorata e il succo sobbolle dai tagli."
+  bake: "Cuocete in basso per {time}, poi {time2} a {temp}, finché la torta è dorata e il succo sobbolle dai tagli."
   rest: "Fate raffreddare per {time}, perché il ripieno si rassodi."
   tips: "Mescolate varietà aspre e dolci e mettete una teglia sotto lo stampo."

@@ -28,9 +28,9 @@ es:
   title: Rollos de canela americanos
   aka: [rollos de canela, roles de canela]
   knead: "Mezcla {el flour+yeast+milk+eggs+salt} con un cuarto {del sugar}. Añade la mitad {del butter} y amasa {time}, hasta que la masa esté elástica."
-  roll: "Estira un rectángulo de {5 mm} y cubre con lo que queda de {butter+sugar} y con {el cinnamon}. Enrolla, corta trozos de {4 cm} y deja crecer {time2}, tapados, en un molde engrasado de {pan 23x33}."
+  roll: "Estira un rectángulo de {5 mm} y cubre con lo que queda de {butter+sugar} y con {el cinnamon}. Enrolla, corta trozos de {4 cm} y déjalos crecer {time2}, tapados, en un molde engrasado de {pan 23x33}."
   bake: "Hornea {time}, hasta que estén apenas dorados."
-  ice: "Bate {el icing} con [{el frosting}//unas gotas de agua] y extiende sobre los rollos tibios."
+  ice: "Bate {el icing} con [{el frosting}//unas gotas de agua] y extiende el glaseado sobre los rollos tibios."
   tips: "Córtalos con un hilo para no aplastar la espiral."
 pt:
   title: Cinnamon rolls (rolinhos de canela)
@@ -44,8 +44,8 @@ fr:
   title: Cinnamon rolls
   aka: [roulés à la cannelle, brioches à la cannelle]
   knead: "Mélangez {le flour+yeast+milk+eggs+salt} avec le quart {du sugar}. Ajoutez la moitié {du butter} et pétrissez {time}, jusqu'à obtenir une pâte souple."
-  roll: "Étalez en rectangle de {5 mm}, couvrez du reste {de butter+sugar} et saupoudrez {de cinnamon}. Roulez, coupez en tronçons de {4 cm} et laissez lever {time2} à couvert dans un moule graissé de {pan 23x33}."
-  bake: "Enfournez {time}, jusqu'à légère coloration."
+  roll: "Étalez-la en un rectangle de {5 mm} d'épaisseur, couvrez du reste {de butter+sugar} et saupoudrez {de cinnamon}. Roulez, coupez en tronçons de {4 cm} et laissez lever {time2} à couvert dans un moule graissé de {pan 23x33}."
+  bake: "Enfournez {time}, jusqu'à ce que les roulés soient légèrement dorés."
   ice: "Battez {le icing} avec [{le frosting}//quelques gouttes d'eau] et nappez les roulés tièdes."
   tips: "Tranchez avec un fil pour ne pas écraser la spirale."
 de:
@@ -62,7 +62,7 @@ it:
   knead: "Mescolate {il flour+yeast+milk+eggs+salt} con un quarto {del sugar}. Unite metà {del butter} e impastate per {time}, finché la massa è elastica."
   roll: "Stendete un rettangolo di {5 mm} e coprite con quel che resta di {butter+sugar} e con {il cinnamon}. Arrotolate, tagliate fette di {4 cm} e fate lievitare per {time2}, coperte, in una teglia unta da {pan 23x33}."
   bake: "Infornate per {time}, fino a leggera doratura."
-  ice: "Lavorate {il icing} con [{il frosting}//poche gocce d'acqua] e spalmate sulle girelle tiepide."
+  ice: "Lavorate {il icing} con [{il frosting}//poche gocce d'acqua] e spalmate la glassa sulle girelle tiepide."
   tips: "Tagliate con un filo per non schiacciare la spirale."
 variants:
   vegan:

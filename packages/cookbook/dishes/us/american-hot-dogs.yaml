@@ -48,7 +48,7 @@ de:
   tips: "Ein paar flache Einschnitte geben mehr Röstkanten."
 it:
   title: "Hot dog americani"
-  soften: "Dorate {il onion} {nel oil} per {time} a fuoco medio e spostate di lato."
+  soften: "Dorate {il onion} {nel oil} per {time} a fuoco medio e {onion=spostatelo} di lato."
   brown: "Unite {il sausage} e rosolate per {time}, girando, per scaldare bene il cuore."
-  build: "Scaldate {il bun} in padella, farcite e completate con {il onion+mustard+ketchup+relish}."
+  build: "Scaldate {il bun} in padella, {bun=farcitelo} e completate con {il onion+mustard+ketchup+relish}."
   tips: "Qualche incisione leggera dà più crosticina."

@@ -29,7 +29,7 @@ es:
   aka: [pan de carne americano]
   mix: "Remoja {el breadcrumbs} en {el milk} {time}. Añade {el meat+egg+onion+worcester+salt+pepper} y mezcla con las manos sin apretar."
   bake: "Forma una barra de {6 cm} de alto en una bandeja con papel de horno y hornea {time}."
-  glaze: "Mezcla {el ketchup+sugar+mustard} y extiende por encima. Hornea {time} más, hasta que esté bien cocido por dentro, y deja reposar {time2} antes de cortar."
+  glaze: "Mezcla {el ketchup+sugar+mustard} y extiende la salsa por encima. Hornea {time} más, hasta que esté bien cocido por dentro, y deja reposar {time2} antes de cortar."
   tips: "Sin molde queda con más costra."
   serve: "Con {mashed-potato} y {green-bean}."
 pt:
@@ -45,7 +45,7 @@ fr:
   mix: "Faites gonfler {le breadcrumbs} {time} dans {le milk}. Ajoutez {le meat+egg+onion+worcester+salt+pepper} et mélangez à la main sans tasser."
   bake: "Façonnez un pain de {6 cm} de haut sur une plaque chemisée et enfournez {time}."
   glaze: "Mélangez {le ketchup+sugar+mustard} et nappez-en le dessus. Remettez au four {time}, jusqu'à ce que le pain soit cuit à cœur, et attendez {time2} avant de trancher."
-  tips: "Cuit sans moule, il a plus de croûte."
+  tips: "Cuit sans moule, le pain a plus de croûte."
   serve: "Avec {du mashed-potato} et {du green-bean}."
 de:
   title: Amerikanischer Hackbraten
@@ -58,6 +58,6 @@ it:
   title: Polpettone americano
   mix: "Ammollate {il breadcrumbs} {nel milk} per {time}. Unite {il meat+egg+onion+worcester+salt+pepper} e mescolate con le mani senza compattare."
   bake: "Formate un filone alto {6 cm} su una teglia foderata e infornate per {time}."
-  glaze: "Mescolate {il ketchup+sugar+mustard} e spalmate in superficie. Cuocete per altri {time}, finché è ben cotto all'interno, e attendete {time2} prima di affettare."
+  glaze: "Mescolate {il ketchup+sugar+mustard} e spalmate in superficie. Cuocete per altri {time}, finché il polpettone è ben cotto all'interno, e attendete {time2} prima di affettare."
   tips: "Cotto senza stampo fa più crosta."
   serve: "Con {mashed-potato} e {green-bean}."

@@ -24,8 +24,8 @@ es:
   title: Tortitas americanas
   aka: [tortitas, hot cakes, panqueques americanos, panquecas]
   mix: "Mezcla {el flour+sugar+baking-powder+salt}. Añade {el milk+eggs}, luego casi {butter=todo} {el butter}, remueve lo justo para unir y deja reposar {time2}."
-  fry: "Engrasa una sartén a fuego medio con el resto {del butter} y vierte porciones pequeñas. Dales la vuelta cuando revienten las burbujas y dora el otro lado.[ Sirve con {el maple-syrup}.]"
-  tips: "No deshagas los grumos: si bates de más, no suben."
+  fry: "Engrasa una sartén a fuego medio con el resto {del butter} y vierte porciones pequeñas de masa. Dales la vuelta cuando revienten las burbujas y dora el otro lado.[ Sirve con {el maple-syrup}.]"
+  tips: "No deshagas los grumos: si bates de más, las tortitas no suben."
 es-419: { title: Hot cakes (pancakes americanos) }
 pt:
   title: Panqueca americana

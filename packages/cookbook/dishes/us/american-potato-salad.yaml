@@ -44,6 +44,6 @@ de:
   tips: "Einige Stücke im Dressing zerdrücken, dann bindet es besser."
 it:
   title: Insalata di patate americana
-  cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare per {time}.[ Intanto rassodate {il egg}, sgusciate e tritate.]"
+  cool: "Spruzzate subito {il potato} con {il vinegar} e fate raffreddare per {time}.[ Intanto rassodate {il egg}, {egg=sgusciatelo} e {egg=tritatelo}.]"
   mix: "Mescolate {il mayonnaise+mustard+celery+onion+gherkin}, incorporate {il potato+egg} e regolate di {salt+pepper}."
   tips: "Schiacciate qualche pezzo nella salsa per legarla meglio."

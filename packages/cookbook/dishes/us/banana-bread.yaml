@@ -26,7 +26,7 @@ es:
   title: "Pan de {banana.sg} (banana bread)"
   aka: [pan de plátano, pan de banana, budín de banana, panqué de plátano]
   mash: "Aplasta {el banana} con un tenedor y mezcla con {el butter+sugar+egg}."
-  fold: "Incorpora {el flour+soda+salt+cinnamon+walnut} sin batir. Vierte en un molde alargado de {pan 23x13} forrado."
+  fold: "Incorpora {el flour+soda+salt+cinnamon+walnut} sin batir. Vierte la masa en un molde alargado de {pan 23x13} forrado."
   bake: "Hornea {time}, hasta que un palillo salga limpio. Cubre con papel de aluminio si se dora demasiado."
   tips: "Cuanto más negra esté la piel de la fruta, más dulce y jugoso queda."
 pt:

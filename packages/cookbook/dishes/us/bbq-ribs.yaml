@@ -24,8 +24,8 @@ es:
   title: Costillas a la barbacoa
   aka: [costillas BBQ, costillar barbacoa, ribs de cerdo]
   rub: "Retira la membrana del lado del hueso {del rib}. Mezcla {el sugar+paprika+garlic-powder+salt+pepper} y frota toda la carne."
-  bake: "Envuelve bien en papel de aluminio y hornea {time}, hasta que la carne esté bien cocida y se separe del hueso."
-  glaze: "Sube el horno a {temp}. Destapa, pinta con {el sauce} y hornea {time}, pintando otra vez a la mitad, hasta que caramelice."
+  bake: "Envuélvela bien en papel de aluminio y hornea {time}, hasta que la carne esté bien cocida y se separe del hueso."
+  glaze: "Sube el horno a {temp}. Destapa, pinta con {el sauce} y hornea {time}, pintando otra vez a media cocción, hasta que se caramelice."
   tips: "Sujeta la membrana con papel de cocina y saldrá entera."
 es-419: { title: Costillas BBQ }
 pt:

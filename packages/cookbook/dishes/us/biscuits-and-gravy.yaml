@@ -23,7 +23,7 @@ en:
   tips: "Do not drain the fat: it is the base of the sauce."
 es:
   title: "Biscuits and gravy"
-  dough: "Frota {el butter} con {el flour+powder+salt} y añade {el buttermilk}. Pliega varias veces, aplana a {2.5 cm} y corta discos."
+  dough: "Frota {el butter} con {el flour+powder+salt} y añade {el buttermilk}. Pliega la masa varias veces, aplánala a {2.5 cm} y corta discos."
   bake: "Hornea {time}, hasta que suban y se doren."
   gravy: "Dora {el sausage} {time}, hasta que no queden partes rosadas. Añade {el thick} de la salsa y, poco a poco, {el milk+pepper}; cuece {time2}. Abre los biscuits y báñalos con la salsa."
   tips: "No escurras la grasa: es la base de la salsa."
@@ -48,6 +48,6 @@ de:
 it:
   title: "Biscuits and gravy"
   dough: "Lavorate {il butter} con {il flour+powder+salt} finché il composto è sabbioso, poi unite {il buttermilk}. Ripiegate l'impasto più volte, appiattitelo a {2.5 cm} di spessore e ritagliate dei dischi."
-  bake: "Infornate per {time}, finché sono gonfi e dorati."
+  bake: "Infornate per {time}, finché i panini sono gonfi e dorati."
   gravy: "Rosolate {il sausage} per {time}, finché la carne è ben cotta. Unite {il thick} per la salsa, poi poco alla volta {il milk+pepper}, e fate addensare per {time2}. Aprite i panini e copriteli di salsa."
   tips: "Non scolate il grasso: è la base della salsa."

@@ -27,7 +27,7 @@ es:
   title: "Hamburguesas de {black-bean}"
   aka: [hamburguesa vegetariana, hamburguesa vegana]
   shape: "Seca bien {el beans} y aplasta con un tenedor. Mezcla con {el breadcrumbs+onion+ketchup+cumin+paprika+salt}, forma un disco apretado por persona y deja reposar {time2}."
-  fry: "Dóralos en {el oil} a fuego medio {time} por lado, girando una sola vez."
+  fry: "Dóralos en {el oil} a fuego medio {time} por lado, girándolos una sola vez."
   build: "Tuesta {el bun} y rellena[, añadiendo {el lettuce+tomato}]."
   tips: "Si la mezcla se pega a las manos, añade más {breadcrumbs}."
 pt:
@@ -54,7 +54,7 @@ de:
 it:
   title: Burger di fagioli neri
   aka: [burger di fagioli, hamburger vegetariano]
-  shape: "Asciugate bene {il beans} e schiacciate con la forchetta. Unite {il breadcrumbs+onion+ketchup+cumin+paprika+salt}, formate un disco compatto a testa e fate riposare per {time2}."
-  fry: "Dorateli {nel oil} a fuoco medio {time} per lato, girandoli una sola volta."
-  build: "Tostate {il bun} per qualche istante e farcite con i burger[, aggiungendo {il lettuce+tomato}]."
+  shape: "Asciugate bene {il beans} e {beans=schiacciatelo} con la forchetta. Unite {il breadcrumbs+onion+ketchup+cumin+paprika+salt}, formate un disco compatto a testa e fate riposare per {time2}."
+  fry: "Dorate i burger {nel oil} a fuoco medio {time} per lato, girandoli una sola volta."
+  build: "Tostate {il bun} per qualche istante e {bun=farcitelo} con i burger[, aggiungendo {il lettuce+tomato}]."
   tips: "Se il composto si attacca alle mani, unite un po' di {breadcrumbs}."

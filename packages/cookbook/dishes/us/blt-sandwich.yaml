@@ -21,7 +21,7 @@ en:
 es:
   title: "Sándwich BLT"
   fry: "Pon {el bacon} en una sartén fría y dora {time} a fuego medio, por ambos lados. Escurre."
-  build: "Tuesta {el bread} y unta {el mayonnaise}. Rellena con {el lettuce+tomato+bacon}, añade {pepper}, cierra y corta en diagonal."
+  build: "Tuesta {el bread} y unta con {el mayonnaise}. Rellena con {el lettuce+tomato+bacon}, añade {pepper}, cierra y corta en diagonal."
   tips: "Pon las hojas junto al pan para que no se humedezca."
 pt:
   title: "Sanduíche BLT"
@@ -31,7 +31,7 @@ pt:
 fr:
   title: "Sandwich BLT"
   fry: "Posez {le bacon} dans une poêle froide et faites dorer {time} à feu moyen, en retournant. Égouttez."
-  build: "Grillez {le bread} et tartinez {de mayonnaise}. Superposez {le lettuce+tomato+bacon}, ajoutez {du pepper}, refermez et coupez en diagonale."
+  build: "Grillez {le bread} et tartinez les tranches {de mayonnaise}. Superposez {le lettuce+tomato+bacon}, ajoutez {du pepper}, refermez et coupez en diagonale."
   tips: "Placez les feuilles contre le pain pour qu'il reste croustillant."
 de:
   title: "BLT-Sandwich"

@@ -38,7 +38,7 @@ fr:
   title: "Muffins {au blueberry.pl}"
   mix: "Mélangez {le flour+baking-powder+salt} avec {le sugar}, moins une cuillerée. Ajoutez {le milk+butter+egg+vanilla} et remuez à peine."
   fill: "Incorporez {le blueberry}. Remplissez presque à ras les caissettes d'un moule à muffins et saupoudrez du reste {de sugar}."
-  bake: "Enfournez {time}, jusqu'à ce qu'ils soient bombés et dorés."
+  bake: "Enfournez {time}, jusqu'à ce que les muffins soient bombés et dorés."
   tips: "Ajoutez les fruits surgelés sans les décongeler, pour ne pas teinter la pâte."
 de:
   title: "{blueberry~muffins}"
@@ -51,7 +51,7 @@ it:
   title: Muffin ai mirtilli
   mix: "Mescolate {il flour+baking-powder+salt} con {il sugar}, tenendone da parte un cucchiaio. Unite {il milk+butter+egg+vanilla} e mescolate solo finché l'impasto sta insieme."
   fill: "Incorporate {il blueberry}. Riempite quasi fino all'orlo i pirottini in uno stampo da muffin e cospargete con il resto {del sugar}."
-  bake: "Infornate per {time}, finché sono gonfi e dorati."
+  bake: "Infornate per {time}, finché i muffin sono gonfi e dorati."
   tips: "Unite la frutta surgelata senza scongelarla, così non tinge l'impasto."
 variants:
   vegan:

@@ -26,7 +26,7 @@ es:
   title: Brownie de chocolate
   melt: "Funde {el chocolate+butter} a fuego muy suave y deja templar. Forra un molde de {pan 20x20}."
   whisk: "Bate {el egg+sugar} {time}, hasta que la mezcla blanquee, y añade el chocolate fundido."
-  fold: "Incorpora {el flour+cocoa+salt+walnut} con una espátula y vierte en el molde."
+  fold: "Incorpora {el flour+cocoa+salt+walnut} con una espátula y vierte la masa en el molde."
   bake: "Hornea {time}, hasta que se agriete y un palillo salga con migas húmedas. Deja enfriar {time2} antes de cortar."
   tips: "Batir hasta disolver el azúcar es lo que da la costra brillante."
 pt:

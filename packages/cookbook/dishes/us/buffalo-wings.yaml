@@ -25,7 +25,7 @@ es:
   title: Alitas búfalo
   aka: [alitas buffalo, alitas picantes, alitas de pollo picantes]
   dry: "Seca muy bien {el wing}, mezcla con {el baking-powder+salt} y reparte en una rejilla sobre una bandeja."
-  bake: "Hornea {time}, girando a la mitad, hasta que la piel cruja y la carne esté bien cocida."
+  bake: "Hornea {time}, dando la vuelta a las piezas a media cocción, hasta que la piel esté crujiente y la carne, bien cocida."
   sauce: "Derrite {el butter} a fuego suave y bate con {el hot+honey}."
   toss: "Mezcla todo en un bol grande y sirve enseguida[, con {el celery}]."
   tips: "Va mejor una salsa suave y avinagrada; si la tuya pica mucho, usa menos."
@@ -56,7 +56,7 @@ de:
 it:
   title: Alette di pollo Buffalo
   aka: [alette di pollo piccanti]
-  dry: "Asciugate bene {il wing}, mescolate con {il baking-powder+salt} e disponete su una griglia sopra una teglia."
+  dry: "Asciugate bene {il wing}, mescolate con {il baking-powder+salt} e disponete i pezzi su una griglia sopra una teglia."
   bake: "Infornate per {time}, girando a metà, finché la pelle è croccante e la carne ben cotta."
   sauce: "Sciogliete {il butter} a fuoco dolce ed emulsionate con {il hot+honey}."
   toss: "Mescolate tutto in una ciotola capiente e servite subito[, con {il celery}]."
@@ -77,7 +77,7 @@ variants:
     es:
       title: Coliflor búfalo
       dip: "Bate {el flour+salt+water}, baña {el wing} en esa masa y reparte en una bandeja con papel de horno."
-      roast: "Hornea {time}, girando a la mitad, hasta que el rebozado se dore."
+      roast: "Hornea {time}, dando la vuelta a las piezas a media cocción, hasta que el rebozado se dore."
     pt:
       title: Couve-flor buffalo
       dip: "Misture {o flour+salt+water}, passe {o wing} nessa massa e espalhe em uma assadeira forrada."
@@ -92,5 +92,5 @@ variants:
       roast: "{time} knusprig backen und einmal wenden."
     it:
       title: Cavolfiore Buffalo
-      dip: "Mescolate {il flour+salt+water}, passate {il wing} nella pastella e disponete su una teglia foderata."
+      dip: "Mescolate {il flour+salt+water}, passate {il wing} nella pastella e disponete i pezzi su una teglia foderata."
       roast: "Fate dorare in forno per {time}, girando a metà."

@@ -22,7 +22,7 @@ es:
   title: Biscuits americanos
   aka: [bísquets, panecillos americanos]
   rub: "Mezcla {el flour+baking-powder+sugar+salt} y frota con {el butter}, dejando trocitos. Añade {el milk} y une sin amasar."
-  fold: "Aplana, dobla por la mitad y repite varias veces. Deja la masa de {25 mm} de grosor y corta discos de {6 cm}."
+  fold: "Aplana la masa, dóblala por la mitad y repite varias veces. Déjala de {25 mm} de grosor y corta discos de {6 cm}."
   bake: "Ponlos juntos en una bandeja con papel de horno y hornea {time}, hasta que suban y se doren."
   tips: "Corta sin girar el cortador, para no sellar las capas."
 pt:
@@ -47,6 +47,6 @@ de:
 it:
   title: Biscuits americani al latticello
   rub: "Mescolate {il flour+baking-powder+sugar+salt} e incorporate {il butter} con la punta delle dita, lasciando dei pezzetti visibili. Unite {il milk} e mescolate solo finché l'impasto sta insieme."
-  fold: "Appiattite, piegate a metà e ripetete più volte. Stendete a {25 mm} e ricavate dischi di {6 cm}."
+  fold: "Appiattitelo, piegatelo a metà e ripetete più volte. Stendete a {25 mm} e ricavate dischi di {6 cm}."
   bake: "Disponeteli vicini su una teglia foderata e infornate per {time}, finché sono alti e dorati."
   tips: "Affondate il coppapasta senza ruotarlo, per non sigillare gli strati."

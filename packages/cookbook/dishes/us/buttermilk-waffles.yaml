@@ -24,7 +24,7 @@ es:
   title: "Waffles americanos"
   aka: [gofres americanos, wafles]
   mix: "Calienta la gofrera. Bate {el egg+buttermilk+butter} y mezcla con {el flour+sugar+powder+salt}, dejando algún grumo."
-  cook: "Engrasa las placas y cocina un cucharón cada vez, hasta que se dore y apenas salga vapor.[ Sirve con {el syrup}.]"
+  cook: "Engrasa las placas y cocina un cucharón de masa cada vez, hasta que se dore y apenas salga vapor.[ Sirve con {el syrup}.]"
   tips: "Mantenlos en una rejilla en el horno suave; apilados se ablandan."
 pt:
   title: "Waffles americanos"
@@ -45,5 +45,5 @@ de:
 it:
   title: "Waffle americani"
   mix: "Scaldate la piastra. Sbattete {il egg+buttermilk+butter} e mescolate con {il flour+sugar+powder+salt}, lasciando qualche grumo."
-  cook: "Ungete la piastra e cuocete un mestolo alla volta, finché è dorato e non esce quasi più vapore.[ Servite con {il syrup}.]"
+  cook: "Ungete la piastra e cuocete un mestolo di pastella alla volta, finché il waffle è dorato e non esce quasi più vapore.[ Servite con {il syrup}.]"
   tips: "Teneteli su una griglia nel forno tiepido; impilati si ammorbidiscono."

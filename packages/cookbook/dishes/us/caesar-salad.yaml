@@ -29,7 +29,7 @@ es:
   aka: [ensalada César con pollo]
   crisp: "Dora {el bread} en {el oil} {time} a fuego medio, removiendo."
   dress: "Machaca {el anchovy+garlic} y bate con {el mayonnaise+lemon+mustard}, la mitad {del parmesan} y una cucharada de agua."
-  toss: "Mezcla con {el romaine}. Termina con {el bread+chicken}, el resto {del parmesan} y bastante {pepper}."
+  toss: "Mezcla el aliño con {el romaine}. Termina con {el bread+chicken}, el resto {del parmesan} y bastante {pepper}."
   tips: "Seca muy bien las hojas para que la salsa se adhiera."
 pt:
   title: Salada Caesar

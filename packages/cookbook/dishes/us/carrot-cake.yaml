@@ -28,8 +28,8 @@ es:
   title: Carrot cake (pastel de zanahoria)
   aka: [tarta de zanahoria, pastel de zanahoria, torta de zanahoria]
   mix: "Bate {el egg+sugar+oil}. Incorpora {el flour+baking-powder+cinnamon+salt} y después {el carrot+walnut}."
-  bake: "Vierte en un molde forrado de {pan 23x33} y hornea {time}, hasta que un palillo salga limpio. Deja enfriar {time2}."
-  frost: "Bate {el butter+icing} hasta que blanquee, añade {el frosting}, bate un momento y extiende por encima."
+  bake: "Vierte la masa en un molde forrado de {pan 23x33} y hornea {time}, hasta que un palillo salga limpio. Deja enfriar {time2}."
+  frost: "Bate {el butter+icing} hasta que la mezcla blanquee, añade {el frosting}, bate un momento y extiende la crema por encima."
   tips: "Deja de batir la cobertura en cuanto esté lisa, o se licuará."
 pt:
   title: Bolo de cenoura americano
@@ -42,7 +42,7 @@ fr:
   aka: [gâteau aux carottes, gâteau à la carotte]
   mix: "Fouettez {le egg+sugar+oil}. Incorporez {le flour+baking-powder+cinnamon+salt}, puis {le carrot+walnut}."
   bake: "Versez dans un moule chemisé de {pan 23x33} et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2}."
-  frost: "Battez {le butter+icing} en crème, incorporez brièvement {le frosting} et étalez sur le gâteau froid."
+  frost: "Battez {le butter+icing} en crème, incorporez brièvement {le frosting} et étalez ce glaçage sur le gâteau froid."
   tips: "Cessez de battre dès que le glaçage est lisse, sinon il se liquéfie."
 de:
   title: Carrot Cake mit Frosting

@@ -24,9 +24,9 @@ en:
 es:
   title: Pasta Alfredo con pollo
   aka: [pollo Alfredo, fettuccine Alfredo con pollo]
-  sear: "Sazona {el breast} con {salt} y dora en {el oil} {time} por lado, a fuego medio-alto, hasta que la carne esté bien cocida. Retira y corta en tiras."
+  sear: "Sazona {el breast} con {salt} y dora en {el oil} {time} por lado, a fuego medio-alto, hasta que la carne esté bien cocida. Retírala y córtala en tiras."
   sauce: "Sofríe {el garlic} en {el butter} a fuego suave. Añade {el cream}, cuece {time} e incorpora {el parmesan} fuera del fuego."
-  toss: "Mezcla con {el pasta} y un poco de agua de cocción y sazona con {salt+pepper}.[ Sirve con {el breast} encima.]"
+  toss: "Mezcla la salsa con {el pasta} y un poco de agua de cocción y sazona con {salt+pepper}.[ Sirve con {el breast} encima.]"
   tips: "Deja la salsa algo ligera: espesa en el plato."
 pt:
   title: Fettuccine Alfredo com frango
@@ -38,7 +38,7 @@ pt:
 fr:
   title: Pâtes Alfredo au poulet
   aka: [poulet Alfredo]
-  sear: "Assaisonnez {le breast} {de salt} et faites dorer {time} par face dans {le oil}, jusqu'à ce que la viande soit cuite à cœur. Retirez et tranchez."
+  sear: "Assaisonnez {le breast} {de salt} et faites dorer {time} par face dans {le oil}, jusqu'à ce que la viande soit cuite à cœur. Retirez-la et tranchez-la."
   sauce: "Faites suer {le garlic} dans {le butter} à feu doux. Versez {le cream}, laissez frémir {time}, puis ajoutez {le parmesan} hors du feu."
   toss: "Mélangez avec {le pasta} et un peu d'eau de cuisson, et assaisonnez {de salt+pepper}.[ Disposez {le breast} dessus.]"
   tips: "Gardez la sauce assez fluide : elle épaissit dans l'assiette."
@@ -51,7 +51,7 @@ de:
   tips: "Die Sauce etwas flüssiger lassen, sie zieht auf dem Teller nach."
 it:
   title: Pasta Alfredo con pollo
-  sear: "Condite {il breast} con {salt} e rosolate {nel oil} {time} per lato, finché la carne è ben cotta. Togliete e affettate."
+  sear: "Condite {il breast} con {salt} e rosolate {nel oil} {time} per lato, finché la carne è ben cotta. Toglietela e affettatela."
   sauce: "Fate appassire {il garlic} {nel butter} a fuoco dolce. Versate {il cream}, fate sobbollire per {time} e unite {il parmesan} fuori dal fuoco."
   toss: "Mantecate {il pasta} con un po' d'acqua di cottura e regolate di {salt+pepper}.[ Completate con {il breast}.]"
   tips: "Tenete la salsa un po' fluida: nel piatto si addensa."

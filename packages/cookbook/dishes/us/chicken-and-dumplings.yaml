@@ -55,5 +55,5 @@ it:
   soften: "Fate appassire {il onion+carrot+celery} in metà {del butter} per {time}. Unite qualche cucchiaio di {flour}."
   simmer: "Aggiungete {il stock+chicken} e fate sobbollire per {time}, finché la carne è ben cotta. Sfilacciatela e rimettetela in pentola."
   dough: "Fondete il resto {del butter} e unitevi {il milk+powder+salt}. Aggiungete il resto {del flour} e mescolate solo finché si forma un impasto appiccicoso."
-  steam: "Tuffate piccole cucchiaiate, coprite e cuocete piano per {time}, finché sono gonfie e asciutte dentro."
-  tips: "Non sollevate il coperchio: il vapore le cuoce sopra."
+  steam: "Tuffate nel brodo piccole cucchiaiate di impasto, coprite e cuocete piano per {time}, finché sono gonfie e asciutte dentro."
+  tips: "Non sollevate il coperchio: il vapore le cuoce in superficie."

@@ -35,7 +35,7 @@ fr:
   title: "Chicken fried steak"
   coat: "Mélangez {le flour+paprika+salt+pepper} et réservez-en quelques cuillerées. Passez {le steak} dans le reste, dans {le egg}, puis à nouveau dans le mélange, en pressant."
   fry: "Chauffez {1 cm} {de oil} à {temp} et faites dorer des deux côtés, par fournées. Égouttez."
-  gravy: "Ne gardez qu'un film de graisse et faites-y blondir le mélange réservé. Versez {le milk} en fouettant, laissez épaissir et nappez."
+  gravy: "Ne gardez qu'un film de graisse et faites-y blondir le mélange réservé. Versez {le milk} en fouettant, laissez épaissir et nappez-en la viande."
   tips: "Gardez les sucs : ils parfument la sauce."
 de:
   title: "Chicken Fried Steak"
@@ -46,6 +46,6 @@ de:
 it:
   title: "Chicken fried steak"
   coat: "Mescolate {il flour+paprika+salt+pepper} e tenetene da parte qualche cucchiaio. Passate {il steak} nel resto, {nel egg} e di nuovo nel mix, premendo."
-  fry: "Scaldate {1 cm} di {oil} a {temp} e friggete poco alla volta sui due lati, fino a doratura. Scolate."
-  gravy: "Lasciate un velo di grasso e tostatevi il mix tenuto da parte. Versate {il milk} mescolando, fate addensare e servite sopra."
+  fry: "Scaldate {1 cm} di {oil} a {temp} e friggete poche fette alla volta sui due lati, fino a doratura. Scolate."
+  gravy: "Lasciate un velo di grasso e tostatevi il mix tenuto da parte. Versate {il milk} mescolando, fate addensare e servite la salsa sulla carne."
   tips: "Non pulite il fondo: dà sapore alla salsa."

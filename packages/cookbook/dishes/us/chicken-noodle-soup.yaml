@@ -40,13 +40,13 @@ pt:
   finish: "Devolva a carne à panela e tempere com {salt+pepper+parsley}."
   tips: "Se fizer com antecedência, cozinhe {o noodles} à parte."
 fr:
-  title: Soupe poulet et nouilles
+  title: Soupe au poulet et aux nouilles
   aka: [soupe au poulet et aux nouilles]
   soften: "Faites suer {le onion+carrot+celery} {time} dans {le butter}, à feu moyen."
   poach: "Ajoutez {le stock+chicken+thyme} et laissez frémir {time}, jusqu'à ce que la viande soit cuite à cœur. Retirez-la."
   noodles: "Ajoutez {le noodles} et faites cuire environ {time}, le temps d'effilocher la viande."
   finish: "Remettez la viande et assaisonnez avec {le salt+pepper+parsley}."
-  tips: "Si vous la préparez à l'avance, faites cuire {le noodles} à part."
+  tips: "Si vous préparez la soupe à l'avance, faites cuire {le noodles} à part."
 de:
   title: Amerikanische Hühner-Nudelsuppe
   soften: "{Den onion+carrot+celery} {im butter} bei mittlerer Hitze {time} andünsten."

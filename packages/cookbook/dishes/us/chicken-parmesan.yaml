@@ -28,7 +28,7 @@ es:
   title: Pollo a la parmesana
   aka: [pollo parmesano, pechuga a la parmesana]
   coat: "Aplana {el chicken} hasta {1 cm} y sazona con {el salt}. Pasa por {el flour}, {el egg} y {el breadcrumbs}[ con {el parmesan}]."
-  fry: "Fríe en {el oil} a fuego medio-alto {time} por lado y pasa a una bandeja de horno."
+  fry: "Fríe las piezas en {el oil} a fuego medio-alto {time} por lado y pásalas a una bandeja de horno."
   bake: "Cubre con {el sauce+mozzarella} y hornea {time}, hasta que burbujee y la carne esté bien cocida.[ Termina con {el basil}.]"
   tips: "Deja los bordes sin cubrir para que sigan crujientes."
   serve: "Con {spaghetti} o {fries}."
@@ -42,7 +42,7 @@ pt:
 fr:
   title: Poulet parmigiana
   aka: [poulet parmesan]
-  coat: "Aplatissez {le chicken} à {1 cm} et assaisonnez avec {le salt}. Passez dans {le flour}, {le egg}, puis {le breadcrumbs}[ avec {le parmesan}]."
+  coat: "Aplatissez {le chicken} à {1 cm} et assaisonnez avec {le salt}. Passez la viande dans {le flour}, {le egg}, puis {le breadcrumbs}[ avec {le parmesan}]."
   fry: "Faites dorer {time} par face dans {le oil}, à feu assez vif, et déposez sur une plaque."
   bake: "Couvrez avec {le sauce+mozzarella} et enfournez {time}, jusqu'à ce que la viande soit cuite à cœur.[ Parsemez {de basil}.]"
   tips: "Laissez les bords à nu pour qu'ils restent croustillants."
@@ -58,7 +58,7 @@ de:
 it:
   title: Pollo alla parmigiana
   coat: "Battete {il chicken} a {1 cm} di spessore e condite con {il salt}. Passate le fette {nel flour}, poi {nel egg} e infine {nel breadcrumbs}[ con {il parmesan}]."
-  fry: "Dorate {nel oil} a fuoco medio-alto {time} per lato e trasferite su una teglia."
+  fry: "Doratele {nel oil} a fuoco medio-alto {time} per lato e trasferitele su una teglia."
   bake: "Coprite con {il sauce+mozzarella} e infornate per {time}, finché la carne è ben cotta.[ Completate con {il basil}.]"
   tips: "Lasciate scoperti i bordi, così restano croccanti."
   serve: "Con {spaghetti} o {fries}."

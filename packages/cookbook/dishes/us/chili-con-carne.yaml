@@ -51,7 +51,7 @@ fr:
   soften: "Ajoutez {le onion+bell-pepper} et faites revenir {time}. Ajoutez {le garlic+cumin+paprika+chilli} et remuez {time2}."
   simmer: "Versez {le tomato+water}, ajoutez {le salt} et laissez mijoter {time} à demi couvert."
   finish: "Ajoutez {le beans} et laissez épaissir {time} à découvert, jusqu'à ce que tout soit bien cuit."
-  tips: "Il est encore meilleur réchauffé."
+  tips: "Ce plat est encore meilleur réchauffé."
   serve: "Avec {du rice} ou {du tortilla-chips}."
 de:
   title: Chili con Carne

@@ -43,7 +43,7 @@ fr:
   title: Chaudrée de palourdes
   soften: "Faites suer {le bacon+onion+celery} {time} dans {le butter} à feu moyen, puis ajoutez {le flour}."
   simmer: "Délayez avec {le stock}, ajoutez {le potato} et laissez frémir {time}, jusqu'à ce que tout soit tendre."
-  finish: "Ajoutez {le cream+clams}, chauffez {time} sans bouillir et assaisonnez {de salt+pepper}."
+  finish: "Ajoutez {le cream+clams}, chauffez {time} sans faire bouillir et assaisonnez {de salt+pepper}."
   tips: "Utilisez le jus de la conserve pour une partie du liquide."
   serve: "Avec {du cracker.pl} à émietter dessus."
 de:

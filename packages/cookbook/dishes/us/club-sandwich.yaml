@@ -20,7 +20,7 @@ en:
   tips: "Cut with a serrated knife, without pressing."
 es:
   title: Sándwich club
-  crisp: "Fríe {el bacon} {time} a fuego medio, hasta que cruja."
+  crisp: "Fríe {el bacon} {time} a fuego medio, hasta que esté crujiente."
   toast: "Tuesta {el bread} y unta con {el mayonnaise}."
   stack: "Monta cada sándwich: una rebanada, {el lettuce+poultry}, otra rebanada, {el tomato+bacon}, algo de {pepper} y la tapa. Sujeta con palillos y corta en triángulos."
   tips: "Corta con cuchillo de sierra y sin apretar."
@@ -35,7 +35,7 @@ fr:
   title: Club sandwich
   crisp: "Faites griller {le bacon} {time} à la poêle, à feu moyen."
   toast: "Faites dorer {le bread} et tartinez {de mayonnaise}."
-  stack: "Superposez une tranche, {le lettuce+poultry}, une autre tranche, {le tomato+bacon}, ainsi que un peu {de pepper}, puis refermez. Fixez avec des piques et coupez en triangles."
+  stack: "Superposez une tranche, {le lettuce+poultry}, une autre tranche, {le tomato+bacon}, ainsi qu'un peu {de pepper}, puis refermez. Fixez avec des piques et coupez en triangles."
   tips: "Coupez au couteau-scie, sans appuyer."
 de:
   title: Clubsandwich
@@ -47,5 +47,5 @@ it:
   title: Club sandwich
   crisp: "Rosolate {il bacon} a fuoco medio per {time}."
   toast: "Tostate {il bread} finché le fette sono dorate e spalmatevi {il mayonnaise}."
-  stack: "Sovrapponete una fetta, {il lettuce+poultry}, un'altra fetta, {il tomato+bacon}, più un po' di {pepper}, poi chiudete. Fermate con stecchini e tagliate a triangoli."
+  stack: "Su una fetta disponete {il lettuce+poultry}, coprite con un'altra fetta e aggiungete {il tomato+bacon} con un po' di {pepper}, poi chiudete. Fermate con stecchini e tagliate a triangoli."
   tips: "Tagliate con un coltello seghettato, senza premere."

@@ -25,7 +25,7 @@ en:
 es:
   title: "Ensalada Cobb"
   fry: "Dora {el bacon} a fuego medio, escurre y desmenuza."
-  build: "Bate {el oil+vinegar+mustard} con {salt} y mezcla la mitad con {el romaine}. Pica {el egg} y coloca encima en filas con {el chicken+bacon+avocado+tomato+cheese}. Riega con el resto."
+  build: "Bate {el oil+vinegar+mustard} con {salt} y mezcla la mitad con {el romaine}. Pica {el egg} y coloca los trozos encima, en filas, con {el chicken+bacon+avocado+tomato+cheese}. Riega con el resto."
   tips: "Corta todo del mismo tamaño y mezcla en la mesa."
 pt:
   title: "Salada Cobb"
@@ -45,5 +45,5 @@ de:
 it:
   title: "Insalata Cobb"
   fry: "Rosolate {il bacon} a fuoco medio finché le fette sono croccanti, poi scolatele e sbriciolatele."
-  build: "Emulsionate {il oil+vinegar+mustard} con {salt} e usatene metà per condire {il romaine}. Tritate {il egg} e disponete a file con {il chicken+bacon+avocado+tomato+cheese}. Irrorate con il resto."
+  build: "Emulsionate {il oil+vinegar+mustard} con {salt} e usatene metà per condire {il romaine}. Tritate {il egg} e {egg=disponetelo} a file con {il chicken+bacon+avocado+tomato+cheese}. Irrorate con il condimento rimasto."
   tips: "Tagliate tutto della stessa misura e mescolate in tavola."

@@ -53,5 +53,5 @@ it:
   aka: [insalata di cavolo americana]
   draw: "Massaggiate {il cabbage} con {il salt}, lasciate riposare per {time} e strizzate."
   dress: "Mescolate {il mayonnaise+vinegar+mustard+sugar} in una ciotola capiente."
-  toss: "Unite {il cabbage+carrot+onion}, mescolate bene e tenete in fresco fino al momento di servire."
+  toss: "Unite {il cabbage+carrot+onion}, mescolate bene e tenete al fresco fino al momento di servire."
   tips: "Salare prima evita che la salsa si annacqui."

@@ -23,8 +23,8 @@ es:
   title: "Corn dogs"
   aka: [banderillas, banderillas de salchicha]
   batter: "Bate {el cornmeal+flour+powder+sugar+salt} con {el egg+milk} y pasa la masa, espesa, a un vaso alto. Ensarta {el sausage} en palitos de madera."
-  fry: "Sumerge en la masa, girando, y fríe por tandas hasta que estén bien dorados. Escurre sobre una rejilla."
-  tips: "La masa resbala con la humedad: seca bien antes."
+  fry: "Sumérgelos en la masa, girándolos, y fríelos por tandas hasta que estén bien dorados. Escurre sobre una rejilla."
+  tips: "La masa resbala con la humedad: seca bien las piezas antes de rebozarlas."
 pt:
   title: "Corn dogs"
   aka: [salsicha empanada no palito]
@@ -35,7 +35,7 @@ fr:
   title: "Corn dogs"
   aka: [pogos]
   batter: "Fouettez {le cornmeal+flour+powder+sugar+salt} avec {le egg+milk} et versez cette pâte épaisse dans un grand verre. Piquez {le sausage} sur des bâtonnets."
-  fry: "Trempez dans la pâte en tournant et faites frire par fournées jusqu'à belle coloration. Égouttez sur une grille."
+  fry: "Trempez-les dans la pâte en tournant et faites-les frire par fournées jusqu'à obtenir une belle coloration. Égouttez sur une grille."
   tips: "Épongez bien les saucisses : la pâte n'adhère pas si elles sont humides."
 de:
   title: "Corn Dogs"
@@ -46,4 +46,4 @@ it:
   title: "Corn dog"
   batter: "Sbattete {il cornmeal+flour+powder+sugar+salt} con {il egg+milk} e versate la pastella, densa, in un bicchiere alto. Infilzate {il sausage} su stecchi di legno."
   fry: "Immergete gli spiedini nella pastella, ruotandoli per ricoprirli bene, e friggetene pochi alla volta finché sono dorati. Scolateli su una gratella."
-  tips: "Sull'umido la pastella scivola: asciugate bene prima."
+  tips: "Su una superficie umida la pastella scivola: asciugate bene gli spiedini prima di immergerli."

@@ -26,7 +26,7 @@ es:
   aka: [pan de maíz]
   melt: "Derrite {el butter} en el horno, en una sartén de hierro o un molde de {pan 24}, y cubre bien las paredes."
   mix: "Mezcla {el cornmeal+flour+sugar+baking-powder+salt}. Añade {el milk+egg}, luego la mayor parte {del butter} y remueve lo justo."
-  bake: "Vierte en el recipiente caliente y hornea {time}, hasta que se dore y un palillo salga limpio. Sirve templado."
+  bake: "Vierte la masa en el recipiente caliente y hornea {time}, hasta que se dore y un palillo salga limpio. Sirve templado."
   tips: "La masa debe chisporrotear al caer: así se forma la corteza."
 pt:
   title: Cornbread (pão de milho americano)
@@ -37,7 +37,7 @@ pt:
 fr:
   title: Cornbread (pain de maïs)
   aka: [pain de maïs]
-  melt: "Faites fondre {le butter} au four dans une poêle en fonte ou un moule de {pan 24}, et nappez les parois."
+  melt: "Faites fondre {le butter} au four dans une poêle en fonte ou un moule de {pan 24}, et enduisez-en les parois."
   mix: "Mélangez {le cornmeal+flour+sugar+baking-powder+salt}. Ajoutez {le milk+egg}, puis l'essentiel {du butter}, sans trop remuer."
   bake: "Versez dans le récipient brûlant et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Servez tiède."
   tips: "La pâte doit grésiller quand vous la versez : c'est ce qui fait la croûte."

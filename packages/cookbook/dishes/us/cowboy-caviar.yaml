@@ -52,5 +52,5 @@ it:
   title: Cowboy caviar (insalata texana)
   dress: "Emulsionate {il lime+oil+cumin+salt} in una ciotola capiente."
   toss: "Unite {il beans+peas+corn+tomato+peppers+onion+jalapeno}, mescolate e fate riposare per {time}.[ Aggiungete alla fine {il avocado+cilantro}.]"
-  tips: "Tagliate tutto piccolo come i chicchi."
+  tips: "Tagliate tutto a dadini piccoli come i chicchi."
   serve: "Con {tortilla-chips}."

@@ -20,8 +20,8 @@ es:
   title: "Salsa de {cranberry.pl}"
   aka: [salsa de arándanos]
   syrup: "Lleva a ebullición {el sugar+water+cinnamon}[ con la ralladura y el zumo {del orange}]."
-  simmer: "Añade {el cranberry} y cuece {time} a fuego suave, hasta que la fruta reviente y espese."
-  cool: "Pasa a un bol y deja templar al menos {time}: espesa al reposar."
+  simmer: "Añade {el cranberry} y cuece {time} a fuego suave, hasta que la fruta reviente y la salsa espese."
+  cool: "Pásala a un bol y déjala templar al menos {time}: espesa al reposar."
   tips: "Dura una semana en frío."
 pt:
   title: "Molho de {cranberry.sg}"

@@ -20,7 +20,7 @@ en:
   serve: "Between slices of {sandwich-bread}, with {lettuce}."
 es:
   title: Ensalada de huevo
-  mix: "Ya en frío, aplasta las yemas con {el mayo+mustard}. Pica las claras, incorpóralas con {el celery+chives+pepper} y ajusta de {salt}. Guarda en frío."
+  mix: "Cuando estén frías, aplasta las yemas con {el mayo+mustard}. Pica las claras, incorpóralas con {el celery+chives+pepper} y ajusta de {salt}. Guarda en frío."
   serve: "Entre rebanadas de {sandwich-bread}, con {lettuce}."
 pt:
   title: Salada de ovo
@@ -30,7 +30,7 @@ pt:
 fr:
   title: Salade aux œufs à l'américaine
   aka: [salade d'œufs]
-  mix: "Une fois froids, écrasez les jaunes avec {le mayo+mustard}. Hachez les blancs, incorporez-les avec {le celery+chives+pepper} et rectifiez en {salt}. Gardez au frais."
+  mix: "Écrasez les jaunes refroidis avec {le mayo+mustard}. Hachez les blancs, incorporez-les avec {le celery+chives+pepper} et rectifiez en {salt}. Gardez au frais."
   serve: "Entre des tranches {de sandwich-bread}, avec {du lettuce}."
 de:
   title: Eiersalat
@@ -38,5 +38,5 @@ de:
   serve: "Auf {sandwich-bread}, mit {lettuce}."
 it:
   title: Insalata di uova
-  mix: "Una volta freddi, schiacciate i tuorli con {il mayo+mustard}. Tritate gli albumi, uniteli con {il celery+chives+pepper} e regolate di {salt}. Conservate al fresco."
+  mix: "Schiacciate i tuorli, ormai freddi, con {il mayo+mustard}. Tritate gli albumi, uniteli con {il celery+chives+pepper} e regolate di {salt}. Conservate al fresco."
   serve: "Tra fette di {sandwich-bread}, con {lettuce}."

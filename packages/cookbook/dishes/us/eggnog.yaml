@@ -20,7 +20,7 @@ en:
 es:
   title: "Ponche de huevo"
   aka: [ponche navideño americano]
-  temper: "Bate {el yolk+sugar} hasta blanquear. Calienta {el milk+nutmeg} hasta que humee y añade poco a poco, batiendo."
+  temper: "Bate {el yolk+sugar} hasta que la mezcla blanquee. Calienta {el milk+nutmeg} hasta que humee y añade el líquido a la mezcla poco a poco, batiendo."
   cook: "Remueve a fuego suave hasta que alcance {temp} y cubra la cuchara. Cuela y añade {el cream+rum+vanilla}."
   tips: "No dejes que hierva, o se cortará."
 pt:
@@ -33,7 +33,7 @@ fr:
   title: "Lait de poule"
   temper: "Blanchissez {le yolk+sugar} au fouet. Faites frémir {le milk+nutmeg} et versez peu à peu en fouettant."
   cook: "Remuez à feu doux jusqu'à {temp}, quand le mélange nappe la cuillère. Filtrez et ajoutez {le cream+rum+vanilla}."
-  tips: "Ne laissez jamais bouillir, il tournerait."
+  tips: "Ne laissez jamais bouillir le mélange : il tournerait."
 de:
   title: "Eggnog"
   aka: [Eierpunsch]

@@ -55,7 +55,7 @@ de:
   tips: "Geronnene Sauce tropfenweise in einen Löffel warmes Wasser schlagen."
 it:
   title: Uova alla Benedict
-  sauce: "Montate {il yolk+lemon} con un cucchiaio d'acqua a bagnomaria per {time}, finché si addensa. Fuori dal fuoco unite {il butter} a filo e regolate di {salt}."
+  sauce: "Montate {il yolk+lemon} con un cucchiaio d'acqua a bagnomaria per {time}, finché la salsa si addensa. Fuori dal fuoco unite {il butter} a filo e regolate di {salt}."
   toast: "Tostate {il muffin}[ e scaldate {il ham} in padella]."
   poach: "Versate {il vinegar} in acqua che freme appena. Fatevi scivolare {il egg} da una tazza, cuocete per {time}, finché l'albume è rappreso, e scolate."
   build: "Adagiate {il ham+egg} {sul muffin} e coprite con qualche cucchiaio di salsa."

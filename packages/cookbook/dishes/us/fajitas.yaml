@@ -31,9 +31,9 @@ es:
   aka: [fajitas de pollo]
   season: "Mezcla {el filling} con {el cumin+paprika+garlic+salt}, más la mitad {del oil}."
   char: "Saltea {el peppers+onion} {time} a fuego muy fuerte en el resto {del oil}, hasta que se tuesten los bordes, y retira."
-  sear: "Dora {el filling} {time}, hasta que {filling=esté bien cocido}. Devuelve las verduras y rocía con el zumo {del lime}."
+  sear: "Dora {el filling} {time}, hasta que {filling=esté bien cocido}. Devuelve las verduras a la sartén y rocía con el zumo {del lime}."
   wrap: "Calienta {el tortilla} en una sartén seca y rellena en la mesa[, con {el sour-cream} por encima]."
-  tips: "Cocina por tandas si no cabe holgado: debe dorarse, no hervir."
+  tips: "Cocina por tandas si no cabe todo con holgura: debe dorarse, no hervir."
   serve: "Con {guacamole}."
 pt:
   title: Fajitas tex-mex
@@ -65,11 +65,11 @@ de:
 it:
   title: Fajitas tex-mex
   aka: [fajitas di pollo]
-  season: "Mescolate {il filling} con {il cumin+paprika+garlic+salt}, più metà {del oil}."
-  char: "Saltate {il peppers+onion} nel resto {del oil} a fuoco vivissimo per {time}, poi togliete dalla padella."
+  season: "Mescolate {il filling} con {il cumin+paprika+garlic+salt}, unendo metà {del oil}."
+  char: "Saltate {il peppers+onion} nel resto {del oil} a fuoco vivissimo per {time}, poi togliete le verdure dalla padella."
   sear: "Rosolate {il filling} per {time}, finché tutto è dorato e ben cotto. Rimettete le verdure e bagnate con il succo {del lime}."
   wrap: "Scaldate {il tortilla} in una padella asciutta e farcite a tavola[, completando con {il sour-cream}]."
-  tips: "Non riempite troppo la padella: deve rosolare, non lessare."
+  tips: "Non riempite troppo la padella: il tutto deve rosolare, non lessarsi."
   serve: "Con {guacamole}."
 variants:
   vegan:

@@ -28,7 +28,7 @@ es:
   title: Donuts glaseados
   aka: [donas, donas glaseadas, donuts caseros]
   knead: "Mezcla {el flour+yeast+sugar+salt+milk+egg}, añade {el butter} y amasa {time}, hasta que la masa esté lisa y elástica."
-  cut: "Estira a {12 mm} y corta aros de {8 cm}. Pon cada uno sobre un trozo de papel de horno, tapa y deja crecer {time2}."
+  cut: "Estírala a {12 mm} y corta aros de {8 cm}. Pon cada uno sobre un trozo de papel de horno, tapa y deja crecer {time2}."
   fry: "Fríelos en tandas pequeñas {time} por lado, hasta que se doren, y escurre sobre una rejilla."
   glaze: "Mezcla {el icing+water}, baña los aros tibios y deja secar {time2}."
   tips: "Una franja pálida alrededor indica que han crecido bien."
@@ -47,7 +47,7 @@ fr:
   cut: "Étalez sur {12 mm} et découpez des anneaux de {8 cm}. Posez chacun sur un carré de papier cuisson, couvrez et laissez lever {time2}."
   fry: "Faites-les dorer {time} par face, par petites quantités, et égouttez sur une grille."
   glaze: "Fouettez {le icing+water}, trempez-y les anneaux tièdes et laissez sécher {time2}."
-  tips: "Une ceinture pâle montre qu'ils ont assez levé."
+  tips: "Une ceinture pâle montre que les donuts ont assez levé."
 de:
   title: Glasierte Donuts
   knead: "{Den flour+yeast+sugar+salt+milk+egg} mischen, {den butter} einarbeiten und {time} geschmeidig kneten."
@@ -59,7 +59,7 @@ it:
   title: Donuts glassati
   aka: [ciambelle americane]
   knead: "Mescolate {il flour+yeast+sugar+salt+milk+egg}, incorporate {il butter} e impastate per {time}, finché la massa è liscia."
-  cut: "Stendete a {12 mm} e ricavate anelli di {8 cm}. Posateli su quadrati di carta forno, coprite e fate lievitare per {time2}."
+  cut: "Stendetela a {12 mm} e ricavate anelli di {8 cm}. Posateli su quadrati di carta forno, coprite e fate lievitare per {time2}."
   fry: "Friggetene pochi alla volta, {time} per lato, e scolateli su una griglia."
   glaze: "Mescolate {il icing+water}, immergetevi gli anelli tiepidi e fate asciugare per {time2}."
   tips: "Una fascia pallida tutto intorno indica una buona lievitazione."

@@ -23,8 +23,8 @@ en:
 es:
   title: "Cazuela americana de {green-bean}"
   blanch: "Hierve {el beans} {time}, enfría bajo el grifo y escurre."
-  sauce: "Dora {el mushroom} en {el butter} {time}. Añade {el flour} y, poco a poco, {el stock+milk+salt}; cuece {time2}, hasta espesar."
-  bake: "Mezcla con {el beans} en una fuente y hornea {time}, hasta que burbujee. Cubre con {el onion} y hornea {time2} más."
+  sauce: "Dora {el mushroom} en {el butter} {time}. Añade {el flour} y, poco a poco, {el stock+milk+salt}; cuece {time2}, hasta que la salsa espese."
+  bake: "Mézclala con {el beans} en una fuente y hornea {time}, hasta que burbujee. Cubre con {el onion} y hornea {time2} más."
   tips: "Puedes montarla la víspera, sin la cobertura."
 pt:
   title: "Gratinado americano de {green-bean}"

@@ -19,7 +19,7 @@ es:
   aka: [sándwich de queso fundido, sándwich de queso]
   build: "Unta {el butter} en una cara {del bread}, hasta el borde. Cierra los sándwiches con {el cheese} dentro y la cara untada hacia fuera."
   fry: "Dóralos en una sartén a fuego medio-bajo {time}, presionando un poco, y {time2} por el otro lado, hasta que el interior se funda."
-  tips: "Tapa la sartén un momento si se doran antes de fundirse."
+  tips: "Tapa la sartén un momento si se doran antes de que se funda el relleno."
 pt:
   title: Queijo quente americano
   aka: [queijo quente, tosta de queijo]

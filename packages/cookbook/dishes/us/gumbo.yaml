@@ -32,7 +32,7 @@ es:
   roux: "Remueve sin parar {el oil+flour} en una olla gruesa {time} a fuego medio-bajo, hasta que tome un color marrón oscuro."
   soften: "Añade con cuidado {el onion+peppers+celery}, remueve {time} y agrega {el garlic+spice}."
   simmer: "Vierte {el stock} poco a poco. Añade {el chicken+sausage} y cuece {time}, retirando la grasa, hasta que la carne esté bien cocida."
-  finish: "Desmenuza {el chicken} y devuelve a la olla[ con {el okra}]. Cuece {time} y ajusta de {salt}."
+  finish: "Desmenuza {el chicken} y devuelve la carne a la olla[ con {el okra}]. Cuece {time} y ajusta de {salt}."
   tips: "Si ves puntos negros, el roux se ha quemado: empieza de nuevo."
   serve: "Sobre {rice}."
 pt:
@@ -49,7 +49,7 @@ fr:
   roux: "Remuez sans arrêt {le oil+flour} dans une cocotte, {time} à feu moyen-doux, jusqu'à obtenir un roux brun foncé."
   soften: "Ajoutez prudemment {le onion+peppers+celery}, remuez {time}, puis ajoutez {le garlic+spice}."
   simmer: "Délayez peu à peu avec {le stock}. Ajoutez {le chicken+sausage} et laissez mijoter {time} en dégraissant, jusqu'à ce que la viande soit cuite à cœur."
-  finish: "Effilochez {le chicken} et remettez dans la cocotte[ avec {le okra}]. Laissez mijoter {time} et rectifiez en {salt}."
+  finish: "Effilochez {le chicken} et remettez la viande dans la cocotte[ avec {le okra}]. Laissez mijoter {time} et rectifiez en {salt}."
   tips: "Des points noirs signalent un roux brûlé : recommencez."
   serve: "Sur {du rice}."
 de:

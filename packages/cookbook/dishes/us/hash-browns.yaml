@@ -19,7 +19,7 @@ es:
   title: Hash browns
   aka: [papas hash brown, patatas hash brown]
   wring: "Lava {el potato} hasta que el agua salga limpia, exprime con fuerza en un paño y mezcla con {el onion+salt+pepper}."
-  fry: "Calienta {el oil} en una sartén amplia a fuego medio-alto. Extiende una capa de {1 cm} y dora {time} sin tocar. Gira por partes y dora {time2} más."
+  fry: "Calienta {el oil} en una sartén amplia a fuego medio-alto. Extiende una capa de {1 cm} y dórala {time} sin tocarla. Dale la vuelta por partes y dórala {time2} más."
   tips: "Cuanto más seca esté la ralladura, más crujiente queda."
 pt:
   title: Hash browns
@@ -40,6 +40,6 @@ de:
   tips: "Je trockener die Raspel, desto knuspriger die Kruste."
 it:
   title: Hash browns
-  wring: "Sciacquate {il potato} finché l'acqua è limpida, strizzate con forza in un canovaccio e mescolate con {il onion+salt+pepper}."
+  wring: "Sciacquate {il potato} finché l'acqua è limpida, {potato=strizzatelo} con forza in un canovaccio e mescolate con {il onion+salt+pepper}."
   fry: "Scaldate {il oil} in una padella larga a fuoco medio-alto. Pressate uno strato di {1 cm} e dorate per {time} senza toccare. Girate a pezzi e cuocete per altri {time2}."
   tips: "Più strizzate, più la crosta sarà croccante."

@@ -35,7 +35,7 @@ fr:
   title: Sauce barbecue maison
   aka: [sauce barbecue, sauce BBQ]
   mix: "Fouettez {le ketchup+sugar+vinegar+worcester+water} dans une casserole, ajoutez {le paprika+mustard+garlic-powder+pepper} et portez à frémissement."
-  simmer: "Laissez réduire {time} à feu doux en remuant souvent, jusqu'à ce qu'elle soit sombre et brillante."
+  simmer: "Laissez réduire {time} à feu doux en remuant souvent, jusqu'à ce que la sauce soit sombre et brillante."
   tips: "Ne l'appliquez qu'en fin de cuisson : elle brûle vite."
 de:
   title: Selbstgemachte BBQ-Sauce
@@ -47,5 +47,5 @@ it:
   title: Salsa barbecue fatta in casa
   aka: [salsa barbecue, salsa BBQ]
   mix: "Mescolate {il ketchup+sugar+vinegar+worcester+water} in un pentolino, unite {il paprika+mustard+garlic-powder+pepper} e portate a bollore."
-  simmer: "Cuocete per {time} a fuoco basso, mescolando spesso, finché è scura e lucida."
+  simmer: "Cuocete per {time} a fuoco basso, mescolando spesso, finché la salsa è scura e lucida."
   tips: "Spennellatela solo a fine cottura: brucia facilmente."

@@ -31,7 +31,7 @@ pt:
 fr:
   title: "Citronnade maison"
   aka: [citronnade, limonade]
-  syrup: "Chauffez {le sugar} {time} avec un verre {de water}, pour dissoudre. Laissez refroidir {time2}."
+  syrup: "Chauffez {le sugar} {time} avec un verre {de water}, jusqu'à dissolution. Laissez refroidir {time2}."
   mix: "Filtrez le jus {du lemon} dans une carafe, ajoutez le sirop et le reste de l'eau, bien froide.[ Ajoutez {le ice+mint}.]"
   tips: "Quelques zestes infusés dans le sirop chaud parfument davantage."
 de:
@@ -43,6 +43,6 @@ de:
 it:
   title: "Limonata fatta in casa"
   aka: [limonata]
-  syrup: "Scaldate {il sugar} con un bicchiere {del water} per {time}, fino a sciogliere. Fate raffreddare per {time2}."
+  syrup: "Scaldate {il sugar} con un bicchiere {del water} per {time}, fino a ottenere uno sciroppo limpido. Fate raffreddare per {time2}."
   mix: "Filtrate il succo {del lemon} in una caraffa e unite lo sciroppo e il resto dell'acqua, ben fredda.[ Aggiungete {il ice+mint}.]"
   tips: "Qualche scorza nello sciroppo caldo dà più profumo."

@@ -22,9 +22,9 @@ es:
   title: Key lime pie
   aka: [tarta de lima]
   base: "Mezcla {el biscuit+butter}, presiona en el fondo y las paredes de un molde de {pan 23} y hornea {time}."
-  fill: "Bate {el yolk} con una cucharada de ralladura. Añade {el milk} y el zumo {del lime} y vierte en la base."
+  fill: "Bate {el yolk} con una cucharada de ralladura. Añade {el milk} y el zumo {del lime} y vierte el relleno en la base."
   bake: "Hornea {time}, hasta que apenas cuaje, y deja enfriar {time2}."
-  cool: "Refrigera al menos {time}.[ Bate {el cream} hasta que espese y decora.]"
+  cool: "Refrigera al menos {time}.[ Bate {el cream} hasta que espese y decora la superficie.]"
   tips: "Ralla solo la parte verde: la blanca amarga."
 pt:
   title: Key lime pie
@@ -55,6 +55,6 @@ it:
   aka: [torta al lime]
   base: "Mescolate {il biscuit+butter}, pressate su fondo e bordi di uno stampo da {pan 23} e infornate per {time}."
   fill: "Montate {il yolk} con un cucchiaio di scorza. Unite {il milk} e il succo {del lime} e versate nel guscio."
-  bake: "Cuocete per {time}, finché è appena rappresa, e fate raffreddare per {time2}."
+  bake: "Cuocete per {time}, finché la crema è appena rappresa, e fate raffreddare per {time2}."
   cool: "Lasciate la torta in frigorifero per almeno {time}.[ Prima di servire, montate {il cream} e decorate la superficie.]"
   tips: "Grattugiate solo la parte verde: quella bianca è amara."

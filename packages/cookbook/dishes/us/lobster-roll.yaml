@@ -23,7 +23,7 @@ es:
   title: "Lobster roll"
   aka: [sándwich de langosta]
   poach: "Cuece {el lobster} en agua salada {time}, o más si la pieza es grande, hasta que el centro esté opaco. Enfría {time2} en agua helada."
-  dress: "Pela, corta en trozos grandes y mezcla con {el mayonnaise+celery+lemon}. Ajusta de {salt}."
+  dress: "Saca la carne, córtala en trozos grandes y mézclala con {el mayonnaise+celery+lemon}. Ajusta de {salt}."
   toast: "Dora {el bun} en {el butter} y rellena.[ Termina con {el chives}.]"
   tips: "Seca bien los trozos para que la salsa se adhiera."
 pt:
@@ -37,7 +37,7 @@ fr:
   title: "Lobster roll"
   aka: [guédille au homard]
   poach: "Pochez {le lobster} {time} à l'eau salée, davantage pour une grosse pièce, jusqu'à ce que la chair soit opaque. Refroidissez {time2} dans l'eau glacée."
-  dress: "Décortiquez, coupez en gros morceaux et mélangez avec {le mayonnaise+celery+lemon}. Rectifiez en {salt}."
+  dress: "Décortiquez, coupez la chair en gros morceaux et mélangez avec {le mayonnaise+celery+lemon}. Rectifiez en {salt}."
   toast: "Faites dorer {le bun} dans {le butter} et garnissez.[ Parsemez {de chives}.]"
   tips: "Épongez bien les morceaux pour que la sauce adhère."
 de:
@@ -51,6 +51,6 @@ it:
   title: "Lobster roll"
   aka: [panino all'astice]
   poach: "Lessate {il lobster} in acqua salata per {time}, di più se è grande, finché la polpa è opaca. Raffreddate per {time2} in acqua ghiacciata."
-  dress: "Sgusciate, tagliate a pezzi grossi e condite con {il mayonnaise+celery+lemon}. Regolate di {salt}."
+  dress: "Estraete la polpa, tagliatela a pezzi grossi e conditela con {il mayonnaise+celery+lemon}. Regolate di {salt}."
   toast: "Tostate {il bun} in padella {nel butter}, finché la superficie è dorata, e farcite con la polpa condita.[ Completate con {il chives}.]"
   tips: "Asciugate bene i pezzi, così la salsa aderisce."

@@ -23,7 +23,7 @@ es:
   title: "Crab cakes de Maryland"
   aka: [pastelitos de cangrejo]
   mix: "Bate {el egg+mayonnaise+mustard+sauce+paprika}. Incorpora {el crab+crumbs} y forma discos de {2.5 cm} de grosor."
-  fry: "Dora en {el oil} a fuego medio {time} por un lado y {time2} por el otro, hasta calentar bien el centro.[ Sirve con {el lemon}.]"
+  fry: "Dóralos en {el oil} a fuego medio {time} por un lado y {time2} por el otro, hasta calentar bien el centro.[ Sirve con {el lemon}.]"
   tips: "Mezcla con suavidad para no deshacer los trozos."
 pt:
   title: "Crab cakes de Maryland"
@@ -35,7 +35,7 @@ fr:
   title: "Crab cakes du Maryland"
   aka: [galettes de crabe]
   mix: "Fouettez {le egg+mayonnaise+mustard+sauce+paprika}. Incorporez {le crab+crumbs} et formez des palets épais de {2.5 cm}."
-  fry: "Faites dorer dans {le oil} à feu moyen, {time} d'un côté et {time2} de l'autre.[ Servez avec {le lemon}.]"
+  fry: "Faites-les dorer dans {le oil} à feu moyen, {time} d'un côté et {time2} de l'autre.[ Servez avec {le lemon}.]"
   tips: "Mélangez délicatement pour garder de beaux morceaux."
 de:
   title: "Maryland Crab Cakes"

@@ -23,7 +23,7 @@ en:
 es:
   title: "Bagels neoyorquinos"
   knead: "Amasa {el flour+yeast+salt+water} con la mitad {del syrup} {time}, hasta tener una masa dura y lisa."
-  shape: "Forma bolas como un puño. Haz un agujero en cada una, ábrelo a {4 cm} y deja reposar {time2}, tapadas."
+  shape: "Forma bolas del tamaño de un puño. Haz un agujero en cada una, ábrelo a {4 cm} y déjalas reposar {time2}, tapadas."
   boil: "Hierve agua con el resto {del syrup}. Escalda los aros por tandas un minuto por lado y escurre.[ Espolvorea {el sesame}.]"
   bake: "Hornea {time} en una bandeja forrada, hasta que estén bien dorados."
   tips: "Están listos para escaldar cuando uno flota en agua fría."
@@ -36,11 +36,11 @@ pt:
   tips: "Estão prontos para escaldar quando um boia em água fria."
 fr:
   title: "Bagels new-yorkais"
-  knead: "Pétrissez {le flour+yeast+salt+water} {time} avec la moitié {du syrup}, en une pâte ferme et lisse."
+  knead: "Pétrissez {le flour+yeast+salt+water} {time} avec la moitié {du syrup}, jusqu'à obtenir une pâte ferme et lisse."
   shape: "Façonnez des boules de la taille d'un poing. Percez-les, élargissez le trou à {4 cm} et laissez reposer {time2} à couvert."
   boil: "Faites bouillir de l'eau avec le reste {du syrup}. Pochez les anneaux une minute par face et égouttez.[ Parsemez {de sesame}.]"
-  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à belle coloration."
-  tips: "Ils sont prêts à pocher quand l'un flotte dans l'eau froide."
+  bake: "Enfournez {time} sur une plaque chemisée, jusqu'à ce que les bagels soient bien dorés."
+  tips: "Les bagels sont prêts à être pochés quand l'un d'eux flotte dans l'eau froide."
 de:
   title: "New York Bagels"
   knead: "{Den flour+yeast+salt+water} mit der Hälfte {vom syrup} {time} zu einem festen, glatten Teig kneten."
@@ -50,7 +50,7 @@ de:
   tips: "Sie sind bereit zum Sieden, wenn einer in kaltem Wasser schwimmt."
 it:
   title: "Bagel newyorkesi"
-  knead: "Impastate {il flour+yeast+salt+water} con metà {del syrup} per {time}, fino a un impasto sodo e liscio."
+  knead: "Impastate {il flour+yeast+salt+water} con metà {del syrup} per {time}, fino a ottenere un impasto sodo e liscio."
   shape: "Formate delle palline grandi come un pugno. Bucatele al centro con un dito e allargate il foro fino a {4 cm}, poi copritele e fatele riposare per {time2}."
   boil: "Fate bollire dell'acqua con il resto {del syrup}. Sbollentate gli anelli un minuto per lato e scolate.[ Cospargete con {il sesame}.]"
   bake: "Infornate su una teglia foderata per {time}, finché sono ben dorati."

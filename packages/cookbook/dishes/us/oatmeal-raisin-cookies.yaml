@@ -22,8 +22,8 @@ en:
 es:
   title: "Galletas de avena y {raisin.pl}"
   aka: [galletas de avena]
-  mix: "Bate {el butter+sugar} hasta que esponje y añade {el egg}. Incorpora {el flour+soda+cinnamon+salt} y luego {el oats+raisin}."
-  bake: "Pon cucharadas a {5 cm} de distancia sobre papel de horno y hornea {time}, hasta que se dore el borde. Deja {time2} en la bandeja."
+  mix: "Bate {el butter+sugar} hasta que la mezcla esté esponjosa y añade {el egg}. Incorpora {el flour+soda+cinnamon+salt} y luego {el oats+raisin}."
+  bake: "Pon cucharadas de masa a {5 cm} de distancia sobre papel de horno y hornea {time}, hasta que se dore el borde. Deja reposar las galletas {time2} en la bandeja."
   tips: "Hidrata antes la fruta en agua caliente y sécala bien."
 pt:
   title: Cookies de aveia e passas
@@ -35,7 +35,7 @@ fr:
   title: Cookies à l'avoine et aux raisins secs
   aka: [biscuits à l'avoine, galettes à l'avoine]
   mix: "Battez {le butter+sugar} en mousse et ajoutez {le egg}. Incorporez {le flour+soda+cinnamon+salt}, puis {le oats+raisin}."
-  bake: "Déposez des cuillerées à {5 cm} d'écart sur des plaques chemisées et enfournez {time}, jusqu'à ce que les bords dorent. Laissez {time2} sur la plaque."
+  bake: "Déposez des cuillerées de pâte à {5 cm} d'écart sur des plaques chemisées et enfournez {time}, jusqu'à ce que les bords dorent. Laissez reposer {time2} sur la plaque."
   tips: "Faites d'abord gonfler les fruits dans l'eau chaude, puis séchez-les."
 de:
   title: Hafer-Rosinen-Cookies
@@ -47,5 +47,5 @@ it:
   title: Cookies con avena e uvetta
   aka: [biscotti d'avena e uvetta]
   mix: "Montate {il butter} con {il sugar} finché il composto è soffice, poi unite {il egg}. Incorporate {il flour+soda+cinnamon+salt} e infine {il oats+raisin}."
-  bake: "Disponete cucchiaiate a {5 cm} di distanza su teglie foderate e infornate per {time}, finché i bordi sono dorati. Lasciate per {time2} sulla teglia."
+  bake: "Disponete cucchiaiate di impasto a {5 cm} di distanza su teglie foderate e infornate per {time}, finché i bordi sono dorati. Lasciate per {time2} sulla teglia."
   tips: "Fate prima rinvenire la frutta in acqua calda e asciugatela."

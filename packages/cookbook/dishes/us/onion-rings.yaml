@@ -21,7 +21,7 @@ en:
 es:
   title: Aros de cebolla
   batter: "Enharina {el onion} con unas cucharadas {del flour}. Mezcla el resto con {el cornstarch+baking-powder+paprika+salt} y añade {el fizz}, batiendo lo justo."
-  fry: "Baña los aros y fríelos en tandas pequeñas {time}, girando una vez, hasta que se doren. Escurre sobre una rejilla."
+  fry: "Baña los aros y fríelos en tandas pequeñas {time}, girándolos una vez, hasta que se doren. Escurre sobre una rejilla."
   tips: "Cuanto más fría la masa, más crujientes quedan."
 pt:
   title: Anéis de cebola empanados
@@ -33,8 +33,8 @@ fr:
   title: Onion rings
   aka: [rondelles d'oignon frites, beignets d'oignon]
   batter: "Poudrez {le onion} de quelques cuillerées {de flour}. Mélangez le reste avec {le cornstarch+baking-powder+paprika+salt} et délayez rapidement avec {le fizz}."
-  fry: "Trempez les anneaux et faites-les dorer {time} par petites quantités, en les retournant. Égouttez sur une grille."
-  tips: "Plus la pâte est froide, plus ils croustillent."
+  fry: "Trempez-y les anneaux et faites-les dorer {time} par petites quantités, en les retournant. Égouttez sur une grille."
+  tips: "Plus la pâte est froide, plus les anneaux croustillent."
 de:
   title: Frittierte Zwiebelringe
   aka: [Zwiebelringe]

@@ -23,7 +23,7 @@ en:
 es:
   title: "Cobbler de {peach.sg}"
   fruit: "Calienta {el peach+cinnamon} con un tercio {del sugar} {time}, hasta que la fruta suelte líquido."
-  batter: "Derrite {el butter} en el horno, en una fuente de {pan 20x30}. Bate {el flour+baking-powder+salt+milk} con el resto {del sugar}, vierte y reparte la fruta encima, sin remover."
+  batter: "Derrite {el butter} en el horno, en una fuente de {pan 20x30}. Bate {el flour+baking-powder+salt+milk} con el resto {del sugar}, vierte la masa en la fuente y reparte la fruta encima, sin remover."
   bake: "Hornea {time}, hasta que la masa suba y se dore. Deja reposar {time2}."
   tips: "Si la fruta es en almíbar, escúrrela y endulza solo la masa."
 pt:
@@ -37,7 +37,7 @@ fr:
   fruit: "Chauffez {le peach+cinnamon} {time} avec le tiers {du sugar}, pour faire rendre le jus."
   batter: "Faites fondre {le butter} au four dans un plat de {pan 20x30}. Fouettez {le flour+baking-powder+salt+milk} avec le reste {du sugar}, versez et répartissez les fruits dessus, sans mélanger."
   bake: "Enfournez {time}, jusqu'à ce que la pâte soit montée et dorée. Laissez tiédir {time2}."
-  tips: "Avec des fruits au sirop, égouttez-les et ne sucrez que la pâte."
+  tips: "Si vous utilisez des fruits au sirop, égouttez-les et ne sucrez que la pâte."
 de:
   title: Pfirsich-Cobbler
   fruit: "{Den peach+cinnamon} mit einem Drittel {vom sugar} {time} erwärmen, bis Saft austritt."
@@ -47,6 +47,6 @@ de:
 it:
   title: Cobbler di pesche
   fruit: "Scaldate {il peach+cinnamon} con un terzo {del sugar} per {time}, finché esce il succo."
-  batter: "Sciogliete {il butter} in forno in una pirofila da {pan 20x30}. Mescolate {il flour+baking-powder+salt+milk} con il resto {del sugar}, versate e distribuite sopra la frutta, senza mescolare."
+  batter: "Sciogliete {il butter} in forno in una pirofila da {pan 20x30}. Mescolate {il flour+baking-powder+salt+milk} con il resto {del sugar}, versate nella pirofila e distribuite sopra la frutta, senza mescolare."
   bake: "Infornate per {time}, finché l'impasto è gonfio e dorato. Fate riposare per {time2}."
   tips: "Se usate frutta sciroppata, scolatela e zuccherate solo l'impasto."

@@ -24,7 +24,7 @@ es:
   aka: [pay de nuez, tarta de nueces pecanas]
   line: "Forra un molde de {pan 23} con {el pastry}, pellizca el borde y refrigera {time2}."
   fill: "Mezcla {el egg+syrup+sugar+butter+vanilla+salt} sin hacer espuma. Reparte {el pecan} en la base y vierte la mezcla."
-  bake: "Hornea abajo {time}, hasta que se infle y apenas tiemble. Deja enfriar {time2} antes de cortar."
+  bake: "Hornea {time} en la parte baja del horno, hasta que se infle y apenas tiemble. Deja enfriar {time2} antes de cortar."
   tips: "Cubre con papel de aluminio a media cocción si se oscurece."
 pt:
   title: "Pecan pie (torta de {pecan.sg})"

@@ -23,7 +23,7 @@ es:
   aka: [sándwich de carne y queso estilo Filadelfia]
   soften: "Dora {el onion} en la mitad {del oil} {time} a fuego medio y aparta a un lado."
   sear: "Sube el fuego, añade el resto {del oil} y saltea {el steak} {time}, troceando con la espátula. Sazona con {el salt+pepper} y mézclalo todo."
-  melt: "Divide en montones, cubre con {el cheese} y deja fundir {time}. Abre {el roll} y rellena."
+  melt: "Divide la mezcla en montones, cúbrelos con {el cheese} y deja fundir {time}. Abre {el roll} y rellena."
   tips: "Con la carne medio congelada es fácil cortarla finísima."
 pt:
   title: Philly cheesesteak
@@ -45,7 +45,7 @@ de:
   tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden."
 it:
   title: Philly cheesesteak
-  soften: "Dorate {il onion} in metà {del oil} per {time} a fuoco medio e spostate di lato."
-  sear: "Alzate la fiamma, unite il resto {del oil} e scottate {il steak} per {time}, spezzettando con la paletta. Condite con {il salt+pepper} e mescolate."
+  soften: "Dorate {il onion} in metà {del oil} per {time} a fuoco medio e {onion=spostatelo} di lato."
+  sear: "Alzate la fiamma, unite il resto {del oil} e scottate {il steak} per {time}, spezzettando la carne con la paletta. Condite con {il salt+pepper} e mescolate."
   melt: "Dividete la carne in mucchietti, coprite con {il cheese} e fate fondere per {time}. Aprite {il roll} e farcite ciascuno con un mucchietto."
   tips: "Semicongelata, la carne si affetta sottilissima."

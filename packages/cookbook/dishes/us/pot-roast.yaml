@@ -44,7 +44,7 @@ fr:
   sear: "Assaisonnez {le beef} avec {le salt+pepper} et faites dorer {time} en cocotte dans {le oil}. Ajoutez {le onion} vers la fin."
   braise: "Ajoutez {le paste+stock+thyme}, décollez les sucs, couvrez et enfournez {time}."
   veg: "Ajoutez {le carrot+potato} et poursuivez {time} à couvert, jusqu'à ce que la viande se défasse à la fourchette."
-  finish: "Dressez sur un plat et dégraissez le jus. Faites-le bouillir {time}[ avec {le cornstarch}, {cornstarch=délayé} à l'eau froide,] et nappez."
+  finish: "Dressez sur un plat et dégraissez le jus. Faites-le bouillir {time}[ avec {le cornstarch}, {cornstarch=délayé} à l'eau froide,] et nappez-en la viande."
   tips: "Choisissez un morceau persillé : les maigres sèchent."
 de:
   title: Amerikanischer Schmorbraten
@@ -55,8 +55,8 @@ de:
   tips: "Ein durchwachsenes Stück wählen, magere werden trocken."
 it:
   title: Brasato all'americana
-  sear: "Condite {il beef} con {il salt+pepper} e rosolate {nel oil} per {time}, in una casseruola da forno. Verso la fine unite {il onion}."
+  sear: "Condite {il beef} con {il salt+pepper} e rosolate la carne {nel oil} per {time}, in una casseruola da forno. Verso la fine unite {il onion}."
   braise: "Aggiungete {il paste+stock+thyme}, raschiate il fondo, coprite e infornate per {time}."
-  veg: "Unite {il carrot+potato} e cuocete coperto per altri {time}, finché la carne si sfalda con la forchetta."
+  veg: "Unite {il carrot+potato} e cuocete con il coperchio per altri {time}, finché la carne si sfalda con la forchetta."
   finish: "Trasferite tutto su un piatto e sgrassate il fondo. Fatelo bollire per {time}[ con {il cornstarch}, {cornstarch=sciolto} in acqua fredda,] e versatelo sopra."
   tips: "Scegliete un taglio marezzato: quelli magri si asciugano."

@@ -43,7 +43,7 @@ pt:
 fr:
   title: Pulled pork (porc effiloché)
   aka: [porc effiloché, effiloché de porc]
-  rub: "Frottez {le pork} avec {le sugar+paprika+cumin+salt+pepper}. Posez sur {le onion} dans une cocotte et versez {le juice+vinegar} autour."
+  rub: "Frottez {le pork} avec {le sugar+paprika+cumin+salt+pepper}. Posez la viande sur {le onion} dans une cocotte et versez {le juice+vinegar} autour."
   braise: "Enfournez {time} à couvert, puis {time2} à découvert, jusqu'à ce que la viande soit cuite à cœur et se défasse."
   pull: "Laissez reposer {time} et effilochez à la fourchette. Dégraissez le jus et mêlez-en une partie à la viande, avec {le sauce}."
   tips: "Si la viande résiste à la fourchette, prolongez simplement la cuisson."
@@ -58,7 +58,7 @@ de:
 it:
   title: Pulled pork
   aka: [maiale sfilacciato]
-  rub: "Massaggiate {il pork} con {il sugar+paprika+cumin+salt+pepper}. Adagiate {sul onion} in una casseruola da forno e versate intorno {il juice+vinegar}."
+  rub: "Massaggiate {il pork} con {il sugar+paprika+cumin+salt+pepper}. Adagiate la carne {sul onion} in una casseruola da forno e versate intorno {il juice+vinegar}."
   braise: "Infornate per {time} con il coperchio e {time2} senza, finché la carne è scura, ben cotta e si sfalda."
   pull: "Fate riposare la carne per {time}, poi sfilacciatela con le forchette. Sgrassate il fondo di cottura e unitene una parte alla carne, insieme {al sauce}."
   tips: "Se resiste alla forchetta, ha solo bisogno di altro tempo."

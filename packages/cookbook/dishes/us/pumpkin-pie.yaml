@@ -27,7 +27,7 @@ es:
   aka: [tarta de calabaza, pay de calabaza, pie de zapallo]
   roast: "Asa {el pumpkin.sg} bajo papel de aluminio {time}, hasta que se deshaga."
   blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos."
-  blend: "Deja templar {el pumpkin.sg}, tritura con {el egg+sugar+milk+cinnamon+ginger+nutmeg+salt} y vierte en la base."
+  blend: "Deja templar {el pumpkin.sg}, tritura con {el egg+sugar+milk+cinnamon+ginger+nutmeg+salt} y vierte el relleno en la base."
   bake: "Hornea {time} a {temp}, hasta que solo tiemble el centro. Deja enfriar {time2} y refrigera."
   tips: "Si se agrieta, le ha sobrado horno: termina de cuajar al enfriarse."
 pt:
@@ -46,7 +46,7 @@ fr:
   blind: "Foncez un moule de {pan 23} avec {le pastry}. Faites cuire à blanc {time} avec papier et poids, puis {time2} sans."
   blend: "Laissez tiédir {le pumpkin.sg}, mixez avec {le egg+sugar+milk+cinnamon+ginger+nutmeg+salt} et versez sur le fond."
   bake: "Enfournez {time} à {temp} : seul le centre doit trembloter. Laissez refroidir {time2}, puis gardez au frais."
-  tips: "Des fissures trahissent une cuisson trop longue : elle finit de prendre en refroidissant."
+  tips: "Des fissures trahissent une cuisson trop longue : la garniture finit de prendre en refroidissant."
 de:
   title: Pumpkin Pie
   aka: [amerikanischer Kürbiskuchen]
@@ -62,4 +62,4 @@ it:
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete in bianco per {time} con carta e pesi, poi {time2} senza."
   blend: "Fate intiepidire {il pumpkin.sg}, frullate con {il egg+sugar+milk+cinnamon+ginger+nutmeg+salt} e versate nel guscio."
   bake: "Infornate a {temp} per {time}, finché trema solo il centro. Fate raffreddare per {time2} e conservate in frigorifero."
-  tips: "Le crepe indicano troppa cottura: finisce di rassodarsi raffreddandosi."
+  tips: "Le crepe indicano troppa cottura: la torta finisce di rassodarsi raffreddandosi."

@@ -53,6 +53,6 @@ de:
 it:
   title: Riso e fagioli rossi della Louisiana
   fry: "Rosolate {il sausage+onion+peppers+celery} {nel oil} per {time} a fuoco medio-alto."
-  simmer: "Unite {il garlic+spice+thyme+beans+stock} e fate bollire per {time}, schiacciandone un quarto per rendere tutto cremoso."
+  simmer: "Unite {il garlic+spice+thyme+beans+stock} e fate bollire per {time}, schiacciando un quarto dei legumi per rendere tutto cremoso."
   mash: "Regolate di {salt} e servite {sul rice}."
   tips: "Portate in tavola {il hot-sauce}."

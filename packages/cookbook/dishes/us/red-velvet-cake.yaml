@@ -29,8 +29,8 @@ es:
   title: "Tarta red velvet"
   aka: [pastel red velvet, torta red velvet, pastel de terciopelo rojo]
   mix: "Bate {el sugar+oil+egg+buttermilk+vinegar} y tiñe de rojo intenso con {el colour}. Tamiza encima {el flour+cocoa+soda} y mezcla lo justo."
-  bake: "Reparte en dos moldes forrados de {pan 22} y hornea {time}, hasta que un palillo salga limpio. Enfría {time2} en una rejilla."
-  frost: "Bate {el butter+icing} hasta blanquear e incorpora {el cheese}. Nivela las capas, rellena y cubre."
+  bake: "Reparte la masa en dos moldes forrados de {pan 22} y hornea {time}, hasta que un palillo salga limpio. Enfría {time2} en una rejilla."
+  frost: "Bate {el butter+icing} hasta que la mezcla blanquee e incorpora {el cheese}. Nivela las capas, rellena y cubre."
   tips: "Desmenuza los recortes por encima."
 pt:
   title: "Bolo red velvet"
@@ -43,7 +43,7 @@ fr:
   title: "Gâteau red velvet"
   mix: "Fouettez {le sugar+oil+egg+buttermilk+vinegar} et teintez en rouge vif avec {le colour}. Tamisez dessus {le flour+cocoa+soda} et mélangez sans insister."
   bake: "Répartissez dans deux moules chemisés de {pan 22} et enfournez {time} : une lame doit ressortir sèche. Laissez refroidir {time2}."
-  frost: "Battez {le butter+icing} en pommade, puis incorporez {le cheese}. Égalisez les gâteaux, fourrez et recouvrez."
+  frost: "Battez {le butter+icing} en pommade, puis incorporez {le cheese}. Égalisez les gâteaux, fourrez-les et recouvrez-les de cette crème."
   tips: "Émiettez les chutes sur le dessus."
 de:
   title: "Red-Velvet-Torte"

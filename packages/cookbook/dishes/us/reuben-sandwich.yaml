@@ -20,8 +20,8 @@ en:
   tips: "Cover the pan at first so that the middle heats through."
 es:
   title: "Sándwich Reuben"
-  build: "Mezcla {el mayonnaise+ketchup+gherkin} y unta {el bread}. Rellena con {el cheese+beef+sauerkraut}, cierra y unta por fuera {el butter}."
-  toast: "Dora en una sartén a fuego medio-bajo {time} por lado, presionando, hasta que el pan esté crujiente y el relleno, fundido."
+  build: "Mezcla {el mayonnaise+ketchup+gherkin} y unta {el bread} con esta salsa. Rellena con {el cheese+beef+sauerkraut}, cierra y unta por fuera con {el butter}."
+  toast: "Dora cada sándwich en una sartén a fuego medio-bajo {time} por lado, presionando, hasta que el pan esté crujiente y el relleno, fundido."
   tips: "Tapa la sartén al principio para que se caliente el centro."
 pt:
   title: "Sanduíche Reuben"

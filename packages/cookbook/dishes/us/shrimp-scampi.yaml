@@ -47,7 +47,7 @@ de:
   serve: "Auf {linguine} oder mit {bread}."
 it:
   title: Shrimp scampi
-  sear: "Condite {il shrimp} con {il salt} e scottate {nel oil} per {time} a fuoco vivo, finché la polpa è opaca. Tenete da parte."
-  sauce: "Abbassate il fuoco e fate insaporire {il garlic+chilli}. Sfumate con {il wine} e riducete della metà."
+  sear: "Condite {il shrimp} con {il salt} e {shrimp=scottatelo} {nel oil} per {time} a fuoco vivo, finché la polpa è opaca. Tenete da parte."
+  sauce: "Abbassate il fuoco e fate insaporire {il garlic+chilli}. Sfumate con {il wine} e fate ridurre della metà."
   finish: "Fuori dal fuoco legate con {il butter}. Unite {il shrimp+lemon+parsley}."
   serve: "Con {linguine} o {bread}."

@@ -51,7 +51,7 @@ it:
   title: Sloppy joes
   brown: "Rosolate {il meat+onion+peppers} {nel oil} per {time} a fuoco medio-alto, mescolando spesso."
   simmer: "Unite {il ketchup+sugar+mustard+worcester+water+salt} e fate sobbollire per {time}, finché tutto è ben cotto e denso."
-  fill: "Tostate {il bun} per qualche istante e farcite con abbondante ripieno."
+  fill: "Tostate {il bun} per qualche istante e {bun=farcitelo} con abbondante ripieno."
   tips: "Il ripieno si congela bene: fatene di più."
 variants:
   vegan:

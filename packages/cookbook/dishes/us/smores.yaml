@@ -16,7 +16,7 @@ en:
 es:
   title: "S'mores"
   lay: "Coloca la mitad {del biscuit} en un plato y reparte encima {el chocolate}."
-  toast: "Tuesta {el marshmallow} en palitos sobre las brasas, girando, hasta dorar. Pon encima, tapa con el resto {del biscuit} y saca el palito."
+  toast: "Tuesta {el marshmallow} en palitos sobre las brasas, girando, hasta que se dore la superficie. Pon cada pieza sobre una base, tapa con el resto {del biscuit} y saca el palito."
   tips: "Espera un minuto antes de morder: el centro quema."
 pt:
   title: "S'mores"
@@ -26,7 +26,7 @@ pt:
 fr:
   title: "S'mores"
   lay: "Disposez la moitié {du biscuit} sur un plat et répartissez {le chocolate} dessus."
-  toast: "Faites dorer {le marshmallow} sur des piques au-dessus des braises, en tournant. {marshmallow=Posez-le} sur le chocolat, refermez avec le reste {du biscuit} et retirez les piques."
+  toast: "Faites dorer {le marshmallow} sur des piques au-dessus des braises, en tournant. {marshmallow=Posez-le} dessus, refermez avec le reste {du biscuit} et retirez les piques."
   tips: "Patientez avant de croquer : le cœur est brûlant."
 de:
   title: "S'mores"
@@ -36,5 +36,5 @@ de:
 it:
   title: "S'mores"
   lay: "Disponete metà {del biscuit} su un piatto e distribuitevi {il chocolate}."
-  toast: "Infilzate {il marshmallow} su degli spiedini e tostate sopra la brace, girando, finché la superficie è dorata. Adagiate sulle basi, chiudete con il resto {del biscuit} e sfilate lo spiedino."
+  toast: "Infilzate {il marshmallow} su degli spiedini e {marshmallow=tostatelo} sopra la brace, girando, finché la superficie è dorata. {marshmallow=Adagiatelo} sulle basi, chiudete con il resto {del biscuit} e sfilate lo spiedino."
   tips: "Aspettate un minuto prima di mordere: il cuore scotta."

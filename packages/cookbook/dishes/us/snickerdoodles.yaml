@@ -37,7 +37,7 @@ fr:
   title: Snickerdoodles
   mix: "Fouettez {le butter+sugar} jusqu'à ce que le mélange blanchisse. Ajoutez {le egg}, puis {le flour+tartar+soda+salt}."
   roll: "Mélangez {le cinnamon+coat} et roulez-y des boules de pâte de {3 cm}. Espacez-les sur des plaques chemisées."
-  bake: "Enfournez {time} : le dessus doit craqueler et le centre rester mou. Laissez {time2} sur la plaque."
+  bake: "Enfournez {time} : le dessus doit craqueler et le centre rester mou. Laissez reposer {time2} sur la plaque."
   tips: "Si la pâte colle, placez-la une demi-heure au frais."
 de:
   title: Snickerdoodles

@@ -41,9 +41,9 @@ pt:
 fr:
   title: Poulet frit à l'américaine
   aka: [poulet frit, poulet frit croustillant]
-  marinate: "Couvrez {le chicken} avec {le buttermilk} et la moitié {du salt}, et laissez au moins {time} au réfrigérateur."
+  marinate: "Couvrez {le chicken} avec {le buttermilk} et la moitié {du salt}, et laissez mariner au moins {time} au réfrigérateur."
   coat: "Mélangez {le flour+cornstarch+paprika+garlic-powder+cayenne+pepper}, le reste {du salt} et quelques cuillerées de marinade pour former des grumeaux. Enrobez-en chaque morceau en pressant."
-  fry: "Faites frire par fournées de {time}, en retournant une fois, jusqu'à ce que les morceaux soient dorés et cuits à cœur. Égouttez sur une grille."
+  fry: "Faites frire par fournées, {time} chacune, en retournant une fois, jusqu'à ce que les morceaux soient dorés et cuits à cœur. Égouttez sur une grille."
   tips: "Laissez l'huile remonter en température entre les fournées."
 de:
   title: Southern Fried Chicken

@@ -29,7 +29,7 @@ es:
   title: "{spaghetti} con albóndigas"
   shape: "Humedece {el breadcrumbs} con {el milk}. Mezcla con {el meat+egg+parmesan}, más la mitad {del salt}, y forma bolas de {4 cm}."
   brown: "Dóralas en {el oil} {time} a fuego medio-alto, en una sartén amplia, y añade {el garlic} al final."
-  simmer: "Agrega {el tomato+oregano} y después el resto {del salt}. Cuece {time} a fuego suave, medio tapado, hasta que estén bien cocidas."
+  simmer: "Agrega {el tomato+oregano} y después el resto {del salt}. Cuece {time} a fuego suave y a medio tapar, hasta que estén bien cocidas."
   toss: "Mezcla {el spaghetti} con casi toda la salsa y sirve el resto por encima."
   tips: "Fórmalas con las manos mojadas y sin apretar."
 pt:
@@ -44,9 +44,9 @@ fr:
   title: Spaghettis aux boulettes
   shape: "Humectez {le breadcrumbs} avec {le milk}. Ajoutez {le meat+egg+parmesan}, puis la moitié {du salt}, et roulez des boules de {4 cm}."
   brown: "Faites-les dorer {time} dans {le oil} à feu assez vif, en ajoutant {le garlic} à la fin."
-  simmer: "Ajoutez {le tomato+oregano}, puis le reste {du salt}. Laissez mijoter {time} à demi couvert, jusqu'à ce qu'elles soient cuites à cœur."
+  simmer: "Ajoutez {le tomato+oregano}, puis le reste {du salt}. Laissez mijoter {time} à demi couvert, jusqu'à ce que les boulettes soient cuites à cœur."
   toss: "Mélangez {le spaghetti} à l'essentiel de la sauce et versez le reste dessus."
-  tips: "Roulez-les avec les mains mouillées, sans tasser."
+  tips: "Roulez les boulettes avec les mains mouillées, sans tasser."
 de:
   title: "Spaghetti mit {meatball.pl}"
   aka: [Spaghetti mit Hackbällchen, Spaghetti mit Fleischbällchen]
@@ -60,6 +60,6 @@ it:
   aka: [pasta con le polpette]
   shape: "Bagnate {il breadcrumbs} con {il milk}. Unite {il meat+egg+parmesan}, poi metà {del salt}, e formate palline di {4 cm}."
   brown: "Rosolatele {nel oil} per {time} a fuoco medio-alto, aggiungendo {il garlic} alla fine."
-  simmer: "Unite {il tomato+oregano}, poi il resto {del salt}. Fate sobbollire per {time}, semicoperto, finché sono ben cotte."
+  simmer: "Unite {il tomato+oregano}, poi il resto {del salt}. Fate sobbollire per {time}, con il coperchio socchiuso, finché le polpette sono ben cotte."
   toss: "Condite {il spaghetti} con gran parte del sugo e versate sopra il resto."
   tips: "Formatele con le mani bagnate, senza premere."

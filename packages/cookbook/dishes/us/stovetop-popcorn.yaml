@@ -39,6 +39,6 @@ de:
   season: "Sofort in eine Schüssel geben und mit {dem butter+salt} mischen."
 it:
   title: Popcorn in pentola
-  test: "Scaldate {il oil} a fuoco medio in una pentola grande coperta, con qualche chicco di {kernels}, finché scoppia."
+  test: "Scaldate {il oil} a fuoco medio in una pentola grande coperta, con qualche chicco di {kernels}, finché i chicchi scoppiano."
   pop: "Unite il resto e cuocete {time} con il coperchio appena scostato, scuotendo spesso, finché gli scoppi si diradano."
   season: "Versate subito in una ciotola e condite con {il butter+salt}."

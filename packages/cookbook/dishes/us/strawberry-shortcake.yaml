@@ -21,9 +21,9 @@ en:
   tips: "Press the cutter straight down, without twisting, for an even rise."
 es:
   title: "Shortcake de {strawberry}"
-  dough: "Mezcla {el strawberry} con la mitad {del sugar}. Frota {el butter} con {el flour+powder+salt}, más el resto {del sugar}, y añade {el milk}. Aplana a {2.5 cm} y corta discos."
-  bake: "Hornea {time}, hasta dorar, y deja enfriar {time2}."
-  fill: "Bate {el cream} a picos suaves. Abre los discos y rellena con la fruta, su jugo y {el cream}."
+  dough: "Mezcla {el strawberry} con la mitad {del sugar}. Frota {el butter} con {el flour+powder+salt}, más el resto {del sugar}, y añade {el milk}. Aplana la masa a {2.5 cm} y corta discos."
+  bake: "Hornéalos {time}, hasta que se doren, y déjalos enfriar {time2}."
+  fill: "Bate {el cream} hasta formar picos suaves. Abre los discos y rellénalos con la fruta, su jugo y {el cream}."
   tips: "Hunde el cortador sin girarlo para que suban rectos."
 pt:
   title: "Shortcake de morango"
@@ -36,7 +36,7 @@ fr:
   dough: "Mêlez {le strawberry} à la moitié {du sugar}. Sablez {le butter} avec {le flour+powder+salt}, ainsi que le reste {du sugar}, puis ajoutez {le milk}. Aplatissez à {2.5 cm} et découpez des disques."
   bake: "Enfournez {time}, puis laissez tiédir {time2}."
   fill: "Fouettez {le cream}. Ouvrez les disques et garnissez avec les fruits, leur jus et {le cream}."
-  tips: "Enfoncez l'emporte-pièce sans tourner pour qu'ils lèvent droit."
+  tips: "Enfoncez l'emporte-pièce sans le tourner pour que les disques lèvent droit."
 de:
   title: "Erdbeer-Shortcake"
   dough: "{Den strawberry} mit der Hälfte {vom sugar} mischen. {Den butter} mit {dem flour+powder+salt} sowie dem Rest {vom sugar} verreiben, {den milk} einrühren. {2.5 cm} dick drücken und Kreise ausstechen."

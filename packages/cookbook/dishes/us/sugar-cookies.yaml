@@ -23,9 +23,9 @@ en:
 es:
   title: "Galletas de azúcar"
   aka: [galletas para decorar]
-  mix: "Bate {el butter+sugar} a punto de pomada y añade {el egg+vanilla}. Integra {el flour+powder+salt} y estira a {6 mm} entre papeles de horno."
+  mix: "Bate {el butter+sugar} a punto de pomada y añade {el egg+vanilla}. Integra {el flour+powder+salt} y estira la masa a {6 mm} entre papeles de horno."
   cut: "Corta figuras y ponlas separadas en bandejas forradas.[ Decora con {el sprinkles}.]"
-  bake: "Hornea {time}, hasta que los bordes apenas tomen color. Deja que endurezcan en la bandeja."
+  bake: "Hornea {time}, hasta que los bordes apenas tomen color. Deja que se endurezcan en la bandeja."
   tips: "Enfría los recortes antes de volver a cortar, para que no se deformen."
 pt:
   title: "Biscoitos de açúcar"

@@ -20,9 +20,9 @@ en:
   tips: "Let the pieces steam dry before mashing, or it will be watery."
 es:
   title: "Cazuela americana de {sweet-potato.sg}"
-  mash: "Aplasta {el potato} con {el butter+sugar+milk+cinnamon+salt} y extiende en una fuente de {pan 20x30}."
+  mash: "Aplasta {el potato} con {el butter+sugar+milk+cinnamon+salt} y extiende el puré en una fuente de {pan 20x30}."
   bake: "Reparte {el pecan} y hornea {time}, hasta que se tueste la superficie.[ Añade {el marshmallow} en los últimos minutos, solo para dorar.]"
-  tips: "Deja que los trozos suelten el vapor antes de aplastar, o quedará aguada."
+  tips: "Deja que los trozos suelten el vapor antes de aplastarlos, o quedará aguada."
 pt:
   title: "Gratinado americano de batata-doce"
   mash: "Amasse {o potato} com {o butter+sugar+milk+cinnamon+salt} e espalhe em um refratário de {pan 20x30}."
@@ -42,4 +42,4 @@ it:
   title: "Sformato americano di patate dolci"
   mash: "Schiacciate {il potato} con {il butter+sugar+milk+cinnamon+salt} e stendete in una pirofila da {pan 20x30}."
   bake: "Cospargete con {il pecan} e infornate per {time}.[ Aggiungete {il marshmallow} negli ultimi minuti, solo per dorare.]"
-  tips: "Fate evaporare bene i pezzi prima di schiacciarli, o risulterà acquoso."
+  tips: "Fate asciugare bene i pezzi prima di schiacciarli, o lo sformato risulterà acquoso."

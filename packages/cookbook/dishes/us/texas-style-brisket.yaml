@@ -22,10 +22,10 @@ en:
   tips: "Note which way the grain runs before the crust hides it."
 es:
   title: "Brisket texano al horno"
-  rub: "Recorta la grasa {del beef} a {6 mm} y frota con {el salt+pepper+paprika+garlic}."
+  rub: "Recorta la grasa {del beef} a {6 mm} y frota la carne con {el salt+pepper+paprika+garlic}."
   roast: "Hornea {time} sobre una rejilla con bandeja debajo, con la grasa hacia arriba, hasta que la costra oscurezca."
-  wrap: "Envuelve bien en papel de aluminio y hornea {time} más, hasta que el centro llegue a {temp} y se pinche sin resistencia."
-  rest: "Deja reposar {time} sin desenvolver. Corta a contrafibra y riega con el jugo."
+  wrap: "Envuelve bien la carne en papel de aluminio y hornea {time} más, hasta que el centro llegue a {temp} y se pinche sin resistencia."
+  rest: "Déjala reposar {time} sin desenvolver. Córtala a contrafibra y riégala con el jugo."
   tips: "Fíjate en el sentido de la fibra antes de que la tape la costra."
 pt:
   title: "Brisket texano de forno"
@@ -39,7 +39,7 @@ fr:
   rub: "Parez le gras {du beef} à {6 mm} et frottez avec {le salt+pepper+paprika+garlic}."
   roast: "Enfournez {time} sur une grille posée sur un plat, gras dessus, jusqu'à ce que la croûte fonce."
   wrap: "Emballez serré dans de l'aluminium et poursuivez {time}, jusqu'à {temp} à cœur : une pique doit entrer sans résistance."
-  rest: "Laissez reposer {time} sans déballer. Tranchez contre le fil et arrosez du jus."
+  rest: "Laissez reposer {time} sans déballer. Tranchez perpendiculairement aux fibres et arrosez du jus."
   tips: "Repérez le sens des fibres avant que la croûte ne le cache."
 de:
   title: "Texas-Brisket aus dem Ofen"

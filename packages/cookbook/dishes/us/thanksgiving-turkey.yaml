@@ -28,7 +28,7 @@ es:
   title: Pavo de Acción de Gracias
   aka: [pavo de Thanksgiving]
   cure: "Frota {el turkey} con {el salt} y refrigera sin tapar al menos {time}."
-  dress: "Mezcla {el butter+sage+pepper} y unta por debajo y por encima de la piel. Mete {el onion} dentro, ata las patas y coloca en una rejilla, sobre una fuente con un tercio {del stock}."
+  dress: "Mezcla {el butter+sage+pepper} y unta la mezcla por debajo y por encima de la piel. Mete {el onion} dentro, ata las patas y coloca el ave en una rejilla, sobre una fuente con un tercio {del stock}."
   roast: "Asa {time} y luego unas {time2} a {temp}, hasta que esté bien cocido y el muslo suelte un líquido transparente."
   gravy: "Deja reposar {time}. Mientras, tuesta {el flour} en unas cucharadas de su grasa, añade el fondo desgrasado y el resto {del stock} y deja espesar."
   tips: "Si es congelado, necesita varios días de descongelación en frío."
@@ -44,7 +44,7 @@ fr:
   aka: [dinde de l'Action de grâce]
   cure: "Frottez {le turkey} avec {le salt} et laissez au moins {time} au réfrigérateur, à découvert."
   dress: "Mélangez {le butter+sage+pepper} et étalez sous et sur la peau. Glissez {le onion} à l'intérieur, ficelez les pattes et posez sur une grille, dans un plat, avec un tiers {du stock}."
-  roast: "Faites rôtir {time}, puis environ {time2} à {temp}, jusqu'à ce qu'elle soit cuite à cœur et que le jus de la cuisse soit clair."
+  roast: "Faites rôtir {time}, puis environ {time2} à {temp}, jusqu'à ce que la volaille soit cuite à cœur et que le jus de la cuisse soit clair."
   gravy: "Laissez reposer {time}. Pendant ce temps, faites blondir {le flour} dans un peu de graisse de cuisson, ajoutez le jus dégraissé et le reste {du stock}, et laissez épaissir."
   tips: "Une volaille surgelée demande plusieurs jours de décongélation au réfrigérateur."
 de:
@@ -58,6 +58,6 @@ it:
   title: Tacchino del Ringraziamento
   cure: "Strofinate {il turkey} con {il salt} e lasciate in frigorifero, senza coprire, per almeno {time}."
   dress: "Mescolate {il butter+sage+pepper} e spalmate sotto e sopra la pelle. Inserite {il onion}, legate le cosce e adagiate su una griglia, in una teglia con un terzo {del stock}."
-  roast: "Arrostite per {time}, poi per circa {time2} a {temp}, finché è ben cotto e dalla coscia esce un liquido limpido."
+  roast: "Arrostite per {time}, poi per circa {time2} a {temp}, finché l'arrosto è ben cotto e dalla coscia esce un liquido limpido."
   gravy: "Fate riposare l'arrosto per {time}. Intanto tostate {il flour} in qualche cucchiaio del suo grasso, unite il fondo di cottura sgrassato e il resto {del stock} e cuocete finché la salsa si addensa."
   tips: "Se è surgelato, servono alcuni giorni per scongelarlo in frigorifero."

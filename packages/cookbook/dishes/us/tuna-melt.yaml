@@ -20,9 +20,9 @@ en:
 es:
   title: "Tuna melt"
   aka: [sándwich de atún y queso]
-  build: "Mezcla {el tuna+mayonnaise+celery+gherkin}. Rellena {el bread}, añade {el cheddar} y unta por fuera {el butter}."
-  toast: "Dora en la sartén a fuego medio-bajo {time} por lado, hasta que se funda."
-  tips: "Escurre muy bien el pescado para que no moje."
+  build: "Mezcla {el tuna+mayonnaise+celery+gherkin}. Rellena {el bread} con la mezcla, añade {el cheddar} y unta por fuera con {el butter}."
+  toast: "Dora cada sándwich en la sartén a fuego medio-bajo {time} por lado, hasta que se funda el relleno."
+  tips: "Escurre muy bien el pescado para que no empape el sándwich."
 pt:
   title: "Tuna melt"
   aka: [tosta de atum]

@@ -23,9 +23,9 @@ en:
 es:
   title: Cupcakes de vainilla
   mix: "Bate {el butter} de la masa con {el sugar} hasta que blanquee y añade poco a poco {el egg} y la mitad {del vanilla}. Incorpora {el flour+baking-powder}, alternando con {el milk}."
-  bake: "Llena las cápsulas algo más de la mitad y hornea {time} en su molde, hasta que un palillo salga limpio. Deja enfriar {time2}."
-  frost: "Para el glaseado, bate {el soft+icing} con el resto {del vanilla} hasta que esponje y decora con una manga."
-  tips: "Decora solo cuando estén fríos del todo."
+  bake: "Llena las cápsulas hasta algo más de la mitad y hornea {time} en su molde, hasta que un palillo salga limpio. Deja enfriar {time2}."
+  frost: "Para el glaseado, bate {el soft+icing} con el resto {del vanilla} hasta que quede esponjoso y decora con una manga."
+  tips: "Decóralos solo cuando estén fríos del todo."
 pt:
   title: Cupcakes de baunilha
   mix: "Bata {o butter} da massa com {o sugar} até clarear e junte aos poucos {o egg} e metade {do vanilla}. Incorpore {o flour+baking-powder}, alternando com {o milk}."
@@ -36,7 +36,7 @@ fr:
   title: Cupcakes à la vanille
   mix: "Battez en mousse {le butter} de la pâte avec {le sugar}, puis ajoutez peu à peu {le egg} et la moitié {du vanilla}. Incorporez {le flour+baking-powder} en alternant avec {le milk}."
   bake: "Remplissez un peu plus qu'à moitié les caissettes d'un moule à muffins et enfournez {time}, jusqu'à ce qu'une lame ressorte sèche. Laissez refroidir {time2}."
-  frost: "Pour le glaçage, fouettez longuement {le soft+icing} avec le reste {du vanilla} et pochez sur les gâteaux."
+  frost: "Pour le glaçage, fouettez longuement {le soft+icing} avec le reste {du vanilla} et dressez à la poche sur les gâteaux."
   tips: "Ne décorez qu'une fois les gâteaux bien froids."
 de:
   title: Vanille-Cupcakes

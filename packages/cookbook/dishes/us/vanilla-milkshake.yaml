@@ -31,7 +31,7 @@ fr:
   title: "Milk-shake à la vanille"
   soften: "Laissez ramollir {le icecream} {time} et placez les verres au congélateur."
   blend: "Mixez brièvement avec {le milk+vanilla} et servez aussitôt.[ Couronnez {de top}.]"
-  tips: "Trop mixé, il se réchauffe et devient liquide."
+  tips: "Trop mixé, le milk-shake se réchauffe et devient liquide."
 de:
   title: "Vanille-Milchshake"
   aka: [Milchshake]

@@ -27,7 +27,7 @@ es:
   title: Chivito uruguayo
   aka: [chivito canadiense]
   fry: "Calienta {el oil} en una sartén grande.[ Dora {el bacon} y retira.] Fríe {el egg} hasta que cuaje la clara y reserva al calor."
-  sear: "Sazona {el beef} con {salt} y sella {time} a fuego fuerte. Da vuelta, cubre con {el ham+mozzarella} y tapa {time2}, hasta que se funda."
+  sear: "Sazona {el beef} con {salt} y sella {time} a fuego fuerte. Da la vuelta a la carne, cúbrela con {el ham+mozzarella} y tapa {time2}, hasta que se funda."
   build: "Abre y tuesta {el roll} y unta con {el mayonnaise}. Arma con {el lettuce+tomato}, luego la carne y, encima, {el bacon+egg}."
   serve: "Con {potato.pl} fritas y {olive.pl}."
 pt:
@@ -52,5 +52,5 @@ it:
   title: Chivito uruguaiano
   fry: "Scaldate {il oil} in una padella ampia.[ Rosolate {il bacon} e mettete da parte.] Cuocete {il egg} all'occhio di bue e tenete in caldo."
   sear: "Condite {il beef} con {salt} e scottate {time} a fuoco vivo. Girate, adagiate sopra {il ham+mozzarella} e fate fondere {time2} con il coperchio."
-  build: "Aprite e tostate {il roll} e spalmate {il mayonnaise}. Farcite con {il lettuce+tomato}, poi la carne e infine {il bacon+egg}."
+  build: "Aprite e tostate {il roll}, poi spalmatevi {il mayonnaise}. Farcite con {il lettuce+tomato}, poi la carne e infine {il bacon+egg}."
   serve: "Con {potato.pl} fritte e {olive.pl}."

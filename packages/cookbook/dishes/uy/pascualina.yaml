@@ -53,8 +53,8 @@ de:
   tips: "Die Blätter in einem Tuch auswringen, sonst weicht der Boden durch."
 it:
   title: Pascualina uruguaiana
-  wilt: "Sbollentate {il chard} per {time}, raffreddate, strizzate bene e tritate."
+  wilt: "Sbollentate {il chard} per {time}, poi raffreddate le foglie, strizzatele bene e tritatele."
   mix: "Fate appassire {il onion+bell} {nel oil} per {time}. Fuori dal fuoco unite {il chard+cheese+nutmeg+salt}, poi un terzo {del egg}."
-  fill: "Foderate uno stampo da {pan 26} con poco più di metà {del pastry} e farcite. Scavate delle fossette e rompetevi le uova rimaste. Coprite con il resto, sigillate e bucherellate."
+  fill: "Foderate uno stampo da {pan 26} con poco più di metà {del pastry} e farcite. Scavate delle fossette e rompetevi le uova rimaste. Coprite con il resto della pasta, sigillate e bucherellate."
   bake: "Infornate {time}, fino a doratura. Attendete {time2} prima di tagliare."
   tips: "Strizzate le foglie in un canovaccio, o il fondo resta umido."

@@ -23,8 +23,8 @@ es:
   title: Tortas fritas
   dough: "Mezcla {el flour+baking-powder+salt}, agrega {el fat+water} y amasa {time}, hasta que la masa esté lisa. Tapa y deja reposar {time2}."
   shape: "Estira discos de {14 cm} y {4 mm} de grosor, y hazles un tajo en el centro."
-  fry: "Fríelas una por una, {time} por lado, hasta que se inflen y se doren, y escúrrelas.[ Espolvorea con {el sugar} en caliente.]"
-  tips: "El tajo evita que se hagan un globo y queden crudas."
+  fry: "Fríe las tortas una por una, {time} por lado, hasta que se inflen y se doren, y escúrrelas.[ Espolvorea con {el sugar} en caliente.]"
+  tips: "El tajo evita que se inflen como un globo y queden crudas."
 pt:
   title: Tortas fritas
   aka: [bolo frito gaúcho]

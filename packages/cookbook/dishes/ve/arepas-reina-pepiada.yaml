@@ -27,7 +27,7 @@ es:
   title: Arepas reina pepiada
   aka: [reina pepeada]
   dough: "Disuelve dos tercios {del salt} en {el water}, agrega {el meal} en forma de lluvia y amasa hasta que no haya grumos. Deja reposar un momento y forma una arepa de {15 mm} por persona."
-  cook: "Engrasa un budare o una plancha con {el oil} y asa {time} por lado a fuego medio, hasta que tengan costra y suenen huecas."
+  cook: "Engrasa un budare o una plancha con {el oil} y asa las arepas {time} por lado a fuego medio, hasta que tengan costra y suenen huecas."
   filling: "Mientras tanto, aplasta {el avocado} y mezcla con {el chicken+mayonnaise+onion+cilantro}. Sazona con el resto de la sal."
   fill: "Abre cada arepa como un bolsillo y rellénala bien."
   tips: "Si siguen húmedas por dentro, dales unos minutos de horno fuerte."
@@ -43,10 +43,10 @@ fr:
   title: Arepas reina pepiada
   aka: [arepas vénézuéliennes]
   dough: "Dissolvez les deux tiers {du salt} dans {le water}, versez {le meal} en pluie et pétrissez. Laissez gonfler un instant et formez un disque de {15 mm} par personne."
-  cook: "Graissez une poêle avec {le oil} et cuisez {time} par face à feu moyen, jusqu'à ce qu'elles sonnent creux."
+  cook: "Graissez une poêle avec {le oil} et cuisez {time} par face à feu moyen, jusqu'à ce que les arepas sonnent creux."
   filling: "Pendant ce temps, écrasez {le avocado} et mélangez avec {le chicken+mayonnaise+onion+cilantro}, puis ajoutez le reste du sel."
   fill: "Ouvrez chaque arepa en poche et garnissez généreusement."
-  tips: "Si le cœur reste pâteux, passez-les quelques minutes à four chaud."
+  tips: "Si le cœur reste pâteux, passez les arepas quelques minutes à four chaud."
 de:
   title: Arepas Reina pepiada
   aka: [venezolanische Arepas]
@@ -59,7 +59,7 @@ it:
   title: Arepas reina pepiada
   aka: [arepas venezuelane]
   dough: "Sciogliete due terzi {del salt} {nel water}, versate {il meal} a pioggia e impastate. Attendete un momento e formate un disco di {15 mm} a testa."
-  cook: "Ungete una piastra con {il oil} e cuocete {time} per lato a fuoco medio, finché suonano vuote."
+  cook: "Ungete una piastra con {il oil} e cuocete {time} per lato a fuoco medio, finché le arepas suonano vuote."
   filling: "Intanto schiacciate {il avocado} e mescolate con {il chicken+mayonnaise+onion+cilantro}, poi unite il sale rimasto."
   fill: "Aprite ogni arepa a tasca e farcitela bene."
   tips: "Se dentro sono ancora umide, passatele qualche minuto in forno caldo."

@@ -24,8 +24,8 @@ en:
 es:
   title: Cachapas
   batter: "Licúa brevemente {el corn+meal+egg+milk+sugar+salt}: la mezcla debe quedar espesa y con trocitos. Deja reposar {time}."
-  cook: "Engrasa una sartén con un poco {del butter} a fuego medio. Extiende un cucharón grande a {1 cm} de grosor y cocina {time} por lado, hasta que tenga manchas doradas."
-  fill: "Unta con lo que queda {del butter}, pon {el cheese} en una mitad y dobla."
+  cook: "Engrasa una sartén con un poco {del butter} a fuego medio. Extiende un cucharón grande de mezcla a {1 cm} de grosor y cocina {time} por lado, hasta que tenga manchas doradas."
+  fill: "Unta cada cachapa con lo que queda {del butter}, pon {el cheese} en una mitad y dobla."
   tips: "Voltéala solo cuando la superficie se vea seca, o se romperá."
 pt:
   title: Cachapas
@@ -47,7 +47,7 @@ de:
   tips: "Erst wenden, wenn die Oberfläche trocken ist, sonst brechen sie."
 it:
   title: Cachapas
-  batter: "Frullate brevemente {il corn+meal+egg+milk+sugar+salt} in una pastella densa e grossolana. Fate riposare {time}."
+  batter: "Frullate brevemente {il corn+meal+egg+milk+sugar+salt} fino a ottenere una pastella densa e grossolana. Fate riposare {time}."
   cook: "Ungete una padella con un po' {del butter} a fuoco medio. Stendete un mestolo abbondante a {1 cm} e dorate {time} per lato."
   fill: "Spalmate il resto {del butter}, mettete {il cheese} su una metà e ripiegate."
-  tips: "Giratela solo quando la superficie è asciutta, o si rompe."
+  tips: "Girate la cachapa solo quando la superficie è asciutta, o si rompe."

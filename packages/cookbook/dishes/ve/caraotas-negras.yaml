@@ -24,8 +24,8 @@ en:
   tips: "Fry the leftovers until dry, to fill arepas."
 es:
   title: Caraotas negras
-  boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que el grano ablande."
-  base: "Mientras tanto, sofríe {el onion+sweet+garlic+cumin} en {el oil} {time}, hasta dorar."
+  boil: "Pon {el beans} en una olla con {el water}. Hierve {time} a fuego fuerte y cocina {time2} a fuego bajo, hasta que el grano se ablande."
+  base: "Mientras tanto, sofríe {el onion+sweet+garlic+cumin} en {el oil} {time}, hasta que todo se dore."
   finish: "Agrega el sofrito a la olla con {el salt+panela}. Cocina {time} sin tapar, hasta que el caldo espese.[ Termina con {el cilantro}.]"
   tips: "Refríe lo que sobre para rellenar arepas."
 pt:
@@ -36,7 +36,7 @@ pt:
   tips: "Frite as sobras até secarem, para rechear arepas."
 fr:
   title: Caraotas negras
-  boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis mijoter {time2}, jusqu'à ce que les grains soient tendres."
+  boil: "Mettez {le beans} dans une marmite avec {le water}. Faites bouillir {time} à gros bouillons, puis laissez mijoter {time2}, jusqu'à ce que les grains soient tendres."
   base: "Pendant ce temps, faites blondir {le onion+sweet+garlic+cumin} dans {le oil} {time}."
   finish: "Versez dans la marmite avec {le salt+panela}. Laissez épaissir {time} à découvert.[ Parsemez {de cilantro}.]"
   tips: "Faites revenir les restes à sec pour garnir des arepas."

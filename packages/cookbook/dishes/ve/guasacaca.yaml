@@ -23,8 +23,8 @@ en:
 es:
   title: Guasacaca
   blend: "Licúa {el onion+bell+garlic+cilantro+parsley+vinegar+salt} hasta que quede muy fino."
-  finish: "Agrega {el avocado} y vuelve a licuar, echando {el oil} en hilo y el agua necesaria para una salsa cremosa."
-  serve: "Con la parrilla o con {cassava}."
+  finish: "Agrega {el avocado} y vuelve a licuar, echando {el oil} en hilo y el agua necesaria para obtener una salsa cremosa."
+  serve: "Con una parrillada o con {cassava}."
 pt:
   title: Guasacaca
   blend: "Triture {o onion+bell+garlic+cilantro+parsley+vinegar+salt} até ficar bem fino."
@@ -33,7 +33,7 @@ pt:
 fr:
   title: Guasacaca
   blend: "Mixez très finement {le onion+bell+garlic+cilantro+parsley+vinegar+salt}."
-  finish: "Ajoutez {le avocado} et mixez de nouveau en versant {le oil} en filet, avec assez d'eau pour une sauce onctueuse."
+  finish: "Ajoutez {le avocado} et mixez de nouveau en versant {le oil} en filet, avec assez d'eau pour obtenir une sauce onctueuse."
   serve: "Avec des grillades ou {du cassava} bouilli."
 de:
   title: Guasacaca

@@ -34,10 +34,10 @@ en:
 es:
   title: "Hallacas"
   colour: "Calienta {el oil} con {el annatto} a fuego suave, hasta que tome color."
-  stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte. Añade {el beef+pork+wine+caper+salt}, más un cuarto {del stock}. Guisa {time}, hasta que espese y la carne esté bien cocida, y deja enfriar."
+  stew: "Sofríe {el onion+red-pepper+garlic} en una cuarta parte de ese aceite. Añade {el beef+pork+wine+caper+salt}, más un cuarto {del stock}. Guisa {time}, hasta que espese y la carne esté bien cocida, y deja enfriar."
   dough: "Amasa {el flour} con el resto {del stock} y del aceite hasta tener una masa suave."
   wrap: "Ablanda {el leaf} sobre la llama, corta en cuadrados y engrasa. Extiende en cada uno una bola de masa, bien fina, y pon guiso con {el raisin+olive}. Dobla, envuelve con otro trozo y amarra."
-  boil: "Hierve {time} en agua con sal y escurre antes de abrir."
+  boil: "Hierve las hallacas {time} en agua con sal y escúrrelas antes de abrirlas."
   tips: "Haz el guiso la víspera: frío se envuelve mejor."
 pt:
   title: "Hallacas"
@@ -49,8 +49,8 @@ pt:
   tips: "Faça o recheio na véspera: frio, embrulha-se melhor."
 fr:
   title: "Hallacas"
-  colour: "Chauffez doucement {le oil} avec {le annatto}, jusqu'à un orange soutenu."
-  stew: "Faites fondre {le onion+red-pepper+garlic} dans un quart de cette huile. Ajoutez {le beef+pork+wine+caper+salt}, plus un quart {du stock}. Laissez mijoter {time}, jusqu'à ce que la farce soit épaisse et cuite à cœur, puis refroidir."
+  colour: "Chauffez doucement {le oil} avec {le annatto}, jusqu'à obtenir un orange soutenu."
+  stew: "Faites fondre {le onion+red-pepper+garlic} dans un quart de cette huile. Ajoutez {le beef+pork+wine+caper+salt}, plus un quart {du stock}. Laissez mijoter {time}, jusqu'à ce que la farce soit épaisse et cuite à cœur, puis laissez refroidir."
   dough: "Pétrissez {le flour} avec le reste {du stock} et de l'huile en une pâte souple."
   wrap: "Assouplissez {le leaf} sur une flamme, taillez en carrés et huilez. Étalez finement une boule de pâte sur chacun et ajoutez de la farce avec {le raisin+olive}. Pliez, doublez l'enveloppe et ficelez."
   boil: "Cuisez {time} à l'eau salée frémissante et égouttez avant d'ouvrir."
@@ -66,8 +66,8 @@ de:
 it:
   title: "Hallacas"
   colour: "Scaldate piano {il oil} con {il annatto}, finché si colora."
-  stew: "Fate appassire {il onion+red-pepper+garlic} in un quarto dell'olio. Unite {il beef+pork+wine+caper+salt}, più un quarto {del stock}. Stufate {time}, finché la carne è ben cotta e il sugo denso, e fate raffreddare."
+  stew: "Fate appassire {il onion+red-pepper+garlic} in un quarto dell'olio. Unite {il beef+pork+wine+caper+salt} con un quarto {del stock}. Stufate {time}, finché la carne è ben cotta e il sugo denso, e fate raffreddare."
   dough: "Impastate {il flour} con il resto {del stock} e dell'olio."
-  wrap: "Ammorbidite {il leaf} sulla fiamma, tagliate a quadrati e ungete. Stendete su ognuno una pallina d'impasto, sottile, e farcite con stufato, {raisin+olive}. Chiudete, avvolgete di nuovo e legate."
+  wrap: "Ammorbidite {il leaf} sulla fiamma, {leaf=tagliatelo} a quadrati e ungeteli. Stendete su ognuno una pallina d'impasto, sottile, e farcite con lo stufato, aggiungendo {raisin+olive}. Chiudete, avvolgete di nuovo e legate."
   boil: "Lessate {time} in acqua salata e scolate prima di aprire."
   tips: "Preparate lo stufato il giorno prima: freddo si avvolge meglio."

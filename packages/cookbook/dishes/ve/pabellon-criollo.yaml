@@ -43,9 +43,9 @@ pt:
   tips: "Com um {egg.sg} frito por cima, chama-se “a caballo”."
 fr:
   title: Pabellón criollo
-  boil: "Couvrez {le beef} d'eau, ajoutez la moitié {du salt} et laissez frémir {time}. Effilochez et gardez le bouillon."
+  boil: "Couvrez {le beef} d'eau, ajoutez la moitié {du salt} et laissez frémir {time}. Effilochez la viande et gardez le bouillon."
   base: "Faites fondre {le onion+bell+garlic+cumin} {time} avec le reste du sel dans la moitié {du oil}. Mettez-en un tiers dans une petite casserole."
-  stew: "Ajoutez à la grande part la viande, {le tomato} et deux louches de bouillon ; à la petite, {le beans} et une louche. Laissez mijoter les deux {time}."
+  stew: "Ajoutez aux deux tiers restants la viande, {le tomato} et deux louches de bouillon. Dans la petite casserole, ajoutez {le beans} et une louche de bouillon. Laissez mijoter les deux préparations {time}."
   plate: "Dorez {le plantain} dans le reste d'huile, {time} par face. Servez le tout côte à côte."
   tips: "Avec un {egg.sg} au plat, on le dit « a caballo »."
 de:
@@ -57,7 +57,7 @@ de:
   tips: "Mit einem Spiegelei obenauf heißt es „a caballo“."
 it:
   title: Pabellón criollo
-  boil: "Coprite {il beef} d'acqua, unite metà {del salt} e fate sobbollire {time}. Sfilacciate e tenete il brodo."
+  boil: "Coprite {il beef} d'acqua, unite metà {del salt} e fate sobbollire {time}. Sfilacciate la carne e tenete da parte il brodo."
   base: "Fate appassire {il onion+bell+garlic+cumin} con il sale rimasto in metà {del oil} per {time}. Spostatene un terzo in un pentolino."
   stew: "Unite alla parte maggiore la carne, {il tomato} e due mestoli di brodo; alla minore {il beans} e un mestolo. Fate restringere entrambe per {time}."
   plate: "Dorate {il plantain} nell'olio rimasto, {time} per lato. Servite tutto nello stesso piatto."

@@ -27,8 +27,8 @@ en:
 es:
   title: "Pan de jamón"
   knead: "Amasa {el flour+milk+yeast+sugar+butter+salt} con la mitad {del egg} {time}, hasta tener una masa lisa y elástica."
-  roll: "[Fríe un poco {el bacon}. ]Estira la masa en un rectángulo de {5 mm} y cubre con {el ham+bacon+raisin+olive}. Enrolla, sella las puntas y deja {time2} en una bandeja con papel, con el cierre abajo."
-  bake: "Pincha, pinta con el resto {del egg} y hornea {time}, hasta que esté dorado y bien cocido."
+  roll: "[Fríe un poco {el bacon}. ]Estira la masa en un rectángulo de {5 mm} y cubre con {el ham+bacon+raisin+olive}. Enrolla, sella las puntas y deja reposar {time2} en una bandeja con papel, con el cierre abajo."
+  bake: "Pincha el pan, píntalo con el resto {del egg} y hornéalo {time}, hasta que esté dorado y bien cocido."
   tips: "Déjalo templar antes de cortar para que no se desarme."
 pt:
   title: "Pan de jamón venezuelano"
@@ -40,7 +40,7 @@ fr:
   title: "Pan de jamón (pain de Noël vénézuélien)"
   knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} avec la moitié {du egg} {time}, jusqu'à obtenir une pâte élastique."
   roll: "[Faites revenir {le bacon}. ]Abaissez la pâte en rectangle sur {5 mm} et couvrez avec {le ham+bacon+raisin+olive}. Roulez, soudez les bouts et laissez lever {time2} sur une plaque chemisée, soudure dessous."
-  bake: "Piquez, dorez avec le reste {du egg} et enfournez {time}, jusqu'à ce qu'il soit doré et cuit à cœur."
+  bake: "Piquez, dorez avec le reste {du egg} et enfournez {time}, jusqu'à ce que le pain soit doré et cuit à cœur."
   tips: "Laissez tiédir avant de trancher, pour que la spirale tienne."
 de:
   title: "Pan de jamón (Schinkenbrot aus Venezuela)"
@@ -52,5 +52,5 @@ it:
   title: "Pan de jamón venezuelano"
   knead: "Impastate {il flour+milk+yeast+sugar+butter+salt} con metà {del egg} per {time}, finché l'impasto è elastico."
   roll: "[Rosolate appena {il bacon}. ]Stendete un rettangolo di {5 mm} e coprite con {ham+bacon+raisin+olive}. Arrotolate, sigillate le estremità e lasciate {time2} su una teglia foderata, con la chiusura sotto."
-  bake: "Bucherellate, spennellate con il resto {del egg} e infornate per {time}, finché è dorato e ben cotto."
+  bake: "Bucherellate, spennellate con il resto {del egg} e infornate per {time}, finché il pane è dorato e ben cotto."
   tips: "Fate intiepidire prima di affettare, così la spirale tiene."

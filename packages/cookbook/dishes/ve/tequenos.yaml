@@ -25,7 +25,7 @@ en:
 es:
   title: Tequeños
   dough: "Amasa {el flour+sugar+salt+butter+egg+water} {time}, hasta que la masa esté lisa. Tapa y deja reposar {time2}."
-  wind: "Estira a {2 mm} y corta tiras de {2 cm} de ancho. Envuelve cada bastón de {cheese} en espiral, montando los bordes, y sella las puntas."
+  wind: "Estira la masa a {2 mm} y corta tiras de {2 cm} de ancho. Envuelve cada bastón de {cheese} en espiral, solapando los bordes, y sella las puntas."
   fry: "Fríe pocos a la vez {time}, hasta que estén dorados, y escurre."
   tips: "No dejes rendijas, o el relleno se escapa al aceite."
   serve: "Con guasacaca."
@@ -39,7 +39,7 @@ pt:
 fr:
   title: Tequeños
   dough: "Pétrissez {le flour+sugar+salt+butter+egg+water} {time}. Couvrez et laissez reposer {time2}."
-  wind: "Étalez sur {2 mm} et taillez des bandes de {2 cm}. Enroulez-les en spirale autour de chaque bâtonnet {de cheese}, en les chevauchant, et soudez les bouts."
+  wind: "Étalez sur {2 mm} et taillez des bandes de {2 cm}. Enroulez-les en spirale autour de chaque bâtonnet {de cheese}, en les faisant se chevaucher, et soudez les bouts."
   fry: "Faites dorer {time} par petites quantités et égouttez."
   tips: "Ne laissez aucun jour, sinon la garniture coule dans l'huile."
   serve: "Avec de la guasacaca."

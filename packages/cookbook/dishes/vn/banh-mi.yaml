@@ -30,7 +30,7 @@ en:
 es:
   title: "Bánh mì"
   aka: [bocadillo vietnamita, sándwich vietnamita]
-  pickle: "Disuelve la mayor parte {del sugar} en {el vinegar}. Mezcla con {el carrot+daikon}, deja {time} y escurre."
+  pickle: "Disuelve la mayor parte {del sugar} en {el vinegar}. Mezcla con {el carrot+daikon}, deja macerar {time} y escurre."
   marinate: "Mientras, marina {el meat} con {el soy+garlic}, más el resto {del sugar}."
   fry: "Dora las láminas en {el oil} {time} a fuego fuerte, hasta que se caramelicen y estén bien hechas."
   build: "Calienta {el bread}, corta en porciones y abre. Unta con {el mayo} y rellena con las láminas y el encurtido; termina con {el cucumber+cilantro+chilli}."
@@ -46,7 +46,7 @@ pt:
 fr:
   title: "Bánh mì"
   aka: [sandwich vietnamien]
-  pickle: "Dissolvez l'essentiel {du sugar} dans {le vinegar}. Mélangez avec {le carrot+daikon}, laissez {time} et égouttez."
+  pickle: "Dissolvez l'essentiel {du sugar} dans {le vinegar}. Mélangez avec {le carrot+daikon}, laissez mariner {time} et égouttez."
   marinate: "Pendant ce temps, faites mariner {le meat} avec {le soy+garlic}, ainsi que le reste du sucre."
   fry: "Saisissez les tranches dans {le oil} {time} à feu vif, jusqu'à ce qu'elles soient caramélisées et cuites à cœur."
   build: "Réchauffez {le bread}, coupez en tronçons et ouvrez. Tartinez {de mayo} et garnissez avec les tranches et les légumes marinés, puis {le cucumber+cilantro+chilli}."
@@ -63,7 +63,7 @@ it:
   title: "Bánh mì"
   aka: [panino vietnamita]
   pickle: "Sciogliete gran parte {del sugar} {nel vinegar}. Mescolate con {il carrot+daikon}, lasciate {time} e scolate."
-  marinate: "Intanto marinate {il meat} con {il soy+garlic}, più lo zucchero rimasto."
+  marinate: "Intanto marinate {il meat} con {il soy+garlic}, unendo lo zucchero rimasto."
   fry: "Rosolate le fettine {nel oil} per {time} a fuoco vivo, finché sono caramellate e ben cotte."
-  build: "Scaldate {il bread}, dividete in porzioni e aprite. Spalmate {il mayo} e farcite con le fettine e le verdure marinate, poi con {il cucumber+cilantro+chilli}."
+  build: "Scaldate {il bread}, {bread=dividetelo} in porzioni e apritele. Spalmatevi {il mayo} e farcite con le fettine e le verdure marinate, poi con {il cucumber+cilantro+chilli}."
   tips: "Scegliete un pane leggero, dalla crosta sottile, e togliete un po' di mollica."

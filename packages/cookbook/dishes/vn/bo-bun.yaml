@@ -29,8 +29,8 @@ en:
 es:
   title: "Bò bún"
   aka: [ensalada vietnamita de fideos]
-  marinate: "Mezcla {el beef} con {el grass}, la mayor parte {del garlic} y una cucharada {del fish}, y deja {time}. Une lo que sobra con {el sugar+water+lime} para la salsa."
-  sear: "Saltea {el onion} y la carne en {el oil} {time} a fuego muy fuerte, solo hasta dorar."
+  marinate: "Mezcla {el beef} con {el grass}, la mayor parte {del garlic} y una cucharada {del fish}, y deja marinar {time}. Mezcla el resto de ambos con {el sugar+water+lime} para la salsa."
+  sear: "Saltea {el onion} y la carne en {el oil} {time} a fuego muy fuerte, solo hasta que se doren."
   bowl: "Reparte {el lettuce+noodles+carrot+mint} en cuencos. Añade la carne caliente[ y {el peanut}] y riega con la salsa."
   tips: "Saltea la carne por tandas para que se dore en vez de cocerse."
 pt:
@@ -43,7 +43,7 @@ pt:
 fr:
   title: "Bò bún"
   aka: [bobun, bo bun au bœuf]
-  marinate: "Mélangez {le beef} avec {le grass}, l'essentiel {du garlic} et une cuillerée {de fish}, et laissez {time}. Réunissez le reste avec {le sugar+water+lime} pour la sauce."
+  marinate: "Mélangez {le beef} avec {le grass}, l'essentiel {du garlic} et une cuillerée {de fish}, et laissez mariner {time}. Réunissez le reste avec {le sugar+water+lime} pour la sauce."
   sear: "Faites sauter {le onion} et la viande dans {le oil} {time} à feu très vif, juste pour colorer."
   bowl: "Répartissez {le lettuce+noodles+carrot+mint} dans des bols. Ajoutez la viande chaude[ et {le peanut}], puis arrosez de sauce."
   tips: "Saisissez la viande en plusieurs fois pour qu'elle dore sans bouillir."
@@ -60,4 +60,4 @@ it:
   marinate: "Mescolate {il beef} con {il grass}, gran parte {del garlic} e un cucchiaio di {fish}, e lasciate {time}. Unite il resto con {il sugar+water+lime} per la salsa."
   sear: "Saltate {il onion} e la carne {nel oil} per {time} a fuoco molto vivo, giusto per rosolare."
   bowl: "Dividete {il lettuce+noodles+carrot+mint} nelle ciotole. Aggiungete la carne calda[ e {il peanut}] e irrorate con la salsa."
-  tips: "Saltate la carne poco per volta, così rosola senza lessarsi."
+  tips: "Saltate poca carne alla volta, così rosola senza lessarsi."

@@ -34,9 +34,9 @@ es:
   aka: [rollitos vietnamitas fritos]
   fill: "Remoja {el noodles+ear} {time} en agua caliente, escurre y pica. Mezcla con {el pork+carrot+shallot+egg+pepper}, más una cucharada {del fish}."
   roll: "Humedece apenas {el paper.pl}, de una en una. Pon un cordón de relleno, dobla los lados y enrolla apretando."
-  fry: "Fríe por tandas {time}, sin que se toquen, hasta que estén bien hechos. Mezcla el resto {del fish} con {el sugar+water+lime} para mojar."
-  crisp: "Sube el aceite a {temp} y fríe otra vez {time}, hasta que crujan."
-  tips: "Déjalos secar un poco antes de freír y harán menos burbujas."
+  fry: "Fríe los rollitos por tandas {time}, sin que se toquen, hasta que estén bien hechos. Mezcla el resto {del fish} con {el sugar+water+lime} para mojar."
+  crisp: "Sube el aceite a {temp} y fríelos otra vez {time}, hasta que estén crujientes."
+  tips: "Déjalos secar un poco antes de freírlos y harán menos burbujas."
   serve: "Envueltos en {lettuce} con {mint}."
 pt:
   title: "Rolinhos vietnamitas fritos"
@@ -54,7 +54,7 @@ fr:
   roll: "Humectez à peine {le paper.pl}, une à une. Déposez un petit boudin de farce, repliez les côtés et roulez serré."
   fry: "Faites frire les rouleaux {time} par fournées, sans qu'ils se touchent, jusqu'à ce qu'ils soient cuits à cœur. Mélangez le reste {du fish} avec {le sugar+water+lime} pour la sauce."
   crisp: "Montez l'huile à {temp} et replongez-les {time}, jusqu'à ce qu'ils croustillent."
-  tips: "Laissez-les sécher un peu avant la friture : ils cloqueront moins."
+  tips: "Laissez les nems sécher un peu avant la friture : ils cloqueront moins."
   serve: "Roulés dans {du lettuce} avec {du mint}."
 de:
   title: "Vietnamesische Frühlingsrollen"
@@ -67,9 +67,9 @@ de:
 it:
   title: "Nem vietnamiti"
   aka: [involtini vietnamiti fritti]
-  fill: "Ammollate {il noodles+ear} per {time} in acqua calda, scolate e tritate. Mescolate con {il pork+carrot+shallot+egg+pepper}, più un cucchiaio di {fish}."
+  fill: "Ammollate {il noodles+ear} per {time} in acqua calda, scolate e tritate. Mescolate con {il pork+carrot+shallot+egg+pepper}, unendo un cucchiaio di {fish}."
   roll: "Inumidite appena {il paper.pl}, uno alla volta. Mettete un dito di ripieno, ripiegate i lati e arrotolate stretto."
-  fry: "Friggete pochi alla volta per {time}, ben distanti, finché sono cotti all'interno. Mescolate il resto {del fish} con {il sugar+water+lime} per la salsa."
+  fry: "Friggete pochi involtini alla volta per {time}, ben distanti, finché sono cotti all'interno. Mescolate il resto {del fish} con {il sugar+water+lime} per la salsa."
   crisp: "Portate l'olio a {temp} e friggete ancora {time}, finché sono croccanti."
-  tips: "Fateli asciugare un po' prima di friggere: faranno meno bolle."
+  tips: "Fateli asciugare un po' prima di friggerli: faranno meno bolle."
   serve: "Avvolti in {lettuce} con {mint}."

@@ -27,7 +27,7 @@ es:
   aka: [rollitos de verano, rollitos de papel de arroz]
   sauce: "Bate {el hoisin+peanut} con {el water} para la salsa."
   fill: "Moja {el paper.pl} un instante en agua tibia, de una en una, y extiende en una tabla húmeda. Pon cerca de ti un poco de {lettuce+noodles+carrot+mint} y, más arriba, una fila de {shrimp}."
-  roll: "Dobla el borde sobre el relleno, cierra los lados y enrolla apretando. Guárdalos separados bajo un paño húmedo y sirve con la salsa."
+  roll: "Dobla el borde sobre el relleno, cierra los lados y enrolla apretando. Guarda los rollitos separados bajo un paño húmedo y sírvelos con la salsa."
   tips: "Saca cada hoja aún algo rígida: se ablanda mientras la rellenas."
 pt:
   title: "Rolinhos vietnamitas"
@@ -40,8 +40,8 @@ fr:
   title: "Rouleaux de printemps"
   aka: [rouleaux d'été]
   sauce: "Fouettez {le hoisin+peanut} avec {le water} pour la sauce."
-  fill: "Trempez {le paper.pl} un instant dans l'eau tiède, une à une, et posez sur une planche humide. Disposez près de vous un peu {de lettuce+noodles+carrot+mint} et, plus haut, une rangée {de shrimp}."
-  roll: "Rabattez le bord sur la garniture, repliez les côtés et roulez serré. Gardez-les espacés sous un linge humide et servez avec la sauce."
+  fill: "Trempez {le paper.pl} un instant dans l'eau tiède, une à une, et posez-les sur une planche humide. Disposez près de vous un peu {de lettuce+noodles+carrot+mint} et, plus haut, une rangée {de shrimp}."
+  roll: "Rabattez le bord sur la garniture, repliez les côtés et roulez serré. Gardez les rouleaux espacés sous un linge humide et servez avec la sauce."
   tips: "Sortez chaque feuille encore un peu raide : elle s'assouplit ensuite."
 de:
   title: "Sommerrollen"
@@ -54,8 +54,8 @@ it:
   title: "Involtini vietnamiti"
   aka: [involtini estivi, involtini di carta di riso]
   sauce: "Sbattete {il hoisin+peanut} con {il water} per la salsa."
-  fill: "Bagnate {il paper.pl} un istante in acqua tiepida, uno alla volta, e stendete su un tagliere umido. Mettete vicino a voi un po' di {lettuce+noodles+carrot+mint} e, più in alto, una fila di {shrimp}."
-  roll: "Ripiegate il bordo sul ripieno, chiudete i lati e arrotolate stretto. Teneteli distanziati sotto un telo umido e servite con la salsa."
+  fill: "Bagnate {il paper.pl} un istante in acqua tiepida, uno alla volta, e stendete ogni foglio su un tagliere umido. Mettete vicino a voi un po' di {lettuce+noodles+carrot+mint} e, più in alto, una fila di {shrimp}."
+  roll: "Ripiegate il bordo sul ripieno, chiudete i lati e arrotolate stretto. Tenete gli involtini distanziati sotto un telo umido e serviteli con la salsa."
   tips: "Togliete ogni foglio ancora un po' rigido: si ammorbidisce mentre lo farcite."
 variants:
   vegan:

@@ -36,7 +36,7 @@ es:
   aka: [sopa pho, sopa vietnamita]
   blanch: "Cubre {el bones+brisket} con agua fría y dales un hervor. Escurre y enjuaga bien."
   char: "Tuesta {el onion+ginger} en una sartén seca hasta ver manchas negras; después, tuesta un momento {el anise+cinnamon}."
-  simmer: "Pon todo en una olla limpia con {el water} y cuece {time} muy despacio, espumando. Saca la carne, ya tierna, y refrigérala. Cuece el caldo {time2} más."
+  simmer: "Pon todo en una olla limpia con {el water} y cuece {time} a fuego muy suave, espumando. Saca la carne, ya tierna, y refrigérala. Cuece el caldo {time2} más."
   strain: "Cuela, sazona con {el fish+sugar+salt} y vuelve a hervir. Corta la carne en láminas."
   bowl: "Reparte en cuencos {el noodles} y la carne cocida.[{?steak} Coloca encima la carne cruda, en láminas finísimas.] Cubre con el caldo hirviendo y termina con {el green+cilantro}."
   tips: "No dejes que hierva fuerte o el caldo se enturbiará."
@@ -56,7 +56,7 @@ fr:
   aka: [soupe pho, soupe tonkinoise]
   blanch: "Couvrez {le bones+brisket} d'eau froide et donnez un bouillon. Égouttez et rincez bien."
   char: "Faites noircir {le onion+ginger} par endroits dans une poêle sèche, puis torréfiez {le anise+cinnamon}."
-  simmer: "Réunissez le tout dans une marmite avec {le water} et laissez frémir {time} en écumant. Retirez la viande, une fois tendre, et gardez-la au frais. Poursuivez {time2}."
+  simmer: "Réunissez le tout dans une marmite avec {le water} et laissez frémir {time} en écumant. Retirez la viande, une fois tendre, et gardez-la au frais. Poursuivez la cuisson {time2}."
   strain: "Filtrez, assaisonnez avec {le fish+sugar+salt} et refaites bouillir. Émincez la viande."
   bowl: "Garnissez des bols avec {le noodles} et la viande cuite.[{?steak} Posez dessus la viande crue, en très fines tranches.] Couvrez de bouillon brûlant et parsemez {de green+cilantro}."
   tips: "Évitez la forte ébullition, qui trouble le bouillon."
@@ -77,7 +77,7 @@ it:
   blanch: "Coprite {il bones+brisket} di acqua fredda e date un bollore. Scolate e sciacquate bene."
   char: "Abbrustolite {il onion+ginger} in una padella asciutta, poi tostate brevemente {il anise+cinnamon}."
   simmer: "Mettete tutto in una pentola pulita con {il water} e fate fremere {time}, schiumando. Togliete la carne, ormai tenera, e tenetela al fresco. Proseguite {time2}."
-  strain: "Filtrate, condite con {il fish+sugar+salt} e riportate a bollore. Affettate sottile la carne."
+  strain: "Filtrate, condite con {il fish+sugar+salt} e riportate a bollore. Tagliate la carne a fette sottili."
   bowl: "Dividete nelle ciotole {il noodles} e la carne lessa.[{?steak} Adagiate sopra la carne cruda, a fettine sottilissime.] Coprite di brodo bollente e completate con {il green+cilantro}."
   tips: "Evitate il bollore forte, che intorbidisce il brodo."
   serve: "Con {lime.sg}, {thai-basil} e {chilli.sg}."

@@ -32,7 +32,7 @@ es:
   soften: "Remoja {el bread} en {el milk} y escurre apretando; guarda el líquido."
   fry: "Sofríe {el onion} en {el oil} e incorpora {el curry}. Añade {el meat} y cocina hasta que pierda el color rosado."
   fill: "Mezcla con {el bread+chutney+raisin+vinegar+salt} y compacta en una fuente."
-  bake: "Bate {el egg} con el líquido reservado y vierte encima.[ Decora con {el bay}.] Hornea {time}, hasta que cuaje y se dore."
+  bake: "Bate {el egg} con el líquido reservado y vierte la mezcla por encima.[ Decora con {el bay}.] Hornea {time}, hasta que cuaje y se dore."
   serve: "Con {rice} teñido con {turmeric}."
 pt:
   title: Bobotie
@@ -61,8 +61,8 @@ de:
 it:
   title: Bobotie
   aka: [polpettone sudafricano]
-  soften: "Ammollate {il bread} {nel milk} e strizzate, conservando il liquido."
+  soften: "Ammollate {il bread} {nel milk} e {bread=strizzatelo}, conservando il liquido."
   fry: "Soffriggete {il onion} {nel oil} e unite {il curry}. Aggiungete {il meat} e rosolate finché perde il colore rosa."
   fill: "Incorporate {il bread+chutney+raisin+vinegar+salt} e pressate in una pirofila."
-  bake: "Sbattete {il egg} con il liquido tenuto da parte e versate sopra.[ Decorate con {il bay}.] Infornate per {time}, finché è rappreso e dorato."
+  bake: "Sbattete {il egg} con il liquido tenuto da parte e versate sopra.[ Decorate con {il bay}.] Infornate per {time}, finché il composto è rappreso e dorato."
   serve: "Con {rice} {al turmeric}."

@@ -27,8 +27,8 @@ en:
 es:
   title: Bunny chow
   fry: "Dora {el onion+leaf} en {el oil} {time}. Añade {el paste+curry+cayenne}, luego {el meat}, y rehoga {time2}."
-  simmer: "Agrega {el tomato+water+salt}, tapa y cuece {time}. Añade {el potato} y sigue {time2}, hasta que todo esté tierno."
-  fill: "Corta {el bread} en un bloque por persona y vacíalos dejando fondo. Rellena con el guiso y pon la miga encima para mojar."
+  simmer: "Agrega {el tomato+water+salt}, tapa y cuece {time}. Añade {el potato} y sigue cociendo {time2}, hasta que todo esté tierno."
+  fill: "Corta {el bread} en un bloque por persona y vacíalos sin llegar al fondo. Rellénalos con el guiso y pon la miga encima para mojar."
   tips: "Usa una pieza blanca de molde, sin rebanar."
 pt:
   title: Bunny chow
@@ -52,7 +52,7 @@ it:
   title: Bunny chow
   fry: "Dorate {il onion+leaf} {nel oil} per {time}. Unite {il paste+curry+cayenne}, poi {il meat}, e rosolate {time2}."
   simmer: "Aggiungete {il tomato+water+salt}, coprite e cuocete {time}. Unite {il potato} e proseguite {time2}, finché tutto è tenero."
-  fill: "Tagliate {il bread} in un blocco a persona e svuotate lasciando il fondo. Riempite di curry e appoggiate sopra la mollica, da intingere."
+  fill: "Tagliate {il bread} in blocchi, uno a persona, e svuotateli lasciando il fondo. Riempiteli di curry e appoggiate sopra la mollica, da intingere."
   tips: "Usate un filone bianco in cassetta, non affettato."
 variants:
   vegan:

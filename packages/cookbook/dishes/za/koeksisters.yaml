@@ -25,8 +25,8 @@ en:
 es:
   title: Koeksisters
   syrup: "Hierve {el sugar+water+ginger+lemon} {time}. Deja enfriar y refrigera {time2}."
-  dough: "Frota {el butter} con {el flour+powder}, añade {el milk} y amasa hasta que quede liso. Tapa y deja reposar {time2}."
-  plait: "Estira a {5 mm} y corta tiras de {8 cm} de largo y {1 cm} de ancho. Trénzalas de tres en tres y sella las puntas."
+  dough: "Frota {el butter} con {el flour+powder}, añade {el milk} y amasa hasta que la masa quede lisa. Tapa y deja reposar {time2}."
+  plait: "Estira la masa a {5 mm} y corta tiras de {8 cm} de largo y {1 cm} de ancho. Trénzalas de tres en tres y sella las puntas."
   fry: "Fríe pocas cada vez hasta dorarlas bien y sumérgelas enseguida en el almíbar frío. Escurre en una rejilla."
   tips: "Mantén el almíbar sobre hielo: no debe calentarse."
 pt:
@@ -54,6 +54,6 @@ it:
   title: Koeksisters
   syrup: "Fate bollire {il sugar+water+ginger+lemon} per {time}. Fate raffreddare e lasciate {time2} in frigorifero."
   dough: "Sabbiate {il butter} con {il flour+powder}, unite {il milk} e impastate bene. Coprite e fate riposare {time2}."
-  plait: "Stendete a {5 mm} e tagliate strisce lunghe {8 cm} e larghe {1 cm}. Intrecciatele a tre a tre, sigillando le estremità."
+  plait: "Stendete l'impasto a {5 mm} e tagliate strisce lunghe {8 cm} e larghe {1 cm}. Intrecciatele a tre a tre, sigillando le estremità."
   fry: "Friggetene poche alla volta finché sono ben dorate e tuffatele subito nello sciroppo freddo. Scolate su una gratella."
   tips: "Tenete lo sciroppo sul ghiaccio: deve restare freddo."

@@ -25,7 +25,7 @@ es:
   title: Pudin malva sudafricano
   mix: "Bate {el egg+jam} con la mitad {del sugar} hasta que espume. Añade {el milk+vinegar} y luego {el flour+soda}."
   bake: "Hornea {time} en una fuente engrasada de {pan 20x25}, hasta que esté oscuro y esponjoso."
-  drench: "Calienta {el cream+butter} con el resto {del sugar} hasta disolver. Pincha el pudin caliente, báñalo con la salsa y deja que la absorba {time2}."
+  drench: "Calienta {el cream+butter} con el resto {del sugar} hasta que se disuelva. Pincha el pudin caliente, báñalo con la salsa y deja que la absorba {time2}."
   tips: "Vierte la salsa poco a poco. Parece demasiada, pero el pudin caliente la absorbe toda."
 pt:
   title: Pudim malva sul-africano

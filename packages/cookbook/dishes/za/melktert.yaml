@@ -22,9 +22,9 @@ en:
   tips: "Let the filling really bubble, or it will not set. If it turns lumpy, press it through a sieve."
 es:
   title: Melktert (tarta de leche sudafricana)
-  blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos, hasta dorar."
-  thicken: "Bate {el egg+sugar+starch}. Calienta {el milk} y añade poco a poco. Cuece {time2} a fuego medio-bajo, removiendo, hasta que espese y borbotee. Incorpora {el butter+vanilla}."
-  set: "Vierte en la base y espolvorea con {el cinnamon}. Deja enfriar y refrigera {time}."
+  blind: "Forra un molde de {pan 23} con {el pastry}. Hornea {time} con papel y peso, y {time2} sin ellos, hasta que se dore."
+  thicken: "Bate {el egg+sugar+starch}. Calienta {el milk} y añade el líquido a la mezcla poco a poco. Cuece {time2} a fuego medio-bajo, removiendo, hasta que espese y borbotee. Incorpora {el butter+vanilla}."
+  set: "Vierte el relleno en la base y espolvorea con {el cinnamon}. Deja enfriar y refrigera {time}."
   tips: "Deja que el relleno llegue a hervir, o no cuajará. Si hace grumos, pásalo por un colador."
 pt:
   title: Melktert (torta de leite sul-africana)
@@ -47,6 +47,6 @@ de:
 it:
   title: Melktert (crostata al latte sudafricana)
   blind: "Foderate uno stampo da {pan 23} con {il pastry}. Cuocete {time} con carta e pesi, poi dorate {time2} senza."
-  thicken: "Sbattete {il egg+sugar+starch}. Scaldate {il milk} e versate a filo. Mescolate {time2} a fuoco medio-basso, finché si addensa e sobbolle. Unite {il butter+vanilla}."
+  thicken: "Sbattete {il egg+sugar+starch}. Scaldate {il milk} e versate a filo. Mescolate {time2} a fuoco medio-basso, finché la crema si addensa e sobbolle. Unite {il butter+vanilla}."
   set: "Versate nel guscio e spolverate con {il cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."
   tips: "Fate bollire davvero il ripieno, o non si rassoda. Se fa grumi, passatelo al setaccio."

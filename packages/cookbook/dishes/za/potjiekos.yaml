@@ -27,7 +27,7 @@ es:
   brown: "Dora {el meat} en {el oil} {time} en una olla de hierro, sobre brasas o al fuego. Añade {el onion+coriander+salt} y rehoga {time2}."
   simmer: "Agrega {el wine+tomato}, tapa y cuece {time} a fuego mínimo."
   layer: "Coloca encima, por capas, {el carrot+potato+squash}. Tapa y cuece {time}, hasta que todo esté tierno. No remuevas hasta servir."
-  tips: "Escucha la olla: debe apenas murmurar. Si se seca, vierte un poco de agua caliente por el borde."
+  tips: "Escucha la olla: apenas debe oírse el hervor. Si se seca, vierte un poco de agua caliente por el borde."
 pt:
   title: Potjiekos
   brown: "Doure {o meat} {no oil} por {time} em uma panela de ferro, na brasa ou no fogão. Junte {o onion+coriander+salt} e refogue por {time2}."
@@ -38,7 +38,7 @@ fr:
   title: Potjiekos
   brown: "Dorez {le meat} {time} dans {le oil}, dans une marmite en fonte, sur la braise ou le feu. Ajoutez {le onion+coriander+salt} et faites revenir {time2}."
   simmer: "Ajoutez {le wine+tomato}, couvrez et laissez à peine frémir {time}."
-  layer: "Disposez dessus, en couches, {le carrot+potato+squash}. Couvrez et cuisez {time}, jusqu'à tendreté. Ne remuez qu'au moment de servir."
+  layer: "Disposez dessus, en couches, {le carrot+potato+squash}. Couvrez et cuisez {time}, jusqu'à ce que tout soit tendre. Ne remuez qu'au moment de servir."
   tips: "Écoutez la marmite : elle doit à peine murmurer. Si elle sèche, versez un peu d'eau chaude le long de la paroi."
 de:
   title: Potjiekos
@@ -48,7 +48,7 @@ de:
   tips: "Der Topf soll nur leise flüstern. Wird es zu trocken, am Rand etwas heißes Wasser angießen."
 it:
   title: Potjiekos
-  brown: "Rosolate {il meat} {nel oil} per {time} in una pentola di ghisa, sulla brace o sul fornello. Unite {il onion+coriander+salt} per {time2}."
+  brown: "Rosolate {il meat} {nel oil} per {time} in una pentola di ghisa, sulla brace o sul fornello. Unite {il onion+coriander+salt} e cuocete per {time2}."
   simmer: "Aggiungete {il wine+tomato}, coprite e cuocete {time} al minimo."
   layer: "Disponete sopra, a strati, {il carrot+potato+squash}. Coprite e cuocete {time}, finché tutto è tenero. Mescolate solo al momento di servire."
   tips: "Ascoltate la pentola: deve appena borbottare. Se si asciuga, versate poca acqua calda lungo il bordo."

@@ -34,9 +34,9 @@ pt:
   serve: "Abertos e recheados com {ground-beef} com especiarias ou {apricot-jam}."
 fr:
   title: Vetkoek
-  knead: "Pétrissez {le flour+yeast+sugar+salt} avec {le water} {time}, en une pâte souple et élastique."
-  shape: "Les mains huilées, formez des boules de {6 cm} et aplatissez à {2 cm}. Laissez reposer {time2}."
-  fry: "Faites frire par fournées {time} par face, jusqu'à ce qu'ils soient bien dorés et sonnent creux. Égouttez."
+  knead: "Pétrissez {le flour+yeast+sugar+salt} avec {le water} {time}, jusqu'à obtenir une pâte souple et élastique."
+  shape: "Les mains huilées, formez des boules de {6 cm} et aplatissez-les à {2 cm}. Laissez reposer {time2}."
+  fry: "Faites frire les beignets par fournées {time} par face, jusqu'à ce qu'ils soient bien dorés et sonnent creux. Égouttez."
   tips: "Ouvrez le premier : s'il est pâteux à cœur, baissez le feu et aplatissez un peu plus les autres."
   serve: "Fendus et garnis {de ground-beef} au curry ou {de apricot-jam}."
 de:
@@ -49,7 +49,7 @@ de:
 it:
   title: Vetkoek
   knead: "Lavorate {il flour+yeast+sugar+salt} con {il water} per {time}, finché l'impasto è morbido ed elastico."
-  shape: "Con le mani unte formate palline di {6 cm} e appiattite a {2 cm}. Fate riposare {time2}."
-  fry: "Friggetene pochi alla volta, {time} per lato, finché sono ben dorati e suonano vuoti. Scolate."
+  shape: "Con le mani unte formate palline di {6 cm} e appiattitele a {2 cm}. Fate riposare {time2}."
+  fry: "Friggete pochi vetkoek alla volta, {time} per lato, finché sono ben dorati e suonano vuoti. Scolate."
   tips: "Aprite il primo: se dentro è crudo, abbassate il fuoco e appiattite un po' di più gli altri."
   serve: "Aperti e farciti con {ground-beef} al curry o con {apricot-jam}."

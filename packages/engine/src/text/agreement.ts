@@ -11,7 +11,7 @@ const irregular = (list: string): Map<string, string[]> =>
 const IRREGULAR: Record<Language, Map<string, string[]>> = {
   en: irregular("is/are has/have its/their"),
   es: irregular(
-    "esté/estén está/están quede/queden queda/quedan sea/sean es/son se/se bien/bien muy/muy y/y " +
+    "esté/estén está/están quede/queden queda/quedan sea/sean es/son se/se bien/bien muy/muy casi/casi y/y " +
       "dore/doren ablande/ablanden suelte/suelten tome/tomen empiece/empiecen él/ella/ellos/ellas",
   ),
   pt: irregular(
