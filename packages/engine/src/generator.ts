@@ -5,6 +5,7 @@ import {
   dietsFor,
   fits,
   type GenerateRequest,
+  holdToWishes,
   LANGUAGES,
   type Lexicon,
   localeOf,
@@ -12,7 +13,6 @@ import {
   type Product,
   type RecipeContent,
   resolveEntry,
-  validateRecipe,
 } from "@finder/core";
 import type { Cookbook } from "./cookbook";
 import { createKitchen } from "./kitchen";
@@ -44,7 +44,7 @@ export function createGenerator(cookbook: Cookbook): Generator {
   const write = (situation: Situation, plans: Plan[], request: GenerateRequest): RecipeContent[] =>
     plans.flatMap((plan) => {
       const recipe = writeRecipe(situation, plan, request, request.servings);
-      return validateRecipe(lexicon, recipe, request) ?? [];
+      return holdToWishes(lexicon, recipe, request) ?? [];
     });
 
   // Every suggestion is a title as the index has it, so that a tap on it finds the dish.

@@ -36,12 +36,14 @@ export function createKitchen(cookbook: Cookbook) {
   const cuisineOf = (country: string): Cuisine | undefined =>
     cookbook.cuisines[cuisineIds.get(country) ?? ""];
 
+  const cuisinesOf = memo((home: readonly string[]) => home.map((code) => cuisineIds.get(code)));
+
   /** From 1 for a dish of the cook's own country down to 0 for one from far away. */
   function closeness(home: readonly string[], country: string): number {
     if (home.includes(country)) return home[0] === country ? 1 : 0.9;
-    const cuisines = home.map((code) => cuisineIds.get(code) ?? "");
+    const cuisines = cuisinesOf(home);
     if (cuisines.includes(cuisineIds.get(country) ?? "")) return 0.6;
-    return cuisines.some((id) => cuisineOf(country)?.near.includes(id)) ? 0.3 : 0;
+    return cuisineOf(country)?.near.some((id) => cuisines.includes(id)) ? 0.3 : 0;
   }
 
   const rewording = memo((locale: Locale) => createRewording(cookbook.wording, locale));

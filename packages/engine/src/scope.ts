@@ -1,4 +1,4 @@
-import { fits, formOf, localeOf, memo, nameOf, type Place } from "@finder/core";
+import { type FoodName, fits, formOf, localeOf, memo, nameOf, type Place } from "@finder/core";
 import type { Formula } from "./cookbook";
 import { isSeveral } from "./ingredient";
 import { measure } from "./measure";
@@ -37,23 +37,25 @@ export const inFull = ({ name, plural }: Mentioned): Mentioned => ({
   plural,
 });
 
+const shortKey = memo(({ short }: FoodName): string => formOf(short, true).toLowerCase());
+
 /** What the placeholders of a plan's steps mean. */
 export function scopeOf({ kitchen }: Situation, plan: Plan, place: Place, batch: number): Scope {
   const locale = localeOf(place);
-  const shorts = new Map(
-    plan.choices.map(({ product: { food } }) => [
-      food,
-      formOf(nameOf(food, locale).short, true).toLowerCase(),
-    ]),
-  );
+  const shorts = plan.choices.map(({ product: { food } }) => ({
+    food,
+    short: shortKey(nameOf(food, locale)),
+  }));
   // Two kinds of beans cannot both be "the beans", nor is it "the oil" beside sesame oil.
-  const isAmbiguous = ({ product: { food } }: Choice): boolean =>
-    [...shorts].some(([other, short]) => other !== food && short.includes(shorts.get(food) ?? ""));
+  const isAmbiguous = ({ product }: Choice, name: FoodName): boolean =>
+    shorts.some(({ food, short }) => food !== product.food && short.includes(shortKey(name)));
   const foods = memo((key: string) =>
     chosenFor(plan.choices, key).map((choice) => {
       const mentioned = mention(plan.formula, choice, place, batch);
       const { full, short } = mentioned.name;
-      return full.one !== short.one && isAmbiguous(choice) ? inFull(mentioned) : mentioned;
+      return full.one !== short.one && isAmbiguous(choice, mentioned.name)
+        ? inFull(mentioned)
+        : mentioned;
     }),
   );
   return { place, foods, times: [], temps: [], batch, reword: kitchen.rewording(locale) };

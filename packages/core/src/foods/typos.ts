@@ -31,6 +31,8 @@ export function createSpeller<T>(
     const meanings = new Set<T>();
     for (let length = typed.length - best; length <= typed.length + best; length++) {
       for (const [known, value] of buckets.get(`${typed[0]}${length}`) ?? []) {
+        // One slip cannot change both ends.
+        if (best === 1 && known[1] !== typed[1] && known.slice(-1) !== typed.slice(-1)) continue;
         const edits = slips(typed, known);
         if (edits < best) meanings.clear();
         if (edits <= best) meanings.add(value);

@@ -1,7 +1,8 @@
 import type { Language, Place } from "../locale";
 import { memo } from "../memo";
 
-export const twoFigures = (value: number): number => Number(value.toPrecision(2));
+export const twoFigures = (value: number): number =>
+  Number.isInteger(value) && value < 100 ? value : Number(value.toPrecision(2));
 
 /** The spec's formula. It always starts from the stored amount, so rounding never piles up. */
 export const scaleQuantity = (quantity: number, baseServings: number, servings: number): number =>

@@ -69,15 +69,13 @@ export type Wishes = Pick<
   "servings" | "diet" | "maxMinutes" | "language" | "country"
 >;
 
-/** A generator's recipe without its invalid parts, or nothing if it must not be shown. */
-export function validateRecipe(
+/** A well-formed recipe without the extras that break a diet, or nothing if it must not be shown. */
+export function holdToWishes(
   lexicon: Lexicon,
-  output: unknown,
+  recipe: RecipeContent,
   wishes: Wishes,
 ): RecipeContent | undefined {
-  const recipe = salvagedRecipe.safeParse(output).data;
-  if (!recipe?.ingredients.length || !recipe.steps.length) return undefined;
-  const { language, country, maxMinutes } = wishes;
+  const { language, maxMinutes } = wishes;
   if (maxMinutes !== null && (recipe.totalMinutes ?? 0) > maxMinutes) return undefined;
 
   const diets = activeDiets(effectiveDiet(wishes.diet));
@@ -89,15 +87,25 @@ export function validateRecipe(
 
   return {
     ...recipe,
-    baseServings: recipe.baseServings ?? wishes.servings,
     tips: recipe.tips.filter((tip) => !inText(tip)),
     substitutions: recipe.substitutions.filter(
       ({ from, to, note }) => !inText([from, to, note].join(";")),
     ),
     servingIdeas: recipe.servingIdeas.filter((idea) => !inText(idea)),
-    language,
-    country,
   };
+}
+
+/** A generator's output without its invalid parts, or nothing if it must not be shown. */
+export function validateRecipe(
+  lexicon: Lexicon,
+  output: unknown,
+  wishes: Wishes,
+): RecipeContent | undefined {
+  const recipe = salvagedRecipe.safeParse(output).data;
+  if (!recipe?.ingredients.length || !recipe.steps.length) return undefined;
+  const { language, country, servings } = wishes;
+  const baseServings = recipe.baseServings ?? servings;
+  return holdToWishes(lexicon, { ...recipe, baseServings, language, country }, wishes);
 }
 
 /** Validates a whole answer of any shape. One that is not an answer at all has no recipes. */

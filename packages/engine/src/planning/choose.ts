@@ -55,20 +55,20 @@ function mayStandIn({ diets }: Situation, item: Item, { product, swapped }: Hold
 }
 
 /** What the cook has for an item, if anything. */
-export function chooseHeld(situation: Situation, item: Item): Choice | undefined {
+export function chooseHeld(situation: Situation, item: Item, slot?: string): Choice | undefined {
   const { kitchen, pantry } = situation;
   for (const id of item.foods) {
     const holding = pantry.holdings.get(id);
     if (holding && mayStandIn(situation, item, holding)) {
       const asked = kitchen.food(item.foods[0] as string);
-      return { item, product: holding.product, asked, entry: holding.entry, share: 1 };
+      return { item, product: holding.product, asked, entry: holding.entry, slot, share: 1 };
     }
   }
   return undefined;
 }
 
 /** What to buy for an item: a food that fits as it is before an adapted one, and local first. */
-export function chooseToBuy(situation: Situation, item: Item): Choice | undefined {
+export function chooseToBuy(situation: Situation, item: Item, slot?: string): Choice | undefined {
   const { kitchen, diets, country, pantry } = situation;
   const foods = item.foods.map(kitchen.food);
   const suits = (food: Food): boolean => fits({ food, labels: [] }, diets);
@@ -88,6 +88,7 @@ export function chooseToBuy(situation: Situation, item: Item): Choice | undefine
     product: held?.product ?? product,
     asked: foods[0] as Food,
     entry: held?.entry,
+    slot,
     share: 1,
   };
 }

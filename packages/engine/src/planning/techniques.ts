@@ -13,8 +13,6 @@ type Options = {
   shopping: boolean;
 };
 
-const inSlot = (choice: Choice, slot: Slot): Choice => ({ ...choice, slot: slot.key });
-
 /** The fillers of a slot that the cook has; an entry takes the filler that is closest to it. */
 function heldFillers(situation: Situation, slot: Slot): Choice[] {
   const byEntry = new Map<string | undefined, Choice>();
@@ -23,10 +21,10 @@ function heldFillers(situation: Situation, slot: Slot): Choice[] {
   const closeness = ({ product: { food }, asked, entry }: Choice): number =>
     4 * Number(food.id === entry) + 2 * Number(food === asked) + Number(usual.includes(food.id));
   for (const filler of slot.fillers) {
-    const choice = chooseHeld(situation, filler);
+    const choice = chooseHeld(situation, filler, slot.key);
     const rival = choice && byEntry.get(choice.entry);
     if (choice && (!rival || closeness(choice) > closeness(rival))) {
-      byEntry.set(choice.entry, inSlot(choice, slot));
+      byEntry.set(choice.entry, choice);
     }
   }
   return [...byEntry.values()];
@@ -64,9 +62,9 @@ function fillSlots(
   const buy = (slot: Slot, fillers: Item[], upTo: number): void => {
     for (const filler of fillers) {
       if (count(slot) >= upTo) return;
-      const choice = suits(slot, filler) && chooseToBuy(situation, filler);
+      const choice = suits(slot, filler) && chooseToBuy(situation, filler, slot.key);
       if (choice && isSoldIn(choice.product.food, situation.country)) {
-        add(slot, inSlot(choice, slot), upTo);
+        add(slot, choice, upTo);
       }
     }
   };
@@ -94,7 +92,9 @@ function fillSlots(
     formula.slots.find(({ key }) => key === choice.slot);
   const shared = choices.map((choice) => {
     const slot = slotOf(choice);
-    return slot && !slot.seasoning ? { ...choice, share: 1 / count(slot) } : choice;
+    return slot && !slot.seasoning && count(slot) > 1
+      ? { ...choice, share: 1 / count(slot) }
+      : choice;
   });
   const styled = choices.some(
     (choice) => slotOf(choice)?.seasoning && palette?.signature.includes(choice.item.key),
@@ -114,10 +114,10 @@ function stylesFor(situation: Situation, formula: Formula, held: Choice[][]): St
   const seasonings = formula.slots.flatMap((slot, at) => (slot.seasoning ? (held[at] ?? []) : []));
   const uses = (id = ""): number =>
     seasonings.filter(({ item }) => kitchen.cookbook.palettes[id]?.foods.includes(item.key)).length;
-  const handiest = formula.palettes.reduce<string | undefined>(
-    (best, id) => (uses(id) > uses(best) ? id : best),
-    local,
-  );
+  let handiest = local;
+  for (const id of seasonings.length > 0 ? formula.palettes : []) {
+    if (uses(id) > uses(handiest)) handiest = id;
+  }
   return [
     { palette: handiest, withSignature: false },
     { palette: local, withSignature: true },

@@ -52,7 +52,11 @@ export function decline(term: Term, inCase: Case, afterArticle: boolean): string
 const DATIVE =
   /(?:^|\s)(?:[Mm]it|[Aa]us|[Vv]on|[Zz]u|[Nn]ach|[Bb]ei|[Ii]n|[Aa]uf|samt)(?: etwas| wenig| reichlich| \p{Ll}+e[mn]|(?: \p{Ll}+e[mnr])? \p{Lu}[\p{L}-]+(?:, [\p{L} -]+)*(?:,| oder| und))? $/u;
 
-export const governsDative = (before: string): boolean => DATIVE.test(before);
+/** The case of a food without an article, from the words before it. */
+export function caseAfter(before: string): Case {
+  if (DATIVE.test(before)) return "dative";
+  return /(?:^|passt |passen )$/.test(before) ? "nominative" : "accusative";
+}
 
 /** After these, "der Butter" reads better than "von der Butter". */
 export const governsGenitive = (before: string): boolean =>

@@ -2,7 +2,7 @@ import { capitalize, type FoodName, type Place } from "@finder/core";
 import { agree, jointFeatures, pickForm } from "./agreement";
 import { isAnd, listTerms } from "./articles";
 import { formatDuration, formatLength, formatTemperature } from "./facts";
-import { compound, governsDative, governsGenitive } from "./german";
+import { caseAfter, compound, governsGenitive } from "./german";
 import { type Node, parseTemplate, type Reference } from "./template";
 import { type Term, termOf } from "./term";
 
@@ -42,14 +42,16 @@ function fact<T>(values: T[], { type, index }: { type: string; index: number }):
 const panSide = (cm: number, batch: number): number =>
   batch === 1 ? cm : 2 * Math.round((cm * Math.sqrt(batch)) / 2);
 
-function writeNode(node: Node, scope: Scope, before: string, rest: Node[]): string | undefined {
-  const after = rest[0]?.type === "text" ? rest[0].text : "";
+function writeNode(nodes: Node[], at: number, scope: Scope, before: string): string | undefined {
+  const node = nodes[at] as Node;
+  const next = nodes[at + 1];
+  const after = next?.type === "text" ? next.text : "";
   const { place } = scope;
   const { language } = place;
   switch (node.type) {
     case "text":
       // A rewording may depend on what follows: Portugal says "durante {time}".
-      return rest[0]?.type === "time"
+      return next?.type === "time"
         ? scope.reword(node.text + TIME).slice(0, -TIME.length)
         : scope.reword(node.text);
     case "time":
@@ -86,11 +88,9 @@ function writeNode(node: Node, scope: Scope, before: string, rest: Node[]): stri
         node.ending,
       );
     case "foods": {
-      const german = language === "de";
-      const opening = /(?:^|passt |passen )$/.test(before) ? "nominative" : "accusative";
-      const bareCase = german && governsDative(before) ? "dative" : opening;
+      const bareCase = language === "de" && !node.article ? caseAfter(before) : "accusative";
       const article = node.article === "vom" && governsGenitive(before) ? "des" : node.article;
-      const continues = isAnd(after, language) && rest[1]?.type === "foods";
+      const continues = isAnd(after, language) && nodes[at + 2]?.type === "foods";
       return listTerms(terms, language, article, bareCase, continues);
     }
   }
@@ -98,8 +98,8 @@ function writeNode(node: Node, scope: Scope, before: string, rest: Node[]): stri
 
 function writeNodes(nodes: Node[], scope: Scope, before: string): string | undefined {
   let text = "";
-  for (const [at, node] of nodes.entries()) {
-    const part = writeNode(node, scope, before + text, nodes.slice(at + 1, at + 3));
+  for (let at = 0; at < nodes.length; at++) {
+    const part = writeNode(nodes, at, scope, before + text);
     if (part === undefined) return undefined;
     text += part;
   }
@@ -107,19 +107,23 @@ function writeNodes(nodes: Node[], scope: Scope, before: string): string | undef
 }
 
 /** Fills a template. Nothing, when it names a food that is absent outside brackets. */
-export const writePhrase = (template: string, scope: Scope): string | undefined =>
-  writeNodes(parseTemplate(template), scope, "")
+export function writePhrase(template: string, scope: Scope): string | undefined {
+  const text = writeNodes(parseTemplate(template), scope, "")
     ?.replace(/ +([ ,.])/g, "$1")
-    .replace(/\ba (?=(?:8|11|18)(?:-inch| cm| ×))/g, scope.place.language === "en" ? "an " : "a ")
     .trim();
+  return scope.place.language === "en"
+    ? text?.replace(/\ba (?=(?:8|11|18)(?:-inch| cm| ×))/g, "an ")
+    : text;
+}
 
 /** A phrase with a capital wherever a sentence starts. */
 export function writeSentence(template: string, scope: Scope): string | undefined {
   const text = writePhrase(template, scope);
   return (
     text &&
-    capitalize(text).replace(/(?<!\b(?:ca|bzw|evtl|ggf|z|B|env|aprox))[.!?] \p{Ll}/gu, (start) =>
-      start.toUpperCase(),
+    capitalize(text).replace(
+      /[.!?] [a-zà-ÿœ](?<!\b(?:ca|bzw|evtl|ggf|z|B|env|aprox)\. .)/g,
+      (start) => start.toUpperCase(),
     )
   );
 }
