@@ -28,9 +28,9 @@ es:
 pt:
   title: Mince pies de Natal
   simmer: "Cozinhe {o fruit+apple+sugar+butter+spice} com as raspas e o suco {do orange} por {time}, até apurar.[ Junte {o brandy}.] Deixe esfriar por {time2}."
-  fill: "Abra {o pastry} com {3 mm} e forre forminhas com discos de {8 cm}. Recheie e cubra com estrelas feitas das aparas."
+  fill: "Estenda {o pastry} com {3 mm} de espessura e forre forminhas com discos de {8 cm}. Recheie e cubra com estrelas feitas das aparas."
   bake: "Asse por {time}, até dourar."
-  tips: "Não encha demais, ou ficam presas nas forminhas."
+  tips: "Não encha demais as tortinhas, ou ficam presas nas forminhas."
 fr:
   title: Mince pies de Noël
   simmer: "Faites compoter {le fruit+apple+sugar+butter+spice} {time} avec le zeste et le jus {du orange}.[ Ajoutez {le brandy}.] Laissez refroidir {time2}."
@@ -39,10 +39,10 @@ fr:
   tips: "Ne les remplissez pas trop, elles colleraient au moule."
 de:
   title: Mince Pies
-  simmer: "{Den fruit+apple+sugar+butter+spice} mit {orange~schale} und Saft {time} dicklich einköcheln.[ {Den brandy} einrühren.] {time2} abkühlen lassen."
-  fill: "{Den pastry} {3 mm} dick ausrollen und ein Muffinblech mit Kreisen von {8 cm} auslegen. Füllen und mit Sternen aus den Resten belegen."
+  simmer: "{Den fruit+apple+sugar+butter+spice} mit {orange~schale} und Saft {time} dicklich einkochen.[ {Den brandy} einrühren.] {time2} abkühlen lassen."
+  fill: "{Den pastry} {3 mm} dick ausrollen und ein Muffinblech mit Kreisen von {8 cm} auslegen. Die Fruchtmasse einfüllen und mit Sternen aus den Resten belegen."
   bake: "{time} goldbraun backen."
-  tips: "Nicht zu voll füllen, sonst kleben sie in der Form."
+  tips: "Nicht zu viel Füllung nehmen, sonst kleben die Pies in der Form."
 it:
   title: Mince pies di Natale
   simmer: "Cuocete {il fruit+apple+sugar+butter+spice} con scorza e succo {del orange} per {time}, finché il composto si addensa.[ Unite {il brandy}.] Fate raffreddare {time2}."

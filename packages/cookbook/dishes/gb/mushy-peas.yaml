@@ -26,7 +26,7 @@ pt:
   aka: [purê de ervilha]
   boil: "Ferva {o pea} por {time}. Escorra e guarde um pouco da água."
   mash: "Amasse com {o butter+mint+lemon+salt}, juntando a água até obter um purê rústico."
-  tips: "Triture metade se quiser mais cremoso."
+  tips: "Triture metade se quiser um purê mais cremoso."
 fr:
   title: Mushy peas
   aka: [écrasée de petits pois]

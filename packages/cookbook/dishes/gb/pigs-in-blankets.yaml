@@ -22,7 +22,7 @@ pt:
   title: Pigs in blankets ingleses
   wrap: "Torça e corte {o sausage} em pedaços de {5 cm}. Estique {o bacon} com as costas da faca e enrole cada pedaço."
   bake: "Asse com a emenda para baixo por {time}, até dourar e cozinhar por completo[, pincelando {o honey} perto do fim]."
-  tips: "Ficam melhores com as mais finas."
+  tips: "Ficam melhores quando o recheio é bem fino."
 fr:
   title: Pigs in blankets anglais
   wrap: "Vrillez et coupez {le sausage} en tronçons de {5 cm}. Étirez {le bacon} avec le dos d'un couteau et enveloppez chaque tronçon."
@@ -30,8 +30,8 @@ fr:
   tips: "Ce sont les chipolatas fines qui conviennent le mieux."
 de:
   title: Englische Pigs in Blankets
-  wrap: "{Den sausage} alle {5 cm} abdrehen und durchschneiden. {Den bacon} mit dem Messerrücken dehnen und jedes Stück umwickeln."
-  bake: "Mit der Naht nach unten {time} backen, bis sie knusprig und durchgegart sind[, kurz vor Schluss mit {dem honey} bestreichen]."
+  wrap: "{Den sausage} alle {5 cm} abdrehen und durchschneiden. {Den bacon} mit dem Messerrücken dehnen und jedes Stück damit umwickeln."
+  bake: "Die Würstchen mit der Naht nach unten {time} backen, bis sie knusprig und durchgegart sind[, kurz vor Schluss mit {dem honey} bestreichen]."
   tips: "Dünne Chipolatas eignen sich am besten."
 it:
   title: Pigs in blankets inglesi

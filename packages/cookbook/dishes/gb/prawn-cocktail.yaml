@@ -25,7 +25,7 @@ es:
   tips: "Seca bien todo y monta las copas justo antes de servir, o la salsa quedará aguada."
 pt:
   title: Coquetel de camarão
-  sauce: "Misture {o mayonnaise+ketchup+lemon+hot} e envolva {o prawn}."
+  sauce: "Misture {o mayonnaise+ketchup+lemon+hot} e envolva {o prawn} nesse molho."
   build: "Distribua {o lettuce} em taças e ponha a mistura por cima.[ Polvilhe {o paprika}.] Sirva gelado."
   tips: "Seque tudo bem e monte só na hora de servir, ou o molho fica aguado."
 fr:

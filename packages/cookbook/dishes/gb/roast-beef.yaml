@@ -34,7 +34,7 @@ pt:
   title: Rosbife com molho
   aka: [rosbife]
   rub: "Esfregue {o beef} com {o oil+mustard+salt+pepper} e ponha sobre {o onion} em uma assadeira."
-  roast: "Asse por {time}, baixe o forno para {temp} e continue por {time2}, até o centro marcar {temp2}, para ficar rosado."
+  roast: "Asse por {time}, baixe o forno para {temp} e asse por mais {time2}, até o centro marcar {temp2}, para a carne ficar rosada."
   rest: "Passe para uma tábua, cubra e espere {time} antes de cortar em fatias finas."
   gravy: "Enquanto isso, ponha a assadeira em fogo médio e junte {o flour} e depois {o stock}. Ferva por {time} e coe."
   tips: "O tempo varia com o formato da peça: confie mais no termômetro do que no relógio."
@@ -52,7 +52,7 @@ de:
   rub: "{Den beef} mit {dem oil+mustard+salt+pepper} einreiben und im Bräter auf {den onion} setzen."
   roast: "{time} braten, auf {temp} herunterschalten und weitere {time2} garen, bis der Kern {temp2} hat und rosa ist."
   rest: "Locker abgedeckt {time} ruhen lassen und dünn aufschneiden."
-  gravy: "Inzwischen den Bräter auf den Herd stellen, erst {den flour}, dann {den stock} einrühren. {time} köcheln lassen und abseihen."
+  gravy: "Inzwischen den Bräter auf den Herd stellen, erst {den flour}, dann {den stock} einrühren. Die Sauce {time} köcheln lassen und abseihen."
   tips: "Die Garzeit hängt von der Form des Stücks ab, daher dem Thermometer vertrauen."
 it:
   title: Roast beef all'inglese

@@ -32,8 +32,8 @@ es:
 pt:
   title: Scones
   rub: "Misture {o flour+powder+salt} e esfregue com {o butter} até obter uma areia fina. Junte {o sugar+sultana}."
-  cut: "Incorpore {o milk} com uma faca, reservando uma colher. Achate a massa com {3 cm} de altura, sem sovar, e corte discos de {6 cm}."
-  bake: "Ponha em uma assadeira forrada, pincele com o que reservou e asse por {time}, até crescer e dourar."
+  cut: "Incorpore {o milk} com uma faca, reservando uma colher. Achate a massa até ficar com {3 cm} de altura, sem sovar, e corte discos de {6 cm}."
+  bake: "Ponha-os em uma assadeira forrada, pincele com o que reservou e asse por {time}, até crescer e dourar."
   tips: "Não gire o cortador, para crescerem por igual."
   serve: "Mornos, com {jam} e {clotted-cream}."
 fr:
@@ -47,8 +47,8 @@ de:
   title: Scones
   rub: "{Den flour+powder+salt} mischen und mit {dem butter} zu feinen Krümeln reiben. {Den sugar+sultana} untermischen."
   cut: "{Den milk} bis auf einen Löffel mit einem Messer einarbeiten. Den Teig ohne Kneten {3 cm} dick flach drücken und Kreise von {6 cm} ausstechen."
-  bake: "Auf ein Blech mit Backpapier setzen, mit dem Rest bestreichen und {time} goldgelb backen."
-  tips: "Den Ausstecher nicht drehen, sonst gehen sie schief auf."
+  bake: "Auf ein Blech mit Backpapier setzen, mit der restlichen Flüssigkeit bestreichen und {time} goldgelb backen."
+  tips: "Den Ausstecher nicht drehen, sonst gehen die Scones schief auf."
   serve: "Lauwarm mit {jam} und {clotted-cream}."
 it:
   title: Scones

@@ -31,7 +31,7 @@ pt:
   simmer: "Ferva {o lamb+barley+peas} {no stock} por {time}, retirando a espuma. Tampe e cozinhe em fogo baixo por {time2}."
   veg: "Junte {o carrot+swede+leek} e cozinhe por {time}, até tudo amaciar."
   finish: "[Retire {o lamb}, desfie e devolva à panela. ][Junte {o kale}. ]Cozinhe por mais {time} e acerte {o salt}."
-  tips: "Engrossa muito de um dia para o outro: junte água ao reaquecer."
+  tips: "A sopa engrossa muito de um dia para o outro: junte água ao reaquecer."
 fr:
   title: Soupe écossaise à l'orge
   simmer: "Faites bouillir {le lamb+barley+peas} {time} dans {le stock} en écumant. Couvrez et laissez frémir {time2}."
@@ -43,7 +43,7 @@ de:
   simmer: "{Den lamb+barley+peas} {im stock} {time} kochen und abschäumen. Zugedeckt {time2} köcheln lassen."
   veg: "{Den carrot+swede+leek} zugeben und {time} weich köcheln."
   finish: "[{Den lamb} herausheben, zerzupfen und zurückgeben. ][{Den kale} zugeben. ]Noch {time} köcheln und mit {salt} abschmecken."
-  tips: "Über Nacht dickt sie stark nach, deshalb beim Aufwärmen mit Wasser verdünnen."
+  tips: "Über Nacht dickt die Suppe stark nach, deshalb beim Aufwärmen mit Wasser verdünnen."
 it:
   title: Zuppa scozzese d'orzo
   simmer: "Fate bollire {il lamb+barley+peas} {nel stock} per {time}, schiumando. Coprite e fate sobbollire {time2}."

@@ -42,7 +42,7 @@ de:
   title: Schottische Eier
   boil: "{Den egg} {time} in sprudelndem Wasser kochen, {time2} in Eiswasser legen und schälen."
   wrap: "{Den meat} zu dünnen Fladen drücken und jedes gekochte {egg.sg} lückenlos damit umhüllen. In {flour} wenden, durch verquirltes {wash.sg} ziehen und mit {dem crumbs} panieren."
-  fry: "{time} unter Wenden frittieren, bis sie goldbraun sind und das Fleisch durchgegart ist."
+  fry: "Die Kugeln {time} unter Wenden frittieren, bis sie goldbraun sind und das Fleisch durchgegart ist."
   serve: "Warm oder kalt mit {mustard}."
 it:
   title: Uova alla scozzese

@@ -26,7 +26,7 @@ pt:
   title: Porridge escocês
   toast: "Toste {o oats} em uma panela seca, em fogo médio, por {time}."
   simmer: "Junte {o water+milk+salt} e cozinhe por {time}, mexendo, até ficar cremoso. Abafe por {time2}.[ Finalize com {o syrup}.]"
-  tips: "Na Escócia se mexe com um bastão de madeira; o cabo da colher serve."
+  tips: "Na Escócia, mexe-se com um bastão de madeira; o cabo da colher serve."
 fr:
   title: Porridge écossais
   toast: "Faites griller {le oats} {time} à sec dans une casserole, à feu moyen."

@@ -39,7 +39,7 @@ pt:
   simmer: "Acrescente {o paste+worcester+stock} e cozinhe em fogo baixo por {time}, até engrossar. Acerte {o salt}."
   top: "Amasse {o potato} com {o butter+milk}. Ponha o recheio em um refratário de {pan 20x25}, cubra com o purê e risque com um garfo."
   bake: "Asse por {time}, até dourar e borbulhar nas bordas."
-  tips: "Deixe o recheio amornar, e a cobertura não afunda."
+  tips: "Deixe o recheio amornar, para a cobertura não afundar."
 fr:
   title: Shepherd's pie (parmentier d'agneau)
   aka: [tourte du berger]
@@ -52,7 +52,7 @@ de:
   title: Shepherd's Pie
   aka: [Hirtenpastete]
   fry: "{Den onion+carrot} {time} {im oil} andünsten. {Den meat} zugeben und bei starker Hitze {time2} braten, bis nichts mehr rosa ist."
-  simmer: "{Den paste+worcester+stock} einrühren und {time} dicklich einköcheln. Mit {salt} abschmecken."
+  simmer: "{Den paste+worcester+stock} einrühren und {time} dicklich einkochen. Mit {salt} abschmecken."
   top: "{Den potato} mit {dem butter+milk} stampfen. Die Füllung in eine Auflaufform ({pan 20x25}) geben, das Püree daraufstreichen und mit einer Gabel aufrauen."
   bake: "{time} backen, bis die Oberfläche gebräunt ist und der Rand blubbert."
   tips: "Die Füllung etwas abkühlen lassen, dann sinkt das Püree nicht ein."

@@ -28,7 +28,7 @@ pt:
   aka: [biscoito escocês]
   mix: "Bata {o butter+sugar} e incorpore {o flour+salt} só até a massa ligar."
   shape: "Pressione em uma forma forrada de {pan 20x20}, fure com um garfo e leve à geladeira por {time2}."
-  bake: "Asse por {time}, até dourar de leve. Corte em barras ainda quente e deixe esfriar na forma por {time2}."
+  bake: "Asse por {time}, até dourar de leve. Ainda quente, corte em barras e deixe esfriar na forma por {time2}."
   tips: "Mexa na massa o mínimo possível, para não endurecer."
 fr:
   title: Shortbreads écossais
@@ -40,9 +40,9 @@ fr:
 de:
   title: Schottisches Shortbread
   mix: "{Den butter+sugar} glatt rühren und {den flour+salt} nur kurz unterkneten."
-  shape: "In eine ausgelegte Form ({pan 20x20}) drücken, einstechen und {time2} kalt stellen."
+  shape: "Den Teig in eine mit Backpapier ausgelegte Form ({pan 20x20}) drücken, einstechen und {time2} kalt stellen."
   bake: "{time} hellgolden backen. Heiß in Streifen schneiden und {time2} in der Form abkühlen lassen."
-  tips: "So wenig wie möglich kneten, sonst wird es hart."
+  tips: "So wenig wie möglich kneten, sonst wird das Gebäck hart."
 it:
   title: Shortbread scozzesi
   aka: [biscotti scozzesi]

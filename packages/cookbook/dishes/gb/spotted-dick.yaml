@@ -28,7 +28,7 @@ pt:
   title: Spotted dick
   mix: "Misture {o flour+fat+currant+sugar+zest} com {o milk}. Modele um rolo grosso, embrulhe com folga em papel-manteiga e alumínio e amarre as pontas."
   steam: "Cozinhe no vapor por {time}, com tampa e repondo a água, até crescer e firmar. Corte em fatias grossas."
-  tips: "Trabalhe pouco a massa e reponha só com água fervente, ou fica pesado."
+  tips: "Trabalhe pouco a massa e reponha só com água fervente, ou o doce fica pesado."
   serve: "Quente, com {custard}."
 fr:
   title: Spotted dick

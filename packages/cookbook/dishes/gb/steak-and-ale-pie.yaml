@@ -46,7 +46,7 @@ de:
   title: Steak and Ale Pie
   brown: "{Den beef} in {flour+salt} wenden und portionsweise {im oil} anbraten, insgesamt {time}. {Den onion+mushroom} {time2} mitbraten."
   simmer: "{Den ale+stock} angießen und zugedeckt {time} weich schmoren, zuletzt offen einkochen. In einer Auflaufform ({pan 20x25}) {time2} abkühlen lassen."
-  bake: "Mit {dem pastry} bedecken, den Rand andrücken, ein Dampfloch schneiden und mit {dem egg} bestreichen. {time} goldbraun backen."
+  bake: "Mit {dem pastry} bedecken, den Rand andrücken, ein Loch für den Dampf hineinschneiden und den Deckel mit {dem egg} bestreichen. {time} goldbraun backen."
   tips: "Die Füllung am Vortag kochen, dann wird der Deckel knuspriger."
 it:
   title: Steak and ale pie

@@ -50,8 +50,8 @@ de:
   title: Sticky Toffee Pudding
   soften: "{Den date+soda} mit {dem water} übergießen, {time} quellen lassen und zerdrücken."
   mix: "{Den butter+sugar} je zur Hälfte cremig schlagen. {Den egg} einrühren, dann {den flour}, {den powder} und das Fruchtmus unterheben."
-  bake: "In einer gefetteten Form ({pan 20x20}) {time} backen, bis die Mitte federt."
-  sauce: "Den Rest von {butter+sugar} mit {dem cream} {time} köcheln lassen. Den heißen Kuchen einstechen, mit der halben Sauce tränken und den Rest dazu reichen."
+  bake: "Den Teig in einer gefetteten Form ({pan 20x20}) {time} backen, bis die Mitte federt."
+  sauce: "Den Rest von {butter+sugar} mit {dem cream} {time} köcheln lassen. Den heißen Kuchen einstechen, mit der Hälfte der Sauce tränken und den Rest dazu reichen."
   serve: "Warm mit {ice-cream}."
 it:
   title: Sticky toffee pudding

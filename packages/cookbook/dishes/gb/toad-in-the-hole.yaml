@@ -28,7 +28,7 @@ es:
 pt:
   title: Toad in the hole
   brown: "Asse {o sausage} com {o oil} em uma forma de metal de {pan 20x30} por {time}, até começar a dourar."
-  batter: "Enquanto isso, bata {o flour+salt+egg+mustard}, juntando {o milk} aos poucos, até ficar liso."
+  batter: "Enquanto isso, bata {o flour+salt+egg+mustard}, juntando {o milk} aos poucos, até obter uma massa lisa."
   bake: "Despeje a massa na forma bem quente e asse por {time} sem abrir o forno, até crescer, dourar e cozinhar por completo."
   serve: "Com molho de {onion.sg} e {pea.pl}."
 fr:

@@ -41,7 +41,7 @@ de:
   title: Englische Siruptarte
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, mit Backkugeln beschweren und {time} blindbacken. Beides entfernen und den Boden weitere {time2} backen."
   fill: "{Den syrup} erwärmen und vom Herd nehmen. Abrieb und Saft {vom lemon}, dann {den breadcrumbs+egg} einrühren."
-  bake: "Einfüllen und {time} backen, bis die Füllung goldbraun und gerade fest ist. Vor dem Anschneiden {time2} abkühlen lassen."
+  bake: "Die Masse auf den Boden gießen und {time} backen, bis die Füllung goldbraun und gerade fest ist. Vor dem Anschneiden {time2} abkühlen lassen."
   tips: "Die Brösel aus Weißbrot vom Vortag reiben, mit trockenen aus der Packung wird die Füllung hart."
 it:
   title: Crostata inglese al golden syrup

@@ -30,7 +30,7 @@ es:
 pt:
   title: Bolo Victoria
   mix: "Bata {o butter+sugar} por {time}, até clarear. Junte {o egg} aos poucos e incorpore {o flour+powder} com delicadeza."
-  bake: "Divida entre um par de formas forradas de {pan 20} e asse por {time}, até dourar e ficar elástico ao toque. Desenforme e deixe esfriar por {time2}."
+  bake: "Divida a massa entre duas formas forradas de {pan 20} e asse por {time}, até dourar e ficar elástico ao toque. Desenforme e deixe esfriar por {time2}."
   fill: "Cubra um dos discos com {o jam}[ e {o cream} em ponto de chantili] e ponha o outro por cima.[ Polvilhe com {o icing}.]"
   tips: "Use tudo em temperatura ambiente para a massa não talhar."
 fr:
@@ -43,7 +43,7 @@ fr:
 de:
   title: Victoria Sponge Cake
   mix: "{Den butter+sugar} {time} hell und cremig schlagen. Nach und nach {den egg} einrühren, dann {den flour+powder} unterheben."
-  bake: "Je zur Hälfte in ausgelegte Formen ({pan 20}) füllen und {time} backen, bis die Böden goldgelb sind und federn. Stürzen und {time2} abkühlen lassen."
+  bake: "Den Teig je zur Hälfte in mit Backpapier ausgelegte Formen ({pan 20}) füllen und {time} backen, bis die Böden goldgelb sind und federn. Stürzen und {time2} abkühlen lassen."
   fill: "Einen Boden mit {dem jam} bestreichen[, {den cream} aufschlagen und daraufgeben] und den anderen auflegen.[ Mit {dem icing} bestäuben.]"
   tips: "Alle Zutaten sollten zimmerwarm sein, damit der Teig nicht gerinnt."
 it:

@@ -28,7 +28,7 @@ pt:
   dough: "Esfarele {o butter} com {o flour+spice}. Junte {o currant} e três quartos {do sugar} e ligue a massa com {o egg}."
   cut: "Estenda a massa com {7 mm} de espessura e corte discos de {6 cm}."
   griddle: "Doure aos poucos em uma frigideira grossa untada, em fogo baixo, {time} de cada lado. Polvilhe o restante {do sugar}."
-  tips: "Faça primeiro um e parta-o ao meio: se estiver escuro por fora e cru por dentro, reduza o calor."
+  tips: "Faça primeiro um bolinho e parta-o ao meio: se estiver escuro por fora e cru por dentro, reduza o calor."
 fr:
   title: Welsh cakes
   dough: "Sablez {le butter} avec {le flour+spice}. Ajoutez {le currant} et les trois quarts {du sugar}, puis liez avec {le egg}."
@@ -38,7 +38,7 @@ fr:
 de:
   title: Welsh Cakes
   dough: "{Den butter} mit {dem flour+spice} verreiben. {Den currant} und drei Viertel {vom sugar} zugeben und mit {dem egg} binden."
-  cut: "{7 mm} dick ausrollen und Kreise von {6 cm} ausstechen."
+  cut: "Den Teig {7 mm} dick ausrollen und Kreise von {6 cm} ausstechen."
   griddle: "Portionsweise in einer leicht gefetteten Pfanne bei mäßiger Hitze {time} pro Seite braun backen. Mit dem Rest {vom sugar} bestreuen."
   tips: "Erst einen zur Probe backen: Ist er außen dunkel und innen teigig, die Hitze senken."
 it:

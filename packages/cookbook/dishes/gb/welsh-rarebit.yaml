@@ -24,7 +24,7 @@ es:
   tips: "Cubre bien los bordes para que la corteza no se queme."
 pt:
   title: Welsh rarebit
-  sauce: "Derreta {o butter}, cozinhe {o flour} por {time} e junte {o beer}. Acrescente {o cheese+mustard+worcester} e mexa em fogo baixo até ficar grosso e liso."
+  sauce: "Derreta {o butter}, cozinhe {o flour} por {time} e junte {o beer}. Acrescente {o cheese+mustard+worcester} e mexa em fogo baixo até obter um creme grosso e liso."
   toast: "Deixe amornar, espalhe sobre {o bread} e gratine por {time}, até borbulhar e dourar."
   tips: "Cubra bem as bordas para a casca não queimar."
 fr:
@@ -35,7 +35,7 @@ fr:
   tips: "Étalez jusqu'aux bords pour que la croûte ne brûle pas."
 de:
   title: Welsh Rarebit
-  sauce: "{Den butter} schmelzen, {den flour} darin {time} anschwitzen und {den beer} einrühren. {Den cheese+mustard+worcester} bei kleiner Hitze zu einer dicken Creme einrühren."
+  sauce: "{Den butter} schmelzen, {den flour} darin {time} anschwitzen und {den beer} einrühren. {Den cheese+mustard+worcester} bei kleiner Hitze unterrühren, bis eine dicke Creme entsteht."
   toast: "Etwas abkühlen lassen, auf {den bread} streichen und {time} unter dem Grill goldbraun überbacken."
   tips: "Bis ganz zum Rand streichen, damit die Rinde nicht verbrennt."
 it:

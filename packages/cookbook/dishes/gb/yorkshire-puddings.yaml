@@ -27,7 +27,7 @@ es:
 pt:
   title: Yorkshire pudding
   aka: [pudim de Yorkshire]
-  batter: "Bata {o egg} com {o flour+salt} até ficar liso e junte {o milk} aos poucos. Deixe descansar por {time2}."
+  batter: "Bata {o egg} com {o flour+salt} até obter uma massa lisa e junte {o milk} aos poucos. Deixe descansar por {time2}."
   heat: "Distribua {o fat} pelas cavidades de uma forma de muffins e aqueça no forno por {time}."
   bake: "Com rapidez e cuidado, encha cada cavidade até a metade. Asse por {time} sem abrir o forno, até crescer e dourar bem."
   tips: "A massa tem de chiar ao cair na forma, senão não cresce."
@@ -39,9 +39,9 @@ fr:
   tips: "La pâte doit grésiller dans le moule, sinon elle ne montera pas."
 de:
   title: Yorkshire Pudding
-  batter: "{Den egg} mit {dem flour+salt} glatt rühren und nach und nach {den milk} einrühren. In einem Krug {time2} ruhen lassen."
+  batter: "{Den egg} mit {dem flour+salt} glatt rühren und nach und nach {den milk} einrühren. Den Teig in einem Krug {time2} ruhen lassen."
   heat: "{Den fat} in die Mulden eines Muffinblechs verteilen und {time} im Ofen erhitzen."
-  bake: "Die Mulden zügig und vorsichtig halb füllen. {time} hoch und goldbraun backen, ohne die Tür zu öffnen."
+  bake: "Die Mulden zügig und vorsichtig zur Hälfte mit Teig füllen. {time} hoch und goldbraun backen, ohne die Tür zu öffnen."
   tips: "Der Teig muss beim Eingießen zischen, sonst geht er nicht auf."
 it:
   title: Yorkshire pudding

@@ -35,7 +35,7 @@ es:
 pt:
   title: "Gemista"
   aka: [legumes recheados à grega, tomates recheados à grega]
-  hollow: "Corte uma tampa {do tomato+sweet} e retire o miolo. Descarte as sementes secas e triture a polpa."
+  hollow: "Corte o topo {do tomato+sweet}, para servir de tampa, e retire o miolo. Descarte as sementes secas e triture a polpa."
   filling: "Refogue {o onion+garlic} em metade {do oil} por {time}. Junte {o rice}, quase toda a polpa, metade {do water} e quase todo {o salt}. Cozinhe por {time2} e misture {o parsley+mint}."
   stuff: "Recheie os legumes até três quartos, recoloque as tampas e arrume em uma assadeira[, com {o potato} nos espaços]. Espalhe por cima o resto da polpa, da água, do azeite e do sal."
   bake: "Cubra com papel-alumínio e asse por {time}. Descubra e asse por mais {time2}, até o recheio amaciar e o topo dourar."
@@ -54,7 +54,7 @@ de:
   hollow: "{Vom tomato+sweet} Deckel abschneiden und das Gemüse aushöhlen. Das {tomato~fruchtfleisch} pürieren."
   filling: "{Den onion+garlic} in der Hälfte {vom oil} {time} dünsten. {Den rice}, fast das ganze Püree, die Hälfte {vom water} und den Großteil {vom salt} zugeben. {time2} köcheln lassen und {den parsley+mint} einrühren."
   stuff: "Das Gemüse zu drei Vierteln füllen, in eine Form setzen und die Deckel auflegen[, {den potato} dazwischen verteilen]. Den Rest von Püree, Wasser, Öl und Salz darübergeben."
-  bake: "Mit Alufolie bedeckt {time} backen, dann offen weitere {time2}, bis die Füllung weich und die Deckel gebräunt sind."
+  bake: "Mit Alufolie bedeckt {time} backen, dann offen weitere {time2}, bis die Füllung weich ist und die Deckel gebräunt sind."
   tips: "Am besten schmeckt das Gemüse zimmerwarm oder am nächsten Tag."
 it:
   title: "Gemista"

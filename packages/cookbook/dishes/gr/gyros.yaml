@@ -40,8 +40,8 @@ pt:
   marinate: "Misture {o meat} com {o garlic+oregano+paprika+cumin+vinegar+oil+salt}. Cubra e leve à geladeira por {time}."
   fry: "Frite em duas levas em uma frigideira bem quente, {time} cada, até tostar as bordas e não restar parte rosada. Corte em tiras finas."
   warm: "Aqueça {o pitta} dos dois lados na gordura da frigideira."
-  wrap: "Espalhe {o tzatziki}, recheie com a carne, {o tomato+onion} e enrole bem apertado em papel."
-  tips: "A carne meio congelada é mais fácil de cortar fino."
+  wrap: "Espalhe {o tzatziki}, recheie com a carne, junte {o tomato+onion} e enrole bem apertado em papel."
+  tips: "A carne meio congelada é mais fácil de cortar em fatias finas."
 fr:
   title: "Gyros"
   aka: [gyros de porc, gyros de poulet]
@@ -56,7 +56,7 @@ de:
   marinate: "{Den meat} mit {dem garlic+oregano+paprika+cumin+vinegar+oil+salt} mischen und abgedeckt {time} kalt stellen."
   fry: "In zwei Portionen in einer sehr heißen Pfanne je {time} braten, bis das Fleisch knusprig und durchgegart ist. In feine Streifen schneiden."
   warm: "{Den pitta} im Bratfett von beiden Seiten erwärmen."
-  wrap: "Mit {dem tzatziki} bestreichen, mit dem Fleisch, {dem tomato+onion} füllen und fest in Papier rollen."
+  wrap: "Mit {dem tzatziki} bestreichen, mit dem Fleisch sowie {dem tomato+onion} füllen und fest in Papier rollen."
   tips: "Leicht angefrorenes Fleisch lässt sich besonders dünn schneiden."
 it:
   title: "Pita gyros"

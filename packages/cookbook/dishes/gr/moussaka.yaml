@@ -45,7 +45,7 @@ pt:
   sauce: "Enquanto isso, refogue {o onion+garlic+mince} no azeite restante por {time}, até não restar parte rosada. Junte {o tomato}, {o cinnamon} e outro terço do sal e cozinhe por {time2}, até quase secar."
   white: "Derreta {o butter}, misture {o flour} e junte {o milk} aos poucos, batendo. Quando engrossar, tire do fogo e acrescente o sal restante[ e {o yolk}]."
   bake: "Em uma travessa de {pan 20x30}, faça camadas com [{o potato}, ]metade {do eggplant}, o recheio e a outra metade. Cubra com o molho[ e {o cheese}]. Asse a {temp} por {time}, até dourar, e espere {time2}."
-  tips: "Respeite o descanso: ela só se corta bem quando está morna."
+  tips: "Respeite o descanso: a moussaka só se corta bem quando está morna."
 fr:
   title: "Moussaka"
   aka: [moussaka grecque]
@@ -61,7 +61,7 @@ de:
   sauce: "Inzwischen {den onion+garlic+mince} im übrigen Öl {time} braten, bis nichts mehr rosa ist. {Den tomato}, {den cinnamon} und ein weiteres Drittel Salz zugeben und {time2} fast trocken einkochen."
   white: "{Den butter} zerlassen, {den flour} anschwitzen und {den milk} nach und nach einrühren. Dick einkochen, vom Herd nehmen und das übrige Salz[ und {den yolk}] unterrühren."
   bake: "In eine Form ({pan 20x30}) [{den potato}, ]die Hälfte {vom eggplant}, die Füllung und die zweite Hälfte schichten. Mit der Sauce[ und {dem cheese}] bedecken. Bei {temp} in {time} goldbraun backen und {time2} ruhen lassen."
-  tips: "Die Ruhezeit einhalten: Erst lauwarm lässt sie sich sauber schneiden."
+  tips: "Die Ruhezeit einhalten: Erst lauwarm lässt sich die Moussaka sauber schneiden."
 it:
   title: "Moussaka"
   roast: "Spennellate {il eggplant+potato} con quasi tutto {il oil} e condite con un terzo {del salt}. Infornate per {time}, girando una volta, finché le fette sono tenere e dorate."

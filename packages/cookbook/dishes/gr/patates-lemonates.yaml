@@ -33,7 +33,7 @@ pt:
   dress: "Arrume {o potato} em uma só camada em uma assadeira. Bata {o lemon+oil+garlic+oregano+mustard+water+salt} e despeje por cima."
   cover: "Cubra com papel-alumínio e asse por {time}, até quase amaciar."
   brown: "Descubra, vire e asse por {time}, regando uma vez, até só restar azeite e as bordas dourarem."
-  tips: "Em metal douram melhor do que em cerâmica."
+  tips: "Douram melhor em uma assadeira de metal do que em uma de cerâmica."
 fr:
   title: "Pommes de terre au citron à la grecque"
   aka: [pommes de terre grecques, patates grecques]
@@ -46,7 +46,7 @@ de:
   aka: [Zitronenkartoffeln, griechische Ofenkartoffeln]
   dress: "{Den potato} nebeneinander in eine Form legen. {Den lemon+oil+garlic+oregano+mustard+water+salt} verrühren und darübergießen."
   cover: "Mit Alufolie bedeckt in {time} fast weich backen."
-  brown: "Aufdecken, wenden und {time} weiterbacken, bis nur noch Öl übrig ist und die Kanten bräunen. Zwischendurch einmal begießen."
+  brown: "Die Folie abnehmen, die Stücke wenden und {time} weiterbacken, bis nur noch Öl übrig ist und die Kanten bräunen. Zwischendurch einmal begießen."
   tips: "In einer Metallform bräunen sie besser als in Keramik."
 it:
   title: "Patate al limone alla greca"

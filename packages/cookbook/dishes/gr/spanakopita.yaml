@@ -34,7 +34,7 @@ es:
 pt:
   title: "Spanakopita"
   aka: [torta grega de espinafre, folhado grego de espinafres]
-  wilt: "Refogue {o onion} em um pouco {do oil} por {time}. Junte {o spinach} até murchar, deixe amornar em um escorredor e esprema bem."
+  wilt: "Refogue {o onion} em um pouco {do oil} por {time}. Junte {o spinach} e mexa até murchar, deixe amornar em um escorredor e esprema bem."
   fill: "Misture a verdura com {o cheese+binder+dill+pepper}."
   layer: "Forre uma forma untada de {pan 23x33} com metade {do filo}, pincelando cada folha com azeite e deixando sobrar nas bordas. Recheie, dobre as sobras e cubra com as outras folhas, também pinceladas."
   bake: "Risque quadrados na superfície e borrife com água. Asse na parte baixa do forno por {time}, até dourar bem, e espere {time2} sem cobrir."
@@ -52,7 +52,7 @@ de:
   aka: [griechischer Spinatkuchen, Spinat-Feta-Pita]
   wilt: "{Den onion} in etwas {oil} {time} dünsten. {Den spinach} darin zusammenfallen lassen, im Sieb abkühlen lassen und gut ausdrücken."
   fill: "Das Gemüse mit {dem cheese+binder+dill+pepper} mischen."
-  layer: "Eine geölte Form ({pan 23x33}) mit der Hälfte {vom filo} überhängend auslegen, jedes Blatt ölen. Die Füllung verteilen, die Ränder einschlagen und mit den übrigen geölten Blättern bedecken."
+  layer: "Eine geölte Form ({pan 23x33}) mit der Hälfte {vom filo} überhängend auslegen, jedes Blatt ölen. Die Füllung darauf verteilen, die Ränder einschlagen und alles mit den übrigen geölten Blättern bedecken."
   bake: "Oben Quadrate einritzen und mit Wasser besprenkeln. Unten im Ofen in {time} goldbraun backen und offen {time2} ruhen lassen."
   tips: "Die Teigblätter unter einem feuchten Tuch bereithalten, sie trocknen schnell aus."
 it:
@@ -79,13 +79,13 @@ variants:
       fill: "Frota {el leek} con {el salt} hasta que {leek=se ablande/ablanden}. Mezcla con la verdura y añade {el semolina+dill+pepper}."
     pt:
       title: "Spanakopita da Quaresma"
-      fill: "Esfregue {o leek} com {o salt} até murchar. Misture com a verdura, {o semolina+dill+pepper}."
+      fill: "Esfregue {o leek} com {o salt} até murchar. Misture com a verdura e junte {o semolina+dill+pepper}."
     fr:
       title: "Spanakopita de carême"
       fill: "Malaxez {le leek} avec {le salt} pour {leek|l'attendrir|l'attendrir|les attendrir|les attendrir}. Mélangez avec les légumes, puis ajoutez {le semolina+dill+pepper}."
     de:
       title: "Fasten-Spanakopita"
-      fill: "{Den leek} mit {dem salt} weich kneten. Mit dem Gemüse, {dem semolina+dill+pepper} mischen."
+      fill: "{Den leek} mit {dem salt} weich kneten. Mit dem Gemüse sowie {dem semolina+dill+pepper} mischen."
     it:
       title: "Spanakopita di Quaresima"
       fill: "Strofinate {il leek} con {il salt} per {leek=ammorbidirlo}. Mescolate con le verdure e unite {il semolina+dill+pepper}."

@@ -38,7 +38,7 @@ pt:
   title: "Pepián de frango"
   simmer: "Cozinhe {o chicken} {no water} com {o salt} por {time}, retirando a espuma."
   char: "Toste a seco {o pepita+sesame} até dourar e, rapidamente, {o chilli+tortilla}. Chamusque {o tomato+tomatillo+onion}."
-  blend: "Bata tudo o que tostou com duas conchas do líquido, até ficar bem liso."
+  blend: "Triture tudo o que tostou com duas conchas do líquido, até ficar bem liso."
   finish: "Despeje na panela com {o potato+chayote}. Cozinhe em fogo baixo por {time}, até engrossar e a carne ficar bem cozida."
   tips: "Mexa as sementes sem parar: queimadas, amargam."
   serve: "Com {rice}."
@@ -55,7 +55,7 @@ de:
   simmer: "{Den chicken} {im water} mit {dem salt} {time} köcheln und abschäumen."
   char: "{Den pepita+sesame} ohne Fett goldgelb rösten, dann kurz {den chilli+tortilla}. {Den tomato+tomatillo+onion} rösten, bis schwarze Flecken entstehen."
   blend: "Alles Geröstete mit zwei Kellen Sud sehr fein pürieren."
-  finish: "Mit {potato+chayote} in den Topf geben. {time} köcheln, bis die Sauce dick und das Fleisch durchgegart ist."
+  finish: "Das Püree mit {potato+chayote} in den Topf geben. {time} köcheln, bis die Sauce dick und das Fleisch durchgegart ist."
   tips: "Die Saaten ständig bewegen, verbrannt schmecken sie bitter."
   serve: "Mit {rice}."
 it:

@@ -29,10 +29,10 @@ es:
 pt:
   title: "Rellenitos da Guatemala"
   boil: "Corte {o plantain} e ferva com casca por {time}. Descasque, amasse e deixe esfriar."
-  paste: "Bata {o beans} com {o cinnamon} e dois terços {do sugar}. Mexa em fogo médio[ com {o chocolate}] até virar uma pasta firme."
-  shape: "Achate bolas da massa, ponha uma colherinha de recheio e feche em formato oval."
+  paste: "Triture {o beans} com {o cinnamon} e dois terços {do sugar}. Mexa em fogo médio[ com {o chocolate}] até virar uma pasta firme."
+  shape: "Faça bolas com a massa, achate-as, ponha uma colherinha de recheio e feche em formato oval."
   fry: "Frite {no oil} em fogo médio por {time}, virando, até dourar. Polvilhe o açúcar restante."
-  tips: "Escolha fruta amarela com pintas: mais madura, a massa fica mole."
+  tips: "Escolha fruta amarela com pintas: se estiver mais madura, a massa fica mole."
 fr:
   title: "Rellenitos du Guatemala"
   boil: "Tronçonnez {le plantain} et faites bouillir les morceaux {time} avec la peau. Pelez, écrasez et laissez refroidir."
@@ -44,7 +44,7 @@ de:
   title: "Rellenitos aus Guatemala"
   boil: "{Den plantain} in Stücken mit Schale {time} kochen. Schälen, zerstampfen und abkühlen lassen."
   paste: "{Den beans} mit {dem cinnamon} und zwei Dritteln {vom sugar} pürieren. Bei mittlerer Hitze[ mit {dem chocolate}] zu einer festen Paste einkochen."
-  shape: "Teigkugeln flach drücken, mit je einem Teelöffel füllen und oval verschließen."
+  shape: "Aus dem Teig Kugeln formen, flach drücken, mit je einem Teelöffel Paste füllen und oval verschließen."
   fry: "{Im oil} bei mittlerer Hitze {time} rundum goldbraun braten. Mit dem übrigen Zucker bestreuen."
   tips: "Gelbe, gefleckte Früchte nehmen, reifere machen den Teig zu weich."
 it:

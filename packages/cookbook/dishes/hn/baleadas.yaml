@@ -30,8 +30,8 @@ es:
   tips: "Para el desayuno, agrega {egg.pl} revueltos."
 pt:
   title: Baleadas
-  dough: "Sove {o flour+baking-powder+salt+water+oil} por {time}, até ficar macio. Faça duas bolas por pessoa, cubra e espere {time2}."
-  cook: "Abra cada uma com {20 cm} e asse em chapa quente por {time} de cada lado, até formar bolhas. Guarde em um pano."
+  dough: "Sove {o flour+baking-powder+salt+water+oil} por {time}, até a massa ficar macia. Faça duas bolas por pessoa, cubra e espere {time2}."
+  cook: "Estenda cada uma em um disco de {20 cm} e asse em chapa quente por {time} de cada lado, até formar bolhas. Guarde em um pano."
   fill: "Aqueça {o beans} e espalhe em metade de cada disco. Junte {o cream+cheese+avocado} e dobre."
   tips: "De manhã, acrescente {egg.pl} mexidos."
 fr:
@@ -43,7 +43,7 @@ fr:
 de:
   title: Baleadas
   dough: "{Den flour+baking-powder+salt+water+oil} {time} weich kneten. Pro Person zwei Kugeln formen und zugedeckt {time2} ruhen lassen."
-  cook: "Auf {20 cm} ausziehen und in einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen bilden. In ein Tuch legen."
+  cook: "Die Kugeln zu Fladen von {20 cm} ausziehen und in einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen bilden. In ein Tuch legen."
   fill: "{Den beans} erhitzen und je eine Fladenhälfte damit bestreichen. {Den cream+cheese+avocado} daraufgeben und zuklappen."
   tips: "Zum Frühstück kommt Rührei mit hinein."
 it:

@@ -34,9 +34,9 @@ pt:
   title: Lángos húngaro
   aka: [pão frito húngaro]
   knead: "Sove {o flour+yeast+water+sugar+salt} por {time}, até obter uma massa mole e pegajosa."
-  stretch: "Com as mãos untadas, abra discos de {18 cm}, finos no centro e de borda grossa."
-  fry: "Frite um por vez, {time} de cada lado, até inflar e dourar. Escorra."
-  top: "Misture {o garlic} com um pouco de água e pincele.[ Cubra com {o cream+cheese}.]"
+  stretch: "Com as mãos untadas, estenda a massa em discos de {18 cm}, finos no centro e de borda grossa."
+  fry: "Frite um por vez, {time} de cada lado, até inchar e dourar. Escorra."
+  top: "Misture {o garlic} com um pouco de água e pincele os lángos.[ Cubra com {o cream+cheese}.]"
   tips: "Coma na hora, enquanto estão crocantes."
 fr:
   title: Lángos hongrois
@@ -49,10 +49,10 @@ de:
   title: Ungarischer Lángos
   aka: [Langosch]
   knead: "{Den flour+yeast+water+sugar+salt} {time} zu einem weichen, klebrigen Teig kneten."
-  stretch: "Mit geölten Händen zu Fladen von {18 cm} ziehen, innen dünn und am Rand dicker."
+  stretch: "Den Teig mit geölten Händen zu Fladen von {18 cm} ziehen, innen dünn und am Rand dicker."
   fry: "Einzeln pro Seite {time} goldbraun ausbacken und abtropfen lassen."
   top: "{Den garlic} mit etwas Wasser verrühren und aufpinseln.[ {Den cream+cheese} darauf verteilen.]"
-  tips: "Sofort essen, solange sie knusprig sind."
+  tips: "Sofort essen, solange die Fladen knusprig sind."
 it:
   title: Lángos ungherese
   knead: "Impastate {il flour+yeast+water+sugar+salt} per {time}, fino a ottenere un impasto morbido e appiccicoso."

@@ -41,7 +41,7 @@ fr:
   serve: "Avec {du bread} ou {du rice}."
 de:
   title: Ungarisches Letscho
-  fry: "{Den onion+sausage} in einem weiten Topf {im oil} {time} andünsten. Neben dem Herd {den paprika} einrühren."
+  fry: "{Den onion+sausage} in einem weiten Topf {im oil} {time} andünsten. Den Topf vom Herd nehmen und {den paprika} einrühren."
   soften: "{Den bell+salt} zugeben und zugedeckt bei mittlerer Hitze {time} dünsten."
   stew: "{Den tomato} zugeben und offen {time} sämig einkochen."
   serve: "Mit {bread} oder {rice}."

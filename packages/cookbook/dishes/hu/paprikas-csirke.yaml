@@ -47,7 +47,7 @@ de:
   title: Ungarisches Paprikahuhn
   aka: [Paprikahendl, Paprikahähnchen, Hähnchenpaprikasch]
   soften: "{Den onion} {im fat} bei mittlerer Hitze {time} dünsten. {Den chicken} zugeben und {time2} hell anbraten."
-  stew: "Neben dem Herd {den paprika} einrühren, dann {den bell+tomato+water+salt} zugeben. Zugedeckt {time} schmoren, bis das Fleisch weich und durchgegart ist."
+  stew: "Den Topf vom Herd nehmen und {den paprika} einrühren, dann {den bell+tomato+water+salt} zugeben. Zugedeckt {time} schmoren, bis das Fleisch weich und durchgegart ist."
   finish: "{Den cream+flour} mit einer Kelle heißer Sauce glatt rühren, in den Topf geben und {time} köcheln lassen."
   serve: "Dazu {spaetzle} und {cucumber~salat}."
 it:

@@ -38,7 +38,7 @@ pt:
   aka: [salada indonésia]
   blanch: "Ferva {o bean} por {time}, junte {o cabbage+sprout} e deixe por mais {time2}. Passe por água fria e escorra bem."
   fry: "Doure {o tofu} {no oil} por {time} em fogo médio-alto."
-  sauce: "Bata {o peanut+garlic+chilli+sugar+lime+salt} com {o water} até obter um molho grosso, mas fluido. Disponha nos pratos os legumes e {o tofu}[, com {o egg} em metades,] e regue."
+  sauce: "Triture {o peanut+garlic+chilli+sugar+lime+salt} com {o water} até obter um molho grosso, mas fluido. Disponha nos pratos os legumes e {o tofu}[, com {o egg} em metades,] e regue com o molho."
   tips: "O molho engrossa ao descansar: dilua com mais água quente."
 fr:
   title: "Gado-gado"
@@ -52,7 +52,7 @@ de:
   aka: [indonesischer Gemüsesalat]
   blanch: "{Den bean} {time} kochen, {den cabbage+sprout} zugeben und noch {time2} mitgaren. Abschrecken und gut abtropfen lassen."
   fry: "{Den tofu} {im oil} bei kräftiger Hitze {time} rundum goldbraun braten."
-  sauce: "{Den peanut+garlic+chilli+sugar+lime+salt} mit {dem water} zu einer dickflüssigen Sauce rühren. Das Gemüse und {den tofu} anrichten[, {den egg} halbiert dazulegen] und alles übergießen."
+  sauce: "{Den peanut+garlic+chilli+sugar+lime+salt} mit {dem water} zu einer dickflüssigen Sauce rühren. Das Gemüse und {den tofu} anrichten[, {den egg} halbiert dazulegen] und alles mit der Sauce übergießen."
   tips: "Die Sauce dickt nach und lässt sich mit heißem Wasser verdünnen."
 it:
   title: "Gado-gado"

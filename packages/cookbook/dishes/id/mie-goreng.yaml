@@ -48,7 +48,7 @@ de:
   title: "Bami Goreng"
   aka: [indonesische Bratnudeln]
   fry: "{Den noodles} mit {dem kecap+soy} mischen. {Den shallot+garlic+chilli} im Wok {im oil} goldgelb braten.[ {Den chicken} zugeben und durchgaren.]"
-  veg: "[Zur Seite schieben und {den egg} stocken lassen. ]{Den cabbage+carrot} zufügen und bei starker Hitze {time} pfannenrühren."
+  veg: "[Alles zur Seite schieben und {den egg} daneben stocken lassen. ]{Den cabbage+carrot} zufügen und bei starker Hitze {time} pfannenrühren."
   toss: "{Den noodles} zugeben und {time} schwenken, bis die Sauce leicht karamellisiert."
   tips: "Vorab gewürzt färben sich die Nudeln gleichmäßig."
 it:

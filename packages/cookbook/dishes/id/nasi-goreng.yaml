@@ -56,7 +56,7 @@ de:
   title: "Nasi Goreng"
   aka: [indonesischer Bratreis]
   pound: "{Den shallot+garlic+chilli+paste+salt} zu einer groben Paste mörsern oder mixen."
-  fry: "Im Wok {im oil} bei mittlerer Hitze braten, bis sie duftet.[ {Den chicken} zugeben und durchgaren.]"
+  fry: "Die Paste im Wok {im oil} bei mittlerer Hitze braten, bis sie duftet.[ {Den chicken} zugeben und durchgaren.]"
   toss: "Bei starker Hitze {den rice+kecap} zufügen und {time} schwenken, bis alles gleichmäßig braun und sehr heiß ist."
   top: "Kurz anrösten lassen und auf Teller häufen.[ {Den egg} braten und daraufsetzen.]"
   tips: "Gekühlter Reis bleibt körnig, frisch gekochter wird matschig."

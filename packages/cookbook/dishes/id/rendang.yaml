@@ -57,7 +57,7 @@ de:
   paste: "{Den shallot+garlic+chilli+ginger+galangal+coriander+turmeric} zur Paste mixen und in einem weiten, schweren Topf {time} {im oil} braten."
   simmer: "{Den beef+coconut+grass+leaf+salt} zugeben. Offen bei milder Hitze {time} köcheln und ab und zu rühren, bis sich das Öl absetzt."
   dry-fry: "[{Den dry} tiefbraun rösten, zerstoßen und einrühren. ]Unter häufigem Wenden noch {time} schmoren, bis das Fleisch mürbe und die Sauce dunkel und fast trocken ist."
-  tips: "Wird es zu früh trocken, etwas heißes Wasser nachgießen."
+  tips: "Wird das Rendang zu früh trocken, etwas heißes Wasser nachgießen."
   serve: "Mit {rice}."
 it:
   title: "Rendang di manzo"

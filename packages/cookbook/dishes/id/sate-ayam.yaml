@@ -36,7 +36,7 @@ es:
 pt:
   title: "Satay de frango"
   aka: [frango satay, espetinho satay]
-  marinate: "Misture {o chicken} com {o coriander+salt}, mais metade {do kecap+garlic+oil}. Leve à geladeira por {time} e deixe espetos de madeira de molho."
+  marinate: "Misture {o chicken} com {o coriander+salt} e junte metade {do kecap+garlic+oil}. Leve à geladeira por {time} e deixe os espetos de madeira de molho."
   sauce: "Refogue {o shallot+chilli} por {time} com o resto {do garlic+oil}. Junte {o peanut+water}, mais o resto {do kecap}, cozinhe por {time2}, até ficar cremoso, e acrescente {o lime}."
   grill: "Monte os espetos e grelhe por {time} na brasa ou na chapa, virando, até tostar e cozinhar por completo. Sirva com o molho."
   tips: "Pedaços pequenos ficam mais suculentos, porque grelham depressa."

@@ -29,7 +29,7 @@ es:
 pt:
   title: Barmbrack irlandês
   steep: "Deixe {o tea} em infusão {no water} por {time} e coe sobre {o fruit}. Cubra e espere {time2}."
-  mix: "Junte {o sugar+egg} à fruta com o líquido e incorpore {o flour+powder+spice}."
+  mix: "Junte {o sugar+egg} à fruta, sem a escorrer, e incorpore {o flour+powder+spice}."
   bake: "Passe para uma forma forrada de {pan 11x21} e asse por {time}, até o palito sair limpo."
   serve: "Em fatias com {butter}, no Halloween."
 fr:
@@ -42,7 +42,7 @@ de:
   title: Irisches Barmbrack
   steep: "{Den tea} {time} {im water} ziehen lassen und über {den fruit} abseihen. Zugedeckt {time2} quellen lassen."
   mix: "{Den sugar+egg} unter die Früchte samt Flüssigkeit rühren und {den flour+powder+spice} unterheben."
-  bake: "In einer ausgelegten Kastenform ({pan 11x21}) {time} backen, bis ein Stäbchen sauber bleibt."
+  bake: "Den Teig in einer mit Backpapier ausgelegten Kastenform ({pan 11x21}) {time} backen, bis ein Stäbchen sauber bleibt."
   serve: "In Scheiben mit {butter}, zu Halloween."
 it:
   title: Barmbrack irlandese

@@ -31,7 +31,7 @@ pt:
   title: Ensopado irlandês de carne com cerveja preta
   brown: "Tempere {o beef} com {o salt} e doure aos poucos {no oil}, {time} ao todo. Retire."
   base: "Refogue {o onion} na mesma panela por {time}. Junte {o flour+paste}, depois {o stout}, raspando o fundo."
-  simmer: "Junte a carne, {o carrot+stock+thyme}. Cozinhe com tampa, em fogo baixo, por {time}, até ficar macia, e mais {time2} sem tampa."
+  simmer: "Devolva a carne à panela e junte {o carrot+stock+thyme}. Cozinhe com tampa, em fogo baixo, por {time}, até a carne ficar macia, e por mais {time2} sem tampa."
   tips: "Se amargar demais, junte uma pitada de {brown-sugar}."
 fr:
   title: Ragoût de bœuf irlandais à la stout
@@ -46,7 +46,7 @@ de:
   brown: "{Den beef} mit {dem salt} würzen und portionsweise {im oil} anbraten, insgesamt {time}. Herausnehmen."
   base: "{Den onion} im Topf {time} andünsten. {Den flour+paste} einrühren, mit {dem stout} ablöschen und den Bratensatz lösen."
   simmer: "Das Fleisch mit {dem carrot+stock+thyme} zugeben. Zugedeckt {time} sanft weich schmoren, dann offen {time2} einkochen."
-  tips: "Schmeckt es zu bitter, hilft eine Prise {sugar}."
+  tips: "Schmeckt der Eintopf zu bitter, hilft eine Prise {sugar}."
 it:
   title: Spezzatino irlandese alla birra scura
   aka: [stufato alla Guinness]

@@ -26,7 +26,7 @@ es:
 pt:
   title: Boxty irlandês
   mix: "Esprema {o potato} em um pano. Misture com {o mash+flour+powder+salt} e junte {o milk} até obter uma massa grossa."
-  fry: "Frite colheradas achatadas, com {1 cm}, {no butter} em fogo médio. Doure de ambos os lados até o centro firmar, {time} ao todo."
+  fry: "Frite colheradas achatadas, com {1 cm} de espessura, {no butter} em fogo médio. Doure de ambos os lados até o centro firmar, {time} ao todo."
   serve: "Com {bacon} e {egg.pl}."
 fr:
   title: Boxty irlandais
@@ -38,7 +38,7 @@ de:
   title: Boxty
   aka: [irische Kartoffelpuffer]
   mix: "{Den potato} in einem Tuch ausdrücken. Mit {dem mash+flour+powder+salt} mischen und mit {dem milk} zu einem dicken Teig rühren."
-  fry: "Löffelweise {1 cm} dick {im butter} bei mittlerer Hitze beidseitig goldbraun durchbacken, insgesamt etwa {time}."
+  fry: "Aus dem Teig {1 cm} dicke Puffer {im butter} bei mittlerer Hitze beidseitig goldbraun durchbacken, insgesamt etwa {time}."
   serve: "Mit {bacon} und {egg.sg}."
 it:
   title: Boxty irlandesi

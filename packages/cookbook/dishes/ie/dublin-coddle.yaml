@@ -29,7 +29,7 @@ pt:
   brown: "Doure de leve {o bacon+sausage} em uma panela grossa por {time} e retire."
   layer: "Faça camadas com {o onion}, as carnes e {o potato}, temperando com {pepper}. Junte {o stock}."
   simmer: "Feche bem e cozinhe em fogo baixo por {time}, até tudo ficar macio e o caldo engrossar.[ Finalize com {o parsley}.]"
-  tips: "Em Dublin, muita gente não doura nada e o deixa bem claro."
+  tips: "Em Dublin, muita gente não doura nada e deixa o prato bem claro."
 fr:
   title: Coddle de Dublin
   brown: "Faites légèrement dorer {le bacon+sausage} {time} dans une cocotte, puis réservez."
@@ -41,7 +41,7 @@ de:
   brown: "{Den bacon+sausage} in einem Schmortopf {time} leicht anbraten und herausnehmen."
   layer: "{Den onion}, das Fleisch und {den potato} einschichten und mit {pepper} würzen. {Den stock} angießen."
   simmer: "Zugedeckt {time} ganz sanft köcheln lassen, bis alles weich und sämig ist.[ Mit {dem parsley} bestreuen.]"
-  tips: "Viele Dubliner verzichten aufs Anbraten und lassen ihn hell."
+  tips: "Viele Dubliner verzichten aufs Anbraten und lassen den Eintopf hell."
 it:
   title: Coddle di Dublino
   brown: "Rosolate appena {il bacon+sausage} in una pentola pesante per {time} e mettete da parte."

@@ -21,7 +21,7 @@ es:
   tips: "No dejes de endulzarlo: así la bebida es más densa y la capa de arriba flota."
 pt:
   title: Café irlandês
-  stir: "Aqueça as taças com água quente e esvazie. Dissolva {o sugar} {no coffee} e junte {o whisky}."
+  stir: "Aqueça as taças com água quente e esvazie-as. Dissolva {o sugar} {no coffee} e junte {o whisky}."
   float: "Bata {o cream} só até encorpar e despeje sobre as costas de uma colher, para flutuar. Não mexa."
   tips: "Não deixe de adoçar: assim a bebida fica mais densa e a camada de cima flutua."
 fr:

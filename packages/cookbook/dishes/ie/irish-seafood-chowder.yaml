@@ -33,7 +33,7 @@ pt:
   title: Chowder irlandês de peixe
   soften: "Refogue {o leek} {no butter} por {time} e misture {o flour}."
   simmer: "Junte {o stock} aos poucos, depois {o potato}, e cozinhe por {time}, até amaciar."
-  poach: "Acrescente {o cream+fish+salmon+smoked} e cozinhe sem ferver por {time}, até soltar em lascas.[ Finalize com {o dill}.] Tempere com {salt+pepper}."
+  poach: "Acrescente {o cream+fish+salmon+smoked} e cozinhe sem ferver por {time}, até o peixe se separar em lascas.[ Finalize com {o dill}.] Tempere com {salt+pepper}."
   tips: "Mexa o mínimo possível, para os pedaços não se desfazerem."
 fr:
   title: Chaudrée irlandaise

@@ -22,7 +22,7 @@ es:
   tips: "Están aún mejor fritos a la mañana siguiente."
 pt:
   title: Farls irlandeses de batata
-  dough: "Amasse {o potato} com {o butter+salt} e incorpore {o flour} com a massa ainda morna. Abra discos de {8 mm} de espessura e corte em quartos."
+  dough: "Amasse {o potato} com {o butter+salt} e incorpore {o flour} com a massa ainda morna. Estenda-a em discos de {8 mm} de espessura e corte-os em quartos."
   cook: "Doure em uma frigideira grossa e seca, em fogo médio, por {time}, virando uma vez."
   tips: "Ficam ainda melhores fritos na manhã seguinte."
 fr:
@@ -33,7 +33,7 @@ fr:
 de:
   title: Irische Potato Farls
   dough: "{Den potato} mit {dem butter+salt} stampfen und noch warm {den flour} einarbeiten. Zu {8 mm} dicken Fladen ausrollen und vierteln."
-  cook: "In einer schweren Pfanne ohne Fett bei mittlerer Hitze {time} backen und einmal wenden, bis sie braune Flecken haben."
+  cook: "Die Viertel in einer schweren Pfanne ohne Fett bei mittlerer Hitze {time} backen und einmal wenden, bis sie braune Flecken haben."
   tips: "Am nächsten Morgen aufgebraten schmecken sie noch besser."
 it:
   title: Farls irlandesi di patate

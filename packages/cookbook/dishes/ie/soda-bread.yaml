@@ -29,7 +29,7 @@ pt:
   mix: "Misture {o flour+soda+salt}. Junte {o buttermilk} e mexa com a mão só até formar uma massa macia."
   shape: "Sem sovar, molde um disco de {4 cm} de altura em uma assadeira enfarinhada e corte uma cruz funda."
   bake: "Asse por {time}, até a base soar oca. Deixe esfriar em uma grade por {time2}."
-  tips: "Embrulhe em um pano ainda quente para a casca ficar mais macia."
+  tips: "Embrulhe o pão ainda quente em um pano, para a casca ficar mais macia."
 fr:
   title: Soda bread irlandais
   aka: [pain irlandais]

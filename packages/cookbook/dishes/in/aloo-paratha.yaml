@@ -42,7 +42,7 @@ fr:
 de:
   title: Aloo Paratha
   dough: "{Den flour} mit {dem water} und der Hälfte {vom salt} {time} kneten. Zugedeckt {time2} ruhen lassen."
-  fill: "{Den potato} mit {dem masala}[, {dem hot}][, {dem cilantro}] und dem übrigen Salz zerdrücken, abkühlen lassen. Kugeln davon in Teigkreise hüllen, verschließen und behutsam auf {18 cm} ausrollen."
+  fill: "{Den potato} mit {dem masala}[, {dem hot}][, {dem cilantro}] und dem übrigen Salz zerdrücken, abkühlen lassen. Aus der Masse Kugeln formen, in Teigkreise hüllen, verschließen und behutsam auf {18 cm} ausrollen."
   cook: "Einzeln in einer heißen Pfanne ohne Fett beidseitig anbacken, mit {dem ghee} bestreichen und goldbraun braten."
   serve: "Mit {yogurt} und Pickles."
 it:

@@ -40,7 +40,7 @@ fr:
 de:
   title: Indisches Eiercurry
   aka: [Eiercurry]
-  fry: "{Den onion} {im oil} bei guter Hitze {time} bräunen. {Den paste+turmeric+masala+cayenne}, dann {den tomato+salt} zugeben und {time2} einkochen, bis sich das Öl absetzt."
+  fry: "{Den onion} {im oil} bei kräftiger Hitze {time} bräunen. {Den paste+turmeric+masala+cayenne}, dann {den tomato+salt} zugeben und {time2} einkochen, bis sich das Öl absetzt."
   simmer: "{Den egg} leicht einritzen, mit {dem water} zugeben und {time} in der Sauce köcheln lassen."
   tips: "Für mehr Aroma {den egg} nach dem Schälen einstechen und goldbraun anbraten, erst dann in die Sauce geben."
 it:

@@ -26,8 +26,8 @@ pt:
   title: Besan ladoo
   roast: "Derreta {o ghee}, junte {o besan} e toste em fogo baixo por {time}, mexendo sempre, até a mistura ficar fluida, dourada e perfumada."
   cool: "Passe para uma tigela e deixe amornar por {time}."
-  shape: "Misture {o sugar+cardamom+nuts} e faça bolinhas de {3 cm}. Se achatarem, resfrie um pouco e enrole de novo."
-  tips: "Prove uma pitada fria antes de desligar: se tiver gosto de cru, toste mais. Duram duas semanas bem fechados."
+  shape: "Misture {o sugar+cardamom+nuts} e faça bolinhas de {3 cm}. Se achatarem, deixe a massa esfriar um pouco e enrole-as de novo."
+  tips: "Prove uma pitada fria antes de desligar: se tiver gosto de cru, toste mais. Os ladoos duram duas semanas em um recipiente bem fechado."
 fr:
   title: Laddus au besan
   roast: "Faites fondre {le ghee}, ajoutez {le besan} et torréfiez {time} à feu doux sans cesser de remuer, jusqu'à obtenir une pâte fluide, dorée et parfumée."
@@ -39,7 +39,7 @@ de:
   roast: "{Den ghee} schmelzen und {den besan} darin bei milder Hitze {time} unter ständigem Rühren rösten, bis die Masse fließt, goldbraun ist und duftet."
   cool: "In einer Schüssel {time} lauwarm abkühlen lassen."
   shape: "{Den sugar+cardamom+nuts} unterkneten und Kugeln von {3 cm} formen. Laufen sie breit, kurz kühlen und nachrollen."
-  tips: "Eine abgekühlte Prise kosten und weiterrösten, solange sie roh schmeckt. Luftdicht halten sie zwei Wochen."
+  tips: "Eine abgekühlte Prise kosten und weiterrösten, solange sie roh schmeckt. Luftdicht verpackt halten die Kugeln zwei Wochen."
 it:
   title: Besan laddu
   roast: "Sciogliete {il ghee}, unite {il besan} e tostate {time} a fuoco basso, mescolando sempre, finché il composto è fluido, dorato e profumato."

@@ -42,9 +42,9 @@ fr:
   tips: "Séchez parfaitement les gousses avant de les couper, et cuisez sans eau ni couvercle : l'humidité les rend gluantes."
 de:
   title: Bhindi Masala
-  sear: "{Den okra} in der Hälfte {vom oil} bei guter Hitze {time} braten, bis nichts mehr Fäden zieht. Herausnehmen."
+  sear: "{Den okra} in der Hälfte {vom oil} bei kräftiger Hitze {time} braten, bis nichts mehr Fäden zieht. Herausnehmen."
   fry: "{Den onion} im übrigen Öl {time} bräunen. {Den paste+coriander+turmeric+cayenne}, dann {den tomato} zugeben und {time2} schmoren."
-  finish: "{Den okra+masala+salt} zugeben und offen {time} gar schwenken."
+  finish: "{Den okra+masala+salt} zugeben und offen {time} unter Schwenken fertig garen."
   tips: "Die Schoten vor dem Schneiden ganz trocknen und ohne Wasser und Deckel garen, Feuchtigkeit macht sie schleimig."
 it:
   title: Bhindi masala

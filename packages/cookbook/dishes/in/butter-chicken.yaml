@@ -39,7 +39,7 @@ pt:
   marinate: "Misture {o main} com {o yogurt}, {o salt} e metade {do masala+paprika+garlic+ginger}. Leve à geladeira por {time}."
   sear: "Doure os pedaços em um terço {do butter}, em fogo alto, por {time}. Retire."
   sauce: "Refogue os temperos restantes no resto {do butter} por {time}. Junte {o tomato}[, {o cashew}] e um pouco de água, cozinhe por {time2} e triture até ficar bem liso."
-  finish: "Junte na panela o molho e os pedaços com {o cream+methi}. Deixe em fogo baixo por {time}, até cozinhar por completo."
+  finish: "Devolva o molho e os pedaços à panela e junte {o cream+methi}. Deixe em fogo baixo por {time}, até cozinhar por completo."
   serve: "Com {naan} ou {basmati-rice}."
 fr:
   title: Butter chicken (poulet au beurre)

@@ -50,7 +50,7 @@ fr:
 de:
   title: Chana Masala (Kichererbsencurry)
   aka: [Kichererbsencurry]
-  fry: "{Den onion} {im oil} bei guter Hitze {time} bräunen. {Den garlic+ginger+hot+cumin+coriander} {time2} mitbraten."
+  fry: "{Den onion} {im oil} bei kräftiger Hitze {time} bräunen. {Den garlic+ginger+hot+cumin+coriander} {time2} mitbraten."
   reduce: "{Den tomato+salt} zugeben und {time} einkochen, bis sich das Öl absetzt."
   simmer: "{Den chickpea+water} zugeben und {time} köcheln lassen, dabei eine Kelle voll zum Binden zerdrücken. {Den masala+lemon} einrühren."
   serve: "Mit {chapati} oder {basmati-rice} und rohen {onion~ringen}."

@@ -26,8 +26,8 @@ es:
 pt:
   title: Chapati
   knead: "Sove {o flour+salt} com {o water} por {time}, até obter uma massa macia. Cubra e deixe descansar por {time2}."
-  roll: "Faça bolinhas do tamanho de uma bola de golfe e abra com {2 mm} em uma superfície enfarinhada."
-  cook: "Ponha cada disco em uma frigideira seca bem quente e vire quando surgirem bolhas. Quando manchar, vire de novo e pressione com um pano até inchar.[ Pincele com {o ghee}.]"
+  roll: "Faça bolinhas do tamanho de uma bola de golfe e estenda-as com {2 mm} de espessura em uma superfície enfarinhada."
+  cook: "Ponha cada disco em uma frigideira seca bem quente e vire quando surgirem bolhas. Quando ganhar manchas douradas, vire de novo e pressione com um pano até inchar.[ Pincele com {o ghee}.]"
   tips: "Com atta, de moagem bem fina, ficam mais macios."
 fr:
   title: Chapatis
@@ -40,7 +40,7 @@ de:
   knead: "{Den flour+salt} mit {dem water} {time} weich kneten und zugedeckt {time2} ruhen lassen."
   roll: "Golfballgroße Kugeln formen und auf bemehlter Fläche {2 mm} dünn ausrollen."
   cook: "Einzeln in eine sehr heiße, trockene Pfanne legen und bei den ersten Bläschen wenden. Sobald braune Flecken entstehen, erneut wenden und mit einem Tuch andrücken, bis sich der Fladen aufbläht.[ Mit {dem ghee} bestreichen.]"
-  tips: "Mit fein gemahlenem Atta werden sie am weichsten."
+  tips: "Mit fein gemahlenem Atta werden die Fladen am weichsten."
 it:
   title: Chapati
   knead: "Impastate {il flour+salt} con {il water} per {time}. Coprite e fate riposare {time2}."

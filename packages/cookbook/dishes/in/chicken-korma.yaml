@@ -48,7 +48,7 @@ de:
   title: Chicken Korma
   aka: [Hähnchen-Korma]
   fry: "{Den onion} {time} {im ghee} goldbraun braten und herausheben."
-  blend: "Mit {dem cashew+yogurt+water} fein pürieren."
+  blend: "Anschließend mit {dem cashew+yogurt+water} zu einer feinen Paste pürieren."
   sear: "{Den main+cardamom+garlic+ginger} im verbliebenen Fett {time} hell anbraten."
   simmer: "Die Paste mit {dem masala+salt} einrühren und zugedeckt bei kleiner Hitze {time} durchgaren."
   tips: "Nicht sprudelnd kochen, sonst gerinnt die Sauce."

@@ -35,8 +35,8 @@ pt:
   title: Chole bhature
   knead: "Sove {o flour+yogurt+powder} com um terço {do salt} por {time}, com um pouco de água se precisar. Cubra e deixe descansar por {time2}."
   chole: "Doure bem {o onion} em algumas colheres {do oil} por {time}. Junte {o paste+masala}, depois {o tomato+chickpea+tamarind+water} com o restante {do salt}. Deixe engrossar por {time2}."
-  fry: "Abra a massa em ovais de {15 cm}. Frite um por vez, pressionando até inflar, e vire. Sirva na hora com o ensopado."
-  tips: "Abra em uma tábua untada, com espessura uniforme: com partes finas ou dobras, não inflam."
+  fry: "Estenda a massa em ovais de {15 cm}. Frite um por vez, pressionando até inchar, e vire. Sirva na hora com o ensopado."
+  tips: "Estenda a massa em uma tábua untada, com espessura uniforme: com partes finas ou dobras, os pães não incham."
 fr:
   title: Chole bhature
   knead: "Pétrissez {le flour+yogurt+powder} {time} avec un tiers {du salt}, et un filet d'eau au besoin. Couvrez et laissez reposer {time2}."

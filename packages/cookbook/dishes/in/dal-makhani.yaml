@@ -31,7 +31,7 @@ pt:
   title: Dal makhani
   boil: "Ferva {o dal} {no water} em fogo alto por {time} e cozinhe com tampa, em fogo baixo, por {time2}, até amaciar bem."
   base: "Refogue {o garlic+ginger} {no butter} por {time}. Junte {o tomato+masala+salt} e reduza por {time2}."
-  simmer: "Passe para a panela[ com {o beans}]. Cozinhe em fogo baixo por {time}, mexendo e amassando sempre, com mais água quente se precisar. Incorpore {o cream}."
+  simmer: "Passe o refogado para a panela[ com {o beans}]. Cozinhe em fogo baixo por {time}, mexendo e amassando sempre, com mais água quente se precisar. Incorpore {o cream}."
   tips: "A cremosidade vem das horas de panela; no dia seguinte fica ainda melhor."
 fr:
   title: Dal makhani
@@ -44,7 +44,7 @@ de:
   boil: "{Den dal} {im water} {time} sprudelnd kochen, dann zugedeckt {time2} sehr weich köcheln."
   base: "{Den garlic+ginger} {time} {im butter} anbraten. {Den tomato+masala+salt} zugeben und {time2} einkochen."
   simmer: "Die Mischung[ mit {dem beans}] in den Topf geben. {time} ganz sanft köcheln, oft rühren und zerdrücken, bei Bedarf heißes Wasser nachgießen. {Den cream} einrühren."
-  tips: "Cremig wird es durch das lange Köcheln, am nächsten Tag schmeckt es noch besser."
+  tips: "Cremig wird das Dal durch das lange Köcheln, am nächsten Tag schmeckt es noch besser."
 it:
   title: Dal makhani
   boil: "Fate bollire {il dal} {nel water} a fuoco vivo per {time}, poi coprite e fate sobbollire {time2}, finché tutto è tenerissimo."

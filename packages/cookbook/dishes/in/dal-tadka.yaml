@@ -55,7 +55,7 @@ de:
   simmer: "{Den lentil+turmeric} mit {dem water} aufkochen, abschäumen und halb zugedeckt {time} köcheln lassen, bis alles zerfällt. {Den salt} kräftig einrühren."
   tadka: "Inzwischen {den cumin+hot} {im ghee} anrösten. {Den onion+garlic} darin {time} goldbraun braten, dann {den tomato} {time2} mitschmoren."
   finish: "Die heiße Mischung ins Dal geben und zugedeckt {time} ziehen lassen.[ Mit {dem cilantro} bestreuen.]"
-  tips: "Es dickt nach: einfach mit heißem Wasser verdünnen."
+  tips: "Das Dal dickt nach: einfach mit heißem Wasser verdünnen."
   serve: "Mit {basmati-rice} oder {chapati}."
 it:
   title: Dal tadka di lenticchie rosse

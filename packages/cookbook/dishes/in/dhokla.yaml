@@ -30,9 +30,9 @@ es:
   tips: "Engrasa el molde antes de que la masa espume y envuelve la tapa en un paño, anudado arriba, para que no gotee."
 pt:
   title: Khaman dhokla
-  mix: "Ponha para ferver uma panela de vapor. Bata {o besan+lemon+salt} com dois terços {do water} e metade {do oil}, até alisar."
+  mix: "Ponha água para ferver em uma panela de vapor. Bata {o besan+lemon+salt} com dois terços {do water} e metade {do oil}, até obter uma massa lisa."
   steam: "Junte {o soda} e, assim que espumar, despeje em uma forma untada de {pan 18}. Cozinhe no vapor por {time}, até um palito sair limpo."
-  temper: "Deixe {o seed+hot+leaf} estalar no restante do óleo. Fora do fogo, junte com cuidado {o sugar} e a água que sobrou, e ferva. Regue e corte em quadrados."
+  temper: "Deixe {o seed+hot+leaf} estalar no restante do óleo. Fora do fogo, junte com cuidado {o sugar} e a água que sobrou, e ferva. Regue o dhokla e corte-o em quadrados."
   tips: "Unte a forma antes de a massa espumar e envolva a tampa em um pano, com o nó por cima, para não pingar."
 fr:
   title: Khaman dhokla
@@ -44,7 +44,7 @@ de:
   title: Khaman Dhokla
   mix: "Einen Dämpftopf aufsetzen. {Den besan+lemon+salt} mit zwei Dritteln {vom water} und der Hälfte {vom oil} glatt rühren."
   steam: "{Den soda} einrühren und den schäumenden Teig sofort in eine geölte Form ({pan 18}) gießen. {time} dämpfen, bis ein Stäbchen sauber bleibt."
-  temper: "{Den seed+hot+leaf} im übrigen Öl knistern lassen. Neben dem Herd vorsichtig {den sugar} und das restliche Wasser zugeben, dann aufkochen. Darüberträufeln und in Quadrate schneiden."
+  temper: "{Den seed+hot+leaf} im übrigen Öl knistern lassen. Vom Herd nehmen, vorsichtig {den sugar} und das restliche Wasser zugeben, dann aufkochen. Den Sud über das Dhokla träufeln und es in Quadrate schneiden."
   tips: "Die Form ölen, bevor der Teig schäumt, und ein Tuch um den Deckel knoten, damit nichts herabtropft."
 it:
   title: Khaman dhokla

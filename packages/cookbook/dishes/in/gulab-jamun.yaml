@@ -49,10 +49,10 @@ fr:
 de:
   title: Gulab Jamun
   syrup: "{Den sugar+cardamom} {time} {im water} zu einem leichten Sirup kochen.[ {Den rose} zugeben.] Warm halten."
-  shape: "{Den powder+flour+raising} mit {dem ghee} verreiben und nach und nach mit {dem milk} zu einem weichen Teig binden. Rissfreie Kugeln von {25 mm} rollen."
+  shape: "{Den powder+flour+raising} mit {dem ghee} verreiben und nach und nach mit {dem milk} zu einem weichen Teig binden. Daraus Kugeln von {25 mm} ohne Risse rollen."
   fry: "Unter ständigem Wenden {time} tiefbraun frittieren."
   steep: "In den warmen Sirup legen und {time} quellen lassen."
-  tips: "Bräunen sie schnell, ist die Hitze zu hoch und der Kern bleibt roh."
+  tips: "Bräunen die Kugeln zu schnell, ist die Hitze zu hoch und der Kern bleibt roh."
 it:
   title: Gulab jamun
   syrup: "Fate bollire {il sugar+cardamom} {nel water} per {time}.[ Unite {il rose}.] Tenete in caldo lo sciroppo."

@@ -29,7 +29,7 @@ pt:
   title: Chutney verde
   aka: [chutney de hortelã, chutney de coentro]
   pack: "Ponha {o lemon+water+hot+ginger+cumin+salt} no liquidificador e, por cima, {o cilantro+mint}."
-  blend: "Bata em pulsos curtos, raspando as laterais, até ficar liso. Guarde na geladeira."
+  blend: "Triture em impulsos curtos, raspando as laterais, até ficar liso. Guarde na geladeira."
   serve: "Com samosas, pakoras ou kebabs."
 fr:
   title: Chutney vert

@@ -29,10 +29,10 @@ es:
   serve: "Con sambar y chutney de coco."
 pt:
   title: Idli
-  grind: "Deixe {o rice+dal} de molho separadamente por {time} e escorra. Bata {o dal} com metade {do water} até espumar, e {o rice} com o restante até ficar levemente granulado."
+  grind: "Deixe {o rice+dal} de molho separadamente por {time} e escorra. Triture {o dal} com metade {do water} até espumar, e {o rice} com o restante até obter uma pasta levemente granulada."
   ferment: "Misture tudo à mão com {o salt}. Cubra e deixe fermentar em lugar morno por {time}, até quase dobrar."
   steam: "Unte forminhas com {o oil}, encha até dois terços e cozinhe no vapor por {time}, até um palito sair limpo. Solte com uma colher molhada."
-  tips: "No frio, fermente no forno só com a luz acesa. Depois, mexa a massa o mínimo possível."
+  tips: "Em dias frios, deixe fermentar no forno só com a luz acesa. Depois, mexa a massa o mínimo possível."
   serve: "Com sambar e chutney de coco."
 fr:
   title: Idli
@@ -45,7 +45,7 @@ de:
   title: Idli
   grind: "{Den rice+dal} getrennt {time} einweichen und abgießen. {Den dal} mit der Hälfte {vom water} luftig pürieren, {den rice} mit dem Rest feinkörnig mixen."
   ferment: "Beides von Hand mit {dem salt} mischen. Zugedeckt {time} warm stellen, bis sich der Teig fast verdoppelt hat."
-  steam: "Förmchen mit {dem oil} fetten, zu zwei Dritteln füllen und {time} dämpfen, bis ein Stäbchen sauber bleibt. Mit einem nassen Löffel lösen."
+  steam: "Förmchen mit {dem oil} fetten, zu zwei Dritteln mit Teig füllen und {time} dämpfen, bis ein Stäbchen sauber bleibt. Die Idli mit einem nassen Löffel herauslösen."
   tips: "In einer kühlen Küche im Ofen gären lassen, nur mit eingeschalteter Lampe. Den Teig danach kaum noch rühren."
   serve: "Mit Sambar und Kokoschutney."
 it:

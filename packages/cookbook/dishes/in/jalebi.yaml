@@ -38,7 +38,7 @@ pt:
   syrup: "Ferva {o sugar+water+saffron+lemon} por {time}, até o ponto de fio. Mantenha a calda morna."
   fry: "Misture {o soda} à massa e passe para uma bisnaga de bico fino. Desenhe poucas espirais por vez no óleo, do centro para fora, e frite até ficarem crocantes dos dois lados."
   dip: "Escorra cada leva, passe rapidamente pela calda morna e sirva logo."
-  tips: "Mantenha a calda morna: muito quente amolece as espirais, e fria não penetra."
+  tips: "Mantenha a calda morna: muito quente, amolece as espirais; fria, não penetra."
 fr:
   title: Jalebi
   batter: "Fouettez {le flour+starch+yogurt+warm} en une pâte épaisse mais coulante. Couvrez et laissez fermenter {time}, jusqu'à ce qu'elle fasse des bulles."

@@ -37,7 +37,7 @@ de:
   aka: [Kreuzkümmelreis]
   fry: "{Den cumin+bay} {im fat} bei mittlerer Hitze anrösten, bis es duftet, dann {den rice} behutsam unterrühren."
   cook: "{Den water+salt} zugeben und aufkochen. Zugedeckt bei kleinster Hitze {time} garen, {time2} ruhen lassen und auflockern."
-  tips: "Waschen, bis das Wasser klar bleibt, und gut abtropfen lassen, dann kleben die Körner nicht."
+  tips: "Die Körner waschen, bis das Wasser klar bleibt, und gut abtropfen lassen, dann kleben sie nicht."
 it:
   title: Riso jeera al cumino
   fry: "Fate sfrigolare {il cumin+bay} {nel fat} a fuoco medio, poi tostate delicatamente {il rice}."

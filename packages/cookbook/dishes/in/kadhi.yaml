@@ -34,7 +34,7 @@ pt:
   whisk: "Bata {o yogurt+besan+turmeric+ginger+salt} sem deixar grumos e dilua com {o water}."
   simmer: "Deixe ferver mexendo sempre, para não talhar. Cozinhe em fogo baixo por {time2}, até cobrir a colher."
   temper: "Frite {o cumin+fenugreek+hot} {no fat} e despeje por cima."
-  tips: "Deve ficar bem azedinho. Se estiver suave, junte gotas de {lemon.sg} no fim."
+  tips: "Deve ficar bem ácido. Se estiver suave, junte umas gotas de {lemon.sg} no fim."
   serve: "Sobre {rice}. Para um kadhi pakora, junte pakoras no fim."
 fr:
   title: Kadhi
@@ -46,9 +46,9 @@ fr:
 de:
   title: Kadhi
   whisk: "{Den yogurt+besan+turmeric+ginger+salt} klümpchenfrei verquirlen und mit {dem water} verdünnen."
-  simmer: "Unter ständigem Rühren aufkochen, damit nichts gerinnt. {time2} leise sämig köcheln."
+  simmer: "Unter ständigem Rühren aufkochen, damit nichts gerinnt. {time2} leise köcheln lassen, bis das Kadhi sämig ist."
   temper: "{Den cumin+fenugreek+hot} {im fat} anrösten und darübergießen."
-  tips: "Es soll deutlich säuerlich schmecken. Ist es zu mild, zuletzt einen Spritzer {lemon.sg} zugeben."
+  tips: "Das Kadhi soll deutlich säuerlich schmecken. Ist es zu mild, zuletzt einen Spritzer {lemon.sg} zugeben."
   serve: "Über {rice}. Für Kadhi Pakora zuletzt Pakoras hineingeben."
 it:
   title: Kadhi

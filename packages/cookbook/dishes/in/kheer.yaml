@@ -29,7 +29,7 @@ pt:
   aka: [arroz-doce indiano]
   simmer: "Ferva {o milk} em uma panela grossa e junte {o rice}. Cozinhe em fogo baixo por {time}, raspando sempre o fundo e as laterais, até o grão ficar bem macio."
   sweeten: "Acrescente {o sugar+cardamom+saffron} e cozinhe por {time}. Sirva morno ou frio[, com {o nuts} por cima]."
-  tips: "Desligue ainda ralo: ele engrossa depois."
+  tips: "Desligue com o doce ainda fluido, porque engrossa depois."
 fr:
   title: Kheer (riz au lait indien)
   aka: [riz au lait indien]
@@ -41,7 +41,7 @@ de:
   aka: [indischer Milchreis]
   simmer: "{Den milk} aufkochen und {den rice} zugeben. {time} sanft köcheln lassen und oft Boden und Rand abschaben, bis die Körner sehr weich sind."
   sweeten: "{Den sugar+cardamom+saffron} {time} mitkochen. Warm oder kalt[ mit {dem nuts}] servieren."
-  tips: "Noch flüssig vom Herd nehmen, beim Abkühlen dickt es nach."
+  tips: "Noch flüssig vom Herd nehmen, beim Abkühlen dickt der Milchreis nach."
 it:
   title: Kheer (budino di riso indiano)
   simmer: "Portate a bollore {il milk} e unite {il rice}. Fate sobbollire {time}, raschiando spesso fondo e pareti, finché i chicchi sono tenerissimi."

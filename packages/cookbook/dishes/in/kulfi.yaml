@@ -28,7 +28,7 @@ pt:
   title: Kulfi
   reduce: "Ferva {o milk+cream} em fogo baixo por {time} em uma panela larga, mexendo e raspando as laterais, até reduzir a um terço."
   sweeten: "Junte {o sugar+cardamom+pistachio+saffron}, cozinhe por {time} e deixe esfriar."
-  freeze: "Congele em forminhas tampadas por {time}. Passe por água morna para soltar."
+  freeze: "Congele em forminhas tampadas por {time}. Passe-as por água morna para desenformar."
   tips: "Copinhos servem de molde. Espete os palitos quando a mistura estiver meio congelada."
 fr:
   title: Kulfi
@@ -38,9 +38,9 @@ fr:
   tips: "De petits gobelets font de bons moules. Plantez les bâtonnets quand le mélange est à demi pris."
 de:
   title: Kulfi
-  reduce: "{Den milk+cream} in einem weiten Topf {time} auf ein Drittel einköcheln, dabei rühren und den Rand abschaben."
+  reduce: "{Den milk+cream} in einem weiten Topf {time} auf ein Drittel einkochen, dabei rühren und den Rand abschaben."
   sweeten: "{Den sugar+cardamom+pistachio+saffron} {time} mitköcheln, dann ganz abkühlen lassen."
-  freeze: "In abgedeckten Förmchen {time} gefrieren lassen. Zum Stürzen kurz in warmes Wasser tauchen."
+  freeze: "Die Masse in abgedeckten Förmchen {time} gefrieren lassen. Zum Stürzen kurz in warmes Wasser tauchen."
   tips: "Kleine Becher eignen sich als Förmchen. Die Stiele einstecken, wenn die Masse halb gefroren ist."
 it:
   title: Kulfi

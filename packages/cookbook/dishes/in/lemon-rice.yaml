@@ -42,7 +42,7 @@ de:
   title: Südindischer Zitronenreis
   aka: [Zitronenreis]
   temper: "{Den oil} erhitzen und {den mustard} darin springen lassen.[ {Den peanut+leaf+hot} kurz mitrösten.] {Den turmeric} einrühren."
-  toss: "{Den rice+salt} zugeben und {time} wenden, bis alles gelb und dampfend heiß ist. Ohne Hitze {den lemon} untermischen."
+  toss: "{Den rice+salt} zugeben und {time} wenden, bis alles gelb und dampfend heiß ist. Vom Herd nehmen und {den lemon} untermischen."
   tips: "Mitgekocht wird der Saft bitter, daher kommt er zuletzt dazu."
 it:
   title: Riso al limone dell'India del Sud

@@ -23,8 +23,8 @@ es:
   tips: "Fuera de temporada, la pulpa congelada tiene más sabor que la fruta dura."
 pt:
   title: Lassi de manga
-  blend: "Bata {o mango+yogurt+sugar+cardamom} no liquidificador por {time}, até ficar bem liso."
-  pour: "Dilua com {o milk}, bata até espumar e sirva em copos frios."
+  blend: "Triture {o mango+yogurt+sugar+cardamom} no liquidificador por {time}, até ficar bem liso."
+  pour: "Dilua com {o milk}, triture até espumar e sirva em copos frios."
   tips: "Fora de época, a polpa congelada tem mais sabor do que a fruta dura."
 fr:
   title: Lassi à la mangue

@@ -37,11 +37,11 @@ es:
 pt:
   title: Masala dosa
   grind: "Deixe {o rice+dal} de molho por {time} e escorra. Triture com {o water} e metade {do salt}. Cubra e deixe em lugar morno por {time2}, até borbulhar."
-  fill: "Estale {o mustard} em um terço {do oil} e refogue {o onion+hot+leaf} por {time}. Junte {o potato}, {o turmeric}, o resto do sal e um pouco de água, amasse e cozinhe por {time2}."
+  fill: "Deixe estalar {o mustard} em um terço {do oil} e refogue {o onion+hot+leaf} por {time}. Junte {o potato}, {o turmeric}, o resto do sal e um pouco de água, amasse e cozinhe por {time2}."
   cook: "Espalhe em espiral uma concha de massa, bem fina, em uma frigideira quente. Regue com óleo, deixe dourar até ficar crocante e dobre sobre o recheio. Repita."
   tips:
     - "Use a variedade branca de {dal}, sem casca."
-    - "Passe um pano molhado na frigideira a cada vez, ou a massa não espalha."
+    - "Passe um pano molhado na frigideira a cada vez, ou a massa não se espalha."
 fr:
   title: Masala dosa
   grind: "Faites tremper {le rice+dal} {time} et égouttez. Mixez finement avec {le water} et la moitié {du salt}. Couvrez et laissez fermenter {time2} au chaud."

@@ -42,7 +42,7 @@ de:
   title: Masala-Omelett
   aka: [indisches Omelett]
   beat: "{Den egg} mit {turmeric+salt} schaumig verquirlen und {den onion+tomato+chilli+cilantro} einrühren."
-  fry: "Pro Omelett etwas {oil} auf mittlerer Stufe erhitzen und eine dünne Schicht eingießen. Die Unterseite bräunen, wenden, stocken lassen und zusammenklappen."
+  fry: "Pro Omelett etwas {oil} auf mittlerer Stufe erhitzen und eine dünne Schicht der Masse hineingießen. Die Unterseite bräunen, das Omelett wenden, stocken lassen und zusammenklappen."
   tips: "Alles sehr fein schneiden, die Garzeit ist kurz."
 it:
   title: Omelette masala

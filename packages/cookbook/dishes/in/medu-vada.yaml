@@ -29,8 +29,8 @@ es:
 pt:
   title: Medu vada
   grind: "Triture {o dal} com poucas colheradas de {water} até obter uma pasta grossa e lisa. Bata até um pouco de massa boiar na água e junte {o hot+ginger+leaf+peppercorn+salt}."
-  fry: "Com as mãos molhadas, achate uma bola de massa, fure o centro e deslize para o óleo. Frite aos poucos por {time}, virando, até dourar."
-  tips: "Se a massa não mantiver a forma, junte uma colher de {rice-flour}. Faça sempre o furo, ou podem estourar ao fritar."
+  fry: "Com as mãos molhadas, achate uma bola de massa, fure o centro e deixe-a deslizar para o óleo. Frite aos poucos por {time}, virando, até dourar."
+  tips: "Se a massa não mantiver a forma, junte uma colher de {rice-flour}. Faça sempre o furo, ou os bolinhos podem estourar ao fritar."
   serve: "Com sambar e chutney de coco."
 fr:
   title: Medu vada
@@ -41,8 +41,8 @@ fr:
 de:
   title: Medu Vada
   grind: "{Den dal} mit wenigen Löffeln {water} zu einer dicken, glatten Paste mixen. Schlagen, bis ein Klecks in Wasser schwimmt, dann {den hot+ginger+leaf+peppercorn+salt} zugeben."
-  fry: "Mit nassen Händen Kugeln flach drücken, ein Loch hineinstechen und ins Öl gleiten lassen. Portionsweise {time} goldbraun frittieren, dabei wenden."
-  tips: "Hält der Teig die Form nicht, einen Löffel {rice-flour} einrühren. Das Loch nie weglassen, sonst können sie beim Frittieren platzen."
+  fry: "Mit nassen Händen Kugeln formen, flach drücken, ein Loch hineinstechen und die Kringel ins Öl gleiten lassen. Portionsweise {time} goldbraun frittieren, dabei wenden."
+  tips: "Hält der Teig die Form nicht, einen Löffel {rice-flour} einrühren. Das Loch nie weglassen, sonst können die Kringel beim Frittieren platzen."
   serve: "Mit Sambar und Kokoschutney."
 it:
   title: Medu vada

@@ -30,9 +30,9 @@ pt:
   title: Pão naan
   aka: [pão indiano]
   knead: "Misture {o flour+yeast+sugar+salt} com {o yogurt+water} e sove por {time}, até a massa ficar macia e lisa."
-  shape: "Faça uma bola por pessoa e abra em forma de gota, com {5 mm} de espessura."
-  cook: "Doure um de cada vez em uma frigideira grossa, seca e bem quente, virando quando surgirem bolhas grandes. Pincele com {o butter+garlic}."
-  tips: "Empilhe dentro de um pano para continuarem macios."
+  shape: "Faça uma bola por pessoa e estenda-a em forma de gota, com {5 mm} de espessura."
+  cook: "Doure um pão de cada vez em uma frigideira grossa, seca e bem quente, virando quando surgirem bolhas grandes. Pincele com {o butter+garlic}."
+  tips: "Empilhe-os dentro de um pano para continuarem macios."
 fr:
   title: Naans
   aka: [pain naan, pain indien]
@@ -45,7 +45,7 @@ de:
   knead: "{Den flour+yeast+sugar+salt} mit {dem yogurt+water} {time} zu einem weichen, glatten Teig kneten."
   shape: "Pro Person eine Kugel formen und tropfenförmig {5 mm} dick ausrollen."
   cook: "Einzeln in einer sehr heißen, schweren Pfanne ohne Fett backen und wenden, sobald sich große Blasen bilden. Mit {dem butter+garlic} bestreichen."
-  tips: "In einem Tuch gestapelt bleiben sie weich."
+  tips: "In einem Tuch gestapelt bleiben die Fladen weich."
 it:
   title: Pane naan
   aka: [pane indiano]

@@ -27,9 +27,9 @@ es:
   serve: "Con idli o dosa, el mismo día."
 pt:
   title: Chutney de coco
-  blend: "Bata {o coconut+hot+ginger+salt} com {o water} até obter um creme fino."
+  blend: "Triture {o coconut+hot+ginger+salt} com {o water} até obter um creme fino."
   temper: "Aqueça {o oil}, junte {o seed+leaf} e deixe estalar. Despeje sobre o chutney e misture."
-  tips: "Se usar flocos secos, hidrate na água da receita antes de bater, ou o chutney fica arenoso."
+  tips: "Se usar flocos secos, hidrate-os na água da receita antes de triturar, ou o chutney fica arenoso."
   serve: "Com idli ou dosa, no mesmo dia."
 fr:
   title: Chutney de coco

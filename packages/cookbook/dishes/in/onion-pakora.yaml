@@ -32,7 +32,7 @@ pt:
   draw: "Aperte {o onion} com {o salt} e espere {time}, para soltar líquido."
   batter: "Junte {o flour+cumin+turmeric+hot+cilantro} e, aos poucos, {o water}, até obter uma massa grossa."
   fry: "Frite colheradas soltas, poucas de cada vez, até dourar bem, {time} ao todo. Escorra em uma grade."
-  tips: "Não as aperte, ou ficam cruas por dentro."
+  tips: "Não aperte as pakoras, ou ficam cruas por dentro."
 fr:
   title: Pakoras aux oignons
   aka: [beignets d'oignon indiens]
@@ -43,9 +43,9 @@ fr:
 de:
   title: Zwiebel-Pakoras
   draw: "{Den onion} mit {dem salt} durchkneten und {time} Saft ziehen lassen."
-  batter: "{Den flour+cumin+turmeric+hot+cilantro} untermischen und nur so viel {water} zugeben, dass ein dicker Teig haftet."
+  batter: "{Den flour+cumin+turmeric+hot+cilantro} untermischen und nur so viel {water} zugeben, dass ein dicker Teig entsteht, der gut haftet."
   fry: "Lockere Häufchen portionsweise goldbraun frittieren, insgesamt {time}. Auf einem Gitter abtropfen lassen."
-  tips: "Nicht zusammendrücken, sonst bleiben sie innen teigig."
+  tips: "Die Häufchen nicht zusammendrücken, sonst bleiben sie innen teigig."
 it:
   title: Pakora di cipolle
   draw: "Massaggiate {il onion} con {il salt} e lasciate spurgare {time}."

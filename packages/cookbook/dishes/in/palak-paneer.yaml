@@ -33,7 +33,7 @@ pt:
   title: Palak paneer
   blanch: "Escalde {o spinach} por {time} e passe por água fria. Triture[ com {o hot}] até obter um purê, juntando um pouco de água."
   fry: "Deixe chiar {o cumin} {no ghee} e doure {o onion} por {time}. Junte {o garlic+ginger} e mexa por {time2}."
-  simmer: "Acrescente o purê, {o main+masala+salt}, e cozinhe em fogo baixo por {time}.[ Finalize com {o cream}.]"
+  simmer: "Acrescente o purê, junte {o main+masala+salt} e cozinhe em fogo baixo por {time}.[ Finalize com {o cream}.]"
   tips: "Cozinhe sem tampa para o molho continuar bem verde."
 fr:
   title: Palak paneer

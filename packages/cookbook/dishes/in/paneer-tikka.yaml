@@ -28,8 +28,8 @@ es:
 pt:
   title: Paneer tikka
   marinate: "Misture {o yogurt+besan+paste+masala+lemon+salt}. Envolva com cuidado {o paneer+capsicum+onion} e deixe marinar por {time}."
-  bake: "Monte os espetos, apoie sobre uma assadeira e pincele com {o oil}. Asse no alto do forno por {time}, virando uma vez, até tostar as bordas."
-  tips: "Muito calor e pouco tempo, ou os cubos ficam borrachudos."
+  bake: "Monte os espetos, apoie-os sobre uma assadeira e pincele com {o oil}. Asse no alto do forno por {time}, virando uma vez, até tostar as bordas."
+  tips: "Use muito calor e pouco tempo, ou os cubos ficam borrachudos."
 fr:
   title: Paneer tikka
   marinate: "Mélangez {le yogurt+besan+paste+masala+lemon+salt}. Enrobez-en délicatement {le paneer+capsicum+onion} et laissez mariner {time}."
@@ -38,7 +38,7 @@ fr:
 de:
   title: Paneer Tikka
   marinate: "{Den yogurt+besan+paste+masala+lemon+salt} verrühren. {Den paneer+capsicum+onion} vorsichtig darin wenden und {time} marinieren."
-  bake: "Auf Spieße stecken, quer über eine Form legen und mit {dem oil} bestreichen. Oben im Ofen {time} rösten, bis die Ränder dunkel werden, einmal wenden."
+  bake: "Alles auf Spieße stecken, quer über eine Form legen und mit {dem oil} bestreichen. Oben im Ofen {time} rösten, bis die Ränder dunkel werden, einmal wenden."
   tips: "Heiß und kurz garen, sonst werden die Würfel zäh."
 it:
   title: Paneer tikka

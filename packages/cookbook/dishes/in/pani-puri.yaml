@@ -39,11 +39,11 @@ es:
 pt:
   title: Pani puri
   knead: "Sove {o semolina+warm} por {time}, até a massa ficar firme e elástica. Deixe descansar sob um pano úmido por {time2}."
-  pani: "Bata {o mint+cilantro+hot+tamarind+cumin+water} com dois terços {do salt}. Coe e leve à geladeira."
-  roll: "Abra a massa com {1 mm} e corte discos de {4 cm}."
-  fry: "Frite poucos por vez, afundando para inflarem, até ficarem crocantes. Deixe esfriar."
+  pani: "Triture {o mint+cilantro+hot+tamarind+cumin+water} com dois terços {do salt}. Coe e leve à geladeira."
+  roll: "Estenda a massa com {1 mm} de espessura e corte discos de {4 cm}."
+  fry: "Frite poucos por vez, afundando-os para incharem, até ficarem crocantes. Deixe esfriar."
   fill: "Misture {o potato+chickpea} com o restante {do salt}. Fure cada bolinha, recheie, mergulhe na água temperada e coma de uma vez."
-  tips: "Deixe os discos sob um pano úmido: se secarem, não inflam. Recheie cada um só na hora de comer."
+  tips: "Deixe os discos sob um pano úmido: se secarem, não incham. Recheie cada um só na hora de comer."
 fr:
   title: Pani puri
   knead: "Pétrissez {le semolina+warm} {time} jusqu'à obtenir une pâte ferme et élastique. Laissez reposer {time2} sous un linge humide."
@@ -57,7 +57,7 @@ de:
   knead: "{Den semolina+warm} {time} zu einem festen, elastischen Teig kneten. Unter einem feuchten Tuch {time2} ruhen lassen."
   pani: "{Den mint+cilantro+hot+tamarind+cumin+water} mit zwei Dritteln {vom salt} mixen. Abseihen und kalt stellen."
   roll: "Den Teig {1 mm} dünn ausrollen und Kreise von {4 cm} ausstechen."
-  fry: "Portionsweise knusprig frittieren und untertauchen, damit sie aufgehen. Abkühlen lassen."
+  fry: "Die Kreise portionsweise knusprig frittieren und dabei ins Öl drücken, damit sie aufgehen. Abkühlen lassen."
   fill: "{Den potato+chickpea} mit dem Rest {vom salt} mischen. Jede Kugel aufstechen, füllen, ins Würzwasser tauchen und im Ganzen essen."
   tips: "Die Kreise unter einem feuchten Tuch lassen, trocken gehen sie nicht auf. Jede Kugel erst direkt vor dem Essen füllen."
 it:

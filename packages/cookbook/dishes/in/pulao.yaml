@@ -48,7 +48,7 @@ de:
   aka: [Pilaw, Pilawreis, indischer Gewürzreis]
   fry: "{Den ghee} in einem Topf erhitzen und {den cumin+cardamom+cinnamon} kurz anrösten. {Den onion} zugeben und in {time} goldgelb braten."
   toast: "{Den rice+pea} zugeben und {time} behutsam rühren, bis alle Körner glänzen."
-  steam: "Mit {dem water+salt} aufkochen und zugedeckt bei kleinster Hitze {time} garen. Ohne Hitze {time2} nachziehen lassen und mit einer Gabel auflockern."
+  steam: "Mit {dem water+salt} aufkochen und zugedeckt bei kleinster Hitze {time} garen. Vom Herd nehmen, {time2} nachziehen lassen und mit einer Gabel auflockern."
   tips: "Die Körner waschen, bis das Wasser klar bleibt, dann kleben sie nicht."
 it:
   title: Pulao (riso pilaf indiano)

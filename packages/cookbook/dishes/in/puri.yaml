@@ -28,9 +28,9 @@ es:
 pt:
   title: Puri (pão frito indiano)
   knead: "Sove {o flour+semolina+salt+water} por {time}, até obter uma massa firme e lisa. Cubra e deixe descansar por {time2}."
-  roll: "Faça bolinhas e abra discos de {10 cm} em uma tábua untada, sem enfarinhar."
-  fry: "Frite um por vez, pressionando com a escumadeira até inflar. Vire, doure por alguns segundos e escorra."
-  tips: "Teste o calor com um pedacinho de massa: deve subir logo. Se demorar, saem achatados e gordurosos."
+  roll: "Faça bolinhas e estenda-as em discos de {10 cm} em uma tábua untada, sem enfarinhar."
+  fry: "Frite um por vez, pressionando com a escumadeira até inchar. Vire, doure por alguns segundos e escorra."
+  tips: "Teste o calor com um pedacinho de massa: deve subir logo. Se demorar, os puris saem achatados e gordurosos."
   serve: "Na hora, com aloo sabzi ou chana masala."
 fr:
   title: Puri (pain frit indien)
@@ -44,7 +44,7 @@ de:
   knead: "{Den flour+semolina+salt+water} {time} zu einem festen, glatten Teig kneten. Zugedeckt {time2} ruhen lassen."
   roll: "Kleine Kugeln formen und auf einem geölten Brett zu Fladen von {10 cm} ausrollen."
   fry: "Einzeln frittieren und mit dem Schaumlöffel sanft andrücken, bis sie sich aufblähen. Wenden, kurz bräunen und abtropfen lassen."
-  tips: "Die Hitze mit einem Teigstückchen prüfen, es muss sofort aufsteigen. Sonst werden sie flach und fettig."
+  tips: "Die Hitze mit einem Teigstückchen prüfen, es muss sofort aufsteigen. Sonst bleiben die Puris flach und werden fettig."
   serve: "Sofort, zu Aloo Sabzi oder Chana Masala."
 it:
   title: Puri (pane fritto indiano)

@@ -29,10 +29,10 @@ es:
 pt:
   title: Rasgulla
   curdle: "Ferva {o milk}, tire do fogo e junte {o lemon} até talhar. Coe em um pano, enxágue, esprema e pendure por {time2}."
-  knead: "Sove a massa com a palma da mão por {time}, até alisar. Faça bolinhas de {25 mm} sem rachaduras."
-  boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem."
+  knead: "Sove a massa com a palma da mão por {time}, até ficar lisa. Faça bolinhas de {25 mm} sem rachaduras."
+  boil: "Ferva {o sugar+water+cardamom} em uma panela larga. Junte as bolinhas, tampe e ferva por {time}, até dobrarem de tamanho."
   cool: "Deixe esfriar e gelar na calda por {time}."
-  tips: "A massa deve estar úmida, sem pingar: molhada demais, as bolinhas se desfazem, e seca demais, ficam duras."
+  tips: "A massa deve estar úmida, sem pingar: se estiver molhada demais, as bolinhas desmancham; se estiver seca demais, ficam duras."
 fr:
   title: Rasgulla
   curdle: "Faites bouillir {le milk}, puis ajoutez {le lemon} hors du feu pour faire cailler. Filtrez dans une étamine, rincez, pressez et suspendez {time2}."
@@ -43,10 +43,10 @@ fr:
 de:
   title: Rasgulla
   curdle: "{Den milk} aufkochen, vom Herd nehmen und mit {dem lemon} gerinnen lassen. Durch ein Tuch abseihen, abspülen, ausdrücken und {time2} aufhängen."
-  knead: "Den Bruch mit dem Handballen {time} glatt kneten. Rissfreie Kugeln von {25 mm} rollen."
+  knead: "Den Bruch mit dem Handballen {time} glatt kneten. Daraus Kugeln von {25 mm} ohne Risse rollen."
   boil: "{Den sugar+water+cardamom} in einem weiten Topf aufkochen. Die Kugeln darin zugedeckt {time} kochen, bis sie doppelt so groß sind."
   cool: "Im Sirup abkühlen lassen und {time} kalt stellen."
-  tips: "Der Bruch soll feucht sein, aber nicht tropfen: Zu nass zerfallen die Kugeln, zu trocken werden sie zäh."
+  tips: "Der Bruch soll feucht sein, aber nicht tropfen: Ist er zu nass, zerfallen die Kugeln, ist er zu trocken, werden sie zäh."
 it:
   title: Rasgulla
   curdle: "Fate bollire {il milk}, spegnete e unite {il lemon} per far cagliare. Filtrate in un telo, sciacquate, strizzate e appendete per {time2}."

@@ -37,7 +37,7 @@ pt:
   aka: [chamuças, chamuça]
   dough: "Esfregue {o fat} {no flour} com um terço {do salt}. Junte {o water}, sove até obter uma massa firme e deixe coberta por {time2}."
   fill: "Frite {o cumin+ginger} em uma colher de {oil}. Junte {o potato}[, {o pea}], {o masala}[, {o lemon}] e o resto do sal, amasse um pouco e cozinhe por {time}. Deixe esfriar."
-  shape: "Abra ovais finos de {18 cm} e corte ao meio. Forme cones, recheie e feche molhando as bordas."
+  shape: "Estenda a massa em ovais finos de {18 cm} e corte-os ao meio. Forme cones, recheie e feche molhando as bordas."
   fry: "Frite aos poucos por {time}, virando, até ficarem douradas e crocantes."
   tips: "Mantenha o calor moderado, senão a massa cria bolhas e amolece."
 pt-PT: { title: Chamuças de legumes }
@@ -53,7 +53,7 @@ de:
   title: Gemüse-Samosas
   dough: "{Den flour} mit {dem fat} und einem Drittel {vom salt} verreiben. Mit {dem water} fest verkneten und zugedeckt {time2} ruhen lassen."
   fill: "{Den cumin+ginger} in einem Löffel {oil} anrösten. {Den potato}[, {den pea}], {den masala}[, {den lemon}] und das übrige Salz zugeben, grob zerdrücken und {time} braten. Abkühlen lassen."
-  shape: "Dünne Ovale von {18 cm} ausrollen und halbieren. Zu Tüten formen, füllen und die befeuchteten Ränder zudrücken."
+  shape: "Den Teig zu dünnen Ovalen von {18 cm} ausrollen und halbieren. Zu Tüten formen, füllen und die befeuchteten Ränder zudrücken."
   fry: "Portionsweise {time} goldbraun und knusprig frittieren."
   tips: "Nicht zu heiß frittieren, sonst wirft der Teig Blasen und wird weich."
 it:

@@ -29,8 +29,8 @@ pt:
   title: Sooji halwa
   roast: "Toste {o semolina+cashew} {no ghee} em fogo baixo por {time}, mexendo, até dourar e perfumar."
   syrup: "Enquanto isso, ferva {o water+sugar+cardamom+saffron+raisin}."
-  cook: "Despeje a calda devagar, pois espirra. Mexa por {time}, até soltar da panela. Tampe e deixe descansar por {time2}."
-  tips: "Não apresse a tosta, ou fica pegajoso. Retire ainda mole, pois endurece ao descansar."
+  cook: "Despeje a calda devagar, porque salpica. Mexa por {time}, até soltar da panela. Tampe e deixe descansar por {time2}."
+  tips: "Toste sem pressa, ou o doce fica pegajoso. Retire-o ainda mole, pois endurece ao descansar."
 fr:
   title: Sooji halwa
   roast: "Faites blondir {le semolina+cashew} {time} dans {le ghee} à feu moyen-doux, en remuant."
@@ -41,7 +41,7 @@ de:
   title: Sooji Halwa
   roast: "{Den semolina+cashew} {im ghee} bei mäßiger Hitze {time} unter Rühren goldgelb rösten."
   syrup: "Inzwischen {den water+sugar+cardamom+saffron+raisin} aufkochen."
-  cook: "Den Sirup langsam zugießen, es spritzt. {time} rühren, bis sich die Masse vom Rand löst. Zugedeckt {time2} ruhen lassen."
+  cook: "Den Sirup langsam zugießen (Vorsicht, es spritzt). {time} rühren, bis sich die Masse vom Rand löst. Zugedeckt {time2} ruhen lassen."
   tips: "Das Rösten nicht abkürzen, sonst wird die Masse klebrig. Noch weich vom Herd nehmen, sie zieht nach."
 it:
   title: Sooji halwa

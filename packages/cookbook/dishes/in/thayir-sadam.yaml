@@ -27,8 +27,8 @@ es:
 pt:
   title: Thayir sadam (arroz com iogurte)
   mash: "Amasse de leve {o rice} com {o milk} e misture {o yogurt+salt} até ficar cremoso."
-  temper: "Estoure {o seed} {no oil}[ e frite rapidamente {o hot+ginger+leaf}]. Misture na tigela e sirva frio."
-  tips: "Cozinhe os grãos bem macios, esfrie logo e guarde na geladeira."
+  temper: "Deixe estalar {o seed} {no oil}[ e frite rapidamente {o hot+ginger+leaf}]. Misture na tigela e sirva frio."
+  tips: "Cozinhe os grãos até ficarem bem macios, deixe-os esfriar depressa e guarde-os na geladeira."
 fr:
   title: "Thayir sadam (riz {au yogurt})"
   mash: "Écrasez légèrement {le rice} avec {le milk}, puis incorporez {le yogurt+salt}."

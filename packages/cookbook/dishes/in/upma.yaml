@@ -31,9 +31,9 @@ es:
 pt:
   title: Upma
   toast: "Toste {o semolina} a seco em fogo médio por {time}, sem deixar corar, e reserve."
-  fry: "Estoure {o seed} {no oil} e refogue {o cashew+onion+ginger+hot+leaf} por {time}. Junte {o water+salt} e deixe ferver."
+  fry: "Deixe estalar {o seed} {no oil} e refogue {o cashew+onion+ginger+hot+leaf} por {time}. Junte {o water+salt} e deixe ferver."
   cook: "Despeje {o semolina} aos poucos, mexendo sempre. Tampe, cozinhe em fogo baixo por {time}, espere {time2} e solte com um garfo."
-  tips: "Toste uma boa quantidade e, depois de fria, guarde bem fechada: o upma sai em poucos minutos."
+  tips: "Toste uma boa quantidade e, depois de fria, guarde-a em um recipiente bem fechado: o upma sai em poucos minutos."
 fr:
   title: Upma
   toast: "Torréfiez {le semolina} à sec {time} à feu moyen, sans coloration, puis réservez."
@@ -45,7 +45,7 @@ de:
   toast: "{Den semolina} ohne Fett bei mittlerer Hitze {time} hell rösten und herausnehmen."
   fry: "{Den seed} {im oil} springen lassen, dann {den cashew+onion+ginger+hot+leaf} {time} braten. {Den water+salt} zugeben und aufkochen."
   cook: "{Den semolina} unter Rühren einrieseln lassen. Zugedeckt {time} sanft garen, {time2} ruhen lassen und auflockern."
-  tips: "Gleich auf Vorrat rösten und abgekühlt luftdicht lagern, dann ist Upma in wenigen Minuten fertig."
+  tips: "Gleich eine größere Menge auf Vorrat rösten und abgekühlt luftdicht lagern, dann ist Upma in wenigen Minuten fertig."
 it:
   title: Upma
   toast: "Tostate {il semolina} a secco per {time} a fuoco medio, senza far colorire, e tenete da parte."

@@ -31,10 +31,10 @@ es:
   serve: "Con chutney verde y chutney seco de ajo."
 pt:
   title: Vada pav
-  fill: "Estoure {o seed} em uma colher {do oil} e junte {o garlic+hot+turmeric}. Amasse com {o potato} e dois terços {do salt}, deixe amornar e faça bolas de {6 cm}."
+  fill: "Deixe estalar {o seed} em uma colher {do oil} e junte {o garlic+hot+turmeric}. Amasse com {o potato} e dois terços {do salt}, deixe amornar e faça bolas de {6 cm}."
   batter: "Misture {o besan} com o restante {do salt} e junte {o water} aos poucos, até obter uma massa grossa e lisa."
   fry: "Passe as bolas na massa e frite por {time}, até dourar. Sirva dentro {do roll}."
-  tips: "A massa deve cobrir o dedo sem escorrer. Frite também os pingos que sobrarem e junte ao recheio, para dar crocância."
+  tips: "A massa deve cobrir o dedo sem escorrer. Frite também os pingos que sobrarem e junte-os ao recheio, para dar um toque crocante."
   serve: "Com chutney verde e chutney seco de alho."
 fr:
   title: Vada pav
@@ -48,7 +48,7 @@ de:
   fill: "{Den seed} in einem Löffel {oil} springen lassen, {den garlic+hot+turmeric} einrühren. Mit {dem potato} und zwei Dritteln {vom salt} zerdrücken, etwas abkühlen lassen und Kugeln von {6 cm} formen."
   batter: "{Den besan} mit dem Rest {vom salt} mischen und nach und nach mit {dem water} zu einem dicken, glatten Teig rühren."
   fry: "Die Kugeln eintauchen, {time} goldgelb frittieren und in {den roll} drücken."
-  tips: "Der Teig soll am Finger haften, ohne abzulaufen. Reste tropfenweise frittieren und als Knusper mit hineingeben."
+  tips: "Der Teig soll am Finger haften, ohne abzulaufen. Reste tropfenweise frittieren und als knusprige Krümel mit hineingeben."
   serve: "Mit grünem Chutney und trockenem Knoblauchchutney."
 it:
   title: Vada pav

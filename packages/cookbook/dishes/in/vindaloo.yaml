@@ -37,8 +37,8 @@ pt:
   aka: [vindalho de porco]
   marinate: "Triture {o garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} com {o vinegar}. Envolva {o pork} e leve à geladeira por {time2}."
   fry: "Doure {o onion} {no oil} por {time}. Junte a carne com a marinada e refogue por {time2}."
-  simmer: "Acrescente {o water+sugar} e cozinhe com tampa por {time}, até ficar macia; no fim, deixe engrossar sem tampa."
-  tips: "A acidez suaviza de um dia para o outro."
+  simmer: "Acrescente {o water+sugar} e cozinhe com tampa por {time}, até a carne ficar macia; no fim, deixe engrossar sem tampa."
+  tips: "A acidez fica mais suave de um dia para o outro."
 fr:
   title: Porc vindaloo de Goa
   marinate: "Mixez {le garlic+ginger+paprika+cayenne+cumin+cinnamon+salt} avec {le vinegar}. Enrobez {le pork} et réservez {time2} au frais."

@@ -51,10 +51,10 @@ fr:
 de:
   title: "Persischer Reis mit Tahdig"
   aka: [persischer Reis, persischer Safranreis]
-  steep: "{Den rice} klar waschen und {time} einweichen. {Den saffron} in einigen Löffeln heißem Wasser ziehen lassen."
+  steep: "{Den rice} waschen, bis das Wasser klar bleibt, und {time} einweichen. {Den saffron} in einigen Löffeln heißem Wasser ziehen lassen."
   parboil: "Den Reis in reichlich Wasser mit {salt} {time} kochen, der Kern soll fest bleiben. Abgießen und abspülen."
-  mound: "{Den oil} und den halben Aufguss in einen beschichteten Topf geben. Eine Schicht Reis andrücken, den Rest locker aufhäufen und einige Löcher hineinstechen."
-  steam: "Zugedeckt bei mittlerer Hitze {time} garen. {Den butter} und den übrigen Aufguss darübergießen, ein Tuch um den Deckel knoten, fern der Flamme, und bei kleiner Hitze {time2} dämpfen."
+  mound: "{Den oil} und die Hälfte des Aufgusses in einen beschichteten Topf geben. Eine Schicht Reis andrücken, den Rest locker aufhäufen und einige Löcher hineinstechen."
+  steam: "Zugedeckt bei mittlerer Hitze {time} garen. {Den butter} und den übrigen Aufguss darübergießen, ein Tuch um den Deckel knoten (von der Flamme fernhalten) und bei kleiner Hitze {time2} dämpfen."
   turn: "Den Topf kurz in kaltes Wasser stellen und den Reis stürzen."
   tips: "Den Topf ab und zu drehen, damit die Kruste gleichmäßig bräunt."
 it:

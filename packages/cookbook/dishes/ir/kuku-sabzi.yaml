@@ -37,7 +37,7 @@ pt:
   mix: "Bata {o egg} com {o turmeric+salt} e envolva {o parsley+cilantro+dill+green+walnut+barberry}. Deve ficar mais verde que amarelo."
   set: "Aqueça a maior parte {do oil} em uma frigideira antiaderente de {pan 24}. Espalhe a mistura, tampe e cozinhe por {time} em fogo baixo, até firmar."
   flip: "Corte em fatias, vire cada uma, junte o resto do óleo e deixe por {time} sem tampa."
-  tips: "Seque muito bem as ervas antes de picar, ou fica aguado."
+  tips: "Seque muito bem as ervas antes de as picar, ou o kuku fica aguado."
   serve: "Morno ou frio, com {yogurt}."
 fr:
   title: "Kuku sabzi"
@@ -53,7 +53,7 @@ de:
   mix: "{Den egg} mit {dem turmeric+salt} verquirlen und {den parsley+cilantro+dill+green+walnut+barberry} unterheben. Die Masse soll mehr grün als gelb sein."
   set: "Den Großteil {vom oil} in einer beschichteten Pfanne ({pan 24}) erhitzen. Die Masse darin zugedeckt bei mäßiger Hitze {time} stocken lassen."
   flip: "In Stücke teilen, wenden, das übrige Öl zugeben und offen {time} braten."
-  tips: "Die Kräuter vor dem Hacken gut trocknen, sonst wird es wässrig."
+  tips: "Die Kräuter vor dem Hacken gut trocknen, sonst wird das Kuku wässrig."
   serve: "Warm oder kalt mit {yogurt}."
 it:
   title: "Kuku sabzi"

@@ -28,7 +28,7 @@ pt:
   title: "Bisteca à fiorentina"
   temper: "Tire {o steak}, com {5 cm} de espessura, da geladeira {time} antes. Prepare um braseiro bem forte."
   sear: "Grelhe sem temperar nem mexer por {time}, vire com a pinça e grelhe por mais {time2}."
-  stand: "Deixe a carne em pé sobre o osso por {time}; deve ficar vermelha por dentro. Descanse por {time2}, fatie e finalize com {o salt+pepper+oil}."
+  stand: "Deixe a carne em pé sobre o osso por {time}; deve ficar vermelha por dentro. Deixe descansar por {time2}, fatie e finalize com {o salt+pepper+oil}."
   tips: "Compre uma peça grossa para dividir: as finas passam do ponto antes de dourar."
 fr:
   title: "Bifteck à la florentine"
@@ -39,10 +39,10 @@ fr:
 de:
   title: "Bistecca alla fiorentina"
   aka: [Florentiner Steak]
-  temper: "{Den steak}, {5 cm} dick, {time} vorher aus dem Kühlschrank nehmen. Eine sehr heiße Glut vorbereiten."
+  temper: "{Den steak} ({5 cm} dick) {time} vorher aus dem Kühlschrank nehmen. Eine sehr heiße Glut vorbereiten."
   sear: "Ungewürzt {time} grillen, mit der Zange wenden und {time2} weitergrillen."
   stand: "Das Fleisch {time} auf den Knochen stellen, innen bleibt es rot. {time2} ruhen lassen, aufschneiden und mit {dem salt+pepper+oil} würzen."
-  tips: "Ein dickes Stück zum Teilen kaufen, dünne garen vor dem Bräunen durch."
+  tips: "Ein dickes Stück zum Teilen kaufen, dünne sind durchgegart, bevor sie bräunen."
 it:
   title: "Bistecca alla fiorentina"
   temper: "Togliete {il steak}, di {5 cm} di spessore, dal frigorifero {time} prima. Preparate una brace molto viva."

@@ -34,11 +34,11 @@ es:
   serve: "Con {polenta}."
 pt:
   title: "Brasato al Barolo"
-  marinate: "Deixe {o beef} {no wine} com {o onion+carrot+celery+rosemary+clove} por {time} na geladeira."
+  marinate: "Deixe marinar {o beef} {no wine} com {o onion+carrot+celery+rosemary+clove} por {time} na geladeira."
   brown: "Escorra e guarde tudo. Seque a carne, doure {no oil} por {time} e refogue os legumes por {time2}."
-  braise: "Junte a marinada e {o salt}, ferva, tampe e cozinhe em fogo baixo por {time}, virando às vezes, até ficar bem macia."
-  sauce: "Retire a carne e os aromáticos. Bata e reduza o molho e sirva sobre fatias grossas."
-  tips: "Fria, a carne fatia melhor."
+  braise: "Junte a marinada e {o salt}, ferva, tampe e cozinhe em fogo baixo por {time}, virando às vezes, até a carne ficar bem macia."
+  sauce: "Retire a carne e os aromáticos. Triture o molho, deixe-o reduzir e sirva-o sobre fatias grossas."
+  tips: "Depois de fria, a carne é mais fácil de fatiar."
   serve: "Com polenta."
 fr:
   title: "Bœuf braisé au barolo"
@@ -54,8 +54,8 @@ de:
   marinate: "{Den beef} mit {dem wine+onion+carrot+celery+rosemary+clove} {time} im Kühlschrank marinieren."
   brown: "Abgießen und alles aufheben. Das Fleisch abtupfen und {im oil} {time} anbraten, das Gemüse {time2} mitbraten."
   braise: "Die Marinade und {den salt} zugeben, aufkochen und zugedeckt {time} weich schmoren, ab und zu wenden."
-  sauce: "Fleisch und Gewürze herausnehmen. Die Sauce pürieren, einkochen und über dicke Scheiben geben."
-  tips: "Abgekühlt lässt er sich sauberer schneiden."
+  sauce: "Fleisch und Gewürze herausnehmen. Die Sauce pürieren, einkochen und über den dick aufgeschnittenen Braten geben."
+  tips: "Abgekühlt lässt sich der Braten sauberer schneiden."
   serve: "Mit {polenta}."
 it:
   title: "Brasato al Barolo"

@@ -29,7 +29,7 @@ es:
 pt:
   title: "Bruschetta de tomate"
   aka: [brusqueta, bruschettas]
-  dress: "Misture {o tomato+basil} com {o salt} e metade {do oil}. Deixe por {time}."
+  dress: "Misture {o tomato+basil} com {o salt} e metade {do oil}. Deixe descansar por {time}."
   toast: "Toste {o bread} em uma grelha quente até ficar crocante e esfregue logo com {o garlic}."
   top: "Distribua a mistura por cima, sem o excesso de líquido. Regue com o azeite restante e sirva na hora."
   tips: "Corte fatias grossas, para o miolo continuar macio."

@@ -43,7 +43,7 @@ de:
   title: "Pasta all'amatriciana"
   crisp: "{Den guanciale}[ mit {dem chilli}] ohne Fett bei mäßiger Hitze in {time} knusprig braten. Herausnehmen, das Fett in der Pfanne lassen."
   sauce: "[Mit {dem wine} ablöschen. ]{Den tomato} zugeben, zerdrücken und {time} zu einer dicken, glänzenden Sauce einkochen."
-  toss: "{Den pasta} und {den guanciale} mit etwas Kochwasser in der Sauce schwenken. Neben dem Herd {den cheese} unterrühren."
+  toss: "{Den pasta} und {den guanciale} mit etwas Kochwasser in der Sauce schwenken. Vom Herd nehmen und {den cheese} unterrühren."
   tips: "Vor dem Salzen probieren, die Zutaten bringen schon viel Würze mit."
 it:
   title: "Pasta all'amatriciana"

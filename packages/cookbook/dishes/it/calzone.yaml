@@ -29,10 +29,10 @@ es:
 pt:
   title: "Calzone"
   aka: [pizza fechada]
-  stretch: "Divida {o dough} em uma porção por pessoa e abra cada uma em um disco de {24 cm}."
+  stretch: "Divida {o dough} em uma porção por pessoa e estenda cada uma em um disco de {24 cm}."
   fill: "Esmague {o ricotta} com {pepper} e espalhe em metade de cada disco, deixando uma borda. Junte {o mozzarella+ham} e depois uma colher {do tomato}, dobre e feche bem."
   bake: "Passe para uma assadeira forrada, fure o topo e pincele com {o oil} e o resto {do tomato}. Asse por {time}, até crescer e dourar bem."
-  tips: "Mantenha a borda limpa e seca, senão abre no forno."
+  tips: "Mantenha a borda limpa e seca, senão o calzone abre no forno."
 fr:
   title: "Calzone"
   aka: [pizza chausson, pizza soufflée]
@@ -46,7 +46,7 @@ de:
   stretch: "{Den dough} in ein Stück pro Person teilen und jedes rund auf {24 cm} ausziehen."
   fill: "{Den ricotta} mit {pepper} verrühren und je auf eine Hälfte streichen, einen Rand frei lassen. {Den mozzarella+ham} sowie einen Löffel {vom tomato} daraufgeben, zuklappen und fest zudrücken."
   bake: "Auf ein Blech mit Backpapier legen, oben einstechen und mit {dem oil} und dem Rest {vom tomato} bestreichen. In {time} kräftig braun backen."
-  tips: "Der Rand muss sauber und trocken bleiben, sonst öffnet er sich im Ofen."
+  tips: "Der Rand muss sauber und trocken bleiben, sonst öffnet sich die Calzone im Ofen."
 it:
   title: "Calzone al forno"
   aka: [calzone napoletano, pizza ripiena]

@@ -35,7 +35,7 @@ pt:
   title: "Canelone de {ricotta} e espinafre"
   aka: [canelone de ricota, canelones de espinafres]
   sauce: "Refogue {o garlic} {no oil}. Junte {o tomato}, metade {do salt} e um copo de água e cozinhe por {time}."
-  filling: "Murche {o spinach} em uma panela tampada, deixe amornar, esprema e pique. Misture com {o ricotta+egg+nutmeg}, metade {do cheese} e o sal restante."
+  filling: "Deixe murchar {o spinach} em uma panela tampada, deixe amornar, esprema e pique. Misture com {o ricotta+egg+nutmeg}, metade {do cheese} e o sal restante."
   fill: "Recheie {o tubes} sem cozinhar antes. Arrume sobre um terço do molho em uma travessa de {pan 20x30} e cubra com o resto do molho e {do cheese}."
   bake: "Asse por {time} com papel-alumínio e por {time2} sem cobrir, até dourar e a massa amaciar."
   tips: "Cubra bem as pontas com molho, senão ficam duras."

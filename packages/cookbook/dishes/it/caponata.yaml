@@ -54,7 +54,7 @@ de:
   sauce: "{Den onion+celery} im übrigen Öl {time} dünsten. {Den olive+caper+tomato} zugeben und {time2} köcheln lassen."
   sour: "{Den sugar+vinegar} einrühren und kurz verdampfen lassen. {Den eggplant} unterheben und {time} sanft schmoren."
   cool: "{time} durchziehen lassen und zimmerwarm servieren.[ Mit {dem nuts+basil} bestreuen.]"
-  tips: "Nach einer Nacht im Kühlschrank schmeckt sie noch besser."
+  tips: "Nach einer Nacht im Kühlschrank schmeckt die Caponata noch besser."
 it:
   title: "Caponata siciliana"
   aka: [caponata di melanzane]

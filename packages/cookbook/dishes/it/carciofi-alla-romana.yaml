@@ -29,8 +29,8 @@ pt:
   title: "Alcachofras à romana"
   trim: "Retire as folhas duras {do artichoke}, corte as pontas, descasque os talos e tire o feno. Reserve em água com {o lemon}."
   stuff: "Misture {o garlic+mint+parsley+salt} e recheie o centro."
-  braise: "Arrume com o talo para cima em panela estreita com {o oil+water}. Tampe e cozinhe em fogo baixo por {time}, até a faca entrar na base."
-  tips: "Papel-manteiga sob a tampa segura o vapor."
+  braise: "Arrume com o talo para cima em uma panela estreita com {o oil+water}. Tampe e cozinhe em fogo baixo por {time}, até a faca entrar na base."
+  tips: "Uma folha de papel-manteiga sob a tampa segura o vapor."
 fr:
   title: "Artichauts à la romaine"
   trim: "Ôtez les feuilles dures {du artichoke}, coupez les pointes, pelez les tiges et retirez le foin. Réservez dans de l'eau avec {le lemon}."

@@ -25,9 +25,9 @@ es:
   tips: "Haz unos cortes en los bordes para que la carne no se encoja."
 pt:
   title: "Bife à pizzaiola"
-  sauce: "Doure {o garlic} {no oil} em frigideira larga. Junte {o tomato+oregano+caper+salt} e cozinhe por {time2}, até encorpar."
-  meat: "Ponha {o beef} no molho e cozinhe por {time}, virando uma vez, só até perder o vermelho."
-  tips: "Dê uns talhos nas bordas para a carne não enrolar."
+  sauce: "Doure {o garlic} {no oil} em uma frigideira larga. Junte {o tomato+oregano+caper+salt} e cozinhe por {time2}, até encorpar."
+  meat: "Ponha {o beef} no molho e cozinhe por {time}, virando uma vez, só até perder o tom vermelho."
+  tips: "Faça uns cortes nas bordas para a carne não enrolar."
 fr:
   title: "Bœuf à la pizzaiola"
   sauce: "Faites blondir {le garlic} dans {le oil}, dans une grande poêle. Ajoutez {le tomato+oregano+caper+salt} et laissez réduire {time2}."

@@ -30,8 +30,8 @@ es:
 pt:
   title: "Chiacchiere"
   aka: [grostoli]
-  knead: "Sove {o flour+egg+sugar+butter+grappa+zest} por {time}, até ficar liso. Cubra e deixe descansar por {time2}."
-  roll: "Abra, dobre e abra de novo até {1 mm}. Corte retângulos com {5 cm} de largura e faça um talho no meio."
+  knead: "Sove {o flour+egg+sugar+butter+grappa+zest} por {time}, até a massa ficar lisa. Cubra e deixe descansar por {time2}."
+  roll: "Estenda a massa, dobre-a e estenda-a de novo, até ficar com {1 mm} de espessura. Corte retângulos com {5 cm} de largura e faça um corte no meio."
   fry: "Frite aos poucos, virando, até formarem bolhas e dourarem de leve. Escorra, deixe esfriar e polvilhe {o icing}."
   tips: "Quanto mais fina a massa, mais bolhas."
 fr:
@@ -44,7 +44,7 @@ fr:
 de:
   title: "Chiacchiere"
   knead: "{Den flour+egg+sugar+butter+grappa+zest} {time} glatt kneten. Abgedeckt {time2} ruhen lassen."
-  roll: "Ausrollen, falten und erneut {1 mm} dünn ausrollen. {5 cm} breite Rechtecke ausrädeln und mittig einschneiden."
+  roll: "Den Teig ausrollen, falten und erneut {1 mm} dünn ausrollen. {5 cm} breite Rechtecke ausrädeln und mittig einschneiden."
   fry: "Portionsweise unter Wenden blasig und hellgolden ausbacken. Abtropfen und abkühlen lassen, mit {dem icing} bestäuben."
   tips: "Je dünner der Teig, desto mehr Blasen."
 it:

@@ -31,7 +31,7 @@ pt:
   title: "Ciambellone"
   aka: [bolo italiano da nonna]
   whisk: "Bata {o egg+sugar+salt+zest} por {time}, até clarear e triplicar de volume."
-  batter: "Junte {o oil+milk} em fio, batendo sempre. Peneire por cima {o flour+powder} e envolva até ficar liso."
+  batter: "Junte {o oil+milk} em fio, batendo sempre. Peneire por cima {o flour+powder} e envolva até a massa ficar lisa."
   bake: "Despeje em uma forma com furo de {pan 24}, untada e enfarinhada. Asse por {time}, até um palito sair limpo."
   tips: "Para marmorizar, misture um pouco de {cocoa} a um terço da massa."
 fr:
@@ -44,8 +44,8 @@ fr:
 de:
   title: "Ciambellone"
   aka: [italienischer Frühstückskuchen]
-  whisk: "{Den egg+sugar+salt+zest} {time} schlagen, bis die Masse hell ist und sich verdreifacht hat."
-  batter: "{Den oil+milk} unter Rühren einlaufen lassen. {Den flour+powder} darübersieben und glatt unterheben."
+  whisk: "{Den egg+sugar+salt+zest} {time} schlagen, bis die Masse hell ist und ihr Volumen verdreifacht hat."
+  batter: "{Den oil+milk} unter Rühren einlaufen lassen. {Den flour+powder} darübersieben und unterheben, bis der Teig glatt ist."
   bake: "In eine gefettete, bemehlte Kranzform ({pan 24}) füllen. {time} backen, bis an einem Holzstäbchen nichts mehr klebt."
   tips: "Zum Marmorieren etwas {cocoa} unter ein Drittel des Teigs rühren."
 it:

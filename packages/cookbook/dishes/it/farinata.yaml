@@ -28,7 +28,7 @@ es:
 pt:
   title: "Farinata genovesa"
   aka: [farinata de grão-de-bico]
-  whisk: "Junte {o water} aos poucos {ao flour}, batendo até ficar liso. Cubra e deixe em lugar fresco por {time}."
+  whisk: "Junte {o water} aos poucos {ao flour}, batendo até obter uma massa lisa. Cubra e deixe em lugar fresco por {time}."
   pour: "Retire a espuma e misture {o salt}. Espalhe {o oil} em uma forma de metal de {pan 30x40}, despeje a massa e mexa de leve com um garfo.[ Espalhe {o rosemary}.]"
   bake: "Asse por {time}, primeiro na parte baixa do forno e depois na alta, até firmar e dourar. Espere {time2} e sirva com bastante {pepper}."
   tips: "A forma deve ficar bem nivelada, porque a camada é muito fina."

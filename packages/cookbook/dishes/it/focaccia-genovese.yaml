@@ -51,7 +51,7 @@ de:
   spread: "Ein Blech ({pan 30x40}) gut ölen und den Teig darauf flach drücken. Zugedeckt {time} ruhen lassen, dann bis in die Ecken ziehen."
   dimple: "Das übrige Salz in einem halben kleinen Glas Wasser lösen und mit dem restlichen Öl darübergießen. Mit den Fingern tiefe Mulden eindrücken[, {den rosemary} aufstreuen] und {time} gehen lassen."
   bake: "Unten im Ofen in {time} goldgelb backen. Auf ein Gitter ziehen, damit der Boden knusprig bleibt."
-  tips: "Die Salzlake wirkt zu reichlich, hält aber die Mulden saftig."
+  tips: "Es sieht nach zu viel Salzlake aus, aber sie hält die Mulden saftig."
 it:
   title: "Focaccia genovese"
   aka: [focaccia ligure, focaccia al rosmarino]

@@ -25,7 +25,7 @@ es:
   tips: "Escurre bien {el mozzarella} para que no suelte agua."
 pt:
   title: "Gattò napolitano de batata"
-  layer: "Amasse {o potato} com a maior parte {do butter} e misture {o egg+parmesan+ham+salt}. Espalhe metade em refratário untado de {pan 24}, distribua {o mozzarella} e cubra com o restante."
+  layer: "Amasse {o potato} com a maior parte {do butter} e misture {o egg+parmesan+ham+salt}. Espalhe metade em um refratário untado de {pan 24}, distribua {o mozzarella} e cubra com o restante."
   bake: "Finalize com {o breadcrumbs} e o restante {do butter}. Asse por {time}, até dourar, e deixe descansar por {time2}."
   tips: "Escorra bem {o mozzarella} para não soltar água."
 fr:
@@ -35,7 +35,7 @@ fr:
   tips: "Égouttez bien {le mozzarella} pour ne pas détremper le plat."
 de:
   title: "Neapolitanischer {potato~auflauf}"
-  layer: "{Den potato} mit dem Großteil {vom butter} stampfen, {den egg+parmesan+ham+salt} untermischen. Die Hälfte in eine gefettete Form ({pan 24}) streichen, {den mozzarella} verteilen und mit dem Rest bedecken."
+  layer: "{Den potato} mit dem Großteil {vom butter} stampfen, {den egg+parmesan+ham+salt} untermischen. Die Hälfte in eine gefettete Form ({pan 24}) streichen, {den mozzarella} darauf verteilen und mit dem Rest bedecken."
   bake: "{Den breadcrumbs} und den Rest {vom butter} daraufgeben. {time} goldbraun backen und {time2} ruhen lassen."
   tips: "{Den mozzarella} gut abtropfen lassen, sonst wird die Mitte nass."
 it:

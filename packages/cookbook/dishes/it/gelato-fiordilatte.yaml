@@ -28,7 +28,7 @@ pt:
   aka: [sorvete caseiro, sorvete de nata]
   cook: "Dissolva {o sugar+starch+powder} {no milk} e mexa em fogo médio até começar a ferver e encorpar. Junte {o cream} e deixe esfriar."
   churn: "Bata na sorveteira por cerca de {time}, até firmar, e congele por {time2}."
-  tips: "Sem máquina, congele em pote raso e bata a cada meia hora."
+  tips: "Sem máquina, congele em um recipiente raso e bata a cada meia hora."
 fr:
   title: "Glace fior di latte"
   aka: [glace maison, glace au lait]
@@ -39,8 +39,8 @@ de:
   title: "Fior-di-Latte-Eis"
   aka: [Milcheis]
   cook: "{Den sugar+starch+powder} {im milk} auflösen und bei mittlerer Hitze unter Rühren kurz aufkochen. {Den cream} einrühren und abkühlen lassen."
-  churn: "In der Eismaschine etwa {time} cremig rühren, dann {time2} gefrieren."
-  tips: "Ohne Maschine flach einfrieren und halbstündlich durchrühren."
+  churn: "In der Eismaschine etwa {time} cremig rühren, dann {time2} gefrieren lassen."
+  tips: "Ohne Maschine die Masse in einer flachen Form einfrieren und halbstündlich durchrühren."
 it:
   title: "Gelato fiordilatte"
   aka: [gelato fatto in casa]

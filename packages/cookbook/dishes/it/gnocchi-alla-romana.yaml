@@ -30,8 +30,8 @@ pt:
   title: "Nhoque à romana"
   aka: [nhoque de semolina]
   cook: "Ferva {o milk+salt+nutmeg} com metade {do butter}. Junte {o semolina} em chuva e mexa em fogo baixo por {time2}, até engrossar bem."
-  spread: "Fora do fogo, misture {o yolk} e metade {do parmesan}. Espalhe com {1 cm} em assadeira molhada e deixe esfriar por {time2}."
-  bake: "Corte discos de {5 cm} e sobreponha em refratário untado. Cubra com o restante {do butter+parmesan} e gratine por {time}."
+  spread: "Fora do fogo, misture {o yolk} e metade {do parmesan}. Espalhe a massa com {1 cm} de espessura em uma assadeira molhada e deixe esfriar por {time2}."
+  bake: "Corte discos de {5 cm} e sobreponha-os em um refratário untado. Cubra com o restante {do butter+parmesan} e gratine por {time}."
   tips: "Esconda as aparas sob os discos."
 fr:
   title: "Gnocchis à la romaine"

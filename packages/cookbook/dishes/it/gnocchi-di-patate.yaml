@@ -34,7 +34,7 @@ pt:
   title: "Nhoque de batata"
   aka: [nhoque, nhoque caseiro]
   rice: "Descasque {o potato} ainda {potato=quente} e passe pelo espremedor. Espalhe e deixe o vapor sair por {time}."
-  dough: "Junte {o egg+salt+nutmeg}, mais quase toda {o flour}. Misture depressa, sem sovar, até obter uma massa macia."
+  dough: "Junte {o egg+salt+nutmeg} e, em seguida, quase toda {o flour}. Misture depressa, sem sovar, até obter uma massa macia."
   shape: "Com o resto {do flour}, faça rolos de {2 cm} de espessura e corte em pedacinhos. Marque cada um com um garfo."
   cook: "Cozinhe aos poucos em água com sal, em fervura branda, e retire logo depois que subirem."
   tips: "Batatas mais secas deixam a massa mais leve."
@@ -53,7 +53,7 @@ de:
   aka: [selbstgemachte Gnocchi]
   rice: "{Den potato} heiß pellen und durch die Presse auf die Arbeitsfläche drücken. Ausbreiten und {time} ausdampfen lassen."
   dough: "{Den egg+salt+nutmeg} sowie den Großteil {vom flour} zugeben. Rasch zu einem weichen Teig zusammenfügen, nicht kneten."
-  shape: "Auf dem Rest {vom flour} {2 cm} dicke Rollen formen und in kurze Stücke schneiden. Jedes über einen Gabelrücken rollen."
+  shape: "Den Teig auf dem Rest {vom flour} zu {2 cm} dicken Rollen formen und in kurze Stücke schneiden. Jedes über einen Gabelrücken rollen."
   cook: "Portionsweise in siedendes Salzwasser geben und kurz nach dem Aufsteigen herausheben."
   tips: "Eine mehligkochende Sorte macht den Teig locker."
   serve: "Mit {butter} und {sage} oder mit {tomato-sauce}."

@@ -33,7 +33,7 @@ pt:
   mix: "Dissolva {o yeast} {no water} e misture {o flour} até não restar parte seca. Cubra e espere {time}."
   knead: "Junte {o salt+oil} e amasse por {time}, até a massa ficar lisa e esticar sem rasgar."
   ball: "Forme uma bola bem firme por pessoa, cubra e deixe descansar por {time}."
-  bake: "Estenda a massa com as mãos, do centro para fora e cubra a gosto. Asse a {temp} por {time}, em uma assadeira já quente, até a borda dourar."
+  bake: "Estenda a massa com as mãos, do centro para fora, e cubra a gosto. Asse a {temp} por {time}, em uma assadeira já quente, até a borda dourar."
   tips: "Fica mais saborosa se crescer de um dia para o outro na geladeira."
 fr:
   title: "Pâte à pizza maison"

@@ -58,7 +58,7 @@ de:
   simmer: "{Den potato+cabbage+tomato+water+salt} zugeben, aufkochen und halb zugedeckt {time} köcheln lassen."
   more: "{Den zucchini+beans+pasta} zugeben und unter häufigem Rühren {time} garen, bis alles weich und die Suppe dicklich ist."
   finish: "{time} ziehen lassen und mit dem übrigen Öl[ und {dem cheese}] servieren."
-  tips: "Ein Stück Rinde {vom parmesan} mitkochen, das gibt Tiefe."
+  tips: "Ein Stück Rinde {vom parmesan} mitkochen, das gibt mehr Würze."
 it:
   title: "Minestrone di verdure"
   aka: [minestra di verdure]

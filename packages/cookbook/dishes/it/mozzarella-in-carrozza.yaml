@@ -30,7 +30,7 @@ pt:
   fill: "Tire a casca {do bread}. Ponha {o mozzarella} entre as fatias, sem chegar à borda, aperte e corte em triângulos."
   coat: "Bata {o egg} com {o milk}. Passe os triângulos {no flour}, nessa mistura e {no crumbs}, fechando bem os lados."
   fry: "Frite poucos por vez, dos dois lados, até dourar. Escorra e sirva quente."
-  tips: "Empanados duas vezes, não vazam."
+  tips: "Se forem empanados duas vezes, o recheio não escapa."
 fr:
   title: Mozzarella in carrozza
   fill: "Écroûtez {le bread}. Glissez {le mozzarella} entre les tranches en laissant un bord libre, pressez et coupez en triangles."

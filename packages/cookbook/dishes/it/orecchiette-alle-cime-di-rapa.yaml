@@ -30,7 +30,7 @@ pt:
   title: "Orecchiette com cime di rapa"
   aka: [massa com grelos, orecchiette com brócolis]
   boil: "Ferva {o greens} por uns minutos em bastante água com sal. Junte {o pasta} e cozinhe tudo até ficar al dente. Escorra e guarde uma concha da água."
-  sizzle: "Enquanto isso, [toste {o crumbs} em uma frigideira grande, reserve e ]refogue {o garlic+anchovy+chilli} {no oil} em fogo baixo, sem escurecer."
+  sizzle: "Enquanto isso, [toste {o crumbs} em uma frigideira grande, reserve e ]refogue {o garlic+anchovy+chilli} {no oil} em fogo baixo, sem deixar escurecer."
   toss: "Salteie a massa e a verdura no azeite, em fogo alto e com um pouco da água, até a verdura se desfazer em um molho.[ Polvilhe com {o crumbs}.]"
   tips: "Use só folhas, flores e talos finos; os grossos ficam fibrosos."
 fr:
@@ -43,7 +43,7 @@ fr:
 de:
   title: "Orecchiette mit Cime di rapa"
   aka: [Orecchiette mit Stängelkohl, Orecchiette mit Brokkoli]
-  boil: "{Den greens} in reichlich Salzwasser kurz vorkochen. {Den pasta} zugeben und zusammen bissfest garen. Abgießen und eine Kelle Wasser aufheben."
+  boil: "{Den greens} in reichlich Salzwasser kurz vorkochen. {Den pasta} zugeben und alles zusammen bissfest garen. Abgießen und eine Kelle Wasser aufheben."
   sizzle: "Inzwischen [{den crumbs} in einer großen Pfanne rösten und herausnehmen, dann ]{den garlic+anchovy+chilli} {im oil} sanft hellgolden dünsten."
   toss: "Alles mit etwas Kochwasser bei starker Hitze im Öl schwenken, bis das Gemüse zur Sauce zerfällt.[ Mit {dem crumbs} bestreuen.]"
   tips: "Nur Blätter, Knospen und dünne Stiele verwenden, dicke bleiben faserig."

@@ -42,7 +42,7 @@ pt:
   aka: [ossobuco com gremolata]
   brown: "Dê pequenos cortes na borda {do veal}, para não enrolar. Tempere com {o salt}, passe {no flour} e doure dos dois lados {no butter}, em fogo médio-alto. Retire."
   soften: "Refogue {o onion+carrot} na mesma panela por {time}. Arrume a carne em uma camada, regue com {o wine} e deixe reduzir."
-  braise: "Junte {o stock+tomato}. Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até a carne soltar do osso."
+  braise: "Junte {o stock+tomato}. Tampe e cozinhe em fogo baixo por {time}, virando uma vez, até a carne se soltar do osso."
   gremolata: "Pique bem {o parsley+garlic} com as raspas {do lemon}. Espalhe essa gremolata na hora de servir."
   tips: "Vire as peças com uma espátula larga, para não perder o tutano."
   serve: "Com risoto de açafrão ou polenta."
@@ -62,7 +62,7 @@ de:
   soften: "{Den onion+carrot} im Bratfett {time} dünsten. Die Scheiben nebeneinander einlegen, mit {dem wine} ablöschen und einkochen lassen."
   braise: "{Den stock+tomato} zugeben. Zugedeckt bei kleiner Hitze {time} schmoren, bis sich das Fleisch vom Knochen löst. Einmal wenden."
   gremolata: "{Den parsley+garlic} mit der Schale {vom lemon} fein hacken. Diese Gremolata kurz vor dem Servieren aufstreuen."
-  tips: "Mit einem breiten Pfannenwender drehen, damit das Mark im Knochen bleibt."
+  tips: "Die Scheiben mit einem breiten Pfannenwender umdrehen, damit das Mark im Knochen bleibt."
   serve: "Mit Safranrisotto oder {polenta}."
 it:
   title: "Ossobuco alla milanese"

@@ -50,7 +50,7 @@ de:
   bloom: "{Den gelatine} {time} {im water} quellen lassen."
   heat: "{Den cream+sugar+vanilla} sanft erhitzen, bis es dampft. Nicht kochen."
   pour: "Vom Herd nehmen und {den gelatine} darin auflösen. {time} abkühlen lassen, umrühren und in Förmchen füllen."
-  turn: "Die Förmchen kurz in heißes Wasser tauchen und auf Teller stürzen.[ Mit {dem berries} servieren.]"
+  turn: "Die Förmchen kurz in heißes Wasser tauchen und die Creme auf Teller stürzen.[ Mit {dem berries} servieren.]"
   tips: "In Gläsern entfällt das Stürzen."
 it:
   title: "Panna cotta"
@@ -78,7 +78,7 @@ variants:
     pt:
       title: "Panna cotta de coco"
       heat: "Misture a frio {o gelatine} com {o cream+sugar+vanilla}. Leve ao fogo, mexendo, e deixe ferver por {time2}."
-      pour: "Distribua logo em forminhas, porque firma ainda morna."
+      pour: "Distribua logo em forminhas, porque a mistura firma ainda morna."
     fr:
       title: "Panna cotta à la noix de coco"
       heat: "Fouettez à froid {le gelatine} avec {le cream+sugar+vanilla}. Portez à ébullition en remuant et laissez frémir {time2}."

@@ -32,7 +32,7 @@ pt:
   aka: [salada toscana de pão]
   steep: "Deixe {o onion} {no vinegar} por {time}. Misture {o tomato} com {o salt} em uma tigela grande."
   wet: "Molhe {o bread} com água fria só até amaciar, esprema bem e desfaça em pedaços na tigela."
-  toss: "Junte {o onion} com o líquido, {o cucumber+basil+oil}. Misture e espere pelo menos {time}."
+  toss: "Junte {o onion} com o líquido e depois {o cucumber+basil+oil}. Misture e espere pelo menos {time}."
   tips: "Prefira um miolo firme e rústico; o macio vira papa."
 fr:
   title: "Panzanella"
@@ -45,7 +45,7 @@ de:
   title: "Panzanella"
   aka: [toskanischer Brotsalat, italienischer Brotsalat, Brotsalat]
   steep: "{Den onion} {time} {im vinegar} ziehen lassen. {Den tomato} in einer großen Schüssel mit {dem salt} mischen."
-  wet: "{Den bread} mit kaltem Wasser knapp weich werden lassen, gut ausdrücken und grob in die Schüssel zupfen."
+  wet: "{Den bread} mit kaltem Wasser tränken und gerade eben weich werden lassen, gut ausdrücken und grob in die Schüssel zupfen."
   toss: "{Den onion} samt Sud, {den cucumber+basil+oil} untermischen und mindestens {time} durchziehen lassen."
   tips: "Ein fester Laib eignet sich am besten, weiche Krume wird breiig."
 it:

@@ -29,7 +29,7 @@ pt:
   balls: "Divida {o dough} em bolinhas, cubra e deixe descansar por {time2}. Enquanto isso, escorra {o mozzarella+tomato} e misture com {o oregano+salt}."
   fill: "Estenda discos de {15 cm} e ponha uma colherada em cada um. Dobre, tire o ar e feche bem."
   fry: "Frite aos poucos, virando, até incharem e dourarem. Escorra."
-  tips: "Mantenha as bordas secas, senão abrem durante a fritura."
+  tips: "Mantenha as bordas secas, senão os panzerotti abrem durante a fritura."
 fr:
   title: "Panzerotti des Pouilles"
   balls: "Divisez {le dough} en petites boules, couvrez et laissez reposer {time2}. Égouttez {le mozzarella+tomato} et mélangez avec {le oregano+salt}."
@@ -39,9 +39,9 @@ fr:
 de:
   title: "Apulische Panzerotti"
   balls: "{Den dough} zu kleinen Kugeln formen und abgedeckt {time2} ruhen lassen. {Den mozzarella+tomato} abtropfen lassen und mit {dem oregano+salt} mischen."
-  fill: "Kreise von {15 cm} ausrollen und je einen Löffel daraufgeben. Zuklappen, die Luft herausdrücken und fest verschließen."
+  fill: "Die Kugeln zu Kreisen von {15 cm} ausrollen und je einen Löffel Füllung daraufgeben. Zuklappen, die Luft herausdrücken und fest verschließen."
   fry: "Portionsweise unter Wenden goldbraun frittieren und abtropfen lassen."
-  tips: "Die Ränder trocken halten, sonst platzen sie auf und es spritzt."
+  tips: "Die Ränder trocken halten, sonst platzen die Taschen auf und es spritzt."
 it:
   title: "Panzerotti pugliesi"
   balls: "Dividete {il dough} in palline, coprite e fate riposare per {time2}. Intanto scolate {il mozzarella+tomato} e condite con {il oregano+salt}."

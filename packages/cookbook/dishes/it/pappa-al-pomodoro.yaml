@@ -46,7 +46,7 @@ de:
   sauce: "{Den garlic} in der Hälfte {vom oil} hell andünsten. {Den tomato+salt} zugeben, zerdrücken und {time} köcheln lassen."
   pap: "{Den bread} in dünnen Scheiben und {den stock} zugeben. Bei kleiner Hitze {time} garen und mit dem Schneebesen zu einem dicken Brei schlagen."
   finish: "{Den basil} einrühren und zugedeckt {time} ruhen lassen. Lauwarm mit dem übrigen Öl servieren."
-  tips: "Am besten gelingt sie mit einem festen, einige Tage alten Laib."
+  tips: "Am besten gelingt die Suppe mit einem festen, einige Tage alten Laib."
 it:
   title: "Pappa al pomodoro"
   sauce: "Soffriggete {il garlic} in metà {del oil} senza far colorire. Unite {il tomato+salt}, schiacciate e cuocete per {time}."

@@ -41,9 +41,9 @@ pt:
   drain: "Polvilhe {o eggplant} com quase todo {o salt} e deixe por {time} em um escorredor, com um peso em cima. Lave e seque muito bem."
   sauce: "Enquanto isso, doure {o garlic} {no oil}, junte {o tomato} e o sal restante e cozinhe por {time}. Retire {o garlic}."
   fry: "Aqueça {o frying} em uma frigideira larga, em fogo médio-alto, e frite as fatias aos poucos até dourar dos dois lados. Escorra bem."
-  layer: "Espalhe um pouco de molho em uma travessa de {pan 20x30}. Alterne as fatias, o molho, {o mozzarella+cheese+basil}, terminando com molho e {o cheese}."
+  layer: "Espalhe um pouco de molho em uma travessa de {pan 20x30}. Alterne as fatias e o molho com {o mozzarella+cheese+basil}, terminando com molho e {o cheese}."
   bake: "Asse por {time}, até dourar e borbulhar. Espere {time2} antes de cortar."
-  tips: "Para ficar mais leve, pincele as fatias com azeite e asse em vez de fritar."
+  tips: "Para ficar mais leve, pincele as fatias com azeite e asse-as em vez de as fritar."
 fr:
   title: "Aubergines à la parmigiana"
   aka: [aubergines à la parmesane, parmigiana d'aubergines]
@@ -61,7 +61,7 @@ de:
   fry: "{Den frying} in einer weiten Pfanne kräftig erhitzen und die Scheiben portionsweise beidseitig goldbraun braten. Auf Küchenpapier abtropfen lassen."
   layer: "Etwas Sauce in einer Form ({pan 20x30}) verteilen. Scheiben, Sauce, {den mozzarella+cheese+basil} einschichten, mit Sauce und {dem cheese} abschließen."
   bake: "In {time} goldbraun überbacken. Vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Leichter wird sie, wenn die Scheiben geölt im Ofen gebacken werden."
+  tips: "Leichter wird die Parmigiana, wenn die Scheiben geölt im Ofen gebacken werden."
 it:
   title: "Parmigiana di melanzane"
   drain: "Cospargete {il eggplant} con quasi tutto {il salt} e fate spurgare per {time} in un colapasta, sotto un peso. Sciacquate e asciugate bene."

@@ -25,7 +25,7 @@ pt:
   title: Massa ao limão
   aka: [macarrão ao limão, espaguete ao limão]
   infuse: "Derreta {o butter} em fogo baixo em uma frigideira larga e aqueça nela as raspas {do lemon} por {time}, sem dourar."
-  toss: "Junte {o pasta} e uma concha da água do cozimento e mexa por {time}, até ficar cremoso. Fora do fogo, misture metade do suco com {o cheese+pepper}. Prove antes de pôr mais."
+  toss: "Junte {o pasta} e uma concha da água do cozimento e mexa por {time}, até o molho ficar cremoso. Fora do fogo, misture metade do suco com {o cheese+pepper}. Prove antes de pôr mais."
   tips: "Raspe só a superfície da casca; a parte branca amarga."
 fr:
   title: Pâtes au citron
@@ -36,7 +36,7 @@ de:
   title: Pasta al limone
   aka: [Zitronenpasta, Zitronenspaghetti, Zitronennudeln]
   infuse: "{Den butter} in einer großen Pfanne bei milder Hitze zerlassen und den {lemon~abrieb} darin {time} ziehen lassen."
-  toss: "{Den pasta} und eine Kelle Kochwasser zugeben und {time} cremig schwenken. Vom Herd nehmen und den halben Saft mit {dem cheese+pepper} unterrühren. Mit dem übrigen Saft abschmecken."
+  toss: "{Den pasta} und eine Kelle Kochwasser zugeben und {time} cremig schwenken. Vom Herd nehmen und die Hälfte des Safts mit {dem cheese+pepper} unterrühren. Mit dem übrigen Saft abschmecken."
   tips: "Nur die gelbe Schale abreiben, das Weiße ist bitter."
 it:
   title: Pasta al limone

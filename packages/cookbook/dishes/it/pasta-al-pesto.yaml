@@ -29,7 +29,7 @@ pt:
   aka: [macarrão ao pesto, massa com pesto, espaguete ao pesto]
   boil: "Ferva bastante água com sal.[ Junte {o potato+beans} e cozinhe por alguns minutos.] Acrescente {o pasta} e cozinhe até ficar al dente."
   loosen: "Em uma travessa, dilua {o pesto} com algumas colheres da água do cozimento."
-  toss: "Escorra, guardando mais um pouco de água, e misture tudo na travessa até ficar cremoso.[ Sirva com {o cheese}.]"
+  toss: "Escorra, guardando mais um pouco de água, e misture tudo na travessa até o molho ficar cremoso.[ Sirva com {o cheese}.]"
   tips: "Misture fora do fogo, para manter a cor e o perfume."
 fr:
   title: "Pâtes au pesto"
@@ -43,7 +43,7 @@ de:
   aka: [Nudeln mit Pesto, Pestonudeln, Spaghetti mit Pesto]
   boil: "Reichlich Salzwasser aufkochen.[ {Den potato+beans} darin einige Minuten vorgaren.] {Den pasta} zugeben und bissfest kochen."
   loosen: "{Den pesto} in einer Schüssel mit ein paar Löffeln Kochwasser cremig rühren."
-  toss: "Abgießen, noch etwas Wasser auffangen und alles in der Schüssel mischen, bis es glänzt.[ Mit {dem cheese} servieren.]"
+  toss: "Den Topfinhalt abgießen, dabei noch etwas Wasser auffangen und alles in der Schüssel mischen, bis es glänzt.[ Mit {dem cheese} servieren.]"
   tips: "Nicht auf dem Herd mischen, so bleiben Farbe und Duft erhalten."
 it:
   title: "Pasta al pesto"

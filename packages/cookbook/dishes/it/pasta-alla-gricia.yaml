@@ -21,9 +21,9 @@ es:
   tips: "Deja templar un poco la sartén antes de ligar la salsa, o saldrán grumos."
 pt:
   title: "Massa à gricia"
-  render: "Doure {o guanciale} em frigideira seca, em fogo baixo, por {time}. Retire e toste {o pepper} na gordura."
-  toss: "Salteie ali {o pasta} com uma concha da água do cozimento. Fora do fogo, misture {o pecorino} até ficar cremoso e junte {o guanciale}."
-  tips: "Deixe a frigideira amornar um pouco antes, ou o molho empelota."
+  render: "Doure {o guanciale} em uma frigideira seca, em fogo baixo, por {time}. Retire e toste {o pepper} na gordura."
+  toss: "Salteie nela {o pasta} com uma concha da água do cozimento. Fora do fogo, misture {o pecorino} até obter um molho cremoso e junte {o guanciale}."
+  tips: "Deixe a frigideira amornar um pouco antes, ou o molho forma grumos."
 fr:
   title: "Pâtes alla gricia"
   render: "Faites dorer {le guanciale} {time} à sec, à feu moyen-doux. Réservez et torréfiez {le pepper} dans la graisse."
@@ -32,7 +32,7 @@ fr:
 de:
   title: "Pasta alla gricia"
   render: "{Den guanciale} ohne Fett bei mäßiger Hitze {time} knusprig auslassen. Herausnehmen und {den pepper} im Fett anrösten."
-  toss: "{Den pasta} mit einer Kelle Kochwasser darin schwenken. Abseits der Hitze {den pecorino} cremig einrühren und {den guanciale} zugeben."
+  toss: "{Den pasta} mit einer Kelle Kochwasser darin schwenken. Vom Herd nehmen, {den pecorino} cremig einrühren und {den guanciale} zugeben."
   tips: "Die Pfanne erst kurz abkühlen lassen, sonst klumpt die Sauce."
 it:
   title: "Pasta alla gricia"

@@ -33,7 +33,7 @@ pt:
   sauce: "Doure {o garlic} em um pouco {do oil}. Junte {o tomato} e metade {do salt}, cozinhe em fogo baixo por {time} e retire {o garlic}."
   fry: "Enquanto isso, frite {o eggplant} aos poucos no azeite restante, em fogo médio-alto, até dourar e amaciar. Escorra bem e tempere com o resto do sal."
   toss: "Misture {o pasta} com o molho, metade {do eggplant} e um pouco da água do cozimento. Cubra com a outra metade[ e finalize com {o basil+cheese}]."
-  tips: "Com o azeite bem quente, a fritura absorve muito menos."
+  tips: "Com o azeite bem quente, os pedaços absorvem muito menos gordura."
 fr:
   title: "Pâtes alla Norma"
   aka: [pâtes à la norma, pâtes siciliennes aux aubergines]

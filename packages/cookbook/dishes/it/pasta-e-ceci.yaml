@@ -38,7 +38,7 @@ pt:
   simmer: "Junte {o chickpea+water+salt} e cozinhe por {time}. Retire {o garlic+rosemary} e esmague um terço {do chickpea} na panela."
   cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até {pasta=ficar/ficarem} al dente e o caldo, cremoso."
   finish: "Espere {time} e sirva com o azeite restante e {pepper}."
-  tips: "É ótima para aproveitar restos de pacotes, partidos em pedacinhos."
+  tips: "É ótima para aproveitar restos de massa de vários pacotes, partidos em pedacinhos."
 fr:
   title: "Pasta e ceci"
   aka: [pâtes aux pois chiches]

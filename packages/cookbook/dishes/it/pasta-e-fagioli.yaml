@@ -41,7 +41,7 @@ pt:
   simmer: "Junte {o beans+tomato+rosemary+water+salt} e cozinhe por {time}. [Retire {o rosemary}. ]Triture um terço da sopa e devolva à panela."
   cook: "Acrescente {o pasta} e cozinhe por cerca de {time}, mexendo, até ficar al dente. Junte água quente se engrossar demais."
   finish: "Sirva com o azeite restante e bastante {pepper}."
-  tips: "Deixe um pouco mais líquida, porque engrossa depressa no prato."
+  tips: "Deixe a sopa um pouco mais líquida, porque engrossa depressa no prato."
 fr:
   title: "Pasta e fagioli"
   aka: [soupe de pâtes aux haricots]
@@ -57,7 +57,7 @@ de:
   simmer: "{Den beans+tomato+rosemary+water+salt} zugeben und {time} köcheln lassen. [{Den rosemary} entfernen. ]Ein Drittel der Suppe pürieren und wieder einrühren."
   cook: "{Den pasta} zugeben und unter häufigem Rühren in etwa {time} bissfest garen. Bei Bedarf heißes Wasser nachgießen."
   finish: "Mit dem übrigen Öl und reichlich {pepper} servieren."
-  tips: "Etwas suppig lassen, denn im Teller dickt sie schnell nach."
+  tips: "Die Suppe eher dünn halten, denn im Teller dickt sie schnell nach."
 it:
   title: "Pasta e fagioli"
   soften: "Soffriggete {il pork+onion+carrot+celery} in metà {del oil} per {time} a fuoco medio."

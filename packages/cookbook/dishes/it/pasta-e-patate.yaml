@@ -36,8 +36,8 @@ pt:
   title: "Pasta e patate napolitana"
   aka: [macarrão com batata]
   soften: "Refogue {o onion+carrot+celery+pork} {no oil} por {time}, em fogo médio."
-  simmer: "Junte {o potato+paste+salt}, mais metade {do water}. Tampe, cozinhe por {time} e esmague alguns pedaços."
-  cook: "Acrescente o resto da água e, quando ferver, {o pasta}. Cozinhe por cerca de {time}, mexendo, até ficar al dente e cremoso."
+  simmer: "Junte {o potato+paste+salt} com metade {do water}. Tampe, cozinhe por {time} e esmague alguns pedaços."
+  cook: "Acrescente o resto da água e, quando ferver, {o pasta}. Cozinhe por cerca de {time}, mexendo, até a massa ficar al dente e o caldo, cremoso."
   finish: "Tire do fogo[, misture {o cheese}] e deixe tampado por {time}."
   tips: "Ponha na panela uma casca de {parmesan}, como em Nápoles."
 fr:

@@ -33,10 +33,10 @@ pt:
   aka: [massa caseira, macarrão caseiro, massa de macarrão, talharim caseiro]
   knead: "Faça um monte com {o flour}, abra uma cova e junte {o egg}. Misture com um garfo e amasse por {time}, até a massa ficar lisa e firme."
   rest: "Embrulhe e deixe descansar por {time} em temperatura ambiente."
-  roll: "Abra um pedaço de cada vez, na máquina ou com o rolo, até {1 mm} de espessura. Mantenha o resto coberto."
+  roll: "Estenda um pedaço de cada vez, na máquina ou com o rolo, até {1 mm} de espessura. Mantenha o resto coberto."
   cut: "Deixe as folhas secarem por {time}[ e polvilhe com {o semolina}]. Enrole sem apertar, corte tiras de {7 mm} e forme ninhos."
   boil: "Cozinhe por {time} em bastante água fervente com sal e misture logo ao molho."
-  tips: "Se a massa esfarelar, molhe as mãos e continue; ela amacia com o descanso."
+  tips: "Se a massa se esfarelar, molhe as mãos e continue; ela amacia com o descanso."
 fr:
   title: "Pâtes fraîches aux œufs"
   aka: [pâtes maison, pâte à pâtes, tagliatelles maison]
@@ -51,7 +51,7 @@ de:
   aka: [Nudelteig, Pastateig, selbstgemachte Nudeln, frische Pasta]
   knead: "{Den flour} aufhäufen, eine Mulde formen und {den egg} hineinschlagen. Mit der Gabel verrühren, dann {time} zu einem glatten, festen Teig kneten."
   rest: "Einwickeln und {time} bei Zimmertemperatur ruhen lassen."
-  roll: "Portionsweise mit Maschine oder Nudelholz {1 mm} dünn ausrollen. Den Rest abgedeckt lassen."
+  roll: "Den Teig portionsweise mit Maschine oder Nudelholz {1 mm} dünn ausrollen. Den Rest abgedeckt lassen."
   cut: "Die Bahnen {time} antrocknen lassen[ und mit {dem semolina} bestreuen]. Locker aufrollen, in {7 mm} breite Streifen schneiden und zu Nestern legen."
   boil: "In reichlich kochendem Salzwasser {time} garen und sofort mit der Sauce mischen."
   tips: "Bröselt der Teig, mit nassen Händen weiterkneten; beim Ruhen wird er weicher."

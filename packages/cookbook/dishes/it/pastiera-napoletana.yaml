@@ -38,7 +38,7 @@ pt:
   grain: "Cozinhe {o wheat} em bastante água por {time}, até os grãos abrirem. Escorra, cozinhe {no milk} por {time2} e deixe esfriar."
   dough: "Esfarele {o butter} com {o flour} e um terço {do sugar}. Bata {o egg} e junte só o bastante para ligar a massa. Leve à geladeira por {time2}."
   fill: "Peneire {o ricotta} e misture com o restante {do sugar+egg}. Junte {o wheat+peel+blossom+cinnamon}. Forre uma forma funda de {pan 26} com quase toda a massa, recheie e cruze tiras em losangos."
-  bake: "Asse na parte baixa por {time}, até firmar e dourar. Deixe esfriar na forma por {time2}."
+  bake: "Asse na parte baixa do forno por {time}, até firmar e dourar. Deixe esfriar na forma por {time2}."
   tips: "Fica melhor depois de um dia na geladeira."
 fr:
   title: "Pastiera napolitaine"
@@ -53,7 +53,7 @@ de:
   dough: "{Den butter} mit {dem flour} und einem Drittel {vom sugar} verreiben. {Den egg} verquirlen und nur so viel zugeben, dass der Teig bindet. {time2} kühlen."
   fill: "{Den ricotta} passieren und mit dem Rest {vom sugar+egg}, den Körnern und {dem peel+blossom+cinnamon} mischen. Eine hohe Form ({pan 26}) mit Teig auskleiden, füllen und Teigstreifen rautenförmig auflegen."
   bake: "Unten im Ofen {time} bernsteinfarben und fest backen. {time2} in der Form auskühlen lassen."
-  tips: "Nach einem Tag im Kühlschrank schmeckt sie am besten."
+  tips: "Nach einem Tag im Kühlschrank schmeckt die Pastiera am besten."
 it:
   title: "Pastiera napoletana"
   grain: "Lessate {il wheat} in acqua abbondante per {time}, finché i chicchi si aprono. Scolate, cuocete {nel milk} per {time2} e fate raffreddare."

@@ -37,7 +37,7 @@ fr:
   toss: "Mélangez {le pasta+cheese} à la sauce, avec un peu d'eau de cuisson."
 de:
   title: Penne alla vodka
-  fry: "{Den onion+chilli} {im oil} {time} dünsten. {Den vodka} abseits vom Herd zugießen, dann {time2} einkochen."
+  fry: "{Den onion+chilli} {im oil} {time} dünsten. Die Pfanne vom Herd ziehen und {den vodka} zugießen, dann {time2} einkochen."
   sauce: "{Den tomato} zugeben und {time} dicklich köcheln. {Den cream} einrühren und mit {salt} abschmecken."
   toss: "{Den pasta+cheese} mit einem Schuss Kochwasser in der Sauce schwenken."
 it:

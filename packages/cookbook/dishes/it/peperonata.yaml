@@ -32,7 +32,7 @@ pt:
   aka: [pimentões à italiana]
   soften: "Refogue {o onion+garlic} {no oil} por {time}, em fogo médio-baixo."
   stew: "Junte {o sweet+salt}, tampe e cozinhe por {time}, mexendo de vez em quando."
-  simmer: "Acrescente {o tomato} e cozinhe sem tampa por {time}, até ficar macio e encorpado.[ Misture {o vinegar+basil}.] Sirva morna ou fria."
+  simmer: "Acrescente {o tomato} e cozinhe sem tampa por {time}, até tudo ficar macio e encorpado.[ Misture {o vinegar+basil}.] Sirva morna ou fria."
   tips: "Escolha os vermelhos e amarelos, porque os verdes amargam."
 fr:
   title: "Peperonata"

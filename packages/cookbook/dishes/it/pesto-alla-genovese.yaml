@@ -31,9 +31,9 @@ pt:
   title: "Pesto genovês"
   aka: [molho pesto, pesto de manjericão]
   pound: "Esmague {o garlic+nuts+salt} em um pilão até formar uma pasta, ou use o processador."
-  leaves: "Seque bem {o basil} e junte aos punhados. Continue a esmagar, ou pulse, até obter um creme bem verde."
+  leaves: "Seque bem {o basil} e junte aos punhados. Continue a esmagar, ou triture em impulsos curtos, até obter um creme bem verde."
   finish: "Misture {o cheese+sharp} e depois {o oil} em fio. Não aqueça o pesto."
-  tips: "Gele antes a lâmina e o copo do processador: o calor escurece as folhas."
+  tips: "Leve antes a lâmina e o copo do processador à geladeira: o calor escurece as folhas."
 fr:
   title: "Pesto à la génoise"
   aka: [pesto au basilic, sauce pesto, pesto vert]

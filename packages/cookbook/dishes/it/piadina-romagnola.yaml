@@ -34,9 +34,9 @@ pt:
   aka: [massa de piadina]
   knead: "Esfregue {o fat} com {o flour+salt+soda}, junte {o water} e amasse por {time}, até a massa ficar lisa."
   rest: "Forme uma bola por pessoa, cubra e deixe descansar por {time}."
-  roll: "Abra cada uma em um disco de {2 mm} de espessura. Aqueça uma frigideira larga, sem untar, em fogo médio-alto."
+  roll: "Estenda cada uma em um disco de {2 mm} de espessura. Aqueça uma frigideira larga, sem untar, em fogo médio-alto."
   cook: "Cozinhe por cerca de {time} de cada lado, furando as bolhas, até ganhar manchas douradas sem endurecer.[ Recheie com {o ham+cheese+rocket} e dobre.]"
-  tips: "Empilhe sob um pano, para continuarem macias."
+  tips: "Empilhe-as sob um pano, para continuarem macias."
 fr:
   title: "Piadina romagnole"
   aka: [piadine]
@@ -50,9 +50,9 @@ de:
   aka: [italienisches Fladenbrot]
   knead: "{Den fat} mit {dem flour+salt+soda} verreiben, {den water} zugeben und {time} glatt kneten."
   rest: "Pro Person eine Kugel formen und zugedeckt {time} ruhen lassen."
-  roll: "Jede zu einem {2 mm} dünnen Fladen ausrollen. Eine weite Pfanne ohne Fett kräftig erhitzen."
+  roll: "Jede Kugel zu einem {2 mm} dünnen Fladen ausrollen. Eine weite Pfanne ohne Fett kräftig erhitzen."
   cook: "Je Seite etwa {time} backen und Blasen einstechen, bis der Fladen braun gefleckt, aber noch biegsam ist.[ Mit {dem ham+cheese+rocket} füllen und zuklappen.]"
-  tips: "Unter einem Tuch gestapelt bleiben sie weich."
+  tips: "Unter einem Tuch gestapelt bleiben die Fladen weich."
 it:
   title: "Piadina romagnola"
   aka: [piadine, impasto piadina]

@@ -36,8 +36,8 @@ pt:
   aka: [pizza marguerita, pizza caseira, pizza de muçarela]
   knead: "Misture {o flour+yeast+water} e junte quase todo {o salt} e um terço {do oil}. Amasse por {time}, até a massa ficar lisa e elástica."
   shape: "Forme uma bola por pessoa, cubra e deixe descansar por {time}. Ponha uma assadeira de cabeça para baixo na parte alta do forno."
-  top: "Esmague {o tomato} com o sal restante. Sobre papel vegetal, abra cada bola do centro para fora até {28 cm}, preservando a borda. Espalhe uma camada fina de molho e {o mozzarella.sg}."
-  bake: "Asse uma de cada vez na assadeira quente por {time}, até a borda inflar e dourar. Finalize com o azeite restante[ e {o herb}]."
+  top: "Esmague {o tomato} com o sal restante. Sobre papel vegetal, estenda cada bola do centro para fora até {28 cm}, preservando a borda. Espalhe uma camada fina de molho e {o mozzarella.sg}."
+  bake: "Asse uma de cada vez na assadeira quente por {time}, até a borda crescer e dourar. Finalize com o azeite restante[ e {o herb}]."
   tips: "Escorra bem {o mozzarella.sg} para o centro não ficar encharcado."
 fr:
   title: "Pizza margherita"
@@ -78,7 +78,7 @@ variants:
       top: "Aplasta {el tomato} con la sal restante. Sobre papel para hornear, estira cada bola hasta {28 cm} sin aplastar el borde. Cubre con la salsa y reparte {el garlic+oregano}."
     pt:
       title: "Pizza marinara"
-      top: "Esmague {o tomato} com o sal restante. Sobre papel vegetal, abra cada bola até {28 cm}, preservando a borda. Espalhe o molho, {o garlic+oregano}."
+      top: "Esmague {o tomato} com o sal restante. Sobre papel vegetal, estenda cada bola até {28 cm}, preservando a borda. Espalhe o molho e distribua {o garlic+oregano}."
     fr:
       title: "Pizza marinara"
       top: "Écrasez {le tomato} avec le sel restant. Sur du papier cuisson, étirez chaque boule à {28 cm} sans aplatir le bord. Nappez de sauce et répartissez {le garlic+oregano}."

@@ -29,7 +29,7 @@ pt:
   title: "Polenta italiana"
   aka: [polenta cremosa, polenta mole]
   whisk: "Ferva {o water} com {o salt} em uma panela de fundo grosso. Junte {o polenta} em chuva, batendo até engrossar."
-  cook: "Cozinhe em fogo bem baixo por {time}, mexendo bem a cada poucos minutos, até soltar das laterais e não estar arenosa. Junte água fervente se endurecer."
+  cook: "Cozinhe em fogo bem baixo por {time}, mexendo bem a cada poucos minutos, até se soltar das laterais e perder a textura arenosa. Junte água fervente se endurecer."
   finish: "[Misture {o butter+cheese}. ]Sirva na hora, ou vire sobre uma tábua e corte quando firmar."
   tips: "No dia seguinte, fatie o que sobrar e grelhe ou frite."
 fr:
@@ -42,7 +42,7 @@ fr:
 de:
   title: "Italienische Polenta"
   aka: [cremige Polenta, Maisbrei]
-  whisk: "{Den water} mit {dem salt} in einem schweren Topf aufkochen. {Den polenta} einrieseln lassen und mit dem Schneebesen rühren, bis es andickt."
+  whisk: "{Den water} mit {dem salt} in einem schweren Topf aufkochen. {Den polenta} einrieseln lassen und mit dem Schneebesen rühren, bis die Masse andickt."
   cook: "Bei kleinster Hitze {time} garen und alle paar Minuten kräftig rühren, bis sich der Brei vom Rand löst und nicht mehr sandig ist. Bei Bedarf kochendes Wasser zugeben."
   finish: "[{Den butter+cheese} unterrühren. ]Sofort servieren oder auf ein Brett stürzen, fest werden lassen und schneiden."
   tips: "Reste am nächsten Tag in Scheiben grillen oder braten."

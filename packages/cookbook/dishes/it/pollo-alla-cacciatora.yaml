@@ -56,7 +56,7 @@ fr:
 de:
   title: "Pollo alla cacciatora"
   aka: [Hähnchen cacciatore, italienisches Schmorhähnchen]
-  brown: "{Den chicken} mit {dem salt} würzen und {im oil} {time} kräftig anbraten, zuerst auf der Haut."
+  brown: "{Den chicken} mit {dem salt} würzen und {im oil} {time} kräftig anbraten, zuerst auf der Hautseite."
   soften: "Die Hitze reduzieren und {den onion+carrot+celery+garlic+rosemary} {time} mitdünsten. Mit {dem wine} ablöschen und einkochen lassen."
   braise: "{Den tomato} zugeben und zugedeckt {time} schmoren, bis das Fleisch weich ist und am Knochen klarer Saft austritt."
   reduce: "[{Den olive} zugeben. ]Die Sauce offen {time} sämig einkochen."

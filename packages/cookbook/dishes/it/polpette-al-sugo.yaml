@@ -34,10 +34,10 @@ es:
 pt:
   title: "Almôndegas italianas ao sugo"
   aka: [almôndegas ao sugo, porpeta, polpetas]
-  shape: "Deixe {o bread} {no milk} por {time} e esprema. Misture com {o mince+egg+cheese+parsley}, mais metade {do garlic+salt}, e forme bolas de {4 cm}."
+  shape: "Deixe {o bread} {no milk} por {time} e esprema. Misture com {o mince+egg+cheese+parsley}, junte metade {do garlic+salt} e forme bolas de {4 cm}."
   brown: "Doure-as {no oil} em uma frigideira larga, em fogo médio-alto, e junte o resto {do garlic}."
   simmer: "Acrescente {o tomato}, o sal restante e meio copo de água. Cozinhe em fogo baixo por {time}, com a tampa entreaberta, até o molho encorpar e o centro não estar rosado.[ Finalize com {o basil}.]"
-  tips: "Molde com as mãos molhadas e sem apertar, para ficarem macias."
+  tips: "Molde-as com as mãos molhadas e sem apertar, para ficarem macias."
 fr:
   title: "Boulettes italiennes à la sauce tomate"
   aka: [boulettes à l'italienne]
@@ -50,8 +50,8 @@ de:
   aka: [italienische Hackbällchen, Hackbällchen in Tomatensauce]
   shape: "{Den bread} {time} {im milk} einweichen und ausdrücken. Mit {dem mince+egg+cheese+parsley} sowie der Hälfte {vom garlic+salt} mischen und zu {4 cm} großen Kugeln formen."
   brown: "In einer weiten Pfanne {im oil} rundum kräftig anbraten, dann den Rest {vom garlic} zugeben."
-  simmer: "{Den tomato}, das übrige Salz und ein halbes Glas Wasser zugeben. Halb zugedeckt {time} köcheln lassen, bis die Sauce dick und innen nichts mehr rosa ist.[ Mit {dem basil} bestreuen.]"
-  tips: "Mit nassen Händen und ohne Druck formen, dann bleiben sie locker."
+  simmer: "{Den tomato}, das übrige Salz und ein halbes Glas Wasser zugeben. Halb zugedeckt {time} köcheln lassen, bis die Sauce dick und in den Bällchen nichts mehr rosa ist.[ Mit {dem basil} bestreuen.]"
+  tips: "Mit nassen Händen und ohne Druck formen, dann bleiben die Bällchen locker."
 it:
   title: "Polpette al sugo"
   aka: [polpette al pomodoro, polpette di carne]

@@ -38,11 +38,11 @@ pt:
   title: "Ravióli de {ricotta} e espinafre"
   aka: [ravióli caseiro]
   dough: "Amasse {o flour} com {o egg} por {time}, até a massa ficar lisa e firme. Embrulhe e deixe descansar por {time2}."
-  filling: "Enquanto isso, murche {o spinach} em uma panela tampada, deixe amornar, esprema bem e pique. Misture com {o ricotta+nutmeg+salt}, mais metade {do cheese}."
-  roll: "Abra a massa em folhas compridas de {1 mm}. Sobre metade delas, ponha montinhos de recheio a cada {4 cm}."
+  filling: "Enquanto isso, deixe murchar {o spinach} em uma panela tampada, deixe amornar, esprema bem e pique. Misture com {o ricotta+nutmeg+salt} e junte metade {do cheese}."
+  roll: "Estenda a massa em folhas compridas de {1 mm}. Sobre metade delas, ponha montinhos de recheio a cada {4 cm}."
   seal: "Molhe os intervalos e cubra com as outras folhas. Aperte em volta do recheio para tirar o ar e corte em quadrados."
   cook: "Cozinhe por {time} em água com sal, em fervura branda. Derreta {o butter}[ com {o sage}], envolva a massa e sirva com o resto {do cheese}."
-  tips: "Abra e recheie uma folha de cada vez: depois de seca, a massa não cola."
+  tips: "Estenda e recheie uma folha de cada vez: depois de seca, a massa não cola."
 fr:
   title: "Raviolis ricotta-épinards"
   aka: [raviolis maison]

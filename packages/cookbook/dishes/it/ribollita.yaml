@@ -40,7 +40,7 @@ pt:
   soften: "Refogue {o onion+carrot+celery} em metade {do oil} por {time}, em fogo médio-baixo. Misture {o paste}."
   simmer: "Triture metade {do beans} com {o water} e junte com {o kale+cabbage+potato+salt}. Tampe e cozinhe em fogo baixo por {time}."
   steep: "Acrescente o resto {do beans} e {o bread} em fatias finas. Deixe fora do fogo por {time}."
-  reboil: "Ferva de novo por {time}, mexendo, até ficar bem espessa. Sirva com o azeite restante e {pepper}."
+  reboil: "Ferva de novo por {time}, mexendo, até a sopa ficar bem espessa. Sirva com o azeite restante e {pepper}."
   tips: "O nome quer dizer refervida: fica melhor no dia seguinte."
 fr:
   title: "Ribollita"
@@ -55,9 +55,9 @@ de:
   aka: [toskanische Bohnensuppe]
   soften: "{Den onion+carrot+celery} in der Hälfte {vom oil} bei mäßiger Hitze {time} dünsten. {Den paste} einrühren."
   simmer: "Die Hälfte {vom beans} mit {dem water} pürieren und mit {dem kale+cabbage+potato+salt} zugeben. Zugedeckt {time} köcheln lassen."
-  steep: "Den Rest {vom beans} und {den bread} in dünnen Scheiben zugeben. Neben dem Herd {time} ziehen lassen."
+  steep: "Den Rest {vom beans} und {den bread} in dünnen Scheiben zugeben. Vom Herd nehmen und {time} ziehen lassen."
   reboil: "Erneut {time} unter Rühren köcheln, bis der Löffel darin steht. Mit dem übrigen Öl und {pepper} servieren."
-  tips: "Der Name heißt „wieder gekocht“: Am nächsten Tag ist sie am besten."
+  tips: "Der Name bedeutet „wieder gekocht“: Am nächsten Tag schmeckt die Suppe am besten."
 it:
   title: "Ribollita toscana"
   aka: [zuppa di pane toscana]

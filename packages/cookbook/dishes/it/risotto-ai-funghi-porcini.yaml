@@ -56,8 +56,8 @@ de:
   brown: "[{Den dried} in einer Kelle {stock} einweichen und hacken. ]Die frischen {mushroom.pl} in der Hälfte {vom oil} bei starker Hitze {time} goldbraun braten, zuletzt {den garlic} zugeben. Herausnehmen."
   toast: "{Den onion} im übrigen Öl {time} glasig dünsten. {Den rice}[ und die eingeweichten Pilze{?dried}] {time2} mitdünsten.[ Mit {dem wine} ablöschen.]"
   ladle: "{Den stock} kellenweise zugießen und unter häufigem Rühren {time} köcheln lassen, bis die Körner bissfest sind. Nach der halben Zeit die gebratenen {mushroom.pl} zugeben."
-  finish: "Neben dem Herd {den butter+cheese+parsley} kräftig unterrühren. Mit {salt} abschmecken und zugedeckt {time} ruhen lassen."
-  tips: "Die Flüssigkeit in einem zweiten Topf heiß halten, damit das Garen nie stockt."
+  finish: "Vom Herd nehmen und {den butter+cheese+parsley} kräftig unterrühren. Mit {salt} abschmecken und zugedeckt {time} ruhen lassen."
+  tips: "Die Flüssigkeit in einem zweiten Topf heiß halten, damit das Risotto ohne Unterbrechung köchelt."
 it:
   title: "Risotto ai funghi"
   aka: [risotto ai funghi porcini]

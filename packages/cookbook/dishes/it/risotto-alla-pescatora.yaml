@@ -32,7 +32,7 @@ es:
 pt:
   title: "Risoto à pescadora"
   aka: [risoto de frutos do mar]
-  open: "Abra {o mussel} em panela tampada e descarte as conchas fechadas. Tire quase todas as cascas e coe o líquido."
+  open: "Abra {o mussel} em uma panela tampada e descarte as conchas fechadas. Tire quase todas as cascas e coe o líquido."
   toast: "Refogue {o garlic+squid} em metade {do oil} por {time}. Junte {o rice}, regue com {o wine} e deixe evaporar."
   cook: "Acrescente o líquido e depois {o stock} aos poucos, mexendo, por {time}. Cozinhe {o shrimp} por {time2} e finalize com {o mussel+parsley}, mais o restante {do oil}."
   tips: "O líquido já é salgado: prove antes de temperar."
@@ -48,7 +48,7 @@ de:
   aka: [Meeresfrüchterisotto]
   open: "{Den mussel} zugedeckt dämpfen, geschlossene Exemplare wegwerfen. Die meisten auslösen, den Sud abseihen."
   toast: "{Den garlic+squid} in der Hälfte {vom oil} {time} braten. {Den rice} mitdünsten, mit {dem wine} ablöschen."
-  cook: "Erst den Sud, dann {den stock} in {time} kellenweise einrühren. {Den shrimp} {time2} mitgaren, dann {den mussel+parsley} sowie den Rest {vom oil} unterrühren."
+  cook: "Erst den Sud, dann {den stock} innerhalb von {time} kellenweise einrühren. {Den shrimp} {time2} mitgaren, dann {den mussel+parsley} sowie den Rest {vom oil} unterrühren."
   tips: "Der Sud ist salzig, also vor dem Würzen probieren."
 it:
   title: "Risotto alla pescatora"

@@ -28,7 +28,7 @@ es:
 pt:
   title: "Salame de chocolate"
   melt: "Derreta {o chocolate+butter} com {o milk} em fogo bem baixo. Misture {o sugar}, reservando um pouco, e deixe amornar."
-  shape: "Quebre {o biscuit} em pedacinhos e envolva[ com {o hazelnut}]. Enrole bem apertado em papel-manteiga, com {6 cm} de espessura."
+  shape: "Quebre {o biscuit} em pedacinhos e envolva na mistura[ com {o hazelnut}]. Embrulhe em papel-manteiga, formando um rolo bem apertado com {6 cm} de espessura."
   slice: "Desembrulhe, passe no restante {do sugar} e corte em fatias."
   tips: "Deixe pedaços, e não pó, para aparecerem no corte."
 fr:
@@ -41,7 +41,7 @@ de:
   title: "Schokoladensalami"
   aka: [Schokosalami]
   melt: "{Den chocolate+butter} mit {dem milk} bei kleinster Hitze schmelzen. {Den sugar} bis auf einen Löffel einrühren und lauwarm abkühlen lassen."
-  shape: "{Den biscuit} klein brechen und[ mit {dem hazelnut}] unterheben. In Backpapier straff zu einer {6 cm} dicken Rolle wickeln."
+  shape: "{Den biscuit} klein brechen und[ mit {dem hazelnut}] unterheben. Die Masse in Backpapier straff zu einer {6 cm} dicken Rolle wickeln."
   slice: "Auswickeln, mit dem Rest {vom sugar} einreiben und aufschneiden."
   tips: "Stückchen statt Krümel ergeben das typische Schnittbild."
 it:

@@ -46,7 +46,7 @@ de:
   aka: [Kalbsschnitzel mit Salbei und Schinken]
   pin: "{Den meat} {4 mm} dünn klopfen und mit {pepper} würzen. {Den ham} und {den sage} mit Zahnstochern darauf feststecken und die Unterseite mit {dem flour} bestäuben."
   fry: "In der Hälfte {vom butter} auf der bemehlten Seite {time} kräftig anbraten. Wenden, in {time2} durchgaren und warm stellen."
-  sauce: "Den Bratsatz mit {dem wine} ablöschen und auf die Hälfte einkochen. Den Rest {vom butter} einschwenken und über das Fleisch geben."
+  sauce: "Den Bratsatz mit {dem wine} ablöschen und auf die Hälfte einkochen. Den Rest {vom butter} einschwenken und die Sauce über das Fleisch geben."
   tips: "Nicht salzen, der Belag ist würzig genug."
 it:
   title: "Saltimbocca alla romana"

@@ -33,7 +33,7 @@ pt:
   dust: "Bata {o meat} até {5 mm} de espessura, tempere com {o salt} e passe {no flour}, sacudindo o excesso."
   fry: "Doure aos poucos {no oil} com metade {do butter}, em fogo médio-alto, por {time} de cada lado, até cozinhar por dentro. Retire."
   sauce: "Junte {o lemon+water}, raspe o fundo e incorpore o resto {do butter}. Aqueça a carne no molho até engrossar[ e polvilhe com {o parsley}]."
-  tips: "Enfarinhe só na hora, para não ficar pegajoso."
+  tips: "Enfarinhe a carne só na hora, para não ficar pegajosa."
 fr:
   title: "Escalopes au citron à l'italienne"
   aka: [escalopes de veau au citron, piccata au citron]

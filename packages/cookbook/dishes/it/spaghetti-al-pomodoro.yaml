@@ -45,7 +45,7 @@ de:
   title: "Spaghetti al pomodoro"
   aka: [Spaghetti mit Tomatensauce, Nudeln mit Tomatensoße]
   infuse: "{Den garlic} {im oil} bei mäßiger Hitze in {time} leicht golden werden lassen."
-  sauce: "{Den tomato+salt} zugeben, große Stücke zerdrücken. Halb zugedeckt {time} dicklich einköcheln, dann {den garlic} entfernen."
+  sauce: "{Den tomato+salt} zugeben, große Stücke zerdrücken. Halb zugedeckt {time} dicklich einkochen, dann {den garlic} entfernen."
   toss: "{Den pasta} mit etwas Kochwasser in der heißen Sauce schwenken.[ Mit {dem basil+cheese} servieren.]"
   tips: "Schmeckt die Sauce sauer, etwas länger kochen und noch einen Löffel Öl zugeben."
 it:

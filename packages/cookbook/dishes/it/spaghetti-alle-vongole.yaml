@@ -36,7 +36,7 @@ pt:
   purge: "Deixe {o clam} em água fria bem salgada por {time}, para soltar a areia, e lave. Descarte as conchas partidas e as que não fecharem ao toque."
   boil: "Cozinhe {o pasta} em água com pouco sal até pouco antes do ponto. Escorra e guarde uma concha da água."
   open: "Enquanto isso, refogue {o garlic+chilli} {no oil} por {time}. Junte {o clam+wine}, tampe e cozinhe em fogo alto por {time2}, até as conchas abrirem. Retire-as e descarte as fechadas."
-  toss: "Termine {o pasta} no líquido da frigideira, salteando com um pouco da água reservada até ficar cremoso. Junte {o clam+parsley}."
+  toss: "Termine de cozinhar {o pasta} no líquido da frigideira, salteando com um pouco da água reservada até o molho ficar cremoso. Junte {o clam+parsley}."
   tips: "Se houver areia no líquido, passe-o antes por uma peneira fina."
 fr:
   title: "Spaghettis alle vongole"

@@ -29,10 +29,10 @@ es:
   tips: "Cómelos enseguida, cuando el centro hace hilo."
 pt:
   title: "Supplì romanos"
-  cook: "Refogue {o rice} {no butter}, junte {o passata} e acrescente {o stock} aos poucos por {time}, até ficar al dente e seco. Misture {o parmesan}, espalhe e gele por {time2}."
+  cook: "Refogue {o rice} {no butter}, junte {o passata} e acrescente {o stock} aos poucos por {time}, até ficar al dente e seco. Misture {o parmesan}, espalhe e leve à geladeira por {time2}."
   shape: "Modele ovais com {o mozzarella} no centro. Passe {no egg} e {no breadcrumbs}."
   fry: "Frite poucos por vez até dourarem bem e escorra."
-  tips: "Coma na hora, enquanto o meio puxa fio."
+  tips: "Coma na hora, enquanto o recheio ainda faz fios."
 fr:
   title: "Supplì romains"
   cook: "Nacrez {le rice} dans {le butter}, ajoutez {le passata}, puis {le stock} louche par louche pendant {time}, jusqu'à ce que ce soit al dente et sec. Ajoutez {le parmesan}, étalez et réservez {time2} au froid."
@@ -41,8 +41,8 @@ fr:
   tips: "Mangez-les aussitôt, tant que le cœur file."
 de:
   title: "Römische Supplì"
-  cook: "{Den rice} {im butter} andünsten, {den passata} zugeben und {den stock} in {time} kellenweise einrühren, bis alles bissfest und trocken ist. {Den parmesan} zugeben, ausbreiten und {time2} kühlen."
-  shape: "Ovale formen und {den mozzarella} darin einschließen. {Im egg}, dann {im breadcrumbs} wenden."
+  cook: "{Den rice} {im butter} andünsten, {den passata} zugeben und {den stock} innerhalb von {time} kellenweise einrühren, bis alles bissfest und trocken ist. {Den parmesan} zugeben, ausbreiten und {time2} kühlen."
+  shape: "Aus der Masse längliche Bällchen formen und {den mozzarella} darin einschließen. {Im egg}, dann {im breadcrumbs} wenden."
   fry: "Portionsweise goldbraun frittieren und abtropfen lassen."
   tips: "Sofort essen, solange die Mitte Fäden zieht."
 it:

@@ -47,7 +47,7 @@ de:
   title: "Tiramisu"
   cream: "{Den egg} trennen und das Eiweiß mit der Hälfte {vom sugar} steif schlagen. Das Eigelb mit dem Rest hell und dickschaumig aufschlagen."
   fold: "{Den mascarpone} kurz unter die Creme rühren, dann den Eischnee unterheben."
-  layer: "[{Den marsala} in {den coffee} rühren. ]{Den ladyfinger} kurz in {den coffee} tauchen und eine Form ({pan 20x30}) mit der Hälfte auslegen. Die halbe Creme daraufstreichen und alles wiederholen."
+  layer: "[{Den marsala} in {den coffee} rühren. ]{Den ladyfinger} kurz in {den coffee} tauchen und eine Form ({pan 20x30}) mit der Hälfte auslegen. Die Hälfte der Creme daraufstreichen und alles wiederholen."
   dust: "Erst vor dem Servieren {den cocoa} darübersieben."
   tips: "Die Eier bleiben roh: Für Kinder, Schwangere, Ältere und Kranke pasteurisierte verwenden."
 it:

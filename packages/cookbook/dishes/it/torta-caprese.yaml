@@ -51,7 +51,7 @@ de:
   whisk: "{Den egg} trennen. Das Eiweiß mit {dem salt} und der Hälfte {vom sugar} cremig steif schlagen, das Eigelb mit dem Rest hell aufschlagen."
   fold: "Die geschmolzene Masse und {den almond} unter das Eigelb rühren, den Eischnee unterheben. In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen."
   bake: "{time} backen, bis sich eine dünne Kruste bildet und am Stäbchen feuchte Krümel hängen. {time2} abkühlen lassen und stürzen.[ Mit {dem icing} bestäuben.]"
-  tips: "Warm bricht sie leicht, deshalb nicht zu früh aus der Form nehmen."
+  tips: "Warm bricht der Kuchen leicht, deshalb nicht zu früh aus der Form nehmen."
 it:
   title: "Torta caprese"
   aka: [caprese al cioccolato]

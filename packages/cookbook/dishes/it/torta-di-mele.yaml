@@ -35,7 +35,7 @@ pt:
   title: "Bolo italiano de maçã"
   aka: [bolo de maçã da nonna]
   cut: "Corte metade {do apple} em cubos e o resto em fatias finas.[ Esprema {o lemon} por cima.]"
-  batter: "Bata {o egg+salt} com {o sugar}, menos uma colher, por {time}, até clarear. Junte {o butter+milk}[ com as raspas {do lemon}] e envolva {o flour+powder} e, por fim, os cubos de fruta."
+  batter: "Bata {o egg+salt} com {o sugar}, reservando uma colher, por {time}, até clarear. Junte {o butter+milk}[ com as raspas {do lemon}] e envolva {o flour+powder} e, por fim, os cubos de fruta."
   top: "Espalhe em uma forma de aro removível de {pan 24}, forrada. Disponha as fatias em leque e polvilhe com o resto {do sugar}."
   bake: "Asse por {time}, até um palito sair limpo."
   tips: "Se dourar cedo demais, cubra com papel-alumínio."
@@ -51,9 +51,9 @@ de:
   title: "Italienischer Apfelkuchen"
   cut: "Die Hälfte {vom apple} würfeln, den Rest in dünne Spalten schneiden.[ Mit dem Saft {vom lemon} mischen.]"
   batter: "{Den egg+salt} mit {dem sugar} bis auf einen Löffel {time} hell aufschlagen. {Den butter+milk}[ sowie die Schale {vom lemon}] einrühren, dann {den flour+powder} sowie die Würfel unterheben."
-  top: "In eine mit Backpapier ausgelegte Springform ({pan 24}) füllen. Die Spalten fächerförmig auflegen und mit dem Rest {vom sugar} bestreuen."
+  top: "Den Teig in eine mit Backpapier ausgelegte Springform ({pan 24}) füllen. Die Spalten fächerförmig auflegen und mit dem Rest {vom sugar} bestreuen."
   bake: "{time} backen, bis an einem Holzstäbchen nichts mehr klebt."
-  tips: "Bräunt er zu früh, locker mit Alufolie abdecken."
+  tips: "Bräunt der Kuchen zu früh, locker mit Alufolie abdecken."
 it:
   title: "Torta di mele"
   aka: [torta di mele soffice]

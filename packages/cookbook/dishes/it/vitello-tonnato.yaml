@@ -37,7 +37,7 @@ es:
 pt:
   title: "Vitello tonnato"
   aka: [vitela com molho de atum]
-  poach: "Ferva {o onion+carrot+celery+wine+salt} com água suficiente para cobrir a peça. Junte {o veal} e cozinhe em fogo bem baixo por {time2}, até ficar firme e só levemente rosado no centro."
+  poach: "Ferva {o onion+carrot+celery+wine+salt} com água suficiente para cobrir a peça. Junte {o veal} e cozinhe em fogo bem baixo por {time2}, até a carne ficar firme e só levemente rosada no centro."
   cool: "Deixe amornar no líquido por {time}, retire e leve à geladeira por {time2}. Guarde uma concha do líquido."
   sauce: "Triture {o tuna+anchovy+lemon} com metade {do caper} e algumas colheres do líquido. Envolva {o mayonnaise}."
   plate: "Fatie a carne o mais fino possível e disponha em uma travessa. Cubra com o molho e o resto {do caper}."
@@ -53,7 +53,7 @@ fr:
 de:
   title: "Vitello tonnato"
   aka: [Kalbfleisch mit Thunfischsauce]
-  poach: "{Den onion+carrot+celery+wine+salt} mit so viel Wasser aufkochen, dass das Fleisch bedeckt sein wird. {Den veal} darin {time2} knapp unter dem Siedepunkt garen, bis der Kern nur noch zartrosa ist."
+  poach: "{Den onion+carrot+celery+wine+salt} mit so viel Wasser aufkochen, dass das Fleisch später bedeckt ist. {Den veal} darin {time2} knapp unter dem Siedepunkt garen, bis der Kern nur noch zartrosa ist."
   cool: "Im Sud {time} abkühlen lassen, herausheben und {time2} kalt stellen. Eine Kelle Sud aufheben."
   sauce: "{Den tuna+anchovy+lemon} mit der Hälfte {vom caper} und ein paar Löffeln Sud fein pürieren. {Den mayonnaise} unterziehen."
   plate: "Das Fleisch hauchdünn aufschneiden und auf eine Platte legen. Die Sauce und den Rest {vom caper} daraufgeben."

@@ -27,7 +27,7 @@ pt:
   title: "Zabaione"
   aka: [creme zabaione]
   whisk: "Bata {o yolk+sugar} em uma tigela resistente ao calor por {time}, até clarear, e junte {o marsala}."
-  cook: "Leve ao banho-maria brando, sem encostar na água. Bata sem parar por {time}, até aquecer, triplicar de volume e formar fita."
+  cook: "Leve ao banho-maria brando, sem a tigela tocar na água. Bata sem parar por {time}, até aquecer, triplicar de volume e formar fita."
   pour: "Distribua em taças e sirva morno[, com {o biscuits}]."
   tips: "Se começar a talhar na borda, retire a tigela e continue a bater."
 fr:
@@ -41,7 +41,7 @@ de:
   title: "Zabaione"
   aka: [italienische Weinschaumcreme, Weinschaumcreme]
   whisk: "{Den yolk+sugar} in einer Metallschüssel {time} hell aufschlagen, dann {den marsala} unterrühren."
-  cook: "Über ein leicht siedendes Wasserbad setzen, ohne das Wasser zu berühren. {time} ständig schlagen, bis der Schaum heiß, dick und verdreifacht ist."
+  cook: "Die Schüssel über ein leicht siedendes Wasserbad setzen, ohne dass sie das Wasser berührt. {time} ständig schlagen, bis der Schaum heiß und dick ist und sein Volumen verdreifacht hat."
   pour: "In Gläser füllen und warm servieren.[ {Den biscuits} dazu reichen.]"
   tips: "Stockt die Masse am Rand, die Schüssel herunternehmen und weiterschlagen."
 it:

@@ -34,7 +34,7 @@ pt:
   title: Frango ensopado jamaicano
   marinate: "Misture {o chicken} com {o onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} e leve à geladeira por {time}."
   brown: "Separe e guarde a marinada. Frite a carne {no oil} em fogo alto por {time}, até ficar bem escura."
-  stew: "Refogue a marinada por {time} e junte {o ketchup+water}. Deixe por {time2} com a panela semitampada, até cozinhar por completo e o molho engrossar."
+  stew: "Refogue a marinada por {time} e junte {o ketchup+water}. Deixe por {time2} com a panela semitampada, até a carne cozinhar por completo e o molho engrossar."
   tips: "Seque os pedaços e doure poucos por vez: a cor do molho vem dessa crosta."
 fr:
   title: Ragoût de poulet jamaïcain
@@ -45,7 +45,7 @@ fr:
 de:
   title: Brown Stew Chicken aus Jamaika
   marinate: "{Den chicken} mit {dem onion+capsicum+garlic+thyme+allspice+hot+soy+sugar+salt} mischen und {time} kalt stellen."
-  brown: "Die Marinade abstreifen und aufheben. Das Fleisch {im oil} bei guter Hitze {time} rundum dunkel anbraten."
+  brown: "Die Marinade abstreifen und aufheben. Das Fleisch {im oil} bei kräftiger Hitze {time} rundum dunkel anbraten."
   stew: "Die Marinade {time} mitbraten, dann {den ketchup+water} zugeben. Halb zugedeckt {time2} schmoren, bis das Fleisch durchgegart und die Sauce sämig ist."
   tips: "Die Stücke trocken tupfen und portionsweise anbraten, denn die Kruste gibt der Sauce die Farbe."
 it:

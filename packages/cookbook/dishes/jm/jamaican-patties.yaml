@@ -37,11 +37,11 @@ es:
   tips: "Para una masa más hojaldrada, estírala y dóblala como una carta varias veces antes de refrigerarla."
 pt:
   title: Pastéis de forno jamaicanos
-  dough: "Esfarele {o butter} com {o flour+turmeric}, juntando metade {do salt}. Dê liga com {o cold} e leve à geladeira por {time2}."
-  filling: "Refogue {o beef+onion+hot} por {time}, até não restar nada rosado. Junte {o curry+allspice+thyme+breadcrumbs+stock} com o restante {do salt}, deixe engrossar por {time2} e esfriar."
-  shape: "Abra a massa com {3 mm} e corte discos de {15 cm}. Recheie, umedeça a borda, dobre e feche com um garfo."
-  bake: "Fure por cima e asse em assadeira forrada por {time}, até ficarem crocantes."
-  tips: "Para uma massa mais folhada, abra e dobre como uma carta algumas vezes antes de refrigerar."
+  dough: "Esfarele {o butter} com {o flour+turmeric}, juntando metade {do salt}. Ligue a massa com {o cold} e leve à geladeira por {time2}."
+  filling: "Refogue {o beef+onion+hot} por {time}, até não restar nada rosado. Junte {o curry+allspice+thyme+breadcrumbs+stock} com o restante {do salt}, deixe engrossar por {time2} e espere esfriar."
+  shape: "Estenda a massa com {3 mm} de espessura e corte discos de {15 cm}. Recheie, umedeça a borda, dobre e feche com um garfo."
+  bake: "Fure os pastéis por cima e asse-os em uma assadeira forrada por {time}, até ficarem crocantes."
+  tips: "Para uma massa mais folhada, estenda-a e dobre-a como uma carta algumas vezes antes de refrigerar."
 fr:
   title: Pâtés jamaïcains
   dough: "Sablez grossièrement {le butter} avec {le flour+turmeric}, en ajoutant la moitié {du salt}. Liez avec {le cold} et réfrigérez {time2}."
@@ -53,7 +53,7 @@ de:
   title: Jamaikanische Patties
   dough: "{Den butter} grob mit {dem flour+turmeric} sowie der Hälfte {vom salt} verreiben. Mit {dem cold} binden und {time2} kühlen."
   filling: "{Den beef+onion+hot} {time} braten, bis nichts mehr rosa ist. {Den curry+allspice+thyme+breadcrumbs+stock} sowie den Rest {vom salt} zugeben, {time2} eindicken und abkühlen lassen."
-  shape: "Den Teig {3 mm} dünn ausrollen und Kreise von {15 cm} ausstechen. Füllen, den Rand anfeuchten, zuklappen und mit einer Gabel festdrücken."
+  shape: "Den Teig {3 mm} dünn ausrollen und Kreise von {15 cm} ausstechen. Die Füllung daraufgeben, den Rand anfeuchten, die Kreise zuklappen und mit einer Gabel festdrücken."
   bake: "Einstechen und auf Backpapier {time} knusprig backen."
   tips: "Blättriger wird der Teig, wenn er vor dem Kühlen mehrmals ausgerollt und wie ein Brief gefaltet wird."
 it:

@@ -39,7 +39,7 @@ pt:
   marinate: "Triture {o chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt}. Faça cortes {no chicken}, esfregue a pasta, de luvas, e leve à geladeira por pelo menos {time}."
   roast: "Asse com a pele para cima por {time}, regando uma vez, até cozinhar por completo junto ao osso."
   char: "Termine na brasa ou sob o grill por {time}, até chamuscar em alguns pontos. Deixe descansar por {time2}."
-  tips: "Mantenha as sementes para ter o ardor da Jamaica."
+  tips: "Mantenha as sementes para o prato ficar picante como na Jamaica."
   serve: "Com {rice} e {plantain.sg} frita."
 fr:
   title: "Poulet jerk"
@@ -52,7 +52,7 @@ fr:
 de:
   title: "Jamaikanisches Jerk Chicken"
   aka: [Jerk-Hähnchen]
-  marinate: "{Den chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} zur Paste mixen. {Den chicken} einschneiden, mit Handschuhen damit einreiben und mindestens {time} kalt stellen."
+  marinate: "{Den chilli+allspice+green+garlic+ginger+thyme+soy+lime+sugar+oil+salt} zur Paste mixen. {Den chicken} einschneiden, damit einreiben (Handschuhe tragen) und mindestens {time} kalt stellen."
   roast: "Mit der Haut nach oben {time} braten und einmal begießen, bis das Fleisch am Knochen durchgegart ist."
   char: "Über der Glut oder unter dem heißen Grill {time} stellenweise dunkel rösten. {time2} ruhen lassen."
   tips: "Für die volle jamaikanische Schärfe die Kerne mitmixen."

@@ -48,7 +48,7 @@ fr:
 de:
   title: "Agedashi-Tofu"
   aka: [frittierter Tofu]
-  drain: "{Den tofu} in Küchenpapier wickeln, mit einem Teller beschweren und {time} abtropfen lassen. Groß würfeln."
+  drain: "{Den tofu} in Küchenpapier wickeln, mit einem Teller beschweren und {time} abtropfen lassen. In große Würfel schneiden."
   sauce: "{Den dashi+soy+mirin} aufkochen und heiß halten."
   fry: "Die Würfel in {dem starch} wenden und sofort {time} hell und knusprig frittieren, dabei vorsichtig drehen."
   bowl: "In Schalen setzen und mit dem Sud umgießen.[ Mit {dem daikon+green} garnieren.]"

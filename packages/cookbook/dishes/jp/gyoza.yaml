@@ -39,7 +39,7 @@ es:
 pt:
   title: "Guioza"
   aka: [guiozas]
-  fill: "Misture {o cabbage} com {o salt}, espere {time} e esprema bem. Amasse com {o meat+green+garlic+ginger+soy+sesame} até dar liga."
+  fill: "Misture {o cabbage} com {o salt}, espere {time} e esprema bem. Amasse com {o meat+green+garlic+ginger+soy+sesame} até ficar homogêneo."
   fold: "Distribua o recheio sobre {o wrapper}, uma colherinha em cada. Umedeça a borda, dobre ao meio e feche com pregas."
   fry: "Doure a base {no oil} por {time} em uma frigideira antiaderente grande. Junte {o water}, tampe e deixe por {time2} em fogo médio, até o recheio cozinhar por completo."
   crisp: "Destampe e deixe por {time}, até secar e a base ficar crocante."
@@ -58,10 +58,10 @@ de:
   title: "Gyoza"
   aka: [japanische Teigtaschen]
   fill: "{Den cabbage} mit {dem salt} mischen, {time} ziehen lassen und ausdrücken. Mit {dem meat+green+garlic+ginger+soy+sesame} verkneten, bis die Masse bindet."
-  fold: "Je einen Teelöffel Füllung auf {den wrapper} setzen. Den Rand befeuchten, zusammenklappen und in Falten verschließen."
+  fold: "Je einen Teelöffel Füllung auf {den wrapper} setzen. Den Rand befeuchten, den Teig zusammenklappen und in Falten zudrücken."
   fry: "In einer großen beschichteten Pfanne {im oil} {time} von unten bräunen. {Den water} angießen und zugedeckt bei mittlerer Hitze {time2} durchgaren."
   crisp: "Offen noch {time} braten, bis die Pfanne trocken und der Boden knusprig ist."
-  tips: "Sie lassen sich roh einfrieren und gefroren braten."
+  tips: "Gyoza lassen sich roh einfrieren und gefroren braten."
   serve: "Mit einem Dip aus {soy-sauce} und {rice-vinegar} zu gleichen Teilen."
 it:
   title: "Gyoza"

@@ -36,7 +36,7 @@ pt:
   base: "Ferva {o dashi+soy+mirin+sugar} em uma panela larga. Junte {o onion} e cozinhe por {time}, até murchar."
   simmer: "Acrescente {o beef}, separando as fatias. Retire a espuma e cozinhe por {time} em fogo baixo."
   bowl: "Sirva sobre tigelas de {rice} e regue com um pouco do caldo.[ Finalize com {o pickle}.]"
-  tips: "A carne meio congelada é fácil de fatiar bem fino."
+  tips: "A carne meio congelada é fácil de cortar em fatias bem finas."
 fr:
   title: "Gyudon"
   aka: [donburi au bœuf]
@@ -48,7 +48,7 @@ fr:
 de:
   title: "Gyudon"
   aka: [japanische Reisschale mit Rind]
-  steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit dem gleichen Volumen Wasser und einem Viertel mehr aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
+  steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser (nach Volumen) aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
   base: "{Den dashi+soy+mirin+sugar} in einer weiten Pfanne aufkochen. {Den onion} darin {time} glasig köcheln."
   simmer: "{Den beef} Scheibe für Scheibe zugeben, abschäumen und {time} sanft köcheln lassen."
   bowl: "In Schalen auf {dem rice} anrichten und mit etwas Sud beträufeln.[ Mit {dem pickle} garnieren.]"

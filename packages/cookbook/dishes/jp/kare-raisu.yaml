@@ -36,7 +36,7 @@ pt:
   fry: "Refogue {o onion} {no oil} por {time} em fogo médio. Junte {o meat} e doure por {time2}."
   simmer: "Acrescente {o potato+carrot+water}. Ferva, retire a espuma e deixe por {time} com a panela semitampada, até amaciar e cozinhar por completo."
   steam: "Enquanto isso, lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
-  thicken: "Fora do fogo, dissolva {o roux} na panela. Engrosse por {time} em fogo baixo, mexendo, e sirva ao lado {do rice}."
+  thicken: "Fora do fogo, dissolva {o roux} na panela. Deixe engrossar por {time} em fogo baixo, mexendo, e sirva ao lado {do rice}."
   tips: "Rale um pouco de {apple.sg} no molho para dar a doçura do karê caseiro."
 fr:
   title: "Curry japonais"
@@ -51,8 +51,8 @@ de:
   aka: [japanischer Curryreis]
   fry: "{Den onion} {im oil} bei mittlerer Hitze {time} dünsten. {Den meat} zugeben und {time2} anbraten."
   simmer: "{Den potato+carrot+water} zufügen. Aufkochen, abschäumen und halb zugedeckt {time} köcheln, bis alles weich und durchgegart ist."
-  steam: "Inzwischen {den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit dem gleichen Volumen Wasser und einem Viertel mehr aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
-  thicken: "Vom Herd nehmen und {den roux} darin auflösen. Unter Rühren {time} sanft eindicken lassen und neben {dem rice} anrichten."
+  steam: "Inzwischen {den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser (nach Volumen) aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
+  thicken: "Das Curry vom Herd nehmen und {den roux} darin auflösen. Unter Rühren {time} sanft eindicken lassen und neben {dem rice} anrichten."
   tips: "Etwas {apple.sg} hineinreiben, das gibt die typische milde Süße."
 it:
   title: "Curry giapponese"

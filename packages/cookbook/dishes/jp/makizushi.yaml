@@ -39,7 +39,7 @@ pt:
   aka: [sushi caseiro, hossomaki, sushi de salmão]
   cook: "Lave {o rice} até a água sair limpa. Ferva com {o water}, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2}."
   season: "Dissolva {o sugar+salt} {no vinegar}. Envolva no arroz quente em uma travessa e deixe amornar por {time} sob um pano úmido."
-  roll: "[{?fish}O peixe cru deve ser próprio para sushi e ter sido congelado antes; mantenha-o refrigerado até o último momento. ]Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {fish+cucumber+avocado}, enrole firme e repita."
+  roll: "[{?fish}O peixe cru deve ser próprio para sushi e ter sido congelado antes; mantenha-o refrigerado até o último momento. ]Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {fish+cucumber+avocado}, enrole com firmeza e repita."
   cut: "Deixe assentar com a emenda para baixo e fatie com uma faca afiada e molhada."
   tips: "Coma logo: o frio endurece o arroz."
   serve: "Com {soy-sauce}, {wasabi} e {pickled-ginger}."
@@ -83,7 +83,7 @@ variants:
       roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {smoked+cucumber+avocado}, enrolla apretando y repite."
     pt:
       title: "Sushi maki de salmão defumado"
-      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {smoked+cucumber+avocado}, enrole firme e repita."
+      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {smoked+cucumber+avocado}, enrole com firmeza e repita."
     fr:
       title: "Makis au saumon fumé"
       roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de smoked+cucumber+avocado}, roulez serré et recommencez."
@@ -107,7 +107,7 @@ variants:
       roll: "Pon una hoja de {nori} en la esterilla, con la cara rugosa arriba. Con las manos mojadas, extiende una capa fina de arroz y deja {2 cm} libres al fondo. Coloca una línea de {surimi+cucumber+avocado}, enrolla apretando y repite."
     pt:
       title: "Sushi maki com {surimi}"
-      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {surimi+cucumber+avocado}, enrole firme e repita."
+      roll: "Ponha uma folha de {nori} na esteira, com o lado áspero para cima. Com as mãos molhadas, espalhe uma camada fina de arroz, deixando {2 cm} livres. Faça uma fileira de {surimi+cucumber+avocado}, enrole com firmeza e repita."
     fr:
       title: "Makis {au surimi}"
       roll: "Posez une feuille {de nori} sur la natte, face rugueuse dessus. Les mains mouillées, étalez une fine couche de riz en laissant {2 cm} libres. Alignez un peu {de surimi+cucumber+avocado}, roulez serré et recommencez."

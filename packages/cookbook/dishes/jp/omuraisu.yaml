@@ -36,7 +36,7 @@ pt:
   season: "Junte a maior parte {do ketchup} e frite por {time}. Salteie {o rice+pea} por {time2}, até aquecer bem, e reserve."
   wrap: "Bata {o egg} com {o salt}. Para cada porção, derreta mais um pouco de {butter} e espalhe uma camada fina; quando firmar, ponha arroz no centro e dobre os lados."
   plate: "Vire no prato com o lado fechado para baixo e decore com o resto {do ketchup}."
-  tips: "Cubra com papel absorvente e modele em formato oval."
+  tips: "Cubra com papel absorvente e modele a omelete em formato oval."
 fr:
   title: "Omurice"
   aka: [omelette japonaise au riz]
@@ -52,7 +52,7 @@ de:
   season: "{Den ketchup} bis auf einen Rest zugeben und {time} anrösten. {Den rice+pea} {time2} darin schwenken, bis alles dampft, und herausnehmen."
   wrap: "{Den egg} mit {dem salt} verquirlen. Pro Portion in etwas {butter} ein dünnes Omelett stocken lassen, Reis in die Mitte geben und die Seiten darüberschlagen."
   plate: "Mit der Naht nach unten auf den Teller rollen und mit dem Rest {ketchup} verzieren."
-  tips: "Mit Küchenpapier abdecken und oval in Form drücken."
+  tips: "Das Omelett mit Küchenpapier abdecken und oval in Form drücken."
 it:
   title: "Omurice"
   aka: [omelette giapponese di riso]

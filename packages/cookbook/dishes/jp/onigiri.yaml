@@ -33,10 +33,10 @@ pt:
   title: "Onigiri"
   aka: [oniguiri, bolinho de arroz japonês]
   cook: "Lave bem {o rice} e ferva com {o water}. Tampe, cozinhe por {time} em fogo mínimo e deixe descansar por {time2}."
-  cool: "Solte os grãos[, junte {o sesame}] e espere até conseguir tocar.[ Amasse {o tuna}[ com {o mayo}].]"
+  cool: "Solte os grãos[, junte {o sesame}] e espere até conseguir tocar neles.[ Amasse {o tuna}[ com {o mayo}].]"
   shape: "Molhe as mãos e esfregue nelas um pouco de {salt}. Pegue um punhado de arroz[, ponha no centro uma colherinha de {tuna}] e aperte de leve, girando, até formar um triângulo."
   wrap: "Envolva cada um em uma tira de {nori} na hora de comer."
-  tips: "Modele ainda morno: o arroz frio não se mantém unido."
+  tips: "Modele o arroz ainda morno: frio, não se mantém unido."
 fr:
   title: "Onigiri"
   aka: [boulettes de riz japonaises]

@@ -35,7 +35,7 @@ pt:
   steam: "Lave {o rice} até a água sair limpa e coloque em uma panela com o mesmo volume de água e mais um quarto, sem sal. Quando ferver, tampe e cozinhe por {time} em fogo mínimo; deixe descansar por {time2} fora do fogo, sem abrir."
   simmer: "Cozinhe {o onion} com {o dashi+soy+mirin+sugar} por {time} em uma frigideira pequena. Junte {o chicken} e deixe por {time2}, até cozinhar por completo."
   set: "Bata de leve {o egg}. Despeje quase tudo na frigideira e cozinhe por {time}; junte o resto, tampe e deixe firmar por {time2}."
-  bowl: "Divida {o rice} em tigelas e deslize a cobertura por cima, com o caldo."
+  bowl: "Divida {o rice} em tigelas e faça deslizar a cobertura por cima, com o caldo."
   tips: "Bata pouco, deixando fios de clara e gema: a textura fica mais sedosa."
 fr:
   title: "Oyakodon"
@@ -48,7 +48,7 @@ fr:
 de:
   title: "Oyakodon"
   aka: [japanische Reisschale mit Huhn und Ei]
-  steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit dem gleichen Volumen Wasser und einem Viertel mehr aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
+  steam: "{Den rice} waschen, bis das Wasser klar bleibt, und ohne Salz mit der eineinviertelfachen Menge Wasser (nach Volumen) aufkochen. Zugedeckt bei kleinster Hitze {time} garen, dann {time2} neben dem Herd ausquellen lassen."
   simmer: "{Den onion} mit {dem dashi+soy+mirin+sugar} in einer kleinen Pfanne {time} köcheln. {Den chicken} zugeben und {time2} durchgaren."
   set: "{Den egg} nur leicht verquirlen. Den Großteil angießen und {time} stocken lassen, dann den Rest zugeben und zugedeckt {time2} ziehen lassen."
   bowl: "{Den rice} auf Schalen verteilen und den Pfanneninhalt samt Sud daraufgleiten lassen."

@@ -34,7 +34,7 @@ pt:
   aka: [porco com gengibre]
   mix: "Misture {o ginger+soy+mirin+sugar}. Polvilhe {o pork} com {o starch}."
   fry: "Doure as fatias {no oil} por {time} em fogo médio-alto, virando uma vez, até não estarem mais rosadas. Retire."
-  glaze: "Refogue {o onion} na mesma frigideira por {time}. Volte a carne, junte o molho e mexa por {time2}, até brilhar."
+  glaze: "Refogue {o onion} na mesma frigideira por {time}. Devolva a carne à frigideira, junte o molho e mexa por {time2}, até brilhar."
   tips: "Faça pequenos cortes nas bordas para as fatias não enrolarem."
   serve: "Com {rice} e {cabbage} em tiras finas."
 fr:

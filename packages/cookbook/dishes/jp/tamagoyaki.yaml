@@ -50,9 +50,9 @@ de:
   title: "Tamagoyaki"
   aka: [japanisches Omelett]
   beat: "{Den egg} mit {dem dashi+sugar+soy+salt} verrühren, ohne Schaum zu schlagen."
-  first: "Eine kleine beschichtete Pfanne mit etwas {oil} auswischen und auf mittlerer Stufe erhitzen. Eine dünne Schicht eingießen und fast gestockt zum Rand hin aufrollen."
-  layers: "Neu fetten, die nächste Schicht eingießen und unter die Rolle laufen lassen. Wieder aufrollen und so die ganze Masse verbrauchen."
-  rest: "{time} in einer Sushimatte oder Papier in Form halten, dann dick aufschneiden."
+  first: "Eine kleine beschichtete Pfanne mit etwas {oil} auswischen und auf mittlerer Stufe erhitzen. Eine dünne Schicht der Masse eingießen, fast stocken lassen und zum Rand hin aufrollen."
+  layers: "Die Pfanne erneut fetten, die nächste Schicht eingießen und unter die Rolle laufen lassen. Wieder aufrollen und so die ganze Masse verbrauchen."
+  rest: "Die Rolle {time} in eine Sushimatte oder in Papier gewickelt ruhen lassen, dann dick aufschneiden."
   tips: "Risse in den ersten Schichten stören nicht, man sieht nur die letzte."
 it:
   title: "Tamagoyaki"

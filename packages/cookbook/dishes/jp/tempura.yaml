@@ -35,10 +35,10 @@ es:
 pt:
   title: "Tempurá"
   aka: [tempurá de legumes, tempurá de camarão]
-  batter: "Misture {o water+yolk} com {o flour} em poucas voltas, deixando grumos."
+  batter: "Misture {o water+yolk} com {o flour}, mexendo pouco e deixando grumos."
   dust: "Seque muito bem {o sweet+eggplant+bell+shrimp} e polvilhe com {o starch}."
   fry: "Passe poucos pedaços por vez na massa e frite até ficarem crocantes, claros e cozidos por dentro. Escorra em uma grade e tempere com {salt}."
-  tips: "Mantenha a massa gelada e mexa o mínimo, ou ela fica pesada."
+  tips: "Mantenha a massa gelada e mexa-a o mínimo possível, ou ela fica pesada."
   serve: "Na hora, para molhar em uma mistura de {dashi}, {soy-sauce} e {mirin}."
 fr:
   title: "Tempura"
@@ -51,7 +51,7 @@ fr:
 de:
   title: "Tempura"
   aka: [Gemüsetempura, Garnelen-Tempura]
-  batter: "{Den water+yolk} mit wenigen Stäbchenschlägen unter {den flour} rühren, Klümpchen dürfen bleiben."
+  batter: "{Den water+yolk} mit Stäbchen nur ganz kurz unter {den flour} rühren, Klümpchen dürfen bleiben."
   dust: "{Den sweet+eggplant+bell+shrimp} gut trocken tupfen und mit {dem starch} bestäuben."
   fry: "Jeweils wenige Stücke durch den Teig ziehen und hell, knusprig und gar frittieren. Auf einem Gitter abtropfen lassen und mit {salt} bestreuen."
   tips: "Den Teig kalt halten und kaum rühren, sonst wird die Hülle schwer."

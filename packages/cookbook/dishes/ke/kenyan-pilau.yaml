@@ -32,7 +32,7 @@ pt:
   title: Pilau queniano
   boil: "Cozinhe {o beef} {no water} com {o salt} por {time}, com tampa, até amaciar. Escorra e guarde o líquido."
   fry: "Frite {o onion} {no oil} por {time}, até escurecer bem: daí vem a cor. Junte {o cumin+cardamom+cinnamon+clove+paste} com a carne e refogue por {time2}."
-  cook: "Acrescente {o rice} e líquido até cobrir em {15 mm}. Ao ferver, tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2}."
+  cook: "Acrescente {o rice} e líquido suficiente para ficar {15 mm} acima dos grãos. Quando ferver, tampe e cozinhe em fogo mínimo por {time}. Deixe descansar por {time2}."
   tips: "Se faltar líquido, complete com água quente. Depois de tampar, não mexa, ou os grãos se partem."
 fr:
   title: Pilau kényan

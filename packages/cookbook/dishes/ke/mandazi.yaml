@@ -27,9 +27,9 @@ es:
 pt:
   title: Mandazi
   knead: "Sove {o flour+sugar+yeast+cardamom} com {o milk} por {time}, até a massa ficar macia e lisa."
-  cut: "Divida em bolas, abra discos de {6 mm} de espessura e corte em quartos. Deixe descansar sob um pano por {time2}."
-  fry: "Frite poucos por vez, regando com o óleo para inflarem. Doure dos dois lados e escorra."
-  tips: "Sacuda-os antes de fritar e regue desde o início: só inflam antes de criar crosta."
+  cut: "Divida em bolas, estenda-as em discos de {6 mm} de espessura e corte em quartos. Deixe descansar sob um pano por {time2}."
+  fry: "Frite poucos por vez, regando com o óleo para incharem. Doure dos dois lados e escorra."
+  tips: "Sacuda-os antes de fritar e regue desde o início: só incham antes de criar crosta."
 fr:
   title: Mandazi
   knead: "Pétrissez {le flour+sugar+yeast+cardamom} avec {le milk} {time}, jusqu'à obtenir une pâte souple et lisse."
@@ -39,9 +39,9 @@ fr:
 de:
   title: Mandazi
   knead: "{Den flour+sugar+yeast+cardamom} mit {dem milk} {time} weich und glatt kneten."
-  cut: "In Kugeln teilen, {6 mm} dick rund ausrollen und vierteln. Unter einem Tuch {time2} ruhen lassen."
+  cut: "Den Teig zu Kugeln formen, zu {6 mm} dicken Kreisen ausrollen und vierteln. Unter einem Tuch {time2} ruhen lassen."
   fry: "Portionsweise frittieren und dabei mit Öl übergießen, damit sie aufgehen. Beidseitig goldbraun backen und abtropfen lassen."
-  tips: "Vor dem Frittieren abstauben und sofort übergießen: Sie gehen nur auf, solange die Oberseite weich ist."
+  tips: "Die Stücke vor dem Frittieren abklopfen und im Topf sofort übergießen: Sie gehen nur auf, solange die Oberseite weich ist."
 it:
   title: Mandazi
   knead: "Impastate {il flour+sugar+yeast+cardamom} con {il milk} per {time}, finché l'impasto è morbido e liscio."

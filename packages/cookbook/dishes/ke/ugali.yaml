@@ -39,7 +39,7 @@ de:
   aka: [afrikanischer Maisbrei]
   start: "{Den water} aufkochen, ein Viertel {vom meal} einrühren und {time2} blubbern lassen."
   beat: "Bei mittlerer Hitze den Rest nach und nach zugeben und Klümpchen mit dem Holzlöffel zerdrücken, bis der Brei sehr fest ist."
-  steam: "Zugedeckt bei kleiner Hitze {time} garen und einmal wenden, bis es geröstet duftet. Stürzen und zur Kuppel formen."
+  steam: "Zugedeckt bei kleiner Hitze {time} garen und einmal wenden, bis der Brei nach Röstaromen duftet. Stürzen und zur Kuppel formen."
   serve: "Stücke abzupfen und damit Gemüse oder Eintopf aufnehmen."
 it:
   title: Ugali

@@ -36,10 +36,10 @@ es:
 pt:
   title: "Bulgogi"
   aka: [churrasco coreano]
-  marinate: "Misture {o soy+pear+sugar+garlic+sesame+pepper}. Massageie {o beef+onion} com a marinada e leve à geladeira por pelo menos {time}."
+  marinate: "Misture {o soy+pear+sugar+garlic+sesame+pepper}. Esfregue bem {o beef+onion} com a marinada e leve à geladeira por pelo menos {time}."
   sear: "Aqueça muito bem {o oil} em uma frigideira pesada. Doure em pequenas porções, por {time} cada, até o líquido secar e as bordas caramelizarem."
-  finish: "Volte tudo à frigideira[ com {o green}] e mexa rapidamente.[ Polvilhe com {o seeds}.]"
-  tips: "Deixe a carne meio congelada para fatiar bem fino."
+  finish: "Devolva tudo à frigideira[ com {o green}] e mexa rapidamente.[ Polvilhe com {o seeds}.]"
+  tips: "Deixe a carne meio congelada para a cortar em fatias bem finas."
   serve: "Em folhas de {lettuce}, com {rice} e {kimchi}."
 fr:
   title: "Bœuf bulgogi"
@@ -53,7 +53,7 @@ de:
   title: "Bulgogi"
   aka: [koreanisches Feuerfleisch]
   marinate: "{Den soy+pear+sugar+garlic+sesame+pepper} verrühren. Mit {dem beef+onion} verkneten und mindestens {time} kalt stellen."
-  sear: "{Den oil} in einer schweren Pfanne sehr stark erhitzen. In kleinen Portionen je {time} braten, bis der Saft verdampft ist und die Ränder karamellisieren."
+  sear: "{Den oil} in einer schweren Pfanne sehr stark erhitzen. Die Scheiben darin in kleinen Portionen je {time} braten, bis der Saft verdampft ist und die Ränder karamellisieren."
   finish: "Alles[ mit {dem green}] zurück in die Pfanne geben und kurz schwenken.[ Mit {dem seeds} bestreuen.]"
   tips: "Angefroren lässt sich das Fleisch sehr dünn schneiden."
   serve: "In {lettuce.sg} gewickelt, mit {rice} und {kimchi}."

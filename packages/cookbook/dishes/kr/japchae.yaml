@@ -34,8 +34,8 @@ es:
 pt:
   title: "Japchae"
   aka: [macarrão coreano]
-  dress: "Misture {o soy+sugar+sesame+garlic}. Corte um pouco {o noodles} com tesoura e tempere em uma tigela grande com metade desse molho."
-  fry: "Salteie separadamente {o onion+carrot+mushroom+beef} {no oil}, em fogo alto, passando tudo para a tigela. Por último, murche {o spinach} e esprema."
+  dress: "Misture {o soy+sugar+sesame+garlic}. Corte um pouco {o noodles} com uma tesoura e tempere em uma tigela grande com metade desse molho."
+  fry: "Salteie separadamente {o onion+carrot+mushroom+beef} {no oil}, em fogo alto, passando tudo para a tigela. Por último, deixe murchar {o spinach} e esprema."
   toss: "Misture tudo com o resto do molho[ e {o seeds}]. Sirva morno."
   tips: "Procure a massa coreana (dangmyeon), que fica mais elástica."
 fr:
@@ -48,7 +48,7 @@ fr:
 de:
   title: "Japchae"
   aka: [koreanische Glasnudeln]
-  dress: "{Den soy+sugar+sesame+garlic} verrühren. {Den noodles} mit der Schere kürzen und in einer großen Schüssel mit der halben Sauce mischen."
+  dress: "{Den soy+sugar+sesame+garlic} verrühren. {Den noodles} mit der Schere kürzen und in einer großen Schüssel mit der Hälfte der Sauce mischen."
   fry: "{Den onion+carrot+mushroom+beef} nacheinander {im oil} bei starker Hitze knapp gar braten und in die Schüssel geben. Zuletzt {den spinach} zusammenfallen lassen und ausdrücken."
   toss: "Alles mit der übrigen Sauce[ und {dem seeds}] mischen. Lauwarm servieren."
   tips: "Die koreanische Sorte (Dangmyeon) bleibt besonders elastisch."

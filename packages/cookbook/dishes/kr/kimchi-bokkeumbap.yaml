@@ -29,7 +29,7 @@ es:
 pt:
   title: "Arroz frito com kimchi"
   fry: "Refogue {o kimchi+green} {no oil} por {time} em fogo médio-alto, até tostar nas bordas."
-  toss: "Junte {o soy+paste}, mais algumas colheres do líquido da conserva. Acrescente {o rice} e salteie por {time}, até ficar vermelho e bem quente."
+  toss: "Junte {o soy+paste} com algumas colheres do líquido da conserva. Acrescente {o rice} e salteie por {time}, até ficar vermelho e bem quente."
   crust: "Misture {o sesame}, aperte e deixe por {time} para criar crosta.[ Frite {o egg} à parte e sirva por cima.][ Salpique {o nori}.]"
   tips: "Uma pitada de {sugar} equilibra o excesso de acidez."
 fr:
@@ -44,7 +44,7 @@ de:
   aka: [Kimchi-Bratreis]
   fry: "{Den kimchi+green} {im oil} bei kräftiger Hitze {time} braten, bis die Ränder bräunen."
   toss: "{Den soy+paste} sowie einige Löffel Saft aus dem Glas einrühren. {Den rice} {time} mitbraten, bis er rot und sehr heiß ist."
-  crust: "{Den sesame} untermischen, flach drücken und {time} eine Kruste bilden lassen.[ {Den egg} separat braten und daraufsetzen.][ Mit {dem nori} bestreuen.]"
+  crust: "{Den sesame} untermischen, alles flach drücken und {time} braten, bis sich eine Kruste bildet.[ {Den egg} separat braten und daraufsetzen.][ Mit {dem nori} bestreuen.]"
   tips: "Eine Prise {sugar} mildert zu viel Säure."
 it:
   title: "Riso saltato al kimchi"

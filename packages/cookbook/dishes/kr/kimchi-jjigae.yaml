@@ -36,10 +36,10 @@ pt:
   title: "Kimchi jjigae"
   aka: [ensopado de kimchi, sopa de kimchi]
   fry: "Refogue {o pork+kimchi+onion} {no oil} por {time} em fogo médio-alto."
-  simmer: "Junte {o garlic+chilli+sugar+water}, mais o líquido da conserva. Tampe e cozinhe por {time}, até tudo ficar macio."
+  simmer: "Junte {o garlic+chilli+sugar+water} com o líquido da conserva. Tampe e cozinhe por {time}, até tudo ficar macio."
   finish: "Arrume {o tofu+green} por cima e cozinhe por {time}, regando com o caldo."
   tips: "Quanto mais curtido e ácido o {kimchi}, melhor."
-  serve: "Fervendo, com {rice}."
+  serve: "Bem quente, com {rice}."
 fr:
   title: "Kimchi jjigae"
   aka: [ragoût de kimchi, soupe au kimchi]

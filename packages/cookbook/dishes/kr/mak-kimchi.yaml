@@ -37,8 +37,8 @@ pt:
   aka: [kimchi coreano]
   brine: "Molhe {o cabbage}, misture com {o salt} e deixe por {time} sob um prato com peso, virando às vezes, até os talos dobrarem sem quebrar."
   rinse: "Lave em várias águas e escorra por {time}."
-  pack: "Faça uma pasta com {o chilli+garlic+ginger+fish+sugar}. De luvas, envolva {o cabbage+daikon+green}. Aperte em um pote bem limpo até o líquido cobrir, deixando espaço no topo."
-  ferment: "Deixe por {time} em lugar fresco, sem fechar de todo e apertando todo dia, até borbulhar e azedar. Depois, leve à geladeira."
+  pack: "Faça uma pasta com {o chilli+garlic+ginger+fish+sugar}. De luvas, envolva {o cabbage+daikon+green}. Aperte em um frasco bem limpo até o líquido cobrir tudo, deixando espaço no topo."
+  ferment: "Deixe por {time} em lugar fresco, sem fechar de todo e apertando todos os dias, até borbulhar e azedar. Depois, leve à geladeira."
   tips: "Dura um mês na geladeira, coberto pelo líquido. Descarte se aparecer mofo."
 fr:
   title: "Kimchi maison"
@@ -55,7 +55,7 @@ de:
   rinse: "Mehrmals in frischem Wasser spülen und {time} abtropfen lassen."
   pack: "{Den chilli+garlic+ginger+fish+sugar} zur Paste rühren. Mit Handschuhen unter {den cabbage+daikon+green} kneten. In ein sehr sauberes Glas drücken, bis Saft darübersteht, und oben Platz lassen."
   ferment: "Locker verschlossen {time} in einem kühlen Raum gären lassen und täglich nachdrücken, bis es perlt und säuerlich schmeckt. Dann kalt stellen."
-  tips: "Mit Saft bedeckt hält es gekühlt einen Monat. Bei Schimmel wegwerfen."
+  tips: "Mit Saft bedeckt hält sich das Kimchi gekühlt einen Monat. Bei Schimmel wegwerfen."
 it:
   title: "Kimchi fatto in casa"
   aka: [kimchi coreano]

@@ -32,9 +32,9 @@ pt:
   title: "Tteokbokki"
   aka: [bolinhos de arroz coreanos picantes]
   steep: "Deixe {o cakes} em água morna por {time}, separe e escorra."
-  sauce: "Ferva {o stock} em uma panela larga e dissolva ali {o paste+chilli+sugar+soy+garlic}."
+  sauce: "Ferva {o stock} em uma panela larga e dissolva nela {o paste+chilli+sugar+soy+garlic}."
   simmer: "Junte {o cakes+cabbage} e cozinhe por {time}, mexendo sempre, até amaciar e o molho ficar grosso e brilhante.[ Misture {o green}.]"
-  tips: "Coma na hora: frios, eles endurecem."
+  tips: "Coma na hora: depois de frios, endurecem."
 fr:
   title: "Tteokbokki"
   aka: [gâteaux de riz épicés]
@@ -48,7 +48,7 @@ de:
   steep: "{Den cakes} {time} in warmem Wasser einweichen, trennen und abgießen."
   sauce: "{Den stock} in einer weiten Pfanne aufkochen und {den paste+chilli+sugar+soy+garlic} einrühren."
   simmer: "{Den cakes+cabbage} zugeben und unter häufigem Rühren {time} köcheln, bis alles weich und die Sauce dick ist.[ {Den green} untermischen.]"
-  tips: "Sofort essen, denn kalt werden sie hart."
+  tips: "Sofort essen, denn kalt werden die Tteokbokki hart."
 it:
   title: "Tteokbokki"
   aka: [gnocchi di riso piccanti]

@@ -34,7 +34,7 @@ es:
 pt:
   title: "Falafel caseiro"
   aka: [bolinho de grão-de-bico]
-  grind: "Seque bem {o chickpea}. Triture no processador com {o onion+garlic+parsley+cumin+coriander+salt} até virar uma areia grossa que dê liga ao apertar. Leve à geladeira por {time2}."
+  grind: "Seque bem {o chickpea}. Triture no processador com {o onion+garlic+parsley+cumin+coriander+salt} até obter uma areia grossa que se mantenha unida ao apertar. Leve à geladeira por {time2}."
   shape: "[Misture {o powder}. ]Modele discos pequenos de {2 cm} de altura, sem apertar muito."
   fry: "Frite aos poucos por {time}, virando, até dourar bem e cozinhar por dentro. Escorra em uma grade."
   tips: "Use o grão só demolhado: o de conserva desmancha no óleo."
@@ -50,9 +50,9 @@ fr:
 de:
   title: "Selbst gemachte Falafel"
   aka: [Kichererbsenbällchen]
-  grind: "{Den chickpea} gut abtrocknen. Mit {dem onion+garlic+parsley+cumin+coriander+salt} im Mixer körnig zerkleinern, bis die Masse beim Drücken hält. {time2} kalt stellen."
-  shape: "[{Den powder} untermischen. ]Locker zu kleinen, {2 cm} dicken Talern formen."
-  fry: "Portionsweise {time} frittieren und wenden, bis sie tiefbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
+  grind: "{Den chickpea} gut abtrocknen. Mit {dem onion+garlic+parsley+cumin+coriander+salt} im Mixer körnig zerkleinern, bis die Masse beim Drücken zusammenhält. {time2} kalt stellen."
+  shape: "[{Den powder} untermischen. ]Die Masse locker zu kleinen, {2 cm} dicken Talern formen."
+  fry: "Portionsweise {time} frittieren und wenden, bis die Taler tiefbraun und durchgegart sind. Auf einem Gitter abtropfen lassen."
   tips: "Nur einweichen, nicht kochen: Dosenware zerfällt im Öl."
   serve: "In {pitta}, mit {tomato} und {tahini}."
 it:

@@ -35,10 +35,10 @@ pt:
   title: "Homus caseiro"
   aka: [homus, húmus, pasta de grão-de-bico]
   simmer: "Cozinhe {o chickpea} em água limpa por {time}, até amaciar bem. Escorra e descarte as peles soltas."
-  cream: "Bata {o garlic+lemon+tahini+salt+cumin} com metade {do water}, até clarear."
-  blend: "Junte {o chickpea} e bata por {time}, acrescentando o resto da água, até ficar bem liso."
+  cream: "Triture {o garlic+lemon+tahini+salt+cumin} com metade {do water}, até clarear."
+  blend: "Junte {o chickpea} e triture por {time}, acrescentando o resto da água, até ficar bem liso."
   plate: "Espalhe em um prato fundo, faça um sulco com a colher e regue com {o oil}."
-  tips: "Deixe um pouco mole: ele firma ao esfriar."
+  tips: "Deixe o homus um pouco mole, porque firma ao esfriar."
   serve: "Com {pitta.sg} quente."
 fr:
   title: "Houmous maison"
@@ -56,7 +56,7 @@ de:
   cream: "{Den garlic+lemon+tahini+salt+cumin} mit der Hälfte {vom water} hell und cremig mixen."
   blend: "{Den chickpea} zugeben und {time} seidig pürieren, dabei das übrige Wasser einlaufen lassen."
   plate: "In eine flache Schale streichen, eine Mulde ziehen und {den oil} hineingießen."
-  tips: "Eher weich lassen, denn beim Abkühlen wird er fester."
+  tips: "Den Hummus eher weich halten, denn beim Abkühlen wird er fester."
   serve: "Mit {pitta.sg}."
 it:
   title: "Hummus di ceci"

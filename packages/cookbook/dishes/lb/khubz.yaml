@@ -29,9 +29,9 @@ pt:
   title: "{Pitta.sg} caseiro"
   aka: [pão sírio, pão árabe, pão pita]
   knead: "Misture {o flour+yeast+sugar+salt+water+oil} e sove por {time}, até a massa ficar lisa e elástica."
-  shape: "Aqueça no forno uma assadeira de cabeça para baixo. Faça uma bola por pessoa e abra por igual, com {5 mm}. Cubra e deixe descansar por {time2}."
-  bake: "Ponha poucos por vez na assadeira quente e asse por {time}, até estufarem sem quase dourar. Embrulhe em um pano."
-  tips: "Uma dobra ou um ponto fino impede o pão de estufar."
+  shape: "Aqueça no forno uma assadeira de cabeça para baixo. Faça uma bola por pessoa e estenda-a por igual, com {5 mm} de espessura. Cubra e deixe descansar por {time2}."
+  bake: "Ponha poucos pães por vez na assadeira quente e asse por {time}, até incharem, quase sem dourar. Embrulhe em um pano."
+  tips: "Uma dobra ou um ponto fino impede o pão de inchar."
 fr:
   title: "Pain pita maison"
   aka: [pain pita, pain libanais]

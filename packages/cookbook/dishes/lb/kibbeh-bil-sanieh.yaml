@@ -39,10 +39,10 @@ pt:
   aka: [quibe, kibe, quibe de forno, kibe assado]
   steep: "Deixe {o bulgur} de molho em água fria por {time} e esprema."
   filling: "Doure por {time} um terço {do meat} com metade {do onion+spice+salt} em uma colher {do oil}.[ Junte {o pine}.]"
-  knead: "Sove a carne crua com {o bulgur+mint}, mais o resto {do onion+spice+salt}, molhando as mãos em água gelada, até ficar uniforme."
+  knead: "Sove a carne crua com {o bulgur+mint} e junte o resto {do onion+spice+salt}, molhando as mãos em água gelada, até ficar uniforme."
   layer: "Aperte metade em uma assadeira untada de {pan 20x30}, espalhe o recheio e cubra com o resto. Alise, risque losangos e regue com o azeite restante."
   bake: "Asse por {time}, até dourar e cozinhar por completo. Espere {time2} antes de cortar."
-  tips: "Use o grão mais fino, ou as camadas esfarelam."
+  tips: "Use o grão mais fino, ou as camadas se esfarelam."
   serve: "Com {yogurt} e {cucumber.sg}."
 fr:
   title: "Kebbé au four"
@@ -60,7 +60,7 @@ de:
   steep: "{Den bulgur} {time} in kaltem Wasser einweichen und ausdrücken."
   filling: "Ein Drittel {vom meat} mit jeweils der Hälfte von {onion+spice+salt} in einem Löffel {oil} {time} bräunen.[ {Den pine} zugeben.]"
   knead: "Das rohe Fleisch mit {dem bulgur+mint} sowie dem Rest {onion+spice+salt} glatt kneten, die Hände dabei in Eiswasser tauchen."
-  layer: "Die Hälfte in eine geölte Form ({pan 20x30}) drücken, die Füllung verteilen und mit dem Rest bedecken. Glätten, Rauten einritzen und das übrige Öl darübergießen."
+  layer: "Die Hälfte in eine geölte Form ({pan 20x30}) drücken, die Füllung darauf verteilen und mit dem Rest bedecken. Glätten, Rauten einritzen und das übrige Öl darübergießen."
   bake: "{time} backen, bis alles gebräunt und durchgegart ist. Vor dem Schneiden {time2} ruhen lassen."
   tips: "Die feinste Körnung nehmen, sonst bröseln die Schichten."
   serve: "Mit {yogurt} und {cucumber.sg}."

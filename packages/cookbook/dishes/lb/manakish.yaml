@@ -32,9 +32,9 @@ pt:
   title: "Manakish de zátar"
   aka: [esfiha de zátar, pão com zátar]
   knead: "Sove {o flour+yeast+sugar+salt+water} com uma colher {do oil} por {time}, até a massa ficar macia e elástica."
-  top: "Aqueça uma assadeira no forno. Abra um disco de {5 mm} por pessoa e marque com a ponta dos dedos. Misture {o zaatar} com o resto do azeite e espalhe."
-  bake: "Asse em levas de {time} na assadeira quente, até a borda dourar de leve e a massa ainda dobrar."
-  tips: "As marcas dos dedos impedem que a massa estufe."
+  top: "Aqueça uma assadeira no forno. Estenda um disco de {5 mm} de espessura por pessoa e marque com a ponta dos dedos. Misture {o zaatar} com o resto do azeite e espalhe por cima."
+  bake: "Asse poucos de cada vez na assadeira quente por {time}, até a borda dourar de leve, com a massa ainda flexível."
+  tips: "As marcas dos dedos impedem que a massa inche."
   serve: "Dobrado, com {tomato.sg}, {cucumber.sg} e {mint}."
 fr:
   title: "Manouché au zaatar"

@@ -33,7 +33,7 @@ es:
 pt:
   title: "Mjadra"
   aka: [arroz com lentilha, arroz com lentilha e cebola]
-  simmer: "Cozinhe {o lentil} {no water} por {time}, com tampa, até meio cozimento."
+  simmer: "Cozinhe {o lentil} {no water} por {time}, com tampa, até começar a amaciar."
   fry: "Enquanto isso, frite {o onion} {no oil} por {time} em fogo médio, mexendo, até dourar bem. Escorra metade em papel."
   cook: "Junte à panela a outra metade, com o azeite, e depois {o rice+cumin+salt}. Tampe e cozinhe em fogo baixo por {time}, até amaciar e secar."
   rest: "Deixe descansar por {time}, solte com um garfo e cubra com o resto {do onion}."

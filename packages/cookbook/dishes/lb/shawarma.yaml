@@ -37,8 +37,8 @@ pt:
   title: "Shawarma de frango"
   marinate: "Envolva {o chicken} com {o spice+paprika+oil+salt}, mais metade {do yogurt+lemon+garlic}. Leve à geladeira por pelo menos {time}. Misture a outra metade[ com {o tahini}] para o molho."
   roast: "Asse por {time}, até dourar e cozinhar por completo."
-  crisp: "Fatie fino e salteie por {time} em fogo alto com o líquido da assadeira, até tostar nas bordas."
-  roll: "Passe o molho {no bread}, junte a carne com {o tomato+pickle} e enrole firme. Toste rapidamente na frigideira."
+  crisp: "Corte em fatias finas e salteie por {time} em fogo alto com o líquido da assadeira, até tostar nas bordas."
+  roll: "Passe o molho {no bread}, junte a carne com {o tomato+pickle} e enrole com firmeza. Toste rapidamente na frigideira."
   tips: "Se puder, deixe marinar de um dia para o outro."
 fr:
   title: "Chawarma au poulet"
@@ -51,7 +51,7 @@ fr:
 de:
   title: "Schawarma mit Huhn"
   aka: [Schawarma, Hähnchen-Shawarma]
-  marinate: "{Den chicken} mit {dem spice+paprika+oil+salt} sowie jeweils der Hälfte von {yogurt+lemon+garlic} mischen. Mindestens {time} kalt stellen. Den Rest[ mit {dem tahini}] zur Sauce verrühren."
+  marinate: "{Den chicken} mit {dem spice+paprika+oil+salt} sowie jeweils der Hälfte von {yogurt+lemon+garlic} mischen. Mindestens {time} kalt stellen. Die andere Hälfte[ mit {dem tahini}] zur Sauce verrühren."
   roast: "Auf einem Blech {time} braten, bis das Fleisch gebräunt und durchgegart ist."
   crisp: "Dünn aufschneiden und mit dem Bratensaft in einer heißen Pfanne {time} knusprig braten."
   roll: "{Den bread} mit Sauce bestreichen, mit dem Fleisch sowie {dem tomato+pickle} belegen und fest aufrollen. Kurz in der Pfanne rösten."

@@ -28,10 +28,10 @@ es:
   tips: "Si salen pocos agujeros, aligera la masa con un poco de agua."
 pt:
   title: "Baghrir (panquecas de mil furos)"
-  blend: "Bata {o semolina+flour+yeast+powder+water+salt} por {time}, até ficar bem liso. Cubra e deixe por {time2}, até espumar."
-  cook: "Despeje conchas pequenas em uma frigideira antiaderente seca, em fogo médio. Cozinhe de um lado só, até encher de furos e secar por cima."
-  dress: "Derreta {o butter} com {o honey} e regue."
-  tips: "Se surgirem poucos furos, afine a massa com um pouco de água."
+  blend: "Triture {o semolina+flour+yeast+powder+water+salt} por {time}, até ficar bem liso. Cubra e deixe por {time2}, até espumar."
+  cook: "Despeje conchas pequenas em uma frigideira antiaderente seca, em fogo médio. Cozinhe de um lado só, até a massa se encher de furos e secar por cima."
+  dress: "Derreta {o butter} com {o honey} e regue as panquecas."
+  tips: "Se surgirem poucos furos, dilua a massa com um pouco de água."
 fr:
   title: "Baghrir (crêpes mille trous)"
   aka: [crêpes mille trous]
@@ -42,7 +42,7 @@ fr:
 de:
   title: "Baghrir (Tausend-Löcher-Fladen)"
   blend: "{Den semolina+flour+yeast+powder+water+salt} {time} ganz glatt mixen. Zugedeckt {time2} schaumig gehen lassen."
-  cook: "Kleine Kellen in eine trockene beschichtete Pfanne geben. Bei mittlerer Hitze nur von einer Seite backen, bis die Oberfläche löchrig und trocken ist."
+  cook: "Je eine kleine Kelle Teig in eine trockene beschichtete Pfanne geben. Bei mittlerer Hitze nur von einer Seite backen, bis die Oberfläche löchrig und trocken ist."
   dress: "{Den butter} mit {dem honey} schmelzen und darüberträufeln."
   tips: "Bilden sich kaum Löcher, den Teig mit etwas Wasser verdünnen."
 it:

@@ -37,7 +37,7 @@ pt:
   title: "Pastilla de frango"
   braise: "Cozinhe {o chicken+onion+cilantro+spice+salt} por {time}, com tampa, com um terço {do butter} e um copo de água, até a carne ficar bem cozida. Retire e desfie."
   reduce: "Reduza o molho até quase secar, mexa nele {o egg} até firmar e deixe esfriar. Triture {o almond} com metade {do sugar+cinnamon}."
-  build: "Pincele {o pastry} com o resto {do butter} e sobreponha em uma forma de {pan 26}, com sobra nas bordas; reserve duas folhas. Faça camadas de carne, ovo e amêndoa, feche e cubra com as reservadas."
+  build: "Pincele {o pastry} com o resto {do butter} e sobreponha em uma forma de {pan 26}, com sobra nas bordas; reserve duas folhas. Faça camadas de carne, ovo e amêndoa, feche e cubra com as folhas reservadas."
   bake: "Asse por {time}, até dourar. Desenforme e decore com o resto {do sugar+cinnamon}."
   tips: "O recheio deve ficar seco, ou a base amolece."
 fr:

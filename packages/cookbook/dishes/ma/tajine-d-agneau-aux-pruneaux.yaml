@@ -55,7 +55,7 @@ de:
   brown: "{Den lamb} im Schmortopf {im oil} bei mittlerer Hitze anbraten. {Den onion+ginger+turmeric+salt} unterrühren."
   braise: "{Den water} angießen und zugedeckt {time} sanft schmoren, bis das Fleisch sehr weich ist."
   glaze: "{Den prune} mit {honey}, {cinnamon} und einer Kelle Sud in einem kleinen Topf {time} sirupartig einkochen."
-  finish: "Die Sauce am Fleisch dick einkochen und die Früchte daraufgeben.[ Mit {dem almond} bestreuen.]"
+  finish: "Die Sauce im Schmortopf dick einkochen und die Früchte daraufgeben.[ Mit {dem almond} bestreuen.]"
   tips: "Getrennt glasiert bleiben die Früchte ganz und die Sauce wird nicht zu süß."
 it:
   title: Tajine di agnello con prugne

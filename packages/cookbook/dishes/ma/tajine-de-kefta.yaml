@@ -34,8 +34,8 @@ pt:
   title: "Tajine de kefta"
   sauce: "Cozinhe {o tomato+garlic+oil} com metade {do cumin+paprika+salt} por {time} em um tajine ou panela larga."
   shape: "Amasse {o meat+onion+herb} com o resto do tempero e faça bolinhas de {3 cm}."
-  simmer: "Junte ao molho, tampe e cozinhe por {time}, virando uma vez, até ficarem bem cozidas.[ Perto do fim, quebre {o egg} por cima e deixe as claras firmarem.]"
-  tips: "Esprema bem a cebola para não desmancharem."
+  simmer: "Junte-as ao molho, tampe e cozinhe por {time}, virando uma vez, até ficarem bem cozidas.[ Perto do fim, quebre {o egg} por cima e deixe as claras firmarem.]"
+  tips: "Esprema bem a cebola para as bolinhas não se desfazerem."
   serve: "Com {bread}."
 fr:
   title: "Tajine de kefta"
@@ -49,7 +49,7 @@ de:
   title: "Kefta-Tajine"
   sauce: "{Den tomato+garlic+oil} mit der Hälfte von {cumin+paprika+salt} in einer Tajine oder Pfanne {time} köcheln."
   shape: "{Den meat+onion+herb} mit den übrigen Gewürzen verkneten und Bällchen von {3 cm} formen."
-  simmer: "In der Sauce zugedeckt {time} schmoren und einmal wenden, bis sie durchgegart sind.[ Gegen Ende {den egg} hineinschlagen und stocken lassen.]"
+  simmer: "Die Bällchen in der Sauce zugedeckt {time} schmoren und einmal wenden, bis sie durchgegart sind.[ Gegen Ende {den egg} hineinschlagen und stocken lassen.]"
   tips: "Die Zwiebel gut ausdrücken, damit die Bällchen halten."
   serve: "Mit {bread}."
 it:

@@ -37,9 +37,9 @@ pt:
   title: "Acras de bacalhau"
   aka: [bolinhos de bacalhau antilhanos]
   desalt: "Dessalgue {o cod} por {time} em água fria, na geladeira, trocando a água várias vezes."
-  poach: "Cozinhe por {time} em água limpa. Escorra, tire a pele e as espinhas e desfie fino."
+  poach: "Cozinhe por {time} em água limpa. Escorra, tire a pele e as espinhas e desfie bem."
   batter: "Bata {o flour+powder+water} até obter uma massa grossa. Junte o peixe com {o green+garlic+parsley+chilli+lime} e deixe descansar por {time2}."
-  fry: "Frite colherinhas de massa, poucas por vez, por {time}, virando, até estufar e dourar. Escorra em papel."
+  fry: "Frite colherinhas de massa, poucas por vez, por {time}, virando, até crescer e dourar. Escorra em papel."
   tips: "Prove o primeiro antes de salgar a massa: talvez nem precise."
 fr:
   title: "Accras de morue"
@@ -55,8 +55,8 @@ de:
   desalt: "{Den cod} im Kühlschrank {time} wässern und das Wasser mehrmals wechseln."
   poach: "In frischem Wasser {time} köcheln. Abgießen, Haut und Gräten entfernen und fein zerzupfen."
   batter: "{Den flour+powder+water} zu einem dicken Teig rühren. Den Fisch mit {dem green+garlic+parsley+chilli+lime} untermischen und {time2} ruhen lassen."
-  fry: "Teelöffelweise in Portionen {time} frittieren und wenden, bis die Bällchen aufgegangen und goldbraun sind. Auf Küchenpapier abtropfen lassen."
-  tips: "Das erste probieren, bevor der Teig gesalzen wird: Oft ist es nicht nötig."
+  fry: "Teelöffelgroße Teigstücke portionsweise {time} frittieren und wenden, bis die Bällchen aufgegangen und goldbraun sind. Auf Küchenpapier abtropfen lassen."
+  tips: "Das erste Bällchen probieren, bevor der Teig gesalzen wird: Oft ist es nicht nötig."
 it:
   title: "Accras di baccalà"
   aka: [frittelle di baccalà antillane]

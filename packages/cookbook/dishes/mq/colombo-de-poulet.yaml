@@ -39,7 +39,7 @@ pt:
   marinate: "Esfregue {o chicken} com {o garlic+salt}, metade {do curry} e metade do suco {do lime}. Leve à geladeira por {time}."
   brown: "Doure {no oil} por {time} em fogo médio, juntando no fim {o onion} e o resto do tempero."
   simmer: "Acrescente {o water+potato+thyme}, tampe e cozinhe em fogo baixo por {time}."
-  finish: "Junte {o zucchini+chilli} e cozinhe por {time}, até a carne estar cozida até o osso. Misture o suco restante[ e retire {o chilli} sem estourar]."
+  finish: "Junte {o zucchini+chilli} e cozinhe por {time}, até a carne estar cozida junto ao osso. Misture o suco restante[ e retire {o chilli} com cuidado]."
   tips: "Se encontrar, use a mistura antilhana chamada colombo."
   serve: "Com {rice}."
 fr:

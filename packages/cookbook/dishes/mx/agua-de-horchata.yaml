@@ -29,9 +29,9 @@ es:
 pt:
   title: "Horchata mexicana"
   steep: "Despeje metade {do water}, fervente, sobre {o rice+cinnamon}. Deixe esfriar e mantenha de molho na geladeira por {time}."
-  blend: "Bata até ficar bem fino e coe em um pano sobre uma jarra."
+  blend: "Triture até ficar bem fino e coe em um pano sobre uma jarra."
   finish: "Misture o restante da água com {o milk+sugar+vanilla}. Sirva bem gelada[ com {ice}]."
-  tips: "Mexa antes de servir, pois assenta no fundo."
+  tips: "Mexa antes de servir, porque se forma um depósito no fundo."
 fr:
   title: "Horchata mexicaine"
   steep: "Versez la moitié {du water}, bouillante, sur {le rice+cinnamon}. Laissez refroidir, puis tremper {time} au réfrigérateur."
@@ -43,7 +43,7 @@ de:
   steep: "Die Hälfte {vom water} aufkochen und über {den rice+cinnamon} gießen. Abkühlen und {time} im Kühlschrank ziehen lassen."
   blend: "Sehr fein mixen und durch ein Tuch in einen Krug seihen."
   finish: "Das übrige Wasser mit {dem milk+sugar+vanilla} einrühren. Sehr kalt[ auf {ice}] servieren."
-  tips: "Vor dem Einschenken umrühren, sie setzt sich ab."
+  tips: "Vor dem Einschenken umrühren, die Horchata setzt sich ab."
 it:
   title: "Horchata messicana"
   steep: "Versate metà {del water}, bollente, {sul rice+cinnamon}. Fate raffreddare e lasciate {time} in frigorifero."

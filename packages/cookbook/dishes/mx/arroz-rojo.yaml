@@ -35,10 +35,10 @@ pt:
   title: Arroz vermelho mexicano
   aka: [arroz mexicano]
   toast: "Escorra bem {o rice} e frite {no oil} por {time}, mexendo, até dourar de leve."
-  blend: "Bata {o tomato+onion+garlic+salt} no liquidificador."
+  blend: "Triture {o tomato+onion+garlic+salt} no liquidificador."
   fry: "Despeje na panela e cozinhe por {time}, até secar."
   steam: "Junte {o stock+carrot+pea}, tampe e cozinhe em fogo baixo por {time}. Deixe descansar por {time2} e solte com um garfo."
-  tips: "Não mexa depois de tampar, senão empapa."
+  tips: "Não mexa depois de tampar, senão o arroz fica empapado."
 fr:
   title: Riz rouge à la mexicaine
   aka: [riz mexicain]
@@ -54,7 +54,7 @@ de:
   blend: "{Den tomato+onion+garlic+salt} fein pürieren."
   fry: "Das Püree in den Topf gießen und {time} einkochen."
   steam: "{Den stock+carrot+pea} zugeben und zugedeckt bei kleinster Hitze {time} garen. {time2} ruhen lassen und auflockern."
-  tips: "Nach dem Zudecken nicht mehr rühren, sonst wird er klebrig."
+  tips: "Nach dem Zudecken nicht mehr rühren, sonst verkleben die Körner."
 it:
   title: Riso rosso alla messicana
   aka: [riso messicano]

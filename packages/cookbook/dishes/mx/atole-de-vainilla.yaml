@@ -25,7 +25,7 @@ pt:
   title: "Atole de baunilha"
   warm: "Aqueça {o milk+cinnamon+sugar} até soltar vapor. Dissolva {o masa} {no water}."
   thicken: "Coe sobre a panela e mexa em fogo baixo por {time}, até encorpar. Junte {o vanilla}."
-  tips: "Ele guarda o calor: cuidado no primeiro gole."
+  tips: "O atole conserva bem o calor: cuidado no primeiro gole."
 fr:
   title: "Atole à la vanille"
   warm: "Faites frémir {le milk+cinnamon+sugar}. Délayez {le masa} dans {le water}."
@@ -34,8 +34,8 @@ fr:
 de:
   title: "Vanille-Atole"
   warm: "{Den milk+cinnamon+sugar} erhitzen. {Den masa} mit {dem water} glatt rühren."
-  thicken: "Durch ein Sieb in den Topf gießen und bei schwacher Hitze {time} sämig rühren. {Den vanilla} zugeben."
-  tips: "Er bleibt lange heiß, also vorsichtig trinken."
+  thicken: "Die Mischung durch ein Sieb in den Topf gießen und bei schwacher Hitze {time} sämig rühren. {Den vanilla} zugeben."
+  tips: "Das Getränk bleibt lange heiß, also vorsichtig trinken."
 it:
   title: "Atole alla vaniglia"
   warm: "Scaldate {il milk+cinnamon+sugar}. Stemperate {il masa} {nel water}."

@@ -30,7 +30,7 @@ es:
   tips: "Sirve el jugo sobrante en tazas, como consomé."
 pt:
   title: "Barbacoa mexicana"
-  braise: "Ponha {o beef+garlic+bay+oregano+salt+water} em panela pesada com metade {do onion}. Vede com papel-alumínio, tampe e asse por {time}, até desmanchar."
+  braise: "Ponha {o beef+garlic+bay+oregano+salt+water} em uma panela pesada com metade {do onion}. Vede com papel-alumínio, tampe e asse por {time}, até a carne se desfazer."
   shred: "Desfie e regue com o líquido sem a gordura. Aqueça {o tortilla} e recheie com a carne e o restante {do onion}.[ Sirva com {o cilantro+lime}.]"
   tips: "Sirva o líquido que sobrar em xícaras."
 fr:

@@ -38,10 +38,10 @@ es:
   tips: "Para tacos, moja {el corn-tortilla} en la grasa roja, rellena y dora en el comal."
 pt:
   title: Birria
-  toast: "Toste {o tomato+onion+garlic} em frigideira seca por {time}. Toste {o guajillo+ancho} por uns segundos e deixe em água quente por {time2}."
-  blend: "Escorra e bata tudo com {o cumin}, {o oregano}, {o vinegar}[, {o cinnamon}] e um terço {do water}. Coe."
+  toast: "Toste {o tomato+onion+garlic} em uma frigideira seca por {time}. Toste {o guajillo+ancho} por uns segundos e deixe em água quente por {time2}."
+  blend: "Escorra e triture tudo com {o cumin}, {o oregano}, {o vinegar}[, {o cinnamon}] e um terço {do water}. Coe."
   brown: "Tempere {o meat} com {o salt} e doure {no oil} por {time}, em uma panela grande."
-  simmer: "Junte o molho e o restante da água. Tampe e cozinhe em fogo baixo por {time}, até desmanchar."
+  simmer: "Junte o molho e o restante da água. Tampe e cozinhe em fogo baixo por {time}, até a carne se desfazer."
   finish: "Desfie e sirva no próprio caldo."
   tips: "Para tacos, molhe {o corn-tortilla} na gordura vermelha, recheie e doure na frigideira."
 fr:

@@ -29,7 +29,7 @@ pt:
   title: "Burritos mexicanos"
   fry: "Doure {o beef} {no oil} em fogo alto por {time}. Junte {o onion+tomato+chilli+salt} e cozinhe por {time2}, até encorpar."
   roll: "Aqueça {o tortilla} na chapa e espalhe {o beans}. Ponha o recheio[ e {o cheese}], dobre as pontas, enrole e toste com a emenda para baixo."
-  tips: "Deixe o recheio quase seco para não vazar."
+  tips: "Deixe o recheio quase seco para não escorrer."
 fr:
   title: "Burritos mexicains"
   fry: "Saisissez {le beef} {time} dans {le oil}. Ajoutez {le onion+tomato+chilli+salt} et laissez réduire {time2}."

@@ -33,7 +33,7 @@ de:
   title: Café de olla
   aka: [mexikanischer Kaffee]
   simmer: "{Den water} mit {dem sugar+cinnamon+clove} aufkochen und {time} köcheln lassen."
-  steep: "Vom Herd nehmen und {den coffee} einrühren. Zugedeckt {time} ziehen lassen und durch ein feines Sieb gießen. Nicht mehr aufkochen, sonst wird er bitter."
+  steep: "Vom Herd nehmen und {den coffee} einrühren. Zugedeckt {time} ziehen lassen und durch ein feines Sieb gießen. Nicht mehr aufkochen, sonst wird das Getränk bitter."
 it:
   title: Café de olla
   aka: [caffè messicano]

@@ -31,7 +31,7 @@ pt:
   title: "Capirotada"
   toast: "Pincele {o bread} com {o butter} e toste no forno por {time}."
   syrup: "Ferva {o panela+cinnamon+clove} {no water} por {time} e coe."
-  bake: "Arrume as fatias em refratário fundo, em camadas com {o raisin+peanut+cheese}, regando cada uma com a calda. Asse coberto por {time} e descoberto por {time2}."
+  bake: "Arrume as fatias em um refratário fundo, em camadas com {o raisin+peanut+cheese}, regando cada uma com a calda. Asse coberto por {time} e descoberto por {time2}."
   tips: "Regue devagar, para a parte de cima também absorver."
 fr:
   title: "Capirotada"
@@ -44,7 +44,7 @@ de:
   toast: "{Den bread} mit {dem butter} bestreichen und {time} im Ofen rösten."
   syrup: "{Den panela+cinnamon+clove} {time} {im water} köcheln und abseihen."
   bake: "Die Scheiben mit {dem raisin+peanut+cheese} in eine tiefe Form schichten, jede Lage mit Sirup tränken. {time} abgedeckt und {time2} offen backen."
-  tips: "Langsam gießen, damit sich auch die obere Lage vollsaugt."
+  tips: "Den Sirup langsam angießen, damit sich auch die obere Lage vollsaugt."
 it:
   title: "Capirotada"
   toast: "Spennellate le fette {del bread} con {il butter} e tostatele in forno per {time}."

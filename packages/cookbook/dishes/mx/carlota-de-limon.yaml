@@ -26,9 +26,9 @@ es:
 pt:
   title: Carlota de limão
   aka: [pavê de limão]
-  blend: "Bata {o condensed+evaporated} no liquidificador. Sem desligar, junte {o lime} em fio; a mistura engrossa na hora."
+  blend: "Misture {o condensed+evaporated} no liquidificador. Sem desligar, junte {o lime} em fio; a mistura engrossa na hora."
   layer: "Em um refratário de {pan 20x20}, alterne camadas de {biscuit} e camadas finas da mistura, terminando com ela."
-  tips: "De um dia para o outro, corta como bolo."
+  tips: "Feita na véspera, pode ser cortada como um bolo."
 fr:
   title: "Carlota mexicaine {au lime}"
   blend: "Mixez {le condensed+evaporated}. Sans arrêter l'appareil, versez {le lime} en filet : le mélange épaissit aussitôt."
@@ -38,7 +38,7 @@ de:
   title: Carlota de limón
   blend: "{Den condensed+evaporated} mixen. Bei laufendem Gerät {den lime} einlaufen lassen; die Masse dickt sofort an."
   layer: "{Den biscuit} und die Creme abwechselnd dünn in eine Form ({pan 20x20}) schichten und mit Creme abschließen."
-  tips: "Über Nacht wird sie schnittfest wie ein Kuchen."
+  tips: "Über Nacht wird die Carlota schnittfest wie ein Kuchen."
 it:
   title: Carlota messicana al lime
   blend: "Frullate {il condensed+evaporated}. Senza spegnere, versate {il lime} a filo: il composto si addensa subito."

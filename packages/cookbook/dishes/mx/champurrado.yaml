@@ -27,7 +27,7 @@ pt:
   title: "Champurrado"
   infuse: "Ferva {o cinnamon+panela} em metade {do water} por {time}. Dissolva {o masa} no restante, a frio."
   thicken: "Coe a mistura sobre a panela e junte {o milk+chocolate}. Mexa em fogo baixo por {time}, até engrossar, e bata para espumar."
-  tips: "Raspe sempre o fundo, que pega fácil."
+  tips: "Raspe sempre o fundo, porque pega com facilidade."
 fr:
   title: "Champurrado"
   infuse: "Faites frémir {le cinnamon+panela} {time} dans la moitié {du water}. Délayez {le masa} à froid dans le reste."
@@ -36,8 +36,8 @@ fr:
 de:
   title: "Champurrado"
   infuse: "{Den cinnamon+panela} in der Hälfte {vom water} {time} köcheln. {Den masa} kalt mit dem Rest verrühren."
-  thicken: "Durch ein Sieb in den Topf gießen, {den milk+chocolate} zugeben. Bei schwacher Hitze {time} dicklich rühren und schaumig schlagen."
-  tips: "Immer am Boden rühren, er setzt leicht an."
+  thicken: "Die Mischung durch ein Sieb in den Topf gießen, {den milk+chocolate} zugeben. Bei schwacher Hitze {time} dicklich rühren und schaumig schlagen."
+  tips: "Immer am Boden rühren, das Getränk setzt leicht an."
 it:
   title: "Champurrado"
   infuse: "Fate sobbollire {il cinnamon+panela} in metà {del water} per {time}. Stemperate {il masa} a freddo nel resto."

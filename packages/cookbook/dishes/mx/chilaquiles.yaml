@@ -32,8 +32,8 @@ es:
 pt:
   title: Chilaquiles
   boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}, até amaciar."
-  fry: "Enquanto isso, frite {o tortilla} aos poucos {no oil}, até ficarem crocantes. Escorra e deixe uma colher de óleo na frigideira."
-  sauce: "Bata os legumes com {o salt} e uma concha da água. Despeje com cuidado na frigideira e apure por {time2}."
+  fry: "Enquanto isso, frite {o tortilla} aos poucos {no oil}, até os triângulos ficarem crocantes. Escorra e deixe uma colher de óleo na frigideira."
+  sauce: "Triture os legumes com {o salt} e uma concha da água. Despeje com cuidado na frigideira e apure por {time2}."
   toss: "Envolva os triângulos no molho por {time} e sirva logo, com {o cream+cheese+onion}."
   serve: "Com um {egg.sg} frito ou {refried-beans}."
 fr:

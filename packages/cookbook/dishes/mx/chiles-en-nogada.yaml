@@ -41,9 +41,9 @@ pt:
   title: "Chiles en nogada"
   char: "Toste {o poblano} na chama por {time} e abafe por {time2}. Tire a pele, abra de um lado e retire as sementes."
   fry: "Refogue {o onion+meat} {no oil} por {time}, até a carne ficar bem cozida. Junte {o tomato+apple+peach+raisin+cinnamon+salt} e cozinhe por {time2}, até quase secar."
-  nogada: "Escalde {o walnut} e tire a pele. Bata com {o cheese+milk+sugar} até obter um molho grosso e liso."
+  nogada: "Escalde {o walnut} e tire a pele. Triture com {o cheese+milk+sugar} até obter um molho grosso e liso."
   fill: "Recheie {o poblano}, cubra com o molho frio e decore com {o seeds+parsley}."
-  tips: "Bata o molho na última hora para não escurecer."
+  tips: "Triture o molho só no último momento, para não escurecer."
 fr:
   title: "Chiles en nogada"
   char: "Grillez {le poblano} {time} sur la flamme et laissez reposer {time2} à couvert. Pelez, fendez d'un côté et épépinez."
@@ -56,7 +56,7 @@ de:
   char: "{Den poblano} {time} über der Flamme rösten und {time2} abgedeckt ruhen lassen. Häuten, seitlich aufschlitzen und entkernen."
   fry: "{Den onion+meat} {im oil} {time} braten, bis das Fleisch durchgegart ist. {Den tomato+apple+peach+raisin+cinnamon+salt} zugeben und {time2} einkochen."
   nogada: "{Den walnut} überbrühen und häuten. Mit {dem cheese+milk+sugar} zu einer dicken, glatten Sauce mixen."
-  fill: "{Den poblano} füllen, mit der kalten Sauce überziehen und mit {dem seeds+parsley} bestreuen."
+  fill: "{Den poblano} mit der Masse aus der Pfanne füllen, mit der kalten Sauce überziehen und mit {dem seeds+parsley} bestreuen."
   tips: "Die Sauce erst zuletzt mixen, damit sie hell bleibt."
 it:
   title: "Chiles en nogada"

@@ -36,7 +36,7 @@ es:
 pt:
   title: Chiles rellenos
   char: "Queime a pele {do poblano} na chama e abafe em uma tigela tampada por {time2}."
-  sauce: "Bata {o tomato+onion+garlic+salt} com um copo de água e cozinhe em uma colher {do oil} por {time}."
+  sauce: "Triture {o tomato+onion+garlic+salt} com um copo de água e cozinhe em uma colher {do oil} por {time}."
   stuff: "Pele {o poblano}, abra de um lado e tire as sementes. Recheie com {o cheese}, feche e passe {no flour}."
   whip: "Bata as claras {do egg} em neve e envolva as gemas."
   fry: "Passe nessa massa e frite no restante do óleo quente por {time} de cada lado, até dourar. Escorra e sirva com o molho."

@@ -33,7 +33,7 @@ es:
   serve: "En tacos, con {corn-tortilla} calientes."
 pt:
   title: Cochinita pibil
-  marinate: "Bata {o achiote+orange+garlic+oregano+salt} com metade {do vinegar}. Cubra {o pork} e leve à geladeira por {time}."
+  marinate: "Triture {o achiote+orange+garlic+oregano+salt} com metade {do vinegar}. Cubra {o pork} com essa marinada e leve à geladeira por {time}."
   bake: "Ponha a carne e a marinada em uma panela de forno[ e envolva {no leaf}]. Tampe bem e asse por {time}, até ficar macia e desmanchar."
   pickle: "Deixe {o onion+chilli} no restante {do vinegar} por {time}."
   shred: "Desfie a carne no próprio molho e sirva com a conserva."
@@ -47,7 +47,7 @@ fr:
   serve: "Dans {du corn-tortilla} chaudes."
 de:
   title: Cochinita pibil
-  marinate: "{Den achiote+orange+garlic+oregano+salt} mit der Hälfte {vom vinegar} pürieren. {Den pork} darin {time} kalt marinieren."
+  marinate: "{Den achiote+orange+garlic+oregano+salt} mit der Hälfte {vom vinegar} pürieren. {Den pork} darin {time} im Kühlschrank marinieren."
   bake: "Samt Marinade in einen Bräter geben[ und in {den leaf} einschlagen]. Dicht verschlossen {time} im Ofen garen, bis das Fleisch durchgegart ist und zerfällt."
   pickle: "{Den onion+chilli} im Rest {vom vinegar} {time} ziehen lassen."
   shred: "Das Fleisch im Saft zerzupfen und mit dem Eingelegten servieren."

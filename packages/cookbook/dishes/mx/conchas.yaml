@@ -34,9 +34,9 @@ es:
 pt:
   title: "Conchas mexicanas"
   knead: "Sove {o flour+yeast+sugar+salt+milk+egg} e incorpore {o butter}, até a massa ficar elástica e soltar da tigela."
-  shape: "Faça bolas do tamanho de um punho em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}, estenda discos finos e cubra cada bola. Risque o desenho e deixe dobrar por {time2}."
+  shape: "Faça bolas do tamanho de um punho em assadeiras forradas. Para a cobertura, misture {o top+icing+fat+vanilla}, estenda discos finos e cubra cada bola. Risque o desenho e deixe dobrar de volume por {time2}."
   bake: "Asse por {time}, até a base dourar, com a crosta ainda pálida."
-  tips: "Estenda os discos entre plásticos para não grudarem."
+  tips: "Estenda os discos entre duas folhas de plástico para não grudarem."
 fr:
   title: "Conchas mexicaines"
   knead: "Pétrissez {le flour+yeast+sugar+salt+milk+egg}, puis incorporez {le butter}, jusqu'à ce que la pâte se décolle des parois."
@@ -46,7 +46,7 @@ fr:
 de:
   title: "Mexikanische Conchas"
   knead: "{Den flour+yeast+sugar+salt+milk+egg} glatt kneten, dann {den butter} einarbeiten, bis sich der Teig von der Schüssel löst."
-  shape: "Faustgroße Kugeln auf belegte Bleche setzen. Für den Belag {den top+icing+fat+vanilla} verkneten, dünne Scheiben formen und auflegen. Ein Fächermuster einritzen und {time2} gehen lassen."
+  shape: "Faustgroße Kugeln formen und auf Bleche mit Backpapier setzen. Für den Belag {den top+icing+fat+vanilla} verkneten, dünne Scheiben formen und auflegen. Ein Fächermuster einritzen und {time2} gehen lassen."
   bake: "{time} backen, bis die Unterseite goldbraun und die Kruste noch hell ist."
   tips: "Die Scheiben zwischen Folie flach drücken."
 it:

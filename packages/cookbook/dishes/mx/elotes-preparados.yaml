@@ -25,7 +25,7 @@ es:
 pt:
   title: "Milho à mexicana"
   boil: "Cozinhe {o corn} por {time}, até amaciar. Escorra e espete um palito em cada espiga."
-  dress: "Passe {o mayonnaise}, role {no cheese} e polvilhe {o chilli+salt}. Esprema {o lime} por cima."
+  dress: "Espalhe {o mayonnaise} nas espigas, passe-as {no cheese} e polvilhe {o chilli+salt}. Esprema {o lime} por cima."
   tips: "Deixe secar um instante para a cobertura aderir."
 fr:
   title: Épis de maïs à la mexicaine
@@ -36,7 +36,7 @@ de:
   title: "Mexikanische Elotes"
   boil: "{Den corn} {time} weich kochen. Abgießen und auf Holzstäbe stecken."
   dress: "Mit {dem mayonnaise} bestreichen, {im cheese} wälzen und mit {dem chilli+salt} bestreuen. {Den lime} darüber auspressen."
-  tips: "Kurz ausdampfen lassen, damit alles haftet."
+  tips: "Die Kolben kurz ausdampfen lassen, damit alles haftet."
 it:
   title: "Pannocchie alla messicana"
   boil: "Lessate {il corn} per {time}. {corn=Scolatelo} e {corn=infilzatelo} su stecchi."

@@ -31,10 +31,10 @@ es:
   tips: "La pasada por la sartén evita que se rompan."
 pt:
   title: "Enchiladas vermelhas"
-  simmer: "Cozinhe {o chilli+tomato} {no water} por {time}. Bata tudo com {o garlic+salt} e coe."
+  simmer: "Cozinhe {o chilli+tomato} {no water} por {time}. Triture tudo com {o garlic+salt} e coe."
   sauce: "Refogue o molho em uma colher {do oil} por {time}, até escurecer. Aqueça {o filling} em pedacinhos."
   roll: "Passe {o tortilla} no restante {do oil}, bem quente, e depois no molho. Recheie, enrole e cubra com mais molho; finalize com {o cheese+onion}."
-  tips: "A fritura rápida evita que rasguem."
+  tips: "A fritura rápida evita que as enchiladas se rasguem."
 fr:
   title: "Enchiladas rouges"
   simmer: "Cuisez {le chilli+tomato} {time} dans {le water}. Mixez le tout avec {le garlic+salt} et filtrez."
@@ -46,7 +46,7 @@ de:
   simmer: "{Den chilli+tomato} {time} {im water} köcheln. Alles mit {dem garlic+salt} pürieren und passieren."
   sauce: "Die Sauce in etwas {oil} {time} einkochen. {Den filling} klein geschnitten erwärmen."
   roll: "{Den tortilla} kurz durch das übrige heiße Öl, dann durch die Sauce ziehen. Füllen, aufrollen, mit Sauce übergießen und {den cheese+onion} daraufgeben."
-  tips: "Das kurze Anbraten verhindert, dass sie reißen."
+  tips: "Das kurze Anbraten verhindert, dass die Fladen reißen."
 it:
   title: "Enchiladas rosse"
   simmer: "Cuocete {il chilli+tomato} {nel water} per {time}. Frullate tutto con {il garlic+salt} e filtrate."

@@ -23,7 +23,7 @@ es:
   tips: "Báñalas justo antes de hornear, o se deshacen."
 pt:
   title: "Enchiladas suíças"
-  roll: "Bata {o salsa+cream}. Passe {o tortilla} por alguns segundos {no oil} em fogo médio, recheie com {o chicken} em pedacinhos, enrole e disponha em um refratário."
+  roll: "Triture {o salsa+cream}. Passe {o tortilla} por alguns segundos {no oil} em fogo médio, recheie com {o chicken} em pedacinhos, enrole e disponha em um refratário."
   bake: "Cubra com o molho e {o cheese} e gratine por {time}, até borbulhar."
   tips: "Ponha o molho só na hora de assar, para não se desfazerem."
 fr:
@@ -35,7 +35,7 @@ de:
   title: "Enchiladas suizas"
   roll: "{Den salsa+cream} mixen. {Den tortilla} bei mittlerer Hitze kurz {im oil} wenden, {den chicken} klein geschnitten darin einrollen und in eine Form legen."
   bake: "Mit der Sauce und {dem cheese} bedecken und {time} goldbraun überbacken."
-  tips: "Die Sauce erst kurz vor dem Backen zugeben, sonst zerfallen sie."
+  tips: "Die Sauce erst kurz vor dem Backen zugeben, sonst zerfallen die Rollen."
 it:
   title: "Enchiladas suizas"
   roll: "Frullate {il salsa+cream}. Passate {il tortilla} per pochi secondi {nel oil} a fuoco medio, farcitele con {il chicken} a pezzetti, arrotolatele e disponetele in una pirofila."

@@ -36,7 +36,7 @@ es:
 pt:
   title: Enchiladas verdes
   aka: [enchiladas de frango]
-  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}. Bata com {o salt}[, {o cilantro}], metade {do onion} e uma concha da água."
+  boil: "Cozinhe {o tomatillo+chilli+garlic} em água por {time}. Triture com {o salt}[, {o cilantro}], metade {do onion} e uma concha da água."
   sauce: "Refogue o molho em uma colher {do oil} por {time}. Aqueça bem {o filling} com um pouco dele."
   soften: "Passe {o tortilla} no restante do óleo quente, uns segundos de cada lado, para não quebrarem."
   roll: "Recheie, enrole e cubra com o molho quente. Finalize com[ {o cream+cheese}, mais] o restante {do onion}."

@@ -31,10 +31,10 @@ es:
   tips: "La salsa espesa rápido: ten agua caliente a mano."
 pt:
   title: Enfrijoladas
-  blend: "Doure {o garlic} e metade {do onion} em uma colher {do oil} por {time}. Bata com {o beans+chipotle+water+salt}."
+  blend: "Doure {o garlic} e metade {do onion} em uma colher {do oil} por {time}. Triture com {o beans+chipotle+water+salt}."
   simmer: "Devolva à panela e cozinhe por {time}, até cobrir a colher."
   soften: "Passe {o tortilla} no restante do óleo quente, uns segundos de cada lado."
-  fold: "Mergulhe no molho, dobre no prato e regue com mais. Finalize com[ {o cheese+avocado}, mais] o restante {do onion}."
+  fold: "Mergulhe no molho, dobre no prato e regue com mais molho. Finalize com[ {o cheese+avocado}, mais] o restante {do onion}."
   tips: "O molho engrossa rápido: tenha água quente à mão."
 fr:
   title: Enfrijoladas
@@ -48,7 +48,7 @@ de:
   blend: "{Den garlic} und die Hälfte {vom onion} in einem Löffel {vom oil} {time} bräunen. Mit {dem beans+chipotle+water+salt} pürieren."
   simmer: "Zurück in die Pfanne geben und {time} sämig köcheln."
   soften: "{Den tortilla} je Seite wenige Sekunden durch das übrige heiße Öl ziehen."
-  fold: "In die Sauce tauchen, auf Tellern falten und mit mehr Sauce übergießen. Mit[ {dem cheese+avocado} sowie] dem Rest {vom onion} garnieren."
+  fold: "Die Fladen in die Sauce tauchen, auf Tellern falten und mit mehr Sauce übergießen. Mit[ {dem cheese+avocado} sowie] dem Rest {vom onion} garnieren."
   tips: "Die Sauce dickt schnell nach, also heißes Wasser bereithalten."
 it:
   title: Enfrijoladas

@@ -32,11 +32,11 @@ es:
   tips: "Ármalas justo antes de servir, o se deshacen."
 pt:
   title: Entomatadas mexicanas
-  boil: "Ferva {o tomato+chilli} por {time}, até a pele rachar. Escorra e bata com {o onion+garlic+salt}."
+  boil: "Ferva {o tomato+chilli} por {time}, até a pele rachar. Escorra e triture com {o onion+garlic+salt}."
   sauce: "Despeje em uma frigideira com uma colher {do oil} e cozinhe por {time}, até a cor ficar mais viva."
   soften: "Passe {o tortilla} na gordura restante, bem quente, alguns segundos de cada lado, sem endurecer."
   fold: "Mergulhe no molho, recheie com parte {do cheese} e dobre. Cubra com o resto do molho e do recheio[, e com {o cream}]."
-  tips: "Monte na hora de servir, ou elas desmancham."
+  tips: "Monte na hora de servir, para não se desfazerem."
 fr:
   title: Entomatadas
   boil: "Faites bouillir {le tomato+chilli} {time}, jusqu'à ce que la peau se fende. Égouttez et mixez avec {le onion+garlic+salt}."
@@ -47,10 +47,10 @@ fr:
 de:
   title: Entomatadas
   boil: "{Den tomato+chilli} {time} kochen, bis die Haut platzt. Abgießen und mit {dem onion+garlic+salt} pürieren."
-  sauce: "Mit einem Löffel {oil} in einer Pfanne {time} köcheln lassen, bis die Farbe kräftiger wird."
+  sauce: "Das Püree mit einem Löffel {oil} in einer Pfanne {time} köcheln lassen, bis die Farbe kräftiger wird."
   soften: "{Den tortilla} im übrigen heißen Öl pro Seite wenige Sekunden braten; sie sollen weich bleiben."
   fold: "Durch die Sauce ziehen, mit etwas {cheese} füllen und zusammenklappen. Den Rest von Sauce und Füllung darübergeben[, dann {den cream}]."
-  tips: "Erst kurz vor dem Essen füllen, sonst zerfallen sie."
+  tips: "Erst kurz vor dem Essen füllen, sonst zerfallen die Fladen."
 it:
   title: Entomatadas
   boil: "Lessate {il tomato+chilli} per {time}, finché la buccia si apre. Scolate e frullate con {il onion+garlic+salt}."

@@ -35,7 +35,7 @@ pt:
   fry: "Refogue {o onion+chilli} {no butter} por {time}. Junte {o corn} e frite por {time2}."
   simmer: "Acrescente {o water+epazote+salt}, tampe e cozinhe por {time}, até amaciar."
   dress: "Sirva em copos com um pouco do caldo. Cubra com {o mayonnaise+cheese+powder} e esprema {o lime}."
-  tips: "O grão branco é o tradicional e leva o triplo do tempo."
+  tips: "O grão branco é o tradicional e leva o triplo do tempo para cozinhar."
 fr:
   title: Esquites
   aka: [maïs à la mexicaine]

@@ -40,7 +40,7 @@ fr:
 de:
   title: "Frijoles charros"
   fry: "{Den bacon+chorizo+sausage} {time} braten, bis alles gebräunt und durchgegart ist. {Den onion+tomato+chilli} {time2} mitbraten."
-  simmer: "{Den beans+water} zugeben und {time} köcheln, es soll suppig bleiben. Mit {salt+cilantro} abschmecken."
+  simmer: "{Den beans+water} zugeben und {time} köcheln lassen, der Eintopf soll suppig bleiben. Mit {salt+cilantro} abschmecken."
   tips: "Einen Löffel voll zerdrücken, das bindet."
 it:
   title: "Frijoles charros"

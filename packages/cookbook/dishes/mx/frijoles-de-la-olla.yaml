@@ -44,7 +44,7 @@ de:
   boil: "{Den beans+onion+garlic+oil} mit {dem water} in einem Topf {time} sprudelnd kochen."
   simmer: "Halb zugedeckt {time} weich köcheln. Heißes Wasser nachgießen, damit alles bedeckt bleibt."
   season: "{Den salt+epazote} zugeben und {time} köcheln, bis der Sud sämig ist. Die Würzzutaten entfernen."
-  tips: "Einen Teil mit Sud einfrieren und später zu Mus braten."
+  tips: "Einen Teil mit Sud einfrieren und später zerstampfen und braten."
 it:
   title: Frijoles de la olla
   aka: [fagioli in pentola alla messicana]

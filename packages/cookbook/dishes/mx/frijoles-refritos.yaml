@@ -28,9 +28,9 @@ pt:
   title: Feijão refrito mexicano
   aka: [feijão refrito]
   fry: "Doure {o onion} {no fat} em fogo médio por {time}."
-  mash: "Junte {o beans+water} e amasse enquanto aquece, até a textura que preferir."
-  thicken: "Mexa por {time}, até a pasta soltar da frigideira. Acerte {o salt}[ e sirva com {o cheese}]."
-  tips: "Se tiver o caldo do cozimento, use no lugar da água."
+  mash: "Junte {o beans+water} e amasse enquanto aquece, até obter a textura que preferir."
+  thicken: "Mexa por {time}, até a pasta se soltar da frigideira. Acerte {o salt}[ e sirva com {o cheese}]."
+  tips: "Se tiver o caldo do cozimento, use-o no lugar da água."
 fr:
   title: Frijoles refritos
   aka: [haricots frits mexicains, purée de haricots mexicaine]
@@ -44,7 +44,7 @@ de:
   fry: "{Den onion} {im fat} bei mittlerer Hitze in {time} goldgelb braten."
   mash: "{Den beans+water} zugeben und beim Erhitzen nach Belieben fein zerstampfen."
   thicken: "{time} rühren, bis sich das Mus von der Pfanne löst. Mit {salt} abschmecken[ und mit {dem cheese} bestreuen]."
-  tips: "Wer sie selbst gekocht hat, nimmt den Sud statt Wasser."
+  tips: "Wer keine Dosenware verwendet, nimmt den Sud statt Wasser."
 it:
   title: Frijoles refritos
   aka: [fagioli rifritti]

@@ -47,7 +47,7 @@ de:
   shape: "Pro Person zwei Kugeln formen und {8 mm} dick flach drücken."
   cook: "In einer großen Pfanne ohne Fett bei mittlerer Hitze {time} backen und mehrmals wenden, bis sie Flecken bekommen und leicht aufgehen. Inzwischen {den beans} erhitzen."
   fill: "Noch heiß seitlich aufschneiden und mit {beans+cheese+salsa} füllen."
-  tips: "In ein Tuch gewickelt lassen sie sich öffnen, ohne zu brechen."
+  tips: "In ein Tuch gewickelt lassen sich die Gorditas öffnen, ohne zu brechen."
 it:
   title: Gorditas messicane
   dough: "Impastate {il masa+salt} con {il water} fino a ottenere un impasto morbido, che non si crepi quando lo premete."

@@ -43,7 +43,7 @@ de:
   pound: "{Den onion+chilli} mit {dem salt} im Mörser zerstoßen, bis Saft austritt."
   mash: "{Den avocado} aus der Schale lösen, zugeben und stückig zerdrücken."
   finish: "[{Den tomato+cilantro} unterheben. ]{Den lime} auspressen, mit dem Saft abschmecken und sofort servieren."
-  tips: "Frischhaltefolie direkt auf der Oberfläche hält sie grün."
+  tips: "Frischhaltefolie direkt auf der Oberfläche hält die Guacamole grün."
 it:
   title: Guacamole
   aka: [salsa guacamole]

@@ -28,7 +28,7 @@ pt:
   title: Ovos mexidos à mexicana
   fry: "Refogue {o onion+chilli} {no oil} em fogo médio por {time}."
   reduce: "Junte {o tomato} e cozinhe por {time}, até secar."
-  scramble: "Bata de leve {o egg} com {o salt}, despeje e mexa por {time}, até firmar."
+  scramble: "Bata de leve {o egg} com {o salt}, despeje na frigideira e mexa por {time}, até firmar."
   serve: "Com {refried-beans} e {corn-tortilla} quentes."
 fr:
   title: Œufs brouillés à la mexicaine

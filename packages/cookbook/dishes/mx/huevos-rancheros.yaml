@@ -30,7 +30,7 @@ es:
 pt:
   title: Huevos rancheros
   aka: [ovos rancheiros]
-  char: "Toste {o tomato+chilli} em uma frigideira seca por {time} e bata rapidamente com {o onion+garlic+salt}."
+  char: "Toste {o tomato+chilli} em uma frigideira seca por {time} e triture rapidamente com {o onion+garlic+salt}."
   sauce: "Refogue o molho em um terço {do oil} por {time}, até escurecer e engrossar."
   soften: "Em outra frigideira, passe {o tortilla} no restante do óleo quente por uns segundos e ponha nos pratos."
   fry: "Na mesma frigideira, frite {o egg} por {time}, até a clara firmar. Ponha por cima e cubra com o molho."
@@ -48,7 +48,7 @@ de:
   char: "{Den tomato+chilli} {time} trocken rösten und mit {dem onion+garlic+salt} grob pürieren."
   sauce: "Die Sauce in einem Drittel {vom oil} {time} dick einkochen."
   soften: "{Den tortilla} in einer zweiten Pfanne wenige Sekunden durch das übrige heiße Öl ziehen und auf Teller legen."
-  fry: "{Den egg} in derselben Pfanne {time} braten, bis das Eiweiß fest ist. Daraufsetzen und die Sauce darübergeben."
+  fry: "{Den egg} in derselben Pfanne {time} braten, bis das Eiweiß fest ist. Auf die Fladen setzen und die Sauce darübergeben."
   serve: "Mit {refried-beans}."
 it:
   title: Huevos rancheros

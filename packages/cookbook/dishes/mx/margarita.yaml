@@ -24,7 +24,7 @@ es:
 pt:
   title: "Margarita"
   rim: "Umedeça a borda das taças com um pouco {do lime} e passe {no salt}."
-  shake: "Bata {o tequila+liqueur+lime} na coqueteleira com metade {do ice}, até gelar bem. Coe nas taças sobre o restante."
+  shake: "Agite {o tequila+liqueur+lime} na coqueteleira com metade {do ice}, até gelar bem. Coe nas taças sobre o restante."
   tips: "Deixe as taças antes no congelador."
 fr:
   title: "Margarita"
@@ -34,7 +34,7 @@ fr:
 de:
   title: "Margarita"
   rim: "Die Glasränder mit etwas {lime} befeuchten und in {salt} tauchen."
-  shake: "{Den tequila+liqueur+lime} mit der Hälfte {vom ice} kräftig schütteln, bis der Shaker beschlägt. Auf den Rest in die Gläser abseihen."
+  shake: "{Den tequila+liqueur+lime} mit der Hälfte {vom ice} kräftig schütteln, bis der Shaker beschlägt. Die übrigen Würfel in die Gläser geben und den Drink darüber abseihen."
   tips: "Die Gläser vorher ins Gefrierfach stellen."
 it:
   title: "Margarita"

@@ -29,10 +29,10 @@ es:
   tips: "Recalentado a la mañana siguiente sabe aún mejor."
 pt:
   title: "Menudo mexicano"
-  boil: "Afervente {o tripe} por {time} e lave. Cozinhe {no water} com {o salt} e metade {do onion} por {time2}, retirando a espuma, até amaciar."
-  sauce: "Hidrate {o chilli} em uma concha do caldo quente por {time} e bata com {o garlic}."
+  boil: "Ferva {o tripe} por {time} e lave. Cozinhe {no water} com {o salt} e metade {do onion} por {time2}, retirando a espuma, até amaciar."
+  sauce: "Hidrate {o chilli} em uma concha do caldo quente por {time} e triture com {o garlic}."
   finish: "Coe sobre a panela[, junte {o hominy}] e cozinhe por {time}. Sirva com {o oregano}, {o lime} e o restante {do onion}."
-  tips: "Requentado na manhã seguinte fica ainda melhor."
+  tips: "Reaquecido na manhã seguinte, fica ainda melhor."
 fr:
   title: "Menudo mexicain"
   boil: "Blanchissez {le tripe} {time} et rincez. Laissez mijoter {time2} dans {le water} avec {le salt} et la moitié {du onion}, en écumant."
@@ -44,8 +44,8 @@ de:
   aka: [mexikanische Kuttelsuppe]
   boil: "{Den tripe} {time} blanchieren und abspülen. {Im water} mit {dem salt} und der Hälfte {vom onion} {time2} weich köcheln, dabei abschäumen."
   sauce: "{Den chilli} {time} in einer Kelle heißem Sud einweichen und mit {dem garlic} pürieren."
-  finish: "In den Topf passieren[, {den hominy} zugeben] und {time} köcheln. Mit {dem oregano}, {dem lime} und dem Rest {vom onion} servieren."
-  tips: "Am nächsten Morgen aufgewärmt schmeckt er noch besser."
+  finish: "Das Püree durch ein Sieb in den Topf streichen[, {den hominy} zugeben] und {time} köcheln. Mit {dem oregano}, {dem lime} und dem Rest {vom onion} servieren."
+  tips: "Am nächsten Morgen aufgewärmt schmeckt die Suppe noch besser."
 it:
   title: "Menudo messicano"
   boil: "Sbollentate {il tripe} per {time} e sciacquate. Cuocete {nel water} con {il salt} e metà {del onion} per {time2}, schiumando."

@@ -50,7 +50,7 @@ pt:
   poach: "Cozinhe {o chicken+salt} {no water} por {time}, até a carne estar bem cozida. Guarde o caldo."
   chillies: "Frite {o ancho+pasilla} por uns segundos em metade {do fat}. Deixe em água quente por {time2} e escorra."
   fry: "Na mesma frigideira, doure separadamente {o almond+raisin+tortilla}, e depois {o onion+garlic+tomato}."
-  blend: "Bata tudo o que fritou com {o cinnamon+aniseed}, a maior parte {do sesame} e metade do caldo, até ficar bem liso. Coe."
+  blend: "Triture tudo o que fritou com {o cinnamon+aniseed}, a maior parte {do sesame} e metade do caldo, até ficar bem liso. Coe."
   simmer: "Refogue a pasta no restante {do fat} por {time}, mexendo. Junte {o chocolate+sugar} e cozinhe por {time2}, diluindo com caldo até cobrir a colher."
   finish: "Aqueça a carne no molho por {time} e salpique o restante {do sesame}."
   tips: "Descarte o que queimar, ou o molho todo amarga."

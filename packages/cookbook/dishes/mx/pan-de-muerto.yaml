@@ -33,11 +33,11 @@ es:
 pt:
   title: Pan de muerto
   aka: [pão dos mortos]
-  knead: "Sove {o flour+yeast+egg+milk+zest+blossom+salt} com dois terços {do sugar} por {time}. Junte três quartos {do butter} e sove por {time2}, até ficar lisa."
-  shape: "Separe um quarto e faça duas bolas com o restante, na assadeira forrada. Com a parte separada, molde ossinhos e duas bolinhas; cruze-os por cima e ponha a bolinha no topo. Deixe crescer por {time2}."
+  knead: "Sove {o flour+yeast+egg+milk+zest+blossom+salt} com dois terços {do sugar} por {time}. Junte três quartos {do butter} e sove por {time2}, até a massa ficar lisa."
+  shape: "Separe um quarto e faça duas bolas com o restante, na assadeira forrada. Com a parte separada, molde ossinhos e duas bolinhas; cruze os ossinhos sobre os pães e ponha uma bolinha no topo de cada um. Deixe crescer por {time2}."
   bake: "Asse por {time}, até dourar e soar oco por baixo."
-  coat: "Deixe amornar por {time}. Derreta o restante {do butter}, pincele e cubra com o restante {do sugar}."
-  tips: "No começo a massa gruda: continue sovando, sem acrescentar nada."
+  coat: "Deixe amornar por {time}. Derreta o restante {do butter}, pincele os pães e cubra-os com o restante {do sugar}."
+  tips: "No começo a massa gruda: continue a trabalhá-la, sem acrescentar nada."
 fr:
   title: Pan de muerto
   aka: [pain des morts]
@@ -50,9 +50,9 @@ de:
   title: Pan de muerto
   aka: [mexikanisches Totenbrot]
   knead: "{Den flour+yeast+egg+milk+zest+blossom+salt} mit zwei Dritteln {vom sugar} {time} kneten. Drei Viertel {vom butter} {time2} einarbeiten."
-  shape: "Ein Viertel abnehmen, den Rest auf Backpapier zu zwei Laiben formen. Aus dem Viertel knotige Stränge und zwei Kugeln rollen, die Stränge über Kreuz auflegen, die Kugel obenauf. {time2} gehen lassen."
+  shape: "Ein Viertel des Teigs abnehmen, den Rest auf Backpapier zu zwei Laiben formen. Aus dem Viertel knotige Stränge und zwei Kugeln rollen, die Stränge über Kreuz auflegen, je eine Kugel obenauf setzen. {time2} gehen lassen."
   bake: "{time} goldbraun backen, bis die Unterseite hohl klingt."
-  coat: "{time} abkühlen lassen. Den Rest {vom butter} zerlassen, aufpinseln und mit dem Rest {vom sugar} bestreuen."
+  coat: "{time} abkühlen lassen. Den Rest {vom butter} zerlassen, aufpinseln und die Laibe mit dem Rest {vom sugar} bestreuen."
   tips: "Der Teig klebt anfangs: einfach weiterkneten und nichts zugeben."
 it:
   title: Pan de muerto

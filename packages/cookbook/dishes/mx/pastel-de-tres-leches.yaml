@@ -34,7 +34,7 @@ es:
 pt:
   title: Bolo três leites
   whisk: "Bata as claras {do egg} em neve e junte {o sugar} aos poucos. Acrescente as gemas e {o vanilla} e envolva {o flour+powder}."
-  bake: "Asse em uma forma forrada de {pan 23x33} por {time}, até ficar fofo. Deixe amornar por {time2} e fure tudo."
+  bake: "Asse em uma forma forrada de {pan 23x33} por {time}, até ficar fofo. Deixe amornar por {time2} e fure toda a superfície."
   drench: "Misture {o condensed+evaporated} com um terço {do cream} e regue devagar, inclusive as bordas."
   top: "Bata o restante {do cream} até formar picos e cubra o bolo[; polvilhe {o cinnamon}]."
   tips: "Misture com delicadeza: é o ar da massa que segura a calda."
@@ -49,7 +49,7 @@ fr:
 de:
   title: Tres-Leches-Kuchen
   whisk: "{Den egg} trennen, das Eiweiß steif schlagen und {den sugar} einrieseln lassen. Das Eigelb und {den vanilla} einrühren, {den flour+powder} unterheben."
-  bake: "In einer ausgelegten Form ({pan 23x33}) {time} backen, bis der Teig federt. {time2} abkühlen lassen und dicht einstechen."
+  bake: "Die Masse in einer mit Backpapier ausgelegten Form ({pan 23x33}) {time} backen, bis der Teig federt. {time2} abkühlen lassen und dicht einstechen."
   drench: "{Den condensed+evaporated} mit einem Drittel {vom cream} mischen und langsam darübergießen, auch am Rand."
   top: "Den Rest {vom cream} steif schlagen und aufstreichen[, mit {dem cinnamon} bestäuben]."
   tips: "Behutsam unterheben: Nur ein luftiger Teig saugt alles auf."

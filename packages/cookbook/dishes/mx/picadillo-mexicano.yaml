@@ -34,7 +34,7 @@ es:
 pt:
   title: Picadillo mexicano
   brown: "Frite {o meat+onion} {no oil} em fogo alto por {time}, soltando os grumos, até dourar."
-  blend: "Bata {o tomato+garlic+chilli+salt} com {o water}."
+  blend: "Triture {o tomato+garlic+chilli+salt} com {o water}."
   simmer: "Junte à panela com {o potato+carrot}. Tampe e cozinhe por {time}, até tudo ficar macio e bem cozido."
   finish: "[Acrescente {o pea}. ]Cozinhe sem tampa por {time}, até o molho encorpar."
   serve: "Com {rice} e {corn-tortilla} quentes."
@@ -49,7 +49,7 @@ de:
   title: Mexikanisches Picadillo
   brown: "{Den meat+onion} {im oil} bei starker Hitze {time} krümelig braun braten."
   blend: "{Den tomato+garlic+chilli+salt} mit {dem water} pürieren."
-  simmer: "Mit {dem potato+carrot} in die Pfanne geben. Zugedeckt {time} köcheln, bis alles weich und durchgegart ist."
+  simmer: "Das Püree mit {dem potato+carrot} in die Pfanne geben. Zugedeckt {time} köcheln, bis alles weich und durchgegart ist."
   finish: "[{Den pea} zugeben. ]Offen {time} sämig einkochen."
   serve: "Mit {rice} und warmen {corn-tortilla}."
 it:

@@ -27,7 +27,7 @@ pt:
   aka: [vinagrete mexicano]
   steep: "Esprema {o lime} sobre {o onion+chilli}, junte {o salt} e espere {time} para suavizar."
   mix: "Misture {o tomato+cilantro} e deixe descansar por {time} antes de servir."
-  tips: "Pique tudo à faca: no processador vira água."
+  tips: "Pique tudo à faca: no processador, a mistura fica aguada."
 fr:
   title: Pico de gallo
   steep: "Pressez {le lime} sur {le onion+chilli}, ajoutez {le salt} et laissez reposer {time} pour en adoucir le piquant."

@@ -36,10 +36,10 @@ es:
 pt:
   title: Pozole vermelho
   broth: "Cozinhe {o meat+onion+garlic+salt} {no water} por {time}, retirando a espuma."
-  paste: "Deixe {o guajillo} em água quente por {time}. Bata com {o onion+garlic} da panela e uma concha de caldo."
+  paste: "Deixe {o guajillo} em água quente por {time}. Triture com {o onion+garlic} da panela e uma concha de caldo."
   simmer: "Coe o molho sobre a panela, junte {o hominy} e cozinhe por {time}, até tudo ficar bem macio."
   finish: "Desfie os pedaços e sirva em tigelas. Esfregue {o oregano} por cima[ e acompanhe com {o lettuce+radish+lime}]."
-  tips: "Requentado no dia seguinte, fica ainda melhor."
+  tips: "Reaquecido no dia seguinte, fica ainda melhor."
 fr:
   title: Pozole rouge
   broth: "Faites frémir {le meat+onion+garlic+salt} {time} dans {le water}, en écumant."

@@ -41,7 +41,7 @@ de:
   title: Quesadillas
   aka: [Käse-Quesadillas]
   warm: "{Den tortilla} in einer trockenen Pfanne bei mittlerer Hitze erwärmen, bis sie biegsam sind."
-  fill: "{Den cheese+epazote} jeweils auf einer Hälfte verteilen und zuklappen."
+  fill: "{Den cheese+epazote} jeweils auf einer Hälfte verteilen und die Fladen zuklappen."
   melt: "Portionsweise je Seite {time} rösten und leicht andrücken, bis die Füllung geschmolzen ist."
   serve: "Mit {salsa} oder {guacamole}."
 it:

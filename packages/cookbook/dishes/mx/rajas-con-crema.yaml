@@ -29,7 +29,7 @@ pt:
   char: "Toste {o poblano} na chama por {time} e abafe por {time2}. Tire a pele e as sementes e corte em tiras."
   soften: "Refogue {o onion+corn} {no oil} por {time}."
   finish: "Junte as tiras com {o cream+salt} e cozinhe em fogo baixo por {time}.[ Derreta por cima {o cheese}.]"
-  tips: "Tire a pele sem lavar, para manter o defumado."
+  tips: "Tire a pele sem lavar, para manter o sabor defumado."
 fr:
   title: "Rajas con crema"
   char: "Grillez {le poblano} {time} sur la flamme et laissez reposer {time2} à couvert. Pelez, épépinez et coupez en lanières."
@@ -38,7 +38,7 @@ fr:
   tips: "Pelez sans rincer pour garder le goût fumé."
 de:
   title: "Rajas con crema"
-  char: "{Den poblano} {time} über der Flamme rösten und {time2} abdecken. Häuten, entkernen und in Streifen schneiden."
+  char: "{Den poblano} {time} über der Flamme rösten und {time2} abgedeckt ruhen lassen. Häuten, entkernen und in Streifen schneiden."
   soften: "{Den onion+corn} {im oil} {time} dünsten."
   finish: "Die Streifen mit {dem cream+salt} zugeben und {time} sanft köcheln.[ {Den cheese} darin schmelzen.]"
   tips: "Beim Häuten nicht abspülen, so bleibt das Röstaroma."

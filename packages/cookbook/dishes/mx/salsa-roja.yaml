@@ -29,7 +29,7 @@ pt:
   title: Salsa roja mexicana
   aka: [molho mexicano]
   char: "Toste {o tomato+chilli+onion+garlic} em uma frigideira seca por {time}, virando. Retire cada um quando estiver macio e chamuscado."
-  grind: "Descasque {o garlic} e soque com {o chilli+onion+salt} no pilão, ou pulse no liquidificador."
+  grind: "Descasque {o garlic} e soque com {o chilli+onion+salt} no pilão, ou triture rapidamente no liquidificador."
   finish: "Junte {o tomato} com a pele e amasse, deixando pedacinhos.[ Misture {o cilantro}.]"
   tips: "Dura três dias na geladeira."
 fr:
@@ -45,7 +45,7 @@ de:
   char: "{Den tomato+chilli+onion+garlic} in einer trockenen Pfanne {time} rösten und wenden. Herausnehmen, was weich und schwarz gefleckt ist."
   grind: "{Den garlic} schälen und mit {dem chilli+onion+salt} im Mörser zerreiben oder kurz mixen."
   finish: "{Den tomato} samt Haut zugeben und stückig zerdrücken.[ {Den cilantro} unterrühren.]"
-  tips: "Im Kühlschrank hält sie drei Tage."
+  tips: "Im Kühlschrank hält sich die Salsa drei Tage."
 it:
   title: Salsa roja
   aka: [salsa messicana]

@@ -32,8 +32,8 @@ pt:
   title: Molho verde mexicano
   boil: "Cozinhe {o tomatillo+chilli} em água por {time}, em fogo baixo, até mudarem de cor sem estourar."
   cool: "Retire e deixe amornar por {time}; guarde a água."
-  blend: "Bata rapidamente com {o garlic+onion+cilantro+salt}, diluindo com um pouco da água."
-  tips: "Para um sabor defumado, toste em frigideira seca em vez de ferver."
+  blend: "Triture rapidamente com {o garlic+onion+cilantro+salt}, diluindo com um pouco da água."
+  tips: "Para um sabor defumado, toste os legumes em uma frigideira seca em vez de os ferver."
 fr:
   title: Salsa verde mexicaine
   boil: "Pochez {le tomatillo+chilli} {time} dans l'eau frémissante, jusqu'à obtenir une teinte vert olive, sans les faire éclater."

@@ -31,7 +31,7 @@ es:
 pt:
   title: Sopa de fideo
   aka: [sopa mexicana de macarrão]
-  blend: "Bata {o tomato+onion+garlic} com uma concha {do stock}."
+  blend: "Triture {o tomato+onion+garlic} com uma concha {do stock}."
   toast: "Frite {o pasta} {no oil} em fogo médio por {time}, mexendo, até dourar."
   fry: "Coe o molho sobre a panela e apure por {time}."
   simmer: "Junte o restante {do stock} e cozinhe por {time}, até amaciar. Acerte {o salt}."
@@ -47,7 +47,7 @@ de:
   title: Mexikanische Nudelsuppe
   blend: "{Den tomato+onion+garlic} mit einer Kelle {stock} pürieren."
   toast: "{Den pasta} {im oil} bei mittlerer Hitze unter Rühren in {time} goldbraun rösten."
-  fry: "Das Püree dazupassieren und {time} einkochen."
+  fry: "Das Püree durch ein Sieb dazustreichen und {time} einkochen."
   simmer: "Den Rest {vom stock} zugießen und {time} köcheln lassen. Mit {salt} abschmecken."
   serve: "Mit {avocado.sg} und einem Spritzer {lime.sg}."
 it:

@@ -33,11 +33,11 @@ es:
 pt:
   title: Sopa de tortilha
   aka: [sopa asteca]
-  fry: "Frite {o tortilla} aos poucos {no oil}, até ficarem crocantes, e depois {o chilli} por uns segundos. Escorra."
-  base: "Bata {o tomato+onion+garlic} com metade {do chilli}. Refogue em uma colher do óleo por {time}, até escurecer."
+  fry: "Frite {o tortilla} aos poucos {no oil}, até as tiras ficarem crocantes, e depois {o chilli} por uns segundos. Escorra."
+  base: "Triture {o tomato+onion+garlic} com metade {do chilli}. Refogue em uma colher do óleo por {time}, até escurecer."
   simmer: "Junte {o stock}, cozinhe por {time} e acerte {o salt}."
   assemble: "Sirva sobre as tiras[, junte {o avocado+cheese}] e esfarele por cima o restante {do chilli}."
-  tips: "As de véspera ficam mais crocantes e absorvem menos óleo."
+  tips: "As tiras cortadas na véspera ficam mais crocantes e absorvem menos óleo."
 fr:
   title: Soupe aztèque
   aka: [soupe de tortillas]
@@ -52,7 +52,7 @@ de:
   fry: "{Den tortilla} portionsweise {im oil} knusprig braten, dann wenige Sekunden {den chilli}. Abtropfen lassen."
   base: "{Den tomato+onion+garlic} mit der Hälfte {vom chilli} pürieren und in einem Löffel Öl {time} einkochen."
   simmer: "{Den stock} zugießen, {time} köcheln lassen und mit {salt} abschmecken."
-  assemble: "Über die Streifen schöpfen[, {den avocado+cheese} zugeben] und den Rest {vom chilli} darüberbröseln."
+  assemble: "Die Suppe über die Streifen schöpfen[, {den avocado+cheese} zugeben] und den Rest {vom chilli} darüberbröseln."
   tips: "Fladen vom Vortag werden knuspriger und saugen weniger Öl auf."
 it:
   title: Zuppa di tortillas

@@ -30,7 +30,7 @@ es:
 pt:
   title: "Sopes mexicanos"
   knead: "Amasse {o masa+water+salt} até obter uma massa macia. Faça discos de {8 cm} com {6 mm} de espessura."
-  griddle: "Asse aos poucos em chapa seca, em fogo médio, até pintarem dos dois lados. Ainda quentes, belisque a volta para formar uma borda."
+  griddle: "Asse aos poucos em uma chapa seca, em fogo médio, até ganharem pintas dos dois lados. Com os discos ainda quentes, belisque-os a toda a volta para formar uma borda."
   top: "Doure a base {no oil}. Espalhe {o beans} e cubra com {o salsa+lettuce+cheese+cream}."
   tips: "Se as bordas racharem, junte um pouco mais de água à massa."
 fr:
@@ -42,7 +42,7 @@ fr:
 de:
   title: "Sopes"
   knead: "{Den masa+water+salt} weich verkneten. Zu {8 cm} großen, {6 mm} dicken Fladen drücken."
-  griddle: "Portionsweise ohne Fett bei mittlerer Hitze backen, bis beide Seiten Flecken haben. Noch warm rundum einen Rand hochkneifen."
+  griddle: "Portionsweise ohne Fett bei mittlerer Hitze backen, bis beide Seiten Flecken haben. Noch warm rundum mit den Fingern einen Rand hochziehen."
   top: "Die Böden {im oil} knusprig braten. Mit {dem beans} bestreichen und {den salsa+lettuce+cheese+cream} daraufgeben."
   tips: "Reißen die Ränder, etwas mehr Wasser einkneten."
 it:

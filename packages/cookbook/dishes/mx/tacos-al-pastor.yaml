@@ -35,7 +35,7 @@ es:
   serve: "Con {lime.sg} y {salsa-verde}."
 pt:
   title: Tacos al pastor
-  paste: "Deixe {o chilli} em água quente por {time}. Bata com {o achiote}, {o garlic}, {o vinegar}, {o salt}[, {o oregano}] e água suficiente para formar uma pasta."
+  paste: "Deixe {o chilli} em água quente por {time}. Triture com {o achiote}, {o garlic}, {o vinegar}, {o salt}[, {o oregano}] e água suficiente para formar uma pasta."
   marinate: "Cubra {o pork} com a pasta e leve à geladeira por {time}."
   sear: "Sele aos poucos {no oil}, em fogo alto, por {time}, até a carne ficar bem cozida e tostada nas bordas. Doure {o pineapple} por {time2} e pique tudo."
   fill: "Aqueça {o tortilla} na frigideira, recheie e finalize com {o onion+cilantro}."

@@ -34,8 +34,8 @@ es:
 pt:
   title: Tacos de carne asada
   aka: [tacos de carne]
-  season: "Esfregue {o steak} com {o garlic+oil+salt} e esprema um terço {do lime}. Deixe por {time}."
-  sear: "Seque a carne e grelhe na brasa ou em frigideira bem quente por {time} de cada lado."
+  season: "Esfregue {o steak} com {o garlic+oil+salt} e esprema um terço {do lime}. Deixe marinar por {time}."
+  sear: "Seque a carne e grelhe na brasa ou em uma frigideira bem quente por {time} de cada lado."
   rest: "Deixe descansar por {time} enquanto aquece {o tortilla}; fatie contra a fibra e pique."
   fill: "Monte os tacos com {o onion+cilantro+sauce} e esprema o restante {do lime}."
   serve: "Com {guacamole} e {spring-onion} na brasa."
@@ -53,7 +53,7 @@ de:
   season: "{Den steak} mit {dem garlic+oil+salt} einreiben und ein Drittel {vom lime} darüber auspressen. {time} ziehen lassen."
   sear: "Trocken tupfen und über der Glut oder in einer sehr heißen Pfanne je Seite {time} braten."
   rest: "{time} ruhen lassen und dabei {den tortilla} erwärmen. Das Fleisch quer zur Faser klein schneiden."
-  fill: "Füllen, mit {dem onion+cilantro+sauce} belegen und den Rest {vom lime} darüber auspressen."
+  fill: "Die Fladen damit füllen, mit {dem onion+cilantro+sauce} belegen und den Rest {vom lime} darüber auspressen."
   serve: "Mit {guacamole} und {spring-onion} vom Rost."
 it:
   title: Tacos di carne asada

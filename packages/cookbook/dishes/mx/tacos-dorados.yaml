@@ -29,11 +29,11 @@ es:
   tips: "Escúrrelos de pie para que salga el aceite."
 pt:
   title: Flautas de frango
-  warm: "Aqueça {o tortilla} em frigideira seca e guarde em um pano, para não quebrarem."
+  warm: "Aqueça {o tortilla} em uma frigideira seca e guarde em um pano, para não quebrarem."
   roll: "Tempere {o filling} com {o salt}. Recheie, enrole bem apertado e prenda com um palito."
   fry: "Aqueça bem {o oil} e frite aos poucos por {time}, começando pela emenda, até dourar."
   top: "Escorra, tire os palitos e sirva com {o lettuce+cheese+sauce}."
-  tips: "Escorra em pé, para o óleo sair."
+  tips: "Escorra as flautas em pé, para o óleo sair."
 fr:
   title: Flautas au poulet
   warm: "Chauffez {le tortilla} à sec et gardez-les dans un linge, pour qu'elles ne cassent pas."
@@ -45,7 +45,7 @@ de:
   title: "Flautas mit {chicken}"
   warm: "{Den tortilla} in einer trockenen Pfanne erwärmen und in ein Tuch legen, damit sie nicht brechen."
   roll: "{Den filling} mit {dem salt} würzen, darauf verteilen, fest aufrollen und mit Zahnstochern feststecken."
-  fry: "{Den oil} gut erhitzen und die Rollen portionsweise {time} knusprig ausbacken, die Naht zuerst."
+  fry: "{Den oil} gut erhitzen und die Rollen portionsweise {time} knusprig ausbacken, zuerst mit der Naht nach unten."
   top: "Abtropfen lassen, die Zahnstocher entfernen und mit {dem lettuce+cheese+sauce} servieren."
   tips: "Aufrecht abtropfen lassen, dann läuft das Öl heraus."
 it:

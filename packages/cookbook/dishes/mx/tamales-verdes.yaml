@@ -34,10 +34,10 @@ es:
   tips: "Se congelan bien y se recalientan al vapor."
 pt:
   title: Tamales mexicanos de frango
-  husks: "Deixe {o husk} em água quente por {time} ou, na falta, corte quadrados de papel-manteiga."
-  beat: "Bata {o fat} por {time}, até aerar. Junte {o masa+powder+salt+stock} e bata por {time2}, até uma bolinha boiar na água."
+  husks: "Deixe {o husk} em água quente por {time} ou, se não tiver, corte quadrados de papel-manteiga."
+  beat: "Bata {o fat} por {time}, até obter um creme fofo. Junte {o masa+powder+salt+stock} e bata por {time2}, até uma bolinha boiar na água."
   wrap: "Espalhe uma colherada em cada palha e recheie com {o filling+sauce}. Dobre as laterais e depois a ponta."
-  steam: "Cozinhe em pé, no vapor, com tampa, por {time}, repondo água fervente, até a massa soltar da palha."
+  steam: "Cozinhe em pé, no vapor, com tampa, por {time}, repondo água fervente, até a massa se soltar da palha."
   rest: "Deixe firmar por {time}."
   tips: "Podem ser congelados e reaquecidos no vapor."
 fr:
@@ -52,10 +52,10 @@ de:
   title: "Mexikanische Tamales mit {chicken}"
   husks: "{Den husk} {time} in heißem Wasser einweichen oder ersatzweise Backpapier zuschneiden."
   beat: "{Den fat} {time} luftig schlagen. {Den masa+powder+salt+stock} {time2} unterschlagen, bis ein Klümpchen Teig in Wasser schwimmt."
-  wrap: "Je einen gehäuften Löffel auf die Blätter streichen und mit {dem filling+sauce} belegen. Die Seiten und das untere Ende einschlagen."
-  steam: "Aufrecht und zugedeckt {time} dämpfen, bis sich das Blatt sauber löst. Zwischendurch kochendes Wasser nachfüllen."
+  wrap: "Je einen gehäuften Löffel Teig auf die Blätter streichen und mit {dem filling+sauce} belegen. Die Seiten und das untere Ende einschlagen."
+  steam: "Die Päckchen aufrecht und zugedeckt {time} dämpfen, bis sich das Blatt sauber löst. Zwischendurch kochendes Wasser nachfüllen."
   rest: "{time} fest werden lassen."
-  tips: "Sie lassen sich gut einfrieren und im Dampf aufwärmen."
+  tips: "Tamales lassen sich gut einfrieren und im Dampf aufwärmen."
 it:
   title: Tamales messicani di pollo
   husks: "Ammollate {il husk} in acqua calda per {time} o, in mancanza, ritagliate quadrati di carta forno."

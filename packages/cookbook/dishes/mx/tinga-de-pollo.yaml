@@ -31,7 +31,7 @@ pt:
   title: Tinga de frango
   poach: "Cozinhe {o base} em água por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."
   fry: "Refogue {o onion} {no oil} por {time}, até murchar."
-  blend: "Bata {o tomato+chipotle+garlic+salt} com uma concha do caldo."
+  blend: "Triture {o tomato+chipotle+garlic+salt} com uma concha do caldo."
   simmer: "Junte o molho e {o base} à panela e cozinhe por {time}, até ficar suculento, sem sobrar líquido."
   serve: "Sobre {corn-tortilla} fritas, com {lettuce} e {avocado.sg}."
 fr:

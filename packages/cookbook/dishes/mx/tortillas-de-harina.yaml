@@ -28,11 +28,11 @@ es:
   tips: "Si la masa se encoge al estirarla, le falta reposo."
 pt:
   title: Tortilhas de trigo caseiras
-  knead: "Esfregue {o fat} com {o flour+powder+salt}. Junte {o water} e sove por {time}, até ficar lisa."
+  knead: "Esfregue {o fat} com {o flour+powder+salt}. Junte {o water} e sove por {time}, até a massa ficar lisa."
   rest: "Faça bolinhas do tamanho de uma bola de golfe, cubra e deixe descansar por {time}."
-  roll: "Abra cada uma em um disco de {20 cm}, quase transparente."
-  cook: "Cozinhe em frigideira seca e quente por {time} de cada lado, até formar bolhas e pintas. Empilhe em um pano."
-  tips: "Se a massa encolher ao abrir, deixe descansar mais."
+  roll: "Estenda cada uma em um disco de {20 cm}, quase transparente."
+  cook: "Cozinhe em uma frigideira seca e quente por {time} de cada lado, até formar bolhas e pintas. Empilhe em um pano."
+  tips: "Se a massa encolher ao ser estendida, deixe-a descansar mais."
 fr:
   title: Tortillas de blé maison
   knead: "Sablez {le fat} avec {le flour+powder+salt}. Ajoutez {le water} et pétrissez {time}, jusqu'à obtenir une pâte lisse."
@@ -45,7 +45,7 @@ de:
   aka: [Weizentortillas]
   knead: "{Den fat} mit {dem flour+powder+salt} verreiben. {Den water} zugeben und {time} glatt kneten."
   rest: "Golfballgroße Kugeln formen und zugedeckt {time} ruhen lassen."
-  roll: "Jede hauchdünn zu einem Kreis von {20 cm} ausrollen."
+  roll: "Jede Kugel hauchdünn zu einem Kreis von {20 cm} ausrollen."
   cook: "In einer heißen, trockenen Pfanne je Seite {time} backen, bis sich Blasen und braune Flecken zeigen. In einem Tuch stapeln."
   tips: "Zieht sich der Teig zusammen, braucht er mehr Ruhe."
 it:

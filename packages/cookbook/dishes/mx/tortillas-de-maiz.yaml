@@ -27,9 +27,9 @@ es:
 pt:
   title: Tortilhas de milho
   aka: [tortilha mexicana]
-  knead: "Amasse {o masa+salt} com {o water} por {time}, até a massa ficar macia e soltar das mãos. Cubra e deixe descansar por {time2}."
+  knead: "Amasse {o masa+salt} com {o water} por {time}, até a massa ficar macia e se soltar das mãos. Cubra e deixe descansar por {time2}."
   press: "Faça bolinhas do tamanho de uma bola de golfe. Achate entre dois plásticos, com uma prensa ou panela, até {2 mm} de espessura."
-  cook: "Ponha em uma frigideira seca e bem quente e vire assim que a borda secar. Vire de novo quando surgirem pintas e aperte de leve para inflar."
+  cook: "Ponha em uma frigideira seca e bem quente e vire assim que a borda secar. Vire de novo quando surgirem pintas e aperte de leve para inchar."
   wrap: "Empilhe dentro de um pano, para ficarem maleáveis."
   tips: "Se a borda rachar ao prensar, falta água na massa."
 fr:
@@ -44,7 +44,7 @@ de:
   title: Maistortillas
   knead: "{Den masa+salt} mit {dem water} {time} zu einem weichen, nicht klebrigen Teig kneten. Zugedeckt {time2} ruhen lassen."
   press: "Golfballgroße Kugeln formen und zwischen Folie mit einer Presse oder einem Topf {2 mm} dünn drücken."
-  cook: "In eine heiße, trockene Pfanne legen und wenden, sobald der Rand antrocknet. Bei braunen Flecken erneut wenden und leicht andrücken, damit sie sich aufblähen."
+  cook: "Die Fladen in eine heiße, trockene Pfanne legen und wenden, sobald der Rand antrocknet. Zeigen sich braune Flecken, erneut wenden und leicht andrücken, damit sie sich aufblähen."
   wrap: "In einem Tuch stapeln, so bleiben sie biegsam."
   tips: "Reißt der Rand beim Pressen ein, braucht der Teig mehr Wasser."
 it:

@@ -31,7 +31,7 @@ pt:
   peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas trocando a água várias vezes."
   blend: "Triture com {o onion+hot}, usando o mínimo de {water}, até obter uma pasta grossa e lisa. Bata por {time2}, até ficar fofa, e junte {o salt}."
   fry: "Frite às colheradas por {time}, virando uma vez, até dourar e cozinhar por dentro. Escorra em papel."
-  tips: "Para soltar as cascas mais depressa, pulse {o beans} rapidamente no liquidificador com bastante água."
+  tips: "Para soltar as cascas mais depressa, triture {o beans} rapidamente no liquidificador com bastante água."
 fr:
   title: Akara
   peel: "Faites tremper {le beans} {time}, frottez les grains entre les paumes et éliminez les peaux dans plusieurs eaux."
@@ -42,7 +42,7 @@ de:
   title: Akara
   peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die Häute mit reichlich Wasser abschwemmen."
   blend: "Mit {dem onion+hot} sowie möglichst wenig {water} dick und glatt pürieren. {time2} luftig schlagen, dann {den salt} zugeben."
-  fry: "Löffelweise {time} frittieren, bis die Bällchen goldbraun und durchgegart sind, einmal wenden. Abtropfen lassen."
+  fry: "Den Teig löffelweise {time} frittieren, bis die Bällchen goldbraun und durchgegart sind, einmal wenden. Abtropfen lassen."
   tips: "Die Häute lösen sich schneller, wenn man {den beans} mit viel Wasser ganz kurz anmixt."
 it:
   title: Akara

@@ -27,7 +27,7 @@ es:
   tips: "Usa el tubérculo africano, blanco y de piel leñosa, y pélalo con guantes: crudo puede irritar las manos."
 pt:
   title: Asaro (ensopado de inhame)
-  boil: "Bata {o capsicum+tomato+onion+hot} e despeje sobre {o yam} em uma panela. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até amaciar."
+  boil: "Triture {o capsicum+tomato+onion+hot} e despeje sobre {o yam} em uma panela. Junte {o stock+palm+salt}, tampe e cozinhe por {time}, até amaciar."
   mash: "Amasse um terço dos pedaços no molho.[ Misture {o fish+spinach}.] Deixe engrossar em fogo baixo por {time}."
   tips: "Use o tubérculo africano, branco e de casca grossa, e descasque com luvas: cru, pode irritar as mãos."
 fr:

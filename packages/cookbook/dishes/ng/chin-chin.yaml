@@ -28,9 +28,9 @@ es:
 pt:
   title: Chin chin
   dough: "Esfarele {o butter} com {o flour+sugar+nutmeg+powder}. Junte {o milk}, forme uma massa firme, cubra e deixe descansar por {time2}."
-  cut: "Abra com {5 mm} e corte quadradinhos de {1 cm}, sem deixar grudar."
+  cut: "Estenda-a com {5 mm} de espessura e corte quadradinhos de {1 cm}, sem deixar grudar."
   fry: "Frite pequenas porções por {time} cada, mexendo, até dourar. Espalhe sobre papel: ficam crocantes ao esfriar."
-  tips: "Retire ainda um pouco claros, pois continuam a dourar. Frios, duram semanas bem fechados."
+  tips: "Retire-os ainda um pouco claros, pois continuam a dourar. Frios, duram semanas em um recipiente bem fechado."
 fr:
   title: Chin chin
   dough: "Sablez {le butter} avec {le flour+sugar+nutmeg+powder}. Incorporez {le milk} pour obtenir une pâte ferme, couvrez et laissez reposer {time2}."
@@ -40,8 +40,8 @@ fr:
 de:
   title: Chin-Chin
   dough: "{Den butter} mit {dem flour+sugar+nutmeg+powder} verreiben. Mit {dem milk} zu einem festen Teig kneten und zugedeckt {time2} ruhen lassen."
-  cut: "{5 mm} dick ausrollen und in Quadrate von {1 cm} schneiden."
-  fry: "In kleinen Portionen je {time} unter Rühren goldgelb frittieren. Auf Küchenpapier ausbreiten, beim Abkühlen werden sie knusprig."
+  cut: "Den Teig {5 mm} dick ausrollen und in Quadrate von {1 cm} schneiden."
+  fry: "In kleinen Portionen je {time} unter Rühren goldgelb frittieren. Auf Küchenpapier ausbreiten, beim Abkühlen werden die Stücke knusprig."
   tips: "Etwas heller als gewünscht herausnehmen, sie dunkeln nach. Abgekühlt halten sie im Glas wochenlang."
 it:
   title: Chin chin

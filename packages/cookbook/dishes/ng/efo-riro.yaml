@@ -29,9 +29,9 @@ es:
   tips: "Una cucharada de iru (semillas de néré fermentadas) le da su sabor auténtico."
 pt:
   title: Efo riro
-  blanch: "Escalde {o greens} com água fervente, passe em água fria e esprema bem."
+  blanch: "Escalde {o greens} com água fervente, passe por água fria e esprema bem."
   fry: "Triture grosseiramente {o capsicum+onion+hot} e refogue {no palm} em fogo alto por {time}, até a gordura se separar."
-  finish: "Junte {o stock+meat+fish+salt} e cozinhe por {time}. Misture as folhas e deixe só {time2}, sem tampa."
+  finish: "Junte {o stock+meat+fish+salt} e cozinhe por {time}. Misture as folhas e deixe só por {time2}, sem tampa."
   tips: "Uma colher de iru (sementes de néré fermentadas) dá o sabor autêntico."
 fr:
   title: Efo riro
@@ -42,7 +42,7 @@ fr:
 de:
   title: Efo Riro
   blanch: "{Den greens} mit kochendem Wasser übergießen, abschrecken und gut ausdrücken."
-  fry: "{Den capsicum+onion+hot} grob mixen und {im palm} bei guter Hitze {time} braten, bis sich das Öl absetzt."
+  fry: "{Den capsicum+onion+hot} grob mixen und {im palm} bei kräftiger Hitze {time} braten, bis sich das Öl absetzt."
   finish: "{Den stock+meat+fish+salt} zugeben und {time} köcheln lassen. Die Blätter offen nur {time2} mitgaren."
   tips: "Ein Löffel Iru (fermentierte Néré-Samen) gibt den typischen Geschmack."
 it:

@@ -37,9 +37,9 @@ es:
 pt:
   title: Sopa de egusi
   boil: "Cozinhe {o meat} com {o water}, {o salt} e metade {do onion} por {time}, com tampa, até amaciar. Guarde o caldo."
-  fry: "Bata {o capsicum+hot} com o restante {do onion} e refogue {no palm} em fogo médio por {time}. Junte metade do caldo."
+  fry: "Triture {o capsicum+hot} com o restante {do onion} e refogue {no palm} em fogo médio por {time}. Junte metade do caldo."
   curds: "Umedeça {o egusi} até formar uma pasta grossa e junte às colheradas. Tampe e cozinhe por {time} sem mexer, para firmar em grumos."
-  finish: "Acrescente {o meat+shrimp+fish} e mais um pouco de caldo e cozinhe por {time}. Junte {o spinach} e deixe mais {time2}."
+  finish: "Acrescente {o meat+shrimp+fish} e mais um pouco de caldo e cozinhe por {time}. Junte {o spinach} e cozinhe por mais {time2}."
   tips: "A pasta deve ficar firme na colher. Se estiver mole, desfaz-se em vez de formar grumos."
   serve: "Com inhame pilado ou eba."
 fr:
@@ -54,8 +54,8 @@ fr:
 de:
   title: Egusi-Suppe
   boil: "{Den onion} zur Hälfte mit {dem meat+water+salt} aufsetzen und alles zugedeckt {time} weich köcheln. Den Sud aufheben."
-  fry: "Den Rest {vom onion} mit {dem capsicum+hot} pürieren und {im palm} bei mittlerer Hitze {time} braten. Die Hälfte vom Sud angießen."
-  curds: "{Den egusi} zu einer dicken Paste anfeuchten und löffelweise hineinsetzen. Zugedeckt {time} ohne Rühren stocken lassen."
+  fry: "Den Rest {vom onion} mit {dem capsicum+hot} pürieren und {im palm} bei mittlerer Hitze {time} braten. Die Hälfte des Suds angießen."
+  curds: "{Den egusi} anfeuchten, zu einer dicken Paste rühren und löffelweise hineinsetzen. Zugedeckt {time} ohne Rühren stocken lassen."
   finish: "{Den meat+shrimp+fish} sowie etwas Sud zugeben und {time} köcheln lassen. {Den spinach} noch {time2} mitgaren."
   tips: "Die Paste muss auf dem Löffel stehen. Ist sie zu nass, löst sie sich auf, statt zu stocken."
   serve: "Mit gestampftem Yams oder Eba."

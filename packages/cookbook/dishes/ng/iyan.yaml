@@ -22,7 +22,7 @@ es:
 pt:
   title: Iyan (inhame pilado)
   boil: "Cozinhe {o yam} {no water} por {time}, sem salgar, até amaciar por completo. Escorra e guarde um pouco do líquido."
-  pound: "Soque ainda quente no pilão ou bata no processador, juntando colheradas do líquido, até ficar liso e elástico. Faça bolas com as mãos molhadas."
+  pound: "Soque ainda quente no pilão ou triture no processador, juntando colheradas do líquido, até ficar liso e elástico. Faça bolas com as mãos molhadas."
   tips: "Desfaça todos os grumos antes de juntar líquido: com a massa molhada, já não saem."
   serve: "Com egusi ou efo riro."
 fr:

@@ -37,7 +37,7 @@ es:
   serve: "Con tajadas fritas de {plantain.sg}."
 pt:
   title: Arroz jollof
-  blend: "Bata {o tomato+bell+chilli} com metade {do onion} no liquidificador."
+  blend: "Triture {o tomato+bell+chilli} com metade {do onion} no liquidificador."
   fry: "Refogue o restante {do onion} {no oil} em uma panela grossa. Junte {o paste+curry+thyme+bay} e frite até escurecer."
   reduce: "Despeje o purê e cozinhe em fogo médio por {time}, até engrossar e soltar o óleo."
   steam: "Junte {o stock+salt+rice} e deixe ferver. Vede com papel-alumínio e a tampa e cozinhe em fogo baixo por {time}, mexendo uma vez, até o grão amaciar."

@@ -32,9 +32,9 @@ es:
 pt:
   title: Moi moi
   peel: "Deixe {o beans} de molho por {time}, esfregue entre as mãos e retire as cascas trocando a água várias vezes."
-  blend: "Bata com {o capsicum+onion+hot+shrimp+water} até ficar bem liso. Misture {o oil+salt} e distribua em forminhas untadas[, com {o egg} no meio]."
+  blend: "Triture com {o capsicum+onion+hot+shrimp+water} até ficar bem liso. Misture {o oil+salt} e distribua em forminhas untadas[, com {o egg} no meio]."
   steam: "Cubra com alumínio e ponha em uma panela com água fervente até um terço da altura. Tampe, ferva em fogo alto por {time2} e cozinhe por mais {time}, repondo a água, até uma faca sair limpa."
-  tips: "Deixe espaço nas forminhas, pois cresce, e espere um pouco antes de desenformar: ganha firmeza ao amornar."
+  tips: "Deixe espaço nas forminhas, pois a massa cresce, e espere um pouco antes de desenformar: ganha firmeza ao amornar."
 fr:
   title: Moi moi
   peel: "Faites tremper {le beans} {time}, frottez les grains entre les paumes et éliminez les peaux dans plusieurs eaux."
@@ -44,8 +44,8 @@ fr:
 de:
   title: Moi-Moi
   peel: "{Den beans} {time} einweichen, kräftig zwischen den Händen reiben und die Häute mit reichlich Wasser abschwemmen."
-  blend: "Mit {dem capsicum+onion+hot+shrimp+water} ganz fein pürieren. {Den oil+salt} unterschlagen und in gefettete Förmchen füllen[, {den egg} hineindrücken]."
-  steam: "Mit Alufolie abdecken und zu einem Drittel in kochendes Wasser stellen. Zugedeckt {time2} sprudelnd kochen, dann {time} dämpfen, bis ein Messer sauber bleibt. Wasser nachfüllen."
+  blend: "Mit {dem capsicum+onion+hot+shrimp+water} ganz fein pürieren. {Den oil+salt} unterschlagen und die Masse in gefettete Förmchen füllen[, {den egg} hineindrücken]."
+  steam: "Mit Alufolie abdecken und zu einem Drittel in kochendes Wasser stellen. Zugedeckt {time2} sprudelnd kochen, dann {time} dämpfen, bis ein Messer sauber bleibt. Bei Bedarf Wasser nachfüllen."
   tips: "In den Förmchen Platz zum Aufgehen lassen und vor dem Stürzen kurz warten, beim Abkühlen wird die Masse fester."
 it:
   title: Moi moi

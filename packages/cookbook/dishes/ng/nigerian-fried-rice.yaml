@@ -32,7 +32,7 @@ pt:
   cook: "Cozinhe {o rice} {no stock} com {o curry+thyme+salt} por {time}, com tampa, até secar. Espalhe e deixe sair o vapor por {time2}."
   fry: "Frite {o onion+liver} {no oil} em fogo alto por {time}[{?liver}, até não restar nada rosado]. Junte {o veg+capsicum} e salteie por {time2}."
   toss: "Acrescente {o rice} aos poucos e salteie por {time}, até ficar quente e soltinho."
-  tips: "Salteie aos poucos em uma frigideira larga. Leve logo as sobras à geladeira: este prato estraga depressa."
+  tips: "Salteie aos poucos em uma frigideira larga. Leve logo as sobras à geladeira: este prato pode azedar depressa."
 fr:
   title: Riz sauté nigérian
   cook: "Cuisez {le rice} {time} à couvert dans {le stock} avec {le curry+thyme+salt}, jusqu'à absorption. Étalez et laissez sécher {time2}."
@@ -43,7 +43,7 @@ de:
   title: Nigerianischer Bratreis
   cook: "{Den rice} {im stock} mit {dem curry+thyme+salt} zugedeckt {time} garen, bis alles aufgesogen ist. Ausbreiten und {time2} ausdampfen lassen."
   fry: "{Den onion+liver} {im oil} bei starker Hitze {time} braten[{?liver}, bis nichts mehr rosa ist]. {Den veg+capsicum} {time2} mitbraten."
-  toss: "{Den rice} nach und nach zugeben und {time} heiß und körnig braten."
+  toss: "{Den rice} nach und nach zugeben und {time} braten, bis alles heiß und körnig ist."
   tips: "Portionsweise in einer weiten Pfanne braten. Reste rasch abkühlen und kalt stellen, das Gericht verdirbt schnell."
 it:
   title: Riso saltato nigeriano

@@ -34,9 +34,9 @@ es:
   tips: "El relleno debe estar jugoso pero bien frío, o ablandará la masa y se abrirán los bordes."
 pt:
   title: Pastéis de forno nigerianos
-  dough: "Separe uma colher {do flour}. Esfarele o restante com {o butter} e metade {do salt}, dê liga com {o cold} e leve à geladeira por {time2}."
+  dough: "Separe uma colher {do flour}. Esfarele o restante com {o butter} e metade {do salt}, ligue a massa com {o cold} e leve à geladeira por {time2}."
   filling: "Refogue {o beef+onion} por {time}, até não restar nada rosado. Junte a colherada reservada de {flour}, depois {o potato+carrot+curry+stock} com o restante {do salt}. Cozinhe por {time2} e deixe esfriar."
-  shape: "Abra a massa com {4 mm} e corte discos de {15 cm}. Recheie, dobre, feche com um garfo e fure por cima."
+  shape: "Estenda a massa com {4 mm} de espessura e corte discos de {15 cm}. Recheie, dobre, feche com um garfo e fure por cima."
   bake: "Pincele com {o egg} e asse por {time}, até dourar de leve."
   tips: "O recheio deve estar suculento, mas bem frio, ou amolece a massa e as bordas abrem."
 fr:
@@ -50,7 +50,7 @@ de:
   title: Nigerianische Fleischtaschen
   dough: "Einen Löffel {flour} aufheben. Den Rest mit {dem butter} und der Hälfte {vom salt} verreiben, mit {dem cold} binden und {time2} kühlen."
   filling: "{Den beef+onion} {time} braten, bis nichts mehr rosa ist. Den aufgehobenen Löffel {flour}, dann {den potato+carrot+curry+stock} sowie den Rest {vom salt} einrühren. {time2} weich köcheln und abkühlen lassen."
-  shape: "Den Teig {4 mm} dick ausrollen und Kreise von {15 cm} ausstechen. Füllen, zuklappen, mit einer Gabel festdrücken und einstechen."
+  shape: "Den Teig {4 mm} dick ausrollen und Kreise von {15 cm} ausstechen. Die Füllung daraufgeben, die Kreise zuklappen, mit einer Gabel festdrücken und einstechen."
   bake: "Mit {dem egg} bestreichen und {time} goldgelb backen."
   tips: "Die Füllung soll saftig, aber ganz kalt sein, sonst weicht der Teig auf und die Ränder öffnen sich."
 it:

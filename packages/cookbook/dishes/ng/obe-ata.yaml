@@ -31,11 +31,11 @@ es:
   tips: "Si la salsa sigue ácida, necesita freírse más. Tapa la olla a medias, porque salpica."
 pt:
   title: Obe ata (ensopado nigeriano)
-  boil: "Cozinhe {o chicken} com {o curry+thyme+salt+water} por {time}, com tampa. Enquanto isso, bata {o tomato+capsicum+hot+onion}."
-  brown: "Retire a carne, guarde o líquido e seque-a. Doure {no oil} por {time} e reserve, deixando a gordura na panela."
+  boil: "Cozinhe {o chicken} com {o curry+thyme+salt+water} por {time}, com tampa. Enquanto isso, triture {o tomato+capsicum+hot+onion}."
+  brown: "Retire a carne, seque-a e guarde o líquido. Doure {no oil} por {time} e reserve, deixando a gordura na panela."
   fry: "Despeje o purê no óleo com cuidado e frite em fogo médio por {time}, mexendo, até escurecer e o óleo subir."
   finish: "Junte a carne e o líquido e deixe por {time}, até cozinhar por completo."
-  tips: "Se o molho ainda estiver ácido, precisa fritar mais. Tampe a panela pela metade, pois espirra."
+  tips: "Se o molho ainda estiver ácido, precisa fritar mais. Tampe a panela pela metade, porque salpica."
 fr:
   title: Obe ata (ragoût rouge nigérian)
   boil: "Faites mijoter {le chicken} {time} à couvert avec {le curry+thyme+salt+water}. Pendant ce temps, mixez {le tomato+capsicum+hot+onion}."
@@ -48,7 +48,7 @@ de:
   boil: "{Den chicken} mit {dem curry+thyme+salt+water} zugedeckt {time} köcheln. Inzwischen {den tomato+capsicum+hot+onion} pürieren."
   brown: "Das Fleisch herausheben und trocken tupfen, den Sud aufheben. {Im oil} {time} bräunen und herausnehmen, das Fett bleibt im Topf."
   fry: "Das Püree vorsichtig ins Öl gießen und bei mittlerer Hitze {time} unter Rühren einkochen, bis sich das Öl absetzt."
-  finish: "Fleisch und Sud zugeben und {time} köcheln lassen, bis es durchgegart ist."
+  finish: "Fleisch und Sud zugeben und {time} köcheln lassen, bis alles durchgegart ist."
   tips: "Schmeckt die Sauce noch sauer, länger einkochen. Den Topf halb zudecken, es spritzt."
 it:
   title: Obe ata (stufato rosso nigeriano)

@@ -27,8 +27,8 @@ es:
 pt:
   title: Sopa de quiabo nigeriana
   base: "Refogue {o onion+hot} {no palm} por {time}. Junte {o stock+fish} e cozinhe por {time2}."
-  cook: "Acrescente {o okra+shrimp} e cozinhe sem tampa por {time}, até a sopa puxar fio e tudo estar cozido.[ Misture {o spinach} no fim.]"
-  tips: "Quanto mais fino o corte, mais liga a sopa ganha."
+  cook: "Acrescente {o okra+shrimp} e cozinhe sem tampa por {time}, até a sopa fazer fios e tudo estar cozido.[ Misture {o spinach} no fim.]"
+  tips: "Quanto mais fino o corte, mais espessa fica a sopa."
 fr:
   title: Sauce gombo nigériane
   aka: [sauce gombo]
@@ -39,7 +39,7 @@ de:
   title: Nigerianische Okrasuppe
   base: "{Den onion+hot} {im palm} {time} dünsten. {Den stock+fish} zugeben und {time2} köcheln lassen."
   cook: "{Den okra+shrimp} einrühren und offen {time} köcheln, bis die Suppe Fäden zieht und alles gerade gar ist.[ {Den spinach} darin zusammenfallen lassen.]"
-  tips: "Je feiner gehackt, desto sämiger wird die Suppe."
+  tips: "Je feiner die Schoten gehackt sind, desto sämiger wird die Suppe."
 it:
   title: Zuppa di okra nigeriana
   base: "Fate appassire {il onion+hot} {nel palm} per {time}. Unite {il stock+fish} e fate sobbollire {time2}."

@@ -28,8 +28,8 @@ pt:
   title: Puff-puff
   aka: [micates, bolinho frito africano]
   mix: "Bata {o flour+sugar+yeast+nutmeg+salt} com {o water} até obter uma massa grossa, lisa e elástica."
-  fry: "Com uma colher úmida, solte bolinhas perto da superfície. Frite aos poucos, virando sempre, até dourarem e cozinharem por dentro. Escorra."
-  tips: "Precisam flutuar no óleo, senão ficam achatadas."
+  fry: "Com uma colher úmida, deixe cair bolinhas de massa bem perto da superfície do óleo. Frite aos poucos, virando sempre, até dourarem e cozinharem por dentro. Escorra."
+  tips: "As bolinhas devem flutuar no óleo, senão ficam achatadas."
 fr:
   title: Puff-puff
   aka: [beignets africains, gbofloto]
@@ -40,8 +40,8 @@ de:
   title: Puff-Puff
   aka: [afrikanische Teigbällchen]
   mix: "{Den flour+sugar+yeast+nutmeg+salt} mit {dem water} zu einem dicken, glatten, zähen Teig schlagen."
-  fry: "Mit einem feuchten Löffel kleine Kugeln dicht über dem Öl hineingleiten lassen. Portionsweise unter Wenden goldbraun und gar ausbacken. Abtropfen lassen."
-  tips: "Sie müssen im Öl schwimmen, sonst werden sie flach."
+  fry: "Mit einem feuchten Löffel kleine Kugeln abstechen und aus geringer Höhe ins Öl gleiten lassen. Portionsweise unter Wenden ausbacken, bis sie goldbraun und gar sind. Abtropfen lassen."
+  tips: "Die Bällchen müssen im Öl schwimmen, sonst werden sie flach."
 it:
   title: Puff-puff
   aka: [frittelle africane]

@@ -30,10 +30,10 @@ es:
   serve: "Con rodajas de {onion.sg} y {tomato.sg}."
 pt:
   title: Suya (espetinho nigeriano)
-  spice: "Moa {o peanut} em pulsos curtos, seque com papel e misture com {o cayenne+paprika+ginger+garlic+salt}. Separe uma colherada."
+  spice: "Moa {o peanut} em impulsos curtos, seque com papel e misture com {o cayenne+paprika+ginger+garlic+salt}. Separe uma colherada."
   coat: "Espete {o beef} em zigue-zague, pincele com {o oil} e passe no tempero. Leve à geladeira por {time}."
   grill: "Asse na brasa ou na chapa por {time}, virando, até tostar as bordas. Polvilhe o tempero reservado."
-  tips: "Deixe a carne meio congelada para fatiar bem fino e molhe os espetos de madeira para não queimarem."
+  tips: "Deixe a carne meio congelada para a cortar em fatias bem finas e molhe os espetos de madeira para não queimarem."
   serve: "Com rodelas de {onion.sg} e {tomato.sg}."
 fr:
   title: Suya (brochettes nigérianes)
@@ -45,7 +45,7 @@ fr:
 de:
   title: Suya (nigerianische Spieße)
   spice: "{Den peanut} in kurzen Stößen mahlen, trocken tupfen und mit {dem cayenne+paprika+ginger+garlic+salt} mischen. Einen Löffel davon aufheben."
-  coat: "{Den beef} wellig aufspießen, mit {dem oil} bestreichen und in die Gewürze drücken. {time} kalt stellen."
+  coat: "{Den beef} wellenförmig aufspießen, mit {dem oil} bestreichen und in die Gewürze drücken. {time} kalt stellen."
   grill: "Über heißer Glut oder in der Grillpfanne {time} rundum knusprig grillen. Mit den übrigen Gewürzen bestreuen."
   tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden. Holzspieße wässern, damit sie nicht verbrennen."
   serve: "Mit rohen {onion~ringen} und {tomato~scheiben}."

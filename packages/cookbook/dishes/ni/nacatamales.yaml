@@ -37,7 +37,7 @@ es:
   tips: "Déjalos reposar un poco antes de abrirlos, para que la masa se asiente."
 pt:
   title: "Nacatamales"
-  marinate: "Tempere {o pork} com {o achiote+salt}, mais metade do suco {do orange}. Leve à geladeira por {time}."
+  marinate: "Tempere {o pork} com {o achiote+salt} e junte metade do suco {do orange}. Leve à geladeira por {time}."
   dough: "Cozinhe {o masa+stock+lard} com o suco restante por {time} em fogo médio, mexendo, até engrossar."
   wrap: "Passe {o leaf} pela chama para amolecer. Ponha massa em cada uma e, por cima, carne com {o rice+potato+tomato+onion+mint}. Dobre, embrulhe em alumínio e amarre."
   boil: "Empilhe sobre uma grade na panela, junte água fervente até a metade e cozinhe tampado por {time}, repondo a água, até a carne ficar macia e bem cozida."
@@ -54,7 +54,7 @@ de:
   marinate: "{Den pork} mit {achiote+salt} sowie der Hälfte des Safts {vom orange} einreiben. {time} kühlen."
   dough: "{Den masa+stock+lard} mit dem übrigen Saft bei mittlerer Hitze {time} dick rühren."
   wrap: "{Den leaf} über einer Flamme geschmeidig machen. Jeweils Teig, Fleisch, {rice+potato+tomato+onion+mint} daraufgeben. Einschlagen, in Alufolie wickeln und verschnüren."
-  boil: "Auf einem Rost in einen Topf stapeln, halbhoch kochendes Wasser angießen und zugedeckt {time} köcheln, bis das Fleisch durchgegart ist. Wasser nachfüllen."
+  boil: "Die Päckchen in einem Topf auf einem Rost stapeln, halbhoch kochendes Wasser angießen und zugedeckt {time} köcheln, bis das Fleisch durchgegart ist. Bei Bedarf Wasser nachfüllen."
   tips: "Vor dem Öffnen kurz ruhen lassen, damit der Teig fest wird."
 it:
   title: "Nacatamales"

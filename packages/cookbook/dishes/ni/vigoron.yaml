@@ -26,9 +26,9 @@ es:
   tips: "Ármalo al final para que siga crujiente."
 pt:
   title: "Vigorón"
-  slaw: "Misture {o cabbage+tomato+onion+chilli} com {o vinegar+salt} e deixe por {time}."
-  plate: "Tire o fio central {do cassava} e distribua nos pratos. Cubra com {o crackling} e a salada com seu tempero."
-  tips: "Monte na última hora para manter a crocância."
+  slaw: "Misture {o cabbage+tomato+onion+chilli} com {o vinegar+salt} e deixe descansar por {time}."
+  plate: "Tire o fio central {do cassava} e distribua nos pratos. Cubra com {o crackling} e a salada com o tempero."
+  tips: "Monte só no último momento, para tudo continuar crocante."
 fr:
   title: "Vigorón"
   slaw: "Mélangez {le cabbage+tomato+onion+chilli} avec {le vinegar+salt} et laissez reposer {time}."
@@ -38,7 +38,7 @@ de:
   title: "Vigorón"
   slaw: "{Den cabbage+tomato+onion+chilli} mit {vinegar+salt} mischen und {time} ziehen lassen."
   plate: "{Den cassava} von der Mittelfaser befreien und auf Teller verteilen. {Den crackling} und den Salat samt Saft daraufgeben."
-  tips: "Erst zuletzt anrichten, damit es knusprig bleibt."
+  tips: "Erst zuletzt anrichten, damit der Belag knusprig bleibt."
 it:
   title: "Vigorón"
   slaw: "Condite {il cabbage+tomato+onion+chilli} con {vinegar+salt} e lasciate riposare {time}."

@@ -31,9 +31,9 @@ pt:
   title: Poffertjes
   aka: [minipanquecas holandesas]
   mix: "Bata {o flour+buckwheat+yeast+salt} com {o milk+egg} até a massa ficar lisa e espessa."
-  fry: "Unte uma frigideira de cavidades com um pouco {do butter}, em fogo médio, e encha-as quase até a borda. Cozinhe por {time}, vire com um garfo ainda úmidos e deixe {time2}."
+  fry: "Unte uma frigideira de cavidades com um pouco {do butter}, em fogo médio, e encha-as quase até a borda. Cozinhe por {time}, vire-os com um garfo enquanto ainda estão úmidos e deixe por mais {time2}."
   finish: "Faça os demais e sirva quentes, com o resto {do butter} e {o icing}."
-  tips: "Sem a frigideira própria, pingue colherinhas em uma comum."
+  tips: "Sem a frigideira própria, ponha colherinhas de massa em uma comum."
 fr:
   title: Poffertjes
   aka: [mini-crêpes hollandaises]
@@ -45,9 +45,9 @@ de:
   title: Poffertjes
   aka: [holländische Minipfannkuchen]
   mix: "{Den flour+buckwheat+yeast+salt} mit {dem milk+egg} zu einem glatten, dicken Teig verrühren."
-  fry: "Eine Poffertjespfanne bei mittlerer Hitze mit etwas {butter} fetten und die Mulden knapp füllen. {time} backen, noch feucht mit einer Gabel wenden und {time2} fertig backen."
+  fry: "Eine Poffertjespfanne bei mittlerer Hitze mit etwas {butter} fetten und die Mulden nicht ganz voll mit Teig füllen. {time} backen, noch feucht mit einer Gabel wenden und {time2} fertig backen."
   finish: "Den übrigen Teig ebenso backen. Heiß mit dem Rest {butter} anrichten und dick mit {dem icing} bestäuben."
-  tips: "Ohne Spezialpfanne teelöffelweise in einer normalen Pfanne backen."
+  tips: "Ohne Spezialpfanne den Teig teelöffelweise in einer normalen Pfanne backen."
 it:
   title: Poffertjes
   aka: [frittelline olandesi]

@@ -36,7 +36,7 @@ fr:
 de:
   title: "Hojaldras aus Panama"
   knead: "{Den flour+powder+sugar+salt+water+fat} {time} weich und glatt kneten. In eigroße Kugeln teilen und zugedeckt {time2} ruhen lassen."
-  fry: "Von Hand dünn ausziehen und mittig einschneiden. Einzeln frittieren und wenden, bis sie Blasen werfen und goldgelb sind."
+  fry: "Die Kugeln von Hand zu dünnen Fladen ausziehen und mittig einschneiden. Einzeln frittieren und wenden, bis sie Blasen werfen und goldgelb sind."
   tips: "Zieht sich der Teig zusammen, länger ruhen lassen."
 it:
   title: "Hojaldras di Panama"

@@ -31,10 +31,10 @@ es:
   serve: "Con {rice}."
 pt:
   title: "Sancocho do Panamá"
-  sweat: "Tempere {o chicken} com {o garlic+salt}, mais metade {do culantro}. Refogue com tampa {no oil} com {o onion} por {time}."
+  sweat: "Tempere {o chicken} com {o garlic+salt} e junte metade {do culantro}. Refogue com tampa {no oil} com {o onion} por {time}."
   simmer: "Junte {o water} e metade {do yam}, retire a espuma e cozinhe em fogo baixo por {time}."
   finish: "Acrescente o resto {do yam} e cozinhe por {time}, até a carne ficar bem cozida e a sopa encorpar. Finalize com {o oregano} e a erva restante."
-  tips: "Corte miúda a primeira leva, para desmanchar e engrossar."
+  tips: "Corte a primeira metade em pedaços pequenos, para se desfazer e engrossar a sopa."
   serve: "Com {rice}."
 fr:
   title: "Sancocho panaméen"

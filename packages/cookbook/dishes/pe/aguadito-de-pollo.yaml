@@ -32,10 +32,10 @@ es:
   tips: "Espesa al reposar: aligéralo con agua caliente."
 pt:
   title: "Aguadito (canja verde peruana)"
-  brown: "Bata {o cilantro} com um pouco {do water}. Doure {o chicken} {no oil} por {time}, junte {o onion+garlic+amarillo} e refogue por {time2}, pondo o batido verde no fim."
+  brown: "Triture {o cilantro} com um pouco {do water}. Doure {o chicken} {no oil} por {time}, junte {o onion+garlic+amarillo} e refogue por {time2}, juntando o purê verde no fim."
   simmer: "Acrescente a água restante e {o salt} e cozinhe por {time}."
   finish: "Junte {o rice+potato+carrot+pea} e cozinhe por {time}, até tudo amaciar e a carne ficar bem cozida."
-  tips: "Engrossa ao descansar: solte com água quente."
+  tips: "A sopa engrossa ao descansar: dilua com água quente."
 fr:
   title: "Aguadito (soupe verte péruvienne)"
   brown: "Mixez {le cilantro} avec un peu {de water}. Faites dorer {le chicken} {time} dans {le oil}, ajoutez {le onion+garlic+amarillo} et faites revenir {time2}, en incorporant la purée verte à la fin."

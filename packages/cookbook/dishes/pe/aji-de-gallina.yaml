@@ -38,7 +38,7 @@ pt:
   aka: [frango cremoso peruano]
   poach: "Cozinhe {o chicken} {no water} com {o salt} por {time}, até a carne estar bem cozida. Desfie e guarde o caldo."
   base: "Enquanto isso, refogue {o onion+garlic} {no oil} por {time}. Junte {o paste} e frite em fogo baixo por {time2}, até o óleo se separar."
-  blend: "Bata {o bread+milk+nuts} com metade do caldo no liquidificador."
+  blend: "Triture {o bread+milk+nuts} com metade do caldo no liquidificador."
   finish: "Despeje no refogado e mexa em fogo baixo por {time}, até engrossar. Junte a carne[ e {o parmesan}] e ajuste com mais caldo.[ Decore com {o olive}.]"
   serve: "Sobre rodelas de {potato.sg} cozida, com {rice} e {egg.sg} cozido."
 fr:
@@ -53,7 +53,7 @@ de:
   poach: "{Den chicken} {im water} mit {dem salt} {time} köcheln lassen, bis das Fleisch durchgegart ist. Zerzupfen und den Sud aufheben."
   base: "Inzwischen {den onion+garlic} {im oil} {time} dünsten. {Den paste} {time2} sanft mitbraten, bis sich das Öl absetzt."
   blend: "{Den bread+milk+nuts} mit der Hälfte des Suds fein pürieren."
-  finish: "In die Pfanne gießen und bei milder Hitze {time} dicklich rühren. Das Fleisch[ und {den parmesan}] unterheben und mit Sud verdünnen.[ Mit {dem olive} garnieren.]"
+  finish: "Das Püree in die Pfanne gießen und bei milder Hitze {time} dicklich rühren. Das Fleisch[ und {den parmesan}] unterheben und mit Sud verdünnen.[ Mit {dem olive} garnieren.]"
   serve: "Auf gekochten {potato~scheiben}, mit {rice} und hart gekochtem {egg.sg}."
 it:
   title: Ají de gallina

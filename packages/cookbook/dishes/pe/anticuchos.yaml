@@ -30,7 +30,7 @@ pt:
   title: Anticuchos
   marinate: "Misture {o panca+vinegar+garlic+cumin+oregano+oil+salt} e separe um quarto. Corte {o heart} em pedaços de {4 cm}, com {1 cm} de espessura, e deixe no resto do tempero por {time}, na geladeira."
   thread: "Enfie três ou quatro pedaços em cada espeto umedecido."
-  grill: "Grelhe em fogo bem alto por {time} de cada lado, pincelando o tempero reservado, até tostar as bordas sem ressecar."
+  grill: "Grelhe em fogo bem alto por {time} de cada lado, pincelando com o tempero reservado, até tostar as bordas sem secar a carne."
   serve: "Com rodelas douradas de {potato.sg} e {corn-cob}."
 fr:
   title: Anticuchos

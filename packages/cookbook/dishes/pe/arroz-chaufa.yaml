@@ -35,7 +35,7 @@ pt:
   first: "Aqueça {o oil} em uma wok.[ Frite {o egg} em camada fina, retire e pique.] Salteie {o chicken} em fogo alto por {time2}, até dourar e cozinhar por completo."
   fry: "Junte {o ginger+garlic+bell} e, após {time}, {o rice}. Salteie por {time2}, desfazendo os grumos, até ficar bem quente."
   finish: "Despeje {o soy-sauce} pela borda da wok e misture {o egg+scallion+sesame-oil}."
-  tips: "Deixe os grãos tocarem o metal quente entre as mexidas, para o sabor defumado."
+  tips: "Deixe os grãos uns instantes sobre o metal quente, sem mexer, para ganharem um sabor defumado."
 fr:
   title: Arroz chaufa
   aka: [riz sauté péruvien]

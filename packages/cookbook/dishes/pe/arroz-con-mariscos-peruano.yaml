@@ -47,7 +47,7 @@ de:
   title: "Peruanischer Meeresfrüchtereis"
   fry: "{Den onion+garlic+red-pepper} {im oil} bei mittlerer Hitze dünsten. {Den amarillo+panca} mitbraten, bis sich das Öl absetzt."
   cook: "Die Hitze erhöhen, {den seafood+wine+stock+pea} zugeben und {time} kochen, bis alles durchgegart ist."
-  mix: "{Den rice} {time} unterheben, bis alles saftig ist. Mit {salt} abschmecken[ und {den cilantro} zugeben]."
+  mix: "{Den rice} unterheben und {time} mitgaren, bis alles saftig ist. Mit {salt} abschmecken[ und {den cilantro} zugeben]."
   tips: "Den Reis körnig lassen, er saugt die Sauce auf."
 it:
   title: "Riso peruviano ai frutti di mare"

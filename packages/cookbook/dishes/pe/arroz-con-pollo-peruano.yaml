@@ -36,10 +36,10 @@ es:
   serve: "Con sarza criolla."
 pt:
   title: Arroz com frango peruano
-  brown: "Tempere {o chicken} com metade {do salt}, doure {no oil} por {time} e retire. Bata {o cilantro} com um pouco {do water}."
+  brown: "Tempere {o chicken} com metade {do salt}, doure {no oil} por {time} e retire. Triture {o cilantro} com um pouco {do water}."
   base: "Refogue {o onion+garlic+paste} na mesma panela por {time}, junte o purê verde e deixe escurecer."
-  simmer: "Volte a carne com o resto da água e do sal.[ Junte {o beer}.] Tampe, cozinhe por {time}, até estar bem cozida, e retire-a."
-  steam: "Acrescente {o rice+carrot+pea+bell}; o líquido deve apenas cobrir. Tampe e cozinhe em fogo baixo por {time}. Ponha a carne por cima e espere {time2}."
+  simmer: "Devolva a carne à panela com o resto da água e do sal.[ Junte {o beer}.] Tampe, cozinhe por {time}, até estar bem cozida, e retire-a."
+  steam: "Acrescente {o rice+carrot+pea+bell}; o líquido deve apenas cobrir os grãos. Tampe e cozinhe em fogo baixo por {time}. Ponha a carne por cima e espere {time2}."
   serve: "Com sarza criolla."
 fr:
   title: Riz au poulet péruvien

@@ -33,7 +33,7 @@ pt:
   title: "Caldo de gallina peruano"
   simmer: "Ferva {o hen+water} e retire a espuma. Junte {o celery+ginger+salt} e cozinhe em fogo baixo por {time}, com a tampa entreaberta, até a carne ficar macia e bem cozida. Retire os aromáticos."
   cook: "Acrescente {o potato} e cozinhe por {time}; junte {o pasta} e cozinhe por mais {time2}."
-  finish: "Sirva em pratos fundos, com um pedaço de carne em cada[, e complete com {o egg+onion+lime}]."
+  finish: "Sirva em pratos fundos, com um pedaço de carne em cada um[, e complete com {o egg+onion+lime}]."
   tips: "Não tire toda a gordura dourada: o sabor está nela."
 fr:
   title: "Caldo de gallina (soupe de poule péruvienne)"

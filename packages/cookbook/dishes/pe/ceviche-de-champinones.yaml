@@ -25,7 +25,7 @@ es:
   serve: "Con rodajas de {sweet-potato.sg}."
 pt:
   title: "Ceviche de {mushroom.pl}"
-  blanch: "Escalde {o mushroom} por {time}, esfrie em água gelada e seque bem. Lave {o onion}."
+  blanch: "Escalde {o mushroom} por {time}, passe por água gelada e seque bem. Lave {o onion}."
   marinate: "Misture {o mushroom+celery+chilli+ginger+salt}, esprema {o lime} por cima e leve à geladeira por {time}. Junte {o onion+cilantro} e sirva frio."
   serve: "Com {sweet-potato.sg} cozida."
 fr:

@@ -26,9 +26,9 @@ es:
   tips: "Hierve también el corazón de las mazorcas, la coronta: da casi todo el color."
 pt:
   title: "Chicha morada"
-  boil: "Lave e pique {o pineapple} com casca. Ferva com {o corn+cinnamon+clove+water}, mais metade {do apple}, por {time}, até os grãos abrirem. Coe, adoce com {o sugar} e deixe esfriar."
+  boil: "Lave e pique {o pineapple} com casca. Junte metade {do apple} e ferva com {o corn+cinnamon+clove+water} por {time}, até os grãos abrirem. Coe, adoce com {o sugar} e deixe esfriar."
   finish: "Junte o suco {do lime}. Pique o resto {do apple} em cubinhos e distribua nos copos."
-  tips: "Ferva também os sabugos: eles dão quase toda a cor."
+  tips: "Ferva também as espigas debulhadas: são elas que dão quase toda a cor."
 fr:
   title: "Chicha morada"
   boil: "Brossez et coupez {le pineapple} avec la peau. Faites frémir {time} avec {le corn+cinnamon+clove+water}, plus la moitié {du apple}, jusqu'à ce que les grains éclatent. Filtrez, ajoutez {le sugar} et laissez refroidir."

@@ -42,7 +42,7 @@ pt:
   simmer: "Junte {o stock+potato+rice+corn} e cozinhe por {time}, até amaciar."
   poach: "Acrescente {o shrimp+pea}.[ Quebre {o egg} na panela, deixando espaço.] Cozinhe sem mexer por {time}, até tudo estar cozido."
   finish: "Misture {o milk+cheese}, aqueça sem ferver e acerte {o salt}."
-  tips: "Ferva antes as cabeças e as cascas no caldo, para mais sabor."
+  tips: "Ferva antes as cabeças e as cascas no caldo, para dar mais sabor."
 fr:
   title: Chupe de camarones
   base: "Faites fondre {le onion+garlic+panca+oregano} dans {le oil} {time} à feu doux."

@@ -26,7 +26,7 @@ es:
 pt:
   title: "Crema volteada (pudim peruano)"
   caramel: "Derreta {o sugar} em fogo médio até ficar âmbar e espalhe em uma forma de {pan 20}."
-  mix: "Misture {o egg+condensed+evaporated+vanilla} sem espumar e coe sobre a forma."
+  mix: "Misture {o egg+condensed+evaporated+vanilla} sem fazer espuma e coe sobre a forma."
   bake: "Cubra com papel-alumínio e asse em banho-maria por {time}, até firmar e tremer só de leve. Deixe esfriar por {time2}."
   tips: "Para servir, passe uma faca na borda e vire em um prato fundo."
 fr:
@@ -38,9 +38,9 @@ fr:
 de:
   title: "Crema volteada (peruanischer Flan)"
   caramel: "{Den sugar} bei mittlerer Hitze bernsteinfarben schmelzen und eine Form ({pan 20}) damit ausschwenken."
-  mix: "{Den egg+condensed+evaporated+vanilla} ohne Schaum verrühren und durch ein Sieb einfüllen."
+  mix: "{Den egg+condensed+evaporated+vanilla} verrühren, ohne dass Schaum entsteht, und durch ein Sieb in die Form gießen."
   bake: "Mit Alufolie bedeckt im heißen Wasserbad {time} backen, bis die Masse gerade fest ist. {time2} abkühlen lassen."
-  tips: "Zum Servieren den Rand lösen und auf einen tiefen Teller stürzen."
+  tips: "Zum Servieren den Rand lösen und den Flan auf einen tiefen Teller stürzen."
 it:
   title: "Crema volteada (flan peruviano)"
   caramel: "Sciogliete {il sugar} a fuoco medio fino al colore ambrato e rivestitene uno stampo da {pan 20}."

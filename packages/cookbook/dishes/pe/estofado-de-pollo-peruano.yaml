@@ -37,7 +37,7 @@ pt:
   title: "Ensopado de frango peruano"
   brown: "Doure {o chicken} {no oil} por {time} em fogo médio-alto e retire."
   fry: "Refogue {o onion+garlic+panca}, junte {o tomato+bay+mushroom} e cozinhe até encorpar."
-  simmer: "Volte a carne com {o potato+carrot+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até ficar bem cozida[, pondo {o pea} no fim]."
+  simmer: "Devolva a carne à panela com {o potato+carrot+water+salt}. Tampe e cozinhe em fogo baixo por {time}, até a carne ficar bem cozida[, pondo {o pea} no fim]."
   tips: "Amasse um pedaço de {potato.sg} no molho para engrossar."
   serve: "Com {rice}."
 fr:

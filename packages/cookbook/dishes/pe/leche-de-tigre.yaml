@@ -30,7 +30,7 @@ es:
 pt:
   title: Leche de tigre
   aka: [leite de tigre]
-  blend: "Bata rapidamente um quarto {do fish} com {o lime+stock+celery+garlic+ginger+salt} e coe."
+  blend: "Triture rapidamente um quarto {do fish} com {o lime+stock+celery+garlic+ginger+salt} e coe."
   mix: "Junte o resto {do fish} e depois {o onion+chilli+cilantro}. Leve à geladeira por {time} e sirva em copos, com colher."
   tips: "O peixe fica cru: compre-o próprio para isso e previamente congelado."
 fr:

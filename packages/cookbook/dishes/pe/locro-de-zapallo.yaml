@@ -47,7 +47,7 @@ de:
   title: Locro de zapallo
   base: "{Den onion+garlic+paste} {im oil} {time} dünsten."
   stew: "{Den pumpkin+potato+water+salt} zugeben und zugedeckt {time} köcheln lassen, bis {der pumpkin} zerfällt."
-  finish: "Grob zerdrücken, {den corn+pea+huacatay} zufügen und unter Rühren {time} garen.[ Abseits der Hitze {den milk+cheese} unterheben.]"
+  finish: "Grob zerdrücken, {den corn+pea+huacatay} zufügen und unter Rühren {time} garen.[ Vom Herd nehmen und {den milk+cheese} unterheben.]"
   serve: "Mit {rice}."
 it:
   title: Locro de zapallo

@@ -37,7 +37,7 @@ pt:
   title: Lomo saltado
   crisp: "Asse {o fries} por {time}, até dourar."
   sear: "Enquanto isso, tempere {o beef} com {pepper}. Aqueça muito bem {o oil} em uma wok, sele a carne aos poucos, {time} por leva, e retire."
-  toss: "Salteie {o onion+chilli+garlic} por {time}. Junte {o tomato+vinegar+soy-sauce}, volte a carne com o líquido e salteie mais {time2}. Fora do fogo, misture {o fries+cilantro}."
+  toss: "Salteie {o onion+chilli+garlic} por {time}. Junte {o tomato+vinegar+soy-sauce}, devolva a carne com o líquido e salteie por mais {time2}. Fora do fogo, misture {o fries+cilantro}."
   tips: "Não encha a wok: o sabor defumado vem do calor forte."
   serve: "Com {rice}."
 fr:

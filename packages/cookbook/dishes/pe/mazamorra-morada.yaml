@@ -30,7 +30,7 @@ es:
   tips: "En Perú se espesa con harina de {sweet-potato.sg}; úsala si la encuentras."
 pt:
   title: "Mazamorra morada"
-  boil: "Lave e descasque {o pineapple}. Ferva a casca com {o corn+cinnamon+clove+water} por {time}, até ficar bem roxo, e coe."
+  boil: "Lave e descasque {o pineapple}. Ferva a casca com {o corn+cinnamon+clove+water} por {time}, até o líquido ficar bem roxo, e coe."
   fruit: "Pique a polpa e cozinhe no líquido com {o apple+prune+sugar} por {time}."
   thicken: "Dissolva {o starch} em água fria, junte e mexa por {time}, até engrossar e brilhar. Acrescente o suco {do lime} e sirva morna ou fria."
   tips: "No Peru, engrossa-se com fécula de {sweet-potato.sg}; use se encontrar."

@@ -32,7 +32,7 @@ es:
 pt:
   title: "Ocopa"
   fry: "Doure {o aji+onion+garlic} {no oil} por {time} em fogo médio. Junte {o huacatay} fora do fogo."
-  blend: "Bata com {o peanut+cheese+milk+cracker} até obter um molho grosso e liso e acerte {o salt}."
+  blend: "Triture com {o peanut+cheese+milk+cracker} até obter um molho grosso e liso e acerte {o salt}."
   plate: "Descasque {o potato}, corte em rodelas e cubra com o molho[; decore com {o olive}]."
   tips: "Use só as folhas da erva: os talos amargam."
 fr:

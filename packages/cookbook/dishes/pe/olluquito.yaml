@@ -42,7 +42,7 @@ de:
   title: "Olluquito"
   fry: "{Den oil} erhitzen[ und {den beef} anbraten]. {Den onion+garlic+panca+cumin} zugeben und bei mittlerer Hitze {time} braten."
   simmer: "{Den ulluco} abspülen und mit {dem salt} und einem Schuss Wasser zugeben. Zugedeckt {time} sanft weich garen.[ {Den parsley} einrühren.]"
-  tips: "Wenig Wasser nehmen, die Knollen geben viel ab."
+  tips: "Wenig Wasser nehmen, die Knollen geben viel Flüssigkeit ab."
   serve: "Mit {rice}."
 it:
   title: "Olluquito"

@@ -34,7 +34,7 @@ pt:
   title: Papa rellena
   aka: [batata recheada peruana]
   filling: "Refogue {o onion+garlic+panca} {no fat} por {time}. Junte {o beef} e metade {do salt} e frite por {time2}, até cozinhar por completo.[ Misture {o raisin+olive}.]"
-  shape: "Descasque e esprema {o potato}, deixe esfriar e amasse com o resto do sal. Abra porções na mão, recheie, feche em forma oval e passe {no flour}."
+  shape: "Descasque e esprema {o potato}, deixe esfriar e amasse com o resto do sal. Achate porções na mão, recheie, feche em forma oval e passe {no flour}."
   fry: "Aqueça {2 cm} de {oil} em fogo médio-alto. Frite de duas em duas por {time}, virando com cuidado, até dourar."
   tips: "Modele só na hora de fritar: a massa amolece com a espera."
 fr:

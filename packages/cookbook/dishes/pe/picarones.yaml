@@ -35,9 +35,9 @@ es:
 pt:
   title: Picarones
   boil: "Cozinhe {o pumpkin+sweet+aniseed} em água por {time}, até amaciar. Escorra, guarde o líquido, amasse e deixe amornar."
-  dough: "Junte {o yeast+flour+salt} e bata à mão, com líquido morno suficiente para uma massa pegajosa e elástica."
-  syrup: "Ferva {o panela+stick+clove} {no water} por {time}, até virar calda, e coe."
-  fry: "Com os dedos úmidos, pegue um pouco de massa, abra um furo e solte com cuidado no óleo. Doure por {time} de cada lado e sirva com a calda."
+  dough: "Junte {o yeast+flour+salt} e bata à mão, com líquido morno suficiente para obter uma massa pegajosa e elástica."
+  syrup: "Ferva {o panela+stick+clove} {no water} por {time}, até formar uma calda, e coe."
+  fry: "Com os dedos úmidos, pegue um pouco de massa, abra um furo e ponha-a com cuidado no óleo. Doure por {time} de cada lado e sirva com a calda."
   tips: "Gire o cabo de uma colher no furo para ele não fechar."
 fr:
   title: Picarones
@@ -48,10 +48,10 @@ fr:
   tips: "Tournez un manche de cuillère dans le trou pour le garder ouvert."
 de:
   title: Picarones
-  boil: "{Den pumpkin+sweet+aniseed} in {time} weich kochen. Abgießen, das Kochwasser auffangen, stampfen und lauwarm abkühlen lassen."
+  boil: "{Den pumpkin+sweet+aniseed} in {time} weich kochen. Abgießen und das Kochwasser auffangen. Das Gemüse stampfen und lauwarm abkühlen lassen."
   dough: "{Den yeast+flour+salt} mit so viel lauwarmem Kochwasser unterschlagen, dass ein klebriger, elastischer Teig entsteht."
-  syrup: "{Den panela+stick+clove} {im water} {time} zu Sirup kochen und durchsieben."
-  fry: "Mit feuchten Fingern etwas Teig abnehmen, ein Loch hineindrücken und vorsichtig ins Öl gleiten lassen. Je Seite {time} ausbacken und mit Sirup übergießen."
+  syrup: "{Den panela+stick+clove} {im water} {time} zu Sirup kochen und durch ein Sieb gießen."
+  fry: "Mit feuchten Fingern etwas Teig abnehmen, ein Loch hineindrücken und den Ring vorsichtig ins Öl gleiten lassen. Je Seite {time} ausbacken und mit Sirup übergießen."
   tips: "Einen Kochlöffelstiel im Loch kreisen lassen, damit es offen bleibt."
 it:
   title: Picarones

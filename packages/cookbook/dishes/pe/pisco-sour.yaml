@@ -25,7 +25,7 @@ es:
 pt:
   title: Pisco sour
   syrup: "Dissolva {o sugar} {no water} e deixe esfriar."
-  shake: "Bata forte na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, bata de novo e coe em copos frios.[ Polvilhe {o cinnamon}.]"
+  shake: "Agite com força na coqueteleira com {o pisco+lime+white} até espumar. Junte {o ice}, agite de novo e coe em copos frios.[ Polvilhe {o cinnamon}.]"
   tips: "A clara fica crua: use a pasteurizada. Em Lima, finaliza-se com gotas de angostura."
 fr:
   title: Pisco sour
@@ -35,7 +35,7 @@ fr:
 de:
   title: Pisco Sour
   syrup: "{Den sugar} {im water} auflösen und abkühlen lassen."
-  shake: "Mit {dem pisco+lime+white} im Shaker schaumig schütteln. {Den ice} zugeben, erneut schütteln und in kalte Gläser abseihen.[ Mit {dem cinnamon} bestäuben.]"
+  shake: "Den Sirup mit {dem pisco+lime+white} im Shaker schaumig schütteln. {Den ice} zugeben, erneut schütteln und in kalte Gläser abseihen.[ Mit {dem cinnamon} bestäuben.]"
   tips: "Das Eiweiß bleibt roh, daher pasteurisiertes nehmen. In Lima kommen ein paar Tropfen Angostura auf den Schaum."
 it:
   title: Pisco sour

@@ -37,8 +37,8 @@ es:
 pt:
   title: Pollo a la brasa
   aka: [frango assado peruano]
-  marinate: "Bata {o panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Esfregue {no chicken}, por fora, por dentro e sob a pele, e leve à geladeira por {time}."
-  roast: "Asse em uma grade sobre assadeira com água por {time}, virando e regando na metade, até dourar bem e o líquido da coxa sair transparente."
+  marinate: "Triture {o panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt}. Esfregue {no chicken}, por fora, por dentro e sob a pele, e leve à geladeira por {time}."
+  roast: "Asse em uma grade sobre uma assadeira com água por {time}, virando e regando na metade do tempo, até dourar bem e o líquido da coxa sair transparente."
   rest: "Deixe descansar por {time} e corte em quartos."
   tips: "Se a pele escurecer rápido demais, cubra com papel-alumínio. Para mais gente, asse duas aves pequenas em vez de uma grande."
   serve: "Com {potato.pl} fritas e salada."
@@ -54,7 +54,7 @@ de:
   title: Pollo a la brasa
   aka: [peruanisches Brathähnchen]
   marinate: "{Den panca+soy-sauce+beer+vinegar+garlic+cumin+oregano+rosemary+oil+salt} pürieren. {Den chicken} außen, innen und unter der Haut damit einreiben und {time} kalt stellen."
-  roast: "Auf dem Rost über einem Blech mit Wasser {time} braten, zur Halbzeit wenden und begießen. An der Keule muss klarer Saft austreten."
+  roast: "Auf dem Rost über einem Blech mit Wasser {time} braten, nach der Hälfte der Zeit wenden und begießen. An der Keule muss klarer Saft austreten."
   rest: "{time} ruhen lassen und vierteln."
   tips: "Bräunt die Haut zu schnell, locker mit Alufolie abdecken. Für viele Gäste lieber zwei kleine Vögel braten als einen großen."
   serve: "Mit {fries} und Salat."

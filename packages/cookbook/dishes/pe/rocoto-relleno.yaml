@@ -33,10 +33,10 @@ es:
   tips: "Con cada cambio de agua pican menos."
 pt:
   title: "Rocoto relleno"
-  blanch: "Corte uma tampa {do rocoto} e tire sementes e nervuras. Afervente em água com {o vinegar}. Se a variedade for picante, use luvas e repita duas vezes, trocando a água."
+  blanch: "Corte o topo {do rocoto}, para servir de tampa, e tire as sementes e as nervuras. Escalde em água com {o vinegar}. Se a variedade for picante, use luvas e repita duas vezes, trocando a água."
   filling: "Refogue {o onion+panca} {no oil}. Junte {o beef}, frite até tudo ficar bem cozido e misture {o salt+peanut+raisin}."
   bake: "Recheie, cubra com {o cheese} e tampe. Ponha em um refratário, bata {o egg} com {o milk}, despeje em volta e asse por {time}, até firmar e dourar."
-  tips: "Cada troca de água tira mais ardor."
+  tips: "Cada troca de água suaviza mais o picante."
 fr:
   title: "Rocoto relleno"
   blanch: "Décalottez {le rocoto} et ôtez graines et membranes. Blanchissez à l'eau avec {le vinegar}. Pour une variété piquante, mettez des gants et recommencez deux fois en changeant l'eau."
@@ -45,9 +45,9 @@ fr:
   tips: "Chaque changement d'eau ôte du piquant."
 de:
   title: "Rocoto relleno"
-  blanch: "{Vom rocoto} Deckel abschneiden, Kerne und Trennwände entfernen. Kurz in Wasser mit {dem vinegar} blanchieren. Bei scharfen Sorten Handschuhe tragen und noch zweimal in frischem Wasser blanchieren."
+  blanch: "{Vom rocoto} Deckel abschneiden, Kerne und Trennwände entfernen. Die Schoten kurz in Wasser mit {dem vinegar} blanchieren. Bei scharfen Sorten Handschuhe tragen und noch zweimal in frischem Wasser blanchieren."
   filling: "{Den onion+panca} {im oil} andünsten. {Den beef} zugeben und braten, bis alles durchgegart ist, dann {den salt+peanut+raisin} einrühren."
-  bake: "Füllen, mit {dem cheese} belegen und die Deckel aufsetzen. In eine Form stellen, {den egg} mit {dem milk} verquirlen, angießen und {time} goldbraun backen."
+  bake: "Die Schoten damit füllen, mit {dem cheese} belegen und die Deckel aufsetzen. In eine Form stellen, {den egg} mit {dem milk} verquirlen, angießen und {time} goldbraun backen."
   tips: "Jeder Wasserwechsel nimmt mehr Schärfe."
 it:
   title: "Rocoto relleno"

@@ -28,7 +28,7 @@ es:
   serve: "Con {potato.pl} cocidas."
 pt:
   title: Solterito
-  boil: "Ferva {o beans+corn} por {time}, até amaciar. Esfrie em água corrente e tire as peles duras."
+  boil: "Ferva {o beans+corn} por {time}, até amaciar. Passe por água fria e tire as peles duras."
   toss: "Misture com {o tomato+onion+rocoto+cheese+olive+parsley}, tempere com {o vinegar+oil+salt} e espere {time}."
   serve: "Com {potato.pl} cozidas."
 fr:

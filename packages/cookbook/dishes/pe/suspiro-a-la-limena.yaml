@@ -42,7 +42,7 @@ de:
   title: Suspiro a la limeña
   reduce: "{Den condensed+evaporated} bei milder Hitze {time} rühren, bis die Masse hellgolden ist und der Topfboden sichtbar wird."
   yolks: "{Den egg} trennen. Die Eigelbe mit einem Löffel der Masse verquirlen, in den Topf geben und {time} rühren, nicht kochen.[ {Den vanilla} zufügen.] In Gläser füllen."
-  top: "{Den sugar+port} etwa {time} auf {temp} kochen. Die Hälfte der Eiweiße steif schlagen, den Sirup dünn einlaufen lassen, kalt schlagen und aufspritzen.[ Mit {dem cinnamon} bestäuben.]"
+  top: "{Den sugar+port} etwa {time} kochen, bis der Sirup {temp} erreicht. Die Hälfte der Eiweiße steif schlagen, den Sirup in dünnem Strahl einlaufen lassen, das Baiser kalt schlagen und aufspritzen.[ Mit {dem cinnamon} bestäuben.]"
   tips: "Das Dessert ist sehr süß, kleine Gläser genügen."
 it:
   title: Suspiro a la limeña

@@ -32,7 +32,7 @@ pt:
   title: "Tallarín saltado"
   sear: "Salteie {o beef} {no oil} em um wok bem quente, em duas levas, até tudo ficar dourado e bem cozido. Retire."
   veg: "Salteie {o onion+aji+garlic} por {time} e junte {o tomato+vinegar}."
-  toss: "Volte tudo ao wok com {o pasta+soy+spring} e salteie por {time}."
+  toss: "Devolva tudo ao wok com {o pasta+soy+spring} e salteie por {time}."
   tips: "Mantenha o fogo no máximo para os legumes ficarem firmes."
 fr:
   title: "Tallarín saltado"

@@ -34,8 +34,8 @@ es:
 pt:
   title: Tallarines rojos
   brown: "Tempere {o chicken} com {o salt}, doure {no oil} por {time} e retire."
-  base: "Refogue {o onion+garlic+panca} na mesma panela por {time}. Triture {o tomato+carrot} com um pouco de água e junte."
-  simmer: "Volte a carne com {o bay-leaf+porcini}. Cozinhe com a panela meio tampada por {time}, até ela estar bem cozida e o molho, espesso."
+  base: "Refogue {o onion+garlic+panca} na mesma panela por {time}. Triture {o tomato+carrot} com um pouco de água e junte ao refogado."
+  simmer: "Devolva a carne à panela com {o bay-leaf+porcini}. Cozinhe com a panela meio tampada por {time}, até ela estar bem cozida e o molho, espesso."
   toss: "Envolva {o pasta} no molho e sirva com a carne por cima."
   serve: "Com papa a la huancaína no mesmo prato."
 fr:

@@ -32,9 +32,9 @@ pt:
   title: Tallarines verdes
   aka: [macarrão verde peruano]
   wilt: "Enquanto isso, refogue {o onion+garlic} {no oil} por {time}. Junte {o spinach+basil} e deixe murchar por {time2}."
-  blend: "Bata com {o cheese+milk+nuts} até ficar liso e acerte {o salt}."
+  blend: "Triture com {o cheese+milk+nuts} até obter um molho liso e acerte {o salt}."
   toss: "Misture com {o pasta} em fogo baixo por {time}, sem deixar ferver."
-  serve: "Puro ou com {beef-steak.sg} na frigideira."
+  serve: "Sem acompanhamento ou com {beef-steak.sg} na frigideira."
 fr:
   title: Tallarines verdes
   wilt: "Pendant ce temps, faites fondre {le onion+garlic} dans {le oil} {time}. Ajoutez {le spinach+basil} et laissez tomber {time2}."
@@ -45,7 +45,7 @@ de:
   title: Tallarines verdes
   wilt: "Inzwischen {den onion+garlic} {im oil} {time} dünsten. {Den spinach+basil} {time2} darin zusammenfallen lassen."
   blend: "Mit {dem cheese+milk+nuts} fein pürieren und mit {salt} abschmecken."
-  toss: "Mit {dem pasta} bei milder Hitze {time} schwenken, ohne dass die Sauce kocht."
+  toss: "Die Sauce mit {dem pasta} bei milder Hitze {time} schwenken, ohne dass sie kocht."
   serve: "Pur oder mit {beef-steak.sg} aus der Pfanne."
 it:
   title: Tallarines verdes

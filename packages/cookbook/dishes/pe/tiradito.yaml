@@ -25,9 +25,9 @@ es:
   tips: "El pescado queda crudo: cómpralo congelado y apto para ello, y no lo sirvas a niños, embarazadas ni personas delicadas de salud."
 pt:
   title: "Tiradito"
-  blend: "Bata o suco {do lime} com {o amarillo+garlic+ginger+oil}, mais metade {do salt}. Coe e mantenha gelado."
-  slice: "Fatie {o fish} na diagonal, com {3 mm}, e disponha em pratos frios. Tempere com o sal restante, regue com o molho[, salpique {o cilantro}] e sirva na hora."
-  tips: "O peixe fica cru: compre-o congelado e próprio para isso, e não sirva a crianças, grávidas ou pessoas frágeis."
+  blend: "Triture o suco {do lime} com {o amarillo+garlic+ginger+oil} e junte metade {do salt}. Coe e mantenha gelado."
+  slice: "Fatie {o fish} na diagonal, com {3 mm} de espessura, e disponha em pratos frios. Tempere com o sal restante, regue com o molho[, salpique {o cilantro}] e sirva na hora."
+  tips: "O peixe fica cru: compre-o congelado e próprio para isso, e não sirva a crianças, grávidas ou pessoas de saúde frágil."
 fr:
   title: "Tiradito"
   blend: "Mixez le jus {du lime} avec {le amarillo+garlic+ginger+oil}, plus la moitié {du salt}. Filtrez et gardez au frais."
@@ -35,9 +35,9 @@ fr:
   tips: "Le poisson reste cru : choisissez-le préalablement congelé, et évitez-le pour les enfants, les femmes enceintes et les personnes fragiles."
 de:
   title: "Tiradito"
-  blend: "Den Saft {vom lime} mit {amarillo+garlic+ginger+oil} sowie der Hälfte {vom salt} pürieren. Durchsieben und kalt stellen."
+  blend: "Den Saft {vom lime} mit {amarillo+garlic+ginger+oil} sowie der Hälfte {vom salt} pürieren. Durch ein Sieb streichen und kalt stellen."
   slice: "{Den fish} schräg in Scheiben von {3 mm} schneiden und auf kalte Teller legen. Mit dem übrigen Salz würzen, mit der Sauce übergießen[, mit {cilantro} bestreuen] und sofort servieren."
-  tips: "Der Fisch bleibt roh: tiefgekühlte Ware zum Rohverzehr kaufen und nicht Kindern, Schwangeren oder Geschwächten servieren."
+  tips: "Der Fisch bleibt roh: tiefgekühlte Ware zum Rohverzehr kaufen und nicht Kindern, Schwangeren oder geschwächten Menschen servieren."
 it:
   title: "Tiradito"
   blend: "Frullate il succo {del lime} con {amarillo+garlic+ginger+oil}, unendo metà {del salt}. Filtrate e tenete al freddo."

@@ -40,7 +40,7 @@ pt:
   fry: "Deixe {o noodles} em água morna até amolecer um pouco e escorra. Refogue {o onion+garlic} {no oil} em uma wok.[ Junte {o meat} e frite até cozinhar por completo.]"
   veg: "Acrescente {o carrot+bean+cabbage}, salteie por {time} em fogo alto e retire tudo."
   simmer: "Ferva {o stock+soy} na mesma panela. Junte {o noodles} e mexa por {time}, até absorver o líquido."
-  toss: "Volte o refogado e tempere com {pepper}."
+  toss: "Devolva o refogado à panela e tempere com {pepper}."
   tips: "Use a massa mais fina que houver e, em aniversários, não corte os fios."
   serve: "Com {lime.sg} para espremer."
 fr:
@@ -59,7 +59,7 @@ de:
   veg: "{Den carrot+bean+cabbage} bei starker Hitze {time} mitbraten und alles herausnehmen."
   simmer: "{Den stock+soy} im Wok aufkochen. {Den noodles} darin {time} wenden, bis die Flüssigkeit aufgesogen ist."
   toss: "Das Gebratene untermischen und kräftig mit {pepper} würzen."
-  tips: "Möglichst dünne Nudeln nehmen und sie zum Geburtstag lang lassen."
+  tips: "Möglichst dünne Nudeln nehmen und sie für ein Geburtstagsessen nicht kürzen."
   serve: "Mit {lime.sg} zum Beträufeln."
 it:
   title: "Pancit bihon"

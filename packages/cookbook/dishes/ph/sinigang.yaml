@@ -37,7 +37,7 @@ pt:
   aka: [sopa azeda filipina]
   simmer: "Ferva {o pork} com {o water} e retire bem a espuma. Junte {o onion+tomato}, tampe e cozinhe por {time}, até a carne ficar macia."
   veg: "Acrescente {o tamarind+daikon+bean+eggplant} e cozinhe por {time}, até os legumes amaciarem."
-  finish: "Tempere com {o fish} e prove: deve ficar bem ácida. Afunde {o greens}, tampe e deixe por {time} fora do fogo."
+  finish: "Tempere com {o fish} e prove: a sopa deve ficar bem ácida. Mergulhe {o greens}, tampe e deixe por {time} fora do fogo."
   tips: "A acidez varia com a marca: junte metade primeiro e prove."
   serve: "Com {rice}."
 fr:

@@ -46,7 +46,7 @@ de:
   title: Keema Matar
   aka: [Hackfleisch-Curry]
   fry: "{Den onion} {time} {im oil} bräunen. {Den garlic+ginger+hot+meat} zugeben und {time2} krümelig braten, bis nichts mehr rosa ist."
-  simmer: "{Den masala+cayenne+salt} einrühren, dann {den tomato+pea+water}. {time} fast trocken einköcheln."
+  simmer: "{Den masala+cayenne+salt} einrühren, dann {den tomato+pea+water}. {time} fast trocken einkochen."
   serve: "Mit {chapati}."
 it:
   title: Keema matar

@@ -28,10 +28,10 @@ es:
   tips: "Con carne grasa y una mezcla seca no se caen de la brocheta."
 pt:
   title: Seekh kebab
-  knead: "Amasse {o meat} com {o onion+garlic+ginger+hot+cilantro+masala+salt} por {time}, até dar liga. Leve à geladeira por {time2}."
+  knead: "Amasse {o meat} com {o onion+garlic+ginger+hot+cilantro+masala+salt} por {time}, até ficar homogêneo. Leve à geladeira por {time2}."
   shape: "Com as mãos molhadas, molde rolos de {25 mm} de espessura em espetos e pincele com {o oil}."
   cook: "Asse na brasa ou no grill por {time}, virando, até tostar e cozinhar por dentro."
-  tips: "Carne gorda e mistura seca não caem do espeto."
+  tips: "Com carne gorda e uma mistura bem seca, os rolos não caem do espeto."
 fr:
   title: Seekh kebab
   knead: "Malaxez {le meat} {time} avec {le onion+garlic+ginger+hot+cilantro+masala+salt}, jusqu'à ce que la farce colle. Réservez {time2} au frais."
@@ -41,9 +41,9 @@ fr:
 de:
   title: Seekh Kebab
   knead: "{Den meat} mit {dem onion+garlic+ginger+hot+cilantro+masala+salt} {time} kneten, bis die Masse klebt. {time2} kalt stellen."
-  shape: "Mit nassen Händen {25 mm} dick um Spieße drücken und mit {dem oil} bestreichen."
+  shape: "Die Masse mit nassen Händen {25 mm} dick um Spieße drücken und mit {dem oil} bestreichen."
   cook: "Über Glut oder unter dem Backofengrill {time} rundum bräunen und durchgaren."
-  tips: "Mit fettem Fleisch und trockener Masse halten sie am Spieß."
+  tips: "Mit fettem Fleisch und trockener Masse halten die Kebabs am Spieß."
 it:
   title: Seekh kebab
   knead: "Impastate {il meat} con {il onion+garlic+ginger+hot+cilantro+masala+salt} per {time}, finché il composto lega. Lasciate in frigorifero {time2}."

@@ -39,7 +39,7 @@ pt:
   aka: [ensopado polonês do caçador]
   boil: "Cozinhe {o kraut+cabbage+porcini+bay} {no water} por {time}, em uma panela tampada."
   brown: "Enquanto isso, doure {o pork} {no fat} por {time}. Junte {o sausage+onion} e frite por {time2}."
-  stew: "Passe para a panela[ com {o prune}] e deixe {time} em fogo baixo, mexendo, até a carne cozinhar por completo e amaciar."
+  stew: "Passe para a panela[ com {o prune}] e deixe por {time} em fogo baixo, mexendo, até a carne cozinhar por completo e amaciar."
   finish: "Misture {o paste}, apure sem tampa por {time} e tempere com {salt+pepper}."
   tips: "Faça na véspera: fica mais escuro e suave."
 fr:
@@ -57,7 +57,7 @@ de:
   brown: "Inzwischen {den pork} {im fat} {time} anbraten. {Den sausage+onion} {time2} mitbraten."
   stew: "Alles[ mit {dem prune}] in den Topf geben und {time} sanft schmoren, bis das Fleisch durchgegart und sehr weich ist. Öfter umrühren."
   finish: "{Den paste} einrühren, offen {time} einkochen und mit {salt+pepper} abschmecken."
-  tips: "Am Vortag kochen, dann wird er dunkler und milder."
+  tips: "Am Vortag kochen, dann wird der Eintopf dunkler und milder."
 it:
   title: Bigos
   aka: [stufato polacco del cacciatore]

@@ -36,8 +36,8 @@ pt:
   title: Pierogi ruskie
   aka: [pirogue, perohê]
   knead: "Sove {o flour+water+oil} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
-  fill: "Doure {o onion} {no butter} por {time} em fogo baixo. Amasse {o potato} com metade desse refogado, {o cheese+pepper}, mais o sal restante e deixe esfriar."
-  shape: "Abra a massa com {2 mm} e corte discos de {8 cm}. Ponha uma colher de recheio em cada um, dobre e feche bem."
+  fill: "Doure {o onion} {no butter} por {time} em fogo baixo. Amasse {o potato} com metade desse refogado, junte {o cheese+pepper}, tempere com o sal restante e deixe esfriar."
+  shape: "Estenda a massa com {2 mm} de espessura e corte discos de {8 cm}. Ponha uma colher de recheio em cada um, dobre e feche bem."
   boil: "Cozinhe aos poucos em água com sal, por {time} depois que boiarem. Sirva com o resto {do onion}."
   tips: "No dia seguinte, doure as sobras na frigideira."
 fr:

@@ -32,7 +32,7 @@ pt:
   aka: [mofongo porto-riquenho]
   fry: "Frite {o plantain} por {time}, até os pedaços ficarem macios e só um pouco dourados. Escorra."
   pound: "Soque {o garlic+salt} em um pilão grande e junte {o olive}."
-  mash: "Soque ali os pedaços quentes, aos poucos[, com {o crackling}], juntando colheradas de {stock} até dar liga. Aperte em tigelinhas, desenforme e sirva com o caldo restante."
+  mash: "Soque no pilão os pedaços quentes, aos poucos[, com {o crackling}], juntando colheradas de {stock} até ficar homogêneo. Aperte em tigelinhas, desenforme e sirva com o caldo restante."
   tips: "Soque ainda quente e coma logo: endurece ao esfriar."
 fr:
   title: "Mofongo"
@@ -46,8 +46,8 @@ de:
   aka: [Kochbananenstampf]
   fry: "{Den plantain} {time} frittieren, bis die Stücke weich und goldgelb sind. Abtropfen lassen."
   pound: "{Den garlic+salt} in einem großen Mörser zerreiben und {den olive} einrühren."
-  mash: "Die heißen Stücke portionsweise[ mit {dem crackling}] darin stampfen und löffelweise {stock} zugeben, bis die Masse hält. In Tassen drücken, stürzen und den Rest {stock} dazu reichen."
-  tips: "Heiß stampfen und sofort essen, denn kalt wird es hart."
+  mash: "Die heißen Stücke portionsweise[ mit {dem crackling}] darin stampfen und löffelweise {stock} zugeben, bis die Masse zusammenhält. In Tassen drücken, stürzen und den Rest {stock} dazu reichen."
+  tips: "Heiß stampfen und sofort essen, denn kalt wird das Mofongo hart."
 it:
   title: "Mofongo"
   aka: [purè di platano portoricano]

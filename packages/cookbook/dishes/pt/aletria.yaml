@@ -28,7 +28,7 @@ pt:
   title: "Aletria"
   cook: "Ferva {o milk+sugar+zest+butter}. Junte {o pasta} em pedaços e mexa em fogo baixo por {time2}, até ficar cremoso."
   finish: "[Misture {o yolk} com uma concha do líquido, junte e deixe engrossar sem ferver. ]Espalhe em uma travessa, deixe esfriar por {time2} e decore com {o cinnamon}."
-  tips: "Retire ainda com líquido: ela firma depois."
+  tips: "Retire a aletria ainda com líquido, porque firma depois."
 fr:
   title: "Aletria"
   aka: [vermicelles au lait portugais]
@@ -38,8 +38,8 @@ fr:
 de:
   title: "Aletria"
   cook: "{Den milk+sugar+zest+butter} aufkochen. {Den pasta} hineinbrechen und bei schwacher Hitze {time2} cremig rühren."
-  finish: "[{Den yolk} mit einer Kelle der Flüssigkeit verrühren, zugeben und ohne Kochen binden. ]Auf eine Platte streichen, {time2} abkühlen lassen und mit {cinnamon} verzieren."
-  tips: "Noch flüssig vom Herd nehmen, sie wird beim Abkühlen fest."
+  finish: "[{Den yolk} mit einer Kelle der Flüssigkeit verrühren, zugeben und die Masse damit binden, ohne sie kochen zu lassen. ]Auf eine Platte streichen, {time2} abkühlen lassen und mit {cinnamon} verzieren."
+  tips: "Die Aletria noch flüssig vom Herd nehmen, sie wird beim Abkühlen fest."
 it:
   title: "Aletria"
   cook: "Portate a bollore {il milk+sugar+zest+butter}. Spezzatevi {il pasta} e mescolate {time2} a fuoco dolce."

@@ -48,8 +48,8 @@ de:
   title: Venusmuscheln à Bulhão Pato
   aka: [portugiesische Venusmuscheln]
   check: "{Den clam} mehrmals kalt waschen. Beschädigte und solche, die sich beim Anklopfen nicht schließen, wegwerfen."
-  fry: "{Den garlic} in einer weiten Pfanne {im oil} {time} erwärmen, ohne zu bräunen."
-  steam: "{Den clam+wine} zugeben und zugedeckt bei starker Hitze {time} garen, geschlossene wegwerfen. {Den cilantro+pepper} zugeben und {den lemon} darüber auspressen."
+  fry: "{Den garlic} in einer weiten Pfanne {im oil} {time} erwärmen, aber nicht bräunen."
+  steam: "{Den clam+wine} zugeben und zugedeckt bei starker Hitze {time} garen, geschlossene Exemplare wegwerfen. {Den cilantro+pepper} zugeben und {den lemon} darüber auspressen."
   tips: "Sandige Muscheln vorher etwa zwei Stunden in kaltes Salzwasser legen."
   serve: "Mit {bread} zum Tunken."
 it:

@@ -42,9 +42,9 @@ fr:
 de:
   title: Portugiesischer Bohnenreis
   soften: "{Den onion+garlic+bay+chorizo} {im oil} bei mittlerer Hitze {time} hellgelb braten."
-  beans: "{Den beans+tomato} zugeben, einige Löffel zum Binden zerdrücken und mit {dem water+salt} aufkochen."
+  beans: "{Den beans+tomato} zugeben, einige Löffel davon zum Binden zerdrücken und alles mit {dem water+salt} aufkochen."
   cook: "{Den rice} einrühren und halb zugedeckt {time} köcheln lassen, bis er gar und noch suppig ist. Sofort servieren."
-  tips: "Wird er zu trocken, eine Kelle kochendes Wasser einrühren."
+  tips: "Wird das Gericht zu trocken, eine Kelle kochendes Wasser einrühren."
 it:
   title: Riso e fagioli alla portoghese
   soften: "Soffriggete {il onion+garlic+bay+chorizo} {nel oil} per {time} a fuoco medio."

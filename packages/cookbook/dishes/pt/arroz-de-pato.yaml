@@ -34,7 +34,7 @@ es:
 pt:
   title: Arroz de pato
   aka: [arroz de pato no forno, arroz de pato à portuguesa]
-  simmer: "Cozinhe {o duck+chorizo+bay} com metade {do onion}, {o water+salt} por {time}, com tampa, até a carne se soltar dos ossos."
+  simmer: "Ponha {o duck+chorizo+bay} em uma panela com metade {do onion}, junte {o water+salt} e cozinhe por {time}, com tampa, até a carne se soltar dos ossos."
   shred: "Coe o caldo e separe a gordura, guardando ambos. Desfie a carne e corte {o chorizo} em rodelas."
   rice: "Pique o resto {do onion} e refogue com {o garlic} em um pouco da gordura. Envolva {o rice}, junte o dobro do volume de caldo, tampe e cozinhe em fogo baixo por {time2}."
   bake: "Em um refratário, disponha a carne entre duas camadas de {rice}. Cubra com {o chorizo} e leve ao forno por {time}, até tostar."
@@ -50,8 +50,8 @@ fr:
 de:
   title: Portugiesischer Entenreis
   aka: [Entenreis]
-  simmer: "{Den duck+chorizo+bay} mit der Hälfte {vom onion}, {dem water+salt} zugedeckt {time} köcheln lassen, bis sich das Fleisch vom Knochen löst."
-  shred: "Den Sud durchsieben und das Fett abschöpfen, beides aufheben. Das Fleisch zerzupfen, {den chorizo} in Scheiben schneiden."
+  simmer: "{Den duck+chorizo+bay} mit der Hälfte {vom onion} sowie {dem water+salt} zugedeckt {time} köcheln lassen, bis sich das Fleisch vom Knochen löst."
+  shred: "Den Sud abseihen und das Fett abschöpfen, beides aufheben. Das Fleisch zerzupfen, {den chorizo} in Scheiben schneiden."
   rice: "Den Rest {vom onion} hacken und mit {dem garlic} in etwas Fett dünsten. {Den rice} und das doppelte Volumen Sud zugeben und zugedeckt {time2} sanft garen."
   bake: "Das Fleisch in einer Auflaufform zwischen zwei Lagen {rice} schichten. Mit {dem chorizo} belegen und {time} knusprig backen."
   serve: "Mit {orange~scheiben}."

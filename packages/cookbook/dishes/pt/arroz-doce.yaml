@@ -37,7 +37,7 @@ pt:
   open: "Corte duas tiras de casca {do lemon}. Ferva-as com {o rice+water+salt+stick} por {time}, até quase secar."
   simmer: "Junte {o milk} aos poucos e cozinhe em fogo baixo por {time}, mexendo com frequência, até ficar cremoso."
   sweeten: "Adicione {o sugar}, cozinhe por {time} e retire os aromáticos.[ Bata {o yolk} com uma colherada do doce, misture e deixe engrossar um minuto, sem ferver.]"
-  cool: "Distribua por pratinhos ainda bem fluido e deixe repousar por {time}. Faça desenhos por cima com {o cinnamon}."
+  cool: "Distribua o doce, ainda bem fluido, por pratinhos e deixe repousar por {time}. Faça desenhos por cima com {o cinnamon}."
   tips: "Só adoce quando o grão já estiver macio."
 fr:
   title: Riz au lait portugais
@@ -50,7 +50,7 @@ de:
   title: Portugiesischer Milchreis
   open: "Zwei Streifen Schale {vom lemon} abschälen. Mit {dem rice+water+salt+stick} {time} köcheln lassen, bis fast alles aufgesogen ist."
   simmer: "{Den milk} kellenweise zugeben und bei kleiner Hitze {time} unter häufigem Rühren cremig kochen."
-  sweeten: "{Den sugar} einrühren, {time} kochen und die Gewürze entfernen.[ {Den yolk} mit einem Löffel der Masse verquirlen, einrühren und eine Minute binden, nicht kochen.]"
+  sweeten: "{Den sugar} einrühren, {time} kochen und die Gewürze entfernen.[ {Den yolk} mit einem Löffel der Masse verquirlen, einrühren und eine Minute andicken, aber nicht kochen lassen.]"
   cool: "Noch flüssig in flache Schalen füllen und {time} abkühlen lassen. Mit {dem cinnamon} ein Muster daraufstreuen."
   tips: "Erst süßen, wenn die Körner weich sind."
 it:

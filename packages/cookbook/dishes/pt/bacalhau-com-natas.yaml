@@ -57,10 +57,10 @@ de:
   title: Bacalhau com natas
   aka: [portugiesischer Stockfischauflauf]
   potatoes: "{Den potato} in zwei Dritteln {vom oil} bei mittlerer Hitze {time} hell und weich braten."
-  poach: "{Den cod} {im milk} {time} ziehen lassen. Abgießen, den Sud auffangen und ohne Haut und Gräten zerpflücken."
+  poach: "{Den cod} {im milk} {time} ziehen lassen. Abgießen und dabei den Sud auffangen. Die Stücke ohne Haut und Gräten zerpflücken."
   onions: "{Den onion} im Rest {vom oil} {time} dünsten, dann {den cod+potato} unterheben."
   sauce: "{Den butter} zerlassen, {den flour} und nach und nach den Sud einrühren. Dicklich kochen, {den cream+nutmeg} zugeben und mit {salt} abschmecken."
-  bake: "Zwei Drittel der Sauce untermischen, in eine Auflaufform füllen und mit dem Rest[ und {dem cheese}] bedecken. {time} goldbraun backen."
+  bake: "Zwei Drittel der Sauce untermischen, alles in eine Auflaufform füllen und mit dem Rest[ und {dem cheese}] bedecken. {time} goldbraun backen."
   serve: "Mit {lettuce}."
 it:
   title: Bacalhau com natas

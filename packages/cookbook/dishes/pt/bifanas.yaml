@@ -35,11 +35,11 @@ es:
 pt:
   title: Bifanas
   aka: [bifana no pão, bifanas à portuguesa]
-  season: "Bata {o pork} até afinar bem, tempere com {o garlic+paprika+salt} e deixe repousar por {time}."
+  season: "Bata {o pork} até obter fatias bem finas, tempere com {o garlic+paprika+salt} e deixe repousar por {time}."
   fry: "Aqueça {o fat} em uma frigideira larga e doure a carne em fogo alto por {time}, virando uma vez."
   simmer: "Junte {o wine+bay+hot} e cozinhe em fogo baixo por {time}, até a carne ficar tenra e bem passada e o molho reduzir à metade."
   fill: "Abra {o roll}, molhe o miolo no molho e recheie com a carne.[ Junte {o mustard}.]"
-  tips: "Com tempo, deixe a carne marinar de véspera na geladeira, com {o wine}."
+  tips: "Se tiver tempo, deixe a carne marinar de véspera na geladeira, com {o wine}."
 fr:
   title: Bifanas
   aka: [sandwich au porc portugais]

@@ -41,7 +41,7 @@ de:
   title: Bolo de bolacha
   aka: [portugiesische Kekstorte]
   beat: "{Den butter+sugar} {time} hell und luftig schlagen, dann zwei Löffel {vom coffee} tropfenweise unterrühren."
-  layer: "Einen kleinen Teil {vom biscuit} beiseitelegen. Den Rest einzeln in {den coffee} tauchen und je sieben als Blüte auf eine Platte legen. Dünn mit Creme bestreichen und so weiterschichten."
+  layer: "Einen kleinen Teil {vom biscuit} beiseitelegen. Den Rest einzeln in {den coffee} tauchen und je sieben als Blüte auf eine Platte legen. Dünn mit Creme bestreichen und auf diese Weise Schicht für Schicht fortfahren."
   cover: "Die Torte mit der übrigen Creme einstreichen und die beiseitegelegten Stücke darüberbröseln."
   tips: "Nur eine Sekunde eintauchen, sonst sacken die Schichten zusammen."
 it:

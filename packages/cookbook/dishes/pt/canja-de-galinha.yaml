@@ -33,9 +33,9 @@ pt:
   aka: [canja de frango, sopa de galinha]
   simmer: "Leve {o chicken+onion} a ferver devagar {no water}, com {o salt}. Retire a espuma e cozinhe em fogo baixo por {time}, até a carne se soltar dos ossos."
   shred: "Coe o caldo de volta para a panela. Desfie a carne, sem pele nem ossos."
-  cook: "Junte {o rice+carrot} e cozinhe no máximo {time}, até tudo ficar macio."
+  cook: "Junte {o rice+carrot} e cozinhe por {time} no máximo, até tudo ficar macio."
   finish: "Adicione a carne e deixe aquecer.[ Ponha {o mint} nos pratos e sirva a canja por cima.]"
-  tips: "Engrossa de um dia para o outro: acrescente água ao aquecer."
+  tips: "A canja engrossa de um dia para o outro: acrescente água ao aquecer."
 fr:
   title: Canja
   aka: [soupe de poule portugaise]
@@ -48,8 +48,8 @@ de:
   title: Canja
   aka: [portugiesische Hühnersuppe]
   simmer: "{Den chicken+onion} {im water} mit {dem salt} langsam aufkochen. Abschäumen und {time} köcheln lassen, bis sich das Fleisch vom Knochen löst."
-  shred: "Den Sud durchsieben und zurück in den Topf gießen. Das Fleisch ohne Haut und Knochen zerzupfen."
-  cook: "{Den rice+carrot} darin höchstens {time} weich kochen."
+  shred: "Den Sud abseihen und zurück in den Topf gießen. Das Fleisch ohne Haut und Knochen zerzupfen."
+  cook: "{Den rice+carrot} im Sud höchstens {time} weich kochen."
   finish: "Das Fleisch wieder erhitzen.[ {Den mint} in die Teller legen und die Suppe darüberschöpfen.]"
   tips: "Über Nacht dickt die Suppe nach, dann mit Wasser verdünnen."
 it:

@@ -54,7 +54,7 @@ de:
   marinate: "{Den pork} mit {dem paste+garlic+bay+wine} im Kühlschrank {time} marinieren."
   potatoes: "{Den potato} in zwei Dritteln {vom fat} bei kräftiger Hitze {time} knusprig braten."
   brown: "Das Fleisch abtupfen und im Rest {vom fat} {time} anbraten. Die Marinade zugießen, aufkochen und zugedeckt {time2} durchgaren."
-  clams: "{Den clam} zugeben und zugedeckt {time} garen, geschlossene wegwerfen. Mit {salt} abschmecken und {den potato+cilantro} untermischen."
+  clams: "{Den clam} zugeben und zugedeckt {time} garen, geschlossene Exemplare wegwerfen. Mit {salt} abschmecken und {den potato+cilantro} untermischen."
   tips: "{Den clam} während des Marinierens in kaltem Salzwasser entsanden."
 it:
   title: Maiale all'alentejana

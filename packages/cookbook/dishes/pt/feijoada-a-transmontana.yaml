@@ -63,7 +63,7 @@ de:
   simmer: "{Den tomato+water+chorizo} zugeben und zugedeckt {time} köcheln lassen, bis das Fleisch weich ist."
   greens: "{Den cabbage+carrot+blood} {time} mitgaren. {Den chorizo+blood} herausnehmen und in Scheiben schneiden."
   finish: "{Den beans+cumin} einrühren und offen {time} sämig kochen. Mit {salt} abschmecken und die Scheiben darauflegen."
-  tips: "Aufgewärmt schmeckt sie am nächsten Tag noch besser."
+  tips: "Aufgewärmt schmeckt die Feijoada am nächsten Tag noch besser."
   serve: "Mit {rice}."
 it:
   title: Feijoada portoghese

@@ -47,7 +47,7 @@ de:
   title: Folar (portugiesisches Osterbrot)
   knead: "{Den egg} bis auf einen Löffel zum Bestreichen mit {flour+yeast+milk+sugar+aniseed+cinnamon+salt} verkneten. {Den butter} einarbeiten und insgesamt {time} elastisch kneten."
   shape: "Ein Stück Teig abnehmen und den Rest auf Backpapier rund formen. {Den whole} hart gekocht und mit Schale hineindrücken und über Kreuz mit Teigstreifen belegen. {time2} gehen lassen."
-  bake: "Bestreichen und {time} backen, bis der Laib kräftig braun ist und hohl klingt."
+  bake: "Den Laib bestreichen und {time} backen, bis er kräftig braun ist und hohl klingt."
   tips: "Schwerer Teig geht langsam, deshalb auf das Volumen achten."
 it:
   title: Folar (pane di Pasqua portoghese)

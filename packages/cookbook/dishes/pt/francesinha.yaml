@@ -55,7 +55,7 @@ de:
   title: Francesinha
   aka: [Sandwich aus Porto]
   sauce: "{Den onion} in der Hälfte {vom oil} {time} bräunen. {Den tomato+beer+stock+port+hot} zugeben und {time2} köcheln lassen."
-  thicken: "Pürieren. {Den starch} kalt anrühren, zugeben und kochen, bis die Sauce leicht bindet."
+  thicken: "Alles pürieren. {Den starch} kalt anrühren, zugeben und kochen, bis die Sauce leicht bindet."
   meats: "{Den bread} rösten. {Den sausage} im Rest {vom oil} bräunen, dann {den steak} pro Seite eine Minute braten."
   bake: "Die Sandwiches mit {dem ham+steak+sausage} in tiefen ofenfesten Tellern stapeln und ganz mit {dem cheese} einhüllen. {time} überbacken und mit der kochend heißen Sauce übergießen."
   serve: "Mit {fries} und nach Belieben einem gebratenen {egg.sg}."

@@ -46,7 +46,7 @@ fr:
 de:
   title: Leite-creme
   aka: [portugiesische Crème brûlée]
-  infuse: "{Den milk+stick} mit zwei Streifen Schale {vom lemon} erhitzen, bis es dampft, und durchsieben."
+  infuse: "{Den milk+stick} mit zwei Streifen Schale {vom lemon} erhitzen, bis es dampft, und durch ein Sieb gießen."
   mix: "{Den yolk+starch} mit zwei Dritteln {vom sugar} verrühren und die heiße Flüssigkeit langsam unterschlagen."
   thicken: "Bei kleiner Hitze {time} rühren, bis die Creme dick ist und gerade aufwallt. In flache Schalen füllen und {time2} abkühlen lassen."
   burn: "Mit dem Rest {vom sugar} bestreuen und mit dem Brenner karamellisieren."

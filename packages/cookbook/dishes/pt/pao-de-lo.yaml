@@ -27,7 +27,7 @@ es:
   tips: "No abras el horno hasta el final, o se hundirá."
 pt:
   title: "Pão de ló"
-  whisk: "Bata {o egg+sugar+salt+zest} em velocidade alta por {time}, até triplicar e fazer fita."
+  whisk: "Bata {o egg+sugar+salt+zest} em velocidade alta por {time}, até triplicar de volume e fazer fita."
   fold: "Peneire {o flour} aos poucos, envolvendo com delicadeza. Passe para uma forma forrada de {pan 24}."
   bake: "Asse por {time}, até dourar e ficar fofo e elástico ao toque."
   tips: "Não abra o forno antes do fim, ou o bolo afunda."
@@ -42,9 +42,9 @@ de:
   title: "Pão de ló"
   aka: [Biskuit, Biskuitboden]
   whisk: "{Den egg+sugar+salt+zest} {time} auf höchster Stufe dickschaumig schlagen."
-  fold: "{Den flour} nach und nach darübersieben und behutsam unterheben. In eine ausgelegte Form ({pan 24}) füllen."
+  fold: "{Den flour} nach und nach darübersieben und behutsam unterheben. Den Teig in eine mit Backpapier ausgelegte Form ({pan 24}) füllen."
   bake: "{time} backen, bis der Kuchen goldgelb ist und auf Druck zurückfedert."
-  tips: "Die Ofentür bis zum Schluss geschlossen halten, sonst fällt er zusammen."
+  tips: "Die Ofentür bis zum Schluss geschlossen halten, sonst fällt der Kuchen zusammen."
 it:
   title: "Pan di Spagna"
   whisk: "Montate {il egg+sugar+salt+zest} per {time} ad alta velocità, finché il composto triplica e scrive."

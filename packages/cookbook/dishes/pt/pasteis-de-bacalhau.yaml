@@ -47,7 +47,7 @@ fr:
 de:
   title: Portugiesische Stockfischbällchen
   aka: [Stockfischkroketten]
-  poach: "{Den cod} {time} sanft kochen. Haut und Gräten entfernen und in einem Küchentuch zu feinen Fasern reiben."
+  poach: "{Den cod} {time} sanft kochen. Von Haut und Gräten befreien und in einem Küchentuch zu feinen Fasern reiben."
   mix: "{Den potato} pellen und zerdrücken. Mit {dem cod+onion+parsley+pepper} mischen und {den egg} nach und nach einarbeiten, die Masse soll fest bleiben. Mit zwei Löffeln Nocken formen."
   fry: "Portionsweise {time} goldbraun frittieren und auf Küchenpapier abtropfen lassen."
   tips: "Feuchte Masse platzt beim Frittieren, deshalb alles gut ausdampfen lassen."

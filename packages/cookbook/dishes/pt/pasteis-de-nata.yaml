@@ -55,9 +55,9 @@ de:
   title: Pastéis de nata
   aka: [portugiesische Puddingtörtchen, portugiesische Vanilletörtchen]
   syrup: "{Den sugar+water+stick} ohne Rühren drei Minuten zu einem dünnen Sirup kochen."
-  custard: "{Den flour+zest} mit {dem milk} verquirlen und bei mittlerer Hitze unter Rühren andicken. Den Sirup einrühren, {time2} abkühlen lassen, {den yolk} zugeben und durchsieben."
+  custard: "{Den flour+zest} mit {dem milk} verquirlen und bei mittlerer Hitze unter Rühren andicken. Den Sirup einrühren, {time2} abkühlen lassen, {den yolk} zugeben und die Creme durch ein Sieb streichen."
   line: "{Den pastry} fest aufrollen und in Scheiben von {2 cm} schneiden. Flach in ein gefettetes Muffinblech legen und mit nassen Daumen bis zum Rand hochdrücken."
-  bake: "Zu drei Vierteln füllen und oben im Ofen {time} backen, bis der Teig knusprig ist und die Creme dunkle Flecken hat."
+  bake: "Die Mulden zu drei Vierteln mit der Creme füllen und oben im Ofen {time} backen, bis der Teig knusprig ist und die Creme dunkle Flecken hat."
   tips: "Ein Blech mit aufheizen und die Form daraufstellen, so werden die Böden knusprig."
   serve: "Lauwarm, mit {cinnamon} bestäubt."
 it:

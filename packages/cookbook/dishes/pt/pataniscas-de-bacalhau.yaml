@@ -43,7 +43,7 @@ de:
   poach: "{Den cod} {time} in siedendem Wasser garen. Abgießen und ohne Haut und Gräten zerpflücken."
   batter: "{Den flour+egg+water} zu einem dicken Teig verrühren. Den Fisch mit {dem onion+parsley+pepper} untermischen."
   fry: "{Oil} {1 cm} hoch in einer Pfanne erhitzen. Den Teig löffelweise hineingeben, flach drücken und von beiden Seiten goldbraun ausbacken. Abtropfen lassen."
-  tips: "Erst eines probieren, dann den Teig nach Bedarf salzen."
+  tips: "Erst ein Küchlein probieren, dann den Teig nach Bedarf salzen."
 it:
   title: Pataniscas di baccalà
   poach: "Lessate {il cod} per {time} a fuoco dolce. Scolate e sfaldate, togliendo pelle e lische."

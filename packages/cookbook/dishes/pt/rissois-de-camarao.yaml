@@ -37,11 +37,11 @@ es:
 pt:
   title: "Rissóis de camarão"
   aka: [risole de camarão]
-  dough: "Ferva {o water} com metade {do butter+salt}. Junte de uma vez {o flour} da massa e mexa até formar uma bola. Amasse ainda morna e cubra."
-  filling: "Refogue {o onion} no restante {do butter}. Junte {o thick+milk} e deixe engrossar bem. Cozinhe ali {o shrimp+parsley} com o restante {do salt} e deixe esfriar por {time2}."
-  shape: "Estenda a massa com {3 mm}, dobre sobre colheradas de recheio e corte meias-luas com um copo. Feche e passe {no egg} e {no breadcrumbs}."
+  dough: "Ferva {o water} com metade {do butter+salt}. Junte de uma vez {o flour} da massa e mexa até formar uma bola. Amasse-a ainda morna e cubra."
+  filling: "Refogue {o onion} no restante {do butter}. Junte {o thick+milk} e deixe engrossar bem. Cozinhe nesse molho {o shrimp+parsley} com o restante {do salt} e deixe esfriar por {time2}."
+  shape: "Estenda a massa com {3 mm} de espessura, dobre sobre colheradas de recheio e corte meias-luas com um copo. Feche e passe {no egg} e {no breadcrumbs}."
   fry: "Frite aos poucos, por cerca de {time}, até dourarem, e escorra."
-  tips: "Congelam bem antes de fritar."
+  tips: "Podem ser congelados antes de fritar."
 fr:
   title: "Rissoles portugaises aux crevettes"
   dough: "Faites bouillir {le water} avec la moitié {du butter+salt}. Versez d'un coup {le flour} pour la pâte et remuez jusqu'à former une boule. Pétrissez-la encore tiède et couvrez-la."
@@ -51,11 +51,11 @@ fr:
   tips: "Les rissoles se congèlent bien avant friture."
 de:
   title: "Portugiesische Rissóis"
-  dough: "{Den water} mit der Hälfte {vom butter+salt} aufkochen. {Den flour} für den Teig auf einmal einrühren, bis eine Kugel entsteht. Warm kneten und abdecken."
+  dough: "{Den water} mit der Hälfte {vom butter+salt} aufkochen. {Den flour} für den Teig auf einmal einrühren, bis eine Kugel entsteht. Den Teig noch warm kneten und abdecken."
   filling: "{Den onion} im Rest {vom butter} dünsten. {Den thick+milk} einrühren und dick kochen. {Den shrimp+parsley} mit dem Rest {vom salt} darin garen, {time2} abkühlen lassen."
-  shape: "Den Teig {3 mm} dünn ausrollen, über je einen Löffel Füllung klappen und Halbmonde ausstechen. Andrücken, {im egg} und {im breadcrumbs} wenden."
+  shape: "Den Teig {3 mm} dünn ausrollen, über je einen Löffel Füllung klappen und Halbmonde ausstechen. Die Ränder andrücken, die Taschen {im egg} und {im breadcrumbs} wenden."
   fry: "Portionsweise etwa {time} goldbraun frittieren und abtropfen lassen."
-  tips: "Vor dem Frittieren lassen sie sich gut einfrieren."
+  tips: "Vor dem Frittieren lassen sich die Rissóis gut einfrieren."
 it:
   title: "Rissóis di gamberi"
   dough: "Fate bollire {il water} con metà {del butter+salt}. Versate in una sola volta {il flour} per l'impasto e mescolate finché si forma una palla. Lavoratela tiepida e coprite."

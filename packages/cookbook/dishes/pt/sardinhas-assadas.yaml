@@ -47,7 +47,7 @@ de:
   season: "{Den sardine} mit {dem salt} bestreuen und {time} ziehen lassen."
   char: "{Den pepper} auf dem Grill rösten, häuten und in Streifen schneiden. Mit {dem onion+oil+vinegar} mischen."
   grill: "Die Fische über flammenloser Glut {time} grillen, wenden und {time2} weitergrillen, bis sie sich von der Gräte lösen. Mit dem Salat[ auf {dem bread}] servieren."
-  tips: "Nicht schuppen, so kleben sie nicht am Rost."
+  tips: "Die Schuppen nicht entfernen, so klebt nichts am Rost."
 it:
   title: "Sardine alla brace"
   aka: [sarde alla griglia]

@@ -23,7 +23,7 @@ es:
 pt:
   title: Serradura
   aka: [doce de serradura]
-  crush: "Triture {o biscuit} até virar um pó fino."
+  crush: "Triture {o biscuit} até obter um pó fino."
   whip: "Bata {o cream} em picos firmes e envolva {o condensed}."
   layer: "Alterne em taças camadas da mistura e do pó, terminando com ele."
 fr:

@@ -33,7 +33,7 @@ es:
   tips: "Pincha los embutidos para que no revienten."
 pt:
   title: Sopa da pedra
-  meats: "Cozinhe {o pork+onion+garlic+bay} {no water} por {time}, com tampa. Junte {o chorizo+morcela} e deixe mais {time2}, até a carne amaciar. Retire todas as carnes."
+  meats: "Cozinhe {o pork+onion+garlic+bay} {no water} por {time}, com tampa. Junte {o chorizo+morcela} e cozinhe por mais {time2}, até a carne amaciar. Retire todas as carnes."
   simmer: "Amasse um terço {do beans}. Junte à panela com o restante e {o potato} e cozinhe por {time}, até amaciar."
   finish: "Corte as carnes, deixe-as apurar na sopa por {time} e finalize com {salt+cilantro}."
   tips: "Fure os embutidos para não estourarem."
@@ -49,7 +49,7 @@ de:
   aka: [Steinsuppe]
   meats: "{Den pork+onion+garlic+bay} {im water} zugedeckt {time} köcheln lassen. {Den chorizo+morcela} noch {time2} mitgaren, bis das Fleisch weich ist. Fleisch und Wurst herausnehmen."
   simmer: "{Den beans} zu einem Drittel zerdrücken, alles mit {dem potato} in den Topf geben und {time} weich köcheln."
-  finish: "Fleisch und Wurst klein schneiden, {time} in der Suppe erhitzen und mit {salt+cilantro} abschmecken."
+  finish: "Fleisch und Wurst klein schneiden, {time} in der Suppe erhitzen und alles mit {salt+cilantro} abschmecken."
   tips: "Die Würste anstechen, damit sie nicht platzen."
 it:
   title: Sopa da pedra

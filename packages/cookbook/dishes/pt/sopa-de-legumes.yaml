@@ -32,7 +32,7 @@ pt:
   aka: [sopa de legumes, sopa de hortaliça, sopa de couve]
   boil: "Cozinhe {o potato+carrot+pumpkin+onion+turnip} {no water}, com {o salt}, por {time}, com tampa, até tudo ficar bem macio."
   blend: "Triture até ficar aveludado, junte água quente se for preciso e deixe levantar fervura."
-  finish: "Adicione {o greens} e cozinhe no máximo {time}, até as folhas ficarem tenras. Regue com {o oil} fora do fogo."
+  finish: "Adicione {o greens} e cozinhe por {time} no máximo, até as folhas ficarem tenras. Regue com {o oil} fora do fogo."
   tips: "O azeite entra cru, no fim, para se sentir o sabor."
 fr:
   title: Soupe de légumes portugaise
@@ -44,7 +44,7 @@ de:
   title: Portugiesische Gemüsesuppe
   boil: "{Den potato+carrot+pumpkin+onion+turnip} {im water} mit {dem salt} zugedeckt {time} sehr weich kochen."
   blend: "Samtig pürieren, bei Bedarf mit heißem Wasser verdünnen und wieder aufkochen."
-  finish: "{Den greens} darin höchstens {time} weich garen. Neben dem Herd {den oil} einrühren."
+  finish: "{Den greens} darin höchstens {time} weich garen. Vom Herd nehmen und {den oil} einrühren."
   tips: "Das Öl kommt erst zum Schluss dazu, damit man es schmeckt."
 it:
   title: Zuppa di verdure portoghese

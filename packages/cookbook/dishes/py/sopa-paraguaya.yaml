@@ -30,7 +30,7 @@ pt:
   title: Sopa paraguaia
   soften: "Refogue {o onion} {no fat} com {o salt} em fogo baixo por {time}, sem dourar. Deixe amornar por {time2}."
   mix: "Bata {o egg} até espumar e junte {o onion+cheese}. Acrescente {o cornmeal+milk}, alternando, até obter uma massa mole."
-  bake: "Despeje em assadeira untada de {pan 20x30} e asse por {time}, até dourar e firmar. Espere {time2} e corte em quadrados."
+  bake: "Despeje em uma assadeira untada de {pan 20x30} e asse por {time}, até dourar e firmar. Espere {time2} e corte em quadrados."
   tips: "A massa deve parecer líquida demais: é o que a deixa úmida."
 fr:
   title: Sopa paraguaya
@@ -40,10 +40,10 @@ fr:
   tips: "La pâte doit sembler trop liquide : c'est le secret du moelleux."
 de:
   title: Sopa paraguaya
-  soften: "{Den onion} mit {dem salt} {im fat} {time} farblos dünsten. {time2} abkühlen lassen."
+  soften: "{Den onion} mit {dem salt} {im fat} {time} glasig dünsten. {time2} abkühlen lassen."
   mix: "{Den egg} schaumig schlagen und {den onion+cheese} einrühren. Abwechselnd {den cornmeal+milk} zugeben."
-  bake: "In einer gefetteten Form ({pan 20x30}) {time} goldbraun backen. {time2} ruhen lassen und in Stücke schneiden."
-  tips: "Der Teig soll zu flüssig wirken, dann bleibt sie saftig."
+  bake: "Den Teig in einer gefetteten Form ({pan 20x30}) {time} goldbraun backen. {time2} ruhen lassen und in Stücke schneiden."
+  tips: "Der Teig soll zu flüssig wirken, dann bleibt die Sopa saftig."
 it:
   title: Sopa paraguaya
   soften: "Stufate {il onion} {nel fat} con {il salt} per {time}, senza far colorire. Fate intiepidire {time2}."

@@ -39,7 +39,7 @@ pt:
   blanch: "Escalde as folhas {do cabbage} por {time}. Tire os talos e divida as maiores."
   filling: "Refogue {o onion} {no oil} por {time}, deixe esfriar e misture com {o meat+rice+paprika+thyme+salt}."
   roll: "Enrole sem apertar uma colherada em cada folha, fechando as pontas. Arrume em uma panela entre camadas de {kraut+bacon}."
-  stew: "Despeje {o passata+water}, ponha um prato por cima, tampe e deixe {time} em fogo baixo, até cozinhar por completo e amaciar."
+  stew: "Despeje {o passata+water}, ponha um prato por cima, tampe e deixe por {time} em fogo baixo, até cozinhar por completo e amaciar."
   serve: "Com polenta e {sour-cream}."
 fr:
   title: Sarmale roumains
@@ -53,7 +53,7 @@ de:
   aka: [rumänische Krautwickel]
   blanch: "Die Blätter {vom cabbage} {time} blanchieren. Die Rippen herausschneiden und große Blätter halbieren."
   filling: "{Den onion} {im oil} {time} dünsten und abgekühlt mit {dem meat+rice+paprika+thyme+salt} vermengen."
-  roll: "Je einen Löffel Füllung locker einrollen und die Enden eindrücken. Abwechselnd mit {dem kraut+bacon} dicht in einen Topf schichten."
+  roll: "In jedes Blatt einen Löffel Füllung locker einrollen und die Enden eindrücken. Abwechselnd mit {dem kraut+bacon} dicht in einen Topf schichten."
   stew: "{Den passata+water} angießen, mit einem Teller beschweren und zugedeckt {time} ganz leise köcheln lassen, bis alles durchgegart und sehr weich ist."
   serve: "Mit {polenta} und {sour-cream}."
 it:

@@ -27,7 +27,7 @@ es:
 pt:
   title: Ajvar caseiro
   roast: "Fure {o bell+eggplant} e asse por {time}, virando uma vez, até a pele escurecer. Abafe em uma tigela por {time2}."
-  peel: "Tire a pele e as sementes e escorra por {time}. Pique bem fino."
+  peel: "Tire a pele e as sementes e deixe escorrer por {time}. Pique bem fino."
   cook: "Cozinhe com {o oil+garlic} por {time} em fogo baixo, mexendo, até a colher deixar um rastro. Tempere com {o vinegar+salt}."
   tips: "Guarde na geladeira e consuma na mesma semana, ou congele."
 fr:

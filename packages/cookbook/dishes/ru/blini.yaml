@@ -30,7 +30,7 @@ pt:
   title: Blinis russos
   mix: "Bata {o flour+buckwheat+yeast+salt+milk} com {egg|a gema|a gema|as gemas|as gemas} {do egg} e metade {do butter}."
   fold: "Bata {egg|a clara|a clara|as claras|as claras} em neve e incorpore à massa."
-  fry: "Unte uma frigideira com parte {do butter}, em fogo médio. Cozinhe colheradas por {time}, até surgirem furinhos; vire e deixe {time2}."
+  fry: "Unte uma frigideira com parte {do butter}, em fogo médio. Cozinhe colheradas por {time}, até surgirem furinhos; vire e deixe por mais {time2}."
   repeat: "Faça o restante, mantendo-os quentes sob um pano."
   serve: "Com {sour-cream} e {smoked-salmon}, ou com {jam}."
 fr:
@@ -45,7 +45,7 @@ de:
   aka: [Buchweizenblini]
   mix: "{Den egg} trennen. Das Eigelb mit {dem flour+buckwheat+yeast+salt+milk} sowie der halben Menge {butter} glatt rühren."
   fold: "Das Eiweiß zu Schnee schlagen und unter den Teig heben."
-  fry: "Eine Pfanne bei mittlerer Hitze mit etwas {butter} fetten. Löffelweise Teig {time} backen, bis sich Löcher bilden, wenden und noch {time2} backen."
+  fry: "Eine Pfanne bei mittlerer Hitze mit etwas {butter} fetten. Den Teig löffelweise hineingeben und {time} backen, bis sich Löcher bilden, wenden und noch {time2} backen."
   repeat: "Den übrigen Teig ebenso backen und alles unter einem Tuch warm halten."
   serve: "Mit {sour-cream} und {smoked-salmon} oder mit {jam}."
 it:

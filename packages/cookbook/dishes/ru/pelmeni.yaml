@@ -36,7 +36,7 @@ pt:
   aka: [ravióli russo]
   knead: "Sove {o flour+egg+water} com metade {do salt} por {time}. Cubra e deixe descansar por {time2}."
   filling: "Misture {o meat+onion+pepper} com o sal restante e um pouco de água fria."
-  shape: "Abra com {2 mm} e corte discos de {6 cm}. Recheie com uma colherinha, feche em meia-lua e una as pontas."
+  shape: "Estenda a massa com {2 mm} de espessura e corte discos de {6 cm}. Recheie com uma colherinha, feche em meia-lua e una as pontas."
   boil: "Ferva em água com sal por {time} depois que boiarem, até cozinharem por completo. Misture com {o butter}.[ Sirva com {o cream}.]"
   tips: "Congele crus os que sobrarem e ferva sem descongelar, por um pouco mais de tempo."
 fr:
@@ -53,8 +53,8 @@ de:
   knead: "{Den flour+egg+water} mit der halben Menge {salt} {time} zu einem festen Teig kneten. Zugedeckt {time2} ruhen lassen."
   filling: "{Den meat+onion+pepper} mit dem übrigen Salz und einem Schuss kaltem Wasser vermengen."
   shape: "Den Teig {2 mm} dünn ausrollen und Kreise von {6 cm} ausstechen. Je einen kleinen Löffel Füllung daraufgeben, zu Halbmonden schließen und die Spitzen zusammendrücken."
-  boil: "In Salzwasser nach dem Aufsteigen noch {time} kochen, bis sie durchgegart sind. {Im butter} schwenken.[ {Den cream} dazu reichen.]"
-  tips: "Übrige roh einfrieren und unaufgetaut etwas länger kochen."
+  boil: "Die Pelmeni in Salzwasser nach dem Aufsteigen noch {time} kochen, bis sie durchgegart sind. {Im butter} schwenken.[ {Den cream} dazu reichen.]"
+  tips: "Übrige Pelmeni roh einfrieren und unaufgetaut etwas länger kochen."
 it:
   title: Pelmeni
   aka: [ravioli russi]

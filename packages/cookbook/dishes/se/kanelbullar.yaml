@@ -35,8 +35,8 @@ es:
 pt:
   title: Pãezinhos de canela suecos
   knead: "Sove {o flour+milk+yeast+sugar+cardamom+salt} com {o butter} por {time}, até a massa ficar lisa e elástica."
-  fill: "Abra um retângulo de {5 mm} de espessura. Misture {o spread+sweet+cinnamon} para o recheio, espalhe sobre a massa e dobre em três."
-  twist: "Corte tiras de {2 cm}, torça e enrole em nós. Cubra em uma assadeira forrada e deixe crescer por {time2}."
+  fill: "Estenda a massa em um retângulo de {5 mm} de espessura. Misture {o spread+sweet+cinnamon} para o recheio, espalhe sobre a massa e dobre em três."
+  twist: "Corte tiras de {2 cm}, torça e enrole em nós. Ponha-os em uma assadeira forrada, cubra e deixe crescer por {time2}."
   bake: "[Pincele com {o egg}. ][Polvilhe com {o pearl}. ]Asse por {time}, até dourar."
   tips: "Deixe esfriar sob um pano, para continuarem macios."
 fr:
@@ -51,10 +51,10 @@ de:
   title: Schwedische Zimtschnecken
   aka: [Zimtknoten, Zimtschnecken]
   knead: "{Den flour+milk+yeast+sugar+cardamom+salt} mit {dem butter} {time} zu einem glatten, elastischen Teig kneten."
-  fill: "Zu einem {5 mm} dünnen Rechteck ausrollen. {Den spread+sweet+cinnamon} für die Füllung verrühren, aufstreichen und den Teig dreilagig falten."
+  fill: "Den Teig zu einem {5 mm} dünnen Rechteck ausrollen. {Den spread+sweet+cinnamon} für die Füllung verrühren, aufstreichen und den Teig dreilagig falten."
   twist: "In {2 cm} breite Streifen schneiden, verdrehen und zu Knoten schlingen. Auf einem Blech mit Backpapier zugedeckt {time2} gehen lassen."
   bake: "[Mit {dem egg} bestreichen. ][Mit {dem pearl} bestreuen. ]In {time} goldbraun backen."
-  tips: "Unter einem Tuch abkühlen lassen, so bleiben sie weich."
+  tips: "Unter einem Tuch abkühlen lassen, so bleiben die Schnecken weich."
 it:
   title: Girelle svedesi alla cannella
   knead: "Impastate {il flour+milk+yeast+sugar+cardamom+salt} con {il butter} per {time}, finché l'impasto è liscio ed elastico."

@@ -36,7 +36,7 @@ pt:
   marinate: "Misture {o chicken+onion} com {o lemon+mustard+garlic+salt} e deixe na geladeira por pelo menos {time}."
   brown: "Retire a carne, seque e doure bem {no oil} em uma panela grossa. Reserve."
   melt: "Escorra {o onion}, guardando a marinada, e refogue na panela por {time}, em fogo médio, até dourar."
-  simmer: "Junte a carne e a marinada com {o water+chilli+olive}. Deixe ferver, tampe e cozinhe por {time}, até cozinhar por dentro."
+  simmer: "Junte a carne e a marinada com {o water+chilli+olive}. Deixe ferver, tampe e cozinhe por {time}, até a carne ficar cozida por dentro."
   serve: "Com {rice}."
 fr:
   title: Poulet yassa
@@ -51,7 +51,7 @@ de:
   aka: [Hähnchen Yassa]
   marinate: "{Den chicken+onion} mit {dem lemon+mustard+garlic+salt} mischen und mindestens {time} kalt stellen."
   brown: "Das Fleisch trocken tupfen, im Schmortopf {im oil} kräftig bräunen und herausnehmen."
-  melt: "{Den onion} abtropfen lassen, die Marinade auffangen. Im Topf bei mittlerer Hitze {time} goldgelb schmoren."
+  melt: "{Den onion} abtropfen lassen (die Marinade auffangen) und im Topf bei mittlerer Hitze {time} goldgelb schmoren."
   simmer: "Fleisch und Marinade sowie {den water+chilli+olive} zugeben. Aufkochen und zugedeckt {time} durchgaren."
   serve: "Mit {rice}."
 it:

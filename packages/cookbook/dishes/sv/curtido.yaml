@@ -27,7 +27,7 @@ es:
 pt:
   title: Curtido salvadorenho
   scald: "Cubra {o cabbage} com água fervente por {time} e escorra bem."
-  steep: "Misture com {o carrot+onion+jalapeno+oregano+salt+vinegar+water}. Aperte em um pote e leve à geladeira por ao menos {time}."
+  steep: "Misture com {o carrot+onion+jalapeno+oregano+salt+vinegar+water}. Aperte em um frasco e leve à geladeira por pelo menos {time}."
   tips: "Fica melhor no dia seguinte e dura cinco dias na geladeira."
 fr:
   title: Curtido salvadorien
@@ -38,7 +38,7 @@ de:
   title: Curtido
   scald: "{Den cabbage} mit kochendem Wasser übergießen, nach {time} gut abtropfen lassen."
   steep: "Mit {dem carrot+onion+jalapeno+oregano+salt+vinegar+water} mischen. In ein Glas drücken und mindestens {time} kalt stellen."
-  tips: "Am nächsten Tag schmeckt es am besten; gekühlt hält es fünf Tage."
+  tips: "Am nächsten Tag schmeckt der Salat am besten; gekühlt hält er sich fünf Tage."
 it:
   title: Curtido salvadoregno
   scald: "Coprite {il cabbage} di acqua bollente per {time} e scolate bene."

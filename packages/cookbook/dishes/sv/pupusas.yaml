@@ -28,8 +28,8 @@ es:
 pt:
   title: Pupusas
   dough: "Amasse {o masa+salt} com {o water} até obter uma massa bem macia, que não rache. Espere {time}."
-  shape: "Molhe as mãos com água e {o oil}. Faça duas bolas por pessoa, abra uma cova e recheie com {o beans+cheese}. Feche e achate até {1 cm}."
-  cook: "Doure na chapa em fogo médio-alto por {time} de cada lado, até estufarem um pouco."
+  shape: "Molhe as mãos com água e {o oil}. Faça duas bolas por pessoa, abra uma cova e recheie com {o beans+cheese}. Feche e achate até ficarem com {1 cm} de espessura."
+  cook: "Doure na chapa em fogo médio-alto por {time} de cada lado, até incharem um pouco."
   serve: "Com curtido e {tomato-sauce}."
 fr:
   title: Pupusas

@@ -41,7 +41,7 @@ pt:
   coat: "Acrescente {o chicken} e envolva por {time}."
   simmer: "Despeje o resto {do coconut} e junte {o water+eggplant+leaf}. Deixe em fogo baixo por {time}, até amaciar e cozinhar por completo."
   finish: "Tempere com {o fish+sugar}.[ Misture {o basil} fora do fogo.]"
-  tips: "O ardor e o sal variam com a marca: prove antes de temperar."
+  tips: "O picante e o sal variam com a marca: prove antes de temperar."
   serve: "Com {jasmine-rice}."
 fr:
   title: "Curry vert thaï"

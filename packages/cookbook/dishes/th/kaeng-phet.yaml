@@ -39,7 +39,7 @@ pt:
   aka: [curry vermelho, caril vermelho]
   fry: "Frite {o paste} {no oil} por {time} em fogo médio, juntando aos poucos uma concha de {coconut}, até soltar um óleo vermelho."
   coat: "Envolva {o chicken} nessa base por {time}."
-  simmer: "Despeje o resto {do coconut} e junte {o water+bamboo+bell+leaf}. Deixe por {time}, até cozinhar por completo."
+  simmer: "Despeje o resto {do coconut} e junte {o water+bamboo+bell+leaf}. Deixe ferver de leve por {time}, até cozinhar por completo."
   finish: "Tempere com {o fish+sugar}: deve ficar salgado e só um pouco doce.[ Misture {o basil}.]"
   tips: "O molho deve ser fluido, para embeber o arroz."
   serve: "Com {jasmine-rice}."

@@ -36,8 +36,8 @@ pt:
   title: "Pad kra pao"
   aka: [salteado tailandês com manjericão]
   pound: "Soque {o garlic+chilli} em um pilão. Aqueça {o oil} em uma wok em fogo alto.[ Frite {o egg} até dourar nas bordas e retire.]"
-  fry: "Frite a pasta por alguns segundos, junte {o meat} e salteie por {time}, soltando bem, até cozinhar por completo."
-  finish: "Acrescente {o oyster+soy+fish+sugar}, mais um pouco de água. Desligue o fogo e misture {o basil}.[ Cubra com {o egg}.]"
+  fry: "Frite a pasta por alguns segundos, junte {o meat} e salteie por {time}, desfazendo os grumos, até cozinhar por completo."
+  finish: "Acrescente {o oyster+soy+fish+sugar} com um pouco de água. Desligue o fogo e misture {o basil}.[ Cubra com {o egg}.]"
   tips: "Se encontrar, use a variedade sagrada (kaphrao), mais picante."
   serve: "Sobre {jasmine-rice}."
 pt-PT:

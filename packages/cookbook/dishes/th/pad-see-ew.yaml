@@ -34,7 +34,7 @@ pt:
   fry: "Aqueça metade {do oil} em uma wok em fogo alto. Salteie {o meat+garlic} por {time}, até cozinhar por completo, e depois {o greens} por {time2}.[ Junte {o egg} e mexa até firmar.] Retire."
   char: "Aqueça ao máximo o resto do óleo. Junte {o noodles+soy+sweet}, misture e deixe tostar por {time} sem mexer."
   toss: "Ponha tudo de novo na panela e salteie[ com {o vinegar}]."
-  tips: "Compre a massa mais larga que encontrar e mexa o mínimo."
+  tips: "Compre a massa mais larga que encontrar e mexa-a o mínimo possível."
 fr:
   title: "Pad see ew"
   aka: [nouilles thaïes à la sauce soja]

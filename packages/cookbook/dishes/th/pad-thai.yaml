@@ -41,9 +41,9 @@ pt:
   aka: [macarrão tailandês]
   steep: "Deixe {o noodles} em água quente por {time}, sem amolecer de todo, e escorra. Misture {o tamarind+fish+sugar} com algumas colheres de água."
   fry: "Aqueça {o oil} em uma wok em fogo alto. Salteie {o shallot+tofu+shrimp} por {time}, até cozinhar por completo."
-  toss: "Junte {o noodles} e o molho e mexa por {time}, até absorver; pingue água se precisar."
+  toss: "Junte {o noodles} e o molho e mexa por {time}, até o molho ser absorvido; junte umas gotas de água se precisar."
   finish: "[Abra um espaço, mexa ali {o egg} e misture. ]Salteie mais um instante[ com {o sprout+green}].[ Finalize com {o peanut}.]"
-  tips: "Para mais gente, faça em levas: com a panela cheia, a massa empapa."
+  tips: "Para mais gente, faça em levas: com a panela cheia, a massa fica empapada."
   serve: "Com gomos de {lime.sg} e {chilli-flakes}."
 fr:
   title: "Pad thaï"
@@ -59,8 +59,8 @@ de:
   aka: [thailändische Bratnudeln]
   steep: "{Den noodles} {time} in heißem Wasser biegsam werden lassen und abgießen. {Den tamarind+fish+sugar} mit einigen Löffeln Wasser verrühren."
   fry: "{Den oil} im Wok stark erhitzen. {Den shallot+tofu+shrimp} darin {time} durchgaren."
-  toss: "{Den noodles} und die Sauce zugeben und {time} schwenken, bis sie aufgesogen ist. Bei Bedarf etwas Wasser zufügen."
-  finish: "[Zur Seite schieben, {den egg} in der Lücke stocken lassen und untermischen. ]Noch einmal[ mit {dem sprout+green}] heiß durchschwenken.[ Mit {dem peanut} bestreuen.]"
+  toss: "{Den noodles} und die Sauce zugeben und {time} schwenken, bis die Flüssigkeit aufgesogen ist. Bei Bedarf etwas Wasser zufügen."
+  finish: "[Alles zur Seite schieben, {den egg} in der Lücke stocken lassen und untermischen. ]Noch einmal[ mit {dem sprout+green}] heiß durchschwenken.[ Mit {dem peanut} bestreuen.]"
   tips: "Größere Mengen portionsweise braten, sonst klebt alles."
   serve: "Mit {lime~spalten} und {chilli-flakes}."
 it:

@@ -35,7 +35,7 @@ pt:
   aka: [salada de mamão verde, salada de papaia verde]
   pound: "Soque {o garlic+chilli} em um pilão grande.[ Cozinhe {o bean} por alguns minutos, junte e amasse de leve.]"
   dress: "Misture {o sugar+fish+lime} até dissolver e amasse um pouco {o tomato}."
-  toss: "Junte {o papaya} e soque de leve, virando com uma colher, sem perder a crocância.[ Salpique {o peanut}.]"
+  toss: "Junte {o papaya} e soque de leve, virando com uma colher, para manter a textura crocante.[ Salpique {o peanut}.]"
   tips: "Uma tigela e a ponta de um rolo substituem o pilão."
   serve: "Com {glutinous-rice}."
 fr:

@@ -50,7 +50,7 @@ de:
   aka: [thailändische Kokossuppe]
   infuse: "{Den stock} mit {dem galangal+grass+leaf+chilli} {time} köcheln lassen."
   simmer: "{Den coconut+chicken+mushroom} zugeben und {time} ganz sanft durchgaren."
-  finish: "Neben dem Herd mit {dem fish+sugar+lime} abschmecken.[ Mit {dem cilantro} bestreuen.] Die holzigen Gewürze isst man nicht mit."
+  finish: "Vom Herd nehmen und mit {dem fish+sugar+lime} abschmecken.[ Mit {dem cilantro} bestreuen.] Die holzigen Gewürze isst man nicht mit."
   tips: "Nicht sprudelnd kochen, sonst flockt die Suppe aus."
 it:
   title: "Tom kha gai"

@@ -37,7 +37,7 @@ pt:
   aka: [sopa tailandesa picante]
   infuse: "Ferva {o stock} com {o grass+galangal+leaf+chilli} por {time} em fogo baixo."
   simmer: "Junte {o mushroom+tomato} e cozinhe por {time}. Acrescente {o shrimp} e deixe por {time2}, só até mudar de cor."
-  finish: "Fora do fogo, tempere com {o fish+sugar+lime}, até ficar bem ácida e saborosa.[ Junte {o cilantro}.] Os aromáticos fibrosos não se comem."
+  finish: "Fora do fogo, tempere com {o fish+sugar+lime}, até a sopa ficar bem ácida e saborosa.[ Junte {o cilantro}.] Os aromáticos fibrosos não se comem."
   tips: "Se tiver as cabeças e as cascas, ferva-as antes no caldo e coe."
 fr:
   title: "Soupe tom yum"
@@ -51,7 +51,7 @@ de:
   aka: [scharfe Thai-Suppe]
   infuse: "{Den stock} mit {dem grass+galangal+leaf+chilli} {time} köcheln lassen."
   simmer: "{Den mushroom+tomato} {time} mitköcheln. {Den shrimp} zugeben und {time2} gar ziehen lassen."
-  finish: "Neben dem Herd mit {dem fish+sugar+lime} kräftig sauer und salzig abschmecken.[ {Den cilantro} zugeben.] Die holzigen Gewürze isst man nicht mit."
+  finish: "Vom Herd nehmen und mit {dem fish+sugar+lime} kräftig sauer und salzig abschmecken.[ {Den cilantro} zugeben.] Die holzigen Gewürze isst man nicht mit."
   tips: "Köpfe und Schalen, falls vorhanden, zuerst im Sud auskochen und abseihen."
 it:
   title: "Zuppa tom yum"

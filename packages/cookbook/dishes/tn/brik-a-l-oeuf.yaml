@@ -34,8 +34,8 @@ pt:
   aka: [brik de ovo, brik de atum]
   mix: "Misture {o tuna+onion+parsley+caper} e tempere com {salt}."
   heat: "Aqueça bem {o oil} em uma frigideira larga."
-  fill: "Faça um de cada vez: abra {o wrapper} em um prato fundo, forme um anel de recheio em uma metade, quebre {o egg.sg} no meio e dobre em triângulo."
-  fry: "Deslize logo para o óleo, aperte as bordas e frite dos dois lados até dourar e a clara firmar. Escorra."
+  fill: "Faça um de cada vez: estenda {o wrapper} em um prato fundo, forme um anel de recheio em uma metade, quebre {o egg.sg} no meio e dobre em triângulo."
+  fry: "Faça-o deslizar logo para o óleo, aperte as bordas e frite dos dois lados até dourar e a clara firmar. Escorra."
   tips: "Use folhas de brik (malsouka), se encontrar, e recheie só na hora de fritar."
 fr:
   title: Brick à l'œuf
@@ -50,7 +50,7 @@ de:
   aka: [Brik mit Ei, Brik mit Thunfisch]
   mix: "{Den tuna+onion+parsley+caper} mischen und mit {salt} würzen."
   heat: "{Den oil} in einer weiten Pfanne gut erhitzen."
-  fill: "Einzeln arbeiten: {den wrapper} in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, {den egg.sg} hineinschlagen und zum Dreieck falten."
+  fill: "Einzeln arbeiten: {den wrapper} in einen tiefen Teller legen, auf einer Hälfte einen Ring aus Füllung formen, {den egg.sg} hineinschlagen und das Blatt zum Dreieck falten."
   fry: "Sofort ins Öl gleiten lassen, die Ränder andrücken und beidseitig goldbraun braten, bis das Eiweiß fest ist. Abtropfen lassen."
   tips: "Wenn erhältlich, Brikblätter (Malsouka) nehmen und jedes erst direkt vor dem Braten füllen."
 it:

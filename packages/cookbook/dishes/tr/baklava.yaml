@@ -52,7 +52,7 @@ de:
   layer: "{Den filo} passend für eine Form ({pan 20x30}) zuschneiden. Die Hälfte der Blätter einschichten und jedes mit {dem butter} bestreichen. {Den nuts} darauf verteilen und den Rest ebenso schichten."
   bake: "Bis zum Boden in Rauten schneiden, mit dem Rest {butter} übergießen und {time} goldbraun backen."
   steep: "Den kalten Sirup über das heiße Gebäck gießen und offen mindestens {time} ziehen lassen."
-  tips: "Bei Zimmertemperatur lagern, im Kühlschrank weicht es durch."
+  tips: "Bei Zimmertemperatur lagern, im Kühlschrank weicht das Gebäck durch."
 it:
   title: "Baklava"
   aka: [baklava turca]

@@ -37,11 +37,11 @@ es:
 pt:
   title: "Döner kebab caseiro"
   aka: [kebab caseiro, churrasco grego]
-  knead: "Esprema {o onion}. Sove por {time} com {o meat+cumin+paprika+oregano+salt}, uma colher {do yogurt} e a maior parte {do garlic}, até dar bastante liga."
+  knead: "Esprema {o onion}. Sove por {time} com {o meat+cumin+paprika+oregano+salt}, uma colher {do yogurt} e a maior parte {do garlic}, até ficar bem homogêneo."
   bake: "Modele um rolo compacto, embrulhe em papel-alumínio e asse por {time} em uma assadeira, até cozinhar por completo. Deixe descansar por {time2}."
   crisp: "Corte em fatias finas e doure {no oil} em fogo alto, até as bordas ficarem crocantes."
   fill: "Misture o resto {do yogurt+garlic}. Aqueça {o bread} e recheie com a carne e o molho; finalize com {o lettuce+tomato}."
-  tips: "Depois de uma noite na geladeira, dá para fatiar ainda mais fino."
+  tips: "Depois de uma noite na geladeira, a carne pode ser cortada em fatias ainda mais finas."
 fr:
   title: "Kebab maison"
   aka: [sandwich kebab]
@@ -53,7 +53,7 @@ fr:
 de:
   title: "Selbst gemachter Döner"
   aka: [Döner selber machen, Dönerfleisch, Kebap]
-  knead: "{Den onion} ausdrücken. Mit {dem meat+cumin+paprika+oregano+salt}, einem Löffel {yogurt} und dem Großteil {vom garlic} {time} klebrig kneten."
+  knead: "{Den onion} ausdrücken. Mit {dem meat+cumin+paprika+oregano+salt}, einem Löffel {yogurt} und dem Großteil {vom garlic} {time} kneten, bis die Masse klebt."
   bake: "Zu einer festen Rolle formen, straff in Alufolie wickeln und in einer Form {time} backen, bis sie durchgegart ist. {time2} ruhen lassen."
   crisp: "Hauchdünn aufschneiden und {im oil} bei starker Hitze knusprig braten."
   fill: "Den Rest {yogurt+garlic} verrühren. {Den bread} erwärmen und mit dem Fleisch, {dem lettuce+tomato} sowie der Sauce füllen."

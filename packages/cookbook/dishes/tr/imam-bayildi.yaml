@@ -35,7 +35,7 @@ pt:
   aka: [berinjela recheada turca]
   fry: "Descasque {o eggplant} em listras. Frite sem cortar em metade {do oil} por {time}, em fogo médio e virando, até dourar."
   filling: "Refogue {o onion+garlic} no resto do azeite por {time}, sem dourar. Junte {o tomato+sugar+salt} e cozinhe por {time2}."
-  simmer: "Faça um corte ao comprido {no eggplant}, abra e recheie. Arrume em uma panela larga com {o water}, tampe e cozinhe em fogo baixo por {time}, até ficar bem macio."
+  simmer: "Faça um corte ao comprido {no eggplant}, abra e recheie. Arrume em uma panela larga com {o water}, tampe e cozinhe em fogo baixo por {time}, até tudo ficar bem macio."
   cool: "Deixe esfriar na panela e sirva em temperatura ambiente[, com {o parsley}]."
   tips: "Escolha as pequenas e finas e, se puder, faça na véspera."
 fr:
@@ -49,8 +49,8 @@ fr:
 de:
   title: "İmam bayıldı"
   aka: [türkische gefüllte Auberginen]
-  fry: "{Den eggplant} längs in Streifen schälen und im Ganzen in der Hälfte {vom oil} bei mittlerer Hitze {time} rundum anbraten."
-  filling: "{Den onion+garlic} im übrigen Öl {time} ohne Farbe dünsten. {Den tomato+sugar+salt} zugeben und {time2} schmoren."
+  fry: "{Den eggplant} längs streifenweise schälen und im Ganzen in der Hälfte {vom oil} bei mittlerer Hitze {time} rundum anbraten."
+  filling: "{Den onion+garlic} im übrigen Öl {time} glasig dünsten. {Den tomato+sugar+salt} zugeben und {time2} schmoren."
   simmer: "{Den eggplant} längs einschneiden, aufdrücken und füllen. Mit {dem water} in einem weiten Topf zugedeckt {time} sanft ganz weich schmoren."
   cool: "Im Topf abkühlen lassen und zimmerwarm[ mit {dem parsley}] servieren."
   tips: "Kleine, schlanke Früchte wählen und möglichst am Vortag kochen."

@@ -35,10 +35,10 @@ es:
 pt:
   title: "Köfte turco"
   aka: [kafta turca, cafta, almôndegas turcas]
-  knead: "Esprema bem {o onion}. Sove com {o meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} por {time}, até dar liga."
-  shape: "Com as mãos molhadas, modele ovais achatados de {1.5 cm}. Leve à geladeira por {time2}."
-  grill: "Pincele com {o oil} e grelhe em chapa quente por {time}, virando uma vez, até dourar e cozinhar por completo."
-  tips: "Sovar bem deixa a carne firme e evita rachaduras."
+  knead: "Esprema bem {o onion}. Sove com {o meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} por {time}, até ficar homogêneo."
+  shape: "Com as mãos molhadas, modele ovais achatados com {1.5 cm} de espessura. Leve à geladeira por {time2}."
+  grill: "Pincele com {o oil} e grelhe em uma chapa quente por {time}, virando uma vez, até dourar e cozinhar por completo."
+  tips: "Amassar bem deixa a carne firme e evita rachaduras."
   serve: "Com {bulgur}, {tomato.sg} e {yogurt}."
 fr:
   title: "Köfte"
@@ -53,8 +53,8 @@ de:
   aka: [türkische Frikadellen, türkische Hackbällchen]
   knead: "{Den onion} gut ausdrücken. Mit {dem meat+crumbs+egg+garlic+parsley+cumin+flakes+salt} {time} kneten, bis die Masse klebt."
   shape: "Mit nassen Händen zu flachen, {1.5 cm} dicken Ovalen formen und {time2} kalt stellen."
-  grill: "Mit {dem oil} bestreichen und bei starker Hitze {time} grillen, einmal wenden, bis sie gebräunt und durchgegart sind."
-  tips: "Langes Kneten macht sie elastisch und verhindert Risse."
+  grill: "Mit {dem oil} bestreichen und bei starker Hitze {time} grillen, einmal wenden, bis die Köfte gebräunt und durchgegart sind."
+  tips: "Langes Kneten macht die Masse elastisch und verhindert Risse."
   serve: "Mit {bulgur}, {tomato} und {yogurt}."
 it:
   title: "Köfte"

@@ -41,10 +41,10 @@ pt:
   title: "Lahmacun"
   aka: [pizza turca]
   dough: "Sove {o flour+yeast+water} com metade {do salt} por {time}, até a massa ficar lisa."
-  topping: "Pique bem fino {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Misture com {o meat+paste+flakes}, mais o resto do sal, até virar uma pasta."
-  shape: "Aqueça uma assadeira no forno. Abra bolinhas de massa com {2 mm} de espessura sobre papel-manteiga e espalhe uma camada fina de carne até a borda."
-  bake: "Asse em levas de {time} na assadeira quente, até a carne cozinhar por completo. Empilhe sob um pano."
-  tips: "Tire do forno enquanto ainda dobram."
+  topping: "Pique bem fino {o onion+tomato+bell+garlic+parsley} e escorra o líquido. Junte o resto do sal e misture com {o meat+paste+flakes} até formar uma pasta."
+  shape: "Aqueça uma assadeira no forno. Estenda bolinhas de massa até ficarem com {2 mm} de espessura sobre papel-manteiga e espalhe uma camada fina de carne até a borda."
+  bake: "Asse poucos de cada vez na assadeira quente por {time}, até a carne cozinhar por completo. Empilhe sob um pano."
+  tips: "Tire-os do forno enquanto ainda estão flexíveis."
   serve: "Enrolado com {parsley}, {onion.sg} e gotas de {lemon.sg}."
 fr:
   title: "Lahmacun"

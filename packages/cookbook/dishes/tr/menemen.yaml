@@ -34,7 +34,7 @@ pt:
   aka: [ovos mexidos turcos]
   soften: "Refogue {o bell+onion} {no oil} por {time} em fogo médio."
   simmer: "Junte {o tomato+salt} e cozinhe por {time}, até desmanchar sem secar."
-  set: "Quebre ali {o egg} e mexa devagar por {time} em fogo baixo, até firmar de leve.[ Polvilhe com {o flakes}.]"
+  set: "Quebre {o egg} na frigideira e mexa devagar por {time} em fogo baixo, até firmar de leve.[ Polvilhe com {o flakes}.]"
   tips: "Tire do fogo um pouco antes: o calor da frigideira faz o resto."
   serve: "Na frigideira, com {bread}."
 fr:
@@ -51,7 +51,7 @@ de:
   soften: "{Den bell+onion} {im oil} bei mittlerer Hitze {time} dünsten."
   simmer: "{Den tomato+salt} zugeben und {time} weich, aber noch saftig schmoren."
   set: "{Den egg} hineinschlagen und bei milder Hitze unter langsamem Rühren {time} cremig stocken lassen.[ Mit {dem flakes} bestreuen.]"
-  tips: "Etwas früher vom Herd nehmen, die Pfanne gart nach."
+  tips: "Etwas früher vom Herd nehmen, in der heißen Pfanne gart alles nach."
   serve: "Aus der Pfanne, mit {bread}."
 it:
   title: "Menemen"

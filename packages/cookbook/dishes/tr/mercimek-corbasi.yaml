@@ -37,7 +37,7 @@ pt:
   aka: [sopa de lentilha turca]
   soften: "Refogue {o onion+carrot} em metade {do butter} por {time} e misture {o paste+cumin}."
   simmer: "Junte {o lentil+stock}. Ferva, retire a espuma e cozinhe por {time}, até desmanchar."
-  blend: "Bata até ficar aveludada, afine com água quente se precisar e acerte {o salt}."
+  blend: "Triture até a sopa ficar aveludada, dilua com água quente se precisar e acerte {o salt}."
   sizzle: "Aqueça o resto {do butter}, junte {o flakes} fora do fogo e regue cada prato.[ Sirva com {o lemon}.]"
   tips: "Também é tradicional juntar {mint} seca à gordura quente."
 fr:
@@ -54,7 +54,7 @@ de:
   soften: "{Den onion+carrot} in der Hälfte {vom butter} {time} dünsten, dann {den paste+cumin} einrühren."
   simmer: "{Den lentil+stock} zugeben. Aufkochen, abschäumen und {time} köcheln, bis alles zerfällt."
   blend: "Samtig pürieren, bei Bedarf mit heißem Wasser verdünnen und mit {salt} abschmecken."
-  sizzle: "Den Rest {butter} erhitzen, neben dem Herd {den flakes} einrühren und über die Suppe träufeln.[ Mit {dem lemon} servieren.]"
+  sizzle: "Den Rest {butter} erhitzen, vom Herd nehmen, {den flakes} einrühren und die Mischung über die Suppe träufeln.[ Mit {dem lemon} servieren.]"
   tips: "Traditionell kommt auch getrocknete {mint} ins heiße Fett."
 it:
   title: "Zuppa turca di lenticchie rosse"

@@ -30,7 +30,7 @@ pt:
   toast: "Lave {o rice} até a água sair limpa e escorra. Toste {o orzo} {no butter} por {time} em fogo médio; junte o arroz e refogue por {time2}."
   simmer: "Acrescente {o stock+salt} e deixe ferver. Tampe e cozinhe em fogo mínimo por {time}, até secar."
   rest: "Ponha um pano sob a tampa e deixe descansar por {time}. Solte com um garfo."
-  tips: "Não mexa depois de juntar o líquido, ou os grãos colam."
+  tips: "Não mexa depois de juntar o líquido, ou os grãos ficam colados."
 fr:
   title: "Riz pilaf à la turque"
   aka: [riz turc, riz aux vermicelles, riz libanais]

@@ -38,11 +38,11 @@ es:
 pt:
   title: Borsch ucraniano
   aka: [sopa de beterraba]
-  fry: "Refogue {o onion+carrot} {no oil} por {time}. Junte {o beet+paste+vinegar}, mais uma concha de água, tampe e cozinhe por {time2}."
-  simmer: "Enquanto isso, cozinhe {o potato} {no stock} por {time}. Acrescente {o cabbage} e deixe mais {time2}."
+  fry: "Refogue {o onion+carrot} {no oil} por {time}. Junte {o beet+paste+vinegar} com uma concha de água, tampe e cozinhe por {time2}."
+  simmer: "Enquanto isso, cozinhe {o potato} {no stock} por {time}. Acrescente {o cabbage} e cozinhe por mais {time2}."
   join: "Junte o refogado e cozinhe em fogo baixo por {time}. Misture {o garlic} e acerte {o salt}."
   rest: "Tampe e deixe descansar por {time} fora do fogo.[ Sirva com {o cream+dill}.]"
-  tips: "Não deixe ferver forte no fim, ou a sopa perde o vermelho."
+  tips: "Não deixe ferver forte no fim, ou a sopa perde a cor vermelha."
 fr:
   title: Bortsch ukrainien
   aka: [bortsch, bortch]

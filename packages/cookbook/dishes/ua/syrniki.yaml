@@ -29,9 +29,9 @@ es:
 pt:
   title: Syrniki
   aka: [panquecas de ricota]
-  mix: "Esprema {o quark} em um pano e amasse com {o egg+sugar+salt+raisin}, mais dois terços {do flour}."
+  mix: "Esprema {o quark} em um pano e amasse com {o egg+sugar+salt+raisin}, juntando dois terços {do flour}."
   shape: "Molde discos de {2 cm} de altura e passe no resto {do flour}."
-  fry: "Doure {no oil} por {time} em fogo baixo. Vire, tampe e deixe {time2}, até firmarem."
+  fry: "Doure {no oil} por {time} em fogo baixo. Vire, tampe e deixe por {time2}, até firmarem."
   serve: "Com {sour-cream} e {jam}."
 fr:
   title: Syrniki

@@ -36,7 +36,7 @@ pt:
   title: Cinnamon rolls (rolinhos de canela)
   aka: [rolinhos de canela, rolos de canela]
   knead: "Misture {o flour+yeast+milk+eggs+salt} com um quarto {do sugar}. Junte metade {do butter} e sove por {time}, até a massa ficar elástica."
-  roll: "Abra um retângulo de {5 mm} e cubra com o que resta de {butter+sugar} e com {o cinnamon}. Enrole, corte fatias de {4 cm} e deixe crescer por {time2}, cobertas, em uma forma untada de {pan 23x33}."
+  roll: "Estenda-a em um retângulo de {5 mm} de espessura e cubra com o que resta de {butter+sugar} e com {o cinnamon}. Enrole, corte fatias de {4 cm} e deixe crescer por {time2}, cobertas, em uma forma untada de {pan 23x33}."
   bake: "Asse por {time}, até dourar de leve."
   ice: "Bata {o icing} com [{o frosting}//umas gotas de água] e espalhe sobre os rolinhos mornos."
   tips: "Corte com uma linha para não amassar a espiral."
@@ -52,7 +52,7 @@ de:
   title: Cinnamon Rolls
   aka: [amerikanische Zimtschnecken]
   knead: "{Den flour+yeast+milk+eggs+salt} mit einem Viertel {vom sugar} mischen. Die Hälfte {vom butter} zugeben und {time} geschmeidig kneten."
-  roll: "{5 mm} dick zum Rechteck ausrollen, den Rest von {butter+sugar} sowie {den cinnamon} darauf verteilen. Aufrollen, in {4 cm} dicke Scheiben schneiden und in einer gefetteten Form ({pan 23x33}) abgedeckt {time2} gehen lassen."
+  roll: "Den Teig {5 mm} dick zu einem Rechteck ausrollen, den Rest von {butter+sugar} sowie {den cinnamon} darauf verteilen. Aufrollen, in {4 cm} dicke Scheiben schneiden und in einer gefetteten Form ({pan 23x33}) abgedeckt {time2} gehen lassen."
   bake: "{time} hell goldbraun backen."
   ice: "{Den icing} mit [{dem frosting}//wenigen Tropfen Wasser] glatt rühren und auf die warmen Rollen streichen."
   tips: "Mit einem Faden geschnitten bleibt die Spirale rund."

@@ -43,9 +43,9 @@ de:
   title: "Amerikanische Hotdogs"
   aka: [Hotdog]
   soften: "{Den onion} {im oil} bei mittlerer Hitze {time} goldbraun braten und an den Rand schieben."
-  brown: "{Den sausage} {time} rundum braun und heiß braten."
+  brown: "{Den sausage} {time} rundum braun braten und gut erhitzen."
   build: "{Den bun} in der Pfanne erwärmen, füllen und {den onion+mustard+ketchup+relish} daraufgeben."
-  tips: "Ein paar flache Einschnitte geben mehr Röstkanten."
+  tips: "Ein paar flache Einschnitte sorgen für mehr Röstaroma."
 it:
   title: "Hot dog americani"
   soften: "Dorate {il onion} {nel oil} per {time} a fuoco medio e {onion=spostatelo} di lato."

@@ -50,9 +50,9 @@ fr:
 de:
   title: Amerikanischer Hackbraten
   mix: "{Den breadcrumbs} {time} {im milk} quellen lassen. {Den meat+egg+onion+worcester+salt+pepper} locker unterkneten."
-  bake: "Auf einem Blech mit Backpapier zu einem {6 cm} hohen Laib formen und {time} backen."
-  glaze: "{Den ketchup+sugar+mustard} verrühren und daraufstreichen. Weitere {time} backen, bis er durchgegart ist, und vor dem Anschneiden {time2} ruhen lassen."
-  tips: "Ohne Form gebacken bekommt er mehr Kruste."
+  bake: "Die Masse auf einem Blech mit Backpapier zu einem {6 cm} hohen Laib formen und {time} backen."
+  glaze: "{Den ketchup+sugar+mustard} verrühren und daraufstreichen. Weitere {time} backen, bis der Braten durchgegart ist, und vor dem Anschneiden {time2} ruhen lassen."
+  tips: "Ohne Form gebacken bekommt der Braten mehr Kruste."
   serve: "Mit {mashed-potato} und {green-bean}."
 it:
   title: Polpettone americano

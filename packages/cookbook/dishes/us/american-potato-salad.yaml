@@ -30,7 +30,7 @@ pt:
   title: Salada de batata americana
   cool: "Regue {o potato} ainda {potato=quente} com {o vinegar} e deixe esfriar por {time}.[ Enquanto isso, cozinhe bem {o egg}, descasque e pique.]"
   mix: "Misture {o mayonnaise+mustard+celery+onion+gherkin}, envolva {o potato+egg} e tempere bem com {salt+pepper}."
-  tips: "Amasse alguns pedaços no molho para dar liga."
+  tips: "Amasse alguns pedaços no molho para o deixar mais cremoso."
 fr:
   title: Salade de pommes de terre américaine
   cool: "Arrosez aussitôt {le potato} {de vinegar} et laissez refroidir {time}.[ Pendant ce temps, faites durcir {le egg}, écalez et hachez.]"

@@ -35,7 +35,7 @@ pt:
   mash: "Amasse {o banana} com um garfo e misture {o butter+sugar+egg}."
   fold: "Incorpore {o flour+soda+salt+cinnamon+walnut} sem bater. Despeje em uma forma de bolo inglês de {pan 23x13} forrada."
   bake: "Asse por {time}, até um palito sair limpo. Cubra com papel-alumínio se dourar cedo demais."
-  tips: "Quanto mais escura a casca da fruta, mais doce e macio ele fica."
+  tips: "Quanto mais escura a casca da fruta, mais doce e macio fica o bolo."
 fr:
   title: Banana bread
   aka: [pain aux bananes, cake à la banane]
@@ -46,9 +46,9 @@ fr:
 de:
   title: Bananenbrot
   mash: "{Den banana} mit einer Gabel zerdrücken und mit {dem butter+sugar+egg} verrühren."
-  fold: "{Den flour+soda+salt+cinnamon+walnut} kurz unterheben. In eine mit Backpapier ausgelegte Kastenform ({pan 23x13}) füllen."
+  fold: "{Den flour+soda+salt+cinnamon+walnut} kurz unterheben. Den Teig in eine mit Backpapier ausgelegte Kastenform ({pan 23x13}) füllen."
   bake: "{time} backen, bis ein Stäbchen sauber herauskommt. Abdecken, falls die Oberfläche zu dunkel wird."
-  tips: "Je dunkler die Schalen, desto süßer und saftiger wird es."
+  tips: "Je dunkler die Schalen, desto süßer und saftiger wird der Kuchen."
 it:
   title: Banana bread
   aka: [pane alla banana, plumcake alla banana]

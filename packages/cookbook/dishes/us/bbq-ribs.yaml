@@ -32,9 +32,9 @@ pt:
   title: Costelinha ao molho barbecue
   aka: [costelinha barbecue, costela barbecue, entrecosto barbecue]
   rub: "Retire a membrana do lado do osso {do rib}. Misture {o sugar+paprika+garlic-powder+salt+pepper} e esfregue na carne."
-  bake: "Embrulhe bem em papel-alumínio e asse por {time}, até a carne estar bem cozida e soltando do osso."
-  glaze: "Aumente o forno para {temp}. Abra, pincele com {o sauce} e asse por {time}, até caramelizar, pincelando mais uma vez durante esse tempo."
-  tips: "Segure a membrana com papel de cozinha e ela sai inteira."
+  bake: "Embrulhe bem em papel-alumínio e asse por {time}, até a carne estar bem cozida e se soltar do osso."
+  glaze: "Aumente o forno para {temp}. Abra o embrulho, pincele com {o sauce} e asse por {time}, até caramelizar, pincelando mais uma vez durante esse tempo."
+  tips: "Segure a membrana com papel de cozinha para que saia inteira."
 pt-PT: { title: Entrecosto com molho barbecue }
 fr:
   title: Ribs de porc sauce barbecue
@@ -48,8 +48,8 @@ de:
   aka: [Spareribs, BBQ-Rippchen]
   rub: "Die Silberhaut auf der Knochenseite {vom rib} abziehen. {Den sugar+paprika+garlic-powder+salt+pepper} mischen und das Fleisch damit einreiben."
   bake: "Fest in Alufolie wickeln und auf einem Blech {time} garen, bis das Fleisch durchgegart ist und sich von den Knochen zurückzieht."
-  glaze: "Den Ofen auf {temp} stellen. Auspacken, mit {dem sauce} bestreichen und {time} karamellisieren lassen, zwischendurch nochmals bestreichen."
-  tips: "Mit Küchenpapier gegriffen löst sich die Silberhaut am Stück."
+  glaze: "Den Ofen auf {temp} stellen. Die Rippchen auspacken, mit {dem sauce} bestreichen und {time} karamellisieren lassen, zwischendurch nochmals bestreichen."
+  tips: "Die Silberhaut mit Küchenpapier greifen, dann löst sie sich am Stück."
 it:
   title: Costine in salsa barbecue
   aka: [costine BBQ, costine all'americana]

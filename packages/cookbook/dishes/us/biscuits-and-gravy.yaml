@@ -29,7 +29,7 @@ es:
   tips: "No escurras la grasa: es la base de la salsa."
 pt:
   title: "Biscuits and gravy"
-  dough: "Esfarele {o butter} com {o flour+powder+salt} e junte {o buttermilk}. Dobre algumas vezes, abra com {2.5 cm} e corte discos."
+  dough: "Esfarele {o butter} com {o flour+powder+salt} e junte {o buttermilk}. Dobre a massa algumas vezes, estenda-a com {2.5 cm} de espessura e corte discos."
   bake: "Asse por {time}, até crescerem e dourarem."
   gravy: "Doure {o sausage} por {time}, até a carne ficar bem cozida. Misture {o thick} do molho, junte aos poucos {o milk+pepper} e cozinhe por {time2}. Abra os pãezinhos e cubra com o molho."
   tips: "Não escorra a gordura: ela é a base do molho."
@@ -41,7 +41,7 @@ fr:
   tips: "Gardez la graisse : c'est la base de la sauce."
 de:
   title: "Biscuits and Gravy"
-  dough: "{Den butter} mit {dem flour+powder+salt} verreiben und {den buttermilk} einrühren. Mehrmals falten, {2.5 cm} dick drücken und Kreise ausstechen."
+  dough: "{Den butter} mit {dem flour+powder+salt} verreiben und {den buttermilk} einrühren. Den Teig mehrmals falten, auf {2.5 cm} flach drücken und Kreise ausstechen."
   bake: "{time} goldbraun backen."
   gravy: "{Den sausage} {time} krümelig braten, bis alles durchgegart ist. {Den thick} für die Sauce einrühren, nach und nach {den milk+pepper} zugeben und {time2} köcheln. Das Gebäck halbieren und mit der Sauce übergießen."
   tips: "Das Fett nicht abgießen, es ist die Basis der Sauce."

@@ -35,7 +35,7 @@ pt:
   aka: [hambúrguer de feijão, hambúrguer vegetariano]
   shape: "Seque bem {o beans} e amasse com um garfo. Misture {o breadcrumbs+onion+ketchup+cumin+paprika+salt}, molde um disco firme por pessoa e espere {time2}."
   fry: "Doure {no oil} em fogo médio por {time} de cada lado, virando uma só vez."
-  build: "Toste {o bun} e monte[, juntando {o lettuce+tomato}]."
+  build: "Toste {o bun} e monte os hambúrgueres[, juntando {o lettuce+tomato}]."
   tips: "Se a mistura ficar pegajosa, junte mais {breadcrumbs}."
 fr:
   title: Burgers de haricots noirs

@@ -44,8 +44,8 @@ de:
   title: "{blueberry~muffins}"
   aka: [Blaubeermuffins, Heidelbeermuffins]
   mix: "{Den flour+baking-powder+salt} mit {dem sugar} bis auf einen Löffel mischen. {Den milk+butter+egg+vanilla} nur kurz unterrühren."
-  fill: "{Den blueberry} unterheben. Papierförmchen in einem Muffinblech fast voll füllen und mit dem Rest {vom sugar} bestreuen."
-  bake: "{time} backen, bis sie gewölbt und goldbraun sind."
+  fill: "{Den blueberry} unterheben. Papierförmchen in einem Muffinblech fast bis zum Rand mit Teig füllen und mit dem Rest {vom sugar} bestreuen."
+  bake: "{time} backen, bis die Muffins gewölbt und goldbraun sind."
   tips: "Tiefgekühlte Früchte gefroren unterheben, dann färben sie den Teig nicht."
 it:
   title: Muffin ai mirtilli

@@ -33,7 +33,7 @@ pt:
   title: Buffalo wings (asinhas picantes)
   aka: [asinhas de frango picantes, asinha apimentada]
   dry: "Seque muito bem {o wing}, misture com {o baking-powder+salt} e espalhe em uma grade sobre a assadeira."
-  bake: "Asse por {time}, virando na metade, até a pele ficar crocante e a carne bem cozida."
+  bake: "Asse por {time}, virando na metade do tempo, até a pele ficar crocante e a carne bem cozida."
   sauce: "Derreta {o butter} em fogo baixo e misture {o hot+honey}."
   toss: "Envolva tudo em uma tigela grande e sirva na hora[, com {o celery}]."
   tips: "Prefira um molho suave e avinagrado; se o seu for muito forte, use menos."
@@ -81,7 +81,7 @@ variants:
     pt:
       title: Couve-flor buffalo
       dip: "Misture {o flour+salt+water}, passe {o wing} nessa massa e espalhe em uma assadeira forrada."
-      roast: "Asse por {time}, virando na metade, até dourar."
+      roast: "Asse por {time}, virando na metade do tempo, até dourar."
     fr:
       title: Chou-fleur Buffalo
       dip: "Fouettez {le flour+salt+water}, enrobez-en {le wing} et étalez sur une plaque chemisée."

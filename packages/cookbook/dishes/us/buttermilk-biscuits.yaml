@@ -29,7 +29,7 @@ pt:
   title: Biscuits americanos
   aka: [pãezinhos americanos]
   rub: "Misture {o flour+baking-powder+sugar+salt} e esfregue com {o butter}, deixando pedacinhos. Junte {o milk} sem sovar."
-  fold: "Achate, dobre ao meio e repita algumas vezes. Deixe com {25 mm} de altura e corte discos de {6 cm}."
+  fold: "Achate a massa, dobre-a ao meio e repita algumas vezes. Deixe com {25 mm} de altura e corte discos de {6 cm}."
   bake: "Arrume-os juntos em uma assadeira forrada e asse por {time}, até crescerem e dourarem."
   tips: "Corte sem girar o cortador, para não selar as camadas."
 fr:

@@ -30,7 +30,7 @@ pt:
   title: "Waffles americanos"
   mix: "Aqueça a máquina. Bata {o egg+buttermilk+butter} e misture com {o flour+sugar+powder+salt}, deixando alguns grumos."
   cook: "Unte as chapas e asse uma concha por vez, até dourar e quase não sair vapor.[ Sirva com {o syrup}.]"
-  tips: "Mantenha em uma grade no forno baixo; empilhados, amolecem."
+  tips: "Mantenha-os sobre uma grade, no forno em temperatura baixa; empilhados, amolecem."
 fr:
   title: "Gaufres américaines"
   mix: "Chauffez le gaufrier. Fouettez {le egg+buttermilk+butter} et mélangez avec {le flour+sugar+powder+salt}, sans chercher à lisser."
@@ -41,7 +41,7 @@ de:
   aka: [Buttermilchwaffeln]
   mix: "Das Waffeleisen vorheizen. {Den egg+buttermilk+butter} verquirlen und nur kurz mit {dem flour+sugar+powder+salt} verrühren."
   cook: "Das Eisen fetten und je eine Kelle Teig backen, bis die Waffel goldbraun ist und kaum noch dampft.[ Mit {dem syrup} servieren.]"
-  tips: "Auf dem Rost im Ofen warm halten, gestapelt werden sie weich."
+  tips: "Die Waffeln auf dem Rost im Ofen warm halten, gestapelt werden sie weich."
 it:
   title: "Waffle americani"
   mix: "Scaldate la piastra. Sbattete {il egg+buttermilk+butter} e mescolate con {il flour+sugar+powder+salt}, lasciando qualche grumo."

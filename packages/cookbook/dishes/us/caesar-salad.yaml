@@ -50,7 +50,7 @@ de:
   aka: [Caesar-Salat, Cäsarsalat]
   crisp: "{Den bread} {im oil} bei mittlerer Hitze {time} goldbraun rösten."
   dress: "{Den anchovy+garlic} fein zerdrücken und mit {dem mayonnaise+lemon+mustard}, der Hälfte {vom parmesan} und einem Löffel Wasser verrühren."
-  toss: "Mit {dem romaine} mischen. {Den bread+chicken}, den Rest {vom parmesan} und reichlich {pepper} darübergeben."
+  toss: "Das Dressing mit {dem romaine} mischen. {Den bread+chicken}, den Rest {vom parmesan} und reichlich {pepper} darübergeben."
   tips: "Die Blätter gut trocken schleudern, sonst haftet das Dressing nicht."
 it:
   title: Caesar salad

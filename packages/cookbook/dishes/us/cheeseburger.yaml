@@ -37,7 +37,7 @@ pt:
   aka: [hambúrguer caseiro, x-burguer, x-salada]
   shape: "Sem amassar, molde com {o beef} um hambúrguer de {15 mm} por pessoa e afunde o centro. Tempere por fora com {o salt+pepper}."
   toast: "Toste {o bun} do lado do corte em uma frigideira grossa e reserve."
-  fry: "Aqueça {o oil} em fogo alto e sele a carne por {time}. Vire, cubra com {o cheese}, tampe e deixe {time2} em fogo médio, até não estar mais rosada por dentro."
+  fry: "Aqueça {o oil} em fogo alto e sele a carne por {time}. Vire, cubra com {o cheese}, tampe e deixe por {time2} em fogo médio, até não estar mais rosada por dentro."
   build: "Passe {o ketchup} {no bun} e monte com a carne[, juntando {o lettuce+tomato+gherkin}]."
   tips: "Escolha carne com alguma gordura e não a aperte na frigideira."
 fr:

@@ -47,7 +47,7 @@ de:
   aka: [Pasta Alfredo mit Hähnchen]
   sear: "{Den breast} mit {salt} würzen und {im oil} pro Seite {time} braten, bis das Fleisch durchgegart ist. Herausnehmen und aufschneiden."
   sauce: "{Den garlic} {im butter} sanft andünsten. {Den cream} {time} mitköcheln, vom Herd nehmen und {den parmesan} einrühren."
-  toss: "Mit {dem pasta} und etwas Kochwasser schwenken und mit {salt+pepper} würzen.[ {Den breast} darauflegen.]"
+  toss: "Die Sauce mit {dem pasta} und etwas Kochwasser mischen und mit {salt+pepper} würzen.[ {Den breast} darauflegen.]"
   tips: "Die Sauce etwas flüssiger lassen, sie zieht auf dem Teller nach."
 it:
   title: Pasta Alfredo con pollo

@@ -33,8 +33,8 @@ pt:
   title: "Ensopado de frango com dumplings"
   soften: "Refogue {o onion+carrot+celery} em metade {do butter} por {time}. Misture algumas colheres {do flour}."
   simmer: "Junte {o stock+chicken} e cozinhe por {time}, até a carne ficar bem cozida. Desfie e devolva à panela."
-  dough: "Derreta o restante {do butter} e misture com {o milk+powder+salt}, mais o restante {do flour}, sem sovar."
-  steam: "Pingue pequenas colheradas, tampe e cozinhe em fogo baixo por {time}, até crescerem e secarem por dentro."
+  dough: "Derreta o restante {do butter}, misture com {o milk+powder+salt} e incorpore o restante {do flour}, sem sovar."
+  steam: "Ponha pequenas colheradas de massa na panela, tampe e cozinhe em fogo baixo por {time}, até crescerem e secarem por dentro."
   tips: "Não destampe: o vapor cozinha a parte de cima."
 fr:
   title: "Poulet aux dumplings"
@@ -48,7 +48,7 @@ de:
   soften: "{Den onion+carrot+celery} in der Hälfte {vom butter} {time} dünsten. Einige Löffel {flour} einrühren."
   simmer: "{Den stock+chicken} zugeben und {time} köcheln, bis das Fleisch durchgegart ist. Zerzupfen und zurückgeben."
   dough: "Den Rest {vom butter} schmelzen und mit {dem milk+powder+salt} sowie dem Rest {vom flour} kurz verrühren."
-  steam: "Kleine Nocken einlegen und zugedeckt {time} sanft garen, bis sie aufgegangen und innen trocken sind."
+  steam: "Vom Teig kleine Nocken abstechen, in den Eintopf setzen und zugedeckt {time} sanft garen, bis sie aufgegangen und innen trocken sind."
   tips: "Den Deckel nicht heben, der Dampf gart die Oberseite."
 it:
   title: "Stufato di pollo con dumplings"

@@ -29,7 +29,7 @@ pt:
   title: "Chicken fried steak"
   coat: "Misture {o flour+paprika+salt+pepper} e reserve algumas colheres. Passe {o steak} no restante, {no egg} e de novo na mistura, apertando."
   fry: "Aqueça {1 cm} de {oil} a {temp} e frite aos poucos, dos dois lados, até dourar. Escorra."
-  gravy: "Deixe uma camada fina de gordura e toste a mistura reservada. Junte {o milk} batendo, cozinhe até engrossar e sirva por cima."
+  gravy: "Deixe uma camada fina de gordura e toste a mistura reservada. Junte {o milk} batendo, cozinhe até engrossar e sirva sobre a carne."
   tips: "Não limpe o fundo tostado: ele dá sabor ao molho."
 fr:
   title: "Chicken fried steak"
@@ -41,7 +41,7 @@ de:
   title: "Chicken Fried Steak"
   coat: "{Den flour+paprika+salt+pepper} mischen und einige Löffel abnehmen. {Den steak} im Rest, dann {im egg} und nochmals in der Mischung wenden, fest andrücken."
   fry: "{Den oil} {1 cm} hoch auf {temp} erhitzen und das Fleisch portionsweise beidseitig goldbraun ausbacken."
-  gravy: "Das Fett bis auf einen Film abgießen und die übrige Mischung anschwitzen. {Den milk} einrühren, dicklich kochen und darübergeben."
+  gravy: "Das Fett bis auf einen Film abgießen und die übrige Mischung anschwitzen. {Den milk} einrühren, dicklich kochen und die Sauce darübergeben."
   tips: "Den Bratsatz in der Pfanne lassen, er würzt die Sauce."
 it:
   title: "Chicken fried steak"

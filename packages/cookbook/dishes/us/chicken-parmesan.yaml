@@ -34,7 +34,7 @@ es:
   serve: "Con {spaghetti} o {fries}."
 pt:
   title: Chicken parmesan ítalo-americano
-  coat: "Bata {o chicken} até {1 cm} e tempere com {o salt}. Passe {no flour}, {no egg} e {no breadcrumbs}[ com {o parmesan}]."
+  coat: "Bata {o chicken} até {1 cm} de espessura e tempere com {o salt}. Passe {no flour}, {no egg} e {no breadcrumbs}[ com {o parmesan}]."
   fry: "Frite {no oil} bem quente por {time} de cada lado e passe para uma assadeira."
   bake: "Cubra com {o sauce+mozzarella} e asse por {time}, até borbulhar e a carne estar bem cozida.[ Finalize com {o basil}.]"
   tips: "Deixe as bordas descobertas para continuarem crocantes."

@@ -39,7 +39,7 @@ pt:
   sauce: "Junte {o stock+milk} aos poucos e deixe engrossar por {time}. Misture {o filling+pea+salt+pepper} e deixe esfriar por {time2}."
   fill: "Forre uma forma de {pan 23} com metade {do pastry}. Recheie, cubra com o restante, aperte a borda e faça alguns cortes."
   bake: "Asse na parte baixa do forno por {time}, até dourar e borbulhar. Espere {time2} para cortar."
-  tips: "Recheio quente amolece a base: deixe esfriar."
+  tips: "Deixe esfriar o recheio: quente, amolece a base."
 pt-PT: { title: Empada de frango americana }
 fr:
   title: Tourte au poulet américaine
@@ -54,7 +54,7 @@ de:
   aka: [amerikanische Hühnerpastete]
   soften: "{Den onion+carrot+celery} {im butter} bei mittlerer Hitze {time} dünsten und {den flour} einrühren."
   sauce: "Nach und nach {den stock+milk} angießen und {time} einkochen. {Den filling+pea+salt+pepper} unterrühren und {time2} abkühlen lassen."
-  fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen. Füllen, mit dem Rest bedecken, den Rand andrücken und den Deckel einschneiden."
+  fill: "Eine Pieform ({pan 23}) mit der Hälfte {vom pastry} auslegen. Die Füllung hineingeben, mit dem übrigen Teig bedecken, den Rand andrücken und den Deckel einschneiden."
   bake: "Unten im Ofen {time} goldbraun backen. Vor dem Anschneiden {time2} ruhen lassen."
   tips: "Heiße Füllung weicht den Boden auf."
 it:

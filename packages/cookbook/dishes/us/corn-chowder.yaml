@@ -32,8 +32,8 @@ pt:
   title: Chowder de milho
   soften: "Refogue {o bacon+onion} {no butter} por {time}, em fogo médio."
   simmer: "Junte {o potato+corn+stock+thyme} e cozinhe por {time}, até amaciar."
-  blend: "Bata um terço da sopa e devolva à panela com {o cream}. Aqueça e tempere com {salt+pepper}."
-  tips: "Se debulhar as espigas, cozinhe os sabugos junto para dar sabor."
+  blend: "Triture um terço da sopa e devolva à panela com {o cream}. Aqueça e tempere com {salt+pepper}."
+  tips: "Se debulhar as espigas, cozinhe-as depois na sopa, para dar sabor."
 fr:
   title: Chaudrée de maïs
   soften: "Faites revenir {le bacon+onion} {time} dans {le butter}, à feu moyen."

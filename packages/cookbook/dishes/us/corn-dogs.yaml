@@ -30,7 +30,7 @@ pt:
   aka: [salsicha empanada no palito]
   batter: "Bata {o cornmeal+flour+powder+sugar+salt} com {o egg+milk} e passe a massa, grossa, para um copo alto. Espete {o sausage} em palitos."
   fry: "Mergulhe na massa, girando, e frite aos poucos até dourarem por igual. Escorra sobre uma grade."
-  tips: "A massa escorrega com a umidade: seque bem antes."
+  tips: "A massa escorrega com a umidade: seque tudo bem antes."
 fr:
   title: "Corn dogs"
   aka: [pogos]
@@ -40,8 +40,8 @@ fr:
 de:
   title: "Corn Dogs"
   batter: "{Den cornmeal+flour+powder+sugar+salt} mit {dem egg+milk} zu einem dicken Teig rühren und in ein hohes Glas füllen. {Den sausage} auf Holzspieße stecken."
-  fry: "Drehend in den Teig tauchen und portionsweise rundum goldbraun frittieren. Auf einem Gitter abtropfen lassen."
-  tips: "Auf Feuchtem hält der Teig nicht, also gut abtupfen."
+  fry: "Die Spieße unter Drehen in den Teig tauchen und portionsweise rundum goldbraun frittieren. Auf einem Gitter abtropfen lassen."
+  tips: "Auf feuchter Oberfläche hält der Teig nicht, also gut abtupfen."
 it:
   title: "Corn dog"
   batter: "Sbattete {il cornmeal+flour+powder+sugar+salt} con {il egg+milk} e versate la pastella, densa, in un bicchiere alto. Infilzate {il sausage} su stecchi di legno."

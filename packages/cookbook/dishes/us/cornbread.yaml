@@ -46,7 +46,7 @@ de:
   aka: [Maisbrot]
   melt: "{Den butter} im Ofen in einer Gusseisenpfanne oder Form ({pan 24}) zerlassen und die Form damit ausschwenken."
   mix: "{Den cornmeal+flour+sugar+baking-powder+salt} mischen. {Den milk+egg} sowie den Großteil {vom butter} kurz unterrühren."
-  bake: "In die heiße Form gießen und {time} goldbraun backen, bis ein Stäbchen sauber herauskommt. Warm servieren."
+  bake: "Den Teig in die heiße Form gießen und {time} goldbraun backen, bis ein Stäbchen sauber herauskommt. Warm servieren."
   tips: "Der Teig soll beim Eingießen zischen, so entsteht die Kruste."
 it:
   title: Cornbread (pane di mais americano)

@@ -26,7 +26,7 @@ es:
 pt:
   title: "Molho de {cranberry.sg}"
   syrup: "Ferva {o sugar+water+cinnamon}[ com as raspas e o suco {do orange}]."
-  simmer: "Junte {o cranberry} e cozinhe em fogo baixo por {time}, até a fruta estourar e engrossar."
+  simmer: "Junte {o cranberry} e cozinhe em fogo baixo por {time}, até a fruta estourar e o molho engrossar."
   cool: "Passe para uma tigela e deixe amornar por pelo menos {time}: engrossa ao descansar."
   tips: "Dura uma semana na geladeira."
 fr:
@@ -42,7 +42,7 @@ de:
   syrup: "{Den sugar+water+cinnamon}[ mit Schale und Saft {vom orange}] aufkochen."
   simmer: "{Den cranberry} zugeben und {time} köcheln, bis die Früchte platzen."
   cool: "In einer Schüssel mindestens {time} abkühlen lassen, dabei dickt die Sauce nach."
-  tips: "Im Kühlschrank hält sie eine Woche."
+  tips: "Im Kühlschrank hält sich die Sauce eine Woche."
 it:
   title: Salsa di mirtilli rossi
   syrup: "In un pentolino portate a bollore {il sugar+water+cinnamon}[ con la scorza e il succo {del orange}]."

@@ -26,9 +26,9 @@ es:
 pt:
   title: Ovos recheados à americana
   aka: [ovos à diabo]
-  mash: "Corte {o egg} ao comprido. Retire as gemas e amasse com {o mayonnaise+mustard+vinegar+salt} até ficar liso."
+  mash: "Corte {o egg} ao comprido. Retire as gemas e amasse com {o mayonnaise+mustard+vinegar+salt} até obter um creme liso."
   fill: "Recheie as cavidades com uma colher[ e polvilhe {o paprika}]. Mantenha na geladeira."
-  tips: "Passe o recheio na peneira para ficar sedoso."
+  tips: "Passe o recheio por uma peneira para ficar sedoso."
 fr:
   title: Œufs à la diable
   aka: [œufs farcis]

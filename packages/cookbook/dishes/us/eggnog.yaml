@@ -28,7 +28,7 @@ pt:
   aka: [gemada americana]
   temper: "Bata {o yolk+sugar} até clarear. Aqueça {o milk+nutmeg} até soltar vapor e junte aos poucos, batendo."
   cook: "Mexa em fogo baixo até chegar a {temp} e cobrir a colher. Coe e misture {o cream+rum+vanilla}."
-  tips: "Não deixe ferver, ou talha."
+  tips: "Não deixe ferver, ou a mistura talha."
 fr:
   title: "Lait de poule"
   temper: "Blanchissez {le yolk+sugar} au fouet. Faites frémir {le milk+nutmeg} et versez peu à peu en fouettant."
@@ -39,7 +39,7 @@ de:
   aka: [Eierpunsch]
   temper: "{Den yolk+sugar} hell aufschlagen. {Den milk+nutmeg} erhitzen und langsam einrühren."
   cook: "Bei schwacher Hitze rühren, bis die Masse {temp} erreicht und leicht bindet. Durch ein Sieb gießen und {den cream+rum+vanilla} einrühren."
-  tips: "Nie kochen lassen, sonst gerinnt er."
+  tips: "Den Eggnog nie kochen lassen, sonst gerinnt er."
 it:
   title: "Eggnog"
   temper: "Montate {il yolk} con {il sugar} finché il composto è chiaro. Scaldate {il milk} con {il nutmeg} senza far bollire e versate a filo sul composto, mescolando con la frusta."

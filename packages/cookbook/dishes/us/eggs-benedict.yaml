@@ -34,7 +34,7 @@ pt:
   aka: [ovos beneditinos]
   sauce: "Bata {o yolk+lemon} com uma colherada de água em banho-maria por {time}, até engrossar. Fora do fogo, junte {o butter} em fio, batendo, e tempere com {salt}."
   toast: "Toste {o muffin}[ e aqueça {o ham} em uma frigideira]."
-  poach: "Ponha {o vinegar} em uma panela de água quase fervente. Deslize {o egg} de uma xícara, cozinhe por {time}, até a clara firmar, e escorra."
+  poach: "Ponha {o vinegar} em uma panela de água quase fervente. Com uma xícara, deixe deslizar {o egg} para a água, cozinhe por {time}, até a clara firmar, e escorra."
   build: "Arrume {o ham+egg} sobre {o muffin} e cubra com o molho."
   tips: "Se o molho talhar, bata-o gota a gota sobre uma colherada de água morna."
 fr:

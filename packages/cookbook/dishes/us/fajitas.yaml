@@ -38,9 +38,9 @@ es:
 pt:
   title: Fajitas tex-mex
   aka: [fajitas de frango]
-  season: "Misture {o filling} com {o cumin+paprika+garlic+salt}, mais metade {do oil}."
+  season: "Misture {o filling} com {o cumin+paprika+garlic+salt} e junte metade {do oil}."
   char: "Salteie {o peppers+onion} no restante {do oil}, em fogo alto, por {time}, até tostar as bordas, e retire."
-  sear: "Doure {o filling} por {time}, até {filling=estar/estarem} bem {filling=cozido}. Volte os legumes e regue com o suco {do lime}."
+  sear: "Doure {o filling} por {time}, até {filling=estar/estarem} bem {filling=cozido}. Devolva os legumes à frigideira e regue com o suco {do lime}."
   wrap: "Aqueça {o tortilla} em uma frigideira seca e recheie à mesa[, com {o sour-cream} por cima]."
   tips: "Não encha a frigideira: é para dourar, não para soltar água."
   serve: "Com {guacamole}."

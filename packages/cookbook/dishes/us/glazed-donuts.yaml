@@ -35,8 +35,8 @@ es:
 es-419: { title: Donas glaseadas }
 pt:
   title: Donuts americanos
-  knead: "Misture {o flour+yeast+sugar+salt+milk+egg}, junte {o butter} e sove por {time}, até ficar lisa e elástica."
-  cut: "Abra com {12 mm} e corte argolas de {8 cm}. Ponha cada uma sobre um pedaço de papel-manteiga, cubra e deixe crescer por {time2}."
+  knead: "Misture {o flour+yeast+sugar+salt+milk+egg}, junte {o butter} e sove por {time}, até a massa ficar lisa e elástica."
+  cut: "Estenda-a com {12 mm} de espessura e corte argolas de {8 cm}. Ponha cada uma sobre um pedaço de papel-manteiga, cubra e deixe crescer por {time2}."
   fry: "Frite poucas por vez, {time} de cada lado, até dourar, e escorra sobre uma grade."
   glaze: "Misture {o icing+water}, banhe as argolas mornas e deixe secar por {time2}."
   tips: "Uma faixa pálida em volta mostra que cresceram bem."
@@ -51,10 +51,10 @@ fr:
 de:
   title: Glasierte Donuts
   knead: "{Den flour+yeast+sugar+salt+milk+egg} mischen, {den butter} einarbeiten und {time} geschmeidig kneten."
-  cut: "{12 mm} dick ausrollen und Ringe von {8 cm} ausstechen. Einzeln auf Backpapierstücke setzen und abgedeckt {time2} gehen lassen."
+  cut: "Den Teig {12 mm} dick ausrollen und Ringe von {8 cm} ausstechen. Einzeln auf Backpapierstücke setzen und abgedeckt {time2} gehen lassen."
   fry: "Portionsweise pro Seite {time} goldbraun ausbacken und auf einem Gitter abtropfen lassen."
   glaze: "{Den icing+water} glatt rühren, die warmen Ringe eintauchen und {time2} trocknen lassen."
-  tips: "Ein heller Kragen zeigt, dass sie lange genug gegangen sind."
+  tips: "Ein heller Kragen zeigt, dass die Donuts lange genug gegangen sind."
 it:
   title: Donuts glassati
   aka: [ciambelle americane]

@@ -28,10 +28,10 @@ es:
   tips: "Puedes montarla la víspera, sin la cobertura."
 pt:
   title: "Gratinado americano de {green-bean}"
-  blanch: "Ferva {o beans} por {time}, passe em água fria e escorra."
+  blanch: "Ferva {o beans} por {time}, passe por água fria e escorra."
   sauce: "Doure {o mushroom} {no butter} por {time}. Misture {o flour}, junte aos poucos {o stock+milk+salt} e cozinhe por {time2}, até engrossar."
   bake: "Misture com {o beans} em um refratário e asse por {time}, até borbulhar. Cubra com {o onion} e asse por mais {time2}."
-  tips: "Dá para montar na véspera, sem a cobertura."
+  tips: "Pode montar na véspera, sem a cobertura."
 fr:
   title: "Gratin américain de haricots verts"
   blanch: "Blanchissez {le beans} {time}, rafraîchissez et égouttez."
@@ -42,8 +42,8 @@ de:
   title: "Amerikanischer Bohnenauflauf"
   blanch: "{Den beans} {time} kochen, abschrecken und abtropfen lassen."
   sauce: "{Den mushroom} {im butter} {time} braten. {Den flour} einrühren, nach und nach {den stock+milk+salt} zugeben und {time2} dicklich köcheln."
-  bake: "Mit {dem beans} in einer Form mischen und {time} backen. Mit {dem onion} bestreuen und noch {time2} backen."
-  tips: "Ohne den Belag lässt er sich am Vortag vorbereiten."
+  bake: "Die Sauce mit {dem beans} in einer Form mischen und {time} backen. Mit {dem onion} bestreuen und noch {time2} backen."
+  tips: "Ohne den Belag lässt sich der Auflauf am Vortag vorbereiten."
 it:
   title: "Gratin americano di fagiolini"
   blanch: "Lessate {il beans} per {time}, raffreddate e scolate."

@@ -25,7 +25,7 @@ pt:
   aka: [queijo quente, tosta de queijo]
   build: "Passe {o butter} em um lado {do bread}, até a borda. Recheie com {o cheese}, deixando o lado untado para fora."
   fry: "Doure em uma frigideira em fogo baixo por {time}, apertando de leve, e por {time2} do outro lado, até o recheio derreter."
-  tips: "Tampe a frigideira um instante se dourar antes de derreter."
+  tips: "Tampe a frigideira um instante se o pão dourar antes de o recheio derreter."
 pt-PT: { title: Tosta de queijo americana }
 fr:
   title: Grilled cheese
@@ -38,7 +38,7 @@ de:
   aka: [Käsetoast aus der Pfanne, Käsesandwich]
   build: "{Den bread} auf einer Seite bis zum Rand mit {dem butter} bestreichen. Mit {dem cheese} füllen, die bestrichenen Seiten zeigen nach außen."
   fry: "In einer Pfanne bei mäßiger Hitze {time} braten und leicht andrücken. Wenden und {time2} braten, bis die Füllung geschmolzen ist."
-  tips: "Kurz den Deckel auflegen, wenn es außen bräunt, bevor es innen schmilzt."
+  tips: "Kurz den Deckel auflegen, wenn das Sandwich bräunt, bevor die Füllung schmilzt."
 it:
   title: Grilled cheese (toast al formaggio)
   aka: [toast al formaggio]

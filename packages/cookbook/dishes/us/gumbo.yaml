@@ -37,7 +37,7 @@ es:
   serve: "Sobre {rice}."
 pt:
   title: Gumbo da Louisiana
-  roux: "Mexa sem parar {o oil+flour} em uma panela grossa, em fogo baixo, por {time}, até ficar bem escuro."
+  roux: "Mexa sem parar {o oil+flour} em uma panela grossa, em fogo baixo, por {time}, até a mistura ficar bem escura."
   soften: "Junte com cuidado {o onion+peppers+celery}, mexa por {time} e acrescente {o garlic+spice}."
   simmer: "Despeje {o stock} aos poucos. Junte {o chicken+sausage} e cozinhe por {time}, retirando a gordura, até a carne estar bem cozida."
   finish: "Desfie {o chicken} e devolva à panela[ com {o okra}]. Cozinhe por {time} e acerte {o salt}."
@@ -58,7 +58,7 @@ de:
   soften: "Vorsichtig {den onion+peppers+celery} zugeben, {time} rühren, dann {den garlic+spice} zufügen."
   simmer: "Nach und nach {den stock} einrühren. {Den chicken+sausage} darin {time} köcheln, bis das Fleisch durchgegart ist, dabei das Fett abschöpfen."
   finish: "{Den chicken} zerzupfen und[ mit {dem okra}] zurück in den Topf geben. {time} köcheln und mit {salt} abschmecken."
-  tips: "Schwarze Pünktchen heißen: verbrannt, neu ansetzen."
+  tips: "Zeigen sich schwarze Pünktchen, ist die Masse verbrannt und muss neu angesetzt werden."
   serve: "Auf {rice}."
 it:
   title: Gumbo della Louisiana

@@ -25,7 +25,7 @@ pt:
   title: Hash browns
   aka: [batata hash brown]
   wring: "Lave {o potato} até a água sair limpa, torça com força em um pano e misture com {o onion+salt+pepper}."
-  fry: "Aqueça bem {o oil} em uma frigideira larga. Aperte uma camada de {1 cm} e deixe {time} em fogo médio, sem mexer. Vire em partes e doure por mais {time2}."
+  fry: "Aqueça bem {o oil} em uma frigideira larga. Aperte uma camada de {1 cm} e deixe por {time} em fogo médio, sem mexer. Vire em partes e doure por mais {time2}."
   tips: "Quanto mais secos os fios, mais crocante fica."
 fr:
   title: Hash browns

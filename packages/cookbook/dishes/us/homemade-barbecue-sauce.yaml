@@ -30,7 +30,7 @@ pt:
   aka: [molho barbecue]
   mix: "Misture {o ketchup+sugar+vinegar+worcester+water} em uma panela, junte {o paprika+mustard+garlic-powder+pepper} e deixe ferver."
   simmer: "Cozinhe em fogo baixo por {time}, mexendo sempre, até ficar escuro e brilhante."
-  tips: "Pincele só no final do preparo, pois queima com facilidade."
+  tips: "Pincele com o molho só no final, pois queima com facilidade."
 fr:
   title: Sauce barbecue maison
   aka: [sauce barbecue, sauce BBQ]
@@ -42,7 +42,7 @@ de:
   aka: [Barbecuesauce]
   mix: "{Den ketchup+sugar+vinegar+worcester+water} in einem Topf verrühren, {den paprika+mustard+garlic-powder+pepper} zugeben und aufkochen."
   simmer: "Bei kleiner Hitze unter häufigem Rühren {time} dunkel und glänzend einkochen."
-  tips: "Erst gegen Ende der Garzeit aufstreichen, sie verbrennt leicht."
+  tips: "Die Sauce erst gegen Ende der Garzeit aufstreichen, sie verbrennt leicht."
 it:
   title: Salsa barbecue fatta in casa
   aka: [salsa barbecue, salsa BBQ]

@@ -39,8 +39,8 @@ pt:
   brown: "Doure {o sausage+chicken} {no oil} por {time}, em uma panela grossa em fogo alto."
   soften: "Junte {o onion+peppers+celery} e refogue por {time}, raspando o fundo. Misture {o garlic+spice+rice}."
   simmer: "Acrescente {o tomato+stock}, deixe ferver, tampe e cozinhe em fogo baixo por {time}."
-  finish: "[Afunde {o shrimp} e tampe de novo. ]Deixe mais {time}, até tudo estar bem cozido. Espere {time2}, solte com um garfo e acerte {o salt}."
-  tips: "Não mexa depois de tampar, senão empapa."
+  finish: "[Mergulhe {o shrimp} e tampe de novo. ]Cozinhe por mais {time}, até tudo estar bem cozido. Espere {time2}, solte com um garfo e acerte {o salt}."
+  tips: "Não mexa depois de tampar, senão o arroz fica empapado."
 fr:
   title: Jambalaya
   brown: "Faites dorer {le sausage+chicken} {time} dans {le oil}, en cocotte, à feu vif."
@@ -54,7 +54,7 @@ de:
   soften: "{Den onion+peppers+celery} {time} mitbraten und den Bratsatz lösen. {Den garlic+spice+rice} einrühren."
   simmer: "{Den tomato+stock} zugeben, aufkochen und zugedeckt bei kleiner Hitze {time} garen."
   finish: "[{Den shrimp} hineindrücken und wieder zudecken. ]Noch {time} garen, bis alles durchgegart ist. {time2} ruhen lassen, auflockern und mit {salt} abschmecken."
-  tips: "Nach dem Zudecken nicht mehr rühren, sonst wird es klebrig."
+  tips: "Nach dem Zudecken nicht mehr rühren, sonst wird das Jambalaya klebrig."
 it:
   title: Jambalaya
   brown: "Rosolate {il sausage+chicken} {nel oil} per {time}, in una casseruola a fuoco vivo."

@@ -46,7 +46,7 @@ de:
   title: Key Lime Pie
   aka: [Limettentarte]
   base: "{Den biscuit+butter} mischen, an Boden und Rand einer Pieform ({pan 23}) drücken und {time} backen."
-  fill: "{Den yolk} mit einem Löffel Abrieb dick schlagen. {Den milk} und den Saft {vom lime} einrühren und einfüllen."
+  fill: "{Den yolk} mit einem Löffel Abrieb dick schlagen. {Den milk} und den Saft {vom lime} einrühren und die Masse auf den Boden gießen."
   bake: "{time} backen, bis die Füllung gerade fest ist, und {time2} abkühlen lassen."
   cool: "Mindestens {time} kalt stellen.[ {Den cream} steif schlagen und daraufgeben.]"
   tips: "Nur die grüne Schale abreiben, die weiße ist bitter."

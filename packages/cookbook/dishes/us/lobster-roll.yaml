@@ -29,7 +29,7 @@ es:
 pt:
   title: "Lobster roll"
   aka: [sanduíche de lagosta]
-  poach: "Cozinhe {o lobster} em água salgada por {time}, ou mais se for grande, até o centro ficar opaco. Esfrie em água gelada por {time2}."
+  poach: "Cozinhe {o lobster} em água salgada por {time}, ou mais se for grande, até o centro ficar opaco. Deixe esfriar em água gelada por {time2}."
   dress: "Retire a casca, corte em pedaços grandes e misture com {o mayonnaise+celery+lemon}. Acerte {o salt}."
   toast: "Doure {o bun} {no butter} e recheie.[ Finalize com {o chives}.]"
   tips: "Seque bem os pedaços para o molho aderir."
@@ -44,8 +44,8 @@ de:
   title: "Lobster Roll"
   aka: [Hummerbrötchen]
   poach: "{Den lobster} in Salzwasser {time} garen, große Exemplare länger, bis nichts mehr glasig ist. {time2} in Eiswasser abkühlen."
-  dress: "Auslösen, grob würfeln und mit {dem mayonnaise+celery+lemon} mischen. Mit {salt} abschmecken."
-  toast: "{Den bun} {im butter} goldbraun rösten und füllen.[ Mit {chives} bestreuen.]"
+  dress: "Das Innere auslösen, grob würfeln und mit {dem mayonnaise+celery+lemon} mischen. Mit {salt} abschmecken."
+  toast: "{Den bun} {im butter} goldbraun rösten und mit der Mischung füllen.[ Mit {chives} bestreuen.]"
   tips: "Die Stücke gut trocken tupfen, damit die Sauce haftet."
 it:
   title: "Lobster roll"

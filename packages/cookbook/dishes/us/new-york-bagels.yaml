@@ -32,8 +32,8 @@ pt:
   knead: "Sove {o flour+yeast+salt+water} com metade {do syrup} por {time}, até obter uma massa firme e lisa."
   shape: "Faça bolas do tamanho de um punho. Fure cada uma, abra o furo até {4 cm} e deixe descansar, cobertas, por {time2}."
   boil: "Ferva água com o restante {do syrup}. Escalde as argolas aos poucos, um minuto de cada lado, e escorra.[ Polvilhe {o sesame}.]"
-  bake: "Asse em assadeira forrada por {time}, até dourarem bem."
-  tips: "Estão prontos para escaldar quando um boia em água fria."
+  bake: "Asse em uma assadeira forrada por {time}, até dourarem bem."
+  tips: "Estão prontos para escaldar quando um deles flutua em água fria."
 fr:
   title: "Bagels new-yorkais"
   knead: "Pétrissez {le flour+yeast+salt+water} {time} avec la moitié {du syrup}, jusqu'à obtenir une pâte ferme et lisse."
@@ -47,7 +47,7 @@ de:
   shape: "Faustgroße Kugeln formen, durchstechen und das Loch auf {4 cm} weiten. Abgedeckt {time2} ruhen lassen."
   boil: "Wasser mit dem Rest {vom syrup} aufkochen. Die Ringe je Seite eine Minute darin sieden und abtropfen lassen.[ Mit {sesame} bestreuen.]"
   bake: "Auf einem Blech mit Backpapier {time} goldbraun backen."
-  tips: "Sie sind bereit zum Sieden, wenn einer in kaltem Wasser schwimmt."
+  tips: "Die Ringe sind genug gegangen, wenn einer davon in kaltem Wasser schwimmt."
 it:
   title: "Bagel newyorkesi"
   knead: "Impastate {il flour+yeast+salt+water} con metà {del syrup} per {time}, fino a ottenere un impasto sodo e liscio."

@@ -35,7 +35,7 @@ pt:
   aka: [cheesecake assado, cheesecake de forno]
   base: "Misture {o biscuit+butter}, aperte no fundo de uma forma de aro removível de {pan 24} untada e asse por {time}."
   fill: "Bata {o cheese+sugar+starch} em velocidade baixa. Junte {o cream+vanilla+zest} e, aos poucos, {o egg}. Despeje sobre a base."
-  bake: "Baixe o forno para {temp} e asse por {time}, até só o centro tremer. Deixe {time2} no forno desligado e entreaberto e passe uma faca na borda."
+  bake: "Baixe o forno para {temp} e asse por {time}, até só o centro tremer. Deixe por {time2} no forno desligado e entreaberto e passe uma faca na borda."
   tips: "Bata o mínimo possível: é o ar que racha a superfície."
 pt-PT: { title: Cheesecake de Nova Iorque }
 fr:
@@ -49,7 +49,7 @@ de:
   title: New York Cheesecake
   aka: [amerikanischer Käsekuchen]
   base: "{Den biscuit+butter} mischen, in eine gefettete Springform ({pan 24}) drücken und {time} backen."
-  fill: "{Den cheese+sugar+starch} auf kleiner Stufe glatt rühren. {Den cream+vanilla+zest}, dann nach und nach {den egg} einrühren und auf den Boden gießen."
+  fill: "{Den cheese+sugar+starch} auf kleiner Stufe glatt rühren. {Den cream+vanilla+zest}, dann nach und nach {den egg} einrühren und die Masse auf den Boden gießen."
   bake: "Auf {temp} herunterschalten und {time} backen, bis nur noch die Mitte wackelt. Im ausgeschalteten Ofen bei leicht geöffneter Tür {time2} stehen lassen, dann den Rand lösen."
   tips: "Möglichst wenig Luft einschlagen, sonst reißt die Oberfläche."
 it:

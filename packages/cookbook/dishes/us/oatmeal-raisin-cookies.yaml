@@ -29,7 +29,7 @@ pt:
   title: Cookies de aveia e passas
   aka: [cookies de aveia, bolachas de aveia]
   mix: "Bata {o butter+sugar} até ficar fofo e junte {o egg}. Misture {o flour+soda+cinnamon+salt} e depois {o oats+raisin}."
-  bake: "Disponha colheradas a {5 cm} de distância em assadeiras forradas e asse por {time}, até a borda dourar. Deixe {time2} na assadeira."
+  bake: "Disponha colheradas a {5 cm} de distância em assadeiras forradas e asse por {time}, até a borda dourar. Deixe por {time2} na assadeira."
   tips: "Hidrate antes a fruta em água quente e seque bem."
 fr:
   title: Cookies à l'avoine et aux raisins secs
@@ -41,7 +41,7 @@ de:
   title: Hafer-Rosinen-Cookies
   aka: [Hafercookies]
   mix: "{Den butter+sugar} luftig schlagen und {den egg} zugeben. {Den flour+soda+cinnamon+salt}, dann {den oats+raisin} unterrühren."
-  bake: "Löffelweise mit {5 cm} Abstand auf Backpapier setzen und {time} backen, bis der Rand goldbraun ist. {time2} auf dem Blech lassen."
+  bake: "Den Teig löffelweise mit {5 cm} Abstand auf Backpapier setzen und {time} backen, bis der Rand goldbraun ist. {time2} auf dem Blech lassen."
   tips: "Die Früchte vorher in heißem Wasser quellen lassen und abtrocknen."
 it:
   title: Cookies con avena e uvetta

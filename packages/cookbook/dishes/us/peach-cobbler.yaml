@@ -29,7 +29,7 @@ es:
 pt:
   title: Cobbler de pêssego
   fruit: "Aqueça {o peach+cinnamon} com um terço {do sugar} por {time}, até soltar calda."
-  batter: "Derreta {o butter} no forno, em uma travessa de {pan 20x30}. Misture {o flour+baking-powder+salt+milk} com o restante {do sugar}, despeje e espalhe a fruta por cima, sem mexer."
+  batter: "Derreta {o butter} no forno, em uma travessa de {pan 20x30}. Misture {o flour+baking-powder+salt+milk} com o restante {do sugar}, despeje na travessa e espalhe a fruta por cima, sem mexer."
   bake: "Asse por {time}, até a massa subir e dourar. Espere {time2}."
   tips: "Se a fruta for em calda, escorra e adoce só a massa."
 fr:
@@ -41,7 +41,7 @@ fr:
 de:
   title: Pfirsich-Cobbler
   fruit: "{Den peach+cinnamon} mit einem Drittel {vom sugar} {time} erwärmen, bis Saft austritt."
-  batter: "{Den butter} im Ofen in einer Form ({pan 20x30}) zerlassen. {Den flour+baking-powder+salt+milk} mit dem Rest {vom sugar} verrühren, eingießen und die Früchte daraufgeben. Nicht umrühren."
+  batter: "{Den butter} im Ofen in einer Form ({pan 20x30}) zerlassen. {Den flour+baking-powder+salt+milk} mit dem Rest {vom sugar} verrühren, in die Form gießen und die Früchte daraufgeben. Nicht umrühren."
   bake: "{time} backen, bis der Teig aufgegangen und goldbraun ist. {time2} ruhen lassen."
   tips: "Dosenfrüchte abtropfen lassen und dann nur den Teig süßen."
 it:

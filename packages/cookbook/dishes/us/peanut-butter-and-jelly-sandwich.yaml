@@ -27,7 +27,7 @@ fr:
   close: "Étalez {le jam} sur la moitié d'entre elles, refermez et coupez en diagonale."
 de:
   title: "Sandwich mit {peanut-butter} und {jam}"
-  spread: "{Den bread} Scheibe für Scheibe bis zum Rand mit {dem spread} bestreichen, so weichen sie nicht durch."
+  spread: "{Den bread} Scheibe für Scheibe bis zum Rand mit {dem spread} bestreichen, so weicht nichts durch."
   close: "{Den jam} auf der Hälfte der Scheiben verteilen, zuklappen und diagonal durchschneiden."
 it:
   title: "Sandwich con {peanut-butter} e {jam}"

@@ -30,8 +30,8 @@ pt:
   title: "Pecan pie (torta de {pecan.sg})"
   line: "Forre uma forma de {pan 23} com {o pastry}, belisque a borda e leve à geladeira por {time2}."
   fill: "Misture {o egg+syrup+sugar+butter+vanilla+salt} sem fazer espuma. Espalhe {o pecan} na base e despeje a mistura."
-  bake: "Asse na parte baixa do forno por {time}, até estufar e quase não tremer. Deixe esfriar por {time2} antes de cortar."
-  tips: "Cubra com papel-alumínio na metade se escurecer."
+  bake: "Asse na parte baixa do forno por {time}, até crescer e quase não tremer. Deixe esfriar por {time2} antes de cortar."
+  tips: "Cubra com papel-alumínio na metade do tempo, se escurecer."
 pt-PT: { title: "Tarte de {pecan.sg}" }
 fr:
   title: "Tarte {au pecan.pl}"
@@ -43,9 +43,9 @@ de:
   title: Pecan Pie
   aka: [Pekannusskuchen]
   line: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen, den Rand wellen und {time2} kühlen."
-  fill: "{Den egg+syrup+sugar+butter+vanilla+salt} verrühren, ohne Schaum zu schlagen. {Den pecan} auf dem Boden verteilen und übergießen."
+  fill: "{Den egg+syrup+sugar+butter+vanilla+salt} verrühren, ohne Schaum zu schlagen. {Den pecan} auf dem Boden verteilen und mit der Masse übergießen."
   bake: "Unten im Ofen {time} backen, bis sich die Füllung wölbt und kaum noch wackelt. {time2} auskühlen lassen."
-  tips: "Nach der Hälfte der Zeit abdecken, falls es zu dunkel wird."
+  tips: "Nach der Hälfte der Zeit abdecken, falls die Oberfläche zu dunkel wird."
 it:
   title: Pecan pie
   aka: [crostata di noci pecan]

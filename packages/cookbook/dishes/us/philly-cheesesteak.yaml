@@ -30,7 +30,7 @@ pt:
   soften: "Doure {o onion} em metade {do oil} por {time}, em fogo médio, e afaste para o lado."
   sear: "Aumente o fogo, junte o restante {do oil} e sele {o steak} por {time}, picando com a espátula. Tempere com {o salt+pepper} e misture tudo."
   melt: "Divida em montinhos, cubra com {o cheese} e deixe derreter por {time}. Abra {o roll} e recheie."
-  tips: "Com a carne meio congelada é fácil cortar bem fino."
+  tips: "A carne meio congelada é mais fácil de cortar em fatias finas."
 fr:
   title: Philly cheesesteak
   soften: "Faites dorer {le onion} {time} à feu moyen dans la moitié {du oil}, puis poussez sur le côté."
@@ -41,7 +41,7 @@ de:
   title: Philly Cheesesteak
   soften: "{Den onion} in der Hälfte {vom oil} bei mittlerer Hitze {time} goldbraun braten und an den Rand schieben."
   sear: "Die Hitze erhöhen, den Rest {vom oil} zugeben und {den steak} {time} scharf braten, dabei zerteilen. Mit {dem salt+pepper} würzen und alles mischen."
-  melt: "In Häufchen teilen, mit {dem cheese} belegen und {time} schmelzen lassen. {Den roll} aufschneiden und füllen."
+  melt: "In Häufchen teilen, mit {dem cheese} belegen und {time} weiterbraten, bis der Belag schmilzt. {Den roll} aufschneiden und füllen."
   tips: "Angefroren lässt sich das Fleisch hauchdünn schneiden."
 it:
   title: Philly cheesesteak

@@ -36,7 +36,7 @@ pt:
   title: Pulled pork (porco desfiado)
   aka: [porco desfiado com barbecue]
   rub: "Esfregue {o pork} com {o sugar+paprika+cumin+salt+pepper}. Ponha sobre {o onion} em uma panela que vá ao forno e despeje {o juice+vinegar} em volta."
-  braise: "Asse por {time} com tampa e por {time2} sem, até a carne estar escura, bem cozida e desmanchando."
+  braise: "Asse por {time} com tampa e por {time2} sem ela, até a carne ficar escura e bem cozida e se desfazer."
   pull: "Espere {time} e desfie com garfos. Tire a gordura do líquido e misture parte dele à carne, com {o sauce}."
   tips: "Se resistir ao garfo, só precisa de mais tempo."
   serve: "Em {burger-bun}, com coleslaw."

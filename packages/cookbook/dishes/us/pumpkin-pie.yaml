@@ -52,7 +52,7 @@ de:
   aka: [amerikanischer Kürbiskuchen]
   roast: "{Den pumpkin.sg} unter Alufolie {time} sehr weich backen."
   blind: "Eine Pieform ({pan 23}) mit {dem pastry} auslegen. {time} mit Papier und Gewichten blindbacken, dann {time2} ohne."
-  blend: "{Den pumpkin.sg} etwas abkühlen lassen, mit {dem egg+sugar+milk+cinnamon+ginger+nutmeg+salt} fein pürieren und einfüllen."
+  blend: "{Den pumpkin.sg} etwas abkühlen lassen, mit {dem egg+sugar+milk+cinnamon+ginger+nutmeg+salt} fein pürieren und auf den Boden gießen."
   bake: "Bei {temp} {time} backen, bis nur noch die Mitte wackelt. {time2} abkühlen lassen und kalt stellen."
   tips: "Risse entstehen durch zu langes Backen. Die Füllung zieht beim Abkühlen nach."
 it:

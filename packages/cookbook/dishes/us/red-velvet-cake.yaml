@@ -36,7 +36,7 @@ pt:
   title: "Bolo red velvet"
   aka: [bolo veludo vermelho]
   mix: "Bata {o sugar+oil+egg+buttermilk+vinegar} e tinja de vermelho vivo com {o colour}. Peneire por cima {o flour+cocoa+soda} e misture só até ficar liso."
-  bake: "Divida em duas formas forradas de {pan 22} e asse por {time}, até o palito sair limpo. Deixe esfriar por {time2}."
+  bake: "Divida a massa por duas formas forradas de {pan 22} e asse por {time}, até o palito sair limpo. Deixe esfriar por {time2}."
   frost: "Bata {o butter+icing} até clarear e incorpore {o cheese}. Nivele os bolos, recheie e cubra."
   tips: "Esfarele as aparas por cima."
 fr:
@@ -49,8 +49,8 @@ de:
   title: "Red-Velvet-Torte"
   aka: [Red Velvet Kuchen]
   mix: "{Den sugar+oil+egg+buttermilk+vinegar} verquirlen und mit {dem colour} tiefrot färben. {Den flour+cocoa+soda} darübersieben und kurz glatt rühren."
-  bake: "In zwei ausgelegten Formen ({pan 22}) {time} backen, Stäbchenprobe machen. {time2} auskühlen lassen."
-  frost: "{Den butter+icing} hell aufschlagen und {den cheese} kurz unterrühren. Die Böden begradigen, füllen und einstreichen."
+  bake: "Den Teig in zwei mit Backpapier ausgelegten Formen ({pan 22}) {time} backen, Stäbchenprobe machen. {time2} auskühlen lassen."
+  frost: "{Den butter+icing} hell aufschlagen und {den cheese} kurz unterrühren. Die Böden begradigen, mit der Creme füllen und einstreichen."
   tips: "Die Abschnitte darüberbröseln."
 it:
   title: "Torta red velvet"

@@ -26,7 +26,7 @@ es:
 pt:
   title: "Sanduíche Reuben"
   build: "Misture {o mayonnaise+ketchup+gherkin} e passe {no bread}. Recheie com {o cheese+beef+sauerkraut}, feche e passe {o butter} por fora."
-  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, apertando, até tostar e derreter."
+  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, apertando, até o pão tostar e o recheio derreter."
   tips: "Tampe no início para aquecer o meio."
 fr:
   title: "Sandwich Reuben"

@@ -34,7 +34,7 @@ pt:
   brown: "Refogue {o meat+onion+peppers} {no oil} por {time}, em fogo alto, mexendo sempre."
   simmer: "Junte {o ketchup+sugar+mustard+worcester+water+salt} e deixe apurar por {time}, até estar bem cozido e espesso."
   fill: "Toste {o bun} e recheie com fartura."
-  tips: "O recheio congela bem: faça a mais."
+  tips: "O recheio congela bem: faça uma quantidade maior."
 fr:
   title: Sloppy joes
   brown: "Faites revenir {le meat+onion+peppers} {time} dans {le oil} à feu assez vif, en remuant souvent."

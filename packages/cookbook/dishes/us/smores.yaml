@@ -22,7 +22,7 @@ pt:
   title: "S'mores"
   lay: "Arrume metade {do biscuit} em um prato e distribua {o chocolate} por cima."
   toast: "Toste {o marshmallow} em espetos sobre a brasa, girando, até dourar. Ponha por cima, feche com o restante {do biscuit} e puxe o espeto."
-  tips: "Espere um minuto antes de morder: o meio queima."
+  tips: "Espere um minuto antes de morder: o recheio fica muito quente."
 fr:
   title: "S'mores"
   lay: "Disposez la moitié {du biscuit} sur un plat et répartissez {le chocolate} dessus."
@@ -31,7 +31,7 @@ fr:
 de:
   title: "S'mores"
   lay: "{Den biscuit} zur Hälfte auslegen und {den chocolate} darauf verteilen."
-  toast: "{Den marshmallow} auf Spießen über der Glut drehend goldbraun rösten. Auflegen, mit dem Rest {vom biscuit} bedecken und den Spieß herausziehen."
+  toast: "{Den marshmallow} auf Spießen über der Glut unter Drehen goldbraun rösten. Darauflegen, mit dem Rest {vom biscuit} bedecken und den Spieß herausziehen."
   tips: "Vor dem Abbeißen kurz warten, die Mitte ist sehr heiß."
 it:
   title: "S'mores"

@@ -43,8 +43,8 @@ de:
   title: Snickerdoodles
   mix: "{Den butter+sugar} schaumig schlagen. {Den egg}, dann {den flour+tartar+soda+salt} unterrühren."
   roll: "Kugeln von {3 cm} formen und in einer Mischung aus {cinnamon+coat} wälzen. Mit Abstand auf Bleche mit Backpapier setzen."
-  bake: "{time} backen, bis sie rissig, am Rand fest und in der Mitte noch weich sind. {time2} auf dem Blech lassen."
-  tips: "Klebt der Teig, eine halbe Stunde kalt stellen."
+  bake: "{time} backen, bis die Kekse rissig, am Rand fest und in der Mitte noch weich sind. {time2} auf dem Blech lassen."
+  tips: "Klebt der Teig, ihn eine halbe Stunde kalt stellen."
 it:
   title: Snickerdoodles
   mix: "Montate {il butter+sugar}. Unite {il egg}, poi {il flour+tartar+soda+salt}."

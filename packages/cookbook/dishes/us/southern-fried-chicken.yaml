@@ -36,7 +36,7 @@ pt:
   aka: [frango frito crocante]
   marinate: "Cubra {o chicken} com {o buttermilk} e metade {do salt} e deixe na geladeira por pelo menos {time}."
   coat: "Misture {o flour+cornstarch+paprika+garlic-powder+cayenne+pepper} com o restante {do salt} e umas colheradas da marinada, formando grumos. Passe cada pedaço na mistura, apertando bem."
-  fry: "Frite aos poucos, {time} por vez, virando na metade, até dourar e estar bem cozido junto ao osso. Escorra sobre uma grade."
+  fry: "Frite aos poucos, {time} por vez, virando na metade do tempo, até dourar e estar bem cozido junto ao osso. Escorra sobre uma grade."
   tips: "Espere o óleo recuperar o calor entre uma fritura e outra."
 fr:
   title: Poulet frit à l'américaine

@@ -25,7 +25,7 @@ pt:
   title: "{Popcorn} de panela"
   aka: [pipoca, pipocas]
   test: "Aqueça {o oil} em fogo médio em uma panela grande tampada, com alguns grãos {do kernels}, até estourarem."
-  pop: "Junte o restante e deixe por {time} com uma fresta na tampa, sacudindo sempre, até os estouros ficarem espaçados."
+  pop: "Junte o restante e deixe por {time} com a tampa entreaberta, sacudindo sempre, até os estouros ficarem espaçados."
   season: "Passe logo para uma tigela e misture com {o butter+salt}."
 fr:
   title: "{Popcorn} à la casserole"
@@ -35,7 +35,7 @@ fr:
 de:
   title: Popcorn aus dem Topf
   test: "{Den oil} mit ein paar Körnern {vom kernels} in einem großen Topf zugedeckt bei mittlerer Hitze erhitzen, bis sie platzen."
-  pop: "Den Rest zugeben und {time} aufplatzen lassen, den Deckel einen Spalt offen. Oft rütteln, bis es nur noch alle paar Sekunden knallt."
+  pop: "Den Rest zugeben und {time} aufplatzen lassen, dabei den Deckel einen Spalt offen halten. Oft rütteln, bis es nur noch alle paar Sekunden knallt."
   season: "Sofort in eine Schüssel geben und mit {dem butter+salt} mischen."
 it:
   title: Popcorn in pentola

@@ -27,7 +27,7 @@ es:
   tips: "Hunde el cortador sin girarlo para que suban rectos."
 pt:
   title: "Shortcake de morango"
-  dough: "Misture {o strawberry} com metade {do sugar}. Esfarele {o butter} com {o flour+powder+salt}, mais o restante {do sugar} e junte {o milk}. Abra com {2.5 cm} e corte discos."
+  dough: "Misture {o strawberry} com metade {do sugar}. Esfarele {o butter} com {o flour+powder+salt}, misture o restante {do sugar} e junte {o milk}. Estenda a massa com {2.5 cm} de espessura e corte discos."
   bake: "Asse por {time}, até dourar, e deixe esfriar por {time2}."
   fill: "Bata {o cream} em picos moles. Abra os discos e recheie com a fruta, a calda e {o cream}."
   tips: "Aperte o cortador sem girar, para crescerem por igual."
@@ -39,10 +39,10 @@ fr:
   tips: "Enfoncez l'emporte-pièce sans le tourner pour que les disques lèvent droit."
 de:
   title: "Erdbeer-Shortcake"
-  dough: "{Den strawberry} mit der Hälfte {vom sugar} mischen. {Den butter} mit {dem flour+powder+salt} sowie dem Rest {vom sugar} verreiben, {den milk} einrühren. {2.5 cm} dick drücken und Kreise ausstechen."
+  dough: "{Den strawberry} mit der Hälfte {vom sugar} mischen. {Den butter} mit {dem flour+powder+salt} sowie dem Rest {vom sugar} verreiben, {den milk} einrühren. Den Teig auf {2.5 cm} flach drücken und Kreise ausstechen."
   bake: "{time} goldbraun backen und {time2} abkühlen lassen."
   fill: "{Den cream} halbsteif schlagen. Das Gebäck halbieren und mit den Früchten samt Saft und {dem cream} füllen."
-  tips: "Den Ausstecher nicht drehen, so gehen sie gerade auf."
+  tips: "Den Ausstecher nicht drehen, so gehen die Küchlein gerade auf."
 it:
   title: "Shortcake alle fragole"
   dough: "Mescolate {il strawberry} con metà {del sugar}. In un'altra ciotola unite {il flour+powder+salt} al resto {del sugar} e incorporate {il butter} con la punta delle dita, poi versate {il milk}. Appiattite l'impasto a {2.5 cm} di spessore e ritagliate dei dischi."

@@ -30,10 +30,10 @@ es:
 pt:
   title: "Biscoitos de açúcar"
   aka: [biscoitos para decorar]
-  mix: "Bata {o butter+sugar} até ficar cremoso e junte {o egg+vanilla}. Misture {o flour+powder+salt} e abra com {6 mm} entre folhas de papel-manteiga."
-  cut: "Corte as formas e arrume espaçadas em assadeiras forradas.[ Decore com {o sprinkles}.]"
+  mix: "Bata {o butter+sugar} até ficar cremoso e junte {o egg+vanilla}. Misture {o flour+powder+salt} e estenda a massa com {6 mm} de espessura entre folhas de papel-manteiga."
+  cut: "Corte os biscoitos e disponha-os, bem espaçados, em assadeiras forradas.[ Decore com {o sprinkles}.]"
   bake: "Asse por {time}, até as bordas começarem a corar. Deixe firmar na assadeira."
-  tips: "Gele as sobras antes de cortar de novo, para não deformarem."
+  tips: "Leve as sobras de massa à geladeira antes de cortar de novo, para não se deformarem."
 fr:
   title: "Biscuits au sucre"
   aka: [sablés à décorer]
@@ -43,9 +43,9 @@ fr:
   tips: "Remettez les chutes au froid avant de les redécouper."
 de:
   title: "Amerikanische Zuckerkekse"
-  mix: "{Den butter+sugar} cremig rühren, {den egg+vanilla} zugeben. {Den flour+powder+salt} unterkneten und zwischen Backpapier {6 mm} dick ausrollen."
+  mix: "{Den butter+sugar} cremig rühren, {den egg+vanilla} zugeben. {Den flour+powder+salt} unterkneten und den Teig zwischen Backpapier {6 mm} dick ausrollen."
   cut: "Formen ausstechen und mit Abstand auf Bleche mit Backpapier setzen.[ Mit {dem sprinkles} verzieren.]"
-  bake: "{time} backen, bis die Ränder gerade Farbe nehmen. Auf dem Blech fest werden lassen."
+  bake: "{time} backen, bis die Ränder gerade Farbe annehmen. Auf dem Blech fest werden lassen."
   tips: "Teigreste vor dem nächsten Ausstechen wieder kühlen."
 it:
   title: "Biscotti americani allo zucchero"

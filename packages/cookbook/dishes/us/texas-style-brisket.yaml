@@ -29,11 +29,11 @@ es:
   tips: "Fíjate en el sentido de la fibra antes de que la tape la costra."
 pt:
   title: "Brisket texano de forno"
-  rub: "Apare a gordura {do beef} para {6 mm} e esfregue {o salt+pepper+paprika+garlic}."
+  rub: "Apare a gordura {do beef} até ficar com {6 mm} e esfregue a carne com {o salt+pepper+paprika+garlic}."
   roast: "Asse em uma grade sobre a assadeira, com a gordura para cima, por {time}, até a crosta escurecer."
   wrap: "Embrulhe bem em papel-alumínio e asse por mais {time}, até o centro chegar a {temp} e o espeto entrar sem resistência."
   rest: "Deixe descansar por {time} sem abrir. Fatie contra as fibras e regue com o líquido."
-  tips: "Repare no sentido das fibras antes de a crosta escondê-las."
+  tips: "Repare no sentido das fibras antes de a crosta as esconder."
 fr:
   title: "Brisket texan au four"
   rub: "Parez le gras {du beef} à {6 mm} et frottez avec {le salt+pepper+paprika+garlic}."
@@ -43,11 +43,11 @@ fr:
   tips: "Repérez le sens des fibres avant que la croûte ne le cache."
 de:
   title: "Texas-Brisket aus dem Ofen"
-  rub: "Das Fett {vom beef} auf {6 mm} kürzen, alles mit {dem salt+pepper+paprika+garlic} einreiben."
+  rub: "Das Fett {vom beef} bis auf {6 mm} abschneiden, alles mit {dem salt+pepper+paprika+garlic} einreiben."
   roast: "Mit dem Fett nach oben auf dem Rost über einem Blech {time} garen, bis die Kruste dunkel ist."
   wrap: "Fest in Alufolie wickeln und etwa {time} weitergaren, bis der Kern {temp} hat und ein Spieß ohne Widerstand hineingleitet."
   rest: "Eingewickelt {time} ruhen lassen. Quer zur Faser aufschneiden und mit dem Saft beträufeln."
-  tips: "Den Faserverlauf merken, bevor die Kruste ihn verdeckt."
+  tips: "Sich den Faserverlauf merken, bevor die Kruste ihn verdeckt."
 it:
   title: "Brisket texano al forno"
   rub: "Rifilate il grasso {del beef}, lasciandone uno strato di {6 mm}, e massaggiate tutta la carne con {il salt+pepper+paprika+garlic}."

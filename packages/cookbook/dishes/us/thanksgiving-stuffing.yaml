@@ -35,7 +35,7 @@ pt:
   dry: "Seque {o bread} no forno por {time}."
   soften: "Refogue {o onion+celery} {no butter} por {time}, em fogo médio, e junte {o sage+parsley+salt+pepper}."
   mix: "Misture tudo e acrescente {o stock+egg} aos poucos, sem encharcar. Espalhe em uma travessa untada de {pan 23x33}."
-  bake: "Asse por {time} com papel-alumínio e por {time2} sem, até tostar."
+  bake: "Asse por {time} com papel-alumínio e por {time2} sem ele, até tostar."
   tips: "Pode ser montado na véspera e guardado na geladeira."
 fr:
   title: Farce de Thanksgiving
@@ -50,7 +50,7 @@ de:
   aka: [Brotfüllung]
   dry: "{Den bread} im Ofen {time} trocknen."
   soften: "{Den onion+celery} {im butter} bei mittlerer Hitze {time} dünsten und {den sage+parsley+salt+pepper} zugeben."
-  mix: "Alles mischen und nach und nach {den stock+egg} zugeben, bis es feucht, aber nicht breiig ist. In eine gefettete Form ({pan 23x33}) füllen."
+  mix: "Alles mischen und nach und nach {den stock+egg} zugeben, bis die Masse feucht, aber nicht breiig ist. In eine gefettete Form ({pan 23x33}) füllen."
   bake: "{time} unter Alufolie backen, dann offen {time2} knusprig bräunen."
   tips: "Lässt sich am Vortag vorbereiten und kalt stellen."
 it:

@@ -50,7 +50,7 @@ fr:
 de:
   title: Thanksgiving-Truthahn
   cure: "{Den turkey} mit {dem salt} einreiben und offen mindestens {time} kalt stellen."
-  dress: "{Den butter+sage+pepper} mischen und unter und auf die Brusthaut streichen. {Den onion} hineingeben, die Keulen binden und auf einen Rost über einen Bräter mit einem Drittel {vom stock} setzen."
+  dress: "{Den butter+sage+pepper} mischen und unter und auf die Brusthaut streichen. {Den onion} hineingeben, die Keulen binden und den Vogel auf einen Rost über einem Bräter mit einem Drittel {vom stock} setzen."
   roast: "{time} braten, dann bei {temp} etwa {time2}, bis das Fleisch durchgegart ist und an der Keule klarer Saft austritt."
   gravy: "{time} ruhen lassen. Inzwischen {den flour} in etwas Bratfett bräunen, den entfetteten Sud und den Rest {vom stock} einrühren und sämig kochen."
   tips: "Ein tiefgekühlter Vogel braucht im Kühlschrank mehrere Tage zum Auftauen."

@@ -27,8 +27,8 @@ pt:
   title: "Tuna melt"
   aka: [tosta de atum]
   build: "Misture {o tuna+mayonnaise+celery+gherkin}. Recheie {o bread}, junte {o cheddar} e passe {o butter} por fora."
-  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, até derreter."
-  tips: "Escorra muito bem o peixe para não encharcar."
+  toast: "Doure na frigideira em fogo baixo por {time} de cada lado, até o recheio derreter."
+  tips: "Escorra muito bem o peixe para não encharcar o pão."
 fr:
   title: "Tuna melt"
   aka: [croque au thon]

@@ -41,9 +41,9 @@ fr:
 de:
   title: Vanille-Cupcakes
   mix: "{Den butter} für den Teig mit {dem sugar} hell schlagen, nach und nach {den egg} und die Hälfte {vom vanilla} zugeben. {Den flour+baking-powder} abwechselnd mit {dem milk} unterheben."
-  bake: "Papierförmchen im Muffinblech gut zur Hälfte füllen und {time} backen, bis ein Stäbchen sauber herauskommt. {time2} auskühlen lassen."
+  bake: "Papierförmchen im Muffinblech gut zur Hälfte mit Teig füllen und {time} backen, bis ein Stäbchen sauber herauskommt. {time2} auskühlen lassen."
   frost: "Für die Glasur {den soft+icing} mit dem Rest {vom vanilla} sehr luftig schlagen und aufspritzen."
-  tips: "Erst ganz kalt verzieren, sonst zerläuft die Haube."
+  tips: "Die Cupcakes erst verzieren, wenn sie ganz kalt sind, sonst zerläuft die Haube."
 it:
   title: Cupcake alla vaniglia
   mix: "Montate {il butter} per l'impasto con {il sugar} finché il composto è chiaro, poi unite a poco a poco {il egg} e metà {del vanilla}. Incorporate {il flour+baking-powder}, alternando con {il milk}."

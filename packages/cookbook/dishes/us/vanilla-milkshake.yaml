@@ -25,8 +25,8 @@ pt:
   title: "Milk-shake de baunilha"
   aka: [batido de baunilha]
   soften: "Deixe {o icecream} amolecer por {time} enquanto os copos gelam no congelador."
-  blend: "Bata rapidamente com {o milk+vanilla} e sirva em seguida.[ Cubra com {o top}.]"
-  tips: "Bater demais aquece e deixa ralo."
+  blend: "Triture rapidamente com {o milk+vanilla} e sirva em seguida.[ Cubra com {o top}.]"
+  tips: "Se triturar demais, a bebida aquece e fica líquida."
 fr:
   title: "Milk-shake à la vanille"
   soften: "Laissez ramollir {le icecream} {time} et placez les verres au congélateur."

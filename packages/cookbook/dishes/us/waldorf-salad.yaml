@@ -22,7 +22,7 @@ es:
   mix: "Rocía {el apple} con {el lemon} para evitar que se {apple=oscurezca/oscurezcan}. Mezcla con {el celery+grape+mayo}, ajusta de {salt} y añade {el walnut} al servir."
 pt:
   title: Salada Waldorf
-  toast: "Toste {o walnut} em frigideira seca por {time}, em fogo médio. Deixe esfriar e quebre."
+  toast: "Toste {o walnut} em uma frigideira seca por {time}, em fogo médio. Deixe esfriar e parta em pedaços."
   mix: "Regue {o apple} com {o lemon} para não escurecer. Misture {o celery+grape+mayo}, acerte {o salt} e junte {o walnut} na hora de servir."
 fr:
   title: Salade Waldorf

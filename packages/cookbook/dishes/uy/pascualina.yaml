@@ -32,7 +32,7 @@ es:
   tips: "Retuerce las hojas dentro de un paño para que la base no se humedezca."
 pt:
   title: Pascualina uruguaia
-  wilt: "Escalde {o chard} por {time}, esfrie, esprema bem e pique."
+  wilt: "Escalde {o chard} por {time}, deixe esfriar, esprema bem e pique."
   mix: "Refogue {o onion+bell} {no oil} por {time}. Fora do fogo, misture {o chard+cheese+nutmeg+salt} e junte um terço {do egg}."
   fill: "Forre uma forma de {pan 26} com pouco mais da metade {do pastry} e recheie. Abra covas e quebre nelas os ovos restantes. Cubra com o resto da massa, feche e fure."
   bake: "Asse por {time}, até dourar bem. Espere {time2} para cortar."
@@ -47,8 +47,8 @@ fr:
 de:
   title: Pascualina aus Uruguay
   wilt: "{Den chard} {time} blanchieren, abschrecken, gut ausdrücken und hacken."
-  mix: "{Den onion+bell} {im oil} {time} dünsten. Abseits der Hitze mit {dem chard+cheese+nutmeg+salt} mischen und {den egg} zu einem Drittel einrühren."
-  fill: "Eine Form ({pan 26}) mit gut der Hälfte {vom pastry} auslegen und füllen. Die übrigen Eier in Mulden schlagen. Mit dem restlichen Teig verschließen und einstechen."
+  mix: "{Den onion+bell} {im oil} {time} dünsten. Vom Herd nehmen, mit {dem chard+cheese+nutmeg+salt} mischen und {den egg} zu einem Drittel einrühren."
+  fill: "Eine Form ({pan 26}) mit gut der Hälfte {vom pastry} auslegen und die Füllung hineingeben. Die übrigen Eier in Mulden schlagen. Mit dem restlichen Teig verschließen und einstechen."
   bake: "{time} goldbraun backen und vor dem Anschneiden {time2} ruhen lassen."
   tips: "Die Blätter in einem Tuch auswringen, sonst weicht der Boden durch."
 it:

@@ -28,9 +28,9 @@ es:
 pt:
   title: Tortas fritas
   aka: [bolo frito gaúcho]
-  dough: "Misture {o flour+baking-powder+salt}, junte {o fat+water} e sove por {time}, até ficar liso. Cubra e deixe descansar por {time2}."
-  shape: "Abra discos de {14 cm}, com {4 mm} de espessura, e faça um corte no centro."
-  fry: "Frite um por vez, {time} de cada lado, até estufar e dourar, e escorra.[ Polvilhe {o sugar} em seguida.]"
+  dough: "Misture {o flour+baking-powder+salt}, junte {o fat+water} e sove por {time}, até a massa ficar lisa. Cubra e deixe descansar por {time2}."
+  shape: "Estenda-a em discos de {14 cm}, com {4 mm} de espessura, e faça um corte no centro."
+  fry: "Frite um por vez, {time} de cada lado, até crescer e dourar, e escorra.[ Polvilhe {o sugar} em seguida.]"
   tips: "O corte evita que inchem demais e fiquem cruas."
 fr:
   title: Tortas fritas
@@ -41,9 +41,9 @@ fr:
 de:
   title: Tortas fritas
   dough: "{Den flour+baking-powder+salt} mischen, {den fat+water} zugeben und {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
-  shape: "Zu Fladen von {14 cm} ausrollen, {4 mm} dick, und in der Mitte einschneiden."
+  shape: "Den Teig {4 mm} dick zu Fladen von {14 cm} ausrollen und diese in der Mitte einschneiden."
   fry: "Einzeln je Seite {time} goldbraun ausbacken und abtropfen lassen.[ Heiß mit {dem sugar} bestreuen.]"
-  tips: "Durch den Schlitz blähen sie sich nicht auf und garen gleichmäßig."
+  tips: "Durch den Schlitz blähen sich die Fladen nicht auf und garen gleichmäßig."
 it:
   title: Tortas fritas
   dough: "Mescolate {il flour+baking-powder+salt}, unite {il fat+water} e impastate {time}. Coprite e fate riposare {time2}."

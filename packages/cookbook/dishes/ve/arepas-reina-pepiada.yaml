@@ -34,8 +34,8 @@ es:
 pt:
   title: Arepas reina pepiada
   aka: [arepa venezuelana]
-  dough: "Dissolva dois terços {do salt} {no water}, junte {o meal} aos poucos e amasse até ficar liso. Espere um pouco e modele um disco de {15 mm} por pessoa."
-  cook: "Unte uma chapa com {o oil} e doure em fogo médio por {time} de cada lado, até criarem crosta e soarem ocas."
+  dough: "Dissolva dois terços {do salt} {no water}, junte {o meal} aos poucos e amasse até obter uma massa lisa. Espere um pouco e modele um disco de {15 mm} por pessoa."
+  cook: "Unte uma chapa com {o oil} e doure as arepas em fogo médio por {time} de cada lado, até criarem crosta e soarem ocas."
   filling: "Enquanto isso, amasse {o avocado} e misture com {o chicken+mayonnaise+onion+cilantro}. Tempere com o resto do sal."
   fill: "Abra cada arepa como um bolso e recheie bem."
   tips: "Se ainda estiverem úmidas por dentro, leve alguns minutos ao forno quente."
@@ -50,11 +50,11 @@ fr:
 de:
   title: Arepas Reina pepiada
   aka: [venezolanische Arepas]
-  dough: "Zwei Drittel {vom salt} {im water} auflösen, {den meal} einrieseln lassen und glatt kneten. Kurz quellen lassen und pro Person einen Fladen formen, {15 mm} dick."
+  dough: "Zwei Drittel {vom salt} {im water} auflösen, {den meal} einrieseln lassen und glatt kneten. Kurz quellen lassen und pro Person einen {15 mm} dicken Fladen formen."
   cook: "Eine Pfanne mit {dem oil} fetten und die Fladen bei mittlerer Hitze je Seite {time} backen, bis sie hohl klingen."
   filling: "Inzwischen {den avocado} zerdrücken und mit {dem chicken+mayonnaise+onion+cilantro} sowie dem übrigen Salz mischen."
   fill: "Jede Arepa wie eine Tasche aufschneiden und üppig füllen."
-  tips: "Sind sie innen noch klitschig, ein paar Minuten im heißen Ofen nachbacken."
+  tips: "Sind die Arepas innen noch klitschig, ein paar Minuten im heißen Ofen nachbacken."
 it:
   title: Arepas reina pepiada
   aka: [arepas venezuelane]

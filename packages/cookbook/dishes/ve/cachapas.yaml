@@ -29,10 +29,10 @@ es:
   tips: "Voltéala solo cuando la superficie se vea seca, o se romperá."
 pt:
   title: Cachapas
-  batter: "Bata rapidamente {o corn+meal+egg+milk+sugar+salt}, deixando a massa grossa e com pedacinhos. Espere {time}."
+  batter: "Triture rapidamente {o corn+meal+egg+milk+sugar+salt}, deixando a massa grossa e com pedacinhos. Espere {time}."
   cook: "Unte uma frigideira com um pouco {do butter} em fogo médio. Espalhe uma concha grande com {1 cm} de espessura e doure por {time} de cada lado."
   fill: "Passe o resto {do butter}, ponha {o cheese} em uma metade e dobre."
-  tips: "Só vire quando a superfície estiver seca, ou ela quebra."
+  tips: "Só vire quando a superfície estiver seca, ou a cachapa se parte."
 fr:
   title: Cachapas
   batter: "Mixez brièvement {le corn+meal+egg+milk+sugar+salt} en une pâte épaisse et granuleuse. Laissez reposer {time}."
@@ -42,9 +42,9 @@ fr:
 de:
   title: Cachapas
   batter: "{Den corn+meal+egg+milk+sugar+salt} kurz zu einem dicken, groben Teig mixen. {time} ruhen lassen."
-  cook: "Eine Pfanne mit etwas {butter} fetten. Je eine große Kelle {1 cm} dick verstreichen und bei mittlerer Hitze pro Seite {time} backen."
+  cook: "Eine Pfanne mit etwas {butter} fetten. Je eine große Kelle Teig {1 cm} dick verstreichen und bei mittlerer Hitze pro Seite {time} backen."
   fill: "Mit dem übrigen Fett bestreichen, eine Hälfte mit {dem cheese} belegen und zusammenklappen."
-  tips: "Erst wenden, wenn die Oberfläche trocken ist, sonst brechen sie."
+  tips: "Erst wenden, wenn die Oberfläche trocken ist, sonst brechen die Fladen."
 it:
   title: Cachapas
   batter: "Frullate brevemente {il corn+meal+egg+milk+sugar+salt} fino a ottenere una pastella densa e grossolana. Fate riposare {time}."

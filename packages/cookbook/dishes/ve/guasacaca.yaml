@@ -28,7 +28,7 @@ es:
 pt:
   title: Guasacaca
   blend: "Triture {o onion+bell+garlic+cilantro+parsley+vinegar+salt} até ficar bem fino."
-  finish: "Junte {o avocado} e triture de novo, com {o oil} em fio e água suficiente para um molho cremoso."
+  finish: "Junte {o avocado} e triture de novo, com {o oil} em fio e água suficiente para obter um molho cremoso."
   serve: "Com grelhados ou {cassava} cozida."
 fr:
   title: Guasacaca

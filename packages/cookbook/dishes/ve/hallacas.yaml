@@ -41,10 +41,10 @@ es:
   tips: "Haz el guiso la víspera: frío se envuelve mejor."
 pt:
   title: "Hallacas"
-  colour: "Aqueça {o oil} com {o annatto} em fogo baixo, até tingir."
-  stew: "Refogue {o onion+red-pepper+garlic} em um quarto dele. Junte {o beef+pork+wine+caper+salt}, mais um quarto {do stock}. Cozinhe por {time}, até engrossar e a carne ficar bem cozida, e deixe esfriar."
-  dough: "Amasse {o flour} com o resto {do stock} e do óleo até ficar macio."
-  wrap: "Amoleça {o leaf} na chama, corte em quadrados e unte. Abra em cada um uma bola de massa, bem fina, e ponha recheio com {o raisin+olive}. Dobre, embrulhe em outro pedaço e amarre."
+  colour: "Aqueça {o oil} com {o annatto} em fogo baixo, até ganhar cor."
+  stew: "Refogue {o onion+red-pepper+garlic} em um quarto dele. Junte {o beef+pork+wine+caper+salt} com um quarto {do stock}. Cozinhe por {time}, até engrossar e a carne ficar bem cozida, e deixe esfriar."
+  dough: "Amasse {o flour} com o resto {do stock} e do óleo até obter uma massa macia."
+  wrap: "Amoleça {o leaf} na chama, corte em quadrados e unte. Estenda em cada um uma bola de massa, bem fina, e ponha recheio com {o raisin+olive}. Dobre, embrulhe em outro pedaço e amarre."
   boil: "Ferva em água com sal por {time} e escorra antes de abrir."
   tips: "Faça o recheio na véspera: frio, embrulha-se melhor."
 fr:

@@ -52,7 +52,7 @@ de:
   title: Pabellón criollo
   boil: "{Den beef} mit Wasser bedecken und mit der Hälfte {vom salt} {time} köcheln lassen, bis {beef=er} zerfällt. Zerzupfen, den Sud aufheben."
   base: "{Den onion+bell+garlic+cumin} mit dem übrigen Salz in der Hälfte {vom oil} {time} dünsten. Ein Drittel in einen kleinen Topf geben."
-  stew: "Zum größeren Teil das Fleisch, {den tomato} und zwei Kellen Sud geben, zum kleineren {den beans} und eine Kelle. Beides {time} einköcheln."
+  stew: "Zum größeren Teil das Fleisch, {den tomato} und zwei Kellen Sud geben, zum kleineren {den beans} und eine Kelle. Beides {time} einkochen."
   plate: "{Den plantain} im restlichen Öl je Seite {time} braun braten. Alles nebeneinander anrichten."
   tips: "Mit einem Spiegelei obenauf heißt es „a caballo“."
 it:

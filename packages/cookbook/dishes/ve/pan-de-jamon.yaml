@@ -33,9 +33,9 @@ es:
 pt:
   title: "Pan de jamón venezuelano"
   knead: "Sove {o flour+milk+yeast+sugar+butter+salt} com metade {do egg} por {time}, até a massa ficar lisa e elástica."
-  roll: "[Frite de leve {o bacon}. ]Estenda a massa em um retângulo com {5 mm} de espessura e cubra com {o ham+bacon+raisin+olive}. Enrole, feche as pontas e deixe por {time2} em uma assadeira forrada, com o lado fechado para baixo."
+  roll: "[Frite de leve {o bacon}. ]Estenda a massa em um retângulo com {5 mm} de espessura e cubra com {o ham+bacon+raisin+olive}. Enrole, feche as pontas e deixe crescer por {time2} em uma assadeira forrada, com o lado fechado para baixo."
   bake: "Fure, pincele com o resto {do egg} e asse por {time}, até ficar dourado e bem cozido."
-  tips: "Deixe amornar antes de fatiar, para não desmontar."
+  tips: "Deixe amornar antes de fatiar, para não se desfazer."
 fr:
   title: "Pan de jamón (pain de Noël vénézuélien)"
   knead: "Pétrissez {le flour+milk+yeast+sugar+butter+salt} avec la moitié {du egg} {time}, jusqu'à obtenir une pâte élastique."
@@ -46,7 +46,7 @@ de:
   title: "Pan de jamón (Schinkenbrot aus Venezuela)"
   knead: "{Den flour+milk+yeast+sugar+butter+salt} mit der Hälfte {vom egg} {time} elastisch kneten."
   roll: "[{Den bacon} leicht anbraten. ]Den Teig {5 mm} dick rechteckig ausrollen und mit {ham+bacon+raisin+olive} belegen. Aufrollen, die Enden verschließen und mit der Naht nach unten {time2} auf Backpapier gehen lassen."
-  bake: "Einstechen, mit dem übrigen Ei bestreichen und {time} backen, bis es goldbraun und durchgegart ist."
+  bake: "Einstechen, mit dem übrigen Ei bestreichen und {time} backen, bis die Rolle goldbraun und durchgegart ist."
   tips: "Erst lauwarm anschneiden, dann hält die Spirale."
 it:
   title: "Pan de jamón venezuelano"

@@ -31,10 +31,10 @@ es:
   serve: "Con guasacaca."
 pt:
   title: Tequeños
-  dough: "Sove {o flour+sugar+salt+butter+egg+water} por {time}, até ficar liso. Cubra e espere {time2}."
-  wind: "Abra com {2 mm} e corte tiras de {2 cm}. Enrole cada palito de {cheese} em espiral, sobrepondo as bordas, e feche as pontas."
+  dough: "Sove {o flour+sugar+salt+butter+egg+water} por {time}, até a massa ficar lisa. Cubra e espere {time2}."
+  wind: "Estenda-a com {2 mm} de espessura e corte tiras de {2 cm}. Envolva cada palito de {cheese} com uma tira, em espiral, sobrepondo as bordas, e feche as pontas."
   fry: "Frite poucos por vez por {time}, até dourar, e escorra."
-  tips: "Não deixe frestas, ou o recheio vaza no óleo."
+  tips: "Não deixe frestas, ou o recheio escapa para o óleo."
   serve: "Com guasacaca."
 fr:
   title: Tequeños
@@ -46,7 +46,7 @@ fr:
 de:
   title: Tequeños
   dough: "{Den flour+sugar+salt+butter+egg+water} {time} glatt kneten. Zugedeckt {time2} ruhen lassen."
-  wind: "{2 mm} dünn ausrollen und {2 cm} breite Streifen schneiden. {Den cheese} Stück für Stück überlappend damit umwickeln und die Enden verschließen."
+  wind: "Den Teig {2 mm} dünn ausrollen und in {2 cm} breite Streifen schneiden. {Den cheese} Stück für Stück überlappend damit umwickeln und die Enden verschließen."
   fry: "Portionsweise {time} goldbraun frittieren und abtropfen lassen."
   tips: "Keine Lücken lassen, sonst läuft die Füllung ins Öl."
   serve: "Mit Guasacaca."

@@ -39,7 +39,7 @@ pt:
   title: "Bánh mì"
   aka: [sanduíche vietnamita]
   pickle: "Dissolva a maior parte {do sugar} {no vinegar}. Misture com {o carrot+daikon}, deixe por {time} e escorra."
-  marinate: "Enquanto isso, marine {o meat} com {o soy+garlic}, mais o resto do açúcar."
+  marinate: "Enquanto isso, polvilhe {o meat} com o resto do açúcar e deixe marinar com {o soy+garlic}."
   fry: "Doure as fatias {no oil} por {time} em fogo alto, até caramelizar e cozinhar por completo."
   build: "Aqueça {o bread}, corte em porções e abra. Passe {o mayo} e recheie com as fatias e a conserva; finalize com {o cucumber+cilantro+chilli}."
   tips: "Escolha um pão leve, de casca fina, e retire um pouco do miolo."

@@ -36,10 +36,10 @@ es:
 pt:
   title: "Bò bún"
   aka: [salada vietnamita de macarrão de arroz]
-  marinate: "Misture {o beef} com {o grass}, a maior parte {do garlic} e uma colher {do fish}, e deixe por {time}. Junte o que sobrou com {o sugar+water+lime} para o molho."
+  marinate: "Misture {o beef} com {o grass}, a maior parte {do garlic} e uma colher {do fish}, e deixe marinar por {time}. Misture o que sobrou com {o sugar+water+lime} para o molho."
   sear: "Salteie {o onion} e a carne {no oil} por {time} em fogo bem alto, só até dourar."
   bowl: "Arrume {o lettuce+noodles+carrot+mint} em tigelas. Junte a carne quente[ e {o peanut}] e regue com o molho."
-  tips: "Salteie a carne aos poucos, para dourar sem juntar água."
+  tips: "Salteie a carne aos poucos, para dourar sem soltar água."
 fr:
   title: "Bò bún"
   aka: [bobun, bo bun au bœuf]
@@ -50,7 +50,7 @@ fr:
 de:
   title: "Bún bò Nam Bộ"
   aka: [vietnamesischer Reisnudelsalat]
-  marinate: "{Den beef} mit {dem grass}, dem Großteil {vom garlic} und einem Löffel {fish} mischen und {time} ziehen lassen. Den Rest mit {dem sugar+water+lime} zur Sauce verrühren."
+  marinate: "{Den beef} mit {dem grass}, dem Großteil {vom garlic} und einem Löffel {fish} mischen und {time} ziehen lassen. Den Rest der Würzzutaten mit {dem sugar+water+lime} zur Sauce verrühren."
   sear: "{Den onion} und das Fleisch {im oil} bei sehr starker Hitze {time} anbraten."
   bowl: "{Den lettuce+noodles+carrot+mint} auf Schalen verteilen. Das heiße Fleisch[ und {den peanut}] daraufgeben und mit der Sauce übergießen."
   tips: "Das Fleisch portionsweise braten, damit es bräunt und kein Wasser zieht."

@@ -41,8 +41,8 @@ es:
 pt:
   title: "Rolinhos vietnamitas fritos"
   aka: [crepes vietnamitas]
-  fill: "Hidrate {o noodles+ear} em água quente por {time}, escorra e pique. Misture com {o pork+carrot+shallot+egg+pepper}, mais uma colher {do fish}."
-  roll: "Umedeça de leve {o paper.pl}, uma por vez. Ponha um cordão de recheio, dobre os lados e enrole firme."
+  fill: "Hidrate {o noodles+ear} em água quente por {time}, escorra e pique. Misture com {o pork+carrot+shallot+egg+pepper} e junte uma colher {do fish}."
+  roll: "Umedeça de leve {o paper.pl}, uma por vez. Ponha um cordão de recheio, dobre os lados e enrole com firmeza."
   fry: "Frite aos poucos por {time}, sem que se toquem, até cozinharem por completo. Misture o resto {do fish} com {o sugar+water+lime} para o molho."
   crisp: "Aqueça o óleo a {temp} e frite de novo por {time}, até ficarem crocantes."
   tips: "Deixe secar um pouco antes de fritar, para formar menos bolhas."
@@ -60,9 +60,9 @@ de:
   title: "Vietnamesische Frühlingsrollen"
   fill: "{Den noodles+ear} {time} in heißem Wasser einweichen, abgießen und hacken. Mit {dem pork+carrot+shallot+egg+pepper} sowie einem Löffel {fish} mischen."
   roll: "{Den paper.pl} einzeln leicht anfeuchten. Fingerdick Füllung auflegen, die Seiten einschlagen und fest aufrollen."
-  fry: "Portionsweise mit Abstand {time} frittieren, bis sie durchgegart sind. Den Rest {fish} mit {dem sugar+water+lime} zum Dip verrühren."
+  fry: "Die Rollen portionsweise mit Abstand {time} frittieren, bis sie durchgegart sind. Den Rest {fish} mit {dem sugar+water+lime} zum Dip verrühren."
   crisp: "Das Öl auf {temp} erhitzen und die Rollen nochmals {time} knusprig frittieren."
-  tips: "Vorher kurz antrocknen lassen, dann werfen sie weniger Blasen."
+  tips: "Die Rollen vorher kurz antrocknen lassen, dann werfen sie weniger Blasen."
   serve: "Mit {mint} in {lettuce} gewickelt."
 it:
   title: "Nem vietnamiti"

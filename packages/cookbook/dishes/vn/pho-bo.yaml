@@ -47,7 +47,7 @@ pt:
   blanch: "Cubra {o bones+brisket} com água fria e dê uma fervura. Escorra e lave bem."
   char: "Toste {o onion+ginger} em uma frigideira seca até chamuscar; depois toste rapidamente {o anise+cinnamon}."
   simmer: "Ponha tudo em uma panela limpa com {o water} e cozinhe em fogo mínimo por {time}, tirando a espuma. Retire a carne, já macia, e leve à geladeira. Cozinhe o caldo por mais {time2}."
-  strain: "Coe, tempere com {o fish+sugar+salt} e ferva de novo. Fatie a carne bem fino."
+  strain: "Coe, tempere com {o fish+sugar+salt} e ferva de novo. Corte a carne em fatias bem finas."
   bowl: "Distribua em tigelas {o noodles} e a carne cozida.[{?steak} Ponha por cima a carne crua, em fatias finíssimas.] Cubra com o caldo fervente e finalize com {o green+cilantro}."
   tips: "Não deixe ferver forte, ou o caldo fica turvo."
   serve: "Com {lime.sg}, {thai-basil} e {chilli.sg}."

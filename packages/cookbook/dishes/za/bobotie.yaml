@@ -57,7 +57,7 @@ de:
   fry: "{Den onion} {im oil} dünsten und {den curry} mitrösten. {Den meat} zugeben und krümelig durchbraten."
   fill: "{Den bread+chutney+raisin+vinegar+salt} untermischen und in eine Auflaufform drücken."
   bake: "{Den egg} mit der Flüssigkeit verquirlen und darübergießen.[ {Den bay} auflegen.] {time} backen, bis der Guss fest und goldbraun ist."
-  serve: "Mit {rice}, mit {turmeric} gelb gekocht."
+  serve: "Dazu {rice}, mit {turmeric} gelb gefärbt."
 it:
   title: Bobotie
   aka: [polpettone sudafricano]

@@ -33,8 +33,8 @@ es:
 pt:
   title: Bunny chow
   fry: "Doure {o onion+leaf} {no oil} por {time}. Junte {o paste+curry+cayenne}, depois {o meat}, e refogue por {time2}."
-  simmer: "Acrescente {o tomato+water+salt}, tampe e cozinhe por {time}. Junte {o potato} e deixe mais {time2}, até tudo amaciar."
-  fill: "Corte {o bread} em um bloco por pessoa e cave, deixando o fundo. Recheie com o ensopado e ponha o miolo por cima."
+  simmer: "Acrescente {o tomato+water+salt}, tampe e cozinhe por {time}. Junte {o potato} e cozinhe por mais {time2}, até tudo amaciar."
+  fill: "Corte {o bread} em um bloco por pessoa e retire o miolo, deixando o fundo. Recheie com o ensopado e ponha o miolo por cima."
   tips: "Use um pão branco assado em forma, sem fatiar."
 fr:
   title: Bunny chow

@@ -32,10 +32,10 @@ es:
 pt:
   title: Koeksisters
   syrup: "Ferva {o sugar+water+ginger+lemon} por {time}. Deixe esfriar e leve à geladeira por {time2}."
-  dough: "Esfarele {o butter} com {o flour+powder}, junte {o milk} e sove até alisar. Cubra e deixe descansar por {time2}."
-  plait: "Abra com {5 mm} e corte tiras de {8 cm} de comprimento e {1 cm} de largura. Trance de três em três e aperte as pontas."
+  dough: "Esfarele {o butter} com {o flour+powder}, junte {o milk} e sove até a massa ficar lisa. Cubra e deixe descansar por {time2}."
+  plait: "Estenda-a com {5 mm} de espessura e corte tiras de {8 cm} de comprimento e {1 cm} de largura. Trance de três em três e aperte as pontas."
   fry: "Frite poucas por vez até dourar bem e mergulhe na hora na calda gelada. Escorra em uma grade."
-  tips: "Mantenha a calda sobre gelo: ela não pode esquentar."
+  tips: "Mantenha a calda sobre gelo: não pode aquecer."
 fr:
   title: Koeksisters
   syrup: "Faites bouillir {le sugar+water+ginger+lemon} {time}. Laissez refroidir, puis réfrigérez {time2}."
@@ -47,7 +47,7 @@ de:
   title: Koeksisters
   syrup: "{Den sugar+water+ginger+lemon} {time} kochen. Abkühlen lassen und {time2} kalt stellen."
   dough: "{Den butter} mit {dem flour+powder} verreiben und mit {dem milk} glatt kneten. Zugedeckt {time2} ruhen lassen."
-  plait: "{5 mm} dick ausrollen und in {8 cm} lange, {1 cm} breite Streifen schneiden. Je drei flechten und die Enden festdrücken."
+  plait: "Den Teig {5 mm} dick ausrollen und in {8 cm} lange, {1 cm} breite Streifen schneiden. Je drei Streifen zu einem Zopf flechten und die Enden festdrücken."
   fry: "Portionsweise goldbraun frittieren und sofort in den kalten Sirup tauchen. Auf einem Gitter abtropfen lassen."
   tips: "Den Sirup ins Eiswasserbad stellen, er muss kalt bleiben."
 it:

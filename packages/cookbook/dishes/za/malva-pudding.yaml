@@ -42,9 +42,9 @@ fr:
 de:
   title: Malva Pudding
   mix: "{Den egg+jam} mit der Hälfte {vom sugar} schaumig schlagen. {Den milk+vinegar}, dann {den flour+soda} unterrühren."
-  bake: "In einer gefetteten Form ({pan 20x25}) {time} backen, bis der Kuchen tiefbraun ist und federt."
-  drench: "Den Rest {vom sugar} mit {dem cream+butter} erhitzen und auflösen. Den heißen Kuchen einstechen, übergießen und {time2} durchziehen lassen."
-  tips: "Die Sauce nach und nach aufgießen. Es wirkt zu viel, doch der heiße Kuchen saugt alles auf."
+  bake: "Den Teig in einer gefetteten Form ({pan 20x25}) {time} backen, bis der Kuchen tiefbraun ist und federt."
+  drench: "Den Rest {vom sugar} mit {dem cream+butter} erhitzen und auflösen. Den heißen Kuchen einstechen, mit der Sauce übergießen und {time2} durchziehen lassen."
+  tips: "Die Sauce nach und nach aufgießen. Es sieht nach zu viel aus, doch der heiße Kuchen saugt alles auf."
 it:
   title: Malva pudding
   mix: "Montate {il egg+jam} con metà {del sugar}. Unite {il milk+vinegar}, poi {il flour+soda}."

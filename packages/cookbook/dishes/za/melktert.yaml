@@ -42,7 +42,7 @@ de:
   title: Melktert (südafrikanische Milchtarte)
   blind: "Eine Tarteform ({pan 23}) mit {dem pastry} auslegen. Mit Backpapier belegen, mit Backkugeln beschweren und {time} blindbacken. Beides entfernen und den Boden weitere {time2} goldgelb backen."
   thicken: "{Den egg+sugar+starch} verquirlen. {Den milk} erhitzen und nach und nach einrühren. Bei mäßiger Hitze {time2} rühren, bis die Masse dick ist und blubbert. {Den butter+vanilla} zugeben."
-  set: "Auf den Boden gießen und mit {dem cinnamon} bestäuben. Abkühlen lassen und {time} kalt stellen."
+  set: "Die Creme auf den Boden gießen und mit {dem cinnamon} bestäuben. Abkühlen lassen und {time} kalt stellen."
   tips: "Die Füllung muss wirklich aufkochen, sonst wird sie nicht fest. Bei Klümpchen durch ein Sieb streichen."
 it:
   title: Melktert (crostata al latte sudafricana)

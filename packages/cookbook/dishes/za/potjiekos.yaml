@@ -33,7 +33,7 @@ pt:
   brown: "Doure {o meat} {no oil} por {time} em uma panela de ferro, na brasa ou no fogão. Junte {o onion+coriander+salt} e refogue por {time2}."
   simmer: "Acrescente {o wine+tomato}, tampe e cozinhe em fogo mínimo por {time}."
   layer: "Disponha por cima, em camadas, {o carrot+potato+squash}. Tampe e cozinhe por {time}, até amaciar. Só mexa na hora de servir."
-  tips: "Ouça a panela: deve apenas murmurar. Se secar, junte um pouco de água quente pela lateral."
+  tips: "Ouça a panela: deve apenas borbulhar de leve. Se secar, junte um pouco de água quente pela lateral."
 fr:
   title: Potjiekos
   brown: "Dorez {le meat} {time} dans {le oil}, dans une marmite en fonte, sur la braise ou le feu. Ajoutez {le onion+coriander+salt} et faites revenir {time2}."
@@ -45,7 +45,7 @@ de:
   brown: "{Den meat} in einem Gusstopf über Glut oder auf dem Herd {time} {im oil} anbraten. {Den onion+coriander+salt} {time2} mitbraten."
   simmer: "{Den wine+tomato} zugeben und zugedeckt {time} ganz leise schmoren."
   layer: "{Den carrot+potato+squash} nacheinander daraufschichten und zugedeckt {time} weich garen. Erst beim Servieren umrühren."
-  tips: "Der Topf soll nur leise flüstern. Wird es zu trocken, am Rand etwas heißes Wasser angießen."
+  tips: "Der Eintopf soll nur ganz leise köcheln. Wird er zu trocken, am Rand etwas heißes Wasser angießen."
 it:
   title: Potjiekos
   brown: "Rosolate {il meat} {nel oil} per {time} in una pentola di ghisa, sulla brace o sul fornello. Unite {il onion+coriander+salt} e cuocete per {time2}."

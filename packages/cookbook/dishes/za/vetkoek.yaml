@@ -28,7 +28,7 @@ es:
 pt:
   title: Vetkoek
   knead: "Sove {o flour+yeast+sugar+salt} com {o water} por {time}, até a massa ficar macia e elástica."
-  shape: "Com as mãos untadas, faça bolas de {6 cm} e achate até {2 cm}. Deixe descansar por {time2}."
+  shape: "Com as mãos untadas, faça bolas de {6 cm} e achate-as até ficarem com {2 cm} de espessura. Deixe descansar por {time2}."
   fry: "Frite aos poucos, {time} de cada lado, até dourarem bem e soarem ocos. Escorra."
   tips: "Abra o primeiro: se estiver cru por dentro, reduza o calor e achate um pouco mais os outros."
   serve: "Abertos e recheados com {ground-beef} com especiarias ou {apricot-jam}."
@@ -44,7 +44,7 @@ de:
   knead: "{Den flour+yeast+sugar+salt} mit {dem water} {time} weich und elastisch kneten."
   shape: "Mit geölten Händen Kugeln von {6 cm} formen und auf {2 cm} flach drücken. {time2} ruhen lassen."
   fry: "Portionsweise {time} pro Seite frittieren, bis sie goldbraun sind und hohl klingen. Abtropfen lassen."
-  tips: "Den ersten aufbrechen: Ist er innen teigig, die Hitze senken und die übrigen etwas flacher drücken."
+  tips: "Den ersten Vetkoek aufbrechen: Ist er innen teigig, die Hitze senken und die übrigen etwas flacher drücken."
   serve: "Aufgeschnitten und mit {ground-beef} in Currysauce oder mit {apricot-jam} gefüllt."
 it:
   title: Vetkoek
