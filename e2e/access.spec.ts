@@ -32,7 +32,7 @@ for (const colorScheme of ["light", "dark"] as const) {
     await everyScreen(app, {}, async (stop) => {
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`),
+        nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
       );
       expect.soft(found, stop).toEqual([]);
     });
